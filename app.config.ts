@@ -1,0 +1,45 @@
+import type { ExpoConfig } from 'expo/config';
+
+const GREEN = '#0B5A41';
+const cameraPermission = 'Tapat takes a selfie when you clock in or out, to confirm that it is you.';
+
+const config: ExpoConfig = {
+  name: 'Tapat',
+  slug: 'tapat',
+  scheme: 'tapat',
+  version: '1.0.0',
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  ios: { bundleIdentifier: 'ph.tapat.app', supportsTablet: true },
+  android: {
+    package: 'ph.tapat.app',
+    allowBackup: false,
+    adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: GREEN },
+  },
+  web: { favicon: './assets/favicon.png', output: 'single', themeColor: GREEN, description: 'Honest time, exact pay.' },
+  extra: { serverUrl: process.env.TAPAT_SERVER_URL },
+  plugins: [
+    ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 220, backgroundColor: GREEN }],
+    [
+      'expo-camera',
+      { cameraPermission, microphonePermission: false, recordAudioAndroid: false, barcodeScannerEnabled: false },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: 'Tapat checks that you are at your office when you clock in or out.',
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+      },
+    ],
+    [
+      'expo-image-picker',
+      { photosPermission: 'Tapat attaches the photo that you choose.', cameraPermission, microphonePermission: false },
+    ],
+    ['expo-secure-store', { faceIDPermission: false }],
+    'expo-font',
+  ],
+};
+
+export default config;

@@ -1,0 +1,13 @@
+const project = (platform) => ({
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/test/native/**/*.test.ts?(x)'],
+  modulePathIgnorePatterns: ['<rootDir>/dist'],
+  setupFilesAfterEnv: ['<rootDir>/test/native/set-up.ts'],
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/$1',
+    // Its Node build can reach the fake server.
+    '^axios$': '<rootDir>/node_modules/axios/dist/node/axios.cjs',
+  },
+});
+
+module.exports = { projects: [project('ios'), project('android')], testTimeout: 120_000 };
