@@ -1,0 +1,49 @@
+import { z } from 'zod';
+import { id, instant, withId } from '@/shared/contract/fields';
+import { nothing, route } from '@/shared/contract/route';
+
+const devices = z.array(
+  z.object({
+    id,
+    deviceId: z.string(),
+    model: z.string(),
+    browser: z.boolean(),
+    registeredAt: instant,
+    releaseAskedAt: instant.nullable(),
+  }),
+);
+
+export const deviceApi = {
+  mine: route({
+    method: 'GET',
+    path: '/devices',
+    scope: 'mobile',
+    summary: 'List own devices',
+    input: nothing,
+    output: devices,
+  }),
+  remove: route({
+    method: 'DELETE',
+    path: '/devices/:id',
+    scope: 'mobile',
+    summary: 'Remove own device',
+    input: withId,
+    output: nothing,
+  }),
+  ofEmployee: route({
+    method: 'GET',
+    path: '/admin/employees/:id/devices',
+    scope: 'admin',
+    summary: 'List an employee’s devices',
+    input: withId,
+    output: devices,
+  }),
+  release: route({
+    method: 'DELETE',
+    path: '/admin/devices/:id',
+    scope: 'admin',
+    summary: 'Release device',
+    input: withId,
+    output: nothing,
+  }),
+};

@@ -1,0 +1,190 @@
+import { z } from 'zod';
+import { WEEKDAYS } from '@/shared/calendar';
+import {
+  calendarDate,
+  centavos,
+  email,
+  id,
+  oneOf,
+  optional,
+  phone,
+  positiveAmount,
+  queryFlag,
+  text,
+  wholeNumber,
+  withId,
+} from '@/shared/contract/fields';
+import { recordApi, storedRecord } from '@/shared/contract/records';
+import { nothing, route } from '@/shared/contract/route';
+import { type Agency, GOVERNMENT_NUMBERS } from '@/shared/government-numbers';
+import { type Centavos, formatPeso } from '@/shared/money';
+
+export const ROLES = { employee: 'Employee', admin: 'HR administrator' };
+export const EMPLOYMENT_STATUSES = {
+  probationary: 'Probationary',
+  regular: 'Regular',
+  contractual: 'Contractual',
+  resigned: 'Resigned',
+};
+export const RATE_KINDS = { daily: 'Daily-paid', monthly: 'Monthly-paid' };
+export type RateKind = keyof typeof RATE_KINDS;
+export const formatRate = (amount: Centavos, kind: RateKind) =>
+  `${formatPeso(amount)} a ${kind === 'daily' ? 'day' : 'month'}`;
+export const LEAVING_REASONS = {
+  resigned: 'Resigned',
+  terminated: 'Terminated',
+  transferred: 'Transferred',
+  retired: 'Retired',
+  died: 'Died',
+};
+export const PAY_METHODS = {
+  cash: 'Cash',
+  bpi: 'BPI',
+  bdo: 'BDO',
+  metrobank: 'Metrobank',
+  security_bank: 'Security Bank',
+  unionbank: 'UnionBank',
+  other_bank: 'Another bank',
+};
+export const WEEKDAY_NAMES = {
+  mon: 'Monday',
+  tue: 'Tuesday',
+  wed: 'Wednesday',
+  thu: 'Thursday',
+  fri: 'Friday',
+  sat: 'Saturday',
+  sun: 'Sunday',
+};
+
+const digits = z
+  .string()
+  .max(40)
+  .overwrite((typed) => typed.replace(/[\s-]/g, ''))
+  .regex(/^\d+$/, 'Use digits only, with or without dashes.');
+
+export function governmentNumber(agency: Agency) {
+  const { label, lengths } = GOVERNMENT_NUMBERS[agency];
+  return optional(
+    digits.refine((number) => lengths.includes(number.length), `${label} numbers have ${lengths[0]} digits.`),
+  );
+}
+
+const personal = {
+  employeeNo: text(30).regex(/^[^@]*$/, 'An employee number can’t contain @.'),
+  firstName: text(60),
+  middleName: optional(text(60)),
+  lastName: text(60),
+  suffix: optional(text(10)),
+  email: optional(email),
+  phone: optional(phone),
+  birthDate: optional(calendarDate),
+  address: optional(text(250)),
+  nationality: text(40).default('Filipino'),
+};
+
+const employment = {
+  department: optional(text(60)),
+  position: optional(text(60)),
+  employmentStatus: oneOf(EMPLOYMENT_STATUSES).default('regular'),
+  chartingType: optional(text(40)),
+  hiredOn: calendarDate,
+  /** The last day worked. */
+  separatedOn: optional(calendarDate),
+  leavingReason: optional(oneOf(LEAVING_REASONS)),
+  /** The first is the home office, which decides local holidays and the wage region. */
+  officeIds: z.array(id).max(500).default([]),
+  shiftId: optional(id),
+  restDays: z.array(z.enum(WEEKDAYS)).max(6).default(['sun']),
+};
+
+const pay = {
+  /** Empty for someone who is not on the payroll, such as an outside administrator. */
+  payGroupId: optional(id),
+  rateKind: oneOf(RATE_KINDS).default('daily'),
+  rate: optional(positiveAmount),
+  /** Empty to follow the rest days. */
+  daysPerYear: optional(wholeNumber(200, 396)),
+  minimumWageEarner: z.boolean().default(false),
+  overtimeExempt: z.boolean().default(false),
+  punchExempt: z.boolean().default(false),
+  taxStatus: optional(text(20)),
+  sss: governmentNumber('sss'),
+  tin: governmentNumber('tin'),
+  philhealth: governmentNumber('philhealth'),
+  hdmf: governmentNumber('hdmf'),
+  payMethod: oneOf(PAY_METHODS).default('cash'),
+  bankAccount: optional(digits),
+};
+
+const access = {
+  role: oneOf(ROLES).default('employee'),
+  isApprover: z.boolean().default(false),
+  deviceLimit: wholeNumber(1, 10).default(1),
+};
+
+const employee = z.object({ ...personal, ...employment, ...pay, ...access });
+
+export const employeeFields = employee
+  /** When a changed rate, shift or rest day takes effect; today if left out. */
+  .extend({ effectiveFrom: optional(calendarDate) })
+  .superRefine((fields, context) => {
+    const refuse = (field: string, message: string) => context.addIssue({ code: 'custom', path: [field], message });
+    if (fields.payGroupId && !fields.rate) refuse('rate', 'Someone in a pay group needs a rate.');
+    if (fields.payGroupId && !fields.shiftId) refuse('shiftId', 'Someone in a pay group needs a shift.');
+    if (fields.rate && !fields.payGroupId) refuse('payGroupId', 'Choose the pay group that pays this rate.');
+    if (fields.separatedOn && fields.separatedOn < fields.hiredOn)
+      refuse('separatedOn', 'The last day can’t be before the hire date.');
+    if (fields.employmentStatus === 'resigned' && !fields.separatedOn)
+      refuse('separatedOn', 'Give the last day worked.');
+  });
+export type EmployeeFields = z.output<typeof employeeFields>;
+
+const row = employee.extend({ ...storedRecord, name: z.string(), faceEnrolled: z.boolean() });
+
+export const employeeApi = recordApi({
+  path: '/admin/employees',
+  noun: 'employee',
+  fields: employeeFields,
+  row,
+  listed: row.pick({
+    id: true,
+    version: true,
+    archived: true,
+    name: true,
+    employeeNo: true,
+    email: true,
+    department: true,
+    position: true,
+    employmentStatus: true,
+    role: true,
+    faceEnrolled: true,
+    rate: true,
+    rateKind: true,
+  }),
+  filters: {
+    officeId: id.optional(),
+    payGroupId: id.optional(),
+    department: text(60).optional(),
+    employmentStatus: oneOf(EMPLOYMENT_STATUSES).optional(),
+    faceEnrolled: queryFlag.optional(),
+  },
+});
+
+export const rateApi = {
+  list: route({
+    method: 'GET',
+    path: '/admin/employees/:id/rates',
+    scope: 'admin',
+    summary: 'List an employee’s dated rates',
+    input: withId,
+    output: z.array(z.object({ from: calendarDate, kind: oneOf(RATE_KINDS), amount: centavos })),
+  }),
+  set: route({
+    method: 'PUT',
+    path: '/admin/employees/:id/rates',
+    scope: 'admin',
+    summary: 'Set rate from a date',
+    input: withId.extend({ from: calendarDate, kind: oneOf(RATE_KINDS), amount: positiveAmount }),
+    output: nothing,
+  }),
+};

@@ -1,0 +1,13 @@
+import { z } from 'zod';
+import { nothing, route } from '@/shared/contract/route';
+
+export const healthApi = {
+  ready: route({
+    method: 'GET',
+    path: '/health',
+    scope: 'public',
+    summary: 'Check that the server can reach its database',
+    input: nothing,
+    output: z.object({ status: z.literal('ok') }),
+  }),
+};

@@ -1,0 +1,42 @@
+import { z } from 'zod';
+import { oneOf, text, wholeNumber } from '@/shared/contract/fields';
+import { recordApi, storedRecord } from '@/shared/contract/records';
+
+export const WAGE_REGIONS = {
+  NCR: 'Metro Manila (NCR)',
+  CAR: 'Cordillera (CAR)',
+  I: 'Ilocos (I)',
+  II: 'Cagayan Valley (II)',
+  III: 'Central Luzon (III)',
+  'IV-A': 'Calabarzon (IV-A)',
+  'IV-B': 'Mimaropa (IV-B)',
+  V: 'Bicol (V)',
+  VI: 'Western Visayas (VI)',
+  VII: 'Central Visayas (VII)',
+  VIII: 'Eastern Visayas (VIII)',
+  IX: 'Zamboanga Peninsula (IX)',
+  X: 'Northern Mindanao (X)',
+  XI: 'Davao (XI)',
+  XII: 'Soccsksargen (XII)',
+  XIII: 'Caraga (XIII)',
+  BARMM: 'Bangsamoro (BARMM)',
+};
+export type WageRegion = keyof typeof WAGE_REGIONS;
+
+export const place = { lat: z.number().min(-90).max(90), lng: z.number().min(-180).max(180) };
+
+export const officeFields = z.object({
+  name: text(),
+  ...place,
+  radiusM: wholeNumber(20, 1000),
+  wageRegion: oneOf(WAGE_REGIONS).default('NCR'),
+  /** Has no default: a browser's location is easy to fake, so HR must decide. */
+  allowsBrowser: z.boolean('Choose whether browsers may punch here.'),
+});
+
+export const officeApi = recordApi({
+  path: '/admin/offices',
+  noun: 'office',
+  fields: officeFields,
+  row: officeFields.extend(storedRecord),
+});

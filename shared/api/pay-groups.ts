@@ -1,0 +1,48 @@
+import { z } from 'zod';
+import { WEEKDAYS } from '@/shared/calendar';
+import { calendarDate, id, oneOf, text, wholeNumber } from '@/shared/contract/fields';
+import { recordApi, storedRecord } from '@/shared/contract/records';
+import { FREQUENCIES } from '@/shared/pay-calendar';
+
+export const PERIOD_STATUSES = { open: 'Open', computed: 'Draft', posted: 'Posted' };
+
+const cutoffRules = z
+  .object({
+    weekEndsOn: z.enum(WEEKDAYS).default('sun'),
+    firstCutoffDay: wholeNumber(1, 27).default(15),
+    lastCutoffDay: wholeNumber(1, 31).default(31),
+    payLagDays: wholeNumber(0, 31).default(5),
+  })
+  .prefault({});
+
+const payGroupFields = z
+  .object({
+    name: text(),
+    frequency: oneOf(FREQUENCIES),
+    /** Any day of the first period that Tapat pays. It is stored as that period's first day. */
+    firstPeriodStart: calendarDate.refine((date) => date >= '2023-01-01', 'The legal tables start in January 2023.'),
+    cutoffRules,
+  })
+  .refine(
+    ({ frequency, cutoffRules: rules }) => frequency !== 'semi_monthly' || rules.firstCutoffDay < rules.lastCutoffDay,
+    {
+      path: ['cutoffRules', 'lastCutoffDay'],
+      error: 'The second cutoff must come after the first.',
+    },
+  );
+
+export const payPeriod = z.object({
+  id,
+  payGroupId: id,
+  start: calendarDate,
+  end: calendarDate,
+  payDate: calendarDate,
+  status: oneOf(PERIOD_STATUSES),
+});
+
+export const payGroupApi = recordApi({
+  path: '/admin/pay-groups',
+  noun: 'pay group',
+  fields: payGroupFields,
+  row: payGroupFields.safeExtend(storedRecord),
+});

@@ -1,0 +1,62 @@
+import { z } from 'zod';
+import { calendarDate, email, id, oneOf, phone, text } from '@/shared/contract/fields';
+import { nothing, route } from '@/shared/contract/route';
+import { oneTimeCode } from './auth';
+import { EMPLOYMENT_STATUSES, ROLES } from './employees';
+
+const detail = z.string().nullable();
+
+const profile = z.object({
+  id,
+  name: z.string(),
+  firstName: z.string(),
+  employeeNo: z.string(),
+  email: detail,
+  phone: detail,
+  address: detail,
+  birthDate: detail,
+  department: detail,
+  position: detail,
+  employmentStatus: oneOf(EMPLOYMENT_STATUSES),
+  hiredOn: calendarDate,
+  separatedOn: detail,
+  taxStatus: detail,
+  chartingType: detail,
+  sss: detail,
+  tin: detail,
+  philhealth: detail,
+  hdmf: detail,
+  role: oneOf(ROLES),
+  isApprover: z.boolean(),
+  faceEnrolled: z.boolean(),
+  deviceLimit: z.number(),
+  hasLeft: z.boolean(),
+});
+
+export const profileApi = {
+  get: route({
+    method: 'GET',
+    path: '/profile',
+    scope: 'mobile',
+    summary: 'Read own profile',
+    input: nothing,
+    output: profile,
+    openToLeavers: true,
+  }),
+  update: route({
+    method: 'PATCH',
+    path: '/profile',
+    scope: 'mobile',
+    summary: 'Change own contact details. A new e-mail address gets a code, and waits for it',
+    input: z.object({ phone: phone.nullish(), address: text(250).nullish(), email: email.nullish() }),
+    output: z.object({ emailToConfirm: z.string().nullable() }),
+  }),
+  confirmEmail: route({
+    method: 'POST',
+    path: '/profile/email',
+    scope: 'mobile',
+    summary: 'Confirm a new e-mail address',
+    input: z.object({ code: oneTimeCode }),
+    output: nothing,
+  }),
+};

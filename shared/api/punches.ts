@@ -1,0 +1,128 @@
+import { z } from 'zod';
+import { calendarDate, clockTime, id, instant, oneOf, reason } from '@/shared/contract/fields';
+import { nothing, route } from '@/shared/contract/route';
+import { mediaUrl } from './media';
+import { officeFields, place } from './offices';
+
+export const PUNCH_TYPES = { in: 'Clock In', out: 'Clock Out' };
+export type PunchType = keyof typeof PUNCH_TYPES;
+/** On the server, `pending_sync` is a stored punch whose face check has yet to finish. */
+export const PUNCH_STATUSES = { accepted: 'Accepted', rejected: 'Rejected', pending_sync: 'Waiting', voided: 'Voided' };
+export const PUNCH_SOURCES = { phone: 'Phone', browser: 'Browser', hr: 'Entered by HR', terminal: 'Terminal' };
+
+export const REJECT_REASONS = {
+  outside_zone: { label: 'Outside zone', advice: 'Move closer to your office and try again.' },
+  low_accuracy: {
+    label: 'Low GPS accuracy',
+    advice: 'Turn on precise location, then try again outdoors or near a window.',
+  },
+  browser_not_allowed: {
+    label: 'Browser not allowed',
+    advice: 'This office takes punches from the Tapat phone app only.',
+  },
+  no_face: { label: 'No face', advice: 'Hold the phone at eye level, with your whole face in view and well lit.' },
+  multiple_faces: { label: 'More than one face', advice: 'Step away from the person beside you and try again.' },
+  face_mismatch: {
+    label: 'Face mismatch',
+    advice: 'The selfie doesn’t match your reference photo. Take off any mask or cap and try again.',
+  },
+  clock_changed: { label: 'Phone clock changed', advice: 'Set the date and time to automatic, then try again.' },
+  too_old: {
+    label: 'Sent too late',
+    advice: 'A punch must reach the server within 24 hours. File a missed punch for it.',
+  },
+};
+export type RejectReason = keyof typeof REJECT_REASONS;
+
+/** Readings of the phone's own clock, from which the server works out the true time. */
+const deviceClock = z.object({
+  queuedAt: instant,
+  sentAt: instant,
+  /** The phone's clock less the server's, at the last sync before the punch. */
+  skewMs: z.number().int().min(-4e12).max(4e12),
+  /** The server's time at that sync. */
+  syncedAt: instant,
+});
+export type DeviceClock = z.output<typeof deviceClock>;
+
+const submission = z.object({
+  /** Made by the app, so that sending a punch again returns the stored result. */
+  id,
+  type: oneOf(PUNCH_TYPES),
+  capturedAt: instant,
+  ...place,
+  accuracyM: z.number().min(0).max(1e7),
+  selfieUrl: mediaUrl,
+  clock: deviceClock,
+});
+export type PunchSubmission = z.output<typeof submission>;
+
+export const punch = z.object({
+  id,
+  type: oneOf(PUNCH_TYPES),
+  /** The time that counts: the phone's, corrected for its skew. */
+  at: instant,
+  status: oneOf(PUNCH_STATUSES),
+  rejectReason: oneOf(REJECT_REASONS).nullable(),
+  source: oneOf(PUNCH_SOURCES),
+  officeId: id.nullable(),
+  distanceM: z.number().nullable(),
+});
+export type Punch = z.input<typeof punch>;
+
+/** All that the app needs to show the punch state and check the zone, offline too. */
+const timeClock = z.object({
+  serverTime: instant,
+  faceEnrolled: z.boolean(),
+  offices: z.array(officeFields.omit({ wageRegion: true }).extend({ id })),
+  days: z.array(
+    z.object({
+      date: calendarDate,
+      shift: z.object({ name: z.string(), start: clockTime, end: clockTime }),
+      restDay: z.boolean(),
+      holidayName: z.string().nullable(),
+      leaveName: z.string().nullable(),
+      /** Minutes since 1970 on the company's clock. */
+      opens: z.number(),
+      start: z.number(),
+      end: z.number(),
+      closes: z.number(),
+    }),
+  ),
+  punches: z.array(punch),
+});
+export type TimeClock = z.input<typeof timeClock>;
+
+export const punchApi = {
+  timeClock: route({
+    method: 'GET',
+    path: '/time-clock',
+    scope: 'mobile',
+    summary: 'Read own offices, coming shifts and latest punches',
+    input: nothing,
+    output: timeClock,
+  }),
+  submit: route({
+    method: 'POST',
+    path: '/punches',
+    scope: 'mobile',
+    summary: 'Clock in or out',
+    input: submission,
+    output: punch,
+  }),
+  enter: route({
+    method: 'POST',
+    path: '/admin/punches',
+    scope: 'admin',
+    summary: 'Enter punches',
+    input: z.object({
+      employeeId: id,
+      punches: z
+        .array(z.object({ type: oneOf(PUNCH_TYPES), at: instant }))
+        .min(1)
+        .max(1000),
+      reason,
+    }),
+    output: nothing,
+  }),
+};

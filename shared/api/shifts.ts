@@ -1,0 +1,41 @@
+import { z } from 'zod';
+import { DAY_MIN, minutesIntoDay } from '@/shared/company-time';
+import { calendarDate, clockTime, optional, text, wholeNumber } from '@/shared/contract/fields';
+import { recordApi, storedRecord } from '@/shared/contract/records';
+
+export const shiftTerms = z.object({
+  start: clockTime,
+  end: clockTime,
+  breakMin: wholeNumber(0, 240).default(60),
+  breakStart: optional(clockTime),
+  graceMin: wholeNumber(0, 120).default(10),
+  otThresholdMin: wholeNumber(0, 240).default(0),
+  nightStart: clockTime.default('22:00'),
+  nightEnd: clockTime.default('06:00'),
+  compressedWeek: z.boolean().default(false),
+});
+export type ShiftTerms = z.output<typeof shiftTerms>;
+
+const minutesFrom = (from: string, to: string) => (minutesIntoDay(to) - minutesIntoDay(from) + DAY_MIN) % DAY_MIN;
+
+const shiftFields = shiftTerms
+  .extend({
+    name: text(),
+    /** When changed terms take effect; today if left out. Earlier days keep the old ones. */
+    effectiveFrom: optional(calendarDate),
+  })
+  .superRefine(({ start, end, breakMin, breakStart }, context) => {
+    const refuse = (field: string, message: string) => context.addIssue({ code: 'custom', path: [field], message });
+    const length = minutesFrom(start, end);
+    if (length === 0) refuse('end', 'The shift must end at a different time than it starts.');
+    else if (breakMin >= length) refuse('breakMin', 'The break must be shorter than the shift.');
+    else if (breakStart && minutesFrom(start, breakStart) + breakMin > length)
+      refuse('breakStart', 'The break must lie inside the shift.');
+  });
+
+export const shiftApi = recordApi({
+  path: '/admin/shifts',
+  noun: 'shift',
+  fields: shiftFields,
+  row: shiftTerms.extend({ ...storedRecord, name: z.string(), crossesMidnight: z.boolean() }),
+});

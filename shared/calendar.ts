@@ -1,0 +1,51 @@
+/** A day with no zone, written `2026-06-01`. Two of them compare as strings. */
+export type CalendarDate = string;
+export interface DateRange {
+  start: CalendarDate;
+  end: CalendarDate;
+}
+
+export const WEEKDAYS = ['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun'] as const;
+export type Weekday = (typeof WEEKDAYS)[number];
+
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+// A cutoff converts the same few dates millions of times.
+const dayNumbers = new Map<CalendarDate, number>();
+const datesByNumber = new Map<number, CalendarDate>();
+
+/** Days since 1 January 1970. */
+export function dayNumber(date: CalendarDate): number {
+  let day = dayNumbers.get(date);
+  if (day === undefined) dayNumbers.set(date, (day = Date.parse(date) / DAY_MS));
+  return day;
+}
+
+export function dateOfDayNumber(day: number): CalendarDate {
+  let date = datesByNumber.get(day);
+  if (date === undefined) datesByNumber.set(day, (date = new Date(day * DAY_MS).toISOString().slice(0, 10)));
+  return date;
+}
+
+export const addDays = (date: CalendarDate, days: number) => dateOfDayNumber(dayNumber(date) + days);
+export const daysBetween = (from: CalendarDate, to: CalendarDate) => dayNumber(to) - dayNumber(from);
+export const weekdayOf = (date: CalendarDate): Weekday => WEEKDAYS.at((dayNumber(date) + 3) % 7)!;
+export const yearOf = (date: CalendarDate) => Number(date.slice(0, 4));
+/** `2026-06` */
+export const monthOf = (date: CalendarDate) => date.slice(0, 7);
+export const startOfMonth = (date: CalendarDate): CalendarDate => `${monthOf(date)}-01`;
+export const endOfMonth = (date: CalendarDate) => addDays(startOfMonth(addDays(startOfMonth(date), 31)), -1);
+export const earlierOf = (a: CalendarDate, b: CalendarDate) => (a < b ? a : b);
+export const laterOf = (a: CalendarDate, b: CalendarDate) => (a > b ? a : b);
+export const isWithin = (date: CalendarDate, { start, end }: DateRange) => date >= start && date <= end;
+
+export function datesIn({ start, end }: DateRange): CalendarDate[] {
+  return Array.from({ length: daysBetween(start, end) + 1 }, (_, offset) => addDays(start, offset));
+}
+
+/** The entry in force on a date, from a list sorted by `from`. The first entry also covers the time before it. */
+export function inForceOn<Entry extends { from: CalendarDate }>(entries: readonly Entry[], date: CalendarDate) {
+  return entries.findLast((entry) => entry.from <= date) ?? entries[0];
+}

@@ -1,0 +1,32 @@
+import { type CalendarDate, dateOfDayNumber, dayNumber, MINUTE_MS } from './calendar';
+
+/** A time of day on the company's clock, written `08:00`. */
+export type ClockTime = string;
+export type Instant = Date | string | number;
+/** Whole minutes since 1970 on the company's clock: the unit of every attendance rule. */
+export type Minute = number;
+
+export const DAY_MIN = 1440;
+
+// The Philippines has one zone and no daylight saving, so no result depends on a server's or phone's zone data.
+const MANILA_OFFSET_MIN = 480;
+
+export const minuteOf = (instant: Instant): Minute =>
+  Math.floor((typeof instant === 'string' ? Date.parse(instant) : +instant) / MINUTE_MS) + MANILA_OFFSET_MIN;
+export const instantOfMinute = (minute: Minute) => new Date((minute - MANILA_OFFSET_MIN) * MINUTE_MS);
+export const dateOfMinute = (minute: Minute) => dateOfDayNumber(Math.floor(minute / DAY_MIN));
+export const dateAt = (instant: Instant) => dateOfMinute(minuteOf(instant));
+
+export const minutesIntoDay = (time: ClockTime) => Number(time.slice(0, 2)) * 60 + Number(time.slice(3, 5));
+export const minuteAt = (date: CalendarDate, time: ClockTime): Minute =>
+  dayNumber(date) * DAY_MIN + minutesIntoDay(time);
+export const instantAt = (date: CalendarDate, time: ClockTime = '00:00') => instantOfMinute(minuteAt(date, time));
+
+/** The first minute, at or after `from`, when the clock shows `time`. */
+export const nextMinuteShowing = (time: ClockTime, from: Minute): Minute =>
+  from + ((minutesIntoDay(time) - (from % DAY_MIN) + DAY_MIN) % DAY_MIN);
+
+/** `2026-06-01T08:00:00.000+08:00` */
+export const withCompanyOffset = (instant: Instant) =>
+  new Date(+new Date(instant) + MANILA_OFFSET_MIN * MINUTE_MS).toISOString().replace('Z', '+08:00');
+export const clockAt = (instant: Instant): ClockTime => withCompanyOffset(instant).slice(11, 16);

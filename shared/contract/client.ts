@@ -1,0 +1,49 @@
+import { type AxiosInstance, type AxiosRequestConfig, isAxiosError } from 'axios';
+import { ApiError } from './api-error';
+import { errorBody, type Received, type Route, type Sent, takesBody } from './route';
+
+/** A Blob, or on a phone the file's address, which React Native's FormData reads by itself. */
+export type Upload = Blob | { uri: string; name: string; type: string };
+export type Call = <R extends Route>(route: R, input: Sent<R>, file?: Upload) => Promise<Received<R>>;
+
+const TIMEOUT_MS = { usual: 20_000, upload: 60_000, slow: 600_000 };
+
+export function requestFor(route: Route, input: unknown, file?: Upload): AxiosRequestConfig {
+  const rest: Record<string, unknown> = { ...(input as object) };
+  const url = route.path.replace(/:(\w+)/g, (_, name: string) => {
+    const value = encodeURIComponent(String(rest[name]));
+    delete rest[name];
+    return value;
+  });
+  const request = { method: route.method, url, timeout: TIMEOUT_MS[route.slow ? 'slow' : file ? 'upload' : 'usual'] };
+  if (!takesBody(route)) return { ...request, params: rest };
+  if (!file) return { ...request, data: rest };
+  const form = new FormData();
+  for (const [name, value] of Object.entries(rest))
+    if (value !== undefined && value !== null) form.append(name, String(value));
+  form.append('file', file as Blob);
+  return { ...request, data: form };
+}
+
+export function toApiError(error: unknown): unknown {
+  if (!isAxiosError(error)) return error;
+  if (!error.response)
+    return new ApiError(0, 'unreachable', 'Can’t reach the server. Check your connection and try again.');
+  const { status, data } = error.response;
+  const body = errorBody.safeParse(data).data;
+  return body
+    ? new ApiError(status, body.code, body.message, body)
+    : new ApiError(status, 'unexpected', 'The server is not answering properly. Try again in a moment.');
+}
+
+export function createClient(http: AxiosInstance, tokenFor: (route: Route) => string | undefined): Call {
+  return async (route, input, file) => {
+    const token = tokenFor(route);
+    try {
+      const headers = token ? { Authorization: `Bearer ${token}` } : {};
+      return (await http.request({ ...requestFor(route, input, file), headers })).data;
+    } catch (error) {
+      throw toApiError(error);
+    }
+  };
+}

@@ -1,0 +1,67 @@
+import { z } from 'zod';
+import { codesOf } from '@/shared/collections';
+import { withCompanyOffset } from '@/shared/company-time';
+import { formatPeso, pesos } from '@/shared/money';
+
+// These messages stand under form fields, so they replace zod's technical ones.
+z.config({
+  // A strict content policy forbids the code generation that zod tries first.
+  jitless: typeof document !== 'undefined',
+  customError(issue) {
+    if (issue.input === undefined || issue.input === null || issue.input === '') return 'This is required.';
+    if (issue.code === 'invalid_type' && issue.expected === 'number') return 'Enter a number.';
+    if (issue.code === 'invalid_type' && issue.expected === 'int') return 'Enter a whole number.';
+    if (issue.code === 'invalid_value') return 'Choose one of the options.';
+    if (issue.code !== 'too_small' && issue.code !== 'too_big') return undefined;
+    const bound = issue.code === 'too_small' ? `at least ${issue.minimum}` : `at most ${issue.maximum}`;
+    if (issue.origin === 'string') return `Use ${bound} characters.`;
+    return issue.origin === 'array' ? `Choose ${bound}.` : `Enter ${bound}.`;
+  },
+});
+
+const LARGEST_AMOUNT = pesos(1_000_000_000);
+
+export const id = z.uuid();
+export const withId = z.object({ id });
+export const text = (longest = 100) => z.string().trim().min(1).max(longest);
+export const reason = text(500);
+export const email = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .max(190)
+  .regex(z.regexes.unicodeEmail, 'Enter an e-mail address.')
+  .regex(/^[^,;<>()]+$/, 'Enter one e-mail address.');
+export const phone = z
+  .string()
+  .trim()
+  .regex(/^\+?[\d ()-]{7,20}$/, 'Enter a phone number, such as 0917 123 4567.');
+export const wholeNumber = (least: number, most: number) => z.number().int().min(least).max(most);
+export const oneOf = <Code extends string>(labels: Record<Code, unknown>) => z.enum(codesOf(labels));
+/** Left out and null mean the same. */
+export const optional = <Schema extends z.ZodType>(schema: Schema) => schema.nullable().default(null);
+
+export const calendarDate = z.iso
+  .date({ error: (issue) => (issue.input ? 'Choose a date.' : undefined) })
+  .refine((date) => date >= '1900-01-01' && date < '2100-01-01', 'Choose a date between 1900 and 2099.');
+export const clockTime = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Choose a time.');
+export const instant = z.codec(
+  z.iso.datetime({ offset: true }).regex(/^(19[7-9]|20\d)\d/, 'Choose a time between 1970 and 2099.'),
+  z.date(),
+  {
+    decode: (written) => new Date(written),
+    encode: (date) => withCompanyOffset(date),
+  },
+);
+
+export const centavos = z.number().int();
+export const amount = z
+  .number({ error: (issue) => (issue.input ? 'Enter an amount, such as 1,234.50.' : undefined) })
+  .int()
+  .min(0, 'Enter an amount that is not negative.')
+  .max(LARGEST_AMOUNT, `Enter at most ${formatPeso(LARGEST_AMOUNT)}.`);
+export const positiveAmount = amount.min(1, 'Enter an amount above zero.');
+
+/** A query string carries these as text. */
+export const queryNumber = (least: number, most: number) => z.coerce.number<number>().int().min(least).max(most);
+export const queryFlag = z.union([z.boolean(), z.stringbool()]);

@@ -1,0 +1,88 @@
+import { z } from 'zod';
+import { id, queryFlag, queryNumber, wholeNumber, withId } from './fields';
+import { nothing, route } from './route';
+
+export const PAGE_SIZE = 50;
+
+export const listQuery = z.object({
+  search: z.string().trim().max(100).optional(),
+  sort: z.string().max(40).optional(),
+  descending: queryFlag.optional(),
+  offset: queryNumber(0, 10_000_000).default(0),
+  limit: queryNumber(1, 500).default(PAGE_SIZE),
+});
+export type ListQuery = z.output<typeof listQuery>;
+
+export const pageOf = <Row extends z.ZodType>(row: Row) => z.object({ rows: z.array(row), total: z.number() });
+export interface Page<Row> {
+  rows: Row[];
+  total: number;
+}
+
+/** An edit names the version that it began from, so that it never overwrites someone else's. */
+const versioned = { id, version: wholeNumber(1, 2_000_000_000) };
+export const storedRecord = { ...versioned, archived: z.boolean() };
+const recordQuery = listQuery.extend({ archived: queryFlag.default(false) });
+
+/** zod can't work out the type of a generic object's extension, so this states it. */
+function extended<Base extends z.ZodObject, Shape extends z.ZodRawShape>(base: Base, shape: Shape) {
+  type Added = z.ZodObject<Shape>;
+  return base.safeExtend(shape as never) as unknown as z.ZodType<
+    z.output<Base> & z.output<Added>,
+    z.input<Base> & z.input<Added>
+  >;
+}
+
+/** The six routes of something that HR maintains. */
+export function recordApi<
+  Fields extends z.ZodObject,
+  Row extends z.ZodType,
+  Filters extends z.ZodRawShape = typeof listQuery.shape,
+  Listed extends z.ZodType = Row,
+>(record: {
+  path: string;
+  noun: string;
+  fields: Fields;
+  row: Row;
+  /** A lighter row for lists. */
+  listed?: Listed;
+  filters?: Filters;
+}) {
+  const { path, noun, fields, row } = record;
+  const listed = (record.listed ?? row) as Listed;
+  const [scope, one] = ['admin', `${path}/:id`] as const;
+  return {
+    list: route({
+      method: 'GET',
+      path,
+      scope,
+      summary: `List ${noun}s`,
+      input: extended(recordQuery, record.filters ?? ({} as Filters)),
+      output: pageOf(listed),
+    }),
+    get: route({ method: 'GET', path: one, scope, summary: `Read ${noun}`, input: withId, output: row }),
+    create: route({ method: 'POST', path, scope, summary: `Add ${noun}`, input: fields, output: row }),
+    update: route({
+      method: 'PUT',
+      path: one,
+      scope,
+      summary: `Change ${noun}`,
+      input: extended(fields, versioned),
+      output: row,
+    }),
+    remove: route({ method: 'DELETE', path: one, scope, summary: `Delete ${noun}`, input: withId, output: nothing }),
+    archive: route({
+      method: 'PUT',
+      path: `${one}/archived`,
+      scope,
+      summary: `Archive or restore ${noun}`,
+      input: withId.extend({ archived: z.boolean() }),
+      output: nothing,
+    }),
+  };
+}
+
+export type RecordApi = Record<
+  'list' | 'get' | 'create' | 'update' | 'remove' | 'archive',
+  ReturnType<typeof route<z.ZodType, z.ZodType, 'admin'>>
+>;

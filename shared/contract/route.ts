@@ -1,0 +1,60 @@
+import { z } from 'zod';
+
+/** Who may call a route. `signed_in` takes a token of either scope. */
+export type Scope = 'public' | 'mobile' | 'admin' | 'signed_in';
+
+export interface Route<
+  Input extends z.ZodType = z.ZodType,
+  Output extends z.ZodType = z.ZodType,
+  S extends Scope = Scope,
+> {
+  method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+  path: string;
+  scope: S;
+  /** Names the action in the API reference and the audit log. */
+  summary: string;
+  /** One object: path parameters, with the query of a GET or DELETE, or else the body. */
+  input: Input;
+  output: Output;
+  /** The body is multipart, with one part named `file` of at most this size. */
+  uploadLimitMb?: number;
+  /** Someone who has left the company may still call it. */
+  openToLeavers?: boolean;
+  /** May take minutes in a large company. */
+  slow?: boolean;
+}
+
+export const route = <Input extends z.ZodType, Output extends z.ZodType, S extends Scope>(
+  declared: Route<Input, Output, S>,
+) => declared;
+
+/** What a client sends and gets. The server sees the other side of each codec, such as a Date for an instant. */
+export type Sent<R extends Route> = z.input<R['input']>;
+export type Received<R extends Route> = OnTheWire<z.output<R['output']>>;
+
+type OnTheWire<Value> = Value extends Date
+  ? string
+  : Value extends object
+    ? { [Key in keyof Value]: OnTheWire<Value[Key]> }
+    : Value;
+
+export const nothing = z.object({});
+
+export interface Download {
+  type: string;
+  fileName?: string;
+  body: Uint8Array | AsyncIterable<Uint8Array | string>;
+}
+/** The output of a route that answers with a file in place of JSON. */
+export const download = z.custom<Download>();
+
+export const errorBody = z.object({
+  code: z.string(),
+  message: z.string(),
+  /** A message for each input at fault, by its dotted path. */
+  fields: z.record(z.string(), z.string()).optional(),
+  details: z.unknown().optional(),
+});
+export type ErrorBody = z.infer<typeof errorBody>;
+
+export const takesBody = ({ method }: Route) => method !== 'GET' && method !== 'DELETE';

@@ -1,0 +1,42 @@
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+import { type CalendarDate, type DateRange, monthOf, yearOf } from './calendar';
+import { clockAt, type ClockTime, dateAt, type Instant } from './company-time';
+
+/** `Mon, 1 Jun` */
+export const formatDay = (date: CalendarDate) => format(parseISO(date), 'EEE, d MMM');
+/** `1 Jun 2026` */
+export const formatDate = (date: CalendarDate) => format(parseISO(date), 'd MMM yyyy');
+
+/** `1–15 Jun 2026`, `26 May – 10 Jun 2026` */
+export function formatRange({ start, end }: DateRange): string {
+  if (start === end) return formatDate(end);
+  if (monthOf(start) === monthOf(end)) return `${Number(start.slice(8))}–${formatDate(end)}`;
+  return `${yearOf(start) === yearOf(end) ? format(parseISO(start), 'd MMM') : formatDate(start)} – ${formatDate(end)}`;
+}
+
+/** `8:05 AM` */
+export function formatClock(time: ClockTime): string {
+  const hour = Number(time.slice(0, 2));
+  return `${hour % 12 || 12}:${time.slice(3, 5)} ${hour < 12 ? 'AM' : 'PM'}`;
+}
+
+export const formatTime = (instant: Instant) => formatClock(clockAt(instant));
+/** `Mon, 1 Jun, 8:05 AM` */
+export const formatInstant = (instant: Instant) => `${formatDay(dateAt(instant))}, ${formatTime(instant)}`;
+export const formatHours = (hours: { start: ClockTime; end: ClockTime }) =>
+  `${formatClock(hours.start)} – ${formatClock(hours.end)}`;
+
+/** `1 h 40 min` */
+export function formatMinutes(minutes: number): string {
+  const [hours, rest] = [Math.floor(minutes / 60), minutes % 60];
+  if (!hours) return `${rest} min`;
+  return rest ? `${hours} h ${rest} min` : `${hours} h`;
+}
+
+export const formatDistance = (metres: number) =>
+  metres < 1000 ? `${Math.round(metres)} m` : `${(metres / 1000).toFixed(1)} km`;
+
+/** `1 office`, `1,200 people` */
+export const countOf = (count: number, one: string, many = `${one}s`) =>
+  `${count < 1000 ? count : count.toLocaleString('en-US')} ${count === 1 ? one : many}`;

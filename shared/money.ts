@@ -1,0 +1,28 @@
+/** Every amount is a whole number of centavos. */
+export type Centavos = number;
+
+export const pesos = (amount: number): Centavos => Math.round(amount * 100);
+
+export function sumOf<Item>(items: readonly Item[], valueOf: (item: Item) => number): number {
+  let total = 0;
+  for (const item of items) total += valueOf(item);
+  return total;
+}
+
+/** `1,234.50` */
+export function formatAmount(amount: Centavos): string {
+  const digits = String(Math.abs(amount)).padStart(3, '0');
+  return `${amount < 0 ? '-' : ''}${digits.slice(0, -2).replace(/\B(?=(\d{3})+$)/g, ',')}.${digits.slice(-2)}`;
+}
+
+/** `₱1,234.50` */
+export const formatPeso = (amount: Centavos) => `${amount < 0 ? '−' : ''}₱${formatAmount(Math.abs(amount))}`;
+
+/** Reads `1234.5`, `₱1,234.50` or `PHP 1,234`. Anything else, such as a third decimal, is undefined. */
+export function parsePeso(text: string): Centavos | undefined {
+  const match = /^([-−])?\s*(?:₱|php|p)?\s*(\d{1,3}(?:,\d{3})+|\d{1,12})(?:\.(\d{0,2}))?$/i.exec(text.trim());
+  if (!match) return undefined;
+  const [, minus, whole = '', cents = ''] = match;
+  const amount = Number(whole.replaceAll(',', '')) * 100 + Number(cents.padEnd(2, '0'));
+  return minus ? 0 - amount : amount;
+}
