@@ -1,0 +1,63 @@
+import { nearestDay, windowHolds } from '@/shared/shift-day';
+import { CLOSES_AFTER_END_MIN, requestMinutes } from './plan';
+import type { AcceptedPunch, DayPlan } from './types';
+
+const DUPLICATE_WITHIN_MIN = 2;
+
+function collapseDuplicates(punches: AcceptedPunch[]): AcceptedPunch[] {
+  const lastKept = { in: -Infinity, out: -Infinity };
+  return punches.filter(({ type, at }) => {
+    if (at - lastKept[type] <= DUPLICATE_WITHIN_MIN) return false;
+    lastKept[type] = at;
+    return true;
+  });
+}
+
+/** The punches that a day has without anyone clocking: approved missed punches, official business, and exemption. */
+function addedPunches(plan: DayPlan, punchExempt: boolean): AcceptedPunch[] {
+  const added: AcceptedPunch[] = [];
+  const add = (id: string, { from, to }: ReturnType<typeof requestMinutes>) => {
+    if (from !== undefined) added.push({ id, type: 'in', at: from });
+    if (to !== undefined) added.push({ id, type: 'out', at: to });
+  };
+  const wholeShift = { from: plan.start, to: plan.end };
+  if (punchExempt && plan.workday && plan.leaves.every((leave) => leave.half)) add('exempt', wholeShift);
+  for (const request of plan.requests) {
+    if (request.type !== 'missed_punch' && request.type !== 'ob') continue;
+    const timed = request.timeFrom !== null || request.timeTo !== null;
+    if (timed && (plan.workday || request.dateFrom === request.dateTo))
+      add(request.id, requestMinutes(request, plan.opens));
+    else if (!timed && plan.workday) add(request.id, wholeShift);
+  }
+  return added;
+}
+
+/** Deals punches, which must be in time order, to their shift days. Those that fit no window are `strays`. */
+export function pairPunches(plans: DayPlan[], punches: AcceptedPunch[], punchExempt: boolean) {
+  const days = plans.map((plan) => ({
+    plan,
+    opens: plan.opens,
+    start: plan.start,
+    end: plan.end,
+    closes: plan.closes,
+    punches: addedPunches(plan, punchExempt),
+  }));
+  const strays: AcceptedPunch[] = [];
+  const hasInBy = (day: (typeof days)[number], minute: number) =>
+    day.punches.some(({ type, at }) => type === 'in' && at <= minute);
+
+  for (const punch of collapseDuplicates(punches)) {
+    const day =
+      punch.type === 'in'
+        ? nearestDay(days, punch.at, 'start')
+        : (days.findLast((each) => windowHolds(each, punch.at) && hasInBy(each, punch.at)) ??
+          nearestDay(days, punch.at, 'end'));
+    if (day?.plan.restDay && punch.type === 'in' && !hasInBy(day, punch.at)) {
+      // A rest day's shift moves to its first in, and so the window has to reach the moved end.
+      day.closes = Math.max(day.closes, punch.at + day.end - day.start + CLOSES_AFTER_END_MIN);
+    }
+    (day?.punches ?? strays).push(punch);
+  }
+  for (const day of days) day.punches.sort((a, b) => a.at - b.at);
+  return { days, strays };
+}

@@ -1,0 +1,43 @@
+import type { Minute } from '@/shared/company-time';
+import { sumOf } from '@/shared/money';
+
+/** From its first minute up to, and not including, its second. Lists of them are in order and never overlap. */
+export type Span = readonly [from: Minute, to: Minute];
+
+export const span = (from: Minute, to: Minute): Span[] => (to > from ? [[from, to]] : []);
+
+export const lengthOf = (spans: Span[]) => sumOf(spans, (each) => each[1] - each[0]);
+
+export function intersect(spans: Span[], others: Span[]): Span[] {
+  const shared: Span[] = [];
+  for (const a of spans) {
+    for (const b of others) {
+      if (a[0] < b[1] && b[0] < a[1]) shared.push([Math.max(a[0], b[0]), Math.min(a[1], b[1])]);
+    }
+  }
+  return shared;
+}
+
+export const subtract = (spans: Span[], holes: Span[]): Span[] =>
+  holes.reduce(
+    (rest, hole) =>
+      intersect(rest, [
+        [-Infinity, hole[0]],
+        [hole[1], Infinity],
+      ]),
+    spans,
+  );
+
+export const unite = (spans: Span[], others: Span[]): Span[] =>
+  others.length ? [...spans, ...subtract(others, spans)].sort((a, b) => a[0] - b[0]) : spans;
+
+/** The first `minutes` of the spans. */
+export function leading(spans: Span[], minutes: number): Span[] {
+  const taken: Span[] = [];
+  let left = minutes;
+  for (const [from, to] of spans) {
+    if (left > 0) taken.push([from, Math.min(to, from + left)]);
+    left -= to - from;
+  }
+  return taken;
+}
