@@ -1,0 +1,414 @@
+CREATE TABLE `devices` (
+	`id` char(36) character set ascii collate ascii_bin NOT NULL,
+	`employee_id` char(36) character set ascii collate ascii_bin NOT NULL,
+	`device_id` varchar(190) character set utf8mb4 collate utf8mb4_bin NOT NULL,
+	`model` varchar(100) NOT NULL,
+	`browser` boolean NOT NULL DEFAULT false,
+	`status` varchar(40) NOT NULL,
+	`registered_at` datetime(3) NOT NULL,
+	`release_asked_at` datetime(3),
+	`removed_by_owner_at` datetime(3),
+	CONSTRAINT `devices_id` PRIMARY KEY(`id`),
+	CONSTRAINT `devices_of_employee` UNIQUE(`employee_id`,`device_id`)
+);
+--> statement-breakpoint
+CREATE TABLE `one_time_codes` (
+	`id` char(36) character set ascii collate ascii_bin NOT NULL,
+	`employee_id` char(36) character set ascii collate ascii_bin NOT NULL,
+	`purpose` varchar(40) NOT NULL,
+	`code_hash` varchar(190) character set utf8mb4 collate utf8mb4_bin NOT NULL,
+	`new_email` varchar(190) character set utf8mb4 collate utf8mb4_bin,
+	`wrong_tries` int NOT NULL DEFAULT 0,
+	`expires_at` datetime(3) NOT NULL,
+	CONSTRAINT `one_time_codes_id` PRIMARY KEY(`id`)
+);
+--> statement-breakpoint
+CREATE TABLE `sessions` (
+	`token_hash` varchar(190) character set utf8mb4 collate utf8mb4_bin NOT NULL,
+	`employee_id` char(36) character set ascii collate ascii_bin NOT NULL,
+	`scope` varchar(40) NOT NULL,
+	`registration_id` char(36) character set ascii collate ascii_bin,
+	`expires_at` datetime(3) NOT NULL,
+	CONSTRAINT `sessions_token_hash` PRIMARY KEY(`token_hash`)
+);
+--> statement-breakpoint
+CREATE TABLE `announcements` (
+	`id` char(36) character set ascii collate ascii_bin NOT NULL,
+	`version` int NOT NULL DEFAULT 1,
+	`archived` boolean NOT NULL DEFAULT false,
+	`title` varchar(150) NOT NULL,
+	`body` text NOT NULL,
+	`published_at` datetime(3) NOT NULL,
+	CONSTRAINT `announcements_id` PRIMARY KEY(`id`)
+);
+--> statement-breakpoint
+CREATE TABLE `audit_entries` (
+	`id` char(36) character set ascii collate ascii_bin NOT NULL,
+	`at` datetime(3) NOT NULL,
+	`actor_id` char(36) character set ascii collate ascii_bin,
+	`action` varchar(200) NOT NULL,
+	`subject` varchar(200),
+	`employee_id` char(36) character set ascii collate ascii_bin,
+	`change` mediumblob,
+	CONSTRAINT `audit_entries_id` PRIMARY KEY(`id`)
+);
+--> statement-breakpoint
+CREATE TABLE `employee_offices` (
+	`employee_id` char(36) character set ascii collate ascii_bin NOT NULL,
+	`office_id` char(36) character set ascii collate ascii_bin NOT NULL,
+	`position` int NOT NULL,
+	CONSTRAINT `employee_offices_employee_id_office_id_pk` PRIMARY KEY(`employee_id`,`office_id`)
+);
+--> statement-breakpoint
+CREATE TABLE `employee_rates` (
+	`employee_id` char(36) character set ascii collate ascii_bin NOT NULL,
+	`from` date NOT NULL,
+	`kind` varchar(40) NOT NULL,
+	`amount` bigint NOT NULL,
+	CONSTRAINT `employee_rates_employee_id_from_pk` PRIMARY KEY(`employee_id`,`from`)
+);
+--> statement-breakpoint
+CREATE TABLE `employee_schedules` (
+	`employee_id` char(36) character set ascii collate ascii_bin NOT NULL,
+	`from` date NOT NULL,
+	`shift_id` char(36) character set ascii collate ascii_bin NOT NULL,
+	`rest_days` mediumtext NOT NULL,
+	CONSTRAINT `employee_schedules_employee_id_from_pk` PRIMARY KEY(`employee_id`,`from`)
+);
+--> statement-breakpoint
+CREATE TABLE `employees` (
+	`id` char(36) character set ascii collate ascii_bin NOT NULL,
+	`version` int NOT NULL DEFAULT 1,
+	`archived` boolean NOT NULL DEFAULT false,
+	`employee_no` varchar(30) NOT NULL,
+	`first_name` varchar(60) NOT NULL,
+	`middle_name` varchar(60),
+	`last_name` varchar(60) NOT NULL,
+	`suffix` varchar(10),
+	`email` varchar(190) character set utf8mb4 collate utf8mb4_bin,
+	`phone` varchar(30),
+	`birth_date` date,
+	`address` varchar(250),
+	`nationality` varchar(40) NOT NULL DEFAULT 'Filipino',
+	`department` varchar(60),
+	`position` varchar(60),
+	`employment_status` varchar(40) NOT NULL DEFAULT 'regular',
+	`charting_type` varchar(40),
+	`hired_on` date NOT NULL,
+	`separated_on` date,
+	`leaving_reason` varchar(40),
+	`pay_group_id` char(36) character set ascii collate ascii_bin,
+	`days_per_year` int,
+	`minimum_wage_earner` boolean NOT NULL DEFAULT false,
+	`overtime_exempt` boolean NOT NULL DEFAULT false,
+	`punch_exempt` boolean NOT NULL DEFAULT false,
+	`tax_status` varchar(20),
+	`sss` mediumblob,
+	`tin` mediumblob,
+	`philhealth` mediumblob,
+	`hdmf` mediumblob,
+	`pay_method` varchar(40) NOT NULL DEFAULT 'cash',
+	`bank_account` mediumblob,
+	`role` varchar(40) NOT NULL DEFAULT 'employee',
+	`is_approver` boolean NOT NULL DEFAULT false,
+	`device_limit` int NOT NULL DEFAULT 1,
+	`face_enrolled` boolean NOT NULL DEFAULT false,
+	CONSTRAINT `employees_id` PRIMARY KEY(`id`),
+	CONSTRAINT `employees_number` UNIQUE(`employee_no`),
+	CONSTRAINT `employees_email` UNIQUE(`email`)
+);
+--> statement-breakpoint
+CREATE TABLE `fact_changes` (
+	`employee_id` char(36) character set ascii collate ascii_bin NOT NULL,
+	`since` datetime(3) NOT NULL,
+	`revision` int NOT NULL,
+	CONSTRAINT `fact_changes_employee_id` PRIMARY KEY(`employee_id`)
+);
+--> statement-breakpoint
+CREATE TABLE `holidays` (
+	`id` char(36) character set ascii collate ascii_bin NOT NULL,
+	`version` int NOT NULL DEFAULT 1,
+	`archived` boolean NOT NULL DEFAULT false,
+	`date` date NOT NULL,
+	`name` varchar(100) NOT NULL,
+	`type` varchar(40) NOT NULL,
+	`office_ids` mediumtext NOT NULL,
+	CONSTRAINT `holidays_id` PRIMARY KEY(`id`),
+	CONSTRAINT `holidays_name` UNIQUE(`date`,`name`)
+);
+--> statement-breakpoint
+CREATE TABLE `jobs` (
+	`id` char(36) character set ascii collate ascii_bin NOT NULL,
+	`kind` varchar(40) NOT NULL,
+	`status` varchar(40) NOT NULL,
+	`due_at` datetime(3) NOT NULL,
+	`attempts` int NOT NULL DEFAULT 0,
+	`done` int NOT NULL DEFAULT 0,
+	`total` int NOT NULL DEFAULT 0,
+	`input` mediumblob,
+	`result` mediumblob,
+	`error` mediumblob,
+	CONSTRAINT `jobs_id` PRIMARY KEY(`id`)
+);
+--> statement-breakpoint
+CREATE TABLE `leave_types` (
+	`id` char(36) character set ascii collate ascii_bin NOT NULL,
+	`version` int NOT NULL DEFAULT 1,
+	`archived` boolean NOT NULL DEFAULT false,
+	`name` varchar(60) NOT NULL,
+	`paid` boolean NOT NULL,
+	CONSTRAINT `leave_types_id` PRIMARY KEY(`id`),
+	CONSTRAINT `leave_types_name` UNIQUE(`name`)
+);
+--> statement-breakpoint
+CREATE TABLE `media` (
+	`id` char(36) character set ascii collate ascii_bin NOT NULL,
+	`owner_id` char(36) character set ascii collate ascii_bin NOT NULL,
+	`purpose` varchar(40) NOT NULL,
+	`stored_at` datetime(3) NOT NULL,
+	`jpeg` mediumblob NOT NULL,
+	CONSTRAINT `media_id` PRIMARY KEY(`id`)
+);
+--> statement-breakpoint
+CREATE TABLE `messages` (
+	`id` bigint AUTO_INCREMENT NOT NULL,
+	`employee_id` char(36) character set ascii collate ascii_bin NOT NULL,
+	`kind` varchar(40) NOT NULL,
+	`subject_id` char(36) character set ascii collate ascii_bin,
+	`title` varchar(200) NOT NULL,
+	`body` varchar(1000) NOT NULL,
+	`sent_at` datetime(3) NOT NULL,
+	`read_at` datetime(3),
+	CONSTRAINT `messages_id` PRIMARY KEY(`id`)
+);
+--> statement-breakpoint
+CREATE TABLE `offices` (
+	`id` char(36) character set ascii collate ascii_bin NOT NULL,
+	`version` int NOT NULL DEFAULT 1,
+	`archived` boolean NOT NULL DEFAULT false,
+	`name` varchar(100) NOT NULL,
+	`lat` double NOT NULL,
+	`lng` double NOT NULL,
+	`radius_m` int NOT NULL,
+	`wage_region` varchar(40) NOT NULL,
+	`allows_browser` boolean NOT NULL,
+	CONSTRAINT `offices_id` PRIMARY KEY(`id`),
+	CONSTRAINT `offices_name` UNIQUE(`name`)
+);
+--> statement-breakpoint
+CREATE TABLE `pay_groups` (
+	`id` char(36) character set ascii collate ascii_bin NOT NULL,
+	`version` int NOT NULL DEFAULT 1,
+	`archived` boolean NOT NULL DEFAULT false,
+	`name` varchar(100) NOT NULL,
+	`frequency` varchar(40) NOT NULL,
+	`first_period_start` date NOT NULL,
+	`cutoff_rules` mediumtext NOT NULL,
+	CONSTRAINT `pay_groups_id` PRIMARY KEY(`id`),
+	CONSTRAINT `pay_groups_name` UNIQUE(`name`)
+);
+--> statement-breakpoint
+CREATE TABLE `pay_periods` (
+	`id` char(36) character set ascii collate ascii_bin NOT NULL,
+	`pay_group_id` char(36) character set ascii collate ascii_bin NOT NULL,
+	`start` date NOT NULL,
+	`end` date NOT NULL,
+	`pay_date` date NOT NULL,
+	`status` varchar(40) NOT NULL DEFAULT 'open',
+	`computed_at` datetime(3),
+	`posted_at` datetime(3),
+	CONSTRAINT `pay_periods_id` PRIMARY KEY(`id`),
+	CONSTRAINT `pay_periods_start` UNIQUE(`pay_group_id`,`start`)
+);
+--> statement-breakpoint
+CREATE TABLE `deductions` (
+	`id` char(36) character set ascii collate ascii_bin NOT NULL,
+	`version` int NOT NULL DEFAULT 1,
+	`archived` boolean NOT NULL DEFAULT false,
+	`employee_id` char(36) character set ascii collate ascii_bin NOT NULL,
+	`name` varchar(60) NOT NULL,
+	`principal` bigint NOT NULL,
+	`per_period` bigint NOT NULL,
+	`start_date` date NOT NULL,
+	`end_date` date NOT NULL,
+	`balance` bigint NOT NULL,
+	`status` varchar(40) NOT NULL,
+	CONSTRAINT `deductions_id` PRIMARY KEY(`id`)
+);
+--> statement-breakpoint
+CREATE TABLE `earnings` (
+	`id` char(36) character set ascii collate ascii_bin NOT NULL,
+	`version` int NOT NULL DEFAULT 1,
+	`archived` boolean NOT NULL DEFAULT false,
+	`employee_id` char(36) character set ascii collate ascii_bin NOT NULL,
+	`kind` varchar(40) NOT NULL,
+	`name` varchar(60) NOT NULL,
+	`amount` bigint NOT NULL,
+	`recurring` boolean NOT NULL,
+	`start_date` date NOT NULL,
+	`end_date` date,
+	CONSTRAINT `earnings_id` PRIMARY KEY(`id`)
+);
+--> statement-breakpoint
+CREATE TABLE `loan_payments` (
+	`id` char(36) character set ascii collate ascii_bin NOT NULL,
+	`deduction_id` char(36) character set ascii collate ascii_bin NOT NULL,
+	`payslip_id` char(36) character set ascii collate ascii_bin,
+	`paid_on` date NOT NULL,
+	`amount` bigint NOT NULL,
+	CONSTRAINT `loan_payments_id` PRIMARY KEY(`id`)
+);
+--> statement-breakpoint
+CREATE TABLE `payslip_details` (
+	`payslip_id` char(36) character set ascii collate ascii_bin NOT NULL,
+	`lines` mediumtext NOT NULL,
+	`employer` mediumtext NOT NULL,
+	`carry` mediumtext NOT NULL,
+	`days` mediumtext NOT NULL,
+	CONSTRAINT `payslip_details_payslip_id` PRIMARY KEY(`payslip_id`)
+);
+--> statement-breakpoint
+CREATE TABLE `payslips` (
+	`id` char(36) character set ascii collate ascii_bin NOT NULL,
+	`pay_period_id` char(36) character set ascii collate ascii_bin NOT NULL,
+	`employee_id` char(36) character set ascii collate ascii_bin NOT NULL,
+	`period_end` date NOT NULL,
+	`gross` bigint NOT NULL,
+	`contributions` bigint NOT NULL,
+	`taxable` bigint NOT NULL,
+	`tax` bigint NOT NULL,
+	`deductions_total` bigint NOT NULL,
+	`net` bigint NOT NULL,
+	`digest` varchar(190) character set utf8mb4 collate utf8mb4_bin NOT NULL,
+	CONSTRAINT `payslips_id` PRIMARY KEY(`id`),
+	CONSTRAINT `payslips_once` UNIQUE(`pay_period_id`,`employee_id`)
+);
+--> statement-breakpoint
+CREATE TABLE `punches` (
+	`id` char(36) character set ascii collate ascii_bin NOT NULL,
+	`employee_id` char(36) character set ascii collate ascii_bin NOT NULL,
+	`type` varchar(40) NOT NULL,
+	`at` datetime(3) NOT NULL,
+	`status` varchar(40) NOT NULL,
+	`reject_reason` varchar(40),
+	`source` varchar(40) NOT NULL,
+	`received_at` datetime(3) NOT NULL,
+	`captured_at` datetime(3),
+	`device_id` varchar(190) character set utf8mb4 collate utf8mb4_bin,
+	`lat` double,
+	`lng` double,
+	`accuracy_m` double,
+	`office_id` char(36) character set ascii collate ascii_bin,
+	`distance_m` double,
+	`selfie_id` char(36) character set ascii collate ascii_bin,
+	`face_score` double,
+	`note` varchar(500),
+	CONSTRAINT `punches_id` PRIMARY KEY(`id`)
+);
+--> statement-breakpoint
+CREATE TABLE `reference_photos` (
+	`id` char(36) character set ascii collate ascii_bin NOT NULL,
+	`employee_id` char(36) character set ascii collate ascii_bin NOT NULL,
+	`media_id` char(36) character set ascii collate ascii_bin NOT NULL,
+	`model` varchar(60) NOT NULL,
+	`embedding` mediumblob NOT NULL,
+	`consented_at` datetime(3) NOT NULL,
+	CONSTRAINT `reference_photos_id` PRIMARY KEY(`id`)
+);
+--> statement-breakpoint
+CREATE TABLE `approval_chains` (
+	`id` char(36) character set ascii collate ascii_bin NOT NULL,
+	`version` int NOT NULL DEFAULT 1,
+	`archived` boolean NOT NULL DEFAULT false,
+	`employee_id` char(36) character set ascii collate ascii_bin,
+	`request_type` varchar(40) NOT NULL,
+	`slot` varchar(190) character set utf8mb4 collate utf8mb4_bin NOT NULL,
+	`tier1_approver_id` char(36) character set ascii collate ascii_bin NOT NULL,
+	`tier2_approver_id` char(36) character set ascii collate ascii_bin,
+	CONSTRAINT `approval_chains_id` PRIMARY KEY(`id`),
+	CONSTRAINT `approval_chains_slot` UNIQUE(`slot`)
+);
+--> statement-breakpoint
+CREATE TABLE `requests` (
+	`id` char(36) character set ascii collate ascii_bin NOT NULL,
+	`employee_id` char(36) character set ascii collate ascii_bin NOT NULL,
+	`type` varchar(40) NOT NULL,
+	`date_from` date NOT NULL,
+	`date_to` date NOT NULL,
+	`time_from` char(5),
+	`time_to` char(5),
+	`leave_type_id` char(36) character set ascii collate ascii_bin,
+	`half` varchar(40),
+	`reason` varchar(500) NOT NULL,
+	`attachment_id` char(36) character set ascii collate ascii_bin,
+	`status` varchar(40) NOT NULL,
+	`t1_approver_id` char(36) character set ascii collate ascii_bin,
+	`t2_approver_id` char(36) character set ascii collate ascii_bin,
+	`t1_remark` varchar(500),
+	`t2_remark` varchar(500),
+	`t1_decided_at` datetime(3),
+	`t2_decided_at` datetime(3),
+	`filed_at` datetime(3) NOT NULL,
+	`updated_at` datetime(3) NOT NULL,
+	CONSTRAINT `requests_id` PRIMARY KEY(`id`)
+);
+--> statement-breakpoint
+CREATE TABLE `roster_entries` (
+	`employee_id` char(36) character set ascii collate ascii_bin NOT NULL,
+	`date` date NOT NULL,
+	`shift_id` char(36) character set ascii collate ascii_bin,
+	`rest_day` boolean NOT NULL DEFAULT false,
+	CONSTRAINT `roster_entries_employee_id_date_pk` PRIMARY KEY(`employee_id`,`date`)
+);
+--> statement-breakpoint
+CREATE TABLE `shifts` (
+	`id` char(36) character set ascii collate ascii_bin NOT NULL,
+	`version` int NOT NULL DEFAULT 1,
+	`archived` boolean NOT NULL DEFAULT false,
+	`name` varchar(100) NOT NULL,
+	`terms` mediumtext NOT NULL,
+	CONSTRAINT `shifts_id` PRIMARY KEY(`id`),
+	CONSTRAINT `shifts_name` UNIQUE(`name`)
+);
+--> statement-breakpoint
+ALTER TABLE `devices` ADD CONSTRAINT `devices_employee_id_employees_id_fk` FOREIGN KEY (`employee_id`) REFERENCES `employees`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `one_time_codes` ADD CONSTRAINT `one_time_codes_employee_id_employees_id_fk` FOREIGN KEY (`employee_id`) REFERENCES `employees`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `sessions` ADD CONSTRAINT `sessions_employee_id_employees_id_fk` FOREIGN KEY (`employee_id`) REFERENCES `employees`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `sessions` ADD CONSTRAINT `sessions_registration_id_devices_id_fk` FOREIGN KEY (`registration_id`) REFERENCES `devices`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `employee_offices` ADD CONSTRAINT `employee_offices_employee_id_employees_id_fk` FOREIGN KEY (`employee_id`) REFERENCES `employees`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `employee_offices` ADD CONSTRAINT `employee_offices_office_id_offices_id_fk` FOREIGN KEY (`office_id`) REFERENCES `offices`(`id`) ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `employee_rates` ADD CONSTRAINT `employee_rates_employee_id_employees_id_fk` FOREIGN KEY (`employee_id`) REFERENCES `employees`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `employee_schedules` ADD CONSTRAINT `employee_schedules_employee_id_employees_id_fk` FOREIGN KEY (`employee_id`) REFERENCES `employees`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `employee_schedules` ADD CONSTRAINT `employee_schedules_shift_id_shifts_id_fk` FOREIGN KEY (`shift_id`) REFERENCES `shifts`(`id`) ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `employees` ADD CONSTRAINT `employees_pay_group_id_pay_groups_id_fk` FOREIGN KEY (`pay_group_id`) REFERENCES `pay_groups`(`id`) ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `media` ADD CONSTRAINT `media_owner_id_employees_id_fk` FOREIGN KEY (`owner_id`) REFERENCES `employees`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `pay_periods` ADD CONSTRAINT `pay_periods_pay_group_id_pay_groups_id_fk` FOREIGN KEY (`pay_group_id`) REFERENCES `pay_groups`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `deductions` ADD CONSTRAINT `deductions_employee_id_employees_id_fk` FOREIGN KEY (`employee_id`) REFERENCES `employees`(`id`) ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `earnings` ADD CONSTRAINT `earnings_employee_id_employees_id_fk` FOREIGN KEY (`employee_id`) REFERENCES `employees`(`id`) ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `loan_payments` ADD CONSTRAINT `loan_payments_deduction_id_deductions_id_fk` FOREIGN KEY (`deduction_id`) REFERENCES `deductions`(`id`) ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `payslip_details` ADD CONSTRAINT `payslip_details_payslip_id_payslips_id_fk` FOREIGN KEY (`payslip_id`) REFERENCES `payslips`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `payslips` ADD CONSTRAINT `payslips_pay_period_id_pay_periods_id_fk` FOREIGN KEY (`pay_period_id`) REFERENCES `pay_periods`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `punches` ADD CONSTRAINT `punches_employee_id_employees_id_fk` FOREIGN KEY (`employee_id`) REFERENCES `employees`(`id`) ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `punches` ADD CONSTRAINT `punches_office_id_offices_id_fk` FOREIGN KEY (`office_id`) REFERENCES `offices`(`id`) ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `reference_photos` ADD CONSTRAINT `reference_photos_employee_id_employees_id_fk` FOREIGN KEY (`employee_id`) REFERENCES `employees`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `reference_photos` ADD CONSTRAINT `reference_photos_media_id_media_id_fk` FOREIGN KEY (`media_id`) REFERENCES `media`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `approval_chains` ADD CONSTRAINT `approval_chains_employee_id_employees_id_fk` FOREIGN KEY (`employee_id`) REFERENCES `employees`(`id`) ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `approval_chains` ADD CONSTRAINT `approval_chains_tier1_approver_id_employees_id_fk` FOREIGN KEY (`tier1_approver_id`) REFERENCES `employees`(`id`) ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `approval_chains` ADD CONSTRAINT `approval_chains_tier2_approver_id_employees_id_fk` FOREIGN KEY (`tier2_approver_id`) REFERENCES `employees`(`id`) ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `requests` ADD CONSTRAINT `requests_employee_id_employees_id_fk` FOREIGN KEY (`employee_id`) REFERENCES `employees`(`id`) ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `requests` ADD CONSTRAINT `requests_leave_type_id_leave_types_id_fk` FOREIGN KEY (`leave_type_id`) REFERENCES `leave_types`(`id`) ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `requests` ADD CONSTRAINT `requests_t1_approver_id_employees_id_fk` FOREIGN KEY (`t1_approver_id`) REFERENCES `employees`(`id`) ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `requests` ADD CONSTRAINT `requests_t2_approver_id_employees_id_fk` FOREIGN KEY (`t2_approver_id`) REFERENCES `employees`(`id`) ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `roster_entries` ADD CONSTRAINT `roster_entries_employee_id_employees_id_fk` FOREIGN KEY (`employee_id`) REFERENCES `employees`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `roster_entries` ADD CONSTRAINT `roster_entries_shift_id_shifts_id_fk` FOREIGN KEY (`shift_id`) REFERENCES `shifts`(`id`) ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX `audit_by_employee` ON `audit_entries` (`employee_id`);--> statement-breakpoint
+CREATE INDEX `employees_by_name` ON `employees` (`archived`,`last_name`,`first_name`);--> statement-breakpoint
+CREATE INDEX `employees_by_role` ON `employees` (`role`);--> statement-breakpoint
+CREATE INDEX `jobs_due` ON `jobs` (`status`,`due_at`);--> statement-breakpoint
+CREATE INDEX `media_by_age` ON `media` (`purpose`,`stored_at`);--> statement-breakpoint
+CREATE INDEX `messages_by_employee` ON `messages` (`employee_id`,`id`);--> statement-breakpoint
+CREATE INDEX `payslips_by_employee` ON `payslips` (`employee_id`,`period_end`);--> statement-breakpoint
+CREATE INDEX `punches_by_employee` ON `punches` (`employee_id`,`at`,`status`,`type`);--> statement-breakpoint
+CREATE INDEX `punches_by_status` ON `punches` (`status`,`at`);--> statement-breakpoint
+CREATE INDEX `requests_by_employee` ON `requests` (`employee_id`,`date_to`);--> statement-breakpoint
+CREATE INDEX `requests_by_status` ON `requests` (`status`);

@@ -1,0 +1,15 @@
+import { buildSync } from 'esbuild';
+
+buildSync({
+  entryPoints: {
+    index: 'server/index.ts',
+    'create-server': 'server/create-server.ts',
+    'face-worker': 'server/services/faces/worker.ts',
+  },
+  outdir: 'dist/server',
+  bundle: true,
+  platform: 'node',
+  target: 'node20',
+  packages: 'external',
+  sourcemap: true,
+});

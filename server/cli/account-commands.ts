@@ -1,0 +1,24 @@
+import { z } from 'zod';
+import { appointAdministrator, issueCodeFromCommandLine } from '@/server/features/accounts/operator';
+import { CODE_LIFETIME_MIN } from '@/shared/api/auth';
+import { parseOrRefuse } from '@/shared/contract/api-error';
+import { email, text } from '@/shared/contract/fields';
+import { type Command, withDatabase } from './command';
+
+const person = z.object({ email, firstName: text(60).default('HR'), lastName: text(60).default('Administrator') });
+
+export const createAdmin: Command = {
+  usage: 'EMAIL [FIRST_NAME LAST_NAME]',
+  summary: 'Makes an administrator, or makes one of the employee with this address.',
+  async run([address, firstName, lastName]) {
+    const admin = parseOrRefuse(person, { email: address, firstName, lastName });
+    await withDatabase((context) => appointAdministrator(context, admin));
+    return `${admin.email} is an administrator, and can sign in now.`;
+  },
+};
+
+export const signInCode: Command = {
+  usage: 'EMAIL',
+  summary: `Prints a sign-in code that lasts ${CODE_LIFETIME_MIN} minutes, for when mail is down.`,
+  run: ([address = '']) => withDatabase((context) => issueCodeFromCommandLine(context, address)),
+};

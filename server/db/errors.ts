@@ -1,0 +1,31 @@
+import { DrizzleQueryError } from 'drizzle-orm';
+
+interface DriverError {
+  code?: string;
+  errno?: number;
+  fatal?: boolean;
+  sqlMessage?: string;
+}
+
+const DUPLICATE_KEY = 1062;
+const LOCK_CONFLICTS = [1205, 1213];
+const STILL_REFERENCED = 1451;
+const MISSING_REFERENCE = 1452;
+const SHUTTING_DOWN = 1053;
+
+export function driverErrorOf(error: unknown): DriverError | undefined {
+  if (error instanceof DrizzleQueryError) return { code: 'QUERY_FAILED', ...error.cause };
+  return error instanceof Error && ('sqlState' in error || 'fatal' in error) ? (error as DriverError) : undefined;
+}
+
+const errnoOf = (error: unknown) => driverErrorOf(error)?.errno ?? 0;
+
+export const isLockConflict = (error: unknown) => LOCK_CONFLICTS.includes(errnoOf(error));
+export const isStillReferenced = (error: unknown) => errnoOf(error) === STILL_REFERENCED;
+export const isMissingReference = (error: unknown) => errnoOf(error) === MISSING_REFERENCE;
+export const isDatabaseDown = (error: unknown) =>
+  driverErrorOf(error)?.fatal === true || errnoOf(error) === SHUTTING_DOWN;
+
+/** The name of the unique key that a write broke, if that is why it failed. */
+export const brokenUniqueKey = (error: unknown) =>
+  errnoOf(error) === DUPLICATE_KEY ? /(\w+)'$/.exec(driverErrorOf(error)?.sqlMessage ?? '')?.[1] : undefined;

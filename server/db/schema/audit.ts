@@ -1,0 +1,17 @@
+import { index, mysqlTable } from 'drizzle-orm/mysql-core';
+import { instant, primaryId, sealedJson, uuid, words } from '@/server/db/columns';
+
+export const auditEntries = mysqlTable(
+  'audit_entries',
+  {
+    id: primaryId(),
+    at: instant().notNull(),
+    /** Null for a command run on the server. */
+    actorId: uuid(),
+    action: words(200).notNull(),
+    subject: words(200),
+    employeeId: uuid(),
+    change: sealedJson<{ before?: unknown; after?: unknown }>(),
+  },
+  (table) => [index('audit_by_employee').on(table.employeeId)],
+);

@@ -1,0 +1,23 @@
+import { index, int, mysqlTable } from 'drizzle-orm/mysql-core';
+import { code, instant, primaryId, sealedJson } from '@/server/db/columns';
+import type { JOB_STATUSES } from '@/shared/api/jobs';
+import type { ErrorBody } from '@/shared/contract/route';
+
+export const jobs = mysqlTable(
+  'jobs',
+  {
+    id: primaryId(),
+    kind: code().notNull(),
+    status: code<(typeof JOB_STATUSES)[number]>().notNull(),
+    /** When a queued job may start, or a running one's lease ends. */
+    dueAt: instant().notNull(),
+    attempts: int().notNull().default(0),
+    done: int().notNull().default(0),
+    total: int().notNull().default(0),
+    /** Erased when the job ends. */
+    input: sealedJson<unknown>(),
+    result: sealedJson<unknown>(),
+    error: sealedJson<ErrorBody>(),
+  },
+  (table) => [index('jobs_due').on(table.status, table.dueAt)],
+);

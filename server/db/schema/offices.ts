@@ -1,0 +1,13 @@
+import { boolean, double, int, mysqlTable } from 'drizzle-orm/mysql-core';
+import { code, recordColumns, words } from '@/server/db/columns';
+import type { WageRegion } from '@/shared/api/offices';
+
+export const offices = mysqlTable('offices', {
+  ...recordColumns(),
+  name: words(100).notNull().unique('offices_name'),
+  lat: double().notNull(),
+  lng: double().notNull(),
+  radiusM: int().notNull(),
+  wageRegion: code<WageRegion>().notNull(),
+  allowsBrowser: boolean().notNull(),
+});

@@ -1,0 +1,37 @@
+import { double, index, mysqlTable } from 'drizzle-orm/mysql-core';
+import { code, exactText, instant, primaryId, uuid, words } from '@/server/db/columns';
+import type { Punch, PunchType, RejectReason } from '@/shared/api/punches';
+import { employeeReference } from './employees';
+import { offices } from './offices';
+
+export const punches = mysqlTable(
+  'punches',
+  {
+    id: primaryId(),
+    employeeId: employeeReference().notNull(),
+    type: code<PunchType>().notNull(),
+    /** The time that counts: `capturedAt`, corrected for the phone's skew. */
+    at: instant().notNull(),
+    status: code<Punch['status']>().notNull(),
+    rejectReason: code<RejectReason>(),
+    source: code<Punch['source']>().notNull(),
+    receivedAt: instant().notNull(),
+    capturedAt: instant(),
+    deviceId: exactText(),
+    lat: double(),
+    lng: double(),
+    accuracyM: double(),
+    officeId: uuid().references(() => offices.id),
+    distanceM: double(),
+    selfieId: uuid(),
+    faceScore: double(),
+    /** HR's reason for entering, voiding or accepting it. */
+    note: words(500),
+  },
+  (table) => [
+    // Covers all that a cutoff reads.
+    index('punches_by_employee').on(table.employeeId, table.at, table.status, table.type),
+    index('punches_by_status').on(table.status, table.at),
+  ],
+);
+export type StoredPunch = typeof punches.$inferSelect;

@@ -1,0 +1,57 @@
+import { index, mysqlTable } from 'drizzle-orm/mysql-core';
+import {
+  calendarDate,
+  clockTime,
+  code,
+  exactText,
+  instant,
+  primaryId,
+  recordColumns,
+  uuid,
+  words,
+} from '@/server/db/columns';
+import type { Half, REQUEST_STATUSES, RequestType } from '@/shared/api/requests';
+import { employeeReference } from './employees';
+import { leaveTypes } from './leave';
+
+export const approvalChains = mysqlTable('approval_chains', {
+  ...recordColumns(),
+  employeeId: employeeReference(),
+  requestType: code<RequestType>().notNull(),
+  /** The two above in one value, since a unique key would let a null employee repeat. */
+  slot: exactText().notNull().unique('approval_chains_slot'),
+  tier1ApproverId: employeeReference().notNull(),
+  tier2ApproverId: employeeReference(),
+});
+
+export const requests = mysqlTable(
+  'requests',
+  {
+    id: primaryId(),
+    employeeId: employeeReference().notNull(),
+    type: code<RequestType>().notNull(),
+    dateFrom: calendarDate().notNull(),
+    dateTo: calendarDate().notNull(),
+    timeFrom: clockTime(),
+    timeTo: clockTime(),
+    leaveTypeId: uuid().references(() => leaveTypes.id),
+    half: code<Half>(),
+    reason: words(500).notNull(),
+    attachmentId: uuid(),
+    status: code<keyof typeof REQUEST_STATUSES>().notNull(),
+    /** Null where the administrators decide. */
+    t1ApproverId: employeeReference(),
+    t2ApproverId: employeeReference(),
+    t1Remark: words(500),
+    t2Remark: words(500),
+    t1DecidedAt: instant(),
+    t2DecidedAt: instant(),
+    filedAt: instant().notNull(),
+    updatedAt: instant().notNull(),
+  },
+  (table) => [
+    index('requests_by_employee').on(table.employeeId, table.dateTo),
+    index('requests_by_status').on(table.status),
+  ],
+);
+export type StoredRequest = typeof requests.$inferSelect;

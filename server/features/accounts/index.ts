@@ -1,0 +1,6 @@
+import type { Feature } from '@/server/http/handler';
+import { deviceHandlers } from './devices';
+import { forgetExpiredAccess } from './sessions';
+import { signInHandlers } from './sign-in';
+
+export const accounts: Feature = { handlers: [...signInHandlers, ...deviceHandlers], jobs: [forgetExpiredAccess] };

@@ -1,0 +1,53 @@
+import { eq, like, sql } from 'drizzle-orm';
+import { newId } from '@/server/db/columns';
+import { employees } from '@/server/db/schema/employees';
+import { about, findEmployee } from '@/server/features/employees/lookup';
+import { writeAuditEntry } from '@/server/services/audit';
+import { atomically, type Context, today } from '@/server/services/context';
+import { invalid } from '@/shared/contract/api-error';
+import { findByLogin, issueCode } from './codes';
+
+type OperatorContext = Pick<Context, 'db' | 'clock'>;
+
+async function freeAdminNumber({ db }: OperatorContext) {
+  const taken = await db
+    .select({ number: employees.employeeNo })
+    .from(employees)
+    .where(like(employees.employeeNo, 'ADMIN-%'));
+  return `ADMIN-${Math.max(0, ...taken.map(({ number }) => Number(number.split('-')[1]) || 0)) + 1}`;
+}
+
+export const appointAdministrator = (
+  outer: OperatorContext,
+  person: { email: string; firstName: string; lastName: string },
+) =>
+  atomically(outer, async (context) => {
+    const { db } = context;
+    const [existing] = await db.select({ id: employees.id }).from(employees).where(eq(employees.email, person.email));
+    const id = existing?.id ?? newId();
+    if (existing)
+      await db
+        .update(employees)
+        .set({ role: 'admin', archived: false, version: sql`${employees.version} + 1` })
+        .where(eq(employees.id, id));
+    else
+      await db
+        .insert(employees)
+        .values({ ...person, id, role: 'admin', employeeNo: await freeAdminNumber(context), hiredOn: today(context) });
+    const admin = await findEmployee(db, id);
+    await writeAuditEntry(context, {
+      ...about(admin),
+      actorId: null,
+      action: 'Appoint administrator on the server',
+      after: { role: 'admin' },
+    });
+    return admin;
+  });
+
+export const issueCodeFromCommandLine = (outer: OperatorContext, login: string) =>
+  atomically(outer, async (context) => {
+    const employee = await findByLogin(context.db, login.trim());
+    if (!employee) throw invalid({ email: 'Nobody who can sign in has this address.' });
+    await writeAuditEntry(context, { ...about(employee), actorId: null, action: 'Issue a sign-in code on the server' });
+    return issueCode(context, { employeeId: employee.id, purpose: 'sign_in' });
+  });

@@ -1,0 +1,55 @@
+import { and, eq, gte, inArray, isNull, or, type SQL } from 'drizzle-orm';
+import type { MySqlColumn } from 'drizzle-orm/mysql-core';
+import type { Db } from '@/server/db/connection';
+import { matching } from '@/server/db/paging';
+import { type Employee, employeeName, employees, employeeSearchColumns } from '@/server/db/schema/employees';
+import type { CalendarDate } from '@/shared/calendar';
+import { notFound } from '@/shared/contract/api-error';
+
+export const nameOf = ({ firstName, lastName, suffix }: Pick<Employee, 'firstName' | 'lastName' | 'suffix'>) =>
+  [firstName, lastName, suffix].filter(Boolean).join(' ');
+
+export const hasLeft = ({ separatedOn }: Pick<Employee, 'separatedOn'>, date: CalendarDate) =>
+  separatedOn !== null && separatedOn < date;
+
+/** Neither deactivated nor gone by that date. */
+export const isActiveOn = (date: CalendarDate) =>
+  and(eq(employees.archived, false), or(isNull(employees.separatedOn), gte(employees.separatedOn, date)));
+
+/** With `lock`, writes that must not race each other for this employee take turns. */
+export async function findEmployee(db: Db, id: string, { lock = false } = {}): Promise<Employee> {
+  const query = db.select().from(employees).where(eq(employees.id, id));
+  const [employee] = await (lock ? query.for('update') : query);
+  if (!employee) throw notFound('employee');
+  return employee;
+}
+
+export async function namesById(db: Db, ids: (string | null)[]): Promise<Map<string, string>> {
+  const rows = await db
+    .select({ id: employees.id, name: employeeName })
+    .from(employees)
+    .where(
+      inArray(
+        employees.id,
+        ids.filter((id) => id !== null),
+      ),
+    );
+  return new Map(rows.map(({ id, name }) => [id, name]));
+}
+
+export async function withEmployeeNames<Row extends { employeeId: string }>(db: Db, rows: Row[]) {
+  const names = await namesById(
+    db,
+    rows.map((row) => row.employeeId),
+  );
+  return rows.map((row) => ({ ...row, employeeName: names.get(row.employeeId) ?? '' }));
+}
+
+/** For lists of other things that are searched by their person's name or number. */
+export const ofEmployeeMatching = (db: Db, column: MySqlColumn, search: string | undefined): SQL | undefined =>
+  search
+    ? inArray(column, db.select({ id: employees.id }).from(employees).where(matching(search, employeeSearchColumns)))
+    : undefined;
+
+/** For `audit`: says whose data an admin write touched. */
+export const about = (employee: Employee) => ({ subject: nameOf(employee), employeeId: employee.id });

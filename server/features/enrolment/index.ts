@@ -1,0 +1,38 @@
+import { eq } from 'drizzle-orm';
+import { media } from '@/server/db/schema/media';
+import { referencePhotos } from '@/server/db/schema/reference-photos';
+import { about, findEmployee } from '@/server/features/employees/lookup';
+import { type Feature, handle } from '@/server/http/handler';
+import { readOwnPhoto } from '@/server/services/media-store';
+import { enrolmentApi } from '@/shared/api/enrolment';
+import { notFound } from '@/shared/contract/api-error';
+import { enrolPhoto, refreshEnrolment } from './references';
+
+export const enrolment: Feature = {
+  handlers: [
+    handle(enrolmentApi.list, ({ db, input }) =>
+      db
+        .select({ id: referencePhotos.id, photoUrl: referencePhotos.mediaId, consentedAt: referencePhotos.consentedAt })
+        .from(referencePhotos)
+        .where(eq(referencePhotos.employeeId, input.id)),
+    ),
+
+    handle(enrolmentApi.add, async (context) => {
+      const { db, input, actor } = context;
+      const jpeg = await readOwnPhoto(
+        db,
+        { id: input.photoUrl, ownerId: actor.employeeId, purpose: 'reference' },
+        'photoUrl',
+      );
+      context.audit(about(await enrolPhoto(context, input.id, { id: input.photoUrl, jpeg })));
+    }),
+
+    handle(enrolmentApi.remove, async ({ db, input, audit }) => {
+      const [photo] = await db.select().from(referencePhotos).where(eq(referencePhotos.id, input.id));
+      if (!photo) throw notFound('photo');
+      audit(about(await findEmployee(db, photo.employeeId, { lock: true })));
+      await db.delete(media).where(eq(media.id, photo.mediaId));
+      await refreshEnrolment(db, photo.employeeId);
+    }),
+  ],
+};

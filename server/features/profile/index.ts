@@ -1,0 +1,57 @@
+import { eq, sql } from 'drizzle-orm';
+import type { Db } from '@/server/db/connection';
+import { brokenUniqueKey } from '@/server/db/errors';
+import { type Employee, employees } from '@/server/db/schema/employees';
+import { hasTooManyCodes, issueCode, withCode } from '@/server/features/accounts/codes';
+import { findEmployee, nameOf } from '@/server/features/employees/lookup';
+import { type Feature, handle } from '@/server/http/handler';
+import { atomically } from '@/server/services/context';
+import { sendMail } from '@/server/services/mail-outbox';
+import { CODE_LIFETIME_MIN } from '@/shared/api/auth';
+import { profileApi } from '@/shared/api/profile';
+import { invalid } from '@/shared/contract/api-error';
+
+const saveContact = (db: Db, id: string, contact: Partial<Pick<Employee, 'email' | 'phone' | 'address'>>) =>
+  db
+    .update(employees)
+    .set({ ...contact, version: sql`${employees.version} + 1` })
+    .where(eq(employees.id, id));
+
+export const profile: Feature = {
+  handlers: [
+    handle(profileApi.get, async ({ db, actor }) => {
+      const employee = await findEmployee(db, actor.employeeId);
+      return { ...employee, name: nameOf(employee), hasLeft: actor.hasLeft };
+    }),
+
+    handle(profileApi.update, (request) =>
+      atomically(request, async (context) => {
+        const { email, ...contact } = context.input;
+        const employee = await findEmployee(context.db, context.actor.employeeId, { lock: true });
+        await saveContact(context.db, employee.id, contact);
+        if (!email || email === employee.email) return { emailToConfirm: null };
+        if (await hasTooManyCodes(context, employee.id))
+          throw invalid({ email: `Too many codes were sent. Try again in ${CODE_LIFETIME_MIN} minutes.` });
+        const code = await issueCode(context, { employeeId: employee.id, purpose: 'new_email', newEmail: email });
+        await sendMail(context, {
+          to: email,
+          subject: 'Confirm your new address for Tapat',
+          text: `Enter ${code} in Tapat to sign in with this address from now on. The code lasts ${CODE_LIFETIME_MIN} minutes.`,
+        });
+        return { emailToConfirm: email };
+      }),
+    ),
+
+    handle(profileApi.confirmEmail, (request) =>
+      withCode(
+        request,
+        { employeeId: request.actor.employeeId, code: request.input.code, purposes: ['new_email'], spend: true },
+        async ({ db }, employee, { newEmail }) => {
+          await saveContact(db, employee.id, { email: newEmail }).catch((error: unknown) => {
+            throw brokenUniqueKey(error) ? invalid({ code: 'Another employee has this address.' }) : error;
+          });
+        },
+      ),
+    ),
+  ],
+};

@@ -1,0 +1,15 @@
+import { type Feature, handle } from '@/server/http/handler';
+import { punchApi } from '@/shared/api/punches';
+import { recheckWaitingPunches } from './face-check';
+import { hrPunchHandlers } from './hr-entry';
+import { submitPunch } from './submit';
+import { readTimeClock } from './time-clock';
+
+export const punchesFeature: Feature = {
+  jobs: [recheckWaitingPunches],
+  handlers: [
+    handle(punchApi.timeClock, (context) => readTimeClock(context, context.actor.employeeId)),
+    handle(punchApi.submit, (context) => submitPunch(context, context.actor, context.input)),
+    ...hrPunchHandlers,
+  ],
+};

@@ -1,0 +1,52 @@
+import { and, desc, eq, getTableColumns, ne } from 'drizzle-orm';
+import type { Db } from '@/server/db/connection';
+import { employeeOffices } from '@/server/db/schema/employees';
+import { offices } from '@/server/db/schema/offices';
+import { punches } from '@/server/db/schema/punches';
+import { findEmployee } from '@/server/features/employees/lookup';
+import { loadScheduleFacts } from '@/server/features/schedules/facts';
+import { planDays } from '@/server/rules/attendance/plan';
+import { type Context, today } from '@/server/services/context';
+import { addDays } from '@/shared/calendar';
+
+const DAYS_AHEAD = 7;
+const LATEST_PUNCHES = 30;
+
+export const officesOf = (db: Db, employeeId: string) =>
+  db
+    .select(getTableColumns(offices))
+    .from(employeeOffices)
+    .innerJoin(offices, eq(offices.id, employeeOffices.officeId))
+    .where(and(eq(employeeOffices.employeeId, employeeId), eq(offices.archived, false)))
+    .orderBy(employeeOffices.position);
+
+export async function readTimeClock(context: Context, employeeId: string) {
+  const { db, clock } = context;
+  const employee = await findEmployee(db, employeeId);
+  const range = { start: addDays(today(context), -2), end: addDays(today(context), DAYS_AHEAD) };
+  const [facts, zones, latest] = await Promise.all([
+    loadScheduleFacts(db, [employee], range),
+    officesOf(db, employeeId),
+    db
+      .select()
+      .from(punches)
+      .where(and(eq(punches.employeeId, employeeId), ne(punches.status, 'voided')))
+      .orderBy(desc(punches.at))
+      .limit(LATEST_PUNCHES),
+  ]);
+  const days = facts
+    .flatMap((each) => planDays(each, range))
+    .map((plan) => ({
+      ...plan,
+      shift: { name: plan.shift.name, start: plan.terms.start, end: plan.terms.end },
+      holidayName: plan.holidays[0]?.name ?? null,
+      leaveName: plan.leaves[0]?.name ?? null,
+    }));
+  return {
+    serverTime: clock.now(),
+    faceEnrolled: employee.faceEnrolled,
+    offices: zones,
+    days,
+    punches: latest.reverse(),
+  };
+}

@@ -1,0 +1,23 @@
+import { between, desc } from 'drizzle-orm';
+import { equalsIfGiven, matching } from '@/server/db/paging';
+import { holidays } from '@/server/db/schema/holidays';
+import { recordHandlers } from '@/server/http/record-handlers';
+import { markFactsChanged } from '@/server/services/fact-changes';
+import { holidayApi } from '@/shared/api/holidays';
+
+export const holidayHandlers = recordHandlers(holidayApi, {
+  table: holidays,
+  noun: 'holiday',
+  nameOf: (holiday) => holiday.name,
+  where: ({ search, year, type }) => [
+    matching(search, [holidays.name]),
+    equalsIfGiven(holidays.type, type),
+    year ? between(holidays.date, `${year}-01-01`, `${year}-12-31`) : undefined,
+  ],
+  usualOrder: [desc(holidays.date)],
+  sortable: { date: holidays.date, name: holidays.name, type: holidays.type },
+  unique: { holidays_name: ['name', 'This date already has a holiday with this name.'] },
+  async onChange({ db }, { before, after }) {
+    for (const date of new Set([before?.date, after?.date])) if (date) await markFactsChanged(db, 'everyone', date);
+  },
+});

@@ -1,0 +1,6 @@
+import type { Feature } from '@/server/http/handler';
+import { holidayHandlers } from './holidays';
+import { rosterHandlers } from './roster';
+import { shiftHandlers } from './shifts';
+
+export const schedules: Feature = { handlers: [...shiftHandlers, ...holidayHandlers, ...rosterHandlers] };

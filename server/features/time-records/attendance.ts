@@ -1,0 +1,43 @@
+import { and, eq, gte, inArray, lt } from 'drizzle-orm';
+import type { Db } from '@/server/db/connection';
+import { punches } from '@/server/db/schema/punches';
+import { byEmployee } from '@/server/features/employees/terms';
+import { loadScheduleFacts, type ScheduledEmployee } from '@/server/features/schedules/facts';
+import { computeAttendance, withNeighbours } from '@/server/rules/attendance/attendance';
+import { addDays, type DateRange } from '@/shared/calendar';
+import { instantAt, type Minute, minuteOf } from '@/shared/company-time';
+
+export const punchedWithin = ({ start, end }: DateRange) =>
+  and(gte(punches.at, instantAt(start)), lt(punches.at, instantAt(addDays(end, 1))));
+
+async function loadAcceptedPunches(db: Db, ids: string[], range: DateRange) {
+  const rows = await db
+    .select({ id: punches.id, employeeId: punches.employeeId, type: punches.type, at: punches.at })
+    .from(punches, { forceIndex: 'punches_by_employee' })
+    .where(and(inArray(punches.employeeId, ids), punchedWithin(range), eq(punches.status, 'accepted')))
+    .orderBy(punches.employeeId, punches.at, punches.status, punches.type);
+  return byEmployee(rows.map(({ id, employeeId, type, at }) => ({ id, employeeId, type, at: minuteOf(at) })));
+}
+
+/** Time records are not stored until posting locks them: this derives them from the facts as they now stand. */
+export async function loadAttendance<Person extends ScheduledEmployee>(
+  db: Db,
+  people: Person[],
+  range: DateRange,
+  now: Minute,
+) {
+  const reach = withNeighbours(range);
+  const [schedules, accepted] = await Promise.all([
+    loadScheduleFacts(db, people, reach),
+    loadAcceptedPunches(
+      db,
+      people.map(({ id }) => id),
+      reach,
+    ),
+  ]);
+  return schedules.map((facts) => ({
+    employee: facts.employee as Person,
+    holidays: facts.holidays,
+    days: computeAttendance({ ...facts, punches: accepted.get(facts.employee.id) ?? [] }, range, now),
+  }));
+}

@@ -1,0 +1,42 @@
+import { and, eq, gte, lte } from 'drizzle-orm';
+import type { Db } from '@/server/db/connection';
+import { payPeriods } from '@/server/db/schema/pay-groups';
+import { payslipDetails, payslips } from '@/server/db/schema/payslips';
+import type { AttendanceDay, DayRecord } from '@/server/rules/attendance/types';
+import type { CalendarDate, DateRange } from '@/shared/calendar';
+import { instantOfMinute, type Minute } from '@/shared/company-time';
+
+/** The one answer to "is this day locked?": it is if a posted payslip holds its record. */
+export async function loadLockedDays(
+  db: Db,
+  employeeId: string,
+  range: DateRange,
+): Promise<Map<CalendarDate, DayRecord>> {
+  const posted = await db
+    .select({ days: payslipDetails.days })
+    .from(payslips)
+    .innerJoin(payPeriods, eq(payPeriods.id, payslips.payPeriodId))
+    .innerJoin(payslipDetails, eq(payslipDetails.payslipId, payslips.id))
+    .where(
+      and(
+        eq(payslips.employeeId, employeeId),
+        gte(payslips.periodEnd, range.start),
+        lte(payPeriods.start, range.end),
+        eq(payPeriods.status, 'posted'),
+      ),
+    );
+  return new Map(posted.flatMap(({ days }) => days).map((day) => [day.date, day]));
+}
+
+const instantOrNull = (minute: Minute | null) => (minute === null ? null : instantOfMinute(minute));
+
+/** The day as it was locked, or else as it now stands. */
+export function presentDay({ record: current }: AttendanceDay, locked: Map<CalendarDate, DayRecord>) {
+  const record = locked.get(current.date) ?? current;
+  return {
+    ...record,
+    firstIn: instantOrNull(record.firstIn),
+    lastOut: instantOrNull(record.lastOut),
+    locked: record !== current,
+  };
+}

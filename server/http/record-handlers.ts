@@ -1,0 +1,158 @@
+import { and, eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
+import type { MySqlColumn, MySqlTable } from 'drizzle-orm/mysql-core';
+import type { z } from 'zod';
+import { newId } from '@/server/db/columns';
+import type { Db } from '@/server/db/connection';
+import { brokenUniqueKey } from '@/server/db/errors';
+import { type Ordering, ordered } from '@/server/db/paging';
+import type { Context } from '@/server/services/context';
+import { conflict, invalid, notFound } from '@/shared/contract/api-error';
+import type { ListQuery, RecordApi } from '@/shared/contract/records';
+import { handle, type Handler, type RequestContext } from './handler';
+import { refuseIfInUse, refuseMissingReferences, type Use } from './references';
+
+type RecordTable = MySqlTable & Record<'id' | 'version' | 'archived', MySqlColumn>;
+type Row<Table extends RecordTable> = Table['$inferSelect'] & { id: string; version: number; archived: boolean };
+type Fields<Api extends RecordApi> = z.output<Api['create']['input']>;
+type Eventually<Value> = Value | Promise<Value>;
+
+interface RecordStore<Api extends RecordApi, Table extends RecordTable> extends Ordering {
+  table: Table;
+  noun: string;
+  nameOf: (row: Row<Table>) => string;
+  /** The person whose data it is, for the audit log. */
+  employeeOf?: (row: Row<Table>) => string | null;
+  /** The conditions for a list's search and filters. */
+  where: (query: z.output<Api['list']['input']>, context: Context) => (SQL | undefined)[];
+  /** For each unique key, the field to blame and what to say. */
+  unique?: Record<string, [field: string, message: string]>;
+  usedBy?: Use[];
+  /** Refuses a deletion for a reason that `usedBy` can't state. */
+  beforeRemove?: (context: Context, row: Row<Table>) => Promise<void>;
+  /** Checks the fields and gives the columns to store, where those differ from the fields. */
+  toColumns?: (
+    context: Context,
+    fields: Fields<Api>,
+    before?: Row<Table>,
+  ) => Eventually<Partial<Table['$inferInsert']>>;
+  /** Stores the fields that live in other tables. */
+  saveRelated?: (context: Context, row: Row<Table>, fields: Fields<Api>, before?: Row<Table>) => Promise<unknown>;
+  /** Runs after every kind of write, and can undo it by throwing. */
+  onChange?: (context: Context, change: { before?: Row<Table>; after?: Row<Table> }) => Promise<unknown>;
+  /** Gives the contract's rows, where those differ from the table's. */
+  present?: (context: Context, rows: Row<Table>[]) => Eventually<z.output<Api['get']['output']>[]>;
+}
+
+/** The work behind the six routes of `recordApi`. */
+export function recordHandlers<Api extends RecordApi, Table extends RecordTable>(
+  typedApi: Api,
+  store: RecordStore<Api, Table>,
+): Handler[] {
+  const api: RecordApi = typedApi;
+  const table: RecordTable = store.table;
+  const present = async (context: Context, rows: Row<Table>[]): Promise<unknown[]> =>
+    (await store.present?.(context, rows)) ?? rows;
+  const presentOne = async (context: Context, row: Row<Table>) => (await present(context, [row]))[0];
+
+  async function find(db: Db, input: unknown, lock = false) {
+    const query = db
+      .select()
+      .from(table)
+      .where(eq(table.id, (input as { id: string }).id));
+    const [row] = await (lock ? query.for('update') : query);
+    if (!row) throw notFound(store.noun);
+    return row as Row<Table>;
+  }
+
+  /** Makes a change, and reports it to `onChange` and the audit log. */
+  async function change(
+    context: RequestContext,
+    before: Row<Table> | undefined,
+    write: () => Promise<Row<Table> | undefined>,
+  ) {
+    const shownBefore = before && (await presentOne(context, before));
+    const after = await write();
+    await store.onChange?.(context, { before, after });
+    const shownAfter = after && (await presentOne(context, after));
+    const row = (after ?? before)!;
+    context.audit({
+      subject: store.nameOf(row),
+      employeeId: store.employeeOf?.(row) ?? undefined,
+      before: shownBefore,
+      after: shownAfter,
+    });
+    return shownAfter;
+  }
+
+  const update = (db: Db, id: string, columns: object) =>
+    db
+      .update(table)
+      .set({ ...columns, version: sql`${table.version} + 1` })
+      .where(eq(table.id, id));
+
+  async function save(context: RequestContext, before?: Row<Table>) {
+    const { db } = context;
+    const fields = context.input as Fields<Api>;
+    const id = before?.id ?? newId();
+    const values = { ...(fields as object), ...(await store.toColumns?.(context, fields, before)), id };
+    const columns = Object.fromEntries(Object.entries(values).filter(([name]) => name in getTableColumns(table)));
+    await refuseMissingReferences(db, table, columns);
+    try {
+      await (before ? update(db, id, columns) : db.insert(table).values(columns));
+    } catch (error) {
+      const blamed = store.unique?.[brokenUniqueKey(error) ?? ''];
+      throw blamed ? invalid({ [blamed[0]]: blamed[1] }) : error;
+    }
+    const row = await find(db, { id });
+    await store.saveRelated?.(context, row, fields, before);
+    return row;
+  }
+
+  return [
+    handle(api.list, async (context) => {
+      const query = context.input as ListQuery & { archived: boolean };
+      const where = and(eq(table.archived, query.archived), ...store.where(query as never, context));
+      const [rows, total] = await Promise.all([
+        context.db
+          .select()
+          .from(table)
+          .where(where)
+          .orderBy(...ordered(query, store), table.id)
+          .limit(query.limit)
+          .offset(query.offset),
+        context.db.$count(table, where),
+      ]);
+      return { rows: await present(context, rows as Row<Table>[]), total };
+    }),
+
+    handle(api.get, async (context) => presentOne(context, await find(context.db, context.input))),
+
+    handle(api.create, (context) => change(context, undefined, () => save(context))),
+
+    handle(api.update, async (context) => {
+      const before = await find(context.db, context.input, true);
+      if (before.version !== (context.input as { version: number }).version) {
+        throw conflict(
+          'edited_meanwhile',
+          `Someone else changed this ${store.noun} after you opened it. Nothing was saved.`,
+        );
+      }
+      return change(context, before, () => save(context, before));
+    }),
+
+    handle(api.remove, async (context) => {
+      const before = await find(context.db, context.input, true);
+      await refuseIfInUse(context.db, before.id, store.nameOf(before), store.usedBy ?? []);
+      await store.beforeRemove?.(context, before);
+      await change(context, before, async () => void (await context.db.delete(table).where(eq(table.id, before.id))));
+    }),
+
+    handle(api.archive, async (context) => {
+      const before = await find(context.db, context.input, true);
+      await change(context, before, async () => {
+        await update(context.db, before.id, { archived: (context.input as { archived: boolean }).archived });
+        return find(context.db, before);
+      });
+    }),
+  ];
+}

@@ -1,0 +1,69 @@
+import { pipeline } from 'node:stream/promises';
+import { type Request, type Response, Router } from 'express';
+import type { Actor, Handler, RequestContext } from '@/server/http/handler';
+import { type Change, writeAuditEntry } from '@/server/services/audit';
+import { atomically, type Context } from '@/server/services/context';
+import { ApiError, forbidden, parseOrRefuse } from '@/shared/contract/api-error';
+import { type Download, download, type Route, takesBody } from '@/shared/contract/route';
+import { readBody } from './read-body';
+
+type Authenticate = (context: Context, token: string) => Promise<Actor | undefined>;
+
+async function admit(context: Context, route: Route, request: Request, authenticate: Authenticate) {
+  if (route.scope === 'public') return undefined;
+  const token = /^Bearer ([0-9a-f]{64})$/.exec(request.headers.authorization ?? '')?.[1];
+  const actor = token && (await authenticate(context, token));
+  if (!actor) throw new ApiError(401, 'signed_out', 'Your session has ended. Sign in again.');
+  if (route.scope !== 'signed_in' && route.scope !== actor.scope) {
+    throw forbidden(
+      route.scope === 'admin' ? 'Only the admin area can do this.' : 'Open your own time clock to do this.',
+    );
+  }
+  if (actor.hasLeft && !route.openToLeavers)
+    throw forbidden('After leaving, you can read only your payslips and tax forms.');
+  return actor;
+}
+
+function runAudited({ route, run }: Handler, request: RequestContext, actor: Actor) {
+  return atomically(request, async (context) => {
+    let change: Change = {};
+    const reply = await run({ ...context, audit: (described) => (change = described) });
+    await writeAuditEntry(context, {
+      after: context.input,
+      ...change,
+      actorId: actor.employeeId,
+      action: route.summary,
+    });
+    return reply;
+  });
+}
+
+async function sendDownload(response: Response, { type, fileName, body }: Download) {
+  if (fileName) response.attachment(fileName);
+  response.type(type);
+  if (body instanceof Uint8Array) response.end(body);
+  else await pipeline(body, response);
+}
+
+export function apiRouter(context: Context, handlers: Handler[], authenticate: Authenticate): Router {
+  const router = Router();
+  // A fixed path such as /a/new must be tried before /a/:id.
+  const parameterCount = ({ route }: Handler) => route.path.split(':').length;
+  for (const handler of handlers.toSorted((a, b) => parameterCount(a) - parameterCount(b))) {
+    const { route } = handler;
+    router[route.method.toLowerCase() as Lowercase<Route['method']>](route.path, async (request, response) => {
+      response.set('Cache-Control', 'no-store');
+      const actor = await admit(context, route, request, authenticate);
+      const { fields, file } = takesBody(route)
+        ? await readBody(route, request, response)
+        : { fields: request.query, file: undefined };
+      const input = parseOrRefuse(route.input, { ...fields, ...request.params });
+      const scoped = { ...context, input, actor, file, audit: () => {} } as RequestContext;
+      const isAdminWrite = actor && route.scope === 'admin' && route.method !== 'GET';
+      const reply = await (isAdminWrite ? runAudited(handler, scoped, actor) : handler.run(scoped));
+      if (route.output === download) await sendDownload(response, reply as Download);
+      else response.json(route.output.encode(reply === undefined ? {} : reply));
+    });
+  }
+  return router;
+}

@@ -1,0 +1,44 @@
+import { promisify } from 'node:util';
+import { json, type Request, type Response } from 'express';
+import multer, { MulterError } from 'multer';
+import { ApiError, invalid } from '@/shared/contract/api-error';
+import type { Route } from '@/shared/contract/route';
+
+const MB = 1024 * 1024;
+const JSON_LIMIT_MB = 1;
+
+const readJson = promisify(json({ limit: JSON_LIMIT_MB * MB }));
+const tooLarge = (what: string, limitMb: number) =>
+  new ApiError(413, 'too_large', `The ${what} is larger than ${limitMb} MB.`);
+
+async function readUpload(limitMb: number, request: Request, response: Response) {
+  const limits = {
+    fileSize: limitMb * MB,
+    files: 1,
+    fields: 20,
+    parts: 21,
+    fieldSize: 100_000,
+    fieldNameSize: 100,
+    headerPairs: 20,
+  };
+  try {
+    await promisify(multer({ limits }).single('file'))(request, response);
+  } catch (error) {
+    if (error instanceof MulterError && error.code === 'LIMIT_FILE_SIZE') throw tooLarge('file', limitMb);
+    throw new ApiError(400, 'malformed', 'The upload must be a whole multipart form with one part named "file".');
+  }
+  if (!request.file) throw invalid({ file: 'Choose a file.' });
+  return { name: request.file.originalname, bytes: request.file.buffer };
+}
+
+export async function readBody({ uploadLimitMb }: Route, request: Request, response: Response) {
+  const file = uploadLimitMb ? await readUpload(uploadLimitMb, request, response) : undefined;
+  if (!file) {
+    await readJson(request, response).catch((error: { status?: number }) => {
+      throw error.status === 413
+        ? tooLarge('request', JSON_LIMIT_MB)
+        : new ApiError(400, 'malformed', 'The request body is not valid JSON.');
+    });
+  }
+  return { fields: request.body as object | undefined, file };
+}

@@ -1,0 +1,28 @@
+import { sql } from 'drizzle-orm';
+import { newId } from '@/server/db/columns';
+import { jobs } from '@/server/db/schema/jobs';
+import { afterCommit } from '@/server/db/transaction';
+import type { Context } from '@/server/services/context';
+import type { Progress } from '@/shared/contract/follow-job';
+
+/** A job whose server dies is run again, so `run` must be safe to repeat. */
+export interface Job<Input = never> {
+  kind: string;
+  run(context: Context, input: Input, report: (progress: Progress) => Promise<void>): Promise<unknown>;
+  /** Three if left out. A refusal (an ApiError) is never tried again. */
+  mostAttempts?: number;
+  /** Makes it recur, on one server at a time, with no input. */
+  everySeconds?: number;
+}
+
+export const defineJob = <Input = void>(job: Job<Input>) => job;
+
+/** Jobs keep the database's time, which every server shares. */
+export const secondsFromNow = (seconds: number) => sql`utc_timestamp(3) + interval ${seconds} second`;
+
+export async function enqueue<Input>({ db, wakeJobs }: Context, job: Job<Input>, input: Input) {
+  const jobId = newId();
+  await db.insert(jobs).values({ id: jobId, kind: job.kind, input, status: 'queued', dueAt: secondsFromNow(0) });
+  afterCommit(db, wakeJobs);
+  return { jobId };
+}

@@ -1,0 +1,53 @@
+import { eq } from 'drizzle-orm';
+import sharp from 'sharp';
+import { newId } from '@/server/db/columns';
+import type { Db } from '@/server/db/connection';
+import { media } from '@/server/db/schema/media';
+import { LONGEST_SIDE, type MediaPurpose } from '@/shared/api/media';
+import { invalid } from '@/shared/contract/api-error';
+import type { Context } from './context';
+
+const MOST_MEGAPIXELS = 50;
+const PHOTO_FORMATS = ['jpeg', 'png', 'webp'];
+
+/** Turns the photo upright, shrinks it and drops its metadata. */
+async function reencode(upload: Buffer, side: number): Promise<Buffer> {
+  try {
+    const image = sharp(upload, { limitInputPixels: MOST_MEGAPIXELS * 1e6, autoOrient: true });
+    if (!PHOTO_FORMATS.includes((await image.metadata()).format)) throw new Error('Not a photo format');
+    return await image
+      .resize(side, side, { fit: 'inside', withoutEnlargement: true })
+      .flatten({ background: 'white' })
+      .jpeg({ quality: 88 })
+      .toBuffer();
+  } catch {
+    throw invalid({
+      file: `This file can’t be read as a photo. Use a whole JPEG, PNG or WebP of at most ${MOST_MEGAPIXELS} megapixels.`,
+    });
+  }
+}
+
+export async function storePhoto({ db, clock }: Context, ownerId: string, purpose: MediaPurpose, upload: Buffer) {
+  const id = newId();
+  await db
+    .insert(media)
+    .values({ id, ownerId, purpose, storedAt: clock.now(), jpeg: await reencode(upload, LONGEST_SIDE[purpose]) });
+  return id;
+}
+
+export async function readPhoto(db: Db, id: string) {
+  const [photo] = await db.select().from(media).where(eq(media.id, id));
+  return photo;
+}
+
+/** A photo that this person uploaded for this purpose. Anything else is refused on `field`. */
+export async function readOwnPhoto(
+  db: Db,
+  wanted: { id: string; ownerId: string; purpose: MediaPurpose },
+  field: string,
+) {
+  const photo = await readPhoto(db, wanted.id);
+  if (photo?.ownerId !== wanted.ownerId || photo.purpose !== wanted.purpose)
+    throw invalid({ [field]: 'Upload the photo again.' });
+  return photo.jpeg;
+}
