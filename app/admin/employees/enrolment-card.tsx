@@ -1,0 +1,84 @@
+import { useState } from 'react';
+import { FormDialog } from '@/components/form/form-dialog';
+import { PhotoField } from '@/components/form/photo-field';
+import { CheckField } from '@/components/form/picked-fields';
+import { StoredPhoto } from '@/components/stored-photo';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { Row, Stack } from '@/components/ui/layout';
+import { Pill } from '@/components/ui/pill';
+import { QueryView } from '@/components/ui/states';
+import { useAction, useApi } from '@/hooks/use-api';
+import { useApiForm } from '@/hooks/use-api-form';
+import { call } from '@/lib/api';
+import { enrolmentApi, MOST_REFERENCE_PHOTOS } from '@/shared/api/enrolment';
+
+function EnrolDialog({ employeeId, onClose }: { employeeId: string; onClose: () => void }) {
+  const form = useApiForm(enrolmentApi.add.input, (values) => call(enrolmentApi.add, values).then(onClose), {
+    id: employeeId,
+  });
+  return (
+    <FormDialog title="Add a reference photo" form={form} submitLabel="Enrol" onClose={onClose}>
+      <PhotoField
+        control={form.control}
+        name="photoUrl"
+        purpose="reference"
+        label="Photo"
+        hint="From the front, in good light, with nobody else in it."
+      />
+      <CheckField
+        control={form.control}
+        name="consent"
+        label="The employee has consented"
+        hint="They know that each selfie is matched to this photo, and may withdraw their consent."
+      />
+    </FormDialog>
+  );
+}
+
+export function EnrolmentCard({ employeeId }: { employeeId: string }) {
+  const query = useApi(enrolmentApi.list, { id: employeeId });
+  const [adding, setAdding] = useState(false);
+  const remove = useAction((id: string) => call(enrolmentApi.remove, { id }), {
+    confirm: {
+      title: 'Remove this photo?',
+      message: 'With no reference photo, they can’t clock in.',
+      action: 'Remove',
+      destructive: true,
+    },
+  });
+  const enrolled = !!query.data?.length;
+  return (
+    <Card
+      title="Reference photos"
+      action={
+        query.data && <Pill tone={enrolled ? 'good' : 'warning'} label={enrolled ? 'Enrolled' : 'Not enrolled'} />
+      }
+    >
+      <QueryView query={query}>
+        {(photos) => (
+          <>
+            <Row wrap gap={8}>
+              {photos.map(({ id, photoUrl }) => (
+                <Stack key={id} gap={2}>
+                  <StoredPhoto url={photoUrl} label="Reference photo" style={{ width: 92, height: 115 }} />
+                  <Button kind="quiet" size="small" label="Remove" onPress={() => remove.run(id)} />
+                </Stack>
+              ))}
+            </Row>
+            {photos.length < MOST_REFERENCE_PHOTOS && (
+              <Button
+                kind="secondary"
+                size="small"
+                icon="happy-outline"
+                label="Add a reference photo"
+                onPress={() => setAdding(true)}
+              />
+            )}
+          </>
+        )}
+      </QueryView>
+      {adding && <EnrolDialog employeeId={employeeId} onClose={() => setAdding(false)} />}
+    </Card>
+  );
+}

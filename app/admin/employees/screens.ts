@@ -1,0 +1,9 @@
+import { EmployeeScreen } from './employee';
+import { EmployeeFormScreen } from './employee-form';
+import { EmployeesScreen } from './employees';
+
+export const employeeScreens = {
+  Employees: { screen: EmployeesScreen, linking: 'hr/employees' },
+  Employee: { screen: EmployeeScreen, linking: 'hr/employee/:id' },
+  EmployeeForm: { screen: EmployeeFormScreen, linking: 'hr/employees/edit/:id?' },
+};

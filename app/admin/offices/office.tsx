@@ -1,0 +1,41 @@
+import type { RecordScreenProps } from '@/app/admin/record-screen';
+import { ChipsField, SelectField } from '@/components/form/picked-fields';
+import { TextField } from '@/components/form/typed-fields';
+import { RecordForm } from '@/components/records/record-form';
+import { Card } from '@/components/ui/card';
+import { optionsOf } from '@/components/ui/chips';
+import { officeApi, WAGE_REGIONS } from '@/shared/api/offices';
+import { ZoneFields } from './zone-fields';
+
+const BROWSER_OPTIONS = [
+  { value: false, label: 'Phone app only' },
+  { value: true, label: 'Allow browsers too' },
+];
+
+export function OfficeScreen({ route }: RecordScreenProps) {
+  return (
+    <RecordForm api={officeApi} noun="office" id={route.params?.id} initial={{ radiusM: 100 }}>
+      {(form) => (
+        <>
+          <Card>
+            <TextField control={form.control} name="name" label="Name" />
+            <SelectField
+              control={form.control}
+              name="wageRegion"
+              label="Wage region"
+              options={optionsOf(WAGE_REGIONS)}
+            />
+            <ChipsField
+              control={form.control}
+              name="allowsBrowser"
+              label="Punches from a browser"
+              options={BROWSER_OPTIONS}
+              hint="A browser’s location is easy to fake. Allow it only if people here can’t use the phone app."
+            />
+          </Card>
+          <ZoneFields form={form} />
+        </>
+      )}
+    </RecordForm>
+  );
+}

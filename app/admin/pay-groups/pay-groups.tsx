@@ -1,0 +1,29 @@
+import { useNavigation } from '@react-navigation/native';
+import { RecordList } from '@/components/records/record-list';
+import { payGroupApi } from '@/shared/api/pay-groups';
+import { countOf, formatRange } from '@/shared/format';
+import { FREQUENCIES, periodHolding } from '@/shared/pay-calendar';
+
+export function PayGroupsScreen() {
+  const { navigate } = useNavigation();
+  return (
+    <RecordList
+      api={payGroupApi}
+      noun="pay group"
+      eyebrow="Pay"
+      title="Pay groups"
+      onOpen={(id) => navigate('PayGroup', { id })}
+      empty={{
+        icon: 'albums',
+        title: 'No pay groups yet',
+        message: 'A pay group is the people who share cutoffs and paydays.',
+      }}
+      columns={[
+        { title: 'Name', sort: 'name', cell: (group) => group.name },
+        { title: 'Frequency', sort: 'frequency', cell: (group) => FREQUENCIES[group.frequency] },
+        { title: 'First period', cell: (group) => formatRange(periodHolding(group, group.firstPeriodStart)) },
+        { title: 'Payday', cell: (group) => `${countOf(group.cutoffRules.payLagDays, 'day')} after the cutoff` },
+      ]}
+    />
+  );
+}

@@ -1,0 +1,7 @@
+import { ShiftScreen } from './shift';
+import { ShiftsScreen } from './shifts';
+
+export const scheduleScreens = {
+  Shifts: { screen: ShiftsScreen, linking: 'hr/shifts' },
+  Shift: { screen: ShiftScreen, linking: 'hr/shifts/edit/:id?' },
+};

@@ -1,0 +1,28 @@
+import { useNavigation } from '@react-navigation/native';
+import { RecordList } from '@/components/records/record-list';
+import { shiftApi } from '@/shared/api/shifts';
+import { formatHours, formatMinutes } from '@/shared/format';
+
+export function ShiftsScreen() {
+  const { navigate } = useNavigation();
+  return (
+    <RecordList
+      api={shiftApi}
+      noun="shift"
+      eyebrow="Time"
+      title="Shifts"
+      onOpen={(id) => navigate('Shift', { id })}
+      empty={{ icon: 'time', title: 'No shifts yet', message: 'Add the hours that people work.' }}
+      columns={[
+        { title: 'Name', sort: 'name', width: 2, cell: (shift) => shift.name },
+        {
+          title: 'Hours',
+          width: 3,
+          cell: (shift) => `${formatHours(shift)}${shift.crossesMidnight ? ', next day' : ''}`,
+        },
+        { title: 'Break', numeric: true, cell: (shift) => formatMinutes(shift.breakMin) },
+        { title: 'Grace', numeric: true, cell: (shift) => formatMinutes(shift.graceMin) },
+      ]}
+    />
+  );
+}

@@ -1,0 +1,44 @@
+import { FormFailure } from '@/components/form/form-failure';
+import { TextField } from '@/components/form/typed-fields';
+import { Banner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
+import { Row } from '@/components/ui/layout';
+import { useAction } from '@/hooks/use-api';
+import { useApiForm } from '@/hooks/use-api-form';
+import { call } from '@/lib/api';
+import { signIn } from '@/lib/sign-in';
+import { authApi, credentials } from '@/shared/api/auth';
+import { hasCode } from '@/shared/contract/api-error';
+
+export function CodeStep({ login, onBack }: { login: string; onBack: () => void }) {
+  const form = useApiForm(credentials, signIn, { email: login });
+  const resend = useAction(() => call(authApi.requestCode, { email: login }), { done: 'A new code is on its way' });
+  const askHr = useAction(() => call(authApi.askForRelease, form.getValues()));
+
+  return (
+    <>
+      <TextField
+        control={form.control}
+        name="code"
+        label="One-time code"
+        placeholder="6 digits"
+        keyboardType="number-pad"
+        autoComplete="one-time-code"
+        autoFocus
+        onSubmitEditing={form.submit}
+      />
+      <FormFailure brief form={form} />
+      {hasCode(form.failure, 'device_limit') &&
+        (askHr.result ? (
+          <Banner tone="good" message="HR has your request. Sign in again once they have released a device." />
+        ) : (
+          <Button kind="secondary" label="Ask HR now" busy={askHr.busy} onPress={askHr.run} />
+        ))}
+      <Button label="Sign in" busy={form.busy} onPress={form.submit} />
+      <Row wrap gap={0} justify="space-between">
+        <Button kind="quiet" size="small" label="Change e-mail" onPress={onBack} />
+        <Button kind="quiet" size="small" label="Send a new code" busy={resend.busy} onPress={resend.run} />
+      </Row>
+    </>
+  );
+}

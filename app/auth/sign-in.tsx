@@ -1,0 +1,61 @@
+import { useState } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { Stack } from '@/components/ui/layout';
+import { Logo } from '@/components/ui/logo';
+import { Text } from '@/components/ui/text';
+import { showArea, useSession } from '@/lib/session';
+import { CODE_LIFETIME_MIN } from '@/shared/api/auth';
+import { CodeStep } from './code-step';
+import { LoginStep } from './login-step';
+
+export function SignInScreen() {
+  const [login, setLogin] = useState<string>();
+  const otherSession = useSession(({ sessions }) => sessions.mobile ?? sessions.admin);
+  const codeAdvice = login?.includes('@')
+    ? `If ${login} is on file, a code is on its way. It lasts ${CODE_LIFETIME_MIN} minutes.`
+    : 'Enter the code that HR gave you, or the one in your e-mail.';
+  return (
+    <SafeAreaView style={styles.fill}>
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <ScrollView role="main" keyboardShouldPersistTaps="handled" contentContainerStyle={styles.page}>
+          <Logo size={56} tagline="Honest time, exact pay" />
+          <Card style={styles.card}>
+            <Stack gap={6}>
+              <Text variant="eyebrow">Sign in</Text>
+              <Text variant="title">{login ? 'Enter your code' : 'Welcome'}</Text>
+              <Text color="muted">
+                {login ? codeAdvice : 'We’ll e-mail you a one-time code. There is no password to remember.'}
+              </Text>
+            </Stack>
+            {login ? <CodeStep login={login} onBack={() => setLogin(undefined)} /> : <LoginStep onSent={setLogin} />}
+          </Card>
+          {otherSession && (
+            <Button
+              kind="quiet"
+              icon="arrow-back"
+              label={otherSession.scope === 'admin' ? 'Back to the admin area' : 'Back to my time clock'}
+              onPress={() => showArea(otherSession.scope)}
+            />
+          )}
+        </ScrollView>
+      </KeyboardAvoidingView>
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  page: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: 460,
+    gap: 22,
+    padding: 18,
+  },
+  card: { padding: 22, gap: 18 },
+});

@@ -1,0 +1,54 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { lazy, Suspense } from 'react';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { ConfirmHost } from '@/components/ui/dialog';
+import { GestureRoot } from '@/components/ui/gesture-root';
+import { Loading } from '@/components/ui/states';
+import { ToastHost } from '@/components/ui/toasts';
+import { useColors } from '@/hooks/use-theme';
+import { http } from '@/lib/api';
+import { type AppParts, PartsContext } from '@/lib/device/parts';
+import { queryClient } from '@/lib/query-client';
+import { useSession } from '@/lib/session';
+import { SignInScreen } from './auth/sign-in';
+import { EmployeeArea } from './employee/navigator';
+import { useStartUp } from './start-up';
+
+// Most people never open the admin area, so a browser fetches it only when someone does.
+const AdminArea = lazy(() => import('./admin/navigator'));
+
+function CurrentArea() {
+  const session = useSession(({ sessions, area }) => sessions[area]);
+  if (!session) return <SignInScreen />;
+  if (session.scope === 'mobile') return <EmployeeArea key={session.employeeId} />;
+  return (
+    <Suspense fallback={<Loading />}>
+      <AdminArea />
+    </Suspense>
+  );
+}
+
+export function createApp(parts: AppParts) {
+  http.defaults.baseURL = parts.serverUrl;
+  void preventAutoHideAsync();
+
+  return function App() {
+    const ready = useStartUp();
+    return (
+      <GestureRoot style={{ flex: 1, backgroundColor: useColors().canvas }}>
+        <SafeAreaProvider>
+          <PartsContext value={parts}>
+            <QueryClientProvider client={queryClient}>
+              {ready && <CurrentArea />}
+              <ConfirmHost />
+              <ToastHost />
+              <StatusBar style="auto" />
+            </QueryClientProvider>
+          </PartsContext>
+        </SafeAreaProvider>
+      </GestureRoot>
+    );
+  };
+}

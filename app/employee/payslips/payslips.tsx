@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+import { Card } from '@/components/ui/card';
+import { ListScreen } from '@/components/ui/list-screen';
+import { ListRow } from '@/components/ui/rows';
+import { Text } from '@/components/ui/text';
+import { useEndlessApi } from '@/hooks/use-api';
+import { payslipApi } from '@/shared/api/payslips';
+import { formatDay, formatRange } from '@/shared/format';
+import { formatPeso } from '@/shared/money';
+import { LoansCard } from './loans-card';
+
+export function PayslipsScreen() {
+  const { navigate } = useNavigation();
+  const query = useEndlessApi(payslipApi.mine, {});
+  return (
+    <ListScreen
+      eyebrow="Your pay"
+      title="Payslips"
+      query={query}
+      items={query.data}
+      keyOf={(payslip) => payslip.id}
+      renderItem={(payslip) => (
+        <Card onPress={() => navigate('Payslip', { id: payslip.id })}>
+          <ListRow
+            icon="wallet"
+            title={formatRange(payslip)}
+            detail={`Payday ${formatDay(payslip.payDate)}`}
+            trailing={
+              <Text variant="strong" color="primaryText" figures>
+                {formatPeso(payslip.net)}
+              </Text>
+            }
+          />
+        </Card>
+      )}
+      empty={{
+        icon: 'wallet',
+        title: 'No payslips yet',
+        message: 'Your first one shows here when HR posts the cutoff.',
+      }}
+    >
+      <LoansCard />
+    </ListScreen>
+  );
+}

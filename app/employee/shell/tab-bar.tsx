@@ -1,0 +1,66 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { View } from 'react-native';
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { radius, sizes } from '@/constants/theme';
+import { themedStyles } from '@/hooks/use-theme';
+
+const ICONS = { Home: 'home', Time: 'calendar', Requests: 'document-text', Payslips: 'wallet', More: 'grid' } as const;
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      <View role="tablist" style={styles.tabs}>
+        {state.routes.map(({ key, name }, index) => {
+          const current = index === state.index;
+          const icon = ICONS[name as keyof typeof ICONS];
+          return (
+            <Touchable
+              key={key}
+              role="tab"
+              aria-label={name}
+              aria-selected={current}
+              onPress={() => navigation.navigate(name)}
+              style={styles.tab}
+            >
+              <View style={[styles.tile, current && styles.currentTile]}>
+                <Icon
+                  name={current ? icon : `${icon}-outline`}
+                  size={22}
+                  color={current ? 'onPrimary' : 'primaryText'}
+                />
+              </View>
+              <Text
+                variant="label"
+                color={current ? 'primaryText' : 'muted'}
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.15}
+                style={styles.label}
+              >
+                {name}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  bar: { backgroundColor: colors.card, borderTopColor: colors.border, borderTopWidth: 1 },
+  tabs: { flexDirection: 'row', width: '100%', maxWidth: sizes.narrowPage, alignSelf: 'center', paddingVertical: 3 },
+  tab: { flex: 1, alignItems: 'center', gap: 2, paddingTop: 5, paddingBottom: 2, borderRadius: radius.control },
+  tile: {
+    width: 44,
+    height: 38,
+    borderRadius: 14,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.primarySoft,
+  },
+  currentTile: { backgroundColor: colors.primary },
+  label: { fontSize: 11 },
+}));

@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { Button } from '@/components/ui/button';
+import { Dialog } from '@/components/ui/dialog';
+import type { ApiForm } from '@/hooks/use-api-form';
+import { FormFailure } from './form-failure';
+
+interface Props<Values extends FieldValues> {
+  title: string;
+  form: ApiForm<Values>;
+  submitLabel: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A form of a few fields, over the screen that it belongs to. */
+export function FormDialog<Values extends FieldValues>({ title, form, submitLabel, onClose, children }: Props<Values>) {
+  return (
+    <Dialog
+      title={title}
+      onClose={onClose}
+      actions={<Button label={submitLabel} busy={form.busy} onPress={form.submit} />}
+    >
+      {children}
+      <FormFailure brief form={form} />
+    </Dialog>
+  );
+}

@@ -1,0 +1,95 @@
+import { useState } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import type { TextInputProps } from 'react-native';
+import { Input } from '@/components/ui/input';
+import { formatAmount, parsePeso } from '@/shared/money';
+import { type Binding, Field, type FieldProps } from './field';
+
+export function TextField<Values extends FieldValues>({
+  control,
+  name,
+  label,
+  hint,
+  ...input
+}: FieldProps<Values> & TextInputProps) {
+  return (
+    <Field<Values, string> {...{ control, name, label, hint }}>
+      {({ value, onChange, invalid, focusTarget }) => (
+        <Input
+          ref={focusTarget}
+          aria-label={label}
+          invalid={invalid}
+          value={value ?? ''}
+          onChangeText={(text) => onChange(text || null)}
+          {...input}
+        />
+      )}
+    </Field>
+  );
+}
+
+interface Notation {
+  read: (text: string) => number | undefined;
+  write: (value: number) => string;
+}
+
+const PLAIN: Notation = {
+  read: (text) => (/^-?\d+\.?\d*$/.test(text.trim()) ? Number(text) : undefined),
+  write: String,
+};
+const PESOS: Notation = { read: parsePeso, write: formatAmount };
+
+/** Keeps the text as typed. Text that is no number goes to the form as it is, for the schema to refuse. */
+function NumericInput({
+  binding: { value, onChange, invalid, focusTarget },
+  notation,
+  ...input
+}: TextInputProps & { binding: Binding<number | string>; notation: Notation }) {
+  const [typed, setTyped] = useState('');
+  const valueOf = (text: string) => (text ? (notation.read(text) ?? text) : null);
+  const stored = typeof value === 'number' ? notation.write(value) : (value ?? '');
+  function type(text: string) {
+    setTyped(text);
+    onChange(valueOf(text));
+  }
+  return (
+    <Input
+      ref={focusTarget}
+      invalid={invalid}
+      value={valueOf(typed) === value ? typed : stored}
+      onChangeText={type}
+      {...input}
+    />
+  );
+}
+
+/** The decimal keypad has no minus sign, so a `signed` field gets the one with punctuation. */
+type NumericProps<Values extends FieldValues> = FieldProps<Values> & { signed?: boolean };
+const keypadFor = (signed?: boolean) => (signed ? 'numbers-and-punctuation' : 'decimal-pad');
+
+export function NumberField<Values extends FieldValues>({ signed, ...field }: NumericProps<Values>) {
+  return (
+    <Field<Values, number | string> {...field}>
+      {(binding) => (
+        <NumericInput binding={binding} notation={PLAIN} aria-label={field.label} keyboardType={keypadFor(signed)} />
+      )}
+    </Field>
+  );
+}
+
+/** Typed in pesos, and held in centavos. */
+export function MoneyField<Values extends FieldValues>({ signed, ...field }: NumericProps<Values>) {
+  return (
+    <Field<Values, number | string> {...field}>
+      {(binding) => (
+        <NumericInput
+          binding={binding}
+          notation={PESOS}
+          aria-label={field.label}
+          placeholder="₱0.00"
+          keyboardType={keypadFor(signed)}
+        />
+      )}
+    </Field>
+  );
+}

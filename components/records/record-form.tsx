@@ -1,0 +1,138 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useState } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import type { z } from 'zod';
+import { FormScreen } from '@/components/form/form-screen';
+import { Banner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
+import { Screen } from '@/components/ui/screen';
+import { QueryView } from '@/components/ui/states';
+import { useAction, useApi } from '@/hooks/use-api';
+import { type ApiForm, useApiForm } from '@/hooks/use-api-form';
+import { call } from '@/lib/api';
+import { confirm } from '@/lib/confirm';
+import { showDone, showError } from '@/lib/notices';
+import { hasCode } from '@/shared/contract/api-error';
+import type { RecordApi } from '@/shared/contract/records';
+import type { Received, Sent } from '@/shared/contract/route';
+
+export type RecordValues<Api extends RecordApi> = Extract<Sent<Api['create']>, FieldValues>;
+type Stored<Api extends RecordApi> = Received<Api['get']> & {
+  id: string;
+  version: number;
+  archived: boolean;
+  name?: string;
+};
+
+interface Props<Api extends RecordApi> {
+  api: Api;
+  noun: string;
+  /** Undefined for a new record. */
+  id: string | undefined;
+  /** Starting values for a new record, beyond the contract's defaults. */
+  initial?: Partial<RecordValues<Api>>;
+  /** Where to go after saving; back, if left out. */
+  onSaved?: (record: Stored<Api>) => void;
+  children: (form: ApiForm<RecordValues<Api>>, record: Stored<Api> | undefined) => ReactNode;
+}
+
+function RemoveOrRestore({
+  api,
+  noun,
+  record: { id, archived },
+}: {
+  api: RecordApi;
+  noun: string;
+  record: Stored<RecordApi>;
+}) {
+  const { goBack } = useNavigation();
+  const shelve = useAction(() => call(api.archive, { id, archived: !archived }), {
+    done: archived ? 'Restored' : 'Archived',
+    onDone: goBack,
+  });
+  const remove = useAction(() => call(api.remove, { id }), {
+    confirm: { title: `Delete this ${noun}?`, message: 'This can’t be undone.', action: 'Delete', destructive: true },
+    done: 'Deleted',
+    onDone: goBack,
+    async onError(error) {
+      if (!hasCode(error, 'in_use') || archived) return showError(error);
+      const message = `${error.message} Archive it to hide it from lists and keep its history.`;
+      if (await confirm({ title: `This ${noun} can’t be deleted`, message, action: 'Archive' })) await shelve.run();
+    },
+  });
+  return (
+    <>
+      <Button kind="danger" label="Delete" busy={remove.busy} onPress={remove.run} />
+      {archived && <Button kind="secondary" label="Restore" busy={shelve.busy} onPress={shelve.run} />}
+    </>
+  );
+}
+
+function Editor<Api extends RecordApi>({
+  api,
+  noun,
+  initial,
+  onSaved,
+  children,
+  record,
+  onReload,
+}: Props<Api> & { record?: Stored<Api>; onReload?: () => unknown }) {
+  const { goBack } = useNavigation();
+  const { create, update }: RecordApi = api;
+  const schema = create.input as z.ZodType<unknown, RecordValues<Api>>;
+  // The form keeps the id and version that it opened with, so a save can't overwrite a later edit.
+  const form = useApiForm(
+    schema,
+    async (values) => {
+      const saved = await call(record ? update : create, values);
+      showDone('Saved');
+      (onSaved ?? goBack)(saved as Stored<Api>);
+    },
+    (record as Partial<RecordValues<Api>> | undefined) ?? initial,
+  );
+
+  return (
+    <FormScreen
+      form={form}
+      eyebrow={record ? `Edit ${noun}` : 'Add'}
+      title={record ? (record.name ?? `This ${noun}`) : `New ${noun}`}
+      otherActions={
+        hasCode(form.failure, 'edited_meanwhile') && onReload ? (
+          <Button kind="secondary" label="Load their version" onPress={onReload} />
+        ) : (
+          record && <RemoveOrRestore api={api} noun={noun} record={record} />
+        )
+      }
+    >
+      {record?.archived && <Banner tone="warning" message={`This ${noun} is archived.`} />}
+      {children(form, record)}
+    </FormScreen>
+  );
+}
+
+function StoredEditor<Api extends RecordApi>(props: Props<Api>) {
+  const { get }: RecordApi = props.api;
+  const query = useApi(get, { id: props.id }, { refetchOnMount: 'always' });
+  const [reloads, setReloads] = useState(0);
+  // A cached copy may be behind, and a form takes its values only once.
+  const record = query.isFetchedAfterMount ? (query.data as Stored<Api> | undefined) : undefined;
+  if (!record)
+    return (
+      <Screen back eyebrow="Edit" title={`This ${props.noun}`}>
+        <QueryView query={{ ...query, data: undefined }}>{() => null}</QueryView>
+      </Screen>
+    );
+  return (
+    <Editor
+      key={reloads}
+      {...props}
+      record={record}
+      onReload={() => query.refetch().then(() => setReloads(reloads + 1))}
+    />
+  );
+}
+
+/** The form screen of anything that HR maintains: add, edit, delete, archive and restore. */
+export function RecordForm<Api extends RecordApi>(props: Props<Api>) {
+  return props.id ? <StoredEditor key={props.id} {...props} /> : <Editor {...props} />;
+}

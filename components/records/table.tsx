@@ -1,0 +1,133 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Card } from '@/components/ui/card';
+import { Icon } from '@/components/ui/icon';
+import { Row, Stack } from '@/components/ui/layout';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { sizes } from '@/constants/theme';
+import { themedStyles, useIsDesktop } from '@/hooks/use-theme';
+
+export interface Column<Item> {
+  title: string;
+  cell: (item: Item) => ReactNode;
+  /** Its share of the width; 1 if left out. */
+  width?: number;
+  /** Right-aligned, with equal-width digits. */
+  numeric?: boolean;
+  /** The name under which the server sorts by it. */
+  sort?: string;
+}
+
+export interface Sorting {
+  sort?: string;
+  descending?: boolean;
+}
+
+interface Props<Item> {
+  label: string;
+  /** The first names the row, and is its card's title on a phone. */
+  columns: Column<Item>[];
+  items: Item[];
+  onOpen?: (item: Item) => void;
+  sorting?: Sorting;
+  onSort?: (sorting: Sorting) => void;
+}
+
+function Cell<Item>({ column, item, first }: { column: Column<Item>; item: Item; first?: boolean }) {
+  const content = column.cell(item) ?? '—';
+  if (typeof content !== 'string' && typeof content !== 'number') return content;
+  return (
+    <Text variant={first ? 'strong' : 'body'} figures={column.numeric} style={{ fontSize: 14, flexShrink: 1 }}>
+      {content}
+    </Text>
+  );
+}
+
+function Cards<Item>({ columns: [first, ...rest], items, onOpen }: Props<Item>) {
+  return (
+    <Stack gap={10}>
+      {items.map((item, index) => (
+        <Card key={index} onPress={onOpen && (() => onOpen(item))} style={{ gap: 6, padding: 16 }}>
+          {first && <Cell first column={first} item={item} />}
+          {rest.map((column) => (
+            <Row key={column.title} justify="space-between">
+              <Text variant="caption">{column.title}</Text>
+              <Row justify="flex-end" style={{ flexShrink: 1 }}>
+                <Cell column={column} item={item} />
+              </Row>
+            </Row>
+          ))}
+        </Card>
+      ))}
+    </Stack>
+  );
+}
+
+function Rows<Item>({ label, columns, items, onOpen, sorting, onSort }: Props<Item>) {
+  const styles = useStyles();
+  const cellStyle = ({ width = 1, numeric }: Column<Item>) => [styles.cell, { flex: width }, numeric && styles.numeric];
+  const Line = onOpen ? Touchable : View;
+  return (
+    <Card style={styles.table}>
+      <View role="table" aria-label={label}>
+        <View role="row" style={[styles.row, styles.head]}>
+          {columns.map((column) => {
+            const { title, sort } = column;
+            const sorted = sort !== undefined && sorting?.sort === sort;
+            const heading = (
+              <Text variant="label" color={sorted ? 'primaryText' : 'muted'}>
+                {title}
+              </Text>
+            );
+            return (
+              <View key={title} role="columnheader" style={cellStyle(column)}>
+                {sort && onSort ? (
+                  <Touchable
+                    aria-label={`Sort by ${title}`}
+                    style={styles.sorter}
+                    onPress={() => onSort({ sort, descending: sorted && !sorting.descending })}
+                  >
+                    {heading}
+                    <Icon size={13} name={!sorted ? 'swap-vertical' : sorting.descending ? 'arrow-down' : 'arrow-up'} />
+                  </Touchable>
+                ) : (
+                  heading
+                )}
+              </View>
+            );
+          })}
+        </View>
+        {items.map((item, index) => (
+          <Line
+            key={index}
+            role="row"
+            {...(onOpen && { onPress: () => onOpen(item) })}
+            style={[styles.row, styles.line]}
+          >
+            {columns.map((column, position) => (
+              <View key={column.title} role="cell" style={cellStyle(column)}>
+                <Cell first={position === 0} column={column} item={item} />
+              </View>
+            ))}
+          </Line>
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+/** A dense table on a desktop, and the same rows as cards on a phone. */
+export function Table<Item>(props: Props<Item>) {
+  return useIsDesktop() ? <Rows {...props} /> : <Cards {...props} />;
+}
+
+const useStyles = themedStyles((colors) => ({
+  table: { padding: 0, overflow: 'hidden' },
+  row: { flexDirection: 'row', alignItems: 'center', minHeight: sizes.target, paddingHorizontal: 10 },
+  head: { backgroundColor: colors.canvas },
+  line: { minHeight: 48, paddingVertical: 6, borderTopWidth: 1, borderTopColor: colors.border },
+  cell: { flexDirection: 'row', paddingHorizontal: 10 },
+  numeric: { justifyContent: 'flex-end' },
+  sorter: { flexDirection: 'row', alignItems: 'center', gap: 4, minHeight: sizes.target },
+}));

@@ -1,0 +1,34 @@
+import { Image, type ImageStyle } from 'expo-image';
+import { useMemo } from 'react';
+import { radius } from '@/constants/theme';
+import { useColors } from '@/hooks/use-theme';
+import { http } from '@/lib/api';
+import { useSession } from '@/lib/session';
+
+/** A photo from the server, which answers only to a token. It is never written to the phone's disk. */
+export function StoredPhoto({
+  url,
+  label,
+  style,
+  whole,
+}: {
+  url: string;
+  label: string;
+  style: ImageStyle;
+  whole?: boolean;
+}) {
+  const token = useSession(({ sessions, area }) => sessions[area]?.token);
+  const source = useMemo(
+    () => ({ uri: `${http.defaults.baseURL}${url}`, headers: { Authorization: `Bearer ${token}` } }),
+    [url, token],
+  );
+  return (
+    <Image
+      source={source}
+      accessibilityLabel={label}
+      cachePolicy="memory"
+      contentFit={whole ? 'contain' : 'cover'}
+      style={[{ borderRadius: radius.control, backgroundColor: useColors().neutralSoft }, style]}
+    />
+  );
+}

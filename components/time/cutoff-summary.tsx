@@ -1,0 +1,32 @@
+import { Card } from '@/components/ui/card';
+import { Grid } from '@/components/ui/layout';
+import { Text } from '@/components/ui/text';
+import type { TimeRecord } from '@/shared/api/time-records';
+import { formatMinutes } from '@/shared/format';
+import { sumOf } from '@/shared/money';
+
+const TOTALS = [
+  ['Regular', 'regularMin'],
+  ['Late', 'lateMin'],
+  ['Overtime', 'otMin'],
+] as const;
+
+export function CutoffSummary({ days }: { days: TimeRecord[] }) {
+  return (
+    <Grid columnWidth={85} gap={8}>
+      {TOTALS.map(([label, field]) => (
+        <Card
+          key={field}
+          style={{ flexGrow: 1, gap: 2, paddingVertical: 12, paddingHorizontal: 4, justifyContent: 'center' }}
+        >
+          <Text variant="strong" align="center">
+            {formatMinutes(sumOf(days, (day) => day[field]))}
+          </Text>
+          <Text variant="caption" align="center">
+            {label}
+          </Text>
+        </Card>
+      ))}
+    </Grid>
+  );
+}

@@ -1,0 +1,28 @@
+import { Pill } from '@/components/ui/pill';
+import { ListRow } from '@/components/ui/rows';
+import type { Tone } from '@/constants/theme';
+import { type Punch, PUNCH_SOURCES, PUNCH_STATUSES, PUNCH_TYPES, REJECT_REASONS } from '@/shared/api/punches';
+import { formatInstant } from '@/shared/format';
+
+const TONES: Record<Punch['status'], Tone> = {
+  accepted: 'good',
+  rejected: 'danger',
+  pending_sync: 'warning',
+  voided: 'neutral',
+};
+
+export function PunchRow({ punch }: { punch: Punch }) {
+  const status =
+    punch.status === 'rejected' && punch.rejectReason
+      ? REJECT_REASONS[punch.rejectReason].label
+      : PUNCH_STATUSES[punch.status];
+  return (
+    <ListRow
+      icon={`log-${punch.type}-outline`}
+      color={punch.type === 'in' ? 'green' : 'blue'}
+      title={PUNCH_TYPES[punch.type]}
+      detail={`${formatInstant(punch.at)} · ${PUNCH_SOURCES[punch.source]}`}
+      trailing={<Pill tone={TONES[punch.status]} label={status} />}
+    />
+  );
+}

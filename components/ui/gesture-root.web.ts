@@ -1,0 +1,2 @@
+// A browser handles its own gestures.
+export { View as GestureRoot } from 'react-native';

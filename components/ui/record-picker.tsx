@@ -1,0 +1,97 @@
+import { useQueries } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useApi } from '@/hooks/use-api';
+import { useDebounced } from '@/hooks/use-debounced';
+import { call } from '@/lib/api';
+import { toggled } from '@/shared/collections';
+import type { Page, RecordApi } from '@/shared/contract/records';
+import { Button } from './button';
+import { Dialog } from './dialog';
+import { PickerButton, SearchInput } from './input';
+import { OptionList } from './option-list';
+import { QueryView } from './states';
+import { Text } from './text';
+
+interface Named {
+  id: string;
+  name: string;
+  employeeNo?: string;
+}
+
+export interface RecordPickerProps {
+  label: string;
+  /** Any kind of record whose rows have a name. */
+  api: Pick<RecordApi, 'list' | 'get'>;
+  ids: string[];
+  onChange: (ids: string[]) => void;
+  several?: boolean;
+  placeholder?: string;
+  invalid?: boolean;
+  compact?: boolean;
+}
+
+function Choices({ label, api, ids, several, onChange, onClose }: RecordPickerProps & { onClose: () => void }) {
+  const [search, setSearch] = useState('');
+  const query = useApi(api.list, { search: useDebounced(search) }, { keepPrevious: true });
+  function finish(chosen: string[]) {
+    onChange(chosen);
+    onClose();
+  }
+  const toggle = (id: string) => onChange(toggled(ids, id));
+  return (
+    <Dialog
+      title={label}
+      onClose={onClose}
+      actions={
+        <>
+          {ids.length > 0 && <Button kind="quiet" label="Clear" onPress={() => finish([])} />}
+          {several && <Button label="Done" onPress={onClose} />}
+        </>
+      }
+    >
+      <SearchInput label="Search" value={search} onChangeText={setSearch} />
+      <QueryView query={query}>
+        {(data) => {
+          const { rows, total } = data as Page<Named>;
+          return (
+            <>
+              <OptionList
+                several={several}
+                chosen={ids}
+                options={rows.map((row) => ({ value: row.id, label: row.name, detail: row.employeeNo }))}
+                onPress={several ? toggle : (id) => finish([id])}
+              />
+              {!rows.length && (
+                <Text color="muted">{search ? 'Nothing matches.' : 'There are none yet. Add one first.'}</Text>
+              )}
+              {total > rows.length && <Text variant="caption">Search to find the other {total - rows.length}.</Text>}
+            </>
+          );
+        }}
+      </QueryView>
+    </Dialog>
+  );
+}
+
+/** Chooses records by name, searching on the server. */
+export function RecordPicker(props: RecordPickerProps) {
+  const { api, ids, label, placeholder, invalid, compact } = props;
+  const [open, setOpen] = useState(false);
+  const chosen = useQueries({
+    queries: ids.map((id) => ({
+      queryKey: [api.get.path, { id }],
+      queryFn: () => call(api.get, { id }) as Promise<Named>,
+    })),
+  });
+  const names = chosen.map(({ data }) => data?.name ?? '…').join(', ');
+  return (
+    <>
+      <PickerButton
+        {...{ label, placeholder, invalid, compact }}
+        value={names || undefined}
+        onPress={() => setOpen(true)}
+      />
+      {open && <Choices {...props} onClose={() => setOpen(false)} />}
+    </>
+  );
+}

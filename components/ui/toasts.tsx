@@ -1,0 +1,34 @@
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig } from 'react-native-toast-message';
+import { radius, type Tone } from '@/constants/theme';
+import { useColors } from '@/hooks/use-theme';
+import { Banner } from './banner';
+
+function Notice({ tone, text }: { tone: Tone; text: string | undefined }) {
+  const colors = useColors();
+  if (!text) return null;
+  return (
+    <View
+      style={{
+        width: '92%',
+        maxWidth: 440,
+        borderRadius: radius.control + 1,
+        borderWidth: 1,
+        borderColor: colors.fieldBorder,
+        boxShadow: colors.shadow,
+      }}
+    >
+      <Banner tone={tone} message={text} />
+    </View>
+  );
+}
+
+const config: ToastConfig = {
+  success: ({ text1, isVisible }) => isVisible && <Notice tone="good" text={text1} />,
+  error: ({ text1, isVisible }) => isVisible && <Notice tone="danger" text={text1} />,
+};
+
+export function ToastHost() {
+  return <Toast config={config} topOffset={useSafeAreaInsets().top + 10} />;
+}

@@ -1,0 +1,48 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { type DefaultValues, type FieldValues, type Path, useForm } from 'react-hook-form';
+import { z } from 'zod';
+import { refreshAll } from '@/lib/query-client';
+import { ApiError } from '@/shared/contract/api-error';
+
+/** The values that the contract would fill in, so that the form shows them. */
+function declaredDefaults(schema: z.ZodType) {
+  const fields = Object.entries<z.ZodType>(schema instanceof z.ZodObject ? schema.shape : {});
+  return Object.fromEntries(fields.map(([name, field]) => [name, field.safeParse(undefined).data ?? null]));
+}
+
+/** A form that is checked by the contract's own schema, and shows the server's refusals under their fields. */
+export function useApiForm<Values extends FieldValues>(
+  schema: z.ZodType<unknown, Values>,
+  send: (values: Values) => Promise<unknown>,
+  initial?: Partial<Values>,
+) {
+  const [failure, setFailure] = useState<Error>();
+  const [defaultValues] = useState(() => ({ ...declaredDefaults(schema), ...initial }) as DefaultValues<Values>);
+  const form = useForm<Values, unknown, Values>({
+    resolver: zodResolver(schema, undefined, { raw: true }),
+    defaultValues,
+  });
+
+  const checkAndSend = form.handleSubmit(async (values) => {
+    try {
+      await send(values);
+      form.reset(values);
+      void refreshAll();
+    } catch (error) {
+      const fields = (error instanceof ApiError && error.fields) || {};
+      for (const [name, message] of Object.entries(fields))
+        form.setError(name as Path<Values>, { message }, { shouldFocus: true });
+      setFailure(error as Error);
+    }
+  });
+
+  function submit() {
+    setFailure(undefined);
+    return checkAndSend();
+  }
+
+  return { ...form, submit, failure, busy: form.formState.isSubmitting };
+}
+
+export type ApiForm<Values extends FieldValues> = ReturnType<typeof useApiForm<Values>>;

@@ -1,0 +1,21 @@
+import { create } from 'zustand';
+
+export interface Question {
+  title: string;
+  message: string;
+  action: string;
+  destructive?: boolean;
+}
+
+export const useOpenQuestion = create<{ question?: Question; answer?: (agreed: boolean) => void }>(() => ({}));
+
+/** Asks in the app's own dialog, because `Alert.alert` shows nothing in a browser. */
+export function confirm(question: Question): Promise<boolean> {
+  return new Promise((resolve) => {
+    const answer = (agreed: boolean) => {
+      useOpenQuestion.setState({}, true);
+      resolve(agreed);
+    };
+    useOpenQuestion.setState({ question, answer });
+  });
+}

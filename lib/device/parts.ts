@@ -1,0 +1,40 @@
+import { type ComponentType, createContext, type Ref, useContext } from 'react';
+import type { Fix } from '@/shared/geofence';
+
+export interface Shutter {
+  /** Gives the photo's local address. */
+  takePhoto(): Promise<string>;
+}
+export interface ViewfinderProps {
+  ref: Ref<Shutter>;
+  onReady: () => void;
+  onFail: () => void;
+}
+
+export interface SelfieCamera {
+  requestPermission(): Promise<boolean>;
+  Viewfinder: ComponentType<ViewfinderProps>;
+}
+
+export const LOCATION_DEADLINE_MS = 20_000;
+
+export interface Locator {
+  /** Whether `locate` would answer without asking for permission. */
+  isAllowed(): Promise<boolean>;
+  locate(): Promise<Fix | 'denied' | 'unavailable'>;
+}
+
+/** What the app takes from outside. Each entry point hands in its own. */
+export interface AppParts {
+  serverUrl: string;
+  camera: SelfieCamera;
+  locator: Locator;
+}
+
+export const PartsContext = createContext<AppParts | undefined>(undefined);
+
+export function useParts(): AppParts {
+  const parts = useContext(PartsContext);
+  if (!parts) throw new Error('This screen is outside the app’s root.');
+  return parts;
+}

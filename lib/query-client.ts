@@ -1,0 +1,15 @@
+import { QueryClient } from '@tanstack/react-query';
+import { ApiError } from '@/shared/contract/api-error';
+
+const mayPass = (error: Error) => error instanceof ApiError && error.status >= 500;
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    // A call made offline fails at once and offers a retry, where the default would leave it waiting unseen.
+    queries: { networkMode: 'always', staleTime: 5000, retry: (failures, error) => failures < 1 && mayPass(error) },
+    mutations: { networkMode: 'always' },
+  },
+});
+
+/** After any write, whatever is on screen is read again, and the rest when it next shows. */
+export const refreshAll = () => queryClient.invalidateQueries();
