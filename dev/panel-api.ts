@@ -1,0 +1,9 @@
+export interface TestLogin {
+  name: string;
+  part: string;
+  email: string;
+  latestCode?: string;
+}
+
+export const PLACES = { near: '60 m away', far: '300 m away', vague: 'Poor accuracy', real: 'Real GPS' };
+export const SUBJECTS = { self: 'This person', stranger: 'Someone else', nobody: 'Nobody', webcam: 'Webcam' };

@@ -1,0 +1,40 @@
+import { randomBytes } from 'node:crypto';
+import { createConnection, escapeId, type RowDataPacket } from 'mysql2/promise';
+
+const serverUrl = process.env.MYSQL_URL ?? 'mysql://root@127.0.0.1:3306';
+
+export const databaseUrl = (name: string) => Object.assign(new URL(serverUrl), { pathname: name }).href;
+
+async function execute(statements: string) {
+  const connection = await createConnection({ uri: databaseUrl(''), multipleStatements: true }).catch(
+    (error: { code: string }) => {
+      throw new Error(
+        `MySQL at ${new URL(serverUrl).host} answered ${error.code}: set MYSQL_URL to mysql://USER:PASSWORD@HOST:PORT, for a user who can create databases.`,
+      );
+    },
+  );
+  const [rows] = await connection.query<RowDataPacket[]>(statements).finally(() => connection.end());
+  return rows;
+}
+
+export const createDatabase = (name: string) => execute(`create database if not exists ${escapeId(name)}`);
+export const dropDatabase = (name: string) => execute(`drop database if exists ${escapeId(name)}`);
+
+/** A database of one's own, for a test file, a pay-case run or a benchmark. */
+export async function createScratchDatabase() {
+  const name = `tapat_scratch_${randomBytes(6).toString('hex')}`;
+  await createDatabase(name);
+  return {
+    url: databaseUrl(name),
+    drop: () => dropDatabase(name),
+    /** Leaves a fresh install. Jobs stay, because the running server registered its recurring ones there. */
+    async empty() {
+      const tables = (await execute(`show tables from ${name}`))
+        .map((row) => String(Object.values(row)[0]))
+        .filter((table) => !['jobs', '__drizzle_migrations'].includes(table));
+      await execute(
+        `set foreign_key_checks = 0; begin; ${tables.map((table) => `delete from ${name}.${table};`).join(' ')} commit`,
+      );
+    },
+  };
+}

@@ -1,0 +1,64 @@
+import { buffer } from 'node:stream/consumers';
+import { Router } from 'express';
+import { actingAs } from '@/dev/company/actors';
+import { enrol } from '@/dev/company/steps';
+import { DEMO_PEOPLE, TEST_LOGINS } from '@/dev/demo/logins';
+import type { TestLogin } from '@/dev/panel-api';
+import { STRANGER } from '@/dev/portraits/cast';
+import { shootPortrait } from '@/dev/portraits/shoot';
+import { findByLogin } from '@/server/features/accounts/codes';
+import { findEmployee } from '@/server/features/employees/lookup';
+import { errorHandler } from '@/server/middleware/error-handler';
+import { enrolmentApi } from '@/shared/api/enrolment';
+import type { LocalServer } from './local-server';
+import { codeIn } from './mail-catcher';
+
+/** For people added by hand, who have no portrait of their own. */
+const SPARE_PORTRAIT = 206;
+
+/** What the dev panel and the stand-in camera ask for. */
+export function panelRoutes(server: LocalServer): Router {
+  const { db, log } = server.context;
+  const router = Router();
+
+  router.get('/logins', (_request, response) => {
+    response.json(
+      TEST_LOGINS.map(({ firstName, lastName, part, email }): TestLogin => ({
+        name: `${firstName} ${lastName}`,
+        part,
+        email,
+        latestCode: server.inbox.received
+          .filter(({ to }) => to === email)
+          .map(codeIn)
+          .findLast(Boolean),
+      })),
+    );
+  });
+
+  router.get('/mail', (_request, response) => {
+    response.type('text').send(
+      server.inbox.received
+        .toReversed()
+        .map(({ to, subject, text }) => `To: ${to}\nSubject: ${subject}\n\n${text}`)
+        .join('\n----\n') || 'No mail yet.',
+    );
+  });
+
+  router.get('/portrait/:employeeId/:subject/:shot', async ({ params }, response) => {
+    const { email } = await findEmployee(db, params.employeeId);
+    const own = DEMO_PEOPLE.find((person) => person.email === email)?.portrait ?? SPARE_PORTRAIT;
+    const seed = { self: own, stranger: STRANGER }[params.subject] ?? null;
+    response.type('jpeg').send(await shootPortrait(seed, Number(params.shot)));
+  });
+
+  /** Keeps the first reference photo, and puts this one in place of the others. */
+  router.post('/enrol/:employeeId', async (request, response) => {
+    const { employeeId } = request.params;
+    const hr = actingAs(server, (await findByLogin(db, TEST_LOGINS[0]!.email))?.id ?? '', 'admin');
+    for (const { id } of (await hr(enrolmentApi.list, { id: employeeId })).slice(1))
+      await hr(enrolmentApi.remove, { id });
+    response.json(await enrol(hr, employeeId, await buffer(request)));
+  });
+
+  return router.use(errorHandler(log));
+}

@@ -1,0 +1,24 @@
+import type { Page } from '@playwright/test';
+import type { Demo } from '@/dev/demo/organisation';
+
+/** One picture of the tour. */
+export interface Stop {
+  name: string;
+  as: 'nobody' | 'hr' | 'approver' | 'employee';
+  path: string | ((demo: Demo) => string | Promise<string>);
+  /** What to do on the screen before the picture. It runs once for each size, so it should store nothing. */
+  act?: (page: Page) => Promise<unknown>;
+}
+
+export const pressing =
+  (...names: (string | RegExp)[]) =>
+  async (page: Page) => {
+    for (const name of names)
+      await page
+        .getByRole('button', { name, exact: typeof name === 'string' })
+        .first()
+        .click();
+  };
+
+export const openingFirstRow = (text: RegExp) => (page: Page) =>
+  page.getByText(text).filter({ visible: true }).first().click();
