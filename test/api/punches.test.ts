@@ -1,0 +1,58 @@
+import { expect, test, vi } from 'vitest';
+import { punches } from '@/server/db/schema/punches';
+import { recheckWaitingPunches } from '@/server/features/punches/face-check';
+import { punchApi } from '@/shared/api/punches';
+import { timeRecordApi } from '@/shared/api/time-records';
+import { DAY_MS, MINUTE_MS } from '@/shared/calendar';
+import { placeNorthOf } from '@/shared/geofence';
+import { refusalOf, serverForTests } from '@/test/support/api';
+import { MAKATI, setUpCompany } from '@/test/support/company';
+import { faces } from '@/test/support/faces';
+
+const server = serverForTests();
+
+const enrolledEmployee = async () => (await setUpCompany(server)).hire({ face: faces.own });
+
+test('the employee’s own face inside the zone is accepted, and starts the day', async () => {
+  const ana = await enrolledEmployee();
+  expect(await ana.punch()).toMatchObject({ status: 'accepted', distanceM: expect.closeTo(60) });
+  expect((await ana.call(timeRecordApi.myDay, { date: '2026-06-01' })).firstIn).toBe('2026-06-01T07:55:00.000+08:00');
+});
+
+test.each([
+  ['face_mismatch', { of: faces.stranger }],
+  ['no_face', { of: faces.nobody }],
+  ['outside_zone', placeNorthOf(MAKATI, 300)],
+  ['low_accuracy', { ...placeNorthOf(MAKATI, 300), accuracyM: 101 }],
+])('the server rejects for %s, and makes no time record', async (rejectReason, changes) => {
+  const ana = await enrolledEmployee();
+  expect(await ana.punch(changes)).toMatchObject({ status: 'rejected', rejectReason });
+  expect(await ana.call(timeRecordApi.mine, {})).toMatchObject({ started: false });
+});
+
+test('punching is blocked until the face is enrolled', async () => {
+  const ana = await (await setUpCompany(server)).hire();
+  expect(await refusalOf(ana.punch({ of: faces.own }))).toMatchObject({ status: 409, code: 'not_enrolled' });
+});
+
+test('a punch sent twice at once, and again days later, is one punch with one answer', async () => {
+  const ana = await enrolledEmployee();
+  const submission = await ana.submission();
+  const send = () => ana.call(punchApi.submit, submission);
+  const [first, second] = await Promise.all([send(), send()]);
+  server.clock.advance(3 * DAY_MS);
+  expect(first.status).toBe('accepted');
+  expect([second, await send()]).toEqual([first, first]);
+  expect(await server.context.db.$count(punches)).toBe(1);
+});
+
+test('a fault in the matcher keeps the punch, which is checked again', async () => {
+  const ana = await enrolledEmployee();
+  vi.spyOn(server.context.faces, 'read').mockRejectedValueOnce(new Error('The worker died'));
+  vi.spyOn(server.context.log, 'error').mockReturnValueOnce(server.context.log);
+  const waiting = await ana.punch();
+  expect(waiting.status).toBe('pending_sync');
+  server.clock.advance(MINUTE_MS);
+  await recheckWaitingPunches.run(server.context);
+  expect((await ana.call(punchApi.timeClock, {})).punches).toEqual([{ ...waiting, status: 'accepted' }]);
+});

@@ -1,0 +1,121 @@
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { test as base, expect } from '@playwright/test';
+import { launchChromium } from '@/dev/chromium';
+import { codeIn } from '@/dev/server/mail-catcher';
+import { startFaceMatcher } from '@/server/services/faces/matcher';
+import { placeNorthOf } from '@/shared/geofence';
+import { MAKATI, startTestServer } from '@/test/support/company';
+import { faces } from '@/test/support/faces';
+
+export const PHONE = { width: 390, height: 844 };
+export const DESKTOP = { width: 1360, height: 900 };
+
+export const standingAt = (metres, accuracy = 15) => ({
+  latitude: placeNorthOf(MAKATI, metres).lat,
+  longitude: MAKATI.lng,
+  accuracy,
+});
+
+/** Every browser test runs on the production build. Only its clock is handed in. */
+export const test = base.extend({
+  builtServer: [
+    async ({}, provide) => {
+      const { createServer } = createRequire(__filename)(path.resolve('dist/server/create-server.js'));
+      const server = await startTestServer({
+        factory: createServer,
+        webFolder: 'dist/web',
+        faces: startFaceMatcher(path.resolve('dist/server/face-worker.js'), { warm: false }),
+      });
+      await provide(server);
+      await server.close();
+    },
+    { scope: 'worker' },
+  ],
+
+  /** Chromium's camera, which shows whatever photo it was given before the app opened it. */
+  camera: [
+    async ({}, provide) => {
+      const folder = mkdtempSync(path.join(tmpdir(), 'tapat-camera-'));
+      const file = path.join(folder, 'frame.mjpeg');
+      await provide({ file, show: async (person) => writeFileSync(file, await person.selfie()) });
+      rmSync(folder, { recursive: true });
+    },
+    { scope: 'worker' },
+  ],
+
+  browser: [
+    async ({ camera }, provide) => {
+      await camera.show(faces.own);
+      const browser = await launchChromium(camera.file);
+      await provide(browser);
+      await browser.close();
+    },
+    { scope: 'worker' },
+  ],
+
+  async server({ builtServer }, provide) {
+    await builtServer.reset();
+    await provide(builtServer);
+  },
+
+  /** Opens the app on a new device: a phone 60 m from the office, unless `options` say otherwise. */
+  async openDevice({ browser, server }, provide) {
+    const [contexts, faults] = [[], []];
+    await provide(async (options = {}) => {
+      const context = await browser.newContext({
+        baseURL: server.url,
+        viewport: PHONE,
+        permissions: ['geolocation', 'camera'],
+        geolocation: standingAt(60),
+        ...options,
+      });
+      contexts.push(context);
+      const page = await context.newPage();
+      page.on('pageerror', (error) => faults.push(error.message));
+      await page.goto('/');
+      return page;
+    });
+    await Promise.all(contexts.map((context) => context.close()));
+    expect(faults).toEqual([]);
+  },
+});
+
+export const press = (page, name) =>
+  page
+    .getByRole('button', { name, exact: typeof name === 'string' })
+    .last()
+    .click();
+export const fill = (page, label, value) =>
+  page.getByLabel(label, { exact: true }).filter({ visible: true }).fill(value);
+export const openTab = (page, name) => page.getByRole('tab', { name }).click();
+export const see = (page, text) =>
+  expect(
+    page
+      .getByText(text, { exact: typeof text === 'string' })
+      .filter({ visible: true })
+      .first(),
+  ).toBeVisible();
+
+/** Chooses one option of a select or a record picker. */
+export async function choose(page, label, option) {
+  await press(page, new RegExp(`^${label}:`));
+  await page.getByRole('dialog').last().getByRole('radio', { name: option }).click();
+}
+
+export async function signIn(page, server, email) {
+  await fill(page, 'E-mail', email);
+  await press(page, 'Send code');
+  await fill(page, 'One-time code', codeIn(await server.inbox.take(email, 'sign-in code')));
+  await press(page, 'Sign in');
+}
+
+/** The three taps of a punch, from Home to its result. */
+export async function punch(page, camera, label, person = faces.own) {
+  await camera.show(person);
+  await press(page, label);
+  await press(page, 'Take selfie');
+  await press(page, 'Submit');
+}

@@ -1,0 +1,12 @@
+import { describe, expect, test } from 'vitest';
+import { serverForTests } from '@/test/support/api';
+import { differences } from './compare';
+import { playCase, readCases } from './play';
+
+const server = serverForTests();
+
+describe.each(['time-records.yaml', 'daily-pay.yaml', 'monthly-pay.yaml'])('%s', (file) => {
+  test.each(readCases(`test/pay-cases/${file}`))('$name', async (payCase) => {
+    expect(differences(payCase.expect, await playCase(server, payCase))).toEqual([]);
+  });
+});

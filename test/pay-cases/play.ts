@@ -1,0 +1,161 @@
+import { readFileSync } from 'node:fs';
+import { parse } from 'yaml';
+import { runPayroll } from '@/dev/company/steps';
+import { deductionApi } from '@/shared/api/deductions';
+import { earningApi } from '@/shared/api/earnings';
+import { rateApi } from '@/shared/api/employees';
+import { holidayApi } from '@/shared/api/holidays';
+import { leaveTypeApi } from '@/shared/api/leave';
+import { payslipApi, payslipTotals } from '@/shared/api/payslips';
+import { requestApi } from '@/shared/api/requests';
+import { rosterApi } from '@/shared/api/roster';
+import { shiftApi } from '@/shared/api/shifts';
+import { timeRecordApi } from '@/shared/api/time-records';
+import { addDays, datesIn, weekdayOf } from '@/shared/calendar';
+import { instantAt } from '@/shared/company-time';
+import { pesos } from '@/shared/money';
+import { periodsTouching } from '@/shared/pay-calendar';
+import { setUpCompany } from '@/test/support/company';
+
+const DAY_FIELDS = [
+  'regularMin',
+  'lateMin',
+  'undertimeMin',
+  'otMin',
+  'approvedOtMin',
+  'nightDiffMin',
+  'holidayType',
+  'exceptions',
+];
+
+export const readCases = (file) => parse(readFileSync(file, 'utf8'));
+
+const pick = (record, fields, convert = (value) => value) =>
+  Object.fromEntries(fields.map((field) => [field, convert(record[field])]));
+const inPesos = (centavos) => centavos / 100;
+const rateOf = ({ dailyRate = 800, monthlyRate }) => ({
+  kind: monthlyRate ? 'monthly' : 'daily',
+  amount: pesos(monthlyRate ?? dailyRate),
+});
+
+function stepsFor(server, { hr, shift, payGroup }, employee) {
+  const holidays = [];
+  const roster = new Map();
+  const postedPeriodIds = [];
+  let named = 0;
+
+  const steps = {
+    punches: (punches) => punches.length && employee.enter(...punches),
+
+    work({ from, to, except = [] }) {
+      const punches = datesIn({ start: from, end: to }).flatMap((date) => {
+        const hours = roster.get(date) ?? (employee.restDays.includes(weekdayOf(date)) ? 'rest' : shift);
+        if (
+          hours === 'rest' ||
+          except.includes(date) ||
+          holidays.some((each) => each.date === date && each.type !== 'special_working')
+        )
+          return [];
+        return [`${date} ${hours.start} in`, `${addDays(date, hours.crossesMidnight ? 1 : 0)} ${hours.end} out`];
+      });
+      return steps.punches(punches);
+    },
+
+    async approve({ paid = true, ...request }) {
+      const leaveType =
+        request.type === 'leave' ? await hr(leaveTypeApi.create, { name: `Leave ${++named}`, paid }) : undefined;
+      // Filed on its own date, because someone who has since left can no longer file.
+      const now = server.clock.now();
+      server.clock.set(instantAt(addDays(request.dateFrom, 1), '23:00'));
+      const { id } = await employee.call(requestApi.file, {
+        ...request,
+        leaveTypeId: leaveType?.id,
+        reason: 'For the case',
+      });
+      server.clock.set(now);
+      await hr(requestApi.decideAsAdmin, { id, action: 'approve' });
+    },
+
+    async roster({ date, shift: hours }) {
+      const rostered =
+        hours === 'rest'
+          ? hours
+          : await hr(shiftApi.create, { name: `Shift ${++named}`, start: '08:00', end: '17:00', ...hours });
+      roster.set(date, rostered);
+      await hr(rosterApi.set, {
+        entries: [{ employeeId: employee.id, date, shiftId: rostered.id, restDay: rostered === 'rest' }],
+      });
+    },
+
+    rate: ({ from, ...rate }) => hr(rateApi.set, { id: employee.id, from, ...rateOf(rate) }),
+
+    holiday: async (holiday) => holidays.push(await hr(holidayApi.create, { name: `Holiday ${++named}`, ...holiday })),
+
+    post: async (date) => postedPeriodIds.push(await runPayroll(hr, payGroup.id, date)),
+  };
+  return { steps, postedPeriodIds };
+}
+
+/** Plays one case through the API of a fresh install, and reads its results back. */
+export async function playCase(
+  server,
+  { name, from = '2026-06-01', frequency = 'semi_monthly', shift, employee: person = {}, ...given },
+) {
+  const dates = [from, ...(JSON.stringify(given.steps).match(/\d{4}-\d\d-\d\d/g) ?? [])].sort();
+  await server.reset();
+  server.clock.set(instantAt(addDays(dates.at(-1), 35)));
+
+  const company = await setUpCompany(server, {
+    shift,
+    payGroup: { frequency, firstPeriodStart: from, cutoffRules: { payLagDays: 0 } },
+  });
+  const { hr } = company;
+  const { kind: rateKind, amount: rate } = rateOf(person);
+  const {
+    restDays = ['sat', 'sun'],
+    hired: hiredOn = '2020-01-01',
+    separated: separatedOn,
+    minimumWageEarner,
+  } = person;
+  const employee = await company.hire({ rateKind, rate, restDays, hiredOn, separatedOn, minimumWageEarner });
+  const employeeId = employee.id;
+  const { steps, postedPeriodIds } = stepsFor(server, company, employee);
+
+  if (given.opening) throw new Error('Opening balances can’t be entered.');
+  for (const holiday of given.holidays ?? []) await steps.holiday(holiday);
+  for (const earning of given.earnings ?? [])
+    await hr(earningApi.create, {
+      name: 'Earning',
+      recurring: false,
+      ...earning,
+      employeeId,
+      amount: pesos(earning.amount),
+    });
+  const loanIds = [];
+  for (const loan of given.loans ?? [])
+    loanIds.push(
+      (await hr(deductionApi.create, { name: 'Loan', ...loan, employeeId, principal: pesos(loan.principal) })).id,
+    );
+  for (const [step, argument] of given.steps.flatMap(Object.entries)) {
+    if (!Object.hasOwn(steps, step)) throw new Error(`There is no step called "${step}".`);
+    await steps[step](argument);
+  }
+
+  const sheets = await Promise.all(
+    periodsTouching(company.payGroup, { start: dates[0], end: dates.at(-1) }).map(({ start }) =>
+      hr(timeRecordApi.ofEmployee, { id: employeeId, period: start }),
+    ),
+  );
+  const payslips = await Promise.all(
+    postedPeriodIds.map((payPeriodId) => hr(payslipApi.list, { payPeriodId, employeeId })),
+  );
+  const loans = await Promise.all(loanIds.map((id) => hr(deductionApi.get, { id })));
+  return {
+    name,
+    days: Object.fromEntries(sheets.flatMap(({ days }) => days).map((day) => [day.date, pick(day, DAY_FIELDS)])),
+    payslips: payslips
+      .flatMap(({ rows }) => rows)
+      .map((payslip) => pick(payslip, Object.keys(payslipTotals.shape), inPesos)),
+    loans: loans.map((loan) => ({ ...pick(loan, ['perPeriod', 'balance'], inPesos), status: loan.status })),
+  };
+}

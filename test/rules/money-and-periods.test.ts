@@ -1,0 +1,48 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { Exact } from '@/server/rules/exact';
+import { formatPeso, parsePeso } from '@/shared/money';
+import { loanSchedule, periodHolding, placeInMonth } from '@/shared/pay-calendar';
+
+const calendar = (frequency, rules = {}) => ({
+  frequency,
+  cutoffRules: { weekEndsOn: 'sun', firstCutoffDay: 15, lastCutoffDay: 31, payLagDays: 5, ...rules },
+});
+
+test('an amount reads back as it is shown', () => {
+  expect(formatPeso(123_450)).toBe('₱1,234.50');
+  fc.assert(
+    fc.property(fc.integer({ min: -1e11, max: 1e11 }), (amount) => parsePeso(formatPeso(amount)) === amount),
+    { seed: 1 },
+  );
+});
+
+test.each(['1.234', '1,23', '1.234,50', '1e3', ''])('"%s" is no amount', (text) =>
+  expect(parsePeso(text)).toBeUndefined(),
+);
+
+test('thirds add up exactly, and a half rounds away from zero', () => {
+  expect(Exact.sum([Exact.of(1, 3), Exact.of(1, 6)]).round()).toBe(1);
+  expect([Exact.of(-5, 2).round(), Exact.of(249, 100).round()]).toEqual([-3, 2]);
+});
+
+test.each([
+  [calendar('weekly'), '2026-06-03', '2026-06-01', '2026-06-07'],
+  [calendar('semi_monthly'), '2028-02-16', '2028-02-16', '2028-02-29'],
+  [calendar('semi_monthly', { firstCutoffDay: 10, lastCutoffDay: 25 }), '2026-12-31', '2026-12-26', '2027-01-10'],
+  [calendar('monthly'), '2026-04-30', '2026-04-01', '2026-04-30'],
+])('periods follow the group’s cutoffs (%#)', (group, date, start, end) =>
+  expect(periodHolding(group, date)).toMatchObject({ start, end }),
+);
+
+test('a month can have five weekly periods', () => {
+  expect(placeInMonth(calendar('weekly'), '2026-08-09')).toEqual({ index: 2, count: 5 });
+});
+
+test('a loan’s remainder goes in its last period', () => {
+  expect(
+    loanSchedule(calendar('semi_monthly'), { principal: 1000_00, startDate: '2026-06-10', endDate: '2026-07-01' }).map(
+      ({ amount }) => amount,
+    ),
+  ).toEqual([333_33, 333_33, 333_34]);
+});

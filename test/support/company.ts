@@ -1,0 +1,101 @@
+import { actingAs, addFirstAdmin, clientFor } from '@/dev/company/actors';
+import { enrol, honestSubmission, uploadJpeg } from '@/dev/company/steps';
+import { createScratchDatabase } from '@/dev/server/database';
+import { startLocalServer } from '@/dev/server/local-server';
+import { codeIn } from '@/dev/server/mail-catcher';
+import { authApi } from '@/shared/api/auth';
+import { employeeApi } from '@/shared/api/employees';
+import { officeApi } from '@/shared/api/offices';
+import { payGroupApi } from '@/shared/api/pay-groups';
+import { punchApi } from '@/shared/api/punches';
+import { shiftApi } from '@/shared/api/shifts';
+import { pesos } from '@/shared/money';
+
+export const MAKATI = { lat: 14.5547, lng: 121.0244 };
+
+/** `manila('2026-06-01 08:12')` */
+export const manila = (time) => new Date(`${time.replace(' ', 'T')}+08:00`);
+
+/** A real server in a database of its own. `reset` makes it a fresh install at 07:55 on Monday, 1 June 2026. */
+export async function startTestServer(options = {}) {
+  const database = await createScratchDatabase();
+  const server = await startLocalServer(database.url, options);
+  const anonymous = clientFor(server);
+  return {
+    ...server,
+    anonymous,
+    databaseUrl: database.url,
+    async mailedCode(email) {
+      await anonymous(authApi.requestCode, { email });
+      return codeIn(await server.inbox.take(email, 'sign-in code'));
+    },
+    async reset() {
+      await database.empty();
+      server.inbox.received.length = 0;
+      server.clock.set(manila('2026-06-01 07:55'));
+    },
+    close: () => server.close().then(database.drop),
+  };
+}
+
+/** An administrator, an office, an 08:00–17:00 shift and a semi-monthly group that starts on 1 June 2026. */
+export async function setUpCompany(
+  server,
+  { shift: shiftFields = {}, payGroup: groupFields = {}, office: officeFields = {} } = {},
+) {
+  const admin = await addFirstAdmin(server);
+  const hr = admin.call;
+  const [office, shift, payGroup] = await Promise.all([
+    hr(officeApi.create, { name: 'Makati', ...MAKATI, radiusM: 100, allowsBrowser: true, ...officeFields }),
+    hr(shiftApi.create, { name: 'Day shift', start: '08:00', end: '17:00', ...shiftFields }),
+    hr(payGroupApi.create, {
+      name: 'Staff',
+      frequency: 'semi_monthly',
+      firstPeriodStart: '2026-06-01',
+      ...groupFields,
+    }),
+  ]);
+  let hired = 0;
+
+  /** ₱800 a day with weekends off, unless `fields` say otherwise. With `face`, enrolled too. */
+  async function hire({ face = undefined, ...fields } = {}) {
+    const number = ++hired;
+    const employee = await hr(employeeApi.create, {
+      employeeNo: `E${number}`,
+      firstName: 'Ana',
+      lastName: `Cruz ${number}`,
+      email: `e${number}@example.test`,
+      hiredOn: '2020-01-01',
+      officeIds: [office.id],
+      shiftId: shift.id,
+      payGroupId: payGroup.id,
+      restDays: ['sat', 'sun'],
+      rate: pesos(800),
+      ...fields,
+    });
+    if (face) await enrol(hr, employee.id, await face.reference());
+    const call = actingAs(server, employee.id);
+    const submission = async ({ of = face, ...changes } = {}) => {
+      const selfieUrl = await uploadJpeg(call, await of.selfie(), 'selfie');
+      return { ...honestSubmission(office, server.clock.now(), selfieUrl), ...changes };
+    };
+    return {
+      ...employee,
+      call,
+      submission,
+      /** Through the phone's route, now. `of` is whose face is in the selfie. */
+      punch: async (changes = {}) => call(punchApi.submit, await submission(changes)),
+      /** Entered by HR: `enter('2026-06-01 08:12 in', …)`. */
+      enter: (...written) =>
+        hr(punchApi.enter, {
+          employeeId: employee.id,
+          reason: 'From the logbook',
+          punches: written
+            .map((punch) => punch.trim().split(/\s+/))
+            .map(([date, time, type]) => ({ type, at: manila(`${date} ${time}`).toISOString() })),
+        }),
+    };
+  }
+
+  return { admin, hr, office, shift, payGroup, hire };
+}
