@@ -53,6 +53,12 @@ CREATE TABLE `audit_entries` (
 	CONSTRAINT `audit_entries_id` PRIMARY KEY(`id`)
 );
 --> statement-breakpoint
+CREATE TABLE `company_settings` (
+	`version` int NOT NULL,
+	`settings` mediumblob NOT NULL,
+	CONSTRAINT `company_settings_version` PRIMARY KEY(`version`)
+);
+--> statement-breakpoint
 CREATE TABLE `employee_offices` (
 	`employee_id` char(36) character set ascii collate ascii_bin NOT NULL,
 	`office_id` char(36) character set ascii collate ascii_bin NOT NULL,

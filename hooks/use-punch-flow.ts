@@ -2,11 +2,15 @@ import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { isBrowser } from '@/lib/device/identity';
 import { type AppParts, useParts } from '@/lib/device/parts';
-import { type PreparedPunch, preparePunch, type Selfie, sendPunch } from '@/lib/punch/send';
+import { type PreparedPunch, preparePunch, sendPunch } from '@/lib/punch/send';
 import type { Punch, PunchType, RejectReason, TimeClock } from '@/shared/api/punches';
 import { checkZone, type Fix, type ZoneCheck } from '@/shared/geofence';
 import { useAction } from './use-api';
 
+export interface Selfie {
+  uri: string;
+  capturedAt: string;
+}
 export type Obstacle = 'location_denied' | 'location_unavailable' | 'camera_denied' | 'camera_unavailable';
 export type NearestOffice = ZoneCheck<TimeClock['offices'][number]>['nearest'];
 
@@ -55,7 +59,12 @@ export function usePunchFlow(type: PunchType, offices: TimeClock['offices']) {
     cameraFailed: () => setStep({ name: 'blocked', obstacle: 'camera_unavailable' }),
     /** Undefined returns to the camera. */
     setSelfie(selfie: Selfie | undefined) {
-      if (step.name === 'selfie') setStep({ ...step, punch: selfie && preparePunch(type, step.fix, selfie) });
+      if (step.name === 'selfie')
+        setStep({
+          ...step,
+          punch:
+            selfie && preparePunch({ type, ...step.fix, capturedAt: selfie.capturedAt }, { selfieUrl: selfie.uri }),
+        });
     },
   };
 }

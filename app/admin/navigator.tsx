@@ -2,11 +2,23 @@ import { createStaticNavigation, type StaticParamList } from '@react-navigation/
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useContainerProps } from '@/app/navigation';
+import { announcementScreens } from './announcements/screens';
+import { attendanceScreens } from './attendance/screens';
+import { auditScreens } from './audit/screens';
+import { companyScreens } from './company/screens';
 import { employeeScreens } from './employees/screens';
-import { AdminHomeScreen } from './home/admin-home';
+import { homeScreens } from './home/screens';
+import { importScreens } from './imports/screens';
+import { lawScreens } from './law/screens';
+import { leaveScreens } from './leave/screens';
 import { officeScreens } from './offices/screens';
 import { payGroupScreens } from './pay-groups/screens';
+import { payItemScreens } from './pay-items/screens';
 import { payrollScreens } from './payroll/screens';
+import { privacyScreens } from './privacy/screens';
+import { punchReviewScreens } from './punch-review/screens';
+import { reportScreens } from './reports/screens';
+import { requestScreens } from './requests/screens';
 import { scheduleScreens } from './schedules/screens';
 import { AdminShell } from './shell/admin-shell';
 
@@ -16,11 +28,23 @@ const stack = createNativeStackNavigator({
     <AdminShell openScreens={state.routes.map(({ name }) => name)}>{children}</AdminShell>
   ),
   screens: {
-    AdminHome: { screen: AdminHomeScreen, linking: 'hr' },
+    ...homeScreens,
+    ...announcementScreens,
+    ...attendanceScreens,
+    ...auditScreens,
+    ...companyScreens,
     ...employeeScreens,
+    ...importScreens,
+    ...lawScreens,
+    ...leaveScreens,
     ...officeScreens,
     ...payGroupScreens,
+    ...payItemScreens,
     ...payrollScreens,
+    ...privacyScreens,
+    ...punchReviewScreens,
+    ...reportScreens,
+    ...requestScreens,
     ...scheduleScreens,
   },
 });

@@ -4,14 +4,17 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useContainerProps } from '@/app/navigation';
 import { HomeScreen } from './home/home';
+import { homeScreens } from './home/screens';
 import { MoreScreen } from './more/more';
-import { PayslipScreen } from './payslips/payslip';
+import { moreScreens } from './more/screens';
 import { PayslipsScreen } from './payslips/payslips';
-import { PunchScreen } from './punch/punch';
+import { payslipScreens } from './payslips/screens';
+import { punchScreens } from './punch/screens';
 import { RequestsScreen } from './requests/requests';
+import { requestScreens } from './requests/screens';
 import { Header } from './shell/header';
 import { TabBar } from './shell/tab-bar';
-import { DayScreen } from './time/day';
+import { timeScreens } from './time/screens';
 import { TimeRecordsScreen } from './time/time-records';
 
 const tabs = createBottomTabNavigator({
@@ -37,12 +40,12 @@ const stack = createNativeStackNavigator({
   ),
   screens: {
     Tabs: tabs,
-
-    Punch: { screen: PunchScreen, linking: 'me/punch/:type' },
-
-    Day: { screen: DayScreen, linking: 'me/time/:date' },
-
-    Payslip: { screen: PayslipScreen, linking: 'me/payslips/:id' },
+    ...homeScreens,
+    ...punchScreens,
+    ...timeScreens,
+    ...requestScreens,
+    ...payslipScreens,
+    ...moreScreens,
   },
 });
 

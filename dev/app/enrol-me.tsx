@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/button';
 import { radius } from '@/constants/theme';
 import { http } from '@/lib/api';
 import { deviceCamera } from '@/lib/device/camera';
-import type { Shutter } from '@/lib/device/parts';
+import type { Shutter } from '@/lib/device/sensors';
 import { messageOf } from '@/lib/notices';
 import { toApiError } from '@/shared/contract/client';
 

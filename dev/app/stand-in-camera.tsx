@@ -2,7 +2,7 @@ import { Image } from 'expo-image';
 import { useImperativeHandle, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { deviceCamera } from '@/lib/device/camera';
-import type { SelfieCamera, ViewfinderProps } from '@/lib/device/parts';
+import type { SelfieCamera, ViewfinderProps } from '@/lib/device/sensors';
 import { configuredServerUrl } from '@/lib/device/server-url';
 import { useSession } from '@/lib/session';
 import { useChoices } from './choices';

@@ -1,6 +1,6 @@
 import { call } from '@/lib/api';
 import { deviceLocator } from '@/lib/device/location';
-import type { Locator } from '@/lib/device/parts';
+import type { Locator } from '@/lib/device/sensors';
 import { useSession } from '@/lib/session';
 import { punchApi } from '@/shared/api/punches';
 import { type Place, placeNorthOf } from '@/shared/geofence';

@@ -2,7 +2,7 @@ import { Camera, CameraView } from 'expo-camera';
 import { useImperativeHandle, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { isBrowser } from './identity';
-import type { SelfieCamera, ViewfinderProps } from './parts';
+import type { SelfieCamera, ViewfinderProps } from './sensors';
 
 const MOST_TRIES = 60;
 const PAUSE_MS = 150;

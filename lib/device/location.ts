@@ -1,5 +1,5 @@
 import * as Location from 'expo-location';
-import { LOCATION_DEADLINE_MS, type Locator } from './parts';
+import { LOCATION_DEADLINE_MS, type Locator } from './sensors';
 
 export const deviceLocator: Locator = {
   isAllowed: async () => (await Location.getForegroundPermissionsAsync()).granted && Location.hasServicesEnabledAsync(),

@@ -1,4 +1,4 @@
-import { LOCATION_DEADLINE_MS, type Locator } from './parts';
+import { LOCATION_DEADLINE_MS, type Locator } from './sensors';
 
 // expo-location takes a browser's cached position however old it is, so this asks the browser itself.
 export const deviceLocator: Locator = {

@@ -1,10 +1,14 @@
 import { ApiError } from '@/shared/contract/api-error';
 import { createAdmin, signInCode } from './account-commands';
 import type { Command } from './command';
+import { dataCommands } from './data-commands';
+import { fileCommands } from './file-commands';
 
 const commands: Record<string, Command> = {
   'create-admin': createAdmin,
   'sign-in-code': signInCode,
+  ...fileCommands,
+  ...dataCommands,
 };
 
 async function main([name = '', ...args]: string[]) {

@@ -1,18 +1,26 @@
 import type { Feature } from '@/server/http/handler';
 import { accounts } from './accounts';
 import { announcementsFeature } from './announcements';
+import { attendance } from './attendance';
+import { audit } from './audit';
+import { companyFeature } from './company';
 import { dashboard } from './dashboard';
 import { employeesFeature } from './employees';
 import { enrolment } from './enrolment';
+import { imports } from './imports';
+import { law } from './law';
 import { leave } from './leave';
 import { mediaFeature } from './media';
+import { messagesFeature } from './messages';
 import { officesFeature } from './offices';
 import { operations } from './operations';
 import { payGroupsFeature } from './pay-groups';
 import { payItems } from './pay-items';
 import { payroll } from './payroll';
+import { privacy } from './privacy';
 import { profile } from './profile';
 import { punchesFeature } from './punches';
+import { reports } from './reports';
 import { requestsFeature } from './requests';
 import { schedules } from './schedules';
 import { timeRecords } from './time-records';
@@ -20,18 +28,26 @@ import { timeRecords } from './time-records';
 export const features: Feature[] = [
   accounts,
   announcementsFeature,
+  attendance,
+  audit,
+  companyFeature,
   dashboard,
   employeesFeature,
   enrolment,
+  imports,
+  law,
   leave,
   mediaFeature,
+  messagesFeature,
   officesFeature,
   operations,
   payGroupsFeature,
   payItems,
   payroll,
+  privacy,
   profile,
   punchesFeature,
+  reports,
   requestsFeature,
   schedules,
   timeRecords,

@@ -1,3 +1,4 @@
+import type { Section } from '@/app/admin/section';
 import { EmployeeScreen } from './employee';
 import { EmployeeFormScreen } from './employee-form';
 import { EmployeesScreen } from './employees';
@@ -7,3 +8,7 @@ export const employeeScreens = {
   Employee: { screen: EmployeeScreen, linking: 'hr/employee/:id' },
   EmployeeForm: { screen: EmployeeFormScreen, linking: 'hr/employees/edit/:id?' },
 };
+
+export const employeeSections: Section[] = [
+  { screen: 'Employees', label: 'Employees', icon: 'people-outline', color: 'rose' },
+];

@@ -1,3 +1,4 @@
+import type { Section } from '@/app/admin/section';
 import { AdminPayslipScreen } from './payslip';
 import { PayrollScreen } from './periods';
 import { PayrollRunScreen } from './run';
@@ -7,3 +8,7 @@ export const payrollScreens = {
   PayrollRun: { screen: PayrollRunScreen, linking: 'hr/payroll/:id' },
   AdminPayslip: { screen: AdminPayslipScreen, linking: 'hr/payslips/:id' },
 };
+
+export const payrollSections: Section[] = [
+  { screen: 'Payroll', label: 'Run payroll', icon: 'cash-outline', color: 'green' },
+];

@@ -1,3 +1,4 @@
+import type { Section } from '@/app/admin/section';
 import { ShiftScreen } from './shift';
 import { ShiftsScreen } from './shifts';
 
@@ -5,3 +6,5 @@ export const scheduleScreens = {
   Shifts: { screen: ShiftsScreen, linking: 'hr/shifts' },
   Shift: { screen: ShiftScreen, linking: 'hr/shifts/edit/:id?' },
 };
+
+export const scheduleSections: Section[] = [{ screen: 'Shifts', label: 'Shifts', icon: 'time-outline', color: 'gold' }];

@@ -1,23 +1,28 @@
-import type { IconName } from '@/components/ui/icon';
-import type { TileColor } from '@/constants/theme';
-
-export interface Section {
-  screen: keyof ReactNavigation.RootParamList;
-  label: string;
-  icon: IconName;
-  color: TileColor;
-}
+import { announcementSections } from '@/app/admin/announcements/screens';
+import { attendanceSections } from '@/app/admin/attendance/screens';
+import { auditSections } from '@/app/admin/audit/screens';
+import { companySections } from '@/app/admin/company/screens';
+import { employeeSections } from '@/app/admin/employees/screens';
+import { homeSections } from '@/app/admin/home/screens';
+import { importSections } from '@/app/admin/imports/screens';
+import { lawSections } from '@/app/admin/law/screens';
+import { leaveSections } from '@/app/admin/leave/screens';
+import { officeSections } from '@/app/admin/offices/screens';
+import { payGroupSections } from '@/app/admin/pay-groups/screens';
+import { payItemSections } from '@/app/admin/pay-items/screens';
+import { payrollSections } from '@/app/admin/payroll/screens';
+import { privacySections } from '@/app/admin/privacy/screens';
+import { punchReviewSections } from '@/app/admin/punch-review/screens';
+import { reportSections } from '@/app/admin/reports/screens';
+import { requestSections } from '@/app/admin/requests/screens';
+import { scheduleSections } from '@/app/admin/schedules/screens';
+import type { Section } from '@/app/admin/section';
 
 /** The sidebar, by group. */
 export const SECTIONS: Record<string, Section[]> = {
-  Overview: [{ screen: 'AdminHome', label: 'Admin Home', icon: 'home-outline', color: 'green' }],
-  People: [
-    { screen: 'Employees', label: 'Employees', icon: 'people-outline', color: 'rose' },
-    { screen: 'Offices', label: 'Offices', icon: 'location-outline', color: 'blue' },
-  ],
-  Time: [{ screen: 'Shifts', label: 'Shifts', icon: 'time-outline', color: 'gold' }],
-  Pay: [
-    { screen: 'Payroll', label: 'Run payroll', icon: 'cash-outline', color: 'green' },
-    { screen: 'PayGroups', label: 'Pay groups', icon: 'albums-outline', color: 'violet' },
-  ],
+  Overview: [...homeSections],
+  People: [...employeeSections, ...officeSections, ...announcementSections],
+  Time: [...attendanceSections, ...punchReviewSections, ...requestSections, ...leaveSections, ...scheduleSections],
+  Pay: [...payrollSections, ...reportSections, ...payItemSections, ...payGroupSections, ...lawSections],
+  Company: [...importSections, ...companySections, ...privacySections, ...auditSections],
 };

@@ -8,10 +8,11 @@ import { Button } from '@/components/ui/button';
 import { Stack } from '@/components/ui/layout';
 import { radius } from '@/constants/theme';
 import { themedStyles } from '@/hooks/use-theme';
-import { type Shutter, useParts } from '@/lib/device/parts';
+import { useParts } from '@/lib/device/parts';
+import type { Shutter } from '@/lib/device/sensors';
 import { shrinkPhoto } from '@/lib/device/photos';
 import { showError } from '@/lib/notices';
-import type { Selfie } from '@/lib/punch/send';
+import type { Selfie } from '@/hooks/use-punch-flow';
 import { LONGEST_SIDE } from '@/shared/api/media';
 
 interface Props {

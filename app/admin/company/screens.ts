@@ -1,0 +1,5 @@
+import type { Section } from '@/app/admin/section';
+
+export const companyScreens = {};
+
+export const companySections: Section[] = [];

@@ -1,0 +1,3 @@
+import { PayslipScreen } from './payslip';
+
+export const payslipScreens = { Payslip: { screen: PayslipScreen, linking: 'me/payslips/:id' } };

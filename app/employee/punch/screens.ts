@@ -1,0 +1,3 @@
+import { PunchScreen } from './punch';
+
+export const punchScreens = { Punch: { screen: PunchScreen, linking: 'me/punch/:type' } };

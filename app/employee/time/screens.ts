@@ -1,0 +1,3 @@
+import { DayScreen } from './day';
+
+export const timeScreens = { Day: { screen: DayScreen, linking: 'me/time/:date' } };

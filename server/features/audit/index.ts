@@ -1,0 +1,3 @@
+import type { Feature } from '@/server/http/handler';
+
+export const audit: Feature = { handlers: [] };
