@@ -21,6 +21,7 @@ const light = {
   neutralSoft: '#EDF1EF',
   scrim: 'rgba(10, 24, 19, 0.55)',
   shadow: '0 6px 16px rgba(16, 37, 29, 0.07)',
+  chart: { blue: '#3B73C9', gold: '#BF831C', rose: '#C9465A', green: '#1B7A58', violet: '#7E5CC8' },
   tiles: {
     blue: { fill: '#E3EEFF', ink: '#1D4F9C' },
     gold: { fill: '#FFF1C9', ink: '#7D540A' },
@@ -56,6 +57,7 @@ const dark: Colors = {
   neutralSoft: '#2A374B',
   scrim: 'rgba(2, 6, 16, 0.7)',
   shadow: '0 6px 16px rgba(0, 0, 0, 0.25)',
+  chart: { blue: '#76A5F0', gold: '#E2B25A', rose: '#EE8495', green: '#4DB887', violet: '#AB90EC' },
   tiles: {
     blue: { fill: '#1F3559', ink: '#9EC3FF' },
     gold: { fill: '#3F3520', ink: '#F3CF7A' },

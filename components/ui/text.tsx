@@ -2,7 +2,7 @@ import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 import { type Colors, fonts } from '@/constants/theme';
 import { useColors } from '@/hooks/use-theme';
 
-export type InkColor = Exclude<keyof Colors, 'tiles'>;
+export type InkColor = Exclude<keyof Colors, 'tiles' | 'chart'>;
 
 interface Props extends TextProps {
   variant?: keyof typeof variants;
