@@ -154,6 +154,7 @@ CREATE TABLE `jobs` (
 	`input` mediumblob,
 	`result` mediumblob,
 	`error` mediumblob,
+	`failing_since` datetime(3),
 	CONSTRAINT `jobs_id` PRIMARY KEY(`id`)
 );
 --> statement-breakpoint
@@ -411,6 +412,7 @@ CREATE INDEX `audit_by_employee` ON `audit_entries` (`employee_id`);--> statemen
 CREATE INDEX `employees_by_name` ON `employees` (`archived`,`last_name`,`first_name`);--> statement-breakpoint
 CREATE INDEX `employees_by_role` ON `employees` (`role`);--> statement-breakpoint
 CREATE INDEX `jobs_due` ON `jobs` (`status`,`due_at`);--> statement-breakpoint
+CREATE INDEX `jobs_failing` ON `jobs` (`failing_since`);--> statement-breakpoint
 CREATE INDEX `media_by_age` ON `media` (`purpose`,`stored_at`);--> statement-breakpoint
 CREATE INDEX `messages_by_employee` ON `messages` (`employee_id`,`id`);--> statement-breakpoint
 CREATE INDEX `payslips_by_employee` ON `payslips` (`employee_id`,`period_end`);--> statement-breakpoint

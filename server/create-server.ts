@@ -32,9 +32,14 @@ export async function createServer({ webFolder, ...parts }: ServerParts) {
   );
 
   const localImages = ["'self'", 'blob:', 'data:'];
+  const tileHosts = settings.MAP_TILE_URL?.replace('{s}', '*').match(/^https:\/\/[^/]+/) ?? [];
   const app = express();
   app.set('etag', false);
-  app.use(helmet({ contentSecurityPolicy: { directives: { imgSrc: localImages, connectSrc: localImages } } }));
+  app.use(
+    helmet({
+      contentSecurityPolicy: { directives: { imgSrc: [...localImages, ...tileHosts], connectSrc: localImages } },
+    }),
+  );
   app.use(
     apiRouter(
       context,

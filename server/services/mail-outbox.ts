@@ -1,10 +1,11 @@
+import { MAIL_JOB } from '@/shared/api/operations';
 import type { Context } from './context';
 import { defineJob, enqueue } from './jobs/queue';
 import type { Mail } from './mailer';
 
 /** Mail goes out as a job, so that it is sent only if its transaction commits, and outlasts a day without SMTP. */
 export const mailJob = defineJob({
-  kind: 'mail',
+  kind: MAIL_JOB,
   mostAttempts: 1500,
   run: ({ mailer }, mail: Mail) => mailer.send(mail),
 });

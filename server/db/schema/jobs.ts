@@ -18,6 +18,8 @@ export const jobs = mysqlTable(
     input: sealedJson<unknown>(),
     result: sealedJson<unknown>(),
     error: sealedJson<ErrorBody>(),
+    /** When its present run of faults began. A refusal is no fault. */
+    failingSince: instant(),
   },
-  (table) => [index('jobs_due').on(table.status, table.dueAt)],
+  (table) => [index('jobs_due').on(table.status, table.dueAt), index('jobs_failing').on(table.failingSince)],
 );

@@ -1,9 +1,11 @@
 import { eq, sql } from 'drizzle-orm';
 import { jobs } from '@/server/db/schema/jobs';
 import { type Feature, handle } from '@/server/http/handler';
+import { failingJobs } from '@/server/services/jobs/failing';
 import { mailJob } from '@/server/services/mail-outbox';
 import { healthApi } from '@/shared/api/health';
 import { jobApi } from '@/shared/api/jobs';
+import { operationsApi } from '@/shared/api/operations';
 import { notFound } from '@/shared/contract/api-error';
 
 export const operations: Feature = {
@@ -13,6 +15,11 @@ export const operations: Feature = {
       await db.execute(sql`select 1`);
       return { status: 'ok' as const };
     }),
+    handle(operationsApi.map, async ({ settings }) => ({
+      tileUrl: settings.MAP_TILE_URL ?? null,
+      attribution: settings.MAP_ATTRIBUTION ?? null,
+    })),
+    handle(operationsApi.failing, ({ db }) => failingJobs(db)),
     handle(jobApi.get, async ({ db, input }) => {
       const { status, done, total, result, error } = jobs;
       const [job] = await db.select({ status, done, total, result, error }).from(jobs).where(eq(jobs.id, input.id));

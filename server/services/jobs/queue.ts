@@ -17,6 +17,8 @@ export interface Job<Input = never> {
 
 export const defineJob = <Input = void>(job: Job<Input>) => job;
 
+export const DAY_SECONDS = 86_400;
+
 /** Jobs keep the database's time, which every server shares. */
 export const secondsFromNow = (seconds: number) => sql`utc_timestamp(3) + interval ${seconds} second`;
 

@@ -4,13 +4,12 @@ import { jobs } from '@/server/db/schema/jobs';
 import type { Context } from '@/server/services/context';
 import { loggable } from '@/server/services/logger';
 import { ApiError } from '@/shared/contract/api-error';
-import { defineJob, type Job, secondsFromNow } from './queue';
+import { DAY_SECONDS, defineJob, type Job, secondsFromNow } from './queue';
 
 const POLL_MS = 1000;
 const LEASE_SECONDS = 15;
 const MOST_OF_ONE_KIND = 4;
 const LONGEST_RETRY_SECONDS = 60;
-const DAY_SECONDS = 86_400;
 const FAULT = { code: 'job_failed', message: 'This could not be finished, and nothing was changed. Try again.' };
 
 type Row = typeof jobs.$inferSelect;
@@ -31,15 +30,17 @@ async function attempt(context: Context, job: Job, row: Row, report: Parameters<
     const result = await job.run(context, row.input as never, report);
     return {
       error: null,
+      failingSince: null,
       ...(job.everySeconds ? queuedIn(job.everySeconds) : { status: 'done' as const, input: null, result }),
     };
   } catch (fault) {
     if (fault instanceof ApiError && !job.everySeconds)
       return { status: 'failed' as const, input: null, error: fault.body };
     context.log.error('A job failed', { kind: job.kind, ...loggable(fault) });
-    if (job.everySeconds) return { ...queuedIn(Math.min(job.everySeconds, LONGEST_RETRY_SECONDS)), error: FAULT };
-    if (row.attempts >= (job.mostAttempts ?? 3)) return { status: 'failed' as const, input: null, error: FAULT };
-    return { ...queuedIn(Math.min(row.attempts ** 2, LONGEST_RETRY_SECONDS)), error: FAULT };
+    const failing = { error: FAULT, failingSince: row.failingSince ?? secondsFromNow(0) };
+    if (job.everySeconds) return { ...queuedIn(Math.min(job.everySeconds, LONGEST_RETRY_SECONDS)), ...failing };
+    if (row.attempts >= (job.mostAttempts ?? 3)) return { status: 'failed' as const, input: null, ...failing };
+    return { ...queuedIn(Math.min(row.attempts ** 2, LONGEST_RETRY_SECONDS)), ...failing };
   }
 }
 
