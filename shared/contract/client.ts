@@ -1,12 +1,26 @@
-import { type AxiosInstance, type AxiosRequestConfig, isAxiosError } from 'axios';
+import { type AxiosInstance, type AxiosRequestConfig, type AxiosResponseTransformer, isAxiosError } from 'axios';
 import { ApiError } from './api-error';
-import { errorBody, type Received, type Route, type Sent, takesBody } from './route';
+import { download, errorBody, type Received, type ReceivedFile, type Route, type Sent, takesBody } from './route';
 
 /** A Blob, or on a phone the file's address, which React Native's FormData reads by itself. */
 export type Upload = Blob | { uri: string; name: string; type: string };
 export type Call = <R extends Route>(route: R, input: Sent<R>, file?: Upload) => Promise<Received<R>>;
 
 const TIMEOUT_MS = { usual: 20_000, upload: 60_000, slow: 600_000 };
+
+function fileNameIn(disposition: string) {
+  const encoded = /filename\*=UTF-8''([^;]+)/i.exec(disposition)?.[1];
+  const [, quoted, bare] = /filename=(?:"((?:\\.|[^"\\])*)"|([^;]+))/i.exec(disposition) ?? [];
+  return (encoded ? decodeURIComponent(encoded) : (quoted ?? bare ?? 'download')).replace(/[\\/:*?"<>|#%]+/g, '-');
+}
+
+/** A download's refusal is JSON like any other. */
+const readDownload: AxiosResponseTransformer = (body: ArrayBuffer, headers, status = 0) => {
+  const [type = ''] = String(headers['content-type']).split(';');
+  const bytes = new Uint8Array(body);
+  if (status >= 300) return type === 'application/json' ? JSON.parse(new TextDecoder().decode(bytes)) : undefined;
+  return { type, bytes, fileName: fileNameIn(String(headers['content-disposition'])) } satisfies ReceivedFile;
+};
 
 export function requestFor(route: Route, input: unknown, file?: Upload): AxiosRequestConfig {
   const rest: Record<string, unknown> = { ...(input as object) };
@@ -15,7 +29,12 @@ export function requestFor(route: Route, input: unknown, file?: Upload): AxiosRe
     delete rest[name];
     return value;
   });
-  const request = { method: route.method, url, timeout: TIMEOUT_MS[route.slow ? 'slow' : file ? 'upload' : 'usual'] };
+  const request = {
+    method: route.method,
+    url,
+    timeout: TIMEOUT_MS[route.slow ? 'slow' : file ? 'upload' : 'usual'],
+    ...(route.output === download && { responseType: 'arraybuffer' as const, transformResponse: readDownload }),
+  };
   if (!takesBody(route)) return { ...request, params: rest };
   if (!file) return { ...request, data: rest };
   const form = new FormData();

@@ -34,9 +34,11 @@ export type Received<R extends Route> = OnTheWire<z.output<R['output']>>;
 
 type OnTheWire<Value> = Value extends Date
   ? string
-  : Value extends object
-    ? { [Key in keyof Value]: OnTheWire<Value[Key]> }
-    : Value;
+  : Value extends Download
+    ? ReceivedFile
+    : Value extends object
+      ? { [Key in keyof Value]: OnTheWire<Value[Key]> }
+      : Value;
 
 export const nothing = z.object({});
 
@@ -44,6 +46,11 @@ export interface Download {
   type: string;
   fileName?: string;
   body: Uint8Array | AsyncIterable<Uint8Array | string>;
+}
+export interface ReceivedFile {
+  type: string;
+  fileName: string;
+  bytes: Uint8Array<ArrayBuffer>;
 }
 /** The output of a route that answers with a file in place of JSON. */
 export const download = z.custom<Download>();

@@ -1,0 +1,14 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import type { ReceivedFile } from '@/shared/contract/route';
+
+export async function saveFile({ fileName, type, bytes }: ReceivedFile) {
+  // The app that takes a file may read it after the sheet closes, so each stays until the next is saved.
+  const folder = new Directory(Paths.cache, 'downloads');
+  if (folder.exists) folder.delete();
+  folder.create();
+  const file = new File(folder, fileName);
+  file.create();
+  file.write(bytes);
+  await shareAsync(file.uri, { mimeType: type, dialogTitle: fileName });
+}

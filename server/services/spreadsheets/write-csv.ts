@@ -1,0 +1,33 @@
+import { stringify } from 'csv-stringify/sync';
+import { takingTurns } from '@/server/services/turns';
+import { formatAmount } from '@/shared/money';
+import type { Column, Table } from './table';
+
+/** Written as it is, where text that starts with a minus would be escaped. */
+interface Figure {
+  figure: string;
+}
+
+const line = (cells: (string | Figure | null)[]) =>
+  stringify([cells], {
+    record_delimiter: 'windows',
+    quoted_match: /[\r\n;\t]/,
+    cast: {
+      string: (value) => ({ value, escape_formulas: true }),
+      object: (cell) => (cell as unknown as Figure).figure,
+    },
+  });
+
+function cellOf<Row>({ kind, value: valueOf }: Column<Row>, row: Row) {
+  const value = valueOf(row) ?? null;
+  if (typeof value !== 'number') return value;
+  return { figure: kind === 'amount' ? formatAmount(value).replaceAll(',', '') : String(value) };
+}
+
+export async function* writeCsv<Row>({ titles = [], columns, rows }: Table<Row>): AsyncGenerator<string> {
+  // Without the byte order mark, Excel shows ñ as Ã±.
+  yield '\uFEFF';
+  for (const title of titles) yield line([title]);
+  yield line(columns.map(({ header }) => header));
+  for await (const row of takingTurns(rows)) yield line(columns.map((column) => cellOf(column, row)));
+}

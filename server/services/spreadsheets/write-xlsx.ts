@@ -1,0 +1,39 @@
+import { PassThrough } from 'node:stream';
+import { stream } from 'exceljs';
+import { takingTurns } from '@/server/services/turns';
+import type { Column, Table } from './table';
+
+/** `@` makes Excel keep what is typed into the column as text, leading zeros included. */
+const NUMBER_FORMATS = { text: '@', date: 'yyyy-mm-dd', amount: '#,##0.00', number: 'General' };
+const LONGEST_SHEET_NAME = 31;
+
+function cellOf<Row>({ kind, value: valueOf }: Column<Row>, row: Row) {
+  const value = valueOf(row) ?? null;
+  if (value === null) return null;
+  return kind === 'amount' ? Number(value) / 100 : kind === 'date' ? new Date(value) : value;
+}
+
+async function fill<Row>(output: PassThrough, { name, titles = [], columns, rows }: Table<Row>) {
+  // Without shared strings, text is stored as if it were a formula's result.
+  const book = new stream.xlsx.WorkbookWriter({ stream: output, useStyles: true, useSharedStrings: true });
+  const sheet = book.addWorksheet(name.replace(/[*?:/\\[\]']/g, ' ').slice(0, LONGEST_SHEET_NAME), {
+    views: [{ state: 'frozen', ySplit: titles.length + 1 }],
+  });
+  sheet.columns = columns.map(({ header, kind = 'text', width }) => ({
+    width: width ?? Math.max(header.length + 3, 16),
+    style: { numFmt: NUMBER_FORMATS[kind] },
+  }));
+  for (const cells of [...titles.map((title) => [title]), columns.map(({ header }) => header)])
+    Object.assign(sheet.addRow(cells), { font: { bold: true } }).commit();
+  for await (const row of takingTurns(rows)) {
+    if (output.destroyed) return;
+    sheet.addRow(columns.map((column) => cellOf(column, row))).commit();
+  }
+  await book.commit();
+}
+
+export async function* writeXlsx<Row>(table: Table<Row>): AsyncGenerator<Uint8Array> {
+  const output = new PassThrough();
+  fill(output, table).catch((error: Error) => output.destroy(error));
+  yield* output;
+}
