@@ -299,6 +299,7 @@ CREATE TABLE `punches` (
 	`status` varchar(40) NOT NULL,
 	`reject_reason` varchar(40),
 	`source` varchar(40) NOT NULL,
+	`type_inferred` boolean NOT NULL DEFAULT false,
 	`received_at` datetime(3) NOT NULL,
 	`captured_at` datetime(3),
 	`device_id` varchar(190) character set utf8mb4 collate utf8mb4_bin,

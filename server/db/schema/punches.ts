@@ -1,5 +1,5 @@
 import { double, index, mysqlTable } from 'drizzle-orm/mysql-core';
-import { code, exactText, instant, primaryId, uuid, words } from '@/server/db/columns';
+import { code, exactText, flag, instant, primaryId, uuid, words } from '@/server/db/columns';
 import type { Punch, PunchType, RejectReason } from '@/shared/api/punches';
 import { employeeReference } from './employees';
 import { offices } from './offices';
@@ -15,6 +15,8 @@ export const punches = mysqlTable(
     status: code<Punch['status']>().notNull(),
     rejectReason: code<RejectReason>(),
     source: code<Punch['source']>().notNull(),
+    /** The terminal's log did not say in or out, or said it wrongly, so the shift decided. */
+    typeInferred: flag(),
     receivedAt: instant().notNull(),
     capturedAt: instant(),
     deviceId: exactText(),
