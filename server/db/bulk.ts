@@ -1,12 +1,42 @@
-import { type SQL, sql } from 'drizzle-orm';
-import type { MySqlColumn, MySqlInsertValue, MySqlTable } from 'drizzle-orm/mysql-core';
+import { getTableColumns, type SQL, sql } from 'drizzle-orm';
+import type { MySqlColumn, MySqlTable } from 'drizzle-orm/mysql-core';
+import { raw } from 'mysql2';
 import { batchesOf } from '@/shared/collections';
 import type { Db } from './connection';
 
 export const BATCH_ROWS = 500;
 
-export async function insertAll<Table extends MySqlTable>(db: Db, table: Table, rows: MySqlInsertValue<Table>[]) {
-  for (const batch of batchesOf(rows, BATCH_ROWS)) await db.insert(table).values(batch);
+const DEFAULT = raw('default');
+
+function toDriver(column: MySqlColumn, given: unknown) {
+  const value = given === undefined ? column.defaultFn?.() : given;
+  return value === undefined ? DEFAULT : value === null ? null : column.mapToDriverValue(value);
+}
+
+/**
+ * Hands the driver whole batches, which is several times faster than Drizzle's builder. Where a row's key is taken,
+ * the columns in `overwrite` are updated instead.
+ */
+export async function insertAll<Table extends MySqlTable>(
+  db: Db,
+  table: Table,
+  rows: Table['$inferInsert'][],
+  { overwrite = [] }: { overwrite?: MySqlColumn[] } = {},
+) {
+  const updates = sql.join(
+    overwrite.map((column) => sql`${column} = ${incoming(column)}`),
+    sql`, `,
+  );
+  const onDuplicate = sql` on duplicate key update ${updates}`.if(overwrite.length);
+  for (const batch of batchesOf<Record<string, unknown>>(rows, BATCH_ROWS)) {
+    const fields = Object.entries<MySqlColumn>(getTableColumns(table)).filter(
+      ([field, column]) => column.defaultFn || batch.some((row) => row[field] !== undefined),
+    );
+    const values = batch.map((row) => fields.map(([field, column]) => toDriver(column, row[field])));
+    await db.execute(
+      sql`insert into ${table} ${fields.map(([, column]) => column)} values ${sql.param(values)}${onDuplicate}`,
+    );
+  }
 }
 
 /** A sum as a number, and 0 over no rows. */
