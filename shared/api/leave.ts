@@ -1,15 +1,131 @@
 import { z } from 'zod';
-import { text } from '@/shared/contract/fields';
+import { calendarDate, id, oneOf, optional, reason, text, wholeNumber, withId } from '@/shared/contract/fields';
 import { recordApi, storedRecord } from '@/shared/contract/records';
+import { nothing, route } from '@/shared/contract/route';
 
-const leaveTypeFields = z.object({
+export const LEAVE_GRANTS = {
+  unlimited: 'No limit',
+  yearly: 'Each January',
+  monthly: 'Month by month',
+  anniversary: 'After each year of service',
+  per_event: 'Per event',
+};
+export type LeaveGrant = keyof typeof LEAVE_GRANTS;
+export const hasCredits = (grant: LeaveGrant) => grant !== 'unlimited' && grant !== 'per_event';
+
+export const LEDGER_KINDS = {
+  grant: 'Granted',
+  rule_change: 'Rules changed',
+  use: 'Leave taken',
+  expiry: 'Expired',
+  carry_over: 'Carried over',
+  pro_rata: 'Pro rata on leaving',
+  adjustment: 'Adjustment',
+  conversion: 'Converted to cash',
+};
+export type LedgerKind = keyof typeof LEDGER_KINDS;
+
+const dayCount = (least: number) => z.number().min(least).max(366).multipleOf(0.001, 'Use at most three decimals.');
+
+/** The rules that can change from a date, leaving earlier credits alone. */
+export const creditTerms = z.object({
+  grant: oneOf(LEAVE_GRANTS).default('unlimited'),
+  /** The days for a year, or the most for one event. */
+  days: optional(dayCount(0.5)),
+  serviceMonths: wholeNumber(0, 120).default(0),
+  /** Empty carries everything over. */
+  carryOverDays: optional(dayCount(0)),
+});
+export type CreditTerms = z.output<typeof creditTerms>;
+
+const leaveType = creditTerms.extend({
   name: text(60),
   paid: z.boolean().default(true),
+  /** Counts rest days and holidays too, as maternity leave does. */
+  calendarDays: z.boolean().default(false),
+  convertible: z.boolean().default(false),
 });
+
+export const leaveTypeFields = leaveType
+  /** When the credit terms take effect; today if left out. */
+  .extend({ effectiveFrom: optional(calendarDate) })
+  .refine(({ grant, days }) => grant === 'unlimited' || days, { path: ['days'], error: 'Enter the number of days.' });
 
 export const leaveTypeApi = recordApi({
   path: '/admin/leave-types',
   noun: 'leave type',
   fields: leaveTypeFields,
-  row: leaveTypeFields.extend(storedRecord),
+  row: leaveType.extend(storedRecord),
 });
+
+const leaveBalance = leaveType.omit({ serviceMonths: true, carryOverDays: true }).extend({
+  leaveTypeId: id,
+  qualifiesOn: z.string(),
+  /** Null where the type has no credits. `available` is `balance` less what is `booked` ahead or `pending`. */
+  credits: z.object({ balance: z.number(), booked: z.number(), pending: z.number(), available: z.number() }).nullable(),
+});
+export type LeaveBalance = z.output<typeof leaveBalance>;
+
+const ledgerLine = z.object({
+  date: z.string(),
+  kind: oneOf(LEDGER_KINDS),
+  days: z.number(),
+  balance: z.number(),
+  note: z.string().nullish(),
+});
+export type LedgerLine = z.output<typeof ledgerLine>;
+
+export const leaveApi = {
+  myBalances: route({
+    method: 'GET',
+    path: '/leave',
+    scope: 'mobile',
+    summary: 'List own leave types and balances',
+    input: nothing,
+    output: z.array(leaveBalance),
+  }),
+  myLedger: route({
+    method: 'GET',
+    path: '/leave/:leaveTypeId',
+    scope: 'mobile',
+    summary: 'Read own leave ledger',
+    input: z.object({ leaveTypeId: id }),
+    output: z.array(ledgerLine),
+  }),
+  balances: route({
+    method: 'GET',
+    path: '/admin/employees/:id/leave',
+    scope: 'admin',
+    summary: 'List an employee’s leave balances',
+    input: withId,
+    output: z.array(leaveBalance),
+  }),
+  ledger: route({
+    method: 'GET',
+    path: '/admin/employees/:id/leave/:leaveTypeId',
+    scope: 'admin',
+    summary: 'Read an employee’s leave ledger',
+    input: withId.extend({ leaveTypeId: id }),
+    output: z.array(ledgerLine),
+  }),
+  adjust: route({
+    method: 'POST',
+    path: '/admin/employees/:id/leave/:leaveTypeId',
+    scope: 'admin',
+    summary: 'Adjust leave balance',
+    input: withId.extend({
+      leaveTypeId: id,
+      days: dayCount(-366).refine((days) => days !== 0, 'Enter a number other than zero.'),
+      note: reason,
+    }),
+    output: nothing,
+  }),
+  addStatutory: route({
+    method: 'POST',
+    path: '/admin/leave-types/statutory',
+    scope: 'admin',
+    summary: 'Add the statutory leave types',
+    input: nothing,
+    output: z.object({ added: z.number() }),
+  }),
+};

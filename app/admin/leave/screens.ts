@@ -1,5 +1,12 @@
 import type { Section } from '@/app/admin/section';
+import { LeaveTypeScreen } from './leave-type';
+import { LeaveTypesScreen } from './leave-types';
 
-export const leaveScreens = {};
+export const leaveScreens = {
+  LeaveTypes: { screen: LeaveTypesScreen, linking: 'hr/leave-types' },
+  LeaveType: { screen: LeaveTypeScreen, linking: 'hr/leave-types/edit/:id?' },
+};
 
-export const leaveSections: Section[] = [];
+export const leaveSections: Section[] = [
+  { screen: 'LeaveTypes', label: 'Leave types', icon: 'sunny-outline', color: 'green' },
+];

@@ -1,8 +1,30 @@
-import { boolean, mysqlTable } from 'drizzle-orm/mysql-core';
-import { recordColumns, words } from '@/server/db/columns';
+import { boolean, decimal, mysqlTable } from 'drizzle-orm/mysql-core';
+import { calendarDate, code, flag, json, primaryId, recordColumns, uuid, words } from '@/server/db/columns';
+import type { DatedTerms } from '@/server/rules/requests/leave-credits';
+import { ownedByEmployee } from './employees';
 
 export const leaveTypes = mysqlTable('leave_types', {
   ...recordColumns(),
   name: words(60).notNull().unique('leave_types_name'),
   paid: boolean().notNull(),
+  calendarDays: flag(),
+  convertible: flag(),
+  /** Oldest first. */
+  terms: json<DatedTerms[]>().notNull(),
+  /** The law that grants it, so that a renamed statutory type is not added again. */
+  statute: code(),
+});
+export type LeaveType = typeof leaveTypes.$inferSelect;
+
+/** The ledger's lines that follow from no other fact. They are never changed or deleted. */
+export const leaveEntries = mysqlTable('leave_entries', {
+  id: primaryId(),
+  employeeId: ownedByEmployee(),
+  leaveTypeId: uuid()
+    .notNull()
+    .references(() => leaveTypes.id),
+  kind: code<'adjustment' | 'conversion'>().notNull(),
+  date: calendarDate().notNull(),
+  days: decimal({ precision: 8, scale: 3, mode: 'number' }).notNull(),
+  note: words(500),
 });

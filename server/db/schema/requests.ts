@@ -1,3 +1,4 @@
+import { inArray } from 'drizzle-orm';
 import { index, mysqlTable } from 'drizzle-orm/mysql-core';
 import {
   calendarDate,
@@ -55,3 +56,7 @@ export const requests = mysqlTable(
   ],
 );
 export type StoredRequest = typeof requests.$inferSelect;
+
+export const isPending = inArray(requests.status, ['pending_t1', 'pending_t2']);
+/** Pending or approved, and so holding its dates and its leave credits. */
+export const isLive = inArray(requests.status, ['pending_t1', 'pending_t2', 'approved']);

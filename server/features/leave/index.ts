@@ -1,18 +1,51 @@
-import { matching } from '@/server/db/paging';
-import { leaveTypes } from '@/server/db/schema/leave';
-import { requests } from '@/server/db/schema/requests';
-import type { Feature } from '@/server/http/handler';
-import { recordHandlers } from '@/server/http/record-handlers';
-import { leaveTypeApi } from '@/shared/api/leave';
+import { leaveEntries } from '@/server/db/schema/leave';
+import { about, findEmployee } from '@/server/features/employees/lookup';
+import { type Feature, handle } from '@/server/http/handler';
+import { creditsOn, replayLedger } from '@/server/rules/requests/leave-ledger';
+import { type Context, today } from '@/server/services/context';
+import { leaveApi } from '@/shared/api/leave';
+import { invalid } from '@/shared/contract/api-error';
+import { countOf } from '@/shared/format';
+import { loadAccount, loadLeaveBalances } from './balances';
+import { addStatutoryTypes } from './statutory';
+import { findLeaveType, leaveTypeHandlers } from './types';
+
+async function readBalances(context: Context, employeeId: string) {
+  const employee = await findEmployee(context.db, employeeId);
+  return (await loadLeaveBalances(context.db, [employee], today(context))).get(employeeId)!;
+}
+
+async function readLedger(context: Context, employeeId: string, leaveTypeId: string) {
+  const { db } = context;
+  return replayLedger(
+    await loadAccount(db, await findEmployee(db, employeeId), await findLeaveType(db, leaveTypeId)),
+    today(context),
+  );
+}
 
 export const leave: Feature = {
-  handlers: recordHandlers(leaveTypeApi, {
-    table: leaveTypes,
-    noun: 'leave type',
-    nameOf: (type) => type.name,
-    where: ({ search }) => [matching(search, [leaveTypes.name])],
-    usualOrder: [leaveTypes.name],
-    unique: { leave_types_name: ['name', 'Another leave type has this name.'] },
-    usedBy: [[requests.leaveTypeId, 'request']],
-  }),
+  handlers: [
+    ...leaveTypeHandlers,
+    handle(leaveApi.addStatutory, async (context) => ({ added: await addStatutoryTypes(context) })),
+    handle(leaveApi.myBalances, (context) => readBalances(context, context.actor.employeeId)),
+    handle(leaveApi.balances, (context) => readBalances(context, context.input.id)),
+    handle(leaveApi.myLedger, (context) => readLedger(context, context.actor.employeeId, context.input.leaveTypeId)),
+    handle(leaveApi.ledger, (context) => readLedger(context, context.input.id, context.input.leaveTypeId)),
+    handle(leaveApi.adjust, async (context) => {
+      const {
+        db,
+        input: { id, leaveTypeId, days, note },
+      } = context;
+      const employee = await findEmployee(db, id, { lock: true });
+      const type = await findLeaveType(db, leaveTypeId);
+      const credits = creditsOn(await loadAccount(db, employee, type), today(context));
+      if (!credits) throw invalid({ days: `${type.name} has no balance to adjust.` });
+      if (days < 0 && -days > credits.balance)
+        throw invalid({ days: `The balance is only ${countOf(credits.balance, 'day')}.` });
+      await db
+        .insert(leaveEntries)
+        .values({ employeeId: id, leaveTypeId, kind: 'adjustment', date: today(context), days, note });
+      context.audit({ ...about(employee), after: { leaveType: type.name, days, note } });
+    }),
+  ],
 };

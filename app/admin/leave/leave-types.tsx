@@ -1,0 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
+import { describeGrant } from '@/components/leave/wording';
+import { RecordList } from '@/components/records/record-list';
+import { Button } from '@/components/ui/button';
+import { Pill } from '@/components/ui/pill';
+import { useAction } from '@/hooks/use-api';
+import { call } from '@/lib/api';
+import { showDone } from '@/lib/notices';
+import { type CreditTerms, hasCredits, leaveApi, leaveTypeApi } from '@/shared/api/leave';
+import { countOf } from '@/shared/format';
+
+function describeCarryOver({ grant, carryOverDays }: CreditTerms) {
+  if (!hasCredits(grant)) return null;
+  if (carryOverDays === null) return 'All';
+  return carryOverDays ? countOf(carryOverDays, 'day') : 'None';
+}
+
+export function LeaveTypesScreen() {
+  const { navigate } = useNavigation();
+  const addStatutory = useAction(() => call(leaveApi.addStatutory, {}), {
+    onDone: ({ added }) => showDone(added ? `Added ${countOf(added, 'leave type')}` : 'You already have them all'),
+  });
+  return (
+    <RecordList
+      api={leaveTypeApi}
+      noun="leave type"
+      eyebrow="Time"
+      title="Leave types"
+      onOpen={(id) => navigate('LeaveType', { id })}
+      actions={
+        <Button
+          kind="secondary"
+          size="small"
+          icon="library-outline"
+          label="Add the statutory types"
+          busy={addStatutory.busy}
+          onPress={addStatutory.run}
+        />
+      }
+      empty={{
+        icon: 'sunny',
+        title: 'No leave types yet',
+        message: 'Add the six that the law requires in one click, then your own.',
+      }}
+      columns={[
+        { title: 'Name', sort: 'name', width: 2, cell: (type) => type.name },
+        { title: 'Days', width: 2.6, cell: describeGrant },
+        {
+          title: 'Service needed',
+          width: 1.2,
+          cell: ({ serviceMonths }) => (serviceMonths ? countOf(serviceMonths, 'month') : 'None'),
+        },
+        { title: 'Carry-over', cell: describeCarryOver },
+        {
+          title: 'Pay',
+          width: 1.6,
+          cell: ({ paid, convertible }) => (
+            <Pill
+              tone={paid ? 'good' : 'neutral'}
+              label={`${paid ? 'Paid' : 'No pay for time'}${convertible ? ', convertible' : ''}`}
+            />
+          ),
+        },
+      ]}
+    />
+  );
+}

@@ -1,0 +1,35 @@
+import type { Db } from '@/server/db/connection';
+import { leaveTypes } from '@/server/db/schema/leave';
+import { loadScheduleFacts, type ScheduledEmployee } from '@/server/features/schedules/facts';
+import { daysCoveredBy, type LeaveSpan } from '@/server/rules/requests/leave-days';
+import { earlierOf, laterOf } from '@/shared/calendar';
+import { byId } from '@/shared/collections';
+
+export type LeaveClaim = LeaveSpan & { employeeId: string; leaveTypeId: string | null };
+
+/** Each leave with its type and the days that it covers, in the same few queries for one leave or many. */
+export async function withCoveredDays<Leave extends LeaveClaim>(db: Db, people: ScheduledEmployee[], leaves: Leave[]) {
+  if (!leaves.length) return [];
+  const owners = new Set(leaves.map(({ employeeId }) => employeeId));
+  const range = {
+    start: leaves.map(({ dateFrom }) => dateFrom).reduce(earlierOf),
+    end: leaves.map(({ dateTo }) => dateTo).reduce(laterOf),
+  };
+  const [types, schedules] = await Promise.all([
+    db.select().from(leaveTypes).then(byId),
+    loadScheduleFacts(
+      db,
+      people.filter(({ id }) => owners.has(id)),
+      range,
+    ),
+  ]);
+  const factsOf = new Map(schedules.map((facts) => [facts.employee.id, facts]));
+  return leaves.map((leave) => {
+    const leaveType = types.get(leave.leaveTypeId!)!;
+    return {
+      ...leave,
+      leaveType,
+      covered: daysCoveredBy(leave, leaveType.calendarDays, factsOf.get(leave.employeeId)!),
+    };
+  });
+}

@@ -1,0 +1,55 @@
+import { type CreditTerms, hasCredits } from '@/shared/api/leave';
+import { addDays, type CalendarDate, daysBetween, earlierOf, endOfMonth, laterOf, yearOf } from '@/shared/calendar';
+
+export type DatedTerms = CreditTerms & { from: CalendarDate };
+export interface Service {
+  hiredOn: CalendarDate;
+  separatedOn: CalendarDate | null;
+}
+
+/** Days are kept to three decimals. */
+export const roundDays = (days: number) => Math.round(days * 1000) / 1000 + 0;
+
+const monthNumber = (date: CalendarDate) => yearOf(date) * 12 + Number(date.slice(5, 7)) - 1;
+
+/** The same day of a later month, or the last day of a month that is too short. */
+export function monthsAfter(date: CalendarDate, months: number): CalendarDate {
+  const month = monthNumber(date) + months;
+  const first = `${Math.floor(month / 12)}-${String((month % 12) + 1).padStart(2, '0')}-01`;
+  return earlierOf(addDays(first, Number(date.slice(8)) - 1), endOfMonth(first));
+}
+
+/** With the part of a month that is left over. */
+function monthsBetween(from: CalendarDate, to: CalendarDate): number {
+  const apart = monthNumber(to) - monthNumber(from);
+  const whole = monthsAfter(from, apart) > to ? apart - 1 : apart;
+  const reached = monthsAfter(from, whole);
+  return whole + daysBetween(reached, to) / daysBetween(reached, monthsAfter(from, whole + 1));
+}
+
+export const qualifiesOn = ({ grant, serviceMonths }: CreditTerms, { hiredOn }: Service) =>
+  monthsAfter(hiredOn, Math.max(serviceMonths, grant === 'anniversary' ? 12 : 0));
+
+/** A leave year starts in January, or on the hire date's anniversary where credits follow service. */
+export const leaveYearStart = ({ grant }: CreditTerms, { hiredOn }: Service, date: CalendarDate, yearsLater = 0) =>
+  grant === 'anniversary'
+    ? monthsAfter(hiredOn, (Math.floor(monthsBetween(hiredOn, date) / 12) + yearsLater) * 12)
+    : `${yearOf(date) + yearsLater}-01-01`;
+
+/** What the terms give from the start of the leave year up to a date. */
+export function grantedBy(terms: CreditTerms, service: Service, date: CalendarDate): number {
+  const qualified = qualifiesOn(terms, service);
+  if (!hasCredits(terms.grant) || !terms.days || date < qualified) return 0;
+  if (terms.grant !== 'monthly') return terms.days;
+  const months = monthNumber(date) - monthNumber(laterOf(qualified, leaveYearStart(terms, service, date))) + 1;
+  return roundDays((terms.days * months) / 12);
+}
+
+/** Settles a leaver's last year: it adds the part earned toward the next anniversary, or takes back January's advance. */
+export function proRataOnLeaving(terms: CreditTerms, service: Service, lastDay: CalendarDate): number {
+  const granted = grantedBy(terms, service, lastDay);
+  if (terms.grant === 'monthly') return 0;
+  const since = laterOf(leaveYearStart(terms, service, lastDay), service.hiredOn);
+  const earned = (granted * monthsBetween(since, addDays(lastDay, 1))) / 12;
+  return roundDays(terms.grant === 'anniversary' ? earned : earned - granted);
+}
