@@ -158,12 +158,27 @@ CREATE TABLE `jobs` (
 	CONSTRAINT `jobs_id` PRIMARY KEY(`id`)
 );
 --> statement-breakpoint
+CREATE TABLE `leave_entries` (
+	`id` char(36) character set ascii collate ascii_bin NOT NULL,
+	`employee_id` char(36) character set ascii collate ascii_bin NOT NULL,
+	`leave_type_id` char(36) character set ascii collate ascii_bin NOT NULL,
+	`kind` varchar(40) NOT NULL,
+	`date` date NOT NULL,
+	`days` decimal(8,3) NOT NULL,
+	`note` varchar(500),
+	CONSTRAINT `leave_entries_id` PRIMARY KEY(`id`)
+);
+--> statement-breakpoint
 CREATE TABLE `leave_types` (
 	`id` char(36) character set ascii collate ascii_bin NOT NULL,
 	`version` int NOT NULL DEFAULT 1,
 	`archived` boolean NOT NULL DEFAULT false,
 	`name` varchar(60) NOT NULL,
 	`paid` boolean NOT NULL,
+	`calendar_days` boolean NOT NULL DEFAULT false,
+	`convertible` boolean NOT NULL DEFAULT false,
+	`terms` mediumtext NOT NULL,
+	`statute` varchar(40),
 	CONSTRAINT `leave_types_id` PRIMARY KEY(`id`),
 	CONSTRAINT `leave_types_name` UNIQUE(`name`)
 );
@@ -389,6 +404,8 @@ ALTER TABLE `employee_rates` ADD CONSTRAINT `employee_rates_employee_id_employee
 ALTER TABLE `employee_schedules` ADD CONSTRAINT `employee_schedules_employee_id_employees_id_fk` FOREIGN KEY (`employee_id`) REFERENCES `employees`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `employee_schedules` ADD CONSTRAINT `employee_schedules_shift_id_shifts_id_fk` FOREIGN KEY (`shift_id`) REFERENCES `shifts`(`id`) ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `employees` ADD CONSTRAINT `employees_pay_group_id_pay_groups_id_fk` FOREIGN KEY (`pay_group_id`) REFERENCES `pay_groups`(`id`) ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `leave_entries` ADD CONSTRAINT `leave_entries_employee_id_employees_id_fk` FOREIGN KEY (`employee_id`) REFERENCES `employees`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `leave_entries` ADD CONSTRAINT `leave_entries_leave_type_id_leave_types_id_fk` FOREIGN KEY (`leave_type_id`) REFERENCES `leave_types`(`id`) ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `media` ADD CONSTRAINT `media_owner_id_employees_id_fk` FOREIGN KEY (`owner_id`) REFERENCES `employees`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `pay_periods` ADD CONSTRAINT `pay_periods_pay_group_id_pay_groups_id_fk` FOREIGN KEY (`pay_group_id`) REFERENCES `pay_groups`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `deductions` ADD CONSTRAINT `deductions_employee_id_employees_id_fk` FOREIGN KEY (`employee_id`) REFERENCES `employees`(`id`) ON DELETE no action ON UPDATE no action;--> statement-breakpoint
