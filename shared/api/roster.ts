@@ -1,22 +1,104 @@
 import { z } from 'zod';
-import { calendarDate, id, optional } from '@/shared/contract/fields';
+import { daysBetween } from '@/shared/calendar';
+import { calendarDate, id, optional, text, wholeNumber } from '@/shared/contract/fields';
+import { listQuery, pageOf } from '@/shared/contract/records';
 import { nothing, route } from '@/shared/contract/route';
+import { timeRecord } from './time-records';
+
+export const LONGEST_ROTATION_DAYS = 366;
+export const MOST_ROTATION_STEPS = 20;
+
+/** Narrows a grid of people. */
+export const peopleFilter = z.object({
+  search: listQuery.shape.search,
+  officeId: id.optional(),
+  department: text(60).optional(),
+});
+export type PeopleFilter = z.output<typeof peopleFilter>;
+
+export const listedPerson = z.object({ id, name: z.string(), employeeNo: z.string() });
 
 /** A shift, a rest day, or a rest day with its own shift. Neither returns the date to the usual schedule. */
-const rosterEntry = z.object({
-  employeeId: id,
-  date: calendarDate,
-  shiftId: optional(id),
-  restDay: z.boolean().default(false),
+const assignment = z.object({ shiftId: optional(id), restDay: z.boolean().default(false) });
+export const rosterEntry = assignment.extend({ employeeId: id, date: calendarDate });
+export type RosterEntry = z.output<typeof rosterEntry>;
+
+const rosterDay = timeRecord.pick({ date: true, shift: true, restDay: true }).extend({
+  /** Null where the usual schedule holds. */
+  rostered: assignment.nullable(),
+  /** The leave or holiday that falls on it. */
+  note: z.string().nullable(),
 });
 
+export const rotation = z
+  .object({
+    employeeIds: z.array(id).min(1, 'Choose at least one person.').max(200),
+    from: calendarDate,
+    until: calendarDate,
+    /** A step with no shift is rest. */
+    steps: z
+      .array(z.object({ shiftId: optional(id), days: wholeNumber(1, 31) }))
+      .min(1)
+      .max(MOST_ROTATION_STEPS),
+    /** Each person starts this many days further into the pattern than the one before. */
+    staggerDays: wholeNumber(0, 62).default(0),
+  })
+  .superRefine(({ from, until, steps }, context) => {
+    const refuse = (path: (string | number)[], message: string) => context.addIssue({ code: 'custom', path, message });
+    if (until < from) refuse(['until'], 'The last day can’t be before the first.');
+    if (daysBetween(from, until) >= LONGEST_ROTATION_DAYS)
+      refuse(['until'], `A rotation covers at most ${LONGEST_ROTATION_DAYS} days.`);
+    if (steps.every(({ shiftId }) => !shiftId))
+      refuse(['steps', 0, 'shiftId'], 'Choose a shift for at least one step.');
+  });
+export type Rotation = z.output<typeof rotation>;
+
 export const rosterApi = {
+  week: route({
+    method: 'GET',
+    path: '/admin/roster',
+    scope: 'admin',
+    summary: 'Read a week of the roster',
+    /** `week` is any date from its Monday to its Sunday; today if left out. */
+    input: listQuery.extend({ ...peopleFilter.shape, week: calendarDate.optional() }),
+    output: pageOf(listedPerson.extend({ days: z.array(rosterDay) })).extend({
+      start: calendarDate,
+      end: calendarDate,
+      today: calendarDate,
+    }),
+  }),
+  departments: route({
+    method: 'GET',
+    path: '/admin/roster/departments',
+    scope: 'admin',
+    summary: 'List departments',
+    input: nothing,
+    output: z.array(z.string()),
+  }),
   set: route({
     method: 'PUT',
     path: '/admin/roster',
     scope: 'admin',
     summary: 'Change roster',
     input: z.object({ entries: z.array(rosterEntry).min(1).max(5000) }),
+    output: nothing,
+  }),
+  copyLastWeek: route({
+    method: 'POST',
+    path: '/admin/roster/copy',
+    scope: 'admin',
+    summary: 'Copy last week’s roster',
+    slow: true,
+    input: peopleFilter.extend({ week: calendarDate }),
+    output: z.object({ changed: z.number() }),
+  }),
+  rotate: route({
+    method: 'POST',
+    path: '/admin/roster/rotation',
+    scope: 'admin',
+    summary: 'Roster a repeating rotation',
+    slow: true,
+    input: rotation,
     output: nothing,
   }),
 };

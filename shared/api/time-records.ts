@@ -33,17 +33,21 @@ export const timeRecord = z.object({
 });
 export type TimeRecord = z.input<typeof timeRecord>;
 
-const timeSheet = z.object({
+export const cutoff = z.object({
   start: calendarDate,
   end: calendarDate,
   today: calendarDate,
   /** A date in each neighbouring period, where there is one. */
   previous: calendarDate.nullable(),
   next: calendarDate.nullable(),
+});
+
+const timeSheet = cutoff.extend({
   /** False until the employee has an accepted punch or an approved request. */
   started: z.boolean(),
   days: z.array(timeRecord),
 });
+export type TimeSheet = z.input<typeof timeSheet>;
 
 /** Any date in the cutoff; today if left out. */
 const period = calendarDate.optional();

@@ -1,5 +1,17 @@
 import type { Section } from '@/app/admin/section';
+import { AttendanceScreen } from './attendance';
+import { AttendanceDayScreen } from './day';
+import { RosterScreen } from './roster';
+import { WhoIsInScreen } from './who-is-in';
 
-export const attendanceScreens = {};
+export const attendanceScreens = {
+  Attendance: { screen: AttendanceScreen, linking: 'hr/attendance' },
+  AttendanceDay: { screen: AttendanceDayScreen, linking: 'hr/attendance/:employeeId/:date' },
+  WhoIsIn: { screen: WhoIsInScreen, linking: 'hr/who-is-in' },
+  Roster: { screen: RosterScreen, linking: 'hr/roster' },
+};
 
-export const attendanceSections: Section[] = [];
+export const attendanceSections: Section[] = [
+  { screen: 'Attendance', label: 'Attendance', icon: 'checkmark-done-outline', color: 'green' },
+  { screen: 'Roster', label: 'Roster', icon: 'calendar-number-outline', color: 'violet' },
+];

@@ -1,3 +1,22 @@
 import type { Feature } from '@/server/http/handler';
+import { defineJob } from '@/server/services/jobs/queue';
+import { gridHandler, refreshRecentCutoffs } from './grid';
+import { presenceHandler, refreshPresence } from './presence';
+import { forgetOldSummaries } from './summaries';
 
-export const attendance: Feature = { handlers: [] };
+export { readCompanyPresence } from './presence';
+
+/** Leaves a read only the last minute's changes to compute. */
+const refreshAttendance = defineJob({
+  kind: 'refresh-attendance',
+  everySeconds: 60,
+  async run(context) {
+    await refreshPresence(context);
+    await refreshRecentCutoffs(context);
+  },
+});
+
+export const attendance: Feature = {
+  handlers: [gridHandler, presenceHandler],
+  jobs: [refreshAttendance, forgetOldSummaries],
+};

@@ -28,7 +28,7 @@ export async function loadLockedDays(
   return new Map(posted.flatMap(({ days }) => days).map((day) => [day.date, day]));
 }
 
-const instantOrNull = (minute: Minute | null) => (minute === null ? null : instantOfMinute(minute));
+export const instantOrNull = (minute: Minute | null) => (minute === null ? null : instantOfMinute(minute));
 
 /** The day as it was locked, or else as it now stands. */
 export function presentDay({ record: current }: AttendanceDay, locked: Map<CalendarDate, DayRecord>) {

@@ -58,6 +58,7 @@ function recordDay(
     plan,
     punches,
     strays,
+    closes,
     paidLeaveDays,
     paidTime: work?.paidTime ?? [],
     upcoming: !work && now < plan.end,

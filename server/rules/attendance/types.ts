@@ -83,6 +83,8 @@ export interface AttendanceDay {
   punches: AcceptedPunch[];
   /** Punches of this calendar date that fit no shift's window. */
   strays: AcceptedPunch[];
+  /** The plan's, or later where a rest day's shift has moved. */
+  closes: Minute;
   record: DayRecord;
   paidTime: PaidTime[];
   paidLeaveDays: number;

@@ -31,6 +31,12 @@ function shiftOwed(plan: DayPlan, firstIn: Minute) {
   return { start, end, mealBreak };
 }
 
+const pastGrace = (plan: DayPlan, minutes: number) => (minutes > plan.terms.graceMin ? minutes : 0);
+export const lateMinutes = (plan: DayPlan, firstIn: Minute) =>
+  pastGrace(plan, firstIn - shiftOwed(plan, firstIn).start);
+/** The first minute at which a clock-in on a workday is late. */
+export const lateFrom = (plan: DayPlan): Minute => shiftOwed(plan, plan.start).start + plan.terms.graceMin + 1;
+
 function nightsAround({ nightStart, nightEnd }: ShiftTerms, from: Minute, to: Minute): Span[] {
   const nights: Span[] = [];
   for (let dusk = nextMinuteShowing(nightStart, from) - DAY_MIN; dusk < to; dusk += DAY_MIN) {
@@ -53,7 +59,7 @@ function addPaidTime(paidTime: PaidTime[], kind: PaidTime['kind'], night: boolea
 export function measureWork(plan: DayPlan, firstIn: Minute, lastOut: Minute, overtimeExempt: boolean) {
   const { terms } = plan;
   const { start, end, mealBreak } = shiftOwed(plan, firstIn);
-  const lateMin = firstIn - start > terms.graceMin ? firstIn - start : 0;
+  const lateMin = pastGrace(plan, firstIn - start);
   // Within grace, the day counts from the shift's start.
   const arrived = lateMin ? firstIn : Math.min(firstIn, start);
   const present = span(arrived, lastOut);

@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { CutoffSummary } from '@/components/time/cutoff-summary';
+import { CutoffSwitcher } from '@/components/time/cutoff-switcher';
+import { DayCard } from '@/components/time/day-card';
+import { daysSoFar } from '@/components/time/days-so-far';
+import { Grid, Stack } from '@/components/ui/layout';
+import { EmptyState, QueryView } from '@/components/ui/states';
+import { useApi } from '@/hooks/use-api';
+import { timeRecordApi } from '@/shared/api/time-records';
+import type { CalendarDate } from '@/shared/calendar';
+
+export function EmployeeTimeRecords({ employeeId }: { employeeId: string }) {
+  const { navigate } = useNavigation();
+  const [period, setPeriod] = useState<CalendarDate>();
+  const query = useApi(timeRecordApi.ofEmployee, { id: employeeId, period }, { keepPrevious: true });
+  const days = daysSoFar(query.data);
+  return (
+    <QueryView query={query}>
+      {(sheet) => (
+        <Stack>
+          <CutoffSwitcher sheet={sheet} onChange={setPeriod} />
+          {days.length ? (
+            <CutoffSummary days={days} />
+          ) : (
+            <EmptyState
+              icon="calendar"
+              title="No punches yet"
+              message="Their days will show here once they clock in."
+            />
+          )}
+          <Grid columnWidth={300}>
+            {days.map((day) => (
+              <DayCard
+                key={day.date}
+                day={day}
+                onPress={() => navigate('AttendanceDay', { employeeId, date: day.date })}
+              />
+            ))}
+          </Grid>
+        </Stack>
+      )}
+    </QueryView>
+  );
+}

@@ -1,0 +1,3 @@
+export function Nudges() {
+  return null;
+}

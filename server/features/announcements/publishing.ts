@@ -1,0 +1,91 @@
+import { and, count, desc, eq, inArray, isNotNull, isNull, not, type SQL } from 'drizzle-orm';
+import { matching } from '@/server/db/paging';
+import { announcementReads as reads, announcements } from '@/server/db/schema/announcements';
+import { employeeName, employees, employeeSearchColumns } from '@/server/db/schema/employees';
+import { isActiveOn } from '@/server/features/employees/lookup';
+import { handle } from '@/server/http/handler';
+import { recordHandlers } from '@/server/http/record-handlers';
+import { type Context, today } from '@/server/services/context';
+import { notify } from '@/server/services/messages';
+import { announcementApi } from '@/shared/api/announcements';
+import { excerptOf } from './reading';
+
+type Announcement = typeof announcements.$inferSelect;
+
+async function withReadCounts(context: Context, rows: Announcement[]) {
+  const { db } = context;
+  const inAudience = isActiveOn(today(context))!;
+  async function countReads(by?: SQL) {
+    const counted = await db
+      .select({ id: reads.announcementId, readers: count() })
+      .from(reads)
+      .where(
+        and(
+          inArray(
+            reads.announcementId,
+            rows.map(({ id }) => id),
+          ),
+          by,
+        ),
+      )
+      .groupBy(reads.announcementId);
+    return new Map(counted.map(({ id, readers }) => [id, readers]));
+  }
+  // Taking off the few who have left is far cheaper than looking up every reader.
+  const [audience, all, gone] = await Promise.all([
+    db.$count(employees, inAudience),
+    countReads(),
+    countReads(inArray(reads.employeeId, db.select({ id: employees.id }).from(employees).where(not(inAudience)))),
+  ]);
+  return rows.map((row) => ({ ...row, audience, readCount: (all.get(row.id) ?? 0) - (gone.get(row.id) ?? 0) }));
+}
+
+async function tellEveryone(context: Context, { id, title, body }: Announcement) {
+  const audience = await context.db
+    .select({ employeeId: employees.id })
+    .from(employees)
+    .where(isActiveOn(today(context)));
+  const message = { kind: 'announcement' as const, subjectId: id, title, body: excerptOf(body) };
+  await notify(
+    context,
+    audience.map((reader) => ({ ...reader, ...message })),
+  );
+}
+
+export const publishingHandlers = [
+  ...recordHandlers(announcementApi, {
+    table: announcements,
+    noun: 'announcement',
+    nameOf: (announcement) => announcement.title,
+    where: ({ search }) => [matching(search, [announcements.title, announcements.body])],
+    usualOrder: [desc(announcements.publishedAt)],
+    sortable: { title: announcements.title, publishedAt: announcements.publishedAt },
+    toColumns: ({ clock }, _fields, before) => ({ publishedAt: before?.publishedAt ?? clock.now() }),
+    present: withReadCounts,
+    async onChange(context, { before, after }) {
+      if (after && !before) await tellEveryone(context, after);
+    },
+  }),
+
+  handle(announcementApi.readers, async (context) => {
+    const { db, input } = context;
+    const theirRead = and(eq(reads.announcementId, input.id), eq(reads.employeeId, employees.id));
+    const where = and(
+      isActiveOn(today(context)),
+      matching(input.search, employeeSearchColumns),
+      input.read === undefined ? undefined : (input.read ? isNotNull : isNull)(reads.readAt),
+    );
+    const [rows, [all]] = await Promise.all([
+      db
+        .select({ id: employees.id, name: employeeName, department: employees.department, readAt: reads.readAt })
+        .from(employees)
+        .leftJoin(reads, theirRead)
+        .where(where)
+        .orderBy(employees.lastName, employees.firstName, employees.id)
+        .limit(input.limit)
+        .offset(input.offset),
+      db.select({ total: count() }).from(employees).leftJoin(reads, theirRead).where(where),
+    ]);
+    return { rows, total: all!.total };
+  }),
+];

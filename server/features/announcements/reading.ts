@@ -1,0 +1,61 @@
+import { and, desc, eq, isNotNull, notExists } from 'drizzle-orm';
+import type { Db } from '@/server/db/connection';
+import { matching } from '@/server/db/paging';
+import { announcementReads, announcements } from '@/server/db/schema/announcements';
+import { handle } from '@/server/http/handler';
+import { myAnnouncementApi } from '@/shared/api/announcements';
+import { notFound } from '@/shared/contract/api-error';
+
+const EXCERPT_LENGTH = 140;
+
+export function excerptOf(body: string) {
+  const letters = [...body.replace(/\s+/g, ' ')];
+  return letters.slice(0, EXCERPT_LENGTH).join('') + (letters.length > EXCERPT_LENGTH ? '…' : '');
+}
+
+const isPublished = eq(announcements.archived, false);
+const readBy = (employeeId: string) =>
+  and(eq(announcementReads.announcementId, announcements.id), eq(announcementReads.employeeId, employeeId));
+
+export const countUnreadAnnouncements = (db: Db, employeeId: string) =>
+  db.$count(announcements, and(isPublished, notExists(db.select().from(announcementReads).where(readBy(employeeId)))));
+
+function selectFor(db: Db, employeeId: string) {
+  const { id, title, body, publishedAt } = announcements;
+  return db
+    .select({ id, title, body, publishedAt, read: isNotNull(announcementReads.readAt).mapWith(Boolean) })
+    .from(announcements)
+    .leftJoin(announcementReads, readBy(employeeId));
+}
+
+async function findPublished(db: Db, employeeId: string, id: string) {
+  const [announcement] = await selectFor(db, employeeId).where(and(isPublished, eq(announcements.id, id)));
+  if (!announcement) throw notFound('announcement');
+  return announcement;
+}
+
+export const readingHandlers = [
+  handle(myAnnouncementApi.list, async ({ db, actor, input }) => {
+    const where = and(isPublished, matching(input.search, [announcements.title, announcements.body]));
+    const [rows, total] = await Promise.all([
+      selectFor(db, actor.employeeId)
+        .where(where)
+        .orderBy(desc(announcements.publishedAt), announcements.id)
+        .limit(input.limit)
+        .offset(input.offset),
+      db.$count(announcements, where),
+    ]);
+    return { rows: rows.map((row) => ({ ...row, excerpt: excerptOf(row.body) })), total };
+  }),
+
+  handle(myAnnouncementApi.unread, async ({ db, actor }) => ({
+    count: await countUnreadAnnouncements(db, actor.employeeId),
+  })),
+
+  handle(myAnnouncementApi.get, ({ db, actor, input }) => findPublished(db, actor.employeeId, input.id)),
+
+  handle(myAnnouncementApi.markRead, async ({ db, clock, input, actor: { employeeId } }) => {
+    const { id } = await findPublished(db, employeeId, input.id);
+    await db.insert(announcementReads).ignore().values({ announcementId: id, employeeId, readAt: clock.now() });
+  }),
+];

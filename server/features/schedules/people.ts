@@ -1,0 +1,34 @@
+import { and, eq, gte, inArray, isNull, lte, or } from 'drizzle-orm';
+import type { Db } from '@/server/db/connection';
+import { equalsIfGiven, matching } from '@/server/db/paging';
+import { employeeName, employeeOffices, employees, employeeSearchColumns } from '@/server/db/schema/employees';
+import type { PeopleFilter } from '@/shared/api/roster';
+import type { DateRange } from '@/shared/calendar';
+
+const { id, employeeNo, hiredOn, separatedOn, punchExempt, overtimeExempt } = employees;
+
+/** All of an employee that their days depend on. */
+export const scheduledColumns = { id, hiredOn, separatedOn, punchExempt, overtimeExempt };
+export const listedColumns = { ...scheduledColumns, employeeNo, name: employeeName };
+export const BY_NAME = [employees.lastName, employees.firstName, id];
+
+export const employedIn = ({ start, end }: DateRange) =>
+  and(lte(hiredOn, end), or(isNull(separatedOn), gte(separatedOn, start)));
+
+/** Employed on some day of the range, and not deactivated. */
+export const onStaffIn = (range: DateRange) => and(eq(employees.archived, false), employedIn(range));
+
+export const matchingPeople = (db: Db, { search, department, officeId }: PeopleFilter) =>
+  and(
+    matching(search, employeeSearchColumns),
+    equalsIfGiven(employees.department, department),
+    officeId
+      ? inArray(
+          id,
+          db
+            .select({ id: employeeOffices.employeeId })
+            .from(employeeOffices)
+            .where(eq(employeeOffices.officeId, officeId)),
+        )
+      : undefined,
+  );
