@@ -6,6 +6,7 @@ import { factChanges } from '@/server/db/schema/fact-changes';
 import type { CalendarDate } from '@/shared/calendar';
 import { batchesOf } from '@/shared/collections';
 import { instantAt } from '@/shared/company-time';
+import { raiseFactRevisions } from './fact-revisions';
 
 /**
  * Call this in the transaction of every write that can change pay for time: a punch, approval, rate, schedule or holiday.
@@ -27,5 +28,6 @@ export async function markFactsChanged(db: Db, who: string[] | 'everyone', from:
           revision: sql`${factChanges.revision} + 1`,
         },
       });
+    await raiseFactRevisions(db, batch);
   }
 }
