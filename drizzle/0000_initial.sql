@@ -32,6 +32,13 @@ CREATE TABLE `sessions` (
 	CONSTRAINT `sessions_token_hash` PRIMARY KEY(`token_hash`)
 );
 --> statement-breakpoint
+CREATE TABLE `announcement_reads` (
+	`announcement_id` char(36) character set ascii collate ascii_bin NOT NULL,
+	`employee_id` char(36) character set ascii collate ascii_bin NOT NULL,
+	`read_at` datetime(3) NOT NULL,
+	CONSTRAINT `announcement_reads_announcement_id_employee_id_pk` PRIMARY KEY(`announcement_id`,`employee_id`)
+);
+--> statement-breakpoint
 CREATE TABLE `announcements` (
 	`id` char(36) character set ascii collate ascii_bin NOT NULL,
 	`version` int NOT NULL DEFAULT 1,
@@ -40,6 +47,26 @@ CREATE TABLE `announcements` (
 	`body` text NOT NULL,
 	`published_at` datetime(3) NOT NULL,
 	CONSTRAINT `announcements_id` PRIMARY KEY(`id`)
+);
+--> statement-breakpoint
+CREATE TABLE `attendance_summaries` (
+	`start` date NOT NULL,
+	`end` date NOT NULL,
+	`employee_id` char(36) character set ascii collate ascii_bin NOT NULL,
+	`revision` int NOT NULL,
+	`holds_from` int NOT NULL,
+	`holds_until` int NOT NULL,
+	`exception_days` int NOT NULL,
+	`presences` varchar(40) NOT NULL,
+	`presence_now` varchar(40),
+	`clocked_in` boolean NOT NULL DEFAULT false,
+	CONSTRAINT `attendance_summaries_start_end_employee_id_pk` PRIMARY KEY(`start`,`end`,`employee_id`)
+);
+--> statement-breakpoint
+CREATE TABLE `fact_revisions` (
+	`employee_id` char(36) character set ascii collate ascii_bin NOT NULL,
+	`revision` int NOT NULL,
+	CONSTRAINT `fact_revisions_employee_id` PRIMARY KEY(`employee_id`)
 );
 --> statement-breakpoint
 CREATE TABLE `audit_entries` (
@@ -306,6 +333,17 @@ CREATE TABLE `payslips` (
 	CONSTRAINT `payslips_once` UNIQUE(`pay_period_id`,`employee_id`)
 );
 --> statement-breakpoint
+CREATE TABLE `deletion_requests` (
+	`id` char(36) character set ascii collate ascii_bin NOT NULL,
+	`employee_id` char(36) character set ascii collate ascii_bin NOT NULL,
+	`status` varchar(40) NOT NULL,
+	`reason` varchar(500),
+	`asked_at` datetime(3) NOT NULL,
+	`decided_at` datetime(3),
+	`remark` varchar(500),
+	CONSTRAINT `deletion_requests_id` PRIMARY KEY(`id`)
+);
+--> statement-breakpoint
 CREATE TABLE `punches` (
 	`id` char(36) character set ascii collate ascii_bin NOT NULL,
 	`employee_id` char(36) character set ascii collate ascii_bin NOT NULL,
@@ -398,6 +436,8 @@ ALTER TABLE `devices` ADD CONSTRAINT `devices_employee_id_employees_id_fk` FOREI
 ALTER TABLE `one_time_codes` ADD CONSTRAINT `one_time_codes_employee_id_employees_id_fk` FOREIGN KEY (`employee_id`) REFERENCES `employees`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `sessions` ADD CONSTRAINT `sessions_employee_id_employees_id_fk` FOREIGN KEY (`employee_id`) REFERENCES `employees`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `sessions` ADD CONSTRAINT `sessions_registration_id_devices_id_fk` FOREIGN KEY (`registration_id`) REFERENCES `devices`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `announcement_reads` ADD CONSTRAINT `announcement_reads_announcement_id_announcements_id_fk` FOREIGN KEY (`announcement_id`) REFERENCES `announcements`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `announcement_reads` ADD CONSTRAINT `announcement_reads_employee_id_employees_id_fk` FOREIGN KEY (`employee_id`) REFERENCES `employees`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `employee_offices` ADD CONSTRAINT `employee_offices_employee_id_employees_id_fk` FOREIGN KEY (`employee_id`) REFERENCES `employees`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `employee_offices` ADD CONSTRAINT `employee_offices_office_id_offices_id_fk` FOREIGN KEY (`office_id`) REFERENCES `offices`(`id`) ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `employee_rates` ADD CONSTRAINT `employee_rates_employee_id_employees_id_fk` FOREIGN KEY (`employee_id`) REFERENCES `employees`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -413,6 +453,7 @@ ALTER TABLE `earnings` ADD CONSTRAINT `earnings_employee_id_employees_id_fk` FOR
 ALTER TABLE `loan_payments` ADD CONSTRAINT `loan_payments_deduction_id_deductions_id_fk` FOREIGN KEY (`deduction_id`) REFERENCES `deductions`(`id`) ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `payslip_details` ADD CONSTRAINT `payslip_details_payslip_id_payslips_id_fk` FOREIGN KEY (`payslip_id`) REFERENCES `payslips`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `payslips` ADD CONSTRAINT `payslips_pay_period_id_pay_periods_id_fk` FOREIGN KEY (`pay_period_id`) REFERENCES `pay_periods`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `deletion_requests` ADD CONSTRAINT `deletion_requests_employee_id_employees_id_fk` FOREIGN KEY (`employee_id`) REFERENCES `employees`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `punches` ADD CONSTRAINT `punches_employee_id_employees_id_fk` FOREIGN KEY (`employee_id`) REFERENCES `employees`(`id`) ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `punches` ADD CONSTRAINT `punches_office_id_offices_id_fk` FOREIGN KEY (`office_id`) REFERENCES `offices`(`id`) ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `reference_photos` ADD CONSTRAINT `reference_photos_employee_id_employees_id_fk` FOREIGN KEY (`employee_id`) REFERENCES `employees`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
