@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-const TYPING_PAUSE_MS = 200;
+export const TYPING_PAUSE_MS = 200;
 
 export function useDebounced<Value>(value: Value): Value {
   const [settled, setSettled] = useState(value);

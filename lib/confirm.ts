@@ -11,6 +11,7 @@ export const useOpenQuestion = create<{ question?: Question; answer?: (agreed: b
 
 /** Asks in the app's own dialog, because `Alert.alert` shows nothing in a browser. */
 export function confirm(question: Question): Promise<boolean> {
+  useOpenQuestion.getState().answer?.(false);
   return new Promise((resolve) => {
     const answer = (agreed: boolean) => {
       useOpenQuestion.setState({}, true);
@@ -19,3 +20,11 @@ export function confirm(question: Question): Promise<boolean> {
     useOpenQuestion.setState({ question, answer });
   });
 }
+
+export const confirmDiscard = () =>
+  confirm({
+    title: 'Discard your changes?',
+    message: 'What you entered has not been saved.',
+    action: 'Discard',
+    destructive: true,
+  });

@@ -3,7 +3,10 @@ import type { FieldValues } from 'react-hook-form';
 import { Button } from '@/components/ui/button';
 import { Dialog } from '@/components/ui/dialog';
 import type { ApiForm } from '@/hooks/use-api-form';
+import { useUnloadWarning } from '@/hooks/use-unload-warning';
+import { confirmDiscard } from '@/lib/confirm';
 import { FormFailure } from './form-failure';
+import { SubmitContext } from './submit-on-enter';
 
 interface Props<Values extends FieldValues> {
   title: string;
@@ -15,13 +18,18 @@ interface Props<Values extends FieldValues> {
 
 /** A form of a few fields, over the screen that it belongs to. */
 export function FormDialog<Values extends FieldValues>({ title, form, submitLabel, onClose, children }: Props<Values>) {
+  const unsaved = form.formState.isDirty;
+  useUnloadWarning(unsaved);
+  async function close() {
+    if (!unsaved || (await confirmDiscard())) onClose();
+  }
   return (
     <Dialog
       title={title}
-      onClose={onClose}
+      onClose={close}
       actions={<Button label={submitLabel} busy={form.busy} onPress={form.submit} />}
     >
-      {children}
+      <SubmitContext value={form.busy ? undefined : form.submit}>{children}</SubmitContext>
       <FormFailure brief form={form} />
     </Dialog>
   );

@@ -5,14 +5,18 @@ import { Button } from '@/components/ui/button';
 import { Row } from '@/components/ui/layout';
 import { Screen, type ScreenProps } from '@/components/ui/screen';
 import type { ApiForm } from '@/hooks/use-api-form';
-import { confirm } from '@/lib/confirm';
+import { useUnloadWarning } from '@/hooks/use-unload-warning';
+import { confirmDiscard } from '@/lib/confirm';
 import { FormFailure } from './form-failure';
+import { SubmitContext } from './submit-on-enter';
 
 interface Props<Values extends FieldValues> extends Omit<ScreenProps, 'footer'> {
   form: ApiForm<Values>;
   submitLabel?: string;
   /** Buttons beside the submit button. */
   otherActions?: ReactNode;
+  /** One of those is about to close the form, so there is nothing to ask. */
+  leaving?: boolean;
 }
 
 /** A form whose submit button stays in view, and that asks before typed text is lost. */
@@ -20,19 +24,15 @@ export function FormScreen<Values extends FieldValues>({
   form,
   submitLabel = 'Save',
   otherActions,
+  leaving,
+  children,
   ...screen
 }: Props<Values>) {
   const navigation = useNavigation();
-  usePreventRemove(form.formState.isDirty && !form.busy, async ({ data }) => {
-    if (
-      await confirm({
-        title: 'Discard your changes?',
-        message: 'What you entered has not been saved.',
-        action: 'Discard',
-        destructive: true,
-      })
-    )
-      navigation.dispatch(data.action);
+  const unsaved = form.formState.isDirty && !form.busy && !leaving;
+  useUnloadWarning(unsaved);
+  usePreventRemove(unsaved, async ({ data }) => {
+    if (await confirmDiscard()) navigation.dispatch(data.action);
   });
   return (
     <Screen
@@ -47,6 +47,8 @@ export function FormScreen<Values extends FieldValues>({
           </Row>
         </>
       }
-    />
+    >
+      <SubmitContext value={form.busy ? undefined : form.submit}>{children}</SubmitContext>
+    </Screen>
   );
 }

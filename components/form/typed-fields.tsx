@@ -4,6 +4,7 @@ import type { TextInputProps } from 'react-native';
 import { Input } from '@/components/ui/input';
 import { formatAmount, parsePeso } from '@/shared/money';
 import { type Binding, Field, type FieldProps } from './field';
+import { useSubmitOnEnter } from './submit-on-enter';
 
 export function TextField<Values extends FieldValues>({
   control,
@@ -12,6 +13,7 @@ export function TextField<Values extends FieldValues>({
   hint,
   ...input
 }: FieldProps<Values> & TextInputProps) {
+  const submit = useSubmitOnEnter();
   return (
     <Field<Values, string> {...{ control, name, label, hint }}>
       {({ value, onChange, invalid, focusTarget }) => (
@@ -21,6 +23,7 @@ export function TextField<Values extends FieldValues>({
           invalid={invalid}
           value={value ?? ''}
           onChangeText={(text) => onChange(text || null)}
+          onSubmitEditing={submit}
           {...input}
         />
       )}
@@ -45,6 +48,7 @@ function NumericInput({
   notation,
   ...input
 }: TextInputProps & { binding: Binding<number | string>; notation: Notation }) {
+  const submit = useSubmitOnEnter();
   const [typed, setTyped] = useState('');
   const valueOf = (text: string) => (text ? (notation.read(text) ?? text) : null);
   const stored = typeof value === 'number' ? notation.write(value) : (value ?? '');
@@ -58,6 +62,7 @@ function NumericInput({
       invalid={invalid}
       value={valueOf(typed) === value ? typed : stored}
       onChangeText={type}
+      onSubmitEditing={submit}
       {...input}
     />
   );

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
@@ -7,10 +7,11 @@ import { Row } from '@/components/ui/layout';
 import { type Emptiness, EmptyState, QueryView } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { type RowOf, useApi } from '@/hooks/use-api';
-import { useDebounced } from '@/hooks/use-debounced';
 import { type Page, PAGE_SIZE } from '@/shared/contract/records';
 import type { Route, Sent } from '@/shared/contract/route';
-import { type Column, type Sorting, Table } from './table';
+import { type BulkActions, SelectionBar, Tick, useTicks } from './selection';
+import { type Column, Table } from './table';
+import { useListState } from './use-list-state';
 
 export interface PagedTableProps<R extends Route> {
   route: R;
@@ -22,9 +23,21 @@ export interface PagedTableProps<R extends Route> {
   columns: Column<RowOf<R>>[];
   onOpen?: (row: RowOf<R>) => void;
   empty: Emptiness;
+  /** Lets rows with an id and a name be ticked, and gives the buttons that act on them. */
+  bulkActions?: BulkActions;
 }
 
+const NO_MATCH: Emptiness = {
+  icon: 'search',
+  title: 'Nothing matches',
+  message: 'Try fewer words, or another spelling.',
+};
+
 export function Pager({ offset, total, onMove }: { offset: number; total: number; onMove: (offset: number) => void }) {
+  const pastTheEnd = offset > 0 && offset >= total;
+  useEffect(() => {
+    if (pastTheEnd) onMove(0);
+  }, [pastTheEnd, onMove]);
   if (total <= PAGE_SIZE && offset === 0) return null;
   return (
     <Row gap={8} justify="flex-end">
@@ -56,21 +69,17 @@ export function PagedTable<R extends Route>({
   columns,
   onOpen,
   empty,
+  bulkActions,
 }: PagedTableProps<R>) {
-  const [typed, setTyped] = useState('');
-  const [sorting, setSorting] = useState<Sorting>({});
-  const search = useDebounced(typed) || undefined;
-  const selection = { ...filters, ...sorting, search };
-  // A page belongs to one selection, so another selection starts from its first row.
-  const [page, setPage] = useState({ of: '', offset: 0 });
-  const offset = page.of === JSON.stringify(selection) ? page.offset : 0;
-  const query = useApi(route, { ...selection, offset } as Sent<R>, { keepPrevious: true });
+  const { typed, search, sorting, offset, onType, onSort, onMove } = useListState(label, filters);
+  const ticks = useTicks(JSON.stringify([filters, search]));
+  const query = useApi(route, { ...filters, ...sorting, search, offset } as Sent<R>, { keepPrevious: true });
 
   return (
     <>
       <Row wrap gap={8}>
         <View style={{ flexGrow: 1, flexBasis: 220, maxWidth: 420 }}>
-          <SearchInput label={`Search ${label}`} value={typed} onChangeText={setTyped} />
+          <SearchInput label={`Search ${label}`} value={typed} onChangeText={onType} />
         </View>
         {toolbar}
       </Row>
@@ -80,28 +89,18 @@ export function PagedTable<R extends Route>({
           if (!total)
             return (
               <Card>
-                <EmptyState
-                  {...(search
-                    ? { icon: 'search', title: 'Nothing matches', message: 'Try fewer words, or another spelling.' }
-                    : empty)}
-                />
+                <EmptyState {...(search ? NO_MATCH : empty)} />
               </Card>
             );
           return (
             <>
-              <Table
-                label={label}
-                columns={columns}
+              {bulkActions && <SelectionBar ticks={ticks} search={search} total={total} actions={bulkActions} />}
+              <Table<RowOf<R>>
+                {...{ label, columns, onOpen, sorting, onSort }}
                 items={rows}
-                onOpen={onOpen}
-                sorting={sorting}
-                onSort={setSorting}
+                tickOf={bulkActions && ((row) => <Tick ticks={ticks} row={row as { id: string; name: string }} />)}
               />
-              <Pager
-                offset={offset}
-                total={total}
-                onMove={(moved) => setPage({ of: JSON.stringify(selection), offset: moved })}
-              />
+              <Pager offset={offset} total={total} onMove={onMove} />
             </>
           );
         }}

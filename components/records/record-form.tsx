@@ -33,18 +33,15 @@ interface Props<Api extends RecordApi> {
   initial?: Partial<RecordValues<Api>>;
   /** Where to go after saving; back, if left out. */
   onSaved?: (record: Stored<Api>) => void;
+  /** Where to go after deleting, for a form that was opened from the record's own page. */
+  onDeleted?: () => void;
   children: (form: ApiForm<RecordValues<Api>>, record: Stored<Api> | undefined) => ReactNode;
 }
 
-function RemoveOrRestore({
-  api,
-  noun,
-  record: { id, archived },
-}: {
-  api: RecordApi;
-  noun: string;
-  record: Stored<RecordApi>;
-}) {
+function useRemoval(
+  { api, noun, id, onDeleted }: Pick<Props<RecordApi>, 'api' | 'noun' | 'id' | 'onDeleted'>,
+  archived: boolean,
+) {
   const { goBack } = useNavigation();
   const shelve = useAction(() => call(api.archive, { id, archived: !archived }), {
     done: archived ? 'Restored' : 'Archived',
@@ -53,19 +50,20 @@ function RemoveOrRestore({
   const remove = useAction(() => call(api.remove, { id }), {
     confirm: { title: `Delete this ${noun}?`, message: 'This can’t be undone.', action: 'Delete', destructive: true },
     done: 'Deleted',
-    onDone: goBack,
+    onDone: onDeleted ?? goBack,
     async onError(error) {
       if (!hasCode(error, 'in_use') || archived) return showError(error);
       const message = `${error.message} Archive it to hide it from lists and keep its history.`;
       if (await confirm({ title: `This ${noun} can’t be deleted`, message, action: 'Archive' })) await shelve.run();
     },
   });
-  return (
+  const buttons = (
     <>
       <Button kind="danger" label="Delete" busy={remove.busy} onPress={remove.run} />
       {archived && <Button kind="secondary" label="Restore" busy={shelve.busy} onPress={shelve.run} />}
     </>
   );
+  return { buttons, busy: remove.busy || shelve.busy };
 }
 
 function Editor<Api extends RecordApi>({
@@ -73,11 +71,13 @@ function Editor<Api extends RecordApi>({
   noun,
   initial,
   onSaved,
+  onDeleted,
   children,
   record,
   onReload,
 }: Props<Api> & { record?: Stored<Api>; onReload?: () => unknown }) {
   const { goBack } = useNavigation();
+  const removal = useRemoval({ api, noun, id: record?.id, onDeleted }, record?.archived ?? false);
   const { create, update }: RecordApi = api;
   const schema = create.input as z.ZodType<unknown, RecordValues<Api>>;
   // The form keeps the id and version that it opened with, so a save can't overwrite a later edit.
@@ -94,13 +94,14 @@ function Editor<Api extends RecordApi>({
   return (
     <FormScreen
       form={form}
+      leaving={removal.busy}
       eyebrow={record ? `Edit ${noun}` : 'Add'}
       title={record ? (record.name ?? `This ${noun}`) : `New ${noun}`}
       otherActions={
         hasCode(form.failure, 'edited_meanwhile') && onReload ? (
           <Button kind="secondary" label="Load their version" onPress={onReload} />
         ) : (
-          record && <RemoveOrRestore api={api} noun={noun} record={record} />
+          record && removal.buttons
         )
       }
     >

@@ -1,24 +1,23 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/button';
 import { Chips } from '@/components/ui/chips';
 import { type HeadingProps, Screen } from '@/components/ui/screen';
+import { useScreenParams } from '@/hooks/use-screen-params';
 import type { RecordApi } from '@/shared/contract/records';
 import { PagedTable, type PagedTableProps } from './paged-table';
 
 interface Props<Api extends RecordApi>
-  extends HeadingProps, Pick<PagedTableProps<Api['list']>, 'columns' | 'empty' | 'filters' | 'toolbar'> {
+  extends
+    HeadingProps,
+    Pick<PagedTableProps<Api['list']>, 'columns' | 'empty' | 'filters' | 'toolbar' | 'bulkActions'> {
   api: Api;
   noun: string;
   /** Opens a record, or with no id the form for a new one. */
   onOpen: (id?: string) => void;
   /** Stands above the table. */
   children?: ReactNode;
+  archivedLabel?: string;
 }
-
-const SHELVES = [
-  { value: false, label: 'Current' },
-  { value: true, label: 'Archived' },
-];
 
 /** The list screen of anything that HR maintains. */
 export function RecordList<Api extends RecordApi>({
@@ -30,10 +29,17 @@ export function RecordList<Api extends RecordApi>({
   filters,
   toolbar,
   actions,
+  bulkActions,
   children,
+  archivedLabel = 'Archived',
   ...heading
 }: Props<Api>) {
-  const [archived, setArchived] = useState(false);
+  const [params, setParams] = useScreenParams();
+  const archived = params.show === 'archived';
+  const shelves = [
+    { value: false, label: 'Current' },
+    { value: true, label: archivedLabel },
+  ];
   return (
     <Screen
       wide
@@ -50,11 +56,17 @@ export function RecordList<Api extends RecordApi>({
         route={api.list}
         label={heading.title.toLowerCase()}
         columns={columns}
+        bulkActions={bulkActions}
         filters={Object.assign({ archived }, filters)}
         toolbar={
           <>
             {toolbar}
-            <Chips label="Show" options={SHELVES} chosen={archived} onPress={setArchived} />
+            <Chips
+              label="Show"
+              options={shelves}
+              chosen={archived}
+              onPress={(chosen) => setParams({ show: chosen ? 'archived' : undefined })}
+            />
           </>
         }
         empty={archived ? { icon: 'archive', title: 'Nothing is archived' } : empty}

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Row, Stack } from '@/components/ui/layout';
+import { Select } from '@/components/ui/option-list';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { sizes } from '@/constants/theme';
@@ -32,6 +33,8 @@ interface Props<Item> {
   onOpen?: (item: Item) => void;
   sorting?: Sorting;
   onSort?: (sorting: Sorting) => void;
+  /** The checkbox that stands before a row. */
+  tickOf?: (item: Item) => ReactNode;
 }
 
 function Cell<Item>({ column, item, first }: { column: Column<Item>; item: Item; first?: boolean }) {
@@ -44,27 +47,46 @@ function Cell<Item>({ column, item, first }: { column: Column<Item>; item: Item;
   );
 }
 
-function Cards<Item>({ columns: [first, ...rest], items, onOpen }: Props<Item>) {
+/** A shorter list is read at a glance. */
+const CARDS_WORTH_SORTING = 6;
+
+function Cards<Item>({ columns, items, onOpen, sorting, onSort, tickOf }: Props<Item>) {
+  const [first, ...rest] = columns;
+  const orders = columns.flatMap(({ title, sort }) =>
+    sort ? { value: sort, label: `By ${title.toLowerCase()}` } : [],
+  );
   return (
     <Stack gap={10}>
+      {onSort && orders.length > 0 && items.length >= CARDS_WORTH_SORTING && (
+        <Select
+          compact
+          label="Sort"
+          options={[{ value: undefined, label: 'Usual order' }, ...orders]}
+          value={sorting?.sort}
+          onChange={(sort) => onSort({ sort })}
+        />
+      )}
       {items.map((item, index) => (
-        <Card key={index} onPress={onOpen && (() => onOpen(item))} style={{ gap: 6, padding: 16 }}>
-          {first && <Cell first column={first} item={item} />}
-          {rest.map((column) => (
-            <Row key={column.title} justify="space-between">
-              <Text variant="caption">{column.title}</Text>
-              <Row justify="flex-end" style={{ flexShrink: 1 }}>
-                <Cell column={column} item={item} />
+        <Row key={index} gap={2}>
+          {tickOf?.(item)}
+          <Card onPress={onOpen && (() => onOpen(item))} style={{ flex: 1, gap: 6, padding: 16 }}>
+            {first && <Cell first column={first} item={item} />}
+            {rest.map((column) => (
+              <Row key={column.title} justify="space-between">
+                <Text variant="caption">{column.title}</Text>
+                <Row justify="flex-end" style={{ flexShrink: 1 }}>
+                  <Cell column={column} item={item} />
+                </Row>
               </Row>
-            </Row>
-          ))}
-        </Card>
+            ))}
+          </Card>
+        </Row>
       ))}
     </Stack>
   );
 }
 
-function Rows<Item>({ label, columns, items, onOpen, sorting, onSort }: Props<Item>) {
+function Rows<Item>({ label, columns, items, onOpen, sorting, onSort, tickOf }: Props<Item>) {
   const styles = useStyles();
   const cellStyle = ({ width = 1, numeric }: Column<Item>) => [styles.cell, { flex: width }, numeric && styles.numeric];
   const Line = onOpen ? Touchable : View;
@@ -72,6 +94,7 @@ function Rows<Item>({ label, columns, items, onOpen, sorting, onSort }: Props<It
     <Card style={styles.table}>
       <View role="table" aria-label={label}>
         <View role="row" style={[styles.row, styles.head]}>
+          {tickOf && <View role="cell" style={{ width: sizes.target }} />}
           {columns.map((column) => {
             const { title, sort } = column;
             const sorted = sort !== undefined && sorting?.sort === sort;
@@ -105,6 +128,7 @@ function Rows<Item>({ label, columns, items, onOpen, sorting, onSort }: Props<It
             {...(onOpen && { onPress: () => onOpen(item) })}
             style={[styles.row, styles.line]}
           >
+            {tickOf && <View role="cell">{tickOf(item)}</View>}
             {columns.map((column, position) => (
               <View key={column.title} role="cell" style={cellStyle(column)}>
                 <Cell first={position === 0} column={column} item={item} />

@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useId } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { create } from 'zustand';
 import { radius } from '@/constants/theme';
 import { themedStyles } from '@/hooks/use-theme';
 import { useOpenQuestion } from '@/lib/confirm';
@@ -15,8 +16,7 @@ interface Props {
   children: ReactNode;
 }
 
-/** Open for as long as it is rendered. iOS shows a second dialog only if it is rendered inside the first. */
-export function Dialog({ title, onClose, actions, children }: Props) {
+function Panel({ title, onClose, actions, children }: Props) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
@@ -43,12 +43,30 @@ export function Dialog({ title, onClose, actions, children }: Props) {
   );
 }
 
-/** Shows the question that `confirm` asks. */
-export function ConfirmHost() {
-  const { question, answer } = useOpenQuestion();
-  if (!question || !answer) return null;
+const useOpenDialogs = create<{ ids: string[] }>(() => ({ ids: [] }));
+
+/** Open for as long as it is rendered. iOS shows a second dialog only if it is rendered inside the first. */
+export function Dialog({ children, ...panel }: Props) {
+  const id = useId();
+  useEffect(() => {
+    useOpenDialogs.setState(({ ids }) => ({ ids: [...ids, id] }));
+    return () => useOpenDialogs.setState(({ ids }) => ({ ids: ids.filter((open) => open !== id) }));
+  }, [id]);
   return (
-    <Dialog
+    <Panel {...panel}>
+      {children}
+      <ConfirmHost inside={id} />
+    </Panel>
+  );
+}
+
+/** Shows the question that `confirm` asks: from inside the topmost dialog, or from the root while none is open. */
+export function ConfirmHost({ inside }: { inside?: string }) {
+  const { question, answer } = useOpenQuestion();
+  const topmost = useOpenDialogs(({ ids }) => ids.at(-1) === inside);
+  if (!question || !answer || !topmost) return null;
+  return (
+    <Panel
       title={question.title}
       onClose={() => answer(false)}
       actions={
@@ -63,7 +81,7 @@ export function ConfirmHost() {
       }
     >
       <Text>{question.message}</Text>
-    </Dialog>
+    </Panel>
   );
 }
 

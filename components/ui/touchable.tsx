@@ -1,4 +1,5 @@
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import type { KeyboardEvent } from 'react';
+import { Platform, Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { useColors } from '@/hooks/use-theme';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
@@ -8,18 +9,31 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'
   activeFill?: string;
 }
 
+const IN_BROWSER = Platform.OS === 'web';
+/** react-native-web lets Space press only buttons. */
+const PRESSED_BY_SPACE = ['checkbox', 'radio', 'switch', 'tab'];
+
 /** Whatever can be tapped is one of these, so that it has a role and shows the press. */
 export function Touchable({ style, activeFill, onPress, role = 'button', ...rest }: TouchableProps) {
   const colors = useColors();
+  function onKeyDown(event: KeyboardEvent) {
+    if (event.key !== ' ' || rest.disabled) return;
+    event.preventDefault();
+    if (!event.repeat) onPress?.();
+  }
+  const keys: object = IN_BROWSER && PRESSED_BY_SPACE.includes(role) ? { onKeyDown } : {};
   return (
     <Pressable
       role={role}
       onPress={() => onPress?.()}
       style={({ pressed, hovered }) => [
+        // The browser draws this ring only when the keyboard brought the focus.
+        IN_BROWSER && { outlineColor: colors.info, outlineWidth: 3, outlineOffset: role === 'row' ? -3 : 2 },
         style,
         (pressed || hovered) && { backgroundColor: activeFill ?? colors.primarySoft },
         rest.disabled && { opacity: 0.55 },
       ]}
+      {...keys}
       {...rest}
     />
   );

@@ -1,0 +1,91 @@
+import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button } from '@/components/ui/button';
+import { Icon } from '@/components/ui/icon';
+import { Row } from '@/components/ui/layout';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { radius, sizes } from '@/constants/theme';
+import { toggled } from '@/shared/collections';
+
+/** The ticked rows: `only` these, or else all that match the search and filters, `except` those. */
+export interface Selected {
+  only?: string[];
+  except?: string[];
+  search?: string;
+  count: number;
+}
+export type BulkActions = (selected: Selected, clear: () => void) => ReactNode;
+
+/** Ticks belong to one search and filter, so that nobody out of sight stays ticked. */
+export function useTicks(scope: string) {
+  const none = { scope, all: false, flipped: [] as string[] };
+  const [ticks, setTicks] = useState(none);
+  if (ticks.scope !== scope) setTicks(none);
+  return {
+    ...ticks,
+    has: (id: string) => ticks.all !== ticks.flipped.includes(id),
+    flip: (id: string) => setTicks({ ...ticks, flipped: toggled(ticks.flipped, id) }),
+    setAll: (all: boolean) => setTicks({ ...none, all }),
+  };
+}
+type Ticks = ReturnType<typeof useTicks>;
+
+export function Tick({ ticks, row: { id, name } }: { ticks: Ticks; row: { id: string; name: string } }) {
+  const on = ticks.has(id);
+  return (
+    <Touchable
+      role="checkbox"
+      aria-checked={on}
+      aria-label={`Select ${name}`}
+      onPress={() => ticks.flip(id)}
+      style={styles.tick}
+    >
+      <Icon name={on ? 'checkbox' : 'square-outline'} color={on ? 'primaryText' : 'muted'} size={22} />
+    </Touchable>
+  );
+}
+
+export function SelectionBar({
+  ticks: { all, flipped, setAll },
+  search,
+  total,
+  actions,
+}: {
+  ticks: Ticks;
+  search: string | undefined;
+  total: number;
+  actions: BulkActions;
+}) {
+  const selected = all
+    ? { search, except: flipped, count: total - flipped.length }
+    : { only: flipped, count: flipped.length };
+  const clear = () => setAll(false);
+  return (
+    <Row wrap gap={8} justify="space-between">
+      <Row wrap gap={4}>
+        <Text role="status" variant="label" color={selected.count ? 'ink' : 'muted'}>
+          {selected.count.toLocaleString('en-US')} of {total.toLocaleString('en-US')} selected
+        </Text>
+        {selected.count < total && <Button kind="quiet" size="small" label="Select all" onPress={() => setAll(true)} />}
+        {selected.count > 0 && <Button kind="quiet" size="small" label="Select none" onPress={clear} />}
+      </Row>
+      {selected.count > 0 && (
+        <Row wrap gap={8}>
+          {actions(selected, clear)}
+        </Row>
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  tick: {
+    width: sizes.target,
+    height: sizes.target,
+    marginVertical: -6,
+    borderRadius: radius.control,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

@@ -1,0 +1,44 @@
+import { useEffect, useRef, useState } from 'react';
+import { TYPING_PAUSE_MS } from '@/hooks/use-debounced';
+import { useScreenParams } from '@/hooks/use-screen-params';
+import { PAGE_SIZE } from '@/shared/contract/records';
+import type { Sorting } from './table';
+
+/** A list's search, sort and page. They stand in the address under its label, since a screen can hold several lists. */
+export function useListState(label: string, filters: unknown) {
+  const [params, setParams] = useScreenParams();
+  const prefix = label.replace(/\W+/g, '-');
+  const [searchKey, sortKey, pageKey] = [`${prefix}.search`, `${prefix}.sort`, `${prefix}.page`];
+  const [search, sort] = [params[searchKey] ?? '', params[sortKey]];
+
+  const [draft, setDraft] = useState({ search, typed: search });
+  if (draft.search !== search) setDraft({ search, typed: search });
+  const { typed } = draft;
+  useEffect(() => {
+    if (typed === search) return;
+    const timer = setTimeout(
+      () => setParams({ [searchKey]: typed || undefined, [pageKey]: undefined }),
+      TYPING_PAUSE_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [typed, search, searchKey, pageKey, setParams]);
+
+  const filtered = JSON.stringify(filters);
+  const pagedUnder = useRef(filtered);
+  useEffect(() => {
+    if (pagedUnder.current !== filtered) setParams({ [pageKey]: undefined });
+    pagedUnder.current = filtered;
+  }, [filtered, pageKey, setParams]);
+
+  const sorting: Sorting = sort ? { sort: sort.replace(/^-/, ''), descending: sort.startsWith('-') } : {};
+  return {
+    typed,
+    search: search.trim() || undefined,
+    sorting,
+    offset: Math.max(0, (parseInt(params[pageKey] ?? '', 10) || 1) - 1) * PAGE_SIZE,
+    onType: (text: string) => setDraft({ search, typed: text }),
+    onSort: (chosen: Sorting) =>
+      setParams({ [sortKey]: chosen.descending ? `-${chosen.sort}` : chosen.sort, [pageKey]: undefined }),
+    onMove: (offset: number) => setParams({ [pageKey]: offset ? String(offset / PAGE_SIZE + 1) : undefined }),
+  };
+}
