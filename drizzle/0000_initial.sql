@@ -275,12 +275,17 @@ CREATE TABLE `deductions` (
 	`version` int NOT NULL DEFAULT 1,
 	`archived` boolean NOT NULL DEFAULT false,
 	`employee_id` char(36) character set ascii collate ascii_bin NOT NULL,
+	`kind` varchar(40) NOT NULL DEFAULT 'loan',
 	`name` varchar(60) NOT NULL,
-	`principal` bigint NOT NULL,
+	`principal` bigint,
+	`monthly_amount` bigint,
+	`taken_on` varchar(40) NOT NULL DEFAULT 'every',
 	`per_period` bigint NOT NULL,
 	`start_date` date NOT NULL,
-	`end_date` date NOT NULL,
+	`end_date` date,
+	`opening_balance` bigint,
 	`balance` bigint NOT NULL,
+	`arrears` bigint NOT NULL DEFAULT 0,
 	`status` varchar(40) NOT NULL,
 	CONSTRAINT `deductions_id` PRIMARY KEY(`id`)
 );
@@ -291,21 +296,42 @@ CREATE TABLE `earnings` (
 	`archived` boolean NOT NULL DEFAULT false,
 	`employee_id` char(36) character set ascii collate ascii_bin NOT NULL,
 	`kind` varchar(40) NOT NULL,
+	`de_minimis` varchar(40),
 	`name` varchar(60) NOT NULL,
 	`amount` bigint NOT NULL,
 	`recurring` boolean NOT NULL,
 	`start_date` date NOT NULL,
 	`end_date` date,
+	`paid_through` date,
 	CONSTRAINT `earnings_id` PRIMARY KEY(`id`)
 );
 --> statement-breakpoint
 CREATE TABLE `loan_payments` (
 	`id` char(36) character set ascii collate ascii_bin NOT NULL,
 	`deduction_id` char(36) character set ascii collate ascii_bin NOT NULL,
+	`source` varchar(40) NOT NULL DEFAULT 'payslip',
 	`payslip_id` char(36) character set ascii collate ascii_bin,
 	`paid_on` date NOT NULL,
 	`amount` bigint NOT NULL,
+	`note` varchar(200),
 	CONSTRAINT `loan_payments_id` PRIMARY KEY(`id`)
+);
+--> statement-breakpoint
+CREATE TABLE `opening_balances` (
+	`employee_id` char(36) character set ascii collate ascii_bin NOT NULL,
+	`year` int NOT NULL,
+	`format` int NOT NULL DEFAULT 1,
+	`balance` mediumtext NOT NULL,
+	CONSTRAINT `opening_balances_employee_id_year_pk` PRIMARY KEY(`employee_id`,`year`)
+);
+--> statement-breakpoint
+CREATE TABLE `pay_positions` (
+	`employee_id` char(36) character set ascii collate ascii_bin NOT NULL,
+	`payslip_id` char(36) character set ascii collate ascii_bin NOT NULL,
+	`paid_through` date,
+	`closes_at` datetime(3),
+	`settled_leaving` date,
+	CONSTRAINT `pay_positions_employee_id` PRIMARY KEY(`employee_id`)
 );
 --> statement-breakpoint
 CREATE TABLE `payslip_details` (
@@ -450,7 +476,8 @@ ALTER TABLE `media` ADD CONSTRAINT `media_owner_id_employees_id_fk` FOREIGN KEY 
 ALTER TABLE `pay_periods` ADD CONSTRAINT `pay_periods_pay_group_id_pay_groups_id_fk` FOREIGN KEY (`pay_group_id`) REFERENCES `pay_groups`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `deductions` ADD CONSTRAINT `deductions_employee_id_employees_id_fk` FOREIGN KEY (`employee_id`) REFERENCES `employees`(`id`) ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `earnings` ADD CONSTRAINT `earnings_employee_id_employees_id_fk` FOREIGN KEY (`employee_id`) REFERENCES `employees`(`id`) ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE `loan_payments` ADD CONSTRAINT `loan_payments_deduction_id_deductions_id_fk` FOREIGN KEY (`deduction_id`) REFERENCES `deductions`(`id`) ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `loan_payments` ADD CONSTRAINT `loan_payments_deduction_id_deductions_id_fk` FOREIGN KEY (`deduction_id`) REFERENCES `deductions`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `opening_balances` ADD CONSTRAINT `opening_balances_employee_id_employees_id_fk` FOREIGN KEY (`employee_id`) REFERENCES `employees`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `payslip_details` ADD CONSTRAINT `payslip_details_payslip_id_payslips_id_fk` FOREIGN KEY (`payslip_id`) REFERENCES `payslips`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `payslips` ADD CONSTRAINT `payslips_pay_period_id_pay_periods_id_fk` FOREIGN KEY (`pay_period_id`) REFERENCES `pay_periods`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `deletion_requests` ADD CONSTRAINT `deletion_requests_employee_id_employees_id_fk` FOREIGN KEY (`employee_id`) REFERENCES `employees`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -474,6 +501,8 @@ CREATE INDEX `jobs_due` ON `jobs` (`status`,`due_at`);--> statement-breakpoint
 CREATE INDEX `jobs_failing` ON `jobs` (`failing_since`);--> statement-breakpoint
 CREATE INDEX `media_by_age` ON `media` (`purpose`,`stored_at`);--> statement-breakpoint
 CREATE INDEX `messages_by_employee` ON `messages` (`employee_id`,`id`);--> statement-breakpoint
+CREATE INDEX `deductions_by_start` ON `deductions` (`archived`,`start_date`);--> statement-breakpoint
+CREATE INDEX `earnings_by_start` ON `earnings` (`archived`,`start_date`);--> statement-breakpoint
 CREATE INDEX `payslips_by_employee` ON `payslips` (`employee_id`,`period_end`);--> statement-breakpoint
 CREATE INDEX `punches_by_employee` ON `punches` (`employee_id`,`at`,`status`,`type`);--> statement-breakpoint
 CREATE INDEX `punches_by_status` ON `punches` (`status`,`at`);--> statement-breakpoint

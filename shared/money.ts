@@ -9,6 +9,8 @@ export function sumOf<Item>(items: readonly Item[], valueOf: (item: Item) => num
   return total;
 }
 
+export const totalOf = (items: readonly { amount: Centavos }[]) => sumOf(items, ({ amount }) => amount);
+
 /** `1,234.50` */
 export function formatAmount(amount: Centavos): string {
   const digits = String(Math.abs(amount)).padStart(3, '0');

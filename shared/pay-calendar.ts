@@ -3,10 +3,12 @@ import {
   type CalendarDate,
   type DateRange,
   datesIn,
+  daysBetween,
   endOfMonth,
   startOfMonth,
   type Weekday,
   weekdayOf,
+  yearOf,
 } from './calendar';
 import type { Centavos } from './money';
 
@@ -55,8 +57,35 @@ export function periodsTouching(calendar: PayCalendar, range: DateRange): Period
   return periods;
 }
 
+/** How many periods a range touches, without listing them. */
+export function countPeriods(calendar: PayCalendar, range: DateRange): number {
+  const [first, last] = [periodHolding(calendar, range.start).end, periodHolding(calendar, range.end).end];
+  if (calendar.frequency === 'weekly') return daysBetween(first, last) / 7 + 1;
+  const serialOf = (end: CalendarDate) => {
+    const month = yearOf(end) * 12 + Number(end.slice(5, 7));
+    if (calendar.frequency === 'monthly') return month;
+    return month * 2 + (Number(end.slice(8)) === calendar.cutoffRules.firstCutoffDay ? 0 : 1);
+  };
+  return serialOf(last) - serialOf(first) + 1;
+}
+
 /** A period is number `index`, from 1, of the `count` that end in its month. */
-export function placeInMonth(calendar: PayCalendar, end: CalendarDate) {
+export interface PlaceInMonth {
+  index: number;
+  count: number;
+}
+
+/** When a monthly amount is taken. */
+export const CUTOFF_CHOICES = { every: 'Every cutoff', first: 'First cutoff', last: 'Last cutoff' };
+export type CutoffChoice = keyof typeof CUTOFF_CHOICES;
+
+/** How many of a monthly amount's `count` equal shares are due by a period. */
+export function sharesDueBy(choice: CutoffChoice, { index, count }: PlaceInMonth): number {
+  if (choice === 'every') return index;
+  return index >= (choice === 'first' ? 1 : count) ? count : 0;
+}
+
+export function placeInMonth(calendar: PayCalendar, end: CalendarDate): PlaceInMonth {
   const ends = datesIn({ start: startOfMonth(end), end: endOfMonth(end) }).filter((date) => endsPeriod(calendar, date));
   return { index: ends.filter((date) => date <= end).length, count: ends.length };
 }

@@ -1,33 +1,77 @@
 import { z } from 'zod';
-import { calendarDate, centavos, id, oneOf, positiveAmount, text } from '@/shared/contract/fields';
+import { yearOf } from '@/shared/calendar';
+import {
+  amount,
+  calendarDate,
+  centavos,
+  id,
+  oneOf,
+  optional,
+  positiveAmount,
+  text,
+  withId,
+} from '@/shared/contract/fields';
 import { recordApi, storedRecord } from '@/shared/contract/records';
 import { nothing, route } from '@/shared/contract/route';
+import { CUTOFF_CHOICES } from '@/shared/pay-calendar';
 
 export const DEDUCTION_STATUSES = { active: 'Active', paid: 'Paid', stopped: 'Stopped' };
+export const DEDUCTION_KINDS = {
+  loan: 'Company loan',
+  sss_loan: 'SSS loan',
+  pagibig_loan: 'Pag-IBIG loan',
+  standing: 'Standing deduction',
+};
+export type DeductionKind = keyof typeof DEDUCTION_KINDS;
+export const PAYMENT_SOURCES = { opening: 'Paid before Tapat', payslip: 'Payslip', early: 'Early payment' };
+export const LONGEST_LOAN_YEARS = 30;
 
 const terms = z.object({
   employeeId: id,
+  kind: oneOf(DEDUCTION_KINDS).default('loan'),
   name: text(60),
-  principal: positiveAmount,
-  startDate: calendarDate,
-  endDate: calendarDate,
+  /** A standing deduction has none. */
+  principal: optional(positiveAmount),
+  /** For every kind but a company loan, whose dates decide its instalments. */
+  monthlyAmount: optional(positiveAmount),
+  takenOn: oneOf(CUTOFF_CHOICES).default('every'),
+  startDate: calendarDate.refine((date) => date >= '1990-01-01', 'Choose a date from 1990 on.'),
+  endDate: optional(calendarDate),
+  /** What was still owed when Tapat took the loan over. If empty, instalments before the group's first period count as paid. */
+  openingBalance: optional(amount),
 });
-const loan = terms.extend({
+
+export const deductionFields = terms.superRefine((fields, context) => {
+  const { kind, principal, startDate, endDate } = fields;
+  const refuse = (field: string, message: string) => context.addIssue({ code: 'custom', path: [field], message });
+  if (kind !== 'standing' && !principal) refuse('principal', 'Enter the amount to be repaid.');
+  if (kind !== 'loan' && !fields.monthlyAmount) refuse('monthlyAmount', 'Enter the amount for a month.');
+  if (kind === 'loan' && !endDate) refuse('endDate', 'Choose the date by which it is repaid.');
+  if (endDate && endDate < startDate) refuse('endDate', 'The end can’t be before the start.');
+  if (endDate && yearOf(endDate) - yearOf(startDate) > LONGEST_LOAN_YEARS)
+    refuse('endDate', `Choose an end within ${LONGEST_LOAN_YEARS} years of the start.`);
+  if (principal && (fields.openingBalance ?? 0) > principal)
+    refuse('openingBalance', 'The balance can’t be more than the principal.');
+});
+export type DeductionFields = z.output<typeof deductionFields>;
+
+const deduction = terms.extend({
   ...storedRecord,
   perPeriod: centavos,
+  /** Always 0 for a standing deduction. */
   balance: centavos,
+  /** What earlier payslips could not take, which is due on the next. */
+  arrears: centavos,
   status: oneOf(DEDUCTION_STATUSES),
 });
+export type Deduction = z.output<typeof deduction>;
 
 export const deductionApi = recordApi({
   path: '/admin/deductions',
   noun: 'deduction',
-  fields: terms.refine(({ startDate, endDate }) => endDate >= startDate, {
-    path: ['endDate'],
-    error: 'The end can’t be before the start.',
-  }),
-  row: loan.extend({ employeeName: z.string() }),
-  filters: { employeeId: id.optional() },
+  fields: deductionFields,
+  row: deduction.extend({ employeeName: z.string() }),
+  filters: { employeeId: id.optional(), status: oneOf(DEDUCTION_STATUSES).optional() },
 });
 
 export const loanApi = {
@@ -35,9 +79,42 @@ export const loanApi = {
     method: 'GET',
     path: '/loans',
     scope: 'mobile',
-    summary: 'List own loans',
+    summary: 'List own loans and deductions',
     input: nothing,
-    output: z.array(loan),
+    output: z.array(deduction),
     openToLeavers: true,
+  }),
+  ledger: route({
+    method: 'GET',
+    path: '/admin/deductions/:id/payments',
+    scope: 'admin',
+    summary: 'List a deduction’s payments',
+    input: withId,
+    output: z.array(
+      z.object({
+        id,
+        source: oneOf(PAYMENT_SOURCES),
+        paidOn: calendarDate,
+        amount: centavos,
+        payslipId: id.nullable(),
+        note: z.string().nullable(),
+      }),
+    ),
+  }),
+  payEarly: route({
+    method: 'POST',
+    path: '/admin/deductions/:id/payments',
+    scope: 'admin',
+    summary: 'Record early loan payment',
+    input: withId.extend({ amount: positiveAmount, paidOn: calendarDate, note: optional(text(200)) }),
+    output: nothing,
+  }),
+  stop: route({
+    method: 'PUT',
+    path: '/admin/deductions/:id/stopped',
+    scope: 'admin',
+    summary: 'Stop or resume deduction',
+    input: withId.extend({ stopped: z.boolean() }),
+    output: nothing,
   }),
 };

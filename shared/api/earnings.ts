@@ -2,13 +2,33 @@ import { z } from 'zod';
 import { calendarDate, id, oneOf, optional, positiveAmount, text } from '@/shared/contract/fields';
 import { recordApi, storedRecord } from '@/shared/contract/records';
 
-export const EARNING_KINDS = { allowance_nontaxable: 'Non-taxable allowance', other_comp: 'Other taxable pay' };
+/** A bonus shares the yearly tax exclusion with the 13th month. */
+export const EARNING_KINDS = {
+  allowance_nontaxable: 'Non-taxable allowance',
+  other_comp: 'Other taxable pay',
+  bonus: 'Bonus',
+};
 export type EarningKind = keyof typeof EARNING_KINDS;
 
-const earningFields = z
+export const DE_MINIMIS_KINDS = {
+  rice: 'Rice',
+  laundry: 'Laundry',
+  dependants_medical: 'Dependants’ medical cash',
+  clothing: 'Clothing',
+  medical: 'Medical costs',
+  award: 'Service or safety award',
+  gift: 'Christmas and anniversary gifts',
+  productivity: 'CBA and productivity incentives',
+  meal: 'Overtime or night meals',
+};
+export type DeMinimisKind = keyof typeof DE_MINIMIS_KINDS;
+
+export const earningFields = z
   .object({
     employeeId: id,
     kind: oneOf(EARNING_KINDS),
+    /** Holds a non-taxable allowance to that benefit's ceiling. Other kinds ignore it. */
+    deMinimis: optional(oneOf(DE_MINIMIS_KINDS)),
     name: text(60),
     amount: positiveAmount,
     recurring: z.boolean(),
@@ -19,11 +39,12 @@ const earningFields = z
     path: ['endDate'],
     error: 'The end can’t be before the start.',
   });
+export type EarningFields = z.output<typeof earningFields>;
 
 export const earningApi = recordApi({
   path: '/admin/earnings',
   noun: 'earning',
   fields: earningFields,
-  row: earningFields.safeExtend({ ...storedRecord, employeeName: z.string() }),
+  row: earningFields.safeExtend({ ...storedRecord, employeeName: z.string(), paidThrough: calendarDate.nullable() }),
   filters: { employeeId: id.optional() },
 });

@@ -23,6 +23,7 @@ export const LINE_SECTIONS = {
   night: 'time',
   allowance_nontaxable: 'allowances',
   other_comp: 'other_pay',
+  bonus: 'other_pay',
   sss: 'contributions',
   philhealth: 'contributions',
   pagibig: 'contributions',

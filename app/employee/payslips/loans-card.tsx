@@ -13,8 +13,8 @@ export function LoansCard() {
     <Card title="Loans">
       {loans.map(({ id, name, principal, perPeriod, balance }) => (
         <Stack key={id} gap={8}>
-          <Fact strong label={name} value={formatPeso(principal)} />
-          <ProgressBar label={`${name} repaid`} done={principal - balance} total={principal} />
+          <Fact strong label={name} value={formatPeso(principal!)} />
+          <ProgressBar label={`${name} repaid`} done={principal! - balance} total={principal!} />
           <Fact label="Each cutoff" value={formatPeso(perPeriod)} />
           <Fact label="Balance" value={formatPeso(balance)} />
         </Stack>

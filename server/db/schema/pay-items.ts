@@ -1,40 +1,72 @@
-import { boolean, mysqlTable } from 'drizzle-orm/mysql-core';
-import { calendarDate, centavos, code, primaryId, recordColumns, uuid, words } from '@/server/db/columns';
-import type { DEDUCTION_STATUSES } from '@/shared/api/deductions';
-import type { EarningKind } from '@/shared/api/earnings';
-import { employeeReference } from './employees';
+import { boolean, index, int, mysqlTable, primaryKey } from 'drizzle-orm/mysql-core';
+import { calendarDate, centavos, code, json, primaryId, recordColumns, uuid, words } from '@/server/db/columns';
+import type { DEDUCTION_STATUSES, DeductionKind, PAYMENT_SOURCES } from '@/shared/api/deductions';
+import type { DeMinimisKind, EarningKind } from '@/shared/api/earnings';
+import type { OpeningBalance } from '@/shared/api/opening-balances';
+import type { CutoffChoice } from '@/shared/pay-calendar';
+import { employeeReference, ownedByEmployee } from './employees';
 
-export const earnings = mysqlTable('earnings', {
-  ...recordColumns(),
-  employeeId: employeeReference().notNull(),
-  kind: code<EarningKind>().notNull(),
-  name: words(60).notNull(),
-  amount: centavos().notNull(),
-  recurring: boolean().notNull(),
-  startDate: calendarDate().notNull(),
-  endDate: calendarDate(),
-});
+export const earnings = mysqlTable(
+  'earnings',
+  {
+    ...recordColumns(),
+    employeeId: employeeReference().notNull(),
+    kind: code<EarningKind>().notNull(),
+    deMinimis: code<DeMinimisKind>(),
+    name: words(60).notNull(),
+    amount: centavos().notNull(),
+    recurring: boolean().notNull(),
+    startDate: calendarDate().notNull(),
+    endDate: calendarDate(),
+    /** The end of the last posted period that paid it. */
+    paidThrough: calendarDate(),
+  },
+  (table) => [index('earnings_by_start').on(table.archived, table.startDate)],
+);
 
-export const deductions = mysqlTable('deductions', {
-  ...recordColumns(),
-  employeeId: employeeReference().notNull(),
-  name: words(60).notNull(),
-  principal: centavos().notNull(),
-  perPeriod: centavos().notNull(),
-  startDate: calendarDate().notNull(),
-  endDate: calendarDate().notNull(),
-  /** The principal less the ledger's payments. */
-  balance: centavos().notNull(),
-  status: code<keyof typeof DEDUCTION_STATUSES>().notNull(),
-});
+export const deductions = mysqlTable(
+  'deductions',
+  {
+    ...recordColumns(),
+    employeeId: employeeReference().notNull(),
+    kind: code<DeductionKind>().notNull().default('loan'),
+    name: words(60).notNull(),
+    principal: centavos(),
+    monthlyAmount: centavos(),
+    takenOn: code<CutoffChoice>().notNull().default('every'),
+    perPeriod: centavos().notNull(),
+    startDate: calendarDate().notNull(),
+    endDate: calendarDate(),
+    openingBalance: centavos(),
+    /** The principal less the ledger's payments. */
+    balance: centavos().notNull(),
+    arrears: centavos().notNull().default(0),
+    status: code<keyof typeof DEDUCTION_STATUSES>().notNull(),
+  },
+  (table) => [index('deductions_by_start').on(table.archived, table.startDate)],
+);
+export type DeductionRow = typeof deductions.$inferSelect;
 
-/** Rows are only ever added. */
+/** Rows are only ever added, except that the opening one follows the loan's terms until there is another. */
 export const loanPayments = mysqlTable('loan_payments', {
   id: primaryId(),
   deductionId: uuid()
     .notNull()
-    .references(() => deductions.id),
+    .references(() => deductions.id, { onDelete: 'cascade' }),
+  source: code<keyof typeof PAYMENT_SOURCES>().notNull().default('payslip'),
   payslipId: uuid(),
   paidOn: calendarDate().notNull(),
   amount: centavos().notNull(),
+  note: words(200),
 });
+
+export const openingBalances = mysqlTable(
+  'opening_balances',
+  {
+    employeeId: ownedByEmployee(),
+    year: int().notNull(),
+    format: int().notNull().default(1),
+    balance: json<OpeningBalance>().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.employeeId, table.year] })],
+);

@@ -1,14 +1,29 @@
-import { and, desc, eq, or } from 'drizzle-orm';
+import { and, desc, eq, ne, or } from 'drizzle-orm';
+import type { Db } from '@/server/db/connection';
 import { equalsIfGiven, matching } from '@/server/db/paging';
 import { deductions, loanPayments } from '@/server/db/schema/pay-items';
-import { findEmployee, ofEmployeeMatching, withEmployeeNames } from '@/server/features/employees/lookup';
-import { findPayGroup } from '@/server/features/pay-groups/periods';
+import { ofEmployeeMatching, withEmployeeNames } from '@/server/features/employees/lookup';
 import { handle } from '@/server/http/handler';
 import { recordHandlers } from '@/server/http/record-handlers';
+import { today } from '@/server/services/context';
 import { deductionApi, loanApi } from '@/shared/api/deductions';
-import { invalid } from '@/shared/contract/api-error';
+import { conflict, invalid, notFound } from '@/shared/contract/api-error';
+import { usualInstalment } from '@/shared/instalments';
 import { formatPeso } from '@/shared/money';
-import { loanSchedule } from '@/shared/pay-calendar';
+import { loadBorrowers, recordOpeningPayments, startingState, statusAt, termsOf } from './deduction-terms';
+
+const FIXED_ONCE_PAID = ['employeeId', 'kind', 'openingBalance'] as const;
+const SCHEDULE_TERMS = [...FIXED_ONCE_PAID, 'principal', 'monthlyAmount', 'takenOn', 'startDate', 'endDate'] as const;
+
+const hasPayments = async (db: Db, id: string) =>
+  (await db.$count(loanPayments, and(eq(loanPayments.deductionId, id), ne(loanPayments.source, 'opening')))) > 0;
+
+/** A posting holds the same lock, so that neither works from a balance that the other is moving. */
+async function lockDeduction(db: Db, id: string) {
+  const [deduction] = await db.select().from(deductions).where(eq(deductions.id, id)).for('update');
+  if (!deduction) throw notFound('deduction');
+  return deduction;
+}
 
 export const deductionHandlers = [
   ...recordHandlers(deductionApi, {
@@ -16,27 +31,40 @@ export const deductionHandlers = [
     noun: 'deduction',
     nameOf: (deduction) => deduction.name,
     employeeOf: (deduction) => deduction.employeeId,
-    where: ({ search, employeeId }, { db }) => [
+    where: ({ search, employeeId, status }, { db }) => [
       or(matching(search, [deductions.name]), ofEmployeeMatching(db, deductions.employeeId, search)),
       equalsIfGiven(deductions.employeeId, employeeId),
+      equalsIfGiven(deductions.status, status),
     ],
     usualOrder: [desc(deductions.startDate)],
     sortable: { name: deductions.name, balance: deductions.balance, startDate: deductions.startDate },
-    usedBy: [[loanPayments.deductionId, 'payment']],
     present: ({ db }, rows) => withEmployeeNames(db, rows),
+    async beforeRemove({ db }, { id, name }) {
+      if (await hasPayments(db, id)) throw conflict('in_use', `${name} has payments on its ledger.`);
+    },
     async toColumns({ db }, fields, before) {
-      const { payGroupId } = await findEmployee(db, fields.employeeId);
-      if (!payGroupId) throw invalid({ employeeId: 'Put this employee in a pay group first.' });
-      const paid = before ? before.principal - before.balance : 0;
-      if (paid && fields.employeeId !== before?.employeeId)
-        throw invalid({ employeeId: 'A loan with payments can’t move to someone else.' });
-      if (fields.principal < paid) throw invalid({ principal: `${formatPeso(paid)} has already been paid.` });
-      const [first] = loanSchedule(await findPayGroup(db, payGroupId), fields);
+      const terms = termsOf(fields);
+      if (before && SCHEDULE_TERMS.every((field) => terms[field] === before[field])) return terms;
+      const borrower = (await loadBorrowers(db, [terms.employeeId]))(terms.employeeId);
+      let state = startingState(terms, borrower);
+      if (before && (await hasPayments(db, before.id))) {
+        const changed = FIXED_ONCE_PAID.find((field) => terms[field] !== before[field]);
+        if (changed) throw invalid({ [changed]: 'This can’t change once there are payments.' });
+        const paid = (before.principal ?? 0) - before.balance;
+        state = { balance: (terms.principal ?? 0) - paid, arrears: before.arrears };
+        if (state.balance < 0) throw invalid({ principal: `${formatPeso(paid)} has already been paid.` });
+      }
       return {
-        perPeriod: first?.amount,
-        balance: fields.principal - paid,
-        status: fields.principal === paid ? ('paid' as const) : ('active' as const),
+        ...terms,
+        ...state,
+        perPeriod: usualInstalment(borrower.group, terms),
+        status: statusAt(state.balance, { ...before, ...terms }),
       };
+    },
+    async saveRelated({ db }, loan) {
+      if (await hasPayments(db, loan.id)) return;
+      await db.delete(loanPayments).where(eq(loanPayments.deductionId, loan.id));
+      await recordOpeningPayments(db, [loan]);
     },
   }),
 
@@ -47,4 +75,35 @@ export const deductionHandlers = [
       .where(and(eq(deductions.employeeId, actor.employeeId), eq(deductions.archived, false)))
       .orderBy(desc(deductions.startDate)),
   ),
+
+  handle(loanApi.ledger, ({ db, input }) =>
+    db.select().from(loanPayments).where(eq(loanPayments.deductionId, input.id)).orderBy(loanPayments.id),
+  ),
+
+  handle(loanApi.payEarly, async (context) => {
+    const { db, audit } = context;
+    const { id, ...payment } = context.input;
+    const loan = await lockDeduction(db, id);
+    const balance = loan.balance - payment.amount;
+    if (balance < 0) throw invalid({ amount: `Only ${formatPeso(loan.balance)} is owed.` });
+    if (payment.paidOn > today(context)) throw invalid({ paidOn: 'Record a payment once it has been made.' });
+    await db.insert(loanPayments).values({ ...payment, deductionId: id, source: 'early' });
+    await db
+      .update(deductions)
+      .set({ balance, arrears: Math.max(0, loan.arrears - payment.amount), status: statusAt(balance, loan) })
+      .where(eq(deductions.id, id));
+    audit({
+      subject: loan.name,
+      employeeId: loan.employeeId,
+      before: { balance: loan.balance },
+      after: { balance, ...payment },
+    });
+  }),
+
+  handle(loanApi.stop, async ({ db, input, audit }) => {
+    const loan = await lockDeduction(db, input.id);
+    const status = statusAt(loan.balance, { ...loan, status: input.stopped ? 'stopped' : 'active' });
+    await db.update(deductions).set({ status }).where(eq(deductions.id, loan.id));
+    audit({ subject: loan.name, employeeId: loan.employeeId, before: { status: loan.status }, after: { status } });
+  }),
 ];

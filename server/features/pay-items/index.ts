@@ -1,5 +1,6 @@
 import type { Feature } from '@/server/http/handler';
 import { deductionHandlers } from './deductions';
 import { earningHandlers } from './earnings';
+import { openingBalanceHandlers } from './opening-balances';
 
-export const payItems: Feature = { handlers: [...earningHandlers, ...deductionHandlers] };
+export const payItems: Feature = { handlers: [...earningHandlers, ...deductionHandlers, ...openingBalanceHandlers] };

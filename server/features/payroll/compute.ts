@@ -96,7 +96,9 @@ export async function* computePeriod({ db, clock }: Context, period: PeriodWithG
         rates: rates.get(id) ?? [],
         carry: carries.get(id),
         earnings: allEarnings.get(id) ?? [],
-        loans: loans.get(id) ?? [],
+        loans: (loans.get(id) ?? []).flatMap(({ principal, endDate, ...loan }) =>
+          principal && endDate ? { ...loan, principal, endDate } : [],
+        ),
       };
       return {
         ...computePayslip(facts, cutoff),

@@ -1,0 +1,97 @@
+import { eq, inArray } from 'drizzle-orm';
+import { insertAll } from '@/server/db/bulk';
+import { newId } from '@/server/db/columns';
+import type { Db } from '@/server/db/connection';
+import { employees } from '@/server/db/schema/employees';
+import { type PayGroup, payGroups } from '@/server/db/schema/pay-groups';
+import { type DeductionRow, deductions, loanPayments } from '@/server/db/schema/pay-items';
+import { payPositions } from '@/server/db/schema/pay-positions';
+import type { DeductionFields } from '@/shared/api/deductions';
+import { addDays, type CalendarDate } from '@/shared/calendar';
+import { byId } from '@/shared/collections';
+import { invalid } from '@/shared/contract/api-error';
+import { scheduleThrough, usualInstalment } from '@/shared/instalments';
+import { type Centavos, totalOf } from '@/shared/money';
+import { employeeIdsOf, unsaved } from './unsaved';
+
+interface Borrower {
+  group: PayGroup;
+  paidThrough: CalendarDate | null;
+}
+
+/** Gives a look-up that refuses anyone who is in no pay group. */
+export async function loadBorrowers(db: Db, ids: string[]) {
+  const found = await db
+    .select({ id: employees.id, group: payGroups, paidThrough: payPositions.paidThrough })
+    .from(employees)
+    .innerJoin(payGroups, eq(payGroups.id, employees.payGroupId))
+    .leftJoin(payPositions, eq(payPositions.employeeId, employees.id))
+    .where(inArray(employees.id, ids))
+    .then(byId);
+  return (id: string): Borrower => {
+    const borrower = found.get(id);
+    if (!borrower) throw invalid({ employeeId: 'Put this employee in a pay group first.' });
+    return borrower;
+  };
+}
+
+/** Without the fields that its kind has no use for. */
+export function termsOf(fields: DeductionFields): DeductionFields {
+  if (fields.kind === 'loan') return { ...fields, monthlyAmount: null, takenOn: 'every' };
+  return fields.kind === 'standing' ? { ...fields, principal: null, openingBalance: null } : fields;
+}
+
+export const statusAt = (
+  balance: Centavos,
+  { principal, status }: Pick<DeductionRow, 'principal'> & Partial<DeductionRow>,
+): DeductionRow['status'] =>
+  principal !== null && balance === 0 ? 'paid' : status === 'stopped' ? 'stopped' : 'active';
+
+/** Instalments before the group's first period count as paid. Those of periods posted since are due on the next payslip. */
+export function startingState(terms: DeductionFields, { group, paidThrough }: Borrower) {
+  if (terms.principal === null || terms.openingBalance !== null)
+    return { balance: terms.openingBalance ?? 0, arrears: 0 };
+  const paidBefore = totalOf(scheduleThrough(group, terms, addDays(group.firstPeriodStart, -1)));
+  const dueSoFar = paidThrough ? totalOf(scheduleThrough(group, terms, paidThrough)) : 0;
+  return { balance: terms.principal - paidBefore, arrears: Math.max(0, dueSoFar - paidBefore) };
+}
+
+export const recordOpeningPayments = (
+  db: Db,
+  loans: Pick<DeductionRow, 'id' | 'principal' | 'balance' | 'startDate'>[],
+) =>
+  insertAll(
+    db,
+    loanPayments,
+    loans
+      .map(({ id, principal, balance, startDate }) => ({
+        deductionId: id,
+        source: 'opening' as const,
+        paidOn: startDate,
+        amount: (principal ?? 0) - balance,
+      }))
+      .filter(({ amount }) => amount > 0),
+  );
+
+/** Adds the loans and deductions that are not stored yet, so that saving a list twice adds nothing. */
+export async function saveDeductions(db: Db, wanted: DeductionFields[]) {
+  const ids = employeeIdsOf(wanted);
+  const borrowerOf = await loadBorrowers(db, ids);
+  const stored = await db.select().from(deductions).where(inArray(deductions.employeeId, ids));
+  const added = unsaved(wanted.map(termsOf), stored, ['employeeId', 'kind', 'name', 'principal', 'startDate']).map(
+    (terms) => {
+      const borrower = borrowerOf(terms.employeeId);
+      const state = startingState(terms, borrower);
+      return {
+        ...terms,
+        ...state,
+        id: newId(),
+        perPeriod: usualInstalment(borrower.group, terms),
+        status: statusAt(state.balance, terms),
+      };
+    },
+  );
+  await insertAll(db, deductions, added);
+  await recordOpeningPayments(db, added);
+  return { added: added.length, unchanged: wanted.length - added.length };
+}
