@@ -1,5 +1,11 @@
 import type { ComponentType, Ref } from 'react';
+import type { TurnSide } from '@/shared/api/face-check';
 import type { Fix } from '@/shared/geofence';
+
+export interface Shot {
+  uri: string;
+  capturedAt: string;
+}
 
 export interface Shutter {
   /** Gives the photo's local address. */
@@ -7,6 +13,8 @@ export interface Shutter {
 }
 export interface ViewfinderProps {
   ref: Ref<Shutter>;
+  /** The side to which the person has been asked to turn. */
+  turn?: TurnSide;
   onReady: () => void;
   onFail: () => void;
 }

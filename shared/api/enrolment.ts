@@ -1,18 +1,79 @@
 import { z } from 'zod';
-import { id, instant, withId } from '@/shared/contract/fields';
+import { id, instant, reason, withId } from '@/shared/contract/fields';
+import { listQuery, pageOf } from '@/shared/contract/records';
 import { nothing, route } from '@/shared/contract/route';
 import { mediaUrl } from './media';
 
 export const MOST_REFERENCE_PHOTOS = 3;
 
+const photo = z.object({ id, photoUrl: mediaUrl, consentedAt: instant });
+const namedPhoto = photo.extend({ employeeId: id, employeeName: z.string() });
+const paging = listQuery.pick({ offset: true, limit: true });
+
 export const enrolmentApi = {
+  mine: route({
+    method: 'GET',
+    path: '/reference-photos',
+    scope: 'mobile',
+    summary: 'Read own reference photos',
+    input: nothing,
+    output: z.object({ enrolled: z.array(photo), offered: photo.nullable() }),
+  }),
+  offer: route({
+    method: 'POST',
+    path: '/reference-photos',
+    scope: 'mobile',
+    summary: 'Send HR own reference photo, in place of any that is waiting',
+    input: z.object({ photoUrl: mediaUrl, consent: z.literal(true, 'Enrolment needs your consent.') }),
+    output: nothing,
+  }),
+  offered: route({
+    method: 'GET',
+    path: '/admin/offered-photos',
+    scope: 'admin',
+    summary: 'List reference photos that wait for approval',
+    input: paging,
+    output: pageOf(namedPhoto.extend({ enrolledUrls: z.array(mediaUrl) })),
+  }),
+  approve: route({
+    method: 'POST',
+    path: '/admin/offered-photos/:id/approve',
+    scope: 'admin',
+    summary: 'Approve reference photo',
+    input: withId,
+    output: nothing,
+  }),
+  decline: route({
+    method: 'POST',
+    path: '/admin/offered-photos/:id/decline',
+    scope: 'admin',
+    summary: 'Decline reference photo',
+    input: withId.extend({ reason }),
+    output: nothing,
+  }),
+  lookalikes: route({
+    method: 'GET',
+    path: '/admin/lookalikes',
+    scope: 'admin',
+    summary: 'List faces that are enrolled as two employees',
+    input: paging,
+    output: pageOf(z.object({ id, photos: z.array(namedPhoto) })),
+  }),
+  dismissLookalike: route({
+    method: 'DELETE',
+    path: '/admin/lookalikes/:id',
+    scope: 'admin',
+    summary: 'Confirm that two faces are different people',
+    input: withId,
+    output: nothing,
+  }),
   list: route({
     method: 'GET',
     path: '/admin/employees/:id/reference-photos',
     scope: 'admin',
     summary: 'List an employee’s reference photos',
     input: withId,
-    output: z.array(z.object({ id, photoUrl: mediaUrl, consentedAt: instant })),
+    output: z.array(photo),
   }),
   add: route({
     method: 'POST',

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { calendarDate, clockTime, id, instant, oneOf, reason } from '@/shared/contract/fields';
 import { nothing, route } from '@/shared/contract/route';
+import { headTurn } from './face-check';
 import { mediaUrl } from './media';
 import { officeFields, place } from './offices';
 
@@ -19,6 +20,26 @@ export const REJECT_REASONS = {
   browser_not_allowed: {
     label: 'Browser not allowed',
     advice: 'This office takes punches from the Tapat phone app only.',
+  },
+  mocked_location: {
+    label: 'Mock location',
+    advice: 'Another app is setting this phone’s location. Turn it off under Developer options, then try again.',
+  },
+  too_dark: { label: 'Too dark', advice: 'Face a lamp or a window, or let the screen light your face.' },
+  blurred: { label: 'Blurred', advice: 'Wipe the lens, and hold the phone still until the selfie shows.' },
+  too_far: { label: 'Too far away', advice: 'Bring the phone closer, until your face fills the oval.' },
+  not_live: {
+    label: 'Looks like a print or a screen',
+    advice: 'Take the selfie in person, in even light. You will be asked to turn your head too.',
+  },
+  reused_selfie: {
+    label: 'Photo used before',
+    advice: 'This picture is the same as an earlier selfie or your reference photo. Take a new one.',
+  },
+  head_turn_needed: { label: 'Head turn needed', advice: 'Try again. After the selfie, turn your head as shown.' },
+  head_turn_failed: {
+    label: 'Head turn not seen',
+    advice: 'Keep the phone still, and turn your head halfway to the shoulder that the screen names.',
   },
   no_face: { label: 'No face', advice: 'Hold the phone at eye level, with your whole face in view and well lit.' },
   multiple_faces: { label: 'More than one face', advice: 'Step away from the person beside you and try again.' },
@@ -52,7 +73,13 @@ const submission = z.object({
   capturedAt: instant,
   ...place,
   accuracyM: z.number().min(0).max(1e7),
-  selfieUrl: mediaUrl,
+  /** The phone's own report that another app set its location. */
+  mocked: z.boolean().optional(),
+  /** Left out only by someone who is exempt from the face check. */
+  selfieUrl: mediaUrl.optional(),
+  /** A head turn from the time clock, and the photo that answers it. Neither photo is mirrored. */
+  headTurnId: id.optional(),
+  headTurnUrl: mediaUrl.optional(),
   clock: deviceClock,
 });
 export type PunchSubmission = z.output<typeof submission>;
@@ -73,7 +100,11 @@ export type Punch = z.input<typeof punch>;
 /** All that the app needs to show the punch state and check the zone, offline too. */
 const timeClock = z.object({
   serverTime: instant,
+  /** Also true for someone who is exempt, and so needs no reference photo. */
   faceEnrolled: z.boolean(),
+  faceExempt: z.boolean().optional(),
+  /** Unused ones, for as long as punches need a head turn. Each punch spends the first. */
+  headTurns: z.array(headTurn).optional(),
   offices: z.array(officeFields.omit({ wageRegion: true }).extend({ id })),
   days: z.array(
     z.object({

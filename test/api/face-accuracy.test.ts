@@ -1,7 +1,8 @@
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import { afterAll, describe, expect, test } from 'vitest';
-import { faceScore, PASSING_FACE_SCORE } from '@/server/rules/punches/face-score';
+import { faceScore } from '@/server/rules/punches/face-score';
+import { PASSING_FACE_SCORE } from '@/shared/face-scores';
 import { startFaceMatcher } from '@/server/services/faces/matcher';
 import { FACE_PHOTOS, facePhoto } from '@/test/support/faces';
 

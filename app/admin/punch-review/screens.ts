@@ -1,5 +1,12 @@
 import type { Section } from '@/app/admin/section';
+import { AdminPunchScreen } from './admin-punch';
+import { PunchReviewScreen } from './punch-review';
 
-export const punchReviewScreens = {};
+export const punchReviewScreens = {
+  PunchReview: { screen: PunchReviewScreen, linking: 'hr/punches' },
+  AdminPunch: { screen: AdminPunchScreen, linking: 'hr/punches/:id' },
+};
 
-export const punchReviewSections: Section[] = [];
+export const punchReviewSections: Section[] = [
+  { screen: 'PunchReview', label: 'Punch review', icon: 'shield-checkmark-outline', color: 'rose' },
+];

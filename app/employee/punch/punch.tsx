@@ -37,7 +37,7 @@ function Flow({ type, offices }: { type: PunchType; offices: TimeClock['offices'
   return (
     <SelfieStep
       place={place}
-      selfie={punch && { uri: punch.photos.selfieUrl, capturedAt: punch.facts.capturedAt }}
+      selfie={punch && { uri: punch.photos.selfieUrl ?? '', capturedAt: punch.facts.capturedAt }}
       onSelfie={setSelfie}
       onCameraFail={cameraFailed}
       sending={sending.busy}

@@ -1,3 +1,7 @@
 import { PunchScreen } from './punch';
+import { ReferencePhotoScreen } from './reference-photo';
 
-export const punchScreens = { Punch: { screen: PunchScreen, linking: 'me/punch/:type' } };
+export const punchScreens = {
+  Punch: { screen: PunchScreen, linking: 'me/punch/:type' },
+  ReferencePhoto: { screen: ReferencePhotoScreen, linking: 'me/reference-photo' },
+};

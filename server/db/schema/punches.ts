@@ -1,5 +1,7 @@
 import { double, index, mysqlTable } from 'drizzle-orm/mysql-core';
-import { code, exactText, flag, instant, primaryId, uuid, words } from '@/server/db/columns';
+import { code, exactText, flag, instant, json, primaryId, uuid, words } from '@/server/db/columns';
+import type { TurnSide } from '@/shared/api/face-check';
+import type { ReviewMark } from '@/shared/api/punch-review';
 import type { Punch, PunchType, RejectReason } from '@/shared/api/punches';
 import { employeeReference } from './employees';
 import { offices } from './offices';
@@ -27,13 +29,22 @@ export const punches = mysqlTable(
     distanceM: double(),
     selfieId: uuid(),
     faceScore: double(),
+    liveness: double(),
+    turnPhotoId: uuid(),
+    /** The side that the server asked for. */
+    turnSide: code<TurnSide>(),
+    /** Why HR was asked to look. They stay after HR has. */
+    marks: json<ReviewMark[]>(),
+    inReview: flag(),
     /** HR's reason for entering, voiding or accepting it. */
     note: words(500),
   },
   (table) => [
     // Covers all that a cutoff reads.
     index('punches_by_employee').on(table.employeeId, table.at, table.status, table.type),
-    index('punches_by_status').on(table.status, table.at),
+    index('punches_by_status').on(table.status, table.at, table.source),
+    index('punches_in_review').on(table.inReview),
+    index('punches_by_refusal').on(table.rejectReason),
   ],
 );
 export type StoredPunch = typeof punches.$inferSelect;

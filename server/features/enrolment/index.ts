@@ -6,16 +6,19 @@ import { type Feature, handle } from '@/server/http/handler';
 import { readOwnPhoto } from '@/server/services/media-store';
 import { enrolmentApi } from '@/shared/api/enrolment';
 import { notFound } from '@/shared/contract/api-error';
-import { enrolPhoto, refreshEnrolment } from './references';
+import { findLookalikes, lookalikeHandlers } from './lookalikes';
+import { offeredPhotoHandlers } from './offered-photos';
+import { policyHandlers } from './policy';
+import { enrolPhoto, listReferences, refreshEnrolment } from './references';
 
 export const enrolment: Feature = {
+  jobs: [findLookalikes],
   handlers: [
-    handle(enrolmentApi.list, ({ db, input }) =>
-      db
-        .select({ id: referencePhotos.id, photoUrl: referencePhotos.mediaId, consentedAt: referencePhotos.consentedAt })
-        .from(referencePhotos)
-        .where(eq(referencePhotos.employeeId, input.id)),
-    ),
+    ...offeredPhotoHandlers,
+    ...lookalikeHandlers,
+    ...policyHandlers,
+
+    handle(enrolmentApi.list, ({ db, input }) => listReferences(db, [input.id])),
 
     handle(enrolmentApi.add, async (context) => {
       const { db, input, actor } = context;

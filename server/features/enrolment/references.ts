@@ -1,5 +1,6 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
 import type { Db } from '@/server/db/connection';
+import { equalsIfGiven } from '@/server/db/paging';
 import { employees } from '@/server/db/schema/employees';
 import { media } from '@/server/db/schema/media';
 import { referencePhotos } from '@/server/db/schema/reference-photos';
@@ -23,9 +24,33 @@ export async function refreshEnrolment(db: Db, employeeId: string) {
     .where(eq(employees.id, employeeId));
 }
 
-export async function enrolPhoto(context: Context, employeeId: string, photo: { id: string; jpeg: Buffer }) {
-  const reading = await context.faces.read(photo.jpeg);
+export const referenceColumns = {
+  id: referencePhotos.id,
+  employeeId: referencePhotos.employeeId,
+  photoUrl: referencePhotos.mediaId,
+  consentedAt: referencePhotos.consentedAt,
+};
+
+export const listReferences = (db: Db, employeeIds: string[]) =>
+  db
+    .select(referenceColumns)
+    .from(referencePhotos)
+    .where(inArray(referencePhotos.employeeId, employeeIds))
+    .orderBy(referencePhotos.id);
+
+/** Refuses a photo that selfies would match badly, and says why. */
+export async function readReference({ faces }: Context, jpeg: Buffer) {
+  const reading = await faces.read(jpeg);
   if (reading.problem) throw invalid({ photoUrl: PROBLEMS[reading.problem] });
+  return reading;
+}
+
+export async function enrolPhoto(
+  context: Context,
+  employeeId: string,
+  photo: { id: string; jpeg: Buffer; consentedAt?: Date },
+) {
+  const reading = await readReference(context, photo.jpeg);
   return atomically(context, async ({ db, clock, faces }) => {
     const employee = await findEmployee(db, employeeId, { lock: true });
     if ((await countReferences(db, employeeId)) >= MOST_REFERENCE_PHOTOS) {
@@ -39,17 +64,19 @@ export async function enrolPhoto(context: Context, employeeId: string, photo: { 
       mediaId: photo.id,
       model: faces.model,
       embedding: Buffer.from(reading.embedding.buffer),
-      consentedAt: clock.now(),
+      consentedAt: photo.consentedAt ?? clock.now(),
     });
     await refreshEnrolment(db, employeeId);
     return employee;
   });
 }
 
-export async function loadReferenceEmbeddings({ db, faces }: Context, employeeId: string): Promise<Float32Array[]> {
+/** One employee's, or everyone's. */
+export async function loadEmbeddings({ db, faces }: Context, ofEmployee?: string) {
+  const { id, employeeId, compared, embedding, model } = referencePhotos;
   const rows = await db
-    .select({ embedding: referencePhotos.embedding })
+    .select({ id, employeeId, compared, embedding })
     .from(referencePhotos)
-    .where(and(eq(referencePhotos.employeeId, employeeId), eq(referencePhotos.model, faces.model)));
-  return rows.map(({ embedding }) => new Float32Array(new Uint8Array(embedding).buffer));
+    .where(and(equalsIfGiven(employeeId, ofEmployee), eq(model, faces.model)));
+  return rows.map((row) => ({ ...row, embedding: new Float32Array(new Uint8Array(row.embedding).buffer) }));
 }

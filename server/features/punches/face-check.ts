@@ -1,7 +1,8 @@
 import { and, eq, lt } from 'drizzle-orm';
 import { punches, type StoredPunch } from '@/server/db/schema/punches';
-import { loadReferenceEmbeddings } from '@/server/features/enrolment/references';
-import { faceScore, PASSING_FACE_SCORE } from '@/server/rules/punches/face-score';
+import { loadEmbeddings } from '@/server/features/enrolment/references';
+import { faceScore } from '@/server/rules/punches/face-score';
+import { PASSING_FACE_SCORE } from '@/shared/face-scores';
 import { atomically, type Context } from '@/server/services/context';
 import type { FaceReading } from '@/server/services/faces/matcher';
 import { markFactsChanged } from '@/server/services/fact-changes';
@@ -21,7 +22,7 @@ function judge(reading: FaceReading, references: Float32Array[]): Pick<StoredPun
 export async function checkFace(context: Context, punch: StoredPunch) {
   const [selfie, references] = await Promise.all([
     readPhoto(context.db, punch.selfieId ?? ''),
-    loadReferenceEmbeddings(context, punch.employeeId),
+    loadEmbeddings(context, punch.employeeId).then((photos) => photos.map(({ embedding }) => embedding)),
   ]);
   const reading = selfie
     ? await context.faces

@@ -2,6 +2,8 @@ import { type Feature, handle } from '@/server/http/handler';
 import { punchApi } from '@/shared/api/punches';
 import { recheckWaitingPunches } from './face-check';
 import { hrPunchHandlers } from './hr-entry';
+import { decisionHandlers } from './review-decisions';
+import { reviewHandlers } from './review-queue';
 import { submitPunch } from './submit';
 import { readTimeClock } from './time-clock';
 
@@ -11,5 +13,7 @@ export const punchesFeature: Feature = {
     handle(punchApi.timeClock, (context) => readTimeClock(context, context.actor.employeeId)),
     handle(punchApi.submit, (context) => submitPunch(context, context.actor, context.input)),
     ...hrPunchHandlers,
+    ...reviewHandlers,
+    ...decisionHandlers,
   ],
 };

@@ -25,7 +25,7 @@ async function storePunch({ db, clock }: Context, { employeeId, device }: Actor,
   const [employee, offices] = await Promise.all([findEmployee(db, employeeId), officesOf(db, employeeId)]);
   if (!employee.faceEnrolled)
     throw conflict('not_enrolled', 'You can clock in once HR has enrolled your reference photo.');
-  await readOwnPhoto(db, { id: selfieId, ownerId: employeeId, purpose: 'selfie' }, 'selfieUrl');
+  await readOwnPhoto(db, { id: selfieId ?? '', ownerId: employeeId, purpose: 'selfie' }, 'selfieUrl');
 
   const time = judgePunchTime(reported.capturedAt, deviceClock, receivedAt);
   const zone = checkZone(reported, offices, device?.browser ?? false);

@@ -1,0 +1,111 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { PhotoRow } from '@/components/punch/photo-row';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { Grid, Row } from '@/components/ui/layout';
+import { EmptyState, QueryView } from '@/components/ui/states';
+import { Text } from '@/components/ui/text';
+import { type RowOf, useAction, useApi } from '@/hooks/use-api';
+import { call } from '@/lib/api';
+import { enrolmentApi } from '@/shared/api/enrolment';
+import { formatInstant } from '@/shared/format';
+import { ReasonDialog } from './reason-dialog';
+
+function OfferedPhoto({ offer }: { offer: RowOf<typeof enrolmentApi.offered> }) {
+  const [declining, setDeclining] = useState(false);
+  const approve = useAction(() => call(enrolmentApi.approve, { id: offer.id }), {
+    done: `${offer.employeeName} is enrolled.`,
+  });
+  return (
+    <Card
+      title={offer.employeeName}
+      subtitle={`Took this photo and consented on ${formatInstant(offer.consentedAt)}. Approve it only if it shows them.`}
+    >
+      <PhotoRow
+        photos={[
+          { url: offer.photoUrl, label: 'New photo' },
+          ...offer.enrolledUrls.map((url) => ({ url, label: 'Enrolled' })),
+        ]}
+      />
+      <Row wrap gap={8}>
+        <Button size="small" icon="checkmark" label="Approve" busy={approve.busy} onPress={approve.run} />
+        <Button kind="danger" size="small" icon="close" label="Decline" onPress={() => setDeclining(true)} />
+      </Row>
+      {declining && (
+        <ReasonDialog
+          route={enrolmentApi.decline}
+          id={offer.id}
+          title="Decline this photo"
+          action="Decline photo"
+          hint="The photo will be deleted."
+          onClose={() => setDeclining(false)}
+        />
+      )}
+    </Card>
+  );
+}
+
+function Lookalike({ pair: { id, photos } }: { pair: RowOf<typeof enrolmentApi.lookalikes> }) {
+  const { navigate } = useNavigation();
+  const dismiss = useAction(() => call(enrolmentApi.dismissLookalike, { id }));
+  return (
+    <Card
+      title="One face, two employees"
+      subtitle="Either could punch for the other. Remove the wrong photo, or confirm that these are two people."
+    >
+      <PhotoRow photos={photos.map(({ photoUrl, employeeName }) => ({ url: photoUrl, label: employeeName }))} />
+      <Row wrap gap={8}>
+        {photos.map(({ employeeId, employeeName }) => (
+          <Button
+            key={employeeId}
+            kind="secondary"
+            size="small"
+            label={`Open ${employeeName}`}
+            onPress={() => navigate('Employee', { id: employeeId })}
+          />
+        ))}
+        <Button kind="quiet" size="small" label="They are two people" busy={dismiss.busy} onPress={dismiss.run} />
+      </Row>
+    </Card>
+  );
+}
+
+export function Photos() {
+  const offered = useApi(enrolmentApi.offered, { limit: 12 });
+  const lookalikes = useApi(enrolmentApi.lookalikes, { limit: 12 });
+  return (
+    <QueryView query={offered}>
+      {(offers) => (
+        <QueryView query={lookalikes}>
+          {(pairs) => {
+            const unseen = offers.total + pairs.total - offers.rows.length - pairs.rows.length;
+            if (!offers.total && !pairs.total)
+              return (
+                <Card>
+                  <EmptyState
+                    icon="images"
+                    title="No photos to look at"
+                    message="Reference photos that employees take wait here, and so does any face that is enrolled twice."
+                  />
+                </Card>
+              );
+            return (
+              <>
+                <Grid columnWidth={380} gap={16}>
+                  {offers.rows.map((offer) => (
+                    <OfferedPhoto key={offer.id} offer={offer} />
+                  ))}
+                  {pairs.rows.map((pair) => (
+                    <Lookalike key={pair.id} pair={pair} />
+                  ))}
+                </Grid>
+                {unseen > 0 && <Text color="muted">{unseen} more will show as you decide these.</Text>}
+              </>
+            );
+          }}
+        </QueryView>
+      )}
+    </QueryView>
+  );
+}

@@ -1,0 +1,97 @@
+import { PhotoRow } from '@/components/punch/photo-row';
+import { ZonePlot } from '@/components/punch/zone-plot';
+import { PunchRow } from '@/components/time/punch-row';
+import { Banner } from '@/components/ui/banner';
+import { Card } from '@/components/ui/card';
+import { Divider, Row, Stack } from '@/components/ui/layout';
+import { Pill } from '@/components/ui/pill';
+import { Fact } from '@/components/ui/rows';
+import { QueryView } from '@/components/ui/states';
+import { Text } from '@/components/ui/text';
+import { useApi } from '@/hooks/use-api';
+import { type PunchDetail, punchReviewApi, REVIEW_MARKS } from '@/shared/api/punch-review';
+import { compassPoint } from '@/shared/compass';
+import { PASSING_FACE_SCORE, PASSING_LIVENESS } from '@/shared/face-scores';
+import { formatDistance, formatInstant } from '@/shared/format';
+import { PunchDecision } from './punch-decision';
+
+function Score({ label, score, passing }: { label: string; score: number | null; passing: number }) {
+  if (score === null) return null;
+  // Rounded down, so that a failing score never reads as the pass mark.
+  const shown = (Math.floor(score * 100) / 100).toFixed(2);
+  return score >= passing ? (
+    <Pill tone="good" label={`${label} ${shown}`} />
+  ) : (
+    <Pill tone="danger" label={`${label} ${shown}, needs ${passing.toFixed(2)}`} />
+  );
+}
+
+function Faces({ punch }: { punch: PunchDetail }) {
+  return (
+    <>
+      {punch.selfieUrl ? (
+        <PhotoRow
+          photos={[
+            { url: punch.selfieUrl, label: 'Selfie' },
+            ...punch.referenceUrls.map((url) => ({ url, label: 'Reference' })),
+            { url: punch.headTurnUrl, label: punch.turnSide ? `Turn to their ${punch.turnSide}` : 'Head turn' },
+          ]}
+        />
+      ) : (
+        <Text variant="caption">No selfie is stored for this punch.</Text>
+      )}
+      {punch.faceScore !== null && (
+        <Row wrap gap={6}>
+          <Score label="Match" score={punch.faceScore} passing={PASSING_FACE_SCORE} />
+          <Score label="Liveness" score={punch.liveness} passing={PASSING_LIVENESS} />
+        </Row>
+      )}
+    </>
+  );
+}
+
+function Whereabouts({ punch }: { punch: PunchDetail }) {
+  const { fix, office, distanceM, deviceModel, deviceSharedWith } = punch;
+  return (
+    <Row wrap gap={16} align="flex-start">
+      {fix && office && <ZonePlot fix={fix} office={office} />}
+      <Stack gap={4} style={{ flexGrow: 1, flexShrink: 1, flexBasis: 220 }}>
+        {office && <Fact label="Zone" value={`${office.name}, ${formatDistance(office.radiusM)}`} />}
+        {fix && office && distanceM !== null && (
+          <Fact
+            label="Place"
+            value={`${formatDistance(distanceM)} ${compassPoint(office, fix)}, ±${formatDistance(fix.accuracyM)}`}
+          />
+        )}
+        {deviceModel && <Fact label="Device" value={deviceModel} />}
+        {deviceSharedWith.length > 0 && <Fact label="Also used by" value={deviceSharedWith.join(', ')} />}
+        <Fact label="Received" value={formatInstant(punch.receivedAt)} />
+      </Stack>
+    </Row>
+  );
+}
+
+/** All that HR needs to judge one punch, with the buttons to accept or void it. */
+export function PunchCard({ id, withKeys }: { id: string; withKeys?: boolean }) {
+  return (
+    <QueryView query={useApi(punchReviewApi.get, { id })}>
+      {(punch) => (
+        <Card title={punch.employeeName} action={<PunchDecision key={id} punch={punch} withKeys={withKeys} />}>
+          <PunchRow punch={punch} />
+          {punch.marks.map((mark) => (
+            <Banner
+              key={mark}
+              tone={punch.inReview ? 'warning' : 'neutral'}
+              title={REVIEW_MARKS[mark].label}
+              message={REVIEW_MARKS[mark].meaning}
+            />
+          ))}
+          {punch.note && <Banner tone="neutral" title="HR’s reason" message={punch.note} />}
+          <Faces punch={punch} />
+          <Divider />
+          <Whereabouts punch={punch} />
+        </Card>
+      )}
+    </QueryView>
+  );
+}

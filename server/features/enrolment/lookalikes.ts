@@ -1,0 +1,82 @@
+import { and, eq, inArray, isNotNull } from 'drizzle-orm';
+import type { Db } from '@/server/db/connection';
+import { isMissingReference } from '@/server/db/errors';
+import { referencePhotos } from '@/server/db/schema/reference-photos';
+import { withEmployeeNames } from '@/server/features/employees/lookup';
+import { handle } from '@/server/http/handler';
+import { faceScore } from '@/server/rules/punches/face-score';
+import { defineJob } from '@/server/services/jobs/queue';
+import { enrolmentApi } from '@/shared/api/enrolment';
+import { notFound } from '@/shared/contract/api-error';
+import { loadEmbeddings, referenceColumns } from './references';
+
+/** Well above a punch's pass mark, which ten strangers in a company of 10,000 would reach for each face. */
+const SAME_PERSON_SCORE = 0.72;
+const MOST_PER_RUN = 500;
+
+const hasLookalike = isNotNull(referencePhotos.lookalikeId);
+export const countLookalikes = (db: Db) => db.$count(referencePhotos, hasLookalike);
+
+/** Compares new reference photos with all earlier ones. As a job, it reads them once for a whole batch. */
+export const findLookalikes = defineJob({
+  kind: 'find-lookalikes',
+  everySeconds: 15,
+  async run(context) {
+    const { db } = context;
+    if (!(await db.$count(referencePhotos, eq(referencePhotos.compared, false)))) return;
+    const all = await loadEmbeddings(context);
+    const earlier = all.filter(({ compared }) => compared);
+    for (const photo of all.filter(({ compared }) => !compared).slice(0, MOST_PER_RUN)) {
+      const lookalike = earlier.find(
+        (other) =>
+          other.employeeId !== photo.employeeId && faceScore(other.embedding, photo.embedding) >= SAME_PERSON_SCORE,
+      );
+      await db
+        .update(referencePhotos)
+        .set({ compared: true, lookalikeId: lookalike?.id })
+        .where(eq(referencePhotos.id, photo.id))
+        .catch((error: unknown) => {
+          // The other photo was just removed. The next run compares this one again.
+          if (!isMissingReference(error)) throw error;
+        });
+      earlier.push(photo);
+    }
+  },
+});
+
+const selectPhotos = (db: Db) =>
+  db.select({ ...referenceColumns, lookalikeId: referencePhotos.lookalikeId }).from(referencePhotos);
+
+export const lookalikeHandlers = [
+  handle(enrolmentApi.lookalikes, async ({ db, input }) => {
+    const newer = await selectPhotos(db)
+      .where(hasLookalike)
+      .orderBy(referencePhotos.id)
+      .limit(input.limit)
+      .offset(input.offset);
+    const photos = await withEmployeeNames(
+      db,
+      await selectPhotos(db).where(
+        inArray(
+          referencePhotos.id,
+          newer.flatMap(({ id, lookalikeId }) => [id, lookalikeId!]),
+        ),
+      ),
+    );
+    return {
+      rows: newer.map(({ id, lookalikeId }) => ({
+        id,
+        photos: photos.filter((photo) => photo.id === id || photo.id === lookalikeId),
+      })),
+      total: await countLookalikes(db),
+    };
+  }),
+
+  handle(enrolmentApi.dismissLookalike, async ({ db, input, audit }) => {
+    const isIt = and(eq(referencePhotos.id, input.id), hasLookalike);
+    const [photo] = await withEmployeeNames(db, await selectPhotos(db).where(isIt));
+    if (!photo) throw notFound('pair of photos');
+    audit({ subject: photo.employeeName, employeeId: photo.employeeId });
+    await db.update(referencePhotos).set({ lookalikeId: null }).where(isIt);
+  }),
+];

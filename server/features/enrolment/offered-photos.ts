@@ -1,0 +1,93 @@
+import { eq } from 'drizzle-orm';
+import type { Db } from '@/server/db/connection';
+import { media } from '@/server/db/schema/media';
+import { offeredPhotos } from '@/server/db/schema/reference-photos';
+import { about, findEmployee, withEmployeeNames } from '@/server/features/employees/lookup';
+import { handle, type RequestContext } from '@/server/http/handler';
+import { atomically } from '@/server/services/context';
+import { readOwnPhoto } from '@/server/services/media-store';
+import { notify } from '@/server/services/messages';
+import { enrolmentApi, MOST_REFERENCE_PHOTOS } from '@/shared/api/enrolment';
+import { invalid, notFound } from '@/shared/contract/api-error';
+import { enrolPhoto, listReferences, readReference } from './references';
+
+const selectOffers = (db: Db) =>
+  db
+    .select({
+      id: offeredPhotos.id,
+      employeeId: offeredPhotos.employeeId,
+      photoUrl: offeredPhotos.mediaId,
+      consentedAt: offeredPhotos.consentedAt,
+    })
+    .from(offeredPhotos);
+
+async function photosOf(db: Db, employeeId: string) {
+  const [offered = null] = await selectOffers(db).where(eq(offeredPhotos.employeeId, employeeId));
+  return { offered, enrolled: await listReferences(db, [employeeId]) };
+}
+
+const readOffer = (db: Db, id: string, ownerId: string) =>
+  readOwnPhoto(db, { id, ownerId, purpose: 'reference' }, 'photoUrl');
+
+/** Takes a photo off the waiting list. Of two administrators who decide at once, one gets it. */
+async function takeOffer({ db, audit }: Pick<RequestContext, 'db' | 'audit'>, id: string) {
+  const [offer] = await selectOffers(db).where(eq(offeredPhotos.id, id)).for('update');
+  if (!offer) throw notFound('photo');
+  audit(about(await findEmployee(db, offer.employeeId)));
+  await db.delete(offeredPhotos).where(eq(offeredPhotos.id, id));
+  return offer;
+}
+
+export const offeredPhotoHandlers = [
+  handle(enrolmentApi.mine, ({ db, actor }) => photosOf(db, actor.employeeId)),
+
+  handle(enrolmentApi.offer, async (request) => {
+    const [{ employeeId }, mediaId] = [request.actor, request.input.photoUrl];
+    await readReference(request, await readOffer(request.db, mediaId, employeeId));
+    await atomically(request, async ({ db, clock }) => {
+      await findEmployee(db, employeeId, { lock: true });
+      const { offered, enrolled } = await photosOf(db, employeeId);
+      if ([offered, ...enrolled].some((photo) => photo?.photoUrl === mediaId)) return;
+      if (enrolled.length >= MOST_REFERENCE_PHOTOS)
+        throw invalid({ photoUrl: `You have ${MOST_REFERENCE_PHOTOS} reference photos. Ask HR to remove one first.` });
+      if (offered) await db.delete(media).where(eq(media.id, offered.photoUrl));
+      await db.insert(offeredPhotos).values({ employeeId, mediaId, consentedAt: clock.now() });
+    });
+  }),
+
+  handle(enrolmentApi.offered, async ({ db, input }) => {
+    const offers = await withEmployeeNames(
+      db,
+      await selectOffers(db).orderBy(offeredPhotos.id).limit(input.limit).offset(input.offset),
+    );
+    const enrolled = await listReferences(
+      db,
+      offers.map(({ employeeId }) => employeeId),
+    );
+    return {
+      rows: offers.map((offer) => ({
+        ...offer,
+        enrolledUrls: enrolled
+          .filter(({ employeeId }) => employeeId === offer.employeeId)
+          .map(({ photoUrl }) => photoUrl),
+      })),
+      total: await db.$count(offeredPhotos),
+    };
+  }),
+
+  handle(enrolmentApi.approve, async (context) => {
+    const { employeeId, photoUrl: id, consentedAt } = await takeOffer(context, context.input.id);
+    await enrolPhoto(context, employeeId, { id, consentedAt, jpeg: await readOffer(context.db, id, employeeId) });
+    await notify(context, [
+      { employeeId, kind: 'profile', title: 'Reference photo approved', body: 'Your selfies are now matched to it.' },
+    ]);
+  }),
+
+  handle(enrolmentApi.decline, async (context) => {
+    const { employeeId, photoUrl } = await takeOffer(context, context.input.id);
+    await context.db.delete(media).where(eq(media.id, photoUrl));
+    await notify(context, [
+      { employeeId, kind: 'profile', title: 'HR asks for another reference photo', body: context.input.reason },
+    ]);
+  }),
+];

@@ -1,0 +1,53 @@
+import { eq, isNotNull } from 'drizzle-orm';
+import type { Db } from '@/server/db/connection';
+import { facePolicies, headTurnOffices } from '@/server/db/schema/face-checks';
+import { offices } from '@/server/db/schema/offices';
+import { about, findEmployee } from '@/server/features/employees/lookup';
+import { handle } from '@/server/http/handler';
+import { faceCheckApi } from '@/shared/api/face-check';
+import { notFound } from '@/shared/contract/api-error';
+
+export type FacePolicy = Omit<typeof facePolicies.$inferSelect, 'employeeId'>;
+
+export async function facePolicyOf(db: Db, employeeId: string): Promise<FacePolicy> {
+  const [policy] = await db.select().from(facePolicies).where(eq(facePolicies.employeeId, employeeId));
+  return policy ?? { check: 'selfie', reason: null, turnOwed: false };
+}
+
+export const saveFacePolicy = (db: Db, employeeId: string, changes: Partial<FacePolicy>) =>
+  db
+    .insert(facePolicies)
+    .values({ employeeId, ...changes })
+    .onDuplicateKeyUpdate({ set: changes });
+
+export const policyHandlers = [
+  handle(faceCheckApi.get, ({ db, input }) => facePolicyOf(db, input.id)),
+
+  handle(faceCheckApi.set, async ({ db, input: { id, ...after }, audit }) => {
+    const employee = await findEmployee(db, id, { lock: true });
+    const { check, reason } = await facePolicyOf(db, id);
+    audit({ ...about(employee), before: { check, reason }, after });
+    await saveFacePolicy(db, id, { ...after, turnOwed: false });
+  }),
+
+  handle(faceCheckApi.offices, ({ db }) =>
+    db
+      .select({
+        id: offices.id,
+        name: offices.name,
+        required: isNotNull(headTurnOffices.officeId).mapWith((value) => Number(value) === 1),
+      })
+      .from(offices)
+      .leftJoin(headTurnOffices, eq(headTurnOffices.officeId, offices.id))
+      .where(eq(offices.archived, false))
+      .orderBy(offices.name),
+  ),
+
+  handle(faceCheckApi.setOffice, async ({ db, input: { id: officeId, required }, audit }) => {
+    const [office] = await db.select().from(offices).where(eq(offices.id, officeId));
+    if (!office) throw notFound('office');
+    audit({ subject: office.name });
+    if (required) await db.insert(headTurnOffices).ignore().values({ officeId });
+    else await db.delete(headTurnOffices).where(eq(headTurnOffices.officeId, officeId));
+  }),
+];

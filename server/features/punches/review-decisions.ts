@@ -1,0 +1,83 @@
+import { eq } from 'drizzle-orm';
+import type { Db } from '@/server/db/connection';
+import { punches, type StoredPunch } from '@/server/db/schema/punches';
+import { about, findEmployee } from '@/server/features/employees/lookup';
+import { handle, type RequestContext } from '@/server/http/handler';
+import { atomically, type Context } from '@/server/services/context';
+import { markFactsChanged } from '@/server/services/fact-changes';
+import { notify } from '@/server/services/messages';
+import { punchReviewApi } from '@/shared/api/punch-review';
+import { conflict, notFound } from '@/shared/contract/api-error';
+import { formatInstant } from '@/shared/format';
+
+export async function lockPunch(db: Db, id: string) {
+  const [punch] = await db.select().from(punches).where(eq(punches.id, id)).for('update');
+  if (!punch) throw notFound('punch');
+  return punch;
+}
+
+export const changePunch = (db: Db, id: string, changes: Partial<StoredPunch>) =>
+  db.update(punches).set(changes).where(eq(punches.id, id));
+
+export const tellEmployee = (
+  context: Context,
+  { id, employeeId, type, at }: StoredPunch,
+  outcome: string,
+  why: string,
+) =>
+  notify(context, [
+    {
+      employeeId,
+      kind: 'punch',
+      subjectId: id,
+      title: `Your clock-${type} ${outcome}`,
+      body: `${formatInstant(at)}: ${why}`,
+    },
+  ]);
+
+async function overrule(context: RequestContext<typeof punchReviewApi.accept>, status: 'accepted' | 'voided') {
+  const { db, input, audit } = context;
+  const punch = await lockPunch(db, input.id);
+  if (punch.status === status) throw conflict('already_decided', `This punch is already ${status}.`);
+  const before = { id: punch.id, type: punch.type, at: punch.at, status: punch.status };
+  audit({
+    ...about(await findEmployee(db, punch.employeeId)),
+    before,
+    after: { ...before, status, reason: input.reason },
+  });
+  await changePunch(db, punch.id, { status, note: input.reason, inReview: false });
+  await markFactsChanged(db, [punch.employeeId], punch.at);
+  await tellEmployee(context, punch, `was ${status} by HR`, input.reason);
+}
+
+export const decisionHandlers = [
+  handle(punchReviewApi.accept, (context) => overrule(context, 'accepted')),
+  handle(punchReviewApi.void, (context) => overrule(context, 'voided')),
+
+  handle(punchReviewApi.uphold, async (context) => {
+    const { db, input, audit } = context;
+    const punch = await lockPunch(db, input.id);
+    const { id, type, at, status } = punch;
+    if (!punch.inReview) throw conflict('already_decided', 'This punch is no longer waiting for review.');
+    if (status === 'pending_sync') throw conflict('not_checked', 'This punch has no result yet. Accept it or void it.');
+    audit({ ...about(await findEmployee(db, punch.employeeId)), after: { id, type, at, status } });
+    await changePunch(db, id, { inReview: false });
+    if (status === 'rejected')
+      await tellEmployee(
+        context,
+        punch,
+        'stays rejected',
+        'HR has looked at it. If you were at work, file a missed punch.',
+      );
+  }),
+
+  handle(punchReviewApi.appeal, (request) =>
+    atomically(request, async ({ db, input, actor }) => {
+      const { id, employeeId, status, marks } = await lockPunch(db, input.id);
+      if (employeeId !== actor.employeeId) throw notFound('punch');
+      if (marks?.includes('appealed')) return;
+      if (status !== 'rejected') throw conflict('not_rejected', 'Only a rejected punch can be sent to HR.');
+      await changePunch(db, id, { marks: ['appealed', ...(marks ?? [])], inReview: true });
+    }),
+  ),
+];

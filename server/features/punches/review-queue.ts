@@ -1,0 +1,117 @@
+import { and, count, desc, eq, gte, inArray, lt, max, type SQL, sql } from 'drizzle-orm';
+import type { MySqlColumn } from 'drizzle-orm/mysql-core';
+import type { Db } from '@/server/db/connection';
+import { equalsIfGiven } from '@/server/db/paging';
+import { punches } from '@/server/db/schema/punches';
+import { offeredPhotos } from '@/server/db/schema/reference-photos';
+import { ofEmployeeMatching, withEmployeeNames } from '@/server/features/employees/lookup';
+import { countLookalikes } from '@/server/features/enrolment/lookalikes';
+import { handle } from '@/server/http/handler';
+import { today } from '@/server/services/context';
+import { OFTEN_REFUSED, punchReviewApi } from '@/shared/api/punch-review';
+import type { Punch, RejectReason } from '@/shared/api/punches';
+import { addDays } from '@/shared/calendar';
+import { instantAt } from '@/shared/company-time';
+import type { ListQuery } from '@/shared/contract/records';
+import { readPunchDetail } from './punch-detail';
+
+const SELFIE_REFUSALS: RejectReason[] = [
+  'face_mismatch',
+  'no_face',
+  'too_dark',
+  'blurred',
+  'too_far',
+  'not_live',
+  'head_turn_failed',
+];
+
+/** Each count reads one short index. */
+export async function countPunchReview(db: Db) {
+  const [waiting, photos, lookalikes] = await Promise.all([
+    db.$count(punches, eq(punches.inReview, true)),
+    db.$count(offeredPhotos),
+    countLookalikes(db),
+  ]);
+  return { punches: waiting, photos, lookalikes };
+}
+
+async function pageOfPunches(
+  db: Db,
+  query: ListQuery & { source?: Punch['source'] },
+  chosen: SQL | undefined,
+  order: (SQL | MySqlColumn)[],
+) {
+  const where = and(
+    chosen,
+    equalsIfGiven(punches.source, query.source),
+    ofEmployeeMatching(db, punches.employeeId, query.search),
+  );
+  const [rows, total] = await Promise.all([
+    db
+      .select()
+      .from(punches)
+      .where(where)
+      .orderBy(...order)
+      .limit(query.limit)
+      .offset(query.offset),
+    db.$count(punches, where),
+  ]);
+  return {
+    rows: await withEmployeeNames(
+      db,
+      rows.map((row) => ({ ...row, marks: row.marks ?? [] })),
+    ),
+    total,
+  };
+}
+
+export const reviewHandlers = [
+  handle(punchReviewApi.counts, ({ db }) => countPunchReview(db)),
+  handle(punchReviewApi.get, ({ db, input }) => readPunchDetail(db, input.id)),
+
+  // Someone's pay waits on each punch that doesn't count yet.
+  handle(punchReviewApi.queue, ({ db, input }) =>
+    pageOfPunches(db, input, eq(punches.inReview, true), [eq(punches.status, 'accepted'), punches.at, punches.id]),
+  ),
+
+  handle(punchReviewApi.list, (context) => {
+    const { status, weeksAgo } = context.input;
+    const weekEnding = addDays(today(context), -7 * weeksAgo);
+    const chosen = and(
+      eq(punches.status, status),
+      gte(punches.at, instantAt(addDays(weekEnding, -6))),
+      lt(punches.at, instantAt(addDays(weekEnding, 1))),
+    );
+    return pageOfPunches(context.db, context.input, chosen, [punches.at, punches.source, punches.id].map(desc));
+  }),
+
+  // A refusal that HR overruled counts too: it is the surest sign of a poor reference photo.
+  handle(punchReviewApi.oftenRefused, async (context) => {
+    const { db, input } = context;
+    const since = instantAt(addDays(today(context), -OFTEN_REFUSED.days));
+    const people = await db
+      .select({
+        employeeId: punches.employeeId,
+        refusals: count(),
+        reasons: sql`group_concat(distinct ${punches.rejectReason})`.mapWith(
+          (list: string) => list.split(',') as RejectReason[],
+        ),
+        latestAt: max(punches.at).mapWith(punches.at),
+      })
+      .from(punches)
+      .where(
+        and(
+          inArray(punches.rejectReason, SELFIE_REFUSALS),
+          gte(punches.at, since),
+          ofEmployeeMatching(db, punches.employeeId, input.search),
+        ),
+      )
+      .groupBy(punches.employeeId)
+      .having(gte(count(), OFTEN_REFUSED.times))
+      .orderBy(desc(count()), punches.employeeId);
+    return {
+      rows: await withEmployeeNames(db, people.slice(input.offset, input.offset + input.limit)),
+      total: people.length,
+    };
+  }),
+];

@@ -1,0 +1,141 @@
+import { z } from 'zod';
+import { id, instant, oneOf, queryNumber, reason, withId } from '@/shared/contract/fields';
+import { listQuery, pageOf } from '@/shared/contract/records';
+import { nothing, route } from '@/shared/contract/route';
+import { headTurn } from './face-check';
+import { mediaUrl } from './media';
+import { place } from './offices';
+import { punch, PUNCH_SOURCES, PUNCH_STATUSES, REJECT_REASONS } from './punches';
+
+export const REVIEW_MARKS = {
+  appealed: { label: 'Sent to HR', meaning: 'The employee says that this punch should count.' },
+  impossible_travel: {
+    label: 'Impossible travel',
+    meaning: 'Another of their punches is too far away for the time between the two.',
+  },
+  shared_device: { label: 'Shared device', meaning: 'Another employee punched from this device in the last 30 days.' },
+  sent_late: {
+    label: 'Sent late',
+    meaning: 'It arrived long after it was taken, so its time rests on the phone’s clock.',
+  },
+  no_head_turn: {
+    label: 'No head turn',
+    meaning: 'A head turn was due, but the phone was offline and could not be told.',
+  },
+  unchecked: { label: 'Not checked', meaning: 'The face check keeps failing to finish. Compare the photos yourself.' },
+};
+export type ReviewMark = keyof typeof REVIEW_MARKS;
+
+export const OFTEN_REFUSED = { times: 3, days: 30 };
+
+const listedPunch = punch.extend({
+  employeeId: id,
+  employeeName: z.string(),
+  marks: z.array(oneOf(REVIEW_MARKS)),
+  inReview: z.boolean(),
+});
+
+const punchDetail = listedPunch.extend({
+  receivedAt: instant,
+  note: z.string().nullable(),
+  /** Null once the photo has expired, too. */
+  selfieUrl: mediaUrl.nullable(),
+  headTurnUrl: mediaUrl.nullable(),
+  turnSide: headTurn.shape.side.nullable(),
+  referenceUrls: z.array(mediaUrl),
+  faceScore: z.number().nullable(),
+  liveness: z.number().nullable(),
+  fix: z.object({ ...place, accuracyM: z.number() }).nullable(),
+  office: z.object({ ...place, name: z.string(), radiusM: z.number() }).nullable(),
+  deviceModel: z.string().nullable(),
+  /** The other employees who have signed in on that device. */
+  deviceSharedWith: z.array(z.string()),
+});
+export type PunchDetail = z.input<typeof punchDetail>;
+
+export const punchReviewApi = {
+  appeal: route({
+    method: 'POST',
+    path: '/punches/:id/appeal',
+    scope: 'mobile',
+    summary: 'Send a rejected punch to HR',
+    input: withId,
+    output: nothing,
+  }),
+  counts: route({
+    method: 'GET',
+    path: '/admin/punch-review/counts',
+    scope: 'admin',
+    summary: 'Count what waits in punch review',
+    input: nothing,
+    output: z.object({ punches: z.number(), photos: z.number(), lookalikes: z.number() }),
+  }),
+  queue: route({
+    method: 'GET',
+    path: '/admin/punch-review',
+    scope: 'admin',
+    summary: 'List punches that wait for review, rejected ones first',
+    input: listQuery.extend({ source: oneOf(PUNCH_SOURCES).optional() }),
+    output: pageOf(listedPunch),
+  }),
+  oftenRefused: route({
+    method: 'GET',
+    path: '/admin/punch-review/often-refused',
+    scope: 'admin',
+    summary: 'List employees whose selfies are often refused',
+    input: listQuery,
+    output: pageOf(
+      z.object({
+        employeeId: id,
+        employeeName: z.string(),
+        refusals: z.number(),
+        reasons: z.array(oneOf(REJECT_REASONS)),
+        latestAt: instant,
+      }),
+    ),
+  }),
+  list: route({
+    method: 'GET',
+    path: '/admin/punches',
+    scope: 'admin',
+    summary: 'List a week of punches',
+    input: listQuery.extend({
+      status: oneOf(PUNCH_STATUSES).default('accepted'),
+      source: oneOf(PUNCH_SOURCES).optional(),
+      weeksAgo: queryNumber(0, 1000).default(0),
+    }),
+    output: pageOf(listedPunch),
+  }),
+  get: route({
+    method: 'GET',
+    path: '/admin/punches/:id',
+    scope: 'admin',
+    summary: 'Read a punch with its selfie, scores, place and device',
+    input: withId,
+    output: punchDetail,
+  }),
+  accept: route({
+    method: 'POST',
+    path: '/admin/punches/:id/accept',
+    scope: 'admin',
+    summary: 'Accept punch',
+    input: withId.extend({ reason }),
+    output: nothing,
+  }),
+  void: route({
+    method: 'POST',
+    path: '/admin/punches/:id/void',
+    scope: 'admin',
+    summary: 'Void punch',
+    input: withId.extend({ reason }),
+    output: nothing,
+  }),
+  uphold: route({
+    method: 'POST',
+    path: '/admin/punches/:id/uphold',
+    scope: 'admin',
+    summary: 'Let a reviewed punch stand as it is',
+    input: withId,
+    output: nothing,
+  }),
+};
