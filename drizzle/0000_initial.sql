@@ -151,6 +151,35 @@ CREATE TABLE `employees` (
 	CONSTRAINT `employees_email` UNIQUE(`email`)
 );
 --> statement-breakpoint
+CREATE TABLE `face_policies` (
+	`employee_id` char(36) character set ascii collate ascii_bin NOT NULL,
+	`check` varchar(40) NOT NULL DEFAULT 'selfie',
+	`reason` varchar(500),
+	`turn_owed` boolean NOT NULL DEFAULT false,
+	CONSTRAINT `face_policies_employee_id` PRIMARY KEY(`employee_id`)
+);
+--> statement-breakpoint
+CREATE TABLE `head_turn_offices` (
+	`office_id` char(36) character set ascii collate ascii_bin NOT NULL,
+	CONSTRAINT `head_turn_offices_office_id` PRIMARY KEY(`office_id`)
+);
+--> statement-breakpoint
+CREATE TABLE `head_turns` (
+	`id` char(36) character set ascii collate ascii_bin NOT NULL,
+	`employee_id` char(36) character set ascii collate ascii_bin NOT NULL,
+	`side` varchar(40) NOT NULL,
+	`issued_at` datetime(3) NOT NULL,
+	CONSTRAINT `head_turns_id` PRIMARY KEY(`id`)
+);
+--> statement-breakpoint
+CREATE TABLE `selfie_hashes` (
+	`employee_id` char(36) character set ascii collate ascii_bin NOT NULL,
+	`punch_id` char(36) character set ascii collate ascii_bin NOT NULL,
+	`hash` char(64) NOT NULL,
+	`rejected_at` datetime(3),
+	CONSTRAINT `selfie_hashes_employee_id_punch_id_pk` PRIMARY KEY(`employee_id`,`punch_id`)
+);
+--> statement-breakpoint
 CREATE TABLE `fact_changes` (
 	`employee_id` char(36) character set ascii collate ascii_bin NOT NULL,
 	`since` datetime(3) NOT NULL,
@@ -389,17 +418,32 @@ CREATE TABLE `punches` (
 	`distance_m` double,
 	`selfie_id` char(36) character set ascii collate ascii_bin,
 	`face_score` double,
+	`liveness` double,
+	`turn_photo_id` char(36) character set ascii collate ascii_bin,
+	`turn_side` varchar(40),
+	`marks` mediumtext,
+	`in_review` boolean NOT NULL DEFAULT false,
 	`note` varchar(500),
 	CONSTRAINT `punches_id` PRIMARY KEY(`id`)
+);
+--> statement-breakpoint
+CREATE TABLE `offered_photos` (
+	`id` char(36) character set ascii collate ascii_bin NOT NULL,
+	`employee_id` char(36) character set ascii collate ascii_bin NOT NULL,
+	`media_id` char(36) character set ascii collate ascii_bin NOT NULL,
+	`consented_at` datetime(3) NOT NULL,
+	CONSTRAINT `offered_photos_id` PRIMARY KEY(`id`)
 );
 --> statement-breakpoint
 CREATE TABLE `reference_photos` (
 	`id` char(36) character set ascii collate ascii_bin NOT NULL,
 	`employee_id` char(36) character set ascii collate ascii_bin NOT NULL,
 	`media_id` char(36) character set ascii collate ascii_bin NOT NULL,
+	`consented_at` datetime(3) NOT NULL,
 	`model` varchar(60) NOT NULL,
 	`embedding` mediumblob NOT NULL,
-	`consented_at` datetime(3) NOT NULL,
+	`compared` boolean NOT NULL DEFAULT false,
+	`lookalike_id` char(36) character set ascii collate ascii_bin,
 	CONSTRAINT `reference_photos_id` PRIMARY KEY(`id`)
 );
 --> statement-breakpoint
@@ -470,6 +514,10 @@ ALTER TABLE `employee_rates` ADD CONSTRAINT `employee_rates_employee_id_employee
 ALTER TABLE `employee_schedules` ADD CONSTRAINT `employee_schedules_employee_id_employees_id_fk` FOREIGN KEY (`employee_id`) REFERENCES `employees`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `employee_schedules` ADD CONSTRAINT `employee_schedules_shift_id_shifts_id_fk` FOREIGN KEY (`shift_id`) REFERENCES `shifts`(`id`) ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `employees` ADD CONSTRAINT `employees_pay_group_id_pay_groups_id_fk` FOREIGN KEY (`pay_group_id`) REFERENCES `pay_groups`(`id`) ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `face_policies` ADD CONSTRAINT `face_policies_employee_id_employees_id_fk` FOREIGN KEY (`employee_id`) REFERENCES `employees`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `head_turn_offices` ADD CONSTRAINT `head_turn_offices_office_id_offices_id_fk` FOREIGN KEY (`office_id`) REFERENCES `offices`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `head_turns` ADD CONSTRAINT `head_turns_employee_id_employees_id_fk` FOREIGN KEY (`employee_id`) REFERENCES `employees`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `selfie_hashes` ADD CONSTRAINT `selfie_hashes_employee_id_employees_id_fk` FOREIGN KEY (`employee_id`) REFERENCES `employees`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `leave_entries` ADD CONSTRAINT `leave_entries_employee_id_employees_id_fk` FOREIGN KEY (`employee_id`) REFERENCES `employees`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `leave_entries` ADD CONSTRAINT `leave_entries_leave_type_id_leave_types_id_fk` FOREIGN KEY (`leave_type_id`) REFERENCES `leave_types`(`id`) ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `media` ADD CONSTRAINT `media_owner_id_employees_id_fk` FOREIGN KEY (`owner_id`) REFERENCES `employees`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -483,8 +531,11 @@ ALTER TABLE `payslips` ADD CONSTRAINT `payslips_pay_period_id_pay_periods_id_fk`
 ALTER TABLE `deletion_requests` ADD CONSTRAINT `deletion_requests_employee_id_employees_id_fk` FOREIGN KEY (`employee_id`) REFERENCES `employees`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `punches` ADD CONSTRAINT `punches_employee_id_employees_id_fk` FOREIGN KEY (`employee_id`) REFERENCES `employees`(`id`) ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `punches` ADD CONSTRAINT `punches_office_id_offices_id_fk` FOREIGN KEY (`office_id`) REFERENCES `offices`(`id`) ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `offered_photos` ADD CONSTRAINT `offered_photos_employee_id_employees_id_fk` FOREIGN KEY (`employee_id`) REFERENCES `employees`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `offered_photos` ADD CONSTRAINT `offered_photos_media_id_media_id_fk` FOREIGN KEY (`media_id`) REFERENCES `media`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `reference_photos` ADD CONSTRAINT `reference_photos_employee_id_employees_id_fk` FOREIGN KEY (`employee_id`) REFERENCES `employees`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `reference_photos` ADD CONSTRAINT `reference_photos_media_id_media_id_fk` FOREIGN KEY (`media_id`) REFERENCES `media`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `reference_photos` ADD CONSTRAINT `reference_photos_lookalike_id_reference_photos_id_fk` FOREIGN KEY (`lookalike_id`) REFERENCES `reference_photos`(`id`) ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `approval_chains` ADD CONSTRAINT `approval_chains_employee_id_employees_id_fk` FOREIGN KEY (`employee_id`) REFERENCES `employees`(`id`) ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `approval_chains` ADD CONSTRAINT `approval_chains_tier1_approver_id_employees_id_fk` FOREIGN KEY (`tier1_approver_id`) REFERENCES `employees`(`id`) ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `approval_chains` ADD CONSTRAINT `approval_chains_tier2_approver_id_employees_id_fk` FOREIGN KEY (`tier2_approver_id`) REFERENCES `employees`(`id`) ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -505,6 +556,9 @@ CREATE INDEX `deductions_by_start` ON `deductions` (`archived`,`start_date`);-->
 CREATE INDEX `earnings_by_start` ON `earnings` (`archived`,`start_date`);--> statement-breakpoint
 CREATE INDEX `payslips_by_employee` ON `payslips` (`employee_id`,`period_end`);--> statement-breakpoint
 CREATE INDEX `punches_by_employee` ON `punches` (`employee_id`,`at`,`status`,`type`);--> statement-breakpoint
-CREATE INDEX `punches_by_status` ON `punches` (`status`,`at`);--> statement-breakpoint
+CREATE INDEX `punches_by_status` ON `punches` (`status`,`at`,`source`);--> statement-breakpoint
+CREATE INDEX `punches_in_review` ON `punches` (`in_review`);--> statement-breakpoint
+CREATE INDEX `punches_by_refusal` ON `punches` (`reject_reason`);--> statement-breakpoint
+CREATE INDEX `reference_photos_to_compare` ON `reference_photos` (`compared`);--> statement-breakpoint
 CREATE INDEX `requests_by_employee` ON `requests` (`employee_id`,`date_to`);--> statement-breakpoint
 CREATE INDEX `requests_by_status` ON `requests` (`status`);
