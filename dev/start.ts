@@ -24,13 +24,14 @@ async function prepareDatabase(fresh: boolean | undefined) {
 
 async function announceWhenBundled() {
   console.log('Bundling the app…');
+  const url = `http://${['127.0.0.1', '0.0.0.0', '::'].includes(DEV_HOST) ? 'localhost' : DEV_HOST}:${DEV_PORT}`;
   const isServed = () =>
-    fetch(`http://127.0.0.1:${DEV_PORT}${DEV_BUNDLE}`).then(
+    fetch(`${url}${DEV_BUNDLE}`).then(
       ({ status }) => status <= 500,
       () => false,
     );
   while (!(await isServed())) await pause(500);
-  console.log(`\nTapat is ready. Open http://localhost:${DEV_PORT}\n`);
+  console.log(`\nTapat is ready. Open ${url}\n`);
 }
 
 async function main() {

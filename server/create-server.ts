@@ -1,13 +1,16 @@
 import express from 'express';
-import helmet from 'helmet';
 import type { Settings } from './config/settings';
 import { connect } from './db/connection';
 import { setDataKey } from './db/data-key';
+import { recordSealingKey } from './db/key-rotation';
 import { migrateDatabase } from './db/migrate';
 import { features } from './features';
 import { authenticate } from './features/accounts/sessions';
 import { apiRouter } from './middleware/api-router';
 import { errorHandler, unknownRoute } from './middleware/error-handler';
+import { metrics } from './middleware/metrics';
+import { requestLog } from './middleware/request-log';
+import { requireHttps, securityHeaders } from './middleware/transport-security';
 import { webApp } from './middleware/web-app';
 import type { Context } from './services/context';
 import { startJobRunner } from './services/jobs/runner';
@@ -20,6 +23,8 @@ export interface ServerParts extends Pick<Context, 'clock' | 'mailer' | 'faces'>
   webFolder?: string;
 }
 
+const RECORD_KEY_MS = 10_000;
+
 export async function createServer({ webFolder, ...parts }: ServerParts) {
   const { settings } = parts;
   setDataKey(settings.DATA_KEY);
@@ -30,16 +35,14 @@ export async function createServer({ webFolder, ...parts }: ServerParts) {
     context,
     features.flatMap((feature) => feature.jobs ?? []),
   );
+  // A server that was left on the old key through a rotation keeps that key from being dropped.
+  const keyRecord = setInterval(() => recordSealingKey(database.db).catch(() => {}), RECORD_KEY_MS);
 
-  const localImages = ["'self'", 'blob:', 'data:'];
-  const tileHosts = settings.MAP_TILE_URL?.replace('{s}', '*').match(/^https:\/\/[^/]+/) ?? [];
   const app = express();
   app.set('etag', false);
-  app.use(
-    helmet({
-      contentSecurityPolicy: { directives: { imgSrc: [...localImages, ...tileHosts], connectSrc: localImages } },
-    }),
-  );
+  app.set('trust proxy', settings.TRUSTED_PROXIES ?? false);
+  app.use(requestLog(context.log), securityHeaders(settings), requireHttps);
+  if (settings.METRICS_TOKEN) app.use(metrics(context.db, settings.METRICS_TOKEN));
   app.use(
     apiRouter(
       context,
@@ -54,6 +57,7 @@ export async function createServer({ webFolder, ...parts }: ServerParts) {
     app,
     context,
     async close() {
+      clearInterval(keyRecord);
       await jobs.stop();
       await Promise.all([database.close(), parts.faces.close()]);
     },

@@ -1,10 +1,14 @@
-import { once } from 'node:events';
 import path from 'node:path';
 import { readSettings } from './config/settings';
 import { createServer } from './create-server';
+import { listen } from './listen';
 import { systemClock } from './services/clock';
 import { startFaceMatcher } from './services/faces/matcher';
+import { loggable } from './services/logger';
 import { createSmtpMailer } from './services/mailer';
+
+/** What is unfinished after this is rolled back, and another server, or this one's next start, takes up its jobs. */
+const LONGEST_STOP_MS = 30_000;
 
 async function main() {
   const settings = readSettings(process.env);
@@ -15,10 +19,30 @@ async function main() {
     faces: startFaceMatcher(path.join(__dirname, 'face-worker.js')),
     webFolder: path.join(__dirname, '../web'),
   });
-  const listener = server.app.listen(settings.PORT, settings.HOST);
-  await once(listener, 'listening');
-  server.context.log.info(`Tapat is listening on http://${settings.HOST}:${settings.PORT}`);
-  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => listener.close(server.close));
+  const { log } = server.context;
+  const listener = await listen(server.app, settings);
+
+  let stopping: Promise<void> | undefined;
+  async function stop() {
+    log.info('Tapat is stopping');
+    setTimeout(() => process.exit(0), LONGEST_STOP_MS).unref();
+    await listener.close();
+    await server.close();
+  }
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => (stopping ??= stop()));
+  process.on('SIGHUP', () => {
+    try {
+      listener.reloadCertificate();
+    } catch (fault) {
+      log.error('The new certificate can’t be used, so the old one stays', loggable(fault));
+    }
+  });
+  // Node's own report would print the fault's message.
+  process.on('uncaughtException', (fault) => {
+    log.error('Tapat crashed', loggable(fault));
+    process.exit(1);
+  });
+  log.info(`Tapat is listening on ${listener.url}`);
 }
 
 main().catch((error: Error) => {

@@ -10,7 +10,12 @@ import { startMailCatcher } from './mail-catcher';
 import { movableClock } from './movable-clock';
 
 /** The settings of a server whose data is worth nothing. */
-export const LOCAL_SETTINGS = { DATA_KEY: 'de'.repeat(32), MAIL_FROM: 'Tapat <tapat@example.test>', LOG_LEVEL: 'warn' };
+export const LOCAL_SETTINGS = {
+  DATA_KEY: 'de'.repeat(32),
+  MAIL_FROM: 'Tapat <tapat@example.test>',
+  TRUSTED_PROXIES: 'loopback',
+  LOG_LEVEL: 'warn',
+};
 
 export interface LocalServerOptions extends Partial<Pick<ServerParts, 'faces' | 'webFolder'>> {
   /** The built factory, in place of the source's. */

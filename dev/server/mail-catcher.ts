@@ -6,7 +6,7 @@ import type { Mail } from '@/server/services/mailer';
 
 const PATIENCE_MS = 20_000;
 
-export const codeIn = (mail: Mail | undefined) => /\b\d{6}\b/.exec(mail?.text ?? '')?.[0];
+export const codeIn = (mail: Mail | undefined) => /\b(\d{6}|\d{4}( \d{4}){3})\b/.exec(mail?.text ?? '')?.[0];
 
 /** A real SMTP server on loopback that keeps what it is sent. */
 export async function startMailCatcher(port = 0) {

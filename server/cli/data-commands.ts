@@ -1,3 +1,14 @@
-import type { Command } from './command';
+import { rotateDataKey } from '@/server/db/key-rotation';
+import { countOf } from '@/shared/format';
+import { type Command, withDatabase } from './command';
 
-export const dataCommands: Record<string, Command> = {};
+export const dataCommands: Record<string, Command> = {
+  'rotate-key': {
+    usage: '',
+    summary: 'Encrypts everything under the first key of DATA_KEY=NEW,OLD.',
+    async run() {
+      const count = await withDatabase(({ db }) => rotateDataKey(db));
+      return `Encrypted ${countOf(count, 'value')} again. DATA_KEY now needs only its first key. Keep the old one as long as the backups made under it.`;
+    },
+  },
+};

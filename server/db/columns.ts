@@ -28,10 +28,13 @@ export const json = <Value>() =>
     fromDriver: (stored) => JSON.parse(stored),
   })();
 
+/** No other column has this type, since key rotation finds the sealed ones by it. */
+export const SEALED_TYPE = 'mediumblob';
+
 /** Encrypted under the operator's key, so it can't be searched or sorted in SQL. */
 const sealed = <Value>(toBytes: (value: Value) => Buffer, fromBytes: (bytes: Buffer) => Value) =>
   customType<{ data: Value; driverData: Buffer }>({
-    dataType: () => 'mediumblob',
+    dataType: () => SEALED_TYPE,
     toDriver: (value) => seal(toBytes(value)),
     fromDriver: (stored) => fromBytes(unseal(stored)),
   })();

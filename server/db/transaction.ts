@@ -4,6 +4,7 @@ import { isLockConflict } from './errors';
 const MOST_ATTEMPTS = 4;
 
 const commitCallbacks = new WeakMap<Db, (() => void)[]>();
+const commitGuards = new WeakMap<Db, (tx: Db) => Promise<void>>();
 
 /**
  * Joins the transaction that `db` is, or starts one. It runs again after a deadlock, so `work` must have no effect
@@ -14,9 +15,11 @@ export async function transaction<Result>(db: Db, work: (tx: Db) => Promise<Resu
   for (let attempt = 1; ; attempt++) {
     const callbacks: (() => void)[] = [];
     try {
-      const result = await db.transaction((tx) => {
+      const result = await db.transaction(async (tx) => {
         commitCallbacks.set(tx, callbacks);
-        return work(tx);
+        const outcome = await work(tx);
+        await commitGuards.get(db)?.(tx);
+        return outcome;
       });
       for (const callback of callbacks) callback();
       return result;
@@ -30,4 +33,11 @@ export function afterCommit(db: Db, callback: () => void) {
   const waiting = commitCallbacks.get(db);
   if (waiting) waiting.push(callback);
   else callback();
+}
+
+/** The same pool, but each of its transactions ends with `guard`, which can undo it by throwing. */
+export function withCommitGuard(db: Db, guard: (tx: Db) => Promise<void>): Db {
+  const guarded: Db = Object.create(db);
+  commitGuards.set(guarded, guard);
+  return guarded;
 }

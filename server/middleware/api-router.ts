@@ -1,10 +1,11 @@
 import { pipeline } from 'node:stream/promises';
-import { type Request, type Response, Router } from 'express';
+import { type Request, type RequestHandler, type Response, Router } from 'express';
 import type { Actor, Handler, RequestContext } from '@/server/http/handler';
 import { type Change, writeAuditEntry } from '@/server/services/audit';
 import { atomically, type Context } from '@/server/services/context';
 import { ApiError, forbidden, parseOrRefuse } from '@/shared/contract/api-error';
 import { type Download, download, type Route, takesBody } from '@/shared/contract/route';
+import { rateLimits } from './rate-limits';
 import { readBody } from './read-body';
 
 type Authenticate = (context: Context, token: string) => Promise<Actor | undefined>;
@@ -47,18 +48,24 @@ async function sendDownload(response: Response, { type, fileName, body }: Downlo
 
 export function apiRouter(context: Context, handlers: Handler[], authenticate: Authenticate): Router {
   const router = Router();
+  const limitsOf = rateLimits(context);
   // A fixed path such as /a/new must be tried before /a/:id.
   const parameterCount = ({ route }: Handler) => route.path.split(':').length;
   for (const handler of handlers.toSorted((a, b) => parameterCount(a) - parameterCount(b))) {
     const { route } = handler;
-    router[route.method.toLowerCase() as Lowercase<Route['method']>](route.path, async (request, response) => {
+    const guard: RequestHandler = async (request, response, next) => {
       response.set('Cache-Control', 'no-store');
-      const actor = await admit(context, route, request, authenticate);
+      response.locals.actor = await admit(context, route, request, authenticate);
+      next();
+    };
+    const method = route.method.toLowerCase() as Lowercase<Route['method']>;
+    router[method](route.path, guard, ...limitsOf(route), async (request, response) => {
+      const { actor, log } = response.locals;
       const { fields, file } = takesBody(route)
         ? await readBody(route, request, response)
         : { fields: request.query, file: undefined };
       const input = parseOrRefuse(route.input, { ...fields, ...request.params });
-      const scoped = { ...context, input, actor, file, audit: () => {} } as RequestContext;
+      const scoped = { ...context, log, input, actor, file, audit: () => {} } as RequestContext;
       const isAdminWrite = actor && route.scope === 'admin' && route.method !== 'GET';
       const reply = await (isAdminWrite ? runAudited(handler, scoped, actor) : handler.run(scoped));
       if (route.output === download) await sendDownload(response, reply as Download);

@@ -1,16 +1,23 @@
 import type { ErrorRequestHandler, RequestHandler } from 'express';
-import { isDatabaseDown, isMissingReference, isStillReferenced } from '@/server/db/errors';
+import { isDatabaseDown, isLockConflict, isMissingReference, isStillReferenced } from '@/server/db/errors';
 import { loggable, type Logger } from '@/server/services/logger';
 import { ApiError, conflict, notFound } from '@/shared/contract/api-error';
+import { routeOf } from './request-log';
 
-function toRefusal(error: unknown): ApiError {
+function toRefusal(error: unknown, requestId: string): ApiError {
   if (error instanceof ApiError) return error;
   if (error instanceof URIError) return new ApiError(400, 'malformed', 'The address is not valid.');
   if (isStillReferenced(error)) return conflict('in_use', 'Other records still use this one.');
   if (isMissingReference(error)) return notFound('record');
   if (isDatabaseDown(error))
     return new ApiError(503, 'database_unavailable', 'The database can’t be reached. Try again in a moment.');
-  return new ApiError(500, 'server_fault', 'Something went wrong on the server. Try again.');
+  if (isLockConflict(error))
+    return new ApiError(503, 'busy', 'Other work is using these records. Try again in a moment.');
+  // The file server's own refusals, such as of a range that a file doesn't have.
+  const { status } = Object(error) as { status?: number };
+  if (status && status >= 400 && status < 500)
+    return new ApiError(status, 'malformed', 'This file can’t be sent as asked.');
+  return new ApiError(500, 'server_fault', `Something went wrong on the server. Try again. Reference: ${requestId}`);
 }
 
 export const unknownRoute: RequestHandler = () => {
@@ -20,10 +27,11 @@ export const unknownRoute: RequestHandler = () => {
 export const errorHandler =
   (log: Logger): ErrorRequestHandler =>
   (error, request, response, _next) => {
-    const refusal = toRefusal(error);
-    if (refusal.status >= 500)
-      log.error('A request failed', { method: request.method, route: request.route?.path, ...loggable(error) });
+    const { requestId } = response.locals;
+    const refusal = toRefusal(error, requestId);
+    const isOurs = refusal.status >= 500;
+    if (isOurs) log.error('A request failed', { requestId, ...routeOf(request), ...loggable(error) });
     // A download that breaks off must not look whole.
     if (response.headersSent) response.destroy();
-    else response.status(refusal.status).json(refusal.body);
+    else response.status(refusal.status).json({ ...refusal.body, ...(isOurs && { requestId }) });
   };

@@ -1,4 +1,5 @@
 import winston from 'winston';
+import { z } from 'zod';
 import type { Settings } from '@/server/config/settings';
 import { driverErrorOf } from '@/server/db/errors';
 
@@ -11,12 +12,21 @@ export const createLogger = (settings: Settings): Logger =>
     transports: [new winston.transports.Console({ stderrLevels: ['error', 'warn'] })],
   });
 
-/** What may be logged of a fault. A query's message holds its bound values, so only its code is kept. */
+/** What may be logged of a fault: its kind and its place. Its message can quote a query's values, an address or a file. */
 export function loggable(error: unknown) {
   if (!(error instanceof Error)) return { fault: typeof error };
+  const { code, responseCode } = error as { code?: string; responseCode?: number };
   const frames = error.stack
     ?.replace(error.message, '')
     .split('\n')
     .filter((line) => line.startsWith('    at '));
-  return { fault: driverErrorOf(error)?.code ?? error.message, stack: frames?.map((line) => line.trim()) };
+  return {
+    fault: driverErrorOf(error)?.code ?? code ?? error.name,
+    smtpReply: responseCode,
+    fields:
+      error instanceof z.core.$ZodError
+        ? error.issues.slice(0, 5).map(({ path, code }) => `${path.join('.')} ${code}`)
+        : undefined,
+    stack: frames?.map((line) => line.trim()),
+  };
 }

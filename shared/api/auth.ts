@@ -4,6 +4,8 @@ import { nothing, route } from '@/shared/contract/route';
 
 export const DEVICE_LIMIT_MESSAGE = 'Device limit reached, ask HR to release a device';
 export const CODE_LIFETIME_MIN = 10;
+/** Codes are long after someone has been guessing them. */
+export const CODE_DIGITS = { usual: 6, long: 16 };
 
 export const codeRequest = z.object({
   /** Someone with no address gives their employee number. */
@@ -11,8 +13,9 @@ export const codeRequest = z.object({
 });
 export const oneTimeCode = z
   .string()
-  .trim()
-  .regex(/^\d{6}$/, 'Enter the 6-digit code.');
+  .max(40)
+  .overwrite((typed) => typed.replace(/\s/g, ''))
+  .regex(new RegExp(`^(\\d{${CODE_DIGITS.usual}}|\\d{${CODE_DIGITS.long}})$`), 'Enter all the digits of the code.');
 export const credentials = codeRequest.extend({ code: oneTimeCode });
 const device = z.object({
   deviceId: text(100),

@@ -61,6 +61,8 @@ export const errorBody = z.object({
   /** A message for each input at fault, by its dotted path. */
   fields: z.record(z.string(), z.string()).optional(),
   details: z.unknown().optional(),
+  /** With a fault of the server's, what to look for in its log. */
+  requestId: z.string().optional(),
 });
 export type ErrorBody = z.infer<typeof errorBody>;
 

@@ -1,4 +1,4 @@
-import { int, mysqlTable, unique } from 'drizzle-orm/mysql-core';
+import { index, int, mysqlTable, unique } from 'drizzle-orm/mysql-core';
 import { code, exactText, flag, instant, primaryId, uuid, words } from '@/server/db/columns';
 import { ownedByEmployee } from './employees';
 
@@ -27,13 +27,19 @@ export const sessions = mysqlTable('sessions', {
   expiresAt: instant().notNull(),
 });
 
-export const oneTimeCodes = mysqlTable('one_time_codes', {
-  id: primaryId(),
-  employeeId: ownedByEmployee(),
-  /** A code that HR issued never opens the admin area. */
-  purpose: code<'sign_in' | 'issued_by_hr' | 'new_email'>().notNull(),
-  codeHash: exactText().notNull(),
-  newEmail: exactText(),
-  wrongTries: int().notNull().default(0),
-  expiresAt: instant().notNull(),
-});
+export const oneTimeCodes = mysqlTable(
+  'one_time_codes',
+  {
+    id: primaryId(),
+    employeeId: ownedByEmployee(),
+    /** A code that HR issued never opens the admin area. */
+    purpose: code<'sign_in' | 'issued_by_hr' | 'new_email'>().notNull(),
+    codeHash: exactText().notNull(),
+    newEmail: exactText(),
+    digits: int().notNull(),
+    spent: flag(),
+    wrongTries: int().notNull().default(0),
+    expiresAt: instant().notNull(),
+  },
+  (table) => [index('codes_guessed_at').on(table.wrongTries, table.expiresAt)],
+);

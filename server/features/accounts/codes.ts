@@ -1,25 +1,54 @@
 import { randomInt } from 'node:crypto';
-import { and, eq, gt, inArray, lt, sql } from 'drizzle-orm';
+import { and, eq, gt, inArray, lt, type SQL, sql } from 'drizzle-orm';
+import { total } from '@/server/db/bulk';
 import type { Db } from '@/server/db/connection';
 import { keyedHash } from '@/server/db/data-key';
 import { oneTimeCodes } from '@/server/db/schema/accounts';
 import { type Employee, employees } from '@/server/db/schema/employees';
 import { findEmployee } from '@/server/features/employees/lookup';
 import { atomically, type Context } from '@/server/services/context';
-import { CODE_LIFETIME_MIN } from '@/shared/api/auth';
-import { MINUTE_MS } from '@/shared/calendar';
+import { CODE_DIGITS, CODE_LIFETIME_MIN } from '@/shared/api/auth';
+import { DAY_MS, MINUTE_MS } from '@/shared/calendar';
 import { invalid } from '@/shared/contract/api-error';
 
 export type OneTimeCode = typeof oneTimeCodes.$inferSelect;
+type CodeContext = Pick<Context, 'db' | 'clock'>;
 
-const MOST_TRIES = 5;
+const LIFETIME_MS = CODE_LIFETIME_MIN * MINUTE_MS;
 const MOST_LIVE_CODES = 5;
+
+/**
+ * Refusing a much-guessed address would let a stranger lock its owner out. So guessing closes nothing: it makes the
+ * next codes too long to guess, first for that person and then, if it is spread over many, for the whole company.
+ */
+export const MOST_TRIES = { person: 5, company: 250 };
+export const TRIES_REMEMBERED_MS = 30 * DAY_MS;
 
 export const wrongCode = () => invalid({ code: 'This code is wrong or has expired. Check it, or ask for a new one.' });
 
 const hashOf = (employeeId: string, code: string) => keyedHash(`${employeeId} ${code}`);
-const unexpired = (employeeId: string, now: Date) =>
-  and(eq(oneTimeCodes.employeeId, employeeId), gt(oneTimeCodes.expiresAt, now));
+
+async function wrongTries({ db, clock }: CodeContext, whose?: SQL) {
+  const since = new Date(+clock.now() - TRIES_REMEMBERED_MS);
+  const [sum] = await db
+    .select({ tries: total(oneTimeCodes.wrongTries) })
+    .from(oneTimeCodes)
+    .where(and(whose, gt(oneTimeCodes.wrongTries, 0), gt(oneTimeCodes.expiresAt, since)));
+  return sum?.tries ?? 0;
+}
+
+const isCompanyGuessedAt = async (context: CodeContext) => (await wrongTries(context)) >= MOST_TRIES.company;
+
+const usableBy = async (context: CodeContext, employeeId: string, purposes: OneTimeCode['purpose'][]) =>
+  and(
+    eq(oneTimeCodes.employeeId, employeeId),
+    inArray(oneTimeCodes.purpose, purposes),
+    gt(oneTimeCodes.expiresAt, context.clock.now()),
+    eq(oneTimeCodes.spent, false),
+    (await isCompanyGuessedAt(context))
+      ? eq(oneTimeCodes.digits, CODE_DIGITS.long)
+      : lt(oneTimeCodes.wrongTries, MOST_TRIES.person),
+  );
 
 /** A login is an e-mail address or, in its place, an employee number. */
 export async function findByLogin(db: Db, login: string): Promise<Employee | undefined> {
@@ -31,18 +60,36 @@ export async function findByLogin(db: Db, login: string): Promise<Employee | und
   return employee;
 }
 
-/** Caps the mail that one person can be sent. Their earlier codes still work, so the cap locks nobody out. */
-export const hasTooManyCodes = async ({ db, clock }: Context, employeeId: string) =>
-  (await db.$count(oneTimeCodes, unexpired(employeeId, clock.now()))) >= MOST_LIVE_CODES;
+/** Caps the mail that one person can be sent, but only while they hold a working code with half of its life left. */
+export async function hasTooManyCodes(
+  context: CodeContext,
+  employeeId: string,
+  purpose: OneTimeCode['purpose'] = 'new_email',
+) {
+  const usable = await context.db
+    .select({ expiresAt: oneTimeCodes.expiresAt })
+    .from(oneTimeCodes)
+    .where(await usableBy(context, employeeId, [purpose]));
+  return (
+    usable.length >= MOST_LIVE_CODES &&
+    usable.some(({ expiresAt }) => +expiresAt - +context.clock.now() > LIFETIME_MS / 2)
+  );
+}
 
 export async function issueCode(
-  { db, clock }: Pick<Context, 'db' | 'clock'>,
+  context: CodeContext,
   issued: Pick<typeof oneTimeCodes.$inferInsert, 'employeeId' | 'purpose' | 'newEmail'>,
 ) {
-  const code = String(randomInt(1_000_000)).padStart(6, '0');
-  const expiresAt = new Date(+clock.now() + CODE_LIFETIME_MIN * MINUTE_MS);
-  await db.insert(oneTimeCodes).values({ ...issued, codeHash: hashOf(issued.employeeId, code), expiresAt });
-  return code;
+  const guessedAt =
+    (await wrongTries(context, eq(oneTimeCodes.employeeId, issued.employeeId))) >= MOST_TRIES.person ||
+    (await isCompanyGuessedAt(context));
+  const digits = guessedAt ? CODE_DIGITS.long : CODE_DIGITS.usual;
+  const code = Array.from({ length: digits }, () => randomInt(10)).join('');
+  const expiresAt = new Date(+context.clock.now() + LIFETIME_MS);
+  await context.db
+    .insert(oneTimeCodes)
+    .values({ ...issued, digits, codeHash: hashOf(issued.employeeId, code), expiresAt });
+  return guessedAt ? code.replace(/\d{4}(?!$)/g, '$& ') : code;
 }
 
 interface Attempt {
@@ -56,30 +103,28 @@ interface Attempt {
 /** Runs `work`, with the employee locked, if the code is right. If `work` refuses, the code stays good. */
 export async function withCode<Result>(
   outer: Context,
-  attempt: Attempt,
+  { employeeId, code, purposes, spend }: Attempt,
   work: (context: Context, employee: Employee, code: OneTimeCode) => Promise<Result>,
 ) {
-  const { employeeId, purposes } = attempt;
   const outcome = await atomically(outer, async (context) => {
-    const { db, clock } = context;
+    const { db } = context;
     const employee = await findEmployee(db, employeeId, { lock: true });
-    const live = and(
-      unexpired(employeeId, clock.now()),
-      inArray(oneTimeCodes.purpose, purposes),
-      lt(oneTimeCodes.wrongTries, MOST_TRIES),
-    );
+    const usable = and(await usableBy(context, employeeId, purposes), eq(oneTimeCodes.digits, code.length));
     const [match] = await db
       .select()
       .from(oneTimeCodes)
-      .where(and(live, eq(oneTimeCodes.codeHash, hashOf(employeeId, attempt.code))));
+      .where(and(usable, eq(oneTimeCodes.codeHash, hashOf(employeeId, code))));
+    if (match) {
+      if (spend)
+        await db.update(oneTimeCodes).set({ spent: true, newEmail: null }).where(eq(oneTimeCodes.id, match.id));
+      return { result: await work(context, employee, match) };
+    }
     // A wrong try has to be committed, so it is refused outside the transaction.
-    if (!match)
-      return void (await db
+    if (code.length === CODE_DIGITS.usual)
+      await db
         .update(oneTimeCodes)
         .set({ wrongTries: sql`${oneTimeCodes.wrongTries} + 1` })
-        .where(live));
-    if (attempt.spend) await db.delete(oneTimeCodes).where(eq(oneTimeCodes.id, match.id));
-    return { result: await work(context, employee, match) };
+        .where(usable);
   });
   if (!outcome) throw wrongCode();
   return outcome.result;

@@ -2,11 +2,13 @@ import { hash, randomBytes } from 'node:crypto';
 import { and, eq, gt, lt } from 'drizzle-orm';
 import { devices, oneTimeCodes, sessions } from '@/server/db/schema/accounts';
 import { type Employee, employees } from '@/server/db/schema/employees';
+import { rateCounts } from '@/server/db/schema/operations';
 import { hasLeft, nameOf } from '@/server/features/employees/lookup';
 import type { Actor } from '@/server/http/handler';
 import { type Context, today } from '@/server/services/context';
 import { defineJob } from '@/server/services/jobs/queue';
 import { addDays, DAY_MS, HOUR_MS } from '@/shared/calendar';
+import { TRIES_REMEMBERED_MS } from './codes';
 
 const LIFETIME_MS = { mobile: 30 * DAY_MS, admin: 12 * HOUR_MS };
 /** A mobile session slides in steps, so that most requests write nothing. */
@@ -33,6 +35,7 @@ export async function authenticate(context: Context, token: string): Promise<Act
       employeeId: sessions.employeeId,
       scope: sessions.scope,
       expiresAt: sessions.expiresAt,
+      role: employees.role,
       separatedOn: employees.separatedOn,
       device: { deviceId: devices.deviceId, browser: devices.browser },
     })
@@ -40,7 +43,7 @@ export async function authenticate(context: Context, token: string): Promise<Act
     .innerJoin(employees, eq(employees.id, sessions.employeeId))
     .leftJoin(devices, eq(devices.id, sessions.registrationId))
     .where(and(eq(sessions.tokenHash, tokenHash), gt(sessions.expiresAt, clock.now()), eq(employees.archived, false)));
-  if (!session) return undefined;
+  if (!session || (session.scope === 'admin' && session.role !== 'admin')) return undefined;
 
   const { employeeId, scope, device } = session;
   const expiresAt = new Date(+clock.now() + LIFETIME_MS.mobile);
@@ -56,6 +59,10 @@ export const forgetExpiredAccess = defineJob({
   everySeconds: 3600,
   async run({ db, clock }) {
     await db.delete(sessions).where(lt(sessions.expiresAt, clock.now()));
-    await db.delete(oneTimeCodes).where(lt(oneTimeCodes.expiresAt, clock.now()));
+    await db.delete(rateCounts).where(lt(rateCounts.expiresAt, clock.now()));
+    const expired = lt(oneTimeCodes.expiresAt, clock.now());
+    await db.delete(oneTimeCodes).where(and(expired, eq(oneTimeCodes.wrongTries, 0)));
+    await db.delete(oneTimeCodes).where(lt(oneTimeCodes.expiresAt, new Date(+clock.now() - TRIES_REMEMBERED_MS)));
+    await db.update(oneTimeCodes).set({ newEmail: null }).where(expired);
   },
 });

@@ -1,46 +1,62 @@
+import { setTimeout as pause } from 'node:timers/promises';
 import { eq } from 'drizzle-orm';
 import { devices, sessions } from '@/server/db/schema/accounts';
 import type { Employee } from '@/server/db/schema/employees';
 import { about, findEmployee, hasLeft } from '@/server/features/employees/lookup';
 import { handle } from '@/server/http/handler';
 import { atomically, type Context, today } from '@/server/services/context';
-import { sendMail } from '@/server/services/mail-outbox';
-import { authApi, CODE_LIFETIME_MIN } from '@/shared/api/auth';
+import { sendUrgentMail } from '@/server/services/mail-outbox';
+import { authApi, CODE_DIGITS, CODE_LIFETIME_MIN } from '@/shared/api/auth';
 import { forbidden } from '@/shared/contract/api-error';
 import { findByLogin, hasTooManyCodes, issueCode, type OneTimeCode, withCode, wrongCode } from './codes';
 import { activeDevicesOf, signInOnDevice } from './devices';
 import { startSession } from './sessions';
+
+/** A known address takes more work than an unknown one, so both answers wait this long. */
+const EVEN_ANSWER_MS = 150;
 
 async function withSignInCode<Result>(
   request: Context & { input: { email: string; code: string } },
   { spend }: { spend: boolean },
   work: (context: Context, employee: Employee, code: OneTimeCode) => Promise<Result>,
 ) {
-  const employee = await findByLogin(request.db, request.input.email);
-  if (!employee) throw wrongCode();
-  return withCode(
-    request,
-    { employeeId: employee.id, code: request.input.code, purposes: ['sign_in', 'issued_by_hr'], spend },
-    work,
-  );
+  const evenTime = pause(EVEN_ANSWER_MS);
+  try {
+    const employee = await findByLogin(request.db, request.input.email);
+    if (!employee) throw wrongCode();
+    return await withCode(
+      request,
+      { employeeId: employee.id, code: request.input.code, purposes: ['sign_in', 'issued_by_hr'], spend },
+      work,
+    );
+  } catch (refusal) {
+    await evenTime;
+    throw refusal;
+  }
+}
+
+async function mailCode(context: Context, login: string) {
+  const employee = await findByLogin(context.db, login);
+  if (!employee?.email) return;
+  await findEmployee(context.db, employee.id, { lock: true });
+  if (await hasTooManyCodes(context, employee.id, 'sign_in')) return;
+  const code = await issueCode(context, { employeeId: employee.id, purpose: 'sign_in' });
+  const whyLong =
+    code.length > CODE_DIGITS.usual ? ' It is longer than usual because wrong codes were tried lately.' : '';
+  const text = `Your sign-in code is ${code}. It lasts ${CODE_LIFETIME_MIN} minutes.${whyLong}\n\nShare it with nobody. If you didn’t ask for it, ignore this message.`;
+  await sendUrgentMail(context, { to: employee.email, subject: 'Your Tapat sign-in code', text }, CODE_LIFETIME_MIN);
 }
 
 const opensAdminArea = (context: Context, employee: Employee, code: OneTimeCode) =>
   employee.role === 'admin' && code.purpose === 'sign_in' && !hasLeft(employee, today(context));
 
 export const signInHandlers = [
-  handle(authApi.requestCode, (request) =>
-    atomically(request, async (context) => {
-      const employee = await findByLogin(context.db, context.input.email);
-      if (!employee?.email || (await hasTooManyCodes(context, employee.id))) return;
-      const code = await issueCode(context, { employeeId: employee.id, purpose: 'sign_in' });
-      await sendMail(context, {
-        to: employee.email,
-        subject: 'Your Tapat sign-in code',
-        text: `Your sign-in code is ${code}. It lasts ${CODE_LIFETIME_MIN} minutes.\n\nShare it with nobody. If you didn’t ask for it, ignore this message.`,
-      });
-    }),
-  ),
+  handle(authApi.requestCode, async (request) => {
+    await Promise.all([
+      pause(EVEN_ANSWER_MS),
+      atomically(request, (context) => mailCode(context, request.input.email)),
+    ]);
+  }),
 
   handle(authApi.checkCode, (request) =>
     withSignInCode(request, { spend: false }, async (...found) => ({ opensAdminArea: opensAdminArea(...found) })),

@@ -11,6 +11,7 @@ import { notFound } from '@/shared/contract/api-error';
 export const operations: Feature = {
   jobs: [mailJob],
   handlers: [
+    handle(healthApi.live, async () => ({ status: 'ok' as const })),
     handle(healthApi.ready, async ({ db }) => {
       await db.execute(sql`select 1`);
       return { status: 'ok' as const };

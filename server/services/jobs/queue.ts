@@ -11,6 +11,8 @@ export interface Job<Input = never> {
   run(context: Context, input: Input, report: (progress: Progress) => Promise<void>): Promise<unknown>;
   /** Three if left out. A refusal (an ApiError) is never tried again. */
   mostAttempts?: number;
+  /** Whether a fault is one that trying again can't mend. */
+  isHopeless?: (fault: unknown) => boolean;
   /** Makes it recur, on one server at a time, with no input. */
   everySeconds?: number;
 }
@@ -22,9 +24,16 @@ export const DAY_SECONDS = 86_400;
 /** Jobs keep the database's time, which every server shares. */
 export const secondsFromNow = (seconds: number) => sql`utc_timestamp(3) + interval ${seconds} second`;
 
-export async function enqueue<Input>({ db, wakeJobs }: Context, job: Job<Input>, input: Input) {
+export async function enqueue<Input>(
+  { db, wakeJobs }: Context,
+  job: Job<Input>,
+  input: Input,
+  { urgent = false } = {},
+) {
   const jobId = newId();
-  await db.insert(jobs).values({ id: jobId, kind: job.kind, input, status: 'queued', dueAt: secondsFromNow(0) });
+  // The job that has been due longest goes first.
+  const dueAt = secondsFromNow(urgent ? -DAY_SECONDS : 0);
+  await db.insert(jobs).values({ id: jobId, kind: job.kind, input, status: 'queued', dueAt });
   afterCommit(db, wakeJobs);
   return { jobId };
 }
