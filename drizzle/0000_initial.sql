@@ -18,6 +18,8 @@ CREATE TABLE `one_time_codes` (
 	`purpose` varchar(40) NOT NULL,
 	`code_hash` varchar(190) character set utf8mb4 collate utf8mb4_bin NOT NULL,
 	`new_email` varchar(190) character set utf8mb4 collate utf8mb4_bin,
+	`digits` int NOT NULL,
+	`spent` boolean NOT NULL DEFAULT false,
 	`wrong_tries` int NOT NULL DEFAULT 0,
 	`expires_at` datetime(3) NOT NULL,
 	CONSTRAINT `one_time_codes_id` PRIMARY KEY(`id`)
@@ -272,6 +274,18 @@ CREATE TABLE `offices` (
 	`allows_browser` boolean NOT NULL,
 	CONSTRAINT `offices_id` PRIMARY KEY(`id`),
 	CONSTRAINT `offices_name` UNIQUE(`name`)
+);
+--> statement-breakpoint
+CREATE TABLE `data_keys` (
+	`id` char(8) NOT NULL,
+	CONSTRAINT `data_keys_id` PRIMARY KEY(`id`)
+);
+--> statement-breakpoint
+CREATE TABLE `rate_counts` (
+	`counter` varchar(190) character set utf8mb4 collate utf8mb4_bin NOT NULL,
+	`hits` int NOT NULL,
+	`expires_at` datetime(3) NOT NULL,
+	CONSTRAINT `rate_counts_counter` PRIMARY KEY(`counter`)
 );
 --> statement-breakpoint
 CREATE TABLE `pay_groups` (
@@ -545,6 +559,7 @@ ALTER TABLE `requests` ADD CONSTRAINT `requests_t1_approver_id_employees_id_fk` 
 ALTER TABLE `requests` ADD CONSTRAINT `requests_t2_approver_id_employees_id_fk` FOREIGN KEY (`t2_approver_id`) REFERENCES `employees`(`id`) ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `roster_entries` ADD CONSTRAINT `roster_entries_employee_id_employees_id_fk` FOREIGN KEY (`employee_id`) REFERENCES `employees`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `roster_entries` ADD CONSTRAINT `roster_entries_shift_id_shifts_id_fk` FOREIGN KEY (`shift_id`) REFERENCES `shifts`(`id`) ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX `codes_guessed_at` ON `one_time_codes` (`wrong_tries`,`expires_at`);--> statement-breakpoint
 CREATE INDEX `audit_by_employee` ON `audit_entries` (`employee_id`);--> statement-breakpoint
 CREATE INDEX `employees_by_name` ON `employees` (`archived`,`last_name`,`first_name`);--> statement-breakpoint
 CREATE INDEX `employees_by_role` ON `employees` (`role`);--> statement-breakpoint
