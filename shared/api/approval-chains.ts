@@ -1,13 +1,16 @@
 import { z } from 'zod';
+import { codesOf } from '@/shared/collections';
 import { id, oneOf, optional } from '@/shared/contract/fields';
 import { recordApi, storedRecord } from '@/shared/contract/records';
+import { nothing, route } from '@/shared/contract/route';
 import { REQUEST_TYPES } from './requests';
 
-const chainFields = z
+export const CHAIN_SCOPES = { company: 'Whole company', employee: 'One employee' };
+
+const tiers = z
   .object({
     /** Empty for the company's chain. */
     employeeId: optional(id),
-    requestType: oneOf(REQUEST_TYPES),
     tier1ApproverId: id,
     tier2ApproverId: optional(id),
   })
@@ -15,10 +18,35 @@ const chainFields = z
     path: ['tier2ApproverId'],
     error: 'Choose someone other than the Tier 1 approver.',
   });
+export type ChainTiers = z.output<typeof tiers>;
+
+const chainFields = tiers.safeExtend({ requestType: oneOf(REQUEST_TYPES) });
+const approver = z.object({ name: z.string(), active: z.boolean() });
 
 export const approvalChainApi = recordApi({
   path: '/admin/approval-chains',
   noun: 'approval chain',
   fields: chainFields,
-  row: chainFields.safeExtend({ ...storedRecord, scope: z.enum(['company', 'employee']) }),
+  row: chainFields.safeExtend({
+    ...storedRecord,
+    name: z.string(),
+    scope: oneOf(CHAIN_SCOPES),
+    employeeName: z.string().nullable(),
+    tier1: approver,
+    tier2: approver.nullable(),
+  }),
+  filters: { scope: oneOf(CHAIN_SCOPES).optional(), requestType: oneOf(REQUEST_TYPES).optional() },
 });
+
+export const chainSetApi = {
+  set: route({
+    method: 'PUT',
+    path: '/admin/approval-chains',
+    scope: 'admin',
+    summary: 'Set the approvers of several request types',
+    input: tiers.safeExtend({
+      requestTypes: z.array(oneOf(REQUEST_TYPES)).min(1).max(4).default(codesOf(REQUEST_TYPES)),
+    }),
+    output: nothing,
+  }),
+};

@@ -58,11 +58,20 @@ export const leaveTypeApi = recordApi({
   row: leaveType.extend(storedRecord),
 });
 
+/** `available` is what today's `balance` can spare, given the days `booked` ahead and those `pending`. */
+export const leaveCredits = z.object({
+  balance: z.number(),
+  booked: z.number(),
+  pending: z.number(),
+  available: z.number(),
+});
+export type LeaveCredits = z.output<typeof leaveCredits>;
+
 const leaveBalance = leaveType.omit({ serviceMonths: true, carryOverDays: true }).extend({
   leaveTypeId: id,
   qualifiesOn: z.string(),
-  /** Null where the type has no credits. `available` is `balance` less what is `booked` ahead or `pending`. */
-  credits: z.object({ balance: z.number(), booked: z.number(), pending: z.number(), available: z.number() }).nullable(),
+  /** Null where the type has no credits. */
+  credits: leaveCredits.nullable(),
 });
 export type LeaveBalance = z.output<typeof leaveBalance>;
 

@@ -1,9 +1,12 @@
 import { z } from 'zod';
 import { daysBetween } from '@/shared/calendar';
-import { calendarDate, clockTime, id, instant, oneOf, optional, reason } from '@/shared/contract/fields';
+import { calendarDate, clockTime, id, instant, oneOf, optional, reason, withId } from '@/shared/contract/fields';
 import { listQuery, pageOf } from '@/shared/contract/records';
 import { route } from '@/shared/contract/route';
+import { leaveCredits } from './leave';
 import { mediaUrl } from './media';
+import { PUNCH_TYPES } from './punches';
+import { timeRecord } from './time-records';
 
 export const REQUEST_TYPES = { ot: 'Overtime', leave: 'Leave', ob: 'Official business', missed_punch: 'Missed punch' };
 export type RequestType = keyof typeof REQUEST_TYPES;
@@ -14,6 +17,14 @@ export const REQUEST_STATUSES = {
   rejected: 'Rejected',
   cancelled: 'Cancelled',
 };
+export type RequestStatus = keyof typeof REQUEST_STATUSES;
+export const STATUS_FILTERS = {
+  pending: 'Pending',
+  approved: 'Approved',
+  rejected: 'Rejected',
+  cancelled: 'Cancelled',
+};
+export type StatusFilter = keyof typeof STATUS_FILTERS;
 export const HALVES = { first: 'First half', second: 'Second half' };
 export type Half = keyof typeof HALVES;
 
@@ -51,25 +62,74 @@ export const requestFields = filed.superRefine(({ type, dateFrom, dateTo, timeFr
 });
 export type RequestFields = z.output<typeof requestFields>;
 
-const request = filed.extend({
+export const request = filed.extend({
   id,
   employeeId: id,
+  employeeName: z.string(),
+  dateTo: calendarDate,
   status: oneOf(REQUEST_STATUSES),
   /** Null where the administrators decide. */
   t1ApproverId: id.nullable(),
   t2ApproverId: id.nullable(),
   t1Remark: z.string().nullable(),
   t2Remark: z.string().nullable(),
+  /** The tiers still to decide, in order. With no approver, a tier is the administrators'. */
+  waiting: z.array(z.object({ tier: z.number(), approverId: id.nullable(), approverName: z.string().nullable() })),
+  /** The days follow the schedule, roster and holidays as they now stand. */
+  leave: z.object({ name: z.string(), days: z.number() }).nullable(),
+  filedAt: instant,
   updatedAt: instant,
 });
+export type RequestRow = z.input<typeof request>;
 
-const decision = z
-  .object({ id, action: z.enum(['cancel', 'approve', 'reject']), remark: optional(reason) })
+/** A request with what an approver needs to judge it, and nothing about pay. */
+export const requestInContext = request.extend({
+  /** Its first day, once that has begun. */
+  day: timeRecord.extend({ punches: z.array(z.object({ type: oneOf(PUNCH_TYPES), at: instant })) }).nullable(),
+  /** For a pending leave of a type with credits. */
+  credits: leaveCredits.nullable(),
+});
+export type RequestInContext = z.input<typeof requestInContext>;
+
+export const REQUEST_EVENTS = ['filed', 'approved', 'rejected', 'cancelled', 'reassigned'] as const;
+
+const requestDetail = requestInContext.extend({
+  events: z.array(
+    z.object({
+      kind: z.enum(REQUEST_EVENTS),
+      tier: z.number().nullable(),
+      actorName: z.string(),
+      assigneeName: z.string().nullable(),
+      remark: z.string().nullable(),
+      at: instant,
+    }),
+  ),
+  /** What the reader may do with it now. */
+  can: z.object({ decide: z.boolean(), cancel: z.boolean() }),
+});
+export type RequestDetail = z.input<typeof requestDetail>;
+
+export const verdict = z
+  .object({ action: z.enum(['cancel', 'approve', 'reject']), remark: optional(reason) })
   .refine(({ action, remark }) => action !== 'reject' || remark, {
     path: ['remark'],
     error: 'Say why you are rejecting it.',
   });
+const decision = verdict.safeExtend({ id });
 export type Decision = z.output<typeof decision>;
+
+const filters = listQuery.extend({
+  status: oneOf({ ...STATUS_FILTERS, ...REQUEST_STATUSES }).optional(),
+  type: oneOf(REQUEST_TYPES).optional(),
+});
+
+export const leaveSpan = z
+  .object({ leaveTypeId: id, dateFrom: calendarDate, dateTo: calendarDate, half: optional(oneOf(HALVES)) })
+  .refine(({ dateFrom, dateTo }) => dateFrom <= dateTo && daysBetween(dateFrom, dateTo) < LONGEST_REQUEST_DAYS, {
+    path: ['dateTo'],
+    error: `Choose a last day within ${LONGEST_REQUEST_DAYS} days after the first.`,
+  });
+const leaveCost = z.object({ days: z.number(), refusal: z.string().nullable() });
 
 export const requestApi = {
   mine: route({
@@ -77,8 +137,24 @@ export const requestApi = {
     path: '/requests',
     scope: 'mobile',
     summary: 'List own requests',
-    input: listQuery,
+    input: filters,
     output: pageOf(request),
+  }),
+  get: route({
+    method: 'GET',
+    path: '/requests/:id',
+    scope: 'mobile',
+    summary: 'Read a request as its owner or approver',
+    input: withId,
+    output: requestDetail,
+  }),
+  leaveCost: route({
+    method: 'GET',
+    path: '/requests/leave-cost',
+    scope: 'mobile',
+    summary: 'Count the days of a leave before filing it',
+    input: leaveSpan,
+    output: leaveCost,
   }),
   file: route({
     method: 'POST',
@@ -96,12 +172,53 @@ export const requestApi = {
     input: decision,
     output: request,
   }),
+  all: route({
+    method: 'GET',
+    path: '/admin/requests',
+    scope: 'admin',
+    summary: 'List everyone’s requests',
+    input: filters.extend({ employeeId: id.optional() }),
+    output: pageOf(request),
+  }),
+  getAsAdmin: route({
+    method: 'GET',
+    path: '/admin/requests/:id',
+    scope: 'admin',
+    summary: 'Read any request',
+    input: withId,
+    output: requestDetail,
+  }),
+  leaveCostFor: route({
+    method: 'GET',
+    path: '/admin/requests/leave-cost',
+    scope: 'admin',
+    summary: 'Count the days of an employee’s leave before filing it',
+    input: leaveSpan.safeExtend({ employeeId: id }),
+    output: leaveCost,
+  }),
+  fileFor: route({
+    method: 'POST',
+    path: '/admin/requests',
+    scope: 'admin',
+    summary: 'File a request for an employee',
+    /** With `approved`, it skips the chain and counts as approved by the administrator. */
+    input: requestFields.safeExtend({ employeeId: id, approved: z.boolean().default(false) }),
+    output: request,
+  }),
   decideAsAdmin: route({
     method: 'PATCH',
     path: '/admin/requests/:id',
     scope: 'admin',
-    summary: 'Decide a request that has no approver',
+    summary: 'Decide or cancel a request',
     input: decision,
+    output: request,
+  }),
+  reassign: route({
+    method: 'PUT',
+    path: '/admin/requests/:id/approver',
+    scope: 'admin',
+    summary: 'Reassign a pending request',
+    input: withId.extend({ approverId: id, remark: optional(reason) }),
     output: request,
   }),
 };

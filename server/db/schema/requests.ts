@@ -1,5 +1,5 @@
 import { inArray } from 'drizzle-orm';
-import { index, mysqlTable } from 'drizzle-orm/mysql-core';
+import { bigint, index, int, mysqlTable } from 'drizzle-orm/mysql-core';
 import {
   calendarDate,
   clockTime,
@@ -11,7 +11,7 @@ import {
   uuid,
   words,
 } from '@/server/db/columns';
-import type { Half, REQUEST_STATUSES, RequestType } from '@/shared/api/requests';
+import type { Half, REQUEST_EVENTS, RequestStatus, RequestType } from '@/shared/api/requests';
 import { employeeReference } from './employees';
 import { leaveTypes } from './leave';
 
@@ -39,23 +39,39 @@ export const requests = mysqlTable(
     half: code<Half>(),
     reason: words(500).notNull(),
     attachmentId: uuid(),
-    status: code<keyof typeof REQUEST_STATUSES>().notNull(),
+    status: code<RequestStatus>().notNull(),
     /** Null where the administrators decide. */
     t1ApproverId: employeeReference(),
     t2ApproverId: employeeReference(),
     t1Remark: words(500),
     t2Remark: words(500),
-    t1DecidedAt: instant(),
-    t2DecidedAt: instant(),
     filedAt: instant().notNull(),
     updatedAt: instant().notNull(),
   },
   (table) => [
     index('requests_by_employee').on(table.employeeId, table.dateTo),
     index('requests_by_status').on(table.status),
+    index('requests_by_tier1').on(table.t1ApproverId, table.status),
+    index('requests_by_tier2').on(table.t2ApproverId, table.status),
+    index('requests_by_attachment').on(table.attachmentId),
   ],
 );
 export type StoredRequest = typeof requests.$inferSelect;
+
+/** A request's timeline. */
+export const requestEvents = mysqlTable('request_events', {
+  id: bigint({ mode: 'number' }).primaryKey().autoincrement(),
+  requestId: uuid()
+    .notNull()
+    .references(() => requests.id, { onDelete: 'cascade' }),
+  kind: code<(typeof REQUEST_EVENTS)[number]>().notNull(),
+  tier: int(),
+  actorId: employeeReference().notNull(),
+  /** Whom it was reassigned to. */
+  assigneeId: employeeReference(),
+  remark: words(500),
+  at: instant().notNull(),
+});
 
 export const isPending = inArray(requests.status, ['pending_t1', 'pending_t2']);
 /** Pending or approved, and so holding its dates and its leave credits. */

@@ -1,3 +1,4 @@
+import { approvesAttachment } from '@/server/features/requests/lookup';
 import { type Feature, handle } from '@/server/http/handler';
 import { readPhoto, storePhoto } from '@/server/services/media-store';
 import { mediaApi } from '@/shared/api/media';
@@ -10,7 +11,11 @@ export const mediaFeature: Feature = {
     })),
     handle(mediaApi.read, async ({ db, input, actor }) => {
       const photo = await readPhoto(db, input.id);
-      if (!photo || (actor.scope !== 'admin' && photo.ownerId !== actor.employeeId)) throw notFound('photo');
+      const allowed =
+        actor.scope === 'admin' ||
+        photo?.ownerId === actor.employeeId ||
+        (await approvesAttachment(db, actor.employeeId, input.id));
+      if (!photo || !allowed) throw notFound('photo');
       return { type: 'image/jpeg', body: photo.jpeg };
     }),
   ],

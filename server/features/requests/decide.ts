@@ -1,56 +1,89 @@
 import { eq } from 'drizzle-orm';
 import { requests, type StoredRequest } from '@/server/db/schema/requests';
-import { findEmployee } from '@/server/features/employees/lookup';
-import type { Actor } from '@/server/http/handler';
+import { type Decider, mayRead, movedOn, outcomeOf, refusalOf, waitingTiers } from '@/server/rules/requests/decision';
 import { atomically, type Context } from '@/server/services/context';
 import { markFactsChanged } from '@/server/services/fact-changes';
-import { type Decision, REQUEST_STATUSES } from '@/shared/api/requests';
-import { conflict, forbidden, notFound } from '@/shared/contract/api-error';
-import { findRequest } from './lookup';
+import type { Decisions } from '@/shared/api/approvals';
+import type { Decision } from '@/shared/api/requests';
+import { ApiError, invalid, notFound } from '@/shared/contract/api-error';
+import { refuseUnfitApprovers } from './chains';
+import { recordEvent } from './events';
+import { refuseUncoveredLeave } from './file';
+import { loadPeople, lockRequest, markAsApprovers, partiesTo } from './lookup';
 
-type Decider = Pick<Actor, 'employeeId' | 'scope'>;
+const EVENT_OF = { cancel: 'cancelled', approve: 'approved', reject: 'rejected' } as const;
 
-function outcomeOf(
+async function change(
+  { db, clock }: Context,
   request: StoredRequest,
-  { employeeId, scope }: Decider,
-  { action, remark }: Decision,
-  now: Date,
-): Partial<StoredRequest> {
-  const isOwn = request.employeeId === employeeId;
-  const movedOn = conflict(
-    'already_decided',
-    `This request has moved on. It is now: ${REQUEST_STATUSES[request.status]}.`,
-  );
-  if (scope !== 'admin' && !isOwn && ![request.t1ApproverId, request.t2ApproverId].includes(employeeId))
-    throw notFound('request');
-
-  if (action === 'cancel') {
-    if (!isOwn) throw forbidden('Only the person who filed a request can cancel it.');
-    if (request.status !== 'pending_t1') throw movedOn;
-    return { status: 'cancelled' };
-  }
-  if (isOwn) throw forbidden('You can’t decide your own request.');
-  const final = action === 'approve' ? 'approved' : 'rejected';
-  if (request.status === 'pending_t2' && request.t2ApproverId === employeeId)
-    return { status: final, t2Remark: remark, t2DecidedAt: now };
-  if (request.status !== 'pending_t1') throw movedOn;
-  if (request.t1ApproverId ? request.t1ApproverId !== employeeId : scope !== 'admin')
-    throw forbidden('This request is waiting for someone else.');
-  return {
-    status: action === 'approve' && request.t2ApproverId ? 'pending_t2' : final,
-    t1ApproverId: employeeId,
-    t1Remark: remark,
-    t1DecidedAt: now,
-  };
+  changes: Partial<StoredRequest>,
+): Promise<StoredRequest> {
+  const columns = { ...changes, updatedAt: clock.now() };
+  await db.update(requests).set(columns).where(eq(requests.id, request.id));
+  return { ...request, ...columns };
 }
 
-export const decideRequest = (outer: Context, decider: Decider, decision: Decision) =>
-  atomically(outer, async ({ db, clock }) => {
-    // Decisions on one person's requests take turns, and each sees the last one's result.
-    await findEmployee(db, (await findRequest(db, decision.id)).employeeId, { lock: true });
-    const request = await findRequest(db, decision.id);
-    const outcome = { ...outcomeOf(request, decider, decision, clock.now()), updatedAt: clock.now() };
-    await db.update(requests).set(outcome).where(eq(requests.id, request.id));
-    if (outcome.status === 'approved') await markFactsChanged(db, [request.employeeId], request.dateFrom);
-    return { ...request, ...outcome };
+/** Every refusal comes before the first write, so a caller's transaction can go on after one. */
+export const decideRequest = (outer: Context, decider: Decider, { id, action, remark }: Decision) =>
+  atomically(outer, async (context) => {
+    const { employee, request } = await lockRequest(context.db, id);
+    if (!mayRead(request, decider)) throw notFound('request');
+    const { canAct } = await loadPeople(context, partiesTo(request));
+    const refusal = refusalOf(request, decider, action, canAct);
+    if (refusal) throw refusal;
+    if (action === 'cancel' && decider.employeeId !== employee.id && !remark)
+      throw invalid({ remark: 'Say why you are cancelling it.' });
+    const outcome = outcomeOf(request, decider.employeeId, { action, remark }, canAct);
+    if (outcome.status === 'approved') await refuseUncoveredLeave(context, employee, request, 'approval');
+
+    const decided = await change(context, request, outcome);
+    const tier = action === 'cancel' ? null : waitingTiers(request, canAct)[0]?.tier;
+    await recordEvent(context, decided, { kind: EVENT_OF[action], tier, actorId: decider.employeeId, remark });
+    if ([request.status, decided.status].includes('approved'))
+      await markFactsChanged(context.db, [employee.id], request.dateFrom);
+    return decided;
   });
+
+export async function decideEach(context: Context, decider: Decider, { ids, ...verdict }: Decisions) {
+  const wanted = new Set(ids);
+  const refused: { id: string; message: string }[] = [];
+  for (const id of wanted) {
+    await decideRequest(context, decider, { id, ...verdict }).catch((error: unknown) => {
+      if (!(error instanceof ApiError)) throw error;
+      refused.push({ id, message: error.message });
+    });
+  }
+  return { decided: wanted.size - refused.length, refused };
+}
+
+/** Hands the tier that is now waiting to someone else. */
+export async function reassignRequest(
+  context: Context,
+  adminId: string,
+  { id, approverId, remark }: { id: string; approverId: string; remark: string | null },
+) {
+  const { request } = await lockRequest(context.db, id);
+  const [current] = waitingTiers(request, () => true);
+  if (!current) throw movedOn(request);
+  await refuseUnfitApprovers(context, request.employeeId, { approverId });
+  if (approverId === current.approverId) throw invalid({ approverId: 'It is already with this person.' });
+  if (current.tier === 2 && approverId === request.t1ApproverId)
+    throw invalid({ approverId: 'This person approved Tier 1. Choose someone else.' });
+
+  await markAsApprovers(context.db, [approverId]);
+  const reassigned = await change(
+    context,
+    request,
+    current.tier === 2
+      ? { t2ApproverId: approverId }
+      : { t1ApproverId: approverId, t2ApproverId: request.t2ApproverId === approverId ? null : request.t2ApproverId },
+  );
+  await recordEvent(context, reassigned, {
+    kind: 'reassigned',
+    tier: current.tier,
+    actorId: adminId,
+    assigneeId: approverId,
+    remark,
+  });
+  return reassigned;
+}

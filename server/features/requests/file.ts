@@ -1,20 +1,25 @@
-import { and, eq, gte, inArray, isNull, lte, ne, notInArray, or } from 'drizzle-orm';
+import { and, eq, gte, isNull, lte, or } from 'drizzle-orm';
 import { newId } from '@/server/db/columns';
-import type { Db } from '@/server/db/connection';
-import { type Employee, employees } from '@/server/db/schema/employees';
-import { approvalChains, requests } from '@/server/db/schema/requests';
-import { findEmployee, isActiveOn } from '@/server/features/employees/lookup';
+import type { Employee } from '@/server/db/schema/employees';
+import { media } from '@/server/db/schema/media';
+import { approvalChains, isLive, requests } from '@/server/db/schema/requests';
+import { findEmployee, hasLeft } from '@/server/features/employees/lookup';
+import { costLeave } from '@/server/features/leave/cost';
 import { loadScheduleFacts } from '@/server/features/schedules/facts';
 import { refuseMissingReferences } from '@/server/http/references';
-import { planDays } from '@/server/rules/attendance/plan';
+import { planDays, requestMinutes } from '@/server/rules/attendance/plan';
 import { approversFor } from '@/server/rules/requests/approvers';
 import { claimSameTime } from '@/server/rules/requests/overlap';
-import { atomically, type Context, today } from '@/server/services/context';
+import { atomically, type Context } from '@/server/services/context';
+import { markFactsChanged } from '@/server/services/fact-changes';
 import { readOwnPhoto } from '@/server/services/media-store';
 import type { RequestFields, RequestType } from '@/shared/api/requests';
+import { minuteAt, minuteOf } from '@/shared/company-time';
 import { conflict, invalid } from '@/shared/contract/api-error';
-import { formatRange } from '@/shared/format';
-import { findRequest } from './lookup';
+import { formatDate } from '@/shared/format';
+import { describeWhen } from '@/shared/request-wording';
+import { recordEvent } from './events';
+import { findRequest, loadOtherAdministrators, loadPeople } from './lookup';
 
 /** Keeps only the fields that the type uses. */
 function claimOf({ type, dateFrom, dateTo, timeFrom, timeTo, leaveTypeId, half }: RequestFields) {
@@ -24,8 +29,23 @@ function claimOf({ type, dateFrom, dateTo, timeFrom, timeTo, leaveTypeId, half }
       : { leaveTypeId: null, half: null, timeFrom, timeTo };
   return { type, dateFrom, dateTo: dateTo ?? dateFrom, ...particulars };
 }
+type Claim = ReturnType<typeof claimOf>;
 
-async function refuseOverlap(db: Db, employee: Employee, claim: ReturnType<typeof claimOf>) {
+async function refuseImpossibleTime({ db, clock }: Context, employee: Employee, claim: Claim) {
+  if (claim.dateTo < employee.hiredOn)
+    throw invalid({ dateFrom: `This is before the hire date, ${formatDate(employee.hiredOn)}.` });
+  if (hasLeft(employee, claim.dateFrom)) throw invalid({ dateFrom: 'This is after the last day of employment.' });
+
+  const firstDay = { start: claim.dateFrom, end: claim.dateFrom };
+  const [plan] = (await loadScheduleFacts(db, [employee], firstDay)).flatMap((facts) => planDays(facts, firstDay));
+  const opens = plan?.opens ?? minuteAt(claim.dateFrom, '00:00');
+  if (claim.type === 'missed_punch') {
+    const { from = 0, to = 0 } = requestMinutes(claim, opens);
+    const now = minuteOf(clock.now());
+    if (Math.max(from, to) > now)
+      throw invalid({ [from > now ? 'timeFrom' : 'timeTo']: 'This time has not come yet.' });
+  }
+
   const live = await db
     .select()
     .from(requests)
@@ -33,25 +53,27 @@ async function refuseOverlap(db: Db, employee: Employee, claim: ReturnType<typeo
       and(
         eq(requests.employeeId, employee.id),
         eq(requests.type, claim.type),
-        notInArray(requests.status, ['rejected', 'cancelled']),
+        isLive,
         gte(requests.dateTo, claim.dateFrom),
         lte(requests.dateFrom, claim.dateTo),
       ),
     );
-  if (!live.length) return;
-  const firstDay = { start: claim.dateFrom, end: claim.dateFrom };
-  const [plan] = (await loadScheduleFacts(db, [employee], firstDay)).flatMap((facts) => planDays(facts, firstDay));
-  const clash = live.find((other) => claimSameTime(claim, other, plan?.opens ?? 0));
-  if (clash)
-    throw invalid({
-      dateFrom: `This overlaps a request for ${formatRange({ start: clash.dateFrom, end: clash.dateTo })}.`,
-    });
+  const clash = live.find((other) => claimSameTime(claim, other, opens));
+  if (clash) throw invalid({ dateFrom: `This overlaps a request for ${describeWhen(clash)}.` });
 }
 
-async function chooseApprovers(context: Context, employeeId: string, type: RequestType) {
-  const { db } = context;
-  const active = isActiveOn(today(context));
-  const chains = await db
+export async function refuseUncoveredLeave(
+  context: Context,
+  employee: Employee,
+  { leaveTypeId, ...span }: Pick<Claim, 'leaveTypeId' | 'dateFrom' | 'dateTo' | 'half'>,
+  step: 'filing' | 'approval',
+) {
+  const refusal = leaveTypeId && (await costLeave(context, employee, { ...span, leaveTypeId }, step)).refusal;
+  if (refusal) throw invalid(refusal);
+}
+
+async function routeToApprovers(context: Context, employeeId: string, type: RequestType) {
+  const chains = await context.db
     .select()
     .from(approvalChains)
     .where(
@@ -61,45 +83,56 @@ async function chooseApprovers(context: Context, employeeId: string, type: Reque
         or(eq(approvalChains.employeeId, employeeId), isNull(approvalChains.employeeId)),
       ),
     );
-  const named = chains.flatMap((chain) => [chain.tier1ApproverId, chain.tier2ApproverId ?? chain.tier1ApproverId]);
-  const able = await db
-    .select({ id: employees.id })
-    .from(employees)
-    .where(and(inArray(employees.id, named), active));
-  const [t1ApproverId = null, t2ApproverId = null] = approversFor(employeeId, chains, (approverId) =>
-    able.some(({ id }) => id === approverId),
+  const { canAct } = await loadPeople(
+    context,
+    chains.flatMap((chain) => [chain.tier1ApproverId, chain.tier2ApproverId]),
   );
-  if (
-    !t1ApproverId &&
-    !(await db.$count(employees, and(eq(employees.role, 'admin'), ne(employees.id, employeeId), active)))
-  ) {
+  const [t1ApproverId = null, t2ApproverId = null] = approversFor(employeeId, chains, canAct);
+  if (!t1ApproverId && !(await loadOtherAdministrators(context, employeeId)).length)
     throw conflict('no_approver', 'Nobody else can approve this. An approver must be named first.');
-  }
-  return { t1ApproverId, t2ApproverId };
+  return { status: 'pending_t1' as const, t1ApproverId, t2ApproverId };
 }
 
-export const fileRequest = (outer: Context, employeeId: string, fields: RequestFields) =>
+/** `filerId` is the employee, or an administrator, who can also file it as `approved`. */
+export const fileRequest = (
+  outer: Context,
+  filerId: string,
+  { employeeId, approved, ...fields }: RequestFields & { employeeId: string; approved?: boolean },
+) =>
   atomically(outer, async (context) => {
     const { db, clock } = context;
     const employee = await findEmployee(db, employeeId, { lock: true });
     const claim = claimOf(fields);
     const { attachmentUrl: attachmentId, reason } = fields;
-    if (attachmentId)
-      await readOwnPhoto(db, { id: attachmentId, ownerId: employeeId, purpose: 'attachment' }, 'attachmentUrl');
+    if (approved && filerId === employeeId) throw invalid({ approved: 'You can’t approve your own request.' });
+    if (attachmentId) {
+      await readOwnPhoto(db, { id: attachmentId, ownerId: filerId, purpose: 'attachment' }, 'attachmentUrl');
+      // It is the employee's data, whoever uploaded it.
+      await db.update(media).set({ ownerId: employeeId }).where(eq(media.id, attachmentId));
+    }
     await refuseMissingReferences(db, requests, claim);
-    await refuseOverlap(db, employee, claim);
-    const approvers = await chooseApprovers(context, employeeId, claim.type);
+    await refuseImpossibleTime(context, employee, claim);
+    await refuseUncoveredLeave(context, employee, claim, 'filing');
+
+    const routing = approved
+      ? { status: 'approved' as const, t1ApproverId: filerId }
+      : await routeToApprovers(context, employeeId, claim.type);
     const id = newId();
     await db.insert(requests).values({
       ...claim,
-      ...approvers,
+      ...routing,
       id,
       employeeId,
       reason,
       attachmentId,
-      status: 'pending_t1',
       filedAt: clock.now(),
       updatedAt: clock.now(),
     });
-    return findRequest(db, id);
+    const request = await findRequest(db, id);
+    await recordEvent(context, request, { kind: 'filed', actorId: filerId });
+    if (approved) {
+      await recordEvent(context, request, { kind: 'approved', actorId: filerId });
+      await markFactsChanged(db, [employeeId], claim.dateFrom);
+    }
+    return request;
   });

@@ -47,9 +47,10 @@ export function grantedBy(terms: CreditTerms, service: Service, date: CalendarDa
 
 /** Settles a leaver's last year: it adds the part earned toward the next anniversary, or takes back January's advance. */
 export function proRataOnLeaving(terms: CreditTerms, service: Service, lastDay: CalendarDate): number {
-  const granted = grantedBy(terms, service, lastDay);
   if (terms.grant === 'monthly') return 0;
-  const since = laterOf(leaveYearStart(terms, service, lastDay), service.hiredOn);
-  const earned = (granted * monthsBetween(since, addDays(lastDay, 1))) / 12;
-  return roundDays(terms.grant === 'anniversary' ? earned : earned - granted);
+  const dayAfter = addDays(lastDay, 1);
+  const served = monthsBetween(laterOf(leaveYearStart(terms, service, lastDay), service.hiredOn), dayAfter) / 12;
+  // A year of service is complete on the eve of its anniversary.
+  if (terms.grant === 'anniversary') return roundDays(grantedBy(terms, service, dayAfter) * served);
+  return roundDays(grantedBy(terms, service, lastDay) * (served - 1));
 }

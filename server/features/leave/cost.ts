@@ -1,0 +1,48 @@
+import type { ScheduledEmployee } from '@/server/features/schedules/facts';
+import { qualifiesOn } from '@/server/rules/requests/leave-credits';
+import type { LeaveSpan } from '@/server/rules/requests/leave-days';
+import { shortfallOf, termsOn, totalDays } from '@/server/rules/requests/leave-ledger';
+import { type Context, today } from '@/server/services/context';
+import { hasCredits } from '@/shared/api/leave';
+import { countOf, formatDate } from '@/shared/format';
+import { loadAccount } from './balances';
+import { withCoveredDays } from './covered-days';
+import { findLeaveType } from './types';
+
+/**
+ * A leave's days, and why it can't be taken, by field. Pending leave holds its credits against a new filing. An approval
+ * need only fit beside approved leave, so that the first of two that no longer both fit can still go through.
+ */
+export async function costLeave(
+  context: Context,
+  person: ScheduledEmployee,
+  leave: LeaveSpan & { leaveTypeId: string },
+  step: 'filing' | 'approval',
+) {
+  const { db } = context;
+  const type = await findLeaveType(db, leave.leaveTypeId);
+  const account = await loadAccount(db, person, type);
+  const { covered } = (await withCoveredDays(db, [person], [{ ...leave, employeeId: person.id }]))[0]!;
+  const days = totalDays(covered);
+  const terms = termsOn(account, leave.dateFrom);
+  const qualified = qualifiesOn(terms, person);
+  const held = step === 'filing' ? [...account.approved, ...account.pending] : account.approved;
+  const short = shortfallOf(account, today(context), held, covered);
+
+  function refusal(): Record<string, string> | undefined {
+    const tooSoon =
+      leave.dateFrom < qualified && (short || (step === 'filing' && !hasCredits(terms.grant) && terms.serviceMonths));
+    if (tooSoon) return { leaveTypeId: `${type.name} can be taken from ${formatDate(qualified)}.` };
+    if (short)
+      return {
+        leaveTypeId: `This takes ${countOf(days, 'day')}, and the balance of ${type.name} is ${countOf(short, 'day')} short.`,
+      };
+    if (step === 'approval') return undefined;
+    if (type.archived) return { leaveTypeId: `${type.name} is no longer offered. Choose another.` };
+    if (type.calendarDays && leave.half) return { half: `${type.name} is taken in whole days.` };
+    if (terms.grant === 'per_event' && terms.days && days > terms.days)
+      return { dateTo: `This takes ${countOf(days, 'day')}, and ${type.name} gives at most ${terms.days}.` };
+    return undefined;
+  }
+  return { days, refusal: refusal() };
+}

@@ -1,0 +1,47 @@
+import { and, asc, desc, type SQL } from 'drizzle-orm';
+import type { z } from 'zod';
+import type { Db } from '@/server/db/connection';
+import { equalsIfGiven, ordered } from '@/server/db/paging';
+import { isPending, requests } from '@/server/db/schema/requests';
+import { ofEmployeeMatching } from '@/server/features/employees/lookup';
+import type { Decider } from '@/server/rules/requests/decision';
+import type { Context } from '@/server/services/context';
+import type { requestApi } from '@/shared/api/requests';
+import type { ListQuery } from '@/shared/contract/records';
+import { inQueueOf } from './lookup';
+import { presentInContext, presentRequests } from './present';
+
+async function readPage(db: Db, query: ListQuery, condition: SQL | undefined, usualOrder: SQL) {
+  const where = and(condition, ofEmployeeMatching(db, requests.employeeId, query.search));
+  const order = ordered(query, {
+    sortable: { dateFrom: requests.dateFrom, filedAt: requests.id },
+    usualOrder: [usualOrder],
+  });
+  return Promise.all([
+    db
+      .select()
+      .from(requests)
+      .where(where)
+      .orderBy(...order)
+      .limit(query.limit)
+      .offset(query.offset),
+    db.$count(requests, where),
+  ]);
+}
+
+/** Newest first. */
+export async function listRequests(context: Context, query: z.output<typeof requestApi.all.input>) {
+  const condition = and(
+    equalsIfGiven(requests.employeeId, query.employeeId),
+    equalsIfGiven(requests.type, query.type),
+    query.status === 'pending' ? isPending : equalsIfGiven(requests.status, query.status),
+  );
+  const [rows, total] = await readPage(context.db, query, condition, desc(requests.id));
+  return { rows: await presentRequests(context, rows), total };
+}
+
+/** Longest waiting first. */
+export async function listQueue(context: Context, decider: Decider, query: ListQuery) {
+  const [rows, total] = await readPage(context.db, query, inQueueOf(context, decider), asc(requests.id));
+  return { rows: await presentInContext(context, rows), total };
+}

@@ -1,0 +1,43 @@
+import { z } from 'zod';
+import { id } from '@/shared/contract/fields';
+import { listQuery, pageOf } from '@/shared/contract/records';
+import { nothing, route } from '@/shared/contract/route';
+import { requestInContext, verdict } from './requests';
+
+export const MOST_DECIDED_AT_ONCE = 100;
+
+const decisions = verdict.safeExtend({ ids: z.array(id).min(1).max(MOST_DECIDED_AT_ONCE) });
+export type Decisions = z.output<typeof decisions>;
+
+const queueApi = (scope: 'mobile' | 'admin', path: string, whose: string) => ({
+  queue: route({
+    method: 'GET',
+    path,
+    scope,
+    summary: `List the requests in ${whose} queue`,
+    input: listQuery,
+    output: pageOf(requestInContext),
+  }),
+  count: route({
+    method: 'GET',
+    path: `${path}/count`,
+    scope,
+    summary: `Count the requests in ${whose} queue`,
+    input: nothing,
+    output: z.object({ pending: z.number() }),
+  }),
+  decide: route({
+    method: 'POST',
+    path,
+    scope,
+    summary: `Decide requests in ${whose} queue`,
+    input: decisions,
+    /** Each is decided by itself, so one that has moved on holds up no other. */
+    output: z.object({ decided: z.number(), refused: z.array(z.object({ id, message: z.string() })) }),
+  }),
+});
+
+export const approvalApi = queueApi('mobile', '/approvals', 'an approver’s');
+/** Holds what has no approver, or one who has left, and what waits for this administrator by name. */
+export const adminApprovalApi = queueApi('admin', '/admin/approvals', 'the administrators’');
+export type ApprovalApi = typeof approvalApi;
