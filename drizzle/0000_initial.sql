@@ -474,6 +474,18 @@ CREATE TABLE `approval_chains` (
 	CONSTRAINT `approval_chains_slot` UNIQUE(`slot`)
 );
 --> statement-breakpoint
+CREATE TABLE `request_events` (
+	`id` bigint AUTO_INCREMENT NOT NULL,
+	`request_id` char(36) character set ascii collate ascii_bin NOT NULL,
+	`kind` varchar(40) NOT NULL,
+	`tier` int,
+	`actor_id` char(36) character set ascii collate ascii_bin NOT NULL,
+	`assignee_id` char(36) character set ascii collate ascii_bin,
+	`remark` varchar(500),
+	`at` datetime(3) NOT NULL,
+	CONSTRAINT `request_events_id` PRIMARY KEY(`id`)
+);
+--> statement-breakpoint
 CREATE TABLE `requests` (
 	`id` char(36) character set ascii collate ascii_bin NOT NULL,
 	`employee_id` char(36) character set ascii collate ascii_bin NOT NULL,
@@ -491,8 +503,6 @@ CREATE TABLE `requests` (
 	`t2_approver_id` char(36) character set ascii collate ascii_bin,
 	`t1_remark` varchar(500),
 	`t2_remark` varchar(500),
-	`t1_decided_at` datetime(3),
-	`t2_decided_at` datetime(3),
 	`filed_at` datetime(3) NOT NULL,
 	`updated_at` datetime(3) NOT NULL,
 	CONSTRAINT `requests_id` PRIMARY KEY(`id`)
@@ -553,6 +563,9 @@ ALTER TABLE `reference_photos` ADD CONSTRAINT `reference_photos_lookalike_id_ref
 ALTER TABLE `approval_chains` ADD CONSTRAINT `approval_chains_employee_id_employees_id_fk` FOREIGN KEY (`employee_id`) REFERENCES `employees`(`id`) ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `approval_chains` ADD CONSTRAINT `approval_chains_tier1_approver_id_employees_id_fk` FOREIGN KEY (`tier1_approver_id`) REFERENCES `employees`(`id`) ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `approval_chains` ADD CONSTRAINT `approval_chains_tier2_approver_id_employees_id_fk` FOREIGN KEY (`tier2_approver_id`) REFERENCES `employees`(`id`) ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `request_events` ADD CONSTRAINT `request_events_request_id_requests_id_fk` FOREIGN KEY (`request_id`) REFERENCES `requests`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `request_events` ADD CONSTRAINT `request_events_actor_id_employees_id_fk` FOREIGN KEY (`actor_id`) REFERENCES `employees`(`id`) ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `request_events` ADD CONSTRAINT `request_events_assignee_id_employees_id_fk` FOREIGN KEY (`assignee_id`) REFERENCES `employees`(`id`) ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `requests` ADD CONSTRAINT `requests_employee_id_employees_id_fk` FOREIGN KEY (`employee_id`) REFERENCES `employees`(`id`) ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `requests` ADD CONSTRAINT `requests_leave_type_id_leave_types_id_fk` FOREIGN KEY (`leave_type_id`) REFERENCES `leave_types`(`id`) ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `requests` ADD CONSTRAINT `requests_t1_approver_id_employees_id_fk` FOREIGN KEY (`t1_approver_id`) REFERENCES `employees`(`id`) ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -576,4 +589,7 @@ CREATE INDEX `punches_in_review` ON `punches` (`in_review`);--> statement-breakp
 CREATE INDEX `punches_by_refusal` ON `punches` (`reject_reason`);--> statement-breakpoint
 CREATE INDEX `reference_photos_to_compare` ON `reference_photos` (`compared`);--> statement-breakpoint
 CREATE INDEX `requests_by_employee` ON `requests` (`employee_id`,`date_to`);--> statement-breakpoint
-CREATE INDEX `requests_by_status` ON `requests` (`status`);
+CREATE INDEX `requests_by_status` ON `requests` (`status`);--> statement-breakpoint
+CREATE INDEX `requests_by_tier1` ON `requests` (`t1_approver_id`,`status`);--> statement-breakpoint
+CREATE INDEX `requests_by_tier2` ON `requests` (`t2_approver_id`,`status`);--> statement-breakpoint
+CREATE INDEX `requests_by_attachment` ON `requests` (`attachment_id`);
