@@ -69,6 +69,11 @@ export function governmentNumber(agency: Agency) {
   );
 }
 
+export const restDays = z
+  .array(z.enum(WEEKDAYS))
+  .max(6)
+  .overwrite((days) => WEEKDAYS.filter((day) => days.includes(day)));
+
 const personal = {
   employeeNo: text(30).regex(/^[^@]*$/, 'An employee number can’t contain @.'),
   firstName: text(60),
@@ -94,7 +99,7 @@ const employment = {
   /** The first is the home office, which decides local holidays and the wage region. */
   officeIds: z.array(id).max(500).default([]),
   shiftId: optional(id),
-  restDays: z.array(z.enum(WEEKDAYS)).max(6).default(['sun']),
+  restDays: restDays.default(['sun']),
 };
 
 const pay = {
@@ -139,7 +144,36 @@ export const employeeFields = employee
   });
 export type EmployeeFields = z.output<typeof employeeFields>;
 
-const row = employee.extend({ ...storedRecord, name: z.string(), faceEnrolled: z.boolean() });
+const row = employee.extend({
+  ...storedRecord,
+  name: z.string(),
+  faceEnrolled: z.boolean(),
+  invitedOn: calendarDate.nullable(),
+});
+
+/** What HR still has to see to for someone. Without the first three they are not paid. */
+export const NEEDS = {
+  pay_group: 'No pay group',
+  rate: 'No rate',
+  shift: 'No shift',
+  office: 'No office',
+  face: 'No reference photo',
+  device_release: 'Asks to release a device',
+  bank_account: 'No bank account number',
+  government_numbers: 'Government numbers missing',
+  email: 'No e-mail',
+  invitation: 'Not invited yet',
+};
+export type Need = keyof typeof NEEDS;
+
+export const employeeFilters = z.object({
+  officeId: id.optional(),
+  payGroupId: id.optional(),
+  department: text(60).optional(),
+  employmentStatus: oneOf(EMPLOYMENT_STATUSES).optional(),
+  faceEnrolled: queryFlag.optional(),
+  needs: oneOf(NEEDS).optional(),
+});
 
 export const employeeApi = recordApi({
   path: '/admin/employees',
@@ -156,35 +190,56 @@ export const employeeApi = recordApi({
     department: true,
     position: true,
     employmentStatus: true,
+    separatedOn: true,
+    payGroupId: true,
     role: true,
     faceEnrolled: true,
     rate: true,
     rateKind: true,
   }),
-  filters: {
-    officeId: id.optional(),
-    payGroupId: id.optional(),
-    department: text(60).optional(),
-    employmentStatus: oneOf(EMPLOYMENT_STATUSES).optional(),
-    faceEnrolled: queryFlag.optional(),
-  },
+  filters: employeeFilters.shape,
 });
 
-export const rateApi = {
-  list: route({
-    method: 'GET',
-    path: '/admin/employees/:id/rates',
-    scope: 'admin',
-    summary: 'List an employee’s dated rates',
-    input: withId,
-    output: z.array(z.object({ from: calendarDate, kind: oneOf(RATE_KINDS), amount: centavos })),
-  }),
+/** The routes of something that an employee has from a date until its next entry. */
+function datedApi<Shape extends z.ZodRawShape>(noun: string, shape: Shape) {
+  const common = { path: `/admin/employees/:id/${noun}s`, scope: 'admin' } as const;
+  const entry = { from: calendarDate, ...shape };
+  return {
+    list: route({
+      ...common,
+      method: 'GET',
+      summary: `List an employee’s dated ${noun}s`,
+      input: withId,
+      output: z.array(z.object(entry)),
+    }),
+    set: route({
+      ...common,
+      method: 'PUT',
+      summary: `Set ${noun} from a date`,
+      /** `corrects` is the date of an entry that this one takes the place of. */
+      input: z.object({ id, corrects: optional(calendarDate), ...entry }),
+      output: nothing,
+    }),
+    remove: route({
+      ...common,
+      method: 'DELETE',
+      summary: `Remove dated ${noun}`,
+      input: withId.extend({ from: calendarDate }),
+      output: nothing,
+    }),
+  };
+}
+
+export const rateApi = datedApi('rate', { kind: oneOf(RATE_KINDS), amount: positiveAmount });
+export const scheduleApi = datedApi('schedule', { shiftId: id, restDays });
+
+export const separationApi = {
   set: route({
     method: 'PUT',
-    path: '/admin/employees/:id/rates',
+    path: '/admin/employees/:id/separation',
     scope: 'admin',
-    summary: 'Set rate from a date',
-    input: withId.extend({ from: calendarDate, kind: oneOf(RATE_KINDS), amount: positiveAmount }),
+    summary: 'Record separation',
+    input: withId.extend({ separatedOn: calendarDate, leavingReason: oneOf(LEAVING_REASONS) }),
     output: nothing,
   }),
 };

@@ -22,6 +22,10 @@ export const holidayApi = recordApi({
   path: '/admin/holidays',
   noun: 'holiday',
   fields: holidayFields,
-  row: holidayFields.extend(storedRecord),
-  filters: { year: queryNumber(1900, 2099).optional(), type: oneOf(HOLIDAY_TYPES).optional() },
+  row: holidayFields.extend({ ...storedRecord, officeNames: z.array(z.string()) }),
+  filters: {
+    date: calendarDate.optional(),
+    year: queryNumber(1900, 2099).optional(),
+    type: oneOf(HOLIDAY_TYPES).optional(),
+  },
 });

@@ -13,5 +13,9 @@ export const auditEntries = mysqlTable(
     employeeId: uuid(),
     change: sealedJson<{ before?: unknown; after?: unknown }>(),
   },
-  (table) => [index('audit_by_employee').on(table.employeeId)],
+  (table) => [
+    index('audit_by_employee').on(table.employeeId),
+    index('audit_by_actor').on(table.actorId),
+    index('audit_by_time').on(table.at),
+  ],
 );

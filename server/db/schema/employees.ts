@@ -56,9 +56,11 @@ export const employees = mysqlTable(
     isApprover: flag(),
     deviceLimit: int().notNull().default(1),
     faceEnrolled: flag(),
+    invitedOn: calendarDate(),
   },
   (table) => [
     index('employees_by_name').on(table.archived, table.lastName, table.firstName),
+    index('employees_by_department').on(table.archived, table.department),
     index('employees_by_role').on(table.role),
   ],
 );

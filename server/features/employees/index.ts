@@ -1,5 +1,35 @@
-import type { Feature } from '@/server/http/handler';
-import { rateHandlers } from './rates';
+import { eq } from 'drizzle-orm';
+import { employees } from '@/server/db/schema/employees';
+import { type Feature, handle } from '@/server/http/handler';
+import { NEEDS } from '@/shared/api/employees';
+import { workforceApi } from '@/shared/api/workforce';
+import { codesOf } from '@/shared/collections';
+import { bulkChangeHandler } from './bulk-change';
+import { datedTermHandlers } from './dated-terms';
+import { countNeeds } from './filters';
+import { invitationHandler, invitationJob } from './invitations';
 import { employeeHandlers } from './records';
+import { separationHandler } from './separation';
 
-export const employeesFeature: Feature = { handlers: [...employeeHandlers, ...rateHandlers] };
+export const employeesFeature: Feature = {
+  handlers: [
+    ...employeeHandlers,
+    ...datedTermHandlers,
+    bulkChangeHandler,
+    invitationHandler,
+    separationHandler,
+    handle(workforceApi.departments, async ({ db }) => {
+      const rows = await db
+        .selectDistinct({ name: employees.department })
+        .from(employees)
+        .where(eq(employees.archived, false))
+        .orderBy(employees.department);
+      return rows.flatMap(({ name }) => name ?? []);
+    }),
+    handle(workforceApi.needsOf, async (context) => {
+      const { needs } = await countNeeds(context, eq(employees.id, context.input.id));
+      return codesOf(NEEDS).filter((need) => needs[need]);
+    }),
+  ],
+  jobs: [invitationJob],
+};

@@ -1,76 +1,23 @@
-import { and, eq, inArray, isNotNull, isNull } from 'drizzle-orm';
-import type { Db } from '@/server/db/connection';
-import { equalsIfGiven, matching } from '@/server/db/paging';
-import { oneTimeCodes, sessions } from '@/server/db/schema/accounts';
-import { type Employee, employeeOffices, employees, employeeSearchColumns } from '@/server/db/schema/employees';
+import { auditEntries } from '@/server/db/schema/audit';
+import { employees } from '@/server/db/schema/employees';
 import { deductions, earnings } from '@/server/db/schema/pay-items';
 import { payslips } from '@/server/db/schema/payslips';
 import { punches } from '@/server/db/schema/punches';
 import { approvalChains, requests } from '@/server/db/schema/requests';
 import { recordHandlers } from '@/server/http/record-handlers';
-import { markFactsChanged } from '@/server/services/fact-changes';
 import { employeeApi } from '@/shared/api/employees';
-import { conflict } from '@/shared/contract/api-error';
+import { followEmployeeChange } from './consequences';
+import { employeesMatching } from './filters';
 import { nameOf } from './lookup';
-import { saveTerms, withCurrentTerms } from './terms';
-
-async function keepOneAdministrator(db: Db) {
-  // A locking read, so that two administrators can't remove each other at the same moment.
-  const remaining = await db
-    .select({ id: employees.id })
-    .from(employees)
-    .where(
-      and(
-        eq(employees.role, 'admin'),
-        eq(employees.archived, false),
-        isNull(employees.separatedOn),
-        isNotNull(employees.email),
-      ),
-    )
-    .for('update');
-  if (!remaining.length)
-    throw conflict(
-      'last_administrator',
-      'This is the last administrator. Appoint another, with an e-mail address, first.',
-    );
-}
-
-async function endLostAccess(db: Db, before: Employee, after: Employee) {
-  if (after.email !== before.email) await db.delete(oneTimeCodes).where(eq(oneTimeCodes.employeeId, after.id));
-  if (after.archived) await db.delete(sessions).where(eq(sessions.employeeId, after.id));
-  else if (after.role !== before.role)
-    await db.delete(sessions).where(and(eq(sessions.employeeId, after.id), eq(sessions.scope, 'admin')));
-}
-
-async function markEmploymentChanged(db: Db, before: Employee, after: Employee) {
-  const [earliest] = (['hiredOn', 'separatedOn'] as const)
-    .flatMap((field) => (before[field] === after[field] ? [] : [before[field], after[field]]))
-    .filter((date) => date !== null)
-    .sort();
-  if (earliest) await markFactsChanged(db, [after.id], earliest);
-}
+import { saveTerms } from './save-terms';
+import { withCurrentTerms } from './terms';
 
 export const employeeHandlers = recordHandlers(employeeApi, {
   table: employees,
   noun: 'employee',
   nameOf,
   employeeOf: (employee) => employee.id,
-  where: (query, { db }) => [
-    matching(query.search, [...employeeSearchColumns, employees.email, employees.department]),
-    equalsIfGiven(employees.payGroupId, query.payGroupId),
-    equalsIfGiven(employees.department, query.department),
-    equalsIfGiven(employees.employmentStatus, query.employmentStatus),
-    equalsIfGiven(employees.faceEnrolled, query.faceEnrolled),
-    query.officeId
-      ? inArray(
-          employees.id,
-          db
-            .select({ id: employeeOffices.employeeId })
-            .from(employeeOffices)
-            .where(eq(employeeOffices.officeId, query.officeId)),
-        )
-      : undefined,
-  ],
+  where: employeesMatching,
   usualOrder: [employees.lastName, employees.firstName],
   sortable: {
     name: employees.lastName,
@@ -91,13 +38,9 @@ export const employeeHandlers = recordHandlers(employeeApi, {
     [approvalChains.employeeId, 'approval chain'],
     [approvalChains.tier1ApproverId, 'chain as Tier 1', 'chains as Tier 1'],
     [approvalChains.tier2ApproverId, 'chain as Tier 2', 'chains as Tier 2'],
+    [auditEntries.actorId, 'change in the audit log', 'changes in the audit log'],
   ],
   saveRelated: saveTerms,
   present: withCurrentTerms,
-  async onChange({ db }, { before, after }) {
-    if (before?.role === 'admin') await keepOneAdministrator(db);
-    if (!before || !after) return;
-    await endLostAccess(db, before, after);
-    await markEmploymentChanged(db, before, after);
-  },
+  onChange: followEmployeeChange,
 });

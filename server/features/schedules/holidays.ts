@@ -1,22 +1,37 @@
-import { between, desc } from 'drizzle-orm';
+import { between } from 'drizzle-orm';
 import { equalsIfGiven, matching } from '@/server/db/paging';
 import { holidays } from '@/server/db/schema/holidays';
+import { offices } from '@/server/db/schema/offices';
+import { refuseUnknownOffices } from '@/server/features/offices/lookup';
 import { recordHandlers } from '@/server/http/record-handlers';
 import { markFactsChanged } from '@/server/services/fact-changes';
 import { holidayApi } from '@/shared/api/holidays';
+import { byId } from '@/shared/collections';
 
 export const holidayHandlers = recordHandlers(holidayApi, {
   table: holidays,
   noun: 'holiday',
   nameOf: (holiday) => holiday.name,
-  where: ({ search, year, type }) => [
+  where: ({ search, date, year, type }) => [
+    equalsIfGiven(holidays.date, date),
     matching(search, [holidays.name]),
     equalsIfGiven(holidays.type, type),
     year ? between(holidays.date, `${year}-01-01`, `${year}-12-31`) : undefined,
   ],
-  usualOrder: [desc(holidays.date)],
+  usualOrder: [holidays.date, holidays.name],
   sortable: { date: holidays.date, name: holidays.name, type: holidays.type },
   unique: { holidays_name: ['name', 'This date already has a holiday with this name.'] },
+  async toColumns({ db }, { officeIds }) {
+    await refuseUnknownOffices(db, officeIds);
+    return { officeIds: [...new Set(officeIds)] };
+  },
+  async present({ db }, rows) {
+    const known = byId(await db.select({ id: offices.id, name: offices.name }).from(offices));
+    return rows.map((holiday) => ({
+      ...holiday,
+      officeNames: holiday.officeIds.flatMap((id) => known.get(id)?.name ?? []),
+    }));
+  },
   async onChange({ db }, { before, after }) {
     for (const date of new Set([before?.date, after?.date])) if (date) await markFactsChanged(db, 'everyone', date);
   },

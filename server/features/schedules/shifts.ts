@@ -9,7 +9,7 @@ import { markFactsChanged } from '@/server/services/fact-changes';
 import { shiftApi, shiftTerms } from '@/shared/api/shifts';
 
 /** A new shift's terms hold for every earlier day too. */
-const ALWAYS = '1900-01-01';
+export const ALWAYS = '1900-01-01';
 
 export const shiftHandlers = recordHandlers(shiftApi, {
   table: shifts,

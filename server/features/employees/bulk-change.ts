@@ -1,0 +1,86 @@
+import { employeeRates, employees, employeeSchedules } from '@/server/db/schema/employees';
+import { handle } from '@/server/http/handler';
+import { refuseMissingReferences } from '@/server/http/references';
+import { today } from '@/server/services/context';
+import { markFactsChanged } from '@/server/services/fact-changes';
+import { type BulkChange, workforceApi } from '@/shared/api/workforce';
+import { addDays, earlierOf, inForceOn } from '@/shared/calendar';
+import { ApiError } from '@/shared/contract/api-error';
+import { aboutAll, lockChosenPeople } from './filters';
+import { reviseEmployees, setOffices, startTerms } from './save-terms';
+import { loadRates, loadSchedules } from './terms';
+
+// Each of these gives undefined for no change, and null where the person lacks what the change builds on.
+function newRate({ rate, rateKind, raisePercent }: BulkChange, old?: typeof employeeRates.$inferSelect) {
+  if (rate) return { kind: rateKind, amount: rate };
+  if (!raisePercent) return undefined;
+  if (!old) return null;
+  const basisPoints = Math.round(raisePercent * 100);
+  return { kind: old.kind, amount: old.amount + Math.round((old.amount * basisPoints) / 10_000) };
+}
+
+function newSchedule(change: BulkChange, old?: typeof employeeSchedules.$inferSelect) {
+  if (!change.shiftId && !change.restDays.length) return undefined;
+  const shiftId = change.shiftId ?? old?.shiftId;
+  return shiftId
+    ? { shiftId, restDays: change.restDays.length ? change.restDays : (old?.restDays ?? ['sun' as const]) }
+    : null;
+}
+
+export const bulkChangeHandler = handle(workforceApi.change, async (context) => {
+  const { db, input } = context;
+  const { shiftId, restDays, officeIds, payGroupId, rate, rateKind, raisePercent } = input;
+  if (!(shiftId || restDays.length || officeIds.length || payGroupId || rate || raisePercent))
+    throw new ApiError(422, 'invalid', 'Choose at least one thing to change.');
+  await refuseMissingReferences(db, employeeSchedules, { shiftId });
+  await refuseMissingReferences(db, employees, { payGroupId });
+
+  const date = input.effectiveFrom ?? today(context);
+  const chosen = await lockChosenPeople(context, input.people);
+  const chosenIds = chosen.map(({ id }) => id);
+  const [rates, schedules] = await Promise.all([loadRates(db, chosenIds), loadSchedules(db, chosenIds)]);
+  const plans = chosen.flatMap((person) => {
+    const oldRate = inForceOn(rates.get(person.id) ?? [], addDays(date, -1));
+    const oldSchedule = inForceOn(schedules.get(person.id) ?? [], date);
+    const plan = { person, rate: newRate(input, oldRate), schedule: newSchedule(input, oldSchedule) };
+    const payable = (plan.rate ?? oldRate) && (plan.schedule ?? oldSchedule);
+    return plan.rate === null || plan.schedule === null || (payGroupId && !payable) ? [] : plan;
+  });
+  const people = plans.map(({ person }) => person);
+  const ids = people.map(({ id }) => id);
+
+  await startTerms(
+    context,
+    employeeRates,
+    date,
+    plans.flatMap(({ person, rate: terms }) => (terms ? { person, terms, isFirst: !rates.has(person.id) } : [])),
+  );
+  await startTerms(
+    context,
+    employeeSchedules,
+    date,
+    plans.flatMap(({ person, schedule: terms }) =>
+      terms ? { person, terms, isFirst: !schedules.has(person.id) } : [],
+    ),
+  );
+  const since = earlierOf(date, today(context));
+  if (officeIds.length) await setOffices(db, ids, officeIds, since);
+  if (payGroupId) await markFactsChanged(db, ids, since);
+  await reviseEmployees(db, ids, payGroupId ? { payGroupId } : {});
+
+  context.audit({
+    ...aboutAll(people),
+    after: {
+      shiftId,
+      restDays,
+      officeIds,
+      payGroupId,
+      rate,
+      rateKind: rate && rateKind,
+      raisePercent,
+      effectiveFrom: date,
+      employees: people.map(({ name }) => name),
+    },
+  });
+  return { done: people.length, leftOut: chosen.length - people.length };
+});

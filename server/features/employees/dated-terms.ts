@@ -1,0 +1,58 @@
+import { and, eq } from 'drizzle-orm';
+import { insertAll } from '@/server/db/bulk';
+import { employeeRates, employeeSchedules } from '@/server/db/schema/employees';
+import { handle, type RequestContext } from '@/server/http/handler';
+import { refuseMissingReferences } from '@/server/http/references';
+import { markFactsChanged } from '@/server/services/fact-changes';
+import { rateApi, scheduleApi } from '@/shared/api/employees';
+import { type CalendarDate, earlierOf, inForceOn } from '@/shared/calendar';
+import { conflict, invalid, notFound } from '@/shared/contract/api-error';
+import { about, findEmployee } from './lookup';
+import { type DatedTable, reviseEmployees } from './save-terms';
+import { loadRates, loadSchedules } from './terms';
+
+/** Takes an entry out of someone's rates or schedules, puts one in, or both. */
+async function editHistory(
+  { db, audit }: Pick<RequestContext, 'db' | 'audit'>,
+  table: DatedTable,
+  id: string,
+  removedOn: CalendarDate | null,
+  added?: DatedTable['$inferInsert'],
+) {
+  const noun = table === employeeRates ? 'rate' : 'schedule';
+  const employee = await findEmployee(db, id, { lock: true });
+  const entries = await db.select().from(table).where(eq(table.employeeId, id)).orderBy(table.from);
+  const entryOn = (date: CalendarDate) => entries.find(({ from }) => from === date);
+  if (removedOn && !entryOn(removedOn)) throw notFound(noun);
+  if (removedOn && added && added.from !== removedOn && entryOn(added.from))
+    throw invalid({ from: `Another ${noun} starts on this date.` });
+  if (!added && entries.length === 1 && employee.payGroupId)
+    throw conflict('in_use', `Someone in a pay group needs a ${noun}. Correct this one instead.`);
+
+  const dates = [removedOn, added?.from].filter((date) => typeof date === 'string');
+  for (const date of dates) await db.delete(table).where(and(eq(table.employeeId, id), eq(table.from, date)));
+  if (added) {
+    await refuseMissingReferences(db, table, added);
+    await insertAll(db, table, [added]);
+  }
+  const earliest = dates.reduce(earlierOf);
+  // The first entry also covers the days before it.
+  const touchesFirst = entries.every(({ from }) => earliest <= from);
+  await markFactsChanged(db, [id], touchesFirst ? earlierOf(earliest, employee.hiredOn) : earliest);
+  await reviseEmployees(db, [id]);
+  audit({ ...about(employee), before: inForceOn(entries, removedOn ?? earliest), after: added });
+}
+
+export const datedTermHandlers = [
+  handle(rateApi.list, async ({ db, input }) => (await loadRates(db, [input.id])).get(input.id) ?? []),
+  handle(rateApi.set, ({ input: { id, corrects, ...rate }, ...context }) =>
+    editHistory(context, employeeRates, id, corrects, { ...rate, employeeId: id }),
+  ),
+  handle(rateApi.remove, ({ input, ...context }) => editHistory(context, employeeRates, input.id, input.from)),
+
+  handle(scheduleApi.list, async ({ db, input }) => (await loadSchedules(db, [input.id])).get(input.id) ?? []),
+  handle(scheduleApi.set, ({ input: { id, corrects, ...schedule }, ...context }) =>
+    editHistory(context, employeeSchedules, id, corrects, { ...schedule, employeeId: id }),
+  ),
+  handle(scheduleApi.remove, ({ input, ...context }) => editHistory(context, employeeSchedules, input.id, input.from)),
+];

@@ -1,0 +1,97 @@
+import { and, eq, inArray, isNotNull, isNull, ne, notInArray, or, type SQL, sql } from 'drizzle-orm';
+import type { MySqlColumn } from 'drizzle-orm/mysql-core';
+import { equalsIfGiven, matching } from '@/server/db/paging';
+import { devices } from '@/server/db/schema/accounts';
+import {
+  employeeName,
+  employeeOffices,
+  employeeRates,
+  employees,
+  employeeSchedules,
+  employeeSearchColumns,
+} from '@/server/db/schema/employees';
+import { type Context, today } from '@/server/services/context';
+import { type Need, NEEDS } from '@/shared/api/employees';
+import type { ChosenPeople } from '@/shared/api/workforce';
+import { codesOf } from '@/shared/collections';
+import { conflict } from '@/shared/contract/api-error';
+import { countOf } from '@/shared/format';
+import { isActiveOn } from './lookup';
+
+const has = (owner: MySqlColumn, condition?: SQL) =>
+  sql`exists (select 1 from ${owner.table} where ${and(eq(owner, employees.id), condition)})`;
+const lacks = (owner: MySqlColumn) => sql`not ${has(owner)}`;
+const punches = eq(employees.punchExempt, false);
+
+const HAS_NEED: Record<Need, SQL | undefined> = {
+  pay_group: isNull(employees.payGroupId),
+  rate: lacks(employeeRates.employeeId),
+  shift: lacks(employeeSchedules.employeeId),
+  office: lacks(employeeOffices.employeeId),
+  face: and(punches, eq(employees.faceEnrolled, false)),
+  device_release: has(devices.employeeId, isNotNull(devices.releaseAskedAt)),
+  bank_account: and(ne(employees.payMethod, 'cash'), isNull(employees.bankAccount)),
+  government_numbers: or(...[employees.sss, employees.philhealth, employees.hdmf, employees.tin].map(isNull)),
+  email: isNull(employees.email),
+  invitation: and(
+    isNotNull(employees.email),
+    isNull(employees.invitedOn),
+    ne(employees.role, 'admin'),
+    lacks(devices.employeeId),
+  ),
+};
+
+/** Everyone who works here now. An administrator with no pay group and no rate is taken for an outside one. */
+const isStaff = (context: Context) =>
+  and(
+    isActiveOn(today(context)),
+    or(ne(employees.role, 'admin'), isNotNull(employees.payGroupId), has(employeeRates.employeeId)),
+  );
+
+/** How many staff there are and how many have each need, in one pass. */
+export async function countNeeds(context: Context, among?: SQL) {
+  const counts = Object.fromEntries(
+    codesOf(NEEDS).map((need) => [need, sql`coalesce(sum(${HAS_NEED[need]}), 0)`.mapWith(Number)]),
+  ) as Record<Need, SQL<number>>;
+  const [row] = await context.db
+    .select({ staff: sql`count(*)`.mapWith(Number), needs: counts })
+    .from(employees)
+    .where(and(isStaff(context), among));
+  return row!;
+}
+
+export const employeesMatching = (filters: Omit<ChosenPeople, 'count'>, context: Context) => [
+  matching(filters.search, [...employeeSearchColumns, employees.email, employees.department, employees.position]),
+  equalsIfGiven(employees.payGroupId, filters.payGroupId),
+  equalsIfGiven(employees.department, filters.department),
+  equalsIfGiven(employees.employmentStatus, filters.employmentStatus),
+  equalsIfGiven(employees.faceEnrolled, filters.faceEnrolled),
+  filters.officeId ? has(employeeOffices.employeeId, eq(employeeOffices.officeId, filters.officeId)) : undefined,
+  filters.needs && and(isStaff(context), HAS_NEED[filters.needs]),
+  filters.only && inArray(employees.id, filters.only),
+  filters.except && notInArray(employees.id, filters.except),
+];
+
+export async function lockChosenPeople(context: Context, chosen: ChosenPeople) {
+  const { id, firstName, email, hiredOn, separatedOn, payGroupId } = employees;
+  const people = await context.db
+    .select({ id, name: employeeName, firstName, email, hiredOn, separatedOn, payGroupId })
+    .from(employees)
+    .where(and(eq(employees.archived, false), ...employeesMatching(chosen, context)))
+    .orderBy(id)
+    .for('update');
+  if (people.length !== chosen.count)
+    throw conflict(
+      'list_changed',
+      `You chose ${countOf(chosen.count, 'person', 'people')}, but the list now has ${people.length}. Reload it and choose again.`,
+    );
+  return people;
+}
+
+/** For `audit`: says whose data a write to several people touched. */
+export function aboutAll(people: { id: string; name: string }[]) {
+  const [first] = people;
+  return first && people.length === 1
+    ? { subject: first.name, employeeId: first.id }
+    : { subject: countOf(people.length, 'employee') };
+}

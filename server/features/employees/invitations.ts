@@ -1,0 +1,46 @@
+import { inArray } from 'drizzle-orm';
+import { employees } from '@/server/db/schema/employees';
+import { readCompany } from '@/server/features/company/settings';
+import { handle } from '@/server/http/handler';
+import { today } from '@/server/services/context';
+import { enqueueAll } from '@/server/services/jobs/enqueue-all';
+import { mailJob } from '@/server/services/mail-outbox';
+import { workforceApi } from '@/shared/api/workforce';
+import { aboutAll, lockChosenPeople } from './filters';
+import { hasLeft } from './lookup';
+
+/** A kind of its own, so that no sign-in code waits behind a company's invitations. */
+export const invitationJob = { ...mailJob, kind: 'invitations' };
+
+export const invitationHandler = handle(workforceApi.invite, async (context) => {
+  const { db, settings, audit } = context;
+  const chosen = await lockChosenPeople(context, context.input.people);
+  const invited = chosen.flatMap(({ email, ...person }) =>
+    email && !hasLeft(person, today(context)) ? { ...person, email } : [],
+  );
+  const employer = (await readCompany(db)).name ?? 'Your employer';
+  await enqueueAll(
+    context,
+    invitationJob,
+    invited.map(({ email, firstName }) => ({
+      to: email,
+      subject: `${employer} invites you to Tapat`,
+      text: [
+        `Hello ${firstName},`,
+        `${employer} uses Tapat for clocking in, leave and payslips.`,
+        `Open ${settings.PUBLIC_URL ?? 'the Tapat app'} on your phone and sign in as ${email}. You get a one-time code by e-mail, so there is no password.`,
+      ].join('\n\n'),
+    })),
+  );
+  await db
+    .update(employees)
+    .set({ invitedOn: today(context) })
+    .where(
+      inArray(
+        employees.id,
+        invited.map(({ id }) => id),
+      ),
+    );
+  audit({ ...aboutAll(invited), after: { sentTo: invited.map(({ email }) => email) } });
+  return { done: invited.length, leftOut: chosen.length - invited.length };
+});

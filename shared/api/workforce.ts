@@ -1,0 +1,76 @@
+import { z } from 'zod';
+import { calendarDate, id, oneOf, optional, positiveAmount, wholeNumber, withId } from '@/shared/contract/fields';
+import { listQuery } from '@/shared/contract/records';
+import { nothing, route } from '@/shared/contract/route';
+import { employeeFilters, NEEDS, RATE_KINDS, restDays } from './employees';
+
+/** Those who match the filters. `count` is how many HR saw, so that a list that has changed since is refused. */
+const people = employeeFilters.extend({
+  search: listQuery.shape.search,
+  only: z.array(id).max(2000).optional(),
+  except: z.array(id).max(2000).optional(),
+  count: wholeNumber(1, 50_000),
+});
+export type ChosenPeople = z.output<typeof people>;
+
+/** What is left empty stays as it is. */
+const bulkChange = z
+  .object({
+    people,
+    shiftId: optional(id),
+    restDays: restDays.default([]),
+    officeIds: z.array(id).max(500).default([]),
+    payGroupId: optional(id),
+    rateKind: oneOf(RATE_KINDS).default('daily'),
+    rate: optional(positiveAmount),
+    /** Of the rate on the day before, so a raise that is sent twice is given once. */
+    raisePercent: optional(z.number().min(0.01).max(100).multipleOf(0.01, 'Use at most two decimals.')),
+    effectiveFrom: optional(calendarDate),
+  })
+  .refine(({ rate, raisePercent }) => !rate || !raisePercent, {
+    path: ['raisePercent'],
+    error: 'Give a new rate or a raise, not both.',
+  });
+export type BulkChange = z.output<typeof bulkChange>;
+
+const outcome = z.object({ done: z.number(), leftOut: z.number() });
+
+/** Employees taken together. */
+export const workforceApi = {
+  departments: route({
+    method: 'GET',
+    path: '/admin/departments',
+    scope: 'admin',
+    summary: 'List the departments in use',
+    input: nothing,
+    output: z.array(z.string()),
+  }),
+  needsOf: route({
+    method: 'GET',
+    path: '/admin/employees/:id/needs',
+    scope: 'admin',
+    summary: 'List what an employee still needs',
+    input: withId,
+    output: z.array(oneOf(NEEDS)),
+  }),
+  /** It leaves out whoever lacks a rate or shift that the change builds on. */
+  change: route({
+    method: 'POST',
+    path: '/admin/employees/bulk-change',
+    scope: 'admin',
+    summary: 'Change employees in bulk',
+    input: bulkChange,
+    output: outcome,
+    slow: true,
+  }),
+  /** It leaves out whoever has no address, or has left. */
+  invite: route({
+    method: 'POST',
+    path: '/admin/employees/invitations',
+    scope: 'admin',
+    summary: 'Invite employees',
+    input: z.object({ people }),
+    output: outcome,
+    slow: true,
+  }),
+};
