@@ -1,6 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 
 const GREEN = '#0B5A41';
+const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_KEY;
 const cameraPermission = 'Tapat takes a selfie when you clock in or out, to confirm that it is you.';
 
 const config: ExpoConfig = {
@@ -18,7 +19,7 @@ const config: ExpoConfig = {
     adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: GREEN },
   },
   web: { favicon: './assets/favicon.png', output: 'single', themeColor: GREEN, description: 'Honest time, exact pay.' },
-  extra: { serverUrl: process.env.TAPAT_SERVER_URL },
+  extra: { serverUrl: process.env.TAPAT_SERVER_URL, hasAndroidMapKey: Boolean(androidGoogleMapsApiKey) },
   plugins: [
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 220, backgroundColor: GREEN }],
     [
@@ -39,6 +40,7 @@ const config: ExpoConfig = {
     ],
     ['expo-secure-store', { faceIDPermission: false }],
     'expo-font',
+    ['react-native-maps', { androidGoogleMapsApiKey }],
   ],
 };
 
