@@ -148,6 +148,7 @@ CREATE TABLE `employees` (
 	`is_approver` boolean NOT NULL DEFAULT false,
 	`device_limit` int NOT NULL DEFAULT 1,
 	`face_enrolled` boolean NOT NULL DEFAULT false,
+	`invited_on` date,
 	CONSTRAINT `employees_id` PRIMARY KEY(`id`),
 	CONSTRAINT `employees_number` UNIQUE(`employee_no`),
 	CONSTRAINT `employees_email` UNIQUE(`email`)
@@ -574,7 +575,10 @@ ALTER TABLE `roster_entries` ADD CONSTRAINT `roster_entries_employee_id_employee
 ALTER TABLE `roster_entries` ADD CONSTRAINT `roster_entries_shift_id_shifts_id_fk` FOREIGN KEY (`shift_id`) REFERENCES `shifts`(`id`) ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX `codes_guessed_at` ON `one_time_codes` (`wrong_tries`,`expires_at`);--> statement-breakpoint
 CREATE INDEX `audit_by_employee` ON `audit_entries` (`employee_id`);--> statement-breakpoint
+CREATE INDEX `audit_by_actor` ON `audit_entries` (`actor_id`);--> statement-breakpoint
+CREATE INDEX `audit_by_time` ON `audit_entries` (`at`);--> statement-breakpoint
 CREATE INDEX `employees_by_name` ON `employees` (`archived`,`last_name`,`first_name`);--> statement-breakpoint
+CREATE INDEX `employees_by_department` ON `employees` (`archived`,`department`);--> statement-breakpoint
 CREATE INDEX `employees_by_role` ON `employees` (`role`);--> statement-breakpoint
 CREATE INDEX `jobs_due` ON `jobs` (`status`,`due_at`);--> statement-breakpoint
 CREATE INDEX `jobs_failing` ON `jobs` (`failing_since`);--> statement-breakpoint

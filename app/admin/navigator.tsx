@@ -21,32 +21,35 @@ import { reportScreens } from './reports/screens';
 import { requestScreens } from './requests/screens';
 import { scheduleScreens } from './schedules/screens';
 import { AdminShell } from './shell/admin-shell';
+import { currentSection } from './shell/current-section';
+
+const screens = {
+  ...homeScreens,
+  ...announcementScreens,
+  ...attendanceScreens,
+  ...auditScreens,
+  ...companyScreens,
+  ...employeeScreens,
+  ...importScreens,
+  ...lawScreens,
+  ...leaveScreens,
+  ...officeScreens,
+  ...payGroupScreens,
+  ...payItemScreens,
+  ...payrollScreens,
+  ...privacyScreens,
+  ...punchReviewScreens,
+  ...reportScreens,
+  ...requestScreens,
+  ...scheduleScreens,
+};
 
 const stack = createNativeStackNavigator({
   screenOptions: { headerShown: false },
   layout: ({ state, children }): ReactElement => (
-    <AdminShell openScreens={state.routes.map(({ name }) => name)}>{children}</AdminShell>
+    <AdminShell section={currentSection(state.routes, screens)}>{children}</AdminShell>
   ),
-  screens: {
-    ...homeScreens,
-    ...announcementScreens,
-    ...attendanceScreens,
-    ...auditScreens,
-    ...companyScreens,
-    ...employeeScreens,
-    ...importScreens,
-    ...lawScreens,
-    ...leaveScreens,
-    ...officeScreens,
-    ...payGroupScreens,
-    ...payItemScreens,
-    ...payrollScreens,
-    ...privacyScreens,
-    ...punchReviewScreens,
-    ...reportScreens,
-    ...requestScreens,
-    ...scheduleScreens,
-  },
+  screens,
 });
 
 export type AdminRoutes = StaticParamList<typeof stack>;

@@ -7,4 +7,6 @@ export interface Section {
   label: string;
   icon: IconName;
   color: TileColor;
+  /** Screens that belong to it, though their address is not under its own. */
+  alsoHolds?: string[];
 }

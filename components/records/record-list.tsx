@@ -56,7 +56,7 @@ export function RecordList<Api extends RecordApi>({
         route={api.list}
         label={heading.title.toLowerCase()}
         columns={columns}
-        bulkActions={bulkActions}
+        bulkActions={archived ? undefined : bulkActions}
         filters={Object.assign({ archived }, filters)}
         toolbar={
           <>

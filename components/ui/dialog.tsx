@@ -13,15 +13,17 @@ interface Props {
   title: string;
   onClose: () => void;
   actions?: ReactNode;
+  /** For content whose height changes as one types. */
+  atTop?: boolean;
   children: ReactNode;
 }
 
-function Panel({ title, onClose, actions, children }: Props) {
+function Panel({ title, onClose, actions, atTop, children }: Props) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
     <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, atTop && { justifyContent: 'flex-start' }]}>
         <View style={[styles.panel, { marginTop: insets.top + 16, marginBottom: insets.bottom + 16 }]}>
           <Row style={styles.part}>
             <Text variant="heading" style={{ flex: 1 }}>

@@ -55,6 +55,7 @@ interface SelectProps<Value> {
 
 export function Select<Value>({ options, value, onChange, ...button }: SelectProps<Value>) {
   const [open, setOpen] = useState(false);
+  const shown = options.find((option) => option.value === value)?.label;
   function choose(chosen: Value) {
     setOpen(false);
     onChange(chosen);
@@ -63,7 +64,8 @@ export function Select<Value>({ options, value, onChange, ...button }: SelectPro
     <>
       <PickerButton
         {...button}
-        value={options.find((option) => option.value === value)?.label}
+        // An option that stands for no choice reads as a placeholder.
+        {...(value === undefined ? { value: undefined, placeholder: shown } : { value: shown })}
         onPress={() => setOpen(true)}
       />
       {open && (

@@ -73,17 +73,22 @@ function Choices({ label, api, ids, several, onChange, onClose }: RecordPickerPr
   );
 }
 
-/** Chooses records by name, searching on the server. */
-export function RecordPicker(props: RecordPickerProps) {
-  const { api, ids, label, placeholder, invalid, compact } = props;
-  const [open, setOpen] = useState(false);
+/** The names of these records, joined by commas. */
+export function useRecordNames(api: Pick<RecordApi, 'get'>, ids: string[]) {
   const chosen = useQueries({
     queries: ids.map((id) => ({
       queryKey: [api.get.path, { id }],
       queryFn: () => call(api.get, { id }) as Promise<Named>,
     })),
   });
-  const names = chosen.map(({ data }) => data?.name ?? '…').join(', ');
+  return chosen.map(({ data }) => data?.name ?? '…').join(', ');
+}
+
+/** Chooses records by name, searching on the server. */
+export function RecordPicker(props: RecordPickerProps) {
+  const { api, ids, label, placeholder, invalid, compact } = props;
+  const [open, setOpen] = useState(false);
+  const names = useRecordNames(api, ids);
   return (
     <>
       <PickerButton

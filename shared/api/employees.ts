@@ -2,7 +2,6 @@ import { z } from 'zod';
 import { WEEKDAYS } from '@/shared/calendar';
 import {
   calendarDate,
-  centavos,
   email,
   id,
   oneOf,
@@ -151,7 +150,7 @@ const row = employee.extend({
   invitedOn: calendarDate.nullable(),
 });
 
-/** What HR still has to see to for someone. Without the first three they are not paid. */
+/** What HR still has to see to for someone. */
 export const NEEDS = {
   pay_group: 'No pay group',
   rate: 'No rate',
@@ -165,6 +164,7 @@ export const NEEDS = {
   invitation: 'Not invited yet',
 };
 export type Need = keyof typeof NEEDS;
+export const NEEDED_FOR_PAY: Need[] = ['pay_group', 'rate', 'shift'];
 
 export const employeeFilters = z.object({
   officeId: id.optional(),

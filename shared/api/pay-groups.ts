@@ -1,8 +1,11 @@
 import { z } from 'zod';
 import { WEEKDAYS } from '@/shared/calendar';
-import { calendarDate, id, oneOf, text, wholeNumber } from '@/shared/contract/fields';
+import { calendarDate, id, oneOf, text, wholeNumber, withId } from '@/shared/contract/fields';
 import { recordApi, storedRecord } from '@/shared/contract/records';
+import { nothing, route } from '@/shared/contract/route';
 import { FREQUENCIES } from '@/shared/pay-calendar';
+
+export const LONGEST_PAY_LAG_DAYS = 31;
 
 export const PERIOD_STATUSES = { open: 'Open', computed: 'Draft', posted: 'Posted' };
 
@@ -11,7 +14,7 @@ const cutoffRules = z
     weekEndsOn: z.enum(WEEKDAYS).default('sun'),
     firstCutoffDay: wholeNumber(1, 27).default(15),
     lastCutoffDay: wholeNumber(1, 31).default(31),
-    payLagDays: wholeNumber(0, 31).default(5),
+    payLagDays: wholeNumber(0, LONGEST_PAY_LAG_DAYS).default(5),
   })
   .prefault({});
 
@@ -46,3 +49,14 @@ export const payGroupApi = recordApi({
   fields: payGroupFields,
   row: payGroupFields.safeExtend(storedRecord),
 });
+
+export const paydayApi = {
+  move: route({
+    method: 'PUT',
+    path: '/admin/pay-periods/:id/payday',
+    scope: 'admin',
+    summary: 'Move payday',
+    input: withId.extend({ payDate: calendarDate }),
+    output: nothing,
+  }),
+};

@@ -1,5 +1,8 @@
 import type { Section } from '@/app/admin/section';
+import { CompanyScreen } from './company';
 
-export const companyScreens = {};
+export const companyScreens = { Company: { screen: CompanyScreen, linking: 'hr/company' } };
 
-export const companySections: Section[] = [];
+export const companySections: Section[] = [
+  { screen: 'Company', label: 'Company settings', icon: 'business-outline', color: 'blue' },
+];

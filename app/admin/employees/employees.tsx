@@ -1,47 +1,35 @@
-import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { RecordList } from '@/components/records/record-list';
 import { Pill } from '@/components/ui/pill';
-import { RecordPicker } from '@/components/ui/record-picker';
-import { employeeApi, EMPLOYMENT_STATUSES, formatRate } from '@/shared/api/employees';
-import { officeApi } from '@/shared/api/offices';
+import { employeeApi, employeeFilters, formatRate } from '@/shared/api/employees';
+import { BulkActions } from './bulk-actions';
+import { EmployeeFilterBar, type Filters } from './filter-bar';
+import { StatusPill } from './status-pill';
 
-export function EmployeesScreen() {
+export function EmployeesScreen({ route }: StaticScreenProps<Filters | undefined>) {
   const { navigate } = useNavigation();
-  const [officeIds, setOfficeIds] = useState<string[]>([]);
+  const filters = employeeFilters.safeParse(route.params).data ?? {};
   return (
     <RecordList
       api={employeeApi}
       noun="employee"
       eyebrow="People"
       title="Employees"
+      archivedLabel="Deactivated"
       onOpen={(id) => (id ? navigate('Employee', { id }) : navigate('EmployeeForm'))}
-      filters={{ officeId: officeIds[0] }}
-      toolbar={
-        <RecordPicker
-          compact
-          api={officeApi}
-          label="Office"
-          placeholder="All offices"
-          ids={officeIds}
-          onChange={setOfficeIds}
-        />
-      }
-      empty={{ icon: 'people', title: 'Nobody here yet', message: 'Add an employee, or change the filters.' }}
+      filters={filters}
+      toolbar={<EmployeeFilterBar filters={filters} />}
+      bulkActions={(selected, clear) => <BulkActions people={{ ...filters, ...selected }} onDone={clear} />}
+      empty={{ icon: 'people', title: 'Nobody to show', message: 'Change the filters, or add an employee.' }}
       columns={[
         { title: 'Name', sort: 'name', width: 2, cell: (employee) => employee.name },
         { title: 'Number', sort: 'employeeNo', cell: (employee) => employee.employeeNo },
-        { title: 'Department', sort: 'department', width: 1.4, cell: (employee) => employee.department },
+        { title: 'Department', sort: 'department', width: 1.5, cell: (employee) => employee.department },
         {
           title: 'Status',
           sort: 'employmentStatus',
           width: 1.2,
-          cell: ({ employmentStatus }) => (
-            <Pill
-              tone={employmentStatus === 'regular' ? 'good' : 'neutral'}
-              label={EMPLOYMENT_STATUSES[employmentStatus]}
-            />
-          ),
+          cell: (employee) => <StatusPill employee={employee} />,
         },
         {
           title: 'Face',
@@ -50,7 +38,13 @@ export function EmployeesScreen() {
             <Pill tone={faceEnrolled ? 'good' : 'warning'} label={faceEnrolled ? 'Enrolled' : 'Not enrolled'} />
           ),
         },
-        { title: 'Rate', width: 1.8, numeric: true, cell: ({ rate, rateKind }) => rate && formatRate(rate, rateKind) },
+        {
+          title: 'Rate',
+          width: 1.9,
+          numeric: true,
+          cell: ({ rate, rateKind, payGroupId }) =>
+            rate && payGroupId ? formatRate(rate, rateKind) : <Pill tone="danger" label="Not on the payroll" />,
+        },
       ]}
     />
   );

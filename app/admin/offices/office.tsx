@@ -5,7 +5,7 @@ import { RecordForm } from '@/components/records/record-form';
 import { Card } from '@/components/ui/card';
 import { optionsOf } from '@/components/ui/chips';
 import { officeApi, WAGE_REGIONS } from '@/shared/api/offices';
-import { ZoneFields } from './zone-fields';
+import { USUAL_RADIUS_M, ZoneFields } from './zone-fields';
 
 const BROWSER_OPTIONS = [
   { value: false, label: 'Phone app only' },
@@ -14,7 +14,7 @@ const BROWSER_OPTIONS = [
 
 export function OfficeScreen({ route }: RecordScreenProps) {
   return (
-    <RecordForm api={officeApi} noun="office" id={route.params?.id} initial={{ radiusM: 100 }}>
+    <RecordForm api={officeApi} noun="office" id={route.params?.id} initial={{ radiusM: USUAL_RADIUS_M }}>
       {(form) => (
         <>
           <Card>

@@ -1,3 +1,4 @@
+import { useWatch } from 'react-hook-form';
 import { NumberField } from '@/components/form/typed-fields';
 import type { RecordValues } from '@/components/records/record-form';
 import { Button } from '@/components/ui/button';
@@ -6,16 +7,25 @@ import { Grid } from '@/components/ui/layout';
 import { useAction } from '@/hooks/use-api';
 import type { ApiForm } from '@/hooks/use-api-form';
 import { useParts } from '@/lib/device/parts';
-import type { officeApi } from '@/shared/api/offices';
+import { type officeApi, officeFields } from '@/shared/api/offices';
+import type { Place } from '@/shared/geofence';
+import { ZoneMap } from './zone-map';
+
+const coordinates = officeFields.pick({ lat: true, lng: true });
+export const USUAL_RADIUS_M = 100;
 
 export function ZoneFields({ form: { control, setValue } }: { form: ApiForm<RecordValues<typeof officeApi>> }) {
   const { locator } = useParts();
+  const [lat, lng, radiusM] = useWatch({ control, name: ['lat', 'lng', 'radiusM'] });
+  function moveTo(place: Place) {
+    for (const axis of ['lat', 'lng'] as const)
+      setValue(axis, Number(place[axis].toFixed(6)), { shouldDirty: true, shouldValidate: true });
+  }
   const locate = useAction(async () => {
     const fix = await locator.locate();
     if (typeof fix === 'string')
       throw new Error('Your location wasn’t found. Allow location, or type the coordinates.');
-    for (const axis of ['lat', 'lng'] as const)
-      setValue(axis, Number(fix[axis].toFixed(6)), { shouldDirty: true, shouldValidate: true });
+    moveTo(fix);
   });
   return (
     <Card
@@ -37,6 +47,11 @@ export function ZoneFields({ form: { control, setValue } }: { form: ApiForm<Reco
         <NumberField signed control={control} name="lng" label="Longitude" />
         <NumberField control={control} name="radiusM" label="Radius in metres" hint="From 20 to 1,000" />
       </Grid>
+      <ZoneMap
+        centre={coordinates.safeParse({ lat, lng }).data}
+        radiusM={officeFields.shape.radiusM.safeParse(radiusM).data ?? USUAL_RADIUS_M}
+        onMove={moveTo}
+      />
     </Card>
   );
 }

@@ -1,4 +1,4 @@
-import { type Control, useWatch } from 'react-hook-form';
+import { type Control, useFormState, useWatch } from 'react-hook-form';
 import type { RecordScreenProps } from '@/app/admin/record-screen';
 import { ChipsField, DateField, SelectField } from '@/components/form/picked-fields';
 import { NumberField, TextField } from '@/components/form/typed-fields';
@@ -13,12 +13,14 @@ import { payGroupApi } from '@/shared/api/pay-groups';
 import { addDays } from '@/shared/calendar';
 import { formatDay, formatRange } from '@/shared/format';
 import { FREQUENCIES, periodsTouching } from '@/shared/pay-calendar';
+import { PeriodsCard } from './periods-card';
 
 const PREVIEW_DAYS = 35;
 
-function Cutoffs({ control }: { control: Control<RecordValues<typeof payGroupApi>> }) {
+function Cutoffs({ control, isNew }: { control: Control<RecordValues<typeof payGroupApi>>; isNew: boolean }) {
   const values = useWatch({ control });
   const { frequency } = values;
+  const { isDirty } = useFormState({ control });
   const group = payGroupApi.create.input.safeParse(values).data;
   const periods =
     group &&
@@ -55,7 +57,7 @@ function Cutoffs({ control }: { control: Control<RecordValues<typeof payGroupApi
           <NumberField control={control} name="cutoffRules.payLagDays" label="Days until payday" />
         </Grid>
       </Card>
-      {periods && (
+      {periods && (isNew || isDirty) && (
         <Card title="First periods">
           {periods.map((period) => (
             <Fact key={period.start} label={formatRange(period)} value={`Paid ${formatDay(period.payDate)}`} />
@@ -69,7 +71,7 @@ function Cutoffs({ control }: { control: Control<RecordValues<typeof payGroupApi
 export function PayGroupScreen({ route }: RecordScreenProps) {
   return (
     <RecordForm api={payGroupApi} noun="pay group" id={route.params?.id} initial={{ frequency: 'semi_monthly' }}>
-      {({ control }) => (
+      {({ control }, group) => (
         <>
           <Card>
             <TextField control={control} name="name" label="Name" />
@@ -81,7 +83,8 @@ export function PayGroupScreen({ route }: RecordScreenProps) {
               hint="Any day of the first period that Tapat pays. It can be in the past."
             />
           </Card>
-          <Cutoffs control={control} />
+          <Cutoffs control={control} isNew={!group} />
+          {group && <PeriodsCard payGroupId={group.id} />}
         </>
       )}
     </RecordForm>

@@ -1,10 +1,17 @@
 import type { Section } from '@/app/admin/section';
+import { HolidayScreen } from './holiday';
+import { HolidaysScreen } from './holidays';
 import { ShiftScreen } from './shift';
 import { ShiftsScreen } from './shifts';
 
 export const scheduleScreens = {
   Shifts: { screen: ShiftsScreen, linking: 'hr/shifts' },
   Shift: { screen: ShiftScreen, linking: 'hr/shifts/edit/:id?' },
+  Holidays: { screen: HolidaysScreen, linking: 'hr/holidays' },
+  Holiday: { screen: HolidayScreen, linking: 'hr/holidays/edit/:id?' },
 };
 
-export const scheduleSections: Section[] = [{ screen: 'Shifts', label: 'Shifts', icon: 'time-outline', color: 'gold' }];
+export const scheduleSections: Section[] = [
+  { screen: 'Shifts', label: 'Shifts', icon: 'time-outline', color: 'gold' },
+  { screen: 'Holidays', label: 'Holidays', icon: 'flag-outline', color: 'rose' },
+];

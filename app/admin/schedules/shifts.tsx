@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { RecordList } from '@/components/records/record-list';
 import { shiftApi } from '@/shared/api/shifts';
 import { formatHours, formatMinutes } from '@/shared/format';
+import { PresetButton } from './preset-button';
 
 export function ShiftsScreen() {
   const { navigate } = useNavigation();
@@ -11,6 +12,7 @@ export function ShiftsScreen() {
       noun="shift"
       eyebrow="Time"
       title="Shifts"
+      actions={<PresetButton preset="shifts" />}
       onOpen={(id) => navigate('Shift', { id })}
       empty={{ icon: 'time', title: 'No shifts yet', message: 'Add the hours that people work.' }}
       columns={[

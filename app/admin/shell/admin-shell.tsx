@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/ui/button';
 import { Row } from '@/components/ui/layout';
@@ -9,40 +9,47 @@ import { sizes } from '@/constants/theme';
 import { themedStyles, useIsDesktop } from '@/hooks/use-theme';
 import { useSession } from '@/lib/session';
 import { AccountActions } from './account-actions';
+import { HeaderSearch } from './search';
 import { Sidebar } from './sidebar';
 
 /** A sidebar and header on a desktop. On a phone the header has a button that opens the same sections. */
-export function AdminShell({ openScreens, children }: { openScreens: string[]; children: ReactNode }) {
+export function AdminShell({ section, children }: { section: string | undefined; children: ReactNode }) {
   const styles = useStyles();
   const desktop = useIsDesktop();
   const name = useSession(({ sessions }) => sessions.admin?.name);
   const [menuOpen, setMenuOpen] = useState(false);
   const showsMenu = menuOpen && !desktop;
+  const closeMenu = () => setMenuOpen(false);
   const logo = <Logo tagline="HR back office" />;
   return (
     <SafeAreaView style={styles.shell}>
       {desktop && (
         <View style={styles.sidebar}>
           <Row style={styles.header}>{logo}</Row>
-          <ScrollView contentContainerStyle={styles.sections}>
-            <Sidebar openScreens={openScreens} />
-          </ScrollView>
+          <Sidebar current={section} />
         </View>
       )}
       <View style={styles.fill}>
-        <Row role="banner" justify="space-between" style={styles.header}>
-          {desktop ? <Text variant="strong">{name}</Text> : logo}
+        <Row role="banner" gap={8} justify="space-between" style={styles.header}>
+          {!desktop && <View style={styles.fill}>{logo}</View>}
+          <HeaderSearch onChoose={closeMenu} />
           {desktop ? (
-            <AccountActions />
+            <Row gap={16}>
+              <Text variant="strong" numberOfLines={1} style={styles.name}>
+                {name}
+              </Text>
+              <AccountActions />
+            </Row>
           ) : (
             <IconButton icon={menuOpen ? 'close' : 'menu'} label="Menu" onPress={() => setMenuOpen(!menuOpen)} />
           )}
         </Row>
         {showsMenu && (
-          <ScrollView contentContainerStyle={styles.sections}>
-            <Sidebar openScreens={openScreens} onChoose={() => setMenuOpen(false)} />
-            <AccountActions />
-          </ScrollView>
+          <Sidebar current={section} onChoose={closeMenu}>
+            <View style={styles.account}>
+              <AccountActions />
+            </View>
+          </Sidebar>
         )}
         <View role="main" style={[styles.fill, showsMenu && styles.hidden]}>
           {children}
@@ -57,6 +64,7 @@ const useStyles = themedStyles((colors) => ({
   fill: { flex: 1 },
   hidden: { display: 'none' },
   sidebar: { width: sizes.sidebar, borderRightWidth: 1, borderRightColor: colors.border },
-  sections: { padding: 12, paddingVertical: 16, gap: 16 },
+  name: { maxWidth: 180 },
+  account: { paddingTop: 16 },
   header: { minHeight: sizes.header, paddingHorizontal: 18, borderBottomWidth: 1, borderBottomColor: colors.border },
 }));

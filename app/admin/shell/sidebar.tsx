@@ -1,52 +1,99 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
-import { IconTile } from '@/components/ui/icon';
-import { Stack } from '@/components/ui/layout';
+import { Fragment, type ReactNode, useEffect, useRef, useState } from 'react';
+import { ScrollView } from 'react-native';
+import { Icon, IconTile } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { radius, sizes } from '@/constants/theme';
 import { themedStyles } from '@/hooks/use-theme';
+import { toggled } from '@/shared/collections';
 import { SECTIONS } from './sections';
 
-export function Sidebar({ openScreens, onChoose }: { openScreens: string[]; onChoose?: () => void }) {
+export const openSection = (screen: string) => CommonActions.navigate(screen, undefined, { pop: true });
+
+/** The sections in groups that fold. It scrolls by itself only when the current one is out of sight. */
+export function Sidebar({
+  current,
+  onChoose,
+  children,
+}: {
+  current?: string;
+  onChoose?: () => void;
+  children?: ReactNode;
+}) {
   const styles = useStyles();
   const { dispatch } = useNavigation();
-  const current = openScreens.findLast((name) =>
-    Object.values(SECTIONS)
-      .flat()
-      .some(({ screen }) => screen === name),
-  );
+  const [folded, setFolded] = useState<string[]>([]);
+  const [tops, setTops] = useState<Record<string, number>>({});
+  const [height, setHeight] = useState(0);
+  const list = useRef<ScrollView>(null);
+  const scrolled = useRef(0);
+  const top = tops[current ?? ''];
+
+  useEffect(() => {
+    if (top !== undefined && height && (top < scrolled.current || top + sizes.target > scrolled.current + height))
+      list.current?.scrollTo({ y: Math.max(0, top - height / 2), animated: false });
+  }, [top, height]);
+
   function open(screen: string) {
     onChoose?.();
-    dispatch(CommonActions.navigate(screen, undefined, { pop: true }));
+    dispatch(openSection(screen));
   }
   return (
-    <Stack role="navigation" aria-label="Sections" gap={14}>
-      {Object.entries(SECTIONS).map(([group, sections]) => (
-        <Stack key={group} gap={0}>
-          <Text variant="eyebrow" color="muted" style={styles.group}>
-            {group}
-          </Text>
-          {sections.map(({ screen, label, icon, color }) => (
-            <Touchable
-              key={screen}
-              aria-current={screen === current ? 'page' : undefined}
-              onPress={() => open(screen)}
-              style={[styles.link, screen === current && styles.current]}
-            >
-              <IconTile name={icon} color={color} size={32} />
-              <Text variant="label" color={screen === current ? 'primaryText' : 'ink'} style={styles.label}>
-                {label}
-              </Text>
-            </Touchable>
-          ))}
-        </Stack>
-      ))}
-    </Stack>
+    <ScrollView
+      ref={list}
+      role="navigation"
+      aria-label="Sections"
+      contentContainerStyle={styles.list}
+      scrollEventThrottle={100}
+      onScroll={({ nativeEvent }) => void (scrolled.current = nativeEvent.contentOffset.y)}
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+    >
+      {Object.entries(SECTIONS).map(([group, sections]) => {
+        const unfolded = !folded.includes(group);
+        return (
+          <Fragment key={group}>
+            {sections.length > 1 && (
+              <Touchable
+                aria-label={`${group} sections`}
+                aria-expanded={unfolded}
+                onPress={() => setFolded(toggled(folded, group))}
+                style={styles.link}
+              >
+                <Text variant="eyebrow" color="muted" style={styles.group}>
+                  {group}
+                </Text>
+                <Icon name={unfolded ? 'chevron-up' : 'chevron-down'} size={14} />
+              </Touchable>
+            )}
+            {sections
+              .filter(({ screen }) => unfolded || screen === current)
+              .map(({ screen, label, icon, color }) => (
+                <Touchable
+                  // A browser reports a new position only for a new element.
+                  key={`${screen} ${folded.length}`}
+                  aria-current={screen === current ? 'page' : undefined}
+                  onLayout={({ nativeEvent: { layout } }) => setTops((known) => ({ ...known, [screen]: layout.y }))}
+                  onPress={() => open(screen)}
+                  style={[styles.link, screen === current && styles.current]}
+                >
+                  <IconTile name={icon} color={color} size={32} />
+                  <Text variant="label" color={screen === current ? 'primaryText' : 'ink'} style={styles.label}>
+                    {label}
+                  </Text>
+                </Touchable>
+              ))}
+          </Fragment>
+        );
+      })}
+      {children}
+    </ScrollView>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  group: { paddingHorizontal: 8, paddingBottom: 4 },
+  list: { padding: 12 },
+  group: { flex: 1 },
   link: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,0 +1,107 @@
+import { useState } from 'react';
+import { FormDialog } from '@/components/form/form-dialog';
+import { ChipsField, DateField, RecordField } from '@/components/form/picked-fields';
+import { MoneyField, NumberField } from '@/components/form/typed-fields';
+import { Button } from '@/components/ui/button';
+import { optionsOf } from '@/components/ui/chips';
+import { Grid } from '@/components/ui/layout';
+import { Text } from '@/components/ui/text';
+import { useAction } from '@/hooks/use-api';
+import { useApiForm } from '@/hooks/use-api-form';
+import { call } from '@/lib/api';
+import { showDone, showError } from '@/lib/notices';
+import { RATE_KINDS } from '@/shared/api/employees';
+import { officeApi } from '@/shared/api/offices';
+import { payGroupApi } from '@/shared/api/pay-groups';
+import { shiftApi } from '@/shared/api/shifts';
+import { type ChosenPeople, workforceApi } from '@/shared/api/workforce';
+import { countOf } from '@/shared/format';
+import { REST_DAY_OPTIONS } from './rest-days';
+
+interface Props {
+  people: ChosenPeople;
+  onDone?: () => void;
+}
+
+function showOutcome({ done, leftOut }: { done: number; leftOut: number }, verb: string, why: string) {
+  const summary = `${countOf(done, 'employee')} ${verb}`;
+  if (leftOut) showError(new Error(`${summary}. ${countOf(leftOut, 'was', 'were')} left out: ${why}.`));
+  else showDone(summary);
+}
+
+function ChangeDialog({ people, onDone, onClose }: Props & { onClose: () => void }) {
+  const form = useApiForm(
+    workforceApi.change.input,
+    async (values) => {
+      showOutcome(await call(workforceApi.change, values), 'changed', 'they need a rate and a shift first');
+      onClose();
+      onDone?.();
+    },
+    { people },
+  );
+  const { control } = form;
+  return (
+    <FormDialog
+      title={`Change ${countOf(people.count, 'employee')}`}
+      form={form}
+      submitLabel="Apply changes"
+      onClose={onClose}
+    >
+      <Text color="muted">What you leave empty stays as it is.</Text>
+      <Grid columnWidth={200}>
+        <RecordField control={control} name="shiftId" label="Shift" api={shiftApi} placeholder="No change" />
+        <RecordField
+          several
+          control={control}
+          name="officeIds"
+          label="Offices"
+          api={officeApi}
+          placeholder="No change"
+        />
+      </Grid>
+      <RecordField control={control} name="payGroupId" label="Pay group" api={payGroupApi} placeholder="No change" />
+      <ChipsField control={control} name="restDays" label="Rest days" options={REST_DAY_OPTIONS} />
+      <Grid columnWidth={200}>
+        <MoneyField control={control} name="rate" label="New rate" />
+        <NumberField control={control} name="raisePercent" label="Or a raise in percent" />
+      </Grid>
+      {form.watch('rate') !== null && (
+        <ChipsField control={control} name="rateKind" label="Paid by" options={optionsOf(RATE_KINDS)} />
+      )}
+      <DateField
+        control={control}
+        name="effectiveFrom"
+        label="A new rate or schedule applies from"
+        hint="Today if blank. Someone’s first one starts on their hire date."
+      />
+    </FormDialog>
+  );
+}
+
+export function InviteButton({ people, onDone }: Props) {
+  const invite = useAction(() => call(workforceApi.invite, { people }), {
+    confirm: {
+      title: `Invite ${countOf(people.count, 'employee')}?`,
+      message: 'They get an e-mail that says how to sign in.',
+      action: 'Send',
+    },
+    onDone(outcome) {
+      showOutcome(outcome, 'invited', 'they have no e-mail address, or have left');
+      onDone?.();
+    },
+  });
+  return (
+    <Button kind="secondary" size="small" icon="mail-outline" label="Invite" busy={invite.busy} onPress={invite.run} />
+  );
+}
+
+export function BulkActions(props: Props) {
+  const [changing, setChanging] = useState(false);
+  return (
+    <>
+      <InviteButton {...props} />
+      <Button size="small" icon="create-outline" label="Change" onPress={() => setChanging(true)} />
+      {changing && <ChangeDialog {...props} onClose={() => setChanging(false)} />}
+    </>
+  );
+}

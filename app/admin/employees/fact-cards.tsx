@@ -1,0 +1,64 @@
+import { Card } from '@/components/ui/card';
+import { Row } from '@/components/ui/layout';
+import { Pill } from '@/components/ui/pill';
+import { useRecordNames } from '@/components/ui/record-picker';
+import { Fact } from '@/components/ui/rows';
+import { type employeeApi, LEAVING_REASONS, PAY_METHODS } from '@/shared/api/employees';
+import { officeApi } from '@/shared/api/offices';
+import { payGroupApi } from '@/shared/api/pay-groups';
+import { codesOf } from '@/shared/collections';
+import type { Received } from '@/shared/contract/route';
+import { formatDate } from '@/shared/format';
+import { formatGovernmentNumber, GOVERNMENT_NUMBERS } from '@/shared/government-numbers';
+import { StatusPill } from './status-pill';
+
+export interface EmployeeProps {
+  employee: Received<typeof employeeApi.get>;
+}
+
+const PAY_RULES = {
+  minimumWageEarner: 'Minimum-wage earner',
+  overtimeExempt: 'Exempt from overtime',
+  punchExempt: 'Exempt from punching',
+};
+
+export function EmploymentCard({ employee }: EmployeeProps) {
+  return (
+    <Card title="Employment" action={<StatusPill employee={employee} />}>
+      <Fact label="Hired" value={formatDate(employee.hiredOn)} />
+      {employee.separatedOn && (
+        <Fact label="Reason for leaving" value={employee.leavingReason && LEAVING_REASONS[employee.leavingReason]} />
+      )}
+      <Fact label="Offices" value={useRecordNames(officeApi, employee.officeIds)} />
+      <Fact label="E-mail" value={employee.email} />
+      <Fact label="Phone" value={employee.phone} />
+      <Fact label="Born" value={employee.birthDate && formatDate(employee.birthDate)} />
+      <Fact label="Address" value={employee.address} />
+    </Card>
+  );
+}
+
+export function PayDetailsCard({ employee }: EmployeeProps) {
+  const rules = codesOf(PAY_RULES).filter((rule) => employee[rule]);
+  return (
+    <Card title="Pay details">
+      <Fact label="Pay group" value={useRecordNames(payGroupApi, [employee.payGroupId ?? []].flat())} />
+      <Fact label="Paid through" value={PAY_METHODS[employee.payMethod]} />
+      {employee.payMethod !== 'cash' && <Fact label="Account number" value={employee.bankAccount} />}
+      {codesOf(GOVERNMENT_NUMBERS).map((agency) => (
+        <Fact
+          key={agency}
+          label={GOVERNMENT_NUMBERS[agency].label}
+          value={formatGovernmentNumber(agency, employee[agency] ?? '')}
+        />
+      ))}
+      {rules.length > 0 && (
+        <Row wrap gap={6}>
+          {rules.map((rule) => (
+            <Pill key={rule} tone="info" label={PAY_RULES[rule]} />
+          ))}
+        </Row>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,160 @@
+import type { ComponentProps } from 'react';
+import { useFormState } from 'react-hook-form';
+import { CheckField, ChipsField, DateField, SelectField } from '@/components/form/picked-fields';
+import { NumberField, TextField } from '@/components/form/typed-fields';
+import { optionsOf } from '@/components/ui/chips';
+import { FoldingCard } from '@/components/ui/folding-card';
+import { Grid } from '@/components/ui/layout';
+import { LEAVING_REASONS, PAY_METHODS, ROLES } from '@/shared/api/employees';
+import { codesOf } from '@/shared/collections';
+import { GOVERNMENT_NUMBERS } from '@/shared/government-numbers';
+import type { EmployeeValues, PartProps } from './main-fields';
+
+/** Folded away until it is wanted, or one of its `fields` is at fault. */
+function Part({
+  control,
+  fields,
+  ...card
+}: PartProps & ComponentProps<typeof FoldingCard> & { fields: (keyof EmployeeValues)[] }) {
+  const { errors } = useFormState({ control });
+  return <FoldingCard {...card} reveal={fields.some((field) => errors[field])} />;
+}
+
+export function PayDetails({ control }: PartProps) {
+  const agencies = codesOf(GOVERNMENT_NUMBERS);
+  return (
+    <Part
+      control={control}
+      title="Bank and government numbers"
+      subtitle="SSS, PhilHealth, Pag-IBIG, TIN and where pay goes"
+      fields={[...agencies, 'payMethod', 'bankAccount']}
+    >
+      <Grid columnWidth={240}>
+        {agencies.map((agency) => (
+          <TextField
+            key={agency}
+            control={control}
+            name={agency}
+            label={GOVERNMENT_NUMBERS[agency].label}
+            keyboardType="number-pad"
+          />
+        ))}
+        <SelectField control={control} name="payMethod" label="Paid through" options={optionsOf(PAY_METHODS)} />
+        <TextField
+          control={control}
+          name="bankAccount"
+          label="Account number"
+          keyboardType="number-pad"
+          hint="They are told whenever it changes."
+        />
+      </Grid>
+    </Part>
+  );
+}
+
+export function PersonalDetails({ control }: PartProps) {
+  return (
+    <Part
+      control={control}
+      title="Personal details"
+      subtitle="What government forms ask for"
+      fields={['middleName', 'suffix', 'birthDate', 'nationality', 'phone', 'address']}
+    >
+      <Grid columnWidth={240}>
+        <TextField control={control} name="middleName" label="Middle name" autoCapitalize="words" />
+        <TextField control={control} name="suffix" label="Suffix" placeholder="Jr., III" />
+        <DateField control={control} name="birthDate" label="Birth date" />
+        <TextField control={control} name="nationality" label="Nationality" />
+        <TextField control={control} name="phone" label="Phone" keyboardType="phone-pad" />
+      </Grid>
+      <TextField control={control} name="address" label="Address" />
+    </Part>
+  );
+}
+
+export function PayRules({ control }: PartProps) {
+  return (
+    <Part
+      control={control}
+      title="Pay rules"
+      subtitle="Minimum wage, exemptions and days per year"
+      fields={['daysPerYear', 'taxStatus', 'chartingType']}
+    >
+      <CheckField
+        control={control}
+        name="minimumWageEarner"
+        label="Minimum-wage earner"
+        hint="Their wage and its premiums are free of tax."
+      />
+      <CheckField
+        control={control}
+        name="overtimeExempt"
+        label="Exempt from overtime"
+        hint="For managers and field staff."
+      />
+      <CheckField
+        control={control}
+        name="punchExempt"
+        label="Exempt from punching"
+        hint="They are paid as fully present."
+      />
+      <Grid columnWidth={240}>
+        <NumberField
+          control={control}
+          name="daysPerYear"
+          label="Paid days per year"
+          hint="Turns a monthly rate into a daily one. If blank, it follows their rest days."
+        />
+        <TextField
+          control={control}
+          name="taxStatus"
+          label="Tax status"
+          hint="For your records. It doesn’t change the tax."
+        />
+        <TextField control={control} name="chartingType" label="Charting type" hint="For your records." />
+      </Grid>
+    </Part>
+  );
+}
+
+export function Access({ control }: PartProps) {
+  return (
+    <Part control={control} title="Access" subtitle="Role, approving and devices" fields={['role', 'deviceLimit']}>
+      <ChipsField
+        control={control}
+        name="role"
+        label="Role"
+        options={optionsOf(ROLES)}
+        hint="An administrator sees everyone’s pay, and needs an e-mail address to sign in."
+      />
+      <CheckField control={control} name="isApprover" label="Approves requests" />
+      <NumberField control={control} name="deviceLimit" label="Device limit" />
+    </Part>
+  );
+}
+
+export function Leaving({ control }: PartProps) {
+  return (
+    <Part
+      control={control}
+      title="Leaving"
+      subtitle="The last day and the reason"
+      fields={['separatedOn', 'leavingReason']}
+    >
+      <Grid columnWidth={240}>
+        <DateField
+          control={control}
+          name="separatedOn"
+          label="Last day"
+          hint="Clear it if they are staying after all."
+        />
+        <SelectField
+          control={control}
+          name="leavingReason"
+          label="Reason"
+          options={[{ value: null, label: 'None' }, ...optionsOf(LEAVING_REASONS)]}
+        />
+      </Grid>
+    </Part>
+  );
+}

@@ -1,0 +1,50 @@
+import { Banner } from '@/components/ui/banner';
+import { Columns } from '@/components/ui/columns';
+import { useApi } from '@/hooks/use-api';
+import { NEEDED_FOR_PAY, NEEDS } from '@/shared/api/employees';
+import { workforceApi } from '@/shared/api/workforce';
+import { RatesCard, SchedulesCard } from './dated-terms';
+import { DevicesCard } from './devices-card';
+import { EnrolmentCard } from './enrolment-card';
+import { type EmployeeProps, EmploymentCard, PayDetailsCard } from './fact-cards';
+import { StandingCard } from './standing-card';
+
+export function EmployeeOverview({ employee }: EmployeeProps) {
+  const { id, archived, separatedOn, payGroupId } = employee;
+  const missing = (useApi(workforceApi.needsOf, { id }).data ?? []).filter((need) => NEEDED_FOR_PAY.includes(need));
+  return (
+    <>
+      {archived && (
+        <Banner
+          tone="warning"
+          title="This account is deactivated"
+          message={`They can’t sign in.${payGroupId && !separatedOn ? ' They stay on the payroll until you record their separation.' : ''}`}
+        />
+      )}
+      {missing.length > 0 && (
+        <Banner
+          tone="danger"
+          title="They would go unpaid"
+          message={`${missing.map((need) => NEEDS[need]).join('. ')}. Choose Edit to complete their record.`}
+        />
+      )}
+      <Columns
+        first={
+          <>
+            <EmploymentCard employee={employee} />
+            <PayDetailsCard employee={employee} />
+            <StandingCard employee={employee} />
+          </>
+        }
+        second={
+          <>
+            <RatesCard id={id} />
+            <SchedulesCard id={id} />
+            <EnrolmentCard employeeId={id} />
+            <DevicesCard employeeId={id} canIssueCode={employee.role !== 'admin' && !archived} />
+          </>
+        }
+      />
+    </>
+  );
+}

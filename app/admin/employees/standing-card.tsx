@@ -1,0 +1,75 @@
+import { useState } from 'react';
+import { FormDialog } from '@/components/form/form-dialog';
+import { ChipsField, DateField } from '@/components/form/picked-fields';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { optionsOf } from '@/components/ui/chips';
+import { Row } from '@/components/ui/layout';
+import { Fact } from '@/components/ui/rows';
+import { useAction } from '@/hooks/use-api';
+import { useApiForm } from '@/hooks/use-api-form';
+import { call } from '@/lib/api';
+import type { Question } from '@/lib/confirm';
+import { employeeApi, LEAVING_REASONS, ROLES, separationApi } from '@/shared/api/employees';
+import { formatDate } from '@/shared/format';
+import { InviteButton } from './bulk-actions';
+import type { EmployeeProps } from './fact-cards';
+
+function SeparationDialog({ id, onClose }: { id: string; onClose: () => void }) {
+  const form = useApiForm(separationApi.set.input, (values) => call(separationApi.set, values).then(onClose), { id });
+  return (
+    <FormDialog title="Record a separation" form={form} submitLabel="Save" onClose={onClose}>
+      <DateField
+        control={form.control}
+        name="separatedOn"
+        label="Last day"
+        hint="The payslip of that period is their final pay. Afterwards they can still sign in to read payslips and tax forms."
+      />
+      <ChipsField control={form.control} name="leavingReason" label="Reason" options={optionsOf(LEAVING_REASONS)} />
+    </FormDialog>
+  );
+}
+
+const deactivation = ({ name, separatedOn }: EmployeeProps['employee']): Question => ({
+  title: `Deactivate ${name}?`,
+  message: `They are signed out at once and hidden from lists. Their records stay.${separatedOn ? '' : ' This does not end their pay: if they are leaving, record their separation too.'}`,
+  action: 'Deactivate',
+  destructive: true,
+});
+
+/** Whether someone can sign in, and whether they still work here. */
+export function StandingCard({ employee }: EmployeeProps) {
+  const { id, archived, email, invitedOn, separatedOn } = employee;
+  const [separating, setSeparating] = useState(false);
+  const toggle = useAction(
+    () => call(employeeApi.archive, { id, archived: !archived }),
+    archived ? { done: 'Reactivated' } : { confirm: deactivation(employee), done: 'Deactivated' },
+  );
+  return (
+    <Card title="Access and leaving">
+      <Fact label="Role" value={`${ROLES[employee.role]}${employee.isApprover ? ', approver' : ''}`} />
+      <Fact label="Invited" value={invitedOn && formatDate(invitedOn)} />
+      <Fact label="Device limit" value={String(employee.deviceLimit)} />
+      <Row wrap gap={8}>
+        {email && !archived && <InviteButton people={{ only: [id], count: 1 }} />}
+        {!separatedOn && (
+          <Button
+            kind="secondary"
+            size="small"
+            icon="exit-outline"
+            label="Record separation"
+            onPress={() => setSeparating(true)}
+          />
+        )}
+        <Button
+          kind={archived ? 'primary' : 'danger'}
+          size="small"
+          label={archived ? 'Reactivate' : 'Deactivate'}
+          busy={toggle.busy}
+          onPress={toggle.run}
+        />
+      </Row>
+      {separating && <SeparationDialog id={id} onClose={() => setSeparating(false)} />}
+    </Card>
+  );
+}

@@ -1,0 +1,12 @@
+import { Pill } from '@/components/ui/pill';
+import { type EmployeeFields, EMPLOYMENT_STATUSES } from '@/shared/api/employees';
+import { formatDate } from '@/shared/format';
+
+export function StatusPill({
+  employee: { employmentStatus, separatedOn },
+}: {
+  employee: Pick<EmployeeFields, 'employmentStatus' | 'separatedOn'>;
+}) {
+  if (separatedOn) return <Pill tone="warning" label={`Last day ${formatDate(separatedOn)}`} />;
+  return <Pill tone={employmentStatus === 'regular' ? 'good' : 'info'} label={EMPLOYMENT_STATUSES[employmentStatus]} />;
+}

@@ -1,0 +1,71 @@
+import { useState } from 'react';
+import type { z } from 'zod';
+import { FormDialog } from '@/components/form/form-dialog';
+import { DateField } from '@/components/form/picked-fields';
+import { Pager } from '@/components/records/paged-table';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { Pill } from '@/components/ui/pill';
+import { ListRow } from '@/components/ui/rows';
+import { QueryView } from '@/components/ui/states';
+import { useApi } from '@/hooks/use-api';
+import { useApiForm } from '@/hooks/use-api-form';
+import { call } from '@/lib/api';
+import { paydayApi, type payPeriod, PERIOD_STATUSES } from '@/shared/api/pay-groups';
+import { payrollApi } from '@/shared/api/payroll';
+import { formatDay, formatRange } from '@/shared/format';
+
+type Period = z.output<typeof payPeriod>;
+
+function PaydayDialog({ period, onClose }: { period: Period; onClose: () => void }) {
+  const form = useApiForm(paydayApi.move.input, (values) => call(paydayApi.move, values).then(onClose), {
+    id: period.id,
+    payDate: period.payDate,
+  });
+  return (
+    <FormDialog title={`Payday for ${formatRange(period)}`} form={form} submitLabel="Move payday" onClose={onClose}>
+      <DateField
+        control={form.control}
+        name="payDate"
+        label="Payday"
+        hint="Only this period changes. Its pay is taxed in the year of its payday."
+      />
+    </FormDialog>
+  );
+}
+
+export function PeriodsCard({ payGroupId }: { payGroupId: string }) {
+  const [offset, setOffset] = useState(0);
+  const [moving, setMoving] = useState<Period>();
+  const query = useApi(
+    payrollApi.periods,
+    { payGroupId, sort: 'start', descending: true, offset },
+    { keepPrevious: true },
+  );
+  return (
+    <Card title="Periods" subtitle="Each opens by itself on its first day.">
+      <QueryView query={query}>
+        {({ rows, total }) => (
+          <>
+            {rows.map((period) => (
+              <ListRow
+                key={period.id}
+                title={formatRange(period)}
+                detail={`Payday is ${formatDay(period.payDate)}`}
+                trailing={
+                  period.status === 'posted' ? (
+                    <Pill tone="good" label={PERIOD_STATUSES.posted} />
+                  ) : (
+                    <Button kind="secondary" size="small" label="Move payday" onPress={() => setMoving(period)} />
+                  )
+                }
+              />
+            ))}
+            <Pager offset={offset} total={total} onMove={setOffset} />
+          </>
+        )}
+      </QueryView>
+      {moving && <PaydayDialog period={moving} onClose={() => setMoving(undefined)} />}
+    </Card>
+  );
+}

@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { RecordList } from '@/components/records/record-list';
+import { IconButton } from '@/components/ui/button';
+import { Row } from '@/components/ui/layout';
+import { Pill } from '@/components/ui/pill';
+import { Text } from '@/components/ui/text';
+import { useScreenParams } from '@/hooks/use-screen-params';
+import { HOLIDAY_TYPES, holidayApi } from '@/shared/api/holidays';
+import { yearOf } from '@/shared/calendar';
+import { dateAt } from '@/shared/company-time';
+import { formatDay } from '@/shared/format';
+import { PresetButton } from './preset-button';
+
+const TONES = { regular: 'good', special_non_working: 'info', special_working: 'neutral' } as const;
+
+export function HolidaysScreen() {
+  const { navigate } = useNavigation();
+  const [params, setParams] = useScreenParams();
+  const [thisYear] = useState(() => yearOf(dateAt(Date.now())));
+  const year = Number(params.year) || thisYear;
+  return (
+    <RecordList
+      api={holidayApi}
+      noun="holiday"
+      eyebrow="Time"
+      title="Holidays"
+      subtitle="The national list covers 2025 to 2027. Add the two Eids of 2027 when they are proclaimed."
+      actions={<PresetButton preset="holidays" />}
+      onOpen={(id) => navigate('Holiday', { id })}
+      filters={{ year }}
+      toolbar={
+        <Row gap={10}>
+          <IconButton icon="chevron-back" label="Previous year" onPress={() => setParams({ year: String(year - 1) })} />
+          <Text variant="strong" figures>
+            {year}
+          </Text>
+          <IconButton icon="chevron-forward" label="Next year" onPress={() => setParams({ year: String(year + 1) })} />
+        </Row>
+      }
+      empty={{
+        icon: 'flag',
+        title: `No holidays in ${year}`,
+        message: 'Holiday pay is worked out only for the days listed here.',
+      }}
+      columns={[
+        { title: 'Name', sort: 'name', width: 2, cell: (holiday) => holiday.name },
+        { title: 'Date', sort: 'date', cell: (holiday) => formatDay(holiday.date) },
+        {
+          title: 'Type',
+          sort: 'type',
+          width: 1.6,
+          cell: ({ type }) => <Pill tone={TONES[type]} label={HOLIDAY_TYPES[type]} />,
+        },
+        { title: 'Offices', width: 1.6, cell: ({ officeNames }) => officeNames.join(', ') || 'All' },
+      ]}
+    />
+  );
+}

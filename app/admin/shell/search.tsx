@@ -1,0 +1,163 @@
+import { CommonActions, useNavigation } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { Platform, View } from 'react-native';
+import { IconButton } from '@/components/ui/button';
+import { Dialog } from '@/components/ui/dialog';
+import { Icon } from '@/components/ui/icon';
+import { SearchInput } from '@/components/ui/input';
+import { Stack } from '@/components/ui/layout';
+import { Pill } from '@/components/ui/pill';
+import { ListRow } from '@/components/ui/rows';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { radius, sizes } from '@/constants/theme';
+import { useDebounced } from '@/hooks/use-debounced';
+import { themedStyles, useIsDesktop } from '@/hooks/use-theme';
+import { call } from '@/lib/api';
+import { employeeApi } from '@/shared/api/employees';
+import { SECTIONS } from './sections';
+import { openSection } from './sidebar';
+
+const LABEL = 'Find a person or a screen';
+const MOST_OF_A_KIND = 6;
+
+async function findPeople(search: string) {
+  const pages = await Promise.all(
+    [false, true].map((archived) => call(employeeApi.list, { search, archived, limit: MOST_OF_A_KIND })),
+  );
+  return pages
+    .flatMap(({ rows }) => rows)
+    .slice(0, MOST_OF_A_KIND)
+    .map(({ id, name, employeeNo, position, archived }) => ({
+      title: name,
+      detail: [employeeNo, archived ? 'Deactivated' : position].filter(Boolean).join(' · '),
+      icon: 'person-outline' as const,
+      color: 'rose' as const,
+      action: CommonActions.navigate('Employee', { id }),
+    }));
+}
+
+function findScreens(search: string) {
+  const words = search.toLowerCase().split(/\s+/);
+  return Object.entries(SECTIONS)
+    .flatMap(([group, sections]) =>
+      sections.map(({ screen, label, icon, color }) => ({
+        title: label,
+        detail: group,
+        icon,
+        color,
+        action: openSection(screen),
+      })),
+    )
+    .filter(({ title }) => words.every((word) => ` ${title.toLowerCase()}`.includes(` ${word}`)))
+    .slice(0, MOST_OF_A_KIND);
+}
+
+function SearchDialog({ onChoose, onClose }: { onChoose: () => void; onClose: () => void }) {
+  const styles = useStyles();
+  const { dispatch } = useNavigation();
+  const [{ typed, position }, setState] = useState({ typed: '', position: 0 });
+  const search = typed.trim();
+  const settled = useDebounced(search) === search;
+  const people = useQuery({
+    queryKey: ['people found', search],
+    queryFn: () => findPeople(search),
+    enabled: settled && search !== '',
+  });
+  const results = [...findScreens(search), ...(people.data ?? [])];
+  const active = results[position];
+  const searching = search !== '' && people.isPending;
+
+  function choose(result: typeof active) {
+    if (!result) return;
+    onClose();
+    onChoose();
+    dispatch(result.action);
+  }
+  return (
+    <Dialog atTop title="Search" onClose={onClose}>
+      <SearchInput
+        autoFocus
+        label={LABEL}
+        value={typed}
+        submitBehavior="submit"
+        blurOnSubmit={false}
+        onChangeText={(text) => setState({ typed: text, position: 0 })}
+        onSubmitEditing={() => choose(active)}
+        onKeyPress={(event) => {
+          const step = { ArrowDown: 1, ArrowUp: -1 }[event.nativeEvent.key];
+          if (!step || !results.length) return;
+          event.preventDefault();
+          setState({ typed, position: (position + step + results.length) % results.length });
+        }}
+      />
+      <Stack gap={0}>
+        {results.map((result, index) => (
+          <View key={`${result.title} ${result.detail}`} style={[styles.result, index === position && styles.active]}>
+            <ListRow {...result} onPress={() => choose(result)} />
+          </View>
+        ))}
+      </Stack>
+      <Text role="status" variant="caption">
+        {people.error?.message ??
+          (searching
+            ? 'Searching…'
+            : active
+              ? `Enter opens ${active.title}.`
+              : 'Nothing matches. Try a surname or an employee number.')}
+      </Text>
+    </Dialog>
+  );
+}
+
+export function HeaderSearch({ onChoose }: { onChoose: () => void }) {
+  const styles = useStyles();
+  const [open, setOpen] = useState(false);
+  useEffect(() => {
+    if (Platform.OS !== 'web') return;
+    function onKey(event: KeyboardEvent) {
+      if (event.key !== 'k' || !(event.ctrlKey || event.metaKey) || document.querySelector('[aria-modal="true"]'))
+        return;
+      event.preventDefault();
+      setOpen(true);
+    }
+    // Captured, because text fields keep their keys from bubbling.
+    document.addEventListener('keydown', onKey, true);
+    return () => document.removeEventListener('keydown', onKey, true);
+  }, []);
+  return (
+    <>
+      {useIsDesktop() ? (
+        <Touchable onPress={() => setOpen(true)} style={styles.box}>
+          <Icon name="search" size={18} />
+          <Text color="muted" numberOfLines={1} style={{ flex: 1 }}>
+            {LABEL}
+          </Text>
+          {Platform.OS === 'web' && <Pill label="Ctrl K" />}
+        </Touchable>
+      ) : (
+        <IconButton icon="search" label={LABEL} onPress={() => setOpen(true)} />
+      )}
+      {open && <SearchDialog onChoose={onChoose} onClose={() => setOpen(false)} />}
+    </>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  box: {
+    flex: 1,
+    maxWidth: 420,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    minHeight: sizes.target,
+    paddingHorizontal: 14,
+    borderRadius: radius.control,
+    borderWidth: 1,
+    borderColor: colors.fieldBorder,
+    backgroundColor: colors.canvas,
+  },
+  result: { padding: 6, borderRadius: radius.control },
+  active: { backgroundColor: colors.primarySoft },
+}));

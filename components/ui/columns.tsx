@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { Row, Stack } from './layout';
+
+const SIDE_BY_SIDE_FROM = 1100;
+
+/** Two stacks of cards: side by side in a wide window, and otherwise the first above the second. */
+export function Columns({
+  first,
+  second,
+  firstShare = 1,
+}: {
+  first: ReactNode;
+  second: ReactNode;
+  firstShare?: number;
+}) {
+  const wide = useWindowDimensions().width >= SIDE_BY_SIDE_FROM;
+  return (
+    <Row gap={16} align={wide ? 'flex-start' : 'stretch'} style={!wide && { flexDirection: 'column' }}>
+      <Stack gap={16} style={wide && { flex: firstShare }}>
+        {first}
+      </Stack>
+      <Stack gap={16} grow={wide}>
+        {second}
+      </Stack>
+    </Row>
+  );
+}
