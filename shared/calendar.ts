@@ -45,6 +45,12 @@ export function datesIn({ start, end }: DateRange): CalendarDate[] {
   return Array.from({ length: daysBetween(start, end) + 1 }, (_, offset) => addDays(start, offset));
 }
 
+/** Monday to Sunday. */
+export function weekHolding(date: CalendarDate): DateRange {
+  const start = addDays(date, -WEEKDAYS.indexOf(weekdayOf(date)));
+  return { start, end: addDays(start, 6) };
+}
+
 /** The entry in force on a date, from a list sorted by `from`. The first entry also covers the time before it. */
 export function inForceOn<Entry extends { from: CalendarDate }>(entries: readonly Entry[], date: CalendarDate) {
   return entries.findLast((entry) => entry.from <= date) ?? entries[0];

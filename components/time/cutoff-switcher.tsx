@@ -1,28 +1,38 @@
 import { IconButton } from '@/components/ui/button';
 import { Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
+import { useIsDesktop } from '@/hooks/use-theme';
 import type { CalendarDate, DateRange } from '@/shared/calendar';
 import { formatRange } from '@/shared/format';
 
 interface Props {
   sheet: DateRange & { previous: CalendarDate | null; next: CalendarDate | null };
+  noun?: 'cutoff' | 'month' | 'week';
+  /** Among other controls, it takes a line of its own only on a phone. */
+  inToolbar?: boolean;
   onChange: (period: CalendarDate) => void;
 }
 
-export function CutoffSwitcher({ sheet, onChange }: Props) {
+export function CutoffSwitcher({ sheet, noun = 'cutoff', inToolbar, onChange }: Props) {
+  const isDesktop = useIsDesktop();
   const { previous, next } = sheet;
   return (
-    <Row>
+    <Row style={inToolbar && (isDesktop ? { minWidth: 250 } : { width: '100%' })}>
       <IconButton
         icon="chevron-back"
-        label="Previous cutoff"
+        label={`Previous ${noun}`}
         disabled={!previous}
         onPress={() => previous && onChange(previous)}
       />
       <Text variant="strong" align="center" style={{ flexGrow: 1, flexShrink: 1 }}>
         {formatRange(sheet)}
       </Text>
-      <IconButton icon="chevron-forward" label="Next cutoff" disabled={!next} onPress={() => next && onChange(next)} />
+      <IconButton
+        icon="chevron-forward"
+        label={`Next ${noun}`}
+        disabled={!next}
+        onPress={() => next && onChange(next)}
+      />
     </Row>
   );
 }

@@ -3,12 +3,13 @@ import { ListRow } from '@/components/ui/rows';
 import { Text } from '@/components/ui/text';
 import type { TimeRecord } from '@/shared/api/time-records';
 import { formatDay, formatMinutes, formatTime } from '@/shared/format';
+import { DayBar } from './day-bar';
 import { DayPills } from './day-pills';
 
 export function DayCard({ day, onPress }: { day: TimeRecord; onPress: () => void }) {
   const times = [day.firstIn, day.lastOut];
   return (
-    <Card onPress={onPress} style={{ gap: 10, paddingVertical: 14 }}>
+    <Card onPress={onPress} style={{ flexGrow: 1, gap: 10, paddingVertical: 14 }}>
       <ListRow
         title={formatDay(day.date)}
         detail={times.some(Boolean) ? times.map((time) => (time ? formatTime(time) : '…')).join(' – ') : 'No punches'}
@@ -20,6 +21,7 @@ export function DayCard({ day, onPress }: { day: TimeRecord; onPress: () => void
           )
         }
       />
+      {times.some(Boolean) && <DayBar day={day} />}
       <DayPills day={day} />
     </Card>
   );

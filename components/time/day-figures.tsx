@@ -1,9 +1,10 @@
 import { Banner } from '@/components/ui/banner';
 import { Card } from '@/components/ui/card';
-import { Divider } from '@/components/ui/layout';
+import { Divider, Stack } from '@/components/ui/layout';
 import { Fact } from '@/components/ui/rows';
 import type { TimeRecord } from '@/shared/api/time-records';
 import { formatHours, formatMinutes, formatTime } from '@/shared/format';
+import { DayBar, DayBarLegend } from './day-bar';
 import { DayPills } from './day-pills';
 
 const MINUTES = [
@@ -18,6 +19,12 @@ const MINUTES = [
 export function DayFigures({ day }: { day: TimeRecord }) {
   return (
     <Card title={day.shift.name} subtitle={formatHours(day.shift)}>
+      {(day.firstIn ?? day.lastOut) && (
+        <Stack gap={8}>
+          <DayBar day={day} />
+          <DayBarLegend day={day} />
+        </Stack>
+      )}
       <DayPills day={day} />
       <Fact label="In" value={day.firstIn && formatTime(day.firstIn)} />
       <Fact label="Out" value={day.lastOut && formatTime(day.lastOut)} />

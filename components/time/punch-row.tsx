@@ -11,7 +11,7 @@ const TONES: Record<Punch['status'], Tone> = {
   voided: 'neutral',
 };
 
-export function PunchRow({ punch }: { punch: Punch }) {
+export function PunchRow({ punch, stray }: { punch: Punch; stray?: boolean }) {
   const status =
     punch.status === 'rejected' && punch.rejectReason
       ? REJECT_REASONS[punch.rejectReason].label
@@ -22,7 +22,9 @@ export function PunchRow({ punch }: { punch: Punch }) {
       color={punch.type === 'in' ? 'green' : 'blue'}
       title={PUNCH_TYPES[punch.type]}
       detail={`${formatInstant(punch.at)} · ${PUNCH_SOURCES[punch.source]}`}
-      trailing={<Pill tone={TONES[punch.status]} label={status} />}
+      trailing={
+        stray ? <Pill tone="warning" label="Fits no shift" /> : <Pill tone={TONES[punch.status]} label={status} />
+      }
     />
   );
 }

@@ -3,7 +3,7 @@ import { calendarDate, id, instant, oneOf, queryFlag } from '@/shared/contract/f
 import { listQuery, pageOf } from '@/shared/contract/records';
 import { route } from '@/shared/contract/route';
 import { listedPerson, peopleFilter } from './roster';
-import { cutoff, timeRecord } from './time-records';
+import { cutoff, dayDetail, timeRecord } from './time-records';
 
 /** Someone who came stays `in` or `late` for that day after clocking out. `not_in` turns `absent` when the day's window closes. */
 export const PRESENCES = {
@@ -61,6 +61,20 @@ export const attendanceApi = {
       payGroupId: id.nullable(),
       exceptionDays: z.number(),
       peopleWithExceptions: z.number(),
+    }),
+  }),
+  day: route({
+    method: 'GET',
+    path: '/admin/attendance/:employeeId/:date',
+    scope: 'admin',
+    summary: 'Read an employee’s day with its punches',
+    input: z.object({ employeeId: id, date: calendarDate }),
+    output: dayDetail.extend({
+      employee: listedPerson,
+      /** For punches that fit no shift: the day as it would be with each shift that does fit. */
+      fittingShifts: z.array(
+        timeRecord.pick({ date: true, shift: true, restDay: true, regularMin: true, lateMin: true }),
+      ),
     }),
   }),
   now: route({

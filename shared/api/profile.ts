@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { calendarDate, email, id, oneOf, phone, text } from '@/shared/contract/fields';
 import { nothing, route } from '@/shared/contract/route';
+import { FREQUENCIES } from '@/shared/pay-calendar';
 import { oneTimeCode } from './auth';
 import { EMPLOYMENT_STATUSES, ROLES } from './employees';
 
@@ -20,6 +21,7 @@ const profile = z.object({
   employmentStatus: oneOf(EMPLOYMENT_STATUSES),
   hiredOn: calendarDate,
   separatedOn: detail,
+  payFrequency: oneOf(FREQUENCIES).nullable(),
   taxStatus: detail,
   chartingType: detail,
   sss: detail,

@@ -30,6 +30,8 @@ const rosterDay = timeRecord.pick({ date: true, shift: true, restDay: true }).ex
   note: z.string().nullable(),
 });
 
+export type RosterDay = z.output<typeof rosterDay>;
+
 export const rotation = z
   .object({
     employeeIds: z.array(id).min(1, 'Choose at least one person.').max(200),

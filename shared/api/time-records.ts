@@ -1,8 +1,9 @@
 import { z } from 'zod';
 import { calendarDate, clockTime, id, instant, oneOf } from '@/shared/contract/fields';
-import { route } from '@/shared/contract/route';
+import { nothing, route } from '@/shared/contract/route';
 import { HOLIDAY_TYPES } from './holidays';
 import { punch } from './punches';
+import { REQUEST_STATUSES, REQUEST_TYPES } from './requests';
 
 export const EXCEPTIONS = {
   absent: 'Absent',
@@ -49,6 +50,47 @@ const timeSheet = cutoff.extend({
 });
 export type TimeSheet = z.input<typeof timeSheet>;
 
+export const SHEET_SPANS = { cutoff: 'Cutoff', month: 'Month' };
+export type SheetSpan = keyof typeof SHEET_SPANS;
+
+/** A request that a day calls for, as its form should start. */
+const nudge = z.object({
+  type: z.enum(['ot', 'missed_punch']),
+  date: calendarDate,
+  timeFrom: clockTime.optional(),
+  timeTo: clockTime.optional(),
+  /** How long they stayed after the shift. */
+  minutes: z.number(),
+});
+export type Nudge = z.output<typeof nudge>;
+
+export const ADDED_BY = {
+  missed_punch: 'Approved missed punch',
+  ob: 'Official business',
+  exempt: 'Exempt from punching',
+};
+
+export const dayDetail = timeRecord.extend({
+  /** Its window has opened. */
+  begun: z.boolean(),
+  punches: z.array(punch),
+  /** The punches that count though nobody clocked. */
+  added: z.array(punch.pick({ type: true, at: true }).extend({ by: oneOf(ADDED_BY) })),
+  /** Those of `punches` that fit no shift. */
+  strayIds: z.array(id),
+  requests: z.array(
+    z.object({
+      id,
+      type: oneOf(REQUEST_TYPES),
+      status: oneOf(REQUEST_STATUSES),
+      timeFrom: clockTime.nullable(),
+      timeTo: clockTime.nullable(),
+    }),
+  ),
+  overtimeToFile: nudge.pick({ timeFrom: true, timeTo: true }).nullable(),
+});
+export type DayDetail = z.input<typeof dayDetail>;
+
 /** Any date in the cutoff; today if left out. */
 const period = calendarDate.optional();
 
@@ -57,8 +99,8 @@ export const timeRecordApi = {
     method: 'GET',
     path: '/dtr',
     scope: 'mobile',
-    summary: 'Read own time records for a cutoff',
-    input: z.object({ period }),
+    summary: 'Read own time records for a cutoff or a month',
+    input: z.object({ period, by: oneOf(SHEET_SPANS).default('cutoff') }),
     output: timeSheet,
   }),
   myDay: route({
@@ -67,7 +109,15 @@ export const timeRecordApi = {
     scope: 'mobile',
     summary: 'Read one day with its punches',
     input: z.object({ date: calendarDate }),
-    output: timeRecord.extend({ punches: z.array(punch) }),
+    output: dayDetail,
+  }),
+  nudges: route({
+    method: 'GET',
+    path: '/dtr/nudges',
+    scope: 'mobile',
+    summary: 'List the requests that own last days call for',
+    input: nothing,
+    output: z.object({ today: calendarDate, nudges: z.array(nudge) }),
   }),
   ofEmployee: route({
     method: 'GET',

@@ -1,10 +1,133 @@
-import type { StaticScreenProps } from '@react-navigation/native';
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { Pager } from '@/components/records/paged-table';
+import { CutoffSwitcher } from '@/components/time/cutoff-switcher';
+import { markOf } from '@/components/time/day-mark';
+import { MarkLegend, MarkTile } from '@/components/time/mark-tile';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { Chips } from '@/components/ui/chips';
+import { Row } from '@/components/ui/layout';
+import { RecordPicker } from '@/components/ui/record-picker';
 import { Screen } from '@/components/ui/screen';
+import { EmptyState, QueryView } from '@/components/ui/states';
+import { useApi } from '@/hooks/use-api';
+import { useIsDesktop } from '@/hooks/use-theme';
+import { attendanceApi, type DayInBrief } from '@/shared/api/attendance';
+import { payGroupApi } from '@/shared/api/pay-groups';
+import { type CalendarDate, datesIn } from '@/shared/calendar';
+import { countOf, formatMinutes } from '@/shared/format';
+import { sumOf } from '@/shared/money';
+import { NOBODY_MATCHES, usePeopleFilter } from './people-filter';
+import { PeopleGrid } from './people-grid';
 
-export function AttendanceScreen(_props: StaticScreenProps<{ payGroupId?: string; period?: string } | undefined>) {
+interface Shown {
+  payGroupId?: string;
+  period?: CalendarDate;
+}
+
+const WHO = [
+  { value: false, label: 'Everyone' },
+  { value: true, label: 'With exceptions' },
+];
+const ALL_CLEAR = {
+  icon: 'checkmark-done',
+  title: 'No exceptions',
+  message: 'Nobody here has an absence or a missing punch.',
+} as const;
+const NOBODY = {
+  icon: 'people',
+  title: 'Nobody in this cutoff',
+  message: 'Give employees a shift and this pay group.',
+} as const;
+
+function totalsOf(days: DayInBrief[]) {
+  if (!days.length) return 'No shift yet';
+  const exceptions = days.filter((day) => day.exceptions.length).length;
+  const worked = formatMinutes(sumOf(days, (day) => day.regularMin));
+  return exceptions ? `${worked} · ${countOf(exceptions, 'exception')}` : worked;
+}
+
+export function AttendanceScreen({ route }: StaticScreenProps<Shown | undefined>) {
+  const { navigate } = useNavigation();
+  const isDesktop = useIsDesktop();
+  const [onlyExceptions, setOnlyExceptions] = useState(false);
+  const shown = { ...route.params, onlyExceptions };
+  const { filter, narrowed, offset, moveTo, controls } = usePeopleFilter(shown);
+  const query = useApi(attendanceApi.grid, { ...shown, ...filter, offset }, { keepPrevious: true });
+  const { data } = query;
+  const show = (change: Shown) => navigate('Attendance', { ...route.params, ...change });
   return (
-    <Screen eyebrow="Time" title="Attendance">
-      {null}
+    <Screen
+      wide
+      eyebrow="Time"
+      title="Attendance"
+      subtitle={
+        data?.exceptionDays
+          ? `${countOf(data.exceptionDays, 'exception')} among ${countOf(data.peopleWithExceptions, 'person', 'people')}, listed first.`
+          : 'Open a day to see or correct its punches.'
+      }
+      actions={
+        <Button
+          kind="secondary"
+          size="small"
+          icon="people-outline"
+          label="Who is in now"
+          onPress={() => navigate('WhoIsIn')}
+        />
+      }
+    >
+      <Row wrap gap={8}>
+        {data && <CutoffSwitcher inToolbar sheet={data} onChange={(period) => show({ period })} />}
+        {data?.payGroupId && (
+          <RecordPicker
+            compact
+            label="Pay group"
+            api={payGroupApi}
+            ids={[data.payGroupId]}
+            onChange={([payGroupId]) => payGroupId && show({ payGroupId })}
+          />
+        )}
+        <Chips label="Show" options={WHO} chosen={onlyExceptions} onPress={setOnlyExceptions} />
+      </Row>
+      <Row wrap gap={8}>
+        {controls}
+      </Row>
+      <QueryView query={query}>
+        {(grid) =>
+          grid.total ? (
+            <>
+              <MarkLegend />
+              <PeopleGrid
+                label="Attendance"
+                dates={datesIn(grid)}
+                today={grid.today}
+                cellWidth={44}
+                phoneColumns={7}
+                rows={grid.rows.map(({ id, name, days }) => ({
+                  id,
+                  name,
+                  detail: totalsOf(days),
+                  cells: days.map((day) => {
+                    const [{ date }, mark] = [day, markOf(day)];
+                    return {
+                      date,
+                      label: mark?.label ?? 'Nothing yet',
+                      content: <MarkTile mark={mark} date={isDesktop ? undefined : date} />,
+                      onPress: () => navigate('AttendanceDay', { employeeId: id, date }),
+                    };
+                  }),
+                }))}
+              />
+              <Pager offset={offset} total={grid.total} onMove={moveTo} />
+            </>
+          ) : (
+            <Card>
+              <EmptyState {...(onlyExceptions ? ALL_CLEAR : narrowed ? NOBODY_MATCHES : NOBODY)} />
+            </Card>
+          )
+        }
+      </QueryView>
     </Screen>
   );
 }

@@ -1,9 +1,115 @@
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { Pager } from '@/components/records/paged-table';
+import { CutoffSwitcher } from '@/components/time/cutoff-switcher';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { Row } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/screen';
+import { EmptyState, QueryView } from '@/components/ui/states';
+import { useAction, useApi } from '@/hooks/use-api';
+import { call } from '@/lib/api';
+import { showDone } from '@/lib/notices';
+import { rosterApi } from '@/shared/api/roster';
+import { addDays, type CalendarDate, datesIn } from '@/shared/calendar';
+import { countOf } from '@/shared/format';
+import { NOBODY_MATCHES, usePeopleFilter } from './people-filter';
+import { PeopleGrid } from './people-grid';
+import { RosterDialog, type RosterTarget } from './roster-dialog';
+import { describeRosterDay, RosterTile } from './roster-tile';
 
-export function RosterScreen() {
+const NOBODY = {
+  icon: 'people',
+  title: 'Nobody to roster',
+  message: 'Add employees and give each a usual shift.',
+} as const;
+
+export function RosterScreen({ route }: StaticScreenProps<{ week?: CalendarDate } | undefined>) {
+  const { navigate } = useNavigation();
+  const { filter, narrowed, offset, moveTo, controls } = usePeopleFilter();
+  const query = useApi(rosterApi.week, { week: route.params?.week, ...filter, offset }, { keepPrevious: true });
+  const { data } = query;
+  const [target, setTarget] = useState<RosterTarget>();
+  const copy = useAction((week: CalendarDate) => call(rosterApi.copyLastWeek, { week, ...filter }), {
+    confirm: {
+      title: 'Copy last week?',
+      message: `For the ${countOf(data?.total ?? 0, 'person', 'people')} listed, this week’s rostered days are replaced by those of the week before.`,
+      action: 'Copy',
+    },
+    onDone: ({ changed }) =>
+      showDone(changed ? `${countOf(changed, 'day')} changed` : 'The two weeks were already the same'),
+  });
   return (
-    <Screen eyebrow="Time" title="Roster">
-      {null}
+    <Screen
+      wide
+      eyebrow="Time"
+      title="Roster"
+      subtitle="Choose a day to change it. A pin marks a day that is rostered."
+      actions={
+        data &&
+        data.total > 0 && (
+          <>
+            <Button
+              kind="secondary"
+              size="small"
+              icon="copy-outline"
+              label="Copy last week"
+              busy={copy.busy}
+              disabled={query.isPlaceholderData}
+              onPress={() => copy.run(data.start)}
+            />
+            <Button
+              size="small"
+              icon="repeat"
+              label="Add rotation"
+              onPress={() => navigate('Rotation', { from: data.start })}
+            />
+          </>
+        )
+      }
+    >
+      <Row wrap gap={8}>
+        {data && (
+          <CutoffSwitcher
+            inToolbar
+            noun="week"
+            sheet={{ ...data, previous: addDays(data.start, -7), next: addDays(data.start, 7) }}
+            onChange={(week) => navigate('Roster', { week })}
+          />
+        )}
+        {controls}
+      </Row>
+      <QueryView query={query}>
+        {(week) =>
+          week.total ? (
+            <>
+              <PeopleGrid
+                label="Roster"
+                dates={datesIn(week)}
+                today={week.today}
+                cellWidth={96}
+                phoneColumns={3}
+                rows={week.rows.map((person) => ({
+                  ...person,
+                  detail: person.days.length ? person.employeeNo : 'Needs a usual shift first',
+                  cells: person.days.map((day) => ({
+                    date: day.date,
+                    label: describeRosterDay(day),
+                    content: <RosterTile day={day} />,
+                    onPress: () => setTarget({ person, day }),
+                  })),
+                }))}
+              />
+              <Pager offset={offset} total={week.total} onMove={moveTo} />
+            </>
+          ) : (
+            <Card>
+              <EmptyState {...(narrowed ? NOBODY_MATCHES : NOBODY)} />
+            </Card>
+          )
+        }
+      </QueryView>
+      {target && <RosterDialog {...target} onClose={() => setTarget(undefined)} />}
     </Screen>
   );
 }

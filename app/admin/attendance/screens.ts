@@ -2,6 +2,7 @@ import type { Section } from '@/app/admin/section';
 import { AttendanceScreen } from './attendance';
 import { AttendanceDayScreen } from './day';
 import { RosterScreen } from './roster';
+import { RotationScreen } from './rotation';
 import { WhoIsInScreen } from './who-is-in';
 
 export const attendanceScreens = {
@@ -9,6 +10,7 @@ export const attendanceScreens = {
   AttendanceDay: { screen: AttendanceDayScreen, linking: 'hr/attendance/:employeeId/:date' },
   WhoIsIn: { screen: WhoIsInScreen, linking: 'hr/who-is-in' },
   Roster: { screen: RosterScreen, linking: 'hr/roster' },
+  Rotation: { screen: RotationScreen, linking: 'hr/roster/rotation' },
 };
 
 export const attendanceSections: Section[] = [

@@ -1,11 +1,50 @@
-import type { StaticScreenProps } from '@react-navigation/native';
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import { PagedTable } from '@/components/records/paged-table';
+import { PresencePill } from '@/components/time/presence-pill';
+import { Chips, type Option, optionsOf } from '@/components/ui/chips';
 import { Screen } from '@/components/ui/screen';
-import type { Presence } from '@/shared/api/attendance';
+import { attendanceApi, type Presence, PRESENCES } from '@/shared/api/attendance';
+import { formatHours, formatTime } from '@/shared/format';
 
-export function WhoIsInScreen(_props: StaticScreenProps<{ presence?: Presence } | undefined>) {
+const GROUPS: Option<Presence | undefined>[] = [{ value: undefined, label: 'Everyone' }, ...optionsOf(PRESENCES)];
+
+export function WhoIsInScreen({ route }: StaticScreenProps<{ presence?: Presence } | undefined>) {
+  const { navigate } = useNavigation();
+  const presence = route.params?.presence;
   return (
-    <Screen back eyebrow="Attendance" title="Who is in">
-      {null}
+    <Screen
+      back
+      wide
+      eyebrow="Attendance"
+      title="Who is in"
+      subtitle="Everyone with a shift, on the shift day that they are on now."
+    >
+      <Chips
+        label="Show"
+        options={GROUPS}
+        chosen={presence}
+        onPress={(chosen) => navigate('WhoIsIn', chosen ? { presence: chosen } : {})}
+      />
+      <PagedTable
+        route={attendanceApi.now}
+        label="people"
+        filters={{ presence }}
+        onOpen={({ id, date }) => navigate('AttendanceDay', { employeeId: id, date })}
+        empty={{
+          icon: 'people',
+          title: 'Nobody right now',
+          message: presence ? 'Choose another group above.' : 'Give employees a shift to see them here.',
+        }}
+        columns={[
+          { title: 'Name', cell: ({ name }) => name },
+          { title: 'Status', cell: (row) => <PresencePill presence={row.presence} lateMin={row.lateMin} /> },
+          { title: 'Shift', cell: ({ shift }) => formatHours(shift) },
+          {
+            title: 'Clocked in',
+            cell: ({ firstIn, clockedIn }) => firstIn && `${formatTime(firstIn)}${clockedIn ? '' : ', now out'}`,
+          },
+        ]}
+      />
     </Screen>
   );
 }

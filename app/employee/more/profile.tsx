@@ -1,9 +1,93 @@
+import { useNavigation } from '@react-navigation/native';
+import { Card } from '@/components/ui/card';
+import { Pill } from '@/components/ui/pill';
+import { Fact, ListRow } from '@/components/ui/rows';
 import { Screen } from '@/components/ui/screen';
+import { QueryView } from '@/components/ui/states';
+import { Button } from '@/components/ui/button';
+import { useApi } from '@/hooks/use-api';
+import { EMPLOYMENT_STATUSES } from '@/shared/api/employees';
+import { profileApi } from '@/shared/api/profile';
+import { codesOf } from '@/shared/collections';
+import { formatDate } from '@/shared/format';
+import { formatGovernmentNumber, GOVERNMENT_NUMBERS } from '@/shared/government-numbers';
+import { FREQUENCIES } from '@/shared/pay-calendar';
+import { MyDevices } from './my-devices';
 
 export function ProfileScreen() {
+  const { navigate } = useNavigation();
+  const query = useApi(profileApi.get, {});
   return (
     <Screen back eyebrow="Your account" title="Profile">
-      {null}
+      <QueryView query={query}>
+        {(profile) => (
+          <>
+            <Card title="Personal details">
+              <Fact label="Name" value={profile.name} />
+              <Fact label="Birth date" value={profile.birthDate && formatDate(profile.birthDate)} />
+              <Fact label="E-mail" value={profile.email} />
+              <Fact label="Phone" value={profile.phone} />
+              <Fact label="Address" value={profile.address} />
+              {!profile.hasLeft && (
+                <Button
+                  kind="secondary"
+                  size="small"
+                  icon="create-outline"
+                  label="Edit contact details"
+                  onPress={() => navigate('ContactDetails')}
+                />
+              )}
+            </Card>
+            <Card title="Government numbers" subtitle="Ask HR to correct any of these.">
+              {codesOf(GOVERNMENT_NUMBERS).map((agency) => (
+                <Fact
+                  key={agency}
+                  label={GOVERNMENT_NUMBERS[agency].label}
+                  value={profile[agency] && formatGovernmentNumber(agency, profile[agency])}
+                />
+              ))}
+            </Card>
+            <Card title="Employment">
+              <Fact label="Employee number" value={profile.employeeNo} />
+              <Fact label="Position" value={profile.position} />
+              <Fact label="Department" value={profile.department} />
+              <Fact label="Status" value={EMPLOYMENT_STATUSES[profile.employmentStatus]} />
+              <Fact label="Hired" value={formatDate(profile.hiredOn)} />
+              {profile.separatedOn && <Fact label="Last day" value={formatDate(profile.separatedOn)} />}
+              <Fact label="Pay schedule" value={profile.payFrequency && FREQUENCIES[profile.payFrequency]} />
+              <Fact label="Tax status" value={profile.taxStatus} />
+              <Fact label="Charting type" value={profile.chartingType} />
+            </Card>
+            {!profile.hasLeft && (
+              <>
+                <MyDevices limit={profile.deviceLimit} />
+                <Card>
+                  <ListRow
+                    icon="happy"
+                    title="Reference photo"
+                    detail="Your selfies are checked against it."
+                    trailing={
+                      profile.faceEnrolled ? (
+                        <Pill tone="good" label="Enrolled" />
+                      ) : (
+                        <Pill tone="warning" label="Not enrolled" />
+                      )
+                    }
+                    onPress={() => navigate('ReferencePhoto')}
+                  />
+                  <ListRow
+                    icon="trash"
+                    color="rose"
+                    title="Request data deletion"
+                    detail="See what is erased and what must stay."
+                    onPress={() => navigate('MyData')}
+                  />
+                </Card>
+              </>
+            )}
+          </>
+        )}
+      </QueryView>
     </Screen>
   );
 }

@@ -1,3 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import { formatRecentDay } from '@/components/time/date-words';
+import { IconButton } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { Row } from '@/components/ui/layout';
+import { ListRow } from '@/components/ui/rows';
+import { useApi } from '@/hooks/use-api';
+import { dismissNudge, useDismissedNudges } from '@/lib/dismissed-nudges';
+import { useSession } from '@/lib/session';
+import { type Nudge, timeRecordApi } from '@/shared/api/time-records';
+import type { CalendarDate } from '@/shared/calendar';
+import { formatMinutes } from '@/shared/format';
+
+const MOST_SHOWN = 3;
+
+function wordsFor({ type, date, minutes, timeFrom }: Nudge, today: CalendarDate) {
+  const when = formatRecentDay(date, today);
+  return type === 'ot'
+    ? ({
+        icon: 'timer',
+        color: 'violet',
+        title: `You stayed ${formatMinutes(minutes)} late ${when}: file overtime?`,
+      } as const)
+    : ({
+        icon: 'alert-circle',
+        color: 'rose',
+        title: `No clock-${timeFrom ? 'in' : 'out'} ${when}`,
+        detail: 'File a missed punch to be paid for it.',
+      } as const);
+}
+
+/** Requests that the last days call for, each one tap from its filled form. It shows nothing when there are none. */
 export function Nudges() {
-  return null;
+  const { navigate } = useNavigation();
+  const { data } = useApi(timeRecordApi.nudges, {});
+  const employeeId = useSession(({ sessions }) => sessions.mobile?.employeeId);
+  const dismissed = useDismissedNudges(({ keys }) => keys);
+  const keyOf = ({ type, date }: Nudge) => `${employeeId} ${type} ${date}`;
+  const shown = data?.nudges.filter((nudge) => !dismissed.includes(keyOf(nudge))).slice(0, MOST_SHOWN);
+  if (!data || !shown?.length) return null;
+  return (
+    <Card style={{ padding: 14 }}>
+      {shown.map((nudge) => {
+        const { date, minutes: _stayed, ...form } = nudge;
+        const words = wordsFor(nudge, data.today);
+        return (
+          <Row key={keyOf(nudge)} gap={10}>
+            <View style={{ flex: 1 }}>
+              <ListRow {...words} onPress={() => navigate('FileRequest', { ...form, dateFrom: date })} />
+            </View>
+            <IconButton icon="close" label={`Dismiss: ${words.title}`} onPress={() => dismissNudge(keyOf(nudge))} />
+          </Row>
+        );
+      })}
+    </Card>
+  );
 }

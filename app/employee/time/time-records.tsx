@@ -2,16 +2,27 @@ import { type StaticScreenProps, useNavigation } from '@react-navigation/native'
 import { CutoffSummary } from '@/components/time/cutoff-summary';
 import { CutoffSwitcher } from '@/components/time/cutoff-switcher';
 import { DayCard } from '@/components/time/day-card';
+import { daysSoFar } from '@/components/time/days-so-far';
+import { MonthCalendar } from '@/components/time/month-calendar';
+import { Chips, optionsOf } from '@/components/ui/chips';
 import { ListScreen } from '@/components/ui/list-screen';
 import { useApi } from '@/hooks/use-api';
-import { timeRecordApi } from '@/shared/api/time-records';
+import { SHEET_SPANS, type SheetSpan, timeRecordApi } from '@/shared/api/time-records';
 import type { CalendarDate } from '@/shared/calendar';
 
-export function TimeRecordsScreen({ route }: StaticScreenProps<{ period?: CalendarDate } | undefined>) {
+interface Shown {
+  period?: CalendarDate;
+  by?: SheetSpan;
+}
+
+export function TimeRecordsScreen({ route }: StaticScreenProps<Shown | undefined>) {
   const { navigate } = useNavigation();
-  const query = useApi(timeRecordApi.mine, { period: route.params?.period }, { keepPrevious: true });
+  const { period, by = 'cutoff' } = route.params ?? {};
+  const query = useApi(timeRecordApi.mine, { period, by }, { keepPrevious: true });
   const sheet = query.data;
-  const days = sheet?.started ? sheet.days.filter((day) => day.date <= sheet.today || day.leave).reverse() : [];
+  const days = daysSoFar(sheet);
+  const show = (change: Shown) => navigate('Tabs', { screen: 'Time', params: { ...route.params, ...change } });
+  const open = (date: CalendarDate) => navigate('Day', { date });
   return (
     <ListScreen
       eyebrow="Attendance"
@@ -19,16 +30,18 @@ export function TimeRecordsScreen({ route }: StaticScreenProps<{ period?: Calend
       query={query}
       items={days}
       keyOf={(day) => day.date}
-      renderItem={(day) => <DayCard day={day} onPress={() => navigate('Day', { date: day.date })} />}
+      renderItem={(day) => <DayCard day={day} onPress={() => open(day.date)} />}
       empty={{
         icon: 'calendar',
         title: 'No punches yet',
         message: 'Clock in from Home, and your days will show here.',
       }}
     >
-      {sheet && (
-        <CutoffSwitcher sheet={sheet} onChange={(period) => navigate('Tabs', { screen: 'Time', params: { period } })} />
+      {sheet?.started && (
+        <Chips label="Show by" options={optionsOf(SHEET_SPANS)} chosen={by} onPress={(span) => show({ by: span })} />
       )}
+      {sheet && <CutoffSwitcher noun={by} sheet={sheet} onChange={(date) => show({ period: date })} />}
+      {sheet && days.length > 0 && by === 'month' && <MonthCalendar sheet={sheet} onOpen={open} />}
       {days.length > 0 && <CutoffSummary days={days} />}
     </ListScreen>
   );

@@ -1,5 +1,6 @@
 import type { Feature } from '@/server/http/handler';
 import { defineJob } from '@/server/services/jobs/queue';
+import { dayHandler } from './day';
 import { gridHandler, refreshRecentCutoffs } from './grid';
 import { presenceHandler, refreshPresence } from './presence';
 import { forgetOldSummaries } from './summaries';
@@ -17,6 +18,6 @@ const refreshAttendance = defineJob({
 });
 
 export const attendance: Feature = {
-  handlers: [gridHandler, presenceHandler],
+  handlers: [gridHandler, dayHandler, presenceHandler],
   jobs: [refreshAttendance, forgetOldSummaries],
 };

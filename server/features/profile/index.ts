@@ -4,6 +4,7 @@ import { brokenUniqueKey } from '@/server/db/errors';
 import { type Employee, employees } from '@/server/db/schema/employees';
 import { hasTooManyCodes, issueCode, withCode } from '@/server/features/accounts/codes';
 import { findEmployee, nameOf } from '@/server/features/employees/lookup';
+import { findPayGroup } from '@/server/features/pay-groups/periods';
 import { type Feature, handle } from '@/server/http/handler';
 import { atomically } from '@/server/services/context';
 import { sendMail } from '@/server/services/mail-outbox';
@@ -21,13 +22,16 @@ export const profile: Feature = {
   handlers: [
     handle(profileApi.get, async ({ db, actor }) => {
       const employee = await findEmployee(db, actor.employeeId);
-      return { ...employee, name: nameOf(employee), hasLeft: actor.hasLeft };
+      const group = employee.payGroupId ? await findPayGroup(db, employee.payGroupId) : undefined;
+      return { ...employee, name: nameOf(employee), payFrequency: group?.frequency ?? null, hasLeft: actor.hasLeft };
     }),
 
     handle(profileApi.update, (request) =>
       atomically(request, async (context) => {
         const { email, ...contact } = context.input;
         const employee = await findEmployee(context.db, context.actor.employeeId, { lock: true });
+        if (email === null && employee.email)
+          throw invalid({ email: 'You sign in with this address, so it can be changed but not removed.' });
         await saveContact(context.db, employee.id, contact);
         if (!email || email === employee.email) return { emailToConfirm: null };
         if (await hasTooManyCodes(context, employee.id))

@@ -19,12 +19,11 @@ async function loadAcceptedPunches(db: Db, ids: string[], range: DateRange) {
   return byEmployee(rows.map(({ id, employeeId, type, at }) => ({ id, employeeId, type, at: minuteOf(at) })));
 }
 
-/** Time records are not stored until posting locks them: this derives them from the facts as they now stand. */
-export async function loadAttendance<Person extends ScheduledEmployee>(
+/** All that `computeAttendance` needs for these people's days in a range. */
+export async function loadAttendanceFacts<Person extends ScheduledEmployee>(
   db: Db,
   people: Person[],
   range: DateRange,
-  now: Minute,
 ) {
   const reach = withNeighbours(range);
   const [schedules, accepted] = await Promise.all([
@@ -35,9 +34,19 @@ export async function loadAttendance<Person extends ScheduledEmployee>(
       reach,
     ),
   ]);
-  return schedules.map((facts) => ({
+  return schedules.map((facts) => ({ ...facts, punches: accepted.get(facts.employee.id) ?? [] }));
+}
+
+/** Time records are not stored until posting locks them: this derives them from the facts as they now stand. */
+export async function loadAttendance<Person extends ScheduledEmployee>(
+  db: Db,
+  people: Person[],
+  range: DateRange,
+  now: Minute,
+) {
+  return (await loadAttendanceFacts(db, people, range)).map((facts) => ({
     employee: facts.employee as Person,
     holidays: facts.holidays,
-    days: computeAttendance({ ...facts, punches: accepted.get(facts.employee.id) ?? [] }, range, now),
+    days: computeAttendance(facts, range, now),
   }));
 }

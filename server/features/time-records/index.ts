@@ -1,11 +1,15 @@
 import { type Feature, handle } from '@/server/http/handler';
 import { timeRecordApi } from '@/shared/api/time-records';
+import { readNudges } from './nudges';
 import { readDay, readTimeSheet } from './time-sheet';
 
 export const timeRecords: Feature = {
   handlers: [
-    handle(timeRecordApi.mine, (context) => readTimeSheet(context, context.actor.employeeId, context.input.period)),
+    handle(timeRecordApi.mine, (context) =>
+      readTimeSheet(context, context.actor.employeeId, context.input.period, context.input.by),
+    ),
     handle(timeRecordApi.myDay, (context) => readDay(context, context.actor.employeeId, context.input.date)),
+    handle(timeRecordApi.nudges, (context) => readNudges(context, context.actor.employeeId)),
     handle(timeRecordApi.ofEmployee, (context) => readTimeSheet(context, context.input.id, context.input.period)),
   ],
 };

@@ -6,13 +6,16 @@ import { requests } from '@/server/db/schema/requests';
 import { findEmployee } from '@/server/features/employees/lookup';
 import { findPayGroup } from '@/server/features/pay-groups/periods';
 import { withNeighbours } from '@/server/rules/attendance/attendance';
+import { nudgesFor } from '@/server/rules/attendance/nudges';
 import { type Context, today } from '@/server/services/context';
-import { addDays, type CalendarDate, endOfMonth, laterOf, startOfMonth } from '@/shared/calendar';
-import { dateAt, minuteOf } from '@/shared/company-time';
+import type { SheetSpan } from '@/shared/api/time-records';
+import { type CalendarDate, laterOf } from '@/shared/calendar';
+import { dateAt, instantOfMinute, minuteOf } from '@/shared/company-time';
 import { notFound } from '@/shared/contract/api-error';
-import { periodHolding } from '@/shared/pay-calendar';
 import { nearestDay } from '@/shared/shift-day';
 import { loadAttendance, punchedWithin } from './attendance';
+import { cutoffHolding } from './cutoff';
+import { loadFiledRequests } from './filed-requests';
 import { loadLockedDays, presentDay } from './locked-days';
 
 async function hasStarted(db: Db, { id, punchExempt }: Employee) {
@@ -32,35 +35,35 @@ async function hasStarted(db: Db, { id, punchExempt }: Employee) {
 }
 
 /** The cutoff that holds a date, or the month for someone in no pay group. */
-export async function readTimeSheet(context: Context, employeeId: string, date: CalendarDate = today(context)) {
+export async function readTimeSheet(
+  context: Context,
+  employeeId: string,
+  date: CalendarDate = today(context),
+  by: SheetSpan = 'cutoff',
+) {
   const { db, clock } = context;
   const employee = await findEmployee(db, employeeId);
   const group = employee.payGroupId ? await findPayGroup(db, employee.payGroupId) : undefined;
-  const range = group ? periodHolding(group, date) : { start: startOfMonth(date), end: endOfMonth(date) };
+  const earliest = laterOf(employee.hiredOn, group?.firstPeriodStart ?? employee.hiredOn);
+  const range = cutoffHolding(date, { group: by === 'cutoff' ? group : undefined, today: today(context), earliest });
   const [[attendance], locked, started] = await Promise.all([
     loadAttendance(db, [employee], range, minuteOf(clock.now())),
     loadLockedDays(db, employeeId, range),
     hasStarted(db, employee),
   ]);
-  return {
-    ...range,
-    started,
-    today: today(context),
-    previous:
-      range.start > laterOf(employee.hiredOn, group?.firstPeriodStart ?? employee.hiredOn)
-        ? addDays(range.start, -1)
-        : null,
-    next: range.end < today(context) ? addDays(range.end, 1) : null,
-    days: attendance!.days.map((day) => presentDay(day, locked)),
-  };
+  // A month can begin before the first cutoff, and those days were never recorded here.
+  const days = attendance!.days.filter(({ plan }) => by === 'cutoff' || plan.date >= earliest);
+  return { ...range, started, days: days.map((day) => presentDay(day, locked)) };
 }
 
 /** One day with every punch that belongs to it, rejected and repeated ones too. */
 export async function readDay({ db, clock }: Context, employeeId: string, date: CalendarDate) {
   const range = withNeighbours({ start: date, end: date });
-  const [[attendance], locked, nearby] = await Promise.all([
-    loadAttendance(db, [await findEmployee(db, employeeId)], range, minuteOf(clock.now())),
+  const [employee, now] = [await findEmployee(db, employeeId), minuteOf(clock.now())];
+  const [[attendance], locked, filed, nearby] = await Promise.all([
+    loadAttendance(db, [employee], range, now),
     loadLockedDays(db, employeeId, range),
+    loadFiledRequests(db, employeeId, { start: date, end: date }),
     db
       .select()
       .from(punches)
@@ -75,5 +78,15 @@ export async function readDay({ db, clock }: Context, employeeId: string, date: 
     const paired = days.find((each) => each.punches.some((punch) => punch.id === id))?.plan;
     return (paired ?? nearestDay(plans, minuteOf(at), type === 'in' ? 'start' : 'end'))?.date ?? dateAt(at);
   };
-  return { ...presentDay(day, locked), punches: nearby.filter((punch) => dateOf(punch) === date) };
+  return {
+    ...presentDay(day, locked),
+    begun: now >= day.plan.opens,
+    punches: nearby.filter((punch) => dateOf(punch) === date),
+    added: day.punches.flatMap(({ type, at, addedBy }) =>
+      addedBy ? { type, at: instantOfMinute(at), by: addedBy } : [],
+    ),
+    strayIds: day.strays.map(({ id }) => id),
+    requests: filed,
+    overtimeToFile: nudgesFor([day], filed, employee.overtimeExempt).find(({ type }) => type === 'ot') ?? null,
+  };
 }

@@ -16,18 +16,18 @@ function collapseDuplicates(punches: AcceptedPunch[]): AcceptedPunch[] {
 /** The punches that a day has without anyone clocking: approved missed punches, official business, and exemption. */
 function addedPunches(plan: DayPlan, punchExempt: boolean): AcceptedPunch[] {
   const added: AcceptedPunch[] = [];
-  const add = (id: string, { from, to }: ReturnType<typeof requestMinutes>) => {
-    if (from !== undefined) added.push({ id, type: 'in', at: from });
-    if (to !== undefined) added.push({ id, type: 'out', at: to });
+  const add = (id: string, addedBy: AcceptedPunch['addedBy'], { from, to }: ReturnType<typeof requestMinutes>) => {
+    if (from !== undefined) added.push({ id, addedBy, type: 'in', at: from });
+    if (to !== undefined) added.push({ id, addedBy, type: 'out', at: to });
   };
   const wholeShift = { from: plan.start, to: plan.end };
-  if (punchExempt && plan.workday && plan.leaves.every((leave) => leave.half)) add('exempt', wholeShift);
+  if (punchExempt && plan.workday && plan.leaves.every((leave) => leave.half)) add('exempt', 'exempt', wholeShift);
   for (const request of plan.requests) {
     if (request.type !== 'missed_punch' && request.type !== 'ob') continue;
     const timed = request.timeFrom !== null || request.timeTo !== null;
     if (timed && (plan.workday || request.dateFrom === request.dateTo))
-      add(request.id, requestMinutes(request, plan.opens));
-    else if (!timed && plan.workday) add(request.id, wholeShift);
+      add(request.id, request.type, requestMinutes(request, plan.opens));
+    else if (!timed && plan.workday) add(request.id, request.type, wholeShift);
   }
   return added;
 }

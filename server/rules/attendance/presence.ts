@@ -23,7 +23,7 @@ export function presenceOn(day: AttendanceDay, now: Minute): DayPresence {
 
   function presence(): Presence {
     if (record.leave?.wholeDay) return 'on_leave';
-    if (plan.requests.some(({ id, type }) => type === 'ob' && id === arrival?.id)) return 'on_business';
+    if (arrival?.addedBy === 'ob') return 'on_business';
     if (made.length) return lateMin ? 'late' : 'in';
     if (!plan.workday) return 'off';
     if (record.exceptions.includes('absent')) return 'absent';

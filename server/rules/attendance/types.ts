@@ -2,7 +2,7 @@ import type { HolidayType } from '@/shared/api/holidays';
 import type { PunchType } from '@/shared/api/punches';
 import type { Half, RequestType } from '@/shared/api/requests';
 import type { ShiftTerms } from '@/shared/api/shifts';
-import type { TimeRecord } from '@/shared/api/time-records';
+import type { ADDED_BY, TimeRecord } from '@/shared/api/time-records';
 import type { CalendarDate, Weekday } from '@/shared/calendar';
 import type { ClockTime, Minute } from '@/shared/company-time';
 import type { ShiftWindow } from '@/shared/shift-day';
@@ -22,6 +22,8 @@ export interface AcceptedPunch {
   id: string;
   type: PunchType;
   at: Minute;
+  /** Only where nobody clocked. */
+  addedBy?: keyof typeof ADDED_BY;
 }
 
 export interface ApprovedRequest {

@@ -1,0 +1,54 @@
+import { z } from 'zod';
+import { FormDialog } from '@/components/form/form-dialog';
+import { CheckField, ChipsField, RecordField } from '@/components/form/picked-fields';
+import { formatWeekday } from '@/components/time/date-words';
+import type { RowOf } from '@/hooks/use-api';
+import { useApiForm } from '@/hooks/use-api-form';
+import { call } from '@/lib/api';
+import { rosterApi, type RosterDay, rosterEntry } from '@/shared/api/roster';
+import { shiftApi } from '@/shared/api/shifts';
+
+export interface RosterTarget {
+  person: RowOf<typeof rosterApi.week>;
+  day: RosterDay;
+}
+
+const change = rosterEntry
+  .omit({ date: true })
+  .extend({ dates: z.array(rosterEntry.shape.date).min(1, 'Choose at least one day.') });
+
+export function RosterDialog({ person, day, onClose }: RosterTarget & { onClose: () => void }) {
+  const form = useApiForm(
+    change,
+    ({ dates, ...entry }) => call(rosterApi.set, { entries: dates.map((date) => ({ ...entry, date })) }).then(onClose),
+    { employeeId: person.id, dates: [day.date], ...day.rostered },
+  );
+  const { control } = form;
+  return (
+    <FormDialog title={`Roster ${person.name}`} form={form} submitLabel="Save" onClose={onClose}>
+      <ChipsField
+        control={control}
+        name="dates"
+        label="Days"
+        options={person.days.map(({ date }) => ({
+          value: date,
+          label: `${formatWeekday(date)} ${Number(date.slice(8))}`,
+        }))}
+      />
+      <RecordField
+        control={control}
+        name="shiftId"
+        label="Shift"
+        api={shiftApi}
+        placeholder="As usual"
+        hint="With no shift and no rest day, the days go back to the usual schedule."
+      />
+      <CheckField
+        control={control}
+        name="restDay"
+        label="Rest day"
+        hint="Work on it earns rest-day pay. Choose a shift too if they are called in."
+      />
+    </FormDialog>
+  );
+}

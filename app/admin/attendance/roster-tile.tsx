@@ -1,0 +1,54 @@
+import { StyleSheet, View } from 'react-native';
+import { formatWeekday } from '@/components/time/date-words';
+import { Icon } from '@/components/ui/icon';
+import { Row } from '@/components/ui/layout';
+import { Text } from '@/components/ui/text';
+import { type TileColor, toneColors } from '@/constants/theme';
+import { useColors, useIsDesktop } from '@/hooks/use-theme';
+import type { RosterDay } from '@/shared/api/roster';
+import type { ClockTime } from '@/shared/company-time';
+import { formatHours } from '@/shared/format';
+
+const hasShift = ({ restDay, rostered }: RosterDay) => !restDay || Boolean(rostered?.shiftId);
+
+/** Mornings, afternoons and nights each keep a colour, so that a rotation shows at a glance. */
+const colorFrom = (start: ClockTime): TileColor =>
+  start >= '18:00' || start < '04:00' ? 'violet' : start >= '12:00' ? 'gold' : start < '07:00' ? 'blue' : 'green';
+
+export const describeRosterDay = (day: RosterDay) =>
+  [day.restDay && 'Rest day', hasShift(day) && day.shift.name, day.note, day.rostered && 'rostered']
+    .filter(Boolean)
+    .join(', ');
+
+export function RosterTile({ day }: { day: RosterDay }) {
+  const colors = useColors();
+  const isDesktop = useIsDesktop();
+  const { fill, ink } = day.restDay ? toneColors(colors, 'neutral') : colors.tiles[colorFrom(day.shift.start)];
+  const small = [styles.small, { color: ink }];
+  return (
+    <View style={[styles.tile, { backgroundColor: fill, borderColor: day.rostered ? ink : fill }]}>
+      {!isDesktop && (
+        <Text style={small}>
+          {formatWeekday(day.date)} {Number(day.date.slice(8))}
+        </Text>
+      )}
+      <Row gap={2}>
+        <Text variant="label" numberOfLines={1} style={{ flex: 1, color: ink }}>
+          {day.restDay ? 'Rest day' : day.shift.name}
+        </Text>
+        {day.rostered && <Icon name="pin" size={13} tint={ink} />}
+      </Row>
+      {hasShift(day) && <Text style={small}>{formatHours(day.shift).replaceAll(':00', '')}</Text>}
+      {day.note && (
+        <Text variant="label" numberOfLines={1} style={styles.small}>
+          {day.note}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { flexGrow: 1, margin: 2, paddingHorizontal: 7, paddingVertical: 4, borderRadius: 10, borderWidth: 1 },
+  small: { fontSize: 12, lineHeight: 16 },
+});

@@ -1,0 +1,95 @@
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import { useFieldArray } from 'react-hook-form';
+import { View } from 'react-native';
+import { FormScreen } from '@/components/form/form-screen';
+import { DateField, RecordField } from '@/components/form/picked-fields';
+import { NumberField } from '@/components/form/typed-fields';
+import { Button, IconButton } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { Grid, Row } from '@/components/ui/layout';
+import { useApiForm } from '@/hooks/use-api-form';
+import { call } from '@/lib/api';
+import { showDone } from '@/lib/notices';
+import { employeeApi } from '@/shared/api/employees';
+import { MOST_ROTATION_STEPS, rosterApi, rotation } from '@/shared/api/roster';
+import { shiftApi } from '@/shared/api/shifts';
+import type { CalendarDate } from '@/shared/calendar';
+
+export function RotationScreen({ route }: StaticScreenProps<{ from?: CalendarDate } | undefined>) {
+  const { goBack } = useNavigation();
+  const form = useApiForm(
+    rotation,
+    async (values) => {
+      await call(rosterApi.rotate, values);
+      showDone('Rotation rostered');
+      goBack();
+    },
+    {
+      from: route.params?.from,
+      employeeIds: [],
+      steps: [
+        { shiftId: null, days: 5 },
+        { shiftId: null, days: 2 },
+      ],
+    },
+  );
+  const { control } = form;
+  const { fields: steps, append, remove } = useFieldArray({ control, name: 'steps' });
+  return (
+    <FormScreen
+      form={form}
+      eyebrow="Roster"
+      title="New rotation"
+      subtitle="It replaces whatever these people have rostered between the two dates."
+      submitLabel="Roster it"
+    >
+      <Card title="Pattern" subtitle="The steps repeat in order. A step with no shift is rest.">
+        {steps.map(({ id }, index) => (
+          <Row key={id} gap={8} align="flex-start">
+            <View style={{ flex: 2 }}>
+              <RecordField
+                control={control}
+                name={`steps.${index}.shiftId`}
+                label={`Step ${index + 1}`}
+                api={shiftApi}
+                placeholder="Rest days"
+              />
+            </View>
+            <View style={{ flex: 1 }}>
+              <NumberField control={control} name={`steps.${index}.days`} label="Days" />
+            </View>
+            <View style={{ marginTop: 28 }}>
+              <IconButton
+                icon="trash-outline"
+                label={`Remove step ${index + 1}`}
+                disabled={steps.length === 1}
+                onPress={() => remove(index)}
+              />
+            </View>
+          </Row>
+        ))}
+        <Button
+          kind="secondary"
+          size="small"
+          icon="add"
+          label="Add step"
+          disabled={steps.length >= MOST_ROTATION_STEPS}
+          onPress={() => append({ shiftId: null, days: 1 })}
+        />
+      </Card>
+      <Card title="Who and when">
+        <RecordField several control={control} name="employeeIds" label="People" api={employeeApi} />
+        <Grid columnWidth={240}>
+          <DateField control={control} name="from" label="First day" />
+          <DateField control={control} name="until" label="Last day" />
+        </Grid>
+        <NumberField
+          control={control}
+          name="staggerDays"
+          label="Stagger in days"
+          hint="Each person starts this much further into the pattern than the one before. With 0 they move together."
+        />
+      </Card>
+    </FormScreen>
+  );
+}

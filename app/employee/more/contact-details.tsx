@@ -1,0 +1,95 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { FormDialog } from '@/components/form/form-dialog';
+import { FormScreen } from '@/components/form/form-screen';
+import { TextField } from '@/components/form/typed-fields';
+import { Card } from '@/components/ui/card';
+import { Screen } from '@/components/ui/screen';
+import { QueryView } from '@/components/ui/states';
+import { Text } from '@/components/ui/text';
+import { useApi } from '@/hooks/use-api';
+import { useApiForm } from '@/hooks/use-api-form';
+import { call } from '@/lib/api';
+import { showDone } from '@/lib/notices';
+import { profileApi } from '@/shared/api/profile';
+import type { Sent } from '@/shared/contract/route';
+
+const HEADING = { eyebrow: 'Profile', title: 'Contact details' };
+
+function ConfirmEmail({
+  email,
+  onConfirmed,
+  onClose,
+}: {
+  email: string;
+  onConfirmed: () => void;
+  onClose: () => void;
+}) {
+  const form = useApiForm(profileApi.confirmEmail.input, (values) =>
+    call(profileApi.confirmEmail, values).then(onConfirmed),
+  );
+  return (
+    <FormDialog title="Confirm your new e-mail" form={form} submitLabel="Confirm" onClose={onClose}>
+      <Text>We sent a code to {email}. Until you enter it, you sign in as before.</Text>
+      <TextField
+        control={form.control}
+        name="code"
+        label="One-time code"
+        placeholder="6 digits"
+        keyboardType="number-pad"
+        autoComplete="one-time-code"
+        onSubmitEditing={form.submit}
+      />
+    </FormDialog>
+  );
+}
+
+function ContactForm({ contact }: { contact: Sent<typeof profileApi.update> }) {
+  const { goBack } = useNavigation();
+  const [unconfirmed, setUnconfirmed] = useState<string | null>(null);
+  function finish() {
+    setUnconfirmed(null);
+    showDone('Saved');
+    goBack();
+  }
+  const form = useApiForm(
+    profileApi.update.input,
+    async (values) => {
+      const { emailToConfirm } = await call(profileApi.update, values);
+      if (emailToConfirm) setUnconfirmed(emailToConfirm);
+      else finish();
+    },
+    contact,
+  );
+  const { control } = form;
+  return (
+    <FormScreen {...HEADING} form={form}>
+      <Card>
+        <TextField
+          control={control}
+          name="email"
+          label="E-mail"
+          hint="You sign in with it, so a new address gets a code first."
+          keyboardType="email-address"
+          autoCapitalize="none"
+          autoComplete="email"
+        />
+        <TextField control={control} name="phone" label="Phone" keyboardType="phone-pad" autoComplete="tel" />
+        <TextField control={control} name="address" label="Address" multiline autoComplete="street-address" />
+      </Card>
+      {unconfirmed && <ConfirmEmail email={unconfirmed} onConfirmed={finish} onClose={() => setUnconfirmed(null)} />}
+    </FormScreen>
+  );
+}
+
+export function ContactDetailsScreen() {
+  const query = useApi(profileApi.get, {});
+  if (!query.data)
+    return (
+      <Screen back {...HEADING}>
+        <QueryView query={query}>{() => null}</QueryView>
+      </Screen>
+    );
+  const { email, phone, address } = query.data;
+  return <ContactForm contact={{ email, phone, address }} />;
+}

@@ -1,0 +1,85 @@
+import { useState } from 'react';
+import { FormDialog } from '@/components/form/form-dialog';
+import { TextField } from '@/components/form/typed-fields';
+import { Banner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { Screen } from '@/components/ui/screen';
+import { QueryView } from '@/components/ui/states';
+import { Text } from '@/components/ui/text';
+import { useAction, useApi } from '@/hooks/use-api';
+import { useApiForm } from '@/hooks/use-api-form';
+import { call } from '@/lib/api';
+import { saveDownload } from '@/lib/download';
+import { privacyApi, WHAT_IS_ERASED, WHAT_THE_LAW_KEEPS } from '@/shared/api/privacy';
+import { dateAt } from '@/shared/company-time';
+import { formatDate } from '@/shared/format';
+
+function AskForDeletion({ onClose }: { onClose: () => void }) {
+  const form = useApiForm(privacyApi.askForDeletion.input, (values) =>
+    call(privacyApi.askForDeletion, values).then(onClose),
+  );
+  return (
+    <FormDialog title="Request data deletion" form={form} submitLabel="Send to HR" onClose={onClose}>
+      <Text>
+        If HR grants it, you are signed out and can’t clock in with Tapat until HR enrols you again. Download your data
+        first if you want a copy.
+      </Text>
+      <TextField control={form.control} name="reason" label="Reason (optional)" multiline />
+    </FormDialog>
+  );
+}
+
+export function MyDataScreen() {
+  const query = useApi(privacyApi.notice, {});
+  const [asking, setAsking] = useState(false);
+  const download = useAction(() => saveDownload(privacyApi.download, {}));
+  const withdraw = useAction(() => call(privacyApi.withdraw, {}), { done: 'Request withdrawn' });
+  return (
+    <Screen back eyebrow="Privacy" title="My data">
+      <QueryView query={query}>
+        {({ request }) => (
+          <>
+            <Card title="Get a copy">
+              <Text>One ZIP file with your details, punches, requests, payslips and photos.</Text>
+              <Button
+                kind="secondary"
+                icon="download-outline"
+                label="Download my data"
+                busy={download.busy}
+                onPress={download.run}
+              />
+            </Card>
+            <Card title="Have it deleted">
+              <Text>You can ask HR to erase your {WHAT_IS_ERASED}.</Text>
+              <Text color="muted">{WHAT_THE_LAW_KEEPS}</Text>
+              {request?.status === 'declined' && (
+                <Banner tone="warning" title="HR declined your request" message={request.remark ?? undefined} />
+              )}
+              {request?.status === 'erased' && request.decidedAt && (
+                <Banner
+                  tone="good"
+                  message={`Your earlier request was carried out on ${formatDate(dateAt(request.decidedAt))}.`}
+                />
+              )}
+              {request?.status === 'pending' ? (
+                <>
+                  <Banner title="Waiting for HR" message={`You asked on ${formatDate(dateAt(request.askedAt))}.`} />
+                  <Button kind="secondary" label="Withdraw request" busy={withdraw.busy} onPress={withdraw.run} />
+                </>
+              ) : (
+                <Button
+                  kind="danger"
+                  icon="trash-outline"
+                  label="Request data deletion"
+                  onPress={() => setAsking(true)}
+                />
+              )}
+            </Card>
+          </>
+        )}
+      </QueryView>
+      {asking && <AskForDeletion onClose={() => setAsking(false)} />}
+    </Screen>
+  );
+}

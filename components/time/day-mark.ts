@@ -1,0 +1,44 @@
+import type { IconName } from '@/components/ui/icon';
+import type { Tone } from '@/constants/theme';
+import type { DayInBrief } from '@/shared/api/attendance';
+import { HOLIDAY_TYPES } from '@/shared/api/holidays';
+import { EXCEPTIONS } from '@/shared/api/time-records';
+import { formatMinutes } from '@/shared/format';
+
+export interface DayMark {
+  label: string;
+  icon: IconName;
+  tone: Tone;
+}
+
+/** Each has its own icon, so that colour never carries the meaning alone. */
+export const MARKS = {
+  worked: { label: 'Present', icon: 'checkmark', tone: 'good' },
+  short: { label: 'Late or undertime', icon: 'time-outline', tone: 'warning' },
+  faulty: { label: 'Needs correcting', icon: 'alert-circle', tone: 'danger' },
+  absent: { label: 'Absent', icon: 'close', tone: 'danger' },
+  leave: { label: 'Leave', icon: 'airplane', tone: 'info' },
+  holiday: { label: 'Holiday', icon: 'flag', tone: 'info' },
+  rest: { label: 'Rest day', icon: 'remove', tone: 'neutral' },
+} satisfies Record<string, DayMark>;
+
+/** The one thing to know about a day, or nothing for a day still to come. */
+export function markOf({
+  exceptions,
+  leave,
+  lateMin,
+  undertimeMin,
+  firstIn,
+  holidayType,
+  restDay,
+}: DayInBrief): DayMark | undefined {
+  const fault = exceptions.findLast((exception) => exception !== 'absent');
+  if (fault) return { ...MARKS.faulty, label: EXCEPTIONS[fault] };
+  if (exceptions.length) return MARKS.absent;
+  if (lateMin) return { ...MARKS.short, label: `Late ${formatMinutes(lateMin)}` };
+  if (undertimeMin) return { ...MARKS.short, label: `Undertime ${formatMinutes(undertimeMin)}` };
+  if (leave) return { ...MARKS.leave, label: leave.name };
+  if (firstIn) return MARKS.worked;
+  if (holidayType) return { ...MARKS.holiday, label: HOLIDAY_TYPES[holidayType] };
+  return restDay ? MARKS.rest : undefined;
+}

@@ -1,0 +1,24 @@
+import { Pill } from '@/components/ui/pill';
+import type { Tone } from '@/constants/theme';
+import { type Presence, PRESENCES } from '@/shared/api/attendance';
+import { formatMinutes } from '@/shared/format';
+
+const TONES: Record<Presence, Tone> = {
+  in: 'good',
+  late: 'warning',
+  not_in: 'danger',
+  absent: 'danger',
+  on_leave: 'info',
+  on_business: 'info',
+  expected: 'neutral',
+  off: 'neutral',
+};
+
+export function PresencePill({ presence, lateMin }: { presence: Presence; lateMin?: number }) {
+  return (
+    <Pill
+      tone={TONES[presence]}
+      label={presence === 'late' && lateMin ? `Late ${formatMinutes(lateMin)}` : PRESENCES[presence]}
+    />
+  );
+}

@@ -1,0 +1,32 @@
+import { eq } from 'drizzle-orm';
+import type { Employee } from '@/server/db/schema/employees';
+import { shifts } from '@/server/db/schema/shifts';
+import { findEmployee, nameOf } from '@/server/features/employees/lookup';
+import { loadAttendanceFacts } from '@/server/features/time-records/attendance';
+import { readDay } from '@/server/features/time-records/time-sheet';
+import { handle } from '@/server/http/handler';
+import { fittingShifts } from '@/server/rules/attendance/fitting-shifts';
+import { daysAround } from '@/server/rules/attendance/presence';
+import type { Context } from '@/server/services/context';
+import { attendanceApi } from '@/shared/api/attendance';
+import type { CalendarDate } from '@/shared/calendar';
+import { minuteOf } from '@/shared/company-time';
+
+async function findFittingShifts({ db, clock }: Context, employee: Employee, date: CalendarDate) {
+  const [[facts], inUse] = await Promise.all([
+    loadAttendanceFacts(db, [employee], daysAround(date)),
+    db.select().from(shifts).where(eq(shifts.archived, false)).orderBy(shifts.name),
+  ]);
+  return fittingShifts(facts!, date, inUse, minuteOf(clock.now()));
+}
+
+export const dayHandler = handle(attendanceApi.day, async (context) => {
+  const { employeeId, date } = context.input;
+  const employee = await findEmployee(context.db, employeeId);
+  const day = await readDay(context, employeeId, date);
+  return {
+    ...day,
+    employee: { ...employee, name: nameOf(employee) },
+    fittingShifts: day.strayIds.length ? await findFittingShifts(context, employee, date) : [],
+  };
+});

@@ -1,0 +1,49 @@
+import { and, eq, inArray } from 'drizzle-orm';
+import { insertAll } from '@/server/db/bulk';
+import type { Db } from '@/server/db/connection';
+import { rosterEntries } from '@/server/db/schema/roster';
+import { shifts } from '@/server/db/schema/shifts';
+import { namesById } from '@/server/features/employees/lookup';
+import { byEmployee, loadSchedules } from '@/server/features/employees/terms';
+import { NO_LONGER_EXISTS } from '@/server/http/references';
+import { markFactsChanged } from '@/server/services/fact-changes';
+import type { RosterEntry } from '@/shared/api/roster';
+import { groupBy } from '@/shared/collections';
+import { invalid } from '@/shared/contract/api-error';
+
+export const keyOf = ({ employeeId, date }: RosterEntry) => `${employeeId} ${date}`;
+
+const isUsual = ({ shiftId, restDay }: RosterEntry) => !shiftId && !restDay;
+const peopleByDate = (entries: RosterEntry[]) =>
+  [...groupBy(entries, ({ date }) => date)].map(([date, ofDate]) => ({
+    date,
+    ids: ofDate.map(({ employeeId }) => employeeId),
+  }));
+
+/** A roster varies a usual schedule, so it would do nothing for someone who has none. */
+export async function refuseUnknown(db: Db, entries: RosterEntry[], fields: { people: string; shifts: string }) {
+  const shiftIds = [...new Set(entries.flatMap(({ shiftId }) => shiftId ?? []))];
+  if ((await db.$count(shifts, inArray(shifts.id, shiftIds))) < shiftIds.length)
+    throw invalid({ [fields.shifts]: 'A chosen shift no longer exists. Choose another.' });
+  const ids = [...byEmployee(entries).keys()];
+  const schedules = await loadSchedules(db, ids);
+  const unscheduled = ids.find((id) => !schedules.has(id));
+  if (!unscheduled) return;
+  const name = (await namesById(db, [unscheduled])).get(unscheduled);
+  throw invalid({ [fields.people]: name ? `Give ${name} a usual shift first.` : NO_LONGER_EXISTS });
+}
+
+/** Of two entries for one person and date, the later holds. */
+export async function saveRoster(db: Db, given: RosterEntry[]) {
+  const entries = [...new Map(given.map((entry) => [keyOf(entry), entry])).values()];
+  for (const { date, ids } of peopleByDate(entries.filter(isUsual)))
+    await db.delete(rosterEntries).where(and(inArray(rosterEntries.employeeId, ids), eq(rosterEntries.date, date)));
+  await insertAll(
+    db,
+    rosterEntries,
+    entries.filter((entry) => !isUsual(entry)),
+    { overwrite: [rosterEntries.shiftId, rosterEntries.restDay] },
+  );
+  const earliest = [...byEmployee(entries).values()].map((own) => own.reduce((a, b) => (b.date < a.date ? b : a)));
+  for (const { date, ids } of peopleByDate(earliest)) await markFactsChanged(db, ids, date);
+}

@@ -1,0 +1,14 @@
+import { and, eq, gte, lte, ne } from 'drizzle-orm';
+import type { Db } from '@/server/db/connection';
+import { requests } from '@/server/db/schema/requests';
+import type { DateRange } from '@/shared/calendar';
+
+/** An employee's requests that touch a range, whatever their outcome. A cancelled one is as if never filed. */
+export function loadFiledRequests(db: Db, employeeId: string, { start, end }: DateRange) {
+  const { id, type, status, dateFrom, dateTo, timeFrom, timeTo } = requests;
+  return db
+    .select({ id, type, status, dateFrom, dateTo, timeFrom, timeTo })
+    .from(requests)
+    .where(and(eq(requests.employeeId, employeeId), gte(dateTo, start), lte(dateFrom, end), ne(status, 'cancelled')))
+    .orderBy(id);
+}
