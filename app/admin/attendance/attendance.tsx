@@ -1,5 +1,4 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { Pager } from '@/components/records/paged-table';
 import { CutoffSwitcher } from '@/components/time/cutoff-switcher';
 import { markOf } from '@/components/time/day-mark';
@@ -12,6 +11,7 @@ import { RecordPicker } from '@/components/ui/record-picker';
 import { Screen } from '@/components/ui/screen';
 import { EmptyState, QueryView } from '@/components/ui/states';
 import { useApi } from '@/hooks/use-api';
+import { useScreenParams } from '@/hooks/use-screen-params';
 import { useIsDesktop } from '@/hooks/use-theme';
 import { attendanceApi, type DayInBrief } from '@/shared/api/attendance';
 import { payGroupApi } from '@/shared/api/pay-groups';
@@ -21,10 +21,11 @@ import { sumOf } from '@/shared/money';
 import { NOBODY_MATCHES, usePeopleFilter } from './people-filter';
 import { PeopleGrid } from './people-grid';
 
-interface Shown {
+type Shown = {
   payGroupId?: string;
   period?: CalendarDate;
-}
+  only?: 'exceptions';
+};
 
 const WHO = [
   { value: false, label: 'Everyone' },
@@ -50,13 +51,13 @@ function totalsOf(days: DayInBrief[]) {
 
 export function AttendanceScreen({ route }: StaticScreenProps<Shown | undefined>) {
   const { navigate } = useNavigation();
+  const [, show] = useScreenParams();
   const isDesktop = useIsDesktop();
-  const [onlyExceptions, setOnlyExceptions] = useState(false);
-  const shown = { ...route.params, onlyExceptions };
-  const { filter, narrowed, offset, moveTo, controls } = usePeopleFilter(shown);
+  const onlyExceptions = route.params?.only === 'exceptions';
+  const shown = { payGroupId: route.params?.payGroupId, period: route.params?.period, onlyExceptions };
+  const { filter, narrowed, offset, onMove, controls } = usePeopleFilter(shown);
   const query = useApi(attendanceApi.grid, { ...shown, ...filter, offset }, { keepPrevious: true });
   const { data } = query;
-  const show = (change: Shown) => navigate('Attendance', { ...route.params, ...change });
   return (
     <Screen
       wide
@@ -88,7 +89,12 @@ export function AttendanceScreen({ route }: StaticScreenProps<Shown | undefined>
             onChange={([payGroupId]) => payGroupId && show({ payGroupId })}
           />
         )}
-        <Chips label="Show" options={WHO} chosen={onlyExceptions} onPress={setOnlyExceptions} />
+        <Chips
+          label="Show"
+          options={WHO}
+          chosen={onlyExceptions}
+          onPress={(only) => show({ only: only ? 'exceptions' : undefined })}
+        />
       </Row>
       <Row wrap gap={8}>
         {controls}
@@ -119,7 +125,7 @@ export function AttendanceScreen({ route }: StaticScreenProps<Shown | undefined>
                   }),
                 }))}
               />
-              <Pager offset={offset} total={grid.total} onMove={moveTo} />
+              <Pager offset={offset} total={grid.total} onMove={onMove} />
             </>
           ) : (
             <Card>

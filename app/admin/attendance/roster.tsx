@@ -8,6 +8,7 @@ import { Row } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/screen';
 import { EmptyState, QueryView } from '@/components/ui/states';
 import { useAction, useApi } from '@/hooks/use-api';
+import { useScreenParams } from '@/hooks/use-screen-params';
 import { call } from '@/lib/api';
 import { showDone } from '@/lib/notices';
 import { rosterApi } from '@/shared/api/roster';
@@ -26,7 +27,8 @@ const NOBODY = {
 
 export function RosterScreen({ route }: StaticScreenProps<{ week?: CalendarDate } | undefined>) {
   const { navigate } = useNavigation();
-  const { filter, narrowed, offset, moveTo, controls } = usePeopleFilter();
+  const [, show] = useScreenParams();
+  const { filter, narrowed, offset, onMove, controls } = usePeopleFilter();
   const query = useApi(rosterApi.week, { week: route.params?.week, ...filter, offset }, { keepPrevious: true });
   const { data } = query;
   const [target, setTarget] = useState<RosterTarget>();
@@ -74,7 +76,7 @@ export function RosterScreen({ route }: StaticScreenProps<{ week?: CalendarDate 
             inToolbar
             noun="week"
             sheet={{ ...data, previous: addDays(data.start, -7), next: addDays(data.start, 7) }}
-            onChange={(week) => navigate('Roster', { week })}
+            onChange={(week) => show({ week })}
           />
         )}
         {controls}
@@ -100,7 +102,7 @@ export function RosterScreen({ route }: StaticScreenProps<{ week?: CalendarDate 
                   })),
                 }))}
               />
-              <Pager offset={offset} total={week.total} onMove={moveTo} />
+              <Pager offset={offset} total={week.total} onMove={onMove} />
             </>
           ) : (
             <Card>

@@ -3,6 +3,7 @@ import { PagedTable } from '@/components/records/paged-table';
 import { PresencePill } from '@/components/time/presence-pill';
 import { Chips, type Option, optionsOf } from '@/components/ui/chips';
 import { Screen } from '@/components/ui/screen';
+import { useScreenParams } from '@/hooks/use-screen-params';
 import { attendanceApi, type Presence, PRESENCES } from '@/shared/api/attendance';
 import { formatHours, formatTime } from '@/shared/format';
 
@@ -10,6 +11,7 @@ const GROUPS: Option<Presence | undefined>[] = [{ value: undefined, label: 'Ever
 
 export function WhoIsInScreen({ route }: StaticScreenProps<{ presence?: Presence } | undefined>) {
   const { navigate } = useNavigation();
+  const [, show] = useScreenParams();
   const presence = route.params?.presence;
   return (
     <Screen
@@ -19,12 +21,7 @@ export function WhoIsInScreen({ route }: StaticScreenProps<{ presence?: Presence
       title="Who is in"
       subtitle="Everyone with a shift, on the shift day that they are on now."
     >
-      <Chips
-        label="Show"
-        options={GROUPS}
-        chosen={presence}
-        onPress={(chosen) => navigate('WhoIsIn', chosen ? { presence: chosen } : {})}
-      />
+      <Chips label="Show" options={GROUPS} chosen={presence} onPress={(chosen) => show({ presence: chosen })} />
       <PagedTable
         route={attendanceApi.now}
         label="people"

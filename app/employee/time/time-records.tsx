@@ -10,10 +10,10 @@ import { useApi } from '@/hooks/use-api';
 import { SHEET_SPANS, type SheetSpan, timeRecordApi } from '@/shared/api/time-records';
 import type { CalendarDate } from '@/shared/calendar';
 
-interface Shown {
+type Shown = {
   period?: CalendarDate;
   by?: SheetSpan;
-}
+};
 
 export function TimeRecordsScreen({ route }: StaticScreenProps<Shown | undefined>) {
   const { navigate } = useNavigation();

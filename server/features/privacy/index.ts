@@ -1,3 +1,13 @@
-import type { Feature } from '@/server/http/handler';
+import { type Feature, handle } from '@/server/http/handler';
+import { privacyApi } from '@/shared/api/privacy';
+import { deletionHandlers } from './deletion-requests';
+import { packOwnData } from './own-data';
+import { expirePersonalData } from './retention';
 
-export const privacy: Feature = { handlers: [] };
+export const privacy: Feature = {
+  jobs: [expirePersonalData],
+  handlers: [
+    ...deletionHandlers,
+    handle(privacyApi.download, (context) => packOwnData(context, context.actor.employeeId)),
+  ],
+};

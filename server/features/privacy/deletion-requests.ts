@@ -1,0 +1,139 @@
+import { and, desc, eq, getTableColumns } from 'drizzle-orm';
+import type { Db } from '@/server/db/connection';
+import { employeeName, employees } from '@/server/db/schema/employees';
+import { deletionRequests } from '@/server/db/schema/privacy';
+import { readCompany } from '@/server/features/company/settings';
+import { about, findEmployee, hasLeft, ofEmployeeMatching } from '@/server/features/employees/lookup';
+import { handle, type RequestContext } from '@/server/http/handler';
+import { atomically, type Context, today } from '@/server/services/context';
+import { sendMail } from '@/server/services/mail-outbox';
+import { notify } from '@/server/services/messages';
+import { deletionApi, privacyApi, WHAT_IS_ERASED, WHAT_THE_LAW_KEEPS } from '@/shared/api/privacy';
+import { conflict, notFound } from '@/shared/contract/api-error';
+import { erasePersonalData } from './erasure';
+
+const isPending = eq(deletionRequests.status, 'pending');
+const alreadyClosed = () => conflict('already_decided', 'This request is no longer waiting.');
+
+export const countDeletionRequests = (db: Db) => db.$count(deletionRequests, isPending);
+
+async function latestOf(db: Db, employeeId: string) {
+  const [latest] = await db
+    .select()
+    .from(deletionRequests)
+    .where(eq(deletionRequests.employeeId, employeeId))
+    .orderBy(desc(isPending), desc(deletionRequests.id))
+    .limit(1);
+  return latest ?? null;
+}
+
+/** Asking twice gives the request that is already waiting. */
+const ask = (context: Context, employeeId: string, reason: string | null) =>
+  atomically(context, async ({ db, clock }) => {
+    await findEmployee(db, employeeId, { lock: true });
+    if ((await latestOf(db, employeeId))?.status !== 'pending')
+      await db.insert(deletionRequests).values({ employeeId, reason, status: 'pending', askedAt: clock.now() });
+    return (await latestOf(db, employeeId))!;
+  });
+
+/** Of a decision and a withdrawal at the same moment, one wins. Gives the employee, locked. */
+async function decide(
+  { db, clock, audit }: Pick<RequestContext, 'db' | 'clock' | 'audit'>,
+  id: string,
+  decision: { status: 'erased'; reason: null } | { status: 'declined'; remark: string },
+) {
+  const [request] = await db.select().from(deletionRequests).where(eq(deletionRequests.id, id));
+  if (!request) throw notFound('request');
+  const employee = await findEmployee(db, request.employeeId, { lock: true });
+  const [{ affectedRows }] = await db
+    .update(deletionRequests)
+    .set({ ...decision, decidedAt: clock.now() })
+    .where(and(eq(deletionRequests.id, id), isPending));
+  if (!affectedRows) throw alreadyClosed();
+  audit({ ...about(employee), before: { status: request.status }, after: decision });
+  return employee;
+}
+
+async function tell(
+  context: Context,
+  { id, email }: { id: string; email: string | null },
+  title: string,
+  body: string,
+) {
+  await notify(context, [{ employeeId: id, kind: 'profile', title, body }]);
+  if (email) await sendMail(context, { to: email, subject: title, text: body });
+}
+
+export const deletionHandlers = [
+  handle(privacyApi.notice, async ({ db, actor }) => ({
+    company: await readCompany(db),
+    request: await latestOf(db, actor.employeeId),
+  })),
+
+  handle(privacyApi.askForDeletion, (context) => ask(context, context.actor.employeeId, context.input.reason)),
+
+  handle(privacyApi.withdraw, async ({ db, clock, actor }) => {
+    const [{ affectedRows }] = await db
+      .update(deletionRequests)
+      .set({ status: 'withdrawn', decidedAt: clock.now() })
+      .where(and(eq(deletionRequests.employeeId, actor.employeeId), isPending));
+    if (!affectedRows) throw alreadyClosed();
+  }),
+
+  handle(deletionApi.list, async (context) => {
+    const { db, input } = context;
+    const { email, archived, separatedOn } = employees;
+    const where = ofEmployeeMatching(db, deletionRequests.employeeId, input.search);
+    const [rows, total] = await Promise.all([
+      db
+        .select({ ...getTableColumns(deletionRequests), employeeName, email, archived, separatedOn })
+        .from(deletionRequests)
+        .innerJoin(employees, eq(employees.id, deletionRequests.employeeId))
+        .where(where)
+        .orderBy(desc(isPending), desc(deletionRequests.id))
+        .limit(input.limit)
+        .offset(input.offset),
+      db.$count(deletionRequests, where),
+    ]);
+    return {
+      total,
+      rows: rows.map((row) => ({
+        ...row,
+        hasEmail: row.email !== null,
+        stillEmployed: !row.archived && !hasLeft(row, today(context)),
+      })),
+    };
+  }),
+
+  handle(deletionApi.record, async (context) => {
+    const { employeeId, reason } = context.input;
+    context.audit({ ...about(await findEmployee(context.db, employeeId)), after: { status: 'pending' } });
+    return ask(context, employeeId, reason);
+  }),
+
+  handle(deletionApi.grant, async (context) => {
+    const employee = await decide(context, context.input.id, { status: 'erased', reason: null });
+    if (employee.role === 'admin')
+      throw conflict(
+        'is_administrator',
+        'An administrator signs in by e-mail, which this would erase. Change their role to employee first.',
+      );
+    await erasePersonalData(context.db, employee);
+    await tell(
+      context,
+      employee,
+      'Your data in Tapat was erased',
+      `As you asked, HR erased your ${WHAT_IS_ERASED}.\n\n${WHAT_THE_LAW_KEEPS}`,
+    );
+  }),
+
+  handle(deletionApi.decline, async (context) => {
+    const { id, remark } = context.input;
+    await tell(
+      context,
+      await decide(context, id, { status: 'declined', remark }),
+      'HR declined your deletion request',
+      remark,
+    );
+  }),
+];

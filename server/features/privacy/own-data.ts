@@ -1,0 +1,118 @@
+import { and, eq } from 'drizzle-orm';
+import type { MySqlColumn, MySqlTable } from 'drizzle-orm/mysql-core';
+import { Zip, ZipDeflate, ZipPassThrough } from 'fflate';
+import type { Db } from '@/server/db/connection';
+import { devices } from '@/server/db/schema/accounts';
+import { announcementReads } from '@/server/db/schema/announcements';
+import { employeeOffices, employeeRates, employeeSchedules } from '@/server/db/schema/employees';
+import { facePolicies } from '@/server/db/schema/face-checks';
+import { leaveEntries, leaveTypes } from '@/server/db/schema/leave';
+import { media } from '@/server/db/schema/media';
+import { messages } from '@/server/db/schema/messages';
+import { offices } from '@/server/db/schema/offices';
+import { payPeriods } from '@/server/db/schema/pay-groups';
+import { deductions, earnings, openingBalances } from '@/server/db/schema/pay-items';
+import { payslipDetails, payslips } from '@/server/db/schema/payslips';
+import { deletionRequests } from '@/server/db/schema/privacy';
+import { punches } from '@/server/db/schema/punches';
+import { requests } from '@/server/db/schema/requests';
+import { rosterEntries } from '@/server/db/schema/roster';
+import { shifts } from '@/server/db/schema/shifts';
+import { findEmployee } from '@/server/features/employees/lookup';
+import { listReferences } from '@/server/features/enrolment/references';
+import { type Context, today } from '@/server/services/context';
+import { readPhoto } from '@/server/services/media-store';
+import type { Download } from '@/shared/contract/route';
+
+/** Their rows of these are given whole. */
+const OWN_TABLES: Record<string, MySqlTable & { employeeId: MySqlColumn }> = {
+  offices: employeeOffices,
+  rates: employeeRates,
+  schedules: employeeSchedules,
+  roster: rosterEntries,
+  devices,
+  facePolicies,
+  punches,
+  requests,
+  leaveEntries,
+  earnings,
+  deductions,
+  openingBalances,
+  messages,
+  announcementReads,
+  deletionRequests,
+};
+
+function postedPayslips(db: Db, employeeId: string) {
+  const { start, end, payDate } = payPeriods;
+  const { gross, contributions, taxable, tax, deductionsTotal, net } = payslips;
+  return db
+    .select({
+      start,
+      end,
+      payDate,
+      gross,
+      contributions,
+      taxable,
+      tax,
+      deductionsTotal,
+      net,
+      lines: payslipDetails.lines,
+    })
+    .from(payslips)
+    .innerJoin(payPeriods, eq(payPeriods.id, payslips.payPeriodId))
+    .innerJoin(payslipDetails, eq(payslipDetails.payslipId, payslips.id))
+    .where(and(eq(payslips.employeeId, employeeId), eq(payPeriods.status, 'posted')))
+    .orderBy(payslips.periodEnd);
+}
+
+async function readRecords(db: Db, employeeId: string) {
+  const records: Record<string, unknown> = {
+    format: 1,
+    about: 'Amounts are in centavos. A time that ends in Z is in UTC, 8 hours behind Manila.',
+    employee: await findEmployee(db, employeeId),
+    referencePhotos: await listReferences(db, [employeeId]),
+    payslips: await postedPayslips(db, employeeId),
+  };
+  for (const [name, table] of Object.entries(OWN_TABLES))
+    records[name] = await db.select().from(table).where(eq(table.employeeId, employeeId));
+  const named = await Promise.all(
+    [offices, shifts, leaveTypes].map((table) => db.select({ id: table.id, name: table.name }).from(table)),
+  );
+  return { ...records, namesById: Object.fromEntries(named.flat().map(({ id, name }) => [id, name])) };
+}
+
+/** Photos are read one at a time, so years of selfies take no more memory than one. */
+async function* zipped(db: Db, records: object, photoIds: string[]) {
+  const chunks: Uint8Array[] = [];
+  const zip = new Zip((error, chunk) => {
+    if (error) throw error;
+    chunks.push(chunk);
+  });
+  function add(entry: ZipDeflate | ZipPassThrough, bytes: Uint8Array) {
+    zip.add(entry);
+    entry.push(bytes, true);
+    return chunks.splice(0);
+  }
+  yield* add(new ZipDeflate('my-data.json'), Buffer.from(JSON.stringify(records, null, 2)));
+  for (const id of photoIds) {
+    const photo = await readPhoto(db, id);
+    if (photo) yield* add(new ZipPassThrough(`photos/${photo.purpose}/${id}.jpg`), photo.jpeg);
+  }
+  zip.end();
+  yield* chunks;
+}
+
+export async function packOwnData(context: Context, employeeId: string): Promise<Download> {
+  const { db } = context;
+  const photos = await db.select({ id: media.id }).from(media).where(eq(media.ownerId, employeeId));
+  return {
+    type: 'application/zip',
+    fileName: `tapat-my-data-${today(context)}.zip`,
+    body: zipped(
+      db,
+      await readRecords(db, employeeId),
+      photos.map(({ id }) => id),
+    ),
+  };
+}
