@@ -4,19 +4,26 @@ import { Row, Stack } from './layout';
 
 const SIDE_BY_SIDE_FROM = 1100;
 
-/** Two stacks of cards: side by side in a wide window, and otherwise the first above the second. */
+/** Two stacks of cards: side by side in a wide window, and otherwise one above the other. */
 export function Columns({
   first,
   second,
   firstShare = 1,
+  secondLeads,
 }: {
   first: ReactNode;
   second: ReactNode;
   firstShare?: number;
+  /** Puts the second above the first in a narrow window. */
+  secondLeads?: boolean;
 }) {
   const wide = useWindowDimensions().width >= SIDE_BY_SIDE_FROM;
   return (
-    <Row gap={16} align={wide ? 'flex-start' : 'stretch'} style={!wide && { flexDirection: 'column' }}>
+    <Row
+      gap={16}
+      align={wide ? 'flex-start' : 'stretch'}
+      style={!wide && { flexDirection: secondLeads ? 'column-reverse' : 'column' }}
+    >
       <Stack gap={16} style={wide && { flex: firstShare }}>
         {first}
       </Stack>

@@ -29,11 +29,12 @@ export function Row({
   );
 }
 
-/** Equal columns, as many as fit at `columnWidth`. */
+/** Equal columns of at least `columnWidth`, in as few rows as fit. Four cells stand two and two, not three and one. */
 export function Grid({ columnWidth, gap = 12, children }: { columnWidth: number; gap?: number; children: ReactNode }) {
   const [width, setWidth] = useState(0);
   const cells = Children.toArray(children);
-  const columns = Math.max(1, Math.min(cells.length, Math.floor((width + gap) / (columnWidth + gap))));
+  const rows = Math.ceil(cells.length / Math.max(1, Math.floor((width + gap) / (columnWidth + gap))));
+  const columns = Math.ceil(cells.length / rows) || 1;
   const size: ViewStyle = width
     ? { width: Math.floor((width - gap * (columns - 1)) / columns) }
     : { flexBasis: columnWidth, flexGrow: 1, flexShrink: 1 };

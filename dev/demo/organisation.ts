@@ -3,14 +3,29 @@ import { enrol } from '@/dev/company/steps';
 import { shootPortrait } from '@/dev/portraits/shoot';
 import { seededRandom } from '@/dev/random';
 import type { LocalServer } from '@/dev/server/local-server';
+import { companyApi } from '@/shared/api/company';
 import { employeeApi } from '@/shared/api/employees';
+import { holidayApi } from '@/shared/api/holidays';
 import { officeApi } from '@/shared/api/offices';
 import { payGroupApi } from '@/shared/api/pay-groups';
+import { presetApi } from '@/shared/api/presets';
 import { shiftApi } from '@/shared/api/shifts';
-import { addDays, type CalendarDate } from '@/shared/calendar';
+import { addDays, type CalendarDate, yearOf } from '@/shared/calendar';
 import type { Sent } from '@/shared/contract/route';
 import { pesos } from '@/shared/money';
 import { DEMO_PEOPLE, TEST_LOGINS } from './logins';
+
+const COMPANY = {
+  name: 'Maaasahan Logistics, Inc.',
+  address: '12F Sampaguita Tower, Ayala Avenue, Makati City',
+  zipCode: '1226',
+  phone: '(02) 8555 0142',
+  tin: '000111222000',
+  sss: '0300011122',
+  philhealth: '000001112223',
+  hdmf: '200001112223',
+  rdoCode: '047',
+};
 
 const OFFICES = [
   { name: 'Makati Head Office', lat: 14.5547, lng: 121.0244, wageRegion: 'NCR' },
@@ -31,7 +46,7 @@ const JOBS = [
 /** The first two jobs have one holder each. */
 const jobOf = (index: number) => JOBS[index < 2 ? index : 2 + ((index - 2) % (JOBS.length - 2))]!;
 
-/** Offices, shifts, a pay group and enrolled people, all made through the API. */
+/** The company, its offices, holidays, shifts, a pay group and enrolled people, all made through the API. */
 export async function organise(server: LocalServer, firstDay: CalendarDate, today: CalendarDate) {
   const random = seededRandom(1);
   const digits = (count: number) => Array.from({ length: count }, () => random.between(0, 9)).join('');
@@ -40,6 +55,14 @@ export async function organise(server: LocalServer, firstDay: CalendarDate, toda
   const offices = await Promise.all(
     OFFICES.map((office) => hr(officeApi.create, { ...office, radiusM: 100, allowsBrowser: true })),
   );
+  await hr(companyApi.update, COMPANY);
+  await hr(presetApi.holidays, {});
+  await hr(holidayApi.create, {
+    name: 'Cebu City Charter Day',
+    date: `${yearOf(today)}-02-24`,
+    type: 'special_non_working',
+    officeIds: [offices[2]!.id],
+  });
   const day = await hr(shiftApi.create, { name: 'Day shift', start: '08:00', end: '17:00', breakStart: '12:00' });
   const night = await hr(shiftApi.create, { name: 'Night shift', start: '22:00', end: '06:00', breakStart: '02:00' });
   const payGroup = await hr(payGroupApi.create, {

@@ -1,7 +1,12 @@
 import { z } from 'zod';
-import { id } from '@/shared/contract/fields';
-import { nothing, route } from '@/shared/contract/route';
+import { calendarDate, oneOf } from '@/shared/contract/fields';
+import { nothing, type Received, route } from '@/shared/contract/route';
+import { companyPresence } from './attendance';
+import { NEEDS } from './employees';
 import { payPeriod } from './pay-groups';
+
+const setUpStep = z.enum(['company', 'offices', 'shifts', 'holidays', 'leaveTypes', 'payGroups', 'people']);
+const queue = z.enum(['requests', 'punches', 'photos', 'lookalikes', 'deletions']);
 
 export const dashboardApi = {
   get: route({
@@ -11,15 +16,23 @@ export const dashboardApi = {
     summary: 'Read the figures of Admin Home',
     input: nothing,
     output: z.object({
-      offices: z.number(),
-      shifts: z.number(),
-      payGroups: z.number(),
-      employees: z.number(),
-      enrolled: z.number(),
-      clockedInToday: z.number(),
-      askingForRelease: z.array(z.object({ id, name: z.string() })),
-      /** The earliest period that is not posted. */
-      nextPeriod: payPeriod.nullable(),
+      today: calendarDate,
+      companyName: z.string().nullable(),
+      /** Whether each step is done. */
+      setUp: z.record(setUpStep, z.boolean()),
+      needs: z.record(oneOf(NEEDS), z.number()),
+      waiting: z.record(queue, z.number()),
+      /** Each group's earliest period that is not posted, by payday. */
+      cutoffs: z.array(payPeriod.extend({ payGroupName: z.string(), pendingRequests: z.number() })),
     }),
   }),
+  presence: route({
+    method: 'GET',
+    path: '/admin/dashboard/presence',
+    scope: 'admin',
+    summary: 'Count who is in now, and on each of the last seven days',
+    input: nothing,
+    output: companyPresence,
+  }),
 };
+export type Dashboard = Received<typeof dashboardApi.get>;

@@ -1,44 +1,56 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import { EmployeeTimeRecords } from '@/app/admin/attendance/employee-time-records';
+import { AuditTable } from '@/app/admin/audit/audit-table';
 import { Button } from '@/components/ui/button';
-import { Card } from '@/components/ui/card';
-import { Grid } from '@/components/ui/layout';
-import { Fact } from '@/components/ui/rows';
 import { Screen } from '@/components/ui/screen';
 import { QueryView } from '@/components/ui/states';
+import { Tabs } from '@/components/ui/tabs';
 import { useApi } from '@/hooks/use-api';
-import { employeeApi, EMPLOYMENT_STATUSES, formatRate } from '@/shared/api/employees';
-import { formatDate } from '@/shared/format';
-import { DevicesCard } from './devices-card';
-import { EnrolmentCard } from './enrolment-card';
+import { useScreenParams } from '@/hooks/use-screen-params';
+import { employeeApi } from '@/shared/api/employees';
+import { EmployeeOverview } from './overview';
 
-export function EmployeeScreen({ route }: StaticScreenProps<{ id: string }>) {
+const EmployeeChanges = ({ employeeId }: { employeeId: string }) => <AuditTable filters={{ employeeId }} />;
+
+const OVERVIEW = { value: 'overview', label: 'Overview' };
+const FURTHER_TABS = [
+  { value: 'time', label: 'Time', Content: EmployeeTimeRecords },
+  { value: 'history', label: 'History', Content: EmployeeChanges },
+];
+
+export function EmployeeScreen({ route }: StaticScreenProps<{ id: string; tab?: string }>) {
   const { id } = route.params;
   const { navigate } = useNavigation();
+  const [, setParams] = useScreenParams();
   const query = useApi(employeeApi.get, { id });
+  const { name, employeeNo, position, department } = query.data ?? {};
+  const further = FURTHER_TABS.find(({ value }) => value === route.params.tab);
   return (
+    // Keyed, so that nothing shown for one person, such as a sign-in code, stays when search opens another.
     <Screen
+      key={id}
       wide
       back
       eyebrow="Employee"
-      title={query.data?.name ?? 'Employee'}
+      title={name ?? 'Employee'}
+      subtitle={[employeeNo, position, department].filter(Boolean).join(' · ')}
       actions={
-        <Button size="small" icon="create-outline" label="Edit" onPress={() => navigate('EmployeeForm', { id })} />
+        query.data && (
+          <Button size="small" icon="create-outline" label="Edit" onPress={() => navigate('EmployeeForm', { id })} />
+        )
       }
     >
       <QueryView query={query}>
         {(employee) => (
-          <Grid columnWidth={320} gap={16}>
-            <Card title="Employment">
-              <Fact label="Number" value={employee.employeeNo} />
-              <Fact label="E-mail" value={employee.email} />
-              <Fact label="Position" value={employee.position} />
-              <Fact label="Status" value={EMPLOYMENT_STATUSES[employee.employmentStatus]} />
-              <Fact label="Hired" value={formatDate(employee.hiredOn)} />
-              <Fact label="Rate" value={employee.rate ? formatRate(employee.rate, employee.rateKind) : null} />
-            </Card>
-            <EnrolmentCard employeeId={id} />
-            <DevicesCard employeeId={id} canIssueCode={employee.role !== 'admin'} />
-          </Grid>
+          <>
+            <Tabs
+              label="Parts of the record"
+              options={[OVERVIEW, ...FURTHER_TABS]}
+              chosen={(further ?? OVERVIEW).value}
+              onPress={(tab) => setParams({ tab })}
+            />
+            {further ? <further.Content employeeId={id} /> : <EmployeeOverview employee={employee} />}
+          </>
         )}
       </QueryView>
     </Screen>

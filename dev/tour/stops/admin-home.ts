@@ -1,3 +1,14 @@
-import type { Stop } from '@/dev/tour/stop';
+import { pressing, type Stop } from '@/dev/tour/stop';
 
-export const stops: Stop[] = [{ name: 'hr-home', as: 'hr', path: '/hr' }];
+export const stops: Stop[] = [
+  { name: 'hr-home', as: 'hr', path: '/hr' },
+  {
+    name: 'hr-search',
+    as: 'hr',
+    path: '/hr',
+    async act(page) {
+      await pressing(/Find a person/)(page);
+      await page.getByRole('searchbox').fill('ro');
+    },
+  },
+];

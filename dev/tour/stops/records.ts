@@ -1,9 +1,29 @@
-import type { Stop } from '@/dev/tour/stop';
+import { openingFirstRow, pressing, type Stop } from '@/dev/tour/stop';
+
+const employeePage: Stop['path'] = ({ people }) => `/hr/employee/${people[2]?.id}`;
 
 export const stops: Stop[] = [
-  ...['employees', 'offices', 'shifts', 'pay-groups'].flatMap((section): Stop[] => [
+  ...['employees', 'offices', 'shifts', 'holidays', 'pay-groups'].flatMap((section): Stop[] => [
     { name: `hr-${section}`, as: 'hr', path: `/hr/${section}` },
     { name: `hr-${section}-form`, as: 'hr', path: `/hr/${section}/edit` },
   ]),
-  { name: 'hr-employee', as: 'hr', path: ({ people }) => `/hr/employee/${people[2]?.id}` },
+  { name: 'hr-employees-filtered', as: 'hr', path: '/hr/employees?department=Warehouse', act: pressing('Select all') },
+  { name: 'hr-employees-bulk', as: 'hr', path: '/hr/employees', act: pressing('Select all', 'Change') },
+  { name: 'hr-employee', as: 'hr', path: employeePage },
+  { name: 'hr-employee-separation', as: 'hr', path: employeePage, act: pressing('Record separation') },
+  {
+    name: 'hr-office-zone',
+    as: 'hr',
+    path: ({ people }) => `/hr/offices/edit/${people[0]?.office.id}`,
+    act: (page) => page.getByText('Drag the pin').scrollIntoViewIfNeeded(),
+  },
+  { name: 'hr-pay-group-periods', as: 'hr', path: ({ payGroup }) => `/hr/pay-groups/edit/${payGroup.id}` },
+  { name: 'hr-company', as: 'hr', path: '/hr/company' },
+  { name: 'hr-audit-log', as: 'hr', path: '/hr/audit-log' },
+  {
+    name: 'hr-audit-entry',
+    as: 'hr',
+    path: '/hr/audit-log?changes.search=change+employee',
+    act: openingFirstRow(/^Change employee$/),
+  },
 ];

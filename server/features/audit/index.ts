@@ -1,3 +1,54 @@
-import type { Feature } from '@/server/http/handler';
+import { and, desc, gte, lt, or } from 'drizzle-orm';
+import { equalsIfGiven, matching } from '@/server/db/paging';
+import { auditEntries as entries } from '@/server/db/schema/audit';
+import { ofEmployeeMatching } from '@/server/features/employees/lookup';
+import { type Feature, handle } from '@/server/http/handler';
+import { auditApi } from '@/shared/api/audit';
+import { addDays } from '@/shared/calendar';
+import { instantAt } from '@/shared/company-time';
+import { changesInWords } from './in-words';
+import { loadNames } from './names';
 
-export const audit: Feature = { handlers: [] };
+const listEntries = handle(auditApi.list, async ({ db, input }) => {
+  const mentions = (word: string) =>
+    or(
+      matching(word, [entries.action, entries.subject]),
+      ofEmployeeMatching(db, entries.actorId, word),
+      ofEmployeeMatching(db, entries.employeeId, word),
+    );
+  const where = and(
+    ...(input.search?.split(/[\s,]+/) ?? []).map(mentions),
+    equalsIfGiven(entries.employeeId, input.employeeId),
+    input.from ? gte(entries.at, instantAt(input.from)) : undefined,
+    input.to ? lt(entries.at, instantAt(addDays(input.to, 1))) : undefined,
+  );
+  const [found, total] = await Promise.all([
+    db
+      .select()
+      .from(entries)
+      .where(where)
+      .orderBy(desc(entries.at), desc(entries.id))
+      .limit(input.limit)
+      .offset(input.offset),
+    db.$count(entries, where),
+  ]);
+  const inWords = (nameOf: (id: string) => string) =>
+    found.map((entry) => {
+      const changes = changesInWords(entry.change ?? {}, nameOf);
+      return {
+        ...entry,
+        changes,
+        actor: entry.actorId ? nameOf(entry.actorId) : 'The server’s operator',
+        subject: entry.subject ?? (entry.employeeId && nameOf(entry.employeeId)),
+      };
+    });
+  // A first pass only learns which names the page needs.
+  const ids = new Set<string>();
+  inWords((id) => {
+    ids.add(id);
+    return id;
+  });
+  return { rows: inWords(await loadNames(db, [...ids])), total };
+});
+
+export const audit: Feature = { handlers: [listEntries] };

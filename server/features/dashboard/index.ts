@@ -1,48 +1,59 @@
-import { and, countDistinct, eq, isNotNull, ne } from 'drizzle-orm';
-import { devices } from '@/server/db/schema/accounts';
-import { employeeName, employees } from '@/server/db/schema/employees';
+import { and, eq, gte, type SQL } from 'drizzle-orm';
+import type { MySqlColumn, MySqlTable } from 'drizzle-orm/mysql-core';
+import type { Db } from '@/server/db/connection';
+import { holidays } from '@/server/db/schema/holidays';
+import { leaveTypes } from '@/server/db/schema/leave';
 import { offices } from '@/server/db/schema/offices';
-import { payGroups, payPeriods } from '@/server/db/schema/pay-groups';
-import { punches } from '@/server/db/schema/punches';
+import { payGroups } from '@/server/db/schema/pay-groups';
+import { deletionRequests } from '@/server/db/schema/privacy';
+import { requests } from '@/server/db/schema/requests';
 import { shifts } from '@/server/db/schema/shifts';
-import { isActiveOn } from '@/server/features/employees/lookup';
-import { openDuePeriods } from '@/server/features/pay-groups/periods';
-import { punchedWithin } from '@/server/features/time-records/attendance';
+import { readCompanyPresence } from '@/server/features/attendance';
+import { readCompany } from '@/server/features/company/settings';
+import { countNeeds } from '@/server/features/employees/filters';
+import { countPunchReview } from '@/server/features/punches/review-queue';
+import { inQueueOf } from '@/server/features/requests/lookup';
 import { type Feature, handle } from '@/server/http/handler';
 import { today } from '@/server/services/context';
 import { dashboardApi } from '@/shared/api/dashboard';
+import { yearOf } from '@/shared/calendar';
+import { readNextCutoffs } from './cutoffs';
+
+async function readSetUp(db: Db, year: number) {
+  const hasAny = async (table: MySqlTable & { archived: MySqlColumn }, where?: SQL) =>
+    (await db.$count(table, and(eq(table.archived, false), where))) > 0;
+  return {
+    offices: await hasAny(offices),
+    shifts: await hasAny(shifts),
+    payGroups: await hasAny(payGroups),
+    leaveTypes: await hasAny(leaveTypes),
+    // The step comes back in a year that has none.
+    holidays: await hasAny(holidays, gte(holidays.date, `${year}-01-01`)),
+  };
+}
 
 export const dashboard: Feature = {
   handlers: [
+    handle(dashboardApi.presence, readCompanyPresence),
     handle(dashboardApi.get, async (context) => {
       const { db } = context;
       const date = today(context);
-      const onPayroll = and(isActiveOn(date), isNotNull(employees.payGroupId));
-      await openDuePeriods(context);
-      const [nextPeriod] = await db
-        .select()
-        .from(payPeriods)
-        .where(ne(payPeriods.status, 'posted'))
-        .orderBy(payPeriods.end)
-        .limit(1);
-      const [clockedIn] = await db
-        .select({ people: countDistinct(punches.employeeId) })
-        .from(punches)
-        .where(and(eq(punches.status, 'accepted'), eq(punches.type, 'in'), punchedWithin({ start: date, end: date })));
+      const [company, setUp, { staff, needs }, cutoffs, punchReview, forAdministrators, deletions] = await Promise.all([
+        readCompany(db),
+        readSetUp(db, yearOf(date)),
+        countNeeds(context),
+        readNextCutoffs(context),
+        countPunchReview(db),
+        db.$count(requests, inQueueOf(context, context.actor)),
+        db.$count(deletionRequests, eq(deletionRequests.status, 'pending')),
+      ]);
       return {
-        offices: await db.$count(offices, eq(offices.archived, false)),
-        shifts: await db.$count(shifts, eq(shifts.archived, false)),
-        payGroups: await db.$count(payGroups, eq(payGroups.archived, false)),
-        employees: await db.$count(employees, onPayroll),
-        enrolled: await db.$count(employees, and(onPayroll, eq(employees.faceEnrolled, true))),
-        clockedInToday: clockedIn?.people ?? 0,
-        askingForRelease: await db
-          .selectDistinct({ id: employees.id, name: employeeName })
-          .from(devices)
-          .innerJoin(employees, eq(employees.id, devices.employeeId))
-          .where(isNotNull(devices.releaseAskedAt))
-          .limit(20),
-        nextPeriod: nextPeriod ?? null,
+        today: date,
+        companyName: company.name,
+        setUp: { ...setUp, company: company.name !== null, people: staff > 0 },
+        needs,
+        waiting: { ...punchReview, requests: forAdministrators, deletions },
+        cutoffs,
       };
     }),
   ],

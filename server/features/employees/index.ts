@@ -7,7 +7,7 @@ import { codesOf } from '@/shared/collections';
 import { bulkChangeHandler } from './bulk-change';
 import { datedTermHandlers } from './dated-terms';
 import { countNeeds } from './filters';
-import { invitationHandler, invitationJob } from './invitations';
+import { invitationHandler } from './invitations';
 import { employeeHandlers } from './records';
 import { separationHandler } from './separation';
 
@@ -31,5 +31,4 @@ export const employeesFeature: Feature = {
       return codesOf(NEEDS).filter((need) => needs[need]);
     }),
   ],
-  jobs: [invitationJob],
 };

@@ -9,9 +9,6 @@ import { workforceApi } from '@/shared/api/workforce';
 import { aboutAll, lockChosenPeople } from './filters';
 import { hasLeft } from './lookup';
 
-/** A kind of its own, so that no sign-in code waits behind a company's invitations. */
-export const invitationJob = { ...mailJob, kind: 'invitations' };
-
 export const invitationHandler = handle(workforceApi.invite, async (context) => {
   const { db, settings, audit } = context;
   const chosen = await lockChosenPeople(context, context.input.people);
@@ -21,7 +18,7 @@ export const invitationHandler = handle(workforceApi.invite, async (context) => 
   const employer = (await readCompany(db)).name ?? 'Your employer';
   await enqueueAll(
     context,
-    invitationJob,
+    mailJob,
     invited.map(({ email, firstName }) => ({
       to: email,
       subject: `${employer} invites you to Tapat`,

@@ -1,0 +1,72 @@
+import { useNavigation } from '@react-navigation/native';
+import { Card } from '@/components/ui/card';
+import type { IconName } from '@/components/ui/icon';
+import { Badge, Pill } from '@/components/ui/pill';
+import { ListRow } from '@/components/ui/rows';
+import { EmptyState } from '@/components/ui/states';
+import type { TileColor } from '@/constants/theme';
+import type { Dashboard } from '@/shared/api/dashboard';
+import { type Need, NEEDS } from '@/shared/api/employees';
+
+interface Item {
+  title: string;
+  detail: string;
+  icon: IconName;
+  /** Rose where pay is at stake, gold where someone waits for HR, and blue for the rest. */
+  color: TileColor;
+  count: number;
+  onPress: () => void;
+}
+
+export function Attention({ needs, waiting }: Pick<Dashboard, 'needs' | 'waiting'>) {
+  const { navigate } = useNavigation();
+  const need = (code: Need, icon: IconName, color: TileColor, detail: string): Item => ({
+    title: NEEDS[code],
+    detail,
+    icon,
+    color,
+    count: needs[code],
+    onPress: () => navigate('Employees', { needs: code }),
+  });
+  const queue = (
+    code: keyof typeof waiting,
+    icon: IconName,
+    title: string,
+    detail: string,
+    onPress: () => void,
+  ): Item => ({ title, detail, icon, color: 'gold', count: waiting[code], onPress });
+  const openPhotos = () => navigate('PunchReview', { tab: 'photos' });
+  const items = [
+    need('pay_group', 'albums', 'rose', 'They get no payslip'),
+    need('rate', 'cash', 'rose', 'They can’t be paid'),
+    need('shift', 'time', 'rose', 'Their punches earn nothing'),
+    need('bank_account', 'card', 'rose', 'The bank can’t pay them'),
+    queue('requests', 'file-tray-full', 'Requests for you', 'No other approver can decide them', () =>
+      navigate('AdminRequests'),
+    ),
+    queue('punches', 'shield-checkmark', 'Punches to review', 'Appealed or unusual', () => navigate('PunchReview')),
+    queue('photos', 'camera', 'Photos to approve', 'Sent in by employees', openPhotos),
+    queue('lookalikes', 'people', 'Faces that look alike', 'One person may be enrolled twice', openPhotos),
+    need('device_release', 'phone-portrait', 'gold', 'They can’t use their new phone'),
+    queue('deletions', 'lock-closed', 'Deletion requests', 'They ask you to erase their data', () =>
+      navigate('DeletionRequests'),
+    ),
+    need('office', 'location', 'gold', 'They have nowhere to clock in'),
+    need('face', 'happy', 'gold', 'They can’t clock in by phone'),
+    need('government_numbers', 'id-card', 'blue', 'Remittance files need them'),
+    need('email', 'at', 'blue', 'You give them their sign-in codes'),
+    need('invitation', 'mail', 'blue', 'They haven’t signed in'),
+  ].filter(({ count }) => count > 0);
+  return (
+    <Card title="Needs attention" subtitle="What stands between people and their pay">
+      {items.map(({ count, ...item }) => (
+        <ListRow
+          key={item.title}
+          {...item}
+          trailing={item.color === 'blue' ? <Pill label={count.toLocaleString('en-US')} /> : <Badge count={count} />}
+        />
+      ))}
+      {!items.length && <EmptyState icon="checkmark-done" title="All clear" message="Nothing is waiting for you." />}
+    </Card>
+  );
+}

@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import { PresetButton } from '@/app/admin/schedules/preset-button';
+import { Card } from '@/components/ui/card';
+import { Row } from '@/components/ui/layout';
+import { Pill } from '@/components/ui/pill';
+import { ProgressBar } from '@/components/ui/progress';
+import { ListRow } from '@/components/ui/rows';
+import type { Dashboard } from '@/shared/api/dashboard';
+
+export function Checklist({ setUp }: Pick<Dashboard, 'setUp'>) {
+  const { navigate } = useNavigation();
+  const steps = [
+    {
+      done: setUp.company,
+      title: 'Name your company',
+      detail: 'For payslips and government forms',
+      open: () => navigate('Company'),
+    },
+    { done: setUp.offices, title: 'Add an office', detail: 'Where people clock in', open: () => navigate('Office') },
+    {
+      done: setUp.shifts,
+      title: 'Add a shift',
+      detail: 'The hours that they work',
+      open: () => navigate('Shift'),
+      shortcut: <PresetButton preset="shifts" />,
+    },
+    {
+      done: setUp.holidays,
+      title: 'List this year’s holidays',
+      detail: 'Holiday pay depends on them',
+      open: () => navigate('Holidays'),
+      shortcut: <PresetButton preset="holidays" />,
+    },
+    {
+      done: setUp.leaveTypes,
+      title: 'Set up leave',
+      detail: 'The kinds that people can file',
+      open: () => navigate('LeaveTypes'),
+    },
+    {
+      done: setUp.payGroups,
+      title: 'Add a pay group',
+      detail: 'Cutoffs and paydays',
+      open: () => navigate('PayGroup'),
+    },
+    {
+      done: setUp.people,
+      title: 'Add your people',
+      detail: 'One by one, or from a spreadsheet',
+      open: () => navigate('EmployeeForm'),
+    },
+  ];
+  const finished = steps.filter(({ done }) => done).length;
+  if (finished === steps.length) return null;
+  return (
+    <Card title="Set up your company" action={<Pill tone="good" label={`${finished} of ${steps.length} done`} />}>
+      <ProgressBar label="Set-up" done={finished} total={steps.length} />
+      {steps.map(
+        ({ done, title, detail, open, shortcut }) =>
+          // Once there are people, the day's figures need the room.
+          !(done && setUp.people) && (
+            <Row key={title} wrap justify="flex-end">
+              <View style={{ flexGrow: 1, flexShrink: 1, flexBasis: 260 }}>
+                {done ? (
+                  <ListRow title={title} detail="Done" icon="checkmark" />
+                ) : (
+                  <ListRow title={title} detail={detail} icon="ellipse-outline" color="gold" onPress={open} />
+                )}
+              </View>
+              {!done && shortcut}
+            </Row>
+          ),
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,57 @@
+import { useNavigation } from '@react-navigation/native';
+import { Card } from '@/components/ui/card';
+import { Pill } from '@/components/ui/pill';
+import { Steps } from '@/components/ui/progress';
+import { useApi } from '@/hooks/use-api';
+import { attendanceApi } from '@/shared/api/attendance';
+import type { Dashboard } from '@/shared/api/dashboard';
+import { type CalendarDate, daysBetween } from '@/shared/calendar';
+import { countOf, formatDay, formatRange } from '@/shared/format';
+
+const PAYDAY_IS_NEAR_DAYS = 3;
+
+function PaydayPill({ days }: { days: number }) {
+  if (days < 0) return <Pill tone="danger" label={`Payday was ${countOf(-days, 'day')} ago`} />;
+  return (
+    <Pill
+      tone={days <= PAYDAY_IS_NEAR_DAYS ? 'warning' : 'good'}
+      label={days ? `Payday in ${countOf(days, 'day')}` : 'Payday is today'}
+    />
+  );
+}
+
+export function CutoffCard({ cutoff, today }: { cutoff: Dashboard['cutoffs'][number]; today: CalendarDate }) {
+  const { navigate } = useNavigation();
+  const { id, payGroupId, pendingRequests, payDate } = cutoff;
+  const attendance = { payGroupId, period: cutoff.start };
+  const exceptionDays = useApi(attendanceApi.grid, { ...attendance, limit: 1 }).data?.exceptionDays;
+  const drafted = cutoff.status !== 'open';
+  const unfinished = [today <= cutoff.end || exceptionDays !== 0, pendingRequests > 0, true];
+  const openRun = () => navigate('PayrollRun', { id });
+  return (
+    <Card
+      title={`Cutoff ${formatRange(cutoff)}`}
+      subtitle={cutoff.payGroupName}
+      action={<PaydayPill days={daysBetween(today, payDate)} />}
+    >
+      <Steps
+        current={drafted ? unfinished.length : unfinished.indexOf(true)}
+        steps={[
+          {
+            title: 'Review attendance',
+            detail:
+              exceptionDays === undefined ? 'Exceptions first' : `${countOf(exceptionDays, 'day')} with exceptions`,
+            onPress: () => navigate('Attendance', attendance),
+          },
+          {
+            title: 'Settle requests',
+            detail: pendingRequests ? `${pendingRequests} still pending` : 'None is pending',
+            onPress: () => navigate('AdminRequests'),
+          },
+          { title: 'Compute the draft', detail: drafted ? 'Ready to check' : 'As often as you like', onPress: openRun },
+          { title: 'Check and post', detail: `By ${formatDay(payDate)}`, onPress: openRun },
+        ]}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,22 @@
+import { inArray } from 'drizzle-orm';
+import type { Db } from '@/server/db/connection';
+import { leaveTypes } from '@/server/db/schema/leave';
+import { offices } from '@/server/db/schema/offices';
+import { payGroups, payPeriods } from '@/server/db/schema/pay-groups';
+import { shifts } from '@/server/db/schema/shifts';
+import { namesById } from '@/server/features/employees/lookup';
+import { formatRange } from '@/shared/format';
+
+/** What each of these ids is called today, whatever kind of record it is. */
+export async function loadNames(db: Db, ids: string[]) {
+  const [names, periods, ...named] = await Promise.all([
+    namesById(db, ids),
+    db.select().from(payPeriods).where(inArray(payPeriods.id, ids)),
+    ...[offices, shifts, payGroups, leaveTypes].map((table) =>
+      db.select({ id: table.id, name: table.name }).from(table).where(inArray(table.id, ids)),
+    ),
+  ]);
+  for (const period of periods) names.set(period.id, formatRange(period));
+  for (const { id, name } of named.flat()) names.set(id, name);
+  return (id: string) => names.get(id) ?? '(deleted since)';
+}

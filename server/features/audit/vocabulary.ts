@@ -1,0 +1,83 @@
+import { DEDUCTION_KINDS, DEDUCTION_STATUSES } from '@/shared/api/deductions';
+import { DE_MINIMIS_KINDS, EARNING_KINDS } from '@/shared/api/earnings';
+import {
+  EMPLOYMENT_STATUSES,
+  LEAVING_REASONS,
+  PAY_METHODS,
+  RATE_KINDS,
+  ROLES,
+  WEEKDAY_NAMES,
+} from '@/shared/api/employees';
+import { FACE_CHECKS } from '@/shared/api/face-check';
+import { HOLIDAY_TYPES } from '@/shared/api/holidays';
+import { LEAVE_GRANTS } from '@/shared/api/leave';
+import { WAGE_REGIONS } from '@/shared/api/offices';
+import { PERIOD_STATUSES } from '@/shared/api/pay-groups';
+import { PUNCH_SOURCES, PUNCH_STATUSES, PUNCH_TYPES, REJECT_REASONS } from '@/shared/api/punches';
+import { HALVES, REQUEST_STATUSES, REQUEST_TYPES } from '@/shared/api/requests';
+import { CUTOFF_CHOICES, FREQUENCIES } from '@/shared/pay-calendar';
+
+type Labels = Record<string, string | { label: string }>;
+
+/** Fields whose own names would not read well. Any other is spelled out from its name. */
+export const FIELD_NAMES: Record<string, string> = {
+  employeeNo: 'Employee number',
+  email: 'E-mail',
+  hiredOn: 'Hire date',
+  separatedOn: 'Last day',
+  isApprover: 'Approves requests',
+  payMethod: 'Paid through',
+  rateKind: 'Paid by',
+  raisePercent: 'Raise in percent',
+  sss: 'SSS',
+  tin: 'TIN',
+  philhealth: 'PhilHealth',
+  hdmf: 'Pag-IBIG',
+  pagibig: 'Pag-IBIG',
+  rdoCode: 'RDO code',
+  zipCode: 'ZIP code',
+  lat: 'Latitude',
+  lng: 'Longitude',
+  payDate: 'Payday',
+  payLagDays: 'Days until payday',
+  otThresholdMin: 'Overtime threshold',
+  tier1ApproverId: 'Tier 1 approver',
+  tier2ApproverId: 'Tier 2 approver',
+  t1ApproverId: 'Tier 1 approver',
+  t2ApproverId: 'Tier 2 approver',
+  t1Remark: 'Tier 1 remark',
+  t2Remark: 'Tier 2 remark',
+};
+
+/** Bookkeeping, and copies of what another field says. */
+export const HIDDEN_FIELD = /^(id|ids|version|slot|updatedAt|crossesMidnight|officeNames|employeeName|tier\d\w*Name)$/;
+
+/** Fields that hold centavos, themselves or in all their parts. */
+export const MONEY_FIELD =
+  /^(rate|principal|perPeriod|arrears|paid|net|gross|tax|basic|thirteenthMonth|items|month)$|(amount|balance)$/i;
+
+/** Fields that hold codes. Only these are reworded, so that what people typed stays as they typed it. */
+export const CODE_FIELDS: Record<string, Labels> = {
+  action: {},
+  check: FACE_CHECKS,
+  deMinimis: DE_MINIMIS_KINDS,
+  employmentStatus: EMPLOYMENT_STATUSES,
+  frequency: FREQUENCIES,
+  grant: LEAVE_GRANTS,
+  half: HALVES,
+  kind: { ...EARNING_KINDS, ...DEDUCTION_KINDS, ...RATE_KINDS },
+  leavingReason: LEAVING_REASONS,
+  payMethod: PAY_METHODS,
+  rateKind: RATE_KINDS,
+  rejectReason: REJECT_REASONS,
+  requestType: REQUEST_TYPES,
+  requestTypes: REQUEST_TYPES,
+  restDays: WEEKDAY_NAMES,
+  role: ROLES,
+  source: PUNCH_SOURCES,
+  status: { ...DEDUCTION_STATUSES, ...PERIOD_STATUSES, ...PUNCH_STATUSES, ...REQUEST_STATUSES },
+  takenOn: CUTOFF_CHOICES,
+  type: { ...HOLIDAY_TYPES, ...PUNCH_TYPES, ...REQUEST_TYPES },
+  wageRegion: WAGE_REGIONS,
+  weekEndsOn: WEEKDAY_NAMES,
+};
