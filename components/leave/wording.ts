@@ -1,4 +1,4 @@
-import type { CreditTerms } from '@/shared/api/leave';
+import type { CreditTerms, LeaveBalance, LeaveCredits } from '@/shared/api/leave';
 import { countOf } from '@/shared/format';
 
 export function describeGrant({ grant, days }: Pick<CreditTerms, 'grant' | 'days'>): string {
@@ -11,3 +11,22 @@ export function describeGrant({ grant, days }: Pick<CreditTerms, 'grant' | 'days
     per_event: `Up to ${count} per event`,
   }[grant];
 }
+
+/** `2 booked, 1.5 pending` */
+export const describeHolds = ({ booked, pending }: LeaveCredits) =>
+  [booked && `${booked} booked`, pending && `${pending} pending`].filter(Boolean).join(', ');
+
+/** `10 days · 3 pending · 7 free` */
+export function describeCredits(credits: LeaveCredits): string {
+  const holds = describeHolds(credits);
+  return `${countOf(credits.balance, 'day')}${holds && ` · ${holds} · ${Math.max(0, credits.available)} free`}`;
+}
+
+export const describeStanding = (balance: LeaveBalance) =>
+  [
+    balance.credits ? `Balance ${describeCredits(balance.credits)}` : describeGrant(balance),
+    balance.calendarDays && 'counts calendar days',
+    !balance.paid && 'no pay for time',
+  ]
+    .filter(Boolean)
+    .join(' · ');

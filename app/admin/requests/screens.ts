@@ -1,20 +1,21 @@
-import type { StaticScreenProps } from '@react-navigation/native';
-import type { ComponentType } from 'react';
-import { LeaveTypesScreen } from '@/app/admin/leave/leave-types';
 import type { Section } from '@/app/admin/section';
-import type { RequestType } from '@/shared/api/requests';
-
-const taking = <Params extends Record<string, unknown> | undefined>() =>
-  LeaveTypesScreen as ComponentType<StaticScreenProps<Params>>;
+import { AdminApprovalsScreen } from './approvals';
+import { ApprovalChainScreen } from './chain';
+import { ApprovalChainsScreen } from './chains';
+import { AdminFileRequestScreen } from './file-request';
+import { AdminRequestScreen } from './request';
+import { AdminRequestsScreen } from './requests';
 
 export const requestScreens = {
-  AdminRequests: { screen: taking<undefined>(), linking: 'hr/requests' },
-  AdminFileRequest: {
-    screen: taking<{ employeeId?: string; type?: RequestType; dateFrom?: string } | undefined>(),
-    linking: 'hr/requests/new',
-  },
-  AdminRequest: { screen: taking<{ id: string }>(), linking: 'hr/requests/:id' },
-  ApprovalChains: { screen: taking<undefined>(), linking: 'hr/approval-chains' },
+  AdminRequests: { screen: AdminRequestsScreen, linking: 'hr/requests' },
+  AdminApprovals: { screen: AdminApprovalsScreen, linking: 'hr/approvals' },
+  AdminFileRequest: { screen: AdminFileRequestScreen, linking: 'hr/requests/new' },
+  AdminRequest: { screen: AdminRequestScreen, linking: 'hr/requests/:id' },
+  ApprovalChains: { screen: ApprovalChainsScreen, linking: 'hr/approval-chains' },
+  ApprovalChain: { screen: ApprovalChainScreen, linking: 'hr/approval-chains/edit/:id?' },
 };
 
-export const requestSections: Section[] = [];
+export const requestSections: Section[] = [
+  { screen: 'AdminRequests', label: 'Requests', icon: 'document-text-outline', color: 'violet' },
+  { screen: 'ApprovalChains', label: 'Approval chains', icon: 'git-merge-outline', color: 'blue' },
+];

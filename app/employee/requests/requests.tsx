@@ -1,32 +1,66 @@
+import { useNavigation } from '@react-navigation/native';
+import { holderOf, REQUEST_TILES, StatusPill, titleOf } from '@/components/requests/look';
+import { useStatusFilter } from '@/components/requests/status-filter';
+import { WaitingCard } from '@/components/requests/waiting-card';
+import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
+import { Row } from '@/components/ui/layout';
 import { ListScreen } from '@/components/ui/list-screen';
-import { Pill } from '@/components/ui/pill';
 import { ListRow } from '@/components/ui/rows';
+import { Text } from '@/components/ui/text';
 import { useEndlessApi } from '@/hooks/use-api';
-import { REQUEST_STATUSES, REQUEST_TYPES, requestApi } from '@/shared/api/requests';
-import { formatRange } from '@/shared/format';
+import { approvalApi } from '@/shared/api/approvals';
+import { requestApi, type RequestRow } from '@/shared/api/requests';
+import { describeLength, describeWhen } from '@/shared/request-wording';
+
+function RequestCard({ request }: { request: RequestRow }) {
+  const { navigate } = useNavigation();
+  const [holder] = request.waiting;
+  return (
+    <Card onPress={() => navigate('Request', { id: request.id })} style={{ padding: 16, gap: 12 }}>
+      <ListRow {...REQUEST_TILES[request.type]} title={titleOf(request)} detail={describeWhen(request)} />
+      <Row wrap gap={8} justify="space-between">
+        <StatusPill status={request.status} />
+        <Text variant="caption" style={{ flexShrink: 1 }}>
+          {[describeLength(request), holder && `With ${holderOf(holder)}`].filter(Boolean).join(' · ')}
+        </Text>
+      </Row>
+    </Card>
+  );
+}
 
 export function RequestsScreen() {
-  const query = useEndlessApi(requestApi.mine, {});
+  const { navigate } = useNavigation();
+  const { status, chips } = useStatusFilter();
+  const query = useEndlessApi(requestApi.mine, { status });
   return (
     <ListScreen
       eyebrow="Overtime, leave and corrections"
       title="My requests"
+      actions={
+        <>
+          <Button size="small" icon="add" label="File request" onPress={() => navigate('FileRequest')} />
+          <Button
+            kind="secondary"
+            size="small"
+            icon="sunny-outline"
+            label="Leave balances"
+            onPress={() => navigate('MyLeave')}
+          />
+        </>
+      }
       query={query}
       items={query.data}
       keyOf={(request) => request.id}
-      renderItem={(request) => (
-        <Card>
-          <ListRow
-            icon="document-text"
-            color="violet"
-            title={REQUEST_TYPES[request.type]}
-            detail={formatRange({ start: request.dateFrom, end: request.dateTo ?? request.dateFrom })}
-            trailing={<Pill label={REQUEST_STATUSES[request.status]} />}
-          />
-        </Card>
-      )}
-      empty={{ icon: 'document-text', title: 'No requests' }}
-    />
+      renderItem={(request) => <RequestCard request={request} />}
+      empty={{
+        icon: 'document-text',
+        title: 'No requests',
+        message: status ? 'None has this status.' : 'File overtime, leave, official business or a missed punch.',
+      }}
+    >
+      <WaitingCard api={approvalApi} onPress={() => navigate('Approvals')} />
+      {chips}
+    </ListScreen>
   );
 }

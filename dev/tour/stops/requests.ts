@@ -1,3 +1,34 @@
-import type { Stop } from '@/dev/tour/stop';
+import type { Demo } from '@/dev/demo/organisation';
+import { pressing, type Stop } from '@/dev/tour/stop';
+import { requestApi } from '@/shared/api/requests';
 
-export const stops: Stop[] = [{ name: 'requests', as: 'employee', path: '/me/requests' }];
+const atTier2 = async ({ hr, people }: Demo) =>
+  (await hr(requestApi.all, { employeeId: people[2]?.id, status: 'pending_t2' })).rows[0]?.id;
+
+export const stops: Stop[] = [
+  { name: 'requests', as: 'employee', path: '/me/requests' },
+  { name: 'requests-detail', as: 'employee', path: async (demo) => `/me/requests/${await atTier2(demo)}` },
+  { name: 'requests-file-overtime', as: 'employee', path: '/me/requests/new?timeFrom=17:00&timeTo=18:40' },
+  {
+    name: 'requests-file-leave',
+    as: 'employee',
+    path: '/me/requests/new?type=leave',
+    async act(page) {
+      await pressing(/^Leave type:/)(page);
+      await page.getByRole('radio', { name: 'Vacation leave' }).click();
+    },
+  },
+  { name: 'requests-leave-balances', as: 'employee', path: '/me/leave' },
+  { name: 'requests-leave-ledger', as: 'employee', path: '/me/leave', act: pressing(/Vacation leave/) },
+  { name: 'requests-approvals', as: 'approver', path: '/me/approvals' },
+  { name: 'requests-reject', as: 'approver', path: '/me/approvals', act: pressing('Reject', 'Reject request') },
+  { name: 'requests-team', as: 'approver', path: '/me/team' },
+  { name: 'hr-requests', as: 'hr', path: '/hr/requests' },
+  { name: 'hr-requests-detail', as: 'hr', path: async (demo) => `/hr/requests/${await atTier2(demo)}` },
+  { name: 'hr-requests-queue', as: 'hr', path: '/hr/approvals', act: pressing('Select all') },
+  { name: 'hr-requests-file', as: 'hr', path: ({ people }) => `/hr/requests/new?type=ob&employeeId=${people[2]?.id}` },
+  ...['approval-chains', 'leave-types'].flatMap((section): Stop[] => [
+    { name: `hr-${section}`, as: 'hr', path: `/hr/${section}` },
+    { name: `hr-${section}-form`, as: 'hr', path: `/hr/${section}/edit` },
+  ]),
+];

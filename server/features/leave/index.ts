@@ -12,7 +12,9 @@ import { findLeaveType, leaveTypeHandlers } from './types';
 
 async function readBalances(context: Context, employeeId: string) {
   const employee = await findEmployee(context.db, employeeId);
-  return (await loadLeaveBalances(context.db, [employee], today(context))).get(employeeId)!;
+  const balances = (await loadLeaveBalances(context.db, [employee], today(context))).get(employeeId)!;
+  // The types with credits are the everyday ones.
+  return balances.sort((a, b) => Number(!a.credits) - Number(!b.credits));
 }
 
 async function readLedger(context: Context, employeeId: string, leaveTypeId: string) {

@@ -12,6 +12,7 @@ import { fileRequest } from './file';
 import { listQueue, listRequests } from './lists';
 import { inQueueOf } from './lookup';
 import { presentRequests, readDetail } from './present';
+import { teamHandler } from './team';
 
 /** The reply to a write, which also names it for the audit log. */
 async function written(context: Context & Pick<RequestContext, 'audit'>, stored: StoredRequest) {
@@ -31,6 +32,7 @@ async function previewLeave(context: Context, employeeId: string, leave: Paramet
 export const requestsFeature: Feature = {
   handlers: [
     ...chainHandlers,
+    teamHandler,
     handle(requestApi.mine, (context) =>
       listRequests(context, { ...context.input, employeeId: context.actor.employeeId }),
     ),

@@ -1,7 +1,7 @@
 import { and, asc, desc, type SQL } from 'drizzle-orm';
 import type { z } from 'zod';
 import type { Db } from '@/server/db/connection';
-import { equalsIfGiven, ordered } from '@/server/db/paging';
+import { equalsIfGiven, matching, ordered } from '@/server/db/paging';
 import { isPending, requests } from '@/server/db/schema/requests';
 import { ofEmployeeMatching } from '@/server/features/employees/lookup';
 import type { Decider } from '@/server/rules/requests/decision';
@@ -11,8 +11,19 @@ import type { ListQuery } from '@/shared/contract/records';
 import { inQueueOf } from './lookup';
 import { presentInContext, presentRequests } from './present';
 
-async function readPage(db: Db, query: ListQuery, condition: SQL | undefined, usualOrder: SQL) {
-  const where = and(condition, ofEmployeeMatching(db, requests.employeeId, query.search));
+/** A search looks for the employee, or among one employee's requests for the reason. */
+async function readPage(
+  db: Db,
+  query: ListQuery & { employeeId?: string },
+  condition: SQL | undefined,
+  usualOrder: SQL,
+) {
+  const where = and(
+    condition,
+    query.employeeId
+      ? matching(query.search, [requests.reason])
+      : ofEmployeeMatching(db, requests.employeeId, query.search),
+  );
   const order = ordered(query, {
     sortable: { dateFrom: requests.dateFrom, filedAt: requests.id },
     usualOrder: [usualOrder],

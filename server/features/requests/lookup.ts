@@ -1,8 +1,9 @@
 import { and, eq, inArray, ne, notExists, or, sql } from 'drizzle-orm';
 import type { Db } from '@/server/db/connection';
-import { employeeName, employees } from '@/server/db/schema/employees';
+import { employees } from '@/server/db/schema/employees';
 import { isPending, requests, type StoredRequest } from '@/server/db/schema/requests';
 import { findEmployee, hasLeft, isActiveOn } from '@/server/features/employees/lookup';
+import { listedColumns } from '@/server/features/schedules/people';
 import type { Decider } from '@/server/rules/requests/decision';
 import { type Context, today } from '@/server/services/context';
 import { byId } from '@/shared/collections';
@@ -21,16 +22,7 @@ export async function lockRequest(db: Db, id: string) {
 }
 
 /** What requests need to know of someone, which leaves out their pay and government numbers. */
-export const personColumns = {
-  id: employees.id,
-  name: employeeName,
-  email: employees.email,
-  archived: employees.archived,
-  hiredOn: employees.hiredOn,
-  separatedOn: employees.separatedOn,
-  punchExempt: employees.punchExempt,
-  overtimeExempt: employees.overtimeExempt,
-};
+const personColumns = { ...listedColumns, email: employees.email, archived: employees.archived };
 
 export async function loadPeople(context: Context, ids: (string | null)[]) {
   const wanted = [...new Set(ids)].filter((id) => id !== null);

@@ -1,0 +1,7 @@
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import { RequestForm, type RequestPrefill } from '@/components/requests/request-form';
+
+export function AdminFileRequestScreen({ route }: StaticScreenProps<RequestPrefill | undefined>) {
+  const { goBack } = useNavigation();
+  return <RequestForm forOthers prefill={route.params} onFiled={goBack} />;
+}

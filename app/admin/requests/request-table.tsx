@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import { PagedTable } from '@/components/records/paged-table';
+import type { Column } from '@/components/records/table';
+import { holderOf, StatusPill, titleOf } from '@/components/requests/look';
+import { useStatusFilter } from '@/components/requests/status-filter';
+import { optionsOf } from '@/components/ui/chips';
+import { Select } from '@/components/ui/option-list';
+import { useScreenParams } from '@/hooks/use-screen-params';
+import { REQUEST_TYPES, requestApi, type RequestRow } from '@/shared/api/requests';
+import { formatRange } from '@/shared/format';
+import { describeLength, describeTimes } from '@/shared/request-wording';
+
+const TYPES = [{ value: undefined, label: 'All types' }, ...optionsOf(REQUEST_TYPES)];
+
+const COLUMNS: Column<RequestRow>[] = [
+  { title: 'Employee', width: 1.3, cell: (request) => request.employeeName },
+  { title: 'Type', width: 1.3, cell: titleOf },
+  {
+    title: 'Dates',
+    width: 1.3,
+    sort: 'dateFrom',
+    cell: ({ dateFrom, dateTo }) => formatRange({ start: dateFrom, end: dateTo }),
+  },
+  { title: 'Time', cell: (request) => describeLength(request) ?? describeTimes(request) },
+  { title: 'Status', width: 1.1, cell: ({ status }) => <StatusPill status={status} /> },
+  { title: 'Waiting for', width: 1.3, cell: ({ waiting: [holder] }) => holder && holderOf(holder) },
+];
+
+/** Everyone's requests, or one employee's. */
+export function RequestTable({ employeeId }: { employeeId?: string }) {
+  const { navigate } = useNavigation();
+  const [params, setParams] = useScreenParams();
+  const type = TYPES.find(({ value }) => value === params.type)?.value;
+  const { status, chips } = useStatusFilter();
+  return (
+    <PagedTable
+      route={requestApi.all}
+      label="requests"
+      filters={{ employeeId, status, type }}
+      toolbar={
+        <>
+          <Select
+            compact
+            label="Type"
+            options={TYPES}
+            value={type}
+            onChange={(chosen) => setParams({ type: chosen })}
+          />
+          {chips}
+        </>
+      }
+      columns={employeeId ? COLUMNS.slice(1) : COLUMNS}
+      onOpen={({ id }) => navigate('AdminRequest', { id })}
+      empty={{
+        icon: 'document-text',
+        title: 'No requests',
+        message:
+          status || type
+            ? 'None fits these filters.'
+            : 'Employees file them on their phones, and you can file one for them.',
+      }}
+    />
+  );
+}

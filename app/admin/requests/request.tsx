@@ -1,0 +1,84 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import { useState } from 'react';
+import { FormDialog } from '@/components/form/form-dialog';
+import { RecordField } from '@/components/form/picked-fields';
+import { TextField } from '@/components/form/typed-fields';
+import { useDecisionButtons } from '@/components/requests/decision-buttons';
+import { RequestView } from '@/components/requests/request-view';
+import { Button } from '@/components/ui/button';
+import { useApi } from '@/hooks/use-api';
+import { useApiForm } from '@/hooks/use-api-form';
+import { call } from '@/lib/api';
+import { showDone } from '@/lib/notices';
+import { adminApprovalApi } from '@/shared/api/approvals';
+import { employeeApi } from '@/shared/api/employees';
+import { requestApi } from '@/shared/api/requests';
+
+function ReassignDialog({ id, onClose }: { id: string; onClose: () => void }) {
+  const form = useApiForm(
+    requestApi.reassign.input,
+    async (values) => {
+      await call(requestApi.reassign, values);
+      showDone('Request reassigned');
+      onClose();
+    },
+    { id },
+  );
+  return (
+    <FormDialog title="Reassign this request" submitLabel="Reassign request" form={form} onClose={onClose}>
+      <RecordField
+        control={form.control}
+        name="approverId"
+        label="New approver"
+        api={employeeApi}
+        hint="They take the tier that is waiting now. The chain stays as it is."
+      />
+      <TextField control={form.control} name="remark" label="Remark (optional)" />
+    </FormDialog>
+  );
+}
+
+export function AdminRequestScreen({
+  route: {
+    params: { id },
+  },
+}: StaticScreenProps<{ id: string }>) {
+  const query = useApi(requestApi.getAsAdmin, { id });
+  const request = query.data;
+  const [reassigning, setReassigning] = useState(false);
+  const { ask, buttonsFor, dialog } = useDecisionButtons(adminApprovalApi);
+  const pending = !!request?.waiting.length;
+  return (
+    <RequestView
+      query={query}
+      buttons={
+        request &&
+        (pending || request.can.cancel) && (
+          <>
+            {request.can.cancel && (
+              <Button
+                kind="quiet"
+                size="small"
+                label="Cancel request"
+                onPress={() => ask({ action: 'cancel', requests: [request] })}
+              />
+            )}
+            {pending && (
+              <Button
+                kind="secondary"
+                size="small"
+                icon="swap-horizontal"
+                label="Reassign"
+                onPress={() => setReassigning(true)}
+              />
+            )}
+            {request.can.decide && buttonsFor([request])}
+          </>
+        )
+      }
+    >
+      {dialog}
+      {reassigning && <ReassignDialog id={id} onClose={() => setReassigning(false)} />}
+    </RequestView>
+  );
+}

@@ -1,0 +1,19 @@
+import { useNavigation } from '@react-navigation/native';
+import { ApprovalQueue } from '@/components/requests/approval-queue';
+import { Button } from '@/components/ui/button';
+import { approvalApi } from '@/shared/api/approvals';
+
+export function ApprovalsScreen() {
+  const { navigate } = useNavigation();
+  return (
+    <ApprovalQueue
+      api={approvalApi}
+      eyebrow="Waiting for you"
+      title="Approvals"
+      onOpen={(id) => navigate('Request', { id })}
+      actions={
+        <Button kind="secondary" size="small" icon="people-outline" label="Team" onPress={() => navigate('Team')} />
+      }
+    />
+  );
+}

@@ -1,0 +1,13 @@
+import { StackActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import { RequestForm, type RequestPrefill } from '@/components/requests/request-form';
+
+export function FileRequestScreen({ route }: StaticScreenProps<Omit<RequestPrefill, 'employeeId'> | undefined>) {
+  const { dispatch } = useNavigation();
+  // Empty params clear a status filter that would hide the new request.
+  return (
+    <RequestForm
+      prefill={route.params}
+      onFiled={() => dispatch(StackActions.popTo('Tabs', { screen: 'Requests', params: {} }))}
+    />
+  );
+}

@@ -1,0 +1,72 @@
+import { useState } from 'react';
+import { PresencePill } from '@/components/time/presence-pill';
+import { Card } from '@/components/ui/card';
+import { Chips, optionsOf } from '@/components/ui/chips';
+import { SearchInput } from '@/components/ui/input';
+import { ListScreen } from '@/components/ui/list-screen';
+import { ListRow } from '@/components/ui/rows';
+import { type RowOf, useEndlessApi } from '@/hooks/use-api';
+import { useDebounced } from '@/hooks/use-debounced';
+import { type Presence, PRESENCES } from '@/shared/api/attendance';
+import { teamApi } from '@/shared/api/team';
+import { groupBy } from '@/shared/collections';
+import { formatHours, formatTime } from '@/shared/format';
+
+/** Most teams fit in one page, which can then be counted and filtered. */
+const TEAM_PAGE = 200;
+
+function describeDay({ now }: RowOf<typeof teamApi.today>) {
+  if (!now) return 'No shift';
+  if (!now.firstIn) return formatHours(now.shift);
+  return now.clockedIn ? `In since ${formatTime(now.firstIn)}` : `In at ${formatTime(now.firstIn)}, now out`;
+}
+
+export function TeamScreen() {
+  const [typed, setTyped] = useState('');
+  const [wanted, setWanted] = useState<Presence>();
+  const search = useDebounced(typed) || undefined;
+  const query = useEndlessApi(teamApi.today, { search, limit: TEAM_PAGE });
+  const groups = groupBy(query.hasNextPage ? [] : (query.data ?? []), ({ now }) => now?.presence);
+  const chosen = wanted && groups.has(wanted) ? wanted : undefined;
+  const counts = optionsOf(PRESENCES).flatMap(({ value, label }) =>
+    groups.has(value) ? { value, label: `${label} ${groups.get(value)?.length}` } : [],
+  );
+  return (
+    <ListScreen
+      back
+      eyebrow="Today"
+      title="Team"
+      query={query}
+      items={chosen ? groups.get(chosen) : query.data}
+      keyOf={({ id }) => id}
+      renderItem={(member) => (
+        <Card style={{ paddingVertical: 12, paddingHorizontal: 16 }}>
+          <ListRow
+            title={member.name}
+            detail={[member.position, describeDay(member)].filter(Boolean).join(' · ')}
+            trailing={member.now && <PresencePill {...member.now} />}
+          />
+        </Card>
+      )}
+      empty={
+        search
+          ? { icon: 'search', title: 'Nobody matches' }
+          : {
+              icon: 'people',
+              title: 'Nobody on your team',
+              message: 'Your team is everyone whose approval chain names you.',
+            }
+      }
+    >
+      <SearchInput label="Search your team" value={typed} onChangeText={setTyped} />
+      {counts.length > 0 && (
+        <Chips
+          label="Show"
+          options={[{ value: undefined, label: 'Everyone' }, ...counts]}
+          chosen={chosen}
+          onPress={setWanted}
+        />
+      )}
+    </ListScreen>
+  );
+}

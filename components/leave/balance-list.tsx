@@ -1,0 +1,93 @@
+import { type ReactNode, useState } from 'react';
+import { Dialog } from '@/components/ui/dialog';
+import { Stack } from '@/components/ui/layout';
+import { ListRow } from '@/components/ui/rows';
+import { QueryView } from '@/components/ui/states';
+import { Text } from '@/components/ui/text';
+import { useLeaveBalances, useLeaveLedger } from '@/hooks/use-leave';
+import { type LeaveBalance, LEDGER_KINDS } from '@/shared/api/leave';
+import { countOf, formatDate } from '@/shared/format';
+import { describeGrant, describeHolds } from './wording';
+
+interface Props {
+  /** For HR. Left out, the balances are the reader's own. */
+  employeeId?: string;
+  /** Buttons under an open ledger. */
+  ledgerActions?: (balance: LeaveBalance) => ReactNode;
+}
+
+function LedgerDialog({
+  employeeId,
+  ledgerActions,
+  balance,
+  onClose,
+}: Props & { balance: LeaveBalance; onClose: () => void }) {
+  const query = useLeaveLedger(employeeId, balance.leaveTypeId);
+  return (
+    <Dialog title={balance.name} onClose={onClose} actions={ledgerActions?.(balance)}>
+      <QueryView query={query}>
+        {(lines) => (
+          <>
+            {!lines.length && (
+              <Text color="muted">Nothing yet. Credits begin on {formatDate(balance.qualifiesOn)}.</Text>
+            )}
+            {[...lines].reverse().map(({ date, kind, days, balance: after, note }, index) => (
+              <ListRow
+                key={index}
+                title={LEDGER_KINDS[kind]}
+                detail={[formatDate(date), note].filter(Boolean).join(' · ')}
+                trailing={
+                  <Stack gap={1} align="flex-end">
+                    {days !== 0 && (
+                      <Text figures variant="strong" color={days > 0 ? 'primaryText' : 'ink'}>
+                        {days > 0 ? '+' : '−'}
+                        {Math.abs(days)}
+                      </Text>
+                    )}
+                    <Text figures variant="caption">
+                      Balance {after}
+                    </Text>
+                  </Stack>
+                }
+              />
+            ))}
+          </>
+        )}
+      </QueryView>
+    </Dialog>
+  );
+}
+
+/** Someone's standing in each leave type. A type with credits opens its ledger. */
+export function BalanceList(props: Props) {
+  const query = useLeaveBalances(props.employeeId);
+  const [open, setOpen] = useState<LeaveBalance>();
+  return (
+    <QueryView query={query}>
+      {(balances) => (
+        <>
+          {!balances.length && <Text color="muted">There are no leave types yet.</Text>}
+          {balances.map((balance) => {
+            const { leaveTypeId, name, credits } = balance;
+            return (
+              <ListRow
+                key={leaveTypeId}
+                title={name}
+                detail={[describeGrant(balance), credits && describeHolds(credits)].filter(Boolean).join(' · ')}
+                trailing={
+                  credits && (
+                    <Text figures variant="strong" color={credits.balance < 0 ? 'danger' : 'primaryText'}>
+                      {countOf(credits.balance, 'day')}
+                    </Text>
+                  )
+                }
+                onPress={credits ? () => setOpen(balance) : undefined}
+              />
+            );
+          })}
+          {open && <LedgerDialog {...props} balance={open} onClose={() => setOpen(undefined)} />}
+        </>
+      )}
+    </QueryView>
+  );
+}

@@ -1,0 +1,93 @@
+import { useState } from 'react';
+import { FormDialog } from '@/components/form/form-dialog';
+import { TextField } from '@/components/form/typed-fields';
+import { Button } from '@/components/ui/button';
+import { Text } from '@/components/ui/text';
+import { useApiForm } from '@/hooks/use-api-form';
+import { call } from '@/lib/api';
+import { showDone, showError } from '@/lib/notices';
+import type { ApprovalApi } from '@/shared/api/approvals';
+import { type Decision, type RequestRow, verdict } from '@/shared/api/requests';
+import { describeWhen } from '@/shared/request-wording';
+import { titleOf } from './look';
+
+const WORDS = {
+  approve: { verb: 'Approve', done: 'approved' },
+  reject: { verb: 'Reject', done: 'rejected' },
+  cancel: { verb: 'Cancel', done: 'cancelled' },
+};
+
+interface Question {
+  action: Decision['action'];
+  requests: RequestRow[];
+}
+
+function DecisionDialog({ api, action, requests, onClose }: Question & { api: ApprovalApi; onClose: () => void }) {
+  const { verb, done } = WORDS[action];
+  const only = requests.length === 1 ? requests[0] : undefined;
+  const form = useApiForm(
+    verdict,
+    async (values) => {
+      const {
+        decided,
+        refused: [refusal],
+      } = await call(api.decide, { ...values, ids: requests.map(({ id }) => id) });
+      if (!refusal) showDone(only ? `Request ${done}` : `${decided} requests ${done}`);
+      else
+        showError(
+          new Error(
+            `${decided} of ${requests.length} ${done}. ${requests.find(({ id }) => id === refusal.id)?.employeeName}: ${refusal.message}`,
+          ),
+        );
+      onClose();
+    },
+    { action },
+  );
+  const subject = only ? 'request' : `${requests.length} requests`;
+  return (
+    <FormDialog
+      title={`${verb} ${only ? 'this' : 'these'} ${subject}?`}
+      submitLabel={`${verb} ${subject}`}
+      form={form}
+      onClose={onClose}
+    >
+      <Text>
+        {only
+          ? `${only.employeeName}: ${titleOf(only)}, ${describeWhen(only)}`
+          : [...new Set(requests.map(({ employeeName }) => employeeName))].join(', ')}
+      </Text>
+      <TextField
+        multiline
+        control={form.control}
+        name="remark"
+        label={action === 'approve' ? 'Remark (optional)' : 'Remark'}
+        hint={only ? 'The employee reads this.' : 'Each of them reads this.'}
+      />
+    </FormDialog>
+  );
+}
+
+/** The dialog keeps the requests that it opened with, so that one arriving meanwhile is not decided unseen. */
+export function useDecisionButtons(api: ApprovalApi) {
+  const [question, ask] = useState<Question>();
+  return {
+    ask,
+    dialog: question && <DecisionDialog api={api} {...question} onClose={() => ask(undefined)} />,
+    buttonsFor: (requests: RequestRow[], suffix = '') => (
+      <>
+        <Button
+          kind="danger"
+          size="small"
+          label={`Reject${suffix}`}
+          onPress={() => ask({ action: 'reject', requests })}
+        />
+        <Button
+          size="small"
+          icon="checkmark"
+          label={`Approve${suffix}`}
+          onPress={() => ask({ action: 'approve', requests })}
+        />
+      </>
+    ),
+  };
+}

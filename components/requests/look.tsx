@@ -1,0 +1,32 @@
+import type { IconName } from '@/components/ui/icon';
+import { Pill } from '@/components/ui/pill';
+import type { TileColor, Tone } from '@/constants/theme';
+import {
+  REQUEST_STATUSES,
+  REQUEST_TYPES,
+  type RequestRow,
+  type RequestStatus,
+  type RequestType,
+} from '@/shared/api/requests';
+
+export const REQUEST_TILES: Record<RequestType, { icon: IconName; color: TileColor }> = {
+  ot: { icon: 'hourglass', color: 'gold' },
+  leave: { icon: 'sunny', color: 'green' },
+  ob: { icon: 'briefcase', color: 'blue' },
+  missed_punch: { icon: 'finger-print', color: 'violet' },
+};
+
+const TONES: Record<RequestStatus, Tone> = {
+  pending_t1: 'warning',
+  pending_t2: 'warning',
+  approved: 'good',
+  rejected: 'danger',
+  cancelled: 'neutral',
+};
+
+export const titleOf = ({ type, leave }: RequestRow) => leave?.name ?? REQUEST_TYPES[type];
+export const holderOf = ({ approverName }: RequestRow['waiting'][number]) => approverName ?? 'HR';
+
+export function StatusPill({ status }: { status: RequestStatus }) {
+  return <Pill tone={TONES[status]} label={REQUEST_STATUSES[status]} />;
+}

@@ -1,0 +1,75 @@
+import type { ReactNode } from 'react';
+import { StoredPhoto } from '@/components/stored-photo';
+import { Card } from '@/components/ui/card';
+import { Row, Stack } from '@/components/ui/layout';
+import { Fact } from '@/components/ui/rows';
+import { Screen } from '@/components/ui/screen';
+import { QueryView, type Readable } from '@/components/ui/states';
+import { Text } from '@/components/ui/text';
+import type { RequestDetail } from '@/shared/api/requests';
+import { describeDates, describeLength, describeTimes } from '@/shared/request-wording';
+import { Evidence } from './evidence';
+import { StatusPill, titleOf } from './look';
+import { Timeline } from './timeline';
+
+function Particulars({ request }: { request: RequestDetail }) {
+  const length = describeLength(request);
+  return (
+    <>
+      <Card
+        title={describeDates(request)}
+        subtitle={describeTimes(request)}
+        action={<StatusPill status={request.status} />}
+      >
+        <Fact label="Employee" value={request.employeeName} />
+        {length && <Fact label="Length" value={length} />}
+        <Stack gap={2}>
+          <Text color="muted">Reason</Text>
+          <Text>{request.reason}</Text>
+        </Stack>
+        <Evidence request={request} />
+      </Card>
+      {request.attachmentUrl && (
+        <Card title="Photo">
+          <StoredPhoto
+            whole
+            url={request.attachmentUrl}
+            label="Attached photo"
+            style={{ width: '100%', aspectRatio: 1 }}
+          />
+        </Card>
+      )}
+      <Card title="Timeline">
+        <Timeline request={request} />
+      </Card>
+    </>
+  );
+}
+
+interface Props {
+  query: Readable<RequestDetail>;
+  /** What the reader can do with the request. */
+  buttons: ReactNode;
+  children: ReactNode;
+}
+
+/** The screen of one request, for its owner, its approvers and HR. */
+export function RequestView({ query, buttons, children }: Props) {
+  return (
+    <Screen
+      back
+      eyebrow="Request"
+      title={query.data ? titleOf(query.data) : 'Request'}
+      footer={
+        buttons && (
+          <Row wrap gap={8} justify="flex-end">
+            {buttons}
+          </Row>
+        )
+      }
+    >
+      <QueryView query={query}>{(request) => <Particulars request={request} />}</QueryView>
+      {children}
+    </Screen>
+  );
+}

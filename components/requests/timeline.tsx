@@ -1,0 +1,66 @@
+import { View } from 'react-native';
+import { type IconName, IconTile } from '@/components/ui/icon';
+import { Row, Stack } from '@/components/ui/layout';
+import { Text } from '@/components/ui/text';
+import type { TileColor } from '@/constants/theme';
+import { useColors } from '@/hooks/use-theme';
+import type { RequestDetail } from '@/shared/api/requests';
+import { formatInstant } from '@/shared/format';
+import { holderOf } from './look';
+
+interface Step {
+  icon: IconName;
+  color: TileColor;
+  title: string;
+  tier: number | null;
+  when: string;
+  remark?: string | null;
+}
+
+const EVENTS: Record<RequestDetail['events'][number]['kind'], Pick<Step, 'icon' | 'color'> & { verb: string }> = {
+  filed: { verb: 'Filed', icon: 'paper-plane', color: 'blue' },
+  approved: { verb: 'Approved', icon: 'checkmark', color: 'green' },
+  rejected: { verb: 'Rejected', icon: 'close', color: 'rose' },
+  cancelled: { verb: 'Cancelled', icon: 'ban', color: 'rose' },
+  reassigned: { verb: 'Reassigned', icon: 'swap-horizontal', color: 'violet' },
+};
+
+/** What has happened to a request, and who is still to decide it. */
+export function Timeline({ request: { events, waiting } }: { request: RequestDetail }) {
+  const { border } = useColors();
+  const steps = [
+    ...events.map(({ kind, tier, actorName, assigneeName, remark, at }): Step => ({
+      ...EVENTS[kind],
+      tier,
+      remark,
+      title: `${EVENTS[kind].verb}${assigneeName ? ` to ${assigneeName}` : ''} by ${actorName}`,
+      when: formatInstant(at),
+    })),
+    ...waiting.map((each, position): Step => ({
+      tier: each.tier,
+      ...(position
+        ? { icon: 'ellipsis-horizontal', color: 'violet', title: `Then ${holderOf(each)}`, when: 'Next' }
+        : { icon: 'time', color: 'gold', title: `Waiting for ${holderOf(each)}`, when: 'Now' }),
+    })),
+  ];
+  return (
+    <View role="list">
+      {steps.map(({ icon, color, title, tier, when, remark }, index) => {
+        const last = index === steps.length - 1;
+        return (
+          <Row key={index} role="listitem" align="stretch">
+            <Stack gap={0} align="center">
+              <IconTile name={icon} color={color} size={36} />
+              {!last && <View style={{ flex: 1, width: 2, backgroundColor: border }} />}
+            </Stack>
+            <Stack grow gap={2} style={{ paddingBottom: last ? 0 : 18 }}>
+              <Text variant="strong">{title}</Text>
+              <Text variant="caption">{tier ? `Tier ${tier} · ${when}` : when}</Text>
+              {remark ? <Text>“{remark}”</Text> : null}
+            </Stack>
+          </Row>
+        );
+      })}
+    </View>
+  );
+}

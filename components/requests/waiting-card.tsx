@@ -1,0 +1,22 @@
+import { Card } from '@/components/ui/card';
+import { ListRow } from '@/components/ui/rows';
+import { useApi } from '@/hooks/use-api';
+import type { ApprovalApi } from '@/shared/api/approvals';
+import { countOf } from '@/shared/format';
+
+/** The way into a queue of approvals. It shows only while something waits. */
+export function WaitingCard({ api, onPress }: { api: ApprovalApi; onPress: () => void }) {
+  const pending = useApi(api.count, {}).data?.pending;
+  if (!pending) return null;
+  return (
+    <Card style={{ padding: 16 }}>
+      <ListRow
+        icon="checkmark-done"
+        color="rose"
+        title={`${countOf(pending, 'request waits', 'requests wait')} for you`}
+        detail="Approve or reject"
+        onPress={onPress}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,69 @@
+import { and, count, eq, inArray, isNotNull, isNull, ne, notInArray, or } from 'drizzle-orm';
+import type { Db } from '@/server/db/connection';
+import { matching } from '@/server/db/paging';
+import { employees, employeeSearchColumns } from '@/server/db/schema/employees';
+import { approvalChains as chains } from '@/server/db/schema/requests';
+import { BY_NAME, listedColumns, onStaffIn } from '@/server/features/schedules/people';
+import { loadAttendance } from '@/server/features/time-records/attendance';
+import { instantOrNull } from '@/server/features/time-records/locked-days';
+import { handle } from '@/server/http/handler';
+import { daysAround, presenceAt } from '@/server/rules/attendance/presence';
+import { today } from '@/server/services/context';
+import { teamApi } from '@/shared/api/team';
+import { minuteOf } from '@/shared/company-time';
+
+/** Those whose own chain names the approver, and those with a type of request left to a company chain that does. */
+async function onTeamOf(db: Db, approverId: string) {
+  const current = eq(chains.archived, false);
+  const naming = and(current, or(eq(chains.tier1ApproverId, approverId), eq(chains.tier2ApproverId, approverId)));
+  const ownersOfChains = () => db.select({ id: chains.employeeId }).from(chains);
+  const byOwnChain = inArray(employees.id, ownersOfChains().where(naming));
+  const companyWide = await db
+    .select({ type: chains.requestType })
+    .from(chains)
+    .where(and(naming, isNull(chains.employeeId)));
+  if (!companyWide.length) return byOwnChain;
+  const overridingAll = ownersOfChains()
+    .where(
+      and(
+        current,
+        isNotNull(chains.employeeId),
+        inArray(
+          chains.requestType,
+          companyWide.map(({ type }) => type),
+        ),
+      ),
+    )
+    .groupBy(chains.employeeId)
+    .having(eq(count(), companyWide.length));
+  return or(byOwnChain, notInArray(employees.id, overridingAll));
+}
+
+export const teamHandler = handle(teamApi.today, async (context) => {
+  const { db, actor, input } = context;
+  const [date, now] = [today(context), minuteOf(context.clock.now())];
+  const where = and(
+    onStaffIn({ start: date, end: date }),
+    ne(employees.id, actor.employeeId),
+    await onTeamOf(db, actor.employeeId),
+    matching(input.search, employeeSearchColumns),
+  );
+  const [people, total] = await Promise.all([
+    db
+      .select({ ...listedColumns, position: employees.position })
+      .from(employees)
+      .where(where)
+      .orderBy(...BY_NAME)
+      .limit(input.limit)
+      .offset(input.offset),
+    db.$count(employees, where),
+  ]);
+  const rows = (await loadAttendance(db, people, daysAround(date), now)).map(({ employee, days }) => {
+    const current = presenceAt(days, now);
+    return {
+      ...employee,
+      now: current ? { ...current, shift: current.day.record.shift, firstIn: instantOrNull(current.firstIn) } : null,
+    };
+  });
+  return { rows, total };
+});
