@@ -6,18 +6,11 @@ import { route } from '@/shared/contract/route';
 import { leaveCredits } from './leave';
 import { mediaUrl } from './media';
 import { PUNCH_TYPES } from './punches';
+import { REQUEST_STATUSES, REQUEST_TYPES } from './request-kinds';
 import { timeRecord } from './time-records';
 
-export const REQUEST_TYPES = { ot: 'Overtime', leave: 'Leave', ob: 'Official business', missed_punch: 'Missed punch' };
-export type RequestType = keyof typeof REQUEST_TYPES;
-export const REQUEST_STATUSES = {
-  pending_t1: 'Pending Tier 1',
-  pending_t2: 'Pending Tier 2',
-  approved: 'Approved',
-  rejected: 'Rejected',
-  cancelled: 'Cancelled',
-};
-export type RequestStatus = keyof typeof REQUEST_STATUSES;
+export * from './request-kinds';
+
 export const STATUS_FILTERS = {
   pending: 'Pending',
   approved: 'Approved',

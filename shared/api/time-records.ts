@@ -3,7 +3,7 @@ import { calendarDate, clockTime, id, instant, oneOf } from '@/shared/contract/f
 import { nothing, route } from '@/shared/contract/route';
 import { HOLIDAY_TYPES } from './holidays';
 import { punch } from './punches';
-import { REQUEST_STATUSES, REQUEST_TYPES } from './requests';
+import { REQUEST_STATUSES, REQUEST_TYPES } from './request-kinds';
 
 export const EXCEPTIONS = {
   absent: 'Absent',
