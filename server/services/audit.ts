@@ -1,3 +1,4 @@
+import { insertAll } from '@/server/db/bulk';
 import { auditEntries } from '@/server/db/schema/audit';
 import type { Context } from './context';
 
@@ -10,12 +11,19 @@ export interface Change {
   after?: unknown;
 }
 
-export async function writeAuditEntry(
-  { db, clock }: Pick<Context, 'db' | 'clock'>,
-  entry: Change & { actorId: string | null; action: string },
-) {
-  const { before, after, subject, ...rest } = entry;
-  await db
-    .insert(auditEntries)
-    .values({ ...rest, subject: subject?.slice(0, 200), at: clock.now(), change: { before, after } });
-}
+type Entry = Change & { actorId: string | null; action: string };
+
+export const writeAuditEntries = ({ db, clock }: Pick<Context, 'db' | 'clock'>, entries: Entry[]) =>
+  insertAll(
+    db,
+    auditEntries,
+    entries.map(({ before, after, subject, ...rest }) => ({
+      ...rest,
+      subject: subject?.slice(0, 200),
+      at: clock.now(),
+      change: { before, after },
+    })),
+  );
+
+export const writeAuditEntry = (context: Pick<Context, 'db' | 'clock'>, entry: Entry) =>
+  writeAuditEntries(context, [entry]);
