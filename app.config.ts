@@ -4,6 +4,16 @@ const GREEN = '#0B5A41';
 const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_KEY;
 const cameraPermission = 'Tapat takes a selfie when you clock in or out, to confirm that it is you.';
 
+/** The folder with Firebase's two files. Naming it turns on crash reports: their plugins, and their loading. */
+const firebaseFolder = process.env.TAPAT_FIREBASE_DIR;
+const firebaseFile = (name: string) => (firebaseFolder ? `${firebaseFolder}/${name}` : undefined);
+const firebasePlugins: ExpoConfig['plugins'] = [
+  '@react-native-firebase/app',
+  '@react-native-firebase/crashlytics',
+  // Firebase comes through Swift Package Manager, which needs this.
+  ['expo-build-properties', { ios: { useFrameworks: 'dynamic' } }],
+];
+
 const config: ExpoConfig = {
   name: 'Tapat',
   slug: 'tapat',
@@ -12,14 +22,24 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: 'ph.tapat.app', supportsTablet: true },
+  ios: {
+    bundleIdentifier: 'ph.tapat.app',
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+    googleServicesFile: firebaseFile('GoogleService-Info.plist'),
+  },
   android: {
     package: 'ph.tapat.app',
     allowBackup: false,
+    googleServicesFile: firebaseFile('google-services.json'),
     adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: GREEN },
   },
   web: { favicon: './assets/favicon.png', output: 'single', themeColor: GREEN, description: 'Honest time, exact pay.' },
-  extra: { serverUrl: process.env.TAPAT_SERVER_URL, hasAndroidMapKey: Boolean(androidGoogleMapsApiKey) },
+  extra: {
+    serverUrl: process.env.TAPAT_SERVER_URL,
+    hasAndroidMapKey: Boolean(androidGoogleMapsApiKey),
+    crashReports: Boolean(firebaseFolder),
+  },
   plugins: [
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 220, backgroundColor: GREEN }],
     [
@@ -41,6 +61,9 @@ const config: ExpoConfig = {
     ['expo-secure-store', { faceIDPermission: false }],
     'expo-font',
     ['react-native-maps', { androidGoogleMapsApiKey }],
+    'expo-background-task',
+    ['expo-notifications', { icon: './assets/mark.png', color: GREEN }],
+    ...(firebaseFolder ? firebasePlugins : []),
   ],
 };
 

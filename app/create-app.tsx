@@ -7,11 +7,13 @@ import { ConfirmHost } from '@/components/ui/dialog';
 import { GestureRoot } from '@/components/ui/gesture-root';
 import { Loading } from '@/components/ui/states';
 import { ToastHost } from '@/components/ui/toasts';
+import { useEmployeeSync } from '@/hooks/use-employee-sync';
 import { useColors } from '@/hooks/use-theme';
 import { http } from '@/lib/api';
 import { type AppParts, PartsContext } from '@/lib/device/parts';
 import { queryClient } from '@/lib/query-client';
 import { useSession } from '@/lib/session';
+import { KeychainLocked } from './auth/keychain-locked';
 import { SignInScreen } from './auth/sign-in';
 import { EmployeeArea } from './employee/navigator';
 import { useStartUp } from './start-up';
@@ -20,6 +22,7 @@ import { useStartUp } from './start-up';
 const AdminArea = lazy(() => import('./admin/navigator'));
 
 function CurrentArea() {
+  useEmployeeSync();
   const session = useSession(({ sessions, area }) => sessions[area]);
   if (!session) return <SignInScreen />;
   if (session.scope === 'mobile') return <EmployeeArea key={session.employeeId} />;
@@ -35,13 +38,14 @@ export function createApp(parts: AppParts) {
   void preventAutoHideAsync();
 
   return function App() {
-    const ready = useStartUp();
+    const { stage, retry, giveUp } = useStartUp();
     return (
       <GestureRoot style={{ flex: 1, backgroundColor: useColors().canvas }}>
         <SafeAreaProvider>
           <PartsContext value={parts}>
             <QueryClientProvider client={queryClient}>
-              {ready && <CurrentArea />}
+              {stage === 'ready' && <CurrentArea />}
+              {stage === 'keychain_locked' && <KeychainLocked onRetry={retry} onGiveUp={giveUp} />}
               <ConfirmHost />
               <ToastHost />
               <StatusBar style="auto" />

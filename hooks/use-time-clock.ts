@@ -1,30 +1,44 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useQuery } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
-import { call } from '@/lib/api';
+import { skipToken, useQuery } from '@tanstack/react-query';
+import { useEffect, useMemo, useState } from 'react';
 import { useParts } from '@/lib/device/parts';
-import { recordSync, trueNow } from '@/lib/punch/clock-sync';
+import { useLastSeen } from '@/lib/last-seen';
+import { useEmployeeSession } from '@/lib/owner';
+import { useClockSync } from '@/lib/punch/clock-sync';
+import { syncTimeClock, withQueued } from '@/lib/punch/time-clock';
 import { punchApi } from '@/shared/api/punches';
+import { useOwnQueue } from './use-outbox';
 
-async function readTimeClock() {
-  const timeClock = await call(punchApi.timeClock, {});
-  recordSync(timeClock.serverTime);
-  return timeClock;
+/** The time clock as it was last seen, with the punches that wait to be sent. */
+export function useKnownTimeClock() {
+  const seen = useLastSeen('timeClock');
+  const queued = useOwnQueue();
+  return useMemo(() => seen && withQueued(seen, queued), [seen, queued]);
 }
 
-export const useTimeClock = () =>
-  useQuery({ queryKey: [punchApi.timeClock.path], queryFn: readTimeClock, subscribed: useIsFocused() });
+/** The same, read again while the screen shows. A failure to do so is only a `syncError`, since punching goes on. */
+export function useTimeClock() {
+  const session = useEmployeeSession();
+  const data = useKnownTimeClock();
+  const { error, isFetching, refetch } = useQuery({
+    queryKey: [punchApi.timeClock.path],
+    queryFn: session ? () => syncTimeClock(session) : skipToken,
+    subscribed: useIsFocused(),
+  });
+  return { data, error: data ? null : error, syncError: data ? error : null, isFetching, refetch };
+}
 
 /** The server's time, ticking each second while the screen shows. */
 export function useNow(): number {
-  const [now, setNow] = useState(trueNow);
+  const [now, setNow] = useState(Date.now);
+  const { skewMs } = useClockSync();
   const focused = useIsFocused();
   useEffect(() => {
     if (!focused) return;
-    const timer = setInterval(() => setNow(trueNow()), 1000);
+    const timer = setInterval(() => setNow(Date.now()), 1000);
     return () => clearInterval(timer);
   }, [focused]);
-  return now;
+  return now - skewMs;
 }
 
 /** Where the phone is, if that can be known without asking for permission. */

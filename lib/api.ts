@@ -1,24 +1,35 @@
 import { create as createAxios } from 'axios';
-import { authApi } from '@/shared/api/auth';
+import { authApi, type Session } from '@/shared/api/auth';
 import { mediaApi, type MediaPurpose } from '@/shared/api/media';
 import { ApiError } from '@/shared/contract/api-error';
 import { type Call, createClient } from '@/shared/contract/client';
 import { toUpload } from './device/uploads';
 import { queryClient } from './query-client';
-import { dropSession, sessionFor, useSession } from './session';
+import { dropSession, isHeld, sessionFor, useSession } from './session';
 
 // Only XHR can upload a phone's file by its address.
 export const http = createAxios({ adapter: ['xhr', 'http'] });
 
-export const call: Call = async (route, input, file) => {
-  const session = sessionFor(route);
-  try {
-    return await createClient(http, () => session?.token)(route, input, file);
-  } catch (error) {
-    if (session && error instanceof ApiError && error.status === 401) dropSession(session);
-    throw error;
-  }
-};
+// Wi-Fi with a sign-in page, or a SIM that is out of load, answers in the server's place.
+http.interceptors.response.use((response) => {
+  if (!String(response.headers['content-type']).startsWith('text/html')) return response;
+  throw new ApiError(0, 'unreachable', 'This network doesn’t reach the server. Check your Wi-Fi or mobile data.');
+});
+
+/** For work of several calls. Once its session has ended it stops, so that it never goes on as someone else. */
+export const callAs =
+  (session: Session | undefined): Call =>
+  async (route, input, file) => {
+    if (session && !isHeld(session)) throw new ApiError(401, 'signed_out', 'Your session has ended. Sign in again.');
+    try {
+      return await createClient(http, () => session?.token)(route, input, file);
+    } catch (error) {
+      if (session && error instanceof ApiError && error.status === 401) dropSession(session);
+      throw error;
+    }
+  };
+
+export const call: Call = (route, input, file) => callAs(sessionFor(route))(route, input, file);
 
 export async function uploadPhoto(uri: string, purpose: MediaPurpose): Promise<string> {
   return (await call(mediaApi.upload, { purpose }, await toUpload(uri, 'photo.jpg', 'image/jpeg'))).url;

@@ -6,7 +6,12 @@ const mayPass = (error: Error) => error instanceof ApiError && error.status >= 5
 export const queryClient = new QueryClient({
   defaultOptions: {
     // A call made offline fails at once and offers a retry, where the default would leave it waiting unseen.
-    queries: { networkMode: 'always', staleTime: 5000, retry: (failures, error) => failures < 1 && mayPass(error) },
+    queries: {
+      networkMode: 'always',
+      refetchOnReconnect: true,
+      staleTime: 5000,
+      retry: (failures, error) => failures < 1 && mayPass(error),
+    },
     mutations: { networkMode: 'always' },
   },
 });

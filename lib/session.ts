@@ -28,10 +28,12 @@ export function beginSession(session: Session) {
   useSession.setState({ area: session.scope, sessions: { ...(samePerson ? sessions : {}), [session.scope]: session } });
 }
 
+export const isHeld = ({ scope, token }: Session) => useSession.getState().sessions[scope]?.token === token;
+
 /** Forgets a session that the server no longer takes. A late refusal of an older token changes nothing. */
-export function dropSession({ scope, token }: Session) {
-  const { sessions } = useSession.getState();
-  if (sessions[scope]?.token === token) useSession.setState({ sessions: { ...sessions, [scope]: undefined } });
+export function dropSession(session: Session) {
+  if (isHeld(session))
+    useSession.setState(({ sessions }) => ({ sessions: { ...sessions, [session.scope]: undefined } }));
 }
 
 export const showArea = (area: Area) => useSession.setState({ area });

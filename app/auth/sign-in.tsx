@@ -1,19 +1,25 @@
 import { useState } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Stack } from '@/components/ui/layout';
 import { Logo } from '@/components/ui/logo';
 import { Text } from '@/components/ui/text';
+import { isBrowser } from '@/lib/device/identity';
+import { useOutbox } from '@/lib/punch/outbox';
 import { showArea, useSession } from '@/lib/session';
 import { CODE_LIFETIME_MIN } from '@/shared/api/auth';
+import { countOf } from '@/shared/format';
 import { CodeStep } from './code-step';
 import { LoginStep } from './login-step';
+import { ServerChoice } from './server-choice';
 
 export function SignInScreen() {
   const [login, setLogin] = useState<string>();
   const otherSession = useSession(({ sessions }) => sessions.mobile ?? sessions.admin);
+  const waiting = useOutbox(({ queued }) => queued.filter(({ refusal }) => !refusal).length);
   const codeAdvice = login?.includes('@')
     ? `If ${login} is on file, a code is on its way. It lasts ${CODE_LIFETIME_MIN} minutes.`
     : 'Enter the code that HR gave you, or the one in your e-mail.';
@@ -22,6 +28,13 @@ export function SignInScreen() {
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <ScrollView role="main" keyboardShouldPersistTaps="handled" contentContainerStyle={styles.page}>
           <Logo size={56} tagline="Honest time, exact pay" />
+          {waiting > 0 && (
+            <Banner
+              tone="warning"
+              title={`${countOf(waiting, 'punch', 'punches')} not sent yet`}
+              message="Punches saved on this device are sent when the person who made them signs in. They count if they arrive within 24 hours."
+            />
+          )}
           <Card style={styles.card}>
             <Stack gap={6}>
               <Text variant="eyebrow">Sign in</Text>
@@ -40,6 +53,7 @@ export function SignInScreen() {
               onPress={() => showArea(otherSession.scope)}
             />
           )}
+          {!isBrowser && !login && <ServerChoice />}
         </ScrollView>
       </KeyboardAvoidingView>
     </SafeAreaView>

@@ -1,4 +1,5 @@
 import { createContext, useContext } from 'react';
+import type { PushChannel } from '@/lib/push/channel';
 import type { Locator, SelfieCamera } from './sensors';
 
 /** What the app takes from outside. Each entry point hands in its own. */
@@ -6,6 +7,7 @@ export interface AppParts {
   serverUrl: string;
   camera: SelfieCamera;
   locator: Locator;
+  push: PushChannel;
 }
 
 export const PartsContext = createContext<AppParts | undefined>(undefined);

@@ -1,13 +1,32 @@
 import { randomUUID } from 'expo-crypto';
-import { call, uploadPhoto } from '@/lib/api';
-import { type Punch, punchApi } from '@/shared/api/punches';
+import { create } from 'zustand';
+import { notifications } from '@/lib/device/notifications';
+import { employeeSession, ownerOf } from '@/lib/owner';
+import { refreshAll } from '@/lib/query-client';
+import type { Session } from '@/shared/api/auth';
+import type { Punch, punchApi } from '@/shared/api/punches';
 import type { Sent } from '@/shared/contract/route';
+import { formatInstant } from '@/shared/format';
 import { useClockSync } from './clock-sync';
+import { deliver, type Delivery } from './deliver';
+import {
+  amendQueued,
+  asWaitingPunch,
+  enqueue,
+  findQueued,
+  loadOutbox,
+  queuedBy,
+  removeQueued,
+  trueTimeOf,
+} from './outbox';
 
 type Submission = Sent<typeof punchApi.submit>;
 type PhotoField = Extract<keyof Submission, `${string}Url`>;
 /** Each photo's local address, under the field that will hold its URL. */
 type Photos = Pick<Submission, PhotoField>;
+
+/** How long someone at the door is kept waiting for the server's answer. */
+const PATIENCE_MS = 4000;
 
 /** Fixes the punch's id and clock readings, so that it is the same punch however often it is sent. */
 export const preparePunch = (facts: Omit<Submission, 'id' | 'clock' | PhotoField>, photos: Photos) => ({
@@ -18,9 +37,77 @@ export const preparePunch = (facts: Omit<Submission, 'id' | 'clock' | PhotoField
 });
 export type PreparedPunch = ReturnType<typeof preparePunch>;
 
-export async function sendPunch({ id, facts, photos, clock }: PreparedPunch): Promise<Punch> {
-  const urls = { ...photos };
-  for (const [field, uri] of Object.entries(photos))
-    if (uri) urls[field as PhotoField] = await uploadPhoto(uri, 'selfie');
-  return call(punchApi.submit, { id, ...facts, ...urls, clock: { ...clock, sentAt: new Date().toISOString() } });
+/** By punch id, since the app started: the try that is under way, and the server's latest answer. */
+export const useDeliveries = create<Record<string, { underWay?: Promise<Delivery>; answer?: Punch }>>(() => ({}));
+
+/** Punches whose sender is still looking at the screen, and is told there. */
+const watched = new Set<string>();
+
+async function deliverAndTell(session: Session, id: string): Promise<Delivery> {
+  const punch = await findQueued(id);
+  if (!punch || punch.refusal) return {};
+  const delivery = await deliver(session, punch);
+  if (watched.has(id)) return delivery;
+  if (delivery.answer) void refreshAll();
+  const refusal = (await findQueued(id))?.refusal;
+  if (refusal)
+    await notifications.show({
+      title: `Your clock-${punch.facts.type} was not counted`,
+      body: `${formatInstant(trueTimeOf(punch))}: ${refusal.label}. You can file a missed punch.`,
+      subject: { kind: 'outbox' },
+    });
+  return delivery;
+}
+
+/** Joins the try that is under way, if there is one. */
+function tryOnce(session: Session, id: string): Promise<Delivery> {
+  const known = useDeliveries.getState()[id];
+  if (known?.underWay) return known.underWay;
+  const underWay = deliverAndTell(session, id)
+    // The storage failed, so the punch stays as it was for the next try.
+    .catch((): Delivery => ({}))
+    .then((delivery) => {
+      useDeliveries.setState({ [id]: { answer: delivery.answer ?? known?.answer } });
+      return delivery;
+    });
+  useDeliveries.setState({ [id]: { ...known, underWay } });
+  return underWay;
+}
+
+/** Stores the punch, then sends it. With no answer in a few seconds it is `pending_sync`, and the sending goes on. */
+export async function sendPunch(prepared: PreparedPunch): Promise<Punch> {
+  const session = employeeSession();
+  if (!session) throw new Error('Your session has ended. Sign in again.');
+  await enqueue(prepared, ownerOf(session)).catch((cause: unknown) => {
+    throw new Error('This device could not save the punch. Free some space and try again.', { cause });
+  });
+
+  watched.add(prepared.id);
+  const { answer, refused } = await new Promise<Delivery>((resolve) => {
+    const patience = setTimeout(() => resolve({}), PATIENCE_MS);
+    void tryOnce(session, prepared.id)
+      .then(resolve)
+      .finally(() => clearTimeout(patience));
+  });
+  watched.delete(prepared.id);
+
+  if (refused || answer?.status === 'rejected') await removeQueued(prepared.id);
+  if (refused) throw refused;
+  return answer ?? asWaitingPunch(prepared);
+}
+
+/** Sends the signed-in employee's waiting punches, oldest first. One that keeps failing holds up no other. */
+export async function sendWaitingPunches() {
+  const session = employeeSession();
+  if (!session) return;
+  for (const { id, refusal } of queuedBy(session, await loadOutbox())) {
+    if (refusal) continue;
+    await tryOnce(session, id);
+    if ((await findQueued(id))?.holdUp === 'busy') return;
+  }
+}
+
+export async function sendRefusedAgain(id: string) {
+  await amendQueued(id, { refusal: undefined });
+  await sendWaitingPunches();
 }

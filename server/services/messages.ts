@@ -2,7 +2,7 @@ import { insertAll } from '@/server/db/bulk';
 import { messages } from '@/server/db/schema/messages';
 import type { Context } from './context';
 
-export type NewMessage = Omit<typeof messages.$inferInsert, 'id' | 'sentAt' | 'readAt'>;
+export type NewMessage = Omit<typeof messages.$inferInsert, 'id' | 'position' | 'sentAt' | 'readAt'>;
 
 /** Stores messages for employees' apps to collect. Inside a transaction, nobody sees them unless it commits. */
 export const notify = ({ db, clock }: Pick<Context, 'db' | 'clock'>, outgoing: NewMessage[]) =>

@@ -1,12 +1,15 @@
-import { bigint, index, mysqlTable } from 'drizzle-orm/mysql-core';
+import { bigint, index, int, mysqlTable } from 'drizzle-orm/mysql-core';
 import { code, instant, uuid, words } from '@/server/db/columns';
+import type { Message } from '@/shared/api/messages';
 
 export const messages = mysqlTable(
   'messages',
   {
     id: bigint({ mode: 'number' }).primaryKey().autoincrement(),
     employeeId: uuid().notNull(),
-    kind: code<'approval' | 'request' | 'announcement' | 'payslip' | 'punch' | 'profile'>().notNull(),
+    /** Its place in the order in which the employee's messages were collected. Null until then. */
+    position: int(),
+    kind: code<Message['kind']>().notNull(),
     /** The request, announcement, payslip or punch that it is about. */
     subjectId: uuid(),
     title: words(200).notNull(),
@@ -14,5 +17,5 @@ export const messages = mysqlTable(
     sentAt: instant().notNull(),
     readAt: instant(),
   },
-  (table) => [index('messages_by_employee').on(table.employeeId, table.id)],
+  (table) => [index('messages_by_employee').on(table.employeeId, table.position)],
 );

@@ -1,0 +1,45 @@
+import { useEffect } from 'react';
+import { notifications } from '@/lib/device/notifications';
+import { useParts } from '@/lib/device/parts';
+import { atEveryChance } from '@/lib/every-chance';
+import { forgetLastSeen } from '@/lib/last-seen';
+import { useEmployeeSession } from '@/lib/owner';
+import { scheduleReminders } from '@/lib/punch/reminders';
+import { sendWaitingPunches } from '@/lib/punch/send';
+import { showMessage } from '@/lib/push/channel';
+import { refreshAll } from '@/lib/query-client';
+import { useIsEmployed } from './use-person';
+import { useKnownTimeClock } from './use-time-clock';
+
+const RESEND_MS = 15_000;
+
+/** What goes on behind the screens while an employee is signed in, on either side of the app. */
+export function useEmployeeSync() {
+  const { push } = useParts();
+  const token = useEmployeeSession()?.token;
+  const employed = useIsEmployed();
+  const timeClock = useKnownTimeClock();
+
+  useEffect(() => (token ? atEveryChance(sendWaitingPunches, RESEND_MS) : forgetLastSeen()), [token]);
+
+  useEffect(() => {
+    if (!token || !employed) return void notifications.clear();
+    void notifications.askPermission();
+    let refresh: ReturnType<typeof setTimeout> | undefined;
+    const stopListening = push.onMessage((message) => {
+      void showMessage(message);
+      // Messages that come together refresh the bell and the badges once.
+      clearTimeout(refresh);
+      refresh = setTimeout(refreshAll, 0);
+    });
+    const unregister = push.register();
+    return () => {
+      unregister();
+      stopListening();
+    };
+  }, [push, token, employed]);
+
+  useEffect(() => {
+    if (timeClock && employed) void scheduleReminders(timeClock);
+  }, [timeClock, employed]);
+}

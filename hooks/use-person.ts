@@ -1,0 +1,20 @@
+import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { call } from '@/lib/api';
+import { remember, useLastSeen } from '@/lib/last-seen';
+import { useEmployeeSession } from '@/lib/owner';
+import { profileApi } from '@/shared/api/profile';
+
+export const useIsEmployed = () => !useLastSeen('person')?.hasLeft;
+
+/** Stores the few facts of the profile that shape the app. Government numbers never reach the device's storage. */
+export function useRememberPerson() {
+  const session = useEmployeeSession();
+  const { data } = useQuery({ queryKey: [profileApi.get.path, {}], queryFn: () => call(profileApi.get, {}) });
+  useEffect(() => {
+    if (!session || data?.id !== session.employeeId) return;
+    void remember(session, {
+      person: { firstName: data.firstName, isApprover: data.isApprover, hasLeft: data.hasLeft },
+    });
+  }, [session, data]);
+}

@@ -1,0 +1,19 @@
+import { lastSeenBy } from './last-seen';
+import { employeeSession } from './owner';
+import { queuedBy } from './punch/outbox';
+import { scheduleReminders } from './punch/reminders';
+import { sendWaitingPunches } from './punch/send';
+import { syncTimeClock, withQueued } from './punch/time-clock';
+import { showMessage } from './push/channel';
+import { collectMessages } from './push/stored-messages';
+import { restoreState } from './restore';
+
+/** What the app does when the system wakes it, perhaps with no screen. Punches go first, since time may run out. */
+export async function syncInBackground() {
+  await restoreState();
+  const session = employeeSession();
+  if (!session || lastSeenBy(session).person?.hasLeft) return;
+  await sendWaitingPunches();
+  for (const message of await collectMessages()) await showMessage(message);
+  await scheduleReminders(withQueued(await syncTimeClock(session), queuedBy(session)));
+}

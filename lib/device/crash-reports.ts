@@ -1,0 +1,26 @@
+import Constants from 'expo-constants';
+
+const STACK_FRAME = /^\s+at .*:\d+\)?$/;
+
+/** An error's message can quote a name, an amount or a reply, so only its kind and its place in the code are kept. */
+function withoutContent(thrown: unknown): Error {
+  const { name, message, stack = '' } = thrown instanceof Error ? thrown : new Error();
+  const frames = stack
+    .replace(message, '')
+    .split('\n')
+    .filter((line) => STACK_FRAME.test(line));
+  return Object.assign(new Error(name), { stack: [name, ...frames].join('\n') });
+}
+
+/** Does nothing in a build without Firebase, or if Crashlytics fails to start. */
+export async function startCrashReports() {
+  if (!Constants.expoConfig?.extra?.crashReports) return;
+  try {
+    // Starting it makes it the handler of unhandled errors.
+    (await import('@react-native-firebase/crashlytics')).getCrashlytics();
+  } catch {
+    return;
+  }
+  const report = ErrorUtils.getGlobalHandler();
+  ErrorUtils.setGlobalHandler((error, fatal) => report(withoutContent(error), fatal));
+}

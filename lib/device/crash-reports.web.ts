@@ -1,0 +1,2 @@
+/** Crashlytics has no browser version. */
+export async function startCrashReports() {}

@@ -1,0 +1,36 @@
+import type { Session } from '@/shared/api/auth';
+import type { TimeClock } from '@/shared/api/punches';
+import { belongsTo, employeeSession, type Owner, ownerOf, useEmployeeSession } from './owner';
+import { storedState } from './stored-state';
+
+/** What the app needs in order to open with no signal. */
+interface LastSeen {
+  timeClock?: TimeClock;
+  person?: { firstName: string; isApprover: boolean; hasLeft: boolean };
+  messageCursor?: number;
+}
+
+export const useLastSeenStore = storedState<LastSeen & { owner?: Owner }>('tapat.last-seen', {});
+
+const NOTHING: LastSeen = {};
+
+export const lastSeenBy = (session: Session | undefined, stored = useLastSeenStore.getState()): LastSeen =>
+  belongsTo(session, stored.owner) ? stored : NOTHING;
+
+export function useLastSeen<Key extends keyof LastSeen>(key: Key) {
+  const session = useEmployeeSession();
+  return useLastSeenStore((stored) => lastSeenBy(session, stored)[key]);
+}
+
+/** A reply that arrives after its employee signed out is not kept. */
+export async function remember(session: Session, seen: LastSeen) {
+  const owner = ownerOf(session);
+  if (!belongsTo(employeeSession(), owner)) return;
+  try {
+    await useLastSeenStore.setState({ ...lastSeenBy(session), ...seen, owner }, true);
+  } catch {
+    // On a full device the app goes on with what is in memory.
+  }
+}
+
+export const forgetLastSeen = () => void useLastSeenStore.setState({}, true);

@@ -1,0 +1,80 @@
+import { callAs } from '@/lib/api';
+import { keptPhotos } from '@/lib/device/kept-photos';
+import type { Session } from '@/shared/api/auth';
+import { mediaApi } from '@/shared/api/media';
+import { type Punch, PUNCH_STATUSES, punchApi, REJECT_REASONS } from '@/shared/api/punches';
+import { ApiError, conflict } from '@/shared/contract/api-error';
+import type { Call } from '@/shared/contract/client';
+import type { Sent } from '@/shared/contract/route';
+import { amendQueued, type QueuedPunch, removeQueued } from './outbox';
+import { rememberPunch } from './time-clock';
+
+const NO_KNOWN_REASON = { label: 'Not counted', advice: 'Ask HR about this punch.' };
+
+/** Each URL is stored as it comes, so that a weak signal never has to carry a photo twice. */
+async function uploadPhotos(call: Call, punch: QueuedPunch, afresh: boolean) {
+  const photos = { ...punch.photos };
+  for (const [field, { name, url }] of Object.entries(photos)) {
+    if (url && !afresh) continue;
+    const file = await keptPhotos.open(name);
+    if (!file) throw conflict('photo_lost', 'Its selfie is no longer on this device.');
+    photos[field] = { name, url: (await call(mediaApi.upload, { purpose: 'selfie' }, file)).url };
+    await amendQueued(punch.id, { photos });
+  }
+  return Object.fromEntries(Object.entries(photos).map(([field, { url }]) => [field, url]));
+}
+
+async function submit(call: Call, punch: QueuedPunch, afresh = false): Promise<Punch> {
+  const urls = await uploadPhotos(call, punch, afresh);
+  const clock = { ...punch.clock, sentAt: new Date().toISOString() };
+  try {
+    const answer = await call(punchApi.submit, { id: punch.id, ...punch.facts, ...urls, clock } as Sent<
+      typeof punchApi.submit
+    >);
+    if (!(answer.status in PUNCH_STATUSES)) throw new Error('The answer is not a punch.');
+    return answer;
+  } catch (error) {
+    const serverLostPhoto = error instanceof ApiError && Object.keys(urls).some((field) => error.fields?.[field]);
+    if (serverLostPhoto && !afresh) return submit(call, punch, true);
+    throw error;
+  }
+}
+
+/** Undefined only where our own server has refused the punch, so that sending it again would change nothing. */
+function holdUpOf(error: unknown): QueuedPunch['holdUp'] {
+  if (!(error instanceof ApiError)) return 'fault';
+  if (error.status === 0 || error.status === 408) return 'offline';
+  if (error.status === 401) return 'signed_out';
+  if (error.status === 429 || error.status === 503) return 'busy';
+  // 400 is a body that broke off on its way.
+  return error.status >= 500 || error.status === 400 || error.code === 'unexpected' ? 'fault' : undefined;
+}
+
+/** With neither, the punch is still waiting. */
+export interface Delivery {
+  answer?: Punch;
+  refused?: ApiError;
+}
+
+/** One try at sending a punch, whose outcome is stored. Only an accepted punch leaves the outbox. */
+export async function deliver(session: Session, punch: QueuedPunch): Promise<Delivery> {
+  try {
+    const answer = await submit(callAs(session), punch);
+    await rememberPunch(session, answer);
+    if (answer.status === 'accepted') await removeQueued(punch.id);
+    else if (answer.status === 'pending_sync') await amendQueued(punch.id, { holdUp: 'checking' });
+    else
+      await amendQueued(punch.id, {
+        refusal: (answer.rejectReason && REJECT_REASONS[answer.rejectReason]) ?? NO_KNOWN_REASON,
+      });
+    return { answer };
+  } catch (error) {
+    const holdUp = holdUpOf(error);
+    const refused = holdUp ? undefined : (error as ApiError);
+    await amendQueued(punch.id, {
+      holdUp,
+      refusal: refused && { label: 'Not taken', advice: refused.message, mayRetry: true },
+    });
+    return { refused };
+  }
+}

@@ -1,0 +1,37 @@
+import { callAs } from '@/lib/api';
+import { lastSeenBy, remember } from '@/lib/last-seen';
+import type { Session } from '@/shared/api/auth';
+import { type Punch, punchApi, type TimeClock } from '@/shared/api/punches';
+import { recordSync } from './clock-sync';
+import { asWaitingPunch, type QueuedPunch } from './outbox';
+
+function withPunches(timeClock: TimeClock, punches: Punch[]): TimeClock {
+  const latestById = new Map(punches.map((punch) => [punch.id, punch]));
+  return { ...timeClock, punches: [...latestById.values()].sort((a, b) => Date.parse(a.at) - Date.parse(b.at)) };
+}
+
+/** Where the server already knows a queued punch, its word wins. */
+export const withQueued = (timeClock: TimeClock, queued: QueuedPunch[]) =>
+  withPunches(timeClock, [...queued.filter(({ refusal }) => !refusal).map(asWaitingPunch), ...timeClock.punches]);
+
+// Numbers the readings, so that a slow reply can't replace a newer one or undo a punch.
+const readings = { begun: 0, kept: 0 };
+
+export async function syncTimeClock(session: Session): Promise<TimeClock> {
+  const [reading, askedAt] = [++readings.begun, Date.now()];
+  const timeClock = await callAs(session)(punchApi.timeClock, {});
+  recordSync(timeClock.serverTime, askedAt, Date.now());
+  if (reading > readings.kept) {
+    readings.kept = reading;
+    await remember(session, { timeClock });
+  }
+  return timeClock;
+}
+
+/** Keeps the punch state right if the signal goes before the next sync. */
+export async function rememberPunch(session: Session, punch: Punch) {
+  const { timeClock } = lastSeenBy(session);
+  if (!timeClock) return;
+  readings.kept = ++readings.begun;
+  await remember(session, { timeClock: withPunches(timeClock, [...timeClock.punches, punch]) });
+}

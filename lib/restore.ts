@@ -1,0 +1,21 @@
+import { punchApi } from '@/shared/api/punches';
+import { useLastSeenStore } from './last-seen';
+import { useClockSync } from './punch/clock-sync';
+import { loadOutbox } from './punch/outbox';
+import { useChosenServer } from './server-address';
+import { useSession } from './session';
+
+const STORES = [useChosenServer, useSession, useClockSync, useLastSeenStore];
+
+/** Reads what the last run stored. False if the keychain can't be read now, which leaves what it holds untouched. */
+export async function restoreState(): Promise<boolean> {
+  await Promise.allSettled([
+    loadOutbox(),
+    ...STORES.map(({ persist }) => persist.hasHydrated() || persist.rehydrate()),
+  ]);
+  // An earlier release may have stored a reply that lacks something that this one shows.
+  const { timeClock } = useLastSeenStore.getState();
+  if (timeClock && !punchApi.timeClock.output.safeParse(timeClock).success)
+    useLastSeenStore.setState({ timeClock: undefined });
+  return useSession.persist.hasHydrated();
+}
