@@ -7,7 +7,7 @@ import { deviceLocator } from '@/lib/device/location';
 import { configuredServerUrl } from '@/lib/device/server-url';
 import { storedMessages } from '@/lib/push/stored-messages';
 
-void startCrashReports();
+startCrashReports();
 registerBackgroundWork();
 registerRootComponent(
   createApp({ serverUrl: configuredServerUrl, camera: deviceCamera, locator: deviceLocator, push: storedMessages }),

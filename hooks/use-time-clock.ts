@@ -2,11 +2,14 @@ import { useIsFocused } from '@react-navigation/native';
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo, useState } from 'react';
 import { useParts } from '@/lib/device/parts';
+import { atEveryChance } from '@/lib/every-chance';
 import { useLastSeen } from '@/lib/last-seen';
 import { useEmployeeSession } from '@/lib/owner';
 import { useClockSync } from '@/lib/punch/clock-sync';
 import { syncTimeClock, withQueued } from '@/lib/punch/time-clock';
 import { punchApi } from '@/shared/api/punches';
+import { MINUTE_MS } from '@/shared/calendar';
+import { dateAt } from '@/shared/company-time';
 import { useOwnQueue } from './use-outbox';
 
 /** The time clock as it was last seen, with the punches that wait to be sent. */
@@ -28,18 +31,18 @@ export function useTimeClock() {
   return { data, error: data ? null : error, syncError: data ? error : null, isFetching, refetch };
 }
 
-/** The server's time, ticking each second while the screen shows. */
-export function useNow(): number {
+/** The server's time, ticking while the screen shows. */
+export function useNow(everyMs = 1000): number {
   const [now, setNow] = useState(Date.now);
   const { skewMs } = useClockSync();
   const focused = useIsFocused();
   useEffect(() => {
-    if (!focused) return;
-    const timer = setInterval(() => setNow(Date.now()), 1000);
-    return () => clearInterval(timer);
-  }, [focused]);
+    if (focused) return atEveryChance(async () => setNow(Date.now()), everyMs);
+  }, [focused, everyMs]);
   return now - skewMs;
 }
+
+export const useToday = () => dateAt(useNow(MINUTE_MS));
 
 /** Where the phone is, if that can be known without asking for permission. */
 export function useKnownPlace() {

@@ -1,8 +1,11 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { createStaticNavigation, type StaticParamList } from '@react-navigation/native';
+import { createStaticNavigation, type StaticParamList, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect, useState } from 'react';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useContainerProps } from '@/app/navigation';
+import { useIsEmployed, useRememberPerson } from '@/hooks/use-person';
+import { notifications } from '@/lib/device/notifications';
 import { HomeScreen } from './home/home';
 import { homeScreens } from './home/screens';
 import { MoreScreen } from './more/more';
@@ -13,6 +16,7 @@ import { punchScreens } from './punch/screens';
 import { RequestsScreen } from './requests/requests';
 import { requestScreens } from './requests/screens';
 import { Header } from './shell/header';
+import { openSubject } from './shell/open-subject';
 import { TabBar } from './shell/tab-bar';
 import { timeScreens } from './time/screens';
 import { TimeRecordsScreen } from './time/time-records';
@@ -22,15 +26,15 @@ const tabs = createBottomTabNavigator({
   backBehavior: 'history',
   screenOptions: { header: () => <Header /> },
   screens: {
-    Home: { screen: HomeScreen, linking: 'me' },
-    Time: { screen: TimeRecordsScreen, linking: 'me/time' },
-    Requests: { screen: RequestsScreen, linking: 'me/requests' },
+    Home: { screen: HomeScreen, linking: 'me', if: useIsEmployed },
+    Time: { screen: TimeRecordsScreen, linking: 'me/time', if: useIsEmployed },
+    Requests: { screen: RequestsScreen, linking: 'me/requests', if: useIsEmployed },
     Payslips: { screen: PayslipsScreen, linking: 'me/payslips' },
-    More: { screen: MoreScreen, linking: 'me/more' },
+    More: { screen: MoreScreen, linking: 'me/more', if: useIsEmployed },
   },
 });
 
-const stack = createNativeStackNavigator({
+export const stack = createNativeStackNavigator({
   screenOptions: { headerShown: false },
   // The tabs' header and bar keep clear of the notch and the home bar by themselves.
   screenLayout: ({ route, children }) => (
@@ -38,14 +42,13 @@ const stack = createNativeStackNavigator({
       {children}
     </SafeAreaView>
   ),
-  screens: {
-    Tabs: tabs,
-    ...homeScreens,
-    ...punchScreens,
-    ...timeScreens,
-    ...requestScreens,
-    ...payslipScreens,
-    ...moreScreens,
+  // Someone who has left keeps only their payslips.
+  screens: { Tabs: tabs, ...payslipScreens },
+  groups: {
+    Employed: {
+      if: useIsEmployed,
+      screens: { ...homeScreens, ...punchScreens, ...timeScreens, ...requestScreens, ...moreScreens },
+    },
   },
 });
 
@@ -54,5 +57,11 @@ export type EmployeeRoutes = StaticParamList<typeof stack>;
 const Navigation = createStaticNavigation(stack);
 
 export function EmployeeArea() {
-  return <Navigation {...useContainerProps('Tabs')} />;
+  const navigation = useNavigationContainerRef();
+  const [ready, setReady] = useState(false);
+  useRememberPerson();
+  useEffect(() => {
+    if (ready) return notifications.onTap((subject) => openSubject(navigation.navigate, subject));
+  }, [ready, navigation]);
+  return <Navigation ref={navigation} onReady={() => setReady(true)} {...useContainerProps('Tabs')} />;
 }

@@ -1,3 +1,4 @@
+import type * as Crashlytics from '@react-native-firebase/crashlytics';
 import Constants from 'expo-constants';
 
 const STACK_FRAME = /^\s+at .*:\d+\)?$/;
@@ -13,11 +14,13 @@ function withoutContent(thrown: unknown): Error {
 }
 
 /** Does nothing in a build without Firebase, or if Crashlytics fails to start. */
-export async function startCrashReports() {
+export function startCrashReports() {
   if (!Constants.expoConfig?.extra?.crashReports) return;
   try {
+    // eslint-disable-next-line @typescript-eslint/no-require-imports -- An import would load it where its native code is missing.
+    const { getCrashlytics }: typeof Crashlytics = require('@react-native-firebase/crashlytics');
     // Starting it makes it the handler of unhandled errors.
-    (await import('@react-native-firebase/crashlytics')).getCrashlytics();
+    getCrashlytics();
   } catch {
     return;
   }

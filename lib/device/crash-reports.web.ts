@@ -1,2 +1,2 @@
 /** Crashlytics has no browser version. */
-export async function startCrashReports() {}
+export function startCrashReports() {}

@@ -9,7 +9,9 @@ import type { Sent } from '@/shared/contract/route';
 import { amendQueued, type QueuedPunch, removeQueued } from './outbox';
 import { rememberPunch } from './time-clock';
 
-const NO_KNOWN_REASON = { label: 'Not counted', advice: 'Ask HR about this punch.' };
+/** A newer server may give a reason that this release has no words for. */
+const whyNotCounted = ({ status, rejectReason }: Punch) =>
+  `${(rejectReason && REJECT_REASONS[rejectReason]?.label) ?? PUNCH_STATUSES[status]}.`;
 
 /** Each URL is stored as it comes, so that a weak signal never has to carry a photo twice. */
 async function uploadPhotos(call: Call, punch: QueuedPunch, afresh: boolean) {
@@ -63,17 +65,14 @@ export async function deliver(session: Session, punch: QueuedPunch): Promise<Del
     await rememberPunch(session, answer);
     if (answer.status === 'accepted') await removeQueued(punch.id);
     else if (answer.status === 'pending_sync') await amendQueued(punch.id, { holdUp: 'checking' });
-    else
-      await amendQueued(punch.id, {
-        refusal: (answer.rejectReason && REJECT_REASONS[answer.rejectReason]) ?? NO_KNOWN_REASON,
-      });
+    else await amendQueued(punch.id, { refusal: { why: whyNotCounted(answer) } });
     return { answer };
   } catch (error) {
     const holdUp = holdUpOf(error);
     const refused = holdUp ? undefined : (error as ApiError);
     await amendQueued(punch.id, {
       holdUp,
-      refusal: refused && { label: 'Not taken', advice: refused.message, mayRetry: true },
+      refusal: refused && { why: refused.message, mayRetry: true },
     });
     return { refused };
   }

@@ -23,7 +23,7 @@ export interface QueuedPunch extends Omit<PreparedPunch, 'photos'> {
   /** Why the last try left it waiting. */
   holdUp?: keyof typeof HOLD_UPS;
   /** Why it didn't count. It then stays, and is not sent again, until the employee dismisses it. */
-  refusal?: { label: string; advice: string; mayRetry?: boolean };
+  refusal?: { why: string; mayRetry?: boolean };
 }
 
 const KEY_PREFIX = 'tapat.outbox.v1.';

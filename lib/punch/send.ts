@@ -53,7 +53,7 @@ async function deliverAndTell(session: Session, id: string): Promise<Delivery> {
   if (refusal)
     await notifications.show({
       title: `Your clock-${punch.facts.type} was not counted`,
-      body: `${formatInstant(trueTimeOf(punch))}: ${refusal.label}. You can file a missed punch.`,
+      body: `${formatInstant(trueTimeOf(punch))}: ${refusal.why} You can file a missed punch.`,
       subject: { kind: 'outbox' },
     });
   return delivery;

@@ -3,17 +3,45 @@ import { configure } from '@testing-library/react-native';
 
 configure({ asyncUtilTimeout: 30_000 });
 
+// The storage and the keychain are made once, so that they outlast a restart of the app's modules.
+const mockStorage = jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock');
+const keychain = new Map();
+const mockKeychain = {
+  getItemAsync: jest.fn(async (key) => keychain.get(key) ?? null),
+  setItemAsync: async (key, value) => keychain.set(key, value),
+  deleteItemAsync: async (key) => keychain.delete(key),
+};
+beforeEach(async () => {
+  keychain.clear();
+  await mockStorage.clear();
+});
+
+jest.mock('@react-native-async-storage/async-storage', () => mockStorage);
+jest.mock('expo-secure-store', () => mockKeychain);
+jest.mock('@react-native-community/netinfo', () =>
+  jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
+);
 jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 jest.mock('expo-application', () => ({ getAndroidId: () => 'android-id' }));
-jest.mock('expo-secure-store', () => {
-  const keychain = new Map();
-  return {
-    getItemAsync: async (key) => keychain.get(key) ?? null,
-    setItemAsync: async (key, value) => keychain.set(key, value),
-    deleteItemAsync: async (key) => keychain.delete(key),
-  };
-});
+jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
+jest.mock('expo-background-task', () => ({
+  BackgroundTaskResult: { Success: 1, Failed: 2 },
+  registerTaskAsync: jest.fn(async () => {}),
+}));
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: { HIGH: 6 },
+  SchedulableTriggerInputTypes: { DATE: 'date' },
+  setNotificationHandler: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  getPermissionsAsync: async () => ({ granted: true }),
+  scheduleNotificationAsync: jest.fn(),
+  cancelAllScheduledNotificationsAsync: jest.fn(),
+  dismissAllNotificationsAsync: jest.fn(),
+  getLastNotificationResponse: jest.fn(),
+  clearLastNotificationResponse: jest.fn(),
+  addNotificationResponseReceivedListener: jest.fn(() => ({ remove() {} })),
+}));

@@ -1,84 +1,117 @@
-import { randomUUID } from 'node:crypto';
-import { act, cleanup, fireEvent, render, screen } from '@testing-library/react-native';
-import { createApp } from '@/app/create-app';
-import { queryClient } from '@/lib/query-client';
+import { screen } from '@testing-library/react-native';
+import * as SecureStore from 'expo-secure-store';
+import { Linking } from 'react-native';
 import { useSession } from '@/lib/session';
-import { authApi, DEVICE_LIMIT_MESSAGE } from '@/shared/api/auth';
+import { authApi } from '@/shared/api/auth';
 import { punchApi } from '@/shared/api/punches';
-import { ApiError, conflict } from '@/shared/contract/api-error';
-import { placeNorthOf } from '@/shared/geofence';
 import { startFakeServer } from '@/test/fake-server/server';
-
-const office = { id: randomUUID(), name: 'Makati', lat: 14.5547, lng: 121.0244, radiusM: 100, allowsBrowser: false };
-const camera = { requestPermission: jest.fn(async () => true), Viewfinder: () => null };
-let server;
-
-beforeEach(async () => {
-  server = await startFakeServer();
-  server.on(authApi.requestCode, () => ({}));
-  server.on(authApi.checkCode, () => ({ opensAdminArea: false }));
-  server.on(authApi.verify, () => ({
-    token: 'a'.repeat(64),
-    scope: 'mobile',
-    expiresAt: '2030-01-01T00:00:00Z',
-    employeeId: randomUUID(),
-    name: 'Ana Cruz',
-  }));
-  server.on(punchApi.timeClock, () => ({
-    serverTime: new Date().toISOString(),
-    faceEnrolled: true,
-    offices: [office],
-    days: [],
-    punches: [],
-  }));
-});
-
-afterEach(() => {
-  cleanup();
-  useSession.setState({ sessions: {} });
-  queryClient.clear();
-  server.close();
-});
-
-async function press(name) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
-
-async function signIn(fix = { ...placeNorthOf(office, 300), accuracyM: 15 }) {
-  const App = createApp({
-    serverUrl: server.url,
-    camera,
-    locator: { isAllowed: async () => true, locate: async () => fix },
-  });
-  render(<App />);
-  fireEvent.changeText(await screen.findByLabelText('E-mail'), 'ana@example.test');
-  await press('Send code');
-  fireEvent.changeText(await screen.findByLabelText('One-time code'), '123456');
-  await press('Sign in');
-}
+import { openApp, openAsAna, press, see, server, signIn, standingAt, type } from './phone';
 
 test('outside the zone, a punch is refused before the camera is asked for', async () => {
+  const { camera } = openApp({ fix: standingAt(300) });
   await signIn();
   await press('Clock In');
-  expect(await screen.findByText('Outside zone')).toBeOnTheScreen();
+  await see('Outside zone');
   expect(camera.requestPermission).not.toHaveBeenCalled();
 });
 
-test('denied location explains itself and offers Settings', async () => {
-  await signIn('denied');
+test.each([
+  ['Location is not allowed', { fix: 'denied' }],
+  ['The camera is not allowed', { cameraAllowed: false }],
+])('%s: the screen says so, opens Settings and offers no way round', async (title, options) => {
+  await openAsAna(options);
   await press('Clock In');
-  expect(await screen.findByRole('button', { name: 'Open Settings' })).toBeOnTheScreen();
+  await see(title);
+  await press('Open Settings');
+  expect(Linking.openSettings).toHaveBeenCalled();
+  expect(screen.getAllByRole('button').map(({ props }) => props.accessibilityLabel)).toEqual([
+    'Back',
+    'Open Settings',
+    'Try again',
+  ]);
 });
 
 test('409 shows the device limit message', async () => {
-  server.on(authApi.verify, () => Promise.reject(conflict('device_limit', DEVICE_LIMIT_MESSAGE)));
+  server.records.ana.devices.push({ id: 'first', deviceId: 'another-phone' });
+  openApp();
   await signIn();
-  expect(await screen.findByText('Device limit reached, ask HR to release a device')).toBeOnTheScreen();
+  await see('Device limit reached, ask HR to release a device');
 });
 
 test('401 leads back to sign-in', async () => {
-  server.on(punchApi.timeClock, () => Promise.reject(new ApiError(401, 'signed_out', 'Sign in again.')));
+  server.setMode(401, punchApi.timeClock);
+  openApp();
   await signIn();
-  expect(await screen.findByRole('button', { name: 'Send code' })).toBeOnTheScreen();
+  await see('Send code');
+});
+
+test('403 is shown in the server’s words, and signs nobody out', async () => {
+  server.setMode(403, punchApi.timeClock);
+  await openAsAna();
+  await see('You may not do this.');
+  server.setMode('normal');
+  await press('Retry');
+  await see('Clock In');
+});
+
+test('with no connection, what was typed stays for the retry', async () => {
+  server.setMode('unreachable');
+  openApp();
+  await type('E-mail', 'ana@example.test');
+  await press('Send code');
+  await see(/Can’t reach the server/);
+  server.setMode('normal');
+  await press('Send code');
+  await see('Enter your code');
+  expect(server.callsTo(authApi.requestCode)).toMatchObject([{ input: { email: 'ana@example.test' } }]);
+});
+
+test('the sign-in screen points the app at another server, once one answers there', async () => {
+  const other = await startFakeServer();
+  try {
+    openApp();
+    await press(/^Server:/);
+    await type('Server address', other.url.replace('http', 'ftp'));
+    await press('Use this server');
+    await see('The address must start with https://.');
+    other.setMode('portal');
+    await type('Server address', ` ${other.url}/me/time `);
+    await press('Use this server');
+    await see(/No Tapat server answers there/);
+    other.setMode('normal');
+    await press('Use this server');
+    await see(`Server: ${other.url}`);
+    await signIn();
+    await see('Hello, Ana');
+    expect([other.records.sessions.size, server.records.sessions.size]).toEqual([1, 0]);
+  } finally {
+    other.close();
+  }
+});
+
+test('a keychain that fails at start offers another try, and the session is still there', async () => {
+  const session = server.records.startSession(server.records.ana);
+  await SecureStore.setItemAsync(
+    'tapat.session',
+    JSON.stringify({ version: 0, state: { sessions: { mobile: session } } }),
+  );
+  jest
+    .mocked(SecureStore.getItemAsync)
+    .mockRejectedValueOnce(new Error('Locked'))
+    .mockRejectedValueOnce(new Error('Locked'));
+  await useSession.persist.rehydrate();
+  openApp();
+  await see('Your sign-in can’t be read yet');
+  await press('Try again');
+  await see('Hello, Ana');
+});
+
+test('someone who has left sees only payslips, and can sign out', async () => {
+  server.records.ana.profile.hasLeft = true;
+  await openAsAna();
+  await screen.findByRole('heading', { name: 'Payslips' });
+  expect(screen.queryAllByRole('tab')).toEqual([]);
+  expect(screen.queryByRole('button', { name: /Messages|Clock In/ })).toBeNull();
+  await press('Sign out');
+  await see('Send code');
 });

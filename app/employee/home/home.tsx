@@ -1,29 +1,32 @@
-import { useNavigation } from '@react-navigation/native';
+import { Nudges } from '@/app/employee/time/nudges';
 import { CutoffSummary } from '@/components/time/cutoff-summary';
-import { ActionCard } from '@/components/ui/card';
-import { Grid } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/screen';
 import { QueryView } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { useApi } from '@/hooks/use-api';
-import { useTimeClock } from '@/hooks/use-time-clock';
-import { profileApi } from '@/shared/api/profile';
+import { useOwnQueue } from '@/hooks/use-outbox';
+import { useTimeClock, useToday } from '@/hooks/use-time-clock';
+import { useLastSeen } from '@/lib/last-seen';
 import { timeRecordApi } from '@/shared/api/time-records';
-import { dateAt } from '@/shared/company-time';
 import { formatDay } from '@/shared/format';
+import { QuickActions } from './quick-actions';
+import { RefusedPunch } from './refused-punch';
 import { StatusCard } from './status-card';
+import { SyncState } from './sync-state';
 
 export function HomeScreen() {
-  const { navigate } = useNavigation();
   const timeClock = useTimeClock();
-  const profile = useApi(profileApi.get, {}).data;
+  const person = useLastSeen('person');
+  const queued = useOwnQueue();
   const cutoff = useApi(timeRecordApi.mine, {}).data;
   return (
-    <Screen
-      eyebrow={timeClock.data ? formatDay(dateAt(timeClock.data.serverTime)) : 'Today'}
-      title={profile ? `Hello, ${profile.firstName}` : 'Hello'}
-    >
+    <Screen eyebrow={formatDay(useToday())} title={person ? `Hello, ${person.firstName}` : 'Hello'}>
+      {queued.map((punch) => (
+        <RefusedPunch key={punch.id} punch={punch} />
+      ))}
+      <SyncState error={timeClock.syncError} />
       <QueryView query={timeClock}>{(data) => <StatusCard timeClock={data} />}</QueryView>
+      <Nudges />
       {cutoff && (
         <>
           <Text variant="heading">This cutoff</Text>
@@ -31,22 +34,7 @@ export function HomeScreen() {
         </>
       )}
       <Text variant="heading">Quick actions</Text>
-      <Grid columnWidth={135}>
-        <ActionCard
-          icon="calendar"
-          color="blue"
-          label="Time records"
-          detail="Your hours, day by day"
-          onPress={() => navigate('Tabs', { screen: 'Time' })}
-        />
-        <ActionCard
-          icon="wallet"
-          color="green"
-          label="Payslips"
-          detail="Pay and loan balances"
-          onPress={() => navigate('Tabs', { screen: 'Payslips' })}
-        />
-      </Grid>
+      <QuickActions />
     </Screen>
   );
 }

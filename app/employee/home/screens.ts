@@ -1,1 +1,7 @@
-export const homeScreens = {};
+import { MessagesScreen } from './messages';
+import { OutboxScreen } from './outbox';
+
+export const homeScreens = {
+  Messages: { screen: MessagesScreen, linking: 'me/messages' },
+  Outbox: { screen: OutboxScreen, linking: 'me/waiting' },
+};

@@ -1,14 +1,19 @@
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from '@/components/ui/button';
 import { Row } from '@/components/ui/layout';
 import { Logo } from '@/components/ui/logo';
 import { usePageStyle } from '@/components/ui/screen';
+import { useIsEmployed } from '@/hooks/use-person';
 import { useColors } from '@/hooks/use-theme';
-import { useSession } from '@/lib/session';
+import { signOut } from '@/lib/api';
+import { useEmployeeSession } from '@/lib/owner';
+import { Bell } from './bell';
 
 export function Header() {
   const colors = useColors();
-  const name = useSession(({ sessions }) => sessions.mobile?.name);
+  const employed = useIsEmployed();
+  const name = useEmployeeSession()?.name;
   return (
     <View
       role="banner"
@@ -21,6 +26,7 @@ export function Header() {
     >
       <Row justify="space-between" style={[usePageStyle(), { paddingVertical: 8 }]}>
         <Logo tagline={name} />
+        {employed ? <Bell /> : <Button kind="secondary" size="small" label="Sign out" onPress={signOut} />}
       </Row>
     </View>
   );

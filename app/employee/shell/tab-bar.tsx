@@ -10,6 +10,7 @@ const ICONS = { Home: 'home', Time: 'calendar', Requests: 'document-text', Paysl
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
+  if (state.routes.length === 1) return <View style={{ height: insets.bottom }} />;
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <View role="tablist" style={styles.tabs}>

@@ -1,0 +1,75 @@
+import { useNavigation } from '@react-navigation/native';
+import { openSubject } from '@/app/employee/shell/open-subject';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import type { IconName } from '@/components/ui/icon';
+import { ListScreen } from '@/components/ui/list-screen';
+import { Pill } from '@/components/ui/pill';
+import { ListRow } from '@/components/ui/rows';
+import { Text } from '@/components/ui/text';
+import type { TileColor } from '@/constants/theme';
+import { useAction, useApi, useEndlessApi } from '@/hooks/use-api';
+import { call } from '@/lib/api';
+import { type Message, messageApi } from '@/shared/api/messages';
+import { formatInstant } from '@/shared/format';
+
+const TILES: Record<Message['kind'], { icon: IconName; color: TileColor }> = {
+  approval: { icon: 'checkmark-done', color: 'violet' },
+  request: { icon: 'document-text', color: 'rose' },
+  announcement: { icon: 'megaphone', color: 'gold' },
+  payslip: { icon: 'wallet', color: 'green' },
+  punch: { icon: 'time', color: 'blue' },
+  profile: { icon: 'person', color: 'blue' },
+};
+
+export function MessagesScreen() {
+  const { navigate } = useNavigation();
+  const query = useEndlessApi(messageApi.list, {});
+  const anyUnread = !!useApi(messageApi.unread, {}).data?.count;
+  const markRead = useAction((which: { id?: number }) => call(messageApi.markRead, which));
+  function open(message: Message) {
+    if (!message.readAt) void markRead.run({ id: message.id });
+    openSubject(navigate, message);
+  }
+  return (
+    <ListScreen
+      back
+      eyebrow="For you"
+      title="Messages"
+      actions={
+        anyUnread && (
+          <Button
+            kind="secondary"
+            size="small"
+            label="Mark all read"
+            busy={markRead.busy}
+            onPress={() => markRead.run({})}
+          />
+        )
+      }
+      query={query}
+      items={query.data}
+      keyOf={({ id }) => String(id)}
+      renderItem={(message) => (
+        <Card onPress={() => open(message)} style={{ gap: 10 }}>
+          <ListRow
+            {...TILES[message.kind]}
+            title={message.title}
+            detail={formatInstant(message.sentAt)}
+            trailing={!message.readAt && <Pill tone="warning" label="New" />}
+          />
+          {!!message.body && (
+            <Text color="muted" numberOfLines={4}>
+              {message.body}
+            </Text>
+          )}
+        </Card>
+      )}
+      empty={{
+        icon: 'notifications',
+        title: 'No messages',
+        message: 'Decisions on your requests, new payslips and announcements will show here.',
+      }}
+    />
+  );
+}

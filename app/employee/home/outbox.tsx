@@ -1,0 +1,62 @@
+import { Banner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { PunchRow } from '@/components/time/punch-row';
+import { Screen } from '@/components/ui/screen';
+import { EmptyState } from '@/components/ui/states';
+import { Text } from '@/components/ui/text';
+import { useAction } from '@/hooks/use-api';
+import { useOwnQueue } from '@/hooks/use-outbox';
+import { asWaitingPunch, HOLD_UPS, type QueuedPunch, trueTimeOf, useOutbox } from '@/lib/punch/outbox';
+import { sendWaitingPunches } from '@/lib/punch/send';
+import { DAY_MS } from '@/shared/calendar';
+import { countOf, formatInstant } from '@/shared/format';
+import { RefusedPunch } from './refused-punch';
+
+function WaitingPunch({ punch }: { punch: QueuedPunch }) {
+  return (
+    <Card style={{ gap: 10 }}>
+      <PunchRow punch={asWaitingPunch(punch)} />
+      <Text>{punch.holdUp ? HOLD_UPS[punch.holdUp] : 'It is on its way. The signal may be weak.'}</Text>
+      {punch.holdUp !== 'checking' && (
+        <Text variant="caption">It counts if it arrives by {formatInstant(trueTimeOf(punch) + DAY_MS)}.</Text>
+      )}
+    </Card>
+  );
+}
+
+export function OutboxScreen() {
+  const own = useOwnQueue();
+  const others = useOutbox().queued.filter((punch) => !punch.refusal && !own.includes(punch)).length;
+  const send = useAction(sendWaitingPunches);
+  return (
+    <Screen
+      back
+      eyebrow="Time clock"
+      title="Waiting punches"
+      subtitle="Each keeps the time at which you made it."
+      footer={
+        own.some(({ refusal }) => !refusal) && (
+          <Button icon="cloud-upload-outline" label="Send now" busy={send.busy} onPress={send.run} />
+        )
+      }
+    >
+      {own.map((punch) =>
+        punch.refusal ? <RefusedPunch key={punch.id} punch={punch} /> : <WaitingPunch key={punch.id} punch={punch} />,
+      )}
+      {!own.length && (
+        <EmptyState
+          icon="cloud-done"
+          title="Nothing is waiting"
+          message="All your punches have reached the server. One made with no signal waits here until it can be sent."
+        />
+      )}
+      {others > 0 && (
+        <Banner
+          tone="neutral"
+          message={`This device also holds ${countOf(others, 'punch', 'punches')} of another employee or server, to be sent at their next sign-in.`}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
+import { Banner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
+import { Row } from '@/components/ui/layout';
+import { useAction } from '@/hooks/use-api';
+import { useLastSeen } from '@/lib/last-seen';
+import { type QueuedPunch, removeQueued, trueTimeOf } from '@/lib/punch/outbox';
+import { sendRefusedAgain } from '@/lib/punch/send';
+import { clockAt, dateAt, minuteOf } from '@/shared/company-time';
+import { formatInstant } from '@/shared/format';
+import { nearestDay } from '@/shared/shift-day';
+
+export function RefusedPunch({ punch }: { punch: QueuedPunch }) {
+  const { navigate } = useNavigation();
+  const days = useLastSeen('timeClock')?.days ?? [];
+  const resend = useAction(() => sendRefusedAgain(punch.id));
+  const dismiss = useAction(() => removeQueued(punch.id), {
+    confirm: {
+      title: 'Dismiss this punch?',
+      message: 'It will not be paid unless you have punched again or filed a missed punch.',
+      action: 'Dismiss',
+      destructive: true,
+    },
+  });
+  if (!punch.refusal) return null;
+
+  const [at, { type }] = [trueTimeOf(punch), punch.facts];
+  const fileMissedPunch = () =>
+    navigate('FileRequest', {
+      type: 'missed_punch',
+      dateFrom: nearestDay(days, minuteOf(at), type === 'in' ? 'start' : 'end')?.date ?? dateAt(at),
+      [type === 'in' ? 'timeFrom' : 'timeTo']: clockAt(at),
+    });
+  return (
+    <Banner
+      tone="danger"
+      title={`Your clock-${type} of ${formatInstant(at)} was not counted`}
+      message={punch.refusal.why}
+    >
+      <Row wrap gap={6}>
+        <Button size="small" label="File missed punch" onPress={fileMissedPunch} />
+        {punch.refusal.mayRetry && (
+          <Button kind="secondary" size="small" label="Send again" busy={resend.busy} onPress={resend.run} />
+        )}
+        <Button kind="secondary" size="small" label="Dismiss" onPress={dismiss.run} />
+      </Row>
+    </Banner>
+  );
+}
