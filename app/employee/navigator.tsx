@@ -1,5 +1,10 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { createStaticNavigation, type StaticParamList, useNavigationContainerRef } from '@react-navigation/native';
+import {
+  createStaticNavigation,
+  type ParamListBase,
+  type StaticParamList,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useState } from 'react';
 import { SafeAreaView } from 'react-native-safe-area-context';
@@ -57,7 +62,7 @@ export type EmployeeRoutes = StaticParamList<typeof stack>;
 const Navigation = createStaticNavigation(stack);
 
 export function EmployeeArea() {
-  const navigation = useNavigationContainerRef();
+  const navigation = useNavigationContainerRef<ParamListBase>();
   const [ready, setReady] = useState(false);
   useRememberPerson();
   useEffect(() => {

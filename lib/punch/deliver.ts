@@ -42,14 +42,16 @@ async function submit(call: Call, punch: QueuedPunch, afresh = false): Promise<P
   }
 }
 
+/** A body that broke off, or a proxy that is badly set up. */
+const FAULTS_ON_THE_WAY = ['malformed', 'unexpected', 'unknown_route', 'https_required'];
+
 /** Undefined only where our own server has refused the punch, so that sending it again would change nothing. */
 function holdUpOf(error: unknown): QueuedPunch['holdUp'] {
   if (!(error instanceof ApiError)) return 'fault';
   if (error.status === 0 || error.status === 408) return 'offline';
   if (error.status === 401) return 'signed_out';
   if (error.status === 429 || error.status === 503) return 'busy';
-  // 400 is a body that broke off on its way.
-  return error.status >= 500 || error.status === 400 || error.code === 'unexpected' ? 'fault' : undefined;
+  return error.status >= 500 || FAULTS_ON_THE_WAY.includes(error.code) ? 'fault' : undefined;
 }
 
 /** With neither, the punch is still waiting. */

@@ -1,5 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
-import { act, cleanup, screen, waitFor } from '@testing-library/react-native';
+import { act, cleanupAsync, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { preparePunch, sendPunch, sendWaitingPunches } from '@/lib/punch/send';
 import { queryClient } from '@/lib/query-client';
@@ -21,7 +21,7 @@ async function punchOffline(options = {}) {
 
 test('the app opens offline as it was, with its waiting punch, which goes on reconnect', async () => {
   await punchOffline();
-  cleanup();
+  await cleanupAsync();
   queryClient.clear();
   openApp();
   for (const text of ['Hello, Ana', 'In', 'Makati', 'Clock Out']) await see(text);

@@ -1,4 +1,4 @@
-import { act, cleanup, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, cleanupAsync, fireEvent, render, screen } from '@testing-library/react-native';
 import { createApp } from '@/app/create-app';
 import { fakePushChannel } from '@/dev/app/fake-push';
 import { forgetLastSeen } from '@/lib/last-seen';
@@ -18,8 +18,8 @@ beforeEach(async () => {
   jest.clearAllMocks();
 });
 
-afterEach(() => {
-  cleanup();
+afterEach(async () => {
+  await cleanupAsync();
   useSession.setState({ area: 'mobile', sessions: {} });
   useChosenServer.setState({}, true);
   forgetLastSeen();

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor, within } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
 import { signOut } from '@/lib/api';
 import { syncInBackground } from '@/lib/background-sync';
@@ -25,7 +25,7 @@ test('an announcement event lights the bell and the badge, and its notification 
   await act(refreshAll);
   await act(async () => push.emit('announcement', announce('Typhoon')));
   await screen.findByRole('button', { name: 'Messages, 1 unread' });
-  await screen.findByRole('button', { name: /1\s*Announcements/ });
+  await within(screen.getByRole('button', { name: 'Announcements' })).findByText('1');
   const [request] = scheduled();
   expect(request.content.title).toBe('Typhoon');
   const [tap] = jest.mocked(Notifications.addNotificationResponseReceivedListener).mock.lastCall;

@@ -12,6 +12,8 @@ const mockKeychain = {
   deleteItemAsync: async (key) => keychain.delete(key),
 };
 beforeEach(async () => {
+  // Replies come over a real socket, at moments that no `act` can enclose.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   keychain.clear();
   await mockStorage.clear();
 });

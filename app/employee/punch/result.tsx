@@ -4,6 +4,7 @@ import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
+import { useLatestAnswer } from '@/hooks/use-outbox';
 import { type Punch, REJECT_REASONS, type RejectReason } from '@/shared/api/punches';
 import { formatTime } from '@/shared/format';
 
@@ -21,7 +22,7 @@ export function Rejection({ reason, detail, onRetry }: { reason: RejectReason; d
 }
 
 export function Result({
-  punch,
+  punch: sent,
   officeName,
   onRetry,
 }: {
@@ -30,6 +31,7 @@ export function Result({
   onRetry: () => void;
 }) {
   const { goBack } = useNavigation();
+  const punch = useLatestAnswer(sent);
   if (punch.status === 'rejected' && punch.rejectReason)
     return <Rejection reason={punch.rejectReason} onRetry={onRetry} />;
   const time = (
