@@ -5,6 +5,7 @@ import { signOut } from '@/lib/api';
 import { syncInBackground } from '@/lib/background-sync';
 import { useLastSeenStore } from '@/lib/last-seen';
 import { refreshAll } from '@/lib/query-client';
+import { approvalApi } from '@/shared/api/approvals';
 import { punchApi } from '@/shared/api/punches';
 import { instantAt, minuteAt } from '@/shared/company-time';
 import { openAsAna, press, see, server } from './phone';
@@ -31,6 +32,18 @@ test('an announcement event lights the bell and the badge, and its notification 
   const [tap] = jest.mocked(Notifications.addNotificationResponseReceivedListener).mock.lastCall;
   await act(async () => tap({ notification: { request } }));
   await see('Stay safe at home.');
+});
+
+test('an approval event raises an approver’s badge', async () => {
+  let pending = 2;
+  server.records.ana.profile.isApprover = true;
+  server.on(approvalApi.count, () => ({ pending }));
+  const { push } = await openAsAna();
+  const card = within(await screen.findByRole('button', { name: 'Approvals' }));
+  await card.findByText('2');
+  pending = 3;
+  await act(async () => push.emit('approval'));
+  await card.findByText('3');
 });
 
 test('a stored message is notified once, and its row opens its subject and marks it read', async () => {

@@ -4,11 +4,13 @@ import { Grid } from '@/components/ui/layout';
 import { useApi } from '@/hooks/use-api';
 import { useLastSeen } from '@/lib/last-seen';
 import { myAnnouncementApi } from '@/shared/api/announcements';
+import { approvalApi } from '@/shared/api/approvals';
 
 export function QuickActions() {
   const { navigate } = useNavigation();
   const isApprover = !!useLastSeen('person')?.isApprover;
   const unread = useApi(myAnnouncementApi.unread, {}).data?.count;
+  const pending = useApi(approvalApi.count, {}, { enabled: isApprover }).data?.pending;
   return (
     <Grid columnWidth={135}>
       {isApprover && (
@@ -17,6 +19,7 @@ export function QuickActions() {
           color="violet"
           label="Approvals"
           detail="Requests for you to decide"
+          badge={pending}
           onPress={() => navigate('Approvals')}
         />
       )}
