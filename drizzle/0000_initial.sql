@@ -254,6 +254,7 @@ CREATE TABLE `media` (
 CREATE TABLE `messages` (
 	`id` bigint AUTO_INCREMENT NOT NULL,
 	`employee_id` char(36) character set ascii collate ascii_bin NOT NULL,
+	`position` int,
 	`kind` varchar(40) NOT NULL,
 	`subject_id` char(36) character set ascii collate ascii_bin,
 	`title` varchar(200) NOT NULL,
@@ -583,7 +584,7 @@ CREATE INDEX `employees_by_role` ON `employees` (`role`);--> statement-breakpoin
 CREATE INDEX `jobs_due` ON `jobs` (`status`,`due_at`);--> statement-breakpoint
 CREATE INDEX `jobs_failing` ON `jobs` (`failing_since`);--> statement-breakpoint
 CREATE INDEX `media_by_age` ON `media` (`purpose`,`stored_at`);--> statement-breakpoint
-CREATE INDEX `messages_by_employee` ON `messages` (`employee_id`,`id`);--> statement-breakpoint
+CREATE INDEX `messages_by_employee` ON `messages` (`employee_id`,`position`);--> statement-breakpoint
 CREATE INDEX `deductions_by_start` ON `deductions` (`archived`,`start_date`);--> statement-breakpoint
 CREATE INDEX `earnings_by_start` ON `earnings` (`archived`,`start_date`);--> statement-breakpoint
 CREATE INDEX `payslips_by_employee` ON `payslips` (`employee_id`,`period_end`);--> statement-breakpoint
