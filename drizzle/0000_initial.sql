@@ -78,13 +78,13 @@ CREATE TABLE `audit_entries` (
 	`action` varchar(200) NOT NULL,
 	`subject` varchar(200),
 	`employee_id` char(36) character set ascii collate ascii_bin,
-	`change` mediumblob,
+	`change` longblob,
 	CONSTRAINT `audit_entries_id` PRIMARY KEY(`id`)
 );
 --> statement-breakpoint
 CREATE TABLE `company_settings` (
 	`version` int NOT NULL,
-	`settings` mediumblob NOT NULL,
+	`settings` longblob NOT NULL,
 	CONSTRAINT `company_settings_version` PRIMARY KEY(`version`)
 );
 --> statement-breakpoint
@@ -138,12 +138,12 @@ CREATE TABLE `employees` (
 	`overtime_exempt` boolean NOT NULL DEFAULT false,
 	`punch_exempt` boolean NOT NULL DEFAULT false,
 	`tax_status` varchar(20),
-	`sss` mediumblob,
-	`tin` mediumblob,
-	`philhealth` mediumblob,
-	`hdmf` mediumblob,
+	`sss` longblob,
+	`tin` longblob,
+	`philhealth` longblob,
+	`hdmf` longblob,
 	`pay_method` varchar(40) NOT NULL DEFAULT 'cash',
-	`bank_account` mediumblob,
+	`bank_account` longblob,
 	`role` varchar(40) NOT NULL DEFAULT 'employee',
 	`is_approver` boolean NOT NULL DEFAULT false,
 	`device_limit` int NOT NULL DEFAULT 1,
@@ -210,9 +210,9 @@ CREATE TABLE `jobs` (
 	`attempts` int NOT NULL DEFAULT 0,
 	`done` int NOT NULL DEFAULT 0,
 	`total` int NOT NULL DEFAULT 0,
-	`input` mediumblob,
-	`result` mediumblob,
-	`error` mediumblob,
+	`input` longblob,
+	`result` longblob,
+	`error` longblob,
 	`failing_since` datetime(3),
 	CONSTRAINT `jobs_id` PRIMARY KEY(`id`)
 );
@@ -247,7 +247,7 @@ CREATE TABLE `media` (
 	`owner_id` char(36) character set ascii collate ascii_bin NOT NULL,
 	`purpose` varchar(40) NOT NULL,
 	`stored_at` datetime(3) NOT NULL,
-	`jpeg` mediumblob NOT NULL,
+	`jpeg` longblob NOT NULL,
 	CONSTRAINT `media_id` PRIMARY KEY(`id`)
 );
 --> statement-breakpoint
@@ -457,7 +457,7 @@ CREATE TABLE `reference_photos` (
 	`media_id` char(36) character set ascii collate ascii_bin NOT NULL,
 	`consented_at` datetime(3) NOT NULL,
 	`model` varchar(60) NOT NULL,
-	`embedding` mediumblob NOT NULL,
+	`embedding` longblob NOT NULL,
 	`compared` boolean NOT NULL DEFAULT false,
 	`lookalike_id` char(36) character set ascii collate ascii_bin,
 	CONSTRAINT `reference_photos_id` PRIMARY KEY(`id`)

@@ -29,7 +29,7 @@ export const json = <Value>() =>
   })();
 
 /** No other column has this type, since key rotation finds the sealed ones by it. */
-export const SEALED_TYPE = 'mediumblob';
+export const SEALED_TYPE = 'longblob';
 
 /** Encrypted under the operator's key, so it can't be searched or sorted in SQL. */
 const sealed = <Value>(toBytes: (value: Value) => Buffer, fromBytes: (bytes: Buffer) => Value) =>
