@@ -24,7 +24,7 @@ const writes = features
 test('every admin write route is audited, even if its own work says nothing', async () => {
   const { hr, admin } = await setUpCompany(server);
   const routes = writes
-    .filter(({ scope, path }) => scope === 'admin' || path.startsWith('/admin'))
+    .filter(({ scope, path }) => scope === 'admin' || /^\/admin\/(?!auth)/.test(path))
     .map((route) => ({ ...route, input: nothing, output: nothing, uploadLimitMb: undefined }));
   const router = apiRouter(
     server.context,

@@ -1,6 +1,8 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { EmployeeTimeRecords } from '@/app/admin/attendance/employee-time-records';
 import { AuditTable } from '@/app/admin/audit/audit-table';
+import { EmployeeLeave } from '@/app/admin/leave/employee-leave';
+import { EmployeeRequests } from '@/app/admin/requests/employee-requests';
 import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
 import { QueryView } from '@/components/ui/states';
@@ -15,6 +17,8 @@ const EmployeeChanges = ({ employeeId }: { employeeId: string }) => <AuditTable 
 const OVERVIEW = { value: 'overview', label: 'Overview' };
 const FURTHER_TABS = [
   { value: 'time', label: 'Time', Content: EmployeeTimeRecords },
+  { value: 'requests', label: 'Requests', Content: EmployeeRequests },
+  { value: 'leave', label: 'Leave', Content: EmployeeLeave },
   { value: 'history', label: 'History', Content: EmployeeChanges },
 ];
 
