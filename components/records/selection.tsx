@@ -63,7 +63,7 @@ export function SelectionBar({
   const clear = () => setAll(false);
   return (
     <Row wrap gap={8} justify="space-between">
-      <Row wrap gap={4}>
+      <Row wrap gap={8}>
         <Text role="status" variant="label" color={selected.count ? 'ink' : 'muted'}>
           {selected.count.toLocaleString('en-US')} of {total.toLocaleString('en-US')} selected
         </Text>

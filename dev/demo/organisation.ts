@@ -81,6 +81,7 @@ export async function organise(server: LocalServer, firstDay: CalendarDate, toda
       position,
       employeeNo: String(101 + index).padStart(5, '0'),
       phone: `0917 555 ${digits(4)}`,
+      address: `${11 + index} Mabini Street, ${['Makati', 'Pasig', 'Cebu'][job.office]} City`,
       birthDate: addDays(firstDay, -random.between(22 * 365, 58 * 365)),
       hiredOn: addDays(firstDay, -random.between(200, 2500)),
       officeIds: [office.id],

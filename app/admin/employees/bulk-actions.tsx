@@ -72,7 +72,7 @@ function ChangeDialog({ people, onDone, onClose }: Props & { onClose: () => void
         control={control}
         name="effectiveFrom"
         label="A new rate or schedule applies from"
-        hint="Today if blank. Someone’s first one starts on their hire date."
+        hint="Today if blank. Someone’s first one starts on their hire date. Offices and the pay group change at once."
       />
     </FormDialog>
   );

@@ -31,7 +31,7 @@ export function EmployeeFilterBar({ filters }: { filters: Filters }) {
       <Select
         compact
         label="Needs"
-        options={orAny('Any need', optionsOf(NEEDS))}
+        options={orAny('Complete or not', optionsOf(NEEDS))}
         value={filters.needs}
         onChange={(needs) => setParams({ needs })}
       />

@@ -10,6 +10,7 @@ import { Checklist } from './checklist';
 import { CutoffCard } from './cutoff-card';
 import { OperationsAlert } from './operations-alert';
 import { PresenceNow, SevenDays } from './presence';
+import { QuickActions } from './quick-actions';
 
 export function AdminHomeScreen() {
   const query = useApi(dashboardApi.get, {}, { refetchInterval: MINUTE_MS });
@@ -39,7 +40,12 @@ export function AdminHomeScreen() {
                       <SevenDays />
                     </>
                   }
-                  second={<Attention needs={needs} waiting={waiting} />}
+                  second={
+                    <>
+                      <Attention needs={needs} waiting={waiting} />
+                      <QuickActions />
+                    </>
+                  }
                   secondLeads
                 />
               </>

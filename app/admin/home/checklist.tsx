@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { PresetButton } from '@/app/admin/schedules/preset-button';
+import { PresetButton } from '@/app/admin/preset-button';
 import { Card } from '@/components/ui/card';
 import { Row } from '@/components/ui/layout';
 import { Pill } from '@/components/ui/pill';
@@ -37,6 +37,7 @@ export function Checklist({ setUp }: Pick<Dashboard, 'setUp'>) {
       title: 'Set up leave',
       detail: 'The kinds that people can file',
       open: () => navigate('LeaveTypes'),
+      shortcut: <PresetButton preset="leaveTypes" />,
     },
     {
       done: setUp.payGroups,

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { PresetButton } from '@/app/admin/preset-button';
 import { RecordList } from '@/components/records/record-list';
 import { IconButton } from '@/components/ui/button';
 import { Row } from '@/components/ui/layout';
@@ -10,7 +11,6 @@ import { HOLIDAY_TYPES, holidayApi } from '@/shared/api/holidays';
 import { yearOf } from '@/shared/calendar';
 import { dateAt } from '@/shared/company-time';
 import { formatDay } from '@/shared/format';
-import { PresetButton } from './preset-button';
 
 const TONES = { regular: 'good', special_non_working: 'info', special_working: 'neutral' } as const;
 

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
+import { PresetButton } from '@/app/admin/preset-button';
 import { RecordList } from '@/components/records/record-list';
 import { shiftApi } from '@/shared/api/shifts';
 import { formatHours, formatMinutes } from '@/shared/format';
-import { PresetButton } from './preset-button';
 
 export function ShiftsScreen() {
   const { navigate } = useNavigation();

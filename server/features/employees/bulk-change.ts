@@ -1,14 +1,16 @@
 import { employeeRates, employees, employeeSchedules } from '@/server/db/schema/employees';
 import { handle } from '@/server/http/handler';
 import { refuseMissingReferences } from '@/server/http/references';
+import { writeAuditEntries } from '@/server/services/audit';
 import { today } from '@/server/services/context';
 import { markFactsChanged } from '@/server/services/fact-changes';
 import { type BulkChange, workforceApi } from '@/shared/api/workforce';
 import { addDays, earlierOf, inForceOn } from '@/shared/calendar';
 import { ApiError } from '@/shared/contract/api-error';
+import { countOf } from '@/shared/format';
 import { aboutAll, lockChosenPeople } from './filters';
 import { reviseEmployees, setOffices, startTerms } from './save-terms';
-import { loadRates, loadSchedules } from './terms';
+import { loadOfficeLinks, loadRates, loadSchedules } from './terms';
 
 // Each of these gives undefined for no change, and null where the person lacks what the change builds on.
 function newRate({ rate, rateKind, raisePercent }: BulkChange, old?: typeof employeeRates.$inferSelect) {
@@ -38,11 +40,21 @@ export const bulkChangeHandler = handle(workforceApi.change, async (context) => 
   const date = input.effectiveFrom ?? today(context);
   const chosen = await lockChosenPeople(context, input.people);
   const chosenIds = chosen.map(({ id }) => id);
-  const [rates, schedules] = await Promise.all([loadRates(db, chosenIds), loadSchedules(db, chosenIds)]);
+  const [rates, schedules, links] = await Promise.all([
+    loadRates(db, chosenIds),
+    loadSchedules(db, chosenIds),
+    loadOfficeLinks(db, chosenIds),
+  ]);
   const plans = chosen.flatMap((person) => {
     const oldRate = inForceOn(rates.get(person.id) ?? [], addDays(date, -1));
     const oldSchedule = inForceOn(schedules.get(person.id) ?? [], date);
-    const plan = { person, rate: newRate(input, oldRate), schedule: newSchedule(input, oldSchedule) };
+    const plan = {
+      person,
+      oldRate,
+      oldSchedule,
+      rate: newRate(input, oldRate),
+      schedule: newSchedule(input, oldSchedule),
+    };
     const payable = (plan.rate ?? oldRate) && (plan.schedule ?? oldSchedule);
     return plan.rate === null || plan.schedule === null || (payGroupId && !payable) ? [] : plan;
   });
@@ -68,8 +80,37 @@ export const bulkChangeHandler = handle(workforceApi.change, async (context) => 
   if (payGroupId) await markFactsChanged(db, ids, since);
   await reviseEmployees(db, ids, payGroupId ? { payGroupId } : {});
 
+  // Each person's own history shows what they had before.
+  await writeAuditEntries(
+    context,
+    plans.map(({ person, oldRate, oldSchedule, ...plan }) => {
+      const before = {
+        rate: oldRate?.amount,
+        rateKind: oldRate?.kind,
+        shiftId: oldSchedule?.shiftId,
+        restDays: oldSchedule?.restDays,
+        officeIds: links.get(person.id)?.map(({ officeId }) => officeId),
+        payGroupId: person.payGroupId,
+      };
+      const after = {
+        ...before,
+        ...(plan.rate && { rate: plan.rate.amount, rateKind: plan.rate.kind }),
+        ...plan.schedule,
+        ...(officeIds.length && { officeIds }),
+        ...(payGroupId && { payGroupId }),
+        effectiveFrom: date,
+      };
+      return {
+        ...aboutAll([person]),
+        actorId: context.actor.employeeId,
+        action: 'Change employee in bulk',
+        before,
+        after,
+      };
+    }),
+  );
   context.audit({
-    ...aboutAll(people),
+    subject: countOf(people.length, 'employee'),
     after: {
       shiftId,
       restDays,
@@ -79,7 +120,6 @@ export const bulkChangeHandler = handle(workforceApi.change, async (context) => 
       rateKind: rate && rateKind,
       raisePercent,
       effectiveFrom: date,
-      employees: people.map(({ name }) => name),
     },
   });
   return { done: people.length, leftOut: chosen.length - people.length };

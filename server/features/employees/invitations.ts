@@ -38,6 +38,6 @@ export const invitationHandler = handle(workforceApi.invite, async (context) => 
         invited.map(({ id }) => id),
       ),
     );
-  audit({ ...aboutAll(invited), after: { sentTo: invited.map(({ email }) => email) } });
+  audit({ ...aboutAll(invited), after: { sentTo: invited.map(({ name }) => name) } });
   return { done: invited.length, leftOut: chosen.length - invited.length };
 });
