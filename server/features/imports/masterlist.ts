@@ -1,0 +1,84 @@
+import { nameOf } from '@/server/features/employees/lookup';
+import { withCurrentTerms } from '@/server/features/employees/terms';
+import { type Directory, fieldInWords, masterlistCell } from '@/server/rules/imports/masterlist-cells';
+import { MASTERLIST_FIELDS } from '@/server/rules/imports/masterlist-fields';
+import { masterlistMerger } from '@/server/rules/imports/masterlist-merge';
+import { type Refuse, refuseRepeats } from '@/server/rules/imports/sheet-reader';
+import { type Context, today } from '@/server/services/context';
+import { mapInTurns } from '@/server/services/turns';
+import { formatRate } from '@/shared/api/employees';
+import type { CalendarDate } from '@/shared/calendar';
+import { byId } from '@/shared/collections';
+import { instantAt } from '@/shared/company-time';
+import { formatDate } from '@/shared/format';
+import type { Importer } from './importer';
+import { readMasterlist } from './read';
+import { hasNewTerminalNo, type MergedEmployee, saveMasterlist } from './save-masterlist';
+import { loadMasterlist, type StoredMasterlist } from './stored-masterlist';
+
+function describe({ before, after, changed }: MergedEmployee, directory: Directory) {
+  const details = before
+    ? changed.map(
+        (name) =>
+          `${MASTERLIST_FIELDS[name].label}: ${fieldInWords(before, name, directory)} → ${fieldInWords(after, name, directory)}`,
+      )
+    : [
+        `New, hired ${formatDate(after.hiredOn)}`,
+        after.rate ? formatRate(after.rate, after.rateKind) : 'not on the payroll',
+        ...(['officeIds', 'shiftId', 'payGroupId', 'payMethod'] as const).map((name) =>
+          masterlistCell(after, name, directory),
+        ),
+      ];
+  return { subject: `${nameOf(after)} (${after.employeeNo})`, detail: details.filter(Boolean).join(' · ') };
+}
+
+/** A number may pass from one person to another only if the file also gives its holder a new one. */
+function refuseTakenTerminalNumbers(merged: MergedEmployee[], { people, numbers }: StoredMasterlist, refuse: Refuse) {
+  const stored = byId(people);
+  const holders = new Map(
+    numbers.map(({ officeId, terminalNo, employeeId }) => [`${officeId} ${terminalNo}`, stored.get(employeeId)]),
+  );
+  const renumbered = merged.filter(hasNewTerminalNo);
+  const released = new Set(renumbered.map(({ before, after }) => `${after.officeIds[0]} ${before?.id}`));
+  const keyOf = ({ after }: MergedEmployee) => `${after.officeIds[0]} ${after.terminalNo}`;
+  refuseRepeats(renumbered, 'terminalNo', keyOf, refuse);
+  for (const each of renumbered) {
+    const holder = holders.get(keyOf(each));
+    if (holder && !released.has(`${each.after.officeIds[0]} ${holder.id}`))
+      refuse(each.row, 'terminalNo', `${holder.name} has this number at the same office.`);
+  }
+}
+
+const DATED_FIELDS = ['rate', 'rateKind', 'shiftId', 'restDays'] as const;
+
+/** A raise or a shift that an earlier import set for the same coming date is no change. */
+async function dropPlannedChanges(context: Context, merged: MergedEmployee[], date: CalendarDate | null) {
+  if (!date || date <= today(context)) return;
+  const changing = merged.filter(({ changed }) => changed.length);
+  const onThatDay = await withCurrentTerms(
+    { ...context, clock: { now: () => instantAt(date) } },
+    changing.map(({ before }) => before!),
+  );
+  for (const [index, each] of changing.entries()) {
+    const planned: string[] = DATED_FIELDS.filter(
+      (name) => String(each.after[name]) === String(onThatDay[index]![name]),
+    );
+    each.changed = each.changed.filter((name) => !planned.includes(name));
+  }
+}
+
+export const planMasterlist: Importer = async (context, source) => {
+  const { rows, layout, refuse } = await readMasterlist(source);
+  const stored = await loadMasterlist(context);
+  const merged = await mapInTurns(rows, masterlistMerger(stored.people, stored.directory, source.choices, refuse));
+  refuseTakenTerminalNumbers(merged, stored, refuse);
+  await dropPlannedChanges(context, merged, source.choices.date);
+  const toSave = merged.filter(({ before, changed }) => !before || changed.length);
+  const added = toSave.filter(({ before }) => !before).length;
+  return {
+    layout,
+    counts: { 'New people': added, Changed: toSave.length - added, Unchanged: merged.length - toSave.length },
+    changes: await mapInTurns(toSave, (each) => describe(each, stored.directory)),
+    save: (report) => saveMasterlist(context, toSave, source.choices.date, report),
+  };
+};

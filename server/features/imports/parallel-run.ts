@@ -1,0 +1,117 @@
+import { eq, inArray } from 'drizzle-orm';
+import { BATCH_ROWS } from '@/server/db/bulk';
+import type { Db } from '@/server/db/connection';
+import { employeeName, employees } from '@/server/db/schema/employees';
+import { payslipDetails, payslips } from '@/server/db/schema/payslips';
+import { handle } from '@/server/http/handler';
+import { squashed } from '@/server/rules/imports/cells';
+import { Findings } from '@/server/rules/imports/findings';
+import { numberKey } from '@/server/rules/imports/masterlist-rows';
+import { type ComparedPayslip, compareRegister, REGISTER_FIELDS } from '@/server/rules/imports/register';
+import { refuseRepeats } from '@/server/rules/imports/sheet-reader';
+import type { Context } from '@/server/services/context';
+import { spreadsheetDownload } from '@/server/services/spreadsheets/write';
+import { type ComparedPerson, type ImportChoices, parallelRunApi, VERDICTS } from '@/shared/api/imports';
+import { batchesOf, codesOf, groupBy } from '@/shared/collections';
+import { conflict } from '@/shared/contract/api-error';
+import { countOf } from '@/shared/format';
+import { formatPeso, sumOf } from '@/shared/money';
+import { contentsOf, findFile } from './files';
+import type { Importer, Source } from './importer';
+import { readSheet } from './read';
+
+async function loadPayslips(db: Db, payPeriodId: string) {
+  const { id, gross, net } = payslips;
+  const ids = (await db.select({ id }).from(payslips).where(eq(payslips.payPeriodId, payPeriodId))).map(
+    (row) => row.id,
+  );
+  const loaded: ComparedPayslip[] = [];
+  for (const batch of batchesOf(ids, BATCH_ROWS)) {
+    const rows = await db
+      .select({ id, gross, net, employeeName, employeeNo: employees.employeeNo, lines: payslipDetails.lines })
+      .from(payslips)
+      .innerJoin(payslipDetails, eq(payslipDetails.payslipId, id))
+      .innerJoin(employees, eq(employees.id, payslips.employeeId))
+      .where(inArray(id, batch));
+    loaded.push(...rows.map((row) => ({ ...row, lines: row.lines.map(({ code, amount }) => ({ code, amount })) })));
+  }
+  return loaded;
+}
+
+async function compare({ db }: Context, source: Source) {
+  const { rows, has, layout, refuse } = await readSheet(source, REGISTER_FIELDS);
+  refuseRepeats(rows, 'employeeNo', ({ values }) => numberKey(values.employeeNo), refuse);
+  const { payPeriodId } = source.choices;
+  const computed = payPeriodId ? await loadPayslips(db, payPeriodId) : [];
+  if (!computed.length)
+    source.findings.refuse(
+      payPeriodId
+        ? 'This period has no payslips yet. Compute it in Run payroll; there is no need to post it.'
+        : 'Choose the period to compare with.',
+    );
+  // A row that can't be read would show as someone missing from the register.
+  return { layout, people: source.findings.problems.length ? [] : compareRegister(rows, has, computed) };
+}
+
+const differencesOf = (people: ComparedPerson[]) =>
+  people.flatMap((person) =>
+    person.lines
+      .filter(({ old, tapat }) => old !== tapat)
+      .map((line) => ({ person, ...line, gap: line.tapat - line.old })),
+  );
+
+export const planParallelRun: Importer = async (context, source) => {
+  const { layout, people } = await compare(context, source);
+  const withVerdict = (wanted: ComparedPerson['verdict']) => people.filter(({ verdict }) => verdict === wanted);
+  const byLine = groupBy(differencesOf(withVerdict('differs')), ({ label }) => label);
+  return {
+    layout,
+    counts: people.length
+      ? Object.fromEntries(codesOf(VERDICTS).map((verdict) => [VERDICTS[verdict], withVerdict(verdict).length]))
+      : {},
+    changes: (people[0]?.lines ?? []).flatMap(({ label }) => {
+      const lines = byLine.get(label) ?? [];
+      const gap = sumOf(lines, (line) => line.gap);
+      const total = gap ? `${formatPeso(Math.abs(gap))} ${gap > 0 ? 'more' : 'less'} in Tapat` : 'the same in total';
+      return lines.length ? { subject: label, detail: `${countOf(lines.length, 'person', 'people')} · ${total}` } : [];
+    }),
+    save: () => Promise.reject(conflict('compared_only', 'A register is only compared, and never saved.')),
+  };
+};
+
+async function comparedPeople(context: Context, { id, choices }: { id: string; choices: ImportChoices }) {
+  await findFile(context, id);
+  const findings = new Findings();
+  const { people } = await compare(context, { bytes: await contentsOf(context.db, id), choices, findings });
+  if (findings.problems[0]) throw conflict('has_problems', findings.problems[0].message);
+  return people;
+}
+
+export const parallelRunHandlers = [
+  handle(parallelRunApi.people, async (context) => {
+    const { search = '', verdict, offset, limit } = context.input;
+    const words = search.split(/\s+/).map(squashed);
+    const people = (await comparedPeople(context, context.input)).filter(
+      (person) =>
+        (verdict ? person.verdict === verdict : person.verdict !== 'same') &&
+        words.every((word) => squashed(person.employeeName + person.employeeNo).includes(word)),
+    );
+    return { rows: people.slice(offset, offset + limit), total: people.length };
+  }),
+
+  handle(parallelRunApi.download, async (context) =>
+    spreadsheetDownload(context.input.format, {
+      name: 'Parallel run',
+      rows: differencesOf(await comparedPeople(context, context.input)),
+      columns: [
+        { header: 'Employee number', value: ({ person }) => person.employeeNo },
+        { header: 'Employee name', width: 30, value: ({ person }) => person.employeeName },
+        { header: 'Result', width: 20, value: ({ person }) => VERDICTS[person.verdict] },
+        { header: 'Line', width: 26, value: ({ label }) => label },
+        { header: 'Old system', kind: 'amount', value: ({ old }) => old },
+        { header: 'Tapat', kind: 'amount', value: ({ tapat }) => tapat },
+        { header: 'Difference', kind: 'amount', value: ({ gap }) => gap },
+      ],
+    }),
+  ),
+];

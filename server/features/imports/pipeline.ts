@@ -1,0 +1,114 @@
+import { eq } from 'drizzle-orm';
+import { importFiles, importParts } from '@/server/db/schema/imports';
+import { handle } from '@/server/http/handler';
+import { Findings } from '@/server/rules/imports/findings';
+import { writeAuditEntries } from '@/server/services/audit';
+import { atomically, type Context } from '@/server/services/context';
+import { defineJob, enqueue } from '@/server/services/jobs/queue';
+import { refuseUnusableSpreadsheet } from '@/server/services/spreadsheets/read';
+import { unreadable } from '@/server/services/spreadsheets/refusals';
+import { IMPORT_KINDS, importApi, type ImportChoices, type ImportKind } from '@/shared/api/imports';
+import { conflict } from '@/shared/contract/api-error';
+import { countOf } from '@/shared/format';
+import { contentsOf, findFile, storeFile } from './files';
+import type { Importer } from './importer';
+import { planMasterlist } from './masterlist';
+import { planParallelRun } from './parallel-run';
+import { planBalances, planEarnings, planLoans } from './pay-items';
+import { logLinesOf } from './read';
+import { planTerminalLog } from './terminal-log';
+
+const IMPORTERS: Record<ImportKind, Importer> = {
+  employees: planMasterlist,
+  balances: planBalances,
+  loans: planLoans,
+  earnings: planEarnings,
+  punches: planTerminalLog,
+  register: planParallelRun,
+};
+const MOST_SHOWN = 500;
+
+const firstOf = <Row>(rows: Row[]) => ({ rows: rows.slice(0, MOST_SHOWN), total: rows.length });
+
+async function planImport(context: Context, { id, kind }: { id: string; kind: ImportKind }, choices: ImportChoices) {
+  const findings = new Findings();
+  const plan = await IMPORTERS[kind](context, { bytes: await contentsOf(context.db, id), choices, findings });
+  return {
+    ...plan,
+    ...findings.inOrder(),
+    counts: Object.entries(plan.counts).map(([label, count]) => ({ label, count })),
+  };
+}
+
+export const importJob = defineJob<{ id: string; kind: ImportKind; choices: ImportChoices; actorId: string }>({
+  kind: 'import',
+  run: (outer, { id, kind, choices, actorId }, report) =>
+    atomically(outer, async (context) => {
+      const { db } = context;
+      // Imports of one kind take turns, so that two uploads of a file can't both find its rows new.
+      await db
+        .select({ id: importFiles.id })
+        .from(importFiles)
+        .where(eq(importFiles.kind, kind))
+        .orderBy(importFiles.id)
+        .for('update');
+      const file = await findFile(context, id);
+      if (file.saved) return file.saved;
+      const { problems, counts, save } = await planImport(context, file, choices);
+      if (problems.length)
+        throw conflict(
+          'has_problems',
+          `The file has ${countOf(problems.length, 'problem')}, so nothing was imported.`,
+          firstOf(problems),
+        );
+
+      const changes = (await save(report)) ?? [];
+      const summary = {
+        subject: file.name,
+        after: Object.fromEntries(counts.map(({ label, count }) => [label, count])),
+      };
+      const action = `Import ${IMPORT_KINDS[kind].toLowerCase()}`;
+      await writeAuditEntries(
+        context,
+        [...changes, summary].map((change) => ({ ...change, actorId, action })),
+      );
+      await db.delete(importParts).where(eq(importParts.fileId, id));
+      await db.update(importFiles).set({ saved: counts }).where(eq(importFiles.id, id));
+      return counts;
+    }),
+});
+
+export const pipelineHandlers = [
+  handle(importApi.upload, async (context) => {
+    const { input, file, audit } = context;
+    if (!file.bytes.length) throw unreadable('This file is empty.');
+    await (input.kind === 'punches' ? logLinesOf : refuseUnusableSpreadsheet)(file.bytes);
+    audit({ subject: input.fileName });
+    return { id: await storeFile(context, input.kind, input.fileName, file.bytes) };
+  }),
+
+  handle(importApi.preview, async (context) => {
+    const file = await findFile(context, context.input.id);
+    const { layout = null, unmatched = [], ...plan } = await planImport(context, file, context.input.choices);
+    return {
+      ...plan,
+      id: file.id,
+      fileName: file.name,
+      layout,
+      unmatched,
+      problems: firstOf(plan.problems),
+      leftOut: firstOf(plan.leftOut),
+      changes: firstOf(plan.changes),
+    };
+  }),
+
+  handle(importApi.save, async (context) => {
+    const { kind, name } = await findFile(context, context.input.id);
+    context.audit({ subject: name, after: { kind } });
+    return enqueue(context, importJob, { ...context.input, kind, actorId: context.actor.employeeId });
+  }),
+
+  handle(importApi.discard, async ({ db, input }) => {
+    await db.delete(importFiles).where(eq(importFiles.id, input.id));
+  }),
+];

@@ -1,0 +1,115 @@
+import { and, eq, getTableColumns, inArray } from 'drizzle-orm';
+import { BATCH_ROWS, insertAll } from '@/server/db/bulk';
+import { newId } from '@/server/db/columns';
+import { type Employee, employeeRates, employees, employeeSchedules } from '@/server/db/schema/employees';
+import { terminalNumbers } from '@/server/db/schema/imports';
+import { followEmployeeChange } from '@/server/features/employees/consequences';
+import { about } from '@/server/features/employees/lookup';
+import { setOffices, startTerms } from '@/server/features/employees/save-terms';
+import { LISTED_FIELDS, type ListedField, type ListedPerson } from '@/server/rules/imports/masterlist-cells';
+import type { Merged } from '@/server/rules/imports/masterlist-merge';
+import type { Change } from '@/server/services/audit';
+import { type Context, today } from '@/server/services/context';
+import { type CalendarDate, earlierOf } from '@/shared/calendar';
+import { batchesOf, byId, groupBy } from '@/shared/collections';
+import { conflict } from '@/shared/contract/api-error';
+import type { Plan } from './importer';
+import type { StoredEmployee } from './stored-masterlist';
+
+export type MergedEmployee = Merged<StoredEmployee>;
+type Saving = MergedEmployee & { id: string };
+
+/** Roles and the rest of someone's access are not among these, so no file can change them. */
+const IMPORTED_COLUMNS = Object.entries(getTableColumns(employees)).flatMap(([name, column]) =>
+  [...LISTED_FIELDS, 'version'].includes(name) ? column : [],
+);
+
+const idsOf = (people: Saving[]) => people.map(({ id }) => id);
+const changing = (people: Saving[], ...names: ListedField[]) =>
+  people.filter(({ before, changed }) => !before || names.some((name) => changed.includes(name)));
+
+export const hasNewTerminalNo = ({ before, after }: MergedEmployee) =>
+  Boolean(after.terminalNo) && (after.terminalNo !== before?.terminalNo || after.officeIds[0] !== before.officeIds[0]);
+
+async function updateStored(context: Context, people: Saving[]) {
+  if (!people.length) return;
+  const locked = byId(
+    await context.db
+      .select()
+      .from(employees)
+      .where(inArray(employees.id, idsOf(people)))
+      .for('update'),
+  );
+  const changes = people.map(({ id, before: read, after }) => {
+    const before = locked.get(id);
+    if (before?.version !== read!.version)
+      throw conflict(
+        'edited_meanwhile',
+        `Someone changed ${read!.name} during the import. Nothing was saved. Try again.`,
+      );
+    return { before, after: { ...before, ...after, version: before.version + 1 } satisfies Employee };
+  });
+  await insertAll(
+    context.db,
+    employees,
+    changes.map(({ after }) => after),
+    { overwrite: IMPORTED_COLUMNS },
+  );
+  for (const change of changes) await followEmployeeChange(context, change);
+}
+
+async function saveTerms(context: Context, people: Saving[], date: CalendarDate) {
+  const rates = changing(people, 'rate', 'rateKind').flatMap(({ id, before, after: { hiredOn, rate, rateKind } }) =>
+    rate ? { person: { id, hiredOn }, isFirst: !before?.rate, terms: { kind: rateKind, amount: rate } } : [],
+  );
+  const schedules = changing(people, 'shiftId', 'restDays').flatMap(
+    ({ id, before, after: { hiredOn, shiftId, restDays } }) =>
+      shiftId ? { person: { id, hiredOn }, isFirst: !before?.shiftId, terms: { shiftId, restDays } } : [],
+  );
+  await startTerms(context, employeeRates, date, rates);
+  await startTerms(context, employeeSchedules, date, schedules);
+  for (const group of groupBy(changing(people, 'officeIds'), ({ after }) => after.officeIds.join()).values())
+    await setOffices(context.db, idsOf(group), group[0]!.after.officeIds, earlierOf(date, today(context)));
+}
+
+/** All old numbers go before any new one is stored, so that two people can swap. */
+async function saveTerminalNumbers({ db }: Context, people: Saving[]) {
+  for (const [officeId, group] of groupBy(people.filter(hasNewTerminalNo), ({ after }) => after.officeIds[0]!)) {
+    await db
+      .delete(terminalNumbers)
+      .where(and(eq(terminalNumbers.officeId, officeId), inArray(terminalNumbers.employeeId, idsOf(group))));
+    await insertAll(
+      db,
+      terminalNumbers,
+      group.map(({ id, after }) => ({ officeId, employeeId: id, terminalNo: after.terminalNo! })),
+    );
+  }
+}
+
+export async function saveMasterlist(
+  context: Context,
+  merged: MergedEmployee[],
+  changesFrom: CalendarDate | null,
+  report: Parameters<Plan['save']>[0],
+): Promise<Change[]> {
+  const people = merged.map((each) => ({ ...each, id: each.before?.id ?? newId() }));
+  for (const [index, batch] of batchesOf(people, BATCH_ROWS).entries()) {
+    await report({ done: index * BATCH_ROWS, total: people.length });
+    await updateStored(
+      context,
+      batch.filter(({ before }) => before),
+    );
+    await insertAll(
+      context.db,
+      employees,
+      batch.flatMap(({ id, before, after }) => (before ? [] : { ...after, id })),
+    );
+    await saveTerms(context, batch, changesFrom ?? today(context));
+  }
+  await saveTerminalNumbers(context, people);
+
+  return people.flatMap(({ before, after, changed }) => {
+    const changedOf = (person: ListedPerson) => Object.fromEntries(changed.map((name) => [name, person[name]]));
+    return before ? { ...about(before), before: changedOf(before), after: changedOf(after) } : [];
+  });
+}

@@ -1,0 +1,50 @@
+import { inArray } from 'drizzle-orm';
+import { BATCH_ROWS } from '@/server/db/bulk';
+import { employees } from '@/server/db/schema/employees';
+import { terminalNumbers } from '@/server/db/schema/imports';
+import { offices } from '@/server/db/schema/offices';
+import { payGroups } from '@/server/db/schema/pay-groups';
+import { shifts } from '@/server/db/schema/shifts';
+import { byEmployee, withCurrentTerms } from '@/server/features/employees/terms';
+import type { Directory } from '@/server/rules/imports/masterlist-cells';
+import type { Context } from '@/server/services/context';
+import { batchesOf, byId } from '@/shared/collections';
+
+/** Everyone as they stand today, by name. A person's terminal number is the one at their home office. */
+export async function loadMasterlist(context: Context) {
+  const { db } = context;
+  const byName = [employees.lastName, employees.firstName, employees.id];
+  const named = (table: typeof offices | typeof shifts | typeof payGroups) =>
+    db.select({ id: table.id, name: table.name, archived: table.archived }).from(table).then(byId);
+  const directory: Directory = {
+    officeIds: await named(offices),
+    shiftId: await named(shifts),
+    payGroupId: await named(payGroups),
+  };
+  const numbers = await db.select().from(terminalNumbers).orderBy(terminalNumbers.terminalNo);
+  const numbersOf = byEmployee(numbers);
+  const ids = (
+    await db
+      .select({ id: employees.id })
+      .from(employees)
+      .orderBy(...byName)
+  ).map(({ id }) => id);
+
+  const people = [];
+  // In batches, since opening everyone's sealed numbers at once would hold up the server.
+  for (const batch of batchesOf(ids, BATCH_ROWS)) {
+    const rows = await db
+      .select()
+      .from(employees)
+      .where(inArray(employees.id, batch))
+      .orderBy(...byName);
+    for (const person of await withCurrentTerms(context, rows)) {
+      const atHome = numbersOf.get(person.id)?.find(({ officeId }) => officeId === person.officeIds[0]);
+      people.push({ ...person, terminalNo: atHome?.terminalNo ?? null });
+    }
+  }
+  return { people, directory, numbers };
+}
+
+export type StoredMasterlist = Awaited<ReturnType<typeof loadMasterlist>>;
+export type StoredEmployee = StoredMasterlist['people'][number];

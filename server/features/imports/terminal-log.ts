@@ -1,0 +1,111 @@
+import { eq } from 'drizzle-orm';
+import { terminalNumbers } from '@/server/db/schema/imports';
+import { offices } from '@/server/db/schema/offices';
+import { indexByNumber } from '@/server/rules/imports/people-index';
+import type { LogLine } from '@/server/rules/imports/terminal-log';
+import type { Context } from '@/server/services/context';
+import { mapInTurns } from '@/server/services/turns';
+import { IMPORT_LIMITS } from '@/shared/api/imports';
+import { MOST_MATCHES } from '@/shared/api/terminal-numbers';
+import { addDays, type DateRange, daysBetween, isWithin } from '@/shared/calendar';
+import { byId, groupBy } from '@/shared/collections';
+import { dateAt } from '@/shared/company-time';
+import { countOf, formatDate, formatRange } from '@/shared/format';
+import { sumOf } from '@/shared/money';
+import type { Importer, Plan, Source } from './importer';
+import { loadPeople, type Person } from './people';
+import { readLog } from './read';
+import { type PersonLog, type PlannedPunches, planPunches, savePunches } from './terminal-punches';
+
+const spanOf = (lines: { at: number }[]): DateRange => ({
+  start: dateAt(lines.reduce((first, { at }) => Math.min(first, at), Infinity)),
+  end: dateAt(lines.reduce((last, { at }) => Math.max(last, at), -Infinity)),
+});
+
+async function chosenScope({ db }: Context, { choices: { officeId, start, end }, findings }: Source, lines: LogLine[]) {
+  const hasOffice = officeId && (await db.$count(offices, eq(offices.id, officeId)));
+  if (!hasOffice) findings.refuse('Choose the office where this terminal stands.');
+  if (!start || !end)
+    return findings.refuse(`Choose the first and last day to import. The log covers ${formatRange(spanOf(lines))}.`);
+  if (end < start) return findings.refuse('The last day can’t be before the first.');
+  if (daysBetween(start, end) >= IMPORT_LIMITS.logDays)
+    return findings.refuse(`Import at most ${IMPORT_LIMITS.logDays} days at a time.`);
+  return hasOffice ? { officeId, range: { start, end } } : undefined;
+}
+
+function describe({ person, added, retyped }: PlannedPunches) {
+  const inferred = added.filter(({ typeInferred }) => typeInferred).length;
+  const details = [
+    `${countOf(added.length, 'punch', 'punches')}, ${formatRange(spanOf(added))}`,
+    inferred && `in or out inferred for ${inferred}`,
+    retyped.length && `${countOf(retyped.length, 'earlier inference')} corrected`,
+  ];
+  return { subject: `${person.name} (${person.employeeNo})`, detail: details.filter(Boolean).join(' · ') };
+}
+
+export const planTerminalLog: Importer = async (context, source): Promise<Plan> => {
+  const lines = await readLog(source);
+  const corrupt = source.findings.leftOut.length;
+  const scope = lines.length ? await chosenScope(context, source, lines) : undefined;
+  if (!scope)
+    return { counts: { 'Lines read': lines.length, 'Corrupt lines': corrupt }, changes: [], save: async () => {} };
+
+  const { officeId, range } = scope;
+  const people = await loadPeople(context.db);
+  const known = byId(people);
+  const numbers = await context.db.select().from(terminalNumbers).where(eq(terminalNumbers.officeId, officeId));
+  const holders = new Map(numbers.map(({ terminalNo, employeeId }) => [terminalNo, known.get(employeeId)]));
+  const now = +context.clock.now();
+  const [tooEarly, tooLate] = [`dated before ${formatDate(range.start)}`, `dated after ${formatDate(range.end)}`];
+
+  function whyOutside({ at }: LogLine, person?: Person) {
+    const date = dateAt(at);
+    if (!isWithin(date, range)) return date < range.start ? tooEarly : tooLate;
+    if (at > now) return 'dated in the future. Check the terminal’s clock';
+    // A last night shift ends on the morning after the last day.
+    const employed =
+      !person || (date >= person.hiredOn && (!person.separatedOn || date <= addDays(person.separatedOn, 1)));
+    return employed ? undefined : `of ${person.name} dated before their hiring or after their last day`;
+  }
+
+  const outside: { line: LogLine; why: string }[] = [];
+  const strangers: LogLine[] = [];
+  // The days on either side are not saved, but show which shift a tap at the range's edge belongs to.
+  const reach = { start: addDays(range.start, -1), end: addDays(range.end, 1) };
+  const keysVary = lines.some(({ pressed }) => pressed !== lines[0]!.pressed);
+  const logs = new Map<Person, PersonLog>();
+  await mapInTurns(lines, (line) => {
+    const person = holders.get(line.terminalNo);
+    const why = whyOutside(line, person);
+    if (why) outside.push({ line, why });
+    else if (!person) strangers.push(line);
+    if (!person || !isWithin(dateAt(line.at), reach)) return;
+    if (!logs.has(person)) logs.set(person, { person, taps: [] });
+    logs.get(person)!.taps.push({ at: line.at, pressed: keysVary ? line.pressed : null, wanted: !why });
+  });
+  for (const [why, group] of groupBy(outside, (each) => each.why))
+    source.findings.leaveOut(`${countOf(group.length, 'line')} ${why}.`, {
+      value: formatRange(spanOf(group.map(({ line }) => line))),
+    });
+
+  const planned = await planPunches(context.db, [...logs.values()], reach);
+  const withNew = planned.filter(({ added }) => added.length);
+  const taken = new Set(holders.values());
+  const free = indexByNumber(people.filter((person) => !taken.has(person)));
+  return {
+    counts: {
+      'New punches': sumOf(planned, ({ added }) => added.length),
+      'Already in Tapat': sumOf(planned, ({ stored }) => stored),
+      'Repeated taps': sumOf(planned, ({ repeats }) => repeats),
+      'Unmatched lines': strangers.length,
+      'Outside the dates': outside.length,
+      'Corrupt lines': corrupt,
+    },
+    changes: await mapInTurns(withNew, describe),
+    unmatched: [...groupBy(strangers, (line) => line.terminalNo)]
+      .map(([terminalNo, { length }]) => ({ terminalNo, lines: length, likely: free.find(terminalNo) ?? null }))
+      .sort((a, b) => b.lines - a.lines)
+      .slice(0, MOST_MATCHES),
+    save: (report) => savePunches(context, officeId, withNew, report),
+  };
+};

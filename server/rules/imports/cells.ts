@@ -1,0 +1,99 @@
+import type { z } from 'zod';
+import { type Centavos, parsePeso, pesos } from '@/shared/money';
+
+export type Filled = string | number | Date;
+export type Cell = Filled | null;
+export interface Sheet {
+  name: string;
+  rows: Cell[][];
+}
+
+/** Why a cell can't be read. */
+export class Unreadable {
+  constructor(readonly message: string) {}
+}
+export type Read<Value> = Value | Unreadable;
+
+/** What people type for "nothing". */
+const BLANK = /^([-–—]*|n\/a|n\.a\.?)$/i;
+
+/** Undoes the ways of keeping text as text in a CSV, `="00123"` and `'+63`, and drops invisible characters. */
+export function tidyCell(cell: unknown): Cell {
+  if (cell === null || typeof cell === 'number') return cell;
+  if (cell instanceof Date && !Number.isNaN(+cell)) return cell;
+  const text = String(cell)
+    .normalize()
+    .replace(/\p{Cf}/gu, '')
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim()
+    .replace(/^="(.*)"$|^'(?=[-=+@\d])/, '$1');
+  return BLANK.test(text) ? null : text;
+}
+
+export const textOf = (cell: Cell | undefined) =>
+  cell instanceof Date ? cell.toISOString().slice(0, 10) : String(cell ?? '');
+
+/** Only the letters and digits, in lower case and without accents, for comparing what people type. */
+export const squashed = (cell: Cell | undefined) =>
+  textOf(cell)
+    .normalize('NFD')
+    .toLowerCase()
+    .replace(/[^\p{L}\d]/gu, '');
+
+export function checked<Value>(schema: z.ZodType<Value>, value: unknown): Read<NonNullable<Value>> {
+  if (value instanceof Unreadable) return value;
+  const parsed = schema.safeParse(value);
+  return parsed.success ? parsed.data! : new Unreadable(parsed.error.issues[0]!.message);
+}
+
+/** A number that names something, and so must keep every digit. */
+export function readIdentifier(cell: Filled): Read<string> {
+  const text = textOf(cell);
+  const rounded = typeof cell === 'number' && (cell >= 1e15 || (cell >= 1e11 && cell % 1e6 === 0));
+  if (rounded || /^\d([.,]\d+e\+?|e\+)\d+$/i.test(text))
+    return new Unreadable(
+      `Excel has shortened this number to ${text} (scientific notation), and its last digits are lost. Format the column as Text and type it again.`,
+    );
+  return text.replace(/^(\d+)\.00?$/, '$1').replace(/^\d{1,3}(,\d{3})+$/, (grouped) => grouped.replaceAll(',', ''));
+}
+
+export function readAmount(cell: Filled): Read<Centavos> {
+  if (typeof cell === 'number') return pesos(cell);
+  const text = textOf(cell)
+    // Excel's plain CSV has no peso sign, and writes a question mark for it.
+    .replace(/php|pesos?|[₱ ]|(?<=^[-(]?)[p?]/gi, '')
+    .replace(/^\((.+)\)$|^(.+)-$/, '-$1$2')
+    .replace(/^-$/, '0')
+    .replace(/^\+|^(?=\.\d)/, '0')
+    .replace(
+      /^([-−]?(?:\d{1,3}(?:\.\d{3})+|\d+)),(\d\d?)$/,
+      (_, whole: string, cents: string) => `${whole.replaceAll('.', '')}.${cents}`,
+    );
+  // A formula's result. Exactly three decimals could as well be thousands.
+  if (/^-?\d+\.\d{4,}$/.test(text)) return pesos(Number(text));
+  return parsePeso(text) ?? new Unreadable('Write an amount with at most two decimals, such as 1,234.50.');
+}
+
+export const readNumber = (cell: Filled): Read<number> =>
+  /^\d+([.,]00?)?$/.test(textOf(cell)) ? parseInt(textOf(cell), 10) : new Unreadable('Write a whole number.');
+
+/** Takes an option's code, its label, or the other words that people use for it. */
+export function optionReader<Code extends string>(
+  labels: Record<Code, string>,
+  otherWords: Partial<Record<NoInfer<Code>, RegExp>> = {},
+) {
+  const options = Object.entries<string>(labels).map(([code, label]) => ({
+    code: code as Code,
+    names: [squashed(code), squashed(label)],
+  }));
+  return (cell: Filled): Read<Code> => {
+    const word = squashed(cell);
+    const option = options.find(({ code, names }) => names.includes(word) || otherWords[code]?.test(word));
+    return option?.code ?? new Unreadable(`Write one of: ${Object.values(labels).join(', ')}.`);
+  };
+}
+
+export function readYesOrNo(cell: Filled): Read<boolean> {
+  if (/^(y|yes|true|t|1|x|oo|✓|✔)$/i.test(textOf(cell))) return true;
+  return /^(n|no|false|f|0|hindi)$/i.test(textOf(cell)) ? false : new Unreadable('Write Yes or No.');
+}

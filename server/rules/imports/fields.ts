@@ -1,0 +1,57 @@
+import type { z } from 'zod';
+import type { CalendarDate } from '@/shared/calendar';
+import { checked, type Filled, type Read, readAmount, readIdentifier, readNumber, readYesOrNo, textOf } from './cells';
+
+/** Something that a column of HR's file can hold. */
+export interface Field<Value = unknown> {
+  /** Its header in the template. */
+  label: string;
+  /** Other headers that mean it, as `headerKey` writes them. A second pattern counts only where the first finds none. */
+  headers: RegExp[];
+  kind: 'text' | 'date' | 'amount' | 'number';
+  /** Dates have none, because they are read by the column. */
+  read?: (cell: Filled) => Read<Value>;
+  required?: boolean;
+  /** All columns that fit its second pattern are added up. */
+  summed?: boolean;
+  /** Another way to give the field named here. It is not in the template. */
+  standsFor?: string;
+}
+export type Fields = Record<string, Field>;
+
+type ValueOf<F> = F extends Field<infer Value> ? Value : never;
+/** A blank cell gives no value. */
+export type Values<F extends Fields> = { [Name in keyof F]?: ValueOf<F[Name]> } & {
+  [Name in keyof F as F[Name] extends { required: true } ? Name : never]: ValueOf<F[Name]>;
+};
+
+type Headers = RegExp | RegExp[];
+
+export const field = <Value>(
+  label: string,
+  headers: Headers,
+  read?: Field<Value>['read'],
+  kind: Field['kind'] = 'text',
+): Field<Value> => ({
+  label,
+  headers: [headers].flat().map(({ source }) => new RegExp(`^(${source})$`)),
+  kind,
+  read,
+});
+
+/** Makes fields that are read one way and then checked by a schema of the contract. */
+export const fieldsReadBy =
+  (read: (cell: Filled) => unknown, kind?: Field['kind']) =>
+  <Value>(label: string, headers: Headers, schema: z.ZodType<Value>) =>
+    field<NonNullable<Value>>(label, headers, (cell) => checked(schema, read(cell)), kind);
+
+export const textField = fieldsReadBy(textOf);
+export const identifierField = fieldsReadBy(readIdentifier);
+export const amountField = fieldsReadBy(readAmount, 'amount');
+export const numberField = fieldsReadBy(readNumber, 'number');
+export const dateField = (label: string, headers: Headers) => field<CalendarDate>(label, headers, undefined, 'date');
+export const flagField = (label: string, headers: Headers) => field<boolean>(label, headers, readYesOrNo);
+export const required = <Value>(optional: Field<Value>): Field<Value> & { required: true } => ({
+  ...optional,
+  required: true,
+});

@@ -1,0 +1,164 @@
+import { employeeFields } from '@/shared/api/employees';
+import type { ImportChoices } from '@/shared/api/imports';
+import { withoutLeadingZeros } from '@/shared/api/terminal-numbers';
+import { codesOf, groupBy } from '@/shared/collections';
+import { formatPeso, pesos } from '@/shared/money';
+import { squashed, textOf, tidyCell } from './cells';
+import { type Directory, LISTED_FIELDS, type ListedField, type ListedPerson, masterlistCell } from './masterlist-cells';
+import type { MasterlistRow } from './masterlist-rows';
+import { indexByNumber } from './people-index';
+import { checkRow, type Refuse } from './sheet-reader';
+
+export type StoredPerson = ListedPerson & { id: string; name: string };
+type Values = MasterlistRow['values'];
+
+const NOUNS = { officeIds: 'office', shiftId: 'shift', payGroupId: 'pay group' };
+/** The number that the operator's first administrator gets, until the masterlist brings their real one. */
+const PLACEHOLDER_NUMBER = /^ADMIN-\d+$/;
+/** Where a row doesn't say which its rate is, one outside these bounds is more likely of the other kind. */
+const PLAUSIBLE_RATES = { daily: [0, pesos(6000)], monthly: [pesos(3000), Infinity] } as const;
+
+/** Whether a cell only repeats what is stored, though a spreadsheet or a typist has worn it down. */
+function saysTheSame(name: ListedField, given: unknown, stored: unknown) {
+  if (name === 'restDays') return (given as string[]).toSorted().join() === (stored as string[]).toSorted().join();
+  if (typeof given !== 'string' || typeof stored !== 'string') return String(given) === String(stored);
+  if (given === stored) return true;
+  const tidied = textOf(tidyCell(stored));
+  if (name === 'phone' || name === 'bankAccount')
+    return squashed(tidied).replace(/^0+/, '') === squashed(name === 'phone' ? withoutLeadingZeros(given) : given);
+  if (name === 'middleName' && /^\p{L}\.?$/u.test(given)) return squashed(stored).startsWith(squashed(given));
+  return given === tidied || given === tidied.toUpperCase() || given === tidied.toLowerCase();
+}
+
+/** Gives the function that lays a row over the person whom it names. A blank cell leaves what is stored. */
+export function masterlistMerger<Stored extends StoredPerson>(
+  people: Stored[],
+  directory: Directory,
+  choices: ImportChoices,
+  refuse: Refuse,
+) {
+  const byNumber = indexByNumber(people);
+  const byEmail = new Map(people.map((person) => [person.email, person]));
+  const byName = new Map(
+    codesOf(NOUNS).map((name) => [
+      name,
+      groupBy(
+        [...directory[name].values()].filter(({ archived }) => !archived),
+        (record) => squashed(record.name),
+      ),
+    ]),
+  );
+
+  function personOf({ employeeNo, email, lastName }: Values) {
+    const found = byNumber.find(employeeNo);
+    if (found && (byNumber.exactly(employeeNo) || !lastName || squashed(lastName) === squashed(found.lastName)))
+      return found;
+    const holder = email ? byEmail.get(email) : undefined;
+    return holder && PLACEHOLDER_NUMBER.test(holder.employeeNo) ? holder : undefined;
+  }
+
+  function idsNamed(row: number, name: keyof Directory, cell: string) {
+    const records = byName.get(name)!;
+    const names =
+      name !== 'officeIds' || records.has(squashed(cell)) ? [cell] : cell.split(cell.includes(';') ? ';' : /[,/]/);
+    const ids = names
+      .map((each) => each.trim())
+      .filter(Boolean)
+      .flatMap((each) => {
+        const alike = records.get(squashed(each)) ?? [];
+        const found = alike.length > 1 ? alike.filter((record) => record.name === each) : alike;
+        if (found.length === 1) return found[0]!.id;
+        refuse(
+          row,
+          name,
+          alike.length
+            ? `More than one ${NOUNS[name]} is called “${each}”. Rename one.`
+            : `There is no ${NOUNS[name]} called “${each}”. Add it first, correct the cell, or leave this column out.`,
+        );
+        return [];
+      });
+    return ids.length ? [...new Set(ids)] : undefined;
+  }
+
+  /** Only for someone who is new, or whom this row puts on the payroll. */
+  function defaultsFor(values: Values, before?: Stored) {
+    if (before && (before.rate || !values.rate)) return {};
+    const chosen = (name: keyof Directory, id: string | null) => directory[name].get(id ?? '')?.id;
+    return {
+      officeIds: before?.officeIds.length ? before.officeIds : [chosen('officeIds', choices.officeId) ?? []].flat(),
+      shiftId: before?.shiftId ?? chosen('shiftId', choices.shiftId),
+      payGroupId: before?.payGroupId ?? chosen('payGroupId', choices.payGroupId),
+      restDays: before?.shiftId ? before.restDays : choices.restDays,
+      rateKind: choices.rateKind ?? undefined,
+    };
+  }
+
+  function refuseDoubtfulRate({ row, values: { rate, rateKind } }: MasterlistRow, before?: Stored) {
+    if (!rate || rateKind || rate === before?.rate) return;
+    const assumed = before?.rate ? before.rateKind : choices.rateKind;
+    if (!assumed) return refuse(row, 'rateKind', 'Choose above whether rates are daily or monthly.');
+    const [least, most] = PLAUSIBLE_RATES[assumed];
+    if (rate < least || rate > most)
+      refuse(
+        row,
+        'rate',
+        `${formatPeso(rate)} doesn’t look like a ${assumed} rate. Add a “Rate is” column that says Daily or Monthly.`,
+      );
+  }
+
+  function refuseLostAccess(row: number, before: Stored | undefined, after: ListedPerson) {
+    const holder = after.email ? byEmail.get(after.email) : undefined;
+    if (holder && holder !== before) refuse(row, 'email', `${holder.name} (${holder.employeeNo}) has this address.`);
+    if (before?.role !== 'admin') return;
+    for (const name of ['email', 'separatedOn'] as const)
+      if (after[name] !== before[name])
+        refuse(row, name, `${before.name} is an administrator, and this could lock them out. Change it on their page.`);
+  }
+
+  return ({ row, values }: MasterlistRow) => {
+    const before = personOf(values);
+    const lookalike = !before && byNumber.find(values.employeeNo);
+    if (lookalike)
+      return void refuse(
+        row,
+        'employeeNo',
+        `${lookalike.name} has ${lookalike.employeeNo}, which differs only by zeros. Write it in full if this is them.`,
+      );
+    const given: Record<string, unknown> = { ...values };
+    for (const name of codesOf(NOUNS)) {
+      const cell = values[name];
+      delete given[name];
+      if (!cell || (before && squashed(cell) === squashed(masterlistCell(before, name, directory)))) continue;
+      const ids = idsNamed(row, name, cell);
+      given[name] = name === 'officeIds' ? ids : ids?.[0];
+    }
+    if (Object.values(given).includes(undefined)) return undefined;
+    if (before) {
+      if (!PLACEHOLDER_NUMBER.test(before.employeeNo)) delete given.employeeNo;
+      for (const name of LISTED_FIELDS)
+        if (name in given && saysTheSame(name, given[name], before[name])) delete given[name];
+      if (!Object.keys(given).length) return { row, before, after: before as ListedPerson, changed: [] };
+    }
+
+    refuseDoubtfulRate({ row, values }, before);
+    const fields = checkRow(employeeFields, { ...before, ...defaultsFor(values, before), ...given }, row, refuse);
+    if (!fields) return undefined;
+    const staysHome = fields.officeIds[0] === before?.officeIds[0];
+    const after: ListedPerson = {
+      ...fields,
+      terminalNo: values.terminalNo ?? (staysHome ? before?.terminalNo : null) ?? null,
+    };
+    if (after.terminalNo && !after.officeIds.length)
+      refuse(row, 'officeIds', 'A biometric ID belongs to an office. Choose one above.');
+    if (given.restDays && !after.shiftId && before) refuse(row, 'shiftId', 'Rest days need a shift.');
+    refuseLostAccess(row, before, after);
+    return {
+      row,
+      before,
+      after,
+      changed: before ? LISTED_FIELDS.filter((name) => String(after[name]) !== String(before[name])) : [],
+    };
+  };
+}
+
+export type Merged<Stored extends StoredPerson> = NonNullable<ReturnType<ReturnType<typeof masterlistMerger<Stored>>>>;

@@ -1,0 +1,72 @@
+import { DEDUCTION_KINDS, deductionFields } from '@/shared/api/deductions';
+import { DE_MINIMIS_KINDS, EARNING_KINDS, earningFields } from '@/shared/api/earnings';
+import { text } from '@/shared/contract/fields';
+import { CUTOFF_CHOICES } from '@/shared/pay-calendar';
+import { optionReader } from './cells';
+import { amountField, dateField, field, required, textField } from './fields';
+import { employeeNoField, FULL_NAME_HEADERS } from './masterlist-fields';
+
+/** The number decides whose row it is. The name only guards against a wrong number. */
+export const PERSON_FIELDS = {
+  employeeNo: employeeNoField,
+  employeeName: textField('Employee name', [FULL_NAME_HEADERS, /(last|sur|family)name/], text(250)),
+};
+
+const loan = deductionFields.shape;
+export const readLoanKind = optionReader(DEDUCTION_KINDS, {
+  loan: /^(company|salaryloan|cashadvance|ca$|vale)/,
+  sss_loan: /^sss/,
+  pagibig_loan: /^(pagibig|hdmf|mpl)(?!.*(mp2|saving))/,
+  standing: /^(standing|recurring|fixed)/,
+});
+
+export const LOAN_FIELDS = {
+  ...PERSON_FIELDS,
+  kind: field('Kind', /(loan|deduction)?(type|kind)(ofloan)?/, readLoanKind),
+  name: textField('Description', [/(loan|deduction)(name|description)?|particulars/, /purpose|remarks/], loan.name),
+  principal: amountField(
+    'Principal',
+    [/(loan|total|principal|original)amount|amount(of)?loan(ed)?|total(loan|payable)/, /amount/],
+    loan.principal,
+  ),
+  monthlyAmount: amountField(
+    'Monthly amount',
+    /monthly(amort|amorti[sz]ation|deduction|payment|install?ment)?/,
+    loan.monthlyAmount,
+  ),
+  takenOn: field(
+    'Taken on',
+    /cutoff|deduct(ed)?on|deductionschedule/,
+    optionReader(CUTOFF_CHOICES, { every: /^(both|all|each)/, first: /^(1st|1$)/, last: /^(2nd|second|2$)/ }),
+  ),
+  startDate: required(
+    dateField('Start date', [/start|from|datestarted|firstdeduction|startofdeduction/, /(loan)?date|dategranted/]),
+  ),
+  endDate: dateField('End date', /end|to|until|(maturity|due)(date)?|lastdeduction/),
+  openingBalance: amountField(
+    'Balance',
+    /(outstanding|remaining|opening|loan|current)balance|outstanding/,
+    loan.openingBalance,
+  ),
+};
+
+const earning = earningFields.shape;
+
+export const EARNING_FIELDS = {
+  ...PERSON_FIELDS,
+  kind: field(
+    'Kind',
+    /(earning|pay|tax)?(type|kind)|category/,
+    optionReader(EARNING_KINDS, {
+      allowance_nontaxable: /^(nontax|deminimis)/,
+      other_comp: /^(taxable|commission|otherpay)/,
+      bonus: /bonus$/,
+    }),
+  ),
+  deMinimis: field('De minimis benefit', /deminimis(type|kind)?/, optionReader(DE_MINIMIS_KINDS)),
+  name: textField('Description', [/earning(name)?|particulars|(pay)?item/, /remarks|notes?/], earning.name),
+  amount: required(
+    amountField('Amount', [/(earning|bonus|total)amount/, /bonus|incentive|commission|value/], earning.amount),
+  ),
+  startDate: dateField('Date earned', /(start|effective|earning)?date/),
+};

@@ -1,0 +1,75 @@
+import type { DateOrder } from '@/shared/api/imports';
+import type { PunchType } from '@/shared/api/punches';
+import { withoutLeadingZeros } from '@/shared/api/terminal-numbers';
+import { instantAt } from '@/shared/company-time';
+import { Unreadable } from './cells';
+import type { Findings } from './findings';
+
+export interface LogLine {
+  row: number;
+  terminalNo: string;
+  /** In milliseconds since 1970. */
+  at: number;
+  /** What the key that was pressed says. */
+  pressed: PunchType | null;
+}
+
+/** By state: in, out, break out, break in, overtime in and overtime out. */
+const STATES: PunchType[] = ['in', 'out', 'out', 'in', 'in', 'out'];
+/** User, date, time, terminal and state, once every separator has become a space. */
+const LINE =
+  /^(\w{1,20}) (\S+|\S+ \S+ \d{2,4})[ T]([01]?\d|2[0-3]):([0-5]\d)(?::([0-5]\d)(?:\.\d+)?)?(?: ?([AP])M)?(?:$| \d+(?:$| (\d+)(?: \d+){0,3}$))/i;
+const LONGEST_LINE = 200;
+const CORRUPT = 'This line is not a terminal number followed by a real date and time.';
+
+function split(line: string) {
+  const match = line.length <= LONGEST_LINE && LINE.exec(line.replace(/[\s,;|"\0]+/g, ' ').trim());
+  if (!match) return undefined;
+  const [, user = '', date = '', hours, minutes, seconds = 0, half, state] = match;
+  const hour = half ? (Number(hours) % 12) + (/p/i.test(half) ? 12 : 0) : Number(hours);
+  return {
+    terminalNo: withoutLeadingZeros(user),
+    date,
+    intoDayMs: ((hour * 60 + Number(minutes)) * 60 + Number(seconds)) * 1000,
+    pressed: STATES[Number(state)] ?? null,
+  };
+}
+
+/** Reads a ZKTeco `attlog.dat`, also after a spreadsheet has saved it again. It pauses by yielding nothing. */
+export function* readTerminalLog(
+  lines: string[],
+  order: DateOrder | undefined,
+  findings: Findings,
+): Generator<LogLine | undefined> {
+  const written = new Set<string>();
+  for (const line of lines) yield void written.add(split(line)?.date ?? '');
+  const readDate = findings.settleDates('at', 'Date and time', [...written], order);
+  const midnights = new Map(
+    [...written]
+      .map((text) => [text, readDate(text)] as const)
+      .map(([text, date]) => [text, typeof date === 'string' ? +instantAt(date) : date]),
+  );
+
+  let readable = false;
+  for (const [index, line] of lines.entries()) {
+    if (!/[\p{L}\d]/u.test(line)) continue;
+    const [row, parts] = [index + 1, split(line)];
+    const midnight = parts && midnights.get(parts.date);
+    if (!parts || midnight instanceof Unreadable) {
+      yield void findings.leaveOut(CORRUPT, {
+        row,
+        value: line
+          .slice(0, LONGEST_LINE)
+          .replace(/[\s\p{Cc}]+/gu, ' ')
+          .trim(),
+      });
+      continue;
+    }
+    readable = true;
+    yield midnight === undefined
+      ? undefined
+      : { row, terminalNo: parts.terminalNo, at: midnight + parts.intoDayMs, pressed: parts.pressed };
+  }
+  if (!readable)
+    findings.refuse('No line of this file is a punch. Choose the attlog.dat that the terminal writes to a USB drive.');
+}

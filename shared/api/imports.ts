@@ -1,0 +1,219 @@
+import { z } from 'zod';
+import { WEEKDAYS } from '@/shared/calendar';
+import { calendarDate, centavos, id, oneOf, optional, text, withId } from '@/shared/contract/fields';
+import { listQuery, pageOf } from '@/shared/contract/records';
+import { download, nothing, route } from '@/shared/contract/route';
+import { spreadsheetFormat } from '@/shared/spreadsheet-formats';
+import { EARNING_KINDS } from './earnings';
+import { RATE_KINDS } from './employees';
+import { startedJob } from './jobs';
+
+export const SHEET_KINDS = {
+  employees: 'Masterlist',
+  balances: 'Opening balances',
+  loans: 'Loans',
+  earnings: 'One-off earnings',
+  register: 'Payroll register',
+};
+export type SheetKind = keyof typeof SHEET_KINDS;
+export const IMPORT_KINDS = { ...SHEET_KINDS, punches: 'Terminal log' };
+export type ImportKind = keyof typeof IMPORT_KINDS;
+
+export const IMPORT_LIMITS = {
+  sheetMb: 10,
+  unpackedMb: 80,
+  rows: 25_000,
+  columns: 200,
+  logMb: 40,
+  logLines: 1_000_000,
+  logDays: 400,
+  keptHours: 2,
+};
+export const largestMbOf = (kind: ImportKind) => (kind === 'punches' ? IMPORT_LIMITS.logMb : IMPORT_LIMITS.sheetMb);
+
+export const DATE_ORDERS = { mdy: 'Month first', dmy: 'Day first' };
+export type DateOrder = keyof typeof DATE_ORDERS;
+
+/** HR's corrections to how a file is read, and what to use where it says nothing. Each kind takes those it needs. */
+export const importChoices = z.object({
+  sheet: optional(z.string().max(100)),
+  columns: z
+    .array(z.object({ index: z.int().min(0).max(IMPORT_LIMITS.columns), field: text(40).nullable() }))
+    .max(IMPORT_LIMITS.columns)
+    .default([]),
+  dateOrders: z
+    .record(text(40), oneOf(DATE_ORDERS))
+    .refine((orders) => Object.keys(orders).length <= IMPORT_LIMITS.columns)
+    .default({}),
+  officeId: optional(id),
+  shiftId: optional(id),
+  payGroupId: optional(id),
+  restDays: z.array(z.enum(WEEKDAYS)).max(7).default(['sun']),
+  rateKind: optional(oneOf(RATE_KINDS)),
+  earningKind: optional(oneOf(EARNING_KINDS)),
+  /** When changed rates and shifts start, or the date of earnings that have none. */
+  date: optional(calendarDate),
+  start: optional(calendarDate),
+  end: optional(calendarDate),
+  payPeriodId: optional(id),
+});
+export type ImportChoices = z.output<typeof importChoices>;
+
+/** In a query string or a screen's address, choices are JSON. */
+export const choicesAsJson = z
+  .string()
+  .max(12_000)
+  .transform((json): unknown => {
+    try {
+      return JSON.parse(json);
+    } catch {
+      return json;
+    }
+  })
+  .pipe(importChoices)
+  .prefault('{}');
+
+const problem = z.object({
+  row: z.number().nullable(),
+  column: z.string().nullable(),
+  value: z.string().nullable(),
+  message: z.string(),
+});
+export type Problem = z.output<typeof problem>;
+
+const dateQuestion = z.object({
+  field: z.string(),
+  column: z.string(),
+  written: z.string(),
+  dmy: calendarDate,
+  mdy: calendarDate,
+});
+export type DateQuestion = z.output<typeof dateQuestion>;
+
+/** Also the result of the job that saves. */
+export const importCounts = z.array(z.object({ label: z.string(), count: z.number() }));
+export type ImportCounts = z.output<typeof importCounts>;
+
+const preview = z.object({
+  id,
+  fileName: z.string(),
+  /** Null for a terminal log, whose columns are fixed. */
+  layout: z
+    .object({
+      sheet: z.string(),
+      sheets: z.array(z.string()),
+      columns: z.array(
+        z.object({ index: z.number(), header: z.string(), example: z.string(), field: z.string().nullable() }),
+      ),
+      fields: z.array(z.object({ value: z.string(), label: z.string() })),
+    })
+    .nullable(),
+  dateQuestions: z.array(dateQuestion),
+  counts: importCounts,
+  /** Each page holds the first few. Nothing can be saved while there are problems. */
+  problems: pageOf(problem),
+  leftOut: pageOf(problem),
+  changes: pageOf(z.object({ subject: z.string(), detail: z.string() })),
+  /** Terminal numbers that are nobody's yet. `likely` is whoever has the same employee number. */
+  unmatched: z.array(
+    z.object({ terminalNo: z.string(), lines: z.number(), likely: z.object({ id, name: z.string() }).nullable() }),
+  ),
+});
+export type ImportPreview = z.output<typeof preview>;
+
+export const VERDICTS = {
+  differs: 'Differs',
+  only_old: 'Not in Tapat’s run',
+  only_tapat: 'Not in the register',
+  same: 'Same',
+};
+
+const comparedLine = z.object({ label: z.string(), old: centavos, tapat: centavos });
+const comparedPerson = z.object({
+  employeeNo: z.string(),
+  employeeName: z.string(),
+  payslipId: id.nullable(),
+  verdict: oneOf(VERDICTS),
+  /** Net pay is the last. */
+  lines: z.array(comparedLine),
+});
+export type ComparedPerson = z.output<typeof comparedPerson>;
+
+const [scope, path] = ['admin', '/admin/imports/:id'] as const;
+const reading = withId.extend({ choices: choicesAsJson });
+
+export const importApi = {
+  template: route({
+    method: 'GET',
+    path: '/admin/import-templates/:kind',
+    scope,
+    summary: 'Download an import template',
+    input: z.object({ kind: oneOf(SHEET_KINDS), format: spreadsheetFormat }),
+    output: download,
+  }),
+  exportMasterlist: route({
+    method: 'POST',
+    path: '/admin/masterlist-exports',
+    scope,
+    summary: 'Export masterlist',
+    input: z.object({ format: spreadsheetFormat }),
+    output: download,
+    slow: true,
+  }),
+  upload: route({
+    method: 'POST',
+    path: '/admin/imports',
+    scope,
+    summary: 'Upload a file to check',
+    uploadLimitMb: IMPORT_LIMITS.logMb,
+    input: z.object({ kind: oneOf(IMPORT_KINDS), fileName: text(255) }),
+    output: withId,
+    slow: true,
+  }),
+  preview: route({
+    method: 'GET',
+    path,
+    scope,
+    summary: 'Preview an import',
+    input: reading,
+    output: preview,
+    slow: true,
+  }),
+  save: route({
+    method: 'POST',
+    path: `${path}/save`,
+    scope,
+    summary: 'Start an import',
+    input: withId.extend({ choices: importChoices.prefault({}) }),
+    output: startedJob,
+  }),
+  discard: route({
+    method: 'DELETE',
+    path,
+    scope,
+    summary: 'Discard an uploaded file',
+    input: withId,
+    output: nothing,
+  }),
+};
+
+export const parallelRunApi = {
+  people: route({
+    method: 'GET',
+    path: `${path}/comparison`,
+    scope,
+    summary: 'Compare a register with a period',
+    input: reading.extend({ ...listQuery.shape, verdict: oneOf(VERDICTS).optional() }),
+    output: pageOf(comparedPerson),
+    slow: true,
+  }),
+  download: route({
+    method: 'GET',
+    path: `${path}/differences`,
+    scope,
+    summary: 'Download a parallel run’s differences',
+    input: reading.extend({ format: spreadsheetFormat }),
+    output: download,
+    slow: true,
+  }),
+};

@@ -1,0 +1,117 @@
+import { expect, test } from 'vitest';
+import { importFile } from '@/dev/company/files';
+import { factChanges } from '@/server/db/schema/fact-changes';
+import { punches } from '@/server/db/schema/punches';
+import { officeApi } from '@/shared/api/offices';
+import { punchReviewApi } from '@/shared/api/punch-review';
+import { terminalNumberApi } from '@/shared/api/terminal-numbers';
+import { timeRecordApi } from '@/shared/api/time-records';
+import { clockAt } from '@/shared/company-time';
+import { serverForTests } from '@/test/support/api';
+import { MAKATI, manila, setUpCompany } from '@/test/support/company';
+import { previewOf, problemsOf } from '@/test/support/imports';
+
+const server = serverForTests();
+
+/** Each line is `number date time state`. */
+const logOf = (...lines) =>
+  lines.map((line) => line.replace(/(\S+) (.+) (\d+)$/, '    $1\t$2:00\t1\t$3\t1\t0')).join('\r\n');
+const storedPunches = () => server.context.db.select().from(punches).orderBy(punches.at);
+
+async function setUp(options = {}) {
+  const company = await setUpCompany(server, options);
+  const ana = await company.hire();
+  await company.hr(terminalNumberApi.match, {
+    officeId: company.office.id,
+    matches: [{ terminalNo: '007', employeeId: ana.id }],
+  });
+  server.clock.set(manila('2026-06-10 09:00'));
+  return { ...company, ana, choices: { officeId: company.office.id, start: '2026-06-01', end: '2026-06-15' } };
+}
+
+test('a log becomes time records, and every line is accounted for', async () => {
+  const { hr, ana, hire, choices } = await setUp();
+  const ben = await hire({ employeeNo: '0044' });
+  const log = logOf(
+    '7 2026-06-02 08:30 0',
+    '7 2026-06-02 12:00 2',
+    '7 2026-06-02 12:58 3',
+    '7 2026-06-02 17:00 1',
+    '7 2026-06-01 07:58 1',
+    '7 2026-06-01 17:02 1',
+    '7 2026-06-01 17:03 1',
+    '7 2000-01-01 00:04 0',
+    '7 2026-06-11 08:00 0',
+    '44 2026-06-01 08:00 0',
+    '7 1990-00--8 -16:-29 0',
+  );
+  const preview = await previewOf(hr, 'punches', log, choices);
+  expect(preview.unmatched).toEqual([{ terminalNo: '44', lines: 1, likely: { id: ben.id, name: 'Ana Cruz 2' } }]);
+  expect(preview.leftOut.rows).toMatchObject([
+    { message: '1 line dated before 1 Jun 2026.' },
+    { message: expect.stringContaining('future') },
+    { row: 11 },
+  ]);
+
+  await server.context.db.delete(factChanges);
+  expect(await importFile(hr, 'punches', log, choices)).toEqual({
+    'New punches': 6,
+    'Already in Tapat': 0,
+    'Repeated taps': 1,
+    'Unmatched lines': 1,
+    'Outside the dates': 2,
+    'Corrupt lines': 1,
+  });
+  const stored = await storedPunches();
+  expect(stored[0]).toMatchObject({ source: 'terminal', officeId: choices.officeId, status: 'accepted' });
+  expect(stored.filter(({ typeInferred }) => typeInferred).map(({ at, type }) => `${clockAt(at)} ${type}`)).toEqual([
+    '07:58 in',
+  ]);
+  expect(await server.context.db.select().from(factChanges)).toMatchObject([{ employeeId: ana.id }]);
+  expect(await ana.call(timeRecordApi.myDay, { date: '2026-06-01' })).toMatchObject({ regularMin: 480, lateMin: 0 });
+  expect(await ana.call(timeRecordApi.myDay, { date: '2026-06-02' })).toMatchObject({ regularMin: 450, lateMin: 30 });
+
+  await hr(punchReviewApi.void, { id: stored[0].id, reason: 'Not her finger' });
+  await hr(terminalNumberApi.match, {
+    officeId: choices.officeId,
+    matches: [{ terminalNo: '44', employeeId: ben.id }],
+  });
+  expect(await importFile(hr, 'punches', log, choices)).toMatchObject({ 'New punches': 1, 'Already in Tapat': 6 });
+});
+
+test('the rest of a day corrects what was inferred from half of it', async () => {
+  const { hr, ana, choices } = await setUp();
+  const [half, whole] = [logOf('7 2026-06-01 13:00 255'), logOf('7 2026-06-01 13:00 255', '7 2026-06-01 17:00 255')];
+  for (const log of [half, whole, half]) await importFile(hr, 'punches', log, choices);
+  expect(await ana.call(timeRecordApi.myDay, { date: '2026-06-01' })).toMatchObject({ regularMin: 240 });
+});
+
+test('a night shift that two imports split is whole', async () => {
+  const { hr, ana, choices } = await setUp({ shift: { start: '22:00', end: '06:00' } });
+  const log = logOf('7 2026-06-01 21:55 0', '7 2026-06-02 06:03 0');
+  await importFile(hr, 'punches', log, { ...choices, end: '2026-06-01' });
+  await importFile(hr, 'punches', log, { ...choices, start: '2026-06-02' });
+  expect(await ana.call(timeRecordApi.myDay, { date: '2026-06-01' })).toMatchObject({
+    regularMin: 420,
+    exceptions: [],
+  });
+  expect((await storedPunches()).map(({ typeInferred }) => typeInferred)).toEqual([true, true]);
+});
+
+test('a number belongs to one office, and HR must name the office and the days', async () => {
+  const { hr, choices } = await setUp();
+  const cebu = await hr(officeApi.create, { name: 'Cebu', ...MAKATI, radiusM: 100, allowsBrowser: false });
+  const log = logOf('7 2026-06-01 08:00 0', '7 2026-06-03 08:00 0');
+  expect((await previewOf(hr, 'punches', log, { ...choices, officeId: cebu.id })).unmatched).toMatchObject([
+    { terminalNo: '7', lines: 2 },
+  ]);
+  expect(await problemsOf(hr, 'punches', log)).toEqual([
+    expect.stringContaining('Choose the office'),
+    expect.stringContaining('The log covers 1–3 Jun 2026'),
+  ]);
+  expect(await problemsOf(hr, 'punches', 'ID,Name\n1,Ana', choices)).toEqual([
+    expect.stringContaining('No line of this file is a punch'),
+  ]);
+  await hr(terminalNumberApi.remove, { officeId: choices.officeId, terminalNo: '7' });
+  expect(await importFile(hr, 'punches', log, choices)).toMatchObject({ 'New punches': 0, 'Unmatched lines': 2 });
+});
