@@ -68,7 +68,7 @@ test('an import that breaks off part-way leaves nothing, and its retry saves onc
     importJob.run(server.context, input, async ({ done }) => done && Promise.reject(new Error('Power cut'))),
   ).rejects.toThrow('Power cut');
   expect(await stored()).toEqual([1, 0, 0, 1]);
-  for (const _attempt of [1, 2])
+  for (let attempt = 0; attempt < 2; attempt++)
     expect(await importJob.run(server.context, input, async () => {})).toContainEqual({
       label: 'New people',
       count: 510,

@@ -50,7 +50,7 @@ test('loans come in once, with their balances', async () => {
 
 test('earnings come in once, and a corrected amount is not paid on top', async () => {
   const { hr } = await setUp();
-  for (const _time of [1, 2]) await importFile(hr, 'earnings', fixture('earnings'));
+  for (let time = 0; time < 2; time++) await importFile(hr, 'earnings', fixture('earnings'));
   expect((await hr(earningApi.list, {})).rows).toMatchObject([
     { kind: 'bonus', amount: 123450, recurring: false },
     { kind: 'other_comp', amount: 800000 },

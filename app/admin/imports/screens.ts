@@ -1,5 +1,16 @@
 import type { Section } from '@/app/admin/section';
+import { ImportScreen } from './import';
+import { ImportsScreen } from './imports';
+import { ParallelRunScreen } from './parallel-run';
+import { TerminalNumbersScreen } from './terminal-numbers';
 
-export const importScreens = {};
+export const importScreens = {
+  Imports: { screen: ImportsScreen, linking: 'hr/imports' },
+  Import: { screen: ImportScreen, linking: 'hr/imports/:kind' },
+  TerminalNumbers: { screen: TerminalNumbersScreen, linking: 'hr/terminal-numbers' },
+  ParallelRun: { screen: ParallelRunScreen, linking: 'hr/parallel-run' },
+};
 
-export const importSections: Section[] = [];
+export const importSections: Section[] = [
+  { screen: 'Imports', label: 'Imports', icon: 'cloud-upload-outline', color: 'blue' },
+];

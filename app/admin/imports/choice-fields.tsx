@@ -1,0 +1,162 @@
+import { type ReactNode, useState } from 'react';
+import { Chips, optionsOf } from '@/components/ui/chips';
+import { Grid, Stack } from '@/components/ui/layout';
+import { MomentPicker } from '@/components/ui/moment-picker';
+import type { MomentPickerProps } from '@/components/ui/moment-picker.types';
+import { Select } from '@/components/ui/option-list';
+import { RecordPicker, type RecordPickerProps } from '@/components/ui/record-picker';
+import { QueryView } from '@/components/ui/states';
+import { Text } from '@/components/ui/text';
+import { useApi } from '@/hooks/use-api';
+import { EARNING_KINDS } from '@/shared/api/earnings';
+import { RATE_KINDS, WEEKDAY_NAMES } from '@/shared/api/employees';
+import { DATE_ORDERS, type DateQuestion, type ImportKind, type ImportPreview } from '@/shared/api/imports';
+import { officeApi } from '@/shared/api/offices';
+import { payGroupApi } from '@/shared/api/pay-groups';
+import { payrollApi } from '@/shared/api/payroll';
+import { shiftApi } from '@/shared/api/shifts';
+import { toggled } from '@/shared/collections';
+import { calendarDate } from '@/shared/contract/fields';
+import { formatDate, formatRange } from '@/shared/format';
+import type { ImportFile } from './use-import-file';
+
+export function Labelled({ label, hint, children }: { label: string; hint?: string; children: ReactNode }) {
+  return (
+    <Stack gap={6}>
+      <Text variant="label">{label}</Text>
+      {children}
+      {hint ? <Text variant="caption">{hint}</Text> : null}
+    </Stack>
+  );
+}
+
+/** A browser reports the years 2, 20 and 202 as 2026 is typed, and those are no choice yet. */
+function DateChoice({ label, value, onChange }: Omit<MomentPickerProps, 'mode'>) {
+  const [typed, setTyped] = useState(value);
+  function change(date: string | null) {
+    setTyped(date);
+    onChange(calendarDate.safeParse(date).data ?? null);
+  }
+  return <MomentPicker mode="date" label={label} value={typed} onChange={change} />;
+}
+
+function PeriodChoice({ file: { choices, choose } }: { file: ImportFile }) {
+  return (
+    <QueryView query={useApi(payrollApi.periods, { limit: 500 })}>
+      {({ rows }) => (
+        <Labelled label="Tapat period">
+          <Select<string | null>
+            label="Tapat period"
+            options={rows.map((period) => ({
+              value: period.id,
+              label: `${formatRange(period)} · ${period.payGroupName}`,
+            }))}
+            value={choices.payPeriodId}
+            onChange={(payPeriodId) => choose({ payPeriodId })}
+          />
+        </Labelled>
+      )}
+    </QueryView>
+  );
+}
+
+/** What each kind of file can't say for itself. */
+export function ChoiceFields({ file, layout }: { file: ImportFile; layout: ImportPreview['layout'] }) {
+  const { kind, choices, choose } = file;
+  const record = (name: 'officeId' | 'shiftId' | 'payGroupId', label: string, api: RecordPickerProps['api']) => (
+    <Labelled key={name} label={label}>
+      <RecordPicker
+        label={label}
+        api={api}
+        ids={[choices[name] ?? []].flat()}
+        onChange={([id = null]) => choose({ [name]: id })}
+      />
+    </Labelled>
+  );
+  const date = (name: 'date' | 'start' | 'end', label: string, hint?: string) => (
+    <Labelled key={name} label={label} hint={hint}>
+      <DateChoice label={label} value={choices[name]} onChange={(value) => choose({ [name]: value })} />
+    </Labelled>
+  );
+  const option = (name: 'rateKind' | 'earningKind', label: string, labels: Record<string, string>) => (
+    <Labelled key={name} label={label}>
+      <Select<string | null>
+        label={label}
+        options={optionsOf(labels)}
+        value={choices[name]}
+        onChange={(value) => choose({ [name]: value })}
+      />
+    </Labelled>
+  );
+  const fields: Partial<Record<ImportKind, ReactNode[]>> = {
+    employees: [
+      record('officeId', 'Office', officeApi),
+      record('shiftId', 'Shift', shiftApi),
+      record('payGroupId', 'Pay group', payGroupApi),
+      option('rateKind', 'People are', RATE_KINDS),
+      date('date', 'Changed rates and shifts start on', 'Today if empty. New people’s start when hired.'),
+    ],
+    punches: [
+      record('officeId', 'Office', officeApi),
+      date('start', 'First day'),
+      date('end', 'Last day', 'A night shift needs the morning after it too.'),
+    ],
+    earnings: [
+      option('earningKind', 'Kind of pay', EARNING_KINDS),
+      date('date', 'Date earned', 'The cutoff that holds this date pays it.'),
+    ],
+    register: [<PeriodChoice key="period" file={file} />],
+  };
+
+  return (
+    <>
+      {layout && layout.sheets.length > 1 && (
+        <Labelled label="Sheet">
+          <Chips
+            label="Sheet"
+            options={layout.sheets.map((name) => ({ value: name, label: name }))}
+            chosen={layout.sheet}
+            onPress={(sheet) => choose({ sheet, columns: [], dateOrders: {} })}
+          />
+        </Labelled>
+      )}
+      {(kind === 'employees' || kind === 'earnings') && <Text color="muted">For new rows that don’t say:</Text>}
+      {fields[kind] && <Grid columnWidth={270}>{fields[kind]}</Grid>}
+      {kind === 'employees' && (
+        <Labelled label="Rest days">
+          <Chips
+            label="Rest days"
+            options={optionsOf(WEEKDAY_NAMES)}
+            chosen={choices.restDays}
+            onPress={(day) => choose({ restDays: toggled(choices.restDays, day) })}
+          />
+        </Labelled>
+      )}
+    </>
+  );
+}
+
+export function DateQuestions({
+  file: { choices, choose },
+  questions,
+}: {
+  file: ImportFile;
+  questions: DateQuestion[];
+}) {
+  return questions.map((question) => {
+    const label = `In “${question.column}”, which date is ${question.written}?`;
+    return (
+      <Labelled key={question.field} label={label}>
+        <Chips
+          label={label}
+          options={optionsOf(DATE_ORDERS).map((order) => ({
+            value: order.value,
+            label: `${formatDate(question[order.value])} (${order.label.toLowerCase()})`,
+          }))}
+          chosen={choices.dateOrders[question.field]}
+          onPress={(order) => order && choose({ dateOrders: { ...choices.dateOrders, [question.field]: order } })}
+        />
+      </Labelled>
+    );
+  });
+}

@@ -1,0 +1,101 @@
+import type { ReactNode } from 'react';
+import { Banner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { EmptyState, QueryView } from '@/components/ui/states';
+import { Text } from '@/components/ui/text';
+import { saveDownload } from '@/lib/download';
+import { IMPORT_KINDS, IMPORT_LIMITS, importApi, type ImportPreview, largestMbOf } from '@/shared/api/imports';
+import { ApiError } from '@/shared/contract/api-error';
+import { countOf } from '@/shared/format';
+import { ChoiceFields, DateQuestions } from './choice-fields';
+import { ColumnsCard } from './columns-card';
+import { FormatButtons } from './format-buttons';
+import { KINDS } from './kinds';
+import { Counts, ProblemList } from './lists';
+import type { ImportFile } from './use-import-file';
+
+function ChooseFile({ file: { kind, upload, pick } }: { file: ImportFile }) {
+  const { icon, color, advice } = KINDS[kind];
+  return (
+    <Card>
+      <EmptyState
+        icon={icon}
+        color={color}
+        title={`Choose your ${IMPORT_KINDS[kind].toLowerCase()} file`}
+        message={advice}
+      >
+        <Button icon="cloud-upload" label="Choose a file" busy={upload.busy} onPress={pick} />
+        <Text variant="caption" align="center">
+          {kind === 'punches' ? 'A .dat or .txt file' : 'Excel (.xlsx) or CSV'}, up to {largestMbOf(kind)} MB. It is
+          stored encrypted, and erased after {IMPORT_LIMITS.keptHours} hours.
+        </Text>
+        {kind !== 'punches' && (
+          <FormatButtons label="Template" save={(format) => saveDownload(importApi.template, { kind, format })} />
+        )}
+      </EmptyState>
+    </Card>
+  );
+}
+
+/** From choosing a file to seeing how it was read. `children` shows what the file would do. */
+export function FileReview({ file, children }: { file: ImportFile; children: (preview: ImportPreview) => ReactNode }) {
+  const { fileId, upload, preview } = file;
+  const refusal =
+    fileId && preview.error instanceof ApiError && preview.error.status >= 400 && preview.error.status < 500
+      ? preview.error
+      : undefined;
+  const failure = upload.error ?? refusal;
+  return (
+    <>
+      {failure && <Banner tone="danger" title="That file can’t be used" message={failure.message} />}
+      {!fileId || refusal ? (
+        <ChooseFile file={file} />
+      ) : (
+        <QueryView query={{ ...preview, data: preview.data?.id === fileId ? preview.data : undefined }}>
+          {(data) => (
+            <>
+              <Card
+                title={data.fileName}
+                subtitle={
+                  preview.isFetching
+                    ? 'Checking…'
+                    : data.problems.total
+                      ? `${countOf(data.problems.total, 'problem')} to settle`
+                      : 'Read without problems'
+                }
+                action={
+                  <Button
+                    kind="secondary"
+                    size="small"
+                    label="Choose another file"
+                    busy={upload.busy}
+                    onPress={file.pick}
+                  />
+                }
+              >
+                <ChoiceFields file={file} layout={data.layout} />
+                <DateQuestions file={file} questions={data.dateQuestions} />
+              </Card>
+              <ProblemList
+                tone="danger"
+                title="Problems"
+                advice="Settle these here, or correct the file and choose it again."
+                problems={data.problems}
+              />
+              {!data.problems.total && <Counts counts={data.counts} />}
+              {data.layout && <ColumnsCard file={file} layout={data.layout} />}
+              {children(data)}
+              <ProblemList
+                tone="warning"
+                title="Left out"
+                advice="The rest of the file is used without these."
+                problems={data.leftOut}
+              />
+            </>
+          )}
+        </QueryView>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,99 @@
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import { Banner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
+import { Row } from '@/components/ui/layout';
+import { ProgressBar } from '@/components/ui/progress';
+import { Screen } from '@/components/ui/screen';
+import { Text } from '@/components/ui/text';
+import { useJob } from '@/hooks/use-api';
+import { call } from '@/lib/api';
+import { IMPORT_KINDS, importApi, importCounts, type ImportKind } from '@/shared/api/imports';
+import { codesOf } from '@/shared/collections';
+import { countOf } from '@/shared/format';
+import { FileReview } from './file-review';
+import { KINDS } from './kinds';
+import { ChangeList, Counts } from './lists';
+import { UnmatchedCard } from './unmatched-card';
+import { type ImportFile, useImportFile } from './use-import-file';
+
+function whyNotYet({ preview: { data, isFetching, error } }: ImportFile) {
+  if (isFetching) return 'Checking the file…';
+  if (!data || error) return 'The file could not be checked.';
+  if (data.problems.total) return `Settle ${countOf(data.problems.total, 'problem')} first.`;
+  return data.changes.total ? undefined : 'This file has nothing new.';
+}
+
+function ImportFlow({ kind }: { kind: ImportKind }) {
+  const { navigate } = useNavigation();
+  const file = useImportFile(kind);
+  const { fileId, choices } = file;
+  const save = useJob(() => call(importApi.save, { id: fileId!, choices }), { onDone: file.close });
+  const saved = !fileId && importCounts.safeParse(save.result).data;
+  const obstacle = whyNotYet(file);
+
+  const footer = (
+    <>
+      {save.progress && <ProgressBar label="Importing" {...save.progress} />}
+      <Row justify="space-between">
+        <Text role="status" color="muted" style={{ flex: 1 }}>
+          {save.busy ? 'Importing…' : (obstacle ?? 'Ready. All of it is saved, or none.')}
+        </Text>
+        <Button icon="checkmark" label="Import" busy={save.busy} disabled={Boolean(obstacle)} onPress={save.run} />
+      </Row>
+    </>
+  );
+
+  return (
+    <Screen
+      wide
+      back
+      eyebrow="Imports"
+      title={IMPORT_KINDS[kind]}
+      subtitle={KINDS[kind].purpose}
+      footer={fileId ? footer : undefined}
+    >
+      {saved ? (
+        <>
+          <Banner
+            tone="good"
+            title="Imported"
+            message={
+              kind === 'employees'
+                ? 'New people have not been invited yet. You can do that from Employees.'
+                : 'Compute any draft payroll again to take this in.'
+            }
+          />
+          <Counts counts={saved} />
+          <Row wrap gap={8}>
+            {kind === 'employees' ? (
+              <Button label="See employees" onPress={() => navigate('Employees')} />
+            ) : (
+              <Button label="Go to payroll" onPress={() => navigate('Payroll')} />
+            )}
+            <Button
+              kind="secondary"
+              label="Import another file"
+              onPress={() => navigate('Imports', undefined, { pop: true })}
+            />
+          </Row>
+        </>
+      ) : (
+        <FileReview file={file}>
+          {({ unmatched, changes, problems }) => (
+            <>
+              {choices.officeId && unmatched.length > 0 && (
+                <UnmatchedCard officeId={choices.officeId} unmatched={unmatched} />
+              )}
+              {!problems.total && <ChangeList title="What will be saved" changes={changes} />}
+            </>
+          )}
+        </FileReview>
+      )}
+    </Screen>
+  );
+}
+
+export function ImportScreen({ route }: StaticScreenProps<{ kind: Exclude<ImportKind, 'register'> }>) {
+  const kind = codesOf(IMPORT_KINDS).find((each) => each === route.params.kind) ?? 'employees';
+  return <ImportFlow key={kind} kind={kind} />;
+}

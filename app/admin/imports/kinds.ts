@@ -1,0 +1,55 @@
+import type { IconName } from '@/components/ui/icon';
+import type { TileColor } from '@/constants/theme';
+import type { ImportKind } from '@/shared/api/imports';
+
+interface KindLook {
+  icon: IconName;
+  color: TileColor;
+  purpose: string;
+  /** Shown before a file is chosen. */
+  advice: string;
+}
+
+export const KINDS: Record<ImportKind, KindLook> = {
+  employees: {
+    icon: 'people',
+    color: 'green',
+    purpose: 'Add people, or change many at once.',
+    advice:
+      'Bring the list that you already keep, with its own headers. A new person needs a number, a name and a hire date. A blank cell never erases anything.',
+  },
+  punches: {
+    icon: 'finger-print',
+    color: 'blue',
+    purpose: 'Punches from a ZKTeco fingerprint clock.',
+    advice:
+      'On the terminal, download the attendance data to a USB drive, and choose the file that ends in attlog.dat. Punches that you imported before are skipped.',
+  },
+  balances: {
+    icon: 'calculator',
+    color: 'violet',
+    purpose: 'This year’s pay and tax from before Tapat.',
+    advice:
+      'One row for each person, with the year’s totals so far. The 13th month, the year’s tax and BIR 2316 build on them.',
+  },
+  loans: {
+    icon: 'card',
+    color: 'rose',
+    purpose: 'Company, SSS and Pag-IBIG loans, with their balances.',
+    advice:
+      'One row for each loan. A company loan needs its principal and both dates. An SSS or Pag-IBIG loan needs its principal, start and monthly amount.',
+  },
+  earnings: {
+    icon: 'gift',
+    color: 'gold',
+    purpose: 'Bonuses, commissions and other pay for one cutoff.',
+    advice: 'One row for each payment. An employee number and an amount are enough.',
+  },
+  register: {
+    icon: 'git-compare',
+    color: 'violet',
+    purpose: 'Compare your old system’s register with a Tapat period.',
+    advice:
+      'One row for each person, with their employee number and net pay. Basic pay, overtime, contributions, tax and the other lines are compared where the register has them. Nothing is changed.',
+  },
+};

@@ -1,0 +1,59 @@
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { RecordPicker } from '@/components/ui/record-picker';
+import { ListRow } from '@/components/ui/rows';
+import { useAction } from '@/hooks/use-api';
+import { call } from '@/lib/api';
+import { employeeApi } from '@/shared/api/employees';
+import type { ImportPreview } from '@/shared/api/imports';
+import { terminalNumberApi } from '@/shared/api/terminal-numbers';
+import type { Sent } from '@/shared/contract/route';
+import { countOf } from '@/shared/format';
+import { FirstRows } from './lists';
+
+export function UnmatchedCard({ officeId, unmatched }: { officeId: string; unmatched: ImportPreview['unmatched'] }) {
+  const match = useAction(
+    (matches: Sent<typeof terminalNumberApi.match>['matches']) => call(terminalNumberApi.match, { officeId, matches }),
+    { done: 'Matched' },
+  );
+  const suggested = unmatched.flatMap(({ terminalNo, likely }) =>
+    likely ? { terminalNo, employeeId: likely.id } : [],
+  );
+  return (
+    <Card
+      title={countOf(unmatched.length, 'unmatched terminal number')}
+      subtitle="Their lines are left out until you say whose they are. This office remembers your answer."
+      action={
+        suggested.length > 0 && (
+          <Button
+            kind="secondary"
+            size="small"
+            label={`Match ${suggested.length} by employee number`}
+            busy={match.busy}
+            onPress={() => match.run(suggested)}
+          />
+        )
+      }
+    >
+      <FirstRows page={{ rows: unmatched, total: unmatched.length }}>
+        {({ terminalNo, lines, likely }) => (
+          <ListRow
+            key={terminalNo}
+            title={`Number ${terminalNo}`}
+            detail={`${countOf(lines, 'line')}${likely ? ` · ${likely.name} has this employee number` : ''}`}
+            trailing={
+              <RecordPicker
+                compact
+                label={`Number ${terminalNo}`}
+                placeholder="Choose a person"
+                api={employeeApi}
+                ids={[]}
+                onChange={([employeeId]) => employeeId && match.run([{ terminalNo, employeeId }])}
+              />
+            }
+          />
+        )}
+      </FirstRows>
+    </Card>
+  );
+}
