@@ -202,6 +202,29 @@ CREATE TABLE `holidays` (
 	CONSTRAINT `holidays_name` UNIQUE(`date`,`name`)
 );
 --> statement-breakpoint
+CREATE TABLE `import_files` (
+	`id` char(36) character set ascii collate ascii_bin NOT NULL,
+	`kind` varchar(40) NOT NULL,
+	`name` varchar(255) NOT NULL,
+	`uploaded_at` datetime(3) NOT NULL,
+	`saved` mediumtext,
+	CONSTRAINT `import_files_id` PRIMARY KEY(`id`)
+);
+--> statement-breakpoint
+CREATE TABLE `import_parts` (
+	`file_id` char(36) character set ascii collate ascii_bin NOT NULL,
+	`position` int NOT NULL,
+	`bytes` longblob NOT NULL,
+	CONSTRAINT `import_parts_file_id_position_pk` PRIMARY KEY(`file_id`,`position`)
+);
+--> statement-breakpoint
+CREATE TABLE `terminal_numbers` (
+	`office_id` char(36) character set ascii collate ascii_bin NOT NULL,
+	`terminal_no` varchar(20) NOT NULL,
+	`employee_id` char(36) character set ascii collate ascii_bin NOT NULL,
+	CONSTRAINT `terminal_numbers_office_id_terminal_no_pk` PRIMARY KEY(`office_id`,`terminal_no`)
+);
+--> statement-breakpoint
 CREATE TABLE `jobs` (
 	`id` char(36) character set ascii collate ascii_bin NOT NULL,
 	`kind` varchar(40) NOT NULL,
@@ -544,6 +567,9 @@ ALTER TABLE `face_policies` ADD CONSTRAINT `face_policies_employee_id_employees_
 ALTER TABLE `head_turn_offices` ADD CONSTRAINT `head_turn_offices_office_id_offices_id_fk` FOREIGN KEY (`office_id`) REFERENCES `offices`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `head_turns` ADD CONSTRAINT `head_turns_employee_id_employees_id_fk` FOREIGN KEY (`employee_id`) REFERENCES `employees`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `selfie_hashes` ADD CONSTRAINT `selfie_hashes_employee_id_employees_id_fk` FOREIGN KEY (`employee_id`) REFERENCES `employees`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `import_parts` ADD CONSTRAINT `import_parts_file_id_import_files_id_fk` FOREIGN KEY (`file_id`) REFERENCES `import_files`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `terminal_numbers` ADD CONSTRAINT `terminal_numbers_office_id_offices_id_fk` FOREIGN KEY (`office_id`) REFERENCES `offices`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `terminal_numbers` ADD CONSTRAINT `terminal_numbers_employee_id_employees_id_fk` FOREIGN KEY (`employee_id`) REFERENCES `employees`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `leave_entries` ADD CONSTRAINT `leave_entries_employee_id_employees_id_fk` FOREIGN KEY (`employee_id`) REFERENCES `employees`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `leave_entries` ADD CONSTRAINT `leave_entries_leave_type_id_leave_types_id_fk` FOREIGN KEY (`leave_type_id`) REFERENCES `leave_types`(`id`) ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `media` ADD CONSTRAINT `media_owner_id_employees_id_fk` FOREIGN KEY (`owner_id`) REFERENCES `employees`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -581,6 +607,7 @@ CREATE INDEX `audit_by_time` ON `audit_entries` (`at`);--> statement-breakpoint
 CREATE INDEX `employees_by_name` ON `employees` (`archived`,`last_name`,`first_name`);--> statement-breakpoint
 CREATE INDEX `employees_by_department` ON `employees` (`archived`,`department`);--> statement-breakpoint
 CREATE INDEX `employees_by_role` ON `employees` (`role`);--> statement-breakpoint
+CREATE INDEX `import_files_by_kind` ON `import_files` (`kind`);--> statement-breakpoint
 CREATE INDEX `jobs_due` ON `jobs` (`status`,`due_at`);--> statement-breakpoint
 CREATE INDEX `jobs_failing` ON `jobs` (`failing_since`);--> statement-breakpoint
 CREATE INDEX `media_by_age` ON `media` (`purpose`,`stored_at`);--> statement-breakpoint
