@@ -10,10 +10,11 @@ import {
   weekdayOf,
   yearOf,
 } from './calendar';
-import type { Centavos } from './money';
 
 export const FREQUENCIES = { weekly: 'Weekly', semi_monthly: 'Semi-monthly', monthly: 'Monthly' };
 export type Frequency = keyof typeof FREQUENCIES;
+
+export const PERIODS_PER_YEAR: Record<Frequency, number> = { weekly: 52, semi_monthly: 24, monthly: 12 };
 
 export interface CutoffRules {
   weekEndsOn: Weekday;
@@ -88,17 +89,4 @@ export function sharesDueBy(choice: CutoffChoice, { index, count }: PlaceInMonth
 export function placeInMonth(calendar: PayCalendar, end: CalendarDate): PlaceInMonth {
   const ends = datesIn({ start: startOfMonth(end), end: endOfMonth(end) }).filter((date) => endsPeriod(calendar, date));
   return { index: ends.filter((date) => date <= end).length, count: ends.length };
-}
-
-/** Equal instalments rounded down, with the remainder in the last. */
-export function loanSchedule(
-  calendar: PayCalendar,
-  loan: { principal: Centavos; startDate: CalendarDate; endDate: CalendarDate },
-) {
-  const periods = periodsTouching(calendar, { start: loan.startDate, end: loan.endDate });
-  const perPeriod = Math.floor(loan.principal / periods.length);
-  return periods.map((period, index) => ({
-    ...period,
-    amount: index < periods.length - 1 ? perPeriod : loan.principal - perPeriod * index,
-  }));
 }

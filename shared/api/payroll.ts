@@ -1,12 +1,12 @@
 import { z } from 'zod';
-import { centavos, id, instant, oneOf, withId } from '@/shared/contract/fields';
+import { calendarDate, centavos, id, instant, oneOf, withId } from '@/shared/contract/fields';
 import { listQuery, pageOf } from '@/shared/contract/records';
 import { nothing, route } from '@/shared/contract/route';
 import { startedJob } from './jobs';
 import { payPeriod, PERIOD_STATUSES } from './pay-groups';
-import { payslipTotals } from './payslips';
+import { payslipTotals, RUN_KINDS } from './payslips';
 
-const listedPeriod = payPeriod.extend({ payGroupName: z.string() });
+const listedPeriod = payPeriod.extend({ kind: oneOf(RUN_KINDS), payGroupName: z.string() });
 
 /** The `details` of 409 `draft_changed`. A null net means no payslip. */
 export const draftChanges = z.array(
@@ -14,13 +14,46 @@ export const draftChanges = z.array(
 );
 export type DraftChange = z.output<typeof draftChanges>[number];
 
+/** Drafts store these by their position, so a new one goes last. */
+export const PROBLEM_KINDS = {
+  missing_punch: 'Missing punches',
+  clocked_in: 'Still clocked in',
+  stray_punch: 'Punches that fit no shift',
+  pending_request: 'Pending requests',
+  unapproved_overtime: 'Overtime not approved',
+  below_minimum: 'Below the minimum wage',
+  missing_number: 'Missing bank or government numbers',
+  shared_number: 'Shared bank or government numbers',
+  deduction_short: 'Loans not taken in full',
+  not_covered: 'Dues that pay can’t cover',
+  net_moved: 'Net pay moved sharply',
+  maternity: 'Maternity benefit not entered',
+  after_leaving: 'Earnings dated after leaving',
+};
+export type ProblemKind = keyof typeof PROBLEM_KINDS;
+
+const problem = z.object({
+  kind: oneOf(PROBLEM_KINDS),
+  detail: z.string(),
+  date: calendarDate.optional(),
+  /** The request, deduction, earning or other employee that it is about. */
+  subjectId: id.optional(),
+});
+export type Problem = z.output<typeof problem>;
+
+const costs = { gross: centavos, net: centavos, employerCost: centavos };
+
 export const payrollApi = {
   periods: route({
     method: 'GET',
     path: '/admin/pay-periods',
     scope: 'admin',
-    summary: 'List pay periods',
-    input: listQuery.extend({ payGroupId: id.optional(), status: oneOf(PERIOD_STATUSES).optional() }),
+    summary: 'List pay periods and special runs',
+    input: listQuery.extend({
+      payGroupId: id.optional(),
+      status: oneOf(PERIOD_STATUSES).optional(),
+      kind: oneOf(RUN_KINDS).optional(),
+    }),
     output: pageOf(listedPeriod),
   }),
   period: route({
@@ -33,7 +66,40 @@ export const payrollApi = {
       computedAt: instant.nullable(),
       postedAt: instant.nullable(),
       payslips: z.number(),
-      totals: payslipTotals,
+      held: z.number(),
+      totals: payslipTotals.extend(costs),
+      /** Why it can't be posted yet, where another period is the reason. */
+      outOfTurn: z.string().nullable(),
+      /** People whose pay could not be computed. */
+      failures: z.array(z.object({ employeeId: id, employeeName: z.string(), message: z.string() })),
+    }),
+  }),
+  problemCounts: route({
+    method: 'GET',
+    path: '/admin/pay-periods/:id/problem-counts',
+    scope: 'admin',
+    summary: 'Count the people with each kind of problem in a draft',
+    input: withId,
+    output: z.array(z.object({ kind: oneOf(PROBLEM_KINDS), people: z.number() })),
+  }),
+  problems: route({
+    method: 'GET',
+    path: '/admin/pay-periods/:id/problems',
+    scope: 'admin',
+    summary: 'List the people with one kind of problem in a draft',
+    input: listQuery.extend({ id, kind: oneOf(PROBLEM_KINDS) }),
+    output: pageOf(z.object({ id, employeeId: id, employeeName: z.string(), problems: z.array(problem) })),
+  }),
+  costs: route({
+    method: 'GET',
+    path: '/admin/pay-periods/:id/costs',
+    scope: 'admin',
+    summary: 'Read a period’s cost by department, and the periods before it',
+    input: withId,
+    output: z.object({
+      departments: z.array(z.object({ department: z.string().nullable(), people: z.number(), ...costs })),
+      /** Oldest first. */
+      earlier: z.array(z.object({ end: calendarDate, ...costs })),
     }),
   }),
   compute: route({
@@ -44,6 +110,14 @@ export const payrollApi = {
     input: withId,
     output: startedJob,
   }),
+  computeOne: route({
+    method: 'POST',
+    path: '/admin/pay-periods/:id/compute/:employeeId',
+    scope: 'admin',
+    summary: 'Compute one draft payslip again',
+    input: withId.extend({ employeeId: id }),
+    output: nothing,
+  }),
   post: route({
     method: 'POST',
     path: '/admin/pay-periods/:id/post',
@@ -52,5 +126,32 @@ export const payrollApi = {
     input: withId,
     output: nothing,
     slow: true,
+  }),
+  addRun: route({
+    method: 'POST',
+    path: '/admin/pay-periods',
+    scope: 'admin',
+    summary: 'Add 13th-month or off-cycle run',
+    input: z
+      .object({
+        payGroupId: id,
+        kind: oneOf(RUN_KINDS).exclude(['regular']),
+        payDate: calendarDate,
+        /** Empty for everyone in the group. */
+        employeeIds: z.array(id).max(500).default([]),
+      })
+      .refine(({ kind, payDate }) => kind !== 'thirteenth_month' || payDate.slice(5) <= '12-24', {
+        path: ['payDate'],
+        error: 'The 13th month is due by 24 December. After that, the year’s last payslip pays it.',
+      }),
+    output: withId,
+  }),
+  removeRun: route({
+    method: 'DELETE',
+    path: '/admin/pay-periods/:id',
+    scope: 'admin',
+    summary: 'Delete 13th-month or off-cycle run',
+    input: withId,
+    output: nothing,
   }),
 };

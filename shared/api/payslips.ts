@@ -1,7 +1,13 @@
 import { z } from 'zod';
-import { calendarDate, centavos, id, oneOf, withId } from '@/shared/contract/fields';
+import { calendarDate, centavos, clockTime, id, instant, oneOf, queryFlag, withId } from '@/shared/contract/fields';
 import { listQuery, pageOf } from '@/shared/contract/records';
-import { route } from '@/shared/contract/route';
+import { nothing, route } from '@/shared/contract/route';
+import { REQUEST_TYPES } from './requests';
+
+export const RUN_KINDS = { regular: 'Regular', thirteenth_month: '13th month', off_cycle: 'Off-cycle' };
+export type RunKind = keyof typeof RUN_KINDS;
+export const PAYSLIP_KINDS = { ...RUN_KINDS, final: 'Final pay' };
+export type PayslipKind = keyof typeof PAYSLIP_KINDS;
 
 export const PAYSLIP_SECTIONS = {
   time: 'Pay for time',
@@ -24,23 +30,56 @@ export const LINE_SECTIONS = {
   allowance_nontaxable: 'allowances',
   other_comp: 'other_pay',
   bonus: 'other_pay',
+  adjustment: 'other_pay',
+  thirteenth_month: 'other_pay',
+  leave_conversion: 'other_pay',
+  maternity_benefit: 'other_pay',
+  maternity_top_up: 'other_pay',
   sss: 'contributions',
   philhealth: 'contributions',
   pagibig: 'contributions',
   tax: 'tax',
   loan: 'deductions',
+  sss_loan: 'deductions',
+  pagibig_loan: 'deductions',
+  standing: 'deductions',
 } as const satisfies Record<string, PayslipSection>;
 export type LineCode = keyof typeof LINE_SECTIONS;
+
+/** What all the lines of one code are called together. */
+export const LINE_NAMES: Record<LineCode, string> = {
+  basic: 'Basic pay',
+  holiday: 'Unworked regular holidays',
+  premium: 'Premium pay',
+  overtime: 'Overtime',
+  night: 'Night differential',
+  allowance_nontaxable: 'Non-taxable allowances',
+  other_comp: 'Other taxable pay',
+  bonus: 'Bonuses',
+  adjustment: 'Adjustments',
+  thirteenth_month: '13th month pay',
+  leave_conversion: 'Converted leave',
+  maternity_benefit: 'SSS maternity benefit',
+  maternity_top_up: 'Maternity top-up',
+  sss: 'SSS',
+  philhealth: 'PhilHealth',
+  pagibig: 'Pag-IBIG',
+  tax: 'Withholding tax',
+  loan: 'Company loans',
+  sss_loan: 'SSS loans',
+  pagibig_loan: 'Pag-IBIG loans',
+  standing: 'Standing deductions',
+};
 
 const payslipLine = z.object({
   code: oneOf(LINE_SECTIONS),
   label: z.string(),
   amount: centavos,
-  /** The arithmetic behind the amount, a step a line. */
+  /** The arithmetic behind the amount, a step a line. The last step ends with the amount. */
   workings: z.array(z.string()),
   /** The shift days that earned it. */
   dates: z.array(calendarDate).optional(),
-  /** The earning or deduction that it comes from. */
+  /** The earning, deduction, adjustment, leave type or maternity request that it comes from. */
   sourceId: id.optional(),
 });
 export type PayslipLine = z.output<typeof payslipLine>;
@@ -55,8 +94,44 @@ export const payslipTotals = z.object({
 });
 export type PayslipTotals = z.output<typeof payslipTotals>;
 
+/** With this employer in the pay date's year, opening balances and this payslip included. */
+const yearToDate = payslipTotals.pick({ gross: true, contributions: true, taxable: true, tax: true });
+export type YearToDate = z.output<typeof yearToDate>;
+
+const loanBalance = z.object({ id, name: z.string(), balance: centavos });
+export type LoanBalance = z.output<typeof loanBalance>;
+
+const approval = z.object({
+  id,
+  type: oneOf(REQUEST_TYPES),
+  dateFrom: calendarDate,
+  dateTo: calendarDate,
+  approvers: z.array(z.string()),
+});
+export type Approval = z.output<typeof approval>;
+
+/** For each kind of line, the law or table behind it, with its date. */
+const citations = z.partialRecord(oneOf(LINE_SECTIONS), z.string());
+export type Citations = z.output<typeof citations>;
+
+/** What lines are traced back to. */
+const evidence = z.object({
+  days: z.array(
+    z.object({
+      date: calendarDate,
+      firstIn: instant.nullable(),
+      lastOut: instant.nullable(),
+      leave: z.string().nullable(),
+    }),
+  ),
+  approvals: z.array(approval),
+  citations,
+});
+export type Evidence = z.input<typeof evidence>;
+
 const summary = payslipTotals.extend({
   id,
+  kind: oneOf(PAYSLIP_KINDS),
   employeeId: id,
   employeeName: z.string(),
   employeeNo: z.string(),
@@ -65,9 +140,37 @@ const summary = payslipTotals.extend({
   end: calendarDate,
   payDate: calendarDate,
   posted: z.boolean(),
+  held: z.boolean(),
 });
-const payslip = summary.extend({ lines: z.array(payslipLine) });
+const payslip = summary.extend({
+  ...evidence.shape,
+  lines: z.array(payslipLine),
+  yearToDate,
+  loans: z.array(loanBalance),
+});
 export type Payslip = z.input<typeof payslip>;
+
+const estimate = evidence.extend({
+  start: calendarDate,
+  end: calendarDate,
+  payDate: calendarDate,
+  /** The last day counted. */
+  through: calendarDate,
+  gross: centavos,
+  lines: z.array(payslipLine),
+  /** What a request would add, with the times to file it for. */
+  atStake: z.array(
+    z.object({
+      type: z.enum(['missed_punch', 'ot']),
+      date: calendarDate,
+      timeFrom: clockTime.optional(),
+      timeTo: clockTime.optional(),
+      amount: centavos,
+      pendingRequestId: id.optional(),
+    }),
+  ),
+});
+export type PayEstimate = z.input<typeof estimate>;
 
 export const payslipApi = {
   mine: route({
@@ -88,12 +191,21 @@ export const payslipApi = {
     output: payslip,
     openToLeavers: true,
   }),
+  soFar: route({
+    method: 'GET',
+    path: '/pay-so-far',
+    scope: 'mobile',
+    summary: 'Estimate own earnings in this cutoff, and in the last if it is not posted',
+    input: nothing,
+    output: z.array(estimate),
+    openToLeavers: true,
+  }),
   list: route({
     method: 'GET',
     path: '/admin/payslips',
     scope: 'admin',
     summary: 'List draft and posted payslips',
-    input: listQuery.extend({ payPeriodId: id.optional(), employeeId: id.optional() }),
+    input: listQuery.extend({ payPeriodId: id.optional(), employeeId: id.optional(), held: queryFlag.optional() }),
     output: pageOf(summary),
   }),
   get: route({
@@ -102,6 +214,14 @@ export const payslipApi = {
     scope: 'admin',
     summary: 'Read a payslip',
     input: withId,
-    output: payslip,
+    output: payslip.extend({ employerCosts: z.array(z.object({ label: z.string(), amount: centavos })) }),
+  }),
+  hold: route({
+    method: 'PUT',
+    path: '/admin/payslips/:id/held',
+    scope: 'admin',
+    summary: 'Hold or release payslip',
+    input: withId.extend({ held: z.boolean() }),
+    output: nothing,
   }),
 };

@@ -1,3 +1,4 @@
+import { readdirSync } from 'node:fs';
 import { describe, expect, test } from 'vitest';
 import { serverForTests } from '@/test/support/api';
 import { differences } from './compare';
@@ -5,7 +6,7 @@ import { playCase, readCases } from './play';
 
 const server = serverForTests();
 
-describe.each(['time-records.yaml', 'daily-pay.yaml', 'monthly-pay.yaml'])('%s', (file) => {
+describe.each(readdirSync('test/pay-cases').filter((file) => file.endsWith('.yaml')))('%s', (file) => {
   test.each(readCases(`test/pay-cases/${file}`))('$name', async (payCase) => {
     expect(differences(payCase.expect, await playCase(server, payCase))).toEqual([]);
   });

@@ -6,12 +6,13 @@ import { earningApi } from '@/shared/api/earnings';
 import { rateApi } from '@/shared/api/employees';
 import { holidayApi } from '@/shared/api/holidays';
 import { leaveTypeApi } from '@/shared/api/leave';
+import { openingBalanceApi } from '@/shared/api/opening-balances';
 import { payslipApi, payslipTotals } from '@/shared/api/payslips';
 import { requestApi } from '@/shared/api/requests';
 import { rosterApi } from '@/shared/api/roster';
 import { shiftApi } from '@/shared/api/shifts';
 import { timeRecordApi } from '@/shared/api/time-records';
-import { addDays, datesIn, weekdayOf } from '@/shared/calendar';
+import { addDays, datesIn, weekdayOf, yearOf } from '@/shared/calendar';
 import { instantAt } from '@/shared/company-time';
 import { pesos } from '@/shared/money';
 import { periodsTouching } from '@/shared/pay-calendar';
@@ -121,7 +122,18 @@ export async function playCase(
   const employeeId = employee.id;
   const { steps, postedPeriodIds } = stepsFor(server, company, employee);
 
-  if (given.opening) throw new Error('Opening balances can’t be entered.');
+  if (given.opening) {
+    const { periods = 0, basic = 0, taxable = 0, tax = 0, thirteenthMonth = 0 } = given.opening;
+    await hr(openingBalanceApi.set, {
+      employeeId,
+      year: yearOf(from),
+      periods,
+      basic: pesos(basic),
+      tax: pesos(tax),
+      thirteenthMonth: pesos(thirteenthMonth),
+      items: { taxableBasic: pesos(taxable) },
+    });
+  }
   for (const holiday of given.holidays ?? []) await steps.holiday(holiday);
   for (const earning of given.earnings ?? [])
     await hr(earningApi.create, {

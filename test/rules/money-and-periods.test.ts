@@ -1,8 +1,9 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { Exact } from '@/server/rules/exact';
+import { scheduleThrough } from '@/shared/instalments';
 import { formatPeso, parsePeso } from '@/shared/money';
-import { loanSchedule, periodHolding, placeInMonth } from '@/shared/pay-calendar';
+import { periodHolding, placeInMonth } from '@/shared/pay-calendar';
 
 const calendar = (frequency, rules = {}) => ({
   frequency,
@@ -40,9 +41,8 @@ test('a month can have five weekly periods', () => {
 });
 
 test('a loan’s remainder goes in its last period', () => {
-  expect(
-    loanSchedule(calendar('semi_monthly'), { principal: 1000_00, startDate: '2026-06-10', endDate: '2026-07-01' }).map(
-      ({ amount }) => amount,
-    ),
-  ).toEqual([333_33, 333_33, 333_34]);
+  const loan = { principal: 1000_00, monthlyAmount: null, startDate: '2026-06-10', endDate: '2026-07-01' };
+  expect(scheduleThrough(calendar('semi_monthly'), loan, '2026-12-31').map(({ amount }) => amount)).toEqual([
+    333_33, 333_33, 333_34,
+  ]);
 });

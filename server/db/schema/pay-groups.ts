@@ -1,7 +1,10 @@
-import { mysqlTable, unique } from 'drizzle-orm/mysql-core';
+import { eq } from 'drizzle-orm';
+import { int, mysqlTable, unique } from 'drizzle-orm/mysql-core';
 import { calendarDate, code, instant, json, primaryId, recordColumns, uuid, words } from '@/server/db/columns';
 import type { PERIOD_STATUSES } from '@/shared/api/pay-groups';
-import type { CutoffRules, Frequency } from '@/shared/pay-calendar';
+import type { Citations, RunKind } from '@/shared/api/payslips';
+import type { Centavos } from '@/shared/money';
+import type { CutoffChoice, CutoffRules, Frequency } from '@/shared/pay-calendar';
 
 export const payGroups = mysqlTable('pay_groups', {
   ...recordColumns(),
@@ -9,9 +12,16 @@ export const payGroups = mysqlTable('pay_groups', {
   frequency: code<Frequency>().notNull(),
   firstPeriodStart: calendarDate().notNull(),
   cutoffRules: json<CutoffRules>().notNull(),
+  contributionsOn: code<CutoffChoice>().notNull().default('every'),
 });
 export type PayGroup = typeof payGroups.$inferSelect;
 
+export interface RunFailure {
+  employeeId: string;
+  message: string;
+}
+
+/** A group's regular periods, and its 13th-month and off-cycle runs, which start and end on their pay date. */
 export const payPeriods = mysqlTable(
   'pay_periods',
   {
@@ -19,13 +29,24 @@ export const payPeriods = mysqlTable(
     payGroupId: uuid()
       .notNull()
       .references(() => payGroups.id, { onDelete: 'cascade' }),
+    kind: code<RunKind>().notNull().default('regular'),
+    /** 0 for a regular period. */
+    runNumber: int().notNull().default(0),
+    /** Limits a special run to some of the group. */
+    employeeIds: json<string[]>(),
     start: calendarDate().notNull(),
     end: calendarDate().notNull(),
     payDate: calendarDate().notNull(),
     status: code<keyof typeof PERIOD_STATUSES>().notNull().default('open'),
     computedAt: instant(),
     postedAt: instant(),
+    failures: json<RunFailure[]>(),
+    citations: json<Citations>(),
+    /** Summed at posting, for the chart across periods. */
+    costs: json<Record<'gross' | 'net' | 'employerCost', Centavos>>(),
   },
-  (table) => [unique('pay_periods_start').on(table.payGroupId, table.start)],
+  (table) => [unique('pay_periods_start').on(table.payGroupId, table.start, table.runNumber)],
 );
 export type PayPeriod = typeof payPeriods.$inferSelect;
+
+export const isRegularPeriod = eq(payPeriods.kind, 'regular');

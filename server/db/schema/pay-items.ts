@@ -1,10 +1,13 @@
+import { and, eq, gt, isNull, or } from 'drizzle-orm';
 import { boolean, index, int, mysqlTable, primaryKey } from 'drizzle-orm/mysql-core';
 import { calendarDate, centavos, code, json, primaryId, recordColumns, uuid, words } from '@/server/db/columns';
+import type { ADJUSTED_PAY } from '@/shared/api/adjustments';
 import type { DEDUCTION_STATUSES, DeductionKind, PAYMENT_SOURCES } from '@/shared/api/deductions';
 import type { DeMinimisKind, EarningKind } from '@/shared/api/earnings';
 import type { OpeningBalance } from '@/shared/api/opening-balances';
 import type { CutoffChoice } from '@/shared/pay-calendar';
 import { employeeReference, ownedByEmployee } from './employees';
+import { requests } from './requests';
 
 export const earnings = mysqlTable(
   'earnings',
@@ -23,6 +26,40 @@ export const earnings = mysqlTable(
   },
   (table) => [index('earnings_by_start').on(table.archived, table.startDate)],
 );
+
+/** It may still have a period to be paid in. */
+export const isUnpaidEarning = and(
+  eq(earnings.archived, false),
+  or(
+    isNull(earnings.paidThrough),
+    and(eq(earnings.recurring, true), or(isNull(earnings.endDate), gt(earnings.endDate, earnings.paidThrough))),
+  ),
+);
+
+export const adjustments = mysqlTable(
+  'adjustments',
+  {
+    ...recordColumns(),
+    employeeId: ownedByEmployee(),
+    part: code<keyof typeof ADJUSTED_PAY>().notNull(),
+    amount: centavos().notNull(),
+    reason: words(200).notNull(),
+    addedOn: calendarDate().notNull(),
+    /** The posted payslip that it went on. */
+    payslipId: uuid(),
+  },
+  (table) => [index('adjustments_by_payslip').on(table.payslipId)],
+);
+export const isWaitingAdjustment = and(isNull(adjustments.payslipId), eq(adjustments.archived, false));
+
+export const maternityClaims = mysqlTable('maternity_claims', {
+  requestId: uuid()
+    .primaryKey()
+    .references(() => requests.id),
+  days: int().notNull(),
+  sssBenefit: centavos().notNull(),
+  payslipId: uuid(),
+});
 
 export const deductions = mysqlTable(
   'deductions',

@@ -1,14 +1,29 @@
-import { mysqlTable } from 'drizzle-orm/mysql-core';
-import { calendarDate, instant, uuid } from '@/server/db/columns';
+import { int, mysqlTable, primaryKey } from 'drizzle-orm/mysql-core';
+import { calendarDate, instant, json, uuid } from '@/server/db/columns';
+import type { PaidSpan } from '@/server/rules/pay/types';
 
 /** Where each employee's pay stands after their latest posted payslip, so that a run reads no history. */
 export const payPositions = mysqlTable('pay_positions', {
   employeeId: uuid().primaryKey(),
   payslipId: uuid().notNull(),
-  /** The last shift day that any pay group has paid. */
+  /** The first and last shift days that any pay group has paid. */
+  paidFrom: calendarDate(),
   paidThrough: calendarDate(),
-  /** When that day's window closed. A fact that is later can't change posted pay. */
+  /** When the last day's window closed. A fact that is later can't change posted pay. */
   closesAt: instant(),
   /** The separation date that a final pay last settled. */
   settledLeaving: calendarDate(),
 });
+
+/** What has been paid for each posted stretch of days, adjustments included. */
+export const paidSpans = mysqlTable(
+  'paid_spans',
+  {
+    employeeId: uuid().notNull(),
+    start: calendarDate().notNull(),
+    closesAt: instant().notNull(),
+    format: int().notNull().default(1),
+    span: json<PaidSpan>().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.employeeId, table.start] })],
+);

@@ -1,3 +1,48 @@
-import type { Feature } from '@/server/http/handler';
+import { eq } from 'drizzle-orm';
+import { newId } from '@/server/db/columns';
+import { lawTables } from '@/server/db/schema/law';
+import { payGroups } from '@/server/db/schema/pay-groups';
+import { findPayGroup } from '@/server/features/pay-groups/periods';
+import { type Feature, handle } from '@/server/http/handler';
+import { ratesBelowTheLaw } from '@/server/rules/statutory/premium-minimums';
+import { markFactsChanged } from '@/server/services/fact-changes';
+import { addLawTableApi, LAW_KINDS, lawApi, type LawKind } from '@/shared/api/law';
+import { codesOf } from '@/shared/collections';
+import { conflict, notFound } from '@/shared/contract/api-error';
+import { loadLaw } from './tables';
 
-export const law: Feature = { handlers: [] };
+const addTable = (kind: LawKind) =>
+  handle(addLawTableApi[kind], async ({ db, input, audit }) => {
+    const unlawful = 'belowLawConfirmed' in input && !input.belowLawConfirmed ? ratesBelowTheLaw(input) : [];
+    if (unlawful.length) throw conflict('below_legal_minimum', unlawful.join(' '));
+    const id = newId();
+    await db.insert(lawTables).values({ id, kind, figures: input });
+    if (kind === 'premiums') await markFactsChanged(db, 'everyone', input.from);
+    audit({ subject: input.source, after: input });
+    return { id };
+  });
+
+export const law: Feature = {
+  handlers: [
+    handle(lawApi.get, ({ db }) => loadLaw(db)),
+    ...codesOf(LAW_KINDS).map(addTable),
+
+    handle(lawApi.remove, async ({ db, input, audit }) => {
+      const [table] = await db.select().from(lawTables).where(eq(lawTables.id, input.id));
+      if (!table) throw notFound('table');
+      await db.delete(lawTables).where(eq(lawTables.id, table.id));
+      if (table.kind === 'premiums') await markFactsChanged(db, 'everyone', table.figures.from);
+      audit({ subject: table.figures.source, before: table.figures, after: undefined });
+    }),
+
+    handle(lawApi.contributionCutoffs, ({ db }) =>
+      db.select().from(payGroups).where(eq(payGroups.archived, false)).orderBy(payGroups.name),
+    ),
+
+    handle(lawApi.setContributionCutoff, async ({ db, input: { id, contributionsOn }, audit }) => {
+      const group = await findPayGroup(db, id);
+      await db.update(payGroups).set({ contributionsOn }).where(eq(payGroups.id, id));
+      audit({ subject: group.name, before: { contributionsOn: group.contributionsOn }, after: { contributionsOn } });
+    }),
+  ],
+};

@@ -1,8 +1,8 @@
 import { and, eq, max } from 'drizzle-orm';
 import type { Db } from '@/server/db/connection';
-import { payGroups, payPeriods } from '@/server/db/schema/pay-groups';
+import { isRegularPeriod, type PayGroup, payGroups, type PayPeriod, payPeriods } from '@/server/db/schema/pay-groups';
 import { type Context, today } from '@/server/services/context';
-import { addDays, laterOf } from '@/shared/calendar';
+import { addDays, type CalendarDate, laterOf } from '@/shared/calendar';
 import { notFound } from '@/shared/contract/api-error';
 import { periodsTouching } from '@/shared/pay-calendar';
 
@@ -12,6 +12,7 @@ export async function openDuePeriods(context: Context) {
   const latest = await db
     .select({ id: payPeriods.payGroupId, end: max(payPeriods.end) })
     .from(payPeriods)
+    .where(isRegularPeriod)
     .groupBy(payPeriods.payGroupId);
   for (const group of await db.select().from(payGroups).where(eq(payGroups.archived, false))) {
     const lastEnd = latest.find(({ id }) => id === group.id)?.end;
@@ -27,11 +28,31 @@ export async function openDuePeriods(context: Context) {
   }
 }
 
-export const countPostedPeriods = (db: Db, payGroupId: string) =>
-  db.$count(payPeriods, and(eq(payPeriods.payGroupId, payGroupId), eq(payPeriods.status, 'posted')));
+const postedIn = (payGroupId: string) => and(eq(payPeriods.payGroupId, payGroupId), eq(payPeriods.status, 'posted'));
 
-export async function findPayGroup(db: Db, id: string) {
-  const [group] = await db.select().from(payGroups).where(eq(payGroups.id, id));
+export const countPostedPeriods = (db: Db, payGroupId: string) => db.$count(payPeriods, postedIn(payGroupId));
+
+/** The day before the group's first period that is not posted. */
+export async function postedThroughOf(db: Db, group: PayGroup): Promise<CalendarDate> {
+  const [latest] = await db
+    .select({ end: max(payPeriods.end) })
+    .from(payPeriods)
+    .where(and(postedIn(group.id), isRegularPeriod));
+  return latest?.end ?? addDays(group.firstPeriodStart, -1);
+}
+
+/** Undefined until the next period has opened. */
+export async function payDateAfter(db: Db, { payGroupId, end }: PayPeriod) {
+  const [next] = await db
+    .select({ payDate: payPeriods.payDate })
+    .from(payPeriods)
+    .where(and(eq(payPeriods.payGroupId, payGroupId), eq(payPeriods.start, addDays(end, 1)), isRegularPeriod));
+  return next?.payDate;
+}
+
+export async function findPayGroup(db: Db, id: string, { lock = false } = {}) {
+  const query = db.select().from(payGroups).where(eq(payGroups.id, id));
+  const [group] = await (lock ? query.for('update') : query);
   if (!group) throw notFound('pay group');
   return group;
 }

@@ -14,13 +14,13 @@ import { scheduleThrough, usualInstalment } from '@/shared/instalments';
 import { type Centavos, totalOf } from '@/shared/money';
 import { employeeIdsOf, unsaved } from './unsaved';
 
-interface Borrower {
+interface PayStanding {
   group: PayGroup;
   paidThrough: CalendarDate | null;
 }
 
 /** Gives a look-up that refuses anyone who is in no pay group. */
-export async function loadBorrowers(db: Db, ids: string[]) {
+export async function loadPayStandings(db: Db, ids: string[]) {
   const found = await db
     .select({ id: employees.id, group: payGroups, paidThrough: payPositions.paidThrough })
     .from(employees)
@@ -28,10 +28,10 @@ export async function loadBorrowers(db: Db, ids: string[]) {
     .leftJoin(payPositions, eq(payPositions.employeeId, employees.id))
     .where(inArray(employees.id, ids))
     .then(byId);
-  return (id: string): Borrower => {
-    const borrower = found.get(id);
-    if (!borrower) throw invalid({ employeeId: 'Put this employee in a pay group first.' });
-    return borrower;
+  return (id: string): PayStanding => {
+    const standing = found.get(id);
+    if (!standing) throw invalid({ employeeId: 'Put this employee in a pay group first.' });
+    return standing;
   };
 }
 
@@ -48,7 +48,7 @@ export const statusAt = (
   principal !== null && balance === 0 ? 'paid' : status === 'stopped' ? 'stopped' : 'active';
 
 /** Instalments before the group's first period count as paid. Those of periods posted since are due on the next payslip. */
-export function startingState(terms: DeductionFields, { group, paidThrough }: Borrower) {
+export function startingState(terms: DeductionFields, { group, paidThrough }: PayStanding) {
   if (terms.principal === null || terms.openingBalance !== null)
     return { balance: terms.openingBalance ?? 0, arrears: 0 };
   const paidBefore = totalOf(scheduleThrough(group, terms, addDays(group.firstPeriodStart, -1)));
@@ -76,17 +76,17 @@ export const recordOpeningPayments = (
 /** Adds the loans and deductions that are not stored yet, so that saving a list twice adds nothing. */
 export async function saveDeductions(db: Db, wanted: DeductionFields[]) {
   const ids = employeeIdsOf(wanted);
-  const borrowerOf = await loadBorrowers(db, ids);
+  const standingOf = await loadPayStandings(db, ids);
   const stored = await db.select().from(deductions).where(inArray(deductions.employeeId, ids));
   const added = unsaved(wanted.map(termsOf), stored, ['employeeId', 'kind', 'name', 'principal', 'startDate']).map(
     (terms) => {
-      const borrower = borrowerOf(terms.employeeId);
-      const state = startingState(terms, borrower);
+      const standing = standingOf(terms.employeeId);
+      const state = startingState(terms, standing);
       return {
         ...terms,
         ...state,
         id: newId(),
-        perPeriod: usualInstalment(borrower.group, terms),
+        perPeriod: usualInstalment(standing.group, terms),
         status: statusAt(state.balance, terms),
       };
     },

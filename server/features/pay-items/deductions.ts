@@ -10,7 +10,7 @@ import { deductionApi, loanApi } from '@/shared/api/deductions';
 import { conflict, invalid, notFound } from '@/shared/contract/api-error';
 import { usualInstalment } from '@/shared/instalments';
 import { formatPeso } from '@/shared/money';
-import { loadBorrowers, recordOpeningPayments, startingState, statusAt, termsOf } from './deduction-terms';
+import { loadPayStandings, recordOpeningPayments, startingState, statusAt, termsOf } from './deduction-terms';
 
 const FIXED_ONCE_PAID = ['employeeId', 'kind', 'openingBalance'] as const;
 const SCHEDULE_TERMS = [...FIXED_ONCE_PAID, 'principal', 'monthlyAmount', 'takenOn', 'startDate', 'endDate'] as const;
@@ -45,8 +45,8 @@ export const deductionHandlers = [
     async toColumns({ db }, fields, before) {
       const terms = termsOf(fields);
       if (before && SCHEDULE_TERMS.every((field) => terms[field] === before[field])) return terms;
-      const borrower = (await loadBorrowers(db, [terms.employeeId]))(terms.employeeId);
-      let state = startingState(terms, borrower);
+      const standing = (await loadPayStandings(db, [terms.employeeId]))(terms.employeeId);
+      let state = startingState(terms, standing);
       if (before && (await hasPayments(db, before.id))) {
         const changed = FIXED_ONCE_PAID.find((field) => terms[field] !== before[field]);
         if (changed) throw invalid({ [changed]: 'This can’t change once there are payments.' });
@@ -57,7 +57,7 @@ export const deductionHandlers = [
       return {
         ...terms,
         ...state,
-        perPeriod: usualInstalment(borrower.group, terms),
+        perPeriod: usualInstalment(standing.group, terms),
         status: statusAt(state.balance, { ...before, ...terms }),
       };
     },

@@ -1,13 +1,35 @@
-import { desc, inArray, or } from 'drizzle-orm';
+import { and, desc, eq, inArray, or } from 'drizzle-orm';
 import { insertAll } from '@/server/db/bulk';
 import type { Db } from '@/server/db/connection';
 import { equalsIfGiven, matching } from '@/server/db/paging';
+import { employeeName, employees } from '@/server/db/schema/employees';
 import { earnings } from '@/server/db/schema/pay-items';
+import { payPositions } from '@/server/db/schema/pay-positions';
 import { ofEmployeeMatching, withEmployeeNames } from '@/server/features/employees/lookup';
 import { recordHandlers } from '@/server/http/record-handlers';
 import { earningApi, type EarningFields } from '@/shared/api/earnings';
+import { byId } from '@/shared/collections';
 import { conflict, invalid } from '@/shared/contract/api-error';
+import { formatDate } from '@/shared/format';
 import { employeeIdsOf, unsaved } from './unsaved';
+
+/** After a final pay there is no payslip for a later date to fall on. */
+async function refuseAfterFinalPay(db: Db, wanted: EarningFields[]) {
+  const leavers = await db
+    .select({ id: employees.id, name: employeeName, left: employees.separatedOn })
+    .from(employees)
+    .innerJoin(
+      payPositions,
+      and(eq(payPositions.employeeId, employees.id), eq(payPositions.settledLeaving, employees.separatedOn)),
+    )
+    .where(inArray(employees.id, employeeIdsOf(wanted)))
+    .then(byId);
+  for (const { employeeId, startDate } of wanted) {
+    const { name, left } = leavers.get(employeeId) ?? {};
+    if (left && startDate > left)
+      throw invalid({ startDate: `${name} left on ${formatDate(left)}. Date it on or before that day.` });
+  }
+}
 
 /** Adds those that are not stored yet, so that saving a list twice adds nothing. */
 export async function saveEarnings(db: Db, wanted: EarningFields[]) {
@@ -16,6 +38,7 @@ export async function saveEarnings(db: Db, wanted: EarningFields[]) {
     .from(earnings)
     .where(inArray(earnings.employeeId, employeeIdsOf(wanted)));
   const added = unsaved(wanted, stored, ['employeeId', 'kind', 'name', 'amount', 'recurring', 'startDate']);
+  await refuseAfterFinalPay(db, added);
   await insertAll(db, earnings, added);
   return { added: added.length, unchanged: wanted.length - added.length };
 }
@@ -34,8 +57,11 @@ export const earningHandlers = recordHandlers(earningApi, {
   usualOrder: [desc(earnings.startDate)],
   sortable: { name: earnings.name, amount: earnings.amount, startDate: earnings.startDate },
   present: ({ db }, rows) => withEmployeeNames(db, rows),
-  toColumns(_context, fields, before) {
-    if (!before?.paidThrough) return {};
+  async toColumns({ db }, fields, before) {
+    if (!before?.paidThrough) {
+      await refuseAfterFinalPay(db, [fields]);
+      return {};
+    }
     const fixed = before.recurring ? FIXED_ONCE_PAID : ([...FIXED_ONCE_PAID, 'kind', 'amount'] as const);
     const changed = fixed.find((field) => fields[field] !== before[field]);
     if (changed) throw invalid({ [changed]: 'This is on a posted payslip. Correct it with an adjustment.' });

@@ -1,111 +1,86 @@
-import { and, eq, gte, inArray, isNull, lt, lte, max, or } from 'drizzle-orm';
-import type { Db } from '@/server/db/connection';
+import { and, DrizzleQueryError } from 'drizzle-orm';
+import { equalsIfGiven } from '@/server/db/paging';
 import { employees } from '@/server/db/schema/employees';
-import { payPeriods } from '@/server/db/schema/pay-groups';
-import { deductions, earnings } from '@/server/db/schema/pay-items';
-import { payslipDetails, payslips } from '@/server/db/schema/payslips';
-import { byEmployee, loadRates } from '@/server/features/employees/terms';
-import type { PeriodWithGroup } from '@/server/features/pay-groups/periods';
-import { loadHolidays } from '@/server/features/schedules/facts';
-import { loadAttendance } from '@/server/features/time-records/attendance';
+import type { RunFailure } from '@/server/db/schema/pay-groups';
+import { loadLaw } from '@/server/features/law/tables';
+import { payDateAfter, type PeriodWithGroup, postedThroughOf } from '@/server/features/pay-groups/periods';
 import type { AttendanceDay } from '@/server/rules/attendance/types';
-import { firstDayNeeded } from '@/server/rules/pay/holiday-pay';
+import { cutoffOf } from '@/server/rules/pay/cutoff';
 import { computePayslip } from '@/server/rules/pay/payslip';
+import { daysOfSpan } from '@/server/rules/pay/time-pay';
 import type { ComputedPayslip, Cutoff } from '@/server/rules/pay/types';
-import { LAW } from '@/server/rules/statutory/tables';
 import type { Context } from '@/server/services/context';
-import type { CalendarDate } from '@/shared/calendar';
+import { loggable } from '@/server/services/logger';
+import type { Approval } from '@/shared/api/payslips';
 import { batchesOf } from '@/shared/collections';
-import { minuteOf } from '@/shared/company-time';
-import { placeInMonth } from '@/shared/pay-calendar';
+import { hasCode } from '@/shared/contract/api-error';
+import { loadApprovals } from './evidence';
+import { loadPayFacts, type PayeeFacts } from './pay-facts';
+import { loadPayees, mayBePaidIn, type Payee } from './payees';
 
-export interface Computed extends ComputedPayslip {
-  employeeId: string;
+export interface Computed {
+  facts: PayeeFacts;
+  payslip: ComputedPayslip;
   days: AttendanceDay[];
+  /** The days of posted periods behind its adjustments. */
+  adjustedDays: AttendanceDay[];
+  approvals: Approval[];
 }
 
 /** Small enough that punches are answered between batches, and that memory stays flat at any company size. */
 const PEOPLE_PER_BATCH = 250;
+const UNREADABLE = 'Something in their record can’t be worked out. Check their rates, shift and rest days.';
 
-function loadPayees(db: Db, period: PeriodWithGroup) {
-  const { id, hiredOn, separatedOn, punchExempt, overtimeExempt, daysPerYear, minimumWageEarner } = employees;
-  return db
-    .select({ id, hiredOn, separatedOn, punchExempt, overtimeExempt, daysPerYear, minimumWageEarner })
-    .from(employees)
-    .where(
-      and(
-        eq(employees.payGroupId, period.payGroupId),
-        lte(hiredOn, period.end),
-        or(isNull(separatedOn), gte(separatedOn, period.start)),
-      ),
-    )
-    .orderBy(id);
+async function computePeople(context: Context, people: Payee[], cutoff: Cutoff, lock: boolean): Promise<Computed[]> {
+  const results = (await loadPayFacts(context, people, cutoff, lock)).flatMap((facts) => {
+    const payslip = computePayslip(facts, cutoff);
+    if (!payslip) return [];
+    const adjustedDays = facts.past
+      .flatMap(daysOfSpan)
+      .filter(({ plan }) => payslip.lines.some(({ dates }) => dates?.includes(plan.date)));
+    return { facts, payslip, adjustedDays, days: facts.paysDays ? daysOfSpan(facts.time) : [] };
+  });
+  const approvalsOf = await loadApprovals(
+    context.db,
+    results.flatMap(({ days, adjustedDays }) => [...days, ...adjustedDays]),
+  );
+  return results.map((result) => ({ ...result, approvals: approvalsOf(result.facts.employee.id) }));
 }
 
-/** The running totals on each person's latest posted payslip. */
-async function loadCarries(db: Db, ids: string[], before: CalendarDate) {
-  const latest = db
-    .select({ employeeId: payslips.employeeId, end: max(payslips.periodEnd).as('latest_end') })
-    .from(payslips)
-    .innerJoin(payPeriods, eq(payPeriods.id, payslips.payPeriodId))
-    .where(and(inArray(payslips.employeeId, ids), lt(payslips.periodEnd, before), eq(payPeriods.status, 'posted')))
-    .groupBy(payslips.employeeId)
-    .as('latest');
-  const rows = await db
-    .select({ employeeId: payslips.employeeId, carry: payslipDetails.carry })
-    .from(latest)
-    .innerJoin(payslips, and(eq(payslips.employeeId, latest.employeeId), eq(payslips.periodEnd, latest.end)))
-    .innerJoin(payslipDetails, eq(payslipDetails.payslipId, payslips.id));
-  return new Map(rows.map(({ employeeId, carry }) => [employeeId, carry]));
-}
+/** Prepares to compute a run's payslips, or one person's, from the facts as they now stand. It writes nothing. */
+export async function openRun(
+  context: Context,
+  period: PeriodWithGroup,
+  { only, lock = false }: { only?: string; lock?: boolean } = {},
+) {
+  const { db, log } = context;
+  const payees = await loadPayees(db, and(mayBePaidIn(db, period), equalsIfGiven(employees.id, only)));
+  const cutoff = cutoffOf(
+    period,
+    ...(await Promise.all([postedThroughOf(db, period.group), loadLaw(db), payDateAfter(db, period)])),
+  );
+  const failures: RunFailure[] = [];
 
-/** Every payslip of a period, from the facts as they now stand, a batch at a time. It writes nothing. */
-export async function* computePeriod({ db, clock }: Context, period: PeriodWithGroup) {
-  const cutoff: Cutoff = { ...period, place: placeInMonth(period.group, period.end), law: LAW };
-  const range = { start: firstDayNeeded(period, await loadHolidays(db, period)), end: period.end };
-  const now = minuteOf(clock.now());
-  const payees = await loadPayees(db, period);
-  let done = 0;
-
-  for (const people of batchesOf(payees, PEOPLE_PER_BATCH)) {
-    const ids = people.map(({ id }) => id);
-    const [attendance, rates, carries, allEarnings, loans] = await Promise.all([
-      loadAttendance(db, people, range, now),
-      loadRates(db, ids),
-      loadCarries(db, ids, period.end),
-      db
-        .select()
-        .from(earnings)
-        .where(
-          and(inArray(earnings.employeeId, ids), eq(earnings.archived, false), lte(earnings.startDate, period.end)),
-        )
-        .orderBy(earnings.id)
-        .then(byEmployee),
-      db
-        .select()
-        .from(deductions)
-        .where(
-          and(inArray(deductions.employeeId, ids), eq(deductions.archived, false), eq(deductions.status, 'active')),
-        )
-        .then(byEmployee),
-    ]);
-    const batch = attendance.map((worked): Computed => {
-      const { id } = worked.employee;
-      const facts = {
-        ...worked,
-        rates: rates.get(id) ?? [],
-        carry: carries.get(id),
-        earnings: allEarnings.get(id) ?? [],
-        loans: (loans.get(id) ?? []).flatMap(({ principal, endDate, ...loan }) =>
-          principal && endDate ? { ...loan, principal, endDate } : [],
-        ),
-      };
-      return {
-        ...computePayslip(facts, cutoff),
-        employeeId: id,
-        days: worked.days.filter(({ plan }) => plan.date >= period.start),
-      };
-    });
-    yield { batch, progress: { done: (done += people.length), total: payees.length } };
+  /** Halves a batch that fails until the bad record stands alone, so that it hides nobody else's result. */
+  async function isolating(people: Payee[]): Promise<Computed[]> {
+    try {
+      return await computePeople(context, people, cutoff, lock);
+    } catch (fault) {
+      if (fault instanceof DrizzleQueryError) throw fault;
+      const half = people.length >> 1;
+      if (half) return [...(await isolating(people.slice(0, half))), ...(await isolating(people.slice(half)))];
+      const [employeeId, known] = [people[0]!.id, hasCode(fault, 'bad_record') && fault.message];
+      if (!known) log.error('A payslip could not be computed', { employeeId, ...loggable(fault) });
+      failures.push({ employeeId, message: known || UNREADABLE });
+      return [];
+    }
   }
+
+  async function* batches() {
+    let done = 0;
+    for (const people of batchesOf(payees, PEOPLE_PER_BATCH))
+      yield { batch: await isolating(people), progress: { done: (done += people.length), total: payees.length } };
+  }
+
+  return { cutoff, payees, failures, batches };
 }

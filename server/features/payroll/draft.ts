@@ -1,12 +1,23 @@
-import { eq } from 'drizzle-orm';
+import { and, eq, gte, inArray, isNotNull, isNull, lte, or, type SQL } from 'drizzle-orm';
 import type { Db } from '@/server/db/connection';
+import { equalsIfGiven } from '@/server/db/paging';
+import { employees } from '@/server/db/schema/employees';
 import { payPeriods } from '@/server/db/schema/pay-groups';
-import { payslips } from '@/server/db/schema/payslips';
-import { findPeriod } from '@/server/features/pay-groups/periods';
-import { atomically } from '@/server/services/context';
+import { payslipDetails, payslips } from '@/server/db/schema/payslips';
+import { isPending, requests } from '@/server/db/schema/requests';
+import { byEmployee } from '@/server/features/employees/terms';
+import { findPeriod, type PeriodWithGroup } from '@/server/features/pay-groups/periods';
+import { citationsFor } from '@/server/rules/pay/cutoff';
+import { problemsOf } from '@/server/rules/pay/review';
+import { atomically, type Context } from '@/server/services/context';
 import { defineJob } from '@/server/services/jobs/queue';
+import type { Problem } from '@/shared/api/payroll';
+import { REQUEST_TYPES } from '@/shared/api/requests';
+import { minuteOf } from '@/shared/company-time';
 import { conflict } from '@/shared/contract/api-error';
-import { computePeriod } from './compute';
+import type { Progress } from '@/shared/contract/follow-job';
+import { openRun } from './compute';
+import { checkNumbers } from './number-problems';
 import { storePayslips, toStored } from './store';
 
 export async function findUnpostedPeriod(db: Db, id: string, options?: { lock: boolean }) {
@@ -15,23 +26,96 @@ export async function findUnpostedPeriod(db: Db, id: string, options?: { lock: b
   return period;
 }
 
+export async function lockDraft(db: Db, id: string) {
+  const period = await findUnpostedPeriod(db, id, { lock: true });
+  if (period.status === 'open') throw conflict('no_draft', 'Compute and review the draft first.');
+  return period;
+}
+
+async function checkRequests(db: Db, { kind, end }: PeriodWithGroup, only: string | undefined) {
+  const { id, employeeId, type, dateFrom } = requests;
+  const query = db
+    .select({ id, employeeId, type, dateFrom })
+    .from(requests)
+    .where(and(isPending, lte(dateFrom, end), equalsIfGiven(employeeId, only)))
+    .orderBy(dateFrom);
+  const pending = byEmployee(kind === 'regular' ? await query : []);
+  return (who: string) =>
+    (pending.get(who) ?? []).map((request): Problem => ({
+      kind: 'pending_request',
+      subjectId: request.id,
+      date: request.dateFrom,
+      detail: REQUEST_TYPES[request.type],
+    }));
+}
+
+interface DraftScope {
+  /** One person, in place of everyone, and the id that their payslip keeps. */
+  only?: string;
+  payslipId?: string;
+  /** Whose numbers are compared with each other. */
+  numbersAmong: SQL | undefined;
+  report?: (progress: Progress) => Promise<void>;
+}
+
+async function writeDraft(
+  context: Context,
+  period: PeriodWithGroup,
+  { only, payslipId, numbersAmong, report }: DraftScope,
+) {
+  const { db, clock } = context;
+  await db.delete(payslips).where(and(eq(payslips.payPeriodId, period.id), equalsIfGiven(payslips.employeeId, only)));
+  const { cutoff, failures, batches } = await openRun(context, period, { only });
+  const checks = await Promise.all([checkRequests(db, period, only), checkNumbers(db, numbersAmong)]);
+  for await (const { batch, progress } of batches()) {
+    const now = minuteOf(clock.now());
+    const stored = batch.map((computed) => {
+      const { facts, payslip } = computed;
+      return toStored(period, computed, payslipId, [
+        ...problemsOf(facts, payslip, cutoff, now),
+        ...checks.flatMap((check) => check(facts.employee.id)),
+      ]);
+    });
+    await Promise.all([storePayslips(db, stored), progress.done < progress.total && report?.(progress)]);
+  }
+  const others = only ? (period.failures ?? []).filter(({ employeeId }) => employeeId !== only) : [];
+  await db
+    .update(payPeriods)
+    .set({
+      status: 'computed',
+      computedAt: only ? period.computedAt : clock.now(),
+      failures: [...others, ...failures],
+      citations: citationsFor(cutoff),
+    })
+    .where(eq(payPeriods.id, period.id));
+}
+
 export const computeDraftJob = defineJob({
   kind: 'compute-draft',
   run: (outer, periodId: string, report) =>
     atomically(outer, async (context) => {
-      const { db, clock } = context;
-      const period = await findUnpostedPeriod(db, periodId, { lock: true });
-      await db.delete(payslips).where(eq(payslips.payPeriodId, periodId));
-      for await (const { batch, progress } of computePeriod(context, period)) {
-        await storePayslips(
-          db,
-          batch.map((computed) => toStored(period, computed)),
-        );
-        await report(progress);
-      }
-      await db
-        .update(payPeriods)
-        .set({ status: 'computed', computedAt: clock.now() })
-        .where(eq(payPeriods.id, periodId));
+      const period = await findUnpostedPeriod(context.db, periodId, { lock: true });
+      const onAnyPayroll = and(
+        isNotNull(employees.payGroupId),
+        or(isNull(employees.separatedOn), gte(employees.separatedOn, period.start)),
+      );
+      await writeDraft(context, period, { numbersAmong: onAnyPayroll, report });
     }),
 });
+
+/** Brings one person's draft up to date. Their numbers are compared only with those that they were found to share. */
+export async function computeOneAgain(context: Context, period: PeriodWithGroup, employeeId: string) {
+  const [draft] = await context.db
+    .select({ id: payslips.id, problems: payslipDetails.problems })
+    .from(payslips)
+    .innerJoin(payslipDetails, eq(payslipDetails.payslipId, payslips.id))
+    .where(and(eq(payslips.payPeriodId, period.id), eq(payslips.employeeId, employeeId)));
+  const sharedWith = (draft?.problems ?? []).flatMap(
+    ({ kind, subjectId }) => (kind === 'shared_number' && subjectId) || [],
+  );
+  await writeDraft(context, period, {
+    only: employeeId,
+    payslipId: draft?.id,
+    numbersAmong: inArray(employees.id, [employeeId, ...sharedWith]),
+  });
+}

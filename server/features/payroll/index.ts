@@ -1,6 +1,11 @@
 import type { Feature } from '@/server/http/handler';
 import { computeDraftJob } from './draft';
+import { paySoFarHandler } from './pay-so-far';
 import { payslipHandlers } from './payslips';
 import { periodHandlers } from './periods';
+import { reviewHandlers } from './review';
 
-export const payroll: Feature = { handlers: [...periodHandlers, ...payslipHandlers], jobs: [computeDraftJob] };
+export const payroll: Feature = {
+  handlers: [...periodHandlers, ...reviewHandlers, ...payslipHandlers, paySoFarHandler],
+  jobs: [computeDraftJob],
+};

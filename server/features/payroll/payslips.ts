@@ -5,9 +5,13 @@ import { employeeName, employees, employeeSearchColumns } from '@/server/db/sche
 import { payPeriods } from '@/server/db/schema/pay-groups';
 import { payslipDetails, payslips } from '@/server/db/schema/payslips';
 import { type Actor, handle } from '@/server/http/handler';
+import { employerCostsOf } from '@/server/rules/pay/contributions';
+import { notify } from '@/server/services/messages';
 import { payslipApi } from '@/shared/api/payslips';
-import { notFound } from '@/shared/contract/api-error';
+import { conflict, notFound } from '@/shared/contract/api-error';
 import type { ListQuery } from '@/shared/contract/records';
+import { formatRange } from '@/shared/format';
+import { presentPunches } from './evidence';
 
 const ofPeriod = eq(payPeriods.id, payslips.payPeriodId);
 const ofEmployee = eq(employees.id, payslips.employeeId);
@@ -22,18 +26,17 @@ const selectSummaries = (db: Db) =>
       employeeNo: employees.employeeNo,
       start: payPeriods.start,
       end: payPeriods.end,
-      payDate: payPeriods.payDate,
       posted: sql`${isPosted}`.mapWith(Boolean),
     })
     .from(payslips)
     .innerJoin(payPeriods, ofPeriod)
     .innerJoin(employees, ofEmployee);
 
-async function listPayslips(db: Db, query: ListQuery, scope: SQL | undefined) {
+export async function listPayslips(db: Db, query: ListQuery, scope: SQL | undefined) {
   const where = and(scope, matching(query.search, employeeSearchColumns));
   const order = ordered(query, {
     sortable: { employeeName: employees.lastName, gross: payslips.gross, tax: payslips.tax, net: payslips.net },
-    usualOrder: [desc(payslips.periodEnd), employees.lastName, payslips.id],
+    usualOrder: [desc(payslips.payDate), employees.lastName, desc(payslips.id)],
   });
   const [rows, [counted]] = await Promise.all([
     selectSummaries(db)
@@ -51,14 +54,27 @@ async function listPayslips(db: Db, query: ListQuery, scope: SQL | undefined) {
   return { rows, total: counted?.total ?? 0 };
 }
 
-async function readPayslip(db: Db, id: string, scope?: SQL) {
+async function findSummary(db: Db, id: string, scope?: SQL) {
   const [summary] = await selectSummaries(db).where(and(eq(payslips.id, id), scope));
+  if (!summary) throw notFound('payslip');
+  return summary;
+}
+
+async function readPayslip(db: Db, id: string, scope?: SQL) {
+  const summary = await findSummary(db, id, scope);
   const [details] = await db
-    .select({ lines: payslipDetails.lines })
+    .select({ ...getTableColumns(payslipDetails), citations: payPeriods.citations })
     .from(payslipDetails)
+    .innerJoin(payPeriods, eq(payPeriods.id, summary.payPeriodId))
     .where(eq(payslipDetails.payslipId, id));
-  if (!summary || !details) throw notFound('payslip');
-  return { ...summary, ...details };
+  if (!details) throw notFound('payslip');
+  return {
+    ...summary,
+    ...details,
+    citations: details.citations ?? {},
+    days: [...details.adjustedDays, ...details.days].map(presentPunches),
+    employerCosts: employerCostsOf(details.employer).filter(({ amount }) => amount),
+  };
 }
 
 export const payslipHandlers = [
@@ -68,8 +84,35 @@ export const payslipHandlers = [
     listPayslips(
       db,
       input,
-      and(equalsIfGiven(payslips.payPeriodId, input.payPeriodId), equalsIfGiven(payslips.employeeId, input.employeeId)),
+      and(
+        equalsIfGiven(payslips.payPeriodId, input.payPeriodId),
+        equalsIfGiven(payslips.employeeId, input.employeeId),
+        equalsIfGiven(payslips.held, input.held),
+      ),
     ),
   ),
   handle(payslipApi.get, ({ db, input }) => readPayslip(db, input.id)),
+
+  handle(payslipApi.hold, async (context) => {
+    const { db, clock, audit } = context;
+    const { id, held } = context.input;
+    const payslip = await findSummary(db, id);
+    const { employeeId } = payslip;
+    if (!payslip.posted) throw conflict('not_posted', 'Only a posted payslip can be held or released.');
+    audit({ subject: payslip.employeeName, employeeId, before: { held: payslip.held }, after: { held } });
+    if (payslip.held === held) return;
+    await db
+      .update(payslips)
+      .set({ held, releasedAt: held ? null : clock.now() })
+      .where(eq(payslips.id, id));
+    await notify(context, [
+      {
+        employeeId,
+        kind: 'payslip',
+        subjectId: id,
+        title: held ? 'Your pay is on hold' : 'Your pay has been released',
+        body: `For ${formatRange(payslip)}`,
+      },
+    ]);
+  }),
 ];

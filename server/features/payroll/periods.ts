@@ -1,17 +1,24 @@
-import { and, count, desc, eq, getTableColumns, sql } from 'drizzle-orm';
+import { and, count, desc, eq, getTableColumns, max, sql } from 'drizzle-orm';
 import { total } from '@/server/db/bulk';
+import { newId } from '@/server/db/columns';
 import { equalsIfGiven, matching, ordered } from '@/server/db/paging';
 import { payGroups, payPeriods } from '@/server/db/schema/pay-groups';
 import { payslips } from '@/server/db/schema/payslips';
-import { findPeriod, openDuePeriods, type PeriodWithGroup } from '@/server/features/pay-groups/periods';
+import { about, findEmployee, withEmployeeNames } from '@/server/features/employees/lookup';
+import { findPayGroup, findPeriod, openDuePeriods, type PeriodWithGroup } from '@/server/features/pay-groups/periods';
 import { handle } from '@/server/http/handler';
 import { enqueue } from '@/server/services/jobs/queue';
 import { payrollApi } from '@/shared/api/payroll';
+import { conflict, invalid } from '@/shared/contract/api-error';
 import { formatRange } from '@/shared/format';
-import { computeDraftJob, findUnpostedPeriod } from './draft';
+import { computeDraftJob, computeOneAgain, findUnpostedPeriod, lockDraft } from './draft';
 import { postPeriod } from './post';
+import { whyOutOfTurn } from './turn';
 
-const subjectOf = (period: PeriodWithGroup) => `${period.group.name}, ${formatRange(period)}`;
+const MOST_FAILURES_LISTED = 100;
+
+const subjectOf = (period: Pick<PeriodWithGroup, 'group' | 'start' | 'end'>) =>
+  `${period.group.name}, ${formatRange(period)}`;
 
 /** Periods that wait come first, in the order that they must be posted. */
 const nextToPostFirst = [
@@ -19,6 +26,7 @@ const nextToPostFirst = [
   sql`if(${payPeriods.status} = 'posted', null, ${payPeriods.end})`,
   desc(payPeriods.end),
   payGroups.name,
+  payPeriods.runNumber,
 ];
 
 export const periodHandlers = [
@@ -30,6 +38,7 @@ export const periodHandlers = [
       matching(input.search, [payGroups.name]),
       equalsIfGiven(payPeriods.payGroupId, input.payGroupId),
       equalsIfGiven(payPeriods.status, input.status),
+      equalsIfGiven(payPeriods.kind, input.kind),
     );
     const [rows, [counted]] = await Promise.all([
       db
@@ -52,19 +61,25 @@ export const periodHandlers = [
 
   handle(payrollApi.period, async ({ db, input }) => {
     const period = await findPeriod(db, input.id);
-    const [totals] = await db
-      .select({
-        payslips: count(),
-        gross: total(payslips.gross),
-        contributions: total(payslips.contributions),
-        taxable: total(payslips.taxable),
-        tax: total(payslips.tax),
-        deductionsTotal: total(payslips.deductionsTotal),
-        net: total(payslips.net),
-      })
-      .from(payslips)
-      .where(eq(payslips.payPeriodId, period.id));
-    return { ...period, payGroupName: period.group.name, payslips: totals!.payslips, totals: totals! };
+    const [[totals], outOfTurn, failures] = await Promise.all([
+      db
+        .select({
+          payslips: count(),
+          held: total(payslips.held),
+          gross: total(payslips.gross),
+          contributions: total(payslips.contributions),
+          taxable: total(payslips.taxable),
+          tax: total(payslips.tax),
+          deductionsTotal: total(payslips.deductionsTotal),
+          net: total(payslips.net),
+          employerCost: total(payslips.employerCost),
+        })
+        .from(payslips)
+        .where(eq(payslips.payPeriodId, period.id)),
+      period.status === 'posted' ? null : whyOutOfTurn(db, period),
+      withEmployeeNames(db, period.failures?.slice(0, MOST_FAILURES_LISTED) ?? []),
+    ]);
+    return { ...period, ...totals!, payGroupName: period.group.name, totals: totals!, outOfTurn, failures };
   }),
 
   handle(payrollApi.compute, async (context) => {
@@ -73,8 +88,36 @@ export const periodHandlers = [
     return enqueue(context, computeDraftJob, period.id);
   }),
 
+  handle(payrollApi.computeOne, async (context) => {
+    const { db, input, audit } = context;
+    audit(about(await findEmployee(db, input.employeeId)));
+    await computeOneAgain(context, await lockDraft(db, input.id), input.employeeId);
+  }),
+
   handle(payrollApi.post, async (context) => {
     const period = await postPeriod(context, context.input.id);
     context.audit({ subject: subjectOf(period), before: { status: period.status }, after: { status: 'posted' } });
+  }),
+
+  handle(payrollApi.addRun, async ({ db, input, audit }) => {
+    const group = await findPayGroup(db, input.payGroupId, { lock: true });
+    const run = { ...input, id: newId(), start: input.payDate, end: input.payDate };
+    if (input.payDate < group.firstPeriodStart) throw invalid({ payDate: 'This is before the group’s first period.' });
+    const outOfTurn = await whyOutOfTurn(db, { ...run, group });
+    if (outOfTurn) throw invalid({ payDate: outOfTurn });
+    const [last] = await db
+      .select({ number: max(payPeriods.runNumber) })
+      .from(payPeriods)
+      .where(eq(payPeriods.payGroupId, group.id));
+    await db.insert(payPeriods).values({ ...run, runNumber: (last?.number ?? 0) + 1 });
+    audit({ subject: subjectOf({ ...run, group }), after: input });
+    return run;
+  }),
+
+  handle(payrollApi.removeRun, async ({ db, input, audit }) => {
+    const run = await findUnpostedPeriod(db, input.id, { lock: true });
+    if (run.kind === 'regular') throw conflict('regular_period', 'A regular period can’t be deleted.');
+    await db.delete(payPeriods).where(eq(payPeriods.id, run.id));
+    audit({ subject: subjectOf(run) });
   }),
 ];

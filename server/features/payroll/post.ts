@@ -1,39 +1,25 @@
-import { and, eq, inArray, lt, ne } from 'drizzle-orm';
+import { eq, inArray } from 'drizzle-orm';
 import type { Db } from '@/server/db/connection';
-import { type PayPeriod, payPeriods } from '@/server/db/schema/pay-groups';
+import { type PayPeriod, payPeriods, type RunFailure } from '@/server/db/schema/pay-groups';
 import { payslips } from '@/server/db/schema/payslips';
 import { withEmployeeNames } from '@/server/features/employees/lookup';
-import { recordLoanPayments } from '@/server/features/pay-items/loan-ledger';
+import { findPayGroup, findPeriod } from '@/server/features/pay-groups/periods';
+import { citationsFor } from '@/server/rules/pay/cutoff';
 import type { Context } from '@/server/services/context';
-import { notify } from '@/server/services/messages';
 import type { DraftChange } from '@/shared/api/payroll';
 import { instantOfMinute, minuteAt, minuteOf } from '@/shared/company-time';
 import { conflict } from '@/shared/contract/api-error';
-import { countOf, formatInstant, formatRange } from '@/shared/format';
-import { type Computed, computePeriod } from './compute';
-import { findUnpostedPeriod } from './draft';
+import { countOf, formatInstant } from '@/shared/format';
+import { type Computed, openRun } from './compute';
+import { lockDraft } from './draft';
+import { clearFactChanges, lockWaitingClaims, settle } from './settle';
 import { amountsPartOf, type StoredPayslip, storePayslips, toStored } from './store';
+import { whyOutOfTurn } from './turn';
 
 const MOST_CHANGES_LISTED = 100;
 
-async function refuseOutOfTurn(db: Db, period: PayPeriod) {
-  if (period.status === 'open') throw conflict('no_draft', 'Compute and review the draft before posting.');
-  const [earlier] = await db
-    .select()
-    .from(payPeriods)
-    .where(
-      and(
-        eq(payPeriods.payGroupId, period.payGroupId),
-        lt(payPeriods.start, period.start),
-        ne(payPeriods.status, 'posted'),
-      ),
-    )
-    .orderBy(payPeriods.start)
-    .limit(1);
-  if (earlier) throw conflict('out_of_order', `Post ${formatRange(earlier)} first. Periods post in order.`);
-}
-
 function refuseBeforeLastShiftEnds(period: PayPeriod, batch: Computed[], now: Date) {
+  if (period.kind !== 'regular') return;
   const ends = batch.flatMap(
     ({ days }) => days.findLast(({ plan, punches }) => plan.workday || punches.length)?.plan.end ?? [],
   );
@@ -45,78 +31,72 @@ function refuseBeforeLastShiftEnds(period: PayPeriod, batch: Computed[], now: Da
     );
 }
 
-async function settle(context: Context, period: PayPeriod, posted: StoredPayslip[]) {
-  const payments = posted.flatMap(({ payslip, details }) =>
-    details.lines
-      .filter(({ code, amount }) => code === 'loan' && amount > 0)
-      .map(({ sourceId = '', amount }) => ({
-        deductionId: sourceId,
-        amount,
-        payslipId: payslip.id,
-        paidOn: period.payDate,
-      })),
-  );
-  await recordLoanPayments(context.db, payments);
-  const body = `For ${formatRange(period)}`;
-  await notify(
-    context,
-    posted.map(({ payslip }) => ({
-      employeeId: payslip.employeeId,
-      kind: 'payslip',
-      subjectId: payslip.id,
-      title: 'Your payslip is ready',
-      body,
-    })),
-  );
+async function refuseUnlessAsDrafted(db: Db, failures: RunFailure[], changes: Omit<DraftChange, 'employeeName'>[]) {
+  if (failures.length) {
+    const [first] = await withEmployeeNames(db, failures.slice(0, 1));
+    throw conflict('bad_record', `${first!.employeeName} has no payslip. ${first!.message}`);
+  }
+  if (changes.length)
+    throw conflict(
+      'draft_changed',
+      `Pay has changed for ${countOf(changes.length, 'person', 'people')} since this draft. Compute it again.`,
+      await withEmployeeNames(db, changes.slice(0, MOST_CHANGES_LISTED)),
+    );
 }
 
 /** Computes the period again, and posts it only if every amount is still what HR saw. Call it in a transaction. */
 export async function postPeriod(context: Context, periodId: string) {
   const { db, clock } = context;
-  const period = await findUnpostedPeriod(db, periodId, { lock: true });
-  await refuseOutOfTurn(db, period);
+  // A group's runs post one at a time, because each starts from the totals of the last.
+  await findPayGroup(db, (await findPeriod(db, periodId)).payGroupId, { lock: true });
+  const period = await lockDraft(db, periodId);
+  const outOfTurn = await whyOutOfTurn(db, period);
+  if (outOfTurn) throw conflict('out_of_order', outOfTurn);
   refuseBeforeLastShiftEnds(period, [], clock.now());
+  await lockWaitingClaims(db);
+
   const rows = await db
     .select({ id: payslips.id, employeeId: payslips.employeeId, net: payslips.net, digest: payslips.digest })
     .from(payslips)
     .where(eq(payslips.payPeriodId, periodId));
   const drafts = new Map(rows.map((draft) => [draft.employeeId, draft]));
   const changes: Omit<DraftChange, 'employeeName'>[] = [];
+  const costs = { gross: 0, net: 0, employerCost: 0 };
+  const { cutoff, payees, failures, batches } = await openRun(context, period, { lock: true });
 
-  for await (const { batch } of computePeriod(context, period)) {
+  for await (const { batch } of batches()) {
     refuseBeforeLastShiftEnds(period, batch, clock.now());
-    const confirmed: StoredPayslip[] = [];
     const withNewerDetails: StoredPayslip[] = [];
-    for (const computed of batch) {
-      const { employeeId } = computed;
+    const posted = batch.map((computed) => {
+      const employeeId = computed.facts.employee.id;
       const draft = drafts.get(employeeId);
       const stored = toStored(period, computed, draft?.id);
+      const { id: payslipId, digest, net } = stored.payslip;
       drafts.delete(employeeId);
-      if (!draft || amountsPartOf(draft.digest) !== amountsPartOf(stored.payslip.digest)) {
-        changes.push({ employeeId, draftNet: draft?.net ?? null, net: computed.totals.net });
-      } else if (draft.digest !== stored.payslip.digest) withNewerDetails.push(stored);
-      confirmed.push(stored);
-    }
+      if (!draft || amountsPartOf(draft.digest) !== amountsPartOf(digest))
+        changes.push({ employeeId, draftNet: draft?.net ?? null, net });
+      else if (draft.digest !== digest) withNewerDetails.push(stored);
+      for (const figure of ['gross', 'net', 'employerCost'] as const) costs[figure] += stored.payslip[figure];
+      return { ...computed, payslipId };
+    });
     if (changes.length) continue;
-    await db.delete(payslips).where(
-      inArray(
-        payslips.id,
-        withNewerDetails.map(({ payslip }) => payslip.id),
-      ),
-    );
+    if (withNewerDetails.length)
+      await db.delete(payslips).where(
+        inArray(
+          payslips.id,
+          withNewerDetails.map(({ payslip }) => payslip.id),
+        ),
+      );
     await storePayslips(db, withNewerDetails);
-    await settle(context, period, confirmed);
+    await settle(context, period, posted);
   }
 
   for (const { employeeId, net } of drafts.values()) changes.push({ employeeId, draftNet: net, net: null });
-  if (changes.length) {
-    const listed = await withEmployeeNames(db, changes.slice(0, MOST_CHANGES_LISTED));
-    throw conflict(
-      'draft_changed',
-      `Pay has changed for ${countOf(changes.length, 'person', 'people')} since this draft. Compute it again.`,
-      listed,
-    );
-  }
-  await db.update(payPeriods).set({ status: 'posted', postedAt: clock.now() }).where(eq(payPeriods.id, periodId));
+  await refuseUnlessAsDrafted(db, failures, changes);
+  await db
+    .update(payPeriods)
+    .set({ status: 'posted', postedAt: clock.now(), failures: [], citations: citationsFor(cutoff), costs })
+    .where(eq(payPeriods.id, periodId));
+  if (period.kind === 'regular') await clearFactChanges(db, payees);
   return period;
 }

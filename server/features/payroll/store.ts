@@ -4,6 +4,10 @@ import { newId } from '@/server/db/columns';
 import type { Db } from '@/server/db/connection';
 import type { PayPeriod } from '@/server/db/schema/pay-groups';
 import { payslipDetails, payslips } from '@/server/db/schema/payslips';
+import { employerCostsOf } from '@/server/rules/pay/contributions';
+import { type Problem, PROBLEM_KINDS, type ProblemKind } from '@/shared/api/payroll';
+import { codesOf } from '@/shared/collections';
+import { totalOf } from '@/shared/money';
 import type { Computed } from './compute';
 
 const fingerprint = (value: unknown) => hash('sha1', JSON.stringify(value), 'base64');
@@ -11,16 +15,41 @@ const fingerprint = (value: unknown) => hash('sha1', JSON.stringify(value), 'bas
 /** The first half of a digest stands for the amounts, and the second for the records and workings behind them. */
 export const amountsPartOf = (digest: string) => digest.split(' ')[0];
 
-export function toStored(
-  period: PayPeriod,
-  { employeeId, totals, lines, employer, carry, days }: Computed,
-  id = newId(),
-) {
-  const details = { lines, employer, carry, days: days.map(({ record }) => record) };
-  const digest = `${fingerprint([totals, employer, lines.map(({ code, amount }) => [code, amount])])} ${fingerprint(details)}`;
+const KINDS_IN_ORDER = codesOf(PROBLEM_KINDS);
+export const bitOf = (kind: ProblemKind) => 1 << KINDS_IN_ORDER.indexOf(kind);
+
+export function toStored(period: PayPeriod, computed: Computed, id = newId(), problems: Problem[] = []) {
+  const { kind, totals, lines, items, employer, carry, yearToDate, loans, terms } = computed.payslip;
+  const { id: employeeId, department } = computed.facts.employee;
+  const details = {
+    lines,
+    items,
+    employer,
+    carry,
+    yearToDate,
+    loans,
+    terms,
+    approvals: computed.approvals,
+    days: computed.days.map(({ record }) => record),
+    adjustedDays: computed.adjustedDays.map(({ record }) => record),
+  };
   return {
-    payslip: { ...totals, id, employeeId, digest, payPeriodId: period.id, periodEnd: period.end },
-    details: { ...details, payslipId: id },
+    payslip: {
+      ...totals,
+      id,
+      employeeId,
+      kind,
+      department,
+      payPeriodId: period.id,
+      periodEnd: period.end,
+      payDate: period.payDate,
+      month: carry.month.month,
+      employerCost: totals.gross + totalOf(employerCostsOf(employer)),
+      held: kind === 'final' && totals.net > 0,
+      problemKinds: problems.reduce((bits, problem) => bits | bitOf(problem.kind), 0),
+      digest: `${fingerprint([kind, totals, employer, lines.map(({ code, amount }) => [code, amount])])} ${fingerprint([department, details])}`,
+    },
+    details: { ...details, problems, payslipId: id },
   };
 }
 

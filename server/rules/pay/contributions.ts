@@ -1,71 +1,120 @@
 import { Exact } from '@/server/rules/exact';
 import { pagIbigFor, philHealthFor, sssFor } from '@/server/rules/statutory/amounts';
-import type { PayslipLine } from '@/shared/api/payslips';
-import { inForceOn, monthOf } from '@/shared/calendar';
-import { codesOf } from '@/shared/collections';
-import { type Centavos, formatPeso, sumOf } from '@/shared/money';
-import type { Cutoff, EmployerShares, Fund, MonthSoFar } from './types';
+import type { Law } from '@/shared/api/law';
+import { LINE_NAMES, type PayslipLine } from '@/shared/api/payslips';
+import { type CalendarDate, inForceOn, yearOf } from '@/shared/calendar';
+import { type Centavos, formatPeso } from '@/shared/money';
+import { sharesDueBy } from '@/shared/pay-calendar';
+import type { Carry, Cutoff, EmployerShares, Fund, MonthSoFar, PayFacts, Shares } from './types';
+import { Reckoning } from './workings';
 
 /** In the order in which they are taken. */
-const FUNDS: Record<Fund, string> = { sss: 'SSS', philhealth: 'PhilHealth', pagibig: 'Pag-IBIG' };
+export const FUNDS = ['sss', 'philhealth', 'pagibig'] as const;
 
-const noShares = () => ({ sss: 0, philhealth: 0, pagibig: 0 });
+export const sharesOf = (shareOf: (fund: Fund) => Centavos): Shares => ({
+  sss: shareOf('sss'),
+  philhealth: shareOf('philhealth'),
+  pagibig: shareOf('pagibig'),
+});
+export const sumOfShares = ({ sss, philhealth, pagibig }: Shares) => sss + philhealth + pagibig;
+const noShares = () => sharesOf(() => 0);
 
-export function monthBefore(carried: MonthSoFar | undefined, cutoff: Cutoff): MonthSoFar {
-  const month = monthOf(cutoff.end);
-  return carried?.month === month
-    ? carried
-    : { month, pay: 0, employee: noShares(), employer: { ...noShares(), compensation: 0 } };
+export const monthlySharesOn = (monthPay: Exact, monthlyRate: Exact, law: Law, date: CalendarDate) => ({
+  sss: sssFor(inForceOn(law.sss, date)!, monthPay),
+  philhealth: philHealthFor(inForceOn(law.philhealth, date)!, monthlyRate),
+  pagibig: pagIbigFor(inForceOn(law.pagibig, date)!, monthPay),
+});
+
+/** What a payslip costs the employer beyond its gross pay. */
+export const employerCostsOf = (employer: EmployerShares) => [
+  ...FUNDS.map((fund) => ({ label: `${LINE_NAMES[fund]}, employer’s share`, amount: employer[fund] })),
+  { label: 'Employees’ Compensation', amount: employer.compensation },
+  { label: 'Employee’s shares advanced', amount: sumOfShares(employer.advanced) },
+  { label: 'Employee’s shares kept from the maternity top-up', amount: sumOfShares(employer.prepaid) },
+];
+
+export function monthBefore({ carry, openings }: PayFacts, { month }: Cutoff): MonthSoFar {
+  if (carry && carry.month.month >= month) return carry.month;
+  const opening = carry ? undefined : openings.find(({ year }) => year === yearOf(month))?.month;
+  return {
+    month,
+    pay: opening?.pay ?? 0,
+    bases: noShares(),
+    employee: sharesOf((fund) => opening?.[fund] ?? 0),
+    advanced: noShares(),
+    employer: { ...noShares(), compensation: 0 },
+    provident: { employee: 0, employer: 0 },
+  };
 }
 
+interface ContributoryPay {
+  /** What SSS and Pag-IBIG count. */
+  counted: Centavos;
+  /** What contributions can be taken from. */
+  available: Centavos;
+  monthlyRate: Exact;
+  final: boolean;
+  prepaid: Carry['prepaid'];
+}
+
+const takesContributions = ({ kind, place, group: { contributionsOn } }: Cutoff) =>
+  kind === 'regular' &&
+  (contributionsOn === 'every' || place.index === place.count || (contributionsOn === 'first' && place.index === 1));
+
 /** Takes what is due so far this month less what was taken, so that the month's last cutoff settles it exactly. */
-export function takeContributions(
-  pay: { counted: Centavos; gross: Centavos; monthlyRate: Exact },
-  before: MonthSoFar,
-  { law, end, place }: Cutoff,
-) {
-  const month: MonthSoFar = {
-    ...before,
-    pay: before.pay + pay.counted,
-    employee: { ...before.employee },
-    employer: { ...before.employer },
-  };
-  const projected = Exact.of(month.pay * place.count, place.index);
-  const monthly = {
-    sss: sssFor(inForceOn(law.sss, end)!, projected),
-    philhealth: philHealthFor(inForceOn(law.philhealth, end)!, pay.monthlyRate),
-    pagibig: pagIbigFor(inForceOn(law.pagibig, end)!, projected),
-  };
-  const soFar = (amount: Centavos) => (month.pay > 0 ? Exact.of(amount * place.index, place.count).round() : 0);
-  const dueFor = (fund: Fund) => soFar(monthly[fund].employee) - before.employee[fund];
-
-  month.employer.compensation = soFar(monthly.sss.compensation);
-  const employer: EmployerShares = {
-    ...noShares(),
-    compensation: month.employer.compensation - before.employer.compensation,
-    advanced: noShares(),
-  };
+export function takeContributions(pay: ContributoryPay, before: MonthSoFar, cutoff: Cutoff) {
   const lines: PayslipLine[] = [];
-  // One fund's refund can pay another's due.
-  let available = pay.gross - sumOf(codesOf(FUNDS), (fund) => Math.min(0, dueFor(fund)));
+  const monthPay = before.pay + pay.counted;
+  const employer: EmployerShares = { ...noShares(), compensation: 0, advanced: noShares(), prepaid: noShares() };
+  if (!pay.final && !takesContributions(cutoff))
+    return { lines, employer, month: { ...before, pay: monthPay }, prepaid: pay.prepaid };
 
-  for (const fund of codesOf(FUNDS)) {
-    const { base, percent, employee } = monthly[fund];
-    const due = dueFor(fund);
-    const amount = Math.min(due, available);
-    available -= Math.max(0, amount);
-    month.employee[fund] += amount;
-    month.employer[fund] = soFar(monthly[fund].employer);
+  const { index, count } = pay.final ? { index: 1, count: 1 } : cutoff.place;
+  const shares = sharesDueBy(cutoff.group.contributionsOn, { index, count });
+  const projected = Exact.of(monthPay * count, index);
+  const monthly = monthlySharesOn(projected, pay.monthlyRate, cutoff.law, cutoff.end);
+  const soFar = (amount: Centavos) => (monthPay > 0 ? Exact.of(amount * shares, count).round() : 0);
+  const payStep =
+    index < count
+      ? `The month’s pay, projected: ${formatPeso(monthPay)} × ${count} ÷ ${index} = ${formatPeso(projected.round())}`
+      : `The month’s pay: ${formatPeso(monthPay)}`;
+  const month: MonthSoFar = {
+    month: before.month,
+    pay: monthPay,
+    bases: sharesOf((fund) => (monthPay > 0 ? monthly[fund].base : 0)),
+    employee: { ...before.employee },
+    advanced: noShares(),
+    employer: { ...sharesOf((fund) => soFar(monthly[fund].employer)), compensation: soFar(monthly.sss.compensation) },
+    provident: { employee: soFar(monthly.sss.provident.employee), employer: soFar(monthly.sss.provident.employer) },
+  };
+  employer.compensation = month.employer.compensation - before.employer.compensation;
+  const prepaid = pay.prepaid && { ...pay.prepaid };
+  let { available } = pay;
+
+  for (const fund of FUNDS) {
+    const { employee, workings } = monthly[fund];
+    const steps = fund === 'philhealth' ? [...workings] : [payStep, ...workings];
+    if (shares < count)
+      steps.push(
+        `Due by cutoff ${index} of ${count}: ${formatPeso(employee)} × ${shares} ÷ ${count} = ${formatPeso(soFar(employee))}`,
+      );
+    const due = new Reckoning(soFar(employee), monthPay > 0 ? steps : [`Due on a month with no pay: ${formatPeso(0)}`]);
+    due.less('what was taken earlier this month', before.employee[fund]);
+    const shown = due.amount !== 0;
+    if (prepaid && prepaid.from <= cutoff.end) {
+      employer.prepaid[fund] = Math.max(0, Math.min(due.amount, prepaid[fund]));
+      prepaid[fund] -= employer.prepaid[fund];
+      due.less('what was kept from the maternity top-up', employer.prepaid[fund]);
+    }
+    const short = Math.max(0, due.amount - available);
+    due.less('what this pay can’t cover', short);
+
+    available -= due.amount;
+    month.employee[fund] += due.amount + employer.prepaid[fund];
+    month.advanced[fund] = index === count ? short : 0;
+    employer.advanced[fund] = month.advanced[fund] - before.advanced[fund];
     employer[fund] = month.employer[fund] - before.employer[fund];
-    if (place.index === place.count) employer.advanced[fund] = due - amount;
-    if (due === 0) continue;
-
-    const workings = [`For the month: ${formatPeso(base)} × ${percent}% = ${formatPeso(employee)}`];
-    if (place.index < place.count)
-      workings.push(`Due by cutoff ${place.index} of ${place.count}: ${formatPeso(soFar(employee))}`);
-    if (before.employee[fund]) workings.push(`Less taken earlier this month: ${formatPeso(before.employee[fund])}`);
-    if (amount < due) workings.push(`Less what this pay can’t cover: ${formatPeso(due - amount)}`);
-    lines.push({ code: fund, label: FUNDS[fund], amount, workings });
+    if (shown) lines.push({ code: fund, label: LINE_NAMES[fund], ...due.result });
   }
-  return { lines, employer, month };
+  return { lines, employer, month, prepaid: prepaid && sumOfShares(prepaid) ? prepaid : undefined };
 }

@@ -1,11 +1,15 @@
-import type { AttendanceDay, Holiday } from '@/server/rules/attendance/types';
+import type { AttendanceDay, DayPlan, Holiday, PaidTime } from '@/server/rules/attendance/types';
 import { minutesPerDailyRate } from '@/server/rules/attendance/worked-time';
-import { addDays, type CalendarDate, type DateRange, earlierOf, isWithin } from '@/shared/calendar';
+import type { Law } from '@/shared/api/law';
+import { addDays, type CalendarDate, type DateRange, earlierOf, inForceOn, isWithin } from '@/shared/calendar';
 import { sumOf } from '@/shared/money';
-import type { Cutoff, TimePayFacts } from './types';
+import { isOnMaternityLeave } from './maternity';
+import type { RateOn } from './rates';
+import { TimeTally } from './time-tally';
+import type { TimePayFacts } from './types';
 
 /** Longer than any run of rest days and holidays that a calendar makes. Beyond it, the holiday is owed. */
-const LOOK_BACK_DAYS = 10;
+export const LOOK_BACK_DAYS = 14;
 
 /** Pay needs the day before the cutoff, whose night shift runs into it, and the days that qualify its holidays. */
 export function firstDayNeeded(period: DateRange, holidays: Holiday[]): CalendarDate {
@@ -14,21 +18,31 @@ export function firstDayNeeded(period: DateRange, holidays: Holiday[]): Calendar
     .reduce((first, { date }) => earlierOf(first, addDays(date, -LOOK_BACK_DAYS)), addDays(period.start, -1));
 }
 
-function isOwed(holiday: CalendarDate, { days, employee }: TimePayFacts, cutoff: Cutoff): boolean {
+/** The date whose holidays some worked minutes are paid at. */
+export const holidayDateOf = (time: PaidTime, plan: DayPlan, law: Law) =>
+  time.date !== plan.date && inForceOn(law.premiums, plan.date)!.holidaysFollowShiftDay ? plan.date : time.date;
+
+function isOwed(holiday: CalendarDate, { days, span }: TimePayFacts): boolean {
   const before = days.findLast(({ plan, punches }) => plan.date < holiday && (plan.workday || punches.length > 0));
-  if (!before || before.plan.date < employee.hiredOn || before.plan.date < cutoff.group.firstPeriodStart) return true;
+  if (!before || before.plan.date < span.terms.hiredOn || before.plan.date < span.firstPeriodStart) return true;
   return before.punches.length > 0 || before.paidLeaveDays > 0;
 }
 
-/** The minutes of a day's regular holidays that were not worked and are owed all the same. */
-export function unworkedHolidayMinutes({ plan }: AttendanceDay, facts: TimePayFacts, cutoff: Cutoff): number {
-  const holidays = Math.min(2, plan.holidays.filter(({ type }) => type === 'regular').length);
-  if (!holidays || !plan.employed || !isOwed(plan.date, facts, cutoff)) return 0;
-  const shareWorked = sumOf(
-    facts.days,
-    (day) =>
-      sumOf(day.paidTime, ({ kind, date, minutes }) => (kind === 'regular' && date === plan.date ? minutes : 0)) /
-      minutesPerDailyRate(day.plan),
-  );
-  return holidays * Math.round(Math.max(0, 1 - shareWorked) * minutesPerDailyRate(plan));
+/** The regular holidays that are owed on these days, less the share of a day that was worked on each. */
+export function unworkedHolidays(days: AttendanceDay[], facts: TimePayFacts, law: Law, rateOn: RateOn): TimeTally {
+  const tally = new TimeTally(rateOn);
+  for (const { plan } of days) {
+    const holidays = Math.min(2, plan.holidays.filter(({ type }) => type === 'regular').length);
+    if (!holidays || !plan.employed || isOnMaternityLeave(plan.date, facts) || !isOwed(plan.date, facts)) continue;
+    const worked = facts.days.map((day) => ({
+      minutes: sumOf(day.paidTime, (time) =>
+        time.kind === 'regular' && holidayDateOf(time, day.plan, law) === plan.date ? time.minutes : 0,
+      ),
+      minutesPerDay: minutesPerDailyRate(day.plan),
+    }));
+    if (sumOf(worked, ({ minutes, minutesPerDay }) => minutes / minutesPerDay) >= 1) continue;
+    tally.addDays(plan, holidays);
+    for (const { minutes, minutesPerDay } of worked) tally.addMinutes(plan, -holidays * minutes, minutesPerDay);
+  }
+  return tally;
 }

@@ -1,73 +1,113 @@
-import type { LineCode, PayslipLine } from '@/shared/api/payslips';
-import { type DateRange, isWithin } from '@/shared/calendar';
-import { formatDate } from '@/shared/format';
-import { type Centavos, sumOf } from '@/shared/money';
+import { LINE_NAMES, type PayslipLine } from '@/shared/api/payslips';
+import { inForceOn } from '@/shared/calendar';
+import { totalOf } from '@/shared/money';
 import { monthBefore, takeContributions } from './contributions';
-import { loanLines } from './loans';
-import { ratesOf } from './rates';
-import { timePayLines } from './time-pay';
-import type { ComputedPayslip, Cutoff, Earning, PayFacts } from './types';
-import { type TaxablePay, withhold, yearBefore } from './withholding';
+import { takeDeductions } from './deductions';
+import { grossPay } from './gross-pay';
+import { rateAt } from './rates';
+import { taxItemsOf } from './tax-items';
+import { withEveryPayer, yearBefore, yearToDateOf } from './tax-year';
+import type { Carry, ComputedPayslip, Cutoff, PayFacts } from './types';
+import { withhold } from './withholding';
 
-const totalOf = (items: { amount: Centavos }[]) => sumOf(items, ({ amount }) => amount);
-const totalWithCode = (lines: PayslipLine[], ...codes: LineCode[]) =>
-  totalOf(lines.filter(({ code }) => codes.includes(code)));
+type Standing = Pick<PayFacts, 'employee' | 'position'>;
 
-const isPaidIn = (period: DateRange, { recurring, startDate, endDate }: Earning) =>
-  recurring ? startDate <= period.end && (!endDate || endDate >= period.start) : isWithin(startDate, period);
+const isSettled = ({ employee, position }: Standing) => position?.settledLeaving === employee.separatedOn;
 
-const earningLine = ({ id, kind, name, amount, recurring, startDate }: Earning): PayslipLine => ({
-  code: kind,
-  label: name,
-  amount,
-  sourceId: id,
-  workings: [`${recurring ? 'Every cutoff from' : 'Once, for'} ${formatDate(startDate)}`],
-});
+/** A leaver's last payslip, or a further one that settles everything again. */
+export const isFinalPay = (facts: Standing, { kind, end }: Cutoff) =>
+  facts.employee.separatedOn !== null && (kind === 'regular' ? facts.employee.separatedOn <= end : isSettled(facts));
 
-function taxablePay(facts: PayFacts, time: PayslipLine[], earnings: Earning[], contributions: Centavos): TaxablePay {
-  const other = earnings.filter(({ kind }) => kind === 'other_comp');
-  const recurring = totalOf(other.filter((earning) => earning.recurring));
-  if (facts.employee.minimumWageEarner) return { regular: recurring, supplementary: totalOf(other) - recurring };
-  const regular = totalWithCode(time, 'basic', 'holiday') + recurring;
-  return { regular: regular - contributions, supplementary: totalOf(time) + totalOf(other) - regular };
+function amountsByCode(lines: PayslipLine[]) {
+  const amounts: NonNullable<Carry['last']>['amounts'] = {};
+  for (const { code, amount } of lines) amounts[code] = (amounts[code] ?? 0) + amount;
+  return amounts;
 }
 
-export function computePayslip(facts: PayFacts, cutoff: Cutoff): ComputedPayslip {
-  const time = timePayLines(facts, cutoff);
-  const earnings = facts.earnings.filter((earning) => isPaidIn(cutoff, earning));
-  const earned = [...time, ...earnings.map(earningLine)];
-  const gross = totalOf(earned);
+/** One person's payslip in any kind of run, or undefined if the run has nothing for them. */
+export function computePayslip(facts: PayFacts, cutoff: Cutoff): ComputedPayslip | undefined {
+  const { minimumWageEarner, region } = facts.employee;
+  const [final, regularRun] = [isFinalPay(facts, cutoff), cutoff.kind === 'regular'];
+  const own = yearBefore(facts, cutoff);
+  const pay = grossPay(facts, own, final, cutoff);
+  const leftUnsettled = final && facts.position !== null && !isSettled(facts);
+  if (!facts.paysDays && !pay.waiting && !leftUnsettled) return undefined;
 
-  const counted = gross - totalWithCode(earned, 'allowance_nontaxable');
-  const monthlyRate = ratesOf(facts)(facts.days.at(-1)!.plan).monthly;
-  const funds = takeContributions({ counted, gross, monthlyRate }, monthBefore(facts.carry?.month, cutoff), cutoff);
-  const contributions = totalOf(funds.lines);
-
-  const before = yearBefore(facts.carry?.year, cutoff);
-  const { taxable, due, averaged, workings } = withhold(
-    taxablePay(facts, time, earnings, contributions),
-    before,
+  const rate = rateAt(facts.time, cutoff.end);
+  const { counted, available } = pay;
+  const funds = takeContributions(
+    { counted, available, final, monthlyRate: rate.monthly, prepaid: pay.carry.prepaid },
+    monthBefore(facts, cutoff),
     cutoff,
   );
-  const tax = Math.min(due, gross - contributions);
+  const [gross, contributions] = [totalOf(pay.lines), totalOf(funds.lines)];
 
-  const loans = loanLines(facts.loans, gross - contributions - tax, cutoff);
-  const deductionsTotal = totalOf(loans);
+  const before = withEveryPayer(own, facts, cutoff);
+  const exclusionLeft = inForceOn(cutoff.law.benefits, cutoff.payDate)!.exclusion - before.benefits;
+  const { items, balance } = taxItemsOf(pay.parts, { contributions, minimumWageEarner, exclusionLeft });
+  const { basic = 0, holiday = 0 } = pay.timeParts;
+  const regular = (pay.parts.allowance ?? 0) + (minimumWageEarner ? 0 : basic + holiday - contributions);
+  const annualised = final || cutoff.lastPaid || (!regularRun && own.annualised);
+  const { taxable, averaged, due } = withhold(
+    { regular, supplementary: balance - regular },
+    before,
+    annualised,
+    cutoff,
+  );
+  const taxShort = Math.max(0, due.amount - (available - contributions));
+  const tax = due.less('what this pay can’t cover', taxShort).amount;
+
+  const {
+    lines: taken,
+    deductions,
+    loans,
+  } = takeDeductions(facts.deductions, available - contributions - tax, { final, paysDays: facts.paysDays }, cutoff);
+  const deductionsTotal = totalOf(taken);
+  const net = gross - contributions - tax - deductionsTotal;
+  const lines: PayslipLine[] = [
+    ...pay.lines,
+    ...funds.lines,
+    { code: 'tax', label: tax < 0 ? 'Tax refund' : LINE_NAMES.tax, ...due.result },
+    ...taken,
+  ];
+  const year = {
+    year: own.year,
+    periods: own.periods + (regularRun ? 1 : 0),
+    gross: own.gross + gross,
+    contributions: own.contributions + contributions,
+    taxable: own.taxable + taxable,
+    tax: own.tax + tax,
+    benefits: own.benefits + (pay.parts.benefits ?? 0),
+    averaged,
+    annualised,
+    ...pay.ceilings,
+  };
 
   return {
-    totals: { gross, contributions, taxable, tax, deductionsTotal, net: gross - contributions - tax - deductionsTotal },
-    lines: [...earned, ...funds.lines, { code: 'tax', label: 'Withholding tax', amount: tax, workings }, ...loans],
+    kind: final ? 'final' : cutoff.kind,
+    totals: { gross, contributions, taxable, tax, deductionsTotal, net },
+    lines,
+    items,
+    loans,
+    deductions,
     employer: funds.employer,
     carry: {
+      ...pay.carry,
+      year,
       month: funds.month,
-      year: {
-        year: before.year,
-        periods: before.periods + 1,
-        basic: before.basic + totalWithCode(time, 'basic'),
-        taxable: before.taxable + taxable,
-        tax: before.tax + tax,
-        averaged,
-      },
+      prepaid: funds.prepaid,
+      last: facts.paysDays ? { net, amounts: amountsByCode(lines) } : facts.carry?.last,
     },
+    yearToDate: yearToDateOf(year, facts),
+    terms: {
+      rateKind: rate.kind,
+      dailyRate: rate.daily.round(),
+      monthlyRate: rate.monthly.round(),
+      daysPerYear: rate.daysPerYear,
+      minimumWageEarner,
+      region,
+    },
+    spans: pay.spans,
+    taxShort: annualised ? taxShort : 0,
   };
 }

@@ -1,13 +1,11 @@
 import type { AttendanceDay, Holiday } from '@/server/rules/attendance/types';
-import { DAY_KINDS, type DayKind, type PremiumTable } from '@/server/rules/statutory/tables';
-import type { PayslipLine } from '@/shared/api/payslips';
+import { DAY_KINDS, type DayKind, type Law } from '@/shared/api/law';
+import { LINE_NAMES } from '@/shared/api/payslips';
 import { type CalendarDate, inForceOn } from '@/shared/calendar';
-import { codesOf } from '@/shared/collections';
+import { holidayDateOf } from './holiday-pay';
+import { type Earned, TIME_PARTS, type TimePart, wholly } from './parts';
 import type { RateOn } from './rates';
-import { TimeTally } from './time-tally';
-
-const LABELS = { premium: 'Premium pay', overtime: 'Overtime', night: 'Night differential' };
-type Code = keyof typeof LABELS;
+import { reckon, TimeTally } from './time-tally';
 
 function dayKindOf(date: CalendarDate, holidays: Holiday[]): DayKind {
   const count = (type: Holiday['type']) =>
@@ -18,25 +16,21 @@ function dayKindOf(date: CalendarDate, holidays: Holiday[]): DayKind {
   return 'ordinary';
 }
 
-function occasionOf(kind: DayKind, restDay: boolean): string {
+export function occasionOf(kind: DayKind, restDay: boolean): string {
   if (!restDay) return DAY_KINDS[kind];
   return kind === 'ordinary' ? 'rest day' : `${DAY_KINDS[kind]} on a rest day`;
 }
 
 /** All pay for worked time above basic pay: a line for each multiplier of premium, overtime and night work. */
-export function premiumLines(
-  days: AttendanceDay[],
-  holidays: Holiday[],
-  tables: PremiumTable[],
-  rateOn: RateOn,
-): PayslipLine[] {
-  const groups: { code: Code; percent: number; occasions: Set<string>; tally: TimeTally }[] = [];
+export function premiumPay(days: AttendanceDay[], holidays: Holiday[], law: Law, rateOn: RateOn): Earned[] {
+  const groups: { code: TimePart; percent: number; occasions: Set<string>; tally: TimeTally }[] = [];
 
   for (const { plan, paidTime } of days) {
-    for (const { kind, date, night, minutes } of paidTime) {
-      const table = inForceOn(tables, plan.date)!;
-      const dayKind = dayKindOf(date, holidays);
-      const pay = (code: Code, percent: number) => {
+    for (const time of paidTime) {
+      const { kind, night, minutes } = time;
+      const table = inForceOn(law.premiums, plan.date)!;
+      const dayKind = dayKindOf(holidayDateOf(time, plan, law), holidays);
+      const pay = (code: TimePart, percent: number) => {
         if (percent <= 0) return;
         let group = groups.find((each) => each.code === code && each.percent === percent);
         if (!group)
@@ -53,14 +47,10 @@ export function premiumLines(
     }
   }
 
-  const order = codesOf(LABELS);
   return groups
-    .sort((a, b) => order.indexOf(a.code) - order.indexOf(b.code) || a.percent - b.percent)
-    .map(({ code, occasions, tally }) => ({
-      code,
-      label: `${LABELS[code]}, ${[...occasions].join(' and ')}`,
-      amount: tally.amount.round(),
-      workings: tally.workings(),
-      dates: tally.dates,
-    }));
+    .sort((a, b) => TIME_PARTS.indexOf(a.code) - TIME_PARTS.indexOf(b.code) || a.percent - b.percent)
+    .map(({ code, occasions, tally }) => {
+      const label = `${LINE_NAMES[code]}, ${[...occasions].join(' and ')}`;
+      return wholly(code, { code, label, ...reckon(tally.terms(label)), dates: tally.dates });
+    });
 }

@@ -1,31 +1,41 @@
-import type { PayslipLine } from '@/shared/api/payslips';
-import { isWithin } from '@/shared/calendar';
+import type { Law } from '@/shared/api/law';
+import { LINE_NAMES } from '@/shared/api/payslips';
+import { addDays, isWithin } from '@/shared/calendar';
+import { minuteAt } from '@/shared/company-time';
 import { basicPayLine } from './basic-pay';
-import { unworkedHolidayMinutes } from './holiday-pay';
-import { premiumLines } from './premium-pay';
+import { unworkedHolidays } from './holiday-pay';
+import { type Earned, partsOf, wholly } from './parts';
+import { premiumPay } from './premium-pay';
 import { ratesOf } from './rates';
-import { TimeTally } from './time-tally';
-import type { Cutoff, TimePayFacts } from './types';
+import { reckon } from './time-tally';
+import type { PaidSpan, TimePayFacts } from './types';
 
-export function timePayLines(facts: TimePayFacts, cutoff: Cutoff): PayslipLine[] {
+export const daysOfSpan = ({ days, span }: TimePayFacts) => days.filter(({ plan }) => isWithin(plan.date, span));
+
+/** The pay for a span's days. Payslips, adjustments, projections and estimates all come from here. */
+export function timePay(facts: TimePayFacts, law: Law): Earned[] {
   const rateOn = ratesOf(facts);
-  const days = facts.days.filter(({ plan }) => isWithin(plan.date, cutoff));
-  const lines = [basicPayLine(days, facts, cutoff, rateOn)];
+  const days = daysOfSpan(facts);
+  const earned = [wholly('basic', basicPayLine(days, facts, law, rateOn))];
 
   // A monthly salary already covers holidays.
-  const holidays = new TimeTally(rateOn);
-  for (const day of days) {
-    if (day.plan.holidays.length && rateOn(day.plan).kind === 'daily')
-      holidays.addMinutes(day.plan, unworkedHolidayMinutes(day, facts, cutoff));
-  }
-  if (!holidays.isEmpty)
-    lines.push({
-      code: 'holiday',
-      label: 'Unworked regular holidays',
-      amount: holidays.amount.round(),
-      workings: holidays.workings(),
-      dates: holidays.dates,
-    });
+  const holidays = unworkedHolidays(
+    days.filter(({ plan }) => plan.holidays.length && rateOn(plan).kind === 'daily'),
+    facts,
+    law,
+    rateOn,
+  );
+  const terms = holidays.terms('Not worked');
+  if (terms.length)
+    earned.push(
+      wholly('holiday', { code: 'holiday', label: LINE_NAMES.holiday, ...reckon(terms), dates: holidays.dates }),
+    );
 
-  return [...lines, ...premiumLines(days, facts.holidays, cutoff.law.premiums, rateOn)];
+  return [...earned, ...premiumPay(days, facts.holidays, law, rateOn)];
 }
+
+export const paidSpanOf = ({ span, days }: TimePayFacts, earned: Earned[]): PaidSpan => ({
+  ...span,
+  paid: partsOf(earned),
+  closes: Math.max(minuteAt(addDays(span.end, 1), '00:00'), ...days.map(({ closes }) => closes)),
+});

@@ -5,30 +5,49 @@ import type { CalendarDate } from '@/shared/calendar';
 import { formatMinutes } from '@/shared/format';
 import { formatPeso } from '@/shared/money';
 import type { DayRate, RateOn } from './rates';
+import { closingSteps, formatPrice } from './workings';
 
-interface Term {
-  rate: DayRate;
-  minutesPerDay: number;
-  minutes: number;
+/** One step of a line: an exact amount, and the words that show it. */
+export interface Term {
+  amount: Exact;
+  working: string;
 }
 
-/** Time paid at one multiplier. The amount and its workings come from the same terms, so they can't disagree. */
+export const sumOfTerms = (terms: Term[]) => Exact.sum(terms.map(({ amount }) => amount));
+export const subtracted = (terms: Term[]) => terms.map((term) => ({ ...term, amount: term.amount.times(-1) }));
+
+/** A line's amount and workings come from the same terms, so they can't disagree. */
+export function reckon(terms: Term[]) {
+  const amount = sumOfTerms(terms).round();
+  return {
+    amount,
+    workings: [
+      ...terms.map(({ working }) => working),
+      ...closingSteps(
+        terms.map((term) => term.amount.round()),
+        amount,
+      ),
+    ],
+  };
+}
+
+/** Time paid at one multiplier. */
 export class TimeTally {
   readonly dates: CalendarDate[] = [];
-  private readonly terms: Term[] = [];
+  private readonly times: { rate: DayRate; minutesPerDay: number; minutes: number }[] = [];
 
   constructor(
     private readonly rateOn: RateOn,
     private readonly percent = 100,
   ) {}
 
-  /** Takes half minutes, which half of an odd shift gives. */
-  addMinutes(plan: DayPlan, minutes: number) {
-    if (minutes <= 0) return;
-    const [rate, minutesPerDay] = [this.rateOn(plan), minutesPerDailyRate(plan)];
-    const term = this.terms.find((each) => each.rate === rate && each.minutesPerDay === minutesPerDay);
-    if (term) term.minutes += minutes;
-    else this.terms.push({ rate, minutesPerDay, minutes });
+  /** Takes half minutes, which half of an odd shift gives, and negative ones. */
+  addMinutes(plan: DayPlan, minutes: number, minutesPerDay = minutesPerDailyRate(plan)) {
+    if (!minutes) return;
+    const rate = this.rateOn(plan);
+    const time = this.times.find((each) => each.rate === rate && each.minutesPerDay === minutesPerDay);
+    if (time) time.minutes += minutes;
+    else this.times.push({ rate, minutesPerDay, minutes });
     if (this.dates.at(-1) !== plan.date) this.dates.push(plan.date);
   }
 
@@ -36,26 +55,21 @@ export class TimeTally {
     this.addMinutes(plan, days * minutesPerDailyRate(plan));
   }
 
-  get isEmpty() {
-    return this.terms.length === 0;
-  }
-
-  get amount(): Exact {
-    return Exact.sum(this.terms.map((term) => this.amountOf(term)));
-  }
-
-  workings(heading?: string): string[] {
-    const multiplier = this.percent === 100 ? '' : ` × ${(this.percent / 100).toFixed(6).replace(/0{1,4}$/, '')}`;
-    return this.terms.map((term) => {
-      const hourly = formatPeso(term.rate.daily.times(60).over(term.minutesPerDay).round());
-      return `${heading ? `${heading}: ` : ''}${formatMinutes(term.minutes)} × ${hourly}${multiplier} = ${formatPeso(this.amountOf(term).round())}`;
-    });
-  }
-
-  private amountOf({ rate, minutes, minutesPerDay }: Term) {
-    return rate.daily
-      .times(minutes * 2)
-      .over(minutesPerDay * 2)
-      .percent(this.percent);
+  terms(heading: string): Term[] {
+    const multiplier = this.percent === 100 ? '' : ` × ${(this.percent / 100).toFixed(8).replace(/0{1,6}$/, '')}`;
+    return this.times
+      .filter(({ minutes }) => minutes)
+      .map(({ rate, minutes, minutesPerDay }) => {
+        const amount = rate.daily
+          .times(minutes * 2)
+          .over(minutesPerDay * 2)
+          .percent(this.percent);
+        const [length, shown] = [Math.abs(minutes), Math.abs(amount.round())];
+        const hourly = formatPrice(rate.daily.times(60).over(minutesPerDay), (length * this.percent) / 6000, shown);
+        return {
+          amount,
+          working: `${minutes < 0 ? 'Less time worked' : heading}: ${formatMinutes(length)} × ${hourly}${multiplier} = ${formatPeso(shown)}`,
+        };
+      });
   }
 }

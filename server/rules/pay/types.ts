@@ -1,16 +1,38 @@
 import type { AttendanceDay, Holiday } from '@/server/rules/attendance/types';
-import type { Law } from '@/server/rules/statutory/tables';
-import type { EarningKind } from '@/shared/api/earnings';
+import type { Deduction } from '@/shared/api/deductions';
+import type { DeMinimisKind, EarningFields } from '@/shared/api/earnings';
 import type { RateKind } from '@/shared/api/employees';
-import type { PayslipLine, PayslipTotals } from '@/shared/api/payslips';
-import type { CalendarDate } from '@/shared/calendar';
+import type { Law } from '@/shared/api/law';
+import type { WageRegion } from '@/shared/api/offices';
+import type { OpeningBalance } from '@/shared/api/opening-balances';
+import type {
+  LineCode,
+  LoanBalance,
+  PayslipKind,
+  PayslipLine,
+  PayslipTotals,
+  RunKind,
+  YearToDate,
+} from '@/shared/api/payslips';
+import type { CalendarDate, DateRange } from '@/shared/calendar';
+import type { Minute } from '@/shared/company-time';
 import type { Centavos } from '@/shared/money';
-import type { PayCalendar, PeriodDates } from '@/shared/pay-calendar';
+import type { CutoffChoice, Frequency, PayCalendar, PeriodDates, PlaceInMonth } from '@/shared/pay-calendar';
+import type { TaxItems } from '@/shared/tax-items';
+import type { Earned, PayParts } from './parts';
 
-/** What is the same for everyone in a cutoff. */
+/** What is the same for everyone in a run. A 13th-month or off-cycle run starts and ends on its pay date. */
 export interface Cutoff extends PeriodDates {
-  group: PayCalendar & { firstPeriodStart: CalendarDate };
-  place: { index: number; count: number };
+  kind: RunKind;
+  group: PayCalendar & { firstPeriodStart: CalendarDate; contributionsOn: CutoffChoice };
+  /** The day before the group's first period that is not posted. */
+  postedThrough: CalendarDate;
+  /** The month that its pay counts in for contributions. */
+  month: string;
+  place: PlaceInMonth;
+  /** It is the last period to be paid in its year, or the last to end in it. */
+  lastPaid: boolean;
+  lastEnded: boolean;
   law: Law;
 }
 
@@ -19,73 +41,150 @@ export interface Rate {
   kind: RateKind;
   amount: Centavos;
 }
-export interface Earning {
-  id: string;
-  kind: EarningKind;
-  name: string;
-  amount: Centavos;
-  recurring: boolean;
-  startDate: CalendarDate;
-  endDate: CalendarDate | null;
+
+/** The settings of an employee that decide pay for time and carry no date of their own. */
+export interface WorkTerms {
+  hiredOn: CalendarDate;
+  separatedOn: CalendarDate | null;
+  daysPerYear: number | null;
+  punchExempt: boolean;
+  overtimeExempt: boolean;
+  homeOfficeId: string | null;
 }
-export interface Loan {
+
+/** Days that are paid together: a period, or what is left of one after a change of pay group. */
+export interface TimeSpan extends DateRange {
+  period: DateRange;
+  frequency: Frequency;
+  firstPeriodStart: CalendarDate;
+  terms: WorkTerms;
+}
+export interface PaidSpan extends TimeSpan {
+  paid: PayParts;
+  closes: Minute;
+}
+
+export interface MaternityLeave extends DateRange {
+  requestId: string;
+  claim: { days: number; sssBenefit: Centavos; payslipId: string | null } | null;
+}
+
+export interface TimePayFacts {
+  span: TimeSpan;
+  /** Oldest first, and never empty. */
+  rates: Rate[];
+  /** From `firstDayNeeded` to the period's end. */
+  days: AttendanceDay[];
+  holidays: Holiday[];
+  maternity: MaternityLeave[];
+}
+
+export interface Earning extends Omit<EarningFields, 'employeeId'> {
   id: string;
-  name: string;
-  principal: Centavos;
-  balance: Centavos;
-  startDate: CalendarDate;
-  endDate: CalendarDate;
+  paidThrough: CalendarDate | null;
 }
 
 export type Fund = 'sss' | 'philhealth' | 'pagibig';
+export type Shares = Record<Fund, Centavos>;
 
-export interface EmployerShares extends Record<Fund | 'compensation', Centavos> {
+export interface EmployerShares extends Shares {
+  /** Employees' Compensation. */
+  compensation: Centavos;
   /** Employee shares that the month's pay could not cover, which the employer remits all the same. */
-  advanced: Record<Fund, Centavos>;
+  advanced: Shares;
+  /** Employee shares that were kept back from a maternity top-up, which the employer now remits. */
+  prepaid: Shares;
 }
 
+/** On a month's last payslip, this is what is remitted for the employee. */
 export interface MonthSoFar {
   month: string;
   /** The pay that SSS and Pag-IBIG count. */
   pay: Centavos;
-  employee: Record<Fund, Centavos>;
-  employer: Record<Fund | 'compensation', Centavos>;
+  /** What each fund's rate was applied to. For SSS it is the salary credit. */
+  bases: Shares;
+  /** Deducted or prepaid. With `advanced`, it makes the employee's share. */
+  employee: Shares;
+  advanced: Shares;
+  employer: Shares & { compensation: Centavos };
+  /** The part of each side's SSS share that goes to the provident fund. */
+  provident: { employee: Centavos; employer: Centavos };
 }
 
-export interface YearSoFar {
+/** What Tapat has paid in a year, by pay date. Opening balances are added where they are needed, so they can come late. */
+export interface YearSoFar extends YearToDate {
   year: number;
   periods: number;
-  basic: Centavos;
-  taxable: Centavos;
-  tax: Centavos;
+  /** All that has counted against the yearly exclusion. */
+  benefits: Centavos;
   /** Once the cumulative average applies, it does for the rest of the year. */
   averaged: boolean;
+  annualised: boolean;
+  /** For each ceiling, which of the year's stretches it was last used in, and how much. */
+  deMinimis: Partial<Record<DeMinimisKind, { stretch: number; used: Centavos }>>;
+  convertedLeaveDays: number;
 }
 
 /** The running totals after a payslip. The next one needs no other history. */
 export interface Carry {
   month: MonthSoFar;
   year: YearSoFar;
+  /** By the year in which periods end, without opening balances. */
+  thirteenthMonth: { year: number; basic: Centavos; paid: Centavos };
+  /** Overpayments that pay could not yet cover. */
+  owed?: PayParts;
+  /** Contributions that were kept back from a maternity top-up, and are not yet used. */
+  prepaid?: Shares & { from: CalendarDate };
+  /** The latest payslip of a regular period, to compare the next with. */
+  last?: { net: Centavos; amounts: Partial<Record<LineCode, Centavos>> };
 }
 
-export interface TimePayFacts {
-  employee: { hiredOn: CalendarDate; daysPerYear: number | null; minimumWageEarner: boolean };
-  /** Oldest first, and never empty. */
-  rates: Rate[];
-  /** From `firstDayNeeded` to the cutoff's end. */
-  days: AttendanceDay[];
-  holidays: Holiday[];
+export interface Position {
+  paidFrom: CalendarDate | null;
+  paidThrough: CalendarDate | null;
+  settledLeaving: CalendarDate | null;
 }
 
-export interface PayFacts extends TimePayFacts {
-  earnings: Earning[];
-  loans: Loan[];
+export interface PayFacts {
+  employee: WorkTerms & { minimumWageEarner: boolean; region: WageRegion | null };
+  position: Position | null;
   carry: Carry | undefined;
+  openings: OpeningBalance[];
+  /** The run's own dates. They give the rate even where `paysDays` is false. */
+  time: TimePayFacts;
+  paysDays: boolean;
+  /** Days of posted periods as they now stand, where they have changed or were never paid. */
+  past: (TimePayFacts & { paid: PayParts })[];
+  /** The rest of the year at full attendance, in a 13th-month run. */
+  projected: TimePayFacts[];
+  earnings: Earning[];
+  adjustments: Earned[];
+  deductions: Deduction[];
+  convertibleLeave: { leaveTypeId: string; name: string; days: number }[];
+}
+
+export interface PayslipTerms {
+  rateKind: RateKind;
+  dailyRate: Centavos;
+  monthlyRate: Centavos;
+  daysPerYear: number;
+  minimumWageEarner: boolean;
+  region: WageRegion | null;
 }
 
 export interface ComputedPayslip {
+  kind: PayslipKind;
   totals: PayslipTotals;
   lines: PayslipLine[];
+  items: TaxItems;
   employer: EmployerShares;
   carry: Carry;
+  yearToDate: YearToDate;
+  loans: LoanBalance[];
+  terms: PayslipTerms;
+  /** What posting records: the days now paid for, and each deduction that was due, as it then stands. */
+  spans: PaidSpan[];
+  deductions: Deduction[];
+  /** Tax due for the year that this pay could not cover. */
+  taxShort: Centavos;
 }

@@ -1,69 +1,6 @@
-import type { CalendarDate } from '@/shared/calendar';
-import { type Centavos, pesos } from '@/shared/money';
-import type { Frequency } from '@/shared/pay-calendar';
-
-interface Dated {
-  from: CalendarDate;
-  source: string;
-}
-
-export interface SssTable extends Dated {
-  employeePercent: number;
-  employerPercent: number;
-  lowestCredit: Centavos;
-  highestCredit: Centavos;
-  creditStep: Centavos;
-  /** Credit above this goes to the provident fund. */
-  regularCreditLimit: Centavos;
-  compensation: { low: Centavos; high: Centavos; highFromCredit: Centavos };
-}
-export interface PhilHealthTable extends Dated {
-  percent: number;
-  floor: Centavos;
-  ceiling: Centavos;
-}
-export interface PagIbigTable extends Dated {
-  employeePercent: number;
-  employerPercent: number;
-  lowPay: Centavos;
-  lowPayPercent: number;
-  ceiling: Centavos;
-}
-export interface TaxBracket {
-  over: Centavos;
-  fixed: Centavos;
-  percent: number;
-}
-export interface TaxTable extends Dated {
-  brackets: Record<Frequency | 'annual', TaxBracket[]>;
-}
-
-export const DAY_KINDS = {
-  ordinary: 'ordinary day',
-  special: 'special day',
-  double_special: 'double special day',
-  regular: 'regular holiday',
-  double_regular: 'double holiday',
-};
-export type DayKind = keyof typeof DAY_KINDS;
-
-/** Percentages. Overtime and night work multiply the day's rate. */
-export interface PremiumTable extends Dated {
-  worked: Record<DayKind, number>;
-  workedOnRestDay: Record<DayKind, number>;
-  overtime: number;
-  overtimeOnPremiumDay: number;
-  night: number;
-}
-
-/** Each list is oldest first. */
-export interface Law {
-  sss: SssTable[];
-  philhealth: PhilHealthTable[];
-  pagibig: PagIbigTable[];
-  tax: TaxTable[];
-  premiums: PremiumTable[];
-}
+import type { Law } from '@/shared/api/law';
+import { pesos } from '@/shared/money';
+import { MINIMUM_WAGES } from './minimum-wages';
 
 const sssCommon = {
   creditStep: pesos(500),
@@ -74,6 +11,22 @@ const pagIbigCommon = { employeePercent: 2, employerPercent: 2, lowPay: pesos(15
 
 const brackets = (...rows: [over: number, fixed: number, percent: number][]) =>
   rows.map(([over, fixed, percent]) => ({ over: pesos(over), fixed: pesos(fixed), percent }));
+
+const benefits2018 = {
+  exclusion: pesos(90_000),
+  ceilings: {
+    rice: pesos(2000),
+    laundry: pesos(300),
+    dependants_medical: pesos(1500),
+    clothing: pesos(6000),
+    medical: pesos(10_000),
+    award: pesos(10_000),
+    gift: pesos(5000),
+    productivity: pesos(10_000),
+  },
+  mealPercent: 25,
+  convertedLeaveDays: 10,
+};
 
 export const LAW: Law = {
   sss: [
@@ -161,6 +114,34 @@ export const LAW: Law = {
       overtime: 125,
       overtimeOnPremiumDay: 130,
       night: 10,
+      holidaysFollowShiftDay: false,
     },
   ],
+  benefits: [
+    { from: '2018-01-01', source: 'RA 10963, RR 11-2018', ...benefits2018 },
+    {
+      from: '2025-02-14',
+      source: 'RA 10963, RR 4-2025',
+      ...benefits2018,
+      ceilings: { ...benefits2018.ceilings, clothing: pesos(7000) },
+    },
+    {
+      from: '2026-01-06',
+      source: 'RA 10963, RR 29-2025',
+      exclusion: pesos(90_000),
+      ceilings: {
+        rice: pesos(2500),
+        laundry: pesos(400),
+        dependants_medical: pesos(2000),
+        clothing: pesos(8000),
+        medical: pesos(12_000),
+        award: pesos(12_000),
+        gift: pesos(6000),
+        productivity: pesos(12_000),
+      },
+      mealPercent: 30,
+      convertedLeaveDays: 12,
+    },
+  ],
+  minimumWages: MINIMUM_WAGES,
 };

@@ -1,0 +1,47 @@
+import { and, eq, type SQL } from 'drizzle-orm';
+import type { Db } from '@/server/db/connection';
+import { leaveTypes } from '@/server/db/schema/leave';
+import { maternityClaims } from '@/server/db/schema/pay-items';
+import { requests } from '@/server/db/schema/requests';
+import { about, findEmployee } from '@/server/features/employees/lookup';
+import { handle } from '@/server/http/handler';
+import { maternityApi } from '@/shared/api/adjustments';
+import { daysBetween } from '@/shared/calendar';
+import { conflict, invalid, notFound } from '@/shared/contract/api-error';
+import { countOf } from '@/shared/format';
+
+/** Approved leave that counts calendar days and earns no pay for time. */
+export const loadMaternityLeave = (db: Db, which: SQL) =>
+  db
+    .select({
+      requestId: requests.id,
+      employeeId: requests.employeeId,
+      start: requests.dateFrom,
+      end: requests.dateTo,
+      claim: {
+        days: maternityClaims.days,
+        sssBenefit: maternityClaims.sssBenefit,
+        payslipId: maternityClaims.payslipId,
+      },
+    })
+    .from(requests)
+    .innerJoin(leaveTypes, eq(leaveTypes.id, requests.leaveTypeId))
+    .leftJoin(maternityClaims, eq(maternityClaims.requestId, requests.id))
+    .where(and(which, eq(requests.status, 'approved'), eq(leaveTypes.calendarDays, true), eq(leaveTypes.paid, false)))
+    .orderBy(requests.dateFrom);
+
+export const maternityHandlers = [
+  handle(maternityApi.list, ({ db, input }) => loadMaternityLeave(db, eq(requests.employeeId, input.employeeId))),
+
+  handle(maternityApi.setBenefit, async ({ db, input, audit }) => {
+    await db.select().from(maternityClaims).where(eq(maternityClaims.requestId, input.requestId)).for('update');
+    const [leave] = await loadMaternityLeave(db, eq(requests.id, input.requestId));
+    if (!leave) throw notFound('maternity leave');
+    if (leave.claim?.payslipId)
+      throw conflict('already_posted', 'This benefit is on a posted payslip. Correct it with an adjustment.');
+    const length = daysBetween(leave.start, leave.end) + 1;
+    if (input.days > length) throw invalid({ days: `The leave is ${countOf(length, 'day')} long.` });
+    await db.insert(maternityClaims).values(input).onDuplicateKeyUpdate({ set: input });
+    audit({ ...about(await findEmployee(db, leave.employeeId)), before: leave.claim ?? undefined, after: input });
+  }),
+];

@@ -1,0 +1,35 @@
+import { and, eq, inArray } from 'drizzle-orm';
+import type { Db } from '@/server/db/connection';
+import { employeeName, employees } from '@/server/db/schema/employees';
+import { requestEvents, requests } from '@/server/db/schema/requests';
+import { byEmployee } from '@/server/features/employees/terms';
+import type { AttendanceDay, DayRecord } from '@/server/rules/attendance/types';
+import type { Approval } from '@/shared/api/payslips';
+import { groupBy } from '@/shared/collections';
+import { instantOfMinute } from '@/shared/company-time';
+
+/** The approved requests behind some days, with who approved each. Gives a look-up by employee. */
+export async function loadApprovals(db: Db, days: AttendanceDay[]) {
+  const ids = [...new Set(days.flatMap(({ plan }) => plan.requests).map(({ id }) => id))];
+  const { id, employeeId, type, dateFrom, dateTo } = requests;
+  const query = db
+    .select({ employeeId, request: { id, type, dateFrom, dateTo }, approver: employeeName })
+    .from(requests)
+    .innerJoin(requestEvents, and(eq(requestEvents.requestId, id), eq(requestEvents.kind, 'approved')))
+    .innerJoin(employees, eq(employees.id, requestEvents.actorId))
+    .where(inArray(id, ids))
+    .orderBy(requestEvents.id);
+  const decisions = byEmployee(ids.length ? await query : []);
+  return (who: string) =>
+    [...groupBy(decisions.get(who) ?? [], ({ request }) => request.id).values()].map((tiers): Approval => ({
+      ...tiers[0]!.request,
+      approvers: tiers.map(({ approver }) => approver),
+    }));
+}
+
+export const presentPunches = ({ date, firstIn, lastOut, leave }: DayRecord) => ({
+  date,
+  firstIn: firstIn === null ? null : instantOfMinute(firstIn),
+  lastOut: lastOut === null ? null : instantOfMinute(lastOut),
+  leave: leave?.name ?? null,
+});

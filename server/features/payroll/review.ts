@@ -1,0 +1,78 @@
+import { and, count, desc, eq, inArray, lt, sql } from 'drizzle-orm';
+import { total } from '@/server/db/bulk';
+import { payPeriods } from '@/server/db/schema/pay-groups';
+import { payslipDetails, payslips } from '@/server/db/schema/payslips';
+import { findPeriod } from '@/server/features/pay-groups/periods';
+import { handle } from '@/server/http/handler';
+import { payrollApi, PROBLEM_KINDS } from '@/shared/api/payroll';
+import { byId, codesOf } from '@/shared/collections';
+import { sumOf } from '@/shared/money';
+import { listPayslips } from './payslips';
+import { bitOf } from './store';
+
+const EARLIER_PERIODS_CHARTED = 5;
+
+export const reviewHandlers = [
+  handle(payrollApi.problemCounts, async ({ db, input }) => {
+    const mixes = await db
+      .select({ bits: payslips.problemKinds, people: count() })
+      .from(payslips)
+      .where(eq(payslips.payPeriodId, input.id))
+      .groupBy(payslips.problemKinds);
+    return codesOf(PROBLEM_KINDS)
+      .map((kind) => ({ kind, people: sumOf(mixes, ({ bits, people }) => (bits & bitOf(kind) ? people : 0)) }))
+      .filter(({ people }) => people > 0);
+  }),
+
+  handle(payrollApi.problems, async ({ db, input }) => {
+    const page = await listPayslips(
+      db,
+      input,
+      and(eq(payslips.payPeriodId, input.id), sql`${payslips.problemKinds} & ${bitOf(input.kind)} > 0`),
+    );
+    const details = await db
+      .select({ id: payslipDetails.payslipId, problems: payslipDetails.problems })
+      .from(payslipDetails)
+      .where(
+        inArray(
+          payslipDetails.payslipId,
+          page.rows.map(({ id }) => id),
+        ),
+      )
+      .then(byId);
+    const problemsOf = (id: string) => details.get(id)?.problems.filter(({ kind }) => kind === input.kind) ?? [];
+    return { ...page, rows: page.rows.map((row) => ({ ...row, problems: problemsOf(row.id) })) };
+  }),
+
+  handle(payrollApi.costs, async ({ db, input }) => {
+    const period = await findPeriod(db, input.id);
+    const [departments, earlier] = await Promise.all([
+      db
+        .select({
+          department: payslips.department,
+          people: count(),
+          gross: total(payslips.gross),
+          net: total(payslips.net),
+          employerCost: total(payslips.employerCost),
+        })
+        .from(payslips)
+        .where(eq(payslips.payPeriodId, period.id))
+        .groupBy(payslips.department)
+        .orderBy(payslips.department),
+      db
+        .select({ end: payPeriods.end, costs: payPeriods.costs })
+        .from(payPeriods)
+        .where(
+          and(
+            eq(payPeriods.payGroupId, period.payGroupId),
+            eq(payPeriods.kind, period.kind),
+            eq(payPeriods.status, 'posted'),
+            lt(payPeriods.end, period.end),
+          ),
+        )
+        .orderBy(desc(payPeriods.end))
+        .limit(EARLIER_PERIODS_CHARTED),
+    ]);
+    return { departments, earlier: earlier.reverse().map(({ end, costs }) => ({ end, ...costs! })) };
+  }),
+];

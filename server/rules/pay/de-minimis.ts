@@ -1,0 +1,79 @@
+import { Exact } from '@/server/rules/exact';
+import { minimumWageIn } from '@/server/rules/statutory/amounts';
+import { CEILING_MONTHS } from '@/shared/api/law';
+import { dayNumber, inForceOn } from '@/shared/calendar';
+import { countOf } from '@/shared/format';
+import { type Centavos, formatPeso } from '@/shared/money';
+import type { DueEarning } from './earnings';
+import type { Earned } from './parts';
+import { rateAt } from './rates';
+import { daysOfSpan } from './time-pay';
+import type { Cutoff, PayFacts, YearSoFar } from './types';
+import { formatPrice, sumStep } from './workings';
+
+/** What is above a ceiling counts against the yearly exclusion for benefits. */
+function exemptUpTo(room: Centavos, line: Earned['line']): Earned {
+  const deMinimis = Math.max(0, Math.min(line.amount, room));
+  const benefits = line.amount - deMinimis;
+  const split = benefits ? [sumStep('Within its tax-free ceiling, and above it', [deMinimis, benefits])] : [];
+  return { line: { ...line, workings: [...line.workings, ...split] }, parts: { deMinimis, benefits } };
+}
+
+export function holdToCeilings(
+  due: DueEarning[],
+  before: YearSoFar,
+  { time, employee }: PayFacts,
+  { law, payDate, end }: Cutoff,
+) {
+  const table = inForceOn(law.benefits, payDate)!;
+  const deMinimis = { ...before.deMinimis };
+  const mealCeiling = () => {
+    const days = daysOfSpan(time).filter(({ paidTime }) =>
+      paidTime.some(({ kind, night }) => night || kind === 'overtime'),
+    );
+    return Exact.of(minimumWageIn(law, employee.region ?? 'NCR', end).daily * days.length)
+      .percent(table.mealPercent)
+      .round();
+  };
+
+  const earned = due.map((each): Earned => {
+    const kind = each.earning.kind === 'allowance_nontaxable' && each.earning.deMinimis;
+    if (!kind) return each;
+    const stretch = kind === 'meal' ? dayNumber(end) : Math.ceil(Number(payDate.slice(5, 7)) / CEILING_MONTHS[kind]);
+    const used = deMinimis[kind]?.stretch === stretch ? deMinimis[kind].used : 0;
+    deMinimis[kind] = { stretch, used: used + each.line.amount };
+    return exemptUpTo((kind === 'meal' ? mealCeiling() : table.ceilings[kind]) - used, each.line);
+  });
+  return { earned, deMinimis };
+}
+
+/** A leaver's unused leave, at their last daily rate. */
+export function convertLeave(
+  { convertibleLeave, time, employee }: PayFacts,
+  before: YearSoFar,
+  { law, payDate, end }: Cutoff,
+) {
+  let convertedLeaveDays = before.convertedLeaveDays;
+  const earned = convertibleLeave.map(({ leaveTypeId, name, days }) => {
+    const { daily } = rateAt(time, employee.separatedOn ?? end);
+    const worth = (count: number) =>
+      daily
+        .times(Math.round(count * 1000))
+        .over(1000)
+        .round();
+    const [amount, room] = [
+      worth(days),
+      worth(inForceOn(law.benefits, payDate)!.convertedLeaveDays - convertedLeaveDays),
+    ];
+    convertedLeaveDays += days;
+    const working = `Unused: ${countOf(days, 'day')} × ${formatPrice(daily, days, amount)} = ${formatPeso(amount)}`;
+    return exemptUpTo(room, {
+      code: 'leave_conversion',
+      label: `${name}, converted`,
+      amount,
+      sourceId: leaveTypeId,
+      workings: [working],
+    });
+  });
+  return { earned, convertedLeaveDays };
+}

@@ -1,0 +1,48 @@
+import type { Deduction } from '@/shared/api/deductions';
+import type { LoanBalance, PayslipLine } from '@/shared/api/payslips';
+import { instalmentIn, usualInstalment } from '@/shared/instalments';
+import { type Centavos, formatPeso } from '@/shared/money';
+import type { Cutoff } from './types';
+import { Reckoning } from './workings';
+
+function dueOn(deduction: Deduction, { final, paysDays }: { final: boolean; paysDays: boolean }, cutoff: Cutoff) {
+  const { principal, balance, arrears } = deduction;
+  if (final && principal !== null)
+    return new Reckoning(balance, [`The balance, due on leaving: ${formatPeso(balance)}`]);
+  const instalment = paysDays ? instalmentIn(cutoff.group, deduction, cutoff, cutoff.place) : 0;
+  const due = new Reckoning(instalment, [`This cutoff’s instalment: ${formatPeso(instalment)}`]);
+  if (paysDays || final) due.plus('With what was not taken before', arrears);
+  return principal === null ? due : due.less('what is beyond the balance', Math.max(0, due.amount - balance));
+}
+
+/** Takes what is due, oldest first, and never more than the pay that is left. */
+export function takeDeductions(
+  all: Deduction[],
+  payLeft: Centavos,
+  occasion: { final: boolean; paysDays: boolean },
+  cutoff: Cutoff,
+) {
+  const [lines, deductions, loans]: [PayslipLine[], Deduction[], LoanBalance[]] = [[], [], []];
+  let available = payLeft;
+  for (const deduction of all.toSorted((a, b) => a.startDate.localeCompare(b.startDate) || a.id.localeCompare(b.id))) {
+    const { id, name, principal, status } = deduction;
+    let { balance } = deduction;
+    const due = dueOn(deduction, occasion, cutoff);
+    if (status === 'active' && due.amount > 0) {
+      const arrears = Math.max(0, due.amount - available);
+      due.less('what this pay can’t cover, carried over', arrears);
+      available -= due.amount;
+      if (principal !== null) balance -= due.amount;
+      lines.push({ code: deduction.kind, label: name, sourceId: id, ...due.result });
+      deductions.push({
+        ...deduction,
+        balance,
+        arrears,
+        perPeriod: usualInstalment(cutoff.group, deduction),
+        status: principal !== null && !balance ? 'paid' : status,
+      });
+    }
+    if (principal !== null) loans.push({ id, name, balance });
+  }
+  return { lines, deductions, loans };
+}

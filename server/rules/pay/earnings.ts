@@ -1,0 +1,40 @@
+import { addDays, type DateRange, earlierOf, laterOf } from '@/shared/calendar';
+import { formatDate, formatRange } from '@/shared/format';
+import { formatPeso } from '@/shared/money';
+import { periodsTouching } from '@/shared/pay-calendar';
+import { type Earned, wholly } from './parts';
+import { isEmployedIn } from './spans';
+import type { Cutoff, Earning, PayFacts } from './types';
+
+type Facts = Pick<PayFacts, 'earnings' | 'employee' | 'position' | 'past'>;
+
+export interface DueEarning extends Earned {
+  earning: Earning;
+  /** The posted period that it was missed in. */
+  missedIn?: DateRange;
+}
+
+function dueEarning(earning: Earning, missedIn?: DateRange): DueEarning {
+  const { id, kind, name, amount, recurring, startDate } = earning;
+  const taxable = recurring && !missedIn ? 'allowance' : 'taxable';
+  const part = ({ allowance_nontaxable: 'exempt', bonus: 'benefits', other_comp: taxable } as const)[kind];
+  const label = recurring && missedIn ? `${name}, ${formatRange(missedIn)}` : name;
+  const working = `${recurring ? 'Every cutoff from' : 'Once, for'} ${formatDate(startDate)}: ${formatPeso(amount)}`;
+  return { ...wholly(part, { code: kind, label, amount, sourceId: id, workings: [working] }), earning, missedIn };
+}
+
+/** This period's earnings, and those dated in posted periods that no payslip has paid. */
+export function earningsDue({ earnings, employee, position, past }: Facts, cutoff: Cutoff): DueEarning[] {
+  const { group, postedThrough } = cutoff;
+  const paidFrom = past.map(({ span }) => span.start).reduce(earlierOf, position?.paidFrom ?? cutoff.start);
+  return earnings.flatMap((earning) => {
+    const { recurring, startDate, endDate, paidThrough } = earning;
+    const floor = recurring ? paidFrom : earlierOf(paidFrom, group.firstPeriodStart);
+    const start = laterOf(startDate, paidThrough ? addDays(paidThrough, 1) : floor);
+    const end = recurring ? (endDate ?? cutoff.end) : startDate;
+    const isOwedIn = (period: DateRange) => !recurring || isEmployedIn(period, employee);
+    const missed = periodsTouching(group, { start, end: earlierOf(end, postedThrough) }).filter(isOwedIn);
+    const now = start <= earlierOf(end, cutoff.end) && end >= cutoff.start && isOwedIn(cutoff);
+    return [...missed.map((period) => dueEarning(earning, period)), ...(now ? [dueEarning(earning)] : [])];
+  });
+}

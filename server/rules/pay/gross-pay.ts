@@ -1,0 +1,63 @@
+import { totalOf } from '@/shared/money';
+import { takeAdjustments, timeAdjustment } from './adjustments';
+import { convertLeave, holdToCeilings } from './de-minimis';
+import { earningsDue } from './earnings';
+import { maternityPay, payDuringMaternity } from './maternity';
+import { amountOf, partsOf } from './parts';
+import { isEmployedIn } from './spans';
+import { thirteenthMonth } from './thirteenth-month';
+import { paidSpanOf, timePay } from './time-pay';
+import type { Cutoff, PayFacts, YearSoFar } from './types';
+
+/** Everything that a payslip pays, with the running totals that earning it moves. */
+export function grossPay(facts: PayFacts, year: YearSoFar, final: boolean, cutoff: Cutoff) {
+  const { law, kind } = cutoff;
+  const time = facts.paysDays ? timePay(facts.time, law) : [];
+  const spans = facts.paysDays ? [paidSpanOf(facts.time, time)] : [];
+  const corrections = facts.past.flatMap((past) => {
+    const now = timePay(past, law);
+    spans.push(paidSpanOf(past, now));
+    return timeAdjustment(past.span, now, past.paid);
+  });
+  corrections.push(...facts.adjustments);
+
+  const due = kind === 'regular' ? earningsDue(facts, cutoff) : [];
+  const earnings = holdToCeilings(due, year, facts, cutoff);
+  const leave = convertLeave(facts, year, cutoff);
+  const maternity = maternityPay(facts.time, facts.carry?.prepaid, cutoff);
+
+  const topUp = amountOf(maternity.earned.filter(({ line }) => line.code === 'maternity_top_up'));
+  const basic = (partsOf([...time, ...corrections]).basic ?? 0) + topUp;
+  const thirteenth = thirteenthMonth(
+    basic,
+    final || cutoff.lastPaid || cutoff.lastEnded || kind === 'thirteenth_month',
+    facts,
+    cutoff,
+  );
+
+  const other = [...earnings.earned, ...leave.earned, ...thirteenth.earned];
+  const { taken, owed } = takeAdjustments(corrections, facts.carry?.owed, amountOf(time) + amountOf(other) + topUp);
+  const wages = [...time, ...other, ...taken];
+  const lines = [...wages, ...maternity.earned].map(({ line }) => line);
+  const outsideBases =
+    totalOf(lines.filter(({ code }) => code === 'allowance_nontaxable' || code === 'thirteenth_month')) +
+    (partsOf(taken).exempt ?? 0);
+
+  return {
+    lines,
+    spans,
+    parts: partsOf([...wages, ...maternity.earned]),
+    timeParts: partsOf(time),
+    /** The SSS maternity benefit is the fund's money, so nothing is taken from it. */
+    available: amountOf(wages) + topUp,
+    counted: amountOf(wages) - outsideBases + (facts.paysDays ? payDuringMaternity(facts.time) : 0),
+    /** There is a reason for a payslip even without days to pay. */
+    waiting:
+      corrections.some(({ line }) => line.amount) ||
+      maternity.earned.length > 0 ||
+      due.some(({ missedIn }) => missedIn && isEmployedIn(missedIn, facts.employee)) ||
+      (kind === 'thirteenth_month' && thirteenth.earned.length > 0),
+    carry: { owed, prepaid: maternity.prepaid, thirteenthMonth: thirteenth.soFar },
+    ceilings: { deMinimis: earnings.deMinimis, convertedLeaveDays: leave.convertedLeaveDays },
+  };
+}

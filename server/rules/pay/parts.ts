@@ -1,0 +1,32 @@
+import type { PayslipLine } from '@/shared/api/payslips';
+import { codesOf } from '@/shared/collections';
+import { type Centavos, sumOf } from '@/shared/money';
+
+export const TIME_PARTS = ['basic', 'holiday', 'premium', 'overtime', 'night'] as const;
+export type TimePart = (typeof TIME_PARTS)[number];
+
+/**
+ * The ways in which tax treats pay. An `allowance` is fixed and taxable, `taxable` is any other taxable pay, and
+ * `benefits` count against the yearly exclusion.
+ */
+export type PayPart = TimePart | 'allowance' | 'taxable' | 'exempt' | 'deMinimis' | 'benefits';
+export type PayParts = Partial<Record<PayPart, Centavos>>;
+
+/** A line of earnings, with its amount divided into parts. */
+export interface Earned {
+  line: PayslipLine;
+  parts: PayParts;
+}
+
+export const sumOfParts = (parts: PayParts) => sumOf(Object.values(parts), Number);
+
+export function partsOf(earned: Earned[]): PayParts {
+  const sums: PayParts = {};
+  for (const { parts } of earned)
+    for (const part of codesOf(parts as Required<PayParts>)) sums[part] = (sums[part] ?? 0) + parts[part]!;
+  return sums;
+}
+
+export const wholly = (part: PayPart, line: PayslipLine): Earned => ({ line, parts: { [part]: line.amount } });
+
+export const amountOf = (earned: Earned[]) => sumOf(earned, ({ line }) => line.amount);

@@ -1,0 +1,88 @@
+import { minimumWageIn } from '@/server/rules/statutory/amounts';
+import type { Problem } from '@/shared/api/payroll';
+import { EARNING_SECTIONS, LINE_NAMES, LINE_SECTIONS } from '@/shared/api/payslips';
+import { EXCEPTIONS } from '@/shared/api/time-records';
+import { codesOf } from '@/shared/collections';
+import { instantOfMinute, type Minute } from '@/shared/company-time';
+import { formatDate, formatMinutes, formatRange, formatTime } from '@/shared/format';
+import { formatPeso, pesos } from '@/shared/money';
+import { unapprovedOvertimeOf } from './at-stake';
+import { sumOfShares } from './contributions';
+import { sumOfParts } from './parts';
+import { daysOfSpan } from './time-pay';
+import type { Carry, ComputedPayslip, Cutoff, PayFacts, TimePayFacts } from './types';
+
+const SHARP_MOVE = { share: 0.25, least: pesos(1000) };
+const MOVERS_NAMED = 3;
+
+function* attendanceProblems(time: TimePayFacts, now: Minute): Generator<Problem> {
+  const clock = ({ at }: { at: Minute }) => formatTime(instantOfMinute(at));
+  for (const day of daysOfSpan(time)) {
+    const { date, exceptions } = day.record;
+    const missing = exceptions.find((each) => each === 'no_in' || each === 'no_out' || each === 'in_again');
+    if (missing) yield { kind: 'missing_punch', date, detail: EXCEPTIONS[missing] };
+    const last = day.punches.at(-1);
+    if (last?.type === 'in' && now <= day.closes) yield { kind: 'clocked_in', date, detail: `In since ${clock(last)}` };
+    if (day.strays.length) yield { kind: 'stray_punch', date, detail: day.strays.map(clock).join(', ') };
+    const overtime = unapprovedOvertimeOf(day, time.span.terms);
+    if (overtime) yield { kind: 'unapproved_overtime', date, detail: formatMinutes(overtime) };
+  }
+}
+
+function* sharpMove(before: Carry['last'], now: Carry['last']): Generator<Problem> {
+  if (!before || !now || Math.abs(now.net - before.net) < Math.max(SHARP_MOVE.least, before.net * SHARP_MOVE.share))
+    return;
+  const movers = codesOf(LINE_NAMES)
+    .map((code) => ({ code, by: (now.amounts[code] ?? 0) - (before.amounts[code] ?? 0) }))
+    .filter(
+      ({ code, by }) =>
+        by && (EARNING_SECTIONS.includes(LINE_SECTIONS[code]) ? by > 0 : by < 0) === now.net > before.net,
+    )
+    .sort((a, b) => Math.abs(b.by) - Math.abs(a.by))
+    .slice(0, MOVERS_NAMED)
+    .map(({ code, by }) => `${LINE_NAMES[code]} ${by > 0 ? 'up' : 'down'} ${formatPeso(Math.abs(by))}`);
+  yield { kind: 'net_moved', detail: `${formatPeso(before.net)} → ${formatPeso(now.net)}. ${movers.join('; ')}` };
+}
+
+function* shortfalls({ deductions, employer, taxShort, carry }: ComputedPayslip): Generator<Problem> {
+  for (const { id, name, arrears } of deductions)
+    if (arrears) yield { kind: 'deduction_short', subjectId: id, detail: `${name}: ${formatPeso(arrears)} not taken` };
+  const dues = {
+    'of contributions advanced by the company': sumOfShares(employer.advanced),
+    'of the year’s tax not withheld': taxShort,
+    'of overpayment carried over': -sumOfParts(carry.owed ?? {}),
+  };
+  for (const [what, amount] of Object.entries(dues))
+    if (amount > 0) yield { kind: 'not_covered', detail: `${formatPeso(amount)} ${what}` };
+}
+
+/** What, in one person's own facts and result, would make the run wrong. */
+export function problemsOf(
+  facts: PayFacts,
+  payslip: ComputedPayslip,
+  { law, start, end }: Cutoff,
+  now: Minute,
+): Problem[] {
+  const problems = [...shortfalls(payslip)];
+  if (!facts.paysDays) return problems;
+  problems.push(...attendanceProblems(facts.time, now), ...sharpMove(facts.carry?.last, payslip.carry.last));
+
+  const { region, dailyRate } = payslip.terms;
+  const minimum = region && minimumWageIn(law, region, end);
+  if (minimum && minimum.from <= end && dailyRate < minimum.daily)
+    problems.push({
+      kind: 'below_minimum',
+      detail: `${formatPeso(dailyRate)} a day, against ${formatPeso(minimum.daily)} in ${minimum.source}`,
+    });
+  for (const leave of facts.time.maternity)
+    if (!leave.claim && leave.start <= end && leave.end >= start)
+      problems.push({ kind: 'maternity', detail: `On leave ${formatRange(leave)}` });
+  for (const { id, name, startDate } of payslip.kind === 'final' ? facts.earnings : [])
+    if (startDate > end)
+      problems.push({
+        kind: 'after_leaving',
+        subjectId: id,
+        detail: `${name}, dated ${formatDate(startDate)}, will not be paid`,
+      });
+  return problems;
+}

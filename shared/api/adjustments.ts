@@ -1,0 +1,72 @@
+import { z } from 'zod';
+import { amount, calendarDate, id, oneOf, text, wholeNumber } from '@/shared/contract/fields';
+import { recordApi, storedRecord } from '@/shared/contract/records';
+import { nothing, route } from '@/shared/contract/route';
+import { pesos } from '@/shared/money';
+
+/** What an adjustment corrects, which decides its tax, its contributions and whether the 13th month counts it. */
+export const ADJUSTED_PAY = {
+  basic: 'Basic pay',
+  overtime: 'Overtime or premium pay',
+  taxable: 'Other taxable pay',
+  exempt: 'Non-taxable pay',
+};
+
+const LARGEST_ADJUSTMENT = pesos(100_000_000);
+
+const adjustmentFields = z.object({
+  employeeId: id,
+  part: oneOf(ADJUSTED_PAY),
+  /** Negative to take back an overpayment. */
+  amount: z
+    .number({ error: (issue) => (issue.input ? 'Enter an amount, such as 1,234.50 or -500.' : undefined) })
+    .int()
+    .refine((value) => value !== 0, 'Enter an amount other than zero.')
+    .refine((value) => Math.abs(value) <= LARGEST_ADJUSTMENT, 'This amount is too large.'),
+  reason: text(200),
+});
+
+export const adjustmentApi = recordApi({
+  path: '/admin/adjustments',
+  noun: 'adjustment',
+  fields: adjustmentFields,
+  row: adjustmentFields.extend({
+    ...storedRecord,
+    employeeName: z.string(),
+    addedOn: calendarDate,
+    payslipId: id.nullable(),
+  }),
+  filters: { employeeId: id.optional() },
+});
+
+const claim = z.object({
+  /** The calendar days of the leave that are paid. */
+  days: wholeNumber(1, 120),
+  sssBenefit: amount,
+});
+
+export const maternityApi = {
+  list: route({
+    method: 'GET',
+    path: '/admin/employees/:employeeId/maternity',
+    scope: 'admin',
+    summary: 'List an employee’s maternity leave with its benefit',
+    input: z.object({ employeeId: id }),
+    output: z.array(
+      z.object({
+        requestId: id,
+        start: calendarDate,
+        end: calendarDate,
+        claim: claim.extend({ payslipId: id.nullable() }).nullable(),
+      }),
+    ),
+  }),
+  setBenefit: route({
+    method: 'PUT',
+    path: '/admin/maternity/:requestId',
+    scope: 'admin',
+    summary: 'Enter SSS maternity benefit',
+    input: claim.extend({ requestId: id }),
+    output: nothing,
+  }),
+};
