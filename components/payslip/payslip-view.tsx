@@ -1,90 +1,53 @@
-import { useState } from 'react';
-import { Banner } from '@/components/ui/banner';
+import type { ReactNode } from 'react';
 import { Card } from '@/components/ui/card';
-import { Icon } from '@/components/ui/icon';
-import { Divider, Stack } from '@/components/ui/layout';
+import { Divider } from '@/components/ui/layout';
 import { Fact } from '@/components/ui/rows';
 import { Text } from '@/components/ui/text';
-import { Touchable } from '@/components/ui/touchable';
-import { radius, sizes } from '@/constants/theme';
-import { themedStyles } from '@/hooks/use-theme';
-import { LINE_SECTIONS, type Payslip, PAYSLIP_SECTIONS, type PayslipLine } from '@/shared/api/payslips';
-import { codesOf } from '@/shared/collections';
-import { formatDate, formatDay } from '@/shared/format';
+import type { Payslip } from '@/shared/api/payslips';
+import { yearOf } from '@/shared/calendar';
+import { formatDate } from '@/shared/format';
 import { formatPeso } from '@/shared/money';
+import { Headline } from './headline';
+import type { Tracing } from './line';
+import { LineSections } from './line-sections';
+import { PayslipPills } from './payslip-pills';
 
-function Line({ line }: { line: PayslipLine }) {
-  const styles = useStyles();
-  const [open, setOpen] = useState(false);
+export function PayslipView({
+  payslip,
+  onOpenDay,
+  children,
+}: Pick<Tracing, 'onOpenDay'> & { payslip: Payslip; children?: ReactNode }) {
+  const { yearToDate, loans } = payslip;
   return (
     <>
-      <Touchable aria-expanded={open} onPress={() => setOpen(!open)} style={styles.line}>
-        <Text style={{ flex: 1 }}>{line.label}</Text>
-        <Text variant="strong" figures>
-          {formatPeso(line.amount)}
-        </Text>
-        <Icon name={open ? 'chevron-up' : 'chevron-down'} size={16} />
-      </Touchable>
-      {open && (
-        <Stack gap={4} style={styles.workings}>
-          {line.workings.map((step) => (
-            <Text key={step} variant="caption" color="ink">
-              {step}
-            </Text>
-          ))}
-          {line.dates?.length ? <Text variant="caption">{line.dates.map(formatDay).join(' · ')}</Text> : null}
-        </Stack>
-      )}
-    </>
-  );
-}
-
-export function PayslipView({ payslip }: { payslip: Payslip }) {
-  return (
-    <>
-      {!payslip.posted && (
-        <Banner tone="warning" message="This is a draft. The employee sees it once the period is posted." />
-      )}
       <Card>
-        <Stack gap={2}>
-          <Text variant="label" color="muted">
-            Net pay on {formatDate(payslip.payDate)}
-          </Text>
-          <Text variant="timer" color="primaryText" style={{ fontSize: 36 }}>
-            {formatPeso(payslip.net)}
-          </Text>
-        </Stack>
+        <PayslipPills payslip={payslip} />
+        <Headline
+          label={payslip.held ? 'Net pay, once HR releases it' : `Net pay on ${formatDate(payslip.payDate)}`}
+          amount={payslip.net}
+        />
         <Divider />
         <Fact label="Gross pay" value={formatPeso(payslip.gross)} />
         <Fact label="Contributions" value={formatPeso(-payslip.contributions)} />
-        <Fact label="Tax" value={formatPeso(-payslip.tax)} />
+        <Fact label={payslip.tax < 0 ? 'Tax refund' : 'Tax'} value={formatPeso(-payslip.tax)} />
         <Fact label="Deductions" value={formatPeso(-payslip.deductionsTotal)} />
+        <Text variant="caption">Open any line below to see how it was worked out.</Text>
       </Card>
-      {codesOf(PAYSLIP_SECTIONS).map((section) => {
-        const lines = payslip.lines.filter(({ code }) => LINE_SECTIONS[code] === section);
-        return (
-          lines.length > 0 && (
-            <Card key={section} title={PAYSLIP_SECTIONS[section]} style={{ gap: 4 }}>
-              {lines.map((line, index) => (
-                <Line key={index} line={line} />
-              ))}
-            </Card>
-          )
-        );
-      })}
+      <LineSections lines={payslip.lines} evidence={payslip} onOpenDay={onOpenDay} />
+      {children}
+      {loans.length > 0 && (
+        <Card title="Loan balances" subtitle="After this payslip">
+          {loans.map(({ id, name, balance }) => (
+            <Fact key={id} label={name} value={formatPeso(balance)} />
+          ))}
+        </Card>
+      )}
+      <Card title={`${yearOf(payslip.payDate)} to date`}>
+        <Fact label="Gross pay" value={formatPeso(yearToDate.gross)} />
+        <Fact label="Contributions" value={formatPeso(yearToDate.contributions)} />
+        <Fact label="Taxable pay" value={formatPeso(yearToDate.taxable)} />
+        <Fact label="Tax withheld" value={formatPeso(yearToDate.tax)} />
+      </Card>
     </>
   );
 }
-
-const useStyles = themedStyles((colors) => ({
-  line: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 10,
-    minHeight: sizes.target,
-    paddingHorizontal: 8,
-    marginHorizontal: -8,
-    borderRadius: radius.control,
-  },
-  workings: { padding: 12, borderRadius: radius.control, backgroundColor: colors.canvas },
-}));

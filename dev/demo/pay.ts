@@ -1,40 +1,80 @@
-import { runPayroll } from '@/dev/company/steps';
+import { computeDraft, findPeriodId, runPayroll } from '@/dev/company/steps';
+import { adjustmentApi } from '@/shared/api/adjustments';
 import { deductionApi } from '@/shared/api/deductions';
 import { earningApi } from '@/shared/api/earnings';
 import { addDays } from '@/shared/calendar';
 import { instantAt } from '@/shared/company-time';
 import { pesos } from '@/shared/money';
 import { periodsTouching } from '@/shared/pay-calendar';
+import { addOpeningBalances } from './opening-balances';
 import type { Demo } from './organisation';
 
-export async function addPayItems({ hr, people, firstDay }: Demo) {
+export async function addPayItems(demo: Demo) {
+  const { hr, people, firstDay: startDate, today } = demo;
+  await addOpeningBalances(demo);
   for (const [index, { id: employeeId }] of people.entries()) {
+    const theirs = { employeeId, startDate };
     if (index % 2 === 0)
       await hr(earningApi.create, {
-        employeeId,
+        ...theirs,
         kind: 'allowance_nontaxable',
+        deMinimis: 'rice',
         name: 'Rice allowance',
         amount: pesos(1000),
         recurring: true,
-        startDate: firstDay,
+      });
+    if (index % 12 === 6)
+      await hr(earningApi.create, {
+        employeeId,
+        startDate: today,
+        kind: 'other_comp',
+        name: 'Sales commission',
+        amount: pesos(7500),
+        recurring: false,
       });
     if (index % 6 === 2)
       await hr(deductionApi.create, {
-        employeeId,
+        ...theirs,
         name: 'Salary loan',
         principal: pesos(6000),
-        startDate: firstDay,
-        endDate: addDays(firstDay, 175),
+        endDate: addDays(startDate, 175),
+      });
+    if (index % 10 === 3)
+      await hr(deductionApi.create, {
+        ...theirs,
+        kind: 'sss_loan',
+        name: 'SSS salary loan',
+        principal: pesos(22_152),
+        monthlyAmount: pesos(923),
+        takenOn: 'last',
+      });
+    if (index % 10 === 1)
+      await hr(deductionApi.create, {
+        ...theirs,
+        kind: 'standing',
+        name: 'HMO for a dependant',
+        monthlyAmount: pesos(850),
       });
   }
 }
 
-/** Posts each period two days after its cutoff, as HR would have. */
-export async function postPastPeriods({ server, hr, payGroup, firstDay, today }: Demo) {
+/** Posts each period two days after its cutoff, as HR would have, and leaves the next as a draft. */
+export async function postPastPeriods({ server, hr, payGroup, people, firstDay, today }: Demo) {
   for (const { end } of periodsTouching(payGroup, { start: firstDay, end: today })) {
     const postedOn = addDays(end, 2);
-    if (postedOn >= today) break;
-    server.clock.set(instantAt(postedOn, '15:00'));
-    await runPayroll(hr, payGroup.id, end);
+    if (postedOn < today) {
+      server.clock.set(instantAt(postedOn, '15:00'));
+      await runPayroll(hr, payGroup.id, end);
+      continue;
+    }
+    server.clock.set(instantAt(today));
+    await hr(adjustmentApi.create, {
+      employeeId: people[4]!.id,
+      part: 'exempt',
+      amount: pesos(640),
+      reason: 'Fares for the stock count, left off the last payslip',
+    });
+    await computeDraft(hr, await findPeriodId(hr, payGroup.id, end));
+    return;
   }
 }

@@ -55,6 +55,14 @@ export const deductionFields = terms.superRefine((fields, context) => {
 });
 export type DeductionFields = z.output<typeof deductionFields>;
 
+/** Without the fields that its kind has no use for. */
+export function termsOf(fields: DeductionFields): DeductionFields {
+  if (fields.kind === 'loan') return { ...fields, monthlyAmount: null, takenOn: 'every' };
+  return fields.kind === 'standing'
+    ? { ...fields, principal: null, openingBalance: null }
+    : { ...fields, endDate: null };
+}
+
 const deduction = terms.extend({
   ...storedRecord,
   perPeriod: centavos,

@@ -1,5 +1,12 @@
 import type { Section } from '@/app/admin/section';
+import { LawScreen } from './law';
+import { LawTableScreen } from './table-form';
 
-export const lawScreens = {};
+export const lawScreens = {
+  Law: { screen: LawScreen, linking: 'hr/rates' },
+  LawTable: { screen: LawTableScreen, linking: 'hr/rates/add' },
+};
 
-export const lawSections: Section[] = [];
+export const lawSections: Section[] = [
+  { screen: 'Law', label: 'Rates and tables', icon: 'library-outline', color: 'violet' },
+];

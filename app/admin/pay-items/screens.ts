@@ -1,5 +1,26 @@
 import type { Section } from '@/app/admin/section';
+import { AdjustmentScreen, AdjustmentsScreen } from './adjustments';
+import { AllowanceScreen, AllowancesScreen } from './allowances';
+import { DeductionScreen } from './deduction';
+import { DeductionFormScreen } from './deduction-form';
+import { DeductionsScreen } from './deductions';
+import { EmployeePayScreen } from './employee-pay';
+import { OpeningBalanceScreen } from './opening-balance';
 
-export const payItemScreens = {};
+export const payItemScreens = {
+  Allowances: { screen: AllowancesScreen, linking: 'hr/allowances' },
+  Allowance: { screen: AllowanceScreen, linking: 'hr/allowances/edit/:id?' },
+  Deductions: { screen: DeductionsScreen, linking: 'hr/deductions' },
+  Deduction: { screen: DeductionScreen, linking: 'hr/deductions/ledger/:id' },
+  DeductionForm: { screen: DeductionFormScreen, linking: 'hr/deductions/edit/:id?' },
+  Adjustments: { screen: AdjustmentsScreen, linking: 'hr/adjustments' },
+  Adjustment: { screen: AdjustmentScreen, linking: 'hr/adjustments/edit/:id?' },
+  EmployeePay: { screen: EmployeePayScreen, linking: 'hr/employees/:employeeId/pay' },
+  OpeningBalance: { screen: OpeningBalanceScreen, linking: 'hr/employees/:employeeId/opening-balances' },
+};
 
-export const payItemSections: Section[] = [];
+export const payItemSections: Section[] = [
+  { screen: 'Allowances', label: 'Allowances', icon: 'gift-outline', color: 'blue' },
+  { screen: 'Deductions', label: 'Deductions', icon: 'remove-circle-outline', color: 'rose' },
+  { screen: 'Adjustments', label: 'Adjustments', icon: 'create-outline', color: 'gold' },
+];

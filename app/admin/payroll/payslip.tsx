@@ -1,21 +1,98 @@
-import type { StaticScreenProps } from '@react-navigation/native';
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { PayslipView } from '@/components/payslip/payslip-view';
+import { Banner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { Fact } from '@/components/ui/rows';
 import { Screen } from '@/components/ui/screen';
 import { QueryView } from '@/components/ui/states';
-import { useApi } from '@/hooks/use-api';
-import { payslipApi } from '@/shared/api/payslips';
+import { useAction, useApi } from '@/hooks/use-api';
+import { call } from '@/lib/api';
+import { type Payslip, payslipApi } from '@/shared/api/payslips';
 import { formatRange } from '@/shared/format';
+import { formatPeso, totalOf } from '@/shared/money';
+import { RecomputeButton } from './recompute-button';
+
+const QUESTIONS = {
+  hold: {
+    title: 'Hold this pay?',
+    message: 'It stays out of bank files until you release it. The employee is told.',
+    action: 'Hold',
+  },
+  release: {
+    title: 'Release this pay?',
+    message: 'It can then go into a bank file. The employee is told.',
+    action: 'Release',
+  },
+};
+
+function PostedActions({ payslip: { id, held, employeeId } }: { payslip: Payslip }) {
+  const { navigate } = useNavigation();
+  const hold = useAction(() => call(payslipApi.hold, { id, held: !held }), {
+    confirm: QUESTIONS[held ? 'release' : 'hold'],
+    done: 'Saved',
+  });
+  return (
+    <>
+      <Button
+        size="small"
+        kind="secondary"
+        icon="create-outline"
+        label="Adjust"
+        onPress={() => navigate('Adjustment', { employeeId })}
+      />
+      <Button
+        size="small"
+        kind={held ? 'primary' : 'secondary'}
+        icon={held ? 'lock-open-outline' : 'pause'}
+        label={held ? 'Release pay' : 'Hold pay'}
+        busy={hold.busy}
+        onPress={hold.run}
+      />
+    </>
+  );
+}
 
 export function AdminPayslipScreen({ route }: StaticScreenProps<{ id: string }>) {
+  const { navigate } = useNavigation();
   const query = useApi(payslipApi.get, route.params);
+  const { data } = query;
   return (
     <Screen
       back
       eyebrow="Payslip"
-      title={query.data?.employeeName ?? 'Payslip'}
-      subtitle={query.data && formatRange(query.data)}
+      title={data?.employeeName ?? 'Payslip'}
+      subtitle={data && formatRange(data)}
+      actions={
+        data &&
+        (data.posted ? (
+          <PostedActions payslip={data} />
+        ) : (
+          <RecomputeButton id={data.payPeriodId} employeeId={data.employeeId} />
+        ))
+      }
     >
-      <QueryView query={query}>{(payslip) => <PayslipView payslip={payslip} />}</QueryView>
+      <QueryView query={query}>
+        {(payslip) => (
+          <>
+            {!payslip.posted && (
+              <Banner tone="warning" message="This is a draft. The employee sees it once the period is posted." />
+            )}
+            <PayslipView
+              payslip={payslip}
+              onOpenDay={(date) => navigate('AttendanceDay', { employeeId: payslip.employeeId, date })}
+            >
+              <Card title="Employer cost" subtitle="The employee doesn’t see this card.">
+                <Fact label="Gross pay" value={formatPeso(payslip.gross)} />
+                {payslip.employerCosts.map(({ label, amount }) => (
+                  <Fact key={label} label={label} value={formatPeso(amount)} />
+                ))}
+                <Fact strong label="In all" value={formatPeso(payslip.gross + totalOf(payslip.employerCosts))} />
+              </Card>
+            </PayslipView>
+          </>
+        )}
+      </QueryView>
     </Screen>
   );
 }

@@ -1,29 +1,69 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { PagedTable } from '@/components/records/paged-table';
+import { Button } from '@/components/ui/button';
 import { Pill } from '@/components/ui/pill';
 import { Screen } from '@/components/ui/screen';
+import { Tabs } from '@/components/ui/tabs';
+import { useScreenParams } from '@/hooks/use-screen-params';
 import { PERIOD_STATUSES } from '@/shared/api/pay-groups';
 import { payrollApi } from '@/shared/api/payroll';
-import { formatDate, formatRange } from '@/shared/format';
+import { formatDate } from '@/shared/format';
+import { Register } from './register';
+import { titleOfRun } from './run-period';
+import { SpecialRunDialog } from './special-run-dialog';
 
 const TONES = { open: 'neutral', computed: 'warning', posted: 'good' } as const;
+const TABS = [
+  { value: 'periods', label: 'Periods' },
+  { value: 'held', label: 'Pay on hold' },
+];
 
 export function PayrollScreen() {
   const { navigate } = useNavigation();
+  const [{ tab = 'periods' }, setParams] = useScreenParams();
+  const [adding, setAdding] = useState(false);
   return (
-    <Screen wide eyebrow="Pay" title="Run payroll" subtitle="Choose a period. The next to be posted is first.">
-      <PagedTable
-        route={payrollApi.periods}
-        label="periods by pay group"
-        onOpen={({ id }) => navigate('PayrollRun', { id })}
-        empty={{ icon: 'cash', title: 'No periods yet', message: 'Add a pay group, and its periods show here.' }}
-        columns={[
-          { title: 'Period', sort: 'start', cell: formatRange },
-          { title: 'Pay group', sort: 'payGroupName', cell: (period) => period.payGroupName },
-          { title: 'Payday', cell: (period) => formatDate(period.payDate) },
-          { title: 'Status', cell: ({ status }) => <Pill tone={TONES[status]} label={PERIOD_STATUSES[status]} /> },
-        ]}
-      />
+    <Screen
+      wide
+      eyebrow="Pay"
+      title="Run payroll"
+      subtitle="Choose a period. The next to be posted is first."
+      actions={
+        <Button
+          size="small"
+          kind="secondary"
+          icon="add"
+          label="13th month or off-cycle"
+          onPress={() => setAdding(true)}
+        />
+      }
+    >
+      <Tabs label="Payroll" options={TABS} chosen={tab} onPress={(chosen) => setParams({ tab: chosen })} />
+      {tab === 'held' ? (
+        <Register
+          filters={{ held: true }}
+          empty={{
+            icon: 'lock-open',
+            title: 'No pay is on hold',
+            message: 'Final pay waits here until you release it.',
+          }}
+        />
+      ) : (
+        <PagedTable
+          route={payrollApi.periods}
+          label="periods by pay group"
+          onOpen={({ id }) => navigate('PayrollRun', { id })}
+          empty={{ icon: 'cash', title: 'No periods yet', message: 'Add a pay group, and its periods show here.' }}
+          columns={[
+            { title: 'Period', sort: 'start', cell: titleOfRun },
+            { title: 'Pay group', sort: 'payGroupName', cell: (period) => period.payGroupName },
+            { title: 'Payday', cell: (period) => formatDate(period.payDate) },
+            { title: 'Status', cell: ({ status }) => <Pill tone={TONES[status]} label={PERIOD_STATUSES[status]} /> },
+          ]}
+        />
+      )}
+      {adding && <SpecialRunDialog onClose={() => setAdding(false)} />}
     </Screen>
   );
 }

@@ -1,146 +1,166 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
-import { PagedTable } from '@/components/records/paged-table';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
-import { MetricCard } from '@/components/ui/card';
-import { Grid } from '@/components/ui/layout';
-import { ProgressBar, Steps } from '@/components/ui/progress';
-import { Fact } from '@/components/ui/rows';
+import { Card } from '@/components/ui/card';
+import { Columns } from '@/components/ui/columns';
+import { ProgressBar } from '@/components/ui/progress';
 import { Screen } from '@/components/ui/screen';
 import { QueryView } from '@/components/ui/states';
+import { Tabs } from '@/components/ui/tabs';
 import { useAction, useApi, useJob } from '@/hooks/use-api';
+import { useScreenParams } from '@/hooks/use-screen-params';
 import { call } from '@/lib/api';
-import { draftChanges, payrollApi } from '@/shared/api/payroll';
-import { payslipApi, type PayslipTotals } from '@/shared/api/payslips';
-import { hasCode } from '@/shared/contract/api-error';
-import { countOf, formatDate, formatInstant, formatRange } from '@/shared/format';
-import { type Centavos, formatPeso } from '@/shared/money';
+import { payrollApi } from '@/shared/api/payroll';
+import { countOf, formatDate } from '@/shared/format';
+import { formatPeso } from '@/shared/money';
+import { Register } from './register';
+import { CostChart, DepartmentCosts, RunTotals } from './run-costs';
+import { RunFiles } from './run-files';
+import { type RunPeriod, titleOfRun } from './run-period';
+import { PostingRefused, RunFailures, RunReview } from './run-review';
+import { RunPreparation, RunSteps } from './run-steps';
 
-const CURRENT_STEP = { open: 0, computed: 1, posted: 3 };
+const WHY_NOBODY = {
+  regular: 'Nobody in this pay group was employed in this period.',
+  off_cycle: 'Nobody in this run has an adjustment or maternity benefit waiting.',
+  thirteenth_month: 'Nobody in this run is owed any 13th month.',
+};
 
-function PostingRefused({ error }: { error: Error }) {
-  const changes = hasCode(error, 'draft_changed') ? draftChanges.parse(error.extra.details) : [];
-  const net = (amount: Centavos | null) => (amount === null ? 'no payslip' : formatPeso(amount));
-  return (
-    <Banner tone="danger" title="Nothing was posted" message={error.message}>
-      {changes.map((change) => (
-        <Fact
-          key={change.employeeId}
-          label={change.employeeName}
-          value={`${net(change.draftNet)} → ${net(change.net)}`}
-        />
-      ))}
-    </Banner>
-  );
-}
-
-function Register({ periodId, totals }: { periodId: string; totals: PayslipTotals }) {
-  const { navigate } = useNavigation();
+function Results({ period }: { period: RunPeriod }) {
+  const { id, status, held } = period;
+  const [params, setParams] = useScreenParams();
+  const tabs = [
+    { value: 'payslips', label: 'Payslips' },
+    { value: 'departments', label: 'By department' },
+    ...(held ? [{ value: 'held', label: 'On hold' }] : []),
+  ];
+  const tab = tabs.find(({ value }) => value === params.tab)?.value ?? 'payslips';
   return (
     <>
-      <Grid columnWidth={200}>
-        <MetricCard icon="cash" color="blue" label="Gross pay" value={formatPeso(totals.gross)} />
-        <MetricCard
-          icon="shield-checkmark"
-          color="violet"
-          label="Contributions"
-          value={formatPeso(totals.contributions)}
-        />
-        <MetricCard icon="receipt" color="gold" label="Tax" value={formatPeso(totals.tax)} />
-        <MetricCard icon="wallet" label="Net pay" value={formatPeso(totals.net)} />
-      </Grid>
-      <PagedTable
-        route={payslipApi.list}
-        label="payslips"
-        filters={{ payPeriodId: periodId }}
-        onOpen={({ id }) => navigate('AdminPayslip', { id })}
-        empty={{
-          icon: 'people',
-          title: 'Nobody to pay',
-          message: 'Nobody in this pay group was employed in this period.',
-        }}
-        columns={[
-          { title: 'Employee', sort: 'employeeName', width: 2, cell: (payslip) => payslip.employeeName },
-          { title: 'Gross', sort: 'gross', numeric: true, cell: (payslip) => formatPeso(payslip.gross) },
-          { title: 'Contributions', numeric: true, cell: (payslip) => formatPeso(payslip.contributions) },
-          { title: 'Tax', sort: 'tax', numeric: true, cell: (payslip) => formatPeso(payslip.tax) },
-          { title: 'Deductions', numeric: true, cell: (payslip) => formatPeso(payslip.deductionsTotal) },
-          { title: 'Net', sort: 'net', numeric: true, cell: (payslip) => formatPeso(payslip.net) },
-        ]}
+      <RunTotals period={period} />
+      <Columns
+        firstShare={1.3}
+        first={
+          status === 'posted' ? (
+            <RunFiles period={period} onShowHeld={() => setParams({ tab: 'held' })} />
+          ) : (
+            <RunReview id={id} />
+          )
+        }
+        second={<CostChart period={period} />}
       />
+      <Tabs label="Results" options={tabs} chosen={tab} onPress={(chosen) => setParams({ tab: chosen })} />
+      {tab === 'departments' ? (
+        <DepartmentCosts id={id} />
+      ) : (
+        <Register
+          filters={{ payPeriodId: id, held: tab === 'held' || undefined }}
+          empty={{ icon: 'people', title: 'Nobody to pay', message: WHY_NOBODY[period.kind] }}
+        />
+      )}
     </>
   );
 }
 
+function DeleteRun({ id }: { id: string }) {
+  const { goBack } = useNavigation();
+  const remove = useAction(() => call(payrollApi.removeRun, { id }), {
+    confirm: {
+      title: 'Delete this run?',
+      message: 'What it would have paid stays owed.',
+      action: 'Delete',
+      destructive: true,
+    },
+    done: 'Deleted',
+    onDone: goBack,
+  });
+  return <Button kind="danger" label="Delete run" busy={remove.busy} onPress={remove.run} />;
+}
+
 export function PayrollRunScreen({ route }: StaticScreenProps<{ id: string }>) {
   const { id } = route.params;
+  const { navigate } = useNavigation();
   const query = useApi(payrollApi.period, { id });
-  const status = query.data?.status;
+  const { data } = query;
   const post = useAction(() => call(payrollApi.post, { id }), {
     confirm: {
       title: 'Post this payroll?',
-      message:
-        'Employees will see their payslips, loan balances will move and the days will be locked. This can’t be undone.',
+      message: `${countOf(data?.payslips ?? 0, 'payslip')} for ${formatPeso(data?.totals.net ?? 0)} will be sent, loan balances will move and the days will be locked. This can’t be undone.`,
       action: 'Post',
     },
     done: 'Payroll posted',
   });
   const compute = useJob(() => call(payrollApi.compute, { id }), { onDone: post.reset });
+  const { done = 0, total = 0 } = compute.progress ?? {};
 
   return (
     <Screen
       wide
       back
       eyebrow="Run payroll"
-      title={query.data ? formatRange(query.data) : 'Period'}
-      subtitle={query.data && `${query.data.payGroupName} · payday ${formatDate(query.data.payDate)}`}
+      title={data ? titleOfRun(data) : 'Period'}
+      subtitle={data && `${data.payGroupName} · payday ${formatDate(data.payDate)}`}
       actions={
-        <>
-          {status === 'open' && <Button icon="calculator" label="Compute" busy={compute.busy} onPress={compute.run} />}
-          {status === 'computed' && (
-            <Button
-              kind="secondary"
-              label="Compute again"
-              busy={compute.busy}
-              disabled={post.busy}
-              onPress={compute.run}
-            />
-          )}
-          {status === 'computed' && (
-            <Button
-              icon="lock-closed"
-              label="Post payroll"
-              busy={post.busy}
-              disabled={compute.busy}
-              onPress={post.run}
-            />
-          )}
-        </>
+        data &&
+        data.status !== 'posted' && (
+          <>
+            {data.kind !== 'regular' && <DeleteRun id={id} />}
+            {data.status === 'open' ? (
+              <Button icon="calculator" label="Compute" busy={compute.busy} onPress={compute.run} />
+            ) : (
+              <>
+                {data.kind === 'regular' && (
+                  <Button
+                    kind="quiet"
+                    label="Parallel run"
+                    onPress={() => navigate('ParallelRun', { payPeriodId: id })}
+                  />
+                )}
+                <Button
+                  kind="secondary"
+                  label="Compute again"
+                  busy={compute.busy}
+                  disabled={post.busy}
+                  onPress={compute.run}
+                />
+                <Button
+                  icon="lock-closed"
+                  label="Post payroll"
+                  busy={post.busy}
+                  disabled={compute.busy || Boolean(data.outOfTurn) || data.failures.length > 0}
+                  onPress={post.run}
+                />
+              </>
+            )}
+          </>
+        )
       }
     >
       <QueryView query={query}>
         {(period) => (
           <>
-            <Steps
-              current={CURRENT_STEP[period.status]}
-              steps={[
-                {
-                  title: 'Compute',
-                  detail: period.computedAt ? formatInstant(period.computedAt) : 'From punches to draft payslips',
-                },
-                {
-                  title: 'Review',
-                  detail: period.computedAt ? countOf(period.payslips, 'payslip') : 'Check each person’s pay',
-                },
-                {
-                  title: 'Post',
-                  detail: period.postedAt ? formatInstant(period.postedAt) : 'Release payslips and lock the days',
-                },
-              ]}
-            />
-            {compute.progress && <ProgressBar label="Computing" {...compute.progress} />}
+            <RunSteps period={period} computing={compute.busy} posting={post.busy} />
+            {compute.busy && (
+              <Card
+                title="Computing"
+                subtitle={
+                  total
+                    ? `${done.toLocaleString('en-US')} of ${countOf(total, 'person', 'people')}`
+                    : 'Reading the records'
+                }
+              >
+                <ProgressBar label="Computing" done={done} total={total} />
+              </Card>
+            )}
+            {period.outOfTurn && (
+              <Banner
+                tone="warning"
+                message={`${period.outOfTurn} Until then, this draft’s contributions, tax and loans are provisional.`}
+              />
+            )}
             {post.error && <PostingRefused error={post.error} />}
-            {period.status !== 'open' && <Register periodId={id} totals={period.totals} />}
+            <RunFailures period={period} />
+            {period.status === 'open' ? <RunPreparation period={period} /> : <Results period={period} />}
           </>
         )}
       </QueryView>

@@ -1,14 +1,16 @@
 import type { Section } from '@/app/admin/section';
 import { AdminPayslipScreen } from './payslip';
 import { PayrollScreen } from './periods';
+import { PayrollProblemsScreen } from './problems';
 import { PayrollRunScreen } from './run';
 
 export const payrollScreens = {
   Payroll: { screen: PayrollScreen, linking: 'hr/payroll' },
   PayrollRun: { screen: PayrollRunScreen, linking: 'hr/payroll/:id' },
+  PayrollProblems: { screen: PayrollProblemsScreen, linking: 'hr/payroll/:id/review/:kind' },
   AdminPayslip: { screen: AdminPayslipScreen, linking: 'hr/payslips/:id' },
 };
 
 export const payrollSections: Section[] = [
-  { screen: 'Payroll', label: 'Run payroll', icon: 'cash-outline', color: 'green' },
+  { screen: 'Payroll', label: 'Run payroll', icon: 'cash-outline', color: 'green', alsoHolds: ['AdminPayslip'] },
 ];

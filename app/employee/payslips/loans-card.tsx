@@ -3,21 +3,37 @@ import { Stack } from '@/components/ui/layout';
 import { ProgressBar } from '@/components/ui/progress';
 import { Fact } from '@/components/ui/rows';
 import { useApi } from '@/hooks/use-api';
-import { loanApi } from '@/shared/api/deductions';
+import { type Deduction, loanApi } from '@/shared/api/deductions';
 import { formatPeso } from '@/shared/money';
+
+function Loan({
+  loan: { name, perPeriod, monthlyAmount, arrears, balance, status },
+  principal,
+}: {
+  loan: Deduction;
+  principal: number;
+}) {
+  return (
+    <Stack gap={8}>
+      <Fact strong label={name} value={formatPeso(principal)} />
+      <ProgressBar label={`${name} repaid`} done={principal - balance} total={principal} />
+      <Fact
+        label={monthlyAmount ? 'Each month' : 'Each cutoff'}
+        value={status === 'stopped' ? 'Stopped' : formatPeso(monthlyAmount ?? perPeriod)}
+      />
+      {arrears > 0 && <Fact label="Carried over" value={formatPeso(arrears)} />}
+      <Fact label="Balance" value={formatPeso(balance)} />
+    </Stack>
+  );
+}
 
 export function LoansCard() {
   const loans = useApi(loanApi.mine, {}).data?.filter(({ balance }) => balance > 0);
   if (!loans?.length) return null;
   return (
     <Card title="Loans">
-      {loans.map(({ id, name, principal, perPeriod, balance }) => (
-        <Stack key={id} gap={8}>
-          <Fact strong label={name} value={formatPeso(principal!)} />
-          <ProgressBar label={`${name} repaid`} done={principal! - balance} total={principal!} />
-          <Fact label="Each cutoff" value={formatPeso(perPeriod)} />
-          <Fact label="Balance" value={formatPeso(balance)} />
-        </Stack>
+      {loans.map((loan) => (
+        <Loan key={loan.id} loan={loan} principal={loan.principal ?? loan.balance} />
       ))}
     </Card>
   );

@@ -1,4 +1,4 @@
-import type { StaticScreenProps } from '@react-navigation/native';
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { PayslipView } from '@/components/payslip/payslip-view';
 import { Screen } from '@/components/ui/screen';
 import { QueryView } from '@/components/ui/states';
@@ -7,10 +7,13 @@ import { payslipApi } from '@/shared/api/payslips';
 import { formatRange } from '@/shared/format';
 
 export function PayslipScreen({ route }: StaticScreenProps<{ id: string }>) {
+  const { navigate } = useNavigation();
   const query = useApi(payslipApi.myPayslip, route.params);
   return (
     <Screen back eyebrow="Payslip" title={query.data ? formatRange(query.data) : 'Payslip'}>
-      <QueryView query={query}>{(payslip) => <PayslipView payslip={payslip} />}</QueryView>
+      <QueryView query={query}>
+        {(payslip) => <PayslipView payslip={payslip} onOpenDay={(date) => navigate('Day', { date })} />}
+      </QueryView>
     </Screen>
   );
 }

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { PayslipPills } from '@/components/payslip/payslip-pills';
 import { Card } from '@/components/ui/card';
 import { ListScreen } from '@/components/ui/list-screen';
 import { ListRow } from '@/components/ui/rows';
@@ -8,6 +9,7 @@ import { payslipApi } from '@/shared/api/payslips';
 import { formatDay, formatRange } from '@/shared/format';
 import { formatPeso } from '@/shared/money';
 import { LoansCard } from './loans-card';
+import { PaySoFarCards } from './pay-so-far';
 
 export function PayslipsScreen() {
   const { navigate } = useNavigation();
@@ -31,6 +33,7 @@ export function PayslipsScreen() {
               </Text>
             }
           />
+          <PayslipPills payslip={payslip} />
         </Card>
       )}
       empty={{
@@ -39,6 +42,7 @@ export function PayslipsScreen() {
         message: 'Your first one shows here when HR posts the cutoff.',
       }}
     >
+      <PaySoFarCards />
       <LoansCard />
     </ListScreen>
   );

@@ -1,3 +1,7 @@
+import { PaySoFarScreen } from './pay-so-far';
 import { PayslipScreen } from './payslip';
 
-export const payslipScreens = { Payslip: { screen: PayslipScreen, linking: 'me/payslips/:id' } };
+export const payslipScreens = {
+  Payslip: { screen: PayslipScreen, linking: 'me/payslips/:id' },
+  PaySoFar: { screen: PaySoFarScreen, linking: 'me/pay-so-far' },
+};

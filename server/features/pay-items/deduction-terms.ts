@@ -6,7 +6,7 @@ import { employees } from '@/server/db/schema/employees';
 import { type PayGroup, payGroups } from '@/server/db/schema/pay-groups';
 import { type DeductionRow, deductions, loanPayments } from '@/server/db/schema/pay-items';
 import { payPositions } from '@/server/db/schema/pay-positions';
-import type { DeductionFields } from '@/shared/api/deductions';
+import { type DeductionFields, termsOf } from '@/shared/api/deductions';
 import { addDays, type CalendarDate } from '@/shared/calendar';
 import { byId } from '@/shared/collections';
 import { invalid } from '@/shared/contract/api-error';
@@ -33,12 +33,6 @@ export async function loadPayStandings(db: Db, ids: string[]) {
     if (!standing) throw invalid({ employeeId: 'Put this employee in a pay group first.' });
     return standing;
   };
-}
-
-/** Without the fields that its kind has no use for. */
-export function termsOf(fields: DeductionFields): DeductionFields {
-  if (fields.kind === 'loan') return { ...fields, monthlyAmount: null, takenOn: 'every' };
-  return fields.kind === 'standing' ? { ...fields, principal: null, openingBalance: null } : fields;
 }
 
 export const statusAt = (

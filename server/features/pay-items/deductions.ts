@@ -6,11 +6,11 @@ import { ofEmployeeMatching, withEmployeeNames } from '@/server/features/employe
 import { handle } from '@/server/http/handler';
 import { recordHandlers } from '@/server/http/record-handlers';
 import { today } from '@/server/services/context';
-import { deductionApi, loanApi } from '@/shared/api/deductions';
+import { deductionApi, loanApi, termsOf } from '@/shared/api/deductions';
 import { conflict, invalid, notFound } from '@/shared/contract/api-error';
 import { usualInstalment } from '@/shared/instalments';
 import { formatPeso } from '@/shared/money';
-import { loadPayStandings, recordOpeningPayments, startingState, statusAt, termsOf } from './deduction-terms';
+import { loadPayStandings, recordOpeningPayments, startingState, statusAt } from './deduction-terms';
 
 const FIXED_ONCE_PAID = ['employeeId', 'kind', 'openingBalance'] as const;
 const SCHEDULE_TERMS = [...FIXED_ONCE_PAID, 'principal', 'monthlyAmount', 'takenOn', 'startDate', 'endDate'] as const;

@@ -1,0 +1,122 @@
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { Table } from '@/components/records/table';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { optionsOf } from '@/components/ui/chips';
+import { Row } from '@/components/ui/layout';
+import { Pill } from '@/components/ui/pill';
+import { Screen } from '@/components/ui/screen';
+import { QueryView } from '@/components/ui/states';
+import { Tabs } from '@/components/ui/tabs';
+import { Text } from '@/components/ui/text';
+import { useAction, useApi } from '@/hooks/use-api';
+import { useScreenParams } from '@/hooks/use-screen-params';
+import { call } from '@/lib/api';
+import { type Law, LAW_KINDS, lawApi, type LawKind } from '@/shared/api/law';
+import { WAGE_REGIONS } from '@/shared/api/offices';
+import { inForceOn } from '@/shared/calendar';
+import { codesOf } from '@/shared/collections';
+import { dateAt } from '@/shared/company-time';
+import { formatDate } from '@/shared/format';
+import { formatPeso } from '@/shared/money';
+import { ContributionCutoffs } from './contribution-cutoffs';
+import { TableView } from './table-view';
+
+type Dated = Law[LawKind][number];
+export type LawScreenProps = StaticScreenProps<{ kind?: LawKind } | undefined>;
+
+export const kindIn = ({ params }: LawScreenProps['route']) =>
+  codesOf(LAW_KINDS).find((kind) => kind === params?.kind) ?? 'premiums';
+
+function Standing({ table, among }: { table: Dated; among: Dated[] }) {
+  const [today] = useState(() => dateAt(Date.now()));
+  const { id } = table;
+  const remove = useAction((added: string) => call(lawApi.remove, { id: added }), {
+    confirm: {
+      title: 'Delete this table?',
+      message: 'The one before it applies again. Posted payslips don’t change.',
+      action: 'Delete',
+      destructive: true,
+    },
+    done: 'Deleted',
+  });
+  return (
+    <Row wrap gap={8}>
+      {table === inForceOn(among, today) ? (
+        <Pill tone="good" label="In force" />
+      ) : table.from > today ? (
+        <Pill tone="info" label="Upcoming" />
+      ) : (
+        <Pill label="Replaced" />
+      )}
+      {id && <Button size="small" kind="danger" label="Delete" busy={remove.busy} onPress={() => remove.run(id)} />}
+    </Row>
+  );
+}
+
+function WageOrders({ orders }: { orders: Law['minimumWages'] }) {
+  const ordersIn = (region: string) => orders.filter((order) => order.region === region);
+  return (
+    <>
+      <Text color="muted">
+        Each region’s highest tier. Payroll only warns with these, so add your own tier if it is lower.
+      </Text>
+      <Table
+        label="wage orders"
+        items={codesOf(WAGE_REGIONS).flatMap((region) => ordersIn(region).reverse())}
+        columns={[
+          { title: 'Region', width: 1.6, cell: (order) => WAGE_REGIONS[order.region] },
+          { title: 'A day', width: 0.7, numeric: true, cell: (order) => formatPeso(order.daily) },
+          { title: 'From', cell: (order) => formatDate(order.from) },
+          { title: 'Source', width: 1.8, cell: (order) => order.source },
+          { title: 'Status', width: 1.3, cell: (order) => <Standing table={order} among={ordersIn(order.region)} /> },
+        ]}
+      />
+    </>
+  );
+}
+
+export function LawScreen({ route }: LawScreenProps) {
+  const kind = kindIn(route);
+  const { navigate } = useNavigation();
+  const [, setParams] = useScreenParams();
+  const query = useApi(lawApi.get, {});
+  return (
+    <Screen
+      wide
+      eyebrow="Pay"
+      title="Rates and tables"
+      subtitle="Each applies from its date until a later one. Add one when an agency or your policy changes."
+      actions={
+        <Button size="small" icon="add" label="Add dated table" onPress={() => navigate('LawTable', { kind })} />
+      }
+    >
+      <Tabs
+        label="Tables"
+        options={optionsOf(LAW_KINDS)}
+        chosen={kind}
+        onPress={(chosen) => setParams({ kind: chosen })}
+      />
+      <QueryView query={query}>
+        {(law) =>
+          kind === 'minimumWages' ? (
+            <WageOrders orders={law.minimumWages} />
+          ) : (
+            [...law[kind]].reverse().map((table) => (
+              <Card
+                key={table.id ?? table.from}
+                title={`From ${formatDate(table.from)}`}
+                subtitle={table.source}
+                action={<Standing table={table} among={law[kind]} />}
+              >
+                <TableView kind={kind} table={table} />
+              </Card>
+            ))
+          )
+        }
+      </QueryView>
+      {(kind === 'sss' || kind === 'philhealth' || kind === 'pagibig') && <ContributionCutoffs />}
+    </Screen>
+  );
+}

@@ -1,0 +1,54 @@
+import { get } from 'react-hook-form';
+import { Grid, Stack } from '@/components/ui/layout';
+import { Fact } from '@/components/ui/rows';
+import { Text } from '@/components/ui/text';
+import { type LawKind, type LawTable, TAX_COLUMNS } from '@/shared/api/law';
+import { codesOf } from '@/shared/collections';
+import { countOf } from '@/shared/format';
+import { formatPeso } from '@/shared/money';
+import { FIGURES } from './figures';
+
+const FORMATS = {
+  pesos: formatPeso,
+  percent: (value: number) => `${value}%`,
+  days: (value: number) => countOf(value, 'day'),
+};
+
+function groupsOf(kind: LawKind, table: LawTable) {
+  if ('brackets' in table)
+    return codesOf(TAX_COLUMNS).map((column) => ({
+      heading: TAX_COLUMNS[column],
+      facts: table.brackets[column].map(({ over, fixed, percent }) => ({
+        label: `From ${formatPeso(over)}`,
+        value: `${formatPeso(fixed)} + ${percent}%`,
+      })),
+    }));
+  return Object.entries(FIGURES[kind]).map(([heading, figures]) => ({
+    heading,
+    facts: figures.map(([path, label, unit]) => ({ label, value: FORMATS[unit](get(table, path)) })),
+  }));
+}
+
+export function TableView({ kind, table }: { kind: LawKind; table: LawTable }) {
+  return (
+    <>
+      <Grid columnWidth={kind === 'tax' ? 380 : 270} gap={28}>
+        {groupsOf(kind, table).map(({ heading, facts }) => (
+          <Stack key={heading} gap={8}>
+            <Text variant="eyebrow">{heading}</Text>
+            {facts.map((fact) => (
+              <Fact key={fact.label} {...fact} />
+            ))}
+          </Stack>
+        ))}
+      </Grid>
+      {'holidaysFollowShiftDay' in table && (
+        <Text variant="caption">
+          {table.holidaysFollowShiftDay
+            ? 'A shift that crosses midnight is paid at the holiday of the day on which it starts.'
+            : 'A shift that crosses into or out of a holiday is split at midnight.'}
+        </Text>
+      )}
+    </>
+  );
+}

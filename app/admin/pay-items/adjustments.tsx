@@ -1,0 +1,100 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { SpecialRunDialog } from '@/app/admin/payroll/special-run-dialog';
+import { ChipsField, RecordField } from '@/components/form/picked-fields';
+import { MoneyField, TextField } from '@/components/form/typed-fields';
+import { PagedTable } from '@/components/records/paged-table';
+import { RecordForm } from '@/components/records/record-form';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { optionsOf } from '@/components/ui/chips';
+import { Pill } from '@/components/ui/pill';
+import { Screen } from '@/components/ui/screen';
+import { ADJUSTED_PAY, adjustmentApi } from '@/shared/api/adjustments';
+import { employeeApi } from '@/shared/api/employees';
+import { formatDate } from '@/shared/format';
+import { formatPeso } from '@/shared/money';
+import type { PayItemScreenProps } from './screen-props';
+
+/** One that is waiting opens its form, and one that is paid opens its payslip. */
+export function useOpenAdjustment() {
+  const { navigate } = useNavigation();
+  return ({ id, payslipId }: { id: string; payslipId: string | null }) =>
+    payslipId ? navigate('AdminPayslip', { id: payslipId }) : navigate('Adjustment', { id });
+}
+
+export function AdjustmentsScreen() {
+  const { navigate } = useNavigation();
+  const open = useOpenAdjustment();
+  const [paying, setPaying] = useState(false);
+  return (
+    <Screen
+      wide
+      eyebrow="Pay"
+      title="Adjustments"
+      subtitle="Corrections to posted pay. Late punches, approvals and raises need none: payroll finds those itself."
+      actions={
+        <>
+          <Button size="small" kind="secondary" label="Pay off-cycle" onPress={() => setPaying(true)} />
+          <Button size="small" icon="add" label="Add adjustment" onPress={() => navigate('Adjustment')} />
+        </>
+      }
+    >
+      <PagedTable
+        route={adjustmentApi.list}
+        label="adjustments"
+        onOpen={open}
+        empty={{
+          icon: 'create',
+          title: 'No adjustments',
+          message: 'One that you add goes on the next payslip, or in an off-cycle run.',
+        }}
+        columns={[
+          { title: 'Employee', width: 1.3, cell: (row) => row.employeeName },
+          { title: 'Reason', width: 2.5, cell: (row) => row.reason },
+          { title: 'Added', sort: 'addedOn', cell: (row) => formatDate(row.addedOn) },
+          {
+            title: 'Status',
+            cell: ({ payslipId }) => (
+              <Pill tone={payslipId ? 'good' : 'warning'} label={payslipId ? 'Posted' : 'Waiting'} />
+            ),
+          },
+          { title: 'Amount', sort: 'amount', numeric: true, cell: (row) => formatPeso(row.amount) },
+        ]}
+      />
+      {paying && <SpecialRunDialog onClose={() => setPaying(false)} />}
+    </Screen>
+  );
+}
+
+export function AdjustmentScreen({ route: { params } }: PayItemScreenProps) {
+  return (
+    <RecordForm
+      api={adjustmentApi}
+      noun="adjustment"
+      id={params?.id}
+      initial={{ employeeId: params?.employeeId, part: 'basic' }}
+    >
+      {({ control }) => (
+        <Card>
+          <RecordField control={control} name="employeeId" label="Employee" api={employeeApi} />
+          <ChipsField
+            control={control}
+            name="part"
+            label="It corrects"
+            options={optionsOf(ADJUSTED_PAY)}
+            hint="Only basic pay counts toward the 13th month."
+          />
+          <MoneyField
+            signed
+            control={control}
+            name="amount"
+            label="Amount"
+            hint="500 pays more, and -500 takes back an overpayment, never below zero pay."
+          />
+          <TextField control={control} name="reason" label="Reason" hint="The employee reads this on the payslip." />
+        </Card>
+      )}
+    </RecordForm>
+  );
+}

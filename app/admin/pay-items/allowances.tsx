@@ -1,0 +1,128 @@
+import { useNavigation } from '@react-navigation/native';
+import { type Control, useWatch } from 'react-hook-form';
+import { ChipsField, DateField, RecordField, SelectField } from '@/components/form/picked-fields';
+import { MoneyField, TextField } from '@/components/form/typed-fields';
+import { RecordForm, type RecordValues } from '@/components/records/record-form';
+import { RecordList } from '@/components/records/record-list';
+import { Banner } from '@/components/ui/banner';
+import { Card } from '@/components/ui/card';
+import { optionsOf } from '@/components/ui/chips';
+import { Grid } from '@/components/ui/layout';
+import { DE_MINIMIS_KINDS, EARNING_KINDS, earningApi, type EarningFields } from '@/shared/api/earnings';
+import { employeeApi } from '@/shared/api/employees';
+import { formatDate, formatRange } from '@/shared/format';
+import { formatPeso } from '@/shared/money';
+import type { PayItemScreenProps } from './screen-props';
+
+const TREATMENTS = {
+  allowance_nontaxable: 'Outside tax and contributions.',
+  other_comp: 'Taxed, and counted for SSS and Pag-IBIG.',
+  bonus: 'Tax-free within the yearly exclusion that it shares with the 13th month.',
+};
+const REPEATS = [
+  { value: true, label: 'Every cutoff' },
+  { value: false, label: 'Once' },
+];
+
+export function whenPaid({
+  recurring,
+  startDate: start,
+  endDate: end,
+}: Pick<EarningFields, 'recurring' | 'startDate' | 'endDate'>) {
+  if (!recurring) return `Once, ${formatDate(start)}`;
+  return end ? `Every cutoff, ${formatRange({ start, end })}` : `Every cutoff from ${formatDate(start)}`;
+}
+
+export function AllowancesScreen() {
+  const { navigate } = useNavigation();
+  return (
+    <RecordList
+      api={earningApi}
+      noun="allowance"
+      eyebrow="Pay"
+      title="Allowances"
+      subtitle="Allowances, commissions and bonuses, paid once or every cutoff."
+      onOpen={(id) => navigate('Allowance', { id })}
+      empty={{
+        icon: 'gift',
+        title: 'No allowances yet',
+        message: 'Add one, and it goes on the payslips that its dates touch.',
+      }}
+      columns={[
+        { title: 'Employee', width: 1.3, cell: (earning) => earning.employeeName },
+        { title: 'Name', sort: 'name', width: 1.3, cell: (earning) => earning.name },
+        { title: 'Kind', width: 1.3, cell: (earning) => EARNING_KINDS[earning.kind] },
+        { title: 'Paid', sort: 'startDate', width: 1.8, cell: whenPaid },
+        { title: 'Amount', sort: 'amount', numeric: true, cell: (earning) => formatPeso(earning.amount) },
+      ]}
+    />
+  );
+}
+
+function Fields({ control }: { control: Control<RecordValues<typeof earningApi>> }) {
+  const [kind, recurring] = useWatch({ control, name: ['kind', 'recurring'] });
+  return (
+    <>
+      <Card>
+        <RecordField control={control} name="employeeId" label="Employee" api={employeeApi} />
+        <TextField control={control} name="name" label="Name" hint="As it shows on the payslip." />
+        <ChipsField
+          control={control}
+          name="kind"
+          label="Kind"
+          options={optionsOf(EARNING_KINDS)}
+          hint={TREATMENTS[kind]}
+        />
+        {kind === 'allowance_nontaxable' && (
+          <SelectField
+            control={control}
+            name="deMinimis"
+            label="De minimis benefit"
+            options={[{ value: null, label: 'None' }, ...optionsOf(DE_MINIMIS_KINDS)]}
+            hint="What is above that benefit’s ceiling is treated as a bonus for tax."
+          />
+        )}
+      </Card>
+      <Card title="Amount and dates">
+        <ChipsField control={control} name="recurring" label="Paid" options={REPEATS} />
+        <MoneyField
+          control={control}
+          name="amount"
+          label="Amount"
+          hint={recurring ? 'Paid whole in each cutoff that its dates touch.' : undefined}
+        />
+        <Grid columnWidth={220}>
+          <DateField
+            control={control}
+            name="startDate"
+            label={recurring ? 'Starts' : 'Date'}
+            hint="If its period is posted, it goes on the next payslip."
+          />
+          {recurring && <DateField control={control} name="endDate" label="Ends" hint="Leave it empty to go on." />}
+        </Grid>
+      </Card>
+    </>
+  );
+}
+
+export function AllowanceScreen({ route: { params } }: PayItemScreenProps) {
+  return (
+    <RecordForm
+      api={earningApi}
+      noun="allowance"
+      id={params?.id}
+      initial={{ employeeId: params?.employeeId, kind: 'allowance_nontaxable', recurring: true }}
+    >
+      {({ control }, earning) => (
+        <>
+          {earning?.paidThrough && (
+            <Banner
+              message={`Paid through the cutoff that ended on ${formatDate(earning.paidThrough)}. Posted payslips won’t change.`}
+            />
+          )}
+          <Fields control={control} />
+        </>
+      )}
+    </RecordForm>
+  );
+}

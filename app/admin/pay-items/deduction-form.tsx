@@ -1,0 +1,83 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { type Control, useWatch } from 'react-hook-form';
+import { ChipsField, DateField, RecordField } from '@/components/form/picked-fields';
+import { MoneyField, TextField } from '@/components/form/typed-fields';
+import { RecordForm, type RecordValues } from '@/components/records/record-form';
+import { Card } from '@/components/ui/card';
+import { optionsOf } from '@/components/ui/chips';
+import { Grid } from '@/components/ui/layout';
+import { DEDUCTION_KINDS, deductionApi, deductionFields } from '@/shared/api/deductions';
+import { employeeApi } from '@/shared/api/employees';
+import { CUTOFF_CHOICES } from '@/shared/pay-calendar';
+import { SchedulePreview } from './schedule-preview';
+import type { PayItemScreenProps } from './screen-props';
+
+function Fields({ control }: { control: Control<RecordValues<typeof deductionApi>> }) {
+  const values = useWatch({ control });
+  const [isLoan, isMonthly] = [values.kind !== 'standing', values.kind !== 'loan'];
+  return (
+    <>
+      <Card>
+        <RecordField control={control} name="employeeId" label="Employee" api={employeeApi} />
+        <ChipsField
+          control={control}
+          name="kind"
+          label="Kind"
+          options={optionsOf(DEDUCTION_KINDS)}
+          hint="Article 113 of the Labor Code requires the employee’s written authority."
+        />
+        <TextField control={control} name="name" label="Name" hint="As it shows on the payslip." />
+      </Card>
+      <Card title="Amount and dates">
+        <Grid columnWidth={220}>
+          {isLoan && (
+            <MoneyField control={control} name="principal" label="Principal" hint="All that is to be repaid." />
+          )}
+          {isMonthly && <MoneyField control={control} name="monthlyAmount" label="Amount a month" />}
+          {isLoan && (
+            <MoneyField
+              control={control}
+              name="openingBalance"
+              label="Opening balance"
+              hint="Only for a loan that began before Tapat."
+            />
+          )}
+          <DateField control={control} name="startDate" label="Starts" />
+          {isLoan !== isMonthly && (
+            <DateField
+              control={control}
+              name="endDate"
+              label="Ends"
+              hint={isLoan ? undefined : 'Leave it empty to go on.'}
+            />
+          )}
+        </Grid>
+        {isMonthly && (
+          <ChipsField
+            control={control}
+            name="takenOn"
+            label="Taken on"
+            options={optionsOf(CUTOFF_CHOICES)}
+            hint="“Every cutoff” splits the month’s amount evenly."
+          />
+        )}
+      </Card>
+      <SchedulePreview fields={deductionFields.safeParse({ ...values, name: 'Unnamed' }).data} />
+    </>
+  );
+}
+
+export function DeductionFormScreen({ route: { params } }: PayItemScreenProps) {
+  const { dispatch } = useNavigation();
+  return (
+    <RecordForm
+      api={deductionApi}
+      noun="deduction"
+      id={params?.id}
+      initial={{ employeeId: params?.employeeId }}
+      onDeleted={() => dispatch(StackActions.popTo('Deductions'))}
+    >
+      {({ control }) => <Fields control={control} />}
+    </RecordForm>
+  );
+}

@@ -1,0 +1,164 @@
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { FormDialog } from '@/components/form/form-dialog';
+import { DateField } from '@/components/form/picked-fields';
+import { MoneyField, TextField } from '@/components/form/typed-fields';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { Row } from '@/components/ui/layout';
+import { ProgressBar } from '@/components/ui/progress';
+import { Fact, ListRow } from '@/components/ui/rows';
+import { Screen } from '@/components/ui/screen';
+import { QueryView } from '@/components/ui/states';
+import { Text } from '@/components/ui/text';
+import { useAction, useApi } from '@/hooks/use-api';
+import { useApiForm } from '@/hooks/use-api-form';
+import { call } from '@/lib/api';
+import { showDone } from '@/lib/notices';
+import { type Deduction, DEDUCTION_KINDS, deductionApi, loanApi, PAYMENT_SOURCES } from '@/shared/api/deductions';
+import { formatDate } from '@/shared/format';
+import { formatPeso, totalOf } from '@/shared/money';
+import { CUTOFF_CHOICES } from '@/shared/pay-calendar';
+import { DeductionPill, instalmentOf } from './deductions';
+
+function EarlyPayment({ loan: { id, balance }, onClose }: { loan: Deduction; onClose: () => void }) {
+  const form = useApiForm(
+    loanApi.payEarly.input,
+    async (values) => {
+      await call(loanApi.payEarly, values);
+      showDone('Payment recorded');
+      onClose();
+    },
+    { id },
+  );
+  return (
+    <FormDialog title="Early payment" submitLabel="Record payment" form={form} onClose={onClose}>
+      <MoneyField
+        control={form.control}
+        name="amount"
+        label="Amount"
+        hint={`${formatPeso(balance)} is owed. Instalments stay the same, and the loan ends sooner.`}
+      />
+      <DateField control={form.control} name="paidOn" label="Paid on" />
+      <TextField control={form.control} name="note" label="Note" hint="Optional, such as a receipt number." />
+    </FormDialog>
+  );
+}
+
+function Standing({ deduction }: { deduction: Deduction }) {
+  const { id, kind, status, principal, balance, arrears, endDate } = deduction;
+  const [paying, setPaying] = useState(false);
+  const stopped = status === 'stopped';
+  const stop = useAction(() => call(loanApi.stop, { id, stopped: !stopped }), {
+    confirm: stopped
+      ? undefined
+      : {
+          title: 'Stop this deduction?',
+          message: 'No payslip takes it, final pay included, until you resume it. What is owed stays owed.',
+          action: 'Stop',
+        },
+    done: 'Saved',
+  });
+  return (
+    <Card title={DEDUCTION_KINDS[kind]} action={<DeductionPill status={status} />}>
+      {principal !== null && (
+        <>
+          <Fact strong label="Balance" value={formatPeso(balance)} />
+          <ProgressBar label="Repaid" done={principal - balance} total={principal} />
+          <Fact label="Principal" value={formatPeso(principal)} />
+        </>
+      )}
+      <Fact label="Instalment" value={instalmentOf(deduction)} />
+      {kind !== 'loan' && <Fact label="Taken on" value={CUTOFF_CHOICES[deduction.takenOn]} />}
+      {arrears > 0 && <Fact label="Carried over to the next payslip" value={formatPeso(arrears)} />}
+      <Fact label="Starts" value={formatDate(deduction.startDate)} />
+      {endDate && <Fact label="Ends" value={formatDate(endDate)} />}
+      {status !== 'paid' && (
+        <Row wrap gap={8}>
+          {balance > 0 && (
+            <Button
+              size="small"
+              kind="secondary"
+              icon="cash-outline"
+              label="Early payment"
+              onPress={() => setPaying(true)}
+            />
+          )}
+          <Button
+            size="small"
+            kind="secondary"
+            icon={stopped ? 'play' : 'pause'}
+            label={stopped ? 'Resume deducting' : 'Stop deducting'}
+            busy={stop.busy}
+            onPress={stop.run}
+          />
+        </Row>
+      )}
+      {paying && <EarlyPayment loan={deduction} onClose={() => setPaying(false)} />}
+    </Card>
+  );
+}
+
+function Ledger({ deduction: { id, principal } }: { deduction: Deduction }) {
+  const { navigate } = useNavigation();
+  const query = useApi(loanApi.ledger, { id });
+  return (
+    <Card title="Ledger">
+      <QueryView query={query}>
+        {(payments) =>
+          payments.length ? (
+            payments
+              .map(({ source, paidOn, amount, note, payslipId, ...payment }, index) => (
+                <ListRow
+                  key={payment.id}
+                  title={
+                    source === 'opening' ? PAYMENT_SOURCES[source] : `${PAYMENT_SOURCES[source]}, ${formatDate(paidOn)}`
+                  }
+                  detail={[principal && `${formatPeso(principal - totalOf(payments.slice(0, index + 1)))} left`, note]
+                    .filter(Boolean)
+                    .join(' · ')}
+                  trailing={
+                    <Text variant="strong" figures>
+                      {formatPeso(amount)}
+                    </Text>
+                  }
+                  onPress={payslipId ? () => navigate('AdminPayslip', { id: payslipId }) : undefined}
+                />
+              ))
+              .reverse()
+          ) : (
+            <Text color="muted">No payments yet. Each posted payslip adds one.</Text>
+          )
+        }
+      </QueryView>
+    </Card>
+  );
+}
+
+export function DeductionScreen({ route }: StaticScreenProps<{ id: string }>) {
+  const { id } = route.params;
+  const { navigate } = useNavigation();
+  const query = useApi(deductionApi.get, { id });
+  return (
+    <Screen
+      back
+      eyebrow="Deduction"
+      title={query.data?.name ?? 'Deduction'}
+      subtitle={query.data?.employeeName}
+      actions={
+        query.data && (
+          <Button size="small" icon="create-outline" label="Edit" onPress={() => navigate('DeductionForm', { id })} />
+        )
+      }
+    >
+      <QueryView query={query}>
+        {(deduction) => (
+          <>
+            <Standing deduction={deduction} />
+            <Ledger deduction={deduction} />
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

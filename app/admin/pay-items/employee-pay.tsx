@@ -1,0 +1,143 @@
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import type { ComponentProps } from 'react';
+import { Register } from '@/app/admin/payroll/register';
+import { IconButton } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { Columns } from '@/components/ui/columns';
+import { ListRow } from '@/components/ui/rows';
+import { Screen } from '@/components/ui/screen';
+import { QueryView, type Readable } from '@/components/ui/states';
+import { Text } from '@/components/ui/text';
+import { useApi } from '@/hooks/use-api';
+import { adjustmentApi } from '@/shared/api/adjustments';
+import { deductionApi } from '@/shared/api/deductions';
+import { earningApi } from '@/shared/api/earnings';
+import { employeeApi } from '@/shared/api/employees';
+import { openingBalanceApi } from '@/shared/api/opening-balances';
+import type { Page } from '@/shared/contract/records';
+import { countOf } from '@/shared/format';
+import { formatPeso } from '@/shared/money';
+import { useOpenAdjustment } from './adjustments';
+import { whenPaid } from './allowances';
+import { DeductionPill, instalmentOf } from './deductions';
+import { MaternityCard } from './maternity-card';
+
+const LATEST_SHOWN = 20;
+
+interface ItemsProps<Item> {
+  title: string;
+  noun: string;
+  query: Readable<Page<Item> | Item[]>;
+  rowOf: (item: Item) => ComponentProps<typeof ListRow>;
+  onAdd: () => void;
+}
+
+function Items<Item>({ title, noun, query, rowOf, onAdd }: ItemsProps<Item>) {
+  return (
+    <Card title={title} action={<IconButton icon="add" label={`Add ${noun}`} onPress={onAdd} />}>
+      <QueryView query={query}>
+        {(data) => {
+          const { rows, total } = Array.isArray(data) ? { rows: data, total: data.length } : data;
+          return (
+            <>
+              {rows.map((item, index) => (
+                <ListRow key={index} {...rowOf(item)} />
+              ))}
+              {!total && <Text color="muted">None.</Text>}
+              {total > rows.length && (
+                <Text variant="caption">
+                  The latest {rows.length} of {total}. Search {title} for the rest.
+                </Text>
+              )}
+            </>
+          );
+        }}
+      </QueryView>
+    </Card>
+  );
+}
+
+/** All that is paid to one person, or taken from them, beside their time. */
+export function EmployeePay({ employeeId }: { employeeId: string }) {
+  const { navigate } = useNavigation();
+  const openAdjustment = useOpenAdjustment();
+  const latest = { employeeId, limit: LATEST_SHOWN };
+  const earnings = useApi(earningApi.list, latest);
+  const deductions = useApi(deductionApi.list, latest);
+  const adjustments = useApi(adjustmentApi.list, latest);
+  const openings = useApi(openingBalanceApi.list, { employeeId });
+  return (
+    <>
+      <MaternityCard employeeId={employeeId} />
+      <Columns
+        first={
+          <>
+            <Items
+              title="Allowances"
+              noun="allowance"
+              query={earnings}
+              onAdd={() => navigate('Allowance', { employeeId })}
+              rowOf={(earning) => ({
+                title: earning.name,
+                detail: `${formatPeso(earning.amount)} · ${whenPaid(earning)}`,
+                onPress: () => navigate('Allowance', { id: earning.id }),
+              })}
+            />
+            <Items
+              title="Adjustments"
+              noun="adjustment"
+              query={adjustments}
+              onAdd={() => navigate('Adjustment', { employeeId })}
+              rowOf={(row) => ({
+                title: row.reason,
+                detail: `${formatPeso(row.amount)} · ${row.payslipId ? 'Posted' : 'Waiting'}`,
+                onPress: () => openAdjustment(row),
+              })}
+            />
+          </>
+        }
+        second={
+          <>
+            <Items
+              title="Deductions"
+              noun="deduction"
+              query={deductions}
+              onAdd={() => navigate('DeductionForm', { employeeId })}
+              rowOf={(row) => ({
+                title: row.name,
+                detail: instalmentOf(row) + (row.principal ? ` · ${formatPeso(row.balance)} left` : ''),
+                trailing: <DeductionPill status={row.status} />,
+                onPress: () => navigate('Deduction', { id: row.id }),
+              })}
+            />
+            <Items
+              title="Opening balances"
+              noun="opening balances"
+              query={openings}
+              onAdd={() => navigate('OpeningBalance', { employeeId })}
+              rowOf={({ year, periods, previousEmployer }) => ({
+                title: String(year),
+                detail: `${countOf(periods, 'payday')} before Tapat${previousEmployer ? ', and a previous employer' : ''}`,
+                onPress: () => navigate('OpeningBalance', { employeeId, year: String(year) }),
+              })}
+            />
+          </>
+        }
+      />
+      <Text variant="heading">Payslips</Text>
+      <Register
+        filters={{ employeeId }}
+        empty={{ icon: 'wallet', title: 'No payslips yet', message: 'They show here once a period is computed.' }}
+      />
+    </>
+  );
+}
+
+export function EmployeePayScreen({ route: { params } }: StaticScreenProps<{ employeeId: string }>) {
+  const name = useApi(employeeApi.get, { id: params.employeeId }).data?.name;
+  return (
+    <Screen wide back eyebrow="Pay" title={name ?? 'Employee'}>
+      <EmployeePay employeeId={params.employeeId} />
+    </Screen>
+  );
+}

@@ -1,0 +1,165 @@
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import { type Control, useWatch } from 'react-hook-form';
+import { FormScreen } from '@/components/form/form-screen';
+import { CheckField } from '@/components/form/picked-fields';
+import { MoneyField, NumberField, TextField } from '@/components/form/typed-fields';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { Grid } from '@/components/ui/layout';
+import { Screen } from '@/components/ui/screen';
+import { QueryView } from '@/components/ui/states';
+import { useAction, useApi } from '@/hooks/use-api';
+import { useApiForm } from '@/hooks/use-api-form';
+import { call } from '@/lib/api';
+import { showDone } from '@/lib/notices';
+import { type OpeningBalance, openingBalanceApi, openingBalanceFields } from '@/shared/api/opening-balances';
+import { codesOf } from '@/shared/collections';
+import { invalid } from '@/shared/contract/api-error';
+import type { Sent } from '@/shared/contract/route';
+import { EXEMPT_ITEMS, TAX_ITEMS, TAXABLE_ITEMS } from '@/shared/tax-items';
+
+type FormControl = Control<Sent<typeof openingBalanceApi.set>>;
+
+function ItemFields({ control, under }: { control: FormControl; under: '' | 'previousEmployer.' }) {
+  return (
+    <Grid columnWidth={280}>
+      <MoneyField control={control} name={`${under}tax`} label="Tax withheld" />
+      {[...codesOf(TAXABLE_ITEMS), ...codesOf(EXEMPT_ITEMS).reverse()].map((item) => (
+        <MoneyField key={item} control={control} name={`${under}items.${item}`} label={TAX_ITEMS[item]} />
+      ))}
+    </Grid>
+  );
+}
+
+function PreviousEmployer({
+  control,
+  onSet,
+}: {
+  control: FormControl;
+  onSet: (value: OpeningBalance['previousEmployer']) => void;
+}) {
+  const present = Boolean(useWatch({ control, name: 'previousEmployer' }));
+  const toggle = () => onSet(present ? null : openingBalanceFields.shape.previousEmployer.parse({}));
+  return (
+    <Card
+      title="Previous employer"
+      subtitle="From the BIR 2316 of a joiner who worked elsewhere this year."
+      action={
+        <Button size="small" kind="secondary" label={present ? 'Remove employer' : 'Add employer'} onPress={toggle} />
+      }
+    >
+      {present && (
+        <>
+          <Grid columnWidth={280}>
+            <TextField control={control} name="previousEmployer.name" label="Employer’s name" />
+            <TextField
+              control={control}
+              name="previousEmployer.tin"
+              label="Employer’s TIN"
+              keyboardType="numbers-and-punctuation"
+            />
+            <TextField control={control} name="previousEmployer.address" label="Employer’s address" />
+            <NumberField
+              control={control}
+              name="previousEmployer.months"
+              label="Months there this year"
+              hint="If empty, the months before the hire date."
+            />
+          </Grid>
+          <ItemFields control={control} under="previousEmployer." />
+        </>
+      )}
+    </Card>
+  );
+}
+
+function Editor({ employeeId, stored, years }: { employeeId: string; stored?: OpeningBalance; years: number[] }) {
+  const { goBack } = useNavigation();
+  const form = useApiForm(
+    openingBalanceFields,
+    async (values) => {
+      if (!stored && years.includes(values.year))
+        throw invalid({ year: 'This year already has opening balances. Edit those.' });
+      await call(openingBalanceApi.set, values);
+      showDone('Saved');
+      goBack();
+    },
+    stored ?? { employeeId },
+  );
+  const remove = useAction((year: number) => call(openingBalanceApi.remove, { employeeId, year }), {
+    confirm: {
+      title: 'Delete these balances?',
+      message: 'Later payslips will leave them out of tax and the 13th month.',
+      action: 'Delete',
+      destructive: true,
+    },
+    done: 'Deleted',
+    onDone: goBack,
+  });
+  const { control } = form;
+  return (
+    <FormScreen
+      form={form}
+      eyebrow="Pay"
+      title={stored ? `Opening balances, ${stored.year}` : 'Opening balances'}
+      subtitle="What was paid in the year outside Tapat. The next payslip takes it in."
+      otherActions={
+        stored && <Button kind="danger" label="Delete" busy={remove.busy} onPress={() => remove.run(stored.year)} />
+      }
+    >
+      <Card title="With this company">
+        <Grid columnWidth={280}>
+          {!stored && <NumberField control={control} name="year" label="Year" />}
+          <NumberField control={control} name="periods" label="Paydays so far" />
+          <MoneyField
+            control={control}
+            name="basic"
+            label="Basic pay earned"
+            hint="The 13th month is a twelfth of it."
+          />
+          <MoneyField control={control} name="thirteenthMonth" label="13th month already paid" />
+        </Grid>
+        <CheckField
+          control={control}
+          name="averaged"
+          label="Tax is on the cumulative average"
+          hint="It then stays so for the year."
+        />
+      </Card>
+      <Card title="By the items of BIR 2316" subtitle="Tax aside, these add up to gross pay.">
+        <ItemFields control={control} under="" />
+      </Card>
+      <Card title="The month so far" subtitle="Only if their first payslip in Tapat is not the month’s first.">
+        <Grid columnWidth={280}>
+          <MoneyField control={control} name="month.pay" label="Pay counted for SSS" />
+          <MoneyField control={control} name="month.sss" label="SSS taken" />
+          <MoneyField control={control} name="month.philhealth" label="PhilHealth taken" />
+          <MoneyField control={control} name="month.pagibig" label="Pag-IBIG taken" />
+        </Grid>
+      </Card>
+      <PreviousEmployer
+        control={control}
+        onSet={(value) => form.setValue('previousEmployer', value, { shouldDirty: true })}
+      />
+    </FormScreen>
+  );
+}
+
+export function OpeningBalanceScreen({ route }: StaticScreenProps<{ employeeId: string; year?: string }>) {
+  const { employeeId, year } = route.params;
+  const query = useApi(openingBalanceApi.list, { employeeId }, { refetchOnMount: 'always' });
+  const balances = query.isFetchedAfterMount ? query.data : undefined;
+  if (balances)
+    return (
+      <Editor
+        employeeId={employeeId}
+        stored={balances.find((each) => String(each.year) === year)}
+        years={balances.map((each) => each.year)}
+      />
+    );
+  return (
+    <Screen back eyebrow="Pay" title="Opening balances">
+      <QueryView query={{ ...query, data: undefined }}>{() => null}</QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,4 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+
+/** The form of the record with this id, or else of a new one, which can start with its employee. */
+export type PayItemScreenProps = StaticScreenProps<{ id?: string; employeeId?: string } | undefined>;

@@ -1,0 +1,77 @@
+import type { IconName } from '@/components/ui/icon';
+import type { TileColor } from '@/constants/theme';
+import type { ProblemKind } from '@/shared/api/payroll';
+
+interface Guide {
+  icon: IconName;
+  color: TileColor;
+  /** What happens if the run is posted as it is. */
+  effect: string;
+  fixedIn: 'day' | 'request' | 'record' | 'pay' | 'deduction' | 'earning' | 'payslip';
+}
+
+export const PROBLEM_GUIDES: Record<ProblemKind, Guide> = {
+  missing_punch: {
+    icon: 'alert-circle',
+    color: 'rose',
+    effect: 'That time is unpaid until it is corrected.',
+    fixedIn: 'day',
+  },
+  clocked_in: { icon: 'log-in', color: 'rose', effect: 'The shift is unpaid until they clock out.', fixedIn: 'day' },
+  stray_punch: {
+    icon: 'shuffle',
+    color: 'rose',
+    effect: 'They are paid only if you roster a shift for them.',
+    fixedIn: 'day',
+  },
+  pending_request: {
+    icon: 'hourglass',
+    color: 'gold',
+    effect: 'One approved later is paid on the next payslip.',
+    fixedIn: 'request',
+  },
+  unapproved_overtime: {
+    icon: 'time',
+    color: 'gold',
+    effect: 'Half an hour or more was worked and is not paid.',
+    fixedIn: 'day',
+  },
+  below_minimum: {
+    icon: 'trending-down',
+    color: 'rose',
+    effect: 'Lawful only if a lower tier of the wage order applies.',
+    fixedIn: 'record',
+  },
+  missing_number: { icon: 'card', color: 'blue', effect: 'Bank and agency files need these.', fixedIn: 'record' },
+  shared_number: {
+    icon: 'copy',
+    color: 'rose',
+    effect: 'Money or contributions may reach the wrong person.',
+    fixedIn: 'record',
+  },
+  deduction_short: {
+    icon: 'remove-circle',
+    color: 'violet',
+    effect: 'The rest is due on the next payslip.',
+    fixedIn: 'deduction',
+  },
+  not_covered: { icon: 'shield', color: 'violet', effect: 'The company bears these for now.', fixedIn: 'payslip' },
+  net_moved: {
+    icon: 'swap-vertical',
+    color: 'blue',
+    effect: 'By a quarter or more since their last payslip.',
+    fixedIn: 'payslip',
+  },
+  maternity: {
+    icon: 'heart',
+    color: 'rose',
+    effect: 'The leave is unpaid until you enter the SSS benefit.',
+    fixedIn: 'pay',
+  },
+  after_leaving: {
+    icon: 'exit',
+    color: 'gold',
+    effect: 'Date them within the employment to pay them.',
+    fixedIn: 'earning',
+  },
+};

@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+import { useWatch } from 'react-hook-form';
+import { FormDialog } from '@/components/form/form-dialog';
+import { ChipsField, DateField, RecordField } from '@/components/form/picked-fields';
+import { optionsOf } from '@/components/ui/chips';
+import { useApiForm } from '@/hooks/use-api-form';
+import { call } from '@/lib/api';
+import { employeeApi } from '@/shared/api/employees';
+import { payGroupApi } from '@/shared/api/pay-groups';
+import { payrollApi } from '@/shared/api/payroll';
+import { RUN_KINDS } from '@/shared/api/payslips';
+
+const PURPOSES = {
+  off_cycle: 'Pays the adjustments and maternity benefits that are waiting, ahead of the next cutoff.',
+  thirteenth_month: 'Pays a twelfth of the year’s basic pay, counting the rest of the year at full attendance.',
+};
+
+export function SpecialRunDialog({ onClose }: { onClose: () => void }) {
+  const { navigate } = useNavigation();
+  const form = useApiForm(
+    payrollApi.addRun.input,
+    async (values) => {
+      const { id } = await call(payrollApi.addRun, values);
+      onClose();
+      navigate('PayrollRun', { id });
+    },
+    { kind: 'off_cycle' },
+  );
+  const { control } = form;
+  const kind = useWatch({ control, name: 'kind' });
+  return (
+    <FormDialog title="Add a special run" submitLabel="Add run" form={form} onClose={onClose}>
+      <ChipsField
+        control={control}
+        name="kind"
+        label="Kind"
+        options={optionsOf(RUN_KINDS).filter(({ value }) => value in PURPOSES)}
+        hint={PURPOSES[kind]}
+      />
+      <RecordField control={control} name="payGroupId" label="Pay group" api={payGroupApi} />
+      <DateField control={control} name="payDate" label="Pay date" />
+      <RecordField
+        several
+        control={control}
+        name="employeeIds"
+        label="People"
+        placeholder="Everyone in the group"
+        api={employeeApi}
+      />
+    </FormDialog>
+  );
+}

@@ -1,0 +1,100 @@
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import { Headline } from '@/components/payslip/headline';
+import { LineSections } from '@/components/payslip/line-sections';
+import { Card } from '@/components/ui/card';
+import { Pill } from '@/components/ui/pill';
+import { ListRow } from '@/components/ui/rows';
+import { Screen } from '@/components/ui/screen';
+import { EmptyState, QueryView } from '@/components/ui/states';
+import { Text } from '@/components/ui/text';
+import { useApi } from '@/hooks/use-api';
+import { type PayEstimate, payslipApi } from '@/shared/api/payslips';
+import { formatDay, formatRange } from '@/shared/format';
+import { formatPeso, totalOf } from '@/shared/money';
+
+/** A way into each cutoff that is not posted yet. */
+export function PaySoFarCards() {
+  const { navigate } = useNavigation();
+  return useApi(payslipApi.soFar, {}).data?.map(({ atStake, gross, ...cutoff }) => (
+    <Card key={cutoff.start} onPress={() => navigate('PaySoFar', { start: cutoff.start })}>
+      <ListRow
+        icon="hourglass"
+        color="gold"
+        title="Pay so far"
+        detail={`Estimate for ${formatRange(cutoff)}`}
+        trailing={
+          <Text variant="strong" figures>
+            {formatPeso(gross)}
+          </Text>
+        }
+      />
+      {atStake.length > 0 && <Pill tone="warning" label={`${formatPeso(totalOf(atStake))} more needs an approval`} />}
+    </Card>
+  ));
+}
+
+function AtStake({ atStake }: Pick<PayEstimate, 'atStake'>) {
+  const { navigate } = useNavigation();
+  if (!atStake.length) return null;
+  return (
+    <Card
+      title={`${formatPeso(totalOf(atStake))} not counted yet`}
+      subtitle="It is paid once a request is approved. A missing punch is valued at your shift’s time."
+    >
+      {atStake.map(({ type, date, timeFrom, timeTo, amount, pendingRequestId: id }) => (
+        <ListRow
+          key={date}
+          icon={type === 'ot' ? 'time' : 'alert-circle'}
+          color={type === 'ot' ? 'gold' : 'rose'}
+          title={`${type === 'ot' ? 'Overtime' : timeFrom ? 'No clock-in' : 'No clock-out'}, ${formatDay(date)}`}
+          detail={`${formatPeso(amount)} · ${id ? 'Waiting for approval' : 'File a request'}`}
+          onPress={() =>
+            id ? navigate('Request', { id }) : navigate('FileRequest', { type, dateFrom: date, timeFrom, timeTo })
+          }
+        />
+      ))}
+    </Card>
+  );
+}
+
+export function PaySoFarScreen({ route }: StaticScreenProps<{ start?: string } | undefined>) {
+  const { navigate } = useNavigation();
+  const query = useApi(payslipApi.soFar, {});
+  const estimate = query.data?.find(({ start }) => start === route.params?.start) ?? query.data?.[0];
+  return (
+    <Screen
+      back
+      eyebrow="Estimate"
+      title="Pay so far"
+      subtitle={estimate && `${formatRange(estimate)} · payday ${formatDay(estimate.payDate)}`}
+    >
+      <QueryView query={query}>
+        {() =>
+          estimate ? (
+            <>
+              <Card>
+                <Headline label={`Earned through ${formatDay(estimate.through)}`} amount={estimate.gross} />
+                <Text variant="caption">
+                  An estimate, before contributions, tax and deductions. It leaves out one-off pay and corrections to
+                  earlier cutoffs.
+                </Text>
+              </Card>
+              <AtStake atStake={estimate.atStake} />
+              <LineSections
+                lines={estimate.lines}
+                evidence={estimate}
+                onOpenDay={(date) => navigate('Day', { date })}
+              />
+            </>
+          ) : (
+            <EmptyState
+              icon="hourglass"
+              title="Nothing earned yet"
+              message="Your pay shows here after your first punch of the cutoff."
+            />
+          )
+        }
+      </QueryView>
+    </Screen>
+  );
+}
