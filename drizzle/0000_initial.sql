@@ -240,6 +240,14 @@ CREATE TABLE `jobs` (
 	CONSTRAINT `jobs_id` PRIMARY KEY(`id`)
 );
 --> statement-breakpoint
+CREATE TABLE `law_tables` (
+	`id` char(36) character set ascii collate ascii_bin NOT NULL,
+	`kind` varchar(40) NOT NULL,
+	`format` int NOT NULL DEFAULT 1,
+	`figures` mediumtext NOT NULL,
+	CONSTRAINT `law_tables_id` PRIMARY KEY(`id`)
+);
+--> statement-breakpoint
 CREATE TABLE `leave_entries` (
 	`id` char(36) character set ascii collate ascii_bin NOT NULL,
 	`employee_id` char(36) character set ascii collate ascii_bin NOT NULL,
@@ -321,6 +329,7 @@ CREATE TABLE `pay_groups` (
 	`frequency` varchar(40) NOT NULL,
 	`first_period_start` date NOT NULL,
 	`cutoff_rules` mediumtext NOT NULL,
+	`contributions_on` varchar(40) NOT NULL DEFAULT 'every',
 	CONSTRAINT `pay_groups_id` PRIMARY KEY(`id`),
 	CONSTRAINT `pay_groups_name` UNIQUE(`name`)
 );
@@ -328,14 +337,33 @@ CREATE TABLE `pay_groups` (
 CREATE TABLE `pay_periods` (
 	`id` char(36) character set ascii collate ascii_bin NOT NULL,
 	`pay_group_id` char(36) character set ascii collate ascii_bin NOT NULL,
+	`kind` varchar(40) NOT NULL DEFAULT 'regular',
+	`run_number` int NOT NULL DEFAULT 0,
+	`employee_ids` mediumtext,
 	`start` date NOT NULL,
 	`end` date NOT NULL,
 	`pay_date` date NOT NULL,
 	`status` varchar(40) NOT NULL DEFAULT 'open',
 	`computed_at` datetime(3),
 	`posted_at` datetime(3),
+	`failures` mediumtext,
+	`citations` mediumtext,
+	`costs` mediumtext,
 	CONSTRAINT `pay_periods_id` PRIMARY KEY(`id`),
-	CONSTRAINT `pay_periods_start` UNIQUE(`pay_group_id`,`start`)
+	CONSTRAINT `pay_periods_start` UNIQUE(`pay_group_id`,`start`,`run_number`)
+);
+--> statement-breakpoint
+CREATE TABLE `adjustments` (
+	`id` char(36) character set ascii collate ascii_bin NOT NULL,
+	`version` int NOT NULL DEFAULT 1,
+	`archived` boolean NOT NULL DEFAULT false,
+	`employee_id` char(36) character set ascii collate ascii_bin NOT NULL,
+	`part` varchar(40) NOT NULL,
+	`amount` bigint NOT NULL,
+	`reason` varchar(200) NOT NULL,
+	`added_on` date NOT NULL,
+	`payslip_id` char(36) character set ascii collate ascii_bin,
+	CONSTRAINT `adjustments_id` PRIMARY KEY(`id`)
 );
 --> statement-breakpoint
 CREATE TABLE `deductions` (
@@ -385,6 +413,14 @@ CREATE TABLE `loan_payments` (
 	CONSTRAINT `loan_payments_id` PRIMARY KEY(`id`)
 );
 --> statement-breakpoint
+CREATE TABLE `maternity_claims` (
+	`request_id` char(36) character set ascii collate ascii_bin NOT NULL,
+	`days` int NOT NULL,
+	`sss_benefit` bigint NOT NULL,
+	`payslip_id` char(36) character set ascii collate ascii_bin,
+	CONSTRAINT `maternity_claims_request_id` PRIMARY KEY(`request_id`)
+);
+--> statement-breakpoint
 CREATE TABLE `opening_balances` (
 	`employee_id` char(36) character set ascii collate ascii_bin NOT NULL,
 	`year` int NOT NULL,
@@ -393,9 +429,19 @@ CREATE TABLE `opening_balances` (
 	CONSTRAINT `opening_balances_employee_id_year_pk` PRIMARY KEY(`employee_id`,`year`)
 );
 --> statement-breakpoint
+CREATE TABLE `paid_spans` (
+	`employee_id` char(36) character set ascii collate ascii_bin NOT NULL,
+	`start` date NOT NULL,
+	`closes_at` datetime(3) NOT NULL,
+	`format` int NOT NULL DEFAULT 1,
+	`span` mediumtext NOT NULL,
+	CONSTRAINT `paid_spans_employee_id_start_pk` PRIMARY KEY(`employee_id`,`start`)
+);
+--> statement-breakpoint
 CREATE TABLE `pay_positions` (
 	`employee_id` char(36) character set ascii collate ascii_bin NOT NULL,
 	`payslip_id` char(36) character set ascii collate ascii_bin NOT NULL,
+	`paid_from` date,
 	`paid_through` date,
 	`closes_at` datetime(3),
 	`settled_leaving` date,
@@ -404,10 +450,18 @@ CREATE TABLE `pay_positions` (
 --> statement-breakpoint
 CREATE TABLE `payslip_details` (
 	`payslip_id` char(36) character set ascii collate ascii_bin NOT NULL,
+	`format` int NOT NULL DEFAULT 1,
 	`lines` mediumtext NOT NULL,
+	`items` mediumtext NOT NULL,
 	`employer` mediumtext NOT NULL,
 	`carry` mediumtext NOT NULL,
-	`days` mediumtext NOT NULL,
+	`year_to_date` mediumtext NOT NULL,
+	`loans` mediumtext NOT NULL,
+	`terms` mediumtext NOT NULL,
+	`days` mediumblob NOT NULL,
+	`adjusted_days` mediumtext NOT NULL,
+	`approvals` mediumtext NOT NULL,
+	`problems` mediumtext NOT NULL,
 	CONSTRAINT `payslip_details_payslip_id` PRIMARY KEY(`payslip_id`)
 );
 --> statement-breakpoint
@@ -415,13 +469,21 @@ CREATE TABLE `payslips` (
 	`id` char(36) character set ascii collate ascii_bin NOT NULL,
 	`pay_period_id` char(36) character set ascii collate ascii_bin NOT NULL,
 	`employee_id` char(36) character set ascii collate ascii_bin NOT NULL,
+	`kind` varchar(40) NOT NULL,
 	`period_end` date NOT NULL,
+	`pay_date` date NOT NULL,
+	`month` char(7) NOT NULL,
+	`department` varchar(60),
 	`gross` bigint NOT NULL,
 	`contributions` bigint NOT NULL,
 	`taxable` bigint NOT NULL,
 	`tax` bigint NOT NULL,
 	`deductions_total` bigint NOT NULL,
 	`net` bigint NOT NULL,
+	`employer_cost` bigint NOT NULL,
+	`held` boolean NOT NULL DEFAULT false,
+	`released_at` datetime(3),
+	`problem_kinds` int NOT NULL,
 	`digest` varchar(190) character set utf8mb4 collate utf8mb4_bin NOT NULL,
 	CONSTRAINT `payslips_id` PRIMARY KEY(`id`),
 	CONSTRAINT `payslips_once` UNIQUE(`pay_period_id`,`employee_id`)
@@ -574,9 +636,11 @@ ALTER TABLE `leave_entries` ADD CONSTRAINT `leave_entries_employee_id_employees_
 ALTER TABLE `leave_entries` ADD CONSTRAINT `leave_entries_leave_type_id_leave_types_id_fk` FOREIGN KEY (`leave_type_id`) REFERENCES `leave_types`(`id`) ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `media` ADD CONSTRAINT `media_owner_id_employees_id_fk` FOREIGN KEY (`owner_id`) REFERENCES `employees`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `pay_periods` ADD CONSTRAINT `pay_periods_pay_group_id_pay_groups_id_fk` FOREIGN KEY (`pay_group_id`) REFERENCES `pay_groups`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `adjustments` ADD CONSTRAINT `adjustments_employee_id_employees_id_fk` FOREIGN KEY (`employee_id`) REFERENCES `employees`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `deductions` ADD CONSTRAINT `deductions_employee_id_employees_id_fk` FOREIGN KEY (`employee_id`) REFERENCES `employees`(`id`) ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `earnings` ADD CONSTRAINT `earnings_employee_id_employees_id_fk` FOREIGN KEY (`employee_id`) REFERENCES `employees`(`id`) ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `loan_payments` ADD CONSTRAINT `loan_payments_deduction_id_deductions_id_fk` FOREIGN KEY (`deduction_id`) REFERENCES `deductions`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `maternity_claims` ADD CONSTRAINT `maternity_claims_request_id_requests_id_fk` FOREIGN KEY (`request_id`) REFERENCES `requests`(`id`) ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `opening_balances` ADD CONSTRAINT `opening_balances_employee_id_employees_id_fk` FOREIGN KEY (`employee_id`) REFERENCES `employees`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `payslip_details` ADD CONSTRAINT `payslip_details_payslip_id_payslips_id_fk` FOREIGN KEY (`payslip_id`) REFERENCES `payslips`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `payslips` ADD CONSTRAINT `payslips_pay_period_id_pay_periods_id_fk` FOREIGN KEY (`pay_period_id`) REFERENCES `pay_periods`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -612,6 +676,7 @@ CREATE INDEX `jobs_due` ON `jobs` (`status`,`due_at`);--> statement-breakpoint
 CREATE INDEX `jobs_failing` ON `jobs` (`failing_since`);--> statement-breakpoint
 CREATE INDEX `media_by_age` ON `media` (`purpose`,`stored_at`);--> statement-breakpoint
 CREATE INDEX `messages_by_employee` ON `messages` (`employee_id`,`position`);--> statement-breakpoint
+CREATE INDEX `adjustments_by_payslip` ON `adjustments` (`payslip_id`);--> statement-breakpoint
 CREATE INDEX `deductions_by_start` ON `deductions` (`archived`,`start_date`);--> statement-breakpoint
 CREATE INDEX `earnings_by_start` ON `earnings` (`archived`,`start_date`);--> statement-breakpoint
 CREATE INDEX `payslips_by_employee` ON `payslips` (`employee_id`,`period_end`);--> statement-breakpoint

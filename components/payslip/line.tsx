@@ -14,7 +14,8 @@ import { formatPeso } from '@/shared/money';
 
 export interface Tracing {
   evidence: Evidence;
-  onOpenDay: (date: CalendarDate) => void;
+  /** Left out for a leaver, who can no longer open time records. */
+  onOpenDay?: (date: CalendarDate) => void;
 }
 
 function punchesOf({ firstIn, lastOut, leave }: Evidence['days'][number]) {
@@ -68,7 +69,7 @@ export function Line({ line, evidence, onOpenDay }: Tracing & { line: PayslipLin
               key={date}
               title={formatDay(date)}
               detail={storyOf(date, line, evidence)}
-              onPress={() => onOpenDay(date)}
+              onPress={onOpenDay && (() => onOpenDay(date))}
             />
           ))}
           {rule && <Divider />}

@@ -65,16 +65,13 @@ function stepsFor(server, { hr, shift, payGroup }, employee) {
     async approve({ paid = true, ...request }) {
       const leaveType =
         request.type === 'leave' ? await hr(leaveTypeApi.create, { name: `Leave ${++named}`, paid }) : undefined;
-      // Filed on its own date, because someone who has since left can no longer file.
-      const now = server.clock.now();
-      server.clock.set(instantAt(addDays(request.dateFrom, 1), '23:00'));
-      const { id } = await employee.call(requestApi.file, {
+      await hr(requestApi.fileFor, {
         ...request,
+        employeeId: employee.id,
         leaveTypeId: leaveType?.id,
         reason: 'For the case',
+        approved: true,
       });
-      server.clock.set(now);
-      await hr(requestApi.decideAsAdmin, { id, action: 'approve' });
     },
 
     async roster({ date, shift: hours }) {
