@@ -1,0 +1,193 @@
+import { eq, sql } from 'drizzle-orm';
+import { expect, test, vi } from 'vitest';
+import { actingAs } from '@/dev/company/actors';
+import { computeDraft, findPeriodId } from '@/dev/company/steps';
+import { insertAll } from '@/server/db/bulk';
+import { newId } from '@/server/db/columns';
+import { employeeRates, employees, employeeSchedules } from '@/server/db/schema/employees';
+import { factChanges } from '@/server/db/schema/fact-changes';
+import { messages } from '@/server/db/schema/messages';
+import { payPositions } from '@/server/db/schema/pay-positions';
+import { deductionApi, loanApi } from '@/shared/api/deductions';
+import { payrollApi } from '@/shared/api/payroll';
+import { payslipApi } from '@/shared/api/payslips';
+import { refusalOf, serverForTests } from '@/test/support/api';
+import { amountsOf, SALARIED, setUpPayroll } from '@/test/support/payroll';
+
+const server = serverForTests();
+
+const LOAN = { name: 'Loan', principal: 3000_00, startDate: '2026-06-01', endDate: '2026-08-31' };
+const countNotices = () => server.context.db.$count(messages, eq(messages.kind, 'payslip'));
+
+async function quietly(work) {
+  server.context.log.silent = true;
+  return work().finally(() => (server.context.log.silent = false));
+}
+
+/** Runs `meanwhile` after a posting has read an employee's facts and before it has recorded anything for them. */
+async function duringPosting(employeeId, post, meanwhile) {
+  const { db } = server.context;
+  let posting;
+  await db.transaction(async (tx) => {
+    await tx.insert(payPositions).values({ employeeId, payslipId: newId() });
+    posting = post();
+    await vi.waitFor(
+      async () => {
+        const [waiting] = await db.execute(
+          sql`select 1 from information_schema.processlist where db = database() and info like 'insert into _pay_positions%'`,
+        );
+        expect(waiting).toHaveLength(1);
+      },
+      { timeout: 30_000 },
+    );
+    await meanwhile();
+    await tx.delete(payPositions).where(eq(payPositions.employeeId, employeeId));
+  });
+  return posting;
+}
+
+test('three drafts use up no instalment', async () => {
+  const { hr, hire, draft, post } = await setUpPayroll(server);
+  const { id } = await (await hire(SALARIED)).add(deductionApi.create, LOAN);
+  await draft('2026-06-01');
+  await draft('2026-06-01');
+  const period = await draft('2026-06-01');
+  expect([(await hr(deductionApi.get, { id })).balance, await hr(loanApi.ledger, { id })]).toEqual([3000_00, []]);
+  await post(period);
+  expect((await hr(deductionApi.get, { id })).balance).toBe(2500_00);
+});
+
+test('a run pressed twice, and by two people, gives one payslip each', async () => {
+  const { hr, hire, payGroup, stored } = await setUpPayroll(server);
+  const [ana, second] = [await hire(SALARIED), await hire({ ...SALARIED, role: 'admin' })];
+  const loan = await ana.add(deductionApi.create, LOAN);
+  const pressers = [hr, hr, actingAs(server, second.id, 'admin')];
+  const id = await findPeriodId(hr, payGroup.id, '2026-06-01');
+
+  await Promise.all(pressers.map((call) => computeDraft(call, id)));
+  const posts = await Promise.allSettled(pressers.map((call) => call(payrollApi.post, { id })));
+
+  expect(posts.map(({ reason }) => reason?.code).sort()).toEqual(['already_posted', 'already_posted', undefined]);
+  expect((await stored(id)).map(({ employeeId }) => employeeId)).toEqual([ana.id, second.id]);
+  expect([await countNotices(), (await hr(deductionApi.get, { id: loan.id })).balance]).toEqual([2, 2500_00]);
+});
+
+test('a posting that fails at person 150 of 300 shows nobody anything, and the retry gives each a payslip', async () => {
+  const { db } = server.context;
+  const { hr, hire, shift, payGroup, draft, post } = await setUpPayroll(server);
+  const first = await hire(SALARIED);
+  const loan = await first.add(deductionApi.create, LOAN);
+  const rest = Array.from({ length: 299 }, () => ({ employeeId: newId(), from: '2020-01-01' }));
+  await insertAll(
+    db,
+    employees,
+    rest.map(({ employeeId: id, from: hiredOn }, index) => ({
+      id,
+      hiredOn,
+      employeeNo: `B${index}`,
+      firstName: 'Ben',
+      lastName: 'Uy',
+      payGroupId: payGroup.id,
+      punchExempt: true,
+    })),
+  );
+  await insertAll(
+    db,
+    employeeRates,
+    rest.map((each) => ({ ...each, kind: 'daily', amount: 800_00 })),
+  );
+  await insertAll(
+    db,
+    employeeSchedules,
+    rest.map((each) => ({ ...each, shiftId: shift.id, restDays: ['sun'] })),
+  );
+  const id = await draft('2026-06-01');
+
+  // The second failure comes after a whole batch of people has been written.
+  for (const person of [150, 290]) {
+    await db.execute(
+      sql`alter table pay_positions add constraint stumble check (employee_id <> ${rest[person - 2].employeeId})`,
+    );
+    const refusal = await quietly(() => refusalOf(post(id))).finally(() =>
+      db.execute(sql`alter table pay_positions drop constraint stumble`),
+    );
+    expect(refusal.status).toBe(500);
+    expect([
+      (await first.call(payslipApi.mine, {})).total,
+      await countNotices(),
+      await hr(loanApi.ledger, { id: loan.id }),
+    ]).toEqual([0, 0, []]);
+  }
+
+  expect(new Set((await post(id)).map(({ employeeId }) => employeeId)).size).toBe(300);
+  expect([(await first.call(payslipApi.mine, {})).total, await countNotices()]).toEqual([1, 300]);
+});
+
+test.each([
+  ['a punch', (ana) => ana.work('2026-06-02'), 800_00],
+  [
+    'an approval',
+    (ana) => ana.approve({ type: 'ot', dateFrom: '2026-06-01', timeFrom: '17:00', timeTo: '19:00' }),
+    250_00,
+  ],
+])('%s that races a posting is paid once, on the next payslip', async (_name, race, worth) => {
+  const { hire, draft, post, run } = await setUpPayroll(server);
+  const ana = await hire();
+  await ana.enter('2026-06-01 08:00 in', '2026-06-01 19:00 out');
+  const id = await draft('2026-06-01');
+
+  const [raced] = await duringPosting(
+    ana.id,
+    () => post(id),
+    () => race(ana),
+  );
+
+  expect(raced.gross).toBe(800_00);
+  expect(amountsOf((await run('2026-06-16'))[0], 'adjustment')).toEqual([worth]);
+  expect(await server.context.db.$count(factChanges, eq(factChanges.employeeId, ana.id))).toBe(0);
+  expect((await run('2026-07-01'))[0].gross).toBe(0);
+});
+
+test('paying off a loan during a posting waits for it, so nothing is repaid twice', async () => {
+  const { hr, hire, draft, post } = await setUpPayroll(server);
+  const ana = await hire(SALARIED);
+  const { id } = await ana.add(deductionApi.create, LOAN);
+  const period = await draft('2026-06-01');
+  let payment;
+  await duringPosting(
+    ana.id,
+    () => post(period),
+    async () => {
+      payment = refusalOf(hr(loanApi.payEarly, { id, amount: 3000_00, paidOn: '2026-06-15' }));
+      await hr(deductionApi.get, { id });
+    },
+  );
+  expect((await payment).fields).toEqual({ amount: 'Only ₱2,500.00 is owed.' });
+});
+
+test('a bad record is named, hides nobody else’s result, and stops the posting until it is mended', async () => {
+  const { db } = server.context;
+  const { hr, hire, draft, post } = await setUpPayroll(server);
+  const [, unrated, garbled] = [await hire(SALARIED), await hire(SALARIED), await hire(SALARIED), await hire(SALARIED)];
+  const setRestDays = (text) =>
+    db.execute(sql`update employee_schedules set rest_days = ${text} where employee_id = ${garbled.id}`);
+  await db.delete(employeeRates).where(eq(employeeRates.employeeId, unrated.id));
+  await setRestDays('["sat"');
+
+  const id = await quietly(() => draft('2026-06-01'));
+  expect(await hr(payrollApi.period, { id })).toMatchObject({
+    payslips: 2,
+    totals: { gross: 30_000_00 },
+    failures: [{ employeeName: unrated.name, message: 'No rate of pay is set.' }, { employeeName: garbled.name }],
+  });
+  expect(await quietly(() => refusalOf(post(id)))).toMatchObject({
+    code: 'bad_record',
+    message: expect.stringContaining(unrated.name),
+  });
+
+  await unrated.change(SALARIED);
+  await setRestDays('["sun"]');
+  for (const { id: employeeId } of [unrated, garbled]) await hr(payrollApi.computeOne, { id, employeeId });
+  expect(await hr(payrollApi.period, { id })).toMatchObject({ failures: [], totals: { gross: 60_000_00 } });
+  expect(await post(id)).toHaveLength(4);
+});

@@ -1,0 +1,71 @@
+import { eq } from 'drizzle-orm';
+import { computeDraft, findPeriodId } from '@/dev/company/steps';
+import { payslipDetails, payslips } from '@/server/db/schema/payslips';
+import { employeeApi } from '@/shared/api/employees';
+import { payrollApi } from '@/shared/api/payroll';
+import { requestApi } from '@/shared/api/requests';
+import { datesIn, weekdayOf } from '@/shared/calendar';
+import { manila, setUpCompany } from './company';
+
+/** ₱30,000 a month, paid as fully present. */
+export const SALARIED = { rateKind: 'monthly', rate: 30_000_00, punchExempt: true };
+
+export const amountsOf = (payslip, code) =>
+  payslip.lines.filter((line) => line.code === code).map(({ amount }) => amount);
+
+/** A company whose paydays are its cutoffs' last days, at a time when all of 2026 can be posted. */
+export async function setUpPayroll(server, group = {}, now = '2027-02-01 09:00') {
+  server.clock.set(manila(now));
+  const company = await setUpCompany(server, { payGroup: { cutoffRules: { payLagDays: 0 }, ...group } });
+  const { hr } = company;
+
+  /** A run's payslips as they are stored. */
+  const stored = async (id) =>
+    (
+      await server.context.db
+        .select()
+        .from(payslips)
+        .innerJoin(payslipDetails, eq(payslipDetails.payslipId, payslips.id))
+        .where(eq(payslips.payPeriodId, id))
+        .orderBy(payslips.employeeId)
+    ).map((row) => ({ ...row.payslips, ...row.payslip_details }));
+
+  async function draft(date, payGroupId = company.payGroup.id) {
+    const id = await findPeriodId(hr, payGroupId, date);
+    await computeDraft(hr, id);
+    return id;
+  }
+  const post = (id) => hr(payrollApi.post, { id }).then(() => stored(id));
+
+  async function hire(fields = {}) {
+    const employee = await company.hire(fields);
+    const employeeId = employee.id;
+    return {
+      ...employee,
+      add: (route, item) => hr(route, { employeeId, ...item }),
+      approve: (request) => hr(requestApi.fileFor, { employeeId, reason: 'Agreed', approved: true, ...request }),
+      change: async (changes) =>
+        hr(employeeApi.update, { ...(await hr(employeeApi.get, { id: employeeId })), ...changes }),
+      work: (start, end = start) =>
+        employee.enter(
+          ...datesIn({ start, end })
+            .filter((date) => !employee.restDays.includes(weekdayOf(date)))
+            .flatMap((date) => [`${date} 08:00 in`, `${date} 17:00 out`]),
+        ),
+    };
+  }
+
+  return {
+    ...company,
+    hire,
+    draft,
+    post,
+    stored,
+    run: async (date, payGroupId = undefined) => post(await draft(date, payGroupId)),
+    async runSpecial(kind, payDate) {
+      const { id } = await hr(payrollApi.addRun, { payGroupId: company.payGroup.id, kind, payDate });
+      await computeDraft(hr, id);
+      return post(id);
+    },
+  };
+}
