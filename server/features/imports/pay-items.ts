@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { inArray } from 'drizzle-orm';
 import { deductions, earnings } from '@/server/db/schema/pay-items';
-import { saveDeductions, termsOf } from '@/server/features/pay-items/deduction-terms';
+import { saveDeductions } from '@/server/features/pay-items/deduction-terms';
 import { saveEarnings } from '@/server/features/pay-items/earnings';
 import { loadOpeningBalances, saveOpeningBalances } from '@/server/features/pay-items/opening-balances';
 import { employeeIdsOf, unsaved } from '@/server/features/pay-items/unsaved';
@@ -11,7 +11,7 @@ import { EARNING_FIELDS, LOAN_FIELDS, readLoanKind } from '@/server/rules/import
 import { checkRow, type Refuse, refuseRepeats } from '@/server/rules/imports/sheet-reader';
 import { today } from '@/server/services/context';
 import { mapInTurns } from '@/server/services/turns';
-import { DEDUCTION_KINDS, type DeductionFields, deductionFields } from '@/shared/api/deductions';
+import { DEDUCTION_KINDS, type DeductionFields, deductionFields, termsOf } from '@/shared/api/deductions';
 import { EARNING_KINDS, type EarningFields, earningFields } from '@/shared/api/earnings';
 import { yearOf } from '@/shared/calendar';
 import { formatDate } from '@/shared/format';
