@@ -52,6 +52,25 @@ test('moving between pay groups pays each day once', async () => {
   expect(await gross('2026-07-01')).toEqual([7 + 11]);
 });
 
+test('a month that a move leaves without its last cutoff is settled on the next payslip', async () => {
+  const { hr, hire, run } = await setUpPayroll(server);
+  const monthly = await hr(payGroupApi.create, {
+    name: 'Monthly',
+    frequency: 'monthly',
+    firstPeriodStart: '2026-07-01',
+  });
+  const ana = await hire(SALARIED);
+  await run('2026-06-01');
+  await ana.change({ payGroupId: monthly.id });
+  const [july] = await run('2026-07-01', monthly.id);
+  expect([july.gross, amountsOf(july, 'philhealth'), july.employer.philhealth]).toEqual([
+    45_000_00,
+    [375_00, 750_00],
+    1125_00,
+  ]);
+  expect(amountsOf(july, 'sss')).toEqual([750_00, 1500_00]);
+});
+
 test('a promotion or a new office takes nothing back from a posted period', async () => {
   const { hr, hire, run, office } = await setUpPayroll(server);
   const ana = await hire();

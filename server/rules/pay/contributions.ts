@@ -2,10 +2,10 @@ import { Exact } from '@/server/rules/exact';
 import { pagIbigFor, philHealthFor, sssFor } from '@/server/rules/statutory/amounts';
 import type { Law } from '@/shared/api/law';
 import { LINE_NAMES, type PayslipLine } from '@/shared/api/payslips';
-import { type CalendarDate, inForceOn, yearOf } from '@/shared/calendar';
+import { type CalendarDate, inForceOn } from '@/shared/calendar';
 import { type Centavos, formatPeso } from '@/shared/money';
 import { sharesDueBy } from '@/shared/pay-calendar';
-import type { Carry, Cutoff, EmployerShares, Fund, MonthSoFar, PayFacts, Shares } from './types';
+import type { Carry, Cutoff, EmployerShares, Fund, MonthSoFar, Shares } from './types';
 import { Reckoning } from './workings';
 
 /** In the order in which they are taken. */
@@ -17,7 +17,7 @@ export const sharesOf = (shareOf: (fund: Fund) => Centavos): Shares => ({
   pagibig: shareOf('pagibig'),
 });
 export const sumOfShares = ({ sss, philhealth, pagibig }: Shares) => sss + philhealth + pagibig;
-const noShares = () => sharesOf(() => 0);
+export const noShares = () => sharesOf(() => 0);
 
 export const monthlySharesOn = (monthPay: Exact, monthlyRate: Exact, law: Law, date: CalendarDate) => ({
   sss: sssFor(inForceOn(law.sss, date)!, monthPay),
@@ -33,21 +33,7 @@ export const employerCostsOf = (employer: EmployerShares) => [
   { label: 'Employee’s shares kept from the maternity top-up', amount: sumOfShares(employer.prepaid) },
 ];
 
-export function monthBefore({ carry, openings }: PayFacts, { month }: Cutoff): MonthSoFar {
-  if (carry && carry.month.month >= month) return carry.month;
-  const opening = carry ? undefined : openings.find(({ year }) => year === yearOf(month))?.month;
-  return {
-    month,
-    pay: opening?.pay ?? 0,
-    bases: noShares(),
-    employee: sharesOf((fund) => opening?.[fund] ?? 0),
-    advanced: noShares(),
-    employer: { ...noShares(), compensation: 0 },
-    provident: { employee: 0, employer: 0 },
-  };
-}
-
-interface ContributoryPay {
+export interface ContributoryPay {
   /** What SSS and Pag-IBIG count. */
   counted: Centavos;
   /** What contributions can be taken from. */
@@ -65,9 +51,15 @@ const takesContributions = ({ kind, place, group: { contributionsOn } }: Cutoff)
 export function takeContributions(pay: ContributoryPay, before: MonthSoFar, cutoff: Cutoff) {
   const lines: PayslipLine[] = [];
   const monthPay = before.pay + pay.counted;
-  const employer: EmployerShares = { ...noShares(), compensation: 0, advanced: noShares(), prepaid: noShares() };
+  const employer: EmployerShares = {
+    ...noShares(),
+    compensation: 0,
+    advanced: noShares(),
+    prepaid: noShares(),
+    provident: { employee: 0, employer: 0 },
+  };
   if (!pay.final && !takesContributions(cutoff))
-    return { lines, employer, month: { ...before, pay: monthPay }, prepaid: pay.prepaid };
+    return { lines, employer, month: { ...before, pay: monthPay, settled: false }, prepaid: pay.prepaid };
 
   const { index, count } = pay.final ? { index: 1, count: 1 } : cutoff.place;
   const shares = sharesDueBy(cutoff.group.contributionsOn, { index, count });
@@ -80,6 +72,7 @@ export function takeContributions(pay: ContributoryPay, before: MonthSoFar, cuto
       : `The month’s pay: ${formatPeso(monthPay)}`;
   const month: MonthSoFar = {
     month: before.month,
+    settled: index === count,
     pay: monthPay,
     bases: sharesOf((fund) => (monthPay > 0 ? monthly[fund].base : 0)),
     employee: { ...before.employee },
@@ -88,6 +81,8 @@ export function takeContributions(pay: ContributoryPay, before: MonthSoFar, cuto
     provident: { employee: soFar(monthly.sss.provident.employee), employer: soFar(monthly.sss.provident.employer) },
   };
   employer.compensation = month.employer.compensation - before.employer.compensation;
+  for (const side of ['employee', 'employer'] as const)
+    employer.provident[side] = month.provident[side] - before.provident[side];
   const prepaid = pay.prepaid && { ...pay.prepaid };
   let { available } = pay;
 

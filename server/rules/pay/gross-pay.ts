@@ -1,3 +1,4 @@
+import { monthOf } from '@/shared/calendar';
 import { totalOf } from '@/shared/money';
 import { takeAdjustments, timeAdjustment } from './adjustments';
 import { convertLeave, holdToCeilings } from './de-minimis';
@@ -14,10 +15,13 @@ export function grossPay(facts: PayFacts, year: YearSoFar, final: boolean, cutof
   const { law, kind } = cutoff;
   const time = facts.paysDays ? timePay(facts.time, law) : [];
   const spans = facts.paysDays ? [paidSpanOf(facts.time, time)] : [];
+  let forCarriedMonth = 0;
   const corrections = facts.past.flatMap((past) => {
     const now = timePay(past, law);
     spans.push(paidSpanOf(past, now));
-    return timeAdjustment(past.span, now, past.paid);
+    const adjustment = timeAdjustment(past.span, now, past.paid);
+    if (monthOf(past.span.end) === facts.carry?.month.month) forCarriedMonth += amountOf(adjustment);
+    return adjustment;
   });
   corrections.push(...facts.adjustments);
 
@@ -51,6 +55,8 @@ export function grossPay(facts: PayFacts, year: YearSoFar, final: boolean, cutof
     /** The SSS maternity benefit is the fund's money, so nothing is taken from it. */
     available: amountOf(wages) + topUp,
     counted: amountOf(wages) - outsideBases + (facts.paysDays ? payDuringMaternity(facts.time) : 0),
+    /** Of that, the pay for days of the month that the last payslip belonged to. */
+    forCarriedMonth,
     /** There is a reason for a payslip even without days to pay. */
     waiting:
       corrections.some(({ line }) => line.amount) ||

@@ -1,7 +1,7 @@
 import { LINE_NAMES, type PayslipLine } from '@/shared/api/payslips';
 import { inForceOn } from '@/shared/calendar';
 import { totalOf } from '@/shared/money';
-import { monthBefore, takeContributions } from './contributions';
+import { contributionsOf } from './contribution-month';
 import { takeDeductions } from './deductions';
 import { grossPay } from './gross-pay';
 import { rateAt } from './rates';
@@ -34,10 +34,10 @@ export function computePayslip(facts: PayFacts, cutoff: Cutoff): ComputedPayslip
   if (!facts.paysDays && !pay.waiting && !leftUnsettled) return undefined;
 
   const rate = rateAt(facts.time, cutoff.end);
-  const { counted, available } = pay;
-  const funds = takeContributions(
-    { counted, available, final, monthlyRate: rate.monthly, prepaid: pay.carry.prepaid },
-    monthBefore(facts, cutoff),
+  const { counted, available, forCarriedMonth } = pay;
+  const funds = contributionsOf(
+    { counted, available, forCarriedMonth, final, monthlyRate: rate.monthly, prepaid: pay.carry.prepaid },
+    facts,
     cutoff,
   );
   const [gross, contributions] = [totalOf(pay.lines), totalOf(funds.lines)];

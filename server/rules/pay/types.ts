@@ -87,6 +87,7 @@ export interface Earning extends Omit<EarningFields, 'employeeId'> {
 export type Fund = 'sss' | 'philhealth' | 'pagibig';
 export type Shares = Record<Fund, Centavos>;
 
+/** One payslip's amounts. What is remitted for the employee is its contribution lines with `advanced` and `prepaid`. */
 export interface EmployerShares extends Shares {
   /** Employees' Compensation. */
   compensation: Centavos;
@@ -94,11 +95,14 @@ export interface EmployerShares extends Shares {
   advanced: Shares;
   /** Employee shares that were kept back from a maternity top-up, which the employer now remits. */
   prepaid: Shares;
+  /** The part of each side's SSS share that goes to the provident fund. */
+  provident: { employee: Centavos; employer: Centavos };
 }
 
-/** On a month's last payslip, this is what is remitted for the employee. */
 export interface MonthSoFar {
   month: string;
+  /** Its last cutoff, or a final pay, has brought it to the tables' amounts. */
+  settled: boolean;
   /** The pay that SSS and Pag-IBIG count. */
   pay: Centavos;
   /** What each fund's rate was applied to. For SSS it is the salary credit. */
@@ -107,8 +111,7 @@ export interface MonthSoFar {
   employee: Shares;
   advanced: Shares;
   employer: Shares & { compensation: Centavos };
-  /** The part of each side's SSS share that goes to the provident fund. */
-  provident: { employee: Centavos; employer: Centavos };
+  provident: EmployerShares['provident'];
 }
 
 /** What Tapat has paid in a year, by pay date. Opening balances are added where they are needed, so they can come late. */

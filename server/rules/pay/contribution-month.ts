@@ -1,0 +1,56 @@
+import { endOfMonth, yearOf } from '@/shared/calendar';
+import { formatRange } from '@/shared/format';
+import { type Centavos, totalOf } from '@/shared/money';
+import { type ContributoryPay, noShares, sharesOf, takeContributions } from './contributions';
+import type { Cutoff, EmployerShares, MonthSoFar, PayFacts, Shares } from './types';
+
+function monthBefore({ carry, openings }: PayFacts, { month }: Cutoff): MonthSoFar {
+  if (carry && carry.month.month >= month) return carry.month;
+  const opening = carry ? undefined : openings.find(({ year }) => year === yearOf(month))?.month;
+  return {
+    month,
+    settled: false,
+    pay: opening?.pay ?? 0,
+    bases: noShares(),
+    employee: sharesOf((fund) => opening?.[fund] ?? 0),
+    advanced: noShares(),
+    employer: { ...noShares(), compensation: 0 },
+    provident: { employee: 0, employer: 0 },
+  };
+}
+
+const added = (a: Shares, b: Shares) => sharesOf((fund) => a[fund] + b[fund]);
+
+const together = (a: EmployerShares, b: EmployerShares): EmployerShares => ({
+  ...added(a, b),
+  compensation: a.compensation + b.compensation,
+  advanced: added(a.advanced, b.advanced),
+  prepaid: added(a.prepaid, b.prepaid),
+  provident: {
+    employee: a.provident.employee + b.provident.employee,
+    employer: a.provident.employer + b.provident.employer,
+  },
+});
+
+/** A payslip's contributions. It first settles a month that a change of pay group left without its last cutoff. */
+export function contributionsOf(pay: ContributoryPay & { forCarriedMonth: Centavos }, facts: PayFacts, cutoff: Cutoff) {
+  const [before, carried] = [monthBefore(facts, cutoff), facts.carry?.month];
+  if (!carried || carried === before || carried.settled) return takeContributions(pay, before, cutoff);
+
+  const dates = { start: `${carried.month}-01`, end: endOfMonth(`${carried.month}-01`) };
+  const late = takeContributions({ ...pay, counted: pay.forCarriedMonth, final: true }, carried, {
+    ...cutoff,
+    ...dates,
+  });
+  const rest = {
+    counted: pay.counted - pay.forCarriedMonth,
+    available: pay.available - totalOf(late.lines),
+    prepaid: late.prepaid,
+  };
+  const now = takeContributions({ ...pay, ...rest }, before, cutoff);
+  return {
+    ...now,
+    lines: [...late.lines.map((line) => ({ ...line, label: `${line.label}, ${formatRange(dates)}` })), ...now.lines],
+    employer: together(late.employer, now.employer),
+  };
+}
