@@ -1,4 +1,5 @@
 import { seededRandom } from '@/dev/random';
+import type { TurnSide } from '@/shared/api/face-check';
 
 const SKINS = [
   ['#f3d2b8', '#d9a98a'],
@@ -13,7 +14,7 @@ const SHIRTS = ['#0b5a41', '#27548a', '#a13d2d', '#c58a24', '#5b4b8a', '#39424e'
 const IRISES = ['#2a1810', '#4a2c14', '#5d6b3a', '#3f5f7a'];
 
 /** One person's head and shoulders as SVG shapes around (0, 0). The seed decides every feature. */
-export function drawPerson(seed: number): string {
+export function drawPerson(seed: number, turn?: TurnSide): string {
   const { between, pick, chance } = seededRandom(seed);
   const [skin, shade] = pick(SKINS);
   const [hair, lips, shirt, iris] = [pick(HAIRS), pick(LIPS), pick(SHIRTS), pick(IRISES)];
@@ -28,6 +29,11 @@ export function drawPerson(seed: number): string {
   const [glasses, lined] = [chance(0.3), chance(0.4)];
   const when = (shown: boolean, shape: string) => (shown ? shape : '');
   const mirrored = (shape: string) => `${shape}<g transform="scale(-1 1)">${shape}</g>`;
+  // In a turned head, each part narrows, and moves aside by more the further it stands out.
+  const turned = (depth: number, shape: string, slope = 0) => {
+    const way = turn === 'left' ? 1 : -1;
+    return turn ? `<g transform="matrix(0.8 0 ${way * slope} 1 ${way * depth * width} 0)">${shape}</g>` : shape;
+  };
   const eye = `M${-eyeWidth} 0Q0 ${-eyeHeight * 1.7} ${eyeWidth} 0Q0 ${eyeHeight * 1.2} ${-eyeWidth} 0`;
 
   return `
@@ -40,7 +46,9 @@ export function drawPerson(seed: number): string {
     <path d="M${-width} -20C${-width} -150 ${width} -150 ${width} -20C${width} 70 ${jaw} ${chin} 0 ${chin}C${-jaw} ${chin} ${-width} 70 ${-width} -20Z" fill="url(#skin)"/>
     <path d="M${-width - 4} -14C${-width - 16} -176 ${width + 16} -176 ${width + 4} -14Q${width - 14} ${-hairline} ${between(-40, 40)} ${-hairline}Q${14 - width} ${-hairline} ${-width - 4} -14Z" fill="${hair}"/>
     ${when(beard, `<path d="M${3 - width} 14C${6 - width} 84 ${-jaw} ${chin + 10} 0 ${chin + 10}C${jaw} ${chin + 10} ${width - 6} 84 ${width - 3} 14Q${mouthWidth + 24} ${mouthY + 26} 0 ${mouthY + 24}Q${-mouthWidth - 24} ${mouthY + 26} ${3 - width} 14Z" fill="${hair}" opacity="0.85"/>`)}
-    ${mirrored(`
+    ${turned(
+      0.36,
+      mirrored(`
       <g transform="translate(${eyeX} -14) rotate(${eyeTilt})">
         <ellipse rx="${eyeWidth + 6}" ry="${eyeHeight + 7}" fill="${shade}" opacity="0.${between(2, 8)}"/>
         <path d="${eye}" fill="#f6f1ec"/>
@@ -48,12 +56,22 @@ export function drawPerson(seed: number): string {
         <path d="M${-eyeWidth} 0Q0 ${-eyeHeight * 1.7} ${eyeWidth} 0" fill="none" stroke="#1d1310" stroke-width="${between(2, 4)}"/>
       </g>
       <path transform="translate(${eyeX} ${-browY}) rotate(${browTilt})" d="M-21 0Q4 ${-browArch} 24 2" fill="none" stroke="${hair}" stroke-width="${browWeight}" stroke-linecap="round"/>
-      <path d="M9 -12Q${noseWidth / 2} ${noseY - 20} ${noseWidth} ${noseY - 6}Q${noseWidth + 2} ${noseY + 5} 0 ${noseY + 7}" fill="none" stroke="${shade}" stroke-width="4"/>
-      <ellipse cx="${noseWidth / 2}" cy="${noseY + 1}" rx="${noseWidth / 4}" ry="2.6" fill="#4a2a1c"/>
       ${when(lined, `<path d="M${noseWidth + 5} ${noseY - 4}Q${mouthWidth + 16} ${mouthY - 14} ${mouthWidth + 12} ${mouthY + 12}M${eyeX - 14} 6Q${eyeX} 15 ${eyeX + 18} 4" fill="none" stroke="${shade}" stroke-width="4"/>`)}
       ${when(moustache, `<path d="M0 ${mouthY - lip - 13}Q${mouthWidth} ${mouthY - lip - 16} ${mouthWidth + 8} ${mouthY + 2}Q14 ${mouthY - lip} 0 ${mouthY - lip}Z" fill="${hair}"/>`)}
       ${when(glasses, `<g fill="none" stroke="#22201f" stroke-width="4"><rect x="${eyeX - 29}" y="-36" width="58" height="44" rx="${between(6, 22)}"/><path d="M0 -20H${eyeX - 29}M${eyeX + 29} -22H${width}"/></g>`)}
-    `)}
-    <path d="M${-mouthWidth} ${mouthY}Q-10 ${mouthY - lip} 0 ${mouthY - lip / 2}Q10 ${mouthY - lip} ${mouthWidth} ${mouthY}Q0 ${mouthY + smile + lip * 2} ${-mouthWidth} ${mouthY}Z" fill="${lips}"/>
-    <path d="M${-mouthWidth} ${mouthY}Q0 ${mouthY + smile} ${mouthWidth} ${mouthY}" fill="none" stroke="#4d1f1f" stroke-width="2.5"/>`;
+    `),
+    )}
+    ${turned(
+      0.52,
+      mirrored(`
+      <path d="M9 -12Q${noseWidth / 2} ${noseY - 20} ${noseWidth} ${noseY - 6}Q${noseWidth + 2} ${noseY + 5} 0 ${noseY + 7}" fill="none" stroke="${shade}" stroke-width="4"/>
+      <ellipse cx="${noseWidth / 2}" cy="${noseY + 1}" rx="${noseWidth / 4}" ry="2.6" fill="#4a2a1c"/>
+    `),
+      0.3,
+    )}
+    ${turned(
+      0.36,
+      `<path d="M${-mouthWidth} ${mouthY}Q-10 ${mouthY - lip} 0 ${mouthY - lip / 2}Q10 ${mouthY - lip} ${mouthWidth} ${mouthY}Q0 ${mouthY + smile + lip * 2} ${-mouthWidth} ${mouthY}Z" fill="${lips}"/>
+    <path d="M${-mouthWidth} ${mouthY}Q0 ${mouthY + smile} ${mouthWidth} ${mouthY}" fill="none" stroke="#4d1f1f" stroke-width="2.5"/>`,
+    )}`;
 }

@@ -1,18 +1,10 @@
 import sharp from 'sharp';
-import { seededRandom } from '@/dev/random';
-import { drawPerson } from './draw';
+import type { TurnSide } from '@/shared/api/face-check';
+import { drawScene } from './scene';
 
-const WALLS = ['#dfe6e3', '#e9e2d4', '#d5dde8', '#e6dcdc'];
-
-/** A JPEG of a drawn person, or with a null seed of the empty room. Each `shot` number is framed differently. */
-export function shootPortrait(seed: number | null, shot = 0): Promise<Buffer> {
-  const { between, pick } = seededRandom(shot);
-  const framing = `translate(${between(215, 265)} ${between(285, 330)}) rotate(${between(-4, 4)}) scale(${between(92, 108) / 100})`;
-  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="480" height="640">
-    <rect width="480" height="640" fill="${pick(WALLS)}"/>
-    <rect x="${between(-60, 380)}" y="${between(10, 90)}" width="150" height="190" fill="#f7fafc" stroke="#b9c2c7" stroke-width="8"/>
-    <rect y="${between(430, 520)}" width="480" height="220" fill="#b8a892"/>
-    ${seed === null ? '' : `<g transform="${framing}">${drawPerson(seed)}</g>`}
-  </svg>`;
-  return sharp(Buffer.from(svg)).blur(0.8).jpeg({ quality: 90 }).toBuffer();
-}
+/** A scene as a JPEG. */
+export const shootPortrait = (seed: number | null, shot = 0, turn?: TurnSide): Promise<Buffer> =>
+  sharp(Buffer.from(drawScene(seed, shot, turn)))
+    .blur(0.8)
+    .jpeg({ quality: 90 })
+    .toBuffer();

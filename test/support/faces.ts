@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
+import sharp from 'sharp';
 import { PORTRAITS, STRANGER } from '@/dev/portraits/cast';
 import { shootPortrait } from '@/dev/portraits/shoot';
 
@@ -7,14 +8,37 @@ export const FACE_PHOTOS = process.env.FACE_PHOTOS;
 
 export const facePhoto = (name) => readFile(path.join(FACE_PHOTOS, name));
 
+/** `retouch(jpeg, (image) => image.blur(3))` */
+export const retouch = async (jpeg, change) =>
+  change(sharp(await jpeg))
+    .jpeg({ quality: 92 })
+    .toBuffer();
+
+/** Crops of a 480 px photo, on a grid that is coarse enough for each to count as a new picture. */
+function reframe(photo, shot) {
+  const [left, top, zoom] = [1, 7, 49].map((place) => (Math.floor(shot / place) % 7) * 10);
+  const side = 420 - zoom;
+  return retouch(photo, (image) => image.extract({ left, top, width: side, height: side }).resize(480));
+}
+
 let shots = 0;
 
-const person = (photoFolder, portrait) => ({
-  reference: () => (FACE_PHOTOS ? facePhoto(`people/${photoFolder}/reference.jpg`) : shootPortrait(portrait)),
-  selfie: () => (FACE_PHOTOS ? facePhoto(`people/${photoFolder}/selfie.jpg`) : shootPortrait(portrait, ++shots)),
-});
+/** The photos are named for the edge that the nose points to, which is the person's other side. */
+const TURNED = { left: 'right', right: 'left' };
 
-/** Real photos where FACE_PHOTOS names a folder of them, and drawn portraits otherwise. */
+function person(photoFolder, portrait) {
+  const photo = (name) => facePhoto(`people/${photoFolder}/${name}.jpg`);
+  const shoot = (turn) =>
+    FACE_PHOTOS ? reframe(photo(TURNED[turn] ?? 'selfie'), ++shots) : shootPortrait(portrait, ++shots, turn);
+  return {
+    reference: () => (FACE_PHOTOS ? photo('reference') : shootPortrait(portrait)),
+    selfie: () => shoot(undefined),
+    /** To their own `left` or `right`. */
+    turned: shoot,
+  };
+}
+
+/** Real photos where FACE_PHOTOS names a folder of them, and drawn portraits otherwise. Each shot is framed anew. */
 export const faces = {
   own: person('006', PORTRAITS[2]),
   colleague: person('064', PORTRAITS[1]),

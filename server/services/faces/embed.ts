@@ -12,7 +12,7 @@ const TEMPLATE: Point[] = [
 ];
 
 /** The least-squares turn, scale and shift that lays the template on the landmarks. */
-function alignedView(landmarks: Point[]): View {
+export function alignedView(landmarks: Point[]): View {
   const [from, to] = [centreOf(TEMPLATE), centreOf(landmarks)];
   let [dot, cross, norm] = [0, 0, 0];
   TEMPLATE.forEach((point, index) => {
@@ -27,8 +27,8 @@ function alignedView(landmarks: Point[]): View {
 }
 
 /** A unit vector that stands for the face. */
-export async function embedFace(models: Models, frame: Frame, landmarks: Point[]): Promise<Float32Array> {
-  const pixels = sample(frame, alignedView(landmarks), INPUT_SIDE.embedder, (value) => (value - 127) / 128);
+export async function embedFace(models: Models, frame: Frame, aligned: View): Promise<Float32Array> {
+  const pixels = sample(frame, aligned, INPUT_SIDE.embedder, (value) => (value - 127) / 128);
   const embedding = await models.embedder(toBgrPlanes(pixels));
   const length = Math.hypot(...embedding);
   return embedding.map((value) => value / length);

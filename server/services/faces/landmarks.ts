@@ -5,22 +5,37 @@ import { INPUT_SIDE, type Models } from './models';
 
 const CROP_MARGIN = 1.4;
 const LEAST_CONFIDENCE = 0.5;
-/** FaceMesh's points for both eyes, the nose and both corners of the mouth. */
+/** FaceMesh's points for both eyes, the nose and both corners of the mouth, each from the photo's left. */
 const FIVE_POINTS = [[33, 133], [362, 263], [1], [61], [291]];
+const OUTER_EYE_CORNERS = [33, 263] as const;
 
 export const centreOf = (points: Point[]): Point => ({
   x: sumOf(points, ({ x }) => x) / points.length,
   y: sumOf(points, ({ y }) => y) / points.length,
 });
 
-/** Five points of the face in a box, or undefined where the box holds no face after all. */
-export function findLandmarks(models: Models, frame: Frame, box: FaceBox): Point[] | undefined {
+/** Measured along the line of the eyes, so that tipping the head or the phone sideways is no turn. */
+function poseOf(points: Point[], mesh: Float32Array) {
+  const [left, right, nose] = points as [Point, Point, Point];
+  const [across, between] = [{ x: right.x - left.x, y: right.y - left.y }, centreOf([left, right])];
+  const eyeDistancePx = Math.hypot(across.x, across.y);
+  const span = (axis: number) => mesh[OUTER_EYE_CORNERS[1] * 3 + axis]! - mesh[OUTER_EYE_CORNERS[0] * 3 + axis]!;
+  return {
+    eyeDistancePx,
+    noseOffset: ((nose.x - between.x) * across.x + (nose.y - between.y) * across.y) / eyeDistancePx ** 2,
+    yawDeg: (Math.atan2(span(2), Math.hypot(span(0), span(1))) * 180) / Math.PI,
+  };
+}
+
+/** Five points and the pose of the face in a box, or undefined where the box holds no face after all. */
+export function findLandmarks(models: Models, frame: Frame, box: FaceBox) {
   const view = squareView(box, box.size * CROP_MARGIN, INPUT_SIDE.mesh);
   const { Identity_1: confidence, Identity_2: mesh } = models.mesh(
     sample(frame, view, INPUT_SIDE.mesh, (value) => value / 255),
   );
   if (confidence[0]! < LEAST_CONFIDENCE) return undefined;
-  return FIVE_POINTS.map((indexes) =>
+  const points = FIVE_POINTS.map((indexes) =>
     centreOf(indexes.map((index) => toFramePoint(view, mesh[index * 3]!, mesh[index * 3 + 1]!))),
   );
+  return { points, pose: poseOf(points, mesh) };
 }

@@ -1,24 +1,42 @@
 import { availableParallelism } from 'node:os';
 import { Piscina } from 'piscina';
-
-export type FaceReading = { problem: 'no_face' | 'multiple_faces' } | { problem: null; embedding: Float32Array };
+import type { FaceReading } from '@/server/rules/punches/face';
+import { ApiError } from '@/shared/contract/api-error';
 
 export interface FaceMatcher {
   /** Stored with each embedding, because two models' embeddings can't be compared. */
   model: string;
+  /** Refuses with the code `busy` when its queue is full. */
   read(jpeg: Uint8Array): Promise<FaceReading>;
   close(): Promise<void>;
 }
 
 const MOST_WORKERS = 8;
 
-export function startFaceMatcher(workerFile: string, { warm = true } = {}): FaceMatcher {
-  const workers = Math.min(availableParallelism(), MOST_WORKERS);
+/** A full queue is about ten seconds' work, which a phone still waits for. Only a stuck worker reaches the deadline. */
+export function startFaceMatcher(
+  workerFile: string,
+  {
+    warm = true,
+    workers = Math.min(availableParallelism(), MOST_WORKERS),
+    mostWaiting = workers * 64,
+    deadlineMs = 90_000,
+  }: { warm?: boolean; workers?: number; mostWaiting?: number; deadlineMs?: number } = {},
+): FaceMatcher {
   const pool = new Piscina<Uint8Array, FaceReading>({
     filename: workerFile,
     minThreads: warm ? workers : 0,
     maxThreads: workers,
     idleTimeout: Infinity,
   });
-  return { model: 'faceplugin-fr_feature-0.0.1', read: (jpeg) => pool.run(jpeg), close: () => pool.destroy() };
+  return {
+    model: 'faceplugin-fr_feature-0.0.1',
+    async read(jpeg) {
+      if (pool.queueSize >= mostWaiting)
+        throw new ApiError(503, 'busy', 'Many faces are being checked right now. Try again in a moment.');
+      // The pool ends a worker whose task is aborted, and replaces any worker that ends.
+      return pool.run(jpeg, { signal: AbortSignal.timeout(deadlineMs) });
+    },
+    close: () => pool.destroy(),
+  };
 }

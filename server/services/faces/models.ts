@@ -43,7 +43,7 @@ async function facepluginModel(name: string, side: number) {
   };
 }
 
-export const INPUT_SIDE = { detector: 256, mesh: 192, embedder: 112 };
+export const INPUT_SIDE = { detector: 256, mesh: 192, embedder: 112, liveness: 128 };
 
 export async function loadModels() {
   // The pool already gives each core a worker.
@@ -58,6 +58,7 @@ export async function loadModels() {
     ]),
     mesh: await mediaPipeModel('facemesh', INPUT_SIDE.mesh, ['Identity_1', 'Identity_2']),
     embedder: await facepluginModel('fr_feature', INPUT_SIDE.embedder),
+    liveness: await facepluginModel('fr_liveness', INPUT_SIDE.liveness),
   };
 }
 
