@@ -5,5 +5,17 @@ export interface TestLogin {
   latestCode?: string;
 }
 
-export const PLACES = { near: '60 m away', far: '300 m away', vague: 'Poor accuracy', real: 'Real GPS' };
-export const SUBJECTS = { self: 'This person', stranger: 'Someone else', nobody: 'Nobody', webcam: 'Webcam' };
+export const PLACES = {
+  near: '60 m away',
+  far: '300 m away',
+  vague: 'Poor accuracy',
+  mocked: 'Mock location',
+  real: 'Real GPS',
+};
+export const SUBJECTS = {
+  self: 'This person',
+  dark: 'In the dark',
+  stranger: 'Someone else',
+  nobody: 'Nobody',
+  webcam: 'Webcam',
+};

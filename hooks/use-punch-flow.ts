@@ -1,42 +1,65 @@
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useEffect, useEffectEvent, useState } from 'react';
+import { AppState } from 'react-native';
 import { isBrowser } from '@/lib/device/identity';
 import { type AppParts, useParts } from '@/lib/device/parts';
+import type { Shot } from '@/lib/device/sensors';
+import { nextHeadTurn, spendHeadTurn } from '@/lib/head-turns';
 import { type PreparedPunch, preparePunch, sendPunch } from '@/lib/punch/send';
+import type { HeadTurn } from '@/shared/api/face-check';
 import type { Punch, PunchType, RejectReason, TimeClock } from '@/shared/api/punches';
-import { checkZone, type Fix, type ZoneCheck } from '@/shared/geofence';
+import type { ZoneCheck } from '@/shared/geofence';
+import { checkPlace, type ReportedFix } from '@/shared/punch-place';
 import { useAction } from './use-api';
 
-export interface Selfie {
-  uri: string;
-  capturedAt: string;
-}
 export type Obstacle = 'location_denied' | 'location_unavailable' | 'camera_denied' | 'camera_unavailable';
-export type NearestOffice = ZoneCheck<TimeClock['offices'][number]>['nearest'];
+
+export interface Whereabouts {
+  fix: ReportedFix;
+  nearest: ZoneCheck<TimeClock['offices'][number]>['nearest'];
+}
 
 export type PunchStep =
-  | { name: 'locating' }
+  | { name: 'locating'; accuracyM?: number }
   | { name: 'blocked'; obstacle: Obstacle }
-  | { name: 'refused'; reason: RejectReason; fix: Fix; nearest: NearestOffice }
-  | { name: 'selfie'; fix: Fix; nearest: NearestOffice; punch?: PreparedPunch }
+  | ({ name: 'refused'; reason: RejectReason } & Whereabouts)
+  | ({ name: 'exempt' } & Whereabouts)
+  /** The selfie is taken, then any head turn, and then the punch is ready to submit. */
+  | ({ name: 'camera'; selfie?: Shot; turn?: HeadTurn; punch?: PreparedPunch } & Whereabouts)
   | { name: 'result'; punch: Punch };
 
+/** Whether a more accurate fix could no longer put the phone inside a zone that this one doesn't. */
+function isDecisive(fix: ReportedFix, offices: TimeClock['offices']) {
+  const { refusal, nearest } = checkPlace(fix, offices, isBrowser);
+  if (refusal !== 'outside_zone' || !nearest) return refusal !== 'low_accuracy';
+  return nearest.distanceM - 2 * fix.accuracyM > nearest.office.radiusM;
+}
+
 /** The camera is asked for only inside the zone, so no selfie is taken for a punch that can't count. */
-async function reachSelfie({ locator, camera }: AppParts, offices: TimeClock['offices']): Promise<PunchStep> {
-  const fix = await locator.locate();
+async function reachCamera(
+  { locator, camera }: AppParts,
+  { offices, faceExempt }: TimeClock,
+  onProgress: (step: PunchStep) => void,
+): Promise<PunchStep> {
+  const fix = await locator.locate((latest) => {
+    onProgress({ name: 'locating', accuracyM: latest.accuracyM });
+    return isDecisive(latest, offices);
+  });
   if (typeof fix === 'string') return { name: 'blocked', obstacle: `location_${fix}` };
-  const { refusal, nearest } = checkZone(fix, offices, isBrowser);
+  const { refusal, nearest } = checkPlace(fix, offices, isBrowser);
   if (refusal) return { name: 'refused', reason: refusal, fix, nearest };
+  if (faceExempt) return { name: 'exempt', fix, nearest };
   return (await camera.requestPermission())
-    ? { name: 'selfie', fix, nearest }
+    ? { name: 'camera', fix, nearest }
     : { name: 'blocked', obstacle: 'camera_denied' };
 }
 
-export function usePunchFlow(type: PunchType, offices: TimeClock['offices']) {
+export function usePunchFlow(type: PunchType, timeClock: TimeClock) {
   const parts = useParts();
   const [step, setStep] = useState<PunchStep>({ name: 'locating' });
+  const [wasDark, setWasDark] = useState(false);
 
-  const locate = useEffectEvent(() => reachSelfie(parts, offices));
+  const locate = useEffectEvent(() => reachCamera(parts, timeClock, setStep));
   useEffect(() => {
     if (step.name === 'locating')
       locate().then(setStep, () => setStep({ name: 'blocked', obstacle: 'camera_unavailable' }));
@@ -48,23 +71,57 @@ export function usePunchFlow(type: PunchType, offices: TimeClock['offices']) {
         void notificationAsync(
           punch.status === 'rejected' ? NotificationFeedbackType.Error : NotificationFeedbackType.Success,
         );
+      if (punch.rejectReason === 'too_dark') setWasDark(true);
       setStep({ name: 'result', punch });
     },
   });
 
+  function addShot(shot: Shot) {
+    if (step.name !== 'camera') return;
+    const { fix, nearest, selfie, turn } = step;
+    if (selfie && turn) {
+      const facts = { type, ...fix, capturedAt: selfie.capturedAt, headTurnId: turn.id };
+      return setStep({ ...step, punch: preparePunch(facts, { selfieUrl: selfie.uri, headTurnUrl: shot.uri }) });
+    }
+    const asksForTurn = timeClock.offices.some(({ id, headTurn }) => id === nearest?.office.id && headTurn);
+    const next = asksForTurn ? nextHeadTurn(timeClock.headTurns) : undefined;
+    if (next) return setStep({ ...step, selfie: shot, turn: next });
+    setStep({
+      ...step,
+      selfie: shot,
+      punch: preparePunch({ type, ...fix, capturedAt: shot.capturedAt }, { selfieUrl: shot.uri }),
+    });
+  }
+
+  function submit() {
+    if (step.name === 'exempt')
+      return sending.run(preparePunch({ type, ...step.fix, capturedAt: new Date().toISOString() }, {}));
+    if (step.name !== 'camera' || !step.punch) return;
+    if (step.turn) spendHeadTurn(step.turn.id);
+    return sending.run(step.punch);
+  }
+
+  // A place that was found a while ago says nothing of where the selfie is taken.
+  const waitingAt = step.name === 'exempt' || (step.name === 'camera' && !step.punch) ? step.fix : undefined;
+  useEffect(() => {
+    if (!waitingAt || sending.busy) return;
+    const stale = setTimeout(() => setStep({ name: 'locating' }), FIX_LASTS_MS);
+    const leaving = AppState.addEventListener('change', (state) => state === 'active' && setStep({ name: 'locating' }));
+    return () => {
+      clearTimeout(stale);
+      leaving.remove();
+    };
+  }, [waitingAt, sending.busy]);
+
   return {
     step,
     sending,
+    wasDark,
+    addShot,
+    submit,
     restart: () => setStep({ name: 'locating' }),
     cameraFailed: () => setStep({ name: 'blocked', obstacle: 'camera_unavailable' }),
-    /** Undefined returns to the camera. */
-    setSelfie(selfie: Selfie | undefined) {
-      if (step.name === 'selfie')
-        setStep({
-          ...step,
-          punch:
-            selfie && preparePunch({ type, ...step.fix, capturedAt: selfie.capturedAt }, { selfieUrl: selfie.uri }),
-        });
-    },
   };
 }
+
+export type PunchFlow = ReturnType<typeof usePunchFlow>;

@@ -17,8 +17,8 @@ export const enrol = async (hr: Call, employeeId: string, jpeg: Uint8Array) =>
 
 export type Submission = Sent<typeof punchApi.submit>;
 
-/** What a phone with a true clock, 60 m from the office, would send for a clock-in now. */
-export function honestSubmission(office: Place, now: Date, selfieUrl: string): Submission {
+/** What a phone with a true clock, 60 m from the office, would send for a clock-in now, at once or later. */
+export function honestSubmission(office: Place, now: Date, selfieUrl?: string, sent = now): Submission {
   const at = now.toISOString();
   return {
     id: randomUUID(),
@@ -27,7 +27,7 @@ export function honestSubmission(office: Place, now: Date, selfieUrl: string): S
     ...placeNorthOf(office, 60),
     accuracyM: 15,
     selfieUrl,
-    clock: { queuedAt: at, sentAt: at, syncedAt: at, skewMs: 0 },
+    clock: { queuedAt: at, sentAt: sent.toISOString(), syncedAt: at, skewMs: 0 },
   };
 }
 

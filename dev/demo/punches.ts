@@ -1,9 +1,8 @@
-import { honestSubmission, uploadJpeg } from '@/dev/company/steps';
-import { shootPortrait } from '@/dev/portraits/shoot';
 import { holidayApi } from '@/shared/api/holidays';
 import { punchApi, type PunchType } from '@/shared/api/punches';
 import { datesIn, DAY_MS, weekdayOf } from '@/shared/calendar';
 import { instantOfMinute, minuteAt, nextMinuteShowing } from '@/shared/company-time';
+import { INCIDENTS, LONGEST_INCIDENT_MS, punchByPhone } from './incidents';
 import { TEST_LOGINS } from './logins';
 import type { Demo } from './organisation';
 
@@ -39,22 +38,17 @@ export async function addPunches(demo: Demo, now: Date) {
     const punches = workedPunches(demo, person, daysOff).filter(({ at }) => at < now);
     // Whoever opens the demo finds the test logins clocked out.
     if (isLogin && punches.at(-1)?.type === 'in') punches.pop();
-    const checked = punches.filter(({ at }) => isLogin && +now - +at < CHECKED_DAYS * DAY_MS);
+    const incident = INCIDENTS[index - TEST_LOGINS.length];
+    const checked = incident
+      ? punches.filter(({ at }) => +now - +at > LONGEST_INCIDENT_MS).slice(-1)
+      : punches.filter(({ at }) => isLogin && +now - +at < CHECKED_DAYS * DAY_MS);
 
     server.clock.set(now);
     const entered = punches
-      .slice(0, punches.length - checked.length)
+      .filter((punch) => !checked.includes(punch))
       .map(({ type, at }) => ({ type, at: at.toISOString() }));
     await hr(punchApi.enter, { employeeId: person.id, punches: entered, reason: 'From the logbook' });
-    for (const { type, at } of checked) {
-      server.clock.set(at);
-      const selfieUrl = await uploadJpeg(
-        person.call,
-        await shootPortrait(person.portrait, demo.random.between(1, 1e9)),
-        'selfie',
-      );
-      await person.call(punchApi.submit, { ...honestSubmission(person.office, at, selfieUrl), type });
-    }
+    for (const punch of checked) await (incident ?? punchByPhone)(demo, person, punch);
   }
   server.clock.set(now);
 }

@@ -62,7 +62,7 @@ export function drawPerson(seed: number, turn?: TurnSide): string {
     `),
     )}
     ${turned(
-      0.52,
+      0.48,
       mirrored(`
       <path d="M9 -12Q${noseWidth / 2} ${noseY - 20} ${noseWidth} ${noseY - 6}Q${noseWidth + 2} ${noseY + 5} 0 ${noseY + 7}" fill="none" stroke="${shade}" stroke-width="4"/>
       <ellipse cx="${noseWidth / 2}" cy="${noseY + 1}" rx="${noseWidth / 4}" ry="2.6" fill="#4a2a1c"/>

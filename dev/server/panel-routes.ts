@@ -4,8 +4,6 @@ import { actingAs } from '@/dev/company/actors';
 import { enrol } from '@/dev/company/steps';
 import { DEMO_PEOPLE, TEST_LOGINS } from '@/dev/demo/logins';
 import type { TestLogin } from '@/dev/panel-api';
-import { STRANGER } from '@/dev/portraits/cast';
-import { shootPortrait } from '@/dev/portraits/shoot';
 import { findByLogin } from '@/server/features/accounts/codes';
 import { findEmployee } from '@/server/features/employees/lookup';
 import { errorHandler } from '@/server/middleware/error-handler';
@@ -44,11 +42,9 @@ export function panelRoutes(server: LocalServer): Router {
     );
   });
 
-  router.get('/portrait/:employeeId/:subject/:shot', async ({ params }, response) => {
+  router.get('/portrait/:employeeId', async ({ params }, response) => {
     const { email } = await findEmployee(db, params.employeeId);
-    const own = DEMO_PEOPLE.find((person) => person.email === email)?.portrait ?? SPARE_PORTRAIT;
-    const seed = { self: own, stranger: STRANGER }[params.subject] ?? null;
-    response.type('jpeg').send(await shootPortrait(seed, Number(params.shot)));
+    response.json(DEMO_PEOPLE.find((person) => person.email === email)?.portrait ?? SPARE_PORTRAIT);
   });
 
   /** Keeps the first reference photo, and puts this one in place of the others. */

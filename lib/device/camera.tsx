@@ -36,6 +36,7 @@ function Viewfinder({ ref, onReady, onFail }: ViewfinderProps) {
     <CameraView
       ref={camera}
       facing="front"
+      mirror={false}
       style={StyleSheet.absoluteFill}
       onCameraReady={() => warmUp(camera.current).then(onReady, onFail)}
       onMountError={onFail}

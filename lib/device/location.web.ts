@@ -1,15 +1,17 @@
-import { LOCATION_DEADLINE_MS, type Locator } from './sensors';
+import type { Locator } from './sensors';
+import { settleFix } from './settle-fix';
 
 // expo-location takes a browser's cached position however old it is, so this asks the browser itself.
 export const deviceLocator: Locator = {
   isAllowed: async () => (await navigator.permissions.query({ name: 'geolocation' })).state === 'granted',
 
-  locate: () =>
-    new Promise((resolve) =>
-      navigator.geolocation.getCurrentPosition(
-        ({ coords }) => resolve({ lat: coords.latitude, lng: coords.longitude, accuracyM: coords.accuracy }),
-        (error) => resolve(error.code === error.PERMISSION_DENIED ? 'denied' : 'unavailable'),
-        { enableHighAccuracy: true, maximumAge: 0, timeout: LOCATION_DEADLINE_MS },
-      ),
-    ),
+  locate: (isEnough) =>
+    settleFix(async (report) => {
+      const watch = navigator.geolocation.watchPosition(
+        ({ coords }) => report({ lat: coords.latitude, lng: coords.longitude, accuracyM: coords.accuracy }),
+        (error) => report(error.code === error.PERMISSION_DENIED ? 'denied' : 'unavailable'),
+        { enableHighAccuracy: true, maximumAge: 0 },
+      );
+      return { remove: () => navigator.geolocation.clearWatch(watch) };
+    }, isEnough),
 };

@@ -1,6 +1,6 @@
 import type { ComponentType, Ref } from 'react';
 import type { TurnSide } from '@/shared/api/face-check';
-import type { Fix } from '@/shared/geofence';
+import type { ReportedFix } from '@/shared/punch-place';
 
 export interface Shot {
   uri: string;
@@ -8,7 +8,7 @@ export interface Shot {
 }
 
 export interface Shutter {
-  /** Gives the photo's local address. */
+  /** Gives the photo's local address. The preview is a mirror, and the photo is not. */
   takePhoto(): Promise<string>;
 }
 export interface ViewfinderProps {
@@ -24,10 +24,11 @@ export interface SelfieCamera {
   Viewfinder: ComponentType<ViewfinderProps>;
 }
 
-export const LOCATION_DEADLINE_MS = 20_000;
+export type Located = ReportedFix | 'denied' | 'unavailable';
 
 export interface Locator {
   /** Whether `locate` would answer without asking for permission. */
   isAllowed(): Promise<boolean>;
-  locate(): Promise<Fix | 'denied' | 'unavailable'>;
+  /** Shows `isEnough` each fix that is at least as accurate as the last. Without it, the first fix is enough. */
+  locate(isEnough?: (fix: ReportedFix) => boolean): Promise<Located>;
 }

@@ -103,9 +103,9 @@ const timeClock = z.object({
   /** Also true for someone who is exempt, and so needs no reference photo. */
   faceEnrolled: z.boolean(),
   faceExempt: z.boolean().optional(),
-  /** Unused ones, for as long as punches need a head turn. Each punch spends the first. */
+  /** Unused ones, while any office asks this person for a head turn. Each such punch spends the first. */
   headTurns: z.array(headTurn).optional(),
-  offices: z.array(officeFields.omit({ wageRegion: true }).extend({ id })),
+  offices: z.array(officeFields.omit({ wageRegion: true }).extend({ id, headTurn: z.boolean().optional() })),
   days: z.array(
     z.object({
       date: calendarDate,

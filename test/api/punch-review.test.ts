@@ -70,8 +70,9 @@ test('only its owner can send a punch to HR, only if it was rejected, and only o
   expect(await refusalOf((await hire()).call(punchReviewApi.appeal, { id }))).toMatchObject({ status: 404 });
   expect(await refusalOf(ana.call(punchReviewApi.appeal, { id: accepted.id }))).toMatchObject({ code: 'not_rejected' });
   await ana.call(punchReviewApi.appeal, { id });
-  await hr(punchReviewApi.uphold, { id });
   await ana.call(punchReviewApi.appeal, { id });
+  await hr(punchReviewApi.uphold, { id });
+  expect(await refusalOf(ana.call(punchReviewApi.appeal, { id }))).toMatchObject({ code: 'already_decided' });
   expect(await hr(punchReviewApi.get, { id })).toMatchObject({ status: 'rejected', inReview: false });
   expect(await told()).toContain('Your clock-in stays rejected');
 });

@@ -5,13 +5,14 @@ import { CheckField } from '@/components/form/picked-fields';
 import { StoredPhoto } from '@/components/stored-photo';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
-import { Row, Stack } from '@/components/ui/layout';
+import { Divider, Row, Stack } from '@/components/ui/layout';
 import { Pill } from '@/components/ui/pill';
 import { QueryView } from '@/components/ui/states';
 import { useAction, useApi } from '@/hooks/use-api';
 import { useApiForm } from '@/hooks/use-api-form';
 import { call } from '@/lib/api';
 import { enrolmentApi, MOST_REFERENCE_PHOTOS } from '@/shared/api/enrolment';
+import { FaceCheckSetting } from './face-check-setting';
 
 function EnrolDialog({ employeeId, onClose }: { employeeId: string; onClose: () => void }) {
   const form = useApiForm(enrolmentApi.add.input, (values) => call(enrolmentApi.add, values).then(onClose), {
@@ -78,6 +79,8 @@ export function EnrolmentCard({ employeeId }: { employeeId: string }) {
           </>
         )}
       </QueryView>
+      <Divider />
+      <FaceCheckSetting employeeId={employeeId} />
       {adding && <EnrolDialog employeeId={employeeId} onClose={() => setAdding(false)} />}
     </Card>
   );

@@ -1,4 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { SendToHr } from '@/components/punch/send-to-hr';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
@@ -8,14 +10,26 @@ import { useLatestAnswer } from '@/hooks/use-outbox';
 import { type Punch, REJECT_REASONS, type RejectReason } from '@/shared/api/punches';
 import { formatTime } from '@/shared/format';
 
-export function Rejection({ reason, detail, onRetry }: { reason: RejectReason; detail?: string; onRetry: () => void }) {
+interface RejectionProps {
+  reason: RejectReason;
+  detail?: string;
+  /** Only a punch that reached the server can be sent to HR. */
+  punchId?: string;
+  onRetry: () => void;
+  children?: ReactNode;
+}
+
+export function Rejection({ reason, detail, punchId, onRetry, children }: RejectionProps) {
   const { goBack } = useNavigation();
   const { label, advice } = REJECT_REASONS[reason];
   return (
     <Card>
-      <EmptyState icon="close-circle" color="rose" title="Rejected" message={detail ?? 'This punch was not counted.'} />
+      <EmptyState icon="close-circle" color="rose" title="Rejected" message={detail ?? 'This punch was not counted.'}>
+        {children}
+      </EmptyState>
       <Banner tone="danger" title={label} message={advice} />
       <Button size="clock" icon="refresh" label="Try again" onPress={onRetry} />
+      {punchId && <SendToHr punchId={punchId} />}
       <Button kind="quiet" label="Back to Home" onPress={goBack} />
     </Card>
   );
@@ -54,7 +68,7 @@ export function Result({
           icon="hourglass"
           color="gold"
           title="Saved"
-          message="Your punch keeps this time. The face check will finish shortly."
+          message="Your punch keeps this time. It will be sent and checked as soon as the server can be reached, and you’ll be told if it is rejected."
         >
           {time}
         </EmptyState>

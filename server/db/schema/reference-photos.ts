@@ -1,4 +1,4 @@
-import { type AnyMySqlColumn, index, mysqlTable } from 'drizzle-orm/mysql-core';
+import { type AnyMySqlColumn, char, index, mysqlTable } from 'drizzle-orm/mysql-core';
 import { flag, instant, primaryId, sealedBytes, uuid, words } from '@/server/db/columns';
 import { ownedByEmployee } from './employees';
 import { media } from './media';
@@ -18,6 +18,7 @@ export const referencePhotos = mysqlTable(
     ...photoColumns(),
     model: words(60).notNull(),
     embedding: sealedBytes().notNull(),
+    hash: char({ length: 64 }).notNull(),
     /** Whether it has been compared with everyone else's. */
     compared: flag(),
     /** Another employee's photo of the same face, until HR has looked. */

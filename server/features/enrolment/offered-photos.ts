@@ -9,6 +9,7 @@ import { readOwnPhoto } from '@/server/services/media-store';
 import { notify } from '@/server/services/messages';
 import { enrolmentApi, MOST_REFERENCE_PHOTOS } from '@/shared/api/enrolment';
 import { invalid, notFound } from '@/shared/contract/api-error';
+import { PASSING_LIVENESS } from '@/shared/face-scores';
 import { enrolPhoto, listReferences, readReference } from './references';
 
 const selectOffers = (db: Db) =>
@@ -43,7 +44,9 @@ export const offeredPhotoHandlers = [
 
   handle(enrolmentApi.offer, async (request) => {
     const [{ employeeId }, mediaId] = [request.actor, request.input.photoUrl];
-    await readReference(request, await readOffer(request.db, mediaId, employeeId));
+    const { liveness } = await readReference(request, await readOffer(request.db, mediaId, employeeId));
+    if (liveness < PASSING_LIVENESS)
+      throw invalid({ photoUrl: 'This didn’t pass as a live photo. Take it in person, in brighter, even light.' });
     await atomically(request, async ({ db, clock }) => {
       await findEmployee(db, employeeId, { lock: true });
       const { offered, enrolled } = await photosOf(db, employeeId);

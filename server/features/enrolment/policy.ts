@@ -14,6 +14,12 @@ export async function facePolicyOf(db: Db, employeeId: string): Promise<FacePoli
   return policy ?? { check: 'selfie', reason: null, turnOwed: false };
 }
 
+/** Locks a row of its own, because posting a payroll holds every employee's row for seconds. */
+export async function lockFacePolicy(db: Db, employeeId: string) {
+  await db.insert(facePolicies).values({ employeeId }).onDuplicateKeyUpdate({ set: { employeeId } });
+  return facePolicyOf(db, employeeId);
+}
+
 export const saveFacePolicy = (db: Db, employeeId: string, changes: Partial<FacePolicy>) =>
   db
     .insert(facePolicies)

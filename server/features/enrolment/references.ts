@@ -5,13 +5,18 @@ import { employees } from '@/server/db/schema/employees';
 import { media } from '@/server/db/schema/media';
 import { referencePhotos } from '@/server/db/schema/reference-photos';
 import { findEmployee } from '@/server/features/employees/lookup';
+import { problemOf, referenceFlawOf } from '@/server/rules/punches/photo-quality';
 import { atomically, type Context } from '@/server/services/context';
 import { MOST_REFERENCE_PHOTOS } from '@/shared/api/enrolment';
 import { invalid } from '@/shared/contract/api-error';
 
 const PROBLEMS = {
   no_face: 'No face was found in this photo. Use a clear one, taken from the front.',
-  multiple_faces: 'This photo has more than one face. Use one of the employee alone.',
+  multiple_faces: 'This photo has more than one face. Use one with nobody else in it.',
+  too_dark: 'This photo is too dark. Use one with light on the face.',
+  too_far: 'The face is too small in this photo. Use one taken from closer.',
+  blurred: 'This photo is blurred. Use a sharper one.',
+  turned_away: 'The head is turned in this photo. Use one that looks straight at the camera.',
 };
 
 const countReferences = (db: Db, employeeId: string) =>
@@ -41,7 +46,9 @@ export const listReferences = (db: Db, employeeIds: string[]) =>
 /** Refuses a photo that selfies would match badly, and says why. */
 export async function readReference({ faces }: Context, jpeg: Buffer) {
   const reading = await faces.read(jpeg);
-  if (reading.problem) throw invalid({ photoUrl: PROBLEMS[reading.problem] });
+  if (reading.problem) throw invalid({ photoUrl: PROBLEMS[problemOf(reading)] });
+  const flaw = referenceFlawOf(reading);
+  if (flaw) throw invalid({ photoUrl: PROBLEMS[flaw] });
   return reading;
 }
 
@@ -63,6 +70,7 @@ export async function enrolPhoto(
       employeeId,
       mediaId: photo.id,
       model: faces.model,
+      hash: reading.hash,
       embedding: Buffer.from(reading.embedding.buffer),
       consentedAt: photo.consentedAt ?? clock.now(),
     });
@@ -73,9 +81,9 @@ export async function enrolPhoto(
 
 /** One employee's, or everyone's. */
 export async function loadEmbeddings({ db, faces }: Context, ofEmployee?: string) {
-  const { id, employeeId, compared, embedding, model } = referencePhotos;
+  const { id, employeeId, compared, hash, embedding, model } = referencePhotos;
   const rows = await db
-    .select({ id, employeeId, compared, embedding })
+    .select({ id, employeeId, compared, hash, embedding })
     .from(referencePhotos)
     .where(and(equalsIfGiven(employeeId, ofEmployee), eq(model, faces.model)));
   return rows.map((row) => ({ ...row, embedding: new Float32Array(new Uint8Array(row.embedding).buffer) }));

@@ -1,43 +1,106 @@
-import { and, eq, lt } from 'drizzle-orm';
+import { and, eq, isNull, lt, or } from 'drizzle-orm';
+import type { Db } from '@/server/db/connection';
+import { selfieHashes } from '@/server/db/schema/face-checks';
 import { punches, type StoredPunch } from '@/server/db/schema/punches';
+import { lockFacePolicy, saveFacePolicy } from '@/server/features/enrolment/policy';
 import { loadEmbeddings } from '@/server/features/enrolment/references';
-import { faceScore } from '@/server/rules/punches/face-score';
-import { PASSING_FACE_SCORE } from '@/shared/face-scores';
+import type { FaceReading } from '@/server/rules/punches/face';
+import { judgeSelfie, type SelfieVerdict } from '@/server/rules/punches/selfie';
 import { atomically, type Context } from '@/server/services/context';
-import type { FaceReading } from '@/server/services/faces/matcher';
 import { markFactsChanged } from '@/server/services/fact-changes';
 import { defineJob } from '@/server/services/jobs/queue';
 import { loggable } from '@/server/services/logger';
 import { readPhoto } from '@/server/services/media-store';
+import { REJECT_REASONS } from '@/shared/api/punches';
+import { MINUTE_MS } from '@/shared/calendar';
+import { hasCode } from '@/shared/contract/api-error';
+import { couldAskForTurn, loadTurnRule } from './head-turns';
+import { outcome } from './marks';
+import { changePunch, lockPunch, tellEmployee } from './review-decisions';
 
 const RECHECK_SECONDS = 15;
+const HR_STEPS_IN_MS = 10 * MINUTE_MS;
+/** Someone who tries again at once, at a fixed camera, can honestly give the same picture. */
+const RETRY_MS = 10 * MINUTE_MS;
 
-function judge(reading: FaceReading, references: Float32Array[]): Pick<StoredPunch, 'faceScore' | 'rejectReason'> {
-  if (reading.problem) return { faceScore: null, rejectReason: reading.problem };
-  const best = Math.max(0, ...references.map((reference) => faceScore(reference, reading.embedding)));
-  return { faceScore: best, rejectReason: best >= PASSING_FACE_SCORE ? null : 'face_mismatch' };
+const earlierHashes = (db: Db, { employeeId, at }: StoredPunch) =>
+  db
+    .select({ hash: selfieHashes.hash })
+    .from(selfieHashes)
+    .where(
+      and(
+        eq(selfieHashes.employeeId, employeeId),
+        or(isNull(selfieHashes.rejectedAt), lt(selfieHashes.rejectedAt, new Date(+at - RETRY_MS))),
+      ),
+    );
+
+async function readFace({ db, faces }: Context, photoId: string | null) {
+  const photo = photoId ? await readPhoto(db, photoId) : undefined;
+  return photo && faces.read(photo.jpeg);
 }
 
-/** Settles a waiting punch. A fault in the matcher is no mismatch: the punch goes on waiting. */
-export async function checkFace(context: Context, punch: StoredPunch) {
-  const [selfie, references] = await Promise.all([
-    readPhoto(context.db, punch.selfieId ?? ''),
-    loadEmbeddings(context, punch.employeeId).then((photos) => photos.map(({ embedding }) => embedding)),
-  ]);
-  const reading = selfie
-    ? await context.faces
-        .read(selfie.jpeg)
-        .catch((fault: unknown) => void context.log.error('The face matcher failed', loggable(fault)))
-    : { problem: 'no_face' as const };
-  if (!reading) return;
-  const verdict = judge(reading, references);
-  await atomically(context, async ({ db }) => {
-    await db
-      .update(punches)
-      .set({ ...verdict, status: verdict.rejectReason ? 'rejected' : 'accepted' })
-      .where(and(eq(punches.id, punch.id), eq(punches.status, 'pending_sync')));
-    if (!verdict.rejectReason) await markFactsChanged(db, [punch.employeeId], punch.at);
+async function weigh(context: Context, punch: StoredPunch, selfie: FaceReading, turned: FaceReading | undefined) {
+  const { db } = context;
+  // One person's checks take turns, so that one selfie can't pass twice at once.
+  const isTurnDueAt = await loadTurnRule(db, await lockFacePolicy(db, punch.employeeId));
+  const references = await loadEmbeddings(context, punch.employeeId);
+  return judgeSelfie(selfie, {
+    references: references.map(({ embedding }) => embedding),
+    knownHashes: [...references, ...(await earlierHashes(db, punch))].map(({ hash }) => hash),
+    turn: punch.turnSide && turned ? { side: punch.turnSide, reading: turned } : undefined,
+    turnDue: isTurnDueAt(punch.officeId),
+    couldAskForTurn: await couldAskForTurn(db, punch),
   });
+}
+
+/** Gives the refusal, if this check made one. A punch that already has its result gains only the scores, for HR. */
+async function settle(context: Context, id: string, selfie?: FaceReading, turned?: FaceReading) {
+  const { db } = context;
+  const punch = await lockPunch(db, id);
+  const { employeeId, at } = punch;
+  const { refusal, scores, turnOwed, turnExcused }: SelfieVerdict = selfie
+    ? await weigh(context, punch, selfie, turned)
+    : { refusal: 'no_face' };
+  const marks = (punch.marks ?? []).filter((mark) => mark !== 'unchecked');
+  const result =
+    punch.status === 'pending_sync' ? outcome(refusal, turnExcused ? [...marks, 'no_head_turn'] : marks) : undefined;
+
+  if (scores || result) await changePunch(db, id, { ...scores, ...result });
+  if (selfie && !selfie.problem) {
+    const rejectedAt = (result ?? punch).status === 'rejected' ? at : null;
+    await db.insert(selfieHashes).ignore().values({ employeeId, punchId: id, hash: selfie.hash, rejectedAt });
+  }
+  if (result && turnOwed !== undefined) await saveFacePolicy(db, employeeId, { turnOwed });
+  if (result?.status === 'accepted') await markFactsChanged(db, [employeeId], at);
+  return result?.rejectReason;
+}
+
+/** Checks a stored punch. A fault in the matcher is no mismatch: the punch goes on waiting. */
+export async function checkFace(context: Context, punch: StoredPunch) {
+  const readings = await Promise.all([readFace(context, punch.selfieId), readFace(context, punch.turnPhotoId)]).catch(
+    (fault: unknown) => {
+      if (!hasCode(fault, 'busy')) context.log.error('The face matcher failed', loggable(fault));
+      else if (punch.status === 'pending_sync') throw fault;
+    },
+  );
+  return readings ? atomically(context, (inside) => settle(inside, punch.id, ...readings)) : undefined;
+}
+
+async function recheck(context: Context, punch: StoredPunch) {
+  if (!punch.inReview && +context.clock.now() - +punch.receivedAt > HR_STEPS_IN_MS) {
+    await context.db
+      .update(punches)
+      .set({ inReview: true, marks: [...(punch.marks ?? []), 'unchecked'] })
+      .where(and(eq(punches.id, punch.id), eq(punches.status, 'pending_sync')));
+  }
+  const refusal = await checkFace(context, punch);
+  if (refusal)
+    await tellEmployee(
+      context,
+      punch,
+      'was rejected',
+      `${REJECT_REASONS[refusal].label}. If you were at work, send it to HR.`,
+    );
 }
 
 export const recheckWaitingPunches = defineJob({
@@ -49,7 +112,13 @@ export const recheckWaitingPunches = defineJob({
       .select()
       .from(punches)
       .where(and(eq(punches.status, 'pending_sync'), lt(punches.receivedAt, overdue)))
+      // Those that keep failing go last, so that they hold up nobody else's.
+      .orderBy(punches.inReview, punches.at)
       .limit(500);
-    for (const punch of waiting) await checkFace(context, punch);
+    try {
+      for (const punch of waiting) await recheck(context, punch);
+    } catch (fault) {
+      if (!hasCode(fault, 'busy')) throw fault;
+    }
   },
 });

@@ -73,10 +73,15 @@ export const decisionHandlers = [
 
   handle(punchReviewApi.appeal, (request) =>
     atomically(request, async ({ db, input, actor }) => {
-      const { id, employeeId, status, marks } = await lockPunch(db, input.id);
+      const { id, employeeId, status, marks, inReview } = await lockPunch(db, input.id);
       if (employeeId !== actor.employeeId) throw notFound('punch');
-      if (marks?.includes('appealed')) return;
       if (status !== 'rejected') throw conflict('not_rejected', 'Only a rejected punch can be sent to HR.');
+      if (inReview) return;
+      if (marks?.includes('appealed'))
+        throw conflict(
+          'already_decided',
+          'HR has already looked at this punch. If you were at work, file a missed punch.',
+        );
       await changePunch(db, id, { marks: ['appealed', ...(marks ?? [])], inReview: true });
     }),
   ),

@@ -3,14 +3,18 @@ import type { Db } from '@/server/db/connection';
 import { brokenUniqueKey } from '@/server/db/errors';
 import { punches } from '@/server/db/schema/punches';
 import { findEmployee } from '@/server/features/employees/lookup';
+import { facePolicyOf } from '@/server/features/enrolment/policy';
 import type { Actor } from '@/server/http/handler';
 import { judgePunchTime } from '@/server/rules/punches/punch-time';
-import type { Context } from '@/server/services/context';
+import { atomically, type Context } from '@/server/services/context';
+import { markFactsChanged } from '@/server/services/fact-changes';
 import { readOwnPhoto } from '@/server/services/media-store';
 import type { PunchSubmission } from '@/shared/api/punches';
 import { conflict, invalid } from '@/shared/contract/api-error';
-import { checkZone } from '@/shared/geofence';
+import { checkPlace } from '@/shared/punch-place';
 import { checkFace } from './face-check';
+import { spendTurn } from './head-turns';
+import { findMarks, outcome } from './marks';
 import { officesOf } from './time-clock';
 
 async function findOwnPunch(db: Db, id: string, employeeId: string) {
@@ -19,43 +23,62 @@ async function findOwnPunch(db: Db, id: string, employeeId: string) {
   return punch;
 }
 
-async function storePunch({ db, clock }: Context, { employeeId, device }: Actor, submitted: PunchSubmission) {
-  const { selfieUrl: selfieId, clock: deviceClock, ...reported } = submitted;
+/** The punch as it is stored, with every check made but the face's. */
+async function examine({ db, clock }: Context, { employeeId, device }: Actor, submitted: PunchSubmission) {
+  const { id, type, capturedAt, lat, lng, accuracyM } = submitted;
   const receivedAt = clock.now();
-  const [employee, offices] = await Promise.all([findEmployee(db, employeeId), officesOf(db, employeeId)]);
-  if (!employee.faceEnrolled)
+  const [employee, policy, offices] = await Promise.all([
+    findEmployee(db, employeeId),
+    facePolicyOf(db, employeeId),
+    officesOf(db, employeeId),
+  ]);
+  const exempt = policy.check === 'exempt';
+  if (!employee.faceEnrolled && !exempt)
     throw conflict('not_enrolled', 'You can clock in once HR has enrolled your reference photo.');
-  await readOwnPhoto(db, { id: selfieId ?? '', ownerId: employeeId, purpose: 'selfie' }, 'selfieUrl');
+  for (const field of ['selfieUrl', 'headTurnUrl'] as const) {
+    if (submitted[field])
+      await readOwnPhoto(db, { id: submitted[field], ownerId: employeeId, purpose: 'selfie' }, field);
+  }
 
-  const time = judgePunchTime(reported.capturedAt, deviceClock, receivedAt);
-  const zone = checkZone(reported, offices, device?.browser ?? false);
-  const rejectReason = time.refusal ?? zone.refusal;
-  await db
-    .insert(punches)
-    .values({
-      ...reported,
-      employeeId,
-      selfieId,
-      receivedAt,
-      rejectReason,
-      at: time.at,
-      status: rejectReason ? 'rejected' : 'pending_sync',
-      source: device?.browser ? 'browser' : 'phone',
-      deviceId: device?.deviceId,
-      officeId: zone.nearest?.office.id,
-      distanceM: zone.nearest?.distanceM,
-    })
-    .catch((error: unknown) => {
-      // The same punch, sent twice at once.
-      if (!brokenUniqueKey(error)) throw error;
-    });
+  const time = judgePunchTime(capturedAt, submitted.clock, receivedAt);
+  const place = checkPlace(submitted, offices, device?.browser ?? false);
+  const refusal = time.refusal ?? place.refusal;
+  const punch = {
+    ...{ id, type, capturedAt, lat, lng, accuracyM, employeeId, receivedAt },
+    at: time.at,
+    source: device?.browser ? ('browser' as const) : ('phone' as const),
+    deviceId: device?.deviceId ?? null,
+    officeId: place.nearest?.office.id,
+    distanceM: place.nearest?.distanceM,
+  };
+  return {
+    ...punch,
+    ...outcome(refusal, await findMarks(db, punch)),
+    // Without consent no face is read, even if a phone that has not heard yet sends one.
+    ...(!exempt && { selfieId: submitted.selfieUrl, turnPhotoId: submitted.headTurnUrl }),
+    ...(!exempt && !refusal && { status: 'pending_sync' as const, inReview: false }),
+  };
+}
+
+async function storePunch(context: Context, actor: Actor, submitted: PunchSubmission) {
+  const punch = await examine(context, actor, submitted);
+  await atomically(context, async ({ db }) => {
+    const turnSide = submitted.headTurnId ? await spendTurn(db, punch.employeeId, submitted.headTurnId) : undefined;
+    await db.insert(punches).values({ ...punch, turnSide });
+    if (punch.status === 'accepted') await markFactsChanged(db, [punch.employeeId], punch.at);
+  }).catch((error: unknown) => {
+    // The same punch, sent twice at once.
+    if (!brokenUniqueKey(error)) throw error;
+  });
 }
 
 /** Stores the punch before its face is checked, so that no fault in the check can lose it. */
 export async function submitPunch(context: Context, actor: Actor, submitted: PunchSubmission) {
   const find = () => findOwnPunch(context.db, submitted.id, actor.employeeId);
-  const stored = (await find()) ?? (await storePunch(context, actor, submitted).then(find))!;
-  if (stored.status !== 'pending_sync') return stored;
+  const earlier = await find();
+  if (earlier && earlier.status !== 'pending_sync') return earlier;
+  const stored = earlier ?? (await storePunch(context, actor, submitted).then(find))!;
+  if (!stored.selfieId && stored.status !== 'pending_sync') return stored;
   await checkFace(context, stored);
   return (await find())!;
 }

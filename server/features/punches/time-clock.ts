@@ -4,10 +4,12 @@ import { employeeOffices } from '@/server/db/schema/employees';
 import { offices } from '@/server/db/schema/offices';
 import { punches } from '@/server/db/schema/punches';
 import { findEmployee } from '@/server/features/employees/lookup';
+import { facePolicyOf } from '@/server/features/enrolment/policy';
 import { loadScheduleFacts } from '@/server/features/schedules/facts';
 import { planDays } from '@/server/rules/attendance/plan';
 import { type Context, today } from '@/server/services/context';
 import { addDays } from '@/shared/calendar';
+import { handOutTurns, loadTurnRule } from './head-turns';
 
 const DAYS_AHEAD = 7;
 const LATEST_PUNCHES = 30;
@@ -42,10 +44,20 @@ export async function readTimeClock(context: Context, employeeId: string) {
       holidayName: plan.holidays[0]?.name ?? null,
       leaveName: plan.leaves[0]?.name ?? null,
     }));
+  const policy = await facePolicyOf(db, employeeId);
+  const faceExempt = policy.check === 'exempt';
+  const isTurnDueAt = await loadTurnRule(db, policy);
+  const headTurns = await handOutTurns(
+    context,
+    employeeId,
+    zones.some(({ id }) => isTurnDueAt(id)),
+  );
   return {
     serverTime: clock.now(),
-    faceEnrolled: employee.faceEnrolled,
-    offices: zones,
+    faceEnrolled: employee.faceEnrolled || faceExempt,
+    faceExempt,
+    headTurns,
+    offices: zones.map((zone) => ({ ...zone, headTurn: isTurnDueAt(zone.id) })),
     days,
     punches: latest.reverse(),
   };
