@@ -1,13 +1,14 @@
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
-import { useEffect, useEffectEvent, useState } from 'react';
-import { AppState } from 'react-native';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { isBrowser } from '@/lib/device/identity';
 import { type AppParts, useParts } from '@/lib/device/parts';
 import type { Shot } from '@/lib/device/sensors';
 import { nextHeadTurn, spendHeadTurn } from '@/lib/head-turns';
+import { showError } from '@/lib/notices';
 import { type PreparedPunch, preparePunch, sendPunch } from '@/lib/punch/send';
 import type { HeadTurn } from '@/shared/api/face-check';
 import type { Punch, PunchType, RejectReason, TimeClock } from '@/shared/api/punches';
+import { MINUTE_MS } from '@/shared/calendar';
 import type { ZoneCheck } from '@/shared/geofence';
 import { checkPlace, type ReportedFix } from '@/shared/punch-place';
 import { useAction } from './use-api';
@@ -27,6 +28,9 @@ export type PunchStep =
   /** The selfie is taken, then any head turn, and then the punch is ready to submit. */
   | ({ name: 'camera'; selfie?: Shot; turn?: HeadTurn; punch?: PreparedPunch } & Whereabouts)
   | { name: 'result'; punch: Punch };
+
+/** An older fix says nothing of where the punch is made. */
+const FIX_LASTS_MS = 3 * MINUTE_MS;
 
 /** Whether a more accurate fix could no longer put the phone inside a zone that this one doesn't. */
 function isDecisive(fix: ReportedFix, offices: TimeClock['offices']) {
@@ -59,7 +63,10 @@ export function usePunchFlow(type: PunchType, timeClock: TimeClock) {
   const [step, setStep] = useState<PunchStep>({ name: 'locating' });
   const [wasDark, setWasDark] = useState(false);
 
-  const locate = useEffectEvent(() => reachCamera(parts, timeClock, setStep));
+  const locatedAt = useRef(0);
+  const locate = useEffectEvent(() =>
+    reachCamera(parts, timeClock, setStep).finally(() => (locatedAt.current = Date.now())),
+  );
   useEffect(() => {
     if (step.name === 'locating')
       locate().then(setStep, () => setStep({ name: 'blocked', obstacle: 'camera_unavailable' }));
@@ -76,8 +83,15 @@ export function usePunchFlow(type: PunchType, timeClock: TimeClock) {
     },
   });
 
+  function restartIfStale() {
+    if (Math.abs(Date.now() - locatedAt.current) <= FIX_LASTS_MS) return false;
+    showError(new Error('That took a while, so your place is being checked again.'));
+    setStep({ name: 'locating' });
+    return true;
+  }
+
   function addShot(shot: Shot) {
-    if (step.name !== 'camera') return;
+    if (step.name !== 'camera' || restartIfStale()) return;
     const { fix, nearest, selfie, turn } = step;
     if (selfie && turn) {
       const facts = { type, ...fix, capturedAt: selfie.capturedAt, headTurnId: turn.id };
@@ -94,24 +108,12 @@ export function usePunchFlow(type: PunchType, timeClock: TimeClock) {
   }
 
   function submit() {
-    if (step.name === 'exempt')
+    if (step.name === 'exempt' && !restartIfStale())
       return sending.run(preparePunch({ type, ...step.fix, capturedAt: new Date().toISOString() }, {}));
     if (step.name !== 'camera' || !step.punch) return;
     if (step.turn) spendHeadTurn(step.turn.id);
     return sending.run(step.punch);
   }
-
-  // A place that was found a while ago says nothing of where the selfie is taken.
-  const waitingAt = step.name === 'exempt' || (step.name === 'camera' && !step.punch) ? step.fix : undefined;
-  useEffect(() => {
-    if (!waitingAt || sending.busy) return;
-    const stale = setTimeout(() => setStep({ name: 'locating' }), FIX_LASTS_MS);
-    const leaving = AppState.addEventListener('change', (state) => state === 'active' && setStep({ name: 'locating' }));
-    return () => {
-      clearTimeout(stale);
-      leaving.remove();
-    };
-  }, [waitingAt, sending.busy]);
 
   return {
     step,
@@ -119,6 +121,7 @@ export function usePunchFlow(type: PunchType, timeClock: TimeClock) {
     wasDark,
     addShot,
     submit,
+    retake: () => step.name === 'camera' && setStep({ name: 'camera', fix: step.fix, nearest: step.nearest }),
     restart: () => setStep({ name: 'locating' }),
     cameraFailed: () => setStep({ name: 'blocked', obstacle: 'camera_unavailable' }),
   };

@@ -5,7 +5,7 @@ export interface Place {
 export interface Fix extends Place {
   accuracyM: number;
 }
-interface Zone extends Place {
+export interface Zone extends Place {
   radiusM: number;
   allowsBrowser: boolean;
 }

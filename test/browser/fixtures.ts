@@ -112,6 +112,22 @@ export async function signIn(page, server, email) {
   await press(page, 'Sign in');
 }
 
+/** Answers the request for a head turn. Chromium reads its camera's file only once, so this feeds the open view itself. */
+export async function turnHead(page, person = faces.own) {
+  const side = (await page.getByText(/turn your head to your/).textContent()).split(' ').at(-1);
+  await page.locator('video').evaluate(
+    async (video, jpeg) => {
+      const picture = await createImageBitmap(new Blob([new Uint8Array(jpeg)]));
+      const canvas = Object.assign(document.createElement('canvas'), { width: picture.width, height: picture.height });
+      setInterval(() => canvas.getContext('2d').drawImage(picture, 0, 0), 50);
+      video.srcObject = canvas.captureStream();
+      await video.play();
+    },
+    [...(await person.turned(side))],
+  );
+  await press(page, 'Take photo');
+}
+
 /** The three taps of a punch, from Home to its result. */
 export async function punch(page, camera, label, person = faces.own) {
   await camera.show(person);

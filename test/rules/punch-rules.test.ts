@@ -58,6 +58,21 @@ describe('a punch’s time', () => {
       { captured: at('07:55'), sent: at('07:55'), now: at('08:25') },
       'clock_changed',
     ],
+    [
+      'a phone whose clock was put right since its last sync',
+      { captured: at('08:25'), sent: at('08:25'), now: at('08:25'), skewMin: 30 },
+      '08:25',
+    ],
+    [
+      'a phone set back for the punch and put right before sending',
+      { captured: at('07:55'), sent: at('08:25'), now: at('08:25'), synced: at('08:24') },
+      'clock_changed',
+    ],
+    [
+      'a phone that slept since yesterday’s sync',
+      { captured: at('08:00'), sent: at('08:00'), now: at('08:00'), synced: at('17:00', '2026-05-31') },
+      '08:00',
+    ],
     ['an honest punch queued for hours', { captured: at('08:00'), sent: at('23:00'), now: at('23:00') }, '08:00'],
     [
       'a punch over 24 hours old',

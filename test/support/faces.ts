@@ -14,6 +14,17 @@ export const retouch = async (jpeg, change) =>
     .jpeg({ quality: 92 })
     .toBuffer();
 
+export const farAway = (jpeg) =>
+  retouch(jpeg, (image) => image.resize(150).extend({ left: 90, right: 90, top: 90, bottom: 90, background: 'white' }));
+
+/** One picture of two people, the second at `size` times the first's. */
+export async function beside(jpeg, other, size) {
+  const input = await retouch(other, (image) => image.resize(480 * size));
+  return retouch(jpeg, (image) =>
+    image.extend({ right: 480 * size, extendWith: 'copy' }).composite([{ input, gravity: 'northeast' }]),
+  );
+}
+
 /** Crops of a 480 px photo, on a grid that is coarse enough for each to count as a new picture. */
 function reframe(photo, shot) {
   const [left, top, zoom] = [1, 7, 49].map((place) => (Math.floor(shot / place) % 7) * 10);
@@ -29,7 +40,7 @@ const TURNED = { left: 'right', right: 'left' };
 function person(photoFolder, portrait) {
   const photo = (name) => facePhoto(`people/${photoFolder}/${name}.jpg`);
   const shoot = (turn) =>
-    FACE_PHOTOS ? reframe(photo(TURNED[turn] ?? 'selfie'), ++shots) : shootPortrait(portrait, ++shots, turn);
+    FACE_PHOTOS ? reframe(photo(TURNED[turn] ?? 'selfie'), ++shots) : shootPortrait(portrait, ++shots, { turn });
   return {
     reference: () => (FACE_PHOTOS ? photo('reference') : shootPortrait(portrait)),
     selfie: () => shoot(undefined),
@@ -43,5 +54,12 @@ export const faces = {
   own: person('006', PORTRAITS[2]),
   colleague: person('064', PORTRAITS[1]),
   stranger: person('044', STRANGER),
+  onScreen: {
+    selfie: () =>
+      FACE_PHOTOS ? facePhoto('presented/screen.jpg') : shootPortrait(PORTRAITS[2], 1, { condition: 'screen' }),
+  },
+  inTheDark: {
+    selfie: () => (FACE_PHOTOS ? facePhoto('odd/dark.jpg') : shootPortrait(PORTRAITS[2], 1, { condition: 'dark' })),
+  },
   nobody: { selfie: () => shootPortrait(null, ++shots) },
 };

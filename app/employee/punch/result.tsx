@@ -47,7 +47,7 @@ export function Result({
   const { goBack } = useNavigation();
   const punch = useLatestAnswer(sent);
   if (punch.status === 'rejected' && punch.rejectReason)
-    return <Rejection reason={punch.rejectReason} onRetry={onRetry} />;
+    return <Rejection reason={punch.rejectReason} punchId={punch.id} onRetry={onRetry} />;
   const time = (
     <Text variant="timer" color="primaryText">
       {formatTime(punch.at)}

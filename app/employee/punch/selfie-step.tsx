@@ -28,7 +28,7 @@ export function SelfieStep({ flow, step }: { flow: PunchFlow; step: Extract<Punc
       >
         <Stack gap={4}>
           <Button size="clock" icon="checkmark" label={error ? 'Retry' : 'Submit'} busy={busy} onPress={flow.submit} />
-          <Button kind="quiet" label="Retake" disabled={busy} onPress={flow.restart} />
+          <Button kind="quiet" label="Retake" disabled={busy} onPress={flow.retake} />
         </Stack>
       </FaceCamera>
     </>

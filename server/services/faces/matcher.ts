@@ -12,16 +12,24 @@ export interface FaceMatcher {
 }
 
 const MOST_WORKERS = 8;
+/** About ten seconds' work, which a phone still waits for. */
+const WAITING_PER_WORKER = 64;
+/** Only a stuck worker takes this long. */
+const DEADLINE_MS = 90_000;
 
-/** A full queue is about ten seconds' work, which a phone still waits for. Only a stuck worker reaches the deadline. */
+interface PoolOptions {
+  warm?: boolean;
+  workers?: number;
+  mostWaiting?: number;
+}
+
 export function startFaceMatcher(
   workerFile: string,
   {
     warm = true,
     workers = Math.min(availableParallelism(), MOST_WORKERS),
-    mostWaiting = workers * 64,
-    deadlineMs = 90_000,
-  }: { warm?: boolean; workers?: number; mostWaiting?: number; deadlineMs?: number } = {},
+    mostWaiting = workers * WAITING_PER_WORKER,
+  }: PoolOptions = {},
 ): FaceMatcher {
   const pool = new Piscina<Uint8Array, FaceReading>({
     filename: workerFile,
@@ -35,7 +43,7 @@ export function startFaceMatcher(
       if (pool.queueSize >= mostWaiting)
         throw new ApiError(503, 'busy', 'Many faces are being checked right now. Try again in a moment.');
       // The pool ends a worker whose task is aborted, and replaces any worker that ends.
-      return pool.run(jpeg, { signal: AbortSignal.timeout(deadlineMs) });
+      return pool.run(jpeg, { signal: AbortSignal.timeout(DEADLINE_MS) });
     },
     close: () => pool.destroy(),
   };
