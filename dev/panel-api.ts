@@ -15,7 +15,7 @@ export const PLACES = {
 export const SUBJECTS = {
   self: 'This person',
   dark: 'In the dark',
-  screen: 'On a screen',
+
   stranger: 'Someone else',
   nobody: 'Nobody',
   webcam: 'Webcam',

@@ -78,7 +78,6 @@ export function usePunchFlow(type: PunchType, timeClock: TimeClock) {
         void notificationAsync(
           punch.status === 'rejected' ? NotificationFeedbackType.Error : NotificationFeedbackType.Success,
         );
-      if (punch.rejectReason === 'too_dark') setWasDark(true);
       setStep({ name: 'result', punch });
     },
   });
@@ -122,7 +121,10 @@ export function usePunchFlow(type: PunchType, timeClock: TimeClock) {
     addShot,
     submit,
     retake: () => step.name === 'camera' && setStep({ name: 'camera', fix: step.fix, nearest: step.nearest }),
-    restart: () => setStep({ name: 'locating' }),
+    restart(after?: RejectReason) {
+      if (after === 'too_dark') setWasDark(true);
+      setStep({ name: 'locating' });
+    },
     cameraFailed: () => setStep({ name: 'blocked', obstacle: 'camera_unavailable' }),
   };
 }

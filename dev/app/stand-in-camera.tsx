@@ -29,7 +29,7 @@ function PortraitViewfinder({ ref, turn, onReady, onFail }: ViewfinderProps) {
 
   const own = portraits[employeeId ?? ''];
   const seed = subject === 'nobody' ? null : subject === 'stranger' ? STRANGER : own;
-  const uri = `data:image/svg+xml;base64,${btoa(drawScene(seed ?? null, shot, { turn, condition: subject === 'dark' || subject === 'screen' ? subject : undefined }))}`;
+  const uri = `data:image/svg+xml;base64,${btoa(drawScene(seed ?? null, shot, { turn, dark: subject === 'dark' }))}`;
   useImperativeHandle(ref, () => ({
     async takePhoto() {
       setShot(anyShot());

@@ -1,9 +1,8 @@
-import { call } from '@/lib/api';
 import { deviceLocator } from '@/lib/device/location';
 import type { Locator } from '@/lib/device/sensors';
-import { useSession } from '@/lib/session';
-import { punchApi } from '@/shared/api/punches';
-import { type Place, placeNorthOf } from '@/shared/geofence';
+import { lastSeenBy } from '@/lib/last-seen';
+import { employeeSession } from '@/lib/owner';
+import { placeNorthOf } from '@/shared/geofence';
 import { useChoices } from './choices';
 
 const FIXES = {
@@ -13,8 +12,7 @@ const FIXES = {
   vague: { metres: 60, accuracyM: 180 },
 };
 
-/** Kept between calls, so that the stand-in works offline too. */
-let office: Place = { lat: 14.5547, lng: 121.0244 };
+const MAKATI = { lat: 14.5547, lng: 121.0244 };
 
 export const standInLocator: Locator = {
   isAllowed: async () => useChoices.getState().place !== 'real' || deviceLocator.isAllowed(),
@@ -22,8 +20,8 @@ export const standInLocator: Locator = {
   async locate(isEnough) {
     const { place } = useChoices.getState();
     if (place === 'real') return deviceLocator.locate(isEnough);
-    if (useSession.getState().sessions.mobile)
-      office = (await call(punchApi.timeClock, {}).catch(() => undefined))?.offices[0] ?? office;
+    const session = employeeSession();
+    const office = (session && lastSeenBy(session).timeClock?.offices[0]) ?? MAKATI;
     return {
       ...placeNorthOf(office, FIXES[place].metres),
       accuracyM: FIXES[place].accuracyM,

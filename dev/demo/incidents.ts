@@ -1,6 +1,5 @@
 import { honestSubmission, uploadJpeg } from '@/dev/company/steps';
 import { STRANGER } from '@/dev/portraits/cast';
-import type { Pose } from '@/dev/portraits/scene';
 import { shootPortrait } from '@/dev/portraits/shoot';
 import { enrolmentApi } from '@/shared/api/enrolment';
 import { punchReviewApi } from '@/shared/api/punch-review';
@@ -21,13 +20,13 @@ export async function punchByPhone(
   { server, random }: Demo,
   person: Person,
   { type, at }: Planned,
-  { portrait = person.portrait, pose = {} as Pose, near = person.office as Place, delayMs = 0 } = {},
+  { portrait = person.portrait, dark = false, near = person.office as Place, delayMs = 0 } = {},
 ) {
   const sentAt = new Date(+at + delayMs);
   server.clock.set(sentAt);
   const selfieUrl = await uploadJpeg(
     person.call,
-    await shootPortrait(portrait, random.between(1, 1e9), pose),
+    await shootPortrait(portrait, random.between(1, 1e9), { dark }),
     'selfie',
   );
   return person.call(punchApi.submit, { ...honestSubmission(near, at, selfieUrl, sentAt), type });
@@ -49,8 +48,8 @@ export const INCIDENTS: ((demo: Demo, person: Person, punch: Planned) => Promise
     await punchByPhone(demo, person, punch);
   },
   async (demo, person, punch) => {
-    for (let tries = 1; tries < 3; tries++) await punchByPhone(demo, person, punch, { pose: { condition: 'dark' } });
-    await sendToHr(person, await punchByPhone(demo, person, punch, { pose: { condition: 'dark' } }));
+    for (let tries = 1; tries < 3; tries++) await punchByPhone(demo, person, punch, { dark: true });
+    await sendToHr(person, await punchByPhone(demo, person, punch, { dark: true }));
     const photoUrl = await uploadJpeg(person.call, await shootPortrait(person.portrait, 1), 'reference');
     await person.call(enrolmentApi.offer, { photoUrl, consent: true });
   },

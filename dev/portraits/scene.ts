@@ -4,21 +4,18 @@ import { drawPerson } from './draw';
 
 const WALLS = ['#dfe6e3', '#e9e2d4', '#d5dde8', '#e6dcdc'];
 
-const GRAIN =
-  '<filter id="grain"><feTurbulence type="fractalNoise" baseFrequency="0.45"/></filter><rect width="480" height="640" filter="url(#grain)"/>';
-/** Laid over the scene. Both fail the liveness check. */
-const CONDITIONS = {
-  dark: `<rect width="480" height="640" opacity="0.85"/><g opacity="0.3">${GRAIN}</g>`,
-  screen: `<g opacity="0.8">${GRAIN}</g><rect x="30" y="50" width="420" height="520" rx="40" fill="none" stroke="#111" stroke-width="60"/>`,
-};
+/** With a cheap camera's grain. */
+const DARKNESS = `<rect width="480" height="640" opacity="0.85"/>
+  <filter id="grain"><feTurbulence type="fractalNoise" baseFrequency="0.45"/></filter>
+  <rect width="480" height="640" filter="url(#grain)" opacity="0.3"/>`;
 
 export interface Pose {
   turn?: TurnSide;
-  condition?: keyof typeof CONDITIONS;
+  dark?: boolean;
 }
 
 /** An SVG of a drawn person, or with a null seed of the empty room. Each `shot` number is framed differently. */
-export function drawScene(seed: number | null, shot: number, { turn, condition }: Pose = {}): string {
+export function drawScene(seed: number | null, shot: number, { turn, dark }: Pose = {}): string {
   const { between, pick } = seededRandom(shot);
   const framing = `translate(${between(215, 265)} ${between(285, 330)}) rotate(${between(-4, 4)}) scale(${between(92, 108) / 100})`;
   return `<svg xmlns="http://www.w3.org/2000/svg" width="480" height="640" viewBox="0 0 480 640">
@@ -26,6 +23,6 @@ export function drawScene(seed: number | null, shot: number, { turn, condition }
     <rect x="${between(-60, 380)}" y="${between(10, 90)}" width="150" height="190" fill="#f7fafc" stroke="#b9c2c7" stroke-width="8"/>
     <rect y="${between(430, 520)}" width="480" height="220" fill="#b8a892"/>
     ${seed === null ? '' : `<g transform="${framing}">${drawPerson(seed, turn)}</g>`}
-    ${condition ? CONDITIONS[condition] : ''}
+    ${dark ? DARKNESS : ''}
   </svg>`;
 }

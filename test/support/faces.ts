@@ -32,6 +32,15 @@ function reframe(photo, shot) {
   return retouch(photo, (image) => image.extract({ left, top, width: side, height: side }).resize(480));
 }
 
+/** A bezel, and the bands that a camera sees on a screen. */
+const SCREEN = `<svg xmlns="http://www.w3.org/2000/svg" width="480" height="640">
+  <pattern id="bands" width="12" height="12" patternUnits="userSpaceOnUse" patternTransform="rotate(70)"><rect width="6" height="12" fill="#036" opacity="0.2"/></pattern>
+  <rect width="480" height="640" fill="url(#bands)"/>
+  <rect x="60" y="90" width="360" height="440" rx="30" fill="none" stroke="#111" stroke-width="30"/>
+</svg>`;
+const onDrawnScreen = () =>
+  retouch(shootPortrait(PORTRAITS[0], 2), (image) => image.composite([{ input: Buffer.from(SCREEN) }]));
+
 let shots = 0;
 
 /** The photos are named for the edge that the nose points to, which is the person's other side. */
@@ -55,11 +64,10 @@ export const faces = {
   colleague: person('064', PORTRAITS[1]),
   stranger: person('044', STRANGER),
   onScreen: {
-    selfie: () =>
-      FACE_PHOTOS ? facePhoto('presented/screen.jpg') : shootPortrait(PORTRAITS[2], 1, { condition: 'screen' }),
+    selfie: () => (FACE_PHOTOS ? facePhoto('presented/screen.jpg') : onDrawnScreen()),
   },
   inTheDark: {
-    selfie: () => (FACE_PHOTOS ? facePhoto('odd/dark.jpg') : shootPortrait(PORTRAITS[2], 1, { condition: 'dark' })),
+    selfie: () => (FACE_PHOTOS ? facePhoto('odd/dark.jpg') : shootPortrait(PORTRAITS[2], 1, { dark: true })),
   },
   nobody: { selfie: () => shootPortrait(null, ++shots) },
 };

@@ -1,7 +1,8 @@
-import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import type { StaticScreenProps } from '@react-navigation/native';
 import { Chips } from '@/components/ui/chips';
 import { Screen } from '@/components/ui/screen';
 import { useApi } from '@/hooks/use-api';
+import { useScreenParams } from '@/hooks/use-screen-params';
 import { punchReviewApi } from '@/shared/api/punch-review';
 import { AllPunches } from './all-punches';
 import { HeadTurns } from './head-turns';
@@ -19,7 +20,7 @@ const TABS = [
 type Tab = (typeof TABS)[number]['value'];
 
 export function PunchReviewScreen({ route }: StaticScreenProps<{ tab?: Tab } | undefined>) {
-  const { navigate } = useNavigation();
+  const [, setParams] = useScreenParams();
   const counts = useApi(punchReviewApi.counts, {}).data;
   const waiting: Partial<Record<Tab, number>> = counts
     ? { queue: counts.punches, photos: counts.photos + counts.lookalikes }
@@ -34,7 +35,7 @@ export function PunchReviewScreen({ route }: StaticScreenProps<{ tab?: Tab } | u
           label: waiting[value] ? `${label} · ${waiting[value]}` : label,
         }))}
         chosen={open.value}
-        onPress={(tab) => navigate('PunchReview', { tab })}
+        onPress={(tab) => setParams({ tab })}
       />
       <open.Content />
     </Screen>

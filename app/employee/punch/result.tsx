@@ -6,7 +6,8 @@ import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
-import { useLatestAnswer } from '@/hooks/use-outbox';
+import { useLatestAnswer, useOwnQueue } from '@/hooks/use-outbox';
+import { HOLD_UPS } from '@/lib/punch/outbox';
 import { type Punch, REJECT_REASONS, type RejectReason } from '@/shared/api/punches';
 import { formatTime } from '@/shared/format';
 
@@ -15,7 +16,7 @@ interface RejectionProps {
   detail?: string;
   /** Only a punch that reached the server can be sent to HR. */
   punchId?: string;
-  onRetry: () => void;
+  onRetry: (after: RejectReason) => void;
   children?: ReactNode;
 }
 
@@ -28,7 +29,7 @@ export function Rejection({ reason, detail, punchId, onRetry, children }: Reject
         {children}
       </EmptyState>
       <Banner tone="danger" title={label} message={advice} />
-      <Button size="clock" icon="refresh" label="Try again" onPress={onRetry} />
+      <Button size="clock" icon="refresh" label="Try again" onPress={() => onRetry(reason)} />
       {punchId && <SendToHr punchId={punchId} />}
       <Button kind="quiet" label="Back to Home" onPress={goBack} />
     </Card>
@@ -42,10 +43,11 @@ export function Result({
 }: {
   punch: Punch;
   officeName: string | undefined;
-  onRetry: () => void;
+  onRetry: (after: RejectReason) => void;
 }) {
   const { goBack } = useNavigation();
   const punch = useLatestAnswer(sent);
+  const holdUp = useOwnQueue().find(({ id }) => id === sent.id)?.holdUp;
   if (punch.status === 'rejected' && punch.rejectReason)
     return <Rejection reason={punch.rejectReason} punchId={punch.id} onRetry={onRetry} />;
   const time = (
@@ -68,7 +70,7 @@ export function Result({
           icon="hourglass"
           color="gold"
           title="Saved"
-          message="Your punch keeps this time. It will be sent and checked as soon as the server can be reached, and you’ll be told if it is rejected."
+          message={`Your punch keeps this time. ${holdUp ? HOLD_UPS[holdUp] : 'It is on its way to be checked.'} You’ll be told if it is rejected.`}
         >
           {time}
         </EmptyState>

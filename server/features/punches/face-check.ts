@@ -11,12 +11,11 @@ import { markFactsChanged } from '@/server/services/fact-changes';
 import { defineJob } from '@/server/services/jobs/queue';
 import { loggable } from '@/server/services/logger';
 import { readPhoto } from '@/server/services/media-store';
-import { REJECT_REASONS } from '@/shared/api/punches';
 import { MINUTE_MS } from '@/shared/calendar';
 import { hasCode } from '@/shared/contract/api-error';
 import { couldAskForTurn, loadTurnRule } from './head-turns';
 import { outcome } from './marks';
-import { changePunch, lockPunch, tellEmployee } from './review-decisions';
+import { changePunch, lockPunch } from './review-decisions';
 
 const RECHECK_SECONDS = 15;
 const HR_STEPS_IN_MS = 10 * MINUTE_MS;
@@ -53,7 +52,7 @@ async function weigh(context: Context, punch: StoredPunch, selfie: FaceReading, 
   });
 }
 
-/** Gives the refusal, if this check made one. A punch that already has its result gains only the scores, for HR. */
+/** A punch that already has its result gains only the scores, for HR. */
 async function settle(context: Context, id: string, selfie?: FaceReading, turned?: FaceReading) {
   const { db } = context;
   const punch = await lockPunch(db, id);
@@ -72,7 +71,6 @@ async function settle(context: Context, id: string, selfie?: FaceReading, turned
   }
   if (result && turnOwed !== undefined) await saveFacePolicy(db, employeeId, { turnOwed });
   if (result?.status === 'accepted') await markFactsChanged(db, [employeeId], at);
-  return result?.rejectReason;
 }
 
 /** Checks a stored punch. A fault in the matcher is no mismatch: the punch goes on waiting. */
@@ -83,7 +81,7 @@ export async function checkFace(context: Context, punch: StoredPunch) {
       else if (punch.status === 'pending_sync') throw fault;
     },
   );
-  return readings ? atomically(context, (inside) => settle(inside, punch.id, ...readings)) : undefined;
+  if (readings) await atomically(context, (inside) => settle(inside, punch.id, ...readings));
 }
 
 async function recheck(context: Context, punch: StoredPunch) {
@@ -93,14 +91,7 @@ async function recheck(context: Context, punch: StoredPunch) {
       .set({ inReview: true, marks: [...(punch.marks ?? []), 'unchecked'] })
       .where(and(eq(punches.id, punch.id), eq(punches.status, 'pending_sync')));
   }
-  const refusal = await checkFace(context, punch);
-  if (refusal)
-    await tellEmployee(
-      context,
-      punch,
-      'was rejected',
-      `${REJECT_REASONS[refusal].label}. If you were at work, send it to HR.`,
-    );
+  await checkFace(context, punch);
 }
 
 export const recheckWaitingPunches = defineJob({

@@ -19,12 +19,7 @@ export async function lockPunch(db: Db, id: string) {
 export const changePunch = (db: Db, id: string, changes: Partial<StoredPunch>) =>
   db.update(punches).set(changes).where(eq(punches.id, id));
 
-export const tellEmployee = (
-  context: Context,
-  { id, employeeId, type, at }: StoredPunch,
-  outcome: string,
-  why: string,
-) =>
+const tellEmployee = (context: Context, { id, employeeId, type, at }: StoredPunch, outcome: string, why: string) =>
   notify(context, [
     {
       employeeId,
