@@ -25,6 +25,8 @@ export function settleFix(watch: Watch, isEnough: (fix: ReportedFix) => boolean 
     }
 
     function report(located: Located) {
+      // A signal that drops out while it settles may come back.
+      if (located === 'unavailable' && best) return;
       if (typeof located === 'string') return finish(located);
       // A phone that doesn't know its accuracy gives 0.
       const gain = (best?.accuracyM || Number.MAX_VALUE) - (located.accuracyM || Number.MAX_VALUE);

@@ -2,12 +2,12 @@
 const { existsSync, readFileSync, rmSync } = require('node:fs');
 const readFace = require('../../dev/server/face-worker.cjs');
 
-const { FACE_FAULT_FILE } = process.env;
+const faultFile = process.env.FACE_FAULT_FILE;
 
 module.exports = (jpeg) => {
-  if (existsSync(FACE_FAULT_FILE)) {
-    const fault = readFileSync(FACE_FAULT_FILE, 'utf8');
-    rmSync(FACE_FAULT_FILE);
+  if (existsSync(faultFile)) {
+    const fault = readFileSync(faultFile, 'utf8');
+    rmSync(faultFile);
     if (fault === 'crashes') process.exit(1);
     Atomics.wait(new Int32Array(new SharedArrayBuffer(4)), 0, 0);
   }
