@@ -543,6 +543,7 @@ CREATE TABLE `reference_photos` (
 	`consented_at` datetime(3) NOT NULL,
 	`model` varchar(60) NOT NULL,
 	`embedding` longblob NOT NULL,
+	`hash` char(64) NOT NULL,
 	`compared` boolean NOT NULL DEFAULT false,
 	`lookalike_id` char(36) character set ascii collate ascii_bin,
 	CONSTRAINT `reference_photos_id` PRIMARY KEY(`id`)
