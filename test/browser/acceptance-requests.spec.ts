@@ -60,7 +60,7 @@ test('Acceptance 8: an employee’s own chain overrides the company’s', async 
   const { admin, ana, grace } = await setUpApprovers(server);
   const desk = await openDevice({ viewport: DESKTOP });
   await signIn(desk, server, admin.email);
-  await desk.getByRole('link', { name: 'Approval chains' }).first().click();
+  await press(desk.getByRole('navigation'), 'Approval chains');
   await press(desk, 'Add approval chain');
   await choose(desk, 'Applies to', 'Ana Cruz');
   await choose(desk, 'Tier 1', 'Grace Lim');
