@@ -21,7 +21,7 @@ export async function setUpApprovers(server, { tiers = 1 } = {}) {
       ['Ana', 'Cruz'],
       ['Marco', 'Villanueva'],
       ['Grace', 'Lim'],
-    ].map(([firstName, lastName]) => company.hire({ firstName, lastName })),
+    ].map(([firstName, lastName]) => company.hire({ firstName, lastName, deviceLimit: 2 })),
   );
   await company.hr(chainSetApi.set, { tier1ApproverId: marco.id, tier2ApproverId: tiers === 2 ? grace.id : null });
   return { ...company, ana, marco, grace };
