@@ -1,0 +1,55 @@
+import { expect } from '@playwright/test';
+import { shiftApi } from '@/shared/api/shifts';
+import { manila, setUpCompany } from '@/test/support/company';
+import { choose, DESKTOP, fill, press, see, signIn, test } from './fixtures';
+
+test('HR clears a cutoff’s exceptions from the keyboard, and rosters a week', async ({ server, openDevice }) => {
+  const { hr, hire, admin } = await setUpCompany(server);
+  const night = await hr(shiftApi.create, { name: 'Night', start: '22:00', end: '06:00' });
+  const ana = await hire({ lastName: 'Abad' });
+  const noel = await hire({ firstName: 'Noel', lastName: 'Yap', shiftId: night.id });
+  server.clock.set(manila('2026-06-03 07:00'));
+  await ana.enter('2026-06-01 08:00 in', '2026-06-01 17:00 out', '2026-06-02 08:00 in');
+  await noel.enter('2026-06-01 08:00 in', '2026-06-01 17:00 out');
+  const page = await openDevice({ viewport: DESKTOP });
+  const cell = (name) => page.getByRole('button', { name, exact: true });
+  await signIn(page, server, admin.email);
+
+  await page.getByRole('link', { name: 'Attendance' }).click();
+  await cell('Noel Yap, Mon, 1 Jun: A punch fits no shift').press('ArrowDown');
+  await page.keyboard.press('ArrowRight');
+  await expect(cell('Ana Abad, Tue, 2 Jun: No clock-out')).toBeFocused();
+  await page.keyboard.press('Enter');
+  await press(page, 'Enter punch');
+  await fill(page, 'Reason', 'The guard’s logbook');
+  await press(page, 'Save punch');
+  await see(page, '8 h');
+  await press(page, 'Back');
+
+  await cell('Noel Yap, Mon, 1 Jun: A punch fits no shift').click();
+  await press(page, 'Roster Day shift');
+  await see(page, '8 h');
+  await press(page, 'Back');
+  await page.getByRole('radio', { name: 'With exceptions' }).click();
+  await see(page, 'No exceptions');
+
+  await page.getByRole('link', { name: 'Roster' }).click();
+  await cell('Ana Abad, Sat, 6 Jun: Rest day').click();
+  await choose(page, 'Shift', 'Night');
+  await page.getByRole('checkbox', { name: /^Rest day/ }).click();
+  await press(page, 'Save');
+  await press(page, 'Next week');
+  await see(page, '8–14 Jun 2026');
+  await press(page, 'Copy last week');
+  await press(page, 'Copy');
+  await expect(cell('Ana Abad, Sat, 13 Jun: Rest day, Night, rostered')).toBeVisible();
+
+  await press(page, 'Add rotation');
+  await choose(page, 'Step 1', 'Night');
+  await press(page, /^People:/);
+  await page.getByRole('checkbox', { name: /Ana Abad/ }).click();
+  await press(page, 'Done');
+  await fill(page, 'Last day', '2026-06-30');
+  await press(page, 'Roster it');
+  await expect(cell('Ana Abad, Fri, 12 Jun: Night, rostered')).toBeVisible();
+});
