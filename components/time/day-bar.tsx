@@ -67,7 +67,7 @@ export function DayBar({ day }: { day: TimeRecord }) {
 export function DayBarLegend({ day }: { day: TimeRecord }) {
   const fills = fillsOf(useColors());
   return (
-    <Row aria-hidden wrap gap={4} style={styles.legend}>
+    <Row aria-hidden wrap gap={4} style={{ columnGap: 14 }}>
       {[...new Set(layOut(day).parts.map(([kind]) => kind))].map((kind) => (
         <Row key={kind} gap={5}>
           <View style={[styles.swatch, { backgroundColor: fills[kind] }]} />
@@ -83,6 +83,5 @@ const styles = StyleSheet.create({
   axis: { height: 2, borderRadius: radius.pill },
   part: { position: 'absolute', top: 4, height: 10, borderRadius: 3 },
   punch: { position: 'absolute', top: 0, width: 3, height: 18, marginLeft: -1.5, borderRadius: radius.pill },
-  legend: { columnGap: 14 },
   swatch: { width: 10, height: 10, borderRadius: 3 },
 });

@@ -36,7 +36,7 @@ export function MarkTile({
 export function MarkLegend() {
   const colors = useColors();
   return (
-    <Row wrap gap={6} style={styles.legend}>
+    <Row wrap gap={6} style={{ columnGap: 14 }}>
       {Object.values(MARKS).map(({ label, icon, tone }) => (
         <Row key={label} gap={4}>
           <Icon name={icon} size={15} tint={toneColors(colors, tone).ink} />
@@ -58,5 +58,4 @@ const styles = StyleSheet.create({
     borderWidth: 2,
   },
   icon: { height: 18, justifyContent: 'center' },
-  legend: { columnGap: 14 },
 });

@@ -69,14 +69,6 @@ export const rosterApi = {
       today: calendarDate,
     }),
   }),
-  departments: route({
-    method: 'GET',
-    path: '/admin/roster/departments',
-    scope: 'admin',
-    summary: 'List departments',
-    input: nothing,
-    output: z.array(z.string()),
-  }),
   set: route({
     method: 'PUT',
     path: '/admin/roster',

@@ -15,7 +15,7 @@ test('HR clears a cutoff’s exceptions from the keyboard, and rosters a week', 
   const cell = (name) => page.getByRole('button', { name, exact: true });
   await signIn(page, server, admin.email);
 
-  await page.getByRole('link', { name: 'Attendance' }).click();
+  await page.getByRole('navigation').getByRole('button', { name: 'Attendance', exact: true }).click();
   await cell('Noel Yap, Mon, 1 Jun: A punch fits no shift').press('ArrowDown');
   await page.keyboard.press('ArrowRight');
   await expect(cell('Ana Abad, Tue, 2 Jun: No clock-out')).toBeFocused();
@@ -33,7 +33,7 @@ test('HR clears a cutoff’s exceptions from the keyboard, and rosters a week', 
   await page.getByRole('radio', { name: 'With exceptions' }).click();
   await see(page, 'No exceptions');
 
-  await page.getByRole('link', { name: 'Roster' }).click();
+  await page.getByRole('navigation').getByRole('button', { name: 'Roster', exact: true }).click();
   await cell('Ana Abad, Sat, 6 Jun: Rest day').click();
   await choose(page, 'Shift', 'Night');
   await page.getByRole('checkbox', { name: /^Rest day/ }).click();

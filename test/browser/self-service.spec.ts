@@ -79,7 +79,7 @@ test('an employee reads the news, changes their e-mail, takes their data and has
 
   const desk = await openDevice({ viewport: DESKTOP });
   await signIn(desk, server, admin.email);
-  await desk.getByRole('link', { name: 'Deletion requests' }).click();
+  await desk.getByRole('navigation').getByRole('button', { name: 'Deletion requests', exact: true }).click();
   await desk.getByRole('row', { name: ana.name }).click();
   await desk.getByRole('checkbox', { name: /can’t be undone/ }).click();
   await press(desk, 'Erase their data');

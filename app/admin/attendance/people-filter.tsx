@@ -6,13 +6,14 @@ import { RecordPicker } from '@/components/ui/record-picker';
 import { useApi } from '@/hooks/use-api';
 import { useScreenParams } from '@/hooks/use-screen-params';
 import { officeApi } from '@/shared/api/offices';
-import { type PeopleFilter, rosterApi } from '@/shared/api/roster';
+import type { PeopleFilter } from '@/shared/api/roster';
+import { workforceApi } from '@/shared/api/workforce';
 
 /** The search, office and department that narrow a grid, with their controls and the page. Another `scope` starts from the first page. */
 export function usePeopleFilter(scope?: unknown) {
   const [{ officeId, department }, setParams] = useScreenParams();
   const { typed, search, offset, onType, onMove } = useListState('people', [officeId, department, scope]);
-  const departments = useApi(rosterApi.departments, {}).data ?? [];
+  const departments = useApi(workforceApi.departments, {}).data ?? [];
   const filter: PeopleFilter = { search, officeId, department };
   return {
     filter,

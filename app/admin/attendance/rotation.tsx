@@ -52,7 +52,7 @@ export function RotationScreen({ route }: StaticScreenProps<{ from?: CalendarDat
                 name={`steps.${index}.shiftId`}
                 label={`Step ${index + 1}`}
                 api={shiftApi}
-                placeholder="Rest days"
+                placeholder="No shift (rest)"
               />
             </View>
             <View style={{ flex: 1 }}>

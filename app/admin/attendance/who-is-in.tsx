@@ -7,12 +7,16 @@ import { useScreenParams } from '@/hooks/use-screen-params';
 import { attendanceApi, type Presence, PRESENCES } from '@/shared/api/attendance';
 import { formatHours, formatTime } from '@/shared/format';
 
-const GROUPS: Option<Presence | undefined>[] = [{ value: undefined, label: 'Everyone' }, ...optionsOf(PRESENCES)];
+// A day seldom becomes an absence before it is over, so those few are listed under "Not in".
+const GROUPS: Option<Presence | undefined>[] = [
+  { value: undefined, label: 'Everyone' },
+  ...optionsOf(PRESENCES).filter(({ value }) => value !== 'absent'),
+];
 
 export function WhoIsInScreen({ route }: StaticScreenProps<{ presence?: Presence } | undefined>) {
   const { navigate } = useNavigation();
   const [, show] = useScreenParams();
-  const presence = route.params?.presence;
+  const presence = route.params?.presence === 'absent' ? 'not_in' : route.params?.presence;
   return (
     <Screen
       back

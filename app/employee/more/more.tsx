@@ -13,8 +13,7 @@ import { showArea } from '@/lib/session';
 import { myAnnouncementApi } from '@/shared/api/announcements';
 import { profileApi } from '@/shared/api/profile';
 
-/** What is open only to someone who still works here. */
-function WorkLinks({ isApprover }: { isApprover: boolean }) {
+function Links({ isApprover }: { isApprover: boolean }) {
   const { navigate } = useNavigation();
   const unread = useApi(myAnnouncementApi.unread, {}).data?.count;
   return (
@@ -34,6 +33,20 @@ function WorkLinks({ isApprover }: { isApprover: boolean }) {
           title="File a request"
           detail="Overtime, leave, official business or a missed punch"
           onPress={() => navigate('FileRequest')}
+        />
+        <ListRow
+          icon="airplane"
+          color="blue"
+          title="My leave"
+          detail="Balances and how they came about"
+          onPress={() => navigate('MyLeave')}
+        />
+        <ListRow
+          icon="cloud-upload"
+          color="rose"
+          title="Waiting punches"
+          detail="Those that this device has yet to send"
+          onPress={() => navigate('Outbox')}
         />
         {isApprover && (
           <>
@@ -105,7 +118,7 @@ export function MoreScreen() {
                 />
               )}
             </Card>
-            {!profile.hasLeft && <WorkLinks isApprover={profile.isApprover} />}
+            <Links isApprover={profile.isApprover} />
           </>
         )}
       </QueryView>

@@ -27,7 +27,7 @@ const sectionsFor = ({ name, address, phone, selfieRetentionDays }: Received<typ
     'The BIR, SSS, PhilHealth, Pag-IBIG and the company’s bank get what payroll needs.',
   ],
   'How long it is kept': [
-    `A punch’s selfie and location are erased after ${countOf(selfieRetentionDays, 'day')}. Your reference photo stays until HR removes it or erases your data.`,
+    `A punch’s selfie and location are erased after ${countOf(selfieRetentionDays, 'day')}. A fingerprint of the selfie stays, so that it can’t be used again. Your reference photo stays until HR removes it or erases your data.`,
     WHAT_THE_LAW_KEEPS,
   ],
   'Your rights': [

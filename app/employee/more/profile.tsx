@@ -28,15 +28,13 @@ export function ProfileScreen() {
               <Fact label="E-mail" value={profile.email} />
               <Fact label="Phone" value={profile.phone} />
               <Fact label="Address" value={profile.address} />
-              {!profile.hasLeft && (
-                <Button
-                  kind="secondary"
-                  size="small"
-                  icon="create-outline"
-                  label="Edit contact details"
-                  onPress={() => navigate('ContactDetails')}
-                />
-              )}
+              <Button
+                kind="secondary"
+                size="small"
+                icon="create-outline"
+                label="Edit contact details"
+                onPress={() => navigate('ContactDetails')}
+              />
             </Card>
             <Card title="Government numbers" subtitle="Ask HR to correct any of these.">
               {codesOf(GOVERNMENT_NUMBERS).map((agency) => (
@@ -58,33 +56,30 @@ export function ProfileScreen() {
               <Fact label="Tax status" value={profile.taxStatus} />
               <Fact label="Charting type" value={profile.chartingType} />
             </Card>
-            {!profile.hasLeft && (
-              <>
-                <MyDevices limit={profile.deviceLimit} />
-                <Card>
-                  <ListRow
-                    icon="happy"
-                    title="Reference photo"
-                    detail="Your selfies are checked against it."
-                    trailing={
-                      profile.faceEnrolled ? (
-                        <Pill tone="good" label="Enrolled" />
-                      ) : (
-                        <Pill tone="warning" label="Not enrolled" />
-                      )
-                    }
-                    onPress={() => navigate('ReferencePhoto')}
-                  />
-                  <ListRow
-                    icon="trash"
-                    color="rose"
-                    title="Request data deletion"
-                    detail="See what is erased and what must stay."
-                    onPress={() => navigate('MyData')}
-                  />
-                </Card>
-              </>
-            )}
+
+            <MyDevices limit={profile.deviceLimit} />
+            <Card>
+              <ListRow
+                icon="happy"
+                title="Reference photo"
+                detail="Your selfies are checked against it."
+                trailing={
+                  profile.faceEnrolled ? (
+                    <Pill tone="good" label="Enrolled" />
+                  ) : (
+                    <Pill tone="warning" label="Not enrolled" />
+                  )
+                }
+                onPress={() => navigate('ReferencePhoto')}
+              />
+              <ListRow
+                icon="trash"
+                color="rose"
+                title="Request data deletion"
+                detail="See what is erased and what must stay."
+                onPress={() => navigate('MyData')}
+              />
+            </Card>
           </>
         )}
       </QueryView>

@@ -1,4 +1,4 @@
-import { and, count, isNotNull } from 'drizzle-orm';
+import { and, count, inArray, isNotNull } from 'drizzle-orm';
 import { equalsIfGiven } from '@/server/db/paging';
 import { attendanceSummaries as summaries } from '@/server/db/schema/attendance';
 import { employees } from '@/server/db/schema/employees';
@@ -56,7 +56,9 @@ export const presenceHandler = handle(attendanceApi.now, async (context) => {
     onStaffIn(range),
     matchingPeople(db, input),
     isNotNull(summaries.presenceNow),
-    equalsIfGiven(summaries.presenceNow, input.presence),
+    input.presence === 'not_in'
+      ? inArray(summaries.presenceNow, ['not_in', 'absent'])
+      : equalsIfGiven(summaries.presenceNow, input.presence),
   );
   const [people, [all]] = await Promise.all([
     db

@@ -44,12 +44,10 @@ async function dropQueuedMail(db: Db, employeeId: string, addresses: string[]) {
     .select({ id: jobs.id, mail: jobs.input })
     .from(jobs)
     .where(and(eq(jobs.kind, mailJob.kind), isNotNull(jobs.input)));
-  await db.delete(jobs).where(
-    inArray(
-      jobs.id,
-      queued.filter(({ mail }) => theirs.includes((mail as Mail).to)).map(({ id }) => id),
-    ),
-  );
+  // The notice of a changed address goes to the old one, and names the new one in its text.
+  const isTheirs = ({ to, text }: Mail) => [to, ...text.split(/\.?\s/)].some((word) => theirs.includes(word));
+  const ids = queued.filter(({ mail }) => isTheirs(mail as Mail)).map(({ id }) => id);
+  await db.delete(jobs).where(inArray(jobs.id, ids));
 }
 
 /** Erases what the audit log and the mail outbox hold of an employee's contact details, devices and photos. */

@@ -50,8 +50,14 @@ export const profile: Feature = {
       withCode(
         request,
         { employeeId: request.actor.employeeId, code: request.input.code, purposes: ['new_email'], spend: true },
-        async ({ db }, employee, { newEmail }) => {
-          await saveContact(db, employee.id, { email: newEmail }).catch((error: unknown) => {
+        async (context, employee, { newEmail }) => {
+          if (employee.email)
+            await sendMail(context, {
+              to: employee.email,
+              subject: 'Your e-mail address was changed',
+              text: `You now sign in to Tapat as ${newEmail}. If you did not do this, tell HR at once.`,
+            });
+          await saveContact(context.db, employee.id, { email: newEmail }).catch((error: unknown) => {
             throw brokenUniqueKey(error) ? invalid({ code: 'Another employee has this address.' }) : error;
           });
         },

@@ -1,4 +1,4 @@
-import { and, between, eq, inArray, isNotNull } from 'drizzle-orm';
+import { and, between, inArray } from 'drizzle-orm';
 import type { Db } from '@/server/db/connection';
 import { employees } from '@/server/db/schema/employees';
 import { rosterEntries } from '@/server/db/schema/roster';
@@ -78,15 +78,6 @@ export const rosterHandlers = [
         }),
     }));
     return { ...week, rows, total, today: today(context) };
-  }),
-
-  handle(rosterApi.departments, async ({ db }) => {
-    const rows = await db
-      .selectDistinct({ name: employees.department })
-      .from(employees)
-      .where(and(eq(employees.archived, false), isNotNull(employees.department)))
-      .orderBy(employees.department);
-    return rows.map(({ name }) => name!);
   }),
 
   handle(rosterApi.set, async ({ db, input: { entries }, audit }) => {
