@@ -1,9 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { FormScreen } from '@/components/form/form-screen';
 import { NumberField, TextField } from '@/components/form/typed-fields';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Grid } from '@/components/ui/layout';
+import { ListRow } from '@/components/ui/rows';
 import { Screen } from '@/components/ui/screen';
 import { QueryView } from '@/components/ui/states';
 import { useApi } from '@/hooks/use-api';
@@ -18,6 +20,7 @@ import { GOVERNMENT_NUMBERS } from '@/shared/government-numbers';
 const HEADING = { eyebrow: 'Company', title: 'Company settings', back: false };
 
 function CompanyForm({ company, onReload }: { company: Company; onReload: () => unknown }) {
+  const { navigate } = useNavigation();
   // The form stays open after a save, so the next one starts from the version that this one made.
   const [version, setVersion] = useState(company.version);
   const form = useApiForm(
@@ -66,6 +69,15 @@ function CompanyForm({ company, onReload }: { company: Company; onReload: () => 
             hint="Your BIR revenue district, such as 047."
           />
         </Grid>
+      </Card>
+      <Card>
+        <ListRow
+          icon="library"
+          color="violet"
+          title="Pay rates"
+          detail="Overtime, holiday and night premiums, and the legal tables"
+          onPress={() => navigate('Law', { kind: 'premiums' })}
+        />
       </Card>
       <Card title="Privacy">
         <NumberField

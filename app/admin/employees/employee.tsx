@@ -2,6 +2,7 @@ import { type StaticScreenProps, useNavigation } from '@react-navigation/native'
 import { EmployeeTimeRecords } from '@/app/admin/attendance/employee-time-records';
 import { AuditTable } from '@/app/admin/audit/audit-table';
 import { EmployeeLeave } from '@/app/admin/leave/employee-leave';
+import { EmployeePay } from '@/app/admin/pay-items/employee-pay';
 import { EmployeeRequests } from '@/app/admin/requests/employee-requests';
 import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
@@ -19,6 +20,7 @@ const FURTHER_TABS = [
   { value: 'time', label: 'Time', Content: EmployeeTimeRecords },
   { value: 'requests', label: 'Requests', Content: EmployeeRequests },
   { value: 'leave', label: 'Leave', Content: EmployeeLeave },
+  { value: 'pay', label: 'Pay', Content: EmployeePay },
   { value: 'history', label: 'History', Content: EmployeeChanges },
 ];
 

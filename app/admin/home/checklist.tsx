@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { PresetButton } from '@/app/admin/preset-button';
+import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Row } from '@/components/ui/layout';
 import { Pill } from '@/components/ui/pill';
@@ -50,6 +51,15 @@ export function Checklist({ setUp }: Pick<Dashboard, 'setUp'>) {
       title: 'Add your people',
       detail: 'One by one, or from a spreadsheet',
       open: () => navigate('EmployeeForm'),
+      shortcut: (
+        <Button
+          kind="secondary"
+          size="small"
+          icon="cloud-upload-outline"
+          label="Import a masterlist"
+          onPress={() => navigate('Import', { kind: 'employees' })}
+        />
+      ),
     },
   ];
   const finished = steps.filter(({ done }) => done).length;

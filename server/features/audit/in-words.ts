@@ -23,7 +23,7 @@ function spellOut(name: string) {
 }
 
 function fieldName(field: string) {
-  if (field.includes(' ')) return field;
+  if (!/^[a-z]\w*$/.test(field)) return field;
   return FIELD_NAMES[field] ?? spellOut(field.replace(/Ids$/, 's').replace(/(Id|Url|Min|M)$/, ''));
 }
 

@@ -1,6 +1,7 @@
-import { and, desc, gte, lt, or } from 'drizzle-orm';
+import { and, desc, eq, gte, inArray, lt, or } from 'drizzle-orm';
 import { equalsIfGiven, matching } from '@/server/db/paging';
 import { auditEntries as entries } from '@/server/db/schema/audit';
+import { employees, employeeSearchColumns } from '@/server/db/schema/employees';
 import { ofEmployeeMatching } from '@/server/features/employees/lookup';
 import { type Feature, handle } from '@/server/http/handler';
 import { auditApi } from '@/shared/api/audit';
@@ -10,14 +11,21 @@ import { changesInWords } from './in-words';
 import { loadNames } from './names';
 
 const listEntries = handle(auditApi.list, async ({ db, input }) => {
+  const actors = db.selectDistinct({ id: entries.actorId }).from(entries).as('actors');
+  const actorsNamed = (word: string) =>
+    db
+      .select({ id: employees.id })
+      .from(actors)
+      .innerJoin(employees, eq(employees.id, actors.id))
+      .where(matching(word, employeeSearchColumns));
   const mentions = (word: string) =>
     or(
       matching(word, [entries.action, entries.subject]),
-      ofEmployeeMatching(db, entries.actorId, word),
+      inArray(entries.actorId, actorsNamed(word)),
       ofEmployeeMatching(db, entries.employeeId, word),
     );
   const where = and(
-    ...(input.search?.split(/[\s,]+/) ?? []).map(mentions),
+    ...(input.search?.match(/[^\s,]+/g) ?? []).map(mentions),
     equalsIfGiven(entries.employeeId, input.employeeId),
     input.from ? gte(entries.at, instantAt(input.from)) : undefined,
     input.to ? lt(entries.at, instantAt(addDays(input.to, 1))) : undefined,

@@ -10,6 +10,7 @@ import {
 } from '@/shared/api/employees';
 import { FACE_CHECKS } from '@/shared/api/face-check';
 import { HOLIDAY_TYPES } from '@/shared/api/holidays';
+import { LAW_KINDS } from '@/shared/api/law';
 import { LEAVE_GRANTS } from '@/shared/api/leave';
 import { WAGE_REGIONS } from '@/shared/api/offices';
 import { PERIOD_STATUSES } from '@/shared/api/pay-groups';
@@ -54,18 +55,19 @@ export const HIDDEN_FIELD = /^(id|ids|version|slot|updatedAt|crossesMidnight|off
 
 /** Fields that hold centavos, themselves or in all their parts. */
 export const MONEY_FIELD =
-  /^(rate|principal|perPeriod|arrears|paid|net|gross|tax|basic|thirteenthMonth|items|month)$|(amount|balance)$/i;
+  /^(rate|principal|perPeriod|arrears|paid|net|gross|tax|basic|thirteenthMonth|items|month|over|fixed|floor|low|high|lowPay)$|(amount|balance|credit|creditLimit|ceilings?|exclusion)$/i;
 
 /** Fields that hold codes. Only these are reworded, so that what people typed stays as they typed it. */
 export const CODE_FIELDS: Record<string, Labels> = {
   action: {},
   check: FACE_CHECKS,
+  contributionsOn: CUTOFF_CHOICES,
   deMinimis: DE_MINIMIS_KINDS,
   employmentStatus: EMPLOYMENT_STATUSES,
   frequency: FREQUENCIES,
   grant: LEAVE_GRANTS,
   half: HALVES,
-  kind: { ...EARNING_KINDS, ...DEDUCTION_KINDS, ...RATE_KINDS },
+  kind: { ...EARNING_KINDS, ...DEDUCTION_KINDS, ...LAW_KINDS, ...RATE_KINDS },
   leavingReason: LEAVING_REASONS,
   payMethod: PAY_METHODS,
   rateKind: RATE_KINDS,

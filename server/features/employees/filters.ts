@@ -18,9 +18,12 @@ import { conflict } from '@/shared/contract/api-error';
 import { countOf } from '@/shared/format';
 import { isActiveOn } from './lookup';
 
-const has = (owner: MySqlColumn, condition?: SQL) =>
-  sql`exists (select 1 from ${owner.table} where ${and(eq(owner, employees.id), condition)})`;
-const lacks = (owner: MySqlColumn) => sql`not ${has(owner)}`;
+// Neither subquery names the outer row, so the database can run it once for everyone.
+const has = (owner: MySqlColumn, condition: SQL = sql`true`) =>
+  sql`${employees.id} in (select ${owner} from ${owner.table} where ${condition})`;
+const lacks = (owner: MySqlColumn) =>
+  sql`${employees.id} in (select ${employees.id} from ${employees}
+    left join ${owner.table} on ${owner} = ${employees.id} where ${owner} is null)`;
 const punches = eq(employees.punchExempt, false);
 
 const HAS_NEED: Record<Need, SQL | undefined> = {
