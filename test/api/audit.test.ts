@@ -1,9 +1,11 @@
 import { once } from 'node:events';
 import express from 'express';
 import { expect, onTestFinished, test } from 'vitest';
+import { z } from 'zod';
 import { clientFor } from '@/dev/company/actors';
 import { runPayroll } from '@/dev/company/steps';
 import { features } from '@/server/features';
+import { CODE_FIELDS, MONEY_FIELD } from '@/server/features/audit/vocabulary';
 import { apiRouter } from '@/server/middleware/api-router';
 import { auditApi } from '@/shared/api/audit';
 import { employeeApi, rateApi, separationApi } from '@/shared/api/employees';
@@ -11,6 +13,7 @@ import { holidayApi } from '@/shared/api/holidays';
 import { rosterApi } from '@/shared/api/roster';
 import { shiftApi } from '@/shared/api/shifts';
 import { workforceApi } from '@/shared/api/workforce';
+import { amount } from '@/shared/contract/fields';
 import { nothing } from '@/shared/contract/route';
 import { pesos } from '@/shared/money';
 import { serverForTests } from '@/test/support/api';
@@ -102,4 +105,25 @@ test('no entry shows an id, a code, centavos or an ISO date', async () => {
   expect(
     changes.filter((change) => /\d{5}|\d{4}-\d\d|[a-z][_A-Z][a-z]|[0-9a-f]{8}-|deleted since/.test(change)),
   ).toEqual([]);
+});
+
+function fieldsOf(schema, path = []) {
+  if (schema.properties)
+    return Object.entries(schema.properties).flatMap(([name, part]) => fieldsOf(part, [...path, name]));
+  const parts = schema.anyOf ?? schema.oneOf ?? (schema.items && [schema.items]);
+  return parts ? parts.flatMap((part) => fieldsOf(part, path)) : [{ ...schema, path }];
+}
+
+test('the log knows every amount and compound code that an administrator can send', () => {
+  const unknown = writes
+    .filter(({ scope }) => scope === 'admin')
+    .flatMap(({ input }) => fieldsOf(z.toJSONSchema(input, { io: 'input', unrepresentable: 'any' })))
+    // A bulk write logs the people, and not the filters that chose them.
+    .filter(({ path }) => path[0] !== 'people')
+    .filter(({ path, maximum, enum: codes }) =>
+      codes
+        ? codes.some((code) => /_/.test(code)) && !CODE_FIELDS[path.at(-1)]
+        : maximum === amount.maxValue && !path.some((part) => MONEY_FIELD.test(part)),
+    );
+  expect([...new Set(unknown.map(({ path }) => path.join('.')))]).toEqual([]);
 });

@@ -55,7 +55,7 @@ export const HIDDEN_FIELD = /^(id|ids|version|slot|updatedAt|crossesMidnight|off
 
 /** Fields that hold centavos, themselves or in all their parts. */
 export const MONEY_FIELD =
-  /^(rate|principal|perPeriod|arrears|paid|net|gross|tax|basic|thirteenthMonth|items|month|over|fixed|floor|low|high|lowPay)$|(amount|balance|credit|creditLimit|ceilings?|exclusion)$/i;
+  /^(rate|principal|perPeriod|arrears|paid|net|gross|tax|basic|thirteenthMonth|items|month|over|fixed|floor|low|high|lowPay|daily)$|(amount|balance|benefit|credit|creditLimit|creditStep|ceilings?|exclusion)$/i;
 
 /** Fields that hold codes. Only these are reworded, so that what people typed stays as they typed it. */
 export const CODE_FIELDS: Record<string, Labels> = {
@@ -63,6 +63,7 @@ export const CODE_FIELDS: Record<string, Labels> = {
   check: FACE_CHECKS,
   contributionsOn: CUTOFF_CHOICES,
   deMinimis: DE_MINIMIS_KINDS,
+  earningKind: EARNING_KINDS,
   employmentStatus: EMPLOYMENT_STATUSES,
   frequency: FREQUENCIES,
   grant: LEAVE_GRANTS,
@@ -71,6 +72,7 @@ export const CODE_FIELDS: Record<string, Labels> = {
   leavingReason: LEAVING_REASONS,
   payMethod: PAY_METHODS,
   rateKind: RATE_KINDS,
+  region: WAGE_REGIONS,
   rejectReason: REJECT_REASONS,
   requestType: REQUEST_TYPES,
   requestTypes: REQUEST_TYPES,
