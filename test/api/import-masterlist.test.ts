@@ -112,10 +112,11 @@ test('a change is previewed, dated and audited, and blank or worn cells erase no
     payMethod: 'bdo',
     bankAccount: '001234567890',
   });
-  const file = 'ID,Name,Email,SSS,Account No,Rate,Role\n123,"PEÑA, ANA R.",,,1234567890,850,admin';
+  const file = 'ID,Name,Email,SSS,Account No,Rate,Role,Status\n123,"PEÑA, ANA R.",,,1234567890,850,admin,Active';
   expect((await previewOf(hr, 'employees', file)).changes.rows).toEqual([
     { subject: 'Ana Peña (00123)', detail: 'Rate: ₱800.00 → ₱850.00' },
   ]);
+  expect(await problemsOf(hr, 'employees', 'ID,Rate\n123,850\n00123,900')).toEqual(['3 ID: Row 2 has this too.']);
   await importFile(hr, 'employees', file, { date: '2026-06-16' });
   expect(await hr(employeeApi.get, { id })).toMatchObject({
     employeeNo: '00123',

@@ -155,6 +155,19 @@ test('dates that Excel may have swapped are asked about', async () => {
   ]);
 });
 
+test('a formula’s error or a pending amount is a problem, and never a blank', async () => {
+  const rows = [
+    ['ID', 'Start', 'Balance', 'Remarks'],
+    [1, '2026-06-01', { formula: '1/0', result: { error: '#DIV/0!' } }],
+    [2, '2026-06-01', 'pending'],
+    [3, '2026-06-01', '３５０', 'Slow to pay'],
+  ];
+  expect(await read(await workbookOf({ Notes: [['Read me']], Loans: rows }), {}, 'loans')).toEqual({
+    rows: [{ employeeNo: '3', startDate: '2026-06-01', openingBalance: 35000 }],
+    problems: [2, 3].map((row) => expect.objectContaining({ row, column: 'Balance' })),
+  });
+});
+
 test('amounts are read as people write them', () => {
   for (const written of [
     '₱1,234.50',
@@ -164,11 +177,12 @@ test('amounts are read as people write them', () => {
     '1.234,50',
     '1 234,5',
     '1234.4999999',
+    '1.23450E+03',
     1234.5,
   ])
     expect(readAmount(written), written).toBe(123450);
   for (const written of ['(1,234.50)', '-₱1,234.50', '1,234.50-']) expect(readAmount(written), written).toBe(-123450);
-  for (const written of ['1.234', '12,34,56', '$800', '25k', '₱'])
+  for (const written of ['1.234', '12,34,56', '$800', '25k', '1.23E+03', '₱'])
     expect(readAmount(written), written).toBeInstanceOf(Unreadable);
 });
 
@@ -262,6 +276,7 @@ test.each([
 
 test.each([
   ['as the terminal writes it', (log) => log],
+  ['with serials', (log) => log.replace('101\t2026-06-01 07:58:12\t1\t0', '101.0\t46174.332083\t1.0\t0.0')],
   [
     'saved again by Excel',
     (log) =>

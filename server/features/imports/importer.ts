@@ -14,9 +14,16 @@ export interface Source {
 export interface Plan extends Partial<Pick<ImportPreview, 'layout' | 'unmatched'>> {
   /** By label. */
   counts: Record<string, number>;
-  changes: ImportPreview['changes']['rows'];
+  changes: ImportPreview['changes'];
   /** Gives the stored records that it changed, for the audit log. */
   save(report: (progress: Progress) => Promise<void>): Promise<Change[] | void>;
 }
+
+const MOST_SHOWN = 500;
+
+export const firstOf = <Item, Row>(items: Item[], describe: (item: Item) => Row) => ({
+  rows: items.slice(0, MOST_SHOWN).map(describe),
+  total: items.length,
+});
 
 export type Importer = (context: Context, source: Source) => Promise<Plan>;

@@ -11,7 +11,7 @@ import type { CalendarDate } from '@/shared/calendar';
 import { byId } from '@/shared/collections';
 import { instantAt } from '@/shared/company-time';
 import { formatDate } from '@/shared/format';
-import type { Importer } from './importer';
+import { firstOf, type Importer } from './importer';
 import { readMasterlist } from './read';
 import { hasNewTerminalNo, type MergedEmployee, saveMasterlist } from './save-masterlist';
 import { loadMasterlist, type StoredMasterlist } from './stored-masterlist';
@@ -71,6 +71,7 @@ export const planMasterlist: Importer = async (context, source) => {
   const { rows, layout, refuse } = await readMasterlist(source);
   const stored = await loadMasterlist(context);
   const merged = await mapInTurns(rows, masterlistMerger(stored.people, stored.directory, source.choices, refuse));
+  refuseRepeats(merged, 'employeeNo', ({ before }) => before?.id, refuse);
   refuseTakenTerminalNumbers(merged, stored, refuse);
   await dropPlannedChanges(context, merged, source.choices.date);
   const toSave = merged.filter(({ before, changed }) => !before || changed.length);
@@ -78,7 +79,7 @@ export const planMasterlist: Importer = async (context, source) => {
   return {
     layout,
     counts: { 'New people': added, Changed: toSave.length - added, Unchanged: merged.length - toSave.length },
-    changes: await mapInTurns(toSave, (each) => describe(each, stored.directory)),
+    changes: firstOf(toSave, (each) => describe(each, stored.directory)),
     save: (report) => saveMasterlist(context, toSave, source.choices.date, report),
   };
 };

@@ -17,7 +17,7 @@ import { conflict } from '@/shared/contract/api-error';
 import { countOf } from '@/shared/format';
 import { formatPeso, sumOf } from '@/shared/money';
 import { contentsOf, findFile } from './files';
-import type { Importer, Source } from './importer';
+import { firstOf, type Importer, type Source } from './importer';
 import { readSheet } from './read';
 
 async function loadPayslips(db: Db, payPeriodId: string) {
@@ -64,16 +64,17 @@ export const planParallelRun: Importer = async (context, source) => {
   const { layout, people } = await compare(context, source);
   const withVerdict = (wanted: ComparedPerson['verdict']) => people.filter(({ verdict }) => verdict === wanted);
   const byLine = groupBy(differencesOf(withVerdict('differs')), ({ label }) => label);
+  const inPayslipOrder = (people[0]?.lines ?? []).filter(({ label }) => byLine.has(label));
   return {
     layout,
     counts: people.length
       ? Object.fromEntries(codesOf(VERDICTS).map((verdict) => [VERDICTS[verdict], withVerdict(verdict).length]))
       : {},
-    changes: (people[0]?.lines ?? []).flatMap(({ label }) => {
-      const lines = byLine.get(label) ?? [];
+    changes: firstOf(inPayslipOrder, ({ label }) => {
+      const lines = byLine.get(label)!;
       const gap = sumOf(lines, (line) => line.gap);
       const total = gap ? `${formatPeso(Math.abs(gap))} ${gap > 0 ? 'more' : 'less'} in Tapat` : 'the same in total';
-      return lines.length ? { subject: label, detail: `${countOf(lines.length, 'person', 'people')} · ${total}` } : [];
+      return { subject: label, detail: `${countOf(lines.length, 'person', 'people')} · ${total}` };
     }),
     save: () => Promise.reject(conflict('compared_only', 'A register is only compared, and never saved.')),
   };

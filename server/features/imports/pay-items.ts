@@ -17,7 +17,7 @@ import { yearOf } from '@/shared/calendar';
 import { formatDate } from '@/shared/format';
 import { formatPeso } from '@/shared/money';
 import { grossOf, taxableOf } from '@/shared/tax-items';
-import type { Importer } from './importer';
+import { firstOf, type Importer } from './importer';
 import { readPeopleSheet } from './people';
 
 const SAME_ITEM = ['employeeId', 'name', 'startDate'] as const;
@@ -78,7 +78,7 @@ export const planLoans: Importer = async ({ db }, source) => {
   return {
     layout,
     counts: { 'New loans': added.length, 'Already in Tapat': wanted.length - added.length },
-    changes: await mapInTurns(added, (loan) => ({ subject: subjectOf(loan), detail: describeLoan(loan) })),
+    changes: firstOf(added, (loan) => ({ subject: subjectOf(loan), detail: describeLoan(loan) })),
     save: async () => void (await saveDeductions(db, wanted)),
   };
 };
@@ -106,7 +106,7 @@ export const planEarnings: Importer = async ({ db }, source) => {
   return {
     layout,
     counts: { 'New earnings': added.length, 'Already in Tapat': wanted.length - added.length },
-    changes: await mapInTurns(added, (earning) => ({
+    changes: firstOf(added, (earning) => ({
       subject: subjectOf(earning),
       detail: `${earning.name} · ${formatPeso(earning.amount)} · ${formatDate(earning.startDate)}`,
     })),
@@ -136,7 +136,7 @@ export const planBalances: Importer = async (context, source) => {
       Changed: replaced.length,
       Unchanged: merged.length - changed.length,
     },
-    changes: changed.map(({ subject, after: { year, items, tax } }) => ({
+    changes: firstOf(changed, ({ subject, after: { year, items, tax } }) => ({
       subject,
       detail: `${year} · gross ${formatPeso(grossOf(items))} · taxable ${formatPeso(taxableOf(items))} · tax ${formatPeso(tax)}`,
     })),

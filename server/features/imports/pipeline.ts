@@ -7,11 +7,11 @@ import { atomically, type Context } from '@/server/services/context';
 import { defineJob, enqueue } from '@/server/services/jobs/queue';
 import { refuseUnusableSpreadsheet } from '@/server/services/spreadsheets/read';
 import { unreadable } from '@/server/services/spreadsheets/refusals';
-import { IMPORT_KINDS, importApi, type ImportChoices, type ImportKind } from '@/shared/api/imports';
+import { IMPORT_KINDS, importApi, type ImportChoices, type ImportKind, type Problem } from '@/shared/api/imports';
 import { conflict } from '@/shared/contract/api-error';
 import { countOf } from '@/shared/format';
 import { contentsOf, findFile, storeFile } from './files';
-import type { Importer } from './importer';
+import { firstOf, type Importer } from './importer';
 import { planMasterlist } from './masterlist';
 import { planParallelRun } from './parallel-run';
 import { planBalances, planEarnings, planLoans } from './pay-items';
@@ -26,9 +26,8 @@ const IMPORTERS: Record<ImportKind, Importer> = {
   punches: planTerminalLog,
   register: planParallelRun,
 };
-const MOST_SHOWN = 500;
 
-const firstOf = <Row>(rows: Row[]) => ({ rows: rows.slice(0, MOST_SHOWN), total: rows.length });
+const firstProblems = (problems: Problem[]) => firstOf(problems, (problem) => problem);
 
 async function planImport(context: Context, { id, kind }: { id: string; kind: ImportKind }, choices: ImportChoices) {
   const findings = new Findings();
@@ -59,7 +58,7 @@ export const importJob = defineJob<{ id: string; kind: ImportKind; choices: Impo
         throw conflict(
           'has_problems',
           `The file has ${countOf(problems.length, 'problem')}, so nothing was imported.`,
-          firstOf(problems),
+          firstProblems(problems),
         );
 
       const changes = (await save(report)) ?? [];
@@ -96,9 +95,8 @@ export const pipelineHandlers = [
       fileName: file.name,
       layout,
       unmatched,
-      problems: firstOf(plan.problems),
-      leftOut: firstOf(plan.leftOut),
-      changes: firstOf(plan.changes),
+      problems: firstProblems(plan.problems),
+      leftOut: firstProblems(plan.leftOut),
     };
   }),
 

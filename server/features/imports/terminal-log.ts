@@ -12,7 +12,7 @@ import { byId, groupBy } from '@/shared/collections';
 import { dateAt } from '@/shared/company-time';
 import { countOf, formatDate, formatRange } from '@/shared/format';
 import { sumOf } from '@/shared/money';
-import type { Importer, Plan, Source } from './importer';
+import { firstOf, type Importer, type Plan, type Source } from './importer';
 import { loadPeople, type Person } from './people';
 import { readLog } from './read';
 import { type PersonLog, type PlannedPunches, planPunches, savePunches } from './terminal-punches';
@@ -101,7 +101,7 @@ export const planTerminalLog: Importer = async (context, source): Promise<Plan> 
       'Outside the dates': outside.length,
       'Corrupt lines': corrupt,
     },
-    changes: await mapInTurns(withNew, describe),
+    changes: firstOf(withNew, describe),
     unmatched: [...groupBy(strangers, (line) => line.terminalNo)]
       .map(([terminalNo, { length }]) => ({ terminalNo, lines: length, likely: free.find(terminalNo) ?? null }))
       .sort((a, b) => b.lines - a.lines)

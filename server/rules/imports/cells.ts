@@ -17,13 +17,16 @@ export type Read<Value> = Value | Unreadable;
 /** What people type for "nothing". */
 const BLANK = /^([-–—]*|n\/a|n\.a\.?)$/i;
 
+const FULL_WIDTH = /[\uFF01-\uFF5E]+/g;
+
 /** Undoes the ways of keeping text as text in a CSV, `="00123"` and `'+63`, and drops invisible characters. */
 export function tidyCell(cell: unknown): Cell {
   if (cell === null || typeof cell === 'number') return cell;
   if (cell instanceof Date && !Number.isNaN(+cell)) return cell;
   const text = String(cell)
     .normalize()
-    .replace(/\p{Cf}/gu, '')
+    .replace(/(?<!\p{Extended_Pictographic})\p{Cf}/gu, '')
+    .replace(FULL_WIDTH, (wide) => wide.normalize('NFKC'))
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim()
     .replace(/^="(.*)"$|^'(?=[-=+@\d])/, '$1');
@@ -71,6 +74,11 @@ export function readAmount(cell: Filled): Read<Centavos> {
     );
   // A formula's result. Exactly three decimals could as well be thousands.
   if (/^-?\d+\.\d{4,}$/.test(text)) return pesos(Number(text));
+  const [, decimals, power] = /^-?\d\.(\d+)e\+?(\d\d?)$/i.exec(text) ?? [];
+  if (decimals)
+    return decimals.length >= Math.max(3, Number(power))
+      ? pesos(Number(text))
+      : new Unreadable('Excel has rounded this amount. Format the column as Number and save it again.');
   return parsePeso(text) ?? new Unreadable('Write an amount with at most two decimals, such as 1,234.50.');
 }
 
@@ -89,7 +97,12 @@ export function optionReader<Code extends string>(
   return (cell: Filled): Read<Code> => {
     const word = squashed(cell);
     const option = options.find(({ code, names }) => names.includes(word) || otherWords[code]?.test(word));
-    return option?.code ?? new Unreadable(`Write one of: ${Object.values(labels).join(', ')}.`);
+    return (
+      option?.code ??
+      new Unreadable(
+        `Write one of: ${Object.values(labels).join(', ')}. If the column means something else, change its match.`,
+      )
+    );
   };
 }
 

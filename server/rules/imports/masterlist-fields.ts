@@ -2,7 +2,7 @@ import { employeeFields, EMPLOYMENT_STATUSES, LEAVING_REASONS, PAY_METHODS, RATE
 import { terminalNo } from '@/shared/api/terminal-numbers';
 import { positiveAmount, text } from '@/shared/contract/fields';
 import { type Agency, GOVERNMENT_NUMBERS } from '@/shared/government-numbers';
-import { checked, type Filled, optionReader, readIdentifier, textOf, Unreadable } from './cells';
+import { checked, type Filled, optionReader, readIdentifier, squashed, textOf, Unreadable } from './cells';
 import {
   amountField,
   dateField,
@@ -45,6 +45,13 @@ function agencyField(agency: Agency, names: RegExp) {
   );
 }
 
+const readStatus = optionReader(EMPLOYMENT_STATUSES, {
+  regular: /^(reg|permanent)$/,
+  probationary: /^prob/,
+  contractual: /^(contract|project|fixedterm|seasonal|casual)/,
+  resigned: /^(separated|terminated|retired)$/,
+});
+
 export const employeeNoField = required(
   identifierField(
     'Employee number',
@@ -79,12 +86,8 @@ export const MASTERLIST_FIELDS = {
   employmentStatus: field(
     'Employment status',
     [/employeestatus|statusofemployment/, /status|(employee|employment)type/],
-    optionReader(EMPLOYMENT_STATUSES, {
-      regular: /^(reg|permanent)$/,
-      probationary: /^prob/,
-      contractual: /^(contract|project|fixedterm|seasonal|casual)/,
-      resigned: /^(separated|terminated|retired)$/,
-    }),
+    // “Active” says nothing about which status someone has.
+    (cell) => (squashed(cell) === 'active' ? undefined : readStatus(cell)),
   ),
   chartingType: textField('Charting type', /charting/, shape.chartingType),
   hiredOn: dateField(

@@ -22,8 +22,7 @@ export function masterlistRows(read: SheetRow<MasterlistFields>[], refuse: Refus
     );
     return [];
   });
-  refuseRepeats(rows, 'employeeNo', ({ values }) => numberKey(values.employeeNo), refuse);
-  refuseRepeats(rows, 'email', ({ values }) => values.email, refuse);
-  return rows;
+  const distinct = refuseRepeats(rows, 'employeeNo', ({ values }) => numberKey(values.employeeNo), refuse);
+  return refuseRepeats(distinct, 'email', ({ values }) => values.email, refuse);
 }
 export type MasterlistRow = ReturnType<typeof masterlistRows>[number];

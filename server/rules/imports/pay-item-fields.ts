@@ -23,7 +23,7 @@ export const readLoanKind = optionReader(DEDUCTION_KINDS, {
 export const LOAN_FIELDS = {
   ...PERSON_FIELDS,
   kind: field('Kind', /(loan|deduction)?(type|kind)(ofloan)?/, readLoanKind),
-  name: textField('Description', [/(loan|deduction)(name|description)?|particulars/, /purpose|remarks/], loan.name),
+  name: textField('Description', [/(loan|deduction)(name|description)?|particulars/, /purpose/], loan.name),
   principal: amountField(
     'Principal',
     [/(loan|total|principal|original)amount|amount(of)?loan(ed)?|total(loan|payable)/, /amount/],
@@ -64,7 +64,7 @@ export const EARNING_FIELDS = {
     }),
   ),
   deMinimis: field('De minimis benefit', /deminimis(type|kind)?/, optionReader(DE_MINIMIS_KINDS)),
-  name: textField('Description', [/earning(name)?|particulars|(pay)?item/, /remarks|notes?/], earning.name),
+  name: textField('Description', /earning(name)?|particulars|(pay)?item/, earning.name),
   amount: required(
     amountField('Amount', [/(earning|bonus|total)amount/, /bonus|incentive|commission|value/], earning.amount),
   ),

@@ -13,9 +13,10 @@ export interface SheetRow<F extends Fields> {
 
 const TOTAL_OR_FOOTER =
   /^\W*((grand |sub[- ]?)?totals?|sum|head ?count|nothing follows|end of|(prepared|checked|approved|noted|certified|generated|printed) (by|on|correct))\b/i;
-const FORMULA_ERROR = /^#(n\/a|ref!|value!|name\?|div\/0!|num!|null!|#+)$/i;
-/** Taken as blank in a column where they can't be a value. */
-const NOT_KNOWN_YET = /^(na|none|nil|null|nan|wala|tba|tbd|to follow|pending|0)$/i;
+const FORMULA_ERROR = /^#(n\/a|ref!|value!|name\?|div\/0!|num!|null!|error!|#+)$/i;
+/** Taken as blank in a column where they can't be a value. An amount that is not known yet would count as zero. */
+const NOTHING = /^(na|none|nil|null|wala|0|0\.00)$/i;
+const NOT_KNOWN_YET = /^(tba|tbd|to follow|pending)$/i;
 
 const isFilled = (cell: Cell | undefined): cell is Filled => cell !== null && cell !== undefined;
 const hasWords = (cell: Filled) => typeof cell === 'string' && /\p{L}/u.test(cell.replace(/^(php|p) ?(?=\d)/i, ''));
@@ -72,7 +73,7 @@ export function openSheet<F extends Fields>(sheets: Sheet[], fields: F, choices:
 
   function readRow(cells: Cell[], row: number) {
     const values: Record<string, unknown> = {};
-    for (const { name, index, column, read, required, summed } of used) {
+    for (const { name, index, column, read, required, summed, kind } of used) {
       const cell = cells[index];
       if (!isFilled(cell)) {
         if (required) findings.refuse('This is required.', { row, column });
@@ -83,7 +84,8 @@ export function openSheet<F extends Fields>(sheets: Sheet[], fields: F, choices:
         ? new Unreadable('Excel shows an error in this cell. Correct it or clear it.')
         : read(cell);
       if (value instanceof Unreadable) {
-        if (required || !NOT_KNOWN_YET.test(text)) findings.refuse(value.message, { row, column, value: text });
+        const isBlank = NOTHING.test(text) || (kind !== 'amount' && NOT_KNOWN_YET.test(text));
+        if (required || !isBlank) findings.refuse(value.message, { row, column, value: text });
       } else if (value !== undefined) values[name] = summed ? Number(values[name] ?? 0) + Number(value) : value;
     }
     return values;
@@ -163,7 +165,7 @@ export function checkRow<Schema extends z.ZodType>(
   return parsed.data;
 }
 
-/** Refuses each row whose key an earlier row has. */
+/** Refuses each row whose key an earlier row has, and gives the others. */
 export function refuseRepeats<Row extends { row: number }>(
   rows: Row[],
   name: string,
@@ -171,10 +173,11 @@ export function refuseRepeats<Row extends { row: number }>(
   refuse: Refuse,
 ) {
   const firstRows = new Map<string, number>();
-  for (const each of rows) {
+  return rows.filter((each) => {
     const key = keyOf(each);
-    if (!key) continue;
-    if (firstRows.has(key)) refuse(each.row, name, `Row ${firstRows.get(key)} has this too.`);
-    else firstRows.set(key, each.row);
-  }
+    const first = key && firstRows.get(key);
+    if (first) refuse(each.row, name, `Row ${first} has this too.`);
+    else if (key) firstRows.set(key, each.row);
+    return !first;
+  });
 }

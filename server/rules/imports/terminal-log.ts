@@ -1,6 +1,7 @@
 import type { DateOrder } from '@/shared/api/imports';
 import type { PunchType } from '@/shared/api/punches';
 import { withoutLeadingZeros } from '@/shared/api/terminal-numbers';
+import { DAY_MS } from '@/shared/calendar';
 import { instantAt } from '@/shared/company-time';
 import { Unreadable } from './cells';
 import type { Findings } from './findings';
@@ -22,8 +23,18 @@ const LINE =
 const LONGEST_LINE = 200;
 const CORRUPT = 'This line is not a terminal number followed by a real date and time.';
 
+/** Excel can save a date and time as `46174.3321`, and a whole number as `101.0`. */
+const withoutFractions = (line: string) =>
+  line
+    .replace(
+      /(?<=^\S+ \d{5})\.\d{4,}/,
+      (fraction) => ` ${new Date(Math.min(Number(fraction) * DAY_MS + 500, DAY_MS - 1)).toISOString().slice(11, 19)}`,
+    )
+    .replace(/\.0+(?= |$)/g, '');
+
 function split(line: string) {
-  const match = line.length <= LONGEST_LINE && LINE.exec(line.replace(/[\s,;|"\0]+/g, ' ').trim());
+  const spaced = line.length <= LONGEST_LINE ? line.replace(/[\s,;|"\0]+/g, ' ').trim() : '';
+  const match = LINE.exec(spaced.includes('.') ? withoutFractions(spaced) : spaced);
   if (!match) return undefined;
   const [, user = '', date = '', hours, minutes, seconds = 0, half, state] = match;
   const hour = half ? (Number(hours) % 12) + (/p/i.test(half) ? 12 : 0) : Number(hours);

@@ -19,29 +19,36 @@ function refuseAsDamaged(error: unknown): never {
     : unreadable('This file is damaged, or is not an Excel workbook. Open it in Excel and save it again as .xlsx.');
 }
 
-/** The reader fills in every gap, so one stray cell in a far corner costs as much as a full sheet. */
-async function cellsSpannedBy(part: Readable) {
-  let [rows, filledRows, columns, tail] = [0, 0, 0, ''];
+const columnNumber = (letters: string) => [...letters].reduce((sum, letter) => sum * 26 + letter.charCodeAt(0) - 64, 0);
+
+/**
+ * Finds the two things that the reader hides. It fills in every gap, so that one stray cell in a far corner costs as
+ * much as a full sheet, and it takes a formula's error for a blank.
+ */
+async function surveyPart(part: Readable) {
+  let [rows, filledRows, lastColumn, tail] = [0, 0, '', ''];
+  const errors: { row: number; column: number }[] = [];
   for await (const chunk of part) {
     const xml = tail + (chunk as Buffer).toString('latin1');
-    for (const [, letters, row, empty] of xml.matchAll(ADDRESS)) {
+    for (const [tag, letters, row, empty] of xml.matchAll(ADDRESS)) {
       rows = Math.max(rows, Number(row));
       if (!letters || empty) continue;
       filledRows = Math.max(filledRows, Number(row));
-      columns = Math.max(
-        columns,
-        [...letters].reduce((sum, letter) => sum * 26 + letter.charCodeAt(0) - 64, 0),
-      );
+      if (letters.length > lastColumn.length || (letters.length === lastColumn.length && letters > lastColumn))
+        lastColumn = letters;
+      if (tag.includes(' t="e"')) errors.push({ row: Number(row) - 1, column: columnNumber(letters) - 1 });
     }
     tail = xml.slice(-LONGEST_TAG);
   }
+  const columns = columnNumber(lastColumn);
   if (filledRows > IMPORT_LIMITS.rows || columns > IMPORT_LIMITS.columns) throw tooManyCells();
-  return Math.max(rows, filledRows * columns);
+  return { cells: Math.max(rows, filledRows * columns), errors };
 }
 
-async function measure(bytes: Buffer) {
+async function survey(bytes: Buffer) {
   // yauzl fails a part as soon as it unpacks to more than it declared.
   const zip = await fromBufferPromise(bytes);
+  const parts = new Map<string, Awaited<ReturnType<typeof surveyPart>>>();
   let [unpacked, cells] = [0, 0];
   for await (const entry of zip.eachEntry()) {
     unpacked += entry.uncompressedSize;
@@ -49,16 +56,27 @@ async function measure(bytes: Buffer) {
       throw tooLarge(
         `This workbook unpacks to more than ${IMPORT_LIMITS.unpackedMb} MB. Copy the one sheet into a new workbook.`,
       );
-    cells += await cellsSpannedBy(await zip.openReadStreamPromise(entry));
+    const part = await surveyPart(await zip.openReadStreamPromise(entry));
+    parts.set(entry.fileName, part);
+    cells += part.cells;
     if (cells > MOST_CELLS) throw tooManyCells();
   }
+  return parts;
 }
 
-export const refuseHugeWorkbook = (bytes: Buffer) => measure(bytes).catch(refuseAsDamaged);
+/** Refuses a workbook that is damaged or too large, without holding it in memory. */
+export const surveyWorkbook = (bytes: Buffer) => survey(bytes).catch(refuseAsDamaged);
 
 export async function readXlsx(bytes: Buffer): Promise<Sheet[]> {
+  const parts = await surveyWorkbook(bytes);
   const sheets: Sheet[] = [];
-  for (const { sheet, data } of await readWorkbook(new Uint8Array(bytes).buffer).catch(refuseAsDamaged))
-    sheets.push({ name: sheet, rows: await mapInTurns(data, (cells) => cells.map(tidyCell)) });
+  for (const { sheet, data } of await readWorkbook(new Uint8Array(bytes).buffer).catch(refuseAsDamaged)) {
+    const rows = await mapInTurns(data, (cells) => cells.map(tidyCell));
+    for (const { row, column } of parts.get(`xl/worksheets/sheet${sheets.length + 1}.xml`)?.errors ?? []) {
+      const cells = rows[row];
+      if (cells?.[column] === null) cells[column] = '#ERROR!';
+    }
+    sheets.push({ name: sheet, rows });
+  }
   return sheets.length ? sheets : refuseAsDamaged(undefined);
 }

@@ -1,7 +1,7 @@
 import { type Cell, type Sheet } from '@/server/rules/imports/cells';
 import { IMPORT_LIMITS } from '@/shared/api/imports';
 import { readCsv } from './read-csv';
-import { readXlsx, refuseHugeWorkbook } from './read-xlsx';
+import { readXlsx, surveyWorkbook } from './read-xlsx';
 import { MB, tooLarge, unreadable } from './refusals';
 
 const startsWith = (bytes: Buffer, hex: string) => bytes.toString('hex', 0, hex.length / 2) === hex;
@@ -10,8 +10,7 @@ const isOldExcel = (bytes: Buffer) => startsWith(bytes, 'd0cf11e0');
 
 export const isWorkbook = (bytes: Buffer) => isZip(bytes) || isOldExcel(bytes);
 
-/** All that can be refused without reading the cells. */
-export async function refuseUnusableSpreadsheet(bytes: Buffer) {
+function refuseOtherFormats(bytes: Buffer) {
   const howToSave = 'Open it in Excel, choose File, Save As, and pick Excel Workbook (.xlsx)';
   if (bytes.length > IMPORT_LIMITS.sheetMb * MB) throw tooLarge(`The file is larger than ${IMPORT_LIMITS.sheetMb} MB.`);
   if (isOldExcel(bytes))
@@ -20,11 +19,16 @@ export async function refuseUnusableSpreadsheet(bytes: Buffer) {
     throw unreadable(`This is a web page or XML file, whatever its name says. ${howToSave}.`);
   if (/^(%PDF|.PNG|\xff\xd8\xff)/.test(bytes.toString('latin1', 0, 4)))
     throw unreadable('This is a PDF or a picture. Choose an Excel workbook (.xlsx) or a CSV file.');
-  if (isZip(bytes)) await refuseHugeWorkbook(bytes);
+}
+
+/** All that can be refused without reading the cells. */
+export async function refuseUnusableSpreadsheet(bytes: Buffer) {
+  refuseOtherFormats(bytes);
+  if (isZip(bytes)) await surveyWorkbook(bytes);
 }
 
 /** `knownHeaders` counts the headers that it finds in a file's first rows, which is how a CSV's separator is chosen. */
 export async function readSpreadsheet(bytes: Buffer, knownHeaders: (rows: Cell[][]) => number): Promise<Sheet[]> {
-  await refuseUnusableSpreadsheet(bytes);
+  refuseOtherFormats(bytes);
   return isZip(bytes) ? readXlsx(bytes) : [await readCsv(bytes, knownHeaders)];
 }
