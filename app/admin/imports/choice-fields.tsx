@@ -93,8 +93,8 @@ export function ChoiceFields({ file, layout }: { file: ImportFile; layout: Impor
       record('officeId', 'Office', officeApi),
       record('shiftId', 'Shift', shiftApi),
       record('payGroupId', 'Pay group', payGroupApi),
-      option('rateKind', 'People are', RATE_KINDS),
-      date('date', 'Changed rates and shifts start on', 'Today if empty. New people’s start when hired.'),
+      option('rateKind', 'Daily or monthly', RATE_KINDS),
+      date('date', 'Changed rates and shifts start on', 'For people already in Tapat. Today if empty.'),
     ],
     punches: [
       record('officeId', 'Office', officeApi),
@@ -120,7 +120,7 @@ export function ChoiceFields({ file, layout }: { file: ImportFile; layout: Impor
           />
         </Labelled>
       )}
-      {(kind === 'employees' || kind === 'earnings') && <Text color="muted">For new rows that don’t say:</Text>}
+      {(kind === 'employees' || kind === 'earnings') && <Text color="muted">Where the file doesn’t say, use:</Text>}
       {fields[kind] && <Grid columnWidth={270}>{fields[kind]}</Grid>}
       {kind === 'employees' && (
         <Labelled label="Rest days">

@@ -62,7 +62,7 @@ export function FileReview({ file, children }: { file: ImportFile; children: (pr
                     ? 'Checking…'
                     : data.problems.total
                       ? `${countOf(data.problems.total, 'problem')} to settle`
-                      : 'Read without problems'
+                      : 'Checked'
                 }
                 action={
                   <Button

@@ -30,13 +30,15 @@ function ImportFlow({ kind }: { kind: ImportKind }) {
   const save = useJob(() => call(importApi.save, { id: fileId!, choices }), { onDone: file.close });
   const saved = !fileId && importCounts.safeParse(save.result).data;
   const obstacle = whyNotYet(file);
+  const strangers = file.preview.data?.unmatched.length;
+  const readiness = strangers ? `Ready, without ${countOf(strangers, 'unmatched number')}.` : 'Ready to import.';
 
   const footer = (
     <>
       {save.progress && <ProgressBar label="Importing" {...save.progress} />}
       <Row justify="space-between">
         <Text role="status" color="muted" style={{ flex: 1 }}>
-          {save.busy ? 'Importing…' : (obstacle ?? 'Ready. All of it is saved, or none.')}
+          {save.busy ? 'Importing…' : (obstacle ?? readiness)}
         </Text>
         <Button icon="checkmark" label="Import" busy={save.busy} disabled={Boolean(obstacle)} onPress={save.run} />
       </Row>

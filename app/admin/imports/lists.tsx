@@ -22,7 +22,7 @@ export function FirstRows<Item>({
   const [limit, setLimit] = useState(SHOWN_AT_FIRST);
   const shown = rows.slice(0, limit);
   return (
-    <Stack gap={4}>
+    <Stack gap={10}>
       {shown.map((item, index) => (
         <Fragment key={index}>
           <Divider />
@@ -80,7 +80,7 @@ export function ProblemList({
     <Card title={title} subtitle={advice} action={<Pill tone={tone} label={problems.total.toLocaleString('en-US')} />}>
       <FirstRows page={problems}>
         {(problem) => (
-          <Stack gap={2} style={{ paddingVertical: 8 }}>
+          <Stack gap={2}>
             {placeOf(problem) ? (
               <Text variant="label" color={tone === 'danger' ? 'danger' : 'muted'}>
                 {placeOf(problem)}

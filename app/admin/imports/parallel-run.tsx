@@ -48,7 +48,7 @@ function PersonDialog({ person, onClose }: { person: ComparedPerson; onClose: ()
       onClose={onClose}
       actions={payslipId && <Button label="See Tapat’s workings" onPress={() => openPayslip(payslipId)} />}
     >
-      <Stack gap={0}>
+      <Stack>
         {person.lines
           .filter((line) => line.old || line.tapat || line === netOf(person))
           .map((line) => (

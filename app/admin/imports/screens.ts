@@ -7,8 +7,8 @@ import { TerminalNumbersScreen } from './terminal-numbers';
 export const importScreens = {
   Imports: { screen: ImportsScreen, linking: 'hr/imports' },
   Import: { screen: ImportScreen, linking: 'hr/imports/:kind' },
-  TerminalNumbers: { screen: TerminalNumbersScreen, linking: 'hr/terminal-numbers' },
-  ParallelRun: { screen: ParallelRunScreen, linking: 'hr/parallel-run' },
+  TerminalNumbers: { screen: TerminalNumbersScreen, linking: 'hr/imports/terminal-numbers' },
+  ParallelRun: { screen: ParallelRunScreen, linking: 'hr/imports/parallel-run' },
 };
 
 export const importSections: Section[] = [

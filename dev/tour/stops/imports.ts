@@ -58,7 +58,7 @@ const parallelRun: Stop['path'] = async ({ hr, payGroup, firstDay }) => {
     stringify([['ID No.', 'Name', 'Gross', 'W/Tax', 'Net Pay'], ...rows]),
     'Register.csv',
   );
-  return `/hr/parallel-run${showing(file, { payPeriodId })}`;
+  return `/hr/imports/parallel-run${showing(file, { payPeriodId })}`;
 };
 
 export const stops: Stop[] = [
@@ -67,7 +67,7 @@ export const stops: Stop[] = [
   { name: 'hr-import-masterlist', as: 'hr', path: masterlist(sampleMasterlist(12)) },
   { name: 'hr-import-problems', as: 'hr', path: masterlist(FLAWED), act: pressing('Change the match') },
   { name: 'hr-import-log', as: 'hr', path: terminalLog },
-  { name: 'hr-import-terminal-numbers', as: 'hr', path: '/hr/terminal-numbers' },
+  { name: 'hr-import-terminal-numbers', as: 'hr', path: '/hr/imports/terminal-numbers' },
   { name: 'hr-parallel-run', as: 'hr', path: parallelRun },
   { name: 'hr-parallel-run-person', as: 'hr', path: parallelRun, act: openingFirstRow(/^\+₱12\.50$/) },
 ];
