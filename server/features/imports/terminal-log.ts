@@ -48,7 +48,11 @@ export const planTerminalLog: Importer = async (context, source): Promise<Plan> 
   const corrupt = source.findings.leftOut.length;
   const scope = lines.length ? await chosenScope(context, source, lines) : undefined;
   if (!scope)
-    return { counts: { 'Lines read': lines.length, 'Corrupt lines': corrupt }, changes: [], save: async () => {} };
+    return {
+      counts: { 'Lines read': lines.length, 'Corrupt lines': corrupt },
+      changes: { rows: [], total: 0 },
+      save: async () => {},
+    };
 
   const { officeId, range } = scope;
   const people = await loadPeople(context.db);
