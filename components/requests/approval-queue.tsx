@@ -97,9 +97,7 @@ export function ApprovalQueue({
                     label={request.attachmentUrl ? 'Photo' : 'Details'}
                     onPress={() => onOpen(request.id)}
                   />
-                  <Row wrap gap={8}>
-                    {buttonsFor([request])}
-                  </Row>
+                  {buttonsFor([request])}
                 </Row>
               </Card>
             ))}

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { FormDialog } from '@/components/form/form-dialog';
 import { TextField } from '@/components/form/typed-fields';
 import { Button } from '@/components/ui/button';
+import { Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { useApiForm } from '@/hooks/use-api-form';
 import { call } from '@/lib/api';
@@ -74,7 +75,7 @@ export function useDecisionButtons(api: ApprovalApi) {
     ask,
     dialog: question && <DecisionDialog api={api} {...question} onClose={() => ask(undefined)} />,
     buttonsFor: (requests: RequestRow[], suffix = '') => (
-      <>
+      <Row wrap gap={8}>
         <Button
           kind="danger"
           size="small"
@@ -87,7 +88,7 @@ export function useDecisionButtons(api: ApprovalApi) {
           label={`Approve${suffix}`}
           onPress={() => ask({ action: 'approve', requests })}
         />
-      </>
+      </Row>
     ),
   };
 }

@@ -8,7 +8,7 @@ import { AdminRequestsScreen } from './requests';
 
 export const requestScreens = {
   AdminRequests: { screen: AdminRequestsScreen, linking: 'hr/requests' },
-  AdminApprovals: { screen: AdminApprovalsScreen, linking: 'hr/approvals' },
+  AdminApprovals: { screen: AdminApprovalsScreen, linking: 'hr/requests/queue' },
   AdminFileRequest: { screen: AdminFileRequestScreen, linking: 'hr/requests/new' },
   AdminRequest: { screen: AdminRequestScreen, linking: 'hr/requests/:id' },
   ApprovalChains: { screen: ApprovalChainsScreen, linking: 'hr/approval-chains' },

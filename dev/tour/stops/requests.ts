@@ -25,7 +25,7 @@ export const stops: Stop[] = [
   { name: 'requests-team', as: 'approver', path: '/me/team' },
   { name: 'hr-requests', as: 'hr', path: '/hr/requests' },
   { name: 'hr-requests-detail', as: 'hr', path: async (demo) => `/hr/requests/${await atTier2(demo)}` },
-  { name: 'hr-requests-queue', as: 'hr', path: '/hr/approvals', act: pressing('Select all') },
+  { name: 'hr-requests-queue', as: 'hr', path: '/hr/requests/queue', act: pressing('Select all') },
   { name: 'hr-requests-file', as: 'hr', path: ({ people }) => `/hr/requests/new?type=ob&employeeId=${people[2]?.id}` },
   ...['approval-chains', 'leave-types'].flatMap((section): Stop[] => [
     { name: `hr-${section}`, as: 'hr', path: `/hr/${section}` },
