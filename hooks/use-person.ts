@@ -14,7 +14,7 @@ export function useRememberPerson() {
   useEffect(() => {
     if (!session || data?.id !== session.employeeId) return;
     void remember(session, {
-      person: { firstName: data.firstName, isApprover: data.isApprover, hasLeft: data.hasLeft },
+      person: { firstName: data.firstName, role: data.role, isApprover: data.isApprover, hasLeft: data.hasLeft },
     });
   }, [session, data]);
 }

@@ -1,12 +1,14 @@
 import type { Session } from '@/shared/api/auth';
+import type { profileApi } from '@/shared/api/profile';
 import type { TimeClock } from '@/shared/api/punches';
+import type { Received } from '@/shared/contract/route';
 import { belongsTo, employeeSession, type Owner, ownerOf, useEmployeeSession } from './owner';
 import { storedState } from './stored-state';
 
 /** What the app needs in order to open with no signal. */
 interface LastSeen {
   timeClock?: TimeClock;
-  person?: { firstName: string; isApprover: boolean; hasLeft: boolean };
+  person?: Pick<Received<typeof profileApi.get>, 'firstName' | 'role' | 'isApprover' | 'hasLeft'>;
   messageCursor?: number;
 }
 

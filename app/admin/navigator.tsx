@@ -44,7 +44,7 @@ const screens = {
   ...scheduleScreens,
 };
 
-const stack = createNativeStackNavigator({
+export const stack = createNativeStackNavigator({
   screenOptions: { headerShown: false },
   layout: ({ state, children }): ReactElement => (
     <AdminShell section={currentSection(state.routes, screens)}>{children}</AdminShell>

@@ -50,10 +50,10 @@ test('a queued punch that is rejected leads to a filled missed-punch request, wh
   await press('File missed punch');
   await type('Reason', 'No signal at the gate');
   server.setMode('unreachable');
-  await press(/^(Submit|Send)/);
+  await press('Submit request');
   await see(/Can’t reach the server/);
   server.setMode('normal');
-  await press(/^(Submit|Send)/);
+  await press('Submit request');
   const input = { type: 'missed_punch', dateFrom: dateAt(at), timeFrom: clockAt(at), reason: 'No signal at the gate' };
   await waitFor(() => expect(server.callsTo(requestApi.file)).toMatchObject([{ input }]));
 });

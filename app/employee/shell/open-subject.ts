@@ -1,5 +1,8 @@
 import type { NavigationProp } from '@react-navigation/native';
 import type { Subject } from '@/lib/device/notifications.types';
+import { lastSeenBy } from '@/lib/last-seen';
+import { employeeSession } from '@/lib/owner';
+import { showArea } from '@/lib/session';
 
 type Navigate = NavigationProp<ReactNavigation.RootParamList>['navigate'];
 
@@ -7,7 +10,9 @@ export function openSubject(navigate: Navigate, { kind, subjectId: id }: Subject
   const openTab = (screen: 'Home' | 'Time' | 'Requests' | 'Payslips') => navigate('Tabs', { screen }, { pop: true });
   switch (kind) {
     case 'approval':
-      return id ? navigate('Request', { id }) : navigate('Approvals');
+      if (id) return navigate('Request', { id });
+      // A request with no approver is decided in the admin area.
+      return lastSeenBy(employeeSession()).person?.role === 'admin' ? showArea('admin') : navigate('Approvals');
     case 'request':
       return id ? navigate('Request', { id }) : openTab('Requests');
     case 'announcement':
