@@ -13,13 +13,13 @@ import { http } from '@/lib/api';
 import { type AppParts, PartsContext } from '@/lib/device/parts';
 import { queryClient } from '@/lib/query-client';
 import { useSession } from '@/lib/session';
-import { KeychainLocked } from './auth/keychain-locked';
 import { SignInScreen } from './auth/sign-in';
 import { EmployeeArea } from './employee/navigator';
 import { useStartUp } from './start-up';
+import { AdminAreaMissing, KeychainLocked } from './start-up-faults';
 
 // Most people never open the admin area, so a browser fetches it only when someone does.
-const AdminArea = lazy(() => import('./admin/navigator'));
+const AdminArea = lazy(() => import('./admin/navigator').catch(() => ({ default: AdminAreaMissing })));
 
 function CurrentArea() {
   useEmployeeSync();

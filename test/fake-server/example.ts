@@ -20,13 +20,21 @@ const NUMBERS = [1, 100, 2026, 0, 300, 20];
 
 type Some<Value> = Value extends object ? { [Key in keyof Value]?: Some<Value[Key]> } : Value;
 
-function build(schema, given) {
+/** Some dates and times are declared as plain text, which only their names give away. */
+function suggestedBy(name) {
+  if (/^(date|start$|end$)|(Date|On|From)$/.test(name)) return [dateAt(Date.now())];
+  return /^at$|At$/.test(name) ? [new Date().toISOString()] : [];
+}
+
+function build(schema, given, fieldName = '') {
   const { def } = schema;
   if (given === null) return null;
-  if (def.innerType) return build(def.innerType, given);
+  if (def.innerType) return build(def.innerType, given, fieldName);
   switch (def.type) {
     case 'object':
-      return Object.fromEntries(Object.entries(def.shape).map(([name, field]) => [name, build(field, given?.[name])]));
+      return Object.fromEntries(
+        Object.entries(def.shape).map(([name, field]) => [name, build(field, given?.[name], name)]),
+      );
     case 'array':
       return (given ?? [undefined]).map((item) => build(def.element, item));
     case 'pipe':
@@ -42,7 +50,14 @@ function build(schema, given) {
         given ?? Object.fromEntries((def.keyType.options ?? []).map((key) => [key, build(def.valueType, undefined)]))
       );
     default: {
-      const candidates = () => [...(schema.options ?? def.values ?? []), ...TEXTS(), ...NUMBERS, false, null];
+      const candidates = () => [
+        ...(schema.options ?? def.values ?? []),
+        ...suggestedBy(fieldName),
+        ...TEXTS(),
+        ...NUMBERS,
+        false,
+        null,
+      ];
       return given ?? candidates().find((candidate) => schema.safeParse(candidate).success);
     }
   }
