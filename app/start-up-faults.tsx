@@ -17,7 +17,11 @@ function WholeScreen(fault: Emptiness & { children: ReactNode }) {
 
 export function KeychainLocked({ onRetry, onGiveUp }: { onRetry: () => void; onGiveUp: () => void }) {
   return (
-    <WholeScreen icon="lock-closed" title="Your sign-in can’t be read yet" message="This phone’s secure storage didn’t answer. Nothing is lost. Unlock the phone and try again.">
+    <WholeScreen
+      icon="lock-closed"
+      title="Your sign-in can’t be read yet"
+      message="This phone’s secure storage didn’t answer. Nothing is lost. Unlock the phone and try again."
+    >
       <Button icon="refresh" label="Try again" onPress={onRetry} />
       <Button kind="quiet" label="Sign in with a new code" onPress={onGiveUp} />
     </WholeScreen>
@@ -27,7 +31,11 @@ export function KeychainLocked({ onRetry, onGiveUp }: { onRetry: () => void; onG
 /** A tab that stayed open across a release asks for a script that is gone. */
 export function AdminAreaMissing() {
   return (
-    <WholeScreen icon="cloud-download" title="The admin area didn’t load" message="Tapat was updated, or the connection dropped.">
+    <WholeScreen
+      icon="cloud-download"
+      title="The admin area didn’t load"
+      message="Tapat was updated, or the connection dropped."
+    >
       <Button icon="refresh" label="Reload" onPress={reloadAppAsync} />
     </WholeScreen>
   );

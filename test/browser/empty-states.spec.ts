@@ -19,6 +19,7 @@ test('Acceptance 12: a new company shows the empty state on every employee list'
   await openTab(phone, 'Home');
   for (const [button, empty] of [
     [/^Announcements/, 'No announcements'],
+    [/^Approvals/, 'No requests'],
     ['Messages', 'No messages'],
   ]) {
     await press(phone, button);
