@@ -9,16 +9,16 @@ test('HR clears a cutoff’s exceptions from the keyboard, and rosters a week', 
   const ana = await hire({ lastName: 'Abad' });
   const noel = await hire({ firstName: 'Noel', lastName: 'Yap', shiftId: night.id });
   server.clock.set(manila('2026-06-03 07:00'));
-  await ana.enter('2026-06-01 08:00 in', '2026-06-01 17:00 out', '2026-06-02 08:00 in');
-  await noel.enter('2026-06-01 08:00 in', '2026-06-01 17:00 out');
+  await ana.enter('2026-06-01 08:00 in', '2026-06-02 08:00 in', '2026-06-02 17:00 out');
+  await noel.enter('2026-06-01 22:00 in', '2026-06-02 06:00 out', '2026-06-02 08:00 in', '2026-06-02 17:00 out');
   const page = await openDevice({ viewport: DESKTOP });
   const cell = (name) => page.getByRole('button', { name, exact: true });
   await signIn(page, server, admin.email);
 
   await page.getByRole('navigation').getByRole('button', { name: 'Attendance', exact: true }).click();
-  await cell('Noel Yap, Mon, 1 Jun: A punch fits no shift').press('ArrowDown');
-  await page.keyboard.press('ArrowRight');
-  await expect(cell('Ana Abad, Tue, 2 Jun: No clock-out')).toBeFocused();
+  await cell('Noel Yap, Tue, 2 Jun: A punch fits no shift').press('ArrowDown');
+  await page.keyboard.press('ArrowLeft');
+  await expect(cell('Ana Abad, Mon, 1 Jun: No clock-out')).toBeFocused();
   await page.keyboard.press('Enter');
   await press(page, 'Enter punch');
   await fill(page, 'Reason', 'The guard’s logbook');
@@ -26,7 +26,7 @@ test('HR clears a cutoff’s exceptions from the keyboard, and rosters a week', 
   await see(page, '8 h');
   await press(page, 'Back');
 
-  await cell('Noel Yap, Mon, 1 Jun: A punch fits no shift').click();
+  await cell('Noel Yap, Tue, 2 Jun: A punch fits no shift').click();
   await press(page, 'Roster Day shift');
   await see(page, '8 h');
   await press(page, 'Back');

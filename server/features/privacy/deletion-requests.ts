@@ -15,8 +15,6 @@ import { erasePersonalData } from './erasure';
 const isPending = eq(deletionRequests.status, 'pending');
 const alreadyClosed = () => conflict('already_decided', 'This request is no longer waiting.');
 
-export const countDeletionRequests = (db: Db) => db.$count(deletionRequests, isPending);
-
 async function latestOf(db: Db, employeeId: string) {
   const [latest] = await db
     .select()

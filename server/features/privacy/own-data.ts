@@ -6,12 +6,13 @@ import { devices } from '@/server/db/schema/accounts';
 import { announcementReads } from '@/server/db/schema/announcements';
 import { employeeOffices, employeeRates, employeeSchedules } from '@/server/db/schema/employees';
 import { facePolicies } from '@/server/db/schema/face-checks';
+import { terminalNumbers } from '@/server/db/schema/imports';
 import { leaveEntries, leaveTypes } from '@/server/db/schema/leave';
 import { media } from '@/server/db/schema/media';
 import { messages } from '@/server/db/schema/messages';
 import { offices } from '@/server/db/schema/offices';
 import { payPeriods } from '@/server/db/schema/pay-groups';
-import { deductions, earnings, openingBalances } from '@/server/db/schema/pay-items';
+import { adjustments, deductions, earnings, openingBalances } from '@/server/db/schema/pay-items';
 import { payslipDetails, payslips } from '@/server/db/schema/payslips';
 import { deletionRequests } from '@/server/db/schema/privacy';
 import { punches } from '@/server/db/schema/punches';
@@ -37,7 +38,9 @@ const OWN_TABLES: Record<string, MySqlTable & { employeeId: MySqlColumn }> = {
   leaveEntries,
   earnings,
   deductions,
+  adjustments,
   openingBalances,
+  terminalNumbers,
   messages,
   announcementReads,
   deletionRequests,
