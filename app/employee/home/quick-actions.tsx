@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useWindowDimensions } from 'react-native';
 import { ActionCard } from '@/components/ui/card';
 import { Grid } from '@/components/ui/layout';
 import { useApi } from '@/hooks/use-api';
@@ -6,13 +7,17 @@ import { useLastSeen } from '@/lib/last-seen';
 import { myAnnouncementApi } from '@/shared/api/announcements';
 import { approvalApi } from '@/shared/api/approvals';
 
+/** Holds “Announcements” on one line. */
+const CARD_WIDTH = 155;
+
 export function QuickActions() {
+  const { fontScale } = useWindowDimensions();
   const { navigate } = useNavigation();
   const isApprover = !!useLastSeen('person')?.isApprover;
   const unread = useApi(myAnnouncementApi.unread, {}).data?.count;
   const pending = useApi(approvalApi.count, {}, { enabled: isApprover }).data?.pending;
   return (
-    <Grid columnWidth={135}>
+    <Grid columnWidth={CARD_WIDTH * fontScale}>
       {isApprover && (
         <ActionCard
           icon="checkmark-done"

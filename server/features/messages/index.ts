@@ -16,7 +16,7 @@ export const messagesFeature: Feature = {
           .select()
           .from(messages)
           .where(sentTo(actor))
-          .orderBy(desc(messages.id))
+          .orderBy(desc(messages.sentAt), desc(messages.id))
           .limit(input.limit)
           .offset(input.offset),
         db.$count(messages, sentTo(actor)),
