@@ -124,3 +124,43 @@ test('a half day is filed with a photo, and is rejected only with a remark', asy
     'approved',
   ]);
 });
+
+test('HR adds a leave type, adjusts a balance, files leave for someone and reassigns it', async ({
+  server,
+  openDevice,
+}) => {
+  const { admin, ana } = await setUpApprovers(server);
+  const desk = await openDevice({ viewport: DESKTOP });
+  await signIn(desk, server, admin.email);
+  await press(desk.getByRole('navigation'), 'Leave types');
+  await press(desk, 'Add the statutory types');
+  await see(desk, 'Service incentive leave');
+  await press(desk, 'Add leave type');
+  await fill(desk, 'Name', 'Vacation');
+  await desk.getByRole('radio', { name: 'Month by month' }).click();
+  await fill(desk, 'Days a year', '12');
+  await press(desk, 'Save');
+  await see(desk, '12 days a year, month by month');
+
+  await desk.goto(`/hr/employee/${ana.id}`);
+  await desk.getByRole('main').getByText('Leave', { exact: true }).filter({ visible: true }).click();
+  await press(desk, /Vacation.*6 days/);
+  await press(desk, 'Adjust');
+  await fill(desk, 'Days', '-1.5');
+  await fill(desk, 'Reason', 'Taken in March');
+  await press(desk, 'Add to ledger');
+  await see(desk, 'Balance 4.5');
+
+  await desk.goto(`/hr/requests/new?type=leave&employeeId=${ana.id}&dateFrom=2026-06-08`);
+  await choose(desk, 'Leave type', 'Vacation');
+  await see(desk, 'This takes 1 day.');
+  await fill(desk, 'Reason', 'Asked by phone');
+  await press(desk, 'Submit request');
+  await see(desk, 'Sent to Marco Villanueva');
+  await press(desk.getByRole('navigation'), 'Requests');
+  await desk.getByRole('row', { name: /Ana Cruz/ }).click();
+  await press(desk, 'Reassign');
+  await choose(desk, 'New approver', 'Grace Lim');
+  await press(desk, 'Reassign request');
+  await see(desk, 'Waiting for Grace Lim');
+});
