@@ -34,6 +34,7 @@ export type ProblemKind = keyof typeof PROBLEM_KINDS;
 
 const problem = z.object({
   kind: oneOf(PROBLEM_KINDS),
+  /** A second line, if there is one, explains the first. */
   detail: z.string(),
   date: calendarDate.optional(),
   /** The request, deduction, earning or other employee that it is about. */

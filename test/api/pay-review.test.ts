@@ -53,7 +53,7 @@ test('the review lists what would make a run wrong, and forgets what is mended',
     missing_number: ['No PhilHealth, Pag-IBIG, TIN, bank account'],
     shared_number: ['Same SSS number as Ana Cruz 2', 'Same SSS number as Ana Cruz 1'],
     deduction_short: [expect.stringMatching(/^Loan: ₱8,6\d\d.\d\d not taken$/)],
-    net_moved: [expect.stringContaining('→ ₱0.00. Basic pay down ₱6,000.00')],
+    net_moved: [expect.stringContaining('→ ₱0.00\nBasic pay down ₱6,000.00')],
   });
   expect(await hr(payrollApi.costs, { id })).toMatchObject({
     departments: [

@@ -28,10 +28,10 @@ function Brackets({ control, column, title }: { control: Control; column: string
   return (
     <Card title={title}>
       {fields.map(({ id }, index) => (
-        <Grid key={id} columnWidth={140}>
+        <Grid key={id} columnWidth={100} gap={8}>
           <MoneyField control={control} name={`${name}.${index}.over`} label={`Bracket ${index + 1} from`} />
           <MoneyField control={control} name={`${name}.${index}.fixed`} label="Fixed tax" />
-          <NumberField control={control} name={`${name}.${index}.percent`} label="Rate on the excess, %" />
+          <NumberField control={control} name={`${name}.${index}.percent`} label="Rate, %" />
         </Grid>
       ))}
       <Row wrap gap={8}>

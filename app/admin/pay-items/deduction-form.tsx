@@ -39,7 +39,7 @@ function Fields({ control }: { control: Control<RecordValues<typeof deductionApi
               control={control}
               name="openingBalance"
               label="Opening balance"
-              hint="Only for a loan that began before Tapat."
+              hint="Leave it empty, unless the loan began before Tapat."
             />
           )}
           <DateField control={control} name="startDate" label="Starts" />

@@ -1,15 +1,22 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { PagedTable } from '@/components/records/paged-table';
-import { Button } from '@/components/ui/button';
-import { Row } from '@/components/ui/layout';
+import { Grid, Row, Stack } from '@/components/ui/layout';
+import { ListRow } from '@/components/ui/rows';
 import { Screen } from '@/components/ui/screen';
+import { Text } from '@/components/ui/text';
 import type { RowOf } from '@/hooks/use-api';
 import { payrollApi, type Problem, PROBLEM_KINDS, type ProblemKind } from '@/shared/api/payroll';
 import { formatDay } from '@/shared/format';
 import { PROBLEM_GUIDES } from './problem-guides';
 import { RecomputeButton } from './recompute-button';
 
-function ProblemLinks({ row: { id, employeeId, problems } }: { row: RowOf<typeof payrollApi.problems> }) {
+function Person({
+  periodId,
+  row: { id, employeeId, employeeName, problems },
+}: {
+  periodId: string;
+  row: RowOf<typeof payrollApi.problems>;
+}) {
   const { navigate } = useNavigation();
   const open = ({ kind, date = '', subjectId = '' }: Problem) =>
     ({
@@ -22,17 +29,23 @@ function ProblemLinks({ row: { id, employeeId, problems } }: { row: RowOf<typeof
       payslip: () => navigate('AdminPayslip', { id }),
     })[PROBLEM_GUIDES[kind].fixedIn]();
   return (
-    <Row wrap gap={2}>
-      {problems.map((problem, index) => (
-        <Button
-          key={index}
-          kind="quiet"
-          size="small"
-          icon="open-outline"
-          label={problem.date ? `${formatDay(problem.date)}: ${problem.detail}` : problem.detail}
-          onPress={() => open(problem)}
-        />
-      ))}
+    <Row wrap gap={16} style={{ flexGrow: 1, paddingVertical: 6 }}>
+      <Row justify="space-between" style={{ flexGrow: 1, flexShrink: 1, flexBasis: 300 }}>
+        <Text variant="strong" style={{ flexShrink: 1 }}>
+          {employeeName}
+        </Text>
+        <RecomputeButton id={periodId} employeeId={employeeId} />
+      </Row>
+      <Stack style={{ flexGrow: 20, flexShrink: 1, flexBasis: 300 }}>
+        <Grid columnWidth={problems[0]?.date ? 190 : 400} gap={16}>
+          {problems.map((problem, index) => {
+            const [title = '', detail] = problem.date
+              ? [formatDay(problem.date), problem.detail]
+              : problem.detail.split('\n');
+            return <ListRow key={index} title={title} detail={detail} onPress={() => open(problem)} />;
+          })}
+        </Grid>
+      </Stack>
     </Row>
   );
 }
@@ -54,13 +67,7 @@ export function PayrollProblemsScreen({ route }: StaticScreenProps<{ id: string;
         filters={{ id, kind }}
         empty={{ icon: 'checkmark-circle', title: 'All clear', message: 'Nobody in this draft has this problem.' }}
         columns={[
-          { title: 'Employee', sort: 'employeeName', cell: (row) => row.employeeName },
-          { title: 'Found', width: 4, cell: (row) => <ProblemLinks row={row} /> },
-          {
-            title: 'Draft',
-            numeric: true,
-            cell: ({ employeeId }) => <RecomputeButton key={employeeId} id={id} employeeId={employeeId} />,
-          },
+          { title: 'Employee, and what was found', cell: (row) => <Person key={row.id} periodId={id} row={row} /> },
         ]}
       />
     </Screen>

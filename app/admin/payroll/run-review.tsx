@@ -15,11 +15,24 @@ import { PROBLEM_GUIDES } from './problem-guides';
 import { RecomputeButton } from './recompute-button';
 import type { RunPeriod } from './run-period';
 
-export function RunReview({ id }: { id: string }) {
+export function RunReview({ period: { id, kind: runKind } }: { period: RunPeriod }) {
   const { navigate } = useNavigation();
   const query = useApi(payrollApi.problemCounts, { id });
   return (
-    <Card title="Check before posting" subtitle="What would make this run wrong. None of it stops you from posting.">
+    <Card
+      title="Check before posting"
+      subtitle="What would make this run wrong. None of it stops you from posting."
+      action={
+        runKind === 'regular' && (
+          <Button
+            size="small"
+            kind="secondary"
+            label="Parallel run"
+            onPress={() => navigate('ParallelRun', { payPeriodId: id })}
+          />
+        )
+      }
+    >
       <QueryView query={query}>
         {(counts) =>
           counts.length ? (

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { ActionCard } from '@/components/ui/card';
+import { ActionCard, Card } from '@/components/ui/card';
 import { Grid } from '@/components/ui/layout';
-import { type Step, Steps } from '@/components/ui/progress';
+import { ProgressBar, type Step, Steps } from '@/components/ui/progress';
+import { useIsDesktop } from '@/hooks/use-theme';
 import { countOf, formatInstant } from '@/shared/format';
 import type { RunPeriod } from './run-period';
 
@@ -13,8 +14,9 @@ function useOpenAttendance({ payGroupId, start }: RunPeriod) {
 export function RunSteps({ period, computing, posting }: { period: RunPeriod; computing: boolean; posting: boolean }) {
   const { kind, status, computedAt, postedAt } = period;
   const openAttendance = useOpenAttendance(period);
+  const isDesktop = useIsDesktop();
   const steps: Step[] = [
-    ...(kind === 'regular' ? [{ title: 'Attendance', detail: 'Open the cutoff’s days', onPress: openAttendance }] : []),
+    ...(kind === 'regular' ? [{ title: 'Attendance', detail: 'Open the days', onPress: openAttendance }] : []),
     { title: 'Compute', detail: computedAt ? formatInstant(computedAt) : 'Make draft payslips' },
     { title: 'Review', detail: computedAt ? countOf(period.payslips, 'payslip') : 'Fix what is wrong' },
     { title: 'Post', detail: postedAt ? formatInstant(postedAt) : 'Send the payslips' },
@@ -25,7 +27,16 @@ export function RunSteps({ period, computing, posting }: { period: RunPeriod; co
     : posting
       ? 'Post'
       : { open: steps[0]?.title, computed: 'Review', posted: 'Files' }[status];
-  return <Steps steps={steps} current={steps.findIndex((step) => step.title === title)} />;
+  const current = steps.findIndex((step) => step.title === title);
+  if (isDesktop) return <Steps steps={steps} current={current} />;
+  return (
+    <Card
+      title={`Step ${current + 1} of ${steps.length}: ${title}`}
+      subtitle={steps.map((step) => step.title).join(' › ')}
+    >
+      <ProgressBar label="Steps of the run" done={current + 1} total={steps.length} />
+    </Card>
+  );
 }
 
 /** What to look at before the first draft. */

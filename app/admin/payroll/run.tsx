@@ -11,6 +11,7 @@ import { useAction, useApi, useJob } from '@/hooks/use-api';
 import { useScreenParams } from '@/hooks/use-screen-params';
 import { call } from '@/lib/api';
 import { payrollApi } from '@/shared/api/payroll';
+import { dateAt } from '@/shared/company-time';
 import { countOf, formatDate } from '@/shared/format';
 import { formatPeso } from '@/shared/money';
 import { Register } from './register';
@@ -44,7 +45,7 @@ function Results({ period }: { period: RunPeriod }) {
           status === 'posted' ? (
             <RunFiles period={period} onShowHeld={() => setParams({ tab: 'held' })} />
           ) : (
-            <RunReview id={id} />
+            <RunReview period={period} />
           )
         }
         second={<CostChart period={period} />}
@@ -79,7 +80,6 @@ function DeleteRun({ id }: { id: string }) {
 
 export function PayrollRunScreen({ route }: StaticScreenProps<{ id: string }>) {
   const { id } = route.params;
-  const { navigate } = useNavigation();
   const query = useApi(payrollApi.period, { id });
   const { data } = query;
   const post = useAction(() => call(payrollApi.post, { id }), {
@@ -109,13 +109,6 @@ export function PayrollRunScreen({ route }: StaticScreenProps<{ id: string }>) {
               <Button icon="calculator" label="Compute" busy={compute.busy} onPress={compute.run} />
             ) : (
               <>
-                {data.kind === 'regular' && (
-                  <Button
-                    kind="quiet"
-                    label="Parallel run"
-                    onPress={() => navigate('ParallelRun', { payPeriodId: id })}
-                  />
-                )}
                 <Button
                   kind="secondary"
                   label="Compute again"
@@ -158,6 +151,12 @@ export function PayrollRunScreen({ route }: StaticScreenProps<{ id: string }>) {
                 message={`${period.outOfTurn} Until then, this draft’s contributions, tax and loans are provisional.`}
               />
             )}
+            {period.kind === 'regular' &&
+              period.status === 'computed' &&
+              period.computedAt &&
+              dateAt(period.computedAt) < period.end && (
+                <Banner message="This draft was computed before the cutoff ended. Daily-paid staff have only their days so far, and monthly-paid staff count as present for the rest." />
+              )}
             {post.error && <PostingRefused error={post.error} />}
             <RunFailures period={period} />
             {period.status === 'open' ? <RunPreparation period={period} /> : <Results period={period} />}

@@ -41,7 +41,7 @@ function* sharpMove(before: Carry['last'], now: Carry['last']): Generator<Proble
     .sort((a, b) => Math.abs(b.by) - Math.abs(a.by))
     .slice(0, MOVERS_NAMED)
     .map(({ code, by }) => `${LINE_NAMES[code]} ${by > 0 ? 'up' : 'down'} ${formatPeso(Math.abs(by))}`);
-  yield { kind: 'net_moved', detail: `${formatPeso(before.net)} → ${formatPeso(now.net)}. ${movers.join('; ')}` };
+  yield { kind: 'net_moved', detail: `${formatPeso(before.net)} → ${formatPeso(now.net)}\n${movers.join('; ')}` };
 }
 
 function* shortfalls({ deductions, employer, taxShort, carry }: ComputedPayslip): Generator<Problem> {

@@ -66,9 +66,10 @@ export class TimeTally {
           .percent(this.percent);
         const [length, shown] = [Math.abs(minutes), Math.abs(amount.round())];
         const hourly = formatPrice(rate.daily.times(60).over(minutesPerDay), (length * this.percent) / 6000, shown);
+        const basis = multiplier ? '' : ` (${formatPeso(rate.daily.round())} a day of ${formatMinutes(minutesPerDay)})`;
         return {
           amount,
-          working: `${minutes < 0 ? 'Less time worked' : heading}: ${formatMinutes(length)} × ${hourly}${multiplier} = ${formatPeso(shown)}`,
+          working: `${minutes < 0 ? 'Less time worked' : heading}${basis}: ${formatMinutes(length)} × ${hourly}${multiplier} = ${formatPeso(shown)}`,
         };
       });
   }

@@ -22,6 +22,10 @@ export function sssFor(table: LawTable<'sss'>, monthPay: Exact) {
     Math.max(monthPay.over(creditStep).round() * creditStep, table.lowestCredit),
     table.highestCredit,
   );
+  const bracket =
+    credit === table.lowestCredit
+      ? `under ${formatPeso(credit + Math.ceil(creditStep / 2))}`
+      : `from ${formatPeso(credit - Math.floor(creditStep / 2))}`;
   const sharesOn = (base: Centavos) => ({
     employee: Exact.of(base).percent(table.employeePercent).round(),
     employer: Exact.of(base).percent(table.employerPercent).round(),
@@ -29,7 +33,7 @@ export function sssFor(table: LawTable<'sss'>, monthPay: Exact) {
   return {
     base: credit,
     ...sharesOn(credit),
-    workings: [percentStep('On that pay’s salary credit', Exact.of(credit), table.employeePercent)],
+    workings: [percentStep(`Salary credit for the bracket ${bracket}`, Exact.of(credit), table.employeePercent)],
     provident: sharesOn(Math.max(0, credit - table.regularCreditLimit)),
     compensation: credit >= compensation.highFromCredit ? compensation.high : compensation.low,
   };
