@@ -13,6 +13,10 @@ const MOST_LISTED = 30;
 const isGroup = (value: unknown): value is Record<string, unknown> =>
   typeof value === 'object' && value !== null && !Array.isArray(value);
 
+/** The key may be someone's own text, such as `constructor`. */
+const lookUp = <Value>(table: Record<string, Value>, key: string) =>
+  Object.hasOwn(table, key) ? table[key] : undefined;
+
 function spellOut(name: string) {
   const words = name
     .replace(/[A-Z]|\d+/g, ' $&')
@@ -24,7 +28,7 @@ function spellOut(name: string) {
 
 function fieldName(field: string) {
   if (!/^[a-z]\w*$/.test(field)) return field;
-  return FIELD_NAMES[field] ?? spellOut(field.replace(/Ids$/, 's').replace(/(Id|Url|Min|M)$/, ''));
+  return lookUp(FIELD_NAMES, field) ?? spellOut(field.replace(/Ids$/, 's').replace(/(Id|Url|Min|M)$/, ''));
 }
 
 function numberInWords(value: number, path: string[]) {
@@ -35,8 +39,9 @@ function numberInWords(value: number, path: string[]) {
 }
 
 function textInWords(value: string, field: string, nameOf: NameOf) {
-  if (CODE_FIELDS[field]) {
-    const known = CODE_FIELDS[field][value] ?? (/^[a-z_]+$/.test(value) ? spellOut(value) : value);
+  const codes = lookUp(CODE_FIELDS, field);
+  if (codes) {
+    const known = lookUp(codes, value) ?? (/^[a-z_]+$/.test(value) ? spellOut(value) : value);
     return typeof known === 'string' ? known : known.label;
   }
   if (/Ids?$/.test(field)) return field === 'deviceId' ? 'Registered' : nameOf(value);
