@@ -23,7 +23,9 @@ const payGroupFields = z
     name: text(),
     frequency: oneOf(FREQUENCIES),
     /** Any day of the first period that Tapat pays. It is stored as that period's first day. */
-    firstPeriodStart: calendarDate.refine((date) => date >= '2023-01-01', 'The legal tables start in January 2023.'),
+    firstPeriodStart: calendarDate
+      .refine((date) => date >= '2023-01-01', 'The legal tables start in January 2023.')
+      .refine((date) => date < '2099-01-01', 'Choose a date before 2099.'),
     cutoffRules,
   })
   .refine(
