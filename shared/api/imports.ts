@@ -44,6 +44,7 @@ export const importChoices = z.object({
   dateOrders: z
     .record(text(40), oneOf(DATE_ORDERS))
     .refine((orders) => Object.keys(orders).length <= IMPORT_LIMITS.columns)
+    .meta({ maxProperties: IMPORT_LIMITS.columns })
     .default({}),
   officeId: optional(id),
   shiftId: optional(id),

@@ -3,7 +3,7 @@ import { id, instant, queryNumber, wholeNumber } from '@/shared/contract/fields'
 import { listQuery, pageOf } from '@/shared/contract/records';
 import { nothing, route } from '@/shared/contract/route';
 
-const LARGEST = Number.MAX_SAFE_INTEGER;
+const LARGEST = 10 ** 15;
 
 const message = z.object({
   id: z.number(),

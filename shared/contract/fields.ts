@@ -46,7 +46,10 @@ export const calendarDate = z.iso
   .refine((date) => date >= '1900-01-01' && date < '2100-01-01', 'Choose a date between 1900 and 2099.');
 export const clockTime = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Choose a time.');
 export const instant = z.codec(
-  z.iso.datetime({ offset: true }).regex(/^(19[7-9]|20\d)\d/, 'Choose a time between 1970 and 2099.'),
+  z.iso
+    .datetime({ offset: true })
+    .max(40)
+    .regex(/^(19[7-9]|20\d)\d/, 'Choose a time between 1970 and 2099.'),
   z.date(),
   {
     decode: (written) => new Date(written),
@@ -64,4 +67,4 @@ export const positiveAmount = amount.min(1, 'Enter an amount above zero.');
 
 /** A query string carries these as text. */
 export const queryNumber = (least: number, most: number) => z.coerce.number<number>().int().min(least).max(most);
-export const queryFlag = z.union([z.boolean(), z.stringbool()]);
+export const queryFlag = z.union([z.boolean(), z.string().max(8).pipe(z.stringbool())]);
