@@ -21,7 +21,6 @@ export function CodeStep({ login, onBack }: { login: string; onBack: () => void 
         control={form.control}
         name="code"
         label="One-time code"
-        placeholder="6 digits"
         keyboardType="number-pad"
         autoComplete="one-time-code"
         autoFocus

@@ -1,3 +1,4 @@
+import { CODE_LIFETIME_MIN } from '@/shared/api/auth';
 import { MAIL_JOB } from '@/shared/api/operations';
 import { MINUTE_MS } from '@/shared/calendar';
 import type { Context } from './context';
@@ -21,6 +22,6 @@ export const mailJob = defineJob({
 
 export const sendMail = (context: Context, mail: Mail) => enqueue(context, mailJob, mail);
 
-/** For a code, which someone is waiting for: it goes ahead of other mail, and is dropped once the code has expired. */
-export const sendUrgentMail = (context: Context, mail: Mail, lifetimeMin: number) =>
-  enqueue(context, mailJob, { ...mail, uselessAfter: Date.now() + lifetimeMin * MINUTE_MS }, { urgent: true });
+/** Someone is waiting for it, so it goes ahead of other mail, and is dropped once the code has expired. */
+export const sendCodeMail = (context: Context, mail: Mail) =>
+  enqueue(context, mailJob, { ...mail, uselessAfter: Date.now() + CODE_LIFETIME_MIN * MINUTE_MS }, { urgent: true });

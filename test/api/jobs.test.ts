@@ -12,9 +12,10 @@ import { writeAuditEntry } from '@/server/services/audit';
 import { atomically } from '@/server/services/context';
 import { defineJob, enqueue, secondsFromNow } from '@/server/services/jobs/queue';
 import { startJobRunner } from '@/server/services/jobs/runner';
-import { sendMail, sendUrgentMail } from '@/server/services/mail-outbox';
+import { sendCodeMail, sendMail } from '@/server/services/mail-outbox';
 import { createSmtpMailer } from '@/server/services/mailer';
 import { MAIL_JOB, operationsApi } from '@/shared/api/operations';
+import { MINUTE_MS } from '@/shared/calendar';
 import { serverForTests } from '@/test/support/api';
 import { captureLog } from '@/test/support/log';
 
@@ -115,7 +116,8 @@ describe('mail', () => {
     const send = sendThrough(await smtpThatAnswers(451));
     const notice = await sendMail(server.context, mail('Notice'));
     await eventually(() => call(operationsApi.failing, {})).toMatchObject([{ kind: 'mail', waiting: 1, givenUp: 0 }]);
-    const code = await sendUrgentMail(server.context, mail('Code'), 0.01);
+    vi.spyOn(Date, 'now').mockReturnValueOnce(Date.now() - 10 * MINUTE_MS);
+    const code = await sendCodeMail(server.context, mail('Code'));
     await eventually(() => rowOf(code)).toMatchObject({ status: 'failed', input: null });
 
     send.mockRestore();
@@ -141,7 +143,7 @@ describe('mail', () => {
     const send = sendThrough(server.inbox.url).mockResolvedValue();
     await atomically(server.context, async (context) => {
       for (let count = 0; count < 30; count++) await sendMail(context, mail('Invitation'));
-      await sendUrgentMail(context, mail('Code'), 10);
+      await sendCodeMail(context, mail('Code'));
     });
     await eventually(() => send.mock.calls).toHaveLength(31);
     expect(send.mock.calls[0]).toEqual([mail('Code')]);

@@ -19,7 +19,7 @@ function inWords({ kind, since, waiting, givenUp }: Received<typeof operationsAp
     };
   return {
     title: 'E-mail is not going out',
-    message: `${countOf(waiting, 'message is', 'messages are')} waiting, the first since ${when}. Tell whoever runs your server. Meanwhile you can issue a sign-in code from an employee’s page.`,
+    message: `${countOf(waiting, 'message is', 'messages are')} waiting. It first failed on ${when}. Tell whoever runs your server. Meanwhile you can issue a sign-in code from an employee’s page.`,
   };
 }
 

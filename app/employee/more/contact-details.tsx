@@ -35,7 +35,6 @@ function ConfirmEmail({
         control={form.control}
         name="code"
         label="One-time code"
-        placeholder="6 digits"
         keyboardType="number-pad"
         autoComplete="one-time-code"
         onSubmitEditing={form.submit}

@@ -61,11 +61,7 @@ export async function findByLogin(db: Db, login: string): Promise<Employee | und
 }
 
 /** Caps the mail that one person can be sent, but only while they hold a working code with half of its life left. */
-export async function hasTooManyCodes(
-  context: CodeContext,
-  employeeId: string,
-  purpose: OneTimeCode['purpose'] = 'new_email',
-) {
+export async function hasTooManyCodes(context: CodeContext, employeeId: string, purpose: OneTimeCode['purpose']) {
   const usable = await context.db
     .select({ expiresAt: oneTimeCodes.expiresAt })
     .from(oneTimeCodes)

@@ -5,7 +5,7 @@ import type { Employee } from '@/server/db/schema/employees';
 import { about, findEmployee, hasLeft } from '@/server/features/employees/lookup';
 import { handle } from '@/server/http/handler';
 import { atomically, type Context, today } from '@/server/services/context';
-import { sendUrgentMail } from '@/server/services/mail-outbox';
+import { sendCodeMail } from '@/server/services/mail-outbox';
 import { authApi, CODE_DIGITS, CODE_LIFETIME_MIN } from '@/shared/api/auth';
 import { forbidden } from '@/shared/contract/api-error';
 import { findByLogin, hasTooManyCodes, issueCode, type OneTimeCode, withCode, wrongCode } from './codes';
@@ -44,7 +44,7 @@ async function mailCode(context: Context, login: string) {
   const whyLong =
     code.length > CODE_DIGITS.usual ? ' It is longer than usual because wrong codes were tried lately.' : '';
   const text = `Your sign-in code is ${code}. It lasts ${CODE_LIFETIME_MIN} minutes.${whyLong}\n\nShare it with nobody. If you didn’t ask for it, ignore this message.`;
-  await sendUrgentMail(context, { to: employee.email, subject: 'Your Tapat sign-in code', text }, CODE_LIFETIME_MIN);
+  await sendCodeMail(context, { to: employee.email, subject: 'Your Tapat sign-in code', text });
 }
 
 const opensAdminArea = (context: Context, employee: Employee, code: OneTimeCode) =>

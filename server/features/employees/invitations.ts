@@ -3,7 +3,7 @@ import { employees } from '@/server/db/schema/employees';
 import { readCompany } from '@/server/features/company/settings';
 import { handle } from '@/server/http/handler';
 import { today } from '@/server/services/context';
-import { enqueueAll } from '@/server/services/jobs/enqueue-all';
+import { enqueueAll } from '@/server/services/jobs/queue';
 import { mailJob } from '@/server/services/mail-outbox';
 import { workforceApi } from '@/shared/api/workforce';
 import { aboutAll, lockChosenPeople } from './filters';

@@ -1,6 +1,6 @@
 import type { Employee } from '@/server/db/schema/employees';
 import type { Context } from '@/server/services/context';
-import { enqueueAll } from '@/server/services/jobs/enqueue-all';
+import { enqueueAll } from '@/server/services/jobs/queue';
 import { mailJob } from '@/server/services/mail-outbox';
 import { notify } from '@/server/services/messages';
 import { PAY_METHODS } from '@/shared/api/employees';

@@ -7,7 +7,7 @@ import { findEmployee, nameOf } from '@/server/features/employees/lookup';
 import { findPayGroup } from '@/server/features/pay-groups/periods';
 import { type Feature, handle } from '@/server/http/handler';
 import { atomically } from '@/server/services/context';
-import { sendMail } from '@/server/services/mail-outbox';
+import { sendCodeMail, sendMail } from '@/server/services/mail-outbox';
 import { CODE_LIFETIME_MIN } from '@/shared/api/auth';
 import { profileApi } from '@/shared/api/profile';
 import { invalid } from '@/shared/contract/api-error';
@@ -34,10 +34,10 @@ export const profile: Feature = {
           throw invalid({ email: 'You sign in with this address, so it can be changed but not removed.' });
         await saveContact(context.db, employee.id, contact);
         if (!email || email === employee.email) return { emailToConfirm: null };
-        if (await hasTooManyCodes(context, employee.id))
+        if (await hasTooManyCodes(context, employee.id, 'new_email'))
           throw invalid({ email: `Too many codes were sent. Try again in ${CODE_LIFETIME_MIN} minutes.` });
         const code = await issueCode(context, { employeeId: employee.id, purpose: 'new_email', newEmail: email });
-        await sendMail(context, {
+        await sendCodeMail(context, {
           to: email,
           subject: 'Confirm your new address for Tapat',
           text: `Enter ${code} in Tapat to sign in with this address from now on. The code lasts ${CODE_LIFETIME_MIN} minutes.`,

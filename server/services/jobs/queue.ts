@@ -1,8 +1,10 @@
 import { sql } from 'drizzle-orm';
+import { BATCH_ROWS } from '@/server/db/bulk';
 import { newId } from '@/server/db/columns';
 import { jobs } from '@/server/db/schema/jobs';
 import { afterCommit } from '@/server/db/transaction';
 import type { Context } from '@/server/services/context';
+import { batchesOf } from '@/shared/collections';
 import type { Progress } from '@/shared/contract/follow-job';
 
 /** A job whose server dies is run again, so `run` must be safe to repeat. */
@@ -24,16 +26,20 @@ export const DAY_SECONDS = 86_400;
 /** Jobs keep the database's time, which every server shares. */
 export const secondsFromNow = (seconds: number) => sql`utc_timestamp(3) + interval ${seconds} second`;
 
-export async function enqueue<Input>(
+/** Queues one job for each input, and gives their ids. */
+export async function enqueueAll<Input>(
   { db, wakeJobs }: Context,
-  job: Job<Input>,
-  input: Input,
+  { kind }: Job<Input>,
+  inputs: Input[],
   { urgent = false } = {},
 ) {
-  const jobId = newId();
   // The job that has been due longest goes first.
   const dueAt = secondsFromNow(urgent ? -DAY_SECONDS : 0);
-  await db.insert(jobs).values({ id: jobId, kind: job.kind, input, status: 'queued', dueAt });
-  afterCommit(db, wakeJobs);
-  return { jobId };
+  const rows = inputs.map((input) => ({ id: newId(), kind, input, status: 'queued' as const, dueAt }));
+  for (const batch of batchesOf(rows, BATCH_ROWS)) await db.insert(jobs).values(batch);
+  if (rows.length) afterCommit(db, wakeJobs);
+  return rows.map(({ id }) => ({ jobId: id }));
 }
+
+export const enqueue = async <Input>(context: Context, job: Job<Input>, input: Input, options?: { urgent: boolean }) =>
+  (await enqueueAll(context, job, [input], options))[0]!;
