@@ -26,7 +26,7 @@ export function CutoffCard({ cutoff, today }: { cutoff: Dashboard['cutoffs'][num
   const attendance = { payGroupId, period: cutoff.start };
   const exceptionDays = useApi(attendanceApi.grid, { ...attendance, limit: 1 }).data?.exceptionDays;
   const drafted = cutoff.status !== 'open';
-  const unfinished = [today <= cutoff.end || exceptionDays !== 0, pendingRequests > 0, true];
+  const unfinished = [today <= cutoff.end || (!drafted && exceptionDays !== 0), pendingRequests > 0, !drafted, true];
   const openRun = () => navigate('PayrollRun', { id });
   return (
     <Card
@@ -35,7 +35,7 @@ export function CutoffCard({ cutoff, today }: { cutoff: Dashboard['cutoffs'][num
       action={<PaydayPill days={daysBetween(today, payDate)} />}
     >
       <Steps
-        current={drafted ? unfinished.length : unfinished.indexOf(true)}
+        current={unfinished.indexOf(true)}
         steps={[
           {
             title: 'Review attendance',

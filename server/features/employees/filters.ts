@@ -1,4 +1,4 @@
-import { and, eq, inArray, isNotNull, isNull, ne, notInArray, or, type SQL, sql } from 'drizzle-orm';
+import { and, count, eq, inArray, isNotNull, isNull, ne, notInArray, or, type SQL, sql } from 'drizzle-orm';
 import type { MySqlColumn } from 'drizzle-orm/mysql-core';
 import { equalsIfGiven, matching } from '@/server/db/paging';
 import { devices } from '@/server/db/schema/accounts';
@@ -26,11 +26,18 @@ const lacks = (owner: MySqlColumn) =>
     left join ${owner.table} on ${owner} = ${employees.id} where ${owner} is null)`;
 const punches = eq(employees.punchExempt, false);
 
+/** The needs that a row in another table meets. */
+const KEPT_APART = {
+  rate: employeeRates.employeeId,
+  shift: employeeSchedules.employeeId,
+  office: employeeOffices.employeeId,
+};
+
 const HAS_NEED: Record<Need, SQL | undefined> = {
   pay_group: isNull(employees.payGroupId),
-  rate: lacks(employeeRates.employeeId),
-  shift: lacks(employeeSchedules.employeeId),
-  office: lacks(employeeOffices.employeeId),
+  rate: lacks(KEPT_APART.rate),
+  shift: lacks(KEPT_APART.shift),
+  office: lacks(KEPT_APART.office),
   face: and(punches, eq(employees.faceEnrolled, false)),
   device_release: has(devices.employeeId, isNotNull(devices.releaseAskedAt)),
   bank_account: and(ne(employees.payMethod, 'cash'), isNull(employees.bankAccount)),
@@ -51,16 +58,32 @@ const isStaff = (context: Context) =>
     or(ne(employees.role, 'admin'), isNotNull(employees.payGroupId), has(employeeRates.employeeId)),
   );
 
-/** How many staff there are and how many have each need, in one pass. */
+/** How many staff there are, and how many have each need. */
 export async function countNeeds(context: Context, among?: SQL) {
-  const counts = Object.fromEntries(
-    codesOf(NEEDS).map((need) => [need, sql`coalesce(sum(${HAS_NEED[need]}), 0)`.mapWith(Number)]),
-  ) as Record<Need, SQL<number>>;
-  const [row] = await context.db
-    .select({ staff: sql`count(*)`.mapWith(Number), needs: counts })
-    .from(employees)
-    .where(and(isStaff(context), among));
-  return row!;
+  const { db } = context;
+  // Nearly everyone is staff, and `is true` has the table read in order, not row by row through an index.
+  const staff = and(sql`${isStaff(context)} is true`, among);
+  const sums = codesOf(NEEDS)
+    .filter((need) => !(need in KEPT_APART))
+    .map((need) => [need, sql`coalesce(sum(${HAS_NEED[need]}), 0)`.mapWith(Number)] as const);
+  // For a whole company, a join of its own is much faster than a subquery inside a sum.
+  const countLacking = async (need: keyof typeof KEPT_APART) => {
+    const owner = KEPT_APART[need];
+    const [row] = await db
+      .select({ people: count() })
+      .from(employees)
+      .leftJoin(owner.table, eq(owner, employees.id))
+      .where(and(isNull(owner), staff));
+    return [need, row!.people] as const;
+  };
+  const [[totals], ...lacking] = await Promise.all([
+    db
+      .select({ staff: count(), needs: Object.fromEntries(sums) })
+      .from(employees)
+      .where(staff),
+    ...codesOf(KEPT_APART).map(countLacking),
+  ]);
+  return { staff: totals!.staff, needs: { ...totals!.needs, ...Object.fromEntries(lacking) } as Record<Need, number> };
 }
 
 export const employeesMatching = (filters: Omit<ChosenPeople, 'count'>, context: Context) => [
