@@ -21,8 +21,9 @@ const adjustmentFields = z.object({
   amount: z
     .number({ error: (issue) => (issue.input ? 'Enter an amount, such as 1,234.50 or -500.' : undefined) })
     .int()
-    .refine((value) => value !== 0, 'Enter an amount other than zero.')
-    .refine((value) => Math.abs(value) <= LARGEST_ADJUSTMENT, 'This amount is too large.'),
+    .min(-LARGEST_ADJUSTMENT, 'This amount is too large.')
+    .max(LARGEST_ADJUSTMENT, 'This amount is too large.')
+    .refine((value) => value !== 0, 'Enter an amount other than zero.'),
   reason: text(200),
 });
 
