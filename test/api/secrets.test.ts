@@ -16,16 +16,9 @@ import { setUpCompany } from '@/test/support/company';
 import { faces } from '@/test/support/faces';
 import { captureLog } from '@/test/support/log';
 import { everyRow } from '@/test/support/rows';
+import { NUMBERS } from '@/test/support/whole-company';
 
 const server = serverForTests({ environment: { LOG_LEVEL: 'http' } });
-
-const NUMBERS = {
-  sss: '3412345678',
-  tin: '987654321000',
-  philhealth: '120987654321',
-  hdmf: '121098765432',
-  bankAccount: '004455667788',
-};
 
 const everyValue = async () =>
   Object.values(await everyRow(server.context.db))

@@ -1,0 +1,76 @@
+import { honestSubmission } from '@/dev/company/steps';
+import { anyone, codeHolder, only, photosOwner, plus, self, selfAndTeam } from './access';
+
+/** For each route outside the admin area: who may call it, an input that works, and its file if it takes one. */
+export function employeeRoutes({
+  owner,
+  admin,
+  codes,
+  request,
+  announcement,
+  vacation,
+  payslip,
+  unusedPhotos,
+  ...world
+}) {
+  const credentials = { email: owner.email, code: codes.owner };
+  const leave = { leaveTypeId: vacation.id, dateFrom: '2026-07-06', dateTo: '2026-07-07' };
+  return {
+    'healthApi.live': [anyone],
+    'healthApi.ready': [anyone],
+    'authApi.requestCode': [codeHolder, { email: owner.email }],
+    'authApi.checkCode': [codeHolder, credentials],
+    'authApi.verify': [codeHolder, { ...credentials, deviceId: 'new' }],
+    'authApi.verifyAdmin': [codeHolder, { email: admin.email, code: codes.admin }],
+    'authApi.askForRelease': [codeHolder, credentials],
+    'authApi.signOut': [plus(self, 'leaver', 'admin')],
+    'deviceApi.mine': [self],
+    'deviceApi.remove': [only('owner'), { id: world.device.id }],
+    'mediaApi.upload': [plus(self, 'admin'), { purpose: 'attachment' }, world.jpeg],
+    'mediaApi.read': [only('owner', 'approver', 'admin'), { id: request.attachmentUrl.split('/').pop() }],
+    'profileApi.get': [plus(self, 'leaver')],
+    'profileApi.update': [self, { phone: '0917 123 4567' }],
+    'profileApi.confirmEmail': [{ ...only('owner'), refusals: [403, 422] }, { code: codes.newEmail }],
+    'privacyApi.notice': [self],
+    'privacyApi.download': [self],
+    'privacyApi.askForDeletion': [self],
+    'privacyApi.withdraw': [{ ...only('owner'), refusals: [403, 409] }],
+    'enrolmentApi.mine': [self],
+    'enrolmentApi.offer': [photosOwner, { photoUrl: unusedPhotos.reference, consent: true }],
+    'punchApi.timeClock': [self],
+    'punchApi.submit': [photosOwner, honestSubmission(world.office, world.now, unusedPhotos.selfie)],
+    'punchReviewApi.appeal': [only('owner'), { id: world.rejected.id }],
+    'timeRecordApi.mine': [self],
+    'timeRecordApi.myDay': [self, { date: '2026-07-01' }],
+    'timeRecordApi.nudges': [self],
+    'requestApi.mine': [self],
+    'requestApi.get': [only('owner', 'approver'), { id: request.id }],
+    'requestApi.leaveCost': [self, leave],
+    'requestApi.file': [
+      photosOwner,
+      { ...leave, type: 'leave', reason: 'Rest', attachmentUrl: unusedPhotos.attachment },
+    ],
+    'requestApi.decide': [only('approver'), { id: request.id, action: 'approve' }],
+    'approvalApi.queue': [selfAndTeam],
+    'approvalApi.count': [self],
+    'approvalApi.decide': [
+      { ...self, privy: ['approver'] },
+      { ids: [request.id], action: 'approve' },
+    ],
+    'teamApi.today': [selfAndTeam],
+    'leaveApi.myBalances': [self],
+    'leaveApi.myLedger': [self, { leaveTypeId: vacation.id }],
+    'payslipApi.mine': [plus(self, 'leaver')],
+    'payslipApi.myPayslip': [only('owner'), { id: payslip.id }],
+    'payslipApi.soFar': [plus(self, 'leaver')],
+    'loanApi.mine': [plus(self, 'leaver')],
+    'messageApi.list': [selfAndTeam],
+    'messageApi.unread': [self],
+    'messageApi.collect': [selfAndTeam, { after: 0 }],
+    'messageApi.markRead': [self, { id: world.message.id }],
+    'myAnnouncementApi.list': [self],
+    'myAnnouncementApi.unread': [self],
+    'myAnnouncementApi.get': [self, { id: announcement.id }],
+    'myAnnouncementApi.markRead': [self, { id: announcement.id }],
+  };
+}

@@ -1,0 +1,117 @@
+import { once } from 'node:events';
+import { and, eq, gt, sql } from 'drizzle-orm';
+import express from 'express';
+import { clientFor } from '@/dev/company/actors';
+import { newId } from '@/server/db/columns';
+import { jobs } from '@/server/db/schema/jobs';
+import { transaction } from '@/server/db/transaction';
+import { features } from '@/server/features';
+import { issueCode } from '@/server/features/accounts/codes';
+import { signInOnDevice } from '@/server/features/accounts/devices';
+import { authenticate, startSession } from '@/server/features/accounts/sessions';
+import { findEmployee } from '@/server/features/employees/lookup';
+import { apiRouter } from '@/server/middleware/api-router';
+import { errorHandler, unknownRoute } from '@/server/middleware/error-handler';
+import { requestLog } from '@/server/middleware/request-log';
+import { DAY_SECONDS, secondsFromNow } from '@/server/services/jobs/queue';
+import { deviceApi } from '@/shared/api/devices';
+import { scheduleApi } from '@/shared/api/employees';
+import { messageApi } from '@/shared/api/messages';
+import { DAY_MS } from '@/shared/calendar';
+import { ApiError } from '@/shared/contract/api-error';
+import { startTestServer } from '@/test/support/company';
+import { faces } from '@/test/support/faces';
+import { buildWholeCompany } from '@/test/support/whole-company';
+
+export const handlers = features.flatMap((feature) => feature.handlers);
+
+async function tokensOf({ context: { db, clock } }, company) {
+  const longAgo = { now: () => new Date(+clock.now() - 31 * DAY_MS) };
+  const mobile = async ({ id }, deviceId = `phone-of-${id}`, at = clock) =>
+    (await signInOnDevice({ db, clock: at }, await findEmployee(db, id), { deviceId, model: deviceId, browser: false }))
+      .token;
+  const admin = async (at) =>
+    (await startSession({ db, clock: at }, await findEmployee(db, company.admin.id), null)).token;
+  const tokens = {
+    nobody: undefined,
+    expired: await mobile(company.owner, 'old', longAgo),
+    expiredAdmin: await admin(longAgo),
+    released: await mobile(company.owner, 'lost'),
+    adminsPhone: await mobile(company.admin),
+    admin: await admin(clock),
+  };
+  for (const name of ['owner', 'colleague', 'approver', 'otherApprover', 'leaver'])
+    tokens[name] = await mobile(company[name]);
+  const devices = await company.hr(deviceApi.ofEmployee, { id: company.owner.id });
+  await company.hr(
+    deviceApi.release,
+    devices.find(({ model }) => model === 'lost'),
+  );
+  return { tokens, device: devices.find(({ model }) => model === 'old') };
+}
+
+/** The whole company, and the real routes on one open transaction, so that whatever a call changes can be undone. */
+export async function openSandbox() {
+  const server = await startTestServer();
+  const company = await buildWholeCompany(server);
+  const { hr, admin, shift } = company;
+  await hr(scheduleApi.set, { id: admin.id, from: '2026-06-01', shiftId: shift.id, restDays: ['sun'] });
+  const [message] = (await company.owner.call(messageApi.list, {})).rows;
+  const { tokens, device } = await tokensOf(server, company);
+  const codeOf = ({ id }, purpose = 'sign_in') => issueCode(server.context, { employeeId: id, purpose });
+  const codes = {
+    owner: await codeOf(company.owner),
+    admin: await codeOf(company.admin),
+    newEmail: await codeOf(company.owner, 'new_email'),
+  };
+  const [job] = await server.context.db.select().from(jobs).where(eq(jobs.status, 'done')).limit(1);
+  const world = { ...company, device, message, job, codes, jpeg: await faces.nobody.selfie(), now: server.clock.now() };
+  // The server's own recurring jobs would wait on the transaction's locks.
+  await server.context.db.update(jobs).set({ status: 'queued', dueAt: secondsFromNow(DAY_SECONDS) });
+  const lastOldId = newId();
+
+  let finish, finished;
+  const db = await new Promise(
+    (begun) =>
+      (finished = transaction(server.context.db, (tx) => new Promise((resolve) => ((finish = resolve), begun(tx))))),
+  );
+  const context = { ...server.context, db, clock: { now: () => world.now } };
+  const listener = express()
+    .use(requestLog(context.log), apiRouter(context, handlers, authenticate), unknownRoute, errorHandler(context.log))
+    .listen(0, '127.0.0.1');
+  await once(listener, 'listening');
+  await db.execute(sql`savepoint untouched`);
+  const url = `http://127.0.0.1:${listener.address().port}`;
+
+  return {
+    url,
+    world,
+    tokens,
+    context,
+    /** Gives the status with the reply or the refusal. */
+    send: (caller, route, input, file) =>
+      clientFor({ url }, tokens[caller])(route, input, file && new Blob([file])).then(
+        (reply) => ({ status: 200, reply }),
+        (error) => (error instanceof ApiError ? { status: error.status, reply: error.body } : Promise.reject(error)),
+      ),
+    /** Runs the jobs that calls have started, which the server's runner can't see. Only a fault is thrown. */
+    async runJobs() {
+      for (const { kind, input } of await db
+        .select()
+        .from(jobs)
+        .where(and(gt(jobs.id, lastOldId), sql`${jobs.dueAt} <= ${secondsFromNow(0)}`))) {
+        const { run } = features.flatMap((feature) => feature.jobs ?? []).find((each) => each.kind === kind);
+        await run({ ...context, mailer: { send: async () => {} } }, input, async () => {}).catch(
+          (error) => error instanceof ApiError || Promise.reject(error),
+        );
+      }
+    },
+    undo: () => db.execute(sql`rollback to savepoint untouched`),
+    async close() {
+      listener.close().closeAllConnections();
+      finish();
+      await finished;
+      await server.close();
+    },
+  };
+}

@@ -1,0 +1,179 @@
+import { setTimeout as pause } from 'node:timers/promises';
+import { computeDraft, findPeriodId, runPayroll, uploadJpeg } from '@/dev/company/steps';
+import { LAW } from '@/server/rules/statutory/tables';
+import { adjustmentApi } from '@/shared/api/adjustments';
+import { announcementApi, myAnnouncementApi } from '@/shared/api/announcements';
+import { approvalChainApi, chainSetApi } from '@/shared/api/approval-chains';
+import { companyApi } from '@/shared/api/company';
+import { deductionApi } from '@/shared/api/deductions';
+import { earningApi } from '@/shared/api/earnings';
+import { rateApi, scheduleApi } from '@/shared/api/employees';
+import { enrolmentApi } from '@/shared/api/enrolment';
+import { holidayApi } from '@/shared/api/holidays';
+import { importApi } from '@/shared/api/imports';
+import { addLawTableApi } from '@/shared/api/law';
+import { leaveApi, leaveTypeApi } from '@/shared/api/leave';
+import { officeApi } from '@/shared/api/offices';
+import { openingBalanceApi } from '@/shared/api/opening-balances';
+import { payGroupApi } from '@/shared/api/pay-groups';
+import { payrollApi } from '@/shared/api/payroll';
+import { payslipApi } from '@/shared/api/payslips';
+import { privacyApi } from '@/shared/api/privacy';
+import { punchReviewApi } from '@/shared/api/punch-review';
+import { requestApi } from '@/shared/api/requests';
+import { rosterApi } from '@/shared/api/roster';
+import { shiftApi } from '@/shared/api/shifts';
+import { terminalNumberApi } from '@/shared/api/terminal-numbers';
+import { pesos } from '@/shared/money';
+import { manila, setUpCompany } from './company';
+import { faces } from './faces';
+
+export const NUMBERS = {
+  sss: '3412345678',
+  tin: '987654321000',
+  philhealth: '120987654321',
+  hdmf: '121098765432',
+  bankAccount: '004455667788',
+};
+export const TERMINAL_LOG = '7\t2026-06-17 07:55:00\t1\t0\t1\t0\r\n7\t2026-06-17 17:05:00\t1\t1\t1\t0\r\n';
+
+async function hirePeople({ hire }) {
+  return {
+    owner: await hire({ ...NUMBERS, lastName: 'Peñaranda', deviceLimit: 3, face: faces.own }),
+    colleague: await hire({ face: faces.colleague }),
+    approver: await hire({ isApprover: true }),
+    otherApprover: await hire({ isApprover: true, face: faces.colleague }),
+    leaver: await hire({ punchExempt: true, separatedOn: '2026-06-10', leavingReason: 'resigned' }),
+    newHire: await hire({ hiredOn: '2026-07-01' }),
+  };
+}
+
+/** The first cutoff of June, posted, with a loan, leave and a final pay in it. */
+async function payFirstCutoff(server, { hr, payGroup, office, shift }, { owner, colleague, approver, otherApprover }) {
+  const employeeId = owner.id;
+  await hr(companyApi.update, { name: 'Halimbawa, Inc.' });
+  await hr(chainSetApi.set, { employeeId, tier1ApproverId: approver.id });
+  await hr(terminalNumberApi.match, { officeId: office.id, matches: [{ terminalNo: '7', employeeId }] });
+  await hr(openingBalanceApi.set, { employeeId: colleague.id, year: 2026, periods: 10, basic: pesos(80_000) });
+  await hr(rosterApi.set, { entries: [{ employeeId, date: '2026-06-06', shiftId: shift.id }] });
+  await hr(rateApi.set, { id: employeeId, from: '2026-10-01', kind: 'monthly', amount: pesos(30_000) });
+  await hr(scheduleApi.set, { id: employeeId, from: '2026-10-01', shiftId: shift.id, restDays: ['sun'] });
+  server.clock.set(manila('2026-07-01 07:55'));
+  await owner.enter('2026-06-01 08:12 in', '2026-06-01 17:00 out', '2026-06-02 08:00 in', '2026-06-02 18:00 out');
+  const vacation = await hr(leaveTypeApi.create, { name: 'Vacation', grant: 'yearly', days: 10, convertible: true });
+  await hr(leaveApi.adjust, { id: employeeId, leaveTypeId: vacation.id, days: 1.5, note: 'Carried in' });
+  const records = {
+    vacation,
+    leaveTaken: await hr(requestApi.fileFor, {
+      employeeId,
+      type: 'leave',
+      leaveTypeId: vacation.id,
+      dateFrom: '2026-06-03',
+      reason: 'Rest',
+      approved: true,
+    }),
+    chain: await hr(approvalChainApi.create, { requestType: 'ot', tier1ApproverId: otherApprover.id }),
+    loan: await hr(deductionApi.create, {
+      employeeId,
+      name: 'Salary loan',
+      principal: pesos(3000),
+      startDate: '2026-06-01',
+      endDate: '2026-08-31',
+    }),
+  };
+  const payPeriodId = await runPayroll(hr, payGroup.id, '2026-06-01');
+  return { ...records, payslip: (await hr(payslipApi.list, { payPeriodId, employeeId })).rows[0] };
+}
+
+/** Records that nothing uses yet, so that they can be deleted. */
+async function addSpares({ hr, hire, office, shift, payGroup }, { newHire: { id: employeeId } }) {
+  const august = { employeeId, name: 'Spare', startDate: '2026-08-01', endDate: '2026-08-31' };
+  await hr(openingBalanceApi.set, { employeeId, year: 2026 });
+  return {
+    employee: await hire({ hiredOn: '2026-07-01' }),
+    office: await hr(officeApi.create, { ...office, name: 'Spare' }),
+    shift: await hr(shiftApi.create, { ...shift, name: 'Spare' }),
+    payGroup: await hr(payGroupApi.create, { ...payGroup, name: 'Spare' }),
+    holiday: await hr(holidayApi.create, { name: 'Spare', date: '2026-08-31', type: 'regular' }),
+    leaveType: await hr(leaveTypeApi.create, { name: 'Spare' }),
+    earning: await hr(earningApi.create, { ...august, kind: 'other_comp', amount: pesos(500), recurring: true }),
+    deduction: await hr(deductionApi.create, { ...august, principal: pesos(500) }),
+    adjustment: await hr(adjustmentApi.create, { employeeId, part: 'taxable', amount: pesos(50), reason: 'Spare' }),
+    lawTable: await hr(addLawTableApi.philhealth, { ...LAW.philhealth.at(-1), from: '2028-01-01' }),
+    run: await hr(payrollApi.addRun, { payGroupId: payGroup.id, kind: 'off_cycle', payDate: '2026-07-10' }),
+  };
+}
+
+/** What waits for an approver or for HR. */
+async function leaveWorkWaiting({ hr }, { owner, colleague, otherApprover }) {
+  const upload = async (purpose) => uploadJpeg(owner.call, await faces.own.selfie(), purpose);
+  const announcement = await hr(announcementApi.create, { title: 'Payday', body: 'Maraming salamat! 🎉' });
+  await colleague.call(myAnnouncementApi.markRead, { id: announcement.id });
+  const appealed = await colleague.punch({ of: faces.stranger });
+  await colleague.call(punchReviewApi.appeal, { id: appealed.id });
+  await owner.call(enrolmentApi.offer, { photoUrl: await upload('reference'), consent: true });
+  const maternity = await hr(leaveTypeApi.create, {
+    name: 'Maternity',
+    grant: 'per_event',
+    days: 105,
+    paid: false,
+    calendarDays: true,
+  });
+  const uploadImport = (kind, fileName, text) => hr(importApi.upload, { kind, fileName }, new Blob([text]));
+  return {
+    announcement,
+    appealed,
+    punch: await owner.punch(),
+    rejected: await owner.punch({ of: faces.stranger }),
+    request: await owner.call(requestApi.file, {
+      type: 'ot',
+      dateFrom: '2026-07-02',
+      timeFrom: '17:00',
+      timeTo: '19:00',
+      reason: 'Stocktaking',
+      attachmentUrl: await upload('attachment'),
+    }),
+    maternityLeave: await hr(requestApi.fileFor, {
+      employeeId: otherApprover.id,
+      type: 'leave',
+      leaveTypeId: maternity.id,
+      dateFrom: '2026-09-01',
+      dateTo: '2026-12-14',
+      reason: 'Birth',
+      approved: true,
+    }),
+    deletion: await owner.call(privacyApi.askForDeletion, {}),
+    offeredPhoto: (await hr(enrolmentApi.offered, {})).rows[0],
+    unusedPhotos: {
+      selfie: await upload('selfie'),
+      attachment: await upload('attachment'),
+      reference: await upload('reference'),
+      hrs: await uploadJpeg(hr, await faces.stranger.reference(), 'reference'),
+    },
+    log: await uploadImport('punches', '1_attlog.dat', TERMINAL_LOG),
+    register: await uploadImport('register', 'register.csv', 'Employee No,Net Pay\nE1,1000\n'),
+  };
+}
+
+/** A job finds that two people were enrolled with one face. */
+async function lookalikeFound(hr) {
+  for (let look = 0; look < 600; look++) {
+    const [found] = (await hr(enrolmentApi.lookalikes, {})).rows;
+    if (found) return found;
+    await pause(100);
+  }
+  throw new Error('No lookalike was found.');
+}
+
+/** A small company with every kind of record, on 1 July 2026, with the second cutoff of June in draft. Most are the owner's. */
+export async function buildWholeCompany(server) {
+  server.clock.set(manila('2026-06-01 07:55'));
+  const basics = await setUpCompany(server);
+  const people = await hirePeople(basics);
+  const paid = await payFirstCutoff(server, basics, people);
+  const spare = await addSpares(basics, people);
+  const waiting = await leaveWorkWaiting(basics, people);
+  const draft = { id: await findPeriodId(basics.hr, basics.payGroup.id, '2026-06-16') };
+  await computeDraft(basics.hr, draft.id);
+  return { ...basics, ...people, ...paid, ...waiting, spare, draft, lookalike: await lookalikeFound(basics.hr) };
+}
