@@ -1,8 +1,14 @@
 import { rotateDataKey } from '@/server/db/key-rotation';
 import { countOf } from '@/shared/format';
 import { type Command, withDatabase } from './command';
+import { verifyBooks } from './verify';
 
 export const dataCommands: Record<string, Command> = {
+  verify: {
+    usage: '',
+    summary: 'Checks that payslips, loan ledgers and leave ledgers agree.',
+    run: () => withDatabase(verifyBooks),
+  },
   'rotate-key': {
     usage: '',
     summary: 'Encrypts everything under the first key of DATA_KEY=NEW,OLD.',
