@@ -21,15 +21,18 @@ export interface LocalServerOptions extends Partial<Pick<ServerParts, 'faces' | 
   /** The built factory, in place of the source's. */
   factory?: typeof createServer;
   environment?: Record<string, string>;
+  /** Where the clock starts, before any job has run. */
+  now?: string;
 }
 
 /** The real server on a free loopback port, with a mail catcher and a clock that can be set. */
 export async function startLocalServer(
   databaseUrl: string,
-  { factory = createServer, environment: extra, faces, webFolder }: LocalServerOptions = {},
+  { factory = createServer, environment: extra, faces, webFolder, now }: LocalServerOptions = {},
 ) {
   const inbox = await startMailCatcher();
   const clock = movableClock();
+  if (now) clock.set(now);
   const environment = { ...LOCAL_SETTINGS, DATABASE_URL: databaseUrl, SMTP_URL: inbox.url, ...extra };
   const settings = readSettings(environment);
   // A built factory sets the key only in its own copy of the code.

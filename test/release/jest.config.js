@@ -1,0 +1,3 @@
+const [phone] = require('../../jest.config').projects;
+
+module.exports = { ...phone, rootDir: '../..', testMatch: ['<rootDir>/test/release/write-queue.ts'] };
