@@ -1,0 +1,115 @@
+import { readFileSync, writeFileSync } from 'node:fs';
+import type { z } from 'zod';
+import { download, errorBody, type Route, takesBody } from '@/shared/contract/route';
+import { declaredRoutes, wireSchemaOf } from './contract';
+
+type Schema = z.core.JSONSchema.JSONSchema;
+
+const SECURITY = {
+  public: [],
+  mobile: [{ mobile: [] }],
+  admin: [{ admin: [] }],
+  signed_in: [{ mobile: [] }, { admin: [] }],
+};
+const FILE = { type: 'string', contentMediaType: 'application/octet-stream' };
+
+/** Leaves out what a format or a type already says. In a reply, a field with a default is always there. */
+function compact(schema: z.ZodType, side: 'request' | 'reply'): Schema {
+  return JSON.parse(JSON.stringify(wireSchemaOf(schema)), (key, value) => {
+    if (key === '$schema' || Math.abs(value) === Number.MAX_SAFE_INTEGER) return undefined;
+    if (typeof value?.format === 'string') return { ...value, pattern: undefined };
+    const [main, other] = value?.anyOf?.length === 2 ? value.anyOf : [];
+    if (other?.type === 'null' && main.type && !main.enum && !('const' in main))
+      return { ...value, ...main, anyOf: undefined, type: [main.type, 'null'] };
+    if (side === 'reply' && /^(min|max)(Length|Items|imum)$/.test(key) && typeof value === 'number') return undefined;
+    if (side === 'request' || value?.type !== 'object' || !value.properties) return value;
+    const required = Object.keys(value.properties).filter(
+      (name) => value.required?.includes(name) || 'default' in value.properties[name],
+    );
+    return { ...value, required };
+  });
+}
+
+/** Names a shape after the first route that has it, so that it is written once. */
+const shapeNames = new Map<string, string>();
+function named(name: string, schema: Schema) {
+  const text = JSON.stringify(schema);
+  if (!shapeNames.has(text)) shapeNames.set(text, name);
+  return { 'application/json': { schema: { $ref: `#/components/schemas/${shapeNames.get(text)}` } } };
+}
+
+function operationOf(operationId: string, route: Route) {
+  const { properties = {}, required = [] } = compact(route.input, 'request');
+  const inPath = (name: string) => route.path.split('/').includes(`:${name}`);
+  const inBody = (name: string) => takesBody(route) && !inPath(name);
+  const parameters = Object.entries(properties)
+    .filter(([name]) => !inBody(name))
+    .map(([name, schema]) => ({
+      name,
+      in: inPath(name) ? 'path' : 'query',
+      required: inPath(name) || required.includes(name) || undefined,
+      schema,
+    }));
+  const body = {
+    type: 'object' as const,
+    properties: Object.fromEntries(Object.entries(properties).filter(([name]) => inBody(name))),
+    required: required.filter(inBody),
+  };
+  const file = { ...FILE, description: `At most ${route.uploadLimitMb} MB` };
+  const content = route.uploadLimitMb
+    ? {
+        'multipart/form-data': {
+          schema: { ...body, properties: { ...body.properties, file }, required: [...body.required, 'file'] },
+        },
+      }
+    : Object.keys(body.properties).length
+      ? named(`${operationId}.request`, body)
+      : undefined;
+  const reply =
+    route.output === download
+      ? { '*/*': { schema: FILE } }
+      : named(`${operationId}.reply`, compact(route.output, 'reply'));
+  return {
+    operationId,
+    summary: route.summary,
+    tags: operationId.split('.', 1),
+    security: SECURITY[route.scope],
+    parameters: parameters.length ? parameters : undefined,
+    requestBody: content && { required: true, content },
+    responses: { 200: { description: 'Done', content: reply }, default: { $ref: '#/components/responses/refusal' } },
+  };
+}
+
+/** Each operation and each shape takes one line, so that a change shows as one line. */
+function layOut(value: unknown, depth = 0): string {
+  if (depth === 3 || typeof value !== 'object') return JSON.stringify(value);
+  const lines = Object.entries(value!).map(
+    ([key, inner]) => `${' '.repeat(depth + 1)}${JSON.stringify(key)}: ${layOut(inner, depth + 1)}`,
+  );
+  return `{\n${lines.join(',\n')}\n${' '.repeat(depth)}}`;
+}
+
+async function main() {
+  named('nothing', { type: 'object', properties: {}, required: [] });
+  const refusal = { description: 'Refused', content: named('refusal', compact(errorBody, 'reply')) };
+  const paths: Record<string, Record<string, unknown>> = {};
+  for (const [name, route] of Object.entries(await declaredRoutes()))
+    (paths[route.path.replace(/:(\w+)/g, '{$1}')] ??= {})[route.method.toLowerCase()] = operationOf(
+      name.replace('Api.', '.'),
+      route,
+    );
+  const bearer = (from: string) => ({ type: 'http', scheme: 'bearer', description: `The token from POST ${from}` });
+  const document = {
+    openapi: '3.1.0',
+    info: { title: 'Tapat', version: JSON.parse(readFileSync('package.json', 'utf8')).version },
+    paths,
+    components: {
+      securitySchemes: { mobile: bearer('/auth/verify'), admin: bearer('/admin/auth/verify') },
+      responses: { refusal },
+      schemas: Object.fromEntries([...shapeNames].map(([text, name]) => [name, JSON.parse(text)])),
+    },
+  };
+  writeFileSync('docs/openapi.json', `${layOut(document)}\n`);
+}
+
+void main();
