@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { clientFor } from '@/dev/company/actors';
+import { addFirstAdmin, clientFor } from '@/dev/company/actors';
 import { codeIn } from '@/dev/server/mail-catcher';
 import { oneTimeCodes, sessions } from '@/server/db/schema/accounts';
 import { authApi } from '@/shared/api/auth';
@@ -161,10 +161,7 @@ describe('sessions', () => {
   });
 
   test('the last administrator can’t be demoted, deactivated or deleted', async () => {
-    const {
-      hr,
-      admin: { id },
-    } = await setUpCompany(server);
+    const { id, call: hr } = await addFirstAdmin(server);
     const record = await hr(employeeApi.get, { id });
     for (const attempt of [
       () => hr(employeeApi.update, { ...record, role: 'employee' }),
