@@ -139,7 +139,7 @@ export const employeeFields = employee
     if (fields.separatedOn && fields.separatedOn < fields.hiredOn)
       refuse('separatedOn', 'The last day can’t be before the hire date.');
     if (fields.employmentStatus === 'resigned' && !fields.separatedOn)
-      refuse('separatedOn', 'Give the last day worked.');
+      refuse('separatedOn', 'Give the last day worked, or change their status from Resigned.');
   });
 export type EmployeeFields = z.output<typeof employeeFields>;
 

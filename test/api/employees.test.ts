@@ -129,6 +129,40 @@ test('a bulk raise that is sent twice is given once, and a new shift keeps rest 
   expect(await ratesOf(hr, spared)).toHaveLength(1);
 });
 
+test('a back-dated bulk change undoes no later promotion or transfer', async () => {
+  const { hr, hire, shift } = await setUpCompany(server);
+  const { id } = await hire();
+  const night = await hr(shiftApi.create, { name: 'Night', start: '22:00', end: '06:00' });
+  await hr(rateApi.set, { id, from: '2026-04-01', kind: 'daily', amount: pesos(1200) });
+  await hr(scheduleApi.set, { id, from: '2026-04-01', shiftId: night.id, restDays: ['sun'] });
+  await hr(workforceApi.change, {
+    people: { only: [id], count: 1 },
+    raisePercent: 5,
+    restDays: ['mon'],
+    effectiveFrom: '2026-01-01',
+  });
+  expect(await ratesOf(hr, { id })).toEqual([
+    ['2020-01-01', 800],
+    ['2026-01-01', 840],
+    ['2026-04-01', 1200],
+  ]);
+  expect((await hr(scheduleApi.list, { id })).slice(1)).toEqual([
+    { from: '2026-01-01', shiftId: shift.id, restDays: ['mon'] },
+    { from: '2026-04-01', shiftId: night.id, restDays: ['mon'] },
+  ]);
+});
+
+test('undoing a resignation says what else to change, and drops its reason', async () => {
+  const { hr, hire } = await setUpCompany(server);
+  const { id } = await hire();
+  await hr(separationApi.set, { id, separatedOn: '2026-06-30', leavingReason: 'resigned' });
+  const staying = { ...(await hr(employeeApi.get, { id })), separatedOn: null };
+  expect((await refusalOf(hr(employeeApi.update, staying))).fields.separatedOn).toMatch(/change their status/);
+  expect(await hr(employeeApi.update, { ...staying, employmentStatus: 'regular' })).toMatchObject({
+    leavingReason: null,
+  });
+});
+
 test('invitations go to those who have an address', async () => {
   const { hr, hire, payGroup } = await setUpCompany(server);
   const [ana] = [await hire(), await hire({ email: null })];

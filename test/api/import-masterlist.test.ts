@@ -141,6 +141,19 @@ test('a change is previewed, dated and audited, and blank or worn cells erase no
   expect(await importFile(hr, 'employees', file, { date: '2026-06-16' })).toMatchObject({ Changed: 0 });
 });
 
+test('someone whose bank account or address a file changes is told at the old address', async () => {
+  const { hr, hire } = await setUp();
+  const ana = await hire({ payMethod: 'bpi', bankAccount: '1111222233' });
+  await importFile(
+    hr,
+    'employees',
+    `Employee number,E-mail,Account number\n${ana.employeeNo},new@example.test,9999888877`,
+    {},
+  );
+  expect((await server.inbox.take(ana.email, 'bank account')).text).toContain('ending in 8877');
+  expect((await server.inbox.take(ana.email, 'e-mail address')).text).toContain('new@example.test');
+});
+
 test('the first administrator takes their own row, and no file can lock them out', async () => {
   const { hr, admin, defaults } = await setUp();
   await importFile(hr, 'employees', 'ID,Email,Hired,Monthly rate\nE9,HR@example.test,2019-05-20,40000', defaults);

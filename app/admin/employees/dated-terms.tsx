@@ -56,6 +56,7 @@ export function RatesCard({ id }: { id: string }) {
 function ScheduleDialog({ id, entry, latest, onClose }: DialogProps<Schedule>) {
   const form = useApiForm(scheduleApi.set.input, (values) => call(scheduleApi.set, values).then(onClose), {
     id,
+    shiftId: latest?.shiftId,
     restDays: latest?.restDays ?? ['sun'],
     ...entry,
     corrects: entry?.from ?? null,

@@ -5,6 +5,7 @@ import { NumberField, TextField } from '@/components/form/typed-fields';
 import { optionsOf } from '@/components/ui/chips';
 import { FoldingCard } from '@/components/ui/folding-card';
 import { Grid } from '@/components/ui/layout';
+import { Text } from '@/components/ui/text';
 import { LEAVING_REASONS, PAY_METHODS, ROLES } from '@/shared/api/employees';
 import { codesOf } from '@/shared/collections';
 import { GOVERNMENT_NUMBERS } from '@/shared/government-numbers';
@@ -80,6 +81,9 @@ export function PayRules({ control }: PartProps) {
       subtitle="Minimum wage, exemptions and days per year"
       fields={['daysPerYear', 'taxStatus', 'chartingType']}
     >
+      <Text color="muted">
+        A change here holds for every period that is not yet posted. Post a finished cutoff first.
+      </Text>
       <CheckField
         control={control}
         name="minimumWageEarner"

@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { and, eq, gte, isNull, or, sql } from 'drizzle-orm';
 import { index, int, mysqlTable, primaryKey } from 'drizzle-orm/mysql-core';
 import {
   calendarDate,
@@ -13,7 +13,7 @@ import {
   words,
 } from '@/server/db/columns';
 import type { EmployeeFields, RateKind } from '@/shared/api/employees';
-import type { Weekday } from '@/shared/calendar';
+import type { CalendarDate, Weekday } from '@/shared/calendar';
 import { offices } from './offices';
 import { payGroups } from './pay-groups';
 import { shifts } from './shifts';
@@ -68,6 +68,10 @@ export type Employee = typeof employees.$inferSelect;
 
 export const employeeName = sql<string>`concat_ws(' ', ${employees.firstName}, ${employees.lastName}, ${employees.suffix})`;
 export const employeeSearchColumns = [employees.firstName, employees.lastName, employees.employeeNo];
+
+/** Neither deactivated nor gone by that date. */
+export const isActiveOn = (date: CalendarDate) =>
+  and(eq(employees.archived, false), or(isNull(employees.separatedOn), gte(employees.separatedOn, date)));
 
 /** For rows that are part of an employee's record, and go when it is deleted. */
 export const ownedByEmployee = () =>

@@ -1,8 +1,7 @@
 import { and, count, desc, eq, inArray, isNotNull, isNull, not, type SQL } from 'drizzle-orm';
 import { matching } from '@/server/db/paging';
 import { announcementReads as reads, announcements } from '@/server/db/schema/announcements';
-import { employeeName, employees, employeeSearchColumns } from '@/server/db/schema/employees';
-import { isActiveOn } from '@/server/features/employees/lookup';
+import { employeeName, employees, employeeSearchColumns, isActiveOn } from '@/server/db/schema/employees';
 import { handle } from '@/server/http/handler';
 import { recordHandlers } from '@/server/http/record-handlers';
 import { type Context, today } from '@/server/services/context';

@@ -1,3 +1,4 @@
+import { insertAll } from '@/server/db/bulk';
 import { employeeRates, employees, employeeSchedules } from '@/server/db/schema/employees';
 import { handle } from '@/server/http/handler';
 import { refuseMissingReferences } from '@/server/http/references';
@@ -5,10 +6,10 @@ import { writeAuditEntries } from '@/server/services/audit';
 import { today } from '@/server/services/context';
 import { markFactsChanged } from '@/server/services/fact-changes';
 import { type BulkChange, workforceApi } from '@/shared/api/workforce';
-import { addDays, earlierOf, inForceOn } from '@/shared/calendar';
+import { addDays, type CalendarDate, earlierOf, inForceOn, laterOf } from '@/shared/calendar';
 import { ApiError } from '@/shared/contract/api-error';
 import { countOf } from '@/shared/format';
-import { aboutAll, lockChosenPeople } from './filters';
+import { aboutAll, lockChosenPeople } from './chosen-people';
 import { reviseEmployees, setOffices, startTerms } from './save-terms';
 import { loadOfficeLinks, loadRates, loadSchedules } from './terms';
 
@@ -75,6 +76,19 @@ export const bulkChangeHandler = handle(workforceApi.change, async (context) => 
       terms ? { person, terms, isFirst: !schedules.has(person.id) } : [],
     ),
   );
+  // Starting terms in the past replaces those since. A change that only builds on them must not undo a later promotion or transfer.
+  const replaced = <Entry extends { from: CalendarDate }>(history: Map<string, Entry[]>) =>
+    people.flatMap(({ id, hiredOn }) =>
+      (history.get(id) ?? []).filter(({ from }) => from > laterOf(date, hiredOn) && from <= today(context)),
+    );
+  if (raisePercent) await insertAll(db, employeeRates, replaced(rates));
+  if (shiftId || restDays.length)
+    await insertAll(
+      db,
+      employeeSchedules,
+      replaced(schedules).map((later) => ({ ...later, ...newSchedule(input, later) })),
+    );
+
   const since = earlierOf(date, today(context));
   if (officeIds.length) await setOffices(db, ids, officeIds, since);
   if (payGroupId) await markFactsChanged(db, ids, since);

@@ -3,20 +3,17 @@ import type { MySqlColumn } from 'drizzle-orm/mysql-core';
 import { equalsIfGiven, matching } from '@/server/db/paging';
 import { devices } from '@/server/db/schema/accounts';
 import {
-  employeeName,
   employeeOffices,
   employeeRates,
   employees,
   employeeSchedules,
   employeeSearchColumns,
+  isActiveOn,
 } from '@/server/db/schema/employees';
 import { type Context, today } from '@/server/services/context';
 import { type Need, NEEDS } from '@/shared/api/employees';
 import type { ChosenPeople } from '@/shared/api/workforce';
 import { codesOf } from '@/shared/collections';
-import { conflict } from '@/shared/contract/api-error';
-import { countOf } from '@/shared/format';
-import { isActiveOn } from './lookup';
 
 // Neither subquery names the outer row, so the database can run it once for everyone.
 const has = (owner: MySqlColumn, condition: SQL = sql`true`) =>
@@ -97,27 +94,3 @@ export const employeesMatching = (filters: Omit<ChosenPeople, 'count'>, context:
   filters.only && inArray(employees.id, filters.only),
   filters.except && notInArray(employees.id, filters.except),
 ];
-
-export async function lockChosenPeople(context: Context, chosen: ChosenPeople) {
-  const { id, firstName, email, hiredOn, separatedOn, payGroupId } = employees;
-  const people = await context.db
-    .select({ id, name: employeeName, firstName, email, hiredOn, separatedOn, payGroupId })
-    .from(employees)
-    .where(and(eq(employees.archived, false), ...employeesMatching(chosen, context)))
-    .orderBy(id)
-    .for('update');
-  if (people.length !== chosen.count)
-    throw conflict(
-      'list_changed',
-      `You chose ${countOf(chosen.count, 'person', 'people')}, but the list now has ${people.length}. Reload it and choose again.`,
-    );
-  return people;
-}
-
-/** For `audit`: says whose data a write to several people touched. */
-export function aboutAll(people: { id: string; name: string }[]) {
-  const [first] = people;
-  return first && people.length === 1
-    ? { subject: first.name, employeeId: first.id }
-    : { subject: countOf(people.length, 'employee') };
-}

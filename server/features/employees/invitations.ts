@@ -6,7 +6,7 @@ import { today } from '@/server/services/context';
 import { enqueueAll } from '@/server/services/jobs/queue';
 import { mailJob } from '@/server/services/mail-outbox';
 import { workforceApi } from '@/shared/api/workforce';
-import { aboutAll, lockChosenPeople } from './filters';
+import { aboutAll, lockChosenPeople } from './chosen-people';
 import { hasLeft } from './lookup';
 
 export const invitationHandler = handle(workforceApi.invite, async (context) => {

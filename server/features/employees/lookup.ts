@@ -1,4 +1,4 @@
-import { and, eq, gte, inArray, isNull, or, type SQL } from 'drizzle-orm';
+import { eq, inArray, type SQL } from 'drizzle-orm';
 import type { MySqlColumn } from 'drizzle-orm/mysql-core';
 import type { Db } from '@/server/db/connection';
 import { matching } from '@/server/db/paging';
@@ -11,10 +11,6 @@ export const nameOf = ({ firstName, lastName, suffix }: Pick<Employee, 'firstNam
 
 export const hasLeft = ({ separatedOn }: Pick<Employee, 'separatedOn'>, date: CalendarDate) =>
   separatedOn !== null && separatedOn < date;
-
-/** Neither deactivated nor gone by that date. */
-export const isActiveOn = (date: CalendarDate) =>
-  and(eq(employees.archived, false), or(isNull(employees.separatedOn), gte(employees.separatedOn, date)));
 
 /** With `lock`, writes that must not race each other for this employee take turns. */
 export async function findEmployee(db: Db, id: string, { lock = false } = {}): Promise<Employee> {

@@ -1,8 +1,8 @@
 import { and, eq, inArray, ne, notExists, or, sql } from 'drizzle-orm';
 import type { Db } from '@/server/db/connection';
-import { employees } from '@/server/db/schema/employees';
+import { employees, isActiveOn } from '@/server/db/schema/employees';
 import { isPending, requests, type StoredRequest } from '@/server/db/schema/requests';
-import { findEmployee, hasLeft, isActiveOn } from '@/server/features/employees/lookup';
+import { findEmployee, hasLeft } from '@/server/features/employees/lookup';
 import { listedColumns } from '@/server/features/schedules/people';
 import type { Decider } from '@/server/rules/requests/decision';
 import { type Context, today } from '@/server/services/context';

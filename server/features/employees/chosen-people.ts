@@ -1,0 +1,31 @@
+import { and, eq } from 'drizzle-orm';
+import { employeeName, employees } from '@/server/db/schema/employees';
+import type { Context } from '@/server/services/context';
+import type { ChosenPeople } from '@/shared/api/workforce';
+import { conflict } from '@/shared/contract/api-error';
+import { countOf } from '@/shared/format';
+import { employeesMatching } from './filters';
+
+export async function lockChosenPeople(context: Context, chosen: ChosenPeople) {
+  const { id, firstName, email, hiredOn, separatedOn, payGroupId } = employees;
+  const people = await context.db
+    .select({ id, name: employeeName, firstName, email, hiredOn, separatedOn, payGroupId })
+    .from(employees)
+    .where(and(eq(employees.archived, false), ...employeesMatching(chosen, context)))
+    .orderBy(id)
+    .for('update');
+  if (people.length !== chosen.count)
+    throw conflict(
+      'list_changed',
+      `You chose ${countOf(chosen.count, 'person', 'people')}, but the list now has ${people.length}. Reload it and choose again.`,
+    );
+  return people;
+}
+
+/** For `audit`: says whose data a write to several people touched. */
+export function aboutAll(people: { id: string; name: string }[]) {
+  const [first] = people;
+  return first && people.length === 1
+    ? { subject: first.name, employeeId: first.id }
+    : { subject: countOf(people.length, 'employee') };
+}
