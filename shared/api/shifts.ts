@@ -21,7 +21,7 @@ const minutesFrom = (from: string, to: string) => (minutesIntoDay(to) - minutesI
 const shiftFields = shiftTerms
   .extend({
     name: text(),
-    /** When changed terms take effect; today if left out. Earlier days keep the old ones. */
+    /** When changed terms take effect; if left out, as planned or else today. Earlier days keep the old ones. */
     effectiveFrom: optional(calendarDate),
   })
   .superRefine(({ start, end, breakMin, breakStart }, context) => {
@@ -37,5 +37,11 @@ export const shiftApi = recordApi({
   path: '/admin/shifts',
   noun: 'shift',
   fields: shiftFields,
-  row: shiftTerms.extend({ ...storedRecord, name: z.string(), crossesMidnight: z.boolean() }),
+  row: shiftTerms.extend({
+    ...storedRecord,
+    name: z.string(),
+    crossesMidnight: z.boolean(),
+    /** When these terms start, if that is still to come. */
+    plannedFrom: calendarDate.nullable(),
+  }),
 });

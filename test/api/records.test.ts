@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 import { auditEntries } from '@/server/db/schema/audit';
 import { employeeApi } from '@/shared/api/employees';
 import { officeApi } from '@/shared/api/offices';
+import { payGroupApi } from '@/shared/api/pay-groups';
 import { shiftApi } from '@/shared/api/shifts';
 import { timeRecordApi } from '@/shared/api/time-records';
 import { refusalOf, serverForTests } from '@/test/support/api';
@@ -46,13 +47,28 @@ test('a record in use says what uses it, and can be archived', async () => {
     office: { id },
     hire,
   } = await setUpCompany(server);
-  await hire();
+  await hire({ separatedOn: '2026-05-31' });
   expect(await refusalOf(hr(officeApi.remove, { id }))).toMatchObject({
     code: 'in_use',
     message: 'Makati is used by 1 employee.',
   });
   await hr(officeApi.archive, { id, archived: true });
   expect([(await hr(officeApi.list, {})).total, (await hr(officeApi.list, { archived: true })).total]).toEqual([0, 1]);
+});
+
+test('archiving leaves nobody without a place to clock in or a payday', async () => {
+  const { hr, office, payGroup, hire } = await setUpCompany(server);
+  const ana = await hire();
+  const archive = (api, { id }) => hr(api.archive, { id, archived: true });
+  expect((await refusalOf(archive(officeApi, office))).message).toMatch(/^1 person can clock in only at Makati/);
+  expect((await refusalOf(archive(payGroupApi, payGroup))).message).toMatch(/^Staff still pays 1 person/);
+
+  const cebu = await hr(officeApi.create, { ...office, name: 'Cebu' });
+  const other = await hr(payGroupApi.create, { ...payGroup, name: 'Other' });
+  await hr(employeeApi.update, { ...ana, officeIds: [office.id, cebu.id], payGroupId: other.id });
+  await archive(officeApi, office);
+  await archive(payGroupApi, payGroup);
+  for (const api of [officeApi, payGroupApi]) expect((await hr(api.list, { archived: true })).total).toBe(1);
 });
 
 test('lists search, sort and page, and a search is plain text', async () => {
@@ -62,6 +78,19 @@ test('lists search, sort and page, and a search is plain text', async () => {
     await hr(employeeApi.list, { search: 'ana', sort: 'name', descending: true, offset: 1, limit: 1 }),
   ).toMatchObject({ total: 3, rows: [{ name: 'Ana Bautista' }] });
   expect((await hr(employeeApi.list, { search: '%' })).total).toBe(0);
+});
+
+test('a shift’s planned hours stay planned when they are edited, and can be put off', async () => {
+  const { hr, shift, hire } = await setUpCompany(server);
+  const ana = await hire();
+  const starts = async () => (await ana.call(timeRecordApi.mine, {})).days.slice(0, 3).map((day) => day.shift.start);
+  await ana.enter('2026-06-01 07:50 in');
+  const planned = await hr(shiftApi.update, { ...shift, start: '07:00', effectiveFrom: '2026-06-02' });
+  const edited = await hr(shiftApi.update, { ...planned, graceMin: 5 });
+  expect(edited.plannedFrom).toBe('2026-06-02');
+  expect(await starts()).toEqual(['08:00', '07:00', '07:00']);
+  await hr(shiftApi.update, { ...edited, effectiveFrom: '2026-06-03' });
+  expect(await starts()).toEqual(['08:00', '08:00', '07:00']);
 });
 
 test('a change to a shift leaves earlier days alone', async () => {

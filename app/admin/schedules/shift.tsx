@@ -5,6 +5,7 @@ import { RecordForm } from '@/components/records/record-form';
 import { Card } from '@/components/ui/card';
 import { Grid } from '@/components/ui/layout';
 import { shiftApi } from '@/shared/api/shifts';
+import { formatDate } from '@/shared/format';
 
 export function ShiftScreen({ route }: RecordScreenProps) {
   return (
@@ -28,8 +29,8 @@ export function ShiftScreen({ route }: RecordScreenProps) {
               <DateField
                 control={control}
                 name="effectiveFrom"
-                label="Changes apply from"
-                hint="Today if blank. Earlier days keep the old hours and rules."
+                label="These hours and rules apply from"
+                hint={`${shift.plannedFrom ? `${formatDate(shift.plannedFrom)}, as planned,` : 'Today'} if blank. Earlier days keep the old ones.`}
               />
             )}
           </Card>

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { PresetButton } from '@/app/admin/preset-button';
 import { RecordList } from '@/components/records/record-list';
 import { shiftApi } from '@/shared/api/shifts';
-import { formatHours, formatMinutes } from '@/shared/format';
+import { formatDate, formatHours, formatMinutes } from '@/shared/format';
 
 export function ShiftsScreen() {
   const { navigate } = useNavigation();
@@ -20,7 +20,14 @@ export function ShiftsScreen() {
         {
           title: 'Hours',
           width: 3,
-          cell: (shift) => `${formatHours(shift)}${shift.crossesMidnight ? ', next day' : ''}`,
+          cell: (shift) =>
+            [
+              formatHours(shift),
+              shift.crossesMidnight && 'next day',
+              shift.plannedFrom && `from ${formatDate(shift.plannedFrom)}`,
+            ]
+              .filter(Boolean)
+              .join(', '),
         },
         { title: 'Break', numeric: true, cell: (shift) => formatMinutes(shift.breakMin) },
         { title: 'Grace', numeric: true, cell: (shift) => formatMinutes(shift.graceMin) },

@@ -1,13 +1,39 @@
+import { and, eq, inArray, notInArray, type SQL } from 'drizzle-orm';
 import { matching } from '@/server/db/paging';
-import { employeeOffices } from '@/server/db/schema/employees';
+import { employeeOffices, employees, isActiveOn } from '@/server/db/schema/employees';
 import { holidays } from '@/server/db/schema/holidays';
 import { offices } from '@/server/db/schema/offices';
 import { punches } from '@/server/db/schema/punches';
 import type { Feature } from '@/server/http/handler';
 import { recordHandlers } from '@/server/http/record-handlers';
+import { type Context, today } from '@/server/services/context';
 import { officeApi } from '@/shared/api/offices';
 import { conflict } from '@/shared/contract/api-error';
 import { countOf } from '@/shared/format';
+
+/** Nobody can clock in at an archived office. */
+async function refuseStrandingPeople(context: Context, { id, name }: { id: string; name: string }) {
+  const { db } = context;
+  const peopleOf = (which: SQL) =>
+    db
+      .select({ id: employeeOffices.employeeId })
+      .from(employeeOffices)
+      .innerJoin(offices, eq(offices.id, employeeOffices.officeId))
+      .where(which);
+  const stranded = await db.$count(
+    employees,
+    and(
+      isActiveOn(today(context)),
+      inArray(employees.id, peopleOf(eq(offices.id, id))),
+      notInArray(employees.id, peopleOf(eq(offices.archived, false))),
+    ),
+  );
+  if (stranded)
+    throw conflict(
+      'in_use',
+      `${countOf(stranded, 'person', 'people')} can clock in only at ${name}. Give them another office before you archive it.`,
+    );
+}
 
 export const officesFeature: Feature = {
   handlers: recordHandlers(officeApi, {
@@ -25,6 +51,9 @@ export const officesFeature: Feature = {
     async beforeRemove({ db }, { id, name }) {
       const local = await db.$count(holidays, matching(id, [holidays.officeIds]));
       if (local) throw conflict('in_use', `${name} is used by ${countOf(local, 'local holiday')}.`);
+    },
+    async onChange(context, { before, after }) {
+      if (after?.archived && !before?.archived) await refuseStrandingPeople(context, after);
     },
   }),
 };

@@ -1,4 +1,5 @@
-import { and, eq, ne } from 'drizzle-orm';
+import { and, eq, gt, isNull, ne, or } from 'drizzle-orm';
+import type { Db } from '@/server/db/connection';
 import { matching } from '@/server/db/paging';
 import { employees } from '@/server/db/schema/employees';
 import { type PayGroup, payGroups, payPeriods } from '@/server/db/schema/pay-groups';
@@ -6,14 +7,29 @@ import type { Feature } from '@/server/http/handler';
 import { recordHandlers } from '@/server/http/record-handlers';
 import { payGroupApi } from '@/shared/api/pay-groups';
 import { conflict, invalid } from '@/shared/contract/api-error';
+import { countOf } from '@/shared/format';
 import { periodHolding } from '@/shared/pay-calendar';
 import { paydayHandler } from './payday';
-import { countPostedPeriods } from './periods';
+import { countPostedPeriods, postedThroughOf } from './periods';
 
 type Calendar = Pick<PayGroup, 'frequency' | 'firstPeriodStart' | 'cutoffRules'>;
 
 const cutoffsOf = ({ frequency, firstPeriodStart, cutoffRules: rules }: Calendar) =>
   [frequency, firstPeriodStart, rules.weekEndsOn, rules.firstCutoffDay, rules.lastCutoffDay].join();
+
+/** An archived group opens no more periods. */
+async function refuseWhileItPays(db: Db, group: PayGroup) {
+  const { payGroupId, separatedOn } = employees;
+  const unpaid = await db.$count(
+    employees,
+    and(eq(payGroupId, group.id), or(isNull(separatedOn), gt(separatedOn, await postedThroughOf(db, group)))),
+  );
+  if (unpaid)
+    throw conflict(
+      'in_use',
+      `${group.name} still pays ${countOf(unpaid, 'person', 'people')}. Move them to another pay group before you archive it.`,
+    );
+}
 
 const payGroupHandlers = recordHandlers(payGroupApi, {
   table: payGroups,
@@ -42,6 +58,7 @@ const payGroupHandlers = recordHandlers(payGroupApi, {
   },
   async onChange({ db }, { before, after }) {
     if (!before || !after) return;
+    if (after.archived && !before.archived) await refuseWhileItPays(db, after);
     if (cutoffsOf(before) === cutoffsOf(after) && before.cutoffRules.payLagDays === after.cutoffRules.payLagDays)
       return;
     // They open again with their new dates when they are next listed.

@@ -7,9 +7,13 @@ import { recordHandlers } from '@/server/http/record-handlers';
 import { today } from '@/server/services/context';
 import { markFactsChanged } from '@/server/services/fact-changes';
 import { shiftApi, shiftTerms } from '@/shared/api/shifts';
+import { type CalendarDate, earlierOf } from '@/shared/calendar';
 
 /** A new shift's terms hold for every earlier day too. */
 export const ALWAYS = '1900-01-01';
+
+const plannedFrom = ({ terms }: typeof shifts.$inferSelect, date: CalendarDate) =>
+  terms.findLast(({ from }) => from > date)?.from ?? null;
 
 export const shiftHandlers = recordHandlers(shiftApi, {
   table: shifts,
@@ -27,13 +31,21 @@ export const shiftHandlers = recordHandlers(shiftApi, {
     const terms = shiftTerms.parse(fields);
     if (!before) return { terms: [{ ...terms, from: ALWAYS }] };
     if (isDeepStrictEqual(terms, shiftTerms.parse(before.terms.at(-1))) && !fields.effectiveFrom) return {};
-    const from = fields.effectiveFrom ?? today(context);
-    await markFactsChanged(context.db, 'everyone', from);
-    return { terms: [...before.terms.filter((earlier) => earlier.from < from), { ...terms, from }] };
+    // The form shows planned terms if there are any, so those are what it changes.
+    const planned = plannedFrom(before, today(context));
+    const from = fields.effectiveFrom ?? planned ?? today(context);
+    const firstChanged = earlierOf(from, planned ?? from);
+    await markFactsChanged(context.db, 'everyone', firstChanged);
+    return { terms: [...before.terms.filter((earlier) => earlier.from < firstChanged), { ...terms, from }] };
   },
-  present: (_context, rows) =>
+  present: (context, rows) =>
     rows.map((shift) => {
       const latest = shift.terms.at(-1)!;
-      return { ...shift, ...latest, crossesMidnight: latest.end < latest.start };
+      return {
+        ...shift,
+        ...latest,
+        crossesMidnight: latest.end < latest.start,
+        plannedFrom: plannedFrom(shift, today(context)),
+      };
     }),
 });
