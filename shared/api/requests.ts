@@ -170,7 +170,7 @@ export const requestApi = {
     path: '/admin/requests',
     scope: 'admin',
     summary: 'List everyone’s requests',
-    input: filters.extend({ employeeId: id.optional() }),
+    input: filters.extend({ employeeId: id.optional(), payPeriodId: id.optional() }),
     output: pageOf(request),
   }),
   getAsAdmin: route({

@@ -97,4 +97,6 @@ test('each count on Admin Home is the length of the list that it links to', asyn
     expect((await hr(employeeApi.list, { needs: need })).total, need).toBe(count);
   expect(waiting.requests).toBe(1);
   expect(cutoffs).toMatchObject([{ start: '2026-06-01', payGroupName: 'Staff', pendingRequests: 1 }]);
+  await ana.call(requestApi.file, { type: 'ob', dateFrom: '2026-06-16', reason: 'In the next cutoff' });
+  expect((await hr(requestApi.all, { status: 'pending', payPeriodId: cutoffs[0].id })).total).toBe(1);
 });

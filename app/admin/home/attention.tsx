@@ -42,7 +42,7 @@ export function Attention({ needs, waiting }: Pick<Dashboard, 'needs' | 'waiting
     need('shift', 'time', 'rose', 'Their punches earn nothing'),
     need('bank_account', 'card', 'rose', 'The bank can’t pay them'),
     queue('requests', 'file-tray-full', 'Requests for you', 'No other approver can decide them', () =>
-      navigate('AdminRequests'),
+      navigate('AdminApprovals'),
     ),
     queue('punches', 'shield-checkmark', 'Punches to review', 'Appealed or unusual', () => navigate('PunchReview')),
     queue('photos', 'camera', 'Photos to approve', 'Sent in by employees', openPhotos),

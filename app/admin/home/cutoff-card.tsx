@@ -46,7 +46,7 @@ export function CutoffCard({ cutoff, today }: { cutoff: Dashboard['cutoffs'][num
           {
             title: 'Settle requests',
             detail: pendingRequests ? `${pendingRequests} still pending` : 'None is pending',
-            onPress: () => navigate('AdminRequests'),
+            onPress: () => navigate('AdminRequests', { status: 'pending', payPeriodId: id }),
           },
           { title: 'Compute the draft', detail: drafted ? 'Ready to check' : 'As often as you like', onPress: openRun },
           { title: 'Check and post', detail: `By ${formatDay(payDate)}`, onPress: openRun },

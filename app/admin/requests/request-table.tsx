@@ -26,8 +26,8 @@ const COLUMNS: Column<RequestRow>[] = [
   { title: 'Waiting for', width: 1.3, cell: ({ waiting: [holder] }) => holder && holderOf(holder) },
 ];
 
-/** Everyone's requests, or one employee's. */
-export function RequestTable({ employeeId }: { employeeId?: string }) {
+/** Everyone's requests, one employee's, or one cutoff's. */
+export function RequestTable({ employeeId, payPeriodId }: { employeeId?: string; payPeriodId?: string }) {
   const { navigate } = useNavigation();
   const [params, setParams] = useScreenParams();
   const type = TYPES.find(({ value }) => value === params.type)?.value;
@@ -36,7 +36,7 @@ export function RequestTable({ employeeId }: { employeeId?: string }) {
     <PagedTable
       route={requestApi.all}
       label="requests"
-      filters={{ employeeId, status, type }}
+      filters={{ employeeId, payPeriodId, status, type }}
       toolbar={
         <>
           <Select
@@ -55,7 +55,7 @@ export function RequestTable({ employeeId }: { employeeId?: string }) {
         icon: 'document-text',
         title: 'No requests',
         message:
-          status || type
+          status || type || payPeriodId
             ? 'None fits these filters.'
             : 'Employees file them on their phones, and you can file one for them.',
       }}

@@ -1,8 +1,8 @@
-import { and, eq, gte, inArray, lte, ne } from 'drizzle-orm';
-import { employees } from '@/server/db/schema/employees';
-import { payGroups, payPeriods } from '@/server/db/schema/pay-groups';
+import { and, eq, ne } from 'drizzle-orm';
+import { isRegularPeriod, payGroups, payPeriods } from '@/server/db/schema/pay-groups';
 import { isPending, requests } from '@/server/db/schema/requests';
 import { openDuePeriods } from '@/server/features/pay-groups/periods';
+import { bearingOn } from '@/server/features/requests/lists';
 import type { Context } from '@/server/services/context';
 import { groupBy } from '@/shared/collections';
 
@@ -13,27 +13,16 @@ export async function readNextCutoffs(context: Context) {
     .select({ period: payPeriods, payGroupName: payGroups.name })
     .from(payPeriods)
     .innerJoin(payGroups, eq(payGroups.id, payPeriods.payGroupId))
-    .where(and(ne(payPeriods.status, 'posted'), eq(payGroups.archived, false)))
+    .where(and(isRegularPeriod, ne(payPeriods.status, 'posted'), eq(payGroups.archived, false)))
     .orderBy(payPeriods.payDate, payPeriods.end);
   const next = [...groupBy(unposted, ({ period }) => period.payGroupId).values()].flatMap((periods) =>
     periods.slice(0, 1),
   );
   return Promise.all(
-    next.map(async ({ period, payGroupName }) => {
-      const members = db
-        .select({ id: employees.id })
-        .from(employees)
-        .where(eq(employees.payGroupId, period.payGroupId));
-      const pendingRequests = await db.$count(
-        requests,
-        and(
-          isPending,
-          lte(requests.dateFrom, period.end),
-          gte(requests.dateTo, period.start),
-          inArray(requests.employeeId, members),
-        ),
-      );
-      return { ...period, payGroupName, pendingRequests };
-    }),
+    next.map(async ({ period, payGroupName }) => ({
+      ...period,
+      payGroupName,
+      pendingRequests: await db.$count(requests, and(isPending, bearingOn(db, period))),
+    })),
   );
 }

@@ -1,9 +1,12 @@
-import { and, asc, desc, type SQL } from 'drizzle-orm';
+import { and, asc, desc, eq, gte, inArray, lte, type SQL } from 'drizzle-orm';
 import type { z } from 'zod';
 import type { Db } from '@/server/db/connection';
 import { equalsIfGiven, matching, ordered } from '@/server/db/paging';
+import { employees } from '@/server/db/schema/employees';
+import type { PayPeriod } from '@/server/db/schema/pay-groups';
 import { isPending, requests } from '@/server/db/schema/requests';
 import { ofEmployeeMatching } from '@/server/features/employees/lookup';
+import { findPeriod } from '@/server/features/pay-groups/periods';
 import type { Decider } from '@/server/rules/requests/decision';
 import type { Context } from '@/server/services/context';
 import type { requestApi } from '@/shared/api/requests';
@@ -40,11 +43,23 @@ async function readPage(
   ]);
 }
 
+/** The requests of a period's people that cover any of its days. */
+export const bearingOn = (db: Db, { start, end, payGroupId }: PayPeriod) =>
+  and(
+    lte(requests.dateFrom, end),
+    gte(requests.dateTo, start),
+    inArray(
+      requests.employeeId,
+      db.select({ id: employees.id }).from(employees).where(eq(employees.payGroupId, payGroupId)),
+    ),
+  );
+
 /** Newest first. */
 export async function listRequests(context: Context, query: z.output<typeof requestApi.all.input>) {
   const condition = and(
     equalsIfGiven(requests.employeeId, query.employeeId),
     equalsIfGiven(requests.type, query.type),
+    query.payPeriodId ? bearingOn(context.db, await findPeriod(context.db, query.payPeriodId)) : undefined,
     query.status === 'pending' ? isPending : equalsIfGiven(requests.status, query.status),
   );
   const [rows, total] = await readPage(context.db, query, condition, desc(requests.id));
