@@ -42,6 +42,9 @@ const dayInBrief = timeRecord.pick({
 });
 export type DayInBrief = z.input<typeof dayInBrief>;
 
+/** In place of a group's id, for the people who are in none. */
+export const NO_PAY_GROUP = 'none';
+
 export const attendanceApi = {
   grid: route({
     method: 'GET',
@@ -51,7 +54,7 @@ export const attendanceApi = {
     input: listQuery.extend({
       ...peopleFilter.shape,
       /** The first group if left out. */
-      payGroupId: id.optional(),
+      payGroupId: id.or(z.literal(NO_PAY_GROUP)).optional(),
       /** Any date in the cutoff; today if left out. */
       period: calendarDate.optional(),
       onlyExceptions: queryFlag.default(false),

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { attendanceSummaries } from '@/server/db/schema/attendance';
 import { readCompanyPresence } from '@/server/features/attendance';
-import { attendanceApi } from '@/shared/api/attendance';
+import { attendanceApi, NO_PAY_GROUP } from '@/shared/api/attendance';
 import { employeeApi } from '@/shared/api/employees';
 import { holidayApi } from '@/shared/api/holidays';
 import { punchReviewApi } from '@/shared/api/punch-review';
@@ -53,6 +53,16 @@ test('the grid puts the most exceptions first, and filters and pages', async () 
   ]);
   expect(idsOf(await hr(attendanceApi.grid, { department: 'Sales' }))).toEqual([forgetful.id]);
   expect(idsOf(await hr(attendanceApi.grid, { search: steady.employeeNo }))).toEqual([steady.id]);
+});
+
+test('people with no pay group have a grid of their own, by the month', async () => {
+  const { hr, hire } = await setUpCompany(server);
+  const { id } = await hire({ payGroupId: null, rate: null });
+  expect(await hr(attendanceApi.grid, { payGroupId: NO_PAY_GROUP, search: 'Ana' })).toMatchObject({
+    payGroupId: null,
+    end: '2026-06-30',
+    rows: [{ id }],
+  });
 });
 
 test('the grid is right at once after each kind of edit', async () => {

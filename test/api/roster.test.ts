@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
+import { auditApi } from '@/shared/api/audit';
 import { rosterApi } from '@/shared/api/roster';
 import { shiftApi } from '@/shared/api/shifts';
 import { refusalOf, serverForTests } from '@/test/support/api';
@@ -22,6 +23,15 @@ async function twoDepartments() {
   const set = ({ id }, date, entry = {}) => hr(rosterApi.set, { entries: [{ employeeId: id, date, ...entry }] });
   return { hr, admin, day: shift, night, ana, ben, weekOf, set };
 }
+
+test('the audit log has what a rostered day was before', async () => {
+  const { hr, night, ana, set } = await twoDepartments();
+  await set(ana, '2026-06-01', { shiftId: night.id });
+  await set(ana, '2026-06-01', { restDay: true });
+  expect((await hr(auditApi.list, { employeeId: ana.id })).rows[0].changes).toMatchObject([
+    { before: expect.stringContaining('Shift: Night'), after: expect.stringContaining('Rest day: Yes') },
+  ]);
+});
 
 test('a day takes a shift, rest, or rest with its own shift, and can go back to usual', async () => {
   const { hr, night, ana, weekOf, set } = await twoDepartments();

@@ -7,13 +7,13 @@ import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Chips } from '@/components/ui/chips';
 import { Row } from '@/components/ui/layout';
-import { RecordPicker } from '@/components/ui/record-picker';
+import { Select } from '@/components/ui/option-list';
 import { Screen } from '@/components/ui/screen';
 import { EmptyState, QueryView } from '@/components/ui/states';
 import { useApi } from '@/hooks/use-api';
 import { useScreenParams } from '@/hooks/use-screen-params';
 import { useIsDesktop } from '@/hooks/use-theme';
-import { attendanceApi, type DayInBrief } from '@/shared/api/attendance';
+import { attendanceApi, type DayInBrief, NO_PAY_GROUP } from '@/shared/api/attendance';
 import { payGroupApi } from '@/shared/api/pay-groups';
 import { type CalendarDate, datesIn } from '@/shared/calendar';
 import { countOf, formatMinutes } from '@/shared/format';
@@ -31,6 +31,7 @@ const WHO = [
   { value: false, label: 'Everyone' },
   { value: true, label: 'With exceptions' },
 ];
+const UNGROUPED = { value: NO_PAY_GROUP, label: 'No pay group' };
 const ALL_CLEAR = {
   icon: 'checkmark-done',
   title: 'No exceptions',
@@ -39,7 +40,7 @@ const ALL_CLEAR = {
 const NOBODY = {
   icon: 'people',
   title: 'Nobody in this cutoff',
-  message: 'Give employees a shift and this pay group.',
+  message: 'Choose another cutoff or pay group, or add employees.',
 } as const;
 
 function totalsOf(days: DayInBrief[]) {
@@ -58,6 +59,7 @@ export function AttendanceScreen({ route }: StaticScreenProps<Shown | undefined>
   const { filter, narrowed, offset, onMove, controls } = usePeopleFilter(shown);
   const query = useApi(attendanceApi.grid, { ...shown, ...filter, offset }, { keepPrevious: true });
   const { data } = query;
+  const groups = useApi(payGroupApi.list, { limit: 500 }).data?.rows ?? [];
   return (
     <Screen
       wide
@@ -80,13 +82,13 @@ export function AttendanceScreen({ route }: StaticScreenProps<Shown | undefined>
     >
       <Row wrap gap={8}>
         {data && <CutoffSwitcher inToolbar sheet={data} onChange={(period) => show({ period })} />}
-        {data?.payGroupId && (
-          <RecordPicker
+        {data && groups.length > 0 && (
+          <Select
             compact
             label="Pay group"
-            api={payGroupApi}
-            ids={[data.payGroupId]}
-            onChange={([payGroupId]) => payGroupId && show({ payGroupId })}
+            options={[...groups.map(({ id, name }) => ({ value: id, label: name })), UNGROUPED]}
+            value={data.payGroupId ?? NO_PAY_GROUP}
+            onChange={(payGroupId) => show({ payGroupId })}
           />
         )}
         <Chips

@@ -1,24 +1,43 @@
 import { z } from 'zod';
 import { FormDialog } from '@/components/form/form-dialog';
-import { ChipsField, DateField, TimeField } from '@/components/form/picked-fields';
+import { DateField, TimeField } from '@/components/form/picked-fields';
 import { TextField } from '@/components/form/typed-fields';
-import { optionsOf } from '@/components/ui/chips';
 import { Grid } from '@/components/ui/layout';
+import { Text } from '@/components/ui/text';
 import { useApiForm } from '@/hooks/use-api-form';
 import { call } from '@/lib/api';
-import { PUNCH_TYPES, punchApi } from '@/shared/api/punches';
+import { punchApi } from '@/shared/api/punches';
 import type { TimeRecord } from '@/shared/api/time-records';
 import { addDays } from '@/shared/calendar';
 import { instantAt } from '@/shared/company-time';
 import { hasCode, invalid } from '@/shared/contract/api-error';
-import { calendarDate, clockTime, oneOf, reason } from '@/shared/contract/fields';
+import { calendarDate, clockTime, optional, reason } from '@/shared/contract/fields';
 
-const entry = z.object({ type: oneOf(PUNCH_TYPES), date: calendarDate, time: clockTime, reason });
+const entry = z
+  .object({ date: calendarDate, in: optional(clockTime), out: optional(clockTime), reason })
+  .refine((times) => times.in || times.out, { path: ['in'], error: 'Give a time in, a time out, or both.' });
 
-const likeliestPunch = ({ date, shift, firstIn }: TimeRecord) =>
-  firstIn
-    ? { type: 'out' as const, date: addDays(date, shift.end < shift.start ? 1 : 0), time: shift.end }
-    : { type: 'in' as const, date, time: shift.start };
+function missingPunches({ date, shift: { start, end }, firstIn, exceptions }: TimeRecord) {
+  if (firstIn) return { date: addDays(date, end < start ? 1 : 0), out: end };
+  return { date, in: start, out: exceptions.includes('absent') ? end : null };
+}
+
+async function enter(employeeId: string, values: z.input<typeof entry>) {
+  const overnight = values.in && values.out && values.out <= values.in;
+  const punches = (['in', 'out'] as const).flatMap((type) => {
+    const [date, time] = [addDays(values.date, type === 'out' && overnight ? 1 : 0), values[type]];
+    return time ? { type, at: instantAt(date, time).toISOString() } : [];
+  });
+  try {
+    await call(punchApi.enter, { employeeId, punches, reason: values.reason });
+  } catch (error) {
+    for (const [index, { type }] of punches.entries()) {
+      const aboutTime = hasCode(error, 'invalid') && error.fields?.[`punches.${index}.at`];
+      if (aboutTime) throw invalid({ [type]: aboutTime });
+    }
+    throw error;
+  }
+}
 
 export function EnterPunchDialog({
   employeeId,
@@ -29,26 +48,16 @@ export function EnterPunchDialog({
   day: TimeRecord;
   onClose: () => void;
 }) {
-  const form = useApiForm(
-    entry,
-    ({ type, date, time, ...rest }) =>
-      call(punchApi.enter, { ...rest, employeeId, punches: [{ type, at: instantAt(date, time).toISOString() }] }).then(
-        onClose,
-        (error: unknown) => {
-          const aboutTime = hasCode(error, 'invalid') && error.fields?.['punches.0.at'];
-          throw aboutTime ? invalid({ time: aboutTime }) : error;
-        },
-      ),
-    likeliestPunch(day),
-  );
+  const form = useApiForm(entry, (values) => enter(employeeId, values).then(onClose), missingPunches(day));
   const { control } = form;
   return (
     <FormDialog title="Enter a punch" form={form} submitLabel="Save punch" onClose={onClose}>
-      <ChipsField control={control} name="type" label="Type" options={optionsOf(PUNCH_TYPES)} />
-      <Grid columnWidth={200}>
-        <DateField control={control} name="date" label="Date" />
-        <TimeField control={control} name="time" label="Time" />
+      <DateField control={control} name="date" label="Date" />
+      <Grid columnWidth={145}>
+        <TimeField control={control} name="in" label="Time in" />
+        <TimeField control={control} name="out" label="Time out" />
       </Grid>
+      <Text variant="caption">Give one or both. An out that is earlier than the in is on the next day.</Text>
       <TextField control={control} name="reason" label="Reason" hint="It is logged with your name." />
     </FormDialog>
   );

@@ -10,12 +10,17 @@ import { cutoffHolding } from '@/server/features/time-records/cutoff';
 import { instantOrNull } from '@/server/features/time-records/locked-days';
 import { handle } from '@/server/http/handler';
 import { type Context, today } from '@/server/services/context';
-import { attendanceApi } from '@/shared/api/attendance';
+import { attendanceApi, NO_PAY_GROUP } from '@/shared/api/attendance';
 import type { CalendarDate } from '@/shared/calendar';
 import { refreshSummaries, summaryOf } from './summaries';
 
 const currentGroups = ({ db }: Context) =>
   db.select().from(payGroups).where(eq(payGroups.archived, false)).orderBy(payGroups.id);
+
+async function chosenGroup(context: Context, id: string | undefined) {
+  if (id === NO_PAY_GROUP) return undefined;
+  return id ? findPayGroup(context.db, id) : (await currentGroups(context).limit(1))[0];
+}
 
 async function refreshCutoff(context: Context, group: PayGroup | undefined, date: CalendarDate = today(context)) {
   const cutoff = cutoffHolding(date, { group, today: today(context), earliest: group?.firstPeriodStart });
@@ -34,9 +39,7 @@ export async function refreshRecentCutoffs(context: Context) {
 /** The summaries choose and order a page of people, whose days are then computed from the facts. */
 export const gridHandler = handle(attendanceApi.grid, async (context) => {
   const { db, input } = context;
-  const group = input.payGroupId
-    ? await findPayGroup(db, input.payGroupId)
-    : (await currentGroups(context).limit(1))[0];
+  const group = await chosenGroup(context, input.payGroupId);
   const { cutoff, who, now } = await refreshCutoff(context, group, input.period);
   const where = and(who, matchingPeople(db, input), input.onlyExceptions ? gt(summaries.exceptionDays, 0) : undefined);
   const [attendance, [totals]] = await Promise.all([

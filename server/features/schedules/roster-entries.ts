@@ -33,6 +33,18 @@ export async function refuseUnknown(db: Db, entries: RosterEntry[], fields: { pe
   throw invalid({ [fields.people]: name ? `Give ${name} a usual shift first.` : NO_LONGER_EXISTS });
 }
 
+/** What is stored for the days that these entries are about. */
+export async function loadReplaced(db: Db, entries: RosterEntry[]) {
+  const keys = new Set(entries.map(keyOf));
+  const among = (column: 'employeeId' | 'date') =>
+    inArray(rosterEntries[column], [...new Set(entries.map((entry) => entry[column]))]);
+  const stored = await db
+    .select()
+    .from(rosterEntries)
+    .where(and(among('employeeId'), among('date')));
+  return stored.filter((entry) => keys.has(keyOf(entry)));
+}
+
 /** Of two entries for one person and date, the later holds. */
 export async function saveRoster(db: Db, given: RosterEntry[]) {
   const entries = [...new Map(given.map((entry) => [keyOf(entry), entry])).values()];

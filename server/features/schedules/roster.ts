@@ -12,7 +12,7 @@ import { addDays, type DateRange, weekHolding } from '@/shared/calendar';
 import { countOf, formatRange } from '@/shared/format';
 import { loadScheduleFacts } from './facts';
 import { BY_NAME, listedColumns, matchingPeople, onStaffIn } from './people';
-import { keyOf, refuseUnknown, saveRoster } from './roster-entries';
+import { keyOf, loadReplaced, refuseUnknown, saveRoster } from './roster-entries';
 
 /** The changes that make a week the same as the one before it. */
 async function differencesFromLastWeek(db: Db, week: DateRange, filter: PeopleFilter) {
@@ -82,19 +82,15 @@ export const rosterHandlers = [
 
   handle(rosterApi.set, async ({ db, input: { entries }, audit }) => {
     await refuseUnknown(db, entries, { people: 'entries', shifts: 'entries' });
-    audit(
-      await aboutPeople(
-        db,
-        entries.map(({ employeeId }) => employeeId),
-      ),
-    );
+    const people = entries.map(({ employeeId }) => employeeId);
+    audit({ ...(await aboutPeople(db, people)), before: { entries: await loadReplaced(db, entries) } });
     await saveRoster(db, entries);
   }),
 
   handle(rosterApi.copyLastWeek, async ({ db, input, audit }) => {
     const week = weekHolding(input.week);
     const changes = await differencesFromLastWeek(db, week, input);
-    audit({ subject: formatRange(week) });
+    audit({ subject: formatRange(week), after: { ...input, daysChanged: changes.length } });
     await saveRoster(db, changes);
     return { changed: changes.length };
   }),
