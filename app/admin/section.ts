@@ -9,4 +9,6 @@ export interface Section {
   color: TileColor;
   /** Screens that belong to it, though their address is not under its own. */
   alsoHolds?: string[];
+  /** What else people search for when they want it. */
+  alsoFoundBy?: string[];
 }

@@ -4,13 +4,7 @@ import { stringify } from 'csv-stringify/sync';
 import { addFirstAdmin } from '@/dev/company/actors';
 import { sampleMasterlist, sampleTerminalLog } from '@/dev/company/files';
 import { MAKATI, manila } from '@/test/support/company';
-import { choose, DESKTOP, fill, press, see, signIn, test } from './fixtures';
-
-async function upload(page, button, name, contents) {
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(page, button)]);
-  await chooser.setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(contents) });
-  await see(page, name);
-}
+import { choose, DESKTOP, fill, press, see, signIn, test, upload } from './fixtures';
 
 const seeCount = (page, name) => expect(page.getByRole('group', { name, exact: true })).toBeVisible();
 

@@ -105,6 +105,12 @@ export async function choose(page, label, option) {
   await page.getByRole('dialog').last().getByRole('radio', { name: option }).click();
 }
 
+export async function upload(page, button, name, contents) {
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(page, button)]);
+  await chooser.setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(contents) });
+  await see(page, name);
+}
+
 export async function signIn(page, server, email) {
   await fill(page, 'E-mail', email);
   await press(page, 'Send code');

@@ -14,6 +14,12 @@ export const attendanceScreens = {
 };
 
 export const attendanceSections: Section[] = [
-  { screen: 'Attendance', label: 'Attendance', icon: 'checkmark-done-outline', color: 'green' },
-  { screen: 'Roster', label: 'Roster', icon: 'calendar-number-outline', color: 'violet' },
+  {
+    screen: 'Attendance',
+    label: 'Attendance',
+    icon: 'checkmark-done-outline',
+    color: 'green',
+    alsoFoundBy: ['Time records (DTR)', 'Who is in now'],
+  },
+  { screen: 'Roster', label: 'Roster', icon: 'calendar-number-outline', color: 'violet', alsoFoundBy: ['Rotations'] },
 ];

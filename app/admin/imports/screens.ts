@@ -12,5 +12,12 @@ export const importScreens = {
 };
 
 export const importSections: Section[] = [
-  { screen: 'Imports', label: 'Imports', icon: 'cloud-upload-outline', color: 'blue' },
+  {
+    screen: 'Imports',
+    label: 'Imports',
+    icon: 'cloud-upload-outline',
+    color: 'blue',
+    alsoFoundBy: ['Masterlist', 'Terminal log', 'Terminal numbers', 'Opening balances', 'Parallel run'],
+    alsoHolds: ['TerminalNumbers', 'ParallelRun'],
+  },
 ];

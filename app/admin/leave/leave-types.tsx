@@ -1,12 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
+import { PresetButton } from '@/app/admin/preset-button';
 import { describeGrant } from '@/components/leave/wording';
 import { RecordList } from '@/components/records/record-list';
-import { Button } from '@/components/ui/button';
 import { Pill } from '@/components/ui/pill';
-import { useAction } from '@/hooks/use-api';
-import { call } from '@/lib/api';
-import { showDone } from '@/lib/notices';
-import { type CreditTerms, hasCredits, leaveApi, leaveTypeApi } from '@/shared/api/leave';
+import { type CreditTerms, hasCredits, leaveTypeApi } from '@/shared/api/leave';
 import { countOf } from '@/shared/format';
 
 function describeCarryOver({ grant, carryOverDays }: CreditTerms) {
@@ -17,9 +14,6 @@ function describeCarryOver({ grant, carryOverDays }: CreditTerms) {
 
 export function LeaveTypesScreen() {
   const { navigate } = useNavigation();
-  const addStatutory = useAction(() => call(leaveApi.addStatutory, {}), {
-    onDone: ({ added }) => showDone(added ? `Added ${countOf(added, 'leave type')}` : 'You already have them all'),
-  });
   return (
     <RecordList
       api={leaveTypeApi}
@@ -27,16 +21,7 @@ export function LeaveTypesScreen() {
       eyebrow="Time"
       title="Leave types"
       onOpen={(id) => navigate('LeaveType', { id })}
-      actions={
-        <Button
-          kind="secondary"
-          size="small"
-          icon="library-outline"
-          label="Add the statutory types"
-          busy={addStatutory.busy}
-          onPress={addStatutory.run}
-        />
-      }
+      actions={<PresetButton preset="leaveTypes" />}
       empty={{
         icon: 'sunny',
         title: 'No leave types yet',

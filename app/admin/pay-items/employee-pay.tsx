@@ -1,18 +1,16 @@
-import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import type { ComponentProps } from 'react';
 import { Register } from '@/app/admin/payroll/register';
 import { IconButton } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Columns } from '@/components/ui/columns';
 import { ListRow } from '@/components/ui/rows';
-import { Screen } from '@/components/ui/screen';
 import { QueryView, type Readable } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { useApi } from '@/hooks/use-api';
 import { adjustmentApi } from '@/shared/api/adjustments';
 import { deductionApi } from '@/shared/api/deductions';
 import { earningApi } from '@/shared/api/earnings';
-import { employeeApi } from '@/shared/api/employees';
 import { openingBalanceApi } from '@/shared/api/opening-balances';
 import type { Page } from '@/shared/contract/records';
 import { countOf } from '@/shared/format';
@@ -130,14 +128,5 @@ export function EmployeePay({ employeeId }: { employeeId: string }) {
         empty={{ icon: 'wallet', title: 'No payslips yet', message: 'They show here once a period is computed.' }}
       />
     </>
-  );
-}
-
-export function EmployeePayScreen({ route: { params } }: StaticScreenProps<{ employeeId: string }>) {
-  const name = useApi(employeeApi.get, { id: params.employeeId }).data?.name;
-  return (
-    <Screen wide back eyebrow="Pay" title={name ?? 'Employee'}>
-      <EmployeePay employeeId={params.employeeId} />
-    </Screen>
   );
 }

@@ -4,7 +4,6 @@ import { AllowanceScreen, AllowancesScreen } from './allowances';
 import { DeductionScreen } from './deduction';
 import { DeductionFormScreen } from './deduction-form';
 import { DeductionsScreen } from './deductions';
-import { EmployeePayScreen } from './employee-pay';
 import { OpeningBalanceScreen } from './opening-balance';
 
 export const payItemScreens = {
@@ -15,12 +14,11 @@ export const payItemScreens = {
   DeductionForm: { screen: DeductionFormScreen, linking: 'hr/deductions/edit/:id?' },
   Adjustments: { screen: AdjustmentsScreen, linking: 'hr/adjustments' },
   Adjustment: { screen: AdjustmentScreen, linking: 'hr/adjustments/edit/:id?' },
-  EmployeePay: { screen: EmployeePayScreen, linking: 'hr/employees/:employeeId/pay' },
   OpeningBalance: { screen: OpeningBalanceScreen, linking: 'hr/employees/:employeeId/opening-balances' },
 };
 
 export const payItemSections: Section[] = [
   { screen: 'Allowances', label: 'Allowances', icon: 'gift-outline', color: 'blue' },
-  { screen: 'Deductions', label: 'Deductions', icon: 'remove-circle-outline', color: 'rose' },
+  { screen: 'Deductions', label: 'Deductions', icon: 'remove-circle-outline', color: 'rose', alsoFoundBy: ['Loans'] },
   { screen: 'Adjustments', label: 'Adjustments', icon: 'create-outline', color: 'gold' },
 ];

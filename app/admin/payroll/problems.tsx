@@ -23,7 +23,7 @@ function Person({
       day: () => navigate('AttendanceDay', { employeeId, date }),
       request: () => navigate('AdminRequest', { id: subjectId }),
       record: () => navigate('EmployeeForm', { id: employeeId }),
-      pay: () => navigate('EmployeePay', { employeeId }),
+      pay: () => navigate('Employee', { id: employeeId, tab: 'pay' }),
       deduction: () => navigate('Deduction', { id: subjectId }),
       earning: () => navigate('Allowance', { id: subjectId }),
       payslip: () => navigate('AdminPayslip', { id }),

@@ -12,5 +12,12 @@ export const payrollScreens = {
 };
 
 export const payrollSections: Section[] = [
-  { screen: 'Payroll', label: 'Run payroll', icon: 'cash-outline', color: 'green', alsoHolds: ['AdminPayslip'] },
+  {
+    screen: 'Payroll',
+    label: 'Run payroll',
+    icon: 'cash-outline',
+    color: 'green',
+    alsoFoundBy: ['Payslips', '13th month', 'Final pay'],
+    alsoHolds: ['AdminPayslip'],
+  },
 ];

@@ -16,6 +16,12 @@ export const requestScreens = {
 };
 
 export const requestSections: Section[] = [
-  { screen: 'AdminRequests', label: 'Requests', icon: 'document-text-outline', color: 'violet' },
+  {
+    screen: 'AdminRequests',
+    label: 'Requests',
+    icon: 'document-text-outline',
+    color: 'violet',
+    alsoFoundBy: ['Approvals', 'Overtime, leave and missed punches'],
+  },
   { screen: 'ApprovalChains', label: 'Approval chains', icon: 'git-merge-outline', color: 'blue' },
 ];

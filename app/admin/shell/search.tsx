@@ -1,4 +1,4 @@
-import { CommonActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { Platform, View } from 'react-native';
@@ -14,45 +14,9 @@ import { Touchable } from '@/components/ui/touchable';
 import { radius, sizes } from '@/constants/theme';
 import { useDebounced } from '@/hooks/use-debounced';
 import { themedStyles, useIsDesktop } from '@/hooks/use-theme';
-import { call } from '@/lib/api';
-import { employeeApi } from '@/shared/api/employees';
-import { SECTIONS } from './sections';
-import { openSection } from './sidebar';
+import { findPeople, findScreens } from './search-results';
 
 const LABEL = 'Find a person or a screen';
-const MOST_OF_A_KIND = 6;
-
-async function findPeople(search: string) {
-  const pages = await Promise.all(
-    [false, true].map((archived) => call(employeeApi.list, { search, archived, limit: MOST_OF_A_KIND })),
-  );
-  return pages
-    .flatMap(({ rows }) => rows)
-    .slice(0, MOST_OF_A_KIND)
-    .map(({ id, name, employeeNo, position, archived }) => ({
-      title: name,
-      detail: [employeeNo, archived ? 'Deactivated' : position].filter(Boolean).join(' · '),
-      icon: 'person-outline' as const,
-      color: 'rose' as const,
-      action: CommonActions.navigate('Employee', { id }),
-    }));
-}
-
-function findScreens(search: string) {
-  const words = search.toLowerCase().split(/\s+/);
-  return Object.entries(SECTIONS)
-    .flatMap(([group, sections]) =>
-      sections.map(({ screen, label, icon, color }) => ({
-        title: label,
-        detail: group,
-        icon,
-        color,
-        action: openSection(screen),
-      })),
-    )
-    .filter(({ title }) => words.every((word) => ` ${title.toLowerCase()}`.includes(` ${word}`)))
-    .slice(0, MOST_OF_A_KIND);
-}
 
 function SearchDialog({ onChoose, onClose }: { onChoose: () => void; onClose: () => void }) {
   const styles = useStyles();
@@ -75,6 +39,10 @@ function SearchDialog({ onChoose, onClose }: { onChoose: () => void; onClose: ()
     onChoose();
     dispatch(result.action);
   }
+  /** Enter can come before the people do. */
+  async function chooseActive() {
+    choose(active ?? (await people.refetch()).data?.[0]);
+  }
   return (
     <Dialog atTop title="Search" onClose={onClose}>
       <SearchInput
@@ -84,7 +52,7 @@ function SearchDialog({ onChoose, onClose }: { onChoose: () => void; onClose: ()
         submitBehavior="submit"
         blurOnSubmit={false}
         onChangeText={(text) => setState({ typed: text, position: 0 })}
-        onSubmitEditing={() => choose(active)}
+        onSubmitEditing={chooseActive}
         onKeyPress={(event) => {
           const step = { ArrowDown: 1, ArrowUp: -1 }[event.nativeEvent.key];
           if (!step || !results.length) return;

@@ -32,7 +32,6 @@ export const stops: Stop[] = [
   { name: 'hr-pay-deduction-form', as: 'hr', path: async (demo) => `/hr/deductions/edit/${await loanId(demo)}` },
   { name: 'hr-pay-adjustments', as: 'hr', path: '/hr/adjustments' },
   { name: 'hr-pay-adjustment', as: 'hr', path: '/hr/adjustments/edit' },
-  { name: 'hr-pay-of-employee', as: 'hr', path: ({ people }) => `/hr/employees/${people[2]?.id}/pay` },
   {
     name: 'hr-pay-opening-balances',
     as: 'hr',
