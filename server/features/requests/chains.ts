@@ -13,7 +13,7 @@ import { loadPeople, markAsApprovers } from './lookup';
 
 type Chain = typeof approvalChains.$inferSelect;
 
-const slotOf = (employeeId: string | null, type: RequestType) => `${employeeId ?? 'company'} ${type}`;
+export const slotOf = (employeeId: string | null, type: RequestType) => `${employeeId ?? 'company'} ${type}`;
 const nameOf = (chain: Chain) => `${REQUEST_TYPES[chain.requestType]} chain`;
 
 /** Refuses, on its field, an approver who could never act for this employee. */
