@@ -1,12 +1,13 @@
 import { randomBytes } from 'node:crypto';
 import { createConnection, escapeId, type RowDataPacket } from 'mysql2/promise';
+import { connectionOptions } from '@/server/db/primary';
 
 const serverUrl = process.env.MYSQL_URL ?? 'mysql://root@127.0.0.1:3306';
 
 export const databaseUrl = (name: string) => Object.assign(new URL(serverUrl), { pathname: name }).href;
 
 async function execute(statements: string) {
-  const connection = await createConnection({ uri: databaseUrl(''), multipleStatements: true }).catch(
+  const connection = await createConnection({ ...connectionOptions(databaseUrl('')), multipleStatements: true }).catch(
     (error: { code: string }) => {
       throw new Error(
         `MySQL at ${new URL(serverUrl).host} answered ${error.code}: set MYSQL_URL to mysql://USER:PASSWORD@HOST:PORT, for a user who can create databases.`,

@@ -16,7 +16,10 @@ export function connectionOptions(uri: string): ConnectionOptions {
     charset: 'utf8mb4_unicode_ci',
     timezone: 'Z',
     connectTimeout: PATIENCE_MS,
-    ...(!isLoopback(new URL(uri).hostname) && { ssl: { rejectUnauthorized: true, verifyIdentity: true } }),
+    // Without TLS, MySQL 8 takes a password only under its public key, which on loopback nobody is placed to swap.
+    ...(isLoopback(new URL(uri).hostname)
+      ? { allowPublicKeyRetrieval: true }
+      : { ssl: { rejectUnauthorized: true, verifyIdentity: true } }),
   };
 }
 

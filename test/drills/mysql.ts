@@ -24,6 +24,13 @@ const AS_THIS_USER = `--user=${userInfo().username}`;
 let nextPort = 21_000;
 export const freePort = () => getPort({ host: '127.0.0.1', port: getPort.makeRange((nextPort += 10), nextPort + 9) });
 
+/** Only the rights that docs/operations.md gives. */
+const SET_UP = `
+  create database tapat;
+  create user tapat@'127.0.0.1' identified by 'drill';
+  grant all on tapat.* to tapat@'127.0.0.1';
+  grant select on performance_schema.replication_group_members to tapat@'127.0.0.1'`;
+
 let initialised;
 async function emptyDataFolder() {
   const template = path.join(scratch, 'template');
@@ -40,7 +47,7 @@ export async function startMysql(drill, options = []) {
   let child, ended;
   const node = {
     host,
-    url: `mysql://root@${host}/tapat`,
+    url: `mysql://tapat:drill@${host}/tapat`,
     async query(statements) {
       const connection = await createConnection({ uri: `mysql://root@${host}`, multipleStatements: true });
       return (await connection.query(statements).finally(() => connection.end()))[0];
@@ -75,7 +82,7 @@ export async function startMysql(drill, options = []) {
 
 export async function startDatabase(drill) {
   const node = await startMysql(drill);
-  await node.query('create database tapat');
+  await node.query(SET_UP);
   return node;
 }
 
@@ -110,10 +117,10 @@ export async function startCluster(drill) {
     await node.query('set global group_replication_bootstrap_group = OFF');
     await online(node, index + 1);
   }
-  await until('the primary took a write', () => nodes[0].query('create database tapat').catch(() => false));
+  await until('the primary took a write', () => nodes[0].query(SET_UP).catch(() => false));
   return {
     nodes,
-    url: `mysql://root@${nodes.map(({ host }) => host)}/tapat`,
+    url: `mysql://tapat:drill@${nodes.map(({ host }) => host)}/tapat`,
     rejoin: (node) => join(node).then(() => online(node, nodes.length)),
   };
 }

@@ -14,6 +14,7 @@ import { declaredRoutes } from '@/scripts/contract';
 import { verifyBooks } from '@/server/cli/verify';
 import { setDataKey } from '@/server/db/data-key';
 import { migrateDatabase } from '@/server/db/migrate';
+import { connectionOptions } from '@/server/db/primary';
 import { mediaApi } from '@/shared/api/media';
 import { punchApi } from '@/shared/api/punches';
 import { HOUR_MS } from '@/shared/calendar';
@@ -35,7 +36,7 @@ async function applyFirstMigrations(databaseUrl, count) {
 }
 
 async function loadDump(uri, dump) {
-  const connection = await createConnection({ uri, charset: 'utf8mb4', multipleStatements: true });
+  const connection = await createConnection({ ...connectionOptions(uri), multipleStatements: true });
   await connection.query(`set foreign_key_checks = 0; delete from data_keys; ${gunzipSync(dump)}`);
   return everyRow(drizzle({ client: connection })).finally(() => connection.end());
 }
