@@ -31,7 +31,7 @@ export function Labelled({ label, hint, children }: { label: string; hint?: stri
 }
 
 /** A browser reports the years 2, 20 and 202 as 2026 is typed, and those are no choice yet. */
-function DateChoice({ label, value, onChange }: Omit<MomentPickerProps, 'mode'>) {
+export function DateChoice({ label, value, onChange }: Omit<MomentPickerProps, 'mode'>) {
   const [typed, setTyped] = useState(value);
   function change(date: string | null) {
     setTyped(date);

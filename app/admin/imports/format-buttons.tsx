@@ -1,6 +1,5 @@
-import { Button } from '@/components/ui/button';
+import { DownloadButton } from '@/components/download-button';
 import { Row } from '@/components/ui/layout';
-import { useAction } from '@/hooks/use-api';
 import { codesOf } from '@/shared/collections';
 import { SPREADSHEET_FORMATS, type SpreadsheetFormat } from '@/shared/spreadsheet-formats';
 
@@ -9,25 +8,11 @@ interface Props {
   save: (format: SpreadsheetFormat) => Promise<unknown>;
 }
 
-function FormatButton({ label, save, format }: Props & { format: SpreadsheetFormat }) {
-  const { run, busy } = useAction(() => save(format));
-  return (
-    <Button
-      kind="secondary"
-      size="small"
-      icon="download-outline"
-      label={`${label} (${SPREADSHEET_FORMATS[format]})`}
-      busy={busy}
-      onPress={run}
-    />
-  );
-}
-
-export function FormatButtons(props: Props) {
+export function FormatButtons({ label, save }: Props) {
   return (
     <Row wrap gap={8} justify="center">
       {codesOf(SPREADSHEET_FORMATS).map((format) => (
-        <FormatButton key={format} format={format} {...props} />
+        <DownloadButton key={format} label={`${label} (${SPREADSHEET_FORMATS[format]})`} save={() => save(format)} />
       ))}
     </Row>
   );

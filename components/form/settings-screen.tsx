@@ -1,0 +1,71 @@
+import { type ReactNode, useState } from 'react';
+import type { z } from 'zod';
+import { Button } from '@/components/ui/button';
+import { type HeadingProps, Screen } from '@/components/ui/screen';
+import { QueryView } from '@/components/ui/states';
+import { useApi } from '@/hooks/use-api';
+import { type ApiForm, useApiForm } from '@/hooks/use-api-form';
+import { call } from '@/lib/api';
+import { showDone } from '@/lib/notices';
+import { hasCode } from '@/shared/contract/api-error';
+import type { Route } from '@/shared/contract/route';
+import { FormScreen } from './form-screen';
+
+type Versioned = { version?: number };
+
+interface Props<Values extends Versioned> extends HeadingProps {
+  api: { get: Route; update: Route<z.ZodType<unknown, Values>> };
+  children: (form: ApiForm<Values>) => ReactNode;
+}
+
+function SettingsForm<Values extends Versioned>({
+  api,
+  stored,
+  onReload,
+  children,
+  ...heading
+}: Props<Values> & { stored: Values; onReload: () => unknown }) {
+  // The form stays open after a save, so the next one starts from the version that this one made.
+  const [version, setVersion] = useState(stored.version);
+  const form = useApiForm(
+    api.update.input,
+    async (values) => {
+      setVersion(((await call(api.update, { ...values, version })) as Values).version);
+      showDone('Saved');
+    },
+    stored,
+  );
+  return (
+    <FormScreen
+      {...heading}
+      form={form}
+      otherActions={
+        hasCode(form.failure, 'edited_meanwhile') && (
+          <Button kind="secondary" label="Load their version" onPress={onReload} />
+        )
+      }
+    >
+      {children(form)}
+    </FormScreen>
+  );
+}
+
+/** The form of something that there is only one of. It opens on what is stored now, never on a cached copy. */
+export function SettingsScreen<Values extends Versioned>(props: Props<Values>) {
+  const query = useApi(props.api.get, {}, { refetchOnMount: 'always' });
+  const [reloads, setReloads] = useState(0);
+  if (query.isFetchedAfterMount && query.data)
+    return (
+      <SettingsForm
+        key={reloads}
+        {...props}
+        stored={query.data as Values}
+        onReload={() => query.refetch().then(() => setReloads(reloads + 1))}
+      />
+    );
+  return (
+    <Screen {...props}>
+      <QueryView query={{ ...query, data: undefined }}>{() => null}</QueryView>
+    </Screen>
+  );
+}
