@@ -549,6 +549,34 @@ CREATE TABLE `reference_photos` (
 	CONSTRAINT `reference_photos_id` PRIMARY KEY(`id`)
 );
 --> statement-breakpoint
+CREATE TABLE `download_progress` (
+	`id` char(36) character set ascii collate ascii_bin NOT NULL,
+	`done` int NOT NULL,
+	`total` int NOT NULL,
+	CONSTRAINT `download_progress_id` PRIMARY KEY(`id`)
+);
+--> statement-breakpoint
+CREATE TABLE `file_settings` (
+	`version` int NOT NULL,
+	`settings` longblob NOT NULL,
+	CONSTRAINT `file_settings_version` PRIMARY KEY(`version`)
+);
+--> statement-breakpoint
+CREATE TABLE `payouts` (
+	`payslip_id` char(36) character set ascii collate ascii_bin NOT NULL,
+	`pay_period_id` char(36) character set ascii collate ascii_bin NOT NULL,
+	`pay_method` varchar(40) NOT NULL,
+	`batch` int NOT NULL,
+	`made_at` datetime(3) NOT NULL,
+	CONSTRAINT `payouts_payslip_id` PRIMARY KEY(`payslip_id`)
+);
+--> statement-breakpoint
+CREATE TABLE `tax_form_releases` (
+	`employee_id` char(36) character set ascii collate ascii_bin NOT NULL,
+	`year` int NOT NULL,
+	CONSTRAINT `tax_form_releases_employee_id_year_pk` PRIMARY KEY(`employee_id`,`year`)
+);
+--> statement-breakpoint
 CREATE TABLE `approval_chains` (
 	`id` char(36) character set ascii collate ascii_bin NOT NULL,
 	`version` int NOT NULL DEFAULT 1,
@@ -653,6 +681,8 @@ ALTER TABLE `offered_photos` ADD CONSTRAINT `offered_photos_media_id_media_id_fk
 ALTER TABLE `reference_photos` ADD CONSTRAINT `reference_photos_employee_id_employees_id_fk` FOREIGN KEY (`employee_id`) REFERENCES `employees`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `reference_photos` ADD CONSTRAINT `reference_photos_media_id_media_id_fk` FOREIGN KEY (`media_id`) REFERENCES `media`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `reference_photos` ADD CONSTRAINT `reference_photos_lookalike_id_reference_photos_id_fk` FOREIGN KEY (`lookalike_id`) REFERENCES `reference_photos`(`id`) ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `payouts` ADD CONSTRAINT `payouts_payslip_id_payslips_id_fk` FOREIGN KEY (`payslip_id`) REFERENCES `payslips`(`id`) ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `tax_form_releases` ADD CONSTRAINT `tax_form_releases_employee_id_employees_id_fk` FOREIGN KEY (`employee_id`) REFERENCES `employees`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `approval_chains` ADD CONSTRAINT `approval_chains_employee_id_employees_id_fk` FOREIGN KEY (`employee_id`) REFERENCES `employees`(`id`) ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `approval_chains` ADD CONSTRAINT `approval_chains_tier1_approver_id_employees_id_fk` FOREIGN KEY (`tier1_approver_id`) REFERENCES `employees`(`id`) ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `approval_chains` ADD CONSTRAINT `approval_chains_tier2_approver_id_employees_id_fk` FOREIGN KEY (`tier2_approver_id`) REFERENCES `employees`(`id`) ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -686,6 +716,7 @@ CREATE INDEX `punches_by_status` ON `punches` (`status`,`at`,`source`);--> state
 CREATE INDEX `punches_in_review` ON `punches` (`in_review`);--> statement-breakpoint
 CREATE INDEX `punches_by_refusal` ON `punches` (`reject_reason`);--> statement-breakpoint
 CREATE INDEX `reference_photos_to_compare` ON `reference_photos` (`compared`);--> statement-breakpoint
+CREATE INDEX `payouts_by_run` ON `payouts` (`pay_period_id`,`pay_method`,`batch`);--> statement-breakpoint
 CREATE INDEX `requests_by_employee` ON `requests` (`employee_id`,`date_to`);--> statement-breakpoint
 CREATE INDEX `requests_by_status` ON `requests` (`status`);--> statement-breakpoint
 CREATE INDEX `requests_by_tier1` ON `requests` (`t1_approver_id`,`status`);--> statement-breakpoint

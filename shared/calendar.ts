@@ -37,6 +37,8 @@ export const yearOf = (date: CalendarDate) => Number(date.slice(0, 4));
 export const monthOf = (date: CalendarDate) => date.slice(0, 7);
 export const startOfMonth = (date: CalendarDate): CalendarDate => `${monthOf(date)}-01`;
 export const endOfMonth = (date: CalendarDate) => addDays(startOfMonth(addDays(startOfMonth(date), 31)), -1);
+export const wholeMonth = (month: string): DateRange => ({ start: `${month}-01`, end: endOfMonth(`${month}-01`) });
+export const wholeYear = (year: number): DateRange => ({ start: `${year}-01-01`, end: `${year}-12-31` });
 export const earlierOf = (a: CalendarDate, b: CalendarDate) => (a < b ? a : b);
 export const laterOf = (a: CalendarDate, b: CalendarDate) => (a > b ? a : b);
 export const isWithin = (date: CalendarDate, { start, end }: DateRange) => date >= start && date <= end;

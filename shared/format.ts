@@ -7,6 +7,10 @@ import { clockAt, type ClockTime, dateAt, type Instant } from './company-time';
 export const formatDay = (date: CalendarDate) => format(parseISO(date), 'EEE, d MMM');
 /** `1 Jun 2026` */
 export const formatDate = (date: CalendarDate) => format(parseISO(date), 'd MMM yyyy');
+/** `1 June 2026` */
+export const formatLongDate = (date: CalendarDate) => format(parseISO(date), 'd MMMM yyyy');
+/** `June 2026`, from `2026-06` */
+export const formatMonth = (month: string) => format(parseISO(month), 'MMMM yyyy');
 
 /** `1–15 Jun 2026`, `26 May – 10 Jun 2026` */
 export function formatRange({ start, end }: DateRange): string {

@@ -17,6 +17,9 @@ export function formatAmount(amount: Centavos): string {
   return `${amount < 0 ? '-' : ''}${digits.slice(0, -2).replace(/\B(?=(\d{3})+$)/g, ',')}.${digits.slice(-2)}`;
 }
 
+/** `1234.50` */
+export const plainAmount = (amount: Centavos) => formatAmount(amount).replaceAll(',', '');
+
 /** `₱1,234.50` */
 export const formatPeso = (amount: Centavos) => `${amount < 0 ? '−' : ''}₱${formatAmount(Math.abs(amount))}`;
 

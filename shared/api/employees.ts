@@ -55,7 +55,7 @@ export const WEEKDAY_NAMES = {
   sun: 'Sunday',
 };
 
-const digits = z
+export const digits = z
   .string()
   .max(40)
   .overwrite((typed) => typed.replace(/[\s-]/g, ''))

@@ -1,3 +1,18 @@
-import type { Feature } from '@/server/http/handler';
+import { type Feature, handle } from '@/server/http/handler';
+import { today } from '@/server/services/context';
+import { reportApi } from '@/shared/api/reports';
+import { downloadHandlers } from './downloads';
+import { listDueFilings } from './due-filings';
+import { fileSettingsHandlers } from './file-settings';
+import { payoutHandlers } from './payout-status';
+import { taxFormHandlers } from './tax-form-releases';
 
-export const reports: Feature = { handlers: [] };
+export const reports: Feature = {
+  handlers: [
+    ...downloadHandlers,
+    ...fileSettingsHandlers,
+    ...taxFormHandlers,
+    ...payoutHandlers,
+    handle(reportApi.due, async (context) => ({ today: today(context), filings: await listDueFilings(context) })),
+  ],
+};

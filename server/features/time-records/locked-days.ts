@@ -1,32 +1,39 @@
-import { and, eq, gte, lte } from 'drizzle-orm';
+import { and, eq, gte, inArray, lte } from 'drizzle-orm';
 import type { Db } from '@/server/db/connection';
 import { payPeriods } from '@/server/db/schema/pay-groups';
 import { payslipDetails, payslips } from '@/server/db/schema/payslips';
+import { byEmployee } from '@/server/features/employees/terms';
 import type { AttendanceDay, DayRecord } from '@/server/rules/attendance/types';
 import type { CalendarDate, DateRange } from '@/shared/calendar';
 import { instantOfMinute, type Minute } from '@/shared/company-time';
 
 /** The one answer to "is this day locked?": it is if a posted payslip holds its record. */
-export async function loadLockedDays(
-  db: Db,
-  employeeId: string,
-  range: DateRange,
-): Promise<Map<CalendarDate, DayRecord>> {
+export async function loadLockedDaysOfMany(db: Db, employeeIds: string[], range: DateRange) {
   const posted = await db
-    .select({ days: payslipDetails.days })
+    .select({ employeeId: payslips.employeeId, days: payslipDetails.days })
     .from(payslips)
     .innerJoin(payPeriods, eq(payPeriods.id, payslips.payPeriodId))
     .innerJoin(payslipDetails, eq(payslipDetails.payslipId, payslips.id))
     .where(
       and(
-        eq(payslips.employeeId, employeeId),
+        inArray(payslips.employeeId, employeeIds),
         gte(payslips.periodEnd, range.start),
         lte(payPeriods.start, range.end),
         eq(payPeriods.status, 'posted'),
       ),
+    )
+    .then(byEmployee);
+  return (employeeId: string): Map<CalendarDate, DayRecord> =>
+    new Map(
+      posted
+        .get(employeeId)
+        ?.flatMap(({ days }) => days)
+        .map((day) => [day.date, day]),
     );
-  return new Map(posted.flatMap(({ days }) => days).map((day) => [day.date, day]));
 }
+
+export const loadLockedDays = async (db: Db, employeeId: string, range: DateRange) =>
+  (await loadLockedDaysOfMany(db, [employeeId], range))(employeeId);
 
 export const instantOrNull = (minute: Minute | null) => (minute === null ? null : instantOfMinute(minute));
 

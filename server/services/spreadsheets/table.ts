@@ -20,6 +20,10 @@ export interface Table<Row> {
   name: string;
   /** Lines above the header. */
   titles?: string[];
+  /** Printed at the top of every page of an xlsx. */
+  stamp?: string;
+  /** A CSV that a program reads, so it has no byte order mark. */
+  upload?: { headings: boolean };
   columns: Column<Row>[];
   rows: Iterable<Row> | AsyncIterable<Row>;
 }

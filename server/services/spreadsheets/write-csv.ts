@@ -1,6 +1,6 @@
 import { stringify } from 'csv-stringify/sync';
 import { takingTurns } from '@/server/services/turns';
-import { formatAmount } from '@/shared/money';
+import { plainAmount } from '@/shared/money';
 import type { Column, Table } from './table';
 
 /** Written as it is, where text that starts with a minus would be escaped. */
@@ -21,13 +21,13 @@ const line = (cells: (string | Figure | null)[]) =>
 function cellOf<Row>({ kind, value: valueOf }: Column<Row>, row: Row) {
   const value = valueOf(row) ?? null;
   if (typeof value !== 'number') return value;
-  return { figure: kind === 'amount' ? formatAmount(value).replaceAll(',', '') : String(value) };
+  return { figure: kind === 'amount' ? plainAmount(value) : String(value) };
 }
 
-export async function* writeCsv<Row>({ titles = [], columns, rows }: Table<Row>): AsyncGenerator<string> {
+export async function* writeCsv<Row>({ titles = [], upload, columns, rows }: Table<Row>): AsyncGenerator<string> {
   // Without the byte order mark, Excel shows ñ as Ã±.
-  yield '\uFEFF';
+  if (!upload) yield '\uFEFF';
   for (const title of titles) yield line([title]);
-  yield line(columns.map(({ header }) => header));
+  if (!upload || upload.headings) yield line(columns.map(({ header }) => header));
   for await (const row of takingTurns(rows)) yield line(columns.map((column) => cellOf(column, row)));
 }

@@ -13,11 +13,12 @@ function cellOf<Row>({ kind, value: valueOf }: Column<Row>, row: Row) {
   return kind === 'amount' ? Number(value) / 100 : kind === 'date' ? new Date(value) : value;
 }
 
-async function fill<Row>(output: PassThrough, { name, titles = [], columns, rows }: Table<Row>) {
+async function fill<Row>(output: PassThrough, { name, titles = [], stamp, columns, rows }: Table<Row>) {
   // Without shared strings, text is stored as if it were a formula's result.
   const book = new stream.xlsx.WorkbookWriter({ stream: output, useStyles: true, useSharedStrings: true });
   const sheet = book.addWorksheet(name.replace(/[*?:/\\[\]']/g, ' ').slice(0, LONGEST_SHEET_NAME), {
     views: [{ state: 'frozen', ySplit: titles.length + 1 }],
+    ...(stamp && { headerFooter: { oddHeader: `&C&B${stamp}` } }),
   });
   sheet.columns = columns.map(({ header, kind = 'text', width }) => ({
     width: width ?? Math.max(header.length + 3, 16),

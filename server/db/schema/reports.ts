@@ -1,0 +1,39 @@
+import { index, int, mysqlTable, primaryKey } from 'drizzle-orm/mysql-core';
+import { code, instant, sealedJson, uuid } from '@/server/db/columns';
+import type { FileSettings, PayMethod } from '@/shared/api/file-settings';
+import { ownedByEmployee } from './employees';
+import { payslips } from './payslips';
+
+/** Each save adds a row, so two saves from one version collide on the key. */
+export const fileSettings = mysqlTable('file_settings', {
+  version: int().primaryKey(),
+  settings: sealedJson<Partial<FileSettings>>().notNull(),
+});
+
+/** The one bank or cash file that a payslip is in. */
+export const payouts = mysqlTable(
+  'payouts',
+  {
+    payslipId: uuid()
+      .primaryKey()
+      .references(() => payslips.id),
+    payPeriodId: uuid().notNull(),
+    payMethod: code<PayMethod>().notNull(),
+    batch: int().notNull(),
+    madeAt: instant().notNull(),
+  },
+  (table) => [index('payouts_by_run').on(table.payPeriodId, table.payMethod, table.batch)],
+);
+
+export const taxFormReleases = mysqlTable(
+  'tax_form_releases',
+  { employeeId: ownedByEmployee(), year: int().notNull() },
+  (table) => [primaryKey({ columns: [table.employeeId, table.year] })],
+);
+
+/** A row lasts while a long file is being sent, so that any server can say how far it is. */
+export const downloadProgress = mysqlTable('download_progress', {
+  id: uuid().primaryKey(),
+  done: int().notNull(),
+  total: int().notNull(),
+});

@@ -1,0 +1,64 @@
+import {
+  ALPHALIST_FIELDS,
+  alphalistWriter,
+  faultsOfListed,
+  faultsOfTin,
+  scheduleOf,
+  SCHEDULES,
+} from '@/server/rules/reports/alphalist';
+import { mapInTurns } from '@/server/services/turns';
+import { groupBy } from '@/shared/collections';
+import { type ListColumn, listFile, numberOf, textFile, words } from './files';
+import { chosen, companyObstacle, type Maker, obstacleOf } from './report';
+import { loadTaxYears, type PersonYear, summaryOfYears } from './tax-years';
+
+/** Both schedules share one sheet, so a field that they place differently is shown once. */
+const COLUMNS: ListColumn<PersonYear>[] = [
+  words('Schedule', (person) => String(scheduleOf(person)), 10),
+  ...[...groupBy(ALPHALIST_FIELDS, ({ header }) => header).values()].map(([field]) => ({
+    ...field!,
+    summed: field!.kind === 'amount',
+  })),
+];
+
+const listedIn = (schedule: number, people: PersonYear[]) => people.filter((person) => scheduleOf(person) === schedule);
+
+async function datFile(employerTin: string, year: number, people: PersonYear[]) {
+  const { fileName, header, detail, control } = alphalistWriter(employerTin, year);
+  const records = [[header]];
+  for (const schedule of SCHEDULES) {
+    const listed = listedIn(schedule, people);
+    if (listed.length)
+      records.push(await mapInTurns(listed.entries(), ([index, person]) => detail(person, index + 1)), [
+        control(schedule, listed),
+      ]);
+  }
+  return textFile(fileName, records.flat());
+}
+
+export const alphalist: Maker = async (order) => {
+  const year = chosen(order, 'year');
+  const people = await loadTaxYears(order, year);
+  const summary = { subject: String(year), ...summaryOfYears(people) };
+  if (order.format !== 'dat') {
+    const remark = `TIN: ${numberOf(order.company, 'tin') ?? 'Missing'}`;
+    return {
+      ...summary,
+      write: () =>
+        listFile(order, {
+          subject: summary.subject,
+          remark,
+          columns: COLUMNS,
+          rows: SCHEDULES.flatMap((schedule) => listedIn(schedule, people)),
+        }),
+    };
+  }
+  const ofPeople = await mapInTurns(people, (person) =>
+    faultsOfListed(person).map((fault) => obstacleOf(person.employee, fault)),
+  );
+  return {
+    ...summary,
+    obstacles: [...faultsOfTin(order.company.tin).map(companyObstacle), ...ofPeople.flat()],
+    write: () => datFile(order.company.tin!, year, people),
+  };
+};

@@ -1,0 +1,87 @@
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+import type { Employee } from '@/server/db/schema/employees';
+import type { DayRecord } from '@/server/rules/attendance/types';
+import { drawCharts } from '@/server/services/pdf/blocks';
+import { type CalendarDate, type DateRange, datesIn, monthOf } from '@/shared/calendar';
+import { batchesOf, codesOf, groupBy } from '@/shared/collections';
+import { formatRange } from '@/shared/format';
+import { sumOf } from '@/shared/money';
+import { type ListColumn, listFile, WHO, words } from './files';
+import { recordedDays } from './recorded-days';
+import { chosenDates, type Maker } from './report';
+
+const MEASURES = {
+  'Days worked': (day) => Number(day.regularMin > 0),
+  'Days absent': (day) => Number(day.exceptions.includes('absent')),
+  'Days with a missing punch': (day) => Number(day.exceptions.includes('no_in') || day.exceptions.includes('no_out')),
+  'Days on leave': ({ leave }) => (leave ? (leave.wholeDay ? 1 : 0.5) : 0),
+  'Times late': (day) => Number(day.lateMin > 0),
+  'Minutes late': (day) => day.lateMin,
+  'Undertime minutes': (day) => day.undertimeMin,
+  'Overtime minutes': (day) => day.otMin,
+  'Approved overtime minutes': (day) => day.approvedOtMin,
+} satisfies Record<string, (day: DayRecord) => number>;
+
+const CHARTED = [
+  { title: 'Late arrivals', measure: MEASURES['Times late'], unit: 1 },
+  { title: 'Days absent', measure: MEASURES['Days absent'], unit: 1 },
+  { title: 'Hours of overtime', measure: MEASURES['Overtime minutes'], unit: 60 },
+];
+
+interface Row {
+  employee: Employee;
+  sums: number[];
+}
+
+/** Days, weeks or months: whichever gives a chart few enough bars. */
+function stretchesOf(range: DateRange) {
+  const dates = datesIn(range);
+  const length = dates.length > 56 ? 'month' : dates.length > 8 ? 'week' : 'day';
+  const groups =
+    length === 'month' ? [...groupBy(dates, monthOf).values()] : batchesOf(dates, length === 'week' ? 7 : 1);
+  const labelOf = (date: CalendarDate) => format(parseISO(date), length === 'month' ? 'MMM' : 'd MMM');
+  return { length, stretches: groups.map((days) => ({ days, label: labelOf(days[0]!) })) };
+}
+
+export const attendanceSummary: Maker = async (order) => {
+  const dates = chosenDates(order);
+  const { range, count, each } = await recordedDays(order, dates);
+  const series = CHARTED.map((chart) => ({ ...chart, byDate: new Map<CalendarDate, number>() }));
+  const rows: Row[] = [];
+  for await (const { employee, days } of each()) {
+    rows.push({ employee, sums: Object.values(MEASURES).map((measure) => sumOf(days, measure)) });
+    for (const day of days)
+      for (const { byDate, measure } of series) byDate.set(day.date, (byDate.get(day.date) ?? 0) + measure(day));
+  }
+  const { length, stretches } = stretchesOf(range);
+  const charts = (count ? series : []).map(({ title, byDate, unit }) => ({
+    title: `${title} by ${length}`,
+    bars: stretches.map(({ label, days }) => ({
+      label,
+      value: Math.round(sumOf(days, (date) => byDate.get(date) ?? 0) / unit),
+    })),
+  }));
+  const subject = formatRange(dates);
+  return {
+    subject,
+    people: count,
+    charts,
+    write: () =>
+      listFile<Row>(order, {
+        subject,
+        rows,
+        columns: [
+          ...WHO,
+          words('Department', ({ employee }) => employee.department, 20),
+          ...codesOf(MEASURES).map((header, index): ListColumn<Row> => ({
+            header,
+            kind: 'number',
+            summed: true,
+            value: ({ sums }) => sums[index],
+          })),
+        ],
+        print: { above: (paper) => drawCharts(paper, charts) },
+      }),
+  };
+};

@@ -1,0 +1,118 @@
+import { and, eq, inArray, max, or } from 'drizzle-orm';
+import { insertAll } from '@/server/db/bulk';
+import type { Db } from '@/server/db/connection';
+import { brokenUniqueKey } from '@/server/db/errors';
+import { type Employee, employees } from '@/server/db/schema/employees';
+import { type PayPeriod, payPeriods } from '@/server/db/schema/pay-groups';
+import { payslips } from '@/server/db/schema/payslips';
+import { payouts } from '@/server/db/schema/reports';
+import { nameOf } from '@/server/features/employees/lookup';
+import { atomically } from '@/server/services/context';
+import type { PayMethod } from '@/shared/api/file-settings';
+import { groupBy } from '@/shared/collections';
+import { conflict, notFound } from '@/shared/contract/api-error';
+import { formatInstant } from '@/shared/format';
+import { type Centavos, formatPeso, totalOf } from '@/shared/money';
+import { idsByName, inRun, postedPay } from './posted-pay';
+import { type Order, warningAbout } from './report';
+
+export interface Payable {
+  payslipId: string;
+  employee: Employee;
+  amount: Centavos;
+  held: boolean;
+  payout: typeof payouts.$inferSelect | undefined;
+}
+
+/** Banks tell one day's files apart by batch, so runs with the same payday share one series. */
+async function nextBatch(db: Db, { payDate }: PayPeriod, payMethod: PayMethod) {
+  const [latest] = await db
+    .select({ batch: max(payouts.batch) })
+    .from(payPeriods)
+    .innerJoin(payouts, eq(payouts.payPeriodId, payPeriods.id))
+    .where(and(eq(payPeriods.payDate, payDate), eq(payouts.payMethod, payMethod)));
+  return (latest?.batch ?? 0) + 1;
+}
+
+/** Those who are paid this way now, and those who were when a file was made. */
+async function loadPayables(db: Db, run: PayPeriod, payMethod: PayMethod) {
+  const pay = postedPay(db, inRun(run));
+  const filed = db
+    .select({ id: payslips.employeeId })
+    .from(payouts)
+    .innerJoin(payslips, eq(payslips.id, payouts.payslipId))
+    .where(and(eq(payouts.payPeriodId, run.id), eq(payouts.payMethod, payMethod)));
+  const [ids, made] = await Promise.all([
+    idsByName(db, and(pay.isPaid, or(eq(employees.payMethod, payMethod), inArray(employees.id, filed)))),
+    db.select().from(payouts).where(eq(payouts.payPeriodId, run.id)),
+  ]);
+  const payoutOf = new Map(made.map((payout) => [payout.payslipId, payout]));
+  const payables: Payable[] = [];
+  for await (const { employee, payslips: own } of pay.each(ids, []))
+    for (const { id, net, held } of own)
+      payables.push({ payslipId: id, employee, amount: net, held, payout: payoutOf.get(id) });
+  return payables;
+}
+
+/**
+ * A payslip joins a batch when its file is first downloaded, and is in no other. So pay that is released later makes a
+ * batch of its own, and nobody is paid twice. A later copy leaves out whoever is by then on hold or paid another way.
+ */
+export async function loadBatch(order: Order, run: PayPeriod, payMethod: PayMethod) {
+  const [all, next] = await Promise.all([loadPayables(order.db, run, payMethod), nextBatch(order.db, run, payMethod)]);
+  const belongs = ({ employee, held, amount }: Payable) => employee.payMethod === payMethod && !held && amount > 0;
+  const members = groupBy(
+    all.filter((payable) => (payable.payout ? payable.payout.payMethod === payMethod : belongs(payable))),
+    ({ payout }) => payout?.batch ?? next,
+  );
+  const batches = [...members]
+    .map(([batch, payables]) => ({
+      batch,
+      people: payables.filter(belongs).length,
+      madeAt: payables[0]?.payout?.madeAt ?? null,
+    }))
+    .sort((a, b) => a.batch - b.batch);
+  const batch = order.choice.batch ?? batches.at(-1)?.batch ?? next;
+  if (order.choice.batch && !members.has(batch)) throw notFound('batch');
+  const madeAt = batches.find((each) => each.batch === batch)?.madeAt;
+  const payables = members.get(batch)?.filter(belongs) ?? [];
+  const dropped = members.get(batch)?.filter((payable) => !belongs(payable)) ?? [];
+  const held = all.filter((payable) => payable.held && !payable.payout);
+
+  return {
+    batch,
+    batches,
+    payables,
+    dropped: dropped.map(({ payslipId, employee, amount }) => ({ payslipId, name: nameOf(employee), amount })),
+    warnings: [
+      Boolean(madeAt) && `This batch was first downloaded on ${formatInstant(madeAt!)}. Pay it only once.`,
+      warningAbout(held, `${formatPeso(totalOf(held))} is on hold, and left out until it is released`),
+      warningAbout(
+        all.filter(({ amount }) => !amount),
+        'Left out, with no net pay',
+      ),
+      warningAbout(
+        all.filter(({ payout }) => payout && payout.payMethod !== payMethod),
+        'Left out, because another bank’s file or the cash sheet already has them',
+      ),
+    ],
+    async record() {
+      if (madeAt) return;
+      const made = { payPeriodId: run.id, payMethod, batch, madeAt: order.clock.now() };
+      await atomically(order, ({ db }) =>
+        insertAll(
+          db,
+          payouts,
+          payables.map(({ payslipId }) => ({ ...made, payslipId })),
+        ),
+      ).catch((error: unknown) => {
+        throw brokenUniqueKey(error)
+          ? conflict(
+              'made_meanwhile',
+              'Someone else has just downloaded this batch. Check with them before you pay it.',
+            )
+          : error;
+      });
+    },
+  };
+}

@@ -1,0 +1,44 @@
+import type { ReportKind } from '@/shared/report-catalogue';
+import { alphalist } from './alphalist';
+import { attendanceSummary } from './attendance-summary';
+import { certificate } from './certificate';
+import { journal } from './journal';
+import { leaveBalances } from './leave-balances';
+import { loanLedger } from './loan-ledger';
+import { bir1601c } from './monthly-return';
+import { payoutBy } from './payouts';
+import { finalPay, payslipsOfRun } from './payslips';
+import { register } from './register';
+import { contributionsTo, loanPaymentsOf } from './remittances';
+import type { Maker } from './report';
+import { bir2316 } from './tax-certificates';
+import { thirteenthMonth } from './thirteenth-month';
+import { timeRecords } from './time-records';
+
+export const MAKERS: Record<ReportKind, Maker> = {
+  register,
+  payslips: payslipsOfRun,
+  cash: payoutBy('cash'),
+  bpi: payoutBy('bpi'),
+  bdo: payoutBy('bdo'),
+  metrobank: payoutBy('metrobank'),
+  security_bank: payoutBy('security_bank'),
+  unionbank: payoutBy('unionbank'),
+  other_bank: payoutBy('other_bank'),
+  sss: contributionsTo('sss'),
+  philhealth: contributionsTo('philhealth'),
+  pagibig: contributionsTo('pagibig'),
+  sss_loan: loanPaymentsOf('sss_loan'),
+  pagibig_loan: loanPaymentsOf('pagibig_loan'),
+  bir_1601c: bir1601c,
+  bir_2316: bir2316,
+  alphalist,
+  journal,
+  loan_ledger: loanLedger,
+  thirteenth_month: thirteenthMonth,
+  leave_balances: leaveBalances,
+  time_records: timeRecords,
+  attendance: attendanceSummary,
+  final_pay: finalPay,
+  certificate,
+};

@@ -1,0 +1,166 @@
+import { and, between, eq, inArray, ne, type SQL } from 'drizzle-orm';
+import { total } from '@/server/db/bulk';
+import type { Db } from '@/server/db/connection';
+import { type Employee, employees } from '@/server/db/schema/employees';
+import { payPeriods } from '@/server/db/schema/pay-groups';
+import { openingBalances } from '@/server/db/schema/pay-items';
+import { payslipDetails, payslips } from '@/server/db/schema/payslips';
+import { byEmployee } from '@/server/features/employees/terms';
+import { BY_NAME } from '@/server/features/schedules/people';
+import { type DateRange, monthOf } from '@/shared/calendar';
+import { batchesOf, byId, groupBy } from '@/shared/collections';
+import { sumOf } from '@/shared/money';
+
+/** Each read holds up the server while its rows are parsed, so it is kept short. */
+const ROWS_AT_ONCE = 250;
+/** For reading a year of each person's payslips. */
+export const YEAR_AT_A_TIME = 15;
+
+const {
+  id,
+  employeeId,
+  kind,
+  payDate,
+  department,
+  gross,
+  contributions,
+  taxable,
+  tax,
+  deductionsTotal,
+  net,
+  employerCost,
+  held,
+} = payslips;
+const SUMMARY = {
+  id,
+  employeeId,
+  kind,
+  payDate,
+  department,
+  gross,
+  contributions,
+  taxable,
+  tax,
+  deductionsTotal,
+  net,
+  employerCost,
+  held,
+};
+const ofPeriod = eq(payPeriods.id, payslips.payPeriodId);
+
+type Details = typeof payslipDetails.$inferSelect;
+export type PayslipWith<Part extends keyof Details> = Pick<typeof payslips.$inferSelect, keyof typeof SUMMARY> &
+  DateRange &
+  Pick<Details, Part>;
+
+export const paidWithin = ({ start, end }: DateRange) => between(payPeriods.payDate, start, end);
+export const endedWithin = ({ start, end }: DateRange) => between(payPeriods.end, start, end);
+
+export const hasUnpostedRuns = async (db: Db, where: SQL) =>
+  (await db.$count(payPeriods, and(where, ne(payPeriods.status, 'posted')))) > 0;
+
+export const idsByName = async (db: Db, where: SQL | undefined) =>
+  (
+    await db
+      .select({ id: employees.id })
+      .from(employees)
+      .where(where)
+      .orderBy(...BY_NAME)
+  ).map((row) => row.id);
+
+/** Whole records, in the order of their ids. */
+export async function* employeesInBatches(db: Db, ids: string[], size = ROWS_AT_ONCE): AsyncGenerator<Employee[]> {
+  for (const batch of batchesOf(ids, size)) {
+    const found = byId(await db.select().from(employees).where(inArray(employees.id, batch)));
+    yield batch.flatMap((each) => found.get(each) ?? []);
+  }
+}
+
+function reading(db: Db, where: SQL | undefined) {
+  const isPaid = inArray(
+    employees.id,
+    db.select({ employeeId }).from(payslips).innerJoin(payPeriods, ofPeriod).where(where),
+  );
+
+  /** Each person with their payslips, in the order in which those were posted. */
+  async function* each<Part extends keyof Details>(ids: string[], parts: readonly Part[], peopleAtOnce?: number) {
+    const details = Object.fromEntries(parts.map((part) => [part, payslipDetails[part]]));
+    for await (const people of employeesInBatches(db, ids, peopleAtOnce)) {
+      const rows = await db
+        .select({ ...SUMMARY, start: payPeriods.start, end: payPeriods.end, ...details })
+        .from(payslips)
+        .innerJoin(payPeriods, ofPeriod)
+        .leftJoin(payslipDetails, eq(payslipDetails.payslipId, id))
+        .where(
+          and(
+            where,
+            inArray(
+              employeeId,
+              people.map((person) => person.id),
+            ),
+          ),
+        )
+        .orderBy(payPeriods.postedAt, payPeriods.end);
+      const own = byEmployee(rows as unknown as PayslipWith<Part>[]);
+      for (const employee of people) yield { employee, payslips: own.get(employee.id) ?? [] };
+    }
+  }
+
+  return {
+    /** Selects the employees who have one of these payslips. */
+    isPaid,
+    people: () => idsByName(db, isPaid),
+    each,
+    async totals() {
+      const [sums] = await db
+        .select({ gross: total(gross), net: total(net) })
+        .from(payslips)
+        .innerJoin(payPeriods, ofPeriod)
+        .where(where);
+      return [
+        { label: 'Gross pay', amount: sums!.gross },
+        { label: 'Net pay', amount: sums!.net },
+      ];
+    },
+    /** Tax less refunds by the month of payday, oldest first. */
+    async taxByMonth() {
+      const paydays = await db
+        .select({ date: payPeriods.payDate, tax: total(tax) })
+        .from(payslips)
+        .innerJoin(payPeriods, ofPeriod)
+        .where(where)
+        .groupBy(payPeriods.payDate)
+        .orderBy(payPeriods.payDate);
+      return [...groupBy(paydays, ({ date }) => monthOf(date))].map(([month, days]) => ({
+        month,
+        tax: sumOf(days, (day) => day.tax),
+      }));
+    },
+  };
+}
+
+/** The one reading of payslips that every pay file is made from. Conditions may name `payslips` and `payPeriods`. */
+export const postedPay = (db: Db, ...conditions: (SQL | undefined)[]) =>
+  reading(db, and(eq(payPeriods.status, 'posted'), ...conditions));
+
+export const inRun = (run: { id: string }) => eq(payslips.payPeriodId, run.id);
+
+/** Only the register may show a draft. */
+export const draftPay = (db: Db, run: { id: string }) => reading(db, inRun(run));
+
+export async function loadOpenings(db: Db, ids: string[], year: number) {
+  const openings = new Map<string, (typeof openingBalances.$inferSelect)['balance']>();
+  for (const batch of batchesOf(ids, ROWS_AT_ONCE))
+    for (const row of await db
+      .select()
+      .from(openingBalances)
+      .where(and(eq(openingBalances.year, year), inArray(openingBalances.employeeId, batch))))
+      openings.set(row.employeeId, row.balance);
+  return openings;
+}
+
+export const hasOpeningIn = (db: Db, year: number) =>
+  inArray(
+    employees.id,
+    db.select({ id: openingBalances.employeeId }).from(openingBalances).where(eq(openingBalances.year, year)),
+  );

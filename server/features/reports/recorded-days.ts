@@ -1,0 +1,58 @@
+import { and, eq, inArray, isNull, lte, or } from 'drizzle-orm';
+import { equalsIfGiven } from '@/server/db/paging';
+import { employees, employeeSchedules } from '@/server/db/schema/employees';
+import { payGroups } from '@/server/db/schema/pay-groups';
+import { employedIn } from '@/server/features/schedules/people';
+import { loadAttendance } from '@/server/features/time-records/attendance';
+import { loadLockedDaysOfMany } from '@/server/features/time-records/locked-days';
+import { type Context, today } from '@/server/services/context';
+import { type DateRange, daysBetween, earlierOf } from '@/shared/calendar';
+import { byId } from '@/shared/collections';
+import { minuteOf } from '@/shared/company-time';
+import { employeesInBatches, idsByName } from './posted-pay';
+
+const DAYS_AT_ONCE = 1500;
+
+/** People's days up to today: as posting locked them, or else as they now stand. Days before Tapat was in use are left out. */
+export async function recordedDays(context: Context, { start, end }: DateRange, employeeId?: string) {
+  const { db, clock } = context;
+  const range = { start, end: earlierOf(end, today(context)) };
+  const groups = byId(await db.select().from(payGroups).where(lte(payGroups.firstPeriodStart, range.end)));
+  const isRecorded = and(
+    equalsIfGiven(employees.id, employeeId),
+    employedIn(range),
+    inArray(employees.id, db.select({ id: employeeSchedules.employeeId }).from(employeeSchedules)),
+    or(
+      and(isNull(employees.payGroupId), eq(employees.archived, false)),
+      inArray(employees.payGroupId, [...groups.keys()]),
+    ),
+  );
+  const ids = range.end < start ? [] : await idsByName(db, isRecorded);
+
+  async function* each() {
+    for await (const people of employeesInBatches(
+      db,
+      ids,
+      Math.ceil(DAYS_AT_ONCE / (daysBetween(start, range.end) + 5)),
+    )) {
+      const [attendance, locked] = await Promise.all([
+        loadAttendance(db, people, range, minuteOf(clock.now())),
+        loadLockedDaysOfMany(
+          db,
+          people.map(({ id }) => id),
+          range,
+        ),
+      ]);
+      for (const { employee, days } of attendance) {
+        const [own, first] = [locked(employee.id), groups.get(employee.payGroupId ?? '')?.firstPeriodStart ?? start];
+        yield {
+          employee,
+          days: days.flatMap(
+            ({ plan, record }) => own.get(plan.date) ?? (plan.employed && plan.date >= first ? record : []),
+          ),
+        };
+      }
+    }
+  }
+  return { range, count: ids.length, each };
+}

@@ -1,0 +1,88 @@
+import { paidAs } from '@/server/rules/reports/remittance';
+import { drawSignatures } from '@/server/services/pdf/blocks';
+import {
+  EARNING_SECTIONS,
+  LINE_NAMES,
+  LINE_SECTIONS,
+  type LineCode,
+  PAYSLIP_KINDS,
+  PAYSLIP_SECTIONS,
+  type PayslipSection,
+} from '@/shared/api/payslips';
+import { codesOf } from '@/shared/collections';
+import { type Centavos, sumOf } from '@/shared/money';
+import { figure, type ListColumn, type Listed, listFile, money, WHO, words } from './files';
+import { draftPay, inRun, type PayslipWith, postedPay } from './posted-pay';
+import { chosenRun, type Maker } from './report';
+
+type Row = PayslipWith<'terms'> & { employee: Listed; amounts: Partial<Record<LineCode, Centavos>> };
+
+const ALWAYS_SHOWN: LineCode[] = ['basic', 'sss', 'philhealth', 'pagibig', 'tax'];
+
+const codesIn = (...sections: PayslipSection[]) =>
+  codesOf(LINE_SECTIONS).filter((code) => sections.includes(LINE_SECTIONS[code]));
+
+function columnsFor(rows: Row[], { draft, onPaper }: { draft: boolean; onPaper: boolean }): ListColumn<Row>[] {
+  const byLine = (...sections: PayslipSection[]) =>
+    codesIn(...sections)
+      .filter((code) => ALWAYS_SHOWN.includes(code) || rows.some(({ amounts }) => amounts[code]))
+      .map((code) => money<Row>(LINE_NAMES[code], ({ amounts }) => amounts[code] ?? 0));
+  const bySection = (...sections: PayslipSection[]) =>
+    sections.map((section) => {
+      const codes = codesIn(section);
+      return money<Row>(PAYSLIP_SECTIONS[section], ({ amounts }) => sumOf(codes, (code) => amounts[code] ?? 0));
+    });
+  const amountsOf = onPaper ? bySection : byLine;
+  const pay: ListColumn<Row>[] = [
+    ...amountsOf(...EARNING_SECTIONS),
+    money('Gross pay', ({ gross }) => gross),
+    ...byLine('contributions', 'tax'),
+    ...amountsOf('deductions'),
+    money('Net pay', ({ net }) => net),
+  ];
+  const status = words<Row>('Status', ({ held }) => (draft ? 'Draft' : held ? 'On hold' : 'Posted'), 10);
+  if (onPaper) return [...WHO, status, ...pay];
+  return [
+    ...WHO,
+    status,
+    words('Department', ({ department }) => department, 20),
+    words('Kind', ({ kind }) => PAYSLIP_KINDS[kind]),
+    figure('Daily rate', ({ terms }) => terms.dailyRate),
+    ...pay,
+    money('Taxable pay', ({ taxable }) => taxable),
+    money('Employer cost', ({ employerCost }) => employerCost),
+  ];
+}
+
+export const register: Maker = async (order) => {
+  const run = await chosenRun(order, { orDraft: true });
+  const draft = run.status !== 'posted';
+  const pay = draft ? draftPay(order.db, run) : postedPay(order.db, inRun(run));
+  const [ids, totals] = await Promise.all([pay.people(), pay.totals()]);
+  return {
+    subject: run.subject,
+    people: ids.length,
+    totals,
+    warnings: [draft && 'This run is not posted, so every page of its register says “Draft”.'],
+    async write() {
+      const rows: Row[] = [];
+      for await (const { employee, payslips } of pay.each(ids, ['lines', 'terms']))
+        for (const { lines, ...payslip } of payslips)
+          rows.push({
+            ...payslip,
+            employee,
+            amounts: Object.fromEntries(lines.map(({ code }) => [code, paidAs({ lines }, code)])),
+          });
+      return listFile(order, {
+        subject: run.subject,
+        draft,
+        rows,
+        columns: columnsFor(rows, { draft, onPaper: order.format === 'pdf' }),
+        print: {
+          below: (paper) =>
+            drawSignatures(paper, [{ role: 'Prepared by' }, { role: 'Checked by' }, { role: 'Approved by' }]),
+        },
+      });
+    },
+  };
+};

@@ -1,0 +1,173 @@
+import { eq } from 'drizzle-orm';
+import type { Db } from '@/server/db/connection';
+import type { Employee } from '@/server/db/schema/employees';
+import { payslips } from '@/server/db/schema/payslips';
+import type { Fund } from '@/server/rules/pay/types';
+import { remittanceTo } from '@/server/rules/reports/remittance';
+import { monthOf } from '@/shared/calendar';
+import { groupBy } from '@/shared/collections';
+import { formatDate, formatMonth } from '@/shared/format';
+import { type Agency, GOVERNMENT_NUMBERS } from '@/shared/government-numbers';
+import { formatPeso, sumOf, totalOf } from '@/shared/money';
+import { figure, filingName, type ListColumn, listFile, money, numberOf, words } from './files';
+import { postedPay } from './posted-pay';
+import { chosen, type Maker, type Order, warningAbout } from './report';
+
+const AGENCY_OF = {
+  sss: 'sss',
+  philhealth: 'philhealth',
+  pagibig: 'hdmf',
+  sss_loan: 'sss',
+  pagibig_loan: 'hdmf',
+} as const;
+type AgencyLoan = Exclude<keyof typeof AGENCY_OF, Fund>;
+
+export async function loadRemittances(db: Db, month: string) {
+  const pay = postedPay(db, eq(payslips.month, month));
+  const members = [];
+  for await (const { employee, payslips: own } of pay.each(
+    await pay.people(),
+    ['lines', 'employer', 'carry', 'terms'],
+    100,
+  )) {
+    const { carry, terms } = own.at(-1)!;
+    const payments = own
+      .flatMap(({ lines }) => lines)
+      .filter(({ code, amount }) => amount && (code === 'sss_loan' || code === 'pagibig_loan'));
+    members.push({
+      employee,
+      month: carry.month,
+      monthlyRate: terms.monthlyRate,
+      sss: remittanceTo('sss', own),
+      philhealth: remittanceTo('philhealth', own),
+      pagibig: remittanceTo('pagibig', own),
+      loans: [...groupBy(payments, ({ sourceId }) => sourceId).values()].map((lines) => ({
+        employee,
+        code: lines[0]!.code,
+        name: lines[0]!.label,
+        amount: totalOf(lines),
+      })),
+    });
+  }
+  return members;
+}
+type Member = Awaited<ReturnType<typeof loadRemittances>>[number];
+
+export const loanPaymentsTo = (kind: AgencyLoan, members: Member[]) =>
+  members.flatMap(({ loans }) => loans).filter(({ code }) => code === kind);
+
+const NAME = words<{ employee: Employee }>('Name', ({ employee }) => filingName(employee), 32);
+const sharesOf = (fund: Fund): ListColumn<Member>[] => [
+  money('Employee share', (member) => member[fund].employee),
+  money('Employer share', (member) => member[fund].employer),
+];
+
+const COLUMNS: Record<Fund, ListColumn<Member>[]> = {
+  sss: [
+    NAME,
+    figure('Month’s pay', ({ month }) => month.pay),
+    figure('Salary credit', ({ sss }) => sss.base),
+    money('Employee SS', ({ sss, month }) => sss.employee - month.provident.employee),
+    money('Employee MPF', ({ month }) => month.provident.employee),
+    money('Employer SS', ({ sss, month }) => sss.employer - month.provident.employer),
+    money('Employer MPF', ({ month }) => month.provident.employer),
+    money('EC', ({ month }) => month.employer.compensation),
+  ],
+  philhealth: [
+    NAME,
+    { header: 'Birth date', kind: 'date', value: ({ employee }) => employee.birthDate },
+    figure('Monthly basic salary', ({ monthlyRate }) => monthlyRate),
+    ...sharesOf('philhealth'),
+  ],
+  pagibig: [
+    words('MP2 account', () => null, 12),
+    words('Programme', () => 'Pag-IBIG I', 13),
+    words('Last name', ({ employee }) => employee.lastName, 18),
+    words('First name', ({ employee }) => employee.firstName, 18),
+    words('Suffix', ({ employee }) => employee.suffix, 8),
+    words('Middle name', ({ employee }) => employee.middleName),
+    words('Period', ({ month }) => month.month, 11),
+    figure('Month’s pay', ({ month }) => month.pay),
+    ...sharesOf('pagibig'),
+  ],
+};
+
+function remarksOn({ employee: { hiredOn, separatedOn }, month: { month } }: Member) {
+  if (separatedOn && monthOf(separatedOn) <= month) return `Left ${formatDate(separatedOn)}`;
+  return monthOf(hiredOn) === month ? `Hired ${formatDate(hiredOn)}` : null;
+}
+
+/** These lists are read, not uploaded, so one member's missing number is marked and doesn't hold up everyone's remittance. */
+function agencyList<Row extends { employee: Employee }>(
+  order: Order,
+  agency: Agency,
+  rows: Row[],
+  columns: ListColumn<Row>[],
+) {
+  const [subject, label] = [formatMonth(chosen(order, 'month')), `${GOVERNMENT_NUMBERS[agency].label} number`];
+  return {
+    subject,
+    people: new Set(rows.map(({ employee }) => employee.id)).size,
+    warnings: [
+      warningAbout(
+        rows.filter(({ employee }) => !employee[agency]),
+        `Listed with no ${label}`,
+      ),
+      !order.company[agency] && `The company’s ${label} is missing from Company settings.`,
+    ],
+    write: () =>
+      listFile(order, {
+        subject,
+        remark: `Employer’s ${label}: ${numberOf(order.company, agency) ?? 'Missing'}`,
+        rows,
+        columns: [words<Row>(label, ({ employee }) => numberOf(employee, agency) ?? 'Missing', 19), ...columns],
+      }),
+  };
+}
+
+export const contributionsTo =
+  (fund: Fund): Maker =>
+  async (order) => {
+    const members = await loadRemittances(order.db, chosen(order, 'month'));
+    const rows = members.filter((member) => member[fund].total);
+    const sum = (part: keyof Member[Fund]) => sumOf(rows, (member) => member[fund][part]);
+    const late = rows.filter((member) => member[fund].forMonthBefore);
+    const list = agencyList(order, AGENCY_OF[fund], rows, [
+      ...COLUMNS[fund],
+      ...(late.length ? [money<Member>('For the month before', (member) => member[fund].forMonthBefore)] : []),
+      money('Total', (member) => member[fund].total),
+      words('Remarks', remarksOn, 20),
+    ]);
+    return {
+      ...list,
+      totals: [
+        { label: 'Employees’ share', amount: sum('employee') },
+        { label: 'Employer’s share', amount: sum('total') - sum('employee') - sum('forMonthBefore') },
+        { label: 'Total to remit', amount: sum('total') },
+      ],
+      warnings: [
+        warningAbout(
+          members.filter(({ month }) => !month.settled),
+          'These amounts are not final. The month’s last cutoff is not posted for',
+        ),
+        warningAbout(late, 'After a change of pay group, the total includes the rest of the month before for'),
+        sum('takenBeforeTapat') > 0 &&
+          `The employees’ share includes ${formatPeso(sum('takenBeforeTapat'))} that was deducted before Tapat.`,
+        ...list.warnings,
+      ],
+    };
+  };
+
+export const loanPaymentsOf =
+  (kind: AgencyLoan): Maker =>
+  async (order) => {
+    const rows = loanPaymentsTo(kind, await loadRemittances(order.db, chosen(order, 'month')));
+    return {
+      ...agencyList(order, AGENCY_OF[kind], rows, [
+        NAME,
+        words('Loan', ({ name }) => name, 28),
+        money('Amount', ({ amount }) => amount),
+      ]),
+      totals: [{ label: 'Total to remit', amount: totalOf(rows) }],
+    };
+  };

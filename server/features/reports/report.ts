@@ -1,0 +1,77 @@
+import type { Employee } from '@/server/db/schema/employees';
+import { nameOf } from '@/server/features/employees/lookup';
+import { findPayGroup, findPeriod } from '@/server/features/pay-groups/periods';
+import type { Context } from '@/server/services/context';
+import type { Company } from '@/shared/api/company';
+import type { FileSettings } from '@/shared/api/file-settings';
+import { RUN_KINDS } from '@/shared/api/payslips';
+import { LONGEST_REPORT_DAYS, type Obstacle, type Preview, type ReportChoice } from '@/shared/api/reports';
+import { type DateRange, daysBetween } from '@/shared/calendar';
+import { conflict, invalid } from '@/shared/contract/api-error';
+import type { Download } from '@/shared/contract/route';
+import { formatRange } from '@/shared/format';
+import type { FileFormat } from '@/shared/report-catalogue';
+import type { Counted } from './progress';
+
+export interface Order extends Context {
+  choice: ReportChoice;
+  format: FileFormat;
+  company: Company;
+  fileSettings: FileSettings;
+  counted: Counted;
+}
+
+/** A file that has been checked and totalled, but not yet written. */
+export interface Prepared extends Pick<Preview, 'subject' | 'people' | 'charts' | 'payout' | 'release'> {
+  totals?: Preview['totals'];
+  obstacles?: Obstacle[];
+  warnings?: (string | false)[];
+  write: () => Download | Promise<Download>;
+}
+
+export type Maker = (order: Order) => Promise<Prepared>;
+
+export function chosen<Field extends keyof ReportChoice>({ choice }: Pick<Order, 'choice'>, field: Field) {
+  const value = choice[field];
+  if (value === undefined) throw invalid({ [field]: 'Choose what the file should cover.' });
+  return value as NonNullable<ReportChoice[Field]>;
+}
+
+export async function chosenRun(order: Order, { orDraft = false } = {}) {
+  const run = await findPeriod(order.db, chosen(order, 'payPeriodId'));
+  if (run.status !== 'posted' && !orDraft)
+    throw conflict('not_posted', 'This file can be made once the run is posted.');
+  const { name } = await findPayGroup(order.db, run.payGroupId);
+  return {
+    ...run,
+    subject: [name, ...(run.kind === 'regular' ? [] : [RUN_KINDS[run.kind]]), formatRange(run)].join(', '),
+  };
+}
+
+export function chosenDates(order: Order): DateRange {
+  const [start, end] = [chosen(order, 'start'), chosen(order, 'end')];
+  if (end < start) throw invalid({ end: 'The last day can’t be before the first.' });
+  if (daysBetween(start, end) >= LONGEST_REPORT_DAYS) throw invalid({ end: 'Choose a year or less.' });
+  return { start, end };
+}
+
+type Named = Pick<Employee, 'id' | 'firstName' | 'lastName' | 'suffix'>;
+
+export const obstacleOf = (employee: Named, message: string): Obstacle => ({
+  fixIn: 'employee',
+  employeeId: employee.id,
+  name: nameOf(employee),
+  message,
+});
+export const companyObstacle = (message: string): Obstacle => ({ fixIn: 'company', name: 'Company settings', message });
+
+const MOST_NAMED = 10;
+
+export function firstFew(items: string[], separator = ', ') {
+  const more = items.length - MOST_NAMED;
+  return `${items.slice(0, MOST_NAMED).join(separator)}${more > 0 ? ` (and ${more.toLocaleString('en-US')} more)` : ''}`;
+}
+
+/** A warning that names the people it is about, if there are any. */
+export const warningAbout = (people: { employee: Named }[], words: string) =>
+  people.length > 0 && `${words}: ${firstFew(people.map(({ employee }) => nameOf(employee)))}`;

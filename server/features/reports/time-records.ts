@@ -1,0 +1,96 @@
+import { findEmployee, nameOf } from '@/server/features/employees/lookup';
+import type { DayRecord } from '@/server/rules/attendance/types';
+import { drawFacts, drawSignatures, startTable } from '@/server/services/pdf/blocks';
+import { HOLIDAY_TYPES } from '@/shared/api/holidays';
+import { EXCEPTIONS } from '@/shared/api/time-records';
+import { datesIn, daysBetween } from '@/shared/calendar';
+import { clockAt, dateAt, instantOfMinute } from '@/shared/company-time';
+import { formatDay, formatRange } from '@/shared/format';
+import { documentsFile, type ListColumn, nameOfFile, withTotals, words } from './files';
+import { recordedDays } from './recorded-days';
+import { chosenDates, type Maker } from './report';
+
+/** `06:05 +1` is on the morning after the shift day. */
+const punch = (header: string, field: 'firstIn' | 'lastOut') =>
+  words<DayRecord>(
+    header,
+    (day) => {
+      if (day[field] === null) return null;
+      const at = instantOfMinute(day[field]);
+      const later = daysBetween(day.date, dateAt(at));
+      return `${clockAt(at)}${later ? ` ${later > 0 ? '+' : '−'}${Math.abs(later)}` : ''}`;
+    },
+    11,
+  );
+
+const minutes = (header: string, field: keyof DayRecord & `${string}Min`, width: number): ListColumn<DayRecord> => ({
+  header,
+  kind: 'number',
+  summed: true,
+  width,
+  value: (day) => day[field] || null,
+});
+
+const remarksOn = ({ restDay, holidayType, leave, exceptions }: DayRecord) =>
+  [
+    restDay && 'Rest day',
+    holidayType && HOLIDAY_TYPES[holidayType],
+    leave && `${leave.name}${leave.wholeDay ? '' : ', half day'}`,
+    ...exceptions.map((exception) => EXCEPTIONS[exception]),
+  ]
+    .filter(Boolean)
+    .join('; ');
+
+const COLUMNS: ListColumn<DayRecord>[] = [
+  words('Shift', ({ shift, restDay }) => (restDay ? null : `${shift.start}–${shift.end}`), 15),
+  punch('In', 'firstIn'),
+  punch('Out', 'lastOut'),
+  minutes('Regular', 'regularMin', 10),
+  minutes('Late', 'lateMin', 8),
+  minutes('Undertime', 'undertimeMin', 13),
+  minutes('Overtime', 'otMin', 12),
+  minutes('Approved overtime', 'approvedOtMin', 12),
+  minutes('Night', 'nightDiffMin', 10),
+  words('Remarks', remarksOn, 22),
+];
+
+export const timeRecords: Maker = async (order) => {
+  const [dates, { employeeId }] = [chosenDates(order), order.choice];
+  const subject = `${employeeId ? `${nameOf(await findEmployee(order.db, employeeId))}, ` : ''}${formatRange(dates)}`;
+  const { count, each } = await recordedDays(order, dates, employeeId);
+  const dayNames = new Map(datesIn(dates).map((date) => [date, formatDay(date)]));
+  return {
+    subject,
+    people: count,
+    write: () =>
+      documentsFile(order, nameOfFile(order, subject), each(), count, (paper, { employee, days }) => {
+        paper.begin('Daily time record', `${employee.employeeNo} · ${formatRange(dates)}`);
+        drawFacts(paper, [
+          ['Employee', nameOf(employee), 2],
+          ['Position', employee.position],
+          ['Department', employee.department],
+        ]);
+        const { columns, rows, isTotal } = withTotals(
+          [words<DayRecord>('Day', ({ date }) => dayNames.get(date), 15), ...COLUMNS],
+          days,
+        );
+        const addRow = startTable(paper, columns);
+        for (const row of rows) addRow(row, { total: isTotal(row) });
+        paper.onNextPage = undefined;
+        paper.row([
+          {
+            text: `Lengths of time are in minutes.${employee.punchExempt ? ' This employee is exempt from punching, so the times are the shift’s.' : ''}`,
+            style: 'caption',
+          },
+        ]);
+        drawSignatures(
+          paper,
+          [
+            { name: nameOf(employee), role: 'Employee’s signature and date' },
+            { role: 'Verified by the person in charge' },
+          ],
+          'I certify that this is a true record of the hours that I worked.',
+        );
+      }),
+  };
+};

@@ -1,0 +1,120 @@
+import type { Carry, PayslipTerms } from '@/server/rules/pay/types';
+import { bracketFor, taxIn } from '@/server/rules/statutory/amounts';
+import type { Law } from '@/shared/api/law';
+import type { OpeningBalance } from '@/shared/api/opening-balances';
+import { type CalendarDate, earlierOf, inForceOn, laterOf, wholeYear } from '@/shared/calendar';
+import { codesOf } from '@/shared/collections';
+import { type Centavos, sumOf } from '@/shared/money';
+import { grossOf, TAX_ITEMS, taxableOf, type TaxItem, type TaxItems } from '@/shared/tax-items';
+
+export type FormItem = [number: string, label: string, amount: Centavos];
+export type AllItems = Record<TaxItem, Centavos>;
+
+export const sumOfItems = (parts: TaxItems[]) =>
+  Object.fromEntries(codesOf(TAX_ITEMS).map((item) => [item, sumOf(parts, (part) => part[item] ?? 0)])) as AllItems;
+
+const annualTable = (law: Law, year: number) => inForceOn(law.tax, wholeYear(year).end)!.brackets.annual;
+export const taxFreeLimit = (law: Law, year: number) => annualTable(law, year)[0]!.over;
+
+interface YearFacts {
+  employee: { hiredOn: CalendarDate; separatedOn: CalendarDate | null; minimumWageEarner: boolean };
+  /** Those paid in the year, in the order in which they were posted. */
+  payslips: { payDate: CalendarDate; tax: Centavos; items: TaxItems; terms: PayslipTerms; carry: Carry }[];
+  opening: OpeningBalance | undefined;
+}
+
+/** One person's year, as both BIR 2316 and the alphalist report it. */
+export function taxYearOf({ employee, payslips, opening }: YearFacts, year: number, law: Law) {
+  const [{ start, end }, last] = [wholeYear(year), payslips.at(-1)];
+  const paid = sumOfItems([opening?.items ?? {}, ...payslips.map(({ items }) => items)]);
+  const previousEmployer = opening?.previousEmployer ?? null;
+  const previous = { items: sumOfItems([previousEmployer?.items ?? {}]), withheld: previousEmployer?.tax ?? 0 };
+  const allTaxable = taxableOf(paid) + taxableOf(previous.items);
+  const bracket = bracketFor(annualTable(law, year), allTaxable);
+  // BIR reports basic pay as exempt, in the minimum wage's item, where the year's pay owes no tax.
+  const items =
+    allTaxable > taxFreeLimit(law, year)
+      ? paid
+      : { ...paid, minimumWageBasic: paid.minimumWageBasic + paid.taxableBasic, taxableBasic: 0 };
+  const left = employee.separatedOn !== null && employee.separatedOn <= end;
+  const withinYear = (date: CalendarDate) => earlierOf(laterOf(date, start), end);
+  return {
+    year,
+    employed: { start: withinYear(employee.hiredOn), end: withinYear(employee.separatedOn ?? end) },
+    left,
+    terms: last?.terms,
+    minimumWageEarner: (last?.terms ?? employee).minimumWageEarner,
+    /** Tax has been worked out for the whole year. */
+    annualised: last ? last.carry.year.annualised : left,
+    items,
+    previous,
+    previousEmployer,
+    taxable: taxableOf(items) + taxableOf(previous.items),
+    taxDue: bracket ? taxIn(bracket, allTaxable) : 0,
+    /** By this employer, less refunds. */
+    withheld: (opening?.tax ?? 0) + sumOf(payslips, ({ tax }) => tax),
+    withheldToNovember:
+      (opening?.tax ?? 0) + sumOf(payslips, ({ tax, payDate }) => (payDate < `${year}-12-01` ? Math.max(0, tax) : 0)),
+  };
+}
+export type TaxYear = ReturnType<typeof taxYearOf>;
+
+export const taxStillDue = ({ taxDue, withheld, previous }: TaxYear) => taxDue - withheld - previous.withheld;
+
+/** The certificate stands in for a tax return only after a whole year with one employer, who withheld the right tax. */
+export const hasSubstitutedFiling = (year: TaxYear) =>
+  year.annualised && !year.left && !year.previousEmployer && taxStillDue(year) === 0;
+
+/** The amounts of BIR 2316, September 2021 edition. */
+export function certificateItems({
+  items,
+  previous,
+  taxable,
+  taxDue,
+  withheld,
+}: TaxYear): Record<'exempt' | 'taxed' | 'summary', FormItem[]> {
+  const [gross, taxableHere] = [grossOf(items), taxableOf(items)];
+  return {
+    summary: [
+      ['19', 'Gross compensation, this employer', gross],
+      ['20', 'Less non-taxable compensation', gross - taxableHere],
+      ['21', 'Taxable, this employer', taxableHere],
+      ['22', 'Taxable, previous employer', taxableOf(previous.items)],
+      ['23', 'Gross taxable compensation', taxable],
+      ['24', 'Tax due', taxDue],
+      ['25A', 'Withheld by this employer', withheld],
+      ['25B', 'Withheld by previous employer', previous.withheld],
+      ['26', 'Total withheld, as adjusted', withheld + previous.withheld],
+      ['27', 'PERA tax credit', 0],
+      ['28', 'Total taxes withheld', withheld + previous.withheld],
+    ],
+    exempt: [
+      ['29', 'Exempt basic or minimum wage', items.minimumWageBasic],
+      ['30', 'Holiday pay (minimum wage)', items.minimumWageHoliday],
+      ['31', 'Overtime pay (minimum wage)', items.minimumWageOvertime],
+      ['32', 'Night differential (minimum wage)', items.minimumWageNight],
+      ['33', 'Hazard pay (minimum wage)', 0],
+      ['34', '13th month and other benefits', items.exemptBenefits],
+      ['35', 'De minimis benefits', items.deMinimis],
+      ['36', 'SSS, PhilHealth and Pag-IBIG', items.contributions],
+      ['37', 'Other non-taxable compensation', items.otherExempt],
+      ['38', 'Total non-taxable', gross - taxableHere],
+    ],
+    taxed: [
+      ['39', 'Basic salary', items.taxableBasic],
+      ['40', 'Representation', 0],
+      ['41', 'Transportation', 0],
+      ['42', 'Cost of living allowance', 0],
+      ['43', 'Fixed housing allowance', 0],
+      ['44', 'Other regular: fixed allowances', items.taxableAllowances],
+      ['45', 'Commission', 0],
+      ['46', 'Profit sharing', 0],
+      ['47', 'Fees, including director’s fees', 0],
+      ['48', 'Taxable 13th month and benefits', items.taxableBenefits],
+      ['49', 'Hazard pay', 0],
+      ['50', 'Overtime, premium and night pay', items.taxableOvertime],
+      ['51', 'Other supplementary pay', items.taxableOther],
+      ['52', 'Total taxable', taxableHere],
+    ],
+  };
+}

@@ -1,0 +1,182 @@
+import PDFDocument from 'pdfkit';
+import { LOGO } from '@/shared/logo';
+import { sumOf } from '@/shared/money';
+import { FONT_FILES, INKS, type Style, STYLES } from './look';
+
+export interface Letterhead {
+  name: string;
+  company: { name: string | null; address: string | null };
+  footer: string;
+  landscape?: boolean;
+  /** Stands in red on every page. */
+  stamp?: string;
+}
+
+export interface Cell {
+  text: string;
+  /** Its share of the row's width; 1 if left out. */
+  share?: number;
+  style?: Style;
+  right?: boolean;
+  /** Right-aligned in equal-width digits, and made smaller rather than broken. */
+  figure?: boolean;
+}
+
+interface RowLook {
+  /** Above and below the text. */
+  padding?: number;
+  filled?: boolean;
+  ruled?: boolean;
+  indent?: number;
+}
+
+const MARGIN = 36;
+const FOOTER_HEIGHT = 48;
+export const INSET = 4;
+
+/**
+ * Amounts rarely repeat. Asking for features keeps them out of pdfkit's cache of words, and turning the usual ones off
+ * makes each several times quicker to set.
+ */
+const FIGURES = {
+  features: {
+    tnum: true,
+    calt: false,
+    ccmp: false,
+    locl: false,
+    kern: false,
+    mark: false,
+    mkmk: false,
+    frac: false,
+    numr: false,
+    dnom: false,
+  },
+} as unknown as PDFKit.Mixins.TextOptions;
+
+/** A4 pages under the company's letterhead, filled from the top a row at a time. */
+export class Paper {
+  readonly pdf: PDFKit.PDFDocument;
+  readonly left = MARGIN;
+  y = 0;
+  /** Draws what each further page starts with, such as a table's header. */
+  onNextPage?: () => void;
+  private part = { title: '', subtitle: '', pages: 0 };
+
+  constructor(private readonly head: Letterhead) {
+    this.pdf = new PDFDocument({
+      size: 'A4',
+      layout: head.landscape ? 'landscape' : 'portrait',
+      margin: 0,
+      autoFirstPage: false,
+      lang: 'en-PH',
+      info: { Title: head.name, Creator: 'Tapat' },
+    });
+    for (const [name, file] of Object.entries(FONT_FILES)) this.pdf.registerFont(name, file);
+  }
+
+  get width() {
+    return this.pdf.page.width - 2 * MARGIN;
+  }
+
+  /** Starts a document of its own on a new page. One file can hold many. */
+  begin(title: string, subtitle: string) {
+    this.part = { title, subtitle, pages: 0 };
+    this.onNextPage = undefined;
+    this.turnPage();
+  }
+
+  /** Turns the page unless this much still fits on it. */
+  reserve(height: number) {
+    if (this.y + height > this.pdf.page.height - FOOTER_HEIGHT) this.turnPage();
+  }
+
+  /** Text wraps within its cell, so nothing is ever cut short. */
+  row(cells: Cell[], { padding = 3, filled, ruled, indent = 0 }: RowLook = {}) {
+    const unit = (this.width - indent) / sumOf(cells, ({ share = 1 }) => share);
+    const fitted = cells.map((cell) => this.fit(cell, unit * (cell.share ?? 1) - 2 * INSET));
+    const height = Math.max(...fitted.map((cell) => cell.height)) + 2 * padding;
+    this.reserve(height);
+    if (filled) this.pdf.rect(MARGIN, this.y, this.width, height).fill(INKS.soft);
+    let x = MARGIN + indent + INSET;
+    for (const { draw, width } of fitted) {
+      draw?.(x, this.y + padding);
+      x += width + 2 * INSET;
+    }
+    this.y += height;
+    if (ruled) this.rule();
+  }
+
+  rule({ x = MARGIN, width = this.width, color = INKS.rule, weight = 0.5 } = {}) {
+    this.pdf.rect(x, this.y - weight, width, weight).fill(color);
+  }
+
+  private fit({ text, style = 'body', figure, right = figure }: Cell, width: number) {
+    if (!text) return { width, height: 0 };
+    const { font, size, color } = STYLES[style];
+    const options = figure ? FIGURES : {};
+    const pen = (scale = 1) => this.pdf.font(font).fontSize(size * scale);
+    const needed = pen().widthOfString(text, options);
+    if (!figure && (needed > width || text.includes('\n'))) {
+      const wrapped = {
+        width,
+        align: right ? ('right' as const) : ('left' as const),
+        lineGap: style === 'letter' ? 5 : 0,
+      };
+      return {
+        width,
+        height: pen().heightOfString(text, wrapped),
+        draw: (x: number, y: number) => pen().fillColor(color).text(text, x, y, wrapped),
+      };
+    }
+    const scale = Math.min(1, width / needed);
+    return {
+      width,
+      height: pen().currentLineHeight(),
+      draw: (x: number, y: number) =>
+        pen(scale)
+          .fillColor(color)
+          .text(text, right ? x + width - needed * scale : x, y, { ...options, lineBreak: false }),
+    };
+  }
+
+  private turnPage() {
+    const { pdf, head, part } = this;
+    pdf.addPage();
+    pdf
+      .save()
+      .translate(MARGIN, MARGIN)
+      .scale(0.3)
+      .roundedRect(0, 0, 100, 100, 24)
+      .fill(LOGO.green)
+      .lineCap('round')
+      .lineJoin('round');
+    for (const { path, color, width } of LOGO.strokes) pdf.path(path).lineWidth(width).stroke(color);
+    pdf.restore();
+
+    const across = (cell: Cell, y: number) => this.fit(cell, this.width - 2 * INSET).draw?.(MARGIN + INSET, y);
+    across({ text: head.stamp ?? '', style: 'stamp', right: true }, MARGIN - 15);
+    across({ text: head.footer, style: 'caption' }, pdf.page.height - MARGIN);
+    across({ text: `Page ${++part.pages}`, style: 'caption', right: true }, pdf.page.height - MARGIN);
+
+    this.y = MARGIN;
+    const besideLogo = { padding: 0.5, indent: 35 };
+    this.row(
+      [
+        { text: head.company.name ?? 'Tapat', style: 'company' },
+        { text: part.title, style: 'title', right: true },
+      ],
+      besideLogo,
+    );
+    this.row(
+      [
+        { text: head.company.address ?? '', style: 'caption' },
+        { text: part.subtitle, right: true },
+      ],
+      besideLogo,
+    );
+    this.y += 9;
+    this.rule({ color: INKS.gold, weight: 1.2 });
+    this.y += 8;
+    this.onNextPage?.();
+  }
+}

@@ -1,0 +1,106 @@
+import { z } from 'zod';
+import { codesOf } from '@/shared/collections';
+import { oneOf, optional, text, wholeNumber } from '@/shared/contract/fields';
+import { nothing, route } from '@/shared/contract/route';
+import { digits, type PAY_METHODS } from './employees';
+
+export type PayMethod = keyof typeof PAY_METHODS;
+export type Bank = Exclude<PayMethod, 'cash'>;
+
+const bankSettings = z
+  .object({
+    companyCode: optional(text(20).regex(/^[A-Za-z\d]+$/, 'Use letters and digits only.')),
+    fundingAccount: optional(digits),
+    branchCode: optional(digits),
+    /** If empty, the company's registered name. */
+    accountName: optional(text(40)),
+  })
+  .prefault({});
+export type BankSettings = z.output<typeof bankSettings>;
+
+export const CSV_CONTENTS = {
+  account: 'Account number',
+  name: 'Full name',
+  amount: 'Amount',
+  lastName: 'Last name',
+  firstName: 'First name',
+  middleName: 'Middle name',
+  employeeNo: 'Employee number',
+  email: 'E-mail',
+  phone: 'Phone',
+  creditDate: 'Credit date',
+  sequence: 'Line number',
+  fixed: 'The same text on every line',
+};
+export const MOST_CSV_COLUMNS = 20;
+const csvColumn = z.object({ holds: oneOf(CSV_CONTENTS), heading: optional(text(60)), text: optional(text(100)) });
+export type CsvColumn = z.output<typeof csvColumn>;
+
+export const JOURNAL_ACCOUNTS = {
+  wages: { name: 'Salaries and wages', code: '6010' },
+  premiumPay: { name: 'Overtime, premium and night pay', code: '6020' },
+  allowances: { name: 'Allowances', code: '6030' },
+  otherPay: { name: 'Bonuses and other pay', code: '6040' },
+  thirteenthMonthPay: { name: '13th month pay', code: '6050' },
+  sssExpense: { name: 'SSS and EC, employer’s share', code: '6110' },
+  philhealthExpense: { name: 'PhilHealth, employer’s share', code: '6120' },
+  pagibigExpense: { name: 'Pag-IBIG, employer’s share', code: '6130' },
+  sharesCovered: { name: 'Employees’ shares paid by the employer', code: '6140' },
+  maternityReceivable: { name: 'Maternity benefits due from SSS', code: '1220' },
+  loansReceivable: { name: 'Loans to employees', code: '1210' },
+  sssPayable: { name: 'SSS contributions payable', code: '2110' },
+  philhealthPayable: { name: 'PhilHealth premiums payable', code: '2120' },
+  pagibigPayable: { name: 'Pag-IBIG contributions payable', code: '2130' },
+  taxPayable: { name: 'Withholding tax payable', code: '2140' },
+  sssLoansPayable: { name: 'SSS loans payable', code: '2150' },
+  pagibigLoansPayable: { name: 'Pag-IBIG loans payable', code: '2160' },
+  deductionsPayable: { name: 'Other deductions payable', code: '2170' },
+  netPayable: { name: 'Net pay payable', code: '2100' },
+};
+export type JournalAccount = keyof typeof JOURNAL_ACCOUNTS;
+
+const accountCodes = Object.fromEntries(
+  codesOf(JOURNAL_ACCOUNTS).map((account) => [account, text(40).default(JOURNAL_ACCOUNTS[account].code)]),
+) as Record<JournalAccount, z.ZodDefault<z.ZodString>>;
+
+export const fileSettingsFields = z.object({
+  /** 0 until the settings are first saved. */
+  version: wholeNumber(0, 2_000_000_000).default(0),
+  signatoryName: optional(text(100)),
+  signatoryPosition: optional(text(60)),
+  banks: z
+    .object({
+      bpi: bankSettings,
+      bdo: bankSettings,
+      metrobank: bankSettings,
+      security_bank: bankSettings,
+      unionbank: bankSettings,
+    })
+    .prefault({}),
+  csvHeadings: z.boolean().default(true),
+  csvColumns: z
+    .array(csvColumn)
+    .max(MOST_CSV_COLUMNS)
+    .refine(
+      (columns) => ['account', 'amount'].every((needed) => columns.some(({ holds }) => holds === needed)),
+      'A bank file needs the account number and the amount.',
+    )
+    .prefault([{ holds: 'account' }, { holds: 'name' }, { holds: 'amount' }]),
+  accountCodes: z.object(accountCodes).prefault({}),
+});
+export type FileSettings = z.output<typeof fileSettingsFields>;
+
+const path = '/admin/file-settings';
+const output = fileSettingsFields.extend({ csvColumns: z.array(csvColumn) });
+
+export const fileSettingsApi = {
+  get: route({ method: 'GET', path, scope: 'admin', summary: 'Read file settings', input: nothing, output }),
+  update: route({
+    method: 'PUT',
+    path,
+    scope: 'admin',
+    summary: 'Change file settings',
+    input: fileSettingsFields,
+    output,
+  }),
+};

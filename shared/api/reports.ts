@@ -1,0 +1,162 @@
+import { z } from 'zod';
+import { calendarDate, centavos, id, instant, oneOf, queryNumber, wholeNumber, withId } from '@/shared/contract/fields';
+import { download, nothing, route } from '@/shared/contract/route';
+import { FILE_FORMATS, REPORTS } from '@/shared/report-catalogue';
+import { PAY_METHODS } from './employees';
+
+export const LONGEST_REPORT_DAYS = 366;
+
+const report = oneOf(REPORTS);
+const month = z
+  .string()
+  .max(7)
+  .regex(/^20\d\d-(0[1-9]|1[0-2])$/, 'Choose a month.');
+
+/** A report reads the fields for what it `covers`, and refuses to go without them. */
+const choice = z.object({
+  report,
+  format: oneOf(FILE_FORMATS).optional(),
+  payPeriodId: id.optional(),
+  month: month.optional(),
+  year: queryNumber(2000, 2099).optional(),
+  start: calendarDate.optional(),
+  end: calendarDate.optional(),
+  /** The day of a balance, or on which a bank is to credit the pay. */
+  date: calendarDate.optional(),
+  employeeId: id.optional(),
+  /** Of a bank or cash file. If left out, whoever is in no file yet, or else the latest batch. */
+  batch: queryNumber(1, 9999).optional(),
+});
+export type ReportChoice = z.output<typeof choice>;
+
+const obstacle = z.object({
+  fixIn: z.enum(['employee', 'file_settings', 'company']),
+  employeeId: id.optional(),
+  name: z.string(),
+  message: z.string(),
+});
+/** Something that stops a file. */
+export type Obstacle = z.output<typeof obstacle>;
+
+const chart = z.object({ title: z.string(), bars: z.array(z.object({ label: z.string(), value: z.number() })) });
+export type Chart = z.output<typeof chart>;
+
+const preview = z.object({
+  /** What it covers, in words. */
+  subject: z.string(),
+  people: z.number(),
+  totals: z.array(z.object({ label: z.string(), amount: centavos })),
+  /** The first few. */
+  obstacles: z.array(obstacle),
+  obstacleCount: z.number(),
+  warnings: z.array(z.string()),
+  charts: z.array(chart).optional(),
+  payout: z
+    .object({
+      batch: z.number(),
+      creditDate: calendarDate,
+      /** Were in an earlier copy, but are now on hold or paid another way. */
+      dropped: z.array(z.object({ payslipId: id, name: z.string(), amount: centavos })),
+      batches: z.array(z.object({ batch: z.number(), people: z.number(), madeAt: instant.nullable() })),
+    })
+    .optional(),
+  /** How many of the tax forms are final, and how many employees can get theirs. */
+  release: z.object({ ready: z.number(), released: z.number() }).optional(),
+});
+export type Preview = z.output<typeof preview>;
+
+const dueFiling = z.object({
+  report,
+  month: month.optional(),
+  year: z.number().optional(),
+  dueOn: calendarDate,
+  amount: centavos,
+  /** More pay will be posted for it. */
+  partial: z.boolean(),
+});
+export type DueFiling = z.output<typeof dueFiling>;
+
+export const reportApi = {
+  preview: route({
+    method: 'GET',
+    path: '/admin/reports/:report',
+    scope: 'admin',
+    summary: 'Read a file’s totals, and what stops it',
+    input: choice,
+    output: preview,
+    slow: true,
+  }),
+  download: route({
+    method: 'GET',
+    path: '/admin/reports/:report/file',
+    scope: 'admin',
+    summary: 'Download a file',
+    input: choice.extend({ /** Made up by the caller, to ask for progress with. */ progressId: id.optional() }),
+    output: download,
+    slow: true,
+  }),
+  progress: route({
+    method: 'GET',
+    path: '/admin/downloads/:id',
+    scope: 'admin',
+    summary: 'Read a download’s progress',
+    input: withId,
+    output: z.object({ done: z.number(), total: z.number() }),
+  }),
+  payouts: route({
+    method: 'GET',
+    path: '/admin/pay-periods/:id/payouts',
+    scope: 'admin',
+    summary: 'Total a run’s payable net pay by bank',
+    input: withId,
+    output: z.array(
+      z.object({ payMethod: oneOf(PAY_METHODS), people: z.number(), amount: centavos, inNoFile: z.number() }),
+    ),
+  }),
+  markUnpaid: route({
+    method: 'DELETE',
+    path: '/admin/payslips/:id/payout',
+    scope: 'admin',
+    summary: 'Mark pay in a bank or cash file as unpaid',
+    input: withId,
+    output: nothing,
+  }),
+  due: route({
+    method: 'GET',
+    path: '/admin/due-filings',
+    scope: 'admin',
+    summary: 'List the next remittances and filings',
+    input: nothing,
+    output: z.object({ today: calendarDate, filings: z.array(dueFiling) }),
+    slow: true,
+  }),
+  releaseTaxForms: route({
+    method: 'PUT',
+    path: '/admin/tax-forms',
+    scope: 'admin',
+    summary: 'Release or withdraw BIR 2316',
+    input: z.object({ year: wholeNumber(2000, 2099), employeeId: id.optional(), released: z.boolean() }),
+    output: nothing,
+    slow: true,
+  }),
+  myTaxForms: route({
+    method: 'GET',
+    path: '/tax-forms',
+    scope: 'mobile',
+    summary: 'List own released tax forms',
+    input: nothing,
+    output: z.array(z.object({ year: z.number() })),
+    openToLeavers: true,
+  }),
+  downloadMine: route({
+    method: 'GET',
+    path: '/files/:report',
+    scope: 'mobile',
+    summary: 'Download own file',
+    input: choice
+      .pick({ payPeriodId: true, year: true, start: true, end: true })
+      .extend({ report: report.extract(['payslips', 'time_records', 'bir_2316']) }),
+    output: download,
+    openToLeavers: true,
+  }),
+};
