@@ -7,7 +7,7 @@ import { queryClient } from '@/lib/query-client';
 import { beginSession } from '@/lib/session';
 import { openApp, server } from './phone';
 
-const PARAMETERS = { date: '2026-06-01', type: 'in' };
+const PARAMETERS = { date: '2026-06-01', type: 'in', report: 'bpi' };
 
 function screensOf({ config }) {
   return [config, ...Object.values(config.groups ?? {})]

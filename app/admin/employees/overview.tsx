@@ -1,3 +1,4 @@
+import { EmployeeDocuments } from '@/app/admin/reports/employee-documents';
 import { Banner } from '@/components/ui/banner';
 import { Columns } from '@/components/ui/columns';
 import { useApi } from '@/hooks/use-api';
@@ -34,6 +35,7 @@ export function EmployeeOverview({ employee }: EmployeeProps) {
             <EmploymentCard employee={employee} />
             <PayDetailsCard employee={employee} />
             <StandingCard employee={employee} />
+            <EmployeeDocuments id={id} separatedOn={separatedOn} />
           </>
         }
         second={

@@ -1,3 +1,4 @@
+import { DueFilings } from '@/app/admin/reports/due-filings';
 import { Columns } from '@/components/ui/columns';
 import { Screen } from '@/components/ui/screen';
 import { QueryView } from '@/components/ui/states';
@@ -37,6 +38,7 @@ export function AdminHomeScreen() {
                       {cutoffs.map((cutoff) => (
                         <CutoffCard key={cutoff.id} cutoff={cutoff} today={today} />
                       ))}
+                      <DueFilings />
                       <SevenDays />
                     </>
                   }

@@ -1,4 +1,5 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import { DownloadButton } from '@/components/download-button';
 import { PayslipView } from '@/components/payslip/payslip-view';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
@@ -8,7 +9,9 @@ import { Screen } from '@/components/ui/screen';
 import { QueryView } from '@/components/ui/states';
 import { useAction, useApi } from '@/hooks/use-api';
 import { call } from '@/lib/api';
+import { saveDownload } from '@/lib/download';
 import { type Payslip, payslipApi } from '@/shared/api/payslips';
+import { reportApi } from '@/shared/api/reports';
 import { formatRange } from '@/shared/format';
 import { formatPeso, totalOf } from '@/shared/money';
 import { RecomputeButton } from './recompute-button';
@@ -26,7 +29,7 @@ const QUESTIONS = {
   },
 };
 
-function PostedActions({ payslip: { id, held, employeeId } }: { payslip: Payslip }) {
+function PostedActions({ payslip: { id, held, employeeId, payPeriodId } }: { payslip: Payslip }) {
   const { navigate } = useNavigation();
   const hold = useAction(() => call(payslipApi.hold, { id, held: !held }), {
     confirm: QUESTIONS[held ? 'release' : 'hold'],
@@ -34,6 +37,10 @@ function PostedActions({ payslip: { id, held, employeeId } }: { payslip: Payslip
   });
   return (
     <>
+      <DownloadButton
+        label="PDF"
+        save={() => saveDownload(reportApi.download, { report: 'payslips', payPeriodId, employeeId })}
+      />
       <Button
         size="small"
         kind="secondary"

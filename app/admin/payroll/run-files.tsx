@@ -1,3 +1,4 @@
+import { FilesOfRun } from '@/app/admin/reports/files-of-run';
 import { Card } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/rows';
 import { countOf, formatDate } from '@/shared/format';
@@ -5,7 +6,7 @@ import type { RunPeriod } from './run-period';
 
 /** What is left to do once a run is posted. */
 export function RunFiles({
-  period: { payslips, held, payDate },
+  period: { id, payslips, held, payDate },
   onShowHeld,
 }: {
   period: RunPeriod;
@@ -16,7 +17,7 @@ export function RunFiles({
       <ListRow
         icon="phone-portrait"
         title={`${countOf(payslips, 'payslip')} sent`}
-        detail="Each person can read theirs in the app, line by line."
+        detail="They won’t change. A later punch, approval or raise is paid as an adjustment."
       />
       {held > 0 && (
         <ListRow
@@ -27,12 +28,7 @@ export function RunFiles({
           onPress={onShowHeld}
         />
       )}
-      <ListRow
-        icon="lock-closed"
-        color="blue"
-        title="These payslips won’t change"
-        detail="A later punch, approval or raise is paid as an adjustment."
-      />
+      <FilesOfRun id={id} />
     </Card>
   );
 }

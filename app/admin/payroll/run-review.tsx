@@ -23,14 +23,22 @@ export function RunReview({ period: { id, kind: runKind } }: { period: RunPeriod
       title="Check before posting"
       subtitle="What would make this run wrong. None of it stops you from posting."
       action={
-        runKind === 'regular' && (
+        <Row wrap gap={8}>
           <Button
             size="small"
             kind="secondary"
-            label="Parallel run"
-            onPress={() => navigate('ParallelRun', { payPeriodId: id })}
+            label="Draft register"
+            onPress={() => navigate('Report', { report: 'register', payPeriodId: id })}
           />
-        )
+          {runKind === 'regular' && (
+            <Button
+              size="small"
+              kind="secondary"
+              label="Parallel run"
+              onPress={() => navigate('ParallelRun', { payPeriodId: id })}
+            />
+          )}
+        </Row>
       }
     >
       <QueryView query={query}>

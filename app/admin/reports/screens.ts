@@ -1,5 +1,14 @@
 import type { Section } from '@/app/admin/section';
+import { FileSettingsScreen } from './file-settings';
+import { ReportScreen } from './report';
+import { ReportsScreen } from './reports';
 
-export const reportScreens = {};
+export const reportScreens = {
+  Reports: { screen: ReportsScreen, linking: 'hr/reports' },
+  Report: { screen: ReportScreen, linking: 'hr/reports/:report' },
+  FileSettings: { screen: FileSettingsScreen, linking: 'hr/reports/settings' },
+};
 
-export const reportSections: Section[] = [];
+export const reportSections: Section[] = [
+  { screen: 'Reports', label: 'Reports', icon: 'documents-outline', color: 'violet' },
+];

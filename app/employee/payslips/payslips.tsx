@@ -10,6 +10,7 @@ import { formatDay, formatRange } from '@/shared/format';
 import { formatPeso } from '@/shared/money';
 import { LoansCard } from './loans-card';
 import { PaySoFarCards } from './pay-so-far';
+import { TaxFormsCard } from './tax-forms-card';
 
 export function PayslipsScreen() {
   const { navigate } = useNavigation();
@@ -44,6 +45,7 @@ export function PayslipsScreen() {
     >
       <PaySoFarCards />
       <LoansCard />
+      <TaxFormsCard />
     </ListScreen>
   );
 }

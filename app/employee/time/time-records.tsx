@@ -1,12 +1,16 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import { DownloadButton } from '@/components/download-button';
 import { CutoffSummary } from '@/components/time/cutoff-summary';
 import { CutoffSwitcher } from '@/components/time/cutoff-switcher';
 import { DayCard } from '@/components/time/day-card';
 import { daysSoFar } from '@/components/time/days-so-far';
 import { MonthCalendar } from '@/components/time/month-calendar';
 import { Chips, optionsOf } from '@/components/ui/chips';
+import { Row } from '@/components/ui/layout';
 import { ListScreen } from '@/components/ui/list-screen';
 import { useApi } from '@/hooks/use-api';
+import { saveDownload } from '@/lib/download';
+import { reportApi } from '@/shared/api/reports';
 import { SHEET_SPANS, type SheetSpan, timeRecordApi } from '@/shared/api/time-records';
 import type { CalendarDate } from '@/shared/calendar';
 
@@ -38,7 +42,15 @@ export function TimeRecordsScreen({ route }: StaticScreenProps<Shown | undefined
       }}
     >
       {sheet?.started && (
-        <Chips label="Show by" options={optionsOf(SHEET_SPANS)} chosen={by} onPress={(span) => show({ by: span })} />
+        <Row wrap gap={8} justify="space-between">
+          <Chips label="Show by" options={optionsOf(SHEET_SPANS)} chosen={by} onPress={(span) => show({ by: span })} />
+          <DownloadButton
+            label="Download PDF"
+            save={() =>
+              saveDownload(reportApi.downloadMine, { report: 'time_records', start: sheet.start, end: sheet.end })
+            }
+          />
+        </Row>
       )}
       {sheet && <CutoffSwitcher noun={by} sheet={sheet} onChange={(date) => show({ period: date })} />}
       {sheet && days.length > 0 && by === 'month' && <MonthCalendar sheet={sheet} onOpen={open} />}

@@ -1,0 +1,123 @@
+import { DateChoice, Labelled } from '@/app/admin/imports/choice-fields';
+import { titleOfRun } from '@/app/admin/payroll/run-period';
+import { Card } from '@/components/ui/card';
+import { Chips, type Option } from '@/components/ui/chips';
+import { Grid } from '@/components/ui/layout';
+import { Select } from '@/components/ui/option-list';
+import { RecordPicker } from '@/components/ui/record-picker';
+import { useScreenParams } from '@/hooks/use-screen-params';
+import { employeeApi } from '@/shared/api/employees';
+import type { reportApi } from '@/shared/api/reports';
+import { type CalendarDate, laterOf, monthOf, yearOf } from '@/shared/calendar';
+import type { Received } from '@/shared/contract/route';
+import { countOf, formatDate, formatMonth } from '@/shared/format';
+import { FILE_FORMATS, type ReportKind, REPORTS } from '@/shared/report-catalogue';
+import type { Choosing } from './use-choice';
+
+const YEARS_OFFERED = 7;
+
+interface Props extends Choosing {
+  report: ReportKind;
+  payout: Received<typeof reportApi.preview>['payout'];
+}
+
+export function Choices({ report, choice, runs, today, employeeId, payout }: Props) {
+  const { covers, narrows, formats, group } = REPORTS[report];
+  const [, setParams] = useScreenParams();
+  const years = Array.from({ length: YEARS_OFFERED }, (_, back) => String(yearOf(today) - back));
+  const months = years
+    .flatMap((year) => Array.from({ length: 12 }, (_, back) => `${year}-${String(12 - back).padStart(2, '0')}`))
+    .filter((month) => month <= monthOf(today));
+
+  const select = (field: 'payPeriodId' | 'month' | 'year', label: string, options: Option[]) => (
+    <Labelled label={label}>
+      <Select
+        label={label}
+        options={options}
+        value={String(choice?.[field])}
+        onChange={(value) => setParams({ [field]: value, batch: undefined, date: undefined })}
+      />
+    </Labelled>
+  );
+  const date = (field: 'start' | 'end' | 'date', label: string, usual?: CalendarDate) => (
+    <Labelled label={label}>
+      <DateChoice
+        key={choice?.payPeriodId}
+        label={label}
+        value={choice?.[field] ?? usual ?? null}
+        onChange={(value) => value && setParams({ [field]: value })}
+      />
+    </Labelled>
+  );
+  const payDate = runs.find(({ id }) => id === choice?.payPeriodId)?.payDate;
+
+  return (
+    <Card>
+      <Grid columnWidth={260}>
+        {covers === 'run' &&
+          select(
+            'payPeriodId',
+            'Run',
+            runs.map((run) => ({
+              value: run.id,
+              label: `${titleOfRun(run)} · ${run.payGroupName}`,
+              detail: run.status === 'posted' ? `Payday ${formatDate(run.payDate)}` : 'Draft',
+            })),
+          )}
+        {group === 'banks' && payDate && date('date', 'Credit on', laterOf(payDate, today))}
+        {covers === 'month' &&
+          select(
+            'month',
+            'Month',
+            months.map((value) => ({ value, label: formatMonth(value) })),
+          )}
+        {covers === 'year' &&
+          select(
+            'year',
+            'Year',
+            years.map((value) => ({ value, label: value })),
+          )}
+        {covers === 'dates' && date('start', 'First day')}
+        {covers === 'dates' && date('end', 'Last day')}
+        {covers === 'day' && date('date', 'As of')}
+        {(narrows || covers === 'employee') && (
+          <Labelled label="Employee">
+            <RecordPicker
+              label="Employee"
+              api={employeeApi}
+              ids={employeeId ? [employeeId] : []}
+              placeholder={narrows ? 'Everyone' : undefined}
+              onChange={([id]) => setParams({ employeeId: id })}
+            />
+          </Labelled>
+        )}
+      </Grid>
+      {formats.length > 1 && (
+        <Labelled label="Format">
+          <Chips
+            label="Format"
+            options={formats.map((value) => ({ value, label: FILE_FORMATS[value] }))}
+            chosen={choice?.format}
+            onPress={(format) => setParams({ format })}
+          />
+        </Labelled>
+      )}
+      {payout && payout.batches.length > 1 && (
+        <Labelled
+          label="Batch"
+          hint="Pay that is released after a file was made goes into a new batch, so that nobody is paid twice."
+        >
+          <Chips
+            label="Batch"
+            options={payout.batches.map(({ batch, people, madeAt }) => ({
+              value: batch,
+              label: `${batch}: ${countOf(people, 'person', 'people')}, ${madeAt ? 'downloaded' : 'new'}`,
+            }))}
+            chosen={payout.batch}
+            onPress={(batch) => setParams({ batch: String(batch) })}
+          />
+        </Labelled>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,88 @@
+import { Banner } from '@/components/ui/banner';
+import { BarChart } from '@/components/ui/bar-chart';
+import { Card } from '@/components/ui/card';
+import { Fact } from '@/components/ui/rows';
+import { EmptyState } from '@/components/ui/states';
+import { Text } from '@/components/ui/text';
+import type { reportApi, ReportChoice } from '@/shared/api/reports';
+import type { Received } from '@/shared/contract/route';
+import { formatPeso } from '@/shared/money';
+import type { FileFormat, ReportKind } from '@/shared/report-catalogue';
+import { DownloadWithProgress } from './download-with-progress';
+import { DroppedPay } from './dropped-pay';
+import { lookOf } from './looks';
+import { Obstacles } from './obstacles';
+import { ReleaseCard } from './release-card';
+
+const UNTRIED = 'No bank has tried this layout. Ask yours to test a file before the first payday.';
+const CAUTIONS: Partial<Record<FileFormat, string>> = {
+  bank: UNTRIED,
+  bank_fixed: UNTRIED,
+  bank_csv: 'Arrange its columns under File settings.',
+  dat: 'Pass this file through BIR’s validation module before you submit it.',
+};
+
+const NO_DAYS = 'Nobody was scheduled on these dates. Choose others.';
+const WHY_EMPTY: Partial<Record<ReportKind, string>> = {
+  final_pay: 'Record their separation, then post the period that holds their last day.',
+  loan_ledger: 'No loan was open in this year.',
+  leave_balances: 'Nobody had a kind of leave with credits on this date.',
+  time_records: NO_DAYS,
+  attendance: NO_DAYS,
+};
+
+export function FilePreview({
+  choice,
+  preview,
+}: {
+  choice: ReportChoice;
+  preview: Received<typeof reportApi.preview>;
+}) {
+  const { subject, people, totals, warnings, obstacleCount, payout, release, charts } = preview;
+  const caution = choice.format && CAUTIONS[choice.format];
+  return (
+    <>
+      {obstacleCount > 0 && people > 0 && <Obstacles {...preview} />}
+      {warnings.map((warning) => (
+        <Banner key={warning} tone="warning" message={warning} />
+      ))}
+      {payout && payout.dropped.length > 0 && <DroppedPay dropped={payout.dropped} />}
+      {people ? (
+        <Card title={subject}>
+          <Fact label="People" value={people.toLocaleString('en-US')} />
+          {totals.map(({ label, amount }, index) => (
+            <Fact key={label} label={label} value={formatPeso(amount)} strong={index === totals.length - 1} />
+          ))}
+          <DownloadWithProgress
+            choice={{ ...choice, ...(payout && { batch: payout.batch, date: payout.creditDate }) }}
+            disabled={obstacleCount > 0}
+          />
+          {caution && <Text variant="caption">{caution}</Text>}
+        </Card>
+      ) : (
+        <EmptyState
+          {...lookOf(choice.report)}
+          title="Nothing to put in this file"
+          message={
+            WHY_EMPTY[choice.report] ??
+            (payout
+              ? 'Nobody in this run is waiting to be paid this way.'
+              : 'No posted payslip has anything for it. Choose another period.')
+          }
+        />
+      )}
+      {release && choice.year && people > 0 && (
+        <ReleaseCard {...release} year={choice.year} employeeId={choice.employeeId} />
+      )}
+      {charts?.map(({ title, bars }, index) => (
+        <Card key={title} title={title}>
+          <BarChart
+            label={title}
+            series={[{ label: title, color: index % 2 ? 'gold' : 'green' }]}
+            bars={bars.map(({ label, value }) => ({ label, values: [value] }))}
+          />
+        </Card>
+      ))}
+    </>
+  );
+}

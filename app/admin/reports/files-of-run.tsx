@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+import { Pill } from '@/components/ui/pill';
+import { ListRow } from '@/components/ui/rows';
+import { QueryView } from '@/components/ui/states';
+import { useApi } from '@/hooks/use-api';
+import { reportApi } from '@/shared/api/reports';
+import { countOf } from '@/shared/format';
+import { formatPeso } from '@/shared/money';
+import { type ReportKind, REPORTS } from '@/shared/report-catalogue';
+import { lookOf } from './looks';
+
+/** Rows for a posted run's card. With the pay on hold, its banks and cash add up to its net pay. */
+export function FilesOfRun({ id }: { id: string }) {
+  const { navigate } = useNavigation();
+  const linkTo = (report: ReportKind) => ({
+    ...lookOf(report),
+    title: REPORTS[report].title,
+    onPress: () => navigate('Report', { report, payPeriodId: id }),
+  });
+  return (
+    <>
+      <QueryView query={useApi(reportApi.payouts, { id })}>
+        {(payouts) =>
+          payouts.map(({ payMethod, people, amount, inNoFile }) => (
+            <ListRow
+              key={payMethod}
+              {...linkTo(payMethod)}
+              detail={`${formatPeso(amount)} to ${countOf(people, 'person', 'people')}`}
+              trailing={
+                inNoFile ? (
+                  <Pill tone="warning" label={inNoFile < people ? `${inNoFile} in no file yet` : 'To download'} />
+                ) : (
+                  <Pill tone="good" label="Downloaded" />
+                )
+              }
+            />
+          ))
+        }
+      </QueryView>
+      {(['register', 'payslips', 'journal'] as const).map((report) => (
+        <ListRow key={report} {...linkTo(report)} detail={REPORTS[report].purpose} />
+      ))}
+      <ListRow
+        icon="documents"
+        color="rose"
+        title="Remit and file"
+        detail="SSS, PhilHealth, Pag-IBIG and BIR"
+        onPress={() => navigate('Reports')}
+      />
+    </>
+  );
+}

@@ -1,0 +1,37 @@
+import { useState } from 'react';
+import { useApi } from '@/hooks/use-api';
+import { payrollApi } from '@/shared/api/payroll';
+import type { ReportChoice } from '@/shared/api/reports';
+import { addDays, monthOf, startOfMonth, yearOf } from '@/shared/calendar';
+import { dateAt } from '@/shared/company-time';
+import { type ReportKind, REPORTS } from '@/shared/report-catalogue';
+
+/** A choice as a screen's address holds it. */
+export type ReportParams = Partial<Record<keyof ReportChoice, string>> & { report: ReportKind };
+
+/** Last year's forms are filed until the end of February. */
+const FILING_SEASON_DAYS = 59;
+
+/** What the address says, and the likeliest choice where it says nothing. It is undefined until it is complete. */
+export function useChoice({ report, employeeId, ...params }: ReportParams) {
+  const { covers, formats } = REPORTS[report];
+  const [today] = useState(() => dateAt(Date.now()));
+  const periods = useApi(payrollApi.periods, { limit: 500 }, { enabled: covers === 'run' });
+  const runs =
+    periods.data?.rows.filter(
+      ({ status }) => status === 'posted' || (report === 'register' && status === 'computed'),
+    ) ?? [];
+  const payPeriodId = params.payPeriodId ?? (runs.find(({ status }) => status === 'posted') ?? runs[0])?.id;
+  const covered = {
+    run: payPeriodId && { payPeriodId, date: params.date, batch: params.batch ? Number(params.batch) : undefined },
+    month: { month: params.month ?? monthOf(addDays(startOfMonth(today), -1)) },
+    year: { year: Number(params.year ?? yearOf(addDays(today, -FILING_SEASON_DAYS))) },
+    dates: { start: params.start ?? startOfMonth(today), end: params.end ?? today },
+    day: { date: params.date ?? today },
+    employee: employeeId && {},
+  }[covers];
+  const format = formats.find((each) => each === params.format) ?? formats[0];
+  const choice: ReportChoice | undefined = covered ? { report, format, employeeId, ...covered } : undefined;
+  return { choice, periods, runs, today, employeeId };
+}
+export type Choosing = ReturnType<typeof useChoice>;
