@@ -3,6 +3,7 @@ import { devices } from '@/server/db/schema/accounts';
 import { addDays, startOfMonth } from '@/shared/calendar';
 import { dateAt } from '@/shared/company-time';
 import { addAnnouncements } from './announcements';
+import { prepareForFiles } from './files';
 import { organise } from './organisation';
 import { addPayItems, postPastPeriods } from './pay';
 import { addPunches } from './punches';
@@ -21,6 +22,7 @@ export async function loadDemoCompany(server: LocalServer) {
   await addAnnouncements(demo);
 
   await addPayItems(demo);
+  await prepareForFiles(demo);
   await postPastPeriods(demo);
   server.clock.set(now);
 

@@ -4,6 +4,7 @@ import { parseArgs } from 'node:util';
 import { loadDemoCompany } from '@/dev/demo/load';
 import { createScratchDatabase } from '@/dev/server/database';
 import { startLocalServer } from '@/dev/server/local-server';
+import { saveFiles } from './files';
 import { saveScreens } from './screens';
 
 async function main() {
@@ -29,6 +30,7 @@ async function main() {
       only: new RegExp(values.only),
       phoneWidth: Number(values['phone-width']),
     });
+    if (new RegExp(values.only).test('files')) await saveFiles(demo, path.join(folder, 'files'));
     console.log([...faults, `Saved under ${folder}, with ${faults.length} faults.`].join('\n'));
     if (faults.length) process.exitCode = 1;
   } finally {
