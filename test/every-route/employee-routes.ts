@@ -63,6 +63,8 @@ export function employeeRoutes({
     'payslipApi.mine': [plus(self, 'leaver')],
     'payslipApi.myPayslip': [only('owner'), { id: payslip.id }],
     'payslipApi.soFar': [plus(self, 'leaver')],
+    'reportApi.myTaxForms': [plus(self, 'leaver')],
+    'reportApi.downloadMine': [self, { report: 'time_records', start: '2026-06-01', end: '2026-06-15' }],
     'loanApi.mine': [plus(self, 'leaver')],
     'messageApi.list': [selfAndTeam],
     'messageApi.unread': [self],

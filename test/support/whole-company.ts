@@ -20,6 +20,7 @@ import { payrollApi } from '@/shared/api/payroll';
 import { payslipApi } from '@/shared/api/payslips';
 import { privacyApi } from '@/shared/api/privacy';
 import { punchReviewApi } from '@/shared/api/punch-review';
+import { reportApi } from '@/shared/api/reports';
 import { requestApi } from '@/shared/api/requests';
 import { rosterApi } from '@/shared/api/roster';
 import { shiftApi } from '@/shared/api/shifts';
@@ -82,6 +83,7 @@ async function payFirstCutoff(server, { hr, payGroup, office, shift }, { owner, 
     }),
   };
   const payPeriodId = await runPayroll(hr, payGroup.id, '2026-06-01');
+  await hr(reportApi.download, { report: 'cash', payPeriodId });
   return { ...records, payslip: (await hr(payslipApi.list, { payPeriodId, employeeId })).rows[0] };
 }
 
