@@ -160,7 +160,7 @@ function payRoutes({ owner: { id: employeeId }, newHire, spare, draft, loan, pay
     ],
     'reportApi.preview': [hr, { report: 'bir_2316', year: 2026, month: '2026-06', payPeriodId: payslip.payPeriodId }],
     'reportApi.download': [hr, { report: 'attendance', format: 'csv', start: '2026-06-01', end: '2026-06-30' }],
-    'reportApi.progress': [hr, { id }],
+    'reportApi.progress': [hr, { id: payslip.id }],
     'reportApi.payouts': [hr, { id: payslip.payPeriodId }],
     'reportApi.markUnpaid': [hr, { id: payslip.id }],
     'reportApi.due': [hr],

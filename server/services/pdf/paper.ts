@@ -18,7 +18,7 @@ export interface Cell {
   share?: number;
   style?: Style;
   right?: boolean;
-  /** Right-aligned in equal-width digits, and made smaller rather than broken. */
+  /** An amount: aligned on its decimal point, and made smaller rather than broken. */
   figure?: boolean;
 }
 
@@ -35,23 +35,10 @@ const FOOTER_HEIGHT = 48;
 export const INSET = 4;
 
 /**
- * Amounts rarely repeat. Asking for features keeps them out of pdfkit's cache of words, and turning the usual ones off
- * makes each several times quicker to set.
+ * pdfkit shapes each new word slowly and keeps it. Amounts rarely repeat, but their groups of digits do, so setting those
+ * one by one is several times quicker and keeps its cache small.
  */
-const FIGURES = {
-  features: {
-    tnum: true,
-    calt: false,
-    ccmp: false,
-    locl: false,
-    kern: false,
-    mark: false,
-    mkmk: false,
-    frac: false,
-    numr: false,
-    dnom: false,
-  },
-} as unknown as PDFKit.Mixins.TextOptions;
+const BETWEEN_DIGIT_GROUPS = /(?<=\d[,.])(?=\d)/;
 
 /** A4 pages under the company's letterhead, filled from the top a row at a time. */
 export class Paper {
@@ -113,9 +100,10 @@ export class Paper {
   private fit({ text, style = 'body', figure, right = figure }: Cell, width: number) {
     if (!text) return { width, height: 0 };
     const { font, size, color } = STYLES[style];
-    const options = figure ? FIGURES : {};
     const pen = (scale = 1) => this.pdf.font(font).fontSize(size * scale);
-    const needed = pen().widthOfString(text, options);
+    const lineHeight = pen().currentLineHeight();
+    const pieces = text.split(BETWEEN_DIGIT_GROUPS);
+    const needed = sumOf(figure ? pieces.with(-1, '00') : pieces, (piece) => this.pdf.widthOfString(piece));
     if (!figure && (needed > width || text.includes('\n'))) {
       const wrapped = {
         width,
@@ -131,11 +119,12 @@ export class Paper {
     const scale = Math.min(1, width / needed);
     return {
       width,
-      height: pen().currentLineHeight(),
-      draw: (x: number, y: number) =>
-        pen(scale)
-          .fillColor(color)
-          .text(text, right ? x + width - needed * scale : x, y, { ...options, lineBreak: false }),
+      height: lineHeight,
+      draw(x: number, y: number) {
+        const pdf = pen(scale).fillColor(color);
+        pdf.x = right ? x + width - needed * scale : x;
+        for (const piece of pieces) pdf.text(piece, pdf.x, y, { lineBreak: false });
+      },
     };
   }
 
