@@ -7,7 +7,7 @@ import { type CalendarDate, type DateRange, datesIn, monthOf } from '@/shared/ca
 import { batchesOf, codesOf, groupBy } from '@/shared/collections';
 import { formatRange } from '@/shared/format';
 import { sumOf } from '@/shared/money';
-import { type ListColumn, listFile, WHO, words } from './files';
+import { DEPARTMENT, type ListColumn, listFile, WHO } from './files';
 import { recordedDays } from './recorded-days';
 import { chosenDates, type Maker } from './report';
 
@@ -73,7 +73,7 @@ export const attendanceSummary: Maker = async (order) => {
         rows,
         columns: [
           ...WHO,
-          words('Department', ({ employee }) => employee.department, 20),
+          DEPARTMENT,
           ...codesOf(MEASURES).map((header, index): ListColumn<Row> => ({
             header,
             kind: 'number',

@@ -40,6 +40,7 @@ export const WHO: ListColumn<{ employee: Listed }>[] = [
   words('Employee no.', ({ employee }) => employee.employeeNo),
   words('Name', ({ employee }) => filingName(employee), 32),
 ];
+export const DEPARTMENT = words<{ employee: Employee }>('Department', ({ employee }) => employee.department, 20);
 
 export const numberOf = (holder: Record<Agency, string | null>, agency: Agency) =>
   holder[agency] && formatGovernmentNumber(agency, holder[agency]);

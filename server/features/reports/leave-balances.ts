@@ -4,7 +4,7 @@ import { employedIn } from '@/server/features/schedules/people';
 import { today } from '@/server/services/context';
 import type { LeaveCredits } from '@/shared/api/leave';
 import { formatDate } from '@/shared/format';
-import { type ListColumn, listFile, WHO, words } from './files';
+import { DEPARTMENT, type ListColumn, listFile, WHO, words } from './files';
 import { employeesInBatches, idsByName } from './posted-pay';
 import type { Maker } from './report';
 
@@ -36,7 +36,7 @@ export const leaveBalances: Maker = async (order) => {
         rows,
         columns: [
           ...WHO,
-          words('Department', ({ employee }) => employee.department, 20),
+          DEPARTMENT,
           words('Leave', ({ name }) => name, 26),
           words('Converts to cash', ({ convertible }) => (convertible ? 'Yes' : 'No'), 17),
           days('Balance in days', 'balance'),

@@ -1,4 +1,4 @@
-import { and, between, eq, inArray, ne, type SQL } from 'drizzle-orm';
+import { and, between, eq, getTableColumns, inArray, ne, type SQL } from 'drizzle-orm';
 import { total } from '@/server/db/bulk';
 import type { Db } from '@/server/db/connection';
 import { type Employee, employees } from '@/server/db/schema/employees';
@@ -16,42 +16,11 @@ const ROWS_AT_ONCE = 250;
 /** For reading a year of each person's payslips. */
 export const YEAR_AT_A_TIME = 15;
 
-const {
-  id,
-  employeeId,
-  kind,
-  payDate,
-  department,
-  gross,
-  contributions,
-  taxable,
-  tax,
-  deductionsTotal,
-  net,
-  employerCost,
-  held,
-} = payslips;
-const SUMMARY = {
-  id,
-  employeeId,
-  kind,
-  payDate,
-  department,
-  gross,
-  contributions,
-  taxable,
-  tax,
-  deductionsTotal,
-  net,
-  employerCost,
-  held,
-};
+const { id, employeeId, gross, net, tax } = payslips;
 const ofPeriod = eq(payPeriods.id, payslips.payPeriodId);
 
 type Details = typeof payslipDetails.$inferSelect;
-export type PayslipWith<Part extends keyof Details> = Pick<typeof payslips.$inferSelect, keyof typeof SUMMARY> &
-  DateRange &
-  Pick<Details, Part>;
+export type PayslipWith<Part extends keyof Details> = typeof payslips.$inferSelect & DateRange & Pick<Details, Part>;
 
 export const paidWithin = ({ start, end }: DateRange) => between(payPeriods.payDate, start, end);
 export const endedWithin = ({ start, end }: DateRange) => between(payPeriods.end, start, end);
@@ -87,7 +56,7 @@ function reading(db: Db, where: SQL | undefined) {
     const details = Object.fromEntries(parts.map((part) => [part, payslipDetails[part]]));
     for await (const people of employeesInBatches(db, ids, peopleAtOnce)) {
       const rows = await db
-        .select({ ...SUMMARY, start: payPeriods.start, end: payPeriods.end, ...details })
+        .select({ ...getTableColumns(payslips), start: payPeriods.start, end: payPeriods.end, ...details })
         .from(payslips)
         .innerJoin(payPeriods, ofPeriod)
         .leftJoin(payslipDetails, eq(payslipDetails.payslipId, id))

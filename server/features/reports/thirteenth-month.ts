@@ -3,7 +3,7 @@ import type { Db } from '@/server/db/connection';
 import { Exact } from '@/server/rules/exact';
 import { wholeYear } from '@/shared/calendar';
 import { sumOf } from '@/shared/money';
-import { listFile, money, WHO, words } from './files';
+import { DEPARTMENT, listFile, money, WHO } from './files';
 import { endedWithin, hasOpeningIn, idsByName, loadOpenings, postedPay, YEAR_AT_A_TIME } from './posted-pay';
 import { chosen, type Maker } from './report';
 
@@ -42,7 +42,7 @@ export const thirteenthMonth: Maker = async (order) => {
         rows,
         columns: [
           ...WHO,
-          words('Department', ({ employee }) => employee.department, 20),
+          DEPARTMENT,
           { header: 'Hired', kind: 'date', value: ({ employee }) => employee.hiredOn },
           { header: 'Left', kind: 'date', value: ({ employee }) => employee.separatedOn },
           money('Basic pay', ({ basic }) => basic),
