@@ -14,5 +14,5 @@ export function launchChromium(cameraFile?: string) {
   const camera = cameraFile
     ? ['--use-fake-device-for-media-stream', `--use-file-for-fake-video-capture=${cameraFile}`]
     : [];
-  return chromium.launch({ executablePath, args: ['--disable-background-networking', ...camera] });
+  return chromium.launch({ executablePath, args: ['--disable-background-networking', '--disable-gpu', ...camera] });
 }

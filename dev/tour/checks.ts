@@ -1,0 +1,38 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import type { Page } from '@playwright/test';
+
+const RAW_TEXT = {
+  'a raw id': /\b[0-9a-f]{8}-[0-9a-f]{4}-[0-9a-f-]+/,
+  'a code': /(?<![\w@./-])[a-z]{2,}(?:_[a-z0-9]+|[A-Z][a-z]+)+(?![\w@]|\.\w)/,
+  'an ISO date': /\b\d{4}-\d{2}-\d{2}(?![\d-])/,
+  'a missing value': /\b(?:undefined|null|NaN|Invalid Date)\b|\[object /,
+};
+
+export async function rawText(page: Page): Promise<string[]> {
+  const lines = (await page.locator('body').innerText()).split('\n');
+  return Object.entries(RAW_TEXT).flatMap(([kind, pattern]) => {
+    const line = lines.find((text) => pattern.test(text));
+    return line ? `shows ${kind}: ${line.slice(0, 160)}` : [];
+  });
+}
+
+/** Text and controls that pass the window's edge, unless they are in something that scrolls sideways. */
+export const tooWide = (page: Page): Promise<string[]> =>
+  page.evaluate(() => {
+    const cutOff = [...document.querySelectorAll<HTMLElement>('[dir], input, textarea, button')].find((element) => {
+      const { left, right, width } = element.getBoundingClientRect();
+      if (!width || (left > -1 && right < innerWidth + 1)) return false;
+      for (let around = element.parentElement; around; around = around.parentElement)
+        if (['auto', 'scroll'].includes(getComputedStyle(around).overflowX)) return false;
+      return element.checkVisibility({ opacityProperty: true, visibilityProperty: true });
+    });
+    return cutOff ? [`is wider than ${innerWidth} px: ${(cutOff.ariaLabel ?? cutOff.innerText).slice(0, 80)}`] : [];
+  });
+
+export async function accessFaults(page: Page): Promise<string[]> {
+  const axe = new AxeBuilder({ page }).options({ resultTypes: ['violations'], preload: false, iframes: false });
+  const { violations } = await axe.setLegacyMode().analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .map(({ id, nodes }) => `${id}: ${nodes[0]?.html.slice(0, 200)}`);
+}
