@@ -1,7 +1,10 @@
+import { and, eq } from 'drizzle-orm';
 import { describe, expect, test } from 'vitest';
 import { addFirstAdmin, clientFor } from '@/dev/company/actors';
 import { codeIn } from '@/dev/server/mail-catcher';
 import { oneTimeCodes, sessions } from '@/server/db/schema/accounts';
+import { auditEntries } from '@/server/db/schema/audit';
+import { appointAdministrator, issueCodeFromCommandLine } from '@/server/features/accounts/operator';
 import { authApi } from '@/shared/api/auth';
 import { deviceApi } from '@/shared/api/devices';
 import { employeeApi } from '@/shared/api/employees';
@@ -126,6 +129,34 @@ describe('sessions', () => {
         ),
       ).toMatchObject({ status: 403 });
     }
+  });
+
+  test('a mobile token can’t move an administrator’s codes to another mailbox', async () => {
+    const { ana, hr } = await companyOfOne();
+    const move = () => ana.call(profileApi.update, { email: 'other@example.test' });
+    await move();
+    const code = codeIn(await server.inbox.take('other@example.test', 'Confirm'));
+    await hr(employeeApi.update, { ...(await hr(employeeApi.get, { id: ana.id })), role: 'admin' });
+    expect((await refusalOf(ana.call(profileApi.confirmEmail, { code }))).fields.code).toContain('admin area');
+    expect((await refusalOf(move())).fields.email).toContain('admin area');
+    await ana.call(profileApi.update, { email: ana.email, phone: '0917 555 0101' });
+    expect(await ana.call(profileApi.get, {})).toMatchObject({ email: ana.email, phone: '0917 555 0101' });
+  });
+
+  test('the server’s commands are logged, and appoint nobody who has left', async () => {
+    const { ana, admin, hr } = await companyOfOne({ separatedOn: '2026-05-15' });
+    await expect(appointAdministrator(server.context, ana)).rejects.toHaveProperty('fields.email');
+    expect(await hr(employeeApi.get, { id: ana.id })).toMatchObject({ role: 'employee' });
+    const logged = (action) =>
+      server.context.db.$count(
+        auditEntries,
+        and(eq(auditEntries.action, action), eq(auditEntries.employeeId, admin.id)),
+      );
+    const codesBefore = await logged('Issue a sign-in code on the server');
+    const code = await issueCodeFromCommandLine(server.context, admin.email);
+    expect(await server.anonymous(authApi.verifyAdmin, { email: admin.email, code })).toMatchObject({ scope: 'admin' });
+    expect(await logged('Issue a sign-in code on the server')).toBe(codesBefore + 1);
+    expect(await logged('Appoint administrator on the server')).toBe(1);
   });
 
   test('admin scope is for administrators only, can’t clock in, and lasts 12 hours', async () => {

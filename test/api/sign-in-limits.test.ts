@@ -53,10 +53,11 @@ describe('a stranger who knows an address', () => {
     expect(await verify(email, fresh)).toMatchObject({ scope: 'mobile' });
   });
 
-  test('spoils one code by guessing, and the next is too long to guess or spoil', async () => {
+  test('spoils three codes by guessing, and the next is too long to guess or spoil', async () => {
     const { email } = await (await setUpCompany(server)).hire();
     const first = await server.mailedCode(email);
     await guess(5, email, first);
+    for (let more = 0; more < 2; more++) await guess(5, email, await server.mailedCode(email));
     const second = await server.mailedCode(email);
     expect(second).toMatch(LONG_CODE);
     await Promise.all([guess(20, email, first), guess(20, email, second)]);
@@ -71,6 +72,23 @@ describe('a stranger who knows an address', () => {
       expect(await server.mailedCode(email)).toMatch(shape);
     }
   });
+});
+
+test('typing mistakes before a sign-in count against neither that person nor the company', async () => {
+  const { hire, admin } = await setUpCompany(server);
+  const { email } = await hire();
+  await server.mailedCode(admin.email);
+  await server.context.db.update(oneTimeCodes).set({ wrongTries: MOST_TRIES.company - 10 });
+  for (let day = 0; day < 4; day++) {
+    const spoiled = await server.mailedCode(email);
+    await guess(5, email, spoiled);
+    const code = await server.mailedCode(email);
+    expect(code).toMatch(/^\d{6}$/);
+    await guess(4, email, code);
+    expect(await verify(email, code)).toMatchObject({ scope: 'mobile' });
+    expect(await refusalOf(verify(email, spoiled))).toMatchObject({ status: 422 });
+    server.clock.advance(DAY_MS);
+  }
 });
 
 test('guesses spread over many people end every short code, and everyone can still sign in', async () => {

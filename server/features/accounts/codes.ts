@@ -20,8 +20,9 @@ const MOST_LIVE_CODES = 5;
 /**
  * Refusing a much-guessed address would let a stranger lock its owner out. So guessing closes nothing: it makes the
  * next codes too long to guess, first for that person and then, if it is spread over many, for the whole company.
+ * A try counts once for each code that it could have hit.
  */
-export const MOST_TRIES = { person: 5, company: 250 };
+export const MOST_TRIES = { code: 5, person: 15, company: 1000 };
 export const TRIES_REMEMBERED_MS = 30 * DAY_MS;
 
 export const wrongCode = () => invalid({ code: 'This code is wrong or has expired. Check it, or ask for a new one.' });
@@ -47,8 +48,26 @@ const usableBy = async (context: CodeContext, employeeId: string, purposes: OneT
     eq(oneTimeCodes.spent, false),
     (await isCompanyGuessedAt(context))
       ? eq(oneTimeCodes.digits, CODE_DIGITS.long)
-      : lt(oneTimeCodes.wrongTries, MOST_TRIES.person),
+      : lt(oneTimeCodes.wrongTries, MOST_TRIES.code),
   );
+
+/** Wrong tries just before a right one were typing mistakes. Their codes end, so that none gets more than its tries. */
+const forgiveTypos = ({ db, clock }: CodeContext, employeeId: string) =>
+  db
+    .delete(oneTimeCodes)
+    .where(
+      and(
+        eq(oneTimeCodes.employeeId, employeeId),
+        gt(oneTimeCodes.wrongTries, 0),
+        gt(oneTimeCodes.expiresAt, clock.now()),
+      ),
+    );
+
+/** Whoever sets the address gets the next code, so this would turn a mobile token into an admin one. */
+function refuseIfAdministrator({ role }: Employee, field: 'email' | 'code') {
+  if (role === 'admin')
+    throw invalid({ [field]: 'An administrator’s address is changed in the admin area, under Employees.' });
+}
 
 /** A login is an e-mail address or, in its place, an employee number. */
 export async function findByLogin(db: Db, login: string): Promise<Employee | undefined> {
@@ -76,6 +95,7 @@ export async function issueCode(
   context: CodeContext,
   issued: Pick<typeof oneTimeCodes.$inferInsert, 'employeeId' | 'purpose' | 'newEmail'>,
 ) {
+  if (issued.newEmail) refuseIfAdministrator(await findEmployee(context.db, issued.employeeId), 'email');
   const guessedAt =
     (await wrongTries(context, eq(oneTimeCodes.employeeId, issued.employeeId))) >= MOST_TRIES.person ||
     (await isCompanyGuessedAt(context));
@@ -111,6 +131,8 @@ export async function withCode<Result>(
       .from(oneTimeCodes)
       .where(and(usable, eq(oneTimeCodes.codeHash, hashOf(employeeId, code))));
     if (match) {
+      if (match.newEmail) refuseIfAdministrator(employee, 'code');
+      if (spend && match.digits === CODE_DIGITS.usual) await forgiveTypos(context, employeeId);
       if (spend)
         await db.update(oneTimeCodes).set({ spent: true, newEmail: null }).where(eq(oneTimeCodes.id, match.id));
       return { result: await work(context, employee, match) };

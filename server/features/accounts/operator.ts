@@ -1,7 +1,7 @@
 import { eq, like, sql } from 'drizzle-orm';
 import { newId } from '@/server/db/columns';
 import { employees } from '@/server/db/schema/employees';
-import { about, findEmployee } from '@/server/features/employees/lookup';
+import { about, findEmployee, hasLeft } from '@/server/features/employees/lookup';
 import { writeAuditEntry } from '@/server/services/audit';
 import { atomically, type Context, today } from '@/server/services/context';
 import { invalid } from '@/shared/contract/api-error';
@@ -35,6 +35,10 @@ export const appointAdministrator = (
         .insert(employees)
         .values({ ...person, id, role: 'admin', employeeNo: await freeAdminNumber(context), hiredOn: today(context) });
     const admin = await findEmployee(db, id);
+    if (hasLeft(admin, today(context)))
+      throw invalid({
+        email: 'This person has left the company, so the admin area would not open for them. Use another address.',
+      });
     await writeAuditEntry(context, {
       ...about(admin),
       actorId: null,
