@@ -8,14 +8,14 @@ import { invalid } from '@/shared/contract/api-error';
 import type { Context } from './context';
 
 const MOST_MEGAPIXELS = 50;
-const PHOTO_FORMATS = ['jpeg', 'png', 'webp'];
+/** How a JPEG, a PNG and a WebP begin. sharp would lay out a whole SVG, which can take minutes, just to name its format. */
+const PHOTO_START = /^(ffd8ff|89504e470d0a1a0a|52494646.{8}57454250)/;
 
 /** Turns the photo upright, shrinks it and drops its metadata. */
 async function reencode(upload: Buffer, side: number): Promise<Buffer> {
   try {
-    const image = sharp(upload, { limitInputPixels: MOST_MEGAPIXELS * 1e6, autoOrient: true });
-    if (!PHOTO_FORMATS.includes((await image.metadata()).format)) throw new Error('Not a photo format');
-    return await image
+    if (!PHOTO_START.test(upload.toString('hex', 0, 12))) throw new Error('Not a photo format');
+    return await sharp(upload, { limitInputPixels: MOST_MEGAPIXELS * 1e6, autoOrient: true })
       .resize(side, side, { fit: 'inside', withoutEnlargement: true })
       .flatten({ background: 'white' })
       .jpeg({ quality: 88 })

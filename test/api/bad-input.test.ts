@@ -17,8 +17,8 @@ test.each([
   ['cut off', async () => (await faces.own.selfie()).subarray(0, 3000), 422, /can’t be read as a photo/],
   ['text', () => Buffer.from('not a photo'), 422, /can’t be read as a photo/],
   [
-    'a drawing with scripts',
-    () => Buffer.from('<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>'),
+    'a drawing that would take minutes to lay out',
+    () => Buffer.from(`<svg xmlns="http://www.w3.org/2000/svg">${'<text>Tapat</text>'.repeat(500_000)}</svg>`),
     422,
     /JPEG, PNG or WebP/,
   ],
@@ -76,4 +76,12 @@ test('a stopped database gives 503, and service resumes when it is back', async 
 
   await once(relay.listen(port, '127.0.0.1'), 'listening');
   expect((await call(officeApi.list, {})).total).toBe(1);
+});
+
+test.each(['jpeg', 'png', 'webp'])('a photo may be a %s', async (format) => {
+  const { call } = await addFirstAdmin(server);
+  const photo = await sharp(await faces.nobody.selfie())
+    .toFormat(format)
+    .toBuffer();
+  expect(await uploadJpeg(call, photo, 'attachment')).toMatch(/^\/media\//);
 });
