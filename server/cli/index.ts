@@ -1,3 +1,4 @@
+import { driverErrorOf } from '@/server/db/errors';
 import { ApiError } from '@/shared/contract/api-error';
 import { createAdmin, signInCode } from './account-commands';
 import type { Command } from './command';
@@ -20,14 +21,17 @@ async function main([name = '', ...args]: string[]) {
   console.log(await command.run(args));
 }
 
+function inWords(error: Error) {
+  // A failed query's message quotes its values, and leaves out the cause.
+  const refusal = driverErrorOf(error);
+  if (refusal) return `The database could not do this (${refusal.code}).`;
+  if (!(error instanceof ApiError && error.fields)) return error.message;
+  return Object.entries(error.fields)
+    .map(([field, message]) => `${field}: ${message}`)
+    .join('\n');
+}
+
 main(process.argv.slice(2)).catch((error: Error) => {
-  const fields = error instanceof ApiError && error.fields;
-  console.error(
-    fields
-      ? Object.entries(fields)
-          .map(([field, message]) => `${field}: ${message}`)
-          .join('\n')
-      : error.message,
-  );
+  console.error(inWords(error));
   process.exitCode = 1;
 });

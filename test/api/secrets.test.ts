@@ -1,3 +1,5 @@
+import { execFile } from 'node:child_process';
+import { promisify } from 'node:util';
 import { is, sql } from 'drizzle-orm';
 import { getTableConfig, MySqlTable } from 'drizzle-orm/mysql-core';
 import { expect, onTestFinished, test, vi } from 'vitest';
@@ -90,6 +92,20 @@ test('a failed query is logged by its code and request id, without its values', 
   });
   expect(log).toContainEqual(expect.objectContaining({ level: 'error', requestId, route: '/health' }));
   expect(JSON.stringify(log)).not.toMatch(/45,000|at home/);
+});
+
+test('a command whose query fails prints the cause, without the values', async () => {
+  const { db } = server.context;
+  await db.execute(sql`alter table audit_entries add constraint refuse_all check (action = '')`);
+  onTestFinished(async () => void (await db.execute(sql`alter table audit_entries drop constraint refuse_all`)));
+  const env = { ...process.env, ...LOCAL_SETTINGS, DATABASE_URL: server.databaseUrl, SMTP_URL: server.inbox.url };
+  const { stderr } = await promisify(execFile)(
+    'npm',
+    ['run', '-s', 'cli', '--', 'create-admin', 'hr@example.test', 'Ana', 'Dimaculangan'],
+    { env },
+  ).catch((failure) => failure);
+  expect(stderr).toContain('The database could not do this');
+  expect(stderr).not.toContain('Dimaculangan');
 });
 
 test('a wrong key stops the start, and after rotation the new key alone opens everything', async () => {
