@@ -99,7 +99,7 @@ export async function playCase(
   server,
   { name, from = '2026-06-01', frequency = 'semi_monthly', shift, employee: person = {}, ...given },
 ) {
-  const dates = [from, ...(JSON.stringify(given.steps).match(/\d{4}-\d\d-\d\d/g) ?? [])].sort();
+  const dates = [from, ...(JSON.stringify([given.steps, given.holidays]).match(/\d{4}-\d\d-\d\d/g) ?? [])].sort();
   await server.reset();
   server.clock.set(instantAt(addDays(dates.at(-1), 35)));
 

@@ -36,7 +36,9 @@ function recordDay(
   const inIndex = punches.findIndex(({ type }) => type === 'in');
   const outIndex = punches.findLastIndex(({ type }) => type === 'out');
   const firstIn = punches[inIndex]?.at ?? null;
-  const lastOut = outIndex > inIndex ? punches[outIndex]!.at : null;
+  const out = outIndex > inIndex ? punches[outIndex]!.at : null;
+  // An out in the minute of the in was a slip of the thumb, and a day that closes on it still lacks its out.
+  const lastOut = out === firstIn && now > closes ? null : out;
   const wholeDayLeave = daysOf(plan.leaves) === 1;
   const paidLeaveDays = daysOf(plan.leaves.filter(({ paid }) => paid));
   const counts = plan.employed && paidLeaveDays < 1;

@@ -1,4 +1,4 @@
-import { nearestDay, windowHolds } from '@/shared/shift-day';
+import { nearestDay, type ShiftWindow, windowHolds } from '@/shared/shift-day';
 import { CLOSES_AFTER_END_MIN, requestMinutes } from './plan';
 import type { AcceptedPunch, DayPlan } from './types';
 
@@ -32,9 +32,21 @@ function addedPunches(plan: DayPlan, punchExempt: boolean): AcceptedPunch[] {
   return added;
 }
 
+interface Day extends ShiftWindow {
+  plan: DayPlan;
+  punches: AcceptedPunch[];
+}
+
+/** A rest day's shift moves to its first in, and so the window has to reach the moved end. */
+function followFirstIn(day: Day) {
+  if (!day.plan.restDay) return;
+  const ins = day.punches.filter(({ type }) => type === 'in').map(({ at }) => at);
+  if (ins.length) day.closes = Math.max(day.plan.closes, Math.min(...ins) + day.end - day.start + CLOSES_AFTER_END_MIN);
+}
+
 /** Deals punches, which must be in time order, to their shift days. Those that fit no window are `strays`. */
 export function pairPunches(plans: DayPlan[], punches: AcceptedPunch[], punchExempt: boolean) {
-  const days = plans.map((plan) => ({
+  const days = plans.map((plan): Day => ({
     plan,
     opens: plan.opens,
     start: plan.start,
@@ -43,20 +55,17 @@ export function pairPunches(plans: DayPlan[], punches: AcceptedPunch[], punchExe
     punches: addedPunches(plan, punchExempt),
   }));
   const strays: AcceptedPunch[] = [];
-  const hasInBy = (day: (typeof days)[number], minute: number) =>
-    day.punches.some(({ type, at }) => type === 'in' && at <= minute);
+  const hasInBefore = (day: Day, minute: number) => day.punches.some(({ type, at }) => type === 'in' && at < minute);
 
+  days.forEach(followFirstIn);
   for (const punch of collapseDuplicates(punches)) {
     const day =
       punch.type === 'in'
         ? nearestDay(days, punch.at, 'start')
-        : (days.findLast((each) => windowHolds(each, punch.at) && hasInBy(each, punch.at)) ??
+        : (days.findLast((each) => windowHolds(each, punch.at) && hasInBefore(each, punch.at)) ??
           nearestDay(days, punch.at, 'end'));
-    if (day?.plan.restDay && punch.type === 'in' && !hasInBy(day, punch.at)) {
-      // A rest day's shift moves to its first in, and so the window has to reach the moved end.
-      day.closes = Math.max(day.closes, punch.at + day.end - day.start + CLOSES_AFTER_END_MIN);
-    }
     (day?.punches ?? strays).push(punch);
+    if (day) followFirstIn(day);
   }
   for (const day of days) day.punches.sort((a, b) => a.at - b.at);
   return { days, strays };

@@ -15,7 +15,7 @@ export const isNonWorking = (holiday: Holiday) => holiday.type !== 'special_work
 /** A request's time is the first such clock time after the day's window opens, and its end follows its start. */
 export function requestMinutes({ timeFrom, timeTo }: Pick<ApprovedRequest, 'timeFrom' | 'timeTo'>, opens: Minute) {
   const from = timeFrom ? nextMinuteShowing(timeFrom, opens) : undefined;
-  return { from, to: timeTo ? nextMinuteShowing(timeTo, from ?? opens) : undefined };
+  return { from, to: timeTo ? nextMinuteShowing(timeTo, (from ?? opens) + 1) : undefined };
 }
 
 function planDay({ employee, ...facts }: ScheduleFacts, date: CalendarDate): DayPlan | undefined {

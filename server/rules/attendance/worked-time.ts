@@ -21,7 +21,8 @@ function shiftOwed(plan: DayPlan, firstIn: Minute) {
     (breakStart ? nextMinuteShowing(breakStart, plan.start) : plan.start + Math.floor(regularMinutesOf(plan) / 2));
   const mealBreak = span(breakFrom, breakFrom + breakMin);
   let [start, end] = [plan.start + moved, plan.end + moved];
-  const half = plan.leaves.length === 1 ? plan.leaves[0]?.half : null;
+  // Of two halves, time worked in an unpaid one counts, as it does on a whole day of unpaid leave.
+  const half = plan.leaves.find(({ paid }) => paid || plan.leaves.length === 1)?.half;
   if (half) {
     const regular = subtract(span(start, end), mealBreak);
     const firstHalf = leading(regular, Math.floor(lengthOf(regular) / 2));
@@ -88,8 +89,7 @@ export function measureWork(plan: DayPlan, firstIn: Minute, lastOut: Minute, ove
     lateMin,
     undertimeMin: plan.restDay ? 0 : Math.max(0, end - lastOut),
     otMin: lengthOf(overtime),
-    nightDiffMin:
-      lengthOf(intersect([...regular, ...unite(overtime, approved)], nights)) + lengthOf(unplacedBreakAtNight),
+    nightDiffMin: lengthOf(intersect([...regular, ...overtime], nights)) + lengthOf(unplacedBreakAtNight),
     paidTime,
   };
 }
