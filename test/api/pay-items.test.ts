@@ -3,6 +3,7 @@ import { adjustmentApi, maternityApi } from '@/shared/api/adjustments';
 import { deductionApi, loanApi } from '@/shared/api/deductions';
 import { earningApi } from '@/shared/api/earnings';
 import { leaveTypeApi } from '@/shared/api/leave';
+import { requestApi } from '@/shared/api/requests';
 import { sumOf } from '@/shared/money';
 import { refusalOf, serverForTests } from '@/test/support/api';
 import { amountsOf, SALARIED, setUpPayroll } from '@/test/support/payroll';
@@ -176,4 +177,21 @@ test('maternity pay is the benefit and a top-up, tax-free, with contributions st
   });
   expect(sumOf(june, ({ employer }) => employer.prepaid.sss)).toBe(1500_00);
   expect(june[0].lines.flatMap(wrongSteps)).toEqual([]);
+});
+
+test('maternity leave that is filed again with other dates is not paid again', async () => {
+  const { hr, ana, pay } = await withOnePerson();
+  const type = await hr(leaveTypeApi.create, { name: 'Maternity', paid: false, calendarDays: true });
+  const file = (dateFrom, dateTo) => ana.approve({ type: 'leave', leaveTypeId: type.id, dateFrom, dateTo });
+  const claim = ({ id }, sssBenefit) => hr(maternityApi.setBenefit, { requestId: id, days: 60, sssBenefit });
+  const planned = await file('2026-06-08', '2026-08-06');
+  await claim(planned, 40_000_00);
+  const first = await pay('2026-06-01');
+  await hr(requestApi.decideAsAdmin, { id: planned.id, action: 'cancel', remark: 'The birth came early' });
+
+  const actual = await file('2026-06-06', '2026-08-04');
+  expect((await refusalOf(claim(actual, 41_000_00))).fields.sssBenefit).toMatch('₱40,000.00 for 60 days was paid');
+  await claim(actual, 40_000_00);
+  expect(await pay('2026-06-16')).toMatchObject({ gross: 0 });
+  expect(await hr(maternityApi.list, { employeeId: ana.id })).toMatchObject([{ claim: { payslipId: first.id } }]);
 });

@@ -1,4 +1,4 @@
-import { and, eq, type SQL } from 'drizzle-orm';
+import { and, eq, gte, isNotNull, lte, type SQL } from 'drizzle-orm';
 import type { Db } from '@/server/db/connection';
 import { leaveTypes } from '@/server/db/schema/leave';
 import { maternityClaims } from '@/server/db/schema/pay-items';
@@ -6,9 +6,10 @@ import { requests } from '@/server/db/schema/requests';
 import { about, findEmployee } from '@/server/features/employees/lookup';
 import { handle } from '@/server/http/handler';
 import { maternityApi } from '@/shared/api/adjustments';
-import { daysBetween } from '@/shared/calendar';
+import { type DateRange, daysBetween } from '@/shared/calendar';
 import { conflict, invalid, notFound } from '@/shared/contract/api-error';
-import { countOf } from '@/shared/format';
+import { countOf, formatRange } from '@/shared/format';
+import { formatPeso } from '@/shared/money';
 
 /** Approved leave that counts calendar days and earns no pay for time. */
 export const loadMaternityLeave = (db: Db, which: SQL) =>
@@ -30,6 +31,34 @@ export const loadMaternityLeave = (db: Db, which: SQL) =>
     .where(and(which, eq(requests.status, 'approved'), eq(leaveTypes.calendarDays, true), eq(leaveTypes.paid, false)))
     .orderBy(requests.dateFrom);
 
+/** Leave whose dates move is cancelled and filed again. A benefit that was paid moves with it, so it is paid once. */
+async function takeOverPaidClaim(
+  db: Db,
+  { employeeId, start, end }: DateRange & { employeeId: string },
+  { requestId, days, sssBenefit }: typeof maternityClaims.$inferInsert,
+) {
+  const [earlier] = await db
+    .select({ claim: maternityClaims, start: requests.dateFrom, end: requests.dateTo })
+    .from(maternityClaims)
+    .innerJoin(requests, eq(requests.id, maternityClaims.requestId))
+    .where(
+      and(
+        eq(requests.employeeId, employeeId),
+        lte(requests.dateFrom, end),
+        gte(requests.dateTo, start),
+        isNotNull(maternityClaims.payslipId),
+      ),
+    );
+  if (!earlier) return false;
+  const paid = earlier.claim;
+  if (paid.sssBenefit !== sssBenefit || paid.days !== days)
+    throw invalid({
+      sssBenefit: `${formatPeso(paid.sssBenefit)} for ${countOf(paid.days, 'day')} was paid for the cancelled leave of ${formatRange(earlier)}. Enter those figures, and correct them with an adjustment.`,
+    });
+  await db.update(maternityClaims).set({ requestId }).where(eq(maternityClaims.requestId, paid.requestId));
+  return true;
+}
+
 export const maternityHandlers = [
   handle(maternityApi.list, ({ db, input }) => loadMaternityLeave(db, eq(requests.employeeId, input.employeeId))),
 
@@ -39,9 +68,10 @@ export const maternityHandlers = [
     if (!leave) throw notFound('maternity leave');
     if (leave.claim?.payslipId)
       throw conflict('already_posted', 'This benefit is on a posted payslip. Correct it with an adjustment.');
+    audit({ ...about(await findEmployee(db, leave.employeeId)), before: leave.claim ?? undefined, after: input });
+    if (await takeOverPaidClaim(db, leave, input)) return;
     const length = daysBetween(leave.start, leave.end) + 1;
     if (input.days > length) throw invalid({ days: `The leave is ${countOf(length, 'day')} long.` });
     await db.insert(maternityClaims).values(input).onDuplicateKeyUpdate({ set: input });
-    audit({ ...about(await findEmployee(db, leave.employeeId)), before: leave.claim ?? undefined, after: input });
   }),
 ];

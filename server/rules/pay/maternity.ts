@@ -16,10 +16,10 @@ export const isOnMaternityLeave = (date: CalendarDate, { maternity }: TimePayFac
 
 /** Full pay for the span's paid days of maternity leave, on which contributions are still remitted. */
 export const payDuringMaternity = (time: TimePayFacts): Centavos =>
-  sumOf(time.maternity, ({ start, claim }) => {
+  sumOf(time.maternity, ({ start, end, claim }) => {
     if (!claim) return 0;
-    const days =
-      1 + daysBetween(laterOf(start, time.span.start), earlierOf(addDays(start, claim.days - 1), time.span.end));
+    const lastDay = [addDays(start, claim.days - 1), end, time.span.end].reduce(earlierOf);
+    const days = 1 + daysBetween(laterOf(start, time.span.start), lastDay);
     return rateAt(time, start).monthly.times(Math.max(0, days)).over(DAYS_PER_MONTH).round();
   });
 
