@@ -6,7 +6,7 @@ import { holidayApi } from '@/shared/api/holidays';
 import { leaveApi, leaveTypeApi } from '@/shared/api/leave';
 import { officeApi } from '@/shared/api/offices';
 import { openingBalanceApi } from '@/shared/api/opening-balances';
-import { payGroupApi } from '@/shared/api/pay-groups';
+import { paydayApi, payGroupApi } from '@/shared/api/pay-groups';
 import { payrollApi } from '@/shared/api/payroll';
 import { payslipApi } from '@/shared/api/payslips';
 import { refusalOf, serverForTests } from '@/test/support/api';
@@ -184,4 +184,16 @@ test('a previous employer’s figures can come late, and start the cumulative av
   expect(await run('2026-06-16')).toMatchObject([
     { tax: 687_45 * 12 - 7000_00 - 503_70, yearToDate: { taxable: 27_550_00 } },
   ]);
+});
+
+test('a payday moved into January can’t skip the old year’s annualised tax', async () => {
+  const { hr, hire, run, draft, post } = await setUpPayroll(server, { firstPeriodStart: '2026-12-01' });
+  await hire(SALARIED);
+  expect(await run('2026-12-01')).toMatchObject([{ tax: 503_70 }]);
+  const id = await draft('2026-12-16');
+  await hr(paydayApi.move, { id, payDate: '2027-01-04' });
+  expect((await refusalOf(run('2026-12-16'))).message).toMatch('settles the tax for 2026');
+
+  await hr(paydayApi.move, { id, payDate: '2026-12-29' });
+  expect(await post(await draft('2026-12-16'))).toMatchObject([{ tax: -503_70 }]);
 });
