@@ -29,6 +29,8 @@ export const PROBLEM_KINDS = {
   net_moved: 'Net pay moved sharply',
   maternity: 'Maternity benefit not entered',
   after_leaving: 'Earnings dated after leaving',
+  stopped_loan: 'Leavers with a stopped loan',
+  no_last_day: 'Deactivated, but still paid',
 };
 export type ProblemKind = keyof typeof PROBLEM_KINDS;
 

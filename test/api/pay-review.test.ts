@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
-import { deductionApi } from '@/shared/api/deductions';
+import { deductionApi, loanApi } from '@/shared/api/deductions';
+import { employeeApi } from '@/shared/api/employees';
 import { holidayApi } from '@/shared/api/holidays';
 import { payrollApi } from '@/shared/api/payroll';
 import { payslipApi } from '@/shared/api/payslips';
@@ -104,4 +105,23 @@ test('pay so far prices a missing punch and unapproved overtime at what their ap
     await hr(requestApi.decideAsAdmin, { id, action: 'approve' });
   }
   expect(await ana.call(payslipApi.soFar, {})).toMatchObject([{ gross: 1800_00, atStake: [] }]);
+});
+
+test('the review names someone deactivated but still paid, and a stopped loan that final pay leaves', async () => {
+  const { hr, hire, draft } = await setUpPayroll(server);
+  const [ana, ben] = [await hire(SALARIED), await hire({ ...SALARIED, separatedOn: '2026-06-10' })];
+  const loan = await ben.add(deductionApi.create, {
+    name: 'Loan',
+    principal: 900_00,
+    startDate: '2026-06-01',
+    endDate: '2026-08-31',
+  });
+  await hr(loanApi.stop, { id: loan.id, stopped: true });
+  for (const { id } of [ana, ben]) await hr(employeeApi.archive, { id, archived: true });
+  const id = await draft('2026-06-01');
+
+  expect((await hr(payrollApi.problems, { id, kind: 'no_last_day' })).rows).toMatchObject([{ employeeId: ana.id }]);
+  expect((await hr(payrollApi.problems, { id, kind: 'stopped_loan' })).rows).toMatchObject([
+    { problems: [{ subjectId: loan.id, detail: 'Loan: ₱900.00 is still owed' }] },
+  ]);
 });

@@ -68,6 +68,18 @@ export const PROBLEM_GUIDES: Record<ProblemKind, Guide> = {
     effect: 'The leave is unpaid until you enter the SSS benefit.',
     fixedIn: 'pay',
   },
+  stopped_loan: {
+    icon: 'pause',
+    color: 'violet',
+    effect: 'Resume it to take the balance from final pay.',
+    fixedIn: 'deduction',
+  },
+  no_last_day: {
+    icon: 'exit',
+    color: 'rose',
+    effect: 'Their pay goes on until you record their separation.',
+    fixedIn: 'record',
+  },
   after_leaving: {
     icon: 'exit',
     color: 'gold',

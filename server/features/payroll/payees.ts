@@ -32,6 +32,7 @@ export function loadPayees(db: Db, which: SQL | undefined) {
       daysPerYear,
       minimumWageEarner,
       department,
+      deactivated: employees.archived,
       homeOfficeId: employeeOffices.officeId,
       region: offices.wageRegion,
       position: { payslipId, paidFrom, paidThrough, closesAt, settledLeaving },

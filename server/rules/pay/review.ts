@@ -2,6 +2,7 @@ import { minimumWageIn } from '@/server/rules/statutory/amounts';
 import type { Problem } from '@/shared/api/payroll';
 import { EARNING_SECTIONS, LINE_NAMES, LINE_SECTIONS } from '@/shared/api/payslips';
 import { EXCEPTIONS } from '@/shared/api/time-records';
+import type { CalendarDate } from '@/shared/calendar';
 import { codesOf } from '@/shared/collections';
 import { instantOfMinute, type Minute } from '@/shared/company-time';
 import { formatDate, formatMinutes, formatRange, formatTime } from '@/shared/format';
@@ -56,6 +57,20 @@ function* shortfalls({ deductions, employer, taxShort, carry }: ComputedPayslip)
     if (amount > 0) yield { kind: 'not_covered', detail: `${formatPeso(amount)} ${what}` };
 }
 
+/** What a final pay leaves out, with no later payslip to take it. */
+function* leftBehind({ earnings, deductions }: PayFacts, end: CalendarDate): Generator<Problem> {
+  for (const { id, name, startDate } of earnings)
+    if (startDate > end)
+      yield {
+        kind: 'after_leaving',
+        subjectId: id,
+        detail: `${name}, dated ${formatDate(startDate)}, will not be paid`,
+      };
+  for (const { id, name, status, balance } of deductions)
+    if (status === 'stopped' && balance)
+      yield { kind: 'stopped_loan', subjectId: id, detail: `${name}: ${formatPeso(balance)} is still owed` };
+}
+
 /** What, in one person's own facts and result, would make the run wrong. */
 export function problemsOf(
   facts: PayFacts,
@@ -64,6 +79,9 @@ export function problemsOf(
   now: Minute,
 ): Problem[] {
   const problems = [...shortfalls(payslip)];
+  if (facts.employee.deactivated && !facts.employee.separatedOn)
+    problems.push({ kind: 'no_last_day', detail: `Net pay ${formatPeso(payslip.totals.net)}` });
+  if (payslip.kind === 'final') problems.push(...leftBehind(facts, end));
   if (!facts.paysDays) return problems;
   problems.push(...attendanceProblems(facts.time, now), ...sharpMove(facts.carry?.last, payslip.carry.last));
 
@@ -77,12 +95,5 @@ export function problemsOf(
   for (const leave of facts.time.maternity)
     if (!leave.claim && leave.start <= end && leave.end >= start)
       problems.push({ kind: 'maternity', detail: `On leave ${formatRange(leave)}` });
-  for (const { id, name, startDate } of payslip.kind === 'final' ? facts.earnings : [])
-    if (startDate > end)
-      problems.push({
-        kind: 'after_leaving',
-        subjectId: id,
-        detail: `${name}, dated ${formatDate(startDate)}, will not be paid`,
-      });
   return problems;
 }

@@ -149,7 +149,7 @@ export interface Position {
 }
 
 export interface PayFacts {
-  employee: WorkTerms & { minimumWageEarner: boolean; region: WageRegion | null };
+  employee: WorkTerms & { minimumWageEarner: boolean; region: WageRegion | null; deactivated: boolean };
   position: Position | null;
   carry: Carry | undefined;
   openings: OpeningBalance[];
