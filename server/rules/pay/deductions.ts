@@ -1,12 +1,27 @@
 import type { Deduction } from '@/shared/api/deductions';
 import type { LoanBalance, PayslipLine } from '@/shared/api/payslips';
-import { instalmentIn, usualInstalment } from '@/shared/instalments';
-import { type Centavos, formatPeso } from '@/shared/money';
+import { instalmentIn, scheduleThrough, usualInstalment } from '@/shared/instalments';
+import { type Centavos, formatPeso, totalOf } from '@/shared/money';
 import type { Cutoff } from './types';
 import { Reckoning } from './workings';
 
-function dueOn(deduction: Deduction, { final, paysDays }: { final: boolean; paysDays: boolean }, cutoff: Cutoff) {
-  const { principal, balance, arrears } = deduction;
+interface Occasion {
+  /** No earlier payslip has paid this person for any days. */
+  first: boolean;
+  final: boolean;
+  paysDays: boolean;
+}
+
+/** A company loan can start before someone's first payslip, in periods that had no pay to take it from. */
+function arrearsAtFirstPay(deduction: Deduction, { group, postedThrough }: Cutoff) {
+  const { principal, balance, monthlyAmount, openingBalance } = deduction;
+  if (principal === null || monthlyAmount !== null || openingBalance !== null) return 0;
+  return Math.max(0, totalOf(scheduleThrough(group, deduction, postedThrough)) - (principal - balance));
+}
+
+function dueOn(deduction: Deduction, { first, final, paysDays }: Occasion, cutoff: Cutoff) {
+  const { principal, balance } = deduction;
+  const arrears = first ? arrearsAtFirstPay(deduction, cutoff) : deduction.arrears;
   if (final && principal !== null)
     return new Reckoning(balance, [`The balance, due on leaving: ${formatPeso(balance)}`]);
   const instalment = paysDays ? instalmentIn(cutoff.group, deduction, cutoff, cutoff.place) : 0;
@@ -16,12 +31,7 @@ function dueOn(deduction: Deduction, { final, paysDays }: { final: boolean; pays
 }
 
 /** Takes what is due, oldest first, and never more than the pay that is left. */
-export function takeDeductions(
-  all: Deduction[],
-  payLeft: Centavos,
-  occasion: { final: boolean; paysDays: boolean },
-  cutoff: Cutoff,
-) {
+export function takeDeductions(all: Deduction[], payLeft: Centavos, occasion: Occasion, cutoff: Cutoff) {
   const [lines, deductions, loans]: [PayslipLine[], Deduction[], LoanBalance[]] = [[], [], []];
   let available = payLeft;
   for (const deduction of all.toSorted((a, b) => a.startDate.localeCompare(b.startDate) || a.id.localeCompare(b.id))) {

@@ -57,11 +57,12 @@ export function computePayslip(facts: PayFacts, cutoff: Cutoff): ComputedPayslip
   const taxShort = Math.max(0, due.amount - (available - contributions));
   const tax = due.less('what this pay can’t cover', taxShort).amount;
 
+  const occasion = { first: !facts.position?.paidThrough, final, paysDays: facts.paysDays };
   const {
     lines: taken,
     deductions,
     loans,
-  } = takeDeductions(facts.deductions, available - contributions - tax, { final, paysDays: facts.paysDays }, cutoff);
+  } = takeDeductions(facts.deductions, available - contributions - tax, occasion, cutoff);
   const deductionsTotal = totalOf(taken);
   const net = gross - contributions - tax - deductionsTotal;
   const lines: PayslipLine[] = [
