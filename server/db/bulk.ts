@@ -1,4 +1,4 @@
-import { getTableColumns, type SQL, sql } from 'drizzle-orm';
+import { getTableColumns, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import type { MySqlColumn, MySqlTable } from 'drizzle-orm/mysql-core';
 import { raw } from 'mysql2';
 import { batchesOf } from '@/shared/collections';
@@ -38,6 +38,15 @@ export async function insertAll<Table extends MySqlTable>(
     );
   }
 }
+
+/**
+ * A query's rows as the driver gives them, since Drizzle's mapping takes longer than the reading. Each field must be
+ * text or a number, and be named in SQL as it is in the query.
+ */
+export const unmappedRows = async <Row extends Record<string, string | number>>(
+  db: Db,
+  query: SQLWrapper & PromiseLike<Row[]>,
+) => (await db.execute(query))[0] as unknown as Row[];
 
 /** A sum as a number, and 0 over no rows. */
 export const total = (column: MySqlColumn) => sql`coalesce(sum(${column}), 0)`.mapWith(Number);

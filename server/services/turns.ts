@@ -1,6 +1,7 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
-const LONGEST_TURN_MS = 15;
+/** A request waits for one turn at each of its queries, and a punch makes about twenty. */
+const LONGEST_TURN_MS = 2;
 
 /** Goes through many items, pausing often enough for the server to keep answering punches. */
 export async function* takingTurns<Item>(items: Iterable<Item> | AsyncIterable<Item>): AsyncGenerator<Item> {
@@ -25,4 +26,22 @@ export async function mapInTurns<Item, Result>(items: Iterable<Item>, work: (ite
     began = performance.now();
   }
   return results;
+}
+
+/** Runs each task while the caller uses the result of the one before. However the loop ends, no task outlives it. */
+export async function* oneAhead<Result>(tasks: AsyncIterable<() => Promise<Result>> | Iterable<() => Promise<Result>>) {
+  let running: Promise<Result> | undefined;
+  let ended: Promise<unknown> | undefined;
+  try {
+    for await (const task of tasks) {
+      const earlier = running;
+      await earlier;
+      running = task();
+      ended = running.catch(() => {});
+      if (earlier) yield earlier;
+    }
+    if (running) yield running;
+  } finally {
+    await ended;
+  }
 }

@@ -11,11 +11,12 @@ import { daysOfSpan } from '@/server/rules/pay/time-pay';
 import type { ComputedPayslip, Cutoff } from '@/server/rules/pay/types';
 import type { Context } from '@/server/services/context';
 import { loggable } from '@/server/services/logger';
+import { mapInTurns, oneAhead } from '@/server/services/turns';
 import type { Approval } from '@/shared/api/payslips';
 import { batchesOf } from '@/shared/collections';
 import { hasCode } from '@/shared/contract/api-error';
 import { loadApprovals } from './evidence';
-import { loadPayFacts, type PayeeFacts } from './pay-facts';
+import { loadPayFacts, loadPayItems, type PayeeFacts, type PayItems } from './pay-facts';
 import { loadPayees, mayBePaidIn, type Payee } from './payees';
 
 export interface Computed {
@@ -27,14 +28,14 @@ export interface Computed {
   approvals: Approval[];
 }
 
-/** Small enough that punches are answered between batches, and that memory stays flat at any company size. */
+/** Small enough that memory stays flat at any company size. */
 const PEOPLE_PER_BATCH = 250;
 const UNREADABLE = 'Something in their record can’t be worked out. Check their rates, shift and rest days.';
 
-async function computePeople(context: Context, people: Payee[], cutoff: Cutoff, lock: boolean): Promise<Computed[]> {
-  const results = (await loadPayFacts(context, people, cutoff, lock)).flatMap((facts) => {
+async function computePeople(context: Context, people: Payee[], cutoff: Cutoff, items: PayItems): Promise<Computed[]> {
+  const results = await mapInTurns(await loadPayFacts(context, people, cutoff, items), (facts) => {
     const payslip = computePayslip(facts, cutoff);
-    if (!payslip) return [];
+    if (!payslip) return undefined;
     const adjustedDays = facts.past
       .flatMap(daysOfSpan)
       .filter(({ plan }) => payslip.lines.some(({ dates }) => dates?.includes(plan.date)));
@@ -62,13 +63,14 @@ export async function openRun(
   const failures: RunFailure[] = [];
 
   /** Halves a batch that fails until the bad record stands alone, so that it hides nobody else's result. */
-  async function isolating(people: Payee[]): Promise<Computed[]> {
+  async function isolating(people: Payee[], items: PayItems): Promise<Computed[]> {
     try {
-      return await computePeople(context, people, cutoff, lock);
+      return await computePeople(context, people, cutoff, items);
     } catch (fault) {
       if (fault instanceof DrizzleQueryError) throw fault;
       const half = people.length >> 1;
-      if (half) return [...(await isolating(people.slice(0, half))), ...(await isolating(people.slice(half)))];
+      if (half)
+        return [...(await isolating(people.slice(0, half), items)), ...(await isolating(people.slice(half), items))];
       const [employeeId, known] = [people[0]!.id, hasCode(fault, 'bad_record') && fault.message];
       if (!known) log.error('A payslip could not be computed', { employeeId, ...loggable(fault) });
       failures.push({ employeeId, message: known || UNREADABLE });
@@ -76,11 +78,19 @@ export async function openRun(
     }
   }
 
-  async function* batches() {
+  async function* computations() {
     let done = 0;
-    for (const people of batchesOf(payees, PEOPLE_PER_BATCH))
-      yield { batch: await isolating(people), progress: { done: (done += people.length), total: payees.length } };
+    for (const people of batchesOf(payees, PEOPLE_PER_BATCH)) {
+      // Locks are taken while the caller isn't writing. A write queued behind a deadlock would miss its transaction.
+      const items = await loadPayItems(
+        db,
+        people.map(({ id }) => id),
+        lock,
+      );
+      const progress = { done: (done += people.length), total: payees.length };
+      yield async () => ({ batch: await isolating(people, items), progress });
+    }
   }
 
-  return { cutoff, payees, failures, batches };
+  return { cutoff, payees, failures, batches: () => oneAhead(computations()) };
 }

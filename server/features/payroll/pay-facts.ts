@@ -56,6 +56,8 @@ export async function loadPayItems(db: Db, ids: string[], lock = false) {
   ]);
 }
 
+export type PayItems = Awaited<ReturnType<typeof loadPayItems>>;
+
 async function loadCarries(db: Db, people: Payee[]) {
   const latest = people.flatMap(({ position }) => position?.payslipId ?? []);
   const { payslipId: id, carry } = payslipDetails;
@@ -92,14 +94,13 @@ export async function loadPayFacts(
   context: Context,
   people: Payee[],
   cutoff: Cutoff,
-  lock: boolean,
+  [allEarnings, allAdjustments, allDeductions]: PayItems,
 ): Promise<PayeeFacts[]> {
   const { db } = context;
   const ids = people.map(({ id }) => id);
   const regular = cutoff.kind === 'regular';
   const leavers = people.filter((employee) => isFinalPay({ employee, position: employee.position }, cutoff));
-  const [[allEarnings, allAdjustments, allDeductions], carries, allOpenings, changed, leave] = await Promise.all([
-    loadPayItems(db, ids, lock),
+  const [carries, allOpenings, changed, leave] = await Promise.all([
     loadCarries(db, people),
     loadOpeningBalances(db, ids).then(byEmployee),
     loadChangedSpans(db, regular ? people : []),

@@ -8,6 +8,7 @@ import { computeAttendance, withNeighbours } from '@/server/rules/attendance/att
 import { firstDayNeeded, LOOK_BACK_DAYS } from '@/server/rules/pay/holiday-pay';
 import type { TimePayFacts, TimeSpan } from '@/server/rules/pay/types';
 import type { Context } from '@/server/services/context';
+import { takingTurns } from '@/server/services/turns';
 import { addDays } from '@/shared/calendar';
 import { groupBy } from '@/shared/collections';
 import { minuteOf } from '@/shared/company-time';
@@ -30,7 +31,7 @@ export async function loadTimeFacts({ db, clock }: Context, wanted: { id: string
     );
     const range = { start: firstDayNeeded(period, everywhere), end: period.end };
     const people = alike.map(({ id, span }) => ({ ...span.terms, id, span }));
-    for (const attendance of await loadAttendanceFacts(db, people, range)) {
+    for await (const attendance of takingTurns(await loadAttendanceFacts(db, people, range))) {
       const { id, span, homeOfficeId } = attendance.employee;
       // Local holidays follow the office that the span was first paid under, wherever they work now.
       const holidays = everywhere.filter(

@@ -1,9 +1,11 @@
-import { and, eq, gte, inArray, lt } from 'drizzle-orm';
+import { and, eq, gte, inArray, lt, sql } from 'drizzle-orm';
+import { unmappedRows } from '@/server/db/bulk';
 import type { Db } from '@/server/db/connection';
 import { punches } from '@/server/db/schema/punches';
 import { byEmployee } from '@/server/features/employees/terms';
 import { loadScheduleFacts, type ScheduledEmployee } from '@/server/features/schedules/facts';
 import { computeAttendance, withNeighbours } from '@/server/rules/attendance/attendance';
+import { mapInTurns } from '@/server/services/turns';
 import { addDays, type DateRange } from '@/shared/calendar';
 import { instantAt, type Minute, minuteOf } from '@/shared/company-time';
 
@@ -11,12 +13,19 @@ export const punchedWithin = ({ start, end }: DateRange) =>
   and(gte(punches.at, instantAt(start)), lt(punches.at, instantAt(addDays(end, 1))));
 
 async function loadAcceptedPunches(db: Db, ids: string[], range: DateRange) {
-  const rows = await db
-    .select({ id: punches.id, employeeId: punches.employeeId, type: punches.type, at: punches.at })
+  const query = db
+    .select({
+      id: punches.id,
+      employeeId: sql<string>`${punches.employeeId}`.as('employeeId'),
+      type: punches.type,
+      at: sql<number>`timestampdiff(second, date '1970-01-01', ${punches.at}) * 1000`.as('at'),
+    })
     .from(punches, { forceIndex: 'punches_by_employee' })
     .where(and(inArray(punches.employeeId, ids), punchedWithin(range), eq(punches.status, 'accepted')))
     .orderBy(punches.employeeId, punches.at, punches.status, punches.type);
-  return byEmployee(rows.map(({ id, employeeId, type, at }) => ({ id, employeeId, type, at: minuteOf(at) })));
+  const rows = await unmappedRows(db, query);
+  for (const row of rows) row.at = minuteOf(row.at);
+  return byEmployee(rows);
 }
 
 /** All that `computeAttendance` needs for these people's days in a range. */
@@ -44,7 +53,7 @@ export async function loadAttendance<Person extends ScheduledEmployee>(
   range: DateRange,
   now: Minute,
 ) {
-  return (await loadAttendanceFacts(db, people, range)).map((facts) => ({
+  return mapInTurns(await loadAttendanceFacts(db, people, range), (facts) => ({
     employee: facts.employee as Person,
     holidays: facts.holidays,
     days: computeAttendance(facts, range, now),
