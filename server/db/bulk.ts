@@ -15,16 +15,16 @@ function toDriver(column: MySqlColumn, given: unknown) {
 
 /**
  * Hands the driver whole batches, which is several times faster than Drizzle's builder. Where a row's key is taken,
- * the columns in `overwrite` are updated instead.
+ * the columns in `overwrite` are updated instead, if `onlyIf` holds.
  */
 export async function insertAll<Table extends MySqlTable>(
   db: Db,
   table: Table,
   rows: Table['$inferInsert'][],
-  { overwrite = [] }: { overwrite?: MySqlColumn[] } = {},
+  { overwrite = [], onlyIf = sql`true` }: { overwrite?: MySqlColumn[]; onlyIf?: SQL } = {},
 ) {
   const updates = sql.join(
-    overwrite.map((column) => sql`${column} = ${incoming(column)}`),
+    overwrite.map((column) => sql`${column} = if(${onlyIf}, ${incoming(column)}, ${column})`),
     sql`, `,
   );
   const onDuplicate = sql` on duplicate key update ${updates}`.if(overwrite.length);

@@ -1,14 +1,16 @@
 import { and, eq, getTableColumns, gt, isNull, lt, lte, ne, or, type SQL, sql } from 'drizzle-orm';
-import { BATCH_ROWS, incoming } from '@/server/db/bulk';
+import { BATCH_ROWS, incoming, insertAll } from '@/server/db/bulk';
 import { attendanceSummaries as summaries, factRevisions } from '@/server/db/schema/attendance';
 import { employees } from '@/server/db/schema/employees';
 import { transaction } from '@/server/db/transaction';
 import { scheduledColumns } from '@/server/features/schedules/people';
-import { loadAttendance } from '@/server/features/time-records/attendance';
+import { loadAttendanceFacts } from '@/server/features/time-records/attendance';
+import { computeAttendance } from '@/server/rules/attendance/attendance';
 import { nextChangeAfter, presenceAt, presenceOn } from '@/server/rules/attendance/presence';
 import type { AttendanceDay } from '@/server/rules/attendance/types';
 import type { Context } from '@/server/services/context';
 import { defineJob } from '@/server/services/jobs/queue';
+import { mapInTurns, oneAhead } from '@/server/services/turns';
 import type { Presence } from '@/shared/api/attendance';
 import type { DateRange } from '@/shared/calendar';
 import { batchesOf } from '@/shared/collections';
@@ -30,12 +32,10 @@ const NOT_EMPLOYED = '-';
 const revisionNow = sql`${employees.version} + coalesce(${factRevisions.revision}, 0)`.mapWith(Number);
 
 /** A slow refresh must not overwrite one that saw later facts. */
-const UNLESS_NEWER = Object.fromEntries(
-  Object.entries(getTableColumns(summaries)).map(([name, column]) => [
-    name,
-    sql`if(${incoming(summaries.revision)} >= ${summaries.revision}, ${incoming(column)}, ${column})`,
-  ]),
-);
+const UNLESS_NEWER = {
+  overwrite: Object.values(getTableColumns(summaries)),
+  onlyIf: lte(summaries.revision, incoming(summaries.revision)),
+};
 
 /** Joins `employees` to their summaries of a range. */
 export const summaryOf = ({ start, end }: DateRange) =>
@@ -80,11 +80,13 @@ export async function refreshSummaries(
       ),
     )
     .orderBy(employees.id);
-  for (const people of batchesOf(outdated, BATCH_ROWS)) {
-    const rows = (await loadAttendance(db, people, { start, end }, now)).map(
-      ({ employee: { id, revision }, days }) => ({ start, end, revision, employeeId: id, ...summarise(days, now) }),
-    );
-    await transaction(db, (tx) => tx.insert(summaries).values(rows).onDuplicateKeyUpdate({ set: UNLESS_NEWER }));
+  const reads = batchesOf(outdated, BATCH_ROWS).map((people) => () => loadAttendanceFacts(db, people, { start, end }));
+  for await (const batch of oneAhead(reads)) {
+    const rows = await mapInTurns(batch, (facts) => {
+      const { id: employeeId, revision } = facts.employee;
+      return { start, end, employeeId, revision, ...summarise(computeAttendance(facts, { start, end }, now), now) };
+    });
+    await transaction(db, (tx) => insertAll(tx, summaries, rows, UNLESS_NEWER));
   }
   return now;
 }

@@ -11,6 +11,7 @@ import { citationsFor } from '@/server/rules/pay/cutoff';
 import { problemsOf } from '@/server/rules/pay/review';
 import { atomically, type Context } from '@/server/services/context';
 import { defineJob } from '@/server/services/jobs/queue';
+import { mapInTurns } from '@/server/services/turns';
 import type { Problem } from '@/shared/api/payroll';
 import { REQUEST_TYPES } from '@/shared/api/requests';
 import { minuteOf } from '@/shared/company-time';
@@ -69,7 +70,7 @@ async function writeDraft(
   const checks = await Promise.all([checkRequests(db, period, only), checkNumbers(db, numbersAmong)]);
   for await (const { batch, progress } of batches()) {
     const now = minuteOf(clock.now());
-    const stored = batch.map((computed) => {
+    const stored = await mapInTurns(batch, (computed) => {
       const { facts, payslip } = computed;
       return toStored(period, computed, payslipId, [
         ...problemsOf(facts, payslip, cutoff, now),

@@ -6,7 +6,7 @@ import { codesOf } from '@/shared/collections';
 import { GOVERNMENT_NUMBERS } from '@/shared/government-numbers';
 
 /** The numbers are encrypted, and opening more than this many people's at once would keep punches waiting. */
-const PEOPLE_PER_READ = 1000;
+const PEOPLE_PER_READ = 200;
 const TIN_WITHOUT_BRANCH = 9;
 
 async function loadNumbers(db: Db, which: SQL | undefined, after = '') {

@@ -1,9 +1,10 @@
 import { and, count, desc, eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
 import type { Db } from '@/server/db/connection';
-import { equalsIfGiven, matching, ordered } from '@/server/db/paging';
-import { employeeName, employees, employeeSearchColumns } from '@/server/db/schema/employees';
+import { equalsIfGiven, ordered } from '@/server/db/paging';
+import { employeeName, employees } from '@/server/db/schema/employees';
 import { payPeriods } from '@/server/db/schema/pay-groups';
 import { payslipDetails, payslips } from '@/server/db/schema/payslips';
+import { ofEmployeeMatching } from '@/server/features/employees/lookup';
 import { type Actor, handle } from '@/server/http/handler';
 import { employerCostsOf } from '@/server/rules/pay/contributions';
 import { notify } from '@/server/services/messages';
@@ -33,23 +34,27 @@ const selectSummaries = (db: Db) =>
     .innerJoin(employees, ofEmployee);
 
 export async function listPayslips(db: Db, query: ListQuery, scope: SQL | undefined) {
-  const where = and(scope, matching(query.search, employeeSearchColumns));
+  const where = and(scope, ofEmployeeMatching(db, payslips.employeeId, query.search));
   const order = ordered(query, {
     sortable: { employeeName: employees.lastName, gross: payslips.gross, tax: payslips.tax, net: payslips.net },
     usualOrder: [desc(payslips.payDate), employees.lastName, desc(payslips.id)],
   });
+  // Sorting everyone's ids is much faster than sorting their whole rows.
+  const page = db
+    .select({ id: payslips.id })
+    .from(payslips)
+    .innerJoin(payPeriods, ofPeriod)
+    .innerJoin(employees, ofEmployee)
+    .where(where)
+    .orderBy(...order)
+    .limit(query.limit)
+    .offset(query.offset)
+    .as('page');
   const [rows, [counted]] = await Promise.all([
     selectSummaries(db)
-      .where(where)
-      .orderBy(...order)
-      .limit(query.limit)
-      .offset(query.offset),
-    db
-      .select({ total: count() })
-      .from(payslips)
-      .innerJoin(payPeriods, ofPeriod)
-      .innerJoin(employees, ofEmployee)
-      .where(where),
+      .innerJoin(page, eq(page.id, payslips.id))
+      .orderBy(...order),
+    db.select({ total: count() }).from(payslips).innerJoin(payPeriods, ofPeriod).where(where),
   ]);
   return { rows, total: counted?.total ?? 0 };
 }

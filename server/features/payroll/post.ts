@@ -6,6 +6,7 @@ import { withEmployeeNames } from '@/server/features/employees/lookup';
 import { findPayGroup, findPeriod } from '@/server/features/pay-groups/periods';
 import { citationsFor } from '@/server/rules/pay/cutoff';
 import type { Context } from '@/server/services/context';
+import { mapInTurns } from '@/server/services/turns';
 import type { DraftChange } from '@/shared/api/payroll';
 import { instantOfMinute, minuteAt, minuteOf } from '@/shared/company-time';
 import { conflict } from '@/shared/contract/api-error';
@@ -67,7 +68,7 @@ export async function postPeriod(context: Context, periodId: string) {
   for await (const { batch } of batches()) {
     refuseBeforeLastShiftEnds(period, batch, clock.now());
     const withNewerDetails: StoredPayslip[] = [];
-    const posted = batch.map((computed) => {
+    const posted = await mapInTurns(batch, (computed) => {
       const employeeId = computed.facts.employee.id;
       const draft = drafts.get(employeeId);
       const stored = toStored(period, computed, draft?.id);

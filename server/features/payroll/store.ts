@@ -6,7 +6,7 @@ import type { PayPeriod } from '@/server/db/schema/pay-groups';
 import { payslipDetails, payslips } from '@/server/db/schema/payslips';
 import { employerCostsOf } from '@/server/rules/pay/contributions';
 import { type Problem, PROBLEM_KINDS, type ProblemKind } from '@/shared/api/payroll';
-import { codesOf } from '@/shared/collections';
+import { batchesOf, codesOf } from '@/shared/collections';
 import { totalOf } from '@/shared/money';
 import type { Computed } from './compute';
 
@@ -55,15 +55,18 @@ export function toStored(period: PayPeriod, computed: Computed, id = newId(), pr
 
 export type StoredPayslip = ReturnType<typeof toStored>;
 
+/** Packing more than these at once would keep punches waiting. */
+const DETAILS_PER_WRITE = 50;
+
 export async function storePayslips(db: Db, stored: StoredPayslip[]) {
   await insertAll(
     db,
     payslips,
     stored.map(({ payslip }) => payslip),
   );
-  await insertAll(
-    db,
-    payslipDetails,
+  for (const some of batchesOf(
     stored.map(({ details }) => details),
-  );
+    DETAILS_PER_WRITE,
+  ))
+    await insertAll(db, payslipDetails, some);
 }
