@@ -8,7 +8,28 @@ export const BATCH_ROWS = 500;
 
 const DEFAULT = raw('default');
 
+class Encoded {
+  constructor(readonly value: string | Buffer) {}
+}
+
+type Insertable<Row> = { [Field in keyof Row]: Row[Field] | Encoded };
+
+/** JSON or text fields as their columns store them, for a caller that needs those bytes before `insertAll` does. */
+export const encoded = <Table extends MySqlTable, Field extends keyof Table['$inferInsert']>(
+  table: Table,
+  fields: Pick<Table['$inferInsert'], Field>,
+) => {
+  const columns: Record<string, MySqlColumn> = getTableColumns(table);
+  return Object.fromEntries(
+    Object.entries(fields).map(([field, value]) => [
+      field,
+      new Encoded(columns[field]!.mapToDriverValue(value) as string | Buffer),
+    ]),
+  ) as Record<Field, Encoded>;
+};
+
 function toDriver(column: MySqlColumn, given: unknown) {
+  if (given instanceof Encoded) return given.value;
   const value = given === undefined ? column.defaultFn?.() : given;
   return value === undefined ? DEFAULT : value === null ? null : column.mapToDriverValue(value);
 }
@@ -20,7 +41,7 @@ function toDriver(column: MySqlColumn, given: unknown) {
 export async function insertAll<Table extends MySqlTable>(
   db: Db,
   table: Table,
-  rows: Table['$inferInsert'][],
+  rows: Insertable<Table['$inferInsert']>[],
   { overwrite = [], onlyIf = sql`true` }: { overwrite?: MySqlColumn[]; onlyIf?: SQL } = {},
 ) {
   const updates = sql.join(

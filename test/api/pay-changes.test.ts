@@ -23,9 +23,9 @@ test('only posted periods that a change can reach are computed again', async () 
   for (const date of ['2026-06-01', '2026-06-16']) await run(date);
   const period = await findPeriod(server.context.db, await draft('2026-07-01'));
   const lookedAt = async () =>
-    (await (await openRun(server.context, period)).batches().next()).value.batch[0].facts.past.map(
-      ({ span }) => span.start,
-    );
+    (
+      await (await openRun(server.context, period)).batches((computed) => computed).next()
+    ).value.batch[0].facts.past.map(({ span }) => span.start);
 
   await ana.work('2026-07-01', '2026-07-15');
   expect(await lookedAt()).toEqual([]);

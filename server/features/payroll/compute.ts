@@ -15,7 +15,6 @@ import { mapInTurns, oneAhead } from '@/server/services/turns';
 import type { Approval } from '@/shared/api/payslips';
 import { batchesOf } from '@/shared/collections';
 import { hasCode } from '@/shared/contract/api-error';
-import { loadApprovals } from './evidence';
 import { loadPayFacts, loadPayItems, type PayeeFacts, type PayItems } from './pay-facts';
 import { loadPayees, mayBePaidIn, type Payee } from './payees';
 
@@ -32,20 +31,33 @@ export interface Computed {
 const PEOPLE_PER_BATCH = 250;
 const UNREADABLE = 'Something in their record can’t be worked out. Check their rates, shift and rest days.';
 
-async function computePeople(context: Context, people: Payee[], cutoff: Cutoff, items: PayItems): Promise<Computed[]> {
-  const results = await mapInTurns(await loadPayFacts(context, people, cutoff, items), (facts) => {
+/** Takes what a caller needs from one result, so that the rest is freed at once. It may be called twice for one person. */
+type Keep<Kept> = (computed: Computed) => Kept;
+
+async function computePeople<Kept>(
+  context: Context,
+  people: Payee[],
+  cutoff: Cutoff,
+  items: PayItems,
+  keep: Keep<Kept>,
+) {
+  const { makers, approvalsOf } = await loadPayFacts(context, people, cutoff, items);
+  return mapInTurns(makers, (makeFacts) => {
+    const facts = makeFacts();
     const payslip = computePayslip(facts, cutoff);
     if (!payslip) return undefined;
+    const days = facts.paysDays ? daysOfSpan(facts.time) : [];
     const adjustedDays = facts.past
       .flatMap(daysOfSpan)
       .filter(({ plan }) => payslip.lines.some(({ dates }) => dates?.includes(plan.date)));
-    return { facts, payslip, adjustedDays, days: facts.paysDays ? daysOfSpan(facts.time) : [] };
+    return keep({
+      facts,
+      payslip,
+      days,
+      adjustedDays,
+      approvals: approvalsOf(facts.employee.id, [...days, ...adjustedDays]),
+    });
   });
-  const approvalsOf = await loadApprovals(
-    context.db,
-    results.flatMap(({ days, adjustedDays }) => [...days, ...adjustedDays]),
-  );
-  return results.map((result) => ({ ...result, approvals: approvalsOf(result.facts.employee.id) }));
 }
 
 /** Prepares to compute a run's payslips, or one person's, from the facts as they now stand. It writes nothing. */
@@ -63,14 +75,17 @@ export async function openRun(
   const failures: RunFailure[] = [];
 
   /** Halves a batch that fails until the bad record stands alone, so that it hides nobody else's result. */
-  async function isolating(people: Payee[], items: PayItems): Promise<Computed[]> {
+  async function isolating<Kept>(people: Payee[], compute: (people: Payee[]) => Promise<Kept[]>): Promise<Kept[]> {
     try {
-      return await computePeople(context, people, cutoff, items);
+      return await compute(people);
     } catch (fault) {
       if (fault instanceof DrizzleQueryError) throw fault;
       const half = people.length >> 1;
       if (half)
-        return [...(await isolating(people.slice(0, half), items)), ...(await isolating(people.slice(half), items))];
+        return [
+          ...(await isolating(people.slice(0, half), compute)),
+          ...(await isolating(people.slice(half), compute)),
+        ];
       const [employeeId, known] = [people[0]!.id, hasCode(fault, 'bad_record') && fault.message];
       if (!known) log.error('A payslip could not be computed', { employeeId, ...loggable(fault) });
       failures.push({ employeeId, message: known || UNREADABLE });
@@ -78,7 +93,7 @@ export async function openRun(
     }
   }
 
-  async function* computations() {
+  async function* computations<Kept>(keep: Keep<Kept>) {
     let done = 0;
     for (const people of batchesOf(payees, PEOPLE_PER_BATCH)) {
       // Locks are taken while the caller isn't writing. A write queued behind a deadlock would miss its transaction.
@@ -88,9 +103,10 @@ export async function openRun(
         lock,
       );
       const progress = { done: (done += people.length), total: payees.length };
-      yield async () => ({ batch: await isolating(people, items), progress });
+      const compute = (some: Payee[]) => computePeople(context, some, cutoff, items, keep);
+      yield async () => ({ batch: await isolating(people, compute), progress });
     }
   }
 
-  return { cutoff, payees, failures, batches: () => oneAhead(computations()) };
+  return { cutoff, payees, failures, batches: <Kept>(keep: Keep<Kept>) => oneAhead(computations(keep)) };
 }

@@ -11,13 +11,12 @@ import { citationsFor } from '@/server/rules/pay/cutoff';
 import { problemsOf } from '@/server/rules/pay/review';
 import { atomically, type Context } from '@/server/services/context';
 import { defineJob } from '@/server/services/jobs/queue';
-import { mapInTurns } from '@/server/services/turns';
 import type { Problem } from '@/shared/api/payroll';
 import { REQUEST_TYPES } from '@/shared/api/requests';
 import { minuteOf } from '@/shared/company-time';
 import { conflict } from '@/shared/contract/api-error';
 import type { Progress } from '@/shared/contract/follow-job';
-import { openRun } from './compute';
+import { type Computed, openRun } from './compute';
 import { checkNumbers } from './number-problems';
 import { storePayslips, toStored } from './store';
 
@@ -68,17 +67,15 @@ async function writeDraft(
   await db.delete(payslips).where(and(eq(payslips.payPeriodId, period.id), equalsIfGiven(payslips.employeeId, only)));
   const { cutoff, failures, batches } = await openRun(context, period, { only });
   const checks = await Promise.all([checkRequests(db, period, only), checkNumbers(db, numbersAmong)]);
-  for await (const { batch, progress } of batches()) {
-    const now = minuteOf(clock.now());
-    const stored = await mapInTurns(batch, (computed) => {
-      const { facts, payslip } = computed;
-      return toStored(period, computed, payslipId, [
-        ...problemsOf(facts, payslip, cutoff, now),
-        ...checks.flatMap((check) => check(facts.employee.id)),
-      ]);
-    });
-    await Promise.all([storePayslips(db, stored), progress.done < progress.total && report?.(progress)]);
+  function reviewed(computed: Computed) {
+    const { facts, payslip } = computed;
+    return toStored(period, computed, payslipId, [
+      ...problemsOf(facts, payslip, cutoff, minuteOf(clock.now())),
+      ...checks.flatMap((check) => check(facts.employee.id)),
+    ]);
   }
+  for await (const { batch, progress } of batches(reviewed))
+    await Promise.all([storePayslips(db, batch), progress.done < progress.total && report?.(progress)]);
   const others = only ? (period.failures ?? []).filter(({ employeeId }) => employeeId !== only) : [];
   await db
     .update(payPeriods)

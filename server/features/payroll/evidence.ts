@@ -8,9 +8,9 @@ import type { Approval } from '@/shared/api/payslips';
 import { groupBy } from '@/shared/collections';
 import { instantOfMinute } from '@/shared/company-time';
 
-/** The approved requests behind some days, with who approved each. Gives a look-up by employee. */
-export async function loadApprovals(db: Db, days: AttendanceDay[]) {
-  const ids = [...new Set(days.flatMap(({ plan }) => plan.requests).map(({ id }) => id))];
+/** Reads who approved these requests. Gives a look-up of those that are behind some of an employee's days. */
+export async function loadApprovals(db: Db, approved: { id: string }[]) {
+  const ids = [...new Set(approved.map(({ id }) => id))];
   const { id, employeeId, type, dateFrom, dateTo } = requests;
   const query = db
     .select({ employeeId, request: { id, type, dateFrom, dateTo }, approver: employeeName })
@@ -20,11 +20,15 @@ export async function loadApprovals(db: Db, days: AttendanceDay[]) {
     .where(inArray(id, ids))
     .orderBy(requestEvents.id);
   const decisions = byEmployee(ids.length ? await query : []);
-  return (who: string) =>
-    [...groupBy(decisions.get(who) ?? [], ({ request }) => request.id).values()].map((tiers): Approval => ({
+  return (who: string, days: AttendanceDay[]) => {
+    const behindDays = (decisions.get(who) ?? []).filter(({ request }) =>
+      days.some(({ plan }) => plan.requests.some((each) => each.id === request.id)),
+    );
+    return [...groupBy(behindDays, ({ request }) => request.id).values()].map((tiers): Approval => ({
       ...tiers[0]!.request,
       approvers: tiers.map(({ approver }) => approver),
     }));
+  };
 }
 
 export const presentPunches = ({ date, firstIn, lastOut, leave }: DayRecord) => ({

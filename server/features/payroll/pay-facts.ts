@@ -89,13 +89,13 @@ function pastSpansOf(employee: Payee, changed: PaidSpan[], openings: OpeningBala
   ];
 }
 
-/** All that these people's payslips depend on, in a fixed number of queries. */
+/** Reads all that these people's payslips depend on, in a fixed number of queries. Gives a maker of each one's facts. */
 export async function loadPayFacts(
   context: Context,
   people: Payee[],
   cutoff: Cutoff,
   [allEarnings, allAdjustments, allDeductions]: PayItems,
-): Promise<PayeeFacts[]> {
+) {
   const { db } = context;
   const ids = people.map(({ id }) => id);
   const regular = cutoff.kind === 'regular';
@@ -125,14 +125,14 @@ export async function loadPayFacts(
       projected: cutoff.kind === 'thirteenth_month' ? projectedSpans(cutoff, employee, position) : [],
     };
   });
-  const timeOf = await loadTimeFacts(
+  const { timeOf, approvalsOf } = await loadTimeFacts(
     context,
     plans.flatMap(({ employee: { id }, current, past, projected }) =>
       [current, ...past, ...projected].map((span) => ({ id, span })),
     ),
   );
 
-  return plans.map(({ employee, openings, current, past, projected }) => {
+  const makers = plans.map(({ employee, openings, current, past, projected }) => (): PayeeFacts => {
     const { id, position } = employee;
     return {
       employee,
@@ -149,4 +149,5 @@ export async function loadPayFacts(
       convertibleLeave: leave.get(id) ?? [],
     };
   });
+  return { makers, approvalsOf };
 }

@@ -48,11 +48,7 @@ export const paySoFarHandler = handle(payslipApi.soFar, async (context) => {
       span: { ...unpaidSpanOf(cutoff, employee, position), end: earlierOf(cutoff.end, date) },
     }))
     .filter(({ span }) => span.start <= span.end && isEmployedIn(span, employee));
-  const timeOf = await loadTimeFacts(context, unpaid);
-  const approvalsOf = await loadApprovals(
-    db,
-    unpaid.flatMap(({ span }) => daysOfSpan(timeOf(span))),
-  );
+  const { timeOf, approvalsOf } = await loadTimeFacts(context, unpaid);
   const earnings = (allEarnings.get(id) ?? []).filter(({ recurring }) => recurring);
 
   return unpaid.flatMap(({ cutoff, span }) => {
@@ -71,7 +67,7 @@ export const paySoFarHandler = handle(payslipApi.soFar, async (context) => {
       lines,
       gross: totalOf(lines),
       days: days.map(({ record }) => presentPunches(record)),
-      approvals: approvalsOf(id),
+      approvals: approvalsOf(id, days),
       citations: citationsFor(cutoff),
       atStake: payAtStake(time, law).map((stake) => ({
         ...stake,

@@ -6,9 +6,8 @@ import { withEmployeeNames } from '@/server/features/employees/lookup';
 import { findPayGroup, findPeriod } from '@/server/features/pay-groups/periods';
 import { citationsFor } from '@/server/rules/pay/cutoff';
 import type { Context } from '@/server/services/context';
-import { mapInTurns } from '@/server/services/turns';
 import type { DraftChange } from '@/shared/api/payroll';
-import { instantOfMinute, minuteAt, minuteOf } from '@/shared/company-time';
+import { instantOfMinute, type Minute, minuteAt, minuteOf } from '@/shared/company-time';
 import { conflict } from '@/shared/contract/api-error';
 import { countOf, formatInstant } from '@/shared/format';
 import { type Computed, openRun } from './compute';
@@ -19,11 +18,8 @@ import { whyOutOfTurn } from './turn';
 
 const MOST_CHANGES_LISTED = 100;
 
-function refuseBeforeLastShiftEnds(period: PayPeriod, batch: Computed[], now: Date) {
+function refuseBeforeLastShiftEnds(period: PayPeriod, ends: Minute[], now: Date) {
   if (period.kind !== 'regular') return;
-  const ends = batch.flatMap(
-    ({ days }) => days.findLast(({ plan, punches }) => plan.workday || punches.length)?.plan.end ?? [],
-  );
   const lastEnd = Math.max(minuteAt(period.end, '00:00'), ...ends);
   if (minuteOf(now) < lastEnd)
     throw conflict(
@@ -65,21 +61,39 @@ export async function postPeriod(context: Context, periodId: string) {
   const costs = { gross: 0, net: 0, employerCost: 0 };
   const { cutoff, payees, failures, batches } = await openRun(context, period, { lock: true });
 
-  for await (const { batch } of batches()) {
-    refuseBeforeLastShiftEnds(period, batch, clock.now());
+  function forPosting(computed: Computed) {
+    const {
+      payslip,
+      days,
+      facts: { employee, convertibleLeave },
+    } = computed;
+    const stored = toStored(period, computed, drafts.get(employee.id)?.id);
+    const lastShift = days.findLast(({ plan, punches }) => plan.workday || punches.length);
+    return {
+      facts: { employee, convertibleLeave },
+      payslip,
+      payslipId: stored.payslip.id,
+      stored,
+      lastShiftEnd: lastShift?.plan.end,
+    };
+  }
+
+  for await (const { batch: posted } of batches(forPosting)) {
+    refuseBeforeLastShiftEnds(
+      period,
+      posted.flatMap(({ lastShiftEnd }) => lastShiftEnd ?? []),
+      clock.now(),
+    );
     const withNewerDetails: StoredPayslip[] = [];
-    const posted = await mapInTurns(batch, (computed) => {
-      const employeeId = computed.facts.employee.id;
+    for (const { stored } of posted) {
+      const { employeeId, digest, net } = stored.payslip;
       const draft = drafts.get(employeeId);
-      const stored = toStored(period, computed, draft?.id);
-      const { id: payslipId, digest, net } = stored.payslip;
       drafts.delete(employeeId);
       if (!draft || amountsPartOf(draft.digest) !== amountsPartOf(digest))
         changes.push({ employeeId, draftNet: draft?.net ?? null, net });
       else if (draft.digest !== digest) withNewerDetails.push(stored);
       for (const figure of ['gross', 'net', 'employerCost'] as const) costs[figure] += stored.payslip[figure];
-      return { ...computed, payslipId };
-    });
+    }
     if (changes.length) continue;
     if (withNewerDetails.length)
       await db.delete(payslips).where(

@@ -19,7 +19,11 @@ import { formatRange } from '@/shared/format';
 import type { Computed } from './compute';
 import type { Payee } from './payees';
 
-type Posted = Computed & { payslipId: string };
+interface Posted {
+  facts: Pick<Computed['facts'], 'employee' | 'convertibleLeave'>;
+  payslip: Computed['payslip'];
+  payslipId: string;
+}
 
 /** A punch in the window's last minute still belongs to it. */
 const closingOf = ({ closes }: PaidSpan) => instantOfMinute(closes + 1);

@@ -1,5 +1,5 @@
-import { hash } from 'node:crypto';
-import { insertAll } from '@/server/db/bulk';
+import { createHash } from 'node:crypto';
+import { encoded, insertAll } from '@/server/db/bulk';
 import { newId } from '@/server/db/columns';
 import type { Db } from '@/server/db/connection';
 import type { PayPeriod } from '@/server/db/schema/pay-groups';
@@ -10,7 +10,8 @@ import { batchesOf, codesOf } from '@/shared/collections';
 import { totalOf } from '@/shared/money';
 import type { Computed } from './compute';
 
-const fingerprint = (value: unknown) => hash('sha1', JSON.stringify(value), 'base64');
+const fingerprint = (parts: (string | Buffer)[]) =>
+  parts.reduce((hash, part) => hash.update(part), createHash('sha1')).digest('base64');
 
 /** The first half of a digest stands for the amounts, and the second for the records and workings behind them. */
 export const amountsPartOf = (digest: string) => digest.split(' ')[0];
@@ -21,7 +22,7 @@ export const bitOf = (kind: ProblemKind) => 1 << KINDS_IN_ORDER.indexOf(kind);
 export function toStored(period: PayPeriod, computed: Computed, id = newId(), problems: Problem[] = []) {
   const { kind, totals, lines, items, employer, carry, yearToDate, loans, terms } = computed.payslip;
   const { id: employeeId, department } = computed.facts.employee;
-  const details = {
+  const details = encoded(payslipDetails, {
     lines,
     items,
     employer,
@@ -32,7 +33,9 @@ export function toStored(period: PayPeriod, computed: Computed, id = newId(), pr
     approvals: computed.approvals,
     days: computed.days.map(({ record }) => record),
     adjustedDays: computed.adjustedDays.map(({ record }) => record),
-  };
+  });
+  const amounts = JSON.stringify([kind, totals, employer, lines.map(({ code, amount }) => [code, amount])]);
+  const behindAmounts = [JSON.stringify(department), ...Object.values(details).map(({ value }) => value)];
   return {
     payslip: {
       ...totals,
@@ -47,7 +50,7 @@ export function toStored(period: PayPeriod, computed: Computed, id = newId(), pr
       employerCost: totals.gross + totalOf(employerCostsOf(employer)),
       held: kind === 'final' && totals.net > 0,
       problemKinds: problems.reduce((bits, problem) => bits | bitOf(problem.kind), 0),
-      digest: `${fingerprint([kind, totals, employer, lines.map(({ code, amount }) => [code, amount])])} ${fingerprint([department, details])}`,
+      digest: `${fingerprint([amounts])} ${fingerprint(behindAmounts)}`,
     },
     details: { ...details, problems, payslipId: id },
   };

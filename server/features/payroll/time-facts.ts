@@ -1,47 +1,76 @@
 import { inArray } from 'drizzle-orm';
+import type { Db } from '@/server/db/connection';
 import { requests } from '@/server/db/schema/requests';
 import { byEmployee, loadRates } from '@/server/features/employees/terms';
 import { loadMaternityLeave } from '@/server/features/pay-items/maternity';
-import { loadHolidays } from '@/server/features/schedules/facts';
-import { loadAttendanceFacts } from '@/server/features/time-records/attendance';
+import { loadHolidays, loadScheduleFacts } from '@/server/features/schedules/facts';
+import { loadAcceptedPunches } from '@/server/features/time-records/attendance';
 import { computeAttendance, withNeighbours } from '@/server/rules/attendance/attendance';
 import { firstDayNeeded, LOOK_BACK_DAYS } from '@/server/rules/pay/holiday-pay';
 import type { TimePayFacts, TimeSpan } from '@/server/rules/pay/types';
 import type { Context } from '@/server/services/context';
-import { takingTurns } from '@/server/services/turns';
-import { addDays } from '@/shared/calendar';
+import { addDays, type DateRange, earlierOf } from '@/shared/calendar';
 import { groupBy } from '@/shared/collections';
 import { minuteOf } from '@/shared/company-time';
 import { conflict } from '@/shared/contract/api-error';
+import { loadApprovals } from './evidence';
 
-/** Reads what the pay for many people's spans depends on, with one set of queries for each period among them. */
-export async function loadTimeFacts({ db, clock }: Context, wanted: { id: string; span: TimeSpan }[]) {
+interface Wanted {
+  id: string;
+  span: TimeSpan;
+}
+
+async function loadSpansOfPeriod(db: Db, period: DateRange, wanted: Wanted[]) {
+  const furthest = withNeighbours({ start: addDays(period.start, -LOOK_BACK_DAYS), end: period.end });
+  const people = wanted.map(({ id, span }) => ({ ...span.terms, id, span }));
+  const [everywhere, schedules] = await Promise.all([
+    loadHolidays(db, furthest),
+    loadScheduleFacts(db, people, furthest),
+  ]);
+  const planned = schedules.map((schedule) => {
+    // Local holidays follow the office that the span was first paid under, wherever they work now.
+    const holidays = everywhere.filter(
+      ({ officeIds }) => !officeIds.length || officeIds.includes(schedule.employee.homeOfficeId ?? ''),
+    );
+    const facts = { ...schedule, holidays };
+    return { facts, range: { start: firstDayNeeded(period, facts), end: period.end } };
+  });
+  const start = planned.map(({ range }) => range.start).reduce(earlierOf);
+  const punches = await loadAcceptedPunches(
+    db,
+    people.map(({ id }) => id),
+    withNeighbours({ start, end: period.end }),
+  );
+  return planned.map(({ facts, range }) => ({ ...facts, range, punches: punches.get(facts.employee.id) ?? [] }));
+}
+
+/**
+ * Reads what the pay for many people's spans depends on, with one set of queries for each period among them. A span's
+ * days are worked out when `timeOf` is asked for them, because holding everyone's costs more than computing them.
+ */
+export async function loadTimeFacts({ db, clock }: Context, wanted: Wanted[]) {
   const ids = [...new Set(wanted.map(({ id }) => id))];
   const [rates, maternity] = await Promise.all([
     loadRates(db, ids),
     loadMaternityLeave(db, inArray(requests.employeeId, ids)).then(byEmployee),
   ]);
-  const facts = new Map<TimeSpan, TimePayFacts>();
+  const loaded = [];
+  for (const alike of groupBy(wanted, ({ span: { period } }) => period.start + period.end).values())
+    loaded.push(...(await loadSpansOfPeriod(db, alike[0]!.span.period, alike)));
+  const bySpan = new Map(loaded.map((facts) => [facts.employee.span, facts]));
+  const approvalsOf = await loadApprovals(
+    db,
+    loaded.flatMap((facts) => facts.requests),
+  );
+  const now = minuteOf(clock.now());
 
-  for (const alike of groupBy(wanted, ({ span: { period } }) => period.start + period.end).values()) {
-    const { period } = alike[0]!.span;
-    const everywhere = await loadHolidays(
-      db,
-      withNeighbours({ start: addDays(period.start, -LOOK_BACK_DAYS), end: period.end }),
-    );
-    const range = { start: firstDayNeeded(period, everywhere), end: period.end };
-    const people = alike.map(({ id, span }) => ({ ...span.terms, id, span }));
-    for await (const attendance of takingTurns(await loadAttendanceFacts(db, people, range))) {
-      const { id, span, homeOfficeId } = attendance.employee;
-      // Local holidays follow the office that the span was first paid under, wherever they work now.
-      const holidays = everywhere.filter(
-        ({ officeIds }) => !officeIds.length || officeIds.includes(homeOfficeId ?? ''),
-      );
-      const days = computeAttendance({ ...attendance, holidays }, range, minuteOf(clock.now()));
-      if (!rates.has(id)) throw conflict('bad_record', 'No rate of pay is set.');
-      if (!days.length) throw conflict('bad_record', 'No shift is set.');
-      facts.set(span, { span, days, holidays, rates: rates.get(id)!, maternity: maternity.get(id) ?? [] });
-    }
+  function timeOf(span: TimeSpan): TimePayFacts {
+    const facts = bySpan.get(span)!;
+    const { id } = facts.employee;
+    const days = computeAttendance(facts, facts.range, now);
+    if (!rates.has(id)) throw conflict('bad_record', 'No rate of pay is set.');
+    if (!days.length) throw conflict('bad_record', 'No shift is set.');
+    return { span, days, holidays: facts.holidays, rates: rates.get(id)!, maternity: maternity.get(id) ?? [] };
   }
-  return (span: TimeSpan) => facts.get(span)!;
+  return { timeOf, approvalsOf };
 }

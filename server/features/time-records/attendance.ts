@@ -12,7 +12,7 @@ import { instantAt, type Minute, minuteOf } from '@/shared/company-time';
 export const punchedWithin = ({ start, end }: DateRange) =>
   and(gte(punches.at, instantAt(start)), lt(punches.at, instantAt(addDays(end, 1))));
 
-async function loadAcceptedPunches(db: Db, ids: string[], range: DateRange) {
+export async function loadAcceptedPunches(db: Db, ids: string[], range: DateRange) {
   const query = db
     .select({
       id: punches.id,

@@ -18,7 +18,8 @@ export function requestMinutes({ timeFrom, timeTo }: Pick<ApprovedRequest, 'time
   return { from, to: timeTo ? nextMinuteShowing(timeTo, (from ?? opens) + 1) : undefined };
 }
 
-function planDay({ employee, ...facts }: ScheduleFacts, date: CalendarDate): DayPlan | undefined {
+export function planDay(facts: ScheduleFacts, date: CalendarDate): DayPlan | undefined {
+  const { employee } = facts;
   const schedule = inForceOn(facts.schedules, date);
   if (!schedule) return undefined;
   const rostered = facts.roster.find((entry) => entry.date === date);

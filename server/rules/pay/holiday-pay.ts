@@ -1,7 +1,8 @@
-import type { AttendanceDay, DayPlan, Holiday, PaidTime } from '@/server/rules/attendance/types';
+import { planDay } from '@/server/rules/attendance/plan';
+import type { AttendanceDay, DayPlan, PaidTime, ScheduleFacts } from '@/server/rules/attendance/types';
 import { minutesPerDailyRate } from '@/server/rules/attendance/worked-time';
 import type { Law } from '@/shared/api/law';
-import { addDays, type CalendarDate, type DateRange, earlierOf, inForceOn, isWithin } from '@/shared/calendar';
+import { addDays, type CalendarDate, type DateRange, datesIn, earlierOf, inForceOn, isWithin } from '@/shared/calendar';
 import { sumOf } from '@/shared/money';
 import { isOnMaternityLeave } from './maternity';
 import type { RateOn } from './rates';
@@ -11,11 +12,17 @@ import type { TimePayFacts } from './types';
 /** Longer than any run of rest days and holidays that a calendar makes. Beyond it, the holiday is owed. */
 export const LOOK_BACK_DAYS = 14;
 
+function lastWorkdayBefore(holiday: CalendarDate, facts: ScheduleFacts) {
+  const earliest = addDays(holiday, -LOOK_BACK_DAYS);
+  const decides = (date: CalendarDate) => date < facts.employee.hiredOn || planDay(facts, date)?.workday;
+  return datesIn({ start: earliest, end: addDays(holiday, -1) }).findLast(decides) ?? earliest;
+}
+
 /** Pay needs the day before the cutoff, whose night shift runs into it, and the days that qualify its holidays. */
-export function firstDayNeeded(period: DateRange, holidays: Holiday[]): CalendarDate {
-  return holidays
+export function firstDayNeeded(period: DateRange, facts: ScheduleFacts): CalendarDate {
+  return facts.holidays
     .filter(({ type, date }) => type === 'regular' && isWithin(date, period))
-    .reduce((first, { date }) => earlierOf(first, addDays(date, -LOOK_BACK_DAYS)), addDays(period.start, -1));
+    .reduce((first, { date }) => earlierOf(first, lastWorkdayBefore(date, facts)), addDays(period.start, -1));
 }
 
 /** The date whose holidays some worked minutes are paid at. */
