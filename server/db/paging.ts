@@ -1,4 +1,4 @@
-import { and, asc, desc, eq, like, or, type SQL } from 'drizzle-orm';
+import { and, asc, desc, eq, like, or, type SQL, sql } from 'drizzle-orm';
 import type { MySqlColumn } from 'drizzle-orm/mysql-core';
 import type { ListQuery } from '@/shared/contract/records';
 
@@ -12,6 +12,9 @@ export function matching(search: string | undefined, columns: MySqlColumn[]): SQ
 
 export const equalsIfGiven = <Column extends MySqlColumn>(column: Column, value: Column['_']['data'] | undefined) =>
   value === undefined ? undefined : eq(column, value);
+
+/** For a condition that most rows meet. The table is then read in order, not row by row through an index. */
+export const withoutIndex = (condition: SQL | undefined) => condition && sql`(${condition}) is true`;
 
 export interface Ordering {
   /** What a list can be sorted by, under the names that clients use. */

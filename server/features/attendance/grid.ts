@@ -1,5 +1,6 @@
 import { and, count, desc, eq, gt, isNull, sql } from 'drizzle-orm';
 import { total } from '@/server/db/bulk';
+import { withoutIndex } from '@/server/db/paging';
 import { attendanceSummaries as summaries } from '@/server/db/schema/attendance';
 import { employees } from '@/server/db/schema/employees';
 import { type PayGroup, payGroups } from '@/server/db/schema/pay-groups';
@@ -24,7 +25,9 @@ async function chosenGroup(context: Context, id: string | undefined) {
 
 async function refreshCutoff(context: Context, group: PayGroup | undefined, date: CalendarDate = today(context)) {
   const cutoff = cutoffHolding(date, { group, today: today(context), earliest: group?.firstPeriodStart });
-  const who = and(group ? eq(employees.payGroupId, group.id) : isNull(employees.payGroupId), employedIn(cutoff));
+  const who = withoutIndex(
+    and(group ? eq(employees.payGroupId, group.id) : isNull(employees.payGroupId), employedIn(cutoff)),
+  );
   return { cutoff, who, now: await refreshSummaries(context, cutoff, who) };
 }
 

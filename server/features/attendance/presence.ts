@@ -1,5 +1,5 @@
 import { and, count, inArray, isNotNull } from 'drizzle-orm';
-import { equalsIfGiven } from '@/server/db/paging';
+import { equalsIfGiven, withoutIndex } from '@/server/db/paging';
 import { attendanceSummaries as summaries } from '@/server/db/schema/attendance';
 import { employees } from '@/server/db/schema/employees';
 import { BY_NAME, listedColumns, matchingPeople, onStaffIn } from '@/server/features/schedules/people';
@@ -19,18 +19,19 @@ const CHART_DAYS = 7;
 export async function refreshPresence(context: Pick<Context, 'db' | 'clock'>) {
   const date = today(context);
   const range = { start: addDays(date, 1 - CHART_DAYS), end: daysAround(date).end };
-  return { date, range, now: await refreshSummaries(context, range, onStaffIn(range)) };
+  const staff = withoutIndex(onStaffIn(range));
+  return { date, range, staff, now: await refreshSummaries(context, range, staff) };
 }
 
 /** How many are in, late, absent or on leave: now, and on each of the last seven days. */
 export async function readCompanyPresence(context: Pick<Context, 'db' | 'clock'>): Promise<CompanyPresence> {
-  const { date, range } = await refreshPresence(context);
+  const { date, range, staff } = await refreshPresence(context);
   const { presences, presenceNow, clockedIn } = summaries;
   const groups = await context.db
     .select({ presences, presenceNow, clockedIn, people: count() })
     .from(employees)
     .innerJoin(summaries, summaryOf(range))
-    .where(onStaffIn(range))
+    .where(staff)
     .groupBy(presences, presenceNow, clockedIn);
   const headcounts = (has: (group: (typeof groups)[number], presence: Presence) => boolean) =>
     Object.fromEntries(
@@ -69,7 +70,7 @@ export const presenceHandler = handle(attendanceApi.now, async (context) => {
       .orderBy(...BY_NAME)
       .limit(input.limit)
       .offset(input.offset),
-    db.select({ total: count() }).from(employees).innerJoin(summaries, summaryOf(range)).where(where),
+    db.select({ total: count() }).from(employees).innerJoin(summaries, summaryOf(range)).where(withoutIndex(where)),
   ]);
   const rows = (await loadAttendance(db, people, daysAround(date), now)).flatMap(({ employee, days }) => {
     const current = presenceAt(days, now);

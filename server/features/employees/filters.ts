@@ -1,6 +1,6 @@
 import { and, count, eq, inArray, isNotNull, isNull, ne, notInArray, or, type SQL, sql } from 'drizzle-orm';
 import type { MySqlColumn } from 'drizzle-orm/mysql-core';
-import { equalsIfGiven, matching } from '@/server/db/paging';
+import { equalsIfGiven, matching, withoutIndex } from '@/server/db/paging';
 import { devices } from '@/server/db/schema/accounts';
 import {
   employeeOffices,
@@ -32,9 +32,9 @@ const KEPT_APART = {
 
 const HAS_NEED: Record<Need, SQL | undefined> = {
   pay_group: isNull(employees.payGroupId),
-  rate: lacks(KEPT_APART.rate),
-  shift: lacks(KEPT_APART.shift),
-  office: lacks(KEPT_APART.office),
+  rate: not(has(KEPT_APART.rate)),
+  shift: not(has(KEPT_APART.shift)),
+  office: not(has(KEPT_APART.office)),
   face: and(punches, eq(employees.faceEnrolled, false)),
   device_release: has(devices.employeeId, isNotNull(devices.releaseAskedAt)),
   bank_account: and(ne(employees.payMethod, 'cash'), isNull(employees.bankAccount)),
@@ -58,8 +58,7 @@ const isStaff = (context: Context) =>
 /** How many staff there are, and how many have each need. */
 export async function countNeeds(context: Context, among?: SQL) {
   const { db } = context;
-  // Nearly everyone is staff, and `is true` has the table read in order, not row by row through an index.
-  const staff = and(sql`${isStaff(context)} is true`, among);
+  const staff = and(withoutIndex(isStaff(context)), among);
   const sums = codesOf(NEEDS)
     .filter((need) => !(need in KEPT_APART))
     .map((need) => [need, sql`coalesce(sum(${HAS_NEED[need]}), 0)`.mapWith(Number)] as const);
