@@ -15,7 +15,7 @@ import { payslipApi } from '@/shared/api/payslips';
 import { addDays, earlierOf } from '@/shared/calendar';
 import { totalOf } from '@/shared/money';
 import { periodHolding } from '@/shared/pay-calendar';
-import { loadApprovals, presentPunches } from './evidence';
+import { presentPunches } from './evidence';
 import { loadPayItems } from './pay-facts';
 import { loadPayees } from './payees';
 import { loadTimeFacts } from './time-facts';
