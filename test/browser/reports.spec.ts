@@ -33,6 +33,8 @@ test('HR fixes what stops a bank file and releases the 2316, and the employee do
     await press(hr, /Bank and government numbers/);
     await fill(hr, 'Account number', '001234567890');
     await press(hr, 'Save');
+    await see(hr, 'Documents');
+    await press(hr, 'Back');
     const { fileName, bytes } = await download(hr, 'Download');
     expect([fileName, String(bytes)]).toEqual([
       'M7X01042701.txt',

@@ -2,11 +2,13 @@ import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/rows';
 import { useAction } from '@/hooks/use-api';
+import { useScreenParams } from '@/hooks/use-screen-params';
 import { call } from '@/lib/api';
 import { type Preview, reportApi } from '@/shared/api/reports';
 import { formatPeso } from '@/shared/money';
 
 export function DroppedPay({ dropped }: Pick<NonNullable<Preview['payout']>, 'dropped'>) {
+  const [, setParams] = useScreenParams();
   const markUnpaid = useAction((id: string) => call(reportApi.markUnpaid, { id }), {
     confirm: {
       title: 'Mark this as unpaid?',
@@ -15,6 +17,8 @@ export function DroppedPay({ dropped }: Pick<NonNullable<Preview['payout']>, 'dr
       destructive: true,
     },
     done: 'Marked as unpaid',
+    // The batch on show may have lost its last payslip.
+    onDone: () => setParams({ batch: undefined }),
   });
   return (
     <Card
