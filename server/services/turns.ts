@@ -4,11 +4,14 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 const LONGEST_TURN_MS = 2;
 
 /** Goes through many items, pausing often enough for the server to keep answering punches. */
-export async function* takingTurns<Item>(items: Iterable<Item> | AsyncIterable<Item>): AsyncGenerator<Item> {
+export async function* takingTurns<Item>(
+  items: Iterable<Item> | AsyncIterable<Item>,
+  longestMs = LONGEST_TURN_MS,
+): AsyncGenerator<Item> {
   let began = performance.now();
   for await (const item of items) {
     yield item;
-    if (performance.now() - began < LONGEST_TURN_MS) continue;
+    if (performance.now() - began < longestMs) continue;
     await nextTurn();
     began = performance.now();
   }
