@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { type ConfigPlugin, withEntitlementsPlist, withInfoPlist } from 'expo/config-plugins';
 
 const GREEN = '#0B5A41';
 const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_KEY;
@@ -14,6 +15,32 @@ const firebasePlugins: ExpoConfig['plugins'] = [
   ['expo-build-properties', { ios: { useFrameworks: 'dynamic' } }],
 ];
 
+/** The template and the libraries ask for these, for features that Tapat doesn't use. */
+const UNUSED_ON_ANDROID = [
+  'android.permission.ACCESS_WIFI_STATE',
+  'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.SYSTEM_ALERT_WINDOW',
+  'android.permission.USE_BIOMETRIC',
+  'android.permission.USE_FINGERPRINT',
+  'android.permission.WRITE_EXTERNAL_STORAGE',
+  'android.permission.WRITE_SETTINGS',
+  'com.google.android.c2dm.permission.RECEIVE',
+  'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+];
+
+/** Their like on iOS: remote push and background fetch. */
+const withoutUnusedOnIos: ConfigPlugin = (config) =>
+  withInfoPlist(
+    withEntitlementsPlist(config, (entitlements) => {
+      delete entitlements.modResults['aps-environment'];
+      return entitlements;
+    }),
+    (info) => {
+      info.modResults.UIBackgroundModes = ['processing'];
+      return info;
+    },
+  );
+
 const config: ExpoConfig = {
   name: 'Tapat',
   slug: 'tapat',
@@ -24,13 +51,18 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: 'ph.tapat.app',
+    buildNumber: '1',
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
     googleServicesFile: firebaseFile('GoogleService-Info.plist'),
   },
   android: {
     package: 'ph.tapat.app',
+    versionCode: 1,
     allowBackup: false,
+    // Without it, Android 12 and later may hold a shift's reminder back until the shift has begun.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
+    blockedPermissions: UNUSED_ON_ANDROID,
     googleServicesFile: firebaseFile('google-services.json'),
     adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: GREEN },
   },
@@ -52,6 +84,8 @@ const config: ExpoConfig = {
         locationWhenInUsePermission: 'Tapat checks that you are at your office when you clock in or out.',
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
+        // Never shown, but the App Store refuses a build that links this library without it.
+        motionUsagePermission: 'Tapat does not read your motion or fitness activity.',
       },
     ],
     [
@@ -67,4 +101,4 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+export default withoutUnusedOnIos(config);
