@@ -4,10 +4,14 @@ import { invalid } from '@/shared/contract/api-error';
 import { requestFor } from '@/shared/contract/client';
 import { text } from '@/shared/contract/fields';
 import { http, signOut } from './api';
+import { secrets } from './device/secrets';
 import { storedState } from './stored-state';
 
-/** The address that was typed on the sign-in screen, in place of the build's own. */
-export const useChosenServer = storedState<{ url?: string }>('tapat.server', {});
+/**
+ * The address that was typed on the sign-in screen, in place of the build's own. An iPhone's keychain outlasts a
+ * reinstall, so the address is kept there with its token.
+ */
+export const useChosenServer = storedState<{ url?: string }>('tapat.server', {}, secrets);
 
 useChosenServer.subscribe(({ url }) => {
   if (url) http.defaults.baseURL = url;

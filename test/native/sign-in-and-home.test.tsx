@@ -81,6 +81,8 @@ test('the sign-in screen points the app at another server, once one answers ther
     other.setMode('normal');
     await press('Use this server');
     await see(`Server: ${other.url}`);
+    // It outlasts a reinstall wherever the token does.
+    expect(await SecureStore.getItemAsync('tapat.server')).toContain(other.url);
     await signIn();
     await see('Hello, Ana');
     expect([other.records.sessions.size, server.records.sessions.size]).toEqual([1, 0]);
