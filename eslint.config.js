@@ -69,6 +69,49 @@ const importsOnly = (files, allowed) => ({
 
 const forbidden = (files, ...selectors) => ({ files, rules: { 'no-restricted-syntax': ['error', ...selectors] } });
 
+const APP_FILES = ['app/**', 'components/**', 'hooks/**', 'lib/**'];
+const NOT_ON_PHONES = 'Hermes or React Native may lack this, and neither a browser nor jest would show it.';
+const missingOnPhones = (object, properties) =>
+  properties.map((property) => ({ ...object, property, message: NOT_ON_PHONES }));
+
+const runsOnPhones = {
+  files: [...APP_FILES, 'constants/**', 'shared/**'],
+  ignores: ['**/*.web.*'],
+  rules: {
+    'no-restricted-properties': [
+      'error',
+      ...missingOnPhones({}, ['toSorted', 'toReversed', 'toSpliced', 'fromAsync', 'withResolvers', 'toWellFormed']),
+      ...missingOnPhones({}, ['difference', 'symmetricDifference', 'isSubsetOf', 'isSupersetOf', 'isDisjointFrom']),
+      ...missingOnPhones({}, ['toLocaleDateString', 'toLocaleTimeString']),
+      ...missingOnPhones({ allowObjects: ['z'] }, ['union', 'intersection']),
+      ...['Object', 'Map'].flatMap((object) => missingOnPhones({ object }, ['groupBy'])),
+      ...missingOnPhones({ object: 'AbortSignal' }, ['timeout', 'any']),
+    ],
+    'no-restricted-globals': [
+      'error',
+      ...[
+        'Intl',
+        'Temporal',
+        'Iterator',
+        'Buffer',
+        'crypto',
+        'localStorage',
+        'sessionStorage',
+        'location',
+        'history',
+        'confirm',
+        'EventSource',
+      ].map((name) => ({ name, message: NOT_ON_PHONES })),
+    ],
+  },
+};
+
+const ITERATOR_HELPERS = {
+  selector:
+    'MemberExpression[property.name=/^(map|filter|flatMap|reduce|forEach|some|every|find|take|drop|toArray)$/] > CallExpression.object:matches([callee.property.name=/^(keys|values|entries)$/][arguments.length=0], [callee.property.name="matchAll"])',
+  message: `Spread the iterator into an array first. ${NOT_ON_PHONES}`,
+};
+
 module.exports = defineConfig([
   { ignores: ['dist', '.expo', 'test-results'] },
   expo,
@@ -96,10 +139,26 @@ module.exports = defineConfig([
       ...FEATURES.slice(0, index + 1).map((earlier) => `server/features/${earlier}`),
     ]),
   ),
-  forbidden(['app/**', 'components/**', 'hooks/**', 'lib/**'], {
-    selector: 'Literal[value=/^(#[0-9a-fA-F]{3,8}$|rgba?\\()/]',
-    message: 'Colours live in constants/theme.ts.',
-  }),
+  runsOnPhones,
+  forbidden(['shared/**'], ITERATOR_HELPERS),
+  forbidden(
+    APP_FILES,
+    ITERATOR_HELPERS,
+    {
+      selector: 'Literal[value=/^(#[0-9a-fA-F]{3,8}$|rgba?\\()/]',
+      message: 'Colours live in constants/theme.ts.',
+    },
+    {
+      selector:
+        'JSXElement[openingElement.name.name!=/Text$/] > :matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.type=/Literal$/])',
+      message: 'A phone draws text only inside a Text.',
+    },
+    {
+      selector:
+        'JSXExpressionContainer > LogicalExpression[operator="&&"] > .left[property.name=/^(length|size|count|total)$/]',
+      message: 'This renders 0. Compare it with 0.',
+    },
+  ),
   forbidden(
     ['server/rules/**'],
     {
