@@ -3,10 +3,9 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { lazy, Suspense } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { ConfirmHost } from '@/components/ui/dialog';
+import { Overlays } from '@/components/ui/dialog';
 import { GestureRoot } from '@/components/ui/gesture-root';
 import { Loading } from '@/components/ui/states';
-import { ToastHost } from '@/components/ui/toasts';
 import { useEmployeeSync } from '@/hooks/use-employee-sync';
 import { useColors } from '@/hooks/use-theme';
 import { http } from '@/lib/api';
@@ -46,8 +45,7 @@ export function createApp(parts: AppParts) {
             <QueryClientProvider client={queryClient}>
               {stage === 'ready' && <CurrentArea />}
               {stage === 'keychain_locked' && <KeychainLocked onRetry={retry} onGiveUp={giveUp} />}
-              <ConfirmHost />
-              <ToastHost />
+              <Overlays />
               <StatusBar style="auto" />
             </QueryClientProvider>
           </PartsContext>

@@ -1,8 +1,21 @@
-import Toast from 'react-native-toast-message';
+import { AccessibilityInfo } from 'react-native';
+import { create } from 'zustand';
 
 export const messageOf = (error: unknown) =>
   error instanceof Error ? error.message : 'Something went wrong. Try again.';
 
-export const showDone = (text: string) => Toast.show({ type: 'success', text1: text, visibilityTime: 2500 });
-export const showError = (error: unknown) =>
-  Toast.show({ type: 'error', text1: messageOf(error), visibilityTime: 7000 });
+const SHOWN_MS = { success: 2500, error: 7000 };
+type Kind = keyof typeof SHOWN_MS;
+
+/** Held apart from the toast that shows it, so that it outlasts the dialog in which it was raised. */
+export const useNotice = create<{ notice?: { kind: Kind; text: string; until: number } }>(() => ({}));
+
+function show(kind: Kind, text: string) {
+  useNotice.setState({ notice: { kind, text, until: Date.now() + SHOWN_MS[kind] } });
+  // A phone's screen reader, unlike a browser's, reads nothing out for a role.
+  AccessibilityInfo.announceForAccessibility(text);
+}
+
+export const showDone = (text: string) => show('success', text);
+export const showError = (error: unknown) => show('error', messageOf(error));
+export const clearNotice = () => useNotice.setState({ notice: undefined });

@@ -1,9 +1,10 @@
 import { useState } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
+import { FieldScroll } from '@/components/ui/field-scroll';
 import { Stack } from '@/components/ui/layout';
 import { Logo } from '@/components/ui/logo';
 import { Text } from '@/components/ui/text';
@@ -26,7 +27,7 @@ export function SignInScreen() {
   return (
     <SafeAreaView style={styles.fill}>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        <ScrollView role="main" keyboardShouldPersistTaps="handled" contentContainerStyle={styles.page}>
+        <FieldScroll role="main" contentContainerStyle={styles.page}>
           <Logo size={56} tagline="Honest time, exact pay" />
           {waiting > 0 && (
             <Banner
@@ -54,7 +55,7 @@ export function SignInScreen() {
             />
           )}
           {!isBrowser && !login && <ServerChoice />}
-        </ScrollView>
+        </FieldScroll>
       </KeyboardAvoidingView>
     </SafeAreaView>
   );

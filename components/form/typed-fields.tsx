@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import type { TextInputProps } from 'react-native';
+import { Platform, type TextInputProps } from 'react-native';
 import { Input } from '@/components/ui/input';
 import { formatAmount, parsePeso } from '@/shared/money';
 import { type Binding, Field, type FieldProps } from './field';
@@ -68,9 +68,10 @@ function NumericInput({
   );
 }
 
-/** The decimal keypad has no minus sign, so a `signed` field gets the one with punctuation. */
+/** The decimal keypad has no minus sign, so a `signed` field gets one that has. */
 type NumericProps<Values extends FieldValues> = FieldProps<Values> & { signed?: boolean };
-const keypadFor = (signed?: boolean) => (signed ? 'numbers-and-punctuation' : 'decimal-pad');
+const SIGNED_KEYPAD = Platform.OS === 'android' ? 'numeric' : 'numbers-and-punctuation';
+const keypadFor = (signed?: boolean) => (signed ? SIGNED_KEYPAD : 'decimal-pad');
 
 export function NumberField<Values extends FieldValues>({ signed, ...field }: NumericProps<Values>) {
   return (

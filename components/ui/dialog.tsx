@@ -1,13 +1,15 @@
 import { type ReactNode, useEffect, useId } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, Modal, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { radius } from '@/constants/theme';
 import { themedStyles } from '@/hooks/use-theme';
 import { useOpenQuestion } from '@/lib/confirm';
 import { Button, IconButton } from './button';
+import { FieldScroll } from './field-scroll';
 import { Row } from './layout';
 import { Text } from './text';
+import { ToastHost } from './toasts';
 
 interface Props {
   title: string;
@@ -22,25 +24,29 @@ function Panel({ title, onClose, actions, atTop, children }: Props) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
-    <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
-      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, atTop && { justifyContent: 'flex-start' }]}>
-        <View style={[styles.panel, { marginTop: insets.top + 16, marginBottom: insets.bottom + 16 }]}>
-          <Row style={styles.part}>
-            <Text variant="heading" style={{ flex: 1 }}>
-              {title}
-            </Text>
-            <IconButton icon="close" label="Close" onPress={onClose} />
+    <KeyboardAvoidingView behavior="padding" style={[styles.scrim, atTop && { justifyContent: 'flex-start' }]}>
+      <View style={[styles.panel, { marginTop: insets.top + 16, marginBottom: insets.bottom + 16 }]}>
+        <Row style={styles.part}>
+          <Text variant="heading" style={{ flex: 1 }}>
+            {title}
+          </Text>
+          <IconButton icon="close" label="Close" onPress={onClose} />
+        </Row>
+        <FieldScroll contentContainerStyle={styles.body}>{children}</FieldScroll>
+        {actions && (
+          <Row wrap gap={8} justify="flex-end" style={styles.part}>
+            {actions}
           </Row>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
-            {children}
-          </ScrollView>
-          {actions && (
-            <Row wrap gap={8} justify="flex-end" style={styles.part}>
-              {actions}
-            </Row>
-          )}
-        </View>
-      </KeyboardAvoidingView>
+        )}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+function Layer({ title, onClose, children }: Pick<Props, 'title' | 'onClose' | 'children'>) {
+  return (
+    <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
+      {children}
     </Modal>
   );
 }
@@ -48,32 +54,34 @@ function Panel({ title, onClose, actions, atTop, children }: Props) {
 const useOpenDialogs = create<{ ids: string[] }>(() => ({ ids: [] }));
 
 /** Open for as long as it is rendered. iOS shows a second dialog only if it is rendered inside the first. */
-export function Dialog({ children, ...panel }: Props) {
+export function Dialog(props: Props) {
   const id = useId();
   useEffect(() => {
     useOpenDialogs.setState(({ ids }) => ({ ids: [...ids, id] }));
     return () => useOpenDialogs.setState(({ ids }) => ({ ids: ids.filter((open) => open !== id) }));
   }, [id]);
   return (
-    <Panel {...panel}>
-      {children}
-      <ConfirmHost inside={id} />
-    </Panel>
+    <Layer title={props.title} onClose={props.onClose}>
+      <Panel {...props} />
+      <Overlays inside={id} />
+    </Layer>
   );
 }
 
-/** Shows the question that `confirm` asks: from inside the topmost dialog, or from the root while none is open. */
-export function ConfirmHost({ inside }: { inside?: string }) {
+function OpenQuestion({ overDialog }: { overDialog: boolean }) {
   const { question, answer } = useOpenQuestion();
-  const topmost = useOpenDialogs(({ ids }) => ids.at(-1) === inside);
-  if (!question || !answer || !topmost) return null;
-  return (
+  useEffect(() => {
+    if (question && Platform.OS !== 'web') Keyboard.dismiss();
+  }, [question]);
+  if (!question || !answer) return null;
+  const decline = () => answer(false);
+  const panel = (
     <Panel
       title={question.title}
-      onClose={() => answer(false)}
+      onClose={decline}
       actions={
         <>
-          <Button kind="secondary" label="Go back" onPress={() => answer(false)} />
+          <Button kind="secondary" label="Go back" onPress={decline} />
           <Button
             kind={question.destructive ? 'danger' : 'primary'}
             label={question.action}
@@ -84,6 +92,30 @@ export function ConfirmHost({ inside }: { inside?: string }) {
     >
       <Text>{question.message}</Text>
     </Panel>
+  );
+  // An answer often closes the dialog too, and of two modals that close at once iOS can leave one over the screen.
+  if (overDialog && Platform.OS === 'ios')
+    return (
+      <View aria-modal style={StyleSheet.absoluteFill}>
+        {panel}
+      </View>
+    );
+  return (
+    <Layer title={question.title} onClose={decline}>
+      {panel}
+    </Layer>
+  );
+}
+
+/** Shows notices and the question that `confirm` asks: in the topmost dialog, or at the root while none is open. */
+export function Overlays({ inside }: { inside?: string }) {
+  const topmost = useOpenDialogs(({ ids }) => ids.at(-1) === inside);
+  if (!topmost) return null;
+  return (
+    <>
+      <OpenQuestion overDialog={inside !== undefined} />
+      <ToastHost />
+    </>
   );
 }
 

@@ -1,5 +1,5 @@
 import type { Ref } from 'react';
-import { TextInput, type TextInputProps, View } from 'react-native';
+import { Keyboard, TextInput, type TextInputProps, View } from 'react-native';
 import { fonts, radius, sizes } from '@/constants/theme';
 import { themedStyles, useColors } from '@/hooks/use-theme';
 import { Icon, type IconName } from './icon';
@@ -60,10 +60,14 @@ export function PickerButton({
   onPress,
 }: PickerButtonProps) {
   const styles = useInputStyles();
+  function open() {
+    Keyboard.dismiss();
+    onPress();
+  }
   return (
     <Touchable
       aria-label={`${label}: ${value ?? placeholder}`}
-      onPress={onPress}
+      onPress={open}
       style={[styles.box, styles.picker, compact && styles.compact, invalid && styles.invalid]}
     >
       <Text color={value ? 'ink' : 'muted'} style={styles.pickerValue}>

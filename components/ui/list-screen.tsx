@@ -22,6 +22,7 @@ export function ListScreen<Item>({ query, items, keyOf, renderItem, empty, child
     <FlashList
       data={items}
       keyExtractor={keyOf}
+      keyboardShouldPersistTaps="handled"
       renderItem={({ item }) => <View style={[page, { paddingTop: 0, paddingBottom: 10 }]}>{renderItem(item)}</View>}
       // It would otherwise hide new rows above the first one.
       maintainVisibleContentPosition={{ disabled: true }}

@@ -64,6 +64,7 @@ export function MomentPicker({ mode, label, value, onChange, invalid }: MomentPi
           <DateTimePicker
             mode={mode}
             display="spinner"
+            style={{ alignSelf: 'center' }}
             value={spinning}
             onValueChange={(_event, date) => setSpinning(date)}
           />

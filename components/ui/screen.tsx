@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useEffect, useState } from 'react';
-import { KeyboardAvoidingView, Platform, RefreshControl, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, RefreshControl, View } from 'react-native';
 import { sizes } from '@/constants/theme';
 import { themedStyles, useIsDesktop } from '@/hooks/use-theme';
 import { refreshAll } from '@/lib/query-client';
 import { IconButton } from './button';
+import { FieldScroll } from './field-scroll';
 import { Row, Stack } from './layout';
 import { Text } from './text';
 
@@ -74,14 +75,10 @@ export function Screen({ wide, footer, children, ...heading }: ScreenProps) {
     // The keyboard is placed against the window, so the view that avoids it must know how far down it starts.
     <View style={styles.screen} onLayout={({ currentTarget }) => currentTarget?.measureInWindow((_x, y) => setTop(y))}>
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={top} style={styles.screen}>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          refreshControl={usePullToRefresh()}
-          contentContainerStyle={[page, styles.content]}
-        >
+        <FieldScroll refreshControl={usePullToRefresh()} contentContainerStyle={[page, styles.content]}>
           <ScreenHeading {...heading} />
           {children}
-        </ScrollView>
+        </FieldScroll>
         {footer && (
           <View style={styles.footer}>
             <Stack style={[page, styles.footerContent]}>{footer}</Stack>

@@ -1,8 +1,10 @@
+import { useEffect } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { radius, type Tone } from '@/constants/theme';
 import { useColors } from '@/hooks/use-theme';
+import { clearNotice, useNotice } from '@/lib/notices';
 import { Banner } from './banner';
 
 function Notice({ tone, text }: { tone: Tone; text: string | undefined }) {
@@ -30,5 +32,10 @@ const config: ToastConfig = {
 };
 
 export function ToastHost() {
-  return <Toast config={config} topOffset={useSafeAreaInsets().top + 10} />;
+  const { notice } = useNotice();
+  useEffect(() => {
+    if (notice && notice.until > Date.now())
+      Toast.show({ type: notice.kind, text1: notice.text, visibilityTime: notice.until - Date.now() });
+  }, [notice]);
+  return <Toast config={config} onHide={clearNotice} topOffset={useSafeAreaInsets().top + 10} />;
 }

@@ -3,10 +3,14 @@ import { launchImageLibraryAsync } from 'expo-image-picker';
 
 /** A JPEG no longer than `side` either way, which a weak signal can carry. */
 export async function shrinkPhoto(uri: string, side: number): Promise<string> {
-  const original = await ImageManipulator.manipulate(uri).renderAsync();
+  const editor = ImageManipulator.manipulate(uri);
+  const original = await editor.renderAsync();
   const width = Math.round(original.width * Math.min(1, side / Math.max(original.width, original.height)));
-  const shrunk = await ImageManipulator.manipulate(uri).resize({ width }).renderAsync();
-  return (await shrunk.saveAsync({ format: SaveFormat.JPEG, compress: 0.85 })).uri;
+  const shrunk = await editor.resize({ width }).renderAsync();
+  const saved = await shrunk.saveAsync({ format: SaveFormat.JPEG, compress: 0.85 });
+  // A full-size picture takes tens of megabytes, which a cheap phone can't spare through a few retakes.
+  for (const held of [editor, original, shrunk]) held.release();
+  return saved.uri;
 }
 
 /** Undefined if the person chose none. */

@@ -3,6 +3,7 @@ import { Component } from 'react';
 import { createApp } from '@/app/create-app';
 import { fakePushChannel } from '@/dev/app/fake-push';
 import { forgetLastSeen } from '@/lib/last-seen';
+import { clearNotice } from '@/lib/notices';
 import { storedMessages } from '@/lib/push/stored-messages';
 import { queryClient } from '@/lib/query-client';
 import { useChosenServer } from '@/lib/server-address';
@@ -24,6 +25,7 @@ afterEach(async () => {
   useSession.setState({ area: 'mobile', sessions: {} });
   useChosenServer.setState({}, true);
   forgetLastSeen();
+  clearNotice();
   // A finished action would otherwise keep a timer, and with it the test run, alive for minutes.
   for (const mutation of queryClient.getMutationCache().getAll()) mutation.destroy();
   queryClient.clear();

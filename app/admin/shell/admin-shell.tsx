@@ -6,6 +6,7 @@ import { Row } from '@/components/ui/layout';
 import { Logo } from '@/components/ui/logo';
 import { Text } from '@/components/ui/text';
 import { sizes } from '@/constants/theme';
+import { useAndroidBack } from '@/hooks/use-android-back';
 import { themedStyles, useIsDesktop } from '@/hooks/use-theme';
 import { useSession } from '@/lib/session';
 import { AccountActions } from './account-actions';
@@ -20,6 +21,7 @@ export function AdminShell({ section, children }: { section: string | undefined;
   const [menuOpen, setMenuOpen] = useState(false);
   const showsMenu = menuOpen && !desktop;
   const closeMenu = () => setMenuOpen(false);
+  useAndroidBack(showsMenu, closeMenu);
   const logo = <Logo tagline="HR back office" />;
   return (
     <SafeAreaView style={styles.shell}>
