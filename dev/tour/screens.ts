@@ -9,17 +9,16 @@ import { shootPortrait } from '@/dev/portraits/shoot';
 import { placeNorthOf } from '@/shared/geofence';
 import { accessFaults, rawText, tooWide } from './checks';
 import type { Stop } from './stop';
-import { openVisitor, type Visitor } from './visitor';
+import { DESKTOP, openVisitor, PHONE, type Visitor } from './visitor';
 
 const PERSON = { nobody: 2, hr: 0, approver: 1, employee: 2 };
-const DESKTOP = { width: 1360, height: 900 };
 
 export interface TourOptions {
   only: RegExp;
   phoneWidth: number;
 }
 
-function allStops(): Stop[] {
+export function allStops(): Stop[] {
   const folder = path.join(__dirname, 'stops');
   return readdirSync(folder).flatMap((file) => createRequire(__filename)(path.join(folder, file)).stops);
 }
@@ -29,7 +28,7 @@ async function openBothSizes(browser: Browser, demo: Demo, as: Stop['as'], phone
   const session = as === 'nobody' ? undefined : await sessionOf(demo.server, id, as === 'hr' ? 'admin' : 'mobile');
   const person = { url: demo.server.url, session, place: placeNorthOf(office, 60) };
   return {
-    phone: await openVisitor(browser, { ...person, viewport: { width: phoneWidth, height: 844 } }),
+    phone: await openVisitor(browser, { ...person, viewport: { ...PHONE, width: phoneWidth } }),
     desktop: await openVisitor(browser, { ...person, viewport: DESKTOP }),
   };
 }

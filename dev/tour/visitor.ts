@@ -2,6 +2,8 @@ import { setTimeout as pause } from 'node:timers/promises';
 import type { Browser, Request, ViewportSize } from '@playwright/test';
 import type { sessionOf } from '@/dev/company/actors';
 
+export const PHONE = { width: 390, height: 844 };
+export const DESKTOP = { width: 1360, height: 900 };
 const LONGEST_REQUEST_MS = 3000;
 
 export interface VisitorOptions {
