@@ -1,14 +1,9 @@
-import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
-import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
-import { Inter_800ExtraBold } from '@expo-google-fonts/inter/800ExtraBold';
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { focusManager, onlineManager } from '@tanstack/react-query';
-import { loadAsync } from 'expo-font';
 import { hideAsync } from 'expo-splash-screen';
 import { useCallback, useEffect, useState } from 'react';
 import { AppState, Linking } from 'react-native';
-import { fonts } from '@/constants/theme';
 import { watchConnection } from '@/lib/device/connection';
+import { loadFonts } from '@/lib/device/fonts';
 import { restoreState } from '@/lib/restore';
 import { type Area, showArea, useSession } from '@/lib/session';
 
@@ -19,14 +14,6 @@ async function showLinkedArea() {
   const linkedArea = AREA_OF_PATH[firstSegment ?? ''];
   if (linkedArea && useSession.getState().sessions[linkedArea]) showArea(linkedArea);
 }
-
-const loadFonts = () =>
-  loadAsync({
-    [fonts.regular]: Inter_400Regular,
-    [fonts.medium]: Inter_600SemiBold,
-    [fonts.heavy]: Inter_800ExtraBold,
-    ...Ionicons.font,
-  });
 
 type Stage = 'loading' | 'keychain_locked' | 'ready';
 

@@ -1,3 +1,4 @@
+import { dirname } from 'node:path';
 import express from 'express';
 import { createProxyMiddleware } from 'http-proxy-middleware';
 import { APP_PATHS } from '@/server/middleware/web-app';
@@ -24,6 +25,7 @@ async function main() {
   });
   express()
     .use('/dev-panel', panelRoutes(server))
+    .use(express.static(dirname(require.resolve('leaflet/dist/leaflet.css'))))
     .get(APP_PATHS, (_request, response) => void response.send(PAGE))
     .use(bundler, createProxyMiddleware({ target: server.url }))
     .listen(DEV_PORT, DEV_HOST)

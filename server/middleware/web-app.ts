@@ -1,6 +1,6 @@
 import path from 'node:path';
-import compression from 'compression';
 import express, { Router } from 'express';
+import precompressed from 'express-static-gzip';
 
 /** The app's own addresses. Every other path belongs to the API. */
 export const APP_PATHS = ['/', '/sign-in', '/me{/*rest}', '/hr{/*rest}'];
@@ -11,7 +11,15 @@ export function webApp(folder: string): Router {
   const root = path.resolve(folder);
   const router = Router();
   for (const hashed of HASHED_FOLDERS)
-    router.use(hashed, compression(), express.static(path.join(root, hashed), { immutable: true, maxAge: '1y' }));
+    router.use(
+      hashed,
+      precompressed(path.join(root, hashed), {
+        enableBrotli: true,
+        orderPreference: ['br'],
+        index: false,
+        serveStatic: { immutable: true, maxAge: '1y' },
+      }),
+    );
   router.get(APP_PATHS, (_request, response) => response.sendFile('index.html', { root }));
   router.use(express.static(root));
   return router;

@@ -15,6 +15,14 @@ test('the production bundles hold nothing from dev/, test/ or bench/', () => {
   expect(ownSources.filter((source) => /(^|\/)(dev|test|bench)\//.test(source))).toEqual([]);
 });
 
+test('no source map is served, and nothing of the admin area loads before it is opened', () => {
+  expect(readdirSync('dist/web', { recursive: true }).filter((file) => file.includes('.map'))).toEqual([]);
+  for (const file of ['index.html', 'service-worker.js']) {
+    const text = readFileSync(`dist/web/${file}`, 'utf8');
+    expect(text.match(/_expo\/[^"]+|[\w-]+\.css/g)).toEqual([expect.stringMatching(/\/index-\w+\.js$/)]);
+  }
+});
+
 test('the production entry serves the API and the app from one process, and stops when asked', async ({ server }) => {
   const port = await getPort();
   const child = spawn(process.execPath, ['dist/server/index.js'], {

@@ -1,4 +1,3 @@
-import 'leaflet/dist/leaflet.css';
 import {
   circle,
   divIcon,
@@ -87,6 +86,7 @@ export function ZoneMap({ centre, radiusM, onMove }: ZoneMapProps) {
       : 'Use your location or type the coordinates, and the zone shows here.';
   return (
     <>
+      <link rel="stylesheet" href="/leaflet.css" precedence="default" />
       <div
         ref={frame}
         role="group"
