@@ -1,14 +1,13 @@
 import { type ReactNode, useEffect } from 'react';
-import { View } from 'react-native';
 import { IconButton } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
-import { SearchInput } from '@/components/ui/input';
 import { Row } from '@/components/ui/layout';
 import { type Emptiness, EmptyState, QueryView } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { type RowOf, useApi } from '@/hooks/use-api';
 import { type Page, PAGE_SIZE } from '@/shared/contract/records';
 import type { Route, Sent } from '@/shared/contract/route';
+import { ListSearch } from './list-search';
 import { type BulkActions, SelectionBar, Tick, useTicks } from './selection';
 import { type Column, Table } from './table';
 import { useListState } from './use-list-state';
@@ -71,16 +70,14 @@ export function PagedTable<R extends Route>({
   empty,
   bulkActions,
 }: PagedTableProps<R>) {
-  const { typed, search, sorting, offset, onType, onSort, onMove } = useListState(label, filters);
+  const { searchBox, search, sorting, offset, onSort, onMove } = useListState(label, filters);
   const ticks = useTicks(JSON.stringify([filters, search]));
   const query = useApi(route, { ...filters, ...sorting, search, offset } as Sent<R>, { keepPrevious: true });
 
   return (
     <>
       <Row wrap gap={8}>
-        <View style={{ flexGrow: 1, flexBasis: 220, maxWidth: 420 }}>
-          <SearchInput label={`Search ${label}`} value={typed} onChangeText={onType} />
-        </View>
+        <ListSearch {...searchBox} />
         {toolbar}
       </Row>
       <QueryView query={query}>

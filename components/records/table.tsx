@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
+import { Later } from '@/components/ui/later';
 import { Row, Stack } from '@/components/ui/layout';
 import { Select } from '@/components/ui/option-list';
 import { Text } from '@/components/ui/text';
@@ -143,7 +144,7 @@ function Rows<Item>({ label, columns, items, onOpen, sorting, onSort, tickOf }: 
 
 /** A dense table on a desktop, and the same rows as cards on a phone. */
 export function Table<Item>(props: Props<Item>) {
-  return useIsDesktop() ? <Rows {...props} /> : <Cards {...props} />;
+  return <Later>{useIsDesktop() ? <Rows {...props} /> : <Cards {...props} />}</Later>;
 }
 
 const useStyles = themedStyles((colors) => ({

@@ -1,5 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
-import { TYPING_PAUSE_MS } from '@/hooks/use-debounced';
+import { useEffect, useRef } from 'react';
 import { useScreenParams } from '@/hooks/use-screen-params';
 import { PAGE_SIZE } from '@/shared/contract/records';
 import type { Sorting } from './table';
@@ -11,18 +10,6 @@ export function useListState(label: string, filters: unknown) {
   const [searchKey, sortKey, pageKey] = [`${prefix}.search`, `${prefix}.sort`, `${prefix}.page`];
   const [search, sort] = [params[searchKey] ?? '', params[sortKey]];
 
-  const [draft, setDraft] = useState({ search, typed: search });
-  if (draft.search !== search) setDraft({ search, typed: search });
-  const { typed } = draft;
-  useEffect(() => {
-    if (typed === search) return;
-    const timer = setTimeout(
-      () => setParams({ [searchKey]: typed || undefined, [pageKey]: undefined }),
-      TYPING_PAUSE_MS,
-    );
-    return () => clearTimeout(timer);
-  }, [typed, search, searchKey, pageKey, setParams]);
-
   const filtered = JSON.stringify(filters);
   const pagedUnder = useRef(filtered);
   useEffect(() => {
@@ -32,11 +19,14 @@ export function useListState(label: string, filters: unknown) {
 
   const sorting: Sorting = sort ? { sort: sort.replace(/^-/, ''), descending: sort.startsWith('-') } : {};
   return {
-    typed,
+    searchBox: {
+      label,
+      searched: search,
+      onSearch: (text: string) => setParams({ [searchKey]: text || undefined, [pageKey]: undefined }),
+    },
     search: search.trim() || undefined,
     sorting,
     offset: Math.max(0, (parseInt(params[pageKey] ?? '', 10) || 1) - 1) * PAGE_SIZE,
-    onType: (text: string) => setDraft({ search, typed: text }),
     onSort: (chosen: Sorting) =>
       setParams({ [sortKey]: chosen.descending ? `-${chosen.sort}` : chosen.sort, [pageKey]: undefined }),
     onMove: (offset: number) => setParams({ [pageKey]: offset ? String(offset / PAGE_SIZE + 1) : undefined }),

@@ -1,6 +1,5 @@
-import { View } from 'react-native';
+import { ListSearch } from '@/components/records/list-search';
 import { useListState } from '@/components/records/use-list-state';
-import { SearchInput } from '@/components/ui/input';
 import { Select } from '@/components/ui/option-list';
 import { RecordPicker } from '@/components/ui/record-picker';
 import { useApi } from '@/hooks/use-api';
@@ -12,7 +11,7 @@ import { workforceApi } from '@/shared/api/workforce';
 /** The search, office and department that narrow a grid, with their controls and the page. Another `scope` starts from the first page. */
 export function usePeopleFilter(scope?: unknown) {
   const [{ officeId, department }, setParams] = useScreenParams();
-  const { typed, search, offset, onType, onMove } = useListState('people', [officeId, department, scope]);
+  const { searchBox, search, offset, onMove } = useListState('people', [officeId, department, scope]);
   const departments = useApi(workforceApi.departments, {}).data ?? [];
   const filter: PeopleFilter = { search, officeId, department };
   return {
@@ -22,9 +21,7 @@ export function usePeopleFilter(scope?: unknown) {
     narrowed: Object.values(filter).some(Boolean),
     controls: (
       <>
-        <View style={{ flexGrow: 1, flexBasis: 220, maxWidth: 420 }}>
-          <SearchInput label="Search people" value={typed} onChangeText={onType} />
-        </View>
+        <ListSearch {...searchBox} />
         <RecordPicker
           compact
           label="Office"

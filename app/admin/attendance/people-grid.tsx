@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { formatWeekday } from '@/components/time/date-words';
 import { Card } from '@/components/ui/card';
+import { Later } from '@/components/ui/later';
 import { Row, Stack } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
@@ -30,10 +31,10 @@ interface Props {
 
 const NAME_WIDTH = 210;
 
-/** People by days: a table on a desktop, and a card for each person on a phone. */
-export function PeopleGrid({ label, dates, today, rows, cellWidth, phoneColumns }: Props) {
+function Grid({ label, dates, today, rows, cellWidth, phoneColumns }: Props) {
   const styles = useStyles();
   const matrix = rows.map(({ cells }) => dates.map((date) => cells.find((cell) => cell.date === date)));
+  const dayNames = dates.map(formatDay);
   const keyboardProps = useArrowKeys(matrix.map((cells) => cells.map(Boolean)));
 
   const person = ({ name, detail }: GridRow) => (
@@ -49,7 +50,7 @@ export function PeopleGrid({ label, dates, today, rows, cellWidth, phoneColumns 
     return (
       cell && (
         <Touchable
-          aria-label={`${rows[row]?.name}, ${formatDay(cell.date)}: ${cell.label}`}
+          aria-label={`${rows[row]?.name}, ${dayNames[column]}: ${cell.label}`}
           onPress={cell.onPress}
           style={styles.button}
           {...keyboardProps(row, column)}
@@ -117,6 +118,13 @@ export function PeopleGrid({ label, dates, today, rows, cellWidth, phoneColumns 
     </Card>
   );
 }
+
+/** People by days: a table on a desktop, and a card for each person on a phone. */
+export const PeopleGrid = (props: Props) => (
+  <Later>
+    <Grid {...props} />
+  </Later>
+);
 
 const useStyles = themedStyles((colors) => ({
   frame: { padding: 0, overflow: 'hidden' },
