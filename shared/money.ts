@@ -11,10 +11,13 @@ export function sumOf<Item>(items: readonly Item[], valueOf: (item: Item) => num
 
 export const totalOf = (items: readonly { amount: Centavos }[]) => sumOf(items, ({ amount }) => amount);
 
+const withCommas = (digits: string): string =>
+  digits.length > 3 ? `${withCommas(digits.slice(0, -3))},${digits.slice(-3)}` : digits;
+
 /** `1,234.50` */
 export function formatAmount(amount: Centavos): string {
   const digits = String(Math.abs(amount)).padStart(3, '0');
-  return `${amount < 0 ? '-' : ''}${digits.slice(0, -2).replace(/\B(?=(\d{3})+$)/g, ',')}.${digits.slice(-2)}`;
+  return `${amount < 0 ? '-' : ''}${withCommas(digits.slice(0, -2))}.${digits.slice(-2)}`;
 }
 
 /** `1234.50` */

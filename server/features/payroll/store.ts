@@ -38,7 +38,6 @@ export function toStored(period: PayPeriod, computed: Computed, id = newId(), pr
   const behindAmounts = [JSON.stringify(department), ...Object.values(details).map(({ value }) => value)];
   return {
     payslip: {
-      ...totals,
       id,
       employeeId,
       kind,
@@ -47,12 +46,13 @@ export function toStored(period: PayPeriod, computed: Computed, id = newId(), pr
       periodEnd: period.end,
       payDate: period.payDate,
       month: carry.month.month,
+      ...totals,
       employerCost: totals.gross + totalOf(employerCostsOf(employer)),
       held: kind === 'final' && totals.net > 0,
       problemKinds: problems.reduce((bits, problem) => bits | bitOf(problem.kind), 0),
       digest: `${fingerprint([amounts])} ${fingerprint(behindAmounts)}`,
     },
-    details: { ...details, problems, payslipId: id },
+    details: { payslipId: id, problems, ...details },
   };
 }
 

@@ -22,7 +22,7 @@ interface Wanted {
 
 async function loadSpansOfPeriod(db: Db, period: DateRange, wanted: Wanted[]) {
   const furthest = withNeighbours({ start: addDays(period.start, -LOOK_BACK_DAYS), end: period.end });
-  const people = wanted.map(({ id, span }) => ({ ...span.terms, id, span }));
+  const people = wanted.map(({ id, span }) => ({ id, span, ...span.terms }));
   const [everywhere, schedules] = await Promise.all([
     loadHolidays(db, furthest),
     loadScheduleFacts(db, people, furthest),
@@ -41,7 +41,7 @@ async function loadSpansOfPeriod(db: Db, period: DateRange, wanted: Wanted[]) {
     people.map(({ id }) => id),
     withNeighbours({ start, end: period.end }),
   );
-  return planned.map(({ facts, range }) => ({ ...facts, range, punches: punches.get(facts.employee.id) ?? [] }));
+  return planned.map(({ facts, range }) => ({ range, punches: punches.get(facts.employee.id) ?? [], ...facts }));
 }
 
 /**

@@ -14,7 +14,7 @@ function monthBefore({ carry, openings }: PayFacts, { month }: Cutoff): MonthSoF
     bases: noShares(),
     employee: sharesOf((fund) => opening?.[fund] ?? 0),
     advanced: noShares(),
-    employer: { ...noShares(), compensation: 0 },
+    employer: { compensation: 0, ...noShares() },
     provident: { employee: 0, employer: 0 },
   };
 }

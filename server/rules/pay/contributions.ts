@@ -52,11 +52,11 @@ export function takeContributions(pay: ContributoryPay, before: MonthSoFar, cuto
   const lines: PayslipLine[] = [];
   const monthPay = before.pay + pay.counted;
   const employer: EmployerShares = {
-    ...noShares(),
     compensation: 0,
     advanced: noShares(),
     prepaid: noShares(),
     provident: { employee: 0, employer: 0 },
+    ...noShares(),
   };
   if (!pay.final && !takesContributions(cutoff))
     return { lines, employer, month: { ...before, pay: monthPay, settled: false }, prepaid: pay.prepaid };
@@ -77,7 +77,7 @@ export function takeContributions(pay: ContributoryPay, before: MonthSoFar, cuto
     bases: sharesOf((fund) => (monthPay > 0 ? monthly[fund].base : 0)),
     employee: { ...before.employee },
     advanced: noShares(),
-    employer: { ...sharesOf((fund) => soFar(monthly[fund].employer)), compensation: soFar(monthly.sss.compensation) },
+    employer: { compensation: soFar(monthly.sss.compensation), ...sharesOf((fund) => soFar(monthly[fund].employer)) },
     provident: { employee: soFar(monthly.sss.provident.employee), employer: soFar(monthly.sss.provident.employer) },
   };
   employer.compensation = month.employer.compensation - before.employer.compensation;

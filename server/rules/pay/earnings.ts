@@ -20,7 +20,7 @@ function dueEarning(earning: Earning, missedIn?: DateRange): DueEarning {
   const part = ({ allowance_nontaxable: 'exempt', bonus: 'benefits', other_comp: taxable } as const)[kind];
   const label = recurring && missedIn ? `${name}, ${formatRange(missedIn)}` : name;
   const working = `${recurring ? 'Every cutoff from' : 'Once, for'} ${formatDate(startDate)}: ${formatPeso(amount)}`;
-  return { ...wholly(part, { code: kind, label, amount, sourceId: id, workings: [working] }), earning, missedIn };
+  return { earning, missedIn, ...wholly(part, { code: kind, label, amount, sourceId: id, workings: [working] }) };
 }
 
 /** This period's earnings, and those dated in posted periods that no payslip has paid. */

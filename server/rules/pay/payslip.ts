@@ -93,8 +93,8 @@ export function computePayslip(facts: PayFacts, cutoff: Cutoff): ComputedPayslip
     deductions,
     employer: funds.employer,
     carry: {
-      ...pay.carry,
       year,
+      ...pay.carry,
       month: funds.month,
       prepaid: funds.prepaid,
       last: facts.paysDays ? { net, amounts: amountsByCode(lines) } : facts.carry?.last,

@@ -15,6 +15,7 @@ export function taxItemsOf(parts: PayParts, { contributions, minimumWageEarner, 
   const { basic = 0, holiday = 0, premium = 0, overtime = 0, night = 0, benefits = 0 } = parts;
   const exemptBenefits = Math.min(benefits, Math.max(0, exclusionLeft));
   const all: TaxItems = {
+    contributions,
     ...(minimumWageEarner
       ? {
           minimumWageBasic: basic - contributions,
@@ -23,7 +24,6 @@ export function taxItemsOf(parts: PayParts, { contributions, minimumWageEarner, 
           minimumWageNight: night,
         }
       : { taxableBasic: basic + holiday - contributions, taxableOvertime: premium + overtime + night }),
-    contributions,
     exemptBenefits,
     deMinimis: parts.deMinimis,
     taxableBenefits: benefits - exemptBenefits,
