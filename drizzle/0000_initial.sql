@@ -695,6 +695,7 @@ ALTER TABLE `requests` ADD CONSTRAINT `requests_t1_approver_id_employees_id_fk` 
 ALTER TABLE `requests` ADD CONSTRAINT `requests_t2_approver_id_employees_id_fk` FOREIGN KEY (`t2_approver_id`) REFERENCES `employees`(`id`) ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `roster_entries` ADD CONSTRAINT `roster_entries_employee_id_employees_id_fk` FOREIGN KEY (`employee_id`) REFERENCES `employees`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `roster_entries` ADD CONSTRAINT `roster_entries_shift_id_shifts_id_fk` FOREIGN KEY (`shift_id`) REFERENCES `shifts`(`id`) ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX `devices_by_device` ON `devices` (`device_id`);--> statement-breakpoint
 CREATE INDEX `codes_guessed_at` ON `one_time_codes` (`wrong_tries`,`expires_at`);--> statement-breakpoint
 CREATE INDEX `audit_by_employee` ON `audit_entries` (`employee_id`);--> statement-breakpoint
 CREATE INDEX `audit_by_actor` ON `audit_entries` (`actor_id`);--> statement-breakpoint
@@ -714,7 +715,7 @@ CREATE INDEX `payslips_by_employee` ON `payslips` (`employee_id`,`period_end`);-
 CREATE INDEX `punches_by_employee` ON `punches` (`employee_id`,`at`,`status`,`type`);--> statement-breakpoint
 CREATE INDEX `punches_by_status` ON `punches` (`status`,`at`,`source`);--> statement-breakpoint
 CREATE INDEX `punches_in_review` ON `punches` (`in_review`);--> statement-breakpoint
-CREATE INDEX `punches_by_refusal` ON `punches` (`reject_reason`);--> statement-breakpoint
+CREATE INDEX `punches_by_refusal` ON `punches` (`reject_reason`,`at`);--> statement-breakpoint
 CREATE INDEX `reference_photos_to_compare` ON `reference_photos` (`compared`);--> statement-breakpoint
 CREATE INDEX `payouts_by_run` ON `payouts` (`pay_period_id`,`pay_method`,`batch`);--> statement-breakpoint
 CREATE INDEX `requests_by_employee` ON `requests` (`employee_id`,`date_to`);--> statement-breakpoint

@@ -15,7 +15,10 @@ export const devices = mysqlTable(
     releaseAskedAt: instant(),
     removedByOwnerAt: instant(),
   },
-  (table) => [unique('devices_of_employee').on(table.employeeId, table.deviceId)],
+  (table) => [
+    unique('devices_of_employee').on(table.employeeId, table.deviceId),
+    index('devices_by_device').on(table.deviceId),
+  ],
 );
 
 export const sessions = mysqlTable('sessions', {

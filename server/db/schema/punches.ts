@@ -44,7 +44,7 @@ export const punches = mysqlTable(
     index('punches_by_employee').on(table.employeeId, table.at, table.status, table.type),
     index('punches_by_status').on(table.status, table.at, table.source),
     index('punches_in_review').on(table.inReview),
-    index('punches_by_refusal').on(table.rejectReason),
+    index('punches_by_refusal').on(table.rejectReason, table.at),
   ],
 );
 export type StoredPunch = typeof punches.$inferSelect;
