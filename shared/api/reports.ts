@@ -26,6 +26,8 @@ const choice = z.object({
   employeeId: id.optional(),
   /** Of a bank or cash file. If left out, whoever is in no file yet, or else the latest batch. */
   batch: queryNumber(1, 9999).optional(),
+  /** From the preview. A batch that is no longer as it was shown is refused. */
+  digest: z.string().max(40).optional(),
 });
 export type ReportChoice = z.output<typeof choice>;
 
@@ -55,6 +57,8 @@ const preview = z.object({
     .object({
       batch: z.number(),
       creditDate: calendarDate,
+      /** Stands for who is in the batch, and whether it has been downloaded. */
+      digest: z.string(),
       /** Were in an earlier copy, but are now on hold or paid another way. */
       dropped: z.array(z.object({ payslipId: id, name: z.string(), amount: centavos })),
       batches: z.array(z.object({ batch: z.number(), people: z.number(), madeAt: instant.nullable() })),
@@ -70,6 +74,8 @@ const dueFiling = z.object({
   month: month.optional(),
   year: z.number().optional(),
   dueOn: calendarDate,
+  /** Where a form has a deadline for each of its readers. */
+  goesTo: z.string().optional(),
   amount: centavos,
   /** More pay will be posted for it. */
   partial: z.boolean(),

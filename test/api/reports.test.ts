@@ -52,6 +52,44 @@ test('released pay makes a batch of its own, and nobody is in two', async () => 
   });
 });
 
+test('a batch that changed, or that a colleague downloaded, after it was shown is refused', async () => {
+  const { hr, hire, run, file, preview } = await setUpFiling(server);
+  for (const digit of [1, 2]) await hire(atBdo(digit));
+  const [{ id, payPeriodId }] = await run('2026-06-01');
+  async function open() {
+    const { batch, digest } = (await preview('bdo', { payPeriodId })).payout;
+    return () => file('bdo', { payPeriodId, batch, digest });
+  }
+  const beforeHold = await open();
+  await hr(payslipApi.hold, { id, held: true });
+  expect((await refusalOf(beforeHold())).code).toBe('changed_meanwhile');
+
+  const [mine, colleagues] = [await open(), await open()];
+  expect(accountsIn(await colleagues())).toEqual([2]);
+  expect((await refusalOf(mine())).code).toBe('made_meanwhile');
+  const warned = await open();
+  expect(accountsIn(await warned())).toEqual([2]);
+});
+
+test('a remittance list names the people of a pay group whose month is not posted', async () => {
+  const { hr, hire, run, preview } = await setUpFiling(server);
+  const { id: payGroupId } = await hr(payGroupApi.create, {
+    name: 'Monthly',
+    frequency: 'monthly',
+    firstPeriodStart: '2026-06-01',
+  });
+  await hire();
+  await hire({ payGroupId });
+  await run('2026-06-01');
+  await run('2026-06-16');
+  for (const report of ['sss', 'sss_loan'])
+    expect((await preview(report, { month: '2026-06' })).warnings).toEqual([
+      'Left out, with no pay posted for this month: Ana Cruz 2',
+    ]);
+  await run('2026-06-01', payGroupId);
+  expect(await preview('sss', { month: '2026-06' })).toMatchObject({ people: 2, warnings: [] });
+});
+
 test('HR can take someone out of a file that was not paid, and pay them another way', async () => {
   const { hr, hire, run, file, preview } = await setUpFiling(server);
   const [ana] = [await hire(atBdo(1)), await hire(atBdo(2))];

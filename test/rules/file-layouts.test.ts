@@ -135,11 +135,12 @@ test.each([
 });
 
 test('yearly filings show only while they are near', () => {
-  const shown = (today) => yearlyDeadlines(today).map(({ report, year }) => `${report} ${year}`);
-  expect(['2026-11-20', '2026-12-05', '2027-01-31', '2027-02-01'].map(shown)).toEqual([
+  const shown = (today) => yearlyDeadlines(today).map(({ report, year, dueOn }) => `${report} ${year} ${dueOn}`);
+  expect(['2026-11-20', '2026-12-05', '2027-01-31', '2027-02-01', '2027-03-01'].map(shown)).toEqual([
     [],
-    ['thirteenth_month 2026'],
-    ['bir_2316 2026', 'alphalist 2026'],
+    ['thirteenth_month 2026 2027-01-15'],
+    ['bir_2316 2026 2027-01-31', 'alphalist 2026 2027-01-31'],
+    ['bir_2316 2026 2027-02-28'],
     [],
   ]);
 });

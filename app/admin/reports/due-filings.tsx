@@ -32,7 +32,7 @@ export function DueFilings() {
             <ListRow
               key={filing.report}
               {...lookOf(filing.report)}
-              title={REPORTS[filing.report].title}
+              title={`${REPORTS[filing.report].title}${filing.goesTo ? ` to ${filing.goesTo}` : ''}`}
               detail={detailOf(filing)}
               trailing={
                 <Pill

@@ -54,7 +54,10 @@ export function FilePreview({
             <Fact key={label} label={label} value={formatPeso(amount)} strong={index === totals.length - 1} />
           ))}
           <DownloadWithProgress
-            choice={{ ...choice, ...(payout && { batch: payout.batch, date: payout.creditDate }) }}
+            choice={{
+              ...choice,
+              ...(payout && { batch: payout.batch, date: payout.creditDate, digest: payout.digest }),
+            }}
             disabled={obstacleCount > 0}
           />
           {caution && <Text variant="caption">{caution}</Text>}

@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import { and, eq, inArray, max, or } from 'drizzle-orm';
 import { insertAll } from '@/server/db/bulk';
 import type { Db } from '@/server/db/connection';
@@ -23,6 +24,9 @@ export interface Payable {
   held: boolean;
   payout: typeof payouts.$inferSelect | undefined;
 }
+
+const madeMeanwhile = () =>
+  conflict('made_meanwhile', 'Someone else has just downloaded this batch. Check with them before you pay it.');
 
 /** Banks tell one day's files apart by batch, so runs with the same payday share one series. */
 async function nextBatch(db: Db, { payDate }: PayPeriod, payMethod: PayMethod) {
@@ -78,9 +82,16 @@ export async function loadBatch(order: Order, run: PayPeriod, payMethod: PayMeth
   const payables = members.get(batch)?.filter(belongs) ?? [];
   const dropped = members.get(batch)?.filter((payable) => !belongs(payable)) ?? [];
   const held = all.filter((payable) => payable.held && !payable.payout);
+  const digestIf = (made: boolean) => hash('sha1', [made, ...payables.map(({ payslipId }) => payslipId).sort()].join());
+  const [digest, shown] = [digestIf(Boolean(madeAt)), order.choice.digest];
+  if (shown && shown !== digest)
+    throw shown === digestIf(false)
+      ? madeMeanwhile()
+      : conflict('changed_meanwhile', 'This batch changed after you opened it. Check its count and total again.');
 
   return {
     batch,
+    digest,
     batches,
     payables,
     dropped: dropped.map(({ payslipId, employee, amount }) => ({ payslipId, name: nameOf(employee), amount })),
@@ -106,12 +117,7 @@ export async function loadBatch(order: Order, run: PayPeriod, payMethod: PayMeth
           payables.map(({ payslipId }) => ({ ...made, payslipId })),
         ),
       ).catch((error: unknown) => {
-        throw brokenUniqueKey(error)
-          ? conflict(
-              'made_meanwhile',
-              'Someone else has just downloaded this batch. Check with them before you pay it.',
-            )
-          : error;
+        throw brokenUniqueKey(error) ? madeMeanwhile() : error;
       });
     },
   };

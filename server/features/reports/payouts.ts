@@ -111,7 +111,7 @@ export const payoutBy =
   (payMethod: PayMethod): Maker =>
   async (order) => {
     const run = await chosenRun(order);
-    const { batch, batches, payables, dropped, warnings, record } = await loadBatch(order, run, payMethod);
+    const { batch, batches, digest, payables, dropped, warnings, record } = await loadBatch(order, run, payMethod);
     const payment = {
       subject: `${run.subject}, batch ${batch}`,
       date: order.choice.date ?? laterOf(run.payDate, today(order)),
@@ -128,7 +128,7 @@ export const payoutBy =
       subject: payment.subject,
       people: payables.length,
       totals: [{ label: 'Total to pay', amount: totalOf(payables) }],
-      payout: { batch, batches, dropped, creditDate: payment.date },
+      payout: { batch, batches, digest, dropped, creditDate: payment.date },
       obstacles,
       warnings,
       write: () => record().then(write),

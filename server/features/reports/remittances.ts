@@ -1,10 +1,12 @@
-import { eq } from 'drizzle-orm';
+import { and, eq, lte } from 'drizzle-orm';
 import type { Db } from '@/server/db/connection';
-import type { Employee } from '@/server/db/schema/employees';
+import { type Employee, employees } from '@/server/db/schema/employees';
+import { payGroups } from '@/server/db/schema/pay-groups';
 import { payslips } from '@/server/db/schema/payslips';
+import { employedIn } from '@/server/features/schedules/people';
 import type { Fund } from '@/server/rules/pay/types';
 import { remittanceTo } from '@/server/rules/reports/remittance';
-import { monthOf } from '@/shared/calendar';
+import { monthOf, wholeMonth } from '@/shared/calendar';
 import { groupBy } from '@/shared/collections';
 import { formatDate, formatMonth } from '@/shared/format';
 import { type Agency, GOVERNMENT_NUMBERS } from '@/shared/government-numbers';
@@ -97,6 +99,30 @@ function remarksOn({ employee: { hiredOn, separatedOn }, month: { month } }: Mem
   return monthOf(hiredOn) === month ? `Hired ${formatDate(hiredOn)}` : null;
 }
 
+/** Who is missing from a month, or in it only in part. A pay group with no run posted in it has no payslip to say so. */
+async function gapsIn(order: Order, members: Member[]) {
+  const dates = wholeMonth(chosen(order, 'month'));
+  const { id, firstName, lastName, suffix } = employees;
+  const onPayroll = await order.db
+    .select({ employee: { id, firstName, lastName, suffix } })
+    .from(employees)
+    .innerJoin(payGroups, eq(payGroups.id, employees.payGroupId))
+    .where(and(employedIn(dates), lte(payGroups.firstPeriodStart, dates.end)))
+    .orderBy(lastName, firstName);
+  const paid = new Set(members.map(({ employee }) => employee.id));
+  return [
+    warningAbout(
+      members.filter(({ month }) => !month.settled),
+      'These amounts are not final. The month’s last cutoff is not posted for',
+    ),
+    members.length > 0 &&
+      warningAbout(
+        onPayroll.filter(({ employee }) => !paid.has(employee.id)),
+        'Left out, with no pay posted for this month',
+      ),
+  ];
+}
+
 /** These lists are read, not uploaded, so one member's missing number is marked and doesn't hold up everyone's remittance. */
 function agencyList<Row extends { employee: Employee }>(
   order: Order,
@@ -146,9 +172,10 @@ export const contributionsTo =
         { label: 'Total to remit', amount: sum('total') },
       ],
       warnings: [
+        ...(await gapsIn(order, members)),
         warningAbout(
-          members.filter(({ month }) => !month.settled),
-          'These amounts are not final. The month’s last cutoff is not posted for',
+          members.filter((member) => member.month.settled && !member[fund].total),
+          'Left out, with nothing to remit',
         ),
         warningAbout(late, 'After a change of pay group, the total includes the rest of the month before for'),
         sum('takenBeforeTapat') > 0 &&
@@ -161,13 +188,16 @@ export const contributionsTo =
 export const loanPaymentsOf =
   (kind: AgencyLoan): Maker =>
   async (order) => {
-    const rows = loanPaymentsTo(kind, await loadRemittances(order.db, chosen(order, 'month')));
+    const members = await loadRemittances(order.db, chosen(order, 'month'));
+    const rows = loanPaymentsTo(kind, members);
+    const list = agencyList(order, AGENCY_OF[kind], rows, [
+      NAME,
+      words('Loan', ({ name }) => name, 28),
+      money('Amount', ({ amount }) => amount),
+    ]);
     return {
-      ...agencyList(order, AGENCY_OF[kind], rows, [
-        NAME,
-        words('Loan', ({ name }) => name, 28),
-        money('Amount', ({ amount }) => amount),
-      ]),
+      ...list,
+      warnings: [...(await gapsIn(order, members)), ...list.warnings],
       totals: [{ label: 'Total to remit', amount: totalOf(rows) }],
     };
   };

@@ -21,7 +21,14 @@ const MONTHLY = {
   sss_loan: () => 'last',
 } satisfies Record<string, (employer: Employer, month: string) => number | 'last'>;
 
-const YEARLY = { thirteenth_month: '01-15', bir_2316: '01-31', alphalist: '01-31' };
+const YEARLY = {
+  thirteenth_month: [{ on: '01-15' }],
+  bir_2316: [
+    { on: '01-31', goesTo: 'employees' },
+    { on: '02-28', goesTo: 'BIR' },
+  ],
+  alphalist: [{ on: '01-31' }],
+};
 
 /** The next deadline of each monthly remittance. */
 export function monthlyDeadlines(today: CalendarDate, employer: Employer) {
@@ -38,7 +45,10 @@ export function monthlyDeadlines(today: CalendarDate, employer: Employer) {
 /** The yearly filings whose deadlines are near. */
 export function yearlyDeadlines(today: CalendarDate) {
   const dueIn = yearOf(addDays(today, YEARLY_NOTICE_DAYS));
-  return codesOf(YEARLY)
-    .map((report) => ({ report, year: dueIn - 1, dueOn: `${dueIn}-${YEARLY[report]}` }))
-    .filter(({ dueOn }) => dueOn >= today && daysBetween(today, dueOn) <= YEARLY_NOTICE_DAYS);
+  return codesOf(YEARLY).flatMap(
+    (report) =>
+      YEARLY[report]
+        .map(({ on, ...deadline }) => ({ ...deadline, report, year: dueIn - 1, dueOn: `${dueIn}-${on}` }))
+        .find(({ dueOn }) => dueOn >= today && daysBetween(today, dueOn) <= YEARLY_NOTICE_DAYS) ?? [],
+  );
 }
