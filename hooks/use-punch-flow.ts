@@ -12,6 +12,7 @@ import { MINUTE_MS } from '@/shared/calendar';
 import type { ZoneCheck } from '@/shared/geofence';
 import { checkPlace, type ReportedFix } from '@/shared/punch-place';
 import { useAction } from './use-api';
+import { resyncTimeClock } from './use-time-clock';
 
 export type Obstacle = 'location_denied' | 'location_unavailable' | 'camera_denied' | 'camera_unavailable';
 
@@ -68,8 +69,10 @@ export function usePunchFlow(type: PunchType, timeClock: TimeClock) {
     reachCamera(parts, timeClock, setStep).finally(() => (locatedAt.current = Date.now())),
   );
   useEffect(() => {
-    if (step.name === 'locating')
-      locate().then(setStep, () => setStep({ name: 'blocked', obstacle: 'camera_unavailable' }));
+    if (step.name !== 'locating') return;
+    // So that a clock that was put right since the last sync costs no punch.
+    void resyncTimeClock();
+    locate().then(setStep, () => setStep({ name: 'blocked', obstacle: 'camera_unavailable' }));
   }, [step.name]);
 
   const sending = useAction(sendPunch, {

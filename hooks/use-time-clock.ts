@@ -7,10 +7,15 @@ import { useLastSeen } from '@/lib/last-seen';
 import { useEmployeeSession } from '@/lib/owner';
 import { useClockSync } from '@/lib/punch/clock-sync';
 import { syncTimeClock, withQueued } from '@/lib/punch/time-clock';
+import { queryClient } from '@/lib/query-client';
 import { punchApi } from '@/shared/api/punches';
 import { MINUTE_MS } from '@/shared/calendar';
 import { dateAt } from '@/shared/company-time';
 import { useOwnQueue } from './use-outbox';
+
+const queryKey = [punchApi.timeClock.path];
+
+export const resyncTimeClock = () => queryClient.invalidateQueries({ queryKey }, { cancelRefetch: false });
 
 /** The time clock as it was last seen, with the punches that wait to be sent. */
 export function useKnownTimeClock() {
@@ -24,7 +29,7 @@ export function useTimeClock() {
   const session = useEmployeeSession();
   const data = useKnownTimeClock();
   const { error, isFetching, refetch } = useQuery({
-    queryKey: [punchApi.timeClock.path],
+    queryKey,
     queryFn: session ? () => syncTimeClock(session) : skipToken,
     subscribed: useIsFocused(),
   });

@@ -59,9 +59,14 @@ describe('a punch’s time', () => {
       'clock_changed',
     ],
     [
-      'a phone whose clock was put right since its last sync',
-      { captured: at('08:25'), sent: at('08:25'), now: at('08:25'), skewMin: 30 },
-      '08:25',
+      'a punch at 14:00 on a phone three hours fast, which is put right and sends it at 17:01',
+      { captured: at('17:00'), sent: at('17:01'), now: at('17:01'), skewMin: 180 },
+      'clock_changed',
+    ],
+    [
+      'a punch on a phone 8 minutes slow, which is put right before sending',
+      { captured: at('08:00'), sent: at('08:09'), now: at('08:09'), skewMin: -8 },
+      '08:08',
     ],
     [
       'a phone set back for the punch and put right before sending',
