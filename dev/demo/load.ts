@@ -1,7 +1,9 @@
+import { lt } from 'drizzle-orm';
 import type { LocalServer } from '@/dev/server/local-server';
 import { devices } from '@/server/db/schema/accounts';
+import { messages } from '@/server/db/schema/messages';
 import { addDays, startOfMonth } from '@/shared/calendar';
-import { dateAt } from '@/shared/company-time';
+import { dateAt, instantAt } from '@/shared/company-time';
 import { addAnnouncements } from './announcements';
 import { prepareForFiles } from './files';
 import { organise } from './organisation';
@@ -25,6 +27,12 @@ export async function loadDemoCompany(server: LocalServer) {
   await prepareForFiles(demo);
   await postPastPeriods(demo);
   server.clock.set(now);
+
+  // People have read all but their latest messages.
+  await server.context.db
+    .update(messages)
+    .set({ readAt: now })
+    .where(lt(messages.sentAt, instantAt(addDays(today, -2))));
 
   // Frees the device slots that the stand-in phones took.
   await server.context.db.delete(devices);

@@ -1,3 +1,4 @@
+import { and, eq, inArray, isNull } from 'drizzle-orm';
 import { insertAll } from '@/server/db/bulk';
 import { messages } from '@/server/db/schema/messages';
 import type { Context } from './context';
@@ -11,3 +12,10 @@ export const notify = ({ db, clock }: Pick<Context, 'db' | 'clock'>, outgoing: N
     messages,
     outgoing.map((message) => ({ ...message, sentAt: clock.now() })),
   );
+
+/** Marks these people's messages about a subject as read, since they reached it by another way. */
+export const markDealtWith = ({ db, clock }: Pick<Context, 'db' | 'clock'>, subjectId: string, employeeIds: string[]) =>
+  db
+    .update(messages)
+    .set({ readAt: clock.now() })
+    .where(and(inArray(messages.employeeId, employeeIds), eq(messages.subjectId, subjectId), isNull(messages.readAt)));

@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 import { messages } from '@/server/db/schema/messages';
 import { announcementApi, myAnnouncementApi } from '@/shared/api/announcements';
 import { employeeApi } from '@/shared/api/employees';
+import { messageApi } from '@/shared/api/messages';
 import { refusalOf, serverForTests } from '@/test/support/api';
 import { setUpCompany } from '@/test/support/company';
 
@@ -29,6 +30,7 @@ test('reading one clears only the reader’s badge, and HR sees who has', async 
     [ben, false],
   ] as const) {
     expect(await call(myAnnouncementApi.unread, {})).toEqual({ count: read ? 0 : 1 });
+    expect(await call(messageApi.unread, {})).toEqual({ count: read ? 0 : 1 });
     expect(await call(myAnnouncementApi.list, {})).toMatchObject({ total: 1, rows: [{ id, read }] });
   }
   expect(await hr(announcementApi.get, { id })).toMatchObject({ readCount: 1, audience: 3 });

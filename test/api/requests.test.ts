@@ -2,10 +2,12 @@ import { expect, test } from 'vitest';
 import { actingAs } from '@/dev/company/actors';
 import { uploadJpeg } from '@/dev/company/steps';
 import { messages } from '@/server/db/schema/messages';
+import { handOverFromLeavers } from '@/server/features/requests/hand-over';
 import { approvalChainApi, chainSetApi } from '@/shared/api/approval-chains';
 import { adminApprovalApi, approvalApi } from '@/shared/api/approvals';
 import { employeeApi } from '@/shared/api/employees';
 import { mediaApi } from '@/shared/api/media';
+import { messageApi } from '@/shared/api/messages';
 import { profileApi } from '@/shared/api/profile';
 import { requestApi } from '@/shared/api/requests';
 import { timeRecordApi } from '@/shared/api/time-records';
@@ -110,6 +112,40 @@ test('a tier whose approver has left falls to the administrators', async () => {
   await hr(employeeApi.archive, { id: grace.id, archived: true });
   expect(await hr(adminApprovalApi.decide, { ids: [id], action: 'approve' })).toEqual({ decided: 1, refused: [] });
   expect(await approvedMinutes(ana)).toBe(120);
+});
+
+test('the administrators are told once of each request that a leaver would have decided', async () => {
+  const { hr, admin, ana, marco, grace } = await setUpApprovers(server, { tiers: 2 });
+  const [early, late] = [
+    await ana.call(requestApi.file, OVERTIME),
+    await ana.call(requestApi.file, { ...OVERTIME, dateFrom: '2026-06-02' }),
+  ];
+  async function timesTold() {
+    await Promise.all([1, 2].map(() => handOverFromLeavers.run(server.context)));
+    return (await server.context.db.select().from(messages)).filter(({ employeeId }) => employeeId === admin.id).length;
+  }
+  await decide(marco, early, 'approve');
+  await hr(employeeApi.update, { ...(await hr(employeeApi.get, { id: grace.id })), separatedOn: '2026-06-01' });
+  expect(await timesTold()).toBe(0);
+
+  server.clock.set(manila('2026-06-02 09:00'));
+  expect(await timesTold()).toBe(1);
+  expect((await server.inbox.take(admin.email, 'Overtime request from Ana Cruz')).text).toContain('an administrator');
+  await decide(marco, late, 'approve');
+  expect(await timesTold()).toBe(2);
+  expect(await hr(adminApprovalApi.decide, { ids: [early.id, late.id], action: 'approve' })).toMatchObject({
+    decided: 2,
+  });
+});
+
+test('a request that leaves an approver’s queue leaves their bell too', async () => {
+  const { ana, marco, grace } = await setUpApprovers(server, { tiers: 2 });
+  const unread = () =>
+    Promise.all([ana, marco, grace].map(async ({ call }) => (await call(messageApi.unread, {})).count));
+  const filed = await ana.call(requestApi.file, OVERTIME);
+  expect(await unread()).toEqual([0, 1, 0]);
+  await decide(marco, filed, 'approve');
+  expect(await unread()).toEqual([1, 0, 1]);
 });
 
 test('the chain is fixed at filing, until HR reassigns the waiting tier', async () => {

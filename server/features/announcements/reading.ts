@@ -3,6 +3,7 @@ import type { Db } from '@/server/db/connection';
 import { matching } from '@/server/db/paging';
 import { announcementReads, announcements } from '@/server/db/schema/announcements';
 import { handle } from '@/server/http/handler';
+import { markDealtWith } from '@/server/services/messages';
 import { myAnnouncementApi } from '@/shared/api/announcements';
 import { notFound } from '@/shared/contract/api-error';
 
@@ -57,5 +58,6 @@ export const readingHandlers = [
   handle(myAnnouncementApi.markRead, async ({ db, clock, input, actor: { employeeId } }) => {
     const { id } = await findPublished(db, employeeId, input.id);
     await db.insert(announcementReads).ignore().values({ announcementId: id, employeeId, readAt: clock.now() });
+    await markDealtWith({ db, clock }, id, [employeeId]);
   }),
 ];

@@ -3,6 +3,7 @@ import { requests, type StoredRequest } from '@/server/db/schema/requests';
 import { type Decider, mayRead, movedOn, outcomeOf, refusalOf, waitingTiers } from '@/server/rules/requests/decision';
 import { atomically, type Context } from '@/server/services/context';
 import { markFactsChanged } from '@/server/services/fact-changes';
+import { markDealtWith } from '@/server/services/messages';
 import type { Decisions } from '@/shared/api/approvals';
 import type { Decision } from '@/shared/api/requests';
 import { ApiError, invalid, notFound } from '@/shared/contract/api-error';
@@ -13,13 +14,19 @@ import { loadPeople, lockRequest, markAsApprovers, partiesTo } from './lookup';
 
 const EVENT_OF = { cancel: 'cancelled', approve: 'approved', reject: 'rejected' } as const;
 
-async function change(
-  { db, clock }: Context,
+/** The request leaves whoever had it, so the message that called them to it is no longer news. */
+export async function moveOn(
+  context: Context,
   request: StoredRequest,
   changes: Partial<StoredRequest>,
 ): Promise<StoredRequest> {
-  const columns = { ...changes, updatedAt: clock.now() };
-  await db.update(requests).set(columns).where(eq(requests.id, request.id));
+  const columns = { ...changes, updatedAt: context.clock.now() };
+  await context.db.update(requests).set(columns).where(eq(requests.id, request.id));
+  await markDealtWith(
+    context,
+    request.id,
+    [request.t1ApproverId, request.t2ApproverId].filter((id) => id !== null),
+  );
   return { ...request, ...columns };
 }
 
@@ -36,7 +43,7 @@ export const decideRequest = (outer: Context, decider: Decider, { id, action, re
     const outcome = outcomeOf(request, decider.employeeId, { action, remark }, canAct);
     if (outcome.status === 'approved') await refuseUncoveredLeave(context, employee, request, 'approval');
 
-    const decided = await change(context, request, outcome);
+    const decided = await moveOn(context, request, outcome);
     const tier = action === 'cancel' ? null : waitingTiers(request, canAct)[0]?.tier;
     await recordEvent(context, decided, { kind: EVENT_OF[action], tier, actorId: decider.employeeId, remark });
     if ([request.status, decided.status].includes('approved'))
@@ -71,7 +78,7 @@ export async function reassignRequest(
     throw invalid({ approverId: 'This person approved Tier 1. Choose someone else.' });
 
   await markAsApprovers(context.db, [approverId]);
-  const reassigned = await change(
+  const reassigned = await moveOn(
     context,
     request,
     current.tier === 2

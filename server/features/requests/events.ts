@@ -10,7 +10,12 @@ import { loadOtherAdministrators, loadPeople, partiesTo, type People } from './l
 type RequestEvent = Omit<typeof requestEvents.$inferInsert, 'requestId' | 'at'>;
 
 /** Mail and lock screens are seen by others, so they name neither the leave type nor the reason. */
-async function tellApprovers(context: Context, request: StoredRequest, people: People, approverId: string | null) {
+export async function tellApprovers(
+  context: Context,
+  request: StoredRequest,
+  people: People,
+  approverId: string | null,
+) {
   const recipients = approverId ? [people.get(approverId)] : await loadOtherAdministrators(context, request.employeeId);
   const title = `${REQUEST_TYPES[request.type]} request from ${people.get(request.employeeId).name}`;
   const body = `${describeWhen(request)}. It waits for ${approverId ? 'your decision under Approvals' : 'an administrator, under Requests in the admin area'}.`;

@@ -9,6 +9,7 @@ import { describeDates } from '@/shared/request-wording';
 import { chainHandlers } from './chains';
 import { decideEach, decideRequest, reassignRequest } from './decide';
 import { fileRequest } from './file';
+import { handOverFromLeavers } from './hand-over';
 import { listQueue, listRequests } from './lists';
 import { inQueueOf } from './lookup';
 import { presentRequests, readDetail } from './present';
@@ -30,6 +31,7 @@ async function previewLeave(context: Context, employeeId: string, leave: Paramet
 }
 
 export const requestsFeature: Feature = {
+  jobs: [handOverFromLeavers],
   handlers: [
     ...chainHandlers,
     teamHandler,

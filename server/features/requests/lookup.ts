@@ -60,6 +60,17 @@ export const markAsApprovers = (db: Db, ids: (string | null)[]) =>
       ),
     );
 
+/** Whom a pending request's waiting tier names. */
+export const namedApproverId = sql`if(${requests.status} = 'pending_t1', ${requests.t1ApproverId}, ${requests.t2ApproverId})`;
+
+export const lacksApprover = (context: Context) =>
+  notExists(
+    context.db
+      .select({ id: employees.id })
+      .from(employees)
+      .where(and(eq(employees.id, namedApproverId), isActiveOn(today(context)))),
+  );
+
 /** The requests that this person can decide now: `waitingTiers` as a condition. */
 export function inQueueOf(context: Context, { employeeId, scope }: Decider) {
   const byName = or(
@@ -67,12 +78,7 @@ export function inQueueOf(context: Context, { employeeId, scope }: Decider) {
     and(eq(requests.t2ApproverId, employeeId), eq(requests.status, 'pending_t2')),
   );
   if (scope !== 'admin') return byName;
-  const approverId = sql`if(${requests.status} = 'pending_t1', ${requests.t1ApproverId}, ${requests.t2ApproverId})`;
-  const approver = context.db
-    .select({ id: employees.id })
-    .from(employees)
-    .where(and(eq(employees.id, approverId), isActiveOn(today(context))));
-  return and(isPending, ne(requests.employeeId, employeeId), or(byName, notExists(approver)));
+  return and(isPending, ne(requests.employeeId, employeeId), or(byName, lacksApprover(context)));
 }
 
 export const approvesAttachment = async (db: Db, approverId: string, mediaId: string) =>

@@ -63,5 +63,6 @@ export function outcomeOf(
   const status: RequestStatus = action === 'approve' ? 'approved' : 'rejected';
   if (current?.tier === 2) return { status, t2ApproverId: deciderId, t2Remark: remark };
   const goesOn = action === 'approve' && next && next.approverId !== deciderId;
-  return { status: goesOn ? ('pending_t2' as const) : status, t1ApproverId: deciderId, t1Remark: remark };
+  const decided = { status, t1ApproverId: deciderId, t1Remark: remark };
+  return goesOn ? { ...decided, status: 'pending_t2' as const, t2ApproverId: next.approverId } : decided;
 }
