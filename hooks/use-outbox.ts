@@ -11,6 +11,8 @@ export function useOwnQueue() {
   return useMemo(() => queuedBy(session, queued), [session, queued]);
 }
 
+export const useWaitingPunches = () => useOwnQueue().filter(({ refusal }) => !refusal);
+
 /** Follows what `sendPunch` gave, so that a result screen that is still open shows the answer when it comes. */
 export function useLatestAnswer(sent: Punch): Punch {
   return useDeliveries((deliveries) => deliveries[sent.id]?.answer) ?? sent;

@@ -100,8 +100,10 @@ export function StatusCard({ timeClock }: { timeClock: TimeClock }) {
         <Banner
           tone="warning"
           title="Your face isn’t enrolled yet"
-          message="You can clock in once HR has enrolled your reference photo."
-        />
+          message="You can clock in once HR has enrolled your reference photo. You can take one yourself, for HR to approve."
+        >
+          <Button size="small" icon="camera" label="Reference photo" onPress={() => navigate('ReferencePhoto')} />
+        </Banner>
       )}
       <Divider />
       <ShiftLine day={day} />

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { Card } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/rows';
-import { useOwnQueue } from '@/hooks/use-outbox';
+import { useWaitingPunches } from '@/hooks/use-outbox';
 import { HOLD_UPS } from '@/lib/punch/outbox';
 import { refreshAll } from '@/lib/query-client';
 import { hasCode } from '@/shared/contract/api-error';
@@ -10,7 +10,7 @@ import { countOf } from '@/shared/format';
 /** One short card, so that the clock button stays in view under it. */
 export function SyncState({ error }: { error: Error | null }) {
   const { navigate } = useNavigation();
-  const waiting = useOwnQueue().filter(({ refusal }) => !refusal);
+  const waiting = useWaitingPunches();
   const holdUp = waiting[0]?.holdUp;
   if (!waiting.length && !error) return null;
   return (

@@ -1,128 +1,51 @@
-import { useNavigation } from '@react-navigation/native';
 import Constants from 'expo-constants';
+import { type Destination, useDestinations } from '@/app/employee/shell/use-destinations';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Badge } from '@/components/ui/pill';
 import { ListRow } from '@/components/ui/rows';
 import { Screen } from '@/components/ui/screen';
-import { QueryView } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
-import { useApi } from '@/hooks/use-api';
+import { useWaitingPunches } from '@/hooks/use-outbox';
 import { signOut } from '@/lib/api';
-import { showArea } from '@/lib/session';
-import { myAnnouncementApi } from '@/shared/api/announcements';
-import { profileApi } from '@/shared/api/profile';
+import { confirm } from '@/lib/confirm';
+import { countOf } from '@/shared/format';
 
-function Links({ isApprover }: { isApprover: boolean }) {
-  const { navigate } = useNavigation();
-  const unread = useApi(myAnnouncementApi.unread, {}).data?.count;
+function Links({ title, to }: { title?: string; to: (Destination | false)[] }) {
   return (
-    <>
-      <Card title="Work">
-        <ListRow
-          icon="megaphone"
-          color="gold"
-          title="Announcements"
-          detail="News from HR"
-          trailing={<Badge count={unread} />}
-          onPress={() => navigate('Announcements')}
-        />
-        <ListRow
-          icon="create"
-          color="violet"
-          title="File a request"
-          detail="Overtime, leave, official business or a missed punch"
-          onPress={() => navigate('FileRequest')}
-        />
-        <ListRow
-          icon="airplane"
-          color="blue"
-          title="My leave"
-          detail="Balances and how they came about"
-          onPress={() => navigate('MyLeave')}
-        />
-        <ListRow
-          icon="cloud-upload"
-          color="rose"
-          title="Waiting punches"
-          detail="Those that this device has yet to send"
-          onPress={() => navigate('Outbox')}
-        />
-        {isApprover && (
-          <>
-            <ListRow
-              icon="checkmark-done"
-              title="Approvals"
-              detail="Requests that wait for you"
-              onPress={() => navigate('Approvals')}
-            />
-            <ListRow
-              icon="people"
-              color="blue"
-              title="My team"
-              detail="Who is in, late or away today"
-              onPress={() => navigate('Team')}
-            />
-          </>
-        )}
-      </Card>
-      <Card title="Privacy">
-        <ListRow
-          icon="happy"
-          title="Reference photo"
-          detail="What your selfies are checked against"
-          onPress={() => navigate('ReferencePhoto')}
-        />
-        <ListRow
-          icon="lock-closed"
-          color="blue"
-          title="Privacy notice"
-          detail="What is kept, and for how long"
-          onPress={() => navigate('PrivacyNotice')}
-        />
-        <ListRow
-          icon="folder-open"
-          color="rose"
-          title="My data"
-          detail="Download it, or ask for its deletion"
-          onPress={() => navigate('MyData')}
-        />
-      </Card>
-    </>
+    <Card title={title}>
+      {to
+        .filter((each) => each !== false)
+        .map(({ label, badge, ...row }) => (
+          <ListRow key={label} {...row} title={label} trailing={<Badge count={badge} />} />
+        ))}
+    </Card>
   );
 }
 
+function SignOut() {
+  const waiting = useWaitingPunches().length;
+  async function signOutIfSure() {
+    const question = {
+      title: `Sign out with ${countOf(waiting, 'punch', 'punches')} waiting?`,
+      message:
+        'Nothing is sent until you sign in again on this device, and a punch counts only if it arrives within 24 hours.',
+      action: 'Sign out anyway',
+      destructive: true,
+    };
+    if (!waiting || (await confirm(question))) signOut();
+  }
+  return <Button kind="secondary" icon="log-out-outline" label="Sign out" onPress={signOutIfSure} />;
+}
+
 export function MoreScreen() {
-  const { navigate } = useNavigation();
-  const query = useApi(profileApi.get, {});
+  const to = useDestinations();
   return (
     <Screen eyebrow="Your account" title="More">
-      <QueryView query={query}>
-        {(profile) => (
-          <>
-            <Card>
-              <ListRow
-                icon="person"
-                color="blue"
-                title="Profile"
-                detail={`${profile.name} · ${profile.employeeNo}`}
-                onPress={() => navigate('Profile')}
-              />
-              {profile.role === 'admin' && (
-                <ListRow
-                  icon="shield-checkmark"
-                  color="gold"
-                  title="Admin area"
-                  detail="People, schedules and payroll"
-                  onPress={() => showArea('admin')}
-                />
-              )}
-            </Card>
-            <Links isApprover={profile.isApprover} />
-          </>
-        )}
-      </QueryView>
-      <Button kind="secondary" icon="log-out-outline" label="Sign out" onPress={signOut} />
+      <Links to={[to.profile, to.adminArea]} />
+      <Links title="Work" to={[to.announcements, to.fileRequest, to.leave, to.outbox, to.approvals, to.team]} />
+      <Links title="Privacy" to={[to.referencePhoto, to.privacyNotice, to.myData]} />
+      <SignOut />
       <Text variant="caption" align="center">
         Tapat {Constants.expoConfig?.version}
       </Text>

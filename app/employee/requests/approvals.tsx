@@ -12,7 +12,7 @@ export function ApprovalsScreen() {
       title="Approvals"
       onOpen={(id) => navigate('Request', { id })}
       actions={
-        <Button kind="secondary" size="small" icon="people-outline" label="Team" onPress={() => navigate('Team')} />
+        <Button kind="secondary" size="small" icon="people-outline" label="My team" onPress={() => navigate('Team')} />
       }
     />
   );

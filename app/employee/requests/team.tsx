@@ -35,7 +35,7 @@ export function TeamScreen() {
     <ListScreen
       back
       eyebrow="Today"
-      title="Team"
+      title="My team"
       query={query}
       items={chosen ? groups.get(chosen) : query.data}
       keyOf={({ id }) => id}
