@@ -2,11 +2,17 @@ import { Banner } from '@/components/ui/banner';
 import { Button, type ButtonProps } from '@/components/ui/button';
 import { useAction } from '@/hooks/use-api';
 import { call } from '@/lib/api';
+import { showDone } from '@/lib/notices';
+import { findQueued, removeQueued } from '@/lib/punch/outbox';
 import { punchReviewApi } from '@/shared/api/punch-review';
 
-/** Asks HR to accept a punch that the server rejected. */
+/** Asks HR to accept a punch that the server rejected. If it was queued, Home then stops warning of it. */
 export function SendToHr({ punchId, size }: { punchId: string; size?: ButtonProps['size'] }) {
-  const appeal = useAction(() => call(punchReviewApi.appeal, { id: punchId }));
+  const appeal = useAction(async () => {
+    await call(punchReviewApi.appeal, { id: punchId });
+    if (await findQueued(punchId)) await removeQueued(punchId).then(() => showDone('Sent to HR'));
+    return true;
+  });
   if (appeal.result)
     return <Banner tone="good" title="Sent to HR" message="If HR accepts this punch, it keeps its time." />;
   return (

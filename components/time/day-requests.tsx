@@ -1,6 +1,6 @@
-import { Pill } from '@/components/ui/pill';
+import { StatusPill } from '@/components/requests/look';
 import { ListRow } from '@/components/ui/rows';
-import { REQUEST_STATUSES, REQUEST_TYPES } from '@/shared/api/requests';
+import { REQUEST_TYPES } from '@/shared/api/requests';
 import type { DayDetail } from '@/shared/api/time-records';
 import { formatClock } from '@/shared/format';
 
@@ -10,7 +10,7 @@ export function DayRequests({ requests, onOpen }: Pick<DayDetail, 'requests'> & 
       key={id}
       title={REQUEST_TYPES[type]}
       detail={[timeFrom, timeTo].flatMap((time) => (time ? formatClock(time) : [])).join(' – ')}
-      trailing={<Pill label={REQUEST_STATUSES[status]} />}
+      trailing={<StatusPill status={status} />}
       onPress={() => onOpen(id)}
     />
   ));

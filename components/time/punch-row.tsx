@@ -16,12 +16,13 @@ export function PunchRow({ punch, stray }: { punch: Punch; stray?: boolean }) {
     punch.status === 'rejected' && punch.rejectReason
       ? REJECT_REASONS[punch.rejectReason].label
       : PUNCH_STATUSES[punch.status];
+  const inferred = punch.typeInferred ? ` · Read as a clock-${punch.type} from the shift` : '';
   return (
     <ListRow
       icon={`log-${punch.type}-outline`}
       color={punch.type === 'in' ? 'green' : 'blue'}
       title={PUNCH_TYPES[punch.type]}
-      detail={`${formatInstant(punch.at)} · ${PUNCH_SOURCES[punch.source]}`}
+      detail={`${formatInstant(punch.at)} · ${PUNCH_SOURCES[punch.source]}${inferred}`}
       trailing={
         stray ? <Pill tone="warning" label="Fits no shift" /> : <Pill tone={TONES[punch.status]} label={status} />
       }

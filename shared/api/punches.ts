@@ -92,6 +92,8 @@ export const punch = z.object({
   status: oneOf(PUNCH_STATUSES),
   rejectReason: oneOf(REJECT_REASONS).nullable(),
   source: oneOf(PUNCH_SOURCES),
+  /** A terminal's log did not say in or out, or said it wrongly, so the shift decided. */
+  typeInferred: z.boolean().optional(),
   officeId: id.nullable(),
   distanceM: z.number().nullable(),
 });

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { calendarDate, clockTime, id, instant, oneOf } from '@/shared/contract/fields';
+import { calendarDate, clockTime, id, instant, oneOf, withId } from '@/shared/contract/fields';
 import { nothing, route } from '@/shared/contract/route';
 import { HOLIDAY_TYPES } from './holidays';
 import { punch } from './punches';
@@ -73,7 +73,8 @@ export const ADDED_BY = {
 export const dayDetail = timeRecord.extend({
   /** Its window has opened. */
   begun: z.boolean(),
-  punches: z.array(punch),
+  /** `appeal` says where a rejected punch stands that was sent to HR. */
+  punches: z.array(punch.extend({ appeal: z.enum(['waiting', 'declined']).nullable() })),
   /** The punches that count though nobody clocked. */
   added: z.array(punch.pick({ type: true, at: true }).extend({ by: oneOf(ADDED_BY) })),
   /** Those of `punches` that fit no shift. */
@@ -109,6 +110,14 @@ export const timeRecordApi = {
     scope: 'mobile',
     summary: 'Read one day with its punches',
     input: z.object({ date: calendarDate }),
+    output: dayDetail,
+  }),
+  dayOfPunch: route({
+    method: 'GET',
+    path: '/punches/:id/day',
+    scope: 'mobile',
+    summary: 'Read the day that an own punch belongs to',
+    input: withId,
     output: dayDetail,
   }),
   nudges: route({

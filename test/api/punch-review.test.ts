@@ -5,6 +5,7 @@ import { honestSubmission, uploadJpeg } from '@/dev/company/steps';
 import { auditEntries } from '@/server/db/schema/audit';
 import { factChanges } from '@/server/db/schema/fact-changes';
 import { messages } from '@/server/db/schema/messages';
+import { messageApi } from '@/shared/api/messages';
 import { punchReviewApi } from '@/shared/api/punch-review';
 import { punchApi } from '@/shared/api/punches';
 import { timeRecordApi } from '@/shared/api/time-records';
@@ -75,6 +76,21 @@ test('only its owner can send a punch to HR, only if it was rejected, and only o
   expect(await refusalOf(ana.call(punchReviewApi.appeal, { id }))).toMatchObject({ code: 'already_decided' });
   expect(await hr(punchReviewApi.get, { id })).toMatchObject({ status: 'rejected', inReview: false });
   expect(await told()).toContain('Your clock-in stays rejected');
+});
+
+test('a message about a night shift’s clock-out leads to the day that the shift began, which shows the appeal', async () => {
+  const { hr, hire } = await setUpCompany(server, { shift: { start: '22:00', end: '06:00' } });
+  const noel = await hire({ face: faces.own });
+  server.clock.set(manila('2026-06-02 06:01'));
+  const { id } = await noel.punch({ type: 'out', of: faces.nobody });
+  const dayWith = (appeal) => ({ date: '2026-06-01', punches: [{ id, appeal }] });
+  expect(await noel.call(timeRecordApi.dayOfPunch, { id })).toMatchObject(dayWith(null));
+  await noel.call(punchReviewApi.appeal, { id });
+  expect(await noel.call(timeRecordApi.dayOfPunch, { id })).toMatchObject(dayWith('waiting'));
+  await hr(punchReviewApi.uphold, { id });
+  const [{ subjectId }] = (await noel.call(messageApi.list, {})).rows;
+  expect(await noel.call(timeRecordApi.dayOfPunch, { id: subjectId })).toMatchObject(dayWith('declined'));
+  expect(await refusalOf((await hire()).call(timeRecordApi.dayOfPunch, { id }))).toMatchObject({ status: 404 });
 });
 
 test('HR sees who was refused often this month', async () => {

@@ -1,8 +1,9 @@
 import NetInfo from '@react-native-community/netinfo';
-import { act, cleanupAsync, screen, waitFor } from '@testing-library/react-native';
+import { act, cleanupAsync, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { preparePunch, sendPunch, sendWaitingPunches } from '@/lib/punch/send';
-import { queryClient } from '@/lib/query-client';
+import { queryClient, refreshAll } from '@/lib/query-client';
+import { punchReviewApi } from '@/shared/api/punch-review';
 import { punchApi } from '@/shared/api/punches';
 import { requestApi } from '@/shared/api/requests';
 import { clockAt, dateAt } from '@/shared/company-time';
@@ -56,6 +57,40 @@ test('a queued punch that is rejected leads to a filled missed-punch request, wh
   await press('Submit request');
   const input = { type: 'missed_punch', dateFrom: dateAt(at), timeFrom: clockAt(at), reason: 'No signal at the gate' };
   await waitFor(() => expect(server.callsTo(requestApi.file)).toMatchObject([{ input }]));
+});
+
+async function queueRejectedPunch() {
+  const punch = await punchOffline({ metres: 300 });
+  server.setMode('normal');
+  await comeToForeground();
+  await see(/was not counted/);
+  return punch;
+}
+
+test('a queued punch that is rejected can be sent to HR from Home, which then stops warning of it', async () => {
+  const { id } = await queueRejectedPunch();
+  await press('Send to HR');
+  await waitFor(() => expect(screen.queryAllByText(/not counted/)).toHaveLength(0));
+  expect(server.callsTo(punchReviewApi.appeal)).toMatchObject([{ input: { id } }]);
+});
+
+test('Home stops warning of a rejected punch once HR has accepted it unasked', async () => {
+  await queueRejectedPunch();
+  server.records.ana.punches[0].status = 'accepted';
+  await act(refreshAll);
+  await see('In');
+  await waitFor(() => expect(screen.queryAllByText(/not counted/)).toHaveLength(0));
+});
+
+test('More opens offline, and asks before signing out with a punch waiting', async () => {
+  await punchOffline();
+  queryClient.clear();
+  await act(async () => fireEvent.press(screen.getByRole('tab', { name: 'More' })));
+  await see('Waiting punches');
+  await press('Sign out');
+  await see('Sign out with 1 punch waiting?');
+  await press('Sign out anyway');
+  await see('1 punch not sent yet');
 });
 
 test('a queued punch that the server refuses stays, with its reason, and can be sent again', async () => {

@@ -1,4 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { SendToHr } from '@/components/punch/send-to-hr';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Row } from '@/components/ui/layout';
@@ -12,7 +14,14 @@ import { nearestDay } from '@/shared/shift-day';
 
 export function RefusedPunch({ punch }: { punch: QueuedPunch }) {
   const { navigate } = useNavigation();
-  const days = useLastSeen('timeClock')?.days ?? [];
+  const { days = [], punches = [] } = useLastSeen('timeClock') ?? {};
+  const stored = punches.find(({ id }) => id === punch.id);
+  // With a changed clock the server holds it under the time that it arrived, which is not the time to ask HR for.
+  const mayAppeal = stored?.status === 'rejected' && stored.rejectReason !== 'clock_changed';
+  const acceptedByHr = stored?.status === 'accepted' && !!punch.refusal;
+  useEffect(() => {
+    if (acceptedByHr) void removeQueued(punch.id);
+  }, [acceptedByHr, punch.id]);
   const resend = useAction(() => sendRefusedAgain(punch.id));
   const dismiss = useAction(() => removeQueued(punch.id), {
     confirm: {
@@ -39,6 +48,7 @@ export function RefusedPunch({ punch }: { punch: QueuedPunch }) {
     >
       <Row wrap gap={6}>
         <Button size="small" label="File missed punch" onPress={fileMissedPunch} />
+        {mayAppeal && <SendToHr size="small" punchId={punch.id} />}
         {punch.refusal.mayRetry && (
           <Button kind="secondary" size="small" label="Send again" busy={resend.busy} onPress={resend.run} />
         )}

@@ -20,7 +20,7 @@ export function openSubject(navigate: Navigate, { kind, subjectId: id }: Subject
     case 'payslip':
       return id ? navigate('Payslip', { id }) : openTab('Payslips');
     case 'punch':
-      return openTab('Time');
+      return id ? navigate('DayOfPunch', { id }) : openTab('Time');
     case 'profile':
       return navigate('Profile');
     case 'outbox':

@@ -1,4 +1,5 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import { SendToHr } from '@/components/punch/send-to-hr';
 import { DayFigures } from '@/components/time/day-figures';
 import { DayPunches } from '@/components/time/day-punches';
 import { DayRequests } from '@/components/time/day-requests';
@@ -6,17 +7,33 @@ import { PunchRow } from '@/components/time/punch-row';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
+import { Stack } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/screen';
-import { QueryView } from '@/components/ui/states';
+import { QueryView, type Readable } from '@/components/ui/states';
+import { Text } from '@/components/ui/text';
 import { useApi } from '@/hooks/use-api';
-import { timeRecordApi } from '@/shared/api/time-records';
+import { type DayDetail, timeRecordApi } from '@/shared/api/time-records';
 import type { CalendarDate } from '@/shared/calendar';
 import { formatDay } from '@/shared/format';
 import { missedTimes } from '@/shared/missed-times';
 
-export function DayScreen({ route }: StaticScreenProps<{ date: CalendarDate }>) {
+const APPEALS = {
+  waiting: 'Sent to HR. If HR accepts it, it keeps its time.',
+  declined: 'HR has looked at it, and it stays rejected.',
+};
+
+function OwnPunch({ punch, stray }: { punch: DayDetail['punches'][number]; stray: boolean }) {
+  return (
+    <Stack gap={8}>
+      <PunchRow punch={punch} stray={stray} />
+      {punch.appeal && <Text variant="caption">{APPEALS[punch.appeal]}</Text>}
+      {punch.status === 'rejected' && !punch.appeal && <SendToHr size="small" punchId={punch.id} />}
+    </Stack>
+  );
+}
+
+function DayView({ query }: { query: Readable<DayDetail> }) {
   const { navigate } = useNavigation();
-  const query = useApi(timeRecordApi.myDay, route.params);
   const { data } = query;
   return (
     <Screen
@@ -46,7 +63,7 @@ export function DayScreen({ route }: StaticScreenProps<{ date: CalendarDate }>) 
               />
             )}
             <Card title="Punches">
-              <DayPunches day={day} renderPunch={(punch, stray) => <PunchRow punch={punch} stray={stray} />} />
+              <DayPunches day={day} renderPunch={(punch, stray) => <OwnPunch punch={punch} stray={stray} />} />
               {day.strayIds.length > 0 && (
                 <Banner
                   tone="warning"
@@ -64,4 +81,13 @@ export function DayScreen({ route }: StaticScreenProps<{ date: CalendarDate }>) 
       </QueryView>
     </Screen>
   );
+}
+
+export function DayScreen({ route }: StaticScreenProps<{ date: CalendarDate }>) {
+  return <DayView query={useApi(timeRecordApi.myDay, route.params)} />;
+}
+
+/** Only the server knows a punch's shift day, which may not be its date. */
+export function DayOfPunchScreen({ route }: StaticScreenProps<{ id: string }>) {
+  return <DayView query={useApi(timeRecordApi.dayOfPunch, route.params)} />;
 }

@@ -7,7 +7,7 @@ import { Row } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/rows';
 import { useApi } from '@/hooks/use-api';
 import { dismissNudge, useDismissedNudges } from '@/lib/dismissed-nudges';
-import { useSession } from '@/lib/session';
+import { useEmployeeSession } from '@/lib/owner';
 import { type Nudge, timeRecordApi } from '@/shared/api/time-records';
 import type { CalendarDate } from '@/shared/calendar';
 import { formatMinutes } from '@/shared/format';
@@ -34,7 +34,7 @@ function wordsFor({ type, date, minutes, timeFrom }: Nudge, today: CalendarDate)
 export function Nudges() {
   const { navigate } = useNavigation();
   const { data } = useApi(timeRecordApi.nudges, {});
-  const employeeId = useSession(({ sessions }) => sessions.mobile?.employeeId);
+  const employeeId = useEmployeeSession()?.employeeId;
   const dismissed = useDismissedNudges(({ keys }) => keys);
   const keyOf = ({ type, date }: Nudge) => `${employeeId} ${type} ${date}`;
   const shown = data?.nudges.filter((nudge) => !dismissed.includes(keyOf(nudge))).slice(0, MOST_SHOWN);

@@ -1,3 +1,6 @@
-import { DayScreen } from './day';
+import { DayOfPunchScreen, DayScreen } from './day';
 
-export const timeScreens = { Day: { screen: DayScreen, linking: 'me/time/:date' } };
+export const timeScreens = {
+  Day: { screen: DayScreen, linking: 'me/time/:date' },
+  DayOfPunch: { screen: DayOfPunchScreen, linking: 'me/time/punch/:id' },
+};

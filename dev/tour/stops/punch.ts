@@ -35,6 +35,7 @@ export const stops: Stop[] = [
   punching('punch-head-turn', askedToTurn),
   // The tour's camera shows another person than the approver, and a rejected punch changes no time record.
   { ...punching('punch-rejected', rejected), as: 'approver' },
+  { name: 'punch-rejected-day', as: 'approver', path: ({ today }) => `/me/time/${today}` },
   { name: 'reference-photo', as: 'employee', path: '/me/reference-photo' },
   ...['queue', 'photos', 'refused', 'all', 'turns'].map((tab): Stop => ({
     name: `hr-punch-review-${tab}`,

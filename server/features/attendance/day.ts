@@ -3,7 +3,7 @@ import type { Employee } from '@/server/db/schema/employees';
 import { shifts } from '@/server/db/schema/shifts';
 import { findEmployee, nameOf } from '@/server/features/employees/lookup';
 import { loadAttendanceFacts } from '@/server/features/time-records/attendance';
-import { readDay } from '@/server/features/time-records/time-sheet';
+import { readDay } from '@/server/features/time-records/day';
 import { handle } from '@/server/http/handler';
 import { fittingShifts } from '@/server/rules/attendance/fitting-shifts';
 import { daysAround } from '@/server/rules/attendance/presence';

@@ -1,7 +1,8 @@
 import { type Feature, handle } from '@/server/http/handler';
 import { timeRecordApi } from '@/shared/api/time-records';
+import { readDay, readDayOfPunch } from './day';
 import { readNudges } from './nudges';
-import { readDay, readTimeSheet } from './time-sheet';
+import { readTimeSheet } from './time-sheet';
 
 export const timeRecords: Feature = {
   handlers: [
@@ -9,6 +10,7 @@ export const timeRecords: Feature = {
       readTimeSheet(context, context.actor.employeeId, context.input.period, context.input.by),
     ),
     handle(timeRecordApi.myDay, (context) => readDay(context, context.actor.employeeId, context.input.date)),
+    handle(timeRecordApi.dayOfPunch, (context) => readDayOfPunch(context, context.actor.employeeId, context.input.id)),
     handle(timeRecordApi.nudges, (context) => readNudges(context, context.actor.employeeId)),
     handle(timeRecordApi.ofEmployee, (context) => readTimeSheet(context, context.input.id, context.input.period)),
   ],

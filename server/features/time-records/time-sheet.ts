@@ -5,17 +5,12 @@ import { punches } from '@/server/db/schema/punches';
 import { requests } from '@/server/db/schema/requests';
 import { findEmployee } from '@/server/features/employees/lookup';
 import { findPayGroup } from '@/server/features/pay-groups/periods';
-import { withNeighbours } from '@/server/rules/attendance/attendance';
-import { nudgesFor } from '@/server/rules/attendance/nudges';
 import { type Context, today } from '@/server/services/context';
 import type { SheetSpan } from '@/shared/api/time-records';
 import { type CalendarDate, laterOf } from '@/shared/calendar';
-import { dateAt, instantOfMinute, minuteOf } from '@/shared/company-time';
-import { notFound } from '@/shared/contract/api-error';
-import { nearestDay } from '@/shared/shift-day';
-import { loadAttendance, punchedWithin } from './attendance';
+import { minuteOf } from '@/shared/company-time';
+import { loadAttendance } from './attendance';
 import { cutoffHolding } from './cutoff';
-import { loadFiledRequests } from './filed-requests';
 import { loadLockedDays, presentDay } from './locked-days';
 
 async function hasStarted(db: Db, { id, punchExempt }: Employee) {
@@ -54,39 +49,4 @@ export async function readTimeSheet(
   // A month can begin before the first cutoff, and those days were never recorded here.
   const days = attendance!.days.filter(({ plan }) => by === 'cutoff' || plan.date >= earliest);
   return { ...range, started, days: days.map((day) => presentDay(day, locked)) };
-}
-
-/** One day with every punch that belongs to it, rejected and repeated ones too. */
-export async function readDay({ db, clock }: Context, employeeId: string, date: CalendarDate) {
-  const range = withNeighbours({ start: date, end: date });
-  const [employee, now] = [await findEmployee(db, employeeId), minuteOf(clock.now())];
-  const [[attendance], locked, filed, nearby] = await Promise.all([
-    loadAttendance(db, [employee], range, now),
-    loadLockedDays(db, employeeId, range),
-    loadFiledRequests(db, employeeId, { start: date, end: date }),
-    db
-      .select()
-      .from(punches)
-      .where(and(eq(punches.employeeId, employeeId), punchedWithin(range)))
-      .orderBy(punches.at),
-  ]);
-  const { days } = attendance!;
-  const day = days.find(({ plan }) => plan.date === date);
-  if (!day) throw notFound('day');
-  const plans = days.map(({ plan }) => plan);
-  const dateOf = ({ id, type, at }: (typeof nearby)[number]) => {
-    const paired = days.find((each) => each.punches.some((punch) => punch.id === id))?.plan;
-    return (paired ?? nearestDay(plans, minuteOf(at), type === 'in' ? 'start' : 'end'))?.date ?? dateAt(at);
-  };
-  return {
-    ...presentDay(day, locked),
-    begun: now >= day.plan.opens,
-    punches: nearby.filter((punch) => dateOf(punch) === date),
-    added: day.punches.flatMap(({ type, at, addedBy }) =>
-      addedBy ? { type, at: instantOfMinute(at), by: addedBy } : [],
-    ),
-    strayIds: day.strays.map(({ id }) => id),
-    requests: filed,
-    overtimeToFile: nudgesFor([day], filed, employee.overtimeExempt).find(({ type }) => type === 'ot') ?? null,
-  };
 }
