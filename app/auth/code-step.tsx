@@ -34,7 +34,7 @@ export function CodeStep({ login, onBack }: { login: string; onBack: () => void 
           <Button kind="secondary" label="Ask HR now" busy={askHr.busy} onPress={askHr.run} />
         ))}
       <Button label="Sign in" busy={form.busy} onPress={form.submit} />
-      <Row wrap gap={0} justify="space-between">
+      <Row wrap gap={0} justify="space-around">
         <Button kind="quiet" size="small" label="Change e-mail" onPress={onBack} />
         <Button kind="quiet" size="small" label="Send a new code" busy={resend.busy} onPress={resend.run} />
       </Row>

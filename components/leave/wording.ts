@@ -16,10 +16,10 @@ export function describeGrant({ grant, days }: Pick<CreditTerms, 'grant' | 'days
 export const describeHolds = ({ booked, pending }: LeaveCredits) =>
   [booked && `${booked} booked`, pending && `${pending} pending`].filter(Boolean).join(', ');
 
-/** `10 days · 3 pending · 7 free` */
+/** `10 days · 3 pending · 7 left` */
 export function describeCredits(credits: LeaveCredits): string {
   const holds = describeHolds(credits);
-  return `${countOf(credits.balance, 'day')}${holds && ` · ${holds} · ${Math.max(0, credits.available)} free`}`;
+  return `${countOf(credits.balance, 'day')}${holds && ` · ${holds} · ${Math.max(0, credits.available)} left`}`;
 }
 
 export const describeStanding = (balance: LeaveBalance) =>

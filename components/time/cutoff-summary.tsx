@@ -1,5 +1,5 @@
 import { Card } from '@/components/ui/card';
-import { Grid } from '@/components/ui/layout';
+import { Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import type { TimeRecord } from '@/shared/api/time-records';
 import { formatMinutes } from '@/shared/format';
@@ -13,12 +13,9 @@ const TOTALS = [
 
 export function CutoffSummary({ days }: { days: TimeRecord[] }) {
   return (
-    <Grid columnWidth={85} gap={8}>
+    <Row wrap gap={8} align="stretch">
       {TOTALS.map(([label, field]) => (
-        <Card
-          key={field}
-          style={{ flexGrow: 1, gap: 2, paddingVertical: 12, paddingHorizontal: 4, justifyContent: 'center' }}
-        >
+        <Card key={field} style={{ flexGrow: 1, gap: 2, paddingVertical: 12, paddingHorizontal: 6 }}>
           <Text variant="strong" align="center">
             {formatMinutes(sumOf(days, (day) => day[field]))}
           </Text>
@@ -27,6 +24,6 @@ export function CutoffSummary({ days }: { days: TimeRecord[] }) {
           </Text>
         </Card>
       ))}
-    </Grid>
+    </Row>
   );
 }

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/card';
 import { Row } from '@/components/ui/layout';
-import { Text } from '@/components/ui/text';
+import { OneLine } from '@/components/ui/one-line';
 import { Touchable } from '@/components/ui/touchable';
 import { radius, sizes } from '@/constants/theme';
 import type { TimeSheet } from '@/shared/api/time-records';
@@ -18,16 +18,11 @@ export function MonthCalendar({ sheet, onOpen }: { sheet: TimeSheet; onOpen: (da
     <Card style={styles.card}>
       <Row wrap gap={0} align="stretch">
         {firstWeek.map((date) => (
-          <Text
-            key={`name ${date}`}
-            aria-hidden
-            variant="caption"
-            align="center"
-            maxFontSizeMultiplier={1.2}
-            style={[styles.column, styles.weekday]}
-          >
-            {formatWeekday(date)}
-          </Text>
+          <View key={`name ${date}`} aria-hidden style={[styles.column, styles.weekday]}>
+            <OneLine variant="caption" align="center" maxFontSizeMultiplier={1.2}>
+              {formatWeekday(date)}
+            </OneLine>
+          </View>
         ))}
         {firstWeek
           .filter((date) => date < firstDay)
@@ -58,7 +53,7 @@ export function MonthCalendar({ sheet, onOpen }: { sheet: TimeSheet; onOpen: (da
 const styles = StyleSheet.create({
   card: { paddingHorizontal: 6, paddingVertical: 14, gap: 10 },
   column: { width: '14.28%' },
-  weekday: { paddingBottom: 6 },
+  weekday: { paddingHorizontal: 2, paddingBottom: 6 },
   day: { minHeight: sizes.control, borderRadius: radius.control },
   legend: { paddingHorizontal: 10 },
 });

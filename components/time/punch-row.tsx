@@ -22,7 +22,7 @@ export function PunchRow({ punch, stray }: { punch: Punch; stray?: boolean }) {
       icon={`log-${punch.type}-outline`}
       color={punch.type === 'in' ? 'green' : 'blue'}
       title={PUNCH_TYPES[punch.type]}
-      detail={`${formatInstant(punch.at)} · ${PUNCH_SOURCES[punch.source]}${inferred}`}
+      detail={`${formatInstant(punch.at)}\n${PUNCH_SOURCES[punch.source]}${inferred}`}
       trailing={
         stray ? <Pill tone="warning" label="Fits no shift" /> : <Pill tone={TONES[punch.status]} label={status} />
       }

@@ -84,6 +84,8 @@ export async function organise(server: LocalServer, firstDay: CalendarDate, toda
       address: `${11 + index} Mabini Street, ${['Makati', 'Pasig', 'Cebu'][job.office]} City`,
       birthDate: addDays(firstDay, -random.between(22 * 365, 58 * 365)),
       hiredOn: addDays(firstDay, -random.between(200, 2500)),
+      taxStatus: index % 3 ? 'Single' : 'Married',
+      chartingType: 'Fixed shift',
       officeIds: [office.id],
       shiftId: shift.id,
       payGroupId: payGroup.id,

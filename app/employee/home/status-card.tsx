@@ -3,6 +3,7 @@ import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Divider, Row, Stack } from '@/components/ui/layout';
+import { OneLine } from '@/components/ui/one-line';
 import { Pill } from '@/components/ui/pill';
 import { ListRow } from '@/components/ui/rows';
 import { Text } from '@/components/ui/text';
@@ -74,9 +75,9 @@ export function StatusCard({ timeClock }: { timeClock: TimeClock }) {
         <Row role="status" aria-label="Punch state">
           <Pill tone={isIn ? 'good' : 'neutral'} label={isIn ? 'In' : 'Out'} />
         </Row>
-        <Text role="timer" variant="timer" color={isIn ? 'primaryText' : 'ink'}>
+        <OneLine role="timer" variant="timer" align="center" color={isIn ? 'primaryText' : 'ink'}>
           {stopwatch(isIn && lastPunch ? now - Date.parse(lastPunch.at) : 0)}
-        </Text>
+        </OneLine>
         <Text variant="caption" align="center">
           {lastPunch ? `Clocked ${lastPunch.type} ${formatInstant(lastPunch.at)}` : 'No punches yet'}
         </Text>

@@ -45,7 +45,7 @@ export function FaceCamera({ shutterLabel, turn, dark, preview, onShot, onFail, 
   const window = useWindowDimensions();
   const height = Math.max(
     220,
-    Math.min(480, window.height - SURROUNDINGS.height, (window.width - SURROUNDINGS.width) / 0.8),
+    Math.min(480, window.height - SURROUNDINGS.height * window.fontScale, (window.width - SURROUNDINGS.width) / 0.8),
   );
 
   const lit = lightOn && focused && !preview;

@@ -4,6 +4,9 @@ import { SendToHr } from '@/components/punch/send-to-hr';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
+import { IconTile } from '@/components/ui/icon';
+import { Stack } from '@/components/ui/layout';
+import { OneLine } from '@/components/ui/one-line';
 import { EmptyState } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { useLatestAnswer, useOwnQueue } from '@/hooks/use-outbox';
@@ -25,9 +28,14 @@ export function Rejection({ reason, detail, punchId, onRetry, children }: Reject
   const { label, advice } = REJECT_REASONS[reason];
   return (
     <Card>
-      <EmptyState icon="close-circle" color="rose" title="Rejected" message={detail ?? 'This punch was not counted.'}>
+      <Stack gap={8} align="center">
+        <IconTile name="close-circle" color="rose" size={56} />
+        <Text variant="heading">Rejected</Text>
+        <Text color="muted" align="center">
+          {detail ?? 'This punch was not counted.'}
+        </Text>
         {children}
-      </EmptyState>
+      </Stack>
       <Banner tone="danger" title={label} message={advice} />
       <Button size="clock" icon="refresh" label="Try again" onPress={() => onRetry(reason)} />
       {punchId && <SendToHr punchId={punchId} />}
@@ -51,9 +59,9 @@ export function Result({
   if (punch.status === 'rejected' && punch.rejectReason)
     return <Rejection reason={punch.rejectReason} punchId={punch.id} onRetry={onRetry} />;
   const time = (
-    <Text variant="timer" color="primaryText">
+    <OneLine variant="timer" align="center" color="primaryText">
       {formatTime(punch.at)}
-    </Text>
+    </OneLine>
   );
   return (
     <Card>

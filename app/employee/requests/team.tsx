@@ -43,7 +43,7 @@ export function TeamScreen() {
         <Card style={{ paddingVertical: 12, paddingHorizontal: 16 }}>
           <ListRow
             title={member.name}
-            detail={[member.position, describeDay(member)].filter(Boolean).join(' · ')}
+            detail={[member.position, describeDay(member)].filter(Boolean).join('\n')}
             trailing={member.now && <PresencePill {...member.now} />}
           />
         </Card>

@@ -15,7 +15,7 @@ export function Bell() {
         label={unread ? `Messages, ${unread} unread` : 'Messages'}
         onPress={() => navigate('Messages')}
       />
-      <View aria-hidden style={{ position: 'absolute', top: -6, right: -6, pointerEvents: 'none' }}>
+      <View aria-hidden style={{ position: 'absolute', bottom: 28, right: -6, pointerEvents: 'none' }}>
         <Badge count={unread} />
       </View>
     </View>

@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
-import { Text } from '@/components/ui/text';
+import { OneLine } from '@/components/ui/one-line';
 import { Touchable } from '@/components/ui/touchable';
 import { radius, sizes } from '@/constants/theme';
 import { themedStyles } from '@/hooks/use-theme';
@@ -33,15 +33,15 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
                   color={current ? 'onPrimary' : 'primaryText'}
                 />
               </View>
-              <Text
+              <OneLine
                 variant="label"
                 color={current ? 'primaryText' : 'muted'}
-                numberOfLines={1}
+                align="center"
                 maxFontSizeMultiplier={1.15}
                 style={styles.label}
               >
                 {name}
-              </Text>
+              </OneLine>
             </Touchable>
           );
         })}
@@ -53,7 +53,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 const useStyles = themedStyles((colors) => ({
   bar: { backgroundColor: colors.card, borderTopColor: colors.border, borderTopWidth: 1 },
   tabs: { flexDirection: 'row', width: '100%', maxWidth: sizes.narrowPage, alignSelf: 'center', paddingVertical: 3 },
-  tab: { flex: 1, alignItems: 'center', gap: 2, paddingTop: 5, paddingBottom: 2, borderRadius: radius.control },
+  tab: { flex: 1, alignItems: 'center', gap: 2, padding: 2, paddingTop: 5, borderRadius: radius.control },
   tile: {
     width: 44,
     height: 38,

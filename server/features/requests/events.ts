@@ -18,7 +18,7 @@ export async function tellApprovers(
 ) {
   const recipients = approverId ? [people.get(approverId)] : await loadOtherAdministrators(context, request.employeeId);
   const title = `${REQUEST_TYPES[request.type]} request from ${people.get(request.employeeId).name}`;
-  const body = `${describeWhen(request)}. It waits for ${approverId ? 'your decision under Approvals' : 'an administrator, under Requests in the admin area'}.`;
+  const body = `${describeWhen(request)}. For ${approverId ? 'you to decide, under Approvals' : 'an administrator to decide, under Requests in the admin area'}.`;
   await notify(
     context,
     recipients.map(({ id }) => ({
