@@ -87,7 +87,8 @@ test('More opens offline, and asks before signing out with a punch waiting', asy
   queryClient.clear();
   await act(async () => fireEvent.press(screen.getByRole('tab', { name: 'More' })));
   await see('Waiting punches');
-  await press('Sign out');
+  // `press` would wait for the answer to the question.
+  fireEvent.press(screen.getByRole('button', { name: 'Sign out' }));
   await see('Sign out with 1 punch waiting?');
   await press('Sign out anyway');
   await see('1 punch not sent yet');
