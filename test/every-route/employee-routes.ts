@@ -42,6 +42,7 @@ export function employeeRoutes({
     'punchReviewApi.appeal': [only('owner'), { id: world.rejected.id }],
     'timeRecordApi.mine': [self],
     'timeRecordApi.myDay': [self, { date: '2026-07-01' }],
+    'timeRecordApi.dayOfPunch': [only('owner'), { id: world.rejected.id }],
     'timeRecordApi.nudges': [self],
     'requestApi.mine': [self],
     'requestApi.get': [only('owner', 'approver'), { id: request.id }],
