@@ -23,7 +23,14 @@ export const dashboardApi = {
       needs: z.record(oneOf(NEEDS), z.number()),
       waiting: z.record(queue, z.number()),
       /** Each group's earliest period that is not posted, by payday. */
-      cutoffs: z.array(payPeriod.extend({ payGroupName: z.string(), pendingRequests: z.number() })),
+      cutoffs: z.array(
+        payPeriod.extend({
+          payGroupName: z.string(),
+          pendingRequests: z.number(),
+          /** In a group's first period, how many were paid elsewhere earlier in the year and have no opening balances. */
+          withoutOpeningBalances: z.number(),
+        }),
+      ),
     }),
   }),
   presence: route({

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { addFirstAdmin } from '@/dev/company/actors';
+import { importFile } from '@/dev/company/files';
 import { findPeriodId, runPayroll } from '@/dev/company/steps';
 import { companyApi } from '@/shared/api/company';
 import { dashboardApi } from '@/shared/api/dashboard';
@@ -64,6 +65,20 @@ test('a payday can be moved until its period is posted', async () => {
   await runPayroll(hr, payGroup.id, '2026-06-01');
   expect((await hr(payrollApi.period, { id })).payDate).toBe('2026-06-19');
   expect((await refusalOf(hr(paydayApi.move, { id, payDate: '2026-06-18' }))).code).toBe('period_posted');
+});
+
+test('a first cutoff in mid-year asks for the opening balances of those hired before it', async () => {
+  const { hr, hire } = await setUpCompany(server);
+  const [ana] = [await hire(), await hire({ hiredOn: '2026-06-01' })];
+  const lacking = async () => (await hr(dashboardApi.get, {})).cutoffs[0].withoutOpeningBalances;
+  expect(await lacking()).toBe(1);
+  await importFile(
+    hr,
+    'balances',
+    `Employee number,Periods,Basic pay,Taxable pay\n${ana.employeeNo},10,88000,80000`,
+    {},
+  );
+  expect(await lacking()).toBe(0);
 });
 
 test('each count on Admin Home is the length of the list that it links to', async () => {

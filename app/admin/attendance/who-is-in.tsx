@@ -16,7 +16,7 @@ const GROUPS: Option<Presence | undefined>[] = [
 export function WhoIsInScreen({ route }: StaticScreenProps<{ presence?: Presence } | undefined>) {
   const { navigate } = useNavigation();
   const [, show] = useScreenParams();
-  const presence = route.params?.presence === 'absent' ? 'not_in' : route.params?.presence;
+  const presence = route.params?.presence;
   return (
     <Screen
       back

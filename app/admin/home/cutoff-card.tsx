@@ -1,5 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
+import { Banner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
+import { Row } from '@/components/ui/layout';
 import { Pill } from '@/components/ui/pill';
 import { Steps } from '@/components/ui/progress';
 import { useApi } from '@/hooks/use-api';
@@ -52,6 +55,22 @@ export function CutoffCard({ cutoff, today }: { cutoff: Dashboard['cutoffs'][num
           { title: 'Check and post', detail: `By ${formatDay(payDate)}`, onPress: openRun },
         ]}
       />
+      {cutoff.withoutOpeningBalances > 0 && (
+        <Banner
+          tone="warning"
+          title={`${countOf(cutoff.withoutOpeningBalances, 'person has', 'people have')} no opening balances`}
+          message="Their 13th month and tax will leave out what they were paid earlier this year."
+        >
+          <Row>
+            <Button
+              kind="secondary"
+              size="small"
+              label="Import balances"
+              onPress={() => navigate('Import', { kind: 'balances' })}
+            />
+          </Row>
+        </Banner>
+      )}
     </Card>
   );
 }

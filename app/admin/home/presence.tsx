@@ -10,6 +10,8 @@ import { MINUTE_MS } from '@/shared/calendar';
 import { formatDay } from '@/shared/format';
 import { sumOf } from '@/shared/money';
 
+const MISSING = 'Absent or not in';
+
 const usePresence = () => useApi(dashboardApi.presence, {}, { refetchInterval: MINUTE_MS });
 
 export function PresenceNow() {
@@ -25,10 +27,14 @@ export function PresenceNow() {
     <Grid columnWidth={135}>
       <MetricCard {...metric('in')} icon="log-in" detail={`${shown(data?.clockedIn)} clocked in now`} />
       <MetricCard {...metric('late')} icon="alarm" color="gold" detail="Past their grace" />
-      <MetricCard {...metric('not_in')} icon="help" color="rose" detail={`${shown(data?.now.expected)} due later`} />
-      {Boolean(data?.now.absent) && (
-        <MetricCard {...metric('absent')} icon="close" color="rose" detail="Their day is over" />
-      )}
+      <MetricCard
+        {...metric('not_in')}
+        label={MISSING}
+        value={shown(data && data.now.not_in + data.now.absent)}
+        icon="help"
+        color="rose"
+        detail={`${shown(data?.now.expected)} due later`}
+      />
       <MetricCard
         {...metric('on_leave')}
         icon="sunny"
@@ -43,7 +49,7 @@ const SERIES = [
   { label: 'On time', color: 'green', of: ['in', 'on_business'] },
   { label: 'Late', color: 'gold', of: ['late'] },
   { label: 'On leave', color: 'blue', of: ['on_leave'] },
-  { label: 'Absent or not in', color: 'rose', of: ['absent', 'not_in'] },
+  { label: MISSING, color: 'rose', of: ['absent', 'not_in'] },
 ] as const;
 
 export function SevenDays() {

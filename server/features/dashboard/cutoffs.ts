@@ -1,16 +1,39 @@
-import { and, eq, ne } from 'drizzle-orm';
-import { isRegularPeriod, payGroups, payPeriods } from '@/server/db/schema/pay-groups';
+import { and, eq, lt, ne, notInArray } from 'drizzle-orm';
+import type { Db } from '@/server/db/connection';
+import { employees, isActiveOn } from '@/server/db/schema/employees';
+import { isRegularPeriod, type PayGroup, payGroups, type PayPeriod, payPeriods } from '@/server/db/schema/pay-groups';
+import { openingBalances } from '@/server/db/schema/pay-items';
 import { isPending, requests } from '@/server/db/schema/requests';
 import { openDuePeriods } from '@/server/features/pay-groups/periods';
 import { bearingOn } from '@/server/features/requests/lists';
 import type { Context } from '@/server/services/context';
+import { addDays, yearOf } from '@/shared/calendar';
 import { groupBy } from '@/shared/collections';
+import { periodHolding } from '@/shared/pay-calendar';
+
+function countWithoutOpeningBalances(db: Db, group: PayGroup, { start, payDate }: PayPeriod) {
+  const year = yearOf(payDate);
+  if (start !== group.firstPeriodStart || yearOf(periodHolding(group, addDays(start, -1)).payDate) < year) return 0;
+  const entered = db
+    .select({ id: openingBalances.employeeId })
+    .from(openingBalances)
+    .where(eq(openingBalances.year, year));
+  return db.$count(
+    employees,
+    and(
+      eq(employees.payGroupId, group.id),
+      lt(employees.hiredOn, start),
+      isActiveOn(start),
+      notInArray(employees.id, entered),
+    ),
+  );
+}
 
 export async function readNextCutoffs(context: Context) {
   const { db } = context;
   await openDuePeriods(context);
   const unposted = await db
-    .select({ period: payPeriods, payGroupName: payGroups.name })
+    .select({ period: payPeriods, group: payGroups })
     .from(payPeriods)
     .innerJoin(payGroups, eq(payGroups.id, payPeriods.payGroupId))
     .where(and(isRegularPeriod, ne(payPeriods.status, 'posted'), eq(payGroups.archived, false)))
@@ -19,9 +42,10 @@ export async function readNextCutoffs(context: Context) {
     periods.slice(0, 1),
   );
   return Promise.all(
-    next.map(async ({ period, payGroupName }) => ({
+    next.map(async ({ period, group }) => ({
       ...period,
-      payGroupName,
+      payGroupName: group.name,
+      withoutOpeningBalances: await countWithoutOpeningBalances(db, group, period),
       pendingRequests: await db.$count(requests, and(isPending, bearingOn(db, period))),
     })),
   );
