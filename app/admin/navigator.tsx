@@ -47,7 +47,9 @@ const screens = {
 export const stack = createNativeStackNavigator({
   screenOptions: { headerShown: false },
   layout: ({ state, children }): ReactElement => (
-    <AdminShell section={currentSection(state.routes, screens)}>{children}</AdminShell>
+    <AdminShell section={currentSection(state.routes, screens)} screenKey={state.routes.at(-1)?.key}>
+      {children}
+    </AdminShell>
   ),
   screens,
 });

@@ -32,7 +32,7 @@ export function EmployeeScreen({ route }: StaticScreenProps<{ id: string; tab?: 
   const { name, employeeNo, position, department } = query.data ?? {};
   const further = FURTHER_TABS.find(({ value }) => value === route.params.tab);
   return (
-    // Keyed, so that nothing shown for one person, such as a sign-in code, stays when search opens another.
+    // Keyed, so that nothing shown for one person, such as a sign-in code, stays when the address names another.
     <Screen
       key={id}
       wide

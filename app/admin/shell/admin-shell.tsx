@@ -12,9 +12,17 @@ import { useSession } from '@/lib/session';
 import { AccountActions } from './account-actions';
 import { HeaderSearch } from './search';
 import { Sidebar } from './sidebar';
+import { useScreenFocus } from './use-screen-focus';
+
+interface Props {
+  section: string | undefined;
+  screenKey?: string;
+  children: ReactNode;
+}
 
 /** A sidebar and header on a desktop. On a phone the header has a button that opens the same sections. */
-export function AdminShell({ section, children }: { section: string | undefined; children: ReactNode }) {
+export function AdminShell({ section, screenKey, children }: Props) {
+  const main = useScreenFocus(screenKey);
   const styles = useStyles();
   const desktop = useIsDesktop();
   const name = useSession(({ sessions }) => sessions.admin?.name);
@@ -53,7 +61,7 @@ export function AdminShell({ section, children }: { section: string | undefined;
             </View>
           </Sidebar>
         )}
-        <View role="main" style={[styles.fill, showsMenu && styles.hidden]}>
+        <View ref={main} role="main" tabIndex={-1} style={[styles.main, showsMenu && styles.hidden]}>
           {children}
         </View>
       </View>
@@ -64,6 +72,7 @@ export function AdminShell({ section, children }: { section: string | undefined;
 const useStyles = themedStyles((colors) => ({
   shell: { flex: 1, flexDirection: 'row', backgroundColor: colors.card },
   fill: { flex: 1 },
+  main: { flex: 1, outlineWidth: 0, outlineStyle: 'solid' },
   hidden: { display: 'none' },
   sidebar: { width: sizes.sidebar, borderRightWidth: 1, borderRightColor: colors.border },
   name: { maxWidth: 180 },

@@ -1,4 +1,4 @@
-import { CommonActions } from '@react-navigation/native';
+import { StackActions } from '@react-navigation/native';
 import { call } from '@/lib/api';
 import { employeeApi } from '@/shared/api/employees';
 import { SECTIONS } from './sections';
@@ -18,7 +18,7 @@ export async function findPeople(search: string) {
       detail: [employeeNo, archived ? 'Deactivated' : position].filter(Boolean).join(' · '),
       icon: 'person-outline' as const,
       color: 'rose' as const,
-      action: CommonActions.navigate('Employee', { id }),
+      action: StackActions.push('Employee', { id }),
     }));
 }
 
