@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { FormDialog } from '@/components/form/form-dialog';
 import { ChipsField, DateField } from '@/components/form/picked-fields';
@@ -11,6 +12,7 @@ import { useApiForm } from '@/hooks/use-api-form';
 import { call } from '@/lib/api';
 import type { Question } from '@/lib/confirm';
 import { employeeApi, LEAVING_REASONS, ROLES, separationApi } from '@/shared/api/employees';
+import { deletionApi } from '@/shared/api/privacy';
 import { formatDate } from '@/shared/format';
 import { InviteButton } from './bulk-actions';
 import type { EmployeeProps } from './fact-cards';
@@ -27,6 +29,18 @@ function SeparationDialog({ id, onClose }: { id: string; onClose: () => void }) 
       />
       <ChipsField control={form.control} name="leavingReason" label="Reason" options={optionsOf(LEAVING_REASONS)} />
     </FormDialog>
+  );
+}
+
+/** The deletion queue's own picker lists only those who can sign in. */
+function DeletionRequestButton({ employeeId }: { employeeId: string }) {
+  const { navigate } = useNavigation();
+  const record = useAction(() => call(deletionApi.record, { employeeId }), {
+    done: 'Added to the queue',
+    onDone: () => navigate('DeletionRequests'),
+  });
+  return (
+    <Button kind="secondary" size="small" label="Record a deletion request" busy={record.busy} onPress={record.run} />
   );
 }
 
@@ -68,6 +82,7 @@ export function StandingCard({ employee }: EmployeeProps) {
           busy={toggle.busy}
           onPress={toggle.run}
         />
+        {archived && <DeletionRequestButton employeeId={id} />}
       </Row>
       {separating && <SeparationDialog id={id} onClose={() => setSeparating(false)} />}
     </Card>

@@ -31,7 +31,7 @@ function RecordRequest({ onClose }: { onClose: () => void }) {
         name="employeeId"
         label="Employee"
         api={employeeApi}
-        hint="For someone who asked by letter or in person. Restore a deactivated employee first."
+        hint="For someone who asked by letter or in person. If they are deactivated, record it on their page."
       />
       <TextField control={form.control} name="reason" label="How and why they asked (optional)" multiline />
     </FormDialog>
