@@ -54,7 +54,7 @@ export function AdminAnnouncementScreen({ route }: RecordScreenProps) {
               style={{ minHeight: 180 }}
               hint={
                 announcement
-                  ? 'An edit notifies nobody again.'
+                  ? 'Editing it sends no second notice.'
                   : 'Saving publishes it, and everyone is told in the app.'
               }
             />

@@ -1,15 +1,13 @@
 import { useState } from 'react';
 import type { z } from 'zod';
+import { DepartmentFilter, OfficeFilter } from '@/app/admin/list-filters';
 import { Button } from '@/components/ui/button';
 import { type Option, optionsOf } from '@/components/ui/chips';
 import { Select } from '@/components/ui/option-list';
 import { RecordPicker } from '@/components/ui/record-picker';
-import { useApi } from '@/hooks/use-api';
 import { useScreenParams } from '@/hooks/use-screen-params';
 import { type employeeFilters, EMPLOYMENT_STATUSES, NEEDS } from '@/shared/api/employees';
-import { officeApi } from '@/shared/api/offices';
 import { payGroupApi } from '@/shared/api/pay-groups';
-import { workforceApi } from '@/shared/api/workforce';
 
 export type Filters = z.output<typeof employeeFilters>;
 
@@ -23,7 +21,6 @@ export function EmployeeFilterBar({ filters }: { filters: Filters }) {
   const inUse = Object.entries(filters).filter(([, value]) => value !== undefined);
   const [opened, setOpened] = useState(false);
   const shown = opened || inUse.length > 0;
-  const departments = useApi(workforceApi.departments, {}, { enabled: shown }).data ?? [];
   if (!shown)
     return <Button kind="secondary" size="small" icon="filter" label="Filter" onPress={() => setOpened(true)} />;
   return (
@@ -35,36 +32,20 @@ export function EmployeeFilterBar({ filters }: { filters: Filters }) {
         value={filters.needs}
         onChange={(needs) => setParams({ needs })}
       />
-      <RecordPicker
-        compact
-        api={officeApi}
-        label="Office"
-        placeholder="Any office"
-        ids={[filters.officeId ?? []].flat()}
-        onChange={([officeId]) => setParams({ officeId })}
-      />
+      <OfficeFilter />
       <RecordPicker
         compact
         api={payGroupApi}
         label="Pay group"
-        placeholder="Any pay group"
+        placeholder="All pay groups"
         ids={[filters.payGroupId ?? []].flat()}
         onChange={([payGroupId]) => setParams({ payGroupId })}
       />
-      <Select
-        compact
-        label="Department"
-        options={orAny(
-          'Any department',
-          departments.map((name) => ({ value: name, label: name })),
-        )}
-        value={filters.department}
-        onChange={(department) => setParams({ department })}
-      />
+      <DepartmentFilter />
       <Select
         compact
         label="Status"
-        options={orAny('Any status', optionsOf(EMPLOYMENT_STATUSES))}
+        options={orAny('All statuses', optionsOf(EMPLOYMENT_STATUSES))}
         value={filters.employmentStatus}
         onChange={(employmentStatus) => setParams({ employmentStatus })}
       />

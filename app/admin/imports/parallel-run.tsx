@@ -110,7 +110,7 @@ function People({ reading }: Pick<ImportFile, 'reading'>) {
 export function ParallelRunScreen({ route }: StaticScreenProps<{ payPeriodId?: string } | undefined>) {
   const file = useImportFile('register', { payPeriodId: route.params?.payPeriodId });
   return (
-    <Screen wide back eyebrow="Pay" title="Parallel run" subtitle={KINDS.register.purpose}>
+    <Screen wide back eyebrow="Imports" title="Parallel run" subtitle={KINDS.register.purpose}>
       <FileReview file={file}>
         {({ problems, changes }) =>
           !problems.total && (

@@ -1,10 +1,10 @@
 import { useState } from 'react';
+import { OfficeFilter } from '@/app/admin/list-filters';
 import { FormDialog } from '@/components/form/form-dialog';
 import { RecordField } from '@/components/form/picked-fields';
 import { TextField } from '@/components/form/typed-fields';
 import { PagedTable } from '@/components/records/paged-table';
 import { Button } from '@/components/ui/button';
-import { RecordPicker } from '@/components/ui/record-picker';
 import { Screen } from '@/components/ui/screen';
 import { type RowOf, useAction } from '@/hooks/use-api';
 import { useApiForm } from '@/hooks/use-api-form';
@@ -51,7 +51,7 @@ function RemoveButton({ officeId, terminalNo, employeeName }: RowOf<typeof termi
 }
 
 export function TerminalNumbersScreen() {
-  const [{ officeId }, setParams] = useScreenParams();
+  const [{ officeId }] = useScreenParams();
   const [matching, setMatching] = useState(false);
   return (
     <Screen
@@ -60,22 +60,13 @@ export function TerminalNumbersScreen() {
       eyebrow="Imports"
       title="Terminal numbers"
       subtitle="Who each number on an office’s clock belongs to."
-      actions={<Button icon="add" label="Match a number" onPress={() => setMatching(true)} />}
+      actions={<Button size="small" icon="add" label="Match a number" onPress={() => setMatching(true)} />}
     >
       <PagedTable
         route={terminalNumberApi.list}
         label="terminal numbers"
         filters={{ officeId }}
-        toolbar={
-          <RecordPicker
-            compact
-            label="Office"
-            placeholder="All offices"
-            api={officeApi}
-            ids={officeId ? [officeId] : []}
-            onChange={([chosen]) => setParams({ officeId: chosen })}
-          />
-        }
+        toolbar={<OfficeFilter />}
         empty={{
           icon: 'keypad',
           title: 'No numbers yet',

@@ -9,7 +9,7 @@ export function AdminApprovalsScreen() {
       api={adminApprovalApi}
       eyebrow="Requests"
       title="Approvals"
-      subtitle="Requests that name you, have no approver, or have one who has left."
+      subtitle="Those sent to you, and those with no other approver."
       onOpen={(id) => navigate('AdminRequest', { id })}
     />
   );

@@ -1,13 +1,12 @@
 import { openingFirstRow, pressing, type Stop } from '@/dev/tour/stop';
 import { addDays } from '@/shared/calendar';
 
+const yesterday: Stop['path'] = ({ people, today }) => `/hr/attendance/${people[2]?.id}/${addDays(today, -1)}`;
+
 export const stops: Stop[] = [
   { name: 'hr-attendance', as: 'hr', path: '/hr/attendance' },
-  {
-    name: 'hr-attendance-day',
-    as: 'hr',
-    path: ({ people, today }) => `/hr/attendance/${people[2]?.id}/${addDays(today, -1)}`,
-  },
+  { name: 'hr-attendance-day', as: 'hr', path: yesterday },
+  { name: 'hr-attendance-enter', as: 'hr', path: yesterday, act: pressing('Enter punch') },
   { name: 'hr-who-is-in', as: 'hr', path: '/hr/who-is-in' },
   { name: 'hr-roster', as: 'hr', path: '/hr/roster' },
   { name: 'hr-roster-day', as: 'hr', path: '/hr/roster', act: pressing(/, Wed, /) },

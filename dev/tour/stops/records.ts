@@ -10,7 +10,11 @@ export const stops: Stop[] = [
   { name: 'hr-employees-filtered', as: 'hr', path: '/hr/employees?department=Warehouse', act: pressing('Select all') },
   { name: 'hr-employees-bulk', as: 'hr', path: '/hr/employees', act: pressing('Select all', 'Change') },
   { name: 'hr-employee', as: 'hr', path: employeePage },
-  { name: 'hr-employee-tab-pay', as: 'hr', path: ({ people }) => `/hr/employee/${people[2]?.id}?tab=pay` },
+  ...['time', 'leave', 'pay'].map((tab): Stop => ({
+    name: `hr-employee-tab-${tab}`,
+    as: 'hr',
+    path: ({ people }) => `/hr/employee/${people[2]?.id}?tab=${tab}`,
+  })),
   { name: 'hr-employee-separation', as: 'hr', path: employeePage, act: pressing('Record separation') },
   {
     name: 'hr-office-zone',

@@ -10,6 +10,7 @@ import {
 } from '@/shared/api/employees';
 import { FACE_CHECKS } from '@/shared/api/face-check';
 import { HOLIDAY_TYPES } from '@/shared/api/holidays';
+import { IMPORT_KINDS } from '@/shared/api/imports';
 import { LAW_KINDS } from '@/shared/api/law';
 import { LEAVE_GRANTS } from '@/shared/api/leave';
 import { WAGE_REGIONS } from '@/shared/api/offices';
@@ -68,7 +69,7 @@ export const CODE_FIELDS: Record<string, Labels> = {
   frequency: FREQUENCIES,
   grant: LEAVE_GRANTS,
   half: HALVES,
-  kind: { ...EARNING_KINDS, ...DEDUCTION_KINDS, ...LAW_KINDS, ...RATE_KINDS },
+  kind: { ...EARNING_KINDS, ...DEDUCTION_KINDS, ...LAW_KINDS, ...RATE_KINDS, ...IMPORT_KINDS },
   leavingReason: LEAVING_REASONS,
   payMethod: PAY_METHODS,
   rateKind: RATE_KINDS,
