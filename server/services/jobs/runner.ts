@@ -1,9 +1,11 @@
 import { and, eq, inArray, lt, lte, notInArray } from 'drizzle-orm';
 import { v5 as uuidFromName } from 'uuid';
+import { BATCH_ROWS } from '@/server/db/bulk';
 import { connect } from '@/server/db/connection';
 import { jobs } from '@/server/db/schema/jobs';
 import type { Context } from '@/server/services/context';
 import { loggable } from '@/server/services/logger';
+import { batchesOf } from '@/shared/collections';
 import { attemptJob, heldAs, LEASE_SECONDS, RENEWAL_MS } from './attempt';
 import { DAY_SECONDS, defineJob, type Job, secondsFromNow } from './queue';
 
@@ -14,9 +16,10 @@ const forgetOldJobs = defineJob({
   kind: 'forget-old-jobs',
   everySeconds: DAY_SECONDS,
   async run({ db }) {
-    await db
-      .delete(jobs)
-      .where(and(inArray(jobs.status, ['done', 'failed']), lt(jobs.dueAt, secondsFromNow(-7 * DAY_SECONDS))));
+    const isOld = and(inArray(jobs.status, ['done', 'failed']), lt(jobs.dueAt, secondsFromNow(-7 * DAY_SECONDS)));
+    const ids = (await db.select({ id: jobs.id }).from(jobs).where(isOld)).map(({ id }) => id);
+    // By id, because deleting by range also locks the next row, and can deadlock with the job that it belongs to.
+    for (const batch of batchesOf(ids, BATCH_ROWS)) await db.delete(jobs).where(inArray(jobs.id, batch));
   },
 });
 
