@@ -31,6 +31,8 @@ export const PROBLEM_KINDS = {
   after_leaving: 'Earnings dated after leaving',
   stopped_loan: 'Leavers with a stopped loan',
   no_last_day: 'Deactivated, but still paid',
+  always_absent: 'Absent for the whole period',
+  no_opening: 'Year settled without opening balances',
 };
 export type ProblemKind = keyof typeof PROBLEM_KINDS;
 

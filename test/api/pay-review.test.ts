@@ -125,3 +125,16 @@ test('the review names someone deactivated but still paid, and a stopped loan th
     { problems: [{ subjectId: loan.id, detail: 'Loan: ₱900.00 is still owed' }] },
   ]);
 });
+
+test('the review lists someone with no punch at all, and a final pay that lacks the year’s earlier pay', async () => {
+  const { hr, hire, draft } = await setUpPayroll(server);
+  const absent = await hire();
+  const leaver = await hire({ separatedOn: '2026-06-01' });
+  const newLeaver = await hire({ hiredOn: '2026-06-01', separatedOn: '2026-06-01' });
+  for (const each of [leaver, newLeaver]) await each.enter('2026-06-01 08:00 in', '2026-06-01 17:00 out');
+  const id = await draft('2026-06-01');
+  expect((await hr(payrollApi.problems, { id, kind: 'always_absent' })).rows).toMatchObject([
+    { employeeId: absent.id, problems: [{ detail: '11 workdays with no punch' }] },
+  ]);
+  expect((await hr(payrollApi.problems, { id, kind: 'no_opening' })).rows).toMatchObject([{ employeeId: leaver.id }]);
+});

@@ -74,6 +74,18 @@ export const PROBLEM_GUIDES: Record<ProblemKind, Guide> = {
     effect: 'Resume it to take the balance from final pay.',
     fixedIn: 'deduction',
   },
+  always_absent: {
+    icon: 'close-circle',
+    color: 'rose',
+    effect: 'They earn nothing for time. Check that their punches arrived.',
+    fixedIn: 'day',
+  },
+  no_opening: {
+    icon: 'calendar',
+    color: 'gold',
+    effect: 'The 13th month and the year’s tax leave out what they were paid before Tapat.',
+    fixedIn: 'pay',
+  },
   no_last_day: {
     icon: 'exit',
     color: 'rose',

@@ -2,10 +2,10 @@ import { minimumWageIn } from '@/server/rules/statutory/amounts';
 import type { Problem } from '@/shared/api/payroll';
 import { EARNING_SECTIONS, LINE_NAMES, LINE_SECTIONS } from '@/shared/api/payslips';
 import { EXCEPTIONS } from '@/shared/api/time-records';
-import type { CalendarDate } from '@/shared/calendar';
+import { type CalendarDate, laterOf, yearOf } from '@/shared/calendar';
 import { codesOf } from '@/shared/collections';
 import { instantOfMinute, type Minute } from '@/shared/company-time';
-import { formatDate, formatMinutes, formatRange, formatTime } from '@/shared/format';
+import { countOf, formatDate, formatMinutes, formatRange, formatTime } from '@/shared/format';
 import { formatPeso, pesos } from '@/shared/money';
 import { unapprovedOvertimeOf } from './at-stake';
 import { sumOfShares } from './contributions';
@@ -18,7 +18,15 @@ const MOVERS_NAMED = 3;
 
 function* attendanceProblems(time: TimePayFacts, now: Minute): Generator<Problem> {
   const clock = ({ at }: { at: Minute }) => formatTime(instantOfMinute(at));
-  for (const day of daysOfSpan(time)) {
+  const days = daysOfSpan(time);
+  const absences = days.filter(({ record }) => record.exceptions.includes('absent'));
+  if (absences[0] && days.every(({ punches, paidLeaveDays }) => !punches.length && !paidLeaveDays))
+    yield {
+      kind: 'always_absent',
+      date: absences[0].record.date,
+      detail: `${countOf(absences.length, 'workday')} with no punch`,
+    };
+  for (const day of days) {
     const { date, exceptions } = day.record;
     const missing = exceptions.find((each) => each === 'no_in' || each === 'no_out' || each === 'in_again');
     if (missing) yield { kind: 'missing_punch', date, detail: EXCEPTIONS[missing] };
@@ -71,17 +79,28 @@ function* leftBehind({ earnings, deductions }: PayFacts, end: CalendarDate): Gen
       yield { kind: 'stopped_loan', subjectId: id, detail: `${name}: ${formatPeso(balance)} is still owed` };
 }
 
+/** A payslip that settles a year of which Tapat knows only the later part. */
+function* missingOpening({ employee, openings }: PayFacts, { group, end }: Cutoff): Generator<Problem> {
+  const year = yearOf(end);
+  if (
+    laterOf(employee.hiredOn, `${year}-01-01`) < group.firstPeriodStart &&
+    !openings.some((opening) => opening.year === year)
+  )
+    yield {
+      kind: 'no_opening',
+      detail: `No pay is on record for ${year} before ${formatDate(group.firstPeriodStart)}`,
+    };
+}
+
 /** What, in one person's own facts and result, would make the run wrong. */
-export function problemsOf(
-  facts: PayFacts,
-  payslip: ComputedPayslip,
-  { law, start, end }: Cutoff,
-  now: Minute,
-): Problem[] {
+export function problemsOf(facts: PayFacts, payslip: ComputedPayslip, cutoff: Cutoff, now: Minute): Problem[] {
+  const { law, start, end } = cutoff;
   const problems = [...shortfalls(payslip)];
   if (facts.employee.deactivated && !facts.employee.separatedOn)
     problems.push({ kind: 'no_last_day', detail: `Net pay ${formatPeso(payslip.totals.net)}` });
   if (payslip.kind === 'final') problems.push(...leftBehind(facts, end));
+  if (payslip.kind === 'final' || payslip.kind === 'thirteenth_month' || cutoff.lastPaid)
+    problems.push(...missingOpening(facts, cutoff));
   if (!facts.paysDays) return problems;
   problems.push(...attendanceProblems(facts.time, now), ...sharpMove(facts.carry?.last, payslip.carry.last));
 
