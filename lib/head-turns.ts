@@ -1,20 +1,13 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
 import type { HeadTurn } from '@/shared/api/face-check';
+import { storedState } from './stored-state';
 
 const MOST_REMEMBERED = 100;
 
 /** Offline, the time clock that the app last saw still lists the head turns that queued punches have used. */
-const spent = create<{ ids: string[] }>()(
-  persist(() => ({ ids: [] as string[] }), {
-    name: 'tapat.spent-head-turns',
-    version: 1,
-    storage: createJSONStorage(() => AsyncStorage),
-  }),
-);
+export const spentHeadTurns = storedState('tapat.spent-head-turns', { ids: [] as string[] });
 
-export const nextHeadTurn = (turns: HeadTurn[] = []) => turns.find(({ id }) => !spent.getState().ids.includes(id));
+export const nextHeadTurn = (turns: HeadTurn[] = []) =>
+  turns.find(({ id }) => !spentHeadTurns.getState().ids.includes(id));
 
 export const spendHeadTurn = (id: string) =>
-  spent.setState(({ ids }) => ({ ids: [...ids, id].slice(-MOST_REMEMBERED) }));
+  spentHeadTurns.setState(({ ids }) => ({ ids: [...ids, id].slice(-MOST_REMEMBERED) }));

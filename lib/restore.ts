@@ -1,4 +1,5 @@
 import { punchApi } from '@/shared/api/punches';
+import { spentHeadTurns } from './head-turns';
 import { useLastSeenStore } from './last-seen';
 import { useClockSync } from './punch/clock-sync';
 import { loadOutbox } from './punch/outbox';
@@ -13,6 +14,7 @@ export async function restoreState(): Promise<boolean> {
   await Promise.allSettled([
     loadOutbox(),
     read(useClockSync),
+    read(spentHeadTurns),
     read(useLastSeenStore),
     // A token is read only once it is known which server it belongs to.
     read(useChosenServer).then(() => useChosenServer.persist.hasHydrated() && read(useSession)),

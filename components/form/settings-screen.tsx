@@ -1,15 +1,14 @@
 import { type ReactNode, useState } from 'react';
 import type { z } from 'zod';
 import { Button } from '@/components/ui/button';
-import { type HeadingProps, Screen } from '@/components/ui/screen';
-import { QueryView } from '@/components/ui/states';
-import { useApi } from '@/hooks/use-api';
+import type { HeadingProps } from '@/components/ui/screen';
 import { type ApiForm, useApiForm } from '@/hooks/use-api-form';
 import { call } from '@/lib/api';
 import { showDone } from '@/lib/notices';
 import { hasCode } from '@/shared/contract/api-error';
 import type { Route } from '@/shared/contract/route';
 import { FormScreen } from './form-screen';
+import { FreshRead } from './fresh-read';
 
 type Versioned = { version?: number };
 
@@ -50,22 +49,11 @@ function SettingsForm<Values extends Versioned>({
   );
 }
 
-/** The form of something that there is only one of. It opens on what is stored now, never on a cached copy. */
+/** The form of something that there is only one of. */
 export function SettingsScreen<Values extends Versioned>(props: Props<Values>) {
-  const query = useApi(props.api.get, {}, { refetchOnMount: 'always' });
-  const [reloads, setReloads] = useState(0);
-  if (query.isFetchedAfterMount && query.data)
-    return (
-      <SettingsForm
-        key={reloads}
-        {...props}
-        stored={query.data as Values}
-        onReload={() => query.refetch().then(() => setReloads(reloads + 1))}
-      />
-    );
   return (
-    <Screen {...props}>
-      <QueryView query={{ ...query, data: undefined }}>{() => null}</QueryView>
-    </Screen>
+    <FreshRead route={props.api.get} input={{}} heading={props}>
+      {(stored, reload) => <SettingsForm {...props} stored={stored as Values} onReload={reload} />}
+    </FreshRead>
   );
 }

@@ -1,4 +1,5 @@
 import { Stack } from '@/components/ui/layout';
+import { OneLine } from '@/components/ui/one-line';
 import { Text } from '@/components/ui/text';
 import { type Centavos, formatPeso } from '@/shared/money';
 
@@ -8,9 +9,9 @@ export function Headline({ label, amount }: { label: string; amount: Centavos })
       <Text variant="label" color="muted">
         {label}
       </Text>
-      <Text variant="timer" color="primaryText" style={{ fontSize: 36 }}>
+      <OneLine variant="timer" color="primaryText" style={{ fontSize: 36 }}>
         {formatPeso(amount)}
-      </Text>
+      </OneLine>
     </Stack>
   );
 }

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { Icon } from '@/components/ui/icon';
-import { Divider, Stack } from '@/components/ui/layout';
+import { Divider, Row, Stack } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/rows';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
@@ -52,10 +52,12 @@ export function Line({ line, evidence, onOpenDay }: Tracing & { line: PayslipLin
   return (
     <>
       <Touchable aria-expanded={open} onPress={() => setOpen(!open)} style={styles.line}>
-        <Text style={{ flex: 1 }}>{line.label}</Text>
-        <Text variant="strong" figures>
-          {formatPeso(line.amount)}
-        </Text>
+        <Row grow wrap gap={4} justify="space-between">
+          <Text style={{ flexShrink: 1 }}>{line.label}</Text>
+          <Text variant="strong" figures style={{ marginLeft: 'auto' }}>
+            {formatPeso(line.amount)}
+          </Text>
+        </Row>
         <Icon name={open ? 'chevron-up' : 'chevron-down'} size={16} />
       </Touchable>
       {open && (

@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import type { z } from 'zod';
 import { FormScreen } from '@/components/form/form-screen';
+import { FreshRead } from '@/components/form/fresh-read';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
-import { Screen } from '@/components/ui/screen';
-import { QueryView } from '@/components/ui/states';
-import { useAction, useApi } from '@/hooks/use-api';
+import { useAction } from '@/hooks/use-api';
 import { type ApiForm, useApiForm } from '@/hooks/use-api-form';
 import { call } from '@/lib/api';
 import { confirm } from '@/lib/confirm';
@@ -22,6 +21,7 @@ type Stored<Api extends RecordApi> = Received<Api['get']> & {
   version: number;
   archived: boolean;
   name?: string;
+  title?: string;
 };
 
 interface Props<Api extends RecordApi> {
@@ -96,7 +96,7 @@ function Editor<Api extends RecordApi>({
       form={form}
       leaving={removal.busy}
       eyebrow={record ? `Edit ${noun}` : 'Add'}
-      title={record ? (record.name ?? `This ${noun}`) : `New ${noun}`}
+      title={record ? (record.name ?? record.title ?? `This ${noun}`) : `New ${noun}`}
       otherActions={
         hasCode(form.failure, 'edited_meanwhile') && onReload ? (
           <Button kind="secondary" label="Load their version" onPress={onReload} />
@@ -111,29 +111,14 @@ function Editor<Api extends RecordApi>({
   );
 }
 
-function StoredEditor<Api extends RecordApi>(props: Props<Api>) {
-  const { get }: RecordApi = props.api;
-  const query = useApi(get, { id: props.id }, { refetchOnMount: 'always' });
-  const [reloads, setReloads] = useState(0);
-  // A cached copy may be behind, and a form takes its values only once.
-  const record = query.isFetchedAfterMount ? (query.data as Stored<Api> | undefined) : undefined;
-  if (!record)
-    return (
-      <Screen back eyebrow="Edit" title={`This ${props.noun}`}>
-        <QueryView query={{ ...query, data: undefined }}>{() => null}</QueryView>
-      </Screen>
-    );
-  return (
-    <Editor
-      key={reloads}
-      {...props}
-      record={record}
-      onReload={() => query.refetch().then(() => setReloads(reloads + 1))}
-    />
-  );
-}
-
 /** The form screen of anything that HR maintains: add, edit, delete, archive and restore. */
 export function RecordForm<Api extends RecordApi>(props: Props<Api>) {
-  return props.id ? <StoredEditor key={props.id} {...props} /> : <Editor {...props} />;
+  const { get }: RecordApi = props.api;
+  const { id, noun } = props;
+  if (!id) return <Editor {...props} />;
+  return (
+    <FreshRead key={id} route={get} input={{ id }} heading={{ back: true, eyebrow: 'Edit', title: `This ${noun}` }}>
+      {(record, reload) => <Editor {...props} record={record as Stored<Api>} onReload={reload} />}
+    </FreshRead>
+  );
 }

@@ -9,7 +9,7 @@ import { radius, sizes } from '@/constants/theme';
 import { toggled } from '@/shared/collections';
 
 /** The ticked rows: `only` these, or else all that match the search and filters, `except` those. */
-export interface Selected {
+interface Selected {
   only?: string[];
   except?: string[];
   search?: string;

@@ -68,7 +68,7 @@ const styles = StyleSheet.create({
     margin: -6,
     borderRadius: radius.control,
   },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 110, minWidth: 'auto', maxWidth: '100%' },
   fact: { columnGap: 16 },
-  shrinks: { flexShrink: 1 },
+  shrinks: { flexShrink: 1, maxWidth: '100%' },
 });

@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { ScrollView } from 'react-native';
 import { sizes } from '@/constants/theme';
 import { themedStyles } from '@/hooks/use-theme';
@@ -19,8 +20,9 @@ export function Tabs<Value extends string>({
   onPress: (value: Value) => void;
 }) {
   const styles = useStyles();
+  const strip = useRef<ScrollView>(null);
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.strip}>
+    <ScrollView ref={strip} horizontal showsHorizontalScrollIndicator={false} style={styles.strip}>
       <Row role="tablist" aria-label={label} gap={0}>
         {options.map((option) => {
           const on = option.value === chosen;
@@ -29,6 +31,9 @@ export function Tabs<Value extends string>({
               key={option.value}
               role="tab"
               aria-selected={on}
+              onLayout={({ nativeEvent }) =>
+                on && strip.current?.scrollTo({ x: Math.max(0, nativeEvent.layout.x - sizes.target), animated: false })
+              }
               onPress={() => onPress(option.value)}
               style={[styles.tab, on && styles.chosen]}
             >

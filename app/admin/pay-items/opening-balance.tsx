@@ -1,14 +1,13 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { type Control, useWatch } from 'react-hook-form';
 import { FormScreen } from '@/components/form/form-screen';
+import { FreshRead } from '@/components/form/fresh-read';
 import { CheckField } from '@/components/form/picked-fields';
 import { MoneyField, NumberField, TextField } from '@/components/form/typed-fields';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Grid } from '@/components/ui/layout';
-import { Screen } from '@/components/ui/screen';
-import { QueryView } from '@/components/ui/states';
-import { useAction, useApi } from '@/hooks/use-api';
+import { useAction } from '@/hooks/use-api';
 import { useApiForm } from '@/hooks/use-api-form';
 import { call } from '@/lib/api';
 import { showDone } from '@/lib/notices';
@@ -147,19 +146,19 @@ function Editor({ employeeId, stored, years }: { employeeId: string; stored?: Op
 
 export function OpeningBalanceScreen({ route }: StaticScreenProps<{ employeeId: string; year?: string }>) {
   const { employeeId, year } = route.params;
-  const query = useApi(openingBalanceApi.list, { employeeId }, { refetchOnMount: 'always' });
-  const balances = query.isFetchedAfterMount ? query.data : undefined;
-  if (balances)
-    return (
-      <Editor
-        employeeId={employeeId}
-        stored={balances.find((each) => String(each.year) === year)}
-        years={balances.map((each) => each.year)}
-      />
-    );
   return (
-    <Screen back eyebrow="Pay" title="Opening balances">
-      <QueryView query={{ ...query, data: undefined }}>{() => null}</QueryView>
-    </Screen>
+    <FreshRead
+      route={openingBalanceApi.list}
+      input={{ employeeId }}
+      heading={{ back: true, eyebrow: 'Pay', title: 'Opening balances' }}
+    >
+      {(balances) => (
+        <Editor
+          employeeId={employeeId}
+          stored={balances.find((each) => String(each.year) === year)}
+          years={balances.map((each) => each.year)}
+        />
+      )}
+    </FreshRead>
   );
 }
