@@ -4,7 +4,7 @@ import { listQuery, pageOf } from '@/shared/contract/records';
 import { nothing, route } from '@/shared/contract/route';
 import { requestInContext, verdict } from './requests';
 
-export const MOST_DECIDED_AT_ONCE = 100;
+const MOST_DECIDED_AT_ONCE = 100;
 
 const decisions = verdict.safeExtend({ ids: z.array(id).min(1).max(MOST_DECIDED_AT_ONCE) });
 export type Decisions = z.output<typeof decisions>;

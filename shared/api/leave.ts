@@ -23,7 +23,6 @@ export const LEDGER_KINDS = {
   adjustment: 'Adjustment',
   conversion: 'Converted to cash',
 };
-export type LedgerKind = keyof typeof LEDGER_KINDS;
 
 const dayCount = (least: number) => z.number().min(least).max(366).multipleOf(0.001, 'Use at most three decimals.');
 

@@ -17,11 +17,10 @@ export const STATUS_FILTERS = {
   rejected: 'Rejected',
   cancelled: 'Cancelled',
 };
-export type StatusFilter = keyof typeof STATUS_FILTERS;
 export const HALVES = { first: 'First half', second: 'Second half' };
 export type Half = keyof typeof HALVES;
 
-export const LONGEST_REQUEST_DAYS = 366;
+const LONGEST_REQUEST_DAYS = 366;
 
 const filed = z.object({
   type: oneOf(REQUEST_TYPES),
@@ -55,7 +54,7 @@ export const requestFields = filed.superRefine(({ type, dateFrom, dateTo, timeFr
 });
 export type RequestFields = z.output<typeof requestFields>;
 
-export const request = filed.extend({
+const request = filed.extend({
   id,
   employeeId: id,
   employeeName: z.string(),

@@ -5,7 +5,7 @@ import { listQuery, pageOf } from '@/shared/contract/records';
 import { nothing, route } from '@/shared/contract/route';
 import { timeRecord } from './time-records';
 
-export const LONGEST_ROTATION_DAYS = 366;
+const LONGEST_ROTATION_DAYS = 366;
 export const MOST_ROTATION_STEPS = 20;
 
 /** Narrows a grid of people. */

@@ -10,7 +10,7 @@ import { placeNorthOf } from '@/shared/geofence';
 import { MAKATI, startTestServer } from '@/test/support/company';
 import { faces } from '@/test/support/faces';
 
-export const PHONE = { width: 390, height: 844 };
+const PHONE = { width: 390, height: 844 };
 export const DESKTOP = { width: 1360, height: 900 };
 
 export const standingAt = (metres, accuracy = 15) => ({

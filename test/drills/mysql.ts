@@ -41,7 +41,7 @@ async function emptyDataFolder() {
 }
 
 /** A MySQL server of its own on loopback, with its usual durability. */
-export async function startMysql(drill, options = []) {
+async function startMysql(drill, options = []) {
   const [folder, port] = [await emptyDataFolder(), await freePort()];
   const host = `127.0.0.1:${port}`;
   let child, ended;

@@ -12,7 +12,7 @@ import type { CalendarDate } from '@/shared/calendar';
 import { formatDay } from '@/shared/format';
 import { useArrowKeys } from './use-arrow-keys';
 
-export interface GridRow {
+interface GridRow {
   id: string;
   name: string;
   detail: string;

@@ -18,7 +18,7 @@ const isPublished = eq(announcements.archived, false);
 const readBy = (employeeId: string) =>
   and(eq(announcementReads.announcementId, announcements.id), eq(announcementReads.employeeId, employeeId));
 
-export const countUnreadAnnouncements = (db: Db, employeeId: string) =>
+const countUnreadAnnouncements = (db: Db, employeeId: string) =>
   db.$count(announcements, and(isPublished, notExists(db.select().from(announcementReads).where(readBy(employeeId)))));
 
 function selectFor(db: Db, employeeId: string) {

@@ -10,7 +10,7 @@ export const CLOSES_AFTER_END_MIN = 8 * 60;
 const CLOSES_AFTER_OVERTIME_MIN = 60;
 const HOLIDAY_RANK = codesOf(HOLIDAY_TYPES);
 
-export const isNonWorking = (holiday: Holiday) => holiday.type !== 'special_working';
+const isNonWorking = (holiday: Holiday) => holiday.type !== 'special_working';
 
 /** A request's time is the first such clock time after the day's window opens, and its end follows its start. */
 export function requestMinutes({ timeFrom, timeTo }: Pick<ApprovedRequest, 'timeFrom' | 'timeTo'>, opens: Minute) {

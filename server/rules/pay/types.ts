@@ -36,7 +36,7 @@ export interface Cutoff extends PeriodDates {
   law: Law;
 }
 
-export interface Rate {
+interface Rate {
   from: CalendarDate;
   kind: RateKind;
   amount: Centavos;
@@ -64,7 +64,7 @@ export interface PaidSpan extends TimeSpan {
   closes: Minute;
 }
 
-export interface MaternityLeave extends DateRange {
+interface MaternityLeave extends DateRange {
   requestId: string;
   claim: { days: number; sssBenefit: Centavos; payslipId: string | null } | null;
 }

@@ -10,7 +10,7 @@ const SURE_LIVENESS = 0.7;
 const MOST_BITS_CHANGED_IN_A_COPY = 10;
 const LEAST_TURN = { noseMove: 0.2, yawDeg: 15, cosine: 0.45 };
 
-export function isCopy(a: string, b: string): boolean {
+function isCopy(a: string, b: string): boolean {
   let changed = 0;
   for (let at = 0; at < a.length && changed <= MOST_BITS_CHANGED_IN_A_COPY; at += 4) {
     for (let bits = parseInt(a.slice(at, at + 4), 16) ^ parseInt(b.slice(at, at + 4), 16); bits; bits &= bits - 1)
@@ -20,7 +20,7 @@ export function isCopy(a: string, b: string): boolean {
 }
 
 /** A tilted picture narrows, but its nose stays between its eyes. In an unmirrored photo, one's left is on the right. */
-export function turnedHead(front: Face, turned: FaceReading, side: TurnSide): boolean {
+function turnedHead(front: Face, turned: FaceReading, side: TurnSide): boolean {
   const way = side === 'left' ? 1 : -1;
   return (
     !turned.problem &&
