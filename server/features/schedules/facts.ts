@@ -33,7 +33,7 @@ function loadApprovedRequests(db: Db, ids: string[], range: DateRange) {
       half,
       leave: { name: leaveTypes.name, paid: leaveTypes.paid },
     })
-    .from(requests)
+    .from(requests, { forceIndex: 'requests_by_employee' })
     .leftJoin(leaveTypes, eq(leaveTypes.id, requests.leaveTypeId))
     .where(
       and(
