@@ -32,7 +32,10 @@ function Panel({ title, onClose, actions, atTop, children }: Props) {
           </Text>
           <IconButton icon="close" label="Close" onPress={onClose} />
         </Row>
-        <FieldScroll contentContainerStyle={styles.body}>{children}</FieldScroll>
+        {/* Focusable, so that a long text with no controls can be scrolled by keyboard. */}
+        <FieldScroll tabIndex={0} contentContainerStyle={styles.body}>
+          {children}
+        </FieldScroll>
         {actions && (
           <Row wrap gap={8} justify="flex-end" style={styles.part}>
             {actions}
