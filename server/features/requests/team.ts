@@ -3,7 +3,7 @@ import type { Db } from '@/server/db/connection';
 import { matching } from '@/server/db/paging';
 import { employees, employeeSearchColumns } from '@/server/db/schema/employees';
 import { approvalChains as chains } from '@/server/db/schema/requests';
-import { BY_NAME, listedColumns, onStaffIn } from '@/server/features/schedules/people';
+import { onStaffIn, pageOfPeople } from '@/server/features/schedules/people';
 import { loadAttendance } from '@/server/features/time-records/attendance';
 import { instantOrNull } from '@/server/features/time-records/locked-days';
 import { handle } from '@/server/http/handler';
@@ -48,16 +48,7 @@ export const teamHandler = handle(teamApi.today, async (context) => {
     await onTeamOf(db, actor.employeeId),
     matching(input.search, employeeSearchColumns),
   );
-  const [people, total] = await Promise.all([
-    db
-      .select({ ...listedColumns, position: employees.position })
-      .from(employees)
-      .where(where)
-      .orderBy(...BY_NAME)
-      .limit(input.limit)
-      .offset(input.offset),
-    db.$count(employees, where),
-  ]);
+  const { people, total } = await pageOfPeople(db, where, input);
   const rows = (await loadAttendance(db, people, daysAround(date), now)).map(({ employee, days }) => {
     const current = presenceAt(days, now);
     return {

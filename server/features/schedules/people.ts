@@ -1,9 +1,10 @@
-import { and, eq, gte, inArray, isNull, lte, or } from 'drizzle-orm';
+import { and, eq, gte, inArray, isNull, lte, or, type SQL } from 'drizzle-orm';
 import type { Db } from '@/server/db/connection';
 import { equalsIfGiven, matching } from '@/server/db/paging';
 import { employeeName, employeeOffices, employees, employeeSearchColumns } from '@/server/db/schema/employees';
 import type { PeopleFilter } from '@/shared/api/roster';
 import type { DateRange } from '@/shared/calendar';
+import type { ListQuery } from '@/shared/contract/records';
 
 const { id, employeeNo, hiredOn, separatedOn, punchExempt, overtimeExempt } = employees;
 
@@ -32,3 +33,18 @@ export const matchingPeople = (db: Db, { search, department, officeId }: PeopleF
         )
       : undefined,
   );
+
+/** One page of people by name, and how many there are in all. */
+export async function pageOfPeople(db: Db, where: SQL | undefined, { limit, offset }: ListQuery) {
+  const [people, total] = await Promise.all([
+    db
+      .select({ ...listedColumns, position: employees.position })
+      .from(employees)
+      .where(where)
+      .orderBy(...BY_NAME)
+      .limit(limit)
+      .offset(offset),
+    db.$count(employees, where),
+  ]);
+  return { people, total };
+}

@@ -11,7 +11,7 @@ import { type PeopleFilter, rosterApi } from '@/shared/api/roster';
 import { addDays, type DateRange, weekHolding } from '@/shared/calendar';
 import { countOf, formatRange } from '@/shared/format';
 import { loadScheduleFacts } from './facts';
-import { BY_NAME, listedColumns, matchingPeople, onStaffIn } from './people';
+import { matchingPeople, onStaffIn, pageOfPeople } from './people';
 import { keyOf, loadReplaced, refuseUnknown, saveRoster } from './roster-entries';
 
 /** The changes that make a week the same as the one before it. */
@@ -52,16 +52,7 @@ export const rosterHandlers = [
     const { db, input } = context;
     const week = weekHolding(input.week ?? today(context));
     const where = and(onStaffIn(week), matchingPeople(db, input));
-    const [people, total] = await Promise.all([
-      db
-        .select(listedColumns)
-        .from(employees)
-        .where(where)
-        .orderBy(...BY_NAME)
-        .limit(input.limit)
-        .offset(input.offset),
-      db.$count(employees, where),
-    ]);
+    const { people, total } = await pageOfPeople(db, where, input);
     const rows = (await loadScheduleFacts(db, people, week)).map((facts) => ({
       ...facts.employee,
       days: planDays(facts, week)
