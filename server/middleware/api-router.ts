@@ -48,7 +48,7 @@ async function sendDownload(response: Response, { type, fileName, body }: Downlo
 
 export function apiRouter(context: Context, handlers: Handler[], authenticate: Authenticate): Router {
   const router = Router();
-  const limitsOf = rateLimits(context);
+  const limitOf = rateLimits(context);
   // A fixed path such as /a/new must be tried before /a/:id.
   const parameterCount = ({ route }: Handler) => route.path.split(':').length;
   for (const handler of handlers.toSorted((a, b) => parameterCount(a) - parameterCount(b))) {
@@ -59,7 +59,7 @@ export function apiRouter(context: Context, handlers: Handler[], authenticate: A
       next();
     };
     const method = route.method.toLowerCase() as Lowercase<Route['method']>;
-    router[method](route.path, guard, ...limitsOf(route), async (request, response) => {
+    router[method](route.path, guard, limitOf(route), async (request, response) => {
       const { actor, log } = response.locals;
       const { fields, file } = takesBody(route)
         ? await readBody(route, request, response)

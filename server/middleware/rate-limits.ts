@@ -1,23 +1,41 @@
 import { eq, sql } from 'drizzle-orm';
 import type { RequestHandler } from 'express';
-import { ipKeyGenerator, rateLimit, type Store } from 'express-rate-limit';
+import { ipKeyGenerator, MemoryStore, rateLimit, type Store } from 'express-rate-limit';
 import { keyedHash } from '@/server/db/data-key';
 import { rateCounts } from '@/server/db/schema/operations';
+import type { Actor } from '@/server/http/handler';
 import type { Context } from '@/server/services/context';
 import { authApi } from '@/shared/api/auth';
+import { mediaApi } from '@/shared/api/media';
 import { MINUTE_MS } from '@/shared/calendar';
+import { codesOf } from '@/shared/collections';
 import { ApiError } from '@/shared/contract/api-error';
-import { type Route, takesBody } from '@/shared/contract/route';
+import { download, type Route, takesBody } from '@/shared/contract/route';
 
 const WINDOW_MIN = 10;
 const WINDOW_MS = WINDOW_MIN * MINUTE_MS;
 
-/** A whole office shares one address, and a sign-in asks for one code and uses it twice. */
 export const RATE_LIMITS = {
+  // A whole office shares one address, and a sign-in asks for one code and uses it twice.
   codeRequests: { limit: 2000, tooMany: 'Too many codes were asked for from this network.' },
   codeTries: { limit: 5000, tooMany: 'Too many codes were tried from this network.' },
   uploads: { limit: 300, tooMany: 'You have sent too many photos.' },
+  // More than two years of weekly payslips.
+  downloads: { limit: 120, tooMany: 'You have downloaded too many files.' },
+  changes: { limit: 600, tooMany: 'You have made too many changes.' },
+  reads: { limit: 6000, tooMany: 'You have asked the server for too much.' },
 };
+type LimitName = keyof typeof RATE_LIMITS;
+
+function limitOn(route: Route, actor: Actor | undefined): LimitName | undefined {
+  if (route === authApi.requestCode) return 'codeRequests';
+  if (!actor) return takesBody(route) ? 'codeTries' : undefined;
+  // HR enrols a whole company's photos at a sitting.
+  if (actor.scope === 'admin') return undefined;
+  if (route.uploadLimitMb) return 'uploads';
+  if (route.output === download && route !== mediaApi.read) return 'downloads';
+  return route.method === 'GET' ? 'reads' : 'changes';
+}
 
 /** Counts in MySQL, so that every server sees one count and a restart forgets none. */
 function mysqlStore({ db, clock }: Context, prefix: string): Store {
@@ -42,30 +60,24 @@ function mysqlStore({ db, clock }: Context, prefix: string): Store {
   };
 }
 
-/** Gives a route's limits: by network where nobody is signed in, and otherwise by employee. Codes have their own, by address. */
-export function rateLimits(context: Context): (route: Route) => RequestHandler[] {
-  function limiter(name: keyof typeof RATE_LIMITS) {
-    const { limit, tooMany } = RATE_LIMITS[name];
-    return rateLimit({
-      limit,
+/** Gives a route's limit: by network where nobody is signed in, and otherwise by employee. */
+export function rateLimits(context: Context): (route: Route) => RequestHandler {
+  const limiterFor = (name: LimitName) =>
+    rateLimit({
+      limit: RATE_LIMITS[name].limit,
       windowMs: WINDOW_MS,
-      store: mysqlStore(context, name),
+      // Storing a count would cost more than most reads, so those are counted in memory.
+      store: name === 'reads' ? new MemoryStore() : mysqlStore(context, name),
       standardHeaders: true,
       legacyHeaders: false,
       keyGenerator: ({ ip = '' }, { locals }) => locals.actor?.employeeId ?? ipKeyGenerator(ip),
       handler: (_request, _response, next) =>
-        next(new ApiError(429, 'too_many', `${tooMany} Try again in ${WINDOW_MIN} minutes.`)),
+        next(new ApiError(429, 'too_many', `${RATE_LIMITS[name].tooMany} Try again in ${WINDOW_MIN} minutes.`)),
     });
-  }
-  const [codeRequests, codeTries, uploads] = [limiter('codeRequests'), limiter('codeTries'), limiter('uploads')];
+  const limiters = new Map(codesOf(RATE_LIMITS).map((name) => [name, limiterFor(name)]));
 
-  return (route) => {
-    if (route.scope === 'public' && takesBody(route)) return [route === authApi.requestCode ? codeRequests : codeTries];
-    if (!route.uploadLimitMb) return [];
-    // HR enrols a whole company's photos at a sitting.
-    return [
-      (request, response, next) =>
-        response.locals.actor?.scope === 'admin' ? next() : uploads(request, response, next),
-    ];
+  return (route) => (request, response, next) => {
+    const name = limitOn(route, response.locals.actor);
+    return name ? limiters.get(name)!(request, response, next) : next();
   };
 }
