@@ -16,6 +16,16 @@ export const equalsIfGiven = <Column extends MySqlColumn>(column: Column, value:
 /** For a condition that most rows meet. The table is then read in order, not row by row through an index. */
 export const withoutIndex = (condition: SQL | undefined) => condition && sql`(${condition}) is true`;
 
+/** One page of an ordered query, with the count of all its rows. */
+export async function readPage<Row>(
+  { limit, offset }: Pick<ListQuery, 'limit' | 'offset'>,
+  query: { limit(rows: number): { offset(rows: number): PromiseLike<Row[]> } },
+  counted: PromiseLike<number>,
+) {
+  const [rows, total] = await Promise.all([query.limit(limit).offset(offset), counted]);
+  return { rows, total };
+}
+
 export interface Ordering {
   /** What a list can be sorted by, under the names that clients use. */
   sortable?: Record<string, MySqlColumn | SQL>;

@@ -4,7 +4,7 @@ import type { z } from 'zod';
 import { newId } from '@/server/db/columns';
 import type { Db } from '@/server/db/connection';
 import { brokenUniqueKey } from '@/server/db/errors';
-import { type Ordering, ordered } from '@/server/db/paging';
+import { type Ordering, ordered, readPage } from '@/server/db/paging';
 import type { Context } from '@/server/services/context';
 import { conflict, invalid, notFound } from '@/shared/contract/api-error';
 import type { ListQuery, RecordApi } from '@/shared/contract/records';
@@ -112,16 +112,15 @@ export function recordHandlers<Api extends RecordApi, Table extends RecordTable>
     handle(api.list, async (context) => {
       const query = context.input as ListQuery & { archived: boolean };
       const where = and(eq(table.archived, query.archived), ...store.where(query as never, context));
-      const [rows, total] = await Promise.all([
+      const { rows, total } = await readPage(
+        query,
         context.db
           .select()
           .from(table)
           .where(where)
-          .orderBy(...ordered(query, store), table.id)
-          .limit(query.limit)
-          .offset(query.offset),
+          .orderBy(...ordered(query, store), table.id),
         context.db.$count(table, where),
-      ]);
+      );
       return { rows: await present(context, rows as Row<Table>[]), total };
     }),
 

@@ -1,5 +1,6 @@
 import { and, desc, eq, getTableColumns } from 'drizzle-orm';
 import type { Db } from '@/server/db/connection';
+import { readPage } from '@/server/db/paging';
 import { employeeName, employees } from '@/server/db/schema/employees';
 import { deletionRequests } from '@/server/db/schema/privacy';
 import { readCompany } from '@/server/features/company/settings';
@@ -82,17 +83,16 @@ export const deletionHandlers = [
     const { db, input } = context;
     const { email, archived, separatedOn } = employees;
     const where = ofEmployeeMatching(db, deletionRequests.employeeId, input.search);
-    const [rows, total] = await Promise.all([
+    const { rows, total } = await readPage(
+      input,
       db
         .select({ ...getTableColumns(deletionRequests), employeeName, email, archived, separatedOn })
         .from(deletionRequests)
         .innerJoin(employees, eq(employees.id, deletionRequests.employeeId))
         .where(where)
-        .orderBy(desc(isPending), desc(deletionRequests.id))
-        .limit(input.limit)
-        .offset(input.offset),
+        .orderBy(desc(isPending), desc(deletionRequests.id)),
       db.$count(deletionRequests, where),
-    ]);
+    );
     return {
       total,
       rows: rows.map((row) => ({
