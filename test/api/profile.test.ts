@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { codeIn } from '@/dev/server/mail-catcher';
+import { authApi } from '@/shared/api/auth';
 import { profileApi } from '@/shared/api/profile';
 import { refusalOf, serverForTests } from '@/test/support/api';
 import { setUpCompany } from '@/test/support/company';
@@ -24,4 +25,12 @@ test('the old address is told when a new one is confirmed', async () => {
   await ana.call(profileApi.update, { email: 'ana@example.test' });
   await ana.call(profileApi.confirmEmail, { code: codeIn(await server.inbox.take('ana@example.test', 'Confirm')) });
   expect((await server.inbox.take(ana.email, 'was changed')).text).toContain('ana@example.test');
+});
+
+test('a code that went to the old address ends when the new one is confirmed', async () => {
+  const ana = await (await setUpCompany(server)).hire();
+  const signIn = { email: ana.employeeNo, code: await server.mailedCode(ana.email) };
+  await ana.call(profileApi.update, { email: 'ana@example.test' });
+  await ana.call(profileApi.confirmEmail, { code: codeIn(await server.inbox.take('ana@example.test', 'Confirm')) });
+  expect((await refusalOf(server.anonymous(authApi.checkCode, signIn))).fields).toHaveProperty('code');
 });

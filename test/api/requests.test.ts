@@ -225,3 +225,15 @@ test('an attachment is read by its own request’s approvers, and by no other ap
   expect(await readersOf(fromHr)).toEqual([200, 404, 200]);
   expect(await refusalOf(grace.call(requestApi.get, { id }))).toMatchObject({ status: 404 });
 });
+
+test('someone stays an approver while a chain or a pending request names them', async () => {
+  const { hr, ana, marco, grace } = await setUpApprovers(server);
+  const dismiss = async () =>
+    hr(employeeApi.update, { ...(await hr(employeeApi.get, { id: marco.id })), isApprover: false });
+  const request = await ana.call(requestApi.file, OVERTIME);
+  expect((await refusalOf(dismiss())).fields.isApprover).toMatch(/chain names them/);
+  await hr(chainSetApi.set, { tier1ApproverId: grace.id });
+  expect((await refusalOf(dismiss())).fields.isApprover).toMatch(/still wait for them/);
+  await decide(marco, request, 'approve');
+  expect(await dismiss()).toMatchObject({ isApprover: false });
+});

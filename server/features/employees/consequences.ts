@@ -1,10 +1,12 @@
-import { and, eq, isNotNull, isNull } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, or } from 'drizzle-orm';
 import type { Db } from '@/server/db/connection';
 import { oneTimeCodes, sessions } from '@/server/db/schema/accounts';
 import { type Employee, employees } from '@/server/db/schema/employees';
+import { messages } from '@/server/db/schema/messages';
+import { approvalChains as chains, isPending, requests } from '@/server/db/schema/requests';
 import { type Context, today } from '@/server/services/context';
 import { markFactsChanged } from '@/server/services/fact-changes';
-import { conflict } from '@/shared/contract/api-error';
+import { conflict, invalid } from '@/shared/contract/api-error';
 import { tellOfSensitiveChanges } from './notices';
 
 const UNDATED_PAY_FIELDS = ['payGroupId', 'daysPerYear', 'minimumWageEarner', 'overtimeExempt', 'punchExempt'] as const;
@@ -30,7 +32,21 @@ async function keepOneAdministrator(db: Db) {
     );
 }
 
-async function endLostAccess(db: Db, before: Employee, after: Employee) {
+/** The app shows Approvals only to an approver, so requests sent to anyone else would wait unseen. */
+async function keepNamedApprover(db: Db, id: string) {
+  const inChain = and(eq(chains.archived, false), or(eq(chains.tier1ApproverId, id), eq(chains.tier2ApproverId, id)));
+  if (await db.$count(chains, inChain))
+    throw invalid({ isApprover: 'An approval chain names them. Give it another approver first.' });
+  const awaitsThem = or(
+    and(eq(requests.t1ApproverId, id), eq(requests.status, 'pending_t1')),
+    and(eq(requests.t2ApproverId, id), isPending),
+  );
+  if (await db.$count(requests, awaitsThem))
+    throw invalid({ isApprover: 'Requests still wait for them. Have those decided or reassigned first.' });
+}
+
+/** Codes went to the old address, and sessions were opened for the old role. */
+export async function endLostAccess(db: Db, before: Employee, after: Employee) {
   if (after.email !== before.email) await db.delete(oneTimeCodes).where(eq(oneTimeCodes.employeeId, after.id));
   if (after.archived) await db.delete(sessions).where(eq(sessions.employeeId, after.id));
   else if (after.role !== before.role)
@@ -50,9 +66,16 @@ export async function followEmployeeChange(
   context: Context,
   { before, after }: { before?: Employee; after?: Employee },
 ) {
-  if (before?.role === 'admin') await keepOneAdministrator(context.db);
-  if (!before || !after) return;
-  await endLostAccess(context.db, before, after);
+  const { db } = context;
+  if (!before) return;
+  if (before.role === 'admin') await keepOneAdministrator(db);
+  if (!after) {
+    // Messages have no foreign key, so they don't go with the row.
+    await db.delete(messages).where(eq(messages.employeeId, before.id));
+    return;
+  }
+  if (before.isApprover && !after.isApprover) await keepNamedApprover(db, after.id);
+  await endLostAccess(db, before, after);
   await markPayChanged(context, before, after);
   await tellOfSensitiveChanges(context, [{ before, after }]);
 }

@@ -10,6 +10,7 @@ import {
   employeeSearchColumns,
   isActiveOn,
 } from '@/server/db/schema/employees';
+import { facePolicies } from '@/server/db/schema/face-checks';
 import { type Context, today } from '@/server/services/context';
 import { type Need, NEEDS } from '@/shared/api/employees';
 import type { ChosenPeople } from '@/shared/api/workforce';
@@ -21,7 +22,10 @@ const has = (owner: MySqlColumn, condition: SQL = sql`true`) =>
 const lacks = (owner: MySqlColumn) =>
   sql`${employees.id} in (select ${employees.id} from ${employees}
     left join ${owner.table} on ${owner} = ${employees.id} where ${owner} is null)`;
-const punches = eq(employees.punchExempt, false);
+const takesSelfies = and(
+  eq(employees.punchExempt, false),
+  not(has(facePolicies.employeeId, eq(facePolicies.check, 'exempt'))),
+);
 
 /** The needs that a row in another table meets. */
 const KEPT_APART = {
@@ -35,7 +39,7 @@ const HAS_NEED: Record<Need, SQL | undefined> = {
   rate: not(has(KEPT_APART.rate)),
   shift: not(has(KEPT_APART.shift)),
   office: not(has(KEPT_APART.office)),
-  face: and(punches, eq(employees.faceEnrolled, false)),
+  face: and(takesSelfies, eq(employees.faceEnrolled, false)),
   device_release: has(devices.employeeId, isNotNull(devices.releaseAskedAt)),
   bank_account: and(ne(employees.payMethod, 'cash'), isNull(employees.bankAccount)),
   government_numbers: or(...[employees.sss, employees.philhealth, employees.hdmf, employees.tin].map(isNull)),

@@ -1,9 +1,8 @@
-import { eq, sql } from 'drizzle-orm';
-import type { Db } from '@/server/db/connection';
 import { brokenUniqueKey } from '@/server/db/errors';
-import { type Employee, employees } from '@/server/db/schema/employees';
 import { hasTooManyCodes, issueCode, withCode } from '@/server/features/accounts/codes';
+import { endLostAccess } from '@/server/features/employees/consequences';
 import { findEmployee, nameOf } from '@/server/features/employees/lookup';
+import { reviseEmployees } from '@/server/features/employees/revise';
 import { findPayGroup } from '@/server/features/pay-groups/periods';
 import { type Feature, handle } from '@/server/http/handler';
 import { atomically } from '@/server/services/context';
@@ -11,12 +10,6 @@ import { sendCodeMail, sendMail } from '@/server/services/mail-outbox';
 import { CODE_LIFETIME_MIN } from '@/shared/api/auth';
 import { profileApi } from '@/shared/api/profile';
 import { invalid } from '@/shared/contract/api-error';
-
-const saveContact = (db: Db, id: string, contact: Partial<Pick<Employee, 'email' | 'phone' | 'address'>>) =>
-  db
-    .update(employees)
-    .set({ ...contact, version: sql`${employees.version} + 1` })
-    .where(eq(employees.id, id));
 
 export const profile: Feature = {
   handlers: [
@@ -32,7 +25,7 @@ export const profile: Feature = {
         const employee = await findEmployee(context.db, context.actor.employeeId, { lock: true });
         if (email === null && employee.email)
           throw invalid({ email: 'You sign in with this address, so it can be changed but not removed.' });
-        await saveContact(context.db, employee.id, contact);
+        await reviseEmployees(context.db, [employee.id], contact);
         if (!email || email === employee.email) return { emailToConfirm: null };
         if (await hasTooManyCodes(context, employee.id, 'new_email'))
           throw invalid({ email: `Too many codes were sent. Try again in ${CODE_LIFETIME_MIN} minutes.` });
@@ -57,9 +50,10 @@ export const profile: Feature = {
               subject: 'Your e-mail address was changed',
               text: `You now sign in to Tapat as ${newEmail}. If you did not do this, tell HR at once.`,
             });
-          await saveContact(context.db, employee.id, { email: newEmail }).catch((error: unknown) => {
+          await reviseEmployees(context.db, [employee.id], { email: newEmail }).catch((error: unknown) => {
             throw brokenUniqueKey(error) ? invalid({ code: 'Another employee has this address.' }) : error;
           });
+          await endLostAccess(context.db, employee, { ...employee, email: newEmail });
         },
       ),
     ),
