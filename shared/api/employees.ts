@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { WEEKDAYS } from '@/shared/calendar';
+import { type Weekday, WEEKDAYS } from '@/shared/calendar';
 import {
   calendarDate,
   email,
@@ -68,6 +68,7 @@ export function governmentNumber(agency: Agency) {
   );
 }
 
+export const USUAL_REST_DAYS: Weekday[] = ['sun'];
 export const restDays = z
   .array(z.enum(WEEKDAYS))
   .max(6)
@@ -98,7 +99,7 @@ const employment = {
   /** The first is the home office, which decides local holidays and the wage region. */
   officeIds: z.array(id).max(500).default([]),
   shiftId: optional(id),
-  restDays: restDays.default(['sun']),
+  restDays: restDays.default(USUAL_REST_DAYS),
 };
 
 const pay = {

@@ -5,7 +5,7 @@ import { listQuery, pageOf } from '@/shared/contract/records';
 import { download, nothing, route } from '@/shared/contract/route';
 import { spreadsheetFormat } from '@/shared/spreadsheet-formats';
 import { EARNING_KINDS } from './earnings';
-import { RATE_KINDS } from './employees';
+import { RATE_KINDS, USUAL_REST_DAYS } from './employees';
 import { startedJob } from './jobs';
 
 export const SHEET_KINDS = {
@@ -49,7 +49,7 @@ export const importChoices = z.object({
   officeId: optional(id),
   shiftId: optional(id),
   payGroupId: optional(id),
-  restDays: z.array(z.enum(WEEKDAYS)).max(7).default(['sun']),
+  restDays: z.array(z.enum(WEEKDAYS)).max(7).default(USUAL_REST_DAYS),
   rateKind: optional(oneOf(RATE_KINDS)),
   earningKind: optional(oneOf(EARNING_KINDS)),
   /** When changed rates and shifts start, or the date of earnings that have none. */

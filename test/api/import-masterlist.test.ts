@@ -251,3 +251,19 @@ test('an upload is sealed, closed to employees, and erased after two hours', asy
   await eraseOldFiles.run(server.context);
   expect(await db.$count(importParts)).toBe(0);
 });
+
+test('a file’s rate can’t be dated before the one in force', async () => {
+  const { hr, hire } = await setUp();
+  const { id } = await hire();
+  await hr(rateApi.set, { id, from: '2026-04-01', kind: 'daily', amount: 120_000 });
+  expect(await problemsOf(hr, 'employees', 'ID,Daily rate\nE1,840', { date: '2026-01-01' })).toEqual([
+    expect.stringMatching(/^2 Daily rate: Their rate last changed on 1 Apr 2026/),
+  ]);
+});
+
+test('a future hire whom a file starts sooner on a new rate keeps that rate', async () => {
+  const { hr, hire } = await setUp();
+  const { id } = await hire({ hiredOn: '2026-08-01' });
+  await importFile(hr, 'employees', 'ID,Hire date,Daily rate\nE1,2026-07-01,900');
+  expect(await hr(rateApi.list, { id })).toEqual([{ from: '2026-07-01', kind: 'daily', amount: 90_000 }]);
+});

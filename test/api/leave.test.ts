@@ -130,3 +130,12 @@ test('a leaver’s unused days convert once, with the last year pro rata', async
   await recordConversions(db, await convertible(), '2026-07-05');
   expect(await convertible()).toBeUndefined();
 });
+
+test('credits planned for next year stay planned when the type is edited again', async () => {
+  const { hr, ana, vacation } = await setUpVacation(10);
+  const planned = await hr(leaveTypeApi.update, { ...vacation, days: 15, effectiveFrom: '2027-01-01' });
+  await hr(leaveTypeApi.update, { ...planned, serviceMonths: 6 });
+  expect((await creditsOf(ana, vacation)).balance).toBe(10);
+  server.clock.set(manila('2027-01-01 08:00'));
+  expect((await creditsOf(ana, vacation)).balance).toBe(25);
+});

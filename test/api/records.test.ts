@@ -101,3 +101,18 @@ test('a change to a shift leaves earlier days alone', async () => {
   await hr(shiftApi.update, { ...shift, start: '09:00' });
   expect((await ana.call(timeRecordApi.mine, {})).days.slice(0, 2)).toMatchObject([{ lateMin: 60 }, { lateMin: 0 }]);
 });
+
+test('a back-dated change to a shift undoes no later one, whose own date can still be corrected', async () => {
+  const { hr, shift, hire } = await setUpCompany(server);
+  const ana = await hire();
+  server.clock.set(manila('2026-06-03 07:00'));
+  const later = await hr(shiftApi.update, { ...shift, start: '09:00' });
+  expect((await refusalOf(hr(shiftApi.update, { ...later, graceMin: 5, effectiveFrom: '2026-06-01' }))).fields).toEqual(
+    {
+      effectiveFrom: 'This would undo the change of 3 Jun 2026. Choose that day or a later one.',
+    },
+  );
+  await hr(shiftApi.update, { ...later, effectiveFrom: '2026-06-02' });
+  const { days } = await ana.call(timeRecordApi.mine, {});
+  expect(days.slice(0, 3).map((day) => day.shift.start)).toEqual(['08:00', '09:00', '09:00']);
+});

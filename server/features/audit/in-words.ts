@@ -27,6 +27,7 @@ function spellOut(name: string) {
 }
 
 function fieldName(field: string) {
+  if (calendarDate.safeParse(field).success) return formatDate(field);
   if (!/^[a-z]\w*$/.test(field)) return field;
   return lookUp(FIELD_NAMES, field) ?? spellOut(field.replace(/Ids$/, 's').replace(/(Id|Url|Min|M)$/, ''));
 }

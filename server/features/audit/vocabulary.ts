@@ -1,3 +1,5 @@
+import { ADJUSTED_PAY } from '@/shared/api/adjustments';
+import { CHAIN_SCOPES } from '@/shared/api/approval-chains';
 import { DEDUCTION_KINDS, DEDUCTION_STATUSES } from '@/shared/api/deductions';
 import { DE_MINIMIS_KINDS, EARNING_KINDS } from '@/shared/api/earnings';
 import {
@@ -9,15 +11,18 @@ import {
   WEEKDAY_NAMES,
 } from '@/shared/api/employees';
 import { FACE_CHECKS } from '@/shared/api/face-check';
+import { CSV_CONTENTS } from '@/shared/api/file-settings';
 import { HOLIDAY_TYPES } from '@/shared/api/holidays';
 import { IMPORT_KINDS } from '@/shared/api/imports';
 import { LAW_KINDS } from '@/shared/api/law';
 import { LEAVE_GRANTS } from '@/shared/api/leave';
 import { WAGE_REGIONS } from '@/shared/api/offices';
 import { PERIOD_STATUSES } from '@/shared/api/pay-groups';
+import { RUN_KINDS } from '@/shared/api/payslips';
 import { PUNCH_SOURCES, PUNCH_STATUSES, PUNCH_TYPES, REJECT_REASONS } from '@/shared/api/punches';
 import { HALVES, REQUEST_STATUSES, REQUEST_TYPES } from '@/shared/api/requests';
 import { CUTOFF_CHOICES, FREQUENCIES } from '@/shared/pay-calendar';
+import { SPREADSHEET_FORMATS } from '@/shared/spreadsheet-formats';
 
 type Labels = Record<string, string | { label: string }>;
 
@@ -52,7 +57,8 @@ export const FIELD_NAMES: Record<string, string> = {
 };
 
 /** Bookkeeping, and copies of what another field says. */
-export const HIDDEN_FIELD = /^(id|ids|version|slot|updatedAt|crossesMidnight|officeNames|employeeName|tier\d\w*Name)$/;
+export const HIDDEN_FIELD =
+  /^(id|ids|version|slot|updatedAt|inForceSince|crossesMidnight|officeNames|employeeName|tier\d\w*Name)$/;
 
 /** Fields that hold centavos, themselves or in all their parts. */
 export const MONEY_FIELD =
@@ -66,11 +72,14 @@ export const CODE_FIELDS: Record<string, Labels> = {
   deMinimis: DE_MINIMIS_KINDS,
   earningKind: EARNING_KINDS,
   employmentStatus: EMPLOYMENT_STATUSES,
+  format: SPREADSHEET_FORMATS,
   frequency: FREQUENCIES,
   grant: LEAVE_GRANTS,
   half: HALVES,
-  kind: { ...EARNING_KINDS, ...DEDUCTION_KINDS, ...LAW_KINDS, ...RATE_KINDS, ...IMPORT_KINDS },
+  holds: CSV_CONTENTS,
+  kind: { ...EARNING_KINDS, ...DEDUCTION_KINDS, ...LAW_KINDS, ...RATE_KINDS, ...IMPORT_KINDS, ...RUN_KINDS },
   leavingReason: LEAVING_REASONS,
+  part: ADJUSTED_PAY,
   payMethod: PAY_METHODS,
   rateKind: RATE_KINDS,
   region: WAGE_REGIONS,
@@ -79,6 +88,7 @@ export const CODE_FIELDS: Record<string, Labels> = {
   requestTypes: REQUEST_TYPES,
   restDays: WEEKDAY_NAMES,
   role: ROLES,
+  scope: CHAIN_SCOPES,
   source: PUNCH_SOURCES,
   status: { ...DEDUCTION_STATUSES, ...PERIOD_STATUSES, ...PUNCH_STATUSES, ...REQUEST_STATUSES },
   takenOn: CUTOFF_CHOICES,

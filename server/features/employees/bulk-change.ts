@@ -1,140 +1,131 @@
 import { insertAll } from '@/server/db/bulk';
+import type { Db } from '@/server/db/connection';
 import { employeeRates, employees, employeeSchedules } from '@/server/db/schema/employees';
 import { handle } from '@/server/http/handler';
 import { refuseMissingReferences } from '@/server/http/references';
+import { Exact } from '@/server/rules/exact';
 import { writeAuditEntries } from '@/server/services/audit';
-import { today } from '@/server/services/context';
+import { type Context, today } from '@/server/services/context';
 import { markFactsChanged } from '@/server/services/fact-changes';
+import { USUAL_REST_DAYS } from '@/shared/api/employees';
 import { type BulkChange, workforceApi } from '@/shared/api/workforce';
 import { addDays, type CalendarDate, earlierOf, inForceOn, laterOf } from '@/shared/calendar';
+import { idsOf } from '@/shared/collections';
 import { ApiError } from '@/shared/contract/api-error';
 import { countOf } from '@/shared/format';
-import { aboutAll, lockChosenPeople } from './chosen-people';
-import { reviseEmployees, setOffices, startTerms } from './save-terms';
-import { loadOfficeLinks, loadRates, loadSchedules } from './terms';
+import { aboutAll, type ChosenPerson, lockChosenPeople } from './chosen-people';
+import { reviseEmployees } from './revise';
+import { setOffices, startTerms } from './save-terms';
+import { loadTerms } from './terms';
 
-// Each of these gives undefined for no change, and null where the person lacks what the change builds on.
-function newRate({ rate, rateKind, raisePercent }: BulkChange, old?: typeof employeeRates.$inferSelect) {
+type DatedChange = Omit<BulkChange, 'people'> & { effectiveFrom: CalendarDate };
+
+const changesSchedule = ({ shiftId, restDays }: DatedChange) => Boolean(shiftId || restDays.length);
+
+function newRate({ rate, rateKind, raisePercent }: DatedChange, old?: typeof employeeRates.$inferSelect) {
   if (rate) return { kind: rateKind, amount: rate };
-  if (!raisePercent) return undefined;
-  if (!old) return null;
-  const basisPoints = Math.round(raisePercent * 100);
-  return { kind: old.kind, amount: old.amount + Math.round((old.amount * basisPoints) / 10_000) };
+  if (!raisePercent || !old) return undefined;
+  return { kind: old.kind, amount: old.amount + Exact.of(old.amount).percent(raisePercent).round() };
 }
 
-function newSchedule(change: BulkChange, old?: typeof employeeSchedules.$inferSelect) {
-  if (!change.shiftId && !change.restDays.length) return undefined;
+function newSchedule(change: DatedChange, old?: typeof employeeSchedules.$inferSelect) {
   const shiftId = change.shiftId ?? old?.shiftId;
-  return shiftId
-    ? { shiftId, restDays: change.restDays.length ? change.restDays : (old?.restDays ?? ['sun' as const]) }
-    : null;
+  if (!changesSchedule(change) || !shiftId) return undefined;
+  return { shiftId, restDays: change.restDays.length ? change.restDays : (old?.restDays ?? USUAL_REST_DAYS) };
+}
+
+/** Each person's old and new terms. It leaves out whoever lacks a rate or shift that the change builds on. */
+async function planChange(db: Db, people: ChosenPerson[], change: DatedChange) {
+  const termsOf = await loadTerms(db, idsOf(people));
+  return people.flatMap((person) => {
+    const { rates, schedules, officeIds } = termsOf(person.id);
+    const from = laterOf(change.effectiveFrom, person.hiredOn);
+    const old = { rate: inForceOn(rates, addDays(change.effectiveFrom, -1)), schedule: inForceOn(schedules, from) };
+    const [rate, schedule] = [newRate(change, old.rate), newSchedule(change, old.schedule)];
+    const isPayable = (rate ?? old.rate) && (schedule ?? old.schedule);
+    const lacksTerms =
+      (change.raisePercent && !rate) || (changesSchedule(change) && !schedule) || (change.payGroupId && !isPayable);
+    const laterSchedules = schedules.filter((later) => later.from > from);
+    return lacksTerms ? [] : { person, old: { ...old, officeIds }, rate, schedule, laterSchedules };
+  });
+}
+type Plan = Awaited<ReturnType<typeof planChange>>[number];
+
+/** A back-dated shift or rest day goes on through the schedules since, except where one of those chose its own. */
+function carriedForward({ old: { schedule: old }, schedule, laterSchedules }: Plan, until: CalendarDate) {
+  if (!old || !schedule) return [];
+  return laterSchedules
+    .filter(({ from }) => from <= until)
+    .map((later) => ({
+      ...later,
+      shiftId: later.shiftId === old.shiftId ? schedule.shiftId : later.shiftId,
+      restDays: later.restDays.join() === old.restDays.join() ? schedule.restDays : later.restDays,
+    }));
+}
+
+async function saveChange(context: Context, plans: Plan[], { officeIds, payGroupId, effectiveFrom }: DatedChange) {
+  const { db } = context;
+  const ids = plans.map(({ person }) => person.id);
+  const rates = plans.flatMap(({ person, old, rate: terms }) => (terms ? { person, terms, isFirst: !old.rate } : []));
+  const schedules = plans.flatMap(({ person, old, schedule: terms }) =>
+    terms ? { person, terms, isFirst: !old.schedule } : [],
+  );
+  await startTerms(db, employeeRates, effectiveFrom, rates);
+  await startTerms(db, employeeSchedules, effectiveFrom, schedules);
+  await insertAll(
+    db,
+    employeeSchedules,
+    plans.flatMap((plan) => carriedForward(plan, today(context))),
+    { overwrite: [employeeSchedules.shiftId, employeeSchedules.restDays] },
+  );
+  if (officeIds.length) await setOffices(context, ids, officeIds, effectiveFrom);
+  if (payGroupId) await markFactsChanged(db, ids, earlierOf(effectiveFrom, today(context)));
+  await reviseEmployees(db, ids, payGroupId ? { payGroupId } : {});
+}
+
+function describeForAudit(
+  { person, old, rate, schedule }: Plan,
+  { officeIds, payGroupId, effectiveFrom }: DatedChange,
+) {
+  const before = {
+    rate: old.rate?.amount,
+    rateKind: old.rate?.kind,
+    shiftId: old.schedule?.shiftId,
+    restDays: old.schedule?.restDays,
+    officeIds: old.officeIds,
+    payGroupId: person.payGroupId,
+  };
+  const after = {
+    ...before,
+    ...(rate && { rate: rate.amount, rateKind: rate.kind }),
+    ...schedule,
+    ...(officeIds.length && { officeIds }),
+    ...(payGroupId && { payGroupId }),
+    effectiveFrom,
+  };
+  return { ...aboutAll([person]), before, after };
 }
 
 export const bulkChangeHandler = handle(workforceApi.change, async (context) => {
-  const { db, input } = context;
-  const { shiftId, restDays, officeIds, payGroupId, rate, rateKind, raisePercent } = input;
-  if (!(shiftId || restDays.length || officeIds.length || payGroupId || rate || raisePercent))
+  const { db, actor, audit } = context;
+  const { people, ...asked } = context.input;
+  const change = { ...asked, effectiveFrom: asked.effectiveFrom ?? today(context) };
+  const { shiftId, officeIds, payGroupId, rate, rateKind, raisePercent } = change;
+  if (!(changesSchedule(change) || officeIds.length || payGroupId || rate || raisePercent))
     throw new ApiError(422, 'invalid', 'Choose at least one thing to change.');
   await refuseMissingReferences(db, employeeSchedules, { shiftId });
   await refuseMissingReferences(db, employees, { payGroupId });
 
-  const date = input.effectiveFrom ?? today(context);
-  const chosen = await lockChosenPeople(context, input.people);
-  const chosenIds = chosen.map(({ id }) => id);
-  const [rates, schedules, links] = await Promise.all([
-    loadRates(db, chosenIds),
-    loadSchedules(db, chosenIds),
-    loadOfficeLinks(db, chosenIds),
-  ]);
-  const plans = chosen.flatMap((person) => {
-    const oldRate = inForceOn(rates.get(person.id) ?? [], addDays(date, -1));
-    const oldSchedule = inForceOn(schedules.get(person.id) ?? [], date);
-    const plan = {
-      person,
-      oldRate,
-      oldSchedule,
-      rate: newRate(input, oldRate),
-      schedule: newSchedule(input, oldSchedule),
-    };
-    const payable = (plan.rate ?? oldRate) && (plan.schedule ?? oldSchedule);
-    return plan.rate === null || plan.schedule === null || (payGroupId && !payable) ? [] : plan;
-  });
-  const people = plans.map(({ person }) => person);
-  const ids = people.map(({ id }) => id);
-
-  await startTerms(
-    context,
-    employeeRates,
-    date,
-    plans.flatMap(({ person, rate: terms }) => (terms ? { person, terms, isFirst: !rates.has(person.id) } : [])),
-  );
-  await startTerms(
-    context,
-    employeeSchedules,
-    date,
-    plans.flatMap(({ person, schedule: terms }) =>
-      terms ? { person, terms, isFirst: !schedules.has(person.id) } : [],
-    ),
-  );
-  // Starting terms in the past replaces those since. A change that only builds on them must not undo a later promotion or transfer.
-  const replaced = <Entry extends { from: CalendarDate }>(history: Map<string, Entry[]>) =>
-    people.flatMap(({ id, hiredOn }) =>
-      (history.get(id) ?? []).filter(({ from }) => from > laterOf(date, hiredOn) && from <= today(context)),
-    );
-  if (raisePercent) await insertAll(db, employeeRates, replaced(rates));
-  if (shiftId || restDays.length)
-    await insertAll(
-      db,
-      employeeSchedules,
-      replaced(schedules).map((later) => ({ ...later, ...newSchedule(input, later) })),
-    );
-
-  const since = earlierOf(date, today(context));
-  if (officeIds.length) await setOffices(db, ids, officeIds, since);
-  if (payGroupId) await markFactsChanged(db, ids, since);
-  await reviseEmployees(db, ids, payGroupId ? { payGroupId } : {});
+  const chosen = await lockChosenPeople(context, people);
+  const plans = await planChange(db, chosen, change);
+  await saveChange(context, plans, change);
 
   // Each person's own history shows what they had before.
+  const action = 'Change employee in bulk';
   await writeAuditEntries(
     context,
-    plans.map(({ person, oldRate, oldSchedule, ...plan }) => {
-      const before = {
-        rate: oldRate?.amount,
-        rateKind: oldRate?.kind,
-        shiftId: oldSchedule?.shiftId,
-        restDays: oldSchedule?.restDays,
-        officeIds: links.get(person.id)?.map(({ officeId }) => officeId),
-        payGroupId: person.payGroupId,
-      };
-      const after = {
-        ...before,
-        ...(plan.rate && { rate: plan.rate.amount, rateKind: plan.rate.kind }),
-        ...plan.schedule,
-        ...(officeIds.length && { officeIds }),
-        ...(payGroupId && { payGroupId }),
-        effectiveFrom: date,
-      };
-      return {
-        ...aboutAll([person]),
-        actorId: context.actor.employeeId,
-        action: 'Change employee in bulk',
-        before,
-        after,
-      };
-    }),
+    plans.map((plan) => ({ ...describeForAudit(plan, change), action, actorId: actor.employeeId })),
   );
-  context.audit({
-    subject: countOf(people.length, 'employee'),
-    after: {
-      shiftId,
-      restDays,
-      officeIds,
-      payGroupId,
-      rate,
-      rateKind: rate && rateKind,
-      raisePercent,
-      effectiveFrom: date,
-    },
-  });
-  return { done: people.length, leftOut: chosen.length - people.length };
+  audit({ subject: countOf(plans.length, 'employee'), after: { ...change, rateKind: rate && rateKind } });
+  return { done: plans.length, leftOut: chosen.length - plans.length };
 });

@@ -21,6 +21,7 @@ export async function lockChosenPeople(context: Context, chosen: ChosenPeople) {
     );
   return people;
 }
+export type ChosenPerson = Awaited<ReturnType<typeof lockChosenPeople>>[number];
 
 /** For `audit`: says whose data a write to several people touched. */
 export function aboutAll(people: { id: string; name: string }[]) {

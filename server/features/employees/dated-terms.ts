@@ -8,7 +8,8 @@ import { rateApi, scheduleApi } from '@/shared/api/employees';
 import { type CalendarDate, earlierOf, inForceOn } from '@/shared/calendar';
 import { conflict, invalid, notFound } from '@/shared/contract/api-error';
 import { about, findEmployee } from './lookup';
-import { type DatedTable, reviseEmployees } from './save-terms';
+import { reviseEmployees } from './revise';
+import type { DatedTable } from './save-terms';
 import { loadRates, loadSchedules } from './terms';
 
 /** Takes an entry out of someone's rates or schedules, puts one in, or both. */

@@ -6,6 +6,7 @@ import { today } from '@/server/services/context';
 import { enqueueAll } from '@/server/services/jobs/queue';
 import { mailJob } from '@/server/services/mail-outbox';
 import { workforceApi } from '@/shared/api/workforce';
+import { idsOf } from '@/shared/collections';
 import { aboutAll, lockChosenPeople } from './chosen-people';
 import { hasLeft } from './lookup';
 
@@ -32,12 +33,7 @@ export const invitationHandler = handle(workforceApi.invite, async (context) => 
   await db
     .update(employees)
     .set({ invitedOn: today(context) })
-    .where(
-      inArray(
-        employees.id,
-        invited.map(({ id }) => id),
-      ),
-    );
+    .where(inArray(employees.id, idsOf(invited)));
   audit({ ...aboutAll(invited), after: { sentTo: invited.map(({ name }) => name) } });
   return { done: invited.length, leftOut: chosen.length - invited.length };
 });

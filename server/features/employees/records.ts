@@ -5,12 +5,13 @@ import { payslips } from '@/server/db/schema/payslips';
 import { punches } from '@/server/db/schema/punches';
 import { approvalChains, requests } from '@/server/db/schema/requests';
 import { recordHandlers } from '@/server/http/record-handlers';
+import { today } from '@/server/services/context';
 import { employeeApi } from '@/shared/api/employees';
 import { followEmployeeChange } from './consequences';
 import { employeesMatching } from './filters';
 import { nameOf } from './lookup';
-import { saveTerms } from './save-terms';
-import { withCurrentTerms } from './terms';
+import { saveFormTerms } from './save-terms';
+import { withTermsOn } from './terms';
 
 export const employeeHandlers = recordHandlers(employeeApi, {
   table: employees,
@@ -43,7 +44,7 @@ export const employeeHandlers = recordHandlers(employeeApi, {
     [auditEntries.actorId, 'change in the audit log', 'changes in the audit log'],
   ],
   toColumns: (_context, { separatedOn }) => (separatedOn ? {} : { leavingReason: null }),
-  saveRelated: saveTerms,
-  present: withCurrentTerms,
+  saveRelated: saveFormTerms,
+  present: (context, people) => withTermsOn(context.db, people, today(context)),
   onChange: followEmployeeChange,
 });

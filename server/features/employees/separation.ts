@@ -3,7 +3,7 @@ import { separationApi } from '@/shared/api/employees';
 import { invalid } from '@/shared/contract/api-error';
 import { followEmployeeChange } from './consequences';
 import { about, findEmployee } from './lookup';
-import { reviseEmployees } from './save-terms';
+import { reviseEmployees } from './revise';
 
 export const separationHandler = handle(separationApi.set, async (context) => {
   const { id, separatedOn, leavingReason } = context.input;

@@ -1,9 +1,9 @@
 import { inArray } from 'drizzle-orm';
 import type { Db } from '@/server/db/connection';
 import { type Employee, employeeOffices, employeeRates, employeeSchedules } from '@/server/db/schema/employees';
-import { type Context, today } from '@/server/services/context';
-import { inForceOn } from '@/shared/calendar';
-import { groupBy } from '@/shared/collections';
+import { USUAL_REST_DAYS } from '@/shared/api/employees';
+import { type CalendarDate, inForceOn } from '@/shared/calendar';
+import { groupBy, idsOf } from '@/shared/collections';
 import { nameOf } from './lookup';
 
 export const byEmployee = <Row extends { employeeId: string }>(rows: Row[]) => groupBy(rows, (row) => row.employeeId);
@@ -32,25 +32,35 @@ export const loadOfficeLinks = async (db: Db, ids: string[]) =>
       .orderBy(employeeOffices.position),
   );
 
-/** Employees with their offices, and with the rate and schedule in force today. */
-export async function withCurrentTerms(context: Context, people: Employee[]) {
-  const ids = people.map(({ id }) => id);
+/** Gives a look-up of each person's rates and schedules, oldest first, and their offices. */
+export async function loadTerms(db: Db, ids: string[]) {
   const [rates, schedules, links] = await Promise.all([
-    loadRates(context.db, ids),
-    loadSchedules(context.db, ids),
-    loadOfficeLinks(context.db, ids),
+    loadRates(db, ids),
+    loadSchedules(db, ids),
+    loadOfficeLinks(db, ids),
   ]);
+  return (id: string) => ({
+    rates: rates.get(id) ?? [],
+    schedules: schedules.get(id) ?? [],
+    officeIds: (links.get(id) ?? []).map(({ officeId }) => officeId),
+  });
+}
+
+/** Employees with their offices, and with the rate and schedule in force on a date. */
+export async function withTermsOn(db: Db, people: Employee[], date: CalendarDate) {
+  const termsOf = await loadTerms(db, idsOf(people));
   return people.map((employee) => {
-    const rate = inForceOn(rates.get(employee.id) ?? [], today(context));
-    const schedule = inForceOn(schedules.get(employee.id) ?? [], today(context));
+    const { rates, schedules, officeIds } = termsOf(employee.id);
+    const [rate, schedule] = [inForceOn(rates, date), inForceOn(schedules, date)];
     return {
       ...employee,
       name: nameOf(employee),
-      officeIds: (links.get(employee.id) ?? []).map(({ officeId }) => officeId),
+      officeIds,
       rate: rate?.amount ?? null,
       rateKind: rate?.kind ?? 'daily',
       shiftId: schedule?.shiftId ?? null,
-      restDays: schedule?.restDays ?? ['sun' as const],
+      restDays: schedule?.restDays ?? USUAL_REST_DAYS,
+      inForceSince: { rate: rate?.from, schedule: schedule?.from },
     };
   });
 }

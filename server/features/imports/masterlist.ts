@@ -1,5 +1,6 @@
 import { nameOf } from '@/server/features/employees/lookup';
-import { withCurrentTerms } from '@/server/features/employees/terms';
+import { whyTooEarly } from '@/server/features/employees/save-terms';
+import { withTermsOn } from '@/server/features/employees/terms';
 import { type Directory, fieldInWords, masterlistCell } from '@/server/rules/imports/masterlist-cells';
 import { MASTERLIST_FIELDS } from '@/server/rules/imports/masterlist-fields';
 import { masterlistMerger } from '@/server/rules/imports/masterlist-merge';
@@ -8,8 +9,7 @@ import { type Context, today } from '@/server/services/context';
 import { mapInTurns } from '@/server/services/turns';
 import { formatRate } from '@/shared/api/employees';
 import type { CalendarDate } from '@/shared/calendar';
-import { byId } from '@/shared/collections';
-import { instantAt } from '@/shared/company-time';
+import { byId, codesOf } from '@/shared/collections';
 import { formatDate } from '@/shared/format';
 import { firstOf, type Importer } from './importer';
 import { readMasterlist } from './read';
@@ -49,18 +49,28 @@ function refuseTakenTerminalNumbers(merged: MergedEmployee[], { people, numbers 
   }
 }
 
-const DATED_FIELDS = ['rate', 'rateKind', 'shiftId', 'restDays'] as const;
+/** The fields that change from a date, and the history that each is kept in. */
+const DATED_FIELDS = { rate: 'rate', rateKind: 'rate', shiftId: 'schedule', restDays: 'schedule' } as const;
+
+function refuseTooEarlyChanges(merged: MergedEmployee[], date: CalendarDate, refuse: Refuse) {
+  for (const { row, before, changed } of merged)
+    for (const name of codesOf(DATED_FIELDS)) {
+      const why = before && changed.includes(name) && whyTooEarly(DATED_FIELDS[name], date, before);
+      if (why) refuse(row, name, why);
+    }
+}
 
 /** A raise or a shift that an earlier import set for the same coming date is no change. */
-async function dropPlannedChanges(context: Context, merged: MergedEmployee[], date: CalendarDate | null) {
-  if (!date || date <= today(context)) return;
+async function dropPlannedChanges(context: Context, merged: MergedEmployee[], date: CalendarDate) {
+  if (date <= today(context)) return;
   const changing = merged.filter(({ changed }) => changed.length);
-  const onThatDay = await withCurrentTerms(
-    { ...context, clock: { now: () => instantAt(date) } },
+  const onThatDay = await withTermsOn(
+    context.db,
     changing.map(({ before }) => before!),
+    date,
   );
   for (const [index, each] of changing.entries()) {
-    const planned: string[] = DATED_FIELDS.filter(
+    const planned: string[] = codesOf(DATED_FIELDS).filter(
       (name) => String(each.after[name]) === String(onThatDay[index]![name]),
     );
     each.changed = each.changed.filter((name) => !planned.includes(name));
@@ -73,13 +83,15 @@ export const planMasterlist: Importer = async (context, source) => {
   const merged = await mapInTurns(rows, masterlistMerger(stored.people, stored.directory, source.choices, refuse));
   refuseRepeats(merged, 'employeeNo', ({ before }) => before?.id, refuse);
   refuseTakenTerminalNumbers(merged, stored, refuse);
-  await dropPlannedChanges(context, merged, source.choices.date);
+  const date = source.choices.date ?? today(context);
+  await dropPlannedChanges(context, merged, date);
+  refuseTooEarlyChanges(merged, date, refuse);
   const toSave = merged.filter(({ before, changed }) => !before || changed.length);
   const added = toSave.filter(({ before }) => !before).length;
   return {
     layout,
     counts: { 'New people': added, Changed: toSave.length - added, Unchanged: merged.length - toSave.length },
     changes: firstOf(toSave, (each) => describe(each, stored.directory)),
-    save: (report) => saveMasterlist(context, toSave, source.choices.date, report),
+    save: (report) => saveMasterlist(context, toSave, date, report),
   };
 };

@@ -12,7 +12,7 @@ import { refuseRepeats } from '@/server/rules/imports/sheet-reader';
 import type { Context } from '@/server/services/context';
 import { spreadsheetDownload } from '@/server/services/spreadsheets/write';
 import { type ComparedPerson, type ImportChoices, parallelRunApi, VERDICTS } from '@/shared/api/imports';
-import { batchesOf, codesOf, groupBy } from '@/shared/collections';
+import { batchesOf, codesOf, groupBy, idsOf } from '@/shared/collections';
 import { conflict } from '@/shared/contract/api-error';
 import { countOf } from '@/shared/format';
 import { formatPeso, sumOf } from '@/shared/money';
@@ -22,9 +22,7 @@ import { readSheet } from './read';
 
 async function loadPayslips(db: Db, payPeriodId: string) {
   const { id, gross, net } = payslips;
-  const ids = (await db.select({ id }).from(payslips).where(eq(payslips.payPeriodId, payPeriodId))).map(
-    (row) => row.id,
-  );
+  const ids = idsOf(await db.select({ id }).from(payslips).where(eq(payslips.payPeriodId, payPeriodId)));
   const loaded: ComparedPayslip[] = [];
   for (const batch of batchesOf(ids, BATCH_ROWS)) {
     const rows = await db

@@ -1,5 +1,6 @@
 import type { Db } from '@/server/db/connection';
-import { employeeName, employees } from '@/server/db/schema/employees';
+import { employees } from '@/server/db/schema/employees';
+import { listedColumns } from '@/server/features/schedules/people';
 import { squashed } from '@/server/rules/imports/cells';
 import type { Values } from '@/server/rules/imports/fields';
 import type { PERSON_FIELDS } from '@/server/rules/imports/pay-item-fields';
@@ -9,30 +10,16 @@ import { byId } from '@/shared/collections';
 import type { Source } from './importer';
 import { readSheet } from './read';
 
-export function loadPeople(db: Db) {
-  const { id, employeeNo, firstName, lastName, payGroupId, hiredOn, separatedOn, punchExempt, overtimeExempt } =
-    employees;
-  return db
-    .select({
-      id,
-      employeeNo,
-      name: employeeName,
-      firstName,
-      lastName,
-      payGroupId,
-      hiredOn,
-      separatedOn,
-      punchExempt,
-      overtimeExempt,
-    })
-    .from(employees);
+export function loadEveryone(db: Db) {
+  const { firstName, lastName, payGroupId } = employees;
+  return db.select({ ...listedColumns, firstName, lastName, payGroupId }).from(employees);
 }
-export type Person = Awaited<ReturnType<typeof loadPeople>>[number];
+export type Person = Awaited<ReturnType<typeof loadEveryone>>[number];
 
 /** Reads a file whose every row is about someone on the payroll. */
 export async function readPeopleSheet<F extends typeof PERSON_FIELDS>(db: Db, source: Source, fields: F) {
   const { refuse, layout, rows } = await readSheet(source, fields);
-  const people = await loadPeople(db);
+  const people = await loadEveryone(db);
   const [{ find }, known] = [indexByNumber(people), byId(people)];
   return {
     refuse,

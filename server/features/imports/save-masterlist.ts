@@ -5,13 +5,13 @@ import { type Employee, employeeRates, employees, employeeSchedules } from '@/se
 import { terminalNumbers } from '@/server/db/schema/imports';
 import { followEmployeeChange } from '@/server/features/employees/consequences';
 import { about } from '@/server/features/employees/lookup';
-import { setOffices, startTerms } from '@/server/features/employees/save-terms';
+import { followEarlierHire, setOffices, startTerms } from '@/server/features/employees/save-terms';
 import { LISTED_FIELDS, type ListedField, type ListedPerson } from '@/server/rules/imports/masterlist-cells';
 import type { Merged } from '@/server/rules/imports/masterlist-merge';
 import type { Change } from '@/server/services/audit';
-import { type Context, today } from '@/server/services/context';
-import { type CalendarDate, earlierOf } from '@/shared/calendar';
-import { batchesOf, byId, groupBy } from '@/shared/collections';
+import type { Context } from '@/server/services/context';
+import type { CalendarDate } from '@/shared/calendar';
+import { batchesOf, byId, groupBy, idsOf } from '@/shared/collections';
 import { conflict } from '@/shared/contract/api-error';
 import type { Plan } from './importer';
 import type { StoredEmployee } from './stored-masterlist';
@@ -24,7 +24,6 @@ const IMPORTED_COLUMNS = Object.entries(getTableColumns(employees)).flatMap(([na
   [...LISTED_FIELDS, 'version'].includes(name) ? column : [],
 );
 
-const idsOf = (people: Saving[]) => people.map(({ id }) => id);
 const changing = (people: Saving[], ...names: ListedField[]) =>
   people.filter(({ before, changed }) => !before || names.some((name) => changed.includes(name)));
 
@@ -55,7 +54,10 @@ async function updateStored(context: Context, people: Saving[]) {
     changes.map(({ after }) => after),
     { overwrite: IMPORTED_COLUMNS },
   );
-  for (const change of changes) await followEmployeeChange(context, change);
+  for (const change of changes) {
+    await followEarlierHire(context.db, change.before, change.after);
+    await followEmployeeChange(context, change);
+  }
 }
 
 async function saveTerms(context: Context, people: Saving[], date: CalendarDate) {
@@ -66,10 +68,10 @@ async function saveTerms(context: Context, people: Saving[], date: CalendarDate)
     ({ id, before, after: { hiredOn, shiftId, restDays } }) =>
       shiftId ? { person: { id, hiredOn }, isFirst: !before?.shiftId, terms: { shiftId, restDays } } : [],
   );
-  await startTerms(context, employeeRates, date, rates);
-  await startTerms(context, employeeSchedules, date, schedules);
+  await startTerms(context.db, employeeRates, date, rates);
+  await startTerms(context.db, employeeSchedules, date, schedules);
   for (const group of groupBy(changing(people, 'officeIds'), ({ after }) => after.officeIds.join()).values())
-    await setOffices(context.db, idsOf(group), group[0]!.after.officeIds, earlierOf(date, today(context)));
+    await setOffices(context, idsOf(group), group[0]!.after.officeIds, date);
 }
 
 /** All old numbers go before any new one is stored, so that two people can swap. */
@@ -89,7 +91,7 @@ async function saveTerminalNumbers({ db }: Context, people: Saving[]) {
 export async function saveMasterlist(
   context: Context,
   merged: MergedEmployee[],
-  changesFrom: CalendarDate | null,
+  changesFrom: CalendarDate,
   report: Parameters<Plan['save']>[0],
 ): Promise<Change[]> {
   const people = merged.map((each) => ({ ...each, id: each.before?.id ?? newId() }));
@@ -104,7 +106,7 @@ export async function saveMasterlist(
       employees,
       batch.flatMap(({ id, before, after }) => (before ? [] : { ...after, id })),
     );
-    await saveTerms(context, batch, changesFrom ?? today(context));
+    await saveTerms(context, batch, changesFrom);
   }
   await saveTerminalNumbers(context, people);
 

@@ -5,15 +5,15 @@ import { terminalNumbers } from '@/server/db/schema/imports';
 import { offices } from '@/server/db/schema/offices';
 import { payGroups } from '@/server/db/schema/pay-groups';
 import { shifts } from '@/server/db/schema/shifts';
-import { byEmployee, withCurrentTerms } from '@/server/features/employees/terms';
+import { byEmployee, withTermsOn } from '@/server/features/employees/terms';
+import { BY_NAME } from '@/server/features/schedules/people';
 import type { Directory } from '@/server/rules/imports/masterlist-cells';
-import type { Context } from '@/server/services/context';
-import { batchesOf, byId } from '@/shared/collections';
+import { type Context, today } from '@/server/services/context';
+import { batchesOf, byId, idsOf } from '@/shared/collections';
 
 /** Everyone as they stand today, by name. A person's terminal number is the one at their home office. */
 export async function loadMasterlist(context: Context) {
   const { db } = context;
-  const byName = [employees.lastName, employees.firstName, employees.id];
   const named = (table: typeof offices | typeof shifts | typeof payGroups) =>
     db.select({ id: table.id, name: table.name, archived: table.archived }).from(table).then(byId);
   const directory: Directory = {
@@ -23,12 +23,12 @@ export async function loadMasterlist(context: Context) {
   };
   const numbers = await db.select().from(terminalNumbers).orderBy(terminalNumbers.terminalNo);
   const numbersOf = byEmployee(numbers);
-  const ids = (
+  const ids = idsOf(
     await db
       .select({ id: employees.id })
       .from(employees)
-      .orderBy(...byName)
-  ).map(({ id }) => id);
+      .orderBy(...BY_NAME),
+  );
 
   const people = [];
   // In batches, since opening everyone's sealed numbers at once would hold up the server.
@@ -37,8 +37,8 @@ export async function loadMasterlist(context: Context) {
       .select()
       .from(employees)
       .where(inArray(employees.id, batch))
-      .orderBy(...byName);
-    for (const person of await withCurrentTerms(context, rows)) {
+      .orderBy(...BY_NAME);
+    for (const person of await withTermsOn(db, rows, today(context))) {
       const atHome = numbersOf.get(person.id)?.find(({ officeId }) => officeId === person.officeIds[0]);
       people.push({ ...person, terminalNo: atHome?.terminalNo ?? null });
     }

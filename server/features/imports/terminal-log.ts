@@ -1,6 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { terminalNumbers } from '@/server/db/schema/imports';
 import { offices } from '@/server/db/schema/offices';
+import { isEmployedIn } from '@/server/rules/employment';
 import { indexByNumber } from '@/server/rules/imports/people-index';
 import type { LogLine } from '@/server/rules/imports/terminal-log';
 import type { Context } from '@/server/services/context';
@@ -13,7 +14,7 @@ import { dateAt } from '@/shared/company-time';
 import { countOf, formatDate, formatRange } from '@/shared/format';
 import { sumOf } from '@/shared/money';
 import { firstOf, type Importer, type Plan, type Source } from './importer';
-import { loadPeople, type Person } from './people';
+import { loadEveryone, type Person } from './people';
 import { readLog } from './read';
 import { type PersonLog, type PlannedPunches, planPunches, savePunches } from './terminal-punches';
 
@@ -55,7 +56,7 @@ export const planTerminalLog: Importer = async (context, source): Promise<Plan> 
     };
 
   const { officeId, range } = scope;
-  const people = await loadPeople(context.db);
+  const people = await loadEveryone(context.db);
   const known = byId(people);
   const numbers = await context.db.select().from(terminalNumbers).where(eq(terminalNumbers.officeId, officeId));
   const holders = new Map(numbers.map(({ terminalNo, employeeId }) => [terminalNo, known.get(employeeId)]));
@@ -67,9 +68,8 @@ export const planTerminalLog: Importer = async (context, source): Promise<Plan> 
     if (!isWithin(date, range)) return date < range.start ? tooEarly : tooLate;
     if (at > now) return 'dated in the future. Check the terminal’s clock';
     // A last night shift ends on the morning after the last day.
-    const employed =
-      !person || (date >= person.hiredOn && (!person.separatedOn || date <= addDays(person.separatedOn, 1)));
-    return employed ? undefined : `of ${person.name} dated before their hiring or after their last day`;
+    if (!person || isEmployedIn({ start: addDays(date, -1), end: date }, person)) return undefined;
+    return `of ${person.name} dated before their hiring or after their last day`;
   }
 
   const outside: { line: LogLine; why: string }[] = [];

@@ -10,7 +10,7 @@ import type { Context } from '@/server/services/context';
 import { markFactsChanged } from '@/server/services/fact-changes';
 import { mapInTurns } from '@/server/services/turns';
 import { type DateRange, MINUTE_MS } from '@/shared/calendar';
-import { batchesOf, groupBy } from '@/shared/collections';
+import { batchesOf, groupBy, idsOf } from '@/shared/collections';
 import { dateAt } from '@/shared/company-time';
 import type { Plan } from './importer';
 import type { Person } from './people';
@@ -29,16 +29,7 @@ function loadTerminalPunches(db: Db, people: Person[], range: DateRange) {
   return db
     .select({ id, employeeId, at, type, typeInferred })
     .from(punches, { forceIndex: 'punches_by_employee' })
-    .where(
-      and(
-        inArray(
-          employeeId,
-          people.map((person) => person.id),
-        ),
-        punchedWithin(range),
-        eq(punches.source, 'terminal'),
-      ),
-    )
+    .where(and(inArray(employeeId, idsOf(people)), punchedWithin(range), eq(punches.source, 'terminal')))
     .then(byEmployee);
 }
 
@@ -87,19 +78,12 @@ export async function savePunches(
     );
     await insertAll(db, punches, rows);
   }
-  for (const [type, group] of groupBy(
-    planned.flatMap(({ retyped }) => retyped),
-    (punch) => punch.type,
-  ))
+  const corrected = planned.flatMap(({ retyped }) => retyped);
+  for (const [type, group] of groupBy(corrected, (punch) => punch.type))
     await db
       .update(punches)
       .set({ type })
-      .where(
-        inArray(
-          punches.id,
-          group.map(({ id }) => id),
-        ),
-      );
+      .where(inArray(punches.id, idsOf(group)));
   const changedFrom = ({ added, retyped }: PlannedPunches) =>
     dateAt(added[0]!.at - (retyped.length ? LONGEST_STAY_MIN * MINUTE_MS : 0));
   for (const [date, group] of groupBy(planned, changedFrom))

@@ -8,6 +8,7 @@ import { qualifiesOn } from '@/server/rules/requests/leave-credits';
 import { creditsOn, type LeaveAccount, termsOn } from '@/server/rules/requests/leave-ledger';
 import { hasCredits, type LeaveBalance } from '@/shared/api/leave';
 import type { CalendarDate } from '@/shared/calendar';
+import { idsOf } from '@/shared/collections';
 import { withCoveredDays } from './covered-days';
 
 export const loadLeaveTypes = (db: Db) =>
@@ -15,8 +16,8 @@ export const loadLeaveTypes = (db: Db) =>
 
 /** Reads the facts behind many people's balances at once, and gives a way to pick out one person's account of one type. */
 export async function loadAccounts(db: Db, people: ScheduledEmployee[], types: LeaveType[]) {
-  const ids = people.map(({ id }) => id);
-  const typeIds = types.filter(({ terms }) => terms.some(({ grant }) => hasCredits(grant))).map(({ id }) => id);
+  const ids = idsOf(people);
+  const typeIds = idsOf(types.filter(({ terms }) => terms.some(({ grant }) => hasCredits(grant))));
   const { employeeId, leaveTypeId, dateFrom, dateTo, half, status } = requests;
   const [entries, leaves] = await Promise.all([
     db

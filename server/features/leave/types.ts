@@ -1,4 +1,3 @@
-import { isDeepStrictEqual } from 'node:util';
 import { and, eq } from 'drizzle-orm';
 import type { z } from 'zod';
 import type { Db } from '@/server/db/connection';
@@ -6,10 +5,9 @@ import { matching } from '@/server/db/paging';
 import { leaveEntries, type LeaveType, leaveTypes } from '@/server/db/schema/leave';
 import { requests } from '@/server/db/schema/requests';
 import { recordHandlers } from '@/server/http/record-handlers';
-import type { DatedTerms } from '@/server/rules/requests/leave-credits';
+import { reviseTerms } from '@/server/rules/dated-terms';
 import { today } from '@/server/services/context';
 import { creditTerms, hasCredits, leaveTypeApi, type leaveTypeFields } from '@/shared/api/leave';
-import type { CalendarDate } from '@/shared/calendar';
 import { invalid, notFound } from '@/shared/contract/api-error';
 
 type Fields = z.output<typeof leaveTypeFields>;
@@ -26,14 +24,6 @@ async function protectApprovedDays(db: Db, before: LeaveType, fields: Fields) {
     throw invalid({ [changed]: 'This would change leave that is already approved. Add a new leave type instead.' });
 }
 
-/** New terms replace those from their date onward. */
-function termsAfter(held: DatedTerms[], fields: Fields, date: CalendarDate): DatedTerms[] {
-  const terms = creditTerms.parse(fields);
-  if (held.length && !fields.effectiveFrom && isDeepStrictEqual(terms, creditTerms.parse(held.at(-1)))) return held;
-  const from = fields.effectiveFrom ?? date;
-  return [...held.filter((earlier) => earlier.from < from), { ...terms, from }];
-}
-
 export const leaveTypeHandlers = recordHandlers(leaveTypeApi, {
   table: leaveTypes,
   noun: 'leave type',
@@ -47,11 +37,13 @@ export const leaveTypeHandlers = recordHandlers(leaveTypeApi, {
     [leaveEntries.leaveTypeId, 'ledger entry', 'ledger entries'],
   ],
   async toColumns(context, fields, before) {
-    if (before) await protectApprovedDays(context.db, before, fields);
-    return {
-      convertible: fields.convertible && hasCredits(fields.grant),
-      terms: termsAfter(before?.terms ?? [], fields, today(context)),
-    };
+    const { effectiveFrom } = fields;
+    const terms = creditTerms.parse(fields);
+    const convertible = fields.convertible && hasCredits(terms.grant);
+    if (!before) return { convertible, terms: [{ ...terms, from: effectiveFrom ?? today(context) }] };
+    await protectApprovedDays(context.db, before, fields);
+    const revised = reviseTerms(before.terms, terms, { effectiveFrom, today: today(context) });
+    return { convertible, terms: revised?.history ?? before.terms };
   },
   present: (_context, types) => types.map((type) => ({ ...type, ...type.terms.at(-1)! })),
 });

@@ -7,8 +7,9 @@ import { rosterEntries } from '@/server/db/schema/roster';
 import { shifts } from '@/server/db/schema/shifts';
 import { byEmployee, loadOfficeLinks, loadSchedules } from '@/server/features/employees/terms';
 import type { ScheduleFacts } from '@/server/rules/attendance/types';
+import { holidaysAt } from '@/server/rules/holidays';
 import type { DateRange } from '@/shared/calendar';
-import { byId } from '@/shared/collections';
+import { byId, idsOf } from '@/shared/collections';
 
 export type ScheduledEmployee = ScheduleFacts['employee'] & { id: string };
 
@@ -48,7 +49,7 @@ function loadApprovedRequests(db: Db, ids: string[], range: DateRange) {
 
 /** Reads what is expected of these people in a range, with the same few queries for one person or many. */
 export async function loadScheduleFacts<Person extends ScheduledEmployee>(db: Db, people: Person[], range: DateRange) {
-  const ids = people.map(({ id }) => id);
+  const ids = idsOf(people);
   const [allShifts, allHolidays, schedules, officeLinks, roster, approved] = await Promise.all([
     db.select().from(shifts).then(byId),
     loadHolidays(db, range),
@@ -62,7 +63,7 @@ export async function loadScheduleFacts<Person extends ScheduledEmployee>(db: Db
     loadApprovedRequests(db, ids, range).then(byEmployee),
   ]);
   return people.map((employee): ScheduleFacts & { employee: Person } => {
-    const homeOfficeId = officeLinks.get(employee.id)?.[0]?.officeId ?? '';
+    const homeOfficeId = officeLinks.get(employee.id)?.[0]?.officeId;
     return {
       employee,
       schedules: (schedules.get(employee.id) ?? []).map(({ from, restDays, shiftId }) => ({
@@ -75,7 +76,7 @@ export async function loadScheduleFacts<Person extends ScheduledEmployee>(db: Db
         restDay,
         shift: allShifts.get(shiftId ?? ''),
       })),
-      holidays: allHolidays.filter(({ officeIds }) => !officeIds.length || officeIds.includes(homeOfficeId)),
+      holidays: holidaysAt(allHolidays, homeOfficeId),
       requests: approved.get(employee.id) ?? [],
     };
   });

@@ -1,11 +1,8 @@
+import type { Employment } from '@/server/rules/employment';
 import { type CreditTerms, hasCredits } from '@/shared/api/leave';
 import { addDays, type CalendarDate, daysBetween, earlierOf, endOfMonth, laterOf, yearOf } from '@/shared/calendar';
 
 export type DatedTerms = CreditTerms & { from: CalendarDate };
-export interface Service {
-  hiredOn: CalendarDate;
-  separatedOn: CalendarDate | null;
-}
 
 /** Days are kept to three decimals. */
 export const roundDays = (days: number) => Math.round(days * 1000) / 1000 + 0;
@@ -27,17 +24,17 @@ function monthsBetween(from: CalendarDate, to: CalendarDate): number {
   return whole + daysBetween(reached, to) / daysBetween(reached, monthsAfter(from, whole + 1));
 }
 
-export const qualifiesOn = ({ grant, serviceMonths }: CreditTerms, { hiredOn }: Service) =>
+export const qualifiesOn = ({ grant, serviceMonths }: CreditTerms, { hiredOn }: Employment) =>
   monthsAfter(hiredOn, Math.max(serviceMonths, grant === 'anniversary' ? 12 : 0));
 
 /** A leave year starts in January, or on the hire date's anniversary where credits follow service. */
-export const leaveYearStart = ({ grant }: CreditTerms, { hiredOn }: Service, date: CalendarDate, yearsLater = 0) =>
+export const leaveYearStart = ({ grant }: CreditTerms, { hiredOn }: Employment, date: CalendarDate, yearsLater = 0) =>
   grant === 'anniversary'
     ? monthsAfter(hiredOn, (Math.floor(monthsBetween(hiredOn, date) / 12) + yearsLater) * 12)
     : `${yearOf(date) + yearsLater}-01-01`;
 
 /** What the terms give from the start of the leave year up to a date. */
-export function grantedBy(terms: CreditTerms, service: Service, date: CalendarDate): number {
+export function grantedBy(terms: CreditTerms, service: Employment, date: CalendarDate): number {
   const qualified = qualifiesOn(terms, service);
   if (!hasCredits(terms.grant) || !terms.days || date < qualified) return 0;
   if (terms.grant !== 'monthly') return terms.days;
@@ -46,7 +43,7 @@ export function grantedBy(terms: CreditTerms, service: Service, date: CalendarDa
 }
 
 /** Settles a leaver's last year: it adds the part earned toward the next anniversary, or takes back January's advance. */
-export function proRataOnLeaving(terms: CreditTerms, service: Service, lastDay: CalendarDate): number {
+export function proRataOnLeaving(terms: CreditTerms, service: Employment, lastDay: CalendarDate): number {
   if (terms.grant === 'monthly') return 0;
   const dayAfter = addDays(lastDay, 1);
   const served = monthsBetween(laterOf(leaveYearStart(terms, service, lastDay), service.hiredOn), dayAfter) / 12;

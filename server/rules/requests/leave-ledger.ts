@@ -1,3 +1,4 @@
+import type { Employment } from '@/server/rules/employment';
 import { hasCredits, type LedgerLine } from '@/shared/api/leave';
 import { addDays, type CalendarDate, earlierOf, inForceOn, laterOf, startOfMonth } from '@/shared/calendar';
 import { groupBy } from '@/shared/collections';
@@ -10,7 +11,6 @@ import {
   proRataOnLeaving,
   qualifiesOn,
   roundDays,
-  type Service,
 } from './leave-credits';
 
 type Movement = Omit<LedgerLine, 'balance'>;
@@ -23,7 +23,7 @@ export interface LeaveDay {
 
 /** All that decides one person's balance of one leave type. */
 export interface LeaveAccount {
-  service: Service;
+  service: Employment;
   /** Oldest first. Credits begin with the leave year that holds the first one's date. */
   terms: DatedTerms[];
   /** Adjustments and conversions. */
