@@ -1,17 +1,9 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { storedState } from './stored-state';
 
 /** A nudge lasts a week, so older keys are of no use. */
 const MOST_KEPT = 50;
 
-export const useDismissedNudges = create(
-  persist<{ keys: string[] }>(() => ({ keys: [] }), {
-    name: 'tapat.dismissed-nudges',
-    version: 1,
-    storage: createJSONStorage(() => AsyncStorage),
-  }),
-);
+export const useDismissedNudges = storedState('tapat.dismissed-nudges', { keys: [] as string[] });
 
 export const dismissNudge = (key: string) =>
   useDismissedNudges.setState(({ keys }) => ({ keys: [...keys, key].slice(-MOST_KEPT) }));

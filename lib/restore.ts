@@ -1,4 +1,5 @@
 import { punchApi } from '@/shared/api/punches';
+import { useDismissedNudges } from './dismissed-nudges';
 import { spentHeadTurns } from './head-turns';
 import { useLastSeenStore } from './last-seen';
 import { useClockSync } from './punch/clock-sync';
@@ -9,12 +10,12 @@ import { useSession } from './session';
 const read = async ({ persist }: { persist: { hasHydrated(): boolean; rehydrate(): unknown } }) =>
   persist.hasHydrated() || persist.rehydrate();
 
-/** Reads what the last run stored. False if the keychain can't be read now, which leaves what it holds untouched. */
-export async function restoreState(): Promise<boolean> {
+async function readAll(): Promise<boolean> {
   await Promise.allSettled([
     loadOutbox(),
     read(useClockSync),
     read(spentHeadTurns),
+    read(useDismissedNudges),
     read(useLastSeenStore),
     // A token is read only once it is known which server it belongs to.
     read(useChosenServer).then(() => useChosenServer.persist.hasHydrated() && read(useSession)),
@@ -25,3 +26,9 @@ export async function restoreState(): Promise<boolean> {
     useLastSeenStore.setState({ timeClock: undefined });
   return useSession.persist.hasHydrated();
 }
+
+// The screen and the background task can start together, and a store's second reading would cancel its first.
+let underWay: Promise<boolean> | undefined;
+
+/** Reads what the last run stored. False if the keychain can't be read now, which leaves what it holds untouched. */
+export const restoreState = () => (underWay ??= readAll().finally(() => (underWay = undefined)));

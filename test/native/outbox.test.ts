@@ -90,6 +90,13 @@ test('the app is killed with three punches queued: the background task sends all
   expect(idsOf(ana.punches)).toEqual(ids);
 });
 
+test('iOS starts the screen along with the background task: the task sends, and the screen has its session', async () => {
+  const { ids } = await withThreeQueued();
+  const app = launch();
+  expect(await Promise.all([app.runBackgroundTask(), app.restoreState()])).toEqual([1, true]);
+  expect(idsOf(ana.punches)).toEqual(ids);
+});
+
 test('the token expires with three punches queued: they wait out another employee, and arrive under their own', async () => {
   const { app, ids } = await withThreeQueued();
   server.records.sessions.clear();
