@@ -1,7 +1,7 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { hideAsync } from 'expo-splash-screen';
 import { useCallback, useEffect, useState } from 'react';
-import { AppState, Linking } from 'react-native';
+import { AppState, type AppStateStatus, Linking } from 'react-native';
 import { watchConnection } from '@/lib/device/connection';
 import { loadFonts } from '@/lib/device/fonts';
 import { restoreState } from '@/lib/restore';
@@ -14,6 +14,8 @@ async function showLinkedArea() {
   const linkedArea = AREA_OF_PATH[firstSegment ?? ''];
   if (linkedArea && useSession.getState().sessions[linkedArea]) showArea(linkedArea);
 }
+
+const followAppState = (state: AppStateStatus) => focusManager.setFocused(state !== 'background');
 
 type Stage = 'loading' | 'keychain_locked' | 'ready';
 
@@ -32,7 +34,9 @@ export function useStartUp() {
   useEffect(() => {
     start();
     onlineManager.setEventListener(watchConnection);
-    const subscription = AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
+    // Android can close the screen and keep the app running, and then no listener hears it come back.
+    followAppState(AppState.currentState);
+    const subscription = AppState.addEventListener('change', followAppState);
     return () => subscription.remove();
   }, [start]);
 

@@ -1,3 +1,4 @@
+import { focusManager } from '@tanstack/react-query';
 import { screen } from '@testing-library/react-native';
 import * as SecureStore from 'expo-secure-store';
 import { Linking } from 'react-native';
@@ -106,6 +107,12 @@ test('a keychain that fails at start offers another try, and the session is stil
   await see('Your sign-in can’t be read yet');
   await press('Try again');
   await see('Hello, Ana');
+});
+
+test('a screen that opens in an app that was last in the background starts its timers', async () => {
+  focusManager.setFocused(false);
+  await openAsAna();
+  expect(focusManager.isFocused()).toBe(true);
 });
 
 test('someone who has left sees only payslips, and can sign out', async () => {
