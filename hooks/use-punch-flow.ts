@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+import { focusManager } from '@tanstack/react-query';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { isBrowser } from '@/lib/device/identity';
@@ -75,7 +77,10 @@ export function usePunchFlow(type: PunchType, timeClock: TimeClock) {
     locate().then(setStep, () => setStep({ name: 'blocked', obstacle: 'camera_unavailable' }));
   }, [step.name]);
 
-  const sending = useAction(sendPunch, {
+  // People go back, or pocket the phone, as soon as they have tapped Submit.
+  const navigation = useNavigation();
+  const isWatched = () => navigation.isFocused() && focusManager.isFocused();
+  const sending = useAction((punch: PreparedPunch) => sendPunch(punch, isWatched), {
     onDone(punch) {
       if (!isBrowser)
         void notificationAsync(

@@ -40,14 +40,14 @@ export type PreparedPunch = ReturnType<typeof preparePunch>;
 /** By punch id, since the app started: the try that is under way, and the server's latest answer. */
 export const useDeliveries = create<Record<string, { underWay?: Promise<Delivery>; answer?: Punch }>>(() => ({}));
 
-/** Punches whose sender is still looking at the screen, and is told there. */
-const watched = new Set<string>();
+/** By punch id: whether its sender is still looking at the screen, and is told there. */
+const watchers = new Map<string, () => boolean>();
 
 async function deliverAndTell(session: Session, id: string): Promise<Delivery> {
   const punch = await findQueued(id);
   if (!punch || punch.refusal) return {};
   const delivery = await deliver(session, punch);
-  if (watched.has(id)) return delivery;
+  if (watchers.get(id)?.()) return delivery;
   if (delivery.answer) void refreshAll();
   const refusal = (await findQueued(id))?.refusal;
   if (refusal)
@@ -74,24 +74,27 @@ function tryOnce(session: Session, id: string): Promise<Delivery> {
   return underWay;
 }
 
-/** Stores the punch, then sends it. With no answer in a few seconds it is `pending_sync`, and the sending goes on. */
-export async function sendPunch(prepared: PreparedPunch): Promise<Punch> {
+/**
+ * Stores the punch, then sends it. With no answer in a few seconds it is `pending_sync`, and the sending goes on.
+ * One that doesn't count stays in the outbox, unless it `isWatched` when the answer comes.
+ */
+export async function sendPunch(prepared: PreparedPunch, isWatched = () => false): Promise<Punch> {
   const session = employeeSession();
   if (!session) throw new Error('Your session has ended. Sign in again.');
   await enqueue(prepared, ownerOf(session)).catch((cause: unknown) => {
     throw new Error('This device could not save the punch. Free some space and try again.', { cause });
   });
 
-  watched.add(prepared.id);
+  watchers.set(prepared.id, isWatched);
   const { answer, refused } = await new Promise<Delivery>((resolve) => {
     const patience = setTimeout(() => resolve({}), PATIENCE_MS);
     void tryOnce(session, prepared.id)
       .then(resolve)
       .finally(() => clearTimeout(patience));
   });
-  watched.delete(prepared.id);
+  watchers.delete(prepared.id);
 
-  if (refused || answer?.status === 'rejected') await removeQueued(prepared.id);
+  if (isWatched() && (refused || answer?.status === 'rejected')) await removeQueued(prepared.id);
   if (refused) throw refused;
   return answer ?? asWaitingPunch(prepared);
 }

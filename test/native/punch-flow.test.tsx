@@ -1,12 +1,14 @@
 import { render, waitFor } from '@testing-library/react-native';
 import * as Brightness from 'expo-brightness';
 import * as Location from 'expo-location';
+import { scheduleNotificationAsync } from 'expo-notifications';
 import { useEffect, useImperativeHandle } from 'react';
 import { Platform } from 'react-native';
 import { createApp } from '@/app/create-app';
 import { fakePushChannel } from '@/dev/app/fake-push';
 import { deviceLocator } from '@/lib/device/location';
 import { brightenScreen } from '@/lib/device/screen-light';
+import { loadOutbox } from '@/lib/punch/outbox';
 import { sendWaitingPunches } from '@/lib/punch/send';
 import { storedMessages } from '@/lib/push/stored-messages';
 import { beginSession } from '@/lib/session';
@@ -24,7 +26,8 @@ jest.mock('expo-brightness', () => ({
 jest.mock('expo-location', () => ({
   Accuracy: {},
   getForegroundPermissionsAsync: async () => ({ granted: false }),
-  requestForegroundPermissionsAsync: async () => ({ granted: true }),
+  requestForegroundPermissionsAsync: jest.fn(async () => ({ granted: true })),
+  hasServicesEnabledAsync: jest.fn(async () => true),
   watchPositionAsync: jest.fn(),
 }));
 
@@ -34,11 +37,15 @@ function Viewfinder({ ref, onReady }) {
   return null;
 }
 
-function openAtOffice({ mocked }) {
+function standAtOffice(mocked = false) {
   jest.mocked(Location.watchPositionAsync).mockImplementation(async (_options, report) => {
     report({ coords: { latitude: OFFICE.lat, longitude: OFFICE.lng, accuracy: 12 }, mocked, timestamp: Date.now() });
     return { remove() {} };
   });
+}
+
+function openAtOffice({ mocked = false } = {}) {
+  standAtOffice(mocked);
   const camera = { requestPermission: jest.fn(async () => true), Viewfinder };
   beginSession(server.records.startSession(server.records.ana));
   const App = createApp({
@@ -67,6 +74,48 @@ test('a location that the phone reports as mocked is refused before the camera o
   expect(camera.requestPermission).not.toHaveBeenCalled();
 });
 
+test.each([{ android: { accuracy: 'coarse' } }, { ios: { accuracy: 'reduced' } }])(
+  'leave for only an approximate location, %j, counts as none',
+  async (details) => {
+    jest.mocked(Location.requestForegroundPermissionsAsync).mockResolvedValueOnce({ granted: true, ...details });
+    expect(await deviceLocator.locate()).toBe('denied');
+  },
+);
+
+test('Android’s location dialog may show only while location is off, so that GPS alone is enough', async () => {
+  standAtOffice();
+  await deviceLocator.locate();
+  jest.mocked(Location.hasServicesEnabledAsync).mockResolvedValueOnce(false);
+  await deviceLocator.locate();
+  const asked = jest
+    .mocked(Location.watchPositionAsync)
+    .mock.calls.map(([options]) => options.mayShowUserSettingsDialog);
+  expect(asked).toEqual([false, true]);
+});
+
+describe('a selfie that doesn’t match', () => {
+  beforeEach(async () => {
+    server.on(punchApi.submit, ({ id }) => ({ id, status: 'rejected', rejectReason: 'face_mismatch' }));
+    openAtOffice();
+    for (const button of ['Clock In', 'Take selfie']) await press(button);
+  });
+
+  test('is told on the screen', async () => {
+    await press('Submit');
+    await see('Rejected');
+    await see('Face mismatch');
+  });
+
+  test('is told in a notification and on Home, to someone who went back before the answer', async () => {
+    server.setMode('slow', punchApi.submit);
+    for (const button of ['Submit', 'Back']) await press(button);
+    server.setMode('normal');
+    await see(/Your clock-in of .* was not counted/);
+    await waitFor(() => expect(scheduleNotificationAsync).toHaveBeenCalledTimes(1));
+    expect(await loadOutbox()).toMatchObject([{ refusal: { why: 'Face mismatch.' } }]);
+  });
+});
+
 test('offline, each punch answers its own head turn', async () => {
   const headTurns = ['right', 'left'].map((side, index) => ({
     side,
@@ -79,7 +128,7 @@ test('offline, each punch answers its own head turn', async () => {
     punches: [],
     headTurns,
   }));
-  openAtOffice({ mocked: false });
+  openAtOffice();
   await see('Clock In');
   server.setMode('unreachable');
   for (const [index, label] of ['Clock In', 'Clock Out'].entries()) {
