@@ -12,3 +12,8 @@ export async function saveFile({ fileName, type, bytes }: ReceivedFile) {
   file.write(bytes);
   await shareAsync(file.uri, { mimeType: type, dialogTitle: fileName });
 }
+
+/** The camera and the picker leave megabytes in the cache for each photo. A file anywhere else is not ours to delete. */
+export async function discardCopy(uri: string) {
+  if (uri.startsWith(Paths.cache.uri)) new File(uri).delete();
+}

@@ -6,3 +6,5 @@ export async function saveFile({ fileName, type, bytes }: ReceivedFile) {
   Object.assign(document.createElement('a'), { href, download: fileName }).click();
   setTimeout(() => URL.revokeObjectURL(href), MINUTE_MS);
 }
+
+export const discardCopy = async (uri: string) => URL.revokeObjectURL(uri);

@@ -1,7 +1,8 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
+import { discardCopy } from './files';
 
-/** A JPEG no longer than `side` either way, which a weak signal can carry. */
+/** A JPEG no longer than `side` either way, which a weak signal can carry. It takes the full-size one's place. */
 export async function shrinkPhoto(uri: string, side: number): Promise<string> {
   const editor = ImageManipulator.manipulate(uri);
   const original = await editor.renderAsync();
@@ -10,6 +11,7 @@ export async function shrinkPhoto(uri: string, side: number): Promise<string> {
   const saved = await shrunk.saveAsync({ format: SaveFormat.JPEG, compress: 0.85 });
   // A full-size picture takes tens of megabytes, which a cheap phone can't spare through a few retakes.
   for (const held of [editor, original, shrunk]) held.release();
+  discardCopy(uri).catch(() => {});
   return saved.uri;
 }
 
