@@ -14,11 +14,11 @@ import { queryClient } from '@/lib/query-client';
 import { useSession } from '@/lib/session';
 import { SignInScreen } from './auth/sign-in';
 import { EmployeeArea } from './employee/navigator';
+import { FaultBoundary, KeychainLocked } from './faults';
 import { useStartUp } from './start-up';
-import { AdminAreaMissing, KeychainLocked } from './start-up-faults';
 
 // Most people never open the admin area, so a browser fetches it only when someone does.
-const AdminArea = lazy(() => import('./admin/navigator').catch(() => ({ default: AdminAreaMissing })));
+const AdminArea = lazy(() => import('./admin/navigator'));
 
 function CurrentArea() {
   useEmployeeSync();
@@ -43,7 +43,7 @@ export function createApp(parts: AppParts) {
         <SafeAreaProvider>
           <PartsContext value={parts}>
             <QueryClientProvider client={queryClient}>
-              {stage === 'ready' && <CurrentArea />}
+              <FaultBoundary>{stage === 'ready' && <CurrentArea />}</FaultBoundary>
               {stage === 'keychain_locked' && <KeychainLocked onRetry={retry} onGiveUp={giveUp} />}
               <Overlays />
               <StatusBar style="auto" />

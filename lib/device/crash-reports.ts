@@ -13,6 +13,9 @@ function withoutContent(thrown: unknown): Error {
   return Object.assign(new Error(name), { stack: [name, ...frames].join('\n') });
 }
 
+/** For an error in rendering, which React would otherwise take past the handler, with its message, as a native crash. */
+export const reportCrash = (error: Error) => ErrorUtils.getGlobalHandler()(error, false);
+
 /** Does nothing in a build without Firebase, or if Crashlytics fails to start. */
 export function startCrashReports() {
   if (!Constants.expoConfig?.extra?.crashReports) return;

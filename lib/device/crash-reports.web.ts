@@ -1,2 +1,3 @@
-/** Crashlytics has no browser version. */
+// Crashlytics has no browser version.
 export function startCrashReports() {}
+export function reportCrash() {}

@@ -1,5 +1,4 @@
 import { act, cleanupAsync, fireEvent, render, screen } from '@testing-library/react-native';
-import { Component } from 'react';
 import { createApp } from '@/app/create-app';
 import { fakePushChannel } from '@/dev/app/fake-push';
 import { forgetLastSeen } from '@/lib/last-seen';
@@ -32,15 +31,6 @@ afterEach(async () => {
   server.close();
 });
 
-/** React logs a screen's error in full only where a boundary catches it. */
-class Boundary extends Component {
-  state = { failed: false };
-  static getDerivedStateFromError = () => ({ failed: true });
-  render() {
-    return this.state.failed ? null : this.props.children;
-  }
-}
-
 export const standingAt = (metres) => ({ ...placeNorthOf(OFFICE, metres), accuracyM: 15 });
 
 export function openApp({ fix = standingAt(60), cameraAllowed = true } = {}) {
@@ -48,7 +38,7 @@ export function openApp({ fix = standingAt(60), cameraAllowed = true } = {}) {
   const locator = { isAllowed: async () => true, locate: async () => fix };
   const push = fakePushChannel(storedMessages);
   const App = createApp({ serverUrl: server.url, camera, locator, push });
-  render(<App />, { wrapper: Boundary });
+  render(<App />);
   return { camera, push };
 }
 

@@ -1,5 +1,7 @@
 import { getCrashlytics } from '@react-native-firebase/crashlytics';
+import { render, screen } from '@testing-library/react-native';
 import Constants from 'expo-constants';
+import { FaultBoundary } from '@/app/faults';
 import { startCrashReports } from '@/lib/device/crash-reports';
 
 jest.mock('@react-native-firebase/crashlytics', () => ({ getCrashlytics: jest.fn() }));
@@ -26,11 +28,27 @@ test('the app runs when Crashlytics fails to start', () => {
   expect(ErrorUtils.getGlobalHandler()).toBe(usualHandler);
 });
 
-test('a report holds the error’s kind and place, and none of its words', () => {
+function startReporting() {
   const report = jest.fn();
   Constants.expoConfig.extra.crashReports = true;
   jest.mocked(getCrashlytics).mockImplementation(() => ErrorUtils.setGlobalHandler(report));
   startCrashReports();
+  return report;
+}
+
+test('a screen that throws is reported without its words, and offers a reload', () => {
+  const report = startReporting();
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  function Payslip() {
+    throw new RangeError('₱25,000.00');
+  }
+  render(<Payslip />, { wrapper: FaultBoundary });
+  expect(report.mock.calls.map(([{ message }, fatal]) => [message, fatal])).toEqual([['RangeError', false]]);
+  expect(screen.getAllByRole('button', { name: 'Reload' })).toHaveLength(1);
+});
+
+test('a report holds the error’s kind and place, and none of its words', () => {
+  const report = startReporting();
   ErrorUtils.getGlobalHandler()(new TypeError('Ana Cruz was\n  at Makati 08:12'), true);
   ErrorUtils.getGlobalHandler()('Ana Cruz', false);
   expect(report.mock.calls.map(([{ message }, fatal]) => [message, fatal])).toEqual([

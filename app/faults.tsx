@@ -1,9 +1,10 @@
 import { reloadAppAsync } from 'expo';
-import type { ReactNode } from 'react';
+import { Component, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Button } from '@/components/ui/button';
 import { type Emptiness, EmptyState } from '@/components/ui/states';
+import { reportCrash } from '@/lib/device/crash-reports';
 
 function WholeScreen(fault: Emptiness & { children: ReactNode }) {
   return (
@@ -28,15 +29,25 @@ export function KeychainLocked({ onRetry, onGiveUp }: { onRetry: () => void; onG
   );
 }
 
-/** A tab that stayed open across a release asks for a script that is gone. */
-export function AdminAreaMissing() {
-  return (
-    <WholeScreen
-      icon="cloud-download"
-      title="The admin area didn’t load"
-      message="Tapat was updated, or the connection dropped."
-    >
-      <Button icon="refresh" label="Reload" onPress={reloadAppAsync} />
-    </WholeScreen>
-  );
+/** Catches a screen that throws, and a script that is gone because the tab stayed open across a release. */
+export class FaultBoundary extends Component<{ children: ReactNode }> {
+  state = { failed: false };
+  static getDerivedStateFromError = () => ({ failed: true });
+
+  componentDidCatch(error: Error) {
+    reportCrash(error);
+  }
+
+  render() {
+    if (!this.state.failed) return this.props.children;
+    return (
+      <WholeScreen
+        icon="warning"
+        title="This screen didn’t load"
+        message="What you had saved is safe. Check your connection, and reload."
+      >
+        <Button icon="refresh" label="Reload" onPress={reloadAppAsync} />
+      </WholeScreen>
+    );
+  }
 }
