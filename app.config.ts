@@ -1,5 +1,11 @@
 import type { ExpoConfig } from 'expo/config';
-import { type ConfigPlugin, withEntitlementsPlist, withInfoPlist } from 'expo/config-plugins';
+import {
+  AndroidConfig,
+  type ConfigPlugin,
+  withAndroidManifest,
+  withEntitlementsPlist,
+  withInfoPlist,
+} from 'expo/config-plugins';
 
 const GREEN = '#0B5A41';
 const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_KEY;
@@ -18,6 +24,7 @@ const firebasePlugins: ExpoConfig['plugins'] = [
 /** The template and the libraries ask for these, for features that Tapat doesn't use. */
 const UNUSED_ON_ANDROID = [
   'android.permission.ACCESS_WIFI_STATE',
+  'android.permission.FOREGROUND_SERVICE',
   'android.permission.READ_EXTERNAL_STORAGE',
   'android.permission.SYSTEM_ALERT_WINDOW',
   'android.permission.USE_BIOMETRIC',
@@ -26,6 +33,23 @@ const UNUSED_ON_ANDROID = [
   'android.permission.WRITE_SETTINGS',
   'com.google.android.c2dm.permission.RECEIVE',
   'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+  // Counts on each maker's launcher icons.
+  'android.permission.READ_APP_BADGE',
+  'com.anddoes.launcher.permission.UPDATE_COUNT',
+  'com.htc.launcher.permission.READ_SETTINGS',
+  'com.htc.launcher.permission.UPDATE_SHORTCUT',
+  'com.huawei.android.launcher.permission.CHANGE_BADGE',
+  'com.huawei.android.launcher.permission.READ_SETTINGS',
+  'com.huawei.android.launcher.permission.WRITE_SETTINGS',
+  'com.majeur.launcher.permission.UPDATE_BADGE',
+  'com.oppo.launcher.permission.READ_SETTINGS',
+  'com.oppo.launcher.permission.WRITE_SETTINGS',
+  'com.sec.android.provider.badge.permission.READ',
+  'com.sec.android.provider.badge.permission.WRITE',
+  'com.sonyericsson.home.permission.BROADCAST_BADGE',
+  'com.sonymobile.home.permission.PROVIDER_INSERT_BADGE',
+  'me.everything.badger.permission.BADGE_COUNT_READ',
+  'me.everything.badger.permission.BADGE_COUNT_WRITE',
 ];
 
 /** Their like on iOS: remote push and background fetch. */
@@ -41,6 +65,15 @@ const withoutUnusedOnIos: ConfigPlugin = (config) =>
     },
   );
 
+/** expo-notifications links Firebase's messaging, which in a build with crash reports would register each phone for push. */
+const withoutPushRegistration: ConfigPlugin = (config) =>
+  withAndroidManifest(config, (manifest) => {
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(manifest.modResults);
+    for (const name of ['firebase_messaging_auto_init_enabled', 'firebase_analytics_collection_enabled'])
+      AndroidConfig.Manifest.addMetaDataItemToMainApplication(application, name, 'false');
+    return manifest;
+  });
+
 const config: ExpoConfig = {
   name: 'Tapat',
   slug: 'tapat',
@@ -48,6 +81,7 @@ const config: ExpoConfig = {
   version: '1.0.0',
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
+  primaryColor: GREEN,
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: 'ph.tapat.app',
@@ -64,7 +98,11 @@ const config: ExpoConfig = {
     permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     blockedPermissions: UNUSED_ON_ANDROID,
     googleServicesFile: firebaseFile('google-services.json'),
-    adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: GREEN },
+    adaptiveIcon: {
+      foregroundImage: './assets/mark.png',
+      monochromeImage: './assets/mark.png',
+      backgroundColor: GREEN,
+    },
   },
   web: { favicon: './assets/favicon.png', output: 'single', themeColor: GREEN, description: 'Honest time, exact pay.' },
   extra: {
@@ -96,9 +134,9 @@ const config: ExpoConfig = {
     'expo-font',
     ['react-native-maps', { androidGoogleMapsApiKey }],
     'expo-background-task',
-    ['expo-notifications', { icon: './assets/mark.png', color: GREEN }],
+    ['expo-notifications', { icon: './assets/notification.png', color: GREEN }],
     ...(firebaseFolder ? firebasePlugins : []),
   ],
 };
 
-export default withoutUnusedOnIos(config);
+export default withoutPushRegistration(withoutUnusedOnIos(config));

@@ -20,3 +20,4 @@ void draw('icon', 1024, ground(0) + mark);
 void draw('favicon', 96, ground(26) + mark);
 // Android crops an adaptive icon to its middle two thirds.
 void draw('mark', 1024, mark, '-20 -20 140 140');
+void draw('notification', 96, mark, '14 14 72 72');
