@@ -5,6 +5,7 @@ buildSync({
     index: 'server/index.ts',
     'create-server': 'server/create-server.ts',
     'face-worker': 'server/services/faces/worker.ts',
+    'pay-worker': 'server/features/payroll/worker.ts',
   },
   outdir: 'dist/server',
   bundle: true,

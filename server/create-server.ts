@@ -15,22 +15,31 @@ import { webApp } from './middleware/web-app';
 import type { Context } from './services/context';
 import { startJobRunner } from './services/jobs/runner';
 import { createLogger } from './services/logger';
+import { startPayThreads } from './services/pay-threads';
 
 /** What the server takes from outside. */
 export interface ServerParts extends Pick<Context, 'clock' | 'mailer' | 'faces'> {
   settings: Settings;
+  /** What a thread loads to run `features/payroll/worker.ts`. */
+  payWorkerFile: string;
   /** The exported web app, if this process serves it. */
   webFolder?: string;
 }
 
 const RECORD_KEY_MS = 10_000;
 
-export async function createServer({ webFolder, ...parts }: ServerParts) {
+export async function createServer({ payWorkerFile, webFolder, ...parts }: ServerParts) {
   const { settings } = parts;
   setDataKey(settings.DATA_KEY);
   await migrateDatabase(settings.DATABASE_URL);
   const database = connect(settings.DATABASE_URL);
-  const context: Context = { ...parts, db: database.db, log: createLogger(settings), wakeJobs: () => jobs.wake() };
+  const context: Context = {
+    ...parts,
+    db: database.db,
+    payThreads: startPayThreads(payWorkerFile, settings),
+    log: createLogger(settings),
+    wakeJobs: () => jobs.wake(),
+  };
   const jobs = await startJobRunner(
     context,
     features.flatMap((feature) => feature.jobs ?? []),
@@ -59,7 +68,7 @@ export async function createServer({ webFolder, ...parts }: ServerParts) {
     async close() {
       clearInterval(keyRecord);
       await jobs.stop();
-      await Promise.all([database.close(), parts.faces.close()]);
+      await Promise.all([database.close(), parts.faces.close(), context.payThreads.pool.destroy()]);
     },
   };
 }

@@ -17,6 +17,7 @@ async function main() {
     clock: systemClock,
     mailer: createSmtpMailer(settings),
     faces: startFaceMatcher(path.join(__dirname, 'face-worker.js')),
+    payWorkerFile: path.join(__dirname, 'pay-worker.js'),
     webFolder: path.join(__dirname, '../web'),
   });
   const { log } = server.context;

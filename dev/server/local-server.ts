@@ -41,6 +41,7 @@ export async function startLocalServer(
     settings,
     clock,
     webFolder,
+    payWorkerFile: path.resolve('dev/server/pay-worker.cjs'),
     mailer: createSmtpMailer(settings),
     faces: faces ?? startFaceMatcher(path.resolve('dev/server/face-worker.cjs'), { warm: false }),
   });

@@ -8,25 +8,35 @@ export const BATCH_ROWS = 500;
 
 const DEFAULT = raw('default');
 
+type Bytes = string | Uint8Array;
+
 class Encoded {
-  constructor(readonly value: string | Buffer) {}
+  constructor(readonly value: Bytes) {}
 }
 
 type Insertable<Row> = { [Field in keyof Row]: Row[Field] | Encoded };
 
+function mapFields<Field extends PropertyKey, From, To>(
+  fields: Record<Field, From>,
+  map: (value: From, field: string) => To,
+) {
+  const mapped = {} as Record<Field, To>;
+  for (const field in fields) mapped[field] = map(fields[field], field);
+  return mapped;
+}
+
 /** JSON or text fields as their columns store them, for a caller that needs those bytes before `insertAll` does. */
-export const encoded = <Table extends MySqlTable, Field extends keyof Table['$inferInsert']>(
+export function encode<Table extends MySqlTable, Field extends keyof Table['$inferInsert']>(
   table: Table,
   fields: Pick<Table['$inferInsert'], Field>,
-) => {
+) {
   const columns: Record<string, MySqlColumn> = getTableColumns(table);
-  return Object.fromEntries(
-    Object.entries(fields).map(([field, value]) => [
-      field,
-      new Encoded(columns[field]!.mapToDriverValue(value) as string | Buffer),
-    ]),
-  ) as Record<Field, Encoded>;
-};
+  return mapFields<Field, unknown, Bytes>(fields, (value, field) => columns[field]!.mapToDriverValue(value) as Bytes);
+}
+
+/** Tells `insertAll` that these fields come from `encode`. */
+export const asEncoded = <Field extends string>(fields: Record<Field, Bytes>) =>
+  mapFields(fields, (value: Bytes) => new Encoded(value));
 
 function toDriver(column: MySqlColumn, given: unknown) {
   if (given instanceof Encoded) return given.value;

@@ -6,6 +6,7 @@ import type { Clock } from './clock';
 import type { FaceMatcher } from './faces/matcher';
 import type { Logger } from './logger';
 import type { Mailer } from './mailer';
+import type { PayThreads } from './pay-threads';
 
 /** What every feature works with. Inside a transaction, `db` is that transaction. */
 export interface Context {
@@ -13,6 +14,7 @@ export interface Context {
   clock: Clock;
   mailer: Mailer;
   faces: FaceMatcher;
+  payThreads: PayThreads;
   log: Logger;
   settings: Settings;
   wakeJobs: () => void;

@@ -31,20 +31,24 @@ export async function mapInTurns<Item, Result>(items: Iterable<Item>, work: (ite
   return results;
 }
 
-/** Runs each task while the caller uses the result of the one before. However the loop ends, no task outlives it. */
-export async function* oneAhead<Result>(tasks: AsyncIterable<() => Promise<Result>> | Iterable<() => Promise<Result>>) {
-  let running: Promise<Result> | undefined;
-  let ended: Promise<unknown> | undefined;
+/** Runs the next tasks while the caller uses a result, in their order. However the loop ends, no task outlives it. */
+export async function* workingAhead<Result>(
+  tasks: AsyncIterable<() => Promise<Result>> | Iterable<() => Promise<Result>>,
+  atOnce = 1,
+) {
+  const started: Promise<Result>[] = [];
   try {
     for await (const task of tasks) {
-      const earlier = running;
-      await earlier;
-      running = task();
-      ended = running.catch(() => {});
-      if (earlier) yield earlier;
+      const oldest = started.length === atOnce ? started.shift() : undefined;
+      await oldest;
+      const running = task();
+      // Its failure is thrown when its turn comes.
+      running.catch(() => {});
+      started.push(running);
+      if (oldest) yield oldest;
     }
-    if (running) yield running;
+    yield* started;
   } finally {
-    await ended;
+    await Promise.allSettled(started);
   }
 }

@@ -2,12 +2,12 @@ import { eq, sql } from 'drizzle-orm';
 import { expect, test, vi } from 'vitest';
 import { actingAs } from '@/dev/company/actors';
 import { computeDraft, findPeriodId } from '@/dev/company/steps';
-import { insertAll } from '@/server/db/bulk';
 import { newId } from '@/server/db/columns';
-import { employeeRates, employees, employeeSchedules } from '@/server/db/schema/employees';
+import { employeeRates } from '@/server/db/schema/employees';
 import { factChanges } from '@/server/db/schema/fact-changes';
 import { messages } from '@/server/db/schema/messages';
 import { payPositions } from '@/server/db/schema/pay-positions';
+import { FEWEST_PEOPLE_FOR_THREADS } from '@/server/features/payroll/run';
 import { deductionApi, loanApi } from '@/shared/api/deductions';
 import { payrollApi } from '@/shared/api/payroll';
 import { payslipApi } from '@/shared/api/payslips';
@@ -74,40 +74,15 @@ test('a run pressed twice, and by two people, gives one payslip each', async () 
 
 test('a posting that fails at person 150 of 300 shows nobody anything, and the retry gives each a payslip', async () => {
   const { db } = server.context;
-  const { hr, hire, shift, payGroup, draft, post } = await setUpPayroll(server);
+  const { hr, hire, hireMany, draft, post } = await setUpPayroll(server);
   const first = await hire(SALARIED);
   const loan = await first.add(deductionApi.create, LOAN);
-  const rest = Array.from({ length: 299 }, () => ({ employeeId: newId(), from: '2020-01-01' }));
-  await insertAll(
-    db,
-    employees,
-    rest.map(({ employeeId: id, from: hiredOn }, index) => ({
-      id,
-      hiredOn,
-      employeeNo: `B${index}`,
-      firstName: 'Ben',
-      lastName: 'Uy',
-      payGroupId: payGroup.id,
-      punchExempt: true,
-    })),
-  );
-  await insertAll(
-    db,
-    employeeRates,
-    rest.map((each) => ({ ...each, kind: 'daily', amount: 800_00 })),
-  );
-  await insertAll(
-    db,
-    employeeSchedules,
-    rest.map((each) => ({ ...each, shiftId: shift.id, restDays: ['sun'] })),
-  );
+  const rest = await hireMany(299);
   const id = await draft('2026-06-01');
 
   // The second failure comes after a whole batch of people has been written.
   for (const person of [150, 290]) {
-    await db.execute(
-      sql`alter table pay_positions add constraint stumble check (employee_id <> ${rest[person - 2].employeeId})`,
-    );
+    await db.execute(sql`alter table pay_positions add constraint stumble check (employee_id <> ${rest[person - 2]})`);
     const refusal = await quietly(() => refusalOf(post(id))).finally(() =>
       db.execute(sql`alter table pay_positions drop constraint stumble`),
     );
@@ -190,4 +165,33 @@ test('a bad record is named, hides nobody else’s result, and stops the posting
   for (const { id: employeeId } of [unrated, garbled]) await hr(payrollApi.computeOne, { id, employeeId });
   expect(await hr(payrollApi.period, { id })).toMatchObject({ failures: [], totals: { gross: 60_000_00 } });
   expect(await post(id)).toHaveLength(4);
+});
+
+test('a company large enough for threads gets the same payslips, failures and posting', async () => {
+  const { db, payThreads } = server.context;
+  const { hr, hire, hireMany, draft } = await setUpPayroll(server);
+  const [unrated] = await hireMany(FEWEST_PEOPLE_FOR_THREADS);
+  const ana = await hire();
+  const loan = await ana.add(deductionApi.create, LOAN);
+  await ana.work('2026-06-01', '2026-06-03');
+  await db.delete(employeeRates).where(eq(employeeRates.employeeId, unrated));
+
+  const id = await draft('2026-06-01');
+  expect(payThreads.pool.completed).toBeGreaterThan(1);
+  expect(await hr(payrollApi.period, { id })).toMatchObject({
+    payslips: FEWEST_PEOPLE_FOR_THREADS,
+    failures: [{ employeeId: unrated, message: 'No rate of pay is set.' }],
+  });
+  const [hers] = (await hr(payslipApi.list, { employeeId: ana.id })).rows;
+  const onThread = await hr(payslipApi.get, hers);
+  await hr(payrollApi.computeOne, { id, employeeId: ana.id });
+  expect(onThread).toEqual({ ...(await hr(payslipApi.get, hers)), gross: 2400_00 });
+
+  await db.insert(employeeRates).values({ employeeId: unrated, from: '2020-01-01', kind: 'daily', amount: 800_00 });
+  await hr(payrollApi.computeOne, { id, employeeId: unrated });
+  await hr(payrollApi.post, { id });
+  expect([await countNotices(), (await hr(deductionApi.get, loan)).balance]).toEqual([
+    FEWEST_PEOPLE_FOR_THREADS + 1,
+    2500_00,
+  ]);
 });

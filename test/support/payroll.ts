@@ -1,5 +1,8 @@
 import { eq } from 'drizzle-orm';
 import { computeDraft, findPeriodId } from '@/dev/company/steps';
+import { insertAll } from '@/server/db/bulk';
+import { newId } from '@/server/db/columns';
+import { employeeRates, employees, employeeSchedules } from '@/server/db/schema/employees';
 import { payslipDetails, payslips } from '@/server/db/schema/payslips';
 import { employeeApi } from '@/shared/api/employees';
 import { payrollApi } from '@/shared/api/payroll';
@@ -17,12 +20,13 @@ export const amountsOf = (payslip, code) =>
 export async function setUpPayroll(server, group = {}, now = '2027-02-01 09:00') {
   server.clock.set(manila(now));
   const company = await setUpCompany(server, { payGroup: { cutoffRules: { payLagDays: 0 }, ...group } });
-  const { hr } = company;
+  const { hr, shift, payGroup } = company;
+  const { db } = server.context;
 
   /** A run's payslips as they are stored. */
   const stored = async (id) =>
     (
-      await server.context.db
+      await db
         .select()
         .from(payslips)
         .innerJoin(payslipDetails, eq(payslipDetails.payslipId, payslips.id))
@@ -30,7 +34,7 @@ export async function setUpPayroll(server, group = {}, now = '2027-02-01 09:00')
         .orderBy(payslips.employeeId)
     ).map((row) => ({ ...row.payslips, ...row.payslip_details }));
 
-  async function draft(date, payGroupId = company.payGroup.id) {
+  async function draft(date, payGroupId = payGroup.id) {
     const id = await findPeriodId(hr, payGroupId, date);
     await computeDraft(hr, id);
     return id;
@@ -55,15 +59,45 @@ export async function setUpPayroll(server, group = {}, now = '2027-02-01 09:00')
     };
   }
 
+  /** People at ₱800 a day who are paid as fully present, straight into the database. */
+  async function hireMany(count) {
+    const people = Array.from({ length: count }, () => ({ employeeId: newId(), from: '2020-01-01' }));
+    await insertAll(
+      db,
+      employees,
+      people.map(({ employeeId: id, from: hiredOn }, index) => ({
+        id,
+        hiredOn,
+        employeeNo: `B${index}`,
+        firstName: 'Ben',
+        lastName: 'Uy',
+        payGroupId: payGroup.id,
+        punchExempt: true,
+      })),
+    );
+    await insertAll(
+      db,
+      employeeRates,
+      people.map((each) => ({ ...each, kind: 'daily', amount: 800_00 })),
+    );
+    await insertAll(
+      db,
+      employeeSchedules,
+      people.map((each) => ({ ...each, shiftId: shift.id, restDays: ['sun'] })),
+    );
+    return people.map(({ employeeId }) => employeeId);
+  }
+
   return {
     ...company,
     hire,
+    hireMany,
     draft,
     post,
     stored,
     run: async (date, payGroupId = undefined) => post(await draft(date, payGroupId)),
     async runSpecial(kind, payDate) {
-      const { id } = await hr(payrollApi.addRun, { payGroupId: company.payGroup.id, kind, payDate });
+      const { id } = await hr(payrollApi.addRun, { payGroupId: payGroup.id, kind, payDate });
       await computeDraft(hr, id);
       return post(id);
     },

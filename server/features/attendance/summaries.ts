@@ -10,7 +10,7 @@ import { nextChangeAfter, presenceAt, presenceOn } from '@/server/rules/attendan
 import type { AttendanceDay } from '@/server/rules/attendance/types';
 import type { Context } from '@/server/services/context';
 import { defineJob } from '@/server/services/jobs/queue';
-import { mapInTurns, oneAhead } from '@/server/services/turns';
+import { mapInTurns, workingAhead } from '@/server/services/turns';
 import type { Presence } from '@/shared/api/attendance';
 import type { DateRange } from '@/shared/calendar';
 import { batchesOf } from '@/shared/collections';
@@ -81,7 +81,7 @@ export async function refreshSummaries(
     )
     .orderBy(employees.id);
   const reads = batchesOf(outdated, BATCH_ROWS).map((people) => () => loadAttendanceFacts(db, people, { start, end }));
-  for await (const batch of oneAhead(reads)) {
+  for await (const batch of workingAhead(reads)) {
     const rows = await mapInTurns(batch, (facts) => {
       const { id: employeeId, revision } = facts.employee;
       return { start, end, employeeId, revision, ...summarise(computeAttendance(facts, { start, end }, now), now) };

@@ -1,4 +1,5 @@
 import { and, eq, gte, inArray, isNotNull, isNull, lte, or, type SQL } from 'drizzle-orm';
+import { newId } from '@/server/db/columns';
 import type { Db } from '@/server/db/connection';
 import { equalsIfGiven } from '@/server/db/paging';
 import { employees } from '@/server/db/schema/employees';
@@ -8,17 +9,15 @@ import { isPending, requests } from '@/server/db/schema/requests';
 import { byEmployee } from '@/server/features/employees/terms';
 import { findPeriod, type PeriodWithGroup } from '@/server/features/pay-groups/periods';
 import { citationsFor } from '@/server/rules/pay/cutoff';
-import { problemsOf } from '@/server/rules/pay/review';
 import { atomically, type Context } from '@/server/services/context';
 import { defineJob } from '@/server/services/jobs/queue';
 import type { Problem } from '@/shared/api/payroll';
 import { REQUEST_TYPES } from '@/shared/api/requests';
-import { minuteOf } from '@/shared/company-time';
 import { conflict } from '@/shared/contract/api-error';
 import type { Progress } from '@/shared/contract/follow-job';
-import { type Computed, openRun } from './compute';
 import { checkNumbers } from './number-problems';
-import { storePayslips, toStored } from './store';
+import { openRun } from './run';
+import { storePayslips } from './store';
 
 export async function findUnpostedPeriod(db: Db, id: string, options?: { lock: boolean }) {
   const period = await findPeriod(db, id, options);
@@ -65,24 +64,24 @@ async function writeDraft(
 ) {
   const { db, clock } = context;
   await db.delete(payslips).where(and(eq(payslips.payPeriodId, period.id), equalsIfGiven(payslips.employeeId, only)));
-  const { cutoff, failures, batches } = await openRun(context, period, { only });
+  const { cutoff, batches } = await openRun(context, period, { only });
   const checks = await Promise.all([checkRequests(db, period, only), checkNumbers(db, numbersAmong)]);
-  function reviewed(computed: Computed) {
-    const { facts, payslip } = computed;
-    return toStored(period, computed, payslipId, [
-      ...problemsOf(facts, payslip, cutoff, minuteOf(clock.now())),
-      ...checks.flatMap((check) => check(facts.employee.id)),
-    ]);
+  const failures = only ? (period.failures ?? []).filter(({ employeeId }) => employeeId !== only) : [];
+  for await (const { computed, progress, ...batch } of batches) {
+    failures.push(...batch.failures);
+    const reviewed = computed.map(({ stored, problems }) => ({
+      ...stored,
+      id: payslipId ?? newId(),
+      problems: [...problems, ...checks.flatMap((check) => check(stored.summary.employeeId))],
+    }));
+    await Promise.all([storePayslips(db, period, reviewed), progress.done < progress.total && report?.(progress)]);
   }
-  for await (const { batch, progress } of batches(reviewed))
-    await Promise.all([storePayslips(db, batch), progress.done < progress.total && report?.(progress)]);
-  const others = only ? (period.failures ?? []).filter(({ employeeId }) => employeeId !== only) : [];
   await db
     .update(payPeriods)
     .set({
       status: 'computed',
       computedAt: only ? period.computedAt : clock.now(),
-      failures: [...others, ...failures],
+      failures,
       citations: citationsFor(cutoff),
     })
     .where(eq(payPeriods.id, period.id));

@@ -18,10 +18,9 @@ import {
   unpaidSpanOf,
 } from '@/server/rules/pay/spans';
 import type { Cutoff, PaidSpan, PayFacts } from '@/server/rules/pay/types';
-import type { Context } from '@/server/services/context';
 import type { OpeningBalance } from '@/shared/api/opening-balances';
 import { byId } from '@/shared/collections';
-import { instantAt } from '@/shared/company-time';
+import { instantAt, type Minute } from '@/shared/company-time';
 import type { Payee } from './payees';
 import { loadTimeFacts } from './time-facts';
 
@@ -91,12 +90,12 @@ function pastSpansOf(employee: Payee, changed: PaidSpan[], openings: OpeningBala
 
 /** Reads all that these people's payslips depend on, in a fixed number of queries. Gives a maker of each one's facts. */
 export async function loadPayFacts(
-  context: Context,
+  db: Db,
   people: Payee[],
   cutoff: Cutoff,
   [allEarnings, allAdjustments, allDeductions]: PayItems,
+  now: Minute,
 ) {
-  const { db } = context;
   const ids = people.map(({ id }) => id);
   const regular = cutoff.kind === 'regular';
   const leavers = people.filter((employee) => isFinalPay({ employee, position: employee.position }, cutoff));
@@ -126,10 +125,11 @@ export async function loadPayFacts(
     };
   });
   const { timeOf, approvalsOf } = await loadTimeFacts(
-    context,
+    db,
     plans.flatMap(({ employee: { id }, current, past, projected }) =>
       [current, ...past, ...projected].map((span) => ({ id, span })),
     ),
+    now,
   );
 
   const makers = plans.map(({ employee, openings, current, past, projected }) => (): PayeeFacts => {

@@ -13,6 +13,7 @@ import { daysOfSpan, timePay } from '@/server/rules/pay/time-pay';
 import { today } from '@/server/services/context';
 import { payslipApi } from '@/shared/api/payslips';
 import { addDays, earlierOf } from '@/shared/calendar';
+import { minuteOf } from '@/shared/company-time';
 import { totalOf } from '@/shared/money';
 import { periodHolding } from '@/shared/pay-calendar';
 import { presentPunches } from './evidence';
@@ -22,7 +23,7 @@ import { loadTimeFacts } from './time-facts';
 
 /** Pay for time and recurring earnings, to date. One-off pay stays out, so that HR announces a bonus before the app does. */
 export const paySoFarHandler = handle(payslipApi.soFar, async (context) => {
-  const { db, actor } = context;
+  const { db, clock, actor } = context;
   const { id, payGroupId } = await findEmployee(db, actor.employeeId);
   if (!payGroupId || actor.hasLeft) return [];
   const group = await findPayGroup(db, payGroupId);
@@ -48,7 +49,7 @@ export const paySoFarHandler = handle(payslipApi.soFar, async (context) => {
       span: { ...unpaidSpanOf(cutoff, employee, position), end: earlierOf(cutoff.end, date) },
     }))
     .filter(({ span }) => span.start <= span.end && isEmployedIn(span, employee));
-  const { timeOf, approvalsOf } = await loadTimeFacts(context, unpaid);
+  const { timeOf, approvalsOf } = await loadTimeFacts(db, unpaid, minuteOf(clock.now()));
   const earnings = (allEarnings.get(id) ?? []).filter(({ recurring }) => recurring);
 
   return unpaid.flatMap(({ cutoff, span }) => {

@@ -7,13 +7,14 @@ import { findPayGroup, findPeriod } from '@/server/features/pay-groups/periods';
 import { citationsFor } from '@/server/rules/pay/cutoff';
 import type { Context } from '@/server/services/context';
 import type { DraftChange } from '@/shared/api/payroll';
+import { codesOf } from '@/shared/collections';
 import { instantOfMinute, type Minute, minuteAt, minuteOf } from '@/shared/company-time';
 import { conflict } from '@/shared/contract/api-error';
 import { countOf, formatInstant } from '@/shared/format';
-import { type Computed, openRun } from './compute';
 import { lockDraft } from './draft';
-import { clearFactChanges, lockWaitingClaims, settle } from './settle';
-import { amountsPartOf, type StoredPayslip, storePayslips, toStored } from './store';
+import { openRun } from './run';
+import { clearFactChanges, lockWaitingClaims, type Posted, settle } from './settle';
+import { amountsPartOf, type StoredPayslip, storePayslips } from './store';
 import { whyOutOfTurn } from './turn';
 
 const MOST_CHANGES_LISTED = 100;
@@ -59,50 +60,38 @@ export async function postPeriod(context: Context, periodId: string) {
   const drafts = new Map(rows.map((draft) => [draft.employeeId, draft]));
   const changes: Omit<DraftChange, 'employeeName'>[] = [];
   const costs = { gross: 0, net: 0, employerCost: 0 };
-  const { cutoff, payees, failures, batches } = await openRun(context, period, { lock: true });
+  const failures: RunFailure[] = [];
+  const { cutoff, payees, batches } = await openRun(context, period, { lock: true });
 
-  function forPosting(computed: Computed) {
-    const {
-      payslip,
-      days,
-      facts: { employee, convertibleLeave },
-    } = computed;
-    const stored = toStored(period, computed, drafts.get(employee.id)?.id);
-    const lastShift = days.findLast(({ plan, punches }) => plan.workday || punches.length);
-    return {
-      facts: { employee, convertibleLeave },
-      payslip,
-      payslipId: stored.payslip.id,
-      stored,
-      lastShiftEnd: lastShift?.plan.end,
-    };
-  }
-
-  for await (const { batch: posted } of batches(forPosting)) {
+  for await (const batch of batches) {
+    failures.push(...batch.failures);
     refuseBeforeLastShiftEnds(
       period,
-      posted.flatMap(({ lastShiftEnd }) => lastShiftEnd ?? []),
+      batch.computed.flatMap(({ lastShiftEnd }) => lastShiftEnd ?? []),
       clock.now(),
     );
-    const withNewerDetails: StoredPayslip[] = [];
-    for (const { stored } of posted) {
-      const { employeeId, digest, net } = stored.payslip;
+    const [posted, withNewerDetails]: [Posted[], StoredPayslip[]] = [[], []];
+    for (const { stored, settlement } of batch.computed) {
+      const { employeeId, digest, net } = stored.summary;
       const draft = drafts.get(employeeId);
       drafts.delete(employeeId);
-      if (!draft || amountsPartOf(draft.digest) !== amountsPartOf(digest))
+      if (!draft || amountsPartOf(draft.digest) !== amountsPartOf(digest)) {
         changes.push({ employeeId, draftNet: draft?.net ?? null, net });
-      else if (draft.digest !== digest) withNewerDetails.push(stored);
-      for (const figure of ['gross', 'net', 'employerCost'] as const) costs[figure] += stored.payslip[figure];
+        continue;
+      }
+      posted.push({ ...settlement, payslipId: draft.id });
+      if (draft.digest !== digest) withNewerDetails.push({ ...stored, id: draft.id, problems: [] });
+      for (const figure of codesOf(costs)) costs[figure] += stored.summary[figure];
     }
     if (changes.length) continue;
     if (withNewerDetails.length)
       await db.delete(payslips).where(
         inArray(
           payslips.id,
-          withNewerDetails.map(({ payslip }) => payslip.id),
+          withNewerDetails.map(({ id }) => id),
         ),
       );
-    await storePayslips(db, withNewerDetails);
+    await storePayslips(db, period, withNewerDetails);
     await settle(context, period, posted);
   }
 

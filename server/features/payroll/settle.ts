@@ -7,58 +7,33 @@ import { adjustments, deductions, earnings, loanPayments, maternityClaims } from
 import { paidSpans, payPositions } from '@/server/db/schema/pay-positions';
 import { payslips } from '@/server/db/schema/payslips';
 import { recordConversions } from '@/server/features/leave/conversion';
-import type { PaidSpan } from '@/server/rules/pay/types';
 import type { Context } from '@/server/services/context';
 import { notify } from '@/server/services/messages';
 import { DEDUCTION_KINDS } from '@/shared/api/deductions';
 import { EARNING_KINDS } from '@/shared/api/earnings';
 import { type LineCode, PAYSLIP_KINDS } from '@/shared/api/payslips';
 import { batchesOf, codesOf } from '@/shared/collections';
-import { instantOfMinute } from '@/shared/company-time';
 import { formatRange } from '@/shared/format';
-import type { Computed } from './compute';
 import type { Payee } from './payees';
+import type { Settlement } from './settlement';
 
-interface Posted {
-  facts: Pick<Computed['facts'], 'employee' | 'convertibleLeave'>;
-  payslip: Computed['payslip'];
-  payslipId: string;
-}
-
-/** A punch in the window's last minute still belongs to it. */
-const closingOf = ({ closes }: PaidSpan) => instantOfMinute(closes + 1);
+export type Posted = Settlement & { payslipId: string };
 
 const linesOf = (posted: Posted[], codes: LineCode[]) =>
-  posted.flatMap(({ payslip, payslipId }) =>
-    payslip.lines.flatMap(({ code, sourceId, amount }) =>
-      sourceId && codes.includes(code) ? { sourceId, amount, payslipId } : [],
-    ),
+  posted.flatMap(({ sources, payslipId }) =>
+    sources.flatMap(({ code, ...line }) => (codes.includes(code) ? { ...line, payslipId } : [])),
   );
-
-function positionAfter({ facts: { employee }, payslip: { spans, kind }, payslipId }: Posted) {
-  const before = employee.position;
-  let { paidFrom = null, paidThrough = null, closesAt = null } = before ?? {};
-  for (const span of spans) {
-    if (!paidFrom || span.start < paidFrom) paidFrom = span.start;
-    if (!paidThrough || span.end > paidThrough) paidThrough = span.end;
-    if (!closesAt || closingOf(span) > closesAt) closesAt = closingOf(span);
-  }
-  const settledLeaving = kind === 'final' ? employee.separatedOn : (before?.settledLeaving ?? null);
-  return { employeeId: employee.id, payslipId, paidFrom, paidThrough, closesAt, settledLeaving };
-}
 
 async function recordDaysPaid(db: Db, posted: Posted[]) {
-  const spans = posted.flatMap(({ facts, payslip }) =>
-    payslip.spans.map((span) => ({
-      employeeId: facts.employee.id,
-      start: span.start,
-      closesAt: closingOf(span),
-      span,
-    })),
+  await insertAll(
+    db,
+    paidSpans,
+    posted.flatMap(({ employeeId, spans }) => spans.map((span) => ({ employeeId, ...span }))),
+    { overwrite: [paidSpans.closesAt, paidSpans.span] },
   );
-  await insertAll(db, paidSpans, spans, { overwrite: [paidSpans.closesAt, paidSpans.span] });
+  const positions = posted.map(({ employeeId, payslipId, position }) => ({ employeeId, payslipId, ...position }));
   const { payslipId, paidFrom, paidThrough, closesAt, settledLeaving } = payPositions;
-  await insertAll(db, payPositions, posted.map(positionAfter), {
+  await insertAll(db, payPositions, positions, {
     overwrite: [payslipId, paidFrom, paidThrough, closesAt, settledLeaving],
   });
 }
@@ -74,7 +49,7 @@ async function recordDeductions(db: Db, period: PayPeriod, posted: Posted[]) {
   await insertAll(
     db,
     deductions,
-    posted.flatMap(({ payslip }) => payslip.deductions),
+    posted.flatMap((each) => each.deductions),
     { overwrite: [balance, arrears, perPeriod, status] },
   );
 }
@@ -95,8 +70,8 @@ async function recordOtherPay(db: Db, period: PayPeriod, posted: Posted[]) {
   }
   for (const { sourceId, payslipId } of linesOf(posted, ['maternity_benefit']))
     await db.update(maternityClaims).set({ payslipId }).where(eq(maternityClaims.requestId, sourceId));
-  const converted = posted.flatMap(({ facts }) =>
-    facts.convertibleLeave.map((leave) => ({ ...leave, employeeId: facts.employee.id })),
+  const converted = posted.flatMap(({ employeeId, convertedLeave }) =>
+    convertedLeave.map((leave) => ({ ...leave, employeeId })),
   );
   await recordConversions(db, converted, period.end, 'Final pay');
 }
@@ -118,8 +93,8 @@ export async function settle(context: Context, period: PayPeriod, posted: Posted
   const dates = formatRange(period);
   await notify(
     context,
-    posted.map(({ facts, payslip: { kind }, payslipId }) => ({
-      employeeId: facts.employee.id,
+    posted.map(({ employeeId, kind, payslipId }) => ({
+      employeeId,
       kind: 'payslip',
       subjectId: payslipId,
       title: 'Your payslip is ready',

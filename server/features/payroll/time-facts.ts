@@ -8,10 +8,9 @@ import { loadAcceptedPunches } from '@/server/features/time-records/attendance';
 import { computeAttendance, withNeighbours } from '@/server/rules/attendance/attendance';
 import { firstDayNeeded, LOOK_BACK_DAYS } from '@/server/rules/pay/holiday-pay';
 import type { TimePayFacts, TimeSpan } from '@/server/rules/pay/types';
-import type { Context } from '@/server/services/context';
 import { addDays, type DateRange, earlierOf } from '@/shared/calendar';
 import { groupBy } from '@/shared/collections';
-import { minuteOf } from '@/shared/company-time';
+import type { Minute } from '@/shared/company-time';
 import { conflict } from '@/shared/contract/api-error';
 import { loadApprovals } from './evidence';
 
@@ -48,7 +47,7 @@ async function loadSpansOfPeriod(db: Db, period: DateRange, wanted: Wanted[]) {
  * Reads what the pay for many people's spans depends on, with one set of queries for each period among them. A span's
  * days are worked out when `timeOf` is asked for them, because holding everyone's costs more than computing them.
  */
-export async function loadTimeFacts({ db, clock }: Context, wanted: Wanted[]) {
+export async function loadTimeFacts(db: Db, wanted: Wanted[], now: Minute) {
   const ids = [...new Set(wanted.map(({ id }) => id))];
   const [rates, maternity] = await Promise.all([
     loadRates(db, ids),
@@ -62,7 +61,6 @@ export async function loadTimeFacts({ db, clock }: Context, wanted: Wanted[]) {
     db,
     loaded.flatMap((facts) => facts.requests),
   );
-  const now = minuteOf(clock.now());
 
   function timeOf(span: TimeSpan): TimePayFacts {
     const facts = bySpan.get(span)!;

@@ -1,0 +1,70 @@
+import { DrizzleQueryError } from 'drizzle-orm';
+import type { Db } from '@/server/db/connection';
+import type { RunFailure } from '@/server/db/schema/pay-groups';
+import { computePayslip } from '@/server/rules/pay/payslip';
+import { problemsOf } from '@/server/rules/pay/review';
+import { daysOfSpan } from '@/server/rules/pay/time-pay';
+import type { Cutoff } from '@/server/rules/pay/types';
+import type { Context } from '@/server/services/context';
+import { loggable } from '@/server/services/logger';
+import { mapInTurns } from '@/server/services/turns';
+import type { Minute } from '@/shared/company-time';
+import { hasCode } from '@/shared/contract/api-error';
+import { loadPayFacts, type PayItems } from './pay-facts';
+import type { Payee } from './payees';
+import { settlementOf } from './settlement';
+import { toStored } from './store';
+
+/** Some of a run's people. It is plain data, as are its results, so that another thread can compute it. */
+export interface Batch {
+  people: Payee[];
+  items: PayItems;
+  cutoff: Cutoff;
+  now: Minute;
+}
+
+const UNREADABLE = 'Something in their record can’t be worked out. Check their rates, shift and rest days.';
+
+async function computePeople(db: Db, { people, items, cutoff, now }: Batch) {
+  const { makers, approvalsOf } = await loadPayFacts(db, people, cutoff, items, now);
+  return mapInTurns(makers, (makeFacts) => {
+    const facts = makeFacts();
+    const payslip = computePayslip(facts, cutoff);
+    if (!payslip) return undefined;
+    const days = facts.paysDays ? daysOfSpan(facts.time) : [];
+    const adjustedDays = facts.past
+      .flatMap(daysOfSpan)
+      .filter(({ plan }) => payslip.lines.some(({ dates }) => dates?.includes(plan.date)));
+    const approvals = approvalsOf(facts.employee.id, [...days, ...adjustedDays]);
+    return {
+      stored: toStored(facts.employee, payslip, { days, adjustedDays, approvals }),
+      problems: problemsOf(facts, payslip, cutoff, now),
+      settlement: settlementOf(facts, payslip),
+      lastShiftEnd: days.findLast(({ plan, punches }) => plan.workday || punches.length)?.plan.end,
+    };
+  });
+}
+
+export interface BatchResult {
+  computed: Awaited<ReturnType<typeof computePeople>>;
+  failures: RunFailure[];
+}
+
+/** Halves a batch that fails until the bad record stands alone, so that it hides nobody else's result. */
+export async function computeBatch(context: Pick<Context, 'db' | 'log'>, batch: Batch): Promise<BatchResult> {
+  try {
+    return { computed: await computePeople(context.db, batch), failures: [] };
+  } catch (fault) {
+    if (fault instanceof DrizzleQueryError) throw fault;
+    const { people } = batch;
+    const half = people.length >> 1;
+    if (half) {
+      const first = await computeBatch(context, { ...batch, people: people.slice(0, half) });
+      const second = await computeBatch(context, { ...batch, people: people.slice(half) });
+      return { computed: [...first.computed, ...second.computed], failures: [...first.failures, ...second.failures] };
+    }
+    const [employeeId, known] = [people[0]!.id, hasCode(fault, 'bad_record') && fault.message];
+    if (!known) context.log.error('A payslip could not be computed', { employeeId, ...loggable(fault) });
+    return { computed: [], failures: [{ employeeId, message: known || UNREADABLE }] };
+  }
+}

@@ -1,0 +1,50 @@
+import { and } from 'drizzle-orm';
+import { equalsIfGiven } from '@/server/db/paging';
+import { employees } from '@/server/db/schema/employees';
+import { loadLaw } from '@/server/features/law/tables';
+import { payDateAfter, type PeriodWithGroup, postedThroughOf } from '@/server/features/pay-groups/periods';
+import { cutoffOf } from '@/server/rules/pay/cutoff';
+import type { Context } from '@/server/services/context';
+import { workingAhead } from '@/server/services/turns';
+import { batchesOf } from '@/shared/collections';
+import { minuteOf } from '@/shared/company-time';
+import { type Batch, type BatchResult, computeBatch } from './batch';
+import { loadPayItems } from './pay-facts';
+import { loadPayees, mayBePaidIn } from './payees';
+
+/** Small enough that memory stays flat at any company size. */
+const PEOPLE_PER_BATCH = 250;
+/** Fewer are computed before threads would have started. */
+export const FEWEST_PEOPLE_FOR_THREADS = 1500;
+
+/** Prepares to compute a run's payslips, or one person's, from the facts as they now stand. It writes nothing. */
+export async function openRun(
+  context: Context,
+  period: PeriodWithGroup,
+  { only, lock = false }: { only?: string; lock?: boolean } = {},
+) {
+  const { db, clock, payThreads } = context;
+  const payees = await loadPayees(db, and(mayBePaidIn(db, period), equalsIfGiven(employees.id, only)));
+  const cutoff = cutoffOf(
+    period,
+    ...(await Promise.all([postedThroughOf(db, period.group), loadLaw(db), payDateAfter(db, period)])),
+  );
+  const threads = payees.length >= FEWEST_PEOPLE_FOR_THREADS ? payThreads : undefined;
+  const compute = (batch: Batch): Promise<BatchResult> => threads?.pool.run(batch) ?? computeBatch(context, batch);
+
+  async function* computations() {
+    let done = 0;
+    for (const people of batchesOf(payees, PEOPLE_PER_BATCH)) {
+      // Locks are taken while the caller isn't writing. A write queued behind a deadlock would miss its transaction.
+      const items = await loadPayItems(
+        db,
+        people.map(({ id }) => id),
+        lock,
+      );
+      const progress = { done: (done += people.length), total: payees.length };
+      yield async () => ({ ...(await compute({ people, items, cutoff, now: minuteOf(clock.now()) })), progress });
+    }
+  }
+
+  return { cutoff, payees, batches: workingAhead(computations(), threads?.tasksAtOnce) };
+}

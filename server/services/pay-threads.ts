@@ -1,0 +1,26 @@
+import { availableParallelism } from 'node:os';
+import { Piscina } from 'piscina';
+import type { Settings } from '@/server/config/settings';
+
+/** More would only wait for the one connection that stores their payslips. */
+const MOST_THREADS = 3;
+/** One is computed while the next is read. */
+const TASKS_PER_THREAD = 2;
+const IDLE_MS = 30_000;
+
+/** Threads for the payroll of a large company. They start when it does, and end soon after. */
+export function startPayThreads(workerFile: string, settings: Settings) {
+  const maxThreads = Math.max(1, Math.min(availableParallelism() - 1, MOST_THREADS));
+  const pool = new Piscina({
+    filename: workerFile,
+    workerData: settings,
+    minThreads: 0,
+    maxThreads,
+    concurrentTasksPerWorker: TASKS_PER_THREAD,
+    atomics: 'disabled',
+    idleTimeout: IDLE_MS,
+  });
+  return { pool, tasksAtOnce: maxThreads * TASKS_PER_THREAD };
+}
+
+export type PayThreads = ReturnType<typeof startPayThreads>;
