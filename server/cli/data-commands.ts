@@ -3,18 +3,17 @@ import { countOf } from '@/shared/format';
 import { type Command, withDatabase } from './command';
 import { verifyBooks } from './verify';
 
-export const dataCommands: Record<string, Command> = {
-  verify: {
-    usage: '',
-    summary: 'Checks that payslips, loan ledgers and leave ledgers agree.',
-    run: () => withDatabase(verifyBooks),
-  },
-  'rotate-key': {
-    usage: '',
-    summary: 'Encrypts everything under the first key of DATA_KEY=NEW,OLD.',
-    async run() {
-      const count = await withDatabase(({ db }) => rotateDataKey(db));
-      return `Encrypted ${countOf(count, 'value')} again. DATA_KEY now needs only its first key. Keep the old one as long as the backups made under it.`;
-    },
+export const verify: Command = {
+  usage: '',
+  summary: 'Checks that payslips, loan ledgers and leave ledgers agree.',
+  run: () => withDatabase(verifyBooks),
+};
+
+export const rotateKey: Command = {
+  usage: '',
+  summary: 'Encrypts everything under the first key of DATA_KEY=NEW,OLD.',
+  async run() {
+    const count = await withDatabase(({ db }) => rotateDataKey(db));
+    return `Encrypted ${countOf(count, 'value')} again. DATA_KEY now needs only its first key. Keep the old one as long as the backups made under it.`;
   },
 };

@@ -4,7 +4,7 @@ import { FIELDS_OF } from '@/server/rules/imports/kinds';
 import type { Source } from '@/server/features/imports/importer';
 import { readLog, readMasterlist, readSheet } from '@/server/features/imports/read';
 import { Findings } from '@/server/rules/imports/findings';
-import { MB, tooLarge } from '@/server/services/spreadsheets/refusals';
+import { fileTooLarge, MB } from '@/server/services/too-large';
 import { DATE_ORDERS, IMPORT_KINDS, importChoices, type ImportKind, largestMbOf } from '@/shared/api/imports';
 import { codesOf } from '@/shared/collections';
 import { withCompanyOffset } from '@/shared/company-time';
@@ -24,7 +24,7 @@ async function rowsOf(kind: ImportKind, source: Source): Promise<object[]> {
   return rows.map(({ values }) => values);
 }
 
-const checkFile: Command = {
+export const checkFile: Command = {
   usage,
   summary: 'Prints what an import would read from a file, as JSON. It needs no database.',
   async run(args) {
@@ -39,8 +39,7 @@ const checkFile: Command = {
     const findings = new Findings();
     let rows: object[] = [];
     try {
-      if ((await stat(path)).size > largestMbOf(kind) * MB)
-        throw tooLarge(`The file is larger than ${largestMbOf(kind)} MB.`);
+      if ((await stat(path)).size > largestMbOf(kind) * MB) throw fileTooLarge(largestMbOf(kind));
       rows = await rowsOf(kind, { bytes: await readFile(path), choices, findings });
     } catch (error) {
       if (!(error instanceof ApiError)) throw error;
@@ -51,5 +50,3 @@ const checkFile: Command = {
     return JSON.stringify({ rows, problems: kind === 'punches' ? [...problems, ...leftOut] : problems }, null, 2);
   },
 };
-
-export const fileCommands: Record<string, Command> = { 'check-file': checkFile };

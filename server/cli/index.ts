@@ -2,19 +2,22 @@ import { driverErrorOf } from '@/server/db/errors';
 import { ApiError } from '@/shared/contract/api-error';
 import { createAdmin, signInCode } from './account-commands';
 import type { Command } from './command';
-import { dataCommands } from './data-commands';
-import { fileCommands } from './file-commands';
+import { rotateKey, verify } from './data-commands';
+import { checkFile } from './file-commands';
 
 const commands: Record<string, Command> = {
   'create-admin': createAdmin,
   'sign-in-code': signInCode,
-  ...fileCommands,
-  ...dataCommands,
+  'check-file': checkFile,
+  verify,
+  'rotate-key': rotateKey,
 };
+
+const mostArgumentsOf = ({ usage }: Command) => usage.split(' ').filter(Boolean).length;
 
 async function main([name = '', ...args]: string[]) {
   const command = Object.hasOwn(commands, name) ? commands[name] : undefined;
-  if (!command) {
+  if (!command || args.length > mostArgumentsOf(command)) {
     const lines = Object.entries(commands).map(([each, { usage, summary }]) => `  ${each} ${usage}\n      ${summary}`);
     throw new Error(`Usage: npm run -s cli -- COMMAND\n${lines.join('\n')}`);
   }

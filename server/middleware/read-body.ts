@@ -1,15 +1,13 @@
 import { promisify } from 'node:util';
 import { json, type Request, type Response } from 'express';
 import multer, { MulterError } from 'multer';
+import { fileTooLarge, MB, tooLarge } from '@/server/services/too-large';
 import { ApiError, invalid } from '@/shared/contract/api-error';
 import type { Route } from '@/shared/contract/route';
 
-const MB = 1024 * 1024;
 const JSON_LIMIT_MB = 1;
 
 const readJson = promisify(json({ limit: JSON_LIMIT_MB * MB }));
-const tooLarge = (what: string, limitMb: number) =>
-  new ApiError(413, 'too_large', `The ${what} is larger than ${limitMb} MB.`);
 
 async function readUpload(limitMb: number, request: Request, response: Response) {
   const limits = {
@@ -24,7 +22,7 @@ async function readUpload(limitMb: number, request: Request, response: Response)
   try {
     await promisify(multer({ limits }).single('file'))(request, response);
   } catch (error) {
-    if (error instanceof MulterError && error.code === 'LIMIT_FILE_SIZE') throw tooLarge('file', limitMb);
+    if (error instanceof MulterError && error.code === 'LIMIT_FILE_SIZE') throw fileTooLarge(limitMb);
     throw new ApiError(400, 'malformed', 'The upload must be a whole multipart form with one part named "file".');
   }
   if (!request.file) throw invalid({ file: 'Choose a file.' });
@@ -36,7 +34,7 @@ export async function readBody({ uploadLimitMb }: Route, request: Request, respo
   if (!file) {
     await readJson(request, response).catch((error: { status?: number }) => {
       throw error.status === 413
-        ? tooLarge('request', JSON_LIMIT_MB)
+        ? tooLarge(`The request is larger than ${JSON_LIMIT_MB} MB.`)
         : new ApiError(400, 'malformed', 'The request body is not valid JSON.');
     });
   }

@@ -4,7 +4,7 @@ import { codeIn } from '@/dev/server/mail-catcher';
 import { oneTimeCodes } from '@/server/db/schema/accounts';
 import { rateCounts } from '@/server/db/schema/operations';
 import { MOST_TRIES } from '@/server/features/accounts/codes';
-import { forgetExpiredAccess } from '@/server/features/accounts/sessions';
+import { forgetExpiredAccess } from '@/server/features/accounts/expiry';
 import { RATE_LIMITS } from '@/server/middleware/rate-limits';
 import { authApi } from '@/shared/api/auth';
 import { DAY_MS, MINUTE_MS } from '@/shared/calendar';

@@ -1,14 +1,11 @@
 import { hash, randomBytes } from 'node:crypto';
-import { and, eq, gt, lt } from 'drizzle-orm';
-import { devices, oneTimeCodes, sessions } from '@/server/db/schema/accounts';
+import { and, eq, gt } from 'drizzle-orm';
+import { devices, sessions } from '@/server/db/schema/accounts';
 import { type Employee, employees } from '@/server/db/schema/employees';
-import { rateCounts } from '@/server/db/schema/operations';
 import { hasLeft, nameOf } from '@/server/features/employees/lookup';
 import type { Actor } from '@/server/http/handler';
 import { type Context, today } from '@/server/services/context';
-import { defineJob } from '@/server/services/jobs/queue';
 import { addDays, DAY_MS, HOUR_MS } from '@/shared/calendar';
-import { TRIES_REMEMBERED_MS } from './codes';
 
 const LIFETIME_MS = { mobile: 30 * DAY_MS, admin: 12 * HOUR_MS };
 /** A mobile session slides in steps, so that most requests write nothing. */
@@ -53,16 +50,3 @@ export async function authenticate(context: Context, token: string): Promise<Act
   const asOf = addDays(today(context), scope === 'mobile' ? -1 : 0);
   return { employeeId, scope, device, tokenHash, hasLeft: hasLeft(session, asOf) };
 }
-
-export const forgetExpiredAccess = defineJob({
-  kind: 'forget-expired-access',
-  everySeconds: 3600,
-  async run({ db, clock }) {
-    await db.delete(sessions).where(lt(sessions.expiresAt, clock.now()));
-    await db.delete(rateCounts).where(lt(rateCounts.expiresAt, clock.now()));
-    const expired = lt(oneTimeCodes.expiresAt, clock.now());
-    await db.delete(oneTimeCodes).where(and(expired, eq(oneTimeCodes.wrongTries, 0)));
-    await db.delete(oneTimeCodes).where(lt(oneTimeCodes.expiresAt, new Date(+clock.now() - TRIES_REMEMBERED_MS)));
-    await db.update(oneTimeCodes).set({ newEmail: null }).where(expired);
-  },
-});

@@ -1,7 +1,7 @@
-import { and, eq, inArray, isNotNull, lt, notInArray, or, type SQL } from 'drizzle-orm';
+import { and, eq, isNotNull, lt, notInArray, or, type SQL } from 'drizzle-orm';
 import type { MySqlColumn } from 'drizzle-orm/mysql-core';
-import { BATCH_ROWS } from '@/server/db/bulk';
 import type { Db } from '@/server/db/connection';
+import { idBatches } from '@/server/db/id-batches';
 import { media } from '@/server/db/schema/media';
 import { punches } from '@/server/db/schema/punches';
 import { offeredPhotos, referencePhotos } from '@/server/db/schema/reference-photos';
@@ -10,7 +10,6 @@ import { readCompany } from '@/server/features/company/settings';
 import { defineJob } from '@/server/services/jobs/queue';
 import { MEDIA_PURPOSES, type MediaPurpose } from '@/shared/api/media';
 import { DAY_MS } from '@/shared/calendar';
-import { batchesOf } from '@/shared/collections';
 
 /** Longer than the day for which a queued punch may wait with its selfie already sent. */
 const UNUSED_UPLOAD_DAYS = 2;
@@ -32,14 +31,8 @@ const PHOTO_USES: Record<MediaPurpose, MySqlColumn[]> = {
   attachment: [requests.attachmentId],
 };
 
-/** Rows are found by a read and then changed by id, so that the long search locks nothing. */
-async function idsOf(db: Db, table: typeof media | typeof punches, where: SQL | undefined) {
-  return (await db.select({ id: table.id }).from(table).where(where)).map(({ id }) => id);
-}
-
 async function deletePhotos(db: Db, where: SQL | undefined) {
-  for (const ids of batchesOf(await idsOf(db, media, where), PHOTOS_PER_DELETE))
-    await db.delete(media).where(inArray(media.id, ids));
+  for (const batch of await idBatches(db, media, where, PHOTOS_PER_DELETE)) await db.delete(media).where(batch);
 }
 
 export const expirePersonalData = defineJob({
@@ -49,8 +42,8 @@ export const expirePersonalData = defineJob({
     const daysAgo = (days: number) => new Date(+clock.now() - days * DAY_MS);
     const expiry = daysAgo((await readCompany(db)).selfieRetentionDays);
     const expired = and(lt(punches.receivedAt, expiry), or(isNotNull(punches.lat), isNotNull(punches.selfieId)));
-    for (const ids of batchesOf(await idsOf(db, punches, expired), BATCH_ROWS))
-      await db.update(punches).set(NO_SELFIE_OR_PLACE).where(inArray(punches.id, ids));
+    for (const batch of await idBatches(db, punches, expired))
+      await db.update(punches).set(NO_SELFIE_OR_PLACE).where(batch);
     await deletePhotos(db, and(eq(media.purpose, 'selfie'), lt(media.storedAt, expiry)));
 
     for (const purpose of MEDIA_PURPOSES) {

@@ -1,11 +1,10 @@
 import { and, eq, inArray, lt, lte, notInArray } from 'drizzle-orm';
 import { v5 as uuidFromName } from 'uuid';
-import { BATCH_ROWS } from '@/server/db/bulk';
 import { connect } from '@/server/db/connection';
+import { idBatches } from '@/server/db/id-batches';
 import { jobs } from '@/server/db/schema/jobs';
 import type { Context } from '@/server/services/context';
 import { loggable } from '@/server/services/logger';
-import { batchesOf } from '@/shared/collections';
 import { attemptJob, heldAs, LEASE_SECONDS, RENEWAL_MS } from './attempt';
 import { DAY_SECONDS, defineJob, type Job, secondsFromNow } from './queue';
 
@@ -17,9 +16,7 @@ const forgetOldJobs = defineJob({
   everySeconds: DAY_SECONDS,
   async run({ db }) {
     const isOld = and(inArray(jobs.status, ['done', 'failed']), lt(jobs.dueAt, secondsFromNow(-7 * DAY_SECONDS)));
-    const ids = (await db.select({ id: jobs.id }).from(jobs).where(isOld)).map(({ id }) => id);
-    // By id, because deleting by range also locks the next row, and can deadlock with the job that it belongs to.
-    for (const batch of batchesOf(ids, BATCH_ROWS)) await db.delete(jobs).where(inArray(jobs.id, batch));
+    for (const batch of await idBatches(db, jobs, isOld)) await db.delete(jobs).where(batch);
   },
 });
 

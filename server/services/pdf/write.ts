@@ -2,9 +2,6 @@ import { takingTurns } from '@/server/services/turns';
 import type { Download } from '@/shared/contract/route';
 import { type Letterhead, Paper } from './paper';
 
-/** A large PDF keeps the server busy for long, and a punch waits out one turn at each of its queries. */
-const LONGEST_TURN_MS = 2;
-
 export interface Drawing<Item> {
   items: Iterable<Item> | AsyncIterable<Item>;
   /** Draws whatever comes first, and gives the way to draw each item. */
@@ -18,7 +15,7 @@ async function* writePdf<Item>(
 ): AsyncGenerator<Uint8Array | string> {
   const paper = new Paper(head);
   const draw = start(paper);
-  for await (const item of takingTurns(items, LONGEST_TURN_MS)) {
+  for await (const item of takingTurns(items)) {
     draw(item);
     const finishedPages = paper.pdf.read();
     if (finishedPages) yield finishedPages;

@@ -2,10 +2,11 @@ import type { Readable } from 'node:stream';
 import readWorkbook from 'read-excel-file/universal';
 import { fromBufferPromise } from 'yauzl';
 import { type Sheet, tidyCell } from '@/server/rules/imports/cells';
+import { MB, tooLarge } from '@/server/services/too-large';
 import { mapInTurns } from '@/server/services/turns';
 import { IMPORT_LIMITS } from '@/shared/api/imports';
 import { ApiError } from '@/shared/contract/api-error';
-import { MB, tooLarge, tooManyCells, unreadable } from './refusals';
+import { tooManyCells, unreadable } from './refusals';
 
 const MOST_PARTS = 2000;
 const MOST_CELLS = IMPORT_LIMITS.rows * IMPORT_LIMITS.columns;

@@ -1,8 +1,9 @@
 import { type Cell, type Sheet } from '@/server/rules/imports/cells';
+import { fileTooLarge, MB } from '@/server/services/too-large';
 import { IMPORT_LIMITS } from '@/shared/api/imports';
 import { readCsv } from './read-csv';
 import { readXlsx, surveyWorkbook } from './read-xlsx';
-import { MB, tooLarge, unreadable } from './refusals';
+import { unreadable } from './refusals';
 
 const startsWith = (bytes: Buffer, hex: string) => bytes.toString('hex', 0, hex.length / 2) === hex;
 const isZip = (bytes: Buffer) => startsWith(bytes, '504b0304');
@@ -12,7 +13,7 @@ export const isWorkbook = (bytes: Buffer) => isZip(bytes) || isOldExcel(bytes);
 
 function refuseOtherFormats(bytes: Buffer) {
   const howToSave = 'Open it in Excel, choose File, Save As, and pick Excel Workbook (.xlsx)';
-  if (bytes.length > IMPORT_LIMITS.sheetMb * MB) throw tooLarge(`The file is larger than ${IMPORT_LIMITS.sheetMb} MB.`);
+  if (bytes.length > IMPORT_LIMITS.sheetMb * MB) throw fileTooLarge(IMPORT_LIMITS.sheetMb);
   if (isOldExcel(bytes))
     throw unreadable(`This is an old .xls file, or a workbook with a password. ${howToSave}, with no password.`);
   if (/^\W{0,9}<(\?xml|html|table|!doctype)/i.test(bytes.toString('utf8', 0, 30)))

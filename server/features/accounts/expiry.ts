@@ -1,0 +1,18 @@
+import { and, eq, lt } from 'drizzle-orm';
+import { oneTimeCodes, sessions } from '@/server/db/schema/accounts';
+import { rateCounts } from '@/server/db/schema/operations';
+import { defineJob } from '@/server/services/jobs/queue';
+import { TRIES_REMEMBERED_MS } from './codes';
+
+export const forgetExpiredAccess = defineJob({
+  kind: 'forget-expired-access',
+  everySeconds: 3600,
+  async run({ db, clock }) {
+    await db.delete(sessions).where(lt(sessions.expiresAt, clock.now()));
+    await db.delete(rateCounts).where(lt(rateCounts.expiresAt, clock.now()));
+    const expired = lt(oneTimeCodes.expiresAt, clock.now());
+    await db.delete(oneTimeCodes).where(and(expired, eq(oneTimeCodes.wrongTries, 0)));
+    await db.delete(oneTimeCodes).where(lt(oneTimeCodes.expiresAt, new Date(+clock.now() - TRIES_REMEMBERED_MS)));
+    await db.update(oneTimeCodes).set({ newEmail: null }).where(expired);
+  },
+});
