@@ -75,6 +75,12 @@ describe('codes', () => {
     expect(await refusalOf(hr(authApi.issueCode, { id: admin.id }))).toMatchObject({ status: 403 });
   });
 
+  test('HR gets no code for someone deactivated, since it would not work', async () => {
+    const { ana, hr } = await companyOfOne();
+    await hr(employeeApi.archive, { id: ana.id, archived: true });
+    expect(await refusalOf(hr(authApi.issueCode, { id: ana.id }))).toMatchObject({ status: 409, code: 'deactivated' });
+  });
+
   test('a new address becomes the login only when its code is entered', async () => {
     const { ana } = await companyOfOne();
     await ana.call(profileApi.update, { email: 'new@example.test' });
@@ -97,6 +103,19 @@ describe('devices', () => {
     await hr(deviceApi.release, { id: device.id });
     expect(await refusalOf(first(profileApi.get, {}))).toMatchObject({ status: 401 });
     expect(await verify(ana.email, code, 'second')).toMatchObject({ scope: 'mobile' });
+  });
+
+  test('a request for a release ends once a higher limit has let the second phone in', async () => {
+    const { ana, hr } = await companyOfOne();
+    await signIn(ana.email);
+    const code = await server.mailedCode(ana.email);
+    await server.anonymous(authApi.askForRelease, { email: ana.email, code });
+    await hr(employeeApi.update, { ...(await hr(employeeApi.get, { id: ana.id })), deviceLimit: 2 });
+    await verify(ana.email, code, 'second');
+    expect(await hr(deviceApi.ofEmployee, { id: ana.id })).toMatchObject([
+      { releaseAskedAt: null },
+      { releaseAskedAt: null },
+    ]);
   });
 
   test('two phones racing for one place get one', async () => {

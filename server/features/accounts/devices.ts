@@ -19,6 +19,9 @@ export const activeDevicesOf = (employeeId: string) =>
 const listDevices = (db: Db, employeeId: string) =>
   db.select().from(devices).where(activeDevicesOf(employeeId)).orderBy(devices.registeredAt);
 
+const closeReleaseRequest = (db: Db, employeeId: string) =>
+  db.update(devices).set({ releaseAskedAt: null }).where(eq(devices.employeeId, employeeId));
+
 /** The caller holds the employee's lock, so that two phones can't both take the last place. */
 export async function signInOnDevice(
   context: Pick<Context, 'db' | 'clock'>,
@@ -32,11 +35,12 @@ export async function signInOnDevice(
   if (known?.status !== 'active') {
     if (all.filter(({ status }) => status === 'active').length >= employee.deviceLimit)
       throw conflict('device_limit', DEVICE_LIMIT_MESSAGE);
-    const registration = { model, browser, status: 'active' as const, registeredAt: clock.now(), releaseAskedAt: null };
+    const registration = { model, browser, status: 'active' as const, registeredAt: clock.now() };
     await db
       .insert(devices)
       .values({ ...registration, id, employeeId: employee.id, deviceId })
       .onDuplicateKeyUpdate({ set: registration });
+    await closeReleaseRequest(db, employee.id);
   }
   // One session a device, or a copied device id would get round the limit.
   await db.delete(sessions).where(eq(sessions.registrationId, id));
@@ -79,6 +83,6 @@ export const deviceHandlers = [
       after: { model: device.model, status: 'released' },
     });
     await release(db, device.id);
-    await db.update(devices).set({ releaseAskedAt: null }).where(activeDevicesOf(device.employeeId));
+    await closeReleaseRequest(db, device.employeeId);
   }),
 ];

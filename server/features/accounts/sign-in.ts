@@ -7,7 +7,7 @@ import { handle } from '@/server/http/handler';
 import { atomically, type Context, today } from '@/server/services/context';
 import { sendCodeMail } from '@/server/services/mail-outbox';
 import { authApi, CODE_DIGITS, CODE_LIFETIME_MIN } from '@/shared/api/auth';
-import { forbidden } from '@/shared/contract/api-error';
+import { conflict, forbidden } from '@/shared/contract/api-error';
 import { findByLogin, hasTooManyCodes, issueCode, type OneTimeCode, withCode, wrongCode } from './codes';
 import { activeDevicesOf, signInOnDevice } from './devices';
 import { startSession } from './sessions';
@@ -92,6 +92,8 @@ export const signInHandlers = [
   handle(authApi.issueCode, async (context) => {
     const employee = await findEmployee(context.db, context.input.id);
     if (employee.role === 'admin') throw forbidden('An administrator’s code goes only to their own e-mail.');
+    if (employee.archived)
+      throw conflict('deactivated', 'A deactivated employee can’t sign in. Reactivate them first.');
     context.audit(about(employee));
     return {
       code: await issueCode(context, { employeeId: employee.id, purpose: 'issued_by_hr' }),
