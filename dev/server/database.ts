@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { createConnection, escapeId, type RowDataPacket } from 'mysql2/promise';
-import { connectionOptions } from '@/server/db/primary';
+import { connectionOptions } from '@/server/db/connection-options';
 
 const serverUrl = process.env.MYSQL_URL ?? 'mysql://root@127.0.0.1:3306';
 

@@ -1,8 +1,8 @@
 import { setMaxListeners } from 'node:events';
 import { connect } from 'node:net';
 import { createPool, type PoolConnection } from 'mysql2/promise';
+import { connectionOptions } from './connection-options';
 import { DatabaseUnavailable } from './errors';
-import { connectionOptions } from './primary';
 
 export interface PoolLimits {
   connections: number;

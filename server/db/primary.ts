@@ -1,7 +1,8 @@
-import { type ConnectionOptions, createConnection, type RowDataPacket } from 'mysql2/promise';
-import { isLoopback, memberUrls } from '@/server/config/addresses';
+import { createConnection, type RowDataPacket } from 'mysql2/promise';
+import { memberUrls } from '@/server/config/addresses';
+import { connectionOptions, PATIENCE_MS } from './connection-options';
 
-const PATIENCE_MS = 5000;
+export { connectionOptions };
 
 /** A member that has lost its majority, or has restarted outside its group, may still look writable. */
 const IS_PRIMARY = `
@@ -9,19 +10,6 @@ const IS_PRIMARY = `
     and sum(member_id = @@server_uuid and member_role = 'PRIMARY' and member_state = 'ONLINE')
     and 2 * sum(member_state <> 'UNREACHABLE') > count(*) as yes
   from performance_schema.replication_group_members`;
-
-export function connectionOptions(uri: string): ConnectionOptions {
-  return {
-    uri,
-    charset: 'utf8mb4_unicode_ci',
-    timezone: 'Z',
-    connectTimeout: PATIENCE_MS,
-    // Without TLS, MySQL 8 takes a password only under its public key, which on loopback nobody is placed to swap.
-    ...(isLoopback(new URL(uri).hostname)
-      ? { allowPublicKeyRetrieval: true }
-      : { ssl: { rejectUnauthorized: true, verifyIdentity: true } }),
-  };
-}
 
 async function confirmed(url: string, inCluster: boolean) {
   const connection = await createConnection(connectionOptions(url));

@@ -43,7 +43,11 @@ async function sendDownload(response: Response, { type, fileName, body }: Downlo
   if (fileName) response.attachment(fileName);
   response.type(type);
   if (body instanceof Uint8Array) response.end(body);
-  else await pipeline(body, response);
+  else
+    await pipeline(body, response).catch((fault: NodeJS.ErrnoException) => {
+      // A caller who cancels is no fault of the server's.
+      if (fault.code !== 'ERR_STREAM_PREMATURE_CLOSE') throw fault;
+    });
 }
 
 export function apiRouter(context: Context, handlers: Handler[], authenticate: Authenticate): Router {

@@ -23,6 +23,8 @@ export function loggable(error: unknown) {
   return {
     fault: driverErrorOf(error)?.code ?? code ?? error.name,
     smtpReply: responseCode,
+    // Mail has one code for every fault of its socket. Only Node's words tell a closed port from a bad certificate.
+    smtpSocket: code === 'ESOCKET' ? error.message : undefined,
     fields:
       error instanceof z.core.$ZodError
         ? error.issues.slice(0, 5).map(({ path, code }) => `${path.join('.')} ${code}`)

@@ -4,17 +4,26 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import axios from 'axios';
 import { sql } from 'drizzle-orm';
+import express from 'express';
 import { generate } from 'selfsigned';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { createScratchDatabase } from '@/dev/server/database';
 import { memberUrls } from '@/server/config/addresses';
 import { readSettings } from '@/server/config/settings';
 import { connect } from '@/server/db/connection';
+import { connectionOptions } from '@/server/db/connection-options';
 import { migrateDatabase } from '@/server/db/migrate';
 import { findPrimary } from '@/server/db/primary';
+import { handle } from '@/server/http/handler';
 import { listen } from '@/server/listen';
+import { apiRouter } from '@/server/middleware/api-router';
+import { errorHandler } from '@/server/middleware/error-handler';
+import { loggable } from '@/server/services/logger';
 import { createSmtpMailer } from '@/server/services/mailer';
+import { healthApi } from '@/shared/api/health';
+import { download } from '@/shared/contract/route';
 import { serverForTests } from '@/test/support/api';
+import { captureLog } from '@/test/support/log';
 
 const METRICS_TOKEN = 'm'.repeat(32);
 const server = serverForTests({
@@ -96,6 +105,10 @@ describe('transport', () => {
     const second = await issue();
     listener.reloadCertificate();
     expect(await trusting(second)).toBe('hello');
+
+    writeFileSync(files.TLS_CERT, first);
+    expect(listener.reloadCertificate).toThrow('TLS_CERT and TLS_KEY must be a matching pair');
+    expect(await trusting(second)).toBe('hello');
   });
 
   test('mail and the database refuse a host off loopback that can’t prove itself', async () => {
@@ -105,6 +118,38 @@ describe('transport', () => {
     await expect(mailer.send({ to: 'ana@example.test', subject: 'Code', text: '123456' })).rejects.toThrow(/STARTTLS/);
     await expect(findPrimary(offLoopback(server.databaseUrl))).rejects.toThrow(/secure connection|certificate/);
   });
+
+  test.each(['192.0.2.1', '[2001:db8::1]'])('a database at %s must be given by name', (address) => {
+    expect(() => connectionOptions(`mysql://tapat@${address}/tapat`)).toThrow('the host name in its certificate');
+  });
+
+  test('the log says why the mail server can’t be reached', async () => {
+    const mailer = createSmtpMailer(settingsWith({ SMTP_URL: server.inbox.url.replace('smtp', 'smtps') }));
+    const logged = await mailer.send({ to: 'ana@example.test', subject: 'Code', text: '123456' }).catch(loggable);
+    expect(logged.smtpSocket).toContain('SSL routines');
+  });
+});
+
+test('a download that its caller cancels stops being written, and is not logged as a fault', async () => {
+  const log = captureLog(server);
+  let stopped;
+  async function* endless() {
+    try {
+      for (;;) yield 'a'.repeat(65_536);
+    } finally {
+      stopped = true;
+    }
+  }
+  const handler = handle({ ...healthApi.live, output: download }, async () => ({
+    type: 'text/plain',
+    body: endless(),
+  }));
+  const app = express().use(apiRouter(server.context, [handler]), errorHandler(server.context.log));
+  const listener = await listen(app, settingsWith({}));
+  (await axios.get(listener.url + handler.route.path, { proxy: false, responseType: 'stream' })).data.destroy();
+  await listener.close();
+  await expect.poll(() => stopped, { timeout: 20_000 }).toBe(true);
+  expect(log).toEqual([]);
 });
 
 test('stopping finishes the request that has begun, and takes no other', async () => {
@@ -127,6 +172,12 @@ test('metrics need their token, and name routes by pattern', async () => {
   expect(text).toContain('tapat_request_duration_seconds_count{method="GET",route="/media/:id",status="401"} 1');
   expect(text).toContain('tapat_database_up 1');
 });
+
+test('a server or a command starts beside a backup’s open snapshot', () =>
+  server.context.db.transaction(async (backup) => {
+    await backup.execute(sql`select 1 from media, data_keys, __drizzle_migrations`);
+    await expect(migrateDatabase(server.databaseUrl)).resolves.toBeUndefined();
+  }));
 
 test('two starts together migrate once, and a release older than the schema refuses', async () => {
   const database = await createScratchDatabase();

@@ -14,7 +14,7 @@ import { declaredRoutes } from '@/scripts/contract';
 import { verifyBooks } from '@/server/cli/verify';
 import { setDataKey } from '@/server/db/data-key';
 import { migrateDatabase } from '@/server/db/migrate';
-import { connectionOptions } from '@/server/db/primary';
+import { connectionOptions } from '@/server/db/connection-options';
 import { mediaApi } from '@/shared/api/media';
 import { punchApi } from '@/shared/api/punches';
 import { HOUR_MS } from '@/shared/calendar';
