@@ -1,19 +1,18 @@
-import { and, count, desc, eq, gt, isNull, sql } from 'drizzle-orm';
-import { total } from '@/server/db/bulk';
-import { withoutIndex } from '@/server/db/paging';
-import { attendanceSummaries as summaries } from '@/server/db/schema/attendance';
+import { and, eq, isNull } from 'drizzle-orm';
 import { employees } from '@/server/db/schema/employees';
 import { type PayGroup, payGroups } from '@/server/db/schema/pay-groups';
 import { findPayGroup } from '@/server/features/pay-groups/periods';
-import { BY_NAME, employedIn, listedColumns, matchingPeople } from '@/server/features/schedules/people';
-import { loadAttendance } from '@/server/features/time-records/attendance';
+import { employedIn, matchingPeople } from '@/server/features/schedules/people';
 import { cutoffHolding } from '@/server/features/time-records/cutoff';
 import { instantOrNull } from '@/server/features/time-records/locked-days';
 import { handle } from '@/server/http/handler';
 import { type Context, today } from '@/server/services/context';
 import { attendanceApi, NO_PAY_GROUP } from '@/shared/api/attendance';
 import type { CalendarDate } from '@/shared/calendar';
-import { refreshSummaries, summaryOf } from './summaries';
+import { minuteOf } from '@/shared/company-time';
+import { sumOf } from '@/shared/money';
+import { inNameOrder, loadPageOf } from './page';
+import { readSummaries } from './summaries';
 
 const currentGroups = ({ db }: Context) =>
   db.select().from(payGroups).where(eq(payGroups.archived, false)).orderBy(payGroups.id);
@@ -23,53 +22,42 @@ async function chosenGroup(context: Context, id: string | undefined) {
   return id ? findPayGroup(context.db, id) : (await currentGroups(context).limit(1))[0];
 }
 
-async function refreshCutoff(context: Context, group: PayGroup | undefined, date: CalendarDate = today(context)) {
+function cutoffOfGroup(context: Context, group: PayGroup | undefined, date: CalendarDate = today(context)) {
   const cutoff = cutoffHolding(date, { group, today: today(context), earliest: group?.firstPeriodStart });
-  const who = withoutIndex(
-    and(group ? eq(employees.payGroupId, group.id) : isNull(employees.payGroupId), employedIn(cutoff)),
-  );
-  return { cutoff, who, now: await refreshSummaries(context, cutoff, who) };
+  const inGroup = group ? eq(employees.payGroupId, group.id) : isNull(employees.payGroupId);
+  return { cutoff, members: and(inGroup, employedIn(cutoff)) };
 }
 
 /** HR works in each group's present cutoff and the one before. */
 export async function refreshRecentCutoffs(context: Context) {
+  async function refresh(group: PayGroup, date?: CalendarDate) {
+    const { cutoff, members } = cutoffOfGroup(context, group, date);
+    await readSummaries(context.db, { who: members, range: cutoff, now: minuteOf(context.clock.now()) }, []);
+    return cutoff;
+  }
   for (const group of await currentGroups(context)) {
-    const { cutoff } = await refreshCutoff(context, group);
-    if (cutoff.previous) await refreshCutoff(context, group, cutoff.previous);
+    const { previous } = await refresh(group);
+    if (previous) await refresh(group, previous);
   }
 }
 
 /** The summaries choose and order a page of people, whose days are then computed from the facts. */
 export const gridHandler = handle(attendanceApi.grid, async (context) => {
-  const { db, input } = context;
+  const { db, clock, input } = context;
+  const now = minuteOf(clock.now());
   const group = await chosenGroup(context, input.payGroupId);
-  const { cutoff, who, now } = await refreshCutoff(context, group, input.period);
-  const where = and(who, matchingPeople(db, input), input.onlyExceptions ? gt(summaries.exceptionDays, 0) : undefined);
-  const [attendance, [totals]] = await Promise.all([
-    db
-      .select(listedColumns)
-      .from(employees)
-      .innerJoin(summaries, summaryOf(cutoff))
-      .where(where)
-      .orderBy(desc(summaries.exceptionDays), ...BY_NAME)
-      .limit(input.limit)
-      .offset(input.offset)
-      .then((people) => loadAttendance(db, people, cutoff, now)),
-    db
-      .select({
-        total: count(),
-        exceptionDays: total(summaries.exceptionDays),
-        peopleWithExceptions: count(sql`nullif(${summaries.exceptionDays}, 0)`),
-      })
-      .from(employees)
-      .innerJoin(summaries, summaryOf(cutoff))
-      .where(where),
-  ]);
+  const { cutoff, members } = cutoffOfGroup(context, group, input.period);
+  const who = and(members, matchingPeople(db, input));
+  const all = await inNameOrder(db, readSummaries(db, { who, range: cutoff, now }, ['exceptionDays']));
+  const withExceptions = all.filter(({ exceptionDays }) => exceptionDays);
+  const listed = (input.onlyExceptions ? withExceptions : all).sort((a, b) => b.exceptionDays - a.exceptionDays);
   return {
     ...cutoff,
-    ...totals!,
+    total: listed.length,
+    exceptionDays: sumOf(withExceptions, ({ exceptionDays }) => exceptionDays),
+    peopleWithExceptions: withExceptions.length,
     payGroupId: group?.id ?? null,
-    rows: attendance.map(({ employee, days }) => ({
+    rows: (await loadPageOf(db, listed, input, cutoff, now)).map(({ employee, days }) => ({
       ...employee,
       days: days.map(({ record }) => ({ ...record, firstIn: instantOrNull(record.firstIn) })),
     })),

@@ -2,8 +2,8 @@ import type { Feature } from '@/server/http/handler';
 import { defineJob } from '@/server/services/jobs/queue';
 import { dayHandler } from './day';
 import { gridHandler, refreshRecentCutoffs } from './grid';
-import { presenceHandler, refreshPresence } from './presence';
-import { forgetOldSummaries } from './summaries';
+import { presenceHandler, recentDays } from './presence';
+import { forgetOldSummaries, readSummaries } from './summaries';
 
 export { readCompanyPresence } from './presence';
 
@@ -12,7 +12,7 @@ const refreshAttendance = defineJob({
   kind: 'refresh-attendance',
   everySeconds: 60,
   async run(context) {
-    await refreshPresence(context);
+    await readSummaries(context.db, recentDays(context), []);
     await refreshRecentCutoffs(context);
   },
 });

@@ -1,80 +1,58 @@
-import { and, count, inArray, isNotNull } from 'drizzle-orm';
-import { equalsIfGiven, withoutIndex } from '@/server/db/paging';
-import { attendanceSummaries as summaries } from '@/server/db/schema/attendance';
-import { employees } from '@/server/db/schema/employees';
-import { BY_NAME, listedColumns, matchingPeople, onStaffIn } from '@/server/features/schedules/people';
-import { loadAttendance } from '@/server/features/time-records/attendance';
+import { and } from 'drizzle-orm';
+import { matchingPeople, onStaffIn } from '@/server/features/schedules/people';
 import { instantOrNull } from '@/server/features/time-records/locked-days';
 import { handle } from '@/server/http/handler';
 import { daysAround, presenceAt } from '@/server/rules/attendance/presence';
-import { type Context, today } from '@/server/services/context';
+import type { Context } from '@/server/services/context';
 import { attendanceApi, type CompanyPresence, type Presence, PRESENCES } from '@/shared/api/attendance';
 import { addDays, datesIn } from '@/shared/calendar';
 import { codesOf } from '@/shared/collections';
+import { dateOfMinute, minuteOf } from '@/shared/company-time';
 import { sumOf } from '@/shared/money';
-import { PRESENCE_LETTERS, refreshSummaries, summaryOf } from './summaries';
+import { inNameOrder, loadPageOf } from './page';
+import { PRESENCE_LETTERS, readSummaries } from './summaries';
 
 const CHART_DAYS = 7;
 
-export async function refreshPresence(context: Pick<Context, 'db' | 'clock'>) {
-  const date = today(context);
+/** The staff, and the days from the chart's first to tomorrow. */
+export function recentDays({ clock }: Pick<Context, 'clock'>) {
+  const now = minuteOf(clock.now());
+  const date = dateOfMinute(now);
   const range = { start: addDays(date, 1 - CHART_DAYS), end: daysAround(date).end };
-  const staff = withoutIndex(onStaffIn(range));
-  return { date, range, staff, now: await refreshSummaries(context, range, staff) };
+  return { now, date, range, who: onStaffIn(range) };
 }
 
 /** How many are in, late, absent or on leave: now, and on each of the last seven days. */
 export async function readCompanyPresence(context: Pick<Context, 'db' | 'clock'>): Promise<CompanyPresence> {
-  const { date, range, staff } = await refreshPresence(context);
-  const { presences, presenceNow, clockedIn } = summaries;
-  const groups = await context.db
-    .select({ presences, presenceNow, clockedIn, people: count() })
-    .from(employees)
-    .innerJoin(summaries, summaryOf(range))
-    .where(staff)
-    .groupBy(presences, presenceNow, clockedIn);
-  const headcounts = (has: (group: (typeof groups)[number], presence: Presence) => boolean) =>
+  const recent = recentDays(context);
+  const staff = await readSummaries(context.db, recent, ['presences', 'presenceNow', 'clockedIn']);
+  const headcounts = (has: (person: (typeof staff)[number], presence: Presence) => boolean) =>
     Object.fromEntries(
-      codesOf(PRESENCES).map((presence) => [
-        presence,
-        sumOf(groups, (group) => (has(group, presence) ? group.people : 0)),
-      ]),
+      codesOf(PRESENCES).map((presence) => [presence, sumOf(staff, (person) => Number(has(person, presence)))]),
     ) as Record<Presence, number>;
   return {
-    now: headcounts((group, presence) => group.presenceNow === presence),
-    clockedIn: sumOf(groups, (group) => (group.clockedIn ? group.people : 0)),
-    days: datesIn({ start: range.start, end: date }).map((day, index) => ({
+    now: headcounts((person, presence) => person.presenceNow === presence),
+    clockedIn: sumOf(staff, ({ clockedIn }) => Number(clockedIn)),
+    days: datesIn({ start: recent.range.start, end: recent.date }).map((day, index) => ({
       date: day,
-      counts: headcounts((group, presence) => group.presences[index] === PRESENCE_LETTERS[presence]),
+      counts: headcounts((person, presence) => person.presences[index] === PRESENCE_LETTERS[presence]),
     })),
   };
 }
 
+/** A list of who is not in has the absent too. */
+const isListedUnder = (asked: Presence | undefined, presence: Presence | null) =>
+  presence !== null && (!asked || presence === asked || (asked === 'not_in' && presence === 'absent'));
+
 export const presenceHandler = handle(attendanceApi.now, async (context) => {
   const { db, input } = context;
-  const { date, range, now } = await refreshPresence(context);
-  const where = and(
-    onStaffIn(range),
-    matchingPeople(db, input),
-    isNotNull(summaries.presenceNow),
-    input.presence === 'not_in'
-      ? inArray(summaries.presenceNow, ['not_in', 'absent'])
-      : equalsIfGiven(summaries.presenceNow, input.presence),
-  );
-  const [people, [all]] = await Promise.all([
-    db
-      .select(listedColumns)
-      .from(employees)
-      .innerJoin(summaries, summaryOf(range))
-      .where(where)
-      .orderBy(...BY_NAME)
-      .limit(input.limit)
-      .offset(input.offset),
-    db.select({ total: count() }).from(employees).innerJoin(summaries, summaryOf(range)).where(withoutIndex(where)),
-  ]);
-  const rows = (await loadAttendance(db, people, daysAround(date), now)).flatMap(({ employee, days }) => {
+  const { date, now, range, who: onStaff } = recentDays(context);
+  const who = and(onStaff, matchingPeople(db, input));
+  const staff = await inNameOrder(db, readSummaries(db, { who, range, now }, ['presenceNow']));
+  const listed = staff.filter(({ presenceNow }) => isListedUnder(input.presence, presenceNow));
+  const rows = (await loadPageOf(db, listed, input, daysAround(date), now)).flatMap(({ employee, days }) => {
     const current = presenceAt(days, now);
     return current ? { ...current.day.record, ...current, ...employee, firstIn: instantOrNull(current.firstIn) } : [];
   });
-  return { rows, total: all!.total };
+  return { rows, total: listed.length };
 });

@@ -1,5 +1,7 @@
-import { and, eq, getTableColumns, gt, isNull, lt, lte, ne, or, type SQL, sql } from 'drizzle-orm';
-import { BATCH_ROWS, incoming, insertAll } from '@/server/db/bulk';
+import { and, eq, getTableColumns, gt, inArray, lt, lte, type SQL, sql } from 'drizzle-orm';
+import { BATCH_ROWS, incoming, insertAll, unmappedRows } from '@/server/db/bulk';
+import type { Db } from '@/server/db/connection';
+import { withoutIndex } from '@/server/db/paging';
 import { attendanceSummaries as summaries, factRevisions } from '@/server/db/schema/attendance';
 import { employees } from '@/server/db/schema/employees';
 import { transaction } from '@/server/db/transaction';
@@ -8,8 +10,7 @@ import { loadAttendanceFacts } from '@/server/features/time-records/attendance';
 import { computeAttendance } from '@/server/rules/attendance/attendance';
 import { nextChangeAfter, presenceAt, presenceOn } from '@/server/rules/attendance/presence';
 import type { AttendanceDay } from '@/server/rules/attendance/types';
-import type { Context } from '@/server/services/context';
-import { defineJob } from '@/server/services/jobs/queue';
+import { DAY_SECONDS, defineJob } from '@/server/services/jobs/queue';
 import { mapInTurns, workingAhead } from '@/server/services/turns';
 import type { Presence } from '@/shared/api/attendance';
 import type { DateRange } from '@/shared/calendar';
@@ -28,6 +29,7 @@ export const PRESENCE_LETTERS: Record<Presence, string> = {
 };
 const NOT_EMPLOYED = '-';
 
+const ofEmployee = eq(factRevisions.employeeId, employees.id);
 /** Both parts only ever rise, so their sum changes whenever either does. */
 const revisionNow = sql`${employees.version} + coalesce(${factRevisions.revision}, 0)`.mapWith(Number);
 
@@ -36,10 +38,6 @@ const UNLESS_NEWER = {
   overwrite: Object.values(getTableColumns(summaries)),
   onlyIf: lte(summaries.revision, incoming(summaries.revision)),
 };
-
-/** Joins `employees` to their summaries of a range. */
-export const summaryOf = ({ start, end }: DateRange) =>
-  and(eq(summaries.start, start), eq(summaries.end, end), eq(summaries.employeeId, employees.id));
 
 function summarise(days: AttendanceDay[], now: Minute) {
   const current = presenceAt(days, now);
@@ -55,45 +53,68 @@ function summarise(days: AttendanceDay[], now: Minute) {
   };
 }
 
-/** Call it before reading summaries. Of the employees that `who` selects, it computes only those whose summary no longer holds. */
-export async function refreshSummaries(
-  { db, clock }: Pick<Context, 'db' | 'clock'>,
-  { start, end }: DateRange,
-  who: SQL | undefined,
-) {
-  const now = minuteOf(clock.now());
-  // The revision is read before the facts, so a change that races the refresh leaves the summary out of date, not wrong.
-  const outdated = await db
-    .select({ ...scheduledColumns, revision: revisionNow })
-    .from(employees)
-    .leftJoin(factRevisions, eq(factRevisions.employeeId, employees.id))
-    .leftJoin(summaries, summaryOf({ start, end }))
-    .where(
-      and(
-        who,
-        or(
-          isNull(summaries.revision),
-          ne(summaries.revision, revisionNow),
-          gt(summaries.holdsFrom, now),
-          lte(summaries.holdsUntil, now),
-        ),
-      ),
-    )
-    .orderBy(employees.id);
-  const reads = batchesOf(outdated, BATCH_ROWS).map((people) => () => loadAttendanceFacts(db, people, { start, end }));
+interface Summary {
+  employeeId: string;
+  exceptionDays: number;
+  presences: string;
+  presenceNow: Presence | null;
+  /** The driver gives a number. */
+  clockedIn: boolean | number;
+}
+
+async function renew(db: Db, ids: string[], { start, end }: DateRange, now: Minute) {
+  const renewed = new Map<string, Summary>();
+  const reads = batchesOf(ids.toSorted(), BATCH_ROWS).map((some) => async () => {
+    // The revision is read before the facts, so a change that races this leaves the summary out of date, not wrong.
+    const people = await db
+      .select({ ...scheduledColumns, revision: revisionNow })
+      .from(employees)
+      .leftJoin(factRevisions, ofEmployee)
+      .where(inArray(employees.id, some))
+      .orderBy(employees.id);
+    return loadAttendanceFacts(db, people, { start, end });
+  });
   for await (const batch of workingAhead(reads)) {
     const rows = await mapInTurns(batch, (facts) => {
       const { id: employeeId, revision } = facts.employee;
       return { start, end, employeeId, revision, ...summarise(computeAttendance(facts, { start, end }, now), now) };
     });
     await transaction(db, (tx) => insertAll(tx, summaries, rows, UNLESS_NEWER));
+    for (const row of rows) renewed.set(row.employeeId, row);
   }
-  return now;
+  return renewed;
+}
+
+/** Some fields of the summaries of the employees that `who` selects. Only those that no longer hold are computed. */
+export async function readSummaries<Field extends keyof Summary>(
+  db: Db,
+  { who, range, now }: { who: SQL | undefined; range: DateRange; now: Minute },
+  fields: Field[],
+): Promise<Pick<Summary, Field | 'employeeId'>[]> {
+  const holds = and(eq(summaries.revision, revisionNow), lte(summaries.holdsFrom, now), gt(summaries.holdsUntil, now));
+  const named = Object.fromEntries(fields.map((field) => [field, sql`${summaries[field]}`.as(field)]));
+  const query = db
+    .select({
+      ...named,
+      employeeId: sql<string>`${employees.id}`.as('employeeId'),
+      holds: sql<number>`${holds}`.as('holds'),
+    })
+    .from(employees)
+    .leftJoin(factRevisions, ofEmployee)
+    .leftJoin(
+      summaries,
+      and(eq(summaries.start, range.start), eq(summaries.end, range.end), eq(summaries.employeeId, employees.id)),
+    )
+    .where(withoutIndex(who));
+  const stored = (await unmappedRows(db, query)) as (Summary & { holds: number })[];
+  const outdated = stored.filter((row) => !row.holds).map(({ employeeId }) => employeeId);
+  const renewed = await renew(db, outdated, range, now);
+  return stored.map((row) => (row.holds ? row : renewed.get(row.employeeId))).filter((row) => row !== undefined);
 }
 
 export const forgetOldSummaries = defineJob({
   kind: 'forget-old-summaries',
-  everySeconds: 86_400,
+  everySeconds: DAY_SECONDS,
   async run({ db, clock }) {
     await db.delete(summaries).where(lt(summaries.holdsUntil, minuteOf(clock.now()) - DAY_MIN));
   },
