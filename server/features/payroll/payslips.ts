@@ -1,4 +1,4 @@
-import { and, count, desc, eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
+import { and, count, desc, eq, getTableColumns, gte, type SQL, sql } from 'drizzle-orm';
 import type { Db } from '@/server/db/connection';
 import { equalsIfGiven, ordered } from '@/server/db/paging';
 import { employeeName, employees } from '@/server/db/schema/employees';
@@ -12,6 +12,7 @@ import { payslipApi } from '@/shared/api/payslips';
 import { conflict, notFound } from '@/shared/contract/api-error';
 import type { ListQuery } from '@/shared/contract/records';
 import { formatRange } from '@/shared/format';
+import { sumOf } from '@/shared/money';
 import { presentPunches } from './evidence';
 
 const ofPeriod = eq(payPeriods.id, payslips.payPeriodId);
@@ -39,24 +40,30 @@ export async function listPayslips(db: Db, query: ListQuery, scope: SQL | undefi
     sortable: { employeeName: employees.lastName, gross: payslips.gross, tax: payslips.tax, net: payslips.net },
     usualOrder: [desc(payslips.payDate), employees.lastName, desc(payslips.id)],
   });
-  // Sorting everyone's ids is much faster than sorting their whole rows.
+  const paydays = await db
+    .select({ payDate: payslips.payDate, people: count() })
+    .from(payslips)
+    .innerJoin(payPeriods, ofPeriod)
+    .where(where)
+    .groupBy(payslips.payDate)
+    .orderBy(desc(payslips.payDate));
+  // Names are slow to sort, so only the paydays that the page reaches are sorted, and only as ids.
+  let left = query.offset + query.limit;
+  const earliest = query.sort ? undefined : paydays.find(({ people }) => (left -= people) <= 0);
   const page = db
     .select({ id: payslips.id })
     .from(payslips)
     .innerJoin(payPeriods, ofPeriod)
     .innerJoin(employees, ofEmployee)
-    .where(where)
+    .where(and(where, earliest && gte(payslips.payDate, earliest.payDate)))
     .orderBy(...order)
     .limit(query.limit)
     .offset(query.offset)
     .as('page');
-  const [rows, [counted]] = await Promise.all([
-    selectSummaries(db)
-      .innerJoin(page, eq(page.id, payslips.id))
-      .orderBy(...order),
-    db.select({ total: count() }).from(payslips).innerJoin(payPeriods, ofPeriod).where(where),
-  ]);
-  return { rows, total: counted?.total ?? 0 };
+  const rows = await selectSummaries(db)
+    .innerJoin(page, eq(page.id, payslips.id))
+    .orderBy(...order);
+  return { rows, total: sumOf(paydays, ({ people }) => people) };
 }
 
 async function findSummary(db: Db, id: string, scope?: SQL) {
