@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { computeAttendance } from '@/server/rules/attendance/attendance';
 import { fittingShifts } from '@/server/rules/attendance/fitting-shifts';
+import { unapprovedOvertimeOf } from '@/server/rules/attendance/loose-ends';
 import { nudgesFor } from '@/server/rules/attendance/nudges';
 import { nextChangeAfter, presenceAt, presenceOn } from '@/server/rules/attendance/presence';
 import { approved, at, DAY_SHIFT, factsOf, june, NIGHT_SHIFT, shiftOf, weekOf } from '@/test/support/attendance';
@@ -100,6 +101,20 @@ describe('a nudge', () => {
     expect(nudges(stayed, { filed: [approved('ot', 2)] })).toEqual([]);
     expect(nudges(stayed, { filed: [approved('ot', 3), approved('ob', 2)] })).toHaveLength(1);
   });
+});
+
+test.each([
+  ['none of it is approved', [], ['17:00', '19:00']],
+  ['an early start was approved and not worked', ['06:00', '08:00'], ['17:00', '19:00']],
+  ['its first hour is approved', ['17:00', '18:15'], ['18:15', '19:00']],
+  ['later hours are approved', ['18:00', '21:00'], ['17:00', '18:00']],
+  ['all but the packing up is approved', ['17:00', '18:31'], undefined],
+])('unapproved overtime is the stay that no approval covers, when %s', (_name, [timeFrom, timeTo], unapproved) => {
+  const { day } = weekOf(['2 08:00 in', '2 19:00 out'], {
+    shift: shiftOf('08:00', '17:00', { otThresholdMin: 30 }),
+    requests: timeFrom ? [approved('ot', 2, { timeFrom, timeTo })] : [],
+  });
+  expect(unapprovedOvertimeOf(day(2), false)).toEqual(unapproved?.map((time) => at(`2 ${time}`)));
 });
 
 describe('a shift offered for stray punches', () => {

@@ -69,9 +69,9 @@ export type Employee = typeof employees.$inferSelect;
 export const employeeName = sql<string>`concat_ws(' ', ${employees.firstName}, ${employees.lastName}, ${employees.suffix})`;
 export const employeeSearchColumns = [employees.firstName, employees.lastName, employees.employeeNo];
 
+export const notGoneBy = (date: CalendarDate) => or(isNull(employees.separatedOn), gte(employees.separatedOn, date));
 /** Neither deactivated nor gone by that date. */
-export const isActiveOn = (date: CalendarDate) =>
-  and(eq(employees.archived, false), or(isNull(employees.separatedOn), gte(employees.separatedOn, date)));
+export const isActiveOn = (date: CalendarDate) => and(eq(employees.archived, false), notGoneBy(date));
 
 /** For rows that are part of an employee's record, and go when it is deleted. */
 export const ownedByEmployee = () =>

@@ -1,8 +1,8 @@
-import { and, eq, gte, inArray, isNotNull, isNull, lte, or, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, lte, type SQL } from 'drizzle-orm';
 import { newId } from '@/server/db/columns';
 import type { Db } from '@/server/db/connection';
 import { equalsIfGiven } from '@/server/db/paging';
-import { employees } from '@/server/db/schema/employees';
+import { employees, notGoneBy } from '@/server/db/schema/employees';
 import { payPeriods } from '@/server/db/schema/pay-groups';
 import { payslipDetails, payslips } from '@/server/db/schema/payslips';
 import { isPending, requests } from '@/server/db/schema/requests';
@@ -92,10 +92,7 @@ export const computeDraftJob = defineJob({
   run: (outer, periodId: string, report) =>
     atomically(outer, async (context) => {
       const period = await findUnpostedPeriod(context.db, periodId, { lock: true });
-      const onAnyPayroll = and(
-        isNotNull(employees.payGroupId),
-        or(isNull(employees.separatedOn), gte(employees.separatedOn, period.start)),
-      );
+      const onAnyPayroll = and(isNotNull(employees.payGroupId), notGoneBy(period.start));
       await writeDraft(context, period, { numbersAmong: onAnyPayroll, report });
     }),
 });

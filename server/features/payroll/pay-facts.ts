@@ -7,16 +7,10 @@ import { payslipDetails } from '@/server/db/schema/payslips';
 import { byEmployee } from '@/server/features/employees/terms';
 import { loadConvertibleLeave } from '@/server/features/leave/conversion';
 import { loadOpeningBalances } from '@/server/features/pay-items/opening-balances';
+import { isEmployedIn } from '@/server/rules/employment';
 import { enteredAdjustment } from '@/server/rules/pay/adjustments';
 import { isFinalPay } from '@/server/rules/pay/payslip';
-import {
-  asNowEmployed,
-  isEmployedIn,
-  missedSpans,
-  projectedSpans,
-  spansBefore,
-  unpaidSpanOf,
-} from '@/server/rules/pay/spans';
+import { asNowEmployed, missedSpans, projectedSpans, spansBefore, unpaidSpanOf } from '@/server/rules/pay/spans';
 import type { Cutoff, PaidSpan, PayFacts } from '@/server/rules/pay/types';
 import type { OpeningBalance } from '@/shared/api/opening-balances';
 import { byId } from '@/shared/collections';

@@ -1,6 +1,6 @@
-import { and, eq, gte, inArray, isNotNull, isNull, lte, or, type SQL, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, isNull, lte, or, type SQL, sql } from 'drizzle-orm';
 import type { Db } from '@/server/db/connection';
-import { employeeOffices, employees } from '@/server/db/schema/employees';
+import { employeeOffices, employees, notGoneBy } from '@/server/db/schema/employees';
 import { factChanges } from '@/server/db/schema/fact-changes';
 import { offices } from '@/server/db/schema/offices';
 import type { PayPeriod } from '@/server/db/schema/pay-groups';
@@ -52,7 +52,7 @@ export type Payee = Awaited<ReturnType<typeof loadPayees>>[number];
 /** Everyone whom a run may owe a payslip. The rules then decide. */
 export function mayBePaidIn(db: Db, { kind, start, end, payGroupId, employeeIds }: PayPeriod) {
   const { id, hiredOn, separatedOn } = employees;
-  const stillEmployed = or(isNull(separatedOn), gte(separatedOn, start));
+  const stillEmployed = notGoneBy(start);
   const waiting = or(
     inArray(id, db.select({ id: adjustments.employeeId }).from(adjustments).where(isWaitingAdjustment)),
     inArray(

@@ -6,6 +6,7 @@ import { loadMaternityLeave } from '@/server/features/pay-items/maternity';
 import { loadHolidays, loadScheduleFacts } from '@/server/features/schedules/facts';
 import { loadAcceptedPunches } from '@/server/features/time-records/attendance';
 import { computeAttendance, withNeighbours } from '@/server/rules/attendance/attendance';
+import { holidaysAt } from '@/server/rules/holidays';
 import { firstDayNeeded, LOOK_BACK_DAYS } from '@/server/rules/pay/holiday-pay';
 import type { TimePayFacts, TimeSpan } from '@/server/rules/pay/types';
 import { addDays, type DateRange, earlierOf } from '@/shared/calendar';
@@ -28,10 +29,7 @@ async function loadSpansOfPeriod(db: Db, period: DateRange, wanted: Wanted[]) {
   ]);
   const planned = schedules.map((schedule) => {
     // Local holidays follow the office that the span was first paid under, wherever they work now.
-    const holidays = everywhere.filter(
-      ({ officeIds }) => !officeIds.length || officeIds.includes(schedule.employee.homeOfficeId ?? ''),
-    );
-    const facts = { ...schedule, holidays };
+    const facts = { ...schedule, holidays: holidaysAt(everywhere, schedule.employee.homeOfficeId) };
     return { facts, range: { start: firstDayNeeded(period, facts), end: period.end } };
   });
   const start = planned.map(({ range }) => range.start).reduce(earlierOf);

@@ -1,4 +1,4 @@
-import { addDays, type CalendarDate, endOfMonth, startOfMonth } from '@/shared/calendar';
+import { addDays, type CalendarDate, monthOf, wholeMonth } from '@/shared/calendar';
 import { type PayCalendar, periodHolding } from '@/shared/pay-calendar';
 
 interface Bounds {
@@ -10,7 +10,7 @@ interface Bounds {
 
 /** The cutoff that holds a date, with a date in each neighbour that there is. */
 export function cutoffHolding(date: CalendarDate, { group, today, earliest = today }: Bounds) {
-  const { start, end } = group ? periodHolding(group, date) : { start: startOfMonth(date), end: endOfMonth(date) };
+  const { start, end } = group ? periodHolding(group, date) : wholeMonth(monthOf(date));
   return {
     start,
     end,

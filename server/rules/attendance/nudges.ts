@@ -3,10 +3,8 @@ import type { Nudge } from '@/shared/api/time-records';
 import type { CalendarDate } from '@/shared/calendar';
 import { clockAt, instantOfMinute, type Minute } from '@/shared/company-time';
 import { missedTimes } from '@/shared/missed-times';
+import { missingPunchOf, unapprovedOvertimeOf } from './loose-ends';
 import type { AttendanceDay } from './types';
-
-/** A shorter stay is packing up. */
-const WORTH_FILING_MIN = 30;
 
 interface Filed {
   type: RequestType;
@@ -14,19 +12,15 @@ interface Filed {
   dateTo: CalendarDate;
 }
 
-const clockOf = (minute: Minute) => clockAt(instantOfMinute(minute));
+export const clockOf = (minute: Minute) => clockAt(instantOfMinute(minute));
 
-function nudgeFor({ plan, record }: AttendanceDay, overtimeExempt: boolean): Nudge | undefined {
-  const { date, exceptions, firstIn, lastOut, otMin } = record;
-  const missing = exceptions.find(
-    (exception) => exception === 'no_out' || exception === 'no_in' || exception === 'in_again',
-  );
-  if (missing) return { type: 'missed_punch', date, minutes: 0, ...missedTimes(record) };
-  if (overtimeExempt || !otMin || firstIn === null || lastOut === null) return undefined;
-  // Every approved minute is paid, so the request reaches back over the threshold.
-  const minutes = Math.min(otMin + plan.terms.otThresholdMin, lastOut - firstIn);
-  if (minutes < WORTH_FILING_MIN) return undefined;
-  return { type: 'ot', date, minutes, timeFrom: clockOf(lastOut - minutes), timeTo: clockOf(lastOut) };
+function nudgeFor(day: AttendanceDay, overtimeExempt: boolean): Nudge | undefined {
+  const { date } = day.record;
+  if (missingPunchOf(day.record)) return { type: 'missed_punch', date, minutes: 0, ...missedTimes(day.record) };
+  const overtime = unapprovedOvertimeOf(day, overtimeExempt);
+  if (!overtime) return undefined;
+  const [from, to] = overtime;
+  return { type: 'ot', date, minutes: to - from, timeFrom: clockOf(from), timeTo: clockOf(to) };
 }
 
 /** The requests that these days call for and that nobody has filed, latest first. */

@@ -1,3 +1,4 @@
+import { isEmployedIn } from '@/server/rules/employment';
 import { HOLIDAY_TYPES } from '@/shared/api/holidays';
 import { type CalendarDate, type DateRange, datesIn, inForceOn, weekdayOf } from '@/shared/calendar';
 import { codesOf } from '@/shared/collections';
@@ -29,7 +30,7 @@ export function planDay(facts: ScheduleFacts, date: CalendarDate): DayPlan | und
   const end = nextMinuteShowing(terms.end, start);
   const opens = start - OPENS_BEFORE_START_MIN;
 
-  const employed = date >= employee.hiredOn && (!employee.separatedOn || date <= employee.separatedOn);
+  const employed = isEmployedIn({ start: date, end: date }, employee);
   const restDay = rostered ? rostered.restDay : schedule.restDays.includes(weekdayOf(date));
   const holidays = facts.holidays
     .filter((holiday) => holiday.date === date)

@@ -13,7 +13,7 @@ export const straightMinutesOf = (plan: DayPlan) =>
   plan.terms.compressedWeek ? regularMinutesOf(plan) : minutesPerDailyRate(plan);
 
 /** The shift as it is owed on the day: moved to the first in on a rest day, and less any half day of leave. */
-function shiftOwed(plan: DayPlan, firstIn: Minute) {
+export function shiftOwed(plan: DayPlan, firstIn: Minute) {
   const { breakMin, breakStart } = plan.terms;
   const moved = plan.restDay ? firstIn - plan.start : 0;
   const breakFrom =

@@ -1,4 +1,4 @@
-import { endOfMonth, yearOf } from '@/shared/calendar';
+import { wholeMonth, yearOf } from '@/shared/calendar';
 import { formatRange } from '@/shared/format';
 import { type Centavos, totalOf } from '@/shared/money';
 import { type ContributoryPay, noShares, sharesOf, takeContributions } from './contributions';
@@ -37,7 +37,7 @@ export function contributionsOf(pay: ContributoryPay & { forCarriedMonth: Centav
   const [before, carried] = [monthBefore(facts, cutoff), facts.carry?.month];
   if (!carried || carried === before || carried.settled) return takeContributions(pay, before, cutoff);
 
-  const dates = { start: `${carried.month}-01`, end: endOfMonth(`${carried.month}-01`) };
+  const dates = wholeMonth(carried.month);
   const late = takeContributions({ ...pay, counted: pay.forCarriedMonth, final: true }, carried, {
     ...cutoff,
     ...dates,

@@ -1,9 +1,9 @@
+import { isEmployedIn } from '@/server/rules/employment';
 import { addDays, type DateRange, earlierOf, laterOf } from '@/shared/calendar';
 import { formatDate, formatRange } from '@/shared/format';
 import { formatPeso } from '@/shared/money';
 import { periodsTouching } from '@/shared/pay-calendar';
 import { type Earned, wholly } from './parts';
-import { isEmployedIn } from './spans';
 import type { Cutoff, Earning, PayFacts } from './types';
 
 type Facts = Pick<PayFacts, 'earnings' | 'employee' | 'position' | 'past'>;

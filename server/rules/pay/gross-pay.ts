@@ -1,3 +1,4 @@
+import { isEmployedIn } from '@/server/rules/employment';
 import { monthOf } from '@/shared/calendar';
 import { totalOf } from '@/shared/money';
 import { takeAdjustments, timeAdjustment } from './adjustments';
@@ -5,7 +6,6 @@ import { convertLeave, holdToCeilings } from './de-minimis';
 import { earningsDue } from './earnings';
 import { maternityPay, payDuringMaternity } from './maternity';
 import { amountOf, partsOf } from './parts';
-import { isEmployedIn } from './spans';
 import { thirteenthMonth } from './thirteenth-month';
 import { paidSpanOf, timePay } from './time-pay';
 import type { Cutoff, PayFacts, YearSoFar } from './types';

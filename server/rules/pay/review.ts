@@ -1,3 +1,5 @@
+import { missingPunchOf, unapprovedOvertimeOf } from '@/server/rules/attendance/loose-ends';
+import { lengthOf } from '@/server/rules/attendance/spans';
 import { minimumWageIn } from '@/server/rules/statutory/amounts';
 import type { Problem } from '@/shared/api/payroll';
 import { EARNING_SECTIONS, LINE_NAMES, LINE_SECTIONS } from '@/shared/api/payslips';
@@ -7,7 +9,6 @@ import { codesOf } from '@/shared/collections';
 import { instantOfMinute, type Minute } from '@/shared/company-time';
 import { countOf, formatDate, formatMinutes, formatRange, formatTime } from '@/shared/format';
 import { formatPeso, pesos } from '@/shared/money';
-import { unapprovedOvertimeOf } from './at-stake';
 import { sumOfShares } from './contributions';
 import { sumOfParts } from './parts';
 import { daysOfSpan } from './time-pay';
@@ -27,14 +28,14 @@ function* attendanceProblems(time: TimePayFacts, now: Minute): Generator<Problem
       detail: `${countOf(absences.length, 'workday')} with no punch`,
     };
   for (const day of days) {
-    const { date, exceptions } = day.record;
-    const missing = exceptions.find((each) => each === 'no_in' || each === 'no_out' || each === 'in_again');
+    const { date } = day.record;
+    const missing = missingPunchOf(day.record);
     if (missing) yield { kind: 'missing_punch', date, detail: EXCEPTIONS[missing] };
     const last = day.punches.at(-1);
     if (last?.type === 'in' && now <= day.closes) yield { kind: 'clocked_in', date, detail: `In since ${clock(last)}` };
     if (day.strays.length) yield { kind: 'stray_punch', date, detail: day.strays.map(clock).join(', ') };
-    const overtime = unapprovedOvertimeOf(day, time.span.terms);
-    if (overtime) yield { kind: 'unapproved_overtime', date, detail: formatMinutes(overtime) };
+    const overtime = unapprovedOvertimeOf(day, time.span.terms.overtimeExempt);
+    if (overtime) yield { kind: 'unapproved_overtime', date, detail: formatMinutes(lengthOf([overtime])) };
   }
 }
 

@@ -5,9 +5,6 @@ import type { Cutoff, PaidSpan, Position, TimeSpan, WorkTerms } from './types';
 
 type Calendar = Pick<Cutoff, 'group'>;
 
-export const isEmployedIn = ({ start, end }: DateRange, { hiredOn, separatedOn }: WorkTerms) =>
-  hiredOn <= end && (separatedOn === null || separatedOn >= start);
-
 const firstUnpaidDay = (position: Position | null) =>
   position?.paidThrough ? addDays(position.paidThrough, 1) : undefined;
 
