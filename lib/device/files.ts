@@ -7,7 +7,8 @@ export async function saveFile({ fileName, type, bytes }: ReceivedFile) {
   const folder = new Directory(Paths.cache, 'downloads');
   if (folder.exists) folder.delete();
   folder.create();
-  const file = new File(folder, fileName);
+  // Android refuses these in a file's address, and the library doesn't escape them.
+  const file = new File(folder, fileName.replace(/[[\]^]/g, ''));
   file.create();
   file.write(bytes);
   await shareAsync(file.uri, { mimeType: type, dialogTitle: fileName });

@@ -23,7 +23,7 @@ beforeAll(async () => {
 afterAll(() => server.close().closeAllConnections());
 
 test('a download is written whole under its own name, and offered in the share sheet', async () => {
-  const disposition = `attachment; filename="1?15.csv"; filename*=UTF-8''${encodeURIComponent('Peña 1–15/6.csv')}`;
+  const disposition = `attachment; filename="1?15.csv"; filename*=UTF-8''${encodeURIComponent('[Peña] 1–15/6.csv')}`;
   answer = (response) =>
     response
       .writeHead(200, { 'Content-Type': 'text/csv; charset=utf-8', 'Content-Disposition': disposition })
