@@ -93,7 +93,13 @@ test('the app is killed with three punches queued: the background task sends all
 test('iOS starts the screen along with the background task: the task sends, and the screen has its session', async () => {
   const { ids } = await withThreeQueued();
   const app = launch();
-  expect(await Promise.all([app.runBackgroundTask(), app.restoreState()])).toEqual([1, true]);
+  // The keychain answers after the other storage has.
+  const keychain = jest.mocked(SecureStore.getItemAsync);
+  const read = keychain.getMockImplementation();
+  await keychain.withImplementation(
+    (key) => new Promise((answer) => setTimeout(() => answer(read(key)))),
+    async () => expect(await Promise.all([app.runBackgroundTask(), app.restoreState()])).toEqual([1, true]),
+  );
   expect(idsOf(ana.punches)).toEqual(ids);
 });
 

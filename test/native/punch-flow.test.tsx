@@ -75,7 +75,7 @@ test('a location that the phone reports as mocked is refused before the camera o
 });
 
 test.each([{ android: { accuracy: 'coarse' } }, { ios: { accuracy: 'reduced' } }])(
-  'leave for only an approximate location, %j, counts as none',
+  'permission for only an approximate location, %j, counts as none',
   async (details) => {
     jest.mocked(Location.requestForegroundPermissionsAsync).mockResolvedValueOnce({ granted: true, ...details });
     expect(await deviceLocator.locate()).toBe('denied');
