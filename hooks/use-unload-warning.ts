@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
-import { Platform } from 'react-native';
+import { isBrowser } from '@/lib/device/identity';
 
 /** Has a browser ask before it reloads or closes the page. */
 export function useUnloadWarning(wanted: boolean) {
   useEffect(() => {
-    if (!wanted || Platform.OS !== 'web') return;
+    if (!wanted || !isBrowser) return;
     const warn = (event: Event) => event.preventDefault();
     window.addEventListener('beforeunload', warn);
     return () => window.removeEventListener('beforeunload', warn);

@@ -1,9 +1,10 @@
 import * as Brightness from 'expo-brightness';
 import { Platform } from 'react-native';
+import { isBrowser } from './identity';
 
 /** Turns the screen up full, and gives the way to turn it back. A browser has no say over brightness. */
 export function brightenScreen(): () => void {
-  if (Platform.OS === 'web') return () => {};
+  if (isBrowser) return () => {};
   const before = (async () => {
     const level = await Brightness.getBrightnessAsync();
     await Brightness.setBrightnessAsync(1);
