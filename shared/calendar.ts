@@ -35,13 +35,28 @@ export const weekdayOf = (date: CalendarDate): Weekday => WEEKDAYS.at((dayNumber
 export const yearOf = (date: CalendarDate) => Number(date.slice(0, 4));
 /** `2026-06` */
 export const monthOf = (date: CalendarDate) => date.slice(0, 7);
+/** Months since January of the year 0. */
+export const monthNumber = (date: CalendarDate) => yearOf(date) * 12 + Number(date.slice(5, 7)) - 1;
+export const dayOfMonth = (date: CalendarDate) => Number(date.slice(8));
 export const startOfMonth = (date: CalendarDate): CalendarDate => `${monthOf(date)}-01`;
 export const endOfMonth = (date: CalendarDate) => addDays(startOfMonth(addDays(startOfMonth(date), 31)), -1);
 export const wholeMonth = (month: string): DateRange => ({ start: `${month}-01`, end: endOfMonth(`${month}-01`) });
 export const wholeYear = (year: number): DateRange => ({ start: `${year}-01-01`, end: `${year}-12-31` });
 export const earlierOf = (a: CalendarDate, b: CalendarDate) => (a < b ? a : b);
 export const laterOf = (a: CalendarDate, b: CalendarDate) => (a > b ? a : b);
+/** The shortest range that holds all these dates, of which there must be one. */
+export const rangeHolding = (dates: CalendarDate[]): DateRange => ({
+  start: dates.reduce(earlierOf),
+  end: dates.reduce(laterOf),
+});
 export const isWithin = (date: CalendarDate, { start, end }: DateRange) => date >= start && date <= end;
+
+/** The same day of a later month, or the last day of a month that is too short. */
+export function addMonths(date: CalendarDate, months: number): CalendarDate {
+  const month = monthNumber(date) + months;
+  const first = `${Math.floor(month / 12)}-${String((month % 12) + 1).padStart(2, '0')}-01`;
+  return earlierOf(addDays(first, dayOfMonth(date) - 1), endOfMonth(first));
+}
 
 export function datesIn({ start, end }: DateRange): CalendarDate[] {
   return Array.from({ length: daysBetween(start, end) + 1 }, (_, offset) => addDays(start, offset));

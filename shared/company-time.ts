@@ -26,6 +26,10 @@ export const instantAt = (date: CalendarDate, time: ClockTime = '00:00') => inst
 export const nextMinuteShowing = (time: ClockTime, from: Minute): Minute =>
   from + ((minutesIntoDay(time) - (from % DAY_MIN) + DAY_MIN) % DAY_MIN);
 
+/** An end that is earlier on the clock is on the next day. */
+export const minutesBetween = (start: ClockTime, end: ClockTime) =>
+  nextMinuteShowing(end, minutesIntoDay(start)) - minutesIntoDay(start);
+
 /** `2026-06-01T08:00:00.000+08:00` */
 export const withCompanyOffset = (instant: Instant) =>
   new Date(+new Date(instant) + MANILA_OFFSET_MIN * MINUTE_MS).toISOString().replace('Z', '+08:00');

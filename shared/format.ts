@@ -1,6 +1,6 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
-import { type CalendarDate, type DateRange, monthOf, yearOf } from './calendar';
+import { type CalendarDate, type DateRange, dayOfMonth, monthOf, yearOf } from './calendar';
 import { clockAt, type ClockTime, dateAt, type Instant } from './company-time';
 
 /** `Mon, 1 Jun` */
@@ -15,7 +15,7 @@ export const formatMonth = (month: string) => format(parseISO(month), 'MMMM yyyy
 /** `1–15 Jun 2026`, `26 May – 10 Jun 2026` */
 export function formatRange({ start, end }: DateRange): string {
   if (start === end) return formatDate(end);
-  if (monthOf(start) === monthOf(end)) return `${Number(start.slice(8))}–${formatDate(end)}`;
+  if (monthOf(start) === monthOf(end)) return `${dayOfMonth(start)}–${formatDate(end)}`;
   return `${yearOf(start) === yearOf(end) ? format(parseISO(start), 'd MMM') : formatDate(start)} – ${formatDate(end)}`;
 }
 

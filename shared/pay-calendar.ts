@@ -3,12 +3,13 @@ import {
   type CalendarDate,
   type DateRange,
   datesIn,
+  dayOfMonth,
   daysBetween,
   endOfMonth,
+  monthNumber,
   startOfMonth,
   type Weekday,
   weekdayOf,
-  yearOf,
 } from './calendar';
 
 export const FREQUENCIES = { weekly: 'Weekly', semi_monthly: 'Semi-monthly', monthly: 'Monthly' };
@@ -34,7 +35,7 @@ export interface PeriodDates extends DateRange {
 
 function endsPeriod({ frequency, cutoffRules }: PayCalendar, date: CalendarDate): boolean {
   if (frequency === 'weekly') return weekdayOf(date) === cutoffRules.weekEndsOn;
-  const day = Number(date.slice(8));
+  const day = dayOfMonth(date);
   if (frequency === 'semi_monthly' && day === cutoffRules.firstCutoffDay) return true;
   return (
     day === cutoffRules.lastCutoffDay || (day >= 28 && day < cutoffRules.lastCutoffDay && date === endOfMonth(date))
@@ -63,9 +64,8 @@ export function countPeriods(calendar: PayCalendar, range: DateRange): number {
   const [first, last] = [periodHolding(calendar, range.start).end, periodHolding(calendar, range.end).end];
   if (calendar.frequency === 'weekly') return daysBetween(first, last) / 7 + 1;
   const serialOf = (end: CalendarDate) => {
-    const month = yearOf(end) * 12 + Number(end.slice(5, 7));
-    if (calendar.frequency === 'monthly') return month;
-    return month * 2 + (Number(end.slice(8)) === calendar.cutoffRules.firstCutoffDay ? 0 : 1);
+    if (calendar.frequency === 'monthly') return monthNumber(end);
+    return monthNumber(end) * 2 + (dayOfMonth(end) === calendar.cutoffRules.firstCutoffDay ? 0 : 1);
   };
   return serialOf(last) - serialOf(first) + 1;
 }

@@ -1,5 +1,5 @@
 import { HALVES, type RequestRow } from './api/requests';
-import { DAY_MIN, minutesIntoDay } from './company-time';
+import { minutesBetween } from './company-time';
 import { countOf, formatClock, formatDay, formatHours, formatMinutes, formatRange } from './format';
 
 type Claim = Pick<RequestRow, 'type' | 'dateFrom' | 'dateTo' | 'timeFrom' | 'timeTo' | 'half'>;
@@ -30,9 +30,6 @@ export function describeLength({
 }: Claim & Partial<Pick<RequestRow, 'leave'>>): string | undefined {
   if (leave) return countOf(leave.days, 'day');
   if (type === 'missed_punch') return undefined;
-  const each =
-    timeFrom && timeTo
-      ? formatMinutes((minutesIntoDay(timeTo) - minutesIntoDay(timeFrom) + DAY_MIN) % DAY_MIN)
-      : 'Whole shift';
+  const each = timeFrom && timeTo ? formatMinutes(minutesBetween(timeFrom, timeTo)) : 'Whole shift';
   return dateFrom === dateTo ? each : `${each} each day`;
 }

@@ -8,6 +8,7 @@ import {
   oneOf,
   optional,
   positiveAmount,
+  refuserIn,
   text,
   withId,
 } from '@/shared/contract/fields';
@@ -43,7 +44,7 @@ const terms = z.object({
 
 export const deductionFields = terms.superRefine((fields, context) => {
   const { kind, principal, startDate, endDate } = fields;
-  const refuse = (field: string, message: string) => context.addIssue({ code: 'custom', path: [field], message });
+  const refuse = refuserIn(context);
   if (kind !== 'standing' && !principal) refuse('principal', 'Enter the amount to be repaid.');
   if (kind !== 'loan' && !fields.monthlyAmount) refuse('monthlyAmount', 'Enter the amount for a month.');
   if (kind === 'loan' && !endDate) refuse('endDate', 'Choose the date by which it is repaid.');

@@ -9,6 +9,7 @@ import {
   phone,
   positiveAmount,
   queryFlag,
+  refuserIn,
   text,
   wholeNumber,
   withId,
@@ -133,7 +134,7 @@ export const employeeFields = employee
   /** When a changed rate, shift or rest day takes effect; today if left out. */
   .extend({ effectiveFrom: optional(calendarDate) })
   .superRefine((fields, context) => {
-    const refuse = (field: string, message: string) => context.addIssue({ code: 'custom', path: [field], message });
+    const refuse = refuserIn(context);
     if (fields.payGroupId && !fields.rate) refuse('rate', 'Someone in a pay group needs a rate.');
     if (fields.payGroupId && !fields.shiftId) refuse('shiftId', 'Someone in a pay group needs a shift.');
     if (fields.rate && !fields.payGroupId) refuse('payGroupId', 'Choose the pay group that pays this rate.');

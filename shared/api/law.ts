@@ -1,6 +1,16 @@
 import { z } from 'zod';
 import { codesOf } from '@/shared/collections';
-import { amount, calendarDate, id, oneOf, positiveAmount, text, wholeNumber, withId } from '@/shared/contract/fields';
+import {
+  amount,
+  calendarDate,
+  id,
+  oneOf,
+  positiveAmount,
+  refuserIn,
+  text,
+  wholeNumber,
+  withId,
+} from '@/shared/contract/fields';
 import { nothing, route } from '@/shared/contract/route';
 import { CUTOFF_CHOICES, FREQUENCIES } from '@/shared/pay-calendar';
 import { DE_MINIMIS_KINDS } from './earnings';
@@ -95,8 +105,7 @@ const TABLES = {
         .max(12)
         .superRefine((rows, context) => {
           const index = rows.findIndex((row, at) => at > 0 && row.over <= rows[at - 1]!.over);
-          if (index > 0)
-            context.addIssue({ code: 'custom', path: [index, 'over'], message: 'Start above the bracket before.' });
+          if (index > 0) refuserIn(context)(`${index}.over`, 'Start above the bracket before.');
         }),
     ),
   }),

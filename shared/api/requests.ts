@@ -1,6 +1,16 @@
 import { z } from 'zod';
 import { daysBetween } from '@/shared/calendar';
-import { calendarDate, clockTime, id, instant, oneOf, optional, reason, withId } from '@/shared/contract/fields';
+import {
+  calendarDate,
+  clockTime,
+  id,
+  instant,
+  oneOf,
+  optional,
+  reason,
+  refuserIn,
+  withId,
+} from '@/shared/contract/fields';
 import { listQuery, pageOf } from '@/shared/contract/records';
 import { route } from '@/shared/contract/route';
 import { leaveCredits } from './leave';
@@ -38,7 +48,7 @@ const filed = z.object({
 });
 
 export const requestFields = filed.superRefine(({ type, dateFrom, dateTo, timeFrom, timeTo, leaveTypeId }, context) => {
-  const refuse = (field: string, message: string) => context.addIssue({ code: 'custom', path: [field], message });
+  const refuse = refuserIn(context);
   const length = dateTo ? daysBetween(dateFrom, dateTo) : 0;
   if (length < 0) refuse('dateTo', 'The last day can’t be before the first.');
   if (length >= LONGEST_REQUEST_DAYS) refuse('dateTo', `A request covers at most ${LONGEST_REQUEST_DAYS} days.`);

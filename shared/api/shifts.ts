@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { DAY_MIN, minutesIntoDay } from '@/shared/company-time';
-import { calendarDate, clockTime, optional, text, wholeNumber } from '@/shared/contract/fields';
+import { minutesBetween } from '@/shared/company-time';
+import { calendarDate, clockTime, optional, refuserIn, text, wholeNumber } from '@/shared/contract/fields';
 import { recordApi, storedRecord } from '@/shared/contract/records';
 
 export const shiftTerms = z.object({
@@ -16,8 +16,6 @@ export const shiftTerms = z.object({
 });
 export type ShiftTerms = z.output<typeof shiftTerms>;
 
-const minutesFrom = (from: string, to: string) => (minutesIntoDay(to) - minutesIntoDay(from) + DAY_MIN) % DAY_MIN;
-
 const shiftFields = shiftTerms
   .extend({
     name: text(),
@@ -25,11 +23,11 @@ const shiftFields = shiftTerms
     effectiveFrom: optional(calendarDate),
   })
   .superRefine(({ start, end, breakMin, breakStart }, context) => {
-    const refuse = (field: string, message: string) => context.addIssue({ code: 'custom', path: [field], message });
-    const length = minutesFrom(start, end);
+    const refuse = refuserIn(context);
+    const length = minutesBetween(start, end);
     if (length === 0) refuse('end', 'The shift must end at a different time than it starts.');
     else if (breakMin >= length) refuse('breakMin', 'The break must be shorter than the shift.');
-    else if (breakStart && minutesFrom(start, breakStart) + breakMin > length)
+    else if (breakStart && minutesBetween(start, breakStart) + breakMin > length)
       refuse('breakStart', 'The break must lie inside the shift.');
   });
 

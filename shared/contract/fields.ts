@@ -41,6 +41,10 @@ export const oneOf = <Code extends string>(labels: Record<Code, unknown>) => z.e
 /** Left out and null mean the same. */
 export const optional = <Schema extends z.ZodType>(schema: Schema) => schema.nullable().default(null);
 
+/** In a `superRefine`, blames a field by its dotted path. */
+export const refuserIn = (context: z.RefinementCtx) => (field: string, message: string) =>
+  context.addIssue({ code: 'custom', path: field.split('.'), message });
+
 export const calendarDate = z.iso
   .date({ error: (issue) => (issue.input ? 'Choose a date.' : undefined) })
   .refine((date) => date >= '1900-01-01' && date < '2100-01-01', 'Choose a date between 1900 and 2099.');

@@ -2,7 +2,7 @@ import type { Db } from '@/server/db/connection';
 import { leaveTypes } from '@/server/db/schema/leave';
 import { loadScheduleFacts, type ScheduledEmployee } from '@/server/features/schedules/facts';
 import { daysCoveredBy, type LeaveSpan } from '@/server/rules/requests/leave-days';
-import { earlierOf, laterOf } from '@/shared/calendar';
+import { rangeHolding } from '@/shared/calendar';
 import { byId } from '@/shared/collections';
 
 export type LeaveClaim = LeaveSpan & { employeeId: string; leaveTypeId: string | null };
@@ -11,10 +11,7 @@ export type LeaveClaim = LeaveSpan & { employeeId: string; leaveTypeId: string |
 export async function withCoveredDays<Leave extends LeaveClaim>(db: Db, people: ScheduledEmployee[], leaves: Leave[]) {
   if (!leaves.length) return [];
   const owners = new Set(leaves.map(({ employeeId }) => employeeId));
-  const range = {
-    start: leaves.map(({ dateFrom }) => dateFrom).reduce(earlierOf),
-    end: leaves.map(({ dateTo }) => dateTo).reduce(laterOf),
-  };
+  const range = rangeHolding(leaves.flatMap(({ dateFrom, dateTo }) => [dateFrom, dateTo]));
   const [types, schedules] = await Promise.all([
     db.select().from(leaveTypes).then(byId),
     loadScheduleFacts(

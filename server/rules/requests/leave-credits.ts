@@ -1,36 +1,27 @@
 import type { Employment } from '@/server/rules/employment';
 import { type CreditTerms, hasCredits } from '@/shared/api/leave';
-import { addDays, type CalendarDate, daysBetween, earlierOf, endOfMonth, laterOf, yearOf } from '@/shared/calendar';
+import { addDays, addMonths, type CalendarDate, daysBetween, laterOf, monthNumber, yearOf } from '@/shared/calendar';
 
 export type DatedTerms = CreditTerms & { from: CalendarDate };
 
 /** Days are kept to three decimals. */
 export const roundDays = (days: number) => Math.round(days * 1000) / 1000 + 0;
 
-const monthNumber = (date: CalendarDate) => yearOf(date) * 12 + Number(date.slice(5, 7)) - 1;
-
-/** The same day of a later month, or the last day of a month that is too short. */
-export function monthsAfter(date: CalendarDate, months: number): CalendarDate {
-  const month = monthNumber(date) + months;
-  const first = `${Math.floor(month / 12)}-${String((month % 12) + 1).padStart(2, '0')}-01`;
-  return earlierOf(addDays(first, Number(date.slice(8)) - 1), endOfMonth(first));
-}
-
 /** With the part of a month that is left over. */
 function monthsBetween(from: CalendarDate, to: CalendarDate): number {
   const apart = monthNumber(to) - monthNumber(from);
-  const whole = monthsAfter(from, apart) > to ? apart - 1 : apart;
-  const reached = monthsAfter(from, whole);
-  return whole + daysBetween(reached, to) / daysBetween(reached, monthsAfter(from, whole + 1));
+  const whole = addMonths(from, apart) > to ? apart - 1 : apart;
+  const reached = addMonths(from, whole);
+  return whole + daysBetween(reached, to) / daysBetween(reached, addMonths(from, whole + 1));
 }
 
 export const qualifiesOn = ({ grant, serviceMonths }: CreditTerms, { hiredOn }: Employment) =>
-  monthsAfter(hiredOn, Math.max(serviceMonths, grant === 'anniversary' ? 12 : 0));
+  addMonths(hiredOn, Math.max(serviceMonths, grant === 'anniversary' ? 12 : 0));
 
 /** A leave year starts in January, or on the hire date's anniversary where credits follow service. */
 export const leaveYearStart = ({ grant }: CreditTerms, { hiredOn }: Employment, date: CalendarDate, yearsLater = 0) =>
   grant === 'anniversary'
-    ? monthsAfter(hiredOn, (Math.floor(monthsBetween(hiredOn, date) / 12) + yearsLater) * 12)
+    ? addMonths(hiredOn, (Math.floor(monthsBetween(hiredOn, date) / 12) + yearsLater) * 12)
     : `${yearOf(date) + yearsLater}-01-01`;
 
 /** What the terms give from the start of the leave year up to a date. */

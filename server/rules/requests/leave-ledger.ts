@@ -1,17 +1,9 @@
 import type { Employment } from '@/server/rules/employment';
 import { hasCredits, type LedgerLine } from '@/shared/api/leave';
-import { addDays, type CalendarDate, earlierOf, inForceOn, laterOf, startOfMonth } from '@/shared/calendar';
+import { addDays, addMonths, type CalendarDate, earlierOf, inForceOn, laterOf, startOfMonth } from '@/shared/calendar';
 import { groupBy } from '@/shared/collections';
 import { sumOf } from '@/shared/money';
-import {
-  type DatedTerms,
-  grantedBy,
-  leaveYearStart,
-  monthsAfter,
-  proRataOnLeaving,
-  qualifiesOn,
-  roundDays,
-} from './leave-credits';
+import { type DatedTerms, grantedBy, leaveYearStart, proRataOnLeaving, qualifiesOn, roundDays } from './leave-credits';
 
 type Movement = Omit<LedgerLine, 'balance'>;
 
@@ -45,7 +37,7 @@ function creditDates(account: LeaveAccount, until: CalendarDate): Set<CalendarDa
     dates.add(date);
     const current = termsOn(account, date);
     const nextGrant =
-      current.grant === 'monthly' ? monthsAfter(startOfMonth(date), 1) : leaveYearStart(current, service, date, 1);
+      current.grant === 'monthly' ? addMonths(startOfMonth(date), 1) : leaveYearStart(current, service, date, 1);
     date = [qualifiesOn(current, service), ...terms.map(({ from }) => from)]
       .filter((each) => each > date)
       .reduce(earlierOf, nextGrant);
