@@ -12,7 +12,6 @@ const LAYERS = {
   scripts: ['shared'],
   server: ['shared'],
   'server/config': ['shared'],
-  'server/rules': ['shared'],
   'server/db': ['server/config', 'server/rules', 'shared'],
   'server/services': ['server/config', 'server/db', 'server/rules', 'shared'],
   'server/http': ['server/db', 'server/services', 'shared'],
@@ -49,7 +48,7 @@ const FEATURES = [
 ];
 const BELOW_FEATURES = ['server/config', 'server/db', 'server/http', 'server/rules', 'server/services', 'shared'];
 
-const importsOnly = (files, allowed) => ({
+const importsOnly = (files, allowed, ...morePatterns) => ({
   files: [files],
   rules: {
     'no-restricted-imports': [
@@ -61,6 +60,7 @@ const importsOnly = (files, allowed) => ({
             regex: `^@/(?!(${allowed.join('|')})(/|$))`,
             message: `This layer may import only: ${allowed.join(', ')}.`,
           },
+          ...morePatterns,
         ],
       },
     ],
@@ -132,6 +132,10 @@ module.exports = defineConfig([
   { files: ['test/browser/**'], rules: { 'no-empty-pattern': 'off' } },
   importsOnly('index.ts', ['app', 'lib']),
   ...Object.entries(LAYERS).map(([layer, below]) => importsOnly(`${layer}/**`, [layer, ...below])),
+  importsOnly('server/rules/**', ['server/rules', 'shared'], {
+    regex: '^(?!@/|\\.|zod$)',
+    message: 'A rule does no I/O, so it needs no package but zod.',
+  }),
   importsOnly('server/features/*/**', BELOW_FEATURES),
   ...FEATURES.map((feature, index) =>
     importsOnly(`server/features/${feature}/**`, [
@@ -166,6 +170,9 @@ module.exports = defineConfig([
         "NewExpression[callee.name='Date'][arguments.length=0], MemberExpression[object.name='Date'][property.name='now']",
       message: 'A rule takes the time as an argument.',
     },
-    { selector: 'AwaitExpression', message: 'A rule does no I/O.' },
+    {
+      selector: "AwaitExpression, MemberExpression:matches([object.name='process'], [property.name='random'])",
+      message: 'A rule depends only on its arguments.',
+    },
   ),
 ]);

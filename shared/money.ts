@@ -1,6 +1,12 @@
 /** Every amount is a whole number of centavos. */
 export type Centavos = number;
 
+/** A fraction of a centavo is a fault in a rule, which the database or a bank's file would round away unseen. */
+function wholeCentavos(amount: number): Centavos {
+  if (!Number.isSafeInteger(amount)) throw new RangeError('An amount is not a whole number of centavos.');
+  return amount;
+}
+
 export const pesos = (amount: number): Centavos => Math.round(amount * 100);
 
 export function sumOf<Item>(items: readonly Item[], valueOf: (item: Item) => number): number {
@@ -9,7 +15,7 @@ export function sumOf<Item>(items: readonly Item[], valueOf: (item: Item) => num
   return total;
 }
 
-export const totalOf = (items: readonly { amount: Centavos }[]) => sumOf(items, ({ amount }) => amount);
+export const totalOf = (items: readonly { amount: Centavos }[]) => sumOf(items, ({ amount }) => wholeCentavos(amount));
 
 const withCommas = (digits: string): string =>
   digits.length > 3 ? `${withCommas(digits.slice(0, -3))},${digits.slice(-3)}` : digits;
@@ -21,7 +27,7 @@ export function formatAmount(amount: Centavos): string {
 }
 
 /** `1234.50` */
-export const plainAmount = (amount: Centavos) => formatAmount(amount).replaceAll(',', '');
+export const plainAmount = (amount: Centavos) => formatAmount(wholeCentavos(amount)).replaceAll(',', '');
 
 /** `₱1,234.50` */
 export const formatPeso = (amount: Centavos) => `${amount < 0 ? '−' : ''}₱${formatAmount(Math.abs(amount))}`;

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { Exact } from '@/server/rules/exact';
 import { scheduleThrough } from '@/shared/instalments';
-import { formatPeso, parsePeso } from '@/shared/money';
+import { formatPeso, parsePeso, plainAmount, totalOf } from '@/shared/money';
 import { periodHolding, placeInMonth } from '@/shared/pay-calendar';
 
 const calendar = (frequency, rules = {}) => ({
@@ -21,6 +21,11 @@ test('an amount reads back as it is shown', () => {
 test.each(['1.234', '1,23', '1.234,50', '1e3', ''])('"%s" is no amount', (text) =>
   expect(parsePeso(text)).toBeUndefined(),
 );
+
+test('a fraction of a centavo reaches no total and no file', () => {
+  expect(() => totalOf([{ amount: 0.5 }, { amount: 0.5 }])).toThrow('whole number of centavos');
+  expect(() => plainAmount(NaN)).toThrow('whole number of centavos');
+});
 
 test('thirds add up exactly, and a half rounds away from zero', () => {
   expect(Exact.sum([Exact.of(1, 3), Exact.of(1, 6)]).round()).toBe(1);
