@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { punches } from '@/server/db/schema/punches';
+import { holidayApi } from '@/shared/api/holidays';
 import { punchApi } from '@/shared/api/punches';
 import { timeRecordApi } from '@/shared/api/time-records';
 import { DAY_MS } from '@/shared/calendar';
@@ -43,4 +44,13 @@ test('a punch sent twice at once, and again days later, is one punch with one an
   expect(first.status).toBe('accepted');
   expect([second, await send()]).toEqual([first, first]);
   expect(await server.context.db.$count(punches)).toBe(1);
+});
+
+test('the time clock names a holiday that is a day off, and no special working day', async () => {
+  const { hr, hire } = await setUpCompany(server);
+  const ana = await hire();
+  await hr(holidayApi.create, { name: 'Founding Day', date: '2026-06-02', type: 'special_working' });
+  await hr(holidayApi.create, { name: 'Fiesta', date: '2026-06-03', type: 'special_non_working' });
+  const { days } = await ana.call(punchApi.timeClock, {});
+  expect(days.flatMap(({ holidayName }) => holidayName ?? [])).toEqual(['Fiesta']);
 });

@@ -14,8 +14,12 @@ import { readPhoto } from '@/server/services/media-store';
 import { MINUTE_MS } from '@/shared/calendar';
 import { hasCode } from '@/shared/contract/api-error';
 import { couldAskForTurn, loadTurnRule } from './head-turns';
-import { outcome } from './marks';
-import { changePunch, lockPunch } from './review-decisions';
+import { changePunch, lockPunch, resultColumns } from './stored-punch';
+
+export interface PunchPhotos {
+  selfie?: Buffer;
+  headTurn?: Buffer;
+}
 
 const RECHECK_SECONDS = 15;
 const HR_STEPS_IN_MS = 10 * MINUTE_MS;
@@ -33,12 +37,18 @@ const earlierHashes = (db: Db, { employeeId, at }: StoredPunch) =>
       ),
     );
 
-async function readFace({ db, faces }: Context, photoId: string | null) {
-  const photo = photoId ? await readPhoto(db, photoId) : undefined;
-  return photo && faces.read(photo.jpeg);
+async function readFace({ db, faces }: Context, photoId: string | null, alreadyRead: Buffer | undefined) {
+  if (!photoId) return undefined;
+  const jpeg = alreadyRead ?? (await readPhoto(db, photoId))?.jpeg;
+  return jpeg && faces.read(jpeg);
 }
 
-async function weigh(context: Context, punch: StoredPunch, selfie: FaceReading, turned: FaceReading | undefined) {
+async function judgePunchSelfie(
+  context: Context,
+  punch: StoredPunch,
+  selfie: FaceReading,
+  turned: FaceReading | undefined,
+) {
   const { db } = context;
   // One person's checks take turns, so that one selfie can't pass twice at once.
   const isTurnDueAt = await loadTurnRule(db, await lockFacePolicy(db, punch.employeeId));
@@ -53,16 +63,18 @@ async function weigh(context: Context, punch: StoredPunch, selfie: FaceReading, 
 }
 
 /** A punch that already has its result gains only the scores, for HR. */
-async function settle(context: Context, id: string, selfie?: FaceReading, turned?: FaceReading) {
+async function recordVerdict(context: Context, id: string, selfie?: FaceReading, turned?: FaceReading) {
   const { db } = context;
   const punch = await lockPunch(db, id);
   const { employeeId, at } = punch;
   const { refusal, scores, turnOwed, turnExcused }: SelfieVerdict = selfie
-    ? await weigh(context, punch, selfie, turned)
+    ? await judgePunchSelfie(context, punch, selfie, turned)
     : { refusal: 'no_face' };
   const marks = (punch.marks ?? []).filter((mark) => mark !== 'unchecked');
   const result =
-    punch.status === 'pending_sync' ? outcome(refusal, turnExcused ? [...marks, 'no_head_turn'] : marks) : undefined;
+    punch.status === 'pending_sync'
+      ? resultColumns(refusal, turnExcused ? [...marks, 'no_head_turn'] : marks)
+      : undefined;
 
   if (scores || result) await changePunch(db, id, { ...scores, ...result });
   if (selfie && !selfie.problem) {
@@ -74,14 +86,15 @@ async function settle(context: Context, id: string, selfie?: FaceReading, turned
 }
 
 /** Checks a stored punch. A fault in the matcher is no mismatch: the punch goes on waiting. */
-export async function checkFace(context: Context, punch: StoredPunch) {
-  const readings = await Promise.all([readFace(context, punch.selfieId), readFace(context, punch.turnPhotoId)]).catch(
-    (fault: unknown) => {
-      if (!hasCode(fault, 'busy')) context.log.error('The face matcher failed', loggable(fault));
-      else if (punch.status === 'pending_sync') throw fault;
-    },
-  );
-  if (readings) await atomically(context, (inside) => settle(inside, punch.id, ...readings));
+export async function checkFace(context: Context, punch: StoredPunch, alreadyRead: PunchPhotos = {}) {
+  const readings = await Promise.all([
+    readFace(context, punch.selfieId, alreadyRead.selfie),
+    readFace(context, punch.turnPhotoId, alreadyRead.headTurn),
+  ]).catch((fault: unknown) => {
+    if (!hasCode(fault, 'busy')) context.log.error('The face matcher failed', loggable(fault));
+    else if (punch.status === 'pending_sync') throw fault;
+  });
+  if (readings) await atomically(context, (inside) => recordVerdict(inside, punch.id, ...readings));
 }
 
 async function recheck(context: Context, punch: StoredPunch) {

@@ -55,12 +55,3 @@ export async function findMarks(db: Db, punch: NewPunch): Promise<ReviewMark[]> 
   const found = { impossible_travel, shared_device, sent_late: +punch.receivedAt - +punch.at > CLOCK_TOLERANCE_MS };
   return codesOf(found).filter((mark) => found[mark]);
 }
-
-/** A marked punch goes to HR if it counts. A rejected one goes only when the employee sends it. */
-export const outcome = (rejectReason: StoredPunch['rejectReason'], marks: ReviewMark[]) =>
-  ({
-    rejectReason,
-    marks,
-    status: rejectReason ? 'rejected' : 'accepted',
-    inReview: !rejectReason && marks.length > 0,
-  }) as const;

@@ -1,6 +1,4 @@
-import { eq } from 'drizzle-orm';
-import type { Db } from '@/server/db/connection';
-import { punches, type StoredPunch } from '@/server/db/schema/punches';
+import type { StoredPunch } from '@/server/db/schema/punches';
 import { about, findEmployee } from '@/server/features/employees/lookup';
 import { handle, type RequestContext } from '@/server/http/handler';
 import { atomically, type Context } from '@/server/services/context';
@@ -9,15 +7,7 @@ import { notify } from '@/server/services/messages';
 import { punchReviewApi } from '@/shared/api/punch-review';
 import { conflict, notFound } from '@/shared/contract/api-error';
 import { formatInstant } from '@/shared/format';
-
-export async function lockPunch(db: Db, id: string) {
-  const [punch] = await db.select().from(punches).where(eq(punches.id, id)).for('update');
-  if (!punch) throw notFound('punch');
-  return punch;
-}
-
-export const changePunch = (db: Db, id: string, changes: Partial<StoredPunch>) =>
-  db.update(punches).set(changes).where(eq(punches.id, id));
+import { changePunch, lockPunch } from './stored-punch';
 
 const tellEmployee = (context: Context, { id, employeeId, type, at }: StoredPunch, outcome: string, why: string) =>
   notify(context, [

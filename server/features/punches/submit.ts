@@ -4,6 +4,7 @@ import { brokenUniqueKey } from '@/server/db/errors';
 import { punches } from '@/server/db/schema/punches';
 import { findEmployee } from '@/server/features/employees/lookup';
 import { facePolicyOf } from '@/server/features/enrolment/policy';
+import { officesOf } from '@/server/features/offices/lookup';
 import type { Actor } from '@/server/http/handler';
 import { judgePunchTime } from '@/server/rules/punches/punch-time';
 import { atomically, type Context } from '@/server/services/context';
@@ -12,10 +13,10 @@ import { readOwnPhoto } from '@/server/services/media-store';
 import type { PunchSubmission } from '@/shared/api/punches';
 import { conflict, invalid } from '@/shared/contract/api-error';
 import { checkPlace } from '@/shared/punch-place';
-import { checkFace } from './face-check';
+import { checkFace, type PunchPhotos } from './face-check';
 import { spendTurn } from './head-turns';
-import { findMarks, outcome } from './marks';
-import { officesOf } from './time-clock';
+import { findMarks } from './marks';
+import { resultColumns } from './stored-punch';
 
 async function findOwnPunch(db: Db, id: string, employeeId: string) {
   const [punch] = await db.select().from(punches).where(eq(punches.id, id));
@@ -23,8 +24,16 @@ async function findOwnPunch(db: Db, id: string, employeeId: string) {
   return punch;
 }
 
+async function readSentPhotos(db: Db, ownerId: string, submitted: PunchSubmission): Promise<PunchPhotos> {
+  async function read(field: 'selfieUrl' | 'headTurnUrl') {
+    const id = submitted[field];
+    return id ? readOwnPhoto(db, { id, ownerId, purpose: 'selfie' }, field) : undefined;
+  }
+  return { selfie: await read('selfieUrl'), headTurn: await read('headTurnUrl') };
+}
+
 /** The punch as it is stored, with every check made but the face's. */
-async function examine({ db, clock }: Context, { employeeId, device }: Actor, submitted: PunchSubmission) {
+async function checkTimeAndPlace({ db, clock }: Context, { employeeId, device }: Actor, submitted: PunchSubmission) {
   const { id, type, capturedAt, lat, lng, accuracyM } = submitted;
   const receivedAt = clock.now();
   const [employee, policy, offices] = await Promise.all([
@@ -35,10 +44,6 @@ async function examine({ db, clock }: Context, { employeeId, device }: Actor, su
   const exempt = policy.check === 'exempt';
   if (!employee.faceEnrolled && !exempt)
     throw conflict('not_enrolled', 'You can clock in once HR has enrolled your reference photo.');
-  for (const field of ['selfieUrl', 'headTurnUrl'] as const) {
-    if (submitted[field])
-      await readOwnPhoto(db, { id: submitted[field], ownerId: employeeId, purpose: 'selfie' }, field);
-  }
 
   const time = judgePunchTime(capturedAt, submitted.clock, receivedAt);
   const place = checkPlace(submitted, offices, device?.browser ?? false);
@@ -53,22 +58,26 @@ async function examine({ db, clock }: Context, { employeeId, device }: Actor, su
   };
   return {
     ...punch,
-    ...outcome(refusal, await findMarks(db, punch)),
+    ...resultColumns(refusal, await findMarks(db, punch)),
     // Without consent no face is read, even if a phone that has not heard yet sends one.
     ...(!exempt && { selfieId: submitted.selfieUrl, turnPhotoId: submitted.headTurnUrl }),
     ...(!exempt && !refusal && { status: 'pending_sync' as const, inReview: false }),
   };
 }
 
+/** Gives the stored punch's photos, which it has had to read to see whose they are. */
 async function storePunch(context: Context, actor: Actor, submitted: PunchSubmission) {
-  const punch = await examine(context, actor, submitted);
-  await atomically(context, async ({ db }) => {
+  const punch = await checkTimeAndPlace(context, actor, submitted);
+  const photos = await readSentPhotos(context.db, actor.employeeId, submitted);
+  return atomically(context, async ({ db }) => {
     const turnSide = submitted.headTurnId ? await spendTurn(db, punch.employeeId, submitted.headTurnId) : undefined;
     await db.insert(punches).values({ ...punch, turnSide });
     if (punch.status === 'accepted') await markFactsChanged(db, [punch.employeeId], punch.at);
+    return photos;
   }).catch((error: unknown) => {
-    // The same punch, sent twice at once.
     if (!brokenUniqueKey(error)) throw error;
+    // One id was sent twice at once, and the punch that was stored may have other photos.
+    return undefined;
   });
 }
 
@@ -77,8 +86,9 @@ export async function submitPunch(context: Context, actor: Actor, submitted: Pun
   const find = () => findOwnPunch(context.db, submitted.id, actor.employeeId);
   const earlier = await find();
   if (earlier && earlier.status !== 'pending_sync') return earlier;
-  const stored = earlier ?? (await storePunch(context, actor, submitted).then(find))!;
+  const photos = earlier ? undefined : await storePunch(context, actor, submitted);
+  const stored = earlier ?? (await find())!;
   if (!stored.selfieId && stored.status !== 'pending_sync') return stored;
-  await checkFace(context, stored);
+  await checkFace(context, stored, photos);
   return (await find())!;
 }

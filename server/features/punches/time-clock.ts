@@ -1,10 +1,8 @@
-import { and, desc, eq, getTableColumns, ne } from 'drizzle-orm';
-import type { Db } from '@/server/db/connection';
-import { employeeOffices } from '@/server/db/schema/employees';
-import { offices } from '@/server/db/schema/offices';
+import { and, desc, eq, ne } from 'drizzle-orm';
 import { punches } from '@/server/db/schema/punches';
 import { findEmployee } from '@/server/features/employees/lookup';
 import { facePolicyOf } from '@/server/features/enrolment/policy';
+import { officesOf } from '@/server/features/offices/lookup';
 import { loadScheduleFacts } from '@/server/features/schedules/facts';
 import { planDays } from '@/server/rules/attendance/plan';
 import { type Context, today } from '@/server/services/context';
@@ -13,14 +11,6 @@ import { handOutTurns, loadTurnRule } from './head-turns';
 
 const DAYS_AHEAD = 7;
 const LATEST_PUNCHES = 30;
-
-export const officesOf = (db: Db, employeeId: string) =>
-  db
-    .select(getTableColumns(offices))
-    .from(employeeOffices)
-    .innerJoin(offices, eq(offices.id, employeeOffices.officeId))
-    .where(and(eq(employeeOffices.employeeId, employeeId), eq(offices.archived, false)))
-    .orderBy(employeeOffices.position);
 
 export async function readTimeClock(context: Context, employeeId: string) {
   const { db, clock } = context;
@@ -41,7 +31,8 @@ export async function readTimeClock(context: Context, employeeId: string) {
     .map((plan) => ({
       ...plan,
       shift: { name: plan.shift.name, start: plan.terms.start, end: plan.terms.end },
-      holidayName: plan.holidays[0]?.name ?? null,
+      // The app takes a named holiday for a day off, which a special working day is not.
+      holidayName: plan.workday ? null : (plan.holidays[0]?.name ?? null),
       leaveName: plan.leaves[0]?.name ?? null,
     }));
   const policy = await facePolicyOf(db, employeeId);
