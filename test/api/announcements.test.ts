@@ -19,6 +19,16 @@ test('publishing tells everyone employed once, and an edit tells nobody', async 
   expect(sent.map(({ employeeId }) => employeeId).sort()).toEqual([admin.id, ana.id].sort());
 });
 
+test('its message follows a correction, and quotes nothing once it is deleted', async () => {
+  const { hr, hire } = await setUpCompany(server);
+  const { call } = await hire();
+  const { id } = await hr(announcementApi.update, { ...(await hr(announcementApi.create, NEWS)), body: 'Thursday.' });
+  expect((await call(messageApi.list, {})).rows).toMatchObject([{ body: 'Thursday.', readAt: null }]);
+  await hr(announcementApi.remove, { id });
+  expect(JSON.stringify(await call(messageApi.list, {}))).not.toMatch(/Payday|Thursday/);
+  expect(await call(messageApi.unread, {})).toEqual({ count: 0 });
+});
+
 test('reading one clears only the reader’s badge, and HR sees who has', async () => {
   const { hr, hire } = await setUpCompany(server);
   const [ana, ben] = [await hire(), await hire()];

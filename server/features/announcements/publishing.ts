@@ -2,11 +2,13 @@ import { and, count, desc, eq, inArray, isNotNull, isNull, not, type SQL } from 
 import { matching } from '@/server/db/paging';
 import { announcementReads as reads, announcements } from '@/server/db/schema/announcements';
 import { employeeName, employees, employeeSearchColumns, isActiveOn } from '@/server/db/schema/employees';
+import { messages } from '@/server/db/schema/messages';
 import { handle } from '@/server/http/handler';
 import { recordHandlers } from '@/server/http/record-handlers';
 import { type Context, today } from '@/server/services/context';
 import { notify } from '@/server/services/messages';
 import { announcementApi } from '@/shared/api/announcements';
+import { idsOf } from '@/shared/collections';
 import { excerptOf } from './reading';
 
 type Announcement = typeof announcements.$inferSelect;
@@ -18,15 +20,7 @@ async function withReadCounts(context: Context, rows: Announcement[]) {
     const counted = await db
       .select({ id: reads.announcementId, readers: count() })
       .from(reads)
-      .where(
-        and(
-          inArray(
-            reads.announcementId,
-            rows.map(({ id }) => id),
-          ),
-          by,
-        ),
-      )
+      .where(and(inArray(reads.announcementId, idsOf(rows)), by))
       .groupBy(reads.announcementId);
     return new Map(counted.map(({ id, readers }) => [id, readers]));
   }
@@ -51,6 +45,15 @@ async function tellEveryone(context: Context, { id, title, body }: Announcement)
   );
 }
 
+/** Each person's message quotes the announcement, so it follows a correction and must not outlive a withdrawal. */
+function reviseMessages({ db, clock }: Context, id: string, announcement: Announcement | undefined) {
+  const wording =
+    announcement && !announcement.archived
+      ? { title: announcement.title, body: excerptOf(announcement.body) }
+      : { title: 'Announcement withdrawn', body: 'HR has taken it down.', readAt: clock.now() };
+  return db.update(messages).set(wording).where(eq(messages.subjectId, id));
+}
+
 export const publishingHandlers = [
   ...recordHandlers(announcementApi, {
     table: announcements,
@@ -62,7 +65,8 @@ export const publishingHandlers = [
     toColumns: ({ clock }, _fields, before) => ({ publishedAt: before?.publishedAt ?? clock.now() }),
     present: withReadCounts,
     async onChange(context, { before, after }) {
-      if (after && !before) await tellEveryone(context, after);
+      if (before) await reviseMessages(context, before.id, after);
+      else if (after) await tellEveryone(context, after);
     },
   }),
 
