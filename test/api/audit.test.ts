@@ -9,7 +9,9 @@ import { CODE_FIELDS, MONEY_FIELD } from '@/server/features/audit/vocabulary';
 import { apiRouter } from '@/server/middleware/api-router';
 import { auditApi } from '@/shared/api/audit';
 import { employeeApi, rateApi, separationApi } from '@/shared/api/employees';
+import { faceCheckApi } from '@/shared/api/face-check';
 import { holidayApi } from '@/shared/api/holidays';
+import { leaveApi, leaveTypeApi } from '@/shared/api/leave';
 import { rosterApi } from '@/shared/api/roster';
 import { shiftApi } from '@/shared/api/shifts';
 import { workforceApi } from '@/shared/api/workforce';
@@ -107,6 +109,17 @@ test('no entry shows an id, a code, centavos or an ISO date', async () => {
   ).toEqual([]);
 });
 
+test('a leave adjustment and an office’s head turn are logged with what they were before', async () => {
+  const { hr, hire, office } = await setUpCompany(server);
+  const vacation = await hr(leaveTypeApi.create, { name: 'Vacation', grant: 'yearly', days: 10 });
+  await hr(leaveApi.adjust, { id: (await hire()).id, leaveTypeId: vacation.id, days: -1.5, note: 'Taken in May' });
+  await hr(faceCheckApi.setOffice, { id: office.id, required: true });
+  expect((await hr(auditApi.list, { limit: 2 })).rows.map(({ changes }) => Object.values(changes[0]))).toEqual([
+    ['Required', 'No', 'Yes'],
+    ['Days left', '10', '8.5'],
+  ]);
+});
+
 function fieldsOf(schema, path = []) {
   if (schema.properties)
     return Object.entries(schema.properties).flatMap(([name, part]) => fieldsOf(part, [...path, name]));
@@ -114,16 +127,14 @@ function fieldsOf(schema, path = []) {
   return parts ? parts.flatMap((part) => fieldsOf(part, path)) : [{ ...schema, path }];
 }
 
-test('the log knows every amount and compound code that an administrator can send', () => {
+test('the log knows every amount and code that an administrator can send', () => {
   const unknown = writes
     .filter(({ scope }) => scope === 'admin')
     .flatMap(({ input }) => fieldsOf(z.toJSONSchema(input, { io: 'input', unrepresentable: 'any' })))
     // A bulk write logs the people, and not the filters that chose them.
     .filter(({ path }) => path[0] !== 'people')
     .filter(({ path, maximum, enum: codes }) =>
-      codes
-        ? codes.some((code) => /_/.test(code)) && !CODE_FIELDS[path.at(-1)]
-        : maximum === amount.maxValue && !path.some((part) => MONEY_FIELD.test(part)),
+      codes ? !CODE_FIELDS[path.at(-1)] : maximum === amount.maxValue && !path.some((part) => MONEY_FIELD.test(part)),
     );
   expect([...new Set(unknown.map(({ path }) => path.join('.')))]).toEqual([]);
 });

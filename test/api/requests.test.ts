@@ -1,10 +1,11 @@
 import { expect, test } from 'vitest';
 import { actingAs } from '@/dev/company/actors';
-import { uploadJpeg } from '@/dev/company/steps';
+import { runPayroll, uploadJpeg } from '@/dev/company/steps';
 import { messages } from '@/server/db/schema/messages';
 import { handOverFromLeavers } from '@/server/features/requests/hand-over';
 import { approvalChainApi, chainSetApi } from '@/shared/api/approval-chains';
 import { adminApprovalApi, approvalApi } from '@/shared/api/approvals';
+import { auditApi } from '@/shared/api/audit';
 import { employeeApi } from '@/shared/api/employees';
 import { mediaApi } from '@/shared/api/media';
 import { messageApi } from '@/shared/api/messages';
@@ -236,4 +237,25 @@ test('someone stays an approver while a chain or a pending request names them', 
   expect((await refusalOf(dismiss())).fields.isApprover).toMatch(/still wait for them/);
   await decide(marco, request, 'approve');
   expect(await dismiss()).toMatchObject({ isApprover: false });
+});
+
+test('each request that HR reassigns or decides is in its employee’s history, with where it stood before', async () => {
+  const { hr, admin, ana } = await setUpApprovers(server);
+  const { id } = await ana.call(requestApi.file, OVERTIME);
+  await hr(requestApi.reassign, { id, approverId: admin.id });
+  await hr(adminApprovalApi.decide, { ids: [id], action: 'approve' });
+  const { rows } = await hr(auditApi.list, { employeeId: ana.id, limit: 2 });
+  expect(rows.map(({ subject, changes }) => [subject, ...changes.flatMap(Object.values)])).toEqual([
+    ['Ana Cruz: Overtime, Mon, 1 Jun', 'Status', 'Pending Tier 1', 'Approved'],
+    ['Ana Cruz: Overtime, Mon, 1 Jun', 'Tier 1 approver', 'Marco Villanueva', 'Helen Ramos'],
+  ]);
+});
+
+test('an approver sees a posted day as it now stands, and that it is locked', async () => {
+  const { hr, payGroup, ana, marco } = await setUpApprovers(server);
+  server.clock.set(manila('2026-06-17 09:00'));
+  await runPayroll(hr, payGroup.id, '2026-06-01');
+  await ana.enter('2026-06-01 08:00 in', '2026-06-01 19:00 out');
+  const { id } = await ana.call(requestApi.file, OVERTIME);
+  expect((await marco.call(requestApi.get, { id })).day).toMatchObject({ locked: true, otMin: 120 });
 });

@@ -24,12 +24,21 @@ async function twoDepartments() {
   return { hr, admin, day: shift, night, ana, ben, weekOf, set };
 }
 
-test('the audit log has what a rostered day was before', async () => {
-  const { hr, night, ana, set } = await twoDepartments();
+test('each person’s history has what a day was before it was set, rotated or copied over', async () => {
+  const { hr, night, ana, ben, set } = await twoDepartments();
+  const latestOf = async ({ id }) => (await hr(auditApi.list, { employeeId: id })).rows[0].changes.map(Object.values);
   await set(ana, '2026-06-01', { shiftId: night.id });
   await set(ana, '2026-06-01', { restDay: true });
-  expect((await hr(auditApi.list, { employeeId: ana.id })).rows[0].changes).toMatchObject([
-    { before: expect.stringContaining('Shift: Night'), after: expect.stringContaining('Rest day: Yes') },
+  expect(await latestOf(ana)).toEqual([['1 Jun 2026', 'Night', 'Rest day']]);
+
+  const steps = [{ shiftId: night.id, days: 1 }];
+  await hr(rosterApi.rotate, { employeeIds: [ana.id, ben.id], from: '2026-06-08', until: '2026-06-08', steps });
+  expect(await latestOf(ben)).toEqual([['8 Jun 2026', 'Usual schedule', 'Night']]);
+
+  await hr(rosterApi.copyLastWeek, { week: '2026-06-08' });
+  expect([...(await latestOf(ana)), ...(await latestOf(ben))]).toEqual([
+    ['8 Jun 2026', 'Night', 'Rest day'],
+    ['8 Jun 2026', 'Night', 'Usual schedule'],
   ]);
 });
 

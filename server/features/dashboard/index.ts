@@ -6,13 +6,12 @@ import { leaveTypes } from '@/server/db/schema/leave';
 import { offices } from '@/server/db/schema/offices';
 import { payGroups } from '@/server/db/schema/pay-groups';
 import { deletionRequests } from '@/server/db/schema/privacy';
-import { requests } from '@/server/db/schema/requests';
 import { shifts } from '@/server/db/schema/shifts';
 import { readCompanyPresence } from '@/server/features/attendance';
 import { readCompany } from '@/server/features/company/settings';
 import { countNeeds } from '@/server/features/employees/filters';
 import { countPunchReview } from '@/server/features/punches/review-queue';
-import { inQueueOf } from '@/server/features/requests/lookup';
+import { countQueue } from '@/server/features/requests/queue';
 import { type Feature, handle } from '@/server/http/handler';
 import { today } from '@/server/services/context';
 import { dashboardApi } from '@/shared/api/dashboard';
@@ -44,7 +43,7 @@ export const dashboard: Feature = {
         countNeeds(context),
         readNextCutoffs(context),
         countPunchReview(db),
-        db.$count(requests, inQueueOf(context, context.actor)),
+        countQueue(context, context.actor),
         db.$count(deletionRequests, eq(deletionRequests.status, 'pending')),
       ]);
       return {

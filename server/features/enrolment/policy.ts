@@ -52,8 +52,9 @@ export const policyHandlers = [
   handle(faceCheckApi.setOffice, async ({ db, input: { id: officeId, required }, audit }) => {
     const [office] = await db.select().from(offices).where(eq(offices.id, officeId));
     if (!office) throw notFound('office');
-    audit({ subject: office.name });
+    const itsRow = eq(headTurnOffices.officeId, officeId);
+    audit({ subject: office.name, before: { required: (await db.$count(headTurnOffices, itsRow)) > 0 } });
     if (required) await db.insert(headTurnOffices).ignore().values({ officeId });
-    else await db.delete(headTurnOffices).where(eq(headTurnOffices.officeId, officeId));
+    else await db.delete(headTurnOffices).where(itsRow);
   }),
 ];

@@ -1,6 +1,7 @@
 import { leaveEntries } from '@/server/db/schema/leave';
 import { about, findEmployee } from '@/server/features/employees/lookup';
 import { type Feature, handle } from '@/server/http/handler';
+import { roundDays } from '@/server/rules/requests/leave-credits';
 import { creditsOn, replayLedger } from '@/server/rules/requests/leave-ledger';
 import { type Context, today } from '@/server/services/context';
 import { leaveApi } from '@/shared/api/leave';
@@ -28,7 +29,11 @@ async function readLedger(context: Context, employeeId: string, leaveTypeId: str
 export const leave: Feature = {
   handlers: [
     ...leaveTypeHandlers,
-    handle(leaveApi.addStatutory, async (context) => ({ added: await addStatutoryTypes(context) })),
+    handle(leaveApi.addStatutory, async (context) => {
+      const added = await addStatutoryTypes(context);
+      context.audit({ subject: countOf(added.length, 'leave type'), after: { added } });
+      return { added: added.length };
+    }),
     handle(leaveApi.myBalances, (context) => readBalances(context, context.actor.employeeId)),
     handle(leaveApi.balances, (context) => readBalances(context, context.input.id)),
     handle(leaveApi.myLedger, (context) => readLedger(context, context.actor.employeeId, context.input.leaveTypeId)),
@@ -47,7 +52,11 @@ export const leave: Feature = {
       await db
         .insert(leaveEntries)
         .values({ employeeId: id, leaveTypeId, kind: 'adjustment', date: today(context), days, note });
-      context.audit({ ...about(employee), after: { leaveType: type.name, days, note } });
+      context.audit({
+        ...about(employee),
+        before: { daysLeft: credits.balance },
+        after: { daysLeft: roundDays(credits.balance + days), leaveType: type.name, note },
+      });
     }),
   ],
 };

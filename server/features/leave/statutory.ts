@@ -21,8 +21,8 @@ const STATUTORY_LEAVE: Record<string, z.input<typeof leaveTypeFields>> = {
   'RA 9710': { name: 'Special leave for women', grant: 'per_event', days: 60, serviceMonths: 6, calendarDays: true },
 };
 
-/** Adds those that the company does not have yet, and says how many that was. */
-export async function addStatutoryTypes(context: Context): Promise<number> {
+/** Adds those that the company does not have yet, and gives their names. */
+export async function addStatutoryTypes(context: Context) {
   const existing = await context.db.select().from(leaveTypes);
   const missing = Object.entries(STATUTORY_LEAVE).filter(
     ([statute, { name }]) =>
@@ -37,5 +37,5 @@ export async function addStatutoryTypes(context: Context): Promise<number> {
       terms: [{ ...creditTerms.parse(fields), from: today(context) }],
     })),
   );
-  return missing.length;
+  return missing.map(([, { name }]) => name);
 }

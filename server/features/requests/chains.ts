@@ -8,27 +8,12 @@ import { refuseMissingReferences } from '@/server/http/references';
 import type { Context } from '@/server/services/context';
 import { approvalChainApi, chainSetApi, type ChainTiers } from '@/shared/api/approval-chains';
 import { REQUEST_TYPES, type RequestType } from '@/shared/api/requests';
-import { invalid } from '@/shared/contract/api-error';
-import { loadPeople, markAsApprovers } from './lookup';
+import { loadPeople, markAsApprovers, refuseUnfitApprovers } from './people';
 
 type Chain = typeof approvalChains.$inferSelect;
 
 export const slotOf = (employeeId: string | null, type: RequestType) => `${employeeId ?? 'company'} ${type}`;
 const nameOf = (chain: Chain) => `${REQUEST_TYPES[chain.requestType]} chain`;
-
-/** Refuses, on its field, an approver who could never act for this employee. */
-export async function refuseUnfitApprovers(
-  context: Context,
-  employeeId: string | null,
-  approvers: Record<string, string | null>,
-) {
-  const { canAct } = await loadPeople(context, Object.values(approvers));
-  for (const [field, id] of Object.entries(approvers)) {
-    if (id && id === employeeId)
-      throw invalid({ [field]: 'Nobody can approve their own request. Choose someone else.' });
-    if (id && !canAct(id)) throw invalid({ [field]: 'This person no longer works here. Choose someone else.' });
-  }
-}
 
 const refuseUnfitTiers = (context: Context, { employeeId, tier1ApproverId, tier2ApproverId }: ChainTiers) =>
   refuseUnfitApprovers(context, employeeId, { tier1ApproverId, tier2ApproverId });
@@ -70,7 +55,9 @@ export const chainHandlers = [
       await refuseUnfitTiers(context, fields);
       return { slot: slotOf(fields.employeeId, fields.requestType) };
     },
-    saveRelated: ({ db }, chain) => markAsApprovers(db, [chain.tier1ApproverId, chain.tier2ApproverId]),
+    async onChange({ db }, { after }) {
+      if (after && !after.archived) await markAsApprovers(db, [after.tier1ApproverId, after.tier2ApproverId]);
+    },
     present,
   }),
 
@@ -86,18 +73,11 @@ export const chainHandlers = [
       requestType,
       slot: slotOf(tiers.employeeId, requestType),
     }));
+    const slots = rows.map(({ slot }) => slot);
     async function describeChains() {
       const chains = await present(
         context,
-        await db
-          .select()
-          .from(approvalChains)
-          .where(
-            inArray(
-              approvalChains.slot,
-              rows.map(({ slot }) => slot),
-            ),
-          ),
+        await db.select().from(approvalChains).where(inArray(approvalChains.slot, slots)),
       );
       return Object.fromEntries(
         chains.map(({ name, tier1, tier2 }) => [name, tier2 ? `${tier1.name}, then ${tier2.name}` : tier1.name]),

@@ -7,10 +7,11 @@ import { markDealtWith } from '@/server/services/messages';
 import type { Decisions } from '@/shared/api/approvals';
 import type { Decision } from '@/shared/api/requests';
 import { ApiError, invalid, notFound } from '@/shared/contract/api-error';
-import { refuseUnfitApprovers } from './chains';
+import type { RequestChange } from './audit-entry';
 import { recordEvent } from './events';
 import { refuseUncoveredLeave } from './file';
-import { loadPeople, lockRequest, markAsApprovers, partiesTo } from './lookup';
+import { lockRequest } from './lookup';
+import { loadPeople, markAsApprovers, partiesTo, refuseUnfitApprovers } from './people';
 
 const EVENT_OF = { cancel: 'cancelled', approve: 'approved', reject: 'rejected' } as const;
 
@@ -48,19 +49,21 @@ export const decideRequest = (outer: Context, decider: Decider, { id, action, re
     await recordEvent(context, decided, { kind: EVENT_OF[action], tier, actorId: decider.employeeId, remark });
     if ([request.status, decided.status].includes('approved'))
       await markFactsChanged(context.db, [employee.id], request.dateFrom);
-    return decided;
+    return { employee, before: request, after: decided, remark };
   });
 
 export async function decideEach(context: Context, decider: Decider, { ids, ...verdict }: Decisions) {
-  const wanted = new Set(ids);
+  const changes: RequestChange[] = [];
   const refused: { id: string; message: string }[] = [];
-  for (const id of wanted) {
-    await decideRequest(context, decider, { id, ...verdict }).catch((error: unknown) => {
+  for (const id of new Set(ids)) {
+    try {
+      changes.push(await decideRequest(context, decider, { id, ...verdict }));
+    } catch (error) {
       if (!(error instanceof ApiError)) throw error;
       refused.push({ id, message: error.message });
-    });
+    }
   }
-  return { decided: wanted.size - refused.length, refused };
+  return { changes, refused };
 }
 
 /** Hands the tier that is now waiting to someone else. */
@@ -69,7 +72,7 @@ export async function reassignRequest(
   adminId: string,
   { id, approverId, remark }: { id: string; approverId: string; remark: string | null },
 ) {
-  const { request } = await lockRequest(context.db, id);
+  const { employee, request } = await lockRequest(context.db, id);
   const [current] = waitingTiers(request, () => true);
   if (!current) throw movedOn(request);
   await refuseUnfitApprovers(context, request.employeeId, { approverId });
@@ -92,5 +95,5 @@ export async function reassignRequest(
     assigneeId: approverId,
     remark,
   });
-  return reassigned;
+  return { employee, before: request, after: reassigned, remark };
 }

@@ -5,7 +5,7 @@ import { sendMail } from '@/server/services/mail-outbox';
 import { notify } from '@/server/services/messages';
 import { REQUEST_TYPES } from '@/shared/api/requests';
 import { describeWhen } from '@/shared/request-wording';
-import { loadOtherAdministrators, loadPeople, partiesTo, type People } from './lookup';
+import { loadOtherAdministrators, loadPeople, partiesTo, type People } from './people';
 
 type RequestEvent = Omit<typeof requestEvents.$inferInsert, 'requestId' | 'at'>;
 

@@ -19,7 +19,8 @@ import { conflict, invalid } from '@/shared/contract/api-error';
 import { formatDate } from '@/shared/format';
 import { describeWhen } from '@/shared/request-wording';
 import { recordEvent } from './events';
-import { findRequest, loadOtherAdministrators, loadPeople } from './lookup';
+import { findRequest } from './lookup';
+import { loadOtherAdministrators, loadPeople } from './people';
 
 /** Keeps only the fields that the type uses. */
 function claimOf({ type, dateFrom, dateTo, timeFrom, timeTo, leaveTypeId, half }: RequestFields) {
@@ -134,5 +135,5 @@ export const fileRequest = (
       await recordEvent(context, request, { kind: 'approved', actorId: filerId });
       await markFactsChanged(db, [employeeId], claim.dateFrom);
     }
-    return request;
+    return { employee, after: request };
   });

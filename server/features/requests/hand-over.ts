@@ -5,7 +5,9 @@ import { atomically, type Context } from '@/server/services/context';
 import { defineJob } from '@/server/services/jobs/queue';
 import { moveOn } from './decide';
 import { tellApprovers } from './events';
-import { lacksApprover, loadPeople, lockRequest, namedApproverId, partiesTo } from './lookup';
+import { lockRequest } from './lookup';
+import { loadPeople, partiesTo } from './people';
+import { lacksApprover, namedApproverId } from './queue';
 
 /** Taking the leaver's name off the tier records that the administrators have been told. */
 async function handToAdministrators(context: Context, id: string) {

@@ -1,28 +1,37 @@
-import { requests, type StoredRequest } from '@/server/db/schema/requests';
 import { findEmployee } from '@/server/features/employees/lookup';
 import { costLeave } from '@/server/features/leave/cost';
 import { type Feature, handle, type RequestContext } from '@/server/http/handler';
+import { writeAuditEntries } from '@/server/services/audit';
 import type { Context } from '@/server/services/context';
-import { adminApprovalApi, approvalApi } from '@/shared/api/approvals';
-import { REQUEST_TYPES, requestApi } from '@/shared/api/requests';
-import { describeDates } from '@/shared/request-wording';
+import { adminApprovalApi, type ApprovalApi, approvalApi } from '@/shared/api/approvals';
+import { requestApi } from '@/shared/api/requests';
+import { countOf } from '@/shared/format';
+import { auditEntryOf, type RequestChange } from './audit-entry';
 import { chainHandlers } from './chains';
 import { decideEach, decideRequest, reassignRequest } from './decide';
 import { fileRequest } from './file';
 import { handOverFromLeavers } from './hand-over';
 import { listQueue, listRequests } from './lists';
-import { inQueueOf } from './lookup';
 import { presentRequests, readDetail } from './present';
+import { countQueue } from './queue';
 import { teamHandler } from './team';
 
-/** The reply to a write, which also names it for the audit log. */
-async function written(context: Context & Pick<RequestContext, 'audit'>, stored: StoredRequest) {
-  const request = (await presentRequests(context, [stored]))[0]!;
-  context.audit({
-    subject: `${request.employeeName}: ${REQUEST_TYPES[request.type]}, ${describeDates(request)}`,
-    employeeId: request.employeeId,
-  });
-  return request;
+async function logAndPresent(context: Context & Pick<RequestContext, 'audit'>, change: RequestChange) {
+  context.audit(auditEntryOf(change));
+  return (await presentRequests(context, [change.after]))[0]!;
+}
+
+async function decideSeveral(context: RequestContext<ApprovalApi['decide']>) {
+  const { actor, input, audit } = context;
+  const { changes, refused } = await decideEach(context, actor, input);
+  const by = { action: requestApi.decideAsAdmin.summary, actorId: actor.employeeId };
+  if (actor.scope === 'admin')
+    await writeAuditEntries(
+      context,
+      changes.map((change) => ({ ...auditEntryOf(change), ...by })),
+    );
+  audit({ subject: countOf(changes.length, 'request') });
+  return { decided: changes.length, refused };
 }
 
 async function previewLeave(context: Context, employeeId: string, leave: Parameters<typeof costLeave>[2]) {
@@ -43,26 +52,26 @@ export const requestsFeature: Feature = {
     handle(requestApi.leaveCostFor, (context) => previewLeave(context, context.input.employeeId, context.input)),
     handle(requestApi.file, async (context) => {
       const { employeeId } = context.actor;
-      return written(context, await fileRequest(context, employeeId, { ...context.input, employeeId }));
+      return logAndPresent(context, await fileRequest(context, employeeId, { ...context.input, employeeId }));
     }),
     handle(requestApi.fileFor, async (context) =>
-      written(context, await fileRequest(context, context.actor.employeeId, context.input)),
+      logAndPresent(context, await fileRequest(context, context.actor.employeeId, context.input)),
     ),
     handle(requestApi.reassign, async (context) =>
-      written(context, await reassignRequest(context, context.actor.employeeId, context.input)),
+      logAndPresent(context, await reassignRequest(context, context.actor.employeeId, context.input)),
     ),
     ...[requestApi.get, requestApi.getAsAdmin].map((route) =>
       handle(route, (context) => readDetail(context, context.actor, context.input.id)),
     ),
     ...[requestApi.decide, requestApi.decideAsAdmin].map((route) =>
-      handle(route, async (context) => written(context, await decideRequest(context, context.actor, context.input))),
+      handle(route, async (context) =>
+        logAndPresent(context, await decideRequest(context, context.actor, context.input)),
+      ),
     ),
     ...[approvalApi, adminApprovalApi].flatMap((api) => [
       handle(api.queue, (context) => listQueue(context, context.actor, context.input)),
-      handle(api.count, async (context) => ({
-        pending: await context.db.$count(requests, inQueueOf(context, context.actor)),
-      })),
-      handle(api.decide, (context) => decideEach(context, context.actor, context.input)),
+      handle(api.count, async (context) => ({ pending: await countQueue(context, context.actor) })),
+      handle(api.decide, decideSeveral),
     ]),
   ],
 };

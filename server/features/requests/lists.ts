@@ -11,8 +11,8 @@ import type { Decider } from '@/server/rules/requests/decision';
 import type { Context } from '@/server/services/context';
 import type { requestApi } from '@/shared/api/requests';
 import type { ListQuery } from '@/shared/contract/records';
-import { inQueueOf } from './lookup';
 import { presentInContext, presentRequests } from './present';
+import { inQueueOf } from './queue';
 
 /** A search looks for the employee, or among one employee's requests for the reason. */
 async function readPage(

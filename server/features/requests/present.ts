@@ -3,15 +3,16 @@ import { requestEvents, type StoredRequest } from '@/server/db/schema/requests';
 import { loadLeaveBalances } from '@/server/features/leave/balances';
 import { withCoveredDays } from '@/server/features/leave/covered-days';
 import { loadAttendance } from '@/server/features/time-records/attendance';
-import { presentDay } from '@/server/features/time-records/locked-days';
+import { loadLockedDaysOfMany, presentDay } from '@/server/features/time-records/locked-days';
 import { type Decider, mayRead, refusalOf, waitingTiers } from '@/server/rules/requests/decision';
 import { totalDays } from '@/server/rules/requests/leave-ledger';
 import { type Context, today } from '@/server/services/context';
-import { earlierOf, laterOf, monthOf } from '@/shared/calendar';
-import { byId, groupBy } from '@/shared/collections';
+import { monthOf, rangeHolding } from '@/shared/calendar';
+import { byId, groupBy, idsOf } from '@/shared/collections';
 import { instantOfMinute, minuteOf } from '@/shared/company-time';
 import { notFound } from '@/shared/contract/api-error';
-import { findRequest, loadPeople, partiesTo, type People } from './lookup';
+import { findRequest } from './lookup';
+import { loadPeople, partiesTo, type People } from './people';
 
 const ownersOf = (rows: StoredRequest[], people: People) =>
   [...new Set(rows.map(({ employeeId }) => employeeId))].map(people.get);
@@ -39,25 +40,25 @@ async function describe({ db }: Context, rows: StoredRequest[], people: People) 
   });
 }
 
-/** Each request's first day as it now stands, by request id. Requests are read a month at a time. */
+/**
+ * Each request's first day, by request id, read a month at a time. Even a locked day is given as it now stands, since
+ * that is what an approval would be paid on.
+ */
 async function loadFirstDays(context: Context, rows: StoredRequest[], people: People) {
   const begun = rows.filter(({ dateFrom }) => dateFrom <= today(context));
   const months = [...groupBy(begun, ({ dateFrom }) => monthOf(dateFrom)).values()].map(async (month) => {
-    const dates = month.map(({ dateFrom }) => dateFrom);
-    const range = { start: dates.reduce(earlierOf), end: dates.reduce(laterOf) };
-    const attendance = await loadAttendance(context.db, ownersOf(month, people), range, minuteOf(context.clock.now()));
+    const range = rangeHolding(month.map(({ dateFrom }) => dateFrom));
+    const owners = ownersOf(month, people);
+    const [attendance, lockedDaysOf] = await Promise.all([
+      loadAttendance(context.db, owners, range, minuteOf(context.clock.now())),
+      loadLockedDaysOfMany(context.db, idsOf(owners), range),
+    ]);
     const daysOf = new Map(attendance.map(({ employee, days }) => [employee.id, days]));
     return month.flatMap(({ id, employeeId, dateFrom }) => {
       const day = daysOf.get(employeeId)?.find(({ plan }) => plan.date === dateFrom);
-      return day
-        ? [
-            {
-              ...presentDay(day, new Map()),
-              id,
-              punches: day.punches.map(({ type, at }) => ({ type, at: instantOfMinute(at) })),
-            },
-          ]
-        : [];
+      if (!day) return [];
+      const punches = day.punches.map(({ type, at }) => ({ type, at: instantOfMinute(at) }));
+      return { ...presentDay(day, new Map()), id, punches, locked: lockedDaysOf(employeeId).has(dateFrom) };
     });
   });
   return byId((await Promise.all(months)).flat());

@@ -11,8 +11,7 @@ import type { RosterEntry } from '@/shared/api/roster';
 import { groupBy } from '@/shared/collections';
 import { invalid } from '@/shared/contract/api-error';
 
-export const keyOf = ({ employeeId, date }: RosterEntry) => `${employeeId} ${date}`;
-
+const byDay = (entries: RosterEntry[]) => new Map(entries.map((entry) => [`${entry.employeeId} ${entry.date}`, entry]));
 const isUsual = ({ shiftId, restDay }: RosterEntry) => !shiftId && !restDay;
 const peopleByDate = (entries: RosterEntry[]) =>
   [...groupBy(entries, ({ date }) => date)].map(([date, ofDate]) => ({
@@ -21,7 +20,7 @@ const peopleByDate = (entries: RosterEntry[]) =>
   }));
 
 /** A roster varies a usual schedule, so it would do nothing for someone who has none. */
-export async function refuseUnknown(db: Db, entries: RosterEntry[], fields: { people: string; shifts: string }) {
+export async function refuseUnrosterable(db: Db, entries: RosterEntry[], fields: { people: string; shifts: string }) {
   const shiftIds = [...new Set(entries.flatMap(({ shiftId }) => shiftId ?? []))];
   if ((await db.$count(shifts, inArray(shifts.id, shiftIds))) < shiftIds.length)
     throw invalid({ [fields.shifts]: 'A chosen shift no longer exists. Choose another.' });
@@ -33,21 +32,27 @@ export async function refuseUnknown(db: Db, entries: RosterEntry[], fields: { pe
   throw invalid({ [fields.people]: name ? `Give ${name} a usual shift first.` : NO_LONGER_EXISTS });
 }
 
-/** What is stored for the days that these entries are about. */
-export async function loadReplaced(db: Db, entries: RosterEntry[]) {
-  const keys = new Set(entries.map(keyOf));
+/** The entries that differ from what is stored, each with what it replaces. Of two for one person and date, the later holds. */
+async function changesAmong(db: Db, entries: RosterEntry[]) {
   const among = (column: 'employeeId' | 'date') =>
     inArray(rosterEntries[column], [...new Set(entries.map((entry) => entry[column]))]);
-  const stored = await db
-    .select()
-    .from(rosterEntries)
-    .where(and(among('employeeId'), among('date')));
-  return stored.filter((entry) => keys.has(keyOf(entry)));
+  const stored = byDay(
+    await db
+      .select()
+      .from(rosterEntries)
+      .where(and(among('employeeId'), among('date'))),
+  );
+  return [...byDay(entries)].flatMap(([day, entry]) => {
+    const replaced = stored.get(day);
+    const isSame = replaced ? replaced.shiftId === entry.shiftId && replaced.restDay === entry.restDay : isUsual(entry);
+    return isSame ? [] : { ...entry, replaced };
+  });
 }
+export type RosterChange = Awaited<ReturnType<typeof changesAmong>>[number];
 
-/** Of two entries for one person and date, the later holds. */
+/** Gives the days that it changed. */
 export async function saveRoster(db: Db, given: RosterEntry[]) {
-  const entries = [...new Map(given.map((entry) => [keyOf(entry), entry])).values()];
+  const entries = await changesAmong(db, given);
   for (const { date, ids } of peopleByDate(entries.filter(isUsual)))
     await db.delete(rosterEntries).where(and(inArray(rosterEntries.employeeId, ids), eq(rosterEntries.date, date)));
   await insertAll(
@@ -58,4 +63,5 @@ export async function saveRoster(db: Db, given: RosterEntry[]) {
   );
   const earliest = [...byEmployee(entries).values()].map((own) => own.reduce((a, b) => (b.date < a.date ? b : a)));
   for (const { date, ids } of peopleByDate(earliest)) await markFactsChanged(db, ids, date);
+  return entries;
 }

@@ -2,20 +2,19 @@ import { and, between, inArray } from 'drizzle-orm';
 import type { Db } from '@/server/db/connection';
 import { employees } from '@/server/db/schema/employees';
 import { rosterEntries } from '@/server/db/schema/roster';
-import { about, findEmployee } from '@/server/features/employees/lookup';
 import { handle } from '@/server/http/handler';
 import { planDays } from '@/server/rules/attendance/plan';
 import { rotationEntries } from '@/server/rules/attendance/rotation';
 import { today } from '@/server/services/context';
 import { type PeopleFilter, rosterApi } from '@/shared/api/roster';
 import { addDays, type DateRange, weekHolding } from '@/shared/calendar';
-import { countOf, formatRange } from '@/shared/format';
 import { loadScheduleFacts } from './facts';
 import { matchingPeople, onStaffIn, pageOfPeople } from './people';
-import { keyOf, loadReplaced, refuseUnknown, saveRoster } from './roster-entries';
+import { refuseUnrosterable, saveRoster } from './roster-entries';
+import { logRosterChanges } from './roster-log';
 
-/** The changes that make a week the same as the one before it. */
-async function differencesFromLastWeek(db: Db, week: DateRange, filter: PeopleFilter) {
+/** Entries that clear a week, followed by those that make it the same as the one before. */
+async function lastWeekAgain(db: Db, week: DateRange, filter: PeopleFilter) {
   const people = db
     .select({ id: employees.id })
     .from(employees)
@@ -26,25 +25,14 @@ async function differencesFromLastWeek(db: Db, week: DateRange, filter: PeopleFi
     .where(
       and(inArray(rosterEntries.employeeId, people), between(rosterEntries.date, addDays(week.start, -7), week.end)),
     );
-  const present = new Map(entries.filter(({ date }) => date >= week.start).map((entry) => [keyOf(entry), entry]));
-  const copies = entries
-    .filter(({ date }) => date < week.start)
-    .map((entry) => ({ ...entry, date: addDays(entry.date, 7) }));
-  const copied = new Set(copies.map(keyOf));
-  return [
-    ...copies.filter((copy) => {
-      const old = present.get(keyOf(copy));
-      return old?.shiftId !== copy.shiftId || old.restDay !== copy.restDay;
-    }),
-    ...[...present.values()]
-      .filter((old) => !copied.has(keyOf(old)))
-      .map((old) => ({ ...old, shiftId: null, restDay: false })),
+  const [last, present] = [
+    entries.filter(({ date }) => date < week.start),
+    entries.filter(({ date }) => date >= week.start),
   ];
-}
-
-async function aboutPeople(db: Db, ids: string[]) {
-  const { size } = new Set(ids);
-  return size === 1 ? about(await findEmployee(db, ids[0]!)) : { subject: countOf(size, 'person', 'people') };
+  return [
+    ...present.map((entry) => ({ ...entry, shiftId: null, restDay: false })),
+    ...last.map((entry) => ({ ...entry, date: addDays(entry.date, 7) })),
+  ];
 }
 
 export const rosterHandlers = [
@@ -71,25 +59,23 @@ export const rosterHandlers = [
     return { ...week, rows, total, today: today(context) };
   }),
 
-  handle(rosterApi.set, async ({ db, input: { entries }, audit }) => {
-    await refuseUnknown(db, entries, { people: 'entries', shifts: 'entries' });
-    const people = entries.map(({ employeeId }) => employeeId);
-    audit({ ...(await aboutPeople(db, people)), before: { entries: await loadReplaced(db, entries) } });
-    await saveRoster(db, entries);
+  handle(rosterApi.set, async (context) => {
+    const { db, input } = context;
+    await refuseUnrosterable(db, input.entries, { people: 'entries', shifts: 'entries' });
+    await logRosterChanges(context, await saveRoster(db, input.entries));
   }),
 
-  handle(rosterApi.copyLastWeek, async ({ db, input, audit }) => {
-    const week = weekHolding(input.week);
-    const changes = await differencesFromLastWeek(db, week, input);
-    audit({ subject: formatRange(week), after: { ...input, daysChanged: changes.length } });
-    await saveRoster(db, changes);
+  handle(rosterApi.copyLastWeek, async (context) => {
+    const { db, input } = context;
+    const changes = await saveRoster(db, await lastWeekAgain(db, weekHolding(input.week), input));
+    await logRosterChanges(context, changes, input);
     return { changed: changes.length };
   }),
 
-  handle(rosterApi.rotate, async ({ db, input, audit }) => {
+  handle(rosterApi.rotate, async (context) => {
+    const { db, input } = context;
     const entries = rotationEntries(input);
-    await refuseUnknown(db, entries, { people: 'employeeIds', shifts: 'steps.0.shiftId' });
-    audit(await aboutPeople(db, input.employeeIds));
-    await saveRoster(db, entries);
+    await refuseUnrosterable(db, entries, { people: 'employeeIds', shifts: 'steps.0.shiftId' });
+    await logRosterChanges(context, await saveRoster(db, entries), input);
   }),
 ];
