@@ -11,6 +11,7 @@ import { payGroupApi } from '@/shared/api/pay-groups';
 import { presetApi } from '@/shared/api/presets';
 import { shiftApi } from '@/shared/api/shifts';
 import { addDays, type CalendarDate, yearOf } from '@/shared/calendar';
+import { batchesOf } from '@/shared/collections';
 import type { Sent } from '@/shared/contract/route';
 import { pesos } from '@/shared/money';
 import { DEMO_PEOPLE, TEST_LOGINS } from './logins';
@@ -104,7 +105,9 @@ export async function organise(server: LocalServer, firstDay: CalendarDate, toda
         : await hr(employeeApi.create, fields);
     people.push({ ...employee, portrait, office, shift, call: actingAs(server, employee.id) });
   }
-  await Promise.all(people.map(async ({ id, portrait }) => enrol(hr, id, await shootPortrait(portrait))));
+  // Each enrolment holds a connection while the matcher works, so all at once would run the pool dry.
+  for (const few of batchesOf(people, 4))
+    await Promise.all(few.map(async ({ id, portrait }) => enrol(hr, id, await shootPortrait(portrait))));
   return { server, hr, payGroup, people, firstDay, today, random };
 }
 
