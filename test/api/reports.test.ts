@@ -1,6 +1,7 @@
 import { unzipSync } from 'fflate';
 import { expect, test } from 'vitest';
 import { auditEntries } from '@/server/db/schema/audit';
+import { payouts } from '@/server/db/schema/reports';
 import { deductionApi } from '@/shared/api/deductions';
 import { earningApi } from '@/shared/api/earnings';
 import { fileSettingsApi } from '@/shared/api/file-settings';
@@ -69,6 +70,23 @@ test('a batch that changed, or that a colleague downloaded, after it was shown i
   expect((await refusalOf(mine())).code).toBe('made_meanwhile');
   const warned = await open();
   expect(accountsIn(await warned())).toEqual([2]);
+});
+
+test('runs credited on one day never share a batch number, which stays within two digits', async () => {
+  const { hire, run, file, preview } = await setUpFiling(server);
+  await hire(atBdo(1));
+  const runs = [];
+  for (const start of ['2026-06-01', '2026-06-16', '2026-07-01']) runs.push((await run(start))[0].payPeriodId);
+  async function download(payPeriodId) {
+    const { batch, digest } = (await preview('bdo', { payPeriodId })).payout;
+    return file('bdo', { payPeriodId, batch, digest }).then(
+      ({ fileName }) => fileName,
+      (error) => (error.code === 'changed_meanwhile' ? download(payPeriodId) : Promise.reject(error)),
+    );
+  }
+  expect(await download(runs[0])).toBe('M7X02012701.txt');
+  await server.context.db.update(payouts).set({ batch: 98 });
+  expect((await Promise.all(runs.slice(1).map(download))).sort()).toEqual(['M7X02012701.txt', 'M7X02012799.txt']);
 });
 
 test('a remittance list names the people of a pay group whose month is not posted', async () => {

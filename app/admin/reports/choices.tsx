@@ -114,7 +114,10 @@ export function Choices({ report, choice, runs, today, employeeId, payout }: Pro
               label: `${batch}: ${countOf(people, 'person', 'people')}, ${madeAt ? 'downloaded' : 'new'}`,
             }))}
             chosen={payout.batch}
-            onPress={(batch) => setParams({ batch: String(batch) })}
+            // The last is the usual one, and until it is downloaded another run can take its number.
+            onPress={(batch) =>
+              setParams({ batch: batch === payout.batches.at(-1)?.batch ? undefined : String(batch) })
+            }
           />
         </Labelled>
       )}

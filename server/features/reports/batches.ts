@@ -4,10 +4,11 @@ import { insertAll } from '@/server/db/bulk';
 import type { Db } from '@/server/db/connection';
 import { brokenUniqueKey } from '@/server/db/errors';
 import { type Employee, employees } from '@/server/db/schema/employees';
-import { type PayPeriod, payPeriods } from '@/server/db/schema/pay-groups';
+import { payGroups, type PayPeriod } from '@/server/db/schema/pay-groups';
 import { payslips } from '@/server/db/schema/payslips';
 import { payouts } from '@/server/db/schema/reports';
 import { nameOf } from '@/server/features/employees/lookup';
+import { batchAfter } from '@/server/rules/reports/bank-layouts';
 import { atomically } from '@/server/services/context';
 import type { PayMethod } from '@/shared/api/file-settings';
 import { groupBy } from '@/shared/collections';
@@ -28,14 +29,32 @@ export interface Payable {
 const madeMeanwhile = () =>
   conflict('made_meanwhile', 'Someone else has just downloaded this batch. Check with them before you pay it.');
 
-/** Banks tell one day's files apart by batch, so runs with the same payday share one series. */
-async function nextBatch(db: Db, { payDate }: PayPeriod, payMethod: PayMethod) {
-  const [latest] = await db
-    .select({ batch: max(payouts.batch) })
-    .from(payPeriods)
-    .innerJoin(payouts, eq(payouts.payPeriodId, payPeriods.id))
-    .where(and(eq(payPeriods.payDate, payDate), eq(payouts.payMethod, payMethod)));
-  return (latest?.batch ?? 0) + 1;
+const changedMeanwhile = () =>
+  conflict('changed_meanwhile', 'This batch changed after you opened it. Check it, and download it again.');
+
+/** A bank tells one day's files apart by batch, and any run can be credited on any day, so all runs share one series. */
+async function nextBatch(db: Db, payMethod: PayMethod) {
+  // By run, so that the index answers without reading every payout.
+  const runs = await db
+    .select({ latest: max(payouts.batch).mapWith(Number) })
+    .from(payouts)
+    .where(eq(payouts.payMethod, payMethod))
+    .groupBy(payouts.payPeriodId, payouts.payMethod);
+  return batchAfter(Math.max(0, ...runs.map(({ latest }) => latest)));
+}
+
+async function recordBatch(db: Db, made: Omit<typeof payouts.$inferInsert, 'payslipId'>, payables: Payable[]) {
+  // Downloads of different runs take turns on this one row, so that two can't get the same number.
+  await db.select({ id: payGroups.id }).from(payGroups).orderBy(payGroups.id).limit(1).for('update');
+  const isNext = made.batch === (await nextBatch(db, made.payMethod));
+  await insertAll(
+    db,
+    payouts,
+    payables.map(({ payslipId }) => ({ ...made, payslipId })),
+  ).catch((error: unknown) => {
+    throw brokenUniqueKey(error) ? madeMeanwhile() : error;
+  });
+  if (!isNext) throw changedMeanwhile();
 }
 
 /** Those who are paid this way now, and those who were when a file was made. */
@@ -63,7 +82,7 @@ async function loadPayables(db: Db, run: PayPeriod, payMethod: PayMethod) {
  * batch of its own, and nobody is paid twice. A later copy leaves out whoever is by then on hold or paid another way.
  */
 export async function loadBatch(order: Order, run: PayPeriod, payMethod: PayMethod) {
-  const [all, next] = await Promise.all([loadPayables(order.db, run, payMethod), nextBatch(order.db, run, payMethod)]);
+  const [all, next] = await Promise.all([loadPayables(order.db, run, payMethod), nextBatch(order.db, payMethod)]);
   const belongs = ({ employee, held, amount }: Payable) => employee.payMethod === payMethod && !held && amount > 0;
   const members = groupBy(
     all.filter((payable) => (payable.payout ? payable.payout.payMethod === payMethod : belongs(payable))),
@@ -77,17 +96,14 @@ export async function loadBatch(order: Order, run: PayPeriod, payMethod: PayMeth
     }))
     .sort((a, b) => a.batch - b.batch);
   const batch = order.choice.batch ?? batches.at(-1)?.batch ?? next;
-  if (order.choice.batch && !members.has(batch)) throw notFound('batch');
+  if (order.choice.batch && !members.has(batch)) throw order.choice.digest ? changedMeanwhile() : notFound('batch');
   const madeAt = batches.find((each) => each.batch === batch)?.madeAt;
   const payables = members.get(batch)?.filter(belongs) ?? [];
   const dropped = members.get(batch)?.filter((payable) => !belongs(payable)) ?? [];
   const held = all.filter((payable) => payable.held && !payable.payout);
   const digestIf = (made: boolean) => hash('sha1', [made, ...payables.map(({ payslipId }) => payslipId).sort()].join());
   const [digest, shown] = [digestIf(Boolean(madeAt)), order.choice.digest];
-  if (shown && shown !== digest)
-    throw shown === digestIf(false)
-      ? madeMeanwhile()
-      : conflict('changed_meanwhile', 'This batch changed after you opened it. Check its count and total again.');
+  if (shown && shown !== digest) throw shown === digestIf(false) ? madeMeanwhile() : changedMeanwhile();
 
   return {
     batch,
@@ -110,15 +126,7 @@ export async function loadBatch(order: Order, run: PayPeriod, payMethod: PayMeth
     async record() {
       if (madeAt) return;
       const made = { payPeriodId: run.id, payMethod, batch, madeAt: order.clock.now() };
-      await atomically(order, ({ db }) =>
-        insertAll(
-          db,
-          payouts,
-          payables.map(({ payslipId }) => ({ ...made, payslipId })),
-        ),
-      ).catch((error: unknown) => {
-        throw brokenUniqueKey(error) ? madeMeanwhile() : error;
-      });
+      await atomically(order, ({ db }) => recordBatch(db, made, payables));
     },
   };
 }

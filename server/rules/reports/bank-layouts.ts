@@ -4,6 +4,9 @@ import type { FileFormat } from '@/shared/report-catalogue';
 import type { BankLayout, Credit, Field, Transfer, Value } from './bank-file';
 import { plainCapitals, writeDate } from './plain-text';
 
+/** Files hold a batch's last two digits, from 01 to 99, so the series skips the hundreds. */
+export const batchAfter = (latest: number) => latest + (latest % 100 === 99 ? 2 : 1);
+
 const sum =
   (valueOf: (credit: Credit) => number | string) =>
   ({ credits }: Transfer) =>
@@ -23,7 +26,7 @@ const COMPANY_NAME: Value = {
   ofTransfer: ({ accountName }) => plainCapitals(accountName ?? ''),
 };
 const FUNDING_ACCOUNT: Value = { label: 'funding account', ofTransfer: ({ fundingAccount }) => fundingAccount };
-const BATCH: Value = { label: 'batch number', ofTransfer: ({ batch }) => batch };
+const BATCH: Value = { label: 'batch number', ofTransfer: ({ batch }) => batch % 100 };
 const COUNT: Value = { label: 'number of people', ofTransfer: ({ credits }) => credits.length };
 const TOTAL_CENTAVOS: Value = { label: 'total', ofTransfer: ({ credits }) => totalOf(credits) };
 const TOTAL_PESOS: Value = { label: 'total', ofTransfer: ({ credits }) => plainAmount(totalOf(credits)) };
