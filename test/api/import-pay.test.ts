@@ -48,6 +48,19 @@ test('loans come in once, with their balances', async () => {
   ]);
 });
 
+test('the deduction that is saved is the one that the preview showed as new', async () => {
+  const { hr } = await setUp();
+  const hmo = (...amounts) =>
+    ['ID,Kind,Monthly amount,Start', ...amounts.map((amount) => `123,Standing deduction,${amount},2026-06-01`)].join(
+      '\n',
+    );
+  await importFile(hr, 'loans', hmo(500));
+  expect(await importFile(hr, 'loans', hmo(600, 500))).toEqual({ 'New loans': 1, 'Already in Tapat': 1 });
+  expect((await hr(deductionApi.list, {})).rows.map(({ monthlyAmount }) => monthlyAmount).sort()).toEqual([
+    500_00, 600_00,
+  ]);
+});
+
 test('earnings come in once, and a corrected amount is not paid on top', async () => {
   const { hr } = await setUp();
   for (let time = 0; time < 2; time++) await importFile(hr, 'earnings', fixture('earnings'));

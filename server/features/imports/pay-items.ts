@@ -3,12 +3,13 @@ import { inArray } from 'drizzle-orm';
 import { deductions, earnings } from '@/server/db/schema/pay-items';
 import { saveDeductions } from '@/server/features/pay-items/deduction-terms';
 import { saveEarnings } from '@/server/features/pay-items/earnings';
+import { employeeIdsOf } from '@/server/features/pay-items/employee-ids';
 import { loadOpeningBalances, saveOpeningBalances } from '@/server/features/pay-items/opening-balances';
-import { employeeIdsOf, unsaved } from '@/server/features/pay-items/unsaved';
 import { BALANCE_FIELDS, mergeBalance } from '@/server/rules/imports/balances';
 import { Unreadable } from '@/server/rules/imports/cells';
 import { EARNING_FIELDS, LOAN_FIELDS, readLoanKind } from '@/server/rules/imports/pay-item-fields';
 import { checkRow, type Refuse, refuseRepeats } from '@/server/rules/imports/sheet-reader';
+import { unsaved } from '@/server/rules/imports/unsaved';
 import { today } from '@/server/services/context';
 import { mapInTurns } from '@/server/services/turns';
 import { DEDUCTION_KINDS, type DeductionFields, deductionFields, termsOf } from '@/shared/api/deductions';
@@ -79,7 +80,7 @@ export const planLoans: Importer = async ({ db }, source) => {
     layout,
     counts: { 'New loans': added.length, 'Already in Tapat': wanted.length - added.length },
     changes: firstOf(added, (loan) => ({ subject: subjectOf(loan), detail: describeLoan(loan) })),
-    save: async () => void (await saveDeductions(db, wanted)),
+    save: () => saveDeductions(db, added),
   };
 };
 
@@ -110,7 +111,7 @@ export const planEarnings: Importer = async ({ db }, source) => {
       subject: subjectOf(earning),
       detail: `${earning.name} · ${formatPeso(earning.amount)} · ${formatDate(earning.startDate)}`,
     })),
-    save: async () => void (await saveEarnings(db, wanted)),
+    save: () => saveEarnings(db, added),
   };
 };
 

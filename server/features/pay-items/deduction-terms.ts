@@ -12,7 +12,7 @@ import { byId } from '@/shared/collections';
 import { invalid } from '@/shared/contract/api-error';
 import { scheduleThrough, usualInstalment } from '@/shared/instalments';
 import { type Centavos, totalOf } from '@/shared/money';
-import { employeeIdsOf, unsaved } from './unsaved';
+import { employeeIdsOf } from './employee-ids';
 
 interface PayStanding {
   group: PayGroup;
@@ -67,25 +67,19 @@ export const recordOpeningPayments = (
       .filter(({ amount }) => amount > 0),
   );
 
-/** Adds the loans and deductions that are not stored yet, so that saving a list twice adds nothing. */
-export async function saveDeductions(db: Db, wanted: DeductionFields[]) {
-  const ids = employeeIdsOf(wanted);
-  const standingOf = await loadPayStandings(db, ids);
-  const stored = await db.select().from(deductions).where(inArray(deductions.employeeId, ids));
-  const added = unsaved(wanted.map(termsOf), stored, ['employeeId', 'kind', 'name', 'principal', 'startDate']).map(
-    (terms) => {
-      const standing = standingOf(terms.employeeId);
-      const state = startingState(terms, standing);
-      return {
-        ...terms,
-        ...state,
-        id: newId(),
-        perPeriod: usualInstalment(standing.group, terms),
-        status: statusAt(state.balance, terms),
-      };
-    },
-  );
+export async function saveDeductions(db: Db, fields: DeductionFields[]) {
+  const standingOf = await loadPayStandings(db, employeeIdsOf(fields));
+  const added = fields.map(termsOf).map((terms) => {
+    const standing = standingOf(terms.employeeId);
+    const state = startingState(terms, standing);
+    return {
+      ...terms,
+      ...state,
+      id: newId(),
+      perPeriod: usualInstalment(standing.group, terms),
+      status: statusAt(state.balance, terms),
+    };
+  });
   await insertAll(db, deductions, added);
   await recordOpeningPayments(db, added);
-  return { added: added.length, unchanged: wanted.length - added.length };
 }

@@ -11,7 +11,7 @@ import { earningApi, type EarningFields } from '@/shared/api/earnings';
 import { byId } from '@/shared/collections';
 import { conflict, invalid } from '@/shared/contract/api-error';
 import { formatDate } from '@/shared/format';
-import { employeeIdsOf, unsaved } from './unsaved';
+import { employeeIdsOf } from './employee-ids';
 
 /** After a final pay there is no payslip for a later date to fall on. */
 async function refuseAfterFinalPay(db: Db, wanted: EarningFields[]) {
@@ -31,16 +31,9 @@ async function refuseAfterFinalPay(db: Db, wanted: EarningFields[]) {
   }
 }
 
-/** Adds those that are not stored yet, so that saving a list twice adds nothing. */
-export async function saveEarnings(db: Db, wanted: EarningFields[]) {
-  const stored = await db
-    .select()
-    .from(earnings)
-    .where(inArray(earnings.employeeId, employeeIdsOf(wanted)));
-  const added = unsaved(wanted, stored, ['employeeId', 'kind', 'name', 'amount', 'recurring', 'startDate']);
+export async function saveEarnings(db: Db, added: EarningFields[]) {
   await refuseAfterFinalPay(db, added);
   await insertAll(db, earnings, added);
-  return { added: added.length, unchanged: wanted.length - added.length };
 }
 
 const FIXED_ONCE_PAID = ['employeeId', 'recurring', 'startDate'] as const;

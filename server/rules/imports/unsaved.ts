@@ -6,5 +6,3 @@ export function unsaved<Row extends object>(wanted: Row[], stored: NoInfer<Row>[
   const matches = groupBy(stored, keyOf);
   return wanted.filter((row) => !matches.get(keyOf(row))?.pop());
 }
-
-export const employeeIdsOf = (rows: { employeeId: string }[]) => [...new Set(rows.map((row) => row.employeeId))];
