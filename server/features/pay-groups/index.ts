@@ -2,14 +2,15 @@ import { and, eq, gt, isNull, ne, or } from 'drizzle-orm';
 import type { Db } from '@/server/db/connection';
 import { matching } from '@/server/db/paging';
 import { employees } from '@/server/db/schema/employees';
-import { type PayGroup, payGroups, payPeriods } from '@/server/db/schema/pay-groups';
+import { isRegularPeriod, type PayGroup, payGroups, payPeriods } from '@/server/db/schema/pay-groups';
 import type { Feature } from '@/server/http/handler';
 import { recordHandlers } from '@/server/http/record-handlers';
 import { payGroupApi } from '@/shared/api/pay-groups';
+import { addDays } from '@/shared/calendar';
 import { conflict, invalid } from '@/shared/contract/api-error';
 import { countOf } from '@/shared/format';
 import { periodHolding } from '@/shared/pay-calendar';
-import { paydayHandler } from './payday';
+import { breaksPaydayOrder, paydayHandler } from './payday';
 import { countPostedPeriods, postedThroughOf } from './periods';
 
 type Calendar = Pick<PayGroup, 'frequency' | 'firstPeriodStart' | 'cutoffRules'>;
@@ -61,8 +62,15 @@ const payGroupHandlers = recordHandlers(payGroupApi, {
     if (after.archived && !before.archived) await refuseWhileItPays(db, after);
     if (cutoffsOf(before) === cutoffsOf(after) && before.cutoffRules.payLagDays === after.cutoffRules.payLagDays)
       return;
+    const next = periodHolding(after, addDays(await postedThroughOf(db, after), 1));
     // They open again with their new dates when they are next listed.
-    await db.delete(payPeriods).where(and(eq(payPeriods.payGroupId, after.id), ne(payPeriods.status, 'posted')));
+    await db
+      .delete(payPeriods)
+      .where(and(eq(payPeriods.payGroupId, after.id), isRegularPeriod, ne(payPeriods.status, 'posted')));
+    if (await breaksPaydayOrder(db, { ...next, payGroupId: after.id }))
+      throw invalid({
+        'cutoffRules.payLagDays': 'The next payday would come before one that is posted. Shorten this in steps.',
+      });
   },
 });
 

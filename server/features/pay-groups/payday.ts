@@ -1,5 +1,6 @@
 import { and, eq, gt, lt, or } from 'drizzle-orm';
-import { isRegularPeriod, payPeriods } from '@/server/db/schema/pay-groups';
+import type { Db } from '@/server/db/connection';
+import { isRegularPeriod, type PayPeriod, payPeriods } from '@/server/db/schema/pay-groups';
 import { handle } from '@/server/http/handler';
 import { LONGEST_PAY_LAG_DAYS, paydayApi } from '@/shared/api/pay-groups';
 import { addDays, isWithin } from '@/shared/calendar';
@@ -7,18 +8,25 @@ import { conflict, invalid } from '@/shared/contract/api-error';
 import { formatRange } from '@/shared/format';
 import { findPeriod } from './periods';
 
+/** A year's tax is added up period by period, so paydays must stay in the periods' order. */
+export async function breaksPaydayOrder(
+  db: Db,
+  { payGroupId, start, end, payDate }: Pick<PayPeriod, 'payGroupId' | 'start' | 'end' | 'payDate'>,
+) {
+  const overtaken = or(
+    and(lt(payPeriods.end, start), gt(payPeriods.payDate, payDate)),
+    and(gt(payPeriods.start, end), lt(payPeriods.payDate, payDate)),
+  );
+  return (await db.$count(payPeriods, and(eq(payPeriods.payGroupId, payGroupId), isRegularPeriod, overtaken))) > 0;
+}
+
 export const paydayHandler = handle(paydayApi.move, async ({ db, input: { id, payDate }, audit }) => {
   const period = await findPeriod(db, id, { lock: true });
   if (period.status === 'posted') throw conflict('period_posted', 'This period is posted, so its payday is fixed.');
   if (period.kind !== 'regular') throw conflict('special_run', 'To move this run, delete it and add another.');
   const allowed = { start: period.start, end: addDays(period.end, LONGEST_PAY_LAG_DAYS) };
   if (!isWithin(payDate, allowed)) throw invalid({ payDate: `Choose a day in ${formatRange(allowed)}.` });
-  // A year's tax is added up period by period, so paydays must stay in the periods' order.
-  const overtaken = or(
-    and(lt(payPeriods.end, period.start), gt(payPeriods.payDate, payDate)),
-    and(gt(payPeriods.start, period.end), lt(payPeriods.payDate, payDate)),
-  );
-  if (await db.$count(payPeriods, and(eq(payPeriods.payGroupId, period.payGroupId), isRegularPeriod, overtaken)))
+  if (await breaksPaydayOrder(db, { ...period, payDate }))
     throw invalid({ payDate: 'Choose a day between the paydays before and after this one.' });
   await db.update(payPeriods).set({ payDate }).where(eq(payPeriods.id, id));
   audit({
