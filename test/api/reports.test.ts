@@ -291,7 +291,7 @@ test('time records and their summary show locked days as they were paid, and lat
   await ana.work('2026-06-03', '2026-06-15');
   await run('2026-06-01');
   await ana.work('2026-06-02');
-  await ana.enter('2026-06-16 08:30 in', '2026-06-16 17:00 out');
+  await ana.enter('2026-06-16 08:30 in', '2026-06-16 12:00 out', '2026-06-16 13:00 in');
 
   const dates = { ...JUNE, start: '2026-05-25' };
   const [page] = await pagesOf(await ana.call(reportApi.downloadMine, { report: 'time_records', ...dates }));
@@ -304,7 +304,14 @@ test('time records and their summary show locked days as they were paid, and lat
     expect(page).toContain(text);
   expect(page).not.toMatch(/, 29 May|, 18 Jun/);
   expect((await tableOf(await file('attendance', { ...dates, format: 'xlsx' }))).rows).toMatchObject([
-    { 'Days worked': 11, 'Days absent': 1, 'Times late': 2, 'Minutes late': 50, 'Overtime minutes': 120 },
+    {
+      'Days worked': 11,
+      'Days absent': 1,
+      'Days with a missing punch': 1,
+      'Times late': 2,
+      'Minutes late': 50,
+      'Overtime minutes': 120,
+    },
   ]);
   expect((await preview('attendance', JUNE)).charts.map(({ bars }) => bars.map(({ value }) => value).join())).toEqual([
     '1,0,1',

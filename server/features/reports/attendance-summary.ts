@@ -1,6 +1,7 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import type { Employee } from '@/server/db/schema/employees';
+import { missingPunchOf } from '@/server/rules/attendance/loose-ends';
 import type { DayRecord } from '@/server/rules/attendance/types';
 import { drawCharts } from '@/server/services/pdf/blocks';
 import { type CalendarDate, type DateRange, datesIn, monthOf } from '@/shared/calendar';
@@ -14,7 +15,7 @@ import { chosenDates, type Maker } from './report';
 const MEASURES = {
   'Days worked': (day) => Number(day.regularMin > 0),
   'Days absent': (day) => Number(day.exceptions.includes('absent')),
-  'Days with a missing punch': (day) => Number(day.exceptions.includes('no_in') || day.exceptions.includes('no_out')),
+  'Days with a missing punch': (day) => (missingPunchOf(day) ? 1 : 0),
   'Days on leave': ({ leave }) => (leave ? (leave.wholeDay ? 1 : 0.5) : 0),
   'Times late': (day) => Number(day.lateMin > 0),
   'Minutes late': (day) => day.lateMin,

@@ -88,7 +88,7 @@ const COLUMNS: Record<Fund, ListColumn<Member>[]> = {
     words('First name', ({ employee }) => employee.firstName, 18),
     words('Suffix', ({ employee }) => employee.suffix, 8),
     words('Middle name', ({ employee }) => employee.middleName),
-    words('Period', ({ month }) => month.month, 11),
+    words('Period', ({ month }) => formatMonth(month.month), 18),
     figure('Month’s pay', ({ month }) => month.pay),
     ...sharesOf('pagibig'),
   ],

@@ -1,6 +1,6 @@
 import type { Employee } from '@/server/db/schema/employees';
 import { nameOf } from '@/server/features/employees/lookup';
-import { findPayGroup, findPeriod } from '@/server/features/pay-groups/periods';
+import { findPeriod } from '@/server/features/pay-groups/periods';
 import type { Context } from '@/server/services/context';
 import type { Company } from '@/shared/api/company';
 import type { FileSettings } from '@/shared/api/file-settings';
@@ -41,10 +41,9 @@ export async function chosenRun(order: Order, { orDraft = false } = {}) {
   const run = await findPeriod(order.db, chosen(order, 'payPeriodId'));
   if (run.status !== 'posted' && !orDraft)
     throw conflict('not_posted', 'This file can be made once the run is posted.');
-  const { name } = await findPayGroup(order.db, run.payGroupId);
   return {
     ...run,
-    subject: [name, ...(run.kind === 'regular' ? [] : [RUN_KINDS[run.kind]]), formatRange(run)].join(', '),
+    subject: [run.group.name, ...(run.kind === 'regular' ? [] : [RUN_KINDS[run.kind]]), formatRange(run)].join(', '),
   };
 }
 

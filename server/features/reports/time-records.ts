@@ -79,7 +79,7 @@ export const timeRecords: Maker = async (order) => {
         paper.onNextPage = undefined;
         paper.row([
           {
-            text: `Lengths of time are in minutes.${employee.punchExempt ? ' This employee is exempt from punching, so the times are the shift’s.' : ''}`,
+            text: `Lengths of time are in minutes, and +1 is the next day.${employee.punchExempt ? ' This employee is exempt from punching, so the times are the shift’s.' : ''}`,
             style: 'caption',
           },
         ]);
