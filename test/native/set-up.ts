@@ -3,6 +3,13 @@ import { configure } from '@testing-library/react-native';
 
 configure({ asyncUtilTimeout: 30_000 });
 
+// Each test starts on a Monday morning in Manila. Only `Date` is faked, and it keeps running.
+const timers = ['Timeout', 'Interval', 'Immediate'].flatMap((kind) => [`set${kind}`, `clear${kind}`]);
+const frames = ['AnimationFrame', 'IdleCallback'].flatMap((kind) => [`request${kind}`, `cancel${kind}`]);
+const doNotFake = [...timers, ...frames, 'hrtime', 'nextTick', 'performance', 'queueMicrotask'];
+beforeEach(() => jest.useFakeTimers({ now: Date.parse('2026-06-01T09:00:00+08:00'), advanceTimers: true, doNotFake }));
+afterEach(() => jest.useRealTimers());
+
 // The storage and the keychain are made once, so that they outlast a restart of the app's modules.
 const mockStorage = jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock');
 const keychain = new Map();
