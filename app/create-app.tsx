@@ -21,7 +21,6 @@ import { useStartUp } from './start-up';
 const AdminArea = lazy(() => import('./admin/navigator'));
 
 function CurrentArea() {
-  useEmployeeSync();
   const session = useSession(({ sessions, area }) => sessions[area]);
   if (!session) return <SignInScreen />;
   if (session.scope === 'mobile') return <EmployeeArea key={session.employeeId} />;
@@ -29,6 +28,16 @@ function CurrentArea() {
     <Suspense fallback={<Loading />}>
       <AdminArea />
     </Suspense>
+  );
+}
+
+/** Waiting punches are sent even while no screen can be shown. */
+function Started() {
+  useEmployeeSync();
+  return (
+    <FaultBoundary>
+      <CurrentArea />
+    </FaultBoundary>
   );
 }
 
@@ -43,7 +52,7 @@ export function createApp(parts: AppParts) {
         <SafeAreaProvider>
           <PartsContext value={parts}>
             <QueryClientProvider client={queryClient}>
-              <FaultBoundary>{stage === 'ready' && <CurrentArea />}</FaultBoundary>
+              {stage === 'ready' && <Started />}
               {stage === 'keychain_locked' && <KeychainLocked onRetry={retry} onGiveUp={giveUp} />}
               <Overlays />
               <StatusBar style="auto" />
