@@ -1,6 +1,8 @@
 import { expect, test } from 'vitest';
+import { runPayroll } from '@/dev/company/steps';
 import { loadConvertibleLeave, recordConversions } from '@/server/features/leave/conversion';
 import { approvalApi } from '@/shared/api/approvals';
+import { employeeApi } from '@/shared/api/employees';
 import { holidayApi } from '@/shared/api/holidays';
 import { leaveApi, leaveTypeApi } from '@/shared/api/leave';
 import { requestApi } from '@/shared/api/requests';
@@ -138,4 +140,17 @@ test('credits planned for next year stay planned when the type is edited again',
   expect((await creditsOf(ana, vacation)).balance).toBe(10);
   server.clock.set(manila('2027-01-01 08:00'));
   expect((await creditsOf(ana, vacation)).balance).toBe(25);
+});
+
+test('someone rehired after their final pay starts a new ledger', async () => {
+  const { hr, hire, payGroup } = await setUpApprovers(server);
+  const vacation = await hr(leaveTypeApi.create, { name: 'Vacation', grant: 'yearly', days: 12, convertible: true });
+  const leaver = await hire({ separatedOn: '2026-06-15' });
+  await hr(leaveApi.adjust, { id: leaver.id, leaveTypeId: vacation.id, days: -2, note: 'Taken in May' });
+  server.clock.set(manila('2026-09-01 08:00'));
+  await runPayroll(hr, payGroup.id, '2026-06-01');
+  await hr(employeeApi.update, { ...leaver, hiredOn: '2026-09-01', separatedOn: null });
+  expect(await leaver.call(leaveApi.myLedger, { leaveTypeId: vacation.id })).toEqual([
+    { date: '2026-09-01', kind: 'grant', days: 12, balance: 12 },
+  ]);
 });

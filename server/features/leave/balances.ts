@@ -1,6 +1,8 @@
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, inArray, lt } from 'drizzle-orm';
 import type { Db } from '@/server/db/connection';
+import { employees } from '@/server/db/schema/employees';
 import { leaveEntries, type LeaveType, leaveTypes } from '@/server/db/schema/leave';
+import { payslips } from '@/server/db/schema/payslips';
 import { isLive, requests } from '@/server/db/schema/requests';
 import { byEmployee } from '@/server/features/employees/terms';
 import type { ScheduledEmployee } from '@/server/features/schedules/facts';
@@ -8,18 +10,27 @@ import { qualifiesOn } from '@/server/rules/requests/leave-credits';
 import { creditsOn, type LeaveAccount, termsOn } from '@/server/rules/requests/leave-ledger';
 import { hasCredits, type LeaveBalance } from '@/shared/api/leave';
 import type { CalendarDate } from '@/shared/calendar';
-import { idsOf } from '@/shared/collections';
+import { byId, idsOf } from '@/shared/collections';
 import { withCoveredDays } from './covered-days';
 
 export const loadLeaveTypes = (db: Db) =>
   db.select().from(leaveTypes).where(eq(leaveTypes.archived, false)).orderBy(leaveTypes.name);
+
+const loadRehired = (db: Db, ids: string[]) =>
+  db
+    .select({ id: employees.id })
+    .from(employees)
+    .innerJoin(payslips, and(eq(payslips.employeeId, employees.id), lt(payslips.periodEnd, employees.hiredOn)))
+    .where(and(inArray(employees.id, ids), eq(payslips.kind, 'final')))
+    .then(byId);
 
 /** Reads the facts behind many people's balances at once, and gives a way to pick out one person's account of one type. */
 export async function loadAccounts(db: Db, people: ScheduledEmployee[], types: LeaveType[]) {
   const ids = idsOf(people);
   const typeIds = idsOf(types.filter(({ terms }) => terms.some(({ grant }) => hasCredits(grant))));
   const { employeeId, leaveTypeId, dateFrom, dateTo, half, status } = requests;
-  const [entries, leaves] = await Promise.all([
+  const [rehired, entries, leaves] = await Promise.all([
+    loadRehired(db, ids),
     db
       .select()
       .from(leaveEntries)
@@ -38,6 +49,7 @@ export async function loadAccounts(db: Db, people: ScheduledEmployee[], types: L
     const own = (leaves.get(person.id) ?? []).filter(ofType);
     return {
       service: person,
+      rehired: rehired.has(person.id),
       terms: type.terms,
       entries: (entries.get(person.id) ?? []).filter(ofType),
       approved: own.flatMap((leave) => (leave.status === 'approved' ? leave.covered : [])),

@@ -16,6 +16,8 @@ export interface LeaveDay {
 /** All that decides one person's balance of one leave type. */
 export interface LeaveAccount {
   service: Employment;
+  /** Final pay has settled all that happened before the present hire date. */
+  rehired: boolean;
   /** Oldest first. Credits begin with the leave year that holds the first one's date. */
   terms: DatedTerms[];
   /** Adjustments and conversions. */
@@ -51,7 +53,8 @@ export function replayLedger(account: LeaveAccount, until: CalendarDate, taken =
   const uses = taken
     .filter(({ date }) => hasCredits(termsOn(account, date).grant))
     .map(({ date, days }): Movement => ({ date, kind: 'use', days: -days }));
-  const movements = groupBy([...account.entries, ...uses], ({ date }) => date);
+  const unsettled = [...account.entries, ...uses].filter(({ date }) => !account.rehired || date >= service.hiredOn);
+  const movements = groupBy(unsettled, ({ date }) => date);
   const end = [...movements.keys()].reduce(laterOf, until);
   const credited = creditDates(account, end);
   const lastDay = service.separatedOn && service.separatedOn <= end && credited.size ? [service.separatedOn] : [];
