@@ -5,6 +5,7 @@ import { messages } from '@/server/db/schema/messages';
 import { employeeApi, rateApi, scheduleApi, separationApi } from '@/shared/api/employees';
 import { faceCheckApi } from '@/shared/api/face-check';
 import { officeApi } from '@/shared/api/offices';
+import { payGroupApi } from '@/shared/api/pay-groups';
 import { shiftApi } from '@/shared/api/shifts';
 import { workforceApi } from '@/shared/api/workforce';
 import { dateAt } from '@/shared/company-time';
@@ -186,6 +187,20 @@ test('undoing a resignation says what else to change, and drops its reason', asy
   expect(await hr(employeeApi.update, { ...staying, employmentStatus: 'regular' })).toMatchObject({
     leavingReason: null,
   });
+});
+
+test('nobody joins an archived pay group, or is rehired into one, since it would never pay them', async () => {
+  const { hr, hire, payGroup } = await setUpCompany(server);
+  const { id: payGroupId } = await hr(payGroupApi.create, { ...payGroup, name: 'Seasonal' });
+  const [ana, leaver] = [await hire(), await hire({ payGroupId, separatedOn: '2026-05-15' })];
+  await hr(payGroupApi.archive, { id: payGroupId, archived: true });
+  for (const write of [
+    () => hr(employeeApi.update, { ...leaver, hiredOn: '2026-06-01', separatedOn: null }),
+    () => hire({ payGroupId }),
+    () => hr(workforceApi.change, { people: { only: [ana.id], count: 1 }, payGroupId }),
+  ])
+    expect((await refusalOf(write())).fields.payGroupId).toMatch(/^Seasonal is archived/);
+  expect(await hr(employeeApi.update, { ...leaver, position: 'Picker' })).toMatchObject({ position: 'Picker' });
 });
 
 test('invitations go to those who have an address', async () => {

@@ -14,6 +14,7 @@ import { idsOf } from '@/shared/collections';
 import { ApiError } from '@/shared/contract/api-error';
 import { countOf } from '@/shared/format';
 import { aboutAll, type ChosenPerson, lockChosenPeople } from './chosen-people';
+import { refuseArchivedPayGroup } from './consequences';
 import { reviseEmployees } from './revise';
 import { setOffices, startTerms } from './save-terms';
 import { loadTerms } from './terms';
@@ -115,6 +116,7 @@ export const bulkChangeHandler = handle(workforceApi.change, async (context) => 
     throw new ApiError(422, 'invalid', 'Choose at least one thing to change.');
   await refuseMissingReferences(db, employeeSchedules, { shiftId });
   await refuseMissingReferences(db, employees, { payGroupId });
+  if (payGroupId) await refuseArchivedPayGroup(db, payGroupId);
 
   const chosen = await lockChosenPeople(context, people);
   const plans = await planChange(db, chosen, change);

@@ -4,6 +4,7 @@ import { oneTimeCodes, sessions } from '@/server/db/schema/accounts';
 import { type Employee, employees } from '@/server/db/schema/employees';
 import { messages } from '@/server/db/schema/messages';
 import { approvalChains as chains, isPending, requests } from '@/server/db/schema/requests';
+import { findPayGroup } from '@/server/features/pay-groups/periods';
 import { type Context, today } from '@/server/services/context';
 import { markFactsChanged } from '@/server/services/fact-changes';
 import { conflict, invalid } from '@/shared/contract/api-error';
@@ -45,6 +46,12 @@ async function keepNamedApprover(db: Db, id: string) {
     throw invalid({ isApprover: 'Requests still wait for them. Have those decided or reassigned first.' });
 }
 
+/** An archived group opens no periods. */
+export async function refuseArchivedPayGroup(db: Db, id: string) {
+  const { name, archived } = await findPayGroup(db, id);
+  if (archived) throw invalid({ payGroupId: `${name} is archived, and pays nobody. Choose another, or restore it.` });
+}
+
 /** Codes went to the old address, and sessions were opened for the old role. */
 export async function endLostAccess(db: Db, before: Employee, after: Employee) {
   if (after.email !== before.email) await db.delete(oneTimeCodes).where(eq(oneTimeCodes.employeeId, after.id));
@@ -67,6 +74,8 @@ export async function followEmployeeChange(
   { before, after }: { before?: Employee; after?: Employee },
 ) {
   const { db } = context;
+  const joinsGroup = after?.payGroupId !== before?.payGroupId || (before?.separatedOn && !after?.separatedOn);
+  if (after?.payGroupId && joinsGroup) await refuseArchivedPayGroup(db, after.payGroupId);
   if (!before) return;
   if (before.role === 'admin') await keepOneAdministrator(db);
   if (!after) {

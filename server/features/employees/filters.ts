@@ -39,7 +39,7 @@ const HAS_NEED: Record<Need, SQL | undefined> = {
   rate: not(has(KEPT_APART.rate)),
   shift: not(has(KEPT_APART.shift)),
   office: not(has(KEPT_APART.office)),
-  face: and(takesSelfies, eq(employees.faceEnrolled, false)),
+  face: and(eq(employees.faceEnrolled, false), takesSelfies),
   device_release: has(devices.employeeId, isNotNull(devices.releaseAskedAt)),
   bank_account: and(ne(employees.payMethod, 'cash'), isNull(employees.bankAccount)),
   government_numbers: or(...[employees.sss, employees.philhealth, employees.hdmf, employees.tin].map(isNull)),
