@@ -112,6 +112,13 @@ describe('Out or In', () => {
     });
   });
 
+  test('a day worker called in on the night of a rest day is In until morning', () => {
+    const [usual, next] = daysOf('08:00', 9);
+    const isInAt = (time) =>
+      punchStateAt([{ ...usual, restDay: true }, next], clockedIn('19:00'), instantAt('2026-06-02', time)).isIn;
+    expect([isInAt('04:00'), isInAt('07:30')]).toEqual([true, false]);
+  });
+
   test('someone who forgot yesterday’s out is Out this morning', () => {
     expect(punchStateAt(daysOf('08:00', 9), clockedIn('08:00'), instantAt('2026-06-02', '07:30'))).toMatchObject({
       isIn: false,
