@@ -34,3 +34,4 @@ export const minutesBetween = (start: ClockTime, end: ClockTime) =>
 export const withCompanyOffset = (instant: Instant) =>
   new Date(+new Date(instant) + MANILA_OFFSET_MIN * MINUTE_MS).toISOString().replace('Z', '+08:00');
 export const clockAt = (instant: Instant): ClockTime => withCompanyOffset(instant).slice(11, 16);
+export const clockOf = (minute: Minute) => clockAt(instantOfMinute(minute));

@@ -1,8 +1,10 @@
 import { and, count, desc, eq, inArray, isNotNull, isNull, not, type SQL } from 'drizzle-orm';
-import { matching } from '@/server/db/paging';
+import { idBatches } from '@/server/db/id-batches';
+import { matching, readPage } from '@/server/db/paging';
 import { announcementReads as reads, announcements } from '@/server/db/schema/announcements';
 import { employeeName, employees, employeeSearchColumns, isActiveOn } from '@/server/db/schema/employees';
 import { messages } from '@/server/db/schema/messages';
+import { BY_NAME } from '@/server/features/schedules/people';
 import { handle } from '@/server/http/handler';
 import { recordHandlers } from '@/server/http/record-handlers';
 import { type Context, today } from '@/server/services/context';
@@ -46,12 +48,13 @@ async function tellEveryone(context: Context, { id, title, body }: Announcement)
 }
 
 /** Each person's message quotes the announcement, so it follows a correction and must not outlive a withdrawal. */
-function reviseMessages({ db, clock }: Context, id: string, announcement: Announcement | undefined) {
+async function reviseMessages({ db, clock }: Context, id: string, announcement: Announcement | undefined) {
   const wording =
     announcement && !announcement.archived
       ? { title: announcement.title, body: excerptOf(announcement.body) }
       : { title: 'Announcement withdrawn', body: 'HR has taken it down.', readAt: clock.now() };
-  return db.update(messages).set(wording).where(eq(messages.subjectId, id));
+  for (const batch of await idBatches(db, messages, eq(messages.subjectId, id)))
+    await db.update(messages).set(wording).where(batch);
 }
 
 export const publishingHandlers = [
@@ -78,17 +81,20 @@ export const publishingHandlers = [
       matching(input.search, employeeSearchColumns),
       input.read === undefined ? undefined : (input.read ? isNotNull : isNull)(reads.readAt),
     );
-    const [rows, [all]] = await Promise.all([
+    return readPage(
+      input,
       db
         .select({ id: employees.id, name: employeeName, department: employees.department, readAt: reads.readAt })
         .from(employees)
         .leftJoin(reads, theirRead)
         .where(where)
-        .orderBy(employees.lastName, employees.firstName, employees.id)
-        .limit(input.limit)
-        .offset(input.offset),
-      db.select({ total: count() }).from(employees).leftJoin(reads, theirRead).where(where),
-    ]);
-    return { rows, total: all!.total };
+        .orderBy(...BY_NAME),
+      db
+        .select({ total: count() })
+        .from(employees)
+        .leftJoin(reads, theirRead)
+        .where(where)
+        .then(([all]) => all!.total),
+    );
   }),
 ];

@@ -1,6 +1,6 @@
 import { and, desc, eq, isNotNull, notExists } from 'drizzle-orm';
 import type { Db } from '@/server/db/connection';
-import { matching } from '@/server/db/paging';
+import { matching, readPage } from '@/server/db/paging';
 import { announcementReads, announcements } from '@/server/db/schema/announcements';
 import { handle } from '@/server/http/handler';
 import { markDealtWith } from '@/server/services/messages';
@@ -38,14 +38,11 @@ async function findPublished(db: Db, employeeId: string, id: string) {
 export const readingHandlers = [
   handle(myAnnouncementApi.list, async ({ db, actor, input }) => {
     const where = and(isPublished, matching(input.search, [announcements.title, announcements.body]));
-    const [rows, total] = await Promise.all([
-      selectFor(db, actor.employeeId)
-        .where(where)
-        .orderBy(desc(announcements.publishedAt), announcements.id)
-        .limit(input.limit)
-        .offset(input.offset),
+    const { rows, total } = await readPage(
+      input,
+      selectFor(db, actor.employeeId).where(where).orderBy(desc(announcements.publishedAt), announcements.id),
       db.$count(announcements, where),
-    ]);
+    );
     return { rows: rows.map((row) => ({ ...row, excerpt: excerptOf(row.body) })), total };
   }),
 

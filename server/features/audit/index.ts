@@ -1,5 +1,5 @@
 import { and, desc, eq, gte, inArray, lt, or } from 'drizzle-orm';
-import { equalsIfGiven, matching } from '@/server/db/paging';
+import { equalsIfGiven, matching, readPage } from '@/server/db/paging';
 import { auditEntries as entries } from '@/server/db/schema/audit';
 import { employees, employeeSearchColumns } from '@/server/db/schema/employees';
 import { ofEmployeeMatching } from '@/server/features/employees/lookup';
@@ -30,16 +30,11 @@ const listEntries = handle(auditApi.list, async ({ db, input }) => {
     input.from ? gte(entries.at, instantAt(input.from)) : undefined,
     input.to ? lt(entries.at, instantAt(addDays(input.to, 1))) : undefined,
   );
-  const [found, total] = await Promise.all([
-    db
-      .select()
-      .from(entries)
-      .where(where)
-      .orderBy(desc(entries.at), desc(entries.id))
-      .limit(input.limit)
-      .offset(input.offset),
+  const { rows: found, total } = await readPage(
+    input,
+    db.select().from(entries).where(where).orderBy(desc(entries.at), desc(entries.id)),
     db.$count(entries, where),
-  ]);
+  );
   const inWords = (nameOf: (id: string) => string) =>
     found.map((entry) => {
       const changes = changesInWords(entry.change ?? {}, nameOf);

@@ -1,6 +1,7 @@
 import { and, eq, inArray, isNotNull } from 'drizzle-orm';
 import type { Db } from '@/server/db/connection';
 import { isMissingReference } from '@/server/db/errors';
+import { readPage } from '@/server/db/paging';
 import { referencePhotos } from '@/server/db/schema/reference-photos';
 import { withEmployeeNames } from '@/server/features/employees/lookup';
 import { handle } from '@/server/http/handler';
@@ -49,26 +50,19 @@ const selectPhotos = (db: Db) =>
 
 export const lookalikeHandlers = [
   handle(enrolmentApi.lookalikes, async ({ db, input }) => {
-    const newer = await selectPhotos(db)
-      .where(hasLookalike)
-      .orderBy(referencePhotos.id)
-      .limit(input.limit)
-      .offset(input.offset);
-    const photos = await withEmployeeNames(
-      db,
-      await selectPhotos(db).where(
-        inArray(
-          referencePhotos.id,
-          newer.flatMap(({ id, lookalikeId }) => [id, lookalikeId!]),
-        ),
-      ),
+    const { rows: newer, total } = await readPage(
+      input,
+      selectPhotos(db).where(hasLookalike).orderBy(referencePhotos.id),
+      countLookalikes(db),
     );
+    const pairedIds = newer.flatMap(({ id, lookalikeId }) => [id, lookalikeId!]);
+    const photos = await withEmployeeNames(db, await selectPhotos(db).where(inArray(referencePhotos.id, pairedIds)));
     return {
       rows: newer.map(({ id, lookalikeId }) => ({
         id,
         photos: photos.filter((photo) => photo.id === id || photo.id === lookalikeId),
       })),
-      total: await countLookalikes(db),
+      total,
     };
   }),
 

@@ -1,5 +1,6 @@
 import { eq } from 'drizzle-orm';
 import type { Db } from '@/server/db/connection';
+import { readPage } from '@/server/db/paging';
 import { media } from '@/server/db/schema/media';
 import { offeredPhotos } from '@/server/db/schema/reference-photos';
 import { about, findEmployee, withEmployeeNames } from '@/server/features/employees/lookup';
@@ -59,10 +60,8 @@ export const offeredPhotoHandlers = [
   }),
 
   handle(enrolmentApi.offered, async ({ db, input }) => {
-    const offers = await withEmployeeNames(
-      db,
-      await selectOffers(db).orderBy(offeredPhotos.id).limit(input.limit).offset(input.offset),
-    );
+    const { rows, total } = await readPage(input, selectOffers(db).orderBy(offeredPhotos.id), db.$count(offeredPhotos));
+    const offers = await withEmployeeNames(db, rows);
     const enrolled = await listReferences(
       db,
       offers.map(({ employeeId }) => employeeId),
@@ -74,7 +73,7 @@ export const offeredPhotoHandlers = [
           .filter(({ employeeId }) => employeeId === offer.employeeId)
           .map(({ photoUrl }) => photoUrl),
       })),
-      total: await db.$count(offeredPhotos),
+      total,
     };
   }),
 

@@ -6,7 +6,7 @@ import type { Db } from '@/server/db/connection';
 import { importFiles, importParts } from '@/server/db/schema/imports';
 import type { Context } from '@/server/services/context';
 import { defineJob } from '@/server/services/jobs/queue';
-import { MB } from '@/server/services/spreadsheets/refusals';
+import { MB } from '@/server/services/too-large';
 import { IMPORT_LIMITS, type ImportKind } from '@/shared/api/imports';
 import { HOUR_MS } from '@/shared/calendar';
 import { ApiError } from '@/shared/contract/api-error';

@@ -5,8 +5,9 @@ import { masterlistRows } from '@/server/rules/imports/masterlist-rows';
 import { openSheet } from '@/server/rules/imports/sheet-reader';
 import { readTerminalLog } from '@/server/rules/imports/terminal-log';
 import { isWorkbook, readSpreadsheet } from '@/server/services/spreadsheets/read';
-import { MB, tooLarge, unreadable } from '@/server/services/spreadsheets/refusals';
+import { unreadable } from '@/server/services/spreadsheets/refusals';
 import { decodeText } from '@/server/services/spreadsheets/text';
+import { fileTooLarge, MB, tooLarge } from '@/server/services/too-large';
 import { mapInTurns } from '@/server/services/turns';
 import { IMPORT_LIMITS } from '@/shared/api/imports';
 import { countOf } from '@/shared/format';
@@ -29,7 +30,7 @@ export async function readMasterlist(source: Source) {
 
 export function logLinesOf(bytes: Buffer) {
   const { logMb, logLines } = IMPORT_LIMITS;
-  if (bytes.length > logMb * MB) throw tooLarge(`The file is larger than ${logMb} MB.`);
+  if (bytes.length > logMb * MB) throw fileTooLarge(logMb);
   if (isWorkbook(bytes))
     throw unreadable(
       'This is a spreadsheet report. Choose the attlog.dat that the terminal writes when you download attendance data to a USB drive.',

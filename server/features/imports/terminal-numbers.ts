@@ -1,7 +1,7 @@
 import { and, count, eq, inArray, sql } from 'drizzle-orm';
 import { insertAll } from '@/server/db/bulk';
 import type { Db } from '@/server/db/connection';
-import { equalsIfGiven, matching } from '@/server/db/paging';
+import { equalsIfGiven, matching, readPage } from '@/server/db/paging';
 import { employeeName, employees, employeeSearchColumns } from '@/server/db/schema/employees';
 import { terminalNumbers } from '@/server/db/schema/imports';
 import { offices } from '@/server/db/schema/offices';
@@ -29,19 +29,22 @@ export const terminalNumberHandlers = [
       equalsIfGiven(officeId, input.officeId),
       matching(input.search, [...employeeSearchColumns, terminalNo]),
     );
-    const [rows, [all]] = await Promise.all([
+    return readPage(
+      input,
       db
         .select({ officeId, terminalNo, employeeId, employeeName, officeName: offices.name })
         .from(terminalNumbers)
         .innerJoin(employees, holder)
         .innerJoin(offices, eq(offices.id, officeId))
         .where(where)
-        .orderBy(officeId, sql`length(${terminalNo})`, terminalNo)
-        .limit(input.limit)
-        .offset(input.offset),
-      db.select({ total: count() }).from(terminalNumbers).innerJoin(employees, holder).where(where),
-    ]);
-    return { rows, total: all!.total };
+        .orderBy(officeId, sql`length(${terminalNo})`, terminalNo),
+      db
+        .select({ total: count() })
+        .from(terminalNumbers)
+        .innerJoin(employees, holder)
+        .where(where)
+        .then(([all]) => all!.total),
+    );
   }),
 
   handle(terminalNumberApi.match, async ({ db, input, audit }) => {

@@ -1,5 +1,5 @@
 import { and, desc, eq, isNull } from 'drizzle-orm';
-import { equalsIfGiven } from '@/server/db/paging';
+import { equalsIfGiven, readPage } from '@/server/db/paging';
 import { messages } from '@/server/db/schema/messages';
 import { type Actor, type Feature, handle } from '@/server/http/handler';
 import { messageApi } from '@/shared/api/messages';
@@ -10,19 +10,13 @@ const unreadBy = (actor: Actor) => and(sentTo(actor), isNull(messages.readAt));
 
 export const messagesFeature: Feature = {
   handlers: [
-    handle(messageApi.list, async ({ db, actor, input }) => {
-      const [rows, total] = await Promise.all([
-        db
-          .select()
-          .from(messages)
-          .where(sentTo(actor))
-          .orderBy(desc(messages.sentAt), desc(messages.id))
-          .limit(input.limit)
-          .offset(input.offset),
+    handle(messageApi.list, ({ db, actor, input }) =>
+      readPage(
+        input,
+        db.select().from(messages).where(sentTo(actor)).orderBy(desc(messages.sentAt), desc(messages.id)),
         db.$count(messages, sentTo(actor)),
-      ]);
-      return { rows, total };
-    }),
+      ),
+    ),
     handle(messageApi.unread, async ({ db, actor }) => ({ count: await db.$count(messages, unreadBy(actor)) })),
     handle(messageApi.collect, ({ db, actor, input }) => collectMessages(db, actor.employeeId, input.after)),
     handle(messageApi.markRead, async ({ db, clock, actor, input }) => {

@@ -1,7 +1,7 @@
 import { and, count, desc, eq, gte, inArray, lt, max, type SQL, sql } from 'drizzle-orm';
 import type { MySqlColumn } from 'drizzle-orm/mysql-core';
 import type { Db } from '@/server/db/connection';
-import { equalsIfGiven } from '@/server/db/paging';
+import { equalsIfGiven, readPage } from '@/server/db/paging';
 import { punches } from '@/server/db/schema/punches';
 import { offeredPhotos } from '@/server/db/schema/reference-photos';
 import { ofEmployeeMatching, withEmployeeNames } from '@/server/features/employees/lookup';
@@ -46,23 +46,17 @@ async function pageOfPunches(
     equalsIfGiven(punches.source, query.source),
     ofEmployeeMatching(db, punches.employeeId, query.search),
   );
-  const [rows, total] = await Promise.all([
+  const { rows, total } = await readPage(
+    query,
     db
       .select()
       .from(punches)
       .where(where)
-      .orderBy(...order)
-      .limit(query.limit)
-      .offset(query.offset),
+      .orderBy(...order),
     db.$count(punches, where),
-  ]);
-  return {
-    rows: await withEmployeeNames(
-      db,
-      rows.map((row) => ({ ...row, marks: row.marks ?? [] })),
-    ),
-    total,
-  };
+  );
+  const marked = rows.map((row) => ({ ...row, marks: row.marks ?? [] }));
+  return { rows: await withEmployeeNames(db, marked), total };
 }
 
 export const reviewHandlers = [

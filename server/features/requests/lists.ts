@@ -1,7 +1,7 @@
 import { and, asc, desc, eq, gte, inArray, lte, type SQL } from 'drizzle-orm';
 import type { z } from 'zod';
 import type { Db } from '@/server/db/connection';
-import { equalsIfGiven, matching, ordered } from '@/server/db/paging';
+import { equalsIfGiven, matching, ordered, readPage } from '@/server/db/paging';
 import { employees } from '@/server/db/schema/employees';
 import type { PayPeriod } from '@/server/db/schema/pay-groups';
 import { isPending, requests } from '@/server/db/schema/requests';
@@ -15,7 +15,7 @@ import { presentInContext, presentRequests } from './present';
 import { inQueueOf } from './queue';
 
 /** A search looks for the employee, or among one employee's requests for the reason. */
-async function readPage(
+async function pageOfRequests(
   db: Db,
   query: ListQuery & { employeeId?: string },
   condition: SQL | undefined,
@@ -31,16 +31,15 @@ async function readPage(
     sortable: { dateFrom: requests.dateFrom, filedAt: requests.id },
     usualOrder: [usualOrder],
   });
-  return Promise.all([
+  return readPage(
+    query,
     db
       .select()
       .from(requests)
       .where(where)
-      .orderBy(...order)
-      .limit(query.limit)
-      .offset(query.offset),
+      .orderBy(...order),
     db.$count(requests, where),
-  ]);
+  );
 }
 
 /** The requests of a period's people that cover any of its days. */
@@ -62,12 +61,12 @@ export async function listRequests(context: Context, query: z.output<typeof requ
     query.payPeriodId ? bearingOn(context.db, await findPeriod(context.db, query.payPeriodId)) : undefined,
     query.status === 'pending' ? isPending : equalsIfGiven(requests.status, query.status),
   );
-  const [rows, total] = await readPage(context.db, query, condition, desc(requests.id));
+  const { rows, total } = await pageOfRequests(context.db, query, condition, desc(requests.id));
   return { rows: await presentRequests(context, rows), total };
 }
 
 /** Longest waiting first. */
 export async function listQueue(context: Context, decider: Decider, query: ListQuery) {
-  const [rows, total] = await readPage(context.db, query, inQueueOf(context, decider), asc(requests.id));
+  const { rows, total } = await pageOfRequests(context.db, query, inQueueOf(context, decider), asc(requests.id));
   return { rows: await presentInContext(context, rows), total };
 }

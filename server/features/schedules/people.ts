@@ -1,7 +1,13 @@
-import { and, eq, gte, inArray, isNull, lte, or, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, lte, type SQL } from 'drizzle-orm';
 import type { Db } from '@/server/db/connection';
-import { equalsIfGiven, matching } from '@/server/db/paging';
-import { employeeName, employeeOffices, employees, employeeSearchColumns } from '@/server/db/schema/employees';
+import { equalsIfGiven, matching, readPage } from '@/server/db/paging';
+import {
+  employeeName,
+  employeeOffices,
+  employees,
+  employeeSearchColumns,
+  notGoneBy,
+} from '@/server/db/schema/employees';
 import type { PeopleFilter } from '@/shared/api/roster';
 import type { DateRange } from '@/shared/calendar';
 import type { ListQuery } from '@/shared/contract/records';
@@ -13,8 +19,7 @@ export const scheduledColumns = { id, hiredOn, separatedOn, punchExempt, overtim
 export const listedColumns = { ...scheduledColumns, employeeNo, name: employeeName };
 export const BY_NAME = [employees.lastName, employees.firstName, id];
 
-export const employedIn = ({ start, end }: DateRange) =>
-  and(lte(hiredOn, end), or(isNull(separatedOn), gte(separatedOn, start)));
+export const employedIn = ({ start, end }: DateRange) => and(lte(hiredOn, end), notGoneBy(start));
 
 /** Employed on some day of the range, and not deactivated. */
 export const onStaffIn = (range: DateRange) => and(eq(employees.archived, false), employedIn(range));
@@ -35,16 +40,15 @@ export const matchingPeople = (db: Db, { search, department, officeId }: PeopleF
   );
 
 /** One page of people by name, and how many there are in all. */
-export async function pageOfPeople(db: Db, where: SQL | undefined, { limit, offset }: ListQuery) {
-  const [people, total] = await Promise.all([
+export async function pageOfPeople(db: Db, where: SQL | undefined, query: ListQuery) {
+  const { rows: people, total } = await readPage(
+    query,
     db
       .select({ ...listedColumns, position: employees.position })
       .from(employees)
       .where(where)
-      .orderBy(...BY_NAME)
-      .limit(limit)
-      .offset(offset),
+      .orderBy(...BY_NAME),
     db.$count(employees, where),
-  ]);
+  );
   return { people, total };
 }

@@ -1,7 +1,7 @@
 import type { RequestType } from '@/shared/api/requests';
 import type { Nudge } from '@/shared/api/time-records';
 import type { CalendarDate } from '@/shared/calendar';
-import { clockAt, instantOfMinute, type Minute } from '@/shared/company-time';
+import { clockOf } from '@/shared/company-time';
 import { missedTimes } from '@/shared/missed-times';
 import { missingPunchOf, unapprovedOvertimeOf } from './loose-ends';
 import type { AttendanceDay } from './types';
@@ -11,8 +11,6 @@ interface Filed {
   dateFrom: CalendarDate;
   dateTo: CalendarDate;
 }
-
-export const clockOf = (minute: Minute) => clockAt(instantOfMinute(minute));
 
 function nudgeFor(day: AttendanceDay, overtimeExempt: boolean): Nudge | undefined {
   const { date } = day.record;

@@ -1,9 +1,9 @@
 import { unapprovedOvertimeOf } from '@/server/rules/attendance/loose-ends';
-import { clockOf } from '@/server/rules/attendance/nudges';
 import { unite } from '@/server/rules/attendance/spans';
 import type { AttendanceDay } from '@/server/rules/attendance/types';
 import { measureWork, shiftOwed } from '@/server/rules/attendance/worked-time';
 import type { Law } from '@/shared/api/law';
+import { clockOf } from '@/shared/company-time';
 import { amountOf } from './parts';
 import { daysOfSpan, timePay } from './time-pay';
 import type { TimePayFacts, WorkTerms } from './types';
