@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { type DefaultValues, type FieldValues, type Path, useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { refreshAll } from '@/lib/query-client';
@@ -37,9 +37,11 @@ export function useApiForm<Values extends FieldValues>(
     }
   });
 
+  // A busy button is disabled, but the keyboard's Go key is not.
+  const sending = useRef<Promise<unknown>>(undefined);
   function submit() {
     setFailure(undefined);
-    return checkAndSend();
+    return (sending.current ??= checkAndSend().finally(() => (sending.current = undefined)));
   }
 
   return { ...form, submit, failure, busy: form.formState.isSubmitting };

@@ -1,5 +1,5 @@
 import { focusManager } from '@tanstack/react-query';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import * as SecureStore from 'expo-secure-store';
 import { Linking } from 'react-native';
 import { useSession } from '@/lib/session';
@@ -65,6 +65,14 @@ test('with no connection, what was typed stays for the retry', async () => {
   await press('Send code');
   await see('Enter your code');
   expect(server.callsTo(authApi.requestCode)).toMatchObject([{ input: { email: 'ana@example.test' } }]);
+});
+
+test('the keyboard’s Go key, pressed twice, asks for one code', async () => {
+  openApp();
+  await type('E-mail', 'ana@example.test');
+  const { onSubmitEditing } = screen.getByLabelText('E-mail').props;
+  await act(() => Promise.all([onSubmitEditing(), onSubmitEditing()]));
+  expect(server.callsTo(authApi.requestCode)).toHaveLength(1);
 });
 
 test('the sign-in screen points the app at another server, once one answers there', async () => {
