@@ -14,13 +14,15 @@ function remindersFor({ days, punches, faceEnrolled }: TimeClock, now: number): 
   const state = punchStateAt(days, punches, now);
   const reminders = days.flatMap((day) => {
     const { name, start, end } = day.shift;
+    // A rest day's hours start whenever its worker does.
+    if (day.restDay) return [];
     if (state.isIn && day === state.day)
       return {
         at: +instantOfMinute(day.end),
         title: 'Time to clock out',
         body: `${name} ends at ${formatClock(end)}.`,
       };
-    if (!faceEnrolled || day.restDay || day.leaveName || day.holidayName) return [];
+    if (!faceEnrolled || day.leaveName || day.holidayName) return [];
     return {
       at: +instantOfMinute(day.start - LEAD_MIN),
       title: 'Time to clock in',

@@ -4,6 +4,7 @@ import * as Notifications from 'expo-notifications';
 import { signOut } from '@/lib/api';
 import { syncInBackground } from '@/lib/background-sync';
 import { useLastSeenStore } from '@/lib/last-seen';
+import { scheduleReminders } from '@/lib/punch/reminders';
 import { refreshAll } from '@/lib/query-client';
 import { approvalApi } from '@/shared/api/approvals';
 import { punchApi } from '@/shared/api/punches';
@@ -58,23 +59,32 @@ test('a stored message is notified once, and its row opens its subject and marks
   await waitFor(() => expect(server.records.ana.messages[0].readAt).not.toBeNull());
 });
 
+const day = (date, occasion = {}) => {
+  const [start, end] = [minuteAt(date, '08:00'), minuteAt(date, '17:00')];
+  const shift = { name: 'Day shift', start: '08:00', end: '17:00' };
+  return {
+    date,
+    shift,
+    start,
+    end,
+    opens: start - 240,
+    closes: end + 480,
+    holidayName: null,
+    leaveName: null,
+    ...occasion,
+  };
+};
+
+test('someone at work on a rest day is not told to clock out at the usual hour', async () => {
+  const punches = [{ type: 'in', status: 'accepted', at: new Date().toISOString() }];
+  for (const restDay of [true, false]) {
+    await scheduleReminders({ faceEnrolled: true, days: [day('2026-06-01', { restDay })], punches });
+    expect(scheduled()).toHaveLength(restDay ? 0 : 1);
+  }
+});
+
 test('reminders are set for the end of this shift and the start of the next working day, and go at sign-out', async () => {
   const now = instantAt('2026-06-01', '09:00');
-  const day = (date, occasion = {}) => {
-    const [start, end] = [minuteAt(date, '08:00'), minuteAt(date, '17:00')];
-    const shift = { name: 'Day shift', start: '08:00', end: '17:00' };
-    return {
-      date,
-      shift,
-      start,
-      end,
-      opens: start - 240,
-      closes: end + 480,
-      holidayName: null,
-      leaveName: null,
-      ...occasion,
-    };
-  };
   server.on(punchApi.timeClock, () => ({
     serverTime: now.toISOString(),
     faceEnrolled: true,
