@@ -12,6 +12,7 @@ z.config({
     if (issue.code === 'invalid_type' && issue.expected === 'number') return 'Enter a number.';
     if (issue.code === 'invalid_type' && issue.expected === 'int') return 'Enter a whole number.';
     if (issue.code === 'invalid_value') return 'Choose one of the options.';
+    if (issue.code === 'invalid_format' && issue.format === 'uuid') return 'This link or choice is not valid.';
     if (issue.code !== 'too_small' && issue.code !== 'too_big') return undefined;
     const bound = issue.code === 'too_small' ? `at least ${issue.minimum}` : `at most ${issue.maximum}`;
     if (issue.origin === 'string') return `Use ${bound} characters.`;

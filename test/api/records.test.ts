@@ -24,6 +24,7 @@ test('each refusal names its field', async () => {
     email: 'Another employee has this address.',
   });
   expect((await refusalOf(hire({ payGroupId: randomUUID() }))).fields).toHaveProperty('payGroupId');
+  expect((await refusalOf(hr(officeApi.get, { id: 'zz' }))).message).toBe('This link or choice is not valid.');
 });
 
 test('the second of two edits is refused, and the audit log has the first', async () => {
