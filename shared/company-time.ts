@@ -17,7 +17,7 @@ export const instantOfMinute = (minute: Minute) => new Date((minute - MANILA_OFF
 export const dateOfMinute = (minute: Minute) => dateOfDayNumber(Math.floor(minute / DAY_MIN));
 export const dateAt = (instant: Instant) => dateOfMinute(minuteOf(instant));
 
-export const minutesIntoDay = (time: ClockTime) => Number(time.slice(0, 2)) * 60 + Number(time.slice(3, 5));
+const minutesIntoDay = (time: ClockTime) => Number(time.slice(0, 2)) * 60 + Number(time.slice(3, 5));
 export const minuteAt = (date: CalendarDate, time: ClockTime): Minute =>
   dayNumber(date) * DAY_MIN + minutesIntoDay(time);
 export const instantAt = (date: CalendarDate, time: ClockTime = '00:00') => instantOfMinute(minuteAt(date, time));

@@ -7,7 +7,12 @@ type Claim = Pick<RequestRow, 'type' | 'dateFrom' | 'dateTo' | 'timeFrom' | 'tim
 export const describeDates = ({ dateFrom: start, dateTo: end }: Claim) =>
   start === end ? formatDay(start) : formatRange({ start, end });
 
-export function describeTimes({ type, timeFrom, timeTo, half }: Claim): string | undefined {
+export function describeTimes({
+  type,
+  timeFrom,
+  timeTo,
+  half,
+}: Omit<Claim, 'dateFrom' | 'dateTo'>): string | undefined {
   if (half) return HALVES[half];
   if (type === 'missed_punch')
     return [timeFrom && `In ${formatClock(timeFrom)}`, timeTo && `Out ${formatClock(timeTo)}`]

@@ -45,6 +45,7 @@ export const LINE_SECTIONS = {
   standing: 'deductions',
 } as const satisfies Record<string, PayslipSection>;
 export type LineCode = keyof typeof LINE_SECTIONS;
+export const isEarning = (code: LineCode) => EARNING_SECTIONS.includes(LINE_SECTIONS[code]);
 
 /** What all the lines of one code are called together. */
 export const LINE_NAMES: Record<LineCode, string> = {

@@ -7,7 +7,7 @@ import { drawFacts, drawHeading, drawSignatures } from '@/server/services/pdf/bl
 import type { Style } from '@/server/services/pdf/look';
 import type { Paper } from '@/server/services/pdf/paper';
 import { formatRate, LEAVING_REASONS } from '@/shared/api/employees';
-import { EARNING_SECTIONS, LINE_SECTIONS, PAYSLIP_KINDS, type PayslipLine } from '@/shared/api/payslips';
+import { isEarning, PAYSLIP_KINDS } from '@/shared/api/payslips';
 import { yearOf } from '@/shared/calendar';
 import { formatDate, formatRange } from '@/shared/format';
 import { type Centavos, formatPeso, sumOf, totalOf } from '@/shared/money';
@@ -43,10 +43,9 @@ function drawPerson(paper: Paper, employee: Employee, { department, terms, payDa
 }
 
 function drawLines(paper: Paper, { lines }: Payslip, { withWorkings }: { withWorkings: boolean }) {
-  const isEarning = ({ code }: PayslipLine) => EARNING_SECTIONS.includes(LINE_SECTIONS[code]);
   for (const [heading, total, shown] of [
-    ['Earnings', 'Gross pay', lines.filter(isEarning)],
-    ['Deductions', 'Total deductions', lines.filter((line) => !isEarning(line))],
+    ['Earnings', 'Gross pay', lines.filter(({ code }) => isEarning(code))],
+    ['Deductions', 'Total deductions', lines.filter(({ code }) => !isEarning(code))],
   ] as const) {
     drawHeading(paper, heading);
     for (const { label, amount, workings } of shown) {

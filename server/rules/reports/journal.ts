@@ -1,6 +1,6 @@
 import { FUNDS } from '@/server/rules/pay/contributions';
 import type { JournalAccount } from '@/shared/api/file-settings';
-import { EARNING_SECTIONS, LINE_SECTIONS, type LineCode } from '@/shared/api/payslips';
+import { isEarning, type LineCode } from '@/shared/api/payslips';
 import type { Centavos } from '@/shared/money';
 import { type Contributing, employerShare } from './remittance';
 
@@ -37,8 +37,7 @@ export function addToEntry(
 ): JournalEntry {
   const sums = { ...entry };
   const debit = (account: JournalAccount, amount: Centavos) => (sums[account] = (sums[account] ?? 0) + amount);
-  for (const { code, amount } of lines)
-    debit(ACCOUNT_OF[code], EARNING_SECTIONS.includes(LINE_SECTIONS[code]) ? amount : -amount);
+  for (const { code, amount } of lines) debit(ACCOUNT_OF[code], isEarning(code) ? amount : -amount);
   for (const fund of FUNDS) {
     const [own, covered] = [employerShare(employer, fund), employer.advanced[fund] + employer.prepaid[fund]];
     debit(`${fund}Expense`, own);
