@@ -59,7 +59,12 @@ export const payrollApi = {
       status: oneOf(PERIOD_STATUSES).optional(),
       kind: oneOf(RUN_KINDS).optional(),
     }),
-    output: pageOf(listedPeriod),
+    output: pageOf(
+      listedPeriod.extend({
+        /** Null until it is posted. */
+        costs: z.object(costs).nullable(),
+      }),
+    ),
   }),
   period: route({
     method: 'GET',

@@ -105,6 +105,8 @@ const timeClock = z.object({
   /** Also true for someone who is exempt, and so needs no reference photo. */
   faceEnrolled: z.boolean(),
   faceExempt: z.boolean().optional(),
+  /** Paid as fully present, with no need to clock in. */
+  punchExempt: z.boolean().optional(),
   /** Unused ones, while any office asks this person for a head turn. Each such punch spends the first. */
   headTurns: z.array(headTurn).optional(),
   offices: z.array(officeFields.omit({ wageRegion: true }).extend({ id, headTurn: z.boolean().optional() })),

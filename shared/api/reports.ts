@@ -25,7 +25,7 @@ const choice = z.object({
   date: calendarDate.optional(),
   employeeId: id.optional(),
   /** Of a bank or cash file. If left out, whoever is in no file yet, or else the latest batch. */
-  batch: queryNumber(1, 9999).optional(),
+  batch: queryNumber(1, 9_999_999).optional(),
   /** From the preview. A batch that is no longer as it was shown is refused. */
   digest: z.string().max(40).optional(),
 });

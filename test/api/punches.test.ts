@@ -54,3 +54,8 @@ test('the time clock names a holiday that is a day off, and no special working d
   const { days } = await ana.call(punchApi.timeClock, {});
   expect(days.flatMap(({ holidayName }) => holidayName ?? [])).toEqual(['Fiesta']);
 });
+
+test('the time clock says who is exempt from punching', async () => {
+  const { call } = await (await setUpCompany(server)).hire({ punchExempt: true });
+  expect(await call(punchApi.timeClock, {})).toMatchObject({ punchExempt: true });
+});

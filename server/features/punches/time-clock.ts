@@ -47,6 +47,7 @@ export async function readTimeClock(context: Context, employeeId: string) {
     serverTime: clock.now(),
     faceEnrolled: employee.faceEnrolled || faceExempt,
     faceExempt,
+    punchExempt: employee.punchExempt,
     headTurns,
     offices: zones.map((zone) => ({ ...zone, headTurn: isTurnDueAt(zone.id) })),
     days,
