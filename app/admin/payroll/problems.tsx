@@ -4,11 +4,13 @@ import { Grid, Row, Stack } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/rows';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
-import type { RowOf } from '@/hooks/use-api';
+import { type RowOf, useApi } from '@/hooks/use-api';
+import { useIsDesktop } from '@/hooks/use-theme';
 import { payrollApi, type Problem, PROBLEM_KINDS, type ProblemKind } from '@/shared/api/payroll';
 import { formatDay } from '@/shared/format';
 import { PROBLEM_GUIDES } from './problem-guides';
 import { RecomputeButton } from './recompute-button';
+import { titleOfRun } from './run-period';
 
 function Person({
   periodId,
@@ -28,15 +30,17 @@ function Person({
       earning: () => navigate('Allowance', { id: subjectId }),
       payslip: () => navigate('AdminPayslip', { id }),
     })[PROBLEM_GUIDES[kind].fixedIn]();
+  const isDesktop = useIsDesktop();
+  const recompute = <RecomputeButton id={periodId} employeeId={employeeId} />;
   return (
-    <Row wrap gap={16} style={{ flexGrow: 1, paddingVertical: 6 }}>
-      <Row justify="space-between" style={{ flexGrow: 1, flexShrink: 1, flexBasis: 300 }}>
+    <Row wrap={!isDesktop} gap={16} style={{ flexGrow: 1, flexShrink: 1, paddingVertical: 6 }}>
+      <Row justify="space-between" style={{ width: isDesktop ? 180 : '100%' }}>
         <Text variant="strong" style={{ flexShrink: 1 }}>
           {employeeName}
         </Text>
-        <RecomputeButton id={periodId} employeeId={employeeId} />
+        {!isDesktop && recompute}
       </Row>
-      <Stack style={{ flexGrow: 20, flexShrink: 1, flexBasis: 300 }}>
+      <Stack style={isDesktop ? { flex: 1 } : { width: '100%' }}>
         <Grid columnWidth={problems[0]?.date ? 190 : 400} gap={16}>
           {problems.map((problem, index) => {
             const [title = '', detail] = problem.date
@@ -46,18 +50,20 @@ function Person({
           })}
         </Grid>
       </Stack>
+      {isDesktop && recompute}
     </Row>
   );
 }
 
 export function PayrollProblemsScreen({ route }: StaticScreenProps<{ id: string; kind: ProblemKind }>) {
   const { id } = route.params;
+  const period = useApi(payrollApi.period, { id }).data;
   const kind = Object.hasOwn(PROBLEM_KINDS, route.params.kind) ? route.params.kind : 'missing_punch';
   return (
     <Screen
       wide
       back
-      eyebrow="Review"
+      eyebrow={period ? `Review of ${titleOfRun(period)}` : 'Review'}
       title={PROBLEM_KINDS[kind]}
       subtitle={`${PROBLEM_GUIDES[kind].effect} Open one to fix it, then recompute that person.`}
     >

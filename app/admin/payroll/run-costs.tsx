@@ -1,63 +1,37 @@
 import { Table } from '@/components/records/table';
 import { BarChart } from '@/components/ui/bar-chart';
-import { Card, MetricCard } from '@/components/ui/card';
-import { Grid } from '@/components/ui/layout';
+import { Card } from '@/components/ui/card';
+import { Divider } from '@/components/ui/layout';
+import { Fact } from '@/components/ui/rows';
 import { QueryView } from '@/components/ui/states';
 import { useApi } from '@/hooks/use-api';
 import { payrollApi } from '@/shared/api/payroll';
-import { countOf, formatDate } from '@/shared/format';
 import { type Centavos, formatPeso } from '@/shared/money';
-import type { RunPeriod } from './run-period';
+import { dayAndMonth, type RunPeriod } from './run-period';
 
 function formatBriefly(amount: Centavos) {
   const [size, unit] = amount >= 1e8 ? [1e8, 'M'] : amount >= 1e5 ? [1e5, 'k'] : [100, ''];
   return `₱${Number((amount / size).toPrecision(3))}${unit}`;
 }
 
-export function RunTotals({ period: { id, totals, payslips } }: { period: RunPeriod }) {
-  const last = useApi(payrollApi.costs, { id }).data?.earlier.at(-1);
-  const against = (figure: 'gross' | 'net' | 'employerCost') => {
-    if (!last?.[figure]) return undefined;
-    const percent = (totals[figure] / last[figure] - 1) * 100;
-    return percent
-      ? `${percent > 0 ? 'Up' : 'Down'} ${Math.abs(percent).toFixed(1)}% on the last run`
-      : 'Same as the last run';
-  };
+function CostParts({ totals }: Pick<RunPeriod, 'totals'>) {
   return (
-    <Grid columnWidth={220}>
-      <MetricCard
-        icon="wallet"
-        label={`Net pay, ${countOf(payslips, 'person', 'people')}`}
-        value={formatPeso(totals.net)}
-        detail={against('net')}
-      />
-      <MetricCard
-        icon="cash"
-        color="blue"
-        label="Gross pay"
-        value={formatPeso(totals.gross)}
-        detail={against('gross')}
-      />
-      <MetricCard
-        icon="receipt"
-        color="gold"
-        label="Contributions and tax"
-        value={formatPeso(totals.contributions + totals.tax)}
-        detail={`${formatPeso(totals.tax)} of it is tax`}
-      />
-      <MetricCard
-        icon="business"
-        color="violet"
-        label="Employer cost"
-        value={formatPeso(totals.employerCost)}
-        detail={against('employerCost') ?? 'Gross pay and employer shares'}
-      />
-    </Grid>
+    <Card title="Where the cost goes">
+      <Fact label="Net pay" value={formatPeso(totals.net)} />
+      <Fact label="Employees’ contributions" value={formatPeso(totals.contributions)} />
+      <Fact label="Tax" value={formatPeso(totals.tax)} />
+      <Fact label="Loans and deductions" value={formatPeso(totals.deductionsTotal)} />
+      <Fact label="Employer shares" value={formatPeso(totals.employerCost - totals.gross)} />
+      <Divider />
+      <Fact strong label="Employer cost" value={formatPeso(totals.employerCost)} />
+    </Card>
   );
 }
 
-export function CostChart({ period }: { period: RunPeriod }) {
+/** The run's cost beside those before it. A first run has nothing to compare with. */
+export function CostCard({ period }: { period: RunPeriod }) {
   const query = useApi(payrollApi.costs, { id: period.id });
+  if (query.data?.earlier.length === 0) return <CostParts totals={period.totals} />;
   return (
     <Card title="Cost across periods" subtitle="By each period’s last day">
       <QueryView query={query}>
@@ -71,7 +45,7 @@ export function CostChart({ period }: { period: RunPeriod }) {
               { label: 'Employer shares', color: 'violet' },
             ]}
             bars={[...earlier, { ...period.totals, end: period.end }].map(({ end, net, gross, employerCost }) => ({
-              label: formatDate(end).replace(/ \d{4}$/, ''),
+              label: dayAndMonth(end),
               values: [net, gross - net, employerCost - gross],
             }))}
           />

@@ -1,10 +1,17 @@
 import type { payrollApi } from '@/shared/api/payroll';
 import { RUN_KINDS, type RunKind } from '@/shared/api/payslips';
-import type { DateRange } from '@/shared/calendar';
+import type { CalendarDate, DateRange } from '@/shared/calendar';
+import { dateAt } from '@/shared/company-time';
 import type { Received } from '@/shared/contract/route';
-import { formatRange } from '@/shared/format';
+import { formatDate, formatRange } from '@/shared/format';
 
 export type RunPeriod = Received<typeof payrollApi.period>;
+
+/** It was computed before its period's last day, so it lacks days. */
+export const isEarlyDraft = ({ kind, status, computedAt, end }: RunPeriod) =>
+  kind === 'regular' && status === 'computed' && computedAt !== null && dateAt(computedAt) < end;
+
+export const dayAndMonth = (date: CalendarDate) => formatDate(date).replace(/ \d{4}$/, '');
 
 export const titleOfRun = (run: DateRange & { kind: RunKind }) =>
   run.kind === 'regular' ? formatRange(run) : `${RUN_KINDS[run.kind]}, ${formatRange(run)}`;

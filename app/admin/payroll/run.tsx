@@ -1,67 +1,21 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
-import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
-import { Columns } from '@/components/ui/columns';
 import { ProgressBar } from '@/components/ui/progress';
 import { Screen } from '@/components/ui/screen';
 import { QueryView } from '@/components/ui/states';
-import { Tabs } from '@/components/ui/tabs';
 import { useAction, useApi, useJob } from '@/hooks/use-api';
-import { useScreenParams } from '@/hooks/use-screen-params';
 import { call } from '@/lib/api';
+import { refreshAll } from '@/lib/query-client';
 import { payrollApi } from '@/shared/api/payroll';
-import { dateAt } from '@/shared/company-time';
+import { hasCode } from '@/shared/contract/api-error';
 import { countOf, formatDate } from '@/shared/format';
 import { formatPeso } from '@/shared/money';
-import { Register } from './register';
-import { CostChart, DepartmentCosts, RunTotals } from './run-costs';
-import { RunFiles } from './run-files';
-import { type RunPeriod, titleOfRun } from './run-period';
-import { PostingRefused, RunFailures, RunReview } from './run-review';
-import { RunPreparation, RunSteps } from './run-steps';
-
-const WHY_NOBODY = {
-  regular: 'Nobody in this pay group was employed in this period.',
-  off_cycle: 'Nobody in this run has an adjustment or maternity benefit waiting.',
-  thirteenth_month: 'Nobody in this run is owed any 13th month.',
-};
-
-function Results({ period }: { period: RunPeriod }) {
-  const { id, status, held } = period;
-  const [params, setParams] = useScreenParams();
-  const tabs = [
-    { value: 'payslips', label: 'Payslips' },
-    { value: 'departments', label: 'By department' },
-    ...(held ? [{ value: 'held', label: 'On hold' }] : []),
-  ];
-  const tab = tabs.find(({ value }) => value === params.tab)?.value ?? 'payslips';
-  return (
-    <>
-      <RunTotals period={period} />
-      <Columns
-        firstShare={1.3}
-        first={
-          status === 'posted' ? (
-            <RunFiles period={period} onShowHeld={() => setParams({ tab: 'held' })} />
-          ) : (
-            <RunReview period={period} />
-          )
-        }
-        second={<CostChart period={period} />}
-      />
-      <Tabs label="Results" options={tabs} chosen={tab} onPress={(chosen) => setParams({ tab: chosen })} />
-      {tab === 'departments' ? (
-        <DepartmentCosts id={id} />
-      ) : (
-        <Register
-          filters={{ payPeriodId: id, held: tab === 'held' || undefined }}
-          empty={{ icon: 'people', title: 'Nobody to pay', message: WHY_NOBODY[period.kind] }}
-        />
-      )}
-    </>
-  );
-}
+import { PostingBlockers, PostingRefused } from './run-banners';
+import { isEarlyDraft, titleOfRun } from './run-period';
+import { RunPreparation } from './run-preparation';
+import { RunResults } from './run-results';
+import { RunSteps } from './run-steps';
 
 function DeleteRun({ id }: { id: string }) {
   const { goBack } = useNavigation();
@@ -89,9 +43,11 @@ export function PayrollRunScreen({ route }: StaticScreenProps<{ id: string }>) {
       action: 'Post',
     },
     done: 'Payroll posted',
+    onError: refreshAll,
   });
   const compute = useJob(() => call(payrollApi.compute, { id }), { onDone: post.reset });
   const { done = 0, total = 0 } = compute.progress ?? {};
+  const outdated = hasCode(post.error, 'draft_changed') || (data && isEarlyDraft(data));
 
   return (
     <Screen
@@ -110,17 +66,18 @@ export function PayrollRunScreen({ route }: StaticScreenProps<{ id: string }>) {
             ) : (
               <>
                 <Button
-                  kind="secondary"
+                  kind={outdated ? 'primary' : 'secondary'}
                   label="Compute again"
                   busy={compute.busy}
                   disabled={post.busy}
                   onPress={compute.run}
                 />
                 <Button
+                  kind={outdated ? 'secondary' : 'primary'}
                   icon="lock-closed"
                   label="Post payroll"
                   busy={post.busy}
-                  disabled={compute.busy || Boolean(data.outOfTurn) || data.failures.length > 0}
+                  disabled={compute.busy || isEarlyDraft(data) || Boolean(data.outOfTurn) || data.failures.length > 0}
                   onPress={post.run}
                 />
               </>
@@ -145,21 +102,9 @@ export function PayrollRunScreen({ route }: StaticScreenProps<{ id: string }>) {
                 <ProgressBar label="Computing" done={done} total={total} />
               </Card>
             )}
-            {period.outOfTurn && (
-              <Banner
-                tone="warning"
-                message={`${period.outOfTurn} Until then, this draft’s contributions, tax and loans are provisional.`}
-              />
-            )}
-            {period.kind === 'regular' &&
-              period.status === 'computed' &&
-              period.computedAt &&
-              dateAt(period.computedAt) < period.end && (
-                <Banner message="This draft was computed before the cutoff ended. Daily-paid staff have only their days so far, and monthly-paid staff count as present for the rest." />
-              )}
-            {post.error && <PostingRefused error={post.error} />}
-            <RunFailures period={period} />
-            {period.status === 'open' ? <RunPreparation period={period} /> : <Results period={period} />}
+            {post.error && period.status !== 'posted' && <PostingRefused error={post.error} />}
+            <PostingBlockers period={period} />
+            {period.status === 'open' ? <RunPreparation period={period} /> : <RunResults period={period} />}
           </>
         )}
       </QueryView>

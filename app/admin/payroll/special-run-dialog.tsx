@@ -38,7 +38,7 @@ export function SpecialRunDialog({ onClose }: { onClose: () => void }) {
         hint={PURPOSES[kind]}
       />
       <RecordField control={control} name="payGroupId" label="Pay group" api={payGroupApi} />
-      <DateField control={control} name="payDate" label="Pay date" />
+      <DateField control={control} name="payDate" label="Payday" />
       <RecordField
         several
         control={control}

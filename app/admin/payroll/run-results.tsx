@@ -1,0 +1,51 @@
+import { Columns } from '@/components/ui/columns';
+import { Tabs } from '@/components/ui/tabs';
+import { useScreenParams } from '@/hooks/use-screen-params';
+import { Register } from './register';
+import { CostCard, DepartmentCosts } from './run-costs';
+import { RunFiles } from './run-files';
+import type { RunPeriod } from './run-period';
+import { RunReview } from './run-review';
+import { RunTotals } from './run-totals';
+
+const WHY_NOBODY = {
+  regular: 'Nobody in this pay group was employed in this period.',
+  off_cycle: 'Nobody in this run has an adjustment or maternity benefit waiting.',
+  thirteenth_month: 'Nobody in this run is owed any 13th month.',
+};
+
+export function RunResults({ period }: { period: RunPeriod }) {
+  const { id, status, held } = period;
+  const [params, setParams] = useScreenParams();
+  const tabs = [
+    { value: 'payslips', label: 'Payslips' },
+    { value: 'departments', label: 'By department' },
+    ...(held ? [{ value: 'held', label: 'On hold' }] : []),
+  ];
+  const tab = tabs.find(({ value }) => value === params.tab)?.value ?? 'payslips';
+  return (
+    <>
+      <RunTotals period={period} />
+      <Columns
+        firstShare={1.3}
+        first={
+          status === 'posted' ? (
+            <RunFiles period={period} onShowHeld={() => setParams({ tab: 'held' })} />
+          ) : (
+            <RunReview period={period} />
+          )
+        }
+        second={<CostCard period={period} />}
+      />
+      <Tabs label="Results" options={tabs} chosen={tab} onPress={(chosen) => setParams({ tab: chosen })} />
+      {tab === 'departments' ? (
+        <DepartmentCosts id={id} />
+      ) : (
+        <Register
+          filters={{ payPeriodId: id, held: tab === 'held' || undefined }}
+          empty={{ icon: 'people', title: 'Nobody to pay', message: WHY_NOBODY[period.kind] }}
+        />
+      )}
+    </>
+  );
+}
