@@ -111,7 +111,8 @@ export function AllowanceScreen({ route: { params } }: PayItemScreenProps) {
       api={earningApi}
       noun="allowance"
       id={params?.id}
-      initial={{ employeeId: params?.employeeId, kind: 'allowance_nontaxable', recurring: true }}
+      // `recurring` has no default, which would pay a bonus every cutoff or an allowance only once.
+      initial={{ employeeId: params?.employeeId, kind: 'allowance_nontaxable' }}
     >
       {({ control }, earning) => (
         <>

@@ -39,7 +39,7 @@ function Fields({ control }: { control: Control<RecordValues<typeof deductionApi
               control={control}
               name="openingBalance"
               label="Opening balance"
-              hint="Leave it empty, unless the loan began before Tapat."
+              hint="What is still owed on a loan from before Tapat. Leave it empty for a new loan."
             />
           )}
           <DateField control={control} name="startDate" label="Starts" />

@@ -45,7 +45,7 @@ function EarlyPayment({ loan: { id, balance }, onClose }: { loan: Deduction; onC
   );
 }
 
-function Standing({ deduction }: { deduction: Deduction }) {
+function Terms({ deduction }: { deduction: Deduction }) {
   const { id, kind, status, principal, balance, arrears, endDate } = deduction;
   const [paying, setPaying] = useState(false);
   const stopped = status === 'stopped';
@@ -154,7 +154,7 @@ export function DeductionScreen({ route }: StaticScreenProps<{ id: string }>) {
       <QueryView query={query}>
         {(deduction) => (
           <>
-            <Standing deduction={deduction} />
+            <Terms deduction={deduction} />
             <Ledger deduction={deduction} />
           </>
         )}

@@ -1,4 +1,5 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { type Control, useWatch } from 'react-hook-form';
 import { FormScreen } from '@/components/form/form-screen';
 import { FreshRead } from '@/components/form/fresh-read';
@@ -7,12 +8,16 @@ import { MoneyField, NumberField, TextField } from '@/components/form/typed-fiel
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Grid } from '@/components/ui/layout';
+import { useRecordNames } from '@/components/ui/record-picker';
 import { useAction } from '@/hooks/use-api';
 import { useApiForm } from '@/hooks/use-api-form';
 import { call } from '@/lib/api';
 import { showDone } from '@/lib/notices';
+import { employeeApi } from '@/shared/api/employees';
 import { type OpeningBalance, openingBalanceApi, openingBalanceFields } from '@/shared/api/opening-balances';
+import { yearOf } from '@/shared/calendar';
 import { codesOf } from '@/shared/collections';
+import { dateAt } from '@/shared/company-time';
 import { invalid } from '@/shared/contract/api-error';
 import type { Sent } from '@/shared/contract/route';
 import { EXEMPT_ITEMS, TAX_ITEMS, TAXABLE_ITEMS } from '@/shared/tax-items';
@@ -74,6 +79,8 @@ function PreviousEmployer({
 
 function Editor({ employeeId, stored, years }: { employeeId: string; stored?: OpeningBalance; years: number[] }) {
   const { goBack } = useNavigation();
+  const name = useRecordNames(employeeApi, [employeeId]);
+  const [today] = useState(() => dateAt(Date.now()));
   const form = useApiForm(
     openingBalanceFields,
     async (values) => {
@@ -83,7 +90,7 @@ function Editor({ employeeId, stored, years }: { employeeId: string; stored?: Op
       showDone('Saved');
       goBack();
     },
-    stored ?? { employeeId },
+    stored ?? { employeeId, year: yearOf(today) },
   );
   const remove = useAction((year: number) => call(openingBalanceApi.remove, { employeeId, year }), {
     confirm: {
@@ -99,7 +106,7 @@ function Editor({ employeeId, stored, years }: { employeeId: string; stored?: Op
   return (
     <FormScreen
       form={form}
-      eyebrow="Pay"
+      eyebrow={name}
       title={stored ? `Opening balances, ${stored.year}` : 'Opening balances'}
       subtitle="What was paid in the year outside Tapat. The next payslip takes it in."
       otherActions={
