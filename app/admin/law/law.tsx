@@ -29,7 +29,7 @@ export type LawScreenProps = StaticScreenProps<{ kind?: LawKind } | undefined>;
 export const kindIn = ({ params }: LawScreenProps['route']) =>
   codesOf(LAW_KINDS).find((kind) => kind === params?.kind) ?? 'premiums';
 
-function Standing({ table, among }: { table: Dated; among: Dated[] }) {
+function TableStatus({ table, among }: { table: Dated; among: Dated[] }) {
   const [today] = useState(() => dateAt(Date.now()));
   const { id } = table;
   const remove = useAction((added: string) => call(lawApi.remove, { id: added }), {
@@ -60,17 +60,21 @@ function WageOrders({ orders }: { orders: Law['minimumWages'] }) {
   return (
     <>
       <Text color="muted">
-        Each region’s highest tier. Payroll only warns with these, so add your own tier if it is lower.
+        Each region’s highest tier. A draft warns of rates below these. If a lower tier applies to you, add it.
       </Text>
       <Table
         label="wage orders"
         items={codesOf(WAGE_REGIONS).flatMap((region) => ordersIn(region).reverse())}
         columns={[
           { title: 'Region', width: 1.6, cell: (order) => WAGE_REGIONS[order.region] },
-          { title: 'A day', width: 0.7, numeric: true, cell: (order) => formatPeso(order.daily) },
           { title: 'From', cell: (order) => formatDate(order.from) },
           { title: 'Source', width: 1.8, cell: (order) => order.source },
-          { title: 'Status', width: 1.3, cell: (order) => <Standing table={order} among={ordersIn(order.region)} /> },
+          {
+            title: 'Status',
+            width: 1.3,
+            cell: (order) => <TableStatus table={order} among={ordersIn(order.region)} />,
+          },
+          { title: 'A day', width: 0.7, numeric: true, cell: (order) => formatPeso(order.daily) },
         ]}
       />
     </>
@@ -108,7 +112,7 @@ export function LawScreen({ route }: LawScreenProps) {
                 key={table.id ?? table.from}
                 title={`From ${formatDate(table.from)}`}
                 subtitle={table.source}
-                action={<Standing table={table} among={law[kind]} />}
+                action={<TableStatus table={table} among={law[kind]} />}
               >
                 <TableView kind={kind} table={table} />
               </Card>

@@ -28,7 +28,7 @@ function Brackets({ control, column, title }: { control: Control; column: string
   return (
     <Card title={title}>
       {fields.map(({ id }, index) => (
-        <Grid key={id} columnWidth={100} gap={8}>
+        <Grid key={id} columnWidth={145} gap={8}>
           <MoneyField control={control} name={`${name}.${index}.over`} label={`Bracket ${index + 1} from`} />
           <MoneyField control={control} name={`${name}.${index}.fixed`} label="Fixed tax" />
           <NumberField control={control} name={`${name}.${index}.percent`} label="Rate, %" />

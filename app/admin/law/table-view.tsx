@@ -32,7 +32,7 @@ function groupsOf(kind: LawKind, table: LawTable) {
 export function TableView({ kind, table }: { kind: LawKind; table: LawTable }) {
   return (
     <>
-      <Grid columnWidth={kind === 'tax' ? 380 : 270} gap={28}>
+      <Grid columnWidth={kind === 'tax' ? 380 : 270} gap={40}>
         {groupsOf(kind, table).map(({ heading, facts }) => (
           <Stack key={heading} gap={8}>
             <Text variant="eyebrow">{heading}</Text>
@@ -42,6 +42,7 @@ export function TableView({ kind, table }: { kind: LawKind; table: LawTable }) {
           </Stack>
         ))}
       </Grid>
+      {'brackets' in table && <Text variant="caption">Each percentage is of the pay above its bracket’s start.</Text>}
       {'holidaysFollowShiftDay' in table && (
         <Text variant="caption">
           {table.holidaysFollowShiftDay

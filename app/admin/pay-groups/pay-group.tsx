@@ -44,17 +44,27 @@ function Cutoffs({ control, isNew }: { control: Control<RecordValues<typeof payG
             />
           )}
           {frequency === 'semi_monthly' && (
-            <NumberField control={control} name="cutoffRules.firstCutoffDay" label="First cutoff day" />
+            <NumberField
+              control={control}
+              name="cutoffRules.firstCutoffDay"
+              label="First cutoff ends on"
+              hint="A day of the month."
+            />
           )}
           {frequency !== 'weekly' && (
             <NumberField
               control={control}
               name="cutoffRules.lastCutoffDay"
-              label="Last cutoff day"
+              label={frequency === 'monthly' ? 'Cutoff ends on' : 'Second cutoff ends on'}
               hint="31 is the end of any month."
             />
           )}
-          <NumberField control={control} name="cutoffRules.payLagDays" label="Days until payday" />
+          <NumberField
+            control={control}
+            name="cutoffRules.payLagDays"
+            label="Days until payday"
+            hint="After a cutoff’s last day."
+          />
         </Grid>
       </Card>
       {periods && (isNew || isDirty) && (

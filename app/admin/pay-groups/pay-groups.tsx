@@ -12,17 +12,22 @@ export function PayGroupsScreen() {
       noun="pay group"
       eyebrow="Pay"
       title="Pay groups"
+      subtitle="People who share cutoffs and paydays. Open one for its periods."
       onOpen={(id) => navigate('PayGroup', { id })}
       empty={{
         icon: 'albums',
         title: 'No pay groups yet',
-        message: 'A pay group is the people who share cutoffs and paydays.',
+        message: 'Add one, and its periods open by themselves.',
       }}
       columns={[
         { title: 'Name', sort: 'name', cell: (group) => group.name },
         { title: 'Frequency', sort: 'frequency', cell: (group) => FREQUENCIES[group.frequency] },
         { title: 'First period', cell: (group) => formatRange(periodHolding(group, group.firstPeriodStart)) },
-        { title: 'Payday', cell: (group) => `${countOf(group.cutoffRules.payLagDays, 'day')} after the cutoff` },
+        {
+          title: 'Payday',
+          cell: ({ cutoffRules: { payLagDays } }) =>
+            payLagDays ? `${countOf(payLagDays, 'day')} after the cutoff` : 'The cutoff’s last day',
+        },
       ]}
     />
   );

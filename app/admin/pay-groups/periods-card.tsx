@@ -39,7 +39,7 @@ export function PeriodsCard({ payGroupId }: { payGroupId: string }) {
   const [moving, setMoving] = useState<Period>();
   const query = useApi(
     payrollApi.periods,
-    { payGroupId, sort: 'start', descending: true, offset },
+    { payGroupId, kind: 'regular', sort: 'start', descending: true, offset },
     { keepPrevious: true },
   );
   return (

@@ -16,7 +16,14 @@ export const stops: Stop[] = [
   { name: 'pay-so-far', as: 'employee', path: '/me/pay-so-far' },
   { name: 'hr-payroll', as: 'hr', path: '/hr/payroll' },
   { name: 'hr-payroll-special-run', as: 'hr', path: '/hr/payroll', act: pressing('13th month or off-cycle') },
+  { name: 'hr-payroll-held', as: 'hr', path: '/hr/payroll?tab=held' },
   { name: 'hr-payroll-draft', as: 'hr', path: draftRun },
+  {
+    name: 'hr-payroll-departments',
+    as: 'hr',
+    path: async (demo) => `${await draftRun(demo)}?tab=departments`,
+    act: (page) => page.getByText('Warehouse').scrollIntoViewIfNeeded(),
+  },
   { name: 'hr-payroll-problems', as: 'hr', path: async (demo) => `${await draftRun(demo)}/review/net_moved` },
   { name: 'hr-payroll-run', as: 'hr', path: firstRun },
   {
@@ -29,6 +36,12 @@ export const stops: Stop[] = [
   { name: 'hr-pay-allowance', as: 'hr', path: '/hr/allowances/edit' },
   { name: 'hr-pay-deductions', as: 'hr', path: '/hr/deductions' },
   { name: 'hr-pay-deduction', as: 'hr', path: async (demo) => `/hr/deductions/ledger/${await loanId(demo)}` },
+  {
+    name: 'hr-pay-early-payment',
+    as: 'hr',
+    path: async (demo) => `/hr/deductions/ledger/${await loanId(demo)}`,
+    act: pressing('Early payment'),
+  },
   { name: 'hr-pay-deduction-form', as: 'hr', path: async (demo) => `/hr/deductions/edit/${await loanId(demo)}` },
   { name: 'hr-pay-adjustments', as: 'hr', path: '/hr/adjustments' },
   { name: 'hr-pay-adjustment', as: 'hr', path: '/hr/adjustments/edit' },
@@ -38,5 +51,9 @@ export const stops: Stop[] = [
     path: ({ people, firstDay }) => `/hr/employees/${people[2]?.id}/opening-balances?year=${yearOf(firstDay)}`,
   },
   { name: 'hr-pay-rates', as: 'hr', path: '/hr/rates' },
+  { name: 'hr-pay-rates-sss', as: 'hr', path: '/hr/rates?kind=sss' },
+  { name: 'hr-pay-rates-tax', as: 'hr', path: '/hr/rates?kind=tax' },
+  { name: 'hr-pay-rates-benefits', as: 'hr', path: '/hr/rates?kind=benefits' },
+  { name: 'hr-pay-rates-wages', as: 'hr', path: '/hr/rates?kind=minimumWages' },
   { name: 'hr-pay-tax-table', as: 'hr', path: '/hr/rates/add?kind=tax' },
 ];
