@@ -1,3 +1,5 @@
+import { expect } from '@playwright/test';
+import { manila } from '@/test/support/company';
 import { setUpPayroll } from '@/test/support/payroll';
 import { choose, DESKTOP, fill, openTab, press, see, signIn, test } from './fixtures';
 
@@ -5,8 +7,10 @@ test('HR lends, mends what the review found and posts, and the employee follows 
   server,
   openDevice,
 }) => {
-  const { admin, hire } = await setUpPayroll(server, {}, '2026-06-16 09:00');
+  const { admin, hire, draft } = await setUpPayroll(server, {}, '2026-06-10 09:00');
   const ana = await hire();
+  await draft('2026-06-01');
+  server.clock.set(manila('2026-06-16 09:00'));
   await ana.work('2026-06-02', '2026-06-15');
   await ana.enter('2026-06-01 08:00 in', '2026-06-01 19:00 out');
   const [hr, phone] = [await openDevice({ viewport: DESKTOP }), await openDevice()];
@@ -38,10 +42,11 @@ test('HR lends, mends what the review found and posts, and the employee follows 
     await see(hr, '₱500.00 a cutoff');
   });
 
-  await test.step('the review leads to the pending request, and one person is recomputed', async () => {
+  await test.step('an early draft is computed again, and its review leads to the pending request', async () => {
     await hr.goto('/hr/payroll');
     await hr.getByRole('row', { name: '1–15 Jun 2026' }).click();
-    await press(hr, 'Compute');
+    await expect(hr.getByRole('button', { name: 'Post payroll' })).toBeDisabled();
+    await press(hr, 'Compute again');
     await press(hr, /Pending requests/);
     await press(hr, /^Mon, 1 Jun/);
     await press(hr, 'Approve');

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { PagedTable } from '@/components/records/paged-table';
 import { Button } from '@/components/ui/button';
@@ -19,9 +19,10 @@ const TABS = [
   { value: 'held', label: 'Pay on hold' },
 ];
 
-export function PayrollScreen() {
+export function PayrollScreen({ route }: StaticScreenProps<{ tab?: string } | undefined>) {
   const { navigate } = useNavigation();
-  const [{ tab = 'periods' }, setParams] = useScreenParams();
+  const { tab = 'periods' } = route.params ?? {};
+  const [, setParams] = useScreenParams();
   const [adding, setAdding] = useState(false);
   return (
     <Screen

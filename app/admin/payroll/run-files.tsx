@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { FilesOfRun } from '@/app/admin/reports/files-of-run';
 import { Card } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/rows';
@@ -5,13 +6,8 @@ import { countOf, formatDate } from '@/shared/format';
 import type { RunPeriod } from './run-period';
 
 /** What is left to do once a run is posted. */
-export function RunFiles({
-  period: { id, payslips, held, payDate },
-  onShowHeld,
-}: {
-  period: RunPeriod;
-  onShowHeld: () => void;
-}) {
+export function RunFiles({ period: { id, payslips, held, payDate } }: { period: RunPeriod }) {
+  const { navigate } = useNavigation();
   return (
     <Card title="Payday" subtitle={formatDate(payDate)}>
       <ListRow
@@ -25,7 +21,7 @@ export function RunFiles({
           color="gold"
           title={`${countOf(held, 'payslip')} on hold`}
           detail="Release final pay once the leaver is cleared."
-          onPress={onShowHeld}
+          onPress={() => navigate('Payroll', { tab: 'held' })}
         />
       )}
       <FilesOfRun id={id} />

@@ -28,13 +28,7 @@ export function RunResults({ period }: { period: RunPeriod }) {
       <RunTotals period={period} />
       <Columns
         firstShare={1.3}
-        first={
-          status === 'posted' ? (
-            <RunFiles period={period} onShowHeld={() => setParams({ tab: 'held' })} />
-          ) : (
-            <RunReview period={period} />
-          )
-        }
+        first={status === 'posted' ? <RunFiles period={period} /> : <RunReview period={period} />}
         second={<CostCard period={period} />}
       />
       <Tabs label="Results" options={tabs} chosen={tab} onPress={(chosen) => setParams({ tab: chosen })} />

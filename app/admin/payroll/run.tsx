@@ -39,7 +39,7 @@ export function PayrollRunScreen({ route }: StaticScreenProps<{ id: string }>) {
   const post = useAction(() => call(payrollApi.post, { id }), {
     confirm: {
       title: 'Post this payroll?',
-      message: `${countOf(data?.payslips ?? 0, 'payslip')} for ${formatPeso(data?.totals.net ?? 0)} will be sent, loan balances will move and the days will be locked. This can’t be undone.`,
+      message: `${countOf(data?.payslips ?? 0, 'payslip')} for ${formatPeso(data?.totals.net ?? 0)} will be sent${data?.kind === 'regular' ? ', loan balances will move and the days will be locked' : ''}. This can’t be undone.`,
       action: 'Post',
     },
     done: 'Payroll posted',
