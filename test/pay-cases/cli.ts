@@ -1,6 +1,7 @@
 import { parseArgs } from 'node:util';
 import { startTestServer } from '@/test/support/company';
 import { differences } from './compare';
+import { misspellingsIn } from './misspellings';
 import { playCase, readCases } from './play';
 
 async function main() {
@@ -19,8 +20,9 @@ async function main() {
   await server.close();
   if (values.json) return console.log(JSON.stringify(results));
 
-  const problems = results.map((result, index) =>
-    result.error ? [result.error] : differences(cases[index].expect ?? {}, result),
+  const problems = results.map(
+    (result, index) =>
+      misspellingsIn(cases[index]) ?? (result.error ? [result.error] : differences(cases[index].expect, result)),
   );
   results.forEach(({ name }, index) =>
     console.log([`${problems[index].length ? 'FAIL' : 'ok  '} ${name}`, ...problems[index]].join('\n       ')),
