@@ -25,6 +25,9 @@ async function admit(context: Context, route: Route, request: Request, authentic
   return actor;
 }
 
+/** A blank parameter, as in `/dtr?period=`, counts as left out. */
+const filledIn = (query: object) => Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ''));
+
 function runAudited({ route, run }: Handler, request: RequestContext, actor: Actor) {
   return atomically(request, async (context) => {
     let change: Change = {};
@@ -67,7 +70,7 @@ export function apiRouter(context: Context, handlers: Handler[], authenticate: A
       const { actor, log } = response.locals;
       const { fields, file } = takesBody(route)
         ? await readBody(route, request, response)
-        : { fields: request.query, file: undefined };
+        : { fields: filledIn(request.query), file: undefined };
       const input = parseOrRefuse(route.input, { ...fields, ...request.params });
       const scoped = { ...context, log, input, actor, file, audit: () => {} } as RequestContext;
       const isAdminWrite = actor && route.scope === 'admin' && route.method !== 'GET';

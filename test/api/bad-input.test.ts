@@ -7,8 +7,9 @@ import { uploadJpeg } from '@/dev/company/steps';
 import { startLocalServer } from '@/dev/server/local-server';
 import { healthApi } from '@/shared/api/health';
 import { officeApi } from '@/shared/api/offices';
+import { timeRecordApi } from '@/shared/api/time-records';
 import { refusalOf, serverForTests } from '@/test/support/api';
-import { MAKATI } from '@/test/support/company';
+import { MAKATI, setUpCompany } from '@/test/support/company';
 import { faces } from '@/test/support/faces';
 
 const server = serverForTests();
@@ -84,4 +85,13 @@ test.each(['jpeg', 'png', 'webp'])('a photo may be a %s', async (format) => {
     .toFormat(format)
     .toBuffer();
   expect(await uploadJpeg(call, photo, 'attachment')).toMatch(/^\/media\//);
+});
+
+test('a blank query parameter counts as left out', async () => {
+  const { hr, hire } = await setUpCompany(server);
+  const { call } = await hire();
+  expect(await call(timeRecordApi.mine, { period: '' })).toEqual(await call(timeRecordApi.mine, {}));
+  expect(await hr(officeApi.list, { search: '', sort: '', descending: '', offset: '', limit: '' })).toMatchObject({
+    total: 1,
+  });
 });
