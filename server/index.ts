@@ -34,6 +34,7 @@ async function main() {
   process.on('SIGHUP', () => {
     try {
       listener.reloadCertificate();
+      if (settings.TLS_CERT) log.info('The certificate was read again');
     } catch (fault) {
       log.error('The new certificate can’t be used, so the old one stays', loggable(fault));
     }

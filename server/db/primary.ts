@@ -2,8 +2,6 @@ import { createConnection, type RowDataPacket } from 'mysql2/promise';
 import { memberUrls } from '@/server/config/addresses';
 import { connectionOptions, PATIENCE_MS } from './connection-options';
 
-export { connectionOptions };
-
 /** A member that has lost its majority, or has restarted outside its group, may still look writable. */
 const IS_PRIMARY = `
   select not @@read_only

@@ -3,8 +3,6 @@ import { IMPORT_LIMITS } from '@/shared/api/imports';
 import { invalid } from '@/shared/contract/api-error';
 import { countOf } from '@/shared/format';
 
-export { MB, tooLarge } from '@/server/services/too-large';
-
 export const unreadable = (message: string) => invalid({ file: message });
 export const tooManyCells = () =>
   tooLarge(
