@@ -5,19 +5,22 @@ import getPort from 'get-port';
 import { employees } from '@/server/db/schema/employees';
 import { loadDemoCompany } from './demo/load';
 import { DEV_BUNDLE, DEV_DATABASE, DEV_HOST, DEV_PORT } from './server/addresses';
-import { createDatabase, databaseUrl, dropDatabase } from './server/database';
+import { createDatabase, databaseUrl, dropDatabase, tablesOf } from './server/database';
 import { startLocalServer } from './server/local-server';
 
+/** This table exists while the demo loads, so that a load which was cut off starts over. */
+const LOADING = 'demo_is_loading';
+
 async function prepareDatabase(fresh: boolean | undefined) {
-  if (fresh) await dropDatabase(DEV_DATABASE);
+  if (fresh || (await tablesOf(DEV_DATABASE)).includes(LOADING)) await dropDatabase(DEV_DATABASE);
   await createDatabase(DEV_DATABASE);
   const server = await startLocalServer(databaseUrl(DEV_DATABASE));
-  if (!(await server.context.db.$count(employees))) {
+  const { db } = server.context;
+  if (!(await db.$count(employees))) {
     console.log('Loading the demo company…');
-    await loadDemoCompany(server).catch(async (error: unknown) => {
-      await dropDatabase(DEV_DATABASE);
-      throw error;
-    });
+    await db.execute(`create table ${LOADING} (id int primary key)`);
+    await loadDemoCompany(server);
+    await db.execute(`drop table ${LOADING}`);
   }
   await server.close();
 }

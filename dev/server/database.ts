@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { createConnection, escapeId, type RowDataPacket } from 'mysql2/promise';
+import { createConnection, escape, escapeId, type RowDataPacket } from 'mysql2/promise';
 import { connectionOptions } from '@/server/db/connection-options';
 
 const serverUrl = process.env.MYSQL_URL ?? 'mysql://root@127.0.0.1:3306';
@@ -20,6 +20,10 @@ async function execute(statements: string) {
 
 export const createDatabase = (name: string) => execute(`create database if not exists ${escapeId(name)}`);
 export const dropDatabase = (name: string) => execute(`drop database if exists ${escapeId(name)}`);
+export const tablesOf = async (name: string): Promise<string[]> =>
+  (await execute(`select table_name as name from information_schema.tables where table_schema = ${escape(name)}`)).map(
+    (table) => table.name,
+  );
 
 /** A database of one's own, for a test file, a pay-case run or a benchmark. */
 export async function createScratchDatabase() {
@@ -30,9 +34,7 @@ export async function createScratchDatabase() {
     drop: () => dropDatabase(name),
     /** Leaves a fresh install. Jobs stay, because the running server registered its recurring ones there. */
     async empty() {
-      const tables = (await execute(`show tables from ${name}`))
-        .map((row) => String(Object.values(row)[0]))
-        .filter((table) => !['jobs', '__drizzle_migrations'].includes(table));
+      const tables = (await tablesOf(name)).filter((table) => !['jobs', '__drizzle_migrations'].includes(table));
       await execute(
         `set foreign_key_checks = 0; begin; ${tables.map((table) => `delete from ${name}.${table};`).join(' ')} commit`,
       );
