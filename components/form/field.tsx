@@ -1,7 +1,8 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { type Control, type FieldPath, type FieldValues, useController } from 'react-hook-form';
-import { Stack } from '@/components/ui/layout';
-import { Text } from '@/components/ui/text';
+import type { View } from 'react-native';
+import { isBrowser } from '@/lib/device/identity';
+import { Labelled } from './labelled';
 
 export interface FieldProps<Values extends FieldValues> {
   control: Control<Values>;
@@ -14,8 +15,8 @@ export interface Binding<Value> {
   value: Value | null;
   onChange: (value: Value | null) => void;
   invalid: boolean;
-  /** Lets the form move to the first field at fault. */
-  focusTarget: (input: unknown) => void;
+  /** A text input's ref, which lets a phone move to it when it is at fault. A browser can move to any field. */
+  focusTarget?: (input: unknown) => void;
 }
 
 type Props<Values extends FieldValues, Value> = FieldProps<Values> & {
@@ -23,7 +24,14 @@ type Props<Values extends FieldValues, Value> = FieldProps<Values> & {
   children: (binding: Binding<Value>) => ReactNode;
 };
 
-/** A label, a control bound to the form, and the hint or error beneath. An empty field holds null. */
+/** Waits a frame, for the error to be drawn and a folded card to open. */
+const moveTo = (field: HTMLElement | null) =>
+  requestAnimationFrame(() => {
+    field?.querySelector<HTMLElement>('input, textarea, [tabindex]')?.focus({ preventScroll: true });
+    field?.scrollIntoView({ block: 'center' });
+  });
+
+/** Binds a control to the form. An empty field holds null. */
 export function Field<Values extends FieldValues, Value>({
   control,
   name,
@@ -33,20 +41,16 @@ export function Field<Values extends FieldValues, Value>({
   children,
 }: Props<Values, Value>) {
   const {
-    field: { value, onChange, ref: focusTarget },
-    fieldState,
+    field: { value, onChange, ref: register },
+    fieldState: { invalid, error },
   } = useController({ control, name });
-  const error = fieldState.error?.message;
+  const frame = useRef<View & HTMLElement>(null);
+  useEffect(() => {
+    if (isBrowser) register({ focus: () => moveTo(frame.current) });
+  });
   return (
-    <Stack gap={6}>
-      {!labelInside && <Text variant="label">{label}</Text>}
-      {children({ value: value ?? null, onChange, invalid: fieldState.invalid, focusTarget })}
-      {error && (
-        <Text role="alert" variant="caption" color="danger">
-          {error}
-        </Text>
-      )}
-      {hint && !labelInside && <Text variant="caption">{hint}</Text>}
-    </Stack>
+    <Labelled ref={frame} error={error?.message} {...(!labelInside && { label, hint })}>
+      {children({ value: value ?? null, onChange, invalid, focusTarget: isBrowser ? undefined : register })}
+    </Labelled>
   );
 }

@@ -3,10 +3,9 @@ import type { FieldValues } from 'react-hook-form';
 import { Button } from '@/components/ui/button';
 import { Dialog } from '@/components/ui/dialog';
 import type { ApiForm } from '@/hooks/use-api-form';
-import { useUnloadWarning } from '@/hooks/use-unload-warning';
-import { confirmDiscard } from '@/lib/confirm';
 import { FormFailure } from './form-failure';
-import { SubmitContext } from './submit-on-enter';
+import { SubmitContext, useIsBusy } from './submission';
+import { useCarefulClose } from './use-careful-close';
 
 interface Props<Values extends FieldValues> {
   title: string;
@@ -18,18 +17,11 @@ interface Props<Values extends FieldValues> {
 
 /** A form of a few fields, over the screen that it belongs to. */
 export function FormDialog<Values extends FieldValues>({ title, form, submitLabel, onClose, children }: Props<Values>) {
-  const unsaved = form.formState.isDirty;
-  useUnloadWarning(unsaved);
-  async function close() {
-    if (!unsaved || (await confirmDiscard())) onClose();
-  }
+  const busy = useIsBusy(form);
+  const close = useCarefulClose(form, onClose);
   return (
-    <Dialog
-      title={title}
-      onClose={close}
-      actions={<Button label={submitLabel} busy={form.busy} onPress={form.submit} />}
-    >
-      <SubmitContext value={form.busy ? undefined : form.submit}>{children}</SubmitContext>
+    <Dialog title={title} onClose={close} actions={<Button label={submitLabel} busy={busy} onPress={form.submit} />}>
+      <SubmitContext value={busy ? undefined : form.submit}>{children}</SubmitContext>
       <FormFailure brief form={form} />
     </Dialog>
   );

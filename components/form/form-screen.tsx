@@ -7,8 +7,9 @@ import { Screen, type ScreenProps } from '@/components/ui/screen';
 import type { ApiForm } from '@/hooks/use-api-form';
 import { useUnloadWarning } from '@/hooks/use-unload-warning';
 import { confirmDiscard } from '@/lib/confirm';
+import { hasCode } from '@/shared/contract/api-error';
 import { FormFailure } from './form-failure';
-import { SubmitContext } from './submit-on-enter';
+import { SubmitContext, useIsBusy } from './submission';
 
 interface Props<Values extends FieldValues> extends Omit<ScreenProps, 'footer'> {
   form: ApiForm<Values>;
@@ -17,6 +18,8 @@ interface Props<Values extends FieldValues> extends Omit<ScreenProps, 'footer'> 
   otherActions?: ReactNode;
   /** One of those is about to close the form, so there is nothing to ask. */
   leaving?: boolean;
+  /** Starts the form over, once someone else's edit has made the server refuse it. */
+  onReload?: () => unknown;
 }
 
 /** A form whose submit button stays in view, and that asks before typed text is lost. */
@@ -25,10 +28,12 @@ export function FormScreen<Values extends FieldValues>({
   submitLabel = 'Save',
   otherActions,
   leaving,
+  onReload,
   children,
   ...screen
 }: Props<Values>) {
   const navigation = useNavigation();
+  const busy = useIsBusy(form);
   const unsaved = form.formState.isDirty && !form.busy && !leaving;
   useUnloadWarning(unsaved);
   usePreventRemove(unsaved, async ({ data }) => {
@@ -42,13 +47,17 @@ export function FormScreen<Values extends FieldValues>({
         <>
           <FormFailure form={form} />
           <Row wrap gap={8} justify="flex-end">
-            {otherActions}
-            <Button icon="checkmark" label={submitLabel} busy={form.busy} onPress={form.submit} />
+            {onReload && hasCode(form.failure, 'edited_meanwhile') ? (
+              <Button kind="secondary" label="Load their version" onPress={onReload} />
+            ) : (
+              otherActions
+            )}
+            <Button icon="checkmark" label={submitLabel} busy={busy} onPress={form.submit} />
           </Row>
         </>
       }
     >
-      <SubmitContext value={form.busy ? undefined : form.submit}>{children}</SubmitContext>
+      <SubmitContext value={busy ? undefined : form.submit}>{children}</SubmitContext>
     </Screen>
   );
 }

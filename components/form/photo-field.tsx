@@ -9,12 +9,17 @@ import { pickPhoto } from '@/lib/device/photos';
 import { LONGEST_SIDE, type MediaPurpose } from '@/shared/api/media';
 import { ApiError } from '@/shared/contract/api-error';
 import { type Binding, Field, type FieldProps } from './field';
+import { FIELD_UPLOAD } from './submission';
 
 function PhotoPicker({ label, purpose, value, onChange }: Binding<string> & { label: string; purpose: MediaPurpose }) {
+  const upload = useMutation({
+    ...FIELD_UPLOAD,
+    mutationFn: async (uri: string) => onChange(await uploadPhoto(uri, purpose)),
+  });
   const choose = useMutation({
     async mutationFn() {
       const uri = await pickPhoto(LONGEST_SIDE[purpose]);
-      if (uri) onChange(await uploadPhoto(uri, purpose));
+      if (uri) await upload.mutateAsync(uri);
     },
   });
   return (

@@ -1,10 +1,12 @@
 import type { FieldValues } from 'react-hook-form';
+import { View } from 'react-native';
 import { Chips, type Option } from '@/components/ui/chips';
 import { MomentPicker } from '@/components/ui/moment-picker';
 import { OptionList, Select } from '@/components/ui/option-list';
 import { RecordPicker, type RecordPickerProps } from '@/components/ui/record-picker';
 import { toggled } from '@/shared/collections';
 import { Field, type FieldProps } from './field';
+import { useSubmitOnEnter } from './submission';
 
 type Choice = string | number | boolean | null;
 type ChoiceProps<Values extends FieldValues> = FieldProps<Values> & { options: Option<Choice>[] };
@@ -49,20 +51,30 @@ export function CheckField<Values extends FieldValues>(field: FieldProps<Values>
   );
 }
 
-export function DateField<Values extends FieldValues>(field: FieldProps<Values>) {
+function MomentField<Values extends FieldValues>({ mode, ...field }: FieldProps<Values> & { mode: 'date' | 'time' }) {
+  const submit = useSubmitOnEnter();
+  function onKeyDown(event: KeyboardEvent) {
+    if (event.key !== 'Enter') return;
+    event.preventDefault();
+    submit?.();
+  }
   return (
     <Field<Values, string> {...field}>
-      {(binding) => <MomentPicker mode="date" label={field.label} {...binding} />}
+      {(binding) => (
+        <View {...(submit && { onKeyDown })}>
+          <MomentPicker mode={mode} label={field.label} {...binding} />
+        </View>
+      )}
     </Field>
   );
 }
 
+export function DateField<Values extends FieldValues>(field: FieldProps<Values>) {
+  return <MomentField mode="date" {...field} />;
+}
+
 export function TimeField<Values extends FieldValues>(field: FieldProps<Values>) {
-  return (
-    <Field<Values, string> {...field}>
-      {(binding) => <MomentPicker mode="time" label={field.label} {...binding} />}
-    </Field>
-  );
+  return <MomentField mode="time" {...field} />;
 }
 
 /** Holds a record's id, or with `several` a list of them. */

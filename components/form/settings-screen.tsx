@@ -1,11 +1,9 @@
 import { type ReactNode, useState } from 'react';
 import type { z } from 'zod';
-import { Button } from '@/components/ui/button';
 import type { HeadingProps } from '@/components/ui/screen';
 import { type ApiForm, useApiForm } from '@/hooks/use-api-form';
 import { call } from '@/lib/api';
 import { showDone } from '@/lib/notices';
-import { hasCode } from '@/shared/contract/api-error';
 import type { Route } from '@/shared/contract/route';
 import { FormScreen } from './form-screen';
 import { FreshRead } from './fresh-read';
@@ -35,15 +33,7 @@ function SettingsForm<Values extends Versioned>({
     stored,
   );
   return (
-    <FormScreen
-      {...heading}
-      form={form}
-      otherActions={
-        hasCode(form.failure, 'edited_meanwhile') && (
-          <Button kind="secondary" label="Load their version" onPress={onReload} />
-        )
-      }
-    >
+    <FormScreen {...heading} form={form} onReload={onReload}>
       {children(form)}
     </FormScreen>
   );

@@ -1,10 +1,18 @@
-import { useState } from 'react';
+import { type ComponentProps, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { Platform, type TextInputProps } from 'react-native';
 import { Input } from '@/components/ui/input';
+import { isBrowser } from '@/lib/device/identity';
 import { formatAmount, parsePeso } from '@/shared/money';
 import { type Binding, Field, type FieldProps } from './field';
-import { useSubmitOnEnter } from './submit-on-enter';
+import { parseNumber } from './parse-number';
+import { useSubmitOnEnter } from './submission';
+
+/** In a browser Enter keeps the focus, so that a refused form can be corrected from where it stands. */
+function FormInput(input: ComponentProps<typeof Input>) {
+  const submit = useSubmitOnEnter();
+  return <Input {...(isBrowser && !input.multiline && { blurOnSubmit: false, onSubmitEditing: submit })} {...input} />;
+}
 
 export function TextField<Values extends FieldValues>({
   control,
@@ -13,17 +21,15 @@ export function TextField<Values extends FieldValues>({
   hint,
   ...input
 }: FieldProps<Values> & TextInputProps) {
-  const submit = useSubmitOnEnter();
   return (
     <Field<Values, string> {...{ control, name, label, hint }}>
       {({ value, onChange, invalid, focusTarget }) => (
-        <Input
+        <FormInput
           ref={focusTarget}
           aria-label={label}
           invalid={invalid}
           value={value ?? ''}
           onChangeText={(text) => onChange(text || null)}
-          onSubmitEditing={submit}
           {...input}
         />
       )}
@@ -36,10 +42,7 @@ interface Notation {
   write: (value: number) => string;
 }
 
-const PLAIN: Notation = {
-  read: (text) => (/^-?\d+\.?\d*$/.test(text.trim()) ? Number(text) : undefined),
-  write: String,
-};
+const PLAIN: Notation = { read: parseNumber, write: String };
 const PESOS: Notation = { read: parsePeso, write: formatAmount };
 
 /** Keeps the text as typed. Text that is no number goes to the form as it is, for the schema to refuse. */
@@ -48,7 +51,6 @@ function NumericInput({
   notation,
   ...input
 }: TextInputProps & { binding: Binding<number | string>; notation: Notation }) {
-  const submit = useSubmitOnEnter();
   const [typed, setTyped] = useState('');
   const valueOf = (text: string) => (text ? (notation.read(text) ?? text) : null);
   const stored = typeof value === 'number' ? notation.write(value) : (value ?? '');
@@ -57,12 +59,11 @@ function NumericInput({
     onChange(valueOf(text));
   }
   return (
-    <Input
+    <FormInput
       ref={focusTarget}
       invalid={invalid}
       value={valueOf(typed) === value ? typed : stored}
       onChangeText={type}
-      onSubmitEditing={submit}
       {...input}
     />
   );
