@@ -47,7 +47,7 @@ const screens = {
 export const stack = createNativeStackNavigator({
   screenOptions: { headerShown: false },
   layout: ({ state, children }): ReactElement => (
-    <AdminShell section={currentSection(state.routes, screens)} screenKey={state.routes.at(-1)?.key}>
+    <AdminShell section={currentSection(state.routes, screens)} openScreens={state.routes}>
       {children}
     </AdminShell>
   ),

@@ -25,6 +25,7 @@ test('HR clears a cutoff’s exceptions from the keyboard, and rosters a week', 
   await press(page, 'Save punch');
   await see(page, '8 h');
   await press(page, 'Back');
+  await expect(cell('Ana Abad, Mon, 1 Jun: Present')).toBeFocused();
 
   await cell('Noel Yap, Tue, 2 Jun: A punch fits no shift').click();
   await press(page, 'Roster Day shift');

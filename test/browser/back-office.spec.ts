@@ -64,9 +64,16 @@ test('HR puts unpaid people on the payroll from Admin Home, finds one by keyboar
     await expect(currentSection(page)).toContainText('Employees');
   });
 
-  await test.step('deleting from a changed form ends on the list', async () => {
+  await test.step('a refused form moves to the picker at fault, and asks before the sidebar leaves it', async () => {
     await press(page, 'Edit');
-    await fill(page, 'Position', 'Clerk');
+    await choose(page, 'Status', 'Resigned');
+    await page.getByLabel('Hire date').press('Enter');
+    await expect(page.getByLabel('Last day')).toBeFocused();
+    await press(page, 'Holidays');
+    await press(page, 'Go back');
+  });
+
+  await test.step('deleting from a changed form ends on the list', async () => {
     await press(page, 'Delete');
     await press(page.getByRole('dialog'), 'Delete');
     await expect(page).toHaveURL(/\/hr\/employees$/);

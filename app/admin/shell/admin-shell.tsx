@@ -16,13 +16,13 @@ import { useScreenFocus } from './use-screen-focus';
 
 interface Props {
   section: string | undefined;
-  screenKey?: string;
+  openScreens: { key: string }[];
   children: ReactNode;
 }
 
 /** A sidebar and header on a desktop. On a phone the header has a button that opens the same sections. */
-export function AdminShell({ section, screenKey, children }: Props) {
-  const main = useScreenFocus(screenKey);
+export function AdminShell({ section, openScreens, children }: Props) {
+  const main = useScreenFocus(openScreens.at(-1)?.key, openScreens.length);
   const styles = useStyles();
   const desktop = useIsDesktop();
   const name = useSession(({ sessions }) => sessions.admin?.name);
@@ -75,7 +75,7 @@ const useStyles = themedStyles((colors) => ({
   main: { flex: 1, outlineWidth: 0, outlineStyle: 'solid' },
   hidden: { display: 'none' },
   sidebar: { width: sizes.sidebar, borderRightWidth: 1, borderRightColor: colors.border },
-  name: { maxWidth: 180 },
+  name: { maxWidth: 180, marginLeft: 12 },
   account: { paddingTop: 16 },
   header: { minHeight: sizes.header, paddingHorizontal: 18, borderBottomWidth: 1, borderBottomColor: colors.border },
 }));

@@ -1,8 +1,6 @@
-import { StackActions } from '@react-navigation/native';
 import { call } from '@/lib/api';
 import { employeeApi } from '@/shared/api/employees';
 import { SECTIONS } from './sections';
-import { openSection } from './sidebar';
 
 const MOST_OF_A_KIND = 6;
 
@@ -18,7 +16,7 @@ export async function findPeople(search: string) {
       detail: [employeeNo, archived ? 'Deactivated' : position].filter(Boolean).join(' · '),
       icon: 'person-outline' as const,
       color: 'rose' as const,
-      action: StackActions.push('Employee', { id }),
+      destination: { screen: 'Employee', params: { id } },
     }));
 }
 
@@ -29,7 +27,7 @@ export function findScreens(search: string) {
     .flatMap(([group, sections]) =>
       sections.flatMap(({ screen, label, icon, color, alsoFoundBy }) => {
         const detail = matches(label) ? group : alsoFoundBy?.find(matches);
-        return detail ? { title: label, detail, icon, color, action: openSection(screen) } : [];
+        return detail ? { title: label, detail, icon, color, destination: { screen } } : [];
       }),
     )
     .sort((a, b) => Number(matches(b.title)) - Number(matches(a.title)))

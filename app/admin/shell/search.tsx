@@ -1,7 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
-import { Platform, View } from 'react-native';
+import { View } from 'react-native';
 import { IconButton } from '@/components/ui/button';
 import { Dialog } from '@/components/ui/dialog';
 import { Icon } from '@/components/ui/icon';
@@ -14,13 +13,15 @@ import { Touchable } from '@/components/ui/touchable';
 import { radius, sizes } from '@/constants/theme';
 import { useDebounced } from '@/hooks/use-debounced';
 import { themedStyles, useIsDesktop } from '@/hooks/use-theme';
+import { isBrowser } from '@/lib/device/identity';
 import { findPeople, findScreens } from './search-results';
+import { useOpen } from './use-open';
 
 const LABEL = 'Find a person or a screen';
 
 function SearchDialog({ onChoose, onClose }: { onChoose: () => void; onClose: () => void }) {
   const styles = useStyles();
-  const { dispatch } = useNavigation();
+  const open = useOpen();
   const [{ typed, position }, setState] = useState({ typed: '', position: 0 });
   const search = typed.trim();
   const settled = useDebounced(search) === search;
@@ -37,7 +38,7 @@ function SearchDialog({ onChoose, onClose }: { onChoose: () => void; onClose: ()
     if (!result) return;
     onClose();
     onChoose();
-    dispatch(result.action);
+    open(result.destination);
   }
   /** Enter can come before the people do. */
   async function chooseActive() {
@@ -83,7 +84,7 @@ export function HeaderSearch({ onChoose }: { onChoose: () => void }) {
   const styles = useStyles();
   const [open, setOpen] = useState(false);
   useEffect(() => {
-    if (Platform.OS !== 'web') return;
+    if (!isBrowser) return;
     function onKey(event: KeyboardEvent) {
       if (event.key !== 'k' || !(event.ctrlKey || event.metaKey) || document.querySelector('[aria-modal="true"]'))
         return;
@@ -102,7 +103,7 @@ export function HeaderSearch({ onChoose }: { onChoose: () => void }) {
           <Text color="muted" numberOfLines={1} style={{ flex: 1 }}>
             {LABEL}
           </Text>
-          {Platform.OS === 'web' && <Pill label="Ctrl K" />}
+          {isBrowser && <Pill label="Ctrl K" />}
         </Touchable>
       ) : (
         <IconButton icon="search" label={LABEL} onPress={() => setOpen(true)} />

@@ -1,4 +1,3 @@
-import { CommonActions, useNavigation } from '@react-navigation/native';
 import { Fragment, type ReactNode, useEffect, useRef, useState } from 'react';
 import { ScrollView } from 'react-native';
 import { Icon, IconTile } from '@/components/ui/icon';
@@ -8,8 +7,7 @@ import { radius, sizes } from '@/constants/theme';
 import { themedStyles } from '@/hooks/use-theme';
 import { toggled } from '@/shared/collections';
 import { SECTIONS } from './sections';
-
-export const openSection = (screen: string) => CommonActions.navigate(screen, undefined, { pop: true });
+import { useOpen } from './use-open';
 
 /** The sections in groups that fold. It scrolls by itself only when the current one is out of sight. */
 export function Sidebar({
@@ -22,7 +20,7 @@ export function Sidebar({
   children?: ReactNode;
 }) {
   const styles = useStyles();
-  const { dispatch } = useNavigation();
+  const open = useOpen();
   const [folded, setFolded] = useState<string[]>([]);
   const [tops, setTops] = useState<Record<string, number>>({});
   const [height, setHeight] = useState(0);
@@ -35,9 +33,9 @@ export function Sidebar({
       list.current?.scrollTo({ y: Math.max(0, top - height / 2), animated: false });
   }, [top, height]);
 
-  function open(screen: string) {
+  function choose(screen: string) {
     onChoose?.();
-    dispatch(openSection(screen));
+    open({ screen });
   }
   return (
     <ScrollView
@@ -74,7 +72,7 @@ export function Sidebar({
                   key={`${screen} ${folded.length}`}
                   aria-current={screen === current ? 'page' : undefined}
                   onLayout={({ nativeEvent: { layout } }) => setTops((known) => ({ ...known, [screen]: layout.y }))}
-                  onPress={() => open(screen)}
+                  onPress={() => choose(screen)}
                   style={[styles.link, screen === current && styles.current]}
                 >
                   <IconTile name={icon} color={color} size={32} />

@@ -1,18 +1,31 @@
 import { useEffect, useRef } from 'react';
-import { Platform, type View } from 'react-native';
+import type { View } from 'react-native';
+import { isBrowser } from '@/lib/device/identity';
 
-/** In a browser, makes Tab start in each newly shown screen, and not at the top of the sidebar. Gives the ref of the screens' frame. */
-export function useScreenFocus(screenKey: string | undefined) {
-  const ref = useRef<View>(null);
+const isShown = (element: Element | null | undefined): element is HTMLElement => !!element?.getClientRects().length;
+
+/**
+ * In a browser, makes Tab start in each newly shown screen, and Back return to the row or button that was left. Gives
+ * the ref of the screens' frame.
+ */
+export function useScreenFocus(screenKey: string | undefined, depth: number) {
+  const ref = useRef<View & HTMLElement>(null);
+  const focusedAtDepth = useRef<(Element | null)[]>([]);
   useEffect(() => {
-    if (Platform.OS !== 'web') return;
+    if (!isBrowser) return;
+    const frame = ref.current!;
+    const left = focusedAtDepth.current[depth];
+    const remember = () => (focusedAtDepth.current[depth] = document.activeElement);
     const request = requestAnimationFrame(() => {
-      const frame = ref.current as unknown as HTMLElement;
       const focused = document.activeElement;
-      if (focused?.closest('[role="main"], [aria-modal="true"]') && focused.getClientRects().length) return;
-      frame.focus({ preventScroll: true });
+      if (focused !== frame && isShown(focused) && focused.closest('[role="main"], [aria-modal="true"]')) return;
+      (isShown(left) ? left : frame).focus({ preventScroll: true });
     });
-    return () => cancelAnimationFrame(request);
-  }, [screenKey]);
+    frame.addEventListener('focusin', remember);
+    return () => {
+      cancelAnimationFrame(request);
+      frame.removeEventListener('focusin', remember);
+    };
+  }, [screenKey, depth]);
   return ref;
 }
