@@ -1,39 +1,50 @@
+import type { Option } from '@/components/ui/chips';
 import { Select } from '@/components/ui/option-list';
-import { RecordPicker } from '@/components/ui/record-picker';
+import { RecordPicker, type RecordPickerProps } from '@/components/ui/record-picker';
 import { useApi } from '@/hooks/use-api';
 import { useScreenParams } from '@/hooks/use-screen-params';
 import { officeApi } from '@/shared/api/offices';
 import { workforceApi } from '@/shared/api/workforce';
 
-// Each keeps its choice in the screen's address.
+interface FilterProps {
+  /** The parameter of the screen's address that keeps the choice. */
+  name: string;
+  label: string;
+  /** Stands for no choice. */
+  placeholder: string;
+}
 
-export function OfficeFilter() {
-  const [{ officeId }, setParams] = useScreenParams();
+export function OptionFilter({ name, label, placeholder, options }: FilterProps & { options: Option[] }) {
+  const [params, setParams] = useScreenParams();
   return (
-    <RecordPicker
+    <Select
       compact
-      label="Office"
-      placeholder="All offices"
-      api={officeApi}
-      ids={officeId ? [officeId] : []}
-      onChange={([id]) => setParams({ officeId: id })}
+      label={label}
+      options={[{ value: undefined, label: placeholder }, ...options]}
+      value={params[name]}
+      onChange={(value) => setParams({ [name]: value })}
     />
   );
 }
 
-export function DepartmentFilter() {
-  const [{ department }, setParams] = useScreenParams();
-  const departments = useApi(workforceApi.departments, {}).data ?? [];
+export function RecordFilter({ name, ...picker }: FilterProps & Pick<RecordPickerProps, 'api'>) {
+  const [params, setParams] = useScreenParams();
   return (
-    <Select
+    <RecordPicker
       compact
-      label="Department"
-      value={department}
-      onChange={(name) => setParams({ department: name })}
-      options={[
-        { value: undefined, label: 'All departments' },
-        ...departments.map((name) => ({ value: name, label: name })),
-      ]}
+      {...picker}
+      ids={[params[name] ?? []].flat()}
+      onChange={([id]) => setParams({ [name]: id })}
     />
   );
+}
+
+export const OfficeFilter = () => (
+  <RecordFilter name="officeId" label="Office" placeholder="All offices" api={officeApi} />
+);
+
+export function DepartmentFilter() {
+  const departments = useApi(workforceApi.departments, {}).data ?? [];
+  const options = departments.map((name) => ({ value: name, label: name }));
+  return <OptionFilter name="department" label="Department" placeholder="All departments" options={options} />;
 }

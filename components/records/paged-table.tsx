@@ -1,13 +1,12 @@
-import { type ReactNode, useEffect } from 'react';
-import { IconButton } from '@/components/ui/button';
+import type { ReactNode } from 'react';
 import { Card } from '@/components/ui/card';
 import { Row } from '@/components/ui/layout';
 import { type Emptiness, EmptyState, QueryView } from '@/components/ui/states';
-import { Text } from '@/components/ui/text';
 import { type RowOf, useApi } from '@/hooks/use-api';
-import { type Page, PAGE_SIZE } from '@/shared/contract/records';
+import type { Page } from '@/shared/contract/records';
 import type { Route, Sent } from '@/shared/contract/route';
 import { ListSearch } from './list-search';
+import { Pager } from './pager';
 import { type BulkActions, SelectionBar, Tick, useTicks } from './selection';
 import { type Column, Table } from './table';
 import { useListState } from './use-list-state';
@@ -19,6 +18,7 @@ export interface PagedTableProps<R extends Route> {
   filters?: Partial<Sent<R>>;
   /** The controls that set `filters`. */
   toolbar?: ReactNode;
+  searchable?: boolean;
   columns: Column<RowOf<R>>[];
   onOpen?: (row: RowOf<R>) => void;
   empty: Emptiness;
@@ -32,32 +32,7 @@ const NO_MATCH: Emptiness = {
   message: 'Try fewer words, or another spelling.',
 };
 
-export function Pager({ offset, total, onMove }: { offset: number; total: number; onMove: (offset: number) => void }) {
-  const pastTheEnd = offset > 0 && offset >= total;
-  useEffect(() => {
-    if (pastTheEnd) onMove(0);
-  }, [pastTheEnd, onMove]);
-  if (total <= PAGE_SIZE && offset === 0) return null;
-  return (
-    <Row gap={8} justify="flex-end">
-      <Text variant="caption" figures>
-        {offset + 1}–{Math.min(offset + PAGE_SIZE, total)} of {total.toLocaleString('en-US')}
-      </Text>
-      <IconButton
-        icon="chevron-back"
-        label="Previous page"
-        disabled={offset === 0}
-        onPress={() => onMove(offset - PAGE_SIZE)}
-      />
-      <IconButton
-        icon="chevron-forward"
-        label="Next page"
-        disabled={offset + PAGE_SIZE >= total}
-        onPress={() => onMove(offset + PAGE_SIZE)}
-      />
-    </Row>
-  );
-}
+export { Pager };
 
 /** A table that searches, filters, sorts and pages on the server. */
 export function PagedTable<R extends Route>({
@@ -65,6 +40,7 @@ export function PagedTable<R extends Route>({
   label,
   filters,
   toolbar,
+  searchable = true,
   columns,
   onOpen,
   empty,
@@ -76,10 +52,12 @@ export function PagedTable<R extends Route>({
 
   return (
     <>
-      <Row wrap gap={8}>
-        <ListSearch {...searchBox} />
-        {toolbar}
-      </Row>
+      {(searchable || toolbar) && (
+        <Row wrap gap={8}>
+          {searchable && <ListSearch {...searchBox} />}
+          {toolbar}
+        </Row>
+      )}
       <QueryView query={query}>
         {(data) => {
           const { rows, total } = data as Page<RowOf<R>>;
@@ -92,12 +70,13 @@ export function PagedTable<R extends Route>({
           return (
             <>
               {bulkActions && <SelectionBar ticks={ticks} search={search} total={total} actions={bulkActions} />}
-              <Table<RowOf<R>>
-                {...{ label, columns, onOpen, sorting, onSort }}
-                items={rows}
-                tickOf={bulkActions && ((row) => <Tick ticks={ticks} row={row as { id: string; name: string }} />)}
-              />
-              <Pager offset={offset} total={total} onMove={onMove} />
+              <Pager offset={offset} total={total} onMove={onMove}>
+                <Table<RowOf<R>>
+                  {...{ label, columns, onOpen, sorting, onSort }}
+                  items={rows}
+                  tickOf={bulkActions && ((row) => <Tick ticks={ticks} row={row as { id: string; name: string }} />)}
+                />
+              </Pager>
             </>
           );
         }}

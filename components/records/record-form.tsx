@@ -14,6 +14,7 @@ import { showDone, showError } from '@/lib/notices';
 import { hasCode } from '@/shared/contract/api-error';
 import type { RecordApi } from '@/shared/contract/records';
 import type { Received, Sent } from '@/shared/contract/route';
+import { ARCHIVING, type Shelving } from './shelving';
 
 export type RecordValues<Api extends RecordApi> = Extract<Sent<Api['create']>, FieldValues>;
 type Stored<Api extends RecordApi> = Received<Api['get']> & {
@@ -35,16 +36,18 @@ interface Props<Api extends RecordApi> {
   onSaved?: (record: Stored<Api>) => void;
   /** Where to go after deleting, for a form that was opened from the record's own page. */
   onDeleted?: () => void;
+  shelving?: Shelving;
   children: (form: ApiForm<RecordValues<Api>>, record: Stored<Api> | undefined) => ReactNode;
 }
 
 function useRemoval(
   { api, noun, id, onDeleted }: Pick<Props<RecordApi>, 'api' | 'noun' | 'id' | 'onDeleted'>,
   archived: boolean,
+  { action, done, undo, undone, advice }: Shelving,
 ) {
   const { goBack } = useNavigation();
   const shelve = useAction(() => call(api.archive, { id, archived: !archived }), {
-    done: archived ? 'Restored' : 'Archived',
+    done: archived ? undone : done,
     onDone: goBack,
   });
   const remove = useAction(() => call(api.remove, { id }), {
@@ -53,14 +56,14 @@ function useRemoval(
     onDone: onDeleted ?? goBack,
     async onError(error) {
       if (!hasCode(error, 'in_use') || archived) return showError(error);
-      const message = `${error.message} Archive it to hide it from lists and keep its history.`;
-      if (await confirm({ title: `This ${noun} can’t be deleted`, message, action: 'Archive' })) await shelve.run();
+      const message = `${error.message} ${advice}`;
+      if (await confirm({ title: `This ${noun} can’t be deleted`, message, action })) await shelve.run();
     },
   });
   const buttons = (
     <>
       <Button kind="danger" label="Delete" busy={remove.busy} onPress={remove.run} />
-      {archived && <Button kind="secondary" label="Restore" busy={shelve.busy} onPress={shelve.run} />}
+      {archived && <Button kind="secondary" label={undo} busy={shelve.busy} onPress={shelve.run} />}
     </>
   );
   return { buttons, busy: remove.busy || shelve.busy };
@@ -72,12 +75,13 @@ function Editor<Api extends RecordApi>({
   initial,
   onSaved,
   onDeleted,
+  shelving = ARCHIVING,
   children,
   record,
   onReload,
 }: Props<Api> & { record?: Stored<Api>; onReload?: () => unknown }) {
   const { goBack } = useNavigation();
-  const removal = useRemoval({ api, noun, id: record?.id, onDeleted }, record?.archived ?? false);
+  const removal = useRemoval({ api, noun, id: record?.id, onDeleted }, record?.archived ?? false, shelving);
   const { create, update }: RecordApi = api;
   const schema = create.input as z.ZodType<unknown, RecordValues<Api>>;
   // The form keeps the id and version that it opened with, so a save can't overwrite a later edit.
@@ -97,15 +101,10 @@ function Editor<Api extends RecordApi>({
       leaving={removal.busy}
       eyebrow={record ? `Edit ${noun}` : 'Add'}
       title={record ? (record.name ?? record.title ?? `This ${noun}`) : `New ${noun}`}
-      otherActions={
-        hasCode(form.failure, 'edited_meanwhile') && onReload ? (
-          <Button kind="secondary" label="Load their version" onPress={onReload} />
-        ) : (
-          record && removal.buttons
-        )
-      }
+      otherActions={record && removal.buttons}
+      onReload={onReload}
     >
-      {record?.archived && <Banner tone="warning" message={`This ${noun} is archived.`} />}
+      {record?.archived && <Banner tone="warning" message={`This ${noun} is ${shelving.done.toLowerCase()}.`} />}
       {children(form, record)}
     </FormScreen>
   );

@@ -2,9 +2,11 @@ import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/button';
 import { Chips } from '@/components/ui/chips';
 import { type HeadingProps, Screen } from '@/components/ui/screen';
+import { useApi } from '@/hooks/use-api';
 import { useScreenParams } from '@/hooks/use-screen-params';
-import type { RecordApi } from '@/shared/contract/records';
+import type { Page, RecordApi } from '@/shared/contract/records';
 import { PagedTable, type PagedTableProps } from './paged-table';
+import { ARCHIVING, type Shelving } from './shelving';
 
 interface Props<Api extends RecordApi>
   extends
@@ -16,7 +18,7 @@ interface Props<Api extends RecordApi>
   onOpen: (id?: string) => void;
   /** Stands above the table. */
   children?: ReactNode;
-  archivedLabel?: string;
+  shelving?: Shelving;
 }
 
 /** The list screen of anything that HR maintains. */
@@ -31,14 +33,16 @@ export function RecordList<Api extends RecordApi>({
   actions,
   bulkActions,
   children,
-  archivedLabel = 'Archived',
+  shelving = ARCHIVING,
   ...heading
 }: Props<Api>) {
   const [params, setParams] = useScreenParams();
   const archived = params.show === 'archived';
+  const { list }: RecordApi = api;
+  const shelf = useApi(list, { archived: true, limit: 1 }).data as Page<unknown> | undefined;
   const shelves = [
     { value: false, label: 'Current' },
-    { value: true, label: archivedLabel },
+    { value: true, label: shelving.done },
   ];
   return (
     <Screen
@@ -61,15 +65,17 @@ export function RecordList<Api extends RecordApi>({
         toolbar={
           <>
             {toolbar}
-            <Chips
-              label="Show"
-              options={shelves}
-              chosen={archived}
-              onPress={(chosen) => setParams({ show: chosen ? 'archived' : undefined })}
-            />
+            {(archived || !!shelf?.total) && (
+              <Chips
+                label="Show"
+                options={shelves}
+                chosen={archived}
+                onPress={(chosen) => setParams({ show: chosen ? 'archived' : undefined })}
+              />
+            )}
           </>
         }
-        empty={archived ? { icon: 'archive', title: 'Nothing is archived' } : empty}
+        empty={archived ? { icon: 'archive', title: `None is ${shelving.done.toLowerCase()}` } : empty}
         onOpen={(row) => onOpen((row as { id: string }).id)}
       />
     </Screen>

@@ -60,6 +60,7 @@ export function SelectionBar({
   const selected = all
     ? { search, except: flipped, count: total - flipped.length }
     : { only: flipped, count: flipped.length };
+  const whole = selected.count === total;
   const clear = () => setAll(false);
   return (
     <Row wrap gap={8} justify="space-between">
@@ -67,8 +68,8 @@ export function SelectionBar({
         <Text role="status" variant="label" color={selected.count ? 'ink' : 'muted'}>
           {selected.count.toLocaleString('en-US')} of {total.toLocaleString('en-US')} selected
         </Text>
-        {selected.count < total && <Button kind="quiet" size="small" label="Select all" onPress={() => setAll(true)} />}
-        {selected.count > 0 && <Button kind="quiet" size="small" label="Select none" onPress={clear} />}
+        <Button kind="quiet" size="small" label={whole ? 'Select none' : 'Select all'} onPress={() => setAll(!whole)} />
+        {selected.count > 0 && !whole && <Button kind="quiet" size="small" label="Select none" onPress={clear} />}
       </Row>
       {selected.count > 0 && (
         <Row wrap gap={8}>

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
@@ -38,12 +38,12 @@ interface Props<Item> {
   tickOf?: (item: Item) => ReactNode;
 }
 
-function Cell<Item>({ column, item, first }: { column: Column<Item>; item: Item; first?: boolean }) {
-  const content = column.cell(item) ?? '—';
-  if (typeof content !== 'string' && typeof content !== 'number') return content;
+/** Gives plain words and numbers their type, and leaves anything else as it is. */
+function Cell({ children, ...text }: ComponentProps<typeof Text>) {
+  if (typeof children !== 'string' && typeof children !== 'number') return children;
   return (
-    <Text variant={first ? 'strong' : 'body'} figures={column.numeric} style={{ fontSize: 14, flexShrink: 1 }}>
-      {content}
+    <Text {...text} style={{ fontSize: 14, lineHeight: 20, flexShrink: 1 }}>
+      {children}
     </Text>
   );
 }
@@ -62,7 +62,7 @@ function Cards<Item>({ columns, items, onOpen, sorting, onSort, tickOf }: Props<
         <Select
           compact
           label="Sort"
-          options={[{ value: undefined, label: 'Usual order' }, ...orders]}
+          options={[{ value: undefined, label: 'In the usual order' }, ...orders]}
           value={sorting?.sort}
           onChange={(sort) => onSort({ sort })}
         />
@@ -71,15 +71,24 @@ function Cards<Item>({ columns, items, onOpen, sorting, onSort, tickOf }: Props<
         <Row key={index} gap={2}>
           {tickOf?.(item)}
           <Card onPress={onOpen && (() => onOpen(item))} style={{ flex: 1, gap: 6, padding: 16 }}>
-            {first && <Cell first column={first} item={item} />}
-            {rest.map((column) => (
-              <Row key={column.title} justify="space-between">
-                <Text variant="caption">{column.title}</Text>
-                <Row justify="flex-end" style={{ flexShrink: 1 }}>
-                  <Cell column={column} item={item} />
-                </Row>
-              </Row>
-            ))}
+            <Cell variant="strong">{first?.cell(item)}</Cell>
+            {rest.map(({ title, cell, numeric }) => {
+              const content = cell(item) ?? null;
+              return (
+                content !== null && (
+                  <Row key={title} justify="space-between">
+                    <Text variant="caption" style={{ flexShrink: 0 }}>
+                      {title}
+                    </Text>
+                    <Row justify="flex-end" style={{ flexShrink: 1 }}>
+                      <Cell align="right" figures={numeric}>
+                        {content}
+                      </Cell>
+                    </Row>
+                  </Row>
+                )
+              );
+            })}
           </Card>
         </Row>
       ))}
@@ -105,7 +114,12 @@ function Rows<Item>({ label, columns, items, onOpen, sorting, onSort, tickOf }: 
               </Text>
             );
             return (
-              <View key={title} role="columnheader" style={cellStyle(column)}>
+              <View
+                key={title}
+                role="columnheader"
+                {...(sorted && { 'aria-sort': sorting.descending ? 'descending' : 'ascending' })}
+                style={cellStyle(column)}
+              >
                 {sort && onSort ? (
                   <Touchable
                     aria-label={`Sort by ${title}`}
@@ -132,7 +146,13 @@ function Rows<Item>({ label, columns, items, onOpen, sorting, onSort, tickOf }: 
             {tickOf && <View role="cell">{tickOf(item)}</View>}
             {columns.map((column, position) => (
               <View key={column.title} role="cell" style={cellStyle(column)}>
-                <Cell first={position === 0} column={column} item={item} />
+                <Cell
+                  variant={position ? 'body' : 'strong'}
+                  figures={column.numeric}
+                  align={column.numeric ? 'right' : undefined}
+                >
+                  {column.cell(item) ?? '—'}
+                </Cell>
               </View>
             ))}
           </Line>
@@ -149,10 +169,10 @@ export function Table<Item>(props: Props<Item>) {
 
 const useStyles = themedStyles((colors) => ({
   table: { padding: 0, overflow: 'hidden' },
-  row: { flexDirection: 'row', alignItems: 'center', minHeight: sizes.target, paddingHorizontal: 10 },
+  row: { flexDirection: 'row', alignItems: 'center', minHeight: sizes.target, paddingHorizontal: 12 },
   head: { backgroundColor: colors.canvas },
   line: { minHeight: 48, paddingVertical: 6, borderTopWidth: 1, borderTopColor: colors.border },
-  cell: { flexDirection: 'row', paddingHorizontal: 10 },
+  cell: { flexDirection: 'row', paddingHorizontal: 6 },
   numeric: { justifyContent: 'flex-end' },
   sorter: { flexDirection: 'row', alignItems: 'center', gap: 4, minHeight: sizes.target },
 }));

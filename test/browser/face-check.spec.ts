@@ -38,7 +38,7 @@ test('an employee enrols, and HR accepts their dark selfie from the keyboard', a
 
   await signIn(desk, server, admin.email);
   await desk.getByText('Punch review', { exact: true }).first().click();
-  await desk.getByRole('radio', { name: 'Reference photos · 1' }).click();
+  await desk.getByRole('tab', { name: 'Reference photos · 1' }).click();
   await press(desk, 'Approve');
   await see(desk, 'No photos to look at');
 

@@ -22,8 +22,7 @@ function EntryDialog({ entry, onClose }: { entry: Entry; onClose: () => void }) 
       <Fact label="By" value={entry.actor} />
       <Fact label="When" value={whenOf(entry)} />
       {entry.subject && <Fact label="About" value={entry.subject} />}
-      {/* Focusable, so that a long entry can be scrolled by keyboard. */}
-      <Stack tabIndex={0} role="group" aria-label="Changes" gap={10}>
+      <Stack role="group" aria-label="Changes" gap={10}>
         {entry.changes.map(({ field, before, after }, index) => (
           <Fragment key={index}>
             <Divider />
@@ -64,7 +63,7 @@ export function AuditTable({ filters, toolbar }: { filters: Sent<typeof auditApi
           message: 'Whatever an administrator changes is listed here.',
         }}
         columns={[
-          { title: 'Action', width: 1.4, cell: (entry) => entry.action },
+          { title: 'Action', width: 1.5, cell: (entry) => entry.action },
           { title: 'About', width: 1.3, cell: (entry) => entry.subject },
           {
             title: 'Change',
@@ -75,8 +74,8 @@ export function AuditTable({ filters, toolbar }: { filters: Sent<typeof auditApi
               </Text>
             ),
           },
-          { title: 'By', cell: (entry) => entry.actor },
-          { title: 'When', width: 1.4, cell: whenOf },
+          { title: 'By', width: 1.3, cell: (entry) => entry.actor },
+          { title: 'When', width: 1.9, cell: whenOf },
         ]}
       />
       {opened && <EntryDialog entry={opened} onClose={() => setOpened(undefined)} />}

@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
+import { GovernmentNumberFields } from '@/app/admin/common-fields';
 import { SettingsScreen } from '@/components/form/settings-screen';
 import { NumberField, TextField } from '@/components/form/typed-fields';
 import { Card } from '@/components/ui/card';
 import { Grid } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/rows';
 import { companyApi } from '@/shared/api/company';
-import { codesOf } from '@/shared/collections';
-import { GOVERNMENT_NUMBERS } from '@/shared/government-numbers';
 
 export function CompanyScreen() {
   const { navigate } = useNavigation();
@@ -23,24 +22,14 @@ export function CompanyScreen() {
             </Grid>
           </Card>
           <Card title="Employer numbers">
-            <Grid columnWidth={240}>
-              {codesOf(GOVERNMENT_NUMBERS).map((agency) => (
-                <TextField
-                  key={agency}
-                  control={control}
-                  name={agency}
-                  label={GOVERNMENT_NUMBERS[agency].label}
-                  keyboardType="number-pad"
-                />
-              ))}
-              <TextField
-                control={control}
-                name="rdoCode"
-                label="RDO code"
-                autoCapitalize="characters"
-                hint="Your BIR revenue district, such as 047."
-              />
-            </Grid>
+            <GovernmentNumberFields control={control} />
+            <TextField
+              control={control}
+              name="rdoCode"
+              label="RDO code"
+              autoCapitalize="characters"
+              hint="Your BIR revenue district, such as 047."
+            />
           </Card>
           <Card>
             <ListRow

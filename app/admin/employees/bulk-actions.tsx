@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { OfficesField } from '@/app/admin/common-fields';
 import { FormDialog } from '@/components/form/form-dialog';
 import { ChipsField, DateField, RecordField } from '@/components/form/picked-fields';
 import { MoneyField, NumberField } from '@/components/form/typed-fields';
@@ -11,7 +12,6 @@ import { useApiForm } from '@/hooks/use-api-form';
 import { call } from '@/lib/api';
 import { showDone, showError } from '@/lib/notices';
 import { RATE_KINDS } from '@/shared/api/employees';
-import { officeApi } from '@/shared/api/offices';
 import { payGroupApi } from '@/shared/api/pay-groups';
 import { shiftApi } from '@/shared/api/shifts';
 import { type ChosenPeople, workforceApi } from '@/shared/api/workforce';
@@ -50,14 +50,7 @@ function ChangeDialog({ people, onDone, onClose }: Props & { onClose: () => void
       <Text color="muted">What you leave empty stays as it is.</Text>
       <Grid columnWidth={200}>
         <RecordField control={control} name="shiftId" label="Shift" api={shiftApi} placeholder="No change" />
-        <RecordField
-          several
-          control={control}
-          name="officeIds"
-          label="Offices"
-          api={officeApi}
-          placeholder="No change"
-        />
+        <OfficesField control={control} placeholder="No change" />
       </Grid>
       <RecordField control={control} name="payGroupId" label="Pay group" api={payGroupApi} placeholder="No change" />
       <ChipsField control={control} name="restDays" label="Rest days" options={REST_DAY_OPTIONS} />

@@ -1,11 +1,11 @@
 import { FormDialog } from '@/components/form/form-dialog';
 import { ChipsField, DateField, RecordField } from '@/components/form/picked-fields';
 import { MoneyField } from '@/components/form/typed-fields';
+import { useRouteForm } from '@/components/form/use-route-form';
 import { optionsOf } from '@/components/ui/chips';
 import { useApi } from '@/hooks/use-api';
-import { useApiForm } from '@/hooks/use-api-form';
 import { call } from '@/lib/api';
-import { formatRate, RATE_KINDS, rateApi, scheduleApi } from '@/shared/api/employees';
+import { formatRate, RATE_KINDS, rateApi, scheduleApi, USUAL_REST_DAYS } from '@/shared/api/employees';
 import { shiftApi } from '@/shared/api/shifts';
 import type { Received } from '@/shared/contract/route';
 import { HistoryCard } from './history-card';
@@ -24,11 +24,10 @@ interface DialogProps<Entry> {
 const BACKDATING = 'If this reaches into a posted period, the difference goes on the next payslip.';
 
 function RateDialog({ id, entry, latest, onClose }: DialogProps<Rate>) {
-  const form = useApiForm(rateApi.set.input, (values) => call(rateApi.set, values).then(onClose), {
-    id,
-    kind: latest?.kind ?? 'daily',
-    ...entry,
-    corrects: entry?.from ?? null,
+  const form = useRouteForm(rateApi.set, {
+    initial: { id, kind: latest?.kind ?? 'daily', ...entry, corrects: entry?.from ?? null },
+    done: 'Saved',
+    onDone: onClose,
   });
   return (
     <FormDialog title={entry ? 'Correct this rate' : 'New rate'} form={form} submitLabel="Save" onClose={onClose}>
@@ -54,12 +53,11 @@ export function RatesCard({ id }: { id: string }) {
 }
 
 function ScheduleDialog({ id, entry, latest, onClose }: DialogProps<Schedule>) {
-  const form = useApiForm(scheduleApi.set.input, (values) => call(scheduleApi.set, values).then(onClose), {
-    id,
-    shiftId: latest?.shiftId,
-    restDays: latest?.restDays ?? ['sun'],
-    ...entry,
-    corrects: entry?.from ?? null,
+  const { shiftId, restDays = USUAL_REST_DAYS } = latest ?? {};
+  const form = useRouteForm(scheduleApi.set, {
+    initial: { id, shiftId, restDays, ...entry, corrects: entry?.from ?? null },
+    done: 'Saved',
+    onDone: onClose,
   });
   return (
     <FormDialog

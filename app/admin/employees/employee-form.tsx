@@ -2,6 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import type { RecordScreenProps } from '@/app/admin/record-screen';
 import { RecordForm } from '@/components/records/record-form';
 import { employeeApi } from '@/shared/api/employees';
+import { DEACTIVATION } from './deactivation';
 import { Access, Leaving, PayDetails, PayRules, PersonalDetails } from './further-fields';
 import { Person, Work, WorkingTerms } from './main-fields';
 
@@ -11,6 +12,7 @@ export function EmployeeFormScreen({ route }: RecordScreenProps) {
     <RecordForm
       api={employeeApi}
       noun="employee"
+      shelving={DEACTIVATION}
       id={route.params?.id}
       onSaved={({ id }) =>
         dispatch(route.params?.id ? StackActions.popTo('Employee', { id }) : StackActions.replace('Employee', { id }))

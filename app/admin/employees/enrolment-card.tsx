@@ -2,22 +2,20 @@ import { useState } from 'react';
 import { FormDialog } from '@/components/form/form-dialog';
 import { PhotoField } from '@/components/form/photo-field';
 import { CheckField } from '@/components/form/picked-fields';
+import { useRouteForm } from '@/components/form/use-route-form';
 import { StoredPhoto } from '@/components/stored-photo';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Divider, Row, Stack } from '@/components/ui/layout';
-import { Pill } from '@/components/ui/pill';
 import { QueryView } from '@/components/ui/states';
 import { useAction, useApi } from '@/hooks/use-api';
-import { useApiForm } from '@/hooks/use-api-form';
 import { call } from '@/lib/api';
 import { enrolmentApi, MOST_REFERENCE_PHOTOS } from '@/shared/api/enrolment';
 import { FaceCheckSetting } from './face-check-setting';
+import { EnrolledPill } from './pills';
 
 function EnrolDialog({ employeeId, onClose }: { employeeId: string; onClose: () => void }) {
-  const form = useApiForm(enrolmentApi.add.input, (values) => call(enrolmentApi.add, values).then(onClose), {
-    id: employeeId,
-  });
+  const form = useRouteForm(enrolmentApi.add, { initial: { id: employeeId }, done: 'Photo added', onDone: onClose });
   return (
     <FormDialog title="Add a reference photo" form={form} submitLabel="Enrol" onClose={onClose}>
       <PhotoField
@@ -48,14 +46,8 @@ export function EnrolmentCard({ employeeId }: { employeeId: string }) {
       destructive: true,
     },
   });
-  const enrolled = !!query.data?.length;
   return (
-    <Card
-      title="Reference photos"
-      action={
-        query.data && <Pill tone={enrolled ? 'good' : 'warning'} label={enrolled ? 'Enrolled' : 'Not enrolled'} />
-      }
-    >
+    <Card title="Reference photos" action={query.data && <EnrolledPill enrolled={query.data.length > 0} />}>
       <QueryView query={query}>
         {(photos) => (
           <>

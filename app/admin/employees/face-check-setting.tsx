@@ -2,16 +2,15 @@ import { useState } from 'react';
 import { FormDialog } from '@/components/form/form-dialog';
 import { ChipsField } from '@/components/form/picked-fields';
 import { TextField } from '@/components/form/typed-fields';
+import { useRouteForm } from '@/components/form/use-route-form';
 import { optionsOf } from '@/components/ui/chips';
 import { ListRow } from '@/components/ui/rows';
 import { QueryView } from '@/components/ui/states';
 import { useApi } from '@/hooks/use-api';
-import { useApiForm } from '@/hooks/use-api-form';
-import { call } from '@/lib/api';
 import { FACE_CHECKS, type FaceCheck, faceCheckApi } from '@/shared/api/face-check';
 
 function FaceCheckDialog({ onClose, ...current }: { id: string; check: FaceCheck; onClose: () => void }) {
-  const form = useApiForm(faceCheckApi.set.input, (values) => call(faceCheckApi.set, values).then(onClose), current);
+  const form = useRouteForm(faceCheckApi.set, { initial: current, done: 'Saved', onDone: onClose });
   return (
     <FormDialog title="Face check" form={form} submitLabel="Save" onClose={onClose}>
       <ChipsField

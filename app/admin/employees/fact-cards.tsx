@@ -10,7 +10,7 @@ import { codesOf } from '@/shared/collections';
 import type { Received } from '@/shared/contract/route';
 import { formatDate } from '@/shared/format';
 import { formatGovernmentNumber, GOVERNMENT_NUMBERS } from '@/shared/government-numbers';
-import { StatusPill } from './status-pill';
+import { StatusPill } from './pills';
 
 export interface EmployeeProps {
   employee: Received<typeof employeeApi.get>;
@@ -52,6 +52,8 @@ export function PayDetailsCard({ employee }: EmployeeProps) {
           value={formatGovernmentNumber(agency, employee[agency] ?? '')}
         />
       ))}
+      {employee.taxStatus && <Fact label="Tax status" value={employee.taxStatus} />}
+      {employee.chartingType && <Fact label="Charting type" value={employee.chartingType} />}
       {rules.length > 0 && (
         <Row wrap gap={6}>
           {rules.map((rule) => (

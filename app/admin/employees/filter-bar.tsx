@@ -1,61 +1,42 @@
 import { useState } from 'react';
 import type { z } from 'zod';
-import { DepartmentFilter, OfficeFilter } from '@/app/admin/list-filters';
+import { DepartmentFilter, OfficeFilter, OptionFilter, RecordFilter } from '@/app/admin/list-filters';
 import { Button } from '@/components/ui/button';
-import { type Option, optionsOf } from '@/components/ui/chips';
-import { Select } from '@/components/ui/option-list';
-import { RecordPicker } from '@/components/ui/record-picker';
+import { optionsOf } from '@/components/ui/chips';
 import { useScreenParams } from '@/hooks/use-screen-params';
 import { type employeeFilters, EMPLOYMENT_STATUSES, NEEDS } from '@/shared/api/employees';
 import { payGroupApi } from '@/shared/api/pay-groups';
 
 export type Filters = z.output<typeof employeeFilters>;
 
-const orAny = (label: string, options: Option[]): Option<string | undefined>[] => [
-  { value: undefined, label },
-  ...options,
-];
-
 export function EmployeeFilterBar({ filters }: { filters: Filters }) {
   const [, setParams] = useScreenParams();
-  const inUse = Object.entries(filters).filter(([, value]) => value !== undefined);
-  const [opened, setOpened] = useState(false);
-  const shown = opened || inUse.length > 0;
-  if (!shown)
-    return <Button kind="secondary" size="small" icon="filter" label="Filter" onPress={() => setOpened(true)} />;
+  const inUse = Object.values(filters).some((value) => value !== undefined);
+  const [shown, setShown] = useState(false);
+  if (inUse && !shown) setShown(true);
+  const clear = () => setParams(Object.fromEntries(Object.keys(filters).map((name) => [name, undefined])));
   return (
     <>
-      <Select
-        compact
-        label="Needs"
-        options={orAny('Complete or not', optionsOf(NEEDS))}
-        value={filters.needs}
-        onChange={(needs) => setParams({ needs })}
+      <Button
+        kind="secondary"
+        size="small"
+        icon={shown ? 'close' : 'filter'}
+        label={inUse ? 'Clear filters' : shown ? 'Hide filters' : 'Filter'}
+        onPress={inUse ? clear : () => setShown(!shown)}
       />
-      <OfficeFilter />
-      <RecordPicker
-        compact
-        api={payGroupApi}
-        label="Pay group"
-        placeholder="All pay groups"
-        ids={[filters.payGroupId ?? []].flat()}
-        onChange={([payGroupId]) => setParams({ payGroupId })}
-      />
-      <DepartmentFilter />
-      <Select
-        compact
-        label="Status"
-        options={orAny('All statuses', optionsOf(EMPLOYMENT_STATUSES))}
-        value={filters.employmentStatus}
-        onChange={(employmentStatus) => setParams({ employmentStatus })}
-      />
-      {inUse.length > 0 && (
-        <Button
-          kind="quiet"
-          size="small"
-          label="Clear filters"
-          onPress={() => setParams(Object.fromEntries(inUse.map(([name]) => [name, undefined])))}
-        />
+      {shown && (
+        <>
+          <OptionFilter name="needs" label="Needs" placeholder="Complete or not" options={optionsOf(NEEDS)} />
+          <OfficeFilter />
+          <RecordFilter name="payGroupId" label="Pay group" placeholder="All pay groups" api={payGroupApi} />
+          <DepartmentFilter />
+          <OptionFilter
+            name="employmentStatus"
+            label="Status"
+            placeholder="All statuses"
+            options={optionsOf(EMPLOYMENT_STATUSES)}
+          />
+        </>
       )}
     </>
   );

@@ -1,5 +1,6 @@
 import type { ComponentProps } from 'react';
 import { useFormState } from 'react-hook-form';
+import { GovernmentNumberFields } from '@/app/admin/common-fields';
 import { CheckField, ChipsField, DateField, SelectField } from '@/components/form/picked-fields';
 import { NumberField, TextField } from '@/components/form/typed-fields';
 import { optionsOf } from '@/components/ui/chips';
@@ -22,24 +23,15 @@ function Part({
 }
 
 export function PayDetails({ control }: PartProps) {
-  const agencies = codesOf(GOVERNMENT_NUMBERS);
   return (
     <Part
       control={control}
       title="Bank and government numbers"
       subtitle="SSS, PhilHealth, Pag-IBIG, TIN and where pay goes"
-      fields={[...agencies, 'payMethod', 'bankAccount']}
+      fields={[...codesOf(GOVERNMENT_NUMBERS), 'payMethod', 'bankAccount']}
     >
+      <GovernmentNumberFields control={control} />
       <Grid columnWidth={240}>
-        {agencies.map((agency) => (
-          <TextField
-            key={agency}
-            control={control}
-            name={agency}
-            label={GOVERNMENT_NUMBERS[agency].label}
-            keyboardType="number-pad"
-          />
-        ))}
         <SelectField control={control} name="payMethod" label="Paid through" options={optionsOf(PAY_METHODS)} />
         <TextField
           control={control}
@@ -78,8 +70,8 @@ export function PayRules({ control }: PartProps) {
     <Part
       control={control}
       title="Pay rules"
-      subtitle="Minimum wage, exemptions and days per year"
-      fields={['daysPerYear', 'taxStatus', 'chartingType']}
+      subtitle="Minimum wage, exemptions, tax status and charting type"
+      fields={['minimumWageEarner', 'overtimeExempt', 'punchExempt', 'daysPerYear', 'taxStatus', 'chartingType']}
     >
       <Text color="muted">
         A change here holds for every period that is not yet posted. Post a finished cutoff first.
@@ -123,7 +115,12 @@ export function PayRules({ control }: PartProps) {
 
 export function Access({ control }: PartProps) {
   return (
-    <Part control={control} title="Access" subtitle="Role, approving and devices" fields={['role', 'deviceLimit']}>
+    <Part
+      control={control}
+      title="Access"
+      subtitle="Role, approving and devices"
+      fields={['role', 'isApprover', 'deviceLimit']}
+    >
       <ChipsField
         control={control}
         name="role"

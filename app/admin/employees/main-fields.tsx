@@ -1,4 +1,5 @@
 import { type Control, useFormState } from 'react-hook-form';
+import { OfficesField } from '@/app/admin/common-fields';
 import { ChipsField, DateField, RecordField, SelectField } from '@/components/form/picked-fields';
 import { MoneyField, TextField } from '@/components/form/typed-fields';
 import type { RecordValues } from '@/components/records/record-form';
@@ -6,7 +7,6 @@ import { Card } from '@/components/ui/card';
 import { optionsOf } from '@/components/ui/chips';
 import { Grid } from '@/components/ui/layout';
 import { type employeeApi, EMPLOYMENT_STATUSES, RATE_KINDS } from '@/shared/api/employees';
-import { officeApi } from '@/shared/api/offices';
 import { payGroupApi } from '@/shared/api/pay-groups';
 import { shiftApi } from '@/shared/api/shifts';
 import { REST_DAY_OPTIONS } from './rest-days';
@@ -61,14 +61,7 @@ export function WorkingTerms({ control }: PartProps) {
   return (
     <Card title="Schedule and pay">
       <Grid columnWidth={240}>
-        <RecordField
-          several
-          control={control}
-          name="officeIds"
-          label="Offices"
-          api={officeApi}
-          hint="The first is their home office."
-        />
+        <OfficesField control={control} hint="The first is their home office." />
         <RecordField control={control} name="shiftId" label="Shift" api={shiftApi} />
       </Grid>
       <ChipsField control={control} name="restDays" label="Rest days" options={REST_DAY_OPTIONS} />

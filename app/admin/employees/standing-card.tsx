@@ -2,23 +2,23 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { FormDialog } from '@/components/form/form-dialog';
 import { ChipsField, DateField } from '@/components/form/picked-fields';
+import { useRouteForm } from '@/components/form/use-route-form';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { optionsOf } from '@/components/ui/chips';
 import { Row } from '@/components/ui/layout';
 import { Fact } from '@/components/ui/rows';
 import { useAction } from '@/hooks/use-api';
-import { useApiForm } from '@/hooks/use-api-form';
 import { call } from '@/lib/api';
-import type { Question } from '@/lib/confirm';
 import { employeeApi, LEAVING_REASONS, ROLES, separationApi } from '@/shared/api/employees';
 import { deletionApi } from '@/shared/api/privacy';
 import { formatDate } from '@/shared/format';
 import { InviteButton } from './bulk-actions';
+import { DEACTIVATION } from './deactivation';
 import type { EmployeeProps } from './fact-cards';
 
 function SeparationDialog({ id, onClose }: { id: string; onClose: () => void }) {
-  const form = useApiForm(separationApi.set.input, (values) => call(separationApi.set, values).then(onClose), { id });
+  const form = useRouteForm(separationApi.set, { initial: { id }, done: 'Separation recorded', onDone: onClose });
   return (
     <FormDialog title="Record a separation" form={form} submitLabel="Save" onClose={onClose}>
       <DateField
@@ -44,20 +44,16 @@ function DeletionRequestButton({ employeeId }: { employeeId: string }) {
   );
 }
 
-const deactivation = ({ name, separatedOn }: EmployeeProps['employee']): Question => ({
-  title: `Deactivate ${name}?`,
-  message: `They are signed out at once and hidden from lists. Their records stay.${separatedOn ? '' : ' This does not end their pay: if they are leaving, record their separation too.'}`,
-  action: 'Deactivate',
-  destructive: true,
-});
-
 /** Whether someone can sign in, and whether they still work here. */
 export function StandingCard({ employee }: EmployeeProps) {
-  const { id, archived, email, invitedOn, separatedOn } = employee;
+  const { id, name, archived, email, invitedOn, separatedOn } = employee;
+  const { action, done, undo, undone, advice } = DEACTIVATION;
   const [separating, setSeparating] = useState(false);
   const toggle = useAction(
     () => call(employeeApi.archive, { id, archived: !archived }),
-    archived ? { done: 'Reactivated' } : { confirm: deactivation(employee), done: 'Deactivated' },
+    archived
+      ? { done: undone }
+      : { confirm: { title: `${action} ${name}?`, message: advice, action, destructive: true }, done },
   );
   return (
     <Card title="Access and leaving">
@@ -78,7 +74,7 @@ export function StandingCard({ employee }: EmployeeProps) {
         <Button
           kind={archived ? 'primary' : 'danger'}
           size="small"
-          label={archived ? 'Reactivate' : 'Deactivate'}
+          label={archived ? undo : action}
           busy={toggle.busy}
           onPress={toggle.run}
         />

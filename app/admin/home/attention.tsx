@@ -41,7 +41,7 @@ export function Attention({ needs, waiting }: Pick<Dashboard, 'needs' | 'waiting
     need('rate', 'cash', 'rose', 'They can’t be paid'),
     need('shift', 'time', 'rose', 'Their punches earn nothing'),
     need('bank_account', 'card', 'rose', 'The bank can’t pay them'),
-    queue('requests', 'file-tray-full', 'Requests for you', 'No other approver can decide them', () =>
+    queue('requests', 'file-tray-full', 'Requests for you', 'Waiting for your decision', () =>
       navigate('AdminApprovals'),
     ),
     queue('punches', 'shield-checkmark', 'Punches to review', 'Appealed or unusual', () => navigate('PunchReview')),

@@ -23,6 +23,11 @@ function PaydayPill({ days }: { days: number }) {
   );
 }
 
+function describeExceptions(days: number | undefined) {
+  if (days === undefined) return 'Exceptions first';
+  return days ? `${countOf(days, 'day')} with exceptions` : 'No exceptions';
+}
+
 export function CutoffCard({ cutoff, today }: { cutoff: Dashboard['cutoffs'][number]; today: CalendarDate }) {
   const { navigate } = useNavigation();
   const { id, payGroupId, pendingRequests, payDate } = cutoff;
@@ -42,8 +47,7 @@ export function CutoffCard({ cutoff, today }: { cutoff: Dashboard['cutoffs'][num
         steps={[
           {
             title: 'Review attendance',
-            detail:
-              exceptionDays === undefined ? 'Exceptions first' : `${countOf(exceptionDays, 'day')} with exceptions`,
+            detail: describeExceptions(exceptionDays),
             onPress: () => navigate('Attendance', attendance),
           },
           {

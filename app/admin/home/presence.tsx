@@ -10,8 +10,6 @@ import { MINUTE_MS } from '@/shared/calendar';
 import { formatDay } from '@/shared/format';
 import { sumOf } from '@/shared/money';
 
-const MISSING = 'Absent or not in';
-
 const usePresence = () => useApi(dashboardApi.presence, {}, { refetchInterval: MINUTE_MS });
 
 export function PresenceNow() {
@@ -29,7 +27,6 @@ export function PresenceNow() {
       <MetricCard {...metric('late')} icon="alarm" color="gold" detail="Past their grace" />
       <MetricCard
         {...metric('not_in')}
-        label={MISSING}
         value={shown(data && data.now.not_in + data.now.absent)}
         icon="help"
         color="rose"
@@ -49,7 +46,7 @@ const SERIES = [
   { label: 'On time', color: 'green', of: ['in', 'on_business'] },
   { label: 'Late', color: 'gold', of: ['late'] },
   { label: 'On leave', color: 'blue', of: ['on_leave'] },
-  { label: MISSING, color: 'rose', of: ['absent', 'not_in'] },
+  { label: 'Absent or not in', color: 'rose', of: ['absent', 'not_in'] },
 ] as const;
 
 export function SevenDays() {

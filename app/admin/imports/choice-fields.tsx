@@ -1,44 +1,26 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
+import { REST_DAY_OPTIONS } from '@/app/admin/employees/rest-days';
+import { DateChoice } from '@/components/form/date-choice';
+import { Labelled } from '@/components/form/labelled';
 import { Chips, optionsOf } from '@/components/ui/chips';
-import { Grid, Stack } from '@/components/ui/layout';
-import { MomentPicker } from '@/components/ui/moment-picker';
-import type { MomentPickerProps } from '@/components/ui/moment-picker.types';
+import { Grid } from '@/components/ui/layout';
 import { Select } from '@/components/ui/option-list';
 import { RecordPicker, type RecordPickerProps } from '@/components/ui/record-picker';
 import { QueryView } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { useApi } from '@/hooks/use-api';
 import { EARNING_KINDS } from '@/shared/api/earnings';
-import { RATE_KINDS, WEEKDAY_NAMES } from '@/shared/api/employees';
+import { RATE_KINDS } from '@/shared/api/employees';
 import { DATE_ORDERS, type DateQuestion, type ImportKind, type ImportPreview } from '@/shared/api/imports';
 import { officeApi } from '@/shared/api/offices';
 import { payGroupApi } from '@/shared/api/pay-groups';
 import { payrollApi } from '@/shared/api/payroll';
 import { shiftApi } from '@/shared/api/shifts';
 import { toggled } from '@/shared/collections';
-import { calendarDate } from '@/shared/contract/fields';
 import { formatDate, formatRange } from '@/shared/format';
 import type { ImportFile } from './use-import-file';
 
-export function Labelled({ label, hint, children }: { label: string; hint?: string; children: ReactNode }) {
-  return (
-    <Stack gap={6}>
-      <Text variant="label">{label}</Text>
-      {children}
-      {hint ? <Text variant="caption">{hint}</Text> : null}
-    </Stack>
-  );
-}
-
-/** A browser reports the years 2, 20 and 202 as 2026 is typed, and those are no choice yet. */
-export function DateChoice({ label, value, onChange }: Omit<MomentPickerProps, 'mode'>) {
-  const [typed, setTyped] = useState(value);
-  function change(date: string | null) {
-    setTyped(date);
-    onChange(calendarDate.safeParse(date).data ?? null);
-  }
-  return <MomentPicker mode="date" label={label} value={typed} onChange={change} />;
-}
+export { DateChoice, Labelled };
 
 function PeriodChoice({ file: { choices, choose } }: { file: ImportFile }) {
   return (
@@ -94,7 +76,7 @@ export function ChoiceFields({ file, layout }: { file: ImportFile; layout: Impor
       record('shiftId', 'Shift', shiftApi),
       record('payGroupId', 'Pay group', payGroupApi),
       option('rateKind', 'Daily or monthly', RATE_KINDS),
-      date('date', 'Changed rates and shifts start on', 'For people already in Tapat. Today if empty.'),
+      date('date', 'Changed rates and shifts start on', 'For people already in Tapat. Today if blank.'),
     ],
     punches: [
       record('officeId', 'Office', officeApi),
@@ -126,7 +108,7 @@ export function ChoiceFields({ file, layout }: { file: ImportFile; layout: Impor
         <Labelled label="Rest days">
           <Chips
             label="Rest days"
-            options={optionsOf(WEEKDAY_NAMES)}
+            options={REST_DAY_OPTIONS}
             chosen={choices.restDays}
             onPress={(day) => choose({ restDays: toggled(choices.restDays, day) })}
           />

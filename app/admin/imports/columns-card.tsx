@@ -1,11 +1,11 @@
 import { useState } from 'react';
+import { Labelled } from '@/components/form/labelled';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Grid, Row } from '@/components/ui/layout';
 import { Select } from '@/components/ui/option-list';
 import { Pill } from '@/components/ui/pill';
 import type { ImportPreview } from '@/shared/api/imports';
-import { Labelled } from './choice-fields';
 import type { ImportFile } from './use-import-file';
 
 const UNUSED = { value: null, label: 'Not used' };
@@ -23,11 +23,8 @@ export function ColumnsCard({
     choose({ columns: [...choices.columns.filter((each) => each.index !== index), { index, field }] });
   function summaryOf({ header, field }: (typeof columns)[number]) {
     const label = fields.find(({ value }) => value === field)?.label;
-    return !label
-      ? `${header}: not used`
-      : label.toLowerCase() === header.toLowerCase()
-        ? label
-        : `${header} → ${label}`;
+    if (!label) return `${header}: not used`;
+    return label.toLowerCase() === header.toLowerCase() ? label : `${header} → ${label}`;
   }
 
   return (

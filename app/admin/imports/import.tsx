@@ -96,6 +96,6 @@ function ImportFlow({ kind }: { kind: ImportKind }) {
 }
 
 export function ImportScreen({ route }: StaticScreenProps<{ kind: Exclude<ImportKind, 'register'> }>) {
-  const kind = codesOf(IMPORT_KINDS).find((each) => each === route.params.kind) ?? 'employees';
+  const kind = codesOf(IMPORT_KINDS).find((each) => each !== 'register' && each === route.params.kind) ?? 'employees';
   return <ImportFlow key={kind} kind={kind} />;
 }

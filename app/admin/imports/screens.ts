@@ -18,6 +18,5 @@ export const importSections: Section[] = [
     icon: 'cloud-upload-outline',
     color: 'blue',
     alsoFoundBy: ['Masterlist', 'Terminal log', 'Terminal numbers', 'Opening balances', 'Parallel run'],
-    alsoHolds: ['TerminalNumbers', 'ParallelRun'],
   },
 ];

@@ -64,7 +64,7 @@ export function TerminalNumbersScreen() {
     >
       <PagedTable
         route={terminalNumberApi.list}
-        label="terminal numbers"
+        label="numbers"
         filters={{ officeId }}
         toolbar={<OfficeFilter />}
         empty={{

@@ -1,12 +1,10 @@
 import { useState } from 'react';
 import { FormDialog } from '@/components/form/form-dialog';
 import { NumberField, TextField } from '@/components/form/typed-fields';
+import { useRouteForm } from '@/components/form/use-route-form';
 import { BalanceList } from '@/components/leave/balance-list';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
-import { useApiForm } from '@/hooks/use-api-form';
-import { call } from '@/lib/api';
-import { showDone } from '@/lib/notices';
 import { leaveApi } from '@/shared/api/leave';
 
 interface Account {
@@ -15,15 +13,7 @@ interface Account {
 }
 
 function AdjustDialog({ account, onClose }: { account: Account; onClose: () => void }) {
-  const form = useApiForm(
-    leaveApi.adjust.input,
-    async (values) => {
-      await call(leaveApi.adjust, values);
-      showDone('Balance adjusted');
-      onClose();
-    },
-    account,
-  );
+  const form = useRouteForm(leaveApi.adjust, { initial: account, done: 'Balance adjusted', onDone: onClose });
   return (
     <FormDialog title="Adjust the balance" submitLabel="Add to ledger" form={form} onClose={onClose}>
       <NumberField

@@ -46,7 +46,11 @@ function CreditFields({ control, isNew }: { control: Control<RecordValues<typeof
             control={control}
             name="effectiveFrom"
             label={isNew ? 'Credits begin in the year of' : 'Changes apply from'}
-            hint={isNew ? 'Today if blank.' : 'Today if blank. The year’s credits are brought in line on that date.'}
+            hint={
+              isNew
+                ? 'Today if blank.'
+                : 'If blank, today or the day already planned. The year’s credits are brought in line then.'
+            }
           />
         )}
       </Grid>

@@ -38,7 +38,7 @@ export function LeaveTypesScreen() {
         { title: 'Carry-over', cell: describeCarryOver },
         {
           title: 'Pay',
-          width: 1.6,
+          width: 1.7,
           cell: ({ paid, convertible }) => (
             <Pill
               tone={paid ? 'good' : 'neutral'}

@@ -1,6 +1,8 @@
 import { useState } from 'react';
 import { FormFailure } from '@/components/form/form-failure';
 import { TextField } from '@/components/form/typed-fields';
+import { useCarefulClose } from '@/components/form/use-careful-close';
+import { useRouteForm } from '@/components/form/use-route-form';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Dialog } from '@/components/ui/dialog';
@@ -8,7 +10,6 @@ import { OptionList } from '@/components/ui/option-list';
 import { Fact } from '@/components/ui/rows';
 import { Text } from '@/components/ui/text';
 import { type RowOf, useAction } from '@/hooks/use-api';
-import { useApiForm } from '@/hooks/use-api-form';
 import { call } from '@/lib/api';
 import { DELETION_STATUSES, deletionApi, WHAT_IS_ERASED, WHAT_THE_LAW_KEEPS } from '@/shared/api/privacy';
 
@@ -38,9 +39,8 @@ export function DeletionDialog({ request, onClose }: { request: DeletionRequest;
   const { id, status } = request;
   const [declining, setDeclining] = useState(false);
   const [understood, setUnderstood] = useState(false);
-  const decline = useApiForm(deletionApi.decline.input, (values) => call(deletionApi.decline, values).then(onClose), {
-    id,
-  });
+  const decline = useRouteForm(deletionApi.decline, { initial: { id }, done: 'Request declined', onDone: onClose });
+  const close = useCarefulClose(decline, onClose);
   const grant = useAction(() => call(deletionApi.grant, { id }), {
     done: 'Their data is erased',
     onDone: onClose,
@@ -58,13 +58,14 @@ export function DeletionDialog({ request, onClose }: { request: DeletionRequest;
     </>
   );
   return (
-    <Dialog title={request.employeeName} onClose={onClose} actions={status === 'pending' && actions}>
+    <Dialog title={request.employeeName} onClose={close} actions={status === 'pending' && actions}>
       <Fact label="Status" value={DELETION_STATUSES[status]} />
       {request.reason && <Fact label="Their reason" value={request.reason} />}
       {request.remark && <Fact label="Why it was declined" value={request.remark} />}
       {declining && (
         <>
           <TextField
+            autoFocus
             control={decline.control}
             name="remark"
             label="Why you are declining"

@@ -2,13 +2,12 @@ import { useState } from 'react';
 import { FormDialog } from '@/components/form/form-dialog';
 import { RecordField } from '@/components/form/picked-fields';
 import { TextField } from '@/components/form/typed-fields';
+import { useRouteForm } from '@/components/form/use-route-form';
 import { PagedTable } from '@/components/records/paged-table';
 import { Button } from '@/components/ui/button';
 import { Pill } from '@/components/ui/pill';
 import { Screen } from '@/components/ui/screen';
 import type { Tone } from '@/constants/theme';
-import { useApiForm } from '@/hooks/use-api-form';
-import { call } from '@/lib/api';
 import { employeeApi } from '@/shared/api/employees';
 import { DELETION_STATUSES, deletionApi, type DeletionStatus } from '@/shared/api/privacy';
 import { dateAt } from '@/shared/company-time';
@@ -23,7 +22,7 @@ const TONES: Record<DeletionStatus, Tone> = {
 };
 
 function RecordRequest({ onClose }: { onClose: () => void }) {
-  const form = useApiForm(deletionApi.record.input, (values) => call(deletionApi.record, values).then(onClose));
+  const form = useRouteForm(deletionApi.record, { done: 'Added to the queue', onDone: onClose });
   return (
     <FormDialog title="Record a request" form={form} submitLabel="Add to the queue" onClose={onClose}>
       <RecordField
@@ -44,7 +43,7 @@ export function DeletionRequestsScreen() {
   return (
     <Screen
       wide
-      eyebrow="Privacy"
+      eyebrow="Company"
       title="Deletion requests"
       actions={
         <Button kind="secondary" size="small" icon="add" label="Record a request" onPress={() => setRecording(true)} />

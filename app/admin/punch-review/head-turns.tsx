@@ -10,7 +10,7 @@ import type { Sent } from '@/shared/contract/route';
 export function HeadTurns() {
   const query = useApi(faceCheckApi.offices, {});
   const save = useAction((office: Sent<typeof faceCheckApi.setOffice>) => call(faceCheckApi.setOffice, office), {
-    done: 'Saved.',
+    done: 'Saved',
   });
   return (
     <Card

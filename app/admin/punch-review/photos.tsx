@@ -15,7 +15,7 @@ import { ReasonDialog } from './reason-dialog';
 function OfferedPhoto({ offer }: { offer: RowOf<typeof enrolmentApi.offered> }) {
   const [declining, setDeclining] = useState(false);
   const approve = useAction(() => call(enrolmentApi.approve, { id: offer.id }), {
-    done: `${offer.employeeName} is enrolled.`,
+    done: `${offer.employeeName} is enrolled`,
   });
   return (
     <Card
@@ -39,6 +39,7 @@ function OfferedPhoto({ offer }: { offer: RowOf<typeof enrolmentApi.offered> }) 
           title="Decline this photo"
           action="Decline photo"
           hint="The photo will be deleted."
+          done="Photo declined"
           onClose={() => setDeclining(false)}
         />
       )}

@@ -13,8 +13,15 @@ const OVERRULINGS = {
     title: 'Accept this punch',
     action: 'Accept punch',
     hint: 'It will count at its own time.',
+    done: 'Punch accepted',
   },
-  void: { route: punchReviewApi.void, title: 'Void this punch', action: 'Void punch', hint: 'It will not count.' },
+  void: {
+    route: punchReviewApi.void,
+    title: 'Void this punch',
+    action: 'Void punch',
+    hint: 'It will not count.',
+    done: 'Punch voided',
+  },
 };
 
 /** Agreeing with a punch's result takes one press. Overruling it takes a reason. */
@@ -26,7 +33,7 @@ export function PunchDecision({
   withKeys?: boolean;
 }) {
   const [overruling, setOverruling] = useState<keyof typeof OVERRULINGS>();
-  const uphold = useAction(() => call(punchReviewApi.uphold, { id }), { done: `The punch stays ${status}.` });
+  const uphold = useAction(() => call(punchReviewApi.uphold, { id }), { done: `The punch stays ${status}` });
   const accept = () => (status === 'accepted' ? uphold.run() : setOverruling('accept'));
   const reject = () => (status === 'rejected' ? uphold.run() : setOverruling('void'));
   useKeys(withKeys && inReview && !uphold.busy ? { a: accept, r: reject } : {});

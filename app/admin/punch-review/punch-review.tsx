@@ -1,6 +1,6 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import { Chips } from '@/components/ui/chips';
 import { Screen } from '@/components/ui/screen';
+import { Tabs } from '@/components/ui/tabs';
 import { useApi } from '@/hooks/use-api';
 import { useScreenParams } from '@/hooks/use-screen-params';
 import { punchReviewApi } from '@/shared/api/punch-review';
@@ -28,8 +28,8 @@ export function PunchReviewScreen({ route }: StaticScreenProps<{ tab?: Tab } | u
   const open = TABS.find(({ value }) => value === route.params?.tab) ?? TABS[0];
   return (
     <Screen wide eyebrow="Time" title="Punch review">
-      <Chips<Tab>
-        label="Show"
+      <Tabs<Tab>
+        label="Parts of the review"
         options={TABS.map(({ value, label }) => ({
           value,
           label: waiting[value] ? `${label} · ${waiting[value]}` : label,

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { IconButton } from '@/components/ui/button';
+import { Stepper } from '@/components/stepper';
 import { Card } from '@/components/ui/card';
 import { Row, Stack } from '@/components/ui/layout';
 import { Pill } from '@/components/ui/pill';
@@ -11,10 +11,10 @@ import { type RowOf, useApi } from '@/hooks/use-api';
 import { useKeys } from '@/hooks/use-keys';
 import { useColors, useIsDesktop } from '@/hooks/use-theme';
 import { punchReviewApi, REVIEW_MARKS } from '@/shared/api/punch-review';
-import { type Punch, PUNCH_SOURCES, PUNCH_TYPES } from '@/shared/api/punches';
+import { PUNCH_SOURCES, PUNCH_TYPES } from '@/shared/api/punches';
 import { formatInstant } from '@/shared/format';
 import { PunchCard } from './punch-card';
-import { SourceFilter } from './source-filter';
+import { useSourceFilter } from './source-filter';
 
 /** As many as fit beside the open punch. */
 const SHOWN = 6;
@@ -31,6 +31,7 @@ function QueueEntry({
   const colors = useColors();
   return (
     <Touchable
+      aria-current={open}
       onPress={onPress}
       style={{
         gap: 4,
@@ -57,7 +58,7 @@ function QueueEntry({
 /** One punch at a time. A decision takes it off the queue, and the next one moves into its place. */
 export function Queue() {
   const desktop = useIsDesktop();
-  const [source, setSource] = useState<Punch['source']>();
+  const { source, sourceFilter } = useSourceFilter();
   const [position, setPosition] = useState(0);
   const offset = position - (position % SHOWN);
   const query = useApi(punchReviewApi.queue, { source, offset, limit: SHOWN });
@@ -69,19 +70,16 @@ export function Queue() {
   return (
     <>
       <Row wrap gap={8} justify="space-between">
-        <SourceFilter value={source} onChange={setSource} />
+        {sourceFilter}
         {total > 0 && (
-          <Row gap={8}>
-            {desktop && <Text variant="caption">Keys: A accept, R reject, J next, K previous ·</Text>}
-            <Text variant="label" figures>
-              {position + 1} of {total}
-            </Text>
-            <IconButton icon="chevron-back" label="Previous punch" disabled={position === 0} onPress={() => move(-1)} />
-            <IconButton
-              icon="chevron-forward"
-              label="Next punch"
-              disabled={position + 1 >= total}
-              onPress={() => move(1)}
+          <Row>
+            {desktop && <Text variant="caption">Keys: A accept, R reject, J next, K previous</Text>}
+            <Stepper
+              noun="punch"
+              label={`${position + 1} of ${total}`}
+              atFirst={position === 0}
+              atLast={position + 1 >= total}
+              onStep={move}
             />
           </Row>
         )}

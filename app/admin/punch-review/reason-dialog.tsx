@@ -1,7 +1,6 @@
 import { FormDialog } from '@/components/form/form-dialog';
 import { TextField } from '@/components/form/typed-fields';
-import { useApiForm } from '@/hooks/use-api-form';
-import { call } from '@/lib/api';
+import { useRouteForm } from '@/components/form/use-route-form';
 import type { punchReviewApi } from '@/shared/api/punch-review';
 
 interface Props {
@@ -11,11 +10,12 @@ interface Props {
   title: string;
   action: string;
   hint: string;
+  done: string;
   onClose: () => void;
 }
 
-export function ReasonDialog({ route, id, title, action, hint, onClose }: Props) {
-  const form = useApiForm(route.input, (values) => call(route, values).then(onClose), { id });
+export function ReasonDialog({ route, id, title, action, hint, done, onClose }: Props) {
+  const form = useRouteForm(route, { initial: { id }, done, onDone: onClose });
   return (
     <FormDialog title={title} form={form} submitLabel={action} onClose={onClose}>
       <TextField
@@ -24,7 +24,6 @@ export function ReasonDialog({ route, id, title, action, hint, onClose }: Props)
         name="reason"
         label="Reason"
         hint={`${hint} The reason is logged, and the employee sees it.`}
-        onSubmitEditing={form.submit}
       />
     </FormDialog>
   );

@@ -1,16 +1,14 @@
+import { OptionFilter } from '@/app/admin/list-filters';
 import { optionsOf } from '@/components/ui/chips';
-import { Select } from '@/components/ui/option-list';
-import { type Punch, PUNCH_SOURCES } from '@/shared/api/punches';
+import { useScreenParams } from '@/hooks/use-screen-params';
+import { PUNCH_SOURCES } from '@/shared/api/punches';
 
-type Source = Punch['source'] | undefined;
+const SOURCES = optionsOf(PUNCH_SOURCES);
 
-export function SourceFilter(choice: { value: Source; onChange: (source: Source) => void }) {
-  return (
-    <Select<Source>
-      compact
-      label="Source"
-      options={[{ value: undefined, label: 'Any source' }, ...optionsOf(PUNCH_SOURCES)]}
-      {...choice}
-    />
-  );
+export function useSourceFilter() {
+  const [params] = useScreenParams();
+  return {
+    source: SOURCES.find(({ value }) => value === params.source)?.value,
+    sourceFilter: <OptionFilter name="source" label="Source" placeholder="All sources" options={SOURCES} />,
+  };
 }

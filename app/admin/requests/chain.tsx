@@ -4,12 +4,10 @@ import type { Control, FieldPath, FieldValues } from 'react-hook-form';
 import type { RecordScreenProps } from '@/app/admin/record-screen';
 import { FormScreen } from '@/components/form/form-screen';
 import { ChipsField, RecordField } from '@/components/form/picked-fields';
+import { useRouteForm } from '@/components/form/use-route-form';
 import { RecordForm } from '@/components/records/record-form';
 import { Card } from '@/components/ui/card';
 import { optionsOf } from '@/components/ui/chips';
-import { useApiForm } from '@/hooks/use-api-form';
-import { call } from '@/lib/api';
-import { showDone } from '@/lib/notices';
 import { approvalChainApi, CHAIN_SCOPES, chainSetApi, type ChainTiers } from '@/shared/api/approval-chains';
 import { employeeApi } from '@/shared/api/employees';
 import { REQUEST_TYPES } from '@/shared/api/requests';
@@ -49,11 +47,7 @@ function ChainFields<Values extends FieldValues>({
 
 function NewChains() {
   const { goBack } = useNavigation();
-  const form = useApiForm(chainSetApi.set.input, async (values) => {
-    await call(chainSetApi.set, values);
-    showDone('Saved');
-    goBack();
-  });
+  const form = useRouteForm(chainSetApi.set, { done: 'Saved', onDone: goBack });
   return (
     <FormScreen form={form} eyebrow="Add" title="New approval chain">
       <ChainFields control={form.control}>

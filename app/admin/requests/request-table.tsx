@@ -1,16 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
+import { OptionFilter } from '@/app/admin/list-filters';
 import { PagedTable } from '@/components/records/paged-table';
 import type { Column } from '@/components/records/table';
 import { holderOf, StatusPill, titleOf } from '@/components/requests/look';
 import { useStatusFilter } from '@/components/requests/status-filter';
 import { optionsOf } from '@/components/ui/chips';
-import { Select } from '@/components/ui/option-list';
 import { useScreenParams } from '@/hooks/use-screen-params';
 import { REQUEST_TYPES, requestApi, type RequestRow } from '@/shared/api/requests';
 import { formatRange } from '@/shared/format';
 import { describeLength, describeTimes } from '@/shared/request-wording';
 
-const TYPES = [{ value: undefined, label: 'All types' }, ...optionsOf(REQUEST_TYPES)];
+const TYPES = optionsOf(REQUEST_TYPES);
 
 const COLUMNS: Column<RequestRow>[] = [
   { title: 'Employee', width: 1.3, cell: (request) => request.employeeName },
@@ -22,14 +22,14 @@ const COLUMNS: Column<RequestRow>[] = [
     cell: ({ dateFrom, dateTo }) => formatRange({ start: dateFrom, end: dateTo }),
   },
   { title: 'Time', cell: (request) => describeLength(request) ?? describeTimes(request) },
-  { title: 'Status', width: 1.1, cell: ({ status }) => <StatusPill status={status} /> },
+  { title: 'Status', width: 1.3, cell: ({ status }) => <StatusPill status={status} /> },
   { title: 'Waiting for', width: 1.3, cell: ({ waiting: [holder] }) => holder && holderOf(holder) },
 ];
 
 /** Everyone's requests, one employee's, or one cutoff's. */
 export function RequestTable({ employeeId, payPeriodId }: { employeeId?: string; payPeriodId?: string }) {
   const { navigate } = useNavigation();
-  const [params, setParams] = useScreenParams();
+  const [params] = useScreenParams();
   const type = TYPES.find(({ value }) => value === params.type)?.value;
   const { status, chips } = useStatusFilter();
   return (
@@ -39,13 +39,7 @@ export function RequestTable({ employeeId, payPeriodId }: { employeeId?: string;
       filters={{ employeeId, payPeriodId, status, type }}
       toolbar={
         <>
-          <Select
-            compact
-            label="Type"
-            options={TYPES}
-            value={type}
-            onChange={(chosen) => setParams({ type: chosen })}
-          />
+          <OptionFilter name="type" label="Type" placeholder="All types" options={TYPES} />
           {chips}
         </>
       }

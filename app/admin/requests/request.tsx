@@ -3,27 +3,17 @@ import { useState } from 'react';
 import { FormDialog } from '@/components/form/form-dialog';
 import { RecordField } from '@/components/form/picked-fields';
 import { TextField } from '@/components/form/typed-fields';
+import { useRouteForm } from '@/components/form/use-route-form';
 import { useDecisionButtons } from '@/components/requests/decision-buttons';
 import { RequestView } from '@/components/requests/request-view';
 import { Button } from '@/components/ui/button';
 import { useApi } from '@/hooks/use-api';
-import { useApiForm } from '@/hooks/use-api-form';
-import { call } from '@/lib/api';
-import { showDone } from '@/lib/notices';
 import { adminApprovalApi } from '@/shared/api/approvals';
 import { employeeApi } from '@/shared/api/employees';
 import { requestApi } from '@/shared/api/requests';
 
 function ReassignDialog({ id, onClose }: { id: string; onClose: () => void }) {
-  const form = useApiForm(
-    requestApi.reassign.input,
-    async (values) => {
-      await call(requestApi.reassign, values);
-      showDone('Request reassigned');
-      onClose();
-    },
-    { id },
-  );
+  const form = useRouteForm(requestApi.reassign, { initial: { id }, done: 'Request reassigned', onDone: onClose });
   return (
     <FormDialog title="Reassign this request" submitLabel="Reassign request" form={form} onClose={onClose}>
       <RecordField
@@ -38,11 +28,8 @@ function ReassignDialog({ id, onClose }: { id: string; onClose: () => void }) {
   );
 }
 
-export function AdminRequestScreen({
-  route: {
-    params: { id },
-  },
-}: StaticScreenProps<{ id: string }>) {
+export function AdminRequestScreen({ route }: StaticScreenProps<{ id: string }>) {
+  const { id } = route.params;
   const query = useApi(requestApi.getAsAdmin, { id });
   const request = query.data;
   const [reassigning, setReassigning] = useState(false);

@@ -1,7 +1,8 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { type Control, useWatch } from 'react-hook-form';
+import { OfficesField } from '@/app/admin/common-fields';
 import type { RecordScreenProps } from '@/app/admin/record-screen';
-import { ChipsField, DateField, RecordField } from '@/components/form/picked-fields';
+import { ChipsField, DateField } from '@/components/form/picked-fields';
 import { TextField } from '@/components/form/typed-fields';
 import { RecordForm, type RecordValues } from '@/components/records/record-form';
 import { Banner } from '@/components/ui/banner';
@@ -9,7 +10,6 @@ import { Card } from '@/components/ui/card';
 import { optionsOf } from '@/components/ui/chips';
 import { useApi } from '@/hooks/use-api';
 import { HOLIDAY_TYPES, holidayApi } from '@/shared/api/holidays';
-import { officeApi } from '@/shared/api/offices';
 import { yearOf } from '@/shared/calendar';
 import { calendarDate } from '@/shared/contract/fields';
 
@@ -48,12 +48,8 @@ export function HolidayScreen({ route }: RecordScreenProps) {
             options={optionsOf(HOLIDAY_TYPES)}
             hint="The proclamation says which. Most local holidays are special non-working days."
           />
-          <RecordField
-            several
+          <OfficesField
             control={control}
-            name="officeIds"
-            label="Offices"
-            api={officeApi}
             placeholder="All offices"
             hint="A local holiday counts for people whose home office is one of these."
           />

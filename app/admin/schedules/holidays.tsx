@@ -2,10 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { PresetButton } from '@/app/admin/preset-button';
 import { RecordList } from '@/components/records/record-list';
-import { IconButton } from '@/components/ui/button';
-import { Row } from '@/components/ui/layout';
+import { Stepper } from '@/components/stepper';
 import { Pill } from '@/components/ui/pill';
-import { Text } from '@/components/ui/text';
 import { useScreenParams } from '@/hooks/use-screen-params';
 import { HOLIDAY_TYPES, holidayApi } from '@/shared/api/holidays';
 import { yearOf } from '@/shared/calendar';
@@ -29,15 +27,7 @@ export function HolidaysScreen() {
       actions={<PresetButton preset="holidays" />}
       onOpen={(id) => navigate('Holiday', { id })}
       filters={{ year }}
-      toolbar={
-        <Row gap={10}>
-          <IconButton icon="chevron-back" label="Previous year" onPress={() => setParams({ year: String(year - 1) })} />
-          <Text variant="strong" figures>
-            {year}
-          </Text>
-          <IconButton icon="chevron-forward" label="Next year" onPress={() => setParams({ year: String(year + 1) })} />
-        </Row>
-      }
+      toolbar={<Stepper noun="year" label={String(year)} onStep={(step) => setParams({ year: String(year + step) })} />}
       empty={{
         icon: 'flag',
         title: `No holidays in ${year}`,
@@ -49,7 +39,7 @@ export function HolidaysScreen() {
         {
           title: 'Type',
           sort: 'type',
-          width: 1.6,
+          width: 1.7,
           cell: ({ type }) => <Pill tone={TONES[type]} label={HOLIDAY_TYPES[type]} />,
         },
         { title: 'Offices', width: 1.6, cell: ({ officeNames }) => officeNames.join(', ') || 'All' },

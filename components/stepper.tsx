@@ -1,0 +1,27 @@
+import { IconButton } from '@/components/ui/button';
+import { Row } from '@/components/ui/layout';
+import { Text } from '@/components/ui/text';
+
+interface Props {
+  noun: string;
+  /** Names the one that is shown. */
+  label?: string;
+  atFirst?: boolean;
+  atLast?: boolean;
+  onStep: (step: -1 | 1) => unknown;
+}
+
+/** Moves to the previous or the next of something. */
+export function Stepper({ noun, label, atFirst, atLast, onStep }: Props) {
+  return (
+    <Row gap={8}>
+      <IconButton icon="chevron-back" label={`Previous ${noun}`} disabled={atFirst} onPress={() => onStep(-1)} />
+      {label && (
+        <Text role="status" variant="label" figures>
+          {label}
+        </Text>
+      )}
+      <IconButton icon="chevron-forward" label={`Next ${noun}`} disabled={atLast} onPress={() => onStep(1)} />
+    </Row>
+  );
+}
