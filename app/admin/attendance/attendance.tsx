@@ -1,5 +1,5 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
-import { Pager } from '@/components/records/paged-table';
+import { Pager } from '@/components/records/pager';
 import { CutoffSwitcher } from '@/components/time/cutoff-switcher';
 import { markOf } from '@/components/time/day-mark';
 import { MarkLegend, MarkTile } from '@/components/time/mark-tile';
@@ -12,7 +12,6 @@ import { Screen } from '@/components/ui/screen';
 import { EmptyState, QueryView } from '@/components/ui/states';
 import { useApi } from '@/hooks/use-api';
 import { useScreenParams } from '@/hooks/use-screen-params';
-import { useIsDesktop } from '@/hooks/use-theme';
 import { attendanceApi, type DayInBrief, NO_PAY_GROUP } from '@/shared/api/attendance';
 import { payGroupApi } from '@/shared/api/pay-groups';
 import { type CalendarDate, datesIn } from '@/shared/calendar';
@@ -53,7 +52,6 @@ function totalsOf(days: DayInBrief[]) {
 export function AttendanceScreen({ route }: StaticScreenProps<Shown | undefined>) {
   const { navigate } = useNavigation();
   const [, show] = useScreenParams();
-  const isDesktop = useIsDesktop();
   const onlyExceptions = route.params?.only === 'exceptions';
   const shown = { payGroupId: route.params?.payGroupId, period: route.params?.period, onlyExceptions };
   const { filter, narrowed, offset, onMove, controls } = usePeopleFilter(shown);
@@ -104,14 +102,13 @@ export function AttendanceScreen({ route }: StaticScreenProps<Shown | undefined>
       <QueryView query={query}>
         {(grid) =>
           grid.total ? (
-            <>
+            <Pager offset={offset} total={grid.total} onMove={onMove}>
               <MarkLegend />
               <PeopleGrid
                 label="Attendance"
                 dates={datesIn(grid)}
                 today={grid.today}
-                cellWidth={44}
-                phoneColumns={7}
+                cellWidth={30}
                 rows={grid.rows.map(({ id, name, days }) => ({
                   id,
                   name,
@@ -121,14 +118,13 @@ export function AttendanceScreen({ route }: StaticScreenProps<Shown | undefined>
                     return {
                       date,
                       label: mark?.label ?? 'Nothing yet',
-                      content: <MarkTile mark={mark} date={isDesktop ? undefined : date} />,
+                      tile: (dated) => <MarkTile mark={mark} date={dated ? date : undefined} />,
                       onPress: () => navigate('AttendanceDay', { employeeId: id, date }),
                     };
                   }),
                 }))}
               />
-              <Pager offset={offset} total={grid.total} onMove={onMove} />
-            </>
+            </Pager>
           ) : (
             <Card>
               <EmptyState {...(onlyExceptions ? ALL_CLEAR : narrowed ? NOBODY_MATCHES : NOBODY)} />

@@ -1,9 +1,10 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { Stepper } from '@/components/stepper';
 import { DayFigures } from '@/components/time/day-figures';
 import { DayPunches } from '@/components/time/day-punches';
 import { DayRequests } from '@/components/time/day-requests';
-import { Button, IconButton } from '@/components/ui/button';
+import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Grid, Stack } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/screen';
@@ -34,8 +35,7 @@ export function AttendanceDayScreen({ route }: StaticScreenProps<{ employeeId: s
       actions={
         !query.error && (
           <>
-            <IconButton icon="chevron-back" label="Previous day" onPress={() => step(-1)} />
-            <IconButton icon="chevron-forward" label="Next day" onPress={() => step(1)} />
+            <Stepper noun="day" onStep={step} />
             <Button
               kind="secondary"
               size="small"
@@ -51,7 +51,7 @@ export function AttendanceDayScreen({ route }: StaticScreenProps<{ employeeId: s
         {(day) => (
           <>
             {day.strayIds.length > 0 && <FittingShifts day={day} />}
-            <Grid columnWidth={400} gap={16}>
+            <Grid columnWidth={340} gap={16}>
               <DayFigures day={day} />
               <Stack gap={16}>
                 <Card
@@ -76,9 +76,7 @@ export function AttendanceDayScreen({ route }: StaticScreenProps<{ employeeId: s
                   }
                 >
                   <DayRequests requests={day.requests} onOpen={(id) => navigate('AdminRequest', { id })} />
-                  <Text color="muted">
-                    {day.requests.length ? 'Open one to see who has it, or to reassign it.' : 'None covers this day.'}
-                  </Text>
+                  {!day.requests.length && <Text color="muted">None covers this day.</Text>}
                 </Card>
               </Stack>
             </Grid>

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { CutoffSummary } from '@/components/time/cutoff-summary';
 import { CutoffSwitcher } from '@/components/time/cutoff-switcher';
 import { DayCard } from '@/components/time/day-card';
@@ -7,19 +6,19 @@ import { daysSoFar } from '@/components/time/days-so-far';
 import { Grid, Stack } from '@/components/ui/layout';
 import { EmptyState, QueryView } from '@/components/ui/states';
 import { useApi } from '@/hooks/use-api';
+import { useScreenParams } from '@/hooks/use-screen-params';
 import { timeRecordApi } from '@/shared/api/time-records';
-import type { CalendarDate } from '@/shared/calendar';
 
 export function EmployeeTimeRecords({ employeeId }: { employeeId: string }) {
   const { navigate } = useNavigation();
-  const [period, setPeriod] = useState<CalendarDate>();
+  const [{ period }, setParams] = useScreenParams();
   const query = useApi(timeRecordApi.ofEmployee, { id: employeeId, period }, { keepPrevious: true });
   const days = daysSoFar(query.data);
   return (
     <QueryView query={query}>
       {(sheet) => (
         <Stack>
-          <CutoffSwitcher sheet={sheet} onChange={setPeriod} />
+          <CutoffSwitcher sheet={sheet} onChange={(start) => setParams({ period: start })} />
           {days.length ? (
             <CutoffSummary days={days} />
           ) : (

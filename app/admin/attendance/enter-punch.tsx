@@ -17,7 +17,8 @@ const entry = z
   .object({ date: calendarDate, in: optional(clockTime), out: optional(clockTime), reason })
   .refine((times) => times.in || times.out, { path: ['in'], error: 'Give a time in, a time out, or both.' });
 
-function missingPunches({ date, shift: { start, end }, firstIn, exceptions }: TimeRecord) {
+function missingPunches({ date, shift: { start, end }, firstIn, lastOut, exceptions }: TimeRecord) {
+  if (firstIn && lastOut && !exceptions.includes('in_again')) return { date };
   if (firstIn) return { date: addDays(date, end < start ? 1 : 0), out: end };
   return { date, in: start, out: exceptions.includes('absent') ? end : null };
 }

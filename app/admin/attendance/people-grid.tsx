@@ -1,51 +1,47 @@
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { formatWeekday } from '@/components/time/date-words';
 import { Card } from '@/components/ui/card';
 import { Later } from '@/components/ui/later';
 import { Row, Stack } from '@/components/ui/layout';
+import { usePageStyle } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { radius, sizes } from '@/constants/theme';
 import { themedStyles, useIsDesktop } from '@/hooks/use-theme';
-import type { CalendarDate } from '@/shared/calendar';
+import { isBrowser } from '@/lib/device/identity';
+import { type CalendarDate, dayOfMonth, WEEKDAYS } from '@/shared/calendar';
 import { formatDay } from '@/shared/format';
 import { useArrowKeys } from './use-arrow-keys';
 
-interface GridRow {
-  id: string;
-  name: string;
-  detail: string;
-  cells: { date: CalendarDate; label: string; content: ReactNode; onPress: () => void }[];
+interface GridCell {
+  date: CalendarDate;
+  label: string;
+  /** A card has no heading row, so there each tile must be `dated`. */
+  tile: (dated: boolean) => ReactNode;
+  onPress: () => void;
 }
 
 interface Props {
   label: string;
   dates: CalendarDate[];
   today: CalendarDate;
-  rows: GridRow[];
-  /** A cell's least width in the table, and how many stand side by side in a phone's card. */
+  rows: { id: string; name: string; detail: string; cells: GridCell[] }[];
+  /** The least that a cell needs. */
   cellWidth: number;
-  phoneColumns: number;
 }
 
 const NAME_WIDTH = 210;
+const TABLE_EDGES = 10;
+const CARD_EDGES = 14;
 
-function Grid({ label, dates, today, rows, cellWidth, phoneColumns }: Props) {
+/** Gives the function that draws a cell, by its row and column. */
+function useCells({ dates, rows }: Props, dated: boolean) {
   const styles = useStyles();
   const matrix = rows.map(({ cells }) => dates.map((date) => cells.find((cell) => cell.date === date)));
   const dayNames = dates.map(formatDay);
   const keyboardProps = useArrowKeys(matrix.map((cells) => cells.map(Boolean)));
-
-  const person = ({ name, detail }: GridRow) => (
-    <>
-      <Text variant="strong" style={styles.name}>
-        {name}
-      </Text>
-      <Text variant="caption">{detail}</Text>
-    </>
-  );
-  function button(row: number, column: number) {
+  return function cellAt(row: number, column: number) {
     const cell = matrix[row]?.[column];
     return (
       cell && (
@@ -55,88 +51,118 @@ function Grid({ label, dates, today, rows, cellWidth, phoneColumns }: Props) {
           style={styles.button}
           {...keyboardProps(row, column)}
         >
-          {cell.content}
+          {cell.tile(dated)}
         </Touchable>
       )
     );
-  }
+  };
+}
 
-  if (!useIsDesktop())
-    return (
-      <Stack gap={10}>
-        {rows.map((each, row) => (
-          <Card key={each.id} style={styles.card}>
-            <View style={styles.cardTitle}>{person(each)}</View>
-            <Row wrap gap={0} align="stretch">
-              {dates.map((date, column) => (
-                <View key={date} style={{ width: `${99.9 / phoneColumns}%` }}>
-                  {button(row, column)}
-                </View>
-              ))}
-            </Row>
-          </Card>
-        ))}
-      </Stack>
-    );
-
+function Person({ name, detail }: { name: string; detail: string }) {
   return (
-    <Card style={styles.frame}>
-      <ScrollView
-        horizontal
-        contentContainerStyle={{ width: '100%', minWidth: NAME_WIDTH + dates.length * cellWidth + 8 }}
-      >
-        <View role="table" aria-label={label} style={styles.fill}>
-          <View role="row" style={[styles.row, styles.head]}>
-            <View role="columnheader" style={styles.person}>
-              <Text variant="label" color="muted">
-                Employee
-              </Text>
-            </View>
-            {dates.map((date) => (
-              <View key={date} role="columnheader" style={[styles.fill, styles.date, date === today && styles.today]}>
-                <Text variant="caption">{formatWeekday(date)}</Text>
-                <Text variant="label" figures>
-                  {Number(date.slice(8))}
-                </Text>
+    <>
+      <Text variant="strong" style={{ fontSize: 14 }}>
+        {name}
+      </Text>
+      <Text variant="caption">{detail}</Text>
+    </>
+  );
+}
+
+function Cards({ width, ...grid }: Props & { width: number }) {
+  const styles = useStyles();
+  const cellAt = useCells(grid, true);
+  const { dates, rows, cellWidth } = grid;
+  const fitting = Math.max(1, Math.floor((width - CARD_EDGES) / Math.max(cellWidth, sizes.target)));
+  const wholeWeeks = fitting - (fitting % WEEKDAYS.length);
+  const columns = dates.length <= fitting ? dates.length : wholeWeeks || fitting;
+  return (
+    <Stack gap={10}>
+      {rows.map((person, row) => (
+        <Card key={person.id} style={styles.card}>
+          <Row wrap gap={2} justify="space-between" style={styles.cardTitle}>
+            <Person {...person} />
+          </Row>
+          <Row wrap gap={0} align="stretch">
+            {dates.map((date, column) => (
+              <View key={date} style={{ width: `${99.9 / columns}%` }}>
+                {cellAt(row, column)}
               </View>
             ))}
+          </Row>
+        </Card>
+      ))}
+    </Stack>
+  );
+}
+
+function Table(grid: Props) {
+  const styles = useStyles();
+  const cellAt = useCells(grid, false);
+  const { label, dates, today, rows } = grid;
+  return (
+    <Card style={styles.frame}>
+      <View role="table" aria-label={label}>
+        <View role="row" style={[styles.row, styles.head]}>
+          <View role="columnheader" style={styles.person}>
+            <Text variant="label" color="muted">
+              Employee
+            </Text>
           </View>
-          {rows.map((each, row) => (
-            <View key={each.id} role="row" style={[styles.row, styles.line]}>
-              <View role="rowheader" style={styles.person}>
-                {person(each)}
-              </View>
-              {dates.map((date, column) => (
-                <View key={date} role="cell" style={styles.fill}>
-                  {button(row, column)}
-                </View>
-              ))}
+          {dates.map((date) => (
+            <View key={date} role="columnheader" style={[styles.fill, styles.date, date === today && styles.today]}>
+              <Text variant="caption">{formatWeekday(date)}</Text>
+              <Text variant="label" figures>
+                {dayOfMonth(date)}
+              </Text>
             </View>
           ))}
         </View>
-      </ScrollView>
+        {rows.map((person, row) => (
+          <View key={person.id} role="row" style={[styles.row, styles.line]}>
+            <View role="rowheader" style={styles.person}>
+              <Person {...person} />
+            </View>
+            {dates.map((date, column) => (
+              <View key={date} role="cell" style={styles.fill}>
+                {cellAt(row, column)}
+              </View>
+            ))}
+          </View>
+        ))}
+      </View>
     </Card>
   );
 }
 
-/** People by days: a table on a desktop, and a card for each person on a phone. */
-export const PeopleGrid = (props: Props) => (
-  <Later>
-    <Grid {...props} />
-  </Later>
-);
+/** People by days: a table where every day fits, and otherwise a card for each person. */
+export function PeopleGrid(grid: Props) {
+  const [desktop, window, page] = [useIsDesktop(), useWindowDimensions(), usePageStyle(true)];
+  // Worked out and not measured, so that hundreds of cells are drawn only once.
+  const width = Math.min(window.width - (desktop ? sizes.sidebar : 0), page.maxWidth) - 2 * page.padding;
+  const fits = desktop && width >= NAME_WIDTH + grid.dates.length * grid.cellWidth + TABLE_EDGES;
+  return <Later>{fits ? <Table {...grid} /> : <Cards {...grid} width={width} />}</Later>;
+}
+
+// Only a browser can keep the dates in view over the rows.
+const STICKY: object = isBrowser ? { position: 'sticky', top: 0, zIndex: 1 } : {};
+const CLEAR_OF_THE_DATES: object = isBrowser ? { scrollMarginTop: 60 } : {};
 
 const useStyles = themedStyles((colors) => ({
-  frame: { padding: 0, overflow: 'hidden' },
+  frame: { padding: 0, paddingBottom: 4 },
   fill: { flex: 1 },
   row: { flexDirection: 'row', paddingRight: 8, paddingVertical: 3 },
-  head: { backgroundColor: colors.canvas },
+  head: {
+    ...STICKY,
+    backgroundColor: colors.canvas,
+    borderTopLeftRadius: radius.card,
+    borderTopRightRadius: radius.card,
+  },
   line: { borderTopWidth: 1, borderTopColor: colors.border },
   person: { width: NAME_WIDTH, justifyContent: 'center', paddingLeft: 18, paddingRight: 6 },
-  name: { fontSize: 14 },
   date: { alignItems: 'center', paddingVertical: 4, borderRadius: radius.control },
   today: { backgroundColor: colors.tiles.gold.fill },
-  button: { flexGrow: 1, minHeight: sizes.target, borderRadius: radius.control },
-  card: { gap: 8, paddingHorizontal: 8, paddingVertical: 12 },
-  cardTitle: { paddingHorizontal: 8 },
+  button: { flexGrow: 1, minHeight: sizes.target, borderRadius: radius.control, ...CLEAR_OF_THE_DATES },
+  card: { gap: 6, paddingHorizontal: 6, paddingVertical: 10 },
+  cardTitle: { paddingHorizontal: 8, columnGap: 12 },
 }));

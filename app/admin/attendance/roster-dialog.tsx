@@ -1,12 +1,12 @@
 import { z } from 'zod';
 import { FormDialog } from '@/components/form/form-dialog';
 import { CheckField, ChipsField, RecordField } from '@/components/form/picked-fields';
-import { formatWeekday } from '@/components/time/date-words';
 import type { RowOf } from '@/hooks/use-api';
 import { useApiForm } from '@/hooks/use-api-form';
 import { call } from '@/lib/api';
 import { rosterApi, type RosterDay, rosterEntry } from '@/shared/api/roster';
 import { shiftApi } from '@/shared/api/shifts';
+import { formatShortDay } from './roster-tile';
 
 export interface RosterTarget {
   person: RowOf<typeof rosterApi.week>;
@@ -30,10 +30,7 @@ export function RosterDialog({ person, day, onClose }: RosterTarget & { onClose:
         control={control}
         name="dates"
         label="Days"
-        options={person.days.map(({ date }) => ({
-          value: date,
-          label: `${formatWeekday(date)} ${Number(date.slice(8))}`,
-        }))}
+        options={person.days.map(({ date }) => ({ value: date, label: formatShortDay(date) }))}
       />
       <RecordField
         control={control}

@@ -4,8 +4,9 @@ import { Icon } from '@/components/ui/icon';
 import { Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { type TileColor, toneColors } from '@/constants/theme';
-import { useColors, useIsDesktop } from '@/hooks/use-theme';
+import { useColors } from '@/hooks/use-theme';
 import type { RosterDay } from '@/shared/api/roster';
+import { type CalendarDate, dayOfMonth } from '@/shared/calendar';
 import type { ClockTime } from '@/shared/company-time';
 import { formatHours } from '@/shared/format';
 
@@ -20,18 +21,16 @@ export const describeRosterDay = (day: RosterDay) =>
     .filter(Boolean)
     .join(', ');
 
-export function RosterTile({ day }: { day: RosterDay }) {
+/** `Mon 4` */
+export const formatShortDay = (date: CalendarDate) => `${formatWeekday(date)} ${dayOfMonth(date)}`;
+
+export function RosterTile({ day, dated }: { day: RosterDay; dated: boolean }) {
   const colors = useColors();
-  const isDesktop = useIsDesktop();
   const { fill, ink } = day.restDay ? toneColors(colors, 'neutral') : colors.tiles[colorFrom(day.shift.start)];
   const small = [styles.small, { color: ink }];
   return (
     <View style={[styles.tile, { backgroundColor: fill, borderColor: day.rostered ? ink : fill }]}>
-      {!isDesktop && (
-        <Text style={small}>
-          {formatWeekday(day.date)} {Number(day.date.slice(8))}
-        </Text>
-      )}
+      {dated && <Text style={small}>{formatShortDay(day.date)}</Text>}
       <Row gap={2}>
         <Text variant="label" numberOfLines={1} style={{ flex: 1, color: ink }}>
           {day.restDay ? 'Rest day' : day.shift.name}
@@ -49,6 +48,14 @@ export function RosterTile({ day }: { day: RosterDay }) {
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, margin: 2, paddingHorizontal: 7, paddingVertical: 4, borderRadius: 10, borderWidth: 1 },
+  tile: {
+    flexGrow: 1,
+    margin: 2,
+    paddingLeft: 7,
+    paddingRight: 4,
+    paddingVertical: 4,
+    borderRadius: 10,
+    borderWidth: 1,
+  },
   small: { fontSize: 12, lineHeight: 16 },
 });

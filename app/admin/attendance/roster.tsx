@@ -1,6 +1,6 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { Pager } from '@/components/records/paged-table';
+import { Pager } from '@/components/records/pager';
 import { CutoffSwitcher } from '@/components/time/cutoff-switcher';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
@@ -46,7 +46,7 @@ export function RosterScreen({ route }: StaticScreenProps<{ week?: CalendarDate 
       wide
       eyebrow="Time"
       title="Roster"
-      subtitle="Choose a day to change it. A pin marks a day that is rostered."
+      subtitle="Choose a day to change it. Pins mark changes."
       actions={
         data &&
         data.total > 0 && (
@@ -84,26 +84,24 @@ export function RosterScreen({ route }: StaticScreenProps<{ week?: CalendarDate 
       <QueryView query={query}>
         {(week) =>
           week.total ? (
-            <>
+            <Pager offset={offset} total={week.total} onMove={onMove}>
               <PeopleGrid
                 label="Roster"
                 dates={datesIn(week)}
                 today={week.today}
-                cellWidth={96}
-                phoneColumns={3}
+                cellWidth={98}
                 rows={week.rows.map((person) => ({
                   ...person,
                   detail: person.days.length ? person.employeeNo : 'Needs a usual shift first',
                   cells: person.days.map((day) => ({
                     date: day.date,
                     label: describeRosterDay(day),
-                    content: <RosterTile day={day} />,
+                    tile: (dated) => <RosterTile day={day} dated={dated} />,
                     onPress: () => setTarget({ person, day }),
                   })),
                 }))}
               />
-              <Pager offset={offset} total={week.total} onMove={onMove} />
-            </>
+            </Pager>
           ) : (
             <Card>
               <EmptyState {...(narrowed ? NOBODY_MATCHES : NOBODY)} />

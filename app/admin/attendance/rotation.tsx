@@ -4,27 +4,21 @@ import { View } from 'react-native';
 import { FormScreen } from '@/components/form/form-screen';
 import { DateField, RecordField } from '@/components/form/picked-fields';
 import { NumberField } from '@/components/form/typed-fields';
+import { useRouteForm } from '@/components/form/use-route-form';
 import { Button, IconButton } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Grid, Row } from '@/components/ui/layout';
-import { useApiForm } from '@/hooks/use-api-form';
-import { call } from '@/lib/api';
-import { showDone } from '@/lib/notices';
 import { employeeApi } from '@/shared/api/employees';
-import { MOST_ROTATION_STEPS, rosterApi, rotation } from '@/shared/api/roster';
+import { MOST_ROTATION_STEPS, rosterApi } from '@/shared/api/roster';
 import { shiftApi } from '@/shared/api/shifts';
 import type { CalendarDate } from '@/shared/calendar';
 
 export function RotationScreen({ route }: StaticScreenProps<{ from?: CalendarDate } | undefined>) {
   const { goBack } = useNavigation();
-  const form = useApiForm(
-    rotation,
-    async (values) => {
-      await call(rosterApi.rotate, values);
-      showDone('Rotation rostered');
-      goBack();
-    },
-    {
+  const form = useRouteForm(rosterApi.rotate, {
+    done: 'Rotation rostered',
+    onDone: goBack,
+    initial: {
       from: route.params?.from,
       employeeIds: [],
       steps: [
@@ -32,7 +26,7 @@ export function RotationScreen({ route }: StaticScreenProps<{ from?: CalendarDat
         { shiftId: null, days: 2 },
       ],
     },
-  );
+  });
   const { control } = form;
   const { fields: steps, append, remove } = useFieldArray({ control, name: 'steps' });
   return (

@@ -20,6 +20,7 @@ export const attendanceSections: Section[] = [
     icon: 'checkmark-done-outline',
     color: 'green',
     alsoFoundBy: ['Time records (DTR)', 'Who is in now'],
+    alsoHolds: ['WhoIsIn'],
   },
   { screen: 'Roster', label: 'Roster', icon: 'calendar-number-outline', color: 'violet', alsoFoundBy: ['Rotations'] },
 ];

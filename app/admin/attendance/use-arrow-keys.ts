@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react';
-import { Platform, type View } from 'react-native';
+import type { View } from 'react-native';
+import { isBrowser } from '@/lib/device/identity';
 
 const MOVES: Record<string, [rows: number, columns: number]> = {
   ArrowUp: [-1, 0],
@@ -30,7 +31,7 @@ export function useArrowKeys(present: boolean[][]) {
   }
 
   return (row: number, column: number) =>
-    Platform.OS === 'web' && {
+    isBrowser && {
       ref: (cell: View | null) => void cells.current.set(String([row, column]), cell),
       tabIndex: String([row, column]) === tabStop ? (0 as const) : (-1 as const),
       onFocus: () => setLast([row, column]),
