@@ -3,7 +3,8 @@ import { expect } from '@playwright/test';
 import { stringify } from 'csv-stringify/sync';
 import { addFirstAdmin } from '@/dev/company/actors';
 import { sampleMasterlist, sampleTerminalLog } from '@/dev/company/files';
-import { MAKATI, manila } from '@/test/support/company';
+import { manila } from '@/test/support/company';
+import { addOfficeShiftAndPayGroup } from './checklist';
 import { choose, DESKTOP, fill, press, see, signIn, test, upload } from './fixtures';
 
 const seeCount = (page, name) => expect(page.getByRole('group', { name, exact: true })).toBeVisible();
@@ -14,23 +15,7 @@ test('from an empty install to a computed cutoff for 300 imported people', async
   const hr = await openDevice({ viewport: DESKTOP });
   await signIn(hr, server, (await addFirstAdmin(server)).email);
 
-  await test.step('an office, a shift and a pay group', async () => {
-    await press(hr, /Add an office/);
-    await fill(hr, 'Name', 'Makati');
-    await hr.getByRole('radio', { name: 'Allow browsers too' }).click();
-    await fill(hr, 'Latitude', String(MAKATI.lat));
-    await fill(hr, 'Longitude', String(MAKATI.lng));
-    await press(hr, 'Save');
-    await press(hr, /Add a shift/);
-    for (const [label, value] of Object.entries({ Name: 'Day shift', Starts: '08:00', Ends: '17:00' }))
-      await fill(hr, label, value);
-    await press(hr, 'Save');
-    await press(hr, /Add a pay group/);
-    for (const [label, value] of Object.entries({ Name: 'Staff', 'First period': '2026-06-01' }))
-      await fill(hr, label, value);
-    await press(hr, 'Save');
-    await see(hr, 'Set up your company');
-  });
+  await test.step('an office, a shift and a pay group', () => addOfficeShiftAndPayGroup(hr));
 
   await test.step('a masterlist with a ruined number is stopped, and the corrected one goes in', async () => {
     const rows = sampleMasterlist(300);

@@ -1,7 +1,8 @@
 import { execFileSync } from 'node:child_process';
 import { expect } from '@playwright/test';
-import { MAKATI, manila } from '@/test/support/company';
+import { manila } from '@/test/support/company';
 import { faces } from '@/test/support/faces';
+import { addOfficeShiftAndPayGroup } from './checklist';
 import { choose, DESKTOP, fill, openTab, press, punch, see, signIn, test } from './fixtures';
 
 test('from an empty database to a payslip, through the screens', async ({ server, openDevice, camera }) => {
@@ -16,25 +17,7 @@ test('from an empty database to a payslip, through the screens', async ({ server
     await see(hr, 'Set up your company');
   });
 
-  await test.step('HR adds an office, a shift and a pay group', async () => {
-    await press(hr, /Add an office/);
-    await fill(hr, 'Name', 'Makati');
-    await hr.getByRole('radio', { name: 'Allow browsers too' }).click();
-    await fill(hr, 'Latitude', String(MAKATI.lat));
-    await fill(hr, 'Longitude', String(MAKATI.lng));
-    await press(hr, 'Save');
-
-    await press(hr, /Add a shift/);
-    await fill(hr, 'Name', 'Day shift');
-    await fill(hr, 'Starts', '08:00');
-    await fill(hr, 'Ends', '17:00');
-    await press(hr, 'Save');
-
-    await press(hr, /Add a pay group/);
-    await fill(hr, 'Name', 'Staff');
-    await fill(hr, 'First period', '2026-06-01');
-    await press(hr, 'Save');
-  });
+  await test.step('HR adds an office, a shift and a pay group', () => addOfficeShiftAndPayGroup(hr));
 
   await test.step('HR adds and enrols an employee', async () => {
     await press(hr, /Add your people/);
