@@ -10,11 +10,18 @@ export const stops: Stop[] = [
   { name: 'hr-employees-filtered', as: 'hr', path: '/hr/employees?department=Warehouse', act: pressing('Select all') },
   { name: 'hr-employees-bulk', as: 'hr', path: '/hr/employees', act: pressing('Select all', 'Change') },
   { name: 'hr-employee', as: 'hr', path: employeePage },
-  ...['time', 'leave', 'pay'].map((tab): Stop => ({
+  ...['time', 'requests', 'leave', 'pay', 'history'].map((tab): Stop => ({
     name: `hr-employee-tab-${tab}`,
     as: 'hr',
     path: ({ people }) => `/hr/employee/${people[2]?.id}?tab=${tab}`,
   })),
+  {
+    name: 'hr-employee-edit',
+    as: 'hr',
+    path: ({ people }) => `/hr/employees/edit/${people[2]?.id}`,
+    act: pressing(/^Access/, /^Pay rules/),
+  },
+  { name: 'hr-employee-rate', as: 'hr', path: employeePage, act: pressing('New rate', 'Save') },
   { name: 'hr-employee-separation', as: 'hr', path: employeePage, act: pressing('Record separation') },
   {
     name: 'hr-office-zone',
