@@ -8,7 +8,8 @@ import {
 } from '@/server/rules/reports/alphalist';
 import { mapInTurns } from '@/server/services/turns';
 import { groupBy } from '@/shared/collections';
-import { type ListColumn, listFile, numberOf, textFile, words } from './files';
+import { type ListColumn, words } from './columns';
+import { listFile, numberOf, textFile } from './files';
 import { chosen, companyObstacle, type Maker, obstacleOf } from './report';
 import { loadTaxYears, type PersonYear, summaryOfYears } from './tax-years';
 

@@ -8,7 +8,8 @@ import { type CalendarDate, type DateRange, datesIn, monthOf } from '@/shared/ca
 import { batchesOf, codesOf, groupBy } from '@/shared/collections';
 import { formatRange } from '@/shared/format';
 import { sumOf } from '@/shared/money';
-import { DEPARTMENT, type ListColumn, listFile, WHO } from './files';
+import { DEPARTMENT, type ListColumn, WHO } from './columns';
+import { listFile } from './files';
 import { recordedDays } from './recorded-days';
 import { chosenDates, type Maker } from './report';
 

@@ -15,7 +15,8 @@ import { groupBy } from '@/shared/collections';
 import { conflict, notFound } from '@/shared/contract/api-error';
 import { formatInstant } from '@/shared/format';
 import { type Centavos, formatPeso, totalOf } from '@/shared/money';
-import { idsByName, inRun, postedPay } from './posted-pay';
+import { idsByName } from './people';
+import { inRun, postedPay } from './posted-pay';
 import { type Order, warningAbout } from './report';
 
 export interface Payable {

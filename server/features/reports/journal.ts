@@ -2,7 +2,8 @@ import { addToEntry, type JournalEntry } from '@/server/rules/reports/journal';
 import { JOURNAL_ACCOUNTS } from '@/shared/api/file-settings';
 import { codesOf } from '@/shared/collections';
 import { sumOf } from '@/shared/money';
-import { listFile, money, words } from './files';
+import { money, words } from './columns';
+import { listFile } from './files';
 import { inRun, postedPay } from './posted-pay';
 import { chosenRun, type Maker } from './report';
 

@@ -4,8 +4,9 @@ import { employedIn } from '@/server/features/schedules/people';
 import { today } from '@/server/services/context';
 import type { LeaveCredits } from '@/shared/api/leave';
 import { formatDate } from '@/shared/format';
-import { DEPARTMENT, type ListColumn, listFile, WHO, words } from './files';
-import { employeesInBatches, idsByName } from './posted-pay';
+import { DEPARTMENT, type ListColumn, WHO, words } from './columns';
+import { listFile } from './files';
+import { employeesInBatches, idsByName } from './people';
 import type { Maker } from './report';
 
 type Row = LeaveCredits & { employee: Employee; name: string; convertible: boolean };

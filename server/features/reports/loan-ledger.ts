@@ -7,8 +7,9 @@ import { DEDUCTION_KINDS, PAYMENT_SOURCES } from '@/shared/api/deductions';
 import { type CalendarDate, type DateRange, earlierOf, wholeYear } from '@/shared/calendar';
 import { groupBy } from '@/shared/collections';
 import { type Centavos, sumOf, totalOf } from '@/shared/money';
-import { figure, listFile, money, WHO, words } from './files';
-import { employeesInBatches, idsByName } from './posted-pay';
+import { figure, money, WHO, words } from './columns';
+import { listFile } from './files';
+import { employeesInBatches, idsByName } from './people';
 import { chosen, type Maker } from './report';
 
 interface Entry {

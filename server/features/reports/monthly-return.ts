@@ -6,7 +6,8 @@ import { type FormItem, taxFreeLimit } from '@/server/rules/reports/tax-year';
 import { wholeMonth, yearOf } from '@/shared/calendar';
 import { formatMonth } from '@/shared/format';
 import { formatPeso } from '@/shared/money';
-import { figure, listFile, numberOf, words } from './files';
+import { figure, words } from './columns';
+import { listFile, numberOf } from './files';
 import { hasUnpostedRuns, paidWithin, postedPay } from './posted-pay';
 import { chosen, type Maker } from './report';
 

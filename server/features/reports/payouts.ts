@@ -12,7 +12,8 @@ import type { Obstacle } from '@/shared/api/reports';
 import { type CalendarDate, laterOf } from '@/shared/calendar';
 import { totalOf } from '@/shared/money';
 import { loadBatch, type Payable } from './batches';
-import { figure, listFile, money, nameOfFile, textFile, WHO, words } from './files';
+import { figure, money, WHO, words } from './columns';
+import { listFile, nameOfFile, textFile } from './files';
 import { chosenRun, type Maker, obstacleOf, type Order, type Prepared } from './report';
 
 interface Payment {

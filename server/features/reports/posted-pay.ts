@@ -1,18 +1,15 @@
 import { and, between, eq, getTableColumns, inArray, ne, type SQL } from 'drizzle-orm';
 import { total } from '@/server/db/bulk';
 import type { Db } from '@/server/db/connection';
-import { type Employee, employees } from '@/server/db/schema/employees';
+import { employees } from '@/server/db/schema/employees';
 import { payPeriods } from '@/server/db/schema/pay-groups';
-import { openingBalances } from '@/server/db/schema/pay-items';
 import { payslipDetails, payslips } from '@/server/db/schema/payslips';
 import { byEmployee } from '@/server/features/employees/terms';
-import { BY_NAME } from '@/server/features/schedules/people';
 import { type DateRange, monthOf } from '@/shared/calendar';
-import { batchesOf, byId, groupBy } from '@/shared/collections';
+import { groupBy } from '@/shared/collections';
 import { sumOf } from '@/shared/money';
+import { employeesInBatches, idsByName } from './people';
 
-/** Each read holds up the server while its rows are parsed, so it is kept short. */
-const ROWS_AT_ONCE = 250;
 /** For reading a year of each person's payslips. */
 export const YEAR_AT_A_TIME = 15;
 
@@ -27,23 +24,6 @@ export const endedWithin = ({ start, end }: DateRange) => between(payPeriods.end
 
 export const hasUnpostedRuns = async (db: Db, where: SQL) =>
   (await db.$count(payPeriods, and(where, ne(payPeriods.status, 'posted')))) > 0;
-
-export const idsByName = async (db: Db, where: SQL | undefined) =>
-  (
-    await db
-      .select({ id: employees.id })
-      .from(employees)
-      .where(where)
-      .orderBy(...BY_NAME)
-  ).map((row) => row.id);
-
-/** Whole records, in the order of their ids. */
-export async function* employeesInBatches(db: Db, ids: string[], size = ROWS_AT_ONCE): AsyncGenerator<Employee[]> {
-  for (const batch of batchesOf(ids, size)) {
-    const found = byId(await db.select().from(employees).where(inArray(employees.id, batch)));
-    yield batch.flatMap((each) => found.get(each) ?? []);
-  }
-}
 
 function reading(db: Db, where: SQL | undefined) {
   const isPaid = inArray(
@@ -116,20 +96,3 @@ export const inRun = (run: { id: string }) => eq(payslips.payPeriodId, run.id);
 
 /** Only the register may show a draft. */
 export const draftPay = (db: Db, run: { id: string }) => reading(db, inRun(run));
-
-export async function loadOpenings(db: Db, ids: string[], year: number) {
-  const openings = new Map<string, (typeof openingBalances.$inferSelect)['balance']>();
-  for (const batch of batchesOf(ids, ROWS_AT_ONCE))
-    for (const row of await db
-      .select()
-      .from(openingBalances)
-      .where(and(eq(openingBalances.year, year), inArray(openingBalances.employeeId, batch))))
-      openings.set(row.employeeId, row.balance);
-  return openings;
-}
-
-export const hasOpeningIn = (db: Db, year: number) =>
-  inArray(
-    employees.id,
-    db.select({ id: openingBalances.employeeId }).from(openingBalances).where(eq(openingBalances.year, year)),
-  );

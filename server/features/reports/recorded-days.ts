@@ -9,7 +9,7 @@ import { type Context, today } from '@/server/services/context';
 import { type DateRange, daysBetween, earlierOf } from '@/shared/calendar';
 import { byId } from '@/shared/collections';
 import { minuteOf } from '@/shared/company-time';
-import { employeesInBatches, idsByName } from './posted-pay';
+import { employeesInBatches, idsByName } from './people';
 
 const DAYS_AT_ONCE = 1500;
 

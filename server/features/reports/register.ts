@@ -11,7 +11,8 @@ import {
 } from '@/shared/api/payslips';
 import { codesOf } from '@/shared/collections';
 import { type Centavos, sumOf } from '@/shared/money';
-import { figure, type ListColumn, type Listed, listFile, money, WHO, words } from './files';
+import { figure, type ListColumn, type Listed, money, WHO, words } from './columns';
+import { listFile } from './files';
 import { draftPay, inRun, type PayslipWith, postedPay } from './posted-pay';
 import { chosenRun, type Maker } from './report';
 

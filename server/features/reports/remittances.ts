@@ -11,7 +11,8 @@ import { groupBy } from '@/shared/collections';
 import { formatDate, formatMonth } from '@/shared/format';
 import { type Agency, GOVERNMENT_NUMBERS } from '@/shared/government-numbers';
 import { formatPeso, sumOf, totalOf } from '@/shared/money';
-import { figure, filingName, type ListColumn, listFile, money, numberOf, words } from './files';
+import { figure, filingName, type ListColumn, money, words } from './columns';
+import { listFile, numberOf } from './files';
 import { postedPay } from './posted-pay';
 import { chosen, type Maker, type Order, warningAbout } from './report';
 

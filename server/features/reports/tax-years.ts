@@ -11,15 +11,8 @@ import { type Context, today } from '@/server/services/context';
 import { wholeYear } from '@/shared/calendar';
 import { type Centavos, sumOf } from '@/shared/money';
 import { grossOf } from '@/shared/tax-items';
-import {
-  hasOpeningIn,
-  hasUnpostedRuns,
-  idsByName,
-  loadOpenings,
-  paidWithin,
-  postedPay,
-  YEAR_AT_A_TIME,
-} from './posted-pay';
+import { hasOpeningIn, idsByName, loadOpenings } from './people';
+import { hasUnpostedRuns, paidWithin, postedPay, YEAR_AT_A_TIME } from './posted-pay';
 import { warningAbout } from './report';
 
 const SIX_DAY_YEAR = 313;

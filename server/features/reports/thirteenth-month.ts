@@ -3,8 +3,10 @@ import type { Db } from '@/server/db/connection';
 import { Exact } from '@/server/rules/exact';
 import { wholeYear } from '@/shared/calendar';
 import { sumOf } from '@/shared/money';
-import { DEPARTMENT, listFile, money, WHO } from './files';
-import { endedWithin, hasOpeningIn, idsByName, loadOpenings, postedPay, YEAR_AT_A_TIME } from './posted-pay';
+import { DEPARTMENT, money, WHO } from './columns';
+import { listFile } from './files';
+import { hasOpeningIn, idsByName, loadOpenings } from './people';
+import { endedWithin, postedPay, YEAR_AT_A_TIME } from './posted-pay';
 import { chosen, type Maker } from './report';
 
 export async function loadThirteenthMonths(db: Db, year: number) {

@@ -6,7 +6,8 @@ import { EXCEPTIONS } from '@/shared/api/time-records';
 import { datesIn, daysBetween } from '@/shared/calendar';
 import { clockAt, dateAt, instantOfMinute } from '@/shared/company-time';
 import { formatDay, formatRange } from '@/shared/format';
-import { documentsFile, type ListColumn, nameOfFile, withTotals, words } from './files';
+import { type ListColumn, withTotals, words } from './columns';
+import { documentsFile, nameOfFile } from './files';
 import { recordedDays } from './recorded-days';
 import { chosenDates, type Maker } from './report';
 
