@@ -85,11 +85,13 @@ export const toneColors = (colors: Colors, tone: Tone) =>
 export const fonts = { regular: 'Inter-Regular', medium: 'Inter-SemiBold', heavy: 'Inter-ExtraBold' };
 export const radius = { card: 20, control: 13, pill: 999 };
 export const sizes = {
+  smallestText: 12,
   target: 44,
   control: 52,
   clockButton: 59,
   sidebar: 250,
   header: 72,
+  pageMargin: 16,
   desktopFrom: 900,
   narrowPage: 720,
   widePage: 1280,

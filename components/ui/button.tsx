@@ -21,9 +21,20 @@ export interface ButtonProps {
   icon?: IconName;
   busy?: boolean;
   disabled?: boolean;
+  /** Takes the room that is left in its row. */
+  grow?: boolean;
 }
 
-export function Button({ label, onPress, kind = 'primary', size = 'regular', icon, busy, disabled }: ButtonProps) {
+export function Button({
+  label,
+  onPress,
+  kind = 'primary',
+  size = 'regular',
+  icon,
+  busy,
+  disabled,
+  grow,
+}: ButtonProps) {
   const colors = useColors();
   const { fill, border, active, ink } = lookOf(colors)[kind];
   return (
@@ -33,7 +44,7 @@ export function Button({ label, onPress, kind = 'primary', size = 'regular', ico
       disabled={disabled || busy}
       onPress={onPress}
       activeFill={active}
-      style={[styles.button, styles[size], { backgroundColor: fill, borderColor: border }]}
+      style={[styles.button, styles[size], grow && styles.grow, { backgroundColor: fill, borderColor: border }]}
     >
       {busy ? (
         <ActivityIndicator aria-hidden color={colors[ink]} />
@@ -45,7 +56,7 @@ export function Button({ label, onPress, kind = 'primary', size = 'regular', ico
         variant={size === 'small' ? 'label' : 'strong'}
         color={ink}
         align="center"
-        style={[styles.label, size === 'clock' && styles.clockLabel]}
+        style={size === 'clock' && styles.clockLabel}
       >
         {label}
       </Text>
@@ -78,6 +89,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 8,
+    paddingVertical: 4,
     borderRadius: radius.control,
     borderWidth: 1,
     maxWidth: '100%',
@@ -86,6 +98,6 @@ const styles = StyleSheet.create({
   regular: { minHeight: sizes.control, paddingHorizontal: 20 },
   clock: { minHeight: sizes.clockButton, paddingHorizontal: 24, borderRadius: radius.pill },
   square: { width: sizes.target, height: sizes.target },
-  label: { flexShrink: 1 },
+  grow: { flexGrow: 1 },
   clockLabel: { fontSize: 18, lineHeight: 24 },
 });

@@ -61,7 +61,9 @@ export function ActionCard({ icon, color, label, detail, badge, onPress }: TileC
         <Badge count={badge} />
       </Row>
       <Stack gap={2}>
-        <Text variant="strong">{label}</Text>
+        <Text wholeWords variant="strong">
+          {label}
+        </Text>
         {detail && <Text variant="caption">{detail}</Text>}
       </Stack>
     </Card>
@@ -74,12 +76,14 @@ export function MetricCard({ icon, color, label, value, detail, onPress }: TileC
     <Card onPress={onPress} style={styles.tile}>
       <Row gap={10}>
         <IconTile name={icon} color={color} size={34} />
-        <Text variant="label" color="muted" style={{ flex: 1 }}>
+        <Text wholeWords variant="label" color="muted" style={{ flex: 1 }}>
           {label}
         </Text>
       </Row>
       <Stack gap={2}>
-        <Text variant="figure">{value}</Text>
+        <Text wholeWords variant="figure">
+          {value}
+        </Text>
         {detail && <Text variant="caption">{detail}</Text>}
       </Stack>
     </Card>

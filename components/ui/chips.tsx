@@ -1,6 +1,8 @@
-import { radius, sizes } from '@/constants/theme';
+import { View } from 'react-native';
+import { radius, sizes, type TileColor } from '@/constants/theme';
 import { themedStyles } from '@/hooks/use-theme';
-import { Row } from './layout';
+import { type IconName, IconTile } from './icon';
+import { Grid, Row } from './layout';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
@@ -20,48 +22,63 @@ interface Props<Value> {
   /** A list allows several at once. */
   chosen: Value | Value[];
   onPress: (value: Value) => void;
+  /** For a screen's main choice: each option gets an icon, and an equal share of the width. */
+  tileOf?: (value: Value) => { icon: IconName; color: TileColor };
 }
 
 /** A few choices, all in view: filters, tabs within a screen, and short lists in forms. */
-export function Chips<Value>({ label, options, chosen, onPress }: Props<Value>) {
+export function Chips<Value>({ label, options, chosen, onPress, tileOf }: Props<Value>) {
   const styles = useStyles();
   const several = Array.isArray(chosen);
+  const chips = options.map((option) => {
+    const tile = tileOf?.(option.value);
+    const on = several ? chosen.includes(option.value) : chosen === option.value;
+    return (
+      <Touchable
+        key={String(option.value)}
+        role={several ? 'checkbox' : 'radio'}
+        aria-checked={on}
+        onPress={() => onPress(option.value)}
+        style={[styles.chip, tile && styles.tiled, on && styles.chosen]}
+      >
+        {tile && <IconTile name={tile.icon} color={tile.color} size={32} />}
+        <Text wholeWords={!!tile} variant="label" color={on ? 'primaryText' : 'muted'}>
+          {option.label}
+        </Text>
+      </Touchable>
+    );
+  });
   return (
-    <Row wrap gap={8} role={several ? 'group' : 'radiogroup'} aria-label={label}>
-      {options.map((option) => {
-        const on = several ? chosen.includes(option.value) : chosen === option.value;
-        return (
-          <Touchable
-            key={String(option.value)}
-            role={several ? 'checkbox' : 'radio'}
-            aria-checked={on}
-            onPress={() => onPress(option.value)}
-            style={[styles.chip, on && styles.chosen]}
-          >
-            <Text variant="label" color={on ? 'primaryText' : 'muted'}>
-              {option.label}
-            </Text>
-          </Touchable>
-        );
-      })}
-    </Row>
+    <View role={several ? 'group' : 'radiogroup'} aria-label={label} style={styles.group}>
+      {tileOf ? (
+        <Grid columnWidth={135} gap={8}>
+          {chips}
+        </Grid>
+      ) : (
+        <Row wrap gap={8}>
+          {chips}
+        </Row>
+      )}
+    </View>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
+  group: { flexShrink: 1 },
   chip: {
     minHeight: sizes.target,
     maxWidth: '100%',
-    justifyContent: 'center',
+    flexDirection: 'row',
+    alignItems: 'center',
     paddingHorizontal: 15,
     borderRadius: radius.pill,
     borderWidth: 1,
     borderColor: colors.fieldBorder,
     backgroundColor: colors.card,
   },
+  tiled: { flexGrow: 1, minHeight: sizes.control, gap: 8, paddingHorizontal: 9, borderRadius: radius.control },
   chosen: {
-    borderWidth: 2,
-    paddingHorizontal: 14,
+    boxShadow: `inset 0 0 0 1px ${colors.primaryText}`,
     borderColor: colors.primaryText,
     backgroundColor: colors.primarySoft,
   },

@@ -99,7 +99,7 @@ function OpenQuestion({ overDialog }: { overDialog: boolean }) {
   // An answer often closes the dialog too, and of two modals that close at once iOS can leave one over the screen.
   if (overDialog && Platform.OS === 'ios')
     return (
-      <View aria-modal style={StyleSheet.absoluteFill}>
+      <View accessibilityViewIsModal style={StyleSheet.absoluteFill}>
         {panel}
       </View>
     );

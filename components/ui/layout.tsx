@@ -1,5 +1,5 @@
 import { Children, type ReactNode, useState } from 'react';
-import { View, type ViewProps, type ViewStyle } from 'react-native';
+import { useWindowDimensions, View, type ViewProps, type ViewStyle } from 'react-native';
 import { useColors } from '@/hooks/use-theme';
 
 interface BoxProps extends ViewProps {
@@ -33,17 +33,19 @@ export function Row({
 export function Grid({ columnWidth, gap = 12, children }: { columnWidth: number; gap?: number; children: ReactNode }) {
   const [width, setWidth] = useState(0);
   const cells = Children.toArray(children);
-  const rows = Math.ceil(cells.length / Math.max(1, Math.floor((width + gap) / (columnWidth + gap))));
+  // A cell holds the gap after it, so that a share of the width reaches the edge exactly.
+  const cellWidth = columnWidth * useWindowDimensions().fontScale + gap;
+  const rows = Math.ceil(cells.length / Math.max(1, Math.floor(width / cellWidth)));
   const columns = Math.ceil(cells.length / rows) || 1;
   const size: ViewStyle = width
-    ? { width: Math.floor((width - gap * (columns - 1)) / columns) }
-    : { flexBasis: columnWidth, flexGrow: 1, flexShrink: 1 };
+    ? { width: `${99.99 / columns}%` }
+    : { flexBasis: cellWidth, flexGrow: 1, flexShrink: 1 };
   return (
     <View
-      style={{ flexDirection: 'row', flexWrap: 'wrap', gap }}
-      onLayout={({ nativeEvent }) => nativeEvent.layout.width && setWidth(nativeEvent.layout.width - 0.5)}
+      style={{ flexDirection: 'row', flexWrap: 'wrap', rowGap: gap, marginRight: -gap }}
+      onLayout={({ nativeEvent }) => nativeEvent.layout.width && setWidth(nativeEvent.layout.width)}
     >
-      {Children.map(children, (cell) => cell && <View style={[size, { flexDirection: 'column' }]}>{cell}</View>)}
+      {Children.map(children, (cell) => cell && <View style={[size, { paddingRight: gap }]}>{cell}</View>)}
     </View>
   );
 }

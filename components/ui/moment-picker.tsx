@@ -3,6 +3,7 @@ import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
 import { Platform } from 'react-native';
+import { clockAt, dateAt } from '@/shared/company-time';
 import { formatClock, formatDate } from '@/shared/format';
 import { Button, IconButton } from './button';
 import { Dialog } from './dialog';
@@ -16,19 +17,21 @@ const MODES = {
     icon: 'calendar-outline',
     pattern: 'yyyy-MM-dd',
     show: formatDate,
+    valueAt: dateAt,
     toDate: (value: string) => parseISO(`${value}T12:00`),
   },
   time: {
     icon: 'time-outline',
     pattern: 'HH:mm',
     show: formatClock,
+    valueAt: clockAt,
     toDate: (value: string) => parseISO(`2000-01-01T${value}`),
   },
 } as const;
 
 /** The system's own date or time picker. */
 export function MomentPicker({ mode, label, value, onChange, invalid }: MomentPickerProps) {
-  const { icon, pattern, show, toDate } = MODES[mode];
+  const { icon, pattern, show, valueAt, toDate } = MODES[mode];
   const [spinning, setSpinning] = useState<Date>();
 
   function choose(date: Date) {
@@ -37,7 +40,7 @@ export function MomentPicker({ mode, label, value, onChange, invalid }: MomentPi
   }
 
   function open() {
-    const start = value ? toDate(value) : new Date();
+    const start = toDate(value ?? valueAt(Date.now()));
     if (Platform.OS === 'android')
       DateTimePickerAndroid.open({ mode, value: start, onValueChange: (_event, date) => choose(date) });
     else setSpinning(start);

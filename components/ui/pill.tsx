@@ -22,7 +22,7 @@ export function Badge({ count }: { count: number | undefined }) {
   if (!count) return null;
   return (
     <View style={[styles.badge, { backgroundColor: colors.danger }]}>
-      <Text variant="label" color="card" align="center" style={styles.text}>
+      <Text variant="label" color="card" align="center" maxFontSizeMultiplier={1.3} style={styles.text}>
         {count > 999 ? '999+' : count}
       </Text>
     </View>

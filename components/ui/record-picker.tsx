@@ -4,7 +4,9 @@ import { useApi } from '@/hooks/use-api';
 import { useDebounced } from '@/hooks/use-debounced';
 import { call } from '@/lib/api';
 import { toggled } from '@/shared/collections';
+import type { ClockTime } from '@/shared/company-time';
 import type { Page, RecordApi } from '@/shared/contract/records';
+import { formatHours } from '@/shared/format';
 import { Button } from './button';
 import { Dialog } from './dialog';
 import { PickerButton, SearchInput } from './input';
@@ -16,7 +18,12 @@ interface Named {
   id: string;
   name: string;
   employeeNo?: string;
+  start?: ClockTime;
+  end?: ClockTime;
 }
+
+/** What tells namesakes apart: a person's number, or a shift's hours. */
+const detailOf = ({ employeeNo, start, end }: Named) => (start && end ? formatHours({ start, end }) : employeeNo);
 
 export interface RecordPickerProps {
   label: string;
@@ -58,7 +65,7 @@ function Choices({ label, api, ids, several, onChange, onClose }: RecordPickerPr
               <OptionList
                 several={several}
                 chosen={ids}
-                options={rows.map((row) => ({ value: row.id, label: row.name, detail: row.employeeNo }))}
+                options={rows.map((row) => ({ value: row.id, label: row.name, detail: detailOf(row) }))}
                 onPress={several ? toggle : (id) => finish([id])}
               />
               {!rows.length && (

@@ -33,7 +33,7 @@ export function ScreenHeading({ eyebrow, title, subtitle, back, actions }: Headi
         </Stack>
       </Row>
       {actions && (
-        <Row wrap gap={8}>
+        <Row wrap gap={8} style={styles.actions}>
           {actions}
         </Row>
       )}
@@ -55,7 +55,7 @@ export function usePageStyle(wide?: boolean) {
     width: '100%',
     maxWidth: wide ? sizes.widePage : sizes.narrowPage,
     alignSelf: 'center',
-    padding: useIsDesktop() ? 28 : 16,
+    padding: useIsDesktop() ? 28 : sizes.pageMargin,
   } as const;
 }
 
@@ -92,7 +92,9 @@ export function Screen({ wide, footer, children, ...heading }: ScreenProps) {
 const useStyles = themedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.canvas },
   content: { gap: 16, paddingBottom: 32 },
-  titles: { flexGrow: 1, flexShrink: 1, flexBasis: 200 },
+  // Beside the titles the actions keep their size, and on a line of their own they may fill it.
+  titles: { flexGrow: 1000, flexShrink: 1, flexBasis: 200 },
+  actions: { flexGrow: 1 },
   footer: { backgroundColor: colors.card, borderTopColor: colors.border, borderTopWidth: 1 },
   footerContent: { paddingVertical: 12 },
 }));

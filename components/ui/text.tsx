@@ -1,6 +1,7 @@
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 import { type Colors, fonts } from '@/constants/theme';
 import { useColors } from '@/hooks/use-theme';
+import { WholeWords } from './whole-words';
 
 export type InkColor = Exclude<keyof Colors, 'tiles' | 'chart'>;
 
@@ -10,6 +11,8 @@ interface Props extends TextProps {
   align?: 'center' | 'right';
   /** Equal-width digits, for money and time. */
   figures?: boolean;
+  /** Shrinks sooner than break a word, as headings do by default. */
+  wholeWords?: boolean;
 }
 
 const USUAL_COLOR: Partial<Record<keyof typeof variants, InkColor>> = { eyebrow: 'accentText', caption: 'muted' };
@@ -17,14 +20,16 @@ const HEADING_LEVEL: Partial<Record<keyof typeof variants, number>> = { title: 1
 /** Already large, so they grow less than body text does. */
 const DISPLAY_VARIANTS = ['title', 'timer', 'figure'];
 
-export function Text({ variant = 'body', color, align, figures, style, ...rest }: Props) {
+export function Text({ variant = 'body', color, align, figures, wholeWords, style, ...rest }: Props) {
   const colors = useColors();
   const level = HEADING_LEVEL[variant];
+  const Words = level || wholeWords ? WholeWords : NativeText;
   return (
-    <NativeText
+    <Words
       {...(level && { role: 'heading', 'aria-level': level })}
       maxFontSizeMultiplier={DISPLAY_VARIANTS.includes(variant) ? 1.3 : 2}
       style={[
+        styles.wraps,
         variants[variant],
         { color: colors[color ?? USUAL_COLOR[variant] ?? 'ink'], textAlign: align },
         figures && styles.figures,
@@ -47,4 +52,8 @@ const variants = StyleSheet.create({
   caption: { fontFamily: fonts.regular, fontSize: 13, lineHeight: 18 },
 });
 
-const styles = StyleSheet.create({ figures: { fontVariant: ['tabular-nums'] } });
+const styles = StyleSheet.create({
+  // On a phone, text in a row would otherwise run past its edge.
+  wraps: { flexShrink: 1, maxWidth: '100%' },
+  figures: { fontVariant: ['tabular-nums'] },
+});

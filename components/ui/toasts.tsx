@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { View } from 'react-native';
+import { Pressable } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { radius, type Tone } from '@/constants/theme';
@@ -11,9 +11,13 @@ function Notice({ tone, text }: { tone: Tone; text: string | undefined }) {
   const colors = useColors();
   if (!text) return null;
   return (
-    <View
+    // It covers Back, so a tap puts it away.
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      onPress={() => Toast.hide()}
       style={{
-        width: '92%',
+        width: '96%',
         maxWidth: 440,
         borderRadius: radius.control + 1,
         borderWidth: 1,
@@ -22,7 +26,7 @@ function Notice({ tone, text }: { tone: Tone; text: string | undefined }) {
       }}
     >
       <Banner tone={tone} message={text} />
-    </View>
+    </Pressable>
   );
 }
 
@@ -37,5 +41,5 @@ export function ToastHost() {
     if (notice && notice.until > Date.now())
       Toast.show({ type: notice.kind, text1: notice.text, visibilityTime: notice.until - Date.now() });
   }, [notice]);
-  return <Toast config={config} onHide={clearNotice} topOffset={useSafeAreaInsets().top + 10} />;
+  return <Toast config={config} onHide={clearNotice} topOffset={useSafeAreaInsets().top + 6} />;
 }

@@ -14,10 +14,10 @@ const IN_BROWSER = Platform.OS === 'web';
 const PRESSED_BY_SPACE = ['checkbox', 'radio', 'switch', 'tab'];
 
 /** Whatever can be tapped is one of these, so that it has a role and shows the press. */
-export function Touchable({ style, activeFill, onPress, role = 'button', ...rest }: TouchableProps) {
+export function Touchable({ style, activeFill, onPress, role = 'button', disabled, ...rest }: TouchableProps) {
   const colors = useColors();
   function onKeyDown(event: KeyboardEvent) {
-    if (event.key !== ' ' || rest.disabled) return;
+    if (event.key !== ' ' || disabled) return;
     event.preventDefault();
     if (!event.repeat) onPress?.();
   }
@@ -25,13 +25,15 @@ export function Touchable({ style, activeFill, onPress, role = 'button', ...rest
   return (
     <Pressable
       role={role}
+      // Android enables a view again only for an explicit false.
+      disabled={!!disabled}
       onPress={() => onPress?.()}
       style={({ pressed, hovered }) => [
         // The browser draws this ring only when the keyboard brought the focus.
         IN_BROWSER && { outlineColor: colors.info, outlineWidth: 3, outlineOffset: role === 'row' ? -3 : 2 },
         style,
         (pressed || hovered) && { backgroundColor: activeFill ?? colors.primarySoft },
-        rest.disabled && { opacity: 0.55 },
+        disabled && { opacity: 0.55 },
       ]}
       {...keys}
       {...rest}

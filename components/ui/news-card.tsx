@@ -1,0 +1,21 @@
+import type { ComponentProps } from 'react';
+import { Card } from './card';
+import { Pill } from './pill';
+import { ListRow } from './rows';
+import { Text } from './text';
+
+type Props = Omit<ComponentProps<typeof ListRow>, 'trailing'> & { excerpt: string | null; isNew: boolean };
+
+/** A message or an announcement in its list. */
+export function NewsCard({ excerpt, isNew, onPress, ...row }: Props) {
+  return (
+    <Card onPress={onPress} style={{ gap: 10 }}>
+      <ListRow {...row} trailing={isNew && <Pill tone="warning" label="New" />} />
+      {!!excerpt && (
+        <Text color="muted" numberOfLines={4}>
+          {excerpt}
+        </Text>
+      )}
+    </Card>
+  );
+}
