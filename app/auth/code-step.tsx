@@ -1,8 +1,9 @@
+import { CodeField } from '@/components/form/code-field';
 import { FormFailure } from '@/components/form/form-failure';
-import { TextField } from '@/components/form/typed-fields';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Row } from '@/components/ui/layout';
+import { useAndroidBack } from '@/hooks/use-android-back';
 import { useAction } from '@/hooks/use-api';
 import { useApiForm } from '@/hooks/use-api-form';
 import { call } from '@/lib/api';
@@ -14,18 +15,11 @@ export function CodeStep({ login, onBack }: { login: string; onBack: () => void 
   const form = useApiForm(credentials, signIn, { email: login });
   const resend = useAction(() => call(authApi.requestCode, { email: login }), { done: 'A new code is on its way' });
   const askHr = useAction(() => call(authApi.askForRelease, form.getValues()));
+  useAndroidBack(true, onBack);
 
   return (
     <>
-      <TextField
-        control={form.control}
-        name="code"
-        label="One-time code"
-        keyboardType="number-pad"
-        autoComplete="one-time-code"
-        autoFocus
-        onSubmitEditing={form.submit}
-      />
+      <CodeField form={form} name="code" />
       <FormFailure brief form={form} />
       {hasCode(form.failure, 'device_limit') &&
         (askHr.result ? (

@@ -6,11 +6,15 @@ import { useApiForm } from '@/hooks/use-api-form';
 import { call } from '@/lib/api';
 import { authApi, codeRequest } from '@/shared/api/auth';
 
-export function LoginStep({ onSent }: { onSent: (login: string) => void }) {
-  const form = useApiForm(codeRequest, async (values) => {
-    await call(authApi.requestCode, values);
-    onSent(values.email.trim());
-  });
+export function LoginStep({ login, onSent }: { login: string; onSent: (login: string) => void }) {
+  const form = useApiForm(
+    codeRequest,
+    async (values) => {
+      await call(authApi.requestCode, values);
+      onSent(values.email.trim());
+    },
+    { email: login },
+  );
   return (
     <>
       <TextField

@@ -18,10 +18,10 @@ import { LoginStep } from './login-step';
 import { ServerChoice } from './server-choice';
 
 export function SignInScreen() {
-  const [login, setLogin] = useState<string>();
+  const [{ login, codeSent }, setStep] = useState({ login: '', codeSent: false });
   const otherSession = useSession(({ sessions }) => sessions.mobile ?? sessions.admin);
   const waiting = useOutbox(({ queued }) => queued.filter(({ refusal }) => !refusal).length);
-  const codeAdvice = login?.includes('@')
+  const codeAdvice = login.includes('@')
     ? `If ${login} is on file, a code is on its way. It lasts ${CODE_LIFETIME_MIN} minutes.`
     : 'Enter the code that HR gave you, or the one in your e-mail.';
   return (
@@ -39,12 +39,16 @@ export function SignInScreen() {
           <Card style={styles.card}>
             <Stack gap={6}>
               <Text variant="eyebrow">Sign in</Text>
-              <Text variant="title">{login ? 'Enter your code' : 'Welcome'}</Text>
+              <Text variant="title">{codeSent ? 'Enter your code' : 'Welcome'}</Text>
               <Text color="muted">
-                {login ? codeAdvice : 'We’ll e-mail you a one-time code. There is no password to remember.'}
+                {codeSent ? codeAdvice : 'We’ll e-mail you a one-time code. There is no password to remember.'}
               </Text>
             </Stack>
-            {login ? <CodeStep login={login} onBack={() => setLogin(undefined)} /> : <LoginStep onSent={setLogin} />}
+            {codeSent ? (
+              <CodeStep login={login} onBack={() => setStep({ login, codeSent: false })} />
+            ) : (
+              <LoginStep login={login} onSent={(typed) => setStep({ login: typed, codeSent: true })} />
+            )}
           </Card>
           {otherSession && (
             <Button
@@ -54,7 +58,7 @@ export function SignInScreen() {
               onPress={() => showArea(otherSession.scope)}
             />
           )}
-          {!isBrowser && !login && <ServerChoice />}
+          {!isBrowser && !codeSent && <ServerChoice />}
         </FieldScroll>
       </KeyboardAvoidingView>
     </SafeAreaView>

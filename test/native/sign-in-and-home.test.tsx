@@ -17,7 +17,7 @@ test('outside the zone, a punch is refused before the camera is asked for', asyn
 });
 
 test.each([
-  ['Location is not allowed', { fix: 'denied' }],
+  ['Precise location is not allowed', { fix: 'denied' }],
   ['The camera is not allowed', { cameraAllowed: false }],
 ])('%s: the screen says so, opens Settings and offers no way round', async (title, options) => {
   await openAsAna(options);
@@ -73,6 +73,14 @@ test('the keyboard’s Go key, pressed twice, asks for one code', async () => {
   const { onSubmitEditing } = screen.getByLabelText('E-mail').props;
   await act(() => Promise.all([onSubmitEditing(), onSubmitEditing()]));
   expect(server.callsTo(authApi.requestCode)).toHaveLength(1);
+});
+
+test('a mistyped e-mail is still there to correct', async () => {
+  openApp();
+  await type('E-mail', 'ana@example.tset');
+  await press('Send code');
+  await press('Change e-mail');
+  expect(await screen.findByLabelText('E-mail')).toHaveDisplayValue('ana@example.tset');
 });
 
 test('the sign-in screen points the app at another server, once one answers there', async () => {

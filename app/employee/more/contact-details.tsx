@@ -1,20 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { CodeField } from '@/components/form/code-field';
 import { FormDialog } from '@/components/form/form-dialog';
 import { FormScreen } from '@/components/form/form-screen';
+import { FreshRead } from '@/components/form/fresh-read';
 import { TextField } from '@/components/form/typed-fields';
 import { Card } from '@/components/ui/card';
-import { Screen } from '@/components/ui/screen';
-import { QueryView } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
-import { useApi } from '@/hooks/use-api';
 import { useApiForm } from '@/hooks/use-api-form';
 import { call } from '@/lib/api';
 import { showDone } from '@/lib/notices';
 import { profileApi } from '@/shared/api/profile';
 import type { Sent } from '@/shared/contract/route';
 
-const HEADING = { eyebrow: 'Profile', title: 'Contact details' };
+const HEADING = { back: true, eyebrow: 'Profile', title: 'Contact details' };
 
 function ConfirmEmail({
   email,
@@ -31,14 +30,7 @@ function ConfirmEmail({
   return (
     <FormDialog title="Confirm your new e-mail" form={form} submitLabel="Confirm" onClose={onClose}>
       <Text>We sent a code to {email}. Until you enter it, you sign in as before.</Text>
-      <TextField
-        control={form.control}
-        name="code"
-        label="One-time code"
-        keyboardType="number-pad"
-        autoComplete="one-time-code"
-        onSubmitEditing={form.submit}
-      />
+      <CodeField form={form} name="code" />
     </FormDialog>
   );
 }
@@ -82,13 +74,9 @@ function ContactForm({ contact }: { contact: Sent<typeof profileApi.update> }) {
 }
 
 export function ContactDetailsScreen() {
-  const query = useApi(profileApi.get, {});
-  if (!query.data)
-    return (
-      <Screen back {...HEADING}>
-        <QueryView query={query}>{() => null}</QueryView>
-      </Screen>
-    );
-  const { email, phone, address } = query.data;
-  return <ContactForm contact={{ email, phone, address }} />;
+  return (
+    <FreshRead route={profileApi.get} input={{}} heading={HEADING}>
+      {({ email, phone, address }) => <ContactForm contact={{ email, phone, address }} />}
+    </FreshRead>
+  );
 }

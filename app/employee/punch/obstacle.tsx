@@ -13,7 +13,7 @@ const howToAllow = (what: string) =>
 const OBSTACLES: Record<Obstacle, Emptiness> = {
   location_denied: {
     icon: 'location',
-    title: 'Location is not allowed',
+    title: 'Precise location is not allowed',
     message: `A punch must show that you are at your office. ${howToAllow('precise location')}`,
   },
   location_unavailable: {
@@ -34,13 +34,12 @@ const OBSTACLES: Record<Obstacle, Emptiness> = {
 };
 
 export function ObstacleCard({ obstacle, onRetry }: { obstacle: Obstacle; onRetry: () => void }) {
+  const inSettings = obstacle.endsWith('denied') && !isBrowser;
   return (
     <Card>
       <EmptyState color="gold" {...OBSTACLES[obstacle]} />
-      {obstacle.endsWith('denied') && !isBrowser && (
-        <Button label="Open Settings" onPress={() => Linking.openSettings()} />
-      )}
-      <Button kind="secondary" label="Try again" onPress={onRetry} />
+      {inSettings && <Button label="Open Settings" onPress={() => Linking.openSettings()} />}
+      <Button kind={inSettings ? 'secondary' : 'primary'} label="Try again" onPress={onRetry} />
     </Card>
   );
 }
