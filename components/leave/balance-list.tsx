@@ -1,7 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { Dialog } from '@/components/ui/dialog';
-import { Stack } from '@/components/ui/layout';
-import { ListRow } from '@/components/ui/rows';
+import { Amount, ListRow } from '@/components/ui/rows';
 import { QueryView } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { useLeaveBalances, useLeaveLedger } from '@/hooks/use-leave';
@@ -37,17 +36,11 @@ function LedgerDialog({
                 title={LEDGER_KINDS[kind]}
                 detail={[formatDate(date), note].filter(Boolean).join(' · ')}
                 trailing={
-                  <Stack gap={1} align="flex-end">
-                    {days !== 0 && (
-                      <Text figures variant="strong" color={days > 0 ? 'primaryText' : 'ink'}>
-                        {days > 0 ? '+' : '−'}
-                        {Math.abs(days)}
-                      </Text>
-                    )}
-                    <Text figures variant="caption">
-                      Balance {after}
-                    </Text>
-                  </Stack>
+                  <Amount
+                    value={days ? `${days > 0 ? '+' : '−'}${Math.abs(days)}` : undefined}
+                    note={`Balance ${after}`}
+                    color={days > 0 ? 'primaryText' : 'ink'}
+                  />
                 }
               />
             ))}
@@ -73,12 +66,14 @@ export function BalanceList(props: Props) {
               <ListRow
                 key={leaveTypeId}
                 title={name}
-                detail={[describeGrant(balance), credits && describeHolds(credits)].filter(Boolean).join(' · ')}
+                detail={describeGrant(balance)}
                 trailing={
                   credits && (
-                    <Text figures variant="strong" color={credits.balance < 0 ? 'danger' : 'primaryText'}>
-                      {countOf(credits.balance, 'day')}
-                    </Text>
+                    <Amount
+                      value={countOf(credits.balance, 'day')}
+                      note={describeHolds(credits)}
+                      color={credits.balance < 0 ? 'danger' : 'primaryText'}
+                    />
                   )
                 }
                 onPress={credits ? () => setOpen(balance) : undefined}

@@ -53,8 +53,8 @@ export function Line({ line, evidence, onOpenDay }: Tracing & { line: PayslipLin
     <>
       <Touchable aria-expanded={open} onPress={() => setOpen(!open)} style={styles.line}>
         <Row grow wrap gap={4} justify="space-between">
-          <Text style={{ flexShrink: 1 }}>{line.label}</Text>
-          <Text variant="strong" figures style={{ marginLeft: 'auto' }}>
+          <Text>{line.label}</Text>
+          <Text wholeWords variant="strong" figures style={{ marginLeft: 'auto' }}>
             {formatPeso(line.amount)}
           </Text>
         </Row>

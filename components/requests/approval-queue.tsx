@@ -23,9 +23,7 @@ function Claim({ request }: { request: RequestInContext }) {
     <>
       <Stack gap={6}>
         <Row wrap gap={6}>
-          <Text variant="strong" style={{ flexShrink: 1 }}>
-            {describeWhen(request)}
-          </Text>
+          <Text variant="strong">{describeWhen(request)}</Text>
           {length && <Pill tone="info" label={length} />}
         </Row>
         <Text>{request.reason}</Text>
@@ -89,7 +87,7 @@ export function ApprovalQueue({
                   )}
                 </Row>
                 <Claim request={request} />
-                <Row wrap gap={8} justify="flex-end">
+                <Row wrap gap={8} justify="space-between">
                   <Button
                     kind="quiet"
                     size="small"

@@ -5,6 +5,7 @@ import { Button } from '@/components/ui/button';
 import { Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { useApiForm } from '@/hooks/use-api-form';
+import { useIsDesktop } from '@/hooks/use-theme';
 import { call } from '@/lib/api';
 import { showDone, showError } from '@/lib/notices';
 import type { ApprovalApi } from '@/shared/api/approvals';
@@ -29,17 +30,11 @@ function DecisionDialog({ api, action, requests, onClose }: Question & { api: Ap
   const form = useApiForm(
     verdict,
     async (values) => {
-      const {
-        decided,
-        refused: [refusal],
-      } = await call(api.decide, { ...values, ids: requests.map(({ id }) => id) });
-      if (!refusal) showDone(only ? `Request ${done}` : `${decided} requests ${done}`);
-      else
-        showError(
-          new Error(
-            `${decided} of ${requests.length} ${done}. ${requests.find(({ id }) => id === refusal.id)?.employeeName}: ${refusal.message}`,
-          ),
-        );
+      const { decided, refused } = await call(api.decide, { ...values, ids: requests.map(({ id }) => id) });
+      const [refusal] = refused;
+      const whose = requests.find(({ id }) => id === refusal?.id)?.employeeName;
+      if (refusal) showError(new Error(`${decided} of ${requests.length} ${done}. ${whose}: ${refusal.message}`));
+      else showDone(only ? `Request ${done}` : `${decided} requests ${done}`);
       onClose();
     },
     { action },
@@ -71,18 +66,21 @@ function DecisionDialog({ api, action, requests, onClose }: Question & { api: Ap
 /** The dialog keeps the requests that it opened with, so that one arriving meanwhile is not decided unseen. */
 export function useDecisionButtons(api: ApprovalApi) {
   const [question, ask] = useState<Question>();
+  const isDesktop = useIsDesktop();
   return {
     ask,
     dialog: question && <DecisionDialog api={api} {...question} onClose={() => ask(undefined)} />,
     buttonsFor: (requests: RequestRow[], suffix = '') => (
-      <Row wrap gap={8}>
+      <Row wrap gap={8} style={!isDesktop && { flexGrow: 1 }}>
         <Button
+          grow
           kind="danger"
           size="small"
           label={`Reject${suffix}`}
           onPress={() => ask({ action: 'reject', requests })}
         />
         <Button
+          grow
           size="small"
           icon="checkmark"
           label={`Approve${suffix}`}

@@ -10,10 +10,10 @@ import {
 } from '@/shared/api/requests';
 
 export const REQUEST_TILES: Record<RequestType, { icon: IconName; color: TileColor }> = {
-  ot: { icon: 'hourglass', color: 'gold' },
+  ot: { icon: 'stopwatch', color: 'violet' },
   leave: { icon: 'sunny', color: 'green' },
   ob: { icon: 'briefcase', color: 'blue' },
-  missed_punch: { icon: 'finger-print', color: 'violet' },
+  missed_punch: { icon: 'finger-print', color: 'rose' },
 };
 
 const TONES: Record<RequestStatus, Tone> = {

@@ -16,7 +16,7 @@ import { REQUEST_TYPES, requestApi, requestFields, type RequestType } from '@/sh
 import { dateAt } from '@/shared/company-time';
 import { calendarDate, clockTime, id } from '@/shared/contract/fields';
 import { DateRangeFields, LeaveFields, type RequestValues } from './leave-fields';
-import { holderOf } from './look';
+import { holderOf, REQUEST_TILES } from './look';
 
 export type RequestPrefill = {
   employeeId?: string;
@@ -96,7 +96,13 @@ export function RequestForm({ forOthers = false, prefill = {}, onFiled }: Props)
       title="File request"
       submitLabel="Submit request"
     >
-      <Chips label="Type" options={optionsOf(REQUEST_TYPES)} chosen={type} onPress={chooseType} />
+      <Chips
+        label="Type"
+        options={optionsOf(REQUEST_TYPES)}
+        chosen={type}
+        onPress={chooseType}
+        tileOf={(each) => REQUEST_TILES[each]}
+      />
       <Card>
         {forOthers && <RecordField control={control} name="employeeId" label="Employee" api={employeeApi} />}
         {type !== 'leave' && <TimeFields control={control} type={type} />}
@@ -109,7 +115,7 @@ export function RequestForm({ forOthers = false, prefill = {}, onFiled }: Props)
           name="attachmentUrl"
           purpose="attachment"
           label="Photo (optional)"
-          hint="Such as a medical certificate. Only this request’s approvers and HR can see it."
+          hint={`${type === 'leave' ? 'Such as a medical certificate. ' : ''}Only its approvers and HR can see it.`}
         />
         {forOthers && (
           <CheckField

@@ -13,7 +13,7 @@ interface Step {
   color: TileColor;
   title: string;
   tier: number | null;
-  when: string;
+  when?: string;
   remark?: string | null;
 }
 
@@ -39,8 +39,8 @@ export function Timeline({ request: { events, waiting } }: { request: RequestDet
     ...waiting.map((each, position): Step => ({
       tier: each.tier,
       ...(position
-        ? { icon: 'ellipsis-horizontal', color: 'violet', title: `Then ${holderOf(each)}`, when: 'Next' }
-        : { icon: 'time', color: 'gold', title: `Waiting for ${holderOf(each)}`, when: 'Now' }),
+        ? { icon: 'ellipsis-horizontal', color: 'violet', title: `Then ${holderOf(each)}` }
+        : { icon: 'time', color: 'gold', title: `Waiting for ${holderOf(each)}` }),
     })),
   ];
   return (
@@ -55,7 +55,7 @@ export function Timeline({ request: { events, waiting } }: { request: RequestDet
             </Stack>
             <Stack grow gap={2} style={{ paddingBottom: last ? 0 : 18 }}>
               <Text variant="strong">{title}</Text>
-              <Text variant="caption">{tier ? `Tier ${tier} · ${when}` : when}</Text>
+              <Text variant="caption">{[tier && `Tier ${tier}`, when].filter(Boolean).join(' · ')}</Text>
               {remark ? <Text>“{remark}”</Text> : null}
             </Stack>
           </Row>

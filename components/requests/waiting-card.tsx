@@ -12,7 +12,7 @@ export function WaitingCard({ api, onPress }: { api: ApprovalApi; onPress: () =>
     <Card style={{ padding: 16 }}>
       <ListRow
         icon="checkmark-done"
-        color="rose"
+        color="violet"
         title={`${countOf(pending, 'request waits', 'requests wait')} for you`}
         detail="Approve or reject"
         onPress={onPress}

@@ -1,6 +1,6 @@
 import { Card } from '@/components/ui/card';
-import { Row } from '@/components/ui/layout';
-import { Text } from '@/components/ui/text';
+import { Grid } from '@/components/ui/layout';
+import { OneLine } from '@/components/ui/one-line';
 import type { TimeRecord } from '@/shared/api/time-records';
 import { formatMinutes } from '@/shared/format';
 import { sumOf } from '@/shared/money';
@@ -13,17 +13,17 @@ const TOTALS = [
 
 export function CutoffSummary({ days }: { days: TimeRecord[] }) {
   return (
-    <Row wrap gap={8} align="stretch">
+    <Grid columnWidth={76} gap={8}>
       {TOTALS.map(([label, field]) => (
         <Card key={field} style={{ flexGrow: 1, gap: 2, paddingVertical: 12, paddingHorizontal: 6 }}>
-          <Text variant="strong" align="center">
+          <OneLine variant="strong" align="center">
             {formatMinutes(sumOf(days, (day) => day[field]))}
-          </Text>
-          <Text variant="caption" align="center">
+          </OneLine>
+          <OneLine variant="caption" align="center">
             {label}
-          </Text>
+          </OneLine>
         </Card>
       ))}
-    </Row>
+    </Grid>
   );
 }

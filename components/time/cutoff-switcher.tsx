@@ -2,8 +2,8 @@ import { IconButton } from '@/components/ui/button';
 import { Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { useIsDesktop } from '@/hooks/use-theme';
-import type { CalendarDate, DateRange } from '@/shared/calendar';
-import { formatRange } from '@/shared/format';
+import { type CalendarDate, type DateRange, monthOf } from '@/shared/calendar';
+import { formatMonth, formatRange } from '@/shared/format';
 
 interface Props {
   sheet: DateRange & { previous: CalendarDate | null; next: CalendarDate | null };
@@ -24,8 +24,8 @@ export function CutoffSwitcher({ sheet, noun = 'cutoff', inToolbar, onChange }: 
         disabled={!previous}
         onPress={() => previous && onChange(previous)}
       />
-      <Text variant="strong" align="center" style={{ flexGrow: 1, flexShrink: 1 }}>
-        {formatRange(sheet)}
+      <Text variant="strong" align="center" style={{ flexGrow: 1 }}>
+        {noun === 'month' ? formatMonth(monthOf(sheet.start)) : formatRange(sheet)}
       </Text>
       <IconButton
         icon="chevron-forward"

@@ -1,6 +1,5 @@
 import { Card } from '@/components/ui/card';
-import { ListRow } from '@/components/ui/rows';
-import { Text } from '@/components/ui/text';
+import { Amount, ListRow } from '@/components/ui/rows';
 import type { TimeRecord } from '@/shared/api/time-records';
 import { formatDay, formatMinutes, formatTime } from '@/shared/format';
 import { DayBar } from './day-bar';
@@ -10,19 +9,19 @@ export function DayCard({ day, onPress }: { day: TimeRecord; onPress: () => void
   const times = [day.firstIn, day.lastOut];
   return (
     <Card onPress={onPress} style={{ flexGrow: 1, gap: 10, paddingVertical: 14 }}>
-      <ListRow
-        title={formatDay(day.date)}
-        detail={times.some(Boolean) ? times.map((time) => (time ? formatTime(time) : '…')).join(' – ') : 'No punches'}
-        trailing={
-          day.regularMin > 0 && (
-            <Text variant="strong" color="primaryText">
-              {formatMinutes(day.regularMin)}
-            </Text>
-          )
-        }
-      />
-      {times.some(Boolean) && <DayBar day={day} />}
-      <DayPills day={day} />
+      {times.some(Boolean) ? (
+        <>
+          <ListRow
+            title={formatDay(day.date)}
+            detail={times.map((time) => (time ? formatTime(time) : '…')).join(' – ')}
+            trailing={day.regularMin > 0 && <Amount value={formatMinutes(day.regularMin)} note="Regular" />}
+          />
+          <DayBar day={day} />
+          <DayPills day={day} />
+        </>
+      ) : (
+        <ListRow title={formatDay(day.date)} detail="No punches" trailing={<DayPills day={day} />} />
+      )}
     </Card>
   );
 }

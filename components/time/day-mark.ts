@@ -17,7 +17,7 @@ export const MARKS = {
   short: { label: 'Late or undertime', icon: 'time-outline', tone: 'warning' },
   faulty: { label: 'Needs correcting', icon: 'alert-circle', tone: 'danger' },
   absent: { label: 'Absent', icon: 'close', tone: 'danger' },
-  leave: { label: 'Leave', icon: 'airplane', tone: 'info' },
+  leave: { label: 'Leave', icon: 'sunny', tone: 'info' },
   holiday: { label: 'Holiday', icon: 'flag', tone: 'info' },
   rest: { label: 'Rest day', icon: 'remove', tone: 'neutral' },
 } satisfies Record<string, DayMark>;

@@ -1,4 +1,4 @@
-import { StatusPill } from '@/components/requests/look';
+import { REQUEST_TILES, StatusPill } from '@/components/requests/look';
 import { ListRow } from '@/components/ui/rows';
 import { REQUEST_TYPES } from '@/shared/api/requests';
 import type { DayDetail } from '@/shared/api/time-records';
@@ -8,6 +8,7 @@ export function DayRequests({ requests, onOpen }: Pick<DayDetail, 'requests'> & 
   return requests.map(({ id, type, status, timeFrom, timeTo }) => (
     <ListRow
       key={id}
+      {...REQUEST_TILES[type]}
       title={REQUEST_TYPES[type]}
       detail={[timeFrom, timeTo].flatMap((time) => (time ? formatClock(time) : [])).join(' – ')}
       trailing={<StatusPill status={status} />}

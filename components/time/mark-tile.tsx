@@ -24,7 +24,7 @@ export function MarkTile({
       style={[styles.tile, { backgroundColor: tone?.fill, borderColor: isToday ? colors.primaryText : 'transparent' }]}
     >
       {date && (
-        <Text variant="label" figures maxFontSizeMultiplier={1.5} color={mark ? 'ink' : 'muted'}>
+        <Text wholeWords variant="label" figures maxFontSizeMultiplier={1.5} color={mark ? 'ink' : 'muted'}>
           {Number(date.slice(8))}
         </Text>
       )}

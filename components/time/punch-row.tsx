@@ -11,6 +11,8 @@ const TONES: Record<Punch['status'], Tone> = {
   voided: 'neutral',
 };
 
+const TILE_COLORS = { in: 'green', out: 'blue' } as const;
+
 export function PunchRow({ punch, stray }: { punch: Punch; stray?: boolean }) {
   const status =
     punch.status === 'rejected' && punch.rejectReason
@@ -20,7 +22,7 @@ export function PunchRow({ punch, stray }: { punch: Punch; stray?: boolean }) {
   return (
     <ListRow
       icon={`log-${punch.type}-outline`}
-      color={punch.type === 'in' ? 'green' : 'blue'}
+      color={punch.status === 'rejected' ? 'rose' : TILE_COLORS[punch.type]}
       title={PUNCH_TYPES[punch.type]}
       detail={`${formatInstant(punch.at)}\n${PUNCH_SOURCES[punch.source]}${inferred}`}
       trailing={

@@ -34,7 +34,7 @@ test('a day in the calendar opens a missed-punch form that is filled in from it'
   const phone = await openDevice();
   await signIn(phone, server, ana.email);
   await see(phone, 'No clock-out yesterday');
-  await see(phone, 'You stayed 1 h 40 min late on Tuesday: file overtime?');
+  await see(phone, '1 h 40 min past your shift on Tuesday');
 
   await openTab(phone, 'Time');
   await phone.getByRole('radio', { name: 'Month' }).click();

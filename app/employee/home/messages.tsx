@@ -1,12 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { openSubject } from '@/app/employee/shell/open-subject';
 import { Button } from '@/components/ui/button';
-import { Card } from '@/components/ui/card';
 import type { IconName } from '@/components/ui/icon';
 import { ListScreen } from '@/components/ui/list-screen';
-import { Pill } from '@/components/ui/pill';
-import { ListRow } from '@/components/ui/rows';
-import { Text } from '@/components/ui/text';
+import { NewsCard } from '@/components/ui/news-card';
 import type { TileColor } from '@/constants/theme';
 import { useAction, useApi, useEndlessApi } from '@/hooks/use-api';
 import { call } from '@/lib/api';
@@ -51,19 +48,14 @@ export function MessagesScreen() {
       items={query.data}
       keyOf={({ id }) => String(id)}
       renderItem={(message) => (
-        <Card onPress={() => open(message)} style={{ gap: 10 }}>
-          <ListRow
-            {...TILES[message.kind]}
-            title={message.title}
-            detail={formatInstant(message.sentAt)}
-            trailing={!message.readAt && <Pill tone="warning" label="New" />}
-          />
-          {!!message.body && (
-            <Text color="muted" numberOfLines={4}>
-              {message.body}
-            </Text>
-          )}
-        </Card>
+        <NewsCard
+          {...TILES[message.kind]}
+          title={message.title}
+          detail={formatInstant(message.sentAt)}
+          excerpt={message.body}
+          isNew={!message.readAt}
+          onPress={() => open(message)}
+        />
       )}
       empty={{
         icon: 'notifications',

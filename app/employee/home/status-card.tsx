@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Divider, Row, Stack } from '@/components/ui/layout';
@@ -8,10 +7,18 @@ import { Pill } from '@/components/ui/pill';
 import { ListRow } from '@/components/ui/rows';
 import { Text } from '@/components/ui/text';
 import { useKnownPlace, useNow } from '@/hooks/use-time-clock';
+import { isBrowser } from '@/lib/device/identity';
 import { PUNCH_TYPES, type TimeClock } from '@/shared/api/punches';
 import { formatDistance, formatHours, formatInstant } from '@/shared/format';
 import { checkZone } from '@/shared/geofence';
 import { punchStateAt } from '@/shared/punch-state';
+import { EnrolmentNotice } from './enrolment-notice';
+
+const ZONE_REFUSALS = {
+  outside_zone: 'outside the zone',
+  low_accuracy: 'weak GPS signal',
+  browser_not_allowed: 'phone app only',
+};
 
 function stopwatch(elapsedMs: number): string {
   const seconds = Math.max(0, Math.floor(elapsedMs / 1000));
@@ -36,7 +43,7 @@ function ShiftLine({ day }: { day: TimeClock['days'][number] | undefined }) {
 
 function OfficeLine({ offices }: Pick<TimeClock, 'offices'>) {
   const place = useKnownPlace();
-  const zone = place && checkZone(place, offices, false);
+  const zone = place && checkZone(place, offices, isBrowser);
   if (!offices[0])
     return <ListRow icon="location" color="rose" title="No office yet" detail="Ask HR to assign you to one." />;
   if (!zone?.nearest)
@@ -48,12 +55,7 @@ function OfficeLine({ offices }: Pick<TimeClock, 'offices'>) {
         detail="Your distance shows once your location is known."
       />
     );
-  const verdict = {
-    inside: 'inside the zone',
-    outside_zone: 'outside the zone',
-    low_accuracy: 'weak GPS signal',
-    browser_not_allowed: 'inside the zone',
-  }[zone.refusal ?? 'inside'];
+  const verdict = zone.refusal ? ZONE_REFUSALS[zone.refusal] : 'inside the zone';
   return (
     <ListRow
       icon="location"
@@ -98,13 +100,7 @@ export function StatusCard({ timeClock }: { timeClock: TimeClock }) {
           />
         </Stack>
       ) : (
-        <Banner
-          tone="warning"
-          title="Your face isn’t enrolled yet"
-          message="You can clock in once HR has enrolled your reference photo. You can take one yourself, for HR to approve."
-        >
-          <Button size="small" icon="camera" label="Reference photo" onPress={() => navigate('ReferencePhoto')} />
-        </Banner>
+        <EnrolmentNotice />
       )}
       <Divider />
       <ShiftLine day={day} />

@@ -1,9 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { Card } from '@/components/ui/card';
 import { ListScreen } from '@/components/ui/list-screen';
-import { Pill } from '@/components/ui/pill';
-import { ListRow } from '@/components/ui/rows';
-import { Text } from '@/components/ui/text';
+import { NewsCard } from '@/components/ui/news-card';
 import { useEndlessApi } from '@/hooks/use-api';
 import { myAnnouncementApi } from '@/shared/api/announcements';
 import { dateAt } from '@/shared/company-time';
@@ -21,16 +18,15 @@ export function AnnouncementsScreen() {
       items={query.data}
       keyOf={({ id }) => id}
       renderItem={({ id, title, excerpt, publishedAt, read }) => (
-        <Card onPress={() => navigate('Announcement', { id })} style={{ gap: 10 }}>
-          <ListRow
-            icon={read ? 'megaphone-outline' : 'megaphone'}
-            color={read ? 'blue' : 'gold'}
-            title={title}
-            detail={formatDate(dateAt(publishedAt))}
-            trailing={!read && <Pill tone="warning" label="New" />}
-          />
-          <Text color="muted">{excerpt}</Text>
-        </Card>
+        <NewsCard
+          icon="megaphone"
+          color="gold"
+          title={title}
+          detail={formatDate(dateAt(publishedAt))}
+          excerpt={excerpt}
+          isNew={!read}
+          onPress={() => navigate('Announcement', { id })}
+        />
       )}
       empty={{ icon: 'megaphone', title: 'No announcements', message: 'News from HR will show here.' }}
     />

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { DownloadButton } from '@/components/download-button';
 import { FormDialog } from '@/components/form/form-dialog';
 import { TextField } from '@/components/form/typed-fields';
 import { Banner } from '@/components/ui/banner';
@@ -33,7 +34,6 @@ function AskForDeletion({ onClose }: { onClose: () => void }) {
 export function MyDataScreen() {
   const query = useApi(privacyApi.notice, {});
   const [asking, setAsking] = useState(false);
-  const download = useAction(() => saveDownload(privacyApi.download, {}));
   const withdraw = useAction(() => call(privacyApi.withdraw, {}), { done: 'Request withdrawn' });
   return (
     <Screen back eyebrow="Privacy" title="My data">
@@ -42,13 +42,7 @@ export function MyDataScreen() {
           <>
             <Card title="Get a copy">
               <Text>One ZIP file with your details, punches, requests, payslips and photos.</Text>
-              <Button
-                kind="secondary"
-                icon="download-outline"
-                label="Download my data"
-                busy={download.busy}
-                onPress={download.run}
-              />
+              <DownloadButton label="Download my data" save={() => saveDownload(privacyApi.download, {})} />
             </Card>
             <Card title="Have it deleted">
               <Text>You can ask HR to erase your {WHAT_IS_ERASED}.</Text>
@@ -65,11 +59,18 @@ export function MyDataScreen() {
               {request?.status === 'pending' ? (
                 <>
                   <Banner title="Waiting for HR" message={`You asked on ${formatDate(dateAt(request.askedAt))}.`} />
-                  <Button kind="secondary" label="Withdraw request" busy={withdraw.busy} onPress={withdraw.run} />
+                  <Button
+                    kind="secondary"
+                    size="small"
+                    label="Withdraw request"
+                    busy={withdraw.busy}
+                    onPress={withdraw.run}
+                  />
                 </>
               ) : (
                 <Button
                   kind="danger"
+                  size="small"
                   icon="trash-outline"
                   label="Request data deletion"
                   onPress={() => setAsking(true)}

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
+import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Pill } from '@/components/ui/pill';
 import { Fact, ListRow } from '@/components/ui/rows';
 import { Screen } from '@/components/ui/screen';
 import { QueryView } from '@/components/ui/states';
-import { Button } from '@/components/ui/button';
 import { useApi } from '@/hooks/use-api';
 import { EMPLOYMENT_STATUSES } from '@/shared/api/employees';
 import { profileApi } from '@/shared/api/profile';
@@ -62,7 +62,7 @@ export function ProfileScreen() {
               <ListRow
                 icon="happy"
                 title="Reference photo"
-                detail="Your selfies are checked against it."
+                detail="For the face check"
                 trailing={
                   profile.faceEnrolled ? (
                     <Pill tone="good" label="Enrolled" />
@@ -76,7 +76,7 @@ export function ProfileScreen() {
                 icon="trash"
                 color="rose"
                 title="Request data deletion"
-                detail="See what is erased and what must stay."
+                detail="What is erased, and what stays"
                 onPress={() => navigate('MyData')}
               />
             </Card>

@@ -1,9 +1,10 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { Headline } from '@/components/payslip/headline';
 import { LineSections } from '@/components/payslip/line-sections';
+import { REQUEST_TILES } from '@/components/requests/look';
 import { Card } from '@/components/ui/card';
 import { Pill } from '@/components/ui/pill';
-import { ListRow } from '@/components/ui/rows';
+import { Amount, ListRow } from '@/components/ui/rows';
 import { Screen } from '@/components/ui/screen';
 import { EmptyState, QueryView } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
@@ -21,12 +22,8 @@ export function PaySoFarCards() {
         icon="hourglass"
         color="gold"
         title="Pay so far"
-        detail={`Estimate for ${formatRange(cutoff)}`}
-        trailing={
-          <Text variant="strong" figures>
-            {formatPeso(gross)}
-          </Text>
-        }
+        detail={formatRange(cutoff)}
+        trailing={<Amount value={formatPeso(gross)} note="Gross estimate" color="ink" />}
       />
       {atStake.length > 0 && <Pill tone="warning" label={`${formatPeso(totalOf(atStake))} more needs an approval`} />}
     </Card>
@@ -44,8 +41,7 @@ function AtStake({ atStake }: Pick<PayEstimate, 'atStake'>) {
       {atStake.map(({ type, date, timeFrom, timeTo, amount, pendingRequestId: id }) => (
         <ListRow
           key={date}
-          icon={type === 'ot' ? 'time' : 'alert-circle'}
-          color={type === 'ot' ? 'gold' : 'rose'}
+          {...REQUEST_TILES[type]}
           title={`${type === 'ot' ? 'Overtime' : timeFrom ? 'No clock-in' : 'No clock-out'}, ${formatDay(date)}`}
           detail={`${formatPeso(amount)} · ${id ? 'Waiting for approval' : 'File a request'}`}
           onPress={() =>

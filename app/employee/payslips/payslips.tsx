@@ -2,8 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { PayslipPills } from '@/components/payslip/payslip-pills';
 import { Card } from '@/components/ui/card';
 import { ListScreen } from '@/components/ui/list-screen';
-import { ListRow } from '@/components/ui/rows';
-import { Text } from '@/components/ui/text';
+import { Amount, ListRow } from '@/components/ui/rows';
 import { useEndlessApi } from '@/hooks/use-api';
 import { payslipApi } from '@/shared/api/payslips';
 import { formatDay, formatRange } from '@/shared/format';
@@ -28,11 +27,7 @@ export function PayslipsScreen() {
             icon="wallet"
             title={formatRange(payslip)}
             detail={`Payday ${formatDay(payslip.payDate)}`}
-            trailing={
-              <Text variant="strong" color="primaryText" figures>
-                {formatPeso(payslip.net)}
-              </Text>
-            }
+            trailing={<Amount value={formatPeso(payslip.net)} note="Net pay" />}
           />
           <PayslipPills payslip={payslip} />
         </Card>

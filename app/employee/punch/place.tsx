@@ -1,6 +1,6 @@
 import { ZonePlot } from '@/components/punch/zone-plot';
 import { Card } from '@/components/ui/card';
-import { Stack } from '@/components/ui/layout';
+import { Row, Stack } from '@/components/ui/layout';
 import { ProgressBar } from '@/components/ui/progress';
 import { Loading } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
@@ -11,7 +11,7 @@ import { WORST_ACCURACY_M } from '@/shared/geofence';
 
 export const describePlace = ({ fix, nearest }: Whereabouts) =>
   nearest
-    ? `${formatDistance(nearest.distanceM)} from ${nearest.office.name}, give or take ${formatDistance(fix.accuracyM)}`
+    ? `${formatDistance(nearest.distanceM)} from ${nearest.office.name} (±${formatDistance(fix.accuracyM)})`
     : 'You have no office yet. Ask HR to assign you to one.';
 
 export function Locating({ accuracyM }: { accuracyM: number | undefined }) {
@@ -37,11 +37,11 @@ export function WayToZone({ fix, nearest }: Whereabouts) {
   if (!nearest) return null;
   const { office, distanceM } = nearest;
   return (
-    <>
+    <Row wrap>
       <ZonePlot fix={fix} office={office} />
-      <Text variant="strong" align="center">
+      <Text variant="strong" style={{ flexGrow: 1, flexBasis: 120 }}>
         The zone begins {formatDistance(distanceM - office.radiusM)} {compassPoint(fix, office)} of you.
       </Text>
-    </>
+    </Row>
   );
 }

@@ -34,9 +34,9 @@ export function Rejection({ reason, detail, punchId, onRetry, children }: Reject
         <Text color="muted" align="center">
           {detail ?? 'This punch was not counted.'}
         </Text>
-        {children}
       </Stack>
       <Banner tone="danger" title={label} message={advice} />
+      {children}
       <Button size="clock" icon="refresh" label="Try again" onPress={() => onRetry(reason)} />
       {punchId && <SendToHr punchId={punchId} />}
       <Button kind="quiet" label="Back to Home" onPress={goBack} />

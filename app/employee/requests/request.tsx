@@ -7,11 +7,8 @@ import { call } from '@/lib/api';
 import { approvalApi } from '@/shared/api/approvals';
 import { requestApi } from '@/shared/api/requests';
 
-export function RequestScreen({
-  route: {
-    params: { id },
-  },
-}: StaticScreenProps<{ id: string }>) {
+export function RequestScreen({ route }: StaticScreenProps<{ id: string }>) {
+  const { id } = route.params;
   const query = useApi(requestApi.get, { id });
   const request = query.data;
   const { buttonsFor, dialog } = useDecisionButtons(approvalApi);
@@ -31,7 +28,7 @@ export function RequestScreen({
         request?.can.decide
           ? buttonsFor([request])
           : request?.can.cancel && (
-              <Button kind="danger" size="small" label="Cancel request" busy={cancel.busy} onPress={cancel.run} />
+              <Button grow kind="danger" size="small" label="Cancel request" busy={cancel.busy} onPress={cancel.run} />
             )
       }
     >

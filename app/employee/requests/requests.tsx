@@ -7,6 +7,7 @@ import { Card } from '@/components/ui/card';
 import { Row } from '@/components/ui/layout';
 import { ListScreen } from '@/components/ui/list-screen';
 import { ListRow } from '@/components/ui/rows';
+import { SideScroll } from '@/components/ui/side-scroll';
 import { Text } from '@/components/ui/text';
 import { useEndlessApi } from '@/hooks/use-api';
 import { approvalApi } from '@/shared/api/approvals';
@@ -21,7 +22,7 @@ function RequestCard({ request }: { request: RequestRow }) {
       <ListRow {...REQUEST_TILES[request.type]} title={titleOf(request)} detail={describeWhen(request)} />
       <Row wrap gap={8} justify="space-between">
         <StatusPill status={request.status} />
-        <Text variant="caption" style={{ flexShrink: 1 }}>
+        <Text variant="caption">
           {[describeLength(request), holder && `With ${holderOf(holder)}`].filter(Boolean).join(' · ')}
         </Text>
       </Row>
@@ -39,8 +40,9 @@ export function RequestsScreen() {
       title="My requests"
       actions={
         <>
-          <Button size="small" icon="add" label="File request" onPress={() => navigate('FileRequest')} />
+          <Button grow size="small" icon="add" label="File request" onPress={() => navigate('FileRequest')} />
           <Button
+            grow
             kind="secondary"
             size="small"
             icon="sunny-outline"
@@ -60,7 +62,7 @@ export function RequestsScreen() {
       }}
     >
       <WaitingCard api={approvalApi} onPress={() => navigate('Approvals')} />
-      {chips}
+      <SideScroll>{chips}</SideScroll>
     </ListScreen>
   );
 }

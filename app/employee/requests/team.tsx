@@ -5,6 +5,7 @@ import { Chips, optionsOf } from '@/components/ui/chips';
 import { SearchInput } from '@/components/ui/input';
 import { ListScreen } from '@/components/ui/list-screen';
 import { ListRow } from '@/components/ui/rows';
+import { SideScroll } from '@/components/ui/side-scroll';
 import { type RowOf, useEndlessApi } from '@/hooks/use-api';
 import { useDebounced } from '@/hooks/use-debounced';
 import { type Presence, PRESENCES } from '@/shared/api/attendance';
@@ -60,12 +61,14 @@ export function TeamScreen() {
     >
       <SearchInput label="Search your team" value={typed} onChangeText={setTyped} />
       {counts.length > 0 && (
-        <Chips
-          label="Show"
-          options={[{ value: undefined, label: 'Everyone' }, ...counts]}
-          chosen={chosen}
-          onPress={setWanted}
-        />
+        <SideScroll>
+          <Chips
+            label="Show"
+            options={[{ value: undefined, label: 'Everyone' }, ...counts]}
+            chosen={chosen}
+            onPress={setWanted}
+          />
+        </SideScroll>
       )}
     </ListScreen>
   );

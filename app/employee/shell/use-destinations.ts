@@ -27,7 +27,7 @@ export function useDestinations() {
   return {
     approvals: isApprover && {
       label: 'Approvals',
-      detail: 'Requests for you to decide',
+      detail: 'For you to decide',
       icon: 'checkmark-done',
       color: 'violet',
       badge: pending,
@@ -35,7 +35,7 @@ export function useDestinations() {
     },
     team: isApprover && {
       label: 'My team',
-      detail: 'Who is in, late or away',
+      detail: 'Who is in today',
       icon: 'people',
       color: 'green',
       onPress: () => navigate('Team'),
@@ -50,35 +50,35 @@ export function useDestinations() {
     },
     fileRequest: {
       label: 'File request',
-      detail: 'Leave, overtime and more',
+      detail: 'Leave, OT and more',
       icon: 'create',
       color: 'rose',
       onPress: () => navigate('FileRequest'),
     },
     timeRecords: {
       label: 'Time records',
-      detail: 'Your hours, day by day',
+      detail: 'Your daily hours',
       icon: 'calendar',
       color: 'blue',
       onPress: () => navigate('Tabs', { screen: 'Time' }),
     },
     payslips: {
       label: 'Payslips',
-      detail: 'Pay and loan balances',
+      detail: 'Pay and loans',
       icon: 'wallet',
       color: 'green',
       onPress: () => navigate('Tabs', { screen: 'Payslips' }),
     },
     leave: {
       label: 'Leave balances',
-      detail: 'Days left, and how they came about',
+      detail: 'Days earned, used and left',
       icon: 'sunny',
       color: 'green',
       onPress: () => navigate('MyLeave'),
     },
     outbox: {
       label: 'Waiting punches',
-      detail: 'Those that this device has yet to send',
+      detail: 'Saved here, not sent yet',
       icon: 'cloud-upload',
       color: 'blue',
       badge: waiting,
@@ -100,7 +100,7 @@ export function useDestinations() {
     },
     referencePhoto: {
       label: 'Reference photo',
-      detail: 'What your selfies are checked against',
+      detail: 'For the face check',
       icon: 'happy',
       color: 'green',
       onPress: () => navigate('ReferencePhoto'),

@@ -57,7 +57,7 @@ function DayView({ query }: { query: Readable<DayDetail> }) {
             {day.overtimeToFile && (
               <Button
                 kind="secondary"
-                icon="timer-outline"
+                icon="stopwatch-outline"
                 label="File overtime"
                 onPress={() => navigate('FileRequest', { type: 'ot', dateFrom: day.date, ...day.overtimeToFile })}
               />

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
+import { REQUEST_TILES } from '@/components/requests/look';
 import { formatRecentDay } from '@/components/time/date-words';
 import { IconButton } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
-import { Row } from '@/components/ui/layout';
+import { Row, Stack } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/rows';
 import { useApi } from '@/hooks/use-api';
 import { dismissNudge, useDismissedNudges } from '@/lib/dismissed-nudges';
@@ -17,17 +17,8 @@ const MOST_SHOWN = 3;
 function wordsFor({ type, date, minutes, timeFrom }: Nudge, today: CalendarDate) {
   const when = formatRecentDay(date, today);
   return type === 'ot'
-    ? ({
-        icon: 'timer',
-        color: 'violet',
-        title: `You stayed ${formatMinutes(minutes)} late ${when}: file overtime?`,
-      } as const)
-    : ({
-        icon: 'alert-circle',
-        color: 'rose',
-        title: `No clock-${timeFrom ? 'in' : 'out'} ${when}`,
-        detail: 'File a missed punch to be paid for it.',
-      } as const);
+    ? { title: `${formatMinutes(minutes)} past your shift ${when}`, detail: 'File overtime to be paid.' }
+    : { title: `No clock-${timeFrom ? 'in' : 'out'} ${when}`, detail: 'File it to be paid.' };
 }
 
 /** Requests that the last days call for, each one tap from its filled form. It shows nothing when there are none. */
@@ -46,9 +37,13 @@ export function Nudges() {
         const words = wordsFor(nudge, data.today);
         return (
           <Row key={keyOf(nudge)} gap={10}>
-            <View style={{ flex: 1 }}>
-              <ListRow {...words} onPress={() => navigate('FileRequest', { ...form, dateFrom: date })} />
-            </View>
+            <Stack grow>
+              <ListRow
+                {...REQUEST_TILES[nudge.type]}
+                {...words}
+                onPress={() => navigate('FileRequest', { ...form, dateFrom: date })}
+              />
+            </Stack>
             <IconButton icon="close" label={`Dismiss: ${words.title}`} onPress={() => dismissNudge(keyOf(nudge))} />
           </Row>
         );

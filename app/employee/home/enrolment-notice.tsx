@@ -1,0 +1,24 @@
+import { useNavigation } from '@react-navigation/native';
+import { Banner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
+import { useApi } from '@/hooks/use-api';
+import { enrolmentApi } from '@/shared/api/enrolment';
+
+/** Stands in the clock button's place until the face is enrolled. */
+export function EnrolmentNotice() {
+  const { navigate } = useNavigation();
+  const offered = useApi(enrolmentApi.mine, {}).data?.offered;
+  if (offered)
+    return (
+      <Banner title="Your photo is with HR" message="You can clock in once they approve it. You’ll get a message." />
+    );
+  return (
+    <Banner
+      tone="warning"
+      title="Your face isn’t enrolled yet"
+      message="Take a reference photo. You can clock in once HR has approved it."
+    >
+      <Button size="small" icon="camera" label="Reference photo" onPress={() => navigate('ReferencePhoto')} />
+    </Banner>
+  );
+}
