@@ -29,6 +29,24 @@ export const tooWide = (page: Page): Promise<string[]> =>
     return cutOff ? [`is wider than ${innerWidth} px: ${(cutOff.ariaLabel ?? cutOff.innerText).slice(0, 80)}`] : [];
   });
 
+/** Words and amounts that run over from one line to the next. An e-mail address may, having nowhere else to break. */
+export const brokenWords = (page: Page): Promise<string[]> =>
+  page.evaluate(() => {
+    const texts = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+    const range = document.createRange();
+    const faults = new Set<string>();
+    for (let text = texts.nextNode(); text; text = texts.nextNode()) {
+      if (!text.parentElement?.checkVisibility() || text.parentElement.closest('[aria-hidden=true]')) continue;
+      for (const { 0: word, index } of (text.nodeValue ?? '').matchAll(/\S*@\S*|[\p{L}\d₱,.:’]+/gu)) {
+        range.setStart(text, index);
+        range.setEnd(text, index + word.length);
+        const lines = new Set([...range.getClientRects()].filter(({ width }) => width).map(({ top }) => top));
+        if (lines.size > 1 && !word.includes('@')) faults.add(`breaks a word at ${innerWidth} px: ${word}`);
+      }
+    }
+    return [...faults];
+  });
+
 export async function accessFaults(page: Page): Promise<string[]> {
   const axe = new AxeBuilder({ page }).options({ resultTypes: ['violations'], preload: false, iframes: false });
   const { violations } = await axe.setLegacyMode().analyze();

@@ -15,11 +15,13 @@ async function main() {
     options: {
       only: { type: 'string', default: '' },
       'phone-width': { type: 'string', default: '390' },
+      'text-scale': { type: 'string', default: '1' },
       'no-build': { type: 'boolean' },
     },
     allowPositionals: true,
   });
-  if (!folder) throw new Error('Usage: npm run -s tour -- DIR [--only PATTERN] [--phone-width 320] [--no-build]');
+  if (!folder)
+    throw new Error('Usage: npm run -s tour -- DIR [--only PATTERN] [--phone-width 320] [--text-scale 2] [--no-build]');
   if (!values['no-build']) execSync('npm run -s build:web');
 
   const database = await createScratchDatabase();
@@ -29,6 +31,7 @@ async function main() {
     const faults = await saveScreens(demo, path.join(folder, 'screens'), {
       only: new RegExp(values.only),
       phoneWidth: Number(values['phone-width']),
+      textScale: Number(values['text-scale']),
     });
     if (new RegExp(values.only).test('files')) await saveFiles(demo, path.join(folder, 'files'));
     console.log([...faults, `Saved under ${folder}, with ${faults.length} faults.`].join('\n'));

@@ -7,7 +7,8 @@ import { sessionOf } from '@/dev/company/actors';
 import type { Demo } from '@/dev/demo/organisation';
 import { shootPortrait } from '@/dev/portraits/shoot';
 import { placeNorthOf } from '@/shared/geofence';
-import { accessFaults, rawText, tooWide } from './checks';
+import { accessFaults, brokenWords, rawText, tooWide } from './checks';
+import { enlargeText } from './large-text';
 import type { Stop } from './stop';
 import { DESKTOP, openVisitor, PHONE, type Visitor } from './visitor';
 
@@ -16,6 +17,7 @@ const PERSON = { nobody: 2, hr: 0, approver: 1, employee: 2 };
 export interface TourOptions {
   only: RegExp;
   phoneWidth: number;
+  textScale: number;
 }
 
 export function allStops(): Stop[] {
@@ -34,7 +36,12 @@ async function openBothSizes(browser: Browser, demo: Demo, as: Stop['as'], phone
 }
 
 /** Photographs one stop at one size, light and dark, and gives what is wrong with it. */
-async function visit({ page, settle, reset }: Visitor, size: string, stop: Stop, address: string, folder: string) {
+async function visit(
+  { page, settle, reset }: Visitor,
+  size: string,
+  stop: Stop,
+  { address, folder, textScale }: { address: string; folder: string; textScale: number },
+) {
   const faults: string[] = [];
   page.on('pageerror', (error) => faults.push(error.message));
   page.on('console', (message) => ['error', 'warning'].includes(message.type()) && faults.push(message.text()));
@@ -42,10 +49,13 @@ async function visit({ page, settle, reset }: Visitor, size: string, stop: Stop,
   const schemes = size === 'phone' ? (['dark', 'light'] as const) : (['light', 'dark'] as const);
   try {
     await page.emulateMedia({ colorScheme: schemes[0] });
+    for (const arrange of stop.given ?? []) await arrange(page);
     await page.goto(address);
     await stop.act?.(page);
+    await page.mouse.move(0, 0);
     // A search waits for a pause in the typing.
     await settle(stop.act ? 350 : 150);
+    if (textScale !== 1) await enlargeText(page, textScale).then(() => settle(150));
   } catch (error) {
     faults.push(`${size}: ${String(error)}`);
   }
@@ -56,13 +66,19 @@ async function visit({ page, settle, reset }: Visitor, size: string, stop: Stop,
     );
     await page.screenshot({ path: path.join(folder, `${stop.name}.${size}.${colorScheme}.png`), caret: 'initial' });
   }
-  for (const check of [rawText, tooWide, accessFaults]) faults.push(...(await check(page)));
+  for (const check of [rawText, tooWide, brokenWords, accessFaults]) faults.push(...(await check(page)));
   page.removeAllListeners('pageerror').removeAllListeners('console');
   await reset();
-  return faults.filter((fault) => fault !== 'Service Worker registration blocked by Playwright');
+  return faults
+    .filter((fault) => fault !== 'Service Worker registration blocked by Playwright')
+    .filter((fault) => !(stop.callFails && fault.startsWith('Failed to load resource')));
 }
 
-export async function saveScreens(demo: Demo, folder: string, { only, phoneWidth }: TourOptions): Promise<string[]> {
+export async function saveScreens(
+  demo: Demo,
+  folder: string,
+  { only, phoneWidth, textScale }: TourOptions,
+): Promise<string[]> {
   mkdirSync(folder, { recursive: true });
   const cameraFile = path.resolve(folder, 'camera.mjpeg');
   writeFileSync(cameraFile, await shootPortrait(demo.people[PERSON.employee]!.portrait, 1));
@@ -73,7 +89,7 @@ export async function saveScreens(demo: Demo, folder: string, { only, phoneWidth
     const sizes = (visitors[stop.as] ??= await openBothSizes(browser, demo, stop.as, phoneWidth));
     const address = typeof stop.path === 'string' ? stop.path : await stop.path(demo);
     const found = await Promise.all(
-      Object.entries(sizes).map(([size, visitor]) => visit(visitor, size, stop, address, folder)),
+      Object.entries(sizes).map(([size, visitor]) => visit(visitor, size, stop, { address, folder, textScale })),
     );
     faults.push(...[...new Set(found.flat())].map((fault) => `${stop.name}: ${fault}`));
   }

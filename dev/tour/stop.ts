@@ -6,6 +6,10 @@ export interface Stop {
   name: string;
   as: 'nobody' | 'hr' | 'approver' | 'employee';
   path: string | ((demo: Demo) => string | Promise<string>);
+  /** What holds before the screen opens, such as an altered reply. */
+  given?: ((page: Page) => Promise<unknown>)[];
+  /** A call is meant to fail, so the browser's line about it is no fault. */
+  callFails?: boolean;
   /** What to do on the screen before the picture. It runs once for each size, so it should store nothing. */
   act?: (page: Page) => Promise<unknown>;
 }
@@ -19,6 +23,8 @@ export const pressing =
         .first()
         .click();
   };
+
+export const scrollingTo = (text: string) => (page: Page) => page.getByText(text).scrollIntoViewIfNeeded();
 
 export const openingFirstRow = (text: RegExp) => (page: Page) =>
   page.getByText(text).filter({ visible: true }).first().click();

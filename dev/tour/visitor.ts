@@ -4,6 +4,7 @@ import type { sessionOf } from '@/dev/company/actors';
 
 export const PHONE = { width: 390, height: 844 };
 export const DESKTOP = { width: 1360, height: 900 };
+const PERMISSIONS = ['geolocation', 'camera'];
 const LONGEST_REQUEST_MS = 3000;
 
 export interface VisitorOptions {
@@ -25,7 +26,7 @@ export async function openVisitor(
     viewport,
     geolocation,
     serviceWorkers,
-    permissions: ['geolocation', 'camera'],
+    permissions: PERMISSIONS,
   });
   context.setDefaultTimeout(20_000);
   const state = session && { area: session.scope, sessions: { [session.scope]: session } };
@@ -61,7 +62,7 @@ export async function openVisitor(
         page.unrouteAll({ behavior: 'ignoreErrors' }),
         context.unrouteAll({ behavior: 'ignoreErrors' }),
         context.setGeolocation(geolocation ?? null),
-        page.mouse.move(0, 0),
+        context.grantPermissions(PERMISSIONS),
       ]);
       underWay.clear();
     },

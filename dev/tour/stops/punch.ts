@@ -1,40 +1,66 @@
 import type { Page } from '@playwright/test';
+import { altering, answering } from '@/dev/tour/replies';
 import { pressing, type Stop } from '@/dev/tour/stop';
-import type { TimeClock } from '@/shared/api/punches';
+import { type Punch, punchApi } from '@/shared/api/punches';
 
-const punching = (name: string, act: Stop['act']): Stop => ({ name, as: 'employee', path: '/me/punch/in', act });
+const punching = (name: string, act: Stop['act'], ...given: NonNullable<Stop['given']>): Stop => ({
+  name,
+  as: 'employee',
+  path: '/me/punch/in',
+  given,
+  act,
+});
 
-const standing = (latitude: number, accuracy: number, text: RegExp) => async (page: Page) => {
-  await page.context().setGeolocation({ latitude, longitude: 121.026, accuracy });
-  await page.reload();
-  await page.getByText(text).waitFor();
-};
+const reaching =
+  (text: string, ...buttons: string[]) =>
+  async (page: Page) => {
+    await pressing(...buttons)(page);
+    await page.getByText(text).first().waitFor();
+  };
+const SUBMIT = ['Take selfie', 'Submit'];
 
-/** Changes only the reply, so that later stops are asked for no head turn. */
-async function askedToTurn(page: Page) {
-  await page.context().route('**/time-clock', async (route) => {
-    const reply: TimeClock = await (await route.fetch()).json();
-    const offices = reply.offices.map((office) => ({ ...office, headTurn: true }));
-    await route.fulfill({ json: { ...reply, offices, headTurns: [{ id: 'tour', side: 'left' }] } });
-  });
-  await page.reload();
-  await pressing('Take selfie')(page);
-  await page.getByText(/turn your head/).waitFor();
-}
+const standingAt = (latitude: number, accuracy: number) => (page: Page) =>
+  page.context().setGeolocation({ latitude, longitude: 121.026, accuracy });
+const nothingAllowed = (page: Page) => page.context().clearPermissions();
+/** The upload never ends. */
+const weakSignal = (page: Page) => page.route('/media', () => {});
+const headTurnAsked = altering(punchApi.timeClock, (clock) => ({
+  ...clock,
+  offices: clock.offices.map((office) => ({ ...office, headTurn: true })),
+  headTurns: [{ id: 'tour', side: 'left' as const }],
+}));
+const judged = (status: Punch['status'], rejectReason: Punch['rejectReason'] = null) =>
+  answering(punchApi.submit, ({ id, type, capturedAt: at }): Punch => ({
+    id,
+    type,
+    at,
+    status,
+    rejectReason,
+    source: 'browser',
+    officeId: null,
+    distanceM: null,
+  }));
 
-async function rejected(page: Page) {
-  await pressing('Take selfie', 'Submit')(page);
-  await page.getByText('Send to HR').first().waitFor();
+async function rejectedAfterWaiting(page: Page) {
+  await pressing(...SUBMIT, 'Done')(page);
+  await page.unroute('/media');
+  await page.goto('/me');
+  await reaching('was not counted')(page);
 }
 
 export const stops: Stop[] = [
-  punching('punch-locating', standing(14.5547, 240, /Accurate to/)),
-  punching('punch-outside', standing(14.557, 15, /The zone begins/)),
+  punching('punch-not-allowed', reaching('is not allowed'), nothingAllowed),
+  punching('punch-locating', reaching('Accurate to'), standingAt(14.5547, 240)),
+  punching('punch-outside', reaching('The zone begins'), standingAt(14.557, 15)),
   punching('punch-camera', pressing(/screen light/)),
   punching('punch-preview', pressing('Take selfie')),
-  punching('punch-head-turn', askedToTurn),
+  punching('punch-head-turn', reaching('turn your head', 'Take selfie'), headTurnAsked),
+  punching('punch-accepted', reaching('Accepted', ...SUBMIT), judged('accepted')),
+  punching('punch-saved', reaching('keeps this time', ...SUBMIT), weakSignal),
+  punching('waiting-punches', pressing(...SUBMIT, 'Done', /1 punch waiting/), weakSignal),
+  punching('home-not-counted', rejectedAfterWaiting, weakSignal, judged('rejected', 'face_mismatch')),
   // The tour's camera shows another person than the approver, and a rejected punch changes no time record.
-  { ...punching('punch-rejected', rejected), as: 'approver' },
+  { ...punching('punch-rejected', reaching('Send to HR', ...SUBMIT)), as: 'approver' },
   { name: 'punch-rejected-day', as: 'approver', path: ({ today }) => `/me/time/${today}` },
   { name: 'reference-photo', as: 'employee', path: '/me/reference-photo' },
   ...['queue', 'photos', 'refused', 'all', 'turns'].map((tab): Stop => ({
