@@ -9,6 +9,7 @@ import { useScreenParams } from '@/hooks/use-screen-params';
 import { PERIOD_STATUSES } from '@/shared/api/pay-groups';
 import { payrollApi } from '@/shared/api/payroll';
 import { formatDate } from '@/shared/format';
+import { formatPeso } from '@/shared/money';
 import { Register } from './register';
 import { titleOfRun } from './run-period';
 import { SpecialRunDialog } from './special-run-dialog';
@@ -57,10 +58,11 @@ export function PayrollScreen({ route }: StaticScreenProps<{ tab?: string } | un
           onOpen={({ id }) => navigate('PayrollRun', { id })}
           empty={{ icon: 'cash', title: 'No periods yet', message: 'Add a pay group, and its periods show here.' }}
           columns={[
-            { title: 'Period', sort: 'start', cell: titleOfRun },
+            { title: 'Period', sort: 'start', width: 1.3, cell: titleOfRun },
             { title: 'Pay group', sort: 'payGroupName', cell: (period) => period.payGroupName },
             { title: 'Payday', cell: (period) => formatDate(period.payDate) },
             { title: 'Status', cell: ({ status }) => <Pill tone={TONES[status]} label={PERIOD_STATUSES[status]} /> },
+            { title: 'Net pay', numeric: true, cell: ({ costs }) => costs && formatPeso(costs.net) },
           ]}
         />
       )}
