@@ -128,6 +128,13 @@ test('the company’s presence counts everyone once, and follows the clock', asy
   expect(await readCompanyPresence(server.context)).toMatchObject({ now: { expected: 0, not_in: 3 } });
 });
 
+test('nobody is charted as absent before the company’s first pay period', async () => {
+  await (await setUpCompany(server)).hire({ hiredOn: '2020-01-01' });
+  server.clock.set(manila('2026-06-03 07:00'));
+  const { days } = await readCompanyPresence(server.context);
+  expect(days.filter(({ counts }) => counts.absent).map(({ date }) => date)).toEqual(['2026-06-01', '2026-06-02']);
+});
+
 test('a night worker called in by day is paid once HR rosters the shift that is offered', async () => {
   const { hr, hire, shift } = await setUpCompany(server);
   const noel = await hire({ shiftId: (await hr(shiftApi.create, { name: 'Night', start: '22:00', end: '06:00' })).id });

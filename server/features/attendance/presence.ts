@@ -1,11 +1,12 @@
-import { and } from 'drizzle-orm';
+import { and, min } from 'drizzle-orm';
+import { payGroups } from '@/server/db/schema/pay-groups';
 import { matchingPeople, onStaffIn } from '@/server/features/schedules/people';
 import { instantOrNull } from '@/server/features/time-records/locked-days';
 import { handle } from '@/server/http/handler';
 import { daysAround, presenceAt } from '@/server/rules/attendance/presence';
 import type { Context } from '@/server/services/context';
 import { attendanceApi, type CompanyPresence, type Presence, PRESENCES } from '@/shared/api/attendance';
-import { addDays, datesIn } from '@/shared/calendar';
+import { addDays, type CalendarDate, datesIn } from '@/shared/calendar';
 import { codesOf } from '@/shared/collections';
 import { dateOfMinute, minuteOf } from '@/shared/company-time';
 import { sumOf } from '@/shared/money';
@@ -26,6 +27,9 @@ export function recentDays({ clock }: Pick<Context, 'clock'>) {
 export async function readCompanyPresence(context: Pick<Context, 'db' | 'clock'>): Promise<CompanyPresence> {
   const recent = recentDays(context);
   const staff = await readSummaries(context.db, recent, ['presences', 'presenceNow', 'clockedIn']);
+  // Before the first pay period, people weren't absent: Tapat wasn't in use.
+  const [first] = await context.db.select({ day: min(payGroups.firstPeriodStart) }).from(payGroups);
+  const isCounted = (day: CalendarDate, presence: Presence) => presence !== 'absent' || day >= (first?.day ?? day);
   const headcounts = (has: (person: (typeof staff)[number], presence: Presence) => boolean) =>
     Object.fromEntries(
       codesOf(PRESENCES).map((presence) => [presence, sumOf(staff, (person) => Number(has(person, presence)))]),
@@ -35,7 +39,9 @@ export async function readCompanyPresence(context: Pick<Context, 'db' | 'clock'>
     clockedIn: sumOf(staff, ({ clockedIn }) => Number(clockedIn)),
     days: datesIn({ start: recent.range.start, end: recent.date }).map((day, index) => ({
       date: day,
-      counts: headcounts((person, presence) => person.presences[index] === PRESENCE_LETTERS[presence]),
+      counts: headcounts(
+        (person, presence) => isCounted(day, presence) && person.presences[index] === PRESENCE_LETTERS[presence],
+      ),
     })),
   };
 }

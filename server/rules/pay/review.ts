@@ -2,7 +2,7 @@ import { missingPunchOf, unapprovedOvertimeOf } from '@/server/rules/attendance/
 import { lengthOf } from '@/server/rules/attendance/spans';
 import { minimumWageIn } from '@/server/rules/statutory/amounts';
 import type { Problem } from '@/shared/api/payroll';
-import { EARNING_SECTIONS, LINE_NAMES, LINE_SECTIONS } from '@/shared/api/payslips';
+import { isEarning, LINE_NAMES } from '@/shared/api/payslips';
 import { EXCEPTIONS } from '@/shared/api/time-records';
 import { type CalendarDate, laterOf, yearOf } from '@/shared/calendar';
 import { codesOf } from '@/shared/collections';
@@ -44,10 +44,7 @@ function* sharpMove(before: Carry['last'], now: Carry['last']): Generator<Proble
     return;
   const movers = codesOf(LINE_NAMES)
     .map((code) => ({ code, by: (now.amounts[code] ?? 0) - (before.amounts[code] ?? 0) }))
-    .filter(
-      ({ code, by }) =>
-        by && (EARNING_SECTIONS.includes(LINE_SECTIONS[code]) ? by > 0 : by < 0) === now.net > before.net,
-    )
+    .filter(({ code, by }) => by && (isEarning(code) ? by > 0 : by < 0) === now.net > before.net)
     .sort((a, b) => Math.abs(b.by) - Math.abs(a.by))
     .slice(0, MOVERS_NAMED)
     .map(({ code, by }) => `${LINE_NAMES[code]} ${by > 0 ? 'up' : 'down'} ${formatPeso(Math.abs(by))}`);
