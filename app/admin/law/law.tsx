@@ -1,5 +1,4 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { Table } from '@/components/records/table';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
@@ -12,12 +11,12 @@ import { Tabs } from '@/components/ui/tabs';
 import { Text } from '@/components/ui/text';
 import { useAction, useApi } from '@/hooks/use-api';
 import { useScreenParams } from '@/hooks/use-screen-params';
+import { useToday } from '@/hooks/use-time-clock';
 import { call } from '@/lib/api';
 import { type Law, LAW_KINDS, lawApi, type LawKind } from '@/shared/api/law';
 import { WAGE_REGIONS } from '@/shared/api/offices';
 import { inForceOn } from '@/shared/calendar';
 import { codesOf } from '@/shared/collections';
-import { dateAt } from '@/shared/company-time';
 import { formatDate } from '@/shared/format';
 import { formatPeso } from '@/shared/money';
 import { ContributionCutoffs } from './contribution-cutoffs';
@@ -30,7 +29,7 @@ export const kindIn = ({ params }: LawScreenProps['route']) =>
   codesOf(LAW_KINDS).find((kind) => kind === params?.kind) ?? 'premiums';
 
 function TableStatus({ table, among }: { table: Dated; among: Dated[] }) {
-  const [today] = useState(() => dateAt(Date.now()));
+  const today = useToday();
   const { id } = table;
   const remove = useAction((added: string) => call(lawApi.remove, { id: added }), {
     confirm: {

@@ -2,15 +2,14 @@ import { useState } from 'react';
 import type { z } from 'zod';
 import { FormDialog } from '@/components/form/form-dialog';
 import { DateField } from '@/components/form/picked-fields';
-import { Pager } from '@/components/records/paged-table';
+import { useRouteForm } from '@/components/form/use-route-form';
+import { Pager } from '@/components/records/pager';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Pill } from '@/components/ui/pill';
 import { ListRow } from '@/components/ui/rows';
 import { QueryView } from '@/components/ui/states';
 import { useApi } from '@/hooks/use-api';
-import { useApiForm } from '@/hooks/use-api-form';
-import { call } from '@/lib/api';
 import { paydayApi, type payPeriod, PERIOD_STATUSES } from '@/shared/api/pay-groups';
 import { payrollApi } from '@/shared/api/payroll';
 import { formatDay, formatRange } from '@/shared/format';
@@ -18,9 +17,10 @@ import { formatDay, formatRange } from '@/shared/format';
 type Period = z.output<typeof payPeriod>;
 
 function PaydayDialog({ period, onClose }: { period: Period; onClose: () => void }) {
-  const form = useApiForm(paydayApi.move.input, (values) => call(paydayApi.move, values).then(onClose), {
-    id: period.id,
-    payDate: period.payDate,
+  const form = useRouteForm(paydayApi.move, {
+    initial: { id: period.id, payDate: period.payDate },
+    done: 'Payday moved',
+    onDone: onClose,
   });
   return (
     <FormDialog title={`Payday for ${formatRange(period)}`} form={form} submitLabel="Move payday" onClose={onClose}>
@@ -46,7 +46,7 @@ export function PeriodsCard({ payGroupId }: { payGroupId: string }) {
     <Card title="Periods" subtitle="Each opens by itself on its first day.">
       <QueryView query={query}>
         {({ rows, total }) => (
-          <>
+          <Pager offset={offset} total={total} onMove={setOffset}>
             {rows.map((period) => (
               <ListRow
                 key={period.id}
@@ -61,8 +61,7 @@ export function PeriodsCard({ payGroupId }: { payGroupId: string }) {
                 }
               />
             ))}
-            <Pager offset={offset} total={total} onMove={setOffset} />
-          </>
+          </Pager>
         )}
       </QueryView>
       {moving && <PaydayDialog period={moving} onClose={() => setMoving(undefined)} />}

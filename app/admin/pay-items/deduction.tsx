@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { FormDialog } from '@/components/form/form-dialog';
 import { DateField } from '@/components/form/picked-fields';
 import { MoneyField, TextField } from '@/components/form/typed-fields';
+import { useRouteForm } from '@/components/form/use-route-form';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Row } from '@/components/ui/layout';
@@ -12,9 +13,8 @@ import { Screen } from '@/components/ui/screen';
 import { QueryView } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { useAction, useApi } from '@/hooks/use-api';
-import { useApiForm } from '@/hooks/use-api-form';
+import { useToday } from '@/hooks/use-time-clock';
 import { call } from '@/lib/api';
-import { showDone } from '@/lib/notices';
 import { type Deduction, DEDUCTION_KINDS, deductionApi, loanApi, PAYMENT_SOURCES } from '@/shared/api/deductions';
 import { formatDate } from '@/shared/format';
 import { formatPeso, totalOf } from '@/shared/money';
@@ -22,15 +22,11 @@ import { CUTOFF_CHOICES } from '@/shared/pay-calendar';
 import { DeductionPill, instalmentOf } from './deductions';
 
 function EarlyPayment({ loan: { id, balance }, onClose }: { loan: Deduction; onClose: () => void }) {
-  const form = useApiForm(
-    loanApi.payEarly.input,
-    async (values) => {
-      await call(loanApi.payEarly, values);
-      showDone('Payment recorded');
-      onClose();
-    },
-    { id },
-  );
+  const form = useRouteForm(loanApi.payEarly, {
+    initial: { id, paidOn: useToday() },
+    done: 'Payment recorded',
+    onDone: onClose,
+  });
   return (
     <FormDialog title="Early payment" submitLabel="Record payment" form={form} onClose={onClose}>
       <MoneyField

@@ -2,12 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { FormDialog } from '@/components/form/form-dialog';
 import { MoneyField, NumberField } from '@/components/form/typed-fields';
+import { useRouteForm } from '@/components/form/use-route-form';
 import { Card } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/rows';
 import { useApi } from '@/hooks/use-api';
-import { useApiForm } from '@/hooks/use-api-form';
-import { call } from '@/lib/api';
-import { showDone } from '@/lib/notices';
 import { maternityApi } from '@/shared/api/adjustments';
 import { daysBetween } from '@/shared/calendar';
 import type { Received } from '@/shared/contract/route';
@@ -19,15 +17,11 @@ type Leave = Received<typeof maternityApi.list>[number];
 const USUAL_PAID_DAYS = 105;
 
 function BenefitDialog({ leave: { requestId, start, end, claim }, onClose }: { leave: Leave; onClose: () => void }) {
-  const form = useApiForm(
-    maternityApi.setBenefit.input,
-    async (values) => {
-      await call(maternityApi.setBenefit, values);
-      showDone('Saved');
-      onClose();
-    },
-    { requestId, days: Math.min(USUAL_PAID_DAYS, daysBetween(start, end) + 1), ...claim },
-  );
+  const form = useRouteForm(maternityApi.setBenefit, {
+    initial: { requestId, days: Math.min(USUAL_PAID_DAYS, daysBetween(start, end) + 1), ...claim },
+    done: 'Saved',
+    onDone: onClose,
+  });
   return (
     <FormDialog title="Maternity benefit" submitLabel="Save" form={form} onClose={onClose}>
       <MoneyField

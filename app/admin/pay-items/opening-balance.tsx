@@ -1,5 +1,4 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { type Control, useWatch } from 'react-hook-form';
 import { FormScreen } from '@/components/form/form-screen';
 import { FreshRead } from '@/components/form/fresh-read';
@@ -11,13 +10,13 @@ import { Grid } from '@/components/ui/layout';
 import { useRecordNames } from '@/components/ui/record-picker';
 import { useAction } from '@/hooks/use-api';
 import { useApiForm } from '@/hooks/use-api-form';
+import { useToday } from '@/hooks/use-time-clock';
 import { call } from '@/lib/api';
 import { showDone } from '@/lib/notices';
 import { employeeApi } from '@/shared/api/employees';
 import { type OpeningBalance, openingBalanceApi, openingBalanceFields } from '@/shared/api/opening-balances';
 import { yearOf } from '@/shared/calendar';
 import { codesOf } from '@/shared/collections';
-import { dateAt } from '@/shared/company-time';
 import { invalid } from '@/shared/contract/api-error';
 import type { Sent } from '@/shared/contract/route';
 import { EXEMPT_ITEMS, TAX_ITEMS, TAXABLE_ITEMS } from '@/shared/tax-items';
@@ -80,7 +79,7 @@ function PreviousEmployer({
 function Editor({ employeeId, stored, years }: { employeeId: string; stored?: OpeningBalance; years: number[] }) {
   const { goBack } = useNavigation();
   const name = useRecordNames(employeeApi, [employeeId]);
-  const [today] = useState(() => dateAt(Date.now()));
+  const today = useToday();
   const form = useApiForm(
     openingBalanceFields,
     async (values) => {

@@ -18,6 +18,7 @@ export function Register({
     <PagedTable
       route={payslipApi.list}
       label="payslips"
+      searchable={!employeeId}
       filters={filters}
       empty={empty}
       onOpen={({ id }) => navigate('AdminPayslip', { id })}

@@ -1,5 +1,6 @@
-import { DateChoice, Labelled } from '@/app/admin/imports/choice-fields';
 import { titleOfRun } from '@/app/admin/payroll/run-period';
+import { DateChoice } from '@/components/form/date-choice';
+import { Labelled } from '@/components/form/labelled';
 import { Card } from '@/components/ui/card';
 import { Chips, type Option } from '@/components/ui/chips';
 import { Grid } from '@/components/ui/layout';

@@ -1,9 +1,8 @@
-import { useState } from 'react';
 import { useApi } from '@/hooks/use-api';
+import { useToday } from '@/hooks/use-time-clock';
 import { payrollApi } from '@/shared/api/payroll';
 import type { ReportChoice } from '@/shared/api/reports';
 import { addDays, monthOf, startOfMonth, yearOf } from '@/shared/calendar';
-import { dateAt } from '@/shared/company-time';
 import { type ReportKind, REPORTS } from '@/shared/report-catalogue';
 
 /** A choice as a screen's address holds it. */
@@ -15,7 +14,7 @@ const FILING_SEASON_DAYS = 59;
 /** What the address says, and the likeliest choice where it says nothing. It is undefined until it is complete. */
 export function useChoice({ report, employeeId, ...params }: ReportParams) {
   const { covers, formats } = REPORTS[report];
-  const [today] = useState(() => dateAt(Date.now()));
+  const today = useToday();
   const periods = useApi(payrollApi.periods, { limit: 500 }, { enabled: covers === 'run' });
   const runs =
     periods.data?.rows.filter(
