@@ -1,7 +1,8 @@
-import { eq, like, sql } from 'drizzle-orm';
+import { eq, like } from 'drizzle-orm';
 import { newId } from '@/server/db/columns';
 import { employees } from '@/server/db/schema/employees';
 import { about, findEmployee, hasLeft } from '@/server/features/employees/lookup';
+import { reviseEmployees } from '@/server/features/employees/revise';
 import { writeAuditEntry } from '@/server/services/audit';
 import { atomically, type Context, today } from '@/server/services/context';
 import { invalid } from '@/shared/contract/api-error';
@@ -25,11 +26,7 @@ export const appointAdministrator = (
     const { db } = context;
     const [existing] = await db.select({ id: employees.id }).from(employees).where(eq(employees.email, person.email));
     const id = existing?.id ?? newId();
-    if (existing)
-      await db
-        .update(employees)
-        .set({ role: 'admin', archived: false, version: sql`${employees.version} + 1` })
-        .where(eq(employees.id, id));
+    if (existing) await reviseEmployees(db, [id], { role: 'admin', archived: false });
     else
       await db
         .insert(employees)

@@ -1,12 +1,13 @@
-import { eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { Db } from '@/server/db/connection';
 import { devices, oneTimeCodes, sessions } from '@/server/db/schema/accounts';
-import { type Employee, employees } from '@/server/db/schema/employees';
+import type { Employee } from '@/server/db/schema/employees';
 import { headTurns, selfieHashes } from '@/server/db/schema/face-checks';
 import { media } from '@/server/db/schema/media';
 import { messages } from '@/server/db/schema/messages';
 import { punches } from '@/server/db/schema/punches';
 import { requests } from '@/server/db/schema/requests';
+import { reviseEmployees } from '@/server/features/employees/revise';
 import { eraseCopies } from './copies';
 import { NO_SELFIE_OR_PLACE } from './retention';
 
@@ -23,8 +24,5 @@ export async function erasePersonalData(db: Db, employee: Employee) {
     .where(eq(punches.employeeId, id));
   for (const table of [selfieHashes, headTurns, sessions, devices, oneTimeCodes, messages])
     await db.delete(table).where(eq(table.employeeId, id));
-  await db
-    .update(employees)
-    .set({ email: null, phone: null, address: null, faceEnrolled: false, version: sql`${employees.version} + 1` })
-    .where(eq(employees.id, id));
+  await reviseEmployees(db, [id], { email: null, phone: null, address: null, faceEnrolled: false });
 }
