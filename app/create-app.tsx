@@ -4,7 +4,7 @@ import { StatusBar } from 'expo-status-bar';
 import { lazy, Suspense } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Overlays } from '@/components/ui/dialog';
-import { GestureRoot } from '@/components/ui/gesture-root';
+import { GestureRoot } from '@/components/ui/gestures';
 import { Loading } from '@/components/ui/states';
 import { useEmployeeSync } from '@/hooks/use-employee-sync';
 import { useColors } from '@/hooks/use-theme';

@@ -6,6 +6,7 @@ import { DayCard } from '@/components/time/day-card';
 import { daysSoFar } from '@/components/time/days-so-far';
 import { MonthCalendar } from '@/components/time/month-calendar';
 import { Chips, optionsOf } from '@/components/ui/chips';
+import { SwipePager } from '@/components/ui/gestures';
 import { Row } from '@/components/ui/layout';
 import { ListScreen } from '@/components/ui/list-screen';
 import { useApi } from '@/hooks/use-api';
@@ -28,33 +29,40 @@ export function TimeRecordsScreen({ route }: StaticScreenProps<Shown | undefined
   const show = (change: Shown) => navigate('Tabs', { screen: 'Time', params: { ...route.params, ...change } });
   const open = (date: CalendarDate) => navigate('Day', { date });
   return (
-    <ListScreen
-      eyebrow="Attendance"
-      title="Time records"
-      query={query}
-      items={days}
-      keyOf={(day) => day.date}
-      renderItem={(day) => <DayCard day={day} onPress={() => open(day.date)} />}
-      empty={{
-        icon: 'calendar',
-        title: 'No punches yet',
-        message: 'Clock in from Home, and your days will show here.',
-      }}
-    >
-      {sheet?.started && (
-        <Row wrap gap={8} justify="space-between">
-          <Chips label="Show by" options={optionsOf(SHEET_SPANS)} chosen={by} onPress={(span) => show({ by: span })} />
-          <DownloadButton
-            label="Download PDF"
-            save={() =>
-              saveDownload(reportApi.downloadMine, { report: 'time_records', start: sheet.start, end: sheet.end })
-            }
-          />
-        </Row>
-      )}
-      {sheet && <CutoffSwitcher noun={by} sheet={sheet} onChange={(date) => show({ period: date })} />}
-      {sheet && days.length > 0 && by === 'month' && <MonthCalendar sheet={sheet} onOpen={open} />}
-      {days.length > 0 && <CutoffSummary days={days} />}
-    </ListScreen>
+    <SwipePager onTurn={(to) => sheet?.[to] && show({ period: sheet[to] })}>
+      <ListScreen
+        eyebrow="Attendance"
+        title="Time records"
+        query={query}
+        items={days}
+        keyOf={(day) => day.date}
+        renderItem={(day) => <DayCard day={day} onPress={() => open(day.date)} />}
+        empty={{
+          icon: 'calendar',
+          title: 'No punches yet',
+          message: 'Clock in from Home, and your days will show here.',
+        }}
+      >
+        {sheet?.started && (
+          <Row wrap gap={8} justify="space-between">
+            <Chips
+              label="Show by"
+              options={optionsOf(SHEET_SPANS)}
+              chosen={by}
+              onPress={(span) => show({ by: span })}
+            />
+            <DownloadButton
+              label="Download PDF"
+              save={() =>
+                saveDownload(reportApi.downloadMine, { report: 'time_records', start: sheet.start, end: sheet.end })
+              }
+            />
+          </Row>
+        )}
+        {sheet && <CutoffSwitcher noun={by} sheet={sheet} onChange={(date) => show({ period: date })} />}
+        {sheet && days.length > 0 && by === 'month' && <MonthCalendar sheet={sheet} onOpen={open} />}
+        {days.length > 0 && <CutoffSummary days={days} />}
+      </ListScreen>
+    </SwipePager>
   );
 }

@@ -1,2 +1,0 @@
-// A browser handles its own gestures.
-export { View as GestureRoot } from 'react-native';
