@@ -4,6 +4,7 @@ import * as SecureStore from 'expo-secure-store';
 import { Linking } from 'react-native';
 import { useSession } from '@/lib/session';
 import { authApi } from '@/shared/api/auth';
+import { enrolmentApi } from '@/shared/api/enrolment';
 import { punchApi } from '@/shared/api/punches';
 import { startFakeServer } from '@/test/fake-server/server';
 import { openApp, openAsAna, press, see, server, signIn, standingAt, type } from './phone';
@@ -30,6 +31,18 @@ test.each([
     'Open Settings',
     'Try again',
   ]);
+});
+
+test.each([
+  ['Your face isn’t enrolled yet', { punchExempt: false, offered: null }],
+  ['Your photo is with HR', { punchExempt: false, offered: {} }],
+  ['You don’t need to clock in', { punchExempt: true, offered: null }],
+])('with no face enrolled, Home has no clock button and says: %s', async (notice, { punchExempt, offered }) => {
+  server.on(punchApi.timeClock, () => ({ faceEnrolled: false, punchExempt }));
+  server.on(enrolmentApi.mine, () => ({ offered }));
+  await openAsAna();
+  await see(notice);
+  expect(screen.queryByRole('button', { name: /^Clock/ })).toBeNull();
 });
 
 test('409 shows the device limit message', async () => {

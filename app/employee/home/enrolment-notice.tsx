@@ -5,9 +5,11 @@ import { useApi } from '@/hooks/use-api';
 import { enrolmentApi } from '@/shared/api/enrolment';
 
 /** Stands in the clock button's place until the face is enrolled. */
-export function EnrolmentNotice() {
+export function EnrolmentNotice({ punchExempt }: { punchExempt?: boolean }) {
   const { navigate } = useNavigation();
   const offered = useApi(enrolmentApi.mine, {}).data?.offered;
+  if (punchExempt)
+    return <Banner tone="good" title="You don’t need to clock in" message="Your workdays count as worked in full." />;
   if (offered)
     return (
       <Banner title="Your photo is with HR" message="You can clock in once they approve it. You’ll get a message." />

@@ -100,7 +100,7 @@ export function StatusCard({ timeClock }: { timeClock: TimeClock }) {
           />
         </Stack>
       ) : (
-        <EnrolmentNotice />
+        <EnrolmentNotice punchExempt={timeClock.punchExempt} />
       )}
       <Divider />
       <ShiftLine day={day} />
