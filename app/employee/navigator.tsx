@@ -23,13 +23,21 @@ import { requestScreens } from './requests/screens';
 import { Header } from './shell/header';
 import { openSubject } from './shell/open-subject';
 import { TabBar } from './shell/tab-bar';
+import { TabScene } from './shell/tab-scene';
 import { timeScreens } from './time/screens';
 import { TimeRecordsScreen } from './time/time-records';
 
 const tabs = createBottomTabNavigator({
   tabBar: (props) => <TabBar {...props} />,
   backBehavior: 'history',
-  screenOptions: { header: () => <Header /> },
+  layout: ({ children }) => (
+    <>
+      <Header />
+      {children}
+    </>
+  ),
+  screenLayout: ({ children }) => <TabScene>{children}</TabScene>,
+  screenOptions: { headerShown: false },
   screens: {
     Home: { screen: HomeScreen, linking: 'me', if: useIsEmployed },
     Time: { screen: TimeRecordsScreen, linking: 'me/time', if: useIsEmployed },

@@ -18,18 +18,17 @@ export function Columns({
   secondLeads?: boolean;
 }) {
   const wide = useWindowDimensions().width >= SIDE_BY_SIDE_FROM;
+  const stacks = [
+    <Stack key="first" gap={16} style={wide && { flex: firstShare }}>
+      {first}
+    </Stack>,
+    <Stack key="second" gap={16} grow={wide}>
+      {second}
+    </Stack>,
+  ];
   return (
-    <Row
-      gap={16}
-      align={wide ? 'flex-start' : 'stretch'}
-      style={!wide && { flexDirection: secondLeads ? 'column-reverse' : 'column' }}
-    >
-      <Stack gap={16} style={wide && { flex: firstShare }}>
-        {first}
-      </Stack>
-      <Stack gap={16} grow={wide}>
-        {second}
-      </Stack>
+    <Row gap={16} align={wide ? 'flex-start' : 'stretch'} style={!wide && { flexDirection: 'column' }}>
+      {secondLeads && !wide ? stacks.reverse() : stacks}
     </Row>
   );
 }

@@ -6,6 +6,7 @@ import { radius } from '@/constants/theme';
 import { themedStyles } from '@/hooks/use-theme';
 import { useOpenQuestion } from '@/lib/confirm';
 import { Button, IconButton } from './button';
+import { useDialogFocus } from './dialog-focus';
 import { FieldScroll } from './field-scroll';
 import { Row } from './layout';
 import { Text } from './text';
@@ -23,6 +24,8 @@ interface Props {
 function Panel({ title, onClose, actions, atTop, children }: Props) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const bodyId = useId();
+  useDialogFocus(bodyId);
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.scrim, atTop && { justifyContent: 'flex-start' }]}>
       <View style={[styles.panel, { marginTop: insets.top + 16, marginBottom: insets.bottom + 16 }]}>
@@ -33,7 +36,7 @@ function Panel({ title, onClose, actions, atTop, children }: Props) {
           <IconButton icon="close" label="Close" onPress={onClose} />
         </Row>
         {/* Focusable, so that a long text with no controls can be scrolled by keyboard. */}
-        <FieldScroll tabIndex={0} contentContainerStyle={styles.body}>
+        <FieldScroll id={bodyId} tabIndex={0} contentContainerStyle={styles.body}>
           {children}
         </FieldScroll>
         {actions && (

@@ -63,12 +63,19 @@ export function Amount({ value, note, color = 'primaryText' }: { value?: string;
 
 /** A label with its value opposite. */
 export function Fact({ label, value, strong }: { label: string; value: string | null | undefined; strong?: boolean }) {
+  const isMoney = value?.includes('₱');
   return (
     <Row wrap gap={4} justify="space-between" align="flex-start" style={styles.fact}>
       <Text variant={strong ? 'strong' : 'body'} color={strong ? 'ink' : 'muted'}>
         {label}
       </Text>
-      <Text wholeWords variant="strong" figures={value?.includes('₱')} color={value ? 'ink' : 'muted'}>
+      <Text
+        wholeWords
+        variant="strong"
+        figures={isMoney}
+        color={value ? 'ink' : 'muted'}
+        style={isMoney && styles.amount}
+      >
         {value || '—'}
       </Text>
     </Row>

@@ -29,6 +29,14 @@ export const tooWide = (page: Page): Promise<string[]> =>
     return cutOff ? [`is wider than ${innerWidth} px: ${(cutOff.ariaLabel ?? cutOff.innerText).slice(0, 80)}`] : [];
   });
 
+/** Text that runs out of its own box, or ends in an ellipsis on its first line. */
+export const cutText = (page: Page): Promise<string[]> =>
+  page.evaluate(() =>
+    [...document.querySelectorAll<HTMLElement>('[dir=auto]:not(input, textarea)')]
+      .filter((text) => text.clientWidth && text.scrollWidth > text.clientWidth + 1)
+      .map((text) => `cuts text at ${innerWidth} px: ${text.innerText.slice(0, 80)}`),
+  );
+
 /** Words and amounts that run over from one line to the next. An e-mail address may, having nowhere else to break. */
 export const brokenWords = (page: Page): Promise<string[]> =>
   page.evaluate(() => {

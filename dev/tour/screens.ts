@@ -7,7 +7,7 @@ import { sessionOf } from '@/dev/company/actors';
 import type { Demo } from '@/dev/demo/organisation';
 import { shootPortrait } from '@/dev/portraits/shoot';
 import { placeNorthOf } from '@/shared/geofence';
-import { accessFaults, brokenWords, rawText, tooWide } from './checks';
+import { accessFaults, brokenWords, cutText, rawText, tooWide } from './checks';
 import { enlargeText } from './large-text';
 import type { Stop } from './stop';
 import { DESKTOP, openVisitor, PHONE, type Visitor } from './visitor';
@@ -61,12 +61,13 @@ async function visit(
   }
   for (const colorScheme of schemes) {
     await page.emulateMedia({ colorScheme });
+    // Long tables are drawn in slices, and the page is idle only after the last.
     await page.evaluate(
-      () => new Promise((drawn) => requestAnimationFrame(() => requestIdleCallback(drawn, { timeout: 500 }))),
+      () => new Promise((drawn) => requestAnimationFrame(() => requestIdleCallback(drawn, { timeout: 5000 }))),
     );
     await page.screenshot({ path: path.join(folder, `${stop.name}.${size}.${colorScheme}.png`), caret: 'initial' });
   }
-  for (const check of [rawText, tooWide, brokenWords, accessFaults]) faults.push(...(await check(page)));
+  for (const check of [rawText, tooWide, brokenWords, cutText, accessFaults]) faults.push(...(await check(page)));
   page.removeAllListeners('pageerror').removeAllListeners('console');
   await reset();
   return faults

@@ -1,5 +1,7 @@
 import { expect } from '@playwright/test';
 import { codeIn } from '@/dev/server/mail-catcher';
+import { brokenWords, cutText } from '@/dev/tour/checks';
+import { enlargeText } from '@/dev/tour/large-text';
 import { announcementApi } from '@/shared/api/announcements';
 import { deletionApi } from '@/shared/api/privacy';
 import { manila, setUpCompany } from '@/test/support/company';
@@ -37,12 +39,20 @@ test('a day in the calendar opens a missed-punch form that is filled in from it'
   await see(phone, '1 h 40 min past your shift on Tuesday');
 
   await openTab(phone, 'Time');
+  // Or the Tab key would reach it.
+  await expect(phone.getByLabel('Dismiss: No clock-out yesterday')).toBeHidden();
   await phone.getByRole('radio', { name: 'Month' }).click();
   await press(phone, 'Wed, 3 Jun: No clock-out');
   await press(phone, 'File missed punch');
   await expect(phone.locator('input[type=date]').first()).toHaveValue('2026-06-03');
   await expect(phone.locator('input[type=time]').first()).toHaveValue('');
   await expect(phone.locator('input[type=time]').last()).toHaveValue('17:00');
+
+  // A browser reports a half-typed time as blank.
+  await phone.getByLabel('Time in').pressSequentially('08');
+  await fill(phone, 'Reason', 'The battery died');
+  await press(phone, 'Submit request');
+  await see(phone, 'Choose a time.');
 });
 
 test('an employee reads the news, changes their e-mail, takes their data and has it erased', async ({
@@ -57,6 +67,9 @@ test('an employee reads the news, changes their e-mail, takes their data and has
 
   await openTab(phone, 'More');
   await press(phone, /^Announcements/);
+  await see(phone, 'Payday moves');
+  await enlargeText(phone, 2);
+  await expect.poll(async () => [...(await brokenWords(phone)), ...(await cutText(phone))]).toEqual([]);
   await press(phone, /^Payday moves/);
   await see(phone, 'It is on <b>Friday</b>.');
   await expect.poll(() => hr(announcementApi.get, { id })).toMatchObject({ readCount: 1 });
