@@ -88,6 +88,7 @@ const useStyles = themedStyles((colors) => ({
     alignItems: 'center',
     gap: 10,
     minHeight: sizes.target,
+    paddingVertical: 5,
     paddingHorizontal: 8,
     marginHorizontal: -8,
     borderRadius: radius.control,

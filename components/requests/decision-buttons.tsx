@@ -79,13 +79,7 @@ export function useDecisionButtons(api: ApprovalApi) {
           label={`Reject${suffix}`}
           onPress={() => ask({ action: 'reject', requests })}
         />
-        <Button
-          grow
-          size="small"
-          icon="checkmark"
-          label={`Approve${suffix}`}
-          onPress={() => ask({ action: 'approve', requests })}
-        />
+        <Button grow size="small" label={`Approve${suffix}`} onPress={() => ask({ action: 'approve', requests })} />
       </Row>
     ),
   };

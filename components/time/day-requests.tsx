@@ -2,7 +2,7 @@ import { REQUEST_TILES, StatusPill } from '@/components/requests/look';
 import { ListRow } from '@/components/ui/rows';
 import { REQUEST_TYPES } from '@/shared/api/requests';
 import type { DayDetail } from '@/shared/api/time-records';
-import { formatClock } from '@/shared/format';
+import { describeTimes } from '@/shared/request-wording';
 
 export function DayRequests({ requests, onOpen }: Pick<DayDetail, 'requests'> & { onOpen: (id: string) => void }) {
   return requests.map(({ id, type, status, timeFrom, timeTo }) => (
@@ -10,7 +10,7 @@ export function DayRequests({ requests, onOpen }: Pick<DayDetail, 'requests'> & 
       key={id}
       {...REQUEST_TILES[type]}
       title={REQUEST_TYPES[type]}
-      detail={[timeFrom, timeTo].flatMap((time) => (time ? formatClock(time) : [])).join(' – ')}
+      detail={describeTimes({ type, timeFrom, timeTo })}
       trailing={<StatusPill status={status} />}
       onPress={() => onOpen(id)}
     />

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { DownloadButton } from '@/components/download-button';
 import { FormDialog } from '@/components/form/form-dialog';
 import { TextField } from '@/components/form/typed-fields';
+import { useRouteForm } from '@/components/form/use-route-form';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
@@ -9,7 +10,6 @@ import { Screen } from '@/components/ui/screen';
 import { QueryView } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { useAction, useApi } from '@/hooks/use-api';
-import { useApiForm } from '@/hooks/use-api-form';
 import { call } from '@/lib/api';
 import { saveDownload } from '@/lib/download';
 import { privacyApi, WHAT_IS_ERASED, WHAT_THE_LAW_KEEPS } from '@/shared/api/privacy';
@@ -17,9 +17,7 @@ import { dateAt } from '@/shared/company-time';
 import { formatDate } from '@/shared/format';
 
 function AskForDeletion({ onClose }: { onClose: () => void }) {
-  const form = useApiForm(privacyApi.askForDeletion.input, (values) =>
-    call(privacyApi.askForDeletion, values).then(onClose),
-  );
+  const form = useRouteForm(privacyApi.askForDeletion, { done: 'Sent to HR', onDone: onClose });
   return (
     <FormDialog title="Request data deletion" form={form} submitLabel="Send to HR" onClose={onClose}>
       <Text>

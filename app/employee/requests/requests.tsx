@@ -41,14 +41,7 @@ export function RequestsScreen() {
       actions={
         <>
           <Button grow size="small" icon="add" label="File request" onPress={() => navigate('FileRequest')} />
-          <Button
-            grow
-            kind="secondary"
-            size="small"
-            icon="sunny-outline"
-            label="Leave balances"
-            onPress={() => navigate('MyLeave')}
-          />
+          <Button grow kind="secondary" size="small" label="Leave balances" onPress={() => navigate('MyLeave')} />
         </>
       }
       query={query}

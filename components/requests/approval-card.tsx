@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { Row, Stack } from '@/components/ui/layout';
+import { Pill } from '@/components/ui/pill';
+import { ListRow } from '@/components/ui/rows';
+import { Text } from '@/components/ui/text';
+import type { RequestInContext } from '@/shared/api/requests';
+import { describeLength, describeWhen } from '@/shared/request-wording';
+import { Evidence } from './evidence';
+import { REQUEST_TILES, titleOf } from './look';
+
+interface Props {
+  request: RequestInContext;
+  tick: ReactNode;
+  buttons: ReactNode;
+  onOpen: () => void;
+}
+
+/** A request with enough beside it to decide without opening it. */
+export function ApprovalCard({ request, tick, buttons, onOpen }: Props) {
+  const length = describeLength(request);
+  return (
+    <Card style={{ gap: 12 }}>
+      <Row gap={4}>
+        <Stack grow>
+          <ListRow {...REQUEST_TILES[request.type]} title={request.employeeName} detail={titleOf(request)} />
+        </Stack>
+        {tick}
+      </Row>
+      <Stack gap={6}>
+        <Row wrap gap={6}>
+          <Text variant="strong">{describeWhen(request)}</Text>
+          {length && <Pill tone="info" label={length} />}
+        </Row>
+        <Text>{request.reason}</Text>
+        {request.status === 'pending_t2' && (
+          <Text variant="caption">Approved at Tier 1{request.t1Remark ? `: “${request.t1Remark}”` : '.'}</Text>
+        )}
+      </Stack>
+      <Evidence request={request} />
+      <Row wrap gap={8} justify="space-between">
+        <Button
+          kind="quiet"
+          size="small"
+          icon={request.attachmentUrl ? 'attach' : undefined}
+          label={request.attachmentUrl ? 'Photo' : 'Details'}
+          onPress={onOpen}
+        />
+        {buttons}
+      </Row>
+    </Card>
+  );
+}
