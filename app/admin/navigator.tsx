@@ -1,4 +1,4 @@
-import { createStaticNavigation, type StaticParamList } from '@react-navigation/native';
+import { createStaticNavigation, getStateFromPath, type StaticParamList } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useContainerProps } from '@/app/navigation';
@@ -58,6 +58,15 @@ export type AdminRoutes = StaticParamList<typeof stack>;
 
 const Navigation = createStaticNavigation(stack);
 
+/** A linked or reloaded screen opens over its section, so that Back and Save lead there. */
+const openOverSection: typeof getStateFromPath = (path, options) => {
+  const state = getStateFromPath(path, options);
+  const [home, linked] = state?.routes ?? [];
+  const section = linked && currentSection([linked], screens);
+  return home && section && section !== linked.name ? { index: 2, routes: [home, { name: section }, linked] } : state;
+};
+
 export default function AdminArea() {
-  return <Navigation {...useContainerProps('AdminHome')} />;
+  const container = useContainerProps('AdminHome');
+  return <Navigation {...container} linking={{ ...container.linking, getStateFromPath: openOverSection }} />;
 }

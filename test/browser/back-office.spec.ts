@@ -109,4 +109,9 @@ test('an office’s pin is dragged with no tile server, and neither Back nor a r
   await see(page, 'Saved');
   expect((await hr(officeApi.get, { id: office.id })).lng).toBeGreaterThan(office.lng);
   expect([...origins]).toEqual([server.url]);
+
+  await page.goto(`/hr/offices/edit/${office.id}`);
+  await see(page, 'Zone');
+  await press(page, 'Back');
+  await expect(page).toHaveURL(/\/hr\/offices$/);
 });
