@@ -96,7 +96,12 @@ test('a half day is filed with a photo, and is rejected only with a remark', asy
   await see(phone, 'This takes 0.5 days.');
   await fill(phone, 'Reason', 'Check-up');
   const [chooser] = await Promise.all([phone.waitForEvent('filechooser'), press(phone, 'Choose a photo')]);
+  const held = [];
+  await phone.context().route('**/media*', (upload) => held.push(upload));
   await chooser.setFiles({ name: 'note.jpg', mimeType: 'image/jpeg', buffer: await faces.own.selfie() });
+  await expect.poll(() => held.length).toBe(1);
+  await expect(phone.getByRole('button', { name: 'Submit request' })).toBeDisabled();
+  await held[0].continue();
   await see(phone, 'Choose another');
   await press(phone, 'Submit request');
   await see(phone, '0.5 days · With Marco Villanueva');
