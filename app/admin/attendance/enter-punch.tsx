@@ -12,15 +12,18 @@ import { addDays } from '@/shared/calendar';
 import { instantAt } from '@/shared/company-time';
 import { hasCode, invalid } from '@/shared/contract/api-error';
 import { calendarDate, clockTime, optional, reason } from '@/shared/contract/fields';
+import { missedTimes } from '@/shared/missed-times';
 
 const entry = z
   .object({ date: calendarDate, in: optional(clockTime), out: optional(clockTime), reason })
   .refine((times) => times.in || times.out, { path: ['in'], error: 'Give a time in, a time out, or both.' });
 
-function missingPunches({ date, shift: { start, end }, firstIn, lastOut, exceptions }: TimeRecord) {
-  if (firstIn && lastOut && !exceptions.includes('in_again')) return { date };
-  if (firstIn) return { date: addDays(date, end < start ? 1 : 0), out: end };
-  return { date, in: start, out: exceptions.includes('absent') ? end : null };
+function missingPunches(day: TimeRecord) {
+  const { date, shift, exceptions } = day;
+  const { timeFrom, timeTo = null } = missedTimes(day);
+  // Until the day is an absence, its out is still to come.
+  if (timeFrom) return { date, in: timeFrom, out: exceptions.includes('absent') ? timeTo : null };
+  return { date: addDays(date, timeTo && timeTo < shift.start ? 1 : 0), out: timeTo };
 }
 
 async function enter(employeeId: string, values: z.input<typeof entry>) {
