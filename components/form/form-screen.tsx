@@ -5,6 +5,7 @@ import { Button } from '@/components/ui/button';
 import { Row } from '@/components/ui/layout';
 import { Screen, type ScreenProps } from '@/components/ui/screen';
 import type { ApiForm } from '@/hooks/use-api-form';
+import { useIsDesktop } from '@/hooks/use-theme';
 import { useUnloadWarning } from '@/hooks/use-unload-warning';
 import { confirmDiscard } from '@/lib/confirm';
 import { hasCode } from '@/shared/contract/api-error';
@@ -33,6 +34,7 @@ export function FormScreen<Values extends FieldValues>({
   ...screen
 }: Props<Values>) {
   const navigation = useNavigation();
+  const desktop = useIsDesktop();
   const busy = useIsBusy(form);
   const unsaved = form.formState.isDirty && !form.busy && !leaving;
   useUnloadWarning(unsaved);
@@ -52,7 +54,7 @@ export function FormScreen<Values extends FieldValues>({
             ) : (
               otherActions
             )}
-            <Button icon="checkmark" label={submitLabel} busy={busy} onPress={form.submit} />
+            <Button grow={!desktop} icon="checkmark" label={submitLabel} busy={busy} onPress={form.submit} />
           </Row>
         </>
       }

@@ -64,7 +64,6 @@ export function RecordList<Api extends RecordApi>({
         filters={Object.assign({ archived }, filters)}
         toolbar={
           <>
-            {toolbar}
             {(archived || !!shelf?.total) && (
               <Chips
                 label="Show"
@@ -73,6 +72,7 @@ export function RecordList<Api extends RecordApi>({
                 onPress={(chosen) => setParams({ show: chosen ? 'archived' : undefined })}
               />
             )}
+            {toolbar}
           </>
         }
         empty={archived ? { icon: 'archive', title: `None is ${shelving.done.toLowerCase()}` } : empty}

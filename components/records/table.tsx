@@ -42,7 +42,7 @@ interface Props<Item> {
 function Cell({ children, ...text }: ComponentProps<typeof Text>) {
   if (typeof children !== 'string' && typeof children !== 'number') return children;
   return (
-    <Text {...text} style={{ fontSize: 14, lineHeight: 20, flexShrink: 1 }}>
+    <Text {...text} style={{ fontSize: 14, lineHeight: 20 }}>
       {children}
     </Text>
   );

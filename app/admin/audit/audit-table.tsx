@@ -69,7 +69,7 @@ export function AuditTable({ filters, toolbar }: { filters: Sent<typeof auditApi
             title: 'Change',
             width: 2.4,
             cell: ({ changes }) => (
-              <Text variant="caption" numberOfLines={2} style={{ flexShrink: 1 }}>
+              <Text variant="caption" numberOfLines={2}>
                 {changes.map(inBrief).join(' · ') || '—'}
               </Text>
             ),

@@ -3,6 +3,7 @@ import type { z } from 'zod';
 import { DepartmentFilter, OfficeFilter, OptionFilter, RecordFilter } from '@/app/admin/list-filters';
 import { Button } from '@/components/ui/button';
 import { optionsOf } from '@/components/ui/chips';
+import { Row } from '@/components/ui/layout';
 import { useScreenParams } from '@/hooks/use-screen-params';
 import { type employeeFilters, EMPLOYMENT_STATUSES, NEEDS } from '@/shared/api/employees';
 import { payGroupApi } from '@/shared/api/pay-groups';
@@ -25,7 +26,7 @@ export function EmployeeFilterBar({ filters }: { filters: Filters }) {
         onPress={inUse ? clear : () => setShown(!shown)}
       />
       {shown && (
-        <>
+        <Row wrap gap={8} style={{ width: '100%' }}>
           <OptionFilter name="needs" label="Needs" placeholder="Complete or not" options={optionsOf(NEEDS)} />
           <OfficeFilter />
           <RecordFilter name="payGroupId" label="Pay group" placeholder="All pay groups" api={payGroupApi} />
@@ -36,7 +37,7 @@ export function EmployeeFilterBar({ filters }: { filters: Filters }) {
             placeholder="All statuses"
             options={optionsOf(EMPLOYMENT_STATUSES)}
           />
-        </>
+        </Row>
       )}
     </>
   );

@@ -55,7 +55,7 @@ export function PersonalDetails({ control }: PartProps) {
     >
       <Grid columnWidth={240}>
         <TextField control={control} name="middleName" label="Middle name" autoCapitalize="words" />
-        <TextField control={control} name="suffix" label="Suffix" placeholder="Jr., III" />
+        <TextField control={control} name="suffix" label="Suffix" hint="Such as Jr. or III." />
         <DateField control={control} name="birthDate" label="Birth date" />
         <TextField control={control} name="nationality" label="Nationality" />
         <TextField control={control} name="phone" label="Phone" keyboardType="phone-pad" />

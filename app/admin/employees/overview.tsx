@@ -33,17 +33,17 @@ export function EmployeeOverview({ employee }: EmployeeProps) {
         first={
           <>
             <EmploymentCard employee={employee} />
+            <RatesCard id={id} />
+            <SchedulesCard id={id} />
             <PayDetailsCard employee={employee} />
-            <StandingCard employee={employee} />
-            <EmployeeDocuments id={id} separatedOn={separatedOn} />
           </>
         }
         second={
           <>
-            <RatesCard id={id} />
-            <SchedulesCard id={id} />
             <EnrolmentCard employeeId={id} />
             <DevicesCard employeeId={id} canIssueCode={employee.role !== 'admin' && !archived} />
+            <EmployeeDocuments id={id} separatedOn={separatedOn} />
+            <StandingCard employee={employee} />
           </>
         }
       />

@@ -38,18 +38,13 @@ export function AdminHomeScreen() {
                       {cutoffs.map((cutoff) => (
                         <CutoffCard key={cutoff.id} cutoff={cutoff} today={today} />
                       ))}
-                      <DueFilings />
-                      <SevenDays />
-                    </>
-                  }
-                  second={
-                    <>
-                      <Attention needs={needs} waiting={waiting} />
                       <QuickActions />
                     </>
                   }
+                  second={<Attention needs={needs} waiting={waiting} />}
                   secondLeads
                 />
+                <Columns firstShare={1.5} first={<SevenDays />} second={<DueFilings />} secondLeads />
               </>
             )}
           </>

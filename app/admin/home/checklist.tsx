@@ -7,10 +7,15 @@ import { Row } from '@/components/ui/layout';
 import { Pill } from '@/components/ui/pill';
 import { ProgressBar } from '@/components/ui/progress';
 import { ListRow } from '@/components/ui/rows';
+import { useIsDesktop } from '@/hooks/use-theme';
 import type { Dashboard } from '@/shared/api/dashboard';
+
+/** On a desktop every step keeps this room, so that their arrows line up. */
+const SHORTCUT_WIDTH = 215;
 
 export function Checklist({ setUp }: Pick<Dashboard, 'setUp'>) {
   const { navigate } = useNavigation();
+  const desktop = useIsDesktop();
   const steps = [
     {
       done: setUp.company,
@@ -79,7 +84,9 @@ export function Checklist({ setUp }: Pick<Dashboard, 'setUp'>) {
                   <ListRow title={title} detail={detail} icon="ellipse-outline" color="gold" onPress={open} />
                 )}
               </View>
-              {!done && shortcut}
+              {(desktop || (!done && shortcut)) && (
+                <View style={{ minWidth: SHORTCUT_WIDTH }}>{!done && shortcut}</View>
+              )}
             </Row>
           ),
       )}

@@ -16,8 +16,8 @@ export function QuickActions() {
       <ActionCard
         icon="document-text"
         color="blue"
-        label="File for someone"
-        detail="Leave or overtime"
+        label="File a request"
+        detail="For an employee"
         onPress={() => navigate('AdminFileRequest')}
       />
       <ActionCard

@@ -20,8 +20,6 @@ import { toggled } from '@/shared/collections';
 import { formatDate, formatRange } from '@/shared/format';
 import type { ImportFile } from './use-import-file';
 
-export { DateChoice, Labelled };
-
 function PeriodChoice({ file: { choices, choose } }: { file: ImportFile }) {
   return (
     <QueryView query={useApi(payrollApi.periods, { limit: 500 })}>

@@ -23,7 +23,12 @@ export function OfficesScreen() {
             <Pill tone={allowsBrowser ? 'warning' : 'good'} label={allowsBrowser ? 'App and browser' : 'App only'} />
           ),
         },
-        { title: 'Radius', sort: 'radiusM', numeric: true, cell: (office) => `${office.radiusM} m` },
+        {
+          title: 'Radius',
+          sort: 'radiusM',
+          numeric: true,
+          cell: (office) => `${office.radiusM.toLocaleString('en-US')} m`,
+        },
       ]}
     />
   );

@@ -51,12 +51,17 @@ export function AdminShell({ section, openScreens, children }: Props) {
               <AccountActions />
             </Row>
           ) : (
-            <IconButton icon={menuOpen ? 'close' : 'menu'} label="Menu" onPress={() => setMenuOpen(!menuOpen)} />
+            <IconButton
+              icon={menuOpen ? 'close' : 'menu'}
+              label={menuOpen ? 'Close the menu' : 'Menu'}
+              onPress={() => setMenuOpen(!menuOpen)}
+            />
           )}
         </Row>
         {showsMenu && (
           <Sidebar current={section} onChoose={closeMenu}>
             <View style={styles.account}>
+              <Text variant="heading">{name}</Text>
               <AccountActions />
             </View>
           </Sidebar>
@@ -76,6 +81,6 @@ const useStyles = themedStyles((colors) => ({
   hidden: { display: 'none' },
   sidebar: { width: sizes.sidebar, borderRightWidth: 1, borderRightColor: colors.border },
   name: { maxWidth: 180, marginLeft: 12 },
-  account: { paddingTop: 16 },
+  account: { gap: 10, padding: 8, paddingTop: 20 },
   header: { minHeight: sizes.header, paddingHorizontal: 18, borderBottomWidth: 1, borderBottomColor: colors.border },
 }));
