@@ -32,8 +32,6 @@ const NO_MATCH: Emptiness = {
   message: 'Try fewer words, or another spelling.',
 };
 
-export { Pager };
-
 /** A table that searches, filters, sorts and pages on the server. */
 export function PagedTable<R extends Route>({
   route,
