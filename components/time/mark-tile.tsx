@@ -24,7 +24,7 @@ export function MarkTile({
       style={[styles.tile, { backgroundColor: tone?.fill, borderColor: isToday ? colors.primaryText : 'transparent' }]}
     >
       {date && (
-        <Text wholeWords variant="label" figures maxFontSizeMultiplier={1.5} color={mark ? 'ink' : 'muted'}>
+        <Text style={styles.number} variant="label" figures maxFontSizeMultiplier={1.5} color={mark ? 'ink' : 'muted'}>
           {Number(date.slice(8))}
         </Text>
       )}
@@ -57,5 +57,7 @@ const styles = StyleSheet.create({
     borderRadius: 10,
     borderWidth: 2,
   },
+  // In large text it may cover the tile's border. There are too many of these to measure each.
+  number: { maxWidth: '125%' },
   icon: { height: 18, justifyContent: 'center' },
 });
