@@ -300,3 +300,8 @@ test.each([
   ]);
   expect(source.findings.leftOut.map(({ row }) => row)).toEqual([6, 7, 8]);
 });
+
+test('an empty cell in a log never makes another cell the key that was pressed', async () => {
+  const log = [',0,1,0', '1,,1,0', '1,0,,0', '1,1,1,'].map((cells) => `7,2026-06-15 07:58:10,${cells}`).join('\n');
+  expect((await readLog(sourceOf(log))).map(({ pressed }) => pressed)).toEqual([null, null, 'in', 'out']);
+});

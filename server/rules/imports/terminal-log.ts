@@ -20,6 +20,8 @@ const STATES: PunchType[] = ['in', 'out', 'out', 'in', 'in', 'out'];
 /** User, date, time, terminal and state, once every separator has become a space. */
 const LINE =
   /^(\w{1,20}) (\S+|\S+ \S+ \d{2,4})[ T]([01]?\d|2[0-3]):([0-5]\d)(?::([0-5]\d)(?:\.\d+)?)?(?: ?([AP])M)?(?:$| \d+(?:$| (\d+)(?: \d+){0,3}$))/i;
+/** With the terminal's or the state's cell empty, a later cell would be taken for the state. */
+const EMPTY_CELL_BEFORE_METHOD = /:\d\d[^\t,;|]*(?:[\t,;|][^\t,;|]*)?[\t,;|][ "]*[\t,;|]/;
 const LONGEST_LINE = 200;
 const CORRUPT = 'This line is not a terminal number followed by a real date and time.';
 
@@ -42,7 +44,7 @@ function split(line: string) {
     terminalNo: withoutLeadingZeros(user),
     date,
     intoDayMs: ((hour * 60 + Number(minutes)) * 60 + Number(seconds)) * 1000,
-    pressed: STATES[Number(state)] ?? null,
+    pressed: (!EMPTY_CELL_BEFORE_METHOD.test(line) && STATES[Number(state)]) || null,
   };
 }
 
