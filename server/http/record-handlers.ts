@@ -1,10 +1,10 @@
-import { and, eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, inArray, type SQL, sql } from 'drizzle-orm';
 import type { MySqlColumn, MySqlTable } from 'drizzle-orm/mysql-core';
 import type { z } from 'zod';
 import { newId } from '@/server/db/columns';
 import type { Db } from '@/server/db/connection';
 import { brokenUniqueKey } from '@/server/db/errors';
-import { type Ordering, ordered, readPage } from '@/server/db/paging';
+import { type Ordering, ordered, readPage, withoutIndex } from '@/server/db/paging';
 import type { Context } from '@/server/services/context';
 import { conflict, invalid, notFound } from '@/shared/contract/api-error';
 import type { ListQuery, RecordApi } from '@/shared/contract/records';
@@ -111,16 +111,29 @@ export function recordHandlers<Api extends RecordApi, Table extends RecordTable>
   return [
     handle(api.list, async (context) => {
       const query = context.input as ListQuery & { archived: boolean };
-      const where = and(eq(table.archived, query.archived), ...store.where(query as never, context));
-      const { rows, total } = await readPage(
+      const [inView, filtered] = [eq(table.archived, query.archived), and(...store.where(query as never, context))];
+      const where = filtered ? and(withoutIndex(inView), filtered) : inView;
+      const order = [...ordered(query, store), table.id];
+      // Ids are filtered and sorted much faster than whole rows.
+      const { rows: ids, total } = await readPage(
         query,
         context.db
-          .select()
+          .select({ id: table.id })
           .from(table)
           .where(where)
-          .orderBy(...ordered(query, store), table.id),
+          .orderBy(...order),
         context.db.$count(table, where),
       );
+      const rows = await context.db
+        .select()
+        .from(table)
+        .where(
+          inArray(
+            table.id,
+            ids.map(({ id }) => id),
+          ),
+        )
+        .orderBy(...order);
       return { rows: await present(context, rows as Row<Table>[]), total };
     }),
 

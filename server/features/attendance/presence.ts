@@ -7,7 +7,7 @@ import { daysAround, presenceAt } from '@/server/rules/attendance/presence';
 import type { Context } from '@/server/services/context';
 import { attendanceApi, type CompanyPresence, type Presence, PRESENCES } from '@/shared/api/attendance';
 import { addDays, type CalendarDate, datesIn } from '@/shared/calendar';
-import { codesOf } from '@/shared/collections';
+import { codesOf, groupBy } from '@/shared/collections';
 import { dateOfMinute, minuteOf } from '@/shared/company-time';
 import { sumOf } from '@/shared/money';
 import { inNameOrder, loadPageOf } from './page';
@@ -30,9 +30,13 @@ export async function readCompanyPresence(context: Pick<Context, 'db' | 'clock'>
   // Before the first pay period, people weren't absent: Tapat wasn't in use.
   const [first] = await context.db.select({ day: min(payGroups.firstPeriodStart) }).from(payGroups);
   const isCounted = (day: CalendarDate, presence: Presence) => presence !== 'absent' || day >= (first?.day ?? day);
+  const alike = [...groupBy(staff, ({ presences, presenceNow }) => presences + presenceNow).values()];
   const headcounts = (has: (person: (typeof staff)[number], presence: Presence) => boolean) =>
     Object.fromEntries(
-      codesOf(PRESENCES).map((presence) => [presence, sumOf(staff, (person) => Number(has(person, presence)))]),
+      codesOf(PRESENCES).map((presence) => [
+        presence,
+        sumOf(alike, (people) => (has(people[0]!, presence) ? people.length : 0)),
+      ]),
     ) as Record<Presence, number>;
   return {
     now: headcounts((person, presence) => person.presenceNow === presence),

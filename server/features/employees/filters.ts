@@ -93,7 +93,7 @@ export const employeesMatching = (filters: Omit<ChosenPeople, 'count'>, context:
   equalsIfGiven(employees.employmentStatus, filters.employmentStatus),
   equalsIfGiven(employees.faceEnrolled, filters.faceEnrolled),
   filters.officeId ? has(employeeOffices.employeeId, eq(employeeOffices.officeId, filters.officeId)) : undefined,
-  filters.needs && and(isStaff(context), HAS_NEED[filters.needs]),
+  filters.needs && withoutIndex(and(isStaff(context), HAS_NEED[filters.needs])),
   filters.only && inArray(employees.id, filters.only),
   filters.except && notInArray(employees.id, filters.except),
 ];

@@ -65,14 +65,16 @@ async function writeDraft(
   const { db, clock } = context;
   await db.delete(payslips).where(and(eq(payslips.payPeriodId, period.id), equalsIfGiven(payslips.employeeId, only)));
   const { cutoff, batches } = await openRun(context, period, { only });
-  const checks = await Promise.all([checkRequests(db, period, only), checkNumbers(db, numbersAmong)]);
+  let checks: ((employeeId: string) => Problem[])[] | undefined;
   const failures = only ? (period.failures ?? []).filter(({ employeeId }) => employeeId !== only) : [];
   for await (const { computed, progress, ...batch } of batches) {
     failures.push(...batch.failures);
+    // Read only now, while the next batches are being computed.
+    const checked = (checks ??= await Promise.all([checkRequests(db, period, only), checkNumbers(db, numbersAmong)]));
     const reviewed = computed.map(({ stored, problems }) => ({
       ...stored,
       id: payslipId ?? newId(),
-      problems: [...problems, ...checks.flatMap((check) => check(stored.summary.employeeId))],
+      problems: [...problems, ...checked.flatMap((check) => check(stored.summary.employeeId))],
     }));
     await Promise.all([storePayslips(db, period, reviewed), progress.done < progress.total && report?.(progress)]);
   }

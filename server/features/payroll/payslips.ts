@@ -34,22 +34,28 @@ const selectSummaries = (db: Db) =>
     .innerJoin(payPeriods, ofPeriod)
     .innerJoin(employees, ofEmployee);
 
-export async function listPayslips(db: Db, query: ListQuery, scope: SQL | undefined) {
-  const where = and(scope, ofEmployeeMatching(db, payslips.employeeId, query.search));
+export async function listPayslips(db: Db, query: ListQuery & { payPeriodId?: string }, scope: SQL | undefined) {
+  const where = and(
+    scope,
+    equalsIfGiven(payslips.payPeriodId, query.payPeriodId),
+    ofEmployeeMatching(db, payslips.employeeId, query.search),
+  );
   const order = ordered(query, {
     sortable: { employeeName: employees.lastName, gross: payslips.gross, tax: payslips.tax, net: payslips.net },
     usualOrder: [desc(payslips.payDate), employees.lastName, desc(payslips.id)],
   });
-  const paydays = await db
+  const counting = db
     .select({ payDate: payslips.payDate, people: count() })
     .from(payslips)
     .innerJoin(payPeriods, ofPeriod)
     .where(where)
     .groupBy(payslips.payDate)
-    .orderBy(desc(payslips.payDate));
+    .orderBy(desc(payslips.payDate))
+    .execute();
   // Names are slow to sort, so only the paydays that the page reaches are sorted, and only as ids.
   let left = query.offset + query.limit;
-  const earliest = query.sort ? undefined : paydays.find(({ people }) => (left -= people) <= 0);
+  const earliest =
+    query.sort || query.payPeriodId ? undefined : (await counting).find(({ people }) => (left -= people) <= 0);
   const page = db
     .select({ id: payslips.id })
     .from(payslips)
@@ -60,9 +66,12 @@ export async function listPayslips(db: Db, query: ListQuery, scope: SQL | undefi
     .limit(query.limit)
     .offset(query.offset)
     .as('page');
-  const rows = await selectSummaries(db)
-    .innerJoin(page, eq(page.id, payslips.id))
-    .orderBy(...order);
+  const [rows, paydays] = await Promise.all([
+    selectSummaries(db)
+      .innerJoin(page, eq(page.id, payslips.id))
+      .orderBy(...order),
+    counting,
+  ]);
   return { rows, total: sumOf(paydays, ({ people }) => people) };
 }
 
@@ -96,11 +105,7 @@ export const payslipHandlers = [
     listPayslips(
       db,
       input,
-      and(
-        equalsIfGiven(payslips.payPeriodId, input.payPeriodId),
-        equalsIfGiven(payslips.employeeId, input.employeeId),
-        equalsIfGiven(payslips.held, input.held),
-      ),
+      and(equalsIfGiven(payslips.employeeId, input.employeeId), equalsIfGiven(payslips.held, input.held)),
     ),
   ),
   handle(payslipApi.get, ({ db, input }) => readPayslip(db, input.id)),

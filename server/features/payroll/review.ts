@@ -27,8 +27,8 @@ export const reviewHandlers = [
   handle(payrollApi.problems, async ({ db, input }) => {
     const page = await listPayslips(
       db,
-      input,
-      and(eq(payslips.payPeriodId, input.id), sql`${payslips.problemKinds} & ${bitOf(input.kind)} > 0`),
+      { ...input, payPeriodId: input.id },
+      sql`${payslips.problemKinds} & ${bitOf(input.kind)} > 0`,
     );
     const details = await db
       .select({ id: payslipDetails.payslipId, problems: payslipDetails.problems })
