@@ -32,7 +32,7 @@ const rosterDay = timeRecord.pick({ date: true, shift: true, restDay: true }).ex
 
 export type RosterDay = z.output<typeof rosterDay>;
 
-export const rotation = z
+const rotation = z
   .object({
     employeeIds: z.array(id).min(1, 'Choose at least one person.').max(200),
     from: calendarDate,

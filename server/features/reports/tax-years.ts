@@ -5,6 +5,7 @@ import { offices } from '@/server/db/schema/offices';
 import { payslips } from '@/server/db/schema/payslips';
 import { loadLaw } from '@/server/features/law/tables';
 import { Exact } from '@/server/rules/exact';
+import { daysPerYearWith } from '@/server/rules/pay/rates';
 import { taxStillDue, taxYearOf } from '@/server/rules/reports/tax-year';
 import { minimumWageIn } from '@/server/rules/statutory/amounts';
 import { type Context, today } from '@/server/services/context';
@@ -15,7 +16,7 @@ import { hasOpeningIn, idsByName, loadOpenings } from './people';
 import { hasUnpostedRuns, paidWithin, postedPay, YEAR_AT_A_TIME } from './posted-pay';
 import { warningAbout } from './report';
 
-const SIX_DAY_YEAR = 313;
+const SIX_DAY_YEAR = daysPerYearWith(1);
 
 const wageOf = (dailyRate: Centavos, daysPerYear: number) => ({
   dailyRate,

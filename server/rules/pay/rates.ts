@@ -12,16 +12,14 @@ export interface DayRate {
 }
 export type RateOn = (plan: Pick<DayPlan, 'date' | 'restDaysPerWeek'>) => DayRate;
 
-/** By the number of rest days in a week. */
-const DAYS_PER_YEAR = [365, 313];
-const FIVE_DAY_YEAR = 261;
+export const daysPerYearWith = (restDaysPerWeek: number) => [365, 313][restDaysPerWeek] ?? 261;
 
 /** Days at the same rate get the same object, so that their time can be added up before it is priced. */
 export function ratesOf({ rates, span }: TimePayFacts): RateOn {
   const known: (DayRate & { amount: number })[] = [];
   return (plan) => {
     const { kind, amount } = inForceOn(rates, plan.date)!;
-    const daysPerYear = span.terms.daysPerYear ?? DAYS_PER_YEAR[plan.restDaysPerWeek] ?? FIVE_DAY_YEAR;
+    const daysPerYear = span.terms.daysPerYear ?? daysPerYearWith(plan.restDaysPerWeek);
     let rate = known.find((each) => each.amount === amount && each.kind === kind && each.daysPerYear === daysPerYear);
     if (!rate) {
       const yearly = Exact.of(amount).times(kind === 'daily' ? daysPerYear : 12);
