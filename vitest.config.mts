@@ -1,6 +1,14 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   resolve: { alias: { '@': import.meta.dirname } },
-  test: { include: ['test/**/*.test.ts'], exclude: ['test/native/**'], testTimeout: 60_000, hookTimeout: 120_000 },
+  test: {
+    include: ['test/**/*.test.ts'],
+    exclude: ['test/native/**'],
+    testTimeout: 60_000,
+    hookTimeout: 120_000,
+    // Each worker's server can hold 22 of the 151 connections that MySQL allows by default.
+    maxWorkers: Math.min(availableParallelism(), 4),
+  },
 });
