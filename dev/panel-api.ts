@@ -15,7 +15,6 @@ export const PLACES = {
 export const SUBJECTS = {
   self: 'This person',
   dark: 'In the dark',
-
   stranger: 'Someone else',
   nobody: 'Nobody',
   webcam: 'Webcam',

@@ -28,9 +28,10 @@ export async function startBuiltServer(
   return {
     url,
     pid: child.pid,
-    async stop(signal: NodeJS.Signals = 'SIGTERM') {
+    /** Gives its exit code and signal. */
+    stop(signal: NodeJS.Signals = 'SIGTERM') {
       child.kill(signal);
-      await ended;
+      return ended;
     },
   };
 }

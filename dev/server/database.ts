@@ -32,9 +32,8 @@ export async function createScratchDatabase() {
   return {
     url: databaseUrl(name),
     drop: () => dropDatabase(name),
-    /** Leaves a fresh install. Jobs stay, because the running server registered its recurring ones there. */
     async empty() {
-      const tables = (await tablesOf(name)).filter((table) => !['jobs', '__drizzle_migrations'].includes(table));
+      const tables = (await tablesOf(name)).filter((table) => table !== '__drizzle_migrations');
       await execute(
         `set foreign_key_checks = 0; begin; ${tables.map((table) => `delete from ${name}.${table};`).join(' ')} commit`,
       );

@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { eq, sql } from 'drizzle-orm';
 import { SMTPServer } from 'smtp-server';
-import { beforeEach, describe, expect, onTestFinished, test, vi } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { addFirstAdmin } from '@/dev/company/actors';
 import { connect } from '@/server/db/connection';
 import { isDatabaseDown } from '@/server/db/errors';
@@ -14,7 +14,7 @@ import { defineJob, enqueue, secondsFromNow } from '@/server/services/jobs/queue
 import { startJobRunner } from '@/server/services/jobs/runner';
 import { sendCodeMail, sendMail } from '@/server/services/mail-outbox';
 import { createSmtpMailer } from '@/server/services/mailer';
-import { MAIL_JOB, operationsApi } from '@/shared/api/operations';
+import { operationsApi } from '@/shared/api/operations';
 import { MINUTE_MS } from '@/shared/calendar';
 import { serverForTests } from '@/test/support/api';
 import { captureLog } from '@/test/support/log';
@@ -81,7 +81,12 @@ describe('jobs', () => {
     await runnerOf(job);
     await eventually(() => rowOf(queued)).toMatchObject({ status: 'failed' });
     expect(job.run).not.toHaveBeenCalled();
-    await server.context.db.delete(jobs).where(eq(jobs.id, queued.jobId));
+  });
+
+  test('a recurring job runs unasked, and again after its interval', async () => {
+    const job = defineJob({ kind: 'tick', everySeconds: 1, run: vi.fn() });
+    await runnerOf(job);
+    await eventually(() => job.run.mock.calls.length).toBeGreaterThan(1);
   });
 });
 
@@ -108,15 +113,13 @@ describe('mail', () => {
     onTestFinished(() => new Promise((resolve) => smtp.close(resolve)));
     return `smtp://127.0.0.1:${smtp.server.address().port}`;
   }
-  beforeEach(async () => void (await server.context.db.delete(jobs).where(eq(jobs.kind, MAIL_JOB))));
-
   test('HR is told while it can’t go out; then it arrives, except a code that has expired', async () => {
     captureLog(server);
     const { call } = await addFirstAdmin(server);
     const send = sendThrough(await smtpThatAnswers(451));
     const notice = await sendMail(server.context, mail('Notice'));
     await eventually(() => call(operationsApi.failing, {})).toMatchObject([{ kind: 'mail', waiting: 1, givenUp: 0 }]);
-    vi.spyOn(Date, 'now').mockReturnValueOnce(Date.now() - 10 * MINUTE_MS);
+    vi.spyOn(Date, 'now').mockReturnValueOnce(Date.now() - 11 * MINUTE_MS);
     const code = await sendCodeMail(server.context, mail('Code'));
     await eventually(() => rowOf(code)).toMatchObject({ status: 'failed', input: null });
 

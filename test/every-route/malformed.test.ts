@@ -7,8 +7,6 @@ import { SHEET_KINDS } from '@/shared/api/imports';
 import { requestFor } from '@/shared/contract/client';
 import { takesBody } from '@/shared/contract/route';
 import { captureLog } from '@/test/support/log';
-import { adminRoutes } from './admin-routes';
-import { employeeRoutes } from './employee-routes';
 import { fieldsOf, ODD_CELLS, spoiledInputs } from './odd-values';
 import { openSandbox } from './sandbox';
 
@@ -33,7 +31,7 @@ let sandbox, table;
 
 beforeAll(async () => {
   sandbox = await openSandbox();
-  table = { ...employeeRoutes(sandbox.world), ...adminRoutes(sandbox.world) };
+  ({ table } = sandbox);
 });
 afterAll(() => sandbox.close());
 

@@ -4,8 +4,6 @@ import { declaredRoutes } from '@/scripts/contract';
 import { everyRow } from '@/test/support/rows';
 import { NUMBERS } from '@/test/support/whole-company';
 import { CALLERS, only, SIGNED_OUT } from './access';
-import { adminRoutes } from './admin-routes';
-import { employeeRoutes } from './employee-routes';
 import { handlers, openSandbox } from './sandbox';
 
 const routes = await declaredRoutes();
@@ -13,7 +11,7 @@ let sandbox, table;
 
 beforeAll(async () => {
   sandbox = await openSandbox();
-  table = { ...employeeRoutes(sandbox.world), ...adminRoutes(sandbox.world) };
+  ({ table } = sandbox);
 });
 afterEach(async () => void (await sandbox.undo()));
 afterAll(() => sandbox.close());
@@ -65,7 +63,7 @@ test('each declared route is served once and has one line in the tables, and the
   expect(Object.keys(table).sort()).toEqual(Object.keys(routes).sort());
 });
 
-test.each(Object.keys(routes))('%s', (name) => {
+test.each(Object.keys(routes))('%s admits only its callers, and shows each only what they may see', (name) => {
   expect(table[name], 'Add its line to employee-routes.ts or admin-routes.ts').toBeDefined();
   return tryAsEveryCaller(name, ...table[name]);
 });

@@ -22,6 +22,8 @@ import { ApiError } from '@/shared/contract/api-error';
 import { startTestServer } from '@/test/support/company';
 import { faces } from '@/test/support/faces';
 import { buildWholeCompany } from '@/test/support/whole-company';
+import { adminRoutes } from './admin-routes';
+import { employeeRoutes } from './employee-routes';
 
 export const handlers = features.flatMap((feature) => feature.handlers);
 
@@ -66,7 +68,7 @@ export async function openSandbox() {
   };
   const [job] = await server.context.db.select().from(jobs).where(eq(jobs.status, 'done')).limit(1);
   const world = { ...company, device, message, job, codes, jpeg: await faces.nobody.selfie(), now: server.clock.now() };
-  // The server's own recurring jobs would wait on the transaction's locks.
+  // Mail that the server has yet to send would wait on the transaction's locks.
   await server.context.db.update(jobs).set({ status: 'queued', dueAt: secondsFromNow(DAY_SECONDS) });
   const lastOldId = newId();
 
@@ -86,6 +88,7 @@ export async function openSandbox() {
   return {
     url,
     world,
+    table: { ...employeeRoutes(world), ...adminRoutes(world) },
     tokens,
     context,
     /** Gives the status with the reply or the refusal. */

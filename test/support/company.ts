@@ -1,8 +1,12 @@
+import { setTimeout as pause } from 'node:timers/promises';
+import { and, ne } from 'drizzle-orm';
 import { actingAs, addFirstAdmin, clientFor } from '@/dev/company/actors';
 import { enrol, honestSubmission, uploadJpeg } from '@/dev/company/steps';
 import { createScratchDatabase } from '@/dev/server/database';
 import { startLocalServer } from '@/dev/server/local-server';
 import { codeIn } from '@/dev/server/mail-catcher';
+import { idBatches } from '@/server/db/id-batches';
+import { jobs } from '@/server/db/schema/jobs';
 import { authApi } from '@/shared/api/auth';
 import { employeeApi } from '@/shared/api/employees';
 import { officeApi } from '@/shared/api/offices';
@@ -16,10 +20,25 @@ export const MAKATI = { lat: 14.5547, lng: 121.0244 };
 /** `manila('2026-06-01 08:12')` */
 export const manila = (time) => new Date(`${time.replace(' ', 'T')}+08:00`);
 
-/** A real server in a database of its own. `reset` makes it a fresh install at 07:55 on Monday, 1 June 2026. */
+const MONDAY_MORNING = '2026-06-01T07:55:00+08:00';
+
+/** Drops the jobs that wait and lets those that run end, so that none races a test or mails into the next. */
+async function endJobs({ db }) {
+  const isIdle = ne(jobs.status, 'running');
+  for (; ; await pause(10)) {
+    for (const batch of await idBatches(db, jobs, isIdle)) await db.delete(jobs).where(and(batch, isIdle));
+    if (!(await db.$count(jobs))) return;
+  }
+}
+
+/**
+ * A real server in a database of its own: a fresh install at 07:55 on Monday, 1 June 2026, and again after `reset`.
+ * No job recurs by itself, so a test runs the one that it needs.
+ */
 export async function startTestServer(options = {}) {
   const database = await createScratchDatabase();
-  const server = await startLocalServer(database.url, options);
+  const server = await startLocalServer(database.url, { now: MONDAY_MORNING, ...options });
+  await endJobs(server.context);
   const anonymous = clientFor(server);
   return {
     ...server,
@@ -30,9 +49,10 @@ export async function startTestServer(options = {}) {
       return codeIn(await server.inbox.take(email, 'sign-in code'));
     },
     async reset() {
+      await endJobs(server.context);
       await database.empty();
       server.inbox.received.length = 0;
-      server.clock.set(manila('2026-06-01 07:55'));
+      server.clock.set(MONDAY_MORNING);
     },
     close: () => server.close().then(database.drop),
   };
@@ -83,6 +103,9 @@ export async function setUpCompany(
       ...employee,
       call,
       submission,
+      /** Saved by HR, on the record as it now stands. */
+      change: async (changes) =>
+        hr(employeeApi.update, { ...(await hr(employeeApi.get, { id: employee.id })), ...changes }),
       /** Through the phone's route, now. `of` is whose face is in the selfie. */
       punch: async (changes = {}) => call(punchApi.submit, await submission(changes)),
       /** Entered by HR: `enter('2026-06-01 08:12 in', …)`. */

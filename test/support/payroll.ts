@@ -4,7 +4,6 @@ import { insertAll } from '@/server/db/bulk';
 import { newId } from '@/server/db/columns';
 import { employeeRates, employees, employeeSchedules } from '@/server/db/schema/employees';
 import { payslipDetails, payslips } from '@/server/db/schema/payslips';
-import { employeeApi } from '@/shared/api/employees';
 import { payrollApi } from '@/shared/api/payroll';
 import { requestApi } from '@/shared/api/requests';
 import { datesIn, weekdayOf } from '@/shared/calendar';
@@ -12,6 +11,9 @@ import { manila, setUpCompany } from './company';
 
 /** ₱30,000 a month, paid as fully present. */
 export const SALARIED = { rateKind: 'monthly', rate: 30_000_00, punchExempt: true };
+
+/** ₱500 on each of six semi-monthly payslips. */
+export const LOAN = { name: 'Loan', principal: 3000_00, startDate: '2026-06-01', endDate: '2026-08-31' };
 
 export const amountsOf = (payslip, code) =>
   payslip.lines.filter((line) => line.code === code).map(({ amount }) => amount);
@@ -48,8 +50,6 @@ export async function setUpPayroll(server, group = {}, now = '2027-02-01 09:00')
       ...employee,
       add: (route, item) => hr(route, { employeeId, ...item }),
       approve: (request) => hr(requestApi.fileFor, { employeeId, reason: 'Agreed', approved: true, ...request }),
-      change: async (changes) =>
-        hr(employeeApi.update, { ...(await hr(employeeApi.get, { id: employeeId })), ...changes }),
       work: (start, end = start) =>
         employee.enter(
           ...datesIn({ start, end })

@@ -1,5 +1,5 @@
-import { setTimeout as pause } from 'node:timers/promises';
 import { computeDraft, findPeriodId, runPayroll, uploadJpeg } from '@/dev/company/steps';
+import { findLookalikes } from '@/server/features/enrolment/lookalikes';
 import { LAW } from '@/server/rules/statutory/tables';
 import { adjustmentApi } from '@/shared/api/adjustments';
 import { announcementApi, myAnnouncementApi } from '@/shared/api/announcements';
@@ -157,19 +157,8 @@ async function leaveWorkWaiting({ hr }, { owner, colleague, otherApprover }) {
   };
 }
 
-/** A job finds that two people were enrolled with one face. */
-async function lookalikeFound(hr) {
-  for (let look = 0; look < 600; look++) {
-    const [found] = (await hr(enrolmentApi.lookalikes, {})).rows;
-    if (found) return found;
-    await pause(100);
-  }
-  throw new Error('No lookalike was found.');
-}
-
 /** A small company with every kind of record, on 1 July 2026, with the second cutoff of June in draft. Most are the owner's. */
 export async function buildWholeCompany(server) {
-  server.clock.set(manila('2026-06-01 07:55'));
   const basics = await setUpCompany(server);
   const people = await hirePeople(basics);
   const paid = await payFirstCutoff(server, basics, people);
@@ -177,5 +166,7 @@ export async function buildWholeCompany(server) {
   const waiting = await leaveWorkWaiting(basics, people);
   const draft = { id: await findPeriodId(basics.hr, basics.payGroup.id, '2026-06-16') };
   await computeDraft(basics.hr, draft.id);
-  return { ...basics, ...people, ...paid, ...waiting, spare, draft, lookalike: await lookalikeFound(basics.hr) };
+  await findLookalikes.run(server.context);
+  const [lookalike] = (await basics.hr(enrolmentApi.lookalikes, {})).rows;
+  return { ...basics, ...people, ...paid, ...waiting, spare, draft, lookalike };
 }
