@@ -24,6 +24,32 @@ async function quietly(work) {
   return work().finally(() => (server.context.log.silent = false));
 }
 
+/** Waits until some of this database's connections are held up at such a statement, and gives them. */
+const connectionsAt = (statement) =>
+  vi.waitFor(
+    async () => {
+      const [waiting] = await server.context.db.execute(
+        sql`select id from information_schema.processlist where db = database() and info like ${statement} and id <> connection_id()`,
+      );
+      expect(waiting).not.toEqual([]);
+      return waiting;
+    },
+    { timeout: 30_000 },
+  );
+
+/** Runs `meanwhile` while a posting's threads wait to read a table that nothing else reads. */
+async function whileThreadsRead(post, meanwhile) {
+  let posting;
+  await server.context.db.transaction(async (tx) => {
+    await tx.execute(sql`lock tables opening_balances write`);
+    posting = post();
+    await connectionsAt('select%opening_balances%')
+      .then(meanwhile)
+      .finally(() => tx.execute(sql`unlock tables`));
+  });
+  return posting;
+}
+
 /** Runs `meanwhile` after a posting has read an employee's facts and before it has recorded anything for them. */
 async function duringPosting(employeeId, post, meanwhile) {
   const { db } = server.context;
@@ -31,15 +57,7 @@ async function duringPosting(employeeId, post, meanwhile) {
   await db.transaction(async (tx) => {
     await tx.insert(payPositions).values({ employeeId, payslipId: newId() });
     posting = post();
-    await vi.waitFor(
-      async () => {
-        const [waiting] = await db.execute(
-          sql`select 1 from information_schema.processlist where db = database() and info like 'insert into _pay_positions%'`,
-        );
-        expect(waiting).toHaveLength(1);
-      },
-      { timeout: 30_000 },
-    );
+    await connectionsAt('insert into _pay_positions%');
     await meanwhile();
     await tx.delete(payPositions).where(eq(payPositions.employeeId, employeeId));
   });
@@ -167,7 +185,7 @@ test('a bad record is named, hides nobody else’s result, and stops the posting
   expect(await post(id)).toHaveLength(4);
 });
 
-test('a company large enough for threads gets the same payslips, failures and posting', async () => {
+test('threads give a large company the same payslips, and one that fails posts nothing', async () => {
   const { db, payThreads } = server.context;
   const { hr, hire, hireMany, draft } = await setUpPayroll(server);
   const [unrated] = await hireMany(FEWEST_PEOPLE_FOR_THREADS);
@@ -189,6 +207,12 @@ test('a company large enough for threads gets the same payslips, failures and po
 
   await db.insert(employeeRates).values({ employeeId: unrated, from: '2020-01-01', kind: 'daily', amount: 800_00 });
   await hr(payrollApi.computeOne, { id, employeeId: unrated });
+  const refusalAfter = (mishap) =>
+    quietly(() => whileThreadsRead(() => refusalOf(hr(payrollApi.post, { id })), mishap));
+  const cutOff = await refusalAfter(([connection]) => db.execute(sql`kill ${connection.id}`));
+  const died = await refusalAfter(() => Promise.all(payThreads.pool.threads.map((thread) => thread.terminate())));
+  expect([cutOff.code, died.code, await countNotices()]).toEqual(['database_unavailable', 'server_fault', 0]);
+
   await hr(payrollApi.post, { id });
   expect([await countNotices(), (await hr(deductionApi.get, loan)).balance]).toEqual([
     FEWEST_PEOPLE_FOR_THREADS + 1,

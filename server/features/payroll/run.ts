@@ -17,6 +17,9 @@ const PEOPLE_PER_BATCH = 250;
 /** Fewer are computed before threads would have started. */
 export const FEWEST_PEOPLE_FOR_THREADS = 1500;
 
+/** Gives a thread's fault the driver's fields back, so that an outage is answered and logged as one. */
+const rethrowWithCause = (fault: Error) => Promise.reject(Object.assign(fault, fault.cause));
+
 /** Prepares to compute a run's payslips, or one person's, from the facts as they now stand. It writes nothing. */
 export async function openRun(
   context: Context,
@@ -30,7 +33,8 @@ export async function openRun(
     ...(await Promise.all([postedThroughOf(db, period.group), loadLaw(db), payDateAfter(db, period)])),
   );
   const threads = payees.length >= FEWEST_PEOPLE_FOR_THREADS ? payThreads : undefined;
-  const compute = (batch: Batch): Promise<BatchResult> => threads?.pool.run(batch) ?? computeBatch(context, batch);
+  const compute = (batch: Batch): Promise<BatchResult> =>
+    threads?.pool.run(batch).catch(rethrowWithCause) ?? computeBatch(context, batch);
 
   async function* computations() {
     let done = 0;

@@ -1,6 +1,7 @@
 import { workerData } from 'piscina';
 import type { Settings } from '@/server/config/settings';
 import { connect } from '@/server/db/connection';
+import { driverErrorOf } from '@/server/db/errors';
 import { createLogger } from '@/server/services/logger';
 import { type Batch, computeBatch } from './batch';
 
@@ -10,5 +11,12 @@ const log = createLogger(settings);
 /** Reads outside the run's transaction, which writes nothing about a batch's people until it has their payslips. */
 export default async function computeOnThread(batch: Batch) {
   const { db, close } = connect(settings.DATABASE_URL, { connections: 1 });
-  return computeBatch({ db, log }, batch).finally(close);
+  try {
+    return await computeBatch({ db, log }, batch);
+  } catch (fault) {
+    // An error leaves a thread without its class or fields, but with its cause.
+    throw Object.assign(fault as Error, { cause: driverErrorOf(fault) });
+  } finally {
+    await close();
+  }
 }
