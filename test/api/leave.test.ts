@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { runPayroll } from '@/dev/company/steps';
+import { computeDraft, findPeriodId, runPayroll } from '@/dev/company/steps';
 import { loadConvertibleLeave, recordConversions } from '@/server/features/leave/conversion';
 import { approvalApi } from '@/shared/api/approvals';
 import { employeeApi } from '@/shared/api/employees';
@@ -153,4 +153,15 @@ test('someone rehired after their final pay starts a new ledger', async () => {
   expect(await leaver.call(leaveApi.myLedger, { leaveTypeId: vacation.id })).toEqual([
     { date: '2026-09-01', kind: 'grant', days: 12, balance: 12 },
   ]);
+});
+
+test('a final pay that is only a draft settles no leave', async () => {
+  const { hr, hire, payGroup } = await setUpApprovers(server);
+  const vacation = await hr(leaveTypeApi.create, { name: 'Vacation', grant: 'yearly', days: 12, convertible: true });
+  const leaver = await hire({ separatedOn: '2026-06-15' });
+  await hr(leaveApi.adjust, { id: leaver.id, leaveTypeId: vacation.id, days: 3, note: 'Brought forward' });
+  server.clock.set(manila('2026-06-20 08:00'));
+  await computeDraft(hr, await findPeriodId(hr, payGroup.id, '2026-06-01'));
+  await hr(employeeApi.update, { ...leaver, hiredOn: '2026-06-20', separatedOn: null });
+  expect((await creditsOf(leaver, vacation)).balance).toBe(15);
 });

@@ -2,6 +2,7 @@ import { and, eq, inArray, lt } from 'drizzle-orm';
 import type { Db } from '@/server/db/connection';
 import { employees } from '@/server/db/schema/employees';
 import { leaveEntries, type LeaveType, leaveTypes } from '@/server/db/schema/leave';
+import { payPeriods } from '@/server/db/schema/pay-groups';
 import { payslips } from '@/server/db/schema/payslips';
 import { isLive, requests } from '@/server/db/schema/requests';
 import { byEmployee } from '@/server/features/employees/terms';
@@ -21,7 +22,8 @@ const loadRehired = (db: Db, ids: string[]) =>
     .select({ id: employees.id })
     .from(employees)
     .innerJoin(payslips, and(eq(payslips.employeeId, employees.id), lt(payslips.periodEnd, employees.hiredOn)))
-    .where(and(inArray(employees.id, ids), eq(payslips.kind, 'final')))
+    .innerJoin(payPeriods, eq(payPeriods.id, payslips.payPeriodId))
+    .where(and(inArray(employees.id, ids), eq(payslips.kind, 'final'), eq(payPeriods.status, 'posted')))
     .then(byId);
 
 /** Reads the facts behind many people's balances at once, and gives a way to pick out one person's account of one type. */
