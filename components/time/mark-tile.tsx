@@ -4,7 +4,7 @@ import { Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { toneColors } from '@/constants/theme';
 import { useColors } from '@/hooks/use-theme';
-import type { CalendarDate } from '@/shared/calendar';
+import { type CalendarDate, dayOfMonth } from '@/shared/calendar';
 import { type DayMark, MARKS } from './day-mark';
 
 /** One day of a calendar or grid. With `date`, it shows the day's number too. */
@@ -25,7 +25,7 @@ export function MarkTile({
     >
       {date && (
         <Text style={styles.number} variant="label" figures maxFontSizeMultiplier={1.5} color={mark ? 'ink' : 'muted'}>
-          {Number(date.slice(8))}
+          {dayOfMonth(date)}
         </Text>
       )}
       <View style={styles.icon}>{mark && <Icon name={mark.icon} size={16} tint={tone?.ink} />}</View>

@@ -5,6 +5,7 @@ import { create } from 'zustand';
 import { radius } from '@/constants/theme';
 import { themedStyles } from '@/hooks/use-theme';
 import { useOpenQuestion } from '@/lib/confirm';
+import { isBrowser } from '@/lib/device/identity';
 import { Button, IconButton } from './button';
 import { useDialogFocus } from './dialog-focus';
 import { FieldScroll } from './field-scroll';
@@ -77,7 +78,7 @@ export function Dialog(props: Props) {
 function OpenQuestion({ overDialog }: { overDialog: boolean }) {
   const { question, answer } = useOpenQuestion();
   useEffect(() => {
-    if (question && Platform.OS !== 'web') Keyboard.dismiss();
+    if (question && !isBrowser) Keyboard.dismiss();
   }, [question]);
   if (!question || !answer) return null;
   const decline = () => answer(false);

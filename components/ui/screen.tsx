@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useEffect, useState } from 'react';
-import { KeyboardAvoidingView, Platform, RefreshControl, View } from 'react-native';
+import { KeyboardAvoidingView, RefreshControl, View } from 'react-native';
 import { sizes } from '@/constants/theme';
 import { themedStyles, useIsDesktop } from '@/hooks/use-theme';
+import { isBrowser } from '@/lib/device/identity';
 import { refreshAll } from '@/lib/query-client';
 import { IconButton } from './button';
 import { FieldScroll } from './field-scroll';
@@ -47,7 +48,7 @@ export function usePullToRefresh() {
     setRefreshing(true);
     void refreshAll().finally(() => setRefreshing(false));
   }
-  return Platform.OS === 'web' ? undefined : <RefreshControl refreshing={refreshing} onRefresh={refresh} />;
+  return isBrowser ? undefined : <RefreshControl refreshing={refreshing} onRefresh={refresh} />;
 }
 
 export function usePageStyle(wide?: boolean) {

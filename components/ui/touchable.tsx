@@ -1,6 +1,7 @@
 import type { KeyboardEvent } from 'react';
-import { Platform, Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { useColors } from '@/hooks/use-theme';
+import { isBrowser } from '@/lib/device/identity';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   style?: StyleProp<ViewStyle>;
@@ -9,7 +10,6 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'
   activeFill?: string;
 }
 
-const IN_BROWSER = Platform.OS === 'web';
 /** react-native-web lets Space press only buttons. */
 const PRESSED_BY_SPACE = ['checkbox', 'radio', 'switch', 'tab'];
 
@@ -21,7 +21,7 @@ export function Touchable({ style, activeFill, onPress, role = 'button', disable
     event.preventDefault();
     if (!event.repeat) onPress?.();
   }
-  const keys: object = IN_BROWSER && PRESSED_BY_SPACE.includes(role) ? { onKeyDown } : {};
+  const keys: object = isBrowser && PRESSED_BY_SPACE.includes(role) ? { onKeyDown } : {};
   return (
     <Pressable
       role={role}
@@ -30,7 +30,7 @@ export function Touchable({ style, activeFill, onPress, role = 'button', disable
       onPress={() => onPress?.()}
       style={({ pressed, hovered }) => [
         // The browser draws this ring only when the keyboard brought the focus.
-        IN_BROWSER && { outlineColor: colors.info, outlineWidth: 3, outlineOffset: role === 'row' ? -3 : 2 },
+        isBrowser && { outlineColor: colors.info, outlineWidth: 3, outlineOffset: role === 'row' ? -3 : 2 },
         style,
         (pressed || hovered) && { backgroundColor: activeFill ?? colors.primarySoft },
         disabled && { opacity: 0.55 },

@@ -115,7 +115,7 @@ export function recordHandlers<Api extends RecordApi, Table extends RecordTable>
       const where = filtered ? and(withoutIndex(inView), filtered) : inView;
       const order = [...ordered(query, store), table.id];
       // Ids are filtered and sorted much faster than whole rows.
-      const { rows: ids, total } = await readPage(
+      const { rows: page, total } = await readPage(
         query,
         context.db
           .select({ id: table.id })
@@ -124,15 +124,11 @@ export function recordHandlers<Api extends RecordApi, Table extends RecordTable>
           .orderBy(...order),
         context.db.$count(table, where),
       );
+      const ids = page.map(({ id }) => id);
       const rows = await context.db
         .select()
         .from(table)
-        .where(
-          inArray(
-            table.id,
-            ids.map(({ id }) => id),
-          ),
-        )
+        .where(inArray(table.id, ids))
         .orderBy(...order);
       return { rows: await present(context, rows as Row<Table>[]), total };
     }),

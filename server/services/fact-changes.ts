@@ -4,7 +4,7 @@ import type { Db } from '@/server/db/connection';
 import { employees } from '@/server/db/schema/employees';
 import { factChanges } from '@/server/db/schema/fact-changes';
 import type { CalendarDate } from '@/shared/calendar';
-import { batchesOf } from '@/shared/collections';
+import { batchesOf, idsOf } from '@/shared/collections';
 import { instantAt } from '@/shared/company-time';
 import { raiseFactRevisions } from './fact-revisions';
 
@@ -13,10 +13,7 @@ import { raiseFactRevisions } from './fact-revisions';
  * Payroll then knows which posted periods to look at again, and need not recompute a year for everyone.
  */
 export async function markFactsChanged(db: Db, who: string[] | 'everyone', from: Date | CalendarDate) {
-  const ids =
-    who === 'everyone'
-      ? (await db.select({ id: employees.id }).from(employees)).map(({ id }) => id)
-      : [...new Set(who)];
+  const ids = who === 'everyone' ? idsOf(await db.select({ id: employees.id }).from(employees)) : [...new Set(who)];
   const since = typeof from === 'string' ? instantAt(from) : from;
   for (const batch of batchesOf(ids.sort(), BATCH_ROWS)) {
     await db

@@ -6,10 +6,10 @@ import { offices } from '@/server/db/schema/offices';
 import { payGroups } from '@/server/db/schema/pay-groups';
 import { shifts } from '@/server/db/schema/shifts';
 import { byEmployee, withTermsOn } from '@/server/features/employees/terms';
-import { BY_NAME } from '@/server/features/schedules/people';
+import { BY_NAME, idsByName } from '@/server/features/schedules/people';
 import type { Directory } from '@/server/rules/imports/masterlist-cells';
 import { type Context, today } from '@/server/services/context';
-import { batchesOf, byId, idsOf } from '@/shared/collections';
+import { batchesOf, byId } from '@/shared/collections';
 
 /** Everyone as they stand today, by name. A person's terminal number is the one at their home office. */
 export async function loadMasterlist(context: Context) {
@@ -23,12 +23,7 @@ export async function loadMasterlist(context: Context) {
   };
   const numbers = await db.select().from(terminalNumbers).orderBy(terminalNumbers.terminalNo);
   const numbersOf = byEmployee(numbers);
-  const ids = idsOf(
-    await db
-      .select({ id: employees.id })
-      .from(employees)
-      .orderBy(...BY_NAME),
-  );
+  const ids = await idsByName(db);
 
   const people = [];
   // In batches, since opening everyone's sealed numbers at once would hold up the server.

@@ -5,12 +5,12 @@ import { requestEvents, requests } from '@/server/db/schema/requests';
 import { byEmployee } from '@/server/features/employees/terms';
 import type { AttendanceDay, DayRecord } from '@/server/rules/attendance/types';
 import type { Approval } from '@/shared/api/payslips';
-import { groupBy } from '@/shared/collections';
+import { groupBy, idsOf } from '@/shared/collections';
 import { instantOfMinute } from '@/shared/company-time';
 
 /** Reads who approved these requests. Gives a look-up of those that are behind some of an employee's days. */
 export async function loadApprovals(db: Db, approved: { id: string }[]) {
-  const ids = [...new Set(approved.map(({ id }) => id))];
+  const ids = [...new Set(idsOf(approved))];
   const { id, employeeId, type, dateFrom, dateTo } = requests;
   const query = db
     .select({ employeeId, request: { id, type, dateFrom, dateTo }, approver: employeeName })

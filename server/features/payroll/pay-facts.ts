@@ -13,7 +13,7 @@ import { isFinalPay } from '@/server/rules/pay/payslip';
 import { asNowEmployed, missedSpans, projectedSpans, spansBefore, unpaidSpanOf } from '@/server/rules/pay/spans';
 import type { Cutoff, PaidSpan, PayFacts } from '@/server/rules/pay/types';
 import type { OpeningBalance } from '@/shared/api/opening-balances';
-import { byId } from '@/shared/collections';
+import { byId, idsOf } from '@/shared/collections';
 import { instantAt, type Minute } from '@/shared/company-time';
 import type { Payee } from './payees';
 import { loadTimeFacts } from './time-facts';
@@ -90,7 +90,7 @@ export async function loadPayFacts(
   [allEarnings, allAdjustments, allDeductions]: PayItems,
   now: Minute,
 ) {
-  const ids = people.map(({ id }) => id);
+  const ids = idsOf(people);
   const regular = cutoff.kind === 'regular';
   const leavers = people.filter((employee) => isFinalPay({ employee, position: employee.position }, cutoff));
   const [carries, allOpenings, changed, leave] = await Promise.all([

@@ -7,7 +7,7 @@ import { findPayGroup, findPeriod } from '@/server/features/pay-groups/periods';
 import { citationsFor } from '@/server/rules/pay/cutoff';
 import type { Context } from '@/server/services/context';
 import type { DraftChange } from '@/shared/api/payroll';
-import { codesOf } from '@/shared/collections';
+import { codesOf, idsOf } from '@/shared/collections';
 import { instantOfMinute, type Minute, minuteAt, minuteOf } from '@/shared/company-time';
 import { conflict } from '@/shared/contract/api-error';
 import { countOf, formatInstant } from '@/shared/format';
@@ -84,13 +84,7 @@ export async function postPeriod(context: Context, periodId: string) {
       for (const figure of codesOf(costs)) costs[figure] += stored.summary[figure];
     }
     if (changes.length) continue;
-    if (withNewerDetails.length)
-      await db.delete(payslips).where(
-        inArray(
-          payslips.id,
-          withNewerDetails.map(({ id }) => id),
-        ),
-      );
+    if (withNewerDetails.length) await db.delete(payslips).where(inArray(payslips.id, idsOf(withNewerDetails)));
     await storePayslips(db, period, withNewerDetails);
     await settle(context, period, posted);
   }

@@ -5,7 +5,7 @@ import { payslipDetails, payslips } from '@/server/db/schema/payslips';
 import { findPeriod } from '@/server/features/pay-groups/periods';
 import { handle } from '@/server/http/handler';
 import { payrollApi, PROBLEM_KINDS } from '@/shared/api/payroll';
-import { byId, codesOf } from '@/shared/collections';
+import { byId, codesOf, idsOf } from '@/shared/collections';
 import { sumOf } from '@/shared/money';
 import { listPayslips } from './payslips';
 import { bitOf } from './store';
@@ -33,12 +33,7 @@ export const reviewHandlers = [
     const details = await db
       .select({ id: payslipDetails.payslipId, problems: payslipDetails.problems })
       .from(payslipDetails)
-      .where(
-        inArray(
-          payslipDetails.payslipId,
-          page.rows.map(({ id }) => id),
-        ),
-      )
+      .where(inArray(payslipDetails.payslipId, idsOf(page.rows)))
       .then(byId);
     const problemsOf = (id: string) => details.get(id)?.problems.filter(({ kind }) => kind === input.kind) ?? [];
     return { ...page, rows: page.rows.map((row) => ({ ...row, problems: problemsOf(row.id) })) };

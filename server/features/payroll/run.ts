@@ -6,7 +6,7 @@ import { payDateAfter, type PeriodWithGroup, postedThroughOf } from '@/server/fe
 import { cutoffOf } from '@/server/rules/pay/cutoff';
 import type { Context } from '@/server/services/context';
 import { workingAhead } from '@/server/services/turns';
-import { batchesOf } from '@/shared/collections';
+import { batchesOf, idsOf } from '@/shared/collections';
 import { minuteOf } from '@/shared/company-time';
 import { type Batch, type BatchResult, computeBatch } from './batch';
 import { loadPayItems } from './pay-facts';
@@ -40,11 +40,7 @@ export async function openRun(
     let done = 0;
     for (const people of batchesOf(payees, PEOPLE_PER_BATCH)) {
       // Locks are taken while the caller isn't writing. A write queued behind a deadlock would miss its transaction.
-      const items = await loadPayItems(
-        db,
-        people.map(({ id }) => id),
-        lock,
-      );
+      const items = await loadPayItems(db, idsOf(people), lock);
       const progress = { done: (done += people.length), total: payees.length };
       yield async () => ({ ...(await compute({ people, items, cutoff, now: minuteOf(clock.now()) })), progress });
     }

@@ -10,7 +10,7 @@ import { holidaysAt } from '@/server/rules/holidays';
 import { firstDayNeeded, LOOK_BACK_DAYS } from '@/server/rules/pay/holiday-pay';
 import type { TimePayFacts, TimeSpan } from '@/server/rules/pay/types';
 import { addDays, type DateRange, earlierOf } from '@/shared/calendar';
-import { groupBy } from '@/shared/collections';
+import { groupBy, idsOf } from '@/shared/collections';
 import type { Minute } from '@/shared/company-time';
 import { conflict } from '@/shared/contract/api-error';
 import { loadApprovals } from './evidence';
@@ -33,11 +33,7 @@ async function loadSpansOfPeriod(db: Db, period: DateRange, wanted: Wanted[]) {
     return { facts, range: { start: firstDayNeeded(period, facts), end: period.end } };
   });
   const start = planned.map(({ range }) => range.start).reduce(earlierOf);
-  const punches = await loadAcceptedPunches(
-    db,
-    people.map(({ id }) => id),
-    withNeighbours({ start, end: period.end }),
-  );
+  const punches = await loadAcceptedPunches(db, idsOf(people), withNeighbours({ start, end: period.end }));
   return planned.map(({ facts, range }) => ({ range, punches: punches.get(facts.employee.id) ?? [], ...facts }));
 }
 
@@ -46,7 +42,7 @@ async function loadSpansOfPeriod(db: Db, period: DateRange, wanted: Wanted[]) {
  * days are worked out when `timeOf` is asked for them, because holding everyone's costs more than computing them.
  */
 export async function loadTimeFacts(db: Db, wanted: Wanted[], now: Minute) {
-  const ids = [...new Set(wanted.map(({ id }) => id))];
+  const ids = [...new Set(idsOf(wanted))];
   const [rates, maternity] = await Promise.all([
     loadRates(db, ids),
     loadMaternityLeave(db, inArray(requests.employeeId, ids)).then(byEmployee),

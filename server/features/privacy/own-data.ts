@@ -23,6 +23,7 @@ import { findEmployee } from '@/server/features/employees/lookup';
 import { listReferences } from '@/server/features/enrolment/references';
 import { type Context, today } from '@/server/services/context';
 import { readPhoto } from '@/server/services/media-store';
+import { idsOf } from '@/shared/collections';
 import type { Download } from '@/shared/contract/route';
 
 /** Their rows of these are given whole. */
@@ -112,10 +113,6 @@ export async function packOwnData(context: Context, employeeId: string): Promise
   return {
     type: 'application/zip',
     fileName: `tapat-my-data-${today(context)}.zip`,
-    body: zipped(
-      db,
-      await readRecords(db, employeeId),
-      photos.map(({ id }) => id),
-    ),
+    body: zipped(db, await readRecords(db, employeeId), idsOf(photos)),
   };
 }

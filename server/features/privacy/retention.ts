@@ -7,7 +7,7 @@ import { punches } from '@/server/db/schema/punches';
 import { offeredPhotos, referencePhotos } from '@/server/db/schema/reference-photos';
 import { requests } from '@/server/db/schema/requests';
 import { readCompany } from '@/server/features/company/settings';
-import { defineJob } from '@/server/services/jobs/queue';
+import { DAY_SECONDS, defineJob } from '@/server/services/jobs/queue';
 import { MEDIA_PURPOSES, type MediaPurpose } from '@/shared/api/media';
 import { DAY_MS } from '@/shared/calendar';
 
@@ -37,7 +37,7 @@ async function deletePhotos(db: Db, where: SQL | undefined) {
 
 export const expirePersonalData = defineJob({
   kind: 'expire-personal-data',
-  everySeconds: 86_400,
+  everySeconds: DAY_SECONDS,
   async run({ db, clock }) {
     const daysAgo = (days: number) => new Date(+clock.now() - days * DAY_MS);
     const expiry = daysAgo((await readCompany(db)).selfieRetentionDays);

@@ -6,7 +6,7 @@ import { CLOCK_TOLERANCE_MS } from '@/server/rules/punches/punch-time';
 import { isImpossibleTravel } from '@/server/rules/punches/travel';
 import type { ReviewMark } from '@/shared/api/punch-review';
 import { DAY_MS } from '@/shared/calendar';
-import { codesOf } from '@/shared/collections';
+import { codesOf, idsOf } from '@/shared/collections';
 import { type Fix, WORST_ACCURACY_M } from '@/shared/geofence';
 
 const SHARED_WITHIN_MS = 30 * DAY_MS;
@@ -39,10 +39,7 @@ async function sharesDevice(db: Db, { employeeId, deviceId, at }: NewPunch) {
     .where(and(eq(devices.deviceId, deviceId), ne(devices.employeeId, employeeId)));
   if (!others.length) return false;
   const theirs = and(
-    inArray(
-      punches.employeeId,
-      others.map(({ id }) => id),
-    ),
+    inArray(punches.employeeId, idsOf(others)),
     gte(punches.at, new Date(+at - SHARED_WITHIN_MS)),
     eq(punches.deviceId, deviceId),
   );

@@ -8,6 +8,7 @@ import { payGroups, type PayPeriod } from '@/server/db/schema/pay-groups';
 import { payslips } from '@/server/db/schema/payslips';
 import { payouts } from '@/server/db/schema/reports';
 import { nameOf } from '@/server/features/employees/lookup';
+import { idsByName } from '@/server/features/schedules/people';
 import { batchAfter } from '@/server/rules/reports/bank-layouts';
 import { atomically } from '@/server/services/context';
 import type { PayMethod } from '@/shared/api/file-settings';
@@ -15,7 +16,6 @@ import { groupBy } from '@/shared/collections';
 import { conflict, notFound } from '@/shared/contract/api-error';
 import { formatInstant } from '@/shared/format';
 import { type Centavos, formatPeso, totalOf } from '@/shared/money';
-import { idsByName } from './people';
 import { inRun, postedPay } from './posted-pay';
 import { type Order, warningAbout } from './report';
 

@@ -1,12 +1,12 @@
 import type { Employee } from '@/server/db/schema/employees';
 import { loadLeaveBalances } from '@/server/features/leave/balances';
-import { employedIn } from '@/server/features/schedules/people';
+import { employedIn, idsByName } from '@/server/features/schedules/people';
 import { today } from '@/server/services/context';
 import type { LeaveCredits } from '@/shared/api/leave';
 import { formatDate } from '@/shared/format';
 import { DEPARTMENT, type ListColumn, WHO, words } from './columns';
 import { listFile } from './files';
-import { employeesInBatches, idsByName } from './people';
+import { employeesInBatches } from './people';
 import type { Maker } from './report';
 
 type Row = LeaveCredits & { employee: Employee; name: string; convertible: boolean };

@@ -3,13 +3,14 @@ import { equalsIfGiven } from '@/server/db/paging';
 import { type Employee, employees } from '@/server/db/schema/employees';
 import { type DeductionRow, deductions, loanPayments } from '@/server/db/schema/pay-items';
 import { byEmployee } from '@/server/features/employees/terms';
+import { idsByName } from '@/server/features/schedules/people';
 import { DEDUCTION_KINDS, PAYMENT_SOURCES } from '@/shared/api/deductions';
 import { type CalendarDate, type DateRange, earlierOf, wholeYear } from '@/shared/calendar';
-import { groupBy } from '@/shared/collections';
+import { groupBy, idsOf } from '@/shared/collections';
 import { type Centavos, sumOf, totalOf } from '@/shared/money';
 import { figure, money, WHO, words } from './columns';
 import { listFile } from './files';
-import { employeesInBatches, idsByName } from './people';
+import { employeesInBatches } from './people';
 import { chosen, type Maker } from './report';
 
 interface Entry {
@@ -57,13 +58,7 @@ export const loanLedger: Maker = async (order) => {
   );
   const rows: Row[] = [];
   for await (const people of employeesInBatches(db, borrowers, 100)) {
-    const theirs = and(
-      isLoan,
-      inArray(
-        deductions.employeeId,
-        people.map(({ id }) => id),
-      ),
-    );
+    const theirs = and(isLoan, inArray(deductions.employeeId, idsOf(people)));
     const [loans, paid] = await Promise.all([
       db.select().from(deductions).where(theirs).orderBy(deductions.startDate, deductions.id).then(byEmployee),
       db

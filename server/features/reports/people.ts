@@ -1,21 +1,11 @@
-import { and, eq, inArray, type SQL } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
 import type { Db } from '@/server/db/connection';
 import { type Employee, employees } from '@/server/db/schema/employees';
 import { openingBalances } from '@/server/db/schema/pay-items';
-import { BY_NAME } from '@/server/features/schedules/people';
 import { batchesOf, byId } from '@/shared/collections';
 
 /** Each read holds up the server while its rows are parsed, so it is kept short. */
 const ROWS_AT_ONCE = 250;
-
-export const idsByName = async (db: Db, where: SQL | undefined) =>
-  (
-    await db
-      .select({ id: employees.id })
-      .from(employees)
-      .where(where)
-      .orderBy(...BY_NAME)
-  ).map((row) => row.id);
 
 /** Whole records, in the order of their ids. */
 export async function* employeesInBatches(db: Db, ids: string[], size = ROWS_AT_ONCE): AsyncGenerator<Employee[]> {

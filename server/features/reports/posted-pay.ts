@@ -5,10 +5,11 @@ import { employees } from '@/server/db/schema/employees';
 import { payPeriods } from '@/server/db/schema/pay-groups';
 import { payslipDetails, payslips } from '@/server/db/schema/payslips';
 import { byEmployee } from '@/server/features/employees/terms';
+import { idsByName } from '@/server/features/schedules/people';
 import { type DateRange, monthOf } from '@/shared/calendar';
-import { groupBy } from '@/shared/collections';
+import { groupBy, idsOf } from '@/shared/collections';
 import { sumOf } from '@/shared/money';
-import { employeesInBatches, idsByName } from './people';
+import { employeesInBatches } from './people';
 
 /** For reading a year of each person's payslips. */
 export const YEAR_AT_A_TIME = 15;
@@ -40,15 +41,7 @@ function reading(db: Db, where: SQL | undefined) {
         .from(payslips)
         .innerJoin(payPeriods, ofPeriod)
         .leftJoin(payslipDetails, eq(payslipDetails.payslipId, id))
-        .where(
-          and(
-            where,
-            inArray(
-              employeeId,
-              people.map((person) => person.id),
-            ),
-          ),
-        )
+        .where(and(where, inArray(employeeId, idsOf(people))))
         .orderBy(payPeriods.postedAt, payPeriods.end);
       const own = byEmployee(rows as unknown as PayslipWith<Part>[]);
       for (const employee of people) yield { employee, payslips: own.get(employee.id) ?? [] };

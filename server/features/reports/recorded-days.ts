@@ -2,14 +2,14 @@ import { and, eq, inArray, isNull, lte, or } from 'drizzle-orm';
 import { equalsIfGiven } from '@/server/db/paging';
 import { employees, employeeSchedules } from '@/server/db/schema/employees';
 import { payGroups } from '@/server/db/schema/pay-groups';
-import { employedIn } from '@/server/features/schedules/people';
+import { employedIn, idsByName } from '@/server/features/schedules/people';
 import { loadAttendance } from '@/server/features/time-records/attendance';
 import { loadLockedDaysOfMany } from '@/server/features/time-records/locked-days';
 import { type Context, today } from '@/server/services/context';
 import { type DateRange, daysBetween, earlierOf } from '@/shared/calendar';
-import { byId } from '@/shared/collections';
+import { byId, idsOf } from '@/shared/collections';
 import { minuteOf } from '@/shared/company-time';
-import { employeesInBatches, idsByName } from './people';
+import { employeesInBatches } from './people';
 
 const DAYS_AT_ONCE = 1500;
 
@@ -37,11 +37,7 @@ export async function recordedDays(context: Context, { start, end }: DateRange, 
     )) {
       const [attendance, locked] = await Promise.all([
         loadAttendance(db, people, range, minuteOf(clock.now())),
-        loadLockedDaysOfMany(
-          db,
-          people.map(({ id }) => id),
-          range,
-        ),
+        loadLockedDaysOfMany(db, idsOf(people), range),
       ]);
       for (const { employee, days } of attendance) {
         const [own, first] = [locked(employee.id), groups.get(employee.payGroupId ?? '')?.firstPeriodStart ?? start];

@@ -4,6 +4,7 @@ import { employeeOffices, employees } from '@/server/db/schema/employees';
 import { offices } from '@/server/db/schema/offices';
 import { payslips } from '@/server/db/schema/payslips';
 import { loadLaw } from '@/server/features/law/tables';
+import { idsByName } from '@/server/features/schedules/people';
 import { Exact } from '@/server/rules/exact';
 import { daysPerYearWith } from '@/server/rules/pay/rates';
 import { taxStillDue, taxYearOf } from '@/server/rules/reports/tax-year';
@@ -12,7 +13,7 @@ import { type Context, today } from '@/server/services/context';
 import { wholeYear } from '@/shared/calendar';
 import { type Centavos, sumOf } from '@/shared/money';
 import { grossOf } from '@/shared/tax-items';
-import { hasOpeningIn, idsByName, loadOpenings } from './people';
+import { hasOpeningIn, loadOpenings } from './people';
 import { hasUnpostedRuns, paidWithin, postedPay, YEAR_AT_A_TIME } from './posted-pay';
 import { warningAbout } from './report';
 

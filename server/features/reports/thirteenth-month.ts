@@ -1,11 +1,12 @@
 import { or } from 'drizzle-orm';
 import type { Db } from '@/server/db/connection';
+import { idsByName } from '@/server/features/schedules/people';
 import { Exact } from '@/server/rules/exact';
 import { wholeYear } from '@/shared/calendar';
 import { sumOf } from '@/shared/money';
 import { DEPARTMENT, money, WHO } from './columns';
 import { listFile } from './files';
-import { hasOpeningIn, idsByName, loadOpenings } from './people';
+import { hasOpeningIn, loadOpenings } from './people';
 import { endedWithin, postedPay, YEAR_AT_A_TIME } from './posted-pay';
 import { chosen, type Maker } from './report';
 

@@ -10,6 +10,7 @@ import {
 } from '@/server/db/schema/employees';
 import type { PeopleFilter } from '@/shared/api/roster';
 import type { DateRange } from '@/shared/calendar';
+import { idsOf } from '@/shared/collections';
 import type { ListQuery } from '@/shared/contract/records';
 
 const { id, employeeNo, hiredOn, separatedOn, punchExempt, overtimeExempt } = employees;
@@ -38,6 +39,14 @@ export const matchingPeople = (db: Db, { search, department, officeId }: PeopleF
         )
       : undefined,
   );
+
+export const idsByName = (db: Db, where?: SQL) =>
+  db
+    .select({ id })
+    .from(employees)
+    .where(where)
+    .orderBy(...BY_NAME)
+    .then(idsOf);
 
 /** One page of people by name, and how many there are in all. */
 export async function pageOfPeople(db: Db, where: SQL | undefined, query: ListQuery) {

@@ -7,6 +7,7 @@ import { loadScheduleFacts, type ScheduledEmployee } from '@/server/features/sch
 import { computeAttendance, withNeighbours } from '@/server/rules/attendance/attendance';
 import { mapInTurns } from '@/server/services/turns';
 import { addDays, type DateRange } from '@/shared/calendar';
+import { idsOf } from '@/shared/collections';
 import { instantAt, type Minute, minuteOf } from '@/shared/company-time';
 
 export const punchedWithin = ({ start, end }: DateRange) =>
@@ -37,11 +38,7 @@ export async function loadAttendanceFacts<Person extends ScheduledEmployee>(
   const reach = withNeighbours(range);
   const [schedules, accepted] = await Promise.all([
     loadScheduleFacts(db, people, reach),
-    loadAcceptedPunches(
-      db,
-      people.map(({ id }) => id),
-      reach,
-    ),
+    loadAcceptedPunches(db, idsOf(people), reach),
   ]);
   return schedules.map((facts) => ({ ...facts, punches: accepted.get(facts.employee.id) ?? [] }));
 }

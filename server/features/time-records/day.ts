@@ -6,6 +6,7 @@ import { nudgesFor } from '@/server/rules/attendance/nudges';
 import type { AttendanceDay } from '@/server/rules/attendance/types';
 import type { Context } from '@/server/services/context';
 import type { CalendarDate } from '@/shared/calendar';
+import { idsOf } from '@/shared/collections';
 import { dateAt, instantOfMinute, minuteOf } from '@/shared/company-time';
 import { notFound } from '@/shared/contract/api-error';
 import { nearestDay } from '@/shared/shift-day';
@@ -52,7 +53,7 @@ export async function readDay({ db, clock }: Context, employeeId: string, date: 
     added: day.punches.flatMap(({ type, at, addedBy }) =>
       addedBy ? { type, at: instantOfMinute(at), by: addedBy } : [],
     ),
-    strayIds: day.strays.map(({ id }) => id),
+    strayIds: idsOf(day.strays),
     requests: filed,
     overtimeToFile: nudgesFor([day], filed, employee.overtimeExempt).find(({ type }) => type === 'ot') ?? null,
   };
