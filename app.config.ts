@@ -78,7 +78,6 @@ const config: ExpoConfig = {
   name: 'Tapat',
   slug: 'tapat',
   scheme: 'tapat',
-  version: '1.0.0',
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   primaryColor: GREEN,
