@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { Button } from '@/components/ui/button';
+import { Button, type ButtonProps } from '@/components/ui/button';
 import { Dialog } from '@/components/ui/dialog';
 import type { ApiForm } from '@/hooks/use-api-form';
 import { FormFailure } from './form-failure';
@@ -11,16 +11,28 @@ interface Props<Values extends FieldValues> {
   title: string;
   form: ApiForm<Values>;
   submitLabel: string;
+  submitKind?: ButtonProps['kind'];
   onClose: () => void;
   children: ReactNode;
 }
 
 /** A form of a few fields, over the screen that it belongs to. */
-export function FormDialog<Values extends FieldValues>({ title, form, submitLabel, onClose, children }: Props<Values>) {
+export function FormDialog<Values extends FieldValues>({
+  title,
+  form,
+  submitLabel,
+  submitKind,
+  onClose,
+  children,
+}: Props<Values>) {
   const busy = useIsBusy(form);
   const close = useCarefulClose(form, onClose);
   return (
-    <Dialog title={title} onClose={close} actions={<Button label={submitLabel} busy={busy} onPress={form.submit} />}>
+    <Dialog
+      title={title}
+      onClose={close}
+      actions={<Button kind={submitKind} label={submitLabel} busy={busy} onPress={form.submit} />}
+    >
       <SubmitContext value={busy ? undefined : form.submit}>{children}</SubmitContext>
       <FormFailure brief form={form} />
     </Dialog>

@@ -62,7 +62,7 @@ function Cards<Item>({ columns, items, onOpen, sorting, onSort, tickOf }: Props<
         <Select
           compact
           label="Sort"
-          options={[{ value: undefined, label: 'In the usual order' }, ...orders]}
+          options={[{ value: undefined, label: 'Default order' }, ...orders]}
           value={sorting?.sort}
           onChange={(sort) => onSort({ sort })}
         />

@@ -44,6 +44,7 @@ function DecisionDialog({ api, action, requests, onClose }: Question & { api: Ap
     <FormDialog
       title={`${verb} ${only ? 'this' : 'these'} ${subject}?`}
       submitLabel={`${verb} ${subject}`}
+      submitKind={action === 'approve' ? 'primary' : 'danger'}
       form={form}
       onClose={onClose}
     >

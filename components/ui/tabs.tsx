@@ -2,6 +2,7 @@ import { useRef } from 'react';
 import { ScrollView } from 'react-native';
 import { sizes } from '@/constants/theme';
 import { themedStyles } from '@/hooks/use-theme';
+import { sumOf } from '@/shared/money';
 import type { Option } from './chips';
 import { Row } from './layout';
 import { Text } from './text';
@@ -21,6 +22,17 @@ export function Tabs<Value extends string>({
 }) {
   const styles = useStyles();
   const strip = useRef<ScrollView>(null);
+  const widths = useRef(new Map<Value, number>());
+  // By widths, because a browser reports a tab that grows, and not the tabs that it pushes along.
+  function showChosen(resized: Value, width: number) {
+    widths.current.set(resized, width);
+    const before = options.slice(
+      0,
+      options.findIndex(({ value }) => value === chosen),
+    );
+    const start = sumOf(before, ({ value }) => widths.current.get(value) ?? 0);
+    strip.current?.scrollTo({ x: Math.max(0, start - sizes.target), animated: false });
+  }
   return (
     <ScrollView ref={strip} horizontal showsHorizontalScrollIndicator={false} style={styles.strip}>
       <Row role="tablist" aria-label={label} gap={0}>
@@ -31,9 +43,7 @@ export function Tabs<Value extends string>({
               key={option.value}
               role="tab"
               aria-selected={on}
-              onLayout={({ nativeEvent }) =>
-                on && strip.current?.scrollTo({ x: Math.max(0, nativeEvent.layout.x - sizes.target), animated: false })
-              }
+              onLayout={({ nativeEvent }) => showChosen(option.value, nativeEvent.layout.width)}
               onPress={() => onPress(option.value)}
               style={[styles.tab, on && styles.chosen]}
             >

@@ -41,6 +41,11 @@ const judged = (status: Punch['status'], rejectReason: Punch['rejectReason'] = n
     distanceM: null,
   }));
 
+async function readyWithoutLight(page: Page) {
+  await pressing(/screen light/)(page);
+  await page.getByRole('button', { name: 'Take selfie', disabled: false }).waitFor();
+}
+
 async function rejectedAfterWaiting(page: Page) {
   await pressing(...SUBMIT, 'Done')(page);
   await page.unroute('/media');
@@ -52,8 +57,8 @@ export const stops: Stop[] = [
   punching('punch-not-allowed', reaching('is not allowed'), nothingAllowed),
   punching('punch-locating', reaching('Accurate to'), standingAt(14.5547, 240)),
   punching('punch-outside', reaching('The zone begins'), standingAt(14.557, 15)),
-  punching('punch-camera', pressing(/screen light/)),
-  punching('punch-preview', pressing('Take selfie')),
+  punching('punch-camera', readyWithoutLight),
+  punching('punch-preview', reaching('Retake', 'Take selfie')),
   punching('punch-head-turn', reaching('turn your head', 'Take selfie'), headTurnAsked),
   punching('punch-accepted', reaching('Accepted', ...SUBMIT), judged('accepted')),
   punching('punch-saved', reaching('keeps this time', ...SUBMIT), weakSignal),
