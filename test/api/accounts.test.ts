@@ -110,7 +110,7 @@ describe('devices', () => {
     await signIn(ana.email);
     const code = await server.mailedCode(ana.email);
     await server.anonymous(authApi.askForRelease, { email: ana.email, code });
-    await hr(employeeApi.update, { ...(await hr(employeeApi.get, { id: ana.id })), deviceLimit: 2 });
+    await ana.change({ deviceLimit: 2 });
     await verify(ana.email, code, 'second');
     expect(await hr(deviceApi.ofEmployee, { id: ana.id })).toMatchObject([
       { releaseAskedAt: null },
@@ -151,11 +151,11 @@ describe('sessions', () => {
   });
 
   test('a mobile token can’t move an administrator’s codes to another mailbox', async () => {
-    const { ana, hr } = await companyOfOne();
+    const { ana } = await companyOfOne();
     const move = () => ana.call(profileApi.update, { email: 'other@example.test' });
     await move();
     const code = codeIn(await server.inbox.take('other@example.test', 'Confirm'));
-    await hr(employeeApi.update, { ...(await hr(employeeApi.get, { id: ana.id })), role: 'admin' });
+    await ana.change({ role: 'admin' });
     expect((await refusalOf(ana.call(profileApi.confirmEmail, { code }))).fields.code).toContain('admin area');
     expect((await refusalOf(move())).fields.email).toContain('admin area');
     await ana.call(profileApi.update, { email: ana.email, phone: '0917 555 0101' });

@@ -2,7 +2,6 @@ import { expect, test } from 'vitest';
 import { attendanceSummaries } from '@/server/db/schema/attendance';
 import { readCompanyPresence } from '@/server/features/attendance';
 import { attendanceApi, NO_PAY_GROUP } from '@/shared/api/attendance';
-import { employeeApi } from '@/shared/api/employees';
 import { holidayApi } from '@/shared/api/holidays';
 import { punchReviewApi } from '@/shared/api/punch-review';
 import { rosterApi } from '@/shared/api/roster';
@@ -76,7 +75,7 @@ test('the grid is right at once after each kind of edit', async () => {
   expect(await exceptionDays()).toBe(3);
   await hr(holidayApi.create, { name: 'Fiesta', date: '2026-06-01', type: 'special_non_working' });
   expect(await exceptionDays()).toBe(2);
-  await hr(employeeApi.update, { ...(await hr(employeeApi.get, { id: away.id })), punchExempt: true });
+  await away.change({ punchExempt: true });
   expect(await exceptionDays()).toBe(1);
 });
 

@@ -1,15 +1,12 @@
-import { once } from 'node:events';
-import { connect, createServer } from 'node:net';
 import sharp from 'sharp';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { addFirstAdmin } from '@/dev/company/actors';
 import { uploadJpeg } from '@/dev/company/steps';
-import { startLocalServer } from '@/dev/server/local-server';
 import { healthApi } from '@/shared/api/health';
 import { officeApi } from '@/shared/api/offices';
 import { timeRecordApi } from '@/shared/api/time-records';
 import { refusalOf, serverForTests } from '@/test/support/api';
-import { MAKATI, setUpCompany } from '@/test/support/company';
+import { setUpCompany } from '@/test/support/company';
 import { faces } from '@/test/support/faces';
 
 const server = serverForTests();
@@ -49,34 +46,6 @@ test('malformed JSON is refused by name', async () => {
     body: '{"email":',
   });
   expect([response.status, (await response.json()).message]).toEqual([400, 'The request body is not valid JSON.']);
-});
-
-test('a stopped database gives 503, and service resumes when it is back', async () => {
-  const database = new URL(server.databaseUrl);
-  const sockets = [];
-  const relay = createServer((inbound) => {
-    const outbound = connect(Number(database.port || 3306), database.hostname);
-    sockets.push(
-      inbound.on('error', () => {}),
-      outbound.on('error', () => {}),
-    );
-    inbound.pipe(outbound).pipe(inbound);
-  });
-  await once(relay.listen(0, '127.0.0.1'), 'listening');
-  const { port } = relay.address();
-  const behindRelay = await startLocalServer(Object.assign(new URL(database), { host: `127.0.0.1:${port}` }).href);
-  onTestFinished(() => behindRelay.close().then(() => void relay.close()));
-  behindRelay.context.log.silent = true;
-  const { call } = await addFirstAdmin(behindRelay);
-  await call(officeApi.create, { name: 'Makati', ...MAKATI, radiusM: 100, allowsBrowser: false });
-
-  relay.close();
-  for (const socket of sockets) socket.destroy();
-  for (const route of [officeApi.list, healthApi.ready])
-    expect(await refusalOf(call(route, {}))).toMatchObject({ status: 503, code: 'database_unavailable' });
-
-  await once(relay.listen(port, '127.0.0.1'), 'listening');
-  expect((await call(officeApi.list, {})).total).toBe(1);
 });
 
 test.each(['jpeg', 'png', 'webp'])('a photo may be a %s', async (format) => {

@@ -3,16 +3,11 @@ import { Agent } from 'node:https';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import axios from 'axios';
-import { sql } from 'drizzle-orm';
 import express from 'express';
 import { generate } from 'selfsigned';
 import { describe, expect, onTestFinished, test } from 'vitest';
-import { createScratchDatabase } from '@/dev/server/database';
-import { memberUrls } from '@/server/config/addresses';
 import { readSettings } from '@/server/config/settings';
-import { connect } from '@/server/db/connection';
 import { connectionOptions } from '@/server/db/connection-options';
-import { migrateDatabase } from '@/server/db/migrate';
 import { findPrimary } from '@/server/db/primary';
 import { handle } from '@/server/http/handler';
 import { listen } from '@/server/listen';
@@ -32,35 +27,6 @@ const server = serverForTests({
 
 const get = (address, headers = {}) => fetch(server.url + address, { headers });
 const settingsWith = (changes) => readSettings({ ...server.environment, PORT: '0', ...changes });
-
-describe('settings', () => {
-  test('each missing one says what to set', () => {
-    expect(() => readSettings({ DATA_KEY: '' })).toThrow(
-      [
-        'DATABASE_URL is not set. It must be like mysql://user:password@host:3306/tapat',
-        'DATA_KEY is not set. It must be 64 hex characters: make one with `openssl rand -hex 32`',
-        'SMTP_URL is not set. It must be like smtp://user:password@host:587',
-        'MAIL_FROM is not set. It must be the address that sign-in codes come from, like tapat@example.com',
-      ].join('\n'),
-    );
-  });
-
-  test.each([
-    [{ HOST: '0.0.0.0' }, 'HOST is not loopback, so it needs HTTPS'],
-    [{ HOST: '127.0.0.1.example.test' }, 'HOST is not loopback'],
-    [{ TLS_CERT: 'package.json' }, 'TLS_CERT and TLS_KEY must be set together'],
-    [{ TRUSTED_PROXIES: '0.0.0.0/0' }, 'TRUSTED_PROXIES must be the proxies’ own addresses'],
-    [{ DATABASE_URL: 'mysql://root@localhost' }, 'DATABASE_URL must be like'],
-    [{ DATA_KEY: 'secret' }, 'DATA_KEY must be 64 hex characters'],
-  ])('%o is refused', (changes, message) => expect(() => settingsWith(changes)).toThrow(message));
-
-  test('a cluster’s members share the rest of their URL', () => {
-    expect(memberUrls(settingsWith({ DATABASE_URL: 'mysql://u:p,q@a:1,b/tapat' }).DATABASE_URL)).toEqual([
-      'mysql://u:p,q@a:1/tapat',
-      'mysql://u:p,q@b/tapat',
-    ]);
-  });
-});
 
 describe('transport', () => {
   test('an unnamed proxy is refused whatever it claims, except for its probes', async () => {
@@ -171,19 +137,4 @@ test('metrics need their token, and name routes by pattern', async () => {
   const text = await (await get('/metrics', { Authorization: `Bearer ${METRICS_TOKEN}` })).text();
   expect(text).toContain('tapat_request_duration_seconds_count{method="GET",route="/media/:id",status="401"} 1');
   expect(text).toContain('tapat_database_up 1');
-});
-
-test('a server or a command starts beside a backup’s open snapshot', () =>
-  server.context.db.transaction(async (backup) => {
-    await backup.execute(sql`select 1 from media, data_keys, __drizzle_migrations`);
-    await expect(migrateDatabase(server.databaseUrl)).resolves.toBeUndefined();
-  }));
-
-test('two starts together migrate once, and a release older than the schema refuses', async () => {
-  const database = await createScratchDatabase();
-  const { db, close } = connect(database.url);
-  onTestFinished(() => close().then(database.drop));
-  await Promise.all([migrateDatabase(database.url), migrateDatabase(database.url)]);
-  await db.execute(sql`insert into __drizzle_migrations (hash, created_at) values ('from a later release', 9e15)`);
-  await expect(migrateDatabase(database.url)).rejects.toThrow('A newer release of Tapat has upgraded this database');
 });

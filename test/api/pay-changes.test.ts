@@ -33,19 +33,6 @@ test('only posted periods that a change can reach are computed again', async () 
   expect(await lookedAt()).toEqual(['2026-07-01', '2026-06-16']);
 });
 
-test('payslips page by payday, latest first, and then by surname', async () => {
-  const { hr, hire, run } = await setUpPayroll(server);
-  for (const lastName of ['Uy', 'Abad']) await hire({ ...SALARIED, firstName: 'Ana', lastName });
-  for (const date of ['2026-06-01', '2026-06-16', '2026-07-01']) await run(date);
-  expect(await hr(payslipApi.list, { offset: 1, limit: 2 })).toMatchObject({
-    total: 6,
-    rows: [
-      { end: '2026-07-15', employeeName: 'Ana Uy' },
-      { end: '2026-06-30', employeeName: 'Ana Abad' },
-    ],
-  });
-});
-
 test('moving between pay groups pays each day once', async () => {
   const { hr, hire, run, payGroup } = await setUpPayroll(server);
   const weekly = await hr(payGroupApi.create, WEEKLY);

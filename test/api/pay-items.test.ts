@@ -6,12 +6,10 @@ import { leaveTypeApi } from '@/shared/api/leave';
 import { requestApi } from '@/shared/api/requests';
 import { sumOf } from '@/shared/money';
 import { refusalOf, serverForTests } from '@/test/support/api';
-import { amountsOf, SALARIED, setUpPayroll } from '@/test/support/payroll';
+import { amountsOf, LOAN, SALARIED, setUpPayroll } from '@/test/support/payroll';
 import { wrongSteps } from '@/test/support/workings';
 
 const server = serverForTests();
-
-const LOAN = { name: 'Loan', principal: 3000_00, startDate: '2026-06-01', endDate: '2026-08-31' };
 
 async function withOnePerson(fields = SALARIED) {
   const company = await setUpPayroll(server);

@@ -5,6 +5,7 @@ import { payslipApi } from '@/shared/api/payslips';
 import { timeRecordApi } from '@/shared/api/time-records';
 import { refusalOf, serverForTests } from '@/test/support/api';
 import { manila, setUpCompany } from '@/test/support/company';
+import { SALARIED, setUpPayroll } from '@/test/support/payroll';
 
 const server = serverForTests();
 
@@ -52,5 +53,18 @@ test('posting locks the days', async () => {
     locked: true,
     otMin: 0,
     regularMin: 480,
+  });
+});
+
+test('payslips page by payday, latest first, and then by surname', async () => {
+  const { hr, hire, run } = await setUpPayroll(server);
+  for (const lastName of ['Uy', 'Abad']) await hire({ ...SALARIED, firstName: 'Ana', lastName });
+  for (const date of ['2026-06-01', '2026-06-16', '2026-07-01']) await run(date);
+  expect(await hr(payslipApi.list, { offset: 1, limit: 2 })).toMatchObject({
+    total: 6,
+    rows: [
+      { end: '2026-07-15', employeeName: 'Ana Uy' },
+      { end: '2026-06-30', employeeName: 'Ana Abad' },
+    ],
   });
 });

@@ -59,7 +59,7 @@ test('a granted request erases every copy of their personal data, keeps their re
   const ben = await withHistory(company, faces.colleague);
   const { id } = await ana.call(privacyApi.askForDeletion, { reason: 'Moving abroad' });
   await ana.call(profileApi.update, { phone: '0918 555 0202' });
-  await hr(employeeApi.update, { ...(await hr(employeeApi.get, { id: ana.id })), email: 'ana.new@example.test' });
+  await ana.change({ email: 'ana.new@example.test' });
   const undelivered = (to) => ({
     kind: 'mail',
     status: 'queued' as const,

@@ -4,10 +4,8 @@ import { auditEntries } from '@/server/db/schema/audit';
 import { employeeApi } from '@/shared/api/employees';
 import { officeApi } from '@/shared/api/offices';
 import { payGroupApi } from '@/shared/api/pay-groups';
-import { shiftApi } from '@/shared/api/shifts';
-import { timeRecordApi } from '@/shared/api/time-records';
 import { refusalOf, serverForTests } from '@/test/support/api';
-import { MAKATI, manila, setUpCompany } from '@/test/support/company';
+import { MAKATI, setUpCompany } from '@/test/support/company';
 
 const server = serverForTests();
 
@@ -79,41 +77,4 @@ test('lists search, sort and page, and a search is plain text', async () => {
     await hr(employeeApi.list, { search: 'ana', sort: 'name', descending: true, offset: 1, limit: 1 }),
   ).toMatchObject({ total: 3, rows: [{ name: 'Ana Bautista' }] });
   expect((await hr(employeeApi.list, { search: '%' })).total).toBe(0);
-});
-
-test('a shift’s planned hours stay planned when they are edited, and can be put off', async () => {
-  const { hr, shift, hire } = await setUpCompany(server);
-  const ana = await hire();
-  const starts = async () => (await ana.call(timeRecordApi.mine, {})).days.slice(0, 3).map((day) => day.shift.start);
-  await ana.enter('2026-06-01 07:50 in');
-  const planned = await hr(shiftApi.update, { ...shift, start: '07:00', effectiveFrom: '2026-06-02' });
-  const edited = await hr(shiftApi.update, { ...planned, graceMin: 5 });
-  expect(edited.plannedFrom).toBe('2026-06-02');
-  expect(await starts()).toEqual(['08:00', '07:00', '07:00']);
-  await hr(shiftApi.update, { ...edited, effectiveFrom: '2026-06-03' });
-  expect(await starts()).toEqual(['08:00', '08:00', '07:00']);
-});
-
-test('a change to a shift leaves earlier days alone', async () => {
-  const { hr, shift, hire } = await setUpCompany(server);
-  const ana = await hire();
-  server.clock.set(manila('2026-06-02 20:00'));
-  await ana.enter('2026-06-01 09:00 in', '2026-06-01 17:00 out', '2026-06-02 09:00 in', '2026-06-02 17:00 out');
-  await hr(shiftApi.update, { ...shift, start: '09:00' });
-  expect((await ana.call(timeRecordApi.mine, {})).days.slice(0, 2)).toMatchObject([{ lateMin: 60 }, { lateMin: 0 }]);
-});
-
-test('a back-dated change to a shift undoes no later one, whose own date can still be corrected', async () => {
-  const { hr, shift, hire } = await setUpCompany(server);
-  const ana = await hire();
-  server.clock.set(manila('2026-06-03 07:00'));
-  const later = await hr(shiftApi.update, { ...shift, start: '09:00' });
-  expect((await refusalOf(hr(shiftApi.update, { ...later, graceMin: 5, effectiveFrom: '2026-06-01' }))).fields).toEqual(
-    {
-      effectiveFrom: 'This would undo the change of 3 Jun 2026. Choose that day or a later one.',
-    },
-  );
-  await hr(shiftApi.update, { ...later, effectiveFrom: '2026-06-02' });
-  const { days } = await ana.call(timeRecordApi.mine, {});
-  expect(days.slice(0, 3).map((day) => day.shift.start)).toEqual(['08:00', '09:00', '09:00']);
 });

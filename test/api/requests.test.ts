@@ -102,7 +102,7 @@ test('a tier whose approver has left falls to the administrators', async () => {
   const { hr, ana, marco, grace } = await setUpApprovers(server, { tiers: 2 });
   const { id } = await ana.call(requestApi.file, OVERTIME);
   const approveAsHr = () => hr(requestApi.decideAsAdmin, { id, action: 'approve' });
-  await hr(employeeApi.update, { ...(await hr(employeeApi.get, { id: marco.id })), separatedOn: '2026-06-01' });
+  await marco.change({ separatedOn: '2026-06-01' });
   expect(await refusalOf(approveAsHr())).toMatchObject({ status: 403 });
 
   server.clock.set(manila('2026-06-02 09:00'));
@@ -126,7 +126,7 @@ test('the administrators are told once of each request that a leaver would have 
     return (await server.context.db.select().from(messages)).filter(({ employeeId }) => employeeId === admin.id).length;
   }
   await decide(marco, early, 'approve');
-  await hr(employeeApi.update, { ...(await hr(employeeApi.get, { id: grace.id })), separatedOn: '2026-06-01' });
+  await grace.change({ separatedOn: '2026-06-01' });
   expect(await timesTold()).toBe(0);
 
   server.clock.set(manila('2026-06-02 09:00'));
@@ -229,8 +229,7 @@ test('an attachment is read by its own request’s approvers, and by no other ap
 
 test('someone stays an approver while a chain or a pending request names them', async () => {
   const { hr, ana, marco, grace } = await setUpApprovers(server);
-  const dismiss = async () =>
-    hr(employeeApi.update, { ...(await hr(employeeApi.get, { id: marco.id })), isApprover: false });
+  const dismiss = () => marco.change({ isApprover: false });
   const request = await ana.call(requestApi.file, OVERTIME);
   expect((await refusalOf(dismiss())).fields.isApprover).toMatch(/chain names them/);
   await hr(chainSetApi.set, { tier1ApproverId: grace.id });

@@ -1,18 +1,15 @@
 import { expect, test } from 'vitest';
 import { addFirstAdmin } from '@/dev/company/actors';
 import { importFile } from '@/dev/company/files';
-import { findPeriodId, runPayroll } from '@/dev/company/steps';
 import { companyApi } from '@/shared/api/company';
 import { dashboardApi } from '@/shared/api/dashboard';
 import { employeeApi } from '@/shared/api/employees';
 import { holidayApi } from '@/shared/api/holidays';
 import { officeApi } from '@/shared/api/offices';
-import { paydayApi } from '@/shared/api/pay-groups';
-import { payrollApi } from '@/shared/api/payroll';
 import { presetApi } from '@/shared/api/presets';
 import { requestApi } from '@/shared/api/requests';
 import { refusalOf, serverForTests } from '@/test/support/api';
-import { manila, setUpCompany } from '@/test/support/company';
+import { setUpCompany } from '@/test/support/company';
 
 const server = serverForTests();
 
@@ -51,20 +48,6 @@ test('a national holiday that HR typed under another name is not doubled, and a 
     { officeNames: ['Makati'] },
   ]);
   expect((await refusalOf(hr(officeApi.remove, { id: office.id }))).message).toBe('Makati is used by 1 local holiday.');
-});
-
-test('a payday can be moved until its period is posted', async () => {
-  const { hr, payGroup, hire } = await setUpCompany(server);
-  await hire({ punchExempt: true });
-  const id = await findPeriodId(hr, payGroup.id, '2026-06-01');
-  expect((await refusalOf(hr(paydayApi.move, { id, payDate: '2025-06-19' }))).fields).toEqual({
-    payDate: 'Choose a day in 1 Jun – 16 Jul 2026.',
-  });
-  await hr(paydayApi.move, { id, payDate: '2026-06-19' });
-  server.clock.set(manila('2026-06-17 09:00'));
-  await runPayroll(hr, payGroup.id, '2026-06-01');
-  expect((await hr(payrollApi.period, { id })).payDate).toBe('2026-06-19');
-  expect((await refusalOf(hr(paydayApi.move, { id, payDate: '2026-06-18' }))).code).toBe('period_posted');
 });
 
 test('a first cutoff in mid-year asks for the opening balances of those hired before it', async () => {

@@ -3,7 +3,6 @@ import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 import { ZoneMap } from '@/app/admin/offices/zone-map';
 
-jest.mock('react-native-maps', () => ({ __esModule: true, default: 'MapView', Circle: 'Circle', Marker: 'Marker' }));
 jest.mock('expo-constants', () => ({ __esModule: true, default: { expoConfig: { extra: {} } } }));
 
 test('the office map shows on Android only with a key, and its pin moves the zone', () => {

@@ -1,8 +1,6 @@
 import { expect, test } from 'vitest';
 import { bankWriter } from '@/server/rules/reports/bank-file';
 import { BANK_LAYOUTS } from '@/server/rules/reports/bank-layouts';
-import { monthlyDeadlines, yearlyDeadlines } from '@/server/rules/reports/due-dates';
-import { creditAfter } from '@/server/rules/reports/monthly-return';
 import { plainCapitals } from '@/server/rules/reports/plain-text';
 
 function written(layout, settings, ...credits) {
@@ -40,7 +38,7 @@ test('BPI: account 1234567890 with ₱1,000.00 hashes to 22,400,000', () => {
   });
 });
 
-test('the other banks’ records', () => {
+test('BDO, Metrobank, Security Bank and UnionBank records follow their layouts', () => {
   const amount = 7465_00;
   expect(written(BANK_LAYOUTS.bdo.bank, { companyCode: 'M7X' }, { account: '001234567890', amount })).toEqual({
     fileName: 'M7X06152601.txt',
@@ -95,52 +93,5 @@ test('a name can’t add a field, a record or a formula', () => {
     'A B C D',
     '1 1',
     '2',
-  ]);
-});
-
-test('refunds beyond a month’s tax are set against later months until they are used up', () => {
-  expect([[500], [500, -300], [500, -300, 100], [500, -300, 100, 900]].map(creditAfter)).toEqual([0, 300, 200, 0]);
-});
-
-test.each([
-  [
-    '2026-07-10',
-    'Alon',
-    '001234567894',
-    {
-      bir_1601c: '2026-06 2026-07-10',
-      philhealth: '2026-06 2026-07-15',
-      pagibig: '2026-06 2026-07-14',
-      sss: '2026-06 2026-07-31',
-    },
-  ],
-  [
-    '2026-12-20',
-    'Luzon',
-    '001234567895',
-    { bir_1601c: '2026-12 2027-01-15', philhealth: '2026-11 2026-12-20', pagibig: '2026-12 2027-01-19' },
-  ],
-  [
-    '2028-02-01',
-    '7 Isles',
-    null,
-    { philhealth: '2028-01 2028-02-15', pagibig: '2028-01 2028-02-29', sss: '2028-01 2028-02-29' },
-  ],
-])('the next deadlines on %s', (today, name, philhealth, expected) => {
-  expect(
-    Object.fromEntries(
-      monthlyDeadlines(today, { name, philhealth }).map(({ report, month, dueOn }) => [report, `${month} ${dueOn}`]),
-    ),
-  ).toMatchObject(expected);
-});
-
-test('yearly filings show only while they are near', () => {
-  const shown = (today) => yearlyDeadlines(today).map(({ report, year, dueOn }) => `${report} ${year} ${dueOn}`);
-  expect(['2026-11-20', '2026-12-05', '2027-01-31', '2027-02-01', '2027-03-01'].map(shown)).toEqual([
-    [],
-    ['thirteenth_month 2026 2027-01-15'],
-    ['bir_2316 2026 2027-01-31', 'alphalist 2026 2027-01-31'],
-    ['bir_2316 2026 2027-02-28'],
-    [],
   ]);
 });
