@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 import { media } from '@/server/db/schema/media';
 import { manila, setUpCompany } from '@/test/support/company';
 import { faces } from '@/test/support/faces';
-import { openTab, press, punch, see, signIn, standingAt, test } from './fixtures';
+import { openTab, press, punch, punchState, see, signIn, standingAt, test } from './fixtures';
 
 async function signedIn(server, page, company = {}) {
   const ana = await (await setUpCompany(server, company)).hire({ face: faces.own });
@@ -28,7 +28,7 @@ test('Acceptance 1: a punch 60 m from a 100 m office is accepted, and Home shows
   await signedIn(server, phone);
   await see(phone, /60 m away/);
   await punchAt(server, phone, camera, '2026-06-01 07:58', 'Clock In');
-  await expect(phone.getByRole('status', { name: 'Punch state' })).toHaveText('In');
+  await expect(punchState(phone)).toHaveText('In');
 });
 
 test('Acceptance 2: at 300 m the punch is refused as outside zone, and no selfie is taken', async ({

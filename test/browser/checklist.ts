@@ -1,8 +1,8 @@
 import { MAKATI } from '@/test/support/company';
-import { fill, press, see } from './fixtures';
+import { fillAll, press, see } from './fixtures';
 
 async function save(page, fields) {
-  for (const [label, value] of Object.entries(fields)) await fill(page, label, String(value));
+  await fillAll(page, fields);
   await press(page, 'Save');
   await see(page, 'Set up your company');
 }

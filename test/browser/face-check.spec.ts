@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 import { faceCheckApi } from '@/shared/api/face-check';
 import { setUpCompany } from '@/test/support/company';
 import { faces } from '@/test/support/faces';
-import { DESKTOP, press, punch, see, signIn, standingAt, test, turnHead } from './fixtures';
+import { DESKTOP, press, punch, punchState, see, signIn, standingAt, test, turnHead } from './fixtures';
 
 test('a picture on a screen is refused, and the next try takes a head turn', async ({ server, openDevice, camera }) => {
   const ana = await (await setUpCompany(server)).hire({ face: faces.own });
@@ -57,7 +57,7 @@ test('an employee enrols, and HR accepts their dark selfie from the keyboard', a
   await desk.keyboard.type('A brownout at the gate\n');
   await see(desk, 'Nothing to review');
   await phone.goto('/me');
-  await expect(phone.getByRole('status', { name: 'Punch state' })).toHaveText('In');
+  await expect(punchState(phone)).toHaveText('In');
 });
 
 test('someone exempt is shown the way to the zone, and punches there with no camera', async ({

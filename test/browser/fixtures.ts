@@ -5,13 +5,13 @@ import path from 'node:path';
 import { test as base, expect } from '@playwright/test';
 import { launchChromium } from '@/dev/chromium';
 import { codeIn } from '@/dev/server/mail-catcher';
+import { DESKTOP, PHONE } from '@/dev/tour/visitor';
 import { startFaceMatcher } from '@/server/services/faces/matcher';
 import { placeNorthOf } from '@/shared/geofence';
 import { MAKATI, startTestServer } from '@/test/support/company';
 import { faces } from '@/test/support/faces';
 
-const PHONE = { width: 390, height: 844 };
-export const DESKTOP = { width: 1360, height: 900 };
+export { DESKTOP };
 
 export const standingAt = (metres, accuracy = 15) => ({
   latitude: placeNorthOf(MAKATI, metres).lat,
@@ -90,6 +90,10 @@ export const press = (page, name) =>
     .click();
 export const fill = (page, label, value) =>
   page.getByLabel(label, { exact: true }).filter({ visible: true }).fill(value);
+export async function fillAll(page, values) {
+  for (const [label, value] of Object.entries(values)) await fill(page, label, String(value));
+}
+export const punchState = (page) => page.getByRole('status', { name: 'Punch state' });
 export const openTab = (page, name) => page.getByRole('tab', { name }).click();
 export const see = (page, text) =>
   expect(

@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 import { addFirstAdmin } from '@/dev/company/actors';
 import { sampleTerminalLog } from '@/dev/company/files';
 import { MAKATI, manila } from '@/test/support/company';
-import { choose, DESKTOP, fill, press, see, signIn, test, upload } from './fixtures';
+import { choose, DESKTOP, fill, fillAll, press, see, signIn, test, upload } from './fixtures';
 
 const MASTERLIST = `Emp No,Last name,First name,Date hired,Daily rate,Biometric ID
 A1,Abad,Ana,2024-01-15,800,1
@@ -11,10 +11,6 @@ B2,Bautista,Ben,2024-01-15,800,2`;
 const LOG = sampleTerminalLog([1, 2], { start: '2026-06-01', end: '2026-06-30' }).filter(
   (line) => !/^\s*1\s+2026-06-0[34]/.test(line),
 );
-
-async function fillAll(page, values) {
-  for (const [label, value] of Object.entries(values)) await fill(page, label, String(value));
-}
 
 /** Presses Tab until the control has the focus, and then types. */
 async function tabTo(page, control, keys) {

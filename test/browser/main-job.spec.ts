@@ -3,7 +3,7 @@ import { expect } from '@playwright/test';
 import { manila } from '@/test/support/company';
 import { faces } from '@/test/support/faces';
 import { addOfficeShiftAndPayGroup } from './checklist';
-import { choose, DESKTOP, fill, openTab, press, punch, see, signIn, test } from './fixtures';
+import { choose, DESKTOP, fillAll, openTab, press, punch, punchState, see, signIn, test } from './fixtures';
 
 test('from an empty database to a payslip, through the screens', async ({ server, openDevice, camera }) => {
   const hr = await openDevice({ viewport: DESKTOP });
@@ -21,15 +21,14 @@ test('from an empty database to a payslip, through the screens', async ({ server
 
   await test.step('HR adds and enrols an employee', async () => {
     await press(hr, /Add your people/);
-    for (const [label, value] of Object.entries({
+    await fillAll(hr, {
       'First name': 'Ana',
       'Last name': 'Peña',
       'Employee number': '00123',
       'E-mail': 'ana@example.test',
       'Hire date': '2025-01-06',
       Rate: '800',
-    }))
-      await fill(hr, label, value);
+    });
     await press(hr, /^Offices:/);
     await hr.getByRole('checkbox', { name: 'Makati' }).click();
     await press(hr, 'Done');
@@ -56,7 +55,7 @@ test('from an empty database to a payslip, through the screens', async ({ server
     await punch(phone, camera, 'Clock In');
     await see(phone, 'Accepted');
     await press(phone, 'Done');
-    await expect(phone.getByRole('status', { name: 'Punch state' })).toHaveText('In');
+    await expect(punchState(phone)).toHaveText('In');
 
     server.clock.set(manila('2026-06-01 17:00'));
     await phone.reload();

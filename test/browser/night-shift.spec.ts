@@ -3,7 +3,7 @@ import { punchReviewApi } from '@/shared/api/punch-review';
 import { HOUR_MS } from '@/shared/calendar';
 import { manila, setUpCompany } from '@/test/support/company';
 import { faces } from '@/test/support/faces';
-import { openTab, press, punch, see, signIn, test } from './fixtures';
+import { openTab, press, punch, punchState, see, signIn, test } from './fixtures';
 
 test('a night worker puts the phone’s clock right, is In past midnight, and gets a dark clock-out accepted', async ({
   server,
@@ -27,7 +27,7 @@ test('a night worker puts the phone’s clock right, is In past midnight, and ge
 
   await passTo('2026-06-02 06:01');
   await phone.goto('/me');
-  await expect(phone.getByRole('status', { name: 'Punch state' })).toHaveText('In');
+  await expect(punchState(phone)).toHaveText('In');
   await punch(phone, camera, 'Clock Out', faces.inTheDark);
   await see(phone, 'Too dark');
   await press(phone, 'Back to Home');

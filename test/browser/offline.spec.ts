@@ -7,9 +7,8 @@ import { punches } from '@/server/db/schema/punches';
 import { webApp } from '@/server/middleware/web-app';
 import { setUpCompany } from '@/test/support/company';
 import { faces } from '@/test/support/faces';
-import { openTab, press, punch, see, signIn, test } from './fixtures';
+import { openTab, press, punch, punchState, see, signIn, test } from './fixtures';
 
-const punchState = (page) => page.getByRole('status', { name: 'Punch state' });
 const isCached = (page) => page.waitForFunction(() => navigator.serviceWorker.controller);
 const storedPunches = ({ context }) =>
   context.db

@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import { manila } from '@/test/support/company';
 import { setUpPayroll } from '@/test/support/payroll';
-import { choose, DESKTOP, fill, openTab, press, see, signIn, test } from './fixtures';
+import { choose, DESKTOP, fill, fillAll, openTab, press, see, signIn, test } from './fixtures';
 
 test('HR lends, mends what the review found and posts, and the employee follows a line to its approval', async ({
   server,
@@ -30,13 +30,12 @@ test('HR lends, mends what the review found and posts, and the employee follows 
     await signIn(hr, server, admin.email);
     await press(hr, 'Add deduction');
     await choose(hr, 'Employee', ana.name);
-    for (const [label, value] of Object.entries({
+    await fillAll(hr, {
       Name: 'Salary loan',
       Principal: '3,000',
       Starts: '2026-06-01',
       Ends: '2026-08-31',
-    }))
-      await fill(hr, label, value);
+    });
     await see(hr, /^6 instalments, ₱3,000.00 in all/);
     await press(hr, 'Save');
     await see(hr, '₱500.00 a cutoff');
@@ -65,12 +64,11 @@ test('HR lends, mends what the review found and posts, and the employee follows 
   await test.step('a rate below the law is saved only after a question that names it', async () => {
     await hr.goto('/hr/rates');
     await press(hr, 'Add dated table');
-    for (const [label, value] of Object.entries({
+    await fillAll(hr, {
       'In force from': '2026-07-01',
       Source: 'Memo 4',
       'Night differential, %': '5',
-    }))
-      await fill(hr, label, value);
+    });
     await press(hr, 'Save');
     await see(hr, /Labor Code Art. 86 sets at least 10%/);
     await press(hr, 'Pay below the law');

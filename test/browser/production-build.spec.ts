@@ -1,8 +1,7 @@
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
 import { readdirSync, readFileSync } from 'node:fs';
 import { expect } from '@playwright/test';
 import getPort from 'get-port';
+import { startBuiltServer } from '@/dev/server/built-server';
 import { test } from './fixtures';
 
 test('the production bundles hold nothing from dev/, test/ or bench/', () => {
@@ -24,21 +23,10 @@ test('no source map is served, and nothing of the admin area loads before it is 
 });
 
 test('the production entry serves the API and the app from one process, and stops when asked', async ({ server }) => {
-  const port = await getPort();
-  const child = spawn(process.execPath, ['dist/server/index.js'], {
-    env: { ...server.environment, PORT: String(port) },
-    stdio: 'inherit',
-  });
-  const read = (path) =>
-    fetch(`http://127.0.0.1:${port}${path}`).then(
-      (response) => response.text(),
-      () => '',
-    );
-  try {
-    await expect.poll(() => read('/health'), { timeout: 60_000 }).toBe('{"status":"ok"}');
-    expect(await read('/hr/offices')).toContain('<title>Tapat</title>');
-  } finally {
-    child.kill('SIGTERM');
-  }
-  expect(await once(child, 'exit')).toEqual([0, null]);
+  const built = await startBuiltServer({ ...server.environment, PORT: String(await getPort()) });
+  const read = async (path) => (await fetch(built.url + path)).text();
+  const [health, page] = [await read('/health'), await read('/hr/offices')];
+  expect(await built.stop()).toEqual([0, null]);
+  expect(health).toBe('{"status":"ok"}');
+  expect(page).toContain('<title>Tapat</title>');
 });
