@@ -18,11 +18,8 @@ export async function loadDemoCompany(server: LocalServer) {
   const demo = await organise(server, startOfMonth(addDays(today, -60)), today);
 
   await addPunches(demo, now);
-
   await addRequests(demo);
-
   await addAnnouncements(demo);
-
   await addPayItems(demo);
   await prepareForFiles(demo);
   await postPastPeriods(demo);

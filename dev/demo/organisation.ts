@@ -87,6 +87,8 @@ export async function organise(server: LocalServer, firstDay: CalendarDate, toda
       hiredOn: addDays(firstDay, -random.between(200, 2500)),
       taxStatus: index % 3 ? 'Single' : 'Married',
       chartingType: 'Fixed shift',
+      // A test login is tried from several browsers.
+      deviceLimit: index < TEST_LOGINS.length ? 5 : 1,
       officeIds: [office.id],
       shiftId: shift.id,
       payGroupId: payGroup.id,
