@@ -3,7 +3,7 @@ import type { Received, Route, Sent } from '@/shared/contract/route';
 
 const intercepting = (route: Route, reply: (call: Interception) => Promise<void>) => (page: Page) =>
   page.route(
-    ({ pathname }) => pathname === route.path,
+    ({ pathname }) => new RegExp(`^${route.path.replace(/:\w+/g, '[^/]+')}$`).test(pathname),
     (call) => (call.request().method() === route.method ? reply(call) : call.fallback()),
   );
 

@@ -1,13 +1,37 @@
-import { openingFirstRow, pressing, type Stop } from '@/dev/tour/stop';
+import { altering } from '@/dev/tour/replies';
+import { openingFirstRow, pressing, scrollingTo, type Stop } from '@/dev/tour/stop';
+import { attendanceApi } from '@/shared/api/attendance';
 import { punchReviewApi } from '@/shared/api/punch-review';
 import { addDays } from '@/shared/calendar';
 
-const yesterday: Stop['path'] = ({ people, today }) => `/hr/attendance/${people[2]?.id}/${addDays(today, -1)}`;
+const lastWorkedDay: Stop['path'] = async ({ hr, people, today }) => {
+  const employeeId = people[2]!.id;
+  let date = today;
+  while (!(await hr(attendanceApi.day, { employeeId, date })).regularMin) date = addDays(date, -1);
+  return `/hr/attendance/${employeeId}/${date}`;
+};
+
+/** As if a night worker had been called in for these hours. */
+const workedOffShift = altering(attendanceApi.day, (day) => ({
+  ...day,
+  ...{ firstIn: null, lastOut: null, regularMin: 0, lateMin: 0, undertimeMin: 0, otMin: 0 },
+  shift: { ...day.shift, name: 'Night shift', start: '22:00', end: '06:00' },
+  exceptions: ['outside_shift' as const],
+  strayIds: day.punches.map(({ id }) => id),
+  fittingShifts: [day],
+}));
 
 export const stops: Stop[] = [
   { name: 'hr-attendance', as: 'hr', path: '/hr/attendance' },
-  { name: 'hr-attendance-day', as: 'hr', path: yesterday },
-  { name: 'hr-attendance-enter', as: 'hr', path: yesterday, act: pressing('Enter punch') },
+  { name: 'hr-attendance-day', as: 'hr', path: lastWorkedDay },
+  {
+    name: 'hr-attendance-stray',
+    as: 'hr',
+    path: lastWorkedDay,
+    given: [workedOffShift],
+    act: scrollingTo('Roster Day shift'),
+  },
+  { name: 'hr-attendance-enter', as: 'hr', path: lastWorkedDay, act: pressing('Enter punch') },
   {
     name: 'hr-punch',
     as: 'hr',
