@@ -1,6 +1,8 @@
+import { useEffect, useRef } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { type Colors, radius, sizes } from '@/constants/theme';
 import { useColors } from '@/hooks/use-theme';
+import { isBrowser } from '@/lib/device/identity';
 import { Icon, type IconName } from './icon';
 import { type InkColor, Text } from './text';
 import { Touchable } from './touchable';
@@ -12,6 +14,19 @@ const lookOf = (colors: Colors) =>
     quiet: { fill: 'transparent', border: 'transparent', active: colors.primarySoft, ink: 'primaryText' },
     danger: { fill: colors.dangerSoft, border: colors.dangerSoft, active: colors.card, ink: 'danger' },
   }) satisfies Record<string, { fill: string; border: string; active: string; ink: InkColor }>;
+
+/** A browser takes the focus from a disabled button, so the one that was pressed gets it back when its work ends. */
+function useFocusAfterWork(busy: boolean | undefined) {
+  const pressed = useRef<HTMLElement>(null);
+  useEffect(() => {
+    if (busy || !pressed.current) return;
+    if (document.activeElement === document.body) pressed.current.focus({ preventScroll: true });
+    pressed.current = null;
+  }, [busy]);
+  return () => {
+    if (isBrowser) pressed.current = document.activeElement as HTMLElement;
+  };
+}
 
 export interface ButtonProps {
   label: string;
@@ -37,12 +52,17 @@ export function Button({
 }: ButtonProps) {
   const colors = useColors();
   const { fill, border, active, ink } = lookOf(colors)[kind];
+  const rememberFocus = useFocusAfterWork(busy);
+  function press() {
+    rememberFocus();
+    return onPress();
+  }
   return (
     <Touchable
       aria-label={label}
       aria-busy={busy}
       disabled={disabled || busy}
-      onPress={onPress}
+      onPress={press}
       activeFill={active}
       style={[styles.button, styles[size], grow && styles.grow, { backgroundColor: fill, borderColor: border }]}
     >
@@ -93,6 +113,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
     borderWidth: 1,
     maxWidth: '100%',
+    userSelect: 'none',
   },
   small: { minHeight: sizes.target, paddingHorizontal: 14 },
   regular: { minHeight: sizes.control, paddingHorizontal: 20 },

@@ -1,6 +1,6 @@
 import { type SyntheticEvent, useEffect, useEffectEvent } from 'react';
 import { View } from 'react-native';
-import { fonts, sizes } from '@/constants/theme';
+import { fonts, radius, sizes } from '@/constants/theme';
 import { useColors, useScheme } from '@/hooks/use-theme';
 import { useInputStyles } from './input';
 import type { MomentPickerProps } from './moment-picker.types';
@@ -11,16 +11,21 @@ const UNFINISHED = 'unfinished';
 /** The browser's own date or time picker. */
 export function MomentPicker({ mode, label, value, onChange, invalid }: MomentPickerProps) {
   const styles = useInputStyles();
+  const colors = useColors();
+  // It fills its box, so that the focus ring is the box's.
   const look = {
-    color: useColors().ink,
+    color: colors.ink,
     colorScheme: useScheme(),
     font: `16px ${fonts.regular}`,
     height: sizes.control - 2,
     width: '100%',
     border: 0,
-    padding: 0,
+    borderRadius: radius.control,
+    outlineColor: invalid ? colors.danger : colors.primaryText,
+    boxSizing: 'border-box',
+    padding: '0 14px',
     background: 'none',
-  };
+  } as const;
   function read({ currentTarget: input }: SyntheticEvent<HTMLInputElement>) {
     const typed = input.validity.badInput ? UNFINISHED : input.value || null;
     if (typed !== value) onChange(typed);
@@ -29,7 +34,7 @@ export function MomentPicker({ mode, label, value, onChange, invalid }: MomentPi
   const dropUnfinished = useEffectEvent(() => value === UNFINISHED && onChange(null));
   useEffect(() => () => void dropUnfinished(), []);
   return (
-    <View style={[styles.box, invalid && styles.invalid]}>
+    <View style={[styles.box, invalid && styles.invalid, { paddingHorizontal: 0 }]}>
       <input
         type={mode}
         max={mode === 'date' ? '2099-12-31' : undefined}
