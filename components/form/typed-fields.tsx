@@ -29,7 +29,7 @@ export function TextField<Values extends FieldValues>({
           aria-label={label}
           invalid={invalid}
           value={value ?? ''}
-          onChangeText={(text) => onChange(text || null)}
+          onChangeText={(text) => onChange(text.trim() ? text : null)}
           {...input}
         />
       )}
@@ -52,7 +52,7 @@ function NumericInput({
   ...input
 }: TextInputProps & { binding: Binding<number | string>; notation: Notation }) {
   const [typed, setTyped] = useState('');
-  const valueOf = (text: string) => (text ? (notation.read(text) ?? text) : null);
+  const valueOf = (text: string) => (text.trim() ? (notation.read(text) ?? text) : null);
   const stored = typeof value === 'number' ? notation.write(value) : (value ?? '');
   function type(text: string) {
     setTyped(text);
