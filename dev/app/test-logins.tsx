@@ -3,6 +3,7 @@ import { Pill } from '@/components/ui/pill';
 import { ListRow } from '@/components/ui/rows';
 import type { TestLogin } from '@/dev/panel-api';
 import { call, http, signOut } from '@/lib/api';
+import { isBrowser } from '@/lib/device/identity';
 import { showError } from '@/lib/notices';
 import { signIn } from '@/lib/sign-in';
 import { authApi } from '@/shared/api/auth';
@@ -18,6 +19,8 @@ async function signInAs(email: string) {
   const before = await latestCodeOf(email);
   signOut();
   await call(authApi.requestCode, { email });
+  // The address would otherwise open the last person's screen.
+  if (isBrowser) history.replaceState(null, '', '/');
   for (let polls = 0; polls < MOST_POLLS; polls++) {
     await new Promise((resume) => setTimeout(resume, POLL_MS));
     const code = await latestCodeOf(email);
