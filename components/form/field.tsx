@@ -1,5 +1,5 @@
 import { type ReactNode, useEffect, useRef } from 'react';
-import { type Control, type FieldPath, type FieldValues, useController } from 'react-hook-form';
+import { type Control, type FieldPath, type FieldValues, useController, useFormState } from 'react-hook-form';
 import type { View } from 'react-native';
 import { isBrowser } from '@/lib/device/identity';
 import { Labelled } from './labelled';
@@ -40,10 +40,13 @@ export function Field<Values extends FieldValues, Value>({
   labelInside,
   children,
 }: Props<Values, Value>) {
+  // A change here can satisfy a rule that blamed another field.
+  const { errors } = useFormState({ control });
+  const deps = Object.keys(errors).filter((other) => errors[other]?.type === 'custom') as FieldPath<Values>[];
   const {
     field: { value, onChange, ref: register },
     fieldState: { invalid, error },
-  } = useController({ control, name });
+  } = useController({ control, name, rules: { deps } });
   const frame = useRef<View & HTMLElement>(null);
   useEffect(() => {
     if (isBrowser) register({ focus: () => moveTo(frame.current) });

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { codesOf } from '@/shared/collections';
-import { id, oneOf, optional } from '@/shared/contract/fields';
+import { across, id, oneOf, optional } from '@/shared/contract/fields';
 import { recordApi, storedRecord } from '@/shared/contract/records';
 import { nothing, route } from '@/shared/contract/route';
 import { REQUEST_TYPES } from './requests';
@@ -14,10 +14,12 @@ const tiers = z
     tier1ApproverId: id,
     tier2ApproverId: optional(id),
   })
-  .refine((chain) => chain.tier1ApproverId !== chain.tier2ApproverId, {
-    path: ['tier2ApproverId'],
-    error: 'Choose someone other than the Tier 1 approver.',
-  });
+  .check(
+    across(['tier1ApproverId', 'tier2ApproverId'], ({ tier1ApproverId, tier2ApproverId }, refuse) => {
+      if (tier1ApproverId === tier2ApproverId)
+        refuse('tier2ApproverId', 'Choose someone other than the Tier 1 approver.');
+    }),
+  );
 export type ChainTiers = z.output<typeof tiers>;
 
 const chainFields = tiers.safeExtend({ requestType: oneOf(REQUEST_TYPES) });

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { yearOf } from '@/shared/calendar';
 import {
+  across,
   amount,
   calendarDate,
   centavos,
@@ -8,7 +9,6 @@ import {
   oneOf,
   optional,
   positiveAmount,
-  refuserIn,
   text,
   withId,
 } from '@/shared/contract/fields';
@@ -42,18 +42,22 @@ const terms = z.object({
   openingBalance: optional(amount),
 });
 
-export const deductionFields = terms.superRefine((fields, context) => {
-  const { kind, principal, startDate, endDate } = fields;
-  const refuse = refuserIn(context);
-  if (kind !== 'standing' && !principal) refuse('principal', 'Enter the amount to be repaid.');
-  if (kind !== 'loan' && !fields.monthlyAmount) refuse('monthlyAmount', 'Enter the amount for a month.');
-  if (kind === 'loan' && !endDate) refuse('endDate', 'Choose the date by which it is repaid.');
-  if (endDate && endDate < startDate) refuse('endDate', 'The end can’t be before the start.');
-  if (endDate && yearOf(endDate) - yearOf(startDate) > LONGEST_LOAN_YEARS)
-    refuse('endDate', `Choose an end within ${LONGEST_LOAN_YEARS} years of the start.`);
-  if (principal && (fields.openingBalance ?? 0) > principal)
-    refuse('openingBalance', 'The balance can’t be more than the principal.');
-});
+export const deductionFields = terms.check(
+  across(['kind', 'principal', 'monthlyAmount', 'endDate'], ({ kind, principal, monthlyAmount, endDate }, refuse) => {
+    if (kind !== 'standing' && !principal) refuse('principal', 'Enter the amount to be repaid.');
+    if (kind !== 'loan' && !monthlyAmount) refuse('monthlyAmount', 'Enter the amount for a month.');
+    if (kind === 'loan' && !endDate) refuse('endDate', 'Choose the date by which it is repaid.');
+  }),
+  across(['startDate', 'endDate'], ({ startDate, endDate }, refuse) => {
+    if (endDate && endDate < startDate) refuse('endDate', 'The end can’t be before the start.');
+    if (endDate && yearOf(endDate) - yearOf(startDate) > LONGEST_LOAN_YEARS)
+      refuse('endDate', `Choose an end within ${LONGEST_LOAN_YEARS} years of the start.`);
+  }),
+  across(['principal', 'openingBalance'], ({ principal, openingBalance }, refuse) => {
+    if (principal && (openingBalance ?? 0) > principal)
+      refuse('openingBalance', 'The balance can’t be more than the principal.');
+  }),
+);
 export type DeductionFields = z.output<typeof deductionFields>;
 
 /** Without the fields that its kind has no use for. */

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { calendarDate, id, oneOf, optional, positiveAmount, text } from '@/shared/contract/fields';
+import { across, calendarDate, id, oneOf, optional, positiveAmount, text } from '@/shared/contract/fields';
 import { recordApi, storedRecord } from '@/shared/contract/records';
 
 /** A bonus shares the yearly tax exclusion with the 13th month. */
@@ -35,10 +35,11 @@ export const earningFields = z
     startDate: calendarDate,
     endDate: optional(calendarDate),
   })
-  .refine(({ startDate, endDate }) => !endDate || endDate >= startDate, {
-    path: ['endDate'],
-    error: 'The end can’t be before the start.',
-  });
+  .check(
+    across(['startDate', 'endDate'], ({ startDate, endDate }, refuse) => {
+      if (endDate && endDate < startDate) refuse('endDate', 'The end can’t be before the start.');
+    }),
+  );
 export type EarningFields = z.output<typeof earningFields>;
 
 export const earningApi = recordApi({

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { type Weekday, WEEKDAYS } from '@/shared/calendar';
 import {
+  across,
   calendarDate,
   email,
   id,
@@ -9,7 +10,6 @@ import {
   phone,
   positiveAmount,
   queryFlag,
-  refuserIn,
   text,
   wholeNumber,
   withId,
@@ -133,17 +133,22 @@ const employee = z.object({ ...personal, ...employment, ...pay, ...access });
 export const employeeFields = employee
   /** When a changed rate, shift or rest day takes effect; today if left out. */
   .extend({ effectiveFrom: optional(calendarDate) })
-  .superRefine((fields, context) => {
-    const refuse = refuserIn(context);
-    if (fields.payGroupId && !fields.rate) refuse('rate', 'Someone in a pay group needs a rate.');
-    if (fields.payGroupId && !fields.shiftId) refuse('shiftId', 'Someone in a pay group needs a shift.');
-    if (fields.rate && !fields.payGroupId) refuse('payGroupId', 'Choose the pay group that pays this rate.');
-    if (fields.separatedOn && fields.separatedOn < fields.hiredOn)
-      refuse('separatedOn', 'The last day can’t be before the hire date.');
-    if (fields.employmentStatus === 'resigned' && !fields.separatedOn)
-      refuse('separatedOn', 'Give the last day worked, or change their status from Resigned.');
-  });
+  .check(
+    across(['payGroupId', 'rate', 'shiftId'], ({ payGroupId, rate, shiftId }, refuse) => {
+      if (payGroupId && !rate) refuse('rate', 'Someone in a pay group needs a rate.');
+      if (payGroupId && !shiftId) refuse('shiftId', 'Someone in a pay group needs a shift.');
+    }),
+    across(['hiredOn', 'separatedOn', 'employmentStatus'], ({ hiredOn, separatedOn, employmentStatus }, refuse) => {
+      if (separatedOn && separatedOn < hiredOn) refuse('separatedOn', 'The last day can’t be before the hire date.');
+      if (employmentStatus === 'resigned' && !separatedOn)
+        refuse('separatedOn', 'Give the last day worked, or change their status from Resigned.');
+    }),
+  );
 export type EmployeeFields = z.output<typeof employeeFields>;
+
+/** Someone who is taken out of their pay group keeps their rate, so only a new one needs a group. */
+export const whyRateIsUnpaid = ({ rate, payGroupId }: EmployeeFields, stored?: Pick<EmployeeFields, 'rate'>) =>
+  rate && rate !== stored?.rate && !payGroupId ? 'Choose the pay group that pays this rate.' : undefined;
 
 const row = employee.extend({
   ...storedRecord,

@@ -1,12 +1,12 @@
 import { z } from 'zod';
 import { codesOf } from '@/shared/collections';
 import {
+  across,
   amount,
   calendarDate,
   id,
   oneOf,
   positiveAmount,
-  refuserIn,
   text,
   wholeNumber,
   withId,
@@ -82,13 +82,16 @@ const TABLES = {
       regularCreditLimit: positiveAmount,
       compensation: z.object({ low: amount, high: amount, highFromCredit: amount }),
     })
-    .refine((table) => table.highestCredit >= table.lowestCredit, {
-      path: ['highestCredit'],
-      error: 'This can’t be below the lowest credit.',
+    .check(
+      across(['lowestCredit', 'highestCredit'], ({ lowestCredit, highestCredit }, refuse) => {
+        if (highestCredit < lowestCredit) refuse('highestCredit', 'This can’t be below the lowest credit.');
+      }),
+    ),
+  philhealth: dated.extend({ percent, floor: amount, ceiling: positiveAmount }).check(
+    across(['floor', 'ceiling'], ({ floor, ceiling }, refuse) => {
+      if (ceiling < floor) refuse('ceiling', 'This can’t be below the floor.');
     }),
-  philhealth: dated
-    .extend({ percent, floor: amount, ceiling: positiveAmount })
-    .refine((table) => table.ceiling >= table.floor, { path: ['ceiling'], error: 'This can’t be below the floor.' }),
+  ),
   pagibig: dated.extend({
     employeePercent: percent,
     employerPercent: percent,
@@ -105,7 +108,8 @@ const TABLES = {
         .max(12)
         .superRefine((rows, context) => {
           const index = rows.findIndex((row, at) => at > 0 && row.over <= rows[at - 1]!.over);
-          if (index > 0) refuserIn(context)(`${index}.over`, 'Start above the bracket before.');
+          if (index > 0)
+            context.addIssue({ code: 'custom', path: [index, 'over'], message: 'Start above the bracket before.' });
         }),
     ),
   }),

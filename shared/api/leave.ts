@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { calendarDate, id, oneOf, optional, reason, text, wholeNumber, withId } from '@/shared/contract/fields';
+import { across, calendarDate, id, oneOf, optional, reason, text, wholeNumber, withId } from '@/shared/contract/fields';
 import { recordApi, storedRecord } from '@/shared/contract/records';
 import { nothing, route } from '@/shared/contract/route';
 
@@ -48,7 +48,11 @@ const leaveType = creditTerms.extend({
 export const leaveTypeFields = leaveType
   /** When the credit terms take effect; today if left out. */
   .extend({ effectiveFrom: optional(calendarDate) })
-  .refine(({ grant, days }) => grant === 'unlimited' || days, { path: ['days'], error: 'Enter the number of days.' });
+  .check(
+    across(['grant', 'days'], ({ grant, days }, refuse) => {
+      if (grant !== 'unlimited' && !days) refuse('days', 'Enter the number of days.');
+    }),
+  );
 
 export const leaveTypeApi = recordApi({
   path: '/admin/leave-types',

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { WEEKDAYS } from '@/shared/calendar';
-import { calendarDate, id, oneOf, text, wholeNumber, withId } from '@/shared/contract/fields';
+import { across, calendarDate, id, oneOf, text, wholeNumber, withId } from '@/shared/contract/fields';
 import { recordApi, storedRecord } from '@/shared/contract/records';
 import { nothing, route } from '@/shared/contract/route';
 import { FREQUENCIES } from '@/shared/pay-calendar';
@@ -28,12 +28,11 @@ const payGroupFields = z
       .refine((date) => date < '2099-01-01', 'Choose a date before 2099.'),
     cutoffRules,
   })
-  .refine(
-    ({ frequency, cutoffRules: rules }) => frequency !== 'semi_monthly' || rules.firstCutoffDay < rules.lastCutoffDay,
-    {
-      path: ['cutoffRules', 'lastCutoffDay'],
-      error: 'The second cutoff must come after the first.',
-    },
+  .check(
+    across(['frequency', 'cutoffRules'], ({ frequency, cutoffRules }, refuse) => {
+      if (frequency === 'semi_monthly' && cutoffRules.firstCutoffDay >= cutoffRules.lastCutoffDay)
+        refuse('cutoffRules.lastCutoffDay', 'The second cutoff must come after the first.');
+    }),
   );
 
 export const payPeriod = z.object({

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { calendarDate, centavos, id, instant, oneOf, withId } from '@/shared/contract/fields';
+import { across, calendarDate, centavos, id, instant, oneOf, withId } from '@/shared/contract/fields';
 import { listQuery, pageOf } from '@/shared/contract/records';
 import { nothing, route } from '@/shared/contract/route';
 import { startedJob } from './jobs';
@@ -150,10 +150,12 @@ export const payrollApi = {
         /** Empty for everyone in the group. */
         employeeIds: z.array(id).max(500).default([]),
       })
-      .refine(({ kind, payDate }) => kind !== 'thirteenth_month' || payDate.slice(5) <= '12-24', {
-        path: ['payDate'],
-        error: 'The 13th month is due by 24 December. After that, the year’s last payslip pays it.',
-      }),
+      .check(
+        across(['kind', 'payDate'], ({ kind, payDate }, refuse) => {
+          if (kind === 'thirteenth_month' && payDate.slice(5) > '12-24')
+            refuse('payDate', 'The 13th month is due by 24 December. After that, the year’s last payslip pays it.');
+        }),
+      ),
     output: withId,
   }),
   removeRun: route({

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { daysBetween } from '@/shared/calendar';
 import {
+  across,
   calendarDate,
   clockTime,
   id,
@@ -8,7 +9,6 @@ import {
   oneOf,
   optional,
   reason,
-  refuserIn,
   withId,
 } from '@/shared/contract/fields';
 import { listQuery, pageOf } from '@/shared/contract/records';
@@ -47,21 +47,24 @@ const filed = z.object({
   attachmentUrl: optional(mediaUrl),
 });
 
-export const requestFields = filed.superRefine(({ type, dateFrom, dateTo, timeFrom, timeTo, leaveTypeId }, context) => {
-  const refuse = refuserIn(context);
-  const length = dateTo ? daysBetween(dateFrom, dateTo) : 0;
-  if (length < 0) refuse('dateTo', 'The last day can’t be before the first.');
-  if (length >= LONGEST_REQUEST_DAYS) refuse('dateTo', `A request covers at most ${LONGEST_REQUEST_DAYS} days.`);
-  if (type === 'leave') return leaveTypeId ? undefined : refuse('leaveTypeId', 'Choose a leave type.');
-  if (timeFrom && timeFrom === timeTo) refuse('timeTo', 'The two times must differ.');
-  if (type === 'missed_punch') {
-    if (length > 0) refuse('dateTo', 'File one missed punch for each day.');
-    if (!timeFrom && !timeTo) refuse('timeFrom', 'Give the time in, the time out, or both.');
-  } else if (type === 'ot' || timeFrom || timeTo) {
-    if (!timeFrom) refuse('timeFrom', 'Choose when it starts.');
-    if (!timeTo) refuse('timeTo', 'Choose when it ends.');
-  }
-});
+export const requestFields = filed.check(
+  across(['type', 'dateFrom', 'dateTo'], ({ type, dateFrom, dateTo }, refuse) => {
+    const length = dateTo ? daysBetween(dateFrom, dateTo) : 0;
+    if (length < 0) refuse('dateTo', 'The last day can’t be before the first.');
+    if (length >= LONGEST_REQUEST_DAYS) refuse('dateTo', `A request covers at most ${LONGEST_REQUEST_DAYS} days.`);
+    if (type === 'missed_punch' && length > 0) refuse('dateTo', 'File one missed punch for each day.');
+  }),
+  across(['type', 'timeFrom', 'timeTo', 'leaveTypeId'], ({ type, timeFrom, timeTo, leaveTypeId }, refuse) => {
+    if (type === 'leave') return leaveTypeId ? undefined : refuse('leaveTypeId', 'Choose a leave type.');
+    if (timeFrom && timeFrom === timeTo) refuse('timeTo', 'The two times must differ.');
+    if (type === 'missed_punch') {
+      if (!timeFrom && !timeTo) refuse('timeFrom', 'Give the time in, the time out, or both.');
+    } else if (type === 'ot' || timeFrom || timeTo) {
+      if (!timeFrom) refuse('timeFrom', 'Choose when it starts.');
+      if (!timeTo) refuse('timeTo', 'Choose when it ends.');
+    }
+  }),
+);
 export type RequestFields = z.output<typeof requestFields>;
 
 const request = filed.extend({

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { daysBetween } from '@/shared/calendar';
-import { calendarDate, id, optional, refuserIn, text, wholeNumber } from '@/shared/contract/fields';
+import { across, calendarDate, id, optional, text, wholeNumber } from '@/shared/contract/fields';
 import { listQuery, pageOf } from '@/shared/contract/records';
 import { nothing, route } from '@/shared/contract/route';
 import { timeRecord } from './time-records';
@@ -45,13 +45,16 @@ const rotation = z
     /** Each person starts this many days further into the pattern than the one before. */
     staggerDays: wholeNumber(0, 62).default(0),
   })
-  .superRefine(({ from, until, steps }, context) => {
-    const refuse = refuserIn(context);
-    if (until < from) refuse('until', 'The last day can’t be before the first.');
-    if (daysBetween(from, until) >= LONGEST_ROTATION_DAYS)
-      refuse('until', `A rotation covers at most ${LONGEST_ROTATION_DAYS} days.`);
-    if (steps.every(({ shiftId }) => !shiftId)) refuse('steps.0.shiftId', 'Choose a shift for at least one step.');
-  });
+  .check(
+    across(['from', 'until'], ({ from, until }, refuse) => {
+      if (until < from) refuse('until', 'The last day can’t be before the first.');
+      if (daysBetween(from, until) >= LONGEST_ROTATION_DAYS)
+        refuse('until', `A rotation covers at most ${LONGEST_ROTATION_DAYS} days.`);
+    }),
+    across(['steps'], ({ steps }, refuse) => {
+      if (steps.every(({ shiftId }) => !shiftId)) refuse('steps.0.shiftId', 'Choose a shift for at least one step.');
+    }),
+  );
 export type Rotation = z.output<typeof rotation>;
 
 export const rosterApi = {

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { minutesBetween } from '@/shared/company-time';
-import { calendarDate, clockTime, optional, refuserIn, text, wholeNumber } from '@/shared/contract/fields';
+import { across, calendarDate, clockTime, optional, text, wholeNumber } from '@/shared/contract/fields';
 import { recordApi, storedRecord } from '@/shared/contract/records';
 
 export const shiftTerms = z.object({
@@ -22,14 +22,15 @@ const shiftFields = shiftTerms
     /** When changed terms take effect; if left out, as planned or else today. Earlier days keep the old ones. */
     effectiveFrom: optional(calendarDate),
   })
-  .superRefine(({ start, end, breakMin, breakStart }, context) => {
-    const refuse = refuserIn(context);
-    const length = minutesBetween(start, end);
-    if (length === 0) refuse('end', 'The shift must end at a different time than it starts.');
-    else if (breakMin >= length) refuse('breakMin', 'The break must be shorter than the shift.');
-    else if (breakStart && minutesBetween(start, breakStart) + breakMin > length)
-      refuse('breakStart', 'The break must lie inside the shift.');
-  });
+  .check(
+    across(['start', 'end', 'breakMin', 'breakStart'], ({ start, end, breakMin, breakStart }, refuse) => {
+      const length = minutesBetween(start, end);
+      if (length === 0) refuse('end', 'The shift must end at a different time than it starts.');
+      else if (breakMin >= length) refuse('breakMin', 'The break must be shorter than the shift.');
+      else if (breakStart && minutesBetween(start, breakStart) + breakMin > length)
+        refuse('breakStart', 'The break must lie inside the shift.');
+    }),
+  );
 
 export const shiftApi = recordApi({
   path: '/admin/shifts',

@@ -1,5 +1,14 @@
 import { z } from 'zod';
-import { calendarDate, id, oneOf, optional, positiveAmount, wholeNumber, withId } from '@/shared/contract/fields';
+import {
+  across,
+  calendarDate,
+  id,
+  oneOf,
+  optional,
+  positiveAmount,
+  wholeNumber,
+  withId,
+} from '@/shared/contract/fields';
 import { listQuery } from '@/shared/contract/records';
 import { nothing, route } from '@/shared/contract/route';
 import { employeeFilters, NEEDS, RATE_KINDS, restDays } from './employees';
@@ -27,10 +36,11 @@ const bulkChange = z
     raisePercent: optional(z.number().min(0.01).max(100).multipleOf(0.01, 'Use at most two decimals.')),
     effectiveFrom: optional(calendarDate),
   })
-  .refine(({ rate, raisePercent }) => !rate || !raisePercent, {
-    path: ['raisePercent'],
-    error: 'Give a new rate or a raise, not both.',
-  });
+  .check(
+    across(['rate', 'raisePercent'], ({ rate, raisePercent }, refuse) => {
+      if (rate && raisePercent) refuse('raisePercent', 'Give a new rate or a raise, not both.');
+    }),
+  );
 export type BulkChange = z.output<typeof bulkChange>;
 
 const outcome = z.object({ done: z.number(), leftOut: z.number() });

@@ -42,9 +42,19 @@ export const oneOf = <Code extends string>(labels: Record<Code, unknown>) => z.e
 /** Left out and null mean the same. */
 export const optional = <Schema extends z.ZodType>(schema: Schema) => schema.nullable().default(null);
 
-/** In a `superRefine`, blames a field by its dotted path. */
-export const refuserIn = (context: z.RefinementCtx) => (field: string, message: string) =>
-  context.addIssue({ code: 'custom', path: field.split('.'), message });
+/**
+ * A rule across the named fields, which blames one by its dotted path. Zod's own refinements wait until every field is
+ * filled in; this waits only for those that it reads, so that a form shows all its errors at once.
+ */
+export const across = <Fields, Name extends keyof Fields>(
+  names: Name[],
+  rule: (fields: Pick<Fields, Name>, refuse: (field: string, message: string) => void) => void,
+) =>
+  z.superRefine<Fields>(
+    (fields, context) =>
+      rule(fields, (field, message) => context.addIssue({ code: 'custom', path: field.split('.'), message })),
+    { when: ({ issues }) => issues.every(({ path }) => path?.length && !names.includes(path[0] as Name)) },
+  );
 
 export const calendarDate = z.iso
   .date({ error: (issue) => (issue.input ? 'Choose a date.' : undefined) })

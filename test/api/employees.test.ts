@@ -41,6 +41,16 @@ test('a dated rate is added, corrected and removed, but not the only one', async
   expect((await refusalOf(hr(rateApi.remove, { id: ana.id, from: '2020-01-01' }))).message).toMatch(/needs a rate/);
 });
 
+test('someone taken out of their pay group keeps their rate and can be edited, but a new rate needs a group', async () => {
+  const { hr, hire } = await setUpCompany(server);
+  const ungrouped = await hr(employeeApi.update, { ...(await hire()), payGroupId: null });
+  const ana = await hr(employeeApi.update, { ...ungrouped, position: 'Clerk' });
+  expect(ana).toMatchObject({ payGroupId: null, rate: pesos(800), position: 'Clerk' });
+  const fields = { payGroupId: 'Choose the pay group that pays this rate.' };
+  expect(await refusalOf(hr(employeeApi.update, { ...ana, rate: pesos(900) }))).toMatchObject({ fields });
+  expect(await refusalOf(hire({ payGroupId: null }))).toMatchObject({ fields });
+});
+
 test('a change of shift in the form keeps one that is planned for later', async () => {
   const { hr, hire, shift } = await setUpCompany(server);
   const { id } = await hire();

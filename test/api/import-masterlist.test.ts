@@ -29,6 +29,14 @@ async function setUp() {
   };
 }
 
+test('a row for someone taken out of their pay group needs a group only with a new rate', async () => {
+  const { hr, hire } = await setUp();
+  const { employeeNo } = await hr(employeeApi.update, { ...(await hire()), payGroupId: null });
+  const fileWith = (rate) => `Employee number,Position,Daily rate\n${employeeNo},Clerk,${rate}`;
+  expect(await problemsOf(hr, 'employees', fileWith(800))).toEqual([]);
+  expect(await problemsOf(hr, 'employees', fileWith(900))).toEqual([expect.stringContaining('Choose the pay group')]);
+});
+
 test('a failed import leaves nothing, the corrected file goes in, and a second time adds nothing', async () => {
   const { hr, db, defaults } = await setUp();
   expect(

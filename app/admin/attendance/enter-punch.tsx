@@ -11,12 +11,14 @@ import type { TimeRecord } from '@/shared/api/time-records';
 import { addDays } from '@/shared/calendar';
 import { instantAt } from '@/shared/company-time';
 import { hasCode, invalid } from '@/shared/contract/api-error';
-import { calendarDate, clockTime, optional, reason } from '@/shared/contract/fields';
+import { across, calendarDate, clockTime, optional, reason } from '@/shared/contract/fields';
 import { missedTimes } from '@/shared/missed-times';
 
-const entry = z
-  .object({ date: calendarDate, in: optional(clockTime), out: optional(clockTime), reason })
-  .refine((times) => times.in || times.out, { path: ['in'], error: 'Give a time in, a time out, or both.' });
+const entry = z.object({ date: calendarDate, in: optional(clockTime), out: optional(clockTime), reason }).check(
+  across(['in', 'out'], (times, refuse) => {
+    if (!times.in && !times.out) refuse('in', 'Give a time in, a time out, or both.');
+  }),
+);
 
 function missingPunches(day: TimeRecord) {
   const { date, shift, exceptions } = day;

@@ -6,7 +6,7 @@ import { refuseUnknownOffices } from '@/server/features/offices/lookup';
 import { refuseMissingReferences } from '@/server/http/references';
 import { type Context, today } from '@/server/services/context';
 import { markFactsChanged } from '@/server/services/fact-changes';
-import type { EmployeeFields } from '@/shared/api/employees';
+import { type EmployeeFields, whyRateIsUnpaid } from '@/shared/api/employees';
 import { type CalendarDate, earlierOf, laterOf } from '@/shared/calendar';
 import { groupBy } from '@/shared/collections';
 import { invalid } from '@/shared/contract/api-error';
@@ -87,6 +87,8 @@ export async function saveFormTerms(context: Context, person: Employee, fields: 
   const date = fields.effectiveFrom ?? today(context);
   if (before) await followEarlierHire(db, before, person);
   const current = (await withTermsOn(db, [person], today(context)))[0]!;
+  const unpaid = whyRateIsUnpaid(fields, current);
+  if (unpaid) throw invalid({ payGroupId: unpaid });
   function refuseIfTooEarly(noun: 'rate' | 'schedule') {
     const why = whyTooEarly(noun, date, current);
     if (why) throw invalid({ effectiveFrom: why });

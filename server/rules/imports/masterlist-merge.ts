@@ -1,4 +1,4 @@
-import { employeeFields } from '@/shared/api/employees';
+import { employeeFields, whyRateIsUnpaid } from '@/shared/api/employees';
 import type { ImportChoices } from '@/shared/api/imports';
 import { withoutLeadingZeros } from '@/shared/api/terminal-numbers';
 import { codesOf, groupBy } from '@/shared/collections';
@@ -143,6 +143,8 @@ export function masterlistMerger<Stored extends StoredPerson>(
     refuseDoubtfulRate({ row, values }, before);
     const fields = checkRow(employeeFields, { ...before, ...defaultsFor(values, before), ...given }, row, refuse);
     if (!fields) return undefined;
+    const unpaid = whyRateIsUnpaid(fields, before);
+    if (unpaid) return void refuse(row, 'payGroupId', unpaid);
     const staysHome = fields.officeIds[0] === before?.officeIds[0];
     const after: ListedPerson = {
       ...fields,
