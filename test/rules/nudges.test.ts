@@ -39,11 +39,12 @@ test.each([
   ['an early start was approved and not worked', ['06:00', '08:00'], ['17:00', '19:00']],
   ['its first hour is approved', ['17:00', '18:15'], ['18:15', '19:00']],
   ['later hours are approved', ['18:00', '21:00'], ['17:00', '18:00']],
-  ['all but the packing up is approved', ['17:00', '18:31'], undefined],
+  ['all but the packing up is approved', ['17:00', '18:31'], []],
+  ['its middle is approved', ['17:30', '18:00'], ['18:00', '19:00', '17:00', '17:30']],
 ])('unapproved overtime is the stay that no approval covers, when %s', (_name, [timeFrom, timeTo], unapproved) => {
   const { day } = weekOf(['2 08:00 in', '2 19:00 out'], {
     shift: shiftOf('08:00', '17:00', { otThresholdMin: 30 }),
     requests: timeFrom ? [approved('ot', 2, { timeFrom, timeTo })] : [],
   });
-  expect(unapprovedOvertimeOf(day(2), false)).toEqual(unapproved?.map((time) => at(`2 ${time}`)));
+  expect(unapprovedOvertimeOf(day(2), false).flat()).toEqual(unapproved.map((time) => at(`2 ${time}`)));
 });

@@ -9,12 +9,12 @@ const WORTH_FILING_MIN = 30;
 
 export const missingPunchOf = ({ exceptions }: DayRecord) => exceptions.find((each) => MISSING_PUNCHES.includes(each));
 
-/** The longest stay after the shift that no approval covers. It reaches back over the threshold, as an approval would. */
-export function unapprovedOvertimeOf({ plan, record }: AttendanceDay, overtimeExempt: boolean): Span | undefined {
+/** The stays after the shift that no approval covers, longest first. They include the threshold, as an approval would. */
+export function unapprovedOvertimeOf({ plan, record }: AttendanceDay, overtimeExempt: boolean): Span[] {
   const { firstIn, lastOut, otMin } = record;
-  if (overtimeExempt || !otMin || firstIn === null || lastOut === null) return undefined;
+  if (overtimeExempt || !otMin || firstIn === null || lastOut === null) return [];
   const stay = span(Math.max(firstIn, shiftOwed(plan, firstIn).end), lastOut);
   return subtract(stay, plan.approvedOvertime)
     .filter((each) => lengthOf([each]) >= WORTH_FILING_MIN)
-    .sort((a, b) => lengthOf([b]) - lengthOf([a]))[0];
+    .sort((a, b) => lengthOf([b]) - lengthOf([a]));
 }

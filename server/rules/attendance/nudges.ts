@@ -15,7 +15,7 @@ interface Filed {
 function nudgeFor(day: AttendanceDay, overtimeExempt: boolean): Nudge | undefined {
   const { date } = day.record;
   if (missingPunchOf(day.record)) return { type: 'missed_punch', date, minutes: 0, ...missedTimes(day.record) };
-  const overtime = unapprovedOvertimeOf(day, overtimeExempt);
+  const [overtime] = unapprovedOvertimeOf(day, overtimeExempt);
   if (!overtime) return undefined;
   const [from, to] = overtime;
   return { type: 'ot', date, minutes: to - from, timeFrom: clockOf(from), timeTo: clockOf(to) };

@@ -22,7 +22,7 @@ function remedyFor(day: AttendanceDay, terms: WorkTerms) {
     return { type: 'missed_punch' as const, timeFrom: clockOf(firstIn), mended: mended() };
   if (record.exceptions.includes('no_out'))
     return { type: 'missed_punch' as const, timeTo: clockOf(lastOut), mended: mended() };
-  const overtime = unapprovedOvertimeOf(day, terms.overtimeExempt);
+  const [overtime] = unapprovedOvertimeOf(day, terms.overtimeExempt);
   if (!overtime) return undefined;
   const [timeFrom, timeTo] = overtime.map(clockOf);
   return { type: 'ot' as const, timeFrom, timeTo, mended: mended(unite(plan.approvedOvertime, [overtime])) };

@@ -34,8 +34,8 @@ function* attendanceProblems(time: TimePayFacts, now: Minute): Generator<Problem
     const last = day.punches.at(-1);
     if (last?.type === 'in' && now <= day.closes) yield { kind: 'clocked_in', date, detail: `In since ${clock(last)}` };
     if (day.strays.length) yield { kind: 'stray_punch', date, detail: day.strays.map(clock).join(', ') };
-    const overtime = unapprovedOvertimeOf(day, time.span.terms.overtimeExempt);
-    if (overtime) yield { kind: 'unapproved_overtime', date, detail: formatMinutes(lengthOf([overtime])) };
+    const overtime = lengthOf(unapprovedOvertimeOf(day, time.span.terms.overtimeExempt));
+    if (overtime) yield { kind: 'unapproved_overtime', date, detail: formatMinutes(overtime) };
   }
 }
 
