@@ -4,6 +4,7 @@ export interface Question {
   title: string;
   message: string;
   action: string;
+  declining?: string;
   destructive?: boolean;
 }
 
@@ -26,5 +27,6 @@ export const confirmDiscard = () =>
     title: 'Discard your changes?',
     message: 'What you entered has not been saved.',
     action: 'Discard',
+    declining: 'Keep editing',
     destructive: true,
   });

@@ -88,7 +88,7 @@ function OpenQuestion({ overDialog }: { overDialog: boolean }) {
       onClose={decline}
       actions={
         <>
-          <Button kind="secondary" label="Go back" onPress={decline} />
+          <Button kind="secondary" label={question.declining ?? 'Go back'} onPress={decline} />
           <Button
             kind={question.destructive ? 'danger' : 'primary'}
             label={question.action}

@@ -41,7 +41,7 @@ test('HR puts unpaid people on the payroll from Admin Home, finds one by keyboar
     await choose(page, 'Pay group', 'Staff');
     await fill(page, 'New rate', '750');
     await page.keyboard.press('Escape');
-    await press(page, 'Go back');
+    await press(page, 'Keep editing');
     await page.getByLabel('New rate', { exact: true }).press('Enter');
     await see(page, '2 employees changed');
     expect(await hr(employeeApi.get, { id: bautista.id })).toMatchObject({ rate: 75_000 });
@@ -70,7 +70,7 @@ test('HR puts unpaid people on the payroll from Admin Home, finds one by keyboar
     await page.getByLabel('Hire date').press('Enter');
     await expect(page.getByLabel('Last day')).toBeFocused();
     await press(page, 'Holidays');
-    await press(page, 'Go back');
+    await press(page, 'Keep editing');
   });
 
   await test.step('deleting from a changed form ends on the list', async () => {
@@ -99,7 +99,7 @@ test('an office’s pin is dragged with no tile server, and neither Back nor a r
 
   await page.evaluate(() => history.back());
   await see(page, 'Discard your changes?');
-  await press(page, 'Go back');
+  await press(page, 'Keep editing');
   await expect(page).toHaveURL(/offices\/edit/);
   const asked = page.waitForEvent('dialog').then(async (dialog) => dialog.dismiss().then(() => dialog.type()));
   await page.evaluate(() => location.reload());
