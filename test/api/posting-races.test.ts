@@ -12,11 +12,10 @@ import { deductionApi, loanApi } from '@/shared/api/deductions';
 import { payrollApi } from '@/shared/api/payroll';
 import { payslipApi } from '@/shared/api/payslips';
 import { refusalOf, serverForTests } from '@/test/support/api';
-import { amountsOf, SALARIED, setUpPayroll } from '@/test/support/payroll';
+import { amountsOf, LOAN, SALARIED, setUpPayroll } from '@/test/support/payroll';
 
 const server = serverForTests();
 
-const LOAN = { name: 'Loan', principal: 3000_00, startDate: '2026-06-01', endDate: '2026-08-31' };
 const countNotices = () => server.context.db.$count(messages, eq(messages.kind, 'payslip'));
 
 async function quietly(work) {
