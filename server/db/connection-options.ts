@@ -19,5 +19,7 @@ export const connectionOptions = (uri: string): ConnectionOptions => ({
   charset: COLLATION,
   timezone: 'Z',
   connectTimeout: PATIENCE_MS,
+  // The driver would capture a stack for every query, and Drizzle's errors have their own.
+  trace: false,
   ...securityFor(new URL(uri).hostname),
 });
