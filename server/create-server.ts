@@ -15,20 +15,17 @@ import { webApp } from './middleware/web-app';
 import type { Context } from './services/context';
 import { startJobRunner } from './services/jobs/runner';
 import { createLogger } from './services/logger';
-import { startPayThreads } from './services/pay-threads';
 
 /** What the server takes from outside. */
-export interface ServerParts extends Pick<Context, 'clock' | 'mailer' | 'faces'> {
+export interface ServerParts extends Pick<Context, 'clock' | 'mailer' | 'faces' | 'payThreads'> {
   settings: Settings;
-  /** What a thread loads to run `features/payroll/worker.ts`. */
-  payWorkerFile: string;
   /** The exported web app, if this process serves it. */
   webFolder?: string;
 }
 
 const RECORD_KEY_MS = 10_000;
 
-export async function createServer({ payWorkerFile, webFolder, ...parts }: ServerParts) {
+export async function createServer({ webFolder, ...parts }: ServerParts) {
   const { settings } = parts;
   setDataKey(settings.DATA_KEY);
   await migrateDatabase(settings.DATABASE_URL);
@@ -36,7 +33,6 @@ export async function createServer({ payWorkerFile, webFolder, ...parts }: Serve
   const context: Context = {
     ...parts,
     db: database.db,
-    payThreads: startPayThreads(payWorkerFile, settings),
     log: createLogger(settings),
     wakeJobs: () => jobs.wake(),
   };

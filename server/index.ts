@@ -6,6 +6,7 @@ import { systemClock } from './services/clock';
 import { startFaceMatcher } from './services/faces/matcher';
 import { loggable } from './services/logger';
 import { createSmtpMailer } from './services/mailer';
+import { startPayThreads } from './services/pay-threads';
 
 /** What is unfinished after this is rolled back, and another server, or this one's next start, takes up its jobs. */
 const LONGEST_STOP_MS = 30_000;
@@ -17,7 +18,7 @@ async function main() {
     clock: systemClock,
     mailer: createSmtpMailer(settings),
     faces: startFaceMatcher(path.join(__dirname, 'face-worker.js')),
-    payWorkerFile: path.join(__dirname, 'pay-worker.js'),
+    payThreads: startPayThreads(path.join(__dirname, 'pay-worker.js'), settings),
     webFolder: path.join(__dirname, '../web'),
   });
   const { log } = server.context;

@@ -6,6 +6,7 @@ import { createServer, type ServerParts } from '@/server/create-server';
 import { setDataKey } from '@/server/db/data-key';
 import { startFaceMatcher } from '@/server/services/faces/matcher';
 import { createSmtpMailer } from '@/server/services/mailer';
+import { startPayThreads } from '@/server/services/pay-threads';
 import { startMailCatcher } from './mail-catcher';
 import { movableClock } from './movable-clock';
 
@@ -41,7 +42,8 @@ export async function startLocalServer(
     settings,
     clock,
     webFolder,
-    payWorkerFile: path.resolve('dev/server/pay-worker.cjs'),
+    // At a low priority, they would wait for every other test that is running.
+    payThreads: startPayThreads(path.resolve('dev/server/pay-worker.cjs'), settings, { lowPriority: false }),
     mailer: createSmtpMailer(settings),
     faces: faces ?? startFaceMatcher(path.resolve('dev/server/face-worker.cjs'), { warm: false }),
   });

@@ -9,7 +9,7 @@ const TASKS_PER_THREAD = 2;
 const IDLE_MS = 30_000;
 
 /** Threads for the payroll of a large company. They start when it does, and end soon after. */
-export function startPayThreads(workerFile: string, settings: Settings) {
+export function startPayThreads(workerFile: string, settings: Settings, { lowPriority = true } = {}) {
   const maxThreads = Math.max(1, Math.min(availableParallelism() - 1, MOST_THREADS));
   const pool = new Piscina({
     filename: workerFile,
@@ -19,6 +19,8 @@ export function startPayThreads(workerFile: string, settings: Settings) {
     concurrentTasksPerWorker: TASKS_PER_THREAD,
     atomics: 'disabled',
     idleTimeout: IDLE_MS,
+    // Punches get the processor first.
+    niceIncrement: lowPriority ? 10 : 0,
   });
   return { pool, tasksAtOnce: maxThreads * TASKS_PER_THREAD };
 }
