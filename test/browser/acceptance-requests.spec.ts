@@ -5,7 +5,7 @@ import { timeRecordApi } from '@/shared/api/time-records';
 import { manila } from '@/test/support/company';
 import { faces } from '@/test/support/faces';
 import { OVERTIME, setUpApprovers } from '@/test/support/requests';
-import { choose, DESKTOP, fill, openTab, press, see, signIn, test } from './fixtures';
+import { choose, DESKTOP, fill, openTab, press, pressBack, see, signIn, test } from './fixtures';
 
 async function openRequestsAs({ email }, server, openDevice) {
   const page = await openDevice();
@@ -83,7 +83,7 @@ test('a half day is filed with a photo, and is rejected only with a remark', asy
   await press(phone, 'Cancel request');
   await press(phone.getByRole('dialog'), 'Cancel request');
   await see(phone, 'Cancelled by Ana Cruz');
-  await press(phone, 'Back');
+  await pressBack(phone);
   await phone.getByRole('radio', { name: 'Approved' }).click();
   await see(phone, 'No requests');
 
@@ -116,7 +116,7 @@ test('a half day is filed with a photo, and is rejected only with a remark', asy
   await fill(approver, 'Remark', 'Take Friday instead');
   await press(approver, 'Reject request');
   await see(approver, '“Take Friday instead”');
-  await press(approver, 'Back');
+  await pressBack(approver);
   await see(approver, '0 of 2 selected');
   await press(approver, 'Select all');
   await press(approver, 'Approve selected');

@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import { shiftApi } from '@/shared/api/shifts';
 import { manila, setUpCompany } from '@/test/support/company';
-import { choose, DESKTOP, fill, press, see, signIn, test } from './fixtures';
+import { choose, DESKTOP, fill, press, pressBack, see, signIn, test } from './fixtures';
 
 test('HR clears a cutoff’s exceptions from the keyboard, and rosters a week', async ({ server, openDevice }) => {
   const { hr, hire, admin } = await setUpCompany(server);
@@ -24,13 +24,13 @@ test('HR clears a cutoff’s exceptions from the keyboard, and rosters a week', 
   await fill(page, 'Reason', 'The guard’s logbook');
   await press(page, 'Save punch');
   await see(page, '8 h');
-  await press(page, 'Back');
+  await pressBack(page);
   await expect(cell('Ana Abad, Mon, 1 Jun: Present')).toBeFocused();
 
   await cell('Noel Yap, Tue, 2 Jun: A punch fits no shift').click();
   await press(page, 'Roster Day shift');
   await see(page, '8 h');
-  await press(page, 'Back');
+  await pressBack(page);
   await page.getByRole('radio', { name: 'With exceptions' }).click();
   await see(page, 'No exceptions');
 

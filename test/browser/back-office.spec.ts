@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 import { employeeApi } from '@/shared/api/employees';
 import { officeApi } from '@/shared/api/offices';
 import { setUpCompany } from '@/test/support/company';
-import { choose, DESKTOP, fill, openTab, press, see, signIn, test } from './fixtures';
+import { choose, DESKTOP, fill, openTab, press, pressBack, see, signIn, test } from './fixtures';
 
 const currentSection = (page) => page.getByRole('navigation').locator('[aria-current=page]');
 
@@ -112,6 +112,6 @@ test('an office’s pin is dragged with no tile server, and neither Back nor a r
 
   await page.goto(`/hr/offices/edit/${office.id}`);
   await see(page, 'Zone');
-  await press(page, 'Back');
+  await pressBack(page);
   await expect(page).toHaveURL(/\/hr\/offices$/);
 });

@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { setUpCompany } from '@/test/support/company';
-import { openTab, press, signIn, test } from './fixtures';
+import { openTab, press, pressBack, signIn, test } from './fixtures';
 
 test('Acceptance 12: a new company shows the empty state on every employee list', async ({ server, openDevice }) => {
   const ana = await (await setUpCompany(server)).hire({ isApprover: true });
@@ -24,7 +24,7 @@ test('Acceptance 12: a new company shows the empty state on every employee list'
   ]) {
     await press(phone, button);
     await seeHeading(empty);
-    await press(phone, 'Back');
+    await pressBack(phone);
   }
   await phone.goto('/me/waiting');
   await seeHeading('Nothing is waiting');

@@ -88,6 +88,11 @@ export const press = (page, name) =>
     .getByRole('button', { name, exact: typeof name === 'string' })
     .last()
     .click();
+/** By keyboard, because a toast can slide over the button between a click's down and up. */
+export async function pressBack(page) {
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await page.getByRole('button', { name: 'Back', exact: true }).last().press('Enter');
+}
 export const fill = (page, label, value) =>
   page.getByLabel(label, { exact: true }).filter({ visible: true }).fill(value);
 export async function fillAll(page, values) {

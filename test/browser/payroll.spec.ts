@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import { manila } from '@/test/support/company';
 import { setUpPayroll } from '@/test/support/payroll';
-import { choose, DESKTOP, fill, fillAll, openTab, press, see, signIn, test } from './fixtures';
+import { choose, DESKTOP, fill, fillAll, openTab, press, pressBack, see, signIn, test } from './fixtures';
 
 test('HR lends, mends what the review found and posts, and the employee follows a line to its approval', async ({
   server,
@@ -51,10 +51,10 @@ test('HR lends, mends what the review found and posts, and the employee follows 
     await press(hr, 'Approve');
     await hr.getByRole('dialog').getByRole('button', { name: 'Approve' }).click();
     await see(hr, 'Approved');
-    await press(hr, 'Back');
+    await pressBack(hr);
     await press(hr, 'Recompute');
     await see(hr, 'All clear');
-    await press(hr, 'Back');
+    await pressBack(hr);
     await see(hr, '₱9,050.00');
     await press(hr, 'Post payroll');
     await press(hr, 'Post');

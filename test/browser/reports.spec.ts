@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { expect } from '@playwright/test';
 import { pagesOf, setUpFiling } from '@/test/support/reports';
-import { DESKTOP, fill, openTab, press, see, signIn, test } from './fixtures';
+import { DESKTOP, fill, openTab, press, pressBack, see, signIn, test } from './fixtures';
 
 async function download(page, button) {
   const [file] = await Promise.all([page.waitForEvent('download'), press(page, button)]);
@@ -34,7 +34,7 @@ test('HR fixes what stops a bank file and releases the 2316, and the employee do
     await fill(hr, 'Account number', '001234567890');
     await press(hr, 'Save');
     await see(hr, 'Documents');
-    await press(hr, 'Back');
+    await pressBack(hr);
     const { fileName, bytes } = await download(hr, 'Download');
     expect([fileName, String(bytes)]).toEqual([
       'M7X01042701.txt',
