@@ -1,9 +1,7 @@
 import express from 'express';
 import type { Settings } from './config/settings';
 import { connect } from './db/connection';
-import { setDataKey } from './db/data-key';
 import { recordSealingKey } from './db/key-rotation';
-import { migrateDatabase } from './db/migrate';
 import { features } from './features';
 import { authenticate } from './features/accounts/sessions';
 import { apiRouter } from './middleware/api-router';
@@ -15,6 +13,7 @@ import { webApp } from './middleware/web-app';
 import type { Context } from './services/context';
 import { startJobRunner } from './services/jobs/runner';
 import { createLogger } from './services/logger';
+import { prepareDatabase } from './upgrades';
 
 /** What the server takes from outside. */
 export interface ServerParts extends Pick<Context, 'clock' | 'mailer' | 'faces' | 'payThreads'> {
@@ -27,8 +26,7 @@ const RECORD_KEY_MS = 10_000;
 
 export async function createServer({ webFolder, ...parts }: ServerParts) {
   const { settings } = parts;
-  setDataKey(settings.DATA_KEY);
-  await migrateDatabase(settings.DATABASE_URL);
+  await prepareDatabase(settings, parts.clock);
   const database = connect(settings.DATABASE_URL);
   const context: Context = {
     ...parts,

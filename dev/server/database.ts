@@ -33,7 +33,7 @@ export async function createScratchDatabase() {
     url: databaseUrl(name),
     drop: () => dropDatabase(name),
     async empty() {
-      const tables = (await tablesOf(name)).filter((table) => table !== '__drizzle_migrations');
+      const tables = (await tablesOf(name)).filter((table) => !table.startsWith('__'));
       await execute(
         `set foreign_key_checks = 0; begin; ${tables.map((table) => `delete from ${name}.${table};`).join(' ')} commit`,
       );

@@ -70,14 +70,17 @@ export async function insertAll<Table extends MySqlTable>(
   }
 }
 
+/** The rows of a query that is written in SQL. */
+export const rowsOf = async <Row>(db: Db, query: SQLWrapper) => (await db.execute(query))[0] as unknown as Row[];
+
 /**
  * A query's rows as the driver gives them, since Drizzle's mapping takes longer than the reading. Each field must be
  * text or a number, and be named in SQL as it is in the query.
  */
-export const unmappedRows = async <Row extends Record<string, string | number>>(
+export const unmappedRows = <Row extends Record<string, string | number>>(
   db: Db,
   query: SQLWrapper & PromiseLike<Row[]>,
-) => (await db.execute(query))[0] as unknown as Row[];
+) => rowsOf<Row>(db, query);
 
 /** A sum as a number, and 0 over no rows. */
 export const total = (column: MySqlColumn) => sql`coalesce(sum(${column}), 0)`.mapWith(Number);

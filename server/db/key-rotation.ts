@@ -1,4 +1,5 @@
-import { ne, type SQL, sql } from 'drizzle-orm';
+import { ne, sql } from 'drizzle-orm';
+import { rowsOf } from './bulk';
 import { SEALED_TYPE } from './columns';
 import type { Db } from './connection';
 import { holdsKey, seal, sealedHeader, sealingKeyId, unseal } from './data-key';
@@ -6,8 +7,6 @@ import { dataKeys } from './schema/operations';
 import { transaction } from './transaction';
 
 const ROWS_AT_ONCE = 100;
-
-const rowsOf = async <Row>(db: Db, query: SQL) => (await db.execute(query))[0] as unknown as Row[];
 
 export const recordSealingKey = (db: Db) => db.insert(dataKeys).ignore().values({ id: sealingKeyId() });
 

@@ -1,15 +1,24 @@
-import { readMigrationFiles } from 'drizzle-orm/migrator';
 import { drizzle } from 'drizzle-orm/mysql2';
-import { migrate } from 'drizzle-orm/mysql2/migrator';
 import { createConnection, type RowDataPacket } from 'mysql2/promise';
 import { COLLATION, connectionOptions } from './connection-options';
 import { driverErrorOf } from './errors';
 import { admitDataKey } from './key-rotation';
 import { findPrimary } from './primary';
+import { applySqlMigrations } from './sql-migrations';
+import { runUpgradeSteps, type UpgradeStep } from './upgrade-steps';
 
-/** Brings the schema up to date, and checks the data key. Servers that start together take turns, so each migration runs once. */
-export async function migrateDatabase(databaseUrl: string, migrationsFolder = 'drizzle') {
+/**
+ * Brings the schema up to date, checks the data key and runs the upgrade steps. All of it happens on the connection
+ * that holds the lock. So servers that start together take turns, and each waits for a statement that a killed one
+ * left running.
+ */
+export async function migrateDatabase(
+  databaseUrl: string,
+  { migrationsFolder = 'drizzle', steps = [] }: { migrationsFolder?: string; steps?: UpgradeStep[] } = {},
+) {
   const connection = await createConnection(connectionOptions(await findPrimary(databaseUrl)));
+  // A lost connection also fails the query that is waiting, or the next one.
+  connection.on('error', () => {});
   const valueOf = async (expression: string) =>
     (await connection.query<RowDataPacket[]>(`select (${expression}) as value`))[0][0]?.value;
   const db = drizzle({ client: connection, casing: 'snake_case' });
@@ -19,14 +28,13 @@ export async function migrateDatabase(databaseUrl: string, migrationsFolder = 'd
     // The change waits for every open transaction, a backup's too, and all other servers' queries wait behind it.
     if ((await valueOf('@@collation_database')) !== COLLATION)
       await connection.query(`alter database collate ${COLLATION}`);
-    await migrate(db, { migrationsFolder });
-    if ((await valueOf('select count(*) from __drizzle_migrations')) > readMigrationFiles({ migrationsFolder }).length)
-      throw new Error('A newer release of Tapat has upgraded this database. Run that release, or a later one.');
+    await applySqlMigrations(db, migrationsFolder);
     await admitDataKey(db);
+    await runUpgradeSteps(db, steps);
   } catch (error) {
     const cause = driverErrorOf(error);
     throw cause ? new Error(`The database could not be migrated: ${cause.sqlMessage ?? cause.code}`) : error;
   } finally {
-    await connection.end();
+    await connection.end().catch(() => {});
   }
 }

@@ -1,13 +1,35 @@
 import assert from 'node:assert/strict';
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
 import { readMigrationFiles } from 'drizzle-orm/migrator';
+import { LOCAL_SETTINGS } from '@/dev/server/local-server';
 import { openCompany } from './company';
-import { startDatabase } from './mysql';
+import { freePort, startDatabase } from './mysql';
+import { until } from './patience';
 import { assertNothingLost, startPunching } from './punch-stream';
 import { startSite } from './site';
 
-/** Two servers start together on an empty database. Then a later release migrates it, and this one may not start again. */
+async function killWhileMigrating(mysql) {
+  const server = spawn(process.execPath, ['dist/server/index.js'], {
+    env: { ...process.env, ...LOCAL_SETTINGS, DATABASE_URL: mysql.url, PORT: String(await freePort()) },
+  });
+  const ended = once(server, 'close');
+  await until('some tables were made', async () => (await mysql.query('show tables in tapat')).length > 5).finally(() =>
+    server.kill('SIGKILL'),
+  );
+  await ended;
+  const [progress] = await mysql.query('select next_statement from tapat.__migration_progress');
+  assert(progress, 'The migration ended before the server was killed.');
+  return progress.next_statement;
+}
+
+/**
+ * A server is killed while it migrates an empty database, and two more start together. Then a later release migrates
+ * it, and this one may not start again.
+ */
 export async function migration(drill) {
   const mysql = await startDatabase(drill);
+  drill.note(`A server was killed at statement ${await killWhileMigrating(mysql)} of a migration.`);
   const site = await startSite(drill, mysql.url, 2);
   const hashOf = ({ hash }) => hash;
   assert.deepEqual(

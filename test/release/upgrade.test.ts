@@ -1,55 +1,28 @@
 import { hash } from 'node:crypto';
-import { cpSync, mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
-import { gunzipSync } from 'node:zlib';
-import { drizzle } from 'drizzle-orm/mysql2';
-import { createConnection } from 'mysql2/promise';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { actingAs, clientFor } from '@/dev/company/actors';
 import { runPayroll, uploadJpeg } from '@/dev/company/steps';
 import { createScratchDatabase } from '@/dev/server/database';
-import { LOCAL_SETTINGS, startLocalServer } from '@/dev/server/local-server';
+import { startLocalServer } from '@/dev/server/local-server';
 import { declaredRoutes } from '@/scripts/contract';
 import { verifyBooks } from '@/server/cli/verify';
-import { setDataKey } from '@/server/db/data-key';
-import { migrateDatabase } from '@/server/db/migrate';
-import { connectionOptions } from '@/server/db/connection-options';
 import { mediaApi } from '@/shared/api/media';
 import { punchApi } from '@/shared/api/punches';
 import { HOUR_MS } from '@/shared/calendar';
 import { everyRow } from '@/test/support/rows';
+import { readFixture, RELEASES, restoreRelease } from './earlier-releases';
 
 /** Their rows come and go as a server runs. */
 const PASSING_TABLES = ['jobs', 'rate_counts', 'sessions', 'one_time_codes'];
 
-async function applyFirstMigrations(databaseUrl, count) {
-  const folder = mkdtempSync(path.join(tmpdir(), 'tapat-'));
-  cpSync('drizzle', folder, { recursive: true });
-  const journal = JSON.parse(readFileSync('drizzle/meta/_journal.json', 'utf8'));
-  writeFileSync(
-    `${folder}/meta/_journal.json`,
-    JSON.stringify({ ...journal, entries: journal.entries.slice(0, count) }),
-  );
-  setDataKey(LOCAL_SETTINGS.DATA_KEY);
-  await migrateDatabase(databaseUrl, folder).finally(() => rmSync(folder, { recursive: true }));
-}
-
-async function loadDump(uri, dump) {
-  const connection = await createConnection({ ...connectionOptions(uri), multipleStatements: true });
-  await connection.query(`set foreign_key_checks = 0; delete from data_keys; ${gunzipSync(dump)}`);
-  return everyRow(drizzle({ client: connection })).finally(() => connection.end());
-}
-
-describe.each(readdirSync('test/fixtures/releases'))('a company upgraded from release %s', (version) => {
-  const read = (name) => readFileSync(`test/fixtures/releases/${version}/${name}`);
+describe.each(RELEASES)('a company upgraded from release %s', (version) => {
+  const read = (name) => readFixture(version, name);
   const release = JSON.parse(read('release.json'));
   let database, server, hr, rowsBefore;
 
   beforeAll(async () => {
     database = await createScratchDatabase();
-    await applyFirstMigrations(database.url, release.migrations);
-    rowsBefore = await loadDump(database.url, read('company.sql.gz'));
+    rowsBefore = await restoreRelease(database.url, version);
     server = await startLocalServer(database.url, { now: release.now });
     hr = actingAs(server, release.adminId, 'admin');
   });

@@ -1,0 +1,14 @@
+import type { Settings } from '@/server/config/settings';
+import { setDataKey } from '@/server/db/data-key';
+import { migrateDatabase } from '@/server/db/migrate';
+import type { UpgradeStep } from '@/server/db/upgrade-steps';
+import type { Clock } from '@/server/services/clock';
+
+/** Oldest first. They run after all the SQL migrations, so each is written against today's schema. */
+const UPGRADE_STEPS: ((clock: Clock) => UpgradeStep)[] = [];
+
+/** What a server or a command does before it uses the database. */
+export async function prepareDatabase(settings: Settings, clock: Clock) {
+  setDataKey(settings.DATA_KEY);
+  await migrateDatabase(settings.DATABASE_URL, { steps: UPGRADE_STEPS.map((step) => step(clock)) });
+}
