@@ -1,9 +1,9 @@
 import { Card } from '@/components/ui/card';
-import { LINE_SECTIONS, PAYSLIP_SECTIONS, type PayslipLine } from '@/shared/api/payslips';
+import { LINE_SECTIONS, PAYSLIP_SECTIONS, type WordedLine } from '@/shared/api/payslips';
 import { codesOf } from '@/shared/collections';
 import { Line, type Tracing } from './line';
 
-export function LineSections({ lines, ...tracing }: Tracing & { lines: PayslipLine[] }) {
+export function LineSections({ lines, ...tracing }: Tracing & { lines: WordedLine[] }) {
   return codesOf(PAYSLIP_SECTIONS).map((section) => {
     const own = lines.filter(({ code }) => LINE_SECTIONS[code] === section);
     return (

@@ -6,7 +6,7 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { radius, sizes } from '@/constants/theme';
 import { themedStyles } from '@/hooks/use-theme';
-import type { Evidence, PayslipLine } from '@/shared/api/payslips';
+import type { Evidence, WordedLine } from '@/shared/api/payslips';
 import { REQUEST_TYPES } from '@/shared/api/requests';
 import type { CalendarDate } from '@/shared/calendar';
 import { formatDay, formatTime } from '@/shared/format';
@@ -24,7 +24,7 @@ function punchesOf({ firstIn, lastOut, leave }: Evidence['days'][number]) {
   return leave ? `${times} · ${leave}` : times;
 }
 
-function storyOf(date: CalendarDate, { code }: PayslipLine, { days, approvals }: Evidence) {
+function storyOf(date: CalendarDate, { code }: WordedLine, { days, approvals }: Evidence) {
   const day = days.find((each) => each.date === date);
   const approved = approvals
     .filter(({ type, dateFrom, dateTo }) => dateFrom <= date && date <= dateTo && (type !== 'ot' || code !== 'basic'))
@@ -32,20 +32,19 @@ function storyOf(date: CalendarDate, { code }: PayslipLine, { days, approvals }:
   return [...(day ? [punchesOf(day)] : []), ...approved].join('\n');
 }
 
-function Step({ step }: { step: string }) {
-  const split = step.lastIndexOf(': ');
+function Step({ heading, arithmetic }: { heading: string; arithmetic: string }) {
   return (
     <Stack gap={0}>
-      <Text variant="caption">{step.slice(0, split)}</Text>
+      <Text variant="caption">{heading}</Text>
       <Text variant="strong" figures style={{ fontSize: 14 }}>
-        {step.slice(split + 2)}
+        {arithmetic}
       </Text>
     </Stack>
   );
 }
 
 /** A line that opens to its arithmetic, its days with their punches and approvals, and its rule. */
-export function Line({ line, evidence, onOpenDay }: Tracing & { line: PayslipLine }) {
+export function Line({ line, evidence, onOpenDay }: Tracing & { line: WordedLine }) {
   const styles = useStyles();
   const [open, setOpen] = useState(false);
   const rule = evidence.citations[line.code];
@@ -62,8 +61,8 @@ export function Line({ line, evidence, onOpenDay }: Tracing & { line: PayslipLin
       </Touchable>
       {open && (
         <Stack style={styles.explanation}>
-          {line.workings.map((step, index) => (
-            <Step key={index} step={step} />
+          {line.steps.map(({ heading, arithmetic }, index) => (
+            <Step key={index} heading={heading} arithmetic={arithmetic} />
           ))}
           {Boolean(line.dates?.length) && <Divider />}
           {line.dates?.map((date) => (

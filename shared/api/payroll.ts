@@ -2,9 +2,10 @@ import { z } from 'zod';
 import { across, calendarDate, centavos, id, instant, oneOf, withId } from '@/shared/contract/fields';
 import { listQuery, pageOf } from '@/shared/contract/records';
 import { nothing, route } from '@/shared/contract/route';
+import type { Finding } from '@/shared/pay-wording/problems';
 import { startedJob } from './jobs';
 import { payPeriod, PERIOD_STATUSES } from './pay-groups';
-import { payslipTotals, RUN_KINDS } from './payslips';
+import { payslipTotals, phraseData, RUN_KINDS } from './payslips';
 
 const listedPeriod = payPeriod.extend({ kind: oneOf(RUN_KINDS), payGroupName: z.string() });
 
@@ -36,15 +37,21 @@ export const PROBLEM_KINDS = {
 };
 export type ProblemKind = keyof typeof PROBLEM_KINDS;
 
-const problem = z.object({
+const wordedProblem = z.object({
   kind: oneOf(PROBLEM_KINDS),
   /** A second line, if there is one, explains the first. */
   detail: z.string(),
+  detailData: phraseData,
   date: calendarDate.optional(),
   /** The request, deduction, earning or other employee that it is about. */
   subjectId: id.optional(),
 });
-export type Problem = z.output<typeof problem>;
+export type WordedProblem = z.output<typeof wordedProblem>;
+
+/** A problem as it is found and stored. */
+export interface Problem extends Omit<WordedProblem, 'detail' | 'detailData'> {
+  detail: Finding | string;
+}
 
 const costs = { gross: centavos, net: centavos, employerCost: centavos };
 
@@ -98,7 +105,7 @@ export const payrollApi = {
     scope: 'admin',
     summary: 'List the people with one kind of problem in a draft',
     input: listQuery.extend({ id, kind: oneOf(PROBLEM_KINDS) }),
-    output: pageOf(z.object({ id, employeeId: id, employeeName: z.string(), problems: z.array(problem) })),
+    output: pageOf(z.object({ id, employeeId: id, employeeName: z.string(), problems: z.array(wordedProblem) })),
   }),
   costs: route({
     method: 'GET',

@@ -2,6 +2,8 @@ import { z } from 'zod';
 import { calendarDate, centavos, clockTime, id, instant, oneOf, queryFlag, withId } from '@/shared/contract/fields';
 import { listQuery, pageOf } from '@/shared/contract/records';
 import { nothing, route } from '@/shared/contract/route';
+import type { Label } from '@/shared/pay-wording/labels';
+import type { Step } from '@/shared/pay-wording/steps';
 import { REQUEST_TYPES } from './requests';
 
 export const RUN_KINDS = { regular: 'Regular', thirteenth_month: '13th month', off_cycle: 'Off-cycle' };
@@ -72,18 +74,31 @@ export const LINE_NAMES: Record<LineCode, string> = {
   standing: 'Standing deductions',
 };
 
-const payslipLine = z.object({
+/** What some words were made from, for a program that has words of its own. */
+export const phraseData = z.object({ key: z.string(), values: z.array(z.unknown()) });
+
+const wordedLine = z.object({
   code: oneOf(LINE_SECTIONS),
   label: z.string(),
+  /** Left out where the label is the name of the code. */
+  labelData: phraseData.optional(),
   amount: centavos,
   /** The arithmetic behind the amount, a step a line. The last step ends with the amount. */
   workings: z.array(z.string()),
+  /** The same steps, in their parts. */
+  steps: z.array(phraseData.extend({ heading: z.string(), arithmetic: z.string() })),
   /** The shift days that earned it. */
   dates: z.array(calendarDate).optional(),
   /** The earning, deduction, adjustment, leave type or maternity request that it comes from. */
   sourceId: id.optional(),
 });
-export type PayslipLine = z.output<typeof payslipLine>;
+export type WordedLine = z.output<typeof wordedLine>;
+
+/** A line as it is computed and stored. It gets its words when it is read. */
+export interface PayslipLine extends Omit<WordedLine, 'label' | 'labelData' | 'workings' | 'steps'> {
+  label?: Label | string;
+  workings: (Step | string)[];
+}
 
 export const payslipTotals = z.object({
   gross: centavos,
@@ -145,7 +160,7 @@ const summary = payslipTotals.extend({
 });
 const payslip = summary.extend({
   ...evidence.shape,
-  lines: z.array(payslipLine),
+  lines: z.array(wordedLine),
   yearToDate,
   loans: z.array(loanBalance),
 });
@@ -158,7 +173,7 @@ const estimate = evidence.extend({
   /** The last day counted. */
   through: calendarDate,
   gross: centavos,
-  lines: z.array(payslipLine),
+  lines: z.array(wordedLine),
   /** What a request would add, with the times to file it for. */
   atStake: z.array(
     z.object({

@@ -1,5 +1,6 @@
 import { runInThisContext } from 'node:vm';
 import { parsePeso } from '@/shared/money';
+import { wordLines } from '@/shared/pay-wording/lines';
 
 /** Works out `2 h 30 min × ₱100.00 × 1.25` as a reader with a calculator would, in centavos. */
 function calculate(sum) {
@@ -13,7 +14,8 @@ function calculate(sum) {
 }
 
 /** The steps of a line whose arithmetic doesn't give their result, and the last if it doesn't end with the amount. */
-export function wrongSteps({ workings, amount }) {
+export function wrongSteps(line) {
+  const [{ workings, amount }] = wordLines([line]);
   return workings.filter((step, index) => {
     const [shown, sum] = step
       .slice(step.lastIndexOf(': ') + 2)

@@ -6,7 +6,7 @@ import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { type RowOf, useApi } from '@/hooks/use-api';
 import { useIsDesktop } from '@/hooks/use-theme';
-import { payrollApi, type Problem, PROBLEM_KINDS, type ProblemKind } from '@/shared/api/payroll';
+import { payrollApi, PROBLEM_KINDS, type ProblemKind, type WordedProblem } from '@/shared/api/payroll';
 import { formatDay } from '@/shared/format';
 import { PROBLEM_GUIDES } from './problem-guides';
 import { RecomputeButton } from './recompute-button';
@@ -20,7 +20,7 @@ function Person({
   row: RowOf<typeof payrollApi.problems>;
 }) {
   const { navigate } = useNavigation();
-  const open = ({ kind, date = '', subjectId = '' }: Problem) =>
+  const open = ({ kind, date = '', subjectId = '' }: WordedProblem) =>
     ({
       day: () => navigate('AttendanceDay', { employeeId, date }),
       request: () => navigate('AdminRequest', { id: subjectId }),

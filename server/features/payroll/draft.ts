@@ -12,7 +12,6 @@ import { citationsFor } from '@/server/rules/pay/cutoff';
 import { atomically, type Context } from '@/server/services/context';
 import { defineJob } from '@/server/services/jobs/queue';
 import type { Problem } from '@/shared/api/payroll';
-import { REQUEST_TYPES } from '@/shared/api/requests';
 import { conflict } from '@/shared/contract/api-error';
 import type { Progress } from '@/shared/contract/follow-job';
 import { checkNumbers } from './number-problems';
@@ -44,7 +43,7 @@ async function checkRequests(db: Db, { kind, end }: PeriodWithGroup, only: strin
       kind: 'pending_request',
       subjectId: request.id,
       date: request.dateFrom,
-      detail: REQUEST_TYPES[request.type],
+      detail: ['request', request.type],
     }));
 }
 

@@ -22,12 +22,12 @@ async function loadNumbers(db: Db, which: SQL | undefined, after = '') {
     name: row.name,
     numbers: [
       ...codesOf(GOVERNMENT_NUMBERS).map((agency) => ({
-        label: GOVERNMENT_NUMBERS[agency].label,
+        kind: agency,
         key: row[agency] && agency + row[agency].slice(0, agency === 'tin' ? TIN_WITHOUT_BRANCH : undefined),
       })),
       ...(row.payMethod === 'cash'
         ? []
-        : [{ label: 'bank account', key: row.bankAccount && row.payMethod + row.bankAccount }]),
+        : [{ kind: 'bank' as const, key: row.bankAccount && row.payMethod + row.bankAccount }]),
     ],
   }));
 }
@@ -35,7 +35,8 @@ async function loadNumbers(db: Db, which: SQL | undefined, after = '') {
 /** Compares the bank and government numbers of some people, and gives a look-up of each one's problems. */
 export async function checkNumbers(db: Db, among: SQL | undefined) {
   type Holder = Awaited<ReturnType<typeof loadNumbers>>[number];
-  const [people, holders] = [new Map<string, Holder>(), new Map<string, Holder[]>()];
+  const people = new Map<string, Holder>();
+  const holders = new Map<string, Holder[]>();
   let page: Holder[] = [];
   do {
     page = await loadNumbers(db, among, page.at(-1)?.id);
@@ -49,13 +50,11 @@ export async function checkNumbers(db: Db, among: SQL | undefined) {
 
   return (employeeId: string): Problem[] => {
     const numbers = people.get(employeeId)?.numbers ?? [];
-    const missing = numbers.filter(({ key }) => !key).map(({ label }) => label);
-    const shared = numbers.flatMap(({ key, label }): Problem[] => {
+    const missing = numbers.filter(({ key }) => !key).map(({ kind }) => kind);
+    const shared = numbers.flatMap(({ key, kind }): Problem[] => {
       const other = holders.get(key ?? '')?.find(({ id }) => id !== employeeId);
-      return other
-        ? [{ kind: 'shared_number', subjectId: other.id, detail: `Same ${label} number as ${other.name}` }]
-        : [];
+      return other ? [{ kind: 'shared_number', subjectId: other.id, detail: ['shared_number', kind, other.name] }] : [];
     });
-    return missing.length ? [{ kind: 'missing_number', detail: `No ${missing.join(', ')}` }, ...shared] : shared;
+    return missing.length ? [{ kind: 'missing_number', detail: ['missing_numbers', ...missing] }, ...shared] : shared;
   };
 }

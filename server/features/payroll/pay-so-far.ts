@@ -17,6 +17,7 @@ import { addDays, earlierOf } from '@/shared/calendar';
 import { minuteOf } from '@/shared/company-time';
 import { totalOf } from '@/shared/money';
 import { periodHolding } from '@/shared/pay-calendar';
+import { wordLines } from '@/shared/pay-wording/lines';
 import { presentPunches } from './evidence';
 import { loadPayItems } from './pay-facts';
 import { loadPayees } from './payees';
@@ -66,7 +67,7 @@ export const paySoFarHandler = handle(payslipApi.soFar, async (context) => {
       end: cutoff.end,
       payDate: cutoff.payDate,
       through: span.end,
-      lines,
+      lines: wordLines(lines),
       gross: totalOf(lines),
       days: days.map(({ record }) => presentPunches(record)),
       approvals: approvalsOf(id, days),

@@ -13,6 +13,8 @@ import { conflict, notFound } from '@/shared/contract/api-error';
 import type { ListQuery } from '@/shared/contract/records';
 import { formatRange } from '@/shared/format';
 import { sumOf } from '@/shared/money';
+import { wordLabel } from '@/shared/pay-wording/labels';
+import { wordLines } from '@/shared/pay-wording/lines';
 import { presentPunches } from './evidence';
 
 const ofPeriod = eq(payPeriods.id, payslips.payPeriodId);
@@ -92,9 +94,12 @@ async function readPayslip(db: Db, id: string, scope?: SQL) {
   return {
     ...summary,
     ...details,
+    lines: wordLines(details.lines),
     citations: details.citations ?? {},
     days: [...details.adjustedDays, ...details.days].map(presentPunches),
-    employerCosts: employerCostsOf(details.employer).filter(({ amount }) => amount),
+    employerCosts: employerCostsOf(details.employer)
+      .filter(({ amount }) => amount)
+      .map(({ label, amount }) => ({ label: wordLabel(label).name, amount })),
   };
 }
 

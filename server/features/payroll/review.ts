@@ -4,13 +4,20 @@ import { payPeriods } from '@/server/db/schema/pay-groups';
 import { payslipDetails, payslips } from '@/server/db/schema/payslips';
 import { findPeriod } from '@/server/features/pay-groups/periods';
 import { handle } from '@/server/http/handler';
-import { payrollApi, PROBLEM_KINDS } from '@/shared/api/payroll';
+import { payrollApi, type Problem, PROBLEM_KINDS, type WordedProblem } from '@/shared/api/payroll';
 import { byId, codesOf, idsOf } from '@/shared/collections';
 import { sumOf } from '@/shared/money';
+import { keyAndValues } from '@/shared/pay-wording/phrase';
+import { type Finding, wordFinding } from '@/shared/pay-wording/problems';
 import { listPayslips } from './payslips';
 import { bitOf } from './store';
 
 const EARLIER_PERIODS_CHARTED = 5;
+
+function wordProblem({ detail, ...problem }: Problem): WordedProblem {
+  const finding: Finding = typeof detail === 'string' ? ['verbatim', detail] : detail;
+  return { ...problem, detail: wordFinding(finding), detailData: keyAndValues(finding) };
+}
 
 export const reviewHandlers = [
   handle(payrollApi.problemCounts, async ({ db, input }) => {
@@ -36,7 +43,7 @@ export const reviewHandlers = [
       .where(inArray(payslipDetails.payslipId, idsOf(page.rows)))
       .then(byId);
     const problemsOf = (id: string) => details.get(id)?.problems.filter(({ kind }) => kind === input.kind) ?? [];
-    return { ...page, rows: page.rows.map((row) => ({ ...row, problems: problemsOf(row.id) })) };
+    return { ...page, rows: page.rows.map((row) => ({ ...row, problems: problemsOf(row.id).map(wordProblem) })) };
   }),
 
   handle(payrollApi.costs, async ({ db, input }) => {

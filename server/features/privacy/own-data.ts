@@ -25,6 +25,7 @@ import { type Context, today } from '@/server/services/context';
 import { readPhoto } from '@/server/services/media-store';
 import { idsOf } from '@/shared/collections';
 import type { Download } from '@/shared/contract/route';
+import { wordLines } from '@/shared/pay-wording/lines';
 
 /** Their rows of these are given whole. */
 const OWN_TABLES: Record<string, MySqlTable & { employeeId: MySqlColumn }> = {
@@ -47,10 +48,10 @@ const OWN_TABLES: Record<string, MySqlTable & { employeeId: MySqlColumn }> = {
   deletionRequests,
 };
 
-function postedPayslips(db: Db, employeeId: string) {
+async function postedPayslips(db: Db, employeeId: string) {
   const { start, end, payDate } = payPeriods;
   const { gross, contributions, taxable, tax, deductionsTotal, net } = payslips;
-  return db
+  const posted = await db
     .select({
       start,
       end,
@@ -68,6 +69,7 @@ function postedPayslips(db: Db, employeeId: string) {
     .innerJoin(payslipDetails, eq(payslipDetails.payslipId, payslips.id))
     .where(and(eq(payslips.employeeId, employeeId), eq(payPeriods.status, 'posted')))
     .orderBy(payslips.periodEnd);
+  return posted.map((payslip) => ({ ...payslip, lines: wordLines(payslip.lines) }));
 }
 
 async function readRecords(db: Db, employeeId: string) {

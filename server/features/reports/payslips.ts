@@ -11,6 +11,7 @@ import { isEarning, PAYSLIP_KINDS } from '@/shared/api/payslips';
 import { yearOf } from '@/shared/calendar';
 import { formatDate, formatRange } from '@/shared/format';
 import { type Centavos, formatPeso, sumOf, totalOf } from '@/shared/money';
+import { wordLines } from '@/shared/pay-wording/lines';
 import { documentsFile, nameOfFile, signatoryOf } from './files';
 import { inRun, type PayslipWith, postedPay } from './posted-pay';
 import { chosen, chosenRun, type Maker } from './report';
@@ -42,7 +43,8 @@ function drawPerson(paper: Paper, employee: Employee, { department, terms, payDa
   ]);
 }
 
-function drawLines(paper: Paper, { lines }: Payslip, { withWorkings }: { withWorkings: boolean }) {
+function drawLines(paper: Paper, payslip: Payslip, { withWorkings }: { withWorkings: boolean }) {
+  const lines = wordLines(payslip.lines);
   for (const [heading, total, shown] of [
     ['Earnings', 'Gross pay', lines.filter(({ code }) => isEarning(code))],
     ['Deductions', 'Total deductions', lines.filter(({ code }) => !isEarning(code))],

@@ -11,6 +11,7 @@ import { groupBy } from '@/shared/collections';
 import { formatDate, formatMonth } from '@/shared/format';
 import { type Agency, GOVERNMENT_NUMBERS } from '@/shared/government-numbers';
 import { formatPeso, sumOf, totalOf } from '@/shared/money';
+import { nameOfLine } from '@/shared/pay-wording/lines';
 import { figure, filingName, type ListColumn, money, words } from './columns';
 import { listFile, numberOf } from './files';
 import { postedPay } from './posted-pay';
@@ -47,7 +48,7 @@ export async function loadRemittances(db: Db, month: string) {
       loans: [...groupBy(payments, ({ sourceId }) => sourceId).values()].map((lines) => ({
         employee,
         code: lines[0]!.code,
-        name: lines[0]!.label,
+        name: nameOfLine(lines[0]!).name,
         amount: totalOf(lines),
       })),
     });

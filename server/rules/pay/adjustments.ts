@@ -1,30 +1,26 @@
-import { LINE_NAMES } from '@/shared/api/payslips';
-import type { DateRange } from '@/shared/calendar';
+import type { CalendarDate, DateRange } from '@/shared/calendar';
 import { codesOf } from '@/shared/collections';
-import { formatRange } from '@/shared/format';
-import { type Centavos, formatPeso, sumOf } from '@/shared/money';
+import { type Centavos, sumOf } from '@/shared/money';
+import type { Step } from '@/shared/pay-wording/steps';
 import { type Earned, partsOf, type PayPart, type PayParts, sumOfParts, TIME_PARTS, wholly } from './parts';
-import { closingSteps, Reckoning, sumStep } from './workings';
+import { closingSteps, RunningTotal } from './workings';
 
 /** A posted span's pay for time as it now stands, less what has been paid for it. */
 export function timeAdjustment(span: DateRange, now: Earned[], paid: PayParts): Earned[] {
   const due = partsOf(now);
   const parts: PayParts = {};
-  const [workings, dates]: [string[], string[]] = [[], []];
+  const workings: Step[] = [];
+  const dates: CalendarDate[] = [];
   for (const part of TIME_PARTS) {
-    const [owed, given] = [due[part] ?? 0, paid[part] ?? 0];
+    const owed = due[part] ?? 0;
+    const given = paid[part] ?? 0;
     if (owed === given) continue;
     parts[part] = owed - given;
     for (const { line } of now.filter((each) => each.line.code === part)) {
-      workings.push(...line.workings);
+      workings.push(...(line.workings as Step[]));
       dates.push(...(line.dates ?? []));
     }
-    workings.push(
-      sumStep(`${LINE_NAMES[part]} ${given ? 'as it now stands, less what was paid' : 'not paid before'}`, [
-        owed,
-        -given,
-      ]),
-    );
+    workings.push(given ? ['less_paid', part, owed, given] : ['not_paid_before', part, owed]);
   }
   if (!workings.length) return [];
   const amount = sumOfParts(parts);
@@ -34,7 +30,7 @@ export function timeAdjustment(span: DateRange, now: Earned[], paid: PayParts): 
       parts,
       line: {
         code: 'adjustment',
-        label: `Adjustment for ${formatRange(span)}`,
+        label: ['period_adjustment', span.start, span.end],
         amount,
         workings,
         dates: [...new Set(dates)].sort(),
@@ -56,19 +52,19 @@ export const enteredAdjustment = ({
 }) =>
   wholly(part, {
     code: 'adjustment',
-    label: `Adjustment: ${reason}`,
+    label: ['entered_adjustment', reason],
     amount,
     sourceId: id,
-    workings: [`Entered by HR: ${formatPeso(amount)}`],
+    workings: [['entered_by_hr', amount]],
   });
 
 const carriedOver = (parts: PayParts): Earned => ({
   parts,
   line: {
     code: 'adjustment',
-    label: 'Overpayment carried over',
+    label: ['overpayment'],
     amount: sumOfParts(parts),
-    workings: [`Left from the last payslip: ${formatPeso(sumOfParts(parts))}`],
+    workings: [['left_from_last', sumOfParts(parts)]],
   },
 });
 
@@ -82,8 +78,8 @@ export function takeAdjustments(adjustments: Earned[], owedBefore: PayParts | un
     const due = Math.max(0, -line.amount);
     let short = Math.max(0, due - available);
     available -= due - short;
-    const { result } = new Reckoning(line.amount, [...line.workings]).plus(
-      'With what this pay can’t cover carried over',
+    const { result } = new RunningTotal(line.amount, [...(line.workings as Step[])]).plus(
+      'overpayment_deferred',
       short,
     );
     const kept = { ...parts } as Required<PayParts>;

@@ -1,5 +1,5 @@
+import type { PayslipLine } from '@/shared/api/payslips';
 import { wholeMonth, yearOf } from '@/shared/calendar';
-import { formatRange } from '@/shared/format';
 import { type Centavos, totalOf } from '@/shared/money';
 import { type ContributoryPay, noShares, sharesOf, takeContributions } from './contributions';
 import type { Cutoff, EmployerShares, MonthSoFar, PayFacts, Shares } from './types';
@@ -34,23 +34,28 @@ const together = (a: EmployerShares, b: EmployerShares): EmployerShares => ({
 
 /** A payslip's contributions. It first settles a month that a change of pay group left without its last cutoff. */
 export function contributionsOf(pay: ContributoryPay & { forCarriedMonth: Centavos }, facts: PayFacts, cutoff: Cutoff) {
-  const [before, carried] = [monthBefore(facts, cutoff), facts.carry?.month];
+  const before = monthBefore(facts, cutoff);
+  const carried = facts.carry?.month;
   if (!carried || carried === before || carried.settled) return takeContributions(pay, before, cutoff);
 
   const dates = wholeMonth(carried.month);
-  const late = takeContributions({ ...pay, counted: pay.forCarriedMonth, final: true }, carried, {
+  const late = takeContributions({ ...pay, contributionBase: pay.forCarriedMonth, final: true }, carried, {
     ...cutoff,
     ...dates,
   });
   const rest = {
-    counted: pay.counted - pay.forCarriedMonth,
+    contributionBase: pay.contributionBase - pay.forCarriedMonth,
     available: pay.available - totalOf(late.lines),
     prepaid: late.prepaid,
   };
   const now = takeContributions({ ...pay, ...rest }, before, cutoff);
+  const lateLines = late.lines.map((line): PayslipLine => ({
+    ...line,
+    label: ['earlier_month', line.code, carried.month],
+  }));
   return {
     ...now,
-    lines: [...late.lines.map((line) => ({ ...line, label: `${line.label}, ${formatRange(dates)}` })), ...now.lines],
+    lines: [...lateLines, ...now.lines],
     employer: together(late.employer, now.employer),
   };
 }

@@ -1,12 +1,14 @@
 import { Exact } from '@/server/rules/exact';
 import { pagIbigFor, philHealthFor, sssFor } from '@/server/rules/statutory/amounts';
 import type { Law } from '@/shared/api/law';
-import { LINE_NAMES, type PayslipLine } from '@/shared/api/payslips';
+import type { PayslipLine } from '@/shared/api/payslips';
 import { type CalendarDate, inForceOn } from '@/shared/calendar';
-import { type Centavos, formatPeso } from '@/shared/money';
+import type { Centavos } from '@/shared/money';
 import { sharesDueBy } from '@/shared/pay-calendar';
+import type { Label } from '@/shared/pay-wording/labels';
+import type { Step } from '@/shared/pay-wording/steps';
 import type { Carry, Cutoff, EmployerShares, Fund, MonthSoFar, Shares } from './types';
-import { Reckoning } from './workings';
+import { RunningTotal } from './workings';
 
 /** In the order in which they are taken. */
 export const FUNDS = ['sss', 'philhealth', 'pagibig'] as const;
@@ -26,16 +28,16 @@ export const monthlySharesOn = (monthPay: Exact, monthlyRate: Exact, law: Law, d
 });
 
 /** What a payslip costs the employer beyond its gross pay. */
-export const employerCostsOf = (employer: EmployerShares) => [
-  ...FUNDS.map((fund) => ({ label: `${LINE_NAMES[fund]}, employer’s share`, amount: employer[fund] })),
-  { label: 'Employees’ Compensation', amount: employer.compensation },
-  { label: 'Employee’s shares advanced', amount: sumOfShares(employer.advanced) },
-  { label: 'Employee’s shares kept from the maternity top-up', amount: sumOfShares(employer.prepaid) },
+export const employerCostsOf = (employer: EmployerShares): { label: Label; amount: Centavos }[] => [
+  ...FUNDS.map((fund) => ({ label: ['employer_share', fund] satisfies Label, amount: employer[fund] })),
+  { label: ['employees_compensation'], amount: employer.compensation },
+  { label: ['shares_advanced'], amount: sumOfShares(employer.advanced) },
+  { label: ['shares_prepaid'], amount: sumOfShares(employer.prepaid) },
 ];
 
 export interface ContributoryPay {
   /** What SSS and Pag-IBIG count. */
-  counted: Centavos;
+  contributionBase: Centavos;
   /** What contributions can be taken from. */
   available: Centavos;
   monthlyRate: Exact;
@@ -50,7 +52,7 @@ const takesContributions = ({ kind, place, group: { contributionsOn } }: Cutoff)
 /** Takes what is due so far this month less what was taken, so that the month's last cutoff settles it exactly. */
 export function takeContributions(pay: ContributoryPay, before: MonthSoFar, cutoff: Cutoff) {
   const lines: PayslipLine[] = [];
-  const monthPay = before.pay + pay.counted;
+  const monthPay = before.pay + pay.contributionBase;
   const employer: EmployerShares = {
     compensation: 0,
     advanced: noShares(),
@@ -66,10 +68,8 @@ export function takeContributions(pay: ContributoryPay, before: MonthSoFar, cuto
   const projected = Exact.of(monthPay * count, index);
   const monthly = monthlySharesOn(projected, pay.monthlyRate, cutoff.law, cutoff.end);
   const soFar = (amount: Centavos) => (monthPay > 0 ? Exact.of(amount * shares, count).round() : 0);
-  const payStep =
-    index < count
-      ? `The month’s pay, projected: ${formatPeso(monthPay)} × ${count} ÷ ${index} = ${formatPeso(projected.round())}`
-      : `The month’s pay: ${formatPeso(monthPay)}`;
+  const payStep: Step =
+    index < count ? ['projected_pay', monthPay, count, index, projected.round()] : ['month_pay', monthPay];
   const month: MonthSoFar = {
     month: before.month,
     settled: index === count,
@@ -89,27 +89,24 @@ export function takeContributions(pay: ContributoryPay, before: MonthSoFar, cuto
   for (const fund of FUNDS) {
     const { employee, workings } = monthly[fund];
     const steps = fund === 'philhealth' ? [...workings] : [payStep, ...workings];
-    if (shares < count)
-      steps.push(
-        `Due by cutoff ${index} of ${count}: ${formatPeso(employee)} × ${shares} ÷ ${count} = ${formatPeso(soFar(employee))}`,
-      );
-    const due = new Reckoning(soFar(employee), monthPay > 0 ? steps : [`Due on a month with no pay: ${formatPeso(0)}`]);
-    due.less('what was taken earlier this month', before.employee[fund]);
+    if (shares < count) steps.push(['due_by_cutoff', index, count, employee, shares, soFar(employee)]);
+    const due = new RunningTotal(soFar(employee), monthPay > 0 ? steps : [['month_without_pay', 0]]);
+    due.less('taken_earlier', before.employee[fund]);
     const shown = due.amount !== 0;
     if (prepaid && prepaid.from <= cutoff.end) {
       employer.prepaid[fund] = Math.max(0, Math.min(due.amount, prepaid[fund]));
       prepaid[fund] -= employer.prepaid[fund];
-      due.less('what was kept from the maternity top-up', employer.prepaid[fund]);
+      due.less('kept_from_top_up', employer.prepaid[fund]);
     }
     const short = Math.max(0, due.amount - available);
-    due.less('what this pay can’t cover', short);
+    due.less('not_covered', short);
 
     available -= due.amount;
     month.employee[fund] += due.amount + employer.prepaid[fund];
     month.advanced[fund] = index === count ? short : 0;
     employer.advanced[fund] = month.advanced[fund] - before.advanced[fund];
     employer[fund] = month.employer[fund] - before.employer[fund];
-    if (shown) lines.push({ code: fund, label: LINE_NAMES[fund], ...due.result });
+    if (shown) lines.push({ code: fund, ...due.result });
   }
   return { lines, employer, month, prepaid: prepaid && sumOfShares(prepaid) ? prepaid : undefined };
 }

@@ -2,20 +2,20 @@ import { Exact } from '@/server/rules/exact';
 import { minimumWageIn } from '@/server/rules/statutory/amounts';
 import { CEILING_MONTHS } from '@/shared/api/law';
 import { dayNumber, inForceOn } from '@/shared/calendar';
-import { countOf } from '@/shared/format';
-import { type Centavos, formatPeso } from '@/shared/money';
+import type { Centavos } from '@/shared/money';
+import type { Step } from '@/shared/pay-wording/steps';
 import type { DueEarning } from './earnings';
 import type { Earned } from './parts';
 import { rateAt } from './rates';
 import { daysOfSpan } from './time-pay';
 import type { Cutoff, PayFacts, YearSoFar } from './types';
-import { formatPrice, sumStep } from './workings';
+import { priceOf } from './workings';
 
 /** What is above a ceiling counts against the yearly exclusion for benefits. */
 function exemptUpTo(room: Centavos, line: Earned['line']): Earned {
   const deMinimis = Math.max(0, Math.min(line.amount, room));
   const benefits = line.amount - deMinimis;
-  const split = benefits ? [sumStep('Within its tax-free ceiling, and above it', [deMinimis, benefits])] : [];
+  const split: Step[] = benefits ? [['above_ceiling', deMinimis, benefits]] : [];
   return { line: { ...line, workings: [...line.workings, ...split] }, parts: { deMinimis, benefits } };
 }
 
@@ -61,18 +61,15 @@ export function convertLeave(
         .times(Math.round(count * 1000))
         .over(1000)
         .round();
-    const [amount, room] = [
-      worth(days),
-      worth(inForceOn(law.benefits, payDate)!.convertedLeaveDays - convertedLeaveDays),
-    ];
+    const amount = worth(days);
+    const room = worth(inForceOn(law.benefits, payDate)!.convertedLeaveDays - convertedLeaveDays);
     convertedLeaveDays += days;
-    const working = `Unused: ${countOf(days, 'day')} × ${formatPrice(daily, days, amount)} = ${formatPeso(amount)}`;
     return exemptUpTo(room, {
       code: 'leave_conversion',
-      label: `${name}, converted`,
+      label: ['converted_leave', name],
       amount,
       sourceId: leaveTypeId,
-      workings: [working],
+      workings: [['unused_leave', days, priceOf(daily), amount]],
     });
   });
   return { earned, convertedLeaveDays };

@@ -1,9 +1,9 @@
 import type { Deduction } from '@/shared/api/deductions';
 import type { LoanBalance, PayslipLine } from '@/shared/api/payslips';
 import { instalmentIn, scheduleThrough, usualInstalment } from '@/shared/instalments';
-import { type Centavos, formatPeso, totalOf } from '@/shared/money';
+import { type Centavos, totalOf } from '@/shared/money';
 import type { Cutoff } from './types';
-import { Reckoning } from './workings';
+import { RunningTotal } from './workings';
 
 interface Occasion {
   /** No earlier payslip has paid this person for any days. */
@@ -22,17 +22,18 @@ function arrearsAtFirstPay(deduction: Deduction, { group, postedThrough }: Cutof
 function dueOn(deduction: Deduction, { first, final, paysDays }: Occasion, cutoff: Cutoff) {
   const { principal, balance } = deduction;
   const arrears = first ? arrearsAtFirstPay(deduction, cutoff) : deduction.arrears;
-  if (final && principal !== null)
-    return new Reckoning(balance, [`The balance, due on leaving: ${formatPeso(balance)}`]);
+  if (final && principal !== null) return new RunningTotal(balance, [['balance_on_leaving', balance]]);
   const instalment = paysDays ? instalmentIn(cutoff.group, deduction, cutoff, cutoff.place) : 0;
-  const due = new Reckoning(instalment, [`This cutoff’s instalment: ${formatPeso(instalment)}`]);
-  if (paysDays || final) due.plus('With what was not taken before', arrears);
-  return principal === null ? due : due.less('what is beyond the balance', Math.max(0, due.amount - balance));
+  const due = new RunningTotal(instalment, [['instalment', instalment]]);
+  if (paysDays || final) due.plus('arrears', arrears);
+  return principal === null ? due : due.less('beyond_balance', Math.max(0, due.amount - balance));
 }
 
 /** Takes what is due, oldest first, and never more than the pay that is left. */
 export function takeDeductions(all: Deduction[], payLeft: Centavos, occasion: Occasion, cutoff: Cutoff) {
-  const [lines, deductions, loans]: [PayslipLine[], Deduction[], LoanBalance[]] = [[], [], []];
+  const lines: PayslipLine[] = [];
+  const deductions: Deduction[] = [];
+  const loans: LoanBalance[] = [];
   let available = payLeft;
   for (const deduction of all.toSorted((a, b) => a.startDate.localeCompare(b.startDate) || a.id.localeCompare(b.id))) {
     const { id, name, principal, status } = deduction;
@@ -40,10 +41,15 @@ export function takeDeductions(all: Deduction[], payLeft: Centavos, occasion: Oc
     const due = dueOn(deduction, occasion, cutoff);
     if (status === 'active' && due.amount > 0) {
       const arrears = Math.max(0, due.amount - available);
-      due.less('what this pay can’t cover, carried over', arrears);
+      due.less('instalment_deferred', arrears);
       available -= due.amount;
       if (principal !== null) balance -= due.amount;
-      lines.push({ code: deduction.kind, label: name, sourceId: id, ...due.result });
+      lines.push({
+        code: deduction.kind,
+        label: ['recurring', name, deduction.startDate],
+        sourceId: id,
+        ...due.result,
+      });
       deductions.push({
         ...deduction,
         balance,

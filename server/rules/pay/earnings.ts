@@ -1,8 +1,8 @@
 import { isEmployedIn } from '@/server/rules/employment';
 import { addDays, type DateRange, earlierOf, laterOf } from '@/shared/calendar';
-import { formatDate, formatRange } from '@/shared/format';
-import { formatPeso } from '@/shared/money';
 import { periodsTouching } from '@/shared/pay-calendar';
+import type { Label } from '@/shared/pay-wording/labels';
+import type { Step } from '@/shared/pay-wording/steps';
 import { type Earned, wholly } from './parts';
 import type { Cutoff, Earning, PayFacts } from './types';
 
@@ -14,13 +14,18 @@ export interface DueEarning extends Earned {
   missedIn?: DateRange;
 }
 
+function labelOf({ name, recurring, startDate }: Earning, missedIn?: DateRange): Label {
+  if (!recurring) return ['one_off', name, startDate];
+  return missedIn ? ['missed_earning', name, missedIn.start, missedIn.end] : ['recurring', name, startDate];
+}
+
 function dueEarning(earning: Earning, missedIn?: DateRange): DueEarning {
-  const { id, kind, name, amount, recurring, startDate } = earning;
+  const { id, kind, amount, recurring, startDate } = earning;
   const taxable = recurring && !missedIn ? 'allowance' : 'taxable';
   const part = ({ allowance_nontaxable: 'exempt', bonus: 'benefits', other_comp: taxable } as const)[kind];
-  const label = recurring && missedIn ? `${name}, ${formatRange(missedIn)}` : name;
-  const working = `${recurring ? 'Every cutoff from' : 'Once, for'} ${formatDate(startDate)}: ${formatPeso(amount)}`;
-  return { earning, missedIn, ...wholly(part, { code: kind, label, amount, sourceId: id, workings: [working] }) };
+  const label = labelOf(earning, missedIn);
+  const step: Step = [recurring ? 'every_cutoff' : 'once', startDate, amount];
+  return { earning, missedIn, ...wholly(part, { code: kind, label, amount, sourceId: id, workings: [step] }) };
 }
 
 /** This period's earnings, and those dated in posted periods that no payslip has paid. */

@@ -54,7 +54,7 @@ export function grossPay(facts: PayFacts, year: YearSoFar, final: boolean, cutof
     timeParts: partsOf(time),
     /** The SSS maternity benefit is the fund's money, so nothing is taken from it. */
     available: amountOf(wages) + topUp,
-    counted: amountOf(wages) - outsideBases + (facts.paysDays ? payDuringMaternity(facts.time) : 0),
+    contributionBase: amountOf(wages) - outsideBases + (facts.paysDays ? payDuringMaternity(facts.time) : 0),
     /** Of that, the pay for days of the month that the last payslip belonged to. */
     forCarriedMonth,
     /** There is a reason for a payslip even without days to pay. */

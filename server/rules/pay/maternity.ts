@@ -1,13 +1,11 @@
 import { Exact } from '@/server/rules/exact';
-import { LINE_NAMES } from '@/shared/api/payslips';
 import { addDays, type CalendarDate, daysBetween, earlierOf, isWithin, laterOf } from '@/shared/calendar';
-import { formatRange } from '@/shared/format';
-import { type Centavos, formatPeso, sumOf } from '@/shared/money';
+import { type Centavos, sumOf } from '@/shared/money';
 import { monthlySharesOn, sharesOf, sumOfShares } from './contributions';
 import { type Earned, wholly } from './parts';
 import { rateAt } from './rates';
 import type { Carry, Cutoff, TimePayFacts } from './types';
-import { formatPrice, Reckoning } from './workings';
+import { priceOf, RunningTotal } from './workings';
 
 const DAYS_PER_MONTH = 30;
 
@@ -35,23 +33,21 @@ export function maternityPay(time: TimePayFacts, prepaidBefore: Carry['prepaid']
     const shares = monthlySharesOn(monthly, monthly, law, start);
     const keptBack = sharesOf((fund) => forTheLeave(Exact.of(shares[fund].employee)));
     const full = forTheLeave(monthly);
-    const price = formatPrice(monthly, claim.days / DAYS_PER_MONTH, full);
-    const topUp = new Reckoning(full, [`Full pay: ${price} × ${claim.days} ÷ ${DAYS_PER_MONTH} = ${formatPeso(full)}`])
-      .less('contributions for that time', sumOfShares(keptBack))
-      .less('the SSS benefit', claim.sssBenefit);
-    topUp.plus('The benefit is not cut to fit', Math.max(0, -topUp.amount));
+    const topUp = new RunningTotal(full, [['maternity_full_pay', priceOf(monthly), claim.days, DAYS_PER_MONTH, full]])
+      .less('maternity_contributions', sumOfShares(keptBack))
+      .less('sss_benefit', claim.sssBenefit);
+    topUp.plus('benefit_not_cut', Math.max(0, -topUp.amount));
 
     const unused = prepaid;
     prepaid = { ...sharesOf((fund) => keptBack[fund] + (unused?.[fund] ?? 0)), from: start };
     earned.push(
       wholly('exempt', {
         code: 'maternity_benefit',
-        label: LINE_NAMES.maternity_benefit,
         amount: claim.sssBenefit,
         sourceId,
-        workings: [`Advanced for SSS, for ${formatRange(leave)}: ${formatPeso(claim.sssBenefit)}`],
+        workings: [['advanced_for_sss', start, leave.end, claim.sssBenefit]],
       }),
-      wholly('exempt', { code: 'maternity_top_up', label: LINE_NAMES.maternity_top_up, sourceId, ...topUp.result }),
+      wholly('exempt', { code: 'maternity_top_up', sourceId, ...topUp.result }),
     );
   }
   return { earned, prepaid };

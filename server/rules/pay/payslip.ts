@@ -1,4 +1,4 @@
-import { LINE_NAMES, type PayslipLine } from '@/shared/api/payslips';
+import type { PayslipLine } from '@/shared/api/payslips';
 import { inForceOn } from '@/shared/calendar';
 import { totalOf } from '@/shared/money';
 import { contributionsOf } from './contribution-month';
@@ -27,16 +27,17 @@ function amountsByCode(lines: PayslipLine[]) {
 /** One person's payslip in any kind of run, or undefined if the run has nothing for them. */
 export function computePayslip(facts: PayFacts, cutoff: Cutoff): ComputedPayslip | undefined {
   const { minimumWageEarner, region } = facts.employee;
-  const [final, regularRun] = [isFinalPay(facts, cutoff), cutoff.kind === 'regular'];
+  const final = isFinalPay(facts, cutoff);
+  const regularRun = cutoff.kind === 'regular';
   const own = yearBefore(facts, cutoff);
   const pay = grossPay(facts, own, final, cutoff);
   const leftUnsettled = final && facts.position !== null && !isSettled(facts);
   if (!facts.paysDays && !pay.waiting && !leftUnsettled) return undefined;
 
   const rate = rateAt(facts.time, cutoff.end);
-  const { counted, available, forCarriedMonth } = pay;
+  const { contributionBase, available, forCarriedMonth } = pay;
   const funds = contributionsOf(
-    { counted, available, forCarriedMonth, final, monthlyRate: rate.monthly, prepaid: pay.carry.prepaid },
+    { contributionBase, available, forCarriedMonth, final, monthlyRate: rate.monthly, prepaid: pay.carry.prepaid },
     facts,
     cutoff,
   );
@@ -55,7 +56,7 @@ export function computePayslip(facts: PayFacts, cutoff: Cutoff): ComputedPayslip
     cutoff,
   );
   const taxShort = Math.max(0, due.amount - (available - contributions));
-  const tax = due.less('what this pay can’t cover', taxShort).amount;
+  const tax = due.less('not_covered', taxShort).amount;
 
   const occasion = { first: !facts.position?.paidThrough, final, paysDays: facts.paysDays };
   const {
@@ -68,7 +69,7 @@ export function computePayslip(facts: PayFacts, cutoff: Cutoff): ComputedPayslip
   const lines: PayslipLine[] = [
     ...pay.lines,
     ...funds.lines,
-    { code: 'tax', label: tax < 0 ? 'Tax refund' : LINE_NAMES.tax, ...due.result },
+    { code: 'tax', label: tax < 0 ? ['tax_refund'] : undefined, ...due.result },
     ...taken,
   ];
   const year = {

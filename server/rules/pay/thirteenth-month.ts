@@ -1,11 +1,11 @@
 import { Exact } from '@/server/rules/exact';
-import { LINE_NAMES } from '@/shared/api/payslips';
 import { yearOf } from '@/shared/calendar';
-import { type Centavos, formatPeso, sumOf } from '@/shared/money';
+import { type Centavos, sumOf } from '@/shared/money';
+import type { Step } from '@/shared/pay-wording/steps';
 import { partsOf, wholly } from './parts';
 import { timePay } from './time-pay';
 import type { Cutoff, PayFacts } from './types';
-import { Reckoning, sumStep } from './workings';
+import { RunningTotal } from './workings';
 
 /** Adds a payslip's basic pay to the year's and, where `pays`, gives whatever of its twelfth is still due. */
 export function thirteenthMonth(
@@ -23,13 +23,13 @@ export function thirteenthMonth(
   const toDate = soFar.basic + (opening?.basic ?? 0);
   const toCome = sumOf(projected, (time) => partsOf(timePay(time, law)).basic ?? 0);
   const twelfth = Exact.of(toDate + toCome, 12).round();
-  const { result } = new Reckoning(twelfth, [
-    ...(toCome ? [sumStep('Basic pay so far, and the rest of the year at full attendance', [toDate, toCome])] : []),
-    `A twelfth of basic pay in ${before.year}: ${formatPeso(toDate + toCome)} ÷ 12 = ${formatPeso(twelfth)}`,
-  ]).less('what was already paid', before.paid + (opening?.thirteenthMonth ?? 0));
+  const steps: Step[] = toCome ? [['basic_projected', toDate, toCome]] : [];
+  steps.push(['twelfth', before.year, toDate + toCome, twelfth]);
+  const alreadyPaid = before.paid + (opening?.thirteenthMonth ?? 0);
+  const { result } = new RunningTotal(twelfth, steps).less('already_paid', alreadyPaid);
   if (result.amount <= 0) return { earned: [], soFar };
   return {
-    earned: [wholly('benefits', { code: 'thirteenth_month', label: LINE_NAMES.thirteenth_month, ...result })],
+    earned: [wholly('benefits', { code: 'thirteenth_month', ...result })],
     soFar: { ...soFar, paid: before.paid + result.amount },
   };
 }

@@ -2,7 +2,8 @@ import { Exact } from '@/server/rules/exact';
 import type { Law, LawTable, TaxBracket } from '@/shared/api/law';
 import type { WageRegion } from '@/shared/api/offices';
 import { type CalendarDate, inForceOn } from '@/shared/calendar';
-import { type Centavos, formatPeso } from '@/shared/money';
+import type { Centavos } from '@/shared/money';
+import type { Step } from '@/shared/pay-wording/steps';
 
 /** A fund's amounts for one whole month. */
 export interface MonthlyShares {
@@ -10,11 +11,8 @@ export interface MonthlyShares {
   employee: Centavos;
   employer: Centavos;
   /** The steps to the employee's share. */
-  workings: string[];
+  workings: Step[];
 }
-
-const percentStep = (heading: string, base: Exact, percent: number) =>
-  `${heading}: ${formatPeso(base.round())} × ${percent}% = ${formatPeso(base.percent(percent).round())}`;
 
 export function sssFor(table: LawTable<'sss'>, monthPay: Exact) {
   const { creditStep, compensation } = table;
@@ -22,18 +20,18 @@ export function sssFor(table: LawTable<'sss'>, monthPay: Exact) {
     Math.max(monthPay.over(creditStep).round() * creditStep, table.lowestCredit),
     table.highestCredit,
   );
-  const bracket =
-    credit === table.lowestCredit
-      ? `under ${formatPeso(credit + Math.ceil(creditStep / 2))}`
-      : `from ${formatPeso(credit - Math.floor(creditStep / 2))}`;
   const sharesOn = (base: Centavos) => ({
     employee: Exact.of(base).percent(table.employeePercent).round(),
     employer: Exact.of(base).percent(table.employerPercent).round(),
   });
+  const shares = sharesOn(credit);
+  const lowest = credit === table.lowestCredit;
+  const edge = lowest ? credit + Math.ceil(creditStep / 2) : credit - Math.floor(creditStep / 2);
+  const workings: Step[] = [[lowest ? 'sss_under' : 'sss_from', edge, credit, table.employeePercent, shares.employee]];
   return {
     base: credit,
-    ...sharesOn(credit),
-    workings: [percentStep(`Salary credit for the bracket ${bracket}`, Exact.of(credit), table.employeePercent)],
+    ...shares,
+    workings,
     provident: sharesOn(Math.max(0, credit - table.regularCreditLimit)),
     compensation: credit >= compensation.highFromCredit ? compensation.high : compensation.low,
   };
@@ -41,7 +39,7 @@ export function sssFor(table: LawTable<'sss'>, monthPay: Exact) {
 
 export function philHealthFor(table: LawTable<'philhealth'>, monthlyRate: Exact): MonthlyShares {
   const base = monthlyRate.atLeast(Exact.of(table.floor)).atMost(Exact.of(table.ceiling));
-  const basis = base === monthlyRate ? 'monthly rate' : base.exceeds(monthlyRate) ? 'salary floor' : 'salary ceiling';
+  const limit = base.exceeds(monthlyRate) ? 'premium_on_floor' : 'premium_on_ceiling';
   const premium = base.percent(table.percent).round();
   // The employer takes the odd centavo.
   const employee = Math.floor(premium / 2);
@@ -50,8 +48,8 @@ export function philHealthFor(table: LawTable<'philhealth'>, monthlyRate: Exact)
     employee,
     employer: premium - employee,
     workings: [
-      percentStep(`Premium on the ${basis}`, base, table.percent),
-      `Less the employer’s half: ${formatPeso(premium)} − ${formatPeso(premium - employee)} = ${formatPeso(employee)}`,
+      [base === monthlyRate ? 'premium_on_rate' : limit, base.round(), table.percent, premium],
+      ['employer_half', premium, employee - premium],
     ],
   };
 }
@@ -59,11 +57,12 @@ export function philHealthFor(table: LawTable<'philhealth'>, monthlyRate: Exact)
 export function pagIbigFor(table: LawTable<'pagibig'>, monthPay: Exact): MonthlyShares {
   const base = monthPay.atMost(Exact.of(table.ceiling));
   const percent = monthPay.exceeds(Exact.of(table.lowPay)) ? table.employeePercent : table.lowPayPercent;
+  const employee = base.percent(percent).round();
   return {
     base: base.round(),
-    employee: base.percent(percent).round(),
+    employee,
     employer: base.percent(table.employerPercent).round(),
-    workings: [percentStep(base === monthPay ? 'On that pay' : 'On the ceiling', base, percent)],
+    workings: [[base === monthPay ? 'on_pay' : 'on_ceiling', base.round(), percent, employee]],
   };
 }
 

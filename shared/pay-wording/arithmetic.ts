@@ -1,0 +1,32 @@
+import { type Centavos, formatPeso, sumOf } from '@/shared/money';
+
+/** Centavos, with the fraction of one that a rate has before it is rounded. */
+export type Price = number;
+
+export const PRICE_DECIMALS = 4;
+
+/** `₱3.00 × 2 = ₱6.00` */
+export const equation = (sum: string, result: Centavos) => `${sum} = ${formatPeso(result)}`;
+
+/** `₱3.00 − ₱1.00 = ₱2.00`, without the later amounts that are zero. */
+export function addition([first = 0, ...rest]: Centavos[], result = first + sumOf(rest, Number)) {
+  const added = rest.filter(Boolean).map((amount) => ` ${amount < 0 ? '−' : '+'} ${formatPeso(Math.abs(amount))}`);
+  return added.length ? equation(formatPeso(first) + added.join(''), result) : formatPeso(result);
+}
+
+/** `₱200.00 × 5% = ₱10.00` */
+export const percentage = (base: Centavos, percent: number, result: Centavos) =>
+  equation(`${formatPeso(base)} × ${percent}%`, result);
+
+/** `1.25` or `0.125`, from a percent. */
+export const formatMultiplier = (percent: number) => (percent / 100).toFixed(8).replace(/0{1,6}$/, '');
+
+/** A unit price with as many decimals as a reader needs to arrive at the amount. */
+export function formatPrice(price: Price, quantity: number, amount: Centavos): string {
+  for (let extra = 0; ; extra += 2) {
+    const scale = 10 ** extra;
+    const scaled = Math.round(price * scale);
+    if (extra < PRICE_DECIMALS && Math.round((scaled * quantity) / scale) !== amount) continue;
+    return formatPeso(Math.floor(scaled / scale)) + (extra ? String(scaled % scale).padStart(extra, '0') : '');
+  }
+}

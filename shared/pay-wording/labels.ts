@@ -1,0 +1,52 @@
+import { DAY_KINDS, type DayKind } from '@/shared/api/law';
+import { LINE_NAMES, type LineCode } from '@/shared/api/payslips';
+import { type CalendarDate, wholeMonth } from '@/shared/calendar';
+import { formatDate, formatRange } from '@/shared/format';
+import { type Phrase, wordingBy } from './phrase';
+
+/** When premium time was worked. Night differential also says whether it was on overtime. */
+export type Occasion = [day: DayKind, restDay: boolean, overtime?: boolean];
+
+export function wordOccasion([day, restDay, overtime]: Occasion): string {
+  if (overtime) return `overtime, ${wordOccasion([day, restDay])}`;
+  if (!restDay) return DAY_KINDS[day];
+  return day === 'ordinary' ? 'rest day' : `${DAY_KINDS[day]} on a rest day`;
+}
+
+export const wordPremium = (code: LineCode, occasions: Occasion[]) =>
+  `${LINE_NAMES[code]}, ${occasions.map(wordOccasion).join(' and ')}`;
+
+/** The `qualifier` is shown only where another line of the payslip has the same name. */
+const named = (name: string, qualifier?: string) => ({ name, qualifier });
+
+/** What a line is called, where that is not simply the name of its code. */
+const LABELS = {
+  /** As a release before 1.2.0 stored it. */
+  verbatim: (text: string) => named(text),
+
+  premium: (code: LineCode, occasions: Occasion[], dayPercent: number) =>
+    named(wordPremium(code, occasions), `${code === 'night' ? 'on' : 'at'} ${dayPercent}%`),
+
+  // Earnings and deductions, by the names that HR gave them
+  recurring: (name: string, start: CalendarDate) => named(name, `from ${formatDate(start)}`),
+  one_off: (name: string, date: CalendarDate) => named(name, formatDate(date)),
+  missed_earning: (name: string, start: CalendarDate, end: CalendarDate) =>
+    named(`${name}, ${formatRange({ start, end })}`),
+  converted_leave: (leaveType: string) => named(`${leaveType}, converted`),
+
+  period_adjustment: (start: CalendarDate, end: CalendarDate) => named(`Adjustment for ${formatRange({ start, end })}`),
+  entered_adjustment: (reason: string) => named(`Adjustment: ${reason}`),
+  overpayment: () => named('Overpayment carried over'),
+
+  earlier_month: (fund: LineCode, month: string) => named(`${LINE_NAMES[fund]}, ${formatRange(wholeMonth(month))}`),
+  tax_refund: () => named('Tax refund'),
+
+  // The employer's costs
+  employer_share: (fund: LineCode) => named(`${LINE_NAMES[fund]}, employer’s share`),
+  employees_compensation: () => named('Employees’ Compensation'),
+  shares_advanced: () => named('Employee’s shares advanced'),
+  shares_prepaid: () => named('Employee’s shares kept from the maternity top-up'),
+};
+
+export type Label = Phrase<typeof LABELS>;
+export const wordLabel = wordingBy(LABELS);

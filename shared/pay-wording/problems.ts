@@ -1,0 +1,53 @@
+import { LINE_NAMES, type LineCode } from '@/shared/api/payslips';
+import { REQUEST_TYPES } from '@/shared/api/requests';
+import { EXCEPTIONS } from '@/shared/api/time-records';
+import type { CalendarDate } from '@/shared/calendar';
+import type { ClockTime } from '@/shared/company-time';
+import { countOf, formatClock, formatDate, formatMinutes, formatRange } from '@/shared/format';
+import { type Agency, GOVERNMENT_NUMBERS } from '@/shared/government-numbers';
+import { type Centavos, formatPeso } from '@/shared/money';
+import { type Phrase, wordingBy } from './phrase';
+
+type NumberKind = Agency | 'bank';
+
+const nameOfNumber = (kind: NumberKind) => (kind === 'bank' ? 'bank account' : GOVERNMENT_NUMBERS[kind].label);
+
+const wordMove = ([code, by]: [code: LineCode, by: Centavos]) =>
+  `${LINE_NAMES[code]} ${by > 0 ? 'up' : 'down'} ${formatPeso(Math.abs(by))}`;
+
+/** What payroll's review found about one person. A second line, if there is one, explains the first. */
+const FINDINGS = {
+  /** As a release before 1.2.0 stored it. */
+  verbatim: (text: string) => text,
+
+  // Attendance
+  no_punches: (workdays: number) => `${countOf(workdays, 'workday')} with no punch`,
+  exception: (exception: keyof typeof EXCEPTIONS) => EXCEPTIONS[exception],
+  in_since: (time: ClockTime) => `In since ${formatClock(time)}`,
+  punch_times: (...times: ClockTime[]) => times.map(formatClock).join(', '),
+  duration: (minutes: number) => formatMinutes(minutes),
+  request: (type: keyof typeof REQUEST_TYPES) => REQUEST_TYPES[type],
+  on_leave: (start: CalendarDate, end: CalendarDate) => `On leave ${formatRange({ start, end })}`,
+
+  // Pay
+  net_pay: (net: Centavos) => `Net pay ${formatPeso(net)}`,
+  net_moved: (before: Centavos, now: Centavos, moves: [code: LineCode, by: Centavos][]) =>
+    `${formatPeso(before)} → ${formatPeso(now)}\n${moves.map(wordMove).join('; ')}`,
+  below_minimum: (dailyRate: Centavos, minimum: Centavos, wageOrder: string) =>
+    `${formatPeso(dailyRate)} a day, against ${formatPeso(minimum)} in ${wageOrder}`,
+  not_taken: (deduction: string, amount: Centavos) => `${deduction}: ${formatPeso(amount)} not taken`,
+  contributions_advanced: (amount: Centavos) => `${formatPeso(amount)} of contributions advanced by the company`,
+  tax_not_withheld: (amount: Centavos) => `${formatPeso(amount)} of the year’s tax not withheld`,
+  overpayment_carried: (amount: Centavos) => `${formatPeso(amount)} of overpayment carried over`,
+  never_paid: (earning: string, date: CalendarDate) => `${earning}, dated ${formatDate(date)}, will not be paid`,
+  still_owed: (loan: string, balance: Centavos) => `${loan}: ${formatPeso(balance)} is still owed`,
+  no_earlier_pay: (year: number, firstDay: CalendarDate) =>
+    `No pay is on record for ${year} before ${formatDate(firstDay)}`,
+
+  // Bank and government numbers
+  missing_numbers: (...kinds: NumberKind[]) => `No ${kinds.map(nameOfNumber).join(', ')}`,
+  shared_number: (kind: NumberKind, colleague: string) => `Same ${nameOfNumber(kind)} number as ${colleague}`,
+};
+
+export type Finding = Phrase<typeof FINDINGS>;
+export const wordFinding = wordingBy(FINDINGS);

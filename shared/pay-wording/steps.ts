@@ -1,0 +1,141 @@
+import { LINE_NAMES, type LineCode } from '@/shared/api/payslips';
+import type { CalendarDate } from '@/shared/calendar';
+import { countOf, formatDate, formatMinutes, formatRange } from '@/shared/format';
+import { type Centavos, formatPeso } from '@/shared/money';
+import { addition, equation, formatMultiplier, formatPrice, percentage, type Price } from './arithmetic';
+import { type Occasion, wordPremium } from './labels';
+import { type Phrase, wordingBy } from './phrase';
+
+/** Some minutes at a daily rate, and what they come to. */
+type PricedTime = [minutes: number, dailyRate: Price, minutesPerDay: number, amount: Centavos];
+type Percentage = Parameters<typeof percentage>;
+
+const step = (heading: string, arithmetic: string) => ({ heading, arithmetic });
+
+// The usual shapes of a step, each of which needs only its heading.
+const anAmount = (heading: string) => (amount: Centavos) => step(heading, formatPeso(amount));
+const aSum =
+  (heading: string) =>
+  (...amounts: Centavos[]) =>
+    step(heading, addition(amounts));
+const aPercentage =
+  (heading: string) =>
+  (...share: Percentage) =>
+    step(heading, percentage(...share));
+const aTime =
+  (heading: string) =>
+  (...time: PricedTime) =>
+    timeStep(heading, time);
+
+function timeStep(heading: string, [minutes, dailyRate, minutesPerDay, amount]: PricedTime, percent = 100) {
+  const hourlyRate = formatPrice((dailyRate * 60) / minutesPerDay, (minutes * percent) / 6000, amount);
+  const hours = `${formatMinutes(minutes)} × ${hourlyRate}`;
+  if (percent !== 100) return step(heading, equation(`${hours} × ${formatMultiplier(percent)}`, amount));
+  const basis = `${formatPeso(Math.round(dailyRate))} a day of ${formatMinutes(minutesPerDay)}`;
+  return step(`${heading} (${basis})`, equation(hours, amount));
+}
+
+/** Every step of a payslip line's workings. A step's arithmetic ends with its result. */
+const STEPS = {
+  /** As a release before 1.2.0 stored it. */
+  verbatim: step,
+  total: aSum('In all'),
+  total_before_rounding: (total: Centavos, ...shown: Centavos[]) =>
+    step('In all, added before rounding', addition(shown, total)),
+  not_covered: aSum('Less what this pay can’t cover'),
+
+  // Pay for time
+  worked: aTime('Worked'),
+  premium: (code: LineCode, occasions: Occasion[], percent: number, ...time: PricedTime) =>
+    timeStep(wordPremium(code, occasions), time, percent),
+
+  // Earnings
+  every_cutoff: (start: CalendarDate, amount: Centavos) =>
+    step(`Every cutoff from ${formatDate(start)}`, formatPeso(amount)),
+  once: (date: CalendarDate, amount: Centavos) => step(`Once, for ${formatDate(date)}`, formatPeso(amount)),
+  above_ceiling: aSum('Within its tax-free ceiling, and above it'),
+  unused_leave: (days: number, dailyRate: Price, amount: Centavos) =>
+    step('Unused', equation(`${countOf(days, 'day')} × ${formatPrice(dailyRate, days, amount)}`, amount)),
+
+  // Adjustments
+  less_paid: (code: LineCode, owed: Centavos, paid: Centavos) =>
+    step(`${LINE_NAMES[code]} as it now stands, less what was paid`, addition([owed, -paid])),
+  not_paid_before: (code: LineCode, owed: Centavos) => step(`${LINE_NAMES[code]} not paid before`, formatPeso(owed)),
+  entered_by_hr: anAmount('Entered by HR'),
+  left_from_last: anAmount('Left from the last payslip'),
+  overpayment_deferred: aSum('With what this pay can’t cover carried over'),
+
+  // The 13th month
+  basic_projected: aSum('Basic pay so far, and the rest of the year at full attendance'),
+  twelfth: (year: number, basicPay: Centavos, twelfth: Centavos) =>
+    step(`A twelfth of basic pay in ${year}`, equation(`${formatPeso(basicPay)} ÷ 12`, twelfth)),
+  already_paid: aSum('Less what was already paid'),
+
+  // Maternity
+  advanced_for_sss: (start: CalendarDate, end: CalendarDate, benefit: Centavos) =>
+    step(`Advanced for SSS, for ${formatRange({ start, end })}`, formatPeso(benefit)),
+  maternity_full_pay: (monthlyRate: Price, days: number, daysPerMonth: number, pay: Centavos) =>
+    step(
+      'Full pay',
+      equation(`${formatPrice(monthlyRate, days / daysPerMonth, pay)} × ${days} ÷ ${daysPerMonth}`, pay),
+    ),
+  maternity_contributions: aSum('Less contributions for that time'),
+  sss_benefit: aSum('Less the SSS benefit'),
+  benefit_not_cut: aSum('The benefit is not cut to fit'),
+
+  // Contributions
+  month_pay: anAmount('The month’s pay'),
+  projected_pay: (soFar: Centavos, cutoffs: number, cutoff: number, projected: Centavos) =>
+    step('The month’s pay, projected', equation(`${formatPeso(soFar)} × ${cutoffs} ÷ ${cutoff}`, projected)),
+  month_without_pay: anAmount('Due on a month with no pay'),
+  sss_under: (bracketEnd: Centavos, ...share: Percentage) =>
+    step(`Salary credit for the bracket under ${formatPeso(bracketEnd)}`, percentage(...share)),
+  sss_from: (bracketStart: Centavos, ...share: Percentage) =>
+    step(`Salary credit for the bracket from ${formatPeso(bracketStart)}`, percentage(...share)),
+  premium_on_rate: aPercentage('Premium on the monthly rate'),
+  premium_on_floor: aPercentage('Premium on the salary floor'),
+  premium_on_ceiling: aPercentage('Premium on the salary ceiling'),
+  employer_half: aSum('Less the employer’s half'),
+  on_pay: aPercentage('On that pay'),
+  on_ceiling: aPercentage('On the ceiling'),
+  due_by_cutoff: (cutoff: number, cutoffs: number, monthly: Centavos, sharesDue: number, due: Centavos) =>
+    step(`Due by cutoff ${cutoff} of ${cutoffs}`, equation(`${formatPeso(monthly)} × ${sharesDue} ÷ ${cutoffs}`, due)),
+  taken_earlier: aSum('Less what was taken earlier this month'),
+  kept_from_top_up: aSum('Less what was kept from the maternity top-up'),
+
+  // Tax
+  taxable: anAmount('Taxable pay'),
+  with_supplementary: aSum('Regular pay, which picks the bracket, and supplementary pay'),
+  year_taxable: (year: number, earlier: Centavos, now: Centavos) =>
+    step(`Taxable pay in ${year}, earlier and now`, addition([earlier, now])),
+  average_taxable: (earlier: Centavos, now: Centavos, periods: number, average: Centavos) =>
+    step(
+      'Cumulative average of this year’s taxable pay',
+      equation(`(${formatPeso(earlier)} + ${formatPeso(now)}) ÷ ${periods}`, average),
+    ),
+  below_brackets: (firstStart: Centavos) =>
+    step(`Tax below the first bracket, which starts at ${formatPeso(firstStart)}`, formatPeso(0)),
+  bracket: (start: Centavos, fixed: Centavos, percent: number, pay: Centavos, tax: Centavos) =>
+    step(
+      `Bracket from ${formatPeso(start)}`,
+      equation(`${formatPeso(fixed)} + ${percent}% × (${formatPeso(pay)} − ${formatPeso(start)})`, tax),
+    ),
+  tax_for_periods: (tax: Centavos, periods: number) =>
+    step(`For ${countOf(periods, 'period')}`, equation(`${formatPeso(tax)} × ${periods}`, tax * periods)),
+  already_withheld: aSum('Less tax already withheld'),
+  refund_waits: aSum('Any refund waits for the year’s end'),
+
+  // Loans and standing deductions
+  instalment: anAmount('This cutoff’s instalment'),
+  balance_on_leaving: anAmount('The balance, due on leaving'),
+  arrears: aSum('With what was not taken before'),
+  beyond_balance: aSum('Less what is beyond the balance'),
+  instalment_deferred: aSum('Less what this pay can’t cover, carried over'),
+};
+
+export type Step = Phrase<typeof STEPS>;
+export const wordStep = wordingBy(STEPS);
+
+type Steps = typeof STEPS;
+type KeyTaking<Values> = { [Key in keyof Steps]: Values extends Parameters<Steps[Key]> ? Key : never }[keyof Steps];
+export type SumKey = KeyTaking<Centavos[]>;
