@@ -1,6 +1,7 @@
 import { bigint, boolean, char, customType, date, datetime, int, varchar } from 'drizzle-orm/mysql-core';
 import { v7 } from 'uuid';
 import { seal, unseal } from './data-key';
+import type { StoredFormat } from './stored/format';
 
 /** Ordered by time, so that new rows go to the end of an index. */
 export const newId = (): string => v7();
@@ -20,12 +21,15 @@ export const instant = () => datetime({ fsp: 3 });
 export const centavos = () => bigint({ mode: 'number' });
 export const flag = () => boolean().notNull().default(false);
 
+type JsonFormat<Value> = Pick<StoredFormat<Value>, 'read' | 'write'>;
+const ANY_JSON = { write: JSON.stringify, read: JSON.parse };
+
 /** Kept as text, which MySQL and MariaDB return alike. */
-export const json = <Value>() =>
+export const json = <Value>(format: JsonFormat<Value> = ANY_JSON) =>
   customType<{ data: Value; driverData: string }>({
     dataType: () => 'mediumtext',
-    toDriver: (value) => JSON.stringify(value),
-    fromDriver: (stored) => JSON.parse(stored),
+    toDriver: format.write,
+    fromDriver: format.read,
   })();
 
 /** No other column has this type, since key rotation finds the sealed ones by it. */
@@ -45,10 +49,11 @@ export const sealedBytes = () =>
     (bytes) => bytes,
   );
 export const sealedText = () => sealed<string>((text) => Buffer.from(text), String);
-export const sealedJson = <Value>() =>
+/** With no format, it holds JSON of any shape, as the audit log and jobs do. */
+export const sealedJson = <Value>(format: JsonFormat<Value> = ANY_JSON) =>
   sealed<Value>(
-    (value) => Buffer.from(JSON.stringify(value)),
-    (bytes) => JSON.parse(String(bytes)),
+    (value) => Buffer.from(format.write(value)),
+    (bytes) => format.read(String(bytes)),
   );
 
 /** What every record that HR maintains has. */

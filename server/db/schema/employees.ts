@@ -12,8 +12,9 @@ import {
   uuid,
   words,
 } from '@/server/db/columns';
+import { storedRestDays } from '@/server/db/stored/schedules';
 import type { EmployeeFields, RateKind } from '@/shared/api/employees';
-import type { CalendarDate, Weekday } from '@/shared/calendar';
+import type { CalendarDate } from '@/shared/calendar';
 import { offices } from './offices';
 import { payGroups } from './pay-groups';
 import { shifts } from './shifts';
@@ -113,7 +114,7 @@ export const employeeSchedules = mysqlTable(
     shiftId: uuid()
       .notNull()
       .references(() => shifts.id),
-    restDays: json<Weekday[]>().notNull(),
+    restDays: json(storedRestDays).notNull(),
   },
   (table) => [primaryKey({ columns: [table.employeeId, table.from] })],
 );

@@ -1,5 +1,6 @@
 import { mysqlTable, unique } from 'drizzle-orm/mysql-core';
 import { calendarDate, code, json, recordColumns, words } from '@/server/db/columns';
+import { storedIds } from '@/server/db/stored/fields';
 import type { HolidayType } from '@/shared/api/holidays';
 
 export const holidays = mysqlTable(
@@ -9,7 +10,7 @@ export const holidays = mysqlTable(
     date: calendarDate().notNull(),
     name: words(100).notNull(),
     type: code<HolidayType>().notNull(),
-    officeIds: json<string[]>().notNull(),
+    officeIds: json(storedIds).notNull(),
   },
   // A holiday entered twice would be paid as a double one.
   (table) => [unique('holidays_name').on(table.date, table.name)],

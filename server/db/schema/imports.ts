@@ -1,6 +1,7 @@
 import { index, int, mysqlTable, primaryKey } from 'drizzle-orm/mysql-core';
 import { code, instant, json, primaryId, sealedBytes, uuid, words } from '@/server/db/columns';
-import type { ImportCounts, ImportKind } from '@/shared/api/imports';
+import { storedImportCounts } from '@/server/db/stored/imports';
+import type { ImportKind } from '@/shared/api/imports';
 import { ownedByEmployee } from './employees';
 import { offices } from './offices';
 
@@ -12,7 +13,7 @@ export const importFiles = mysqlTable(
     name: words(255).notNull(),
     uploadedAt: instant().notNull(),
     /** Set by the import's own transaction, so that a job which runs again saves nothing twice. */
-    saved: json<ImportCounts>(),
+    saved: json(storedImportCounts),
   },
   (table) => [index('import_files_by_kind').on(table.kind)],
 );

@@ -1,6 +1,6 @@
 import { boolean, decimal, mysqlTable } from 'drizzle-orm/mysql-core';
 import { calendarDate, code, flag, json, primaryId, recordColumns, uuid, words } from '@/server/db/columns';
-import type { DatedTerms } from '@/server/rules/requests/leave-credits';
+import { storedLeaveTerms } from '@/server/db/stored/leave';
 import { ownedByEmployee } from './employees';
 
 export const leaveTypes = mysqlTable('leave_types', {
@@ -10,7 +10,7 @@ export const leaveTypes = mysqlTable('leave_types', {
   calendarDays: flag(),
   convertible: flag(),
   /** Oldest first. */
-  terms: json<DatedTerms[]>().notNull(),
+  terms: json(storedLeaveTerms).notNull(),
   /** The law that grants it, so that a renamed statutory type is not added again. */
   statute: code(),
 });

@@ -1,10 +1,10 @@
 import { and, eq, gt, isNull, or } from 'drizzle-orm';
 import { boolean, index, int, mysqlTable, primaryKey } from 'drizzle-orm/mysql-core';
 import { calendarDate, centavos, code, json, primaryId, recordColumns, uuid, words } from '@/server/db/columns';
+import { storedOpeningBalance } from '@/server/db/stored/opening-balances';
 import type { ADJUSTED_PAY } from '@/shared/api/adjustments';
 import type { DEDUCTION_STATUSES, DeductionKind, PAYMENT_SOURCES } from '@/shared/api/deductions';
 import type { DeMinimisKind, EarningKind } from '@/shared/api/earnings';
-import type { OpeningBalance } from '@/shared/api/opening-balances';
 import type { CutoffChoice } from '@/shared/pay-calendar';
 import { employeeReference, ownedByEmployee } from './employees';
 import { requests } from './requests';
@@ -103,7 +103,7 @@ export const openingBalances = mysqlTable(
     employeeId: ownedByEmployee(),
     year: int().notNull(),
     format: int().notNull().default(1),
-    balance: json<OpeningBalance>().notNull(),
+    balance: json(storedOpeningBalance).notNull(),
   },
   (table) => [primaryKey({ columns: [table.employeeId, table.year] })],
 );

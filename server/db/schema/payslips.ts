@@ -12,11 +12,19 @@ import {
   words,
 } from '@/server/db/columns';
 import { packedJson } from '@/server/db/packed-json';
+import { storedCarry } from '@/server/db/stored/carry';
+import { storedLines } from '@/server/db/stored/payslip-lines';
+import {
+  storedApprovals,
+  storedEmployerShares,
+  storedLoanBalances,
+  storedPayslipTerms,
+  storedTaxItems,
+  storedYearToDate,
+} from '@/server/db/stored/payslips';
+import { storedProblems } from '@/server/db/stored/problems';
 import type { DayRecord } from '@/server/rules/attendance/types';
-import type { Carry, EmployerShares, PayslipTerms } from '@/server/rules/pay/types';
-import type { Problem } from '@/shared/api/payroll';
-import type { Approval, LoanBalance, PayslipKind, PayslipLine, YearToDate } from '@/shared/api/payslips';
-import type { TaxItems } from '@/shared/tax-items';
+import type { PayslipKind } from '@/shared/api/payslips';
 import { payPeriods } from './pay-groups';
 
 /** A payslip is a draft until its period is posted. After that, only its hold changes. */
@@ -64,18 +72,18 @@ export const payslipDetails = mysqlTable('payslip_details', {
     .primaryKey()
     .references(() => payslips.id, { onDelete: 'cascade' }),
   format: int().notNull().default(1),
-  lines: json<PayslipLine[]>().notNull(),
-  items: json<TaxItems>().notNull(),
-  employer: json<EmployerShares>().notNull(),
-  carry: json<Carry>().notNull(),
-  yearToDate: json<YearToDate>().notNull(),
+  lines: json(storedLines).notNull(),
+  items: json(storedTaxItems).notNull(),
+  employer: json(storedEmployerShares).notNull(),
+  carry: json(storedCarry).notNull(),
+  yearToDate: json(storedYearToDate).notNull(),
   /** Balances after this payslip. */
-  loans: json<LoanBalance[]>().notNull(),
-  terms: json<PayslipTerms>().notNull(),
+  loans: json(storedLoanBalances).notNull(),
+  terms: json(storedPayslipTerms).notNull(),
   /** The period's time records, which posting locks. */
   days: packedJson<DayRecord[]>().notNull(),
   /** The days of earlier periods that its adjustments rest on, as they then stood. */
   adjustedDays: json<DayRecord[]>().notNull(),
-  approvals: json<Approval[]>().notNull(),
-  problems: json<Problem[]>().notNull(),
+  approvals: json(storedApprovals).notNull(),
+  problems: json(storedProblems).notNull(),
 });

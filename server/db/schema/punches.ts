@@ -1,7 +1,7 @@
 import { double, index, mysqlTable } from 'drizzle-orm/mysql-core';
 import { code, exactText, flag, instant, json, primaryId, uuid, words } from '@/server/db/columns';
+import { storedReviewMarks } from '@/server/db/stored/punches';
 import type { TurnSide } from '@/shared/api/face-check';
-import type { ReviewMark } from '@/shared/api/punch-review';
 import type { Punch, PunchType, RejectReason } from '@/shared/api/punches';
 import { employeeReference } from './employees';
 import { offices } from './offices';
@@ -34,7 +34,7 @@ export const punches = mysqlTable(
     /** The side that the server asked for. */
     turnSide: code<TurnSide>(),
     /** Why HR was asked to look. They stay after HR has. */
-    marks: json<ReviewMark[]>(),
+    marks: json(storedReviewMarks),
     inReview: flag(),
     /** HR's reason for entering, voiding or accepting it. */
     note: words(500),

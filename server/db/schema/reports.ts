@@ -1,13 +1,14 @@
 import { index, int, mysqlTable, primaryKey } from 'drizzle-orm/mysql-core';
 import { code, instant, sealedJson, uuid } from '@/server/db/columns';
-import type { FileSettings, PayMethod } from '@/shared/api/file-settings';
+import { storedFileSettings } from '@/server/db/stored/settings';
+import type { PayMethod } from '@/shared/api/file-settings';
 import { ownedByEmployee } from './employees';
 import { payslips } from './payslips';
 
 /** Each save adds a row, so two saves from one version collide on the key. */
 export const fileSettings = mysqlTable('file_settings', {
   version: int().primaryKey(),
-  settings: sealedJson<Partial<FileSettings>>().notNull(),
+  settings: sealedJson(storedFileSettings).notNull(),
 });
 
 /** The one bank or cash file that a payslip is in. */

@@ -2,6 +2,7 @@ import { count, eq, max, min, sql } from 'drizzle-orm';
 import type { Db } from '@/server/db/connection';
 import { payPeriods } from '@/server/db/schema/pay-groups';
 import { openingBalances } from '@/server/db/schema/pay-items';
+import { storedField } from '@/server/db/stored/format';
 import { readCompany } from '@/server/features/company/settings';
 import { sharesOf } from '@/server/rules/pay/contributions';
 import { monthlyDeadlines, yearlyDeadlines } from '@/server/rules/reports/due-dates';
@@ -46,7 +47,7 @@ function sumsFor(db: Db, postings: string) {
 
 async function paidBeforeTapat(db: Db, year: number, field: 'tax' | 'thirteenthMonth') {
   const [opening] = await db
-    .select({ sum: sql`coalesce(sum(json_extract(${openingBalances.balance}, ${`$.${field}`})), 0)`.mapWith(Number) })
+    .select({ sum: sql`coalesce(sum(${storedField(openingBalances.balance, field)}), 0)`.mapWith(Number) })
     .from(openingBalances)
     .where(eq(openingBalances.year, year));
   return opening!.sum;

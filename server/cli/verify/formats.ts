@@ -1,0 +1,104 @@
+import { getTableColumns, getTableName, inArray, isNotNull, sql } from 'drizzle-orm';
+import type { MySqlColumn } from 'drizzle-orm/mysql-core';
+import { BATCH_ROWS } from '@/server/db/bulk';
+import { SEALED_TYPE } from '@/server/db/columns';
+import type { Db } from '@/server/db/connection';
+import { unseal } from '@/server/db/data-key';
+import { unpack } from '@/server/db/packed-json';
+import { companySettings } from '@/server/db/schema/company';
+import { employeeSchedules } from '@/server/db/schema/employees';
+import { holidays } from '@/server/db/schema/holidays';
+import { importFiles } from '@/server/db/schema/imports';
+import { lawTables } from '@/server/db/schema/law';
+import { leaveTypes } from '@/server/db/schema/leave';
+import { payGroups, payPeriods } from '@/server/db/schema/pay-groups';
+import { openingBalances } from '@/server/db/schema/pay-items';
+import { payslipDetails } from '@/server/db/schema/payslips';
+import { punches } from '@/server/db/schema/punches';
+import { fileSettings } from '@/server/db/schema/reports';
+import { storedCarry } from '@/server/db/stored/carry';
+import { storedIds } from '@/server/db/stored/fields';
+import type { StoredFormat } from '@/server/db/stored/format';
+import { storedImportCounts } from '@/server/db/stored/imports';
+import { storedLawTable } from '@/server/db/stored/law';
+import { storedLeaveTerms } from '@/server/db/stored/leave';
+import { storedOpeningBalance } from '@/server/db/stored/opening-balances';
+import { storedCitations, storedCutoffRules, storedRunCosts, storedRunFailures } from '@/server/db/stored/pay-groups';
+import { storedLines } from '@/server/db/stored/payslip-lines';
+import {
+  storedApprovals,
+  storedEmployerShares,
+  storedLoanBalances,
+  storedPayslipTerms,
+  storedTaxItems,
+  storedYearToDate,
+} from '@/server/db/stored/payslips';
+import { storedProblems } from '@/server/db/stored/problems';
+import { storedReviewMarks } from '@/server/db/stored/punches';
+import { storedRestDays } from '@/server/db/stored/schedules';
+import { storedCompanySettings, storedFileSettings } from '@/server/db/stored/settings';
+import { batchesOf } from '@/shared/collections';
+import type { Fault } from './checked';
+
+type Format = Pick<StoredFormat<unknown>, 'faultIn'>;
+
+export const JSON_COLUMNS: [MySqlColumn, Format][] = [
+  [companySettings.settings, storedCompanySettings],
+  [employeeSchedules.restDays, storedRestDays],
+  [fileSettings.settings, storedFileSettings],
+  [holidays.officeIds, storedIds],
+  [importFiles.saved, storedImportCounts],
+  [lawTables.figures, storedLawTable],
+  [leaveTypes.terms, storedLeaveTerms],
+  [openingBalances.balance, storedOpeningBalance],
+  [payGroups.cutoffRules, storedCutoffRules],
+  [payPeriods.citations, storedCitations],
+  [payPeriods.costs, storedRunCosts],
+  [payPeriods.employeeIds, storedIds],
+  [payPeriods.failures, storedRunFailures],
+  [payslipDetails.approvals, storedApprovals],
+  [payslipDetails.carry, storedCarry],
+  [payslipDetails.employer, storedEmployerShares],
+  [payslipDetails.items, storedTaxItems],
+  [payslipDetails.lines, storedLines],
+  [payslipDetails.loans, storedLoanBalances],
+  [payslipDetails.problems, storedProblems],
+  [payslipDetails.terms, storedPayslipTerms],
+  [payslipDetails.yearToDate, storedYearToDate],
+  [punches.marks, storedReviewMarks],
+];
+
+function faultIn(column: MySqlColumn, format: Format, stored: string | Buffer) {
+  try {
+    if (typeof stored === 'string') return format.faultIn(stored);
+    return format.faultIn(column.getSQLType() === SEALED_TYPE ? String(unseal(stored)) : unpack(stored));
+  } catch (error) {
+    return `It can’t be read. ${(error as Error).message}`;
+  }
+}
+
+async function checkColumn(db: Db, column: MySqlColumn, format: Format) {
+  const { table } = column;
+  // Each table's primary key begins with its first column.
+  const key = Object.values<MySqlColumn>(getTableColumns(table))[0]!;
+  const keys = (await db.selectDistinct({ key }).from(table).where(isNotNull(column))).map((row) => row.key);
+  const faults: Fault[] = [];
+  for (const batch of batchesOf(keys, BATCH_ROWS)) {
+    const rows = await db
+      .select({ key, stored: sql<string | Buffer | null>`${column}` })
+      .from(table)
+      .where(inArray(key, batch));
+    for (const row of rows) {
+      const fault = row.stored !== null && faultIn(column, format, row.stored);
+      if (fault) faults.push({ message: `Row ${row.key} of ${getTableName(table)}: ${fault}` });
+    }
+  }
+  return faults;
+}
+
+/** Holds every stored JSON value to its schema, which ordinary reading doesn't. */
+export async function checkFormats(db: Db): Promise<Fault[]> {
+  const faults: Fault[][] = [];
+  for (const [column, format] of JSON_COLUMNS) faults.push(await checkColumn(db, column, format));
+  return faults.flat();
+}

@@ -1,0 +1,89 @@
+import { z } from 'zod';
+import { calendarDate, centavos, payFrequency } from './fields';
+import { storedFormat } from './format';
+
+export const wageRegion = z.enum([
+  'NCR',
+  'CAR',
+  'I',
+  'II',
+  'III',
+  'IV-A',
+  'IV-B',
+  'V',
+  'VI',
+  'VII',
+  'VIII',
+  'IX',
+  'X',
+  'XI',
+  'XII',
+  'XIII',
+  'BARMM',
+]);
+export const deMinimisKind = z.enum([
+  'rice',
+  'laundry',
+  'dependants_medical',
+  'clothing',
+  'medical',
+  'award',
+  'gift',
+  'productivity',
+  'meal',
+]);
+
+const percent = z.number();
+const dated = z.strictObject({ from: calendarDate, source: z.string() });
+const percentByDay = z.record(z.enum(['ordinary', 'special', 'double_special', 'regular', 'double_regular']), percent);
+
+const premiums = dated.extend({
+  worked: percentByDay,
+  workedOnRestDay: percentByDay,
+  overtime: percent,
+  overtimeOnPremiumDay: percent,
+  night: percent,
+  holidaysFollowShiftDay: z.boolean(),
+  belowLawConfirmed: z.boolean().optional(),
+});
+
+const sss = dated.extend({
+  employeePercent: percent,
+  employerPercent: percent,
+  lowestCredit: centavos,
+  highestCredit: centavos,
+  creditStep: centavos,
+  regularCreditLimit: centavos,
+  compensation: z.strictObject({ low: centavos, high: centavos, highFromCredit: centavos }),
+});
+
+const philhealth = dated.extend({ percent, floor: centavos, ceiling: centavos });
+
+const pagibig = dated.extend({
+  employeePercent: percent,
+  employerPercent: percent,
+  lowPay: centavos,
+  lowPayPercent: percent,
+  ceiling: centavos,
+});
+
+const tax = dated.extend({
+  brackets: z.record(
+    z.enum([...payFrequency.options, 'annual']),
+    z.array(z.strictObject({ over: centavos, fixed: centavos, percent })),
+  ),
+});
+
+const benefits = dated.extend({
+  exclusion: centavos,
+  ceilings: z.record(deMinimisKind.exclude(['meal']), centavos),
+  mealPercent: percent,
+  convertedLeaveDays: z.int(),
+});
+
+const minimumWage = dated.extend({ region: wageRegion, daily: centavos });
+
+export const storedLawTable = storedFormat(
+  'a table of the law',
+  z.union([premiums, sss, philhealth, pagibig, tax, benefits, minimumWage]),
+);

@@ -1,0 +1,48 @@
+import { z } from 'zod';
+import type { Label } from '@/shared/pay-wording/labels';
+import type { Step } from '@/shared/pay-wording/steps';
+import { calendarDate, centavos, id, phrase } from './fields';
+import { storedFormat } from './format';
+
+export const lineCode = z.enum([
+  'basic',
+  'holiday',
+  'premium',
+  'overtime',
+  'night',
+  'allowance_nontaxable',
+  'other_comp',
+  'bonus',
+  'adjustment',
+  'thirteenth_month',
+  'leave_conversion',
+  'maternity_benefit',
+  'maternity_top_up',
+  'sss',
+  'philhealth',
+  'pagibig',
+  'tax',
+  'loan',
+  'sss_loan',
+  'pagibig_loan',
+  'standing',
+]);
+
+const lineInWords = z.strictObject({
+  code: lineCode,
+  label: z.string(),
+  amount: centavos,
+  workings: z.array(z.string()),
+  dates: z.array(calendarDate).optional(),
+  sourceId: id.optional(),
+});
+
+const line = lineInWords.extend({
+  label: z.union([phrase<Label>(), z.string()]).optional(),
+  workings: z.array(z.union([phrase<Step>(), z.string()])),
+});
+
+export const storedLines = storedFormat('a payslip’s lines', z.array(lineInWords)).followedBy(
+  z.array(line),
+  (lines) => lines,
+);

@@ -1,0 +1,38 @@
+import { z } from 'zod';
+import type { Finding } from '@/shared/pay-wording/problems';
+import { calendarDate, id, phrase } from './fields';
+import { storedFormat } from './format';
+
+const problemKind = z.enum([
+  'missing_punch',
+  'clocked_in',
+  'stray_punch',
+  'pending_request',
+  'unapproved_overtime',
+  'below_minimum',
+  'missing_number',
+  'shared_number',
+  'deduction_short',
+  'not_covered',
+  'net_moved',
+  'maternity',
+  'after_leaving',
+  'stopped_loan',
+  'no_last_day',
+  'always_absent',
+  'no_opening',
+]);
+
+const problemInWords = z.strictObject({
+  kind: problemKind,
+  detail: z.string(),
+  date: calendarDate.optional(),
+  subjectId: id.optional(),
+});
+
+const problem = problemInWords.extend({ detail: z.union([phrase<Finding>(), z.string()]) });
+
+export const storedProblems = storedFormat('a payslip’s problems', z.array(problemInWords)).followedBy(
+  z.array(problem),
+  (problems) => problems,
+);

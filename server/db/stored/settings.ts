@@ -1,0 +1,77 @@
+import { z } from 'zod';
+import { storedFormat } from './format';
+
+// Every setting is optional, since one that a row lacks takes its default when it is read.
+
+const text = z.string().nullable();
+
+const company = z.strictObject({
+  version: z.int(),
+  name: text,
+  address: text,
+  zipCode: text,
+  phone: text,
+  tin: text,
+  sss: text,
+  philhealth: text,
+  hdmf: text,
+  rdoCode: text,
+  selfieRetentionDays: z.int(),
+});
+
+export const storedCompanySettings = storedFormat('company settings', company.partial());
+
+const bank = z.strictObject({ companyCode: text, fundingAccount: text, branchCode: text, accountName: text });
+
+const csvColumn = z.strictObject({
+  holds: z.enum([
+    'account',
+    'name',
+    'amount',
+    'lastName',
+    'firstName',
+    'middleName',
+    'employeeNo',
+    'email',
+    'phone',
+    'creditDate',
+    'sequence',
+    'fixed',
+  ]),
+  heading: text,
+  text,
+});
+
+const journalAccount = z.enum([
+  'wages',
+  'premiumPay',
+  'allowances',
+  'otherPay',
+  'thirteenthMonthPay',
+  'sssExpense',
+  'philhealthExpense',
+  'pagibigExpense',
+  'sharesCovered',
+  'maternityReceivable',
+  'loansReceivable',
+  'sssPayable',
+  'philhealthPayable',
+  'pagibigPayable',
+  'taxPayable',
+  'sssLoansPayable',
+  'pagibigLoansPayable',
+  'deductionsPayable',
+  'netPayable',
+]);
+
+const files = z.strictObject({
+  version: z.int(),
+  signatoryName: text,
+  signatoryPosition: text,
+  banks: z.partialRecord(z.enum(['bpi', 'bdo', 'metrobank', 'security_bank', 'unionbank']), bank),
+  csvHeadings: z.boolean(),
+  csvColumns: z.array(csvColumn),
+  accountCodes: z.partialRecord(journalAccount, z.string()),
+});
+
+export const storedFileSettings = storedFormat('file settings', files.partial());
