@@ -6,11 +6,12 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { radius, sizes } from '@/constants/theme';
 import { themedStyles } from '@/hooks/use-theme';
-import type { Evidence, WordedLine } from '@/shared/api/payslips';
+import type { Evidence, UnpaidTime, WordedLine } from '@/shared/api/payslips';
 import { REQUEST_TYPES } from '@/shared/api/requests';
 import type { CalendarDate } from '@/shared/calendar';
 import { formatDay, formatTime } from '@/shared/format';
 import { formatPeso } from '@/shared/money';
+import { UNPAID_TIME_HEADING, wordUnpaidTime } from '@/shared/pay-wording/unpaid-time';
 
 export interface Tracing {
   evidence: Evidence;
@@ -43,6 +44,25 @@ function Step({ heading, arithmetic }: { heading: string; arithmetic: string }) 
   );
 }
 
+function UnpaidTimeList({ times }: { times: UnpaidTime[] }) {
+  const styles = useStyles();
+  return (
+    <Stack gap={3} style={styles.unpaid}>
+      <Text variant="caption">{UNPAID_TIME_HEADING}</Text>
+      {times.map((time) => (
+        <Row key={time.kind} wrap gap={4} justify="space-between">
+          <Text variant="caption" color="ink">
+            {wordUnpaidTime(time)}
+          </Text>
+          <Text variant="caption" color="ink" figures style={{ marginLeft: 'auto' }}>
+            {formatPeso(-time.amount)}
+          </Text>
+        </Row>
+      ))}
+    </Stack>
+  );
+}
+
 /** A line that opens to its arithmetic, its days with their punches and approvals, and its rule. */
 export function Line({ line, evidence, onOpenDay }: Tracing & { line: WordedLine }) {
   const styles = useStyles();
@@ -59,6 +79,7 @@ export function Line({ line, evidence, onOpenDay }: Tracing & { line: WordedLine
         </Row>
         <Icon name={open ? 'chevron-up' : 'chevron-down'} size={16} />
       </Touchable>
+      {line.unpaidTime && <UnpaidTimeList times={line.unpaidTime} />}
       {open && (
         <Stack style={styles.explanation}>
           {line.steps.map(({ heading, arithmetic }, index) => (
@@ -92,5 +113,6 @@ const useStyles = themedStyles((colors) => ({
     marginHorizontal: -8,
     borderRadius: radius.control,
   },
+  unpaid: { marginRight: 26, marginBottom: 6, paddingLeft: 10, borderLeftWidth: 2, borderLeftColor: colors.border },
   explanation: { padding: 14, borderRadius: radius.control, backgroundColor: colors.canvas },
 }));

@@ -7,17 +7,19 @@ import type { Payslip } from '@/shared/api/payslips';
 import { yearOf } from '@/shared/calendar';
 import { formatDate } from '@/shared/format';
 import { formatPeso } from '@/shared/money';
+import { grossToNet, wordNetChange } from '@/shared/pay-wording/totals';
 import { Headline } from './headline';
 import type { Tracing } from './line';
 import { LineSections } from './line-sections';
 import { PayslipPills } from './payslip-pills';
+import { SinceLastCard } from './since-last';
 
 export function PayslipView({
   payslip,
   onOpenDay,
   children,
 }: Pick<Tracing, 'onOpenDay'> & { payslip: Payslip; children?: ReactNode }) {
-  const { yearToDate, loans } = payslip;
+  const { yearToDate, loans, sinceLast } = payslip;
   return (
     <>
       <Card>
@@ -26,14 +28,15 @@ export function PayslipView({
           label={payslip.held ? 'Net pay, once HR releases it' : `Net pay on ${formatDate(payslip.payDate)}`}
           amount={payslip.net}
         />
+        {sinceLast && <Text variant="caption">{wordNetChange(payslip.net - sinceLast.net)}</Text>}
         <Divider />
-        <Fact label="Gross pay" value={formatPeso(payslip.gross)} />
-        <Fact label="Contributions" value={formatPeso(-payslip.contributions)} />
-        <Fact label={payslip.tax < 0 ? 'Tax refund' : 'Tax'} value={formatPeso(-payslip.tax)} />
-        <Fact label="Deductions" value={formatPeso(-payslip.deductionsTotal)} />
+        {grossToNet(payslip).map(({ label, amount }) => (
+          <Fact key={label} label={label} value={formatPeso(amount)} />
+        ))}
         <Text variant="caption">Open any line below to see how it was worked out.</Text>
       </Card>
       <LineSections lines={payslip.lines} evidence={payslip} onOpenDay={onOpenDay} />
+      {sinceLast && <SinceLastCard last={sinceLast} net={payslip.net} />}
       {children}
       {loans.length > 0 && (
         <Card title="Loan balances" subtitle="After this payslip">

@@ -74,6 +74,21 @@ export const LINE_NAMES: Record<LineCode, string> = {
   standing: 'Standing deductions',
 };
 
+/** Why some of a workday earned no basic pay. */
+export const UNPAID_TIME_KINDS = {
+  lateness: 'Lateness',
+  undertime: 'Undertime',
+  absence: 'Absence',
+  missing_punch: 'Missing punches',
+  unpaid_leave: 'Unpaid leave',
+  maternity_leave: 'Maternity leave',
+  suspension: 'Work suspended',
+};
+export type UnpaidTimeKind = keyof typeof UNPAID_TIME_KINDS;
+
+const unpaidTime = z.object({ kind: oneOf(UNPAID_TIME_KINDS), minutes: z.number(), amount: centavos });
+export type UnpaidTime = z.output<typeof unpaidTime>;
+
 /** What some words were made from, for a program that has words of its own. */
 export const phraseData = z.object({ key: z.string(), values: z.array(z.unknown()) });
 
@@ -87,6 +102,8 @@ const wordedLine = z.object({
   workings: z.array(z.string()),
   /** The same steps, in their parts. */
   steps: z.array(phraseData.extend({ heading: z.string(), arithmetic: z.string() })),
+  /** On basic pay, what its amount is already net of. */
+  unpaidTime: z.array(unpaidTime).optional(),
   /** The shift days that earned it. */
   dates: z.array(calendarDate).optional(),
   /** The earning, deduction, adjustment, leave type or maternity request that it comes from. */
@@ -145,6 +162,20 @@ const evidence = z.object({
 });
 export type Evidence = z.input<typeof evidence>;
 
+const lineChange = z.object({
+  code: oneOf(LINE_SECTIONS),
+  label: z.string(),
+  /** Zero on the payslip that has no such line. */
+  before: centavos,
+  now: centavos,
+  netEffect: centavos,
+});
+export type LineChange = z.output<typeof lineChange>;
+
+/** The period and net pay of the payslip before, and the lines that have moved since. */
+const sinceLast = z.object({ start: calendarDate, end: calendarDate, net: centavos, changes: z.array(lineChange) });
+export type SinceLast = z.output<typeof sinceLast>;
+
 const summary = payslipTotals.extend({
   id,
   kind: oneOf(PAYSLIP_KINDS),
@@ -163,6 +194,8 @@ const payslip = summary.extend({
   lines: z.array(wordedLine),
   yearToDate,
   loans: z.array(loanBalance),
+  /** Null on a first payslip, and in a 13th-month or off-cycle run. */
+  sinceLast: sinceLast.nullable(),
 });
 export type Payslip = z.input<typeof payslip>;
 

@@ -1,4 +1,4 @@
-import { LINE_NAMES, type PayslipLine, type WordedLine } from '@/shared/api/payslips';
+import { LINE_NAMES, type LoanBalance, type PayslipLine, type WordedLine } from '@/shared/api/payslips';
 import { groupBy } from '@/shared/collections';
 import { type Label, wordLabel } from './labels';
 import { keyAndValues } from './phrase';
@@ -23,7 +23,7 @@ export function nameOfLine(line: PayslipLine) {
 const asRead = (name: string) => name.normalize().toLowerCase().replace(/\s+/g, ' ');
 
 /** Namesakes get their qualifiers where those differ, and a number where nothing else tells them apart. */
-function distinctNames(lines: PayslipLine[]): string[] {
+export function distinctNames(lines: PayslipLine[]): string[] {
   const named = lines.map(nameOfLine);
   const namesakes = groupBy(named, ({ name }) => asRead(name));
   const taken = new Set<string>();
@@ -52,4 +52,10 @@ export function wordLines(lines: PayslipLine[]): WordedLine[] {
       steps,
     };
   });
+}
+
+/** Tells two loans of one name apart in the way that their lines are. */
+export function namedAsTheirLines(loans: LoanBalance[], lines: PayslipLine[]): LoanBalance[] {
+  const names = new Map(distinctNames(lines).map((name, index) => [lines[index]!.sourceId, name]));
+  return loans.map((loan) => ({ ...loan, name: names.get(loan.id) ?? loan.name }));
 }

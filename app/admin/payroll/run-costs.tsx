@@ -20,7 +20,7 @@ function CostParts({ totals }: Pick<RunPeriod, 'totals'>) {
       <Fact label="Net pay" value={formatPeso(totals.net)} />
       <Fact label="Employees’ contributions" value={formatPeso(totals.contributions)} />
       <Fact label="Tax" value={formatPeso(totals.tax)} />
-      <Fact label="Loans and deductions" value={formatPeso(totals.deductionsTotal)} />
+      <Fact label="Deductions" value={formatPeso(totals.deductionsTotal)} />
       <Fact label="Employer shares" value={formatPeso(totals.employerCost - totals.gross)} />
       <Divider />
       <Fact strong label="Employer cost" value={formatPeso(totals.employerCost)} />

@@ -37,12 +37,28 @@ const lineInWords = z.strictObject({
   sourceId: id.optional(),
 });
 
+const unpaidTime = z.strictObject({
+  kind: z.enum(['lateness', 'undertime', 'absence', 'missing_punch', 'unpaid_leave', 'maternity_leave', 'suspension']),
+  minutes: z.number(),
+  amount: centavos,
+});
+
 const line = lineInWords.extend({
   label: z.union([phrase<Label>(), z.string()]).optional(),
   workings: z.array(z.union([phrase<Step>(), z.string()])),
+  unpaidTime: z.array(unpaidTime).optional(),
 });
 
-export const storedLines = storedFormat('a payslip’s lines', z.array(lineInWords)).followedBy(
-  z.array(line),
-  (lines) => lines,
+/** Every step in words was written `Heading: arithmetic`. */
+function verbatimStep(text: string): Step {
+  const colon = text.lastIndexOf(': ');
+  return ['verbatim', text.slice(0, colon), text.slice(colon + 2)];
+}
+
+export const storedLines = storedFormat('a payslip’s lines', z.array(lineInWords)).followedBy(z.array(line), (lines) =>
+  lines.map((earlier): z.output<typeof line> => ({
+    ...earlier,
+    label: ['verbatim', earlier.label],
+    workings: earlier.workings.map(verbatimStep),
+  })),
 );

@@ -34,5 +34,6 @@ const problem = problemInWords.extend({ detail: z.union([phrase<Finding>(), z.st
 
 export const storedProblems = storedFormat('a payslip’s problems', z.array(problemInWords)).followedBy(
   z.array(problem),
-  (problems) => problems,
+  (problems) =>
+    problems.map((earlier): z.output<typeof problem> => ({ ...earlier, detail: ['verbatim', earlier.detail] })),
 );

@@ -14,8 +14,9 @@ import type { ListQuery } from '@/shared/contract/records';
 import { formatRange } from '@/shared/format';
 import { sumOf } from '@/shared/money';
 import { wordLabel } from '@/shared/pay-wording/labels';
-import { wordLines } from '@/shared/pay-wording/lines';
+import { namedAsTheirLines, wordLines } from '@/shared/pay-wording/lines';
 import { presentPunches } from './evidence';
+import { sinceLastPayslip } from './since-last';
 
 const ofPeriod = eq(payPeriods.id, payslips.payPeriodId);
 const ofEmployee = eq(employees.id, payslips.employeeId);
@@ -95,6 +96,8 @@ async function readPayslip(db: Db, id: string, scope?: SQL) {
     ...summary,
     ...details,
     lines: wordLines(details.lines),
+    loans: namedAsTheirLines(details.loans, details.lines),
+    sinceLast: await sinceLastPayslip(db, { ...summary, lines: details.lines }),
     citations: details.citations ?? {},
     days: [...details.adjustedDays, ...details.days].map(presentPunches),
     employerCosts: employerCostsOf(details.employer)

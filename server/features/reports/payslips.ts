@@ -3,31 +3,20 @@ import { equalsIfGiven } from '@/server/db/paging';
 import type { Employee } from '@/server/db/schema/employees';
 import { payslips } from '@/server/db/schema/payslips';
 import { findEmployee, nameOf } from '@/server/features/employees/lookup';
-import { drawFacts, drawHeading, drawSignatures } from '@/server/services/pdf/blocks';
-import type { Style } from '@/server/services/pdf/look';
+import { sinceLastPayslip } from '@/server/features/payroll/since-last';
+import { drawFacts, drawSignatures } from '@/server/services/pdf/blocks';
 import type { Paper } from '@/server/services/pdf/paper';
 import { formatRate, LEAVING_REASONS } from '@/shared/api/employees';
-import { isEarning, PAYSLIP_KINDS } from '@/shared/api/payslips';
-import { yearOf } from '@/shared/calendar';
+import { PAYSLIP_KINDS } from '@/shared/api/payslips';
 import { formatDate, formatRange } from '@/shared/format';
-import { type Centavos, formatPeso, sumOf, totalOf } from '@/shared/money';
-import { wordLines } from '@/shared/pay-wording/lines';
+import { formatPeso, sumOf } from '@/shared/money';
 import { documentsFile, nameOfFile, signatoryOf } from './files';
+import { amountCells, drawChanges, drawLines, drawNet, drawStanding } from './payslip-blocks';
 import { inRun, type PayslipWith, postedPay } from './posted-pay';
 import { chosen, chosenRun, type Maker } from './report';
 
 const PARTS = ['lines', 'terms', 'yearToDate', 'loans'] as const;
 type Payslip = PayslipWith<(typeof PARTS)[number]>;
-
-const amountCells = (label: string, amount: Centavos, style?: Style) => [
-  { text: label, style, share: 3 },
-  { text: formatPeso(amount), style, figure: true },
-];
-
-function drawNet(paper: Paper, label: string, net: Centavos) {
-  paper.y += 8;
-  paper.row(amountCells(label, net, 'title'), { filled: true, padding: 8 });
-}
 
 function drawPerson(paper: Paper, employee: Employee, { department, terms, payDate }: Payslip) {
   const rate = formatRate(terms.rateKind === 'daily' ? terms.dailyRate : terms.monthlyRate, terms.rateKind);
@@ -43,40 +32,7 @@ function drawPerson(paper: Paper, employee: Employee, { department, terms, payDa
   ]);
 }
 
-function drawLines(paper: Paper, payslip: Payslip, { withWorkings }: { withWorkings: boolean }) {
-  const lines = wordLines(payslip.lines);
-  for (const [heading, total, shown] of [
-    ['Earnings', 'Gross pay', lines.filter(({ code }) => isEarning(code))],
-    ['Deductions', 'Total deductions', lines.filter(({ code }) => !isEarning(code))],
-  ] as const) {
-    drawHeading(paper, heading);
-    for (const { label, amount, workings } of shown) {
-      if (withWorkings) paper.reserve(40);
-      paper.row(amountCells(label, amount));
-      if (withWorkings) {
-        for (const text of workings)
-          paper.row([{ text, style: 'caption', share: 6 }, { text: '' }], { padding: 0, indent: 8 });
-        paper.y += 4;
-      }
-      paper.rule();
-    }
-    paper.row(amountCells(total, totalOf(shown), 'strong'));
-  }
-}
-
-function drawStanding(paper: Paper, { yearToDate, loans, payDate }: Payslip) {
-  drawHeading(paper, `${yearOf(payDate)} to date`);
-  drawFacts(paper, [
-    ['Gross', formatPeso(yearToDate.gross)],
-    ['Contributions', formatPeso(yearToDate.contributions)],
-    ['Taxable', formatPeso(yearToDate.taxable)],
-    ['Tax withheld', formatPeso(yearToDate.tax)],
-  ]);
-  if (loans.length) drawHeading(paper, 'Loan balances after this pay');
-  for (const { name, balance } of loans) paper.row(amountCells(name, balance), { ruled: true });
-}
-
-/** One person's payslip also shows how each line was worked out. */
+/** One person's payslip also shows how each line was worked out, and what changed since their last. */
 export const payslipsOfRun: Maker = async (order) => {
   const { db, choice } = order;
   const run = await chosenRun(order);
@@ -84,30 +40,29 @@ export const payslipsOfRun: Maker = async (order) => {
   const [ids, totals] = await Promise.all([pay.people(), pay.totals()]);
   const only = choice.employeeId && (await findEmployee(db, choice.employeeId));
   const subject = only ? `${nameOf(only)}, ${formatRange(run)}` : run.subject;
+
+  async function* pages() {
+    for await (const { employee, payslips: own } of pay.each(ids, PARTS))
+      for (const payslip of own) yield { employee, payslip, last: only ? await sinceLastPayslip(db, payslip) : null };
+  }
+
   return {
     subject,
     people: ids.length,
     totals,
     write: () =>
-      documentsFile(
-        order,
-        nameOfFile(order, subject),
-        pay.each(ids, PARTS),
-        ids.length,
-        (paper, { employee, payslips: own }) => {
-          for (const payslip of own) {
-            paper.begin(
-              payslip.kind === 'regular' ? 'Payslip' : `Payslip: ${PAYSLIP_KINDS[payslip.kind]}`,
-              formatRange(payslip),
-            );
-            paper.onNextPage = () => drawPerson(paper, employee, payslip);
-            paper.onNextPage();
-            drawLines(paper, payslip, { withWorkings: Boolean(only) });
-            drawNet(paper, payslip.held ? 'Net pay, on hold' : 'Net pay', payslip.net);
-            drawStanding(paper, payslip);
-          }
-        },
-      ),
+      documentsFile(order, nameOfFile(order, subject), pages(), ids.length, (paper, { employee, payslip, last }) => {
+        paper.begin(
+          payslip.kind === 'regular' ? 'Payslip' : `Payslip: ${PAYSLIP_KINDS[payslip.kind]}`,
+          formatRange(payslip),
+        );
+        paper.onNextPage = () => drawPerson(paper, employee, payslip);
+        paper.onNextPage();
+        drawLines(paper, payslip, { withWorkings: Boolean(only) });
+        drawNet(paper, payslip.held ? 'Net pay, on hold' : 'Net pay', payslip.net);
+        if (last) drawChanges(paper, last, payslip.net);
+        drawStanding(paper, payslip);
+      }),
   };
 };
 

@@ -1,0 +1,33 @@
+import { and, desc, eq, lt } from 'drizzle-orm';
+import type { Db } from '@/server/db/connection';
+import { payPeriods } from '@/server/db/schema/pay-groups';
+import { payslipDetails, payslips } from '@/server/db/schema/payslips';
+import { lineChanges } from '@/server/rules/pay/line-changes';
+import type { PayslipLine, SinceLast } from '@/shared/api/payslips';
+
+type Compared = Pick<typeof payslips.$inferSelect, 'employeeId' | 'kind' | 'periodEnd'> & { lines: PayslipLine[] };
+
+/** Compares a cutoff's payslip with the one posted before it. Special runs stay out, and a final pay ends the series. */
+export async function sinceLastPayslip(db: Db, payslip: Compared): Promise<SinceLast | null> {
+  if (payslip.kind !== 'regular' && payslip.kind !== 'final') return null;
+  const [last] = await db
+    .select({ id: payslips.id, kind: payslips.kind, net: payslips.net, start: payPeriods.start, end: payPeriods.end })
+    .from(payslips)
+    .innerJoin(payPeriods, eq(payPeriods.id, payslips.payPeriodId))
+    .where(
+      and(
+        eq(payslips.employeeId, payslip.employeeId),
+        lt(payslips.periodEnd, payslip.periodEnd),
+        eq(payPeriods.kind, 'regular'),
+        eq(payPeriods.status, 'posted'),
+      ),
+    )
+    .orderBy(desc(payslips.periodEnd))
+    .limit(1);
+  if (!last || last.kind === 'final') return null;
+  const [details] = await db
+    .select({ lines: payslipDetails.lines })
+    .from(payslipDetails)
+    .where(eq(payslipDetails.payslipId, last.id));
+  return { start: last.start, end: last.end, net: last.net, changes: lineChanges(details!.lines, payslip.lines) };
+}

@@ -1,0 +1,97 @@
+import { drawFacts, drawHeading } from '@/server/services/pdf/blocks';
+import type { Style } from '@/server/services/pdf/look';
+import type { Paper } from '@/server/services/pdf/paper';
+import {
+  EARNING_SECTIONS,
+  LINE_SECTIONS,
+  PAYSLIP_SECTIONS,
+  type PayslipSection,
+  type SinceLast,
+  type WordedLine,
+} from '@/shared/api/payslips';
+import { yearOf } from '@/shared/calendar';
+import { formatRange } from '@/shared/format';
+import { type Centavos, formatPeso } from '@/shared/money';
+import { namedAsTheirLines, wordLines } from '@/shared/pay-wording/lines';
+import { formatChange, grossToNet, wordBeforeAndNow } from '@/shared/pay-wording/totals';
+import { UNPAID_TIME_HEADING, wordUnpaidTime } from '@/shared/pay-wording/unpaid-time';
+import type { PayslipWith } from './posted-pay';
+
+const HEADINGS: [heading: string, sections: PayslipSection[]][] = [
+  ['Earnings', EARNING_SECTIONS],
+  ['Contributions and tax', ['contributions', 'tax']],
+  [PAYSLIP_SECTIONS.deductions, ['deductions']],
+];
+
+export const amountCells = (label: string, amount: Centavos, style?: Style) => [
+  { text: label, style, share: 3 },
+  { text: formatPeso(amount), style, figure: true },
+];
+
+export function drawNet(paper: Paper, label: string, net: Centavos) {
+  paper.y += 8;
+  paper.row(amountCells(label, net, 'title'), { filled: true, padding: 8 });
+}
+
+function drawLine(paper: Paper, { label, amount, unpaidTime, workings }: WordedLine, withWorkings: boolean) {
+  const beneath = { padding: 0, indent: 8 };
+  if (withWorkings || unpaidTime) paper.reserve(40);
+  paper.row(amountCells(label, amount));
+  if (withWorkings) {
+    for (const text of workings) paper.row([{ text, style: 'caption', share: 6 }, { text: '' }], beneath);
+    paper.y += 4;
+  }
+  if (unpaidTime) {
+    paper.row([{ text: UNPAID_TIME_HEADING, style: 'caption' }], beneath);
+    // Out of the column of amounts, so that nobody takes them off a second time.
+    for (const time of unpaidTime)
+      paper.row([...amountCells(wordUnpaidTime(time), -time.amount, 'cell'), { text: '', share: 5 }], beneath);
+    paper.y += 4;
+  }
+  paper.rule();
+}
+
+export function drawLines(paper: Paper, payslip: PayslipWith<'lines'>, { withWorkings }: { withWorkings: boolean }) {
+  const lines = wordLines(payslip.lines);
+  for (const [heading, sections] of HEADINGS) {
+    const shown = lines.filter(({ code }) => sections.includes(LINE_SECTIONS[code]));
+    if (shown.length) drawHeading(paper, heading);
+    for (const line of shown) drawLine(paper, line, withWorkings);
+  }
+  drawHeading(paper, 'Totals');
+  for (const { label, amount } of grossToNet(payslip)) paper.row(amountCells(label, amount, 'strong'), { padding: 2 });
+}
+
+export function drawChanges(paper: Paper, last: SinceLast, net: Centavos) {
+  if (!last.changes.length) return;
+  drawHeading(paper, `What changed since ${formatRange(last)}`);
+  for (const change of last.changes)
+    paper.row(
+      [
+        { text: change.label, share: 3 },
+        { text: wordBeforeAndNow(change), style: 'caption', share: 2 },
+        { text: formatChange(change.netEffect), figure: true },
+      ],
+      { ruled: true },
+    );
+  paper.row([
+    { text: 'Change in net pay', style: 'strong', share: 3 },
+    { text: formatChange(net - last.net), style: 'strong', figure: true },
+  ]);
+}
+
+export function drawStanding(
+  paper: Paper,
+  { yearToDate, lines, loans, payDate }: PayslipWith<'yearToDate' | 'lines' | 'loans'>,
+) {
+  drawHeading(paper, `${yearOf(payDate)} to date`);
+  drawFacts(paper, [
+    ['Gross', formatPeso(yearToDate.gross)],
+    ['Contributions', formatPeso(yearToDate.contributions)],
+    ['Taxable', formatPeso(yearToDate.taxable)],
+    ['Tax withheld', formatPeso(yearToDate.tax)],
+  ]);
+  if (loans.length) drawHeading(paper, 'Loan balances after this pay');
+  for (const { name, balance } of namedAsTheirLines(loans, lines))
+    paper.row(amountCells(name, balance), { ruled: true });
+}

@@ -1,0 +1,23 @@
+import { PAYSLIP_SECTIONS, type PayslipTotals } from '@/shared/api/payslips';
+import { type Centavos, formatPeso } from '@/shared/money';
+
+/** The figures that add up to net pay, as the screen and the PDF both list them. */
+export const grossToNet = ({ gross, contributions, tax, deductionsTotal }: PayslipTotals) => [
+  { label: 'Gross pay', amount: gross },
+  { label: 'Contributions', amount: -contributions },
+  { label: tax < 0 ? 'Tax refund' : PAYSLIP_SECTIONS.tax, amount: -tax },
+  { label: PAYSLIP_SECTIONS.deductions, amount: -deductionsTotal },
+];
+
+/** `+₱50.00` or `−₱50.00` */
+export const formatChange = (change: Centavos) => `${change > 0 ? '+' : ''}${formatPeso(change)}`;
+
+export function wordBeforeAndNow({ before, now }: { before: Centavos; now: Centavos }) {
+  if (!before) return `None before, now ${formatPeso(now)}`;
+  return `Was ${formatPeso(before)}, now ${now ? formatPeso(now) : 'none'}`;
+}
+
+export function wordNetChange(change: Centavos) {
+  if (!change) return 'The same as the last payslip';
+  return `${formatPeso(Math.abs(change))} ${change > 0 ? 'more' : 'less'} than the last payslip`;
+}
