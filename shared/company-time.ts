@@ -18,8 +18,8 @@ export const dateOfMinute = (minute: Minute) => dateOfDayNumber(Math.floor(minut
 export const dateAt = (instant: Instant) => dateOfMinute(minuteOf(instant));
 
 const minutesIntoDay = (time: ClockTime) => Number(time.slice(0, 2)) * 60 + Number(time.slice(3, 5));
-export const minuteAt = (date: CalendarDate, time: ClockTime): Minute =>
-  dayNumber(date) * DAY_MIN + minutesIntoDay(time);
+export const midnightOf = (date: CalendarDate): Minute => dayNumber(date) * DAY_MIN;
+export const minuteAt = (date: CalendarDate, time: ClockTime): Minute => midnightOf(date) + minutesIntoDay(time);
 export const instantAt = (date: CalendarDate, time: ClockTime = '00:00') => instantOfMinute(minuteAt(date, time));
 
 /** The first minute, at or after `from`, when the clock shows `time`. */

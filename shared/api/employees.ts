@@ -26,10 +26,10 @@ export const EMPLOYMENT_STATUSES = {
   contractual: 'Contractual',
   resigned: 'Resigned',
 };
-export const RATE_KINDS = { daily: 'Daily-paid', monthly: 'Monthly-paid' };
+export const RATE_KINDS = { daily: 'Daily-paid', monthly: 'Monthly-paid', hourly: 'Hourly-paid' };
 export type RateKind = keyof typeof RATE_KINDS;
-export const formatRate = (amount: Centavos, kind: RateKind) =>
-  `${formatPeso(amount)} a ${kind === 'daily' ? 'day' : 'month'}`;
+const RATE_UNITS: Record<RateKind, string> = { daily: 'a day', monthly: 'a month', hourly: 'an hour' };
+export const formatRate = (amount: Centavos, kind: RateKind) => `${formatPeso(amount)} ${RATE_UNITS[kind]}`;
 export const LEAVING_REASONS = {
   resigned: 'Resigned',
   terminated: 'Terminated',

@@ -66,6 +66,10 @@ const premiums = dated.extend({
   night: percentUpTo(1000),
   /** Pays a whole shift at the holiday of the day on which it starts, in place of splitting it at midnight. */
   holidaysFollowShiftDay: z.boolean().default(false),
+  /** Leaves a rest day's work unpaid unless it was rostered or approved. */
+  restDayWorkNeedsApproval: z.boolean().default(false),
+  /** Once this much is worked, the time that a suspension takes from the day is paid. */
+  suspensionPaidAfterMin: wholeNumber(0, 1440).default(360),
 });
 
 const TABLES = {

@@ -10,3 +10,5 @@ export const REQUEST_STATUSES = {
   cancelled: 'Cancelled',
 };
 export type RequestStatus = keyof typeof REQUEST_STATUSES;
+export const HALVES = { first: 'First half', second: 'Second half' };
+export type Half = keyof typeof HALVES;

@@ -16,7 +16,7 @@ import { route } from '@/shared/contract/route';
 import { leaveCredits } from './leave';
 import { mediaUrl } from './media';
 import { PUNCH_TYPES } from './punches';
-import { REQUEST_STATUSES, REQUEST_TYPES } from './request-kinds';
+import { HALVES, REQUEST_STATUSES, REQUEST_TYPES } from './request-kinds';
 import { timeRecord } from './time-records';
 
 export * from './request-kinds';
@@ -27,8 +27,6 @@ export const STATUS_FILTERS = {
   rejected: 'Rejected',
   cancelled: 'Cancelled',
 };
-export const HALVES = { first: 'First half', second: 'Second half' };
-export type Half = keyof typeof HALVES;
 
 const LONGEST_REQUEST_DAYS = 366;
 

@@ -1,13 +1,23 @@
 import { z } from 'zod';
-import { minutesBetween } from '@/shared/company-time';
+import { DAY_MIN, minutesBetween } from '@/shared/company-time';
 import { across, calendarDate, clockTime, optional, text, wholeNumber } from '@/shared/contract/fields';
 import { recordApi, storedRecord } from '@/shared/contract/records';
 
+/** A longer break makes a split shift. */
+export const LONG_BREAK_OVER_MIN = 120;
+const LONGEST_FLEX_MIN = 12 * 60;
+
 export const shiftTerms = z.object({
   start: clockTime,
+  /** The same as the start in a 24-hour shift. */
   end: clockTime,
-  breakMin: wholeNumber(0, 240).default(60),
+  /** Makes the shift flexible: it moves to the first in, up to this time. */
+  latestStart: optional(clockTime),
+  breakMin: wholeNumber(0, 480).default(60),
   breakStart: optional(clockTime),
+  breakPaid: z.boolean().default(false),
+  /** Time clocked out during the shift is unpaid, and counts as the break. */
+  gapsUnpaid: z.boolean().default(false),
   graceMin: wholeNumber(0, 120).default(10),
   otThresholdMin: wholeNumber(0, 240).default(0),
   nightStart: clockTime.default('22:00'),
@@ -15,6 +25,11 @@ export const shiftTerms = z.object({
   compressedWeek: z.boolean().default(false),
 });
 export type ShiftTerms = z.output<typeof shiftTerms>;
+
+export const shiftLengthOf = ({ start, end }: Pick<ShiftTerms, 'start' | 'end'>) =>
+  minutesBetween(start, end) || DAY_MIN;
+export const regularMinutesOf = (terms: Pick<ShiftTerms, 'start' | 'end' | 'breakMin' | 'breakPaid'>) =>
+  shiftLengthOf(terms) - (terms.breakPaid ? 0 : terms.breakMin);
 
 const shiftFields = shiftTerms
   .extend({
@@ -24,11 +39,14 @@ const shiftFields = shiftTerms
   })
   .check(
     across(['start', 'end', 'breakMin', 'breakStart'], ({ start, end, breakMin, breakStart }, refuse) => {
-      const length = minutesBetween(start, end);
-      if (length === 0) refuse('end', 'The shift must end at a different time than it starts.');
-      else if (breakMin >= length) refuse('breakMin', 'The break must be shorter than the shift.');
+      const length = shiftLengthOf({ start, end });
+      if (breakMin >= length) refuse('breakMin', 'The break must be shorter than the shift.');
       else if (breakStart && minutesBetween(start, breakStart) + breakMin > length)
         refuse('breakStart', 'The break must lie inside the shift.');
+    }),
+    across(['start', 'latestStart'], ({ start, latestStart }, refuse) => {
+      if (latestStart && minutesBetween(start, latestStart) > LONGEST_FLEX_MIN)
+        refuse('latestStart', `Choose a time within ${LONGEST_FLEX_MIN / 60} hours after the earliest start.`);
     }),
   );
 

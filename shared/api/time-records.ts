@@ -1,9 +1,9 @@
 import { z } from 'zod';
-import { calendarDate, clockTime, id, instant, oneOf, withId } from '@/shared/contract/fields';
+import { anyInstant, calendarDate, clockTime, id, instant, oneOf, withId } from '@/shared/contract/fields';
 import { nothing, route } from '@/shared/contract/route';
 import { HOLIDAY_TYPES } from './holidays';
-import { punch } from './punches';
-import { REQUEST_STATUSES, REQUEST_TYPES } from './request-kinds';
+import { punch, PUNCH_TYPES } from './punches';
+import { HALVES, REQUEST_STATUSES, REQUEST_TYPES } from './request-kinds';
 
 export const EXCEPTIONS = {
   absent: 'Absent',
@@ -12,24 +12,49 @@ export const EXCEPTIONS = {
   in_again: 'No clock-out after the last clock-in',
   punched_on_leave: 'Punched while on leave',
   outside_shift: 'A punch fits no shift',
+  double_punch: 'A punch is missing between two others',
+  long_gap: 'Long gap',
+  off_shift: 'Worked other hours',
+  not_employed: 'Punched while not employed',
 };
 export type Exception = keyof typeof EXCEPTIONS;
+
+/** What HR can say of an exception. Only a long gap can be docked. */
+export const DAY_DECISIONS = { reviewed: 'Reviewed', docked: 'Docked' };
+export type DayDecision = keyof typeof DAY_DECISIONS;
+
+const interval = z.object({ from: anyInstant, to: anyInstant });
 
 export const timeRecord = z.object({
   date: calendarDate,
   shift: z.object({ id, name: z.string(), start: clockTime, end: clockTime }),
+  /** When the shift was owed, after any move or half day of leave. A call-in on a day off has no set hours. */
+  hours: interval.nullable(),
+  /** The rostered office, or else the one where it was punched, or else the home office. */
+  officeId: id.nullable(),
   restDay: z.boolean(),
   holidayType: oneOf(HOLIDAY_TYPES).nullable(),
   leave: z.object({ name: z.string(), paid: z.boolean(), wholeDay: z.boolean() }).nullable(),
+  /** Each by itself, where `leave` sums them up. */
+  leaves: z.array(z.object({ name: z.string(), paid: z.boolean(), half: oneOf(HALVES).nullable() })),
+  suspension: z.object({ reason: z.string(), lostMin: z.number(), paidMin: z.number() }).nullable(),
   firstIn: instant.nullable(),
   lastOut: instant.nullable(),
+  stretches: z.array(interval.extend({ officeId: id.nullable() })),
+  /** Where `otMin` lies. */
+  overtime: z.array(interval),
   regularMin: z.number(),
   lateMin: z.number(),
   undertimeMin: z.number(),
+  /** Time clocked out during the shift, between the first in and the last out. */
+  gapMin: z.number(),
   otMin: z.number(),
   approvedOtMin: z.number(),
+  /** Both approved and clocked. */
+  paidOtMin: z.number(),
   nightDiffMin: z.number(),
   exceptions: z.array(oneOf(EXCEPTIONS)),
+  reviews: z.array(z.object({ exception: oneOf(EXCEPTIONS), decision: oneOf(DAY_DECISIONS) })),
   locked: z.boolean(),
 });
 export type TimeRecord = z.input<typeof timeRecord>;
@@ -53,12 +78,19 @@ export type TimeSheet = z.input<typeof timeSheet>;
 export const SHEET_SPANS = { cutoff: 'Cutoff', month: 'Month' };
 export type SheetSpan = keyof typeof SHEET_SPANS;
 
-/** A request that a day calls for, as its form should start. */
-const nudge = z.object({
+/** The times that a request's form should start with, each with how many days after the shift day it is. */
+export const formTimes = z.object({
+  timeFrom: clockTime.optional(),
+  dayFrom: z.number().optional(),
+  timeTo: clockTime.optional(),
+  dayTo: z.number().optional(),
+});
+
+/** A request that a day calls for. */
+const nudge = formTimes.extend({
   type: z.enum(['ot', 'missed_punch']),
   date: calendarDate,
-  timeFrom: clockTime.optional(),
-  timeTo: clockTime.optional(),
+  missing: oneOf(PUNCH_TYPES).optional(),
   /** How long they stayed after the shift. */
   minutes: z.number(),
 });
@@ -68,6 +100,7 @@ export const ADDED_BY = {
   missed_punch: 'Approved missed punch',
   ob: 'Official business',
   exempt: 'Exempt from punching',
+  handover: 'Two shifts meet',
 };
 
 export const dayDetail = timeRecord.extend({
@@ -88,7 +121,9 @@ export const dayDetail = timeRecord.extend({
       timeTo: clockTime.nullable(),
     }),
   ),
-  overtimeToFile: nudge.pick({ timeFrom: true, timeTo: true }).nullable(),
+  overtimeToFile: formTimes.nullable(),
+  /** The in and out that were due and are missing. */
+  missedTimes: formTimes,
 });
 export type DayDetail = z.input<typeof dayDetail>;
 

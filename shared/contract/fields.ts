@@ -60,16 +60,15 @@ export const calendarDate = z.iso
   .date({ error: (issue) => (issue.input ? 'Choose a date.' : undefined) })
   .refine((date) => date >= '1900-01-01' && date < '2100-01-01', 'Choose a date between 1900 and 2099.');
 export const clockTime = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Choose a time.');
-export const instant = z.codec(
+const instantWrittenAs = (written: z.ZodISODateTime) =>
+  z.codec(written, z.date(), { decode: (text) => new Date(text), encode: (date) => withCompanyOffset(date) });
+/** For a reply's times that follow from a date, and so can lie wherever that can. */
+export const anyInstant = instantWrittenAs(z.iso.datetime({ offset: true }));
+export const instant = instantWrittenAs(
   z.iso
     .datetime({ offset: true })
     .max(40)
     .regex(/^(19[7-9]|20\d)\d/, 'Choose a time between 1970 and 2099.'),
-  z.date(),
-  {
-    decode: (written) => new Date(written),
-    encode: (date) => withCompanyOffset(date),
-  },
 );
 
 export const centavos = z.number().int();

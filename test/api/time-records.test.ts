@@ -55,7 +55,9 @@ test('a nudge goes when its request is filed, returns if it is cancelled, and en
   const { id } = await file();
   expect(await nudges()).toEqual([]);
   await ana.call(requestApi.decide, { id, action: 'cancel' });
-  expect(await nudges()).toEqual([{ type: 'missed_punch', date, timeTo: '17:00', minutes: 0 }]);
+  expect(await nudges()).toEqual([
+    { type: 'missed_punch', date, missing: 'out', timeTo: '17:00', dayTo: 0, minutes: 0 },
+  ]);
 
   await hr(requestApi.decideAsAdmin, { id: (await file()).id, action: 'approve' });
   expect(await ana.call(timeRecordApi.myDay, { date })).toMatchObject({

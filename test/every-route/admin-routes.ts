@@ -68,6 +68,7 @@ function timeRoutes({ owner: { id }, spare, office, shift, request, vacation, ..
   const leave = { employeeId, leaveTypeId, dateFrom: date, dateTo: date };
   return {
     ...records('shiftApi', spare.shift),
+    ...records('suspensionApi', spare.suspension, { dateFrom: '2026-09-03', dateTo: '2026-09-04' }),
     ...records('holidayApi', spare.holiday, { date: '2026-06-19' }),
     ...records('leaveTypeApi', spare.leaveType),
     ...records('approvalChainApi', world.chain, { requestType: 'ob' }),

@@ -11,6 +11,7 @@ import { payslipApi, payslipTotals } from '@/shared/api/payslips';
 import { requestApi } from '@/shared/api/requests';
 import { rosterApi } from '@/shared/api/roster';
 import { shiftApi } from '@/shared/api/shifts';
+import { suspensionApi } from '@/shared/api/suspensions';
 import { timeRecordApi } from '@/shared/api/time-records';
 import { addDays, datesIn, weekdayOf, yearOf } from '@/shared/calendar';
 import { instantAt } from '@/shared/company-time';
@@ -34,12 +35,12 @@ export const readCases = (file) => parse(readFileSync(file, 'utf8'));
 const pick = (record, fields, convert = (value) => value) =>
   Object.fromEntries(fields.map((field) => [field, convert(record[field])]));
 const inPesos = (centavos) => centavos / 100;
-const rateOf = ({ dailyRate = 800, monthlyRate }) => ({
-  kind: monthlyRate ? 'monthly' : 'daily',
-  amount: pesos(monthlyRate ?? dailyRate),
+const rateOf = ({ dailyRate = 800, monthlyRate, hourlyRate }) => ({
+  kind: monthlyRate ? 'monthly' : hourlyRate ? 'hourly' : 'daily',
+  amount: pesos(monthlyRate ?? hourlyRate ?? dailyRate),
 });
 
-function stepsFor(server, { hr, shift, payGroup }, employee) {
+function stepsFor(server, { hr, office, shift, payGroup }, employee) {
   const holidays = [];
   const roster = new Map();
   const postedPeriodIds = [];
@@ -88,6 +89,9 @@ function stepsFor(server, { hr, shift, payGroup }, employee) {
     rate: ({ from, ...rate }) => hr(rateApi.set, { id: employee.id, from, ...rateOf(rate) }),
 
     holiday: async (holiday) => holidays.push(await hr(holidayApi.create, { name: `Holiday ${++named}`, ...holiday })),
+
+    suspend: ({ date, from, paid }) =>
+      hr(suspensionApi.create, { reason: 'Typhoon', officeIds: [office.id], dateFrom: date, timeFrom: from, paid }),
 
     post: async (date) => postedPeriodIds.push(await runPayroll(hr, payGroup.id, date)),
   };

@@ -24,13 +24,13 @@ describe('the pairing window', () => {
     expect(weekOf(['2 04:00 in', '3 01:00 out']).record(2)).toMatchObject({ regularMin: 480, exceptions: [] });
   });
 
-  test('keeps a punch that is in no window, on its calendar date', () => {
+  test('keeps a punch that is in no window, beside the day that it most likely belongs to', () => {
     const week = weekOf(['2 03:59 in', '2 08:00 in', '3 01:01 out']);
     expect(week.record(2).exceptions).toEqual(['no_out', 'outside_shift']);
-    expect(week.day(3).strays).toMatchObject([{ id: '3 01:01 out' }]);
+    expect(week.day(2).strays).toMatchObject([{ id: '2 03:59 in' }, { id: '3 01:01 out' }]);
   });
 
-  test('where two overlap, gives an in to the nearer start and an out to the latest day with an earlier in', () => {
+  test('where two overlap, gives a stretch to the day whose due time it overlaps most', () => {
     const roster = [{ date: june(2), shift: NIGHT_SHIFT, restDay: false }];
     const week = weekOf(['2 22:00 in', '3 06:00 out', '3 08:00 in', '3 12:00 out'], { roster });
     expect(week.record(2)).toMatchObject({ firstIn: at('2 22:00'), lastOut: at('3 06:00') });
@@ -132,17 +132,17 @@ describe('night differential', () => {
   });
 });
 
-test('on a rest day the shift and its break move to the first in, with no lateness or undertime', () => {
+test('five hours on a rest day have no break, lateness or undertime', () => {
   expect(weekOf(['6 13:00 in', '6 18:00 out']).record(6)).toMatchObject({
     restDay: true,
-    regularMin: 240,
+    regularMin: 300,
     lateMin: 0,
     undertimeMin: 0,
     otMin: 0,
   });
 });
 
-test('a request’s time is the first such time after its day’s window opens', () => {
+test('a missed out is the one nearest the shift’s end', () => {
   const requests = [approved('missed_punch', 2, { timeTo: '06:00' })];
   expect(weekOf(['2 22:00 in'], { ...onNights, requests }).record(2)).toMatchObject({
     lastOut: at('3 06:00'),

@@ -18,8 +18,14 @@ describe('a shift offered for stray punches', () => {
     ]);
   });
 
-  test('can be the day before’s, for a clock-out after midnight', () => {
-    expect(offered(['2 22:00 in', '3 03:00 out'], {}, 3)[0]).toEqual([june(2), '22:00–06:00', 240]);
+  test('is the clock-in’s, for a clock-out after midnight', () => {
+    expect(offered(['2 22:00 in', '3 03:00 out'], {}, 2)[0]).toEqual([june(2), '22:00–06:00', 240]);
+    expect(offered(['2 22:00 in', '3 06:00 out'], {}, 2)[0]).toEqual([june(2), '22:00–06:00', 420]);
+  });
+
+  test('fits a swap that nobody rostered, though its punches lie in the usual window', () => {
+    const facts = { shift: shiftOf('03:00', '09:00', { breakMin: 0 }) };
+    expect(offered(['2 08:00 in', '2 17:00 out'], facts, 2)[0]).toEqual([june(2), '08:00–17:00', 480]);
   });
 
   test('never strands another punch', () => {

@@ -2,18 +2,12 @@ import { expect, test } from 'vitest';
 import { planDays } from '@/server/rules/attendance/plan';
 import { directionsOf, withoutRepeats } from '@/server/rules/imports/directions';
 import { minuteAt, nextMinuteShowing } from '@/shared/company-time';
+import { factsOf, shiftOf } from '@/test/support/attendance';
 
 /** Taps follow each other from `date` on, each written `07:58` or, with its key, `07:58=out`. */
 function directions(hours, written, date = '2026-06-01') {
   const [start, end] = hours.split('-');
-  const shift = { terms: [{ from: '2020-01-01', start, end }] };
-  const facts = {
-    employee: { hiredOn: '2020-01-01' },
-    schedules: [{ from: '2020-01-01', shift, restDays: ['sun'] }],
-    roster: [],
-    holidays: [],
-    requests: [],
-  };
+  const facts = factsOf([], { schedules: [{ from: '2020-01-01', shift: shiftOf(start, end), restDays: ['sun'] }] });
   let minute = minuteAt(date, '00:00');
   const taps = written
     .split(' ')

@@ -1,4 +1,6 @@
 import { computeAttendance } from '@/server/rules/attendance/attendance';
+import { requestDayOf, settleTimes } from '@/server/rules/requests/settle-times';
+import { LAW } from '@/server/rules/statutory/tables';
 import { shiftTerms } from '@/shared/api/shifts';
 import { minuteAt } from '@/shared/company-time';
 
@@ -28,16 +30,34 @@ export const approved = (type, day, fields = {}) => ({
   ...fields,
 });
 
-/** Someone with weekends off, whose punches are written `2 08:00 in`. */
-export const factsOf = (punches, { shift = DAY_SHIFT, employee = {}, ...others } = {}) => ({
-  employee: { hiredOn: '2020-01-01', separatedOn: null, punchExempt: false, overtimeExempt: false, ...employee },
-  schedules: [{ from: '2020-01-01', shift, restDays: ['sat' as const, 'sun' as const] }],
-  roster: [],
-  holidays: [],
-  requests: [],
-  punches: punches.map((written) => ({ id: written, type: written.split(' ')[2], at: at(written) })),
-  ...others,
-});
+/** Someone with weekends off, whose punches are written `2 08:00 in`. Their requests are filed after those, in order. */
+export function factsOf(punches, { shift = DAY_SHIFT, employee = {}, requests = [], ...others } = {}) {
+  const facts = {
+    employee: { hiredOn: '2020-01-01', separatedOn: null, punchExempt: false, overtimeExempt: false, ...employee },
+    homeOfficeId: 'Makati',
+    schedules: [{ from: '2020-01-01', shift, restDays: ['sat' as const, 'sun' as const] }],
+    roster: [],
+    holidays: [],
+    requests: [],
+    rejectedOvertime: [],
+    suspensions: [],
+    reviews: [],
+    policies: LAW.premiums,
+    punches: punches.map((written) => {
+      const [, , type, officeId] = written.split(' ');
+      return { id: written, type, at: at(written), officeId };
+    }),
+    ...others,
+  };
+  for (const request of requests) {
+    const covered = computeAttendance(facts, { start: request.dateFrom, end: request.dateTo }, Infinity);
+    facts.requests.push({
+      days: covered.map((day) => requestDayOf(day.plan.date, settleTimes(request, day))),
+      ...request,
+    });
+  }
+  return facts;
+}
 
 /** The first week, by the day of the month. */
 export function weekOf(punches, facts = {}, now = '20 00:00') {

@@ -9,6 +9,7 @@ import { deductionApi } from '@/shared/api/deductions';
 import { earningApi } from '@/shared/api/earnings';
 import { rateApi, scheduleApi } from '@/shared/api/employees';
 import { enrolmentApi } from '@/shared/api/enrolment';
+import { suspensionApi } from '@/shared/api/suspensions';
 import { holidayApi } from '@/shared/api/holidays';
 import { importApi } from '@/shared/api/imports';
 import { addLawTableApi } from '@/shared/api/law';
@@ -96,6 +97,7 @@ async function addSpares({ hr, hire, office, shift, payGroup }, { newHire: { id:
     office: await hr(officeApi.create, { ...office, name: 'Spare' }),
     shift: await hr(shiftApi.create, { ...shift, name: 'Spare' }),
     payGroup: await hr(payGroupApi.create, { ...payGroup, name: 'Spare' }),
+    suspension: await hr(suspensionApi.create, { reason: 'Spare', dateFrom: '2026-09-01' }),
     holiday: await hr(holidayApi.create, { name: 'Spare', date: '2026-08-31', type: 'regular' }),
     leaveType: await hr(leaveTypeApi.create, { name: 'Spare' }),
     earning: await hr(earningApi.create, { ...august, kind: 'other_comp', amount: pesos(500), recurring: true }),

@@ -14,11 +14,11 @@ import { formatMinutes } from '@/shared/format';
 
 const MOST_SHOWN = 3;
 
-function wordsFor({ type, date, minutes, timeFrom }: Nudge, today: CalendarDate) {
+function wordsFor({ type, date, minutes, missing }: Nudge, today: CalendarDate) {
   const when = formatRecentDay(date, today);
   return type === 'ot'
     ? { title: `${formatMinutes(minutes)} past your shift ${when}`, detail: 'File overtime to be paid.' }
-    : { title: `No clock-${timeFrom ? 'in' : 'out'} ${when}`, detail: 'File it to be paid.' };
+    : { title: `No clock-${missing} ${when}`, detail: 'File it to be paid.' };
 }
 
 /** Requests that the last days call for, each one tap from its filled form. It shows nothing when there are none. */
@@ -33,7 +33,7 @@ export function Nudges() {
   return (
     <Card style={{ padding: 14 }}>
       {shown.map((nudge) => {
-        const { date, minutes: _stayed, ...form } = nudge;
+        const { date, minutes: _stayed, missing: _missing, ...form } = nudge;
         const words = wordsFor(nudge, data.today);
         return (
           <Row key={keyOf(nudge)} gap={10}>

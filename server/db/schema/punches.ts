@@ -41,7 +41,14 @@ export const punches = mysqlTable(
   },
   (table) => [
     // Covers all that a cutoff reads.
-    index('punches_by_employee').on(table.employeeId, table.at, table.status, table.type),
+    index('punches_by_employee').on(
+      table.employeeId,
+      table.at,
+      table.status,
+      table.type,
+      table.typeInferred,
+      table.officeId,
+    ),
     index('punches_by_status').on(table.status, table.at, table.source),
     index('punches_in_review').on(table.inReview),
     index('punches_by_refusal').on(table.rejectReason, table.at),

@@ -6,6 +6,7 @@ import {
   code,
   exactText,
   instant,
+  json,
   primaryId,
   recordColumns,
   uuid,
@@ -35,6 +36,8 @@ export const requests = mysqlTable(
     dateTo: calendarDate().notNull(),
     timeFrom: clockTime(),
     timeTo: clockTime(),
+    /** What its times mean on each date, in minutes from that date's midnight. Null for leave, and before release 1.2. */
+    days: json<{ date: string; from: number | null; to: number | null }[]>(),
     leaveTypeId: uuid().references(() => leaveTypes.id),
     half: code<Half>(),
     reason: words(500).notNull(),

@@ -1,6 +1,7 @@
 import { mysqlTable, primaryKey } from 'drizzle-orm/mysql-core';
 import { calendarDate, flag, uuid } from '@/server/db/columns';
 import { ownedByEmployee } from './employees';
+import { offices } from './offices';
 import { shifts } from './shifts';
 
 export const rosterEntries = mysqlTable(
@@ -10,6 +11,7 @@ export const rosterEntries = mysqlTable(
     date: calendarDate().notNull(),
     shiftId: uuid().references(() => shifts.id),
     restDay: flag(),
+    officeId: uuid().references(() => offices.id),
   },
   (table) => [primaryKey({ columns: [table.employeeId, table.date] })],
 );

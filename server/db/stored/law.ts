@@ -83,7 +83,10 @@ const benefits = dated.extend({
 
 const minimumWage = dated.extend({ region: wageRegion, daily: centavos });
 
-export const storedLawTable = storedFormat(
-  'a table of the law',
-  z.union([premiums, sss, philhealth, pagibig, tax, benefits, minimumWage]),
+const otherTables = [sss, philhealth, pagibig, tax, benefits, minimumWage] as const;
+const premiumsWithPolicy = premiums.extend({ restDayWorkNeedsApproval: z.boolean(), suspensionPaidAfterMin: z.int() });
+
+export const storedLawTable = storedFormat('a table of the law', z.union([premiums, ...otherTables])).followedBy(
+  z.union([premiumsWithPolicy, ...otherTables]),
+  (table) => ('worked' in table ? { ...table, restDayWorkNeedsApproval: false, suspensionPaidAfterMin: 360 } : table),
 );

@@ -44,7 +44,7 @@ export const storedLoanBalances = storedFormat(
 export const storedPayslipTerms = storedFormat(
   'a payslip’s rates',
   z.strictObject({
-    rateKind: z.enum(['daily', 'monthly']),
+    rateKind: z.enum(['daily', 'monthly', 'hourly']),
     dailyRate: centavos,
     monthlyRate: centavos,
     daysPerYear: z.number(),

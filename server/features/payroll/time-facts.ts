@@ -6,7 +6,7 @@ import { loadMaternityLeave } from '@/server/features/pay-items/maternity';
 import { loadHolidays, loadScheduleFacts } from '@/server/features/schedules/facts';
 import { loadAcceptedPunches } from '@/server/features/time-records/attendance';
 import { computeAttendance, withNeighbours } from '@/server/rules/attendance/attendance';
-import { holidaysAt } from '@/server/rules/holidays';
+import { coveringOffice } from '@/server/rules/offices';
 import { firstDayNeeded, LOOK_BACK_DAYS } from '@/server/rules/pay/holiday-pay';
 import type { TimePayFacts, TimeSpan } from '@/server/rules/pay/types';
 import { addDays, type DateRange, earlierOf } from '@/shared/calendar';
@@ -29,7 +29,8 @@ async function loadSpansOfPeriod(db: Db, period: DateRange, wanted: Wanted[]) {
   ]);
   const planned = schedules.map((schedule) => {
     // Local holidays follow the office that the span was first paid under, wherever they work now.
-    const facts = { ...schedule, holidays: holidaysAt(everywhere, schedule.employee.homeOfficeId) };
+    const { homeOfficeId } = schedule.employee;
+    const facts = { ...schedule, homeOfficeId, holidays: coveringOffice(everywhere, homeOfficeId) };
     return { facts, range: { start: firstDayNeeded(period, facts), end: period.end } };
   });
   const start = planned.map(({ range }) => range.start).reduce(earlierOf);

@@ -17,6 +17,7 @@ import { payslipDetails, payslips } from '@/server/db/schema/payslips';
 import { deletionRequests } from '@/server/db/schema/privacy';
 import { punches } from '@/server/db/schema/punches';
 import { requests } from '@/server/db/schema/requests';
+import { dayReviews } from '@/server/db/schema/day-reviews';
 import { rosterEntries } from '@/server/db/schema/roster';
 import { shifts } from '@/server/db/schema/shifts';
 import { findEmployee } from '@/server/features/employees/lookup';
@@ -33,6 +34,7 @@ const OWN_TABLES: Record<string, MySqlTable & { employeeId: MySqlColumn }> = {
   rates: employeeRates,
   schedules: employeeSchedules,
   roster: rosterEntries,
+  reviewedDays: dayReviews,
   devices,
   facePolicies,
   punches,

@@ -5,16 +5,16 @@ import { media } from '@/server/db/schema/media';
 import { approvalChains, isLive, requests } from '@/server/db/schema/requests';
 import { findEmployee, hasLeft } from '@/server/features/employees/lookup';
 import { costLeave } from '@/server/features/leave/cost';
-import { loadScheduleFacts } from '@/server/features/schedules/facts';
+import { loadAttendance } from '@/server/features/time-records/attendance';
 import { refuseMissingReferences } from '@/server/http/references';
-import { planDays, requestMinutes } from '@/server/rules/attendance/plan';
 import { approversFor } from '@/server/rules/requests/approvers';
 import { claimSameTime } from '@/server/rules/requests/overlap';
+import { requestDayOf, settleTimes } from '@/server/rules/requests/settle-times';
 import { atomically, type Context } from '@/server/services/context';
 import { markFactsChanged } from '@/server/services/fact-changes';
 import { readOwnPhoto } from '@/server/services/media-store';
 import type { RequestFields, RequestType } from '@/shared/api/requests';
-import { minuteAt, minuteOf } from '@/shared/company-time';
+import { minuteOf } from '@/shared/company-time';
 import { conflict, invalid } from '@/shared/contract/api-error';
 import { formatDate } from '@/shared/format';
 import { describeWhen } from '@/shared/request-wording';
@@ -32,20 +32,24 @@ function claimOf({ type, dateFrom, dateTo, timeFrom, timeTo, leaveTypeId, half }
 }
 type Claim = ReturnType<typeof claimOf>;
 
-async function refuseImpossibleTime({ db, clock }: Context, employee: Employee, claim: Claim) {
+/** Settles what the claim's times mean, and refuses those that are impossible. */
+async function settleClaim({ db, clock }: Context, employee: Employee, claim: Claim) {
   if (claim.dateTo < employee.hiredOn)
     throw invalid({ dateFrom: `This is before the hire date, ${formatDate(employee.hiredOn)}.` });
   if (hasLeft(employee, claim.dateFrom)) throw invalid({ dateFrom: 'This is after the last day of employment.' });
 
-  const firstDay = { start: claim.dateFrom, end: claim.dateFrom };
-  const [plan] = (await loadScheduleFacts(db, [employee], firstDay)).flatMap((facts) => planDays(facts, firstDay));
-  const opens = plan?.opens ?? minuteAt(claim.dateFrom, '00:00');
-  if (claim.type === 'missed_punch') {
-    const { from = 0, to = 0 } = requestMinutes(claim, opens);
-    const now = minuteOf(clock.now());
+  const now = minuteOf(clock.now());
+  const [attendance] = await loadAttendance(db, [employee], { start: claim.dateFrom, end: claim.dateTo }, now);
+  const { days } = attendance!;
+  if (claim.type === 'missed_punch' && days[0]) {
+    const { from = 0, to = 0 } = settleTimes(claim, days[0]);
     if (Math.max(from, to) > now)
       throw invalid({ [from > now ? 'timeFrom' : 'timeTo']: 'This time has not come yet.' });
   }
+  const settled = {
+    ...claim,
+    days: claim.type === 'leave' ? null : days.map((day) => requestDayOf(day.plan.date, settleTimes(claim, day))),
+  };
 
   const live = await db
     .select()
@@ -59,8 +63,9 @@ async function refuseImpossibleTime({ db, clock }: Context, employee: Employee, 
         lte(requests.dateFrom, claim.dateTo),
       ),
     );
-  const clash = live.find((other) => claimSameTime(claim, other, opens));
+  const clash = live.find((other) => days.some(({ plan }) => claimSameTime(settled, other, plan)));
   if (clash) throw invalid({ dateFrom: `This overlaps a request for ${describeWhen(clash)}.` });
+  return settled;
 }
 
 export async function refuseUncoveredLeave(
@@ -112,7 +117,7 @@ export const fileRequest = (
       await db.update(media).set({ ownerId: employeeId }).where(eq(media.id, attachmentId));
     }
     await refuseMissingReferences(db, requests, claim);
-    await refuseImpossibleTime(context, employee, claim);
+    const settled = await settleClaim(context, employee, claim);
     await refuseUncoveredLeave(context, employee, claim, 'filing');
 
     const routing = approved
@@ -120,7 +125,7 @@ export const fileRequest = (
       : await routeToApprovers(context, employeeId, claim.type);
     const id = newId();
     await db.insert(requests).values({
-      ...claim,
+      ...settled,
       ...routing,
       id,
       employeeId,

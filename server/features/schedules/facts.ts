@@ -1,14 +1,17 @@
-import { and, between, eq, gte, inArray, lte } from 'drizzle-orm';
+import { and, between, eq, gte, inArray, lte, or } from 'drizzle-orm';
 import type { Db } from '@/server/db/connection';
+import { dayReviews } from '@/server/db/schema/day-reviews';
 import { holidays } from '@/server/db/schema/holidays';
 import { leaveTypes } from '@/server/db/schema/leave';
 import { requests } from '@/server/db/schema/requests';
 import { rosterEntries } from '@/server/db/schema/roster';
 import { shifts } from '@/server/db/schema/shifts';
+import { suspensions } from '@/server/db/schema/suspensions';
 import { byEmployee, loadOfficeLinks, loadSchedules } from '@/server/features/employees/terms';
+import { loadLaw } from '@/server/features/law/tables';
 import type { ScheduleFacts } from '@/server/rules/attendance/types';
-import { holidaysAt } from '@/server/rules/holidays';
-import type { DateRange } from '@/shared/calendar';
+import { coveringOffice } from '@/server/rules/offices';
+import { addDays, type DateRange } from '@/shared/calendar';
 import { byId, idsOf } from '@/shared/collections';
 
 export type ScheduledEmployee = ScheduleFacts['employee'] & { id: string };
@@ -20,8 +23,19 @@ export const loadHolidays = (db: Db, { start, end }: DateRange) =>
     .where(and(between(holidays.date, start, end), eq(holidays.archived, false)))
     .orderBy(holidays.date, holidays.name);
 
-function loadApprovedRequests(db: Db, ids: string[], range: DateRange) {
-  const { id, employeeId, type, dateFrom, dateTo, timeFrom, timeTo, half } = requests;
+/** A shift can run into a suspension that starts after its date. */
+const loadSuspensions = (db: Db, { start, end }: DateRange) =>
+  db
+    .select()
+    .from(suspensions)
+    .where(
+      and(gte(suspensions.dateTo, start), lte(suspensions.dateFrom, addDays(end, 1)), eq(suspensions.archived, false)),
+    )
+    .orderBy(suspensions.id);
+
+/** Those that were approved, and overtime that was rejected. */
+function loadDecidedRequests(db: Db, ids: string[], range: DateRange) {
+  const { id, employeeId, type, dateFrom, dateTo, timeFrom, timeTo, days, half, status } = requests;
   return db
     .select({
       id,
@@ -31,7 +45,9 @@ function loadApprovedRequests(db: Db, ids: string[], range: DateRange) {
       dateTo,
       timeFrom,
       timeTo,
+      days,
       half,
+      status,
       leave: { name: leaveTypes.name, paid: leaveTypes.paid },
     })
     .from(requests, { forceIndex: 'requests_by_employee' })
@@ -41,7 +57,7 @@ function loadApprovedRequests(db: Db, ids: string[], range: DateRange) {
         inArray(employeeId, ids),
         gte(dateTo, range.start),
         lte(dateFrom, range.end),
-        eq(requests.status, 'approved'),
+        or(eq(status, 'approved'), and(eq(status, 'rejected'), eq(type, 'ot'))),
       ),
     )
     .orderBy(id);
@@ -50,7 +66,7 @@ function loadApprovedRequests(db: Db, ids: string[], range: DateRange) {
 /** Reads what is expected of these people in a range, with the same few queries for one person or many. */
 export async function loadScheduleFacts<Person extends ScheduledEmployee>(db: Db, people: Person[], range: DateRange) {
   const ids = idsOf(people);
-  const [allShifts, allHolidays, schedules, officeLinks, roster, approved] = await Promise.all([
+  const [allShifts, allHolidays, schedules, officeLinks, roster, decided, reviews, suspended, law] = await Promise.all([
     db.select().from(shifts).then(byId),
     loadHolidays(db, range),
     loadSchedules(db, ids),
@@ -60,24 +76,38 @@ export async function loadScheduleFacts<Person extends ScheduledEmployee>(db: Db
       .from(rosterEntries)
       .where(and(inArray(rosterEntries.employeeId, ids), between(rosterEntries.date, range.start, range.end)))
       .then(byEmployee),
-    loadApprovedRequests(db, ids, range).then(byEmployee),
+    loadDecidedRequests(db, ids, range).then(byEmployee),
+    db
+      .select()
+      .from(dayReviews)
+      .where(and(inArray(dayReviews.employeeId, ids), between(dayReviews.date, range.start, range.end)))
+      .then(byEmployee),
+    loadSuspensions(db, range),
+    loadLaw(db),
   ]);
   return people.map((employee): ScheduleFacts & { employee: Person } => {
-    const homeOfficeId = officeLinks.get(employee.id)?.[0]?.officeId;
+    const homeOfficeId = officeLinks.get(employee.id)?.[0]?.officeId ?? null;
+    const filed = decided.get(employee.id) ?? [];
     return {
       employee,
+      homeOfficeId,
       schedules: (schedules.get(employee.id) ?? []).map(({ from, restDays, shiftId }) => ({
         from,
         restDays,
         shift: allShifts.get(shiftId)!,
       })),
-      roster: (roster.get(employee.id) ?? []).map(({ date, restDay, shiftId }) => ({
+      roster: (roster.get(employee.id) ?? []).map(({ date, restDay, shiftId, officeId }) => ({
         date,
+        officeId,
         restDay,
         shift: allShifts.get(shiftId ?? ''),
       })),
-      holidays: holidaysAt(allHolidays, homeOfficeId),
-      requests: approved.get(employee.id) ?? [],
+      holidays: coveringOffice(allHolidays, homeOfficeId),
+      requests: filed.filter(({ status }) => status === 'approved'),
+      rejectedOvertime: filed.filter(({ status }) => status === 'rejected'),
+      suspensions: suspended,
+      reviews: reviews.get(employee.id) ?? [],
+      policies: law.premiums,
     };
   });
 }

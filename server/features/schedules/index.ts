@@ -3,7 +3,8 @@ import { holidayHandlers } from './holidays';
 import { presetHandlers } from './presets';
 import { rosterHandlers } from './roster';
 import { shiftHandlers } from './shifts';
+import { suspensionHandlers } from './suspensions';
 
 export const schedules: Feature = {
-  handlers: [...shiftHandlers, ...holidayHandlers, ...presetHandlers, ...rosterHandlers],
+  handlers: [...shiftHandlers, ...suspensionHandlers, ...holidayHandlers, ...presetHandlers, ...rosterHandlers],
 };

@@ -37,7 +37,7 @@ export const shiftHandlers = recordHandlers(shiftApi, {
       return {
         ...shift,
         ...latest,
-        crossesMidnight: latest.end < latest.start,
+        crossesMidnight: latest.end <= latest.start,
         plannedFrom: latest.from > today(context) ? latest.from : null,
       };
     }),

@@ -2,14 +2,15 @@ import { and, eq } from 'drizzle-orm';
 import { punches, type StoredPunch } from '@/server/db/schema/punches';
 import { findEmployee } from '@/server/features/employees/lookup';
 import { withNeighbours } from '@/server/rules/attendance/attendance';
-import { nudgesFor } from '@/server/rules/attendance/nudges';
+import { missedTimesOf } from '@/server/rules/attendance/loose-ends';
+import { formTimesOf, nudgesFor } from '@/server/rules/attendance/nudges';
 import type { AttendanceDay } from '@/server/rules/attendance/types';
 import type { Context } from '@/server/services/context';
+import { chooseDay } from '@/shared/attendance/choose-day';
 import type { CalendarDate } from '@/shared/calendar';
 import { idsOf } from '@/shared/collections';
 import { dateAt, instantOfMinute, minuteOf } from '@/shared/company-time';
 import { notFound } from '@/shared/contract/api-error';
-import { nearestDay } from '@/shared/shift-day';
 import { loadAttendance, punchedWithin } from './attendance';
 import { loadFiledRequests } from './filed-requests';
 import { loadLockedDays, presentDay } from './locked-days';
@@ -17,9 +18,10 @@ import { loadLockedDays, presentDay } from './locked-days';
 const around = (date: CalendarDate) => withNeighbours({ start: date, end: date });
 
 function shiftDateOf({ id, type, at }: StoredPunch, days: AttendanceDay[]) {
-  const paired = days.find((each) => each.punches.some((punch) => punch.id === id))?.plan;
-  const plans = days.map(({ plan }) => plan);
-  return (paired ?? nearestDay(plans, minuteOf(at), type === 'in' ? 'start' : 'end'))?.date ?? dateAt(at);
+  const paired = days.find((day) => [...day.punches, ...day.strays].some((punch) => punch.id === id));
+  const likely = () =>
+    type === 'in' ? chooseDay(days, minuteOf(at), undefined) : chooseDay(days, undefined, minuteOf(at));
+  return (paired ?? likely())?.plan.date ?? dateAt(at);
 }
 
 function appealOf({ status, marks, inReview }: StoredPunch): 'waiting' | 'declined' | null {
@@ -55,7 +57,8 @@ export async function readDay({ db, clock }: Context, employeeId: string, date: 
     ),
     strayIds: idsOf(day.strays),
     requests: filed,
-    overtimeToFile: nudgesFor([day], filed, employee.overtimeExempt).find(({ type }) => type === 'ot') ?? null,
+    overtimeToFile: nudgesFor([day], filed).find(({ type }) => type === 'ot') ?? null,
+    missedTimes: formTimesOf(date, missedTimesOf(day)),
   };
 }
 

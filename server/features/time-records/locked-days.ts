@@ -4,6 +4,7 @@ import { payPeriods } from '@/server/db/schema/pay-groups';
 import { payslipDetails, payslips } from '@/server/db/schema/payslips';
 import { byEmployee } from '@/server/features/employees/terms';
 import type { AttendanceDay, DayRecord } from '@/server/rules/attendance/types';
+import type { Span } from '@/shared/attendance/spans';
 import type { CalendarDate, DateRange } from '@/shared/calendar';
 import { instantOfMinute, type Minute } from '@/shared/company-time';
 
@@ -37,6 +38,8 @@ export const loadLockedDays = async (db: Db, employeeId: string, range: DateRang
 
 export const instantOrNull = (minute: Minute | null) => (minute === null ? null : instantOfMinute(minute));
 
+const intervalOf = ([from, to]: Span) => ({ from: instantOfMinute(from), to: instantOfMinute(to) });
+
 /** The day as it was locked, or else as it now stands. */
 export function presentDay({ record: current }: AttendanceDay, locked: Map<CalendarDate, DayRecord>) {
   const record = locked.get(current.date) ?? current;
@@ -44,6 +47,9 @@ export function presentDay({ record: current }: AttendanceDay, locked: Map<Calen
     ...record,
     firstIn: instantOrNull(record.firstIn),
     lastOut: instantOrNull(record.lastOut),
+    hours: record.hours && intervalOf(record.hours),
+    stretches: record.stretches.map(({ from, to, officeId }) => ({ ...intervalOf([from, to]), officeId })),
+    overtime: record.overtime.map(intervalOf),
     locked: record !== current,
   };
 }

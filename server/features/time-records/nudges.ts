@@ -17,5 +17,5 @@ export async function readNudges(context: Context, employeeId: string) {
     loadAttendance(db, [employee], range, minuteOf(clock.now())),
     loadFiledRequests(db, employeeId, range),
   ]);
-  return { today: range.end, nudges: nudgesFor(attendance!.days, filed, employee.overtimeExempt) };
+  return { today: range.end, nudges: nudgesFor(attendance!.days, filed) };
 }

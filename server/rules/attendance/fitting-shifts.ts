@@ -7,30 +7,37 @@ import type { AttendanceDay, Shift } from './types';
 
 const MOST_OFFERED = 3;
 
-const straysIn = (days: AttendanceDay[]) => sumOf(days, ({ strays }) => strays.length);
+/** A day's punches that look like another shift's. */
+export function misfitsOf({ strays, lateOut, punches, record }: AttendanceDay) {
+  if (record.exceptions.includes('off_shift')) return [...strays, ...punches.filter(({ addedBy }) => !addedBy)];
+  return lateOut && !strays.includes(lateOut) ? [...strays, lateOut] : strays;
+}
+
+const misfitsIn = (days: AttendanceDay[]) => sumOf(days, (day) => misfitsOf(day).length);
 
 /**
- * The roster entries that would give a date's stray punches a shift, closest fit first. Each is found by trying it, so
+ * The roster entries that would give a date's misfit punches a shift, closest fit first. Each is found by trying it, so
  * none is offered that would strand another punch. The facts must cover `withNeighbours(daysAround(date))`.
  */
 export function fittingShifts(facts: AttendanceFacts, date: CalendarDate, shifts: Shift[], now: Minute) {
   const range = daysAround(date);
   const before = computeAttendance(facts, range, now);
-  const strays = before.find(({ plan }) => plan.date === date)?.strays ?? [];
-  if (!strays.length) return [];
-  // A clock-out after midnight can belong to a shift of the day before.
+  const misfits = before.filter(({ plan }) => plan.date === date).flatMap(misfitsOf);
+  if (!misfits.length) return [];
   const candidates = before
-    .filter(({ plan }) => plan.date <= date)
-    .flatMap(({ plan }) => shifts.map((shift) => ({ shift, date: plan.date, restDay: plan.restDay })));
+    .filter(({ plan }) => plan.employed)
+    .flatMap(({ plan }) =>
+      shifts.map((shift) => ({ shift, date: plan.date, restDay: plan.restDay, officeId: plan.rosteredOfficeId })),
+    );
   return candidates
     .flatMap((entry) => {
       const after = computeAttendance({ ...facts, roster: [entry, ...facts.roster] }, range, now);
       const { plan, punches, record } = after.find((day) => day.plan.date === entry.date)!;
-      if (straysIn(after) > straysIn(before) - strays.length || !strays.every((stray) => punches.includes(stray)))
-        return [];
-      const gapTo = (edge: Minute, punch: Minute | null) =>
-        punch === null ? plan.end - plan.start : Math.abs(punch - edge);
-      return { record, gap: gapTo(plan.start, record.firstIn) + gapTo(plan.end, record.lastOut) };
+      const takesThem = misfits.every(({ id }) => punches.some((punch) => punch.id === id));
+      if (!takesThem || misfitsIn(after) > misfitsIn(before) - misfits.length) return [];
+      const [start, end] = record.hours ?? [plan.start, plan.end];
+      const gapTo = (edge: Minute, punch: Minute | null) => (punch === null ? end - start : Math.abs(punch - edge));
+      return { record, gap: gapTo(start, record.firstIn) + gapTo(end, record.lastOut) };
     })
     .sort((a, b) => a.gap - b.gap)
     .slice(0, MOST_OFFERED)

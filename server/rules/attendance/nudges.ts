@@ -1,31 +1,42 @@
-import type { RequestType } from '@/shared/api/requests';
+import type { RequestStatus } from '@/shared/api/requests';
 import type { Nudge } from '@/shared/api/time-records';
-import type { CalendarDate } from '@/shared/calendar';
-import { clockOf } from '@/shared/company-time';
-import { missedTimes } from '@/shared/missed-times';
-import { missingPunchOf, unapprovedOvertimeOf } from './loose-ends';
-import type { AttendanceDay } from './types';
+import { type CalendarDate, daysBetween } from '@/shared/calendar';
+import { clockOf, dateOfMinute } from '@/shared/company-time';
+import { type Remedy, remedyFor } from './loose-ends';
+import type { RequestTimes } from './request-times';
+import type { AttendanceDay, FiledRequest } from './types';
 
-interface Filed {
-  type: RequestType;
-  dateFrom: CalendarDate;
-  dateTo: CalendarDate;
-}
+type Filed = Pick<FiledRequest, 'type' | 'dateFrom' | 'dateTo'> & { status: RequestStatus };
 
-function nudgeFor(day: AttendanceDay, overtimeExempt: boolean): Nudge | undefined {
-  const { date } = day.record;
-  if (missingPunchOf(day.record)) return { type: 'missed_punch', date, minutes: 0, ...missedTimes(day.record) };
-  const [overtime] = unapprovedOvertimeOf(day, overtimeExempt);
-  if (!overtime) return undefined;
-  const [from, to] = overtime;
-  return { type: 'ot', date, minutes: to - from, timeFrom: clockOf(from), timeTo: clockOf(to) };
-}
+/** Minutes as a request's form takes them: each a clock time, and how many days after the shift day it is. */
+export const formTimesOf = (date: CalendarDate, { from, to }: RequestTimes) => ({
+  ...(from !== undefined && { timeFrom: clockOf(from), dayFrom: daysBetween(date, dateOfMinute(from)) }),
+  ...(to !== undefined && { timeTo: clockOf(to), dayTo: daysBetween(date, dateOfMinute(to)) }),
+});
+
+/** Each day's remedy. An out that ended the day before's overtime is no reason to ask for an in. */
+export const remediesFor = (days: AttendanceDay[]) =>
+  days.flatMap((day, index): { day: AttendanceDay; remedy: Remedy }[] => {
+    const remedy = remedyFor(day);
+    const endsDayBefore = day.punches.length === 1 && day.punches[0] === days[index - 1]?.lateOut;
+    return remedy && !endsDayBefore ? [{ day, remedy }] : [];
+  });
+
+/** Decided overtime already shows in the day, so only a pending request answers for the rest of it. */
+const answers = ({ type, status, dateFrom, dateTo }: Filed, nudge: Nudge) =>
+  type === nudge.type &&
+  dateFrom <= nudge.date &&
+  nudge.date <= dateTo &&
+  (status.startsWith('pending') || (status === 'rejected' && type === 'missed_punch'));
 
 /** The requests that these days call for and that nobody has filed, latest first. */
-export const nudgesFor = (days: AttendanceDay[], filed: Filed[], overtimeExempt: boolean): Nudge[] =>
-  days
-    .flatMap((day) => nudgeFor(day, overtimeExempt) ?? [])
-    .filter(
-      ({ type, date }) => !filed.some((each) => each.type === type && each.dateFrom <= date && date <= each.dateTo),
-    )
+export const nudgesFor = (days: AttendanceDay[], filed: Filed[]): Nudge[] =>
+  remediesFor(days)
+    .map(({ day: { record }, remedy }): Nudge => {
+      const form = { type: remedy.type, date: record.date, ...formTimesOf(record.date, remedy) };
+      return remedy.type === 'ot'
+        ? { ...form, minutes: remedy.to! - remedy.from! }
+        : { ...form, minutes: 0, missing: record.exceptions.includes('no_in') ? 'in' : 'out' };
+    })
+    .filter((nudge) => !filed.some((each) => answers(each, nudge)))
     .reverse();

@@ -1,53 +1,89 @@
 import { isEmployedIn } from '@/server/rules/employment';
 import { HOLIDAY_TYPES } from '@/shared/api/holidays';
+import { regularMinutesOf, shiftLengthOf } from '@/shared/api/shifts';
+import {
+  AROUND_OVERTIME_MIN,
+  CLOSES_AFTER_END_MIN,
+  type DayPunch,
+  OPENS_BEFORE_START_MIN,
+} from '@/shared/attendance/shift-day';
+import { type Span, unite } from '@/shared/attendance/spans';
 import { type CalendarDate, type DateRange, datesIn, inForceOn, weekdayOf } from '@/shared/calendar';
 import { codesOf } from '@/shared/collections';
-import { type Minute, minuteAt, nextMinuteShowing } from '@/shared/company-time';
-import { type Span, span, unite } from './spans';
-import type { ApprovedRequest, DayPlan, Holiday, ScheduleFacts } from './types';
+import { minuteAt, minutesBetween } from '@/shared/company-time';
+import { punchesOfTimes, requestTimesOn, spanOfTimes } from './request-times';
+import { overtimeFollowingShift } from './shift-owed';
+import { suspensionsOn } from './suspension';
+import type { DayPlan, FiledRequest, Holiday, ScheduleFacts } from './types';
 
-const OPENS_BEFORE_START_MIN = 4 * 60;
-export const CLOSES_AFTER_END_MIN = 8 * 60;
-const CLOSES_AFTER_OVERTIME_MIN = 60;
 const HOLIDAY_RANK = codesOf(HOLIDAY_TYPES);
+const WEEKS_PER_YEAR = 52.2;
 
-const isNonWorking = (holiday: Holiday) => holiday.type !== 'special_working';
+export const isNonWorking = (holiday: Holiday) => holiday.type !== 'special_working';
 
-/** A request's time is the first such clock time after the day's window opens, and its end follows its start. */
-export function requestMinutes({ timeFrom, timeTo }: Pick<ApprovedRequest, 'timeFrom' | 'timeTo'>, opens: Minute) {
-  const from = timeFrom ? nextMinuteShowing(timeFrom, opens) : undefined;
-  return { from, to: timeTo ? nextMinuteShowing(timeTo, (from ?? opens) + 1) : undefined };
+const covering = (requests: FiledRequest[], date: CalendarDate) =>
+  requests.filter(({ dateFrom, dateTo }) => date >= dateFrom && date <= dateTo);
+
+/** What approved requests, and an exemption from punching, give a day. */
+function grantsOf(requests: FiledRequest[], day: Parameters<typeof requestTimesOn>[1], punchExempt: boolean) {
+  const leaves: DayPlan['leaves'] = [];
+  const overtimeRequests: Span[] = [];
+  const added: DayPunch[] = [];
+  let unclocked: Span[] = [];
+  for (const request of requests) {
+    if (request.type === 'leave') {
+      if (request.leave && day.workday) leaves.push({ ...request.leave, half: request.half });
+      continue;
+    }
+    const times = requestTimesOn(request, day);
+    if (request.type === 'ot') overtimeRequests.push(...spanOfTimes(times));
+    else added.push(...punchesOfTimes(request.id, request.type, times));
+    if (request.type === 'ob') unclocked = unite(unclocked, spanOfTimes(times));
+  }
+  if (punchExempt && day.workday && leaves.every(({ half }) => half)) {
+    added.push(...punchesOfTimes('exempt', 'exempt', { from: day.start, to: day.end }));
+    unclocked = unite(unclocked, [[day.start, day.end]]);
+  }
+  return { leaves, overtimeRequests, added, unclocked };
+}
+
+function windowOf(plan: Pick<DayPlan, 'start' | 'end' | 'flexMin' | 'approvedOvertime'>) {
+  const { start, end, flexMin, approvedOvertime } = plan;
+  const opens = start - OPENS_BEFORE_START_MIN;
+  const closes = end + flexMin + CLOSES_AFTER_END_MIN;
+  if (!approvedOvertime.length) return { opens, closes };
+  const latest = unite(approvedOvertime, overtimeFollowingShift(plan, flexMin));
+  return {
+    opens: Math.min(opens, approvedOvertime[0]![0] - AROUND_OVERTIME_MIN),
+    closes: Math.max(closes, latest.at(-1)![1] + AROUND_OVERTIME_MIN),
+  };
 }
 
 export function planDay(facts: ScheduleFacts, date: CalendarDate): DayPlan | undefined {
   const { employee } = facts;
   const schedule = inForceOn(facts.schedules, date);
   if (!schedule) return undefined;
-  const rostered = facts.roster.find((entry) => entry.date === date);
-  const shift = rostered?.shift ?? schedule.shift;
+  const entry = facts.roster.find((each) => each.date === date);
+  const shift = entry?.shift ?? schedule.shift;
   const terms = inForceOn(shift.terms, date)!;
+  const regularMinutes = regularMinutesOf(terms);
   const start = minuteAt(date, terms.start);
-  const end = nextMinuteShowing(terms.end, start);
-  const opens = start - OPENS_BEFORE_START_MIN;
+  const end = start + shiftLengthOf(terms);
 
   const employed = isEmployedIn({ start: date, end: date }, employee);
-  const restDay = rostered ? rostered.restDay : schedule.restDays.includes(weekdayOf(date));
+  const restDay = entry?.restDay || (!entry?.shift && schedule.restDays.includes(weekdayOf(date)));
   const holidays = facts.holidays
     .filter((holiday) => holiday.date === date)
     .sort((a, b) => HOLIDAY_RANK.indexOf(a.type) - HOLIDAY_RANK.indexOf(b.type));
   const workday = employed && !restDay && !holidays.some(isNonWorking);
+  const flexMin = terms.latestStart && !restDay ? minutesBetween(terms.start, terms.latestStart) : 0;
+  const hours: Span = [start, end + flexMin];
 
-  const requests = facts.requests.filter((request) => date >= request.dateFrom && date <= request.dateTo);
-  const leaves: DayPlan['leaves'] = [];
-  let approvedOvertime: Span[] = [];
-  for (const request of requests) {
-    if (request.leave && workday) leaves.push({ ...request.leave, half: request.half });
-    if (request.type !== 'ot') continue;
-    const { from = 0, to = 0 } = requestMinutes(request, opens);
-    approvedOvertime = unite(approvedOvertime, span(from, to));
-  }
-  const closes = Math.max(end + CLOSES_AFTER_END_MIN, (approvedOvertime.at(-1)?.[1] ?? 0) + CLOSES_AFTER_OVERTIME_MIN);
-  const restDaysPerWeek = schedule.restDays.length;
+  const day = { date, start, end, workday };
+  const requests = covering(facts.requests, date);
+  const { leaves, overtimeRequests, added, unclocked } = grantsOf(requests, day, employee.punchExempt);
+  const approvedOvertime = unite([], overtimeRequests);
+  const { opens, closes } = windowOf({ start, end, flexMin, approvedOvertime });
   return {
     date,
     shift,
@@ -56,14 +92,30 @@ export function planDay(facts: ScheduleFacts, date: CalendarDate): DayPlan | und
     start,
     end,
     closes,
+    flexMin,
+    due: unite(restDay ? [] : [hours], approvedOvertime),
+    regularMinutes,
+    usualMinutes: entry?.shift ? regularMinutesOf(inForceOn(schedule.shift.terms, date)!) : regularMinutes,
+    shiftsPerYear: terms.compressedWeek ? WEEKS_PER_YEAR * (7 - schedule.restDays.length) : null,
     employed,
+    overtimeExempt: employee.overtimeExempt,
     restDay,
-    restDaysPerWeek,
+    restDaysPerWeek: schedule.restDays.length,
+    rostered: Boolean(entry?.shift),
+    rosteredOfficeId: entry?.officeId ?? null,
+    homeOfficeId: facts.homeOfficeId,
     holidays,
     workday,
     leaves,
     approvedOvertime,
+    overtimeRequests,
+    rejectedOvertime: covering(facts.rejectedOvertime, date).flatMap((each) => spanOfTimes(requestTimesOn(each, day))),
+    added,
+    unclocked,
     requests,
+    suspensions: suspensionsOn(facts.suspensions, date, hours),
+    reviews: facts.reviews.filter((review) => review.date === date),
+    policy: inForceOn(facts.policies, date)!,
   };
 }
 

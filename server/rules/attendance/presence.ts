@@ -1,8 +1,13 @@
 import type { Presence } from '@/shared/api/attendance';
 import { addDays, type CalendarDate, type DateRange } from '@/shared/calendar';
 import { dateOfMinute, type Minute, nextMinuteShowing } from '@/shared/company-time';
-import type { AttendanceDay } from './types';
-import { lateFrom, lateMinutes } from './worked-time';
+import { shiftOwed } from './shift-owed';
+import { suspendedTimeAt } from './suspension';
+import type { AttendanceDay, DayPlan } from './types';
+import { lateMinutes } from './worked-time';
+
+/** The first minute at which a clock-in on a workday is late. */
+const lateFrom = (plan: DayPlan): Minute => shiftOwed(plan, null).start + plan.terms.graceMin + 1;
 
 export interface DayPresence {
   day: AttendanceDay;
@@ -19,7 +24,10 @@ export function presenceOn(day: AttendanceDay, now: Minute): DayPresence {
   // Requests and exemption add their punches ahead of time.
   const made = day.punches.filter(({ at }) => at <= now);
   const arrival = made.find(({ type }) => type === 'in');
-  const lateMin = arrival && !record.leave?.wholeDay ? lateMinutes(plan, arrival.at) : 0;
+  const lateMin =
+    arrival && record.hours && !record.leave?.wholeDay
+      ? lateMinutes(plan, record.hours[0], arrival.at, suspendedTimeAt(plan, record.officeId))
+      : 0;
 
   function presence(): Presence {
     if (record.leave?.wholeDay) return 'on_leave';

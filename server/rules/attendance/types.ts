@@ -1,12 +1,12 @@
 import type { HolidayType } from '@/shared/api/holidays';
-import type { PunchType } from '@/shared/api/punches';
+import type { LawTable } from '@/shared/api/law';
 import type { Half, RequestType } from '@/shared/api/requests';
 import type { ShiftTerms } from '@/shared/api/shifts';
-import type { ADDED_BY, TimeRecord } from '@/shared/api/time-records';
+import type { DayDecision, Exception, TimeRecord } from '@/shared/api/time-records';
+import type { PairedDay, ShiftDay } from '@/shared/attendance/shift-day';
+import type { Span } from '@/shared/attendance/spans';
 import type { CalendarDate, Weekday } from '@/shared/calendar';
 import type { ClockTime, Minute } from '@/shared/company-time';
-import type { ShiftWindow } from '@/shared/shift-day';
-import type { Span } from './spans';
 
 export interface Shift {
   id: string;
@@ -18,51 +18,101 @@ export interface Holiday {
   name: string;
   type: HolidayType;
 }
-export interface AcceptedPunch {
-  id: string;
-  type: PunchType;
-  at: Minute;
-  /** Only where nobody clocked. */
-  addedBy?: keyof typeof ADDED_BY;
+
+/** What a request means on one shift day, in minutes from that date's midnight. With no times it means the shift. */
+export interface RequestDay {
+  date: CalendarDate;
+  from: number | null;
+  to: number | null;
 }
 
-export interface ApprovedRequest {
+export interface FiledRequest {
   id: string;
   type: RequestType;
   dateFrom: CalendarDate;
   dateTo: CalendarDate;
   timeFrom: ClockTime | null;
   timeTo: ClockTime | null;
+  /** Settled at filing. Leave has none, and nor has a request that was filed before release 1.2. */
+  days: RequestDay[] | null;
   half: Half | null;
   leave: { name: string; paid: boolean } | null;
+}
+
+/** It covers whole shift days, except where a time says when work stopped or began again. */
+export interface Suspension {
+  /** Empty for every office. */
+  officeIds: string[];
+  dateFrom: CalendarDate;
+  dateTo: CalendarDate;
+  timeFrom: ClockTime | null;
+  timeTo: ClockTime | null;
+  paid: boolean;
+  reason: string;
+}
+
+type WorkPolicy = Pick<LawTable<'premiums'>, 'from' | 'restDayWorkNeedsApproval' | 'suspensionPaidAfterMin'>;
+
+/** HR's word on one of a day's exceptions. */
+interface DayReview {
+  date: CalendarDate;
+  exception: Exception;
+  decision: DayDecision;
 }
 
 /** All that decides when one employee is expected at work. */
 export interface ScheduleFacts {
   employee: { hiredOn: CalendarDate; separatedOn: CalendarDate | null; punchExempt: boolean; overtimeExempt: boolean };
+  homeOfficeId: string | null;
   /** Oldest first. */
   schedules: { from: CalendarDate; shift: Shift; restDays: Weekday[] }[];
-  roster: { date: CalendarDate; shift: Shift | undefined; restDay: boolean }[];
+  roster: { date: CalendarDate; shift: Shift | undefined; restDay: boolean; officeId?: string | null }[];
   holidays: Holiday[];
-  requests: ApprovedRequest[];
+  /** The approved ones. */
+  requests: FiledRequest[];
+  rejectedOvertime: FiledRequest[];
+  /** Of every office, since a day's office is known only from its punches. */
+  suspensions: Suspension[];
+  reviews: DayReview[];
+  /** Oldest first. */
+  policies: WorkPolicy[];
 }
 
 /** What is expected of one shift day, before any punch is looked at. */
-export interface DayPlan extends ShiftWindow {
-  date: CalendarDate;
+export interface DayPlan extends ShiftDay {
   shift: Shift;
   terms: ShiftTerms;
+  /** How much later than `start` a flexible shift may begin. */
+  flexMin: number;
+  /** The shift's length less an unpaid break, and the same of the person's usual shift. */
+  regularMinutes: number;
+  usualMinutes: number;
+  /** Only in a compressed week, where a whole shift is the day, however long. */
+  shiftsPerYear: number | null;
   employed: boolean;
-  restDay: boolean;
+  overtimeExempt: boolean;
   restDaysPerWeek: number;
+  /** The roster gives this date a shift. */
+  rostered: boolean;
+  rosteredOfficeId: string | null;
+  homeOfficeId: string | null;
   /** Highest rank first. */
   holidays: Holiday[];
   /** Employed, and neither a rest day nor a non-working holiday. */
   workday: boolean;
-  leaves: { name: string; paid: boolean; half: Half | null }[];
+  leaves: DayRecord['leaves'];
   approvedOvertime: Span[];
+  /** The same, a span for each request. */
+  overtimeRequests: Span[];
+  rejectedOvertime: Span[];
+  /** Official business and an exemption's shift: time at work that nobody clocks. */
+  unclocked: Span[];
   /** The approved requests that cover the date. */
-  requests: ApprovedRequest[];
+  requests: FiledRequest[];
+  /** Those that touch the shift, at any office. */
+  suspensions: (Suspension & { span: Span })[];
+  reviews: DayReview[];
+  policy: WorkPolicy;
 }
 
 /** Minutes that are paid alike. A `break` is an unplaced one at night, which earns the differential only. */
@@ -74,22 +124,32 @@ export interface PaidTime {
   minutes: number;
 }
 
-export type DayRecord = Omit<TimeRecord, 'firstIn' | 'lastOut' | 'locked'> & {
+/** Unbroken time at work. It has no office where nobody clocked at one. */
+export interface Stretch {
+  from: Minute;
+  to: Minute;
+  officeId: string | null;
+}
+
+/** A time record, with minutes for its instants. */
+export type DayRecord = Omit<TimeRecord, 'firstIn' | 'lastOut' | 'hours' | 'stretches' | 'overtime' | 'locked'> & {
   firstIn: Minute | null;
   lastOut: Minute | null;
+  hours: Span | null;
+  stretches: Stretch[];
+  overtime: Span[];
 };
 
-export interface AttendanceDay {
-  plan: DayPlan;
-  /** In time order. One that a request added has the request's id. */
-  punches: AcceptedPunch[];
-  /** Punches of this calendar date that fit no shift's window. */
-  strays: AcceptedPunch[];
-  /** The plan's, or later where a rest day's shift has moved. */
-  closes: Minute;
+export interface AttendanceDay extends PairedDay<DayPlan> {
   record: DayRecord;
   paidTime: PaidTime[];
   paidLeaveDays: number;
+  /** Clocked time that only an approval would pay, and that no approver has rejected. */
+  needsApproval: Span[];
+  /** A rest day's regular minutes that are paid, though nobody rostered or approved them. */
+  unplannedMin: number;
+  /** Work was suspended for its whole shift. */
+  closed: boolean;
   /** Its shift has not ended and it has no result yet, so it is not time missed. */
   upcoming: boolean;
 }

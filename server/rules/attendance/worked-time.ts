@@ -1,95 +1,160 @@
-import type { ShiftTerms } from '@/shared/api/shifts';
-import { dateOfMinute, DAY_MIN, type Minute, nextMinuteShowing } from '@/shared/company-time';
-import { intersect, leading, lengthOf, type Span, span, subtract, unite } from './spans';
-import type { DayPlan, PaidTime } from './types';
+import { LONG_BREAK_OVER_MIN } from '@/shared/api/shifts';
+import type { DayPunch } from '@/shared/attendance/shift-day';
+import {
+  beyond,
+  intersect,
+  leading,
+  lengthOf,
+  overlapOf,
+  type Span,
+  span,
+  subtract,
+  unite,
+} from '@/shared/attendance/spans';
+import type { Minute } from '@/shared/company-time';
+import { isNonWorking } from './plan';
+import {
+  FULL_DAY_FROM_MIN,
+  minutesBeforeBreak,
+  NORMAL_DAY_MIN,
+  overtimeFollowingShift,
+  shiftMovedBy,
+  type ShiftOwed,
+  shiftOwed,
+} from './shift-owed';
+import type { DayPlan } from './types';
 
-const NORMAL_DAY_MIN = 480;
+const MEAL_MIN = 60;
+/** A call-in this short is worked without a meal. */
+const NO_MEAL_UP_TO_MIN = 5 * 60;
+/** A holiday's first in further than this from the shift's start is a call-in at other hours. */
+const OTHER_HOURS_OVER_MIN = 3 * 60;
 
-const regularMinutesOf = (plan: DayPlan) => plan.end - plan.start - plan.terms.breakMin;
-/** The minutes that one daily rate pays for. */
-export const minutesPerDailyRate = (plan: DayPlan) => Math.min(regularMinutesOf(plan), NORMAL_DAY_MIN);
-/** The minutes of a full shift that are not overtime. */
-export const straightMinutesOf = (plan: DayPlan) =>
-  plan.terms.compressedWeek ? regularMinutesOf(plan) : minutesPerDailyRate(plan);
-
-/** The shift as it is owed on the day: moved to the first in on a rest day, and less any half day of leave. */
-export function shiftOwed(plan: DayPlan, firstIn: Minute) {
-  const { breakMin, breakStart } = plan.terms;
-  const moved = plan.restDay ? firstIn - plan.start : 0;
-  const breakFrom =
-    moved +
-    (breakStart ? nextMinuteShowing(breakStart, plan.start) : plan.start + Math.floor(regularMinutesOf(plan) / 2));
-  const mealBreak = span(breakFrom, breakFrom + breakMin);
-  let [start, end] = [plan.start + moved, plan.end + moved];
-  // Of two halves, time worked in an unpaid one counts, as it does on a whole day of unpaid leave.
-  const half = plan.leaves.find(({ paid }) => paid || plan.leaves.length === 1)?.half;
-  if (half) {
-    const regular = subtract(span(start, end), mealBreak);
-    const firstHalf = leading(regular, Math.floor(lengthOf(regular) / 2));
-    if (half === 'first') start = subtract(regular, firstHalf)[0]?.[0] ?? end;
-    else end = firstHalf.at(-1)?.[1] ?? start;
-  }
-  return { start, end, mealBreak };
+export interface Work {
+  /** The shift that it was measured against. A call-in has none. */
+  shift: ShiftOwed | null;
+  regular: Span[];
+  /** As the time record shows it, which leaves out the threshold. */
+  overtime: Span[];
+  /** Clocked overtime, by whether an approval covers it. */
+  approved: Span[];
+  unapproved: Span[];
+  /** The minutes at work that came off as the break. */
+  breakTaken: Span[];
+  lateMin: number;
+  undertimeMin: number;
+  /** Time clocked out, between the first in and the last out and inside the shift. */
+  gapMin: number;
 }
 
-const pastGrace = (plan: DayPlan, minutes: number) => (minutes > plan.terms.graceMin ? minutes : 0);
-export const lateMinutes = (plan: DayPlan, firstIn: Minute) =>
-  pastGrace(plan, firstIn - shiftOwed(plan, firstIn).start);
-/** The first minute at which a clock-in on a workday is late. */
-export const lateFrom = (plan: DayPlan): Minute => shiftOwed(plan, plan.start).start + plan.terms.graceMin + 1;
-
-function nightsAround({ nightStart, nightEnd }: ShiftTerms, from: Minute, to: Minute): Span[] {
-  const nights: Span[] = [];
-  for (let dusk = nextMinuteShowing(nightStart, from) - DAY_MIN; dusk < to; dusk += DAY_MIN) {
-    const dawn = nextMinuteShowing(nightEnd, dusk);
-    if (dawn > from && dawn > dusk) nights.push([dusk, dawn]);
-  }
-  return nights;
+/** Grace is a gate: past it, every minute counts. Suspended time is never lateness. */
+export function lateMinutes(plan: DayPlan, start: Minute, firstIn: Minute, suspended: Span[]) {
+  const minutes = firstIn - start - overlapOf(suspended, start, firstIn);
+  return minutes > plan.terms.graceMin ? minutes : 0;
 }
 
-function addPaidTime(paidTime: PaidTime[], kind: PaidTime['kind'], night: boolean, spans: Span[]) {
-  for (const [start, end] of spans) {
-    for (let from = start; from < end;) {
-      const to = Math.min(end, from - (from % DAY_MIN) + DAY_MIN);
-      paidTime.push({ kind, night, date: dateOfMinute(from), minutes: to - from });
-      from = to;
-    }
-  }
+export const hasUnpaidGaps = ({ terms, reviews }: DayPlan) =>
+  terms.gapsUnpaid || reviews.some(({ decision }) => decision === 'docked');
+
+/** Unpaid gaps count as the break wherever they fall, so only the rest of it comes off the time at work. */
+function lessUnpaidGaps({ terms }: DayPlan, { unpaidBreak }: ShiftOwed, present: Span[], gaps: Span[]) {
+  if (terms.breakPaid) return { regular: subtract(present, beyond(gaps, terms.breakMin)), breakTaken: [] };
+  const atWork = subtract(present, gaps);
+  const breakTaken = leading(intersect(atWork, unpaidBreak), terms.breakMin - lengthOf(gaps));
+  return { regular: subtract(atWork, breakTaken), breakTaken };
 }
 
-export function measureWork(plan: DayPlan, firstIn: Minute, lastOut: Minute, overtimeExempt: boolean) {
-  const { terms } = plan;
-  const { start, end, mealBreak } = shiftOwed(plan, firstIn);
-  const lateMin = pastGrace(plan, firstIn - start);
-  // Within grace, the day counts from the shift's start.
-  const arrived = lateMin ? firstIn : Math.min(firstIn, start);
-  const present = span(arrived, lastOut);
-  const inShift = intersect(present, span(start, end));
-  const regular = subtract(inShift, mealBreak);
-  const approved = subtract(intersect(present, plan.approvedOvertime), span(start, end));
-  const overtime = [
-    ...intersect(approved, span(-Infinity, start)),
-    ...intersect(present, span(end + terms.otThresholdMin, Infinity)),
-  ];
+function approvalsFor(plan: DayPlan, { moved }: ShiftOwed, afterShift: Span[]) {
+  const following = overtimeFollowingShift(plan, moved);
+  if (following === plan.approvedOvertime) return following;
+  // A call-back was worked at the hours that were filed, and stays there.
+  const clockedIn = (approved: Span[]) => lengthOf(intersect(afterShift, approved));
+  return clockedIn(plan.approvedOvertime) > clockedIn(following) ? plan.approvedOvertime : following;
+}
 
-  const nights = nightsAround(terms, arrived, lastOut);
-  const unplacedBreakAtNight = terms.breakStart ? [] : intersect(intersect(inShift, mealBreak), nights);
-  const straight = leading(regular, straightMinutesOf(plan));
-  const paidOvertime = overtimeExempt ? [] : unite(subtract(regular, straight), approved);
+/** Overtime that merely runs across a meal doesn't claim it. */
+function approvalsOfBreak({ terms, overtimeRequests, approvedOvertime }: DayPlan, { unpaidBreak }: ShiftOwed) {
+  if (terms.breakMin > LONG_BREAK_OVER_MIN) return approvedOvertime;
+  return unite(
+    [],
+    overtimeRequests.filter((request) => !subtract([request], unpaidBreak).length),
+  );
+}
 
-  const paidTime: PaidTime[] = [];
-  addPaidTime(paidTime, 'regular', false, subtract(straight, nights));
-  addPaidTime(paidTime, 'regular', true, intersect(straight, nights));
-  addPaidTime(paidTime, 'overtime', false, subtract(paidOvertime, nights));
-  addPaidTime(paidTime, 'overtime', true, intersect(paidOvertime, nights));
-  addPaidTime(paidTime, 'break', true, unplacedBreakAtNight);
+/** A shift is worked from the first in to the last out. */
+function measureShift(plan: DayPlan, shift: ShiftOwed, clocked: Span[], suspended: Span[]): Work {
+  const { start, end, unpaidBreak } = shift;
+  const { graceMin, otThresholdMin } = plan.terms;
+  const firstIn = clocked[0]![0];
+  const lastOut = clocked.at(-1)![1];
+  const lateMin = lateMinutes(plan, start, firstIn, suspended);
+  const missedStart = span(start, firstIn);
+  const forgiven = lateMin ? [] : firstIn - start <= graceMin ? missedStart : subtract(missedStart, suspended);
+  const inShift = span(Math.max(start, firstIn), Math.min(end, lastOut));
+  const gaps = clocked.length > 1 ? subtract(inShift, clocked) : [];
+  const present = unite(inShift, forgiven);
+  const { regular, breakTaken } = hasUnpaidGaps(plan)
+    ? lessUnpaidGaps(plan, shift, present, gaps)
+    : { regular: subtract(present, unpaidBreak), breakTaken: intersect(present, unpaidBreak) };
 
+  const afterShift = intersect(clocked, [[end, Infinity]]);
+  const workedBreak = intersect(clocked, breakTaken);
+  const approvals = approvalsFor(plan, shift, afterShift);
+  const approvedEarlier = approvals.length
+    ? [
+        ...intersect(intersect(clocked, approvals), [[-Infinity, start]]),
+        ...intersect(workedBreak, approvalsOfBreak(plan, shift)),
+      ]
+    : [];
+  const claimable = plan.terms.breakMin > LONG_BREAK_OVER_MIN ? [...workedBreak, ...afterShift] : afterShift;
   return {
-    regularMin: lengthOf(regular),
+    shift,
+    regular,
+    overtime: [...approvedEarlier, ...intersect(afterShift, [[end + otThresholdMin, Infinity]])],
+    approved: [...approvedEarlier, ...intersect(afterShift, approvals)],
+    unapproved: subtract(claimable, approvals),
+    breakTaken,
     lateMin,
-    undertimeMin: plan.restDay ? 0 : Math.max(0, end - lastOut),
-    otMin: lengthOf(overtime),
-    nightDiffMin: lengthOf(intersect([...regular, ...overtime], nights)) + lengthOf(unplacedBreakAtNight),
-    paidTime,
+    undertimeMin: lengthOf(subtract(span(lastOut, end), suspended)),
+    gapMin: lengthOf(gaps),
   };
+}
+
+/** With no hours to keep, only clocked time counts: a day's worth of it is regular, and the rest is overtime. */
+function measureCallIn(plan: DayPlan, clocked: Span[]): Work {
+  const { terms, regularMinutes, approvedOvertime } = plan;
+  const clockedMin = lengthOf(clocked);
+  const clockedOutMin = clocked.at(-1)![1] - clocked[0]![0] - clockedMin;
+  const mealMin = terms.breakPaid ? 0 : Math.min(terms.breakMin, MEAL_MIN);
+  const breakTaken = leading(
+    beyond(clocked, minutesBeforeBreak(plan)),
+    Math.min(mealMin - clockedOutMin, clockedMin - NO_MEAL_UP_TO_MIN),
+  );
+  const worked = subtract(clocked, breakTaken);
+  const regular = leading(worked, regularMinutes < FULL_DAY_FROM_MIN ? NORMAL_DAY_MIN : regularMinutes);
+  const extra = subtract(worked, regular);
+  return {
+    shift: null,
+    regular,
+    overtime: beyond(extra, terms.otThresholdMin),
+    approved: intersect(extra, approvedOvertime),
+    unapproved: subtract(extra, approvedOvertime),
+    breakTaken,
+    lateMin: 0,
+    undertimeMin: 0,
+    gapMin: 0,
+  };
+}
+
+/** Sorts a day's clocked time, of which there must be some, into regular time, overtime and the break. */
+export function measureWork(plan: DayPlan, punches: DayPunch[], clocked: Span[], suspended: Span[]): Work {
+  if (plan.restDay) return measureCallIn(plan, clocked);
+  const firstIn = clocked[0]![0];
+  const shift = shiftOwed(plan, firstIn);
+  const atOtherHours = !plan.approvedOvertime.length && Math.abs(firstIn - shift.start) > OTHER_HOURS_OVER_MIN;
+  if (atOtherHours && plan.holidays.some(isNonWorking)) return measureCallIn(plan, clocked);
+  const awayInstead =
+    punches.every(({ addedBy }) => addedBy === 'ob') && !overlapOf(clocked, plan.start, plan.end + plan.flexMin);
+  const kept = awayInstead ? shiftMovedBy(plan, shift.moved + firstIn - shift.start) : shift;
+  return measureShift(plan, kept, clocked, suspended);
 }

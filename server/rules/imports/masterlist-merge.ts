@@ -16,7 +16,11 @@ const NOUNS = { officeIds: 'office', shiftId: 'shift', payGroupId: 'pay group' }
 /** The number that the operator's first administrator gets, until the masterlist brings their real one. */
 const PLACEHOLDER_NUMBER = /^ADMIN-\d+$/;
 /** Where a row doesn't say which its rate is, one outside these bounds is more likely of the other kind. */
-const PLAUSIBLE_RATES = { daily: [0, pesos(6000)], monthly: [pesos(3000), Infinity] } as const;
+const PLAUSIBLE_RATES = {
+  hourly: [0, pesos(1500)],
+  daily: [0, pesos(6000)],
+  monthly: [pesos(3000), Infinity],
+} as const;
 
 /** Whether a cell only repeats what is stored, though a spreadsheet or a typist has worn it down. */
 function saysTheSame(name: ListedField, given: unknown, stored: unknown) {

@@ -11,7 +11,7 @@ export function masterlistRows(read: SheetRow<MasterlistFields>[], refuse: Refus
     const values = { ...fullName, ...rest };
     if (!dailyRate && !monthlyRate) return { row, values };
     const rateKind = values.rateKind ?? (dailyRate && monthlyRate ? undefined : dailyRate ? 'daily' : 'monthly');
-    const rate = rateKind && { daily: dailyRate, monthly: monthlyRate }[rateKind];
+    const rate = rateKind && { daily: dailyRate, monthly: monthlyRate, hourly: undefined }[rateKind];
     if (rate) return { row, values: { ...values, rate, rateKind } as typeof values };
     refuse(
       row,

@@ -1,5 +1,5 @@
-import type { AttendanceDay } from '@/server/rules/attendance/types';
-import { straightMinutesOf } from '@/server/rules/attendance/worked-time';
+import { straightMinutesOf } from '@/server/rules/attendance/shift-owed';
+import type { AttendanceDay, DayPlan } from '@/server/rules/attendance/types';
 import type { Law } from '@/shared/api/law';
 import { LINE_NAMES, type PayslipLine } from '@/shared/api/payslips';
 import { isWithin } from '@/shared/calendar';
@@ -8,21 +8,55 @@ import { formatPeso, sumOf } from '@/shared/money';
 import { PERIODS_PER_YEAR } from '@/shared/pay-calendar';
 import { unworkedHolidays } from './holiday-pay';
 import { isOnMaternityLeave } from './maternity';
-import type { RateOn } from './rates';
+import { type DayRate, IS_SALARY, minutesPerDailyRate, type RateOn } from './rates';
 import { reckon, subtracted, sumOfTerms, type Term, TimeTally } from './time-tally';
 import type { TimePayFacts } from './types';
 
 const straightMinutesWorked = (day: AttendanceDay) =>
   sumOf(day.paidTime, ({ kind, minutes }) => (kind === 'regular' ? minutes : 0));
-const earnedSomething = (day: AttendanceDay) => day.paidTime.length > 0 || day.paidLeaveDays > 0;
+const paidSuspendedMinutes = ({ record }: AttendanceDay) => record.suspension?.paidMin ?? 0;
+const earnedSomething = (day: AttendanceDay) =>
+  day.paidTime.length > 0 || day.paidLeaveDays > 0 || paidSuspendedMinutes(day) > 0;
 
-function dailyWages(days: AttendanceDay[], rateOn: RateOn): Term[] {
-  const [worked, leave] = [new TimeTally(rateOn), new TimeTally(rateOn)];
+function wagesFor(days: AttendanceDay[], rateOn: RateOn): Term[] {
+  const worked = new TimeTally(rateOn);
+  const leave = new TimeTally(rateOn);
+  const suspended = new TimeTally(rateOn);
   for (const day of days) {
-    worked.addMinutes(day.plan, straightMinutesWorked(day));
-    leave.addDays(day.plan, day.paidLeaveDays);
+    const { plan, paidLeaveDays } = day;
+    worked.addMinutes(plan, straightMinutesWorked(day));
+    if (plan.shiftsPerYear) leave.addMinutes(plan, paidLeaveDays * plan.regularMinutes);
+    else leave.addDays(plan, paidLeaveDays);
+    suspended.addMinutes(plan, paidSuspendedMinutes(day));
   }
-  return [...worked.terms('Worked'), ...leave.terms('Paid leave')];
+  return [...worked.terms('Worked'), ...leave.terms('Paid leave'), ...suspended.terms('Paid suspension')];
+}
+
+/** In a compressed week, each shift is worth an equal share of the year's salary. */
+function shiftRatesOf(rateOn: RateOn) {
+  const known: { base: DayRate; rate: DayRate }[] = [];
+  return (plan: DayPlan) => {
+    const base = rateOn(plan);
+    const daysPerYear = plan.shiftsPerYear;
+    if (!daysPerYear) return base;
+    let rate = known.find((each) => each.base === base && each.rate.daysPerYear === daysPerYear)?.rate;
+    if (!rate) {
+      rate = { ...base, daysPerYear, daily: base.monthly.times(120).over(Math.round(daysPerYear * 10)) };
+      known.push({ base, rate });
+    }
+    return rate;
+  };
+}
+
+/** The regular minutes of a day that a salary already pays for. */
+const salariedMinutesOf = (plan: DayPlan, rateOn: RateOn) =>
+  plan.terms.compressedWeek ? plan.regularMinutes : minutesPerDailyRate(plan, rateOn(plan));
+
+function timeBeyondTheUsualDay(days: AttendanceDay[], rateOn: RateOn): Term[] {
+  const beyond = new TimeTally(rateOn);
+  for (const day of days)
+    beyond.addMinutes(day.plan, Math.max(0, straightMinutesWorked(day) - salariedMinutesOf(day.plan, rateOn)));
+  return beyond.terms('Worked beyond the usual day');
 }
 
 /** A period's salary is spread evenly over its days that aren't rest days. */
@@ -41,15 +75,23 @@ function salaryFor(days: AttendanceDay[], { days: all, span }: TimePayFacts, rat
 }
 
 function salaryLessTimeMissed(days: AttendanceDay[], facts: TimePayFacts, rateOn: RateOn): Term[] {
-  const tally = () => new TimeTally(rateOn);
-  const [employed, absent, short, paid] = [tally(), tally(), tally(), tally()];
+  const shiftRateOn = shiftRatesOf(rateOn);
+  const employed = new TimeTally(shiftRateOn);
+  const absent = new TimeTally(shiftRateOn);
+  const short = new TimeTally(shiftRateOn);
+  const paid = new TimeTally(shiftRateOn);
   for (const day of days.filter(({ plan }) => plan.employed)) {
-    const [owed, worked] = [straightMinutesOf(day.plan), straightMinutesWorked(day)];
-    const deductible = (day.plan.workday && !day.upcoming) || isOnMaternityLeave(day.plan.date, facts);
+    const { plan } = day;
+    const wholeDay = salariedMinutesOf(plan, rateOn);
+    const dayLength = plan.shiftsPerYear ? wholeDay : undefined;
+    // A short day that was rostered docks nothing.
+    const owed = Math.min(straightMinutesOf(plan), wholeDay);
+    const worked = straightMinutesWorked(day) + paidSuspendedMinutes(day);
+    const deductible = (plan.workday && !day.upcoming) || isOnMaternityLeave(plan.date, facts);
     const missed = deductible ? Math.max(0, owed * (1 - day.paidLeaveDays) - worked) : 0;
-    employed.addMinutes(day.plan, owed);
-    (worked ? short : absent).addMinutes(day.plan, missed);
-    paid.addMinutes(day.plan, owed - missed);
+    employed.addMinutes(plan, wholeDay, dayLength);
+    (worked ? short : absent).addMinutes(plan, missed, dayLength);
+    if (missed < owed) paid.addMinutes(plan, wholeDay - missed, dayLength);
   }
   const salary = salaryFor(days, facts, rateOn);
   const whole = sumOfTerms(salary);
@@ -75,15 +117,16 @@ function salaryLessTimeMissed(days: AttendanceDay[], facts: TimePayFacts, rateOn
 /** The first 100% of regular time on days that aren't rest days, and paid leave. */
 export function basicPayLine(days: AttendanceDay[], facts: TimePayFacts, law: Law, rateOn: RateOn): PayslipLine {
   const scheduled = days.filter(({ plan }) => !plan.restDay);
-  const byKind = groupBy(scheduled, ({ plan }) => rateOn(plan).kind);
-  const terms = dailyWages(byKind.get('daily') ?? [], rateOn);
-  const salaried = byKind.get('monthly');
+  const bySalary = groupBy(scheduled, ({ plan }) => IS_SALARY[rateOn(plan).kind]);
+  const terms = wagesFor(bySalary.get(false) ?? [], rateOn);
+  const salaried = bySalary.get(true);
   if (salaried) {
     const earnsSalary = days.some((day) => earnedSomething(day) || (day.upcoming && day.plan.workday));
     terms.push(
       ...(earnsSalary
         ? salaryLessTimeMissed(salaried, facts, rateOn)
         : unworkedHolidays(salaried, facts, law, rateOn).terms('Regular holidays, with no work or paid leave')),
+      ...timeBeyondTheUsualDay(salaried, rateOn),
     );
   }
   return {

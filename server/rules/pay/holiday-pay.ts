@@ -1,11 +1,11 @@
 import { planDay } from '@/server/rules/attendance/plan';
+import { isClosed } from '@/server/rules/attendance/suspension';
 import type { AttendanceDay, DayPlan, PaidTime, ScheduleFacts } from '@/server/rules/attendance/types';
-import { minutesPerDailyRate } from '@/server/rules/attendance/worked-time';
 import type { Law } from '@/shared/api/law';
 import { addDays, type CalendarDate, type DateRange, datesIn, earlierOf, inForceOn, isWithin } from '@/shared/calendar';
 import { sumOf } from '@/shared/money';
 import { isOnMaternityLeave } from './maternity';
-import type { RateOn } from './rates';
+import { minutesPerDailyRate, type RateOn } from './rates';
 import { TimeTally } from './time-tally';
 import type { TimePayFacts } from './types';
 
@@ -14,7 +14,8 @@ export const LOOK_BACK_DAYS = 14;
 
 function lastWorkdayBefore(holiday: CalendarDate, facts: ScheduleFacts) {
   const earliest = addDays(holiday, -LOOK_BACK_DAYS);
-  const decides = (date: CalendarDate) => date < facts.employee.hiredOn || planDay(facts, date)?.workday;
+  const wasOpen = (plan?: DayPlan) => plan?.workday && !isClosed(plan);
+  const decides = (date: CalendarDate) => date < facts.employee.hiredOn || wasOpen(planDay(facts, date));
   return datesIn({ start: earliest, end: addDays(holiday, -1) }).findLast(decides) ?? earliest;
 }
 
@@ -29,10 +30,14 @@ export function firstDayNeeded(period: DateRange, facts: ScheduleFacts): Calenda
 export const holidayDateOf = (time: PaidTime, plan: DayPlan, law: Law) =>
   time.date !== plan.date && inForceOn(law.premiums, plan.date)!.holidaysFollowShiftDay ? plan.date : time.date;
 
+const qualifies = ({ punches, paidLeaveDays }: AttendanceDay) => punches.length > 0 || paidLeaveDays > 0;
+
 function isOwed(holiday: CalendarDate, { days, span }: TimePayFacts): boolean {
-  const before = days.findLast(({ plan, punches }) => plan.date < holiday && (plan.workday || punches.length > 0));
+  const before = days.findLast(
+    (day) => day.plan.date < holiday && ((day.plan.workday && !day.closed) || qualifies(day)),
+  );
   if (!before || before.plan.date < span.terms.hiredOn || before.plan.date < span.firstPeriodStart) return true;
-  return before.punches.length > 0 || before.paidLeaveDays > 0;
+  return qualifies(before);
 }
 
 /** The regular holidays that are owed on these days, less the share of a day that was worked on each. */
@@ -45,7 +50,7 @@ export function unworkedHolidays(days: AttendanceDay[], facts: TimePayFacts, law
       minutes: sumOf(day.paidTime, (time) =>
         time.kind === 'regular' && holidayDateOf(time, day.plan, law) === plan.date ? time.minutes : 0,
       ),
-      minutesPerDay: minutesPerDailyRate(day.plan),
+      minutesPerDay: minutesPerDailyRate(day.plan, rateOn(plan)),
     }));
     if (sumOf(worked, ({ minutes, minutesPerDay }) => minutes / minutesPerDay) >= 1) continue;
     tally.addDays(plan, holidays);

@@ -1,3 +1,4 @@
+import { FULL_DAY_FROM_MIN, NORMAL_DAY_MIN } from '@/server/rules/attendance/shift-owed';
 import type { DayPlan } from '@/server/rules/attendance/types';
 import { Exact } from '@/server/rules/exact';
 import type { RateKind } from '@/shared/api/employees';
@@ -10,25 +11,53 @@ export interface DayRate {
   monthly: Exact;
   daysPerYear: number;
 }
-export type RateOn = (plan: Pick<DayPlan, 'date' | 'restDaysPerWeek'>) => DayRate;
+export type RateOn = (plan: Pick<DayPlan, 'date' | 'restDaysPerWeek' | 'usualMinutes'>) => DayRate;
+
+/** A salary is paid for the period, less time missed. Wages are paid for the time worked. */
+export const IS_SALARY: Record<RateKind, boolean> = { hourly: false, daily: false, monthly: true };
 
 export const daysPerYearWith = (restDaysPerWeek: number) => [365, 313][restDaysPerWeek] ?? 261;
 
+function dailyRateOf(kind: RateKind, amount: number, daysPerYear: number, usualMinutes: number): Exact {
+  switch (kind) {
+    case 'hourly':
+      return Exact.of(amount * Math.min(usualMinutes, NORMAL_DAY_MIN), 60);
+    case 'daily':
+      return Exact.of(amount);
+    case 'monthly':
+      return Exact.of(amount * 12, daysPerYear);
+    default:
+      throw new RangeError(`There is no rate of the kind "${kind satisfies never}".`);
+  }
+}
+
 /** Days at the same rate get the same object, so that their time can be added up before it is priced. */
 export function ratesOf({ rates, span }: TimePayFacts): RateOn {
-  const known: (DayRate & { amount: number })[] = [];
-  return (plan) => {
-    const { kind, amount } = inForceOn(rates, plan.date)!;
-    const daysPerYear = span.terms.daysPerYear ?? daysPerYearWith(plan.restDaysPerWeek);
-    let rate = known.find((each) => each.amount === amount && each.kind === kind && each.daysPerYear === daysPerYear);
+  const known: (DayRate & { amount: number; usualMinutes: number })[] = [];
+  return ({ date, restDaysPerWeek, usualMinutes }) => {
+    const { kind, amount } = inForceOn(rates, date)!;
+    const daysPerYear = span.terms.daysPerYear ?? daysPerYearWith(restDaysPerWeek);
+    let rate = known.find(
+      (each) =>
+        each.amount === amount &&
+        each.kind === kind &&
+        each.daysPerYear === daysPerYear &&
+        (kind !== 'hourly' || each.usualMinutes === usualMinutes),
+    );
     if (!rate) {
-      const yearly = Exact.of(amount).times(kind === 'daily' ? daysPerYear : 12);
-      known.push((rate = { kind, amount, daysPerYear, daily: yearly.over(daysPerYear), monthly: yearly.over(12) }));
+      const daily = dailyRateOf(kind, amount, daysPerYear, usualMinutes);
+      rate = { kind, amount, usualMinutes, daysPerYear, daily, monthly: daily.times(daysPerYear).over(12) };
+      known.push(rate);
     }
     return rate;
   };
 }
 
-/** The rate on any date, with the rest days that the period ends with. */
-export const rateAt = (facts: TimePayFacts, date: CalendarDate) =>
-  ratesOf(facts)({ date, restDaysPerWeek: facts.days.at(-1)!.plan.restDaysPerWeek });
+/** The rate on any date, with the schedule that the period ends with. */
+export const rateAt = (facts: TimePayFacts, date: CalendarDate) => ratesOf(facts)({ ...facts.days.at(-1)!.plan, date });
+
+/** The minutes that one daily rate pays for: the usual shift's, or the day's own where both are full days. */
+export function minutesPerDailyRate({ regularMinutes, usualMinutes }: DayPlan, { kind }: DayRate) {
+  const bothFull = kind !== 'hourly' && Math.min(regularMinutes, usualMinutes) >= FULL_DAY_FROM_MIN;
+  return Math.min(bothFull ? regularMinutes : usualMinutes, NORMAL_DAY_MIN);
+}

@@ -1,9 +1,9 @@
 import { missingPunchOf, unapprovedOvertimeOf } from '@/server/rules/attendance/loose-ends';
-import { lengthOf } from '@/server/rules/attendance/spans';
 import { minimumWageIn } from '@/server/rules/statutory/amounts';
 import type { Problem } from '@/shared/api/payroll';
 import { isEarning, LINE_NAMES } from '@/shared/api/payslips';
 import { EXCEPTIONS } from '@/shared/api/time-records';
+import { lengthOf } from '@/shared/attendance/spans';
 import { type CalendarDate, laterOf, yearOf } from '@/shared/calendar';
 import { codesOf } from '@/shared/collections';
 import { instantOfMinute, type Minute } from '@/shared/company-time';
@@ -34,7 +34,7 @@ function* attendanceProblems(time: TimePayFacts, now: Minute): Generator<Problem
     const last = day.punches.at(-1);
     if (last?.type === 'in' && now <= day.closes) yield { kind: 'clocked_in', date, detail: `In since ${clock(last)}` };
     if (day.strays.length) yield { kind: 'stray_punch', date, detail: day.strays.map(clock).join(', ') };
-    const overtime = lengthOf(unapprovedOvertimeOf(day, time.span.terms.overtimeExempt));
+    const overtime = lengthOf(unapprovedOvertimeOf(day));
     if (overtime) yield { kind: 'unapproved_overtime', date, detail: formatMinutes(overtime) };
   }
 }

@@ -1,12 +1,14 @@
+import type { AttendanceDay } from '@/server/rules/attendance/types';
 import type { Law } from '@/shared/api/law';
 import { LINE_NAMES } from '@/shared/api/payslips';
+import { NEIGHBOURING_DAYS } from '@/shared/attendance/pairing';
 import { addDays, isWithin } from '@/shared/calendar';
-import { minuteAt } from '@/shared/company-time';
+import { DAY_MIN, minuteAt } from '@/shared/company-time';
 import { basicPayLine } from './basic-pay';
 import { unworkedHolidays } from './holiday-pay';
 import { type Earned, partsOf, wholly } from './parts';
 import { premiumPay } from './premium-pay';
-import { ratesOf } from './rates';
+import { IS_SALARY, ratesOf } from './rates';
 import { reckon } from './time-tally';
 import type { PaidSpan, TimePayFacts } from './types';
 
@@ -20,7 +22,7 @@ export function timePay(facts: TimePayFacts, law: Law): Earned[] {
 
   // A monthly salary already covers holidays.
   const holidays = unworkedHolidays(
-    days.filter(({ plan }) => plan.holidays.length && rateOn(plan).kind === 'daily'),
+    days.filter(({ plan }) => plan.holidays.length && !IS_SALARY[rateOn(plan).kind]),
     facts,
     law,
     rateOn,
@@ -34,8 +36,15 @@ export function timePay(facts: TimePayFacts, law: Law): Earned[] {
   return [...earned, ...premiumPay(days, facts.holidays, law, rateOn)];
 }
 
+/** Someone who is still clocked in can go on into the next days' shifts, and their out then completes this day too. */
+function lastChangeOf({ closes, punches, strays }: AttendanceDay) {
+  const stillIn =
+    punches.at(-1)?.type === 'in' || strays.at(-1)?.type === 'in' || punches.at(-1)?.addedBy === 'handover';
+  return stillIn ? closes + NEIGHBOURING_DAYS * DAY_MIN : closes;
+}
+
 export const paidSpanOf = ({ span, days }: TimePayFacts, earned: Earned[]): PaidSpan => ({
   ...span,
   paid: partsOf(earned),
-  closes: Math.max(minuteAt(addDays(span.end, 1), '00:00'), ...days.map(({ closes }) => closes)),
+  closes: Math.max(minuteAt(addDays(span.end, 1), '00:00'), ...days.map(lastChangeOf)),
 });

@@ -1,10 +1,9 @@
 import type { DayPlan } from '@/server/rules/attendance/types';
-import { minutesPerDailyRate } from '@/server/rules/attendance/worked-time';
 import { Exact } from '@/server/rules/exact';
 import type { CalendarDate } from '@/shared/calendar';
 import { formatMinutes } from '@/shared/format';
 import { formatPeso } from '@/shared/money';
-import type { DayRate, RateOn } from './rates';
+import { type DayRate, minutesPerDailyRate } from './rates';
 import { closingSteps, formatPrice } from './workings';
 
 /** One step of a line: an exact amount, and the words that show it. */
@@ -37,14 +36,15 @@ export class TimeTally {
   private readonly times: { rate: DayRate; minutesPerDay: number; minutes: number }[] = [];
 
   constructor(
-    private readonly rateOn: RateOn,
+    private readonly rateOn: (plan: DayPlan) => DayRate,
     private readonly percent = 100,
   ) {}
 
   /** Takes half minutes, which half of an odd shift gives, and negative ones. */
-  addMinutes(plan: DayPlan, minutes: number, minutesPerDay = minutesPerDailyRate(plan)) {
+  addMinutes(plan: DayPlan, minutes: number, dayLength?: number) {
     if (!minutes) return;
     const rate = this.rateOn(plan);
+    const minutesPerDay = dayLength ?? minutesPerDailyRate(plan, rate);
     const time = this.times.find((each) => each.rate === rate && each.minutesPerDay === minutesPerDay);
     if (time) time.minutes += minutes;
     else this.times.push({ rate, minutesPerDay, minutes });
@@ -52,7 +52,7 @@ export class TimeTally {
   }
 
   addDays(plan: DayPlan, days: number) {
-    this.addMinutes(plan, days * minutesPerDailyRate(plan));
+    if (days) this.addMinutes(plan, days * minutesPerDailyRate(plan, this.rateOn(plan)));
   }
 
   terms(heading: string): Term[] {

@@ -1,9 +1,9 @@
 import { planDays } from '@/server/rules/attendance/plan';
-import type { ApprovedRequest, ScheduleFacts } from '@/server/rules/attendance/types';
+import type { FiledRequest, ScheduleFacts } from '@/server/rules/attendance/types';
 import { datesIn } from '@/shared/calendar';
 import type { LeaveDay } from './leave-ledger';
 
-export type LeaveSpan = Pick<ApprovedRequest, 'dateFrom' | 'dateTo' | 'half'>;
+export type LeaveSpan = Pick<FiledRequest, 'dateFrom' | 'dateTo' | 'half'>;
 
 /** The days that a leave costs under the schedule, roster and holidays as they now stand. */
 export function daysCoveredBy(

@@ -115,6 +115,8 @@ export const LAW: Law = {
       overtimeOnPremiumDay: 130,
       night: 10,
       holidaysFollowShiftDay: false,
+      restDayWorkNeedsApproval: false,
+      suspensionPaidAfterMin: 360,
     },
   ],
   benefits: [

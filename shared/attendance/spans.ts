@@ -28,8 +28,24 @@ export const subtract = (spans: Span[], holes: Span[]): Span[] =>
     spans,
   );
 
-export const unite = (spans: Span[], others: Span[]): Span[] =>
-  others.length ? [...spans, ...subtract(others, spans)].sort((a, b) => a[0] - b[0]) : spans;
+/** Those that meet or overlap become one. */
+export function unite(spans: Span[], others: Span[]): Span[] {
+  if (!others.length) return spans;
+  const united: Span[] = [];
+  for (const next of [...spans, ...others].sort((a, b) => a[0] - b[0])) {
+    const last = united.at(-1);
+    if (last && next[0] <= last[1]) united[united.length - 1] = [last[0], Math.max(last[1], next[1])];
+    else united.push(next);
+  }
+  return united;
+}
+
+/** How many of the spans' minutes lie between `from` and `to`. */
+export const overlapOf = (spans: readonly Span[], from: Minute, to: Minute) =>
+  sumOf(spans, (each) => Math.max(0, Math.min(each[1], to) - Math.max(each[0], from)));
+
+/** Zero where they meet or overlap. */
+export const gapBetween = (a: Span, b: Span) => Math.max(0, a[0] - b[1], b[0] - a[1]);
 
 /** The first `minutes` of the spans. */
 export function leading(spans: Span[], minutes: number): Span[] {
@@ -41,3 +57,6 @@ export function leading(spans: Span[], minutes: number): Span[] {
   }
   return taken;
 }
+
+/** What is left of the spans after their first `minutes`. */
+export const beyond = (spans: Span[], minutes: number) => subtract(spans, leading(spans, minutes));

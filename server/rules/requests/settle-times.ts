@@ -1,0 +1,83 @@
+import { spansOf } from '@/server/rules/attendance/stretches';
+import type { RequestTimes } from '@/server/rules/attendance/request-times';
+import type { AttendanceDay, FiledRequest, RequestDay } from '@/server/rules/attendance/types';
+import { lastFirstInOf, opensRestDay, windowAfterFirstIn } from '@/shared/attendance/choose-day';
+import { OPENS_BEFORE_START_MIN } from '@/shared/attendance/shift-day';
+import { gapBetween, overlapOf, type Span } from '@/shared/attendance/spans';
+import {
+  type ClockTime,
+  DAY_MIN,
+  midnightOf,
+  type Minute,
+  minuteAt,
+  minutesBetween,
+  nextMinuteShowing,
+} from '@/shared/company-time';
+
+/** `dayFrom` and `dayTo` say how many days after the shift day a time is, where the form has moved it. */
+export type TimeClaim = Pick<FiledRequest, 'type' | 'timeFrom' | 'timeTo'> & {
+  dayFrom?: number | null;
+  dayTo?: number | null;
+};
+
+const hoursOf = ({ plan }: AttendanceDay): Span => [plan.start, plan.end + plan.flexMin];
+
+function overtimeStart(day: AttendanceDay, onDate: Minute, length: number): Minute {
+  const { plan, record } = day;
+  const nextDay = onDate + DAY_MIN;
+  if (plan.restDay)
+    return overlapOf([hoursOf(day), ...spansOf(record.stretches)], nextDay, nextDay + length) ? nextDay : onDate;
+  const eveningBefore = onDate - DAY_MIN;
+  const starts = [...(eveningBefore >= plan.start - OPENS_BEFORE_START_MIN ? [eveningBefore] : []), onDate, nextDay];
+  const gapOf = (from: Minute) => Math.min(...plan.due.map((due) => gapBetween(due, [from, from + length])));
+  const least = Math.min(...starts.map(gapOf));
+  const nearest = starts.filter((from) => gapOf(from) === least);
+  // On a 24-hour duty every time lies inside the shift on one of the dates, where it would be no overtime.
+  return nearest.findLast((from) => from < plan.start || from + length > plan.end) ?? nearest.at(-1)!;
+}
+
+function businessStart(day: AttendanceDay, onDate: Minute, length: number): Minute {
+  const inShift = (from: Minute) => overlapOf([hoursOf(day)], from, from + length);
+  return inShift(onDate + DAY_MIN) > inShift(onDate) ? onDate + DAY_MIN : onDate;
+}
+
+function missedIn(day: AttendanceDay, time: ClockTime): Minute {
+  const { plan } = day;
+  const inWindow = nextMinuteShowing(time, plan.opens);
+  return inWindow > lastFirstInOf(plan) && opensRestDay(day, inWindow) ? minuteAt(plan.date, time) : inWindow;
+}
+
+function missedOut({ plan, record }: AttendanceDay, time: ClockTime, timeIn: Minute | null): Minute {
+  // A rest day's hours run from its in.
+  const end = plan.restDay && timeIn !== null ? timeIn + plan.end - plan.start : (record.hours?.[1] ?? plan.end);
+  const nearestEnd = nextMinuteShowing(time, end - DAY_MIN / 2);
+  return timeIn !== null && nearestEnd <= timeIn ? nextMinuteShowing(time, timeIn + 1) : nearestEnd;
+}
+
+/** The minutes that a request's clock times mean on one shift day, as that day stands at filing. */
+export function settleTimes({ type, timeFrom, timeTo, dayFrom, dayTo }: TimeClaim, day: AttendanceDay): RequestTimes {
+  const { date } = day.plan;
+  const moved = (time: ClockTime, days: number | null | undefined) =>
+    days === null || days === undefined ? undefined : minuteAt(date, time) + days * DAY_MIN;
+  if (type === 'missed_punch') {
+    const from = timeFrom ? (moved(timeFrom, dayFrom) ?? missedIn(day, timeFrom)) : undefined;
+    const to = timeTo ? (moved(timeTo, dayTo) ?? missedOut(day, timeTo, from ?? day.record.firstIn)) : undefined;
+    return { from, to };
+  }
+  if (!timeFrom || !timeTo) return {};
+  const length = minutesBetween(timeFrom, timeTo);
+  const startOf = type === 'ot' ? overtimeStart : businessStart;
+  const from = moved(timeFrom, dayFrom) ?? startOf(day, minuteAt(date, timeFrom), length);
+  return { from, to: from + length };
+}
+
+/** The last minute at which the day, with a missed in added, takes an out. */
+export const lastOutOf = (day: AttendanceDay, { from }: RequestTimes) =>
+  (from !== undefined && opensRestDay(day, from) ? windowAfterFirstIn(day, from) : day).closes;
+
+/** Settled times as a request keeps them. */
+export const requestDayOf = (date: RequestDay['date'], { from, to }: RequestTimes): RequestDay => ({
+  date,
+  from: from === undefined ? null : from - midnightOf(date),
+  to: to === undefined ? null : to - midnightOf(date),
+});
