@@ -84,10 +84,10 @@ export function pairPunches<Plan extends ShiftDay>(plans: readonly Plan[], accep
     const placedIn = placeAlone(timeIn);
     const dayOfOut = placeAlone(timeOut);
     const dayOfIn = placedIn ?? keepStray(timeIn, ifPartOf(dayOfOut, timeIn.at, timeOut.at));
-    const stayedOn = placedIn ? ifPartOf(placedIn, timeIn.at, timeOut.at) : dayOfIn;
-    if (!dayOfOut) keepStray(timeOut, stayedOn);
+    if (!dayOfOut) keepStray(timeOut, placedIn ? ifPartOf(placedIn, timeIn.at, timeOut.at) : dayOfIn);
     const endsOtherWork = dayOfOut && overlapOf(dayOfOut.plan.due, -Infinity, timeOut.at) > 0;
-    if (placedIn && stayedOn && !endsOtherWork && !timeOut.addedBy) placedIn.lateOut = timeOut;
+    if (placedIn && !endsOtherWork && !timeOut.addedBy && timeOut.at <= placedIn.plan.end + LONGEST_OVERTIME_MIN)
+      placedIn.lateOut = timeOut;
   }
 
   function placeStretch(timeIn: DayPunch, timeOut: DayPunch) {
