@@ -15,6 +15,13 @@ export const exactText = customType<{ data: string }>({
 export const words = (length: number) => varchar({ length });
 /** One of a list of codes that the contract checks. The list can grow without a migration. */
 export const code = <Code extends string>() => varchar({ length: 40 }).$type<Code>();
+/** Some codes, joined by commas as `find_in_set` takes them. Equal sets are stored alike, so SQL can group by one. */
+export const codeSet = <Code extends string>() =>
+  customType<{ data: Code[]; driverData: string }>({
+    dataType: () => 'varchar(500) character set ascii collate ascii_bin',
+    toDriver: (codes) => [...new Set(codes)].sort().join(),
+    fromDriver: (stored) => (stored ? (stored.split(',') as Code[]) : []),
+  })();
 export const calendarDate = () => date({ mode: 'string' });
 export const clockTime = () => char({ length: 5 });
 export const instant = () => datetime({ fsp: 3 });

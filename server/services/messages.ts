@@ -1,9 +1,12 @@
 import { and, eq, inArray, isNull } from 'drizzle-orm';
 import { insertAll } from '@/server/db/bulk';
 import { messages } from '@/server/db/schema/messages';
+import type { MessagePhrase } from '@/shared/message-wording';
 import type { Context } from './context';
 
-export type NewMessage = Omit<typeof messages.$inferInsert, 'id' | 'position' | 'sentAt' | 'readAt'>;
+export type NewMessage = Pick<typeof messages.$inferInsert, 'employeeId' | 'kind' | 'subjectId'> & {
+  phrase: MessagePhrase;
+};
 
 /** Stores messages for employees' apps to collect. Inside a transaction, nobody sees them unless it commits. */
 export const notify = ({ db, clock }: Pick<Context, 'db' | 'clock'>, outgoing: NewMessage[]) =>

@@ -12,6 +12,9 @@ const message = z.object({
   subjectId: id.nullable(),
   title: z.string(),
   body: z.string(),
+  /** What `title` and `body` were worded from. A message from before release 1.2.0 has no key. */
+  key: z.string().nullable(),
+  values: z.array(z.unknown()),
   sentAt: instant,
   readAt: instant.nullable(),
 });

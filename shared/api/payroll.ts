@@ -15,7 +15,6 @@ export const draftChanges = z.array(
 );
 export type DraftChange = z.output<typeof draftChanges>[number];
 
-/** Drafts store these by their position, so a new one goes last. */
 export const PROBLEM_KINDS = {
   missing_punch: 'Missing punches',
   clocked_in: 'Still clocked in',

@@ -1,7 +1,6 @@
 import { expect, test } from 'vitest';
 import { enrol, uploadJpeg } from '@/dev/company/steps';
 import { media } from '@/server/db/schema/media';
-import { messages } from '@/server/db/schema/messages';
 import { findLookalikes } from '@/server/features/enrolment/lookalikes';
 import { enrolmentApi } from '@/shared/api/enrolment';
 import { punchReviewApi } from '@/shared/api/punch-review';
@@ -9,6 +8,7 @@ import { DAY_MS } from '@/shared/calendar';
 import { refusalOf, serverForTests } from '@/test/support/api';
 import { setUpCompany } from '@/test/support/company';
 import { beside, faces, farAway, retouch } from '@/test/support/faces';
+import { sentMessages } from '@/test/support/messages';
 
 const server = serverForTests();
 
@@ -55,7 +55,7 @@ test('a declined photo is deleted, and the employee is told why', async () => {
   const [{ id }] = (await hr(enrolmentApi.offered, {})).rows;
   await hr(enrolmentApi.decline, { id, reason: 'Take off the cap' });
   expect(await server.context.db.$count(media)).toBe(0);
-  expect(await server.context.db.select().from(messages)).toMatchObject([{ body: 'Take off the cap' }]);
+  expect(await sentMessages(server)).toMatchObject([{ body: 'Take off the cap' }]);
   expect(await refusalOf(hr(enrolmentApi.approve, { id }))).toMatchObject({ status: 404 });
 });
 

@@ -1,7 +1,11 @@
+import { strFromU8, unzipSync } from 'fflate';
 import { expect, test } from 'vitest';
+import { messages } from '@/server/db/schema/messages';
 import { atomically } from '@/server/services/context';
 import { notify } from '@/server/services/messages';
+import { announcementApi } from '@/shared/api/announcements';
 import { messageApi } from '@/shared/api/messages';
+import { privacyApi } from '@/shared/api/privacy';
 import { serverForTests } from '@/test/support/api';
 import { setUpCompany } from '@/test/support/company';
 
@@ -9,7 +13,7 @@ const server = serverForTests();
 const send = (context, { id }, ...titles) =>
   notify(
     context,
-    titles.map((title) => ({ employeeId: id, kind: 'announcement', title, body: '' })),
+    titles.map((title) => ({ employeeId: id, kind: 'announcement', phrase: ['announcement', title, ''] })),
   );
 const titlesOf = (messages) => messages.map(({ title }) => title);
 
@@ -50,4 +54,33 @@ test('employees list, count and mark only their own messages', async () => {
   expect(await unread()).toEqual([2, 1]);
   await ana.call(messageApi.markRead, {});
   expect(await unread()).toEqual([0, 1]);
+});
+
+test('a message comes in words and as data, and one from an earlier release keeps its text', async () => {
+  const ana = await (await setUpCompany(server)).hire();
+  const earlier = { title: 'Your payslip is ready', body: 'For 16–31 May 2026' };
+  const envelope = { employeeId: ana.id, kind: 'payslip' };
+  await server.context.db.insert(messages).values({ ...envelope, ...earlier, sentAt: server.clock.now() });
+  await notify(server.context, [{ ...envelope, phrase: ['tax_form_ready', 2025] }]);
+
+  const expected = [
+    { ...earlier, key: null, values: [] },
+    { title: 'Your BIR 2316 for 2025 is ready', key: 'tax_form_ready', values: [2025] },
+  ];
+  expect((await ana.call(messageApi.list, {})).rows.toReversed()).toMatchObject(expected);
+  expect((await ana.call(messageApi.collect, { after: 0 })).messages).toMatchObject(expected);
+  const files = unzipSync((await ana.call(privacyApi.download, {})).bytes);
+  expect(JSON.parse(strFromU8(files['my-data.json'])).messages).toMatchObject(expected);
+});
+
+test('a withdrawn announcement leaves no text in a message from an earlier release', async () => {
+  const { hr } = await setUpCompany(server);
+  const { db } = server.context;
+  const text = { title: 'Sent by mistake', body: 'A private matter' };
+  const { id } = await hr(announcementApi.create, text);
+  await db.update(messages).set({ ...text, phrase: null });
+  await hr(announcementApi.archive, { id, archived: true });
+  expect(await db.select().from(messages)).toMatchObject([
+    { phrase: ['announcement_withdrawn'], title: null, body: null },
+  ]);
 });

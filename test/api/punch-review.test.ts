@@ -4,7 +4,6 @@ import { clientFor, sessionOf } from '@/dev/company/actors';
 import { honestSubmission, uploadJpeg } from '@/dev/company/steps';
 import { auditEntries } from '@/server/db/schema/audit';
 import { factChanges } from '@/server/db/schema/fact-changes';
-import { messages } from '@/server/db/schema/messages';
 import { messageApi } from '@/shared/api/messages';
 import { punchReviewApi } from '@/shared/api/punch-review';
 import { punchApi } from '@/shared/api/punches';
@@ -13,6 +12,7 @@ import { DAY_MS } from '@/shared/calendar';
 import { refusalOf, serverForTests } from '@/test/support/api';
 import { manila, setUpCompany } from '@/test/support/company';
 import { faces } from '@/test/support/faces';
+import { sentMessages } from '@/test/support/messages';
 
 const server = serverForTests();
 
@@ -21,7 +21,7 @@ async function setUp() {
   return { ...company, ana: await company.hire({ face: faces.own }) };
 }
 const logged = (action) => server.context.db.select().from(auditEntries).where(eq(auditEntries.action, action));
-const told = async () => (await server.context.db.select().from(messages)).map(({ title }) => title);
+const told = async () => (await sentMessages(server)).map(({ title }) => title);
 const firstIn = async (employee) => (await employee.call(timeRecordApi.myDay, { date: '2026-06-01' })).firstIn;
 
 test('a rejected punch that is sent to HR and accepted counts at its own time, with the reason logged', async () => {

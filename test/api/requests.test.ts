@@ -1,7 +1,6 @@
 import { expect, test } from 'vitest';
 import { actingAs } from '@/dev/company/actors';
 import { runPayroll, uploadJpeg } from '@/dev/company/steps';
-import { messages } from '@/server/db/schema/messages';
 import { handOverFromLeavers } from '@/server/features/requests/hand-over';
 import { approvalChainApi, chainSetApi } from '@/shared/api/approval-chains';
 import { adminApprovalApi, approvalApi } from '@/shared/api/approvals';
@@ -15,6 +14,7 @@ import { timeRecordApi } from '@/shared/api/time-records';
 import { refusalOf, serverForTests } from '@/test/support/api';
 import { manila, setUpCompany } from '@/test/support/company';
 import { faces } from '@/test/support/faces';
+import { sentMessages } from '@/test/support/messages';
 import { decide, OVERTIME, setUpApprovers } from '@/test/support/requests';
 
 const server = serverForTests();
@@ -23,9 +23,7 @@ const pendingFor = async (person) => (await person.call(approvalApi.count, {})).
 const approvedMinutes = async (person) =>
   (await person.call(timeRecordApi.myDay, { date: '2026-06-01' })).approvedOtMin;
 const messagesTo = async ({ id }) =>
-  (await server.context.db.select().from(messages).orderBy(messages.id))
-    .filter(({ employeeId }) => employeeId === id)
-    .map(({ title }) => title);
+  (await sentMessages(server)).filter(({ employeeId }) => employeeId === id).map(({ title }) => title);
 
 test('a request passes its tiers in order, and each person is told at their turn', async () => {
   const { ana, marco, grace } = await setUpApprovers(server, { tiers: 2 });
@@ -123,7 +121,7 @@ test('the administrators are told once of each request that a leaver would have 
   ];
   async function timesTold() {
     await Promise.all([1, 2].map(() => handOverFromLeavers.run(server.context)));
-    return (await server.context.db.select().from(messages)).filter(({ employeeId }) => employeeId === admin.id).length;
+    return (await sentMessages(server)).filter(({ employeeId }) => employeeId === admin.id).length;
   }
   await decide(marco, early, 'approve');
   await grace.change({ separatedOn: '2026-06-01' });

@@ -11,7 +11,14 @@ import { startSite } from './site';
 
 async function killWhileMigrating(mysql) {
   const server = spawn(process.execPath, ['dist/server/index.js'], {
-    env: { ...process.env, ...LOCAL_SETTINGS, DATABASE_URL: mysql.url, PORT: String(await freePort()) },
+    env: {
+      ...process.env,
+      ...LOCAL_SETTINGS,
+      DATABASE_URL: mysql.url,
+      SMTP_URL: `smtp://127.0.0.1:${await freePort()}`,
+      PORT: String(await freePort()),
+    },
+    stdio: 'inherit',
   });
   const ended = once(server, 'close');
   await until('some tables were made', async () => (await mysql.query('show tables in tapat')).length > 5).finally(() =>

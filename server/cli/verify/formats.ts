@@ -11,6 +11,7 @@ import { holidays } from '@/server/db/schema/holidays';
 import { importFiles } from '@/server/db/schema/imports';
 import { lawTables } from '@/server/db/schema/law';
 import { leaveTypes } from '@/server/db/schema/leave';
+import { messages } from '@/server/db/schema/messages';
 import { payGroups, payPeriods } from '@/server/db/schema/pay-groups';
 import { openingBalances } from '@/server/db/schema/pay-items';
 import { payslipDetails } from '@/server/db/schema/payslips';
@@ -22,6 +23,7 @@ import type { StoredFormat } from '@/server/db/stored/format';
 import { storedImportCounts } from '@/server/db/stored/imports';
 import { storedLawTable } from '@/server/db/stored/law';
 import { storedLeaveTerms } from '@/server/db/stored/leave';
+import { storedMessage } from '@/server/db/stored/messages';
 import { storedOpeningBalance } from '@/server/db/stored/opening-balances';
 import { storedCitations, storedCutoffRules, storedRunCosts, storedRunFailures } from '@/server/db/stored/pay-groups';
 import { storedLines } from '@/server/db/stored/payslip-lines';
@@ -50,6 +52,7 @@ export const JSON_COLUMNS: [MySqlColumn, Format][] = [
   [importFiles.saved, storedImportCounts],
   [lawTables.figures, storedLawTable],
   [leaveTypes.terms, storedLeaveTerms],
+  [messages.phrase, storedMessage],
   [openingBalances.balance, storedOpeningBalance],
   [payGroups.cutoffRules, storedCutoffRules],
   [payPeriods.citations, storedCitations],

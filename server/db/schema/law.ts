@@ -1,4 +1,4 @@
-import { int, mysqlTable } from 'drizzle-orm/mysql-core';
+import { mysqlTable } from 'drizzle-orm/mysql-core';
 import { code, json, primaryId } from '@/server/db/columns';
 import { storedLawTable } from '@/server/db/stored/law';
 import type { LawKind } from '@/shared/api/law';
@@ -7,6 +7,5 @@ import type { LawKind } from '@/shared/api/law';
 export const lawTables = mysqlTable('law_tables', {
   id: primaryId(),
   kind: code<LawKind>().notNull(),
-  format: int().notNull().default(1),
   figures: json(storedLawTable).notNull(),
 });

@@ -1,5 +1,6 @@
 import { bigint, index, int, mysqlTable } from 'drizzle-orm/mysql-core';
-import { code, instant, uuid, words } from '@/server/db/columns';
+import { code, instant, json, uuid, words } from '@/server/db/columns';
+import { storedMessage } from '@/server/db/stored/messages';
 import type { Message } from '@/shared/api/messages';
 
 export const messages = mysqlTable(
@@ -12,8 +13,10 @@ export const messages = mysqlTable(
     kind: code<Message['kind']>().notNull(),
     /** The request, announcement, payslip or punch that it is about. */
     subjectId: uuid(),
-    title: words(200).notNull(),
-    body: words(1000).notNull(),
+    phrase: json(storedMessage),
+    /** Only a message from before release 1.2.0 has these two, in place of a phrase. */
+    title: words(200),
+    body: words(1000),
     sentAt: instant().notNull(),
     readAt: instant(),
   },

@@ -102,7 +102,6 @@ export const openingBalances = mysqlTable(
   {
     employeeId: ownedByEmployee(),
     year: int().notNull(),
-    format: int().notNull().default(1),
     balance: json(storedOpeningBalance).notNull(),
   },
   (table) => [primaryKey({ columns: [table.employeeId, table.year] })],

@@ -1,4 +1,4 @@
-import { int, mysqlTable, primaryKey } from 'drizzle-orm/mysql-core';
+import { mysqlTable, primaryKey } from 'drizzle-orm/mysql-core';
 import { calendarDate, instant, json, uuid } from '@/server/db/columns';
 import type { PaidSpan } from '@/server/rules/pay/types';
 
@@ -22,7 +22,6 @@ export const paidSpans = mysqlTable(
     employeeId: uuid().notNull(),
     start: calendarDate().notNull(),
     closesAt: instant().notNull(),
-    format: int().notNull().default(1),
     span: json<PaidSpan>().notNull(),
   },
   (table) => [primaryKey({ columns: [table.employeeId, table.start] })],

@@ -1,8 +1,9 @@
-import { char, index, int, mysqlTable, unique } from 'drizzle-orm/mysql-core';
+import { char, index, mysqlTable, unique } from 'drizzle-orm/mysql-core';
 import {
   calendarDate,
   centavos,
   code,
+  codeSet,
   exactText,
   flag,
   instant,
@@ -24,6 +25,7 @@ import {
 } from '@/server/db/stored/payslips';
 import { storedProblems } from '@/server/db/stored/problems';
 import type { DayRecord } from '@/server/rules/attendance/types';
+import type { ProblemKind } from '@/shared/api/payroll';
 import type { PayslipKind } from '@/shared/api/payslips';
 import { payPeriods } from './pay-groups';
 
@@ -55,8 +57,8 @@ export const payslips = mysqlTable(
     /** A held payslip stays out of bank files. */
     held: flag(),
     releasedAt: instant(),
-    /** A bit for each kind of problem that the review found. */
-    problemKinds: int().notNull(),
+    /** What the review found. */
+    problemKinds: codeSet<ProblemKind>().notNull(),
     /** Tells a posting whether the draft still stands, without reading it back. */
     digest: exactText().notNull(),
   },
@@ -71,7 +73,6 @@ export const payslipDetails = mysqlTable('payslip_details', {
   payslipId: uuid()
     .primaryKey()
     .references(() => payslips.id, { onDelete: 'cascade' }),
-  format: int().notNull().default(1),
   lines: json(storedLines).notNull(),
   items: json(storedTaxItems).notNull(),
   employer: json(storedEmployerShares).notNull(),

@@ -11,6 +11,7 @@ import { type Context, today } from '@/server/services/context';
 import { notify } from '@/server/services/messages';
 import { announcementApi } from '@/shared/api/announcements';
 import { idsOf } from '@/shared/collections';
+import type { MessagePhrase } from '@/shared/message-wording';
 import { excerptOf } from './reading';
 
 type Announcement = typeof announcements.$inferSelect;
@@ -35,12 +36,14 @@ async function withReadCounts(context: Context, rows: Announcement[]) {
   return rows.map((row) => ({ ...row, audience, readCount: (all.get(row.id) ?? 0) - (gone.get(row.id) ?? 0) }));
 }
 
-async function tellEveryone(context: Context, { id, title, body }: Announcement) {
+const quoting = ({ title, body }: Announcement): MessagePhrase => ['announcement', title, excerptOf(body)];
+
+async function tellEveryone(context: Context, announcement: Announcement) {
   const audience = await context.db
     .select({ employeeId: employees.id })
     .from(employees)
     .where(isActiveOn(today(context)));
-  const message = { kind: 'announcement' as const, subjectId: id, title, body: excerptOf(body) };
+  const message = { kind: 'announcement' as const, subjectId: announcement.id, phrase: quoting(announcement) };
   await notify(
     context,
     audience.map((reader) => ({ ...reader, ...message })),
@@ -49,12 +52,15 @@ async function tellEveryone(context: Context, { id, title, body }: Announcement)
 
 /** Each person's message quotes the announcement, so it follows a correction and must not outlive a withdrawal. */
 async function reviseMessages({ db, clock }: Context, id: string, announcement: Announcement | undefined) {
-  const wording =
+  const change: { phrase: MessagePhrase; readAt?: Date } =
     announcement && !announcement.archived
-      ? { title: announcement.title, body: excerptOf(announcement.body) }
-      : { title: 'Announcement withdrawn', body: 'HR has taken it down.', readAt: clock.now() };
+      ? { phrase: quoting(announcement) }
+      : { phrase: ['announcement_withdrawn'], readAt: clock.now() };
   for (const batch of await idBatches(db, messages, eq(messages.subjectId, id)))
-    await db.update(messages).set(wording).where(batch);
+    await db
+      .update(messages)
+      .set({ ...change, title: null, body: null })
+      .where(batch);
 }
 
 export const publishingHandlers = [

@@ -80,16 +80,12 @@ export const offeredPhotoHandlers = [
   handle(enrolmentApi.approve, async (context) => {
     const { employeeId, photoUrl: id, consentedAt } = await takeOffer(context, context.input.id);
     await enrolPhoto(context, employeeId, { id, consentedAt, jpeg: await readOffer(context.db, id, employeeId) });
-    await notify(context, [
-      { employeeId, kind: 'profile', title: 'Reference photo approved', body: 'Your selfies are now matched to it.' },
-    ]);
+    await notify(context, [{ employeeId, kind: 'profile', phrase: ['photo_approved'] }]);
   }),
 
   handle(enrolmentApi.decline, async (context) => {
     const { employeeId, photoUrl } = await takeOffer(context, context.input.id);
     await context.db.delete(media).where(eq(media.id, photoUrl));
-    await notify(context, [
-      { employeeId, kind: 'profile', title: 'HR asks for another reference photo', body: context.input.reason },
-    ]);
+    await notify(context, [{ employeeId, kind: 'profile', phrase: ['photo_declined', context.input.reason] }]);
   }),
 ];

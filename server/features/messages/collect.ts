@@ -3,6 +3,7 @@ import type { Db } from '@/server/db/connection';
 import { messages } from '@/server/db/schema/messages';
 import { transaction } from '@/server/db/transaction';
 import { findEmployee } from '@/server/features/employees/lookup';
+import { presentMessage } from './present';
 
 const MOST_AT_ONCE = 100;
 
@@ -49,5 +50,5 @@ export async function collectMessages(db: Db, employeeId: string, after: number 
     .where(and(eq(messages.employeeId, employeeId), gt(messages.position, after)))
     .orderBy(messages.position)
     .limit(MOST_AT_ONCE);
-  return { messages: found, cursor: found.at(-1)?.position ?? last };
+  return { messages: found.map(presentMessage), cursor: found.at(-1)?.position ?? last };
 }

@@ -4,19 +4,21 @@ import { messages } from '@/server/db/schema/messages';
 import { type Actor, type Feature, handle } from '@/server/http/handler';
 import { messageApi } from '@/shared/api/messages';
 import { collectMessages } from './collect';
+import { presentMessage } from './present';
 
 const sentTo = ({ employeeId }: Actor) => eq(messages.employeeId, employeeId);
 const unreadBy = (actor: Actor) => and(sentTo(actor), isNull(messages.readAt));
 
 export const messagesFeature: Feature = {
   handlers: [
-    handle(messageApi.list, ({ db, actor, input }) =>
-      readPage(
+    handle(messageApi.list, async ({ db, actor, input }) => {
+      const { rows, total } = await readPage(
         input,
         db.select().from(messages).where(sentTo(actor)).orderBy(desc(messages.sentAt), desc(messages.id)),
         db.$count(messages, sentTo(actor)),
-      ),
-    ),
+      );
+      return { rows: rows.map(presentMessage), total };
+    }),
     handle(messageApi.unread, async ({ db, actor }) => ({ count: await db.$count(messages, unreadBy(actor)) })),
     handle(messageApi.collect, ({ db, actor, input }) => collectMessages(db, actor.employeeId, input.after)),
     handle(messageApi.markRead, async ({ db, clock, actor, input }) => {

@@ -11,7 +11,6 @@ import { notify } from '@/server/services/messages';
 import { payslipApi } from '@/shared/api/payslips';
 import { conflict, notFound } from '@/shared/contract/api-error';
 import type { ListQuery } from '@/shared/contract/records';
-import { formatRange } from '@/shared/format';
 import { sumOf } from '@/shared/money';
 import { wordLabel } from '@/shared/pay-wording/labels';
 import { namedAsTheirLines, wordLines } from '@/shared/pay-wording/lines';
@@ -135,8 +134,7 @@ export const payslipHandlers = [
         employeeId,
         kind: 'payslip',
         subjectId: id,
-        title: held ? 'Your pay is on hold' : 'Your pay has been released',
-        body: `For ${formatRange(payslip)}`,
+        phrase: [held ? 'pay_held' : 'pay_released', payslip.start, payslip.end],
       },
     ]);
   }),

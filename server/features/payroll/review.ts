@@ -10,7 +10,6 @@ import { sumOf } from '@/shared/money';
 import { keyAndValues } from '@/shared/pay-wording/phrase';
 import { type Finding, wordFinding } from '@/shared/pay-wording/problems';
 import { listPayslips } from './payslips';
-import { bitOf } from './store';
 
 const EARLIER_PERIODS_CHARTED = 5;
 
@@ -22,12 +21,12 @@ function wordProblem({ detail, ...problem }: Problem): WordedProblem {
 export const reviewHandlers = [
   handle(payrollApi.problemCounts, async ({ db, input }) => {
     const mixes = await db
-      .select({ bits: payslips.problemKinds, people: count() })
+      .select({ kinds: payslips.problemKinds, people: count() })
       .from(payslips)
       .where(eq(payslips.payPeriodId, input.id))
       .groupBy(payslips.problemKinds);
     return codesOf(PROBLEM_KINDS)
-      .map((kind) => ({ kind, people: sumOf(mixes, ({ bits, people }) => (bits & bitOf(kind) ? people : 0)) }))
+      .map((kind) => ({ kind, people: sumOf(mixes, ({ kinds, people }) => (kinds.includes(kind) ? people : 0)) }))
       .filter(({ people }) => people > 0);
   }),
 
@@ -35,7 +34,7 @@ export const reviewHandlers = [
     const page = await listPayslips(
       db,
       { ...input, payPeriodId: input.id },
-      sql`${payslips.problemKinds} & ${bitOf(input.kind)} > 0`,
+      sql`find_in_set(${input.kind}, ${payslips.problemKinds})`,
     );
     const details = await db
       .select({ id: payslipDetails.payslipId, problems: payslipDetails.problems })

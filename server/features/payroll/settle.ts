@@ -11,9 +11,8 @@ import type { Context } from '@/server/services/context';
 import { notify } from '@/server/services/messages';
 import { DEDUCTION_KINDS } from '@/shared/api/deductions';
 import { EARNING_KINDS } from '@/shared/api/earnings';
-import { type LineCode, PAYSLIP_KINDS } from '@/shared/api/payslips';
+import { type LineCode } from '@/shared/api/payslips';
 import { batchesOf, codesOf } from '@/shared/collections';
-import { formatRange } from '@/shared/format';
 import type { Payee } from './payees';
 import type { Settlement } from './settlement';
 
@@ -90,15 +89,13 @@ export async function settle(context: Context, period: PayPeriod, posted: Posted
   await recordDaysPaid(db, posted);
   await recordDeductions(db, period, posted);
   await recordOtherPay(db, period, posted);
-  const dates = formatRange(period);
   await notify(
     context,
     posted.map(({ employeeId, kind, payslipId }) => ({
       employeeId,
       kind: 'payslip',
       subjectId: payslipId,
-      title: 'Your payslip is ready',
-      body: kind === 'regular' ? `For ${dates}` : `${PAYSLIP_KINDS[kind]}, ${dates}`,
+      phrase: ['payslip_ready', kind, period.start, period.end],
     })),
   );
 }

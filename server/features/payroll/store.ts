@@ -6,9 +6,9 @@ import { payslipDetails, payslips } from '@/server/db/schema/payslips';
 import type { AttendanceDay } from '@/server/rules/attendance/types';
 import { employerCostsOf } from '@/server/rules/pay/contributions';
 import type { ComputedPayslip } from '@/server/rules/pay/types';
-import { type Problem, PROBLEM_KINDS, type ProblemKind } from '@/shared/api/payroll';
+import { type Problem } from '@/shared/api/payroll';
 import type { Approval } from '@/shared/api/payslips';
-import { batchesOf, codesOf } from '@/shared/collections';
+import { batchesOf } from '@/shared/collections';
 import { totalOf } from '@/shared/money';
 import type { Payee } from './payees';
 
@@ -17,9 +17,6 @@ const fingerprint = (parts: (string | Uint8Array)[]) =>
 
 /** The first half of a digest stands for the amounts, and the second for the records and workings behind them. */
 export const amountsPartOf = (digest: string) => digest.split(' ')[0];
-
-const KINDS_IN_ORDER = codesOf(PROBLEM_KINDS);
-export const bitOf = (kind: ProblemKind) => 1 << KINDS_IN_ORDER.indexOf(kind);
 
 interface Evidence {
   days: AttendanceDay[];
@@ -72,7 +69,7 @@ export async function storePayslips(db: Db, period: PayPeriod, stored: StoredPay
       payPeriodId: period.id,
       periodEnd: period.end,
       payDate: period.payDate,
-      problemKinds: problems.reduce((bits, problem) => bits | bitOf(problem.kind), 0),
+      problemKinds: problems.map(({ kind }) => kind),
       ...summary,
     })),
   );

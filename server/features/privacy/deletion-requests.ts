@@ -9,8 +9,9 @@ import { handle, type RequestContext } from '@/server/http/handler';
 import { atomically, type Context, today } from '@/server/services/context';
 import { sendMail } from '@/server/services/mail-outbox';
 import { notify } from '@/server/services/messages';
-import { deletionApi, privacyApi, WHAT_IS_ERASED, WHAT_THE_LAW_KEEPS } from '@/shared/api/privacy';
+import { deletionApi, privacyApi } from '@/shared/api/privacy';
 import { conflict, notFound } from '@/shared/contract/api-error';
+import { type MessagePhrase, wordMessage } from '@/shared/message-wording';
 import { erasePersonalData } from './erasure';
 
 const isPending = eq(deletionRequests.status, 'pending');
@@ -53,13 +54,9 @@ async function decide(
   return employee;
 }
 
-async function tell(
-  context: Context,
-  { id, email }: { id: string; email: string | null },
-  title: string,
-  body: string,
-) {
-  await notify(context, [{ employeeId: id, kind: 'profile', title, body }]);
+async function tell(context: Context, { id, email }: { id: string; email: string | null }, phrase: MessagePhrase) {
+  await notify(context, [{ employeeId: id, kind: 'profile', phrase }]);
+  const { title, body } = wordMessage(phrase);
   if (email) await sendMail(context, { to: email, subject: title, text: body });
 }
 
@@ -117,21 +114,11 @@ export const deletionHandlers = [
         'An administrator signs in by e-mail, which this would erase. Change their role to employee first.',
       );
     await erasePersonalData(context.db, employee);
-    await tell(
-      context,
-      employee,
-      'Your data in Tapat was erased',
-      `As you asked, HR erased your ${WHAT_IS_ERASED}.\n\n${WHAT_THE_LAW_KEEPS}`,
-    );
+    await tell(context, employee, ['data_erased']);
   }),
 
   handle(deletionApi.decline, async (context) => {
     const { id, remark } = context.input;
-    await tell(
-      context,
-      await decide(context, id, { status: 'declined', remark }),
-      'HR declined your deletion request',
-      remark,
-    );
+    await tell(context, await decide(context, id, { status: 'declined', remark }), ['deletion_declined', remark]);
   }),
 ];

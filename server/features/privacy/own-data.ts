@@ -22,6 +22,7 @@ import { rosterEntries } from '@/server/db/schema/roster';
 import { shifts } from '@/server/db/schema/shifts';
 import { findEmployee } from '@/server/features/employees/lookup';
 import { listReferences } from '@/server/features/enrolment/references';
+import { presentMessage } from '@/server/features/messages/present';
 import { type Context, today } from '@/server/services/context';
 import { readPhoto } from '@/server/services/media-store';
 import { idsOf } from '@/shared/collections';
@@ -45,7 +46,6 @@ const OWN_TABLES: Record<string, MySqlTable & { employeeId: MySqlColumn }> = {
   adjustments,
   openingBalances,
   terminalNumbers,
-  messages,
   announcementReads,
   deletionRequests,
 };
@@ -81,6 +81,7 @@ async function readRecords(db: Db, employeeId: string) {
     employee: await findEmployee(db, employeeId),
     referencePhotos: await listReferences(db, [employeeId]),
     payslips: await postedPayslips(db, employeeId),
+    messages: (await db.select().from(messages).where(eq(messages.employeeId, employeeId))).map(presentMessage),
   };
   for (const [name, table] of Object.entries(OWN_TABLES))
     records[name] = await db.select().from(table).where(eq(table.employeeId, employeeId));

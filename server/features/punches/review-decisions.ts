@@ -6,19 +6,11 @@ import { markFactsChanged } from '@/server/services/fact-changes';
 import { notify } from '@/server/services/messages';
 import { punchReviewApi } from '@/shared/api/punch-review';
 import { conflict, notFound } from '@/shared/contract/api-error';
-import { formatInstant } from '@/shared/format';
+import type { MessagePhrase } from '@/shared/message-wording';
 import { changePunch, lockPunch } from './stored-punch';
 
-const tellEmployee = (context: Context, { id, employeeId, type, at }: StoredPunch, outcome: string, why: string) =>
-  notify(context, [
-    {
-      employeeId,
-      kind: 'punch',
-      subjectId: id,
-      title: `Your clock-${type} ${outcome}`,
-      body: `${formatInstant(at)}: ${why}`,
-    },
-  ]);
+const tellEmployee = (context: Context, { id, employeeId }: StoredPunch, phrase: MessagePhrase) =>
+  notify(context, [{ employeeId, kind: 'punch', subjectId: id, phrase }]);
 
 async function overrule(context: RequestContext<typeof punchReviewApi.accept>, status: 'accepted' | 'voided') {
   const { db, input, audit } = context;
@@ -32,7 +24,7 @@ async function overrule(context: RequestContext<typeof punchReviewApi.accept>, s
   });
   await changePunch(db, punch.id, { status, note: input.reason, inReview: false });
   await markFactsChanged(db, [punch.employeeId], punch.at);
-  await tellEmployee(context, punch, `was ${status} by HR`, input.reason);
+  await tellEmployee(context, punch, ['punch_overruled', status, punch.type, punch.at.toISOString(), input.reason]);
 }
 
 export const decisionHandlers = [
@@ -47,13 +39,7 @@ export const decisionHandlers = [
     if (status === 'pending_sync') throw conflict('not_checked', 'This punch has no result yet. Accept it or void it.');
     audit({ ...about(await findEmployee(db, punch.employeeId)), after: { id, type, at, status } });
     await changePunch(db, id, { inReview: false });
-    if (status === 'rejected')
-      await tellEmployee(
-        context,
-        punch,
-        'stays rejected',
-        'HR has looked at it. If you were at work, file a missed punch.',
-      );
+    if (status === 'rejected') await tellEmployee(context, punch, ['punch_stays_rejected', type, at.toISOString()]);
   }),
 
   handle(punchReviewApi.appeal, (request) =>

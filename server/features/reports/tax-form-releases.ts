@@ -50,8 +50,7 @@ export const taxFormHandlers = [
       added.map((person) => ({
         ...person,
         kind: 'payslip',
-        title: `Your BIR 2316 for ${year} is ready`,
-        body: 'Download it from Payslips.',
+        phrase: ['tax_form_ready', year],
       })),
     );
   }),

@@ -3,13 +3,20 @@ import { waitingTiers } from '@/server/rules/requests/decision';
 import type { Context } from '@/server/services/context';
 import { sendMail } from '@/server/services/mail-outbox';
 import { notify } from '@/server/services/messages';
-import { REQUEST_TYPES } from '@/shared/api/requests';
-import { describeWhen } from '@/shared/request-wording';
+import { type MessagePhrase, type QuotedRequest, wordMessage } from '@/shared/message-wording';
 import { loadOtherAdministrators, loadPeople, partiesTo, type People } from './people';
 
 type RequestEvent = Omit<typeof requestEvents.$inferInsert, 'requestId' | 'at'>;
 
-/** Mail and lock screens are seen by others, so they name neither the leave type nor the reason. */
+const quote = ({ type, dateFrom, dateTo, timeFrom, timeTo, half }: StoredRequest): QuotedRequest => ({
+  type,
+  dateFrom,
+  dateTo,
+  timeFrom,
+  timeTo,
+  half,
+});
+
 export async function tellApprovers(
   context: Context,
   request: StoredRequest,
@@ -17,18 +24,21 @@ export async function tellApprovers(
   approverId: string | null,
 ) {
   const recipients = approverId ? [people.get(approverId)] : await loadOtherAdministrators(context, request.employeeId);
-  const title = `${REQUEST_TYPES[request.type]} request from ${people.get(request.employeeId).name}`;
-  const body = `${describeWhen(request)}. For ${approverId ? 'you to decide, under Approvals' : 'an administrator to decide, under Requests in the admin area'}.`;
+  const phrase: MessagePhrase = [
+    approverId ? 'request_for_approver' : 'request_for_administrators',
+    quote(request),
+    people.get(request.employeeId).name,
+  ];
   await notify(
     context,
     recipients.map(({ id }) => ({
       employeeId: id,
       kind: 'approval',
       subjectId: approverId ? request.id : null,
-      title,
-      body,
+      phrase,
     })),
   );
+  const { title, body } = wordMessage(phrase);
   const { PUBLIC_URL } = context.settings;
   const link = PUBLIC_URL
     ? `${PUBLIC_URL}/${approverId ? 'me' : 'hr'}/requests/${request.id}`
@@ -41,18 +51,14 @@ function tellEmployee(
   context: Context,
   request: StoredRequest,
   people: People,
-  { kind, actorId, remark }: RequestEvent,
+  { kind, actorId, remark = null }: RequestEvent,
 ) {
-  const stage = kind === 'approved' && request.status === 'pending_t2' ? ' at Tier 1' : '';
-  return notify(context, [
-    {
-      employeeId: request.employeeId,
-      kind: 'request',
-      subjectId: request.id,
-      title: `${REQUEST_TYPES[request.type]} request ${kind}${stage}`,
-      body: `${describeWhen(request)}. By ${people.get(actorId).name}${remark ? `: ${remark}` : '.'}`,
-    },
-  ]);
+  const actorName = people.get(actorId).name;
+  const phrase: MessagePhrase =
+    kind === 'approved' && request.status === 'pending_t2'
+      ? ['request_passed_tier_1', quote(request), actorName, remark]
+      : ['request_changed', kind, quote(request), actorName, remark];
+  return notify(context, [{ employeeId: request.employeeId, kind: 'request', subjectId: request.id, phrase }]);
 }
 
 /** Adds an event to the timeline of a request as it now stands, and tells the people who should know. */

@@ -1,0 +1,102 @@
+import { PAY_METHODS } from './api/employees';
+import type { PayMethod } from './api/file-settings';
+import { PAYSLIP_KINDS, type PayslipKind } from './api/payslips';
+import { WHAT_IS_ERASED, WHAT_THE_LAW_KEEPS } from './api/privacy';
+import type { PunchType } from './api/punches';
+import { type Half, type REQUEST_EVENTS, REQUEST_TYPES, type RequestType } from './api/requests';
+import type { CalendarDate } from './calendar';
+import type { ClockTime } from './company-time';
+import { formatInstant, formatRange } from './format';
+import { type Phrase, wordingBy } from './pay-wording/phrase';
+import { describeWhen } from './request-wording';
+
+/** What a message keeps of a request. Mail and lock screens are seen by others, so not its leave type or its reason. */
+export interface QuotedRequest {
+  type: RequestType;
+  dateFrom: CalendarDate;
+  dateTo: CalendarDate;
+  timeFrom: ClockTime | null;
+  timeTo: ClockTime | null;
+  half: Half | null;
+}
+
+const IF_UNEXPECTED = 'If you did not expect this, tell HR or your manager at once.';
+
+function payDestination(payMethod: PayMethod, lastDigits: string | null) {
+  if (payMethod === 'cash') return 'You are now paid in cash.';
+  const bank = payMethod === 'other_bank' ? 'bank' : PAY_METHODS[payMethod];
+  return `Your pay now goes to your ${bank} account${lastDigits ? ` ending in ${lastDigits}` : ', whose number is not on record yet'}.`;
+}
+
+const requestWaitingFor = (whom: string) => (request: QuotedRequest, employeeName: string) => ({
+  title: `${REQUEST_TYPES[request.type]} request from ${employeeName}`,
+  body: `${describeWhen(request)}. For ${whom}.`,
+});
+
+const requestNews = (outcome: string, request: QuotedRequest, actorName: string, remark: string | null) => ({
+  title: `${REQUEST_TYPES[request.type]} request ${outcome}`,
+  body: `${describeWhen(request)}. By ${actorName}${remark ? `: ${remark}` : '.'}`,
+});
+
+const punchNews = (outcome: string, type: PunchType, at: string, why: string) => ({
+  title: `Your clock-${type} ${outcome}`,
+  body: `${formatInstant(at)}: ${why}`,
+});
+
+/** Messages are stored as phrases, so a key that has been released stays, and so does the order of its values. */
+const MESSAGES = {
+  announcement: (title: string, excerpt: string) => ({ title, body: excerpt }),
+  announcement_withdrawn: () => ({ title: 'Announcement withdrawn', body: 'HR has taken it down.' }),
+
+  request_for_approver: requestWaitingFor('you to decide, under Approvals'),
+  request_for_administrators: requestWaitingFor('an administrator to decide, under Requests in the admin area'),
+  request_passed_tier_1: (request: QuotedRequest, actorName: string, remark: string | null) =>
+    requestNews('approved at Tier 1', request, actorName, remark),
+  request_changed: (
+    event: (typeof REQUEST_EVENTS)[number],
+    request: QuotedRequest,
+    actorName: string,
+    remark: string | null,
+  ) => requestNews(event, request, actorName, remark),
+
+  punch_overruled: (status: 'accepted' | 'voided', type: PunchType, at: string, reason: string) =>
+    punchNews(`was ${status} by HR`, type, at, reason),
+  punch_stays_rejected: (type: PunchType, at: string) =>
+    punchNews('stays rejected', type, at, 'HR has looked at it. If you were at work, file a missed punch.'),
+
+  payslip_ready: (kind: PayslipKind, start: CalendarDate, end: CalendarDate) => ({
+    title: 'Your payslip is ready',
+    body: `${kind === 'regular' ? 'For' : `${PAYSLIP_KINDS[kind]},`} ${formatRange({ start, end })}`,
+  }),
+  pay_held: (start: CalendarDate, end: CalendarDate) => ({
+    title: 'Your pay is on hold',
+    body: `For ${formatRange({ start, end })}`,
+  }),
+  pay_released: (start: CalendarDate, end: CalendarDate) => ({
+    title: 'Your pay has been released',
+    body: `For ${formatRange({ start, end })}`,
+  }),
+  tax_form_ready: (year: number) => ({
+    title: `Your BIR 2316 for ${year} is ready`,
+    body: 'Download it from Payslips.',
+  }),
+
+  pay_account_changed: (payMethod: PayMethod, lastDigits: string | null) => ({
+    title: 'HR changed your bank account',
+    body: `${payDestination(payMethod, lastDigits)} ${IF_UNEXPECTED}`,
+  }),
+  email_changed: (email: string | null) => ({
+    title: 'HR changed your e-mail address',
+    body: `${email ? `You now sign in to Tapat as ${email}.` : 'You now get your sign-in codes from HR.'} ${IF_UNEXPECTED}`,
+  }),
+  photo_approved: () => ({ title: 'Reference photo approved', body: 'Your selfies are now matched to it.' }),
+  photo_declined: (reason: string) => ({ title: 'HR asks for another reference photo', body: reason }),
+  data_erased: () => ({
+    title: 'Your data in Tapat was erased',
+    body: `As you asked, HR erased your ${WHAT_IS_ERASED}.\n\n${WHAT_THE_LAW_KEEPS}`,
+  }),
+  deletion_declined: (remark: string) => ({ title: 'HR declined your deletion request', body: remark }),
+};
+
+export type MessagePhrase = Phrase<typeof MESSAGES>;
+export const wordMessage = wordingBy(MESSAGES);
