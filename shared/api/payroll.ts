@@ -49,7 +49,7 @@ export type WordedProblem = z.output<typeof wordedProblem>;
 
 /** A problem as it is found and stored. */
 export interface Problem extends Omit<WordedProblem, 'detail' | 'detailData'> {
-  detail: Finding | string;
+  detail: Finding;
 }
 
 const costs = { gross: centavos, net: centavos, employerCost: centavos };

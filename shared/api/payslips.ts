@@ -78,11 +78,13 @@ export const LINE_NAMES: Record<LineCode, string> = {
 export const UNPAID_TIME_KINDS = {
   lateness: 'Lateness',
   undertime: 'Undertime',
+  long_break: 'Long breaks',
   absence: 'Absence',
   missing_punch: 'Missing punches',
+  clocked_in: 'Time not yet clocked out',
   unpaid_leave: 'Unpaid leave',
   maternity_leave: 'Maternity leave',
-  suspension: 'Work suspended',
+  suspension: 'Work suspension',
 };
 export type UnpaidTimeKind = keyof typeof UNPAID_TIME_KINDS;
 
@@ -113,8 +115,8 @@ export type WordedLine = z.output<typeof wordedLine>;
 
 /** A line as it is computed and stored. It gets its words when it is read. */
 export interface PayslipLine extends Omit<WordedLine, 'label' | 'labelData' | 'workings' | 'steps'> {
-  label?: Label | string;
-  workings: (Step | string)[];
+  label?: Label;
+  workings: Step[];
 }
 
 export const payslipTotals = z.object({

@@ -1,23 +1,12 @@
 import { LINE_NAMES, type LoanBalance, type PayslipLine, type WordedLine } from '@/shared/api/payslips';
 import { groupBy } from '@/shared/collections';
-import { type Label, wordLabel } from './labels';
+import { wordLabel } from './labels';
 import { keyAndValues } from './phrase';
-import { type Step, wordStep } from './steps';
-
-const labelOf = ({ label }: PayslipLine): Label | undefined =>
-  typeof label === 'string' ? ['verbatim', label] : label;
-
-function asStep(step: Step | string): Step {
-  if (typeof step !== 'string') return step;
-  const split = step.lastIndexOf(': ');
-  return ['verbatim', step.slice(0, split), step.slice(split + 2)];
-}
+import { wordStep } from './steps';
 
 /** What a line is called by itself, whatever else its payslip holds. */
-export function nameOfLine(line: PayslipLine) {
-  const label = labelOf(line);
-  return label ? wordLabel(label) : { name: LINE_NAMES[line.code], qualifier: undefined };
-}
+export const nameOfLine = ({ code, label }: PayslipLine) =>
+  label ? wordLabel(label) : { name: LINE_NAMES[code], qualifier: undefined };
 
 /** A reader sees no difference in case or spacing. */
 const asRead = (name: string) => name.normalize().toLowerCase().replace(/\s+/g, ' ');
@@ -28,7 +17,8 @@ export function distinctNames(lines: PayslipLine[]): string[] {
   const namesakes = groupBy(named, ({ name }) => asRead(name));
   const taken = new Set<string>();
   return named.map(({ name, qualifier }, index) => {
-    if (labelOf(lines[index]!)?.[0] === 'verbatim') return name;
+    // A payslip that was posted in words keeps them.
+    if (lines[index]!.label?.[0] === 'verbatim') return name;
     const differs = namesakes.get(asRead(name))!.some((other) => other.qualifier !== qualifier);
     const qualified = qualifier && differs ? `${name}, ${qualifier}` : name;
     let distinct = qualified;
@@ -42,12 +32,11 @@ export function distinctNames(lines: PayslipLine[]): string[] {
 export function wordLines(lines: PayslipLine[]): WordedLine[] {
   const names = distinctNames(lines);
   return lines.map((line, index) => {
-    const label = labelOf(line);
-    const steps = line.workings.map(asStep).map((step) => ({ ...keyAndValues(step), ...wordStep(step) }));
+    const steps = line.workings.map((step) => ({ ...keyAndValues(step), ...wordStep(step) }));
     return {
       ...line,
       label: names[index]!,
-      labelData: label && keyAndValues(label),
+      labelData: line.label && keyAndValues(line.label),
       workings: steps.map(({ heading, arithmetic }) => `${heading}: ${arithmetic}`),
       steps,
     };

@@ -1,4 +1,4 @@
-import { LINE_NAMES, type LineCode } from '@/shared/api/payslips';
+import { LINE_NAMES, type LineCode, UNPAID_TIME_KINDS, type UnpaidTimeKind } from '@/shared/api/payslips';
 import type { CalendarDate } from '@/shared/calendar';
 import { countOf, formatDate, formatMinutes, formatRange } from '@/shared/format';
 import { type Centavos, formatPeso } from '@/shared/money';
@@ -6,8 +6,8 @@ import { addition, equation, formatMultiplier, formatPrice, percentage, type Pri
 import { type Occasion, wordPremium } from './labels';
 import { type Phrase, wordingBy } from './phrase';
 
-/** Some minutes at a daily rate, and what they come to. */
-type PricedTime = [minutes: number, dailyRate: Price, minutesPerDay: number, amount: Centavos];
+/** Some minutes at an hourly or daily rate, and what they come to. */
+export type PricedTime = [minutes: number, rate: Price, minutesPerRate: number, amount: Centavos];
 type Percentage = Parameters<typeof percentage>;
 
 const step = (heading: string, arithmetic: string) => ({ heading, arithmetic });
@@ -27,12 +27,12 @@ const aTime =
   (...time: PricedTime) =>
     timeStep(heading, time);
 
-function timeStep(heading: string, [minutes, dailyRate, minutesPerDay, amount]: PricedTime, percent = 100) {
-  const hourlyRate = formatPrice((dailyRate * 60) / minutesPerDay, (minutes * percent) / 6000, amount);
+function timeStep(heading: string, [minutes, rate, minutesPerRate, amount]: PricedTime, percent = 100) {
+  const hourlyRate = formatPrice((rate * 60) / minutesPerRate, (minutes * percent) / 6000, amount);
   const hours = `${formatMinutes(minutes)} × ${hourlyRate}`;
   if (percent !== 100) return step(heading, equation(`${hours} × ${formatMultiplier(percent)}`, amount));
-  const basis = `${formatPeso(Math.round(dailyRate))} a day of ${formatMinutes(minutesPerDay)}`;
-  return step(`${heading} (${basis})`, equation(hours, amount));
+  const dailyRate = `${formatPeso(Math.round(rate))} a day of ${formatMinutes(minutesPerRate)}`;
+  return step(minutesPerRate === 60 ? heading : `${heading} (${dailyRate})`, equation(hours, amount));
 }
 
 /** Every step of a payslip line's workings. A step's arithmetic ends with its result. */
@@ -46,8 +46,33 @@ const STEPS = {
 
   // Pay for time
   worked: aTime('Worked'),
+  paid_leave: aTime('Paid leave'),
+  paid_suspension: aTime('Paid suspension'),
+  no_work: anAmount('No work or paid leave'),
+  not_worked: aTime('Not worked'),
+  less_time_worked: aTime('Less time worked'),
   premium: (code: LineCode, occasions: Occasion[], percent: number, ...time: PricedTime) =>
     timeStep(wordPremium(code, occasions), time, percent),
+
+  // Salaries
+  salary: (monthly: Centavos, periods: number, amount: Centavos) =>
+    step('Salary for the cutoff', equation(`${formatPeso(monthly)} × 12 ÷ ${periods}`, amount)),
+  part_salary: (monthly: Centavos, periods: number, days: number, allDays: number, amount: Centavos) =>
+    step(
+      `Salary for ${days} of ${allDays} days`,
+      equation(`${formatPeso(monthly)} × 12 ÷ ${periods} × ${days} ÷ ${allDays}`, amount),
+    ),
+  days_employed: aTime('Days employed'),
+  less_unpaid: (kind: UnpaidTimeKind, ...time: PricedTime) =>
+    timeStep(`Less ${UNPAID_TIME_KINDS[kind].toLowerCase()}`, time),
+  salary_floor: aTime('Time paid at the daily rate, which is more than the salary less time missed'),
+  half_salary: (salary: Centavos, half: Centavos) =>
+    step(
+      'Half the salary, which the time paid is worth at the daily rate',
+      equation(`${formatPeso(salary)} ÷ 2`, half),
+    ),
+  holidays_only: aTime('Regular holidays, with no work or paid leave'),
+  beyond_usual_day: aTime('Worked beyond the usual day'),
 
   // Earnings
   every_cutoff: (start: CalendarDate, amount: Centavos) =>

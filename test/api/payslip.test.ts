@@ -2,7 +2,10 @@ import { expect, test } from 'vitest';
 import { adjustmentApi } from '@/shared/api/adjustments';
 import { deductionApi } from '@/shared/api/deductions';
 import { earningApi } from '@/shared/api/earnings';
+import { leaveTypeApi } from '@/shared/api/leave';
 import { payslipApi } from '@/shared/api/payslips';
+import { shiftApi } from '@/shared/api/shifts';
+import { suspensionApi } from '@/shared/api/suspensions';
 import { formatPeso, sumOf } from '@/shared/money';
 import { serverForTests } from '@/test/support/api';
 import { LOAN } from '@/test/support/payroll';
@@ -101,4 +104,64 @@ test('a payslip says which lines moved since the last cutoff’s, passing over a
     expect((await ana.call(payslipApi.myPayslip, { id: other.id })).sinceLast).toBeNull();
   const pages = await pagesOf(await file('payslips', { payPeriodId, employeeId: ana.id }));
   expect(pages.join()).toContain('Rice Was ₱500.00, now ₱700.00 +₱200.00');
+});
+
+test('night differential on overtime has a name of its own', async () => {
+  const { hr, hire, run } = await setUpFiling(server);
+  const shift = await hr(shiftApi.create, { name: 'Swing', start: '14:00', end: '23:00' });
+  const ana = await hire({ punchExempt: false, rateKind: 'daily', rate: 800_00, shiftId: shift.id });
+  await ana.approve({ type: 'ot', dateFrom: '2026-06-01', timeFrom: '23:00', timeTo: '01:00' });
+  await ana.enter('2026-06-01 14:00 in', '2026-06-02 01:00 out');
+  const [{ id }] = await run('2026-06-01');
+  expect((await hr(payslipApi.get, { id })).lines.filter(({ code }) => code === 'night')).toMatchObject([
+    { label: 'Night differential, ordinary day', amount: 10_00 },
+    { label: 'Night differential, overtime, ordinary day', amount: 25_00 },
+  ]);
+});
+
+test.each([
+  { rateKind: 'daily', rate: 800_00, hourly: 100_00, fullPay: 8800_00 },
+  { rateKind: 'hourly', rate: 120_00, hourly: 120_00, fullPay: 10_560_00 },
+  { rateKind: 'monthly', rate: 26_100_00, hourly: 150_00, fullPay: 13_050_00 },
+])('a $rateKind rate’s payslip prices each kind of unpaid time by itself', async ({ hourly, fullPay, ...rate }) => {
+  const { hr, hire, run, file } = await setUpFiling(server);
+  const ana = await hire({ punchExempt: false, ...rate });
+  const { id: leaveTypeId } = await hr(leaveTypeApi.create, { name: 'Personal', paid: false });
+  const at = (day, from, to) => ana.enter(`2026-06-${day} ${from} in`, `2026-06-${day} ${to} out`);
+  // The lunch hour lies inside this day's lateness, and inside the next day's undertime.
+  await at('01', '13:30', '16:45');
+  await at('02', '08:30', '12:00');
+  await ana.approve({ type: 'leave', leaveTypeId, dateFrom: '2026-06-04', half: 'first' });
+  await at('04', '13:15', '17:00');
+  await hr(suspensionApi.create, { reason: 'Typhoon', dateFrom: '2026-06-05', timeFrom: '11:00' });
+  await at('05', '08:00', '11:00');
+  await ana.enter('2026-06-08 08:00 in');
+  await ana.work('2026-06-09', '2026-06-15');
+  const [{ id, payPeriodId }] = await run('2026-06-01');
+
+  const hours = { lateness: 5.25, undertime: 4.25, absence: 8, missing_punch: 8, unpaid_leave: 4, suspension: 5 };
+  const [basic] = (await ana.call(payslipApi.myPayslip, { id })).lines;
+  expect(basic.unpaidTime).toEqual(
+    Object.entries(hours).map(([kind, length]) => ({ kind, minutes: length * 60, amount: length * hourly })),
+  );
+  expect(basic.amount).toBe(fullPay - 34.5 * hourly);
+  const [page] = await pagesOf(await file('payslips', { payPeriodId }));
+  expect(page).toContain(`Lateness, 5 h 15 min ${formatPeso(-5.25 * hourly)}`);
+});
+
+test('where a salary is docked less than the daily rate, the payslip lists what was really withheld', async () => {
+  const { hr, hire, run } = await setUpFiling(server);
+  const ana = await hire({ punchExempt: false, rate: 26_100_00 });
+  const { id: leaveTypeId } = await hr(leaveTypeApi.create, { name: 'Personal', paid: false });
+  await ana.work('2026-06-01');
+  await ana.approve({ type: 'leave', leaveTypeId, dateFrom: '2026-06-02', dateTo: '2026-06-05' });
+  const [{ lines }] = await run('2026-06-01');
+  // Of a salary of 13,050, the one day worked keeps 1,200.
+  expect(lines[0]).toMatchObject({
+    amount: 1200_00,
+    unpaidTime: [
+      { kind: 'absence', minutes: 6 * 480, amount: 7110_00 },
+      { kind: 'unpaid_leave', minutes: 4 * 480, amount: 4740_00 },
+    ],
+  });
 });

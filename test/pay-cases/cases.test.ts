@@ -1,6 +1,7 @@
 import { readdirSync } from 'node:fs';
 import { describe, expect, test } from 'vitest';
 import { serverForTests } from '@/test/support/api';
+import { faultsOfPayslips } from '@/test/support/payslip-faults';
 import { differences } from './compare';
 import { misspellingsIn } from './misspellings';
 import { playCase, readCases } from './play';
@@ -10,6 +11,7 @@ const server = serverForTests();
 describe.each(readdirSync('test/pay-cases').filter((file) => file.endsWith('.yaml')))('%s', (file) => {
   test.each(readCases(`test/pay-cases/${file}`))('$name', async (payCase) => {
     expect(misspellingsIn(payCase) ?? differences(payCase.expect, await playCase(server, payCase))).toEqual([]);
+    expect(await faultsOfPayslips(server.context.db)).toEqual([]);
   });
 });
 

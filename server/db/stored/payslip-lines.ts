@@ -38,14 +38,24 @@ const lineInWords = z.strictObject({
 });
 
 const unpaidTime = z.strictObject({
-  kind: z.enum(['lateness', 'undertime', 'absence', 'missing_punch', 'unpaid_leave', 'maternity_leave', 'suspension']),
+  kind: z.enum([
+    'lateness',
+    'undertime',
+    'long_break',
+    'absence',
+    'missing_punch',
+    'clocked_in',
+    'unpaid_leave',
+    'maternity_leave',
+    'suspension',
+  ]),
   minutes: z.number(),
   amount: centavos,
 });
 
 const line = lineInWords.extend({
-  label: z.union([phrase<Label>(), z.string()]).optional(),
-  workings: z.array(z.union([phrase<Step>(), z.string()])),
+  label: phrase<Label>().optional(),
+  workings: z.array(phrase<Step>()),
   unpaidTime: z.array(unpaidTime).optional(),
 });
 

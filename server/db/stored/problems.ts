@@ -30,7 +30,7 @@ const problemInWords = z.strictObject({
   subjectId: id.optional(),
 });
 
-const problem = problemInWords.extend({ detail: z.union([phrase<Finding>(), z.string()]) });
+const problem = problemInWords.extend({ detail: phrase<Finding>() });
 
 export const storedProblems = storedFormat('a payslip’s problems', z.array(problemInWords)).followedBy(
   z.array(problem),

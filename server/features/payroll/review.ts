@@ -8,15 +8,16 @@ import { payrollApi, type Problem, PROBLEM_KINDS, type WordedProblem } from '@/s
 import { byId, codesOf, idsOf } from '@/shared/collections';
 import { sumOf } from '@/shared/money';
 import { keyAndValues } from '@/shared/pay-wording/phrase';
-import { type Finding, wordFinding } from '@/shared/pay-wording/problems';
+import { wordFinding } from '@/shared/pay-wording/problems';
 import { listPayslips } from './payslips';
 
 const EARLIER_PERIODS_CHARTED = 5;
 
-function wordProblem({ detail, ...problem }: Problem): WordedProblem {
-  const finding: Finding = typeof detail === 'string' ? ['verbatim', detail] : detail;
-  return { ...problem, detail: wordFinding(finding), detailData: keyAndValues(finding) };
-}
+const wordProblem = ({ detail, ...problem }: Problem): WordedProblem => ({
+  ...problem,
+  detail: wordFinding(detail),
+  detailData: keyAndValues(detail),
+});
 
 export const reviewHandlers = [
   handle(payrollApi.problemCounts, async ({ db, input }) => {

@@ -17,7 +17,7 @@ export function timeAdjustment(span: DateRange, now: Earned[], paid: PayParts): 
     if (owed === given) continue;
     parts[part] = owed - given;
     for (const { line } of now.filter((each) => each.line.code === part)) {
-      workings.push(...(line.workings as Step[]));
+      workings.push(...line.workings);
       dates.push(...(line.dates ?? []));
     }
     workings.push(given ? ['less_paid', part, owed, given] : ['not_paid_before', part, owed]);
@@ -78,10 +78,7 @@ export function takeAdjustments(adjustments: Earned[], owedBefore: PayParts | un
     const due = Math.max(0, -line.amount);
     let short = Math.max(0, due - available);
     available -= due - short;
-    const { result } = new RunningTotal(line.amount, [...(line.workings as Step[])]).plus(
-      'overpayment_deferred',
-      short,
-    );
+    const { result } = new RunningTotal(line.amount, [...line.workings]).plus('overpayment_deferred', short);
     const kept = { ...parts } as Required<PayParts>;
     for (const part of codesOf(kept)) {
       const deferred = Math.min(short, -kept[part]);

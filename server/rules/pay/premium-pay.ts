@@ -1,49 +1,50 @@
 import type { AttendanceDay, Holiday } from '@/server/rules/attendance/types';
-import { DAY_KINDS, type DayKind, type Law } from '@/shared/api/law';
-import { LINE_NAMES } from '@/shared/api/payslips';
+import type { DayKind, Law } from '@/shared/api/law';
 import { type CalendarDate, inForceOn } from '@/shared/calendar';
 import { groupBy } from '@/shared/collections';
+import type { Occasion } from '@/shared/pay-wording/labels';
 import { holidayDateOf } from './holiday-pay';
 import { type Earned, TIME_PARTS, type TimePart, wholly } from './parts';
 import type { RateOn } from './rates';
-import { reckon, TimeTally } from './time-tally';
+import { addUp, TimeTally } from './time-tally';
 
 function dayKindOf(date: CalendarDate, holidays: Holiday[]): DayKind {
   const count = (type: Holiday['type']) =>
     holidays.filter((holiday) => holiday.date === date && holiday.type === type).length;
-  const [regular, special] = [count('regular'), count('special_non_working')];
+  const regular = count('regular');
+  const special = count('special_non_working');
   if (regular) return regular > 1 ? 'double_regular' : 'regular';
   if (special) return special > 1 ? 'double_special' : 'special';
   return 'ordinary';
 }
 
-export function occasionOf(kind: DayKind, restDay: boolean): string {
-  if (!restDay) return DAY_KINDS[kind];
-  return kind === 'ordinary' ? 'rest day' : `${DAY_KINDS[kind]} on a rest day`;
-}
-
 /** Time at one multiplier, and the percent that it adds to basic pay. A rest day's premium adds the whole multiplier. */
-interface Group {
+interface PremiumTime {
   code: TimePart;
   multiplier: number;
   percent: number;
-  occasions: Set<string>;
+  occasions: Map<string, Occasion>;
   tally: TimeTally;
 }
 
-const labelOf = (groups: Group[]) =>
-  `${LINE_NAMES[groups[0]!.code]}, ${groups.flatMap(({ occasions }) => [...occasions]).join(' and ')}`;
-
-function lineOf(groups: Group[]): Earned {
-  const { code } = groups[0]!;
-  const terms = groups.flatMap((group) => group.tally.terms(labelOf([group])));
+function lineOf(groups: PremiumTime[]): Earned {
+  const { code, multiplier } = groups[0]!;
+  const subtotals = groups.flatMap(({ tally, occasions, percent }) =>
+    tally.subtotals((time) => ['premium', code, [...occasions.values()], percent, ...time]),
+  );
+  const occasions = new Map(groups.flatMap((group) => [...group.occasions]));
   const dates = groups.flatMap(({ tally }) => tally.dates).sort();
-  return wholly(code, { code, label: labelOf(groups), ...reckon(terms), dates });
+  return wholly(code, {
+    code,
+    label: ['premium', code, [...occasions.values()], multiplier],
+    ...addUp(subtotals),
+    dates,
+  });
 }
 
 /** All pay for worked time above basic pay: a line for each multiplier of premium, overtime and night work. */
 export function premiumPay(days: AttendanceDay[], holidays: Holiday[], law: Law, rateOn: RateOn): Earned[] {
-  const groups: Group[] = [];
+  const groups: PremiumTime[] = [];
 
   for (const { plan, paidTime } of days) {
     for (const time of paidTime) {
@@ -60,9 +61,11 @@ export function premiumPay(days: AttendanceDay[], holidays: Holiday[], law: Law,
         );
         if (!group)
           groups.push(
-            (group = { code, multiplier, percent, occasions: new Set(), tally: new TimeTally(rateOn, percent) }),
+            (group = { code, multiplier, percent, occasions: new Map(), tally: new TimeTally(rateOn, percent) }),
           );
-        group.occasions.add(occasionOf(dayKind, plan.restDay));
+        const occasion: Occasion =
+          code === 'night' && kind === 'overtime' ? [dayKind, plan.restDay, true] : [dayKind, plan.restDay];
+        group.occasions.set(occasion.join(), occasion);
         group.tally.addMinutes(plan, minutes);
       };
       if (kind === 'overtime') pay('overtime', multiplier);

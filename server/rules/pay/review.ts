@@ -1,14 +1,12 @@
 import { missingPunchOf, unapprovedOvertimeOf } from '@/server/rules/attendance/loose-ends';
 import { minimumWageIn } from '@/server/rules/statutory/amounts';
 import type { Problem } from '@/shared/api/payroll';
-import { isEarning, LINE_NAMES } from '@/shared/api/payslips';
-import { EXCEPTIONS } from '@/shared/api/time-records';
+import { isEarning, LINE_NAMES, type LineCode } from '@/shared/api/payslips';
 import { lengthOf } from '@/shared/attendance/spans';
 import { type CalendarDate, laterOf, yearOf } from '@/shared/calendar';
 import { codesOf } from '@/shared/collections';
-import { instantOfMinute, type Minute } from '@/shared/company-time';
-import { countOf, formatDate, formatMinutes, formatRange, formatTime } from '@/shared/format';
-import { formatPeso, pesos } from '@/shared/money';
+import { clockOf, type Minute } from '@/shared/company-time';
+import { type Centavos, pesos } from '@/shared/money';
 import { sumOfShares } from './contributions';
 import { sumOfParts } from './parts';
 import { daysOfSpan } from './time-pay';
@@ -18,24 +16,24 @@ const SHARP_MOVE = { share: 0.25, least: pesos(1000) };
 const MOVERS_NAMED = 3;
 
 function* attendanceProblems(time: TimePayFacts, now: Minute): Generator<Problem> {
-  const clock = ({ at }: { at: Minute }) => formatTime(instantOfMinute(at));
+  const clock = ({ at }: { at: Minute }) => clockOf(at);
   const days = daysOfSpan(time);
   const absences = days.filter(({ record }) => record.exceptions.includes('absent'));
   if (absences[0] && days.every(({ punches, paidLeaveDays }) => !punches.length && !paidLeaveDays))
     yield {
       kind: 'always_absent',
       date: absences[0].record.date,
-      detail: `${countOf(absences.length, 'workday')} with no punch`,
+      detail: ['no_punches', absences.length],
     };
   for (const day of days) {
     const { date } = day.record;
     const missing = missingPunchOf(day.record);
-    if (missing) yield { kind: 'missing_punch', date, detail: EXCEPTIONS[missing] };
+    if (missing) yield { kind: 'missing_punch', date, detail: ['exception', missing] };
     const last = day.punches.at(-1);
-    if (last?.type === 'in' && now <= day.closes) yield { kind: 'clocked_in', date, detail: `In since ${clock(last)}` };
-    if (day.strays.length) yield { kind: 'stray_punch', date, detail: day.strays.map(clock).join(', ') };
+    if (last?.type === 'in' && now <= day.closes) yield { kind: 'clocked_in', date, detail: ['in_since', clock(last)] };
+    if (day.strays.length) yield { kind: 'stray_punch', date, detail: ['punch_times', ...day.strays.map(clock)] };
     const overtime = lengthOf(unapprovedOvertimeOf(day));
-    if (overtime) yield { kind: 'unapproved_overtime', date, detail: formatMinutes(overtime) };
+    if (overtime) yield { kind: 'unapproved_overtime', date, detail: ['duration', overtime] };
   }
 }
 
@@ -47,20 +45,19 @@ function* sharpMove(before: Carry['last'], now: Carry['last']): Generator<Proble
     .filter(({ code, by }) => by && (isEarning(code) ? by > 0 : by < 0) === now.net > before.net)
     .sort((a, b) => Math.abs(b.by) - Math.abs(a.by))
     .slice(0, MOVERS_NAMED)
-    .map(({ code, by }) => `${LINE_NAMES[code]} ${by > 0 ? 'up' : 'down'} ${formatPeso(Math.abs(by))}`);
-  yield { kind: 'net_moved', detail: `${formatPeso(before.net)} → ${formatPeso(now.net)}\n${movers.join('; ')}` };
+    .map(({ code, by }): [LineCode, Centavos] => [code, by]);
+  yield { kind: 'net_moved', detail: ['net_moved', before.net, now.net, movers] };
 }
 
 function* shortfalls({ deductions, employer, taxShort, carry }: ComputedPayslip): Generator<Problem> {
   for (const { id, name, arrears } of deductions)
-    if (arrears) yield { kind: 'deduction_short', subjectId: id, detail: `${name}: ${formatPeso(arrears)} not taken` };
+    if (arrears) yield { kind: 'deduction_short', subjectId: id, detail: ['not_taken', name, arrears] };
   const dues = {
-    'of contributions advanced by the company': sumOfShares(employer.advanced),
-    'of the year’s tax not withheld': taxShort,
-    'of overpayment carried over': -sumOfParts(carry.owed ?? {}),
+    contributions_advanced: sumOfShares(employer.advanced),
+    tax_not_withheld: taxShort,
+    overpayment_carried: -sumOfParts(carry.owed ?? {}),
   };
-  for (const [what, amount] of Object.entries(dues))
-    if (amount > 0) yield { kind: 'not_covered', detail: `${formatPeso(amount)} ${what}` };
+  for (const key of codesOf(dues)) if (dues[key] > 0) yield { kind: 'not_covered', detail: [key, dues[key]] };
 }
 
 /** What a final pay leaves out, with no later payslip to take it. */
@@ -70,11 +67,11 @@ function* leftBehind({ earnings, deductions }: PayFacts, end: CalendarDate): Gen
       yield {
         kind: 'after_leaving',
         subjectId: id,
-        detail: `${name}, dated ${formatDate(startDate)}, will not be paid`,
+        detail: ['never_paid', name, startDate],
       };
   for (const { id, name, status, balance } of deductions)
     if (status === 'stopped' && balance)
-      yield { kind: 'stopped_loan', subjectId: id, detail: `${name}: ${formatPeso(balance)} is still owed` };
+      yield { kind: 'stopped_loan', subjectId: id, detail: ['still_owed', name, balance] };
 }
 
 /** A payslip that settles a year of which Tapat knows only the later part. */
@@ -86,7 +83,7 @@ function* missingOpening({ employee, openings }: PayFacts, { group, end }: Cutof
   )
     yield {
       kind: 'no_opening',
-      detail: `No pay is on record for ${year} before ${formatDate(group.firstPeriodStart)}`,
+      detail: ['no_earlier_pay', year, group.firstPeriodStart],
     };
 }
 
@@ -95,7 +92,7 @@ export function problemsOf(facts: PayFacts, payslip: ComputedPayslip, cutoff: Cu
   const { law, start, end } = cutoff;
   const problems = [...shortfalls(payslip)];
   if (facts.employee.deactivated && !facts.employee.separatedOn)
-    problems.push({ kind: 'no_last_day', detail: `Net pay ${formatPeso(payslip.totals.net)}` });
+    problems.push({ kind: 'no_last_day', detail: ['net_pay', payslip.totals.net] });
   if (payslip.kind === 'final') problems.push(...leftBehind(facts, end));
   if (payslip.kind === 'final' || payslip.kind === 'thirteenth_month' || cutoff.lastPaid)
     problems.push(...missingOpening(facts, cutoff));
@@ -107,10 +104,10 @@ export function problemsOf(facts: PayFacts, payslip: ComputedPayslip, cutoff: Cu
   if (minimum && minimum.from <= end && dailyRate < minimum.daily)
     problems.push({
       kind: 'below_minimum',
-      detail: `${formatPeso(dailyRate)} a day, against ${formatPeso(minimum.daily)} in ${minimum.source}`,
+      detail: ['below_minimum', dailyRate, minimum.daily, minimum.source],
     });
   for (const leave of facts.time.maternity)
     if (!leave.claim && leave.start <= end && leave.end >= start)
-      problems.push({ kind: 'maternity', detail: `On leave ${formatRange(leave)}` });
+      problems.push({ kind: 'maternity', detail: ['on_leave', leave.start, leave.end] });
   return problems;
 }

@@ -1,6 +1,5 @@
 import type { AttendanceDay } from '@/server/rules/attendance/types';
 import type { Law } from '@/shared/api/law';
-import { LINE_NAMES } from '@/shared/api/payslips';
 import { NEIGHBOURING_DAYS } from '@/shared/attendance/pairing';
 import { addDays, isWithin } from '@/shared/calendar';
 import { DAY_MIN, minuteAt } from '@/shared/company-time';
@@ -9,7 +8,7 @@ import { unworkedHolidays } from './holiday-pay';
 import { type Earned, partsOf, wholly } from './parts';
 import { premiumPay } from './premium-pay';
 import { IS_SALARY, ratesOf } from './rates';
-import { reckon } from './time-tally';
+import { addUp } from './time-tally';
 import type { PaidSpan, TimePayFacts } from './types';
 
 export const daysOfSpan = ({ days, span }: TimePayFacts) => days.filter(({ plan }) => isWithin(plan.date, span));
@@ -27,11 +26,8 @@ export function timePay(facts: TimePayFacts, law: Law): Earned[] {
     law,
     rateOn,
   );
-  const terms = holidays.terms('Not worked');
-  if (terms.length)
-    earned.push(
-      wholly('holiday', { code: 'holiday', label: LINE_NAMES.holiday, ...reckon(terms), dates: holidays.dates }),
-    );
+  const subtotals = holidays.subtotals((time) => ['not_worked', ...time]);
+  if (subtotals.length) earned.push(wholly('holiday', { code: 'holiday', ...addUp(subtotals), dates: holidays.dates }));
 
   return [...earned, ...premiumPay(days, facts.holidays, law, rateOn)];
 }

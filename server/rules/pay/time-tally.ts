@@ -1,33 +1,24 @@
 import type { DayPlan } from '@/server/rules/attendance/types';
 import { Exact } from '@/server/rules/exact';
 import type { CalendarDate } from '@/shared/calendar';
-import { formatMinutes } from '@/shared/format';
-import { formatPeso } from '@/shared/money';
+import { sumOf } from '@/shared/money';
+import type { PricedTime, Step } from '@/shared/pay-wording/steps';
 import { type DayRate, minutesPerDailyRate } from './rates';
-import { closingSteps, formatPrice } from './workings';
+import { closingSteps, priceOf } from './workings';
 
-/** One step of a line: an exact amount, and the words that show it. */
-export interface Term {
+/** An exact part of a line's amount, and the step that shows it. */
+export interface Subtotal {
   amount: Exact;
-  working: string;
+  step: Step;
 }
 
-export const sumOfTerms = (terms: Term[]) => Exact.sum(terms.map(({ amount }) => amount));
-export const subtracted = (terms: Term[]) => terms.map((term) => ({ ...term, amount: term.amount.times(-1) }));
+export const exactSumOf = (subtotals: Subtotal[]) => Exact.sum(subtotals.map(({ amount }) => amount));
 
-/** A line's amount and workings come from the same terms, so they can't disagree. */
-export function reckon(terms: Term[]) {
-  const amount = sumOfTerms(terms).round();
-  return {
-    amount,
-    workings: [
-      ...terms.map(({ working }) => working),
-      ...closingSteps(
-        terms.map((term) => term.amount.round()),
-        amount,
-      ),
-    ],
-  };
+/** A line's amount and workings come from the same subtotals, so they can't disagree. */
+export function addUp(subtotals: Subtotal[]) {
+  const amount = exactSumOf(subtotals).round();
+  const shown = subtotals.map((subtotal) => subtotal.amount.round());
+  return { amount, workings: [...subtotals.map(({ step }) => step), ...closingSteps(shown, amount)] };
 }
 
 /** Time paid at one multiplier. */
@@ -55,22 +46,23 @@ export class TimeTally {
     if (days) this.addMinutes(plan, days * minutesPerDailyRate(plan, this.rateOn(plan)));
   }
 
-  terms(heading: string): Term[] {
-    const multiplier = this.percent === 100 ? '' : ` × ${(this.percent / 100).toFixed(8).replace(/0{1,6}$/, '')}`;
+  get minutes() {
+    return sumOf(this.times, ({ minutes }) => minutes);
+  }
+
+  /** One for each rate. */
+  subtotals(stepOf: (time: PricedTime) => Step): Subtotal[] {
     return this.times
       .filter(({ minutes }) => minutes)
-      .map(({ rate, minutes, minutesPerDay }) => {
+      .map(({ rate, minutes, minutesPerDay }): Subtotal => {
         const amount = rate.daily
           .times(minutes * 2)
           .over(minutesPerDay * 2)
           .percent(this.percent);
-        const [length, shown] = [Math.abs(minutes), Math.abs(amount.round())];
-        const hourly = formatPrice(rate.daily.times(60).over(minutesPerDay), (length * this.percent) / 6000, shown);
-        const basis = multiplier ? '' : ` (${formatPeso(rate.daily.round())} a day of ${formatMinutes(minutesPerDay)})`;
-        return {
-          amount,
-          working: `${minutes < 0 ? 'Less time worked' : heading}${basis}: ${formatMinutes(length)} × ${hourly}${multiplier} = ${formatPeso(shown)}`,
-        };
+        const minutesPerRate = rate.kind === 'hourly' ? 60 : minutesPerDay;
+        const price = priceOf(rate.daily.times(minutesPerRate).over(minutesPerDay));
+        const time: PricedTime = [Math.abs(minutes), price, minutesPerRate, Math.abs(amount.round())];
+        return { amount, step: minutes < 0 ? ['less_time_worked', ...time] : stepOf(time) };
       });
   }
 }

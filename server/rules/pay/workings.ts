@@ -1,14 +1,11 @@
 import type { Exact } from '@/server/rules/exact';
 import { type Centavos, sumOf } from '@/shared/money';
-import { formatPrice as wordPrice, type Price, PRICE_DECIMALS } from '@/shared/pay-wording/arithmetic';
+import { type Price, PRICE_DECIMALS } from '@/shared/pay-wording/arithmetic';
 import type { Step, SumKey } from '@/shared/pay-wording/steps';
 
 const PRICE_SCALE = 10 ** PRICE_DECIMALS;
 
 export const priceOf = (rate: Exact): Price => rate.times(PRICE_SCALE).round() / PRICE_SCALE;
-
-export const formatPrice = (rate: Exact, quantity: number, amount: Centavos) =>
-  wordPrice(priceOf(rate), quantity, amount);
 
 /** Closes steps whose amounts were rounded only to be shown. */
 export function closingSteps(shown: Centavos[], total: Centavos): Step[] {

@@ -1,7 +1,7 @@
-import { occasionOf } from '@/server/rules/pay/premium-pay';
 import { DAY_KINDS, type LawTable } from '@/shared/api/law';
 import { inForceOn } from '@/shared/calendar';
 import { codesOf } from '@/shared/collections';
+import { wordOccasion } from '@/shared/pay-wording/labels';
 import { LAW } from './tables';
 
 /** Each rate of a company's table that is below the legal one, with the article that sets it. */
@@ -10,7 +10,7 @@ export function ratesBelowTheLaw(table: LawTable<'premiums'>): string[] {
   const rates = [
     ...(['worked', 'workedOnRestDay'] as const).flatMap((column) =>
       codesOf(DAY_KINDS).map((kind) => ({
-        name: occasionOf(kind, column !== 'worked'),
+        name: wordOccasion([kind, column !== 'worked']),
         set: table[column][kind],
         least: legal[column][kind],
         article: kind.endsWith('regular') ? 94 : 93,
