@@ -12,7 +12,7 @@ const LAYERS = {
   scripts: ['shared'],
   server: ['shared'],
   'server/config': ['shared'],
-  'server/db': ['server/config', 'server/rules', 'shared'],
+  'server/db': ['server/config', 'shared'],
   'server/services': ['server/config', 'server/db', 'server/rules', 'shared'],
   'server/http': ['server/db', 'server/services', 'shared'],
   'server/middleware': ['server/config', 'server/db', 'server/http', 'server/services', 'shared'],

@@ -1,9 +1,11 @@
 import type { storedCarry } from '@/server/db/stored/carry';
+import type { storedDays } from '@/server/db/stored/days';
 import type { ValueOf } from '@/server/db/stored/format';
 import type { storedImportCounts } from '@/server/db/stored/imports';
 import type { storedLawTable } from '@/server/db/stored/law';
 import type { storedLeaveTerms } from '@/server/db/stored/leave';
 import type { storedOpeningBalance } from '@/server/db/stored/opening-balances';
+import type { storedPaidSpan } from '@/server/db/stored/paid-spans';
 import type { storedCitations, storedCutoffRules } from '@/server/db/stored/pay-groups';
 import type { storedLines } from '@/server/db/stored/payslip-lines';
 import type {
@@ -16,9 +18,11 @@ import type {
 } from '@/server/db/stored/payslips';
 import type { storedProblems } from '@/server/db/stored/problems';
 import type { storedReviewMarks } from '@/server/db/stored/punches';
-import type { storedRestDays } from '@/server/db/stored/schedules';
+import type { storedRequestDays } from '@/server/db/stored/requests';
+import type { storedRestDays, storedShiftTerms } from '@/server/db/stored/schedules';
 import type { storedCompanySettings, storedFileSettings } from '@/server/db/stored/settings';
-import type { Carry, EmployerShares, PayslipTerms } from '@/server/rules/pay/types';
+import type { DayRecord, RequestDay, Shift } from '@/server/rules/attendance/types';
+import type { Carry, EmployerShares, PaidSpan, PayslipTerms } from '@/server/rules/pay/types';
 import type { DatedTerms } from '@/server/rules/requests/leave-credits';
 import type { Company } from '@/shared/api/company';
 import type { FileSettings } from '@/shared/api/file-settings';
@@ -59,6 +63,7 @@ isUsedAs<Citations>(stored<typeof storedCitations>());
 isUsedAs<Company>(stored<typeof storedCompanySettings>());
 isUsedAs<CutoffRules>(stored<typeof storedCutoffRules>());
 isUsedAs<DatedTerms[]>(stored<typeof storedLeaveTerms>());
+isUsedAs<DayRecord[]>(stored<typeof storedDays>());
 isUsedAs<EmployerShares>(stored<typeof storedEmployerShares>());
 isUsedAs<FileSettings>(stored<typeof storedFileSettings>());
 isUsedAs<ImportCounts>(stored<typeof storedImportCounts>());
@@ -67,10 +72,13 @@ isUsedAs<Exclude<LawTable, LawTable<'premiums'>> | (LawTable<'premiums'> & { bel
 );
 isUsedAs<LoanBalance[]>(stored<typeof storedLoanBalances>());
 isUsedAs<OpeningBalance>(stored<typeof storedOpeningBalance>());
+isUsedAs<PaidSpan & { ruleDifference?: PaidSpan['paid'] }>(stored<typeof storedPaidSpan>());
 isUsedAs<PayslipLine[]>(stored<typeof storedLines>());
 isUsedAs<PayslipTerms>(stored<typeof storedPayslipTerms>());
 isUsedAs<Problem[]>(stored<typeof storedProblems>());
+isUsedAs<RequestDay[]>(stored<typeof storedRequestDays>());
 isUsedAs<ReviewMark[]>(stored<typeof storedReviewMarks>());
+isUsedAs<Shift['terms']>(stored<typeof storedShiftTerms>());
 isUsedAs<TaxItems>(stored<typeof storedTaxItems>());
 isUsedAs<Weekday[]>(stored<typeof storedRestDays>());
 isUsedAs<YearToDate>(stored<typeof storedYearToDate>());

@@ -28,11 +28,8 @@ export const instant = () => datetime({ fsp: 3 });
 export const centavos = () => bigint({ mode: 'number' });
 export const flag = () => boolean().notNull().default(false);
 
-type JsonFormat<Value> = Pick<StoredFormat<Value>, 'read' | 'write'>;
-const ANY_JSON = { write: JSON.stringify, read: JSON.parse };
-
 /** Kept as text, which MySQL and MariaDB return alike. */
-export const json = <Value>(format: JsonFormat<Value> = ANY_JSON) =>
+export const json = <Value>(format: StoredFormat<Value>) =>
   customType<{ data: Value; driverData: string }>({
     dataType: () => 'mediumtext',
     toDriver: format.write,
@@ -57,7 +54,9 @@ export const sealedBytes = () =>
   );
 export const sealedText = () => sealed<string>((text) => Buffer.from(text), String);
 /** With no format, it holds JSON of any shape, as the audit log and jobs do. */
-export const sealedJson = <Value>(format: JsonFormat<Value> = ANY_JSON) =>
+export const sealedJson = <Value>(
+  format: Pick<StoredFormat<Value>, 'read' | 'write'> = { write: JSON.stringify, read: JSON.parse },
+) =>
   sealed<Value>(
     (value) => Buffer.from(format.write(value)),
     (bytes) => format.read(String(bytes)),

@@ -21,12 +21,7 @@ test('it knows the format of every JSON column', async () => {
         where table_schema = database() and data_type in ('mediumtext', 'mediumblob')`,
   );
   const known = JSON_COLUMNS.map(([column]) => `${getTableName(column.table)}.${column.name.toLowerCase()}`);
-  expect(
-    columns
-      .map(({ name }) => name)
-      .filter((name) => !known.includes(name))
-      .sort(),
-  ).toEqual(['paid_spans.span', 'payslip_details.adjusteddays', 'payslip_details.days', 'shifts.terms']);
+  expect(columns.map(({ name }) => name).filter((name) => !known.includes(name))).toEqual([]);
 });
 
 test.each([

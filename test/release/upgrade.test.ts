@@ -13,7 +13,7 @@ import { everyRow } from '@/test/support/rows';
 import { readFixture, RELEASES, restoreRelease } from './earlier-releases';
 
 /** Their rows come and go as a server runs. */
-const PASSING_TABLES = ['jobs', 'rate_counts', 'sessions', 'one_time_codes'];
+const PASSING_TABLES = ['attendance_summaries', 'jobs', 'rate_counts', 'sessions', 'one_time_codes'];
 
 describe.each(RELEASES)('a company upgraded from release %s', (version) => {
   const read = (name) => readFixture(version, name);

@@ -1,6 +1,8 @@
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { z } from 'zod';
+import { storedDays } from '@/server/db/stored/days';
 import { storedFormat } from '@/server/db/stored/format';
+import { minuteAt } from '@/shared/company-time';
 
 const first = storedFormat('a rate', z.strictObject({ pesos: z.int() }));
 const second = first.followedBy(z.strictObject({ centavos: z.int() }), ({ pesos }) => ({ centavos: pesos * 100 }));
@@ -23,4 +25,64 @@ test('a strict check finds a value that breaks its own format, and an upgrade th
   expect(third.faultIn('{"pesos":"8"}')).toContain('format 1 of a rate at $.pesos');
   const forgetful = first.followedBy(z.strictObject({ centavos: z.int() }), () => ({}));
   expect(forgetful.faultIn('{"pesos":8}')).toContain('format 2 of a rate at $.centavos');
+});
+
+describe('a day that was posted as one interval', () => {
+  const at = (time, date = '2026-06-01') => minuteAt(date, time);
+  const shift = { id: '019e8000-0000-7000-8000-000000000000', name: 'Day', start: '08:00', end: '17:00' };
+
+  function upgraded(changes) {
+    const earlier = {
+      date: '2026-06-01',
+      shift,
+      restDay: false,
+      holidayType: null,
+      leave: null,
+      firstIn: at('07:55'),
+      lastOut: at('17:00'),
+      regularMin: 480,
+      lateMin: 0,
+      undertimeMin: 0,
+      otMin: 0,
+      approvedOtMin: 0,
+      nightDiffMin: 0,
+      exceptions: [],
+      ...changes,
+    };
+    const stored = JSON.stringify([earlier]);
+    const [day] = storedDays.read(stored);
+    expect(storedDays.faultIn(stored)).toBeUndefined();
+    expect(day).toMatchObject(earlier);
+    return day;
+  }
+
+  test('has one stretch, or none if it lacks a punch', () => {
+    expect(upgraded({}).stretches).toEqual([{ from: at('07:55'), to: at('17:00'), officeId: null }]);
+    expect(upgraded({ lastOut: null, exceptions: ['no_out'] })).toMatchObject({ stretches: [], overtime: [] });
+  });
+
+  test('has its shift’s hours, unless it is a rest day', () => {
+    const night = { ...shift, start: '22:00', end: '06:00' };
+    expect(upgraded({ shift: night }).hours).toEqual([at('22:00'), at('06:00', '2026-06-02')]);
+    expect(upgraded({ restDay: true }).hours).toBeNull();
+  });
+
+  test('has its overtime outside the shift', () => {
+    expect(upgraded({ firstIn: at('06:50'), lastOut: at('19:00'), otMin: 180, approvedOtMin: 60 })).toMatchObject({
+      overtime: [
+        [at('07:00'), at('08:00')],
+        [at('17:00'), at('19:00')],
+      ],
+      paidOtMin: 60,
+    });
+  });
+
+  test('has its half day of leave in the half that was not worked', () => {
+    const leave = { name: 'Vacation', paid: true, wholeDay: false };
+    expect(upgraded({ leave, lastOut: at('12:00') }).leaves).toEqual([
+      { name: 'Vacation', paid: true, half: 'second' },
+    ]);
+    expect(upgraded({ leave, firstIn: at('12:55') }).leaves).toMatchObject([{ half: 'first' }]);
+    expect(upgraded({ leave: { ...leave, wholeDay: true } }).leaves).toMatchObject([{ half: null }]);
+  });
 });

@@ -14,10 +14,15 @@ import { leaveTypes } from '@/server/db/schema/leave';
 import { messages } from '@/server/db/schema/messages';
 import { payGroups, payPeriods } from '@/server/db/schema/pay-groups';
 import { openingBalances } from '@/server/db/schema/pay-items';
+import { paidSpans } from '@/server/db/schema/pay-positions';
 import { payslipDetails } from '@/server/db/schema/payslips';
 import { punches } from '@/server/db/schema/punches';
 import { fileSettings } from '@/server/db/schema/reports';
+import { requests } from '@/server/db/schema/requests';
+import { shifts } from '@/server/db/schema/shifts';
+import { suspensions } from '@/server/db/schema/suspensions';
 import { storedCarry } from '@/server/db/stored/carry';
+import { storedDays } from '@/server/db/stored/days';
 import { storedIds } from '@/server/db/stored/fields';
 import type { StoredFormat } from '@/server/db/stored/format';
 import { storedImportCounts } from '@/server/db/stored/imports';
@@ -25,6 +30,7 @@ import { storedLawTable } from '@/server/db/stored/law';
 import { storedLeaveTerms } from '@/server/db/stored/leave';
 import { storedMessage } from '@/server/db/stored/messages';
 import { storedOpeningBalance } from '@/server/db/stored/opening-balances';
+import { storedPaidSpan } from '@/server/db/stored/paid-spans';
 import { storedCitations, storedCutoffRules, storedRunCosts, storedRunFailures } from '@/server/db/stored/pay-groups';
 import { storedLines } from '@/server/db/stored/payslip-lines';
 import {
@@ -37,7 +43,8 @@ import {
 } from '@/server/db/stored/payslips';
 import { storedProblems } from '@/server/db/stored/problems';
 import { storedReviewMarks } from '@/server/db/stored/punches';
-import { storedRestDays } from '@/server/db/stored/schedules';
+import { storedRequestDays } from '@/server/db/stored/requests';
+import { storedRestDays, storedShiftTerms } from '@/server/db/stored/schedules';
 import { storedCompanySettings, storedFileSettings } from '@/server/db/stored/settings';
 import { batchesOf } from '@/shared/collections';
 import type { Fault } from './checked';
@@ -54,13 +61,16 @@ export const JSON_COLUMNS: [MySqlColumn, Format][] = [
   [leaveTypes.terms, storedLeaveTerms],
   [messages.phrase, storedMessage],
   [openingBalances.balance, storedOpeningBalance],
+  [paidSpans.span, storedPaidSpan],
   [payGroups.cutoffRules, storedCutoffRules],
   [payPeriods.citations, storedCitations],
   [payPeriods.costs, storedRunCosts],
   [payPeriods.employeeIds, storedIds],
   [payPeriods.failures, storedRunFailures],
+  [payslipDetails.adjustedDays, storedDays],
   [payslipDetails.approvals, storedApprovals],
   [payslipDetails.carry, storedCarry],
+  [payslipDetails.days, storedDays],
   [payslipDetails.employer, storedEmployerShares],
   [payslipDetails.items, storedTaxItems],
   [payslipDetails.lines, storedLines],
@@ -69,6 +79,9 @@ export const JSON_COLUMNS: [MySqlColumn, Format][] = [
   [payslipDetails.terms, storedPayslipTerms],
   [payslipDetails.yearToDate, storedYearToDate],
   [punches.marks, storedReviewMarks],
+  [requests.days, storedRequestDays],
+  [shifts.terms, storedShiftTerms],
+  [suspensions.officeIds, storedIds],
 ];
 
 function faultIn(column: MySqlColumn, format: Format, stored: string | Buffer) {

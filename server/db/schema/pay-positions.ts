@@ -1,6 +1,6 @@
 import { mysqlTable, primaryKey } from 'drizzle-orm/mysql-core';
 import { calendarDate, instant, json, uuid } from '@/server/db/columns';
-import type { PaidSpan } from '@/server/rules/pay/types';
+import { storedPaidSpan } from '@/server/db/stored/paid-spans';
 
 /** Where each employee's pay stands after their latest posted payslip, so that a run reads no history. */
 export const payPositions = mysqlTable('pay_positions', {
@@ -22,7 +22,7 @@ export const paidSpans = mysqlTable(
     employeeId: uuid().notNull(),
     start: calendarDate().notNull(),
     closesAt: instant().notNull(),
-    span: json<PaidSpan>().notNull(),
+    span: json(storedPaidSpan).notNull(),
   },
   (table) => [primaryKey({ columns: [table.employeeId, table.start] })],
 );

@@ -14,6 +14,7 @@ import {
 } from '@/server/db/columns';
 import { packedJson } from '@/server/db/packed-json';
 import { storedCarry } from '@/server/db/stored/carry';
+import { storedDays } from '@/server/db/stored/days';
 import { storedLines } from '@/server/db/stored/payslip-lines';
 import {
   storedApprovals,
@@ -24,7 +25,6 @@ import {
   storedYearToDate,
 } from '@/server/db/stored/payslips';
 import { storedProblems } from '@/server/db/stored/problems';
-import type { DayRecord } from '@/server/rules/attendance/types';
 import type { ProblemKind } from '@/shared/api/payroll';
 import type { PayslipKind } from '@/shared/api/payslips';
 import { payPeriods } from './pay-groups';
@@ -82,9 +82,9 @@ export const payslipDetails = mysqlTable('payslip_details', {
   loans: json(storedLoanBalances).notNull(),
   terms: json(storedPayslipTerms).notNull(),
   /** The period's time records, which posting locks. */
-  days: packedJson<DayRecord[]>().notNull(),
+  days: packedJson(storedDays).notNull(),
   /** The days of earlier periods that its adjustments rest on, as they then stood. */
-  adjustedDays: json<DayRecord[]>().notNull(),
+  adjustedDays: json(storedDays).notNull(),
   approvals: json(storedApprovals).notNull(),
   problems: json(storedProblems).notNull(),
 });

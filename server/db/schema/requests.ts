@@ -12,6 +12,7 @@ import {
   uuid,
   words,
 } from '@/server/db/columns';
+import { storedRequestDays } from '@/server/db/stored/requests';
 import type { Half, REQUEST_EVENTS, RequestStatus, RequestType } from '@/shared/api/requests';
 import { employeeReference } from './employees';
 import { leaveTypes } from './leave';
@@ -37,7 +38,7 @@ export const requests = mysqlTable(
     timeFrom: clockTime(),
     timeTo: clockTime(),
     /** What its times mean on each date, in minutes from that date's midnight. Null for leave, and before release 1.2. */
-    days: json<{ date: string; from: number | null; to: number | null }[]>(),
+    days: json(storedRequestDays),
     leaveTypeId: uuid().references(() => leaveTypes.id),
     half: code<Half>(),
     reason: words(500).notNull(),

@@ -1,5 +1,6 @@
 import { index, mysqlTable } from 'drizzle-orm/mysql-core';
 import { calendarDate, clockTime, flag, json, recordColumns, words } from '@/server/db/columns';
+import { storedIds } from '@/server/db/stored/fields';
 
 export const suspensions = mysqlTable(
   'suspensions',
@@ -7,7 +8,7 @@ export const suspensions = mysqlTable(
     ...recordColumns(),
     reason: words(100).notNull(),
     /** Empty for every office. */
-    officeIds: json<string[]>().notNull(),
+    officeIds: json(storedIds).notNull(),
     dateFrom: calendarDate().notNull(),
     dateTo: calendarDate().notNull(),
     /** When work stopped on the first date, and when it began again on the last. */

@@ -6,6 +6,9 @@ import { storedFormat } from './format';
 export const id = z.guid();
 export const centavos = z.int();
 export const calendarDate = z.iso.date();
+export const clockTime = z.iso.time({ precision: -1 });
+/** Minutes since 1970 on the company's clock. */
+export const minute = z.int();
 export const weekday = z.enum(['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun']);
 export const payFrequency = z.enum(['weekly', 'semi_monthly', 'monthly']);
 /** A catalogue's key, followed by its values. The catalogue keeps every key that has been released. */
