@@ -18,6 +18,9 @@ export interface QuotedRequest {
   timeFrom: ClockTime | null;
   timeTo: ClockTime | null;
   half: Half | null;
+  dayFrom: number | null;
+  dayTo: number | null;
+  dates: CalendarDate[] | null;
 }
 
 const IF_UNEXPECTED = 'If you did not expect this, tell HR or your manager at once.';

@@ -1,40 +1,64 @@
 import { HALVES, type RequestRow } from './api/requests';
-import { minutesBetween } from './company-time';
-import { countOf, formatClock, formatDay, formatHours, formatMinutes, formatRange } from './format';
+import { addDays, type CalendarDate, rangeHolding } from './calendar';
+import { type ClockTime, minutesBetween } from './company-time';
+import { countOf, formatClock, formatDay, formatMinutes, formatRange } from './format';
 
-type Claim = Pick<RequestRow, 'type' | 'dateFrom' | 'dateTo' | 'timeFrom' | 'timeTo' | 'half'>;
+type Claim = Pick<
+  RequestRow,
+  'type' | 'dateFrom' | 'dateTo' | 'dates' | 'timeFrom' | 'timeTo' | 'dayFrom' | 'dayTo' | 'half'
+>;
 
-export const describeDates = ({ dateFrom: start, dateTo: end }: Claim) =>
-  start === end ? formatDay(start) : formatRange({ start, end });
+/** `Fri, 5 Jun and Mon, 8 Jun` or `6 days in 1–8 Jun 2026` */
+export const describeDateList = (dates: CalendarDate[]) =>
+  dates.length > 2
+    ? `${dates.length} days in ${formatRange(rangeHolding(dates))}`
+    : dates.map((date) => formatDay(date)).join(' and ');
 
-export function describeTimes({
-  type,
-  timeFrom,
-  timeTo,
-  half,
-}: Omit<Claim, 'dateFrom' | 'dateTo'>): string | undefined {
-  if (half) return HALVES[half];
-  if (type === 'missed_punch')
-    return [timeFrom && `In ${formatClock(timeFrom)}`, timeTo && `Out ${formatClock(timeTo)}`]
-      .filter(Boolean)
-      .join(', ');
-  return timeFrom && timeTo ? formatHours({ start: timeFrom, end: timeTo }) : undefined;
+export function describeDates({ dateFrom: start, dateTo: end, dates }: Claim) {
+  if (dates) return describeDateList(dates);
+  return start === end ? formatDay(start) : formatRange({ start, end });
 }
 
-/** `Mon, 1 Jun · 5:00 PM – 7:00 PM` */
-export const describeWhen = (claim: Claim) => [describeDates(claim), describeTimes(claim)].filter(Boolean).join(' · ');
+function onlyDateOf({ dateFrom, dateTo, dates }: Claim) {
+  if (dates?.length === 1) return dates[0];
+  return dateFrom === dateTo ? dateFrom : undefined;
+}
+
+/** One of its times is on another date than the shift day. */
+export const leavesShiftDay = ({ dayFrom, dayTo }: Claim) => Boolean(dayFrom || dayTo);
+
+/** A time names its date, unless that is the one which the reader has in mind. */
+function describeTime(claim: Claim, time: ClockTime, days: number, daysInMind = 0) {
+  const clock = formatClock(time);
+  if (days === daysInMind) return clock;
+  const date = onlyDateOf(claim);
+  if (date) return `${formatDay(addDays(date, days))}, ${clock}`;
+  return `${clock} ${['the day before', 'on the day', 'the next day'][days + 1] ?? `${days} days later`}`;
+}
+
+export function describeTimes(claim: Claim): string | undefined {
+  const { type, timeFrom, timeTo, half } = claim;
+  if (half) return HALVES[half];
+  const dayFrom = claim.dayFrom ?? 0;
+  const dayTo = claim.dayTo ?? 0;
+  const from = timeFrom && describeTime(claim, timeFrom, dayFrom);
+  const to = timeTo && describeTime(claim, timeTo, dayTo, dayFrom);
+  if (type === 'missed_punch') return [from && `In ${from}`, to && `Out ${to}`].filter(Boolean).join(', ');
+  return from && to ? `${from} – ${to}` : undefined;
+}
+
+/** `Mon, 1 Jun · 5:00 PM – 7:00 PM` or `Mon, 1 Jun shift · Tue, 2 Jun, 6:00 AM – 8:00 AM` */
+export function describeWhen(claim: Claim) {
+  const startsOnOtherDate = onlyDateOf(claim) && (claim.dayFrom ?? claim.dayTo);
+  const dates = startsOnOtherDate ? `${describeDates(claim)} shift` : describeDates(claim);
+  return [dates, describeTimes(claim)].filter(Boolean).join(' · ');
+}
 
 /** `2 h 30 min` or `1.5 days`. A missed punch has no length. */
-export function describeLength({
-  type,
-  dateFrom,
-  dateTo,
-  timeFrom,
-  timeTo,
-  leave,
-}: Claim & Partial<Pick<RequestRow, 'leave'>>): string | undefined {
+export function describeLength(claim: Claim & Partial<Pick<RequestRow, 'leave'>>): string | undefined {
+  const { type, timeFrom, timeTo, leave } = claim;
   if (leave) return countOf(leave.days, 'day');
   if (type === 'missed_punch') return undefined;
   const each = timeFrom && timeTo ? formatMinutes(minutesBetween(timeFrom, timeTo)) : 'Whole shift';
-  return dateFrom === dateTo ? each : `${each} each day`;
+  return onlyDateOf(claim) ? each : `${each} each day`;
 }

@@ -12,9 +12,9 @@ import { useApiForm } from '@/hooks/use-api-form';
 import { call } from '@/lib/api';
 import { showDone } from '@/lib/notices';
 import { employeeApi } from '@/shared/api/employees';
-import { REQUEST_TYPES, requestApi, requestFields, type RequestType } from '@/shared/api/requests';
+import { DAY_OFFSETS, REQUEST_TYPES, requestApi, requestFields, type RequestType } from '@/shared/api/requests';
 import { dateAt } from '@/shared/company-time';
-import { calendarDate, clockTime, id } from '@/shared/contract/fields';
+import { calendarDate, clockTime, id, queryNumber } from '@/shared/contract/fields';
 import { DateRangeFields, LeaveFields, type RequestValues } from './leave-fields';
 import { holderOf, REQUEST_TILES } from './look';
 
@@ -24,6 +24,8 @@ export type RequestPrefill = {
   dateFrom?: string;
   timeFrom?: string;
   timeTo?: string;
+  dayFrom?: number;
+  dayTo?: number;
 };
 
 const NIGHT_SHIFT_HINT = 'For a night shift, the date on which it starts.';
@@ -33,6 +35,8 @@ const TIMES = {
   missed_punch: { from: 'Time in', to: 'Time out', note: 'Give the punch that is missing, or both.' },
 };
 
+const dayOffset = queryNumber(DAY_OFFSETS.least, DAY_OFFSETS.most);
+
 /** An address can hold anything, so what is not valid is left out. */
 const startingValues = (prefill: RequestPrefill, forOthers: boolean): Partial<RequestValues> => ({
   ...(forOthers && { employeeId: id.safeParse(prefill.employeeId).data }),
@@ -40,6 +44,8 @@ const startingValues = (prefill: RequestPrefill, forOthers: boolean): Partial<Re
   dateFrom: calendarDate.safeParse(prefill.dateFrom).data ?? dateAt(Date.now()),
   timeFrom: clockTime.safeParse(prefill.timeFrom).data ?? null,
   timeTo: clockTime.safeParse(prefill.timeTo).data ?? null,
+  dayFrom: dayOffset.safeParse(prefill.dayFrom).data ?? null,
+  dayTo: dayOffset.safeParse(prefill.dayTo).data ?? null,
 });
 
 function TimeFields({ control, type }: { control: Control<RequestValues>; type: keyof typeof TIMES }) {

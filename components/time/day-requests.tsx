@@ -10,7 +10,7 @@ export function DayRequests({ requests, onOpen }: Pick<DayDetail, 'requests'> & 
       key={id}
       {...REQUEST_TILES[type]}
       title={REQUEST_TYPES[type]}
-      detail={describeTimes({ type, timeFrom, timeTo })}
+      detail={describeTimes({ type, timeFrom, timeTo, dateFrom: '', dateTo: '' })}
       trailing={<StatusPill status={status} />}
       onPress={() => onOpen(id)}
     />

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { daysBetween } from '@/shared/calendar';
 import {
   across,
+  anyInstant,
   calendarDate,
   clockTime,
   id,
@@ -9,6 +10,7 @@ import {
   oneOf,
   optional,
   reason,
+  wholeNumber,
   withId,
 } from '@/shared/contract/fields';
 import { listQuery, pageOf } from '@/shared/contract/records';
@@ -30,6 +32,11 @@ export const STATUS_FILTERS = {
 
 const LONGEST_REQUEST_DAYS = 366;
 
+/** How many days after its shift day a time can be. */
+export const DAY_OFFSETS = { least: -1, most: 3 };
+const dayOffset = wholeNumber(DAY_OFFSETS.least, DAY_OFFSETS.most);
+const coveredDates = z.array(calendarDate).min(1).max(LONGEST_REQUEST_DAYS);
+
 const filed = z.object({
   type: oneOf(REQUEST_TYPES),
   /** The shift day: for a night shift, the date on which it starts. */
@@ -39,6 +46,14 @@ const filed = z.object({
   timeFrom: optional(clockTime),
   /** For a missed punch, the out. */
   timeTo: optional(clockTime),
+  /** How many days after the shift day each time is. Left out, it is the day that fits the shift. */
+  dayFrom: optional(dayOffset),
+  dayTo: optional(dayOffset),
+  /**
+   * Which of its dates overtime or official business covers. Left out, it is all of them, except that official business
+   * skips the days off among workdays.
+   */
+  dates: optional(coveredDates),
   leaveTypeId: optional(id),
   half: optional(oneOf(HALVES)),
   reason,
@@ -51,6 +66,11 @@ export const requestFields = filed.check(
     if (length < 0) refuse('dateTo', 'The last day can’t be before the first.');
     if (length >= LONGEST_REQUEST_DAYS) refuse('dateTo', `A request covers at most ${LONGEST_REQUEST_DAYS} days.`);
     if (type === 'missed_punch' && length > 0) refuse('dateTo', 'File one missed punch for each day.');
+  }),
+  across(['type', 'dateFrom', 'dateTo', 'dates'], ({ type, dateFrom, dateTo, dates }, refuse) => {
+    if (dates && type === 'leave') refuse('dates', 'Leave covers every workday from its first day to its last.');
+    else if (dates?.some((date) => date < dateFrom || date > (dateTo ?? dateFrom)))
+      refuse('dates', 'Choose dates from the first day to the last.');
   }),
   across(['type', 'timeFrom', 'timeTo', 'leaveTypeId'], ({ type, timeFrom, timeTo, leaveTypeId }, refuse) => {
     if (type === 'leave') return leaveTypeId ? undefined : refuse('leaveTypeId', 'Choose a leave type.');
@@ -70,6 +90,8 @@ const request = filed.extend({
   employeeId: id,
   employeeName: z.string(),
   dateTo: calendarDate,
+  /** What it means on each shift day. Leave has none, and nor has a request that was filed before release 1.2. */
+  times: z.array(z.object({ date: calendarDate, from: anyInstant.nullable(), to: anyInstant.nullable() })).nullable(),
   status: oneOf(REQUEST_STATUSES),
   /** Null where the administrators decide. */
   t1ApproverId: id.nullable(),

@@ -68,6 +68,9 @@ function stepsFor(server, { hr, office, shift, payGroup }, employee) {
         request.type === 'leave' ? await hr(leaveTypeApi.create, { name: `Leave ${++named}`, paid }) : undefined;
       await hr(requestApi.fileFor, {
         ...request,
+        // A case's official business covers every date that it names, days off too.
+        dates:
+          request.type === 'ob' ? datesIn({ start: request.dateFrom, end: request.dateTo ?? request.dateFrom }) : null,
         employeeId: employee.id,
         leaveTypeId: leaveType?.id,
         reason: 'For the case',

@@ -8,9 +8,12 @@ import { optionsOf } from '@/components/ui/chips';
 import { useScreenParams } from '@/hooks/use-screen-params';
 import { REQUEST_TYPES, requestApi, type RequestRow } from '@/shared/api/requests';
 import { formatRange } from '@/shared/format';
-import { describeLength, describeTimes } from '@/shared/request-wording';
+import { describeDateList, describeLength, describeTimes, leavesShiftDay } from '@/shared/request-wording';
 
 const TYPES = optionsOf(REQUEST_TYPES);
+
+const timeOf = (request: RequestRow) =>
+  leavesShiftDay(request) ? describeTimes(request) : (describeLength(request) ?? describeTimes(request));
 
 const COLUMNS: Column<RequestRow>[] = [
   { title: 'Employee', width: 1.3, cell: (request) => request.employeeName },
@@ -19,9 +22,10 @@ const COLUMNS: Column<RequestRow>[] = [
     title: 'Dates',
     width: 1.3,
     sort: 'dateFrom',
-    cell: ({ dateFrom, dateTo }) => formatRange({ start: dateFrom, end: dateTo }),
+    cell: ({ dateFrom, dateTo, dates }) =>
+      dates ? describeDateList(dates) : formatRange({ start: dateFrom, end: dateTo }),
   },
-  { title: 'Time', cell: (request) => describeLength(request) ?? describeTimes(request) },
+  { title: 'Time', width: 1.6, cell: timeOf },
   { title: 'Status', width: 1.3, cell: ({ status }) => <StatusPill status={status} /> },
   { title: 'Waiting for', width: 1.3, cell: ({ waiting: [holder] }) => holder && holderOf(holder) },
 ];

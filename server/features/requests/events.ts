@@ -1,5 +1,6 @@
 import { requestEvents, type StoredRequest } from '@/server/db/schema/requests';
 import { waitingTiers } from '@/server/rules/requests/decision';
+import { settledDatesOf } from '@/server/rules/requests/meaning';
 import type { Context } from '@/server/services/context';
 import { sendMail } from '@/server/services/mail-outbox';
 import { notify } from '@/server/services/messages';
@@ -8,14 +9,10 @@ import { loadOtherAdministrators, loadPeople, partiesTo, type People } from './p
 
 type RequestEvent = Omit<typeof requestEvents.$inferInsert, 'requestId' | 'at'>;
 
-const quote = ({ type, dateFrom, dateTo, timeFrom, timeTo, half }: StoredRequest): QuotedRequest => ({
-  type,
-  dateFrom,
-  dateTo,
-  timeFrom,
-  timeTo,
-  half,
-});
+function quote(request: StoredRequest): QuotedRequest {
+  const { type, dateFrom, dateTo, timeFrom, timeTo, half } = request;
+  return { type, dateFrom, dateTo, timeFrom, timeTo, half, ...settledDatesOf(request) };
+}
 
 export async function tellApprovers(
   context: Context,

@@ -9,7 +9,7 @@ import { loadAttendance } from '@/server/features/time-records/attendance';
 import { refuseMissingReferences } from '@/server/http/references';
 import { approversFor } from '@/server/rules/requests/approvers';
 import { claimSameTime } from '@/server/rules/requests/overlap';
-import { requestDayOf, settleTimes } from '@/server/rules/requests/settle-times';
+import { settleDays, settleTimes } from '@/server/rules/requests/settle-times';
 import { atomically, type Context } from '@/server/services/context';
 import { markFactsChanged } from '@/server/services/fact-changes';
 import { readOwnPhoto } from '@/server/services/media-store';
@@ -23,12 +23,23 @@ import { findRequest } from './lookup';
 import { loadOtherAdministrators, loadPeople } from './people';
 
 /** Keeps only the fields that the type uses. */
-function claimOf({ type, dateFrom, dateTo, timeFrom, timeTo, leaveTypeId, half }: RequestFields) {
+function claimOf({
+  type,
+  dateFrom,
+  dateTo,
+  timeFrom,
+  timeTo,
+  dayFrom,
+  dayTo,
+  dates,
+  leaveTypeId,
+  half,
+}: RequestFields) {
   const particulars =
     type === 'leave'
       ? { leaveTypeId, half, timeFrom: null, timeTo: null }
       : { leaveTypeId: null, half: null, timeFrom, timeTo };
-  return { type, dateFrom, dateTo: dateTo ?? dateFrom, ...particulars };
+  return { type, dateFrom, dateTo: dateTo ?? dateFrom, dayFrom, dayTo, dates, ...particulars };
 }
 type Claim = ReturnType<typeof claimOf>;
 
@@ -48,7 +59,7 @@ async function settleClaim({ db, clock }: Context, employee: Employee, claim: Cl
   }
   const settled = {
     ...claim,
-    days: claim.type === 'leave' ? null : days.map((day) => requestDayOf(day.plan.date, settleTimes(claim, day))),
+    days: settleDays(claim, days),
   };
 
   const live = await db

@@ -6,6 +6,7 @@ import { loadAttendance } from '@/server/features/time-records/attendance';
 import { loadLockedDaysOfMany, presentDay } from '@/server/features/time-records/locked-days';
 import { type Decider, mayRead, refusalOf, waitingTiers } from '@/server/rules/requests/decision';
 import { totalDays } from '@/server/rules/requests/leave-ledger';
+import { meaningOf } from '@/server/rules/requests/meaning';
 import { type Context, today } from '@/server/services/context';
 import { monthOf, rangeHolding } from '@/shared/calendar';
 import { byId, groupBy, idsOf } from '@/shared/collections';
@@ -29,6 +30,7 @@ async function describe({ db }: Context, rows: StoredRequest[], people: People) 
     const leave = leaves.get(request.id);
     return {
       ...request,
+      ...meaningOf(request),
       attachmentUrl: request.attachmentId,
       employeeName: people.get(request.employeeId).name,
       waiting: waitingTiers(request, people.canAct).map((each) => ({

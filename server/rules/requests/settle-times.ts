@@ -4,6 +4,7 @@ import type { AttendanceDay, FiledRequest, RequestDay } from '@/server/rules/att
 import { lastFirstInOf, opensRestDay, windowAfterFirstIn } from '@/shared/attendance/choose-day';
 import { OPENS_BEFORE_START_MIN } from '@/shared/attendance/shift-day';
 import { gapBetween, overlapOf, type Span } from '@/shared/attendance/spans';
+import type { CalendarDate } from '@/shared/calendar';
 import {
   type ClockTime,
   DAY_MIN,
@@ -67,7 +68,10 @@ export function settleTimes({ type, timeFrom, timeTo, dayFrom, dayTo }: TimeClai
   if (!timeFrom || !timeTo) return {};
   const length = minutesBetween(timeFrom, timeTo);
   const startOf = type === 'ot' ? overtimeStart : businessStart;
-  const from = moved(timeFrom, dayFrom) ?? startOf(day, minuteAt(date, timeFrom), length);
+  const movedEnd = moved(timeTo, dayTo);
+  const from =
+    moved(timeFrom, dayFrom) ??
+    (movedEnd === undefined ? startOf(day, minuteAt(date, timeFrom), length) : movedEnd - length);
   return { from, to: from + length };
 }
 
@@ -81,3 +85,19 @@ export const requestDayOf = (date: RequestDay['date'], { from, to }: RequestTime
   from: from === undefined ? null : from - midnightOf(date),
   to: to === undefined ? null : to - midnightOf(date),
 });
+
+type DatedClaim = TimeClaim & { dates: CalendarDate[] | null };
+
+function coveredDays({ type, timeFrom, dates }: DatedClaim, days: AttendanceDay[]) {
+  const employed = days.filter(({ plan }) => plan.employed);
+  if (dates) return employed.filter(({ plan }) => dates.includes(plan.date));
+  // A trip from Friday to Monday seldom means work on the weekend. With no times it follows the roster anyway.
+  const workdays = employed.filter(({ plan }) => plan.workday);
+  return type === 'ob' && timeFrom && workdays.length ? workdays : employed;
+}
+
+/** What a request means on each of the days, from its first to its last, that it covers. */
+export const settleDays = (claim: DatedClaim, days: AttendanceDay[]) =>
+  claim.type === 'leave'
+    ? null
+    : coveredDays(claim, days).map((day) => requestDayOf(day.plan.date, settleTimes(claim, day)));
