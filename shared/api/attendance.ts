@@ -1,9 +1,21 @@
 import { z } from 'zod';
-import { calendarDate, id, instant, oneOf, queryFlag } from '@/shared/contract/fields';
+import {
+  across,
+  anyInstant,
+  calendarDate,
+  clockTime,
+  id,
+  instant,
+  oneOf,
+  optional,
+  queryFlag,
+  queryNumber,
+  reason,
+} from '@/shared/contract/fields';
 import { listQuery, pageOf } from '@/shared/contract/records';
-import { route } from '@/shared/contract/route';
+import { nothing, route } from '@/shared/contract/route';
 import { listedPerson, peopleFilter } from './roster';
-import { cutoff, dayDetail, timeRecord } from './time-records';
+import { clocking, cutoff, DAY_DECISIONS, dayDetail, EXCEPTIONS, timeRecord } from './time-records';
 
 /** Someone who came stays `in` or `late` for that day after clocking out. `not_in` turns `absent` when the day's window closes. */
 export const PRESENCES = {
@@ -34,16 +46,39 @@ const dayInBrief = timeRecord.pick({
   restDay: true,
   holidayType: true,
   leave: true,
+  leaves: true,
+  suspension: true,
   firstIn: true,
   regularMin: true,
   lateMin: true,
   undertimeMin: true,
   exceptions: true,
+  reviews: true,
 });
 export type DayInBrief = z.input<typeof dayInBrief>;
 
 /** In place of a group's id, for the people who are in none. */
 export const NO_PAY_GROUP = 'none';
+
+/** The exceptions that can be true as they stand. The others go only when the day is corrected. */
+const reviewable = z.enum(['absent', 'long_gap', 'double_punch', 'off_shift']);
+export type Reviewable = z.output<typeof reviewable>;
+
+/** More than a full page of the grid holds. */
+const MOST_DAYS_REVIEWED = 2000;
+
+const reviewedDays = z.object({
+  days: z
+    .array(z.object({ employeeId: id, date: calendarDate }))
+    .min(1, 'Choose a day.')
+    .max(MOST_DAYS_REVIEWED),
+  exception: reviewable,
+});
+export type ReviewedDays = z.output<typeof reviewedDays>;
+
+/** How many days after the shift day a time is, where it was moved. */
+export const DAYS_MOVED = { least: -1, most: 2 };
+const daysMoved = queryNumber(DAYS_MOVED.least, DAYS_MOVED.most).optional();
 
 export const attendanceApi = {
   grid: route({
@@ -60,8 +95,15 @@ export const attendanceApi = {
       onlyExceptions: queryFlag.default(false),
     }),
     output: cutoff.extend({
-      ...pageOf(listedPerson.extend({ days: z.array(dayInBrief) })).shape,
+      ...pageOf(
+        listedPerson.extend({
+          days: z.array(dayInBrief),
+          /** Someone who has never had a shift has no days, only the dates of their punches. */
+          punchedWithoutShift: z.array(calendarDate),
+        }),
+      ).shape,
       payGroupId: id.nullable(),
+      /** Days with an exception that HR has not reviewed. */
       exceptionDays: z.number(),
       peopleWithExceptions: z.number(),
     }),
@@ -74,11 +116,66 @@ export const attendanceApi = {
     input: z.object({ employeeId: id, date: calendarDate }),
     output: dayDetail.extend({
       employee: listedPerson,
-      /** For punches that fit no shift: the day as it would be with each shift that does fit. */
+      /** HR's reviews as they now stand, on a locked day too. */
+      decisions: z.array(
+        z.object({ exception: oneOf(EXCEPTIONS), decision: oneOf(DAY_DECISIONS), note: z.string().nullable() }),
+      ),
+      /** For punches that look like another shift's: the day as it would be with each shift that does fit. */
       fittingShifts: z.array(
         timeRecord.pick({ date: true, shift: true, restDay: true, regularMin: true, lateMin: true }),
       ),
     }),
+  }),
+  previewEntry: route({
+    method: 'GET',
+    path: '/admin/attendance/:employeeId/:date/entry',
+    scope: 'admin',
+    summary: 'See what entering an in or an out on a shift day would do',
+    input: z.object({
+      employeeId: id,
+      date: calendarDate,
+      /** The in, as on a missed-punch request. */
+      timeFrom: clockTime.optional(),
+      dayFrom: daysMoved,
+      /** The out. */
+      timeTo: clockTime.optional(),
+      dayTo: daysMoved,
+    }),
+    output: z.object({
+      punches: z.array(
+        clocking.extend({
+          at: anyInstant,
+          /** The shift day that would take it, if any would. */
+          countsOn: calendarDate.nullable(),
+          /** It would count as a like punch that was made just before. */
+          repeats: z.boolean(),
+        }),
+      ),
+      after: timeRecord,
+    }),
+  }),
+  review: route({
+    method: 'POST',
+    path: '/admin/attendance/reviews',
+    scope: 'admin',
+    summary: 'Review an attendance exception',
+    input: reviewedDays.extend({ decision: oneOf(DAY_DECISIONS).default('reviewed'), note: optional(reason) }).check(
+      across(['exception', 'decision', 'note'], ({ exception, decision, note }, refuse) => {
+        if (decision !== 'docked') return;
+        if (exception !== 'long_gap') refuse('decision', 'Only a long gap can be docked.');
+        else if (!note) refuse('note', 'Say why. The employee will see it.');
+      }),
+    ),
+    /** Days that no longer have the exception are left alone, and not counted. */
+    output: z.object({ reviewed: z.number() }),
+  }),
+  undoReview: route({
+    method: 'POST',
+    path: '/admin/attendance/reviews/undo',
+    scope: 'admin',
+    summary: 'Undo the review of an attendance exception',
+    input: reviewedDays,
+    output: nothing,
   }),
   now: route({
     method: 'GET',

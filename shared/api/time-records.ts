@@ -23,9 +23,13 @@ export type Exception = keyof typeof EXCEPTIONS;
 export const DAY_DECISIONS = { reviewed: 'Reviewed', docked: 'Docked' };
 export type DayDecision = keyof typeof DAY_DECISIONS;
 
-const interval = z.object({ from: anyInstant, to: anyInstant });
+export const clocking = punch.pick({ type: true, at: true });
 
-export const timeRecord = z.object({
+const interval = z.object({ from: anyInstant, to: anyInstant });
+export type Interval = z.input<typeof interval>;
+
+/** What was measured of a day. Posting payroll locks a copy. */
+const measuredDay = z.object({
   date: calendarDate,
   shift: z.object({ id, name: z.string(), start: clockTime, end: clockTime }),
   /** When the shift was owed, after any move or half day of leave. A call-in on a day off has no set hours. */
@@ -55,7 +59,25 @@ export const timeRecord = z.object({
   nightDiffMin: z.number(),
   exceptions: z.array(oneOf(EXCEPTIONS)),
   reviews: z.array(z.object({ exception: oneOf(EXCEPTIONS), decision: oneOf(DAY_DECISIONS) })),
+});
+export type MeasuredDay = z.input<typeof measuredDay>;
+
+export const timeRecord = measuredDay.extend({
+  /** The fields above are then as they were posted. Those below are always as the day now stands. */
   locked: z.boolean(),
+  /** Only a locked day has this. */
+  current: measuredDay.nullable(),
+  employed: z.boolean(),
+  /** By the shift's terms, or because HR docked the day. */
+  gapsUnpaid: z.boolean(),
+  /** The part of `hours` in which work was suspended. */
+  suspended: z.array(interval),
+  /** Clocked stays of half an hour or more that only an approval would pay. */
+  unapprovedOvertime: z.array(interval),
+  /** Clocked time for which overtime was filed and rejected. */
+  rejectedOvertime: z.array(interval),
+  /** Punches that fit no shift, and most likely belong to this day. */
+  strays: z.array(clocking),
 });
 export type TimeRecord = z.input<typeof timeRecord>;
 
@@ -72,6 +94,8 @@ const timeSheet = cutoff.extend({
   /** False until the employee has an accepted punch or an approved request. */
   started: z.boolean(),
   days: z.array(timeRecord),
+  /** Someone who has never had a shift has no days, so their punches count on none. */
+  punchesWithoutShift: z.array(clocking),
 });
 export type TimeSheet = z.input<typeof timeSheet>;
 
@@ -91,8 +115,9 @@ const nudge = formTimes.extend({
   type: z.enum(['ot', 'missed_punch']),
   date: calendarDate,
   missing: oneOf(PUNCH_TYPES).optional(),
-  /** How long they stayed after the shift. */
+  /** How long the overtime is. */
   minutes: z.number(),
+  beforeShift: z.boolean().optional(),
 });
 export type Nudge = z.output<typeof nudge>;
 
@@ -109,9 +134,16 @@ export const dayDetail = timeRecord.extend({
   /** `appeal` says where a rejected punch stands that was sent to HR. */
   punches: z.array(punch.extend({ appeal: z.enum(['waiting', 'declined']).nullable() })),
   /** The punches that count though nobody clocked. */
-  added: z.array(punch.pick({ type: true, at: true }).extend({ by: oneOf(ADDED_BY) })),
+  added: z.array(clocking.extend({ by: oneOf(ADDED_BY) })),
   /** Those of `punches` that fit no shift. */
   strayIds: z.array(id),
+  /** The out that followed the day's last in, too late for its window. It may have gone to the next day. */
+  lateOut: instant.nullable(),
+  employment: z.object({ hiredOn: calendarDate, separatedOn: calendarDate.nullable() }),
+  /** Names the day's offices. It is empty in a company that has only one. */
+  offices: z.array(z.object({ id, name: z.string() })),
+  /** Why HR docked the day's gaps. */
+  dockedFor: z.string().nullable(),
   requests: z.array(
     z.object({
       id,

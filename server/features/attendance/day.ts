@@ -9,6 +9,7 @@ import { fittingShifts } from '@/server/rules/attendance/fitting-shifts';
 import { daysAround } from '@/server/rules/attendance/presence';
 import type { Context } from '@/server/services/context';
 import { attendanceApi } from '@/shared/api/attendance';
+import { openExceptionsOf } from '@/shared/attendance/reviews';
 import type { CalendarDate } from '@/shared/calendar';
 import { minuteOf } from '@/shared/company-time';
 
@@ -24,9 +25,11 @@ export const dayHandler = handle(attendanceApi.day, async (context) => {
   const { employeeId, date } = context.input;
   const employee = await findEmployee(context.db, employeeId);
   const day = await readDay(context, employeeId, date);
+  const offShift = openExceptionsOf(day.current ?? day).includes('off_shift');
+  const hasMisfits = offShift || day.strays.length > 0 || day.lateOut !== null;
   return {
     ...day,
     employee: { ...employee, name: nameOf(employee) },
-    fittingShifts: day.strayIds.length ? await findFittingShifts(context, employee, date) : [],
+    fittingShifts: hasMisfits ? await findFittingShifts(context, employee, date) : [],
   };
 });

@@ -4,8 +4,9 @@ import { type PayGroup, payGroups } from '@/server/db/schema/pay-groups';
 import { findPayGroup } from '@/server/features/pay-groups/periods';
 import { employedIn, matchingPeople } from '@/server/features/schedules/people';
 import { cutoffHolding } from '@/server/features/time-records/cutoff';
-import { instantOrNull } from '@/server/features/time-records/locked-days';
+import { instantOrNull } from '@/server/features/time-records/present';
 import { handle } from '@/server/http/handler';
+import { datesPunched } from '@/server/rules/attendance/attention';
 import { type Context, today } from '@/server/services/context';
 import { attendanceApi, NO_PAY_GROUP } from '@/shared/api/attendance';
 import type { CalendarDate } from '@/shared/calendar';
@@ -57,8 +58,9 @@ export const gridHandler = handle(attendanceApi.grid, async (context) => {
     exceptionDays: sumOf(withExceptions, ({ exceptionDays }) => exceptionDays),
     peopleWithExceptions: withExceptions.length,
     payGroupId: group?.id ?? null,
-    rows: (await loadPageOf(db, listed, input, cutoff, now)).map(({ employee, days }) => ({
+    rows: (await loadPageOf(db, listed, input, cutoff, now)).map(({ employee, days, punchesWithoutShift }) => ({
       ...employee,
+      punchedWithoutShift: datesPunched(punchesWithoutShift),
       days: days.map(({ record }) => ({ ...record, firstIn: instantOrNull(record.firstIn) })),
     })),
   };

@@ -1,8 +1,10 @@
 import type { Feature } from '@/server/http/handler';
 import { defineJob } from '@/server/services/jobs/queue';
 import { dayHandler } from './day';
+import { entryPreviewHandler } from './entry-preview';
 import { gridHandler, refreshRecentCutoffs } from './grid';
 import { presenceHandler, recentDays } from './presence';
+import { reviewHandlers } from './reviews';
 import { forgetOldSummaries, readSummaries } from './summaries';
 
 export { readCompanyPresence } from './presence';
@@ -18,6 +20,6 @@ const refreshAttendance = defineJob({
 });
 
 export const attendance: Feature = {
-  handlers: [gridHandler, dayHandler, presenceHandler],
+  handlers: [gridHandler, dayHandler, entryPreviewHandler, presenceHandler, ...reviewHandlers],
   jobs: [refreshAttendance, forgetOldSummaries],
 };

@@ -1,7 +1,7 @@
 import { and, min } from 'drizzle-orm';
 import { payGroups } from '@/server/db/schema/pay-groups';
 import { matchingPeople, onStaffIn } from '@/server/features/schedules/people';
-import { instantOrNull } from '@/server/features/time-records/locked-days';
+import { instantOrNull } from '@/server/features/time-records/present';
 import { handle } from '@/server/http/handler';
 import { daysAround, presenceAt } from '@/server/rules/attendance/presence';
 import type { Context } from '@/server/services/context';

@@ -7,9 +7,9 @@ import { employees } from '@/server/db/schema/employees';
 import { transaction } from '@/server/db/transaction';
 import { scheduledColumns } from '@/server/features/schedules/people';
 import { loadAttendanceFacts } from '@/server/features/time-records/attendance';
-import { computeAttendance } from '@/server/rules/attendance/attendance';
+import { type AttendanceFacts, computeAttendance } from '@/server/rules/attendance/attendance';
+import { countDaysToAttend } from '@/server/rules/attendance/attention';
 import { nextChangeAfter, presenceAt, presenceOn } from '@/server/rules/attendance/presence';
-import type { AttendanceDay } from '@/server/rules/attendance/types';
 import { DAY_SECONDS, defineJob } from '@/server/services/jobs/queue';
 import { mapInTurns, workingAhead } from '@/server/services/turns';
 import type { Presence } from '@/shared/api/attendance';
@@ -39,12 +39,13 @@ const UNLESS_NEWER = {
   onlyIf: lte(summaries.revision, incoming(summaries.revision)),
 };
 
-function summarise(days: AttendanceDay[], now: Minute) {
+function summarise(facts: AttendanceFacts, range: DateRange, now: Minute) {
+  const days = computeAttendance(facts, range, now);
   const current = presenceAt(days, now);
   return {
     holdsFrom: now,
     holdsUntil: nextChangeAfter(days, now),
-    exceptionDays: days.filter(({ record }) => record.exceptions.length).length,
+    exceptionDays: countDaysToAttend(days, facts, range),
     presences: days
       .map((day) => (day.plan.employed ? PRESENCE_LETTERS[presenceOn(day, now).presence] : NOT_EMPLOYED))
       .join(''),
@@ -77,7 +78,7 @@ async function renew(db: Db, ids: string[], { start, end }: DateRange, now: Minu
   for await (const batch of workingAhead(reads)) {
     const rows = await mapInTurns(batch, (facts) => {
       const { id: employeeId, revision } = facts.employee;
-      return { start, end, employeeId, revision, ...summarise(computeAttendance(facts, { start, end }, now), now) };
+      return { start, end, employeeId, revision, ...summarise(facts, { start, end }, now) };
     });
     await transaction(db, (tx) => insertAll(tx, summaries, rows, UNLESS_NEWER));
     for (const row of rows) renewed.set(row.employeeId, row);

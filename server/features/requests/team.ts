@@ -5,7 +5,7 @@ import { employees, employeeSearchColumns } from '@/server/db/schema/employees';
 import { approvalChains as chains } from '@/server/db/schema/requests';
 import { onStaffIn, pageOfPeople } from '@/server/features/schedules/people';
 import { loadAttendance } from '@/server/features/time-records/attendance';
-import { instantOrNull } from '@/server/features/time-records/locked-days';
+import { instantOrNull } from '@/server/features/time-records/present';
 import { handle } from '@/server/http/handler';
 import { daysAround, presenceAt } from '@/server/rules/attendance/presence';
 import { today } from '@/server/services/context';

@@ -2,15 +2,10 @@ import type { Db } from '@/server/db/connection';
 import { shifts } from '@/server/db/schema/shifts';
 import { namesById } from '@/server/features/employees/lookup';
 import { byEmployee } from '@/server/features/employees/terms';
-import type { Actor, RequestContext } from '@/server/http/handler';
-import { type Change, writeAuditEntries } from '@/server/services/audit';
-import type { Context } from '@/server/services/context';
-import { batchesOf, byId } from '@/shared/collections';
-import { countOf } from '@/shared/format';
+import { type AuditingContext, auditPeople } from '@/server/http/audit-people';
+import type { Change } from '@/server/services/audit';
+import { byId } from '@/shared/collections';
 import type { RosterChange } from './roster-entries';
-
-/** A year of days for more people than this could pass the database's limit on one statement. */
-const PEOPLE_PER_WRITE = 50;
 
 async function describeByPerson(db: Db, changes: RosterChange[]): Promise<Change[]> {
   const people = byEmployee(changes);
@@ -30,18 +25,9 @@ async function describeByPerson(db: Db, changes: RosterChange[]): Promise<Change
 }
 
 /** Each person's own history shows their changed days. Where there are several people, one more entry says what was `asked`. */
-export async function logRosterChanges(
-  context: Context & Pick<RequestContext, 'audit'> & { actor: Actor },
-  changes: RosterChange[],
-  asked: object = {},
-) {
-  const entries = await describeByPerson(context.db, changes);
-  if (entries.length === 1) return context.audit(entries[0]!);
-  const by = { action: 'Change roster in bulk', actorId: context.actor.employeeId };
-  for (const batch of batchesOf(entries, PEOPLE_PER_WRITE))
-    await writeAuditEntries(
-      context,
-      batch.map((entry) => ({ ...entry, ...by })),
-    );
-  context.audit({ subject: countOf(entries.length, 'employee'), after: { ...asked, daysChanged: changes.length } });
+export async function logRosterChanges(context: AuditingContext, changes: RosterChange[], asked: object = {}) {
+  await auditPeople(context, await describeByPerson(context.db, changes), {
+    action: 'Change roster in bulk',
+    summary: { ...asked, daysChanged: changes.length },
+  });
 }

@@ -5,6 +5,7 @@ import { punches } from '@/server/db/schema/punches';
 import { byEmployee } from '@/server/features/employees/terms';
 import { loadScheduleFacts, type ScheduledEmployee } from '@/server/features/schedules/facts';
 import { computeAttendance, withNeighbours } from '@/server/rules/attendance/attendance';
+import { punchesWithoutShift } from '@/server/rules/attendance/attention';
 import { mapInTurns } from '@/server/services/turns';
 import { addDays, type DateRange } from '@/shared/calendar';
 import { idsOf } from '@/shared/collections';
@@ -55,5 +56,6 @@ export async function loadAttendance<Person extends ScheduledEmployee>(
     employee: facts.employee as Person,
     holidays: facts.holidays,
     days: computeAttendance(facts, range, now),
+    punchesWithoutShift: punchesWithoutShift(facts, range),
   }));
 }

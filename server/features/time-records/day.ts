@@ -1,19 +1,22 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
+import type { Db } from '@/server/db/connection';
+import { offices } from '@/server/db/schema/offices';
 import { punches, type StoredPunch } from '@/server/db/schema/punches';
 import { findEmployee } from '@/server/features/employees/lookup';
 import { withNeighbours } from '@/server/rules/attendance/attendance';
 import { missedTimesOf } from '@/server/rules/attendance/loose-ends';
 import { formTimesOf, nudgesFor } from '@/server/rules/attendance/nudges';
-import type { AttendanceDay } from '@/server/rules/attendance/types';
+import type { AttendanceDay, DayRecord } from '@/server/rules/attendance/types';
 import type { Context } from '@/server/services/context';
 import { chooseDay } from '@/shared/attendance/choose-day';
 import type { CalendarDate } from '@/shared/calendar';
 import { idsOf } from '@/shared/collections';
 import { dateAt, instantOfMinute, minuteOf } from '@/shared/company-time';
-import { notFound } from '@/shared/contract/api-error';
+import { ApiError, notFound } from '@/shared/contract/api-error';
 import { loadAttendance, punchedWithin } from './attendance';
 import { loadFiledRequests } from './filed-requests';
-import { loadLockedDays, presentDay } from './locked-days';
+import { loadLockedDays } from './locked-days';
+import { instantOrNull, presentDay } from './present';
 
 const around = (date: CalendarDate) => withNeighbours({ start: date, end: date });
 
@@ -29,10 +32,29 @@ function appealOf({ status, marks, inReview }: StoredPunch): 'waiting' | 'declin
   return inReview ? 'waiting' : 'declined';
 }
 
+/** With one office there is none to tell apart. */
+async function loadOfficesOf(db: Db, { officeId, stretches }: DayRecord) {
+  if ((await db.$count(offices, eq(offices.archived, false))) < 2) return [];
+  const ids = [officeId, ...stretches.map((stretch) => stretch.officeId)].filter((id) => id !== null);
+  return db.select({ id: offices.id, name: offices.name }).from(offices).where(inArray(offices.id, ids));
+}
+
+/** Only someone who has never had a shift lacks a day. */
+export function dayOn(date: CalendarDate, days: AttendanceDay[]) {
+  const day = days.find(({ plan }) => plan.date === date);
+  if (day) return day;
+  throw new ApiError(
+    404,
+    'not_found',
+    'No shift is set, so there is no time record. Punches are kept, and count once HR sets one.',
+  );
+}
+
 /** One day with every punch that belongs to it, rejected and repeated ones too. */
 export async function readDay({ db, clock }: Context, employeeId: string, date: CalendarDate) {
   const range = around(date);
-  const [employee, now] = [await findEmployee(db, employeeId), minuteOf(clock.now())];
+  const employee = await findEmployee(db, employeeId);
+  const now = minuteOf(clock.now());
   const [[attendance], locked, filed, nearby] = await Promise.all([
     loadAttendance(db, [employee], range, now),
     loadLockedDays(db, employeeId, range),
@@ -44,8 +66,7 @@ export async function readDay({ db, clock }: Context, employeeId: string, date: 
       .orderBy(punches.at),
   ]);
   const { days } = attendance!;
-  const day = days.find(({ plan }) => plan.date === date);
-  if (!day) throw notFound('day');
+  const day = dayOn(date, days);
   return {
     ...presentDay(day, locked),
     begun: now >= day.plan.opens,
@@ -56,6 +77,11 @@ export async function readDay({ db, clock }: Context, employeeId: string, date: 
       addedBy ? { type, at: instantOfMinute(at), by: addedBy } : [],
     ),
     strayIds: idsOf(day.strays),
+    lateOut: instantOrNull(day.lateOut?.at ?? null),
+    employment: employee,
+    offices: await loadOfficesOf(db, day.record),
+    dockedFor: day.plan.reviews.find(({ decision }) => decision === 'docked')?.note ?? null,
+    decisions: day.plan.reviews.map(({ note = null, ...review }) => ({ ...review, note })),
     requests: filed,
     overtimeToFile: nudgesFor([day], filed).find(({ type }) => type === 'ot') ?? null,
     missedTimes: formTimesOf(date, missedTimesOf(day)),

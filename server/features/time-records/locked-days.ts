@@ -3,10 +3,8 @@ import type { Db } from '@/server/db/connection';
 import { payPeriods } from '@/server/db/schema/pay-groups';
 import { payslipDetails, payslips } from '@/server/db/schema/payslips';
 import { byEmployee } from '@/server/features/employees/terms';
-import type { AttendanceDay, DayRecord } from '@/server/rules/attendance/types';
-import type { Span } from '@/shared/attendance/spans';
+import type { DayRecord } from '@/server/rules/attendance/types';
 import type { CalendarDate, DateRange } from '@/shared/calendar';
-import { instantOfMinute, type Minute } from '@/shared/company-time';
 
 /** The one answer to "is this day locked?": it is if a posted payslip holds its record. */
 export async function loadLockedDaysOfMany(db: Db, employeeIds: string[], range: DateRange) {
@@ -36,20 +34,4 @@ export async function loadLockedDaysOfMany(db: Db, employeeIds: string[], range:
 export const loadLockedDays = async (db: Db, employeeId: string, range: DateRange) =>
   (await loadLockedDaysOfMany(db, [employeeId], range))(employeeId);
 
-export const instantOrNull = (minute: Minute | null) => (minute === null ? null : instantOfMinute(minute));
-
-const intervalOf = ([from, to]: Span) => ({ from: instantOfMinute(from), to: instantOfMinute(to) });
-
-/** The day as it was locked, or else as it now stands. */
-export function presentDay({ record: current }: AttendanceDay, locked: Map<CalendarDate, DayRecord>) {
-  const record = locked.get(current.date) ?? current;
-  return {
-    ...record,
-    firstIn: instantOrNull(record.firstIn),
-    lastOut: instantOrNull(record.lastOut),
-    hours: record.hours && intervalOf(record.hours),
-    stretches: record.stretches.map(({ from, to, officeId }) => ({ ...intervalOf([from, to]), officeId })),
-    overtime: record.overtime.map(intervalOf),
-    locked: record !== current,
-  };
-}
+export { presentDay } from './present';

@@ -1,32 +1,30 @@
 import { and, eq } from 'drizzle-orm';
 import type { Db } from '@/server/db/connection';
-import type { Employee } from '@/server/db/schema/employees';
 import { punches } from '@/server/db/schema/punches';
 import { requests } from '@/server/db/schema/requests';
 import { findEmployee } from '@/server/features/employees/lookup';
 import { findPayGroup } from '@/server/features/pay-groups/periods';
 import { type Context, today } from '@/server/services/context';
 import type { SheetSpan } from '@/shared/api/time-records';
-import { type CalendarDate, laterOf } from '@/shared/calendar';
-import { minuteOf } from '@/shared/company-time';
+import { type CalendarDate, earlierOf, laterOf } from '@/shared/calendar';
+import { dateAt, minuteOf } from '@/shared/company-time';
 import { loadAttendance } from './attendance';
 import { cutoffHolding } from './cutoff';
-import { loadLockedDays, presentDay } from './locked-days';
+import { loadLockedDays } from './locked-days';
+import { presentDay, presentPunch } from './present';
 
-async function hasStarted(db: Db, { id, punchExempt }: Employee) {
-  const found = await Promise.all([
-    db
-      .select({ id: punches.id })
-      .from(punches)
-      .where(and(eq(punches.employeeId, id), eq(punches.status, 'accepted')))
-      .limit(1),
-    db
-      .select({ id: requests.id })
-      .from(requests)
-      .where(and(eq(requests.employeeId, id), eq(requests.status, 'approved')))
-      .limit(1),
-  ]);
-  return punchExempt || found.flat().length > 0;
+async function loadFirstPunchDate(db: Db, employeeId: string) {
+  const [first] = await db
+    .select({ at: punches.at })
+    .from(punches, { forceIndex: 'punches_by_employee' })
+    .where(and(eq(punches.employeeId, employeeId), eq(punches.status, 'accepted')))
+    .orderBy(punches.at)
+    .limit(1);
+  return first && dateAt(first.at);
+}
+
+async function hasApprovedRequest(db: Db, employeeId: string) {
+  return (await db.$count(requests, and(eq(requests.employeeId, employeeId), eq(requests.status, 'approved')))) > 0;
 }
 
 /** The cutoff that holds a date, or the month for someone in no pay group. */
@@ -39,14 +37,22 @@ export async function readTimeSheet(
   const { db, clock } = context;
   const employee = await findEmployee(db, employeeId);
   const group = employee.payGroupId ? await findPayGroup(db, employee.payGroupId) : undefined;
-  const earliest = laterOf(employee.hiredOn, group?.firstPeriodStart ?? employee.hiredOn);
+  const firstPunchedOn = await loadFirstPunchDate(db, employeeId);
+  // A punch from before the hire date must be within reach, to show why it doesn't count.
+  const firstDay = earlierOf(employee.hiredOn, firstPunchedOn ?? employee.hiredOn);
+  const earliest = laterOf(firstDay, group?.firstPeriodStart ?? firstDay);
   const range = cutoffHolding(date, { group: by === 'cutoff' ? group : undefined, today: today(context), earliest });
   const [[attendance], locked, started] = await Promise.all([
     loadAttendance(db, [employee], range, minuteOf(clock.now())),
     loadLockedDays(db, employeeId, range),
-    hasStarted(db, employee),
+    employee.punchExempt || firstPunchedOn !== undefined || hasApprovedRequest(db, employeeId),
   ]);
   // A month can begin before the first cutoff, and those days were never recorded here.
   const days = attendance!.days.filter(({ plan }) => by === 'cutoff' || plan.date >= earliest);
-  return { ...range, started, days: days.map((day) => presentDay(day, locked)) };
+  return {
+    ...range,
+    started,
+    days: days.map((day) => presentDay(day, locked)),
+    punchesWithoutShift: attendance!.punchesWithoutShift.map(presentPunch),
+  };
 }

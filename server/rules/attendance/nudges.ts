@@ -32,11 +32,12 @@ const answers = ({ type, status, dateFrom, dateTo }: Filed, nudge: Nudge) =>
 /** The requests that these days call for and that nobody has filed, latest first. */
 export const nudgesFor = (days: AttendanceDay[], filed: Filed[]): Nudge[] =>
   remediesFor(days)
-    .map(({ day: { record }, remedy }): Nudge => {
+    .map(({ day: { plan, record }, remedy }): Nudge => {
       const form = { type: remedy.type, date: record.date, ...formTimesOf(record.date, remedy) };
-      return remedy.type === 'ot'
-        ? { ...form, minutes: remedy.to! - remedy.from! }
-        : { ...form, minutes: 0, missing: record.exceptions.includes('no_in') ? 'in' : 'out' };
+      if (remedy.type === 'missed_punch')
+        return { ...form, minutes: 0, missing: record.exceptions.includes('no_in') ? 'in' : 'out' };
+      const beforeShift = !plan.restDay && remedy.from! < plan.start;
+      return { ...form, minutes: remedy.to! - remedy.from!, ...(beforeShift && { beforeShift }) };
     })
     .filter((nudge) => !filed.some((each) => answers(each, nudge)))
     .reverse();

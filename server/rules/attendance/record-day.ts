@@ -16,7 +16,15 @@ const daysOf = (leaves: DayPlan['leaves']) =>
     sumOf(leaves, ({ half }) => (half ? 0.5 : 1)),
   );
 
-const NO_WORK = { paidTime: [], straightMin: 0, paidOtMin: 0, nightDiffMin: 0, needsApproval: [], unplannedMin: 0 };
+const NO_WORK = {
+  paidTime: [],
+  straightMin: 0,
+  paidOtMin: 0,
+  nightDiffMin: 0,
+  needsApproval: [],
+  rejected: [],
+  unplannedMin: 0,
+};
 
 /** What measured work earns, and what of it still waits for an approval. */
 function earningsOf(plan: DayPlan, work: Work, clocked: Span[]) {
@@ -27,12 +35,14 @@ function earningsOf(plan: DayPlan, work: Work, clocked: Span[]) {
   const nights = nightsBetween(plan.terms, clocked[0]![0] - plan.terms.graceMin, clocked.at(-1)![1]);
   // Someone exempt from punching is taken to be present all through a long break, and has not worked it.
   const unapproved = plan.overtimeExempt ? [] : subtract(work.unapproved, intersect(work.breakTaken, plan.unclocked));
+  const unpaid = unite(unapproved, withheld);
   return {
     paidTime: paidTimeOf(kinds, nights),
     straightMin: lengthOf(kinds.regular),
     paidOtMin: plan.overtimeExempt ? 0 : lengthOf(work.approved),
     nightDiffMin: lengthOf(intersect([...work.regular, ...work.overtime, ...kinds.break], nights)),
-    needsApproval: subtract(unite(unapproved, withheld), plan.rejectedOvertime),
+    needsApproval: subtract(unpaid, plan.rejectedOvertime),
+    rejected: intersect(unpaid, unite([], plan.rejectedOvertime)),
     unplannedMin: lengthOf(unplanned) - lengthOf(withheld),
   };
 }
@@ -79,6 +89,7 @@ export function recordDay(day: PairedDay<DayPlan>, now: Minute): AttendanceDay {
     paidLeaveDays,
     paidTime: earned.paidTime,
     needsApproval: earned.needsApproval,
+    rejected: earned.rejected,
     unplannedMin: earned.unplannedMin,
     closed,
     upcoming: !work && now < (shift?.end ?? plan.end),

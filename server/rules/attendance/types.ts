@@ -2,7 +2,7 @@ import type { HolidayType } from '@/shared/api/holidays';
 import type { LawTable } from '@/shared/api/law';
 import type { Half, RequestType } from '@/shared/api/requests';
 import type { ShiftTerms } from '@/shared/api/shifts';
-import type { DayDecision, Exception, TimeRecord } from '@/shared/api/time-records';
+import type { DayDecision, Exception, MeasuredDay } from '@/shared/api/time-records';
 import type { PairedDay, ShiftDay } from '@/shared/attendance/shift-day';
 import type { Span } from '@/shared/attendance/spans';
 import type { CalendarDate, Weekday } from '@/shared/calendar';
@@ -58,6 +58,7 @@ interface DayReview {
   date: CalendarDate;
   exception: Exception;
   decision: DayDecision;
+  note?: string | null;
 }
 
 /** All that decides when one employee is expected at work. */
@@ -132,7 +133,7 @@ export interface Stretch {
 }
 
 /** A time record, with minutes for its instants. */
-export type DayRecord = Omit<TimeRecord, 'firstIn' | 'lastOut' | 'hours' | 'stretches' | 'overtime' | 'locked'> & {
+export type DayRecord = Omit<MeasuredDay, 'firstIn' | 'lastOut' | 'hours' | 'stretches' | 'overtime'> & {
   firstIn: Minute | null;
   lastOut: Minute | null;
   hours: Span | null;
@@ -146,6 +147,8 @@ export interface AttendanceDay extends PairedDay<DayPlan> {
   paidLeaveDays: number;
   /** Clocked time that only an approval would pay, and that no approver has rejected. */
   needsApproval: Span[];
+  /** The like time that an approver did reject. */
+  rejected: Span[];
   /** A rest day's regular minutes that are paid, though nobody rostered or approved them. */
   unplannedMin: number;
   /** Work was suspended for its whole shift. */

@@ -1,0 +1,42 @@
+import { unapprovedOvertimeOf } from '@/server/rules/attendance/loose-ends';
+import { suspendedTimeAt } from '@/server/rules/attendance/suspension';
+import type { AttendanceDay, DayRecord } from '@/server/rules/attendance/types';
+import { hasUnpaidGaps } from '@/server/rules/attendance/worked-time';
+import type { DayPunch } from '@/shared/attendance/shift-day';
+import { intersect, type Span } from '@/shared/attendance/spans';
+import type { CalendarDate } from '@/shared/calendar';
+import { instantOfMinute, type Minute } from '@/shared/company-time';
+
+export const instantOrNull = (minute: Minute | null) => (minute === null ? null : instantOfMinute(minute));
+
+export const presentPunch = ({ type, at }: DayPunch) => ({ type, at: instantOfMinute(at) });
+
+const intervalOf = ([from, to]: Span) => ({ from: instantOfMinute(from), to: instantOfMinute(to) });
+
+const presentRecord = (record: DayRecord) => ({
+  ...record,
+  firstIn: instantOrNull(record.firstIn),
+  lastOut: instantOrNull(record.lastOut),
+  hours: record.hours && intervalOf(record.hours),
+  stretches: record.stretches.map(({ from, to, officeId }) => ({ ...intervalOf([from, to]), officeId })),
+  overtime: record.overtime.map(intervalOf),
+});
+
+const suspendedTimeOf = ({ plan, record: { suspension, hours, officeId } }: AttendanceDay) =>
+  suspension && hours ? intersect([hours], suspendedTimeAt(plan, officeId)) : [];
+
+/** The day as it now stands. A locked one is given as it was posted, with the present day beside it. */
+export function presentDay(day: AttendanceDay, locked?: Map<CalendarDate, DayRecord>) {
+  const posted = locked?.get(day.plan.date);
+  return {
+    ...presentRecord(posted ?? day.record),
+    locked: posted !== undefined,
+    current: posted ? presentRecord(day.record) : null,
+    employed: day.plan.employed,
+    gapsUnpaid: hasUnpaidGaps(day.plan),
+    suspended: suspendedTimeOf(day).map(intervalOf),
+    unapprovedOvertime: unapprovedOvertimeOf(day).map(intervalOf),
+    rejectedOvertime: day.rejected.map(intervalOf),
+    strays: day.strays.map(presentPunch),
+  };
+}
