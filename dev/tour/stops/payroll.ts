@@ -13,6 +13,12 @@ const loanId = async ({ hr }: Demo) => (await hr(deductionApi.list, {})).rows.fi
 export const stops: Stop[] = [
   { name: 'payslips', as: 'employee', path: '/me/payslips' },
   { name: 'payslip', as: 'employee', path: '/me/payslips', act: pressing(/Payday/, /^SSS/) },
+  {
+    name: 'payslip-changes',
+    as: 'employee',
+    path: '/me/payslips',
+    act: (page) => pressing(/Payday/)(page).then(() => page.getByText('Change in net pay').scrollIntoViewIfNeeded()),
+  },
   { name: 'pay-so-far', as: 'employee', path: '/me/pay-so-far' },
   { name: 'hr-payroll', as: 'hr', path: '/hr/payroll' },
   { name: 'hr-payroll-special-run', as: 'hr', path: '/hr/payroll', act: pressing('13th month or off-cycle') },

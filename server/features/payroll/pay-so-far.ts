@@ -39,7 +39,8 @@ export const paySoFarHandler = handle(payslipApi.soFar, async (context) => {
       .from(requests)
       .where(and(eq(requests.employeeId, id), isPending)),
   ]);
-  const [employee, date] = [payee!, today(context)];
+  const employee = payee!;
+  const date = today(context);
   const { position } = employee;
   const current = periodHolding(group, date);
   const unpaid = [current, periodHolding(group, addDays(current.start, -1))]

@@ -132,7 +132,8 @@ function agencyList<Row extends { employee: Employee }>(
   rows: Row[],
   columns: ListColumn<Row>[],
 ) {
-  const [subject, label] = [formatMonth(chosen(order, 'month')), `${GOVERNMENT_NUMBERS[agency].label} number`];
+  const subject = formatMonth(chosen(order, 'month'));
+  const label = `${GOVERNMENT_NUMBERS[agency].label} number`;
   return {
     subject,
     people: new Set(rows.map(({ employee }) => employee.id)).size,
