@@ -33,8 +33,8 @@ const FINDINGS = {
   net_pay: (net: Centavos) => `Net pay ${formatPeso(net)}`,
   net_moved: (before: Centavos, now: Centavos, moves: [code: LineCode, by: Centavos][]) =>
     `${formatPeso(before)} → ${formatPeso(now)}\n${moves.map(wordMove).join('; ')}`,
-  below_minimum: (dailyRate: Centavos, minimum: Centavos, wageOrder: string) =>
-    `${formatPeso(dailyRate)} a day, against ${formatPeso(minimum)} in ${wageOrder}`,
+  below_minimum: (eightHourRate: Centavos, minimum: Centavos, wageOrder: string) =>
+    `${formatPeso(eightHourRate)} for 8 hours, against ${formatPeso(minimum)} in ${wageOrder}`,
   not_taken: (deduction: string, amount: Centavos) => `${deduction}: ${formatPeso(amount)} not taken`,
   contributions_advanced: (amount: Centavos) => `${formatPeso(amount)} of contributions advanced by the company`,
   tax_not_withheld: (amount: Centavos) => `${formatPeso(amount)} of the year’s tax not withheld`,

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { OfficesField } from '@/app/admin/common-fields';
 import { FormDialog } from '@/components/form/form-dialog';
 import { ChipsField, DateField, RecordField } from '@/components/form/picked-fields';
-import { MoneyField, NumberField } from '@/components/form/typed-fields';
+import { NumberField } from '@/components/form/typed-fields';
 import { Button } from '@/components/ui/button';
 import { optionsOf } from '@/components/ui/chips';
 import { Grid } from '@/components/ui/layout';
@@ -16,6 +16,7 @@ import { payGroupApi } from '@/shared/api/pay-groups';
 import { shiftApi } from '@/shared/api/shifts';
 import { type ChosenPeople, workforceApi } from '@/shared/api/workforce';
 import { countOf } from '@/shared/format';
+import { RateField } from './rate-field';
 import { REST_DAY_OPTIONS } from './rest-days';
 
 interface Props {
@@ -55,7 +56,7 @@ function ChangeDialog({ people, onDone, onClose }: Props & { onClose: () => void
       <RecordField control={control} name="payGroupId" label="Pay group" api={payGroupApi} placeholder="No change" />
       <ChipsField control={control} name="restDays" label="Rest days" options={REST_DAY_OPTIONS} />
       <Grid columnWidth={200}>
-        <MoneyField control={control} name="rate" label="New rate" />
+        <RateField control={control} name="rate" kindName="rateKind" label="New rate" />
         <NumberField control={control} name="raisePercent" label="Or a raise in percent" />
       </Grid>
       {form.watch('rate') !== null && (

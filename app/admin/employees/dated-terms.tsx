@@ -1,6 +1,5 @@
 import { FormDialog } from '@/components/form/form-dialog';
 import { ChipsField, DateField, RecordField } from '@/components/form/picked-fields';
-import { MoneyField } from '@/components/form/typed-fields';
 import { useRouteForm } from '@/components/form/use-route-form';
 import { optionsOf } from '@/components/ui/chips';
 import { useApi } from '@/hooks/use-api';
@@ -9,6 +8,7 @@ import { formatRate, RATE_KINDS, rateApi, scheduleApi, USUAL_REST_DAYS } from '@
 import { shiftApi } from '@/shared/api/shifts';
 import type { Received } from '@/shared/contract/route';
 import { HistoryCard } from './history-card';
+import { RateField } from './rate-field';
 import { formatRestDays, REST_DAY_OPTIONS } from './rest-days';
 
 type Rate = Received<typeof rateApi.list>[number];
@@ -32,7 +32,7 @@ function RateDialog({ id, entry, latest, onClose }: DialogProps<Rate>) {
   return (
     <FormDialog title={entry ? 'Correct this rate' : 'New rate'} form={form} submitLabel="Save" onClose={onClose}>
       <ChipsField control={form.control} name="kind" label="Paid by" options={optionsOf(RATE_KINDS)} />
-      <MoneyField control={form.control} name="amount" label="Rate" />
+      <RateField control={form.control} name="amount" kindName="kind" label="Rate" />
       <DateField control={form.control} name="from" label="From" hint={BACKDATING} />
     </FormDialog>
   );

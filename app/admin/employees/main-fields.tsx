@@ -1,7 +1,7 @@
 import { type Control, useFormState } from 'react-hook-form';
 import { OfficesField } from '@/app/admin/common-fields';
 import { ChipsField, DateField, RecordField, SelectField } from '@/components/form/picked-fields';
-import { MoneyField, TextField } from '@/components/form/typed-fields';
+import { TextField } from '@/components/form/typed-fields';
 import type { RecordValues } from '@/components/records/record-form';
 import { Card } from '@/components/ui/card';
 import { optionsOf } from '@/components/ui/chips';
@@ -9,6 +9,7 @@ import { Grid } from '@/components/ui/layout';
 import { type employeeApi, EMPLOYMENT_STATUSES, RATE_KINDS } from '@/shared/api/employees';
 import { payGroupApi } from '@/shared/api/pay-groups';
 import { shiftApi } from '@/shared/api/shifts';
+import { RateField } from './rate-field';
 import { REST_DAY_OPTIONS } from './rest-days';
 
 export type EmployeeValues = RecordValues<typeof employeeApi>;
@@ -67,7 +68,7 @@ export function WorkingTerms({ control }: PartProps) {
       <ChipsField control={control} name="restDays" label="Rest days" options={REST_DAY_OPTIONS} />
       <ChipsField control={control} name="rateKind" label="Paid by" options={optionsOf(RATE_KINDS)} />
       <Grid columnWidth={240}>
-        <MoneyField control={control} name="rate" label="Rate" />
+        <RateField control={control} name="rate" kindName="rateKind" label="Rate" />
         <RecordField
           control={control}
           name="payGroupId"

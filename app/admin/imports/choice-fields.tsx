@@ -73,7 +73,7 @@ export function ChoiceFields({ file, layout }: { file: ImportFile; layout: Impor
       record('officeId', 'Office', officeApi),
       record('shiftId', 'Shift', shiftApi),
       record('payGroupId', 'Pay group', payGroupApi),
-      option('rateKind', 'Daily or monthly', RATE_KINDS),
+      option('rateKind', 'Paid by', RATE_KINDS),
       date('date', 'Changed rates and shifts start on', 'For people already in Tapat. Today if blank.'),
     ],
     punches: [

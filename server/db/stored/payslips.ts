@@ -41,16 +41,17 @@ export const storedLoanBalances = storedFormat(
   z.array(z.strictObject({ id, name: z.string(), balance: centavos })),
 );
 
-export const storedPayslipTerms = storedFormat(
-  'a payslip’s rates',
-  z.strictObject({
-    rateKind: z.enum(['daily', 'monthly', 'hourly']),
-    dailyRate: centavos,
-    monthlyRate: centavos,
-    daysPerYear: z.number(),
-    minimumWageEarner: z.boolean(),
-    region: wageRegion.nullable(),
-  }),
+const payslipTerms1 = z.strictObject({
+  rateKind: z.enum(['daily', 'monthly', 'hourly']),
+  dailyRate: centavos,
+  monthlyRate: centavos,
+  daysPerYear: z.number(),
+  minimumWageEarner: z.boolean(),
+  region: wageRegion.nullable(),
+});
+export const storedPayslipTerms = storedFormat('a payslip’s rates', payslipTerms1).followedBy(
+  payslipTerms1.extend({ eightHourRate: centavos }),
+  (terms) => ({ ...terms, eightHourRate: terms.dailyRate }),
 );
 
 export const storedApprovals = storedFormat(

@@ -1,6 +1,6 @@
-import { and, eq, inArray, isNotNull, isNull, lte, or, type SQL, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, isNull, lte, notInArray, or, type SQL, sql } from 'drizzle-orm';
 import type { Db } from '@/server/db/connection';
-import { employeeOffices, employees, notGoneBy } from '@/server/db/schema/employees';
+import { employeeName, employeeOffices, employeeRates, employees, notGoneBy } from '@/server/db/schema/employees';
 import { factChanges } from '@/server/db/schema/fact-changes';
 import { offices } from '@/server/db/schema/offices';
 import type { PayPeriod } from '@/server/db/schema/pay-groups';
@@ -13,6 +13,9 @@ import {
 } from '@/server/db/schema/pay-items';
 import { payPositions } from '@/server/db/schema/pay-positions';
 import { requests } from '@/server/db/schema/requests';
+import { RATE_KINDS } from '@/shared/api/employees';
+import { codesOf } from '@/shared/collections';
+import { conflict } from '@/shared/contract/api-error';
 
 /**
  * Read this before any other fact. A write that lands later then raises the revision in `change`, and so is still
@@ -48,6 +51,21 @@ export function loadPayees(db: Db, which: SQL | undefined) {
 }
 
 export type Payee = Awaited<ReturnType<typeof loadPayees>>[number];
+
+/** Only a newer release, or a change made in the database, can have stored such a rate. */
+export async function refuseUnknownRateKinds(db: Db, people: SQL | undefined) {
+  const [unknown] = await db
+    .select({ name: employeeName, kind: employeeRates.kind })
+    .from(employeeRates)
+    .innerJoin(employees, eq(employees.id, employeeRates.employeeId))
+    .where(and(notInArray(employeeRates.kind, codesOf(RATE_KINDS)), people))
+    .limit(1);
+  if (unknown)
+    throw conflict(
+      'unknown_rate_kind',
+      `${unknown.name} has a rate of the kind “${unknown.kind}”, which this release of Tapat can’t pay.`,
+    );
+}
 
 /** Everyone whom a run may owe a payslip. The rules then decide. */
 export function mayBePaidIn(db: Db, { kind, start, end, payGroupId, employeeIds }: PayPeriod) {

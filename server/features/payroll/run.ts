@@ -1,4 +1,4 @@
-import { and } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { equalsIfGiven } from '@/server/db/paging';
 import { employees } from '@/server/db/schema/employees';
 import { loadLaw } from '@/server/features/law/tables';
@@ -10,7 +10,7 @@ import { batchesOf, idsOf } from '@/shared/collections';
 import { minuteOf } from '@/shared/company-time';
 import { type Batch, type BatchResult, computeBatch } from './batch';
 import { loadPayItems } from './pay-facts';
-import { loadPayees, mayBePaidIn } from './payees';
+import { loadPayees, mayBePaidIn, refuseUnknownRateKinds } from './payees';
 
 /** Small enough that memory stays flat at any company size. */
 const PEOPLE_PER_BATCH = 250;
@@ -27,7 +27,9 @@ export async function openRun(
   { only, lock = false }: { only?: string; lock?: boolean } = {},
 ) {
   const { db, clock, payThreads } = context;
-  const payees = await loadPayees(db, and(mayBePaidIn(db, period), equalsIfGiven(employees.id, only)));
+  const isWanted = equalsIfGiven(employees.id, only);
+  const payees = await loadPayees(db, and(mayBePaidIn(db, period), isWanted));
+  await refuseUnknownRateKinds(db, and(eq(employees.payGroupId, period.payGroupId), isWanted));
   const cutoff = cutoffOf(
     period,
     ...(await Promise.all([postedThroughOf(db, period.group), loadLaw(db), payDateAfter(db, period)])),

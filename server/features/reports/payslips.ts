@@ -4,6 +4,7 @@ import type { Employee } from '@/server/db/schema/employees';
 import { payslips } from '@/server/db/schema/payslips';
 import { findEmployee, nameOf } from '@/server/features/employees/lookup';
 import { sinceLastPayslip } from '@/server/features/payroll/since-last';
+import { agreedRateOf } from '@/server/rules/reports/payslip-rates';
 import { drawFacts, drawSignatures } from '@/server/services/pdf/blocks';
 import type { Paper } from '@/server/services/pdf/paper';
 import { formatRate, LEAVING_REASONS } from '@/shared/api/employees';
@@ -19,7 +20,7 @@ const PARTS = ['lines', 'terms', 'yearToDate', 'loans'] as const;
 type Payslip = PayslipWith<(typeof PARTS)[number]>;
 
 function drawPerson(paper: Paper, employee: Employee, { department, terms, payDate }: Payslip) {
-  const rate = formatRate(terms.rateKind === 'daily' ? terms.dailyRate : terms.monthlyRate, terms.rateKind);
+  const rate = formatRate(agreedRateOf(terms), terms.rateKind);
   drawFacts(paper, [
     ['Employee', nameOf(employee), 2],
     ['Employee no.', employee.employeeNo],

@@ -1,3 +1,4 @@
+import { agreedRateOf } from '@/server/rules/reports/payslip-rates';
 import { paidAs } from '@/server/rules/reports/remittance';
 import { drawSignatures } from '@/server/services/pdf/blocks';
 import {
@@ -22,6 +23,9 @@ const ALWAYS_SHOWN: LineCode[] = ['basic', 'sss', 'philhealth', 'pagibig', 'tax'
 
 const codesIn = (...sections: PayslipSection[]) =>
   codesOf(LINE_SECTIONS).filter((code) => sections.includes(LINE_SECTIONS[code]));
+
+const isHourly = ({ terms }: Row) => terms.rateKind === 'hourly';
+const HOURLY_RATE = figure<Row>('Hourly rate', (row) => (isHourly(row) ? agreedRateOf(row.terms) : null));
 
 function columnsFor(rows: Row[], { draft, onPaper }: { draft: boolean; onPaper: boolean }): ListColumn<Row>[] {
   const byLine = (...sections: PayslipSection[]) =>
@@ -49,6 +53,7 @@ function columnsFor(rows: Row[], { draft, onPaper }: { draft: boolean; onPaper: 
     words('Department', ({ department }) => department, 20),
     words('Kind', ({ kind }) => PAYSLIP_KINDS[kind]),
     figure('Daily rate', ({ terms }) => terms.dailyRate),
+    ...(rows.some(isHourly) ? [HOURLY_RATE] : []),
     ...pay,
     money('Taxable pay', ({ taxable }) => taxable),
     money('Employer cost', ({ employerCost }) => employerCost),

@@ -5,25 +5,19 @@ import { offices } from '@/server/db/schema/offices';
 import { payslips } from '@/server/db/schema/payslips';
 import { loadLaw } from '@/server/features/law/tables';
 import { idsByName } from '@/server/features/schedules/people';
-import { Exact } from '@/server/rules/exact';
 import { daysPerYearWith } from '@/server/rules/pay/rates';
+import { fullTimeWageOf, wageOf } from '@/server/rules/reports/payslip-rates';
 import { taxStillDue, taxYearOf } from '@/server/rules/reports/tax-year';
 import { minimumWageIn } from '@/server/rules/statutory/amounts';
 import { type Context, today } from '@/server/services/context';
 import { wholeYear } from '@/shared/calendar';
-import { type Centavos, sumOf } from '@/shared/money';
+import { sumOf } from '@/shared/money';
 import { grossOf } from '@/shared/tax-items';
 import { hasOpeningIn, loadOpenings } from './people';
 import { hasUnpostedRuns, paidWithin, postedPay, YEAR_AT_A_TIME } from './posted-pay';
 import { warningAbout } from './report';
 
 const SIX_DAY_YEAR = daysPerYearWith(1);
-
-const wageOf = (dailyRate: Centavos, daysPerYear: number) => ({
-  dailyRate,
-  daysPerYear,
-  monthlyRate: Exact.of(dailyRate * daysPerYear, 12).round(),
-});
 
 /** Everyone whom the company paid in a year, in Tapat or before it. */
 export async function loadTaxYears(context: Context, year: number, employeeId?: string) {
@@ -58,7 +52,7 @@ export async function loadTaxYears(context: Context, year: number, employeeId?: 
       employee,
       region,
       final: taxYear.annualised || closed,
-      wage: taxYear.minimumWageEarner ? (taxYear.terms ?? byLaw()) : undefined,
+      wage: taxYear.minimumWageEarner ? (taxYear.terms ? fullTimeWageOf(taxYear.terms) : byLaw()) : undefined,
     });
   }
   return people;

@@ -1,8 +1,15 @@
-import { employeeFields, EMPLOYMENT_STATUSES, LEAVING_REASONS, PAY_METHODS, RATE_KINDS } from '@/shared/api/employees';
+import {
+  employeeFields,
+  EMPLOYMENT_STATUSES,
+  LEAVING_REASONS,
+  PAY_METHODS,
+  RATE_KINDS,
+  type RateKind,
+} from '@/shared/api/employees';
 import { terminalNo } from '@/shared/api/terminal-numbers';
 import { positiveAmount, text } from '@/shared/contract/fields';
 import { type Agency, GOVERNMENT_NUMBERS } from '@/shared/government-numbers';
-import { checked, type Filled, optionReader, readIdentifier, squashed, textOf, Unreadable } from './cells';
+import { checked, type Filled, optionReader, readAmount, readIdentifier, squashed, textOf, Unreadable } from './cells';
 import {
   amountField,
   dateField,
@@ -51,6 +58,18 @@ const readStatus = optionReader(EMPLOYMENT_STATUSES, {
   contractual: /^(contract|project|fixedterm|seasonal|casual)/,
   resigned: /^(separated|terminated|retired)$/,
 });
+
+const RATE_KIND_WORDS: Record<RateKind, RegExp> = {
+  hourly: /^(h|(per|bythe)?(hr|hour)|hrly|hourlyrate|orasan|(kada|per)oras)$/,
+  daily: /^(d|day|perday|dailyrate|arawan)$/,
+  monthly: /^(m|month|permonth|monthlyrate|buwanan)$/,
+};
+
+/** An eighth of a daily rate often has three decimals, as in 86.875, which here can't be thousands. */
+const hourlyRateField = fieldsReadBy(
+  (cell) => readAmount(/^\d{2,3}\.\d{3}$/.test(textOf(cell)) ? Number(cell) : cell),
+  'amount',
+);
 
 export const employeeNoField = required(
   identifierField(
@@ -120,12 +139,17 @@ export const MASTERLIST_FIELDS = {
   rateKind: field(
     'Rate is',
     /(rate|pay|salary|wage)(type|basis|kind|unit)|runtype/,
-    optionReader(RATE_KINDS, {
-      daily: /^(d|day|perday|dailyrate|arawan)$/,
-      monthly: /^(m|month|permonth|monthlyrate|buwanan)$/,
-    }),
+    optionReader(RATE_KINDS, RATE_KIND_WORDS),
   ),
   rate: amountField('Rate', /(basic|base)(pay|rate|salary)?|salary(rate)?|payrate|wage/, positiveAmount),
+  hourlyRate: {
+    ...hourlyRateField(
+      'Hourly rate',
+      /(basic)?(hourly|hrly)(basic)?(rate|wage|pay)?|(basic)?(rate|pay|wage|salary)(hourly|(per)?(hour|hr))|per(hour|hr)(rate)?/,
+      positiveAmount,
+    ),
+    standsFor: 'rate',
+  },
   dailyRate: {
     ...amountField(
       'Daily rate',

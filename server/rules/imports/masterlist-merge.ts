@@ -1,8 +1,8 @@
-import { employeeFields, whyRateIsUnpaid } from '@/shared/api/employees';
+import { employeeFields, type RateKind, whyRateIsUnpaid } from '@/shared/api/employees';
 import type { ImportChoices } from '@/shared/api/imports';
 import { withoutLeadingZeros } from '@/shared/api/terminal-numbers';
 import { codesOf, groupBy } from '@/shared/collections';
-import { formatPeso, pesos } from '@/shared/money';
+import { type Centavos, formatPeso, pesos } from '@/shared/money';
 import { squashed, textOf, tidyCell } from './cells';
 import { type Directory, LISTED_FIELDS, type ListedField, type ListedPerson, masterlistCell } from './masterlist-cells';
 import type { MasterlistRow } from './masterlist-rows';
@@ -15,12 +15,14 @@ type Values = MasterlistRow['values'];
 const NOUNS = { officeIds: 'office', shiftId: 'shift', payGroupId: 'pay group' };
 /** The number that the operator's first administrator gets, until the masterlist brings their real one. */
 const PLACEHOLDER_NUMBER = /^ADMIN-\d+$/;
-/** Where a row doesn't say which its rate is, one outside these bounds is more likely of the other kind. */
-const PLAUSIBLE_RATES = {
-  hourly: [0, pesos(1500)],
-  daily: [0, pesos(6000)],
-  monthly: [pesos(3000), Infinity],
-} as const;
+/** Where a row doesn't say which its rate is, one outside these bounds is more likely of another kind. */
+const PLAUSIBLE_RATES: Record<RateKind, { least: Centavos; most: Centavos; named: string }> = {
+  hourly: { least: 0, most: pesos(350), named: 'an hourly rate' },
+  daily: { least: pesos(150), most: pesos(6000), named: 'a daily rate' },
+  monthly: { least: pesos(3000), most: Infinity, named: 'a monthly rate' },
+};
+/** A rate within this factor of the person's own is of their own kind, whatever the bounds say. */
+const PLAUSIBLE_CHANGE = 2;
 
 /** Whether a cell only repeats what is stored, though a spreadsheet or a typist has worn it down. */
 function saysTheSame(name: ListedField, given: unknown, stored: unknown) {
@@ -97,16 +99,19 @@ export function masterlistMerger<Stored extends StoredPerson>(
     };
   }
 
+  const assumedRateKind = (before?: Stored) => (before?.rate ? before.rateKind : choices.rateKind);
+
   function refuseDoubtfulRate({ row, values: { rate, rateKind } }: MasterlistRow, before?: Stored) {
-    if (!rate || rateKind || rate === before?.rate) return;
-    const assumed = before?.rate ? before.rateKind : choices.rateKind;
-    if (!assumed) return refuse(row, 'rateKind', 'Choose above whether rates are daily or monthly.');
-    const [least, most] = PLAUSIBLE_RATES[assumed];
+    if (!rate || rateKind) return;
+    if (before?.rate && Math.max(rate / before.rate, before.rate / rate) < PLAUSIBLE_CHANGE) return;
+    const assumed = assumedRateKind(before);
+    if (!assumed) return refuse(row, 'rateKind', 'Choose above whether rates are hourly, daily or monthly.');
+    const { least, most, named } = PLAUSIBLE_RATES[assumed];
     if (rate < least || rate > most)
       refuse(
         row,
         'rate',
-        `${formatPeso(rate)} doesn’t look like a ${assumed} rate. Add a “Rate is” column that says Daily or Monthly.`,
+        `${formatPeso(rate)} doesn’t look like ${named}. Add a “Rate is” column that says Hourly, Daily or Monthly.`,
       );
   }
 
@@ -119,8 +124,10 @@ export function masterlistMerger<Stored extends StoredPerson>(
         refuse(row, name, `${before.name} is an administrator, and this could lock them out. Change it on their page.`);
   }
 
-  return ({ row, values }: MasterlistRow) => {
-    const before = personOf(values);
+  return ({ row, values: listed, alsoHourly }: MasterlistRow) => {
+    const before = personOf(listed);
+    const values: Values =
+      alsoHourly && assumedRateKind(before) === 'hourly' ? { ...listed, rateKind: 'hourly', rate: alsoHourly } : listed;
     const lookalike = !before && byNumber.find(values.employeeNo);
     if (lookalike)
       return void refuse(

@@ -4,7 +4,7 @@ import { totalOf } from '@/shared/money';
 import { contributionsOf } from './contribution-month';
 import { takeDeductions } from './deductions';
 import { grossPay } from './gross-pay';
-import { rateAt } from './rates';
+import { eightHourRateAt, rateAt } from './rates';
 import { taxItemsOf } from './tax-items';
 import { withEveryPayer, yearBefore, yearToDateOf } from './tax-year';
 import type { Carry, ComputedPayslip, Cutoff, PayFacts } from './types';
@@ -105,6 +105,7 @@ export function computePayslip(facts: PayFacts, cutoff: Cutoff): ComputedPayslip
       rateKind: rate.kind,
       dailyRate: rate.daily.round(),
       monthlyRate: rate.monthly.round(),
+      eightHourRate: eightHourRateAt(facts.time, cutoff.end).round(),
       daysPerYear: rate.daysPerYear,
       minimumWageEarner,
       region,

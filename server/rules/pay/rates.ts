@@ -56,6 +56,12 @@ export function ratesOf({ rates, span }: TimePayFacts): RateOn {
 /** The rate on any date, with the schedule that the period ends with. */
 export const rateAt = (facts: TimePayFacts, date: CalendarDate) => ratesOf(facts)({ ...facts.days.at(-1)!.plan, date });
 
+/** What eight hours earn on a date. A minimum wage is for that long, whatever the person's own shift. */
+export function eightHourRateAt(facts: TimePayFacts, date: CalendarDate) {
+  const { usualMinutes } = facts.days.at(-1)!.plan;
+  return rateAt(facts, date).daily.times(NORMAL_DAY_MIN).over(Math.min(usualMinutes, NORMAL_DAY_MIN));
+}
+
 /** The minutes that one daily rate pays for: the usual shift's, or the day's own where both are full days. */
 export function minutesPerDailyRate({ regularMinutes, usualMinutes }: DayPlan, { kind }: DayRate) {
   const bothFull = kind !== 'hourly' && Math.min(regularMinutes, usualMinutes) >= FULL_DAY_FROM_MIN;

@@ -99,12 +99,12 @@ export function problemsOf(facts: PayFacts, payslip: ComputedPayslip, cutoff: Cu
   if (!facts.paysDays) return problems;
   problems.push(...attendanceProblems(facts.time, now), ...sharpMove(facts.carry?.last, payslip.carry.last));
 
-  const { region, dailyRate } = payslip.terms;
+  const { region, eightHourRate } = payslip.terms;
   const minimum = region && minimumWageIn(law, region, end);
-  if (minimum && minimum.from <= end && dailyRate < minimum.daily)
+  if (minimum && minimum.from <= end && eightHourRate < minimum.daily)
     problems.push({
       kind: 'below_minimum',
-      detail: ['below_minimum', dailyRate, minimum.daily, minimum.source],
+      detail: ['below_minimum', eightHourRate, minimum.daily, minimum.source],
     });
   for (const leave of facts.time.maternity)
     if (!leave.claim && leave.start <= end && leave.end >= start)

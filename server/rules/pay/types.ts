@@ -170,6 +170,8 @@ export interface PayslipTerms {
   rateKind: RateKind;
   dailyRate: Centavos;
   monthlyRate: Centavos;
+  /** More than the daily rate for someone whose usual shift is shorter. */
+  eightHourRate: Centavos;
   daysPerYear: number;
   minimumWageEarner: boolean;
   region: WageRegion | null;
