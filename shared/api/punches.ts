@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { calendarDate, clockTime, id, instant, oneOf, reason } from '@/shared/contract/fields';
+import { calendarDate, clockTime, id, instant, oneOf, optional, reason } from '@/shared/contract/fields';
 import { nothing, route } from '@/shared/contract/route';
 import { headTurn } from './face-check';
 import { mediaUrl } from './media';
@@ -92,7 +92,7 @@ export const punch = z.object({
   status: oneOf(PUNCH_STATUSES),
   rejectReason: oneOf(REJECT_REASONS).nullable(),
   source: oneOf(PUNCH_SOURCES),
-  /** A terminal's log did not say in or out, or said it wrongly, so the shift decided. */
+  /** A terminal's log did not say in or out, or said it wrongly, so `type` follows the shifts as they now stand. */
   typeInferred: z.boolean().optional(),
   officeId: id.nullable(),
   distanceM: z.number().nullable(),
@@ -156,6 +156,8 @@ export const punchApi = {
         .array(z.object({ type: oneOf(PUNCH_TYPES), at: instant }))
         .min(1)
         .max(1000),
+      /** Where they were made. */
+      officeId: optional(id),
       reason,
     }),
     output: nothing,

@@ -9,7 +9,7 @@ export const NEIGHBOURING_DAYS = 3;
 /** An in and an out further apart are two slips. The limit also keeps a day the same in whatever range it is read. */
 const LONGEST_STRETCH_MIN = (NEIGHBOURING_DAYS * 24 + 1) * 60;
 /** Less time in a second shift is an early start or a late finish of the first. */
-const SECOND_SHIFT_PAST_MIN = 60;
+export const SECOND_SHIFT_PAST_MIN = 60;
 /** A lone out this early on a date most likely ends the day before. */
 const SMALL_HOURS_MIN = 4 * 60;
 
@@ -20,7 +20,7 @@ interface Handover {
 }
 
 /** The minutes at which one day's due time runs into the next's. */
-function handoversAmong(plans: readonly ShiftDay[]): Handover[] {
+export function handoversAmong(plans: readonly ShiftDay[]): Handover[] {
   const handovers: Handover[] = [];
   for (let index = 1; index < plans.length; index++) {
     const earlier = plans[index - 1]!;

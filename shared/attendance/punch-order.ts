@@ -1,6 +1,6 @@
 import type { DayPunch } from './shift-day';
 
-const DUPLICATE_WITHIN_MIN = 2;
+export const DUPLICATE_WITHIN_MIN = 2;
 
 function collapseDuplicates(punches: readonly DayPunch[]): DayPunch[] {
   const lastKept = { in: -Infinity, out: -Infinity };

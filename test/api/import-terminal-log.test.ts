@@ -4,6 +4,9 @@ import { factChanges } from '@/server/db/schema/fact-changes';
 import { punches } from '@/server/db/schema/punches';
 import { officeApi } from '@/shared/api/offices';
 import { punchReviewApi } from '@/shared/api/punch-review';
+import { punchApi } from '@/shared/api/punches';
+import { rosterApi } from '@/shared/api/roster';
+import { shiftApi } from '@/shared/api/shifts';
 import { terminalNumberApi } from '@/shared/api/terminal-numbers';
 import { timeRecordApi } from '@/shared/api/time-records';
 import { clockAt } from '@/shared/company-time';
@@ -96,6 +99,52 @@ test('a night shift that two imports split is whole', async () => {
     exceptions: [],
   });
   expect((await storedPunches()).map(({ typeInferred }) => typeInferred)).toEqual([true, true]);
+});
+
+const MORNINGS = { shift: { start: '06:00', end: '14:00' } };
+
+async function rosterNights({ hr, ana }, ...dates) {
+  const night = await hr(shiftApi.create, { name: 'Night', start: '22:00', end: '06:00' });
+  await hr(rosterApi.set, { entries: dates.map((date) => ({ employeeId: ana.id, date, shiftId: night.id })) });
+}
+
+test('an out and an in between two duties are two punches, also when a log is taken between them', async () => {
+  const company = await setUp(MORNINGS);
+  const { hr, ana, choices } = company;
+  await rosterNights(company, '2026-06-01');
+  const lines = ['7 2026-06-01 21:55 0', '7 2026-06-02 06:00 1', '7 2026-06-02 06:01 0', '7 2026-06-02 14:02 1'];
+  const added = [];
+  for (const log of [lines.slice(0, 2), lines, lines])
+    added.push((await importFile(hr, 'punches', logOf(...log), choices))['New punches']);
+  expect(added).toEqual([2, 2, 0]);
+  expect((await storedPunches()).filter(({ typeInferred }) => typeInferred)).toEqual([]);
+  for (const date of ['2026-06-01', '2026-06-02'])
+    expect(await ana.call(timeRecordApi.myDay, { date })).toMatchObject({ regularMin: 420, exceptions: [] });
+});
+
+test('taps with no key are read again once the roster is corrected, wherever they show', async () => {
+  const company = await setUp(MORNINGS);
+  const { hr, ana, choices } = company;
+  const taps = ['04 22:00', '05 05:58', '05 21:50', '06 06:01', '08 19:55'];
+  await importFile(hr, 'punches', logOf(...taps.map((tap) => `7 2026-06-${tap} 255`)), choices);
+  const stored = await storedPunches();
+  const { id } = stored.at(-1);
+  const typeIn = (list) => list.find((punch) => punch.id === id).type;
+  const shown = async () => [
+    (await hr(punchReviewApi.get, { id })).type,
+    typeIn((await hr(punchReviewApi.list, { status: 'accepted' })).rows),
+    typeIn((await ana.call(punchApi.timeClock, {})).punches),
+  ];
+  expect(await shown()).toEqual(Array(3).fill('out'));
+
+  await rosterNights(company, '2026-06-04', '2026-06-05', '2026-06-08');
+  expect(await shown()).toEqual(Array(3).fill('in'));
+  for (const date of ['2026-06-04', '2026-06-05'])
+    expect(await ana.call(timeRecordApi.myDay, { date })).toMatchObject({ lateMin: 0, exceptions: [] });
+  expect(await storedPunches()).toEqual(stored);
+
+  await hr(punchReviewApi.void, { id, reason: 'Not her finger' });
+  expect(await hr(punchReviewApi.get, { id })).toMatchObject({ type: 'in', status: 'voided' });
 });
 
 test('a number belongs to one office, and HR must name the office and the days', async () => {

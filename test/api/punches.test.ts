@@ -46,6 +46,21 @@ test('a punch sent twice at once, and again days later, is one punch with one an
   expect(await server.context.db.$count(punches)).toBe(1);
 });
 
+test('a punch that HR enters keeps the office that HR names', async () => {
+  const { hr, hire, office } = await setUpCompany(server);
+  const ana = await hire();
+  const enterAt = (officeId) =>
+    hr(punchApi.enter, {
+      employeeId: ana.id,
+      officeId,
+      punches: [{ type: 'in', at: '2026-06-01T07:50:00+08:00' }],
+      reason: 'No phone',
+    });
+  expect(await refusalOf(enterAt(ana.id))).toMatchObject({ fields: { officeId: expect.any(String) } });
+  await enterAt(office.id);
+  expect((await ana.call(punchApi.timeClock, {})).punches).toMatchObject([{ source: 'hr', officeId: office.id }]);
+});
+
 test('the time clock names a holiday that is a day off, and no special working day', async () => {
   const { hr, hire } = await setUpCompany(server);
   const ana = await hire();

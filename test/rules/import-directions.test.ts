@@ -1,18 +1,26 @@
+import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { computeAttendance, withNeighbours } from '@/server/rules/attendance/attendance';
 import { planDays } from '@/server/rules/attendance/plan';
 import { directionsOf, withoutRepeats } from '@/server/rules/imports/directions';
-import { minuteAt, nextMinuteShowing } from '@/shared/company-time';
-import { factsOf, shiftOf } from '@/test/support/attendance';
+import { isWithin } from '@/shared/calendar';
+import { dateOfMinute, minuteAt, nextMinuteShowing } from '@/shared/company-time';
+import { approved, at, DAY_SHIFT, factsOf, june, NIGHT_SHIFT, weekOf } from '@/test/support/attendance';
+import { ALL_DAY, FLEXIBLE, MORNING, rostered, SPLIT } from '@/test/support/rosters';
 
-/** Taps follow each other from `date` on, each written `07:58` or, with its key, `07:58=out`. */
-function directions(hours, written, date = '2026-06-01') {
-  const [start, end] = hours.split('-');
-  const facts = factsOf([], { schedules: [{ from: '2020-01-01', shift: shiftOf(start, end), restDays: ['sun'] }] });
+/** Taps follow each other from `date` on, each written `07:58` or, with its key, `07:58=out`. A `+` skips a day. */
+function directions(written, { shift = DAY_SHIFT, ...others } = {}, date = june(1)) {
+  const facts = factsOf([], { schedules: [{ from: '2020-01-01', shift, restDays: ['sun'] }], ...others });
+  const plans = planDays(facts, { start: '2026-05-30', end: '2026-06-09' });
   let minute = minuteAt(date, '00:00');
-  const taps = written
-    .split(' ')
-    .map((tap) => ({ minute: (minute = nextMinuteShowing(tap.slice(0, 5), minute)), pressed: tap.slice(6) || null }));
-  return directionsOf(withoutRepeats(taps), planDays(facts, { start: '2026-05-30', end: '2026-06-09' })).join(' ');
+  const taps = written.split(' ').map((tap) => {
+    const [, skip, time, pressed = null] = tap.match(/(\+?)([\d:]+)=?(\w+)?/);
+    minute = nextMinuteShowing(time, minute) + (skip ? 1440 : 0);
+    return { minute, pressed };
+  });
+  return directionsOf(withoutRepeats(taps, plans), plans)
+    .map(({ type }) => type)
+    .join(' ');
 }
 
 test.each([
@@ -33,14 +41,75 @@ test.each([
   ['overtime begun and not ended', '07:58=in 17:02=out 17:30=in', 'in out in'],
   ['right keys, with the morning in forgotten', '12:00=out 13:00=in 17:00=out', 'out in out'],
   ['right keys on nights that are not rostered', '22:00=in 06:00=out 22:00=in 06:00=out', 'in out in out'],
+  ['right keys on long nights that are not rostered', '19:00=in 08:00=out 19:00=in 08:00=out', 'in out in out'],
+  ['a corrected key after a forgotten out', '08:05=in 07:58=out 07:59=in 17:02=out', 'in in out'],
+  ['a corrected key on leaving', '07:58=in 17:02=in 17:03=out', 'in out'],
+  ['a key that stays as it was last pressed', '07:58=in 17:02=in 07:58=out 17:02=out', 'in out in out'],
+  ['outs forgotten on two days running', '07:58 07:55 07:52 17:00', 'in in in out'],
+  ['a late arrival, so far', '10:45', 'in'],
   ['an out past the day’s window', '07:58 02:30', 'in out'],
-])('a day shift with %s', (_name, taps, expected) => expect(directions('08:00-17:00', taps)).toBe(expected));
+])('a day shift with %s', (_name, taps, expected) => expect(directions(taps)).toBe(expected));
 
 test('a night shift crosses midnight', () => {
-  expect(directions('22:00-06:00', '06:02 21:55 02:00 02:58 06:05 21:50')).toBe('out in out in out in');
+  expect(directions('06:02 21:55 02:00 02:58 06:05 21:50', { shift: NIGHT_SHIFT })).toBe('out in out in out in');
 });
 
 test('a rest day’s shift starts at its first tap', () => {
-  expect(directions('08:00-17:00', '19:30 04:30 08:00 17:00', '2026-06-07')).toBe('in out in out');
-  expect(directions('08:00-17:00', '09:00 07:58 17:00', '2026-06-07')).toBe('in in out');
+  expect(directions('19:30 04:30 08:00 17:00', {}, june(7))).toBe('in out in out');
+  expect(directions('09:00 07:58 17:00', {}, june(7))).toBe('in in out');
+});
+
+const nightThenMorning = { shift: MORNING, roster: [rostered(1, NIGHT_SHIFT)] };
+const alternateDays = { shift: ALL_DAY, roster: [rostered(2), rostered(4)] };
+const earlyOvertime = { shift: DAY_SHIFT, requests: [approved('ot', 2, { timeFrom: '02:00', timeTo: '08:00' })] };
+
+test.each([
+  ['keys on a rostered night that runs into the next shift', nightThenMorning, '21:55=in 07:05=out', 'in out'],
+  ['the same with no keys', nightThenMorning, '21:55 07:05', 'in out'],
+  ['an out and an in between two duties', nightThenMorning, '21:55=in 06:00=out 06:01=in 14:02=out', 'in out in out'],
+  ['the same, each tapped twice', nightThenMorning, '21:55=in 06:00=out 06:00=out 06:01=in 06:02=in', 'in out in'],
+  ['the same, not yet rostered', { shift: MORNING }, '21:55=in 06:00=out 06:01=in 14:02=out', 'in out in out'],
+  ['a split shift', { shift: SPLIT }, '05:58 10:02 15:57 20:01', 'in out in out'],
+  ['a split shift with its first out forgotten', { shift: SPLIT }, '05:58 15:57 20:01', 'in in out'],
+  ['a split shift with its last out forgotten', { shift: SPLIT }, '05:58 10:02 15:57 05:55 10:01', 'in out in in out'],
+  ['a flexible shift begun at its latest', { shift: FLEXIBLE }, '11:55 21:00 11:50', 'in out in'],
+  ['24-hour duties on alternate days', alternateDays, '07:55 +08:05 07:55 +08:05', 'in out in out'],
+  ['24-hour duties with an out forgotten', alternateDays, '07:55 +07:50 +08:05', 'in in out'],
+  ['early overtime after a forgotten out', earlyOvertime, '07:58 01:55 17:02', 'in in out'],
+])('%s', (_name, facts, taps, expected) => expect(directions(taps, facts)).toBe(expected));
+
+const keyless = (minutes) => minutes.map((minute) => ({ id: `${minute}`, at: minute, type: 'in', typeInferred: true }));
+
+test('one tap with no key between two duties ends the first and begins the second', () => {
+  const { record } = weekOf([], { ...nightThenMorning, punches: keyless(['1 21:55', '2 06:00', '2 14:02'].map(at)) });
+  expect([record(1), record(2)]).toMatchObject(Array(2).fill({ regularMin: 420, exceptions: [] }));
+});
+
+test('an approved missed in turns the tap after it into an out', () => {
+  const punches = keyless([at('1 11:00')]);
+  const requests = [approved('missed_punch', 1, { timeFrom: '08:00' })];
+  expect(weekOf([], { punches }).record(1)).toMatchObject({ regularMin: 0, exceptions: ['no_out'] });
+  expect(weekOf([], { punches, requests }).record(1)).toMatchObject({ regularMin: 180, exceptions: [] });
+});
+
+test('taps with no key give the same day in whatever range it is read', () => {
+  const shift = fc.constantFrom(DAY_SHIFT, NIGHT_SHIFT, MORNING, SPLIT, FLEXIBLE, ALL_DAY, undefined);
+  const minute = fc.noBias(fc.integer({ min: at('1 00:00'), max: at('16 00:00') }));
+  fc.assert(
+    fc.property(
+      fc.array(shift, { minLength: 15, maxLength: 15 }),
+      fc.uniqueArray(minute, { minLength: 15, maxLength: 45 }),
+      (shifts, minutes) => {
+        const facts = factsOf([], { roster: shifts.map((each, index) => rostered(index + 1, each)) });
+        const taps = keyless(minutes.toSorted((a, b) => a - b));
+        const eighthIn = (range) => {
+          const punches = taps.filter((tap) => isWithin(dateOfMinute(tap.at), withNeighbours(range)));
+          return computeAttendance({ ...facts, punches }, range, Infinity).find(({ plan }) => plan.date === june(8));
+        };
+        const alone = eighthIn({ start: june(8), end: june(8) });
+        expect(alone.record).toEqual(eighthIn({ start: june(1), end: june(15) }).record);
+      },
+    ),
+    { seed: 3, numRuns: 500 },
+  );
 });

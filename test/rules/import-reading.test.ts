@@ -302,6 +302,8 @@ test.each([
 });
 
 test('an empty cell in a log never makes another cell the key that was pressed', async () => {
-  const log = [',0,1,0', '1,,1,0', '1,0,,0', '1,1,1,'].map((cells) => `7,2026-06-15 07:58:10,${cells}`).join('\n');
-  expect((await readLog(sourceOf(log))).map(({ pressed }) => pressed)).toEqual([null, null, 'in', 'out']);
+  const log = [',0,1,0', '1,,1,0', '1,0,,0', '1,1,1,', ',1,,0,,1,,0']
+    .map((cells) => `7,2026-06-15 07:58:10,${cells}`)
+    .join('\n');
+  expect((await readLog(sourceOf(log))).map(({ pressed }) => pressed)).toEqual(['in', null, 'in', 'out', null]);
 });

@@ -17,7 +17,7 @@ export const punches = mysqlTable(
     status: code<Punch['status']>().notNull(),
     rejectReason: code<RejectReason>(),
     source: code<Punch['source']>().notNull(),
-    /** The terminal's log did not say in or out, or said it wrongly, so the shift decided. */
+    /** The terminal's log did not say in or out, or said it wrongly, so `type` is read again from the shifts. */
     typeInferred: flag(),
     receivedAt: instant().notNull(),
     capturedAt: instant(),

@@ -34,12 +34,11 @@ async function chosenScope({ db }: Context, { choices: { officeId, start, end },
   return hasOffice ? { officeId, range: { start, end } } : undefined;
 }
 
-function describe({ person, added, retyped }: PlannedPunches) {
+function describe({ person, added }: PlannedPunches) {
   const inferred = added.filter(({ typeInferred }) => typeInferred).length;
   const details = [
     `${countOf(added.length, 'punch', 'punches')}, ${formatRange(spanOf(added))}`,
     inferred && `in or out inferred for ${inferred}`,
-    retyped.length && `${countOf(retyped.length, 'earlier inference')} corrected`,
   ];
   return { subject: `${person.name} (${person.employeeNo})`, detail: details.filter(Boolean).join(' · ') };
 }
@@ -61,7 +60,8 @@ export const planTerminalLog: Importer = async (context, source): Promise<Plan> 
   const numbers = await context.db.select().from(terminalNumbers).where(eq(terminalNumbers.officeId, officeId));
   const holders = new Map(numbers.map(({ terminalNo, employeeId }) => [terminalNo, known.get(employeeId)]));
   const now = +context.clock.now();
-  const [tooEarly, tooLate] = [`dated before ${formatDate(range.start)}`, `dated after ${formatDate(range.end)}`];
+  const tooEarly = `dated before ${formatDate(range.start)}`;
+  const tooLate = `dated after ${formatDate(range.end)}`;
 
   function whyOutside({ at }: LogLine, person?: Person) {
     const date = dateAt(at);
@@ -76,7 +76,6 @@ export const planTerminalLog: Importer = async (context, source): Promise<Plan> 
   const strangers: LogLine[] = [];
   // The days on either side are not saved, but show which shift a tap at the range's edge belongs to.
   const reach = { start: addDays(range.start, -1), end: addDays(range.end, 1) };
-  const keysVary = lines.some(({ pressed }) => pressed !== lines[0]!.pressed);
   const logs = new Map<Person, PersonLog>();
   await mapInTurns(lines, (line) => {
     const person = holders.get(line.terminalNo);
@@ -85,7 +84,7 @@ export const planTerminalLog: Importer = async (context, source): Promise<Plan> 
     else if (!person) strangers.push(line);
     if (!person || !isWithin(dateAt(line.at), reach)) return;
     if (!logs.has(person)) logs.set(person, { person, taps: [] });
-    logs.get(person)!.taps.push({ at: line.at, pressed: keysVary ? line.pressed : null, wanted: !why });
+    logs.get(person)!.taps.push({ at: line.at, pressed: line.pressed, wanted: !why });
   });
   for (const [why, group] of groupBy(outside, (each) => each.why))
     source.findings.leaveOut(`${countOf(group.length, 'line')} ${why}.`, {

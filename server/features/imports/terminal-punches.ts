@@ -1,17 +1,15 @@
 import { and, eq, inArray } from 'drizzle-orm';
-import { insertAll } from '@/server/db/bulk';
 import type { Db } from '@/server/db/connection';
 import { punches } from '@/server/db/schema/punches';
 import { byEmployee } from '@/server/features/employees/terms';
+import { type NewPunch, storePunchBatches } from '@/server/features/punches/intake';
 import { loadScheduleFacts } from '@/server/features/schedules/facts';
 import { punchedWithin } from '@/server/features/time-records/attendance';
-import { LONGEST_STAY_MIN, type LoggedTap, punchesFromTaps } from '@/server/rules/imports/new-punches';
+import { type LoggedTap, punchesFromTaps } from '@/server/rules/imports/new-punches';
 import type { Context } from '@/server/services/context';
-import { markFactsChanged } from '@/server/services/fact-changes';
 import { mapInTurns } from '@/server/services/turns';
-import { type DateRange, MINUTE_MS } from '@/shared/calendar';
-import { batchesOf, groupBy, idsOf } from '@/shared/collections';
-import { dateAt } from '@/shared/company-time';
+import type { DateRange } from '@/shared/calendar';
+import { batchesOf, idsOf } from '@/shared/collections';
 import type { Plan } from './importer';
 import type { Person } from './people';
 
@@ -25,9 +23,9 @@ const PEOPLE_AT_ONCE = 100;
 
 /** Voided punches count as stored, so that the next log doesn't bring them back. */
 function loadTerminalPunches(db: Db, people: Person[], range: DateRange) {
-  const { id, employeeId, at, type, typeInferred } = punches;
+  const { employeeId, at, type, typeInferred } = punches;
   return db
-    .select({ id, employeeId, at, type, typeInferred })
+    .select({ employeeId, at, type, typeInferred })
     .from(punches, { forceIndex: 'punches_by_employee' })
     .where(and(inArray(employeeId, idsOf(people)), punchedWithin(range), eq(punches.source, 'terminal')))
     .then(byEmployee);
@@ -62,34 +60,22 @@ export async function savePunches(
   report: Parameters<Plan['save']>[0],
 ) {
   const receivedAt = clock.now();
-  for (const [index, batch] of batchesOf(planned, PEOPLE_AT_ONCE).entries()) {
-    await report({ done: index * PEOPLE_AT_ONCE, total: planned.length });
-    const rows = batch.flatMap(({ person, added }) =>
-      added.map(({ at, type, typeInferred }) => ({
-        employeeId: person.id,
-        at: new Date(at),
-        type,
-        typeInferred,
-        officeId,
-        receivedAt,
-        status: 'accepted' as const,
-        source: 'terminal' as const,
-      })),
-    );
-    await insertAll(db, punches, rows);
+  const punchesOf = ({ person, added }: PlannedPunches) =>
+    added.map(({ at, type, typeInferred }): NewPunch => ({
+      employeeId: person.id,
+      at: new Date(at),
+      type,
+      typeInferred,
+      officeId,
+      receivedAt,
+      status: 'accepted',
+      source: 'terminal',
+    }));
+  async function* batches() {
+    for (const [index, batch] of batchesOf(planned, PEOPLE_AT_ONCE).entries()) {
+      await report({ done: index * PEOPLE_AT_ONCE, total: planned.length });
+      yield batch.flatMap(punchesOf);
+    }
   }
-  const corrected = planned.flatMap(({ retyped }) => retyped);
-  for (const [type, group] of groupBy(corrected, (punch) => punch.type))
-    await db
-      .update(punches)
-      .set({ type })
-      .where(inArray(punches.id, idsOf(group)));
-  const changedFrom = ({ added, retyped }: PlannedPunches) =>
-    dateAt(added[0]!.at - (retyped.length ? LONGEST_STAY_MIN * MINUTE_MS : 0));
-  for (const [date, group] of groupBy(planned, changedFrom))
-    await markFactsChanged(
-      db,
-      group.map(({ person }) => person.id),
-      date,
-    );
+  await storePunchBatches(db, batches());
 }

@@ -22,6 +22,7 @@ import { rosterEntries } from '@/server/db/schema/roster';
 import { shifts } from '@/server/db/schema/shifts';
 import { findEmployee } from '@/server/features/employees/lookup';
 import { listReferences } from '@/server/features/enrolment/references';
+import { asNowRead } from '@/server/features/time-records/directions';
 import { presentMessage } from '@/server/features/messages/present';
 import { type Context, today } from '@/server/services/context';
 import { readPhoto } from '@/server/services/media-store';
@@ -38,7 +39,6 @@ const OWN_TABLES: Record<string, MySqlTable & { employeeId: MySqlColumn }> = {
   reviewedDays: dayReviews,
   devices,
   facePolicies,
-  punches,
   requests,
   leaveEntries,
   earnings,
@@ -80,6 +80,7 @@ async function readRecords(db: Db, employeeId: string) {
     about: 'Amounts are in centavos. A time that ends in Z is in UTC, 8 hours behind Manila.',
     employee: await findEmployee(db, employeeId),
     referencePhotos: await listReferences(db, [employeeId]),
+    punches: await asNowRead(db, await db.select().from(punches).where(eq(punches.employeeId, employeeId))),
     payslips: await postedPayslips(db, employeeId),
     messages: (await db.select().from(messages).where(eq(messages.employeeId, employeeId))).map(presentMessage),
   };

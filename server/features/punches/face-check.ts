@@ -7,14 +7,13 @@ import { loadEmbeddings } from '@/server/features/enrolment/references';
 import type { FaceReading } from '@/server/rules/punches/face';
 import { judgeSelfie, type SelfieVerdict } from '@/server/rules/punches/selfie';
 import { atomically, type Context } from '@/server/services/context';
-import { markFactsChanged } from '@/server/services/fact-changes';
 import { defineJob } from '@/server/services/jobs/queue';
 import { loggable } from '@/server/services/logger';
 import { readPhoto } from '@/server/services/media-store';
 import { MINUTE_MS } from '@/shared/calendar';
 import { hasCode } from '@/shared/contract/api-error';
 import { couldAskForTurn, loadTurnRule } from './head-turns';
-import { changePunch, lockPunch, resultColumns } from './stored-punch';
+import { changePunch, lockPunch, resultColumns } from './intake';
 
 export interface PunchPhotos {
   selfie?: Buffer;
@@ -76,13 +75,12 @@ async function recordVerdict(context: Context, id: string, selfie?: FaceReading,
       ? resultColumns(refusal, turnExcused ? [...marks, 'no_head_turn'] : marks)
       : undefined;
 
-  if (scores || result) await changePunch(db, id, { ...scores, ...result });
+  if (scores || result) await changePunch(db, punch, { ...scores, ...result });
   if (selfie && !selfie.problem) {
     const rejectedAt = (result ?? punch).status === 'rejected' ? at : null;
     await db.insert(selfieHashes).ignore().values({ employeeId, punchId: id, hash: selfie.hash, rejectedAt });
   }
   if (result && turnOwed !== undefined) await saveFacePolicy(db, employeeId, { turnOwed });
-  if (result?.status === 'accepted') await markFactsChanged(db, [employeeId], at);
 }
 
 /** Checks a stored punch. A fault in the matcher is no mismatch: the punch goes on waiting. */
@@ -97,13 +95,15 @@ export async function checkFace(context: Context, punch: StoredPunch, alreadyRea
   if (readings) await atomically(context, (inside) => recordVerdict(inside, punch.id, ...readings));
 }
 
+async function askHrToStepIn({ db }: Context, id: string) {
+  const punch = await lockPunch(db, id);
+  if (punch.status === 'pending_sync')
+    await changePunch(db, punch, { inReview: true, marks: [...(punch.marks ?? []), 'unchecked'] });
+}
+
 async function recheck(context: Context, punch: StoredPunch) {
-  if (!punch.inReview && +context.clock.now() - +punch.receivedAt > HR_STEPS_IN_MS) {
-    await context.db
-      .update(punches)
-      .set({ inReview: true, marks: [...(punch.marks ?? []), 'unchecked'] })
-      .where(and(eq(punches.id, punch.id), eq(punches.status, 'pending_sync')));
-  }
+  if (!punch.inReview && +context.clock.now() - +punch.receivedAt > HR_STEPS_IN_MS)
+    await atomically(context, (inside) => askHrToStepIn(inside, punch.id));
   await checkFace(context, punch);
 }
 

@@ -1,30 +1,31 @@
-import { insertAll } from '@/server/db/bulk';
-import { punches } from '@/server/db/schema/punches';
+import { eq } from 'drizzle-orm';
+import { offices } from '@/server/db/schema/offices';
 import { about, findEmployee } from '@/server/features/employees/lookup';
 import { handle } from '@/server/http/handler';
-import { markFactsChanged } from '@/server/services/fact-changes';
 import { punchApi } from '@/shared/api/punches';
 import { invalid } from '@/shared/contract/api-error';
+import { storePunches } from './intake';
 
 export const hrPunchHandlers = [
   handle(punchApi.enter, async ({ db, clock, input, audit }) => {
-    const { employeeId, reason } = input;
+    const { employeeId, officeId, reason } = input;
     const receivedAt = clock.now();
     audit(about(await findEmployee(db, employeeId)));
     const future = input.punches.findIndex(({ at }) => at > receivedAt);
     if (future >= 0) throw invalid({ [`punches.${future}.at`]: 'A punch can’t be in the future.' });
-    await insertAll(
+    if (officeId && !(await db.$count(offices, eq(offices.id, officeId))))
+      throw invalid({ officeId: 'Choose an office from the list.' });
+    await storePunches(
       db,
-      punches,
       input.punches.map((punch) => ({
         ...punch,
         employeeId,
+        officeId,
         receivedAt,
         status: 'accepted' as const,
         source: 'hr' as const,
         note: reason,
       })),
     );
-    await markFactsChanged(db, [employeeId], new Date(Math.min(...input.punches.map(({ at }) => +at))));
   }),
 ];

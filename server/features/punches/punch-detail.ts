@@ -6,6 +6,7 @@ import { media } from '@/server/db/schema/media';
 import { offices } from '@/server/db/schema/offices';
 import { punches } from '@/server/db/schema/punches';
 import { listReferences } from '@/server/features/enrolment/references';
+import { asNowRead } from '@/server/features/time-records/directions';
 import { notFound } from '@/shared/contract/api-error';
 
 export async function readPunchDetail(db: Db, id: string) {
@@ -16,7 +17,8 @@ export async function readPunchDetail(db: Db, id: string) {
     .leftJoin(offices, eq(offices.id, punches.officeId))
     .where(eq(punches.id, id));
   if (!found) throw notFound('punch');
-  const { punch, ...named } = found;
+  const { punch: stored, ...named } = found;
+  const punch = (await asNowRead(db, [stored]))[0]!;
   const { employeeId, lat, lng, accuracyM, selfieId, turnPhotoId } = punch;
   const [references, photos, users] = await Promise.all([
     listReferences(db, [employeeId]),

@@ -1,20 +1,20 @@
 import type { StoredPunch } from '@/server/db/schema/punches';
 import { about, findEmployee } from '@/server/features/employees/lookup';
+import { asNowRead } from '@/server/features/time-records/directions';
 import { handle, type RequestContext } from '@/server/http/handler';
 import { atomically, type Context } from '@/server/services/context';
-import { markFactsChanged } from '@/server/services/fact-changes';
 import { notify } from '@/server/services/messages';
 import { punchReviewApi } from '@/shared/api/punch-review';
 import { conflict, notFound } from '@/shared/contract/api-error';
 import type { MessagePhrase } from '@/shared/message-wording';
-import { changePunch, lockPunch } from './stored-punch';
+import { changePunch, lockPunch } from './intake';
 
 const tellEmployee = (context: Context, { id, employeeId }: StoredPunch, phrase: MessagePhrase) =>
   notify(context, [{ employeeId, kind: 'punch', subjectId: id, phrase }]);
 
 async function overrule(context: RequestContext<typeof punchReviewApi.accept>, status: 'accepted' | 'voided') {
   const { db, input, audit } = context;
-  const punch = await lockPunch(db, input.id);
+  const punch = (await asNowRead(db, [await lockPunch(db, input.id)]))[0]!;
   if (punch.status === status) throw conflict('already_decided', `This punch is already ${status}.`);
   const before = { id: punch.id, type: punch.type, at: punch.at, status: punch.status };
   audit({
@@ -22,8 +22,8 @@ async function overrule(context: RequestContext<typeof punchReviewApi.accept>, s
     before,
     after: { ...before, status, reason: input.reason },
   });
-  await changePunch(db, punch.id, { status, note: input.reason, inReview: false });
-  await markFactsChanged(db, [punch.employeeId], punch.at);
+  // A voided tap is read no more, so it keeps the direction that HR saw.
+  await changePunch(db, punch, { status, type: punch.type, note: input.reason, inReview: false });
   await tellEmployee(context, punch, ['punch_overruled', status, punch.type, punch.at.toISOString(), input.reason]);
 }
 
@@ -38,13 +38,14 @@ export const decisionHandlers = [
     if (!punch.inReview) throw conflict('already_decided', 'This punch is no longer waiting for review.');
     if (status === 'pending_sync') throw conflict('not_checked', 'This punch has no result yet. Accept it or void it.');
     audit({ ...about(await findEmployee(db, punch.employeeId)), after: { id, type, at, status } });
-    await changePunch(db, id, { inReview: false });
+    await changePunch(db, punch, { inReview: false });
     if (status === 'rejected') await tellEmployee(context, punch, ['punch_stays_rejected', type, at.toISOString()]);
   }),
 
   handle(punchReviewApi.appeal, (request) =>
     atomically(request, async ({ db, input, actor }) => {
-      const { id, employeeId, status, marks, inReview } = await lockPunch(db, input.id);
+      const punch = await lockPunch(db, input.id);
+      const { employeeId, status, marks, inReview } = punch;
       if (employeeId !== actor.employeeId) throw notFound('punch');
       if (status !== 'rejected') throw conflict('not_rejected', 'Only a rejected punch can be sent to HR.');
       if (inReview) return;
@@ -53,7 +54,7 @@ export const decisionHandlers = [
           'already_decided',
           'HR has already looked at this punch. If you were at work, file a missed punch.',
         );
-      await changePunch(db, id, { marks: ['appealed', ...(marks ?? [])], inReview: true });
+      await changePunch(db, punch, { marks: ['appealed', ...(marks ?? [])], inReview: true });
     }),
   ),
 ];

@@ -6,6 +6,7 @@ import { punches } from '@/server/db/schema/punches';
 import { offeredPhotos } from '@/server/db/schema/reference-photos';
 import { ofEmployeeMatching, withEmployeeNames } from '@/server/features/employees/lookup';
 import { countLookalikes } from '@/server/features/enrolment/lookalikes';
+import { asNowRead } from '@/server/features/time-records/directions';
 import { handle } from '@/server/http/handler';
 import { today } from '@/server/services/context';
 import { OFTEN_REFUSED, punchReviewApi } from '@/shared/api/punch-review';
@@ -55,7 +56,7 @@ async function pageOfPunches(
       .orderBy(...order),
     db.$count(punches, where),
   );
-  const marked = rows.map((row) => ({ ...row, marks: row.marks ?? [] }));
+  const marked = (await asNowRead(db, rows)).map((row) => ({ ...row, marks: row.marks ?? [] }));
   return { rows: await withEmployeeNames(db, marked), total };
 }
 

@@ -8,7 +8,6 @@ import { officesOf } from '@/server/features/offices/lookup';
 import type { Actor } from '@/server/http/handler';
 import { judgePunchTime } from '@/server/rules/punches/punch-time';
 import { atomically, type Context } from '@/server/services/context';
-import { markFactsChanged } from '@/server/services/fact-changes';
 import { readOwnPhoto } from '@/server/services/media-store';
 import type { PunchSubmission } from '@/shared/api/punches';
 import { conflict, invalid } from '@/shared/contract/api-error';
@@ -16,7 +15,7 @@ import { checkPlace } from '@/shared/punch-place';
 import { checkFace, type PunchPhotos } from './face-check';
 import { spendTurn } from './head-turns';
 import { findMarks } from './marks';
-import { resultColumns } from './stored-punch';
+import { resultColumns, storePunches } from './intake';
 
 async function findOwnPunch(db: Db, id: string, employeeId: string) {
   const [punch] = await db.select().from(punches).where(eq(punches.id, id));
@@ -71,8 +70,7 @@ async function storePunch(context: Context, actor: Actor, submitted: PunchSubmis
   const photos = await readSentPhotos(context.db, actor.employeeId, submitted);
   return atomically(context, async ({ db }) => {
     const turnSide = submitted.headTurnId ? await spendTurn(db, punch.employeeId, submitted.headTurnId) : undefined;
-    await db.insert(punches).values({ ...punch, turnSide });
-    if (punch.status === 'accepted') await markFactsChanged(db, [punch.employeeId], punch.at);
+    await storePunches(db, [{ ...punch, turnSide }]);
     return photos;
   }).catch((error: unknown) => {
     if (!brokenUniqueKey(error)) throw error;

@@ -4,6 +4,7 @@ import { findEmployee } from '@/server/features/employees/lookup';
 import { facePolicyOf } from '@/server/features/enrolment/policy';
 import { officesOf } from '@/server/features/offices/lookup';
 import { loadScheduleFacts } from '@/server/features/schedules/facts';
+import { asNowRead } from '@/server/features/time-records/directions';
 import { planDays } from '@/server/rules/attendance/plan';
 import { type Context, today } from '@/server/services/context';
 import { addDays } from '@/shared/calendar';
@@ -51,6 +52,6 @@ export async function readTimeClock(context: Context, employeeId: string) {
     headTurns,
     offices: zones.map((zone) => ({ ...zone, headTurn: isTurnDueAt(zone.id) })),
     days,
-    punches: latest.reverse(),
+    punches: await asNowRead(db, latest.reverse()),
   };
 }

@@ -20,6 +20,7 @@ export async function loadAcceptedPunches(db: Db, ids: string[], range: DateRang
       id: punches.id,
       employeeId: sql<string>`${punches.employeeId}`.as('employeeId'),
       type: punches.type,
+      typeInferred: sql<number>`${punches.typeInferred}`.as('typeInferred'),
       officeId: sql<string>`${punches.officeId}`.as('officeId'),
       at: sql<number>`timestampdiff(second, date '1970-01-01', ${punches.at}) * 1000`.as('at'),
     })

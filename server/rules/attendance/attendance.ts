@@ -2,6 +2,7 @@ import { NEIGHBOURING_DAYS, pairPunches } from '@/shared/attendance/pairing';
 import type { DayPunch } from '@/shared/attendance/shift-day';
 import { addDays, type DateRange, isWithin } from '@/shared/calendar';
 import type { Minute } from '@/shared/company-time';
+import { withDirections } from './inferred-punches';
 import { planDays } from './plan';
 import { recordDay } from './record-day';
 import type { AttendanceDay, ScheduleFacts } from './types';
@@ -18,7 +19,9 @@ export const withNeighbours = ({ start, end }: DateRange): DateRange => ({
 });
 
 /** One employee's days in a range, from facts that cover `withNeighbours(range)`. */
-export const computeAttendance = (facts: AttendanceFacts, range: DateRange, now: Minute): AttendanceDay[] =>
-  pairPunches(planDays(facts, withNeighbours(range)), facts.punches)
+export function computeAttendance(facts: AttendanceFacts, range: DateRange, now: Minute): AttendanceDay[] {
+  const plans = planDays(facts, withNeighbours(range));
+  return pairPunches(plans, withDirections(facts.punches, plans))
     .filter(({ plan }) => isWithin(plan.date, range))
     .map((day) => recordDay(day, now));
+}

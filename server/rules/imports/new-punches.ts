@@ -1,11 +1,11 @@
 import { planDays } from '@/server/rules/attendance/plan';
 import type { ScheduleFacts } from '@/server/rules/attendance/types';
 import type { PunchType } from '@/shared/api/punches';
+import { DUPLICATE_WITHIN_MIN } from '@/shared/attendance/punch-order';
 import { addDays } from '@/shared/calendar';
-import { dateAt, type Minute, minuteOf } from '@/shared/company-time';
-import { directionsOf, REPEAT_WITHIN_MIN, withoutRepeats } from './directions';
-
-export const LONGEST_STAY_MIN = 16 * 60;
+import { groupBy } from '@/shared/collections';
+import { dateAt, minuteOf } from '@/shared/company-time';
+import { directionsOf, withoutRepeats } from './directions';
 
 export interface LoggedTap {
   at: number;
@@ -13,47 +13,45 @@ export interface LoggedTap {
   /** One that is not wanted only helps to tell the others' direction. */
   wanted: boolean;
 }
-interface StoredPunch {
-  id: string;
-  at: Date;
+interface TerminalPunch<Time> {
+  at: Time;
   type: PunchType;
   typeInferred: boolean;
 }
 
-/** What one person's taps add to the terminal punches that they have. */
-export function punchesFromTaps(logged: LoggedTap[], facts: ScheduleFacts, stored: StoredPunch[]) {
-  const taps = withoutRepeats(
-    logged
-      .toSorted((a, b) => a.at - b.at)
-      .map(({ at, pressed, wanted }) => ({ at, pressed, wanted, minute: minuteOf(at) })),
-  );
-  const days = planDays(facts, { start: addDays(dateAt(taps[0]!.at), -1), end: addDays(dateAt(taps.at(-1)!.at), 1) });
-  const types = directionsOf(taps, days);
-
-  const storedAt = new Map(stored.map((punch) => [minuteOf(punch.at), punch]));
-  function storedNear(minute: Minute) {
-    for (let gap = 0; gap <= REPEAT_WITHIN_MIN; gap++) {
-      const punch = storedAt.get(minute - gap) ?? storedAt.get(minute + gap);
-      if (punch) return punch;
-    }
-    return undefined;
+/** Each stored punch answers for one logged punch near its time, unless their keys both stand and differ. */
+function notYetStored(logged: TerminalPunch<number>[], stored: TerminalPunch<Date>[]) {
+  const unmatched = groupBy(stored, ({ at }) => minuteOf(at));
+  function takeTwin({ at, type, typeInferred }: TerminalPunch<number>, minutesAway: number) {
+    const near = unmatched.get(minuteOf(at) + minutesAway);
+    if (!near) return false;
+    const index = near.findIndex((twin) => +twin.at === at || twin.type === type || twin.typeInferred || typeInferred);
+    if (index >= 0) near.splice(index, 1);
+    return index >= 0;
   }
-  const wanted = taps.flatMap((tap, index) =>
-    tap.wanted ? { tap, type: types[index]!, twin: storedNear(tap.minute) } : [],
-  );
-  const fresh = wanted.filter(({ twin }) => !twin);
-  // A log taken in mid-shift has half a day, and the other half can show that its direction was inferred wrongly.
-  const retyped = wanted.flatMap(({ tap, type, twin }) =>
-    twin?.typeInferred &&
-    twin.type !== type &&
-    fresh.some((other) => Math.abs(other.tap.minute - tap.minute) <= LONGEST_STAY_MIN)
-      ? { id: twin.id, type }
-      : [],
-  );
+  return logged.filter((punch) => {
+    for (let gap = 0; gap <= DUPLICATE_WITHIN_MIN; gap++)
+      if (takeTwin(punch, -gap) || takeTwin(punch, gap)) return false;
+    return true;
+  });
+}
+
+/** What one person's taps add to the terminal punches that they have. */
+export function punchesFromTaps(logged: LoggedTap[], facts: ScheduleFacts, stored: TerminalPunch<Date>[]) {
+  const inOrder = logged
+    .toSorted((a, b) => a.at - b.at)
+    .map(({ at, pressed, wanted }) => ({ at, pressed, wanted, minute: minuteOf(at) }));
+  const plans = planDays(facts, {
+    start: addDays(dateAt(inOrder[0]!.at), -1),
+    end: addDays(dateAt(inOrder.at(-1)!.at), 1),
+  });
+  const taps = withoutRepeats(inOrder, plans);
+  const directions = directionsOf(taps, plans);
+  const punches = taps.flatMap(({ at, wanted }, index) => (wanted ? { at, ...directions[index]! } : []));
+  const added = notYetStored(punches, stored);
   return {
-    added: fresh.map(({ tap, type }) => ({ at: tap.at, type, typeInferred: type !== tap.pressed })),
-    retyped,
-    stored: wanted.length - fresh.length,
-    repeats: logged.filter((tap) => tap.wanted).length - wanted.length,
+    added,
+    stored: punches.length - added.length,
+    repeats: logged.filter((tap) => tap.wanted).length - punches.length,
   };
 }

@@ -17,11 +17,13 @@ export interface LogLine {
 
 /** By state: in, out, break out, break in, overtime in and overtime out. */
 const STATES: PunchType[] = ['in', 'out', 'out', 'in', 'in', 'out'];
-/** User, date, time, terminal and state, once every separator has become a space. */
-const LINE =
-  /^(\w{1,20}) (\S+|\S+ \S+ \d{2,4})[ T]([01]?\d|2[0-3]):([0-5]\d)(?::([0-5]\d)(?:\.\d+)?)?(?: ?([AP])M)?(?:$| \d+(?:$| (\d+)(?: \d+){0,3}$))/i;
-/** With the terminal's or the state's cell empty, a later cell would be taken for the state. */
-const EMPTY_CELL_BEFORE_METHOD = /:\d\d[^\t,;|]*(?:[\t,;|][^\t,;|]*)?[\t,;|][ "]*[\t,;|]/;
+/** User, date and time, with a space between their parts, and whatever else the time's cell holds. */
+const WHO_AND_WHEN =
+  /^(\w{1,20}) (\S+|\S+ \S+ \d{2,4})[ T]([01]?\d|2[0-3]):([0-5]\d)(?::([0-5]\d)(?:\.\d+)?)?(?: ?([AP])M)?(?: (.+))?$/i;
+const END_OF_TIME = /:\d\d|\d{5}\.\d{4}|^[AP]M$/i;
+/** After the time come the terminal, the state, the method and up to two more numbers. */
+const STATE_INDEX = 1;
+const MOST_CODES = 5;
 const LONGEST_LINE = 200;
 const CORRUPT = 'This line is not a terminal number followed by a real date and time.';
 
@@ -34,17 +36,28 @@ const withoutFractions = (line: string) =>
     )
     .replace(/\.0+(?= |$)/g, '');
 
-function split(line: string) {
-  const spaced = line.length <= LONGEST_LINE ? line.replace(/[\s,;|"\0]+/g, ' ').trim() : '';
-  const match = LINE.exec(spaced.includes('.') ? withoutFractions(spaced) : spaced);
+const cellsOf = (line: string) => line.split(/[\t,;|]/).map((cell) => cell.replace(/[\s"\0]+/g, ' ').trim());
+
+/** The user, date and time can be spread over cells in any way. After them, an empty cell keeps its place. */
+function parseLine(line: string) {
+  if (line.length > LONGEST_LINE) return undefined;
+  const tidy = line.includes('.') ? withoutFractions : (text: string) => text;
+  const cells = cellsOf(line);
+  const afterTime = cells.findLastIndex((cell) => END_OF_TIME.test(cell)) + 1;
+  const match = WHO_AND_WHEN.exec(tidy(cells.slice(0, afterTime).filter(Boolean).join(' ')));
   if (!match) return undefined;
-  const [, user = '', date = '', hours, minutes, seconds = 0, half, state] = match;
+  const [, user = '', date = '', hours, minutes, seconds = 0, half, besideTime] = match;
+  const rest = cells.slice(afterTime);
+  const codes = tidy((besideTime ? [besideTime, ...rest] : rest).join(' ').trimEnd()).split(' ');
+  if (codes.filter(Boolean).length > MOST_CODES || codes.some((code) => /\D/.test(code))) return undefined;
+  const state = codes[STATE_INDEX];
   const hour = half ? (Number(hours) % 12) + (/p/i.test(half) ? 12 : 0) : Number(hours);
   return {
     terminalNo: withoutLeadingZeros(user),
     date,
     intoDayMs: ((hour * 60 + Number(minutes)) * 60 + Number(seconds)) * 1000,
-    pressed: (!EMPTY_CELL_BEFORE_METHOD.test(line) && STATES[Number(state)]) || null,
+    // With more cells than codes, some of the empty ones are padding, and the state's place is not known.
+    pressed: state && codes.length <= MOST_CODES ? (STATES[Number(state)] ?? null) : null,
   };
 }
 
@@ -55,7 +68,7 @@ export function* readTerminalLog(
   findings: Findings,
 ): Generator<LogLine | undefined> {
   const written = new Set<string>();
-  for (const line of lines) yield void written.add(split(line)?.date ?? '');
+  for (const line of lines) yield void written.add(parseLine(line)?.date ?? '');
   const readDate = findings.settleDates('at', 'Date and time', [...written], order);
   const midnights = new Map(
     [...written]
@@ -66,7 +79,8 @@ export function* readTerminalLog(
   let readable = false;
   for (const [index, line] of lines.entries()) {
     if (!/[\p{L}\d]/u.test(line)) continue;
-    const [row, parts] = [index + 1, split(line)];
+    const row = index + 1;
+    const parts = parseLine(line);
     const midnight = parts && midnights.get(parts.date);
     if (!parts || midnight instanceof Unreadable) {
       yield void findings.leaveOut(CORRUPT, {

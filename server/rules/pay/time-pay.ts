@@ -32,11 +32,15 @@ export function timePay(facts: TimePayFacts, law: Law): Earned[] {
   return [...earned, ...premiumPay(days, facts.holidays, law, rateOn)];
 }
 
-/** Someone who is still clocked in can go on into the next days' shifts, and their out then completes this day too. */
+/**
+ * Someone who is still clocked in can go on into the next days' shifts, and their out then completes this day too.
+ * A tap with no trusted key can read otherwise beside the next days' punches.
+ */
 function lastChangeOf({ closes, punches, strays }: AttendanceDay) {
   const stillIn =
     punches.at(-1)?.type === 'in' || strays.at(-1)?.type === 'in' || punches.at(-1)?.addedBy === 'handover';
-  return stillIn ? closes + NEIGHBOURING_DAYS * DAY_MIN : closes;
+  const inferred = punches.some(({ typeInferred }) => typeInferred) || strays.some(({ typeInferred }) => typeInferred);
+  return stillIn || inferred ? closes + NEIGHBOURING_DAYS * DAY_MIN : closes;
 }
 
 export const paidSpanOf = ({ span, days }: TimePayFacts, earned: Earned[]): PaidSpan => ({
