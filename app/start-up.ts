@@ -4,8 +4,10 @@ import { useCallback, useEffect, useState } from 'react';
 import { AppState, type AppStateStatus, Linking } from 'react-native';
 import { watchConnection } from '@/lib/device/connection';
 import { loadFonts } from '@/lib/device/fonts';
+import { trueNow } from '@/lib/punch/clock-sync';
 import { restoreState } from '@/lib/restore';
 import { type Area, showArea, useSession } from '@/lib/session';
+import { setReadersClock } from '@/shared/format';
 
 const AREA_OF_PATH: Record<string, Area> = { me: 'mobile', hr: 'admin' };
 
@@ -22,6 +24,7 @@ type Stage = 'loading' | 'keychain_locked' | 'ready';
 /** The app starts even without its fonts. */
 async function load(): Promise<Stage> {
   const [restored] = await Promise.all([restoreState(), loadFonts().catch(() => {})]);
+  setReadersClock(trueNow());
   if (!restored) return 'keychain_locked';
   await showLinkedArea().catch(() => {});
   return 'ready';

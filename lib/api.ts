@@ -3,6 +3,7 @@ import { authApi, type Session } from '@/shared/api/auth';
 import { mediaApi, type MediaPurpose } from '@/shared/api/media';
 import { ApiError } from '@/shared/contract/api-error';
 import { type Call, createClient } from '@/shared/contract/client';
+import { setReadersClock } from '@/shared/format';
 import { toUpload } from './device/uploads';
 import { queryClient } from './query-client';
 import { dropSession, isHeld, sessionFor, useSession } from './session';
@@ -14,6 +15,13 @@ export const http = createAxios({ adapter: ['xhr', 'http'] });
 http.interceptors.response.use((response) => {
   if (!String(response.headers['content-type']).startsWith('text/html')) return response;
   throw new ApiError(0, 'unreachable', 'This network doesn’t reach the server. Check your Wi-Fi or mobile data.');
+});
+
+// The server knows the year better than a device whose clock was reset.
+http.interceptors.response.use((response) => {
+  const answeredAt = Date.parse(String(response.headers.date));
+  if (answeredAt && response.headers['cache-control'] === 'no-store') setReadersClock(answeredAt);
+  return response;
 });
 
 /** For work of several calls. Once its session has ended it stops, so that it never goes on as someone else. */

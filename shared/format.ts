@@ -3,8 +3,16 @@ import { parseISO } from 'date-fns/parseISO';
 import { type CalendarDate, type DateRange, dayOfMonth, monthOf, yearOf } from './calendar';
 import { clockAt, type ClockTime, dateAt, type Instant } from './company-time';
 
-/** `Mon, 1 Jun` */
-export const formatDay = (date: CalendarDate) => format(parseISO(date), 'EEE, d MMM');
+let readersYear: number | undefined;
+
+/** Only the app calls this. What the server words is kept, mailed or printed, so its dates always have their year. */
+export function setReadersClock(now: Instant) {
+  readersYear = yearOf(dateAt(now));
+}
+
+/** `Mon, 1 Jun 2026`, or `Mon, 1 Jun` for a reader in that year */
+export const formatDay = (date: CalendarDate) =>
+  format(parseISO(date), yearOf(date) === readersYear ? 'EEE, d MMM' : 'EEE, d MMM yyyy');
 /** `1 Jun 2026` */
 export const formatDate = (date: CalendarDate) => format(parseISO(date), 'd MMM yyyy');
 /** `1 June 2026` */
@@ -26,10 +34,11 @@ export function formatClock(time: ClockTime): string {
 }
 
 export const formatTime = (instant: Instant) => formatClock(clockAt(instant));
-/** `Mon, 1 Jun, 8:05 AM` */
+/** `Mon, 1 Jun, 8:05 AM`, with a year as in `formatDay` */
 export const formatInstant = (instant: Instant) => `${formatDay(dateAt(instant))}, ${formatTime(instant)}`;
-export const formatHours = (hours: { start: ClockTime; end: ClockTime }) =>
-  `${formatClock(hours.start)} – ${formatClock(hours.end)}`;
+/** `8:00 AM – 5:00 PM`, `24 hours from 7:00 AM` */
+export const formatHours = ({ start, end }: { start: ClockTime; end: ClockTime }) =>
+  start === end ? `24 hours from ${formatClock(start)}` : `${formatClock(start)} – ${formatClock(end)}`;
 
 /** `1 h 40 min` */
 export function formatMinutes(minutes: number): string {

@@ -61,7 +61,7 @@ export function apiRouter(context: Context, handlers: Handler[], authenticate: A
   for (const handler of handlers.toSorted((a, b) => parameterCount(a) - parameterCount(b))) {
     const { route } = handler;
     const guard: RequestHandler = async (request, response, next) => {
-      response.set('Cache-Control', 'no-store');
+      response.set({ 'Cache-Control': 'no-store', Date: context.clock.now().toUTCString() });
       response.locals.actor = await admit(context, route, request, authenticate);
       next();
     };

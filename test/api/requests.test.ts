@@ -243,8 +243,8 @@ test('each request that HR reassigns or decides is in its employee’s history, 
   await hr(adminApprovalApi.decide, { ids: [id], action: 'approve' });
   const { rows } = await hr(auditApi.list, { employeeId: ana.id, limit: 2 });
   expect(rows.map(({ subject, changes }) => [subject, ...changes.flatMap(Object.values)])).toEqual([
-    ['Ana Cruz: Overtime, Mon, 1 Jun', 'Status', 'Pending Tier 1', 'Approved'],
-    ['Ana Cruz: Overtime, Mon, 1 Jun', 'Tier 1 approver', 'Marco Villanueva', 'Helen Ramos'],
+    ['Ana Cruz: Overtime, Mon, 1 Jun 2026', 'Status', 'Pending Tier 1', 'Approved'],
+    ['Ana Cruz: Overtime, Mon, 1 Jun 2026', 'Tier 1 approver', 'Marco Villanueva', 'Helen Ramos'],
   ]);
 });
 
