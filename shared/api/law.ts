@@ -67,9 +67,9 @@ const premiums = dated.extend({
   /** Pays a whole shift at the holiday of the day on which it starts, in place of splitting it at midnight. */
   holidaysFollowShiftDay: z.boolean().default(false),
   /** Leaves a rest day's work unpaid unless it was rostered or approved. */
-  restDayWorkNeedsApproval: z.boolean().default(false),
+  restDayWorkNeedsApproval: z.boolean(),
   /** Once this much is worked, the time that a suspension takes from the day is paid. */
-  suspensionPaidAfterMin: wholeNumber(0, 1440).default(360),
+  suspensionPaidAfterMin: wholeNumber(0, 1440),
 });
 
 const TABLES = {
@@ -139,7 +139,11 @@ const law = z.object(
   forEachKind((kind) => z.array((TABLES[kind] as z.ZodObject).safeExtend({ id: id.optional() }))),
 ) as z.ZodType as z.ZodType<Law, Law>;
 
-const confirmedPremiums = premiums.extend({ belowLawConfirmed: z.boolean().default(false) });
+/** A setting that is left out stays as it is on the table's date. */
+const confirmedPremiums = premiums
+  .partial({ restDayWorkNeedsApproval: true, suspensionPaidAfterMin: true })
+  .extend({ belowLawConfirmed: z.boolean().default(false) });
+export type SentPremiums = z.output<typeof confirmedPremiums>;
 
 /** A route for each kind of table. Of two tables with one date, the later added is in force. */
 export const addLawTableApi = forEachKind((kind) =>

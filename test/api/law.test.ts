@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { auditApi } from '@/shared/api/audit';
 import { holidayApi } from '@/shared/api/holidays';
 import { addLawTableApi, lawApi } from '@/shared/api/law';
 import { shiftApi } from '@/shared/api/shifts';
@@ -57,6 +58,28 @@ test('a premium below the legal minimum needs a confirmation that names the law'
   });
   await addTable(hr, 'premiums', { ...lower, belowLawConfirmed: true });
   expect((await hr(lawApi.get, {})).premiums.at(-1)).toMatchObject(lower);
+});
+
+test('a premium table that leaves out the company’s rules keeps those in force on its date', async () => {
+  const { hr, hire, run } = await setUpPayroll(server);
+  await addTable(hr, 'premiums', { from: '2026-06-10', restDayWorkNeedsApproval: true, suspensionPaidAfterMin: 240 });
+  expect((await hr(auditApi.list, {})).rows[0].changes).toEqual(
+    expect.arrayContaining([
+      { field: 'Rest-day work needs an approval', before: null, after: 'Yes' },
+      { field: 'Work that earns a suspended day', before: null, after: '4 h' },
+    ]),
+  );
+  for (const from of ['2026-06-12', '2026-06-01'])
+    await addTable(hr, 'premiums', { from, restDayWorkNeedsApproval: undefined, suspensionPaidAfterMin: undefined });
+  expect((await hr(lawApi.get, {})).premiums.slice(-3)).toMatchObject([
+    { from: '2026-06-01', restDayWorkNeedsApproval: false, suspensionPaidAfterMin: 360 },
+    { from: '2026-06-10', restDayWorkNeedsApproval: true, suspensionPaidAfterMin: 240 },
+    { from: '2026-06-12', restDayWorkNeedsApproval: true, suspensionPaidAfterMin: 240 },
+  ]);
+
+  const ana = await hire();
+  for (const saturday of ['2026-06-06', '2026-06-13']) await ana.enter(`${saturday} 08:00 in`, `${saturday} 17:00 out`);
+  expect((await run('2026-06-01'))[0].gross).toBe(1040_00);
 });
 
 test('holidays can follow the shift day, and back-dated rates become an adjustment', async () => {

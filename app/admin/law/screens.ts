@@ -8,5 +8,11 @@ export const lawScreens = {
 };
 
 export const lawSections: Section[] = [
-  { screen: 'Law', label: 'Rates and tables', icon: 'library-outline', color: 'violet' },
+  {
+    screen: 'Law',
+    label: 'Rates and tables',
+    icon: 'library-outline',
+    color: 'violet',
+    alsoFoundBy: ['Approval of rest-day work', 'Pay for a suspended day'],
+  },
 ];

@@ -50,6 +50,31 @@ function Brackets({ control, column, title }: { control: Control; column: string
   );
 }
 
+function CompanyRules({ control }: { control: Control }) {
+  return (
+    <Card title="Company rules">
+      <CheckField
+        control={control}
+        name="holidaysFollowShiftDay"
+        label="Holidays follow the shift day"
+        hint="A night shift is paid whole at the holiday of the day on which it starts, and is not split at midnight."
+      />
+      <CheckField
+        control={control}
+        name="restDayWorkNeedsApproval"
+        label="Rest-day work needs an approval"
+        hint="Unless it was rostered, it stays unpaid until overtime is approved for it."
+      />
+      <NumberField
+        control={control}
+        name="suspensionPaidAfterMin"
+        label="Minutes of work that earn a suspended day"
+        hint="Whoever has worked this long is paid for the time that a suspension takes. 360 is six hours."
+      />
+    </Card>
+  );
+}
+
 async function addTable(route: Route, values: FieldValues) {
   try {
     await call(route, values);
@@ -107,15 +132,8 @@ function Editor({ kind, latest }: { kind: LawKind; latest: LawTable | undefined 
         {kind === 'minimumWages' && (
           <SelectField control={control} name="region" label="Region" options={optionsOf(WAGE_REGIONS)} />
         )}
-        {kind === 'premiums' && (
-          <CheckField
-            control={control}
-            name="holidaysFollowShiftDay"
-            label="Holidays follow the shift day"
-            hint="A night shift is paid whole at the holiday of the day on which it starts, and is not split at midnight."
-          />
-        )}
       </Card>
+      {kind === 'premiums' && <CompanyRules control={control} />}
       {Object.entries(FIGURES[kind]).map(([heading, figures]) => (
         <Card key={heading} title={heading}>
           <Grid columnWidth={260}>

@@ -4,7 +4,7 @@ import { Fact } from '@/components/ui/rows';
 import { Text } from '@/components/ui/text';
 import { type LawKind, type LawTable, TAX_COLUMNS } from '@/shared/api/law';
 import { codesOf } from '@/shared/collections';
-import { countOf } from '@/shared/format';
+import { countOf, formatMinutes } from '@/shared/format';
 import { formatPeso } from '@/shared/money';
 import { FIGURES } from './figures';
 
@@ -29,6 +29,19 @@ function groupsOf(kind: LawKind, table: LawTable) {
   }));
 }
 
+const companyRulesOf = (table: LawTable<'premiums'>) =>
+  [
+    table.holidaysFollowShiftDay
+      ? 'A shift that crosses midnight is paid at the holiday of the day on which it starts.'
+      : 'A shift that crosses into or out of a holiday is split at midnight.',
+    table.restDayWorkNeedsApproval
+      ? 'Rest-day work is paid only if it is rostered or approved.'
+      : 'Rest-day work needs an approval only for its overtime.',
+    table.suspensionPaidAfterMin
+      ? `A suspended day is paid in full after ${formatMinutes(table.suspensionPaidAfterMin)} of work.`
+      : 'A suspended day is always paid in full.',
+  ].join('\n');
+
 export function TableView({ kind, table }: { kind: LawKind; table: LawTable }) {
   return (
     <>
@@ -43,13 +56,7 @@ export function TableView({ kind, table }: { kind: LawKind; table: LawTable }) {
         ))}
       </Grid>
       {'brackets' in table && <Text variant="caption">Each percentage is of the pay above its bracket’s start.</Text>}
-      {'holidaysFollowShiftDay' in table && (
-        <Text variant="caption">
-          {table.holidaysFollowShiftDay
-            ? 'A shift that crosses midnight is paid at the holiday of the day on which it starts.'
-            : 'A shift that crosses into or out of a holiday is split at midnight.'}
-        </Text>
-      )}
+      {'worked' in table && <Text variant="caption">{companyRulesOf(table)}</Text>}
     </>
   );
 }

@@ -1,24 +1,37 @@
 import { eq } from 'drizzle-orm';
 import { newId } from '@/server/db/columns';
+import type { Db } from '@/server/db/connection';
 import { lawTables } from '@/server/db/schema/law';
 import { payGroups } from '@/server/db/schema/pay-groups';
 import { findPayGroup } from '@/server/features/pay-groups/periods';
 import { type Feature, handle } from '@/server/http/handler';
 import { ratesBelowTheLaw } from '@/server/rules/statutory/premium-minimums';
 import { markFactsChanged } from '@/server/services/fact-changes';
-import { addLawTableApi, LAW_KINDS, lawApi, type LawKind } from '@/shared/api/law';
+import { addLawTableApi, LAW_KINDS, lawApi, type LawKind, type SentPremiums } from '@/shared/api/law';
+import { inForceOn } from '@/shared/calendar';
 import { codesOf } from '@/shared/collections';
 import { conflict, notFound } from '@/shared/contract/api-error';
 import { loadLaw } from './tables';
 
+async function checkedPremiums(db: Db, sent: SentPremiums) {
+  const inForce = inForceOn((await loadLaw(db)).premiums, sent.from)!;
+  const table = {
+    ...sent,
+    restDayWorkNeedsApproval: sent.restDayWorkNeedsApproval ?? inForce.restDayWorkNeedsApproval,
+    suspensionPaidAfterMin: sent.suspensionPaidAfterMin ?? inForce.suspensionPaidAfterMin,
+  };
+  const unlawful = sent.belowLawConfirmed ? [] : ratesBelowTheLaw(table);
+  if (unlawful.length) throw conflict('below_legal_minimum', unlawful.join(' '));
+  return table;
+}
+
 const addTable = (kind: LawKind) =>
   handle(addLawTableApi[kind], async ({ db, input, audit }) => {
-    const unlawful = 'belowLawConfirmed' in input && !input.belowLawConfirmed ? ratesBelowTheLaw(input) : [];
-    if (unlawful.length) throw conflict('below_legal_minimum', unlawful.join(' '));
+    const figures = 'belowLawConfirmed' in input ? await checkedPremiums(db, input) : input;
     const id = newId();
-    await db.insert(lawTables).values({ id, kind, figures: input });
+    await db.insert(lawTables).values({ id, kind, figures });
     if (kind === 'premiums') await markFactsChanged(db, 'everyone', input.from);
-    audit({ subject: input.source, after: input });
+    audit({ subject: input.source, after: figures });
     return { id };
   });
 
