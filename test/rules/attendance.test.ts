@@ -1,9 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { minuteOf } from '@/shared/company-time';
-import { sumOf } from '@/shared/money';
-import { approved, at, june, NIGHT_SHIFT, shiftOf, weekOf } from '@/test/support/attendance';
+import { approved, at, june, NIGHT_SHIFT, paid, shiftOf, weekOf } from '@/test/support/attendance';
 
-const paid = (day, kind) => sumOf<{ kind; minutes }>(day.paidTime, (time) => (time.kind === kind ? time.minutes : 0));
 const onNights = { shift: NIGHT_SHIFT };
 
 test('times are the company’s, with seconds dropped', () => {

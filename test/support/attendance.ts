@@ -3,6 +3,7 @@ import { requestDayOf, settleTimes } from '@/server/rules/requests/settle-times'
 import { LAW } from '@/server/rules/statutory/tables';
 import { shiftTerms } from '@/shared/api/shifts';
 import { minuteAt } from '@/shared/company-time';
+import { sumOf } from '@/shared/money';
 
 /** Days are of June 2026, whose 1st is a Monday. */
 export const june = (day) => `2026-06-${String(day).padStart(2, '0')}`;
@@ -64,3 +65,6 @@ export function weekOf(punches, facts = {}, now = '20 00:00') {
   const days = computeAttendance(factsOf(punches, facts), { start: june(1), end: june(7) }, at(now));
   return { days, day: (number) => days[number - 1], record: (number) => days[number - 1].record };
 }
+
+/** A day's minutes of one kind of pay. */
+export const paid = (day, kind) => sumOf<{ kind; minutes }>(day.paidTime, (time) => (time.kind === kind ? time.minutes : 0));

@@ -40,7 +40,7 @@ export function kindsOfPay(plan: DayPlan, work: Work, withheld: Span[]): Record<
   const regular = subtract(work.regular, withheld);
   const straight = plan.terms.compressedWeek ? regular : leading(regular, NORMAL_DAY_MIN);
   // Nobody can tell that a break with no set time fell at night, so it keeps its differential.
-  const unplacedBreak = plan.terms.breakStart || !regular.length ? [] : work.breakTaken;
+  const unplacedBreak = plan.terms.breakStart || !regular.length ? [] : subtract(work.breakTaken, work.approved);
   if (plan.overtimeExempt) return { regular: straight, overtime: [], break: unplacedBreak };
   // The overtime rate starts after eight hours, and not at the end of a short shift.
   const upToEightHours =
