@@ -19,10 +19,13 @@ function startsWithLoneOut({ plan, punches }: PairedDay<DayPlan>) {
   return punches[inIndex]!.at - out > SLIP_WITHIN_MIN && (plan.restDay || overlapOf(plan.due, -Infinity, out) > 0);
 }
 
+/** A handover ends clocked work as a punch does. What a request adds was approved, and is no slip. */
+const boundsClockedWork = ({ addedBy }: DayPunch) => !addedBy || addedBy === 'handover';
+
 const hasDoublePunch = (punches: DayPunch[]) =>
   punches.some((punch, index) => {
     const before = punches[index - 1];
-    const bothClocked = before && !before.addedBy && !punch.addedBy;
+    const bothClocked = before && boundsClockedWork(before) && boundsClockedWork(punch);
     return bothClocked && before.type === punch.type && punch.at - before.at > DOUBLE_PUNCH_OVER_MIN;
   });
 
