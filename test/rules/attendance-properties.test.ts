@@ -26,7 +26,7 @@ const anyShift = fc.constantFrom(
   shiftOf('07:00', '16:00', { latestStart: '10:00' }),
   shiftOf('07:00', '18:00', { compressedWeek: true }),
 );
-const forEachDay = (arbitrary) => fc.array<any>(arbitrary, { minLength: 7, maxLength: 7 });
+const forEachDay = <Value>(arbitrary: fc.Arbitrary<Value>) => fc.array(arbitrary, { minLength: 7, maxLength: 7 });
 const anyRoster = forEachDay(fc.option(anyShift, { nil: undefined })).map((shifts) =>
   shifts.map((shift, index) => ({ date: june(index + 1), shift, restDay: !shift })),
 );

@@ -67,4 +67,5 @@ export function weekOf(punches, facts = {}, now = '20 00:00') {
 }
 
 /** A day's minutes of one kind of pay. */
-export const paid = (day, kind) => sumOf<{ kind; minutes }>(day.paidTime, (time) => (time.kind === kind ? time.minutes : 0));
+export const paid = (day, kind) =>
+  sumOf<{ kind; minutes }>(day.paidTime, (time) => (time.kind === kind ? time.minutes : 0));
