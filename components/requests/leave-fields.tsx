@@ -5,14 +5,9 @@ import { Banner } from '@/components/ui/banner';
 import { optionsOf } from '@/components/ui/chips';
 import { Grid } from '@/components/ui/layout';
 import { QueryView } from '@/components/ui/states';
-import { useApi } from '@/hooks/use-api';
 import { useLeaveBalances } from '@/hooks/use-leave';
-import { HALVES, leaveSpan, requestApi } from '@/shared/api/requests';
-import type { Sent } from '@/shared/contract/route';
-import { countOf } from '@/shared/format';
-
-/** `employeeId` and `approved` are only for an administrator who files for someone. */
-export type RequestValues = Sent<typeof requestApi.file> & { employeeId?: string; approved?: boolean };
+import { HALVES } from '@/shared/api/requests';
+import type { RequestValues } from './form-values';
 
 const PARTS_OF_DAY = [{ value: null, label: 'Whole day' }, ...optionsOf(HALVES)];
 
@@ -23,20 +18,6 @@ export function DateRangeFields({ control }: { control: Control<RequestValues> }
       <DateField control={control} name="dateTo" label="Last day (optional)" />
     </Grid>
   );
-}
-
-function Cost({ control }: { control: Control<RequestValues> }) {
-  const { employeeId, ...values } = useWatch({ control });
-  const span = leaveSpan.safeParse({ ...values, dateTo: values.dateTo ?? values.dateFrom }).data;
-  const { data } = useApi(
-    employeeId ? requestApi.leaveCostFor : requestApi.leaveCost,
-    { ...span!, employeeId },
-    { enabled: !!span },
-  );
-  if (!data) return null;
-  if (data.refusal) return <Banner tone="warning" message={data.refusal} />;
-  if (!data.days) return <Banner tone="warning" message="These dates hold no workday, so no leave is needed." />;
-  return <Banner tone="good" message={`This takes ${countOf(data.days, 'day')}.`} />;
 }
 
 export function LeaveFields({ control }: { control: Control<RequestValues> }) {
@@ -61,7 +42,6 @@ export function LeaveFields({ control }: { control: Control<RequestValues> }) {
             />
             <DateRangeFields control={control} />
             <ChipsField control={control} name="half" label="Part of the day" options={PARTS_OF_DAY} />
-            <Cost control={control} />
           </>
         ) : (
           <Banner tone="warning" message="There are no leave types yet. HR adds them in the admin area." />

@@ -1,70 +1,25 @@
 import { useState } from 'react';
-import { type Control, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
+import { Field } from '@/components/form/field';
 import { FormScreen } from '@/components/form/form-screen';
 import { PhotoField } from '@/components/form/photo-field';
-import { CheckField, DateField, RecordField, TimeField } from '@/components/form/picked-fields';
+import { CheckField, RecordField } from '@/components/form/picked-fields';
 import { TextField } from '@/components/form/typed-fields';
 import { Card } from '@/components/ui/card';
 import { Chips, optionsOf } from '@/components/ui/chips';
-import { Grid } from '@/components/ui/layout';
-import { Text } from '@/components/ui/text';
 import { useApiForm } from '@/hooks/use-api-form';
 import { call } from '@/lib/api';
 import { showDone } from '@/lib/notices';
 import { employeeApi } from '@/shared/api/employees';
-import { DAY_OFFSETS, REQUEST_TYPES, requestApi, requestFields, type RequestType } from '@/shared/api/requests';
+import { REQUEST_TYPES, requestApi, type RequestType } from '@/shared/api/requests';
 import { dateAt } from '@/shared/company-time';
-import { calendarDate, clockTime, id, queryNumber } from '@/shared/contract/fields';
-import { DateRangeFields, LeaveFields, type RequestValues } from './leave-fields';
+import { readPrefill, type RequestPrefill, type RequestValues } from './form-values';
+import { LeaveFields } from './leave-fields';
 import { holderOf, REQUEST_TILES } from './look';
-
-export type RequestPrefill = {
-  employeeId?: string;
-  type?: RequestType;
-  dateFrom?: string;
-  timeFrom?: string;
-  timeTo?: string;
-  dayFrom?: number;
-  dayTo?: number;
-};
-
-const NIGHT_SHIFT_HINT = 'For a night shift, the date on which it starts.';
-const TIMES = {
-  ot: { from: 'From', to: 'Until', note: 'Overtime is paid for the approved time that is worked.' },
-  ob: { from: 'From (optional)', to: 'Until (optional)', note: 'Leave the times blank for the whole shift.' },
-  missed_punch: { from: 'Time in', to: 'Time out', note: 'Give the punch that is missing, or both.' },
-};
-
-const dayOffset = queryNumber(DAY_OFFSETS.least, DAY_OFFSETS.most);
-
-/** An address can hold anything, so what is not valid is left out. */
-const startingValues = (prefill: RequestPrefill, forOthers: boolean): Partial<RequestValues> => ({
-  ...(forOthers && { employeeId: id.safeParse(prefill.employeeId).data }),
-  type: requestFields.shape.type.safeParse(prefill.type).data ?? 'ot',
-  dateFrom: calendarDate.safeParse(prefill.dateFrom).data ?? dateAt(Date.now()),
-  timeFrom: clockTime.safeParse(prefill.timeFrom).data ?? null,
-  timeTo: clockTime.safeParse(prefill.timeTo).data ?? null,
-  dayFrom: dayOffset.safeParse(prefill.dayFrom).data ?? null,
-  dayTo: dayOffset.safeParse(prefill.dayTo).data ?? null,
-});
-
-function TimeFields({ control, type }: { control: Control<RequestValues>; type: keyof typeof TIMES }) {
-  const { from, to, note } = TIMES[type];
-  return (
-    <>
-      {type === 'ob' ? (
-        <DateRangeFields control={control} />
-      ) : (
-        <DateField control={control} name="dateFrom" label="Date" hint={NIGHT_SHIFT_HINT} />
-      )}
-      <Grid columnWidth={145}>
-        <TimeField control={control} name="timeFrom" label={from} />
-        <TimeField control={control} name="timeTo" label={to} />
-      </Grid>
-      <Text variant="caption">{note}</Text>
-    </>
-  );
-}
+import { PreviewCard } from './preview-card';
+import { TimeFields } from './time-fields';
+import { usePreview } from './use-preview';
+import { useStartingPoint } from './use-starting-point';
 
 interface Props {
   /** An administrator files it, and chooses the employee. */
@@ -75,7 +30,8 @@ interface Props {
 
 export function RequestForm({ forOthers = false, prefill = {}, onFiled }: Props) {
   const route = forOthers ? requestApi.fileFor : requestApi.file;
-  const [initial] = useState(() => startingValues(prefill, forOthers));
+  const [today] = useState(() => dateAt(Date.now()));
+  const given = readPrefill(forOthers ? prefill : { ...prefill, employeeId: undefined });
   const form = useApiForm<RequestValues>(
     route.input,
     async (values) => {
@@ -83,17 +39,12 @@ export function RequestForm({ forOthers = false, prefill = {}, onFiled }: Props)
       showDone(holder ? `Sent to ${holderOf(holder)}` : 'Filed and approved');
       onFiled();
     },
-    initial,
+    { ...given, dateFrom: given.dateFrom ?? today },
   );
   const { control } = form;
   const [type, employeeId] = useWatch({ control, name: ['type', 'employeeId'] });
-
-  function chooseType(chosen: RequestType) {
-    form.setValue('type', chosen);
-    // These two have no last day on the form, so one chosen earlier would be sent unseen.
-    if (chosen === 'ot' || chosen === 'missed_punch') form.setValue('dateTo', null);
-    form.clearErrors();
-  }
+  useStartingPoint(form, { given, today, forOthers });
+  const preview = usePreview(form, forOthers);
 
   return (
     <FormScreen
@@ -102,18 +53,27 @@ export function RequestForm({ forOthers = false, prefill = {}, onFiled }: Props)
       title="File request"
       submitLabel="Submit request"
     >
-      <Chips
-        label="Type"
-        options={optionsOf(REQUEST_TYPES)}
-        chosen={type}
-        onPress={chooseType}
-        tileOf={(each) => REQUEST_TILES[each]}
-      />
+      <Field<RequestValues, RequestType> labelInside control={control} name="type" label="Type">
+        {({ onChange }) => (
+          <Chips
+            label="Type"
+            options={optionsOf(REQUEST_TYPES)}
+            chosen={type}
+            onPress={(chosen) => {
+              if (chosen === type) return;
+              onChange(chosen);
+              form.clearErrors();
+            }}
+            tileOf={(each) => REQUEST_TILES[each]}
+          />
+        )}
+      </Field>
       <Card>
         {forOthers && <RecordField control={control} name="employeeId" label="Employee" api={employeeApi} />}
-        {type !== 'leave' && <TimeFields control={control} type={type} />}
+        {type !== 'leave' && <TimeFields control={control} type={type} preview={preview} />}
         {type === 'leave' && (!forOthers || !!employeeId) && <LeaveFields control={control} />}
       </Card>
+      {preview && <PreviewCard form={form} preview={preview} />}
       <Card>
         <TextField multiline control={control} name="reason" label="Reason" />
         <PhotoField

@@ -5,12 +5,12 @@ import type { DayDetail } from '@/shared/api/time-records';
 import { describeTimes } from '@/shared/request-wording';
 
 export function DayRequests({ requests, onOpen }: Pick<DayDetail, 'requests'> & { onOpen: (id: string) => void }) {
-  return requests.map(({ id, type, status, timeFrom, timeTo }) => (
+  return requests.map(({ id, type, status, date, ...times }) => (
     <ListRow
       key={id}
       {...REQUEST_TILES[type]}
       title={REQUEST_TYPES[type]}
-      detail={describeTimes({ type, timeFrom, timeTo, dateFrom: '', dateTo: '' })}
+      detail={describeTimes({ type, dateFrom: date, dateTo: date, ...times })}
       trailing={<StatusPill status={status} />}
       onPress={() => onOpen(id)}
     />

@@ -1,5 +1,6 @@
 import { chainSetApi } from '@/shared/api/approval-chains';
 import { leaveApi, leaveTypeApi } from '@/shared/api/leave';
+import { requestPreviewApi } from '@/shared/api/request-previews';
 import { requestApi } from '@/shared/api/requests';
 import { type TimeRecord, timeRecordApi } from '@/shared/api/time-records';
 import { addDays, type CalendarDate, HOUR_MS, weekdayOf } from '@/shared/calendar';
@@ -36,6 +37,12 @@ async function play(
   }
   server.clock.set(now);
 }
+
+/** On some days that the demo is loaded, a planned leave or trip falls on holidays alone. */
+const playIfPossible: typeof play = async (demo, person, filedOn, fields, verdicts) => {
+  const { refusal } = await person.call(requestPreviewApi.preview, { ...fields, dates: fields.dates?.join() });
+  if (!refusal) await play(demo, person, filedOn, fields, verdicts);
+};
 
 async function settledDays({ firstDay, today }: Demo, person: Person) {
   const days: TimeRecord[] = [];
@@ -135,24 +142,24 @@ export async function addRequests(demo: Demo) {
     reason,
   });
 
-  await play(demo, ana, addDays(today, -3), holiday(0, 1, 'Town fiesta'), [
+  await playIfPossible(demo, ana, addDays(today, -3), holiday(0, 1, 'Town fiesta'), [
     { action: 'reject', remark: 'Those are stock count days. Later that week is fine.' },
   ]);
-  await play(demo, ana, addDays(today, -2), holiday(2, 4, 'Family visit to Iloilo'));
-  await play(demo, grace, addDays(today, -2), { ...holiday(4, 4, 'Passport appointment'), half: 'first' }, [
+  await playIfPossible(demo, ana, addDays(today, -2), holiday(2, 4, 'Family visit to Iloilo'));
+  await playIfPossible(demo, grace, addDays(today, -2), { ...holiday(4, 4, 'Passport appointment'), half: 'first' }, [
     { action: 'approve', remark: 'I can cover the morning.' },
   ]);
-  await play(demo, ana, yesterday, overtime('Late dispatches'), [
+  await playIfPossible(demo, ana, yesterday, overtime('Late dispatches'), [
     { action: 'approve', remark: 'I asked her to stay.' },
   ]);
-  await play(demo, liza, yesterday, overtime('Month-end closing'));
-  await play(demo, jomar, yesterday, {
+  await playIfPossible(demo, liza, yesterday, overtime('Month-end closing'));
+  await playIfPossible(demo, jomar, yesterday, {
     type: 'ob',
     dateFrom: monday,
     timeFrom: '13:00',
     timeTo: '17:00',
     reason: 'Stock count at a client’s site',
   });
-  await play(demo, noel, yesterday, holiday(7, 8, 'My daughter’s recital'), BOTH_APPROVE);
-  await play(demo, marco, yesterday, holiday(10, 11, 'A wedding in Tagaytay'));
+  await playIfPossible(demo, noel, yesterday, holiday(7, 8, 'My daughter’s recital'), BOTH_APPROVE);
+  await playIfPossible(demo, marco, yesterday, holiday(10, 11, 'A wedding in Tagaytay'));
 }

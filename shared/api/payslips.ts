@@ -1,10 +1,11 @@
 import { z } from 'zod';
-import { calendarDate, centavos, clockTime, id, instant, oneOf, queryFlag, withId } from '@/shared/contract/fields';
+import { calendarDate, centavos, id, instant, oneOf, queryFlag, withId } from '@/shared/contract/fields';
 import { listQuery, pageOf } from '@/shared/contract/records';
 import { nothing, route } from '@/shared/contract/route';
 import type { Label } from '@/shared/pay-wording/labels';
 import type { Step } from '@/shared/pay-wording/steps';
 import { REQUEST_TYPES } from './requests';
+import { formTimes } from './time-records';
 
 export const RUN_KINDS = { regular: 'Regular', thirteenth_month: '13th month', off_cycle: 'Off-cycle' };
 export type RunKind = keyof typeof RUN_KINDS;
@@ -211,11 +212,9 @@ const estimate = evidence.extend({
   lines: z.array(wordedLine),
   /** What a request would add, with the times to file it for. */
   atStake: z.array(
-    z.object({
+    formTimes.extend({
       type: z.enum(['missed_punch', 'ot']),
       date: calendarDate,
-      timeFrom: clockTime.optional(),
-      timeTo: clockTime.optional(),
       amount: centavos,
       pendingRequestId: id.optional(),
     }),

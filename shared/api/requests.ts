@@ -9,6 +9,7 @@ import {
   instant,
   oneOf,
   optional,
+  queryNumber,
   reason,
   wholeNumber,
   withId,
@@ -37,7 +38,8 @@ export const DAY_OFFSETS = { least: -1, most: 3 };
 const dayOffset = wholeNumber(DAY_OFFSETS.least, DAY_OFFSETS.most);
 const coveredDates = z.array(calendarDate).min(1).max(LONGEST_REQUEST_DAYS);
 
-const filed = z.object({
+/** What a request asks for. */
+const claim = z.object({
   type: oneOf(REQUEST_TYPES),
   /** The shift day: for a night shift, the date on which it starts. */
   dateFrom: calendarDate,
@@ -56,11 +58,10 @@ const filed = z.object({
   dates: optional(coveredDates),
   leaveTypeId: optional(id),
   half: optional(oneOf(HALVES)),
-  reason,
-  attachmentUrl: optional(mediaUrl),
 });
+export type RequestClaim = z.output<typeof claim>;
 
-export const requestFields = filed.check(
+const CLAIM_RULES: z.core.$ZodCheck<RequestClaim>[] = [
   across(['type', 'dateFrom', 'dateTo'], ({ type, dateFrom, dateTo }, refuse) => {
     const length = dateTo ? daysBetween(dateFrom, dateTo) : 0;
     if (length < 0) refuse('dateTo', 'The last day can’t be before the first.');
@@ -82,16 +83,39 @@ export const requestFields = filed.check(
       if (!timeTo) refuse('timeTo', 'Choose when it ends.');
     }
   }),
-);
+];
+
+const filed = claim.extend({ reason, attachmentUrl: optional(mediaUrl) });
+export const requestFields = filed.check(...CLAIM_RULES);
 export type RequestFields = z.output<typeof requestFields>;
+
+const queryDayOffset = optional(queryNumber(DAY_OFFSETS.least, DAY_OFFSETS.most));
+/** A claim in a query string, where `dates` are joined by commas. */
+export const claimQuery = claim
+  .extend({
+    dayFrom: queryDayOffset,
+    dayTo: queryDayOffset,
+    dates: optional(
+      z
+        .string()
+        .max(LONGEST_REQUEST_DAYS * '2026-06-01,'.length)
+        .transform((list) => list.split(','))
+        .pipe(coveredDates),
+    ),
+  })
+  .check(...CLAIM_RULES);
+
+/** What it means on each shift day. Leave has none, and nor has a request that was filed before release 1.2. */
+export const requestTimes = z
+  .array(z.object({ date: calendarDate, from: anyInstant.nullable(), to: anyInstant.nullable() }))
+  .nullable();
 
 const request = filed.extend({
   id,
   employeeId: id,
   employeeName: z.string(),
   dateTo: calendarDate,
-  /** What it means on each shift day. Leave has none, and nor has a request that was filed before release 1.2. */
-  times: z.array(z.object({ date: calendarDate, from: anyInstant.nullable(), to: anyInstant.nullable() })).nullable(),
+  times: requestTimes,
   status: oneOf(REQUEST_STATUSES),
   /** Null where the administrators decide. */
   t1ApproverId: id.nullable(),
@@ -107,10 +131,23 @@ const request = filed.extend({
 });
 export type RequestRow = z.input<typeof request>;
 
+const dayWithPunches = timeRecord.extend({ punches: z.array(z.object({ type: oneOf(PUNCH_TYPES), at: anyInstant })) });
+export type DayWithPunches = z.input<typeof dayWithPunches>;
+
+export const requestEffect = z.object({
+  /** Each day that an approval would change, or else the request's first. */
+  days: z.array(z.object({ before: dayWithPunches, after: dayWithPunches })),
+  /** Where a long request goes on past the days that were compared, the last of those. */
+  shownThrough: calendarDate.nullable(),
+});
+export type RequestEffect = z.input<typeof requestEffect>;
+
 /** A request with what an approver needs to judge it, and nothing about pay. */
 export const requestInContext = request.extend({
   /** Its first day, once that has begun. */
-  day: timeRecord.extend({ punches: z.array(z.object({ type: oneOf(PUNCH_TYPES), at: instant })) }).nullable(),
+  day: dayWithPunches.nullable(),
+  /** While it is pending. */
+  effect: requestEffect.nullable(),
   /** For a pending leave of a type with credits. */
   credits: leaveCredits.nullable(),
 });

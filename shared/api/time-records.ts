@@ -149,8 +149,12 @@ export const dayDetail = timeRecord.extend({
       id,
       type: oneOf(REQUEST_TYPES),
       status: oneOf(REQUEST_STATUSES),
+      date: calendarDate,
       timeFrom: clockTime.nullable(),
       timeTo: clockTime.nullable(),
+      /** How many days after this one each time is. */
+      dayFrom: z.number().nullable(),
+      dayTo: z.number().nullable(),
     }),
   ),
   overtimeToFile: formTimes.nullable(),

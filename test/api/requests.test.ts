@@ -82,7 +82,8 @@ test('the Tier 1 approver’s own request goes to someone else', async () => {
 });
 
 test('an administrator can’t approve their own request by any route', async () => {
-  const { admin, hr, hire } = await setUpCompany(server);
+  const { admin, hr, hire, shift } = await setUpCompany(server);
+  await hr(employeeApi.update, { ...(await hr(employeeApi.get, { id: admin.id })), shiftId: shift.id });
   const onPhone = actingAs(server, admin.id);
   expect(await refusalOf(onPhone(requestApi.file, OVERTIME))).toMatchObject({ code: 'no_approver' });
   expect(

@@ -100,6 +100,8 @@ function timeRoutes({ owner: { id }, spare, office, shift, request, vacation, ..
     'requestApi.all': [hr],
     'requestApi.getAsAdmin': [hr, { id: request.id }],
     'requestApi.leaveCostFor': [hr, leave],
+    'requestPreviewApi.startFor': [hr, { employeeId, type: 'missed_punch' }],
+    'requestPreviewApi.previewFor': [hr, { ...leave, type: 'leave' }],
     'requestApi.fileFor': [hr, { ...leave, type: 'leave', reason, approved: true }],
     'requestApi.decideAsAdmin': [hr, { id: request.id, action: 'cancel', remark: reason }],
     'requestApi.reassign': [hr, { id: request.id, approverId: world.otherApprover.id }],

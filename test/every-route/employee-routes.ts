@@ -47,6 +47,8 @@ export function employeeRoutes({
     'requestApi.mine': [self],
     'requestApi.get': [only('owner', 'approver'), { id: request.id }],
     'requestApi.leaveCost': [self, leave],
+    'requestPreviewApi.start': [self, { type: 'ot' }],
+    'requestPreviewApi.preview': [self, { ...leave, type: 'leave' }],
     'requestApi.file': [
       photosOwner,
       { ...leave, type: 'leave', reason: 'Rest', attachmentUrl: unusedPhotos.attachment },

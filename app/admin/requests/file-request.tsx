@@ -1,5 +1,6 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
-import { RequestForm, type RequestPrefill } from '@/components/requests/request-form';
+import type { RequestPrefill } from '@/components/requests/form-values';
+import { RequestForm } from '@/components/requests/request-form';
 
 export function AdminFileRequestScreen({ route }: StaticScreenProps<RequestPrefill | undefined>) {
   const { goBack } = useNavigation();

@@ -38,14 +38,14 @@ function AtStake({ atStake }: Pick<PayEstimate, 'atStake'>) {
       title={`${formatPeso(totalOf(atStake))} not counted yet`}
       subtitle="It is paid once a request is approved. A missing punch is valued at your shift’s time."
     >
-      {atStake.map(({ type, date, timeFrom, timeTo, amount, pendingRequestId: id }) => (
+      {atStake.map(({ type, date, amount, pendingRequestId: id, ...times }) => (
         <ListRow
           key={date}
           {...REQUEST_TILES[type]}
-          title={`${type === 'ot' ? 'Overtime' : timeFrom ? 'No clock-in' : 'No clock-out'}, ${formatDay(date)}`}
+          title={`${type === 'ot' ? 'Overtime' : times.timeFrom ? 'No clock-in' : 'No clock-out'}, ${formatDay(date)}`}
           detail={`${formatPeso(amount)} · ${id ? 'Waiting for approval' : 'File a request'}`}
           onPress={() =>
-            id ? navigate('Request', { id }) : navigate('FileRequest', { type, dateFrom: date, timeFrom, timeTo })
+            id ? navigate('Request', { id }) : navigate('FileRequest', { type, dateFrom: date, ...times })
           }
         />
       ))}

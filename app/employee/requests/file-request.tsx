@@ -1,5 +1,6 @@
 import { StackActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
-import { RequestForm, type RequestPrefill } from '@/components/requests/request-form';
+import type { RequestPrefill } from '@/components/requests/form-values';
+import { RequestForm } from '@/components/requests/request-form';
 
 export function FileRequestScreen({ route }: StaticScreenProps<Omit<RequestPrefill, 'employeeId'> | undefined>) {
   const { dispatch } = useNavigation();

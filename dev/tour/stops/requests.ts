@@ -1,6 +1,7 @@
 import type { Demo } from '@/dev/demo/organisation';
 import { pressing, type Stop } from '@/dev/tour/stop';
 import { requestApi } from '@/shared/api/requests';
+import { addDays, weekHolding } from '@/shared/calendar';
 
 const atTier2 = async ({ hr, people }: Demo) =>
   (await hr(requestApi.all, { employeeId: people[2]?.id, status: 'pending_t2' })).rows[0]?.id;
@@ -19,6 +20,20 @@ export const stops: Stop[] = [
     },
   },
   { name: 'requests-file-business', as: 'employee', path: '/me/requests/new?type=ob' },
+  {
+    name: 'requests-file-trip',
+    as: 'employee',
+    path({ today }) {
+      const sunday = weekHolding(addDays(today, 21)).end;
+      return `/me/requests/new?type=ob&dateFrom=${addDays(sunday, -2)}&timeFrom=08:00&timeTo=17:00`;
+    },
+    async act(page) {
+      const friday = await page.getByLabel('First day').inputValue();
+      await page.getByLabel('Last day (optional)').fill(addDays(friday, 3));
+      await page.getByText('Days covered').waitFor();
+    },
+  },
+  { name: 'requests-file-refused', as: 'employee', path: '/me/requests/new?timeFrom=19:00&timeTo=17:00' },
   {
     name: 'requests-file-faults',
     as: 'employee',

@@ -44,5 +44,5 @@ export async function costLeave(
       return { dateTo: `This takes ${countOf(days, 'day')}, and ${type.name} gives at most ${terms.days}.` };
     return undefined;
   }
-  return { days, refusal: refusal() };
+  return { days, refusal: refusal(), leave: { name: type.name, paid: type.paid } };
 }

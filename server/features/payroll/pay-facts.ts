@@ -136,7 +136,7 @@ export async function loadPayFacts(
       time: timeOf(current),
       paysDays: regular && isEmployedIn(current, employee),
       past: past.map((span) => ({ ...timeOf(span), paid: span.paid })),
-      projected: projected.map(timeOf),
+      projected: projected.map((span) => timeOf(span)),
       earnings: allEarnings.get(id) ?? [],
       adjustments: cutoff.kind === 'thirteenth_month' ? [] : (allAdjustments.get(id) ?? []).map(enteredAdjustment),
       deductions: allDeductions.get(id) ?? [],

@@ -73,7 +73,7 @@ export const paySoFarHandler = handle(payslipApi.soFar, async (context) => {
       days: days.map(({ record }) => presentPunches(record)),
       approvals: approvalsOf(id, days),
       citations: citationsFor(cutoff),
-      atStake: payAtStake(time, law).map((stake) => ({
+      atStake: payAtStake(span, timeOf, law).map((stake) => ({
         ...stake,
         pendingRequestId: pending.find(({ type, dateFrom }) => type === stake.type && dateFrom === stake.date)?.id,
       })),

@@ -6,9 +6,11 @@ import { loadMaternityLeave } from '@/server/features/pay-items/maternity';
 import { loadHolidays, loadScheduleFacts } from '@/server/features/schedules/facts';
 import { loadAcceptedPunches } from '@/server/features/time-records/attendance';
 import { computeAttendance, withNeighbours } from '@/server/rules/attendance/attendance';
+import type { FiledRequest } from '@/server/rules/attendance/types';
 import { coveringOffice } from '@/server/rules/offices';
 import { firstDayNeeded, LOOK_BACK_DAYS } from '@/server/rules/pay/holiday-pay';
 import type { TimePayFacts, TimeSpan } from '@/server/rules/pay/types';
+import { withApproved } from '@/server/rules/requests/effect';
 import { addDays, type DateRange, earlierOf } from '@/shared/calendar';
 import { groupBy, idsOf } from '@/shared/collections';
 import type { Minute } from '@/shared/company-time';
@@ -57,10 +59,11 @@ export async function loadTimeFacts(db: Db, wanted: Wanted[], now: Minute) {
     loaded.flatMap((facts) => facts.requests),
   );
 
-  function timeOf(span: TimeSpan): TimePayFacts {
+  /** With `approved`, as it would stand if those requests were. */
+  function timeOf(span: TimeSpan, approved: FiledRequest[] = []): TimePayFacts {
     const facts = bySpan.get(span)!;
     const { id } = facts.employee;
-    const days = computeAttendance(facts, facts.range, now);
+    const days = computeAttendance(withApproved(facts, approved), facts.range, now);
     if (!rates.has(id)) throw conflict('bad_record', 'No rate of pay is set.');
     if (!days.length) throw conflict('bad_record', 'No shift is set.');
     return { span, days, holidays: facts.holidays, rates: rates.get(id)!, maternity: maternity.get(id) ?? [] };

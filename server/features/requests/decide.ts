@@ -1,5 +1,7 @@
 import { eq } from 'drizzle-orm';
+import type { Employee } from '@/server/db/schema/employees';
 import { requests, type StoredRequest } from '@/server/db/schema/requests';
+import { costLeave } from '@/server/features/leave/cost';
 import { type Decider, mayRead, movedOn, outcomeOf, refusalOf, waitingTiers } from '@/server/rules/requests/decision';
 import { atomically, type Context } from '@/server/services/context';
 import { markFactsChanged } from '@/server/services/fact-changes';
@@ -9,7 +11,6 @@ import type { Decision } from '@/shared/api/requests';
 import { ApiError, invalid, notFound } from '@/shared/contract/api-error';
 import type { RequestChange } from './audit-entry';
 import { recordEvent } from './events';
-import { refuseUncoveredLeave } from './file';
 import { lockRequest } from './lookup';
 import { loadPeople, markAsApprovers, partiesTo, refuseUnfitApprovers } from './people';
 
@@ -31,6 +32,11 @@ export async function moveOn(
   return { ...request, ...columns };
 }
 
+async function refuseUncoveredLeave(context: Context, employee: Employee, { leaveTypeId, ...span }: StoredRequest) {
+  const refusal = leaveTypeId && (await costLeave(context, employee, { ...span, leaveTypeId }, 'approval')).refusal;
+  if (refusal) throw invalid(refusal);
+}
+
 /** Every refusal comes before the first write, so a caller's transaction can go on after one. */
 export const decideRequest = (outer: Context, decider: Decider, { id, action, remark }: Decision) =>
   atomically(outer, async (context) => {
@@ -42,7 +48,7 @@ export const decideRequest = (outer: Context, decider: Decider, { id, action, re
     if (action === 'cancel' && decider.employeeId !== employee.id && !remark)
       throw invalid({ remark: 'Say why you are cancelling it.' });
     const outcome = outcomeOf(request, decider.employeeId, { action, remark }, canAct);
-    if (outcome.status === 'approved') await refuseUncoveredLeave(context, employee, request, 'approval');
+    if (outcome.status === 'approved') await refuseUncoveredLeave(context, employee, request);
 
     const decided = await moveOn(context, request, outcome);
     const tier = action === 'cancel' ? null : waitingTiers(request, canAct)[0]?.tier;

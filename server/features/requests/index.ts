@@ -4,6 +4,7 @@ import { type Feature, handle, type RequestContext } from '@/server/http/handler
 import { writeAuditEntries } from '@/server/services/audit';
 import type { Context } from '@/server/services/context';
 import { adminApprovalApi, type ApprovalApi, approvalApi } from '@/shared/api/approvals';
+import { requestPreviewApi } from '@/shared/api/request-previews';
 import { requestApi } from '@/shared/api/requests';
 import { countOf } from '@/shared/format';
 import { auditEntryOf, type RequestChange } from './audit-entry';
@@ -13,6 +14,7 @@ import { fileRequest } from './file';
 import { handOverFromLeavers } from './hand-over';
 import { listQueue, listRequests } from './lists';
 import { presentRequests, readDetail } from './present';
+import { previewRequest, suggestStart } from './preview';
 import { countQueue } from './queue';
 import { teamHandler } from './team';
 
@@ -50,6 +52,12 @@ export const requestsFeature: Feature = {
     handle(requestApi.all, (context) => listRequests(context, context.input)),
     handle(requestApi.leaveCost, (context) => previewLeave(context, context.actor.employeeId, context.input)),
     handle(requestApi.leaveCostFor, (context) => previewLeave(context, context.input.employeeId, context.input)),
+    handle(requestPreviewApi.start, (context) => suggestStart(context, context.actor.employeeId, context.input)),
+    handle(requestPreviewApi.startFor, (context) => suggestStart(context, context.input.employeeId, context.input)),
+    handle(
+      requestPreviewApi.previewFor,
+      async (context) => (await previewRequest(context, context.input.employeeId, context.input)).preview,
+    ),
     handle(requestApi.file, async (context) => {
       const { employeeId } = context.actor;
       return logAndPresent(context, await fileRequest(context, employeeId, { ...context.input, employeeId }));

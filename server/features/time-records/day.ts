@@ -7,6 +7,7 @@ import { withNeighbours } from '@/server/rules/attendance/attendance';
 import { missedTimesOf } from '@/server/rules/attendance/loose-ends';
 import { formTimesOf, nudgesFor } from '@/server/rules/attendance/nudges';
 import type { AttendanceDay, DayRecord } from '@/server/rules/attendance/types';
+import { coversDate, dayOffsetsOn } from '@/server/rules/requests/meaning';
 import type { Context } from '@/server/services/context';
 import { chooseDay } from '@/shared/attendance/choose-day';
 import type { CalendarDate } from '@/shared/calendar';
@@ -82,7 +83,9 @@ export async function readDay({ db, clock }: Context, employeeId: string, date: 
     offices: await loadOfficesOf(db, day.record),
     dockedFor: day.plan.reviews.find(({ decision }) => decision === 'docked')?.note ?? null,
     decisions: day.plan.reviews.map(({ note = null, ...review }) => ({ ...review, note })),
-    requests: filed,
+    requests: filed
+      .filter((request) => coversDate(request, date))
+      .map((request) => ({ ...request, date, ...dayOffsetsOn(request, date) })),
     overtimeToFile: nudgesFor([day], filed).find(({ type }) => type === 'ot') ?? null,
     missedTimes: formTimesOf(date, missedTimesOf(day)),
   };

@@ -5,9 +5,9 @@ import type { DateRange } from '@/shared/calendar';
 
 /** An employee's requests that touch a range, whatever their outcome. A cancelled one is as if never filed. */
 export function loadFiledRequests(db: Db, employeeId: string, { start, end }: DateRange) {
-  const { id, type, status, dateFrom, dateTo, timeFrom, timeTo } = requests;
+  const { id, type, status, dateFrom, dateTo, timeFrom, timeTo, days } = requests;
   return db
-    .select({ id, type, status, dateFrom, dateTo, timeFrom, timeTo })
+    .select({ id, type, status, dateFrom, dateTo, timeFrom, timeTo, days })
     .from(requests)
     .where(and(eq(requests.employeeId, employeeId), gte(dateTo, start), lte(dateFrom, end), ne(status, 'cancelled')))
     .orderBy(id);

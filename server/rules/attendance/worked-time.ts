@@ -73,7 +73,7 @@ function approvalsFor(plan: DayPlan, { moved }: ShiftOwed, afterShift: Span[]) {
 }
 
 /** Overtime that merely runs across a meal doesn't claim it. */
-function approvalsOfBreak({ terms, overtimeRequests, approvedOvertime }: DayPlan, { unpaidBreak }: ShiftOwed) {
+export function approvalsOfBreak({ terms, overtimeRequests, approvedOvertime }: DayPlan, { unpaidBreak }: ShiftOwed) {
   if (terms.breakMin > LONG_BREAK_OVER_MIN) return approvedOvertime;
   return unite(
     [],

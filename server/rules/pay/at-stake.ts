@@ -1,30 +1,41 @@
 import type { Remedy } from '@/server/rules/attendance/loose-ends';
 import { formTimesOf, remediesFor } from '@/server/rules/attendance/nudges';
-import { recordDay } from '@/server/rules/attendance/record-day';
-import { punchesOfTimes, spanOfTimes } from '@/server/rules/attendance/request-times';
-import type { AttendanceDay } from '@/server/rules/attendance/types';
+import type { FiledRequest } from '@/server/rules/attendance/types';
+import { requestDayOf } from '@/server/rules/requests/settle-times';
 import type { Law } from '@/shared/api/law';
-import { inTimeOrder } from '@/shared/attendance/punch-order';
-import { unite } from '@/shared/attendance/spans';
+import type { CalendarDate } from '@/shared/calendar';
 import { amountOf } from './parts';
 import { daysOfSpan, timePay } from './time-pay';
-import type { TimePayFacts } from './types';
+import type { TimePayFacts, TimeSpan } from './types';
 
-function withRemedy(day: AttendanceDay, remedy: Remedy): AttendanceDay {
-  const isOvertime = remedy.type === 'ot';
-  const reached = [...new Set([...day.strays, ...(day.lateOut ? [day.lateOut] : [])])];
-  const approvedOvertime = unite(day.plan.approvedOvertime, isOvertime ? spanOfTimes(remedy) : []);
-  const punches = inTimeOrder(day.punches, isOvertime ? reached : punchesOfTimes('remedy', 'missed_punch', remedy));
-  return recordDay({ ...day, plan: { ...day.plan, approvedOvertime }, punches }, Infinity);
+/** A span's facts, as they would stand if some more requests were approved. */
+type TimeOf = (span: TimeSpan, approved?: FiledRequest[]) => TimePayFacts;
+
+/** How much an approval would change a span's pay for time. */
+export const payAddedBy = (request: FiledRequest, span: TimeSpan, timeOf: TimeOf, law: Law) =>
+  amountOf(timePay(timeOf(span, [request]), law)) - amountOf(timePay(timeOf(span), law));
+
+function asRequest(date: CalendarDate, remedy: Remedy): FiledRequest {
+  const { timeFrom = null, timeTo = null } = formTimesOf(date, remedy);
+  const days = [requestDayOf(date, remedy)];
+  return {
+    id: 'unfiled',
+    type: remedy.type,
+    dateFrom: date,
+    dateTo: date,
+    timeFrom,
+    timeTo,
+    days,
+    half: null,
+    leave: null,
+  };
 }
 
-/** What each missing punch and each stretch of unapproved overtime leaves unpaid. */
-export function payAtStake(facts: TimePayFacts, law: Law) {
-  const asItStands = amountOf(timePay(facts, law));
-  return remediesFor(daysOfSpan(facts)).flatMap(({ day, remedy }) => {
+/** What each missing punch and each stretch of unapproved overtime leaves unpaid. A punch with no due time has no price. */
+export const payAtStake = (span: TimeSpan, timeOf: TimeOf, law: Law) =>
+  remediesFor(daysOfSpan(timeOf(span))).flatMap(({ day, remedy }) => {
+    if (remedy.from === undefined && remedy.to === undefined) return [];
     const { date } = day.plan;
-    const days = facts.days.map((each) => (each === day ? withRemedy(day, remedy) : each));
-    const amount = amountOf(timePay({ ...facts, days }, law)) - asItStands;
+    const amount = payAddedBy(asRequest(date, remedy), span, timeOf, law);
     return amount > 0 ? [{ type: remedy.type, ...formTimesOf(date, remedy), date, amount }] : [];
   });
-}

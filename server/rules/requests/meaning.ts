@@ -9,10 +9,15 @@ const dayOffsetOf = (minutes: number | null = null) => (minutes === null ? null 
 export const coversDate = ({ dateFrom, dateTo, days }: Settled, date: CalendarDate) =>
   days ? days.some((day) => day.date === date) : dateFrom <= date && date <= dateTo;
 
+/** How many days after one of its shift days each of a request's times is. */
+export function dayOffsetsOn({ days }: Pick<Settled, 'days'>, date: CalendarDate | undefined) {
+  const day = days?.find((each) => each.date === date);
+  return { dayFrom: dayOffsetOf(day?.from), dayTo: dayOffsetOf(day?.to) };
+}
+
 /** What a request's wording needs beside its clock times. It has `dates` only where it leaves some out. */
 export const settledDatesOf = ({ dateFrom, dateTo, days }: Settled) => ({
-  dayFrom: dayOffsetOf(days?.[0]?.from),
-  dayTo: dayOffsetOf(days?.[0]?.to),
+  ...dayOffsetsOn({ days }, days?.[0]?.date),
   dates: days?.length && days.length <= daysBetween(dateFrom, dateTo) ? days.map(({ date }) => date) : null,
 });
 

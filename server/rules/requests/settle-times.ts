@@ -1,7 +1,7 @@
 import { spansOf } from '@/server/rules/attendance/stretches';
 import type { RequestTimes } from '@/server/rules/attendance/request-times';
 import type { AttendanceDay, FiledRequest, RequestDay } from '@/server/rules/attendance/types';
-import { lastFirstInOf, opensRestDay, windowAfterFirstIn } from '@/shared/attendance/choose-day';
+import { lastFirstInOf, opensRestDay } from '@/shared/attendance/choose-day';
 import { OPENS_BEFORE_START_MIN } from '@/shared/attendance/shift-day';
 import { gapBetween, overlapOf, type Span } from '@/shared/attendance/spans';
 import type { CalendarDate } from '@/shared/calendar';
@@ -74,10 +74,6 @@ export function settleTimes({ type, timeFrom, timeTo, dayFrom, dayTo }: TimeClai
     (movedEnd === undefined ? startOf(day, minuteAt(date, timeFrom), length) : movedEnd - length);
   return { from, to: from + length };
 }
-
-/** The last minute at which the day, with a missed in added, takes an out. */
-export const lastOutOf = (day: AttendanceDay, { from }: RequestTimes) =>
-  (from !== undefined && opensRestDay(day, from) ? windowAfterFirstIn(day, from) : day).closes;
 
 /** Settled times as a request keeps them. */
 export const requestDayOf = (date: RequestDay['date'], { from, to }: RequestTimes): RequestDay => ({

@@ -1,0 +1,34 @@
+import type { DayWithPunches } from '@/shared/api/requests';
+import { EXCEPTIONS } from '@/shared/api/time-records';
+import { openExceptionsOf } from '@/shared/attendance/reviews';
+import { dateAt, minuteOf } from '@/shared/company-time';
+import { wordLeave } from '@/shared/day-wording';
+import { formatInstant, formatMinutes, formatTime } from '@/shared/format';
+import { sumOf } from '@/shared/money';
+
+/** `In 8:00 AM · Out Tue, 2 Jun, 2:00 AM` */
+export const describePunches = ({ date, punches }: DayWithPunches) =>
+  punches
+    .map(
+      ({ type, at }) => `${type === 'in' ? 'In' : 'Out'} ${dateAt(at) === date ? formatTime(at) : formatInstant(at)}`,
+    )
+    .join(' · ');
+
+/** What a day comes to, in a line: `8 h regular · 2 h overtime paid` */
+export function describeOutcome(day: DayWithPunches) {
+  const timed = (minutes: number, what: string) => minutes > 0 && `${formatMinutes(minutes)} ${what}`;
+  const unapprovedMin = sumOf(day.unapprovedOvertime, ({ from, to }) => minuteOf(to) - minuteOf(from));
+  // Approved time can also be clocked as regular time, so it is idle only where none of it counts.
+  const isIdle = !day.paidOtMin && (day.hours !== null || !day.regularMin);
+  const parts = [
+    ...day.leaves.map(wordLeave),
+    ...openExceptionsOf(day).map((exception) => EXCEPTIONS[exception]),
+    timed(day.regularMin, day.restDay ? 'on a rest day' : 'regular'),
+    timed(day.lateMin, 'late'),
+    timed(day.undertimeMin, 'undertime'),
+    timed(day.paidOtMin, 'overtime paid'),
+    timed(unapprovedMin, 'not approved'),
+    isIdle && timed(day.approvedOtMin, 'approved, paid if clocked'),
+  ];
+  return parts.filter(Boolean).join(' · ') || (day.restDay ? 'Rest day' : 'No hours yet');
+}

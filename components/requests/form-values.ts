@@ -1,0 +1,32 @@
+import { DAY_OFFSETS, type requestApi, requestFields, type RequestType } from '@/shared/api/requests';
+import { calendarDate, clockTime, id, queryNumber } from '@/shared/contract/fields';
+import type { Sent } from '@/shared/contract/route';
+
+/** `employeeId` and `approved` are only for an administrator who files for someone. */
+export type RequestValues = Sent<typeof requestApi.file> & { employeeId?: string; approved?: boolean };
+
+export type RequestPrefill = {
+  employeeId?: string;
+  type?: RequestType;
+  dateFrom?: string;
+  timeFrom?: string;
+  timeTo?: string;
+  dayFrom?: number;
+  dayTo?: number;
+};
+
+const dayOffset = queryNumber(DAY_OFFSETS.least, DAY_OFFSETS.most);
+
+/** An address can hold anything, so what is not valid is left out. */
+export const readPrefill = (prefill: RequestPrefill) => ({
+  employeeId: id.safeParse(prefill.employeeId).data,
+  type: requestFields.shape.type.safeParse(prefill.type).data ?? 'ot',
+  dateFrom: calendarDate.safeParse(prefill.dateFrom).data,
+  timeFrom: clockTime.safeParse(prefill.timeFrom).data ?? null,
+  timeTo: clockTime.safeParse(prefill.timeTo).data ?? null,
+  dayFrom: dayOffset.safeParse(prefill.dayFrom).data ?? null,
+  dayTo: dayOffset.safeParse(prefill.dayTo).data ?? null,
+});
+
+/** On the form these are for one shift day, and have no last day. */
+export const isForOneShift = (type: RequestType | undefined) => type === 'ot' || type === 'missed_punch';

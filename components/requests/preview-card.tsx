@@ -1,0 +1,94 @@
+import { useWatch } from 'react-hook-form';
+import { Banner } from '@/components/ui/banner';
+import { IconButton } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { Row, Stack } from '@/components/ui/layout';
+import { Pill } from '@/components/ui/pill';
+import { Text } from '@/components/ui/text';
+import type { ApiForm } from '@/hooks/use-api-form';
+import type { RequestPreview } from '@/shared/api/request-previews';
+import { DAY_OFFSETS } from '@/shared/api/requests';
+import { type CalendarDate, daysBetween } from '@/shared/calendar';
+import { dateAt, minuteOf } from '@/shared/company-time';
+import { countOf, formatInstant, formatMinutes } from '@/shared/format';
+import { formatPeso } from '@/shared/money';
+import { DayChanges } from './day-changes';
+import type { RequestValues } from './form-values';
+
+interface MomentProps {
+  label: string;
+  at: string;
+  shiftDay: CalendarDate;
+  /** Takes how many days after the shift day it is to be. */
+  onMove?: (days: number) => void;
+}
+
+function Moment({ label, at, shiftDay, onMove }: MomentProps) {
+  const days = daysBetween(shiftDay, dateAt(at));
+  return (
+    <Row gap={8}>
+      <Stack grow gap={1}>
+        <Text variant="caption">{label}</Text>
+        <Text variant="strong">{formatInstant(at)}</Text>
+      </Stack>
+      {onMove && (
+        <>
+          <IconButton
+            icon="chevron-back"
+            label={`${label} a day earlier`}
+            disabled={days <= DAY_OFFSETS.least}
+            onPress={() => onMove(days - 1)}
+          />
+          <IconButton
+            icon="chevron-forward"
+            label={`${label} a day later`}
+            disabled={days >= DAY_OFFSETS.most}
+            onPress={() => onMove(days + 1)}
+          />
+        </>
+      )}
+    </Row>
+  );
+}
+
+function PayChange({ pay }: { pay: number }) {
+  return (
+    <Banner
+      tone={pay > 0 ? 'good' : 'warning'}
+      title={pay > 0 ? `Adds ${formatPeso(pay)} to your pay` : `Takes ${formatPeso(-pay)} off your pay`}
+      message="Before tax and contributions, on your punches so far. Only you see this."
+    />
+  );
+}
+
+/** The dates and times that the form means, and what an approval would do with them. */
+export function PreviewCard({ form, preview }: { form: ApiForm<RequestValues>; preview: RequestPreview }) {
+  const { times, leaveDays, effect, pay } = preview;
+  const isPunch = useWatch({ control: form.control, name: 'type' }) === 'missed_punch';
+  const { date, from, to } = times?.[0] ?? {};
+  const mover = (name: 'dayFrom' | 'dayTo') => (days: number) => {
+    form.setValue(name, days, { shouldDirty: true });
+    if (!isPunch) form.setValue('dayTo', null);
+  };
+  if (!effect && !from && !to) return null;
+  const length = from && to && !isPunch && formatMinutes(minuteOf(to) - minuteOf(from));
+  return (
+    <Card
+      title="What this will do"
+      action={length && <Pill tone="info" label={times?.length === 1 ? length : `${length} each day`} />}
+    >
+      {date && from && <Moment label={isPunch ? 'In' : 'Starts'} at={from} shiftDay={date} onMove={mover('dayFrom')} />}
+      {date && to && (
+        <Moment
+          label={isPunch ? 'Out' : 'Ends'}
+          at={to}
+          shiftDay={date}
+          onMove={isPunch ? mover('dayTo') : undefined}
+        />
+      )}
+      {!!leaveDays && <Text variant="strong">This takes {countOf(leaveDays, 'day')}.</Text>}
+      {effect && <DayChanges effect={effect} />}
+      {!!pay && <PayChange pay={pay} />}
+    </Card>
+  );
+}

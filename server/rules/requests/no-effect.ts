@@ -1,0 +1,100 @@
+import type { RequestTimes } from '@/server/rules/attendance/request-times';
+import { shiftMovedBy } from '@/server/rules/attendance/shift-owed';
+import type { AttendanceDay, DayPlan } from '@/server/rules/attendance/types';
+import { approvalsOfBreak } from '@/server/rules/attendance/worked-time';
+import type { RequestClaim } from '@/shared/api/requests';
+import { chooseDay } from '@/shared/attendance/choose-day';
+import { LONGEST_OVERTIME_MIN } from '@/shared/attendance/shift-day';
+import { intersect, type Span } from '@/shared/attendance/spans';
+import { daysBetween } from '@/shared/calendar';
+import { clockOf, dateOfMinute, DAY_MIN, instantOfMinute, midnightOf, type Minute } from '@/shared/company-time';
+import { formatClock, formatDay, formatHours, formatInstant, formatMinutes } from '@/shared/format';
+import { settleTimes, type TimeClaim } from './settle-times';
+
+/** Why a request can't be filed, by the field at fault. */
+export type Refusal = Partial<Record<keyof RequestClaim, string>>;
+
+const formatMinute = (minute: Minute) => formatInstant(instantOfMinute(minute));
+
+const takesIn = (day: AttendanceDay, { from }: RequestTimes) =>
+  from === undefined || !!chooseDay([day], from, undefined);
+
+/** An out that was moved before its in began a break, and stands alone. */
+const takesOut = (day: AttendanceDay, { from, to }: RequestTimes) =>
+  to === undefined || !!chooseDay([day], from !== undefined && from < to ? from : undefined, to);
+
+function refuseMissedPunch(claim: TimeClaim, day: AttendanceDay, now: Minute): Refusal | undefined {
+  const times = settleTimes(claim, day);
+  const ends = [
+    { field: 'timeFrom', moved: 'dayFrom', at: times.from, fits: takesIn },
+    { field: 'timeTo', moved: 'dayTo', at: times.to, fits: takesOut },
+  ];
+  for (const { field, moved, at, fits } of ends) {
+    if (at === undefined || fits(day, times)) continue;
+    const otherHalfOfDay = clockOf(at + DAY_MIN / 2);
+    const wasSlip = fits(day, settleTimes({ ...claim, [field]: otherHalfOfDay, [moved]: null }, day));
+    const sentences = [
+      `${formatMinute(at)} is too far from the shift of ${formatDay(day.plan.date)}.`,
+      wasSlip && `Did you mean ${formatClock(otherHalfOfDay)}?`,
+      !day.plan.overtimeExempt && 'If the time is right, file that overtime first.',
+    ];
+    return { [field]: sentences.filter(Boolean).join(' ') };
+  }
+  const early = ends.find(({ at }) => at !== undefined && at > now);
+  return early && { [early.field]: `${formatMinute(early.at!)} has not come yet.` };
+}
+
+/** Wherever a flexible shift may move, the time lies inside it and claims none of its break. */
+function isRegularTime(plan: DayPlan, overtime: Span) {
+  if (!plan.workday) return false;
+  const asApproved = { ...plan, overtimeRequests: [overtime], approvedOvertime: [overtime] };
+  for (let moved = 0; moved <= plan.flexMin; moved++) {
+    const shift = shiftMovedBy(plan, moved);
+    if (overtime[0] < shift.start || overtime[1] > shift.end) return false;
+    if (intersect(approvalsOfBreak(asApproved, shift), shift.unpaidBreak).length) return false;
+  }
+  return true;
+}
+
+function refuseOvertime({ plan }: AttendanceDay, [from, to]: Span): Refusal | undefined {
+  // Where rest-day work needs an approval, this is how even someone exempt gets it.
+  const approvesRestDay = plan.restDay && !plan.rostered && plan.policy.restDayWorkNeedsApproval;
+  if (plan.overtimeExempt && !approvesRestDay)
+    return { type: 'This job is exempt from overtime pay, so an overtime request would add nothing.' };
+  if (to - from > LONGEST_OVERTIME_MIN)
+    return {
+      timeTo: `This makes ${formatMinutes(to - from)}, and overtime can be at most ${formatMinutes(LONGEST_OVERTIME_MIN)}. Check AM and PM.`,
+    };
+  if (isRegularTime(plan, [from, to]))
+    return {
+      timeFrom: `This lies inside the shift, ${formatHours(plan.terms)}, which is paid without a request. Overtime comes before or after it.`,
+    };
+  return undefined;
+}
+
+/** A time can be moved by a day, but not into what is plainly another day's work. */
+function refuseMove(claim: TimeClaim, day: AttendanceDay, [from, to]: Span): Refusal | undefined {
+  const { plan } = day;
+  const { dayTo = null } = claim;
+  if (dayTo !== null && dayTo !== daysBetween(plan.date, dateOfMinute(to)))
+    return { timeTo: 'It must end after it starts, and within 24 hours.' };
+  const latest = claim.type === 'ot' ? Math.max(day.closes, plan.start + DAY_MIN - 1) : day.closes;
+  const isNear = from < midnightOf(plan.date) ? to >= plan.opens : from <= latest || dateOfMinute(from) === plan.date;
+  if (isNear || from === settleTimes({ ...claim, dayFrom: null, dayTo: null }, day).from) return undefined;
+  return {
+    timeFrom: `${formatMinute(from)} is too far from the shift of ${formatDay(plan.date)}. Change the date instead.`,
+  };
+}
+
+/** Why a request could do nothing on a day that it covers, whatever is punched later. */
+export function whyNoEffectOn(claim: TimeClaim, day: AttendanceDay, now: Minute): Refusal | undefined {
+  if (day.paidLeaveDays === 1)
+    return {
+      dateFrom: `${formatDay(day.plan.date)} is a whole day of paid leave, on which work adds nothing. HR can cancel the leave first.`,
+    };
+  if (claim.type === 'missed_punch') return refuseMissedPunch(claim, day, now);
+  const { from, to } = settleTimes(claim, day);
+  if (from === undefined || to === undefined)
+    return day.plan.workday ? undefined : { timeFrom: 'A day off has no shift to fill. Give the times.' };
+  return refuseMove(claim, day, [from, to]) ?? (claim.type === 'ot' ? refuseOvertime(day, [from, to]) : undefined);
+}
