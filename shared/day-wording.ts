@@ -26,12 +26,17 @@ export function wordLeave({ name, paid, half }: MeasuredDay['leaves'][number]) {
   return [name, half && HALVES[half].toLowerCase(), !paid && !saysUnpaid && 'unpaid'].filter(Boolean).join(', ');
 }
 
+type TimeLost = NonNullable<MeasuredDay['suspension']>;
+
 /** `4 h paid`, or `1 h paid, 3 h unpaid` */
-export function wordSuspendedPay({ lostMin, paidMin }: NonNullable<MeasuredDay['suspension']>) {
+function wordSuspendedPay({ lostMin, paidMin }: TimeLost) {
   const paid = paidMin > 0 && `${formatMinutes(paidMin)} paid`;
   const unpaid = lostMin > paidMin && `${formatMinutes(lostMin - paidMin)} unpaid`;
   return [paid, unpaid].filter(Boolean).join(', ');
 }
+
+/** `Suspended: Typhoon, 4 h paid` */
+export const wordSuspension = (lost: TimeLost) => `Suspended: ${lost.reason}, ${wordSuspendedPay(lost)}`;
 
 type Figures = Omit<MeasuredDay, 'firstIn' | 'lastOut' | 'hours' | 'stretches' | 'overtime'>;
 

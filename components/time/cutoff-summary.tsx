@@ -4,11 +4,12 @@ import { OneLine } from '@/components/ui/one-line';
 import type { TimeRecord } from '@/shared/api/time-records';
 import { formatMinutes } from '@/shared/format';
 import { sumOf } from '@/shared/money';
+import { asItStands } from './day-times';
 
 const TOTALS = [
   ['Regular', 'regularMin'],
   ['Late', 'lateMin'],
-  ['Overtime', 'otMin'],
+  ['Paid overtime', 'paidOtMin'],
 ] as const;
 
 export function CutoffSummary({ days }: { days: TimeRecord[] }) {
@@ -17,7 +18,7 @@ export function CutoffSummary({ days }: { days: TimeRecord[] }) {
       {TOTALS.map(([label, field]) => (
         <Card key={field} style={{ flexGrow: 1, gap: 2, paddingVertical: 12, paddingHorizontal: 6 }}>
           <OneLine variant="strong" align="center">
-            {formatMinutes(sumOf(days, (day) => day[field]))}
+            {formatMinutes(sumOf(days, (day) => asItStands(day)[field]))}
           </OneLine>
           <OneLine variant="caption" align="center">
             {label}

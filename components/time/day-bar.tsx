@@ -1,76 +1,57 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { type Colors, radius } from '@/constants/theme';
 import { useColors } from '@/hooks/use-theme';
 import type { TimeRecord } from '@/shared/api/time-records';
-import { type Minute, minuteAt, minuteOf, nextMinuteShowing } from '@/shared/company-time';
+import { type BarKind, layOutBar } from './day-bar-layout';
 
-/** Room on each side of the shift, so that the bars of ordinary days line up. */
-const MARGIN_MIN = { before: 60, after: 180 };
+const solid = (backgroundColor: string) => ({ backgroundColor });
+/** For time that was not worked, or is not paid. */
+const hollow = ({ fill, ink }: { fill: string; ink: string }) => ({ backgroundColor: fill, borderColor: ink, borderWidth: 1.5 });
 
-const fillsOf = (colors: Colors) => ({
-  Shift: colors.fieldBorder,
-  Present: colors.primaryText,
-  'Late or undertime': colors.accent,
-  Overtime: colors.tiles.violet.ink,
+const looksOf = (colors: Colors): Record<BarKind, ViewStyle> => ({
+  'Hours owed': solid(colors.border),
+  'Late or undertime': solid(colors.accent),
+  'Clocked out': hollow({ fill: colors.card, ink: colors.fieldBorder }),
+  Suspended: hollow(colors.tiles.blue),
+  Present: solid(colors.primaryText),
+  'Paid overtime': solid(colors.tiles.violet.ink),
+  'Not approved': hollow(colors.tiles.violet),
+  Rejected: hollow(colors.tiles.rose),
 });
-type Part = [kind: keyof ReturnType<typeof fillsOf>, from: Minute, to: Minute];
-
-function layOut(day: TimeRecord) {
-  const [firstIn, lastOut] = [day.firstIn, day.lastOut].map((at) => (at ? minuteOf(at) : undefined));
-  const planned = minuteAt(day.date, day.shift.start);
-  const start = day.restDay ? (firstIn ?? planned) : planned;
-  const end = start + nextMinuteShowing(day.shift.end, planned) - planned;
-  const parts: Part[] = [['Shift', start, end]];
-  if (firstIn && lastOut) {
-    parts.push(
-      ['Present', firstIn, lastOut],
-      ['Late or undertime', firstIn - day.lateMin, firstIn],
-      ['Late or undertime', lastOut, lastOut + day.undertimeMin],
-      ['Overtime', Math.max(end, lastOut - day.otMin), lastOut],
-    );
-  }
-  const punches = [firstIn, lastOut].filter((at) => at !== undefined);
-  return {
-    punches,
-    parts: parts.filter(([, from, to]) => to > from),
-    first: Math.min(start - MARGIN_MIN.before, ...punches),
-    last: Math.max(end + MARGIN_MIN.after, ...punches),
-  };
-}
 
 /** Draws what the figures beside it say, so screen readers skip it. */
 export function DayBar({ day }: { day: TimeRecord }) {
   const colors = useColors();
-  const { parts, punches, first, last } = layOut(day);
+  const looks = looksOf(colors);
+  const { parts, punches, strays, first, last } = layOutBar(day);
   const share = (minutes: number) => `${(100 * minutes) / (last - first)}%` as const;
+  const tick = (at: number, backgroundColor: string) => (
+    <View key={at} style={[styles.punch, { left: share(at - first), backgroundColor }]} />
+  );
   return (
     <View aria-hidden style={styles.bar}>
       <View style={[styles.axis, { backgroundColor: colors.border }]} />
-      {parts.map(([kind, from, to], index) => (
+      {parts.map(({ kind, from, to }, index) => (
         <View
           key={index}
-          style={[
-            styles.part,
-            { left: share(from - first), width: share(to - from), backgroundColor: fillsOf(colors)[kind] },
-          ]}
+          style={[kind === 'Hours owed' ? styles.owed : styles.part, looks[kind], { left: share(from - first), width: share(to - from) }]}
         />
       ))}
-      {punches.map((at, index) => (
-        <View key={index} style={[styles.punch, { left: share(at - first), backgroundColor: colors.ink }]} />
-      ))}
+      {punches.map((at) => tick(at, colors.ink))}
+      {[...new Set(strays)].map((at) => tick(at, colors.danger))}
     </View>
   );
 }
 
 export function DayBarLegend({ day }: { day: TimeRecord }) {
-  const fills = fillsOf(useColors());
+  const looks = looksOf(useColors());
   return (
     <Row aria-hidden wrap gap={4} style={{ columnGap: 14 }}>
-      {[...new Set(layOut(day).parts.map(([kind]) => kind))].map((kind) => (
+      {[...new Set(layOutBar(day).parts.map(({ kind }) => kind))].map((kind) => (
         <Row key={kind} gap={5}>
-          <View style={[styles.swatch, { backgroundColor: fills[kind] }]} />
+          <View style={[styles.swatch, looks[kind]]} />
           <Text variant="caption">{kind}</Text>
         </Row>
       ))}
@@ -79,9 +60,10 @@ export function DayBarLegend({ day }: { day: TimeRecord }) {
 }
 
 const styles = StyleSheet.create({
-  bar: { height: 18, justifyContent: 'center', marginHorizontal: 2 },
+  bar: { height: 20, justifyContent: 'center', marginHorizontal: 2 },
   axis: { height: 2, borderRadius: radius.pill },
-  part: { position: 'absolute', top: 4, height: 10, borderRadius: 3 },
-  punch: { position: 'absolute', top: 0, width: 3, height: 18, marginLeft: -1.5, borderRadius: radius.pill },
+  owed: { position: 'absolute', top: 0, height: 20, borderRadius: 5 },
+  part: { position: 'absolute', top: 5, height: 10, borderRadius: 3 },
+  punch: { position: 'absolute', top: 1, width: 3, height: 18, marginLeft: -1.5, borderRadius: radius.pill },
   swatch: { width: 10, height: 10, borderRadius: 3 },
 });

@@ -1,26 +1,40 @@
 import { Card } from '@/components/ui/card';
 import { Amount, ListRow } from '@/components/ui/rows';
+import { Text } from '@/components/ui/text';
 import type { TimeRecord } from '@/shared/api/time-records';
-import { formatDay, formatMinutes, formatTime } from '@/shared/format';
+import { changesSincePosting } from '@/shared/day-wording';
+import { formatDay, formatMinutes } from '@/shared/format';
 import { DayBar } from './day-bar';
 import { DayPills } from './day-pills';
+import { asItStands, formatTimeOn, hasTimes } from './day-times';
 
-export function DayCard({ day, onPress }: { day: TimeRecord; onPress: () => void }) {
-  const times = [day.firstIn, day.lastOut];
+function describePunches({ date, firstIn, lastOut, strays }: TimeRecord) {
+  if (firstIn ?? lastOut) return [firstIn, lastOut].map((at) => (at ? formatTimeOn(date, at) : '…')).join(' – ');
+  return strays.map(({ at }) => formatTimeOn(date, at)).join(', ') || 'No punches';
+}
+
+export function DayCard({ day: record, onPress }: { day: TimeRecord; onPress: () => void }) {
+  const day = asItStands(record);
+  const changes = record.current ? changesSincePosting(record, record.current) : [];
   return (
     <Card onPress={onPress} style={{ flexGrow: 1, gap: 10, paddingVertical: 14 }}>
-      {times.some(Boolean) ? (
+      {hasTimes(day) ? (
         <>
           <ListRow
             title={formatDay(day.date)}
-            detail={times.map((time) => (time ? formatTime(time) : '…')).join(' – ')}
+            detail={describePunches(day)}
             trailing={day.regularMin > 0 && <Amount value={formatMinutes(day.regularMin)} note="Regular" />}
           />
           <DayBar day={day} />
           <DayPills day={day} />
         </>
       ) : (
-        <ListRow title={formatDay(day.date)} detail="No punches" trailing={<DayPills day={day} />} />
+        <ListRow title={formatDay(day.date)} detail={describePunches(day)} trailing={<DayPills day={day} />} />
+      )}
+      {changes.length > 0 && (
+        <Text variant="caption">
+          Changed since posting. It was paid as: {changes.map(({ label, paid }) => `${label} ${paid}`).join(' · ')}
+        </Text>
       )}
     </Card>
   );

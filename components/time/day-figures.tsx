@@ -1,46 +1,77 @@
 import { Banner } from '@/components/ui/banner';
 import { Card } from '@/components/ui/card';
 import { Divider, Stack } from '@/components/ui/layout';
-import { Fact } from '@/components/ui/rows';
-import type { TimeRecord } from '@/shared/api/time-records';
-import { formatHours, formatMinutes, formatTime } from '@/shared/format';
+import { Amount, Fact, ListRow } from '@/components/ui/rows';
+import type { DayDetail } from '@/shared/api/time-records';
+import { clockAt } from '@/shared/company-time';
+import { formatHours, formatMinutes } from '@/shared/format';
 import { DayBar, DayBarLegend } from './day-bar';
 import { DayPills } from './day-pills';
+import { asItStands, formatIntervalOn, formatTimeOn, hasTimes, minutesIn } from './day-times';
 
-const MINUTES = [
-  ['Regular', 'regularMin'],
-  ['Late', 'lateMin'],
-  ['Undertime', 'undertimeMin'],
-  ['Overtime', 'otMin'],
-  ['Approved overtime', 'approvedOtMin'],
-  ['Night differential', 'nightDiffMin'],
-] as const;
+function figuresOf(day: DayDetail) {
+  const figures = [
+    { label: 'Regular', minutes: day.regularMin, always: true },
+    { label: 'Late', minutes: day.lateMin, always: true },
+    { label: 'Undertime', minutes: day.undertimeMin, always: true },
+    { label: 'Clocked out during the shift', minutes: day.gapMin },
+    { label: 'Overtime clocked', minutes: day.otMin },
+    { label: 'Approved overtime', minutes: day.approvedOtMin },
+    { label: 'Paid overtime', minutes: day.paidOtMin, always: true },
+    { label: 'Night differential', minutes: day.nightDiffMin, always: true },
+  ];
+  return figures.filter(({ minutes, always }) => always || minutes > 0);
+}
 
-export function DayFigures({ day }: { day: TimeRecord }) {
+function Stretches({ day: { date, stretches, offices } }: { day: DayDetail }) {
+  const officeOf = (id: string | null) => offices.find((office) => office.id === id)?.name;
+  // The in and the out already say all that there is to say of a single one.
+  if (stretches.length < 2 && !stretches.some(({ officeId }) => officeOf(officeId))) return null;
+  return stretches.map((stretch) => (
+    <ListRow
+      key={stretch.from}
+      icon="time-outline"
+      color="green"
+      title={formatIntervalOn(date, stretch)}
+      detail={officeOf(stretch.officeId)}
+      trailing={<Amount value={formatMinutes(minutesIn([stretch]))} />}
+    />
+  ));
+}
+
+/** How the day was measured, where that is not plain from its figures. */
+function noteOn({ hours, firstIn, suspension, gapMin, gapsUnpaid, employed }: DayDetail) {
+  if (!employed) return undefined;
+  if (!hours && firstIn) return 'On a day off only clocked time counts, so there is no lateness or undertime.';
+  if (suspension) return 'Time lost to a suspension is not absence, lateness or undertime.';
+  if (gapsUnpaid && gapMin > 0) return 'Time clocked out counts as the break, and any more of it is not paid.';
+  return undefined;
+}
+
+/** The day as it now stands. */
+export function DayFigures({ day: record }: { day: DayDetail }) {
+  const day = asItStands(record);
+  const { date, hours, shift } = day;
+  const hoursMoved = hours && (clockAt(hours.from) !== shift.start || clockAt(hours.to) !== shift.end);
+  const note = noteOn(day);
   return (
-    <Card title={day.shift.name} subtitle={formatHours(day.shift)}>
-      {(day.firstIn ?? day.lastOut) && (
+    <Card title={shift.name} subtitle={hours ? formatHours(shift) : 'No set hours on this day'}>
+      {hasTimes(day) && (
         <Stack gap={8}>
           <DayBar day={day} />
           <DayBarLegend day={day} />
         </Stack>
       )}
       <DayPills day={day} />
-      <Fact label="In" value={day.firstIn && formatTime(day.firstIn)} />
-      <Fact label="Out" value={day.lastOut && formatTime(day.lastOut)} />
+      {hoursMoved && <Fact label="Hours owed" value={formatIntervalOn(date, hours)} />}
+      <Fact label="In" value={day.firstIn && formatTimeOn(date, day.firstIn)} />
+      <Fact label="Out" value={day.lastOut && formatTimeOn(date, day.lastOut)} />
+      <Stretches day={day} />
       <Divider />
-      {MINUTES.map(([label, field]) => (
-        <Fact key={field} label={label} value={formatMinutes(day[field])} />
+      {figuresOf(day).map(({ label, minutes }) => (
+        <Fact key={label} label={label} value={formatMinutes(minutes)} />
       ))}
-      {day.restDay && day.firstIn && (
-        <Banner message="On a rest day the shift starts at the first clock-in, so there is no lateness or undertime." />
-      )}
-      {day.locked && (
-        <Banner
-          tone="neutral"
-          message="This day is locked, because its payroll is posted. A correction is paid on the next payslip."
-        />
-      )}
+      {note && <Banner message={note} />}
     </Card>
   );
 }

@@ -3,6 +3,8 @@ import type { Tone } from '@/constants/theme';
 import type { DayInBrief } from '@/shared/api/attendance';
 import { HOLIDAY_TYPES } from '@/shared/api/holidays';
 import { EXCEPTIONS } from '@/shared/api/time-records';
+import { isDocked, openExceptionsOf } from '@/shared/attendance/reviews';
+import { wordLeave, wordReview, wordSuspension } from '@/shared/day-wording';
 import { formatMinutes } from '@/shared/format';
 
 export interface DayMark {
@@ -17,27 +19,26 @@ export const MARKS = {
   short: { label: 'Late or undertime', icon: 'time-outline', tone: 'warning' },
   faulty: { label: 'Needs correcting', icon: 'alert-circle', tone: 'danger' },
   absent: { label: 'Absent', icon: 'close', tone: 'danger' },
+  reviewed: { label: 'Absent, reviewed', icon: 'close-circle-outline', tone: 'neutral' },
   leave: { label: 'Leave', icon: 'sunny', tone: 'info' },
   holiday: { label: 'Holiday', icon: 'flag', tone: 'info' },
+  suspended: { label: 'Suspended', icon: 'thunderstorm', tone: 'info' },
   rest: { label: 'Rest day', icon: 'remove', tone: 'neutral' },
 } satisfies Record<string, DayMark>;
 
 /** The one thing to know about a day, or nothing for a day still to come. */
-export function markOf({
-  exceptions,
-  leave,
-  lateMin,
-  undertimeMin,
-  firstIn,
-  holidayType,
-  restDay,
-}: DayInBrief): DayMark | undefined {
-  const fault = exceptions.findLast((exception) => exception !== 'absent');
+export function markOf(day: DayInBrief): DayMark | undefined {
+  const { leaves, suspension, lateMin, undertimeMin, firstIn, holidayType, restDay } = day;
+  const open = openExceptionsOf(day);
+  const fault = open.findLast((exception) => exception !== 'absent');
   if (fault) return { ...MARKS.faulty, label: EXCEPTIONS[fault] };
-  if (exceptions.length) return MARKS.absent;
+  if (open.length) return MARKS.absent;
+  if (day.exceptions.includes('absent')) return MARKS.reviewed;
+  if (isDocked(day)) return { ...MARKS.short, label: wordReview({ exception: 'long_gap', decision: 'docked' }) };
   if (lateMin) return { ...MARKS.short, label: `Late ${formatMinutes(lateMin)}` };
   if (undertimeMin) return { ...MARKS.short, label: `Undertime ${formatMinutes(undertimeMin)}` };
-  if (leave) return { ...MARKS.leave, label: leave.name };
+  if (leaves.length) return { ...MARKS.leave, label: leaves.map(wordLeave).join('; ') };
+  if (suspension) return { ...MARKS.suspended, label: wordSuspension(suspension) };
   if (firstIn) return MARKS.worked;
   if (holidayType) return { ...MARKS.holiday, label: HOLIDAY_TYPES[holidayType] };
   return restDay ? MARKS.rest : undefined;

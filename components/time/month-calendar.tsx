@@ -9,6 +9,7 @@ import { type CalendarDate, datesIn, weekHolding } from '@/shared/calendar';
 import { formatDay } from '@/shared/format';
 import { formatWeekday } from './date-words';
 import { markOf } from './day-mark';
+import { asItStands } from './day-times';
 import { MarkLegend, MarkTile } from './mark-tile';
 
 export function MonthCalendar({ sheet, onOpen }: { sheet: TimeSheet; onOpen: (date: CalendarDate) => void }) {
@@ -30,7 +31,7 @@ export function MonthCalendar({ sheet, onOpen }: { sheet: TimeSheet; onOpen: (da
             <View key={date} style={styles.column} />
           ))}
         {sheet.days.map((day) => {
-          const mark = markOf(day);
+          const mark = markOf(asItStands(day));
           return (
             <Touchable
               key={day.date}

@@ -1,7 +1,8 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { Pager } from '@/components/records/pager';
 import { CutoffSwitcher } from '@/components/time/cutoff-switcher';
-import { markOf } from '@/components/time/day-mark';
+import { markOf, MARKS } from '@/components/time/day-mark';
 import { MarkLegend, MarkTile } from '@/components/time/mark-tile';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
@@ -10,15 +11,17 @@ import { Row } from '@/components/ui/layout';
 import { Select } from '@/components/ui/option-list';
 import { Screen } from '@/components/ui/screen';
 import { EmptyState, QueryView } from '@/components/ui/states';
-import { useApi } from '@/hooks/use-api';
+import { type RowOf, useApi } from '@/hooks/use-api';
 import { useScreenParams } from '@/hooks/use-screen-params';
-import { attendanceApi, type DayInBrief, NO_PAY_GROUP } from '@/shared/api/attendance';
+import { attendanceApi, NO_PAY_GROUP } from '@/shared/api/attendance';
 import { payGroupApi } from '@/shared/api/pay-groups';
+import { openExceptionsOf } from '@/shared/attendance/reviews';
 import { type CalendarDate, datesIn } from '@/shared/calendar';
 import { countOf, formatMinutes } from '@/shared/format';
 import { sumOf } from '@/shared/money';
 import { NOBODY_MATCHES, usePeopleFilter } from './people-filter';
 import { PeopleGrid } from './people-grid';
+import { type Absence, absencesToReview, ReviewAbsencesDialog } from './review-absences';
 
 type Shown = {
   payGroupId?: string;
@@ -34,7 +37,7 @@ const UNGROUPED = { value: NO_PAY_GROUP, label: 'No pay group' };
 const ALL_CLEAR = {
   icon: 'checkmark-done',
   title: 'No exceptions',
-  message: 'Nobody here has an absence or a missing punch.',
+  message: 'Nobody here has a day left to correct or review.',
 } as const;
 const NOBODY = {
   icon: 'people',
@@ -42,9 +45,19 @@ const NOBODY = {
   message: 'Choose another cutoff or pay group, or add employees.',
 } as const;
 
-function totalsOf(days: DayInBrief[]) {
+const WITHOUT_SHIFT = { ...MARKS.faulty, label: 'Punched with no shift' };
+
+type Person = RowOf<typeof attendanceApi.grid>;
+
+const marksOf = ({ days, punchedWithoutShift }: Person) => [
+  ...days.map((day) => ({ date: day.date, mark: markOf(day) })),
+  ...punchedWithoutShift.map((date) => ({ date, mark: WITHOUT_SHIFT })),
+];
+
+function totalsOf({ days, punchedWithoutShift }: Person) {
+  if (punchedWithoutShift.length) return 'No shift yet, so their punches don’t count';
   if (!days.length) return 'No shift yet';
-  const exceptions = days.filter((day) => day.exceptions.length).length;
+  const exceptions = days.filter((day) => openExceptionsOf(day).length).length;
   const worked = formatMinutes(sumOf(days, (day) => day.regularMin));
   return exceptions ? `${worked} · ${countOf(exceptions, 'exception')}` : worked;
 }
@@ -58,6 +71,10 @@ export function AttendanceScreen({ route }: StaticScreenProps<Shown | undefined>
   const query = useApi(attendanceApi.grid, { ...shown, ...filter, offset }, { keepPrevious: true });
   const { data } = query;
   const groups = useApi(payGroupApi.list, { limit: 500 }).data?.rows ?? [];
+  const absences = data?.rows.flatMap(absencesToReview) ?? [];
+  const [reviewing, setReviewing] = useState<Absence[]>();
+  const open = ({ id, days }: Person, date: CalendarDate) =>
+    days.length ? navigate('AttendanceDay', { employeeId: id, date }) : navigate('Employee', { id, tab: 'time' });
   return (
     <Screen
       wide
@@ -98,6 +115,9 @@ export function AttendanceScreen({ route }: StaticScreenProps<Shown | undefined>
       </Row>
       <Row wrap gap={8}>
         {controls}
+        {absences.length > 0 && (
+          <Button kind="secondary" size="small" icon="checkmark-done" label={`Review ${countOf(absences.length, 'absence')}`} onPress={() => setReviewing(absences)} />
+        )}
       </Row>
       <QueryView query={query}>
         {(grid) =>
@@ -109,19 +129,16 @@ export function AttendanceScreen({ route }: StaticScreenProps<Shown | undefined>
                 dates={datesIn(grid)}
                 today={grid.today}
                 cellWidth={30}
-                rows={grid.rows.map(({ id, name, days }) => ({
-                  id,
-                  name,
-                  detail: totalsOf(days),
-                  cells: days.map((day) => {
-                    const [{ date }, mark] = [day, markOf(day)];
-                    return {
-                      date,
-                      label: mark?.label ?? 'Nothing yet',
-                      tile: (dated) => <MarkTile mark={mark} date={dated ? date : undefined} />,
-                      onPress: () => navigate('AttendanceDay', { employeeId: id, date }),
-                    };
-                  }),
+                rows={grid.rows.map((person) => ({
+                  id: person.id,
+                  name: person.name,
+                  detail: totalsOf(person),
+                  cells: marksOf(person).map(({ date, mark }) => ({
+                    date,
+                    label: mark?.label ?? 'Nothing yet',
+                    tile: (dated) => <MarkTile mark={mark} date={dated ? date : undefined} />,
+                    onPress: () => open(person, date),
+                  })),
                 }))}
               />
             </Pager>
@@ -132,6 +149,7 @@ export function AttendanceScreen({ route }: StaticScreenProps<Shown | undefined>
           )
         }
       </QueryView>
+      {reviewing && <ReviewAbsencesDialog absences={reviewing} onClose={() => setReviewing(undefined)} />}
     </Screen>
   );
 }

@@ -2,21 +2,42 @@ import { type StaticScreenProps, useNavigation } from '@react-navigation/native'
 import { useState } from 'react';
 import { Stepper } from '@/components/stepper';
 import { DayFigures } from '@/components/time/day-figures';
+import { DayFindings } from '@/components/time/day-findings';
 import { DayPunches } from '@/components/time/day-punches';
 import { DayRequests } from '@/components/time/day-requests';
+import { lacksWindow } from '@/components/time/finding-words';
+import { PostedDay } from '@/components/time/posted-day';
+import { prefillOf, wordOvertimeToFile } from '@/components/time/remedies';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
-import { Grid, Stack } from '@/components/ui/layout';
+import { Grid, Row, Stack } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/screen';
 import { QueryView } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { useApi } from '@/hooks/use-api';
 import { attendanceApi } from '@/shared/api/attendance';
+import type { Exception } from '@/shared/api/time-records';
 import { addDays, type CalendarDate } from '@/shared/calendar';
 import { formatDay } from '@/shared/format';
+import { DayDecisions, type EmployeeDay, ReviewButtons } from './day-review';
 import { EnterPunchDialog } from './enter-punch';
 import { FittingShifts } from './fitting-shifts';
 import { ReviewedPunch } from './reviewed-punch';
+
+function Remedy({ day, exception }: { day: EmployeeDay; exception: Exception }) {
+  const { navigate } = useNavigation();
+  const { employee, date, overtimeToFile } = day;
+  if (!overtimeToFile || !lacksWindow(day, exception)) return <ReviewButtons day={day} exception={exception} />;
+  return (
+    <Row>
+      <Button
+        size="small"
+        label={wordOvertimeToFile(overtimeToFile)}
+        onPress={() => navigate('AdminFileRequest', { employeeId: employee.id, ...prefillOf('ot', date, overtimeToFile) })}
+      />
+    </Row>
+  );
+}
 
 export function AttendanceDayScreen({ route }: StaticScreenProps<{ employeeId: string; date: CalendarDate }>) {
   const { navigate } = useNavigation();
@@ -50,9 +71,11 @@ export function AttendanceDayScreen({ route }: StaticScreenProps<{ employeeId: s
       <QueryView query={query}>
         {(day) => (
           <>
-            {day.strayIds.length > 0 && <FittingShifts day={day} />}
+            <DayFindings day={day} renderRemedy={(exception) => <Remedy day={day} exception={exception} />} />
+            <DayDecisions day={day} />
+            <FittingShifts day={day} />
             <Grid columnWidth={340} gap={16}>
-              <DayFigures day={day} />
+              <Stack gap={16}><DayFigures day={day} /><PostedDay day={day} /></Stack>
               <Stack gap={16}>
                 <Card
                   title="Punches"
@@ -80,7 +103,7 @@ export function AttendanceDayScreen({ route }: StaticScreenProps<{ employeeId: s
                 </Card>
               </Stack>
             </Grid>
-            {entering && <EnterPunchDialog employeeId={employeeId} day={day} onClose={() => setEntering(false)} />}
+            {entering && <EnterPunchDialog day={day} onClose={() => setEntering(false)} />}
           </>
         )}
       </QueryView>

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { CutoffSummary } from '@/components/time/cutoff-summary';
 import { CutoffSwitcher } from '@/components/time/cutoff-switcher';
 import { DayCard } from '@/components/time/day-card';
-import { daysSoFar } from '@/components/time/days-so-far';
+import { daysSoFar, whyNoDays } from '@/components/time/days-so-far';
 import { Grid, Stack } from '@/components/ui/layout';
 import { EmptyState, QueryView } from '@/components/ui/states';
 import { useApi } from '@/hooks/use-api';
@@ -23,10 +23,7 @@ export function EmployeeTimeRecords({ employeeId }: { employeeId: string }) {
             <CutoffSummary days={days} />
           ) : (
             <EmptyState
-              icon="calendar"
-              title="No punches yet"
-              message="Their days will show here once they clock in."
-            />
+{...whyNoDays(sheet, 'Their days will show here once they clock in.')}            />
           )}
           <Grid columnWidth={300}>
             {days.map((day) => (

@@ -1,41 +1,65 @@
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { FormDialog } from '@/components/form/form-dialog';
-import { DateField, TimeField } from '@/components/form/picked-fields';
+import { TimeField } from '@/components/form/picked-fields';
 import { TextField } from '@/components/form/typed-fields';
+import { asItStands } from '@/components/time/day-times';
 import { Grid } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
+import { useApi } from '@/hooks/use-api';
 import { useApiForm } from '@/hooks/use-api-form';
 import { call } from '@/lib/api';
-import { punchApi } from '@/shared/api/punches';
-import type { TimeRecord } from '@/shared/api/time-records';
-import { addDays } from '@/shared/calendar';
-import { instantAt } from '@/shared/company-time';
+import { confirm } from '@/lib/confirm';
+import { attendanceApi } from '@/shared/api/attendance';
+import { punchApi, type PunchType } from '@/shared/api/punches';
+import type { ClockTime } from '@/shared/company-time';
 import { hasCode, invalid } from '@/shared/contract/api-error';
-import { across, calendarDate, clockTime, optional, reason } from '@/shared/contract/fields';
-import { missedTimes } from '@/shared/missed-times';
+import { across, clockTime, optional, reason } from '@/shared/contract/fields';
+import type { Sent } from '@/shared/contract/route';
+import { formatDay } from '@/shared/format';
+import type { EmployeeDay } from './day-review';
+import { EntryPreview, warningOf } from './entry-preview';
 
-const entry = z.object({ date: calendarDate, in: optional(clockTime), out: optional(clockTime), reason }).check(
+const entry = z.object({ in: optional(clockTime), out: optional(clockTime), reason }).check(
   across(['in', 'out'], (times, refuse) => {
     if (!times.in && !times.out) refuse('in', 'Give a time in, a time out, or both.');
   }),
 );
 
-function missingPunches(day: TimeRecord) {
-  const { date, shift, exceptions } = day;
-  const { timeFrom, timeTo = null } = missedTimes(day);
-  // Until the day is an absence, its out is still to come.
-  if (timeFrom) return { date, in: timeFrom, out: exceptions.includes('absent') ? timeTo : null };
-  return { date: addDays(date, timeTo && timeTo < shift.start ? 1 : 0), out: timeTo };
+type Times = Partial<Record<PunchType, ClockTime | null>>;
+/** How many days after the shift day a time was put. Typing another time lets the rule choose again. */
+type Moves = Record<PunchType, { time?: ClockTime | null; days?: number }>;
+
+function missingTimes(day: EmployeeDay): Times {
+  const { timeFrom = null, timeTo = null } = day.missedTimes;
+  const { exceptions } = asItStands(day);
+  // Until a day with no in is an absence, its out is still to come.
+  const outIsToCome = timeFrom !== null && !exceptions.length;
+  return { in: timeFrom, out: outIsToCome ? null : timeTo };
 }
 
-async function enter(employeeId: string, values: z.input<typeof entry>) {
-  const overnight = values.in && values.out && values.out <= values.in;
-  const punches = (['in', 'out'] as const).flatMap((type) => {
-    const [date, time] = [addDays(values.date, type === 'out' && overnight ? 1 : 0), values[type]];
-    return time ? { type, at: instantAt(date, time).toISOString() } : [];
-  });
+function claimOf({ employee, date }: EmployeeDay, times: Times, moves: Moves) {
+  const daysOf = (type: PunchType) => (moves[type].time === times[type] ? moves[type].days : undefined);
+  return {
+    employeeId: employee.id,
+    date,
+    timeFrom: times.in || undefined,
+    dayFrom: daysOf('in'),
+    timeTo: times.out || undefined,
+    dayTo: daysOf('out'),
+  };
+}
+
+/** Asks the server afresh, since Save may be pressed before the preview has caught up. Says whether it saved. */
+async function enter(claim: Sent<typeof attendanceApi.previewEntry>, why: string) {
+  const preview = await call(attendanceApi.previewEntry, claim);
+  const message = warningOf(preview);
+  if (message && !(await confirm({ title: 'Save it anyway?', message, action: 'Save anyway' }))) return false;
+  const punches = preview.punches.map(({ type, at }) => ({ type, at }));
   try {
-    await call(punchApi.enter, { employeeId, punches, reason: values.reason });
+    await call(punchApi.enter, { employeeId: claim.employeeId, punches, reason: why });
+    return true;
   } catch (error) {
     for (const [index, { type }] of punches.entries()) {
       const aboutTime = hasCode(error, 'invalid') && error.fields?.[`punches.${index}.at`];
@@ -45,25 +69,26 @@ async function enter(employeeId: string, values: z.input<typeof entry>) {
   }
 }
 
-export function EnterPunchDialog({
-  employeeId,
-  day,
-  onClose,
-}: {
-  employeeId: string;
-  day: TimeRecord;
-  onClose: () => void;
-}) {
-  const form = useApiForm(entry, (values) => enter(employeeId, values).then(onClose), missingPunches(day));
+export function EnterPunchDialog({ day, onClose }: { day: EmployeeDay; onClose: () => void }) {
+  const { timeFrom, dayFrom, timeTo, dayTo } = day.missedTimes;
+  const [moves, setMoves] = useState<Moves>({ in: { time: timeFrom, days: dayFrom }, out: { time: timeTo, days: dayTo } });
+  async function save(values: z.input<typeof entry>) {
+    if (await enter(claimOf(day, values, moves), values.reason)) onClose();
+  }
+  const form = useApiForm(entry, save, missingTimes(day));
   const { control } = form;
+  const times = useWatch({ control });
+  const preview = useApi(attendanceApi.previewEntry, claimOf(day, times, moves), { keepPrevious: true }).data;
   return (
     <FormDialog title="Enter a punch" form={form} submitLabel="Save punch" onClose={onClose}>
-      <DateField control={control} name="date" label="Date" />
+      <Text>For the shift of {formatDay(day.date)}. Give one time or both.</Text>
       <Grid columnWidth={145}>
         <TimeField control={control} name="in" label="Time in" />
         <TimeField control={control} name="out" label="Time out" />
       </Grid>
-      <Text variant="caption">Give one or both. An out that is earlier than the in is on the next day.</Text>
+      {preview && preview.punches.length > 0 && (
+        <EntryPreview preview={preview} onMove={(type, days) => setMoves({ ...moves, [type]: { time: times[type], days } })} />
+      )}
       <TextField control={control} name="reason" label="Reason" hint="It is logged with your name." />
     </FormDialog>
   );

@@ -1,24 +1,29 @@
 import { useNavigation } from '@react-navigation/native';
+import { asItStands } from '@/components/time/day-times';
+import { findingsOf, lacksWindow } from '@/components/time/finding-words';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/rows';
 import { useAction } from '@/hooks/use-api';
 import { call } from '@/lib/api';
-import type { attendanceApi } from '@/shared/api/attendance';
 import { rosterApi, type RosterEntry } from '@/shared/api/roster';
-import { EXCEPTIONS } from '@/shared/api/time-records';
-import type { Received } from '@/shared/contract/route';
 import { formatDay, formatHours, formatMinutes } from '@/shared/format';
+import type { EmployeeDay } from './day-review';
 
-export function FittingShifts({ day }: { day: Received<typeof attendanceApi.day> }) {
+/** Where overtime would take a punch in, a shift is offered only if one already fits. */
+const needsShift = (day: EmployeeDay) =>
+  findingsOf(asItStands(day)).some(({ exception }) => exception === 'off_shift' || (lacksWindow(day, exception) && !day.overtimeToFile));
+
+export function FittingShifts({ day }: { day: EmployeeDay }) {
   const { navigate } = useNavigation();
   const roster = useAction((entry: RosterEntry) => call(rosterApi.set, { entries: [entry] }), {
     done: 'Shift rostered',
   });
+  if (!day.fittingShifts.length && !needsShift(day)) return null;
   return (
     <Card
-      title={EXCEPTIONS.outside_shift}
-      subtitle="It is paid once a rostered shift holds it. If it was a mistake, void it."
+      title="A shift that fits"
+      subtitle="If another shift was worked, roster it and the punches count. If a punch was a mistake, void it."
     >
       {day.fittingShifts.map(({ date, shift, restDay, regularMin, lateMin }, index) => (
         <ListRow

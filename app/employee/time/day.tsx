@@ -1,9 +1,13 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { SendToHr } from '@/components/punch/send-to-hr';
 import { DayFigures } from '@/components/time/day-figures';
+import { DayFindings } from '@/components/time/day-findings';
 import { DayPunches } from '@/components/time/day-punches';
 import { DayRequests } from '@/components/time/day-requests';
+import { lacksWindow } from '@/components/time/finding-words';
+import { PostedDay } from '@/components/time/posted-day';
 import { PunchRow } from '@/components/time/punch-row';
+import { prefillOf, wordOvertimeToFile } from '@/components/time/remedies';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
@@ -12,10 +16,9 @@ import { Screen } from '@/components/ui/screen';
 import { QueryView, type Readable } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { useApi } from '@/hooks/use-api';
-import { type DayDetail, timeRecordApi } from '@/shared/api/time-records';
+import { type DayDetail, type Exception, timeRecordApi } from '@/shared/api/time-records';
 import type { CalendarDate } from '@/shared/calendar';
 import { formatDay } from '@/shared/format';
-import { missedTimes } from '@/shared/missed-times';
 
 const APPEALS = {
   waiting: 'Sent to HR. If HR accepts it, it keeps its time.',
@@ -32,50 +35,63 @@ function OwnPunch({ punch, stray }: { punch: DayDetail['punches'][number]; stray
   );
 }
 
+function adviceOn(day: DayDetail, exception: Exception) {
+  if (exception === 'not_employed') return 'If that date is wrong, ask HR to correct it.';
+  if (exception === 'off_shift') return 'If you swapped shifts, ask HR to roster the one that you worked.';
+  if (!lacksWindow(day, exception)) return undefined;
+  if (day.overtimeToFile) return 'It counts once overtime that reaches it is approved.';
+  const overtimeWaits = day.requests.some(({ type, status }) => type === 'ot' && status.startsWith('pending'));
+  return overtimeWaits ? 'Your overtime request is waiting for approval.' : 'If you worked these hours, ask HR to roster a shift that fits.';
+}
+
+function Advice({ day, exception }: { day: DayDetail; exception: Exception }) {
+  const advice = adviceOn(day, exception);
+  return advice && <Text variant="label">{advice}</Text>;
+}
+
+/** The requests that can mend the day, likeliest first. */
+function remediesOf(day: DayDetail) {
+  if (!day.begun || !day.employed) return [];
+  const missedPunch = {
+    icon: 'create-outline',
+    label: 'File missed punch',
+    prefill: prefillOf('missed_punch', day.date, day.missedTimes),
+  } as const;
+  if (!day.overtimeToFile) return [missedPunch];
+  const overtime = {
+    icon: 'stopwatch-outline',
+    label: wordOvertimeToFile(day.overtimeToFile),
+    prefill: prefillOf('ot', day.date, day.overtimeToFile),
+  } as const;
+  return [overtime, missedPunch];
+}
+
 function DayView({ query }: { query: Readable<DayDetail> }) {
   const { navigate } = useNavigation();
   const { data } = query;
+  const [mainRemedy, otherRemedy] = (data ? remediesOf(data) : []).map(({ prefill, ...button }, index) => (
+    <Button key={button.label} {...button} kind={index ? 'secondary' : 'primary'} onPress={() => navigate('FileRequest', prefill)} />
+  ));
   return (
-    <Screen
-      back
-      eyebrow="Time record"
-      title={data ? formatDay(data.date) : 'Day'}
-      footer={
-        data?.begun && (
-          <Button
-            icon="create-outline"
-            label="File missed punch"
-            onPress={() => navigate('FileRequest', { type: 'missed_punch', dateFrom: data.date, ...missedTimes(data) })}
-          />
-        )
-      }
-    >
+    <Screen back eyebrow="Time record" title={data ? formatDay(data.date) : 'Day'} footer={mainRemedy}>
       <QueryView query={query}>
         {(day) => (
           <>
-            <DayFigures day={day} />
-            {day.overtimeToFile && (
-              <Button
-                kind="secondary"
-                icon="stopwatch-outline"
-                label="File overtime"
-                onPress={() => navigate('FileRequest', { type: 'ot', dateFrom: day.date, ...day.overtimeToFile })}
-              />
+            <DayFindings day={day} renderRemedy={(exception) => <Advice day={day} exception={exception} />} />
+            {day.dockedFor && (
+              <Banner tone="warning" title="HR docked the time that you were clocked out" message={`Reason: ${day.dockedFor}`} />
             )}
+            <DayFigures day={day} />
+            <PostedDay day={day} />
             <Card title="Punches">
               <DayPunches day={day} renderPunch={(punch, stray) => <OwnPunch punch={punch} stray={stray} />} />
-              {day.strayIds.length > 0 && (
-                <Banner
-                  tone="warning"
-                  message="A punch that fits no shift is kept, but not paid. If you were called in, ask HR to roster a shift for it."
-                />
-              )}
             </Card>
             {day.requests.length > 0 && (
               <Card title="Requests">
                 <DayRequests requests={day.requests} onOpen={(id) => navigate('Request', { id })} />
               </Card>
             )}
+            {otherRemedy}
           </>
         )}
       </QueryView>

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { REQUEST_TILES } from '@/components/requests/look';
 import { formatRecentDay } from '@/components/time/date-words';
+import { prefillOf, wordOvertimeToFile } from '@/components/time/remedies';
 import { IconButton } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Row, Stack } from '@/components/ui/layout';
@@ -14,10 +15,11 @@ import { formatMinutes } from '@/shared/format';
 
 const MOST_SHOWN = 3;
 
-function wordsFor({ type, date, minutes, missing }: Nudge, today: CalendarDate) {
+function wordsFor(nudge: Nudge, today: CalendarDate) {
+  const { type, date, minutes, missing, beforeShift } = nudge;
   const when = formatRecentDay(date, today);
   return type === 'ot'
-    ? { title: `${formatMinutes(minutes)} past your shift ${when}`, detail: 'File overtime to be paid.' }
+    ? { title: `${formatMinutes(minutes)} ${beforeShift ? 'before' : 'past'} your shift ${when}`, detail: `${wordOvertimeToFile(nudge)} to be paid.` }
     : { title: `No clock-${missing} ${when}`, detail: 'File it to be paid.' };
 }
 
@@ -33,7 +35,6 @@ export function Nudges() {
   return (
     <Card style={{ padding: 14 }}>
       {shown.map((nudge) => {
-        const { date, minutes: _stayed, missing: _missing, ...form } = nudge;
         const words = wordsFor(nudge, data.today);
         return (
           <Row key={keyOf(nudge)} gap={10}>
@@ -41,7 +42,7 @@ export function Nudges() {
               <ListRow
                 {...REQUEST_TILES[nudge.type]}
                 {...words}
-                onPress={() => navigate('FileRequest', { ...form, dateFrom: date })}
+                onPress={() => navigate('FileRequest', prefillOf(nudge.type, nudge.date, nudge))}
               />
             </Stack>
             <IconButton icon="close" label={`Dismiss: ${words.title}`} onPress={() => dismissNudge(keyOf(nudge))} />

@@ -3,7 +3,7 @@ import { DownloadButton } from '@/components/download-button';
 import { CutoffSummary } from '@/components/time/cutoff-summary';
 import { CutoffSwitcher } from '@/components/time/cutoff-switcher';
 import { DayCard } from '@/components/time/day-card';
-import { daysSoFar } from '@/components/time/days-so-far';
+import { daysSoFar, whyNoDays } from '@/components/time/days-so-far';
 import { MonthCalendar } from '@/components/time/month-calendar';
 import { Chips, optionsOf } from '@/components/ui/chips';
 import { SwipePager } from '@/components/ui/gestures';
@@ -37,11 +37,7 @@ export function TimeRecordsScreen({ route }: StaticScreenProps<Shown | undefined
         items={days}
         keyOf={(day) => day.date}
         renderItem={(day) => <DayCard day={day} onPress={() => open(day.date)} />}
-        empty={{
-          icon: 'calendar',
-          title: 'No punches yet',
-          message: 'Clock in from Home, and your days will show here.',
-        }}
+        empty={whyNoDays(sheet, 'Clock in from Home, and your days will show here.')}
       >
         {sheet?.started && (
           <Row wrap gap={8} justify="space-between">

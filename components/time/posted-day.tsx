@@ -1,0 +1,66 @@
+import { View } from 'react-native';
+import { Banner } from '@/components/ui/banner';
+import { Card } from '@/components/ui/card';
+import { Row, Stack } from '@/components/ui/layout';
+import { Text } from '@/components/ui/text';
+import type { MeasuredDay, TimeRecord } from '@/shared/api/time-records';
+import { changesSincePosting } from '@/shared/day-wording';
+import { formatTimeOn } from './day-times';
+
+const ENDS = [
+  ['In', 'firstIn'],
+  ['Out', 'lastOut'],
+] as const;
+
+function changedTimes(posted: MeasuredDay, current: MeasuredDay) {
+  const word = (at: string | null) => (at ? formatTimeOn(posted.date, at) : 'None');
+  return ENDS.filter(([, end]) => posted[end] !== current[end]).map(([label, end]) => ({
+    label,
+    paid: word(posted[end]),
+    now: word(current[end]),
+  }));
+}
+
+function Line({ cells, heading }: { cells: string[]; heading?: boolean }) {
+  return (
+    <Row role="row" gap={8} align="flex-start">
+      {cells.map((cell, column) => (
+        <View key={column} role={heading ? 'columnheader' : 'cell'} style={{ flex: 1 }}>
+          <Text
+            variant={heading ? 'label' : column === 2 ? 'strong' : 'body'}
+            color={heading || !column ? 'muted' : 'ink'}
+            align={column ? 'right' : 'left'}
+          >
+            {cell}
+          </Text>
+        </View>
+      ))}
+    </Row>
+  );
+}
+
+/** For a day whose payroll is posted: what was paid beside what it is now, where they differ. */
+export function PostedDay({ day }: { day: TimeRecord }) {
+  if (!day.current) return null;
+  const changes = [...changedTimes(day, day.current), ...changesSincePosting(day, day.current)];
+  if (!changes.length)
+    return (
+      <Banner
+        tone="neutral"
+        message="This day is locked, because its payroll is posted. A correction is paid on the next payslip."
+      />
+    );
+  return (
+    <Card
+      title="Changed since posting"
+      subtitle="The posted payslip stays as it is. A correction made since then is adjusted on the payslip that follows it."
+    >
+      <Stack role="table" aria-label="As paid and now" gap={10}>
+        <Line heading cells={['Figure', 'As paid', 'Now']} />
+        {changes.map(({ label, paid, now }) => (
+          <Line key={label} cells={[label, paid, now]} />
+        ))}
+      </Stack>
+    </Card>
+  );
+}
