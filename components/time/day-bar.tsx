@@ -8,7 +8,11 @@ import { type BarKind, layOutBar } from './day-bar-layout';
 
 const solid = (backgroundColor: string) => ({ backgroundColor });
 /** For time that was not worked, or is not paid. */
-const hollow = ({ fill, ink }: { fill: string; ink: string }) => ({ backgroundColor: fill, borderColor: ink, borderWidth: 1.5 });
+const hollow = ({ fill, ink }: { fill: string; ink: string }) => ({
+  backgroundColor: fill,
+  borderColor: ink,
+  borderWidth: 1.5,
+});
 
 const looksOf = (colors: Colors): Record<BarKind, ViewStyle> => ({
   'Hours owed': solid(colors.border),
@@ -36,7 +40,11 @@ export function DayBar({ day }: { day: TimeRecord }) {
       {parts.map(({ kind, from, to }, index) => (
         <View
           key={index}
-          style={[kind === 'Hours owed' ? styles.owed : styles.part, looks[kind], { left: share(from - first), width: share(to - from) }]}
+          style={[
+            kind === 'Hours owed' ? styles.owed : styles.part,
+            looks[kind],
+            { left: share(from - first), width: share(to - from) },
+          ]}
         />
       ))}
       {punches.map((at) => tick(at, colors.ink))}

@@ -27,7 +27,10 @@ function overtimeOf(day: TimeRecord): Candidate[] {
 export function DayPills({ day }: { day: TimeRecord }) {
   const candidates: Candidate[] = [
     ...openExceptionsOf(day).map((exception): Candidate => [EXCEPTIONS[exception], 'danger']),
-    ...reviewsInForce(day).map((review): Candidate => [wordReview(review), review.decision === 'docked' ? 'warning' : 'neutral']),
+    ...reviewsInForce(day).map((review): Candidate => [
+      wordReview(review),
+      review.decision === 'docked' ? 'warning' : 'neutral',
+    ]),
     [timed('Late', day.lateMin), 'warning'],
     [timed('Undertime', day.undertimeMin), 'warning'],
     ...overtimeOf(day),

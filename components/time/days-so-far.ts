@@ -15,7 +15,11 @@ export function whyNoDays(sheet: TimeSheet | undefined, beforeFirstPunch: string
   if (!sheet?.started) return { icon: 'calendar', title: 'No punches yet', message: beforeFirstPunch } as const;
   const punches = sheet.punchesWithoutShift.map(({ type, at }) => `Clock-${type}: ${formatInstant(at)}`);
   if (!punches.length)
-    return { icon: 'calendar', title: 'Nothing on these dates', message: 'They have no workday and no punch.' } as const;
+    return {
+      icon: 'calendar',
+      title: 'Nothing on these dates',
+      message: 'They have no workday and no punch.',
+    } as const;
   return {
     icon: 'alert-circle',
     title: 'No shift is set',

@@ -4,7 +4,9 @@ import { formatDate, formatMinutes } from '@/shared/format';
 import { formatTimeOn } from './day-times';
 
 const whatIsPaid = ({ stretches }: DayDetail) =>
-  stretches.length ? 'Only the time with both an in and an out is paid.' : 'The day pays nothing until it is corrected.';
+  stretches.length
+    ? 'Only the time with both an in and an out is paid.'
+    : 'The day pays nothing until it is corrected.';
 
 function explainNoOut(day: DayDetail) {
   if (!day.lateOut) return whatIsPaid(day);
@@ -27,11 +29,15 @@ const EXPLANATIONS: Record<Exception, (day: DayDetail) => string> = {
   in_again: explainNoOut,
   no_in: whatIsPaid,
   punched_on_leave: ({ leaves }) =>
-    leaves.every(({ paid }) => paid) ? 'The leave pays the day, so the punches add nothing.' : 'Time worked on unpaid leave is paid.',
+    leaves.every(({ paid }) => paid)
+      ? 'The leave pays the day, so the punches add nothing.'
+      : 'Time worked on unpaid leave is paid.',
   outside_shift: explainStrays,
   double_punch: () => 'Two ins or two outs follow each other. The time between them counts as worked.',
-  long_gap: ({ gapMin }) => `Clocked out for ${formatMinutes(gapMin)} during the shift. The day is paid from first in to last out unless HR docks it.`,
-  off_shift: ({ regularMin }) => `Most of the work lies outside the shift, so only ${formatMinutes(regularMin)} of it is regular time.`,
+  long_gap: ({ gapMin }) =>
+    `Clocked out for ${formatMinutes(gapMin)} during the shift. The day is paid from first in to last out unless HR docks it.`,
+  off_shift: ({ regularMin }) =>
+    `Most of the work lies outside the shift, so only ${formatMinutes(regularMin)} of it is regular time.`,
   not_employed: explainEmployment,
 };
 

@@ -29,7 +29,7 @@ function Line({ cells, heading }: { cells: string[]; heading?: boolean }) {
           <Text
             variant={heading ? 'label' : column === 2 ? 'strong' : 'body'}
             color={heading || !column ? 'muted' : 'ink'}
-            align={column ? 'right' : 'left'}
+            align={column ? 'right' : undefined}
           >
             {cell}
           </Text>

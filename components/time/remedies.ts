@@ -5,7 +5,11 @@ import { formatClock } from '@/shared/format';
 type FormTimes = DayDetail['missedTimes'];
 
 /** The parameters that open a request's form, filled in for a day. */
-export const prefillOf = (type: Nudge['type'], dateFrom: CalendarDate, { timeFrom, dayFrom, timeTo, dayTo }: FormTimes) => ({
+export const prefillOf = (
+  type: Nudge['type'],
+  dateFrom: CalendarDate,
+  { timeFrom, dayFrom, timeTo, dayTo }: FormTimes,
+) => ({
   type,
   dateFrom,
   ...(timeFrom && { timeFrom, dayFrom }),
@@ -13,7 +17,13 @@ export const prefillOf = (type: Nudge['type'], dateFrom: CalendarDate, { timeFro
 });
 
 /** `File overtime until 2 AM` */
-export function wordOvertimeToFile({ timeFrom, timeTo, beforeShift }: Pick<Nudge, 'timeFrom' | 'timeTo' | 'beforeShift'>) {
+export function wordOvertimeToFile({
+  timeFrom,
+  timeTo,
+  beforeShift,
+}: Pick<Nudge, 'timeFrom' | 'timeTo' | 'beforeShift'>) {
   const time = beforeShift ? timeFrom : timeTo;
-  return time ? `File overtime ${beforeShift ? 'from' : 'until'} ${formatClock(time).replace(':00', '')}` : 'File overtime';
+  return time
+    ? `File overtime ${beforeShift ? 'from' : 'until'} ${formatClock(time).replace(':00', '')}`
+    : 'File overtime';
 }

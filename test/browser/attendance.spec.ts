@@ -3,6 +3,47 @@ import { shiftApi } from '@/shared/api/shifts';
 import { manila, setUpCompany } from '@/test/support/company';
 import { choose, DESKTOP, fill, press, pressBack, see, signIn, test } from './fixtures';
 
+test('HR docks a gap, takes it back, enters an out after midnight, and reviews absences together', async ({
+  server,
+  openDevice,
+}) => {
+  const { hire, admin } = await setUpCompany(server);
+  const ana = await hire({ lastName: 'Abad' });
+  server.clock.set(manila('2026-06-06 09:00'));
+  await ana.enter('2026-06-01 08:00 in', '2026-06-01 11:00 out', '2026-06-01 15:00 in', '2026-06-01 17:00 out');
+  await ana.enter('2026-06-04 08:00 in', '2026-06-04 17:00 out', '2026-06-05 08:00 in');
+  const page = await openDevice({ viewport: DESKTOP });
+  await signIn(page, server, admin.email);
+  await page.getByRole('navigation').getByRole('button', { name: 'Attendance', exact: true }).click();
+
+  await press(page, 'Ana Abad, Mon, 1 Jun: Long gap');
+  await press(page, 'Dock');
+  await fill(page, 'Reason', 'A personal errand');
+  await press(page, 'Dock the gap');
+  await see(page, '5 h');
+  await press(page, 'Undo');
+  await press(page, 'Excuse');
+  await see(page, 'Long gap, excused');
+  await pressBack(page);
+
+  await press(page, 'Ana Abad, Fri, 5 Jun: No clock-out');
+  await press(page, 'Enter punch');
+  await fill(page, 'Time out', '00:30');
+  await see(page, 'Out: Sat, 6 Jun, 12:30 AM');
+  await press(page, 'Previous day for the out');
+  await see(page, 'The out would count for Thu, 4 Jun, not for Fri, 5 Jun.');
+  await press(page, 'Next day for the out');
+  await fill(page, 'Reason', 'The guard’s logbook');
+  await press(page, 'Save punch');
+  await see(page, '12:30 AM (Sat, 6 Jun)');
+  await pressBack(page);
+
+  await press(page, 'Review 2 absences');
+  await press(page, 'Mark as reviewed');
+  await page.getByRole('radio', { name: 'With exceptions' }).click();
+  await see(page, 'No exceptions');
+});
+
 test('HR clears a cutoff’s exceptions from the keyboard, and rosters a week', async ({ server, openDevice }) => {
   const { hr, hire, admin } = await setUpCompany(server);
   const night = await hr(shiftApi.create, { name: 'Night', start: '22:00', end: '06:00' });

@@ -116,7 +116,13 @@ export function AttendanceScreen({ route }: StaticScreenProps<Shown | undefined>
       <Row wrap gap={8}>
         {controls}
         {absences.length > 0 && (
-          <Button kind="secondary" size="small" icon="checkmark-done" label={`Review ${countOf(absences.length, 'absence')}`} onPress={() => setReviewing(absences)} />
+          <Button
+            kind="secondary"
+            size="small"
+            icon="checkmark-done"
+            label={`Review ${countOf(absences.length, 'absence')}`}
+            onPress={() => setReviewing(absences)}
+          />
         )}
       </Row>
       <QueryView query={query}>

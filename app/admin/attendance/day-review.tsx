@@ -37,7 +37,8 @@ function DockDialog({ day, onClose }: { day: EmployeeDay; onClose: () => void })
   return (
     <FormDialog title="Dock the gap" form={form} submitLabel="Dock the gap" onClose={onClose}>
       <Text>
-        The {formatMinutes(asItStands(day).gapMin)} clocked out will count as the break, and the rest of it will not be paid.
+        The {formatMinutes(asItStands(day).gapMin)} clocked out will count as the break, and the rest of it will not be
+        paid.
       </Text>
       <TextField control={form.control} name="note" label="Reason" hint={`${day.employee.name} will see it.`} />
     </FormDialog>
@@ -47,12 +48,22 @@ function DockDialog({ day, onClose }: { day: EmployeeDay; onClose: () => void })
 /** What HR can say of an exception that may be true as it stands. */
 export function ReviewButtons({ day, exception }: { day: EmployeeDay; exception: Exception }) {
   const [docking, setDocking] = useState(false);
-  const accept = useAction((accepted: Reviewable) => call(attendanceApi.review, { days: daysOf(day), exception: accepted }));
+  const accept = useAction((accepted: Reviewable) =>
+    call(attendanceApi.review, { days: daysOf(day), exception: accepted }),
+  );
   if (!isReviewable(exception)) return null;
   return (
     <Row wrap gap={8}>
-      <Button kind="secondary" size="small" label={ACCEPTING[exception]} busy={accept.busy} onPress={() => accept.run(exception)} />
-      {exception === 'long_gap' && <Button kind="secondary" size="small" label="Dock" onPress={() => setDocking(true)} />}
+      <Button
+        kind="secondary"
+        size="small"
+        label={ACCEPTING[exception]}
+        busy={accept.busy}
+        onPress={() => accept.run(exception)}
+      />
+      {exception === 'long_gap' && (
+        <Button kind="secondary" size="small" label="Dock" onPress={() => setDocking(true)} />
+      )}
       {docking && <DockDialog day={day} onClose={() => setDocking(false)} />}
     </Row>
   );

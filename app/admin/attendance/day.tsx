@@ -33,7 +33,9 @@ function Remedy({ day, exception }: { day: EmployeeDay; exception: Exception }) 
       <Button
         size="small"
         label={wordOvertimeToFile(overtimeToFile)}
-        onPress={() => navigate('AdminFileRequest', { employeeId: employee.id, ...prefillOf('ot', date, overtimeToFile) })}
+        onPress={() =>
+          navigate('AdminFileRequest', { employeeId: employee.id, ...prefillOf('ot', date, overtimeToFile) })
+        }
       />
     </Row>
   );
@@ -75,7 +77,10 @@ export function AttendanceDayScreen({ route }: StaticScreenProps<{ employeeId: s
             <DayDecisions day={day} />
             <FittingShifts day={day} />
             <Grid columnWidth={340} gap={16}>
-              <Stack gap={16}><DayFigures day={day} /><PostedDay day={day} /></Stack>
+              <Stack gap={16}>
+                <DayFigures day={day} />
+                <PostedDay day={day} />
+              </Stack>
               <Stack gap={16}>
                 <Card
                   title="Punches"

@@ -22,8 +22,7 @@ export function EmployeeTimeRecords({ employeeId }: { employeeId: string }) {
           {days.length ? (
             <CutoffSummary days={days} />
           ) : (
-            <EmptyState
-{...whyNoDays(sheet, 'Their days will show here once they clock in.')}            />
+            <EmptyState {...whyNoDays(sheet, 'Their days will show here once they clock in.')} />
           )}
           <Grid columnWidth={300}>
             {days.map((day) => (

@@ -71,7 +71,10 @@ async function enter(claim: Sent<typeof attendanceApi.previewEntry>, why: string
 
 export function EnterPunchDialog({ day, onClose }: { day: EmployeeDay; onClose: () => void }) {
   const { timeFrom, dayFrom, timeTo, dayTo } = day.missedTimes;
-  const [moves, setMoves] = useState<Moves>({ in: { time: timeFrom, days: dayFrom }, out: { time: timeTo, days: dayTo } });
+  const [moves, setMoves] = useState<Moves>({
+    in: { time: timeFrom, days: dayFrom },
+    out: { time: timeTo, days: dayTo },
+  });
   async function save(values: z.input<typeof entry>) {
     if (await enter(claimOf(day, values, moves), values.reason)) onClose();
   }
@@ -87,7 +90,10 @@ export function EnterPunchDialog({ day, onClose }: { day: EmployeeDay; onClose: 
         <TimeField control={control} name="out" label="Time out" />
       </Grid>
       {preview && preview.punches.length > 0 && (
-        <EntryPreview preview={preview} onMove={(type, days) => setMoves({ ...moves, [type]: { time: times[type], days } })} />
+        <EntryPreview
+          preview={preview}
+          onMove={(type, days) => setMoves({ ...moves, [type]: { time: times[type], days } })}
+        />
       )}
       <TextField control={control} name="reason" label="Reason" hint="It is logged with your name." />
     </FormDialog>

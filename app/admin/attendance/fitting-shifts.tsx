@@ -12,7 +12,9 @@ import type { EmployeeDay } from './day-review';
 
 /** Where overtime would take a punch in, a shift is offered only if one already fits. */
 const needsShift = (day: EmployeeDay) =>
-  findingsOf(asItStands(day)).some(({ exception }) => exception === 'off_shift' || (lacksWindow(day, exception) && !day.overtimeToFile));
+  findingsOf(asItStands(day)).some(
+    ({ exception }) => exception === 'off_shift' || (lacksWindow(day, exception) && !day.overtimeToFile),
+  );
 
 export function FittingShifts({ day }: { day: EmployeeDay }) {
   const { navigate } = useNavigation();

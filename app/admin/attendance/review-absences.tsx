@@ -23,7 +23,15 @@ export const absencesToReview = ({ id, name, days }: { id: string; name: string;
 
 const keyOf = ({ employeeId, date }: Day) => `${employeeId} ${date}`;
 
-function AbsenceList({ absences, ticked, onChange }: { absences: Absence[]; ticked: Day[]; onChange: (days: Day[]) => void }) {
+function AbsenceList({
+  absences,
+  ticked,
+  onChange,
+}: {
+  absences: Absence[];
+  ticked: Day[];
+  onChange: (days: Day[]) => void;
+}) {
   const keys = ticked.map(keyOf);
   const all = ticked.length === absences.length;
   function flip(key: string) {
@@ -36,11 +44,20 @@ function AbsenceList({ absences, ticked, onChange }: { absences: Absence[]; tick
         <Text variant="caption">
           {ticked.length} of {absences.length} selected
         </Text>
-        <Button kind="quiet" size="small" label={all ? 'Select none' : 'Select all'} onPress={() => onChange(all ? [] : absences)} />
+        <Button
+          kind="quiet"
+          size="small"
+          label={all ? 'Select none' : 'Select all'}
+          onPress={() => onChange(all ? [] : absences)}
+        />
       </Row>
       <OptionList
         several
-        options={absences.map((absence) => ({ value: keyOf(absence), label: absence.name, detail: formatDay(absence.date) }))}
+        options={absences.map((absence) => ({
+          value: keyOf(absence),
+          label: absence.name,
+          detail: formatDay(absence.date),
+        }))}
         chosen={keys}
         onPress={flip}
       />

@@ -21,9 +21,29 @@ export const PROBLEM_GUIDES: Record<ProblemKind, Guide> = {
   stray_punch: {
     icon: 'shuffle',
     color: 'rose',
-    effect: 'They are paid only if you roster a shift for them.',
+    effect: 'They count once approved overtime or a rostered shift reaches them.',
     fixedIn: 'day',
   },
+  off_shift: {
+    icon: 'swap-horizontal',
+    color: 'rose',
+    effect: 'Little of the work is paid until you roster the shift that was worked.',
+    fixedIn: 'day',
+  },
+  double_punch: {
+    icon: 'copy',
+    color: 'gold',
+    effect: 'The time between two ins or two outs is paid as worked.',
+    fixedIn: 'day',
+  },
+  long_gap: { icon: 'cafe', color: 'gold', effect: 'The time clocked out is paid unless you dock it.', fixedIn: 'day' },
+  not_employed: {
+    icon: 'calendar',
+    color: 'rose',
+    effect: 'Work before the hire date or after the last day is not paid.',
+    fixedIn: 'day',
+  },
+  unplanned_work: { icon: 'bed', color: 'gold', effect: 'It is paid at the rest-day rate.', fixedIn: 'day' },
   pending_request: {
     icon: 'hourglass',
     color: 'gold',

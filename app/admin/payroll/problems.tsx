@@ -10,6 +10,7 @@ import { payrollApi, PROBLEM_KINDS, type ProblemKind, type WordedProblem } from 
 import { formatDay } from '@/shared/format';
 import { PROBLEM_GUIDES } from './problem-guides';
 import { RecomputeButton } from './recompute-button';
+import { ReviewAbsencesButton } from './review-absences-button';
 import { titleOfRun } from './run-period';
 
 function Person({
@@ -32,6 +33,7 @@ function Person({
     })[PROBLEM_GUIDES[kind].fixedIn]();
   const isDesktop = useIsDesktop();
   const recompute = <RecomputeButton id={periodId} employeeId={employeeId} />;
+  const absentFrom = problems.find(({ kind }) => kind === 'always_absent')?.date;
   return (
     <Row wrap={!isDesktop} gap={16} style={{ flexGrow: 1, flexShrink: 1, paddingVertical: 6 }}>
       <Row justify="space-between" style={{ width: isDesktop ? 180 : '100%' }}>
@@ -50,6 +52,9 @@ function Person({
           })}
         </Grid>
       </Stack>
+      {absentFrom && (
+        <ReviewAbsencesButton periodId={periodId} employeeId={employeeId} name={employeeName} date={absentFrom} />
+      )}
       {isDesktop && recompute}
     </Row>
   );

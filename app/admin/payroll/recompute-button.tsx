@@ -3,8 +3,16 @@ import { useAction } from '@/hooks/use-api';
 import { call } from '@/lib/api';
 import { payrollApi } from '@/shared/api/payroll';
 
-export function RecomputeButton(draft: { id: string; employeeId: string }) {
-  const recompute = useAction(() => call(payrollApi.computeOne, draft), { done: 'Their draft is up to date' });
+interface Draft {
+  id: string;
+  employeeId: string;
+}
+
+export const useRecompute = (draft: Draft) =>
+  useAction(() => call(payrollApi.computeOne, draft), { done: 'Their draft is up to date' });
+
+export function RecomputeButton(draft: Draft) {
+  const recompute = useRecompute(draft);
   return (
     <Button
       size="small"

@@ -41,7 +41,9 @@ function adviceOn(day: DayDetail, exception: Exception) {
   if (!lacksWindow(day, exception)) return undefined;
   if (day.overtimeToFile) return 'It counts once overtime that reaches it is approved.';
   const overtimeWaits = day.requests.some(({ type, status }) => type === 'ot' && status.startsWith('pending'));
-  return overtimeWaits ? 'Your overtime request is waiting for approval.' : 'If you worked these hours, ask HR to roster a shift that fits.';
+  return overtimeWaits
+    ? 'Your overtime request is waiting for approval.'
+    : 'If you worked these hours, ask HR to roster a shift that fits.';
 }
 
 function Advice({ day, exception }: { day: DayDetail; exception: Exception }) {
@@ -70,7 +72,12 @@ function DayView({ query }: { query: Readable<DayDetail> }) {
   const { navigate } = useNavigation();
   const { data } = query;
   const [mainRemedy, otherRemedy] = (data ? remediesOf(data) : []).map(({ prefill, ...button }, index) => (
-    <Button key={button.label} {...button} kind={index ? 'secondary' : 'primary'} onPress={() => navigate('FileRequest', prefill)} />
+    <Button
+      key={button.label}
+      {...button}
+      kind={index ? 'secondary' : 'primary'}
+      onPress={() => navigate('FileRequest', prefill)}
+    />
   ));
   return (
     <Screen back eyebrow="Time record" title={data ? formatDay(data.date) : 'Day'} footer={mainRemedy}>
@@ -79,7 +86,11 @@ function DayView({ query }: { query: Readable<DayDetail> }) {
           <>
             <DayFindings day={day} renderRemedy={(exception) => <Advice day={day} exception={exception} />} />
             {day.dockedFor && (
-              <Banner tone="warning" title="HR docked the time that you were clocked out" message={`Reason: ${day.dockedFor}`} />
+              <Banner
+                tone="warning"
+                title="HR docked the time that you were clocked out"
+                message={`Reason: ${day.dockedFor}`}
+              />
             )}
             <DayFigures day={day} />
             <PostedDay day={day} />

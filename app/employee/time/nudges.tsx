@@ -19,7 +19,10 @@ function wordsFor(nudge: Nudge, today: CalendarDate) {
   const { type, date, minutes, missing, beforeShift } = nudge;
   const when = formatRecentDay(date, today);
   return type === 'ot'
-    ? { title: `${formatMinutes(minutes)} ${beforeShift ? 'before' : 'past'} your shift ${when}`, detail: `${wordOvertimeToFile(nudge)} to be paid.` }
+    ? {
+        title: `${formatMinutes(minutes)} ${beforeShift ? 'before' : 'past'} your shift ${when}`,
+        detail: `${wordOvertimeToFile(nudge)} to be paid.`,
+      }
     : { title: `No clock-${missing} ${when}`, detail: 'File it to be paid.' };
 }
 

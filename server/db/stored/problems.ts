@@ -21,6 +21,11 @@ const problemKind = z.enum([
   'no_last_day',
   'always_absent',
   'no_opening',
+  'off_shift',
+  'double_punch',
+  'long_gap',
+  'not_employed',
+  'unplanned_work',
 ]);
 
 const problemInWords = z.strictObject({

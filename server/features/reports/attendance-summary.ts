@@ -1,9 +1,10 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import type { Employee } from '@/server/db/schema/employees';
-import { missingPunchOf } from '@/server/rules/attendance/loose-ends';
+import { missingPunchOf, WORTH_FILING_MIN } from '@/server/rules/attendance/loose-ends';
 import type { DayRecord } from '@/server/rules/attendance/types';
 import { drawCharts } from '@/server/services/pdf/blocks';
+import { isDocked } from '@/shared/attendance/reviews';
 import { type CalendarDate, type DateRange, datesIn, monthOf } from '@/shared/calendar';
 import { batchesOf, codesOf, groupBy } from '@/shared/collections';
 import { formatRange } from '@/shared/format';
@@ -23,12 +24,20 @@ const MEASURES = {
   'Undertime minutes': (day) => day.undertimeMin,
   'Overtime minutes': (day) => day.otMin,
   'Approved overtime minutes': (day) => day.approvedOtMin,
+  'Paid overtime minutes': (day) => day.paidOtMin,
+  'Days on unpaid leave': ({ leaves }) => sumOf(leaves, ({ paid, half }) => (paid ? 0 : half ? 0.5 : 1)),
+  'Days with a long gap': (day) => Number(day.exceptions.includes('long_gap') || isDocked(day)),
+  'Minutes suspended': ({ suspension }) => suspension?.lostMin ?? 0,
+  'Paid minutes suspended': ({ suspension }) => suspension?.paidMin ?? 0,
 } satisfies Record<string, (day: DayRecord) => number>;
+
+/** Everyone's few minutes of packing up would add up to hours. */
+const overtimeWorthCharting = ({ otMin, paidOtMin }: DayRecord) => (otMin < WORTH_FILING_MIN ? paidOtMin : otMin);
 
 const CHARTED = [
   { title: 'Late arrivals', measure: MEASURES['Times late'], unit: 1 },
   { title: 'Days absent', measure: MEASURES['Days absent'], unit: 1 },
-  { title: 'Hours of overtime', measure: MEASURES['Overtime minutes'], unit: 60 },
+  { title: 'Hours of overtime', measure: overtimeWorthCharting, unit: 60 },
 ];
 
 interface Row {
@@ -36,14 +45,26 @@ interface Row {
   sums: number[];
 }
 
+const MEASURE_COLUMNS = codesOf(MEASURES).map((header, index): ListColumn<Row> => ({
+  header,
+  kind: 'number',
+  summed: true,
+  // A header's long words must not break.
+  width: /\w{8}/.test(header) ? 15 : 12,
+  value: ({ sums }) => sums[index],
+}));
+
+/** A page has no room for these, so only spreadsheets have them. */
+const NOT_PRINTED: string[] = ['Days with a long gap', 'Paid minutes suspended'] satisfies (keyof typeof MEASURES)[];
+
 /** Days, weeks or months: whichever gives a chart few enough bars. */
-function stretchesOf(range: DateRange) {
+function barsOf(range: DateRange) {
   const dates = datesIn(range);
   const length = dates.length > 56 ? 'month' : dates.length > 8 ? 'week' : 'day';
   const groups =
     length === 'month' ? [...groupBy(dates, monthOf).values()] : batchesOf(dates, length === 'week' ? 7 : 1);
   const labelOf = (date: CalendarDate) => format(parseISO(date), length === 'month' ? 'MMM' : 'd MMM');
-  return { length, stretches: groups.map((days) => ({ days, label: labelOf(days[0]!) })) };
+  return { length, bars: groups.map((days) => ({ days, label: labelOf(days[0]!) })) };
 }
 
 export const attendanceSummary: Maker = async (order) => {
@@ -56,10 +77,10 @@ export const attendanceSummary: Maker = async (order) => {
     for (const day of days)
       for (const { byDate, measure } of series) byDate.set(day.date, (byDate.get(day.date) ?? 0) + measure(day));
   }
-  const { length, stretches } = stretchesOf(range);
+  const { length, bars } = barsOf(range);
   const charts = (count ? series : []).map(({ title, byDate, unit }) => ({
     title: `${title} by ${length}`,
-    bars: stretches.map(({ label, days }) => ({
+    bars: bars.map(({ label, days }) => ({
       label,
       value: Math.round(sumOf(days, (date) => byDate.get(date) ?? 0) / unit),
     })),
@@ -76,12 +97,7 @@ export const attendanceSummary: Maker = async (order) => {
         columns: [
           ...WHO,
           DEPARTMENT,
-          ...codesOf(MEASURES).map((header, index): ListColumn<Row> => ({
-            header,
-            kind: 'number',
-            summed: true,
-            value: ({ sums }) => sums[index],
-          })),
+          ...MEASURE_COLUMNS.filter(({ header }) => order.format !== 'pdf' || !NOT_PRINTED.includes(header)),
         ],
         print: { above: (paper) => drawCharts(paper, charts) },
       }),

@@ -5,6 +5,7 @@ import { payGroups } from '@/server/db/schema/pay-groups';
 import { employedIn, idsByName } from '@/server/features/schedules/people';
 import { loadAttendance } from '@/server/features/time-records/attendance';
 import { loadLockedDaysOfMany } from '@/server/features/time-records/locked-days';
+import type { DayRecord } from '@/server/rules/attendance/types';
 import { type Context, today } from '@/server/services/context';
 import { type DateRange, daysBetween, earlierOf } from '@/shared/calendar';
 import { byId, idsOf } from '@/shared/collections';
@@ -12,6 +13,9 @@ import { minuteOf } from '@/shared/company-time';
 import { employeesInBatches } from './people';
 
 const DAYS_AT_ONCE = 1500;
+
+/** A locked day is as it was posted, and `current` is how it now stands. */
+export type RecordedDay = DayRecord & { current?: DayRecord };
 
 /** People's days up to today: as posting locked them, or else as they now stand. Days before Tapat was in use are left out. */
 export async function recordedDays(context: Context, { start, end }: DateRange, employeeId?: string) {
@@ -40,12 +44,16 @@ export async function recordedDays(context: Context, { start, end }: DateRange, 
         loadLockedDaysOfMany(db, idsOf(people), range),
       ]);
       for (const { employee, days } of attendance) {
-        const [own, first] = [locked(employee.id), groups.get(employee.payGroupId ?? '')?.firstPeriodStart ?? start];
+        const own = locked(employee.id);
+        const first = groups.get(employee.payGroupId ?? '')?.firstPeriodStart ?? start;
         yield {
           employee,
-          days: days.flatMap(
-            ({ plan, record }) => own.get(plan.date) ?? (plan.employed && plan.date >= first ? record : []),
-          ),
+          days: days.flatMap(({ plan, record }): RecordedDay[] => {
+            const posted = own.get(plan.date);
+            if (posted) return [{ ...posted, current: record }];
+            const isShown = plan.employed || record.exceptions.length > 0;
+            return isShown && plan.date >= first ? [record] : [];
+          }),
         };
       }
     }

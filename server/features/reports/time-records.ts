@@ -3,12 +3,14 @@ import type { DayRecord } from '@/server/rules/attendance/types';
 import { drawFacts, drawSignatures, startTable } from '@/server/services/pdf/blocks';
 import { HOLIDAY_TYPES } from '@/shared/api/holidays';
 import { EXCEPTIONS } from '@/shared/api/time-records';
+import { openExceptionsOf } from '@/shared/attendance/reviews';
 import { datesIn, daysBetween } from '@/shared/calendar';
-import { clockAt, dateAt, instantOfMinute } from '@/shared/company-time';
-import { formatDay, formatRange } from '@/shared/format';
+import { clockAt, clockOf, dateAt, instantOfMinute } from '@/shared/company-time';
+import { changesSincePosting, reviewsInForce, wordLeave, wordReview, wordSuspension } from '@/shared/day-wording';
+import { formatDay, formatMinutes, formatRange } from '@/shared/format';
 import { type ListColumn, withTotals, words } from './columns';
 import { documentsFile, nameOfFile } from './files';
-import { recordedDays } from './recorded-days';
+import { type RecordedDay, recordedDays } from './recorded-days';
 import { chosenDates, type Maker } from './report';
 
 /** `06:05 +1` is on the morning after the shift day. */
@@ -32,12 +34,34 @@ const minutes = (header: string, field: keyof DayRecord & `${string}Min`, width:
   value: (day) => day[field] || null,
 });
 
-const remarksOn = ({ restDay, holidayType, leave, exceptions }: DayRecord) =>
+/** `Out 12:00–13:00`, for the time between stretches. */
+function wordGaps({ stretches }: DayRecord) {
+  const gaps = stretches.flatMap(({ from }, index) => {
+    const out = stretches[index - 1]?.to ?? from;
+    return out < from ? `${clockOf(out)}–${clockOf(from)}` : [];
+  });
+  return gaps.length > 0 && `Out ${gaps.join(', ')}`;
+}
+
+function wordChanges(day: RecordedDay) {
+  const changes = day.current ? changesSincePosting(day, day.current) : [];
+  return (
+    changes.length > 0 &&
+    `Since posting: ${changes.map(({ label, now }) => `${label.toLowerCase()} ${now}`).join(', ')}`
+  );
+}
+
+const remarksOn = (day: RecordedDay) =>
   [
-    restDay && 'Rest day',
-    holidayType && HOLIDAY_TYPES[holidayType],
-    leave && `${leave.name}${leave.wholeDay ? '' : ', half day'}`,
-    ...exceptions.map((exception) => EXCEPTIONS[exception]),
+    day.restDay && 'Rest day',
+    day.holidayType && HOLIDAY_TYPES[day.holidayType],
+    ...day.leaves.map(wordLeave),
+    day.suspension && wordSuspension(day.suspension),
+    wordGaps(day),
+    day.paidOtMin < day.approvedOtMin && `Overtime paid: ${formatMinutes(day.paidOtMin)}`,
+    ...openExceptionsOf(day).map((exception) => EXCEPTIONS[exception]),
+    ...reviewsInForce(day).map(wordReview),
+    wordChanges(day),
   ]
     .filter(Boolean)
     .join('; ');

@@ -1,41 +1,18 @@
-import { missingPunchOf, unapprovedOvertimeOf } from '@/server/rules/attendance/loose-ends';
 import { minimumWageIn } from '@/server/rules/statutory/amounts';
 import type { Problem } from '@/shared/api/payroll';
 import { isEarning, LINE_NAMES, type LineCode } from '@/shared/api/payslips';
-import { lengthOf } from '@/shared/attendance/spans';
 import { type CalendarDate, laterOf, yearOf } from '@/shared/calendar';
 import { codesOf } from '@/shared/collections';
-import { clockOf, type Minute } from '@/shared/company-time';
+import type { Minute } from '@/shared/company-time';
 import { type Centavos, pesos } from '@/shared/money';
+import { attendanceProblems } from './attendance-problems';
 import { sumOfShares } from './contributions';
 import { sumOfParts } from './parts';
 import { daysOfSpan } from './time-pay';
-import type { Carry, ComputedPayslip, Cutoff, PayFacts, TimePayFacts } from './types';
+import type { Carry, ComputedPayslip, Cutoff, PayFacts } from './types';
 
 const SHARP_MOVE = { share: 0.25, least: pesos(1000) };
 const MOVERS_NAMED = 3;
-
-function* attendanceProblems(time: TimePayFacts, now: Minute): Generator<Problem> {
-  const clock = ({ at }: { at: Minute }) => clockOf(at);
-  const days = daysOfSpan(time);
-  const absences = days.filter(({ record }) => record.exceptions.includes('absent'));
-  if (absences[0] && days.every(({ punches, paidLeaveDays }) => !punches.length && !paidLeaveDays))
-    yield {
-      kind: 'always_absent',
-      date: absences[0].record.date,
-      detail: ['no_punches', absences.length],
-    };
-  for (const day of days) {
-    const { date } = day.record;
-    const missing = missingPunchOf(day.record);
-    if (missing) yield { kind: 'missing_punch', date, detail: ['exception', missing] };
-    const last = day.punches.at(-1);
-    if (last?.type === 'in' && now <= day.closes) yield { kind: 'clocked_in', date, detail: ['in_since', clock(last)] };
-    if (day.strays.length) yield { kind: 'stray_punch', date, detail: ['punch_times', ...day.strays.map(clock)] };
-    const overtime = lengthOf(unapprovedOvertimeOf(day));
-    if (overtime) yield { kind: 'unapproved_overtime', date, detail: ['duration', overtime] };
-  }
-}
 
 function* sharpMove(before: Carry['last'], now: Carry['last']): Generator<Problem> {
   if (!before || !now || Math.abs(now.net - before.net) < Math.max(SHARP_MOVE.least, before.net * SHARP_MOVE.share))
@@ -97,7 +74,10 @@ export function problemsOf(facts: PayFacts, payslip: ComputedPayslip, cutoff: Cu
   if (payslip.kind === 'final' || payslip.kind === 'thirteenth_month' || cutoff.lastPaid)
     problems.push(...missingOpening(facts, cutoff));
   if (!facts.paysDays) return problems;
-  problems.push(...attendanceProblems(facts.time, now), ...sharpMove(facts.carry?.last, payslip.carry.last));
+  problems.push(
+    ...attendanceProblems(daysOfSpan(facts.time), now),
+    ...sharpMove(facts.carry?.last, payslip.carry.last),
+  );
 
   const { region, eightHourRate } = payslip.terms;
   const minimum = region && minimumWageIn(law, region, end);
