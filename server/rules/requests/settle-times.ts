@@ -2,7 +2,7 @@ import { spansOf } from '@/server/rules/attendance/stretches';
 import type { RequestTimes } from '@/server/rules/attendance/request-times';
 import type { AttendanceDay, FiledRequest, RequestDay } from '@/server/rules/attendance/types';
 import { lastFirstInOf, opensRestDay } from '@/shared/attendance/choose-day';
-import { OPENS_BEFORE_START_MIN } from '@/shared/attendance/shift-day';
+import { LONGEST_OVERTIME_MIN, OPENS_BEFORE_START_MIN } from '@/shared/attendance/shift-day';
 import { gapBetween, overlapOf, type Span } from '@/shared/attendance/spans';
 import type { CalendarDate } from '@/shared/calendar';
 import {
@@ -48,9 +48,12 @@ function missedIn(day: AttendanceDay, time: ClockTime): Minute {
   return inWindow > lastFirstInOf(plan) && opensRestDay(day, inWindow) ? minuteAt(plan.date, time) : inWindow;
 }
 
+/** A rest day's hours run from its in. Uncapped, a few hours on a 24-hour shift would read as over a day. */
+const callInEnd = ({ start, end }: AttendanceDay['plan'], timeIn: Minute) =>
+  Math.min(end, timeIn + end - start, timeIn + LONGEST_OVERTIME_MIN);
+
 function missedOut({ plan, record }: AttendanceDay, time: ClockTime, timeIn: Minute | null): Minute {
-  // A rest day's hours run from its in.
-  const end = plan.restDay && timeIn !== null ? timeIn + plan.end - plan.start : (record.hours?.[1] ?? plan.end);
+  const end = plan.restDay && timeIn !== null ? callInEnd(plan, timeIn) : (record.hours?.[1] ?? plan.end);
   const nearestEnd = nextMinuteShowing(time, end - DAY_MIN / 2);
   return timeIn !== null && nearestEnd <= timeIn ? nextMinuteShowing(time, timeIn + 1) : nearestEnd;
 }
