@@ -72,7 +72,7 @@ isUsedAs<Exclude<LawTable, LawTable<'premiums'>> | (LawTable<'premiums'> & { bel
 );
 isUsedAs<LoanBalance[]>(stored<typeof storedLoanBalances>());
 isUsedAs<OpeningBalance>(stored<typeof storedOpeningBalance>());
-isUsedAs<PaidSpan & { ruleDifference?: PaidSpan['paid'] }>(stored<typeof storedPaidSpan>());
+isUsedAs<PaidSpan>(stored<typeof storedPaidSpan>());
 isUsedAs<PayslipLine[]>(stored<typeof storedLines>());
 isUsedAs<PayslipTerms>(stored<typeof storedPayslipTerms>());
 isUsedAs<Problem[]>(stored<typeof storedProblems>());

@@ -62,6 +62,8 @@ export interface TimeSpan extends DateRange {
 export interface PaidSpan extends TimeSpan {
   paid: PayParts;
   closes: Minute;
+  /** How a later release's rules price these days differently, which is never made an adjustment. */
+  ruleDifference?: PayParts;
 }
 
 interface MaternityLeave extends DateRange {
