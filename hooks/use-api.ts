@@ -19,6 +19,9 @@ interface ReadOptions {
   refetchOnMount?: 'always';
 }
 
+/** For a screen that people leave open to watch. */
+export const LIVE = { refetchInterval: 20_000 };
+
 /** Reads a route. A screen that is covered by another stops reading until it shows again. */
 export function useApi<R extends Route>(route: R, input: Sent<R>, { keepPrevious, ...options }: ReadOptions = {}) {
   return useQuery<Received<R>>({
@@ -31,7 +34,7 @@ export function useApi<R extends Route>(route: R, input: Sent<R>, { keepPrevious
 }
 
 /** Reads a paged route a page at a time, for a list that grows as it scrolls. */
-export function useEndlessApi<R extends Route>(route: R, input: Sent<R> & object) {
+export function useEndlessApi<R extends Route>(route: R, input: Sent<R> & object, options?: Pick<ReadOptions, 'refetchInterval'>) {
   return useInfiniteQuery({
     queryKey: [route.path, input, 'endless'],
     queryFn: ({ pageParam }) => call(route, { ...input, offset: pageParam }) as Promise<Page<RowOf<R>>>,
@@ -40,6 +43,7 @@ export function useEndlessApi<R extends Route>(route: R, input: Sent<R> & object
       last.rows.length && offset + last.rows.length < last.total ? offset + last.rows.length : undefined,
     select: ({ pages }) => pages.flatMap((page) => page.rows),
     subscribed: useIsFocused(),
+    ...options,
   });
 }
 

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Card } from '@/components/ui/card';
 import { Row } from '@/components/ui/layout';
 import { type Emptiness, EmptyState, QueryView } from '@/components/ui/states';
-import { type RowOf, useApi } from '@/hooks/use-api';
+import { LIVE, type RowOf, useApi } from '@/hooks/use-api';
 import type { Page } from '@/shared/contract/records';
 import type { Route, Sent } from '@/shared/contract/route';
 import { ListSearch } from './list-search';
@@ -19,6 +19,8 @@ export interface PagedTableProps<R extends Route> {
   /** The controls that set `filters`. */
   toolbar?: ReactNode;
   searchable?: boolean;
+  /** Reads the rows again every few seconds. */
+  live?: boolean;
   columns: Column<RowOf<R>>[];
   onOpen?: (row: RowOf<R>) => void;
   empty: Emptiness;
@@ -39,6 +41,7 @@ export function PagedTable<R extends Route>({
   filters,
   toolbar,
   searchable = true,
+  live,
   columns,
   onOpen,
   empty,
@@ -46,7 +49,7 @@ export function PagedTable<R extends Route>({
 }: PagedTableProps<R>) {
   const { searchBox, search, sorting, offset, onSort, onMove } = useListState(label, filters);
   const ticks = useTicks(JSON.stringify([filters, search]));
-  const query = useApi(route, { ...filters, ...sorting, search, offset } as Sent<R>, { keepPrevious: true });
+  const query = useApi(route, { ...filters, ...sorting, search, offset } as Sent<R>, { keepPrevious: true, ...(live && LIVE) });
 
   return (
     <>

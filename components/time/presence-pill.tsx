@@ -12,6 +12,9 @@ const TONES: Record<Presence, Tone> = {
   on_business: 'info',
   expected: 'neutral',
   off: 'neutral',
+  suspended: 'info',
+  no_in: 'warning',
+  no_out: 'warning',
 };
 
 export function PresencePill({ presence, lateMin }: { presence: Presence; lateMin?: number }) {

@@ -1,33 +1,43 @@
 import { notifications } from '@/lib/device/notifications';
 import type { Reminder } from '@/lib/device/notifications.types';
 import type { TimeClock } from '@/shared/api/punches';
-import { instantOfMinute } from '@/shared/company-time';
-import { formatClock } from '@/shared/format';
-import { punchStateAt } from '@/shared/punch-state';
+import { instantOfMinute, type Minute, minuteOf } from '@/shared/company-time';
+import { formatTime } from '@/shared/format';
+import { type ClockDay, expectedHoursOf, punchStateAt } from '@/shared/punch-state';
 import { trueNow, useClockSync } from './clock-sync';
 
 /** Early enough to clock in on time. */
 const LEAD_MIN = 5;
 
-/** One at the start of each working day that has no clock-in yet, and one at the end of the shift being worked. */
-function remindersFor({ days, punches, faceEnrolled }: TimeClock, now: number): Reminder[] {
-  const state = punchStateAt(days, punches, now);
-  const reminders = days.flatMap((day) => {
-    const { name, start, end } = day.shift;
-    // A rest day's hours start whenever its worker does.
-    if (day.restDay) return [];
-    if (state.isIn && day === state.day)
-      return {
-        at: +instantOfMinute(day.end),
-        title: 'Time to clock out',
-        body: `${name} ends at ${formatClock(end)}.`,
-      };
-    if (!faceEnrolled || day.leaveName || day.holidayName) return [];
-    return {
-      at: +instantOfMinute(day.start - LEAD_MIN),
-      title: 'Time to clock in',
-      body: `${name} starts at ${formatClock(start)}.`,
-    };
+const timeOf = (minute: Minute) => formatTime(instantOfMinute(minute));
+
+function nameOfWork({ plan }: ClockDay, minute: Minute) {
+  const hasShift = !plan.restDay || plan.rostered;
+  return hasShift && minute >= plan.start && minute <= plan.end + plan.flexMin ? plan.shift.name : 'Overtime';
+}
+
+const toClockIn = (day: ClockDay, start: Minute): Reminder => ({
+  at: +instantOfMinute(start - LEAD_MIN),
+  title: 'Time to clock in',
+  body: `${nameOfWork(day, start)} starts ${day.plan.flexMin ? 'by' : 'at'} ${timeOf(start)}.`,
+});
+
+const toClockOut = (day: ClockDay, end: Minute): Reminder => ({
+  at: +instantOfMinute(end),
+  title: 'Time to clock out',
+  body: `${nameOfWork(day, end)} ends at ${timeOf(end)}.`,
+});
+
+/** One before each stay at work that is expected, and one at the end of the stay that is under way. */
+function remindersFor(timeClock: TimeClock, now: number): Reminder[] {
+  const state = punchStateAt(timeClock, now);
+  const reminders = state.days.flatMap((day) => {
+    const stays = expectedHoursOf(day);
+    const underWay = state.isIn && day === state.day ? stays.find(([, end]) => end > minuteOf(now)) : undefined;
+    return stays.flatMap((stay) => {
+      if (stay === underWay) return toClockOut(day, stay[1]);
+      return timeClock.faceEnrolled ? toClockIn(day, stay[0]) : [];
+    });
   });
   return reminders.filter(({ at }) => at > now);
 }

@@ -2,12 +2,13 @@ import { callAs } from '@/lib/api';
 import { lastSeenBy, remember } from '@/lib/last-seen';
 import type { Session } from '@/shared/api/auth';
 import { type Punch, punchApi, type TimeClock } from '@/shared/api/punches';
+import { byTime } from '@/shared/punch-state';
 import { recordSync } from './clock-sync';
 import { asWaitingPunch, type QueuedPunch } from './outbox';
 
 function withPunches(timeClock: TimeClock, punches: Punch[]): TimeClock {
   const latestById = new Map(punches.map((punch) => [punch.id, punch]));
-  return { ...timeClock, punches: [...latestById.values()].sort((a, b) => Date.parse(a.at) - Date.parse(b.at)) };
+  return { ...timeClock, punches: [...latestById.values()].sort(byTime) };
 }
 
 /** Where the server already knows a queued punch, its word wins. */

@@ -27,6 +27,11 @@ export const PRESENCES = {
   on_business: 'Official business',
   expected: 'Due later',
   off: 'Day off',
+  suspended: 'Work suspended',
+  /** The day has only an out. */
+  no_in: 'No clock-in',
+  /** Still clocked in, an hour after an earlier date's hours. */
+  no_out: 'Not clocked out',
 };
 export type Presence = keyof typeof PRESENCES;
 

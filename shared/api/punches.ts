@@ -7,6 +7,7 @@ import { officeFields, place } from './offices';
 
 export const PUNCH_TYPES = { in: 'Clock In', out: 'Clock Out' };
 export type PunchType = keyof typeof PUNCH_TYPES;
+export const BREAK_PUNCHES: Record<PunchType, string> = { out: 'Start break', in: 'End break' };
 /** On the server, `pending_sync` is a stored punch whose face check has yet to finish. */
 export const PUNCH_STATUSES = { accepted: 'Accepted', rejected: 'Rejected', pending_sync: 'Waiting', voided: 'Voided' };
 export const PUNCH_SOURCES = { phone: 'Phone', browser: 'Browser', hr: 'Entered by HR', terminal: 'Terminal' };
@@ -99,6 +100,54 @@ export const punch = z.object({
 });
 export type Punch = z.input<typeof punch>;
 
+/** Minutes since 1970 on the company's clock. */
+const minute = z.number();
+const spans = z.array(z.tuple([minute, minute]).readonly());
+const hours = z.object({ start: clockTime, end: clockTime });
+
+/** What is optional is always sent, but a phone may hold a reply from before release 1.2. */
+const clockDay = z.object({
+  date: calendarDate,
+  shift: hours.extend({
+    name: z.string(),
+    latestStart: clockTime.nullish(),
+    breakMin: z.number().optional(),
+    /** The two parts of a split shift. */
+    parts: z.array(hours).nullish(),
+  }),
+  restDay: z.boolean(),
+  holidayName: z.string().nullable(),
+  leaveName: z.string().nullable(),
+  opens: minute,
+  start: minute,
+  end: minute,
+  closes: minute,
+  /** The shift, unless it is a rest day, and approved overtime. Punches are paired by it. */
+  due: spans.optional(),
+  /** The punches that requests, or an exemption, give the day. A missed punch is here from when it is filed. */
+  added: z
+    .array(
+      z.object({
+        id: z.string(),
+        type: oneOf(PUNCH_TYPES),
+        at: minute,
+        addedBy: z.enum(['missed_punch', 'ob', 'exempt', 'handover']).optional(),
+        pending: z.boolean(),
+      }),
+    )
+    .optional(),
+  /** When to be clocked in, after holidays, leave, official business and suspensions. A flexible shift is at its latest. */
+  expected: spans.optional(),
+  /** Null if nobody waits for the person, also while leave or official business for the day is pending. */
+  arrival: z.object({ dueAt: minute, lateFrom: minute }).nullish(),
+  flexMin: z.number().optional(),
+  gapsUnpaid: z.boolean().optional(),
+  rostered: z.boolean().optional(),
+  rosteredOfficeName: z.string().nullish(),
+  /** An end is null where it lies outside the shift. */
+  suspensions: z.array(z.object({ reason: z.string(), from: minute.nullable(), to: minute.nullable() })).optional(),
+});
+
 /** All that the app needs to show the punch state and check the zone, offline too. */
 const timeClock = z.object({
   serverTime: instant,
@@ -110,21 +159,11 @@ const timeClock = z.object({
   /** Unused ones, while any office asks this person for a head turn. Each such punch spends the first. */
   headTurns: z.array(headTurn).optional(),
   offices: z.array(officeFields.omit({ wageRegion: true }).extend({ id, headTurn: z.boolean().optional() })),
-  days: z.array(
-    z.object({
-      date: calendarDate,
-      shift: z.object({ name: z.string(), start: clockTime, end: clockTime }),
-      restDay: z.boolean(),
-      holidayName: z.string().nullable(),
-      leaveName: z.string().nullable(),
-      /** Minutes since 1970 on the company's clock. */
-      opens: z.number(),
-      start: z.number(),
-      end: z.number(),
-      closes: z.number(),
-    }),
-  ),
-  punches: z.array(punch),
+  hiredOn: calendarDate.optional(),
+  separatedOn: calendarDate.nullish(),
+  days: z.array(clockDay),
+  /** `withHr` marks a rejected one that HR has been asked to accept, and has not answered. */
+  punches: z.array(punch.extend({ withHr: z.boolean().optional() })),
 });
 export type TimeClock = z.input<typeof timeClock>;
 

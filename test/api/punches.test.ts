@@ -1,12 +1,15 @@
 import { expect, test } from 'vitest';
 import { punches } from '@/server/db/schema/punches';
 import { holidayApi } from '@/shared/api/holidays';
+import { punchReviewApi } from '@/shared/api/punch-review';
 import { punchApi } from '@/shared/api/punches';
+import { requestApi } from '@/shared/api/requests';
 import { timeRecordApi } from '@/shared/api/time-records';
 import { DAY_MS } from '@/shared/calendar';
 import { placeNorthOf } from '@/shared/geofence';
+import { punchStateAt } from '@/shared/punch-state';
 import { refusalOf, serverForTests } from '@/test/support/api';
-import { MAKATI, setUpCompany } from '@/test/support/company';
+import { MAKATI, manila, setUpCompany } from '@/test/support/company';
 import { faces } from '@/test/support/faces';
 
 const server = serverForTests();
@@ -73,4 +76,27 @@ test('the time clock names a holiday that is a day off, and no special working d
 test('the time clock says who is exempt from punching', async () => {
   const { call } = await (await setUpCompany(server)).hire({ punchExempt: true });
   expect(await call(punchApi.timeClock, {})).toMatchObject({ punchExempt: true });
+});
+
+const stateAtFive = async (employee) =>
+  punchStateAt(await employee.call(punchApi.timeClock, {}), manila('2026-06-01 17:01'));
+
+test('a rejected in counts towards Clock Out while HR has it', async () => {
+  const { hr, hire } = await setUpCompany(server);
+  const ana = await hire({ face: faces.own });
+  const { id } = await ana.punch({ of: faces.nobody });
+  expect(await stateAtFive(ana)).toMatchObject({ next: 'in', overdue: true });
+  await ana.call(punchReviewApi.appeal, { id });
+  expect(await stateAtFive(ana)).toMatchObject({ next: 'out', overdue: false, lastPunch: { waitsFor: 'hr' } });
+  await hr(punchReviewApi.uphold, { id });
+  expect(await stateAtFive(ana)).toMatchObject({ next: 'in', overdue: true });
+});
+
+test('a missed in counts towards Clock Out from when it is filed until it is withdrawn', async () => {
+  const ana = await (await setUpCompany(server)).hire();
+  server.clock.set(manila('2026-06-01 10:00'));
+  const { id } = await ana.call(requestApi.file, { type: 'missed_punch', dateFrom: '2026-06-01', timeFrom: '08:00', reason: 'Flat battery' });
+  expect(await stateAtFive(ana)).toMatchObject({ next: 'out', lastPunch: { waitsFor: 'approval' } });
+  await ana.call(requestApi.cancel, { id });
+  expect(await stateAtFive(ana)).toMatchObject({ next: 'in', overdue: true });
 });

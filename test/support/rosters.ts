@@ -7,3 +7,14 @@ export const ALL_DAY = shiftOf('08:00', '08:00');
 
 /** With no shift, a rest day. */
 export const rostered = (day, shift?, fields = {}) => ({ date: june(day), shift, restDay: !shift, ...fields });
+
+export const suspended = (day, fields = {}) => ({
+  officeIds: [],
+  dateFrom: june(day),
+  dateTo: june(day),
+  timeFrom: null,
+  timeTo: null,
+  paid: false,
+  reason: 'Typhoon',
+  ...fields,
+});

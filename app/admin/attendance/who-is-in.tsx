@@ -14,10 +14,11 @@ export function WhoIsInScreen({ route }: StaticScreenProps<{ presence?: Presence
   const { navigate } = useNavigation();
   const presence = route.params?.presence;
   return (
-    <Screen back wide eyebrow="Attendance" title="Who is in" subtitle="Each person, on their current shift.">
+    <Screen back wide eyebrow="Attendance" title="Who is in" subtitle="Each person, on their current shift. It updates by itself.">
       <PagedTable
         route={attendanceApi.now}
         label="people"
+        live
         filters={{ presence }}
         toolbar={<OptionFilter name="presence" label="Status" placeholder="Everyone" options={GROUPS} />}
         onOpen={({ id, date }) => navigate('AttendanceDay', { employeeId: id, date })}

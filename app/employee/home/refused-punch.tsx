@@ -5,17 +5,18 @@ import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Row } from '@/components/ui/layout';
 import { useAction } from '@/hooks/use-api';
-import { useLastSeen } from '@/lib/last-seen';
-import { type QueuedPunch, removeQueued, trueTimeOf } from '@/lib/punch/outbox';
+import { useKnownTimeClock } from '@/hooks/use-time-clock';
+import { asWaitingPunch, type QueuedPunch, removeQueued, trueTimeOf } from '@/lib/punch/outbox';
 import { sendRefusedAgain } from '@/lib/punch/send';
-import { clockAt, dateAt, minuteOf } from '@/shared/company-time';
+import { daysBetween } from '@/shared/calendar';
+import { clockAt, dateAt } from '@/shared/company-time';
 import { formatInstant } from '@/shared/format';
-import { nearestDay } from '@/shared/shift-day';
+import { placeOfPunch } from '@/shared/punch-state';
 
 export function RefusedPunch({ punch }: { punch: QueuedPunch }) {
   const { navigate } = useNavigation();
-  const { days = [], punches = [] } = useLastSeen('timeClock') ?? {};
-  const stored = punches.find(({ id }) => id === punch.id);
+  const timeClock = useKnownTimeClock() ?? { days: [], punches: [] };
+  const stored = timeClock.punches.find(({ id }) => id === punch.id);
   // With a changed clock the server holds it under the time that it arrived, which is not the time to ask HR for.
   const mayAppeal = stored?.status === 'rejected' && stored.rejectReason !== 'clock_changed';
   const acceptedByHr = stored?.status === 'accepted' && !!punch.refusal;
@@ -33,13 +34,15 @@ export function RefusedPunch({ punch }: { punch: QueuedPunch }) {
   });
   if (!punch.refusal) return null;
 
-  const [at, { type }] = [trueTimeOf(punch), punch.facts];
-  const fileMissedPunch = () =>
-    navigate('FileRequest', {
-      type: 'missed_punch',
-      dateFrom: nearestDay(days, minuteOf(at), type === 'in' ? 'start' : 'end')?.date ?? dateAt(at),
-      [type === 'in' ? 'timeFrom' : 'timeTo']: clockAt(at),
-    });
+  const at = trueTimeOf(punch);
+  const { type } = punch.facts;
+  function fileMissedPunch() {
+    const { date } = placeOfPunch(timeClock, asWaitingPunch(punch));
+    const time = clockAt(at);
+    const day = daysBetween(date, dateAt(at));
+    const times = type === 'in' ? { timeFrom: time, dayFrom: day } : { timeTo: time, dayTo: day };
+    navigate('FileRequest', { type: 'missed_punch', dateFrom: date, ...times });
+  }
   return (
     <Banner
       tone="danger"

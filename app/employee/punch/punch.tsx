@@ -6,7 +6,7 @@ import { Screen } from '@/components/ui/screen';
 import { EmptyState, QueryView } from '@/components/ui/states';
 import { usePunchFlow } from '@/hooks/use-punch-flow';
 import { useTimeClock } from '@/hooks/use-time-clock';
-import { PUNCH_TYPES, type PunchType, type TimeClock } from '@/shared/api/punches';
+import { BREAK_PUNCHES, PUNCH_TYPES, type PunchType, type TimeClock } from '@/shared/api/punches';
 import { ObstacleCard } from './obstacle';
 import { describePlace, Locating, WayToZone } from './place';
 import { Rejection, Result } from './result';
@@ -40,18 +40,19 @@ function Flow({ type, timeClock }: { type: PunchType; timeClock: TimeClock }) {
       return (
         <Result
           punch={step.punch}
-          officeName={timeClock.offices.find(({ id }) => id === step.punch.officeId)?.name}
+          timeClock={timeClock}
           onRetry={restart}
         />
       );
   }
 }
 
-export function PunchScreen({ route }: StaticScreenProps<{ type: PunchType }>) {
+export function PunchScreen({ route }: StaticScreenProps<{ type: PunchType; purpose?: 'break' }>) {
   // A typed address can hold anything.
   const type = route.params.type === 'out' ? 'out' : 'in';
+  const titles = route.params.purpose === 'break' ? BREAK_PUNCHES : PUNCH_TYPES;
   return (
-    <Screen back eyebrow="Time clock" title={PUNCH_TYPES[type]}>
+    <Screen back eyebrow="Time clock" title={titles[type]}>
       <QueryView query={useTimeClock()}>{(timeClock) => <Flow type={type} timeClock={timeClock} />}</QueryView>
     </Screen>
   );

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { SendToHr } from '@/components/punch/send-to-hr';
+import { UncountedNotice } from '@/components/punch/uncounted-notice';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
@@ -11,7 +12,7 @@ import { EmptyState } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { useLatestAnswer, useOwnQueue } from '@/hooks/use-outbox';
 import { HOLD_UPS } from '@/lib/punch/outbox';
-import { type Punch, REJECT_REASONS, type RejectReason } from '@/shared/api/punches';
+import { type Punch, REJECT_REASONS, type RejectReason, type TimeClock } from '@/shared/api/punches';
 import { formatTime } from '@/shared/format';
 
 interface RejectionProps {
@@ -46,11 +47,11 @@ export function Rejection({ reason, detail, punchId, onRetry, children }: Reject
 
 export function Result({
   punch: sent,
-  officeName,
+  timeClock,
   onRetry,
 }: {
   punch: Punch;
-  officeName: string | undefined;
+  timeClock: TimeClock;
   onRetry: (after: RejectReason) => void;
 }) {
   const { goBack } = useNavigation();
@@ -58,6 +59,7 @@ export function Result({
   const holdUp = useOwnQueue().find(({ id }) => id === sent.id)?.holdUp;
   if (punch.status === 'rejected' && punch.rejectReason)
     return <Rejection reason={punch.rejectReason} punchId={punch.id} onRetry={onRetry} />;
+  const officeName = timeClock.offices.find(({ id }) => id === punch.officeId)?.name;
   const time = (
     <OneLine variant="timer" align="center" color="primaryText">
       {formatTime(punch.at)}
@@ -83,6 +85,7 @@ export function Result({
           {time}
         </EmptyState>
       )}
+      <UncountedNotice timeClock={timeClock} punch={punch} />
       <Button size="clock" label="Done" onPress={goBack} />
     </Card>
   );

@@ -6,7 +6,7 @@ import { SearchInput } from '@/components/ui/input';
 import { ListScreen } from '@/components/ui/list-screen';
 import { ListRow } from '@/components/ui/rows';
 import { SideScroll } from '@/components/ui/side-scroll';
-import { type RowOf, useEndlessApi } from '@/hooks/use-api';
+import { LIVE, type RowOf, useEndlessApi } from '@/hooks/use-api';
 import { useDebounced } from '@/hooks/use-debounced';
 import { type Presence, PRESENCES } from '@/shared/api/attendance';
 import { teamApi } from '@/shared/api/team';
@@ -26,7 +26,7 @@ export function TeamScreen() {
   const [typed, setTyped] = useState('');
   const [wanted, setWanted] = useState<Presence>();
   const search = useDebounced(typed) || undefined;
-  const query = useEndlessApi(teamApi.today, { search, limit: TEAM_PAGE });
+  const query = useEndlessApi(teamApi.today, { search, limit: TEAM_PAGE }, LIVE);
   const groups = groupBy(query.hasNextPage ? [] : (query.data ?? []), ({ now }) => now?.presence);
   const chosen = wanted && groups.has(wanted) ? wanted : undefined;
   const counts = optionsOf(PRESENCES).flatMap(({ value, label }) =>

@@ -3,7 +3,7 @@ import { payGroups } from '@/server/db/schema/pay-groups';
 import { matchingPeople, onStaffIn } from '@/server/features/schedules/people';
 import { instantOrNull } from '@/server/features/time-records/present';
 import { handle } from '@/server/http/handler';
-import { daysAround, presenceAt } from '@/server/rules/attendance/presence';
+import { presenceAt, presenceRange } from '@/server/rules/attendance/presence';
 import type { Context } from '@/server/services/context';
 import { attendanceApi, type CompanyPresence, type Presence, PRESENCES } from '@/shared/api/attendance';
 import { addDays, type CalendarDate, datesIn } from '@/shared/calendar';
@@ -19,7 +19,7 @@ const CHART_DAYS = 7;
 export function recentDays({ clock }: Pick<Context, 'clock'>) {
   const now = minuteOf(clock.now());
   const date = dateOfMinute(now);
-  const range = { start: addDays(date, 1 - CHART_DAYS), end: daysAround(date).end };
+  const range = { start: addDays(date, 1 - CHART_DAYS), end: presenceRange(date).end };
   return { now, date, range, who: onStaffIn(range) };
 }
 
@@ -60,7 +60,7 @@ export const presenceHandler = handle(attendanceApi.now, async (context) => {
   const who = and(onStaff, matchingPeople(db, input));
   const staff = await inNameOrder(db, readSummaries(db, { who, range, now }, ['presenceNow']));
   const listed = staff.filter(({ presenceNow }) => isListedUnder(input.presence, presenceNow));
-  const rows = (await loadPageOf(db, listed, input, daysAround(date), now)).flatMap(({ employee, days }) => {
+  const rows = (await loadPageOf(db, listed, input, presenceRange(date), now)).flatMap(({ employee, days }) => {
     const current = presenceAt(days, now);
     return current ? { ...current.day.record, ...current, ...employee, firstIn: instantOrNull(current.firstIn) } : [];
   });

@@ -26,6 +26,9 @@ export const PRESENCE_LETTERS: Record<Presence, string> = {
   on_business: 'b',
   expected: 'e',
   off: 'o',
+  suspended: 's',
+  no_in: 'x',
+  no_out: 'y',
 };
 const NOT_EMPLOYED = '-';
 

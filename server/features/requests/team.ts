@@ -7,7 +7,7 @@ import { onStaffIn, pageOfPeople } from '@/server/features/schedules/people';
 import { loadAttendance } from '@/server/features/time-records/attendance';
 import { instantOrNull } from '@/server/features/time-records/present';
 import { handle } from '@/server/http/handler';
-import { daysAround, presenceAt } from '@/server/rules/attendance/presence';
+import { presenceAt, presenceRange } from '@/server/rules/attendance/presence';
 import { today } from '@/server/services/context';
 import { teamApi } from '@/shared/api/team';
 import { minuteOf } from '@/shared/company-time';
@@ -41,7 +41,8 @@ async function onTeamOf(db: Db, approverId: string) {
 
 export const teamHandler = handle(teamApi.today, async (context) => {
   const { db, actor, input } = context;
-  const [date, now] = [today(context), minuteOf(context.clock.now())];
+  const date = today(context);
+  const now = minuteOf(context.clock.now());
   const where = and(
     onStaffIn({ start: date, end: date }),
     ne(employees.id, actor.employeeId),
@@ -49,7 +50,7 @@ export const teamHandler = handle(teamApi.today, async (context) => {
     matching(input.search, employeeSearchColumns),
   );
   const { people, total } = await pageOfPeople(db, where, input);
-  const rows = (await loadAttendance(db, people, daysAround(date), now)).map(({ employee, days }) => {
+  const rows = (await loadAttendance(db, people, presenceRange(date), now)).map(({ employee, days }) => {
     const current = presenceAt(days, now);
     return {
       ...employee,

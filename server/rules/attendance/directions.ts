@@ -1,7 +1,7 @@
 import type { PunchType } from '@/shared/api/punches';
-import { LONG_BREAK_OVER_MIN } from '@/shared/api/shifts';
 import { overlapOf, type Span, span, subtract, unite } from '@/shared/attendance/spans';
 import { DAY_MIN, type Minute } from '@/shared/company-time';
+import { staysOf } from './expected-time';
 import { shiftMovedBy } from './shift-owed';
 import type { DayPlan } from './types';
 
@@ -38,17 +38,15 @@ interface Expectation {
 function expectationsOf(plans: DayPlan[]) {
   const expected: ByType<Expectation[]> = { in: [], out: [] };
   for (const plan of plans) {
-    const { start, end, unpaidBreak } = shiftMovedBy(plan, 0);
-    const aroundBreak = subtract(span(start, end), unpaidBreak);
-    const shift = plan.terms.breakMin > LONG_BREAK_OVER_MIN ? aroundBreak : span(start, end);
+    const shift = shiftMovedBy(plan, 0);
     const expect = (stays: Span[], furtherMin: number) => {
       for (const [from, to] of stays) {
         expected.in.push({ from, to: from + plan.flexMin, furtherMin });
         expected.out.push({ from: to, to: to + plan.flexMin, furtherMin });
       }
     };
-    expect(unite(plan.restDay && !plan.rostered ? [] : shift, plan.approvedOvertime), 0);
-    expect(aroundBreak, LESS_EXPECTED_MIN);
+    expect(unite(plan.restDay && !plan.rostered ? [] : staysOf(plan, shift), plan.approvedOvertime), 0);
+    expect(subtract(span(shift.start, shift.end), shift.unpaidBreak), LESS_EXPECTED_MIN);
   }
   return expected;
 }

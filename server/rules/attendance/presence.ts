@@ -1,79 +1,100 @@
 import type { Presence } from '@/shared/api/attendance';
+import { isUnclocked } from '@/shared/attendance/clocked-time';
+import { currentDay, endOfWork } from '@/shared/attendance/current-day';
+import { NEIGHBOURING_DAYS } from '@/shared/attendance/pairing';
+import { overlapOf, type Span } from '@/shared/attendance/spans';
 import { addDays, type CalendarDate, type DateRange } from '@/shared/calendar';
 import { dateOfMinute, type Minute, nextMinuteShowing } from '@/shared/company-time';
-import { shiftOwed } from './shift-owed';
+import { expectedTimeOf, isOnLeave } from './expected-time';
 import { suspendedTimeAt } from './suspension';
-import type { AttendanceDay, DayPlan } from './types';
+import type { AttendanceDay } from './types';
 import { lateMinutes } from './worked-time';
 
-/** The first minute at which a clock-in on a workday is late. */
-const lateFrom = (plan: DayPlan): Minute => shiftOwed(plan, null).start + plan.terms.graceMin + 1;
+/** So long after an earlier date's hours, how someone arrived for them is no longer the news. */
+const OUT_OVERDUE_AFTER_MIN = 60;
 
-export interface DayPresence {
-  day: AttendanceDay;
+interface DayPresence {
   presence: Presence;
-  clockedIn: boolean;
   firstIn: Minute | null;
   /** Known from the clock-in, where the time record waits for the clock-out. */
   lateMin: number;
+}
+
+const covers = (spans: Span[], minute: Minute) => overlapOf(spans, minute, minute + 1) > 0;
+
+function presenceBeforeArrival(day: AttendanceDay, now: Minute): Presence {
+  if (day.record.exceptions.includes('absent')) return 'absent';
+  const { planned, suspended, arrival } = expectedTimeOf(day);
+  const stillInTime = arrival && now < arrival.lateFrom;
+  if (!stillInTime && day.punches.some(({ at }) => at <= now)) return 'no_in';
+  if (!planned.length) return 'off';
+  if (!arrival || covers(suspended, Math.min(now, planned.at(-1)![1] - 1))) return 'suspended';
+  return stillInTime ? 'expected' : 'not_in';
 }
 
 /** How one shift day stands at `now`. */
 export function presenceOn(day: AttendanceDay, now: Minute): DayPresence {
   const { plan, record } = day;
   // Requests and exemption add their punches ahead of time.
-  const made = day.punches.filter(({ at }) => at <= now);
-  const arrival = made.find(({ type }) => type === 'in');
+  const ins = day.punches.filter(({ type, at }) => type === 'in' && at <= now);
+  const firstIn = ins[0]?.at ?? null;
+  if (isOnLeave(day)) return { presence: 'on_leave', firstIn, lateMin: 0 };
+  if (firstIn === null) return { presence: presenceBeforeArrival(day, now), firstIn, lateMin: 0 };
   const lateMin =
-    arrival && record.hours && !record.leave?.wholeDay
-      ? lateMinutes(plan, record.hours[0], arrival.at, suspendedTimeAt(plan, record.officeId))
-      : 0;
-
-  function presence(): Presence {
-    if (record.leave?.wholeDay) return 'on_leave';
-    if (arrival?.addedBy === 'ob') return 'on_business';
-    if (made.length) return lateMin ? 'late' : 'in';
-    if (!plan.workday) return 'off';
-    if (record.exceptions.includes('absent')) return 'absent';
-    return now < lateFrom(plan) ? 'expected' : 'not_in';
-  }
-
-  return {
-    day,
-    lateMin,
-    presence: presence(),
-    firstIn: arrival?.at ?? null,
-    clockedIn: made.at(-1)?.type === 'in' && now <= day.closes,
-  };
+    record.hours && (plan.workday || plan.rostered)
+      ? lateMinutes(plan, record.hours[0], firstIn, suspendedTimeAt(plan, record.officeId))
+      : record.lateMin;
+  const onBusiness = ins.at(-1)!.addedBy === 'ob' && (ins.every(isUnclocked) || covers(plan.unclocked, now));
+  return { presence: onBusiness ? 'on_business' : lateMin ? 'late' : 'in', firstIn, lateMin };
 }
 
-/** The days that `presenceAt` needs. */
-export const daysAround = (today: CalendarDate): DateRange => ({ start: addDays(today, -1), end: addDays(today, 1) });
+export const daysAround = (date: CalendarDate): DateRange => ({ start: addDays(date, -1), end: addDays(date, 1) });
 
-/**
- * Where someone is now: on the day they are clocked in on, or last night's shift while it lasts, or else today's.
- * Undefined for someone with no shift, or not employed on that day.
- */
-export function presenceAt(days: AttendanceDay[], now: Minute): DayPresence | undefined {
-  const today = dateOfMinute(now);
-  const open = days
-    .filter(({ plan, closes }) => plan.employed && (plan.date >= today || now <= closes))
-    .map((day) => presenceOn(day, now));
-  return (
-    open.findLast(({ clockedIn }) => clockedIn) ??
-    open.find(({ day: { plan } }) => plan.date === today || (plan.date < today && plan.workday && now < plan.end))
-  );
+/** The days that `presenceAt` needs. */
+export const presenceRange = (today: CalendarDate): DateRange => ({
+  start: addDays(today, -NEIGHBOURING_DAYS),
+  end: addDays(today, 1),
+});
+
+/** Official business that runs to the end of the day's work stands in for the out. */
+function endedOnBusiness(day: AttendanceDay, timeIn: Minute, now: Minute) {
+  const end = day.plan.unclocked.at(-1)?.[1] ?? -Infinity;
+  return end > timeIn && end <= now && end >= endOfWork(day);
+}
+
+const employedDays = (days: AttendanceDay[]) => days.filter(({ plan }) => plan.employed);
+
+/** Where someone is, on the day that they are on now. Undefined for someone with no shift, or not employed on that day. */
+export function presenceAt(days: AttendanceDay[], now: Minute): (DayPresence & { day: AttendanceDay; clockedIn: boolean }) | undefined {
+  const { day, stay } = currentDay(employedDays(days), now);
+  if (!day) return undefined;
+  const standing = { ...presenceOn(day, now), day, clockedIn: true };
+  if (!stay || endedOnBusiness(day, stay.from, now)) return { ...standing, clockedIn: covers(day.plan.unclocked, now) };
+  if (day.plan.date < dateOfMinute(now) && now >= stay.dueOut + OUT_OVERDUE_AFTER_MIN)
+    return { ...standing, presence: 'no_out' };
+  // A clock-in outside the day's window is not the day's, but the person is at work.
+  const onlyStray = standing.firstIn === null && standing.presence !== 'on_leave';
+  return onlyStray ? { ...standing, presence: 'in', firstIn: stay.from } : standing;
+}
+
+function changesOn(day: AttendanceDay, next: AttendanceDay | undefined, now: Minute): Minute[] {
+  const { plan, punches, strays, closes, record } = day;
+  const moments = [...punches, ...strays].map(({ at }) => at);
+  if (closes < now) return moments;
+  const end = endOfWork(day);
+  if (end > now && (dateOfMinute(end) > plan.date || (next && end >= next.plan.opens))) moments.push(end);
+  if (dateOfMinute(plan.opens) < plan.date) moments.push(plan.opens);
+  if (punches.at(-1)?.type !== 'out' || !record.stretches.length) moments.push(closes + 1);
+  if (punches.some(({ type, at }) => type === 'in' && at <= now)) return moments;
+  const { arrival, suspended } = expectedTimeOf(day);
+  return [...moments, ...suspended.flat(), arrival?.lateFrom ?? Infinity];
 }
 
 /** The first minute at which time alone can change these days' presence or exceptions. */
 export function nextChangeAfter(days: AttendanceDay[], now: Minute): Minute {
-  const moments = [nextMinuteShowing('00:00', now + 1)];
-  for (const { plan, punches, closes } of days) {
-    if (closes < now) continue;
-    moments.push(...punches.map(({ at }) => at));
-    if (dateOfMinute(plan.end) > plan.date) moments.push(plan.end);
-    if (punches.at(-1)?.type !== 'out') moments.push(closes + 1);
-    if (plan.workday && !punches.some(({ at }) => at <= now)) moments.push(lateFrom(plan));
-  }
-  return Math.min(...moments.filter((moment) => moment > now));
+  const moments = days.flatMap((day, index) => changesOn(day, days[index + 1], now));
+  const { stay } = currentDay(employedDays(days), now);
+  if (stay) moments.push(stay.until + 1);
+  if (stay?.day && stay.day.plan.date < dateOfMinute(now)) moments.push(stay.dueOut + OUT_OVERDUE_AFTER_MIN);
+  return Math.min(nextMinuteShowing('00:00', now + 1), ...moments.filter((moment) => moment > now));
 }

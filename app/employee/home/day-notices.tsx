@@ -1,0 +1,61 @@
+import { useNavigation } from '@react-navigation/native';
+import { UncountedNotice } from '@/components/punch/uncounted-notice';
+import { Banner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
+import { Row } from '@/components/ui/layout';
+import type { TimeClock } from '@/shared/api/punches';
+import { type CalendarDate, DAY_MS, daysBetween } from '@/shared/calendar';
+import { clockOf, dateOfMinute, type Minute } from '@/shared/company-time';
+import { formatClock } from '@/shared/format';
+import type { ClockDay, PunchState } from '@/shared/punch-state';
+
+function SuspensionNotice({ reason, from, to }: ClockDay['plan']['suspensions'][number]) {
+  const starting = from === null ? '' : ` from ${formatClock(clockOf(from))}`;
+  const ending = to === null ? '' : ` until ${formatClock(clockOf(to))}`;
+  return (
+    <Banner
+      title={`Work is suspended${starting}${ending}`}
+      message={`${reason}\nThat time is not counted as absence, lateness or undertime.`}
+    />
+  );
+}
+
+function OverdueNotice({ date, dueAt }: { date: CalendarDate; dueAt: Minute }) {
+  const { navigate } = useNavigation();
+  const missedIn = { timeFrom: clockOf(dueAt), dayFrom: daysBetween(date, dateOfMinute(dueAt)) };
+  return (
+    <Banner
+      tone="warning"
+      title={`No clock-in for ${formatClock(missedIn.timeFrom)}`}
+      message="If you have been at work, file the punch that you missed. If you have just arrived, clock in."
+    >
+      <Row wrap gap={6}>
+        <Button
+          kind="secondary"
+          size="small"
+          label="File missed clock-in"
+          onPress={() => navigate('FileRequest', { type: 'missed_punch', dateFrom: date, ...missedIn })}
+        />
+        <Button
+          kind="secondary"
+          size="small"
+          label="Ask for leave"
+          onPress={() => navigate('FileRequest', { type: 'leave', dateFrom: date })}
+        />
+      </Row>
+    </Banner>
+  );
+}
+
+/** What is amiss, or out of the ordinary, on the day that the employee is on. */
+export function DayNotices({ timeClock, state, now }: { timeClock: TimeClock; state: PunchState; now: number }) {
+  const plan = state.day?.plan;
+  const latest = timeClock.punches.find(({ id, at }) => id === state.lastPunch?.id && now - Date.parse(at) < DAY_MS);
+  return (
+    <>
+      {plan?.suspensions.map((suspension, index) => <SuspensionNotice key={index} {...suspension} />)}
+      {latest && <UncountedNotice timeClock={timeClock} punch={latest} />}
+      {state.overdue && timeClock.faceEnrolled && plan?.arrival && <OverdueNotice date={plan.date} dueAt={plan.arrival.dueAt} />}
+    </>
+  );
+}
