@@ -34,7 +34,11 @@ export function useApi<R extends Route>(route: R, input: Sent<R>, { keepPrevious
 }
 
 /** Reads a paged route a page at a time, for a list that grows as it scrolls. */
-export function useEndlessApi<R extends Route>(route: R, input: Sent<R> & object, options?: Pick<ReadOptions, 'refetchInterval'>) {
+export function useEndlessApi<R extends Route>(
+  route: R,
+  input: Sent<R> & object,
+  options?: Pick<ReadOptions, 'refetchInterval'>,
+) {
   return useInfiniteQuery({
     queryKey: [route.path, input, 'endless'],
     queryFn: ({ pageParam }) => call(route, { ...input, offset: pageParam }) as Promise<Page<RowOf<R>>>,

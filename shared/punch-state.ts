@@ -34,7 +34,13 @@ const mayCount = ({ status, withHr }: TimeClock['punches'][number]) =>
 function pair(timeClock: KnownClock) {
   const made = timeClock.punches
     .filter(mayCount)
-    .map(({ id, type, at, withHr }): ClockPunch => ({ id, type, at: minuteOf(at), instant: at, waitsFor: withHr ? 'hr' : undefined }));
+    .map(({ id, type, at, withHr }): ClockPunch => ({
+      id,
+      type,
+      at: minuteOf(at),
+      instant: at,
+      waitsFor: withHr ? 'hr' : undefined,
+    }));
   const days: ClockDay[] = pairPunches(timeClock.days.map(completed), made);
   return { days, made };
 }
@@ -43,7 +49,11 @@ const missedPunchesOf = (days: ClockDay[], now: Minute) =>
   days
     .flatMap(({ plan }) => plan.added)
     .filter(({ addedBy, at }) => addedBy === 'missed_punch' && at <= now)
-    .map((punch): ClockPunch => ({ ...punch, instant: instantOfMinute(punch.at), waitsFor: punch.pending ? 'approval' : undefined }));
+    .map((punch): ClockPunch => ({
+      ...punch,
+      instant: instantOfMinute(punch.at),
+      waitsFor: punch.pending ? 'approval' : undefined,
+    }));
 
 /** When the person is to be clocked in. A flexible shift is at its latest until a first in moves it. */
 export function expectedHoursOf({ plan: { expected, flexMin, arrival }, punches }: ClockDay): Span[] {

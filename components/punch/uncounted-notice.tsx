@@ -8,10 +8,12 @@ import { placeOfPunch, type UncountedReason } from '@/shared/punch-state';
 
 const EXPLANATIONS: Record<UncountedReason, (timeClock: TimeClock) => string> = {
   no_shift: () => 'You have no shift. It is kept, and counts once HR gives you one that it fits.',
-  before_hire: ({ hiredOn }) => `Your first day is ${formatDay(hiredOn!)}. If you have started, ask HR to correct that date.`,
+  before_hire: ({ hiredOn }) =>
+    `Your first day is ${formatDay(hiredOn!)}. If you have started, ask HR to correct that date.`,
   after_last_day: ({ separatedOn }) =>
     `Your last day was ${formatDay(separatedOn!)}. If you are still working, ask HR to correct that date.`,
-  fits_no_shift: () => 'It is too far from your shift’s hours. File overtime if you came early or stayed on, or ask HR to roster the shift that you worked.',
+  fits_no_shift: () =>
+    'It is too far from your shift’s hours. File overtime if you came early or stayed on, or ask HR to roster the shift that you worked.',
 };
 
 /** Why a punch that passed its checks will earn nothing. It shows nothing for one that counts. */
@@ -20,7 +22,11 @@ export function UncountedNotice({ timeClock, punch }: { timeClock: TimeClock; pu
   const { date, uncounted } = placeOfPunch(timeClock, punch);
   if (!uncounted) return null;
   return (
-    <Banner tone="warning" title={`Your clock-${punch.type} won’t count yet`} message={EXPLANATIONS[uncounted](timeClock)}>
+    <Banner
+      tone="warning"
+      title={`Your clock-${punch.type} won’t count yet`}
+      message={EXPLANATIONS[uncounted](timeClock)}
+    >
       {uncounted === 'fits_no_shift' && (
         <Row>
           <Button kind="secondary" size="small" label="Open the day" onPress={() => navigate('Day', { date })} />

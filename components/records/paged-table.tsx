@@ -49,7 +49,10 @@ export function PagedTable<R extends Route>({
 }: PagedTableProps<R>) {
   const { searchBox, search, sorting, offset, onSort, onMove } = useListState(label, filters);
   const ticks = useTicks(JSON.stringify([filters, search]));
-  const query = useApi(route, { ...filters, ...sorting, search, offset } as Sent<R>, { keepPrevious: true, ...(live && LIVE) });
+  const query = useApi(route, { ...filters, ...sorting, search, offset } as Sent<R>, {
+    keepPrevious: true,
+    ...(live && LIVE),
+  });
 
   return (
     <>

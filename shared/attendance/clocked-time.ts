@@ -17,4 +17,3 @@ export function betweenPunches(punches: DayPunch[]) {
   });
   return stretches;
 }
-

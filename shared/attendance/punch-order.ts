@@ -15,7 +15,10 @@ function collapseDuplicates(punches: readonly DayPunch[]): DayPunch[] {
 const placeInMinute = ({ addedBy, type }: DayPunch) =>
   !addedBy || addedBy === 'handover' ? 0 : type === 'in' ? 1 : -1;
 
-export const inTimeOrder = <Made extends DayPunch, Added extends DayPunch>(punches: Made[], added: readonly Added[]): (Made | Added)[] =>
+export const inTimeOrder = <Made extends DayPunch, Added extends DayPunch>(
+  punches: Made[],
+  added: readonly Added[],
+): (Made | Added)[] =>
   added.length ? [...punches, ...added].sort((a, b) => a.at - b.at || placeInMinute(a) - placeInMinute(b)) : punches;
 
 /** The punches that count, from accepted ones in time order and those that were missed and approved. */

@@ -134,11 +134,12 @@ test('taps with no key are read again once the roster is corrected, wherever the
     (await hr(punchReviewApi.get, { id })).type,
     typeIn((await hr(punchReviewApi.list, { status: 'accepted' })).rows),
     typeIn((await ana.call(punchApi.timeClock, {})).punches),
+    typeIn((await ana.call(timeRecordApi.dayOfPunch, { id })).punches),
   ];
-  expect(await shown()).toEqual(Array(3).fill('out'));
+  expect(await shown()).toEqual(Array(4).fill('out'));
 
   await rosterNights(company, '2026-06-04', '2026-06-05', '2026-06-08');
-  expect(await shown()).toEqual(Array(3).fill('in'));
+  expect(await shown()).toEqual(Array(4).fill('in'));
   for (const date of ['2026-06-04', '2026-06-05'])
     expect(await ana.call(timeRecordApi.myDay, { date })).toMatchObject({ lateMin: 0, exceptions: [] });
   expect(await storedPunches()).toEqual(stored);

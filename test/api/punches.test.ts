@@ -95,8 +95,13 @@ test('a rejected in counts towards Clock Out while HR has it', async () => {
 test('a missed in counts towards Clock Out from when it is filed until it is withdrawn', async () => {
   const ana = await (await setUpCompany(server)).hire();
   server.clock.set(manila('2026-06-01 10:00'));
-  const { id } = await ana.call(requestApi.file, { type: 'missed_punch', dateFrom: '2026-06-01', timeFrom: '08:00', reason: 'Flat battery' });
+  const { id } = await ana.call(requestApi.file, {
+    type: 'missed_punch',
+    dateFrom: '2026-06-01',
+    timeFrom: '08:00',
+    reason: 'Flat battery',
+  });
   expect(await stateAtFive(ana)).toMatchObject({ next: 'out', lastPunch: { waitsFor: 'approval' } });
-  await ana.call(requestApi.cancel, { id });
+  await ana.call(requestApi.decide, { id, action: 'cancel' });
   expect(await stateAtFive(ana)).toMatchObject({ next: 'in', overdue: true });
 });

@@ -44,7 +44,14 @@ describe('presence', () => {
     ['on a holiday', [], { holidays: [holiday(2)] }, '2 09:00', 'off', false],
     ['rostered on a holiday, before the shift', [], onGuard, '2 07:00', 'expected', false],
     ['rostered on a holiday and missing', [], onGuard, '2 09:00', 'not_in', false],
-    ['rostered on a rest day’s night', [], { roster: [rostered(6, NIGHT_SHIFT, { restDay: true })] }, '7 01:00', 'not_in', false],
+    [
+      'rostered on a rest day’s night',
+      [],
+      { roster: [rostered(6, NIGHT_SHIFT, { restDay: true })] },
+      '7 01:00',
+      'not_in',
+      false,
+    ],
     ['with overtime later on a rest day', [], { requests: [restDayOvertime] }, '6 09:00', 'expected', false],
     ['whose office is closed', [], typhoon(), '2 09:00', 'suspended', false],
     ['whose office closed mid-morning', [], typhoon({ timeFrom: '10:00' }), '2 18:00', 'suspended', false],
@@ -96,15 +103,25 @@ describe('presence', () => {
       maxLength: 6,
     });
     fc.assert(
-      fc.property(fc.record({ shift, requests, roster, holidays, suspensions }), punches, minute, (schedule, made, now) => {
-        const facts = { ...factsOf([], schedule), punches: made.toSorted((a, b) => a.at - b.at) };
-        const daysAt = (time) => computeAttendance(facts, { start: june(3), end: june(8) }, time);
-        const stateAt = (time, days = daysAt(time)) => {
-          const { presence, clockedIn, day: current } = presenceAt(days, time);
-          return [current.plan.date, presence, clockedIn, days.map((day) => [presenceOn(day, time).presence, day.record.exceptions])];
-        };
-        expect(stateAt(nextChangeAfter(daysAt(now), now) - 1)).toEqual(stateAt(now));
-      }),
+      fc.property(
+        fc.record({ shift, requests, roster, holidays, suspensions }),
+        punches,
+        minute,
+        (schedule, made, now) => {
+          const facts = { ...factsOf([], schedule), punches: made.toSorted((a, b) => a.at - b.at) };
+          const daysAt = (time) => computeAttendance(facts, { start: june(3), end: june(8) }, time);
+          const stateAt = (time, days = daysAt(time)) => {
+            const { presence, clockedIn, day: current } = presenceAt(days, time);
+            return [
+              current.plan.date,
+              presence,
+              clockedIn,
+              days.map((day) => [presenceOn(day, time).presence, day.record.exceptions]),
+            ];
+          };
+          expect(stateAt(nextChangeAfter(daysAt(now), now) - 1)).toEqual(stateAt(now));
+        },
+      ),
       { seed: 7, numRuns: 3000 },
     );
   });

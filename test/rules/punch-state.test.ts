@@ -9,7 +9,12 @@ import { ALL_DAY, FLEXIBLE, MORNING, rostered, SPLIT, suspended } from '@/test/s
 /** Every punch is still in the phone's queue, so the server has seen none of them. */
 const timeClockOf = (punches, { pending = [], ...facts } = {}) => ({
   ...facts.employee,
-  days: clockDaysOf(factsOf([], facts), factsOf([], { requests: pending }).requests, { start: '2026-05-31', end: june(9) }, 0),
+  days: clockDaysOf(
+    factsOf([], facts),
+    factsOf([], { requests: pending }).requests,
+    { start: '2026-05-31', end: june(9) },
+    0,
+  ),
   punches: punches.map((written) => ({
     id: written,
     type: written.split(' ')[2],
@@ -30,12 +35,26 @@ test.each([
   ['a night worker on Monday morning', [], onNights, '1 10:00', 'in', 1],
   ['a night worker who has gone home', ['1 22:00 in', '2 06:02 out'], onNights, '2 07:00', 'in', 2],
   ['someone who forgot yesterday’s out', ['1 08:00 in'], {}, '2 07:30', 'in', 2],
-  ['the same, with yesterday’s window still open', ['1 07:00 in'], { shift: shiftOf('07:00', '23:00') }, '2 06:50', 'in', 2],
+  [
+    'the same, with yesterday’s window still open',
+    ['1 07:00 in'],
+    { shift: shiftOf('07:00', '23:00') },
+    '2 06:50',
+    'in',
+    2,
+  ],
   ['someone called in on a rest day’s night', ['7 19:00 in'], {}, '8 04:00', 'out', 7],
   ['the same, arriving for the next shift', ['7 19:00 in'], {}, '8 07:30', 'in', 8],
   ['someone about to start at midnight', [], { shift: shiftOf('00:00', '09:00') }, '1 23:30', 'in', 2],
   ['a guard at the end of 24 hours', ['1 07:55 in'], { shift: ALL_DAY, roster: [rostered(2)] }, '2 08:05', 'out', 1],
-  ['someone who worked through two duties', ['1 21:55 in'], { shift: MORNING, roster: [rostered(1, NIGHT_SHIFT)] }, '2 14:02', 'out', 1],
+  [
+    'someone who worked through two duties',
+    ['1 21:55 in'],
+    { shift: MORNING, roster: [rostered(1, NIGHT_SHIFT)] },
+    '2 14:02',
+    'out',
+    1,
+  ],
   ['someone who came before the window opened', ['1 03:30 in'], {}, '1 17:01', 'out', 1],
   ['someone whose missed in is approved', [], { requests: missedIn }, '1 17:01', 'out', 1],
   ['someone whose missed in is pending', [], { pending: missedIn }, '1 17:01', 'out', 1],

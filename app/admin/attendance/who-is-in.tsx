@@ -14,7 +14,13 @@ export function WhoIsInScreen({ route }: StaticScreenProps<{ presence?: Presence
   const { navigate } = useNavigation();
   const presence = route.params?.presence;
   return (
-    <Screen back wide eyebrow="Attendance" title="Who is in" subtitle="Each person, on their current shift. It updates by itself.">
+    <Screen
+      back
+      wide
+      eyebrow="Attendance"
+      title="Who is in"
+      subtitle="Each person, on their current shift. It updates by itself."
+    >
       <PagedTable
         route={attendanceApi.now}
         label="people"

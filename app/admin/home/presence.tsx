@@ -45,8 +45,8 @@ export function PresenceNow() {
         detail={`${shown(data?.now.on_business)} on business`}
       />
       {OCCASIONAL.filter(({ presence }) => data?.now[presence]).map(({ presence, ...look }) => (
-<MetricCard key={presence} {...metric(presence)} {...look} />
-))}
+        <MetricCard key={presence} {...metric(presence)} {...look} />
+      ))}
     </Grid>
   );
 }
@@ -64,17 +64,18 @@ export function SevenDays() {
     <Card title="The last seven days" subtitle="People by shift day">
       <QueryView query={usePresence()}>
         {({ days }) => {
-const series = days.some(({ counts }) => counts.suspended) ? [...SERIES, SUSPENDED] : [...SERIES];
-return (
-          <BarChart
-            label="Attendance on the last seven days"
-            series={series}
-            bars={days.map(({ date, counts }, index) => ({
-              label: index === days.length - 1 ? 'Today' : formatDay(date).slice(0, 3),
-              values: series.map(({ of }) => sumOf<Presence>(of, (presence) => counts[presence])),
-            }))}
-          />
-        );}}
+          const series = days.some(({ counts }) => counts.suspended) ? [...SERIES, SUSPENDED] : [...SERIES];
+          return (
+            <BarChart
+              label="Attendance on the last seven days"
+              series={series}
+              bars={days.map(({ date, counts }, index) => ({
+                label: index === days.length - 1 ? 'Today' : formatDay(date).slice(0, 3),
+                values: series.map(({ of }) => sumOf<Presence>(of, (presence) => counts[presence])),
+              }))}
+            />
+          );
+        }}
       </QueryView>
     </Card>
   );

@@ -15,11 +15,23 @@ export function ClockButtons({ next, breaks }: Pick<PunchState, 'next' | 'breaks
         {breaks?.onBreak ? (
           <Button size="clock" icon="play-outline" label={BREAK_PUNCHES.in} onPress={punchForBreak} />
         ) : (
-          <Button size="clock" icon={`log-${next}-outline`} label={PUNCH_TYPES[next]} onPress={() => navigate('Punch', { type: next })} />
+          <Button
+            size="clock"
+            icon={`log-${next}-outline`}
+            label={PUNCH_TYPES[next]}
+            onPress={() => navigate('Punch', { type: next })}
+          />
         )}
-        {breaks?.mayStart && <Button kind="secondary" icon="cafe-outline" label={BREAK_PUNCHES.out} onPress={punchForBreak} />}
+        {breaks?.mayStart && (
+          <Button kind="secondary" icon="cafe-outline" label={BREAK_PUNCHES.out} onPress={punchForBreak} />
+        )}
       </Stack>
-      <Button kind="quiet" size="small" label={`Clock ${other} instead`} onPress={() => navigate('Punch', { type: other })} />
+      <Button
+        kind="quiet"
+        size="small"
+        label={`Clock ${other} instead`}
+        onPress={() => navigate('Punch', { type: other })}
+      />
     </Stack>
   );
 }

@@ -32,7 +32,11 @@ export function ClockFace({ state: { isIn, lastPunch, breaks, day }, now }: { st
   return (
     <Stack gap={4} align="center">
       <Row role="status" aria-label="Punch state">
-        {breaks?.onBreak ? <Pill tone="warning" label="On break" /> : <Pill tone={isIn ? 'good' : 'neutral'} label={isIn ? 'In' : 'Out'} />}
+        {breaks?.onBreak ? (
+          <Pill tone="warning" label="On break" />
+        ) : (
+          <Pill tone={isIn ? 'good' : 'neutral'} label={isIn ? 'In' : 'Out'} />
+        )}
       </Row>
       <OneLine role="timer" variant="timer" align="center" color={isIn ? 'primaryText' : 'ink'}>
         {stopwatch(running && lastPunch ? now - +new Date(lastPunch.instant) : 0)}

@@ -53,9 +53,13 @@ export function DayNotices({ timeClock, state, now }: { timeClock: TimeClock; st
   const latest = timeClock.punches.find(({ id, at }) => id === state.lastPunch?.id && now - Date.parse(at) < DAY_MS);
   return (
     <>
-      {plan?.suspensions.map((suspension, index) => <SuspensionNotice key={index} {...suspension} />)}
+      {plan?.suspensions.map((suspension, index) => (
+        <SuspensionNotice key={index} {...suspension} />
+      ))}
       {latest && <UncountedNotice timeClock={timeClock} punch={latest} />}
-      {state.overdue && timeClock.faceEnrolled && plan?.arrival && <OverdueNotice date={plan.date} dueAt={plan.arrival.dueAt} />}
+      {state.overdue && timeClock.faceEnrolled && plan?.arrival && (
+        <OverdueNotice date={plan.date} dueAt={plan.arrival.dueAt} />
+      )}
     </>
   );
 }

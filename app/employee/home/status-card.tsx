@@ -51,7 +51,11 @@ export function StatusCard({ timeClock }: { timeClock: TimeClock }) {
   return (
     <Card>
       <ClockFace state={state} now={now} />
-      {timeClock.faceEnrolled ? <ClockButtons next={state.next} breaks={state.breaks} /> : <EnrolmentNotice punchExempt={timeClock.punchExempt} />}
+      {timeClock.faceEnrolled ? (
+        <ClockButtons next={state.next} breaks={state.breaks} />
+      ) : (
+        <EnrolmentNotice punchExempt={timeClock.punchExempt} />
+      )}
       <DayNotices timeClock={timeClock} state={state} now={now} />
       <Divider />
       <ShiftLine day={state.day} today={dateAt(now)} />

@@ -37,13 +37,7 @@ function Flow({ type, timeClock }: { type: PunchType; timeClock: TimeClock }) {
     case 'camera':
       return <SelfieStep flow={flow} step={step} />;
     case 'result':
-      return (
-        <Result
-          punch={step.punch}
-          timeClock={timeClock}
-          onRetry={restart}
-        />
-      );
+      return <Result punch={step.punch} timeClock={timeClock} onRetry={restart} />;
   }
 }
 

@@ -1,9 +1,10 @@
 import { altering, losing } from '@/dev/tour/replies';
 import { scrollingTo, type Stop } from '@/dev/tour/stop';
 import { enrolmentApi } from '@/shared/api/enrolment';
-import { punchApi } from '@/shared/api/punches';
+import { punchApi, type PunchType, type TimeClock } from '@/shared/api/punches';
 import { timeRecordApi } from '@/shared/api/time-records';
 import { addDays, MINUTE_MS } from '@/shared/calendar';
+import { dateAt, instantAt, minuteAt } from '@/shared/company-time';
 
 const home = (name: string, ...given: NonNullable<Stop['given']>): Stop => ({
   name,
@@ -16,6 +17,43 @@ const clockedIn = altering(punchApi.timeClock, (clock) => {
   const at = new Date(Date.parse(clock.serverTime) - 83 * MINUTE_MS).toISOString();
   return { ...clock, punches: [{ ...clock.punches[0]!, type: 'in' as const, status: 'accepted' as const, at }] };
 });
+
+/** Today as a split shift at another office, at some time of the day. */
+const onSplitShift = (time: string, punches: Record<string, PunchType>, suspendedFrom?: string) =>
+  altering(punchApi.timeClock, (clock): TimeClock => {
+    const date = dateAt(clock.serverTime);
+    const at = (clockTime: string) => minuteAt(date, clockTime);
+    const parts = [
+      { start: '06:00', end: '10:00' },
+      { start: '16:00', end: '20:00' },
+    ];
+    const day: TimeClock['days'][number] = {
+      date,
+      shift: { name: 'Split shift', start: '06:00', end: '20:00', breakMin: 360, parts },
+      restDay: false,
+      holidayName: null,
+      leaveName: null,
+      opens: at('02:00'),
+      start: at('06:00'),
+      end: at('20:00'),
+      closes: minuteAt(addDays(date, 1), '04:00'),
+      arrival: { dueAt: at('06:00'), lateFrom: at('06:11') },
+      gapsUnpaid: true,
+      rosteredOfficeName: 'Ortigas',
+      suspensions: suspendedFrom ? [{ reason: 'Typhoon signal 3', from: at(suspendedFrom), to: null }] : [],
+    };
+    return {
+      ...clock,
+      serverTime: instantAt(date, time).toISOString(),
+      days: [day],
+      punches: Object.entries(punches).map(([made, type], index) => ({
+        ...clock.punches[index]!,
+        type,
+        status: 'accepted',
+        at: instantAt(date, made).toISOString(),
+      })),
+    };
+  });
 const notEnrolled = altering(punchApi.timeClock, (clock) => ({ ...clock, faceEnrolled: false, punches: [] }));
 const photoOffered = altering(enrolmentApi.mine, (photos) => ({ ...photos, offered: photos.enrolled[0]! }));
 const nudged = altering(timeRecordApi.nudges, ({ today }) => ({
@@ -29,6 +67,10 @@ const nudged = altering(timeRecordApi.nudges, ({ today }) => ({
 export const stops: Stop[] = [
   home('home'),
   home('home-in', clockedIn),
+  home('home-overdue', onSplitShift('08:40', {})),
+  home('home-on-break', onSplitShift('10:35', { '05:58': 'in', '10:01': 'out' })),
+  home('home-suspended', onSplitShift('09:20', { '05:58': 'in' }, '13:00')),
+  home('home-uncounted', onSplitShift('01:20', { '01:15': 'in' })),
   home('home-nudges', nudged),
   home('home-not-enrolled', notEnrolled),
   home('home-photo-waiting', notEnrolled, photoOffered),

@@ -17,12 +17,7 @@ async function loadPendingRequests(db: Db, employeeId: string, { start, end }: D
     .select()
     .from(requests)
     .where(
-      and(
-        eq(requests.employeeId, employeeId),
-        gte(requests.dateTo, start),
-        lte(requests.dateFrom, end),
-        isPending,
-      ),
+      and(eq(requests.employeeId, employeeId), gte(requests.dateTo, start), lte(requests.dateFrom, end), isPending),
     );
   return pending.map((request) => ({ ...request, leave: null }));
 }

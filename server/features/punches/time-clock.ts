@@ -22,7 +22,7 @@ export async function readTimeClock(context: Context, employeeId: string) {
       .where(and(eq(punches.employeeId, employeeId), ne(punches.status, 'voided')))
       .orderBy(desc(punches.at))
       .limit(LATEST_PUNCHES)
-.then((stored) => asNowRead(db, stored)),
+      .then((stored) => asNowRead(db, stored)),
   ]);
   const policy = await facePolicyOf(db, employeeId);
   const faceExempt = policy.check === 'exempt';

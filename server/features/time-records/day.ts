@@ -15,6 +15,7 @@ import { idsOf } from '@/shared/collections';
 import { dateAt, instantOfMinute, minuteOf } from '@/shared/company-time';
 import { ApiError, notFound } from '@/shared/contract/api-error';
 import { loadAttendance, punchedWithin } from './attendance';
+import { asNowRead } from './directions';
 import { loadFiledRequests } from './filed-requests';
 import { loadLockedDays } from './locked-days';
 import { instantOrNull, presentDay } from './present';
@@ -64,7 +65,8 @@ export async function readDay({ db, clock }: Context, employeeId: string, date: 
       .select()
       .from(punches)
       .where(and(eq(punches.employeeId, employeeId), punchedWithin(range)))
-      .orderBy(punches.at),
+      .orderBy(punches.at)
+      .then((stored) => asNowRead(db, stored)),
   ]);
   const { days } = attendance!;
   const day = dayOn(date, days);

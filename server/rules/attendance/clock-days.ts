@@ -17,7 +17,8 @@ function clockDayOf(day: AttendanceDay, pending: FiledRequest[]) {
   const { plan, record } = day;
   const { hours, arrival, planned } = expectedTimeOf(day);
   const askedToBeAway = pending.some(
-    ({ type, dateFrom, dateTo }) => (type === 'leave' || type === 'ob') && isWithin(plan.date, { start: dateFrom, end: dateTo }),
+    ({ type, dateFrom, dateTo }) =>
+      (type === 'leave' || type === 'ob') && isWithin(plan.date, { start: dateFrom, end: dateTo }),
   );
   return {
     ...plan,
@@ -30,11 +31,13 @@ function clockDayOf(day: AttendanceDay, pending: FiledRequest[]) {
     expected: subtract(hours, plan.unclocked),
     arrival: askedToBeAway ? null : arrival,
     gapsUnpaid: plan.terms.gapsUnpaid,
-    suspensions: coveringOffice(planned.length ? plan.suspensions : [], record.officeId).map(({ reason, span: [from, to] }) => ({
-      reason,
-      from: from > plan.start ? from : null,
-      to: to < plan.end + plan.flexMin ? to : null,
-    })),
+    suspensions: coveringOffice(planned.length ? plan.suspensions : [], record.officeId).map(
+      ({ reason, span: [from, to] }) => ({
+        reason,
+        from: from > plan.start ? from : null,
+        to: to < plan.end + plan.flexMin ? to : null,
+      }),
+    ),
   };
 }
 

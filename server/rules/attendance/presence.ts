@@ -65,7 +65,10 @@ function endedOnBusiness(day: AttendanceDay, timeIn: Minute, now: Minute) {
 const employedDays = (days: AttendanceDay[]) => days.filter(({ plan }) => plan.employed);
 
 /** Where someone is, on the day that they are on now. Undefined for someone with no shift, or not employed on that day. */
-export function presenceAt(days: AttendanceDay[], now: Minute): (DayPresence & { day: AttendanceDay; clockedIn: boolean }) | undefined {
+export function presenceAt(
+  days: AttendanceDay[],
+  now: Minute,
+): (DayPresence & { day: AttendanceDay; clockedIn: boolean }) | undefined {
   const { day, stay } = currentDay(employedDays(days), now);
   if (!day) return undefined;
   const standing = { ...presenceOn(day, now), day, clockedIn: true };
