@@ -72,7 +72,8 @@ export const finalPay: Maker = async (order) => {
   const settlements: Payslip[] = [];
   for await (const person of postedPay(order.db, eq(payslips.kind, 'final')).each([employee.id], PARTS))
     settlements.push(...person.payslips.filter(({ end }) => employee.separatedOn && end >= employee.hiredOn));
-  const [subject, net] = [nameOf(employee), sumOf(settlements, (payslip) => payslip.net)];
+  const subject = nameOf(employee);
+  const net = sumOf(settlements, (payslip) => payslip.net);
   return {
     subject,
     people: settlements.length ? 1 : 0,

@@ -41,7 +41,8 @@ export function computePayslip(facts: PayFacts, cutoff: Cutoff): ComputedPayslip
     facts,
     cutoff,
   );
-  const [gross, contributions] = [totalOf(pay.lines), totalOf(funds.lines)];
+  const gross = totalOf(pay.lines);
+  const contributions = totalOf(funds.lines);
 
   const before = withEveryPayer(own, facts, cutoff);
   const exclusionLeft = inForceOn(cutoff.law.benefits, cutoff.payDate)!.exclusion - before.benefits;
