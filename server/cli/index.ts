@@ -3,6 +3,7 @@ import { ApiError } from '@/shared/contract/api-error';
 import { createAdmin, signInCode } from './account-commands';
 import type { Command } from './command';
 import { rotateKey, verify } from './data-commands';
+import { ruleDifferences } from './rule-differences';
 import { checkFile } from './file-commands';
 
 const commands: Record<string, Command> = {
@@ -10,6 +11,7 @@ const commands: Record<string, Command> = {
   'sign-in-code': signInCode,
   'check-file': checkFile,
   verify,
+  'rule-differences': ruleDifferences,
   'rotate-key': rotateKey,
 };
 

@@ -83,6 +83,7 @@ const STEPS = {
     step('Unused', equation(`${countOf(days, 'day')} × ${formatPrice(dailyRate, days, amount)}`, amount)),
 
   // Adjustments
+  rules_as_posted: aSum('Without the effect of rules that changed after it was posted'),
   less_paid: (code: LineCode, owed: Centavos, paid: Centavos) =>
     step(`${LINE_NAMES[code]} as it now stands, less what was paid`, addition([owed, -paid])),
   not_paid_before: (code: LineCode, owed: Centavos) => step(`${LINE_NAMES[code]} not paid before`, formatPeso(owed)),

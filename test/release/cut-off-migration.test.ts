@@ -91,7 +91,7 @@ test('migrations that are cut off at every statement end as unbroken ones do', {
 
   const broken = await scratchDatabase();
   const relay = await breakingRelay(broken.url, readMigrationFiles({ migrationsFolder }).flatMap(statementsOf));
-  await restoreRelease(broken.url, RELEASES[0], (_url, options) => relay.migrateUntilDone(options));
+  await restoreRelease(broken.url, RELEASES[0], { migrate: (_url, options) => relay.migrateUntilDone(options) });
   await relay.migrateUntilDone({ migrationsFolder });
 
   expect(relay.breaks).toEqual([]);

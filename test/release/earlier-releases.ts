@@ -26,10 +26,13 @@ async function applyFirstMigrations(databaseUrl, count, migrate) {
 }
 
 /** Makes an empty database the one that the release left, and gives its rows. */
-export async function restoreRelease(databaseUrl, version, migrate = migrateDatabase) {
+export async function restoreRelease(
+  databaseUrl,
+  version,
+  { migrate = migrateDatabase, dump = readFixture(version, 'company.sql.gz') } = {},
+) {
   await applyFirstMigrations(databaseUrl, JSON.parse(readFixture(version, 'release.json')).migrations, migrate);
-  const dump = gunzipSync(readFixture(version, 'company.sql.gz'));
   const connection = await createConnection({ ...connectionOptions(databaseUrl), multipleStatements: true });
-  await connection.query(`set foreign_key_checks = 0; delete from data_keys; ${dump}`);
+  await connection.query(`set foreign_key_checks = 0; delete from data_keys; ${gunzipSync(dump)}`);
   return everyRow(drizzle({ client: connection })).finally(() => connection.end());
 }

@@ -60,10 +60,10 @@ export async function loadTimeFacts(db: Db, wanted: Wanted[], now: Minute) {
   );
 
   /** With `approved`, as it would stand if those requests were. */
-  function timeOf(span: TimeSpan, approved: FiledRequest[] = []): TimePayFacts {
+  function timeOf(span: TimeSpan, approved: FiledRequest[] = [], computeDays = computeAttendance): TimePayFacts {
     const facts = bySpan.get(span)!;
     const { id } = facts.employee;
-    const days = computeAttendance(withApproved(facts, approved), facts.range, now);
+    const days = computeDays(withApproved(facts, approved), facts.range, now);
     if (!rates.has(id)) throw conflict('bad_record', 'No rate of pay is set.');
     if (!days.length) throw conflict('bad_record', 'No shift is set.');
     return { span, days, holidays: facts.holidays, rates: rates.get(id)!, maternity: maternity.get(id) ?? [] };

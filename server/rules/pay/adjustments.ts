@@ -1,18 +1,21 @@
-import type { CalendarDate, DateRange } from '@/shared/calendar';
+import type { CalendarDate } from '@/shared/calendar';
 import { codesOf } from '@/shared/collections';
 import { type Centavos, sumOf } from '@/shared/money';
 import type { Step } from '@/shared/pay-wording/steps';
 import { type Earned, partsOf, type PayPart, type PayParts, sumOfParts, TIME_PARTS, wholly } from './parts';
+import type { TimeSpan } from './types';
 import { closingSteps, RunningTotal } from './workings';
 
 /** A posted span's pay for time as it now stands, less what has been paid for it. */
-export function timeAdjustment(span: DateRange, now: Earned[], paid: PayParts): Earned[] {
+export function timeAdjustment(span: TimeSpan, now: Earned[], paid: PayParts): Earned[] {
   const due = partsOf(now);
   const parts: PayParts = {};
   const workings: Step[] = [];
   const dates: CalendarDate[] = [];
   for (const part of TIME_PARTS) {
-    const owed = due[part] ?? 0;
+    const earned = due[part] ?? 0;
+    // Once nothing is earned, the rules can make no difference.
+    const owed = sumOfParts(due) ? Math.max(0, earned - (span.ruleDifference?.[part] ?? 0)) : 0;
     const given = paid[part] ?? 0;
     if (owed === given) continue;
     parts[part] = owed - given;
@@ -20,6 +23,7 @@ export function timeAdjustment(span: DateRange, now: Earned[], paid: PayParts): 
       workings.push(...line.workings);
       dates.push(...(line.dates ?? []));
     }
+    if (owed !== earned) workings.push(['rules_as_posted', earned, owed - earned]);
     workings.push(given ? ['less_paid', part, owed, given] : ['not_paid_before', part, owed]);
   }
   if (!workings.length) return [];

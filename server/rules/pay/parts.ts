@@ -27,6 +27,12 @@ export function partsOf(earned: Earned[]): PayParts {
   return sums;
 }
 
+/** The parts of pay for time in which the two differ. */
+export const partsLess = (parts: PayParts, others: PayParts): PayParts =>
+  Object.fromEntries(
+    TIME_PARTS.map((part) => [part, (parts[part] ?? 0) - (others[part] ?? 0)]).filter(([, difference]) => difference),
+  );
+
 export const wholly = (part: PayPart, line: PayslipLine): Earned => ({ line, parts: { [part]: line.amount } });
 
 export const amountOf = (earned: Earned[]) => sumOf(earned, ({ line }) => line.amount);

@@ -58,12 +58,12 @@ export interface TimeSpan extends DateRange {
   frequency: Frequency;
   firstPeriodStart: CalendarDate;
   terms: WorkTerms;
+  /** Where an earlier release posted it: how much more today's rules gave for the same facts. No adjustment pays this. */
+  ruleDifference?: PayParts;
 }
 export interface PaidSpan extends TimeSpan {
   paid: PayParts;
   closes: Minute;
-  /** How a later release's rules price these days differently, which is never made an adjustment. */
-  ruleDifference?: PayParts;
 }
 
 interface MaternityLeave extends DateRange {

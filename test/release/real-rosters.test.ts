@@ -1,0 +1,94 @@
+import { readFileSync } from 'node:fs';
+import { eq } from 'drizzle-orm';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import { actingAs } from '@/dev/company/actors';
+import { runPayroll } from '@/dev/company/steps';
+import { createScratchDatabase } from '@/dev/server/database';
+import { startLocalServer } from '@/dev/server/local-server';
+import { listRuleDifferences } from '@/server/cli/rule-differences';
+import { verifyBooks } from '@/server/cli/verify';
+import { employees } from '@/server/db/schema/employees';
+import { payslipDetails, payslips } from '@/server/db/schema/payslips';
+import { markFactsChanged } from '@/server/services/fact-changes';
+import { payGroupApi } from '@/shared/api/pay-groups';
+import { requestApi } from '@/shared/api/requests';
+import { timeRecordApi } from '@/shared/api/time-records';
+import { wrongSteps } from '@/test/support/workings';
+import { restoreRelease } from './earlier-releases';
+
+// Release 1.1.0 wrote this company and posted its June, on rosters that today's rules pay differently. Each person whose
+// number ends in -WAITING also has a correction that was approved after posting. The tests run in order, a cutoff each.
+const DUMP = readFileSync('test/fixtures/upgrades/real-rosters-1.1.0.sql.gz');
+
+let database, server, hr, idOf;
+
+beforeAll(async () => {
+  database = await createScratchDatabase();
+  await restoreRelease(database.url, '1.1.0', { dump: DUMP });
+  server = await startLocalServer(database.url, { now: '2026-09-20T09:00:00+08:00' });
+  const people = await server.context.db.select().from(employees);
+  idOf = (number) => people.find(({ employeeNo }) => employeeNo === number).id;
+  hr = actingAs(server, people.find(({ role }) => role === 'admin').id, 'admin');
+});
+afterAll(async () => {
+  await server?.close();
+  await database.drop();
+});
+
+/** Posts a cutoff, and gives its adjustments by employee number. */
+async function adjustmentsOn(date) {
+  const payPeriodId = await runPayroll(hr, (await hr(payGroupApi.list, {})).rows[0].id, date);
+  const adjustments = {};
+  const posted = await server.context.db
+    .select({ employeeNo: employees.employeeNo, lines: payslipDetails.lines })
+    .from(payslips)
+    .innerJoin(payslipDetails, eq(payslipDetails.payslipId, payslips.id))
+    .innerJoin(employees, eq(employees.id, payslips.employeeId))
+    .where(eq(payslips.payPeriodId, payPeriodId));
+  for (const { employeeNo, lines } of posted)
+    for (const line of lines.filter(({ code }) => code === 'adjustment')) {
+      expect(wrongSteps(line)).toEqual([]);
+      adjustments[employeeNo] = (adjustments[employeeNo] ?? 0) + line.amount;
+    }
+  return adjustments;
+}
+
+test('the operator can list who would have been paid differently', async () => {
+  const rows = (await listRuleDifferences(server.context)).trim().split('\r\n').slice(1);
+  const differences = rows.map((row) => row.split(',')).filter(([number]) => !number.endsWith('-WAITING'));
+  expect(Object.fromEntries(differences.map((cells) => [cells[0], cells[4]]))).toEqual({
+    'CALLED-IN': '1092.50',
+    COMPRESSED: '300.00',
+    'PART-TIME': '347.50',
+    ROTATING: expect.stringMatching(/^-?\d+\.\d\d$/),
+  });
+});
+
+test('the first payroll pays the corrections that were waiting, as 1.1.0 would have, and nothing else', async () => {
+  expect(await adjustmentsOn('2026-07-01')).toEqual({
+    'ROTATING-WAITING': 285_71,
+    'CALLED-IN-WAITING': 250_00,
+    'PART-TIME-WAITING': 400_00,
+    'COMPRESSED-WAITING': 375_00,
+  });
+});
+
+test('a trip that 1.1.0 approved over a weekend still covers only its workdays', async () => {
+  const { days } = await hr(timeRecordApi.ofEmployee, { id: idOf('CALLED-IN'), period: '2026-07-01' });
+  expect(days.slice(2, 6).map(({ regularMin }) => regularMin)).toEqual([480, 0, 0, 480]);
+});
+
+test('looking at every posted period again makes no adjustment', async () => {
+  await markFactsChanged(server.context.db, 'everyone', '2020-01-01');
+  expect(await adjustmentsOn('2026-07-16')).toEqual({});
+});
+
+test('a later correction pays only what it adds', async () => {
+  const overtime = { type: 'ot', dateFrom: '2026-06-01', reason: 'Found late', approved: true };
+  await hr(requestApi.fileFor, { ...overtime, employeeId: idOf('CALLED-IN'), timeFrom: '17:00', timeTo: '19:00' });
+  await hr(requestApi.fileFor, { ...overtime, employeeId: idOf('ROTATING'), timeFrom: '14:00', timeTo: '16:00' });
+  expect(await adjustmentsOn('2026-08-01')).toEqual({ 'CALLED-IN': 250_00, ROTATING: 285_71 });
+  await markFactsChanged(server.context.db, 'everyone', '2020-01-01');
+  expect(await adjustmentsOn('2026-08-16')).toEqual({});
+  expect(await verifyBooks(server.context)).toMatch(/are consistent/);
+});
