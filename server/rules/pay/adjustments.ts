@@ -3,19 +3,20 @@ import { codesOf } from '@/shared/collections';
 import { type Centavos, sumOf } from '@/shared/money';
 import type { Step } from '@/shared/pay-wording/steps';
 import { type Earned, partsOf, type PayPart, type PayParts, sumOfParts, TIME_PARTS, wholly } from './parts';
+import { partsDueFor } from './time-pay';
 import type { TimeSpan } from './types';
 import { closingSteps, RunningTotal } from './workings';
 
 /** A posted span's pay for time as it now stands, less what has been paid for it. */
 export function timeAdjustment(span: TimeSpan, now: Earned[], paid: PayParts): Earned[] {
-  const due = partsOf(now);
+  const asItStands = partsOf(now);
+  const due = partsDueFor(span, now);
   const parts: PayParts = {};
   const workings: Step[] = [];
   const dates: CalendarDate[] = [];
   for (const part of TIME_PARTS) {
-    const earned = due[part] ?? 0;
-    // Once nothing is earned, the rules can make no difference.
-    const owed = sumOfParts(due) ? Math.max(0, earned - (span.ruleDifference?.[part] ?? 0)) : 0;
+    const earned = asItStands[part] ?? 0;
+    const owed = due[part] ?? 0;
     const given = paid[part] ?? 0;
     if (owed === given) continue;
     parts[part] = owed - given;

@@ -5,11 +5,11 @@ import { addDays, isWithin } from '@/shared/calendar';
 import { DAY_MIN, minuteAt } from '@/shared/company-time';
 import { basicPayLine } from './basic-pay';
 import { unworkedHolidays } from './holiday-pay';
-import { type Earned, partsOf, wholly } from './parts';
+import { type Earned, partsLess, partsOf, type PayParts, sumOfParts, wholly } from './parts';
 import { premiumPay } from './premium-pay';
 import { IS_SALARY, ratesOf } from './rates';
 import { addUp } from './time-tally';
-import type { PaidSpan, TimePayFacts } from './types';
+import type { PaidSpan, TimePayFacts, TimeSpan } from './types';
 
 export const daysOfSpan = ({ days, span }: TimePayFacts) => days.filter(({ plan }) => isWithin(plan.date, span));
 
@@ -43,8 +43,15 @@ function lastChangeOf({ closes, punches, strays }: AttendanceDay) {
   return stillIn || inferred ? closes + NEIGHBOURING_DAYS * DAY_MIN : closes;
 }
 
+/** What a span's lines make due. Once nothing is earned, a change of rules can make no difference. */
+export function partsDueFor({ ruleDifference }: TimeSpan, earned: Earned[]): PayParts {
+  const parts = partsOf(earned);
+  if (!ruleDifference || !sumOfParts(parts)) return parts;
+  return Object.fromEntries(Object.entries(partsLess(parts, ruleDifference)).filter(([, amount]) => amount > 0));
+}
+
 export const paidSpanOf = ({ span, days }: TimePayFacts, earned: Earned[]): PaidSpan => ({
   ...span,
-  paid: partsOf(earned),
+  paid: partsDueFor(span, earned),
   closes: Math.max(minuteAt(addDays(span.end, 1), '00:00'), ...days.map(lastChangeOf)),
 });
