@@ -1,10 +1,10 @@
+import { minutesIn } from '@/components/time/day-times';
 import type { DayWithPunches } from '@/shared/api/requests';
 import { EXCEPTIONS } from '@/shared/api/time-records';
 import { openExceptionsOf } from '@/shared/attendance/reviews';
-import { dateAt, minuteOf } from '@/shared/company-time';
+import { dateAt } from '@/shared/company-time';
 import { wordLeave } from '@/shared/day-wording';
 import { formatInstant, formatMinutes, formatTime } from '@/shared/format';
-import { sumOf } from '@/shared/money';
 
 /** `In 8:00 AM · Out Tue, 2 Jun, 2:00 AM` */
 export const describePunches = ({ date, punches }: DayWithPunches) =>
@@ -17,7 +17,7 @@ export const describePunches = ({ date, punches }: DayWithPunches) =>
 /** What a day comes to, in a line: `8 h regular · 2 h overtime paid` */
 export function describeOutcome(day: DayWithPunches) {
   const timed = (minutes: number, what: string) => minutes > 0 && `${formatMinutes(minutes)} ${what}`;
-  const unapprovedMin = sumOf(day.unapprovedOvertime, ({ from, to }) => minuteOf(to) - minuteOf(from));
+  const unapprovedMin = minutesIn(day.unapprovedOvertime);
   // Approved time can also be clocked as regular time, so it is idle only where none of it counts.
   const isIdle = !day.paidOtMin && (day.hours !== null || !day.regularMin);
   const parts = [

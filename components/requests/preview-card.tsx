@@ -1,55 +1,16 @@
 import { useWatch } from 'react-hook-form';
+import { MovableTime } from '@/components/time/movable-time';
 import { Banner } from '@/components/ui/banner';
-import { IconButton } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
-import { Row, Stack } from '@/components/ui/layout';
 import { Pill } from '@/components/ui/pill';
 import { Text } from '@/components/ui/text';
 import type { ApiForm } from '@/hooks/use-api-form';
 import type { RequestPreview } from '@/shared/api/request-previews';
-import { DAY_OFFSETS } from '@/shared/api/requests';
-import { type CalendarDate, daysBetween } from '@/shared/calendar';
-import { dateAt, minuteOf } from '@/shared/company-time';
-import { countOf, formatInstant, formatMinutes } from '@/shared/format';
+import { minuteOf } from '@/shared/company-time';
+import { countOf, formatMinutes } from '@/shared/format';
 import { formatPeso } from '@/shared/money';
 import { DayChanges } from './day-changes';
 import type { RequestValues } from './form-values';
-
-interface MomentProps {
-  label: string;
-  at: string;
-  shiftDay: CalendarDate;
-  /** Takes how many days after the shift day it is to be. */
-  onMove?: (days: number) => void;
-}
-
-function Moment({ label, at, shiftDay, onMove }: MomentProps) {
-  const days = daysBetween(shiftDay, dateAt(at));
-  return (
-    <Row gap={8}>
-      <Stack grow gap={1}>
-        <Text variant="caption">{label}</Text>
-        <Text variant="strong">{formatInstant(at)}</Text>
-      </Stack>
-      {onMove && (
-        <>
-          <IconButton
-            icon="chevron-back"
-            label={`${label} a day earlier`}
-            disabled={days <= DAY_OFFSETS.least}
-            onPress={() => onMove(days - 1)}
-          />
-          <IconButton
-            icon="chevron-forward"
-            label={`${label} a day later`}
-            disabled={days >= DAY_OFFSETS.most}
-            onPress={() => onMove(days + 1)}
-          />
-        </>
-      )}
-    </Row>
-  );
-}
 
 function PayChange({ pay }: { pay: number }) {
   return (
@@ -77,9 +38,11 @@ export function PreviewCard({ form, preview }: { form: ApiForm<RequestValues>; p
       title="What this will do"
       action={length && <Pill tone="info" label={times?.length === 1 ? length : `${length} each day`} />}
     >
-      {date && from && <Moment label={isPunch ? 'In' : 'Starts'} at={from} shiftDay={date} onMove={mover('dayFrom')} />}
+      {date && from && (
+        <MovableTime label={isPunch ? 'In' : 'Starts'} at={from} shiftDay={date} onMove={mover('dayFrom')} />
+      )}
       {date && to && (
-        <Moment
+        <MovableTime
           label={isPunch ? 'Out' : 'Ends'}
           at={to}
           shiftDay={date}

@@ -45,8 +45,10 @@ const EXPLANATIONS: Record<Exception, (day: DayDetail) => string> = {
 export function findingsOf(day: DayDetail) {
   const open = openExceptionsOf(day);
   const outIsStray = day.strays.some(({ at }) => at === day.lateOut);
+  const followsFromStrays = (exception: Exception) =>
+    (exception === 'no_out' && outIsStray) || (exception === 'absent' && day.strays.length > 0);
   const told: Exception[] =
-    !day.employed && open.length ? ['not_employed'] : open.filter((exception) => exception !== 'no_out' || !outIsStray);
+    !day.employed && open.length ? ['not_employed'] : open.filter((exception) => !followsFromStrays(exception));
   return told.map((exception) => ({ exception, explanation: EXPLANATIONS[exception](day) }));
 }
 

@@ -8,6 +8,8 @@ import type { Demo } from './organisation';
 
 /** The test logins' latest punches go through the selfie check. It would take minutes for everyone's. */
 const CHECKED_DAYS = 3;
+/** Whoever is this late also leaves for three hours, which gives HR a long gap to excuse or dock. */
+const ERRAND_WHEN_LATE_MIN = 42;
 
 function workedPunches(
   { firstDay, today, random }: Demo,
@@ -21,8 +23,13 @@ function workedPunches(
     const leaves =
       nextMinuteShowing(shift.end, start) + (random.chance(0.06) ? random.between(60, 150) : random.between(0, 9));
     const forgetsOut = random.chance(0.008);
+    const errand = [
+      { type: 'out' as const, at: instantOfMinute(start + 150) },
+      { type: 'in' as const, at: instantOfMinute(start + 330) },
+    ];
     return [
       { type: 'in', at: instantOfMinute(arrives) },
+      ...(arrives - start >= ERRAND_WHEN_LATE_MIN && leaves > start + 330 ? errand : []),
       ...(forgetsOut ? [] : [{ type: 'out' as const, at: instantOfMinute(leaves) }]),
     ];
   });

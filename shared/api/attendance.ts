@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import {
   across,
-  anyInstant,
   calendarDate,
   clockTime,
   id,
@@ -14,6 +13,7 @@ import {
 } from '@/shared/contract/fields';
 import { listQuery, pageOf } from '@/shared/contract/records';
 import { nothing, route } from '@/shared/contract/route';
+import { DAY_OFFSETS } from './requests';
 import { listedPerson, peopleFilter } from './roster';
 import { clocking, cutoff, DAY_DECISIONS, dayDetail, EXCEPTIONS, timeRecord } from './time-records';
 
@@ -82,8 +82,7 @@ const reviewedDays = z.object({
 export type ReviewedDays = z.output<typeof reviewedDays>;
 
 /** How many days after the shift day a time is, where it was moved. */
-export const DAYS_MOVED = { least: -1, most: 2 };
-const daysMoved = queryNumber(DAYS_MOVED.least, DAYS_MOVED.most).optional();
+const daysMoved = queryNumber(DAY_OFFSETS.least, DAY_OFFSETS.most).optional();
 
 export const attendanceApi = {
   grid: route({
@@ -149,7 +148,6 @@ export const attendanceApi = {
     output: z.object({
       punches: z.array(
         clocking.extend({
-          at: anyInstant,
           /** The shift day that would take it, if any would. */
           countsOn: calendarDate.nullable(),
           /** It would count as a like punch that was made just before. */

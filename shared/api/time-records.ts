@@ -23,7 +23,7 @@ export type Exception = keyof typeof EXCEPTIONS;
 export const DAY_DECISIONS = { reviewed: 'Reviewed', docked: 'Docked' };
 export type DayDecision = keyof typeof DAY_DECISIONS;
 
-export const clocking = punch.pick({ type: true, at: true });
+export const clocking = z.object({ type: oneOf(PUNCH_TYPES), at: anyInstant });
 
 const interval = z.object({ from: anyInstant, to: anyInstant });
 export type Interval = z.input<typeof interval>;
@@ -42,8 +42,8 @@ const measuredDay = z.object({
   /** Each by itself, where `leave` sums them up. */
   leaves: z.array(z.object({ name: z.string(), paid: z.boolean(), half: oneOf(HALVES).nullable() })),
   suspension: z.object({ reason: z.string(), lostMin: z.number(), paidMin: z.number() }).nullable(),
-  firstIn: instant.nullable(),
-  lastOut: instant.nullable(),
+  firstIn: anyInstant.nullable(),
+  lastOut: anyInstant.nullable(),
   stretches: z.array(interval.extend({ officeId: id.nullable() })),
   /** Where `otMin` lies. */
   overtime: z.array(interval),
@@ -157,7 +157,7 @@ export const dayDetail = timeRecord.extend({
       dayTo: z.number().nullable(),
     }),
   ),
-  overtimeToFile: formTimes.nullable(),
+  overtimeToFile: formTimes.extend({ beforeShift: nudge.shape.beforeShift }).nullable(),
   /** The in and out that were due and are missing. */
   missedTimes: formTimes,
 });

@@ -29,13 +29,13 @@ test('HR docks a gap, takes it back, enters an out after midnight, and reviews a
   await press(page, 'Ana Abad, Fri, 5 Jun: No clock-out');
   await press(page, 'Enter punch');
   await fill(page, 'Time out', '00:30');
-  await see(page, 'Out: Sat, 6 Jun, 12:30 AM');
-  await press(page, 'Previous day for the out');
-  await see(page, 'The out would count for Thu, 4 Jun, not for Fri, 5 Jun.');
-  await press(page, 'Next day for the out');
+  await see(page, /^Sat, 6 Jun.*12:30 AM/);
+  await press(page, 'Out a day earlier');
+  await see(page, /The out would count for Thu, 4 Jun/);
+  await press(page, 'Out a day later');
   await fill(page, 'Reason', 'The guard’s logbook');
   await press(page, 'Save punch');
-  await see(page, '12:30 AM (Sat, 6 Jun)');
+  await see(page, /^12:30 AM \(Sat, 6 Jun/);
   await pressBack(page);
 
   await press(page, 'Review 2 absences');
@@ -57,7 +57,7 @@ test('HR clears a cutoff’s exceptions from the keyboard, and rosters a week', 
   await signIn(page, server, admin.email);
 
   await page.getByRole('navigation').getByRole('button', { name: 'Attendance', exact: true }).click();
-  await cell('Noel Yap, Tue, 2 Jun: A punch fits no shift').press('ArrowDown');
+  await cell('Noel Yap, Tue, 2 Jun: Nothing yet').press('ArrowUp');
   await page.keyboard.press('ArrowLeft');
   await expect(cell('Ana Abad, Mon, 1 Jun: No clock-out')).toBeFocused();
   await page.keyboard.press('Enter');
@@ -68,10 +68,11 @@ test('HR clears a cutoff’s exceptions from the keyboard, and rosters a week', 
   await pressBack(page);
   await expect(cell('Ana Abad, Mon, 1 Jun: Present')).toBeFocused();
 
-  await cell('Noel Yap, Tue, 2 Jun: A punch fits no shift').click();
+  await cell('Noel Yap, Mon, 1 Jun: A punch fits no shift').click();
   await press(page, 'Roster Day shift');
-  await see(page, '8 h');
+  await see(page, 'Shift rostered');
   await pressBack(page);
+  await expect(cell('Noel Yap, Tue, 2 Jun: Present')).toBeVisible();
   await page.getByRole('radio', { name: 'With exceptions' }).click();
   await see(page, 'No exceptions');
 

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { FormDialog } from '@/components/form/form-dialog';
-import { TimeField } from '@/components/form/picked-fields';
+import { RecordField, TimeField } from '@/components/form/picked-fields';
 import { TextField } from '@/components/form/typed-fields';
 import { asItStands } from '@/components/time/day-times';
 import { Grid } from '@/components/ui/layout';
@@ -12,21 +12,23 @@ import { useApiForm } from '@/hooks/use-api-form';
 import { call } from '@/lib/api';
 import { confirm } from '@/lib/confirm';
 import { attendanceApi } from '@/shared/api/attendance';
+import { officeApi } from '@/shared/api/offices';
 import { punchApi, type PunchType } from '@/shared/api/punches';
 import type { ClockTime } from '@/shared/company-time';
 import { hasCode, invalid } from '@/shared/contract/api-error';
-import { across, clockTime, optional, reason } from '@/shared/contract/fields';
+import { across, clockTime, id, optional, reason } from '@/shared/contract/fields';
 import type { Sent } from '@/shared/contract/route';
 import { formatDay } from '@/shared/format';
 import type { EmployeeDay } from './day-review';
 import { EntryPreview, warningOf } from './entry-preview';
 
-const entry = z.object({ in: optional(clockTime), out: optional(clockTime), reason }).check(
+const entry = z.object({ in: optional(clockTime), out: optional(clockTime), officeId: optional(id), reason }).check(
   across(['in', 'out'], (times, refuse) => {
     if (!times.in && !times.out) refuse('in', 'Give a time in, a time out, or both.');
   }),
 );
 
+type Entry = z.input<typeof entry>;
 type Times = Partial<Record<PunchType, ClockTime | null>>;
 /** How many days after the shift day a time was put. Typing another time lets the rule choose again. */
 type Moves = Record<PunchType, { time?: ClockTime | null; days?: number }>;
@@ -52,13 +54,18 @@ function claimOf({ employee, date }: EmployeeDay, times: Times, moves: Moves) {
 }
 
 /** Asks the server afresh, since Save may be pressed before the preview has caught up. Says whether it saved. */
-async function enter(claim: Sent<typeof attendanceApi.previewEntry>, why: string) {
+async function enter(claim: Sent<typeof attendanceApi.previewEntry>, values: Entry) {
   const preview = await call(attendanceApi.previewEntry, claim);
   const message = warningOf(preview);
   if (message && !(await confirm({ title: 'Save it anyway?', message, action: 'Save anyway' }))) return false;
   const punches = preview.punches.map(({ type, at }) => ({ type, at }));
   try {
-    await call(punchApi.enter, { employeeId: claim.employeeId, punches, reason: why });
+    await call(punchApi.enter, {
+      employeeId: claim.employeeId,
+      punches,
+      officeId: values.officeId,
+      reason: values.reason,
+    });
     return true;
   } catch (error) {
     for (const [index, { type }] of punches.entries()) {
@@ -75,8 +82,8 @@ export function EnterPunchDialog({ day, onClose }: { day: EmployeeDay; onClose: 
     in: { time: timeFrom, days: dayFrom },
     out: { time: timeTo, days: dayTo },
   });
-  async function save(values: z.input<typeof entry>) {
-    if (await enter(claimOf(day, values, moves), values.reason)) onClose();
+  async function save(values: Entry) {
+    if (await enter(claimOf(day, values, moves), values)) onClose();
   }
   const form = useApiForm(entry, save, missingTimes(day));
   const { control } = form;
@@ -94,6 +101,9 @@ export function EnterPunchDialog({ day, onClose }: { day: EmployeeDay; onClose: 
           preview={preview}
           onMove={(type, days) => setMoves({ ...moves, [type]: { time: times[type], days } })}
         />
+      )}
+      {day.offices.length > 0 && (
+        <RecordField control={control} name="officeId" label="Office" api={officeApi} placeholder="Not known" />
       )}
       <TextField control={control} name="reason" label="Reason" hint="It is logged with your name." />
     </FormDialog>

@@ -1,16 +1,14 @@
-import { Stepper } from '@/components/stepper';
 import { DayBar } from '@/components/time/day-bar';
 import { DayPills } from '@/components/time/day-pills';
 import { hasTimes } from '@/components/time/day-times';
+import { MovableTime } from '@/components/time/movable-time';
 import { Banner } from '@/components/ui/banner';
 import { Stack } from '@/components/ui/layout';
 import { Fact } from '@/components/ui/rows';
-import { type attendanceApi, DAYS_MOVED } from '@/shared/api/attendance';
+import type { attendanceApi } from '@/shared/api/attendance';
 import type { PunchType } from '@/shared/api/punches';
-import { daysBetween } from '@/shared/calendar';
-import { dateAt } from '@/shared/company-time';
 import type { Received } from '@/shared/contract/route';
-import { formatDay, formatInstant, formatMinutes } from '@/shared/format';
+import { formatDay, formatMinutes } from '@/shared/format';
 
 type Preview = Received<typeof attendanceApi.previewEntry>;
 
@@ -38,19 +36,15 @@ export function EntryPreview({ preview, onMove }: Props) {
   const warning = warningOf(preview);
   return (
     <Stack gap={10}>
-      {punches.map(({ type, at }) => {
-        const days = daysBetween(after.date, dateAt(at));
-        return (
-          <Stepper
-            key={type}
-            noun={`day for the ${type}`}
-            label={`${type === 'in' ? 'In' : 'Out'}: ${formatInstant(at)}`}
-            atFirst={days <= DAYS_MOVED.least}
-            atLast={days >= DAYS_MOVED.most}
-            onStep={(step) => onMove(type, days + step)}
-          />
-        );
-      })}
+      {punches.map(({ type, at }) => (
+        <MovableTime
+          key={type}
+          label={type === 'in' ? 'In' : 'Out'}
+          at={at}
+          shiftDay={after.date}
+          onMove={(days) => onMove(type, days)}
+        />
+      ))}
       {warning !== '' && <Banner tone="warning" message={warning} />}
       {hasTimes(after) && <DayBar day={after} />}
       <Fact label="Regular time after saving" value={formatMinutes(after.regularMin)} />

@@ -18,8 +18,11 @@ type Day = ReviewedDays['days'][number];
 type Review = Sent<typeof attendanceApi.review>;
 export type Absence = Day & { name: string };
 
+/** A day with a punch that fits no shift may be no absence at all. */
+const isPlainAbsence = (day: DayInBrief) => day.exceptions.length === 1 && openExceptionsOf(day).includes('absent');
+
 export const absencesToReview = ({ id, name, days }: { id: string; name: string; days: DayInBrief[] }): Absence[] =>
-  days.filter((day) => openExceptionsOf(day).includes('absent')).map(({ date }) => ({ employeeId: id, date, name }));
+  days.filter(isPlainAbsence).map(({ date }) => ({ employeeId: id, date, name }));
 
 const keyOf = ({ employeeId, date }: Day) => `${employeeId} ${date}`;
 

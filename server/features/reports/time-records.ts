@@ -1,3 +1,5 @@
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 import { findEmployee, nameOf } from '@/server/features/employees/lookup';
 import type { DayRecord } from '@/server/rules/attendance/types';
 import { drawFacts, drawSignatures, startTable } from '@/server/services/pdf/blocks';
@@ -7,7 +9,7 @@ import { openExceptionsOf } from '@/shared/attendance/reviews';
 import { datesIn, daysBetween } from '@/shared/calendar';
 import { clockAt, clockOf, dateAt, instantOfMinute } from '@/shared/company-time';
 import { changesSincePosting, reviewsInForce, wordLeave, wordReview, wordSuspension } from '@/shared/day-wording';
-import { formatDay, formatMinutes, formatRange } from '@/shared/format';
+import { formatMinutes, formatRange } from '@/shared/format';
 import { type ListColumn, withTotals, words } from './columns';
 import { documentsFile, nameOfFile } from './files';
 import { type RecordedDay, recordedDays } from './recorded-days';
@@ -83,7 +85,8 @@ export const timeRecords: Maker = async (order) => {
   const [dates, { employeeId }] = [chosenDates(order), order.choice];
   const subject = `${employeeId ? `${nameOf(await findEmployee(order.db, employeeId))}, ` : ''}${formatRange(dates)}`;
   const { count, each } = await recordedDays(order, dates, employeeId);
-  const dayNames = new Map(datesIn(dates).map((date) => [date, formatDay(date)]));
+  // The heading gives the year.
+  const dayNames = new Map(datesIn(dates).map((date) => [date, format(parseISO(date), 'EEE, d MMM')]));
   return {
     subject,
     people: count,

@@ -33,5 +33,3 @@ export async function loadLockedDaysOfMany(db: Db, employeeIds: string[], range:
 
 export const loadLockedDays = async (db: Db, employeeId: string, range: DateRange) =>
   (await loadLockedDaysOfMany(db, [employeeId], range))(employeeId);
-
-export { presentDay } from './present';
