@@ -21,6 +21,8 @@ const cutoffRules = z
 const payGroupFields = z
   .object({
     name: text(),
+    /** Needed only to add a group where there are several employers. */
+    employerId: id.optional(),
     frequency: oneOf(FREQUENCIES),
     /** Any day of the first period that Tapat pays. It is stored as that period's first day. */
     firstPeriodStart: calendarDate
@@ -48,7 +50,7 @@ export const payGroupApi = recordApi({
   path: '/admin/pay-groups',
   noun: 'pay group',
   fields: payGroupFields,
-  row: payGroupFields.safeExtend(storedRecord),
+  row: payGroupFields.safeExtend({ ...storedRecord, employerId: id }),
 });
 
 export const paydayApi = {

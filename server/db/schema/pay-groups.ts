@@ -6,9 +6,11 @@ import { storedCitations, storedCutoffRules, storedRunCosts, storedRunFailures }
 import type { PERIOD_STATUSES } from '@/shared/api/pay-groups';
 import type { RunKind } from '@/shared/api/payslips';
 import type { CutoffChoice, Frequency } from '@/shared/pay-calendar';
+import { ofEmployer } from './company';
 
 export const payGroups = mysqlTable('pay_groups', {
   ...recordColumns(),
+  employerId: ofEmployer(),
   name: words(100).notNull().unique('pay_groups_name'),
   frequency: code<Frequency>().notNull(),
   firstPeriodStart: calendarDate().notNull(),

@@ -2,14 +2,20 @@ import { index, int, mysqlTable, primaryKey } from 'drizzle-orm/mysql-core';
 import { code, instant, sealedJson, uuid } from '@/server/db/columns';
 import { storedFileSettings } from '@/server/db/stored/settings';
 import type { PayMethod } from '@/shared/api/file-settings';
+import { ownedByEmployer } from './company';
 import { ownedByEmployee } from './employees';
 import { payslips } from './payslips';
 
 /** Each save adds a row, so two saves from one version collide on the key. */
-export const fileSettings = mysqlTable('file_settings', {
-  version: int().primaryKey(),
-  settings: sealedJson(storedFileSettings).notNull(),
-});
+export const fileSettings = mysqlTable(
+  'file_settings',
+  {
+    employerId: ownedByEmployer(),
+    version: int().notNull(),
+    settings: sealedJson(storedFileSettings).notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.employerId, table.version] })],
+);
 
 /** The one bank or cash file that a payslip is in. */
 export const payouts = mysqlTable(

@@ -3,6 +3,7 @@ import type { Db } from '@/server/db/connection';
 import { matching } from '@/server/db/paging';
 import { employees } from '@/server/db/schema/employees';
 import { isRegularPeriod, type PayGroup, payGroups, payPeriods } from '@/server/db/schema/pay-groups';
+import { firstEmployerId } from '@/server/features/company/employers';
 import type { Feature } from '@/server/http/handler';
 import { recordHandlers } from '@/server/http/record-handlers';
 import { payGroupApi } from '@/shared/api/pay-groups';
@@ -55,7 +56,7 @@ const payGroupHandlers = recordHandlers(payGroupApi, {
         frequency: 'This group has posted payslips, so its cutoffs are fixed. Make a new group and move people to it.',
       });
     }
-    return { firstPeriodStart };
+    return { firstPeriodStart, employerId: before?.employerId ?? fields.employerId ?? (await firstEmployerId(db)) };
   },
   async onChange({ db }, { before, after }) {
     if (!before || !after) return;
