@@ -43,3 +43,15 @@ describe('a missed out on a rest day', () => {
     expect(outOf(shiftOf('07:00', '07:00'), timeIn, out.slice(2))).toBe(at(out));
   });
 });
+
+test.each([
+  ['an early start', '2 05:00', '2 07:00'],
+  ['a call before it', '2 03:00', '2 05:00'],
+  ['its break', '2 12:00', '2 13:00'],
+  ['a late finish', '3 07:00', '3 09:00'],
+  ['a call-back', '3 10:00', '3 13:00'],
+])('overtime on a 24-hour duty from June 2 07:00 can be %s, from %s to %s', (_, from, to) => {
+  const shift = shiftOf('07:00', '07:00', { breakStart: '12:00' });
+  const requests = [approved('ot', 2, { timeFrom: from.slice(2), timeTo: to.slice(2) })];
+  expect(weekOf([], { shift, requests }).day(2).plan.approvedOvertime).toEqual([[at(from), at(to)]]);
+});

@@ -1,3 +1,4 @@
+import { shiftMovedBy } from '@/server/rules/attendance/shift-owed';
 import { spansOf } from '@/server/rules/attendance/stretches';
 import type { RequestTimes } from '@/server/rules/attendance/request-times';
 import type { AttendanceDay, FiledRequest, RequestDay } from '@/server/rules/attendance/types';
@@ -33,8 +34,16 @@ function overtimeStart(day: AttendanceDay, onDate: Minute, length: number): Minu
   const gapOf = (from: Minute) => Math.min(...plan.due.map((due) => gapBetween(due, [from, from + length])));
   const least = Math.min(...starts.map(gapOf));
   const nearest = starts.filter((from) => gapOf(from) === least);
+
+  const isOutside = (from: Minute) => from < plan.start || from + length > plan.end;
+  const isInBreak = (from: Minute) => overlapOf(shiftMovedBy(plan, 0).unpaidBreak, from, from + length) === length;
+  const isInWindow = (from: Minute) => from <= plan.closes && from + length >= plan.opens;
   // On a 24-hour duty every time lies inside the shift on one of the dates, where it would be no overtime.
-  return nearest.findLast((from) => from < plan.start || from + length > plan.end) ?? nearest.at(-1)!;
+  return (
+    nearest.findLast((from) => isOutside(from) || isInBreak(from)) ??
+    starts.findLast((from) => isOutside(from) && isInWindow(from)) ??
+    nearest.at(-1)!
+  );
 }
 
 function businessStart(day: AttendanceDay, onDate: Minute, length: number): Minute {
