@@ -3,10 +3,10 @@ import { useState } from 'react';
 import { useApi } from '@/hooks/use-api';
 import { useDebounced } from '@/hooks/use-debounced';
 import { call } from '@/lib/api';
+import { shiftHours } from '@/shared/api/shifts';
 import { toggled } from '@/shared/collections';
-import type { ClockTime } from '@/shared/company-time';
 import type { Page, RecordApi } from '@/shared/contract/records';
-import { formatHours } from '@/shared/format';
+import { formatShiftHours } from '@/shared/shift-wording';
 import { Button } from './button';
 import { Dialog } from './dialog';
 import { PickerButton, SearchInput } from './input';
@@ -18,12 +18,13 @@ interface Named {
   id: string;
   name: string;
   employeeNo?: string;
-  start?: ClockTime;
-  end?: ClockTime;
 }
 
 /** What tells namesakes apart: a person's number, or a shift's hours. */
-const detailOf = ({ employeeNo, start, end }: Named) => (start && end ? formatHours({ start, end }) : employeeNo);
+function detailOf(row: Named) {
+  const hours = shiftHours.safeParse(row).data;
+  return hours ? formatShiftHours(hours) : row.employeeNo;
+}
 
 export interface RecordPickerProps {
   label: string;

@@ -3,6 +3,9 @@ import { DAY_MIN, minutesBetween } from '@/shared/company-time';
 import { across, calendarDate, clockTime, optional, text, wholeNumber } from '@/shared/contract/fields';
 import { recordApi, storedRecord } from '@/shared/contract/records';
 
+export const NORMAL_DAY_MIN = 8 * 60;
+/** A shift with fewer regular minutes is part of a day. */
+export const FULL_DAY_FROM_MIN = 7 * 60;
 /** A longer break makes a split shift. */
 export const LONG_BREAK_OVER_MIN = 120;
 const LONGEST_FLEX_MIN = 12 * 60;
@@ -30,6 +33,22 @@ export const shiftLengthOf = ({ start, end }: Pick<ShiftTerms, 'start' | 'end'>)
   minutesBetween(start, end) || DAY_MIN;
 export const regularMinutesOf = (terms: Pick<ShiftTerms, 'start' | 'end' | 'breakMin' | 'breakPaid'>) =>
   shiftLengthOf(terms) - (terms.breakPaid ? 0 : terms.breakMin);
+/** How much work comes before the break. With no time of its own, it lies in the middle. */
+export const minutesBeforeBreakOf = (terms: Pick<ShiftTerms, 'start' | 'end' | 'breakMin' | 'breakStart'>) =>
+  terms.breakStart
+    ? minutesBetween(terms.start, terms.breakStart)
+    : Math.floor((shiftLengthOf(terms) - terms.breakMin) / 2);
+
+/** What it takes to say when a shift is worked. */
+export const shiftHours = shiftTerms.pick({
+  start: true,
+  end: true,
+  latestStart: true,
+  breakMin: true,
+  breakStart: true,
+  breakPaid: true,
+});
+export type ShiftHours = z.output<typeof shiftHours>;
 
 const shiftFields = shiftTerms
   .extend({
@@ -44,9 +63,16 @@ const shiftFields = shiftTerms
       else if (breakStart && minutesBetween(start, breakStart) + breakMin > length)
         refuse('breakStart', 'The break must lie inside the shift.');
     }),
-    across(['start', 'latestStart'], ({ start, latestStart }, refuse) => {
-      if (latestStart && minutesBetween(start, latestStart) > LONGEST_FLEX_MIN)
+    across(['start', 'end', 'latestStart'], ({ start, end, latestStart }, refuse) => {
+      if (!latestStart) return;
+      const flexMin = minutesBetween(start, latestStart);
+      if (!flexMin || flexMin > LONGEST_FLEX_MIN)
         refuse('latestStart', `Choose a time within ${LONGEST_FLEX_MIN / 60} hours after the earliest start.`);
+      else if (flexMin + shiftLengthOf({ start, end }) > DAY_MIN)
+        refuse('latestStart', 'Started this late, the shift would run into the next day’s.');
+    }),
+    across(['start', 'end', 'compressedWeek'], ({ start, end, compressedWeek }, refuse) => {
+      if (compressedWeek && start === end) refuse('compressedWeek', 'A 24-hour shift can’t be a compressed week.');
     }),
   );
 

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { computeAttendance } from '@/server/rules/attendance/attendance';
 import { planDays } from '@/server/rules/attendance/plan';
-import { minutesBeforeBreak } from '@/server/rules/attendance/shift-owed';
+import { minutesBeforeBreakOf } from '@/shared/api/shifts';
 import { spansOf } from '@/server/rules/attendance/stretches';
 import { intersect, lengthOf } from '@/shared/attendance/spans';
 import { DAY_MIN } from '@/shared/company-time';
@@ -129,7 +129,7 @@ function punchesKeepingTo(workdays, habits) {
   const minutes = [];
   workdays.forEach((plan, index) => {
     const { punchesBreak, staysIn } = habits[index];
-    const breakFrom = plan.start + minutesBeforeBreak(plan);
+    const breakFrom = plan.start + minutesBeforeBreakOf(plan.terms);
     if (staysIn && minutes.at(-1) === plan.start) minutes.pop();
     else minutes.push(plan.start);
     if (punchesBreak && plan.terms.breakMin) minutes.push(breakFrom, breakFrom + plan.terms.breakMin);

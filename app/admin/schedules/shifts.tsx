@@ -1,8 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { PresetButton } from '@/app/admin/preset-button';
 import { RecordList } from '@/components/records/record-list';
-import { shiftApi } from '@/shared/api/shifts';
-import { formatDate, formatHours, formatMinutes } from '@/shared/format';
+import { shiftApi, type ShiftTerms } from '@/shared/api/shifts';
+import { formatDate, formatMinutes } from '@/shared/format';
+import { formatShiftHours } from '@/shared/shift-wording';
+
+const describeBreak = ({ breakMin, breakPaid, gapsUnpaid }: ShiftTerms) =>
+  [breakMin ? formatMinutes(breakMin) : 'None', breakMin && breakPaid && 'paid', gapsUnpaid && 'clocked']
+    .filter(Boolean)
+    .join(', ');
 
 export function ShiftsScreen() {
   const { navigate } = useNavigation();
@@ -22,14 +28,14 @@ export function ShiftsScreen() {
           width: 3,
           cell: (shift) =>
             [
-              formatHours(shift),
+              formatShiftHours(shift),
               shift.crossesMidnight && 'next day',
               shift.plannedFrom && `from ${formatDate(shift.plannedFrom)}`,
             ]
               .filter(Boolean)
               .join(', '),
         },
-        { title: 'Break', numeric: true, cell: (shift) => formatMinutes(shift.breakMin) },
+        { title: 'Break', width: 1.4, cell: describeBreak },
         { title: 'Grace', numeric: true, cell: (shift) => formatMinutes(shift.graceMin) },
       ]}
     />

@@ -1,7 +1,6 @@
-import type { ShiftTerms } from '@/shared/api/shifts';
+import { FULL_DAY_FROM_MIN, NORMAL_DAY_MIN, type ShiftTerms } from '@/shared/api/shifts';
 import { intersect, leading, lengthOf, type Span, subtract, unite } from '@/shared/attendance/spans';
 import { dateOfMinute, DAY_MIN, type Minute, nextMinuteShowing } from '@/shared/company-time';
-import { FULL_DAY_FROM_MIN, NORMAL_DAY_MIN } from './shift-owed';
 import type { DayPlan, PaidTime } from './types';
 import type { Work } from './worked-time';
 

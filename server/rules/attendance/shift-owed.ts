@@ -1,18 +1,11 @@
+import { minutesBeforeBreakOf, NORMAL_DAY_MIN } from '@/shared/api/shifts';
 import { leading, lengthOf, type Span, span, subtract, unite } from '@/shared/attendance/spans';
-import { type Minute, minutesBetween } from '@/shared/company-time';
+import type { Minute } from '@/shared/company-time';
 import type { DayPlan } from './types';
-
-export const NORMAL_DAY_MIN = 8 * 60;
-/** A shift with fewer regular minutes is part of a day. */
-export const FULL_DAY_FROM_MIN = 7 * 60;
 
 /** The minutes of a whole shift that are not overtime. */
 export const straightMinutesOf = ({ terms, regularMinutes }: DayPlan) =>
   terms.compressedWeek ? regularMinutes : Math.min(regularMinutes, NORMAL_DAY_MIN);
-
-/** How much work comes before the break. With no time of its own, it lies in the middle. */
-export const minutesBeforeBreak = ({ terms, start, end }: DayPlan) =>
-  terms.breakStart ? minutesBetween(terms.start, terms.breakStart) : Math.floor((end - start - terms.breakMin) / 2);
 
 export interface ShiftOwed {
   start: Minute;
@@ -26,7 +19,7 @@ export interface ShiftOwed {
 export function shiftMovedBy(plan: DayPlan, moved: number): ShiftOwed {
   const start = plan.start + moved;
   const end = plan.end + moved;
-  const breakFrom = start + minutesBeforeBreak(plan);
+  const breakFrom = start + minutesBeforeBreakOf(plan.terms);
   const unpaidBreak = plan.terms.breakPaid ? [] : span(breakFrom, breakFrom + plan.terms.breakMin);
   const whole = { start, end, unpaidBreak, moved };
   // Of two halves, time worked in an unpaid one counts, as it does on a whole day of unpaid leave.

@@ -1,4 +1,4 @@
-import { LONG_BREAK_OVER_MIN } from '@/shared/api/shifts';
+import { FULL_DAY_FROM_MIN, LONG_BREAK_OVER_MIN, minutesBeforeBreakOf, NORMAL_DAY_MIN } from '@/shared/api/shifts';
 import type { DayPunch } from '@/shared/attendance/shift-day';
 import {
   beyond,
@@ -13,15 +13,7 @@ import {
 } from '@/shared/attendance/spans';
 import type { Minute } from '@/shared/company-time';
 import { isNonWorking } from './plan';
-import {
-  FULL_DAY_FROM_MIN,
-  minutesBeforeBreak,
-  NORMAL_DAY_MIN,
-  overtimeFollowingShift,
-  shiftMovedBy,
-  type ShiftOwed,
-  shiftOwed,
-} from './shift-owed';
+import { overtimeFollowingShift, shiftMovedBy, type ShiftOwed, shiftOwed } from './shift-owed';
 import type { DayPlan } from './types';
 
 const MEAL_MIN = 60;
@@ -127,7 +119,7 @@ function measureCallIn(plan: DayPlan, clocked: Span[]): Work {
   const clockedOutMin = clocked.at(-1)![1] - clocked[0]![0] - clockedMin;
   const mealMin = terms.breakPaid ? 0 : Math.min(terms.breakMin, MEAL_MIN);
   const breakTaken = leading(
-    beyond(clocked, minutesBeforeBreak(plan)),
+    beyond(clocked, minutesBeforeBreakOf(terms)),
     Math.min(mealMin - clockedOutMin, clockedMin - NO_MEAL_UP_TO_MIN),
   );
   const worked = subtract(clocked, breakTaken);

@@ -1,7 +1,7 @@
-import { FULL_DAY_FROM_MIN, NORMAL_DAY_MIN } from '@/server/rules/attendance/shift-owed';
 import type { DayPlan } from '@/server/rules/attendance/types';
 import { Exact } from '@/server/rules/exact';
 import type { RateKind } from '@/shared/api/employees';
+import { FULL_DAY_FROM_MIN, NORMAL_DAY_MIN } from '@/shared/api/shifts';
 import { type CalendarDate, inForceOn } from '@/shared/calendar';
 import type { TimePayFacts } from './types';
 
