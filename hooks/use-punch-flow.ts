@@ -7,12 +7,13 @@ import { type AppParts, useParts } from '@/lib/device/parts';
 import type { Shot } from '@/lib/device/sensors';
 import { nextHeadTurn, spendHeadTurn } from '@/lib/head-turns';
 import { showError } from '@/lib/notices';
+import { trueNow } from '@/lib/punch/clock-sync';
 import { type PreparedPunch, preparePunch, sendPunch } from '@/lib/punch/send';
 import type { HeadTurn } from '@/shared/api/face-check';
 import type { Punch, PunchType, RejectReason, TimeClock } from '@/shared/api/punches';
 import { MINUTE_MS } from '@/shared/calendar';
 import type { ZoneCheck } from '@/shared/geofence';
-import { checkPlace, type ReportedFix } from '@/shared/punch-place';
+import { checkPlace, officesOpenAt, type ReportedFix } from '@/shared/punch-place';
 import { useAction } from './use-api';
 import { resyncTimeClock } from './use-time-clock';
 
@@ -45,9 +46,10 @@ function isDecisive(fix: ReportedFix, offices: TimeClock['offices']) {
 /** The camera is asked for only inside the zone, so no selfie is taken for a punch that can't count. */
 async function reachCamera(
   { locator, camera }: AppParts,
-  { offices, faceExempt }: TimeClock,
+  timeClock: TimeClock,
   onProgress: (step: PunchStep) => void,
 ): Promise<PunchStep> {
+  const offices = officesOpenAt(timeClock.offices, trueNow());
   const fix = await locator.locate((latest) => {
     onProgress({ name: 'locating', accuracyM: latest.accuracyM });
     return isDecisive(latest, offices);
@@ -55,7 +57,7 @@ async function reachCamera(
   if (typeof fix === 'string') return { name: 'blocked', obstacle: `location_${fix}` };
   const { refusal, nearest } = checkPlace(fix, offices, isBrowser);
   if (refusal) return { name: 'refused', reason: refusal, fix, nearest };
-  if (faceExempt) return { name: 'exempt', fix, nearest };
+  if (timeClock.faceExempt) return { name: 'exempt', fix, nearest };
   return (await camera.requestPermission())
     ? { name: 'camera', fix, nearest }
     : { name: 'blocked', obstacle: 'camera_denied' };

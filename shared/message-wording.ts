@@ -4,11 +4,13 @@ import { PAYSLIP_KINDS, type PayslipKind } from './api/payslips';
 import { WHAT_IS_ERASED, WHAT_THE_LAW_KEEPS } from './api/privacy';
 import type { PunchType } from './api/punches';
 import { type Half, type REQUEST_EVENTS, REQUEST_TYPES, type RequestType } from './api/requests';
+import type { SuspendedTimes } from './api/suspensions';
 import type { CalendarDate } from './calendar';
 import type { ClockTime } from './company-time';
 import { formatInstant, formatRange } from './format';
 import { type Phrase, wordingBy } from './pay-wording/phrase';
 import { describeWhen } from './request-wording';
+import { describeSuspendedPay, formatSuspendedTimes } from './suspension-wording';
 
 /** What a message keeps of a request. Mail and lock screens are seen by others, so not its leave type or its reason. */
 export interface QuotedRequest {
@@ -46,6 +48,12 @@ const punchNews = (outcome: string, type: PunchType, at: string, why: string) =>
   body: `${formatInstant(at)}: ${why}`,
 });
 
+const suspensionNews =
+  (title: string) => (times: SuspendedTimes, reason: string, officeNames: string[], paidAfterMin: number) => ({
+    title: `${title}: ${reason}`,
+    body: `${formatSuspendedTimes(times)}${officeNames.length ? `, at ${officeNames.join(', ')}` : ''}. ${describeSuspendedPay(paidAfterMin)}`,
+  });
+
 /** Messages are stored as phrases, so a key that has been released stays, and so does the order of its values. */
 const MESSAGES = {
   announcement: (title: string, excerpt: string) => ({ title, body: excerpt }),
@@ -66,6 +74,13 @@ const MESSAGES = {
     punchNews(`was ${status} by HR`, type, at, reason),
   punch_stays_rejected: (type: PunchType, at: string) =>
     punchNews('stays rejected', type, at, 'HR has looked at it. If you were at work, file a missed punch.'),
+
+  work_suspended: suspensionNews('Work suspended'),
+  suspension_changed: suspensionNews('Work suspension changed'),
+  suspension_withdrawn: (times: SuspendedTimes, reason: string) => ({
+    title: `Work suspension withdrawn: ${reason}`,
+    body: `It was for ${formatSuspendedTimes(times)}, and no longer covers you.`,
+  }),
 
   payslip_ready: (kind: PayslipKind, start: CalendarDate, end: CalendarDate) => ({
     title: 'Your payslip is ready',

@@ -158,7 +158,14 @@ const timeClock = z.object({
   punchExempt: z.boolean().optional(),
   /** Unused ones, while any office asks this person for a head turn. Each such punch spends the first. */
   headTurns: z.array(headTurn).optional(),
-  offices: z.array(officeFields.omit({ wageRegion: true }).extend({ id, headTurn: z.boolean().optional() })),
+  offices: z.array(
+    officeFields.omit({ wageRegion: true }).extend({
+      id,
+      headTurn: z.boolean().optional(),
+      /** Only on an office that this person is rostered at, and that isn't theirs: when it takes their punches. */
+      windows: z.array(z.object({ opens: z.number(), closes: z.number() })).optional(),
+    }),
+  ),
   hiredOn: calendarDate.optional(),
   separatedOn: calendarDate.nullish(),
   days: z.array(clockDay),

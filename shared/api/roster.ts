@@ -3,7 +3,7 @@ import { daysBetween } from '@/shared/calendar';
 import { across, calendarDate, id, optional, text, wholeNumber } from '@/shared/contract/fields';
 import { listQuery, pageOf } from '@/shared/contract/records';
 import { nothing, route } from '@/shared/contract/route';
-import { timeRecord } from './time-records';
+import { shiftHours } from './shifts';
 
 const LONGEST_ROTATION_DAYS = 366;
 export const MOST_ROTATION_STEPS = 20;
@@ -18,14 +18,26 @@ export type PeopleFilter = z.output<typeof peopleFilter>;
 
 export const listedPerson = z.object({ id, name: z.string(), employeeNo: z.string() });
 
-/** A shift, a rest day, or a rest day with its own shift. Neither returns the date to the usual schedule. */
+/** A shift, a rest day, or a rest day with its own shift. With neither, and no office, the date is as usual. */
 const assignment = z.object({ shiftId: optional(id), restDay: z.boolean().default(false) });
-export const rosterEntry = assignment.extend({ employeeId: id, date: calendarDate });
+export const rosterEntry = assignment.extend({
+  employeeId: id,
+  date: calendarDate,
+  /** Where it is worked. If left out, a day that is given a shift keeps its office. */
+  officeId: id.nullish(),
+});
 export type RosterEntry = z.output<typeof rosterEntry>;
 
-const rosterDay = timeRecord.pick({ date: true, shift: true, restDay: true }).extend({
+const rosterDay = z.object({
+  date: calendarDate,
+  shift: shiftHours.extend({ id, name: z.string() }),
+  restDay: z.boolean(),
   /** Null where the usual schedule holds. */
-  rostered: assignment.nullable(),
+  rostered: assignment.extend({ officeId: id.nullable() }).nullable(),
+  /** Only where one is rostered. */
+  officeName: z.string().nullable(),
+  /** How much of the shift a work suspension takes. */
+  suspended: z.enum(['whole', 'part']).nullable(),
   /** The leave or holiday that falls on it. */
   note: z.string().nullable(),
 });
@@ -39,7 +51,7 @@ const rotation = z
     until: calendarDate,
     /** A step with no shift is rest. */
     steps: z
-      .array(z.object({ shiftId: optional(id), days: wholeNumber(1, 31) }))
+      .array(z.object({ shiftId: optional(id), officeId: optional(id), days: wholeNumber(1, 31) }))
       .min(1)
       .max(MOST_ROTATION_STEPS),
     /** Each person starts this many days further into the pattern than the one before. */

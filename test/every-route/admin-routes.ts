@@ -69,6 +69,7 @@ function timeRoutes({ owner: { id }, spare, office, shift, request, vacation, ..
   return {
     ...records('shiftApi', spare.shift),
     ...records('suspensionApi', spare.suspension, { dateFrom: '2026-09-03', dateTo: '2026-09-04' }),
+    'suspensionApi.coverage': [hr, { dateFrom: date }],
     ...records('holidayApi', spare.holiday, { date: '2026-06-19' }),
     ...records('leaveTypeApi', spare.leaveType),
     ...records('approvalChainApi', world.chain, { requestType: 'ob' }),

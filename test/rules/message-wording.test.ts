@@ -9,6 +9,7 @@ const OVERTIME = {
   timeTo: '19:00',
   half: null,
 };
+const AFTERNOON = { dateFrom: '2026-06-01', dateTo: '2026-06-01', timeFrom: '13:00', timeTo: null };
 const AT = '2026-06-01T00:05:00.000Z';
 
 // Databases hold these phrases as they are written here. Change the words freely, and never a phrase.
@@ -21,6 +22,12 @@ test.each([
   [['request_changed', 'rejected', OVERTIME, 'Ben', 'No'], /^Overtime request rejected\n.* By Ben: No$/],
   [['punch_overruled', 'voided', 'in', AT, 'Twice'], /^Your clock-in was voided by HR\nMon, 1 Jun.* 8:05 AM: Twice$/],
   [['punch_stays_rejected', 'out', AT], /^Your clock-out stays rejected\n.* 8:05 AM: HR/],
+  [
+    ['work_suspended', AFTERNOON, 'Flood', ['Cebu'], 360],
+    /^Work suspended: Flood\n.* from 1:00 PM, at Cebu.* after 6 h/,
+  ],
+  [['suspension_changed', AFTERNOON, 'Flood', [], 0], /changed: Flood\n.* 1:00 PM\. The time lost is paid\.$/],
+  [['suspension_withdrawn', AFTERNOON, 'Flood'], /withdrawn: Flood\nIt was for Mon, 1 Jun/],
   [['payslip_ready', 'regular', '2026-06-01', '2026-06-15'], /is ready\nFor 1–15 Jun 2026$/],
   [['payslip_ready', 'final', '2026-06-01', '2026-06-15'], /is ready\nFinal pay, 1–15 Jun 2026$/],
   [['pay_held', '2026-06-01', '2026-06-15'], /on hold\nFor 1–15 Jun 2026$/],

@@ -1,5 +1,6 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { SuspendWorkButton } from '@/app/admin/schedules/suspensions';
 import { Pager } from '@/components/records/pager';
 import { CutoffSwitcher } from '@/components/time/cutoff-switcher';
 import { markOf, MARKS } from '@/components/time/day-mark';
@@ -86,13 +87,16 @@ export function AttendanceScreen({ route }: StaticScreenProps<Shown | undefined>
           : 'Open a day to see or correct its punches.'
       }
       actions={
-        <Button
-          kind="secondary"
-          size="small"
-          icon="people-outline"
-          label="Who is in now"
-          onPress={() => navigate('WhoIsIn')}
-        />
+        <>
+          <SuspendWorkButton />
+          <Button
+            kind="secondary"
+            size="small"
+            icon="people-outline"
+            label="Who is in now"
+            onPress={() => navigate('WhoIsIn')}
+          />
+        </>
       }
     >
       <Row wrap gap={8}>

@@ -3,7 +3,9 @@ import { FormDialog } from '@/components/form/form-dialog';
 import { CheckField, ChipsField, RecordField } from '@/components/form/picked-fields';
 import type { RowOf } from '@/hooks/use-api';
 import { useApiForm } from '@/hooks/use-api-form';
+import { useHasSeveralOffices } from '@/hooks/use-several-offices';
 import { call } from '@/lib/api';
+import { officeApi } from '@/shared/api/offices';
 import { rosterApi, type RosterDay, rosterEntry } from '@/shared/api/roster';
 import { shiftApi } from '@/shared/api/shifts';
 import { formatShortDay } from './roster-tile';
@@ -24,6 +26,7 @@ export function RosterDialog({ person, day, onClose }: RosterTarget & { onClose:
     { employeeId: person.id, dates: [day.date], ...day.rostered },
   );
   const { control } = form;
+  const asksForOffice = useHasSeveralOffices() || day.officeName !== null;
   return (
     <FormDialog title={`Roster ${person.name}`} form={form} submitLabel="Save" onClose={onClose}>
       <ChipsField
@@ -38,8 +41,18 @@ export function RosterDialog({ person, day, onClose }: RosterTarget & { onClose:
         label="Shift"
         api={shiftApi}
         placeholder="As usual"
-        hint="With no shift and no rest day, the days go back to the usual schedule."
+        hint="With no shift and no rest day, the days have their usual hours."
       />
+      {asksForOffice && (
+        <RecordField
+          control={control}
+          name="officeId"
+          label="Office"
+          api={officeApi}
+          placeholder="As usual"
+          hint="They can clock in there on these days, even if it isn’t one of theirs."
+        />
+      )}
       <CheckField
         control={control}
         name="restDay"

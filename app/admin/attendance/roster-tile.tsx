@@ -8,16 +8,21 @@ import { useColors } from '@/hooks/use-theme';
 import type { RosterDay } from '@/shared/api/roster';
 import { type CalendarDate, dayOfMonth } from '@/shared/calendar';
 import type { ClockTime } from '@/shared/company-time';
-import { formatHours } from '@/shared/format';
+import { formatShiftHours } from '@/shared/shift-wording';
+
+const SUSPENDED = { whole: 'Suspended', part: 'Cut short' };
 
 const hasShift = ({ restDay, rostered }: RosterDay) => !restDay || Boolean(rostered?.shiftId);
+
+const notesOn = ({ officeName, suspended, note }: RosterDay) =>
+  [officeName && `At ${officeName}`, suspended && SUSPENDED[suspended], note].filter((each) => each !== null);
 
 /** Mornings, afternoons and nights each keep a colour, so that a rotation shows at a glance. */
 const colorFrom = (start: ClockTime): TileColor =>
   start >= '18:00' || start < '04:00' ? 'violet' : start >= '12:00' ? 'gold' : start < '07:00' ? 'blue' : 'green';
 
 export const describeRosterDay = (day: RosterDay) =>
-  [day.restDay && 'Rest day', hasShift(day) && day.shift.name, day.note, day.rostered && 'rostered']
+  [day.restDay && 'Rest day', hasShift(day) && day.shift.name, ...notesOn(day), day.rostered && 'rostered']
     .filter(Boolean)
     .join(', ');
 
@@ -26,7 +31,8 @@ export const formatShortDay = (date: CalendarDate) => `${formatWeekday(date)} ${
 
 export function RosterTile({ day, dated }: { day: RosterDay; dated: boolean }) {
   const colors = useColors();
-  const { fill, ink } = day.restDay ? toneColors(colors, 'neutral') : colors.tiles[colorFrom(day.shift.start)];
+  const { fill, ink } =
+    day.restDay || day.suspended === 'whole' ? toneColors(colors, 'neutral') : colors.tiles[colorFrom(day.shift.start)];
   const small = [styles.small, { color: ink }];
   return (
     <View style={[styles.tile, { backgroundColor: fill, borderColor: day.rostered ? ink : fill }]}>
@@ -37,12 +43,12 @@ export function RosterTile({ day, dated }: { day: RosterDay; dated: boolean }) {
         </Text>
         {day.rostered && <Icon name="pin" size={13} tint={ink} />}
       </Row>
-      {hasShift(day) && <Text style={small}>{formatHours(day.shift).replaceAll(':00', '')}</Text>}
-      {day.note && (
-        <Text variant="label" numberOfLines={1} style={styles.small}>
-          {day.note}
+      {hasShift(day) && <Text style={small}>{formatShiftHours(day.shift).replaceAll(':00', '')}</Text>}
+      {notesOn(day).map((note) => (
+        <Text key={note} variant="label" numberOfLines={1} style={styles.small}>
+          {note}
         </Text>
-      )}
+      ))}
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
-import { useFieldArray } from 'react-hook-form';
+import { useFieldArray, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { FormScreen } from '@/components/form/form-screen';
 import { DateField, RecordField } from '@/components/form/picked-fields';
@@ -8,7 +8,9 @@ import { useRouteForm } from '@/components/form/use-route-form';
 import { Button, IconButton } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Grid, Row } from '@/components/ui/layout';
+import { useHasSeveralOffices } from '@/hooks/use-several-offices';
 import { employeeApi } from '@/shared/api/employees';
+import { officeApi } from '@/shared/api/offices';
 import { MOST_ROTATION_STEPS, rosterApi } from '@/shared/api/roster';
 import { shiftApi } from '@/shared/api/shifts';
 import type { CalendarDate } from '@/shared/calendar';
@@ -29,6 +31,8 @@ export function RotationScreen({ route }: StaticScreenProps<{ from?: CalendarDat
   });
   const { control } = form;
   const { fields: steps, append, remove } = useFieldArray({ control, name: 'steps' });
+  const pattern = useWatch({ control, name: 'steps' });
+  const hasSeveralOffices = useHasSeveralOffices();
   return (
     <FormScreen
       form={form}
@@ -41,13 +45,24 @@ export function RotationScreen({ route }: StaticScreenProps<{ from?: CalendarDat
         {steps.map(({ id }, index) => (
           <Row key={id} gap={8} align="flex-start">
             <View style={{ flex: 2 }}>
-              <RecordField
-                control={control}
-                name={`steps.${index}.shiftId`}
-                label={`Step ${index + 1}`}
-                api={shiftApi}
-                placeholder="No shift (rest)"
-              />
+              <Grid columnWidth={180} gap={8}>
+                <RecordField
+                  control={control}
+                  name={`steps.${index}.shiftId`}
+                  label={`Step ${index + 1}`}
+                  api={shiftApi}
+                  placeholder="No shift (rest)"
+                />
+                {hasSeveralOffices && Boolean(pattern[index]?.shiftId) && (
+                  <RecordField
+                    control={control}
+                    name={`steps.${index}.officeId`}
+                    label={`Office of step ${index + 1}`}
+                    api={officeApi}
+                    placeholder="As usual"
+                  />
+                )}
+              </Grid>
             </View>
             <View style={{ flex: 1 }}>
               <NumberField control={control} name={`steps.${index}.days`} label="Days" />

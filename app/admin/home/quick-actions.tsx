@@ -34,6 +34,13 @@ export function QuickActions() {
         detail="Post a notice"
         onPress={() => navigate('AdminAnnouncement')}
       />
+      <ActionCard
+        icon="thunderstorm"
+        color="green"
+        label="Suspend work"
+        detail="For a typhoon"
+        onPress={() => navigate('Suspension')}
+      />
     </Grid>
   );
 }

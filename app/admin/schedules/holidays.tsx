@@ -1,18 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { PresetButton } from '@/app/admin/preset-button';
 import { RecordList } from '@/components/records/record-list';
 import { Stepper } from '@/components/stepper';
+import { optionsOf } from '@/components/ui/chips';
 import { Pill } from '@/components/ui/pill';
+import { Tabs } from '@/components/ui/tabs';
 import { useScreenParams } from '@/hooks/use-screen-params';
 import { HOLIDAY_TYPES, holidayApi } from '@/shared/api/holidays';
 import { yearOf } from '@/shared/calendar';
 import { dateAt } from '@/shared/company-time';
 import { formatDay } from '@/shared/format';
+import { SuspensionList } from './suspensions';
 
 const TONES = { regular: 'good', special_non_working: 'info', special_working: 'neutral' } as const;
 
-export function HolidaysScreen() {
+const TABS = optionsOf({ holidays: 'Holidays', suspensions: 'Work suspensions' });
+
+function HolidayList({ tabs }: { tabs: ReactNode }) {
   const { navigate } = useNavigation();
   const [params, setParams] = useScreenParams();
   const [thisYear] = useState(() => yearOf(dateAt(Date.now())));
@@ -44,6 +49,17 @@ export function HolidaysScreen() {
         },
         { title: 'Offices', width: 1.6, cell: ({ officeNames }) => officeNames.join(', ') || 'All' },
       ]}
-    />
+    >
+      {tabs}
+    </RecordList>
   );
+}
+
+export function HolidaysScreen(): ReactNode {
+  const [params, setParams] = useScreenParams();
+  const chosen = params.tab === 'suspensions' ? 'suspensions' : 'holidays';
+  const tabs = (
+    <Tabs label="Days off work" options={TABS} chosen={chosen} onPress={(tab) => setParams({ tab, show: undefined })} />
+  );
+  return chosen === 'suspensions' ? <SuspensionList tabs={tabs} /> : <HolidayList tabs={tabs} />;
 }

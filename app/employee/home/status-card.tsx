@@ -7,6 +7,7 @@ import type { TimeClock } from '@/shared/api/punches';
 import { dateAt } from '@/shared/company-time';
 import { formatDistance } from '@/shared/format';
 import { checkZone } from '@/shared/geofence';
+import { officesOpenAt } from '@/shared/punch-place';
 import { punchStateAt } from '@/shared/punch-state';
 import { ClockButtons } from './clock-buttons';
 import { ClockFace } from './clock-face';
@@ -59,7 +60,7 @@ export function StatusCard({ timeClock }: { timeClock: TimeClock }) {
       <DayNotices timeClock={timeClock} state={state} now={now} />
       <Divider />
       <ShiftLine day={state.day} today={dateAt(now)} />
-      <OfficeLine offices={timeClock.offices} />
+      <OfficeLine offices={officesOpenAt(timeClock.offices, now)} />
     </Card>
   );
 }

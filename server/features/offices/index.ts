@@ -1,9 +1,11 @@
-import { and, eq, inArray, notInArray, type SQL } from 'drizzle-orm';
+import { and, eq, gte, inArray, notInArray, type SQL } from 'drizzle-orm';
 import { matching } from '@/server/db/paging';
 import { employeeOffices, employees, isActiveOn } from '@/server/db/schema/employees';
 import { holidays } from '@/server/db/schema/holidays';
 import { offices } from '@/server/db/schema/offices';
 import { punches } from '@/server/db/schema/punches';
+import { rosterEntries } from '@/server/db/schema/roster';
+import { suspensions } from '@/server/db/schema/suspensions';
 import type { Feature } from '@/server/http/handler';
 import { recordHandlers } from '@/server/http/record-handlers';
 import { type Context, today } from '@/server/services/context';
@@ -33,6 +35,25 @@ async function refuseStrandingPeople(context: Context, { id, name }: { id: strin
       'in_use',
       `${countOf(stranded, 'person', 'people')} can clock in only at ${name}. Give them another office before you archive it.`,
     );
+  const rostered = await db.$count(
+    rosterEntries,
+    and(
+      eq(rosterEntries.officeId, id),
+      gte(rosterEntries.date, today(context)),
+      inArray(
+        rosterEntries.employeeId,
+        db
+          .select({ id: employees.id })
+          .from(employees)
+          .where(isActiveOn(today(context))),
+      ),
+    ),
+  );
+  if (rostered)
+    throw conflict(
+      'in_use',
+      `${name} has ${countOf(rostered, 'rostered day')} to come. Change the roster before you archive it.`,
+    );
 }
 
 export const officesFeature: Feature = {
@@ -47,10 +68,13 @@ export const officesFeature: Feature = {
     usedBy: [
       [employeeOffices.officeId, 'employee'],
       [punches.officeId, 'punch', 'punches'],
+      [rosterEntries.officeId, 'rostered day'],
     ],
     async beforeRemove({ db }, { id, name }) {
       const local = await db.$count(holidays, matching(id, [holidays.officeIds]));
       if (local) throw conflict('in_use', `${name} is used by ${countOf(local, 'local holiday')}.`);
+      const suspended = await db.$count(suspensions, matching(id, [suspensions.officeIds]));
+      if (suspended) throw conflict('in_use', `${name} is used by ${countOf(suspended, 'work suspension')}.`);
     },
     async onChange(context, { before, after }) {
       if (after?.archived && !before?.archived) await refuseStrandingPeople(context, after);

@@ -12,6 +12,12 @@ import { minuteOf } from '@/shared/company-time';
 const DAYS_BACK = 2;
 const DAYS_AHEAD = 7;
 
+/** The days that a phone keeps, to punch while offline. */
+export const clockRange = (context: Context) => ({
+  start: addDays(today(context), -DAYS_BACK),
+  end: addDays(today(context), DAYS_AHEAD),
+});
+
 async function loadPendingRequests(db: Db, employeeId: string, { start, end }: DateRange) {
   const pending = await db
     .select()
@@ -24,7 +30,7 @@ async function loadPendingRequests(db: Db, employeeId: string, { start, end }: D
 
 export async function loadClockDays(context: Context, employee: ScheduledEmployee) {
   const { db, clock } = context;
-  const range = { start: addDays(today(context), -DAYS_BACK), end: addDays(today(context), DAYS_AHEAD) };
+  const range = clockRange(context);
   const [[facts], pending] = await Promise.all([
     loadAttendanceFacts(db, [employee], range),
     loadPendingRequests(db, employee.id, range),

@@ -4,18 +4,20 @@ import { brokenUniqueKey } from '@/server/db/errors';
 import { punches } from '@/server/db/schema/punches';
 import { findEmployee } from '@/server/features/employees/lookup';
 import { facePolicyOf } from '@/server/features/enrolment/policy';
-import { officesOf } from '@/server/features/offices/lookup';
 import type { Actor } from '@/server/http/handler';
 import { judgePunchTime } from '@/server/rules/punches/punch-time';
 import { atomically, type Context } from '@/server/services/context';
 import { readOwnPhoto } from '@/server/services/media-store';
 import type { PunchSubmission } from '@/shared/api/punches';
+import { addDays } from '@/shared/calendar';
+import { dateAt } from '@/shared/company-time';
 import { conflict, invalid } from '@/shared/contract/api-error';
-import { checkPlace } from '@/shared/punch-place';
+import { checkPlace, officesOpenAt } from '@/shared/punch-place';
 import { checkFace, type PunchPhotos } from './face-check';
 import { spendTurn } from './head-turns';
 import { findMarks } from './marks';
 import { resultColumns, storePunches } from './intake';
+import { zonesOf } from './zones';
 
 async function findOwnPunch(db: Db, id: string, employeeId: string) {
   const [punch] = await db.select().from(punches).where(eq(punches.id, id));
@@ -35,17 +37,18 @@ async function readSentPhotos(db: Db, ownerId: string, submitted: PunchSubmissio
 async function checkTimeAndPlace({ db, clock }: Context, { employeeId, device }: Actor, submitted: PunchSubmission) {
   const { id, type, capturedAt, lat, lng, accuracyM } = submitted;
   const receivedAt = clock.now();
+  const time = judgePunchTime(capturedAt, submitted.clock, receivedAt);
+  const date = dateAt(time.at);
   const [employee, policy, offices] = await Promise.all([
     findEmployee(db, employeeId),
     facePolicyOf(db, employeeId),
-    officesOf(db, employeeId),
+    zonesOf(db, employeeId, { start: addDays(date, -2), end: addDays(date, 1) }),
   ]);
   const exempt = policy.check === 'exempt';
   if (!employee.faceEnrolled && !exempt)
     throw conflict('not_enrolled', 'You can clock in once HR has enrolled your reference photo.');
 
-  const time = judgePunchTime(capturedAt, submitted.clock, receivedAt);
-  const place = checkPlace(submitted, offices, device?.browser ?? false);
+  const place = checkPlace(submitted, officesOpenAt(offices, time.at), device?.browser ?? false);
   const refusal = time.refusal ?? place.refusal;
   const punch = {
     ...{ id, type, capturedAt, lat, lng, accuracyM, employeeId, receivedAt },

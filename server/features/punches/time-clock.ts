@@ -2,11 +2,11 @@ import { and, desc, eq, ne } from 'drizzle-orm';
 import { punches } from '@/server/db/schema/punches';
 import { findEmployee } from '@/server/features/employees/lookup';
 import { facePolicyOf } from '@/server/features/enrolment/policy';
-import { officesOf } from '@/server/features/offices/lookup';
 import { asNowRead } from '@/server/features/time-records/directions';
 import type { Context } from '@/server/services/context';
-import { loadClockDays } from './clock-days';
+import { clockRange, loadClockDays } from './clock-days';
 import { handOutTurns, loadTurnRule } from './head-turns';
+import { zonesOf } from './zones';
 
 const LATEST_PUNCHES = 30;
 
@@ -15,7 +15,7 @@ export async function readTimeClock(context: Context, employeeId: string) {
   const employee = await findEmployee(db, employeeId);
   const [days, zones, latest] = await Promise.all([
     loadClockDays(context, employee),
-    officesOf(db, employeeId),
+    zonesOf(db, employeeId, clockRange(context)),
     db
       .select()
       .from(punches)

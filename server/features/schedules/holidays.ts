@@ -1,12 +1,10 @@
 import { between } from 'drizzle-orm';
 import { equalsIfGiven, matching } from '@/server/db/paging';
 import { holidays } from '@/server/db/schema/holidays';
-import { offices } from '@/server/db/schema/offices';
-import { refuseUnknownOffices } from '@/server/features/offices/lookup';
+import { refuseUnknownOffices, withOfficeNames } from '@/server/features/offices/lookup';
 import { recordHandlers } from '@/server/http/record-handlers';
 import { markFactsChanged } from '@/server/services/fact-changes';
 import { holidayApi } from '@/shared/api/holidays';
-import { byId } from '@/shared/collections';
 
 export const holidayHandlers = recordHandlers(holidayApi, {
   table: holidays,
@@ -25,13 +23,7 @@ export const holidayHandlers = recordHandlers(holidayApi, {
     await refuseUnknownOffices(db, officeIds);
     return { officeIds: [...new Set(officeIds)] };
   },
-  async present({ db }, rows) {
-    const known = byId(await db.select({ id: offices.id, name: offices.name }).from(offices));
-    return rows.map((holiday) => ({
-      ...holiday,
-      officeNames: holiday.officeIds.flatMap((id) => known.get(id)?.name ?? []),
-    }));
-  },
+  present: ({ db }, rows) => withOfficeNames(db, rows),
   async onChange({ db }, { before, after }) {
     for (const date of new Set([before?.date, after?.date])) if (date) await markFactsChanged(db, 'everyone', date);
   },

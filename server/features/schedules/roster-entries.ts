@@ -1,6 +1,7 @@
 import { and, eq, inArray } from 'drizzle-orm';
 import { insertAll } from '@/server/db/bulk';
 import type { Db } from '@/server/db/connection';
+import { offices } from '@/server/db/schema/offices';
 import { rosterEntries } from '@/server/db/schema/roster';
 import { shifts } from '@/server/db/schema/shifts';
 import { namesById } from '@/server/features/employees/lookup';
@@ -11,8 +12,10 @@ import type { RosterEntry } from '@/shared/api/roster';
 import { groupBy } from '@/shared/collections';
 import { invalid } from '@/shared/contract/api-error';
 
+const ASSIGNED = ['shiftId', 'restDay', 'officeId'] as const;
+
 const byDay = (entries: RosterEntry[]) => new Map(entries.map((entry) => [`${entry.employeeId} ${entry.date}`, entry]));
-const isUsual = ({ shiftId, restDay }: RosterEntry) => !shiftId && !restDay;
+const isUsual = ({ shiftId, restDay, officeId }: RosterEntry) => !shiftId && !restDay && !officeId;
 const peopleByDate = (entries: RosterEntry[]) =>
   [...groupBy(entries, ({ date }) => date)].map(([date, ofDate]) => ({
     date,
@@ -20,10 +23,17 @@ const peopleByDate = (entries: RosterEntry[]) =>
   }));
 
 /** A roster varies a usual schedule, so it would do nothing for someone who has none. */
-export async function refuseUnrosterable(db: Db, entries: RosterEntry[], fields: { people: string; shifts: string }) {
+export async function refuseUnrosterable(
+  db: Db,
+  entries: RosterEntry[],
+  fields: Record<'people' | 'shifts' | 'offices', string>,
+) {
   const shiftIds = [...new Set(entries.flatMap(({ shiftId }) => shiftId ?? []))];
   if ((await db.$count(shifts, inArray(shifts.id, shiftIds))) < shiftIds.length)
     throw invalid({ [fields.shifts]: 'A chosen shift no longer exists. Choose another.' });
+  const officeIds = [...new Set(entries.flatMap(({ officeId }) => officeId ?? []))];
+  if ((await db.$count(offices, and(inArray(offices.id, officeIds), eq(offices.archived, false)))) < officeIds.length)
+    throw invalid({ [fields.offices]: 'A chosen office is archived or no longer exists. Choose another.' });
   const ids = [...byEmployee(entries).keys()];
   const schedules = await loadSchedules(db, ids);
   const unscheduled = ids.find((id) => !schedules.has(id));
@@ -42,9 +52,11 @@ async function changesAmong(db: Db, entries: RosterEntry[]) {
       .from(rosterEntries)
       .where(and(among('employeeId'), among('date'))),
   );
-  return [...byDay(entries)].flatMap(([day, entry]) => {
+  return [...byDay(entries)].flatMap(([day, given]) => {
     const replaced = stored.get(day);
-    const isSame = replaced ? replaced.shiftId === entry.shiftId && replaced.restDay === entry.restDay : isUsual(entry);
+    const keptOfficeId = given.shiftId && replaced ? replaced.officeId : null;
+    const entry = { ...given, officeId: given.officeId === undefined ? keptOfficeId : given.officeId };
+    const isSame = replaced ? ASSIGNED.every((field) => replaced[field] === entry[field]) : isUsual(entry);
     return isSame ? [] : { ...entry, replaced };
   });
 }
@@ -59,7 +71,7 @@ export async function saveRoster(db: Db, given: RosterEntry[]) {
     db,
     rosterEntries,
     entries.filter((entry) => !isUsual(entry)),
-    { overwrite: [rosterEntries.shiftId, rosterEntries.restDay] },
+    { overwrite: ASSIGNED.map((field) => rosterEntries[field]) },
   );
   const earliest = [...byEmployee(entries).values()].map((own) => own.reduce((a, b) => (b.date < a.date ? b : a)));
   for (const { date, ids } of peopleByDate(earliest)) await markFactsChanged(db, ids, date);

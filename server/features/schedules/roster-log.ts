@@ -2,6 +2,7 @@ import type { Db } from '@/server/db/connection';
 import { shifts } from '@/server/db/schema/shifts';
 import { namesById } from '@/server/features/employees/lookup';
 import { byEmployee } from '@/server/features/employees/terms';
+import { loadOfficeNames } from '@/server/features/offices/lookup';
 import { type AuditingContext, auditPeople } from '@/server/http/audit-people';
 import type { Change } from '@/server/services/audit';
 import { byId } from '@/shared/collections';
@@ -11,10 +12,11 @@ async function describeByPerson(db: Db, changes: RosterChange[]): Promise<Change
   const people = byEmployee(changes);
   const names = await namesById(db, [...people.keys()]);
   const allShifts = byId(await db.select({ id: shifts.id, name: shifts.name }).from(shifts));
+  const officeNames = await loadOfficeNames(db);
   function inWords(day: RosterChange['replaced']) {
     const shift = day?.shiftId && allShifts.get(day.shiftId)?.name;
-    if (day?.restDay) return shift ? `Rest day, ${shift}` : 'Rest day';
-    return shift ?? 'Usual schedule';
+    const hours = [day?.restDay && 'Rest day', shift].filter(Boolean).join(', ') || 'Usual schedule';
+    return day?.officeId ? `${hours} at ${officeNames.get(day.officeId)}` : hours;
   }
   return [...people].map(([employeeId, days]) => ({
     employeeId,

@@ -1,37 +1,55 @@
-import { and, between, inArray } from 'drizzle-orm';
+import { and, between, eq, inArray, or } from 'drizzle-orm';
 import type { Db } from '@/server/db/connection';
 import { employees } from '@/server/db/schema/employees';
+import { offices } from '@/server/db/schema/offices';
 import { rosterEntries } from '@/server/db/schema/roster';
+import { loadOfficeNames } from '@/server/features/offices/lookup';
 import { handle } from '@/server/http/handler';
 import { planDays } from '@/server/rules/attendance/plan';
 import { rotationEntries } from '@/server/rules/attendance/rotation';
+import { suspendedHoursOf } from '@/server/rules/attendance/suspended-shifts';
 import { today } from '@/server/services/context';
 import { type PeopleFilter, rosterApi } from '@/shared/api/roster';
 import { addDays, type DateRange, weekHolding } from '@/shared/calendar';
+import { idsOf } from '@/shared/collections';
 import { loadScheduleFacts } from './facts';
 import { matchingPeople, onStaffIn, pageOfPeople } from './people';
 import { refuseUnrosterable, saveRoster } from './roster-entries';
 import { logRosterChanges } from './roster-log';
+
+/** An office's week also lists those who are only rostered there. */
+function listedIn(db: Db, week: DateRange, { officeId, ...filter }: PeopleFilter) {
+  const everywhere = and(onStaffIn(week), matchingPeople(db, filter));
+  if (!officeId) return everywhere;
+  const visitors = db
+    .select({ id: rosterEntries.employeeId })
+    .from(rosterEntries)
+    .where(and(eq(rosterEntries.officeId, officeId), between(rosterEntries.date, week.start, week.end)));
+  return and(everywhere, or(matchingPeople(db, { officeId }), inArray(employees.id, visitors)));
+}
 
 /** Entries that clear a week, followed by those that make it the same as the one before. */
 async function lastWeekAgain(db: Db, week: DateRange, filter: PeopleFilter) {
   const people = db
     .select({ id: employees.id })
     .from(employees)
-    .where(and(onStaffIn(week), matchingPeople(db, filter)));
+    .where(listedIn(db, week, filter));
   const entries = await db
     .select()
     .from(rosterEntries)
     .where(
       and(inArray(rosterEntries.employeeId, people), between(rosterEntries.date, addDays(week.start, -7), week.end)),
     );
-  const [last, present] = [
-    entries.filter(({ date }) => date < week.start),
-    entries.filter(({ date }) => date >= week.start),
-  ];
+  const last = entries.filter(({ date }) => date < week.start);
+  const present = entries.filter(({ date }) => date >= week.start);
+  const open = new Set(idsOf(await db.select({ id: offices.id }).from(offices).where(eq(offices.archived, false))));
   return [
-    ...present.map((entry) => ({ ...entry, shiftId: null, restDay: false })),
-    ...last.map((entry) => ({ ...entry, date: addDays(entry.date, 7) })),
+    ...present.map((entry) => ({ ...entry, shiftId: null, restDay: false, officeId: null })),
+    ...last.map(({ date, officeId, ...entry }) => ({
+      ...entry,
+      date: addDays(date, 7),
+      officeId: officeId && open.has(officeId) ? officeId : null,
+    })),
   ];
 }
 
@@ -39,19 +57,22 @@ export const rosterHandlers = [
   handle(rosterApi.week, async (context) => {
     const { db, input } = context;
     const week = weekHolding(input.week ?? today(context));
-    const where = and(onStaffIn(week), matchingPeople(db, input));
-    const { people, total } = await pageOfPeople(db, where, input);
+    const { people, total } = await pageOfPeople(db, listedIn(db, week, input), input);
+    const officeNames = await loadOfficeNames(db);
     const rows = (await loadScheduleFacts(db, people, week)).map((facts) => ({
       ...facts.employee,
       days: planDays(facts, week)
         .filter(({ employed }) => employed)
-        .map(({ date, shift, terms, restDay, leaves, holidays }) => {
+        .map((plan) => {
+          const { date, shift, terms, restDay, leaves, holidays, rosteredOfficeId: officeId } = plan;
           const entry = facts.roster.find((each) => each.date === date);
           return {
             date,
             restDay,
             shift: { ...shift, ...terms },
-            rostered: entry ? { shiftId: entry.shift?.id ?? null, restDay } : null,
+            rostered: entry ? { shiftId: entry.shift?.id ?? null, restDay: entry.restDay, officeId } : null,
+            officeName: officeId && officeNames.get(officeId)!,
+            suspended: suspendedHoursOf(plan)?.extent ?? null,
             note: (leaves[0] ?? holidays[0])?.name ?? null,
           };
         }),
@@ -61,7 +82,7 @@ export const rosterHandlers = [
 
   handle(rosterApi.set, async (context) => {
     const { db, input } = context;
-    await refuseUnrosterable(db, input.entries, { people: 'entries', shifts: 'entries' });
+    await refuseUnrosterable(db, input.entries, { people: 'entries', shifts: 'entries', offices: 'entries' });
     await logRosterChanges(context, await saveRoster(db, input.entries));
   }),
 
@@ -75,7 +96,11 @@ export const rosterHandlers = [
   handle(rosterApi.rotate, async (context) => {
     const { db, input } = context;
     const entries = rotationEntries(input);
-    await refuseUnrosterable(db, entries, { people: 'employeeIds', shifts: 'steps.0.shiftId' });
+    await refuseUnrosterable(db, entries, {
+      people: 'employeeIds',
+      shifts: 'steps.0.shiftId',
+      offices: 'steps.0.officeId',
+    });
     await logRosterChanges(context, await saveRoster(db, entries), input);
   }),
 ];

@@ -1,0 +1,30 @@
+import type { Db } from '@/server/db/connection';
+import { employees } from '@/server/db/schema/employees';
+import { loadLaw } from '@/server/features/law/tables';
+import { planDays } from '@/server/rules/attendance/plan';
+import { suspendedShiftsOf } from '@/server/rules/attendance/suspended-shifts';
+import type { SuspendedTimes } from '@/shared/api/suspensions';
+import { addDays, type CalendarDate, earlierOf, inForceOn } from '@/shared/calendar';
+import { loadScheduleFacts } from './facts';
+import { onStaffIn, scheduledColumns } from './people';
+
+/** Anyone who works at an office has a shift there within this long, so a longer suspension need not be read whole. */
+const DAYS_READ = 14;
+
+/** Who has a shift that a suspension takes time from, and which shifts those are. */
+export async function coverageOf(db: Db, scope: SuspendedTimes & { officeIds: string[] }) {
+  const { dateFrom, dateTo } = scope;
+  // The night shift of the day before can still be running when work stops.
+  const range = { start: addDays(dateFrom, -1), end: earlierOf(dateTo, addDays(dateFrom, DAYS_READ - 1)) };
+  const people = await db.select(scheduledColumns).from(employees).where(onStaffIn(range));
+  const suspensions = [{ ...scope, reason: '', paid: false }];
+  return suspendedShiftsOf(
+    (await loadScheduleFacts(db, people, range)).map((facts) => ({
+      id: facts.employee.id,
+      plans: planDays({ ...facts, suspensions }, range),
+    })),
+  );
+}
+
+export const paidAfterMinOn = async (db: Db, date: CalendarDate) =>
+  inForceOn((await loadLaw(db)).premiums, date)!.suspensionPaidAfterMin;

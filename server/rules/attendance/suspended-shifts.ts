@@ -1,0 +1,40 @@
+import type { SuspendedShift } from '@/shared/api/suspensions';
+import { intersect } from '@/shared/attendance/spans';
+import { clockOf } from '@/shared/company-time';
+import { isClosed, suspendedTimeAt } from './suspension';
+import type { DayPlan } from './types';
+
+/** What suspensions take from a shift that is to be worked, at the office where it is expected. */
+export function suspendedHoursOf(plan: DayPlan) {
+  if (!plan.suspensions.length || !(plan.workday || (plan.employed && plan.rostered))) return undefined;
+  const officeId = plan.rosteredOfficeId ?? plan.homeOfficeId;
+  const lost = intersect([[plan.start, plan.end + plan.flexMin]], suspendedTimeAt(plan, officeId));
+  if (!lost.length) return undefined;
+  return {
+    extent: isClosed(plan) ? ('whole' as const) : ('part' as const),
+    start: clockOf(lost[0]![0]),
+    end: clockOf(lost.at(-1)![1]),
+  };
+}
+
+/** Who loses time, and from which shifts. A shift that is lost whole is listed once, however many days that is. */
+export function suspendedShiftsOf(people: { id: string; plans: DayPlan[] }[]) {
+  const employeeIds = new Set<string>();
+  const groups = new Map<string, Omit<SuspendedShift, 'people'> & { start: number; ids: Set<string> }>();
+  for (const { id, plans } of people)
+    for (const plan of plans) {
+      const lost = suspendedHoursOf(plan);
+      if (!lost) continue;
+      const part = lost.extent === 'part' ? { date: plan.date, start: lost.start, end: lost.end } : null;
+      const key = JSON.stringify([plan.shift.id, part]);
+      const group = groups.get(key) ?? { name: plan.shift.name, part, start: plan.start, ids: new Set() };
+      group.start = Math.min(group.start, plan.start);
+      group.ids.add(id);
+      groups.set(key, group);
+      employeeIds.add(id);
+    }
+  const shifts = [...groups.values()]
+    .sort((a, b) => a.start - b.start)
+    .map(({ name, part, ids }): SuspendedShift => ({ name, part, people: ids.size }));
+  return { employeeIds, shifts };
+}
