@@ -3,7 +3,7 @@ import { Banner } from '@/components/ui/banner';
 import { Card } from '@/components/ui/card';
 import { Row, Stack } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
-import type { MeasuredDay, TimeRecord } from '@/shared/api/time-records';
+import type { DayDetail, MeasuredDay } from '@/shared/api/time-records';
 import { changesSincePosting } from '@/shared/day-wording';
 import { formatTimeOn } from './day-times';
 
@@ -40,7 +40,7 @@ function Line({ cells, heading }: { cells: string[]; heading?: boolean }) {
 }
 
 /** For a day whose payroll is posted: what was paid beside what it is now, where they differ. */
-export function PostedDay({ day }: { day: TimeRecord }) {
+export function PostedDay({ day }: { day: DayDetail }) {
   if (!day.current) return null;
   const changes = [...changedTimes(day, day.current), ...changesSincePosting(day, day.current)];
   if (!changes.length)
@@ -61,6 +61,12 @@ export function PostedDay({ day }: { day: TimeRecord }) {
           <Line key={label} cells={[label, paid, now]} />
         ))}
       </Stack>
+      {day.postedByEarlierRules && (
+        <Banner
+          tone="neutral"
+          message="Tapat counted time by earlier rules when this was posted. A difference that comes only from the new rules is paid only if HR adds an adjustment."
+        />
+      )}
     </Card>
   );
 }

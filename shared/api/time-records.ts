@@ -142,6 +142,8 @@ export const dayDetail = timeRecord.extend({
   employment: z.object({ hiredOn: calendarDate, separatedOn: calendarDate.nullable() }),
   /** Names the day's offices. It is empty in a company that has only one. */
   offices: z.array(z.object({ id, name: z.string() })),
+  /** An earlier release posted its period, which today's rules would pay differently. No adjustment pays that part. */
+  postedByEarlierRules: z.boolean(),
   /** Why HR docked the day's gaps. */
   dockedFor: z.string().nullable(),
   requests: z.array(

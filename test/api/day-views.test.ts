@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { paidSpans } from '@/server/db/schema/pay-positions';
 import { attendanceApi } from '@/shared/api/attendance';
 import { officeApi } from '@/shared/api/offices';
 import { requestApi } from '@/shared/api/requests';
@@ -100,4 +101,18 @@ test('a punch before the hire date can be reached, and says why it does not coun
   expect(await ana.call(timeRecordApi.mine, {})).toMatchObject({ previous: '2026-06-15' });
   const { days } = await ana.call(timeRecordApi.mine, { by: 'month' });
   expect(days[0]).toMatchObject({ date: MONDAY, employed: false, regularMin: 0, exceptions: ['not_employed'] });
+});
+
+test('a posted day says when an upgrade found that its period would now pay differently', async () => {
+  const { hire, run } = await setUpPayroll(server);
+  const ana = await hire();
+  await ana.work(MONDAY);
+  await run(MONDAY);
+  const monday = () => ana.call(timeRecordApi.myDay, { date: MONDAY });
+  expect(await monday()).toMatchObject({ locked: true, postedByEarlierRules: false });
+
+  const { db } = server.context;
+  const [{ span }] = await db.select().from(paidSpans);
+  await db.update(paidSpans).set({ span: { ...span, ruleDifference: { basic: 100_00 } } });
+  expect(await monday()).toMatchObject({ postedByEarlierRules: true });
 });

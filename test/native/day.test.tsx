@@ -40,7 +40,9 @@ test('an out that came too late says so, and offers the overtime that would take
 test('a corrected posted day shows what was paid beside what it is now, and a few late minutes get no pill', async () => {
   const posted = new Map([[june(1), weekOf(['1 08:00 in']).record(1)]]);
   await openDay(mondayOf(['1 08:00 in', '1 17:07 out'], posted));
-  expect(screen.getByLabelText('As paid and now')).toHaveTextContent('FigureAs paidNowOutNone5:07 PMRegular0 min8 h');
+  expect(screen.getByLabelText('As paid and now')).toHaveTextContent(
+    'FigureAs paidNowOutNone5:07 PMRegular0 min8 hOvertime clocked0 min7 min',
+  );
   expect(screen.queryByText(/OT/)).toBeNull();
 });
 

@@ -17,7 +17,7 @@ import { ApiError, notFound } from '@/shared/contract/api-error';
 import { loadAttendance, punchedWithin } from './attendance';
 import { asNowRead } from './directions';
 import { loadFiledRequests } from './filed-requests';
-import { loadLockedDays } from './locked-days';
+import { isPostedByEarlierRules, loadLockedDays } from './locked-days';
 import { instantOrNull, presentDay } from './present';
 
 const around = (date: CalendarDate) => withNeighbours({ start: date, end: date });
@@ -83,6 +83,7 @@ export async function readDay({ db, clock }: Context, employeeId: string, date: 
     lateOut: instantOrNull(day.lateOut?.at ?? null),
     employment: employee,
     offices: await loadOfficesOf(db, day.record),
+    postedByEarlierRules: locked.has(date) && (await isPostedByEarlierRules(db, employeeId, date)),
     dockedFor: day.plan.reviews.find(({ decision }) => decision === 'docked')?.note ?? null,
     decisions: day.plan.reviews.map(({ note = null, ...review }) => ({ ...review, note })),
     requests: filed
