@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
+import { attendanceApi } from '@/shared/api/attendance';
 import { requestApi } from '@/shared/api/requests';
-import { timeRecordApi } from '@/shared/api/time-records';
-import { HR_EMAIL, manila, setUpCompany } from '@/test/support/company';
+import { manila, setUpCompany } from '@/test/support/company';
 import { faces } from '@/test/support/faces';
 import { DESKTOP, fill, press, punch, punchState, see, signIn, test } from './fixtures';
 
@@ -19,11 +19,11 @@ test('a cook files a missed in and takes the break, while HR watches Who is in',
   openDevice,
   camera,
 }) => {
-  const { hr, hire } = await setUpCompany(server, { shift: SPLIT });
+  const { admin, hr, hire } = await setUpCompany(server, { shift: SPLIT });
   const cook = await hire({ face: faces.own });
   server.clock.set(manila('2026-06-01 08:40'));
   const desk = await openDevice({ viewport: DESKTOP });
-  await signIn(desk, server, HR_EMAIL);
+  await signIn(desk, server, admin.email);
   await see(desk, 'Admin Home');
   await desk.clock.install();
   await desk.goto('/hr/who-is-in');
@@ -38,7 +38,7 @@ test('a cook files a missed in and takes the break, while HR watches Who is in',
   for (const text of ['No clock-in for 6:00 AM', /4:00 PM – 8:00 PM/]) await see(phone, text);
   await press(phone, 'File missed clock-in');
   await fill(phone, 'Reason', 'Flat battery');
-  await press(phone, /^(Send|Submit|File) request$|^Submit$/);
+  await press(phone, 'Submit request');
   await phone.waitForURL('/me/requests');
 
   await openHomeAt('2026-06-01 10:00');
@@ -55,7 +55,7 @@ test('a cook files a missed in and takes the break, while HR watches Who is in',
   await see(phone, 'Worked 4 h · Break 6 h of 6 h');
   await punch(phone, camera, 'End break');
   await see(phone, 'Accepted');
-  expect(await cook.call(timeRecordApi.myDay, { date: '2026-06-01' })).toMatchObject({ regularMin: 240 });
+  expect(await hr(attendanceApi.day, { employeeId: cook.id, date: '2026-06-01' })).toMatchObject({ regularMin: 240 });
 
   await openHomeAt('2026-06-01 19:58');
   await see(phone, 'Clock Out');

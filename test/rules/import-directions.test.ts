@@ -69,6 +69,12 @@ test.each([
   ['an out and an in between two duties', nightThenMorning, '21:55=in 06:00=out 06:01=in 14:02=out', 'in out in out'],
   ['the same, each tapped twice', nightThenMorning, '21:55=in 06:00=out 06:00=out 06:01=in 06:02=in', 'in out in'],
   ['the same, not yet rostered', { shift: MORNING }, '21:55=in 06:00=out 06:01=in 14:02=out', 'in out in out'],
+  [
+    'a night, and then a morning on a rest day',
+    { shift: MORNING, roster: [rostered(1, NIGHT_SHIFT), rostered(2)] },
+    '21:55 05:56 05:59 14:07',
+    'in out in out',
+  ],
   ['a split shift', { shift: SPLIT }, '05:58 10:02 15:57 20:01', 'in out in out'],
   ['a split shift with its first out forgotten', { shift: SPLIT }, '05:58 15:57 20:01', 'in in out'],
   ['a split shift with its last out forgotten', { shift: SPLIT }, '05:58 10:02 15:57 05:55 10:01', 'in out in in out'],

@@ -4,7 +4,7 @@ import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Row } from '@/components/ui/layout';
 import type { TimeClock } from '@/shared/api/punches';
-import { type CalendarDate, DAY_MS, daysBetween } from '@/shared/calendar';
+import { DAY_MS, daysBetween } from '@/shared/calendar';
 import { clockOf, dateOfMinute, type Minute } from '@/shared/company-time';
 import { formatClock } from '@/shared/format';
 import type { ClockDay, PunchState } from '@/shared/punch-state';
@@ -20,7 +20,8 @@ function SuspensionNotice({ reason, from, to }: ClockDay['plan']['suspensions'][
   );
 }
 
-function OverdueNotice({ date, dueAt }: { date: CalendarDate; dueAt: Minute }) {
+function OverdueNotice({ plan, dueAt }: { plan: ClockDay['plan']; dueAt: Minute }) {
+  const { date, restDay, holidayName } = plan;
   const { navigate } = useNavigation();
   const missedIn = { timeFrom: clockOf(dueAt), dayFrom: daysBetween(date, dateOfMinute(dueAt)) };
   return (
@@ -36,12 +37,14 @@ function OverdueNotice({ date, dueAt }: { date: CalendarDate; dueAt: Minute }) {
           label="File missed clock-in"
           onPress={() => navigate('FileRequest', { type: 'missed_punch', dateFrom: date, ...missedIn })}
         />
-        <Button
-          kind="secondary"
-          size="small"
-          label="Ask for leave"
-          onPress={() => navigate('FileRequest', { type: 'leave', dateFrom: date })}
-        />
+        {!restDay && !holidayName && (
+          <Button
+            kind="secondary"
+            size="small"
+            label="File leave"
+            onPress={() => navigate('FileRequest', { type: 'leave', dateFrom: date })}
+          />
+        )}
       </Row>
     </Banner>
   );
@@ -58,7 +61,7 @@ export function DayNotices({ timeClock, state, now }: { timeClock: TimeClock; st
       ))}
       {latest && <UncountedNotice timeClock={timeClock} punch={latest} />}
       {state.overdue && timeClock.faceEnrolled && plan?.arrival && (
-        <OverdueNotice date={plan.date} dueAt={plan.arrival.dueAt} />
+        <OverdueNotice plan={plan} dueAt={plan.arrival.dueAt} />
       )}
     </>
   );

@@ -1,12 +1,17 @@
 import { Pill } from '@/components/ui/pill';
 import { ListRow } from '@/components/ui/rows';
 import type { CalendarDate } from '@/shared/calendar';
-import { formatDay, formatHours } from '@/shared/format';
+import { formatClock, formatDay, formatHours } from '@/shared/format';
 import type { ClockDay } from '@/shared/punch-state';
 
 function occasionOf({ leaveName, holidayName, restDay, added }: ClockDay['plan']) {
   if (added.some(({ addedBy }) => addedBy === 'ob')) return 'Official business';
   return leaveName ?? holidayName ?? (restDay ? 'Rest day' : undefined);
+}
+
+function hoursOf(shift: ClockDay['plan']['shift']) {
+  const hours = (shift.parts ?? [shift]).map((part) => formatHours(part));
+  return shift.latestStart ? [...hours, `Or start by ${formatClock(shift.latestStart)}, and end as much later`] : hours;
 }
 
 export function ShiftLine({ day, today }: { day: ClockDay | undefined; today: CalendarDate }) {
@@ -15,7 +20,7 @@ export function ShiftLine({ day, today }: { day: ClockDay | undefined; today: Ca
   const occasion = occasionOf(day.plan);
   const details = [
     date !== today && formatDay(date),
-    ...(shift.parts && !shift.latestStart ? shift.parts : [shift]).map((hours) => formatHours(hours)),
+    ...hoursOf(shift),
     rosteredOfficeName && `At ${rosteredOfficeName}`,
   ];
   return (

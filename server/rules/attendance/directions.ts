@@ -9,6 +9,7 @@ import type { DayPlan } from './types';
 
 const FORGOTTEN_PUNCH_COST = 1;
 const WRONG_KEY_COST = 1;
+const SECOND_TAP_COST = 0.25;
 /** A tap this far from when it was expected costs half as much as a forgotten one. No distance costs as much. */
 const FAR_FROM_EXPECTED_MIN = 2 * 60;
 /** Taps at a meal, or at the usual hours of a day off, are less to be expected: as if they were this much further. */
@@ -83,7 +84,7 @@ function costsOf(taps: Tap[], plans: DayPlan[], onDuty: Span[]): Costs[] {
     return {
       in: costOfTap(tap, 'in', expected),
       out: costOfTap(tap, 'out', expected),
-      alike: soonAfter && !keyChanged ? 0 : FORGOTTEN_PUNCH_COST,
+      alike: soonAfter && !keyChanged ? SECOND_TAP_COST : FORGOTTEN_PUNCH_COST,
       stay: soonAfter ? FORGOTTEN_PUNCH_COST : costOfStay(onDuty, before.at, tap.at),
     };
   });
