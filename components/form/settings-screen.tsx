@@ -12,6 +12,8 @@ type Versioned = { version?: number };
 
 interface Props<Values extends Versioned> extends HeadingProps {
   api: { get: Route; update: Route<z.ZodType<unknown, Values>> };
+  /** What the settings are read with, where they are someone's. */
+  whose?: object;
   children: (form: ApiForm<Values>) => ReactNode;
 }
 
@@ -42,7 +44,7 @@ function SettingsForm<Values extends Versioned>({
 /** The form of something that there is only one of. */
 export function SettingsScreen<Values extends Versioned>(props: Props<Values>) {
   return (
-    <FreshRead route={props.api.get} input={{}} heading={props}>
+    <FreshRead route={props.api.get} input={props.whose ?? {}} heading={props}>
       {(stored, reload) => <SettingsForm {...props} stored={stored as Values} onReload={reload} />}
     </FreshRead>
   );

@@ -3,6 +3,7 @@ import { calendarDate, oneOf } from '@/shared/contract/fields';
 import { nothing, type Received, route } from '@/shared/contract/route';
 import { companyPresence } from './attendance';
 import { NEEDS } from './employees';
+import { employerName } from './employers';
 import { payPeriod } from './pay-groups';
 
 const setUpStep = z.enum(['company', 'offices', 'shifts', 'holidays', 'leaveTypes', 'payGroups', 'people']);
@@ -26,6 +27,7 @@ export const dashboardApi = {
       cutoffs: z.array(
         payPeriod.extend({
           payGroupName: z.string(),
+          employerName,
           pendingRequests: z.number(),
           /** In a group's first period, how many were paid elsewhere earlier in the year and have no opening balances. */
           withoutOpeningBalances: z.number(),

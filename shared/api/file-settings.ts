@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { codesOf } from '@/shared/collections';
-import { oneOf, optional, text, wholeNumber } from '@/shared/contract/fields';
-import { nothing, route } from '@/shared/contract/route';
+import { id, oneOf, optional, text, wholeNumber } from '@/shared/contract/fields';
+import { route } from '@/shared/contract/route';
 import { digits, type PAY_METHODS } from './employees';
 
 export type PayMethod = keyof typeof PAY_METHODS;
@@ -91,16 +91,18 @@ export const fileSettingsFields = z.object({
 export type FileSettings = z.output<typeof fileSettingsFields>;
 
 const path = '/admin/file-settings';
-const output = fileSettingsFields.extend({ csvColumns: z.array(csvColumn) });
+/** If left out, the first employer. */
+const whose = z.object({ employerId: id.optional() });
+const output = fileSettingsFields.extend({ employerId: id, csvColumns: z.array(csvColumn) });
 
 export const fileSettingsApi = {
-  get: route({ method: 'GET', path, scope: 'admin', summary: 'Read file settings', input: nothing, output }),
+  get: route({ method: 'GET', path, scope: 'admin', summary: 'Read file settings', input: whose, output }),
   update: route({
     method: 'PUT',
     path,
     scope: 'admin',
     summary: 'Change file settings',
-    input: fileSettingsFields,
+    input: fileSettingsFields.extend(whose.shape),
     output,
   }),
 };

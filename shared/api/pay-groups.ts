@@ -4,6 +4,7 @@ import { across, calendarDate, id, oneOf, text, wholeNumber, withId } from '@/sh
 import { recordApi, storedRecord } from '@/shared/contract/records';
 import { nothing, route } from '@/shared/contract/route';
 import { FREQUENCIES } from '@/shared/pay-calendar';
+import { employerName } from './employers';
 
 export const LONGEST_PAY_LAG_DAYS = 31;
 
@@ -22,7 +23,7 @@ const payGroupFields = z
   .object({
     name: text(),
     /** Needed only to add a group where there are several employers. */
-    employerId: id.optional(),
+    employerId: id.nullish(),
     frequency: oneOf(FREQUENCIES),
     /** Any day of the first period that Tapat pays. It is stored as that period's first day. */
     firstPeriodStart: calendarDate
@@ -50,7 +51,7 @@ export const payGroupApi = recordApi({
   path: '/admin/pay-groups',
   noun: 'pay group',
   fields: payGroupFields,
-  row: payGroupFields.safeExtend({ ...storedRecord, employerId: id }),
+  row: payGroupFields.safeExtend({ ...storedRecord, employerId: id, employerName }),
 });
 
 export const paydayApi = {

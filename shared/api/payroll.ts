@@ -3,11 +3,12 @@ import { across, calendarDate, centavos, id, instant, oneOf, withId } from '@/sh
 import { listQuery, pageOf } from '@/shared/contract/records';
 import { nothing, route } from '@/shared/contract/route';
 import type { Finding } from '@/shared/pay-wording/problems';
+import { employerName } from './employers';
 import { startedJob } from './jobs';
 import { payPeriod, PERIOD_STATUSES } from './pay-groups';
 import { payslipTotals, phraseData, RUN_KINDS } from './payslips';
 
-const listedPeriod = payPeriod.extend({ kind: oneOf(RUN_KINDS), payGroupName: z.string() });
+const listedPeriod = payPeriod.extend({ kind: oneOf(RUN_KINDS), payGroupName: z.string(), employerName });
 
 /** The `details` of 409 `draft_changed`. A null net means no payslip. */
 export const draftChanges = z.array(

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { GovernmentNumberFields } from '@/app/admin/common-fields';
 import { SettingsScreen } from '@/components/form/settings-screen';
-import { NumberField, TextField } from '@/components/form/typed-fields';
+import { NumberField } from '@/components/form/typed-fields';
 import { Card } from '@/components/ui/card';
-import { Grid } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/rows';
 import { companyApi } from '@/shared/api/company';
+import { EmployerCards } from './employer-cards';
+import { SisterCompanies } from './sister-companies';
 
 export function CompanyScreen() {
   const { navigate } = useNavigation();
@@ -13,24 +13,7 @@ export function CompanyScreen() {
     <SettingsScreen api={companyApi} eyebrow="Company" title="Company settings" back={false}>
       {({ control }) => (
         <>
-          <Card title="Details" subtitle="They head payslips and government forms.">
-            <TextField control={control} name="name" label="Registered name" autoCapitalize="words" />
-            <TextField control={control} name="address" label="Address" />
-            <Grid columnWidth={240}>
-              <TextField control={control} name="zipCode" label="ZIP code" keyboardType="number-pad" />
-              <TextField control={control} name="phone" label="Phone" keyboardType="phone-pad" />
-            </Grid>
-          </Card>
-          <Card title="Employer numbers">
-            <GovernmentNumberFields control={control} />
-            <TextField
-              control={control}
-              name="rdoCode"
-              label="RDO code"
-              autoCapitalize="characters"
-              hint="Your BIR revenue district, such as 047."
-            />
-          </Card>
+          <EmployerCards control={control} />
           <Card>
             <ListRow
               icon="library"
@@ -48,6 +31,7 @@ export function CompanyScreen() {
               hint="After this a punch keeps only its time and result."
             />
           </Card>
+          <SisterCompanies />
         </>
       )}
     </SettingsScreen>

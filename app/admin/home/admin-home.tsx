@@ -3,9 +3,10 @@ import { Columns } from '@/components/ui/columns';
 import { Screen } from '@/components/ui/screen';
 import { QueryView } from '@/components/ui/states';
 import { useApi } from '@/hooks/use-api';
+import { useEmployers } from '@/hooks/use-employers';
 import { dashboardApi } from '@/shared/api/dashboard';
 import { MINUTE_MS } from '@/shared/calendar';
-import { formatDay } from '@/shared/format';
+import { countOf, formatDay } from '@/shared/format';
 import { Attention } from './attention';
 import { Checklist } from './checklist';
 import { CutoffCard } from './cutoff-card';
@@ -16,12 +17,14 @@ import { QuickActions } from './quick-actions';
 export function AdminHomeScreen() {
   const query = useApi(dashboardApi.get, {}, { refetchInterval: MINUTE_MS });
   const { data } = query;
+  const sisters = useEmployers().options.length - 1;
+  const andSisters = sisters > 0 ? ` and ${countOf(sisters, 'sister company', 'sister companies')}` : '';
   return (
     <Screen
       wide
       eyebrow={data ? formatDay(data.today) : 'Overview'}
       title="Admin Home"
-      subtitle={data?.companyName ?? undefined}
+      subtitle={data?.companyName ? `${data.companyName}${andSisters}` : undefined}
     >
       <OperationsAlert />
       <QueryView query={query}>

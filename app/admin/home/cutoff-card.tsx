@@ -9,6 +9,7 @@ import { useApi } from '@/hooks/use-api';
 import { attendanceApi } from '@/shared/api/attendance';
 import type { Dashboard } from '@/shared/api/dashboard';
 import { type CalendarDate, daysBetween } from '@/shared/calendar';
+import { withEmployer } from '@/shared/employer-wording';
 import { countOf, formatDay, formatRange } from '@/shared/format';
 
 const PAYDAY_IS_NEAR_DAYS = 3;
@@ -39,7 +40,7 @@ export function CutoffCard({ cutoff, today }: { cutoff: Dashboard['cutoffs'][num
   return (
     <Card
       title={`Cutoff ${formatRange(cutoff)}`}
-      subtitle={cutoff.payGroupName}
+      subtitle={withEmployer(cutoff.payGroupName, cutoff.employerName)}
       action={<PaydayPill days={daysBetween(today, payDate)} />}
     >
       <Steps

@@ -17,6 +17,7 @@ import { payGroupApi } from '@/shared/api/pay-groups';
 import { payrollApi } from '@/shared/api/payroll';
 import { shiftApi } from '@/shared/api/shifts';
 import { toggled } from '@/shared/collections';
+import { withEmployer } from '@/shared/employer-wording';
 import { formatDate, formatRange } from '@/shared/format';
 import type { ImportFile } from './use-import-file';
 
@@ -29,7 +30,7 @@ function PeriodChoice({ file: { choices, choose } }: { file: ImportFile }) {
             label="Tapat period"
             options={rows.map((period) => ({
               value: period.id,
-              label: `${formatRange(period)} · ${period.payGroupName}`,
+              label: `${formatRange(period)} · ${withEmployer(period.payGroupName, period.employerName)}`,
             }))}
             value={choices.payPeriodId}
             onChange={(payPeriodId) => choose({ payPeriodId })}

@@ -1,4 +1,5 @@
 import { type Control, useFormState, useWatch } from 'react-hook-form';
+import { EmployerField } from '@/app/admin/common-fields';
 import type { RecordScreenProps } from '@/app/admin/record-screen';
 import { ChipsField, DateField, SelectField } from '@/components/form/picked-fields';
 import { NumberField, TextField } from '@/components/form/typed-fields';
@@ -85,6 +86,7 @@ export function PayGroupScreen({ route }: RecordScreenProps) {
         <>
           <Card>
             <TextField control={control} name="name" label="Name" />
+            <EmployerField control={control} hint="It is fixed once the group has people or runs." />
             <ChipsField control={control} name="frequency" label="Frequency" options={optionsOf(FREQUENCIES)} />
             <DateField
               control={control}

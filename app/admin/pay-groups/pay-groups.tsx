@@ -1,11 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
+import { EMPLOYER_COLUMN } from '@/app/admin/company/employer-column';
 import { RecordList } from '@/components/records/record-list';
+import { useEmployers } from '@/hooks/use-employers';
 import { payGroupApi } from '@/shared/api/pay-groups';
 import { countOf, formatRange } from '@/shared/format';
 import { FREQUENCIES, periodHolding } from '@/shared/pay-calendar';
 
 export function PayGroupsScreen() {
   const { navigate } = useNavigation();
+  const { several } = useEmployers();
   return (
     <RecordList
       api={payGroupApi}
@@ -21,6 +24,7 @@ export function PayGroupsScreen() {
       }}
       columns={[
         { title: 'Name', sort: 'name', cell: (group) => group.name },
+        ...(several ? [EMPLOYER_COLUMN] : []),
         { title: 'Frequency', sort: 'frequency', cell: (group) => FREQUENCIES[group.frequency] },
         { title: 'First period', cell: (group) => formatRange(periodHolding(group, group.firstPeriodStart)) },
         {

@@ -1,10 +1,12 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { EMPLOYER_COLUMN } from '@/app/admin/company/employer-column';
 import { PagedTable } from '@/components/records/paged-table';
 import { Button } from '@/components/ui/button';
 import { Pill } from '@/components/ui/pill';
 import { Screen } from '@/components/ui/screen';
 import { Tabs } from '@/components/ui/tabs';
+import { useEmployers } from '@/hooks/use-employers';
 import { useScreenParams } from '@/hooks/use-screen-params';
 import { PERIOD_STATUSES } from '@/shared/api/pay-groups';
 import { payrollApi } from '@/shared/api/payroll';
@@ -22,6 +24,7 @@ const TABS = [
 
 export function PayrollScreen({ route }: StaticScreenProps<{ tab?: string } | undefined>) {
   const { navigate } = useNavigation();
+  const { several } = useEmployers();
   const { tab = 'periods' } = route.params ?? {};
   const [, setParams] = useScreenParams();
   const [adding, setAdding] = useState(false);
@@ -60,6 +63,7 @@ export function PayrollScreen({ route }: StaticScreenProps<{ tab?: string } | un
           columns={[
             { title: 'Period', sort: 'start', width: 1.3, cell: titleOfRun },
             { title: 'Pay group', sort: 'payGroupName', cell: (period) => period.payGroupName },
+            ...(several ? [EMPLOYER_COLUMN] : []),
             { title: 'Payday', cell: (period) => formatDate(period.payDate) },
             { title: 'Status', cell: ({ status }) => <Pill tone={TONES[status]} label={PERIOD_STATUSES[status]} /> },
             { title: 'Net pay', numeric: true, cell: ({ costs }) => costs && formatPeso(costs.net) },

@@ -9,6 +9,7 @@ import { call } from '@/lib/api';
 import { refreshAll } from '@/lib/query-client';
 import { payrollApi } from '@/shared/api/payroll';
 import { hasCode } from '@/shared/contract/api-error';
+import { withEmployer } from '@/shared/employer-wording';
 import { countOf, formatDate } from '@/shared/format';
 import { formatPeso } from '@/shared/money';
 import { PostingBlockers, PostingRefused } from './run-banners';
@@ -55,7 +56,7 @@ export function PayrollRunScreen({ route }: StaticScreenProps<{ id: string }>) {
       back
       eyebrow="Run payroll"
       title={data ? titleOfRun(data) : 'Period'}
-      subtitle={data && `${data.payGroupName} · payday ${formatDate(data.payDate)}`}
+      subtitle={data && `${withEmployer(data.payGroupName, data.employerName)} · payday ${formatDate(data.payDate)}`}
       actions={
         data &&
         data.status !== 'posted' && (

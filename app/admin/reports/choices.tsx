@@ -11,6 +11,7 @@ import { employeeApi } from '@/shared/api/employees';
 import type { reportApi } from '@/shared/api/reports';
 import { type CalendarDate, laterOf, monthOf, yearOf } from '@/shared/calendar';
 import type { Received } from '@/shared/contract/route';
+import { withEmployer } from '@/shared/employer-wording';
 import { countOf, formatDate, formatMonth } from '@/shared/format';
 import { FILE_FORMATS, type ReportKind, REPORTS } from '@/shared/report-catalogue';
 import type { Choosing } from './use-choice';
@@ -61,7 +62,7 @@ export function Choices({ report, choice, runs, today, employeeId, payout }: Pro
             'Run',
             runs.map((run) => ({
               value: run.id,
-              label: `${titleOfRun(run)} · ${run.payGroupName}`,
+              label: `${titleOfRun(run)} · ${withEmployer(run.payGroupName, run.employerName)}`,
               detail: run.status === 'posted' ? `Payday ${formatDate(run.payDate)}` : 'Draft',
             })),
           )}

@@ -1,8 +1,10 @@
+import type { StaticScreenProps } from '@react-navigation/native';
 import { SettingsScreen } from '@/components/form/settings-screen';
 import { TextField } from '@/components/form/typed-fields';
 import { Card } from '@/components/ui/card';
 import { FoldingCard } from '@/components/ui/folding-card';
 import { Grid } from '@/components/ui/layout';
+import { useEmployers } from '@/hooks/use-employers';
 import { PAY_METHODS } from '@/shared/api/employees';
 import { type BankSettings, fileSettingsApi, JOURNAL_ACCOUNTS } from '@/shared/api/file-settings';
 import { codesOf } from '@/shared/collections';
@@ -29,12 +31,16 @@ const BANK_FIELDS = {
   ],
 } satisfies Record<string, [field: keyof BankSettings, label: string, hint: string][]>;
 
-export function FileSettingsScreen() {
+export function FileSettingsScreen({ route }: StaticScreenProps<{ employerId?: string } | undefined>) {
+  const employerId = route.params?.employerId;
+  const { employers, nameOf } = useEmployers();
   return (
     <SettingsScreen
+      key={employerId}
       api={fileSettingsApi}
+      whose={{ employerId }}
       back
-      eyebrow="Reports"
+      eyebrow={nameOf(employerId ?? employers[0]?.id) ?? 'Reports'}
       title="File settings"
       subtitle="Fill in only the banks that you pay through."
     >

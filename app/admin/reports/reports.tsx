@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Grid, Stack } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/rows';
@@ -7,6 +6,7 @@ import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { codesOf } from '@/shared/collections';
 import { REPORT_GROUPS, REPORTS } from '@/shared/report-catalogue';
+import { FileSettingsButton } from './file-settings-button';
 import { lookOf } from './looks';
 
 export function ReportsScreen() {
@@ -17,15 +17,7 @@ export function ReportsScreen() {
       eyebrow="Pay"
       title="Reports"
       subtitle="Pay, remit and file from posted payslips. Every download is logged."
-      actions={
-        <Button
-          kind="secondary"
-          size="small"
-          icon="settings-outline"
-          label="File settings"
-          onPress={() => navigate('FileSettings')}
-        />
-      }
+      actions={<FileSettingsButton />}
     >
       {codesOf(REPORT_GROUPS).map((group) => (
         <Stack key={group} gap={10}>

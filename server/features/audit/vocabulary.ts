@@ -62,7 +62,7 @@ export const FIELD_NAMES: Record<string, string> = {
 
 /** Bookkeeping, and copies of what another field says. */
 export const HIDDEN_FIELD =
-  /^(id|ids|version|slot|updatedAt|inForceSince|crossesMidnight|officeNames|employeeName|tier\d\w*Name)$/;
+  /^(id|ids|version|slot|updatedAt|inForceSince|crossesMidnight|officeNames|employe[er]Name|tier\d\w*Name)$/;
 
 /** Fields that hold centavos, themselves or in all their parts. */
 export const MONEY_FIELD =

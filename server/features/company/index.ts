@@ -1,17 +1,18 @@
-import { companySettings } from '@/server/db/schema/company';
+import { FIRST_EMPLOYER_ID } from '@/server/db/schema/company';
 import { type Feature, handle } from '@/server/http/handler';
 import { saveNextVersion } from '@/server/http/versioned-settings';
 import { companyApi } from '@/shared/api/company';
-import { firstEmployerId } from './employers';
-import { readCompany } from './settings';
+import { readCompany, storeSettings } from './settings';
+import { employerHandlers } from './sister-companies';
 
 export const companyFeature: Feature = {
   handlers: [
     handle(companyApi.get, ({ db }) => readCompany(db)),
     handle(companyApi.update, async ({ db, ...request }) =>
-      saveNextVersion(request, { subject: 'Company settings', before: await readCompany(db) }, async (row) =>
-        db.insert(companySettings).values({ ...row, employerId: await firstEmployerId(db) }),
+      saveNextVersion(request, { subject: 'Company settings', before: await readCompany(db) }, ({ settings }) =>
+        storeSettings(db, FIRST_EMPLOYER_ID, settings),
       ),
     ),
+    ...employerHandlers,
   ],
 };

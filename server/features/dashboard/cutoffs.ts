@@ -4,6 +4,7 @@ import { employees, isActiveOn } from '@/server/db/schema/employees';
 import { isRegularPeriod, type PayGroup, payGroups, type PayPeriod, payPeriods } from '@/server/db/schema/pay-groups';
 import { openingBalances } from '@/server/db/schema/pay-items';
 import { isPending, requests } from '@/server/db/schema/requests';
+import { loadEmployerNames } from '@/server/features/company/employers';
 import { openDuePeriods } from '@/server/features/pay-groups/periods';
 import { bearingOn } from '@/server/features/requests/lists';
 import type { Context } from '@/server/services/context';
@@ -41,10 +42,12 @@ export async function readNextCutoffs(context: Context) {
   const next = [...groupBy(unposted, ({ period }) => period.payGroupId).values()].flatMap((periods) =>
     periods.slice(0, 1),
   );
+  const nameOfEmployer = await loadEmployerNames(db);
   return Promise.all(
     next.map(async ({ period, group }) => ({
       ...period,
       payGroupName: group.name,
+      employerName: nameOfEmployer(group.employerId),
       withoutOpeningBalances: await countWithoutOpeningBalances(db, group, period),
       pendingRequests: await db.$count(requests, and(isPending, bearingOn(db, period))),
     })),

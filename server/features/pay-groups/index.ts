@@ -3,7 +3,7 @@ import type { Db } from '@/server/db/connection';
 import { matching } from '@/server/db/paging';
 import { employees } from '@/server/db/schema/employees';
 import { isRegularPeriod, type PayGroup, payGroups, payPeriods } from '@/server/db/schema/pay-groups';
-import { firstEmployerId } from '@/server/features/company/employers';
+import { loadEmployerNames } from '@/server/features/company/employers';
 import type { Feature } from '@/server/http/handler';
 import { recordHandlers } from '@/server/http/record-handlers';
 import { payGroupApi } from '@/shared/api/pay-groups';
@@ -11,6 +11,7 @@ import { addDays } from '@/shared/calendar';
 import { conflict, invalid } from '@/shared/contract/api-error';
 import { countOf } from '@/shared/format';
 import { periodHolding } from '@/shared/pay-calendar';
+import { employerOfGroup, refuseArchivedEmployer } from './employer';
 import { breaksPaydayOrder, paydayHandler } from './payday';
 import { countPostedPeriods, postedThroughOf } from './periods';
 
@@ -56,9 +57,14 @@ const payGroupHandlers = recordHandlers(payGroupApi, {
         frequency: 'This group has posted payslips, so its cutoffs are fixed. Make a new group and move people to it.',
       });
     }
-    return { firstPeriodStart, employerId: before?.employerId ?? fields.employerId ?? (await firstEmployerId(db)) };
+    return { firstPeriodStart, employerId: await employerOfGroup(db, fields.employerId, before) };
+  },
+  async present({ db }, groups) {
+    const nameOfEmployer = await loadEmployerNames(db);
+    return groups.map((group) => ({ ...group, employerName: nameOfEmployer(group.employerId) }));
   },
   async onChange({ db }, { before, after }) {
+    if (after && !after.archived) await refuseArchivedEmployer(db, after);
     if (!before || !after) return;
     if (after.archived && !before.archived) await refuseWhileItPays(db, after);
     if (cutoffsOf(before) === cutoffsOf(after) && before.cutoffRules.payLagDays === after.cutoffRules.payLagDays)

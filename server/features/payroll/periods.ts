@@ -4,6 +4,7 @@ import { newId } from '@/server/db/columns';
 import { equalsIfGiven, matching, ordered } from '@/server/db/paging';
 import { payGroups, payPeriods } from '@/server/db/schema/pay-groups';
 import { payslips } from '@/server/db/schema/payslips';
+import { loadEmployerNames } from '@/server/features/company/employers';
 import { about, findEmployee, withEmployeeNames } from '@/server/features/employees/lookup';
 import { findPayGroup, findPeriod, openDuePeriods, type PeriodWithGroup } from '@/server/features/pay-groups/periods';
 import { handle } from '@/server/http/handler';
@@ -40,9 +41,9 @@ export const periodHandlers = [
       equalsIfGiven(payPeriods.status, input.status),
       equalsIfGiven(payPeriods.kind, input.kind),
     );
-    const [rows, [counted]] = await Promise.all([
+    const [periods, [counted], nameOfEmployer] = await Promise.all([
       db
-        .select({ ...getTableColumns(payPeriods), payGroupName: payGroups.name })
+        .select({ ...getTableColumns(payPeriods), payGroupName: payGroups.name, employerId: payGroups.employerId })
         .from(payPeriods)
         .innerJoin(payGroups, ofGroup)
         .where(where)
@@ -55,13 +56,15 @@ export const periodHandlers = [
         .limit(input.limit)
         .offset(input.offset),
       db.select({ total: count() }).from(payPeriods).innerJoin(payGroups, ofGroup).where(where),
+      loadEmployerNames(db),
     ]);
+    const rows = periods.map((period) => ({ ...period, employerName: nameOfEmployer(period.employerId) }));
     return { rows, total: counted?.total ?? 0 };
   }),
 
   handle(payrollApi.period, async ({ db, input }) => {
     const period = await findPeriod(db, input.id);
-    const [[totals], outOfTurn, failures] = await Promise.all([
+    const [[totals], outOfTurn, failures, nameOfEmployer] = await Promise.all([
       db
         .select({
           payslips: count(),
@@ -78,8 +81,17 @@ export const periodHandlers = [
         .where(eq(payslips.payPeriodId, period.id)),
       period.status === 'posted' ? null : whyOutOfTurn(db, period),
       withEmployeeNames(db, period.failures?.slice(0, MOST_FAILURES_LISTED) ?? []),
+      loadEmployerNames(db),
     ]);
-    return { ...period, ...totals!, payGroupName: period.group.name, totals: totals!, outOfTurn, failures };
+    return {
+      ...period,
+      ...totals!,
+      payGroupName: period.group.name,
+      employerName: nameOfEmployer(period.group.employerId),
+      totals: totals!,
+      outOfTurn,
+      failures,
+    };
   }),
 
   handle(payrollApi.compute, async (context) => {
