@@ -3,7 +3,7 @@ import { requestApi } from '@/shared/api/requests';
 import { shiftApi } from '@/shared/api/shifts';
 import { manila } from '@/test/support/company';
 import { setUpApprovers } from '@/test/support/requests';
-import { fill, fillAll, press, see, signIn, test } from './fixtures';
+import { fill, fillAll, openTab, press, see, signIn, test } from './fixtures';
 
 test('a night worker sees what each request will do, and corrects a slip before sending it', async ({
   server,
@@ -11,13 +11,14 @@ test('a night worker sees what each request will do, and corrects a slip before 
 }) => {
   const { hr, hire } = await setUpApprovers(server);
   server.clock.set(manila('2026-06-02 08:10'));
-  const night = await hr(shiftApi.create, { name: 'Night shift', start: '22:00', end: '06:00' });
+  const night = await hr(shiftApi.create, { name: 'Night shift', start: '22:00', end: '06:00', breakMin: 0 });
   const noel = await hire({ shiftId: night.id, deviceLimit: 2 });
   await noel.enter('2026-06-01 22:00 in', '2026-06-02 08:00 out');
   const phone = await openDevice();
   await signIn(phone, server, noel.email);
 
-  await phone.goto('/me/requests/new');
+  await openTab(phone, 'Requests');
+  await press(phone, 'File request');
   await see(phone, 'Adds ₱250.00 to your pay');
   await expect(phone.getByLabel('Date', { exact: true })).toHaveValue('2026-06-01');
   await fill(phone, 'Until', '05:00');
