@@ -14,7 +14,7 @@ export const describePunches = ({ date, punches }: DayWithPunches) =>
     )
     .join(' · ');
 
-/** What a day comes to, in a line: `8 h regular · 2 h overtime paid` */
+/** What a day comes to, with a line for each figure. */
 export function describeOutcome(day: DayWithPunches) {
   const timed = (minutes: number, what: string) => minutes > 0 && `${formatMinutes(minutes)} ${what}`;
   const unapprovedMin = minutesIn(day.unapprovedOvertime);
@@ -30,5 +30,5 @@ export function describeOutcome(day: DayWithPunches) {
     timed(unapprovedMin, 'not approved'),
     isIdle && timed(day.approvedOtMin, 'approved, paid if clocked'),
   ];
-  return parts.filter(Boolean).join(' · ') || (day.restDay ? 'Rest day' : 'No hours yet');
+  return parts.filter(Boolean).join('\n') || (day.restDay ? 'Rest day' : 'No hours yet');
 }

@@ -7,6 +7,7 @@ import { Screen } from '@/components/ui/screen';
 import { QueryView, type Readable } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import type { RequestDetail } from '@/shared/api/requests';
+import { formatDay } from '@/shared/format';
 import { describeDates, describeLength, describeTimes } from '@/shared/request-wording';
 import { Evidence } from './evidence';
 import { StatusPill, titleOf } from './look';
@@ -22,6 +23,9 @@ function Particulars({ request }: { request: RequestDetail }) {
         action={<StatusPill status={request.status} />}
       >
         <Fact label="Employee" value={request.employeeName} />
+        {request.dates && request.dates.length > 2 && (
+          <Fact label="Days" value={request.dates.map((date) => formatDay(date)).join(' · ')} />
+        )}
         {length && <Fact label="Length" value={length} />}
         <Stack gap={2}>
           <Text color="muted">Reason</Text>

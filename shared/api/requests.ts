@@ -185,7 +185,7 @@ const filters = listQuery.extend({
   type: oneOf(REQUEST_TYPES).optional(),
 });
 
-export const leaveSpan = z
+const leaveSpan = z
   .object({ leaveTypeId: id, dateFrom: calendarDate, dateTo: calendarDate, half: optional(oneOf(HALVES)) })
   .refine(({ dateFrom, dateTo }) => dateFrom <= dateTo && daysBetween(dateFrom, dateTo) < LONGEST_REQUEST_DAYS, {
     path: ['dateTo'],

@@ -104,7 +104,7 @@ test('a wrong approved missed punch does not block the right one, and reads as i
   // As release 1.1 stored it.
   await server.context.db.update(requests).set({ timeTo: '05:30', days: null }).where(eq(requests.id, id));
   const wrong = await ana.call(requestApi.get, { id });
-  expect([describeWhen(wrong), wrong.times, wrong.day.regularMin]).toEqual(['Mon, 1 Jun · Out 5:30 AM', null, 0]);
+  expect([describeWhen(wrong), wrong.times, wrong.day.regularMin]).toEqual(['Mon, 1 Jun 2026 · Out 5:30 AM', null, 0]);
 
   await approve(ana, claimOf('missed_punch', null, '17:30'));
   expect(await dayOf(ana)).toMatchObject({ regularMin: 480 });

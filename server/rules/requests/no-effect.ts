@@ -67,7 +67,7 @@ function refuseOvertime({ plan }: AttendanceDay, [from, to]: Span): Refusal | un
     };
   if (isRegularTime(plan, [from, to]))
     return {
-      timeFrom: `This lies inside the shift, ${formatHours(plan.terms)}, which is paid without a request. Overtime comes before or after it.`,
+      timeFrom: `This lies inside the shift, ${formatHours(plan.terms)}, which is paid without a request. Overtime comes before it, after it, or wholly in an unpaid break.`,
     };
   return undefined;
 }
