@@ -18,12 +18,13 @@ interface Named {
   id: string;
   name: string;
   employeeNo?: string;
+  employerName?: string | null;
 }
 
-/** What tells namesakes apart: a person's number, or a shift's hours. */
+/** What tells namesakes apart: a person's number, a shift's hours, or a pay group's employer. */
 function detailOf(row: Named) {
   const hours = shiftHours.safeParse(row).data;
-  return hours ? formatShiftHours(hours) : row.employeeNo;
+  return hours ? formatShiftHours(hours) : (row.employeeNo ?? row.employerName ?? undefined);
 }
 
 export interface RecordPickerProps {

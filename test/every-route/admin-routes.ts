@@ -18,6 +18,7 @@ function peopleRoutes({ owner: { id }, newHire, spare, office, shift, ...world }
   const people = { only: [id], count: 1 };
   return {
     ...records('employeeApi', spare.employee, { employeeNo: 'X1', email: 'x1@example.test' }),
+    ...records('employerApi', spare.employer),
     ...records('officeApi', spare.office),
     ...records('announcementApi', world.announcement),
     'announcementApi.readers': [hr, { id: world.announcement.id }],

@@ -8,6 +8,7 @@ import { companyApi } from '@/shared/api/company';
 import { deductionApi } from '@/shared/api/deductions';
 import { earningApi } from '@/shared/api/earnings';
 import { rateApi, scheduleApi } from '@/shared/api/employees';
+import { employerApi } from '@/shared/api/employers';
 import { enrolmentApi } from '@/shared/api/enrolment';
 import { suspensionApi } from '@/shared/api/suspensions';
 import { holidayApi } from '@/shared/api/holidays';
@@ -94,6 +95,7 @@ async function addSpares({ hr, hire, office, shift, payGroup }, { newHire: { id:
   await hr(openingBalanceApi.set, { employeeId, year: 2026 });
   return {
     employee: await hire({ hiredOn: '2026-07-01' }),
+    employer: await hr(employerApi.create, { name: 'Spare' }),
     office: await hr(officeApi.create, { ...office, name: 'Spare' }),
     shift: await hr(shiftApi.create, { ...shift, name: 'Spare' }),
     payGroup: await hr(payGroupApi.create, { ...payGroup, name: 'Spare' }),
