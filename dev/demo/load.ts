@@ -10,6 +10,7 @@ import { organise } from './organisation';
 import { addPayItems, postPastPeriods } from './pay';
 import { addPunches } from './punches';
 import { addRequests } from './requests';
+import { planNextWeek } from './schedules';
 
 /** Fills an empty database with a company and two months of its history, up to the server's present. */
 export async function loadDemoCompany(server: LocalServer) {
@@ -24,6 +25,7 @@ export async function loadDemoCompany(server: LocalServer) {
   await prepareForFiles(demo);
   await postPastPeriods(demo);
   server.clock.set(now);
+  await planNextWeek(demo);
 
   // People have read all but their latest messages.
   await server.context.db

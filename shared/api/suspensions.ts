@@ -60,7 +60,7 @@ export const suspensionApi = {
     input: checkedTimes.safeExtend({
       /** Separated by commas. Every office if left out. */
       officeIds: z
-        .codec(z.string(), officeIds, { decode: (list) => list.split(','), encode: (ids) => ids.join() })
+        .codec(text(20_000), officeIds, { decode: (list) => list.split(','), encode: (ids) => ids.join() })
         .optional(),
     }),
     output: z.object({

@@ -26,6 +26,12 @@ export const describeRosterDay = (day: RosterDay) =>
     .filter(Boolean)
     .join(', ');
 
+/** Short, and never broken between an hour and its AM or PM. */
+const formatTileHours = ({ shift }: RosterDay) =>
+  formatShiftHours(shift)
+    .replaceAll(':00', '')
+    .replace(/ (?=[AP]M)/g, '\u00a0');
+
 /** `Mon 4` */
 export const formatShortDay = (date: CalendarDate) => `${formatWeekday(date)} ${dayOfMonth(date)}`;
 
@@ -43,7 +49,7 @@ export function RosterTile({ day, dated }: { day: RosterDay; dated: boolean }) {
         </Text>
         {day.rostered && <Icon name="pin" size={13} tint={ink} />}
       </Row>
-      {hasShift(day) && <Text style={small}>{formatShiftHours(day.shift).replaceAll(':00', '')}</Text>}
+      {hasShift(day) && <Text style={small}>{formatTileHours(day)}</Text>}
       {notesOn(day).map((note) => (
         <Text key={note} variant="label" numberOfLines={1} style={styles.small}>
           {note}

@@ -7,6 +7,7 @@ import { RecordForm } from '@/components/records/record-form';
 import { Card } from '@/components/ui/card';
 import { Grid } from '@/components/ui/layout';
 import { useHasSeveralOffices } from '@/hooks/use-several-offices';
+import { useToday } from '@/hooks/use-time-clock';
 import { suspensionApi } from '@/shared/api/suspensions';
 import { type SuspensionControl, SuspensionCoverage } from './suspension-coverage';
 
@@ -39,11 +40,13 @@ function Times({ control }: { control: SuspensionControl }) {
 export function SuspensionScreen({ route }: RecordScreenProps) {
   const { dispatch } = useNavigation();
   const hasSeveralOffices = useHasSeveralOffices();
+  const today = useToday();
   return (
     <RecordForm
       api={suspensionApi}
       noun="work suspension"
       id={route.params?.id}
+      initial={{ dateFrom: today }}
       onSaved={() => dispatch(StackActions.popTo('Holidays', { tab: 'suspensions' }))}
     >
       {({ control }, suspension) => (
