@@ -8,7 +8,7 @@ import type { AttendanceDay, Shift } from './types';
 const MOST_OFFERED = 3;
 
 /** A day's punches that look like another shift's. */
-export function misfitsOf({ strays, lateOut, punches, record }: AttendanceDay) {
+function misfitsOf({ strays, lateOut, punches, record }: AttendanceDay) {
   if (record.exceptions.includes('off_shift')) return [...strays, ...punches.filter(({ addedBy }) => !addedBy)];
   return lateOut && !strays.includes(lateOut) ? [...strays, lateOut] : strays;
 }
