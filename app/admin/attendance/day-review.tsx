@@ -37,8 +37,7 @@ function DockDialog({ day, onClose }: { day: EmployeeDay; onClose: () => void })
   return (
     <FormDialog title="Dock the gap" form={form} submitLabel="Dock the gap" onClose={onClose}>
       <Text>
-        The {formatMinutes(asItStands(day).gapMin)} clocked out will count as the break, and the rest of it will not be
-        paid.
+        Of the {formatMinutes(asItStands(day).gapMin)} clocked out, the time beyond the break will not be paid.
       </Text>
       <TextField control={form.control} name="note" label="Reason" hint={`${day.employee.name} will see it.`} />
     </FormDialog>
