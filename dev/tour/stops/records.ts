@@ -31,6 +31,7 @@ export const stops: Stop[] = [
   },
   { name: 'hr-pay-group-periods', as: 'hr', path: ({ payGroup }) => `/hr/pay-groups/edit/${payGroup.id}` },
   { name: 'hr-company', as: 'hr', path: '/hr/company' },
+  { name: 'hr-sister-company', as: 'hr', path: '/hr/company/sister' },
   { name: 'hr-audit-log', as: 'hr', path: '/hr/audit-log' },
   {
     name: 'hr-audit-entry',

@@ -1,0 +1,42 @@
+import { readFileSync } from 'node:fs';
+import { gunzipSync } from 'node:zlib';
+import { expect, onTestFinished, test } from 'vitest';
+import { actingAs } from '@/dev/company/actors';
+import { createScratchDatabase } from '@/dev/server/database';
+import { startLocalServer } from '@/dev/server/local-server';
+import { reportApi } from '@/shared/api/reports';
+import { pagesOf, tableOf } from '@/test/support/reports';
+import { readFixture, restoreRelease } from './earlier-releases';
+
+const read = (name) => readFileSync(`test/fixtures/upgrades/${name}`);
+
+// Release 1.1.0 wrote both companies, and the forms beside them. The second has posted a year's end, with a joiner from
+// another employer, two leavers, agency loans, and two minimum-wage earners, one of whom was raised in November.
+const COMPANIES = {
+  company: readFixture('1.1.0', 'company.sql.gz'),
+  'tax-year': read('tax-year-1.1.0.sql.gz'),
+};
+
+async function contentsOf(file) {
+  if (file.fileName.endsWith('.pdf')) return pagesOf(file);
+  if (/\.(csv|xlsx)$/.test(file.fileName)) return JSON.parse(JSON.stringify(await tableOf(file)));
+  return Buffer.from(file.bytes).toString('latin1');
+}
+
+test.each(Object.keys(COMPANIES))('an upgraded company’s forms are as release 1.1.0 made them: %s', async (name) => {
+  const { adminId, now, forms } = JSON.parse(gunzipSync(read(`${name}-1.1.0-forms.json.gz`)));
+  const database = await createScratchDatabase();
+  onTestFinished(database.drop);
+  await restoreRelease(database.url, '1.1.0', { dump: COMPANIES[name] });
+  const server = await startLocalServer(database.url, { now });
+  onTestFinished(server.close);
+  const hr = actingAs(server, adminId, 'admin');
+
+  for (const { choice, made } of forms) {
+    const madeNow = await hr(reportApi.download, choice).then(
+      async (file) => ({ fileName: file.fileName, contents: await contentsOf(file) }),
+      (error) => ({ refused: error.body.code }),
+    );
+    expect.soft(madeNow, JSON.stringify(choice)).toEqual(made);
+  }
+});
