@@ -44,14 +44,14 @@ export function RosterTile({ day, dated }: { day: RosterDay; dated: boolean }) {
     <View style={[styles.tile, { backgroundColor: fill, borderColor: day.rostered ? ink : fill }]}>
       {dated && <Text style={small}>{formatShortDay(day.date)}</Text>}
       <Row gap={2}>
-        <Text variant="label" numberOfLines={1} style={{ flex: 1, color: ink }}>
+        <Text variant="label" numberOfLines={2} style={{ flex: 1, color: ink }}>
           {day.restDay ? 'Rest day' : day.shift.name}
         </Text>
         {day.rostered && <Icon name="pin" size={13} tint={ink} />}
       </Row>
       {hasShift(day) && <Text style={small}>{formatTileHours(day)}</Text>}
       {notesOn(day).map((note) => (
-        <Text key={note} variant="label" numberOfLines={1} style={styles.small}>
+        <Text key={note} variant="label" numberOfLines={2} style={styles.small}>
           {note}
         </Text>
       ))}
