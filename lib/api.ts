@@ -1,11 +1,14 @@
 import { create as createAxios } from 'axios';
+import { randomUUID } from 'expo-crypto';
 import { authApi, type Session } from '@/shared/api/auth';
 import { mediaApi, type MediaPurpose } from '@/shared/api/media';
 import { ApiError } from '@/shared/contract/api-error';
 import { type Call, createClient } from '@/shared/contract/client';
+import { isWrite } from '@/shared/contract/route';
 import { setReadersClock } from '@/shared/format';
 import { toUpload } from './device/uploads';
 import { queryClient } from './query-client';
+import { sendOnce } from './send-once';
 import { dropSession, isHeld, sessionFor, useSession } from './session';
 
 // Only XHR can upload a phone's file by its address.
@@ -29,8 +32,10 @@ export const callAs =
   (session: Session | undefined): Call =>
   async (route, input, file) => {
     if (session && !isHeld(session)) throw new ApiError(401, 'signed_out', 'Your session has ended. Sign in again.');
+    const send = (key?: string) => createClient(http, () => session?.token, key)(route, input, file);
+    const caller = session ? `${session.scope} ${session.employeeId}` : 'public';
     try {
-      return await createClient(http, () => session?.token)(route, input, file);
+      return await (isWrite(route) ? sendOnce({ caller, route, input, file }, send) : send());
     } catch (error) {
       if (session && error instanceof ApiError && error.status === 401) dropSession(session);
       throw error;
@@ -48,5 +53,5 @@ export function signOut() {
   useSession.setState({ area: 'mobile', sessions: {} });
   queryClient.clear();
   // Signing out works offline too; the server's copy then expires by itself.
-  for (const { token } of held) createClient(http, () => token)(authApi.signOut, {}).catch(() => {});
+  for (const { token } of held) createClient(http, () => token, randomUUID())(authApi.signOut, {}).catch(() => {});
 }

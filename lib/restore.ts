@@ -4,6 +4,7 @@ import { spentHeadTurns } from './head-turns';
 import { useLastSeenStore } from './last-seen';
 import { useClockSync } from './punch/clock-sync';
 import { loadOutbox } from './punch/outbox';
+import { useUnconfirmedWrites } from './send-once';
 import { useChosenServer } from './server-address';
 import { useSession } from './session';
 
@@ -17,6 +18,7 @@ async function readAll(): Promise<boolean> {
     read(spentHeadTurns),
     read(useDismissedNudges),
     read(useLastSeenStore),
+    read(useUnconfirmedWrites),
     // A token is read only once it is known which server it belongs to.
     read(useChosenServer).then(() => useChosenServer.persist.hasHydrated() && read(useSession)),
   ]);

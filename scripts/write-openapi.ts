@@ -1,6 +1,7 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import type { z } from 'zod';
-import { download, errorBody, type Route, takesBody } from '@/shared/contract/route';
+import { keepsAnswer, KEY_HEADER, KEY_PATTERN, REPLAYED_HEADER } from '@/shared/contract/idempotency';
+import { download, errorBody, isWrite, type Route, takesBody } from '@/shared/contract/route';
 import { declaredRoutes, wireSchemaOf } from './contract';
 
 type Schema = z.core.JSONSchema.JSONSchema;
@@ -12,6 +13,23 @@ const SECURITY = {
   signed_in: [{ mobile: [] }, { admin: [] }],
 };
 const FILE = { type: 'string', contentMediaType: 'application/octet-stream' };
+
+const keyHeader = (description: string) => ({
+  name: KEY_HEADER,
+  in: 'header',
+  description,
+  schema: { type: 'string', pattern: KEY_PATTERN.source },
+});
+const KEY_PARAMETERS = {
+  key: keyHeader(`A repeat under this key does nothing, and gets the first answer with ${REPLAYED_HEADER}: true.`),
+  keyWithoutAnswer: keyHeader('A repeat under this key does nothing, and gets 409 already_done. No answer is stored.'),
+  unusedKey: keyHeader('Accepted and not needed. A repeat is known by the id in its body.'),
+};
+
+function keyParameterOf(route: Route) {
+  const name = route.idempotentById ? 'unusedKey' : keepsAnswer(route) ? 'key' : 'keyWithoutAnswer';
+  return { $ref: `#/components/parameters/${name}` };
+}
 
 /** Leaves out what a format or a type already says. In a reply, a field with a default is always there. */
 function compact(schema: z.ZodType, side: 'request' | 'reply'): Schema {
@@ -42,7 +60,7 @@ function operationOf(operationId: string, route: Route) {
   const { properties = {}, required = [] } = compact(route.input, 'request');
   const inPath = (name: string) => route.path.split('/').includes(`:${name}`);
   const inBody = (name: string) => takesBody(route) && !inPath(name);
-  const parameters = Object.entries(properties)
+  const inAddress = Object.entries(properties)
     .filter(([name]) => !inBody(name))
     .map(([name, schema]) => ({
       name,
@@ -50,6 +68,7 @@ function operationOf(operationId: string, route: Route) {
       required: inPath(name) || required.includes(name) || undefined,
       schema,
     }));
+  const parameters = isWrite(route) ? [...inAddress, keyParameterOf(route)] : inAddress;
   const body = {
     type: 'object' as const,
     properties: Object.fromEntries(Object.entries(properties).filter(([name]) => inBody(name))),
@@ -105,6 +124,7 @@ async function main() {
     paths,
     components: {
       securitySchemes: { mobile: bearer('/auth/verify'), admin: bearer('/admin/auth/verify') },
+      parameters: KEY_PARAMETERS,
       responses: { refusal },
       schemas: Object.fromEntries([...shapeNames].map(([text, name]) => [name, JSON.parse(text)])),
     },

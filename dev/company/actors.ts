@@ -12,8 +12,8 @@ export interface Site {
   context: Pick<Context, 'db' | 'clock'>;
 }
 
-export const clientFor = ({ url }: Pick<Site, 'url'>, token?: string) =>
-  createClient(createAxios({ baseURL: url, proxy: false }), () => token);
+export const clientFor = ({ url }: Pick<Site, 'url'>, token?: string, idempotencyKey?: string) =>
+  createClient(createAxios({ baseURL: url, proxy: false }), () => token, idempotencyKey);
 
 export async function sessionOf(
   { context }: Site,

@@ -2,6 +2,7 @@ import type { z } from 'zod';
 import type { Change } from '@/server/services/audit';
 import type { Context } from '@/server/services/context';
 import type { Job } from '@/server/services/jobs/queue';
+import type { ApiError } from '@/shared/contract/api-error';
 import type { Route } from '@/shared/contract/route';
 
 /** Whoever a token belongs to. */
@@ -23,22 +24,46 @@ export interface RequestContext<R extends Route = Route> extends Context {
   audit: (change: Change) => void;
 }
 
+type Reply<Output> = Output extends Record<string, never> ? Output | void : Output;
+export type Work<R extends Route = Route> = (context: RequestContext<R>) => Promise<Reply<z.output<R['output']>>>;
+
+/** A reply as it is sent: JSON cut down to the route's output, or a download. */
+export interface Answer {
+  body: unknown;
+  replayed: boolean;
+}
+
+/** Does a route's work, which for a write means in its one transaction. */
+export type Commit<R extends Route = Route> = (work: Work<R>) => Promise<Answer>;
+
 export interface Handler {
   route: Route;
-  run: (context: RequestContext) => Promise<unknown>;
+  run: (request: RequestContext, commit: Commit) => Promise<Answer>;
 }
 export interface Feature {
   handlers: Handler[];
   jobs?: Job[];
 }
 
-type Reply<Output> = Output extends Record<string, never> ? Output | void : Output;
+/** Thrown to refuse a write and yet keep what it stored, such as the count of a wrong code. */
+export class CommittedRefusal extends Error {
+  constructor(readonly refusal: ApiError) {
+    super(refusal.message);
+  }
+}
 
 /**
- * Gives a route its work. The scope is checked and the input parsed before `run`, and its reply is cut down to the
- * route's output after it. An admin write runs in one transaction with its audit entry.
+ * For a write with a slow step that must hold no connection, such as reading a photo. That step stores nothing, and
+ * the rest goes to `commit`, once.
  */
-export const handle = <R extends Route>(
+export const handleInSteps = <R extends Route>(
   route: R,
-  run: (context: RequestContext<R>) => Promise<Reply<z.output<R['output']>>>,
+  run: (request: RequestContext<R>, commit: Commit<R>) => Promise<Answer>,
 ) => ({ route, run }) as unknown as Handler;
+
+/**
+ * Gives a route its work. The scope is checked and the input parsed before it, and its reply is cut down to the
+ * route's output after it. A write runs in one transaction, with its idempotency key and an admin's audit entry.
+ */
+export const handle = <R extends Route>(route: R, work: Work<R>) =>
+  handleInSteps(route, (_request, commit) => commit(work));

@@ -1,9 +1,10 @@
 import { pipeline } from 'node:stream/promises';
 import { type Request, type RequestHandler, type Response, Router } from 'express';
 import type { Actor, Handler, RequestContext } from '@/server/http/handler';
-import { type Change, writeAuditEntry } from '@/server/services/audit';
-import { atomically, type Context } from '@/server/services/context';
+import { runHandler } from '@/server/http/write-path';
+import type { Context } from '@/server/services/context';
 import { ApiError, forbidden, parseOrRefuse } from '@/shared/contract/api-error';
+import { KEY_HEADER, REPLAYED_HEADER } from '@/shared/contract/idempotency';
 import { type Download, download, type Route, takesBody } from '@/shared/contract/route';
 import { rateLimits } from './rate-limits';
 import { readBody } from './read-body';
@@ -27,20 +28,6 @@ async function admit(context: Context, route: Route, request: Request, authentic
 
 /** A blank parameter, as in `/dtr?period=`, counts as left out. */
 const filledIn = (query: object) => Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ''));
-
-function runAudited({ route, run }: Handler, request: RequestContext, actor: Actor) {
-  return atomically(request, async (context) => {
-    let change: Change = {};
-    const reply = await run({ ...context, audit: (described) => (change = described) });
-    await writeAuditEntry(context, {
-      after: context.input,
-      ...change,
-      actorId: actor.employeeId,
-      action: route.summary,
-    });
-    return reply;
-  });
-}
 
 async function sendDownload(response: Response, { type, fileName, body }: Download) {
   if (fileName) response.attachment(fileName);
@@ -73,10 +60,10 @@ export function apiRouter(context: Context, handlers: Handler[], authenticate: A
         : { fields: filledIn(request.query), file: undefined };
       const input = parseOrRefuse(route.input, { ...fields, ...request.params });
       const scoped = { ...context, log, input, actor, file, audit: () => {} } as RequestContext;
-      const isAdminWrite = actor && route.scope === 'admin' && route.method !== 'GET';
-      const reply = await (isAdminWrite ? runAudited(handler, scoped, actor) : handler.run(scoped));
-      if (route.output === download) await sendDownload(response, reply as Download);
-      else response.json(route.output.encode(reply === undefined ? {} : reply));
+      const { body, replayed } = await runHandler(handler, scoped, request.get(KEY_HEADER));
+      if (replayed) response.set(REPLAYED_HEADER, 'true');
+      if (route.output === download) await sendDownload(response, body as Download);
+      else response.json(body);
     });
   }
   return router;

@@ -12,7 +12,8 @@ const MOST_MEGAPIXELS = 50;
 const PHOTO_START = /^(ffd8ff|89504e470d0a1a0a|52494646.{8}57454250)/;
 
 /** Turns the photo upright, shrinks it and drops its metadata. */
-async function reencode(upload: Buffer, side: number): Promise<Buffer> {
+export async function reencodePhoto(upload: Buffer, purpose: MediaPurpose): Promise<Buffer> {
+  const side = LONGEST_SIDE[purpose];
   try {
     if (!PHOTO_START.test(upload.toString('hex', 0, 12))) throw new Error('Not a photo format');
     return await sharp(upload, { limitInputPixels: MOST_MEGAPIXELS * 1e6, autoOrient: true })
@@ -27,11 +28,9 @@ async function reencode(upload: Buffer, side: number): Promise<Buffer> {
   }
 }
 
-export async function storePhoto({ db, clock }: Context, ownerId: string, purpose: MediaPurpose, upload: Buffer) {
+export async function storePhoto({ db, clock }: Context, ownerId: string, purpose: MediaPurpose, jpeg: Buffer) {
   const id = newId();
-  await db
-    .insert(media)
-    .values({ id, ownerId, purpose, storedAt: clock.now(), jpeg: await reencode(upload, LONGEST_SIDE[purpose]) });
+  await db.insert(media).values({ id, ownerId, purpose, storedAt: clock.now(), jpeg });
   return id;
 }
 

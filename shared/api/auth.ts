@@ -57,6 +57,7 @@ export const authApi = {
     summary: 'Sign in as an employee and register the device',
     input: credentials.extend(device.shape),
     output: session,
+    secretAnswer: true,
   }),
   verifyAdmin: route({
     method: 'POST',
@@ -65,6 +66,7 @@ export const authApi = {
     summary: 'Sign in to the admin area',
     input: credentials,
     output: session,
+    secretAnswer: true,
   }),
   openEmployeeSide: route({
     method: 'POST',
@@ -73,6 +75,7 @@ export const authApi = {
     summary: 'Open own time clock',
     input: device,
     output: session,
+    secretAnswer: true,
   }),
   askForRelease: route({
     method: 'POST',
@@ -98,5 +101,6 @@ export const authApi = {
     summary: 'Issue a sign-in code',
     input: withId,
     output: z.object({ code: z.string(), login: z.string() }),
+    secretAnswer: true,
   }),
 };

@@ -190,6 +190,7 @@ export const punchApi = {
     summary: 'Clock in or out',
     input: submission,
     output: punch,
+    idempotentById: true,
   }),
   enter: route({
     method: 'POST',

@@ -1,5 +1,6 @@
 import { type AxiosInstance, type AxiosRequestConfig, type AxiosResponseTransformer, isAxiosError } from 'axios';
 import { ApiError } from './api-error';
+import { KEY_HEADER } from './idempotency';
 import { download, errorBody, type Received, type ReceivedFile, type Route, type Sent, takesBody } from './route';
 
 /** A Blob, or on a phone the file's address, which React Native's FormData reads by itself. */
@@ -55,11 +56,18 @@ export function toApiError(error: unknown): unknown {
     : new ApiError(status, 'unexpected', 'The server is not answering properly. Try again in a moment.');
 }
 
-export function createClient(http: AxiosInstance, tokenFor: (route: Route) => string | undefined): Call {
+export function createClient(
+  http: AxiosInstance,
+  tokenFor: (route: Route) => string | undefined,
+  idempotencyKey?: string,
+): Call {
   return async (route, input, file) => {
     const token = tokenFor(route);
     try {
-      const headers = token ? { Authorization: `Bearer ${token}` } : {};
+      const headers = {
+        ...(token && { Authorization: `Bearer ${token}` }),
+        ...(idempotencyKey && { [KEY_HEADER]: idempotencyKey }),
+      };
       return (await http.request({ ...requestFor(route, input, file), headers })).data;
     } catch (error) {
       throw toApiError(error);

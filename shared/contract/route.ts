@@ -22,6 +22,10 @@ export interface Route<
   openToLeavers?: boolean;
   /** May take minutes in a large company. */
   slow?: boolean;
+  /** Its answer holds a token or a code, so it is never stored for a repeat. */
+  secretAnswer?: boolean;
+  /** The sender's own `id` in the input makes a repeat safe, so it gets no stored key and no one transaction. */
+  idempotentById?: boolean;
 }
 
 export const route = <Input extends z.ZodType, Output extends z.ZodType, S extends Scope>(
@@ -66,4 +70,5 @@ export const errorBody = z.object({
 });
 export type ErrorBody = z.infer<typeof errorBody>;
 
+export const isWrite = ({ method }: Route) => method !== 'GET';
 export const takesBody = ({ method }: Route) => method !== 'GET' && method !== 'DELETE';

@@ -6,6 +6,7 @@ import { clientFor } from '@/dev/company/actors';
 import { runPayroll } from '@/dev/company/steps';
 import { features } from '@/server/features';
 import { CODE_FIELDS, MONEY_FIELD } from '@/server/features/audit/vocabulary';
+import { handle } from '@/server/http/handler';
 import { apiRouter } from '@/server/middleware/api-router';
 import { auditApi } from '@/shared/api/audit';
 import { employeeApi, rateApi, separationApi } from '@/shared/api/employees';
@@ -33,7 +34,7 @@ test('every admin write route is audited, even if its own work says nothing', as
     .map((route) => ({ ...route, input: nothing, output: nothing, uploadLimitMb: undefined }));
   const router = apiRouter(
     server.context,
-    routes.map((route) => ({ route, run: async () => {} })),
+    routes.map((route) => handle(route, async () => {})),
     async () => ({ employeeId: admin.id, scope: 'admin' }),
   );
   const listener = express().use(router).listen(0, '127.0.0.1');

@@ -92,8 +92,8 @@ export async function openSandbox() {
     tokens,
     context,
     /** Gives the status with the reply or the refusal. */
-    send: (caller, route, input, file) =>
-      clientFor({ url }, tokens[caller])(route, input, file && new Blob([file])).then(
+    send: (caller, route, input, file, key = undefined) =>
+      clientFor({ url }, tokens[caller], key)(route, input, file && new Blob([file])).then(
         (reply) => ({ status: 200, reply }),
         (error) => (error instanceof ApiError ? { status: error.status, reply: error.body } : Promise.reject(error)),
       ),

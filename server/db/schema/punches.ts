@@ -1,4 +1,4 @@
-import { double, index, mysqlTable } from 'drizzle-orm/mysql-core';
+import { double, index, int, mysqlTable } from 'drizzle-orm/mysql-core';
 import { code, exactText, flag, instant, json, primaryId, uuid, words } from '@/server/db/columns';
 import { storedReviewMarks } from '@/server/db/stored/punches';
 import type { TurnSide } from '@/shared/api/face-check';
@@ -36,6 +36,8 @@ export const punches = mysqlTable(
     /** Why HR was asked to look. They stay after HR has. */
     marks: json(storedReviewMarks),
     inReview: flag(),
+    /** Goes up with each change of its result, so that a decision can name what it was made on. */
+    version: int().notNull().default(1),
     /** HR's reason for entering, voiding or accepting it. */
     note: words(500),
   },

@@ -6,7 +6,8 @@ import { keyedHash } from '@/server/db/data-key';
 import { oneTimeCodes } from '@/server/db/schema/accounts';
 import { type Employee, employees } from '@/server/db/schema/employees';
 import { findEmployee } from '@/server/features/employees/lookup';
-import { atomically, type Context } from '@/server/services/context';
+import { CommittedRefusal } from '@/server/http/handler';
+import type { Context } from '@/server/services/context';
 import { CODE_DIGITS, CODE_LIFETIME_MIN } from '@/shared/api/auth';
 import { DAY_MS, MINUTE_MS } from '@/shared/calendar';
 import { invalid } from '@/shared/contract/api-error';
@@ -116,34 +117,25 @@ interface Attempt {
   spend: boolean;
 }
 
-/** Runs `work`, with the employee locked, if the code is right. If `work` refuses, the code stays good. */
-export async function withCode<Result>(
-  outer: Context,
-  { employeeId, code, purposes, spend }: Attempt,
-  work: (context: Context, employee: Employee, code: OneTimeCode) => Promise<Result>,
-) {
-  const outcome = await atomically(outer, async (context) => {
-    const { db } = context;
-    const employee = await findEmployee(db, employeeId, { lock: true });
-    const usable = and(await usableBy(context, employeeId, purposes), eq(oneTimeCodes.digits, code.length));
-    const [match] = await db
-      .select()
-      .from(oneTimeCodes)
-      .where(and(usable, eq(oneTimeCodes.codeHash, hashOf(employeeId, code))));
-    if (match) {
-      if (match.newEmail) refuseIfAdministrator(employee, 'code');
-      if (spend && match.digits === CODE_DIGITS.usual) await forgiveTypos(context, employeeId);
-      if (spend)
-        await db.update(oneTimeCodes).set({ spent: true, newEmail: null }).where(eq(oneTimeCodes.id, match.id));
-      return { result: await work(context, employee, match) };
-    }
-    // A wrong try has to be committed, so it is refused outside the transaction.
+/** Gives the employee, locked, if the code is right. Call it in a write: if that is then refused, the code stays good. */
+export async function acceptCode(context: Context, { employeeId, code, purposes, spend }: Attempt) {
+  const { db } = context;
+  const employee = await findEmployee(db, employeeId, { lock: true });
+  const usable = and(await usableBy(context, employeeId, purposes), eq(oneTimeCodes.digits, code.length));
+  const [match] = await db
+    .select()
+    .from(oneTimeCodes)
+    .where(and(usable, eq(oneTimeCodes.codeHash, hashOf(employeeId, code))));
+  if (!match) {
     if (code.length === CODE_DIGITS.usual)
       await db
         .update(oneTimeCodes)
         .set({ wrongTries: sql`${oneTimeCodes.wrongTries} + 1` })
         .where(usable);
-  });
-  if (!outcome) throw wrongCode();
-  return outcome.result;
+    throw new CommittedRefusal(wrongCode());
+  }
+  if (match.newEmail) refuseIfAdministrator(employee, 'code');
+  if (spend && match.digits === CODE_DIGITS.usual) await forgiveTypos(context, employeeId);
+  if (spend) await db.update(oneTimeCodes).set({ spent: true, newEmail: null }).where(eq(oneTimeCodes.id, match.id));
+  return { employee, code: match };
 }

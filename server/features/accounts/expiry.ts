@@ -1,6 +1,7 @@
 import { and, eq, lt } from 'drizzle-orm';
 import { oneTimeCodes, sessions } from '@/server/db/schema/accounts';
 import { rateCounts } from '@/server/db/schema/operations';
+import { forgetExpiredKeys } from '@/server/http/idempotency';
 import { defineJob } from '@/server/services/jobs/queue';
 import { TRIES_REMEMBERED_MS } from './codes';
 
@@ -10,6 +11,7 @@ export const forgetExpiredAccess = defineJob({
   async run({ db, clock }) {
     await db.delete(sessions).where(lt(sessions.expiresAt, clock.now()));
     await db.delete(rateCounts).where(lt(rateCounts.expiresAt, clock.now()));
+    await forgetExpiredKeys({ db, clock });
     const expired = lt(oneTimeCodes.expiresAt, clock.now());
     await db.delete(oneTimeCodes).where(and(expired, eq(oneTimeCodes.wrongTries, 0)));
     await db.delete(oneTimeCodes).where(lt(oneTimeCodes.expiresAt, new Date(+clock.now() - TRIES_REMEMBERED_MS)));

@@ -3,37 +3,39 @@ import { eq } from 'drizzle-orm';
 import { devices, sessions } from '@/server/db/schema/accounts';
 import type { Employee } from '@/server/db/schema/employees';
 import { about, findEmployee, hasLeft } from '@/server/features/employees/lookup';
-import { handle } from '@/server/http/handler';
-import { atomically, type Context, today } from '@/server/services/context';
+import { handle, handleInSteps, type Work } from '@/server/http/handler';
+import { type Context, today } from '@/server/services/context';
 import { sendCodeMail } from '@/server/services/mail-outbox';
 import { authApi, CODE_DIGITS, CODE_LIFETIME_MIN } from '@/shared/api/auth';
 import { conflict, forbidden } from '@/shared/contract/api-error';
-import { findByLogin, hasTooManyCodes, issueCode, type OneTimeCode, withCode, wrongCode } from './codes';
+import type { Route } from '@/shared/contract/route';
+import { acceptCode, findByLogin, hasTooManyCodes, issueCode, type OneTimeCode, wrongCode } from './codes';
 import { activeDevicesOf, signInOnDevice } from './devices';
 import { startSession } from './sessions';
 
 /** A known address takes more work than an unknown one, so both answers wait this long. */
 const EVEN_ANSWER_MS = 150;
 
-async function withSignInCode<Result>(
-  request: Context & { input: { email: string; code: string } },
+async function acceptSignInCode(
+  context: Context & { input: { email: string; code: string } },
   { spend }: { spend: boolean },
-  work: (context: Context, employee: Employee, code: OneTimeCode) => Promise<Result>,
 ) {
-  const evenTime = pause(EVEN_ANSWER_MS);
-  try {
-    const employee = await findByLogin(request.db, request.input.email);
-    if (!employee) throw wrongCode();
-    return await withCode(
-      request,
-      { employeeId: employee.id, code: request.input.code, purposes: ['sign_in', 'issued_by_hr'], spend },
-      work,
-    );
-  } catch (refusal) {
-    await evenTime;
-    throw refusal;
-  }
+  const { email, code } = context.input;
+  const employee = await findByLogin(context.db, email);
+  if (!employee) throw wrongCode();
+  return acceptCode(context, { employeeId: employee.id, code, purposes: ['sign_in', 'issued_by_hr'], spend });
 }
+
+const handleCodeTry = <R extends Route>(route: R, work: Work<R>) =>
+  handleInSteps(route, async (_request, commit) => {
+    const evenTime = pause(EVEN_ANSWER_MS);
+    try {
+      return await commit(work);
+    } catch (refusal) {
+      await evenTime;
+      throw refusal;
+    }
+  });
 
 async function mailCode(context: Context, login: string) {
   const employee = await findByLogin(context.db, login);
@@ -51,27 +53,26 @@ const opensAdminArea = (context: Context, employee: Employee, code: OneTimeCode)
   employee.role === 'admin' && code.purpose === 'sign_in' && !hasLeft(employee, today(context));
 
 export const signInHandlers = [
-  handle(authApi.requestCode, async (request) => {
-    await Promise.all([
-      pause(EVEN_ANSWER_MS),
-      atomically(request, (context) => mailCode(context, request.input.email)),
-    ]);
+  handleInSteps(authApi.requestCode, async ({ input }, commit) => {
+    const [answer] = await Promise.all([commit((context) => mailCode(context, input.email)), pause(EVEN_ANSWER_MS)]);
+    return answer;
   }),
 
-  handle(authApi.checkCode, (request) =>
-    withSignInCode(request, { spend: false }, async (...found) => ({ opensAdminArea: opensAdminArea(...found) })),
-  ),
+  handleCodeTry(authApi.checkCode, async (context) => {
+    const { employee, code } = await acceptSignInCode(context, { spend: false });
+    return { opensAdminArea: opensAdminArea(context, employee, code) };
+  }),
 
-  handle(authApi.verify, (request) =>
-    withSignInCode(request, { spend: true }, (context, employee) => signInOnDevice(context, employee, request.input)),
-  ),
+  handleCodeTry(authApi.verify, async (context) => {
+    const { employee } = await acceptSignInCode(context, { spend: true });
+    return signInOnDevice(context, employee, context.input);
+  }),
 
-  handle(authApi.verifyAdmin, (request) =>
-    withSignInCode(request, { spend: true }, (context, employee, code) => {
-      if (!opensAdminArea(context, employee, code)) throw forbidden('Only administrators can open the admin area.');
-      return startSession(context, employee, null);
-    }),
-  ),
+  handleCodeTry(authApi.verifyAdmin, async (context) => {
+    const { employee, code } = await acceptSignInCode(context, { spend: true });
+    if (!opensAdminArea(context, employee, code)) throw forbidden('Only administrators can open the admin area.');
+    return startSession(context, employee, null);
+  }),
 
   handle(authApi.openEmployeeSide, async (context) => {
     const employee = await findEmployee(context.db, context.actor.employeeId, { lock: true });
@@ -79,11 +80,10 @@ export const signInHandlers = [
     return signInOnDevice(context, employee, context.input);
   }),
 
-  handle(authApi.askForRelease, (request) =>
-    withSignInCode(request, { spend: false }, async ({ db, clock }, employee) => {
-      await db.update(devices).set({ releaseAskedAt: clock.now() }).where(activeDevicesOf(employee.id));
-    }),
-  ),
+  handleCodeTry(authApi.askForRelease, async (context) => {
+    const { employee } = await acceptSignInCode(context, { spend: false });
+    await context.db.update(devices).set({ releaseAskedAt: context.clock.now() }).where(activeDevicesOf(employee.id));
+  }),
 
   handle(authApi.signOut, async ({ db, actor }) => {
     await db.delete(sessions).where(eq(sessions.tokenHash, actor.tokenHash));

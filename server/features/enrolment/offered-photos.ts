@@ -4,8 +4,7 @@ import { readPage } from '@/server/db/paging';
 import { media } from '@/server/db/schema/media';
 import { offeredPhotos } from '@/server/db/schema/reference-photos';
 import { about, findEmployee, withEmployeeNames } from '@/server/features/employees/lookup';
-import { handle, type RequestContext } from '@/server/http/handler';
-import { atomically } from '@/server/services/context';
+import { handle, handleInSteps, type RequestContext } from '@/server/http/handler';
 import { readOwnPhoto } from '@/server/services/media-store';
 import { notify } from '@/server/services/messages';
 import { enrolmentApi, MOST_REFERENCE_PHOTOS } from '@/shared/api/enrolment';
@@ -43,12 +42,12 @@ async function takeOffer({ db, audit }: Pick<RequestContext, 'db' | 'audit'>, id
 export const offeredPhotoHandlers = [
   handle(enrolmentApi.mine, ({ db, actor }) => photosOf(db, actor.employeeId)),
 
-  handle(enrolmentApi.offer, async (request) => {
+  handleInSteps(enrolmentApi.offer, async (request, commit) => {
     const [{ employeeId }, mediaId] = [request.actor, request.input.photoUrl];
     const { liveness } = await readReference(request, await readOffer(request.db, mediaId, employeeId));
     if (liveness < PASSING_LIVENESS)
       throw invalid({ photoUrl: 'This didn’t pass as a live photo. Take it in person, in brighter, even light.' });
-    await atomically(request, async ({ db, clock }) => {
+    return commit(async ({ db, clock }) => {
       await findEmployee(db, employeeId, { lock: true });
       const { offered, enrolled } = await photosOf(db, employeeId);
       if ([offered, ...enrolled].some((photo) => photo?.photoUrl === mediaId)) return;

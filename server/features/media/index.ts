@@ -1,14 +1,15 @@
 import { approvesAttachment } from '@/server/features/requests/lookup';
-import { type Feature, handle } from '@/server/http/handler';
-import { readPhoto, storePhoto } from '@/server/services/media-store';
+import { type Feature, handle, handleInSteps } from '@/server/http/handler';
+import { readPhoto, reencodePhoto, storePhoto } from '@/server/services/media-store';
 import { mediaApi } from '@/shared/api/media';
 import { notFound } from '@/shared/contract/api-error';
 
 export const mediaFeature: Feature = {
   handlers: [
-    handle(mediaApi.upload, async (context) => ({
-      url: await storePhoto(context, context.actor.employeeId, context.input.purpose, context.file.bytes),
-    })),
+    handleInSteps(mediaApi.upload, async ({ actor, input, file }, commit) => {
+      const jpeg = await reencodePhoto(file.bytes, input.purpose);
+      return commit(async (context) => ({ url: await storePhoto(context, actor.employeeId, input.purpose, jpeg) }));
+    }),
     handle(mediaApi.read, async ({ db, input, actor }) => {
       const photo = await readPhoto(db, input.id);
       const allowed =

@@ -4,6 +4,7 @@ import { oneTimeCodes } from '@/server/db/schema/accounts';
 import { auditEntries } from '@/server/db/schema/audit';
 import { type Employee, employees } from '@/server/db/schema/employees';
 import { jobs } from '@/server/db/schema/jobs';
+import { eraseStoredAnswers } from '@/server/http/idempotency';
 import { mailJob } from '@/server/services/mail-outbox';
 import type { Mail } from '@/server/services/mailer';
 
@@ -50,8 +51,9 @@ async function dropQueuedMail(db: Db, employeeId: string, addresses: string[]) {
   await db.delete(jobs).where(inArray(jobs.id, ids));
 }
 
-/** Erases what the audit log and the mail outbox hold of an employee's contact details, devices and photos. */
+/** Erases what the audit log, the mail outbox and stored answers hold of an employee's contact details, devices and photos. */
 export async function eraseCopies(db: Db, { id, email }: Employee) {
+  await eraseStoredAnswers(db);
   const unconfirmed = await db
     .select({ newEmail: oneTimeCodes.newEmail })
     .from(oneTimeCodes)

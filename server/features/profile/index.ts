@@ -1,11 +1,10 @@
 import { brokenUniqueKey } from '@/server/db/errors';
-import { hasTooManyCodes, issueCode, withCode } from '@/server/features/accounts/codes';
+import { acceptCode, hasTooManyCodes, issueCode } from '@/server/features/accounts/codes';
 import { endLostAccess } from '@/server/features/employees/consequences';
 import { findEmployee, nameOf } from '@/server/features/employees/lookup';
 import { reviseEmployees } from '@/server/features/employees/revise';
 import { findPayGroup } from '@/server/features/pay-groups/periods';
 import { type Feature, handle } from '@/server/http/handler';
-import { atomically } from '@/server/services/context';
 import { sendCodeMail, sendMail } from '@/server/services/mail-outbox';
 import { CODE_LIFETIME_MIN } from '@/shared/api/auth';
 import { profileApi } from '@/shared/api/profile';
@@ -19,43 +18,42 @@ export const profile: Feature = {
       return { ...employee, name: nameOf(employee), payFrequency: group?.frequency ?? null, hasLeft: actor.hasLeft };
     }),
 
-    handle(profileApi.update, (request) =>
-      atomically(request, async (context) => {
-        const { email, ...contact } = context.input;
-        const employee = await findEmployee(context.db, context.actor.employeeId, { lock: true });
-        if (email === null && employee.email)
-          throw invalid({ email: 'You sign in with this address, so it can be changed but not removed.' });
-        await reviseEmployees(context.db, [employee.id], contact);
-        if (!email || email === employee.email) return { emailToConfirm: null };
-        if (await hasTooManyCodes(context, employee.id, 'new_email'))
-          throw invalid({ email: `Too many codes were sent. Try again in ${CODE_LIFETIME_MIN} minutes.` });
-        const code = await issueCode(context, { employeeId: employee.id, purpose: 'new_email', newEmail: email });
-        await sendCodeMail(context, {
-          to: email,
-          subject: 'Confirm your new address for Tapat',
-          text: `Enter ${code} in Tapat to sign in with this address from now on. The code lasts ${CODE_LIFETIME_MIN} minutes.`,
-        });
-        return { emailToConfirm: email };
-      }),
-    ),
+    handle(profileApi.update, async (context) => {
+      const { email, ...contact } = context.input;
+      const employee = await findEmployee(context.db, context.actor.employeeId, { lock: true });
+      if (email === null && employee.email)
+        throw invalid({ email: 'You sign in with this address, so it can be changed but not removed.' });
+      await reviseEmployees(context.db, [employee.id], contact);
+      if (!email || email === employee.email) return { emailToConfirm: null };
+      if (await hasTooManyCodes(context, employee.id, 'new_email'))
+        throw invalid({ email: `Too many codes were sent. Try again in ${CODE_LIFETIME_MIN} minutes.` });
+      const code = await issueCode(context, { employeeId: employee.id, purpose: 'new_email', newEmail: email });
+      await sendCodeMail(context, {
+        to: email,
+        subject: 'Confirm your new address for Tapat',
+        text: `Enter ${code} in Tapat to sign in with this address from now on. The code lasts ${CODE_LIFETIME_MIN} minutes.`,
+      });
+      return { emailToConfirm: email };
+    }),
 
-    handle(profileApi.confirmEmail, (request) =>
-      withCode(
-        request,
-        { employeeId: request.actor.employeeId, code: request.input.code, purposes: ['new_email'], spend: true },
-        async (context, employee, { newEmail }) => {
-          if (employee.email)
-            await sendMail(context, {
-              to: employee.email,
-              subject: 'Your e-mail address was changed',
-              text: `You now sign in to Tapat as ${newEmail}. If you did not do this, tell HR at once.`,
-            });
-          await reviseEmployees(context.db, [employee.id], { email: newEmail }).catch((error: unknown) => {
-            throw brokenUniqueKey(error) ? invalid({ code: 'Another employee has this address.' }) : error;
-          });
-          await endLostAccess(context.db, employee, { ...employee, email: newEmail });
-        },
-      ),
-    ),
+    handle(profileApi.confirmEmail, async (context) => {
+      const { employee, code } = await acceptCode(context, {
+        employeeId: context.actor.employeeId,
+        code: context.input.code,
+        purposes: ['new_email'],
+        spend: true,
+      });
+      const { newEmail } = code;
+      if (employee.email)
+        await sendMail(context, {
+          to: employee.email,
+          subject: 'Your e-mail address was changed',
+          text: `You now sign in to Tapat as ${newEmail}. If you did not do this, tell HR at once.`,
+        });
+      await reviseEmployees(context.db, [employee.id], { email: newEmail }).catch((error: unknown) => {
+        throw brokenUniqueKey(error) ? invalid({ code: 'Another employee has this address.' }) : error;
+      });
+      await endLostAccess(context.db, employee, { ...employee, email: newEmail });
+    }),
   ],
 };
