@@ -93,7 +93,8 @@ function lacksOnlyOut(day: ClockDay, now: Minute) {
 export function punchStateAt(timeClock: KnownClock, instant: Instant) {
   const { days, made } = pair(timeClock);
   // The server's time for a punch can be a moment ahead of the phone's.
-  const now = Math.max(minuteOf(instant), made.at(-1)?.at ?? -Infinity);
+  const justAhead = made.at(-1)?.at === minuteOf(instant) + 1;
+  const now = minuteOf(instant) + Number(justAhead);
   const lastPunch = inTimeOrder(made, missedPunchesOf(days, now)).at(-1);
   const { day, stay } = currentDay(days, now, lastPunch);
   const isIn = stay !== undefined;

@@ -41,5 +41,5 @@ test('a night worker puts the phone’s clock right, is In past midnight, and ge
   await hr(punchReviewApi.accept, { id, reason: 'The gate’s lamp is out' });
   await phone.goto('/me/messages');
   await press(phone, /Your clock-out was accepted by HR/);
-  for (const text of ['Mon, 1 Jun', /^6:0\d AM$/]) await see(phone, text);
+  for (const text of ['Mon, 1 Jun', /Tue, 2 Jun, 6:0\d AM/]) await see(phone, text);
 });

@@ -41,17 +41,6 @@ test.each([
   expect(screen.queryByRole('button', { name: /^Clock/ })).toBeNull();
 });
 
-test('with no shift, the result of a punch and then Home say that it won’t count', async () => {
-  openApp({ fix: standingAt(60) });
-  await signIn();
-  for (const button of ['Clock In', 'Take selfie', 'Submit']) await press(button);
-  await see('Accepted');
-  await see('Your clock-in won’t count yet');
-  await press('Done');
-  await see('Clock Out');
-  await see(/^You have no shift/);
-});
-
 test('403 is shown in the server’s words, and signs nobody out', async () => {
   server.setMode(403, punchApi.timeClock);
   await openAsAna();

@@ -147,3 +147,13 @@ test('offline, each punch answers its own head turn', async () => {
     headTurns.map(({ id }) => ({ headTurnId: id, headTurnUrl: expect.any(String) })),
   );
 });
+
+test('with no shift, the result of a punch and then Home say that it won’t count', async () => {
+  openAtOffice();
+  for (const button of ['Clock In', 'Take selfie', 'Submit']) await press(button);
+  await see('Accepted');
+  await see('Your clock-in won’t count yet');
+  await press('Done');
+  await see('Clock Out');
+  await see(/^You have no shift/);
+});
