@@ -32,15 +32,13 @@ const mayCount = ({ status, withHr }: TimeClock['punches'][number]) =>
   status === 'accepted' || status === 'pending_sync' || withHr;
 
 function pair(timeClock: KnownClock) {
-  const made = timeClock.punches
-    .filter(mayCount)
-    .map(({ id, type, at, withHr }): ClockPunch => ({
-      id,
-      type,
-      at: minuteOf(at),
-      instant: at,
-      waitsFor: withHr ? 'hr' : undefined,
-    }));
+  const made = timeClock.punches.filter(mayCount).map(({ id, type, at, withHr }): ClockPunch => ({
+    id,
+    type,
+    at: minuteOf(at),
+    instant: at,
+    waitsFor: withHr ? 'hr' : undefined,
+  }));
   const days: ClockDay[] = pairPunches(timeClock.days.map(completed), made);
   return { days, made };
 }

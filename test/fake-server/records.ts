@@ -16,6 +16,8 @@ import type { On } from './server';
 export const OFFICE = {
   id: randomUUID(),
   name: 'Makati',
+  // Always open. Left out, it would get an example window.
+  windows: [{ opens: 0, closes: Number.MAX_SAFE_INTEGER }],
   lat: 14.5547,
   lng: 121.0244,
   radiusM: 100,

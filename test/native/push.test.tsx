@@ -62,9 +62,15 @@ test('a stored message is notified once, and its row opens its subject and marks
 const day = (date, occasion = {}) => {
   const [start, end] = [minuteAt(date, '08:00'), minuteAt(date, '17:00')];
   const shift = { name: 'Day shift', start: '08:00', end: '17:00' };
+  const due = occasion.restDay ? [] : [[start, end]];
   return {
     date,
     shift,
+    due,
+    expected: occasion.leaveName ? [] : due,
+    added: [],
+    suspensions: [],
+    flexMin: 0,
     start,
     end,
     opens: start - 240,
