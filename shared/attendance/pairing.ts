@@ -1,5 +1,5 @@
 import { dateOfMinute, type Minute } from '@/shared/company-time';
-import { chooseDay, opensRestDay, windowAfterFirstIn } from './choose-day';
+import { chooseDay, lastFirstInOf, opensRestDay, windowAfterFirstIn } from './choose-day';
 import { inTimeOrder, punchSequence } from './punch-order';
 import { type DayPunch, LONGEST_OVERTIME_MIN, type PairedDay, type ShiftDay } from './shift-day';
 import { overlapOf } from './spans';
@@ -64,10 +64,10 @@ export function pairPunches<Plan extends ShiftDay>(plans: readonly Plan[], accep
     day.punches.push(punch);
   }
 
-  function placeAlone(punch: DayPunch) {
+  function placeAlone(punch: DayPunch, among = days) {
     const day =
       filedFor.get(punch) ??
-      (punch.type === 'in' ? chooseDay(days, punch.at, undefined) : chooseDay(days, undefined, punch.at));
+      (punch.type === 'in' ? chooseDay(among, punch.at, undefined) : chooseDay(among, undefined, punch.at));
     if (day) give(day, punch);
     return day;
   }
@@ -82,7 +82,12 @@ export function pairPunches<Plan extends ShiftDay>(plans: readonly Plan[], accep
   /** No window holds both, so each finds its own day. One that finds none is shown beside the other. */
   function placeApart(timeIn: DayPunch, timeOut: DayPunch) {
     const placedIn = placeAlone(timeIn);
-    const dayOfOut = placeAlone(timeOut);
+    // A rest day that was over before this work began has no claim to its out either.
+    const wasOver = ({ plan }: Day) => !placedIn && plan.restDay && timeIn.at > lastFirstInOf(plan);
+    const dayOfOut = placeAlone(
+      timeOut,
+      days.filter((day) => !wasOver(day)),
+    );
     const dayOfIn = placedIn ?? keepStray(timeIn, ifPartOf(dayOfOut, timeIn.at, timeOut.at));
     if (!dayOfOut) keepStray(timeOut, placedIn ? ifPartOf(placedIn, timeIn.at, timeOut.at) : dayOfIn);
     const endsOtherWork = dayOfOut && overlapOf(dayOfOut.plan.due, -Infinity, timeOut.at) > 0;
@@ -92,7 +97,8 @@ export function pairPunches<Plan extends ShiftDay>(plans: readonly Plan[], accep
 
   function placeStretch(timeIn: DayPunch, timeOut: DayPunch) {
     const filed = filedFor.get(timeIn) ?? filedFor.get(timeOut);
-    if (filed && filedFor.has(timeIn) && filedFor.has(timeOut)) return [timeIn, timeOut].forEach(placeAlone);
+    if (filed && filedFor.has(timeIn) && filedFor.has(timeOut))
+      return [timeIn, timeOut].forEach((punch) => placeAlone(punch));
     const at = handovers.find((each) => worksThrough(each, timeIn.at, timeOut.at))?.at;
     if (at !== undefined) {
       const handover = { id: 'handover', addedBy: 'handover', at, officeId: timeIn.officeId } as const;

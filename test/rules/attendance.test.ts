@@ -35,6 +35,11 @@ describe('the pairing window', () => {
     expect(week.record(3)).toMatchObject({ firstIn: at('3 08:00'), lastOut: at('3 12:00') });
   });
 
+  test('of a night worker’s Sunday off takes nothing of a Monday worked by day, lunch included', () => {
+    const week = weekOf(['1 07:55 in', '1 12:00 out', '1 13:00 in', '1 17:02 out'], onNights);
+    expect(week.day(1).strays.map(({ id }) => id)).toEqual(['1 07:55 in', '1 12:00 out', '1 13:00 in', '1 17:02 out']);
+  });
+
   test('reaches an hour past approved overtime', () => {
     const requests = [approved('ot', 2, { timeFrom: '17:00', timeTo: '02:00' })];
     expect(weekOf(['2 08:00 in', '3 03:00 out'], { requests }).record(2).lastOut).toBe(at('3 03:00'));
