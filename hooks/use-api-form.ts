@@ -1,9 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useRef, useState } from 'react';
-import { type DefaultValues, type FieldValues, type Path, useForm } from 'react-hook-form';
+import { type DefaultValues, type FieldValues, type Path, useForm, type UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
-import { refreshAll } from '@/lib/query-client';
+import { refreshAll, refreshIfBehind } from '@/lib/query-client';
 import { ApiError } from '@/shared/contract/api-error';
+import { shownFieldsOf, withoutHidden } from './use-shown-fields';
 
 /** The values that the contract would fill in, so that the form shows them. */
 function declaredDefaults(schema: z.ZodType) {
@@ -19,8 +20,12 @@ export function useApiForm<Values extends FieldValues>(
 ) {
   const [failure, setFailure] = useState<Error>();
   const [defaultValues] = useState(() => ({ ...declaredDefaults(schema), ...initial }) as DefaultValues<Values>);
-  const form = useForm<Values, unknown, Values>({
-    resolver: zodResolver(schema, undefined, { raw: true }),
+  const check = zodResolver(schema, undefined, { raw: true });
+  const form: UseFormReturn<Values, unknown, Values> = useForm<Values, unknown, Values>({
+    resolver(values, context, options) {
+      const shown = shownFieldsOf(form.control).getState();
+      return check(withoutHidden(values, shown, declaredDefaults(schema)), context, options);
+    },
     defaultValues,
   });
 
@@ -34,6 +39,7 @@ export function useApiForm<Values extends FieldValues>(
       for (const [name, message] of Object.entries(fields))
         form.setError(name as Path<Values>, { message }, { shouldFocus: true });
       setFailure(error as Error);
+      refreshIfBehind(error);
     }
   });
 
@@ -44,7 +50,7 @@ export function useApiForm<Values extends FieldValues>(
     return (sending.current ??= checkAndSend().finally(() => (sending.current = undefined)));
   }
 
-  return { ...form, submit, failure, busy: form.formState.isSubmitting };
+  return { ...form, submit, failure, clearFailure: () => setFailure(undefined), busy: form.formState.isSubmitting };
 }
 
 export type ApiForm<Values extends FieldValues> = ReturnType<typeof useApiForm<Values>>;

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { call } from '@/lib/api';
 import { confirm, type Question } from '@/lib/confirm';
 import { showDone, showError } from '@/lib/notices';
-import { refreshAll } from '@/lib/query-client';
+import { refreshAll, refreshIfBehind } from '@/lib/query-client';
 import { followJob, type Progress } from '@/shared/contract/follow-job';
 import type { Page } from '@/shared/contract/records';
 import type { Received, Route, Sent } from '@/shared/contract/route';
@@ -68,7 +68,10 @@ export function useAction<Result, Input = void>(
 ) {
   const mutation = useMutation({
     mutationFn: work,
-    onError: (error) => (options.onError ?? showError)(error),
+    onError(error) {
+      refreshIfBehind(error);
+      return (options.onError ?? showError)(error);
+    },
     async onSuccess(result) {
       if (options.done) showDone(options.done);
       options.onDone?.(result);

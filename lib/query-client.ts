@@ -18,3 +18,8 @@ export const queryClient = new QueryClient({
 
 /** After any write, whatever is on screen is read again, and the rest when it next shows. */
 export const refreshAll = () => queryClient.invalidateQueries();
+
+/** A refusal of this kind means that the records are not as the screen shows them. */
+export function refreshIfBehind(error: unknown) {
+  if (error instanceof ApiError && [404, 409].includes(error.status)) void refreshAll();
+}

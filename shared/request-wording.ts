@@ -62,3 +62,6 @@ export function describeLength(claim: Claim & Partial<Pick<RequestRow, 'leave'>>
   const each = timeFrom && timeTo ? formatMinutes(minutesBetween(timeFrom, timeTo)) : 'Whole shift';
   return onlyDateOf(claim) ? each : `${each} each day`;
 }
+
+export const NEEDS_SECOND_PERSON =
+  'You approved Tier 1, so Tier 2 needs someone else. Reassign it, or leave it to another administrator.';

@@ -1,6 +1,7 @@
 import { type ReactNode, useEffect, useRef } from 'react';
 import { type Control, type FieldPath, type FieldValues, useController, useFormState } from 'react-hook-form';
 import type { View } from 'react-native';
+import { useShowField } from '@/hooks/use-shown-fields';
 import { isBrowser } from '@/lib/device/identity';
 import { Labelled } from './labelled';
 
@@ -21,6 +22,8 @@ export interface Binding<Value> {
 
 type Props<Values extends FieldValues, Value> = FieldProps<Values> & {
   labelInside?: boolean;
+  /** Its value is saved even while it is off screen, as when what it offers has failed to load. */
+  keptWhenHidden?: boolean;
   children: (binding: Binding<Value>) => ReactNode;
 };
 
@@ -38,8 +41,10 @@ export function Field<Values extends FieldValues, Value>({
   label,
   hint,
   labelInside,
+  keptWhenHidden,
   children,
 }: Props<Values, Value>) {
+  useShowField(control, name, keptWhenHidden);
   // A change here can satisfy a rule that blamed another field.
   const { errors } = useFormState({ control });
   const deps = Object.keys(errors).filter((other) => errors[other]?.type === 'custom') as FieldPath<Values>[];

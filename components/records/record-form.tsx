@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import type { z } from 'zod';
+import { loadKeepingEdits } from '@/components/form/changed-fields';
 import { FormScreen } from '@/components/form/form-screen';
 import { FreshRead } from '@/components/form/fresh-read';
 import { Banner } from '@/components/ui/banner';
@@ -78,11 +79,10 @@ function Editor<Api extends RecordApi>({
   shelving = ARCHIVING,
   children,
   record,
-  onReload,
-}: Props<Api> & { record?: Stored<Api>; onReload?: () => unknown }) {
+}: Props<Api> & { record?: Stored<Api> }) {
   const { goBack } = useNavigation();
   const removal = useRemoval({ api, noun, id: record?.id, onDeleted }, record?.archived ?? false, shelving);
-  const { create, update }: RecordApi = api;
+  const { get, create, update }: RecordApi = api;
   const schema = create.input as z.ZodType<unknown, RecordValues<Api>>;
   // The form keeps the id and version that it opened with, so a save can't overwrite a later edit.
   const form = useApiForm(
@@ -94,6 +94,9 @@ function Editor<Api extends RecordApi>({
     },
     (record as Partial<RecordValues<Api>> | undefined) ?? initial,
   );
+  const reload = useAction(() => call(get, { id: record?.id }), {
+    onDone: (stored) => loadKeepingEdits(form, stored as object),
+  });
 
   return (
     <FormScreen
@@ -102,7 +105,7 @@ function Editor<Api extends RecordApi>({
       eyebrow={record ? `Edit ${noun}` : 'Add'}
       title={record ? (record.name ?? record.title ?? `This ${noun}`) : `New ${noun}`}
       otherActions={record && removal.buttons}
-      onReload={onReload}
+      onReload={reload.run}
     >
       {record?.archived && <Banner tone="warning" message={`This ${noun} is ${shelving.done.toLowerCase()}.`} />}
       {children(form, record)}
@@ -117,7 +120,7 @@ export function RecordForm<Api extends RecordApi>(props: Props<Api>) {
   if (!id) return <Editor {...props} />;
   return (
     <FreshRead key={id} route={get} input={{ id }} heading={{ back: true, eyebrow: 'Edit', title: `This ${noun}` }}>
-      {(record, reload) => <Editor {...props} record={record as Stored<Api>} onReload={reload} />}
+      {(record) => <Editor {...props} record={record as Stored<Api>} />}
     </FreshRead>
   );
 }

@@ -29,7 +29,20 @@ export function useTicks(scope: string) {
     setAll: (all: boolean) => setTicks({ ...none, all }),
   };
 }
-type Ticks = ReturnType<typeof useTicks>;
+type Ticks = Omit<ReturnType<typeof useTicks>, 'scope'>;
+
+/** Ticks in a queue whose rows come and go. Each stays with its row, and a row that arrives is never ticked unseen. */
+export function useQueueTicks(shownIds: string[]): Ticks {
+  const [ticked, setTicked] = useState<string[]>([]);
+  const flipped = shownIds.filter((id) => ticked.includes(id));
+  return {
+    all: false,
+    flipped,
+    has: (id) => flipped.includes(id),
+    flip: (id) => setTicked(toggled(flipped, id)),
+    setAll: (all) => setTicked(all ? shownIds : []),
+  };
+}
 
 export function Tick({ ticks, row: { id, name } }: { ticks: Ticks; row: { id: string; name: string } }) {
   const on = ticks.has(id);

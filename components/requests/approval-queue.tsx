@@ -1,16 +1,20 @@
 import { useState } from 'react';
 import { Pager } from '@/components/records/pager';
-import { SelectionBar, Tick, useTicks } from '@/components/records/selection';
+import { SelectionBar, Tick, useQueueTicks } from '@/components/records/selection';
 import { type HeadingProps, Screen } from '@/components/ui/screen';
 import { EmptyState, QueryView } from '@/components/ui/states';
+import { Text } from '@/components/ui/text';
 import { useApi } from '@/hooks/use-api';
+import { sessionFor } from '@/lib/session';
 import type { ApprovalApi } from '@/shared/api/approvals';
 import type { RequestRow } from '@/shared/api/requests';
-import { describeWhen } from '@/shared/request-wording';
+import { describeWhen, NEEDS_SECOND_PERSON } from '@/shared/request-wording';
 import { ApprovalCard } from './approval-card';
 import { useDecisionButtons } from './decision-buttons';
 
 const nameOf = (request: RequestRow) => `${request.employeeName}, ${describeWhen(request)}`;
+/** A tick is for the request as it was seen. */
+const tickIdOf = ({ id, version }: RequestRow) => `${id} ${version}`;
 
 /** The screen of requests that wait for the reader, longest waiting first. */
 export function ApprovalQueue({
@@ -21,9 +25,12 @@ export function ApprovalQueue({
   const [offset, setOffset] = useState(0);
   const query = useApi(api.queue, { offset });
   const { rows = [], total = 0 } = query.data ?? {};
-  const ticks = useTicks(rows.map(({ id }) => id).join());
-  const ticked = rows.filter(({ id }) => ticks.has(id));
+  const ticks = useQueueTicks(rows.map(tickIdOf));
+  const ticked = rows.filter((request) => ticks.has(tickIdOf(request)));
   const { buttonsFor, dialog } = useDecisionButtons(api);
+  const readerId = sessionFor(api.queue)?.employeeId;
+  const needsSecondPerson = (request: RequestRow) =>
+    request.status === 'pending_t2' && request.t1ApproverId === readerId;
   return (
     <Screen
       back
@@ -53,8 +60,16 @@ export function ApprovalQueue({
                 <ApprovalCard
                   key={request.id}
                   request={request}
-                  tick={rows.length > 1 && <Tick ticks={ticks} row={{ id: request.id, name: nameOf(request) }} />}
-                  buttons={buttonsFor([request])}
+                  tick={
+                    rows.length > 1 && <Tick ticks={ticks} row={{ id: tickIdOf(request), name: nameOf(request) }} />
+                  }
+                  buttons={
+                    needsSecondPerson(request) ? (
+                      <Text color="muted">{NEEDS_SECOND_PERSON}</Text>
+                    ) : (
+                      buttonsFor([request])
+                    )
+                  }
                   onOpen={() => onOpen(request.id)}
                 />
               ))}

@@ -10,6 +10,7 @@ import { call } from '@/lib/api';
 import { showDone, showError } from '@/lib/notices';
 import type { ApprovalApi } from '@/shared/api/approvals';
 import { type Decision, type RequestRow, verdict } from '@/shared/api/requests';
+import { conflict } from '@/shared/contract/api-error';
 import { describeWhen } from '@/shared/request-wording';
 import { titleOf } from './look';
 
@@ -30,8 +31,13 @@ function DecisionDialog({ api, action, requests, onClose }: Question & { api: Ap
   const form = useApiForm(
     verdict,
     async (values) => {
-      const { decided, refused } = await call(api.decide, { ...values, ids: requests.map(({ id }) => id) });
+      const { decided, refused } = await call(api.decide, {
+        ...values,
+        ids: requests.map(({ id }) => id),
+        versions: requests.map(({ version }) => version),
+      });
       const [refusal] = refused;
+      if (only && refusal) throw conflict('not_decided', refusal.message);
       const whose = requests.find(({ id }) => id === refusal?.id)?.employeeName;
       if (refusal) showError(new Error(`${decided} of ${requests.length} ${done}. ${whose}: ${refusal.message}`));
       else showDone(only ? `Request ${done}` : `${decided} requests ${done}`);

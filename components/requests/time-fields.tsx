@@ -37,7 +37,7 @@ function CoveredDatesField({ control, preview }: Props) {
     .map(({ date, dayOff }) => ({ value: date, label: formatDay(date), detail: dayOff }));
   if (!options.length) return null;
   return (
-    <Field<RequestValues, CalendarDate[]> control={control} name="dates" label="Days covered">
+    <Field<RequestValues, CalendarDate[]> keptWhenHidden control={control} name="dates" label="Days covered">
       {({ value, onChange }) => {
         const ticked = (value ?? covered).filter((date) => options.some((option) => option.value === date));
         function toggle(date: CalendarDate) {

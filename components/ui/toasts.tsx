@@ -1,24 +1,31 @@
 import { useEffect } from 'react';
-import { Pressable } from 'react-native';
+import { Pressable, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
-import { radius, type Tone } from '@/constants/theme';
+import { radius, sizes, type Tone } from '@/constants/theme';
 import { useColors } from '@/hooks/use-theme';
 import { clearNotice, useNotice } from '@/lib/notices';
 import { Banner } from './banner';
 
+const WIDEST = 440;
+const MARGIN = 8;
+const CLEAR_OF_BACK = sizes.pageMargin + sizes.target + MARGIN;
+
 function Notice({ tone, text }: { tone: Tone; text: string | undefined }) {
   const colors = useColors();
+  const { width } = useWindowDimensions();
   if (!text) return null;
+  const left = Math.max(CLEAR_OF_BACK, (width - WIDEST) / 2);
   return (
-    // It covers Back, so a tap puts it away.
+    // It covers the heading, so a tap puts it away.
     <Pressable
       accessible={false}
       tabIndex={-1}
       onPress={() => Toast.hide()}
       style={{
-        width: '96%',
-        maxWidth: 440,
+        alignSelf: 'flex-start',
+        marginLeft: left,
+        width: Math.min(WIDEST, width - left - MARGIN),
         borderRadius: radius.control + 1,
         borderWidth: 1,
         borderColor: colors.fieldBorder,

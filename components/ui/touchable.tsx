@@ -2,6 +2,7 @@ import type { KeyboardEvent } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { useColors } from '@/hooks/use-theme';
 import { isBrowser } from '@/lib/device/identity';
+import { useStrayPress } from './use-stray-press';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   style?: StyleProp<ViewStyle>;
@@ -16,6 +17,7 @@ const PRESSED_BY_SPACE = ['checkbox', 'radio', 'switch', 'tab'];
 /** Whatever can be tapped is one of these, so that it has a role and shows the press. */
 export function Touchable({ style, activeFill, onPress, role = 'button', disabled, ...rest }: TouchableProps) {
   const colors = useColors();
+  const isStray = useStrayPress();
   function onKeyDown(event: KeyboardEvent) {
     if (event.key !== ' ' || disabled) return;
     event.preventDefault();
@@ -27,7 +29,7 @@ export function Touchable({ style, activeFill, onPress, role = 'button', disable
       role={role}
       // Android enables a view again only for an explicit false.
       disabled={!!disabled}
-      onPress={() => onPress?.()}
+      onPress={(event) => isStray(event?.nativeEvent) || onPress?.()}
       style={({ pressed, hovered }) => [
         // The browser draws this ring only when the keyboard brought the focus.
         isBrowser && { outlineColor: colors.info, outlineWidth: 3, outlineOffset: role === 'row' ? -3 : 2 },

@@ -1,12 +1,21 @@
 import { z } from 'zod';
 import { id } from '@/shared/contract/fields';
-import { listQuery, pageOf } from '@/shared/contract/records';
+import { listQuery, pageOf, version } from '@/shared/contract/records';
 import { nothing, route } from '@/shared/contract/route';
 import { requestInContext, verdict } from './requests';
 
 const MOST_DECIDED_AT_ONCE = 100;
 
-const decisions = verdict.safeExtend({ ids: z.array(id).min(1).max(MOST_DECIDED_AT_ONCE) });
+const decisions = verdict
+  .safeExtend({
+    ids: z.array(id).min(1).max(MOST_DECIDED_AT_ONCE),
+    /** The version of each that was seen, in the order of `ids`. */
+    versions: z.array(version).max(MOST_DECIDED_AT_ONCE).optional(),
+  })
+  .refine(({ ids, versions }) => !versions || versions.length === ids.length, {
+    path: ['versions'],
+    error: 'Give one version for each id.',
+  });
 export type Decisions = z.output<typeof decisions>;
 
 const queueApi = (scope: 'mobile' | 'admin', path: string, whose: string) => ({

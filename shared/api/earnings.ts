@@ -35,6 +35,8 @@ export const earningFields = z
     startDate: calendarDate,
     endDate: optional(calendarDate),
   })
+  // What is paid once has no end.
+  .overwrite((fields) => (fields.recurring ? fields : { ...fields, endDate: null }))
   .check(
     across(['startDate', 'endDate'], ({ startDate, endDate }, refuse) => {
       if (endDate && endDate < startDate) refuse('endDate', 'The end can’t be before the start.');

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { id, instant, oneOf, queryNumber, reason, withId } from '@/shared/contract/fields';
-import { listQuery, pageOf } from '@/shared/contract/records';
+import { asSeen, listQuery, pageOf, version } from '@/shared/contract/records';
 import { nothing, route } from '@/shared/contract/route';
 import { headTurn } from './face-check';
 import { mediaUrl } from './media';
@@ -36,6 +36,7 @@ const listedPunch = punch.extend({
 });
 
 const punchDetail = listedPunch.extend({
+  version,
   receivedAt: instant,
   note: z.string().nullable(),
   /** Null once the photo has expired, too. */
@@ -119,7 +120,7 @@ export const punchReviewApi = {
     path: '/admin/punches/:id/accept',
     scope: 'admin',
     summary: 'Accept punch',
-    input: withId.extend({ reason }),
+    input: asSeen.extend({ reason }),
     output: nothing,
   }),
   void: route({
@@ -127,7 +128,7 @@ export const punchReviewApi = {
     path: '/admin/punches/:id/void',
     scope: 'admin',
     summary: 'Void punch',
-    input: withId.extend({ reason }),
+    input: asSeen.extend({ reason }),
     output: nothing,
   }),
   uphold: route({
@@ -135,7 +136,7 @@ export const punchReviewApi = {
     path: '/admin/punches/:id/uphold',
     scope: 'admin',
     summary: 'Let a reviewed punch stand as it is',
-    input: withId,
+    input: asSeen,
     output: nothing,
   }),
 };

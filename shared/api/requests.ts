@@ -14,7 +14,7 @@ import {
   wholeNumber,
   withId,
 } from '@/shared/contract/fields';
-import { listQuery, pageOf } from '@/shared/contract/records';
+import { asSeen, listQuery, pageOf, version } from '@/shared/contract/records';
 import { route } from '@/shared/contract/route';
 import { leaveCredits } from './leave';
 import { mediaUrl } from './media';
@@ -112,6 +112,8 @@ export const requestTimes = z
 
 const request = filed.extend({
   id,
+  /** How many events its timeline has. */
+  version,
   employeeId: id,
   employeeName: z.string(),
   dateTo: calendarDate,
@@ -177,7 +179,7 @@ export const verdict = z
     path: ['remark'],
     error: 'Say why you are rejecting it.',
   });
-const decision = verdict.safeExtend({ id });
+const decision = verdict.safeExtend(asSeen.shape);
 export type Decision = z.output<typeof decision>;
 
 const filters = listQuery.extend({
@@ -280,7 +282,7 @@ export const requestApi = {
     path: '/admin/requests/:id/approver',
     scope: 'admin',
     summary: 'Reassign a pending request',
-    input: withId.extend({ approverId: id, remark: optional(reason) }),
+    input: asSeen.extend({ approverId: id, remark: optional(reason) }),
     output: request,
   }),
 };

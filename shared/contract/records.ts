@@ -19,8 +19,11 @@ export interface Page<Row> {
   total: number;
 }
 
+export const version = wholeNumber(1, 2_000_000_000);
 /** An edit names the version that it began from, so that it never overwrites someone else's. */
-const versioned = { id, version: wholeNumber(1, 2_000_000_000) };
+const versioned = { id, version };
+/** A decision may name the version that it was made on, and is then refused if there is a later one. */
+export const asSeen = withId.extend({ version: version.optional() });
 export const storedRecord = { ...versioned, archived: z.boolean() };
 const recordQuery = listQuery.extend({ archived: queryFlag.default(false) });
 

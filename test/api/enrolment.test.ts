@@ -42,6 +42,9 @@ test('an employee’s own photo needs their consent, and counts only once HR app
   expect(total).toBe(1);
   server.clock.advance(DAY_MS);
   await hr(enrolmentApi.approve, { id: rows[0].id });
+  expect((await refusalOf(hr(enrolmentApi.decline, { id: rows[0].id, reason: 'Dark' }))).message).toMatch(
+    /already been approved/,
+  );
   expect(await ana.call(enrolmentApi.mine, {})).toMatchObject({
     offered: null,
     enrolled: [{ consentedAt: rows[0].consentedAt }],
@@ -56,7 +59,10 @@ test('a declined photo is deleted, and the employee is told why', async () => {
   await hr(enrolmentApi.decline, { id, reason: 'Take off the cap' });
   expect(await server.context.db.$count(media)).toBe(0);
   expect(await sentMessages(server)).toMatchObject([{ body: 'Take off the cap' }]);
-  expect(await refusalOf(hr(enrolmentApi.approve, { id }))).toMatchObject({ status: 404 });
+  expect(await refusalOf(hr(enrolmentApi.approve, { id }))).toMatchObject({
+    status: 404,
+    message: expect.stringMatching(/declined/),
+  });
 });
 
 test('one face enrolled as two employees is shown to HR, and not refused', async () => {

@@ -98,7 +98,7 @@ test('an administrator can’t approve their own request by any route', async ()
 });
 
 test('a tier whose approver has left falls to the administrators', async () => {
-  const { hr, ana, marco, grace } = await setUpApprovers(server, { tiers: 2 });
+  const { hr, hire, ana, marco, grace } = await setUpApprovers(server, { tiers: 2 });
   const { id } = await ana.call(requestApi.file, OVERTIME);
   const approveAsHr = () => hr(requestApi.decideAsAdmin, { id, action: 'approve' });
   await marco.change({ separatedOn: '2026-06-01' });
@@ -110,7 +110,11 @@ test('a tier whose approver has left falls to the administrators', async () => {
   expect(await hr(adminApprovalApi.count, {})).toEqual({ pending: 0 });
 
   await hr(employeeApi.archive, { id: grace.id, archived: true });
-  expect(await hr(adminApprovalApi.decide, { ids: [id], action: 'approve' })).toEqual({ decided: 1, refused: [] });
+  const colleague = actingAs(server, (await hire({ role: 'admin' })).id, 'admin');
+  expect(await colleague(adminApprovalApi.decide, { ids: [id], action: 'approve' })).toEqual({
+    decided: 1,
+    refused: [],
+  });
   expect(await approvedMinutes(ana)).toBe(120);
 });
 

@@ -51,7 +51,7 @@ test('an employee enrols, and HR accepts their dark selfie from the keyboard', a
   await expect(phone.getByRole('button', { name: 'Turn the screen light off' })).toBeVisible();
 
   await desk.goto('/hr/punches');
-  await expect(desk.getByRole('button', { name: 'Accept', exact: true })).toBeVisible();
+  await expect(desk.getByRole('button', { name: 'Accept', exact: true })).toBeEnabled();
   await desk.keyboard.press('a');
   await expect(desk.getByLabel('Reason', { exact: true })).toBeFocused();
   await desk.keyboard.type('A brownout at the gate\n');

@@ -88,7 +88,7 @@ export const press = (page, name) =>
     .getByRole('button', { name, exact: typeof name === 'string' })
     .last()
     .click();
-/** By keyboard, because a toast can slide over the button between a click's down and up. */
+/** By keyboard, once any dialog has closed. */
 export async function pressBack(page) {
   await expect(page.getByRole('dialog')).toHaveCount(0);
   await page.getByRole('button', { name: 'Back', exact: true }).last().press('Enter');

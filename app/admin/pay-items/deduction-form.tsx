@@ -1,11 +1,12 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { type Control, useWatch } from 'react-hook-form';
+import type { Control } from 'react-hook-form';
 import { ChipsField, DateField, RecordField } from '@/components/form/picked-fields';
 import { MoneyField, TextField } from '@/components/form/typed-fields';
 import { RecordForm, type RecordValues } from '@/components/records/record-form';
 import { Card } from '@/components/ui/card';
 import { optionsOf } from '@/components/ui/chips';
 import { Grid } from '@/components/ui/layout';
+import { useShownValues } from '@/hooks/use-shown-fields';
 import { DEDUCTION_KINDS, deductionApi, deductionFields } from '@/shared/api/deductions';
 import { employeeApi } from '@/shared/api/employees';
 import { CUTOFF_CHOICES } from '@/shared/pay-calendar';
@@ -13,7 +14,7 @@ import { SchedulePreview } from './schedule-preview';
 import type { PayItemScreenProps } from './screen-props';
 
 function Fields({ control }: { control: Control<RecordValues<typeof deductionApi>> }) {
-  const values = useWatch({ control });
+  const values = useShownValues(control);
   const [isLoan, isMonthly] = [values.kind !== 'standing', values.kind !== 'loan'];
   return (
     <>

@@ -12,8 +12,7 @@ import { enrolmentApi } from '@/shared/api/enrolment';
 import { formatInstant } from '@/shared/format';
 import { ReasonDialog } from './reason-dialog';
 
-function OfferedPhoto({ offer }: { offer: RowOf<typeof enrolmentApi.offered> }) {
-  const [declining, setDeclining] = useState(false);
+function OfferedPhoto({ offer, onDecline }: { offer: RowOf<typeof enrolmentApi.offered>; onDecline: () => void }) {
   const approve = useAction(() => call(enrolmentApi.approve, { id: offer.id }), {
     done: `${offer.employeeName} is enrolled`,
   });
@@ -30,19 +29,8 @@ function OfferedPhoto({ offer }: { offer: RowOf<typeof enrolmentApi.offered> }) 
       />
       <Row wrap gap={8}>
         <Button size="small" icon="checkmark" label="Approve" busy={approve.busy} onPress={approve.run} />
-        <Button kind="danger" size="small" icon="close" label="Decline" onPress={() => setDeclining(true)} />
+        <Button kind="danger" size="small" icon="close" label="Decline" onPress={onDecline} />
       </Row>
-      {declining && (
-        <ReasonDialog
-          route={enrolmentApi.decline}
-          id={offer.id}
-          title="Decline this photo"
-          action="Decline photo"
-          hint="The photo will be deleted."
-          done="Photo declined"
-          onClose={() => setDeclining(false)}
-        />
-      )}
     </Card>
   );
 }
@@ -72,7 +60,7 @@ function Lookalike({ pair: { id, photos } }: { pair: RowOf<typeof enrolmentApi.l
   );
 }
 
-export function Photos() {
+function PhotoCards({ onDecline }: { onDecline: (offerId: string) => void }) {
   const offered = useApi(enrolmentApi.offered, { limit: 12 });
   const lookalikes = useApi(enrolmentApi.lookalikes, { limit: 12 });
   return (
@@ -95,7 +83,7 @@ export function Photos() {
               <>
                 <Grid columnWidth={380} gap={16}>
                   {offers.rows.map((offer) => (
-                    <OfferedPhoto key={offer.id} offer={offer} />
+                    <OfferedPhoto key={offer.id} offer={offer} onDecline={() => onDecline(offer.id)} />
                   ))}
                   {pairs.rows.map((pair) => (
                     <Lookalike key={pair.id} pair={pair} />
@@ -108,5 +96,26 @@ export function Photos() {
         </QueryView>
       )}
     </QueryView>
+  );
+}
+
+/** The dialog stands outside the list, so that a typed reason outlasts a change in it. */
+export function Photos() {
+  const [decliningId, setDecliningId] = useState<string>();
+  return (
+    <>
+      <PhotoCards onDecline={setDecliningId} />
+      {decliningId && (
+        <ReasonDialog
+          route={enrolmentApi.decline}
+          id={decliningId}
+          title="Decline this photo"
+          action="Decline photo"
+          hint="The photo will be deleted."
+          done="Photo declined"
+          onClose={() => setDecliningId(undefined)}
+        />
+      )}
+    </>
   );
 }

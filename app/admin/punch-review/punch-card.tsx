@@ -13,7 +13,7 @@ import { type PunchDetail, punchReviewApi, REVIEW_MARKS } from '@/shared/api/pun
 import { compassPoint } from '@/shared/compass';
 import { PASSING_FACE_SCORE, PASSING_LIVENESS } from '@/shared/face-scores';
 import { formatDistance, formatInstant } from '@/shared/format';
-import { PunchDecision } from './punch-decision';
+import { PunchDecision, type QueueProps } from './punch-decision';
 
 function Score({ label, score, passing }: { label: string; score: number | null; passing: number }) {
   if (score === null) return null;
@@ -72,11 +72,11 @@ function Whereabouts({ punch }: { punch: PunchDetail }) {
 }
 
 /** All that HR needs to judge one punch, with the buttons to accept or void it. */
-export function PunchCard({ id, withKeys }: { id: string; withKeys?: boolean }) {
+export function PunchCard({ id, ...queue }: QueueProps & { id: string }) {
   return (
     <QueryView query={useApi(punchReviewApi.get, { id })}>
       {(punch) => (
-        <Card title={punch.employeeName} action={<PunchDecision key={id} punch={punch} withKeys={withKeys} />}>
+        <Card title={punch.employeeName} action={<PunchDecision key={id} punch={punch} {...queue} />}>
           <PunchRow punch={punch} />
           {punch.marks.map((mark) => (
             <Banner

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Button } from '@/components/ui/button';
 import { Row } from '@/components/ui/layout';
 import { useAction } from '@/hooks/use-api';
@@ -24,23 +24,43 @@ const OVERRULINGS = {
   },
 };
 
+/** Longer than the gap in a double press, and shorter than a look at a punch. */
+const FIRST_LOOK_MS = 700;
+
+/** In the queue a punch takes the place of the last, so a second press meant for that one must not decide it. */
+function useHasJustArrived(inQueue: boolean) {
+  const [justArrived, setJustArrived] = useState(inQueue);
+  useEffect(() => {
+    const timer = setTimeout(() => setJustArrived(false), FIRST_LOOK_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return justArrived;
+}
+
+export interface QueueProps {
+  inQueue?: boolean;
+  onDecided?: () => void;
+}
+
 /** Agreeing with a punch's result takes one press. Overruling it takes a reason. */
 export function PunchDecision({
-  punch: { id, status, inReview },
-  withKeys,
-}: {
-  punch: PunchDetail;
-  withKeys?: boolean;
-}) {
+  punch: { id, version, status, inReview },
+  inQueue = false,
+  onDecided,
+}: QueueProps & { punch: PunchDetail }) {
   const [overruling, setOverruling] = useState<keyof typeof OVERRULINGS>();
-  const uphold = useAction(() => call(punchReviewApi.uphold, { id }), { done: `The punch stays ${status}` });
+  const uphold = useAction(() => call(punchReviewApi.uphold, { id, version }), {
+    done: `The punch stays ${status}`,
+    onDone: onDecided,
+  });
+  const disabled = useHasJustArrived(inQueue) || uphold.busy;
   const accept = () => (status === 'accepted' ? uphold.run() : setOverruling('accept'));
   const reject = () => (status === 'rejected' ? uphold.run() : setOverruling('void'));
-  useKeys(withKeys && inReview && !uphold.busy ? { a: accept, r: reject } : {});
+  useKeys(inQueue && inReview && !disabled ? { a: accept, r: reject } : {});
   return (
     <Row wrap gap={8}>
       {(inReview || status !== 'accepted') && (
-        <Button size="small" icon="checkmark" label="Accept" disabled={uphold.busy} onPress={accept} />
+        <Button size="small" icon="checkmark" label="Accept" disabled={disabled} onPress={accept} />
       )}
       {(inReview || status === 'accepted' || status === 'pending_sync') && (
         <Button
@@ -48,11 +68,17 @@ export function PunchDecision({
           size="small"
           icon="close"
           label={inReview ? 'Reject' : 'Void'}
-          disabled={uphold.busy}
+          disabled={disabled}
           onPress={reject}
         />
       )}
-      {overruling && <ReasonDialog {...OVERRULINGS[overruling]} id={id} onClose={() => setOverruling(undefined)} />}
+      {overruling && (
+        <ReasonDialog
+          {...OVERRULINGS[overruling]}
+          {...{ id, version, onDecided }}
+          onClose={() => setOverruling(undefined)}
+        />
+      )}
     </Row>
   );
 }

@@ -1,5 +1,6 @@
-import { useState } from 'react';
 import { Stepper } from '@/components/stepper';
+import { Banner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Row, Stack } from '@/components/ui/layout';
 import { Pill } from '@/components/ui/pill';
@@ -7,7 +8,7 @@ import { EmptyState, QueryView } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { radius } from '@/constants/theme';
-import { type RowOf, useApi } from '@/hooks/use-api';
+import type { RowOf } from '@/hooks/use-api';
 import { useKeys } from '@/hooks/use-keys';
 import { useColors, useIsDesktop } from '@/hooks/use-theme';
 import { punchReviewApi, REVIEW_MARKS } from '@/shared/api/punch-review';
@@ -15,9 +16,7 @@ import { PUNCH_SOURCES, PUNCH_TYPES } from '@/shared/api/punches';
 import { formatInstant } from '@/shared/format';
 import { PunchCard } from './punch-card';
 import { useSourceFilter } from './source-filter';
-
-/** As many as fit beside the open punch. */
-const SHOWN = 6;
+import { useQueue } from './use-queue';
 
 function QueueEntry({
   punch,
@@ -59,12 +58,7 @@ function QueueEntry({
 export function Queue() {
   const desktop = useIsDesktop();
   const { source, sourceFilter } = useSourceFilter();
-  const [position, setPosition] = useState(0);
-  const offset = position - (position % SHOWN);
-  const query = useApi(punchReviewApi.queue, { source, offset, limit: SHOWN });
-  const total = query.data?.total ?? 0;
-  if (query.data && position > 0 && position >= total) setPosition(Math.max(0, total - 1));
-  const move = (step: number) => position + step >= 0 && position + step < total && setPosition(position + step);
+  const { query, total, position, openId, isDisplaced, openRow, move, onDecided } = useQueue(source);
   useKeys({ j: () => move(1), k: () => move(-1) });
 
   return (
@@ -86,8 +80,7 @@ export function Queue() {
       </Row>
       <QueryView query={query}>
         {({ rows }) => {
-          const open = rows[position - offset];
-          if (!open)
+          if (!openId)
             return (
               <Card>
                 <EmptyState
@@ -99,20 +92,27 @@ export function Queue() {
             );
           return (
             <Row align="flex-start" gap={16}>
-              {desktop && (
+              {desktop && rows.length > 0 && (
                 <Card style={{ width: '32%', padding: 8, gap: 2 }}>
                   {rows.map((punch, index) => (
                     <QueueEntry
                       key={punch.id}
                       punch={punch}
-                      open={punch === open}
-                      onPress={() => setPosition(offset + index)}
+                      open={punch.id === openId}
+                      onPress={() => openRow(index)}
                     />
                   ))}
                 </Card>
               )}
               <Stack grow>
-                <PunchCard withKeys id={open.id} />
+                {isDisplaced && (
+                  <Banner message="The queue has changed since you opened this punch.">
+                    <Row>
+                      <Button kind="secondary" size="small" label="Go on with the queue" onPress={() => move(0)} />
+                    </Row>
+                  </Banner>
+                )}
+                <PunchCard inQueue id={openId} onDecided={onDecided} />
               </Stack>
             </Row>
           );

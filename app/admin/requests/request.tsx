@@ -10,10 +10,14 @@ import { Button } from '@/components/ui/button';
 import { useApi } from '@/hooks/use-api';
 import { adminApprovalApi } from '@/shared/api/approvals';
 import { employeeApi } from '@/shared/api/employees';
-import { requestApi } from '@/shared/api/requests';
+import { requestApi, type RequestRow } from '@/shared/api/requests';
 
-function ReassignDialog({ id, onClose }: { id: string; onClose: () => void }) {
-  const form = useRouteForm(requestApi.reassign, { initial: { id }, done: 'Request reassigned', onDone: onClose });
+function ReassignDialog({ request: { id, version }, onClose }: { request: RequestRow; onClose: () => void }) {
+  const form = useRouteForm(requestApi.reassign, {
+    initial: { id, version },
+    done: 'Request reassigned',
+    onDone: onClose,
+  });
   return (
     <FormDialog title="Reassign this request" submitLabel="Reassign request" form={form} onClose={onClose}>
       <RecordField
@@ -65,7 +69,7 @@ export function AdminRequestScreen({ route }: StaticScreenProps<{ id: string }>)
       }
     >
       {dialog}
-      {reassigning && <ReassignDialog id={id} onClose={() => setReassigning(false)} />}
+      {reassigning && request && <ReassignDialog request={request} onClose={() => setReassigning(false)} />}
     </RequestView>
   );
 }

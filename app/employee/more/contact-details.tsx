@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { changedFields } from '@/components/form/changed-fields';
 import { CodeField } from '@/components/form/code-field';
 import { FormDialog } from '@/components/form/form-dialog';
 import { FormScreen } from '@/components/form/form-screen';
@@ -38,6 +39,7 @@ function ConfirmEmail({
 function ContactForm({ contact }: { contact: Sent<typeof profileApi.update> }) {
   const { goBack } = useNavigation();
   const [unconfirmed, setUnconfirmed] = useState<string | null>(null);
+  const [saved, setSaved] = useState(contact);
   function finish() {
     setUnconfirmed(null);
     showDone('Saved');
@@ -46,7 +48,9 @@ function ContactForm({ contact }: { contact: Sent<typeof profileApi.update> }) {
   const form = useApiForm(
     profileApi.update.input,
     async (values) => {
-      const { emailToConfirm } = await call(profileApi.update, values);
+      // Only what was edited is sent, since HR may have changed the rest meanwhile.
+      const { emailToConfirm } = await call(profileApi.update, changedFields(saved, values));
+      setSaved({ ...values, email: saved.email });
       if (emailToConfirm) setUnconfirmed(emailToConfirm);
       else finish();
     },

@@ -12,7 +12,7 @@ export function RequestScreen({ route }: StaticScreenProps<{ id: string }>) {
   const query = useApi(requestApi.get, { id });
   const request = query.data;
   const { buttonsFor, dialog } = useDecisionButtons(approvalApi);
-  const cancel = useAction(() => call(requestApi.decide, { id, action: 'cancel' }), {
+  const cancel = useAction((version: number) => call(requestApi.decide, { id, version, action: 'cancel' }), {
     confirm: {
       title: 'Cancel this request?',
       message: 'It leaves your approver’s queue. You can file it again.',
@@ -28,7 +28,14 @@ export function RequestScreen({ route }: StaticScreenProps<{ id: string }>) {
         request?.can.decide
           ? buttonsFor([request])
           : request?.can.cancel && (
-              <Button grow kind="danger" size="small" label="Cancel request" busy={cancel.busy} onPress={cancel.run} />
+              <Button
+                grow
+                kind="danger"
+                size="small"
+                label="Cancel request"
+                busy={cancel.busy}
+                onPress={() => cancel.run(request.version)}
+              />
             )
       }
     >

@@ -5,7 +5,7 @@ import { devices, sessions } from '@/server/db/schema/accounts';
 import type { Employee } from '@/server/db/schema/employees';
 import { about, findEmployee } from '@/server/features/employees/lookup';
 import { handle } from '@/server/http/handler';
-import { atomically, type Context } from '@/server/services/context';
+import type { Context } from '@/server/services/context';
 import { DEVICE_LIMIT_MESSAGE, type DeviceIdentity } from '@/shared/api/auth';
 import { deviceApi } from '@/shared/api/devices';
 import { DAY_MS } from '@/shared/calendar';
@@ -59,20 +59,18 @@ export const deviceHandlers = [
   handle(deviceApi.mine, ({ db, actor }) => listDevices(db, actor.employeeId)),
   handle(deviceApi.ofEmployee, ({ db, input }) => listDevices(db, input.id)),
 
-  handle(deviceApi.remove, (request) =>
-    atomically(request, async ({ db, clock, input, actor: { employeeId } }) => {
-      await findEmployee(db, employeeId, { lock: true });
-      if (!(await listDevices(db, employeeId)).some(({ id }) => id === input.id)) throw notFound('device');
-      const since = new Date(+clock.now() - DAYS_BETWEEN_REMOVALS * DAY_MS);
-      if (await db.$count(devices, and(eq(devices.employeeId, employeeId), gt(devices.removedByOwnerAt, since)))) {
-        throw conflict(
-          'removed_recently',
-          `You can remove a device once in ${DAYS_BETWEEN_REMOVALS} days. Ask HR to release this one.`,
-        );
-      }
-      await release(db, input.id, clock.now());
-    }),
-  ),
+  handle(deviceApi.remove, async ({ db, clock, input, actor: { employeeId } }) => {
+    await findEmployee(db, employeeId, { lock: true });
+    if (!(await listDevices(db, employeeId)).some(({ id }) => id === input.id)) throw notFound('device');
+    const since = new Date(+clock.now() - DAYS_BETWEEN_REMOVALS * DAY_MS);
+    if (await db.$count(devices, and(eq(devices.employeeId, employeeId), gt(devices.removedByOwnerAt, since)))) {
+      throw conflict(
+        'removed_recently',
+        `You can remove a device once in ${DAYS_BETWEEN_REMOVALS} days. Ask HR to release this one.`,
+      );
+    }
+    await release(db, input.id, clock.now());
+  }),
 
   handle(deviceApi.release, async ({ db, input, audit }) => {
     const [device] = await db.select().from(devices).where(eq(devices.id, input.id));

@@ -2,13 +2,13 @@ import { eq } from 'drizzle-orm';
 import type { Db } from '@/server/db/connection';
 import { readPage } from '@/server/db/paging';
 import { media } from '@/server/db/schema/media';
-import { offeredPhotos } from '@/server/db/schema/reference-photos';
+import { offeredPhotos, referencePhotos } from '@/server/db/schema/reference-photos';
 import { about, findEmployee, withEmployeeNames } from '@/server/features/employees/lookup';
 import { handle, handleInSteps, type RequestContext } from '@/server/http/handler';
 import { readOwnPhoto } from '@/server/services/media-store';
 import { notify } from '@/server/services/messages';
 import { enrolmentApi, MOST_REFERENCE_PHOTOS } from '@/shared/api/enrolment';
-import { invalid, notFound } from '@/shared/contract/api-error';
+import { ApiError, invalid } from '@/shared/contract/api-error';
 import { PASSING_LIVENESS } from '@/shared/face-scores';
 import { enrolPhoto, listReferences, readReference } from './references';
 
@@ -30,10 +30,17 @@ async function photosOf(db: Db, employeeId: string) {
 const readOffer = (db: Db, id: string, ownerId: string) =>
   readOwnPhoto(db, { id, ownerId, purpose: 'reference' }, 'photoUrl');
 
+/** A waiting photo never changes, since a newer one has its own id. So the id is the version that was seen. */
+async function noLongerWaiting(db: Db, id: string) {
+  const isApproved = await db.$count(referencePhotos, eq(referencePhotos.id, id));
+  const why = isApproved ? 'It has already been approved.' : 'It was declined, or the employee sent a newer one.';
+  return new ApiError(404, 'not_found', `This photo is no longer waiting. ${why}`);
+}
+
 /** Takes a photo off the waiting list. Of two administrators who decide at once, one gets it. */
 async function takeOffer({ db, audit }: Pick<RequestContext, 'db' | 'audit'>, id: string) {
   const [offer] = await selectOffers(db).where(eq(offeredPhotos.id, id)).for('update');
-  if (!offer) throw notFound('photo');
+  if (!offer) throw await noLongerWaiting(db, id);
   audit(about(await findEmployee(db, offer.employeeId)));
   await db.delete(offeredPhotos).where(eq(offeredPhotos.id, id));
   return offer;
@@ -78,7 +85,8 @@ export const offeredPhotoHandlers = [
 
   handle(enrolmentApi.approve, async (context) => {
     const { employeeId, photoUrl: id, consentedAt } = await takeOffer(context, context.input.id);
-    await enrolPhoto(context, employeeId, { id, consentedAt, jpeg: await readOffer(context.db, id, employeeId) });
+    const jpeg = await readOffer(context.db, id, employeeId);
+    await enrolPhoto(context, employeeId, { id, consentedAt, jpeg, offerId: context.input.id });
     await notify(context, [{ employeeId, kind: 'profile', phrase: ['photo_approved'] }]);
   }),
 

@@ -55,7 +55,7 @@ export async function readReference({ faces }: Context, jpeg: Buffer) {
 export async function enrolPhoto(
   context: Context,
   employeeId: string,
-  photo: { id: string; jpeg: Buffer; consentedAt?: Date },
+  photo: { id: string; jpeg: Buffer; consentedAt?: Date; offerId?: string },
 ) {
   const reading = await readReference(context, photo.jpeg);
   return atomically(context, async ({ db, clock, faces }) => {
@@ -67,6 +67,8 @@ export async function enrolPhoto(
     }
     await db.update(media).set({ ownerId: employeeId }).where(eq(media.id, photo.id));
     await db.insert(referencePhotos).values({
+      // An approved photo keeps its id, which tells a late decision what became of it.
+      id: photo.offerId,
       employeeId,
       mediaId: photo.id,
       model: faces.model,

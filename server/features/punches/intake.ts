@@ -41,7 +41,10 @@ export async function changePunch(
   punch: StoredPunch,
   changes: Partial<Omit<StoredPunch, 'id' | 'employeeId' | 'at'>>,
 ) {
-  await db.update(punches).set(changes).where(eq(punches.id, punch.id));
+  await db
+    .update(punches)
+    .set({ ...changes, version: punch.version + 1 })
+    .where(eq(punches.id, punch.id));
   const counted = punch.status === 'accepted';
   const counts = (changes.status ?? punch.status) === 'accepted';
   if (counts !== counted) await markFactsChanged(db, [punch.employeeId], punch.at);

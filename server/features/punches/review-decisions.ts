@@ -1,8 +1,9 @@
+import type { Db } from '@/server/db/connection';
 import type { StoredPunch } from '@/server/db/schema/punches';
 import { about, findEmployee } from '@/server/features/employees/lookup';
 import { asNowRead } from '@/server/features/time-records/directions';
 import { handle, type RequestContext } from '@/server/http/handler';
-import { atomically, type Context } from '@/server/services/context';
+import type { Context } from '@/server/services/context';
 import { notify } from '@/server/services/messages';
 import { punchReviewApi } from '@/shared/api/punch-review';
 import { conflict, notFound } from '@/shared/contract/api-error';
@@ -12,9 +13,22 @@ import { changePunch, lockPunch } from './intake';
 const tellEmployee = (context: Context, { id, employeeId }: StoredPunch, phrase: MessagePhrase) =>
   notify(context, [{ employeeId, kind: 'punch', subjectId: id, phrase }]);
 
+function describeStanding({ status, inReview, note }: StoredPunch) {
+  if (status === 'pending_sync') return 'Its face check has not finished.';
+  if (inReview) return `It is now ${status}, and waits for review.`;
+  return note ? `An administrator ${status} it: “${note}”` : `It is settled as ${status}.`;
+}
+
+async function lockAsSeen(db: Db, { id, version }: { id: string; version?: number }) {
+  const punch = await lockPunch(db, id);
+  if (version !== undefined && version !== punch.version)
+    throw conflict('edited_meanwhile', `This punch changed after you opened it. ${describeStanding(punch)}`);
+  return punch;
+}
+
 async function overrule(context: RequestContext<typeof punchReviewApi.accept>, status: 'accepted' | 'voided') {
   const { db, input, audit } = context;
-  const punch = (await asNowRead(db, [await lockPunch(db, input.id)]))[0]!;
+  const punch = (await asNowRead(db, [await lockAsSeen(db, input)]))[0]!;
   if (punch.status === status) throw conflict('already_decided', `This punch is already ${status}.`);
   const before = { id: punch.id, type: punch.type, at: punch.at, status: punch.status };
   audit({
@@ -33,7 +47,7 @@ export const decisionHandlers = [
 
   handle(punchReviewApi.uphold, async (context) => {
     const { db, input, audit } = context;
-    const punch = await lockPunch(db, input.id);
+    const punch = await lockAsSeen(db, input);
     const { id, type, at, status } = punch;
     if (!punch.inReview) throw conflict('already_decided', 'This punch is no longer waiting for review.');
     if (status === 'pending_sync') throw conflict('not_checked', 'This punch has no result yet. Accept it or void it.');
@@ -42,19 +56,17 @@ export const decisionHandlers = [
     if (status === 'rejected') await tellEmployee(context, punch, ['punch_stays_rejected', type, at.toISOString()]);
   }),
 
-  handle(punchReviewApi.appeal, (request) =>
-    atomically(request, async ({ db, input, actor }) => {
-      const punch = await lockPunch(db, input.id);
-      const { employeeId, status, marks, inReview } = punch;
-      if (employeeId !== actor.employeeId) throw notFound('punch');
-      if (status !== 'rejected') throw conflict('not_rejected', 'Only a rejected punch can be sent to HR.');
-      if (inReview) return;
-      if (marks?.includes('appealed'))
-        throw conflict(
-          'already_decided',
-          'HR has already looked at this punch. If you were at work, file a missed punch.',
-        );
-      await changePunch(db, punch, { marks: ['appealed', ...(marks ?? [])], inReview: true });
-    }),
-  ),
+  handle(punchReviewApi.appeal, async ({ db, input, actor }) => {
+    const punch = await lockPunch(db, input.id);
+    const { employeeId, status, marks, inReview } = punch;
+    if (employeeId !== actor.employeeId) throw notFound('punch');
+    if (status !== 'rejected') throw conflict('not_rejected', 'Only a rejected punch can be sent to HR.');
+    if (inReview) return;
+    if (marks?.includes('appealed'))
+      throw conflict(
+        'already_decided',
+        'HR has already looked at this punch. If you were at work, file a missed punch.',
+      );
+    await changePunch(db, punch, { marks: ['appealed', ...(marks ?? [])], inReview: true });
+  }),
 ];

@@ -8,11 +8,12 @@ import { markFactsChanged } from '@/server/services/fact-changes';
 import { markDealtWith } from '@/server/services/messages';
 import type { Decisions } from '@/shared/api/approvals';
 import type { Decision } from '@/shared/api/requests';
-import { ApiError, invalid, notFound } from '@/shared/contract/api-error';
+import { ApiError, invalid } from '@/shared/contract/api-error';
 import type { RequestChange } from './audit-entry';
 import { recordEvent } from './events';
-import { lockRequest } from './lookup';
+import { lockRequest, requestNotFound } from './lookup';
 import { loadPeople, markAsApprovers, partiesTo, refuseUnfitApprovers } from './people';
+import { refuseIfChangedSince } from './versions';
 
 const EVENT_OF = { cancel: 'cancelled', approve: 'approved', reject: 'rejected' } as const;
 
@@ -38,10 +39,11 @@ async function refuseUncoveredLeave(context: Context, employee: Employee, { leav
 }
 
 /** Every refusal comes before the first write, so a caller's transaction can go on after one. */
-export const decideRequest = (outer: Context, decider: Decider, { id, action, remark }: Decision) =>
+export const decideRequest = (outer: Context, decider: Decider, { id, version, action, remark }: Decision) =>
   atomically(outer, async (context) => {
     const { employee, request } = await lockRequest(context.db, id);
-    if (!mayRead(request, decider)) throw notFound('request');
+    if (!mayRead(request, decider)) throw requestNotFound();
+    await refuseIfChangedSince(context, request, version);
     const { canAct } = await loadPeople(context, partiesTo(request));
     const refusal = refusalOf(request, decider, action, canAct);
     if (refusal) throw refusal;
@@ -58,12 +60,12 @@ export const decideRequest = (outer: Context, decider: Decider, { id, action, re
     return { employee, before: request, after: decided, remark };
   });
 
-export async function decideEach(context: Context, decider: Decider, { ids, ...verdict }: Decisions) {
+export async function decideEach(context: Context, decider: Decider, { ids, versions, ...verdict }: Decisions) {
   const changes: RequestChange[] = [];
   const refused: { id: string; message: string }[] = [];
   for (const id of new Set(ids)) {
     try {
-      changes.push(await decideRequest(context, decider, { id, ...verdict }));
+      changes.push(await decideRequest(context, decider, { id, version: versions?.[ids.indexOf(id)], ...verdict }));
     } catch (error) {
       if (!(error instanceof ApiError)) throw error;
       refused.push({ id, message: error.message });
@@ -76,23 +78,24 @@ export async function decideEach(context: Context, decider: Decider, { ids, ...v
 export async function reassignRequest(
   context: Context,
   adminId: string,
-  { id, approverId, remark }: { id: string; approverId: string; remark: string | null },
+  { id, version, approverId, remark }: { id: string; version?: number; approverId: string; remark: string | null },
 ) {
   const { employee, request } = await lockRequest(context.db, id);
+  await refuseIfChangedSince(context, request, version);
   const [current] = waitingTiers(request, () => true);
   if (!current) throw movedOn(request);
   await refuseUnfitApprovers(context, request.employeeId, { approverId });
   if (approverId === current.approverId) throw invalid({ approverId: 'It is already with this person.' });
   if (current.tier === 2 && approverId === request.t1ApproverId)
     throw invalid({ approverId: 'This person approved Tier 1. Choose someone else.' });
+  if (current.tier === 1 && approverId === request.t2ApproverId)
+    throw invalid({ approverId: 'This person decides Tier 2, and each tier needs its own. Choose someone else.' });
 
   await markAsApprovers(context.db, [approverId]);
   const reassigned = await moveOn(
     context,
     request,
-    current.tier === 2
-      ? { t2ApproverId: approverId }
-      : { t1ApproverId: approverId, t2ApproverId: request.t2ApproverId === approverId ? null : request.t2ApproverId },
+    current.tier === 2 ? { t2ApproverId: approverId } : { t1ApproverId: approverId },
   );
   await recordEvent(context, reassigned, {
     kind: 'reassigned',

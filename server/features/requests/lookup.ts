@@ -2,11 +2,14 @@ import { and, eq, or } from 'drizzle-orm';
 import type { Db } from '@/server/db/connection';
 import { requests, type StoredRequest } from '@/server/db/schema/requests';
 import { findEmployee } from '@/server/features/employees/lookup';
-import { notFound } from '@/shared/contract/api-error';
+import { ApiError } from '@/shared/contract/api-error';
+
+export const requestNotFound = () =>
+  new ApiError(404, 'not_found', 'This request was not found. HR may have reassigned it to someone else.');
 
 export async function findRequest(db: Db, id: string): Promise<StoredRequest> {
   const [request] = await db.select().from(requests).where(eq(requests.id, id));
-  if (!request) throw notFound('request');
+  if (!request) throw requestNotFound();
   return request;
 }
 

@@ -1,16 +1,15 @@
-import { eq } from 'drizzle-orm';
-import { requestEvents, type StoredRequest } from '@/server/db/schema/requests';
+import type { StoredRequest } from '@/server/db/schema/requests';
 import { loadLeaveBalances } from '@/server/features/leave/balances';
 import { withCoveredDays } from '@/server/features/leave/covered-days';
 import { type Decider, mayRead, refusalOf, waitingTiers } from '@/server/rules/requests/decision';
 import { totalDays } from '@/server/rules/requests/leave-ledger';
 import { meaningOf } from '@/server/rules/requests/meaning';
 import { type Context, today } from '@/server/services/context';
-import { byId } from '@/shared/collections';
-import { notFound } from '@/shared/contract/api-error';
+import { byId, idsOf } from '@/shared/collections';
 import { withDays } from './days';
-import { findRequest } from './lookup';
+import { findRequest, requestNotFound } from './lookup';
 import { loadPeople, partiesTo, type People } from './people';
+import { loadTimeline, loadVersions } from './versions';
 
 const ownersOf = (rows: StoredRequest[], people: People) =>
   [...new Set(rows.map(({ employeeId }) => employeeId))].map(people.get);
@@ -23,11 +22,13 @@ async function describe({ db }: Context, rows: StoredRequest[], people: People) 
       rows.filter(({ leaveTypeId }) => leaveTypeId),
     ),
   );
+  const versionOf = await loadVersions(db, idsOf(rows));
   return rows.map((request) => {
     const leave = leaves.get(request.id);
     return {
       ...request,
       ...meaningOf(request),
+      version: versionOf(request.id),
       attachmentUrl: request.attachmentId,
       employeeName: people.get(request.employeeId).name,
       waiting: waitingTiers(request, people.canAct).map((each) => ({
@@ -66,8 +67,8 @@ export const presentInContext = async (context: Context, rows: StoredRequest[]) 
 export async function readDetail(context: Context, reader: Decider, id: string) {
   const { db } = context;
   const request = await findRequest(db, id);
-  if (!mayRead(request, reader)) throw notFound('request');
-  const events = await db.select().from(requestEvents).where(eq(requestEvents.requestId, id)).orderBy(requestEvents.id);
+  if (!mayRead(request, reader)) throw requestNotFound();
+  const events = await loadTimeline(db, id);
   const people = await loadPeople(context, [
     ...partiesTo(request),
     ...events.flatMap(({ actorId, assigneeId }) => [actorId, assigneeId]),

@@ -1,5 +1,6 @@
 import { type Decision, REQUEST_STATUSES, type RequestStatus } from '@/shared/api/requests';
 import { type ApiError, conflict, forbidden } from '@/shared/contract/api-error';
+import { NEEDS_SECOND_PERSON } from '@/shared/request-wording';
 
 export interface Routing {
   employeeId: string;
@@ -18,9 +19,8 @@ export function waitingTiers({ status, t1ApproverId, t2ApproverId }: Routing, ca
   const tierOf = (tier: 1 | 2, id: string | null) => ({ tier, approverId: id && canAct(id) ? id : null });
   if (status === 'pending_t2') return [tierOf(2, t2ApproverId)];
   if (status !== 'pending_t1') return [];
-  const [first, second] = [tierOf(1, t1ApproverId), tierOf(2, t2ApproverId)];
-  // The administrators decide once, even where both tiers have fallen to them.
-  return t2ApproverId && (first.approverId || second.approverId) ? [first, second] : [first];
+  const first = tierOf(1, t1ApproverId);
+  return t2ApproverId ? [first, tierOf(2, t2ApproverId)] : [first];
 }
 
 export const mayRead = (request: Routing, { employeeId, scope }: Decider) =>
@@ -45,6 +45,8 @@ export function refusalOf(
   }
   if (isOwn) return forbidden('You can’t decide your own request.');
   if (!current) return movedOn(request);
+  if (current.tier === 2 && request.t1ApproverId === employeeId && !current.approverId)
+    return conflict('already_decided', NEEDS_SECOND_PERSON);
   if (current.approverId ? current.approverId === employeeId : scope === 'admin') return undefined;
   return request.t1ApproverId === employeeId
     ? movedOn(request)
@@ -62,7 +64,9 @@ export function outcomeOf(
   if (action === 'cancel') return { status: 'cancelled' as const };
   const status: RequestStatus = action === 'approve' ? 'approved' : 'rejected';
   if (current?.tier === 2) return { status, t2ApproverId: deciderId, t2Remark: remark };
-  const goesOn = action === 'approve' && next && next.approverId !== deciderId;
   const decided = { status, t1ApproverId: deciderId, t1Remark: remark };
-  return goesOn ? { ...decided, status: 'pending_t2' as const, t2ApproverId: next.approverId } : decided;
+  if (action === 'reject' || !next) return decided;
+  // Two tiers are two people, so an administrator who stood in at Tier 1 gives up their own Tier 2.
+  const t2ApproverId = next.approverId === deciderId ? null : next.approverId;
+  return { ...decided, status: 'pending_t2' as const, t2ApproverId };
 }
