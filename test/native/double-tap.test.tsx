@@ -1,9 +1,14 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 
 test('the second half of a double tap doesn’t press the button that has taken the first one’s place', () => {
   const approved = [];
-  const card = (name) => <Button key={name} label="Approve" onPress={() => approved.push(name)} />;
+  const card = (name) => (
+    <View>
+      <Button key={name} label="Approve" onPress={() => approved.push(name)} />
+    </View>
+  );
   const tapAt = (timestamp) =>
     fireEvent.press(screen.getByLabelText('Approve'), { nativeEvent: { timestamp, pageX: 50, pageY: 300 } });
   render(card('Ana'));
