@@ -111,6 +111,18 @@ test('a wrong approved missed punch does not block the right one, and reads as i
   expect((await faultsOf(ana, claimOf('missed_punch', null, '17:30'))).dateFrom).toContain('overlaps');
 });
 
+test('a missed punch that an approved one would override is refused until HR cancels that one', async () => {
+  const { hr, ana, approve } = await setUp('2026-06-02 09:00');
+  await approve(ana, claimOf('missed_punch', '07:00', null));
+  const { id } = await approve(ana, claimOf('missed_punch', null, '23:30'));
+  expect((await faultsOf(ana, claimOf('missed_punch', '09:00', null))).timeFrom).toContain('clock-in at 7:00 AM');
+  expect((await faultsOf(ana, claimOf('missed_punch', null, '15:30'))).timeTo).toContain('clock-out at 11:30 PM');
+
+  await hr(requestApi.decideAsAdmin, { id, action: 'cancel', remark: 'Wrong time' });
+  await approve(ana, claimOf('missed_punch', null, '15:30'));
+  expect(await dayOf(ana)).toMatchObject({ regularMin: 390 });
+});
+
 test('a day with break punches takes two missed outs, but not the same one twice', async () => {
   const { ana } = await setUp('2026-06-02 09:00');
   await ana.enter('2026-06-01 08:00 in', '2026-06-01 13:00 in');

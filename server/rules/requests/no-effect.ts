@@ -1,14 +1,16 @@
-import type { RequestTimes } from '@/server/rules/attendance/request-times';
+import { punchesOfTimes, type RequestTimes } from '@/server/rules/attendance/request-times';
 import { shiftMovedBy } from '@/server/rules/attendance/shift-owed';
 import type { AttendanceDay, DayPlan } from '@/server/rules/attendance/types';
 import { approvalsOfBreak } from '@/server/rules/attendance/worked-time';
 import type { RequestClaim } from '@/shared/api/requests';
 import { chooseDay } from '@/shared/attendance/choose-day';
+import { inTimeOrder } from '@/shared/attendance/punch-order';
 import { LONGEST_OVERTIME_MIN } from '@/shared/attendance/shift-day';
 import { intersect, type Span } from '@/shared/attendance/spans';
 import { daysBetween } from '@/shared/calendar';
 import { clockOf, dateOfMinute, DAY_MIN, instantOfMinute, midnightOf, type Minute } from '@/shared/company-time';
-import { formatClock, formatDay, formatHours, formatInstant, formatMinutes } from '@/shared/format';
+import { formatClock, formatDay, formatInstant, formatMinutes } from '@/shared/format';
+import { formatShiftHours } from '@/shared/shift-wording';
 import { settleTimes, type TimeClaim } from './settle-times';
 
 /** Why a request can't be filed, by the field at fault. */
@@ -22,6 +24,20 @@ const takesIn = (day: AttendanceDay, { from }: RequestTimes) =>
 /** An out that was moved before its in began a break, and stands alone. */
 const takesOut = (day: AttendanceDay, { from, to }: RequestTimes) =>
   to === undefined || !!chooseDay([day], from !== undefined && from < to ? from : undefined, to);
+
+/** A day runs from its earlier in to its later out, so a missed punch can't shorten what an approved one gave it. */
+function refuseWithinApproved(day: AttendanceDay, times: RequestTimes): Refusal | undefined {
+  const claimed = punchesOfTimes('claim', 'missed_punch', times);
+  const sequence = inTimeOrder(day.punches, claimed);
+  const overriding = claimed.flatMap((punch) => {
+    const beyond = sequence[sequence.indexOf(punch) + (punch.type === 'in' ? -1 : 1)];
+    return beyond?.addedBy === 'missed_punch' && beyond.type === punch.type && beyond.at !== punch.at ? beyond : [];
+  });
+  if (!overriding[0] || overriding.length < claimed.length) return undefined;
+  const { type, at } = overriding[0];
+  const reason = `An approved clock-${type} at ${formatClock(clockOf(at))} would still count. If it is wrong, ask HR to cancel it first.`;
+  return type === 'in' ? { timeFrom: reason } : { timeTo: reason };
+}
 
 function refuseMissedPunch(claim: TimeClaim, day: AttendanceDay, now: Minute): Refusal | undefined {
   const times = settleTimes(claim, day);
@@ -41,7 +57,8 @@ function refuseMissedPunch(claim: TimeClaim, day: AttendanceDay, now: Minute): R
     return { [field]: sentences.filter(Boolean).join(' ') };
   }
   const early = ends.find(({ at }) => at !== undefined && at > now);
-  return early && { [early.field]: `${formatMinute(early.at!)} has not come yet.` };
+  if (early) return { [early.field]: `${formatMinute(early.at!)} has not come yet.` };
+  return refuseWithinApproved(day, times);
 }
 
 /** Wherever a flexible shift may move, the time lies inside it and claims none of its break. */
@@ -67,7 +84,7 @@ function refuseOvertime({ plan }: AttendanceDay, [from, to]: Span): Refusal | un
     };
   if (isRegularTime(plan, [from, to]))
     return {
-      timeFrom: `This lies inside the shift, ${formatHours(plan.terms)}, which is paid without a request. Overtime comes before it, after it, or wholly in an unpaid break.`,
+      timeFrom: `This lies inside the shift, ${formatShiftHours(plan.terms)}, which is paid without a request. Overtime comes before it, after it, or wholly in an unpaid break.`,
     };
   return undefined;
 }
