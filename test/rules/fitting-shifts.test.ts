@@ -3,7 +3,7 @@ import { fittingShifts } from '@/server/rules/attendance/fitting-shifts';
 import { at, DAY_SHIFT, factsOf, june, NIGHT_SHIFT, shiftOf } from '@/test/support/attendance';
 
 describe('a shift offered for stray punches', () => {
-  const shifts = [shiftOf('06:00', '15:00'), NIGHT_SHIFT, DAY_SHIFT];
+  const shifts = [shiftOf('06:00', '15:00'), shiftOf('07:00', '16:00'), NIGHT_SHIFT, DAY_SHIFT];
   const offered = (punches, facts, day) =>
     fittingShifts(factsOf(punches, facts), june(day), shifts, at('20 00:00')).map(({ date, shift, regularMin }) => [
       date,
@@ -11,10 +11,10 @@ describe('a shift offered for stray punches', () => {
       regularMin,
     ]);
 
-  test('pays a night worker called in by day, closest fit first', () => {
+  test('pays a night worker called in by day, closest fit first, and leaves out a poor fit', () => {
     expect(offered(['3 08:00 in', '3 17:00 out'], { shift: NIGHT_SHIFT }, 3)).toEqual([
       [june(3), '08:00–17:00', 480],
-      [june(3), '06:00–15:00', 360],
+      [june(3), '07:00–16:00', 420],
     ]);
   });
 

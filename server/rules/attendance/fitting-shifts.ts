@@ -6,6 +6,8 @@ import { daysAround } from './presence';
 import type { AttendanceDay, Shift } from './types';
 
 const MOST_OFFERED = 3;
+/** A shift whose ends miss the punches by this much more than the closest one's is not what was worked. */
+const WORSE_FIT_MIN = 2 * 60;
 
 /** A day's punches that look like another shift's. */
 function misfitsOf({ strays, lateOut, punches, record }: AttendanceDay) {
@@ -29,7 +31,7 @@ export function fittingShifts(facts: AttendanceFacts, date: CalendarDate, shifts
     .flatMap(({ plan }) =>
       shifts.map((shift) => ({ shift, date: plan.date, restDay: plan.restDay, officeId: plan.rosteredOfficeId })),
     );
-  return candidates
+  const fits = candidates
     .flatMap((entry) => {
       const after = computeAttendance({ ...facts, roster: [entry, ...facts.roster] }, range, now);
       const { plan, punches, record } = after.find((day) => day.plan.date === entry.date)!;
@@ -39,7 +41,9 @@ export function fittingShifts(facts: AttendanceFacts, date: CalendarDate, shifts
       const gapTo = (edge: Minute, punch: Minute | null) => (punch === null ? end - start : Math.abs(punch - edge));
       return { record, gap: gapTo(start, record.firstIn) + gapTo(end, record.lastOut) };
     })
-    .sort((a, b) => a.gap - b.gap)
+    .sort((a, b) => a.gap - b.gap);
+  return fits
+    .filter(({ gap }) => gap <= fits[0]!.gap + WORSE_FIT_MIN)
     .slice(0, MOST_OFFERED)
     .map(({ record }) => record);
 }
