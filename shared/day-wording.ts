@@ -1,6 +1,6 @@
 import { HOLIDAY_TYPES } from './api/holidays';
 import { HALVES } from './api/request-kinds';
-import { type Exception, EXCEPTIONS, type MeasuredDay } from './api/time-records';
+import { type Exception, EXCEPTIONS, type MeasuredDay, type TimeRecord } from './api/time-records';
 import type { ReviewedDay } from './attendance/reviews';
 import { formatHours, formatMinutes } from './format';
 
@@ -37,6 +37,15 @@ function wordSuspendedPay({ lostMin, paidMin }: TimeLost) {
 
 /** `Suspended: Typhoon, 4 h paid` */
 export const wordSuspension = (lost: TimeLost) => `Suspended: ${lost.reason}, ${wordSuspendedPay(lost)}`;
+
+/** Why the payslip has more or less overtime than the day's approvals give. */
+export function explainOvertimeRate({ paidOtMin, paidAsOvertimeMin }: TimeRecord) {
+  const beyondApprovedMin = paidAsOvertimeMin - paidOtMin;
+  if (!beyondApprovedMin) return undefined;
+  return beyondApprovedMin > 0
+    ? `${formatMinutes(beyondApprovedMin)} of the regular time is past 8 hours, so it is paid as overtime with no request.`
+    : `Overtime pay starts after 8 hours, so ${formatMinutes(-beyondApprovedMin)} of the approved time is paid at the regular rate.`;
+}
 
 type Figures = Omit<MeasuredDay, 'firstIn' | 'lastOut' | 'hours' | 'stretches' | 'overtime'>;
 

@@ -109,7 +109,7 @@ export function punchStateAt(timeClock: KnownClock, instant: Instant) {
 }
 export type PunchState = ReturnType<typeof punchStateAt>;
 
-export type UncountedReason = 'no_shift' | 'before_hire' | 'after_last_day' | 'fits_no_shift';
+export type UncountedReason = 'no_shift' | 'before_hire' | 'after_last_day' | 'fits_no_shift' | 'overtime_pending';
 
 /** The shift date that a punch has, or would have if it were accepted, and why it would earn nothing there. */
 export function placeOfPunch(timeClock: KnownClock, punch: Punch): { date: CalendarDate; uncounted?: UncountedReason } {
@@ -121,7 +121,8 @@ export function placeOfPunch(timeClock: KnownClock, punch: Punch): { date: Calen
   if (hiredOn && date < hiredOn) return { date, uncounted: 'before_hire' };
   if (separatedOn && date > separatedOn) return { date, uncounted: 'after_last_day' };
   if (!timeClock.days.length) return { date, uncounted: 'no_shift' };
-  return { date, uncounted: found?.stray ? 'fits_no_shift' : undefined };
+  if (!found?.stray) return { date };
+  return { date, uncounted: found.day.plan.overtimePending ? 'overtime_pending' : 'fits_no_shift' };
 }
 
 export const byTime = (a: Punch, b: Punch) => Date.parse(a.at) - Date.parse(b.at);

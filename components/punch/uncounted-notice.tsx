@@ -14,6 +14,7 @@ const EXPLANATIONS: Record<UncountedReason, (timeClock: TimeClock) => string> = 
     `Your last day was ${formatDay(separatedOn!)}. If you are still working, ask HR to correct that date.`,
   fits_no_shift: () =>
     'It is too far from your shift’s hours. File overtime if you came early or stayed on, or ask HR to roster the shift that you worked.',
+  overtime_pending: () => 'Your overtime request is waiting for approval.',
 };
 
 /** Why a punch that passed its checks will earn nothing. It shows nothing for one that counts. */

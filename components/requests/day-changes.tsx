@@ -5,6 +5,7 @@ import { radius } from '@/constants/theme';
 import { useColors } from '@/hooks/use-theme';
 import type { DayWithPunches, RequestEffect } from '@/shared/api/requests';
 import { groupBy } from '@/shared/collections';
+import { clockAt } from '@/shared/company-time';
 import { formatDay, formatHours } from '@/shared/format';
 import { describeDateList } from '@/shared/request-wording';
 import { describeOutcome, describePunches } from './day-outcome';
@@ -18,8 +19,11 @@ export function Inset({ title, children }: { title: string; children: ReactNode 
   );
 }
 
-export const describeShift = ({ shift, restDay }: DayWithPunches) =>
-  restDay ? 'Rest day' : `${shift.name}, ${formatHours(shift)}`;
+/** With the hours that are owed on the day, which a flexible start or a half day of leave moves. */
+export function describeShift({ shift, restDay, hours }: DayWithPunches) {
+  const owed = hours ? { start: clockAt(hours.from), end: clockAt(hours.to) } : shift;
+  return restDay ? 'Rest day' : `${shift.name}, ${formatHours(owed)}`;
+}
 
 function wordChange({ before, after }: RequestEffect['days'][number]) {
   const punches = describePunches(before);

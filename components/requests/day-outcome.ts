@@ -14,6 +14,11 @@ export const describePunches = ({ date, punches }: DayWithPunches) =>
     )
     .join(' · ');
 
+function describeNoHours({ firstIn, lastOut, restDay }: DayWithPunches) {
+  if (firstIn && !lastOut) return 'Clocked in';
+  return restDay ? 'Rest day' : 'No hours yet';
+}
+
 /** What a day comes to, with a line for each figure. */
 export function describeOutcome(day: DayWithPunches) {
   const timed = (minutes: number, what: string) => minutes > 0 && `${formatMinutes(minutes)} ${what}`;
@@ -27,8 +32,8 @@ export function describeOutcome(day: DayWithPunches) {
     timed(day.lateMin, 'late'),
     timed(day.undertimeMin, 'undertime'),
     timed(day.paidOtMin, 'overtime paid'),
-    timed(unapprovedMin, 'not approved'),
+    timed(unapprovedMin, 'unapproved overtime'),
     isIdle && timed(day.approvedOtMin, 'approved, paid if clocked'),
   ];
-  return parts.filter(Boolean).join('\n') || (day.restDay ? 'Rest day' : 'No hours yet');
+  return parts.filter(Boolean).join('\n') || describeNoHours(day);
 }

@@ -4,6 +4,7 @@ import { Divider, Stack } from '@/components/ui/layout';
 import { Amount, Fact, ListRow } from '@/components/ui/rows';
 import type { DayDetail } from '@/shared/api/time-records';
 import { clockAt } from '@/shared/company-time';
+import { explainOvertimeRate } from '@/shared/day-wording';
 import { formatHours, formatMinutes } from '@/shared/format';
 import { DayBar, DayBarLegend } from './day-bar';
 import { DayPills } from './day-pills';
@@ -53,7 +54,7 @@ export function DayFigures({ day: record }: { day: DayDetail }) {
   const day = asItStands(record);
   const { date, hours, shift } = day;
   const hoursMoved = hours && (clockAt(hours.from) !== shift.start || clockAt(hours.to) !== shift.end);
-  const note = noteOn(day);
+  const note = [noteOn(day), explainOvertimeRate(day)].filter(Boolean).join(' ');
   return (
     <Card title={shift.name} subtitle={hours ? formatHours(shift) : 'No set hours on this day'}>
       {hasTimes(day) && (
@@ -71,7 +72,7 @@ export function DayFigures({ day: record }: { day: DayDetail }) {
       {figuresOf(day).map(({ label, minutes }) => (
         <Fact key={label} label={label} value={formatMinutes(minutes)} />
       ))}
-      {note && <Banner message={note} />}
+      {!!note && <Banner message={note} />}
     </Card>
   );
 }

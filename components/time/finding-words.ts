@@ -13,9 +13,11 @@ function explainNoOut(day: DayDetail) {
   return `The clock-out at ${formatTimeOn(day.date, day.lateOut)} came too long after the shift to count. ${whatIsPaid(day)}`;
 }
 
-function explainStrays({ date, strays }: DayDetail) {
-  const punches = strays.map(({ type, at }) => `${type} at ${formatTimeOn(date, at)}`).join(', ');
-  return `Kept, but too far from the shift to count: ${punches}.`;
+function explainStrays(day: DayDetail) {
+  const punches = day.strays.map(({ type, at }) => `${type} at ${formatTimeOn(day.date, at)}`).join(', ');
+  const kept = `Kept, but too far from the shift to count: ${punches}.`;
+  const costsTheDay = day.exceptions.includes('no_out') || day.exceptions.includes('absent');
+  return costsTheDay ? `${kept} ${whatIsPaid(day)}` : kept;
 }
 
 const explainEmployment = ({ date, employment: { hiredOn, separatedOn } }: DayDetail) =>

@@ -140,6 +140,7 @@ const clockDay = z.object({
   expected: spans.optional(),
   /** Null if nobody waits for the person, also while leave or official business for the day is pending. */
   arrival: z.object({ dueAt: minute, lateFrom: minute }).nullish(),
+  overtimePending: z.boolean().optional(),
   flexMin: z.number().optional(),
   gapsUnpaid: z.boolean().optional(),
   rostered: z.boolean().optional(),

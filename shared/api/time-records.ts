@@ -72,6 +72,8 @@ export const timeRecord = measuredDay.extend({
   gapsUnpaid: z.boolean(),
   /** The part of `hours` in which work was suspended. */
   suspended: z.array(interval),
+  /** The minutes that earn the overtime rate. It starts after eight hours, wherever a long or a short shift ends. */
+  paidAsOvertimeMin: z.number(),
   /** Clocked stays of half an hour or more that only an approval would pay. */
   unapprovedOvertime: z.array(interval),
   /** Clocked time for which overtime was filed and rejected. */

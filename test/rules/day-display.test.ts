@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 import { layOutBar } from '@/components/time/day-bar-layout';
 import { markOf } from '@/components/time/day-mark';
 import { clockOf } from '@/shared/company-time';
+import { explainOvertimeRate } from '@/shared/day-wording';
 import { approved, june, NIGHT_SHIFT, shiftOf, weekOf } from '@/test/support/attendance';
 import { shownDay } from '@/test/support/shown-day';
 
@@ -75,4 +76,17 @@ test('a calendar names a suspension with its pay, and each half of leave', () =>
     approved('leave', 2, { half: 'second', leave: { name: 'Personal', paid: false } }),
   ];
   expect(markOf(shown(2, [], { requests })).label).toBe('Vacation, first half; Personal, second half, unpaid');
+});
+
+test('a day says where its payslip has more or less overtime than was approved', () => {
+  const explained = (punches, facts) => explainOvertimeRate(shown(2, punches, facts));
+  const until6 = (timeFrom) => [approved('ot', 2, { timeFrom, timeTo: '18:00' })];
+  const partTime = shiftOf('08:00', '12:00', { breakMin: 0 });
+  expect(explained(['2 08:00 in', '3 08:00 out'], { shift: shiftOf('08:00', '08:00') })).toMatch(
+    /^15 h of the regular/,
+  );
+  expect(explained(['2 08:00 in', '2 18:00 out'], { shift: partTime, requests: until6('12:00') })).toContain(
+    '4 h of the approved',
+  );
+  expect(explained(['2 08:00 in', '2 18:00 out'], { requests: until6('17:00') })).toBeUndefined();
 });

@@ -126,3 +126,9 @@ describe('presence', () => {
     );
   });
 });
+
+test('a flexible shift is listed at its latest, and then from the first clock-in', () => {
+  const shiftAfter = (punches) => presenceAt(weekOf(punches, { shift: FLEXIBLE }, '2 09:45').days, at('2 09:45')).shift;
+  expect(shiftAfter([])).toMatchObject({ start: '12:00', end: '21:00' });
+  expect(shiftAfter(['2 09:30 in'])).toMatchObject({ start: '09:30', end: '18:30' });
+});

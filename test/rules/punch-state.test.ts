@@ -112,6 +112,12 @@ test.each([
   [['2 08:00 in'], { employee: { separatedOn: june(1) } }, 2, 'after_last_day'],
   [['1 22:00 in', '2 06:00 out'], { ...onNights, employee: { separatedOn: june(1) } }, 1, undefined],
   [['1 08:00 in', '2 02:00 out'], {}, 1, 'fits_no_shift'],
+  [
+    ['1 08:00 in', '2 02:00 out'],
+    { pending: [approved('ot', 1, { timeFrom: '17:00', timeTo: '02:00' })] },
+    1,
+    'overtime_pending',
+  ],
   [['1 07:55 in'], onNights, 1, 'fits_no_shift'],
 ])('the date of the last of %j, and why it won’t count (%#)', (punches, facts, day, uncounted) => {
   const timeClock = timeClockOf(punches, facts);

@@ -1,17 +1,25 @@
 import { Pill } from '@/components/ui/pill';
 import { ListRow } from '@/components/ui/rows';
 import type { CalendarDate } from '@/shared/calendar';
-import { formatClock, formatDay, formatHours } from '@/shared/format';
-import type { ClockDay } from '@/shared/punch-state';
+import { clockOf } from '@/shared/company-time';
+import { formatClock, formatDay, formatHours, formatMinutes } from '@/shared/format';
+import { type ClockDay, expectedHoursOf } from '@/shared/punch-state';
 
 function occasionOf({ leaveName, holidayName, restDay, added }: ClockDay['plan']) {
   if (added.some(({ addedBy }) => addedBy === 'ob')) return 'Official business';
   return leaveName ?? holidayName ?? (restDay ? 'Rest day' : undefined);
 }
 
-function hoursOf(shift: ClockDay['plan']['shift']) {
-  const hours = (shift.parts ?? [shift]).map((part) => formatHours(part));
-  return shift.latestStart ? [...hours, `Or start by ${formatClock(shift.latestStart)}, and end as much later`] : hours;
+/** A flexible shift gets its hours from the first clock-in. */
+function hoursOf(day: ClockDay) {
+  const { shift, start, end } = day.plan;
+  if (!shift.latestStart) return (shift.parts ?? [shift]).map(formatHours);
+  const settled = day.punches.some(({ type }) => type === 'in') ? expectedHoursOf(day) : [];
+  if (settled.length) return settled.map(([from, to]) => formatHours({ start: clockOf(from), end: clockOf(to) }));
+  return [
+    `Start between ${formatClock(shift.start)} and ${formatClock(shift.latestStart)}`,
+    `Ends ${formatMinutes(end - start)} later`,
+  ];
 }
 
 export function ShiftLine({ day, today }: { day: ClockDay | undefined; today: CalendarDate }) {
@@ -20,7 +28,7 @@ export function ShiftLine({ day, today }: { day: ClockDay | undefined; today: Ca
   const occasion = occasionOf(day.plan);
   const details = [
     date !== today && formatDay(date),
-    ...hoursOf(shift),
+    ...hoursOf(day),
     rosteredOfficeName && `At ${rosteredOfficeName}`,
   ];
   return (

@@ -54,7 +54,7 @@ export const teamHandler = handle(teamApi.today, async (context) => {
     const current = presenceAt(days, now);
     return {
       ...employee,
-      now: current ? { ...current, shift: current.day.record.shift, firstIn: instantOrNull(current.firstIn) } : null,
+      now: current ? { ...current, firstIn: instantOrNull(current.firstIn) } : null,
     };
   });
   return { rows, total };

@@ -6,6 +6,7 @@ import type { DayPunch } from '@/shared/attendance/shift-day';
 import { intersect, type Span } from '@/shared/attendance/spans';
 import type { CalendarDate } from '@/shared/calendar';
 import { instantOfMinute, type Minute } from '@/shared/company-time';
+import { sumOf } from '@/shared/money';
 
 export const instantOrNull = (minute: Minute | null) => (minute === null ? null : instantOfMinute(minute));
 
@@ -35,6 +36,7 @@ export function presentDay(day: AttendanceDay, locked?: Map<CalendarDate, DayRec
     employed: day.plan.employed,
     gapsUnpaid: hasUnpaidGaps(day.plan),
     suspended: suspendedTimeOf(day).map(intervalOf),
+    paidAsOvertimeMin: sumOf(day.paidTime, ({ kind, minutes }) => (kind === 'overtime' ? minutes : 0)),
     unapprovedOvertime: unapprovedOvertimeOf(day).map(intervalOf),
     rejectedOvertime: day.rejected.map(intervalOf),
     strays: day.strays.map(presentPunch),

@@ -16,10 +16,8 @@ function shiftOf(plan: DayPlan) {
 function clockDayOf(day: AttendanceDay, pending: FiledRequest[]) {
   const { plan, record } = day;
   const { hours, arrival, planned } = expectedTimeOf(day);
-  const askedToBeAway = pending.some(
-    ({ type, dateFrom, dateTo }) =>
-      (type === 'leave' || type === 'ob') && isWithin(plan.date, { start: dateFrom, end: dateTo }),
-  );
+  const asked = pending.filter(({ dateFrom, dateTo }) => isWithin(plan.date, { start: dateFrom, end: dateTo }));
+  const askedToBeAway = asked.some(({ type }) => type === 'leave' || type === 'ob');
   return {
     ...plan,
     shift: shiftOf(plan),
@@ -30,6 +28,7 @@ function clockDayOf(day: AttendanceDay, pending: FiledRequest[]) {
     added: plan.added.map((punch) => ({ ...punch, pending: pending.some(({ id }) => id === punch.id) })),
     expected: subtract(hours, plan.unclocked),
     arrival: askedToBeAway ? null : arrival,
+    overtimePending: asked.some(({ type }) => type === 'ot'),
     gapsUnpaid: plan.terms.gapsUnpaid,
     suspensions: coveringOffice(planned.length ? plan.suspensions : [], record.officeId).map(
       ({ reason, span: [from, to] }) => ({

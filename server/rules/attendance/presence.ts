@@ -4,10 +4,10 @@ import { currentDay, endOfWork } from '@/shared/attendance/current-day';
 import { NEIGHBOURING_DAYS } from '@/shared/attendance/pairing';
 import { overlapOf, type Span } from '@/shared/attendance/spans';
 import { addDays, type CalendarDate, type DateRange } from '@/shared/calendar';
-import { dateOfMinute, type Minute, nextMinuteShowing } from '@/shared/company-time';
+import { clockOf, dateOfMinute, type Minute, nextMinuteShowing } from '@/shared/company-time';
 import { expectedTimeOf, isOnLeave } from './expected-time';
 import { suspendedTimeAt } from './suspension';
-import type { AttendanceDay } from './types';
+import type { AttendanceDay, DayRecord } from './types';
 import { lateMinutes } from './worked-time';
 
 /** So long after an earlier date's hours, how someone arrived for them is no longer the news. */
@@ -64,14 +64,18 @@ function endedOnBusiness(day: AttendanceDay, timeIn: Minute, now: Minute) {
 
 const employedDays = (days: AttendanceDay[]) => days.filter(({ plan }) => plan.employed);
 
+/** A flexible shift is given the hours that it has on the day, which are those that lateness is judged by. */
+const shiftAsOwed = ({ plan, record: { shift, hours } }: AttendanceDay) =>
+  plan.flexMin && hours ? { ...shift, start: clockOf(hours[0]), end: clockOf(hours[1]) } : shift;
+
 /** Where someone is, on the day that they are on now. Undefined for someone with no shift, or not employed on that day. */
 export function presenceAt(
   days: AttendanceDay[],
   now: Minute,
-): (DayPresence & { day: AttendanceDay; clockedIn: boolean }) | undefined {
+): (DayPresence & { day: AttendanceDay; shift: DayRecord['shift']; clockedIn: boolean }) | undefined {
   const { day, stay } = currentDay(employedDays(days), now);
   if (!day) return undefined;
-  const standing = { ...presenceOn(day, now), day, clockedIn: true };
+  const standing = { ...presenceOn(day, now), day, shift: shiftAsOwed(day), clockedIn: true };
   if (!stay || endedOnBusiness(day, stay.from, now)) return { ...standing, clockedIn: covers(day.plan.unclocked, now) };
   if (day.plan.date < dateOfMinute(now) && now >= stay.dueOut + OUT_OVERDUE_AFTER_MIN)
     return { ...standing, presence: 'no_out' };
