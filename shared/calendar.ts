@@ -5,6 +5,9 @@ export interface DateRange {
   end: CalendarDate;
 }
 
+/** Holds every date that the API takes. */
+export const ALL_TIME: DateRange = { start: '1900-01-01', end: '2100-12-31' };
+
 export const WEEKDAYS = ['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun'] as const;
 export type Weekday = (typeof WEEKDAYS)[number];
 
@@ -50,6 +53,14 @@ export const rangeHolding = (dates: CalendarDate[]): DateRange => ({
   end: dates.reduce(laterOf),
 });
 export const isWithin = (date: CalendarDate, { start, end }: DateRange) => date >= start && date <= end;
+
+export const overlaps = (a: DateRange, b: DateRange) => laterOf(a.start, b.start) <= earlierOf(a.end, b.end);
+
+/** What lies of each range within the bounds. */
+export const clippedTo = <Range extends DateRange>(ranges: Range[], bounds: DateRange): Range[] =>
+  ranges
+    .filter((range) => overlaps(range, bounds))
+    .map((range) => ({ ...range, start: laterOf(range.start, bounds.start), end: earlierOf(range.end, bounds.end) }));
 
 /** The same day of a later month, or the last day of a month that is too short. */
 export function addMonths(date: CalendarDate, months: number): CalendarDate {

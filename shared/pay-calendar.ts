@@ -17,6 +17,13 @@ export type Frequency = keyof typeof FREQUENCIES;
 
 export const PERIODS_PER_YEAR: Record<Frequency, number> = { weekly: 52, semi_monthly: 24, monthly: 12 };
 
+/** A period of one frequency is a whole number of these parts of any other's, so converting loses nothing. */
+export const PARTS_PER_PERIOD = 312;
+
+/** The same share of a year at another frequency: two months are 8⅔ weeks. */
+export const convertPeriods = (periods: number, from: Frequency, to: Frequency) =>
+  Math.round((periods * PERIODS_PER_YEAR[to] * PARTS_PER_PERIOD) / PERIODS_PER_YEAR[from]) / PARTS_PER_PERIOD;
+
 export interface CutoffRules {
   weekEndsOn: Weekday;
   /** Where a semi-monthly group's first period of the month ends. */

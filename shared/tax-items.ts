@@ -24,6 +24,10 @@ export const TAX_ITEMS = { ...EXEMPT_ITEMS, ...TAXABLE_ITEMS };
 export type TaxItem = keyof typeof TAX_ITEMS;
 /** An item that is left out is zero. */
 export type TaxItems = Partial<Record<TaxItem, Centavos>>;
+export type AllItems = Record<TaxItem, Centavos>;
+
+export const sumOfItems = (parts: TaxItems[]) =>
+  Object.fromEntries(codesOf(TAX_ITEMS).map((item) => [item, sumOf(parts, (part) => part[item] ?? 0)])) as AllItems;
 
 export const grossOf = (items: TaxItems) => sumOf(Object.values(items), (amount) => amount ?? 0);
 export const taxableOf = (items: TaxItems) => sumOf(codesOf(TAXABLE_ITEMS), (item) => items[item] ?? 0);

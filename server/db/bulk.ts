@@ -85,5 +85,9 @@ export const unmappedRows = <Row extends Record<string, string | number>>(
 /** A sum as a number, and 0 over no rows. */
 export const total = (column: MySqlColumn) => sql`coalesce(sum(${column}), 0)`.mapWith(Number);
 
+/** For one update that gives each of many rows its own value. */
+export const valueByKey = (key: MySqlColumn, values: [key: string, value: string | number][]): SQL =>
+  sql`elt(field(${key}, ${sql.param(values.map(([each]) => each))}), ${sql.param(values.map(([, value]) => value))})`;
+
 /** In `onDuplicateKeyUpdate`, the value that the insert brought. */
 export const incoming = (column: MySqlColumn): SQL => sql`values(${column})`;

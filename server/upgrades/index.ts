@@ -3,10 +3,11 @@ import { setDataKey } from '@/server/db/data-key';
 import { migrateDatabase } from '@/server/db/migrate';
 import type { UpgradeStep } from '@/server/db/upgrade-steps';
 import type { Clock } from '@/server/services/clock';
+import { rebuildEmployments } from './employments';
 import { pinRuleDifferences } from './rule-differences';
 
 /** Oldest first. They run after all the SQL migrations, so each is written against today's schema. */
-const UPGRADE_STEPS: ((clock: Clock) => UpgradeStep)[] = [pinRuleDifferences];
+const UPGRADE_STEPS: ((clock: Clock) => UpgradeStep)[] = [rebuildEmployments, pinRuleDifferences];
 
 /** What a server or a command does before it uses the database. */
 export async function prepareDatabase(settings: Settings, clock: Clock) {

@@ -1,21 +1,19 @@
-import { eq, gt, inArray } from 'drizzle-orm';
+import { eq, inArray } from 'drizzle-orm';
 import { insertAll } from '@/server/db/bulk';
 import type { Db } from '@/server/db/connection';
-import { employees } from '@/server/db/schema/employees';
 import { factChanges } from '@/server/db/schema/fact-changes';
 import { paidSpans } from '@/server/db/schema/pay-positions';
-import type { UpgradeStep } from '@/server/db/upgrade-steps';
 import { loadLaw } from '@/server/features/law/tables';
+import { loadPayrollEmployments } from '@/server/features/payroll/employments';
 import { loadTimeFacts } from '@/server/features/payroll/time-facts';
 import { partsLess, partsOf } from '@/server/rules/pay/parts';
 import { timePay } from '@/server/rules/pay/time-pay';
 import type { Clock } from '@/server/services/clock';
-import { idsOf } from '@/shared/collections';
+import { byId } from '@/shared/collections';
 import { type Minute, minuteOf } from '@/shared/company-time';
 import { hasCode } from '@/shared/contract/api-error';
+import { stepForEveryone } from './for-everyone';
 import { computeRelease1Days } from './release-1-days';
-
-const PEOPLE_AT_ONCE = 200;
 
 async function pinDifferences(db: Db, ids: string[], now: Minute) {
   const rows = await db
@@ -24,9 +22,10 @@ async function pinDifferences(db: Db, ids: string[], now: Minute) {
     .leftJoin(factChanges, eq(factChanges.employeeId, paidSpans.employeeId))
     .where(inArray(paidSpans.employeeId, ids));
   const law = await loadLaw(db);
+  const employments = byId(ids.flatMap(await loadPayrollEmployments(db, ids)));
   const { timeOf } = await loadTimeFacts(
     db,
-    rows.map(({ paid_spans: { employeeId, span } }) => ({ id: employeeId, span })),
+    rows.map(({ paid_spans: { employmentId, span } }) => ({ employment: employments.get(employmentId)!, span })),
     now,
   );
   const pinned = rows.flatMap(({ paid_spans: row, fact_changes: change }) => {
@@ -48,13 +47,5 @@ async function pinDifferences(db: Db, ids: string[], now: Minute) {
 }
 
 /** Records what today's rules alone would change in each period that is already posted, so that no adjustment pays it. */
-export const pinRuleDifferences = (clock: Clock): UpgradeStep => ({
-  name: 'pin-rule-differences-1.2',
-  async runBatch(db, lastId) {
-    const { id } = employees;
-    const ids = idsOf(await db.select({ id }).from(employees).where(gt(id, lastId)).orderBy(id).limit(PEOPLE_AT_ONCE));
-    if (!ids.length) return null;
-    await pinDifferences(db, ids, minuteOf(clock.now()));
-    return ids.at(-1)!;
-  },
-});
+export const pinRuleDifferences = (clock: Clock) =>
+  stepForEveryone('pin-rule-differences-1.2', (db, ids) => pinDifferences(db, ids, minuteOf(clock.now())));

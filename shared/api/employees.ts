@@ -75,6 +75,10 @@ export const restDays = z
   .max(6)
   .overwrite((days) => WEEKDAYS.filter((day) => days.includes(day)));
 
+export const department = optional(text(60));
+/** Empty to follow the rest days. */
+export const daysPerYear = optional(wholeNumber(200, 396));
+
 const personal = {
   employeeNo: text(30).regex(/^[^@]*$/, 'An employee number can’t contain @.'),
   firstName: text(60),
@@ -89,10 +93,11 @@ const personal = {
 };
 
 const employment = {
-  department: optional(text(60)),
+  department,
   position: optional(text(60)),
   employmentStatus: oneOf(EMPLOYMENT_STATUSES).default('regular'),
   chartingType: optional(text(40)),
+  /** Of the latest employment. A date after its recorded last day starts another. */
   hiredOn: calendarDate,
   /** The last day worked. */
   separatedOn: optional(calendarDate),
@@ -108,8 +113,8 @@ const pay = {
   payGroupId: optional(id),
   rateKind: oneOf(RATE_KINDS).default('daily'),
   rate: optional(positiveAmount),
-  /** Empty to follow the rest days. */
-  daysPerYear: optional(wholeNumber(200, 396)),
+  daysPerYear,
+  /** HR's exemption is in force. Without one, the rate decides. */
   minimumWageEarner: z.boolean().default(false),
   overtimeExempt: z.boolean().default(false),
   punchExempt: z.boolean().default(false),
@@ -131,7 +136,7 @@ const access = {
 const employee = z.object({ ...personal, ...employment, ...pay, ...access });
 
 export const employeeFields = employee
-  /** When a changed rate, shift or rest day takes effect; today if left out. */
+  /** When changed terms take effect. If left out, a rate or schedule does today, and the others on the first unpaid day. */
   .extend({ effectiveFrom: optional(calendarDate) })
   .check(
     across(['payGroupId', 'rate', 'shiftId'], ({ payGroupId, rate, shiftId }, refuse) => {
@@ -147,8 +152,10 @@ export const employeeFields = employee
 export type EmployeeFields = z.output<typeof employeeFields>;
 
 /** Someone who is taken out of their pay group keeps their rate, so only a new one needs a group. */
-export const whyRateIsUnpaid = ({ rate, payGroupId }: EmployeeFields, stored?: Pick<EmployeeFields, 'rate'>) =>
-  rate && rate !== stored?.rate && !payGroupId ? 'Choose the pay group that pays this rate.' : undefined;
+export const whyRateIsUnpaid = (
+  { rate, payGroupId }: Pick<EmployeeFields, 'rate' | 'payGroupId'>,
+  stored?: Pick<EmployeeFields, 'rate'>,
+) => (rate && rate !== stored?.rate && !payGroupId ? 'Choose the pay group that pays this rate.' : undefined);
 
 const row = employee.extend({
   ...storedRecord,

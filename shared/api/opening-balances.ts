@@ -40,6 +40,9 @@ export const openingBalanceFields = z.object({
 });
 export type OpeningBalance = z.output<typeof openingBalanceFields>;
 
+/** If left out, their first employer of that year. */
+const ofEmployer = { employerId: id.optional() };
+
 const path = '/admin/employees/:employeeId/opening-balances';
 
 export const openingBalanceApi = {
@@ -49,14 +52,14 @@ export const openingBalanceApi = {
     scope: 'admin',
     summary: 'List an employee’s opening balances',
     input: z.object({ employeeId: id }),
-    output: z.array(openingBalanceFields),
+    output: z.array(openingBalanceFields.extend({ employerId: id })),
   }),
   set: route({
     method: 'PUT',
     path,
     scope: 'admin',
     summary: 'Set opening balances',
-    input: openingBalanceFields,
+    input: openingBalanceFields.extend(ofEmployer),
     output: nothing,
   }),
   remove: route({
@@ -64,7 +67,7 @@ export const openingBalanceApi = {
     path,
     scope: 'admin',
     summary: 'Delete opening balances',
-    input: z.object({ employeeId: id, year: queryNumber(2023, 2099) }),
+    input: z.object({ employeeId: id, year: queryNumber(2023, 2099), ...ofEmployer }),
     output: nothing,
   }),
 };

@@ -1,5 +1,16 @@
 import { z } from 'zod';
-import { across, calendarDate, centavos, id, instant, oneOf, withId } from '@/shared/contract/fields';
+import { yearOf } from '@/shared/calendar';
+import {
+  across,
+  calendarDate,
+  centavos,
+  id,
+  instant,
+  oneOf,
+  optional,
+  wholeNumber,
+  withId,
+} from '@/shared/contract/fields';
 import { listQuery, pageOf } from '@/shared/contract/records';
 import { nothing, route } from '@/shared/contract/route';
 import type { Finding } from '@/shared/pay-wording/problems';
@@ -8,7 +19,13 @@ import { startedJob } from './jobs';
 import { payPeriod, PERIOD_STATUSES } from './pay-groups';
 import { payslipTotals, phraseData, RUN_KINDS } from './payslips';
 
-const listedPeriod = payPeriod.extend({ kind: oneOf(RUN_KINDS), payGroupName: z.string(), employerName });
+const listedPeriod = payPeriod.extend({
+  kind: oneOf(RUN_KINDS),
+  /** The year whose 13th month it pays. */
+  year: z.number().nullable(),
+  payGroupName: z.string(),
+  employerName,
+});
 
 /** The `details` of 409 `draft_changed`. A null net means no payslip. */
 export const draftChanges = z.array(
@@ -28,6 +45,7 @@ export const PROBLEM_KINDS = {
   pending_request: 'Pending requests',
   unapproved_overtime: 'Overtime not approved',
   below_minimum: 'Below the minimum wage',
+  exempt_above_minimum: 'Tax-exempt above the minimum wage',
   missing_number: 'Missing bank or government numbers',
   shared_number: 'Shared bank or government numbers',
   deduction_short: 'Loans not taken in full',
@@ -159,6 +177,8 @@ export const payrollApi = {
         payGroupId: id,
         kind: oneOf(RUN_KINDS).exclude(['regular']),
         payDate: calendarDate,
+        /** Whose 13th month it pays. If left out, the payday's year, or for a payday in January the year before. */
+        year: optional(wholeNumber(2022, 2099)),
         /** Empty for everyone in the group. */
         employeeIds: z.array(id).max(500).default([]),
       })
@@ -166,6 +186,10 @@ export const payrollApi = {
         across(['kind', 'payDate'], ({ kind, payDate }, refuse) => {
           if (kind === 'thirteenth_month' && payDate.slice(5) > '12-24')
             refuse('payDate', 'The 13th month is due by 24 December. After that, the year’s last payslip pays it.');
+        }),
+        across(['year', 'payDate'], ({ year, payDate }, refuse) => {
+          if (year && year !== yearOf(payDate) && year !== yearOf(payDate) - 1)
+            refuse('year', 'Choose the payday’s year, or the one before.');
         }),
       ),
     output: withId,

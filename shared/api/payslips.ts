@@ -185,6 +185,8 @@ const summary = payslipTotals.extend({
   employeeId: id,
   employeeName: z.string(),
   employeeNo: z.string(),
+  employmentId: id,
+  employerId: id,
   payPeriodId: id,
   start: calendarDate,
   end: calendarDate,

@@ -1,4 +1,5 @@
 import { type Centavos, formatPeso, sumOf } from '@/shared/money';
+import { PARTS_PER_PERIOD } from '@/shared/pay-calendar';
 
 /** Centavos, with the fraction of one that a rate has before it is rounded. */
 export type Price = number;
@@ -20,6 +21,15 @@ export const percentage = (base: Centavos, percent: number, result: Centavos) =>
 
 /** `1.25` or `0.125`, from a percent. */
 export const formatMultiplier = (percent: number) => (percent / 100).toFixed(8).replace(/0{1,6}$/, '');
+
+/** `10`, or `(9 + 2 ÷ 3)` where a change of pay frequency has left a part of one. */
+export function formatPeriods(periods: number): string {
+  if (Number.isInteger(periods)) return String(periods);
+  const parts = Math.round((periods % 1) * PARTS_PER_PERIOD);
+  let divisor = 2;
+  while ((parts * divisor) % PARTS_PER_PERIOD) divisor++;
+  return `(${Math.floor(periods)} + ${(parts * divisor) / PARTS_PER_PERIOD} ÷ ${divisor})`;
+}
 
 /** A unit price with as many decimals as a reader needs to arrive at the amount. */
 export function formatPrice(price: Price, quantity: number, amount: Centavos): string {

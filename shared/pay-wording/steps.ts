@@ -2,7 +2,7 @@ import { LINE_NAMES, type LineCode, UNPAID_TIME_KINDS, type UnpaidTimeKind } fro
 import type { CalendarDate } from '@/shared/calendar';
 import { countOf, formatDate, formatMinutes, formatRange } from '@/shared/format';
 import { type Centavos, formatPeso } from '@/shared/money';
-import { addition, equation, formatMultiplier, formatPrice, percentage, type Price } from './arithmetic';
+import { addition, equation, formatMultiplier, formatPeriods, formatPrice, percentage, type Price } from './arithmetic';
 import { type Occasion, wordPremium } from './labels';
 import { type Phrase, wordingBy } from './phrase';
 
@@ -92,7 +92,7 @@ const STEPS = {
   overpayment_deferred: aSum('With what this pay can’t cover carried over'),
 
   // The 13th month
-  basic_projected: aSum('Basic pay so far, and the rest of the year at full attendance'),
+  basic_projected: aSum('Basic pay so far, and the rest of the year with days to come at full attendance'),
   twelfth: (year: number, basicPay: Centavos, twelfth: Centavos) =>
     step(`A twelfth of basic pay in ${year}`, equation(`${formatPeso(basicPay)} ÷ 12`, twelfth)),
   already_paid: aSum('Less what was already paid'),
@@ -137,7 +137,7 @@ const STEPS = {
   average_taxable: (earlier: Centavos, now: Centavos, periods: number, average: Centavos) =>
     step(
       'Cumulative average of this year’s taxable pay',
-      equation(`(${formatPeso(earlier)} + ${formatPeso(now)}) ÷ ${periods}`, average),
+      equation(`(${formatPeso(earlier)} + ${formatPeso(now)}) ÷ ${formatPeriods(periods)}`, average),
     ),
   below_brackets: (firstStart: Centavos) =>
     step(`Tax below the first bracket, which starts at ${formatPeso(firstStart)}`, formatPeso(0)),
@@ -146,8 +146,11 @@ const STEPS = {
       `Bracket from ${formatPeso(start)}`,
       equation(`${formatPeso(fixed)} + ${percent}% × (${formatPeso(pay)} − ${formatPeso(start)})`, tax),
     ),
-  tax_for_periods: (tax: Centavos, periods: number) =>
-    step(`For ${countOf(periods, 'period')}`, equation(`${formatPeso(tax)} × ${periods}`, tax * periods)),
+  tax_for_periods: (tax: Centavos, periods: number, total: Centavos) =>
+    step(
+      `For ${countOf(Number(periods.toFixed(2)), 'period')}`,
+      equation(`${formatPeso(tax)} × ${formatPeriods(periods)}`, total),
+    ),
   already_withheld: aSum('Less tax already withheld'),
   refund_waits: aSum('Any refund waits for the year’s end'),
 

@@ -74,8 +74,8 @@ test('an entry says what changed in words, and is found by person, action and da
   expect(rows).toMatchObject([{ actor: 'Helen Ramos', action: 'Change employee', subject: 'Ana Cruz 1' }]);
   expect(rows[0].changes.map(Object.values)).toEqual([
     ['Position', null, 'no_out'],
-    ['Hire date', '1 Jan 2020', '6 May 2019'],
     ['Paid through', 'Cash', 'Security Bank'],
+    ['Hire date', '1 Jan 2020', '6 May 2019'],
     ['Rate', '₱800.00', '₱1,234.50'],
     ['Shift', 'Day shift', 'Night'],
     ['Rest days', 'Saturday, Sunday', 'Wednesday'],

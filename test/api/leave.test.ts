@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { computeDraft, findPeriodId, runPayroll } from '@/dev/company/steps';
+import { findHistory } from '@/server/features/employees/history';
 import { loadConvertibleLeave, recordConversions } from '@/server/features/leave/conversion';
 import { approvalApi } from '@/shared/api/approvals';
 import { employeeApi } from '@/shared/api/employees';
@@ -127,7 +128,8 @@ test('a leaver’s unused days convert once, with the last year pro rata', async
   const leaver = await hire({ hiredOn: '2025-04-01', separatedOn: '2026-06-30' });
   await decide(marco, await fileLeave(leaver, named('Service'), '2026-06-08'), 'approve');
   const { db } = server.context;
-  const convertible = async () => (await loadConvertibleLeave(db, [leaver], '2026-06-30')).get(leaver.id);
+  const { employments } = await findHistory(db, leaver.id);
+  const convertible = async () => (await loadConvertibleLeave(db, employments, '2026-06-30')).get(employments[0].id);
   expect(await convertible()).toMatchObject([{ name: 'Service incentive leave', days: 5 - 1 + 1.25 }]);
   await recordConversions(db, await convertible(), '2026-07-05');
   expect(await convertible()).toBeUndefined();
@@ -162,6 +164,6 @@ test('a final pay that is only a draft settles no leave', async () => {
   await hr(leaveApi.adjust, { id: leaver.id, leaveTypeId: vacation.id, days: 3, note: 'Brought forward' });
   server.clock.set(manila('2026-06-20 08:00'));
   await computeDraft(hr, await findPeriodId(hr, payGroup.id, '2026-06-01'));
-  await hr(employeeApi.update, { ...leaver, hiredOn: '2026-06-20', separatedOn: null });
+  await hr(employeeApi.update, { ...leaver, separatedOn: null });
   expect((await creditsOf(leaver, vacation)).balance).toBe(15);
 });

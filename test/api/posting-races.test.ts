@@ -7,8 +7,11 @@ import { employeeRates } from '@/server/db/schema/employees';
 import { factChanges } from '@/server/db/schema/fact-changes';
 import { messages } from '@/server/db/schema/messages';
 import { payPositions } from '@/server/db/schema/pay-positions';
+import { findHistory } from '@/server/features/employees/history';
 import { FEWEST_PEOPLE_FOR_THREADS } from '@/server/features/payroll/run';
 import { deductionApi, loanApi } from '@/shared/api/deductions';
+import { termApi } from '@/shared/api/employments';
+import { payGroupApi } from '@/shared/api/pay-groups';
 import { payrollApi } from '@/shared/api/payroll';
 import { payslipApi } from '@/shared/api/payslips';
 import { refusalOf, serverForTests } from '@/test/support/api';
@@ -52,9 +55,10 @@ async function whileThreadsRead(post, meanwhile) {
 /** Runs `meanwhile` after a posting has read an employee's facts and before it has recorded anything for them. */
 async function duringPosting(employeeId, post, meanwhile) {
   const { db } = server.context;
+  const [{ id: employmentId }] = (await findHistory(db, employeeId)).employments;
   let posting;
   await db.transaction(async (tx) => {
-    await tx.insert(payPositions).values({ employeeId, payslipId: newId() });
+    await tx.insert(payPositions).values({ employeeId, employmentId, payslipId: newId() });
     posting = post();
     await connectionsAt('insert into _pay_positions%');
     await meanwhile();
@@ -138,6 +142,27 @@ test.each([
   expect(amountsOf((await run('2026-06-16'))[0], 'adjustment')).toEqual([worth]);
   expect(await server.context.db.$count(factChanges, eq(factChanges.employeeId, ana.id))).toBe(0);
   expect((await run('2026-07-01'))[0].gross).toBe(0);
+});
+
+test('of two pay groups that post one person at once, the second is refused', async () => {
+  const { hr, hire, draft, post, payGroup } = await setUpPayroll(server);
+  const other = await hr(payGroupApi.create, { ...payGroup, name: 'Other' });
+  const ana = await hire(SALARIED);
+  await hr(termApi.set, { id: ana.id, term: 'payGroupId', from: '2026-06-08', value: other.id });
+  const drafts = [await draft('2026-06-01'), await draft('2026-06-01', other.id)];
+  let second;
+  await duringPosting(
+    ana.id,
+    () => post(drafts[0]),
+    async () => {
+      second = refusalOf(post(drafts[1]));
+      await connectionsAt('select%from _employments_%for update');
+    },
+  );
+  expect((await second).code).toBe('posted_meanwhile');
+  expect(await post(await draft('2026-06-01', other.id))).toMatchObject([
+    { serial: 2, yearToDate: { gross: 15_000_00 } },
+  ]);
 });
 
 test('paying off a loan during a posting waits for it, so nothing is repaid twice', async () => {

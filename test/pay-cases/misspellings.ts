@@ -4,7 +4,7 @@ const anyOf = (...keys) => Object.fromEntries(keys.map((key) => [key, z.unknown(
 const only = (...keys) => z.strictObject(anyOf(...keys)).optional();
 
 const payCase = z.strictObject({
-  ...anyOf('from', 'frequency', 'holidays'),
+  ...anyOf('from', 'frequency', 'region', 'holidays'),
   name: z.string(),
   employee: only('dailyRate', 'hourlyRate', 'monthlyRate', 'restDays', 'hired', 'separated', 'minimumWageEarner'),
   shift: only(

@@ -3,17 +3,19 @@ import { parse } from 'yaml';
 import { runPayroll } from '@/dev/company/steps';
 import { deductionApi } from '@/shared/api/deductions';
 import { earningApi } from '@/shared/api/earnings';
-import { rateApi } from '@/shared/api/employees';
+import { rateApi, separationApi } from '@/shared/api/employees';
+import { employmentApi, termApi } from '@/shared/api/employments';
 import { holidayApi } from '@/shared/api/holidays';
 import { leaveTypeApi } from '@/shared/api/leave';
 import { openingBalanceApi } from '@/shared/api/opening-balances';
+import { payGroupApi } from '@/shared/api/pay-groups';
 import { payslipApi, payslipTotals } from '@/shared/api/payslips';
 import { requestApi } from '@/shared/api/requests';
 import { rosterApi } from '@/shared/api/roster';
 import { shiftApi } from '@/shared/api/shifts';
 import { suspensionApi } from '@/shared/api/suspensions';
 import { timeRecordApi } from '@/shared/api/time-records';
-import { addDays, datesIn, weekdayOf, yearOf } from '@/shared/calendar';
+import { addDays, ALL_TIME, clippedTo, datesIn, inForceOn, weekdayOf, yearOf } from '@/shared/calendar';
 import { instantAt } from '@/shared/company-time';
 import { pesos } from '@/shared/money';
 import { periodsTouching } from '@/shared/pay-calendar';
@@ -40,10 +42,11 @@ const rateOf = ({ dailyRate = 800, monthlyRate, hourlyRate }) => ({
   amount: pesos(monthlyRate ?? hourlyRate ?? dailyRate),
 });
 
-function stepsFor(server, { hr, office, shift, payGroup }, employee) {
+function stepsFor(server, { hr, shift, payGroup }, employee) {
   const holidays = [];
   const roster = new Map();
   const postedPeriodIds = [];
+  const payGroups = [{ ...payGroup, from: ALL_TIME.start }];
   let named = 0;
 
   const steps = {
@@ -94,17 +97,47 @@ function stepsFor(server, { hr, office, shift, payGroup }, employee) {
     holiday: async (holiday) => holidays.push(await hr(holidayApi.create, { name: `Holiday ${++named}`, ...holiday })),
 
     suspend: ({ date, from, paid }) =>
-      hr(suspensionApi.create, { reason: 'Typhoon', officeIds: [office.id], dateFrom: date, timeFrom: from, paid }),
+      hr(suspensionApi.create, {
+        reason: 'Typhoon',
+        officeIds: employee.officeIds,
+        dateFrom: date,
+        timeFrom: from,
+        paid,
+      }),
 
-    post: async (date) => postedPeriodIds.push(await runPayroll(hr, payGroup.id, date)),
+    separate: (separatedOn) => hr(separationApi.set, { id: employee.id, separatedOn, leavingReason: 'resigned' }),
+
+    rehire: (hiredOn) => hr(employmentApi.rehire, { id: employee.id, hiredOn }),
+
+    async payGroup({ frequency, from }) {
+      const group = await hr(payGroupApi.create, {
+        ...payGroup,
+        name: `Group ${++named}`,
+        frequency,
+        firstPeriodStart: from,
+      });
+      payGroups.push({ ...group, from });
+      await hr(termApi.set, { id: employee.id, term: 'payGroupId', from, value: group.id });
+    },
+
+    post: async (date) => postedPeriodIds.push(await runPayroll(hr, inForceOn(payGroups, date).id, date)),
   };
-  return { steps, postedPeriodIds };
+  return { steps, payGroups, postedPeriodIds };
 }
+
+/** A date in each period that a range touches, in the pay group of the time. */
+const periodDatesIn = (range, payGroups) =>
+  payGroups.flatMap((group, index) => {
+    const theirs = { start: group.from, end: addDays(payGroups[index + 1]?.from ?? ALL_TIME.end, -1) };
+    return clippedTo([theirs], range).flatMap((days) =>
+      clippedTo(periodsTouching(group, days), days).map(({ start }) => start),
+    );
+  });
 
 /** Plays one case through the API of a fresh install, and reads its results back. */
 export async function playCase(
   server,
-  { name, from = '2026-06-01', frequency = 'semi_monthly', shift, employee: person = {}, ...given },
+  { name, from = '2026-06-01', frequency = 'semi_monthly', region, shift, employee: person = {}, ...given },
 ) {
   const dates = [from, ...(JSON.stringify([given.steps, given.holidays]).match(/\d{4}-\d\d-\d\d/g) ?? [])].sort();
   await server.reset();
@@ -112,6 +145,7 @@ export async function playCase(
 
   const company = await setUpCompany(server, {
     shift,
+    office: { wageRegion: region },
     payGroup: { frequency, firstPeriodStart: from, cutoffRules: { payLagDays: 0 } },
   });
   const { hr } = company;
@@ -122,9 +156,11 @@ export async function playCase(
     separated: separatedOn,
     minimumWageEarner,
   } = person;
-  const employee = await company.hire({ rateKind, rate, restDays, hiredOn, separatedOn, minimumWageEarner });
+  // Someone with no home office has no minimum wage, and so is exempt only if the case says so.
+  const officeIds = region ? [company.office.id] : [];
+  const employee = await company.hire({ officeIds, rateKind, rate, restDays, hiredOn, separatedOn, minimumWageEarner });
   const employeeId = employee.id;
-  const { steps, postedPeriodIds } = stepsFor(server, company, employee);
+  const { steps, payGroups, postedPeriodIds } = stepsFor(server, company, employee);
 
   if (given.opening) {
     const { periods = 0, basic = 0, taxable = 0, tax = 0, thirteenthMonth = 0 } = given.opening;
@@ -158,8 +194,8 @@ export async function playCase(
   }
 
   const sheets = await Promise.all(
-    periodsTouching(company.payGroup, { start: dates[0], end: dates.at(-1) }).map(({ start }) =>
-      hr(timeRecordApi.ofEmployee, { id: employeeId, period: start }),
+    periodDatesIn({ start: dates[0], end: dates.at(-1) }, payGroups).map((period) =>
+      hr(timeRecordApi.ofEmployee, { id: employeeId, period }),
     ),
   );
   const payslips = await Promise.all(
@@ -170,7 +206,7 @@ export async function playCase(
     name,
     days: Object.fromEntries(sheets.flatMap(({ days }) => days).map((day) => [day.date, pick(day, DAY_FIELDS)])),
     payslips: payslips
-      .flatMap(({ rows }) => rows)
+      .flatMap(({ rows }) => rows.reverse())
       .map((payslip) => pick(payslip, Object.keys(payslipTotals.shape), inPesos)),
     loans: loans.map((loan) => ({ ...pick(loan, ['perPeriod', 'balance'], inPesos), status: loan.status })),
   };

@@ -10,7 +10,10 @@ import { verifyBooks } from '@/server/cli/verify';
 import { employees } from '@/server/db/schema/employees';
 import { payslipDetails, payslips } from '@/server/db/schema/payslips';
 import { markFactsChanged } from '@/server/services/fact-changes';
+import { employeeApi } from '@/shared/api/employees';
+import { employmentApi } from '@/shared/api/employments';
 import { payGroupApi } from '@/shared/api/pay-groups';
+import { payslipApi } from '@/shared/api/payslips';
 import { requestApi } from '@/shared/api/requests';
 import { timeRecordApi } from '@/shared/api/time-records';
 import { wrongSteps } from '@/test/support/workings';
@@ -65,6 +68,29 @@ test('the operator can list who would have been paid differently', async () => {
   });
 });
 
+const eventsOf = async (number, ...kinds) =>
+  (await hr(employmentApi.timeline, { id: idOf(number) })).events
+    .filter(({ kind }) => kinds.includes(kind))
+    .map(({ date, kind, value }) => [date, value ?? kind]);
+
+test('a promotion is dated from the first period that was paid under it', async () => {
+  expect(await eventsOf('PROMOTED', 'overtimeExempt')).toEqual([['2026-06-16', true]]);
+});
+
+test('someone who was rehired gets their first employment back, with its final pay', async () => {
+  expect(await eventsOf('REHIRED', 'hired', 'separated', 'rehired')).toEqual([
+    ['2020-01-01', 'hired'],
+    ['2026-06-10', 'separated'],
+    ['2026-06-22', 'rehired'],
+  ]);
+  const [first, second] = (await hr(employmentApi.timeline, { id: idOf('REHIRED') })).employments;
+  expect(first.finalPayPosted).toBe(true);
+  expect((await hr(payslipApi.list, { employeeId: idOf('REHIRED') })).rows).toMatchObject([
+    { kind: 'regular', employmentId: second.id },
+    { kind: 'final', employmentId: first.id },
+  ]);
+});
+
 test('the first payroll pays the corrections that were waiting, as 1.1.0 would have, and nothing else', async () => {
   expect(await adjustmentsOn('2026-07-01')).toEqual({
     'ROTATING-WAITING': 285_71,
@@ -77,6 +103,14 @@ test('the first payroll pays the corrections that were waiting, as 1.1.0 would h
 test('a trip that 1.1.0 approved over a weekend still covers only its workdays', async () => {
   const { days } = await hr(timeRecordApi.ofEmployee, { id: idOf('CALLED-IN'), period: '2026-07-01' });
   expect(days.slice(2, 6).map(({ regularMin }) => regularMin)).toEqual([480, 0, 0, 480]);
+});
+
+test('a ticked minimum-wage box outlives a past raise, and pay at the minimum is exempt without one', async () => {
+  const julyOf = async (number) => (await hr(payslipApi.list, { employeeId: idOf(number) })).rows[0];
+  expect(await julyOf('TICKED')).toMatchObject({ end: '2026-07-15', gross: 11 * 720_00, taxable: 0 });
+  expect(await julyOf('UNTICKED')).toMatchObject({ end: '2026-07-15', gross: 11 * 695_00, taxable: 0 });
+  expect((await hr(employeeApi.get, { id: idOf('TICKED') })).minimumWageEarner).toBe(true);
+  expect((await hr(employeeApi.get, { id: idOf('UNTICKED') })).minimumWageEarner).toBe(false);
 });
 
 test('looking at every posted period again makes no adjustment', async () => {

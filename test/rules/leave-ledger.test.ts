@@ -4,8 +4,8 @@ import { creditsOn, replayLedger, shortfallOf } from '@/server/rules/requests/le
 import { addDays } from '@/shared/calendar';
 
 const TERMS = { from: '2026-06-01', grant: 'yearly', days: 12, serviceMonths: 0, carryOverDays: null };
-const accountOf = (terms, service = {}, approved = []) => ({
-  service: { hiredOn: '2020-01-01', separatedOn: null, ...service },
+const accountOf = (terms, { hiredOn = '2020-01-01', ...service } = {}, approved = []) => ({
+  service: { hiredOn, serviceFrom: hiredOn, separatedOn: null, ...service },
   terms: [terms].flat().map((each) => ({ ...TERMS, ...each })),
   entries: [],
   pending: [],
@@ -23,6 +23,20 @@ test.each([
     { hiredOn: '2026-01-15' },
     '2026-09-01',
     3,
+  ],
+  [
+    'carried service qualifies at once, and earns from the transfer',
+    { grant: 'monthly', serviceMonths: 6 },
+    { hiredOn: '2026-07-01', serviceFrom: '2020-03-01' },
+    '2026-08-01',
+    2,
+  ],
+  [
+    'an anniversary before a transfer is not credited again',
+    { grant: 'anniversary' },
+    { hiredOn: '2026-07-01', serviceFrom: '2020-03-01' },
+    '2027-03-01',
+    12,
   ],
   ['nothing is granted the day before qualifying', { serviceMonths: 6 }, { hiredOn: '2025-08-31' }, '2026-02-27', 0],
   ['a short month qualifies on its last day', { serviceMonths: 6 }, { hiredOn: '2025-08-31' }, '2026-02-28', 12],

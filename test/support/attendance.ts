@@ -2,6 +2,7 @@ import { computeAttendance } from '@/server/rules/attendance/attendance';
 import { requestDayOf, settleTimes } from '@/server/rules/requests/settle-times';
 import { LAW } from '@/server/rules/statutory/tables';
 import { shiftTerms } from '@/shared/api/shifts';
+import { codesOf } from '@/shared/collections';
 import { minuteAt } from '@/shared/company-time';
 import { sumOf } from '@/shared/money';
 
@@ -31,11 +32,18 @@ export const approved = (type, day, fields = {}) => ({
   ...fields,
 });
 
+function historyOf({ hiredOn = '2020-01-01', separatedOn = null, ...others }) {
+  const terms = { homeOfficeId: 'Makati', ...others };
+  return {
+    employments: [{ hiredOn, separatedOn }],
+    terms: codesOf(terms).map((term) => ({ term, from: '2020-01-01', value: terms[term] })),
+  };
+}
+
 /** Someone with weekends off, whose punches are written `2 08:00 in`. Their requests are filed after those, in order. */
 export function factsOf(punches, { shift = DAY_SHIFT, employee = {}, requests = [], ...others } = {}) {
   const facts = {
-    employee: { hiredOn: '2020-01-01', separatedOn: null, punchExempt: false, overtimeExempt: false, ...employee },
-    homeOfficeId: 'Makati',
+    history: historyOf(employee),
     schedules: [{ from: '2020-01-01', shift, restDays: ['sat' as const, 'sun' as const] }],
     roster: [],
     holidays: [],

@@ -4,6 +4,7 @@ import { insertAll } from '@/server/db/bulk';
 import { newId } from '@/server/db/columns';
 import { employeeRates, employees, employeeSchedules } from '@/server/db/schema/employees';
 import { payslipDetails, payslips } from '@/server/db/schema/payslips';
+import { startFirstEmployments } from '@/server/features/employees/hire';
 import { payrollApi } from '@/shared/api/payroll';
 import { requestApi } from '@/shared/api/requests';
 import { datesIn, weekdayOf } from '@/shared/calendar';
@@ -33,7 +34,7 @@ export async function setUpPayroll(server, group = {}, now = '2027-02-01 09:00')
         .from(payslips)
         .innerJoin(payslipDetails, eq(payslipDetails.payslipId, payslips.id))
         .where(eq(payslips.payPeriodId, id))
-        .orderBy(payslips.employeeId)
+        .orderBy(payslips.employeeId, payslips.id)
     ).map((row) => ({ ...row.payslips, ...row.payslip_details }));
 
   async function draft(date, payGroupId = payGroup.id) {
@@ -62,19 +63,17 @@ export async function setUpPayroll(server, group = {}, now = '2027-02-01 09:00')
   /** People at ₱800 a day who are paid as fully present, straight into the database. */
   async function hireMany(count) {
     const people = Array.from({ length: count }, () => ({ employeeId: newId(), from: '2020-01-01' }));
-    await insertAll(
-      db,
-      employees,
-      people.map(({ employeeId: id, from: hiredOn }, index) => ({
-        id,
-        hiredOn,
-        employeeNo: `B${index}`,
-        firstName: 'Ben',
-        lastName: 'Uy',
-        payGroupId: payGroup.id,
-        punchExempt: true,
-      })),
-    );
+    const records = people.map(({ employeeId: id, from: hiredOn }, index) => ({
+      id,
+      hiredOn,
+      employeeNo: `B${index}`,
+      firstName: 'Ben',
+      lastName: 'Uy',
+      payGroupId: payGroup.id,
+      punchExempt: true,
+    }));
+    await insertAll(db, employees, records);
+    await startFirstEmployments(db, records);
     await insertAll(
       db,
       employeeRates,
@@ -96,8 +95,8 @@ export async function setUpPayroll(server, group = {}, now = '2027-02-01 09:00')
     post,
     stored,
     run: async (date, payGroupId = undefined) => post(await draft(date, payGroupId)),
-    async runSpecial(kind, payDate) {
-      const { id } = await hr(payrollApi.addRun, { payGroupId: payGroup.id, kind, payDate });
+    async runSpecial(kind, payDate, fields = {}) {
+      const { id } = await hr(payrollApi.addRun, { payGroupId: payGroup.id, kind, payDate, ...fields });
       await computeDraft(hr, id);
       return post(id);
     },

@@ -9,6 +9,7 @@ import { deductionApi } from '@/shared/api/deductions';
 import { earningApi } from '@/shared/api/earnings';
 import { rateApi, scheduleApi } from '@/shared/api/employees';
 import { employerApi } from '@/shared/api/employers';
+import { employmentApi } from '@/shared/api/employments';
 import { enrolmentApi } from '@/shared/api/enrolment';
 import { suspensionApi } from '@/shared/api/suspensions';
 import { holidayApi } from '@/shared/api/holidays';
@@ -93,7 +94,13 @@ async function payFirstCutoff(server, { hr, payGroup, office, shift }, { owner, 
 async function addSpares({ hr, hire, office, shift, payGroup }, { newHire: { id: employeeId } }) {
   const august = { employeeId, name: 'Spare', startDate: '2026-08-01', endDate: '2026-08-31' };
   await hr(openingBalanceApi.set, { employeeId, year: 2026 });
+  const sister = await hr(employerApi.create, { name: 'Sister' });
+  const offPayroll = { payGroupId: null, rate: null, separatedOn: '2026-05-15' };
+  const { id } = await hire(offPayroll);
   return {
+    leaver: await hire(offPayroll),
+    rehire: { id, employmentId: (await hr(employmentApi.rehire, { id, hiredOn: '2026-08-03' })).id },
+    sistersGroup: await hr(payGroupApi.create, { ...payGroup, name: 'Sister’s', employerId: sister.id }),
     employee: await hire({ hiredOn: '2026-07-01' }),
     employer: await hr(employerApi.create, { name: 'Spare' }),
     office: await hr(officeApi.create, { ...office, name: 'Spare' }),

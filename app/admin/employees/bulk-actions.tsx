@@ -65,8 +65,8 @@ function ChangeDialog({ people, onDone, onClose }: Props & { onClose: () => void
       <DateField
         control={control}
         name="effectiveFrom"
-        label="A new rate or schedule applies from"
-        hint="Today if blank. Someone’s first one starts on their hire date. Offices and the pay group change at once."
+        label="The changes apply from"
+        hint="If blank, today for a rate or schedule, and the first unpaid day for a home office or pay group."
       />
     </FormDialog>
   );

@@ -80,7 +80,7 @@ export function PayRules({ control }: PartProps) {
         control={control}
         name="minimumWageEarner"
         label="Minimum-wage earner"
-        hint="Their wage and its premiums are free of tax."
+        hint="Pay at the minimum is tax-free without this. Tick it to exempt a higher rate, until their next raise."
       />
       <CheckField
         control={control}

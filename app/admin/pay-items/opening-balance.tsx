@@ -81,7 +81,7 @@ function Editor({ employeeId, stored, years }: { employeeId: string; stored?: Op
   const name = useRecordNames(employeeApi, [employeeId]);
   const today = useToday();
   const form = useApiForm(
-    openingBalanceFields,
+    openingBalanceApi.set.input,
     async (values) => {
       if (!stored && years.includes(values.year))
         throw invalid({ year: 'This year already has opening balances. Edit those.' });

@@ -62,6 +62,12 @@ export const PROBLEM_GUIDES: Record<ProblemKind, Guide> = {
     effect: 'Lawful only if a lower tier of the wage order applies.',
     fixedIn: 'record',
   },
+  exempt_above_minimum: {
+    icon: 'trending-up',
+    color: 'rose',
+    effect: 'No tax is withheld on their pay. End the exemption, or give its reason.',
+    fixedIn: 'record',
+  },
   missing_number: { icon: 'card', color: 'blue', effect: 'Bank and agency files need these.', fixedIn: 'record' },
   shared_number: {
     icon: 'copy',

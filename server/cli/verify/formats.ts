@@ -7,6 +7,7 @@ import { unseal } from '@/server/db/data-key';
 import { unpack } from '@/server/db/packed-json';
 import { companySettings } from '@/server/db/schema/company';
 import { employeeSchedules } from '@/server/db/schema/employees';
+import { employeeTerms } from '@/server/db/schema/employments';
 import { holidays } from '@/server/db/schema/holidays';
 import { importFiles } from '@/server/db/schema/imports';
 import { lawTables } from '@/server/db/schema/law';
@@ -14,7 +15,7 @@ import { leaveTypes } from '@/server/db/schema/leave';
 import { messages } from '@/server/db/schema/messages';
 import { payGroups, payPeriods } from '@/server/db/schema/pay-groups';
 import { openingBalances } from '@/server/db/schema/pay-items';
-import { paidSpans } from '@/server/db/schema/pay-positions';
+import { paidSpans, payPositions } from '@/server/db/schema/pay-positions';
 import { payslipDetails } from '@/server/db/schema/payslips';
 import { punches } from '@/server/db/schema/punches';
 import { fileSettings } from '@/server/db/schema/reports';
@@ -23,6 +24,7 @@ import { shifts } from '@/server/db/schema/shifts';
 import { suspensions } from '@/server/db/schema/suspensions';
 import { storedCarry } from '@/server/db/stored/carry';
 import { storedDays } from '@/server/db/stored/days';
+import { storedTermValue } from '@/server/db/stored/employments';
 import { storedIds } from '@/server/db/stored/fields';
 import type { StoredFormat } from '@/server/db/stored/format';
 import { storedImportCounts } from '@/server/db/stored/imports';
@@ -30,7 +32,7 @@ import { storedLawTable } from '@/server/db/stored/law';
 import { storedLeaveTerms } from '@/server/db/stored/leave';
 import { storedMessage } from '@/server/db/stored/messages';
 import { storedOpeningBalance } from '@/server/db/stored/opening-balances';
-import { storedPaidSpan } from '@/server/db/stored/paid-spans';
+import { storedDateRanges, storedPaidSpan } from '@/server/db/stored/paid-spans';
 import { storedCitations, storedCutoffRules, storedRunCosts, storedRunFailures } from '@/server/db/stored/pay-groups';
 import { storedLines } from '@/server/db/stored/payslip-lines';
 import {
@@ -54,6 +56,7 @@ type Format = Pick<StoredFormat<unknown>, 'faultIn'>;
 export const JSON_COLUMNS: [MySqlColumn, Format][] = [
   [companySettings.settings, storedCompanySettings],
   [employeeSchedules.restDays, storedRestDays],
+  [employeeTerms.value, storedTermValue],
   [fileSettings.settings, storedFileSettings],
   [holidays.officeIds, storedIds],
   [importFiles.saved, storedImportCounts],
@@ -67,6 +70,7 @@ export const JSON_COLUMNS: [MySqlColumn, Format][] = [
   [payPeriods.costs, storedRunCosts],
   [payPeriods.employeeIds, storedIds],
   [payPeriods.failures, storedRunFailures],
+  [payPositions.gaps, storedDateRanges],
   [payslipDetails.adjustedDays, storedDays],
   [payslipDetails.approvals, storedApprovals],
   [payslipDetails.carry, storedCarry],

@@ -1,7 +1,7 @@
 import { and, eq } from 'drizzle-orm';
 import { BATCH_ROWS } from '@/server/db/bulk';
 import type { Db } from '@/server/db/connection';
-import { employees } from '@/server/db/schema/employees';
+import { employments } from '@/server/db/schema/employments';
 import { leaveTypes } from '@/server/db/schema/leave';
 import { payPeriods } from '@/server/db/schema/pay-groups';
 import { payslipDetails, payslips } from '@/server/db/schema/payslips';
@@ -30,6 +30,9 @@ async function loadConversionsPaid(db: Db) {
 
 const datesOf = (dated: { date: CalendarDate }[] = []) => String([...new Set(dated.map(({ date }) => date))].sort());
 
+const isChargedOnce = ({ approved }: LeaveAccount) =>
+  [...groupBy(approved, ({ date }) => date).values()].every((sameDate) => totalDays(sameDate) <= 1);
+
 /** HR's adjustments, a change of rules and leaving can all take back credits that were already used. */
 function isCovered(account: LeaveAccount, today: CalendarDate) {
   const lines = replayLedger(account, today);
@@ -44,21 +47,25 @@ export async function checkLeave(db: Db, today: CalendarDate): Promise<Checked> 
   const types = (await db.select().from(leaveTypes)).filter(({ terms }) =>
     terms.some(({ grant }) => hasCredits(grant)),
   );
-  const people = await db.select().from(employees);
+  const people = await db
+    .select({ id: employments.employeeId, hiredOn: employments.hiredOn })
+    .from(employments)
+    .orderBy(employments.employeeId)
+    .then((rows) =>
+      [...groupBy(rows, ({ id }) => id)].map(([id, own]) => ({ id, hireDates: own.map(({ hiredOn }) => hiredOn) })),
+    );
   const conversionsPaid = await loadConversionsPaid(db);
   const faults = [];
   for (const batch of batchesOf(people, BATCH_ROWS)) {
     const accountOf = await loadAccounts(db, batch, types);
     for (const person of batch)
       for (const type of types) {
-        const account = accountOf(person, type);
-        const converted = account.entries.filter(({ kind }) => kind === 'conversion');
+        const accounts = person.hireDates.map((date) => accountOf(person, type, date));
+        const converted = accounts.flatMap(({ entries }) => entries).filter(({ kind }) => kind === 'conversion');
         faults.push(
           ...faultsOf(person.id, `The ledger of “${type.name}”`, {
-            'is charged twice for one date': [...groupBy(account.approved, ({ date }) => date).values()].every(
-              (sameDate) => totalDays(sameDate) <= 1,
-            ),
-            'has more days used than granted': isCovered(account, today),
+            'is charged twice for one date': accounts.every(isChargedOnce),
+            'has more days used than granted': accounts.every((account) => isCovered(account, today)),
             'disagrees with final pay about converted days':
               datesOf(converted) === datesOf(conversionsPaid.get(`${person.id} ${type.id}`)),
           }),

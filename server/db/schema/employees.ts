@@ -1,4 +1,4 @@
-import { and, eq, gte, isNull, or, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import { index, int, mysqlTable, primaryKey } from 'drizzle-orm/mysql-core';
 import {
   calendarDate,
@@ -14,7 +14,6 @@ import {
 } from '@/server/db/columns';
 import { storedRestDays } from '@/server/db/stored/schedules';
 import type { EmployeeFields, RateKind } from '@/shared/api/employees';
-import type { CalendarDate } from '@/shared/calendar';
 import { offices } from './offices';
 import { payGroups } from './pay-groups';
 import { shifts } from './shifts';
@@ -34,18 +33,12 @@ export const employees = mysqlTable(
     birthDate: calendarDate(),
     address: words(250),
     nationality: words(40).notNull().default('Filipino'),
+    /** This and `payGroupId` are copies of today's dated terms, for lists and filters. Pay reads neither. */
     department: words(60),
     position: words(60),
     employmentStatus: code<EmployeeFields['employmentStatus']>().notNull().default('regular'),
     chartingType: words(40),
-    hiredOn: calendarDate().notNull(),
-    separatedOn: calendarDate(),
-    leavingReason: code<NonNullable<EmployeeFields['leavingReason']>>(),
     payGroupId: uuid().references(() => payGroups.id),
-    daysPerYear: int(),
-    minimumWageEarner: flag(),
-    overtimeExempt: flag(),
-    punchExempt: flag(),
     taxStatus: words(20),
     sss: sealedText(),
     tin: sealedText(),
@@ -69,10 +62,6 @@ export type Employee = typeof employees.$inferSelect;
 
 export const employeeName = sql<string>`concat_ws(' ', ${employees.firstName}, ${employees.lastName}, ${employees.suffix})`;
 export const employeeSearchColumns = [employees.firstName, employees.lastName, employees.employeeNo];
-
-export const notGoneBy = (date: CalendarDate) => or(isNull(employees.separatedOn), gte(employees.separatedOn, date));
-/** Neither deactivated nor gone by that date. */
-export const isActiveOn = (date: CalendarDate) => and(eq(employees.archived, false), notGoneBy(date));
 
 /** For rows that are part of an employee's record, and go when it is deleted. */
 export const ownedByEmployee = () =>

@@ -2,6 +2,7 @@ import { boolean, decimal, mysqlTable } from 'drizzle-orm/mysql-core';
 import { calendarDate, code, flag, json, primaryId, recordColumns, uuid, words } from '@/server/db/columns';
 import { storedLeaveTerms } from '@/server/db/stored/leave';
 import { ownedByEmployee } from './employees';
+import { employments } from './employments';
 
 export const leaveTypes = mysqlTable('leave_types', {
   ...recordColumns(),
@@ -20,6 +21,9 @@ export type LeaveType = typeof leaveTypes.$inferSelect;
 export const leaveEntries = mysqlTable('leave_entries', {
   id: primaryId(),
   employeeId: ownedByEmployee(),
+  employmentId: uuid()
+    .notNull()
+    .references(() => employments.id, { onDelete: 'cascade' }),
   leaveTypeId: uuid()
     .notNull()
     .references(() => leaveTypes.id),

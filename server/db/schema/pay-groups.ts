@@ -30,6 +30,8 @@ export const payPeriods = mysqlTable(
     kind: code<RunKind>().notNull().default('regular'),
     /** 0 for a regular period. */
     runNumber: int().notNull().default(0),
+    /** The year whose 13th month a run pays. */
+    year: int(),
     /** Limits a special run to some of the group. */
     employeeIds: json(storedIds),
     start: calendarDate().notNull(),

@@ -6,6 +6,7 @@ import type { ADJUSTED_PAY } from '@/shared/api/adjustments';
 import type { DEDUCTION_STATUSES, DeductionKind, PAYMENT_SOURCES } from '@/shared/api/deductions';
 import type { DeMinimisKind, EarningKind } from '@/shared/api/earnings';
 import type { CutoffChoice } from '@/shared/pay-calendar';
+import { ofEmployer } from './company';
 import { employeeReference, ownedByEmployee } from './employees';
 import { requests } from './requests';
 
@@ -102,7 +103,8 @@ export const openingBalances = mysqlTable(
   {
     employeeId: ownedByEmployee(),
     year: int().notNull(),
+    employerId: ofEmployer(),
     balance: json(storedOpeningBalance).notNull(),
   },
-  (table) => [primaryKey({ columns: [table.employeeId, table.year] })],
+  (table) => [primaryKey({ columns: [table.employeeId, table.year, table.employerId] })],
 );

@@ -1,4 +1,4 @@
-import { char, index, mysqlTable, unique } from 'drizzle-orm/mysql-core';
+import { char, index, int, mysqlTable, unique } from 'drizzle-orm/mysql-core';
 import {
   calendarDate,
   centavos,
@@ -39,6 +39,10 @@ export const payslips = mysqlTable(
       .references(() => payPeriods.id, { onDelete: 'cascade' }),
     // No foreign key: its locks would hold up everyone's punches for as long as a cutoff is being written.
     employeeId: uuid().notNull(),
+    employmentId: uuid().notNull(),
+    employerId: uuid().notNull(),
+    /** Its place among the person's posted payslips. Two postings that start from the same one collide on it. */
+    serial: int(),
     kind: code<PayslipKind>().notNull(),
     periodEnd: calendarDate().notNull(),
     /** Tax follows this date. */
@@ -63,7 +67,8 @@ export const payslips = mysqlTable(
     digest: exactText().notNull(),
   },
   (table) => [
-    unique('payslips_once').on(table.payPeriodId, table.employeeId),
+    unique('payslips_once_each').on(table.payPeriodId, table.employeeId, table.employmentId),
+    unique('payslips_in_series').on(table.employeeId, table.serial),
     index('payslips_by_employee').on(table.employeeId, table.periodEnd),
   ],
 );

@@ -34,7 +34,7 @@ const monthSoFar = z.strictObject({
 
 const yearSoFar = yearToDate.extend({
   year: z.int(),
-  periods: z.int(),
+  periods: z.number(),
   benefits: centavos,
   averaged: z.boolean(),
   annualised: z.boolean(),

@@ -18,10 +18,14 @@ const paidSpan = dateRange.extend({
   period: dateRange,
   frequency: payFrequency,
   firstPeriodStart: calendarDate,
-  terms: workTerms,
   paid: payParts,
   closes: minute,
   ruleDifference: payParts.optional(),
 });
 
-export const storedPaidSpan = storedFormat('a paid span of days', paidSpan);
+/** Format 1 kept the employee's terms, which had no dates of their own. */
+export const storedSpanWithTerms = storedFormat('a paid span of days', paidSpan.extend({ terms: workTerms }));
+
+export const storedPaidSpan = storedSpanWithTerms.followedBy(paidSpan, ({ terms, ...span }) => span);
+
+export const storedDateRanges = storedFormat('a list of date ranges', z.array(dateRange));

@@ -26,6 +26,7 @@ const problemKind = z.enum([
   'long_gap',
   'not_employed',
   'unplanned_work',
+  'exempt_above_minimum',
 ]);
 
 const problemInWords = z.strictObject({

@@ -1,7 +1,8 @@
 import { eq, like } from 'drizzle-orm';
 import { newId } from '@/server/db/columns';
 import { employees } from '@/server/db/schema/employees';
-import { about, findEmployee, hasLeft } from '@/server/features/employees/lookup';
+import { startFirstEmployments } from '@/server/features/employees/hire';
+import { about, findEmployee, isGoneBy } from '@/server/features/employees/lookup';
 import { reviseEmployees } from '@/server/features/employees/revise';
 import { writeAuditEntry } from '@/server/services/audit';
 import { atomically, type Context, today } from '@/server/services/context';
@@ -27,12 +28,12 @@ export const appointAdministrator = (
     const [existing] = await db.select({ id: employees.id }).from(employees).where(eq(employees.email, person.email));
     const id = existing?.id ?? newId();
     if (existing) await reviseEmployees(db, [id], { role: 'admin', archived: false });
-    else
-      await db
-        .insert(employees)
-        .values({ ...person, id, role: 'admin', employeeNo: await freeAdminNumber(context), hiredOn: today(context) });
+    else {
+      await db.insert(employees).values({ ...person, id, role: 'admin', employeeNo: await freeAdminNumber(context) });
+      await startFirstEmployments(db, [{ id, hiredOn: today(context) }]);
+    }
     const admin = await findEmployee(db, id);
-    if (hasLeft(admin, today(context)))
+    if (await isGoneBy(db, id, today(context)))
       throw invalid({
         email: 'This person has left the company, so the admin area would not open for them. Use another address.',
       });

@@ -2,6 +2,7 @@ import { hash, randomBytes } from 'node:crypto';
 import { and, eq, gt } from 'drizzle-orm';
 import { devices, sessions } from '@/server/db/schema/accounts';
 import { type Employee, employees } from '@/server/db/schema/employees';
+import { lastDayEmployed } from '@/server/db/schema/employments';
 import { hasLeft, nameOf } from '@/server/features/employees/lookup';
 import type { Actor } from '@/server/http/handler';
 import { type Context, today } from '@/server/services/context';
@@ -33,7 +34,7 @@ export async function authenticate(context: Context, token: string): Promise<Act
       scope: sessions.scope,
       expiresAt: sessions.expiresAt,
       role: employees.role,
-      separatedOn: employees.separatedOn,
+      separatedOn: lastDayEmployed,
       device: { deviceId: devices.deviceId, browser: devices.browser },
     })
     .from(sessions)

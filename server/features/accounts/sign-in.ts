@@ -2,7 +2,7 @@ import { setTimeout as pause } from 'node:timers/promises';
 import { eq } from 'drizzle-orm';
 import { devices, sessions } from '@/server/db/schema/accounts';
 import type { Employee } from '@/server/db/schema/employees';
-import { about, findEmployee, hasLeft } from '@/server/features/employees/lookup';
+import { about, findEmployee, isGoneBy } from '@/server/features/employees/lookup';
 import { handle, handleInSteps, type Work } from '@/server/http/handler';
 import { type Context, today } from '@/server/services/context';
 import { sendCodeMail } from '@/server/services/mail-outbox';
@@ -49,8 +49,8 @@ async function mailCode(context: Context, login: string) {
   await sendCodeMail(context, { to: employee.email, subject: 'Your Tapat sign-in code', text });
 }
 
-const opensAdminArea = (context: Context, employee: Employee, code: OneTimeCode) =>
-  employee.role === 'admin' && code.purpose === 'sign_in' && !hasLeft(employee, today(context));
+const opensAdminArea = async (context: Context, employee: Employee, code: OneTimeCode) =>
+  employee.role === 'admin' && code.purpose === 'sign_in' && !(await isGoneBy(context.db, employee.id, today(context)));
 
 export const signInHandlers = [
   handleInSteps(authApi.requestCode, async ({ input }, commit) => {
@@ -60,7 +60,7 @@ export const signInHandlers = [
 
   handleCodeTry(authApi.checkCode, async (context) => {
     const { employee, code } = await acceptSignInCode(context, { spend: false });
-    return { opensAdminArea: opensAdminArea(context, employee, code) };
+    return { opensAdminArea: await opensAdminArea(context, employee, code) };
   }),
 
   handleCodeTry(authApi.verify, async (context) => {
@@ -70,7 +70,8 @@ export const signInHandlers = [
 
   handleCodeTry(authApi.verifyAdmin, async (context) => {
     const { employee, code } = await acceptSignInCode(context, { spend: true });
-    if (!opensAdminArea(context, employee, code)) throw forbidden('Only administrators can open the admin area.');
+    if (!(await opensAdminArea(context, employee, code)))
+      throw forbidden('Only administrators can open the admin area.');
     return startSession(context, employee, null);
   }),
 

@@ -2,7 +2,8 @@ import { and, count, desc, eq, inArray, isNotNull, isNull, not, type SQL } from 
 import { idBatches } from '@/server/db/id-batches';
 import { matching, readPage } from '@/server/db/paging';
 import { announcementReads as reads, announcements } from '@/server/db/schema/announcements';
-import { employeeName, employees, employeeSearchColumns, isActiveOn } from '@/server/db/schema/employees';
+import { employeeName, employees, employeeSearchColumns } from '@/server/db/schema/employees';
+import { isActiveOn } from '@/server/db/schema/employments';
 import { messages } from '@/server/db/schema/messages';
 import { BY_NAME } from '@/server/features/schedules/people';
 import { handle } from '@/server/http/handler';

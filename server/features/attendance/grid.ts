@@ -1,8 +1,9 @@
 import { and, eq, isNull } from 'drizzle-orm';
 import { employees } from '@/server/db/schema/employees';
+import { employedIn } from '@/server/db/schema/employments';
 import { type PayGroup, payGroups } from '@/server/db/schema/pay-groups';
 import { findPayGroup } from '@/server/features/pay-groups/periods';
-import { employedIn, matchingPeople } from '@/server/features/schedules/people';
+import { matchingPeople } from '@/server/features/schedules/people';
 import { cutoffHolding } from '@/server/features/time-records/cutoff';
 import { instantOrNull } from '@/server/features/time-records/present';
 import { handle } from '@/server/http/handler';

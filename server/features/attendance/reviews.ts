@@ -4,7 +4,6 @@ import { dayReviews } from '@/server/db/schema/day-reviews';
 import { employees } from '@/server/db/schema/employees';
 import { namesById } from '@/server/features/employees/lookup';
 import { byEmployee } from '@/server/features/employees/terms';
-import { scheduledColumns } from '@/server/features/schedules/people';
 import { loadAttendance } from '@/server/features/time-records/attendance';
 import { type AuditingContext, auditPeople } from '@/server/http/audit-people';
 import { handle } from '@/server/http/handler';
@@ -39,7 +38,7 @@ async function daysWithException({ db, clock }: Context, { days, exception }: Re
     throw invalid({ days: `Choose days that lie within ${LONGEST_RANGE_DAYS} days of each other.` });
   const asked = byEmployee(days);
   const people = await db
-    .select(scheduledColumns)
+    .select({ id: employees.id })
     .from(employees)
     .where(inArray(employees.id, [...asked.keys()]));
   const attendance = await loadAttendance(db, people, range, minuteOf(clock.now()));

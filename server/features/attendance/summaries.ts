@@ -5,7 +5,6 @@ import { withoutIndex } from '@/server/db/paging';
 import { attendanceSummaries as summaries, factRevisions } from '@/server/db/schema/attendance';
 import { employees } from '@/server/db/schema/employees';
 import { transaction } from '@/server/db/transaction';
-import { scheduledColumns } from '@/server/features/schedules/people';
 import { loadAttendanceFacts } from '@/server/features/time-records/attendance';
 import { type AttendanceFacts, computeAttendance } from '@/server/rules/attendance/attendance';
 import { countDaysToAttend } from '@/server/rules/attendance/attention';
@@ -71,7 +70,7 @@ async function renew(db: Db, ids: string[], { start, end }: DateRange, now: Minu
   const reads = batchesOf(ids.toSorted(), BATCH_ROWS).map((some) => async () => {
     // The revision is read before the facts, so a change that races this leaves the summary out of date, not wrong.
     const people = await db
-      .select({ ...scheduledColumns, revision: revisionNow })
+      .select({ id: employees.id, revision: revisionNow })
       .from(employees)
       .leftJoin(factRevisions, ofEmployee)
       .where(inArray(employees.id, some))

@@ -10,6 +10,7 @@ import {
   ROLES,
   WEEKDAY_NAMES,
 } from '@/shared/api/employees';
+import { MINIMUM_WAGE_OVERRULINGS, TERMS } from '@/shared/api/employments';
 import { FACE_CHECKS } from '@/shared/api/face-check';
 import { CSV_CONTENTS } from '@/shared/api/file-settings';
 import { HOLIDAY_TYPES } from '@/shared/api/holidays';
@@ -21,6 +22,7 @@ import { PERIOD_STATUSES } from '@/shared/api/pay-groups';
 import { RUN_KINDS } from '@/shared/api/payslips';
 import { PUNCH_SOURCES, PUNCH_STATUSES, PUNCH_TYPES, REJECT_REASONS } from '@/shared/api/punches';
 import { HALVES, REQUEST_STATUSES, REQUEST_TYPES } from '@/shared/api/requests';
+import { DAY_DECISIONS, EXCEPTIONS } from '@/shared/api/time-records';
 import { CUTOFF_CHOICES, FREQUENCIES } from '@/shared/pay-calendar';
 import { SPREADSHEET_FORMATS } from '@/shared/spreadsheet-formats';
 
@@ -73,9 +75,11 @@ export const CODE_FIELDS: Record<string, Labels> = {
   action: {},
   check: FACE_CHECKS,
   contributionsOn: CUTOFF_CHOICES,
+  decision: DAY_DECISIONS,
   deMinimis: DE_MINIMIS_KINDS,
   earningKind: EARNING_KINDS,
   employmentStatus: EMPLOYMENT_STATUSES,
+  exception: EXCEPTIONS,
   format: SPREADSHEET_FORMATS,
   frequency: FREQUENCIES,
   grant: LEAVE_GRANTS,
@@ -83,6 +87,7 @@ export const CODE_FIELDS: Record<string, Labels> = {
   holds: CSV_CONTENTS,
   kind: { ...EARNING_KINDS, ...DEDUCTION_KINDS, ...LAW_KINDS, ...RATE_KINDS, ...IMPORT_KINDS, ...RUN_KINDS },
   leavingReason: LEAVING_REASONS,
+  minimumWage: MINIMUM_WAGE_OVERRULINGS,
   part: ADJUSTED_PAY,
   payMethod: PAY_METHODS,
   rateKind: RATE_KINDS,
@@ -96,6 +101,7 @@ export const CODE_FIELDS: Record<string, Labels> = {
   source: PUNCH_SOURCES,
   status: { ...DEDUCTION_STATUSES, ...PERIOD_STATUSES, ...PUNCH_STATUSES, ...REQUEST_STATUSES },
   takenOn: CUTOFF_CHOICES,
+  term: TERMS,
   type: { ...HOLIDAY_TYPES, ...PUNCH_TYPES, ...REQUEST_TYPES },
   wageRegion: WAGE_REGIONS,
   weekEndsOn: WEEKDAY_NAMES,

@@ -2,7 +2,9 @@ import { and, eq } from 'drizzle-orm';
 import { newId } from '@/server/db/columns';
 import type { Db } from '@/server/db/connection';
 import { employers, FIRST_EMPLOYER_ID } from '@/server/db/schema/company';
+import { employments } from '@/server/db/schema/employments';
 import { payGroups } from '@/server/db/schema/pay-groups';
+import { openingBalances } from '@/server/db/schema/pay-items';
 import { handle } from '@/server/http/handler';
 import { refuseIfInUse } from '@/server/http/references';
 import { saveNextVersion } from '@/server/http/versioned-settings';
@@ -50,7 +52,11 @@ export const employerHandlers = [
 
   handle(employerApi.remove, async ({ db, input: { id }, audit }) => {
     const before = await lockSister(db, id);
-    await refuseIfInUse(db, id, before.name, [[payGroups.employerId, 'pay group']]);
+    await refuseIfInUse(db, id, before.name, [
+      [payGroups.employerId, 'pay group'],
+      [employments.employerId, 'employment'],
+      [openingBalances.employerId, 'opening balance'],
+    ]);
     await db.delete(employers).where(eq(employers.id, id));
     audit({ subject: before.name, before, after: undefined });
   }),

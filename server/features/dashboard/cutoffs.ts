@@ -1,6 +1,7 @@
-import { and, eq, lt, ne, notInArray } from 'drizzle-orm';
+import { and, eq, ne, notInArray } from 'drizzle-orm';
 import type { Db } from '@/server/db/connection';
-import { employees, isActiveOn } from '@/server/db/schema/employees';
+import { employees } from '@/server/db/schema/employees';
+import { employedIn, isActiveOn } from '@/server/db/schema/employments';
 import { isRegularPeriod, type PayGroup, payGroups, type PayPeriod, payPeriods } from '@/server/db/schema/pay-groups';
 import { openingBalances } from '@/server/db/schema/pay-items';
 import { isPending, requests } from '@/server/db/schema/requests';
@@ -18,12 +19,12 @@ function countWithoutOpeningBalances(db: Db, group: PayGroup, { start, payDate }
   const entered = db
     .select({ id: openingBalances.employeeId })
     .from(openingBalances)
-    .where(eq(openingBalances.year, year));
+    .where(and(eq(openingBalances.year, year), eq(openingBalances.employerId, group.employerId)));
   return db.$count(
     employees,
     and(
       eq(employees.payGroupId, group.id),
-      lt(employees.hiredOn, start),
+      employedIn({ start: addDays(start, -1), end: addDays(start, -1) }),
       isActiveOn(start),
       notInArray(employees.id, entered),
     ),

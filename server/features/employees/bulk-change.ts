@@ -1,23 +1,23 @@
 import { insertAll } from '@/server/db/bulk';
 import type { Db } from '@/server/db/connection';
-import { employeeRates, employees, employeeSchedules } from '@/server/db/schema/employees';
+import { employeeRates, employeeSchedules } from '@/server/db/schema/employees';
 import { handle } from '@/server/http/handler';
 import { refuseMissingReferences } from '@/server/http/references';
 import { Exact } from '@/server/rules/exact';
 import { writeAuditEntries } from '@/server/services/audit';
 import { type Context, today } from '@/server/services/context';
-import { markFactsChanged } from '@/server/services/fact-changes';
 import { USUAL_REST_DAYS } from '@/shared/api/employees';
+import { DEFAULT_TERMS } from '@/shared/api/employments';
 import { type BulkChange, workforceApi } from '@/shared/api/workforce';
-import { addDays, type CalendarDate, earlierOf, inForceOn, laterOf } from '@/shared/calendar';
+import { addDays, type CalendarDate, inForceOn, laterOf } from '@/shared/calendar';
 import { idsOf } from '@/shared/collections';
 import { ApiError } from '@/shared/contract/api-error';
 import { countOf } from '@/shared/format';
 import { aboutAll, type ChosenPerson, lockChosenPeople } from './chosen-people';
-import { refuseArchivedPayGroup } from './consequences';
 import { reviseEmployees } from './revise';
 import { setOffices, startTerms } from './save-terms';
 import { loadTerms } from './terms';
+import { changedTerms, changeTerms, findOpenPayGroup } from './write-terms';
 
 type DatedChange = Omit<BulkChange, 'people'> & { effectiveFrom: CalendarDate };
 
@@ -64,8 +64,10 @@ function carriedForward({ old: { schedule: old }, schedule, laterSchedules }: Pl
     }));
 }
 
-async function saveChange(context: Context, plans: Plan[], { officeIds, payGroupId, effectiveFrom }: DatedChange) {
+async function saveChange(context: Context, plans: Plan[], change: Omit<BulkChange, 'people'>) {
   const { db } = context;
+  const { officeIds, payGroupId } = change;
+  const effectiveFrom = change.effectiveFrom ?? today(context);
   const ids = plans.map(({ person }) => person.id);
   const rates = plans.flatMap(({ person, old, rate: terms }) => (terms ? { person, terms, isFirst: !old.rate } : []));
   const schedules = plans.flatMap(({ person, old, schedule: terms }) =>
@@ -79,9 +81,14 @@ async function saveChange(context: Context, plans: Plan[], { officeIds, payGroup
     plans.flatMap((plan) => carriedForward(plan, today(context))),
     { overwrite: [employeeSchedules.shiftId, employeeSchedules.restDays] },
   );
-  if (officeIds.length) await setOffices(context, ids, officeIds, effectiveFrom);
-  if (payGroupId) await markFactsChanged(db, ids, earlierOf(effectiveFrom, today(context)));
-  await reviseEmployees(db, ids, payGroupId ? { payGroupId } : {});
+  if (officeIds.length) await setOffices(db, ids, officeIds);
+  const changes = changedTerms({ officeIds, payGroupId }, DEFAULT_TERMS);
+  await changeTerms(
+    context,
+    ids.map((id) => ({ id, changes })),
+    change.effectiveFrom,
+  );
+  await reviseEmployees(db, ids);
 }
 
 function describeForAudit(
@@ -115,12 +122,11 @@ export const bulkChangeHandler = handle(workforceApi.change, async (context) => 
   if (!(changesSchedule(change) || officeIds.length || payGroupId || rate || raisePercent))
     throw new ApiError(422, 'invalid', 'Choose at least one thing to change.');
   await refuseMissingReferences(db, employeeSchedules, { shiftId });
-  await refuseMissingReferences(db, employees, { payGroupId });
-  if (payGroupId) await refuseArchivedPayGroup(db, payGroupId);
+  if (payGroupId) await findOpenPayGroup(db, payGroupId);
 
   const chosen = await lockChosenPeople(context, people);
   const plans = await planChange(db, chosen, change);
-  await saveChange(context, plans, change);
+  await saveChange(context, plans, asked);
 
   // Each person's own history shows what they had before.
   const action = 'Change employee in bulk';

@@ -1,15 +1,18 @@
 import { and, eq } from 'drizzle-orm';
 import { employeeName, employees } from '@/server/db/schema/employees';
-import type { Context } from '@/server/services/context';
+import { employmentOn } from '@/server/rules/employment';
+import { type Context, today } from '@/server/services/context';
 import type { ChosenPeople } from '@/shared/api/workforce';
+import { idsOf } from '@/shared/collections';
 import { conflict } from '@/shared/contract/api-error';
 import { countOf } from '@/shared/format';
 import { employeesMatching } from './filters';
+import { loadEmployments } from './history';
 
 export async function lockChosenPeople(context: Context, chosen: ChosenPeople) {
-  const { id, firstName, email, hiredOn, separatedOn, payGroupId } = employees;
+  const { id, firstName, email, payGroupId } = employees;
   const people = await context.db
-    .select({ id, name: employeeName, firstName, email, hiredOn, separatedOn, payGroupId })
+    .select({ id, name: employeeName, firstName, email, payGroupId })
     .from(employees)
     .where(and(eq(employees.archived, false), ...employeesMatching(chosen, context)))
     .orderBy(id)
@@ -19,7 +22,11 @@ export async function lockChosenPeople(context: Context, chosen: ChosenPeople) {
       'list_changed',
       `You chose ${countOf(chosen.count, 'person', 'people')}, but the list now has ${people.length}. Reload it and choose again.`,
     );
-  return people;
+  const employed = await loadEmployments(context.db, idsOf(people));
+  return people.map((person) => {
+    const { hiredOn, separatedOn } = employmentOn(employed.get(person.id)!, today(context));
+    return { ...person, hiredOn, separatedOn };
+  });
 }
 export type ChosenPerson = Awaited<ReturnType<typeof lockChosenPeople>>[number];
 

@@ -1,32 +1,24 @@
-import { and, eq, isNotNull, isNull, or } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, isNull, or } from 'drizzle-orm';
 import type { Db } from '@/server/db/connection';
 import { oneTimeCodes, sessions } from '@/server/db/schema/accounts';
 import { type Employee, employees } from '@/server/db/schema/employees';
+import { employments } from '@/server/db/schema/employments';
 import { messages } from '@/server/db/schema/messages';
 import { approvalChains as chains, isPending, requests } from '@/server/db/schema/requests';
-import { findPayGroup } from '@/server/features/pay-groups/periods';
-import { type Context, today } from '@/server/services/context';
-import { markFactsChanged } from '@/server/services/fact-changes';
+import type { Context } from '@/server/services/context';
+import { idsOf } from '@/shared/collections';
 import { conflict, invalid } from '@/shared/contract/api-error';
 import { tellOfSensitiveChanges } from './notices';
 
-const UNDATED_PAY_FIELDS = ['payGroupId', 'daysPerYear', 'minimumWageEarner', 'overtimeExempt', 'punchExempt'] as const;
-
-async function keepOneAdministrator(db: Db) {
+export async function keepOneAdministrator(db: Db) {
   // A locking read, so that two administrators can't remove each other at the same moment.
-  const remaining = await db
+  const administrators = await db
     .select({ id: employees.id })
     .from(employees)
-    .where(
-      and(
-        eq(employees.role, 'admin'),
-        eq(employees.archived, false),
-        isNull(employees.separatedOn),
-        isNotNull(employees.email),
-      ),
-    )
+    .where(and(eq(employees.role, 'admin'), eq(employees.archived, false), isNotNull(employees.email)))
     .for('update');
-  if (!remaining.length)
+  const staying = and(inArray(employments.employeeId, idsOf(administrators)), isNull(employments.separatedOn));
+  if (!(await db.$count(employments, staying)))
     throw conflict(
       'last_administrator',
       'This is the last administrator. Appoint another, with an e-mail address, first.',
@@ -46,12 +38,6 @@ async function keepNamedApprover(db: Db, id: string) {
     throw invalid({ isApprover: 'Requests still wait for them. Have those decided or reassigned first.' });
 }
 
-/** An archived group opens no periods. */
-export async function refuseArchivedPayGroup(db: Db, id: string) {
-  const { name, archived } = await findPayGroup(db, id);
-  if (archived) throw invalid({ payGroupId: `${name} is archived, and pays nobody. Choose another, or restore it.` });
-}
-
 /** Codes went to the old address, and sessions were opened for the old role. */
 export async function endLostAccess(db: Db, before: Employee, after: Employee) {
   if (after.email !== before.email) await db.delete(oneTimeCodes).where(eq(oneTimeCodes.employeeId, after.id));
@@ -60,22 +46,12 @@ export async function endLostAccess(db: Db, before: Employee, after: Employee) {
     await db.delete(sessions).where(and(eq(sessions.employeeId, after.id), eq(sessions.scope, 'admin')));
 }
 
-async function markPayChanged(context: Context, before: Employee, after: Employee) {
-  const changed = (field: keyof Employee) => before[field] !== after[field];
-  const dates = (['hiredOn', 'separatedOn'] as const).filter(changed).flatMap((field) => [before[field], after[field]]);
-  if (UNDATED_PAY_FIELDS.some(changed)) dates.push(today(context));
-  const [earliest] = dates.filter((date) => date !== null).sort();
-  if (earliest) await markFactsChanged(context.db, [after.id], earliest);
-}
-
 /** All that a change to an employee's own row brings with it. It undoes the change by throwing. */
 export async function followEmployeeChange(
   context: Context,
   { before, after }: { before?: Employee; after?: Employee },
 ) {
   const { db } = context;
-  const joinsGroup = after?.payGroupId !== before?.payGroupId || (before?.separatedOn && !after?.separatedOn);
-  if (after?.payGroupId && joinsGroup) await refuseArchivedPayGroup(db, after.payGroupId);
   if (!before) return;
   if (before.role === 'admin') await keepOneAdministrator(db);
   if (!after) {
@@ -85,6 +61,5 @@ export async function followEmployeeChange(
   }
   if (before.isApprover && !after.isApprover) await keepNamedApprover(db, after.id);
   await endLostAccess(db, before, after);
-  await markPayChanged(context, before, after);
   await tellOfSensitiveChanges(context, [{ before, after }]);
 }

@@ -7,6 +7,7 @@ import { markFactsChanged } from '@/server/services/fact-changes';
 import { rateApi, scheduleApi } from '@/shared/api/employees';
 import { type CalendarDate, earlierOf, inForceOn } from '@/shared/calendar';
 import { conflict, invalid, notFound } from '@/shared/contract/api-error';
+import { loadEmployments } from './history';
 import { about, findEmployee } from './lookup';
 import { reviseEmployees } from './revise';
 import type { DatedTable } from './save-terms';
@@ -39,7 +40,8 @@ async function editHistory(
   const earliest = dates.reduce(earlierOf);
   // The first entry also covers the days before it.
   const touchesFirst = entries.every(({ from }) => earliest <= from);
-  await markFactsChanged(db, [id], touchesFirst ? earlierOf(earliest, employee.hiredOn) : earliest);
+  const { hiredOn } = (await loadEmployments(db, [id])).get(id)![0]!;
+  await markFactsChanged(db, [id], touchesFirst ? earlierOf(earliest, hiredOn) : earliest);
   await reviseEmployees(db, [id]);
   audit({ ...about(employee), before: inForceOn(entries, removedOn ?? earliest), after: added });
 }

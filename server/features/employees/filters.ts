@@ -8,12 +8,13 @@ import {
   employees,
   employeeSchedules,
   employeeSearchColumns,
-  isActiveOn,
 } from '@/server/db/schema/employees';
+import { hasTermOn, isActiveOn } from '@/server/db/schema/employments';
 import { facePolicies } from '@/server/db/schema/face-checks';
 import { type Context, today } from '@/server/services/context';
 import { type Need, NEEDS } from '@/shared/api/employees';
 import type { ChosenPeople } from '@/shared/api/workforce';
+import type { CalendarDate } from '@/shared/calendar';
 import { codesOf } from '@/shared/collections';
 
 // Neither subquery names the outer row, so the database can run it once for everyone.
@@ -22,10 +23,8 @@ const has = (owner: MySqlColumn, condition: SQL = sql`true`) =>
 const lacks = (owner: MySqlColumn) =>
   sql`${employees.id} in (select ${employees.id} from ${employees}
     left join ${owner.table} on ${owner} = ${employees.id} where ${owner} is null)`;
-const takesSelfies = and(
-  eq(employees.punchExempt, false),
-  not(has(facePolicies.employeeId, eq(facePolicies.check, 'exempt'))),
-);
+const takesSelfiesOn = (date: CalendarDate) =>
+  and(not(hasTermOn('punchExempt', date)), not(has(facePolicies.employeeId, eq(facePolicies.check, 'exempt'))));
 
 /** The needs that a row in another table meets. */
 const KEPT_APART = {
@@ -34,12 +33,12 @@ const KEPT_APART = {
   office: employeeOffices.employeeId,
 };
 
-const HAS_NEED: Record<Need, SQL | undefined> = {
+const needsOn = (date: CalendarDate): Record<Need, SQL | undefined> => ({
   pay_group: isNull(employees.payGroupId),
   rate: not(has(KEPT_APART.rate)),
   shift: not(has(KEPT_APART.shift)),
   office: not(has(KEPT_APART.office)),
-  face: and(eq(employees.faceEnrolled, false), takesSelfies),
+  face: and(eq(employees.faceEnrolled, false), takesSelfiesOn(date)),
   device_release: has(devices.employeeId, isNotNull(devices.releaseAskedAt)),
   bank_account: and(ne(employees.payMethod, 'cash'), isNull(employees.bankAccount)),
   government_numbers: or(...[employees.sss, employees.philhealth, employees.hdmf, employees.tin].map(isNull)),
@@ -50,7 +49,7 @@ const HAS_NEED: Record<Need, SQL | undefined> = {
     ne(employees.role, 'admin'),
     lacks(devices.employeeId),
   ),
-};
+});
 
 /** Everyone who works here now. An administrator with no pay group and no rate is taken for an outside one. */
 const isStaff = (context: Context) =>
@@ -63,9 +62,10 @@ const isStaff = (context: Context) =>
 export async function countNeeds(context: Context, among?: SQL) {
   const { db } = context;
   const staff = and(withoutIndex(isStaff(context)), among);
+  const hasNeed = needsOn(today(context));
   const sums = codesOf(NEEDS)
     .filter((need) => !(need in KEPT_APART))
-    .map((need) => [need, sql`coalesce(sum(${HAS_NEED[need]}), 0)`.mapWith(Number)] as const);
+    .map((need) => [need, sql`coalesce(sum(${hasNeed[need]}), 0)`.mapWith(Number)] as const);
   // For a whole company, a join of its own is much faster than a subquery inside a sum.
   const countLacking = async (need: keyof typeof KEPT_APART) => {
     const owner = KEPT_APART[need];
@@ -93,7 +93,7 @@ export const employeesMatching = (filters: Omit<ChosenPeople, 'count'>, context:
   equalsIfGiven(employees.employmentStatus, filters.employmentStatus),
   equalsIfGiven(employees.faceEnrolled, filters.faceEnrolled),
   filters.officeId ? has(employeeOffices.employeeId, eq(employeeOffices.officeId, filters.officeId)) : undefined,
-  filters.needs && withoutIndex(and(isStaff(context), HAS_NEED[filters.needs])),
+  filters.needs && withoutIndex(and(isStaff(context), needsOn(today(context))[filters.needs])),
   filters.only && inArray(employees.id, filters.only),
   filters.except && notInArray(employees.id, filters.except),
 ];

@@ -6,10 +6,12 @@ import { workforceApi } from '@/shared/api/workforce';
 import { codesOf } from '@/shared/collections';
 import { bulkChangeHandler } from './bulk-change';
 import { datedTermHandlers } from './dated-terms';
+import { employmentHandlers } from './employments';
 import { countNeeds } from './filters';
+import { followPlannedTerms } from './follow-history';
 import { invitationHandler } from './invitations';
 import { employeeHandlers } from './records';
-import { separationHandler } from './separation';
+import { termHandlers } from './term-entries';
 
 export const employeesFeature: Feature = {
   handlers: [
@@ -17,7 +19,8 @@ export const employeesFeature: Feature = {
     ...datedTermHandlers,
     bulkChangeHandler,
     invitationHandler,
-    separationHandler,
+    ...employmentHandlers,
+    ...termHandlers,
     handle(workforceApi.departments, async ({ db }) => {
       const rows = await db
         .selectDistinct({ name: employees.department })
@@ -31,4 +34,5 @@ export const employeesFeature: Feature = {
       return codesOf(NEEDS).filter((need) => needs[need]);
     }),
   ],
+  jobs: [followPlannedTerms],
 };

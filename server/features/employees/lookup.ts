@@ -1,16 +1,21 @@
-import { eq, inArray, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, lt, type SQL } from 'drizzle-orm';
 import type { MySqlColumn } from 'drizzle-orm/mysql-core';
 import type { Db } from '@/server/db/connection';
 import { matching } from '@/server/db/paging';
 import { type Employee, employeeName, employees, employeeSearchColumns } from '@/server/db/schema/employees';
+import { lastDayEmployed } from '@/server/db/schema/employments';
+import type { Employment } from '@/server/rules/employment';
 import type { CalendarDate } from '@/shared/calendar';
 import { notFound } from '@/shared/contract/api-error';
 
 export const nameOf = ({ firstName, lastName, suffix }: Pick<Employee, 'firstName' | 'lastName' | 'suffix'>) =>
   [firstName, lastName, suffix].filter(Boolean).join(' ');
 
-export const hasLeft = ({ separatedOn }: Pick<Employee, 'separatedOn'>, date: CalendarDate) =>
+export const hasLeft = ({ separatedOn }: Pick<Employment, 'separatedOn'>, date: CalendarDate) =>
   separatedOn !== null && separatedOn < date;
+
+export const isGoneBy = async (db: Db, id: string, date: CalendarDate) =>
+  (await db.$count(employees, and(eq(employees.id, id), lt(lastDayEmployed, date)))) > 0;
 
 /** With `lock`, writes that must not race each other for this employee take turns. */
 export async function findEmployee(db: Db, id: string, { lock = false } = {}): Promise<Employee> {

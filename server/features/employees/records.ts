@@ -10,7 +10,7 @@ import { employeeApi } from '@/shared/api/employees';
 import { followEmployeeChange } from './consequences';
 import { employeesMatching } from './filters';
 import { nameOf } from './lookup';
-import { saveFormTerms } from './save-terms';
+import { saveForm } from './save-form';
 import { withTermsOn } from './terms';
 
 export const employeeHandlers = recordHandlers(employeeApi, {
@@ -43,8 +43,7 @@ export const employeeHandlers = recordHandlers(employeeApi, {
     [approvalChains.tier2ApproverId, 'chain as Tier 2', 'chains as Tier 2'],
     [auditEntries.actorId, 'change in the audit log', 'changes in the audit log'],
   ],
-  toColumns: (_context, { separatedOn }) => (separatedOn ? {} : { leavingReason: null }),
-  saveRelated: saveFormTerms,
+  saveRelated: saveForm,
   present: (context, people) => withTermsOn(context.db, people, today(context)),
   onChange: followEmployeeChange,
 });

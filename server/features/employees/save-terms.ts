@@ -1,20 +1,26 @@
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
 import { insertAll } from '@/server/db/bulk';
 import type { Db } from '@/server/db/connection';
-import { type Employee, employeeOffices, employeeRates, employeeSchedules } from '@/server/db/schema/employees';
+import { employeeOffices, employeeRates, employeeSchedules } from '@/server/db/schema/employees';
 import { refuseUnknownOffices } from '@/server/features/offices/lookup';
 import { refuseMissingReferences } from '@/server/http/references';
 import { type Context, today } from '@/server/services/context';
 import { markFactsChanged } from '@/server/services/fact-changes';
 import { type EmployeeFields, whyRateIsUnpaid } from '@/shared/api/employees';
+import { type Term, TERMS } from '@/shared/api/employments';
 import { type CalendarDate, earlierOf, laterOf } from '@/shared/calendar';
 import { groupBy } from '@/shared/collections';
 import { invalid } from '@/shared/contract/api-error';
 import { formatDate } from '@/shared/format';
-import { withTermsOn } from './terms';
+import type { EmployeeWithTerms, InForceSince } from './terms';
+import { changedTerms, changeTerms, type TermFields } from './write-terms';
 
 export type DatedTable = typeof employeeRates | typeof employeeSchedules;
-type Person = Pick<Employee, 'id' | 'hiredOn'>;
+/** With the hire date of the employment whose terms change. */
+interface Person {
+  id: string;
+  hiredOn: CalendarDate;
+}
 
 interface NewTerms<Table extends DatedTable> {
   person: Person;
@@ -43,31 +49,20 @@ export async function startTerms<Table extends DatedTable>(
 
 /** A form or a masterlist gives today's terms, so they can't start before the ones now in force did. */
 export function whyTooEarly(
-  noun: 'rate' | 'schedule',
+  name: Term | 'rate' | 'schedule',
   date: CalendarDate,
-  { hiredOn, inForceSince }: { hiredOn: CalendarDate; inForceSince: Record<typeof noun, CalendarDate | undefined> },
+  { inForceSince }: { inForceSince: InForceSince },
 ) {
-  const since = inForceSince[noun];
-  return since && since > laterOf(date, hiredOn)
-    ? `Their ${noun} last changed on ${formatDate(since)}. Choose that day or a later one, or use New ${noun} on their page.`
-    : undefined;
+  const since = inForceSince[name];
+  if (!since || since <= laterOf(date, inForceSince.employment)) return undefined;
+  const advice = `last changed on ${formatDate(since)}. Choose that day or a later one`;
+  return name === 'rate' || name === 'schedule'
+    ? `Their ${name} ${advice}, or use New ${name} on their page.`
+    : `Their ${TERMS[name].toLowerCase()} ${advice}.`;
 }
 
-/** The first rate and schedule follow a hire date that is corrected to an earlier day. */
-export async function followEarlierHire(db: Db, before: Person, { id, hiredOn }: Person) {
-  if (hiredOn >= before.hiredOn) return;
-  for (const table of [employeeRates, employeeSchedules])
-    await db
-      .update(table)
-      .set({ from: sql`least(${table.from}, ${hiredOn})` })
-      .where(eq(table.employeeId, id))
-      .orderBy(table.from)
-      .limit(1);
-}
-
-/** Offices carry no date, so a change that is dated later still holds from today. */
-export async function setOffices(context: Context, ids: string[], chosen: string[], date: CalendarDate) {
-  const { db } = context;
+/** Where someone can clock in has no date. Which of these is their home office is a dated term. */
+export async function setOffices(db: Db, ids: string[], chosen: string[]) {
   const officeIds = [...new Set(chosen)];
   await refuseUnknownOffices(db, officeIds);
   await db.delete(employeeOffices).where(inArray(employeeOffices.employeeId, ids));
@@ -76,36 +71,42 @@ export async function setOffices(context: Context, ids: string[], chosen: string
     employeeOffices,
     ids.flatMap((employeeId) => officeIds.map((officeId, position) => ({ employeeId, officeId, position }))),
   );
-  // The home office decides which local holidays count.
-  await markFactsChanged(db, ids, earlierOf(date, today(context)));
 }
 
-/** Stores what the employee form holds beyond the employee's own row. */
-export async function saveFormTerms(context: Context, person: Employee, fields: EmployeeFields, before?: Employee) {
+export type WantedTerms = TermFields &
+  Pick<EmployeeFields, 'payGroupId' | 'rate' | 'rateKind' | 'shiftId' | 'restDays' | 'officeIds'>;
+
+/** Starts whatever differs from the terms that HR was shown. */
+export async function saveChangedTerms(
+  context: Context,
+  shown: EmployeeWithTerms,
+  wanted: WantedTerms,
+  effectiveFrom: CalendarDate | null,
+) {
   const { db } = context;
-  const { rate, rateKind, shiftId, restDays, officeIds } = fields;
-  const date = fields.effectiveFrom ?? today(context);
-  if (before) await followEarlierHire(db, before, person);
-  const current = (await withTermsOn(db, [person], today(context)))[0]!;
-  const unpaid = whyRateIsUnpaid(fields, current);
+  const { rate, rateKind, shiftId, restDays, officeIds } = wanted;
+  const person = { id: shown.id, hiredOn: shown.inForceSince.employment };
+  const date = effectiveFrom ?? today(context);
+  const changes = changedTerms(wanted, shown);
+  const unpaid = whyRateIsUnpaid(wanted, shown);
   if (unpaid) throw invalid({ payGroupId: unpaid });
-  function refuseIfTooEarly(noun: 'rate' | 'schedule') {
-    const why = whyTooEarly(noun, date, current);
+  function refuseIfTooEarly(name: Term | 'rate' | 'schedule') {
+    const why = whyTooEarly(name, date, shown);
     if (why) throw invalid({ effectiveFrom: why });
   }
 
-  if (officeIds.join() !== current.officeIds.join()) await setOffices(context, [person.id], officeIds, date);
-  if (rate && (rate !== current.rate || rateKind !== current.rateKind)) {
+  if (officeIds.join() !== shown.officeIds.join()) await setOffices(db, [person.id], officeIds);
+  if (rate && (rate !== shown.rate || rateKind !== shown.rateKind)) {
     refuseIfTooEarly('rate');
     await startTerms(db, employeeRates, date, [
-      { person, isFirst: !current.rate, terms: { kind: rateKind, amount: rate } },
+      { person, isFirst: !shown.rate, terms: { kind: rateKind, amount: rate } },
     ]);
   }
-  if (shiftId && (shiftId !== current.shiftId || restDays.toSorted().join() !== current.restDays.toSorted().join())) {
+  if (shiftId && (shiftId !== shown.shiftId || restDays.toSorted().join() !== shown.restDays.toSorted().join())) {
     refuseIfTooEarly('schedule');
     await refuseMissingReferences(db, employeeSchedules, { shiftId });
-    await startTerms(db, employeeSchedules, date, [
-      { person, isFirst: !current.shiftId, terms: { shiftId, restDays } },
-    ]);
+    await startTerms(db, employeeSchedules, date, [{ person, isFirst: !shown.shiftId, terms: { shiftId, restDays } }]);
   }
+  if (effectiveFrom) for (const { term } of changes) refuseIfTooEarly(term);
+  await changeTerms(context, [{ id: person.id, changes }], effectiveFrom);
 }

@@ -1,10 +1,18 @@
 import { inArray } from 'drizzle-orm';
 import type { Db } from '@/server/db/connection';
 import { type Employee, employeeOffices, employeeRates, employeeSchedules } from '@/server/db/schema/employees';
+import { termOn } from '@/server/rules/employee-terms';
+import { employmentOn } from '@/server/rules/employment';
+import { overrulingOn } from '@/server/rules/pay/minimum-wage';
+import type { Rate } from '@/server/rules/pay/types';
 import { USUAL_REST_DAYS } from '@/shared/api/employees';
-import { type CalendarDate, inForceOn } from '@/shared/calendar';
+import type { Term } from '@/shared/api/employments';
+import { type CalendarDate, inForceOn, laterOf } from '@/shared/calendar';
 import { groupBy, idsOf } from '@/shared/collections';
+import { type History, loadHistories, shownDayOf } from './history';
 import { nameOf } from './lookup';
+
+export type InForceSince = { employment: CalendarDate } & Partial<Record<Term | 'rate' | 'schedule', CalendarDate>>;
 
 export const byEmployee = <Row extends { employeeId: string }>(rows: Row[]) => groupBy(rows, (row) => row.employeeId);
 
@@ -46,21 +54,47 @@ export async function loadTerms(db: Db, ids: string[]) {
   });
 }
 
-/** Employees with their offices, and with the rate and schedule in force on a date. */
+function shownTerms(history: History, rates: Rate[], day: { date: CalendarDate; restDaysPerWeek: number }) {
+  const valueOf = <Name extends Term>(term: Name) => termOn(history.terms, term, day.date);
+  return {
+    payGroupId: valueOf('payGroupId'),
+    department: valueOf('department'),
+    daysPerYear: valueOf('daysPerYear'),
+    overtimeExempt: valueOf('overtimeExempt'),
+    punchExempt: valueOf('punchExempt'),
+    minimumWageEarner: overrulingOn(history.terms, rates, day)?.value === 'exempt',
+  };
+}
+
+/** Employees as their form shows them: with their latest employment, their offices and the terms in force on a date. */
 export async function withTermsOn(db: Db, people: Employee[], date: CalendarDate) {
-  const termsOf = await loadTerms(db, idsOf(people));
+  const [termsOf, historyOf] = await Promise.all([loadTerms(db, idsOf(people)), loadHistories(db, idsOf(people))]);
   return people.map((employee) => {
     const { rates, schedules, officeIds } = termsOf(employee.id);
-    const [rate, schedule] = [inForceOn(rates, date), inForceOn(schedules, date)];
+    const history = historyOf(employee.id);
+    const { hiredOn, separatedOn, leavingReason } = history.employments.at(-1)!;
+    const current = employmentOn(history.employments, date);
+    const rate = inForceOn(rates, laterOf(date, current.hiredOn));
+    const schedule = inForceOn(schedules, laterOf(date, current.hiredOn));
+    const restDays = schedule?.restDays ?? USUAL_REST_DAYS;
+    const shownDay = shownDayOf(history, date);
+    const inForceSince: InForceSince = { employment: current.hiredOn, rate: rate?.from, schedule: schedule?.from };
+    for (const { term, from } of history.terms) if (from <= shownDay) inForceSince[term] = from;
     return {
       ...employee,
+      ...shownTerms(history, rates, { date: shownDay, restDaysPerWeek: restDays.length }),
       name: nameOf(employee),
+      hiredOn,
+      separatedOn,
+      leavingReason,
       officeIds,
       rate: rate?.amount ?? null,
       rateKind: rate?.kind ?? 'daily',
       shiftId: schedule?.shiftId ?? null,
-      restDays: schedule?.restDays ?? USUAL_REST_DAYS,
-      inForceSince: { rate: rate?.from, schedule: schedule?.from },
+      restDays,
+      inForceSince,
     };
   });
 }
+
+export type EmployeeWithTerms = Awaited<ReturnType<typeof withTermsOn>>[number];

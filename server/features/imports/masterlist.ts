@@ -1,4 +1,5 @@
 import { nameOf } from '@/server/features/employees/lookup';
+import { meansRehire } from '@/server/features/employees/save-form';
 import { whyTooEarly } from '@/server/features/employees/save-terms';
 import { withTermsOn } from '@/server/features/employees/terms';
 import { type Directory, fieldInWords, masterlistCell } from '@/server/rules/imports/masterlist-cells';
@@ -18,10 +19,13 @@ import { loadMasterlist, type StoredMasterlist } from './stored-masterlist';
 
 function describe({ before, after, changed }: MergedEmployee, directory: Directory) {
   const details = before
-    ? changed.map(
-        (name) =>
-          `${MASTERLIST_FIELDS[name].label}: ${fieldInWords(before, name, directory)} → ${fieldInWords(after, name, directory)}`,
-      )
+    ? [
+        meansRehire(after, before) && 'Rehired',
+        ...changed.map(
+          (name) =>
+            `${MASTERLIST_FIELDS[name].label}: ${fieldInWords(before, name, directory)} → ${fieldInWords(after, name, directory)}`,
+        ),
+      ]
     : [
         `New, hired ${formatDate(after.hiredOn)}`,
         after.rate ? formatRate(after.rate, after.rateKind) : 'not on the payroll',
@@ -50,11 +54,25 @@ function refuseTakenTerminalNumbers(merged: MergedEmployee[], { people, numbers 
 }
 
 /** The fields that change from a date, and the history that each is kept in. */
-const DATED_FIELDS = { rate: 'rate', rateKind: 'rate', shiftId: 'schedule', restDays: 'schedule' } as const;
+const RATE_AND_SCHEDULE = { rate: 'rate', rateKind: 'rate', shiftId: 'schedule', restDays: 'schedule' } as const;
+const DATED_FIELDS = {
+  ...RATE_AND_SCHEDULE,
+  payGroupId: 'payGroupId',
+  department: 'department',
+  daysPerYear: 'daysPerYear',
+  overtimeExempt: 'overtimeExempt',
+  punchExempt: 'punchExempt',
+  minimumWageEarner: 'minimumWage',
+} as const;
 
-function refuseTooEarlyChanges(merged: MergedEmployee[], date: CalendarDate, refuse: Refuse) {
+function refuseTooEarlyChanges(
+  merged: MergedEmployee[],
+  names: (keyof typeof DATED_FIELDS)[],
+  date: CalendarDate,
+  refuse: Refuse,
+) {
   for (const { row, before, changed } of merged)
-    for (const name of codesOf(DATED_FIELDS)) {
+    for (const name of names) {
       const why = before && changed.includes(name) && whyTooEarly(DATED_FIELDS[name], date, before);
       if (why) refuse(row, name, why);
     }
@@ -85,13 +103,14 @@ export const planMasterlist: Importer = async (context, source) => {
   refuseTakenTerminalNumbers(merged, stored, refuse);
   const date = source.choices.date ?? today(context);
   await dropPlannedChanges(context, merged, date);
-  refuseTooEarlyChanges(merged, date, refuse);
+  // With no date given, only rates and schedules start today. The other terms start on the first unpaid day.
+  refuseTooEarlyChanges(merged, source.choices.date ? codesOf(DATED_FIELDS) : codesOf(RATE_AND_SCHEDULE), date, refuse);
   const toSave = merged.filter(({ before, changed }) => !before || changed.length);
   const added = toSave.filter(({ before }) => !before).length;
   return {
     layout,
     counts: { 'New people': added, Changed: toSave.length - added, Unchanged: merged.length - toSave.length },
     changes: firstOf(toSave, (each) => describe(each, stored.directory)),
-    save: (report) => saveMasterlist(context, toSave, date, report),
+    save: (report) => saveMasterlist(context, toSave, source.choices.date, report),
   };
 };

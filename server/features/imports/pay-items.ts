@@ -1,10 +1,15 @@
 import { isDeepStrictEqual } from 'node:util';
 import { inArray } from 'drizzle-orm';
 import { deductions, earnings } from '@/server/db/schema/pay-items';
+import { loadEmployments } from '@/server/features/employees/history';
 import { saveDeductions } from '@/server/features/pay-items/deduction-terms';
 import { saveEarnings } from '@/server/features/pay-items/earnings';
 import { employeeIdsOf } from '@/server/features/pay-items/employee-ids';
-import { loadOpeningBalances, saveOpeningBalances } from '@/server/features/pay-items/opening-balances';
+import {
+  firstEmployerIn,
+  loadOpeningBalances,
+  saveOpeningBalances,
+} from '@/server/features/pay-items/opening-balances';
 import { BALANCE_FIELDS, mergeBalance } from '@/server/rules/imports/balances';
 import { Unreadable } from '@/server/rules/imports/cells';
 import { EARNING_FIELDS, LOAN_FIELDS, readLoanKind } from '@/server/rules/imports/pay-item-fields';
@@ -14,6 +19,7 @@ import { today } from '@/server/services/context';
 import { mapInTurns } from '@/server/services/turns';
 import { DEDUCTION_KINDS, type DeductionFields, deductionFields, termsOf } from '@/shared/api/deductions';
 import { EARNING_KINDS, type EarningFields, earningFields } from '@/shared/api/earnings';
+import type { OpeningBalance } from '@/shared/api/opening-balances';
 import { yearOf } from '@/shared/calendar';
 import { formatDate } from '@/shared/format';
 import { formatPeso } from '@/shared/money';
@@ -119,9 +125,11 @@ export const planBalances: Importer = async (context, source) => {
   const { rows, layout, refuse, subjectOf } = await readPeopleSheet(context.db, source, BALANCE_FIELDS);
   const keyOf = ({ employeeId, year }: { employeeId: string; year: number }) => `${employeeId} ${year}`;
   const dated = rows.map((row) => ({ ...row, year: row.values.year ?? yearOf(today(context)) }));
-  const stored = new Map(
-    (await loadOpeningBalances(context.db, employeeIdsOf(rows))).map((balance) => [keyOf(balance), balance]),
-  );
+  const employed = await loadEmployments(context.db, employeeIdsOf(rows));
+  const employerOf = ({ employeeId, year }: OpeningBalance) => firstEmployerIn(year, employed.get(employeeId)!);
+  const stored = new Map<string, OpeningBalance>();
+  for (const { employerId, ...balance } of await loadOpeningBalances(context.db, employeeIdsOf(rows)))
+    if (employerId === employerOf(balance)) stored.set(keyOf(balance), balance);
   refuseRepeats(dated, 'employeeNo', keyOf, refuse);
   const merged = await mapInTurns(dated, (row) => {
     const before = stored.get(keyOf(row));
@@ -144,7 +152,7 @@ export const planBalances: Importer = async (context, source) => {
     async save() {
       await saveOpeningBalances(
         context.db,
-        changed.map(({ after }) => after),
+        changed.map(({ after }) => ({ ...after, employerId: employerOf(after) })),
       );
       return replaced;
     },

@@ -4,12 +4,20 @@ import { newId } from '@/server/db/columns';
 import { type Employee, employeeRates, employees, employeeSchedules } from '@/server/db/schema/employees';
 import { terminalNumbers } from '@/server/db/schema/imports';
 import { followEmployeeChange } from '@/server/features/employees/consequences';
+import { haveSameDates, setEmploymentDates } from '@/server/features/employees/employment-dates';
+import { followHistory } from '@/server/features/employees/follow-history';
+import { startFirstEmployments } from '@/server/features/employees/hire';
+import { loadEmployments, loadHistories } from '@/server/features/employees/history';
 import { about } from '@/server/features/employees/lookup';
-import { followEarlierHire, setOffices, startTerms } from '@/server/features/employees/save-terms';
+import { startNextEmployment } from '@/server/features/employees/rehire';
+import { meansRehire } from '@/server/features/employees/save-form';
+import { setOffices, startTerms } from '@/server/features/employees/save-terms';
+import { changedTerms, changeTerms } from '@/server/features/employees/write-terms';
+import { employmentOn } from '@/server/rules/employment';
 import { LISTED_FIELDS, type ListedField, type ListedPerson } from '@/server/rules/imports/masterlist-cells';
 import type { Merged } from '@/server/rules/imports/masterlist-merge';
 import type { Change } from '@/server/services/audit';
-import type { Context } from '@/server/services/context';
+import { type Context, today } from '@/server/services/context';
 import type { CalendarDate } from '@/shared/calendar';
 import { batchesOf, byId, groupBy, idsOf } from '@/shared/collections';
 import { conflict } from '@/shared/contract/api-error';
@@ -54,24 +62,47 @@ async function updateStored(context: Context, people: Saving[]) {
     changes.map(({ after }) => after),
     { overwrite: IMPORTED_COLUMNS },
   );
-  for (const change of changes) {
-    await followEarlierHire(context.db, change.before, change.after);
-    await followEmployeeChange(context, change);
-  }
+  for (const change of changes) await followEmployeeChange(context, change);
 }
 
-async function saveTerms(context: Context, people: Saving[], date: CalendarDate) {
-  const rates = changing(people, 'rate', 'rateKind').flatMap(({ id, before, after: { hiredOn, rate, rateKind } }) =>
-    rate ? { person: { id, hiredOn }, isFirst: !before?.rate, terms: { kind: rateKind, amount: rate } } : [],
+const isRehired = ({ before, after }: Saving) => before && meansRehire(after, before);
+
+/** A rehire's terms are saved here too, since they start on its own date. */
+async function saveEmployments(context: Context, people: Saving[]) {
+  const { db } = context;
+  await startFirstEmployments(
+    db,
+    people.flatMap(({ id, before, after }) => (before ? [] : { ...after, id })),
   );
-  const schedules = changing(people, 'shiftId', 'restDays').flatMap(
-    ({ id, before, after: { hiredOn, shiftId, restDays } }) =>
-      shiftId ? { person: { id, hiredOn }, isFirst: !before?.shiftId, terms: { shiftId, restDays } } : [],
+  const redated = people.filter(({ before, after }) => before && !haveSameDates(after, before));
+  const historyOf = await loadHistories(db, idsOf(redated));
+  for (const person of redated) {
+    const history = historyOf(person.id);
+    if (isRehired(person)) await startNextEmployment(context, person.before!, person.after);
+    else await setEmploymentDates(db, history, history.employments.at(-1)!, person.after);
+  }
+  await followHistory(context, idsOf(redated));
+}
+
+async function saveTerms(context: Context, people: Saving[], changesFrom: CalendarDate | null) {
+  const { db } = context;
+  const employed = await loadEmployments(db, idsOf(people));
+  const personOf = (id: string) => ({ id, hiredOn: employmentOn(employed.get(id)!, today(context)).hiredOn });
+  const rates = changing(people, 'rate', 'rateKind').flatMap(({ id, before, after: { rate, rateKind } }) =>
+    rate ? { person: personOf(id), isFirst: !before?.rate, terms: { kind: rateKind, amount: rate } } : [],
   );
-  await startTerms(context.db, employeeRates, date, rates);
-  await startTerms(context.db, employeeSchedules, date, schedules);
+  const schedules = changing(people, 'shiftId', 'restDays').flatMap(({ id, before, after: { shiftId, restDays } }) =>
+    shiftId ? { person: personOf(id), isFirst: !before?.shiftId, terms: { shiftId, restDays } } : [],
+  );
+  await startTerms(db, employeeRates, changesFrom ?? today(context), rates);
+  await startTerms(db, employeeSchedules, changesFrom ?? today(context), schedules);
   for (const group of groupBy(changing(people, 'officeIds'), ({ after }) => after.officeIds.join()).values())
-    await setOffices(context, idsOf(group), group[0]!.after.officeIds, date);
+    await setOffices(db, idsOf(group), group[0]!.after.officeIds);
+  await changeTerms(
+    context,
+    people.flatMap(({ id, before, after }) => (before ? { id, changes: changedTerms(after, before) } : [])),
+    changesFrom,
+  );
 }
 
 /** All old numbers go before any new one is stored, so that two people can swap. */
@@ -91,7 +122,7 @@ async function saveTerminalNumbers({ db }: Context, people: Saving[]) {
 export async function saveMasterlist(
   context: Context,
   merged: MergedEmployee[],
-  changesFrom: CalendarDate,
+  changesFrom: CalendarDate | null,
   report: Parameters<Plan['save']>[0],
 ): Promise<Change[]> {
   const people = merged.map((each) => ({ ...each, id: each.before?.id ?? newId() }));
@@ -106,7 +137,12 @@ export async function saveMasterlist(
       employees,
       batch.flatMap(({ id, before, after }) => (before ? [] : { ...after, id })),
     );
-    await saveTerms(context, batch, changesFrom);
+    await saveEmployments(context, batch);
+    await saveTerms(
+      context,
+      batch.filter((person) => !isRehired(person)),
+      changesFrom,
+    );
   }
   await saveTerminalNumbers(context, people);
 

@@ -1,6 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { terminalNumbers } from '@/server/db/schema/imports';
 import { offices } from '@/server/db/schema/offices';
+import { loadEmployments } from '@/server/features/employees/history';
 import { isEmployedIn } from '@/server/rules/employment';
 import { indexByNumber } from '@/server/rules/imports/people-index';
 import type { LogLine } from '@/server/rules/imports/terminal-log';
@@ -59,6 +60,10 @@ export const planTerminalLog: Importer = async (context, source): Promise<Plan> 
   const known = byId(people);
   const numbers = await context.db.select().from(terminalNumbers).where(eq(terminalNumbers.officeId, officeId));
   const holders = new Map(numbers.map(({ terminalNo, employeeId }) => [terminalNo, known.get(employeeId)]));
+  const employed = await loadEmployments(
+    context.db,
+    numbers.map(({ employeeId }) => employeeId),
+  );
   const now = +context.clock.now();
   const tooEarly = `dated before ${formatDate(range.start)}`;
   const tooLate = `dated after ${formatDate(range.end)}`;
@@ -68,7 +73,8 @@ export const planTerminalLog: Importer = async (context, source): Promise<Plan> 
     if (!isWithin(date, range)) return date < range.start ? tooEarly : tooLate;
     if (at > now) return 'dated in the future. Check the terminal’s clock';
     // A last night shift ends on the morning after the last day.
-    if (!person || isEmployedIn({ start: addDays(date, -1), end: date }, person)) return undefined;
+    const shiftDays = { start: addDays(date, -1), end: date };
+    if (!person || employed.get(person.id)!.some((employment) => isEmployedIn(shiftDays, employment))) return undefined;
     return `of ${person.name} dated before their hiring or after their last day`;
   }
 

@@ -21,11 +21,11 @@ export async function costLeave(
 ) {
   const { db } = context;
   const type = await findLeaveType(db, leave.leaveTypeId);
-  const account = await loadAccount(db, person, type);
+  const account = await loadAccount(db, person, type, leave.dateFrom);
   const { covered } = (await withCoveredDays(db, [person], [{ ...leave, employeeId: person.id }]))[0]!;
   const days = totalDays(covered);
   const terms = termsOn(account, leave.dateFrom);
-  const qualified = qualifiesOn(terms, person);
+  const qualified = qualifiesOn(terms, account.service);
   const held = step === 'filing' ? [...account.approved, ...account.pending] : account.approved;
   const short = shortfallOf(account, today(context), held, covered);
 

@@ -1,6 +1,8 @@
 import { leaveEntries } from '@/server/db/schema/leave';
+import { loadEmployments } from '@/server/features/employees/history';
 import { about, findEmployee } from '@/server/features/employees/lookup';
 import { type Feature, handle } from '@/server/http/handler';
+import { employmentOn } from '@/server/rules/employment';
 import { roundDays } from '@/server/rules/requests/leave-credits';
 import { creditsOn, replayLedger } from '@/server/rules/requests/leave-ledger';
 import { type Context, today } from '@/server/services/context';
@@ -21,7 +23,7 @@ async function readBalances(context: Context, employeeId: string) {
 async function readLedger(context: Context, employeeId: string, leaveTypeId: string) {
   const { db } = context;
   return replayLedger(
-    await loadAccount(db, await findEmployee(db, employeeId), await findLeaveType(db, leaveTypeId)),
+    await loadAccount(db, await findEmployee(db, employeeId), await findLeaveType(db, leaveTypeId), today(context)),
     today(context),
   );
 }
@@ -45,13 +47,20 @@ export const leave: Feature = {
       } = context;
       const employee = await findEmployee(db, id, { lock: true });
       const type = await findLeaveType(db, leaveTypeId);
-      const credits = creditsOn(await loadAccount(db, employee, type), today(context));
+      const credits = creditsOn(await loadAccount(db, employee, type, today(context)), today(context));
       if (!credits) throw invalid({ days: `${type.name} has no balance to adjust.` });
       if (days < 0 && -days > credits.balance)
         throw invalid({ days: `The balance is only ${countOf(credits.balance, 'day')}.` });
-      await db
-        .insert(leaveEntries)
-        .values({ employeeId: id, leaveTypeId, kind: 'adjustment', date: today(context), days, note });
+      const employment = employmentOn((await loadEmployments(db, [id])).get(id)!, today(context));
+      await db.insert(leaveEntries).values({
+        employeeId: id,
+        employmentId: employment.id,
+        leaveTypeId,
+        kind: 'adjustment',
+        date: today(context),
+        days,
+        note,
+      });
       context.audit({
         ...about(employee),
         before: { daysLeft: credits.balance },

@@ -1,6 +1,7 @@
 import { and, eq, gte, inArray, notInArray, type SQL } from 'drizzle-orm';
 import { matching } from '@/server/db/paging';
-import { employeeOffices, employees, isActiveOn } from '@/server/db/schema/employees';
+import { employeeOffices, employees } from '@/server/db/schema/employees';
+import { employeeTerms, isActiveOn } from '@/server/db/schema/employments';
 import { holidays } from '@/server/db/schema/holidays';
 import { offices } from '@/server/db/schema/offices';
 import { punches } from '@/server/db/schema/punches';
@@ -8,6 +9,7 @@ import { rosterEntries } from '@/server/db/schema/roster';
 import { suspensions } from '@/server/db/schema/suspensions';
 import type { Feature } from '@/server/http/handler';
 import { recordHandlers } from '@/server/http/record-handlers';
+import { refuseIfInUse } from '@/server/http/references';
 import { type Context, today } from '@/server/services/context';
 import { officeApi } from '@/shared/api/offices';
 import { conflict } from '@/shared/contract/api-error';
@@ -71,6 +73,7 @@ export const officesFeature: Feature = {
       [rosterEntries.officeId, 'rostered day'],
     ],
     async beforeRemove({ db }, { id, name }) {
+      await refuseIfInUse(db, id, name, [[employeeTerms.value, 'timeline entry', 'timeline entries']]);
       const local = await db.$count(holidays, matching(id, [holidays.officeIds]));
       if (local) throw conflict('in_use', `${name} is used by ${countOf(local, 'local holiday')}.`);
       const suspended = await db.$count(suspensions, matching(id, [suspensions.officeIds]));

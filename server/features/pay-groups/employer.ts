@@ -1,13 +1,14 @@
 import { and, eq, ne, or } from 'drizzle-orm';
 import type { Db } from '@/server/db/connection';
-import { employees } from '@/server/db/schema/employees';
+import { employments, inPayGroupDuring } from '@/server/db/schema/employments';
 import { type PayGroup, payPeriods } from '@/server/db/schema/pay-groups';
 import { chooseEmployer, findEmployer, firstEmployerId, loadEmployers } from '@/server/features/company/employers';
+import { ALL_TIME } from '@/shared/calendar';
 import { invalid } from '@/shared/contract/api-error';
 
 async function hasPeopleOrRuns(db: Db, { id }: PayGroup) {
   const isRun = or(ne(payPeriods.status, 'open'), ne(payPeriods.kind, 'regular'));
-  const people = await db.$count(employees, eq(employees.payGroupId, id));
+  const people = await db.$count(employments, inPayGroupDuring(id, ALL_TIME));
   const runs = await db.$count(payPeriods, and(eq(payPeriods.payGroupId, id), isRun));
   return people + runs > 0;
 }

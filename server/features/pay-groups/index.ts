@@ -1,13 +1,15 @@
-import { and, eq, gt, isNull, ne, or } from 'drizzle-orm';
+import { and, eq, gte, isNull, ne, or } from 'drizzle-orm';
 import type { Db } from '@/server/db/connection';
 import { matching } from '@/server/db/paging';
 import { employees } from '@/server/db/schema/employees';
+import { employeeTerms, employments, inPayGroupDuring } from '@/server/db/schema/employments';
 import { isRegularPeriod, type PayGroup, payGroups, payPeriods } from '@/server/db/schema/pay-groups';
 import { loadEmployerNames } from '@/server/features/company/employers';
 import type { Feature } from '@/server/http/handler';
 import { recordHandlers } from '@/server/http/record-handlers';
+import { refuseIfInUse } from '@/server/http/references';
 import { payGroupApi } from '@/shared/api/pay-groups';
-import { addDays } from '@/shared/calendar';
+import { addDays, ALL_TIME } from '@/shared/calendar';
 import { conflict, invalid } from '@/shared/contract/api-error';
 import { countOf } from '@/shared/format';
 import { periodHolding } from '@/shared/pay-calendar';
@@ -22,10 +24,11 @@ const cutoffsOf = ({ frequency, firstPeriodStart, cutoffRules: rules }: Calendar
 
 /** An archived group opens no more periods. */
 async function refuseWhileItPays(db: Db, group: PayGroup) {
-  const { payGroupId, separatedOn } = employees;
+  const open = { start: addDays(await postedThroughOf(db, group), 1), end: ALL_TIME.end };
+  const { separatedOn } = employments;
   const unpaid = await db.$count(
-    employees,
-    and(eq(payGroupId, group.id), or(isNull(separatedOn), gt(separatedOn, await postedThroughOf(db, group)))),
+    employments,
+    and(inPayGroupDuring(group.id, open), or(isNull(separatedOn), gte(separatedOn, open.start))),
   );
   if (unpaid)
     throw conflict(
@@ -45,6 +48,7 @@ const payGroupHandlers = recordHandlers(payGroupApi, {
   usedBy: [[employees.payGroupId, 'employee']],
   async beforeRemove({ db }, group) {
     if (await countPostedPeriods(db, group.id)) throw conflict('in_use', `${group.name} is used by posted payslips.`);
+    await refuseIfInUse(db, group.id, group.name, [[employeeTerms.value, 'timeline entry', 'timeline entries']]);
   },
   async toColumns({ db }, fields, before) {
     const firstPeriodStart = periodHolding(fields, fields.firstPeriodStart).start;

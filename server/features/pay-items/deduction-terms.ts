@@ -27,6 +27,8 @@ export async function loadPayStandings(db: Db, ids: string[]) {
     .innerJoin(payGroups, eq(payGroups.id, employees.payGroupId))
     .leftJoin(payPositions, eq(payPositions.employeeId, employees.id))
     .where(inArray(employees.id, ids))
+    // Of several employments, the one that is paid furthest comes last and stands.
+    .orderBy(payPositions.paidThrough)
     .then(byId);
   return (id: string): PayStanding => {
     const standing = found.get(id);

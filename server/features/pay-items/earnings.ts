@@ -3,6 +3,7 @@ import { insertAll } from '@/server/db/bulk';
 import type { Db } from '@/server/db/connection';
 import { equalsIfGiven, matching } from '@/server/db/paging';
 import { employeeName, employees } from '@/server/db/schema/employees';
+import { lastDayEmployed } from '@/server/db/schema/employments';
 import { earnings } from '@/server/db/schema/pay-items';
 import { payPositions } from '@/server/db/schema/pay-positions';
 import { ofEmployeeMatching, withEmployeeNames } from '@/server/features/employees/lookup';
@@ -16,11 +17,11 @@ import { employeeIdsOf } from './employee-ids';
 /** After a final pay there is no payslip for a later date to fall on. */
 async function refuseAfterFinalPay(db: Db, wanted: EarningFields[]) {
   const leavers = await db
-    .select({ id: employees.id, name: employeeName, left: employees.separatedOn })
+    .select({ id: employees.id, name: employeeName, left: payPositions.settledLeaving })
     .from(employees)
     .innerJoin(
       payPositions,
-      and(eq(payPositions.employeeId, employees.id), eq(payPositions.settledLeaving, employees.separatedOn)),
+      and(eq(payPositions.employeeId, employees.id), eq(payPositions.settledLeaving, lastDayEmployed)),
     )
     .where(inArray(employees.id, employeeIdsOf(wanted)))
     .then(byId);

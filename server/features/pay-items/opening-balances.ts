@@ -2,49 +2,72 @@ import { and, desc, eq, inArray } from 'drizzle-orm';
 import { insertAll } from '@/server/db/bulk';
 import type { Db } from '@/server/db/connection';
 import { openingBalances } from '@/server/db/schema/pay-items';
+import { loadEmployments } from '@/server/features/employees/history';
 import { about, findEmployee } from '@/server/features/employees/lookup';
 import { handle } from '@/server/http/handler';
+import { type Employment, employmentOn } from '@/server/rules/employment';
 import { type OpeningBalance, openingBalanceApi } from '@/shared/api/opening-balances';
+import { wholeYear } from '@/shared/calendar';
+import { invalid } from '@/shared/contract/api-error';
+
+type EmployersBalance = OpeningBalance & { employerId: string };
 
 /** Latest year first. */
-export async function loadOpeningBalances(db: Db, employeeIds: string[]): Promise<OpeningBalance[]> {
+export async function loadOpeningBalances(db: Db, employeeIds: string[]): Promise<EmployersBalance[]> {
   const rows = await db
-    .select({ balance: openingBalances.balance })
+    .select({ balance: openingBalances.balance, employerId: openingBalances.employerId })
     .from(openingBalances)
     .where(inArray(openingBalances.employeeId, employeeIds))
     .orderBy(desc(openingBalances.year));
-  return rows.map(({ balance }) => balance);
+  return rows.map(({ balance, employerId }) => ({ ...balance, employerId }));
 }
 
-/** Each replaces what its employee has for its year. */
-export const saveOpeningBalances = (db: Db, balances: OpeningBalance[]) =>
+/** Each replaces what its employee has for its year and employer. */
+export const saveOpeningBalances = (db: Db, balances: EmployersBalance[]) =>
   insertAll(
     db,
     openingBalances,
-    balances.map((balance) => ({ employeeId: balance.employeeId, year: balance.year, balance })),
+    balances.map(({ employerId, ...balance }) => ({
+      employeeId: balance.employeeId,
+      year: balance.year,
+      employerId,
+      balance,
+    })),
     { overwrite: [openingBalances.balance] },
   );
 
-async function describeChange(db: Db, { employeeId, year }: Pick<OpeningBalance, 'employeeId' | 'year'>) {
+/** Whose opening balances they are unless HR says otherwise. */
+export const firstEmployerIn = (year: number, employments: (Employment & { employerId: string })[]) =>
+  employmentOn(employments, wholeYear(year).start).employerId;
+
+async function findBalance(db: Db, key: Pick<OpeningBalance, 'employeeId' | 'year'> & { employerId?: string }) {
+  const { employeeId, year } = key;
   const employee = await findEmployee(db, employeeId);
-  return {
-    ...about(employee),
-    before: (await loadOpeningBalances(db, [employeeId])).find((each) => each.year === year),
-  };
+  const employments = (await loadEmployments(db, [employeeId])).get(employeeId)!;
+  const { employerId = firstEmployerIn(year, employments) } = key;
+  const which = and(
+    eq(openingBalances.employeeId, employeeId),
+    eq(openingBalances.year, year),
+    eq(openingBalances.employerId, employerId),
+  );
+  const [stored] = await db.select().from(openingBalances).where(which);
+  if (!stored && !employments.some((employment) => employment.employerId === employerId))
+    throw invalid({ employerId: 'They have never worked for this employer.' });
+  return { employerId, which, change: { ...about(employee), before: stored?.balance } };
 }
 
 export const openingBalanceHandlers = [
   handle(openingBalanceApi.list, ({ db, input }) => loadOpeningBalances(db, [input.employeeId])),
 
-  handle(openingBalanceApi.set, async ({ db, input, audit }) => {
-    audit({ ...(await describeChange(db, input)), after: input });
-    await saveOpeningBalances(db, [input]);
+  handle(openingBalanceApi.set, async ({ db, input: { employerId: chosen, ...balance }, audit }) => {
+    const { employerId, change } = await findBalance(db, { ...balance, employerId: chosen });
+    audit({ ...change, after: balance });
+    await saveOpeningBalances(db, [{ ...balance, employerId }]);
   }),
 
   handle(openingBalanceApi.remove, async ({ db, input, audit }) => {
-    audit({ ...(await describeChange(db, input)), after: undefined });
-    await db
-      .delete(openingBalances)
-      .where(and(eq(openingBalances.employeeId, input.employeeId), eq(openingBalances.year, input.year)));
+    const { which, change } = await findBalance(db, input);
+    audit({ ...change, after: undefined });
+    await db.delete(openingBalances).where(which);
   }),
 ];

@@ -1,9 +1,9 @@
 import { DrizzleQueryError } from 'drizzle-orm';
 import type { Db } from '@/server/db/connection';
 import type { RunFailure } from '@/server/db/schema/pay-groups';
-import { computePayslip } from '@/server/rules/pay/payslip';
+import { computeInTurn } from '@/server/rules/pay/in-turn';
 import { problemsOf } from '@/server/rules/pay/review';
-import { daysOfSpan } from '@/server/rules/pay/time-pay';
+import { daysOfSpan, ownDaysOf } from '@/server/rules/pay/time-pay';
 import type { Cutoff } from '@/server/rules/pay/types';
 import type { Context } from '@/server/services/context';
 import { loggable } from '@/server/services/logger';
@@ -27,22 +27,22 @@ const UNREADABLE = 'Something in their record can’t be worked out. Check their
 
 async function computePeople(db: Db, { people, items, cutoff, now }: Batch) {
   const { makers, approvalsOf } = await loadPayFacts(db, people, cutoff, items, now);
-  return mapInTurns(makers, (makeFacts) => {
-    const facts = makeFacts();
-    const payslip = computePayslip(facts, cutoff);
-    if (!payslip) return undefined;
-    const days = facts.paysDays ? daysOfSpan(facts.time) : [];
-    const adjustedDays = facts.past
-      .flatMap(daysOfSpan)
-      .filter(({ plan }) => payslip.lines.some(({ dates }) => dates?.includes(plan.date)));
-    const approvals = approvalsOf(facts.employee.id, [...days, ...adjustedDays]);
-    return {
-      stored: toStored(facts.employee, payslip, { days, adjustedDays, approvals }),
-      problems: problemsOf(facts, payslip, cutoff, now),
-      settlement: settlementOf(facts, payslip),
-      lastShiftEnd: days.findLast(({ plan, punches }) => plan.workday || punches.length)?.plan.end,
-    };
-  });
+  const computed = await mapInTurns(makers, (makeFacts) =>
+    computeInTurn(makeFacts(), cutoff).map(({ facts, payslip }, index) => {
+      const days = facts.paysDays ? ownDaysOf(facts.time) : [];
+      const adjustedDays = facts.past
+        .flatMap(daysOfSpan)
+        .filter(({ plan }) => payslip.lines.some(({ dates }) => dates?.includes(plan.date)));
+      const approvals = approvalsOf(facts.employment.employeeId, [...days, ...adjustedDays]);
+      return {
+        stored: toStored(facts.time, payslip, { days, adjustedDays, approvals }),
+        problems: problemsOf(facts, payslip, cutoff, now),
+        settlement: settlementOf(facts, payslip, facts.lastSerial + index + 1),
+        lastShiftEnd: days.findLast(({ plan, punches }) => plan.workday || punches.length)?.plan.end,
+      };
+    }),
+  );
+  return computed.flat();
 }
 
 export interface BatchResult {

@@ -2,7 +2,8 @@ import { and, eq, inArray, isNotNull, lte, type SQL } from 'drizzle-orm';
 import { newId } from '@/server/db/columns';
 import type { Db } from '@/server/db/connection';
 import { equalsIfGiven } from '@/server/db/paging';
-import { employees, notGoneBy } from '@/server/db/schema/employees';
+import { employees } from '@/server/db/schema/employees';
+import { notGoneBy } from '@/server/db/schema/employments';
 import { payPeriods } from '@/server/db/schema/pay-groups';
 import { payslipDetails, payslips } from '@/server/db/schema/payslips';
 import { isPending, requests } from '@/server/db/schema/requests';
@@ -48,9 +49,9 @@ async function checkRequests(db: Db, { kind, end }: PeriodWithGroup, only: strin
 }
 
 interface DraftScope {
-  /** One person, in place of everyone, and the id that their payslip keeps. */
+  /** One person, in place of everyone, and the ids that their employments' payslips keep. */
   only?: string;
-  payslipId?: string;
+  payslipIds?: Map<string, string>;
   /** Whose numbers are compared with each other. */
   numbersAmong: SQL | undefined;
   report?: (progress: Progress) => Promise<void>;
@@ -59,7 +60,7 @@ interface DraftScope {
 async function writeDraft(
   context: Context,
   period: PeriodWithGroup,
-  { only, payslipId, numbersAmong, report }: DraftScope,
+  { only, payslipIds, numbersAmong, report }: DraftScope,
 ) {
   const { db, clock } = context;
   await db.delete(payslips).where(and(eq(payslips.payPeriodId, period.id), equalsIfGiven(payslips.employeeId, only)));
@@ -72,7 +73,7 @@ async function writeDraft(
     const checked = (checks ??= await Promise.all([checkRequests(db, period, only), checkNumbers(db, numbersAmong)]));
     const reviewed = computed.map(({ stored, problems }) => ({
       ...stored,
-      id: payslipId ?? newId(),
+      id: payslipIds?.get(stored.summary.employmentId) ?? newId(),
       problems: [...problems, ...checked.flatMap((check) => check(stored.summary.employeeId))],
     }));
     await Promise.all([storePayslips(db, period, reviewed), progress.done < progress.total && report?.(progress)]);
@@ -100,17 +101,17 @@ export const computeDraftJob = defineJob({
 
 /** Brings one person's draft up to date. Their numbers are compared only with those that they were found to share. */
 export async function computeOneAgain(context: Context, period: PeriodWithGroup, employeeId: string) {
-  const [draft] = await context.db
-    .select({ id: payslips.id, problems: payslipDetails.problems })
+  const drafts = await context.db
+    .select({ id: payslips.id, employmentId: payslips.employmentId, problems: payslipDetails.problems })
     .from(payslips)
     .innerJoin(payslipDetails, eq(payslipDetails.payslipId, payslips.id))
     .where(and(eq(payslips.payPeriodId, period.id), eq(payslips.employeeId, employeeId)));
-  const sharedWith = (draft?.problems ?? []).flatMap(
-    ({ kind, subjectId }) => (kind === 'shared_number' && subjectId) || [],
-  );
+  const sharedWith = drafts
+    .flatMap(({ problems }) => problems)
+    .flatMap(({ kind, subjectId }) => (kind === 'shared_number' && subjectId) || []);
   await writeDraft(context, period, {
     only: employeeId,
-    payslipId: draft?.id,
+    payslipIds: new Map(drafts.map(({ employmentId, id }) => [employmentId, id])),
     numbersAmong: inArray(employees.id, [employeeId, ...sharedWith]),
   });
 }

@@ -1,24 +1,32 @@
-import { and, eq, gte, inArray, ne } from 'drizzle-orm';
+import { and, eq, inArray, ne } from 'drizzle-orm';
 import type { Db } from '@/server/db/connection';
-import { factChanges } from '@/server/db/schema/fact-changes';
 import { adjustments, deductions, earnings, isUnpaidEarning, isWaitingAdjustment } from '@/server/db/schema/pay-items';
-import { paidSpans } from '@/server/db/schema/pay-positions';
-import { payslipDetails } from '@/server/db/schema/payslips';
 import { byEmployee } from '@/server/features/employees/terms';
-import { loadConvertibleLeave } from '@/server/features/leave/conversion';
+import { type LeaveConversion, loadConvertibleLeave } from '@/server/features/leave/conversion';
 import { loadOpeningBalances } from '@/server/features/pay-items/opening-balances';
-import { isEmployedIn } from '@/server/rules/employment';
 import { enteredAdjustment } from '@/server/rules/pay/adjustments';
-import { isFinalPay } from '@/server/rules/pay/payslip';
-import { asNowEmployed, missedSpans, projectedSpans, spansBefore, unpaidSpanOf } from '@/server/rules/pay/spans';
-import type { Cutoff, PaidSpan, PayFacts } from '@/server/rules/pay/types';
-import type { OpeningBalance } from '@/shared/api/opening-balances';
-import { byId, idsOf } from '@/shared/collections';
-import { instantAt, type Minute } from '@/shared/company-time';
+import { isFinalPay } from '@/server/rules/pay/final-pay';
+import { awaitsOtherGroup, firstDayOwed } from '@/server/rules/pay/spans';
+import { firstPayGroupIn } from '@/server/rules/pay/tax-year';
+import { presentFrom } from '@/server/rules/pay/thirteenth-month';
+import type { Cutoff, PayFacts } from '@/server/rules/pay/types';
+import { type CalendarDate, yearOf } from '@/shared/calendar';
+import { idsOf } from '@/shared/collections';
+import { dateAt, instantOfMinute, type Minute } from '@/shared/company-time';
+import { loadEarlierPayslips } from './earlier-payslips';
+import { loadGroupStandings, loadPayrollEmployments, type PayeeEmployment } from './employments';
 import type { Payee } from './payees';
+import { loadPreviousEmployers } from './previous-employers';
+import { loadChangedSpans, spansToPay } from './spans-to-pay';
 import { loadTimeFacts } from './time-facts';
 
-export type PayeeFacts = PayFacts & { employee: Payee };
+export interface PayeeFacts extends PayFacts {
+  employment: PayeeEmployment;
+  convertibleLeave: (LeaveConversion & { name: string })[];
+  owedFrom: CalendarDate;
+  /** The serial of the person's latest posted payslip. */
+  lastSerial: number;
+}
 
 /** With `lock`, an edit of one of these waits until the posting has recorded what it took. */
 export async function loadPayItems(db: Db, ids: string[], lock = false) {
@@ -51,38 +59,21 @@ export async function loadPayItems(db: Db, ids: string[], lock = false) {
 
 export type PayItems = Awaited<ReturnType<typeof loadPayItems>>;
 
-async function loadCarries(db: Db, people: Payee[]) {
-  const latest = people.flatMap(({ position }) => position?.payslipId ?? []);
-  const { payslipId: id, carry } = payslipDetails;
-  return byId(latest.length ? await db.select({ id, carry }).from(payslipDetails).where(inArray(id, latest)) : []);
-}
+/** Of each person's employments, those that are in the run, with the marks of changed facts that bear on them. */
+const employmentsInRun = (people: Payee[], employed: PayeeEmployment[][]) =>
+  people.flatMap((payee, index) =>
+    employed[index]!.flatMap((employment, _place, employments) => {
+      const listed = payee.employments.find(({ id }) => id === employment.id);
+      if (!listed) return [];
+      const changedSince = [payee.change, listed.change].flatMap((mark) => mark?.since ?? []);
+      return { employment, employments, changedSince, deactivated: payee.deactivated };
+    }),
+  );
 
-/** Only the spans that a changed fact can reach, which for most people is none. */
-async function loadChangedSpans(db: Db, people: Payee[]) {
-  const ids = people
-    .filter(({ change, position }) => change && position?.closesAt && change.since <= position.closesAt)
-    .map(({ id }) => id);
-  const query = db
-    .select({ employeeId: paidSpans.employeeId, span: paidSpans.span })
-    .from(paidSpans)
-    .innerJoin(factChanges, eq(factChanges.employeeId, paidSpans.employeeId))
-    .where(and(inArray(paidSpans.employeeId, ids), gte(paidSpans.closesAt, factChanges.since)))
-    .orderBy(paidSpans.employeeId, paidSpans.start);
-  return byEmployee(ids.length ? await query : []);
-}
-
-function pastSpansOf(employee: Payee, changed: PaidSpan[], openings: OpeningBalance[], cutoff: Cutoff) {
-  const { position, change, hiredOn } = employee;
-  // Only a change that reaches back to the hire date has loaded the very first span.
-  const earlier =
-    changed[0] && change && change.since <= instantAt(hiredOn) ? spansBefore(changed[0], employee, cutoff) : [];
-  return [
-    ...changed.map((span) => asNowEmployed(span, employee, position)),
-    ...[...earlier, ...missedSpans(cutoff, employee, position, openings)].map((span) => ({ ...span, paid: {} })),
-  ];
-}
-
-/** Reads all that these people's payslips depend on, in a fixed number of queries. Gives a maker of each one's facts. */
+/**
+ * Reads all that these people's payslips depend on, in a fixed number of queries. Gives for each person a maker of the facts
+ * of their employments in the run.
+ */
 export async function loadPayFacts(
   db: Db,
   people: Payee[],
@@ -91,57 +82,66 @@ export async function loadPayFacts(
   now: Minute,
 ) {
   const ids = idsOf(people);
-  const regular = cutoff.kind === 'regular';
-  const leavers = people.filter((employee) => isFinalPay({ employee, position: employee.position }, cutoff));
-  const [carries, allOpenings, changed, leave] = await Promise.all([
-    loadCarries(db, people),
-    loadOpeningBalances(db, ids).then(byEmployee),
-    loadChangedSpans(db, regular ? people : []),
-    loadConvertibleLeave(db, leavers, cutoff.end),
+  const year = yearOf(cutoff.payDate);
+  const [employed, balances, groups] = await Promise.all([
+    loadPayrollEmployments(db, ids).then((employmentsOf) => ids.map(employmentsOf)),
+    loadOpeningBalances(db, ids),
+    loadGroupStandings(db),
+  ]);
+  const inRun = employmentsInRun(people, employed);
+  const ending = inRun
+    .map(({ employment }) => employment)
+    .filter((employment) => isFinalPay(employment, cutoff) && employment.separatedOn! <= cutoff.end);
+  const [posted, changedOf, previousEmployerOf, leave] = await Promise.all([
+    loadEarlierPayslips(db, inRun, cutoff),
+    loadChangedSpans(db, cutoff.kind === 'off_cycle' ? [] : inRun),
+    loadPreviousEmployers(db, employed.flat(), balances, year),
+    loadConvertibleLeave(db, ending, cutoff.end),
   ]);
 
-  const plans = people.map((employee) => {
-    const { id, position } = employee;
-    const openings = allOpenings.get(id) ?? [];
-    return {
-      employee,
-      openings,
-      current: unpaidSpanOf(cutoff, employee, position),
-      past: regular
-        ? pastSpansOf(
-            employee,
-            (changed.get(id) ?? []).map(({ span }) => span),
-            openings,
-            cutoff,
-          )
-        : [],
-      projected: cutoff.kind === 'thirteenth_month' ? projectedSpans(cutoff, employee, position) : [],
-    };
+  const allOpenings = byEmployee(balances);
+  const plans = inRun.map(({ employment, employments, deactivated }) => {
+    const { id, employeeId, employerId } = employment;
+    const openings = (allOpenings.get(employeeId) ?? []).filter((opening) => opening.employerId === employerId);
+    const cameWithBalances = !posted.has(employeeId) && openings.some(({ periods, basic }) => periods || basic);
+    const owedFrom = firstDayOwed(employment, groups, cameWithBalances);
+    const spans = spansToPay({ employment, owedFrom, changed: changedOf(id), groups }, cutoff);
+    return { employeeId, spans, known: { employment, employments, deactivated, openings, owedFrom } };
   });
+  const today = dateAt(instantOfMinute(now));
   const { timeOf, approvalsOf } = await loadTimeFacts(
     db,
-    plans.flatMap(({ employee: { id }, current, past, projected }) =>
-      [current, ...past, ...projected].map((span) => ({ id, span })),
-    ),
+    plans.flatMap(({ known: { employment }, spans: { current, past, projected } }) => [
+      ...[current, ...past].map((span) => ({ employment, span })),
+      ...projected.map((span) => ({ employment: presentFrom(today, employment), span })),
+    ]),
     now,
   );
 
-  const makers = plans.map(({ employee, openings, current, past, projected }) => (): PayeeFacts => {
-    const { id, position } = employee;
+  function factsOf({ employeeId, known, spans }: (typeof plans)[number]): PayeeFacts {
+    const { employment, employments } = known;
+    const theirs = posted.get(employeeId) ?? [];
+    const openedIn = known.openings.length
+      ? groups.get(firstPayGroupIn(year, employment, employments) ?? '')
+      : undefined;
     return {
-      employee,
-      position,
-      openings,
-      carry: carries.get(position?.payslipId ?? '')?.carry,
-      time: timeOf(current),
-      paysDays: regular && isEmployedIn(current, employee),
-      past: past.map((span) => ({ ...timeOf(span), paid: span.paid })),
-      projected: projected.map((span) => timeOf(span)),
-      earnings: allEarnings.get(id) ?? [],
-      adjustments: cutoff.kind === 'thirteenth_month' ? [] : (allAdjustments.get(id) ?? []).map(enteredAdjustment),
-      deductions: allDeductions.get(id) ?? [],
-      convertibleLeave: leave.get(id) ?? [],
+      ...known,
+      lastSerial: theirs.at(-1)?.serial ?? 0,
+      earlier: theirs.filter(({ employerId }) => employerId === employment.employerId),
+      openingFrequency: (openedIn ?? cutoff.group).frequency,
+      previousEmployer: previousEmployerOf(employment),
+      awaitsOtherGroup: employments.some(
+        (each) => each.employerId === employment.employerId && awaitsOtherGroup(cutoff, each, groups),
+      ),
+      time: timeOf(spans.current),
+      paysDays: spans.paysDays,
+      past: spans.past.map((span) => ({ ...timeOf(span), paid: span.paid })),
+      projected: spans.projected.map((span) => ({ ...timeOf(span), paid: span.paid })),
+      earnings: allEarnings.get(employeeId) ?? [],
+      adjustments: (allAdjustments.get(employeeId) ?? []).map(enteredAdjustment),
+      deductions: allDeductions.get(employeeId) ?? [],
+      convertibleLeave: leave.get(employment.id) ?? [],
     };
-  });
-  return { makers, approvalsOf };
+  }
+  return { makers: [...byEmployee(plans).values()].map((own) => () => own.map(factsOf)), approvalsOf };
 }

@@ -1,16 +1,13 @@
 import { and, eq } from 'drizzle-orm';
-import { employees } from '@/server/db/schema/employees';
 import { isPending, requests } from '@/server/db/schema/requests';
-import { findEmployee } from '@/server/features/employees/lookup';
 import { loadLaw } from '@/server/features/law/tables';
-import { findPayGroup, postedThroughOf } from '@/server/features/pay-groups/periods';
 import { handle } from '@/server/http/handler';
 import { isEmployedIn } from '@/server/rules/employment';
 import { payAtStake } from '@/server/rules/pay/at-stake';
 import { citationsFor, cutoffOf } from '@/server/rules/pay/cutoff';
 import { earningsDue } from '@/server/rules/pay/earnings';
-import { unpaidSpanOf } from '@/server/rules/pay/spans';
-import { daysOfSpan, timePay } from '@/server/rules/pay/time-pay';
+import { isEarnedIn } from '@/server/rules/pay/own-items';
+import { ownDaysOf, timePay } from '@/server/rules/pay/time-pay';
 import { today } from '@/server/services/context';
 import { payslipApi } from '@/shared/api/payslips';
 import { addDays, earlierOf } from '@/shared/calendar';
@@ -18,20 +15,19 @@ import { minuteOf } from '@/shared/company-time';
 import { totalOf } from '@/shared/money';
 import { periodHolding } from '@/shared/pay-calendar';
 import { wordLines } from '@/shared/pay-wording/lines';
+import { findPayrollEmployments, loadGroupStandings, unpaidSpansIn } from './employments';
 import { presentPunches } from './evidence';
 import { loadPayItems } from './pay-facts';
-import { loadPayees } from './payees';
 import { loadTimeFacts } from './time-facts';
 
 /** Pay for time and recurring earnings, to date. One-off pay stays out, so that HR announces a bonus before the app does. */
 export const paySoFarHandler = handle(payslipApi.soFar, async (context) => {
   const { db, clock, actor } = context;
-  const { id, payGroupId } = await findEmployee(db, actor.employeeId);
-  if (!payGroupId || actor.hasLeft) return [];
-  const group = await findPayGroup(db, payGroupId);
-  const [[payee], postedThrough, law, [allEarnings], pending] = await Promise.all([
-    loadPayees(db, eq(employees.id, id)),
-    postedThroughOf(db, group),
+  const id = actor.employeeId;
+  if (actor.hasLeft) return [];
+  const [employments, groups, law, [allEarnings], pending] = await Promise.all([
+    findPayrollEmployments(db, id),
+    loadGroupStandings(db),
     loadLaw(db),
     loadPayItems(db, [id]),
     db
@@ -39,29 +35,29 @@ export const paySoFarHandler = handle(payslipApi.soFar, async (context) => {
       .from(requests)
       .where(and(eq(requests.employeeId, id), isPending)),
   ]);
-  const employee = payee!;
   const date = today(context);
-  const { position } = employee;
-  const current = periodHolding(group, date);
-  const unpaid = [current, periodHolding(group, addDays(current.start, -1))]
-    .filter(({ start }) => start > postedThrough)
-    .map((period) => cutoffOf({ ...period, group, kind: 'regular' }, postedThrough, law))
-    .map((cutoff) => ({
-      id,
-      cutoff,
-      span: { ...unpaidSpanOf(cutoff, employee, position), end: earlierOf(cutoff.end, date) },
+  const unpaid = unpaidSpansIn(employments, groups, (group) => ({
+    start: addDays(periodHolding(group, date).start, -1),
+    end: date,
+  }))
+    .filter(({ period }) => period.start > period.group.postedThrough)
+    .map(({ employment, period, span }) => ({
+      employment,
+      cutoff: cutoffOf({ ...period, kind: 'regular' }, period.group.postedThrough, law),
+      span: { ...span, end: earlierOf(span.end, date) },
     }))
-    .filter(({ span }) => span.start <= span.end && isEmployedIn(span, employee));
+    .filter(({ employment, span }) => span.start <= span.end && isEmployedIn(span, employment))
+    .reverse();
   const { timeOf, approvalsOf } = await loadTimeFacts(db, unpaid, minuteOf(clock.now()));
   const earnings = (allEarnings.get(id) ?? []).filter(({ recurring }) => recurring);
 
-  return unpaid.flatMap(({ cutoff, span }) => {
+  return unpaid.flatMap(({ employment, cutoff, span }) => {
     const time = timeOf(span);
-    const days = daysOfSpan(time);
+    const days = ownDaysOf(time);
     if (!days.some(({ punches, paidLeaveDays }) => punches.length || paidLeaveDays)) return [];
-    const recurring = earningsDue({ earnings, employee, position, past: [] }, cutoff).filter(
-      ({ missedIn }) => !missedIn,
-    );
+    const standing = { employment, employments, past: [], paysDays: true };
+    const own = earnings.filter((earning) => isEarnedIn(earning, standing));
+    const recurring = earningsDue({ ...standing, earnings: own }, cutoff).filter(({ missedIn }) => !missedIn);
     const lines = [...timePay(time, law), ...recurring].map(({ line }) => line);
     return {
       start: cutoff.start,

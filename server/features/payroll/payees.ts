@@ -1,8 +1,8 @@
-import { and, eq, inArray, isNotNull, isNull, lte, notInArray, or, type SQL, sql } from 'drizzle-orm';
+import { and, eq, gt, gte, inArray, isNotNull, isNull, lt, lte, notInArray, or, type SQL, sql } from 'drizzle-orm';
 import type { Db } from '@/server/db/connection';
-import { employeeName, employeeOffices, employeeRates, employees, notGoneBy } from '@/server/db/schema/employees';
-import { factChanges } from '@/server/db/schema/fact-changes';
-import { offices } from '@/server/db/schema/offices';
+import { employeeName, employeeRates, employees } from '@/server/db/schema/employees';
+import { employments, inPayGroupDuring } from '@/server/db/schema/employments';
+import { employmentFactChanges, factChanges } from '@/server/db/schema/fact-changes';
 import type { PayPeriod } from '@/server/db/schema/pay-groups';
 import {
   adjustments,
@@ -11,55 +11,50 @@ import {
   isWaitingAdjustment,
   maternityClaims,
 } from '@/server/db/schema/pay-items';
-import { payPositions } from '@/server/db/schema/pay-positions';
+import { payPositions, positionOfEmployment } from '@/server/db/schema/pay-positions';
 import { requests } from '@/server/db/schema/requests';
 import { RATE_KINDS } from '@/shared/api/employees';
-import { codesOf } from '@/shared/collections';
+import { codesOf, groupBy } from '@/shared/collections';
 import { conflict } from '@/shared/contract/api-error';
 
 /**
- * Read this before any other fact. A write that lands later then raises the revision in `change`, and so is still
- * marked after the posting.
+ * The people of the employments that `which` selects. Read this before any other fact. A write that lands later then raises
+ * the revision in `change`, and so is still marked after the posting.
  */
-export function loadPayees(db: Db, which: SQL | undefined) {
-  const { id, hiredOn, separatedOn, punchExempt, overtimeExempt, daysPerYear, minimumWageEarner, department } =
-    employees;
-  const { payslipId, paidFrom, paidThrough, closesAt, settledLeaving } = payPositions;
-  return db
+export async function loadPayees(db: Db, which: SQL | undefined) {
+  const rows = await db
     .select({
-      id,
-      hiredOn,
-      separatedOn,
-      punchExempt,
-      overtimeExempt,
-      daysPerYear,
-      minimumWageEarner,
-      department,
+      id: employees.id,
       deactivated: employees.archived,
-      homeOfficeId: employeeOffices.officeId,
-      region: offices.wageRegion,
-      position: { payslipId, paidFrom, paidThrough, closesAt, settledLeaving },
       change: { since: factChanges.since, revision: factChanges.revision },
+      employmentId: employments.id,
+      ownChange: { since: employmentFactChanges.since, revision: employmentFactChanges.revision },
     })
-    .from(employees)
-    .leftJoin(employeeOffices, and(eq(employeeOffices.employeeId, id), eq(employeeOffices.position, 0)))
-    .leftJoin(offices, eq(offices.id, employeeOffices.officeId))
-    .leftJoin(payPositions, eq(payPositions.employeeId, id))
-    .leftJoin(factChanges, eq(factChanges.employeeId, id))
+    .from(employments)
+    .innerJoin(employees, eq(employees.id, employments.employeeId))
+    .leftJoin(payPositions, positionOfEmployment)
+    .leftJoin(factChanges, eq(factChanges.employeeId, employments.employeeId))
+    .leftJoin(employmentFactChanges, eq(employmentFactChanges.employmentId, employments.id))
     .where(which)
-    .orderBy(id);
+    .orderBy(employments.employeeId);
+  return [...groupBy(rows, ({ id }) => id)].map(([id, own]) => ({
+    id,
+    deactivated: own[0]!.deactivated,
+    change: own[0]!.change,
+    employments: own.map(({ employmentId, ownChange }) => ({ id: employmentId, change: ownChange })),
+  }));
 }
 
 export type Payee = Awaited<ReturnType<typeof loadPayees>>[number];
 
 /** Only a newer release, or a change made in the database, can have stored such a rate. */
-export async function refuseUnknownRateKinds(db: Db, people: SQL | undefined) {
-  const [unknown] = await db
-    .select({ name: employeeName, kind: employeeRates.kind })
+export async function refuseUnknownRateKinds(db: Db, payees: Payee[]) {
+  const rates = await db
+    .select({ id: employees.id, name: employeeName, kind: employeeRates.kind })
     .from(employeeRates)
     .innerJoin(employees, eq(employees.id, employeeRates.employeeId))
-    .where(and(notInArray(employeeRates.kind, codesOf(RATE_KINDS)), people))
-    .limit(1);
+    .where(notInArray(employeeRates.kind, codesOf(RATE_KINDS)));
+  const unknown = rates.find((rate) => payees.some(({ id }) => id === rate.id));
   if (unknown)
     throw conflict(
       'unknown_rate_kind',
@@ -67,10 +62,11 @@ export async function refuseUnknownRateKinds(db: Db, people: SQL | undefined) {
     );
 }
 
-/** Everyone whom a run may owe a payslip. The rules then decide. */
+/** Every employment that a run may owe a payslip. The rules then decide. */
 export function mayBePaidIn(db: Db, { kind, start, end, payGroupId, employeeIds }: PayPeriod) {
-  const { id, hiredOn, separatedOn } = employees;
-  const stillEmployed = notGoneBy(start);
+  const { employeeId: id, hiredOn, separatedOn } = employments;
+  const { paidFrom, paidThrough, gaps, closesAt } = payPositions;
+  const stillEmployed = or(isNull(separatedOn), gte(separatedOn, start));
   const waiting = or(
     inArray(id, db.select({ id: adjustments.employeeId }).from(adjustments).where(isWaitingAdjustment)),
     inArray(
@@ -86,10 +82,11 @@ export function mayBePaidIn(db: Db, { kind, start, end, payGroupId, employeeIds 
     off_cycle: waiting,
     thirteenth_month: stillEmployed,
     regular: and(
-      sql`coalesce(${payPositions.paidThrough} < ${end}, true)`,
+      or(isNull(paidThrough), lt(paidThrough, end), gt(paidFrom, start), isNotNull(gaps)),
       or(
         stillEmployed,
-        isNotNull(factChanges.employeeId),
+        and(isNotNull(factChanges.since), or(isNull(closesAt), lte(factChanges.since, closesAt))),
+        isNotNull(employmentFactChanges.since),
         and(isNotNull(payPositions.employeeId), sql`not (${payPositions.settledLeaving} <=> ${separatedOn})`),
         waiting,
         inArray(
@@ -103,7 +100,7 @@ export function mayBePaidIn(db: Db, { kind, start, end, payGroupId, employeeIds 
     ),
   };
   return and(
-    eq(employees.payGroupId, payGroupId),
+    inPayGroupDuring(payGroupId, { start, end }),
     lte(hiredOn, end),
     owed[kind],
     employeeIds?.length ? inArray(id, employeeIds) : undefined,

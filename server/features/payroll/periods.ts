@@ -8,6 +8,7 @@ import { loadEmployerNames } from '@/server/features/company/employers';
 import { about, findEmployee, withEmployeeNames } from '@/server/features/employees/lookup';
 import { findPayGroup, findPeriod, openDuePeriods, type PeriodWithGroup } from '@/server/features/pay-groups/periods';
 import { handle } from '@/server/http/handler';
+import { usualYearOfRun } from '@/server/rules/pay/thirteenth-month';
 import { enqueue } from '@/server/services/jobs/queue';
 import { payrollApi } from '@/shared/api/payroll';
 import { conflict, invalid } from '@/shared/contract/api-error';
@@ -113,7 +114,8 @@ export const periodHandlers = [
 
   handle(payrollApi.addRun, async ({ db, input, audit }) => {
     const group = await findPayGroup(db, input.payGroupId, { lock: true });
-    const run = { ...input, id: newId(), start: input.payDate, end: input.payDate };
+    const year = input.kind === 'thirteenth_month' ? (input.year ?? usualYearOfRun(input.payDate)) : null;
+    const run = { ...input, year, id: newId(), start: input.payDate, end: input.payDate };
     if (input.payDate < group.firstPeriodStart) throw invalid({ payDate: 'This is before the group’s first period.' });
     const outOfTurn = await whyOutOfTurn(db, { ...run, group });
     if (outOfTurn) throw invalid({ payDate: outOfTurn });
@@ -122,7 +124,7 @@ export const periodHandlers = [
       .from(payPeriods)
       .where(eq(payPeriods.payGroupId, group.id));
     await db.insert(payPeriods).values({ ...run, runNumber: (last?.number ?? 0) + 1 });
-    audit({ subject: subjectOf({ ...run, group }), after: input });
+    audit({ subject: subjectOf({ ...run, group }), after: { ...input, year } });
     return run;
   }),
 

@@ -11,9 +11,10 @@ import { codesOf, idsOf } from '@/shared/collections';
 import { instantOfMinute, type Minute, minuteAt, minuteOf } from '@/shared/company-time';
 import { conflict } from '@/shared/contract/api-error';
 import { countOf, formatInstant } from '@/shared/format';
+import { clearFactChanges } from './clear-marks';
 import { lockDraft } from './draft';
 import { openRun } from './run';
-import { clearFactChanges, lockWaitingClaims, type Posted, settle } from './settle';
+import { lockWaitingClaims, type Posted, settle } from './settle';
 import { amountsPartOf, type StoredPayslip, storePayslips } from './store';
 import { whyOutOfTurn } from './turn';
 
@@ -54,10 +55,16 @@ export async function postPeriod(context: Context, periodId: string) {
   await lockWaitingClaims(db);
 
   const rows = await db
-    .select({ id: payslips.id, employeeId: payslips.employeeId, net: payslips.net, digest: payslips.digest })
+    .select({
+      id: payslips.id,
+      employeeId: payslips.employeeId,
+      employmentId: payslips.employmentId,
+      net: payslips.net,
+      digest: payslips.digest,
+    })
     .from(payslips)
     .where(eq(payslips.payPeriodId, periodId));
-  const drafts = new Map(rows.map((draft) => [draft.employeeId, draft]));
+  const drafts = new Map(rows.map((draft) => [draft.employmentId, draft]));
   const changes: Omit<DraftChange, 'employeeName'>[] = [];
   const costs = { gross: 0, net: 0, employerCost: 0 };
   const failures: RunFailure[] = [];
@@ -72,9 +79,9 @@ export async function postPeriod(context: Context, periodId: string) {
     );
     const [posted, withNewerDetails]: [Posted[], StoredPayslip[]] = [[], []];
     for (const { stored, settlement } of batch.computed) {
-      const { employeeId, digest, net } = stored.summary;
-      const draft = drafts.get(employeeId);
-      drafts.delete(employeeId);
+      const { employeeId, employmentId, digest, net } = stored.summary;
+      const draft = drafts.get(employmentId);
+      drafts.delete(employmentId);
       if (!draft || amountsPartOf(draft.digest) !== amountsPartOf(digest)) {
         changes.push({ employeeId, draftNet: draft?.net ?? null, net });
         continue;

@@ -1,24 +1,21 @@
 import { and, eq, gte, lte } from 'drizzle-orm';
-import { type Employee, employees } from '@/server/db/schema/employees';
+import type { Employee } from '@/server/db/schema/employees';
 import { paidSpans } from '@/server/db/schema/pay-positions';
 import { loadLaw } from '@/server/features/law/tables';
-import { findPayGroup } from '@/server/features/pay-groups/periods';
 import { previewRequest } from '@/server/features/requests/preview';
 import { handle } from '@/server/http/handler';
 import { withNeighbours } from '@/server/rules/attendance/attendance';
 import type { FiledRequest } from '@/server/rules/attendance/types';
-import { isEmployedIn } from '@/server/rules/employment';
 import { payAddedBy } from '@/server/rules/pay/at-stake';
 import { LOOK_BACK_DAYS } from '@/server/rules/pay/holiday-pay';
-import { asNowEmployed, unpaidSpanOf } from '@/server/rules/pay/spans';
 import type { Context } from '@/server/services/context';
 import { requestPreviewApi } from '@/shared/api/request-previews';
 import { addDays, daysBetween } from '@/shared/calendar';
+import { byId } from '@/shared/collections';
 import { instantAt, minuteOf } from '@/shared/company-time';
 import { hasCode } from '@/shared/contract/api-error';
 import { sumOf } from '@/shared/money';
-import { periodsTouching } from '@/shared/pay-calendar';
-import { loadPayees } from './payees';
+import { findPayrollEmployments, loadGroupStandings, unpaidSpansIn } from './employments';
 import { loadTimeFacts } from './time-facts';
 
 /** Each period costs its own queries, and a form asks at every change. */
@@ -29,9 +26,9 @@ async function priceRequest({ db, clock }: Context, { id, payGroupId }: Employee
   if (!payGroupId || daysBetween(request.dateFrom, request.dateTo) >= LONGEST_PRICED_DAYS) return null;
   // A day at work can earn the holiday that follows it.
   const range = withNeighbours({ start: request.dateFrom, end: addDays(request.dateTo, LOOK_BACK_DAYS) });
-  const [[payee], group, law, paid] = await Promise.all([
-    loadPayees(db, eq(employees.id, id)),
-    findPayGroup(db, payGroupId),
+  const [employments, groups, law, paid] = await Promise.all([
+    findPayrollEmployments(db, id),
+    loadGroupStandings(db),
     loadLaw(db),
     db
       .select()
@@ -44,17 +41,14 @@ async function priceRequest({ db, clock }: Context, { id, payGroupId }: Employee
         ),
       ),
   ]);
-  const employee = payee!;
-  const spans = [
-    ...paid.map(({ span }) => asNowEmployed(span, employee, employee.position)),
-    ...periodsTouching(group, range)
-      .filter(({ start }) => start >= group.firstPeriodStart)
-      .map((period) => unpaidSpanOf({ ...period, group }, employee, employee.position)),
-  ].filter((span) => span.start <= span.end && isEmployedIn(span, span.terms));
-  const wanted = spans.map((span) => ({ id, span }));
+  const known = byId(employments);
+  const wanted = [
+    ...paid.map(({ employmentId, span }) => ({ employment: known.get(employmentId)!, span })),
+    ...unpaidSpansIn(employments, groups, () => range),
+  ];
   const { timeOf } = await loadTimeFacts(db, wanted, minuteOf(clock.now()));
   try {
-    return sumOf(spans, (span) => payAddedBy(request, span, timeOf, law));
+    return sumOf(wanted, ({ span }) => payAddedBy(request, span, timeOf, law));
   } catch (error) {
     if (hasCode(error, 'bad_record')) return null;
     throw error;

@@ -1,4 +1,4 @@
-import { and, eq } from 'drizzle-orm';
+import { and } from 'drizzle-orm';
 import { equalsIfGiven } from '@/server/db/paging';
 import { employees } from '@/server/db/schema/employees';
 import { loadLaw } from '@/server/features/law/tables';
@@ -29,7 +29,7 @@ export async function openRun(
   const { db, clock, payThreads } = context;
   const isWanted = equalsIfGiven(employees.id, only);
   const payees = await loadPayees(db, and(mayBePaidIn(db, period), isWanted));
-  await refuseUnknownRateKinds(db, and(eq(employees.payGroupId, period.payGroupId), isWanted));
+  await refuseUnknownRateKinds(db, payees);
   const cutoff = cutoffOf(
     period,
     ...(await Promise.all([postedThroughOf(db, period.group), loadLaw(db), payDateAfter(db, period)])),

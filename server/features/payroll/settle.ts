@@ -1,7 +1,8 @@
-import { and, eq, inArray, isNull, sql } from 'drizzle-orm';
-import { BATCH_ROWS, insertAll } from '@/server/db/bulk';
+import { and, eq, inArray, isNull, lt, or } from 'drizzle-orm';
+import { insertAll, valueByKey } from '@/server/db/bulk';
 import type { Db } from '@/server/db/connection';
-import { factChanges } from '@/server/db/schema/fact-changes';
+import { brokenUniqueKey } from '@/server/db/errors';
+import { employments } from '@/server/db/schema/employments';
 import type { PayPeriod } from '@/server/db/schema/pay-groups';
 import { adjustments, deductions, earnings, loanPayments, maternityClaims } from '@/server/db/schema/pay-items';
 import { paidSpans, payPositions } from '@/server/db/schema/pay-positions';
@@ -12,8 +13,8 @@ import { notify } from '@/server/services/messages';
 import { DEDUCTION_KINDS } from '@/shared/api/deductions';
 import { EARNING_KINDS } from '@/shared/api/earnings';
 import { type LineCode } from '@/shared/api/payslips';
-import { batchesOf, codesOf } from '@/shared/collections';
-import type { Payee } from './payees';
+import { codesOf, groupBy } from '@/shared/collections';
+import { conflict } from '@/shared/contract/api-error';
 import type { Settlement } from './settlement';
 
 export type Posted = Settlement & { payslipId: string };
@@ -23,17 +24,59 @@ const linesOf = (posted: Posted[], codes: LineCode[]) =>
     sources.flatMap(({ code, ...line }) => (codes.includes(code) ? { ...line, payslipId } : [])),
   );
 
+/** The database refuses a payslip that started from the same one as another, which a second pay group posted meanwhile. */
+async function numberPayslips(db: Db, posted: Posted[]) {
+  const serials = posted.map(({ payslipId, serial }): [string, number] => [payslipId, serial]);
+  try {
+    await db
+      .update(payslips)
+      .set({ serial: valueByKey(payslips.id, serials) })
+      .where(
+        inArray(
+          payslips.id,
+          posted.map(({ payslipId }) => payslipId),
+        ),
+      );
+  } catch (error) {
+    if (brokenUniqueKey(error) !== 'payslips_in_series') throw error;
+    throw conflict(
+      'posted_meanwhile',
+      'Another pay group has just paid some of these people. Compute this draft again.',
+    );
+  }
+}
+
+/** Holds the employments until the posting ends, so that none is taken back from under its payslip. */
+async function holdEmployments(db: Db, posted: Posted[]) {
+  const ids = posted.flatMap(({ employmentId, isFirst }) => (isFirst ? employmentId : []));
+  if (!ids.length) return;
+  const held = await db
+    .select({ id: employments.id })
+    .from(employments)
+    .where(inArray(employments.id, ids))
+    .for('update');
+  if (held.length < ids.length)
+    throw conflict('edited_meanwhile', 'An employment was just taken back. Compute this draft again.');
+}
+
 async function recordDaysPaid(db: Db, posted: Posted[]) {
   await insertAll(
     db,
     paidSpans,
-    posted.flatMap(({ employeeId, spans }) => spans.map((span) => ({ employeeId, ...span }))),
+    posted.flatMap(({ employeeId, employmentId, spans }) =>
+      spans.map((span) => ({ employeeId, employmentId, ...span })),
+    ),
     { overwrite: [paidSpans.closesAt, paidSpans.span] },
   );
-  const positions = posted.map(({ employeeId, payslipId, position }) => ({ employeeId, payslipId, ...position }));
-  const { payslipId, paidFrom, paidThrough, closesAt, settledLeaving } = payPositions;
+  const positions = posted.map(({ employeeId, employmentId, payslipId, position }) => ({
+    employeeId,
+    employmentId,
+    payslipId,
+    ...position,
+  }));
+  const { payslipId, owedFrom, paidFrom, paidThrough, gaps, closesAt, settledLeaving } = payPositions;
   await insertAll(db, payPositions, positions, {
-    overwrite: [payslipId, paidFrom, paidThrough, closesAt, settledLeaving],
+    overwrite: [payslipId, owedFrom, paidFrom, paidThrough, gaps, closesAt, settledLeaving],
   });
 }
 
@@ -54,24 +97,32 @@ async function recordDeductions(db: Db, period: PayPeriod, posted: Posted[]) {
 }
 
 async function recordOtherPay(db: Db, period: PayPeriod, posted: Posted[]) {
-  const sourcesOf = (codes: LineCode[]) => linesOf(posted, codes).map(({ sourceId }) => sourceId);
-  const [earned, adjusted] = [sourcesOf(codesOf(EARNING_KINDS)), sourcesOf(['adjustment'])];
-  if (earned.length) await db.update(earnings).set({ paidThrough: period.end }).where(inArray(earnings.id, earned));
-  if (adjusted.length) {
-    const theirs = db
-      .select({ id: payslips.id })
-      .from(payslips)
-      .where(and(eq(payslips.payPeriodId, period.id), eq(payslips.employeeId, adjustments.employeeId)));
+  for (const [through, alike] of groupBy(posted, ({ earningsThrough }) => earningsThrough)) {
+    const earned = linesOf(alike, codesOf(EARNING_KINDS)).map(({ sourceId }) => sourceId);
+    const isBehind = or(isNull(earnings.paidThrough), lt(earnings.paidThrough, through));
+    if (earned.length)
+      await db
+        .update(earnings)
+        .set({ paidThrough: through })
+        .where(and(inArray(earnings.id, earned), isBehind));
+  }
+  const adjusted = linesOf(posted, ['adjustment']).map(({ sourceId, payslipId }): [string, string] => [
+    sourceId,
+    payslipId,
+  ]);
+  if (adjusted.length)
     await db
       .update(adjustments)
-      .set({ payslipId: sql`${theirs}` })
-      .where(inArray(adjustments.id, adjusted));
-  }
+      .set({ payslipId: valueByKey(adjustments.id, adjusted) })
+      .where(
+        inArray(
+          adjustments.id,
+          adjusted.map(([id]) => id),
+        ),
+      );
   for (const { sourceId, payslipId } of linesOf(posted, ['maternity_benefit']))
     await db.update(maternityClaims).set({ payslipId }).where(eq(maternityClaims.requestId, sourceId));
-  const converted = posted.flatMap(({ employeeId, convertedLeave }) =>
-    convertedLeave.map((leave) => ({ ...leave, employeeId })),
-  );
+  const converted = posted.flatMap(({ convertedLeave }) => convertedLeave);
   await recordConversions(db, converted, period.end, 'Final pay');
 }
 
@@ -86,6 +137,9 @@ export const lockWaitingClaims = (db: Db) =>
 /** Records all that a batch of payslips uses up, and tells their owners. */
 export async function settle(context: Context, period: PayPeriod, posted: Posted[]) {
   const { db } = context;
+  if (!posted.length) return;
+  await holdEmployments(db, posted);
+  await numberPayslips(db, posted);
   await recordDaysPaid(db, posted);
   await recordDeductions(db, period, posted);
   await recordOtherPay(db, period, posted);
@@ -98,30 +152,4 @@ export async function settle(context: Context, period: PayPeriod, posted: Posted
       phrase: ['payslip_ready', kind, period.start, period.end],
     })),
   );
-}
-
-/**
- * Clears the marks that a posting has dealt with. One that a write has raised since it was read stays for the next run.
- * Call it last, because punches wait on these rows.
- */
-export async function clearFactChanges(db: Db, payees: Payee[]) {
-  const { employeeId, revision } = factChanges;
-  for (const batch of batchesOf(
-    payees.filter(({ change }) => change),
-    BATCH_ROWS,
-  )) {
-    const seen = new Map(batch.map(({ id, change }) => [id, change?.revision]));
-    const marks = await db
-      .select({ employeeId, revision })
-      .from(factChanges)
-      .where(inArray(employeeId, [...seen.keys()]))
-      .for('update');
-    const unchanged = marks.filter((mark) => mark.revision === seen.get(mark.employeeId));
-    await db.delete(factChanges).where(
-      inArray(
-        employeeId,
-        unchanged.map((mark) => mark.employeeId),
-      ),
-    );
-  }
 }

@@ -5,7 +5,9 @@ import { payslipDetails, payslips } from '@/server/db/schema/payslips';
 import { lineChanges } from '@/server/rules/pay/line-changes';
 import type { PayslipLine, SinceLast } from '@/shared/api/payslips';
 
-type Compared = Pick<typeof payslips.$inferSelect, 'employeeId' | 'kind' | 'periodEnd'> & { lines: PayslipLine[] };
+type Compared = Pick<typeof payslips.$inferSelect, 'employeeId' | 'employmentId' | 'kind' | 'periodEnd'> & {
+  lines: PayslipLine[];
+};
 
 /** Compares a cutoff's payslip with the one posted before it. Special runs stay out, and a final pay ends the series. */
 export async function sinceLastPayslip(db: Db, payslip: Compared): Promise<SinceLast | null> {
@@ -17,6 +19,7 @@ export async function sinceLastPayslip(db: Db, payslip: Compared): Promise<Since
     .where(
       and(
         eq(payslips.employeeId, payslip.employeeId),
+        eq(payslips.employmentId, payslip.employmentId),
         lt(payslips.periodEnd, payslip.periodEnd),
         eq(payPeriods.kind, 'regular'),
         eq(payPeriods.status, 'posted'),

@@ -4,13 +4,14 @@ import type { Db } from '@/server/db/connection';
 import type { PayPeriod } from '@/server/db/schema/pay-groups';
 import { payslipDetails, payslips } from '@/server/db/schema/payslips';
 import type { AttendanceDay } from '@/server/rules/attendance/types';
+import { termOn } from '@/server/rules/employee-terms';
 import { employerCostsOf } from '@/server/rules/pay/contributions';
-import type { ComputedPayslip } from '@/server/rules/pay/types';
+import { closingDayOf } from '@/server/rules/pay/time-pay';
+import type { ComputedPayslip, TimePayFacts } from '@/server/rules/pay/types';
 import { type Problem } from '@/shared/api/payroll';
 import type { Approval } from '@/shared/api/payslips';
 import { batchesOf } from '@/shared/collections';
 import { totalOf } from '@/shared/money';
-import type { Payee } from './payees';
 
 const fingerprint = (parts: (string | Uint8Array)[]) =>
   parts.reduce((hash, part) => hash.update(part), createHash('sha1')).digest('base64');
@@ -25,7 +26,9 @@ interface Evidence {
   approvals: Approval[];
 }
 
-export function toStored({ id: employeeId, department }: Payee, payslip: ComputedPayslip, evidence: Evidence) {
+export function toStored(time: TimePayFacts, payslip: ComputedPayslip, evidence: Evidence) {
+  const { id: employmentId, employeeId, employerId } = time.employment;
+  const department = termOn(time.employment.terms, 'department', closingDayOf(time));
   const { kind, totals, lines, items, employer, carry, yearToDate, loans, terms } = payslip;
   const details = encode(payslipDetails, {
     lines,
@@ -43,6 +46,8 @@ export function toStored({ id: employeeId, department }: Payee, payslip: Compute
   return {
     summary: {
       employeeId,
+      employmentId,
+      employerId,
       kind,
       department,
       month: carry.month.month,

@@ -1,38 +1,43 @@
 import { inArray } from 'drizzle-orm';
 import type { Db } from '@/server/db/connection';
+import { offices } from '@/server/db/schema/offices';
 import { requests } from '@/server/db/schema/requests';
 import { byEmployee, loadRates } from '@/server/features/employees/terms';
 import { loadMaternityLeave } from '@/server/features/pay-items/maternity';
-import { loadHolidays, loadScheduleFacts } from '@/server/features/schedules/facts';
+import { loadScheduleFacts } from '@/server/features/schedules/facts';
 import { loadAcceptedPunches } from '@/server/features/time-records/attendance';
 import { computeAttendance, withNeighbours } from '@/server/rules/attendance/attendance';
 import type { FiledRequest } from '@/server/rules/attendance/types';
-import { coveringOffice } from '@/server/rules/offices';
 import { firstDayNeeded, LOOK_BACK_DAYS } from '@/server/rules/pay/holiday-pay';
-import type { TimePayFacts, TimeSpan } from '@/server/rules/pay/types';
+import type { PayrollEmployment, TimePayFacts, TimeSpan } from '@/server/rules/pay/types';
 import { withApproved } from '@/server/rules/requests/effect';
-import { addDays, type DateRange, earlierOf } from '@/shared/calendar';
-import { groupBy, idsOf } from '@/shared/collections';
+import { addDays, type CalendarDate, type DateRange, earlierOf, inForceOn, isWithin } from '@/shared/calendar';
+import { byId, groupBy, idsOf } from '@/shared/collections';
 import type { Minute } from '@/shared/company-time';
 import { conflict } from '@/shared/contract/api-error';
 import { loadApprovals } from './evidence';
 
 interface Wanted {
-  id: string;
+  employment: PayrollEmployment;
   span: TimeSpan;
+}
+
+/** Without the rates or schedules of the person's other employments. */
+function ownEntries<Entry extends { from: CalendarDate }>(entries: Entry[], { ownDates }: PayrollEmployment) {
+  const first = inForceOn(entries, ownDates.start);
+  return entries.filter((entry) => entry === first || isWithin(entry.from, ownDates));
 }
 
 async function loadSpansOfPeriod(db: Db, period: DateRange, wanted: Wanted[]) {
   const furthest = withNeighbours({ start: addDays(period.start, -LOOK_BACK_DAYS), end: period.end });
-  const people = wanted.map(({ id, span }) => ({ id, span, ...span.terms }));
-  const [everywhere, schedules] = await Promise.all([
-    loadHolidays(db, furthest),
-    loadScheduleFacts(db, people, furthest),
-  ]);
-  const planned = schedules.map((schedule) => {
-    // Local holidays follow the office that the span was first paid under, wherever they work now.
-    const { homeOfficeId } = schedule.employee;
-    const facts = { ...schedule, homeOfficeId, holidays: coveringOffice(everywhere, homeOfficeId) };
+  const people = wanted.map(({ employment, span }) => ({
+    id: employment.employeeId,
+    history: { employments: [employment], terms: employment.terms },
+    employment,
+    span,
+  }));
+  const planned = (await loadScheduleFacts(db, people, furthest)).map((loaded) => {
+    const facts = { ...loaded, schedules: ownEntries(loaded.schedules, loaded.employee.employment) };
     return { facts, range: { start: firstDayNeeded(period, facts), end: period.end } };
   });
   const start = planned.map(({ range }) => range.start).reduce(earlierOf);
@@ -45,10 +50,11 @@ async function loadSpansOfPeriod(db: Db, period: DateRange, wanted: Wanted[]) {
  * days are worked out when `timeOf` is asked for them, because holding everyone's costs more than computing them.
  */
 export async function loadTimeFacts(db: Db, wanted: Wanted[], now: Minute) {
-  const ids = [...new Set(idsOf(wanted))];
-  const [rates, maternity] = await Promise.all([
+  const ids = [...new Set(wanted.map(({ employment }) => employment.employeeId))];
+  const [rates, maternity, allOffices] = await Promise.all([
     loadRates(db, ids),
     loadMaternityLeave(db, inArray(requests.employeeId, ids)).then(byEmployee),
+    db.select().from(offices).then(byId),
   ]);
   const loaded = [];
   for (const alike of groupBy(wanted, ({ span: { period } }) => period.start + period.end).values())
@@ -62,11 +68,19 @@ export async function loadTimeFacts(db: Db, wanted: Wanted[], now: Minute) {
   /** With `approved`, as it would stand if those requests were. */
   function timeOf(span: TimeSpan, approved: FiledRequest[] = [], computeDays = computeAttendance): TimePayFacts {
     const facts = bySpan.get(span)!;
-    const { id } = facts.employee;
+    const { id, employment } = facts.employee;
     const days = computeDays(withApproved(facts, approved), facts.range, now);
     if (!rates.has(id)) throw conflict('bad_record', 'No rate of pay is set.');
     if (!days.length) throw conflict('bad_record', 'No shift is set.');
-    return { span, days, holidays: facts.holidays, rates: rates.get(id)!, maternity: maternity.get(id) ?? [] };
+    return {
+      span,
+      employment,
+      days,
+      holidays: facts.holidays,
+      offices: allOffices,
+      rates: ownEntries(rates.get(id)!, employment),
+      maternity: maternity.get(id) ?? [],
+    };
   }
   return { timeOf, approvalsOf };
 }

@@ -2,6 +2,7 @@ import { and, desc, eq, getTableColumns } from 'drizzle-orm';
 import type { Db } from '@/server/db/connection';
 import { readPage } from '@/server/db/paging';
 import { employeeName, employees } from '@/server/db/schema/employees';
+import { lastDayEmployed } from '@/server/db/schema/employments';
 import { deletionRequests } from '@/server/db/schema/privacy';
 import { readCompany } from '@/server/features/company/settings';
 import { about, findEmployee, hasLeft, ofEmployeeMatching } from '@/server/features/employees/lookup';
@@ -78,12 +79,12 @@ export const deletionHandlers = [
 
   handle(deletionApi.list, async (context) => {
     const { db, input } = context;
-    const { email, archived, separatedOn } = employees;
+    const { email, archived } = employees;
     const where = ofEmployeeMatching(db, deletionRequests.employeeId, input.search);
     const { rows, total } = await readPage(
       input,
       db
-        .select({ ...getTableColumns(deletionRequests), employeeName, email, archived, separatedOn })
+        .select({ ...getTableColumns(deletionRequests), employeeName, email, archived, separatedOn: lastDayEmployed })
         .from(deletionRequests)
         .innerJoin(employees, eq(employees.id, deletionRequests.employeeId))
         .where(where)

@@ -11,13 +11,14 @@ import { leaveEntries, leaveTypes } from '@/server/db/schema/leave';
 import { media } from '@/server/db/schema/media';
 import { messages } from '@/server/db/schema/messages';
 import { offices } from '@/server/db/schema/offices';
-import { payPeriods } from '@/server/db/schema/pay-groups';
+import { payGroups, payPeriods } from '@/server/db/schema/pay-groups';
 import { adjustments, deductions, earnings, openingBalances } from '@/server/db/schema/pay-items';
 import { payslipDetails, payslips } from '@/server/db/schema/payslips';
 import { deletionRequests } from '@/server/db/schema/privacy';
 import { punches } from '@/server/db/schema/punches';
 import { requests } from '@/server/db/schema/requests';
 import { dayReviews } from '@/server/db/schema/day-reviews';
+import { employeeTerms, employments } from '@/server/db/schema/employments';
 import { rosterEntries } from '@/server/db/schema/roster';
 import { shifts } from '@/server/db/schema/shifts';
 import { findEmployee } from '@/server/features/employees/lookup';
@@ -32,6 +33,8 @@ import { wordLines } from '@/shared/pay-wording/lines';
 
 /** Their rows of these are given whole. */
 const OWN_TABLES: Record<string, MySqlTable & { employeeId: MySqlColumn }> = {
+  employments,
+  terms: employeeTerms,
   offices: employeeOffices,
   rates: employeeRates,
   schedules: employeeSchedules,
@@ -87,7 +90,7 @@ async function readRecords(db: Db, employeeId: string) {
   for (const [name, table] of Object.entries(OWN_TABLES))
     records[name] = await db.select().from(table).where(eq(table.employeeId, employeeId));
   const named = await Promise.all(
-    [offices, shifts, leaveTypes].map((table) => db.select({ id: table.id, name: table.name }).from(table)),
+    [offices, shifts, payGroups, leaveTypes].map((table) => db.select({ id: table.id, name: table.name }).from(table)),
   );
   return { ...records, namesById: Object.fromEntries(named.flat().map(({ id, name }) => [id, name])) };
 }

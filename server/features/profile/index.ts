@@ -1,6 +1,7 @@
 import { brokenUniqueKey } from '@/server/db/errors';
 import { acceptCode, hasTooManyCodes, issueCode } from '@/server/features/accounts/codes';
 import { endLostAccess } from '@/server/features/employees/consequences';
+import { loadEmployments } from '@/server/features/employees/history';
 import { findEmployee, nameOf } from '@/server/features/employees/lookup';
 import { reviseEmployees } from '@/server/features/employees/revise';
 import { findPayGroup } from '@/server/features/pay-groups/periods';
@@ -15,7 +16,15 @@ export const profile: Feature = {
     handle(profileApi.get, async ({ db, actor }) => {
       const employee = await findEmployee(db, actor.employeeId);
       const group = employee.payGroupId ? await findPayGroup(db, employee.payGroupId) : undefined;
-      return { ...employee, name: nameOf(employee), payFrequency: group?.frequency ?? null, hasLeft: actor.hasLeft };
+      const { hiredOn, separatedOn } = (await loadEmployments(db, [employee.id])).get(employee.id)!.at(-1)!;
+      return {
+        ...employee,
+        hiredOn,
+        separatedOn,
+        name: nameOf(employee),
+        payFrequency: group?.frequency ?? null,
+        hasLeft: actor.hasLeft,
+      };
     }),
 
     handle(profileApi.update, async (context) => {

@@ -1,9 +1,12 @@
 import { and, desc, eq, ne } from 'drizzle-orm';
 import { punches } from '@/server/db/schema/punches';
+import { findHistory } from '@/server/features/employees/history';
 import { findEmployee } from '@/server/features/employees/lookup';
 import { facePolicyOf } from '@/server/features/enrolment/policy';
 import { asNowRead } from '@/server/features/time-records/directions';
-import type { Context } from '@/server/services/context';
+import { termOn } from '@/server/rules/employee-terms';
+import { unbrokenDatesOn } from '@/server/rules/employment';
+import { type Context, today } from '@/server/services/context';
 import { clockRange, loadClockDays } from './clock-days';
 import { handOutTurns, loadTurnRule } from './head-turns';
 import { zonesOf } from './zones';
@@ -12,9 +15,9 @@ const LATEST_PUNCHES = 30;
 
 export async function readTimeClock(context: Context, employeeId: string) {
   const { db, clock } = context;
-  const employee = await findEmployee(db, employeeId);
+  const [employee, history] = await Promise.all([findEmployee(db, employeeId), findHistory(db, employeeId)]);
   const [days, zones, latest] = await Promise.all([
-    loadClockDays(context, employee),
+    loadClockDays(context, { id: employeeId, history }),
     zonesOf(db, employeeId, clockRange(context)),
     db
       .select()
@@ -36,11 +39,10 @@ export async function readTimeClock(context: Context, employeeId: string) {
     serverTime: clock.now(),
     faceEnrolled: employee.faceEnrolled || faceExempt,
     faceExempt,
-    punchExempt: employee.punchExempt,
+    punchExempt: termOn(history.terms, 'punchExempt', today(context)),
     headTurns,
     offices: zones.map((zone) => ({ ...zone, headTurn: isTurnDueAt(zone.id) })),
-    hiredOn: employee.hiredOn,
-    separatedOn: employee.separatedOn,
+    ...unbrokenDatesOn(history.employments, today(context)),
     days,
     punches: latest.reverse().map((punch) => ({ ...punch, withHr: punch.status === 'rejected' && punch.inReview })),
   };

@@ -1,3 +1,4 @@
+import { findHistory } from '@/server/features/employees/history';
 import { findEmployee, hasLeft, nameOf } from '@/server/features/employees/lookup';
 import { today } from '@/server/services/context';
 import { drawParagraph, drawSignatures } from '@/server/services/pdf/blocks';
@@ -8,12 +9,17 @@ import { chosen, companyObstacle, type Maker, obstacleOf } from './report';
 /** It states the dates and the kind of work, as Labor Advisory 06-20 asks, and neither pay nor the reason for leaving. */
 export const certificate: Maker = async (order) => {
   const employee = await findEmployee(order.db, chosen(order, 'employeeId'));
-  const { firstName, middleName, lastName, suffix, position, department, hiredOn, separatedOn } = employee;
+  const { firstName, middleName, lastName, suffix, position, department } = employee;
   const [subject, issuedOn] = [nameOf(employee), today(order)];
-  const left = hasLeft(employee, issuedOn);
-  const dates = left
-    ? `from ${formatLongDate(hiredOn)} to ${formatLongDate(separatedOn!)}`
-    : `since ${formatLongDate(hiredOn)}`;
+  const begun = (await findHistory(order.db, employee.id)).employments.filter(({ hiredOn }) => hiredOn <= issuedOn);
+  const left = begun.every((employment) => hasLeft(employment, issuedOn));
+  const dates = new Intl.ListFormat('en').format(
+    begun.map((employment) =>
+      hasLeft(employment, issuedOn)
+        ? `from ${formatLongDate(employment.hiredOn)} to ${formatLongDate(employment.separatedOn!)}`
+        : `since ${formatLongDate(employment.hiredOn)}`,
+    ),
+  );
   const fullName = [firstName, middleName, lastName, suffix].filter(Boolean).join(' ');
   return {
     subject,
@@ -21,7 +27,7 @@ export const certificate: Maker = async (order) => {
     obstacles: [
       ...(order.company.name ? [] : [companyObstacle('The registered name is missing.')]),
       ...(position ? [] : [obstacleOf(employee, 'The position is missing.')]),
-      ...(hiredOn <= issuedOn ? [] : [obstacleOf(employee, 'The hire date is still to come.')]),
+      ...(begun.length ? [] : [obstacleOf(employee, 'The hire date is still to come.')]),
     ],
     write: () =>
       documentsFile(order, nameOfFile(order, subject), [employee], 1, (paper) => {

@@ -1,6 +1,7 @@
 import type { Employee } from '@/server/db/schema/employees';
+import { employedIn } from '@/server/db/schema/employments';
 import { loadLeaveBalances } from '@/server/features/leave/balances';
-import { employedIn, idsByName } from '@/server/features/schedules/people';
+import { idsByName } from '@/server/features/schedules/people';
 import { today } from '@/server/services/context';
 import type { LeaveCredits } from '@/shared/api/leave';
 import { formatDate } from '@/shared/format';

@@ -2,6 +2,7 @@ import { eq } from 'drizzle-orm';
 import { equalsIfGiven } from '@/server/db/paging';
 import type { Employee } from '@/server/db/schema/employees';
 import { payslips } from '@/server/db/schema/payslips';
+import { findHistory } from '@/server/features/employees/history';
 import { findEmployee, nameOf } from '@/server/features/employees/lookup';
 import { sinceLastPayslip } from '@/server/features/payroll/since-last';
 import { agreedRateOf } from '@/server/rules/reports/payslip-rates';
@@ -69,9 +70,13 @@ export const payslipsOfRun: Maker = async (order) => {
 
 export const finalPay: Maker = async (order) => {
   const employee = await findEmployee(order.db, chosen(order, 'employeeId'));
-  const settlements: Payslip[] = [];
+  const finalPays: Payslip[] = [];
   for await (const person of postedPay(order.db, eq(payslips.kind, 'final')).each([employee.id], PARTS))
-    settlements.push(...person.payslips.filter(({ end }) => employee.separatedOn && end >= employee.hiredOn));
+    finalPays.push(...person.payslips);
+  const { employments } = await findHistory(order.db, employee.id);
+  const employment =
+    employments.findLast(({ id }) => finalPays.some(({ employmentId }) => employmentId === id)) ?? employments[0]!;
+  const settlements = finalPays.filter(({ employmentId }) => employment.separatedOn && employmentId === employment.id);
   const subject = nameOf(employee);
   const net = sumOf(settlements, (payslip) => payslip.net);
   return {
@@ -86,8 +91,8 @@ export const finalPay: Maker = async (order) => {
         paper.begin('Final pay statement', subject);
         drawPerson(paper, employee, last);
         drawFacts(paper, [
-          ['Employed', formatRange({ start: employee.hiredOn, end: employee.separatedOn! }), 2],
-          ['Reason for leaving', employee.leavingReason && LEAVING_REASONS[employee.leavingReason], 2],
+          ['Employed', formatRange({ start: employment.hiredOn, end: employment.separatedOn! }), 2],
+          ['Reason for leaving', employment.leavingReason && LEAVING_REASONS[employment.leavingReason], 2],
         ]);
         for (const payslip of settlements) {
           drawLines(paper, payslip, { withWorkings: true });

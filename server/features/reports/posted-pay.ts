@@ -42,7 +42,7 @@ function reading(db: Db, where: SQL | undefined) {
         .innerJoin(payPeriods, ofPeriod)
         .leftJoin(payslipDetails, eq(payslipDetails.payslipId, id))
         .where(and(where, inArray(employeeId, idsOf(people))))
-        .orderBy(payPeriods.postedAt, payPeriods.end);
+        .orderBy(payslips.serial, id);
       const own = byEmployee(rows as unknown as PayslipWith<Part>[]);
       for (const employee of people) yield { employee, payslips: own.get(employee.id) ?? [] };
     }

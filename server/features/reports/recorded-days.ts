@@ -1,8 +1,9 @@
 import { and, eq, inArray, isNull, lte, or } from 'drizzle-orm';
 import { equalsIfGiven } from '@/server/db/paging';
 import { employees, employeeSchedules } from '@/server/db/schema/employees';
+import { employedIn } from '@/server/db/schema/employments';
 import { payGroups } from '@/server/db/schema/pay-groups';
-import { employedIn, idsByName } from '@/server/features/schedules/people';
+import { idsByName } from '@/server/features/schedules/people';
 import { loadAttendance } from '@/server/features/time-records/attendance';
 import { loadLockedDaysOfMany } from '@/server/features/time-records/locked-days';
 import type { DayRecord } from '@/server/rules/attendance/types';
@@ -48,6 +49,7 @@ export async function recordedDays(context: Context, { start, end }: DateRange, 
         const first = groups.get(employee.payGroupId ?? '')?.firstPeriodStart ?? start;
         yield {
           employee,
+          punchExempt: days.some(({ punches }) => punches.some(({ addedBy }) => addedBy === 'exempt')),
           days: days.flatMap(({ plan, record }): RecordedDay[] => {
             const posted = own.get(plan.date);
             if (posted) return [{ ...posted, current: record }];

@@ -1,9 +1,11 @@
 import { and, eq, lte } from 'drizzle-orm';
 import type { Db } from '@/server/db/connection';
 import { type Employee, employees } from '@/server/db/schema/employees';
+import { employedIn } from '@/server/db/schema/employments';
 import { payGroups } from '@/server/db/schema/pay-groups';
 import { payslips } from '@/server/db/schema/payslips';
-import { employedIn } from '@/server/features/schedules/people';
+import { loadEmployments } from '@/server/features/employees/history';
+import { type Employment, employmentOwning } from '@/server/rules/employment';
 import type { Fund } from '@/server/rules/pay/types';
 import { remittanceTo } from '@/server/rules/reports/remittance';
 import { monthOf, wholeMonth } from '@/shared/calendar';
@@ -96,7 +98,8 @@ const COLUMNS: Record<Fund, ListColumn<Member>[]> = {
   ],
 };
 
-function remarksOn({ employee: { hiredOn, separatedOn }, month: { month } }: Member) {
+function remarksOn({ month: { month } }: Member, employments: Employment[]) {
+  const { hiredOn, separatedOn } = employmentOwning(employments, wholeMonth(month).end);
   if (separatedOn && monthOf(separatedOn) <= month) return `Left ${formatDate(separatedOn)}`;
   return monthOf(hiredOn) === month ? `Hired ${formatDate(hiredOn)}` : null;
 }
@@ -160,12 +163,16 @@ export const contributionsTo =
     const members = await loadRemittances(order.db, chosen(order, 'month'));
     const rows = members.filter((member) => member[fund].total);
     const sum = (part: keyof Member[Fund]) => sumOf(rows, (member) => member[fund][part]);
+    const employed = await loadEmployments(
+      order.db,
+      rows.map(({ employee }) => employee.id),
+    );
     const late = rows.filter((member) => member[fund].forMonthBefore);
     const list = agencyList(order, AGENCY_OF[fund], rows, [
       ...COLUMNS[fund],
       ...(late.length ? [money<Member>('For the month before', (member) => member[fund].forMonthBefore)] : []),
       money('Total', (member) => member[fund].total),
-      words('Remarks', remarksOn, 20),
+      words('Remarks', (member) => remarksOn(member, employed.get(member.employee.id)!), 20),
     ]);
     return {
       ...list,

@@ -1,19 +1,27 @@
-import { and, eq, or } from 'drizzle-orm';
+import { and, or } from 'drizzle-orm';
 import { equalsIfGiven } from '@/server/db/paging';
-import { employeeOffices, employees } from '@/server/db/schema/employees';
+import { employees } from '@/server/db/schema/employees';
 import { offices } from '@/server/db/schema/offices';
 import { payslips } from '@/server/db/schema/payslips';
+import { loadDatedTerms, loadEmployments } from '@/server/features/employees/history';
+import { byEmployee } from '@/server/features/employees/terms';
 import { loadLaw } from '@/server/features/law/tables';
+import { loadOpeningBalances } from '@/server/features/pay-items/opening-balances';
+import { loadPreviousEmployers } from '@/server/features/payroll/previous-employers';
 import { idsByName } from '@/server/features/schedules/people';
+import { termOn } from '@/server/rules/employee-terms';
+import { employmentsPaidIn } from '@/server/rules/employment';
 import { daysPerYearWith } from '@/server/rules/pay/rates';
 import { fullTimeWageOf, wageOf } from '@/server/rules/reports/payslip-rates';
 import { taxStillDue, taxYearOf } from '@/server/rules/reports/tax-year';
 import { minimumWageIn } from '@/server/rules/statutory/amounts';
 import { type Context, today } from '@/server/services/context';
-import { wholeYear } from '@/shared/calendar';
+import type { Term } from '@/shared/api/employments';
+import { earlierOf, wholeYear } from '@/shared/calendar';
+import { byId } from '@/shared/collections';
 import { sumOf } from '@/shared/money';
 import { grossOf } from '@/shared/tax-items';
-import { hasOpeningIn, loadOpenings } from './people';
+import { hasOpeningIn } from './people';
 import { hasUnpostedRuns, paidWithin, postedPay, YEAR_AT_A_TIME } from './posted-pay';
 import { warningAbout } from './report';
 
@@ -25,31 +33,44 @@ export async function loadTaxYears(context: Context, year: number, employeeId?: 
   const dates = wholeYear(year);
   const pay = postedPay(db, paidWithin(dates), equalsIfGiven(payslips.employeeId, employeeId));
   const ids = await idsByName(db, and(equalsIfGiven(employees.id, employeeId), or(pay.isPaid, hasOpeningIn(db, year))));
-  const [law, openings, unposted, homes] = await Promise.all([
+  const [law, balances, unposted, employed, terms, allOffices] = await Promise.all([
     loadLaw(db),
-    loadOpenings(db, ids, year),
+    loadOpeningBalances(db, ids),
     hasUnpostedRuns(db, paidWithin(dates)),
-    db
-      .select({ id: employeeOffices.employeeId, region: offices.wageRegion })
-      .from(employeeOffices)
-      .innerJoin(offices, eq(offices.id, employeeOffices.officeId))
-      .where(and(eq(employeeOffices.position, 0), equalsIfGiven(employeeOffices.employeeId, employeeId))),
+    loadEmployments(db, ids),
+    loadDatedTerms(db, ids, ['homeOfficeId', 'daysPerYear', 'minimumWage']),
+    db.select().from(offices).then(byId),
   ]);
-  const regions = new Map(homes.map(({ id, region }) => [id, region]));
+  const openings = byEmployee(balances.filter((balance) => balance.year === year));
+  const previousEmployerOf = await loadPreviousEmployers(db, [...employed.values()].flat(), balances, year);
   const closed = !unposted && today(context) > dates.end;
   const people = [];
   for await (const person of pay.each(ids, ['items', 'terms', 'carry'], YEAR_AT_A_TIME)) {
     const { employee } = person;
-    const taxYear = taxYearOf({ ...person, opening: openings.get(employee.id) }, year, law);
+    const employments = employmentsPaidIn(employed.get(employee.id)!, dates);
+    const last = employments.at(-1)!;
+    const closingTerm = <Name extends Term>(term: Name) =>
+      termOn(terms.get(employee.id) ?? [], term, earlierOf(dates.end, last.separatedOn ?? dates.end));
+    const taxYear = taxYearOf(
+      {
+        employments,
+        payslips: person.payslips,
+        opening: openings.get(employee.id)?.[0],
+        previousEmployer: previousEmployerOf(last),
+        exemptedByHr: closingTerm('minimumWage') === 'exempt',
+      },
+      year,
+      law,
+    );
     if (!person.payslips.length && !grossOf(taxYear.items)) continue;
-    const region = taxYear.terms?.region ?? regions.get(employee.id) ?? null;
+    const region = taxYear.terms?.region ?? allOffices.get(closingTerm('homeOfficeId') ?? '')?.wageRegion ?? null;
     const byLaw = () =>
       region
-        ? wageOf(minimumWageIn(law, region, taxYear.employed.end).daily, employee.daysPerYear ?? SIX_DAY_YEAR)
+        ? wageOf(minimumWageIn(law, region, taxYear.employed.end).daily, closingTerm('daysPerYear') ?? SIX_DAY_YEAR)
         : undefined;
     people.push({
       ...taxYear,
-      employee,
+      employee: { ...employee, leavingReason: last.leavingReason },
       region,
       final: taxYear.annualised || closed,
       wage: taxYear.minimumWageEarner ? (taxYear.terms ? fullTimeWageOf(taxYear.terms) : byLaw()) : undefined,

@@ -1,6 +1,8 @@
 import { or } from 'drizzle-orm';
 import type { Db } from '@/server/db/connection';
+import { loadEmployments } from '@/server/features/employees/history';
 import { idsByName } from '@/server/features/schedules/people';
+import { employmentsPaidIn } from '@/server/rules/employment';
 import { Exact } from '@/server/rules/exact';
 import { wholeYear } from '@/shared/calendar';
 import { sumOf } from '@/shared/money';
@@ -32,6 +34,11 @@ export async function loadThirteenthMonths(db: Db, year: number) {
 export const thirteenthMonth: Maker = async (order) => {
   const year = chosen(order, 'year');
   const rows = await loadThirteenthMonths(order.db, year);
+  const employed = await loadEmployments(
+    order.db,
+    rows.map(({ employee }) => employee.id),
+  );
+  const employmentsOf = ({ id }: { id: string }) => employmentsPaidIn(employed.get(id)!, wholeYear(year));
   return {
     subject: String(year),
     people: rows.length,
@@ -46,8 +53,8 @@ export const thirteenthMonth: Maker = async (order) => {
         columns: [
           ...WHO,
           DEPARTMENT,
-          { header: 'Hired', kind: 'date', value: ({ employee }) => employee.hiredOn },
-          { header: 'Left', kind: 'date', value: ({ employee }) => employee.separatedOn },
+          { header: 'Hired', kind: 'date', value: ({ employee }) => employmentsOf(employee)[0]!.hiredOn },
+          { header: 'Left', kind: 'date', value: ({ employee }) => employmentsOf(employee).at(-1)!.separatedOn },
           money('Basic pay', ({ basic }) => basic),
           money('One twelfth', ({ earned }) => earned),
           money('Paid', ({ paid }) => paid),

@@ -91,7 +91,7 @@ export const timeRecords: Maker = async (order) => {
     subject,
     people: count,
     write: () =>
-      documentsFile(order, nameOfFile(order, subject), each(), count, (paper, { employee, days }) => {
+      documentsFile(order, nameOfFile(order, subject), each(), count, (paper, { employee, days, punchExempt }) => {
         paper.begin('Daily time record', `${employee.employeeNo} · ${formatRange(dates)}`);
         drawFacts(paper, [
           ['Employee', nameOf(employee), 2],
@@ -107,7 +107,7 @@ export const timeRecords: Maker = async (order) => {
         paper.onNextPage = undefined;
         paper.row([
           {
-            text: `Lengths of time are in minutes, and +1 is the next day.${employee.punchExempt ? ' This employee is exempt from punching, so the times are the shift’s.' : ''}`,
+            text: `Lengths of time are in minutes, and +1 is the next day.${punchExempt ? ' This employee is exempt from punching, so the times are the shift’s.' : ''}`,
             style: 'caption',
           },
         ]);

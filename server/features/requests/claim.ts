@@ -48,6 +48,7 @@ export async function examineClaim(context: Context, employee: Employee, fields:
   const days = computeAttendance(withApproved(facts, leanedOn), range, now);
   const request = { ...claim, id: 'unfiled', days: settleDays(claim, days), leave: cost?.leave ?? null };
   const leaveDays = cost?.days ?? null;
-  const refusal = refuseClaim(request, { employment: employee, days, live, leaveDays, now }) ?? cost?.refusal;
+  const { employments } = facts.history;
+  const refusal = refuseClaim(request, { employments, days, live, leaveDays, now }) ?? cost?.refusal;
   return { request, refusal, facts, days, leaveDays };
 }

@@ -1,6 +1,7 @@
 import { and, eq, inArray, ne } from 'drizzle-orm';
 import type { Db } from '@/server/db/connection';
-import { employees, isActiveOn } from '@/server/db/schema/employees';
+import { employees } from '@/server/db/schema/employees';
+import { isActiveOn, lastDayEmployed } from '@/server/db/schema/employments';
 import type { StoredRequest } from '@/server/db/schema/requests';
 import { hasLeft } from '@/server/features/employees/lookup';
 import { reviseEmployees } from '@/server/features/employees/revise';
@@ -10,7 +11,12 @@ import { byId } from '@/shared/collections';
 import { invalid } from '@/shared/contract/api-error';
 
 /** What requests need to know of someone, which leaves out their pay and government numbers. */
-const personColumns = { ...listedColumns, email: employees.email, archived: employees.archived };
+const personColumns = {
+  ...listedColumns,
+  email: employees.email,
+  archived: employees.archived,
+  separatedOn: lastDayEmployed,
+};
 
 const named = (ids: (string | null)[]) => [...new Set(ids)].filter((id) => id !== null);
 

@@ -1,5 +1,6 @@
 import { and, eq, ne, notExists, or, sql } from 'drizzle-orm';
-import { employees, isActiveOn } from '@/server/db/schema/employees';
+import { employees } from '@/server/db/schema/employees';
+import { isActiveOn } from '@/server/db/schema/employments';
 import { isPending, requests } from '@/server/db/schema/requests';
 import type { Decider } from '@/server/rules/requests/decision';
 import { type Context, today } from '@/server/services/context';

@@ -7,16 +7,23 @@ import { requests } from '@/server/db/schema/requests';
 import { rosterEntries } from '@/server/db/schema/roster';
 import { shifts } from '@/server/db/schema/shifts';
 import { suspensions } from '@/server/db/schema/suspensions';
-import { byEmployee, loadOfficeLinks, loadSchedules } from '@/server/features/employees/terms';
+import { loadDatedTerms, loadEmployments } from '@/server/features/employees/history';
+import { byEmployee, loadSchedules } from '@/server/features/employees/terms';
 import { loadLaw } from '@/server/features/law/tables';
+import { ATTENDANCE_TERMS } from '@/server/rules/attendance/plan';
 import type { ScheduleFacts } from '@/server/rules/attendance/types';
+import { termOn } from '@/server/rules/employee-terms';
 import { coveringOffice } from '@/server/rules/offices';
 import { addDays, type DateRange } from '@/shared/calendar';
 import { byId, idsOf } from '@/shared/collections';
 
-export type ScheduledEmployee = ScheduleFacts['employee'] & { id: string };
+export interface ScheduledEmployee {
+  id: string;
+  /** In place of the stored one, as when payroll looks at one employment. */
+  history?: ScheduleFacts['history'];
+}
 
-export const loadHolidays = (db: Db, { start, end }: DateRange) =>
+const loadHolidays = (db: Db, { start, end }: DateRange) =>
   db
     .select()
     .from(holidays)
@@ -66,31 +73,37 @@ function loadDecidedRequests(db: Db, ids: string[], range: DateRange) {
 /** Reads what is expected of these people in a range, with the same few queries for one person or many. */
 export async function loadScheduleFacts<Person extends ScheduledEmployee>(db: Db, people: Person[], range: DateRange) {
   const ids = idsOf(people);
-  const [allShifts, allHolidays, schedules, officeLinks, roster, decided, reviews, suspended, law] = await Promise.all([
-    db.select().from(shifts).then(byId),
-    loadHolidays(db, range),
-    loadSchedules(db, ids),
-    loadOfficeLinks(db, ids),
-    db
-      .select()
-      .from(rosterEntries)
-      .where(and(inArray(rosterEntries.employeeId, ids), between(rosterEntries.date, range.start, range.end)))
-      .then(byEmployee),
-    loadDecidedRequests(db, ids, range).then(byEmployee),
-    db
-      .select()
-      .from(dayReviews)
-      .where(and(inArray(dayReviews.employeeId, ids), between(dayReviews.date, range.start, range.end)))
-      .then(byEmployee),
-    loadSuspensions(db, range),
-    loadLaw(db),
-  ]);
+  const unread = idsOf(people.filter(({ history }) => !history));
+  const [allShifts, allHolidays, schedules, employments, terms, roster, decided, reviews, suspended, law] =
+    await Promise.all([
+      db.select().from(shifts).then(byId),
+      loadHolidays(db, range),
+      loadSchedules(db, ids),
+      unread.length ? loadEmployments(db, unread) : undefined,
+      unread.length ? loadDatedTerms(db, unread, ATTENDANCE_TERMS) : undefined,
+      db
+        .select()
+        .from(rosterEntries)
+        .where(and(inArray(rosterEntries.employeeId, ids), between(rosterEntries.date, range.start, range.end)))
+        .then(byEmployee),
+      loadDecidedRequests(db, ids, range).then(byEmployee),
+      db
+        .select()
+        .from(dayReviews)
+        .where(and(inArray(dayReviews.employeeId, ids), between(dayReviews.date, range.start, range.end)))
+        .then(byEmployee),
+      loadSuspensions(db, range),
+      loadLaw(db),
+    ]);
   return people.map((employee): ScheduleFacts & { employee: Person } => {
-    const homeOfficeId = officeLinks.get(employee.id)?.[0]?.officeId ?? null;
+    const history = employee.history ?? {
+      employments: employments?.get(employee.id) ?? [],
+      terms: terms?.get(employee.id) ?? [],
+    };
     const filed = decided.get(employee.id) ?? [];
     return {
       employee,
-      homeOfficeId,
+      history,
       schedules: (schedules.get(employee.id) ?? []).map(({ from, restDays, shiftId }) => ({
         from,
         restDays,
@@ -102,7 +115,9 @@ export async function loadScheduleFacts<Person extends ScheduledEmployee>(db: Db
         restDay,
         shift: allShifts.get(shiftId ?? ''),
       })),
-      holidays: coveringOffice(allHolidays, homeOfficeId),
+      holidays: allHolidays.flatMap((holiday) =>
+        coveringOffice([holiday], termOn(history.terms, 'homeOfficeId', holiday.date)),
+      ),
       requests: filed.filter(({ status }) => status === 'approved'),
       rejectedOvertime: filed.filter(({ status }) => status === 'rejected'),
       suspensions: suspended,

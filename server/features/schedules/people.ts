@@ -1,26 +1,17 @@
-import { and, eq, inArray, lte, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, type SQL } from 'drizzle-orm';
 import type { Db } from '@/server/db/connection';
 import { equalsIfGiven, matching, readPage } from '@/server/db/paging';
-import {
-  employeeName,
-  employeeOffices,
-  employees,
-  employeeSearchColumns,
-  notGoneBy,
-} from '@/server/db/schema/employees';
+import { employeeName, employeeOffices, employees, employeeSearchColumns } from '@/server/db/schema/employees';
+import { employedIn } from '@/server/db/schema/employments';
 import type { PeopleFilter } from '@/shared/api/roster';
 import type { DateRange } from '@/shared/calendar';
 import { idsOf } from '@/shared/collections';
 import type { ListQuery } from '@/shared/contract/records';
 
-const { id, employeeNo, hiredOn, separatedOn, punchExempt, overtimeExempt } = employees;
+const { id, employeeNo } = employees;
 
-/** All of an employee that their days depend on. */
-export const scheduledColumns = { id, hiredOn, separatedOn, punchExempt, overtimeExempt };
-export const listedColumns = { ...scheduledColumns, employeeNo, name: employeeName };
+export const listedColumns = { id, employeeNo, name: employeeName };
 export const BY_NAME = [employees.lastName, employees.firstName, id];
-
-export const employedIn = ({ start, end }: DateRange) => and(lte(hiredOn, end), notGoneBy(start));
 
 /** Employed on some day of the range, and not deactivated. */
 export const onStaffIn = (range: DateRange) => and(eq(employees.archived, false), employedIn(range));

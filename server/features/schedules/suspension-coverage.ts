@@ -6,7 +6,7 @@ import { suspendedShiftsOf } from '@/server/rules/attendance/suspended-shifts';
 import type { SuspendedTimes } from '@/shared/api/suspensions';
 import { addDays, type CalendarDate, earlierOf, inForceOn } from '@/shared/calendar';
 import { loadScheduleFacts } from './facts';
-import { onStaffIn, scheduledColumns } from './people';
+import { onStaffIn } from './people';
 
 /** Anyone who works at an office has a shift there within this long, so a longer suspension need not be read whole. */
 const DAYS_READ = 14;
@@ -16,7 +16,7 @@ export async function coverageOf(db: Db, scope: SuspendedTimes & { officeIds: st
   const { dateFrom, dateTo } = scope;
   // The night shift of the day before can still be running when work stops.
   const range = { start: addDays(dateFrom, -1), end: earlierOf(dateTo, addDays(dateFrom, DAYS_READ - 1)) };
-  const people = await db.select(scheduledColumns).from(employees).where(onStaffIn(range));
+  const people = await db.select({ id: employees.id }).from(employees).where(onStaffIn(range));
   const suspensions = [{ ...scope, reason: '', paid: false }];
   return suspendedShiftsOf(
     (await loadScheduleFacts(db, people, range)).map((facts) => ({

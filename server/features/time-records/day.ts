@@ -2,11 +2,13 @@ import { and, eq, inArray } from 'drizzle-orm';
 import type { Db } from '@/server/db/connection';
 import { offices } from '@/server/db/schema/offices';
 import { punches, type StoredPunch } from '@/server/db/schema/punches';
+import { findHistory } from '@/server/features/employees/history';
 import { findEmployee } from '@/server/features/employees/lookup';
 import { withNeighbours } from '@/server/rules/attendance/attendance';
 import { missedTimesOf } from '@/server/rules/attendance/loose-ends';
 import { formTimesOf, nudgesFor } from '@/server/rules/attendance/nudges';
 import type { AttendanceDay, DayRecord } from '@/server/rules/attendance/types';
+import { employmentOn } from '@/server/rules/employment';
 import { coversDate, dayOffsetsOn } from '@/server/rules/requests/meaning';
 import type { Context } from '@/server/services/context';
 import { chooseDay } from '@/shared/attendance/choose-day';
@@ -55,7 +57,7 @@ export function dayOn(date: CalendarDate, days: AttendanceDay[]) {
 /** One day with every punch that belongs to it, rejected and repeated ones too. */
 export async function readDay({ db, clock }: Context, employeeId: string, date: CalendarDate) {
   const range = around(date);
-  const employee = await findEmployee(db, employeeId);
+  const employee = { ...(await findEmployee(db, employeeId)), history: await findHistory(db, employeeId) };
   const now = minuteOf(clock.now());
   const [[attendance], locked, filed, nearby] = await Promise.all([
     loadAttendance(db, [employee], range, now),
@@ -81,7 +83,7 @@ export async function readDay({ db, clock }: Context, employeeId: string, date: 
     ),
     strayIds: idsOf(day.strays),
     lateOut: instantOrNull(day.lateOut?.at ?? null),
-    employment: employee,
+    employment: employmentOn(employee.history.employments, date),
     offices: await loadOfficesOf(db, day.record),
     postedByEarlierRules: locked.has(date) && (await isPostedByEarlierRules(db, employeeId, date)),
     dockedFor: day.plan.reviews.find(({ decision }) => decision === 'docked')?.note ?? null,

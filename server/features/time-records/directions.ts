@@ -1,8 +1,5 @@
-import { inArray } from 'drizzle-orm';
 import type { Db } from '@/server/db/connection';
-import { employees } from '@/server/db/schema/employees';
 import type { StoredPunch } from '@/server/db/schema/punches';
-import { scheduledColumns } from '@/server/features/schedules/people';
 import { withNeighbours } from '@/server/rules/attendance/attendance';
 import { withDirections } from '@/server/rules/attendance/inferred-punches';
 import { planDays } from '@/server/rules/attendance/plan';
@@ -20,7 +17,7 @@ export async function asNowRead(db: Db, stored: StoredPunch[]): Promise<StoredPu
   if (!inferred.length) return stored;
   const range = rangeHolding(inferred.map(({ at }) => dateAt(at)));
   const ownerIds = [...new Set(inferred.map(({ employeeId }) => employeeId))];
-  const owners = await db.select(scheduledColumns).from(employees).where(inArray(employees.id, ownerIds));
+  const owners = ownerIds.map((id) => ({ id }));
   const facts = await loadAttendanceFacts(db, owners, range);
   const read = byId(facts.flatMap((each) => withDirections(each.punches, planDays(each, withNeighbours(range)))));
   return stored.map((punch) => ({ ...punch, type: read.get(punch.id)?.type ?? punch.type }));

@@ -10,7 +10,7 @@ import { type CalendarDate, type DateRange, isWithin } from '@/shared/calendar';
 /** The one answer to "is this day locked?": it is if a posted payslip holds its record. */
 export async function loadLockedDaysOfMany(db: Db, employeeIds: string[], range: DateRange) {
   const posted = await db
-    .select({ employeeId: payslips.employeeId, days: payslipDetails.days })
+    .select({ employeeId: payslips.employeeId, serial: payslips.serial, days: payslipDetails.days })
     .from(payslips)
     .innerJoin(payPeriods, eq(payPeriods.id, payslips.payPeriodId))
     .innerJoin(payslipDetails, eq(payslipDetails.payslipId, payslips.id))
@@ -22,7 +22,7 @@ export async function loadLockedDaysOfMany(db: Db, employeeIds: string[], range:
         eq(payPeriods.status, 'posted'),
       ),
     )
-    .then(byEmployee);
+    .then((rows) => byEmployee(rows.sort((a, b) => a.serial! - b.serial!)));
   return (employeeId: string): Map<CalendarDate, DayRecord> =>
     new Map(
       posted

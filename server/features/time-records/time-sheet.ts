@@ -1,9 +1,11 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
 import type { Db } from '@/server/db/connection';
+import { payGroups } from '@/server/db/schema/pay-groups';
 import { punches } from '@/server/db/schema/punches';
 import { requests } from '@/server/db/schema/requests';
+import { findHistory, type History } from '@/server/features/employees/history';
 import { findEmployee } from '@/server/features/employees/lookup';
-import { findPayGroup } from '@/server/features/pay-groups/periods';
+import { entriesOf, termOn } from '@/server/rules/employee-terms';
 import { type Context, today } from '@/server/services/context';
 import type { SheetSpan } from '@/shared/api/time-records';
 import { type CalendarDate, earlierOf, laterOf } from '@/shared/calendar';
@@ -27,6 +29,18 @@ async function hasApprovedRequest(db: Db, employeeId: string) {
   return (await db.$count(requests, and(eq(requests.employeeId, employeeId), eq(requests.status, 'approved')))) > 0;
 }
 
+/** The person's pay group on a date, and the first day that any of their groups pays. */
+async function loadCalendar(db: Db, { employments, terms }: History, date: CalendarDate) {
+  const ids = entriesOf(terms, 'payGroupId').flatMap(({ value }) => value ?? []);
+  const groups = await db
+    .select()
+    .from(payGroups)
+    .where(inArray(payGroups.id, ids))
+    .orderBy(payGroups.firstPeriodStart);
+  const payGroupId = termOn(terms, 'payGroupId', laterOf(date, employments[0]!.hiredOn));
+  return { group: groups.find(({ id }) => id === payGroupId), recordedFrom: groups[0]?.firstPeriodStart };
+}
+
 /** The cutoff that holds a date, or the month for someone in no pay group. */
 export async function readTimeSheet(
   context: Context,
@@ -35,17 +49,21 @@ export async function readTimeSheet(
   by: SheetSpan = 'cutoff',
 ) {
   const { db, clock } = context;
-  const employee = await findEmployee(db, employeeId);
-  const group = employee.payGroupId ? await findPayGroup(db, employee.payGroupId) : undefined;
+  await findEmployee(db, employeeId);
+  const history = await findHistory(db, employeeId);
+  const { hiredOn } = history.employments[0]!;
+  const { group, recordedFrom } = await loadCalendar(db, history, date);
   const firstPunchedOn = await loadFirstPunchDate(db, employeeId);
   // A punch from before the hire date must be within reach, to show why it doesn't count.
-  const firstDay = earlierOf(employee.hiredOn, firstPunchedOn ?? employee.hiredOn);
-  const earliest = laterOf(firstDay, group?.firstPeriodStart ?? firstDay);
+  const firstDay = earlierOf(hiredOn, firstPunchedOn ?? hiredOn);
+  const earliest = laterOf(firstDay, recordedFrom ?? firstDay);
   const range = cutoffHolding(date, { group: by === 'cutoff' ? group : undefined, today: today(context), earliest });
   const [[attendance], locked, started] = await Promise.all([
-    loadAttendance(db, [employee], range, minuteOf(clock.now())),
+    loadAttendance(db, [{ id: employeeId, history }], range, minuteOf(clock.now())),
     loadLockedDays(db, employeeId, range),
-    employee.punchExempt || firstPunchedOn !== undefined || hasApprovedRequest(db, employeeId),
+    entriesOf(history.terms, 'punchExempt').some(({ value }) => value) ||
+      firstPunchedOn !== undefined ||
+      hasApprovedRequest(db, employeeId),
   ]);
   // A month can begin before the first cutoff, and those days were never recorded here.
   const days = attendance!.days.filter(({ plan }) => by === 'cutoff' || plan.date >= earliest);

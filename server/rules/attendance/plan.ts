@@ -1,4 +1,6 @@
+import { termOn } from '@/server/rules/employee-terms';
 import { isEmployedIn } from '@/server/rules/employment';
+import type { Term } from '@/shared/api/employments';
 import { HOLIDAY_TYPES } from '@/shared/api/holidays';
 import { regularMinutesOf, shiftLengthOf } from '@/shared/api/shifts';
 import {
@@ -18,6 +20,9 @@ import type { DayPlan, FiledRequest, Holiday, ScheduleFacts } from './types';
 
 const HOLIDAY_RANK = codesOf(HOLIDAY_TYPES);
 const WEEKS_PER_YEAR = 52.2;
+
+/** The dated terms that a day's plan reads. */
+export const ATTENDANCE_TERMS: Term[] = ['homeOfficeId', 'overtimeExempt', 'punchExempt'];
 
 export const isNonWorking = (holiday: Holiday) => holiday.type !== 'special_working';
 
@@ -60,7 +65,7 @@ function windowOf(plan: Pick<DayPlan, 'start' | 'end' | 'flexMin' | 'approvedOve
 }
 
 export function planDay(facts: ScheduleFacts, date: CalendarDate): DayPlan | undefined {
-  const { employee } = facts;
+  const { history } = facts;
   const schedule = inForceOn(facts.schedules, date);
   if (!schedule) return undefined;
   const entry = facts.roster.find((each) => each.date === date);
@@ -70,7 +75,7 @@ export function planDay(facts: ScheduleFacts, date: CalendarDate): DayPlan | und
   const start = minuteAt(date, terms.start);
   const end = start + shiftLengthOf(terms);
 
-  const employed = isEmployedIn({ start: date, end: date }, employee);
+  const employed = history.employments.some((employment) => isEmployedIn({ start: date, end: date }, employment));
   const restDay = entry?.restDay || (!entry?.shift && schedule.restDays.includes(weekdayOf(date)));
   const holidays = facts.holidays
     .filter((holiday) => holiday.date === date)
@@ -81,7 +86,8 @@ export function planDay(facts: ScheduleFacts, date: CalendarDate): DayPlan | und
 
   const day = { date, start, end, workday };
   const requests = covering(facts.requests, date);
-  const { leaves, overtimeRequests, added, unclocked } = grantsOf(requests, day, employee.punchExempt);
+  const punchExempt = termOn(history.terms, 'punchExempt', date);
+  const { leaves, overtimeRequests, added, unclocked } = grantsOf(requests, day, punchExempt);
   const approvedOvertime = unite([], overtimeRequests);
   const { opens, closes } = windowOf({ start, end, flexMin, approvedOvertime });
   return {
@@ -98,12 +104,12 @@ export function planDay(facts: ScheduleFacts, date: CalendarDate): DayPlan | und
     usualMinutes: entry?.shift ? regularMinutesOf(inForceOn(schedule.shift.terms, date)!) : regularMinutes,
     shiftsPerYear: terms.compressedWeek ? WEEKS_PER_YEAR * (7 - schedule.restDays.length) : null,
     employed,
-    overtimeExempt: employee.overtimeExempt,
+    overtimeExempt: termOn(history.terms, 'overtimeExempt', date),
     restDay,
     restDaysPerWeek: schedule.restDays.length,
     rostered: Boolean(entry?.shift),
     rosteredOfficeId: entry?.officeId ?? null,
-    homeOfficeId: facts.homeOfficeId,
+    homeOfficeId: termOn(history.terms, 'homeOfficeId', date),
     holidays,
     workday,
     leaves,

@@ -1,3 +1,5 @@
+import type { TermEntry } from '@/server/rules/employee-terms';
+import type { Employment } from '@/server/rules/employment';
 import type { HolidayType } from '@/shared/api/holidays';
 import type { LawTable } from '@/shared/api/law';
 import type { Half, RequestType } from '@/shared/api/requests';
@@ -63,11 +65,11 @@ interface DayReview {
 
 /** All that decides when one employee is expected at work. */
 export interface ScheduleFacts {
-  employee: { hiredOn: CalendarDate; separatedOn: CalendarDate | null; punchExempt: boolean; overtimeExempt: boolean };
-  homeOfficeId: string | null;
+  history: { employments: Employment[]; terms: TermEntry[] };
   /** Oldest first. */
   schedules: { from: CalendarDate; shift: Shift; restDays: Weekday[] }[];
   roster: { date: CalendarDate; shift: Shift | undefined; restDay: boolean; officeId?: string | null }[];
+  /** Those of the office that was home on each one's date. */
   holidays: Holiday[];
   /** The approved ones. */
   requests: FiledRequest[];

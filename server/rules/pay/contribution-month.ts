@@ -1,12 +1,39 @@
 import type { PayslipLine } from '@/shared/api/payslips';
-import { wholeMonth, yearOf } from '@/shared/calendar';
+import { laterOf, monthOf, wholeMonth, yearOf } from '@/shared/calendar';
 import { type Centavos, totalOf } from '@/shared/money';
+import { periodHolding } from '@/shared/pay-calendar';
 import { type ContributoryPay, noShares, sharesOf, takeContributions } from './contributions';
 import type { Cutoff, EmployerShares, MonthSoFar, PayFacts, Shares } from './types';
 
-function monthBefore({ carry, openings }: PayFacts, { month }: Cutoff): MonthSoFar {
-  if (carry && carry.month.month >= month) return carry.month;
-  const opening = carry ? undefined : openings.find(({ year }) => year === yearOf(month))?.month;
+/** Pay after an employment has ended counts as pay of its last period, so it opens no new month. */
+export function contributionCutoffOf(
+  { employment, earlier, paysDays }: PayFacts,
+  final: boolean,
+  cutoff: Cutoff,
+): Cutoff {
+  const lastDay = employment.separatedOn;
+  if (paysDays || !final || !lastDay) return cutoff;
+  const sinceLeaving = earlier.filter(
+    ({ employmentId, runKind, periodEnd }) =>
+      employmentId === employment.id && runKind === 'regular' && periodEnd >= lastDay,
+  );
+  // Where the last day was recorded late, a later month may have been paid already.
+  const last = sinceLeaving.findLast(({ carry }) => carry.month.pay > 0) ?? sinceLeaving[0];
+  const month = last?.carry.month.month ?? monthOf(periodHolding(cutoff.group, lastDay).end);
+  const end = periodHolding(cutoff.group, laterOf(lastDay, wholeMonth(month).start)).end;
+  return { ...cutoff, month, end };
+}
+
+/** A month that a change of pay group left without its last cutoff. */
+export function unsettledMonthOf({ earlier, awaitsOtherGroup }: PayFacts, cutoff: Cutoff) {
+  const latest = earlier.at(-1)?.carry.month;
+  return latest && !latest.settled && latest.month < cutoff.month && !awaitsOtherGroup ? latest : undefined;
+}
+
+function monthBefore({ earlier, openings }: PayFacts, { month }: Cutoff): MonthSoFar {
+  const soFar = earlier.findLast(({ carry }) => carry.month.month === month)?.carry.month;
+  if (soFar) return soFar;
+  const opening = earlier.length ? undefined : openings.find(({ year }) => year === yearOf(month))?.month;
   return {
     month,
     settled: false,
@@ -32,11 +59,11 @@ const together = (a: EmployerShares, b: EmployerShares): EmployerShares => ({
   },
 });
 
-/** A payslip's contributions. It first settles a month that a change of pay group left without its last cutoff. */
+/** A payslip's contributions. It first settles a month that was left unsettled. */
 export function contributionsOf(pay: ContributoryPay & { forCarriedMonth: Centavos }, facts: PayFacts, cutoff: Cutoff) {
   const before = monthBefore(facts, cutoff);
-  const carried = facts.carry?.month;
-  if (!carried || carried === before || carried.settled) return takeContributions(pay, before, cutoff);
+  const carried = unsettledMonthOf(facts, cutoff);
+  if (!carried) return takeContributions(pay, before, cutoff);
 
   const dates = wholeMonth(carried.month);
   const late = takeContributions({ ...pay, contributionBase: pay.forCarriedMonth, final: true }, carried, {

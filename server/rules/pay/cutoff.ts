@@ -5,11 +5,11 @@ import { formatDate } from '@/shared/format';
 import { periodHolding, placeInMonth } from '@/shared/pay-calendar';
 import type { Cutoff } from './types';
 
-type Run = Pick<Cutoff, 'kind' | 'group' | 'start' | 'end' | 'payDate'>;
+type Run = Pick<Cutoff, 'kind' | 'group' | 'start' | 'end' | 'payDate'> & { year?: number | null };
 
 /** `nextPayDate` is for a next period whose payday may have been moved. */
 export function cutoffOf(
-  { kind, group, start, end, payDate }: Run,
+  { kind, group, start, end, payDate, year }: Run,
   postedThrough: CalendarDate,
   law: Law,
   nextPayDate?: CalendarDate,
@@ -27,6 +27,7 @@ export function cutoffOf(
     law,
     month: monthOf(regular ? end : next.end),
     place: placeInMonth(group, end),
+    thirteenthMonthYear: year ?? yearOf(end),
     lastPaid: regular && yearOf(nextPayDate ?? next.payDate) > yearOf(payDate),
     lastEnded: regular && yearOf(next.end) > yearOf(end),
   };

@@ -5,6 +5,7 @@ import { dayNumber, inForceOn } from '@/shared/calendar';
 import type { Centavos } from '@/shared/money';
 import type { Step } from '@/shared/pay-wording/steps';
 import type { DueEarning } from './earnings';
+import { closingWageStatus } from './minimum-wage';
 import type { Earned } from './parts';
 import { rateAt } from './rates';
 import { daysOfSpan } from './time-pay';
@@ -22,7 +23,7 @@ function exemptUpTo(room: Centavos, line: Earned['line']): Earned {
 export function holdToCeilings(
   due: DueEarning[],
   before: YearSoFar,
-  { time, employee }: PayFacts,
+  { time }: PayFacts,
   { law, payDate, end }: Cutoff,
 ) {
   const table = inForceOn(law.benefits, payDate)!;
@@ -31,7 +32,8 @@ export function holdToCeilings(
     const days = daysOfSpan(time).filter(({ paidTime }) =>
       paidTime.some(({ kind, night }) => night || kind === 'overtime'),
     );
-    return Exact.of(minimumWageIn(law, employee.region ?? 'NCR', end).daily * days.length)
+    const minimum = closingWageStatus(time, law).minimum ?? minimumWageIn(law, 'NCR', end);
+    return Exact.of(minimum.daily * days.length)
       .percent(table.mealPercent)
       .round();
   };
@@ -49,13 +51,13 @@ export function holdToCeilings(
 
 /** A leaver's unused leave, at their last daily rate. */
 export function convertLeave(
-  { convertibleLeave, time, employee }: PayFacts,
+  { convertibleLeave, time, employment }: PayFacts,
   before: YearSoFar,
   { law, payDate, end }: Cutoff,
 ) {
   let convertedLeaveDays = before.convertedLeaveDays;
   const earned = convertibleLeave.map(({ leaveTypeId, name, days }) => {
-    const { daily } = rateAt(time, employee.separatedOn ?? end);
+    const { daily } = rateAt(time, employment.separatedOn ?? end);
     const worth = (count: number) =>
       daily
         .times(Math.round(count * 1000))

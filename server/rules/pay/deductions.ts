@@ -8,6 +8,7 @@ import { RunningTotal } from './workings';
 interface Occasion {
   /** No earlier payslip has paid this person for any days. */
   first: boolean;
+  /** Balances fall due, as the employment has ended and no transfer carries them on. */
   final: boolean;
   paysDays: boolean;
 }

@@ -1,12 +1,13 @@
 import { isEmployedIn } from '@/server/rules/employment';
-import { addDays, type DateRange, earlierOf, laterOf } from '@/shared/calendar';
-import { periodsTouching } from '@/shared/pay-calendar';
+import { addDays, clippedTo, type DateRange, earlierOf, laterOf, overlaps } from '@/shared/calendar';
+import { periodHolding, periodsTouching } from '@/shared/pay-calendar';
 import type { Label } from '@/shared/pay-wording/labels';
 import type { Step } from '@/shared/pay-wording/steps';
+import { isPaidOn, paidRanges, withDaysPaid } from './paid-days';
 import { type Earned, wholly } from './parts';
 import type { Cutoff, Earning, PayFacts } from './types';
 
-type Facts = Pick<PayFacts, 'earnings' | 'employee' | 'position' | 'past'>;
+type Facts = Pick<PayFacts, 'earnings' | 'employment' | 'employments' | 'past' | 'paysDays'>;
 
 export interface DueEarning extends Earned {
   earning: Earning;
@@ -28,18 +29,42 @@ function dueEarning(earning: Earning, missedIn?: DateRange): DueEarning {
   return { earning, missedIn, ...wholly(part, { code: kind, label, amount, sourceId: id, workings: [step] }) };
 }
 
-/** This period's earnings, and those dated in posted periods that no payslip has paid. */
-export function earningsDue({ earnings, employee, position, past }: Facts, cutoff: Cutoff): DueEarning[] {
-  const { group, postedThrough } = cutoff;
-  const paidFrom = past.map(({ span }) => span.start).reduce(earlierOf, position?.paidFrom ?? cutoff.start);
-  return earnings.flatMap((earning) => {
-    const { recurring, startDate, endDate, paidThrough } = earning;
-    const floor = recurring ? paidFrom : earlierOf(paidFrom, group.firstPeriodStart);
-    const start = laterOf(startDate, paidThrough ? addDays(paidThrough, 1) : floor);
-    const end = recurring ? (endDate ?? cutoff.end) : startDate;
-    const isOwedIn = (period: DateRange) => !recurring || isEmployedIn(period, employee);
-    const missed = periodsTouching(group, { start, end: earlierOf(end, postedThrough) }).filter(isOwedIn);
-    const now = start <= earlierOf(end, cutoff.end) && end >= cutoff.start && isOwedIn(cutoff);
-    return [...missed.map((period) => dueEarning(earning, period)), ...(now ? [dueEarning(earning)] : [])];
-  });
+/** The days that are paid, or that this payslip pays late. Those that another pay group has still to pay are not among them. */
+const daysBehind = ({ employment, past }: Facts) =>
+  paidRanges(
+    withDaysPaid(
+      employment.position,
+      past.map(({ span }) => span),
+    ),
+  );
+
+function recurringDue(earning: Earning, facts: Facts, cutoff: Cutoff): DueEarning[] {
+  const { employment, employments, paysDays } = facts;
+  const dates = { start: earning.startDate, end: earning.endDate ?? cutoff.end };
+  const unpaid = {
+    ...dates,
+    start: laterOf(dates.start, earning.paidThrough ? addDays(earning.paidThrough, 1) : dates.start),
+  };
+  const missed = clippedTo(daysBehind(facts), { ...unpaid, end: earlierOf(unpaid.end, cutoff.postedThrough) })
+    .flatMap((days) => periodsTouching(cutoff.group, days))
+    .filter((period) => isEmployedIn(period, employment));
+  // The pay group that they moved to posted a later period first, which passed over this one.
+  const wasPassedOver =
+    paysDays &&
+    employments.some(({ position }) => cutoff.end < (position?.paidThrough ?? '')) &&
+    !employments.some(({ position }) => isPaidOn(cutoff.end, position));
+  const now = overlaps(wasPassedOver ? dates : unpaid, cutoff) && isEmployedIn(cutoff, employment);
+  return [...missed.map((period) => dueEarning(earning, period)), ...(now ? [dueEarning(earning)] : [])];
 }
+
+function oneOffDue(earning: Earning, facts: Facts, cutoff: Cutoff): DueEarning[] {
+  const { startDate, paidThrough } = earning;
+  const { group, postedThrough } = cutoff;
+  const firstDay = earlierOf(daysBehind(facts)[0]?.start ?? cutoff.start, group.firstPeriodStart);
+  if (paidThrough || startDate < firstDay || startDate > cutoff.end) return [];
+  return [dueEarning(earning, startDate <= postedThrough ? periodHolding(group, startDate) : undefined)];
+}
+
+/** This period's earnings, and those dated in posted periods that no payslip has paid. */
+export const earningsDue = (facts: Facts, cutoff: Cutoff) =>
+  facts.earnings.flatMap((earning) => (earning.recurring ? recurringDue : oneOffDue)(earning, facts, cutoff));

@@ -5,42 +5,46 @@ import { takeAdjustments, timeAdjustment } from './adjustments';
 import { convertLeave, holdToCeilings } from './de-minimis';
 import { earningsDue } from './earnings';
 import { maternityPay, payDuringMaternity } from './maternity';
-import { amountOf, partsOf } from './parts';
+import { exemptSharesOf } from './minimum-wage';
+import { amountOf, type Earned, partsOf } from './parts';
 import { thirteenthMonth } from './thirteenth-month';
 import { paidSpanOf, timePay } from './time-pay';
 import type { Cutoff, PayFacts, YearSoFar } from './types';
 
 /** Everything that a payslip pays, with the running totals that earning it moves. */
-export function grossPay(facts: PayFacts, year: YearSoFar, final: boolean, cutoff: Cutoff) {
+export function grossPay(facts: PayFacts, year: YearSoFar, closesYear: boolean, cutoff: Cutoff) {
   const { law, kind } = cutoff;
-  const time = facts.paysDays ? timePay(facts.time, law) : [];
+  const carry = facts.earlier.at(-1)?.carry;
+  const priced = facts.paysDays ? timePay(facts.time, law) : [];
+  const exemptShares = facts.paysDays ? exemptSharesOf(facts.time, priced, law) : undefined;
+  const time = priced.map((earned): Earned => ({ ...earned, exemptShares }));
   const spans = facts.paysDays ? [paidSpanOf(facts.time, time)] : [];
   let forCarriedMonth = 0;
   const corrections = facts.past.flatMap((past) => {
     const now = timePay(past, law);
     spans.push(paidSpanOf(past, now));
     const adjustment = timeAdjustment(past.span, now, past.paid);
-    if (monthOf(past.span.end) === facts.carry?.month.month) forCarriedMonth += amountOf(adjustment);
-    return adjustment;
+    if (monthOf(past.span.end) === carry?.month.month) forCarriedMonth += amountOf(adjustment);
+    return adjustment.map((earned): Earned => ({ ...earned, exemptShares: exemptSharesOf(past, now, law) }));
   });
   corrections.push(...facts.adjustments);
 
   const due = kind === 'regular' ? earningsDue(facts, cutoff) : [];
   const earnings = holdToCeilings(due, year, facts, cutoff);
   const leave = convertLeave(facts, year, cutoff);
-  const maternity = maternityPay(facts.time, facts.carry?.prepaid, cutoff);
+  const maternity = maternityPay(facts.time, carry?.prepaid, cutoff);
 
   const topUp = amountOf(maternity.earned.filter(({ line }) => line.code === 'maternity_top_up'));
   const basic = (partsOf([...time, ...corrections]).basic ?? 0) + topUp;
   const thirteenth = thirteenthMonth(
     basic,
-    final || cutoff.lastPaid || cutoff.lastEnded || kind === 'thirteenth_month',
+    closesYear || cutoff.lastPaid || cutoff.lastEnded || kind === 'thirteenth_month',
     facts,
     cutoff,
   );
 
   const other = [...earnings.earned, ...leave.earned, ...thirteenth.earned];
-  const { taken, owed } = takeAdjustments(corrections, facts.carry?.owed, amountOf(time) + amountOf(other) + topUp);
+  const { taken, owed } = takeAdjustments(corrections, carry?.owed, amountOf(time) + amountOf(other) + topUp);
   const wages = [...time, ...other, ...taken];
   const lines = [...wages, ...maternity.earned].map(({ line }) => line);
   const outsideBases =
@@ -50,8 +54,10 @@ export function grossPay(facts: PayFacts, year: YearSoFar, final: boolean, cutof
   return {
     lines,
     spans,
-    parts: partsOf([...wages, ...maternity.earned]),
-    timeParts: partsOf(time),
+    earned: [...wages, ...maternity.earned],
+    /** The pay for the period's own days, and how much of it is minimum-wage pay. */
+    time,
+    exemptShares,
     /** The SSS maternity benefit is the fund's money, so nothing is taken from it. */
     available: amountOf(wages) + topUp,
     contributionBase: amountOf(wages) - outsideBases + (facts.paysDays ? payDuringMaternity(facts.time) : 0),
@@ -61,7 +67,7 @@ export function grossPay(facts: PayFacts, year: YearSoFar, final: boolean, cutof
     waiting:
       corrections.some(({ line }) => line.amount) ||
       maternity.earned.length > 0 ||
-      due.some(({ missedIn }) => missedIn && isEmployedIn(missedIn, facts.employee)) ||
+      due.some(({ missedIn }) => missedIn && isEmployedIn(missedIn, facts.employment)) ||
       (kind === 'thirteenth_month' && thirteenth.earned.length > 0),
     carry: { owed, prepaid: maternity.prepaid, thirteenthMonth: thirteenth.soFar },
     ceilings: { deMinimis: earnings.deMinimis, convertedLeaveDays: leave.convertedLeaveDays },

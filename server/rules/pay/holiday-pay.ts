@@ -1,6 +1,7 @@
 import { planDay } from '@/server/rules/attendance/plan';
 import { isClosed } from '@/server/rules/attendance/suspension';
 import type { AttendanceDay, DayPlan, PaidTime, ScheduleFacts } from '@/server/rules/attendance/types';
+import { employmentOwning } from '@/server/rules/employment';
 import type { Law } from '@/shared/api/law';
 import { addDays, type CalendarDate, type DateRange, datesIn, earlierOf, inForceOn, isWithin } from '@/shared/calendar';
 import { sumOf } from '@/shared/money';
@@ -15,7 +16,8 @@ export const LOOK_BACK_DAYS = 14;
 function lastWorkdayBefore(holiday: CalendarDate, facts: ScheduleFacts) {
   const earliest = addDays(holiday, -LOOK_BACK_DAYS);
   const wasOpen = (plan?: DayPlan) => plan?.workday && !isClosed(plan);
-  const decides = (date: CalendarDate) => date < facts.employee.hiredOn || wasOpen(planDay(facts, date));
+  const { hiredOn } = employmentOwning(facts.history.employments, holiday);
+  const decides = (date: CalendarDate) => date < hiredOn || wasOpen(planDay(facts, date));
   return datesIn({ start: earliest, end: addDays(holiday, -1) }).findLast(decides) ?? earliest;
 }
 
@@ -32,11 +34,11 @@ export const holidayDateOf = (time: PaidTime, plan: DayPlan, law: Law) =>
 
 const qualifies = ({ punches, paidLeaveDays }: AttendanceDay) => punches.length > 0 || paidLeaveDays > 0;
 
-function isOwed(holiday: CalendarDate, { days, span }: TimePayFacts): boolean {
+function isOwed(holiday: CalendarDate, { days, span, employment }: TimePayFacts): boolean {
   const before = days.findLast(
     (day) => day.plan.date < holiday && ((day.plan.workday && !day.closed) || qualifies(day)),
   );
-  if (!before || before.plan.date < span.terms.hiredOn || before.plan.date < span.firstPeriodStart) return true;
+  if (!before || before.plan.date < employment.hiredOn || before.plan.date < span.firstPeriodStart) return true;
   return qualifies(before);
 }
 

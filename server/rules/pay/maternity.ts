@@ -28,6 +28,7 @@ export function maternityPay(time: TimePayFacts, prepaidBefore: Carry['prepaid']
   for (const leave of time.maternity) {
     const { claim, start, requestId: sourceId } = leave;
     if (!claim || claim.payslipId || kind === 'thirteenth_month' || (kind === 'regular' && start > end)) continue;
+    if (!isWithin(start, time.employment.ownDates)) continue;
     const { monthly } = rateAt(time, start);
     const forTheLeave = (amount: Exact) => amount.times(claim.days).over(DAYS_PER_MONTH).round();
     const shares = monthlySharesOn(monthly, monthly, law, start);

@@ -12,10 +12,15 @@ export type TimePart = (typeof TIME_PARTS)[number];
 export type PayPart = TimePart | 'allowance' | 'taxable' | 'exempt' | 'deMinimis' | 'benefits';
 export type PayParts = Partial<Record<PayPart, Centavos>>;
 
+/** From 0 to 1. */
+export type TimeShares = Partial<Record<TimePart, number>>;
+
 /** A line of earnings, with its amount divided into parts. */
 export interface Earned {
   line: PayslipLine;
   parts: PayParts;
+  /** How much of each part is minimum-wage pay, where the line's own days decide that. */
+  exemptShares?: TimeShares;
 }
 
 export const sumOfParts = (parts: PayParts) => sumOf(Object.values(parts), Number);

@@ -1,22 +1,18 @@
+import { employmentAfter } from '@/server/rules/employment';
 import type { PayslipLine } from '@/shared/api/payslips';
 import { inForceOn } from '@/shared/calendar';
 import { totalOf } from '@/shared/money';
-import { contributionsOf } from './contribution-month';
+import { contributionCutoffOf, contributionsOf } from './contribution-month';
 import { takeDeductions } from './deductions';
+import { isBackOnPayroll, isFinalPay, isSettled } from './final-pay';
 import { grossPay } from './gross-pay';
-import { eightHourRateAt, rateAt } from './rates';
-import { taxItemsOf } from './tax-items';
-import { withEveryPayer, yearBefore, yearToDateOf } from './tax-year';
+import { closingWageStatus } from './minimum-wage';
+import { partsOf } from './parts';
+import { rateAt } from './rates';
+import { periodsAddedBy, withEveryPayer, yearBefore, yearToDateOf } from './tax-year';
+import { taxablePayOf } from './taxable-pay';
 import type { Carry, ComputedPayslip, Cutoff, PayFacts } from './types';
 import { withhold } from './withholding';
-
-type Standing = Pick<PayFacts, 'employee' | 'position'>;
-
-const isSettled = ({ employee, position }: Standing) => position?.settledLeaving === employee.separatedOn;
-
-/** A leaver's last payslip, or a further one that settles everything again. */
-export const isFinalPay = (facts: Standing, { kind, end }: Cutoff) =>
-  facts.employee.separatedOn !== null && (kind === 'regular' ? facts.employee.separatedOn <= end : isSettled(facts));
 
 function amountsByCode(lines: PayslipLine[]) {
   const amounts: NonNullable<Carry['last']>['amounts'] = {};
@@ -24,42 +20,46 @@ function amountsByCode(lines: PayslipLine[]) {
   return amounts;
 }
 
-/** One person's payslip in any kind of run, or undefined if the run has nothing for them. */
+export const lastCutoffOf = ({ earlier, employment }: PayFacts) =>
+  earlier.findLast(({ employmentId }) => employmentId === employment.id)?.carry.last;
+
+/** One employment's payslip in any kind of run, or undefined if the run has nothing for it. */
 export function computePayslip(facts: PayFacts, cutoff: Cutoff): ComputedPayslip | undefined {
-  const { minimumWageEarner, region } = facts.employee;
-  const final = isFinalPay(facts, cutoff);
+  const { employment, employments } = facts;
+  const final = isFinalPay(employment, cutoff);
+  const closesYear = final && !isBackOnPayroll(facts);
   const regularRun = cutoff.kind === 'regular';
   const own = yearBefore(facts, cutoff);
-  const pay = grossPay(facts, own, final, cutoff);
-  const leftUnsettled = final && facts.position !== null && !isSettled(facts);
+  const pay = grossPay(facts, own, closesYear, cutoff);
+  const leftUnsettled = final && employment.position !== null && !isSettled(employment);
   if (!facts.paysDays && !pay.waiting && !leftUnsettled) return undefined;
 
-  const rate = rateAt(facts.time, cutoff.end);
+  const contributionCutoff = contributionCutoffOf(facts, final, cutoff);
+  const rate = rateAt(facts.time, contributionCutoff.end);
+  const { exempt: minimumWageEarner, eightHourRate, region } = closingWageStatus(facts.time, cutoff.law);
   const { contributionBase, available, forCarriedMonth } = pay;
   const funds = contributionsOf(
     { contributionBase, available, forCarriedMonth, final, monthlyRate: rate.monthly, prepaid: pay.carry.prepaid },
     facts,
-    cutoff,
+    contributionCutoff,
   );
   const gross = totalOf(pay.lines);
   const contributions = totalOf(funds.lines);
 
-  const before = withEveryPayer(own, facts, cutoff);
+  const periods = own.periods + periodsAddedBy(facts, cutoff);
+  const before = withEveryPayer({ ...own, periods }, facts, cutoff);
   const exclusionLeft = inForceOn(cutoff.law.benefits, cutoff.payDate)!.exclusion - before.benefits;
-  const { items, balance } = taxItemsOf(pay.parts, { contributions, minimumWageEarner, exclusionLeft });
-  const { basic = 0, holiday = 0 } = pay.timeParts;
-  const regular = (pay.parts.allowance ?? 0) + (minimumWageEarner ? 0 : basic + holiday - contributions);
-  const annualised = final || cutoff.lastPaid || (!regularRun && own.annualised);
-  const { taxable, averaged, due } = withhold(
-    { regular, supplementary: balance - regular },
-    before,
-    annualised,
-    cutoff,
-  );
+  const { items, ...taxablePay } = taxablePayOf(pay, { contributions, minimumWageEarner, exclusionLeft });
+  const annualised = closesYear || cutoff.lastPaid || (!regularRun && own.annualised);
+  const { taxable, averaged, due } = withhold(taxablePay, before, annualised, cutoff);
   const taxShort = Math.max(0, due.amount - (available - contributions));
   const tax = due.less('not_covered', taxShort).amount;
 
-  const occasion = { first: !facts.position?.paidThrough, final, paysDays: facts.paysDays };
+  const occasion = {
+    first: !employments.some(({ position }) => position?.paidThrough),
+    final: final && !employmentAfter(employments, employment)?.carriesLoans,
+    paysDays: facts.paysDays,
+  };
   const {
     lines: taken,
     deductions,
@@ -75,12 +75,12 @@ export function computePayslip(facts: PayFacts, cutoff: Cutoff): ComputedPayslip
   ];
   const year = {
     year: own.year,
-    periods: own.periods + (regularRun ? 1 : 0),
+    periods,
     gross: own.gross + gross,
     contributions: own.contributions + contributions,
     taxable: own.taxable + taxable,
     tax: own.tax + tax,
-    benefits: own.benefits + (pay.parts.benefits ?? 0),
+    benefits: own.benefits + (partsOf(pay.earned).benefits ?? 0),
     averaged,
     annualised,
     ...pay.ceilings,
@@ -99,19 +99,20 @@ export function computePayslip(facts: PayFacts, cutoff: Cutoff): ComputedPayslip
       ...pay.carry,
       month: funds.month,
       prepaid: funds.prepaid,
-      last: facts.paysDays ? { net, amounts: amountsByCode(lines) } : facts.carry?.last,
+      last: facts.paysDays ? { net, amounts: amountsByCode(lines) } : lastCutoffOf(facts),
     },
     yearToDate: yearToDateOf(year, facts),
     terms: {
       rateKind: rate.kind,
       dailyRate: rate.daily.round(),
       monthlyRate: rate.monthly.round(),
-      eightHourRate: eightHourRateAt(facts.time, cutoff.end).round(),
+      eightHourRate,
       daysPerYear: rate.daysPerYear,
       minimumWageEarner,
       region,
     },
     spans: pay.spans,
+    earningsThrough: contributionCutoff.end,
     taxShort: annualised ? taxShort : 0,
   };
 }

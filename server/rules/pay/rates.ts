@@ -1,9 +1,11 @@
 import type { DayPlan } from '@/server/rules/attendance/types';
+import { type TermEntry, termOn } from '@/server/rules/employee-terms';
 import { Exact } from '@/server/rules/exact';
 import type { RateKind } from '@/shared/api/employees';
 import { FULL_DAY_FROM_MIN, NORMAL_DAY_MIN } from '@/shared/api/shifts';
 import { type CalendarDate, inForceOn } from '@/shared/calendar';
-import type { TimePayFacts } from './types';
+import type { Centavos } from '@/shared/money';
+import type { Rate, TimePayFacts } from './types';
 
 export interface DayRate {
   kind: RateKind;
@@ -17,6 +19,9 @@ export type RateOn = (plan: Pick<DayPlan, 'date' | 'restDaysPerWeek' | 'usualMin
 export const IS_SALARY: Record<RateKind, boolean> = { hourly: false, daily: false, monthly: true };
 
 export const daysPerYearWith = (restDaysPerWeek: number) => [365, 313][restDaysPerWeek] ?? 261;
+
+export const daysPerYearOn = (terms: TermEntry[], date: CalendarDate, restDaysPerWeek: number) =>
+  termOn(terms, 'daysPerYear', date) ?? daysPerYearWith(restDaysPerWeek);
 
 function dailyRateOf(kind: RateKind, amount: number, daysPerYear: number, usualMinutes: number): Exact {
   switch (kind) {
@@ -32,11 +37,11 @@ function dailyRateOf(kind: RateKind, amount: number, daysPerYear: number, usualM
 }
 
 /** Days at the same rate get the same object, so that their time can be added up before it is priced. */
-export function ratesOf({ rates, span }: TimePayFacts): RateOn {
+export function ratesOf({ rates, employment }: TimePayFacts): RateOn {
   const known: (DayRate & { amount: number; usualMinutes: number })[] = [];
   return ({ date, restDaysPerWeek, usualMinutes }) => {
     const { kind, amount } = inForceOn(rates, date)!;
-    const daysPerYear = span.terms.daysPerYear ?? daysPerYearWith(restDaysPerWeek);
+    const daysPerYear = daysPerYearOn(employment.terms, date, restDaysPerWeek);
     let rate = known.find(
       (each) =>
         each.amount === amount &&
@@ -56,11 +61,12 @@ export function ratesOf({ rates, span }: TimePayFacts): RateOn {
 /** The rate on any date, with the schedule that the period ends with. */
 export const rateAt = (facts: TimePayFacts, date: CalendarDate) => ratesOf(facts)({ ...facts.days.at(-1)!.plan, date });
 
-/** What eight hours earn on a date. A minimum wage is for that long, whatever the person's own shift. */
-export function eightHourRateAt(facts: TimePayFacts, date: CalendarDate) {
-  const { usualMinutes } = facts.days.at(-1)!.plan;
-  return rateAt(facts, date).daily.times(NORMAL_DAY_MIN).over(Math.min(usualMinutes, NORMAL_DAY_MIN));
-}
+/** What eight hours earn. A minimum wage is for that long, whatever the person's own shift. */
+export const eightHourRateOf = ({ kind, amount }: Rate, daysPerYear: number, usualMinutes = NORMAL_DAY_MIN): Centavos =>
+  dailyRateOf(kind, amount, daysPerYear, usualMinutes)
+    .times(NORMAL_DAY_MIN)
+    .over(Math.min(usualMinutes, NORMAL_DAY_MIN))
+    .round();
 
 /** The minutes that one daily rate pays for: the usual shift's, or the day's own where both are full days. */
 export function minutesPerDailyRate({ regularMinutes, usualMinutes }: DayPlan, { kind }: DayRate) {

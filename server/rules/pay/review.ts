@@ -1,14 +1,17 @@
-import { minimumWageIn } from '@/server/rules/statutory/amounts';
+import { employmentAfter } from '@/server/rules/employment';
 import type { Problem } from '@/shared/api/payroll';
 import { isEarning, LINE_NAMES, type LineCode } from '@/shared/api/payslips';
-import { type CalendarDate, laterOf, yearOf } from '@/shared/calendar';
+import { type CalendarDate, earlierOf, laterOf } from '@/shared/calendar';
 import { codesOf } from '@/shared/collections';
 import type { Minute } from '@/shared/company-time';
 import { type Centavos, pesos } from '@/shared/money';
+import type { Finding } from '@/shared/pay-wording/problems';
 import { attendanceProblems } from './attendance-problems';
 import { sumOfShares } from './contributions';
+import { closingWageStatus } from './minimum-wage';
 import { sumOfParts } from './parts';
-import { daysOfSpan } from './time-pay';
+import { lastCutoffOf } from './payslip';
+import { ownDaysOf } from './time-pay';
 import type { Carry, ComputedPayslip, Cutoff, PayFacts } from './types';
 
 const SHARP_MOVE = { share: 0.25, least: pesos(1000) };
@@ -38,54 +41,60 @@ function* shortfalls({ deductions, employer, taxShort, carry }: ComputedPayslip)
 }
 
 /** What a final pay leaves out, with no later payslip to take it. */
-function* leftBehind({ earnings, deductions }: PayFacts, end: CalendarDate): Generator<Problem> {
+function* leftBehind(
+  { earnings, deductions, employment, employments }: PayFacts,
+  end: CalendarDate,
+): Generator<Problem> {
+  const next = employmentAfter(employments, employment);
   for (const { id, name, startDate } of earnings)
-    if (startDate > end)
+    if (startDate > end && !next)
       yield {
         kind: 'after_leaving',
         subjectId: id,
         detail: ['never_paid', name, startDate],
       };
   for (const { id, name, status, balance } of deductions)
-    if (status === 'stopped' && balance)
+    if (status === 'stopped' && balance && !next?.carriesLoans)
       yield { kind: 'stopped_loan', subjectId: id, detail: ['still_owed', name, balance] };
 }
 
 /** A payslip that settles a year of which Tapat knows only the later part. */
-function* missingOpening({ employee, openings }: PayFacts, { group, end }: Cutoff): Generator<Problem> {
-  const year = yearOf(end);
-  if (
-    laterOf(employee.hiredOn, `${year}-01-01`) < group.firstPeriodStart &&
-    !openings.some((opening) => opening.year === year)
-  )
+function* missingOpening(
+  { employment, openings }: PayFacts,
+  { group, thirteenthMonthYear: year }: Cutoff,
+): Generator<Problem> {
+  const firstDay = earlierOf(group.firstPeriodStart, employment.position?.paidFrom ?? group.firstPeriodStart);
+  if (laterOf(employment.hiredOn, `${year}-01-01`) < firstDay && !openings.some((opening) => opening.year === year))
     yield {
       kind: 'no_opening',
-      detail: ['no_earlier_pay', year, group.firstPeriodStart],
+      detail: ['no_earlier_pay', year, firstDay],
     };
+}
+
+function* againstTheMinimum({ time }: PayFacts, { law, end }: Cutoff): Generator<Problem> {
+  const { minimum, eightHourRate, needsReason } = closingWageStatus(time, law);
+  if (!minimum) return;
+  const detail: Finding = ['below_minimum', eightHourRate, minimum.daily, minimum.source];
+  if (minimum.from <= end && eightHourRate < minimum.daily) yield { kind: 'below_minimum', detail };
+  if (needsReason) yield { kind: 'exempt_above_minimum', detail };
 }
 
 /** What, in one person's own facts and result, would make the run wrong. */
 export function problemsOf(facts: PayFacts, payslip: ComputedPayslip, cutoff: Cutoff, now: Minute): Problem[] {
-  const { law, start, end } = cutoff;
+  const { start, end } = cutoff;
   const problems = [...shortfalls(payslip)];
-  if (facts.employee.deactivated && !facts.employee.separatedOn)
+  if (facts.deactivated && !facts.employment.separatedOn)
     problems.push({ kind: 'no_last_day', detail: ['net_pay', payslip.totals.net] });
   if (payslip.kind === 'final') problems.push(...leftBehind(facts, end));
   if (payslip.kind === 'final' || payslip.kind === 'thirteenth_month' || cutoff.lastPaid)
     problems.push(...missingOpening(facts, cutoff));
   if (!facts.paysDays) return problems;
   problems.push(
-    ...attendanceProblems(daysOfSpan(facts.time), now),
-    ...sharpMove(facts.carry?.last, payslip.carry.last),
+    ...attendanceProblems(ownDaysOf(facts.time), now),
+    ...sharpMove(lastCutoffOf(facts), payslip.carry.last),
+    ...againstTheMinimum(facts, cutoff),
   );
 
-  const { region, eightHourRate } = payslip.terms;
-  const minimum = region && minimumWageIn(law, region, end);
-  if (minimum && minimum.from <= end && eightHourRate < minimum.daily)
-    problems.push({
-      kind: 'below_minimum',
-      detail: ['below_minimum', eightHourRate, minimum.daily, minimum.source],
-    });
   for (const leave of facts.time.maternity)
     if (!leave.claim && leave.start <= end && leave.end >= start)
       problems.push({ kind: 'maternity', detail: ['on_leave', leave.start, leave.end] });

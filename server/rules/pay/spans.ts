@@ -1,89 +1,94 @@
-import type { OpeningBalance } from '@/shared/api/opening-balances';
-import { addDays, type CalendarDate, type DateRange, earlierOf, laterOf, yearOf } from '@/shared/calendar';
+import { isEmployedIn } from '@/server/rules/employment';
+import {
+  addDays,
+  ALL_TIME,
+  type CalendarDate,
+  clippedTo,
+  type DateRange,
+  earlierOf,
+  laterOf,
+  wholeYear,
+  yearOf,
+} from '@/shared/calendar';
 import { periodsTouching } from '@/shared/pay-calendar';
-import type { Cutoff, PaidSpan, Position, TimeSpan, WorkTerms } from './types';
+import { payGroupRanges, unpaidRanges } from './paid-days';
+import type { Cutoff, PayrollEmployment, TimeSpan } from './types';
 
 type Calendar = Pick<Cutoff, 'group'>;
 
-const firstUnpaidDay = (position: Position | null) =>
-  position?.paidThrough ? addDays(position.paidThrough, 1) : undefined;
+/** Where each pay group stands, by its id. */
+export type GroupStandings = Map<
+  string,
+  { firstPeriodStart: CalendarDate; postedThrough: CalendarDate; archived: boolean }
+>;
 
-function spanIn({ start, end }: DateRange, from: CalendarDate, employee: WorkTerms, { group }: Calendar): TimeSpan {
-  const { hiredOn, separatedOn, daysPerYear, punchExempt, overtimeExempt, homeOfficeId } = employee;
-  return {
-    start: laterOf(start, from),
-    end,
-    period: { start, end },
-    frequency: group.frequency,
-    firstPeriodStart: earlierOf(group.firstPeriodStart, start),
-    terms: { hiredOn, separatedOn, daysPerYear, punchExempt, overtimeExempt, homeOfficeId },
-  };
+const spanOf = (days: DateRange, { start, end }: DateRange, { group }: Calendar): TimeSpan => ({
+  start: laterOf(days.start, start),
+  end: earlierOf(days.end, end),
+  period: { start, end },
+  frequency: group.frequency,
+  firstPeriodStart: earlierOf(group.firstPeriodStart, start),
+});
+
+/** Cuts days into a group's periods, leaving out the periods in which the person was not employed. */
+function spansIn(days: DateRange, { hiredOn, separatedOn }: PayrollEmployment, calendar: Calendar): TimeSpan[] {
+  const employed = { start: laterOf(days.start, hiredOn), end: earlierOf(days.end, separatedOn ?? days.end) };
+  return periodsTouching(calendar.group, employed).map((period) => spanOf(days, period, calendar));
 }
 
-function spansIn(range: DateRange, employee: WorkTerms, calendar: Calendar): TimeSpan[] {
-  const employed = {
-    start: laterOf(range.start, employee.hiredOn),
-    end: earlierOf(range.end, employee.separatedOn ?? range.end),
-  };
-  return periodsTouching(calendar.group, employed).map((period) => ({
-    ...spanIn(period, range.start, employee, calendar),
-    end: earlierOf(period.end, range.end),
-  }));
-}
+const unpaidByGroup = (range: DateRange, employment: PayrollEmployment) =>
+  unpaidRanges(range, employment.position)
+    .flatMap((unpaid) => clippedTo(payGroupRanges(employment), unpaid))
+    .filter((days) => days.payGroupId && isEmployedIn(days, employment));
 
-/** The days of a period that no other pay group has paid. */
-export const unpaidSpanOf = (period: DateRange & Calendar, employee: WorkTerms, position: Position | null) =>
-  spanIn(period, firstUnpaidDay(position) ?? period.start, employee, period);
+export const wholeSpanOf = (period: DateRange & Calendar) => spanOf(period, period, period);
+
+/** The days of a period on which the employment is in its pay group, and that no payslip has paid. */
+export const unpaidSpansOf = (period: DateRange & Calendar, employment: PayrollEmployment) =>
+  unpaidByGroup(period, employment)
+    .filter(({ payGroupId }) => payGroupId === period.group.id)
+    .map((days) => spanOf(days, period, period));
 
 /**
- * Days of posted periods that no payslip has paid: those between two pay groups, or those of a joiner who was entered
- * late. Someone hired before the group's first period, or with opening balances, was paid for earlier days elsewhere.
+ * The first day that Tapat owes pay for. Someone who was hired before their group's first period, or who came with opening
+ * balances, was paid elsewhere for the periods that were posted without them.
  */
-export function missedSpans(
+export function firstDayOwed(employment: PayrollEmployment, groups: GroupStandings, cameWithBalances: boolean) {
+  if (employment.position?.owedFrom) return employment.position.owedFrom;
+  const { payGroupId } = payGroupRanges(employment).find((range) => range.payGroupId) ?? {};
+  const first = groups.get(payGroupId ?? '');
+  if (!first) return ALL_TIME.end;
+  const paidElsewhere = cameWithBalances || employment.hiredOn < first.firstPeriodStart;
+  return paidElsewhere ? addDays(first.postedThrough, 1) : first.firstPeriodStart;
+}
+
+/** The days that a pay group's own periods can still pay. */
+function openDaysOf(payGroupId: string | null, groups: GroupStandings): DateRange {
+  const group = groups.get(payGroupId ?? '');
+  return { start: group && !group.archived ? addDays(group.postedThrough, 1) : ALL_TIME.end, end: ALL_TIME.end };
+}
+
+/** Unpaid days that no open period holds: those between two pay groups, or those of a joiner who was entered late. */
+export const missedSpans = (
   cutoff: Cutoff,
-  employee: WorkTerms,
-  position: Position | null,
-  openings: OpeningBalance[],
-) {
-  const { firstPeriodStart } = cutoff.group;
-  const paidElsewhere = employee.hiredOn < firstPeriodStart || openings.some(({ periods, basic }) => periods || basic);
-  const start = firstUnpaidDay(position) ?? (paidElsewhere ? undefined : firstPeriodStart);
-  return start ? spansIn({ start, end: cutoff.postedThrough }, employee, cutoff) : [];
-}
+  employment: PayrollEmployment,
+  owedFrom: CalendarDate,
+  groups: GroupStandings,
+) =>
+  unpaidByGroup({ start: owedFrom, end: cutoff.postedThrough }, employment)
+    .map((days) => ({ ...days, end: earlierOf(days.end, addDays(openDaysOf(days.payGroupId, groups).start, -1)) }))
+    .flatMap((days) => spansIn(days, employment, cutoff));
 
-/** The days that a hire date, corrected to an earlier one, puts before the first span that was paid. */
-export const spansBefore = (first: PaidSpan, employee: WorkTerms, cutoff: Cutoff) =>
-  first.terms.hiredOn >= first.start
-    ? spansIn({ start: cutoff.group.firstPeriodStart, end: addDays(first.start, -1) }, employee, cutoff)
-    : [];
-
-/**
- * A paid span keeps the undated settings that it was paid under, so that a promotion takes no overtime back. It follows
- * corrected hire and separation dates, unless those belong to a later employment.
- */
-export function asNowEmployed(
-  span: PaidSpan,
-  { hiredOn, separatedOn }: WorkTerms,
-  position: Position | null,
-): PaidSpan {
-  const left = position?.settledLeaving;
-  const rehired = left && hiredOn > left && span.start <= left;
-  return {
-    ...span,
-    terms: {
-      ...span.terms,
-      ...(rehired ? { separatedOn: earlierOf(left, span.terms.separatedOn ?? left) } : { hiredOn, separatedOn }),
-    },
-  };
-}
-
-/** The unpaid periods that end in the run's year, at full attendance. */
-export function projectedSpans(cutoff: Cutoff, employee: WorkTerms, position: Position | null): TimeSpan[] {
-  const range = {
-    start: firstUnpaidDay(position) ?? addDays(cutoff.postedThrough, 1),
-    end: `${yearOf(cutoff.end)}-12-31`,
-  };
-  return spansIn(range, { ...employee, punchExempt: true }, cutoff).filter(
-    ({ period }) => yearOf(period.end) === yearOf(cutoff.end),
+/** After a move, the two pay groups can post in either order. */
+export const awaitsOtherGroup = (cutoff: Cutoff, employment: PayrollEmployment, groups: GroupStandings) =>
+  unpaidByGroup({ start: ALL_TIME.start, end: cutoff.end }, employment).some(
+    (days) =>
+      days.payGroupId !== cutoff.group.id &&
+      clippedTo([days], openDaysOf(days.payGroupId, groups)).some((open) => isEmployedIn(open, employment)),
   );
-}
+
+/** All unpaid days of the periods that end in the year of a 13th-month run. */
+export const projectedSpans = (cutoff: Cutoff, employment: PayrollEmployment, owedFrom: CalendarDate) =>
+  unpaidByGroup({ start: owedFrom, end: wholeYear(cutoff.thirteenthMonthYear).end }, employment)
+    .flatMap((days) => spansIn(days, employment, cutoff))
+    .filter(({ period }) => yearOf(period.end) === cutoff.thirteenthMonthYear);

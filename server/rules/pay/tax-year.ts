@@ -1,12 +1,19 @@
+import { isEmployedIn } from '@/server/rules/employment';
 import type { YearToDate } from '@/shared/api/payslips';
-import { yearOf } from '@/shared/calendar';
-import { PERIODS_PER_YEAR } from '@/shared/pay-calendar';
+import { overlaps, wholeYear, yearOf } from '@/shared/calendar';
+import { convertPeriods } from '@/shared/pay-calendar';
 import { benefitsOf, grossOf, taxableOf } from '@/shared/tax-items';
-import type { Cutoff, PayFacts, YearSoFar } from './types';
+import { payGroupRanges } from './paid-days';
+import type { Cutoff, PayFacts, PayrollEmployment, YearSoFar } from './types';
 
-export function yearBefore({ carry }: PayFacts, { payDate }: Cutoff): YearSoFar {
+export function yearBefore({ earlier }: PayFacts, { payDate, group }: Cutoff): YearSoFar {
   const year = yearOf(payDate);
-  if (carry && carry.year.year >= year) return carry.year;
+  const latest = earlier.findLast(({ carry }) => carry.year.year === year);
+  if (latest)
+    return {
+      ...latest.carry.year,
+      periods: convertPeriods(latest.carry.year.periods, latest.frequency, group.frequency),
+    };
   return {
     year,
     periods: 0,
@@ -22,6 +29,22 @@ export function yearBefore({ carry }: PayFacts, { payDate }: Cutoff): YearSoFar 
   };
 }
 
+/** A cutoff counts once in the year, even where it gives someone two payslips. */
+export const periodsAddedBy = ({ earlier }: PayFacts, { kind, end, group }: Cutoff) =>
+  kind === 'regular' &&
+  !earlier.some(
+    ({ runKind, periodEnd, frequency }) => runKind === kind && periodEnd === end && frequency === group.frequency,
+  )
+    ? 1
+    : 0;
+
+/** Opening balances count the periods of the pay group that someone's year with the employer began in. */
+export const firstPayGroupIn = (year: number, { employerId }: PayrollEmployment, employments: PayrollEmployment[]) =>
+  employments
+    .filter((each) => each.employerId === employerId && isEmployedIn(wholeYear(year), each))
+    .flatMap(payGroupRanges)
+    .find((range) => range.payGroupId && overlaps(range, wholeYear(year)))?.payGroupId;
+
 /** With this employer, opening balances included. */
 export function yearToDateOf(own: YearSoFar, { openings }: PayFacts): YearToDate {
   const { items, tax = 0 } = openings.find(({ year }) => year === own.year) ?? {};
@@ -35,18 +58,17 @@ export function yearToDateOf(own: YearSoFar, { openings }: PayFacts): YearToDate
 
 /** The year as tax sees it: what Tapat paid, what was paid before Tapat, and what a previous employer paid. */
 export function withEveryPayer(own: YearSoFar, facts: PayFacts, { group }: Cutoff) {
-  const { hiredOn } = facts.employee;
   const opening = facts.openings.find(({ year }) => year === own.year);
   const year = { ...own, ...yearToDateOf(own, facts) };
-  if (!opening) return year;
-  year.periods += opening.periods;
-  year.benefits += Math.max(opening.thirteenthMonth, benefitsOf(opening.items));
-  year.averaged ||= opening.averaged;
+  if (opening) {
+    year.periods += convertPeriods(opening.periods, facts.openingFrequency, group.frequency);
+    year.benefits += Math.max(opening.thirteenthMonth, benefitsOf(opening.items));
+    year.averaged ||= opening.averaged;
+  }
 
-  const previous = opening.previousEmployer;
+  const previous = facts.previousEmployer;
   if (!previous) return year;
-  const months = previous.months ?? (yearOf(hiredOn) === own.year ? Number(hiredOn.slice(5, 7)) - 1 : 0);
-  year.periods += Math.round((months * PERIODS_PER_YEAR[group.frequency]) / 12);
+  year.periods += Math.round(convertPeriods(previous.months, 'monthly', group.frequency));
   year.taxable += taxableOf(previous.items);
   year.tax += previous.tax;
   year.benefits += benefitsOf(previous.items);

@@ -1,30 +1,45 @@
 import { Exact } from '@/server/rules/exact';
-import { yearOf } from '@/shared/calendar';
+import { addMonths, type CalendarDate, yearOf } from '@/shared/calendar';
 import { type Centavos, sumOf } from '@/shared/money';
 import type { Step } from '@/shared/pay-wording/steps';
-import { partsOf, wholly } from './parts';
-import { timePay } from './time-pay';
-import type { Cutoff, PayFacts } from './types';
+import { wholly } from './parts';
+import { partsDueFor, timePay } from './time-pay';
+import type { Cutoff, PayFacts, PayrollEmployment } from './types';
 import { RunningTotal } from './workings';
+
+/** The year that a 13th-month run is for, unless HR names one. A run in January is late, not eleven months early. */
+export const usualYearOfRun = (payDate: CalendarDate) => yearOf(addMonths(payDate, -1));
+
+/** For projecting pay: earlier days stand as they are, and from this one on the person is fully present. */
+export const presentFrom = (date: CalendarDate, employment: PayrollEmployment): PayrollEmployment => ({
+  ...employment,
+  terms: [
+    ...employment.terms.filter(({ term, from }) => term !== 'punchExempt' || from < date),
+    { term: 'punchExempt', from: date, value: true },
+  ],
+});
 
 /** Adds a payslip's basic pay to the year's and, where `pays`, gives whatever of its twelfth is still due. */
 export function thirteenthMonth(
   basicNow: Centavos,
   pays: boolean,
-  { carry, openings, projected }: PayFacts,
-  { end, law }: Cutoff,
+  { earlier, openings, projected }: PayFacts,
+  { thirteenthMonthYear: year, law }: Cutoff,
 ) {
-  const carried = carry?.thirteenthMonth;
-  const before = carried && carried.year >= yearOf(end) ? carried : { year: yearOf(end), basic: 0, paid: 0 };
+  const latest = earlier.findLast(({ carry }) => carry.thirteenthMonth.year === year);
+  const before = latest?.carry.thirteenthMonth ?? { year, basic: 0, paid: 0 };
   const soFar = { ...before, basic: before.basic + basicNow };
   if (!pays) return { earned: [], soFar };
 
-  const opening = openings.find(({ year }) => year === before.year);
+  const opening = openings.find((each) => each.year === year);
   const toDate = soFar.basic + (opening?.basic ?? 0);
-  const toCome = sumOf(projected, (time) => partsOf(timePay(time, law)).basic ?? 0);
+  const toCome = sumOf(
+    projected,
+    (time) => (partsDueFor(time.span, timePay(time, law)).basic ?? 0) - (time.paid.basic ?? 0),
+  );
   const twelfth = Exact.of(toDate + toCome, 12).round();
   const steps: Step[] = toCome ? [['basic_projected', toDate, toCome]] : [];
-  steps.push(['twelfth', before.year, toDate + toCome, twelfth]);
+  steps.push(['twelfth', year, toDate + toCome, twelfth]);
   const alreadyPaid = before.paid + (opening?.thirteenthMonth ?? 0);
   const { result } = new RunningTotal(twelfth, steps).less('already_paid', alreadyPaid);
   if (result.amount <= 0) return { earned: [], soFar };

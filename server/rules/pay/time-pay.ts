@@ -1,7 +1,7 @@
 import type { AttendanceDay } from '@/server/rules/attendance/types';
 import type { Law } from '@/shared/api/law';
 import { NEIGHBOURING_DAYS } from '@/shared/attendance/pairing';
-import { addDays, isWithin } from '@/shared/calendar';
+import { addDays, earlierOf, isWithin } from '@/shared/calendar';
 import { DAY_MIN, minuteAt } from '@/shared/company-time';
 import { basicPayLine } from './basic-pay';
 import { unworkedHolidays } from './holiday-pay';
@@ -13,10 +13,17 @@ import type { PaidSpan, TimePayFacts, TimeSpan } from './types';
 
 export const daysOfSpan = ({ days, span }: TimePayFacts) => days.filter(({ plan }) => isWithin(plan.date, span));
 
+/** Without the days of another employment in the same period. */
+export const ownDaysOf = (time: TimePayFacts) =>
+  daysOfSpan(time).filter(({ plan }) => isWithin(plan.date, time.employment.ownDates));
+
+/** A span's last day, or the employment's if that is earlier. */
+export const closingDayOf = ({ span, employment }: TimePayFacts) =>
+  earlierOf(span.end, employment.separatedOn ?? span.end);
+
 /** The pay for a span's days. Payslips, adjustments, projections and estimates all come from here. */
-export function timePay(facts: TimePayFacts, law: Law): Earned[] {
+export function timePay(facts: TimePayFacts, law: Law, days = daysOfSpan(facts)): Earned[] {
   const rateOn = ratesOf(facts);
-  const days = daysOfSpan(facts);
   const earned = [wholly('basic', basicPayLine(days, facts, law, rateOn))];
 
   // A monthly salary already covers holidays.

@@ -1,4 +1,7 @@
 import type { AttendanceDay, Holiday } from '@/server/rules/attendance/types';
+import type { TermEntry } from '@/server/rules/employee-terms';
+import type { Employment } from '@/server/rules/employment';
+import type { WageArea } from '@/server/rules/statutory/amounts';
 import type { Deduction } from '@/shared/api/deductions';
 import type { DeMinimisKind, EarningFields } from '@/shared/api/earnings';
 import type { RateKind } from '@/shared/api/employees';
@@ -20,36 +23,29 @@ import type { Centavos } from '@/shared/money';
 import type { CutoffChoice, Frequency, PayCalendar, PeriodDates, PlaceInMonth } from '@/shared/pay-calendar';
 import type { TaxItems } from '@/shared/tax-items';
 import type { Earned, PayParts } from './parts';
+import type { PreviousEmployer } from './previous-employer';
 
 /** What is the same for everyone in a run. A 13th-month or off-cycle run starts and ends on its pay date. */
 export interface Cutoff extends PeriodDates {
   kind: RunKind;
-  group: PayCalendar & { firstPeriodStart: CalendarDate; contributionsOn: CutoffChoice };
+  group: PayCalendar & { id: string; firstPeriodStart: CalendarDate; contributionsOn: CutoffChoice };
   /** The day before the group's first period that is not posted. */
   postedThrough: CalendarDate;
   /** The month that its pay counts in for contributions. */
   month: string;
   place: PlaceInMonth;
+  /** The year whose 13th month it adds to or pays. */
+  thirteenthMonthYear: number;
   /** It is the last period to be paid in its year, or the last to end in it. */
   lastPaid: boolean;
   lastEnded: boolean;
   law: Law;
 }
 
-interface Rate {
+export interface Rate {
   from: CalendarDate;
   kind: RateKind;
   amount: Centavos;
-}
-
-/** The settings of an employee that decide pay for time and carry no date of their own. */
-export interface WorkTerms {
-  hiredOn: CalendarDate;
-  separatedOn: CalendarDate | null;
-  daysPerYear: number | null;
-  punchExempt: boolean;
-  overtimeExempt: boolean;
-  homeOfficeId: string | null;
 }
 
 /** Days that are paid together: a period, or what is left of one after a change of pay group. */
@@ -57,7 +53,6 @@ export interface TimeSpan extends DateRange {
   period: DateRange;
   frequency: Frequency;
   firstPeriodStart: CalendarDate;
-  terms: WorkTerms;
   /** Where an earlier release posted it: how much more today's rules gave for the same facts. No adjustment pays this. */
   ruleDifference?: PayParts;
 }
@@ -73,8 +68,11 @@ interface MaternityLeave extends DateRange {
 
 export interface TimePayFacts {
   span: TimeSpan;
-  /** Oldest first, and never empty. */
+  employment: PayrollEmployment;
+  /** The employment's own, oldest first, and never empty. */
   rates: Rate[];
+  /** All of them, by id. */
+  offices: Map<string, WageArea>;
   /** From `firstDayNeeded` to the period's end. */
   days: AttendanceDay[];
   holidays: Holiday[];
@@ -119,6 +117,7 @@ export interface MonthSoFar {
 /** What Tapat has paid in a year, by pay date. Opening balances are added where they are needed, so they can come late. */
 export interface YearSoFar extends YearToDate {
   year: number;
+  /** At its own payslip's frequency, so not always whole after a change of frequency. */
   periods: number;
   /** All that has counted against the yearly exclusion. */
   benefits: Centavos;
@@ -130,7 +129,7 @@ export interface YearSoFar extends YearToDate {
   convertedLeaveDays: number;
 }
 
-/** The running totals after a payslip. The next one needs no other history. */
+/** A person's running totals with one employer, after a payslip. */
 export interface Carry {
   month: MonthSoFar;
   year: YearSoFar;
@@ -145,23 +144,55 @@ export interface Carry {
 }
 
 export interface Position {
+  owedFrom: CalendarDate | null;
   paidFrom: CalendarDate | null;
   paidThrough: CalendarDate | null;
+  gaps: DateRange[] | null;
   settledLeaving: CalendarDate | null;
 }
 
-export interface PayFacts {
-  employee: WorkTerms & { minimumWageEarner: boolean; region: WageRegion | null; deactivated: boolean };
+export interface PayrollEmployment extends Employment {
+  id: string;
+  employeeId: string;
+  employerId: string;
+  carriesLoans: boolean;
+  /** From its hire date to the eve of the next employment's. */
+  ownDates: DateRange;
+  /** Without those of a later employment. */
+  terms: TermEntry[];
+  /** Null until it has a posted payslip. */
   position: Position | null;
-  carry: Carry | undefined;
+}
+
+/** A payslip that a later one takes its running totals from. */
+export interface EarlierPayslip {
+  employmentId: string;
+  runKind: RunKind;
+  periodEnd: CalendarDate;
+  frequency: Frequency;
+  carry: Carry;
+}
+
+export interface PayFacts {
+  employment: PayrollEmployment;
+  /** All of the person's, oldest first. */
+  employments: PayrollEmployment[];
+  deactivated: boolean;
+  /** From this employer, in the order of posting: the latest, and the latest of each year and month that this one joins. */
+  earlier: EarlierPayslip[];
+  /** With this employer, and the frequency of the periods that they count. */
   openings: OpeningBalance[];
+  openingFrequency: Frequency;
+  previousEmployer: PreviousEmployer | null;
+  /** Another pay group has still to pay days before these. */
+  awaitsOtherGroup: boolean;
   /** The run's own dates. They give the rate even where `paysDays` is false. */
   time: TimePayFacts;
   paysDays: boolean;
   /** Days of posted periods as they now stand, where they have changed or were never paid. */
   past: (TimePayFacts & { paid: PayParts })[];
-  /** The rest of the year at full attendance, in a 13th-month run. */
-  projected: TimePayFacts[];
+  /** In a 13th-month run, the days that the year's payslips have still to pay or correct. */
+  projected: PayFacts['past'];
   earnings: Earning[];
   adjustments: Earned[];
   deductions: Deduction[];
@@ -175,6 +206,7 @@ export interface PayslipTerms {
   /** More than the daily rate for someone whose usual shift is shorter. */
   eightHourRate: Centavos;
   daysPerYear: number;
+  /** On the last day that it pays. */
   minimumWageEarner: boolean;
   region: WageRegion | null;
 }
@@ -192,6 +224,8 @@ export interface ComputedPayslip {
   /** What posting records: the days now paid for, and each deduction that was due, as it then stands. */
   spans: PaidSpan[];
   deductions: Deduction[];
+  /** The end of the last period that its recurring earnings are for. */
+  earningsThrough: CalendarDate;
   /** Tax due for the year that this pay could not cover. */
   taxShort: Centavos;
 }

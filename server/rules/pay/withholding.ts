@@ -3,6 +3,7 @@ import { bracketFor, taxIn } from '@/server/rules/statutory/amounts';
 import type { TaxBracket } from '@/shared/api/law';
 import { inForceOn } from '@/shared/calendar';
 import type { Centavos } from '@/shared/money';
+import { PARTS_PER_PERIOD } from '@/shared/pay-calendar';
 import type { Step } from '@/shared/pay-wording/steps';
 import type { Cutoff, YearSoFar } from './types';
 import { RunningTotal } from './workings';
@@ -21,8 +22,12 @@ function byTable(brackets: TaxBracket[], pay: Centavos, firstStep: Step, picksBr
 
 const withoutRefund = (due: RunningTotal) => due.plus('refund_waits', Math.max(0, -due.amount));
 
-function onAverage(brackets: TaxBracket[], taxable: Centavos, before: YearSoFar, periods: number) {
-  const average = Exact.of(before.taxable + taxable, periods).round();
+function onAverage(brackets: TaxBracket[], taxable: Centavos, before: YearSoFar) {
+  const parts = Math.round(Math.max(1, before.periods) * PARTS_PER_PERIOD);
+  const periods = parts / PARTS_PER_PERIOD;
+  const average = Exact.of(before.taxable + taxable, parts)
+    .times(PARTS_PER_PERIOD)
+    .round();
   const { amount, workings } = byTable(brackets, average, [
     'average_taxable',
     before.taxable,
@@ -30,11 +35,15 @@ function onAverage(brackets: TaxBracket[], taxable: Centavos, before: YearSoFar,
     periods,
     average,
   ]);
-  const step: Step = ['tax_for_periods', amount, periods];
-  return withoutRefund(new RunningTotal(amount * periods, [...workings, step]).less('already_withheld', before.tax));
+  const total = Exact.of(amount, PARTS_PER_PERIOD).times(parts).round();
+  const step: Step = ['tax_for_periods', amount, periods, total];
+  return withoutRefund(new RunningTotal(total, [...workings, step]).less('already_withheld', before.tax));
 }
 
-/** Tax by the ordinary method, the cumulative average or the annual table. `before` counts every payer of the year. */
+/**
+ * Tax by the ordinary method, the cumulative average or the annual table. `before` counts every payer of the year, and its
+ * periods include this one.
+ */
 export function withhold(
   { regular, supplementary }: TaxablePay,
   before: YearSoFar,
@@ -52,7 +61,7 @@ export function withhold(
     const step: Step = ['year_taxable', before.year, before.taxable, taxable];
     due = byTable(table.annual, before.taxable + taxable, step).less('already_withheld', before.tax);
   } else if (averaged && (kind === 'regular' || taxable > 0)) {
-    due = onAverage(brackets, taxable, before, Math.max(1, before.periods + (kind === 'regular' ? 1 : 0)));
+    due = onAverage(brackets, taxable, before);
   } else {
     const step: Step = supplementary ? ['with_supplementary', regular, supplementary] : ['taxable', regular];
     due = withoutRefund(byTable(brackets, taxable, step, regular));

@@ -1,9 +1,9 @@
 import type { EmployeeFields } from '@/shared/api/employees';
 import type { WageRegion } from '@/shared/api/offices';
 import { type Centavos, plainAmount, sumOf } from '@/shared/money';
-import { grossOf, taxableOf } from '@/shared/tax-items';
+import { type AllItems, grossOf, taxableOf } from '@/shared/tax-items';
 import { plainCapitals, writeDate } from './plain-text';
-import { type AllItems, hasSubstitutedFiling, type TaxYear } from './tax-year';
+import { hasSubstitutedFiling, type TaxYear } from './tax-year';
 
 /** Schedule 2 lists minimum-wage earners, and schedule 1 everyone else. */
 export const SCHEDULES = [1, 2] as const;

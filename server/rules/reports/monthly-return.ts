@@ -1,8 +1,8 @@
 import type { PayslipTerms } from '@/server/rules/pay/types';
 import type { YearToDate } from '@/shared/api/payslips';
 import { type Centavos, sumOf } from '@/shared/money';
-import { grossOf, taxableOf, type TaxItems } from '@/shared/tax-items';
-import { type FormItem, sumOfItems } from './tax-year';
+import { grossOf, sumOfItems, taxableOf, type TaxItems } from '@/shared/tax-items';
+import type { FormItem } from './tax-year';
 
 interface Taxed {
   items: TaxItems;

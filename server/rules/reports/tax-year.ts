@@ -1,33 +1,37 @@
+import type { Employment } from '@/server/rules/employment';
+import type { PreviousEmployer } from '@/server/rules/pay/previous-employer';
 import type { Carry, PayslipTerms } from '@/server/rules/pay/types';
 import { bracketFor, taxIn } from '@/server/rules/statutory/amounts';
 import type { Law } from '@/shared/api/law';
 import type { OpeningBalance } from '@/shared/api/opening-balances';
 import { type CalendarDate, earlierOf, inForceOn, laterOf, wholeYear } from '@/shared/calendar';
-import { codesOf } from '@/shared/collections';
 import { type Centavos, sumOf } from '@/shared/money';
-import { grossOf, TAX_ITEMS, taxableOf, type TaxItem, type TaxItems } from '@/shared/tax-items';
+import { grossOf, sumOfItems, taxableOf, type TaxItems } from '@/shared/tax-items';
 
 export type FormItem = [number: string, label: string, amount: Centavos];
-export type AllItems = Record<TaxItem, Centavos>;
-
-export const sumOfItems = (parts: TaxItems[]) =>
-  Object.fromEntries(codesOf(TAX_ITEMS).map((item) => [item, sumOf(parts, (part) => part[item] ?? 0)])) as AllItems;
 
 const annualTable = (law: Law, year: number) => inForceOn(law.tax, wholeYear(year).end)!.brackets.annual;
 export const taxFreeLimit = (law: Law, year: number) => annualTable(law, year)[0]!.over;
 
 interface YearFacts {
-  employee: { hiredOn: CalendarDate; separatedOn: CalendarDate | null; minimumWageEarner: boolean };
+  /** Those that the year's pay is for, oldest first. */
+  employments: Employment[];
+  /** For someone with opening balances and no payslip. */
+  exemptedByHr: boolean;
+  previousEmployer: PreviousEmployer | null;
   /** Those paid in the year, in the order in which they were posted. */
   payslips: { payDate: CalendarDate; tax: Centavos; items: TaxItems; terms: PayslipTerms; carry: Carry }[];
   opening: OpeningBalance | undefined;
 }
 
 /** One person's year, as both BIR 2316 and the alphalist report it. */
-export function taxYearOf({ employee, payslips, opening }: YearFacts, year: number, law: Law) {
+export function taxYearOf(
+  { employments, exemptedByHr, previousEmployer, payslips, opening }: YearFacts,
+  year: number,
+  law: Law,
+) {
   const [{ start, end }, last] = [wholeYear(year), payslips.at(-1)];
   const paid = sumOfItems([opening?.items ?? {}, ...payslips.map(({ items }) => items)]);
-  const previousEmployer = opening?.previousEmployer ?? null;
   const previous = { items: sumOfItems([previousEmployer?.items ?? {}]), withheld: previousEmployer?.tax ?? 0 };
   const allTaxable = taxableOf(paid) + taxableOf(previous.items);
   const bracket = bracketFor(annualTable(law, year), allTaxable);
@@ -36,14 +40,15 @@ export function taxYearOf({ employee, payslips, opening }: YearFacts, year: numb
     allTaxable > taxFreeLimit(law, year)
       ? paid
       : { ...paid, minimumWageBasic: paid.minimumWageBasic + paid.taxableBasic, taxableBasic: 0 };
-  const left = employee.separatedOn !== null && employee.separatedOn <= end;
+  const { separatedOn } = employments.at(-1)!;
+  const left = separatedOn !== null && separatedOn <= end;
   const withinYear = (date: CalendarDate) => earlierOf(laterOf(date, start), end);
   return {
     year,
-    employed: { start: withinYear(employee.hiredOn), end: withinYear(employee.separatedOn ?? end) },
+    employed: { start: withinYear(employments[0]!.hiredOn), end: withinYear(separatedOn ?? end) },
     left,
     terms: last?.terms,
-    minimumWageEarner: (last?.terms ?? employee).minimumWageEarner,
+    minimumWageEarner: last?.terms.minimumWageEarner ?? exemptedByHr,
     /** Tax has been worked out for the whole year. */
     annualised: last ? last.carry.year.annualised : left,
     items,

@@ -4,6 +4,9 @@ import { addDays, addMonths, type CalendarDate, daysBetween, laterOf, monthNumbe
 
 export type DatedTerms = CreditTerms & { from: CalendarDate };
 
+/** The dates of one leave ledger. Length of service can count from an earlier day, after a transfer. */
+export type Service = Employment & { serviceFrom: CalendarDate };
+
 /** Days are kept to three decimals. */
 export const roundDays = (days: number) => Math.round(days * 1000) / 1000 + 0;
 
@@ -15,26 +18,27 @@ function monthsBetween(from: CalendarDate, to: CalendarDate): number {
   return whole + daysBetween(reached, to) / daysBetween(reached, addMonths(from, whole + 1));
 }
 
-export const qualifiesOn = ({ grant, serviceMonths }: CreditTerms, { hiredOn }: Employment) =>
-  addMonths(hiredOn, Math.max(serviceMonths, grant === 'anniversary' ? 12 : 0));
+export const qualifiesOn = ({ grant, serviceMonths }: CreditTerms, { serviceFrom }: Service) =>
+  addMonths(serviceFrom, Math.max(serviceMonths, grant === 'anniversary' ? 12 : 0));
 
 /** A leave year starts in January, or on the hire date's anniversary where credits follow service. */
-export const leaveYearStart = ({ grant }: CreditTerms, { hiredOn }: Employment, date: CalendarDate, yearsLater = 0) =>
+export const leaveYearStart = ({ grant }: CreditTerms, { serviceFrom }: Service, date: CalendarDate, yearsLater = 0) =>
   grant === 'anniversary'
-    ? addMonths(hiredOn, (Math.floor(monthsBetween(hiredOn, date) / 12) + yearsLater) * 12)
+    ? addMonths(serviceFrom, (Math.floor(monthsBetween(serviceFrom, date) / 12) + yearsLater) * 12)
     : `${yearOf(date) + yearsLater}-01-01`;
 
 /** What the terms give from the start of the leave year up to a date. */
-export function grantedBy(terms: CreditTerms, service: Employment, date: CalendarDate): number {
+export function grantedBy(terms: CreditTerms, service: Service, date: CalendarDate): number {
   const qualified = qualifiesOn(terms, service);
   if (!hasCredits(terms.grant) || !terms.days || date < qualified) return 0;
   if (terms.grant !== 'monthly') return terms.days;
-  const months = monthNumber(date) - monthNumber(laterOf(qualified, leaveYearStart(terms, service, date))) + 1;
+  const earningFrom = [qualified, service.hiredOn, leaveYearStart(terms, service, date)].reduce(laterOf);
+  const months = monthNumber(date) - monthNumber(earningFrom) + 1;
   return roundDays((terms.days * months) / 12);
 }
 
 /** Settles a leaver's last year: it adds the part earned toward the next anniversary, or takes back January's advance. */
-export function proRataOnLeaving(terms: CreditTerms, service: Employment, lastDay: CalendarDate): number {
+export function proRataOnLeaving(terms: CreditTerms, service: Service, lastDay: CalendarDate): number {
   if (terms.grant === 'monthly') return 0;
   const dayAfter = addDays(lastDay, 1);
   const served = monthsBetween(laterOf(leaveYearStart(terms, service, lastDay), service.hiredOn), dayAfter) / 12;

@@ -1,9 +1,16 @@
-import type { Employment } from '@/server/rules/employment';
 import { hasCredits, type LedgerLine } from '@/shared/api/leave';
 import { addDays, addMonths, type CalendarDate, earlierOf, inForceOn, laterOf, startOfMonth } from '@/shared/calendar';
 import { groupBy } from '@/shared/collections';
 import { sumOf } from '@/shared/money';
-import { type DatedTerms, grantedBy, leaveYearStart, proRataOnLeaving, qualifiesOn, roundDays } from './leave-credits';
+import {
+  type DatedTerms,
+  grantedBy,
+  leaveYearStart,
+  proRataOnLeaving,
+  qualifiesOn,
+  roundDays,
+  type Service,
+} from './leave-credits';
 
 type Movement = Omit<LedgerLine, 'balance'>;
 
@@ -13,11 +20,9 @@ export interface LeaveDay {
   days: number;
 }
 
-/** All that decides one person's balance of one leave type. */
+/** All that decides one employment's balance of one leave type. */
 export interface LeaveAccount {
-  service: Employment;
-  /** Final pay has settled all that happened before the present hire date. */
-  rehired: boolean;
+  service: Service;
   /** Oldest first. Credits begin with the leave year that holds the first one's date. */
   terms: DatedTerms[];
   /** Adjustments and conversions. */
@@ -53,8 +58,7 @@ export function replayLedger(account: LeaveAccount, until: CalendarDate, taken =
   const uses = taken
     .filter(({ date }) => hasCredits(termsOn(account, date).grant))
     .map(({ date, days }): Movement => ({ date, kind: 'use', days: -days }));
-  const unsettled = [...account.entries, ...uses].filter(({ date }) => !account.rehired || date >= service.hiredOn);
-  const movements = groupBy(unsettled, ({ date }) => date);
+  const movements = groupBy([...account.entries, ...uses], ({ date }) => date);
   const end = [...movements.keys()].reduce(laterOf, until);
   const credited = creditDates(account, end);
   const lastDay = service.separatedOn && service.separatedOn <= end && credited.size ? [service.separatedOn] : [];
@@ -78,6 +82,9 @@ export function replayLedger(account: LeaveAccount, until: CalendarDate, taken =
     if (credited.has(date)) {
       if (date === leaveYearStart(terms, service, date)) startYear(date);
       const due = grantedBy(terms, service, date);
+      // An anniversary from before a transfer was credited by the earlier employer.
+      const isTakenOver = date === service.hiredOn && leaveYearStart(terms, service, date) < date;
+      if (isTakenOver && terms.grant === 'anniversary') grantedThisYear = due;
       add({
         date,
         kind: grantedThisYear && date === terms.from && terms !== account.terms[0] ? 'rule_change' : 'grant',

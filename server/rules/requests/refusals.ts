@@ -1,5 +1,5 @@
 import type { AttendanceDay, FiledRequest } from '@/server/rules/attendance/types';
-import { type Employment, isEmployedIn } from '@/server/rules/employment';
+import { type Employment, employmentOn, isEmployedIn } from '@/server/rules/employment';
 import type { RequestClaim } from '@/shared/api/requests';
 import { datesIn } from '@/shared/calendar';
 import type { Minute } from '@/shared/company-time';
@@ -12,7 +12,7 @@ import { claimSameTime, type LiveRequest } from './overlap';
 type SettledClaim = RequestClaim & FiledRequest;
 
 interface Circumstances {
-  employment: Employment;
+  employments: Employment[];
   /** From the request's first day to its last. */
   days: AttendanceDay[];
   live: LiveRequest[];
@@ -21,9 +21,11 @@ interface Circumstances {
   now: Minute;
 }
 
-function refuseDates({ dateFrom, dateTo, dates }: SettledClaim, employment: Employment): Refusal | undefined {
+function refuseDates({ dateFrom, dateTo, dates }: SettledClaim, employments: Employment[]): Refusal | undefined {
   const claimed = dates ?? datesIn({ start: dateFrom, end: dateTo });
-  if (claimed.some((date) => isEmployedIn({ start: date, end: date }, employment))) return undefined;
+  if (claimed.some((date) => isEmployedIn({ start: date, end: date }, employmentOn(employments, date))))
+    return undefined;
+  const employment = employmentOn(employments, dateFrom);
   return dateFrom < employment.hiredOn
     ? { dateFrom: `This is before the hire date, ${formatDate(employment.hiredOn)}.` }
     : { dateFrom: 'This is after the last day of employment.' };
@@ -45,6 +47,6 @@ function refuseOverlap(claim: SettledClaim, { days, live }: Circumstances): Refu
 
 /** Why a request can't be filed, apart from a leave's balance. */
 export const refuseClaim = (claim: SettledClaim, circumstances: Circumstances) =>
-  refuseDates(claim, circumstances.employment) ??
+  refuseDates(claim, circumstances.employments) ??
   refuseWithoutEffect(claim, circumstances) ??
   refuseOverlap(claim, circumstances);

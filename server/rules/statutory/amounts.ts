@@ -81,3 +81,11 @@ export const minimumWageIn = (law: Law, region: WageRegion, date: CalendarDate) 
     law.minimumWages.filter((order) => order.region === region),
     date,
   )!;
+
+/** What decides an office's minimum wage. */
+export interface WageArea {
+  wageRegion: WageRegion;
+}
+
+export const minimumWageAt = (law: Law, office: WageArea, date: CalendarDate) =>
+  minimumWageIn(law, office.wageRegion, date);

@@ -1,0 +1,65 @@
+import { and, inArray } from 'drizzle-orm';
+import type { Db } from '@/server/db/connection';
+import { employeeTerms, employments } from '@/server/db/schema/employments';
+import { payPositions, positionOfEmployment } from '@/server/db/schema/pay-positions';
+import type { TermEntry } from '@/server/rules/employee-terms';
+import { employmentOn } from '@/server/rules/employment';
+import type { Term } from '@/shared/api/employments';
+import { addDays, type CalendarDate, laterOf } from '@/shared/calendar';
+import { groupBy } from '@/shared/collections';
+
+/** By person, oldest first. */
+export async function loadEmployments(db: Db, ids: string[]) {
+  const rows = await db
+    .select()
+    .from(employments)
+    .where(inArray(employments.employeeId, ids))
+    .orderBy(employments.employeeId, employments.hiredOn);
+  return groupBy(rows, ({ employeeId }) => employeeId);
+}
+
+/** The same, with where each one's pay stands. */
+async function loadPaidEmployments(db: Db, ids: string[]) {
+  const { payslipId, owedFrom, paidFrom, paidThrough, gaps, closesAt, settledLeaving } = payPositions;
+  const rows = await db
+    .select({
+      employment: employments,
+      position: { payslipId, owedFrom, paidFrom, paidThrough, gaps, closesAt, settledLeaving },
+    })
+    .from(employments)
+    .leftJoin(payPositions, positionOfEmployment)
+    .where(inArray(employments.employeeId, ids))
+    .orderBy(employments.employeeId, employments.hiredOn);
+  return groupBy(
+    rows.map(({ employment, position }) => ({ ...employment, position })),
+    ({ employeeId }) => employeeId,
+  );
+}
+
+export async function loadDatedTerms(db: Db, ids: string[], only?: Term[]): Promise<Map<string, TermEntry[]>> {
+  const { employeeId, term, from, value, reason } = employeeTerms;
+  const rows = await db
+    .select({ employeeId, term, from, value, reason })
+    .from(employeeTerms, { forceIndex: 'primary' })
+    .where(and(inArray(employeeId, ids), only && inArray(term, only)))
+    .orderBy(employeeId, term, from);
+  return groupBy(rows, (row) => row.employeeId);
+}
+
+/** Gives a look-up of each person's employments and dated terms. */
+export async function loadHistories(db: Db, ids: string[]) {
+  const [employed, terms] = await Promise.all([loadPaidEmployments(db, ids), loadDatedTerms(db, ids)]);
+  return (id: string) => ({ employments: employed.get(id) ?? [], terms: terms.get(id) ?? [] });
+}
+
+export const findHistory = async (db: Db, id: string) => (await loadHistories(db, [id]))(id);
+
+export type History = Awaited<ReturnType<typeof findHistory>>;
+export type PaidEmployment = History['employments'][number];
+
+export const firstUnpaidDayOf = ({ hiredOn, position }: PaidEmployment) =>
+  position?.paidThrough ? laterOf(hiredOn, addDays(position.paidThrough, 1)) : hiredOn;
+
+/** The day whose terms a person's record shows. It is after today for someone who has yet to start, or is paid for today. */
+export const shownDayOf = (history: History, today: CalendarDate) =>
+  laterOf(today, firstUnpaidDayOf(employmentOn(history.employments, today)));

@@ -1,0 +1,102 @@
+import { and, eq } from 'drizzle-orm';
+import type { Db } from '@/server/db/connection';
+import { employeeTerms } from '@/server/db/schema/employments';
+import { offices } from '@/server/db/schema/offices';
+import { shifts } from '@/server/db/schema/shifts';
+import { loadLaw } from '@/server/features/law/tables';
+import { handle, type RequestContext } from '@/server/http/handler';
+import { NO_LONGER_EXISTS } from '@/server/http/references';
+import { entriesOf, entryOn, type TermEntry } from '@/server/rules/employee-terms';
+import { wageStatusOn } from '@/server/rules/pay/minimum-wage';
+import { markFactsChanged } from '@/server/services/fact-changes';
+import { type Term, termApi } from '@/shared/api/employments';
+import { NORMAL_DAY_MIN, regularMinutesOf } from '@/shared/api/shifts';
+import { type CalendarDate, inForceOn } from '@/shared/calendar';
+import { byId } from '@/shared/collections';
+import { invalid, notFound } from '@/shared/contract/api-error';
+import { formatDate } from '@/shared/format';
+import { formatPeso } from '@/shared/money';
+import { followHistory } from './follow-history';
+import { findHistory, type History } from './history';
+import { about, findEmployee } from './lookup';
+import { reviseEmployees } from './revise';
+import { loadTerms } from './terms';
+import { writeTerms } from './write-terms';
+
+async function refuseUnexplainedExemption(db: Db, id: string, history: History, entry: TermEntry) {
+  const { rates, schedules } = (await loadTerms(db, [id]))(id);
+  if (!rates.length) return;
+  const date = entry.from;
+  const schedule = inForceOn(schedules, date);
+  const [shift] = schedule ? await db.select().from(shifts).where(eq(shifts.id, schedule.shiftId)) : [];
+  const { needsReason, minimum } = wageStatusOn(
+    { rates, offices: byId(await db.select().from(offices)), employment: { terms: [...history.terms, entry] } },
+    {
+      date,
+      restDaysPerWeek: schedule?.restDays.length ?? 1,
+      usualMinutes: shift ? regularMinutesOf(inForceOn(shift.terms, date)!) : NORMAL_DAY_MIN,
+    },
+    await loadLaw(db),
+  );
+  if (needsReason)
+    throw invalid({
+      reason: `Their rate is above the minimum of ${formatPeso(minimum!.daily)}. Say why they are exempt.`,
+    });
+}
+
+async function refuseUnfitEntry(db: Db, id: string, history: History, entry: TermEntry) {
+  const { term, from, value } = entry;
+  const { hiredOn } = history.employments[0]!;
+  if (from < hiredOn) throw invalid({ from: `This is before their hire date, ${formatDate(hiredOn)}.` });
+  if (!value) return;
+  if (term === 'minimumWage') await refuseUnexplainedExemption(db, id, history, entry);
+  if (term === 'homeOfficeId' && !(await db.$count(offices, eq(offices.id, String(value)))))
+    throw invalid({ value: NO_LONGER_EXISTS });
+  if (term !== 'payGroupId') return;
+  const { rates, schedules } = (await loadTerms(db, [id]))(id);
+  if (!rates.length || !schedules.length)
+    throw invalid({ payGroupId: 'Someone in a pay group needs a rate and a shift.' });
+}
+
+/** Takes an entry out of one term's timeline, puts one in, or both. */
+async function editTimeline(
+  context: RequestContext,
+  id: string,
+  term: Term,
+  removedOn: CalendarDate | null,
+  added?: TermEntry,
+) {
+  const { db } = context;
+  const employee = await findEmployee(db, id, { lock: true });
+  const history = await findHistory(db, id);
+  const startsOn = (date: CalendarDate) => entriesOf(history.terms, term).some(({ from }) => from === date);
+  if (removedOn) {
+    if (!startsOn(removedOn)) throw notFound('entry');
+    if (added && added.from !== removedOn && startsOn(added.from))
+      throw invalid({ from: 'Another change starts on this date.' });
+    await db
+      .delete(employeeTerms)
+      .where(and(eq(employeeTerms.employeeId, id), eq(employeeTerms.term, term), eq(employeeTerms.from, removedOn)));
+    await markFactsChanged(db, [id], removedOn);
+  }
+  if (added) {
+    await refuseUnfitEntry(db, id, history, added);
+    await writeTerms(context, [{ ...added, employeeId: id }]);
+  } else await followHistory(context, [id]);
+  await reviseEmployees(db, [id]);
+
+  const logged = (entry?: TermEntry) => entry && { [term]: entry.value, from: entry.from, reason: entry.reason };
+  context.audit({
+    ...about(employee),
+    before: logged(entryOn(history.terms, term, removedOn ?? added!.from)),
+    after: logged(added),
+  });
+}
+
+export const termHandlers = [
+  handle(termApi.set, (context) => {
+    const { id, corrects, ...entry } = context.input;
+    return editTimeline(context, id, entry.term, corrects, entry);
+  }),
+  handle(termApi.remove, (context) => editTimeline(context, context.input.id, context.input.term, context.input.from)),
+];

@@ -1,0 +1,34 @@
+import type { Centavos } from '@/shared/money';
+import { ALL_EXEMPT, exemptPartsOf, NONE_EXEMPT } from './minimum-wage';
+import { type Earned, partsLess, partsOf, type TimeShares } from './parts';
+import { taxItemsOf } from './tax-items';
+
+interface Pay {
+  earned: Earned[];
+  time: Earned[];
+  exemptShares: TimeShares | undefined;
+}
+
+interface Circumstances {
+  contributions: Centavos;
+  /** On the last day paid. Pay that has no days of its own follows it. */
+  minimumWageEarner: boolean;
+  exclusionLeft: Centavos;
+}
+
+/** A payslip's pay by BIR's items, and its taxable part as regular and supplementary pay. */
+export function taxablePayOf(
+  { earned, time, exemptShares }: Pay,
+  { minimumWageEarner, ...circumstances }: Circumstances,
+) {
+  const usual = minimumWageEarner ? ALL_EXEMPT : NONE_EXEMPT;
+  const parts = partsOf(earned);
+  const { items, balance, deducted } = taxItemsOf(parts, {
+    ...circumstances,
+    exempt: exemptPartsOf(earned, usual),
+    whollyExempt: (exemptShares ?? usual) === ALL_EXEMPT,
+  });
+  const { basic = 0, holiday = 0 } = partsLess(partsOf(time), exemptPartsOf(time, usual));
+  const regular = (parts.allowance ?? 0) + basic + holiday - deducted;
+  return { items, regular, supplementary: balance - regular };
+}

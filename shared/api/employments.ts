@@ -1,0 +1,193 @@
+import { z } from 'zod';
+import {
+  across,
+  calendarDate,
+  id,
+  oneOf,
+  optional,
+  positiveAmount,
+  text,
+  wholeNumber,
+  withId,
+} from '@/shared/contract/fields';
+import { nothing, route } from '@/shared/contract/route';
+import { daysPerYear, department, EMPLOYMENT_STATUSES, LEAVING_REASONS, RATE_KINDS, restDays } from './employees';
+
+export const MINIMUM_WAGE_OVERRULINGS = {
+  exempt: 'Exempt as a minimum-wage earner',
+  taxed: 'Not a minimum-wage earner',
+};
+
+/** Each has its own timeline, so that a change of one never undoes another's. Its default holds until its first entry. */
+const datedTerms = z.object({
+  payGroupId: optional(id),
+  homeOfficeId: optional(id),
+  department,
+  daysPerYear,
+  overtimeExempt: z.boolean().default(false),
+  punchExempt: z.boolean().default(false),
+  /** Empty where the rate decides. An exemption ends at the next raise. */
+  minimumWage: optional(oneOf(MINIMUM_WAGE_OVERRULINGS)),
+});
+export type Terms = z.output<typeof datedTerms>;
+export type Term = keyof Terms;
+
+export const DEFAULT_TERMS = datedTerms.parse({});
+export const TERMS: Record<Term, string> = {
+  payGroupId: 'Pay group',
+  homeOfficeId: 'Home office',
+  department: 'Department',
+  daysPerYear: 'Days per year',
+  overtimeExempt: 'Overtime exemption',
+  punchExempt: 'Punching exemption',
+  minimumWage: 'Minimum-wage status',
+};
+
+const TIMELINE_EVENTS = {
+  hired: 'Hired',
+  rehired: 'Rehired',
+  transferred: 'Transferred',
+  rate: 'Rate',
+  schedule: 'Schedule',
+  ...TERMS,
+  separated: 'Last day',
+};
+
+const termValue = optional(z.union([text(), wholeNumber(0, 1_000_000_000), z.boolean()]));
+
+const employment = z.object({
+  id,
+  employerId: id,
+  hiredOn: calendarDate,
+  separatedOn: calendarDate.nullable(),
+  leavingReason: oneOf(LEAVING_REASONS).nullable(),
+  /** What it took over from the employment before. */
+  carriesService: z.boolean(),
+  carriesLeave: z.boolean(),
+  carriesLoans: z.boolean(),
+  serviceFrom: calendarDate,
+  paidThrough: calendarDate.nullable(),
+  finalPayPosted: z.boolean(),
+});
+
+const timelineEvent = z.object({
+  date: calendarDate,
+  kind: oneOf(TIMELINE_EVENTS),
+  employmentId: id,
+  /** A term's value, a rate's centavos, a schedule's shift, or the reason for leaving. */
+  value: termValue,
+  /** Of the pay group, office or shift that the value points at. */
+  name: z.string().optional(),
+  reason: z.string().nullish(),
+  rateKind: oneOf(RATE_KINDS).optional(),
+  restDays: restDays.optional(),
+});
+export type TimelineEvent = z.output<typeof timelineEvent>;
+
+/** What is left empty goes on as it was. */
+const newEmployment = withId.extend({
+  hiredOn: calendarDate,
+  /** It decides the employer. */
+  payGroupId: optional(id),
+  rateKind: optional(oneOf(RATE_KINDS)),
+  rate: optional(positiveAmount),
+  shiftId: optional(id),
+  restDays: optional(restDays),
+  officeIds: z.array(id).max(500).default([]),
+  department,
+  position: optional(text(60)),
+  employmentStatus: optional(oneOf(EMPLOYMENT_STATUSES).exclude(['resigned'])),
+});
+export type NewEmployment = z.output<typeof newEmployment>;
+
+const path = '/admin/employees/:id';
+const ofEmployment = withId.extend({ employmentId: id });
+const ofTerm = withId.extend({ term: oneOf(TERMS), from: calendarDate });
+
+export const employmentApi = {
+  timeline: route({
+    method: 'GET',
+    path: `${path}/timeline`,
+    scope: 'admin',
+    summary: 'Read an employee’s employments and dated terms',
+    input: withId,
+    /** Both are oldest first. */
+    output: z.object({ employments: z.array(employment), events: z.array(timelineEvent) }),
+  }),
+  rehire: route({
+    method: 'POST',
+    path: `${path}/employments`,
+    scope: 'admin',
+    summary: 'Rehire employee',
+    input: newEmployment,
+    output: withId,
+  }),
+  /** The present employment ends on the day before `hiredOn`. */
+  transfer: route({
+    method: 'POST',
+    path: `${path}/transfer`,
+    scope: 'admin',
+    summary: 'Transfer to another employer',
+    input: newEmployment.extend({
+      payGroupId: id,
+      carriesService: z.boolean().default(false),
+      carriesLeave: z.boolean().default(false),
+      carriesLoans: z.boolean().default(false),
+    }),
+    output: withId,
+  }),
+  correct: route({
+    method: 'PUT',
+    path: `${path}/employments/:employmentId`,
+    scope: 'admin',
+    summary: 'Correct employment dates',
+    /** What is left empty stays as it is. */
+    input: ofEmployment.extend({
+      hiredOn: optional(calendarDate),
+      separatedOn: optional(calendarDate),
+      leavingReason: optional(oneOf(LEAVING_REASONS)),
+    }),
+    output: nothing,
+  }),
+  takeBack: route({
+    method: 'DELETE',
+    path: `${path}/employments/:employmentId`,
+    scope: 'admin',
+    summary: 'Take back rehire or transfer',
+    input: ofEmployment,
+    output: nothing,
+  }),
+  takeBackSeparation: route({
+    method: 'DELETE',
+    path: `${path}/separation`,
+    scope: 'admin',
+    summary: 'Take back separation',
+    input: withId,
+    output: nothing,
+  }),
+};
+
+export const termApi = {
+  set: route({
+    method: 'PUT',
+    path: `${path}/terms`,
+    scope: 'admin',
+    summary: 'Set term from a date',
+    /** `corrects` is the date of an entry that this one takes the place of. */
+    input: ofTerm.extend({ value: termValue, reason: optional(text(200)), corrects: optional(calendarDate) }).check(
+      across(['term', 'value'], ({ term, value }, refuse) => {
+        const issue = datedTerms.shape[term].safeParse(value).error?.issues[0];
+        if (issue) refuse('value', issue.message);
+      }),
+    ),
+    output: nothing,
+  }),
+  remove: route({
+    method: 'DELETE',
+    path: `${path}/terms`,
+    scope: 'admin',
+    summary: 'Remove dated term',
+    input: ofTerm,
+    output: nothing,
+  }),
+};
