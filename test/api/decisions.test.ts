@@ -3,6 +3,7 @@ import { actingAs } from '@/dev/company/actors';
 import { chainSetApi } from '@/shared/api/approval-chains';
 import { adminApprovalApi } from '@/shared/api/approvals';
 import { employeeApi } from '@/shared/api/employees';
+import { deletionApi, privacyApi } from '@/shared/api/privacy';
 import { punchReviewApi } from '@/shared/api/punch-review';
 import { requestApi } from '@/shared/api/requests';
 import { refusalOf, serverForTests } from '@/test/support/api';
@@ -46,6 +47,14 @@ test('a punch that a colleague has decided meanwhile is not overruled unseen', a
   });
   await hr(punchReviewApi.accept, { id, version: version + 1, reason: 'It was her' });
   expect(await hr(punchReviewApi.get, { id })).toMatchObject({ status: 'accepted' });
+});
+
+test('a deletion request that was withdrawn is not granted, even if a newer one waits', async () => {
+  const { hr, ana } = await setUpApprovers(server);
+  const { id } = await ana.call(privacyApi.askForDeletion, {});
+  await ana.call(privacyApi.withdraw, {});
+  await ana.call(privacyApi.askForDeletion, {});
+  expect((await refusalOf(hr(deletionApi.grant, { id }))).message).toMatch(/It was withdrawn/);
 });
 
 test('reassigning never makes two tiers one', async () => {

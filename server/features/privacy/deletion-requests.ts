@@ -10,13 +10,21 @@ import { handle, type RequestContext } from '@/server/http/handler';
 import { atomically, type Context, today } from '@/server/services/context';
 import { sendMail } from '@/server/services/mail-outbox';
 import { notify } from '@/server/services/messages';
-import { deletionApi, privacyApi } from '@/shared/api/privacy';
+import { deletionApi, type DeletionStatus, privacyApi } from '@/shared/api/privacy';
 import { conflict, notFound } from '@/shared/contract/api-error';
 import { type MessagePhrase, wordMessage } from '@/shared/message-wording';
 import { erasePersonalData } from './erasure';
 
 const isPending = eq(deletionRequests.status, 'pending');
-const alreadyClosed = () => conflict('already_decided', 'This request is no longer waiting.');
+
+const ENDINGS: Partial<Record<DeletionStatus, string>> = {
+  withdrawn: ' It was withdrawn.',
+  declined: ' HR has declined it.',
+  erased: ' The data has been erased.',
+};
+/** A request changes only by closing, and asking again makes a new one. So its id is the version that was seen. */
+const alreadyClosed = (request?: { status: DeletionStatus } | null) =>
+  conflict('already_decided', `This request is no longer waiting.${(request && ENDINGS[request.status]) ?? ''}`);
 
 async function latestOf(db: Db, employeeId: string) {
   const [latest] = await db
@@ -43,14 +51,15 @@ async function decide(
   id: string,
   decision: { status: 'erased'; reason: null } | { status: 'declined'; remark: string },
 ) {
-  const [request] = await db.select().from(deletionRequests).where(eq(deletionRequests.id, id));
+  const read = async () => (await db.select().from(deletionRequests).where(eq(deletionRequests.id, id)))[0];
+  const request = await read();
   if (!request) throw notFound('request');
   const employee = await findEmployee(db, request.employeeId, { lock: true });
   const [{ affectedRows }] = await db
     .update(deletionRequests)
     .set({ ...decision, decidedAt: clock.now() })
     .where(and(eq(deletionRequests.id, id), isPending));
-  if (!affectedRows) throw alreadyClosed();
+  if (!affectedRows) throw alreadyClosed(await read());
   audit({ ...about(employee), before: { status: request.status }, after: decision });
   return employee;
 }
@@ -74,7 +83,7 @@ export const deletionHandlers = [
       .update(deletionRequests)
       .set({ status: 'withdrawn', decidedAt: clock.now() })
       .where(and(eq(deletionRequests.employeeId, actor.employeeId), isPending));
-    if (!affectedRows) throw alreadyClosed();
+    if (!affectedRows) throw alreadyClosed(await latestOf(db, actor.employeeId));
   }),
 
   handle(deletionApi.list, async (context) => {
