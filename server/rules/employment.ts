@@ -20,12 +20,6 @@ export const employmentOn = <Each extends Employment>(employments: Each[], date:
 export const employmentOwning = <Each extends Employment>(employments: Each[], date: CalendarDate): Each =>
   employments.findLast(({ hiredOn }) => hiredOn <= date) ?? employments[0]!;
 
-/** Those that touch a range. Pay in a range that none touches is late pay of the one before it. */
-export function employmentsPaidIn<Each extends Employment>(employments: Each[], range: DateRange): Each[] {
-  const touching = employments.filter((employment) => isEmployedIn(range, employment));
-  return touching.length ? touching : [employmentOwning(employments, range.end)];
-}
-
 export const employmentBefore = <Each extends Employment>(employments: Each[], { hiredOn }: Employment) =>
   employments.findLast((other) => other.hiredOn < hiredOn);
 

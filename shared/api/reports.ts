@@ -3,6 +3,7 @@ import { calendarDate, centavos, id, instant, oneOf, queryNumber, wholeNumber, w
 import { download, nothing, route } from '@/shared/contract/route';
 import { FILE_FORMATS, REPORTS } from '@/shared/report-catalogue';
 import { PAY_METHODS } from './employees';
+import { employerName } from './employers';
 
 export const LONGEST_REPORT_DAYS = 366;
 
@@ -23,7 +24,11 @@ const choice = z.object({
   end: calendarDate.optional(),
   /** The day of a balance, or on which a bank is to credit the pay. */
   date: calendarDate.optional(),
+  /** Needed where there are several, unless the run or the employee leaves only one. */
+  employerId: id.optional(),
   employeeId: id.optional(),
+  /** Of a final pay statement. If left out, the employee's latest that has final pay. */
+  employmentId: id.optional(),
   /** Of a bank or cash file. If left out, whoever is in no file yet, or else the latest batch. */
   batch: queryNumber(1, 9_999_999).optional(),
   /** From the preview. A batch that is no longer as it was shown is refused. */
@@ -43,7 +48,9 @@ export type Obstacle = z.output<typeof obstacle>;
 const chart = z.object({ title: z.string(), bars: z.array(z.object({ label: z.string(), value: z.number() })) });
 export type Chart = z.output<typeof chart>;
 
-const preview = z.object({
+const whose = z.object({ employerId: id, employerName });
+
+const preview = whose.extend({
   /** What it covers, in words. */
   subject: z.string(),
   people: z.number(),
@@ -69,7 +76,7 @@ const preview = z.object({
 });
 export type Preview = z.output<typeof preview>;
 
-const dueFiling = z.object({
+const dueFiling = whose.extend({
   report,
   month: month.optional(),
   year: z.number().optional(),
@@ -141,7 +148,12 @@ export const reportApi = {
     path: '/admin/tax-forms',
     scope: 'admin',
     summary: 'Release or withdraw BIR 2316',
-    input: z.object({ year: wholeNumber(2000, 2099), employeeId: id.optional(), released: z.boolean() }),
+    input: z.object({
+      year: wholeNumber(2000, 2099),
+      employerId: id.optional(),
+      employeeId: id.optional(),
+      released: z.boolean(),
+    }),
     output: nothing,
     slow: true,
   }),
@@ -151,8 +163,16 @@ export const reportApi = {
     scope: 'mobile',
     summary: 'List own released tax forms',
     input: nothing,
-    output: z.array(z.object({ year: z.number() })),
+    output: z.array(whose.extend({ year: z.number() })),
     openToLeavers: true,
+  }),
+  myEmployers: route({
+    method: 'GET',
+    path: '/employers',
+    scope: 'mobile',
+    summary: 'List own employers between two dates',
+    input: z.object({ start: calendarDate, end: calendarDate }),
+    output: z.array(whose),
   }),
   downloadMine: route({
     method: 'GET',
@@ -160,7 +180,7 @@ export const reportApi = {
     scope: 'mobile',
     summary: 'Download own file',
     input: choice
-      .pick({ payPeriodId: true, year: true, start: true, end: true })
+      .pick({ employerId: true, payPeriodId: true, year: true, start: true, end: true })
       .extend({ report: report.extract(['payslips', 'time_records', 'bir_2316']) }),
     output: download,
     openToLeavers: true,

@@ -174,13 +174,25 @@ function payRoutes({ owner: { id: employeeId }, newHire, spare, draft, loan, pay
       hr,
       { banks: { bpi: { companyCode: '12345' } }, csvColumns: [{ holds: 'account' }, { holds: 'amount' }] },
     ],
-    'reportApi.preview': [hr, { report: 'bir_2316', year: 2026, month: '2026-06', payPeriodId: payslip.payPeriodId }],
-    'reportApi.download': [hr, { report: 'attendance', format: 'csv', start: '2026-06-01', end: '2026-06-30' }],
+    'reportApi.preview': [
+      hr,
+      {
+        report: 'bir_2316',
+        employerId: payslip.employerId,
+        year: 2026,
+        month: '2026-06',
+        payPeriodId: payslip.payPeriodId,
+      },
+    ],
+    'reportApi.download': [
+      hr,
+      { report: 'attendance', employerId: payslip.employerId, format: 'csv', start: '2026-06-01', end: '2026-06-30' },
+    ],
     'reportApi.progress': [hr, { id: payslip.id }],
     'reportApi.payouts': [hr, { id: payslip.payPeriodId }],
     'reportApi.markUnpaid': [hr, { id: payslip.id }],
     'reportApi.due': [hr],
-    'reportApi.releaseTaxForms': [hr, { year: 2026, released: true }],
+    'reportApi.releaseTaxForms': [hr, { employerId: payslip.employerId, year: 2026, released: true }],
   };
 }
 

@@ -33,6 +33,12 @@ export async function tableOf({ fileName, bytes }) {
   return { titles: cells.slice(0, headerAt).map(([title]) => title), rows, total };
 }
 
+/** All the words of a file of any format, on one line. */
+export async function textOf(file) {
+  if (file.fileName.endsWith('.pdf')) return (await pagesOf(file)).join(' ').replace(/\s+/g, ' ');
+  return file.fileName.endsWith('.xlsx') ? JSON.stringify(await tableOf(file)) : Buffer.from(file.bytes).toString();
+}
+
 /** A company whose own numbers and bank codes are filled in, and whose people have theirs. */
 export async function setUpFiling(server, group = {}, now = undefined) {
   const payroll = await setUpPayroll(server, group, now);

@@ -6,13 +6,14 @@ import { Chips, type Option } from '@/components/ui/chips';
 import { Grid } from '@/components/ui/layout';
 import { Select } from '@/components/ui/option-list';
 import { RecordPicker } from '@/components/ui/record-picker';
+import { useEmployers } from '@/hooks/use-employers';
 import { useScreenParams } from '@/hooks/use-screen-params';
 import { employeeApi } from '@/shared/api/employees';
 import type { reportApi } from '@/shared/api/reports';
 import { type CalendarDate, laterOf, monthOf, yearOf } from '@/shared/calendar';
 import type { Received } from '@/shared/contract/route';
 import { withEmployer } from '@/shared/employer-wording';
-import { countOf, formatDate, formatMonth } from '@/shared/format';
+import { countOf, formatDate, formatMonth, formatRange } from '@/shared/format';
 import { FILE_FORMATS, type ReportKind, REPORTS } from '@/shared/report-catalogue';
 import type { Choosing } from './use-choice';
 
@@ -23,7 +24,8 @@ interface Props extends Choosing {
   payout: Received<typeof reportApi.preview>['payout'];
 }
 
-export function Choices({ report, choice, runs, today, employeeId, payout }: Props) {
+export function Choices({ report, choice, runs, today, employeeId, employers, ended, payout }: Props) {
+  const { nameOf } = useEmployers();
   const { covers, narrows, formats, group } = REPORTS[report];
   const [, setParams] = useScreenParams();
   const years = Array.from({ length: YEARS_OFFERED }, (_, back) => String(yearOf(today) - back));
@@ -31,7 +33,11 @@ export function Choices({ report, choice, runs, today, employeeId, payout }: Pro
     .flatMap((year) => Array.from({ length: 12 }, (_, back) => `${year}-${String(12 - back).padStart(2, '0')}`))
     .filter((month) => month <= monthOf(today));
 
-  const select = (field: 'payPeriodId' | 'month' | 'year', label: string, options: Option[]) => (
+  const select = (
+    field: 'employerId' | 'employmentId' | 'payPeriodId' | 'month' | 'year',
+    label: string,
+    options: Option[],
+  ) => (
     <Labelled label={label}>
       <Select
         label={label}
@@ -56,6 +62,7 @@ export function Choices({ report, choice, runs, today, employeeId, payout }: Pro
   return (
     <Card>
       <Grid columnWidth={260}>
+        {choice && employers.length > 0 && select('employerId', 'Employer', employers)}
         {covers === 'run' &&
           select(
             'payPeriodId',
@@ -93,6 +100,15 @@ export function Choices({ report, choice, runs, today, employeeId, payout }: Pro
             />
           </Labelled>
         )}
+        {ended.length > 1 &&
+          select(
+            'employmentId',
+            'Employment',
+            ended.map(({ id, hiredOn, separatedOn, employerId }) => ({
+              value: id,
+              label: withEmployer(formatRange({ start: hiredOn, end: separatedOn! }), nameOf(employerId)),
+            })),
+          )}
       </Grid>
       {formats.length > 1 && (
         <Labelled label="Format">

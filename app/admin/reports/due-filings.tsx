@@ -6,6 +6,7 @@ import { QueryView } from '@/components/ui/states';
 import { useApi } from '@/hooks/use-api';
 import { type DueFiling, reportApi } from '@/shared/api/reports';
 import { daysBetween } from '@/shared/calendar';
+import { withEmployer } from '@/shared/employer-wording';
 import { formatDay, formatMonth } from '@/shared/format';
 import { formatPeso } from '@/shared/money';
 import { REPORTS } from '@/shared/report-catalogue';
@@ -30,10 +31,10 @@ export function DueFilings() {
         {({ today, filings }) =>
           filings.map((filing) => (
             <ListRow
-              key={filing.report}
+              key={`${filing.employerId} ${filing.report}`}
               {...lookOf(filing.report)}
               title={`${REPORTS[filing.report].title}${filing.goesTo ? ` to ${filing.goesTo}` : ''}`}
-              detail={detailOf(filing)}
+              detail={withEmployer(detailOf(filing), filing.employerName)}
               trailing={
                 <Pill
                   label={formatDay(filing.dueOn)}
@@ -41,7 +42,12 @@ export function DueFilings() {
                 />
               }
               onPress={() =>
-                navigate('Report', { report: filing.report, month: filing.month, year: filing.year?.toString() })
+                navigate('Report', {
+                  report: filing.report,
+                  employerId: filing.employerName ? filing.employerId : undefined,
+                  month: filing.month,
+                  year: filing.year?.toString(),
+                })
               }
             />
           ))

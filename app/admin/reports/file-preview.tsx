@@ -38,7 +38,8 @@ export function FilePreview({
   choice: ReportChoice;
   preview: Received<typeof reportApi.preview>;
 }) {
-  const { subject, people, totals, warnings, obstacleCount, payout, release, charts } = preview;
+  const { subject, employerId, employerName, people, totals, warnings, obstacleCount, payout, release, charts } =
+    preview;
   const caution = choice.format && CAUTIONS[choice.format];
   return (
     <>
@@ -48,7 +49,7 @@ export function FilePreview({
       ))}
       {payout && payout.dropped.length > 0 && <DroppedPay dropped={payout.dropped} />}
       {people ? (
-        <Card title={subject}>
+        <Card title={subject} subtitle={employerName ?? undefined}>
           <Fact label="People" value={people.toLocaleString('en-US')} />
           {totals.map(({ label, amount }, index) => (
             <Fact key={label} label={label} value={formatPeso(amount)} strong={index === totals.length - 1} />
@@ -75,7 +76,7 @@ export function FilePreview({
         />
       )}
       {release && choice.year && people > 0 && (
-        <ReleaseCard {...release} year={choice.year} employeeId={choice.employeeId} />
+        <ReleaseCard {...release} year={choice.year} employerId={employerId} employeeId={choice.employeeId} />
       )}
       {charts?.map(({ title, bars }, index) => (
         <Card key={title} title={title}>

@@ -2,17 +2,23 @@ import { useNavigation } from '@react-navigation/native';
 import { Card } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/rows';
 import { Text } from '@/components/ui/text';
-import type { Obstacle } from '@/shared/api/reports';
+import { useEmployers } from '@/hooks/use-employers';
+import type { Obstacle, Preview } from '@/shared/api/reports';
 import { countOf } from '@/shared/format';
 
-export function Obstacles({ obstacles, obstacleCount }: { obstacles: Obstacle[]; obstacleCount: number }) {
+export function Obstacles({
+  obstacles,
+  obstacleCount,
+  employerId,
+}: Pick<Preview, 'obstacles' | 'obstacleCount' | 'employerId'>) {
   const { navigate } = useNavigation();
-  const open = ({ fixIn, employeeId }: Obstacle) =>
-    fixIn === 'employee'
-      ? navigate('EmployeeForm', { id: employeeId })
-      : fixIn === 'company'
-        ? navigate('Company')
-        : navigate('FileSettings');
+  const isSister = useEmployers().employers.findIndex(({ id }) => id === employerId) > 0;
+  function open({ fixIn, employeeId }: Obstacle) {
+    if (fixIn === 'employee') navigate('EmployeeForm', { id: employeeId });
+    else if (fixIn === 'file_settings') navigate('FileSettings', isSister ? { employerId } : undefined);
+    else if (isSister) navigate('Employer', { id: employerId });
+    else navigate('Company');
+  }
   return (
     <Card
       title={`Fix ${countOf(obstacleCount, 'thing')} first`}

@@ -9,6 +9,7 @@ import { countOf } from '@/shared/format';
 
 interface Props {
   year: number;
+  employerId: string;
   employeeId: string | undefined;
   ready: number;
   released: number;

@@ -16,8 +16,11 @@ function OneReport(params: ReportParams) {
   const { report } = params;
   const { title, purpose, group, covers } = REPORTS[report];
   const choosing = useChoice(params);
-  const { choice, periods } = choosing;
-  const query = useApi(reportApi.preview, choice ?? { report }, { enabled: Boolean(choice), refetchOnMount: 'always' });
+  const { choice, periods, loaded } = choosing;
+  const query = useApi(reportApi.preview, choice ?? { report }, {
+    enabled: loaded && Boolean(choice),
+    refetchOnMount: 'always',
+  });
   return (
     <Screen back eyebrow={REPORT_GROUPS[group]} title={title} subtitle={purpose}>
       {covers === 'run' && !choice ? (

@@ -4,6 +4,7 @@ import { payrollApi } from '@/shared/api/payroll';
 import type { ReportChoice } from '@/shared/api/reports';
 import { addDays, monthOf, startOfMonth, yearOf } from '@/shared/calendar';
 import { type ReportKind, REPORTS } from '@/shared/report-catalogue';
+import { useWhose } from './use-whose';
 
 /** A choice as a screen's address holds it. */
 export type ReportParams = Partial<Record<keyof ReportChoice, string>> & { report: ReportKind };
@@ -15,6 +16,7 @@ const FILING_SEASON_DAYS = 59;
 export function useChoice({ report, employeeId, ...params }: ReportParams) {
   const { covers, formats } = REPORTS[report];
   const today = useToday();
+  const { whose, loaded, employers, ended } = useWhose({ report, employeeId, ...params }, today);
   const periods = useApi(payrollApi.periods, { limit: 500 }, { enabled: covers === 'run' });
   const runs =
     periods.data?.rows.filter(
@@ -30,7 +32,7 @@ export function useChoice({ report, employeeId, ...params }: ReportParams) {
     employee: employeeId && {},
   }[covers];
   const format = formats.find((each) => each === params.format) ?? formats[0];
-  const choice: ReportChoice | undefined = covered ? { report, format, employeeId, ...covered } : undefined;
-  return { choice, periods, runs, today, employeeId };
+  const choice: ReportChoice | undefined = covered ? { report, format, employeeId, ...whose, ...covered } : undefined;
+  return { loaded, employers, ended, choice, periods, runs, today, employeeId };
 }
 export type Choosing = ReturnType<typeof useChoice>;

@@ -4,6 +4,7 @@ import { Row } from '@/components/ui/layout';
 import { useApi } from '@/hooks/use-api';
 import { saveDownload } from '@/lib/download';
 import { reportApi } from '@/shared/api/reports';
+import { withEmployer } from '@/shared/employer-wording';
 
 export function TaxFormsCard() {
   const forms = useApi(reportApi.myTaxForms, {}).data;
@@ -11,11 +12,11 @@ export function TaxFormsCard() {
   return (
     <Card title="Tax forms" subtitle="Your year’s pay and tax, for a new employer, a loan or a visa.">
       <Row wrap gap={8}>
-        {forms.map(({ year }) => (
+        {forms.map(({ year, employerId, employerName }) => (
           <DownloadButton
-            key={year}
-            label={`BIR 2316 for ${year}`}
-            save={() => saveDownload(reportApi.downloadMine, { report: 'bir_2316', year })}
+            key={`${year} ${employerId}`}
+            label={withEmployer(`BIR 2316 for ${year}`, employerName)}
+            save={() => saveDownload(reportApi.downloadMine, { report: 'bir_2316', year, employerId })}
           />
         ))}
       </Row>

@@ -2,7 +2,7 @@ import { and, eq, sql } from 'drizzle-orm';
 import { index, mysqlTable, primaryKey, unique } from 'drizzle-orm/mysql-core';
 import { calendarDate, code, flag, json, primaryId, words } from '@/server/db/columns';
 import { storedTermValue } from '@/server/db/stored/employments';
-import type { LEAVING_REASONS } from '@/shared/api/employees';
+import type { EmployeeFields, LEAVING_REASONS } from '@/shared/api/employees';
 import type { Term } from '@/shared/api/employments';
 import type { CalendarDate, DateRange } from '@/shared/calendar';
 import { ofEmployer } from './company';
@@ -19,6 +19,9 @@ export const employments = mysqlTable(
     /** The last day worked. */
     separatedOn: calendarDate(),
     leavingReason: code<keyof typeof LEAVING_REASONS>(),
+    /** The person's position and status when their next employment was recorded. */
+    lastPosition: words(60),
+    lastStatus: code<EmployeeFields['employmentStatus']>(),
     /** What a transfer brought over from the employment before. */
     carriesService: flag(),
     carriesLeave: flag(),

@@ -34,8 +34,8 @@ export const payouts = mysqlTable(
 
 export const taxFormReleases = mysqlTable(
   'tax_form_releases',
-  { employeeId: ownedByEmployee(), year: int().notNull() },
-  (table) => [primaryKey({ columns: [table.employeeId, table.year] })],
+  { employeeId: ownedByEmployee(), year: int().notNull(), employerId: ownedByEmployer() },
+  (table) => [primaryKey({ columns: [table.employeeId, table.year, table.employerId] })],
 );
 
 /** A row lasts while a long file is being sent, so that any server can say how far it is. */

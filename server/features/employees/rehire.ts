@@ -1,3 +1,4 @@
+import { eq } from 'drizzle-orm';
 import { newId } from '@/server/db/columns';
 import type { Employee } from '@/server/db/schema/employees';
 import { employments, type StoredEmployment } from '@/server/db/schema/employments';
@@ -27,9 +28,12 @@ export async function startNextEmployment(
   const { db } = context;
   const { hiredOn, separatedOn, payGroupId } = wanted;
   const id = newId();
-  const { employerId } = payGroupId
-    ? await findOpenPayGroup(db, payGroupId)
-    : (await findHistory(db, shown.id)).employments.at(-1)!;
+  const ended = (await findHistory(db, shown.id)).employments.at(-1)!;
+  const { employerId } = payGroupId ? await findOpenPayGroup(db, payGroupId) : ended;
+  await db
+    .update(employments)
+    .set({ lastPosition: shown.position, lastStatus: shown.employmentStatus })
+    .where(eq(employments.id, ended.id));
   const leavingReason = separatedOn ? wanted.leavingReason : null;
   await db
     .insert(employments)

@@ -23,7 +23,10 @@ export async function saveForm(context: Context, person: Employee, fields: Emplo
     await startFirstEmployments(db, [{ ...fields, id: person.id }]);
   }
   const shown = await readShown();
-  if (meansRehire(fields, shown)) return startNextEmployment(context, shown, fields);
+  if (before && meansRehire(fields, shown)) {
+    const { position, employmentStatus } = before;
+    return startNextEmployment(context, { ...shown, position, employmentStatus }, fields);
+  }
   if (!haveSameDates(fields, shown)) {
     if (shown.separatedOn && !fields.separatedOn && fields.payGroupId) await findOpenPayGroup(db, fields.payGroupId);
     const history = await findHistory(db, person.id);

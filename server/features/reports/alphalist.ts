@@ -10,7 +10,7 @@ import { mapInTurns } from '@/server/services/turns';
 import { groupBy } from '@/shared/collections';
 import { type ListColumn, words } from './columns';
 import { listFile, numberOf, textFile } from './files';
-import { chosen, companyObstacle, type Maker, obstacleOf } from './report';
+import { chosen, companyObstacle, type PrepareReport, obstacleOf } from './report';
 import { loadTaxYears, type PersonYear, summaryOfYears } from './tax-years';
 
 /** Both schedules share one sheet, so a field that they place differently is shown once. */
@@ -37,16 +37,16 @@ async function datFile(employerTin: string, year: number, people: PersonYear[]) 
   return textFile(fileName, records.flat());
 }
 
-export const alphalist: Maker = async (order) => {
-  const year = chosen(order, 'year');
-  const people = await loadTaxYears(order, year);
+export const alphalist: PrepareReport = async (request) => {
+  const year = chosen(request, 'year');
+  const people = await loadTaxYears(request, request.employer, year);
   const summary = { subject: String(year), ...summaryOfYears(people) };
-  if (order.format !== 'dat') {
-    const remark = `TIN: ${numberOf(order.company, 'tin') ?? 'Missing'}`;
+  if (request.format !== 'dat') {
+    const remark = `TIN: ${numberOf(request.employer, 'tin') ?? 'Missing'}`;
     return {
       ...summary,
       write: () =>
-        listFile(order, {
+        listFile(request, {
           subject: summary.subject,
           remark,
           columns: COLUMNS,
@@ -59,7 +59,7 @@ export const alphalist: Maker = async (order) => {
   );
   return {
     ...summary,
-    obstacles: [...faultsOfTin(order.company.tin).map(companyObstacle), ...ofPeople.flat()],
-    write: () => datFile(order.company.tin!, year, people),
+    obstacles: [...faultsOfTin(request.employer.tin).map(companyObstacle), ...ofPeople.flat()],
+    write: () => datFile(request.employer.tin!, year, people),
   };
 };

@@ -12,7 +12,7 @@ import { sumOf } from '@/shared/money';
 import { DEPARTMENT, type ListColumn, WHO } from './columns';
 import { listFile } from './files';
 import { recordedDays } from './recorded-days';
-import { chosenDates, type Maker } from './report';
+import { chosenDates, type PrepareReport } from './report';
 
 const MEASURES = {
   'Days worked': (day) => Number(day.regularMin > 0),
@@ -67,9 +67,9 @@ function barsOf(range: DateRange) {
   return { length, bars: groups.map((days) => ({ days, label: labelOf(days[0]!) })) };
 }
 
-export const attendanceSummary: Maker = async (order) => {
-  const dates = chosenDates(order);
-  const { range, count, each } = await recordedDays(order, dates);
+export const attendanceSummary: PrepareReport = async (request) => {
+  const dates = chosenDates(request);
+  const { range, count, each } = await recordedDays(request, request.employer, dates);
   const series = CHARTED.map((chart) => ({ ...chart, byDate: new Map<CalendarDate, number>() }));
   const rows: Row[] = [];
   for await (const { employee, days } of each()) {
@@ -91,13 +91,13 @@ export const attendanceSummary: Maker = async (order) => {
     people: count,
     charts,
     write: () =>
-      listFile<Row>(order, {
+      listFile<Row>(request, {
         subject,
         rows,
         columns: [
           ...WHO,
           DEPARTMENT,
-          ...MEASURE_COLUMNS.filter(({ header }) => order.format !== 'pdf' || !NOT_PRINTED.includes(header)),
+          ...MEASURE_COLUMNS.filter(({ header }) => request.format !== 'pdf' || !NOT_PRINTED.includes(header)),
         ],
         print: { above: (paper) => drawCharts(paper, charts) },
       }),

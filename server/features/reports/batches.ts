@@ -3,21 +3,23 @@ import { and, eq, inArray, max, or } from 'drizzle-orm';
 import { insertAll } from '@/server/db/bulk';
 import type { Db } from '@/server/db/connection';
 import { brokenUniqueKey } from '@/server/db/errors';
+import { employers } from '@/server/db/schema/company';
 import { type Employee, employees } from '@/server/db/schema/employees';
-import { payGroups, type PayPeriod } from '@/server/db/schema/pay-groups';
+import { type PayPeriod, payPeriods } from '@/server/db/schema/pay-groups';
 import { payslips } from '@/server/db/schema/payslips';
 import { payouts } from '@/server/db/schema/reports';
 import { nameOf } from '@/server/features/employees/lookup';
 import { idsByName } from '@/server/features/schedules/people';
 import { batchAfter } from '@/server/rules/reports/bank-layouts';
 import { atomically } from '@/server/services/context';
+import type { Employer } from '@/shared/api/employers';
 import type { PayMethod } from '@/shared/api/file-settings';
-import { groupBy } from '@/shared/collections';
+import { groupBy, idsOf } from '@/shared/collections';
 import { conflict, notFound } from '@/shared/contract/api-error';
 import { formatInstant } from '@/shared/format';
 import { type Centavos, formatPeso, totalOf } from '@/shared/money';
-import { inRun, postedPay } from './posted-pay';
-import { type Order, warningAbout } from './report';
+import { inRun, isRunOf, postedPay } from './posted-pay';
+import { distinctPeople, type ReportRequest, warningAbout } from './report';
 
 export interface Payable {
   payslipId: string;
@@ -33,21 +35,27 @@ const madeMeanwhile = () =>
 const changedMeanwhile = () =>
   conflict('changed_meanwhile', 'This batch changed after you opened it. Check it, and download it again.');
 
-/** A bank tells one day's files apart by batch, and any run can be credited on any day, so all runs share one series. */
-async function nextBatch(db: Db, payMethod: PayMethod) {
+/** A bank tells one day's files apart by batch, and any run can be credited on any day, so an employer's runs share one series. */
+async function nextBatch(db: Db, employer: Employer, payMethod: PayMethod) {
+  const ownRuns = new Set(idsOf(await db.select({ id: payPeriods.id }).from(payPeriods).where(isRunOf(db, employer))));
   // By run, so that the index answers without reading every payout.
   const runs = await db
-    .select({ latest: max(payouts.batch).mapWith(Number) })
+    .select({ id: payouts.payPeriodId, latest: max(payouts.batch).mapWith(Number) })
     .from(payouts)
     .where(eq(payouts.payMethod, payMethod))
     .groupBy(payouts.payPeriodId, payouts.payMethod);
-  return batchAfter(Math.max(0, ...runs.map(({ latest }) => latest)));
+  return batchAfter(Math.max(0, ...runs.filter(({ id }) => ownRuns.has(id)).map(({ latest }) => latest)));
 }
 
-async function recordBatch(db: Db, made: Omit<typeof payouts.$inferInsert, 'payslipId'>, payables: Payable[]) {
+async function recordBatch(
+  db: Db,
+  employer: Employer,
+  made: Omit<typeof payouts.$inferInsert, 'payslipId'>,
+  payables: Payable[],
+) {
   // Downloads of different runs take turns on this one row, so that two can't get the same number.
-  await db.select({ id: payGroups.id }).from(payGroups).orderBy(payGroups.id).limit(1).for('update');
-  const isNext = made.batch === (await nextBatch(db, made.payMethod));
+  await db.select().from(employers).where(eq(employers.id, employer.id)).for('update');
+  const isNext = made.batch === (await nextBatch(db, employer, made.payMethod));
   await insertAll(
     db,
     payouts,
@@ -59,8 +67,8 @@ async function recordBatch(db: Db, made: Omit<typeof payouts.$inferInsert, 'pays
 }
 
 /** Those who are paid this way now, and those who were when a file was made. */
-async function loadPayables(db: Db, run: PayPeriod, payMethod: PayMethod) {
-  const pay = postedPay(db, inRun(run));
+async function loadPayables({ db, employer }: ReportRequest, run: PayPeriod, payMethod: PayMethod) {
+  const pay = postedPay(db, employer, inRun(run));
   const filed = db
     .select({ id: payslips.employeeId })
     .from(payouts)
@@ -82,8 +90,11 @@ async function loadPayables(db: Db, run: PayPeriod, payMethod: PayMethod) {
  * A payslip joins a batch when its file is first downloaded, and is in no other. So pay that is released later makes a
  * batch of its own, and nobody is paid twice. A later copy leaves out whoever is by then on hold or paid another way.
  */
-export async function loadBatch(order: Order, run: PayPeriod, payMethod: PayMethod) {
-  const [all, next] = await Promise.all([loadPayables(order.db, run, payMethod), nextBatch(order.db, payMethod)]);
+export async function loadBatch(request: ReportRequest, run: PayPeriod, payMethod: PayMethod) {
+  const [all, next] = await Promise.all([
+    loadPayables(request, run, payMethod),
+    nextBatch(request.db, request.employer, payMethod),
+  ]);
   const belongs = ({ employee, held, amount }: Payable) => employee.payMethod === payMethod && !held && amount > 0;
   const members = groupBy(
     all.filter((payable) => (payable.payout ? payable.payout.payMethod === payMethod : belongs(payable))),
@@ -92,18 +103,20 @@ export async function loadBatch(order: Order, run: PayPeriod, payMethod: PayMeth
   const batches = [...members]
     .map(([batch, payables]) => ({
       batch,
-      people: payables.filter(belongs).length,
+      people: distinctPeople(payables.filter(belongs)).length,
       madeAt: payables[0]?.payout?.madeAt ?? null,
     }))
     .sort((a, b) => a.batch - b.batch);
-  const batch = order.choice.batch ?? batches.at(-1)?.batch ?? next;
-  if (order.choice.batch && !members.has(batch)) throw order.choice.digest ? changedMeanwhile() : notFound('batch');
+  const batch = request.choice.batch ?? batches.at(-1)?.batch ?? next;
+  if (request.choice.batch && !members.has(batch)) throw request.choice.digest ? changedMeanwhile() : notFound('batch');
   const madeAt = batches.find((each) => each.batch === batch)?.madeAt;
   const payables = members.get(batch)?.filter(belongs) ?? [];
   const dropped = members.get(batch)?.filter((payable) => !belongs(payable)) ?? [];
   const held = all.filter((payable) => payable.held && !payable.payout);
+  const withNetPay = new Set(all.flatMap(({ employee, amount }) => (amount ? employee.id : [])));
   const digestIf = (made: boolean) => hash('sha1', [made, ...payables.map(({ payslipId }) => payslipId).sort()].join());
-  const [digest, shown] = [digestIf(Boolean(madeAt)), order.choice.digest];
+  const digest = digestIf(Boolean(madeAt));
+  const shown = request.choice.digest;
   if (shown && shown !== digest) throw shown === digestIf(false) ? madeMeanwhile() : changedMeanwhile();
 
   return {
@@ -116,7 +129,7 @@ export async function loadBatch(order: Order, run: PayPeriod, payMethod: PayMeth
       Boolean(madeAt) && `This batch was first downloaded on ${formatInstant(madeAt!)}. Pay it only once.`,
       warningAbout(held, `${formatPeso(totalOf(held))} is on hold, and left out until it is released`),
       warningAbout(
-        all.filter(({ amount }) => !amount),
+        all.filter(({ employee }) => !withNetPay.has(employee.id)),
         'Left out, with no net pay',
       ),
       warningAbout(
@@ -126,8 +139,8 @@ export async function loadBatch(order: Order, run: PayPeriod, payMethod: PayMeth
     ],
     async record() {
       if (madeAt) return;
-      const made = { payPeriodId: run.id, payMethod, batch, madeAt: order.clock.now() };
-      await atomically(order, ({ db }) => recordBatch(db, made, payables));
+      const made = { payPeriodId: run.id, payMethod, batch, madeAt: request.clock.now() };
+      await atomically(request, ({ db }) => recordBatch(db, request.employer, made, payables));
     },
   };
 }

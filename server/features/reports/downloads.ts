@@ -1,17 +1,21 @@
-import { readCompany } from '@/server/features/company/settings';
+import { loadEmployerNames, loadEmployers } from '@/server/features/company/employers';
+import { findHistory } from '@/server/features/employees/history';
 import { type Actor, handle } from '@/server/http/handler';
+import { isEmployedIn } from '@/server/rules/employment';
 import { writeAuditEntry } from '@/server/services/audit';
 import type { Context } from '@/server/services/context';
 import { reportApi, type ReportChoice } from '@/shared/api/reports';
 import { conflict, forbidden, invalid } from '@/shared/contract/api-error';
 import type { Route } from '@/shared/contract/route';
+import { withEmployer } from '@/shared/employer-wording';
 import { formatPeso } from '@/shared/money';
 import { FILE_FORMATS, REPORTS } from '@/shared/report-catalogue';
 import { readFileSettings } from './file-settings';
-import { MAKERS } from './makers';
+import { PREPARERS } from './preparers';
 import { progressCounter, readProgress } from './progress';
 import { chosen, firstFew } from './report';
-import { loadReleased } from './tax-form-releases';
+import { releasingEmployerId } from './tax-form-releases';
+import { employerOfFile } from './whose-file';
 
 const MOST_OBSTACLES_LISTED = 200;
 
@@ -25,26 +29,36 @@ async function prepare(context: Context, choice: Asked) {
     throw invalid({ format: `This file comes as: ${formats.map((each) => FILE_FORMATS[each]).join(', ')}.` });
   if (choice.employeeId && !narrows && covers !== 'employee')
     throw invalid({ employeeId: 'This file always covers everyone.' });
-  const [company, fileSettings] = await Promise.all([readCompany(db), readFileSettings(db)]);
+  const employers = await loadEmployers(db);
+  const employer = await employerOfFile(db, employers, choice);
+  const employerName = employers.length > 1 ? employer.name : null;
   const {
     totals = [],
     obstacles = [],
     warnings = [],
     ...prepared
-  } = await MAKERS[choice.report]({
+  } = await PREPARERS[choice.report]({
     ...context,
     choice,
     format,
-    company,
-    fileSettings,
-    counted: progressCounter(db, choice.progressId),
+    employer,
+    employerName,
+    fileSettings: await readFileSettings(db, employer.id),
+    withProgress: progressCounter(db, choice.progressId),
   });
-  return { ...prepared, totals, obstacles, warnings: warnings.filter((warning) => warning !== false) };
+  return {
+    ...prepared,
+    employerId: employer.id,
+    employerName,
+    totals,
+    obstacles,
+    warnings: warnings.filter((warning) => warning !== false),
+  };
 }
 
 /** Every refusal comes before the first byte, and so does the entry in the audit log. */
 async function send(context: Context & { actor: Actor }, { summary }: Route, choice: Asked) {
-  const { subject, people, totals, obstacles, write } = await prepare(context, choice);
+  const { subject, employerName, people, totals, obstacles, write } = await prepare(context, choice);
   if (!people) throw conflict('nothing_to_report', 'There is nothing to put in this file.');
   if (obstacles.length)
     throw conflict(
@@ -59,7 +73,7 @@ async function send(context: Context & { actor: Actor }, { summary }: Route, cho
   await writeAuditEntry(context, {
     actorId: context.actor.employeeId,
     action: summary,
-    subject: `${REPORTS[choice.report].title}, ${subject}`,
+    subject: withEmployer(`${REPORTS[choice.report].title}, ${subject}`, employerName),
     employeeId: choice.employeeId,
     after: {
       file: file.fileName,
@@ -78,13 +92,22 @@ export const downloadHandlers = [
   handle(reportApi.download, (context) => send(context, reportApi.download, context.input)),
   handle(reportApi.progress, ({ db, input }) => readProgress(db, input.id)),
 
+  handle(reportApi.myEmployers, async ({ db, input, actor }) => {
+    const [{ employments }, nameOfEmployer] = await Promise.all([
+      findHistory(db, actor.employeeId),
+      loadEmployerNames(db),
+    ]);
+    const ids = employments.filter((employment) => isEmployedIn(input, employment)).map(({ employerId }) => employerId);
+    return [...new Set(ids)].map((employerId) => ({ employerId, employerName: nameOfEmployer(employerId) }));
+  }),
+
   handle(reportApi.downloadMine, async (context) => {
     const { db, input, actor } = context;
     const choice = { ...input, employeeId: actor.employeeId };
     if (input.report === 'time_records' && actor.hasLeft)
       throw forbidden('After leaving, ask HR for your time records.');
-    if (input.report === 'bir_2316' && !(await loadReleased(db, chosen({ choice }, 'year'), actor.employeeId)).size)
-      throw conflict('not_released', 'HR has not released this tax form yet.');
+    if (input.report === 'bir_2316')
+      choice.employerId = await releasingEmployerId(db, { ...choice, year: chosen({ choice }, 'year') });
     return send(context, reportApi.downloadMine, choice);
   }),
 ];

@@ -1,26 +1,27 @@
-import { count, eq, max, min, sql } from 'drizzle-orm';
+import { and, count, eq, max, min, sql } from 'drizzle-orm';
 import type { Db } from '@/server/db/connection';
 import { payPeriods } from '@/server/db/schema/pay-groups';
 import { openingBalances } from '@/server/db/schema/pay-items';
 import { storedField } from '@/server/db/stored/format';
-import { readCompany } from '@/server/features/company/settings';
+import { loadEmployerNames, loadEmployers } from '@/server/features/company/employers';
 import { sharesOf } from '@/server/rules/pay/contributions';
 import { monthlyDeadlines, yearlyDeadlines } from '@/server/rules/reports/due-dates';
 import { creditAfter } from '@/server/rules/reports/monthly-return';
 import { type Context, today } from '@/server/services/context';
+import type { Employer } from '@/shared/api/employers';
 import type { DueFiling } from '@/shared/api/reports';
-import { type DateRange, wholeMonth, wholeYear, yearOf } from '@/shared/calendar';
+import { ALL_TIME, type DateRange, monthOf, wholeMonth, wholeYear, yearOf } from '@/shared/calendar';
 import { sumOf, totalOf } from '@/shared/money';
-import { endedWithin, hasUnpostedRuns, paidWithin, postedPay } from './posted-pay';
+import { endedWithin, hasUnpostedRuns, isRunOf, paidWithin, postedPay } from './posted-pay';
 import { loadRemittances, loanPaymentsTo } from './remittances';
 import { loadThirteenthMonths } from './thirteenth-month';
 
-/** Posted pay never changes, so its sums hold until another run is posted. */
-let kept = { postings: '', sums: new Map<string, Promise<unknown>>() };
+/** Posted pay never changes, so its sums hold until its employer posts another run. */
+const kept = new Map<string, { postings: string; sums: Map<string, Promise<unknown>> }>();
 
-function sumsFor(db: Db, postings: string) {
-  if (kept.postings !== postings) kept = { postings, sums: new Map() };
-  const { sums } = kept;
+function sumsFor(db: Db, employer: Employer, postings: string) {
+  if (kept.get(employer.id)?.postings !== postings) kept.set(employer.id, { postings, sums: new Map() });
+  const { sums } = kept.get(employer.id)!;
   function once<Sum>(name: string, work: () => Promise<Sum>) {
     if (!sums.has(name)) {
       const sum = work();
@@ -30,12 +31,14 @@ function sumsFor(db: Db, postings: string) {
     return sums.get(name) as Promise<Sum>;
   }
   return {
-    tax: () => once('tax', () => postedPay(db).taxByMonth()),
+    tax: () => once('tax', () => postedPay(db, employer).taxByMonth()),
     thirteenthMonth: (year: number) =>
-      once(String(year), async () => sumOf(await loadThirteenthMonths(db, year), ({ paidInTapat }) => paidInTapat)),
+      once(String(year), async () =>
+        sumOf(await loadThirteenthMonths(db, employer, year), ({ paidInTapat }) => paidInTapat),
+      ),
     remittances: (month: string) =>
       once(month, async () => {
-        const members = await loadRemittances(db, month);
+        const members = await loadRemittances(db, employer, month);
         return {
           ...sharesOf((fund) => sumOf(members, (member) => member[fund].total)),
           sss_loan: totalOf(loanPaymentsTo('sss_loan', members)),
@@ -45,15 +48,15 @@ function sumsFor(db: Db, postings: string) {
   };
 }
 
-async function paidBeforeTapat(db: Db, year: number, field: 'tax' | 'thirteenthMonth') {
+async function paidBeforeTapat(db: Db, employer: Employer, year: number, field: 'tax' | 'thirteenthMonth') {
   const [opening] = await db
     .select({ sum: sql`coalesce(sum(${storedField(openingBalances.balance, field)}), 0)`.mapWith(Number) })
     .from(openingBalances)
-    .where(eq(openingBalances.year, year));
+    .where(and(eq(openingBalances.employerId, employer.id), eq(openingBalances.year, year)));
   return opening!.sum;
 }
 
-export async function listDueFilings(context: Context): Promise<DueFiling[]> {
+async function dueFilingsOf(context: Context, employer: Employer) {
   const { db } = context;
   const [posted] = await db
     .select({
@@ -61,22 +64,25 @@ export async function listDueFilings(context: Context): Promise<DueFiling[]> {
       lastId: max(payPeriods.id),
       lastAt: max(payPeriods.postedAt),
       firstEnd: min(payPeriods.end),
+      lastPayday: max(payPeriods.payDate),
     })
     .from(payPeriods)
-    .where(eq(payPeriods.status, 'posted'));
+    .where(and(isRunOf(db, employer), eq(payPeriods.status, 'posted')));
   const firstEnd = posted?.firstEnd;
   if (!firstEnd) return [];
-  const sums = sumsFor(db, JSON.stringify(posted));
+  const sums = sumsFor(db, employer, JSON.stringify(posted));
+  // An archived employer still files for the months and the year in which it paid.
+  const filesThrough = employer.archived ? posted.lastPayday! : ALL_TIME.end;
   const isPartial = async (dates: DateRange, within: typeof paidWithin) =>
-    today(context) <= dates.end || hasUnpostedRuns(db, within(dates));
+    today(context) <= dates.end || hasUnpostedRuns(db, employer, within(dates));
 
   async function taxPayableFor(month: string) {
     const months = await sums.tax();
     const credit = creditAfter(months.filter((each) => each.month < month).map(({ tax }) => tax));
     return Math.max(0, (months.find((each) => each.month === month)?.tax ?? 0) - credit);
   }
-  const monthly = monthlyDeadlines(today(context), await readCompany(db))
-    .filter(({ month }) => wholeMonth(month).end >= firstEnd)
+  const monthly = monthlyDeadlines(today(context), employer)
+    .filter(({ month }) => wholeMonth(month).end >= firstEnd && month <= monthOf(filesThrough))
     .map(async ({ report, month, dueOn }) => ({
       report,
       month,
@@ -85,20 +91,28 @@ export async function listDueFilings(context: Context): Promise<DueFiling[]> {
       partial: await isPartial(wholeMonth(month), report === 'bir_1601c' ? paidWithin : endedWithin),
     }));
   const yearly = yearlyDeadlines(today(context))
-    .filter(({ year }) => year >= yearOf(firstEnd))
+    .filter(({ year }) => year >= yearOf(firstEnd) && year <= yearOf(filesThrough))
     .map(async (filing) => {
-      const [{ year }, isTax] = [filing, filing.report !== 'thirteenth_month'];
+      const { year } = filing;
+      const isTax = filing.report !== 'thirteenth_month';
       const inTapat = isTax
         ? sumOf(await sums.tax(), ({ month, tax }) => (yearOf(month) === year ? tax : 0))
         : await sums.thirteenthMonth(year);
       return {
         ...filing,
-        amount: inTapat + (await paidBeforeTapat(db, year, isTax ? 'tax' : 'thirteenthMonth')),
+        amount: inTapat + (await paidBeforeTapat(db, employer, year, isTax ? 'tax' : 'thirteenthMonth')),
         partial: await isPartial(wholeYear(year), isTax ? paidWithin : endedWithin),
       };
     });
-  const filings: DueFiling[] = await Promise.all([...monthly, ...yearly]);
-  return filings
-    .filter(({ report, amount }) => amount || !report.endsWith('_loan'))
-    .sort((a, b) => a.dueOn.localeCompare(b.dueOn));
+  const filings = await Promise.all([...monthly, ...yearly]);
+  return filings.filter(({ report, amount }) => amount || !report.endsWith('_loan'));
+}
+
+export async function listDueFilings(context: Context): Promise<DueFiling[]> {
+  const [employers, nameOfEmployer] = await Promise.all([loadEmployers(context.db), loadEmployerNames(context.db)]);
+  const filings: DueFiling[] = [];
+  for (const employer of employers)
+    for (const filing of await dueFilingsOf(context, employer))
+      filings.push({ ...filing, employerId: employer.id, employerName: nameOfEmployer(employer.id) });
+  return filings.sort((a, b) => a.dueOn.localeCompare(b.dueOn));
 }

@@ -8,7 +8,7 @@ import { saveNextVersion } from '@/server/http/versioned-settings';
 import { fileSettingsApi, fileSettingsFields } from '@/shared/api/file-settings';
 import { withEmployer } from '@/shared/employer-wording';
 
-export async function readFileSettings(db: Db, employerId = FIRST_EMPLOYER_ID) {
+export async function readFileSettings(db: Db, employerId: string) {
   const [latest] = await db
     .select()
     .from(fileSettings)

@@ -8,23 +8,23 @@ import { formatDate } from '@/shared/format';
 import { type Agency, formatGovernmentNumber } from '@/shared/government-numbers';
 import { REPORTS } from '@/shared/report-catalogue';
 import { type ListColumn, withTotals } from './columns';
-import type { Order } from './report';
+import type { ReportRequest } from './report';
 
 export const numberOf = (holder: Record<Agency, string | null>, agency: Agency) =>
   holder[agency] && formatGovernmentNumber(agency, holder[agency]);
 
-export const signatoryOf = ({ fileSettings }: Order) => ({
+export const signatoryOf = ({ fileSettings }: ReportRequest) => ({
   name: fileSettings.signatoryName,
   role: fileSettings.signatoryPosition ?? 'For the employer',
 });
 
-export const nameOfFile = ({ choice }: Order, subject: string) =>
-  `${REPORTS[choice.report].title}, ${subject}`.replace(/[/\\]/g, '-');
+export const nameOfFile = ({ choice, employerName }: ReportRequest, subject: string) =>
+  [employerName, REPORTS[choice.report].title, subject].filter(Boolean).join(', ').replace(/[/\\]/g, '-');
 
-const letterhead = (order: Order, name: string): Letterhead => ({
+const letterhead = (request: ReportRequest, name: string): Letterhead => ({
   name,
-  company: order.company,
-  footer: `Made with Tapat on ${formatDate(today(order))}`,
+  company: request.employer,
+  footer: `Made with Tapat on ${formatDate(today(request))}`,
 });
 
 export const textFile = (fileName: string, records: string[]): Download => ({
@@ -35,14 +35,14 @@ export const textFile = (fileName: string, records: string[]): Download => ({
 
 /** A PDF in which each item begins a document of its own. */
 export const documentsFile = <Item>(
-  order: Order,
+  request: ReportRequest,
   name: string,
   items: Iterable<Item> | AsyncIterable<Item>,
   count: number,
   draw: (paper: Paper, item: Item) => void,
 ) =>
-  pdfDownload(letterhead(order, name), {
-    items: order.counted(items, count),
+  pdfDownload(letterhead(request, name), {
+    items: request.withProgress(items, count),
     start: (paper) => (item) => draw(paper, item),
   });
 
@@ -60,22 +60,22 @@ interface List<Row> {
 const MOST_UPRIGHT_COLUMNS = 6;
 
 /** One table, as a spreadsheet or a PDF. */
-export function listFile<Row>(order: Order, { subject, remark, draft, print, ...list }: List<Row>): Download {
-  const { title } = REPORTS[order.choice.report];
+export function listFile<Row>(request: ReportRequest, { subject, remark, draft, print, ...list }: List<Row>): Download {
+  const { title } = REPORTS[request.choice.report];
   const stamp = draft ? 'Draft' : undefined;
-  const name = nameOfFile(order, draft ? `${subject} (Draft)` : subject);
+  const name = nameOfFile(request, draft ? `${subject} (Draft)` : subject);
   const { columns, rows: all, isTotal } = withTotals(list.columns, list.rows);
-  const rows = order.counted(all, all.length);
-  if (order.format !== 'pdf') {
+  const rows = request.withProgress(all, all.length);
+  if (request.format !== 'pdf') {
     const titles = [
-      order.company.name,
+      request.employer.name,
       [stamp, title, subject, 'Made with Tapat'].filter(Boolean).join(' · '),
       remark,
     ].flatMap((line) => line ?? []);
-    return spreadsheetDownload(order.format === 'csv' ? 'csv' : 'xlsx', { name, titles, stamp, columns, rows });
+    return spreadsheetDownload(request.format === 'csv' ? 'csv' : 'xlsx', { name, titles, stamp, columns, rows });
   }
   return pdfDownload(
-    { ...letterhead(order, name), stamp, landscape: columns.length > MOST_UPRIGHT_COLUMNS },
+    { ...letterhead(request, name), stamp, landscape: columns.length > MOST_UPRIGHT_COLUMNS },
     {
       items: rows,
       start(paper) {

@@ -5,11 +5,11 @@ import { sumOf } from '@/shared/money';
 import { money, words } from './columns';
 import { listFile } from './files';
 import { inRun, postedPay } from './posted-pay';
-import { chosenRun, type Maker } from './report';
+import { chosenRun, type PrepareReport } from './report';
 
-export const journal: Maker = async (order) => {
-  const run = await chosenRun(order);
-  const pay = postedPay(order.db, inRun(run));
+export const journal: PrepareReport = async (request) => {
+  const run = await chosenRun(request);
+  const pay = postedPay(request.db, request.employer, inRun(run));
   const ids = await pay.people();
   const entries = new Map<string, JournalEntry>();
   for await (const { payslips } of pay.each(ids, ['lines', 'employer']))
@@ -35,13 +35,13 @@ export const journal: Maker = async (order) => {
       { label: 'Credits', amount: sumOf(rows, ({ credit }) => credit ?? 0) },
     ],
     write: () =>
-      listFile<(typeof rows)[number]>(order, {
+      listFile<(typeof rows)[number]>(request, {
         subject: run.subject,
         rows,
         columns: [
           words('Department', ({ department }) => department, 20),
           { header: 'Date', kind: 'date', value: () => run.end },
-          words('Account code', ({ account }) => order.fileSettings.accountCodes[account]),
+          words('Account code', ({ account }) => request.fileSettings.accountCodes[account]),
           words('Account', ({ account }) => JOURNAL_ACCOUNTS[account].name, 38),
           money('Debit', ({ debit }) => debit),
           money('Credit', ({ credit }) => credit),

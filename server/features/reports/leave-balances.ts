@@ -1,14 +1,15 @@
 import type { Employee } from '@/server/db/schema/employees';
-import { employedIn } from '@/server/db/schema/employments';
+import { loadDatedTerms } from '@/server/features/employees/history';
 import { loadLeaveBalances } from '@/server/features/leave/balances';
 import { idsByName } from '@/server/features/schedules/people';
 import { today } from '@/server/services/context';
 import type { LeaveCredits } from '@/shared/api/leave';
+import { idsOf } from '@/shared/collections';
 import { formatDate } from '@/shared/format';
 import { DEPARTMENT, type ListColumn, WHO, words } from './columns';
 import { listFile } from './files';
-import { employeesInBatches } from './people';
-import type { Maker } from './report';
+import { employedBy, employeesInBatches, inDepartmentOn } from './people';
+import type { PrepareReport } from './report';
 
 type Row = LeaveCredits & { employee: Employee; name: string; convertible: boolean };
 
@@ -18,13 +19,15 @@ const days = (header: string, part: keyof LeaveCredits): ListColumn<Row> => ({
   value: (row) => row[part],
 });
 
-export const leaveBalances: Maker = async (order) => {
-  const { db } = order;
-  const date = order.choice.date ?? today(order);
+export const leaveBalances: PrepareReport = async (request) => {
+  const { db, employer } = request;
+  const date = request.choice.date ?? today(request);
   const rows: Row[] = [];
-  for await (const people of employeesInBatches(db, await idsByName(db, employedIn({ start: date, end: date })))) {
+  const ids = await idsByName(db, employedBy(db, employer, { start: date, end: date }));
+  for await (const people of employeesInBatches(db, ids)) {
+    const terms = await loadDatedTerms(db, idsOf(people), ['department']);
     const balances = await loadLeaveBalances(db, people, date);
-    for (const employee of people)
+    for (const employee of people.map((person) => inDepartmentOn(date, person, terms.get(person.id))))
       for (const { credits, name, convertible } of balances.get(employee.id) ?? [])
         if (credits) rows.push({ ...credits, employee, name, convertible });
   }
@@ -33,7 +36,7 @@ export const leaveBalances: Maker = async (order) => {
     subject,
     people: new Set(rows.map(({ employee }) => employee)).size,
     write: () =>
-      listFile<Row>(order, {
+      listFile<Row>(request, {
         subject,
         rows,
         columns: [

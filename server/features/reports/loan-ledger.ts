@@ -1,57 +1,28 @@
-import { and, eq, inArray, isNotNull, lte } from 'drizzle-orm';
+import { and, eq, getTableColumns, inArray, isNotNull } from 'drizzle-orm';
 import { equalsIfGiven } from '@/server/db/paging';
 import { type Employee, employees } from '@/server/db/schema/employees';
 import { type DeductionRow, deductions, loanPayments } from '@/server/db/schema/pay-items';
+import { payslips } from '@/server/db/schema/payslips';
+import { loadEmployments } from '@/server/features/employees/history';
 import { byEmployee } from '@/server/features/employees/terms';
 import { idsByName } from '@/server/features/schedules/people';
-import { DEDUCTION_KINDS, PAYMENT_SOURCES } from '@/shared/api/deductions';
-import { type CalendarDate, type DateRange, earlierOf, wholeYear } from '@/shared/calendar';
+import { type LedgerEntry, loanLedgerOf } from '@/server/rules/reports/loan-ledger';
+import { DEDUCTION_KINDS } from '@/shared/api/deductions';
+import { wholeYear } from '@/shared/calendar';
 import { groupBy, idsOf } from '@/shared/collections';
-import { type Centavos, sumOf, totalOf } from '@/shared/money';
+import { sumOf } from '@/shared/money';
 import { figure, money, WHO, words } from './columns';
 import { listFile } from './files';
 import { employeesInBatches } from './people';
-import { chosen, type Maker } from './report';
+import { chosen, type PrepareReport } from './report';
 
-interface Entry {
-  date: CalendarDate;
-  entry: string;
-  owed?: Centavos;
-  paid?: Centavos;
-  balance: Centavos;
-}
-type Row = Entry & { employee: Employee; loan: DeductionRow };
+type Row = LedgerEntry & { employee: Employee; loan: DeductionRow };
 
-function entriesOf(
-  loan: DeductionRow,
-  payments: (typeof loanPayments.$inferSelect)[],
-  { start, end }: DateRange,
-): Entry[] {
-  const within = payments.filter(({ paidOn }) => paidOn >= start);
-  let balance = loan.principal! - totalOf(payments) + totalOf(within);
-  // Final pay can call a loan in before its first instalment.
-  const opened = earlierOf(loan.startDate, payments[0]?.paidOn ?? loan.startDate);
-  if (!within.length && (!balance || loan.archived || opened > end)) return [];
-  return [
-    {
-      ...(opened < start ? { date: start, entry: 'Brought forward' } : { date: opened, entry: 'Lent' }),
-      owed: balance,
-      balance,
-    },
-    ...within.map(({ paidOn, source, amount }) => ({
-      date: paidOn,
-      entry: PAYMENT_SOURCES[source],
-      paid: amount,
-      balance: (balance -= amount),
-    })),
-  ];
-}
-
-export const loanLedger: Maker = async (order) => {
-  const { db } = order;
-  const year = chosen(order, 'year');
+export const loanLedger: PrepareReport = async (request) => {
+  const { db, employer } = request;
+  const year = chosen(request, 'year');
   const dates = wholeYear(year);
-  const isLoan = and(isNotNull(deductions.principal), equalsIfGiven(deductions.employeeId, order.choice.employeeId));
+  const isLoan = and(isNotNull(deductions.principal), equalsIfGiven(deductions.employeeId, request.choice.employeeId));
   const borrowers = await idsByName(
     db,
     inArray(employees.id, db.select({ id: deductions.employeeId }).from(deductions).where(isLoan)),
@@ -59,24 +30,23 @@ export const loanLedger: Maker = async (order) => {
   const rows: Row[] = [];
   for await (const people of employeesInBatches(db, borrowers, 100)) {
     const theirs = and(isLoan, inArray(deductions.employeeId, idsOf(people)));
-    const [loans, paid] = await Promise.all([
+    const [loans, paid, employed] = await Promise.all([
       db.select().from(deductions).where(theirs).orderBy(deductions.startDate, deductions.id).then(byEmployee),
       db
-        .select({ payment: loanPayments })
+        .select({ ...getTableColumns(loanPayments), employmentId: payslips.employmentId })
         .from(loanPayments)
         .innerJoin(deductions, eq(deductions.id, loanPayments.deductionId))
-        .where(and(theirs, lte(loanPayments.paidOn, dates.end)))
+        .leftJoin(payslips, eq(payslips.id, loanPayments.payslipId))
+        .where(theirs)
         .orderBy(loanPayments.paidOn, loanPayments.id),
+      loadEmployments(db, idsOf(people)),
     ]);
-    const payments = groupBy(
-      paid.map(({ payment }) => payment),
-      ({ deductionId }) => deductionId,
-    );
+    const payments = groupBy(paid, ({ deductionId }) => deductionId);
     for (const employee of people)
-      for (const loan of loans.get(employee.id) ?? [])
-        rows.push(
-          ...entriesOf(loan, payments.get(loan.id) ?? [], dates).map((entry) => ({ ...entry, employee, loan })),
-        );
+      for (const loan of loans.get(employee.id) ?? []) {
+        const facts = { loan, payments: payments.get(loan.id) ?? [], employments: employed.get(employee.id)! };
+        rows.push(...loanLedgerOf(facts, employer.id, dates).map((entry) => ({ ...entry, employee, loan })));
+      }
   }
   const repaid = sumOf(rows, ({ paid = 0 }) => paid);
   return {
@@ -87,7 +57,7 @@ export const loanLedger: Maker = async (order) => {
       { label: 'Still owed', amount: sumOf(rows, ({ owed = 0 }) => owed) - repaid },
     ],
     write: () =>
-      listFile<Row>(order, {
+      listFile<Row>(request, {
         subject: String(year),
         rows,
         columns: [

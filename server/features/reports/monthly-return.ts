@@ -9,18 +9,18 @@ import { formatPeso } from '@/shared/money';
 import { figure, words } from './columns';
 import { listFile, numberOf } from './files';
 import { hasUnpostedRuns, paidWithin, postedPay } from './posted-pay';
-import { chosen, type Maker } from './report';
+import { chosen, type PrepareReport } from './report';
 
-export const bir1601c: Maker = async (order) => {
-  const { db, company } = order;
-  const month = chosen(order, 'month');
+export const bir1601c: PrepareReport = async (request) => {
+  const { db, employer } = request;
+  const month = chosen(request, 'month');
   const dates = wholeMonth(month);
-  const pay = postedPay(db, paidWithin(dates));
+  const pay = postedPay(db, employer, paidWithin(dates));
   const [ids, law, earlier, unposted] = await Promise.all([
     pay.people(),
     loadLaw(db),
-    postedPay(db, lt(payPeriods.payDate, dates.start)).taxByMonth(),
-    hasUnpostedRuns(db, paidWithin(dates)),
+    postedPay(db, employer, lt(payPeriods.payDate, dates.start)).taxByMonth(),
+    hasUnpostedRuns(db, employer, paidWithin(dates)),
   ]);
   const people = [];
   for await (const { payslips } of pay.each(ids, ['items', 'terms', 'yearToDate']))
@@ -40,9 +40,9 @@ export const bir1601c: Maker = async (order) => {
       due < 0 && `Refunds exceed the tax withheld by ${formatPeso(-due)}, which is set against the next return.`,
     ],
     write: () =>
-      listFile<FormItem>(order, {
+      listFile<FormItem>(request, {
         subject,
-        remark: `Figures to enter in eBIRForms or eFPS. TIN: ${numberOf(company, 'tin') ?? 'Missing'}. RDO: ${company.rdoCode ?? 'Missing'}.`,
+        remark: `Figures to enter in eBIRForms or eFPS. TIN: ${numberOf(employer, 'tin') ?? 'Missing'}. RDO: ${employer.rdoCode ?? 'Missing'}.`,
         rows: form,
         columns: [
           words('Item', ([item]) => item, 7),

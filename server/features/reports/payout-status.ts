@@ -1,4 +1,4 @@
-import { and, count, eq, gt, sql } from 'drizzle-orm';
+import { and, countDistinct, eq, gt, sql } from 'drizzle-orm';
 import { total } from '@/server/db/bulk';
 import { employees } from '@/server/db/schema/employees';
 import { payslips } from '@/server/db/schema/payslips';
@@ -19,9 +19,9 @@ export const payoutHandlers = [
     return db
       .select({
         payMethod,
-        people: count(),
+        people: countDistinct(payslips.employeeId),
         amount: total(payslips.net),
-        inNoFile: sql`count(*) - count(${payouts.batch})`.mapWith(Number),
+        inNoFile: sql`count(distinct if(${payouts.batch} is null, ${payslips.employeeId}, null))`.mapWith(Number),
       })
       .from(payslips)
       .innerJoin(employees, eq(employees.id, payslips.employeeId))

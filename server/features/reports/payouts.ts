@@ -10,24 +10,25 @@ import { PAY_METHODS } from '@/shared/api/employees';
 import { CSV_CONTENTS, type CsvColumn, type PayMethod } from '@/shared/api/file-settings';
 import type { Obstacle } from '@/shared/api/reports';
 import { type CalendarDate, laterOf } from '@/shared/calendar';
+import { groupBy } from '@/shared/collections';
 import { totalOf } from '@/shared/money';
 import { loadBatch, type Payable } from './batches';
 import { figure, money, WHO, words } from './columns';
 import { listFile, nameOfFile, textFile } from './files';
-import { chosenRun, type Maker, obstacleOf, type Order, type Prepared } from './report';
+import { chosenRun, type PrepareReport, obstacleOf, type ReportRequest, type PreparedReport } from './report';
 
 interface Payment {
   subject: string;
   date: CalendarDate;
   batch: number;
-  payables: (Payable & { sequence: number })[];
+  payables: (Pick<Payable, 'employee' | 'amount'> & { sequence: number })[];
 }
 type Line = Payment['payables'][number];
-type Written = Pick<Prepared, 'obstacles' | 'write'>;
+type Written = Pick<PreparedReport, 'obstacles' | 'write'>;
 
-const cashSheet = (order: Order, { subject, payables }: Payment): Written => ({
+const cashSheet = (request: ReportRequest, { subject, payables }: Payment): Written => ({
   write: () =>
-    listFile<Line>(order, {
+    listFile<Line>(request, {
       subject,
       remark: 'By signing, I confirm that I received the amount beside my name in cash.',
       rows: payables,
@@ -45,8 +46,8 @@ const cashSheet = (order: Order, { subject, payables }: Payment): Written => ({
     }),
 });
 
-function ownCsv(order: Order, { subject, date, payables }: Payment): Written {
-  const { csvColumns, csvHeadings } = order.fileSettings;
+function ownCsv(request: ReportRequest, { subject, date, payables }: Payment): Written {
+  const { csvColumns, csvHeadings } = request.fileSettings;
   function columnOf({ holds, heading, text }: CsvColumn) {
     const header = heading ?? (holds === 'fixed' ? '' : CSV_CONTENTS[holds]);
     if (holds === 'amount') return figure<Line>(header, ({ amount }) => amount);
@@ -65,7 +66,7 @@ function ownCsv(order: Order, { subject, date, payables }: Payment): Written {
     ),
     write: () =>
       spreadsheetDownload('csv', {
-        name: nameOfFile(order, subject),
+        name: nameOfFile(request, subject),
         upload: { headings: csvHeadings },
         columns: csvColumns.map(columnOf),
         rows: payables,
@@ -74,11 +75,11 @@ function ownCsv(order: Order, { subject, date, payables }: Payment): Written {
 }
 
 async function bankFile(
-  order: Order,
+  request: ReportRequest,
   bank: keyof typeof BANK_LAYOUTS,
   { subject, payables, ...payment }: Payment,
 ): Promise<Written> {
-  const settings = order.fileSettings.banks[bank];
+  const settings = request.fileSettings.banks[bank];
   const credits = payables.map(({ employee: { bankAccount, lastName, firstName, middleName }, amount, sequence }) => ({
     sequence,
     account: bankAccount ?? '',
@@ -87,10 +88,11 @@ async function bankFile(
     middleName,
     amount,
   }));
-  const [ofPeople, ofSettings] = [[] as Obstacle[], new Set<string>()];
+  const ofPeople: Obstacle[] = [];
+  const ofSettings = new Set<string>();
   const { fileName, header, detail, trailer } = bankWriter(
-    BANK_LAYOUTS[bank][order.format]!,
-    { ...settings, ...payment, accountName: settings.accountName ?? order.company.name, credits },
+    BANK_LAYOUTS[bank][request.format]!,
+    { ...settings, ...payment, accountName: settings.accountName ?? request.employer.name, credits },
     (message, credit) =>
       credit ? ofPeople.push(obstacleOf(payables[credit.sequence - 1]!.employee, message)) : ofSettings.add(message),
   );
@@ -104,30 +106,38 @@ async function bankFile(
       })),
       ...ofPeople,
     ],
-    write: () => textFile(fileName ?? `${nameOfFile(order, subject)}.txt`, [...header, ...details, ...trailer]),
+    write: () => textFile(fileName ?? `${nameOfFile(request, subject)}.txt`, [...header, ...details, ...trailer]),
   };
 }
 
+/** A bank may take a second line for one account as a duplicate, so someone's two payslips are paid together. */
+const oneLineEach = (payables: Payable[]): Line[] =>
+  [...groupBy(payables, ({ employee }) => employee.id).values()].map((own, index) => ({
+    employee: own[0]!.employee,
+    amount: totalOf(own),
+    sequence: index + 1,
+  }));
+
 export const payoutBy =
-  (payMethod: PayMethod): Maker =>
-  async (order) => {
-    const run = await chosenRun(order);
-    const { batch, batches, digest, payables, dropped, warnings, record } = await loadBatch(order, run, payMethod);
+  (payMethod: PayMethod): PrepareReport =>
+  async (request) => {
+    const run = await chosenRun(request);
+    const { batch, batches, digest, payables, dropped, warnings, record } = await loadBatch(request, run, payMethod);
     const payment = {
       subject: `${run.subject}, batch ${batch}`,
-      date: order.choice.date ?? laterOf(run.payDate, today(order)),
+      date: request.choice.date ?? laterOf(run.payDate, today(request)),
       batch,
-      payables: payables.map((payable, index) => ({ ...payable, sequence: index + 1 })),
+      payables: oneLineEach(payables),
     };
     const { obstacles, write } =
       payMethod === 'cash'
-        ? cashSheet(order, payment)
-        : payMethod === 'other_bank' || order.format === 'bank_csv'
-          ? ownCsv(order, payment)
-          : await bankFile(order, payMethod, payment);
+        ? cashSheet(request, payment)
+        : payMethod === 'other_bank' || request.format === 'bank_csv'
+          ? ownCsv(request, payment)
+          : await bankFile(request, payMethod, payment);
     return {
       subject: payment.subject,
-      people: payables.length,
+      people: payment.payables.length,
       totals: [{ label: 'Total to pay', amount: totalOf(payables) }],
       payout: { batch, batches, digest, dropped, creditDate: payment.date },
       obstacles,

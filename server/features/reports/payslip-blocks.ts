@@ -1,6 +1,10 @@
+import type { Employee } from '@/server/db/schema/employees';
+import { nameOf } from '@/server/features/employees/lookup';
+import { agreedRateOf } from '@/server/rules/reports/payslip-rates';
 import { drawFacts, drawHeading } from '@/server/services/pdf/blocks';
 import type { Style } from '@/server/services/pdf/look';
 import type { Paper } from '@/server/services/pdf/paper';
+import { formatRate } from '@/shared/api/employees';
 import {
   EARNING_SECTIONS,
   LINE_SECTIONS,
@@ -10,7 +14,7 @@ import {
   type WordedLine,
 } from '@/shared/api/payslips';
 import { yearOf } from '@/shared/calendar';
-import { formatRange } from '@/shared/format';
+import { formatDate, formatRange } from '@/shared/format';
 import { type Centavos, formatPeso } from '@/shared/money';
 import { namedAsTheirLines, wordLines } from '@/shared/pay-wording/lines';
 import { formatChange, grossToNet, wordBeforeAndNow } from '@/shared/pay-wording/totals';
@@ -94,4 +98,21 @@ export function drawStanding(
   if (loans.length) drawHeading(paper, 'Loan balances after this pay');
   for (const { name, balance } of namedAsTheirLines(loans, lines))
     paper.row(amountCells(name, balance), { ruled: true });
+}
+
+export const PRINTED_PARTS = ['lines', 'terms', 'yearToDate', 'loans'] as const;
+export type PrintedPayslip = PayslipWith<(typeof PRINTED_PARTS)[number]>;
+
+export function drawPerson(paper: Paper, employee: Employee, { department, terms, payDate }: PrintedPayslip) {
+  const rate = formatRate(agreedRateOf(terms), terms.rateKind);
+  drawFacts(paper, [
+    ['Employee', nameOf(employee), 2],
+    ['Employee no.', employee.employeeNo],
+    ['Payday', formatDate(payDate)],
+  ]);
+  drawFacts(paper, [
+    ['Position', employee.position, 2],
+    ['Department', department],
+    ['Rate', rate],
+  ]);
 }

@@ -2,10 +2,11 @@ import { and, between, eq, getTableColumns, inArray, ne, type SQL } from 'drizzl
 import { total } from '@/server/db/bulk';
 import type { Db } from '@/server/db/connection';
 import { employees } from '@/server/db/schema/employees';
-import { payPeriods } from '@/server/db/schema/pay-groups';
+import { payGroups, payPeriods } from '@/server/db/schema/pay-groups';
 import { payslipDetails, payslips } from '@/server/db/schema/payslips';
 import { byEmployee } from '@/server/features/employees/terms';
 import { idsByName } from '@/server/features/schedules/people';
+import type { Employer } from '@/shared/api/employers';
 import { type DateRange, monthOf } from '@/shared/calendar';
 import { groupBy, idsOf } from '@/shared/collections';
 import { sumOf } from '@/shared/money';
@@ -23,8 +24,15 @@ export type PayslipWith<Part extends keyof Details> = typeof payslips.$inferSele
 export const paidWithin = ({ start, end }: DateRange) => between(payPeriods.payDate, start, end);
 export const endedWithin = ({ start, end }: DateRange) => between(payPeriods.end, start, end);
 
-export const hasUnpostedRuns = async (db: Db, where: SQL) =>
-  (await db.$count(payPeriods, and(where, ne(payPeriods.status, 'posted')))) > 0;
+/** Selects an employer's pay periods. */
+export const isRunOf = (db: Db, employer: Employer) =>
+  inArray(
+    payPeriods.payGroupId,
+    db.select({ id: payGroups.id }).from(payGroups).where(eq(payGroups.employerId, employer.id)),
+  );
+
+export const hasUnpostedRuns = async (db: Db, employer: Employer, where: SQL) =>
+  (await db.$count(payPeriods, and(isRunOf(db, employer), where, ne(payPeriods.status, 'posted')))) > 0;
 
 function reading(db: Db, where: SQL | undefined) {
   const isPaid = inArray(
@@ -42,7 +50,7 @@ function reading(db: Db, where: SQL | undefined) {
         .innerJoin(payPeriods, ofPeriod)
         .leftJoin(payslipDetails, eq(payslipDetails.payslipId, id))
         .where(and(where, inArray(employeeId, idsOf(people))))
-        .orderBy(payslips.serial, id);
+        .orderBy(payslips.serial, payslips.employmentId);
       const own = byEmployee(rows as unknown as PayslipWith<Part>[]);
       for (const employee of people) yield { employee, payslips: own.get(employee.id) ?? [] };
     }
@@ -82,8 +90,8 @@ function reading(db: Db, where: SQL | undefined) {
 }
 
 /** The one reading of payslips that every pay file is made from. Conditions may name `payslips` and `payPeriods`. */
-export const postedPay = (db: Db, ...conditions: (SQL | undefined)[]) =>
-  reading(db, and(eq(payPeriods.status, 'posted'), ...conditions));
+export const postedPay = (db: Db, employer: Employer, ...conditions: (SQL | undefined)[]) =>
+  reading(db, and(eq(payPeriods.status, 'posted'), eq(payslips.employerId, employer.id), ...conditions));
 
 export const inRun = (run: { id: string }) => eq(payslips.payPeriodId, run.id);
 

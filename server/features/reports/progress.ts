@@ -21,7 +21,7 @@ export const progressCounter = (db: Db, id: string | undefined) =>
       await db.delete(downloadProgress).where(eq(downloadProgress.id, id));
     }
   };
-export type Counted = ReturnType<typeof progressCounter>;
+export type WithProgress = ReturnType<typeof progressCounter>;
 
 export async function readProgress(db: Db, id: string) {
   const [progress] = await db.select().from(downloadProgress).where(eq(downloadProgress.id, id));

@@ -1,35 +1,42 @@
-import { and, eq, inArray, isNull, lte, or } from 'drizzle-orm';
+import { and, eq, inArray, isNull, or } from 'drizzle-orm';
 import { equalsIfGiven } from '@/server/db/paging';
 import { employees, employeeSchedules } from '@/server/db/schema/employees';
-import { employedIn } from '@/server/db/schema/employments';
 import { payGroups } from '@/server/db/schema/pay-groups';
+import { loadHistories } from '@/server/features/employees/history';
 import { idsByName } from '@/server/features/schedules/people';
 import { loadAttendance } from '@/server/features/time-records/attendance';
 import { loadLockedDaysOfMany } from '@/server/features/time-records/locked-days';
 import type { DayRecord } from '@/server/rules/attendance/types';
+import { termOn } from '@/server/rules/employee-terms';
+import { employmentOwning } from '@/server/rules/employment';
 import { type Context, today } from '@/server/services/context';
+import type { Employer } from '@/shared/api/employers';
 import { type DateRange, daysBetween, earlierOf } from '@/shared/calendar';
 import { byId, idsOf } from '@/shared/collections';
 import { minuteOf } from '@/shared/company-time';
-import { employeesInBatches } from './people';
+import { employedBy, employeesInBatches, inDepartmentOn, onPayrollOf } from './people';
 
 const DAYS_AT_ONCE = 1500;
 
 /** A locked day is as it was posted, and `current` is how it now stands. */
 export type RecordedDay = DayRecord & { current?: DayRecord };
 
-/** People's days up to today: as posting locked them, or else as they now stand. Days before Tapat was in use are left out. */
-export async function recordedDays(context: Context, { start, end }: DateRange, employeeId?: string) {
+/** People's days with an employer up to today: as posting locked them, or else as they now stand. Days before Tapat was in use are left out. */
+export async function recordedDays(
+  context: Context,
+  employer: Employer,
+  { start, end }: DateRange,
+  employeeId?: string,
+) {
   const { db, clock } = context;
   const range = { start, end: earlierOf(end, today(context)) };
-  const groups = byId(await db.select().from(payGroups).where(lte(payGroups.firstPeriodStart, range.end)));
+  const groups = byId(await db.select().from(payGroups));
   const isRecorded = and(
     equalsIfGiven(employees.id, employeeId),
-    employedIn(range),
     inArray(employees.id, db.select({ id: employeeSchedules.employeeId }).from(employeeSchedules)),
     or(
-      and(isNull(employees.payGroupId), eq(employees.archived, false)),
-      inArray(employees.payGroupId, [...groups.keys()]),
+      and(isNull(employees.payGroupId), eq(employees.archived, false), employedBy(db, employer, range)),
+      await onPayrollOf(db, employer, range),
     ),
   );
   const ids = range.end < start ? [] : await idsByName(db, isRecorded);
@@ -40,22 +47,26 @@ export async function recordedDays(context: Context, { start, end }: DateRange, 
       ids,
       Math.ceil(DAYS_AT_ONCE / (daysBetween(start, range.end) + 5)),
     )) {
-      const [attendance, locked] = await Promise.all([
+      const [attendance, locked, historyOf] = await Promise.all([
         loadAttendance(db, people, range, minuteOf(clock.now())),
         loadLockedDaysOfMany(db, idsOf(people), range),
+        loadHistories(db, idsOf(people)),
       ]);
       for (const { employee, days } of attendance) {
         const own = locked(employee.id);
-        const first = groups.get(employee.payGroupId ?? '')?.firstPeriodStart ?? start;
+        const { employments, terms } = historyOf(employee.id);
+        const recorded = days.flatMap(({ plan, record }): RecordedDay[] => {
+          if (employmentOwning(employments, plan.date).employerId !== employer.id) return [];
+          const posted = own.get(plan.date);
+          if (posted) return [{ ...posted, current: record }];
+          const first = groups.get(termOn(terms, 'payGroupId', plan.date) ?? '')?.firstPeriodStart ?? start;
+          const isShown = plan.employed || record.exceptions.length > 0;
+          return isShown && plan.date >= first ? [record] : [];
+        });
         yield {
-          employee,
-          punchExempt: days.some(({ punches }) => punches.some(({ addedBy }) => addedBy === 'exempt')),
-          days: days.flatMap(({ plan, record }): RecordedDay[] => {
-            const posted = own.get(plan.date);
-            if (posted) return [{ ...posted, current: record }];
-            const isShown = plan.employed || record.exceptions.length > 0;
-            return isShown && plan.date >= first ? [record] : [];
-          }),
+          employee: inDepartmentOn(recorded.at(-1)?.date ?? range.end, employee, terms),
+          days: recorded,
+          punchExempt: recorded.some(({ date }) => termOn(terms, 'punchExempt', date)),
         };
       }
     }

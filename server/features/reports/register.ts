@@ -15,7 +15,7 @@ import { type Centavos, sumOf } from '@/shared/money';
 import { figure, type ListColumn, type Listed, money, WHO, words } from './columns';
 import { listFile } from './files';
 import { draftPay, inRun, type PayslipWith, postedPay } from './posted-pay';
-import { chosenRun, type Maker } from './report';
+import { chosenRun, type PrepareReport } from './report';
 
 type Row = PayslipWith<'terms'> & { employee: Listed; amounts: Partial<Record<LineCode, Centavos>> };
 
@@ -60,10 +60,10 @@ function columnsFor(rows: Row[], { draft, onPaper }: { draft: boolean; onPaper: 
   ];
 }
 
-export const register: Maker = async (order) => {
-  const run = await chosenRun(order, { orDraft: true });
+export const register: PrepareReport = async (request) => {
+  const run = await chosenRun(request, { orDraft: true });
   const draft = run.status !== 'posted';
-  const pay = draft ? draftPay(order.db, run) : postedPay(order.db, inRun(run));
+  const pay = draft ? draftPay(request.db, run) : postedPay(request.db, request.employer, inRun(run));
   const [ids, totals] = await Promise.all([pay.people(), pay.totals()]);
   return {
     subject: run.subject,
@@ -79,14 +79,14 @@ export const register: Maker = async (order) => {
             employee,
             amounts: Object.fromEntries(lines.map(({ code }) => [code, paidAs({ lines }, code)])),
           });
-      return listFile(order, {
+      return listFile(request, {
         subject: run.subject,
         draft,
         rows,
-        columns: columnsFor(rows, { draft, onPaper: order.format === 'pdf' }),
+        columns: columnsFor(rows, { draft, onPaper: request.format === 'pdf' }),
         print: {
           below: (paper) =>
-            drawSignatures(paper, [{ role: 'Prepared by' }, { role: 'Checked by' }, { role: 'Approved by' }]),
+            drawSignatures(paper, [{ role: 'PreparedReport by' }, { role: 'Checked by' }, { role: 'Approved by' }]),
         },
       });
     },

@@ -1,13 +1,11 @@
-import { and, eq, lte } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { Db } from '@/server/db/connection';
 import { type Employee, employees } from '@/server/db/schema/employees';
-import { employedIn } from '@/server/db/schema/employments';
-import { payGroups } from '@/server/db/schema/pay-groups';
 import { payslips } from '@/server/db/schema/payslips';
-import { loadEmployments } from '@/server/features/employees/history';
-import { type Employment, employmentOwning } from '@/server/rules/employment';
 import type { Fund } from '@/server/rules/pay/types';
+import { employmentsReported } from '@/server/rules/reports/employments';
 import { remittanceTo } from '@/server/rules/reports/remittance';
+import type { Employer } from '@/shared/api/employers';
 import { monthOf, wholeMonth } from '@/shared/calendar';
 import { groupBy } from '@/shared/collections';
 import { formatDate, formatMonth } from '@/shared/format';
@@ -16,8 +14,9 @@ import { formatPeso, sumOf, totalOf } from '@/shared/money';
 import { nameOfLine } from '@/shared/pay-wording/lines';
 import { figure, filingName, type ListColumn, money, words } from './columns';
 import { listFile, numberOf } from './files';
+import { byEmployeeWith, employmentsOf, onPayrollOf } from './people';
 import { postedPay } from './posted-pay';
-import { chosen, type Maker, type Order, warningAbout } from './report';
+import { chosen, distinctPeople, type PrepareReport, type ReportRequest, warningAbout } from './report';
 
 const AGENCY_OF = {
   sss: 'sss',
@@ -28,20 +27,19 @@ const AGENCY_OF = {
 } as const;
 type AgencyLoan = Exclude<keyof typeof AGENCY_OF, Fund>;
 
-export async function loadRemittances(db: Db, month: string) {
-  const pay = postedPay(db, eq(payslips.month, month));
+export async function loadRemittances(db: Db, employer: Employer, month: string) {
+  const pay = postedPay(db, employer, eq(payslips.month, month));
+  const ids = await pay.people();
+  const employed = byEmployeeWith(employer, await employmentsOf(db, ids));
   const members = [];
-  for await (const { employee, payslips: own } of pay.each(
-    await pay.people(),
-    ['lines', 'employer', 'carry', 'terms'],
-    100,
-  )) {
+  for await (const { employee, payslips: own } of pay.each(ids, ['lines', 'employer', 'carry', 'terms'], 100)) {
     const { carry, terms } = own.at(-1)!;
     const payments = own
       .flatMap(({ lines }) => lines)
       .filter(({ code, amount }) => amount && (code === 'sss_loan' || code === 'pagibig_loan'));
     members.push({
       employee,
+      employments: employmentsReported(employed.get(employee.id)!, wholeMonth(month), own),
       month: carry.month,
       monthlyRate: terms.monthlyRate,
       sss: remittanceTo('sss', own),
@@ -98,21 +96,22 @@ const COLUMNS: Record<Fund, ListColumn<Member>[]> = {
   ],
 };
 
-function remarksOn({ month: { month } }: Member, employments: Employment[]) {
-  const { hiredOn, separatedOn } = employmentOwning(employments, wholeMonth(month).end);
-  if (separatedOn && monthOf(separatedOn) <= month) return `Left ${formatDate(separatedOn)}`;
-  return monthOf(hiredOn) === month ? `Hired ${formatDate(hiredOn)}` : null;
+function remarksOn({ employments, month: { month } }: Member) {
+  const remarks = employments.flatMap(({ hiredOn, separatedOn }) => {
+    if (separatedOn && monthOf(separatedOn) <= month) return `Left ${formatDate(separatedOn)}`;
+    return monthOf(hiredOn) === month ? `Hired ${formatDate(hiredOn)}` : [];
+  });
+  return remarks.join('; ') || null;
 }
 
 /** Who is missing from a month, or in it only in part. A pay group with no run posted in it has no payslip to say so. */
-async function gapsIn(order: Order, members: Member[]) {
-  const dates = wholeMonth(chosen(order, 'month'));
+async function gapsIn(request: ReportRequest, members: Member[]) {
+  const dates = wholeMonth(chosen(request, 'month'));
   const { id, firstName, lastName, suffix } = employees;
-  const onPayroll = await order.db
+  const onPayroll = await request.db
     .select({ employee: { id, firstName, lastName, suffix } })
     .from(employees)
-    .innerJoin(payGroups, eq(payGroups.id, employees.payGroupId))
-    .where(and(employedIn(dates), lte(payGroups.firstPeriodStart, dates.end)))
+    .where(await onPayrollOf(request.db, request.employer, dates))
     .orderBy(lastName, firstName);
   const paid = new Set(members.map(({ employee }) => employee.id));
   return [
@@ -130,27 +129,27 @@ async function gapsIn(order: Order, members: Member[]) {
 
 /** These lists are read, not uploaded, so one member's missing number is marked and doesn't hold up everyone's remittance. */
 function agencyList<Row extends { employee: Employee }>(
-  order: Order,
+  request: ReportRequest,
   agency: Agency,
   rows: Row[],
   columns: ListColumn<Row>[],
 ) {
-  const subject = formatMonth(chosen(order, 'month'));
+  const subject = formatMonth(chosen(request, 'month'));
   const label = `${GOVERNMENT_NUMBERS[agency].label} number`;
   return {
     subject,
-    people: new Set(rows.map(({ employee }) => employee.id)).size,
+    people: distinctPeople(rows).length,
     warnings: [
       warningAbout(
         rows.filter(({ employee }) => !employee[agency]),
         `Listed with no ${label}`,
       ),
-      !order.company[agency] && `The company’s ${label} is missing from Company settings.`,
+      !request.employer[agency] && `The company’s ${label} is missing from Company settings.`,
     ],
     write: () =>
-      listFile(order, {
+      listFile(request, {
         subject,
-        remark: `Employer’s ${label}: ${numberOf(order.company, agency) ?? 'Missing'}`,
+        remark: `Employer’s ${label}: ${numberOf(request.employer, agency) ?? 'Missing'}`,
         rows,
         columns: [words<Row>(label, ({ employee }) => numberOf(employee, agency) ?? 'Missing', 19), ...columns],
       }),
@@ -158,21 +157,17 @@ function agencyList<Row extends { employee: Employee }>(
 }
 
 export const contributionsTo =
-  (fund: Fund): Maker =>
-  async (order) => {
-    const members = await loadRemittances(order.db, chosen(order, 'month'));
+  (fund: Fund): PrepareReport =>
+  async (request) => {
+    const members = await loadRemittances(request.db, request.employer, chosen(request, 'month'));
     const rows = members.filter((member) => member[fund].total);
     const sum = (part: keyof Member[Fund]) => sumOf(rows, (member) => member[fund][part]);
-    const employed = await loadEmployments(
-      order.db,
-      rows.map(({ employee }) => employee.id),
-    );
     const late = rows.filter((member) => member[fund].forMonthBefore);
-    const list = agencyList(order, AGENCY_OF[fund], rows, [
+    const list = agencyList(request, AGENCY_OF[fund], rows, [
       ...COLUMNS[fund],
       ...(late.length ? [money<Member>('For the month before', (member) => member[fund].forMonthBefore)] : []),
       money('Total', (member) => member[fund].total),
-      words('Remarks', (member) => remarksOn(member, employed.get(member.employee.id)!), 20),
+      words('Remarks', remarksOn, 20),
     ]);
     return {
       ...list,
@@ -182,7 +177,7 @@ export const contributionsTo =
         { label: 'Total to remit', amount: sum('total') },
       ],
       warnings: [
-        ...(await gapsIn(order, members)),
+        ...(await gapsIn(request, members)),
         warningAbout(
           members.filter((member) => member.month.settled && !member[fund].total),
           'Left out, with nothing to remit',
@@ -196,18 +191,18 @@ export const contributionsTo =
   };
 
 export const loanPaymentsOf =
-  (kind: AgencyLoan): Maker =>
-  async (order) => {
-    const members = await loadRemittances(order.db, chosen(order, 'month'));
+  (kind: AgencyLoan): PrepareReport =>
+  async (request) => {
+    const members = await loadRemittances(request.db, request.employer, chosen(request, 'month'));
     const rows = loanPaymentsTo(kind, members);
-    const list = agencyList(order, AGENCY_OF[kind], rows, [
+    const list = agencyList(request, AGENCY_OF[kind], rows, [
       NAME,
       words('Loan', ({ name }) => name, 28),
       money('Amount', ({ amount }) => amount),
     ]);
     return {
       ...list,
-      warnings: [...(await gapsIn(order, members)), ...list.warnings],
+      warnings: [...(await gapsIn(request, members)), ...list.warnings],
       totals: [{ label: 'Total to remit', amount: totalOf(rows) }],
     };
   };

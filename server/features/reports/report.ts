@@ -2,43 +2,47 @@ import type { Employee } from '@/server/db/schema/employees';
 import { nameOf } from '@/server/features/employees/lookup';
 import { findPeriod } from '@/server/features/pay-groups/periods';
 import type { Context } from '@/server/services/context';
-import type { Company } from '@/shared/api/company';
+import type { Employer } from '@/shared/api/employers';
 import type { FileSettings } from '@/shared/api/file-settings';
 import { RUN_KINDS } from '@/shared/api/payslips';
 import { LONGEST_REPORT_DAYS, type Obstacle, type Preview, type ReportChoice } from '@/shared/api/reports';
 import { type DateRange, daysBetween } from '@/shared/calendar';
+import { byId } from '@/shared/collections';
 import { conflict, invalid } from '@/shared/contract/api-error';
 import type { Download } from '@/shared/contract/route';
 import { formatRange } from '@/shared/format';
 import type { FileFormat } from '@/shared/report-catalogue';
-import type { Counted } from './progress';
+import type { WithProgress } from './progress';
 
-export interface Order extends Context {
+export interface ReportRequest extends Context {
   choice: ReportChoice;
   format: FileFormat;
-  company: Company;
+  /** A file is about one employer, and holds nothing of another. */
+  employer: Employer;
+  /** Null where there is no other employer to tell it from. */
+  employerName: string | null;
   fileSettings: FileSettings;
-  counted: Counted;
+  withProgress: WithProgress;
 }
 
 /** A file that has been checked and totalled, but not yet written. */
-export interface Prepared extends Pick<Preview, 'subject' | 'people' | 'charts' | 'payout' | 'release'> {
+export interface PreparedReport extends Pick<Preview, 'subject' | 'people' | 'charts' | 'payout' | 'release'> {
   totals?: Preview['totals'];
   obstacles?: Obstacle[];
   warnings?: (string | false)[];
   write: () => Download | Promise<Download>;
 }
 
-export type Maker = (order: Order) => Promise<Prepared>;
+export type PrepareReport = (request: ReportRequest) => Promise<PreparedReport>;
 
-export function chosen<Field extends keyof ReportChoice>({ choice }: Pick<Order, 'choice'>, field: Field) {
+export function chosen<Field extends keyof ReportChoice>({ choice }: Pick<ReportRequest, 'choice'>, field: Field) {
   const value = choice[field];
   if (value === undefined) throw invalid({ [field]: 'Choose what the file should cover.' });
   return value as NonNullable<ReportChoice[Field]>;
 }
 
-export async function chosenRun(order: Order, { orDraft = false } = {}) {
-  const run = await findPeriod(order.db, chosen(order, 'payPeriodId'));
+export async function chosenRun(request: ReportRequest, { orDraft = false } = {}) {
+  const run = await findPeriod(request.db, chosen(request, 'payPeriodId'));
   if (run.status !== 'posted' && !orDraft)
     throw conflict('not_posted', 'This file can be made once the run is posted.');
   return {
@@ -47,8 +51,9 @@ export async function chosenRun(order: Order, { orDraft = false } = {}) {
   };
 }
 
-export function chosenDates(order: Order): DateRange {
-  const [start, end] = [chosen(order, 'start'), chosen(order, 'end')];
+export function chosenDates(request: ReportRequest): DateRange {
+  const start = chosen(request, 'start');
+  const end = chosen(request, 'end');
   if (end < start) throw invalid({ end: 'The last day can’t be before the first.' });
   if (daysBetween(start, end) >= LONGEST_REPORT_DAYS) throw invalid({ end: 'Choose a year or less.' });
   return { start, end };
@@ -64,6 +69,9 @@ export const obstacleOf = (employee: Named, message: string): Obstacle => ({
 });
 export const companyObstacle = (message: string): Obstacle => ({ fixIn: 'company', name: 'Company settings', message });
 
+/** Someone with two employments can have two payslips in one run. */
+export const distinctPeople = (rows: { employee: Named }[]) => [...byId(rows.map(({ employee }) => employee)).values()];
+
 const MOST_NAMED = 10;
 
 export function firstFew(items: string[], separator = ', ') {
@@ -73,4 +81,4 @@ export function firstFew(items: string[], separator = ', ') {
 
 /** A warning that names the people it is about, if there are any. */
 export const warningAbout = (people: { employee: Named }[], words: string) =>
-  people.length > 0 && `${words}: ${firstFew(people.map(({ employee }) => nameOf(employee)))}`;
+  people.length > 0 && `${words}: ${firstFew(distinctPeople(people).map(nameOf))}`;

@@ -1,13 +1,17 @@
+import { loadEmployers } from '@/server/features/company/employers';
 import { findEmployee, nameOf } from '@/server/features/employees/lookup';
+import { wordEmployments } from '@/server/rules/reports/employments';
 import { certificateItems, type FormItem, hasSubstitutedFiling } from '@/server/rules/reports/tax-year';
 import { drawFacts, drawHeading, drawSignatures } from '@/server/services/pdf/blocks';
 import type { Cell, Paper } from '@/server/services/pdf/paper';
+import type { Employer } from '@/shared/api/employers';
+import { byId } from '@/shared/collections';
 import { formatDate, formatRange } from '@/shared/format';
 import { formatGovernmentNumber } from '@/shared/government-numbers';
 import { formatAmount, formatPeso } from '@/shared/money';
 import { filingName } from './columns';
 import { documentsFile, nameOfFile, numberOf, signatoryOf } from './files';
-import { chosen, type Maker, type Order } from './report';
+import { chosen, type PrepareReport, type ReportRequest } from './report';
 import { loadReleased } from './tax-form-releases';
 import { loadTaxYears, type PersonYear, summaryOfYears } from './tax-years';
 
@@ -32,8 +36,37 @@ function drawItems(paper: Paper, heading: string, items: FormItem[]) {
     paper.row([...cellsOf(items[index]), { text: '' }, ...cellsOf(items[index + half])], { ruled: true, padding: 2.5 });
 }
 
-function drawCertificate(paper: Paper, person: PersonYear, order: Order) {
-  const [{ employee, wage, previousEmployer }, { company }] = [person, order];
+const addressOf = ({ address, zipCode }: Employer) => [address, zipCode].filter(Boolean).join(' ');
+
+function wordMinimumWageStatus({ minimumWageEarner, hadMinimumWagePay }: PersonYear) {
+  if (minimumWageEarner) return 'Yes';
+  return hadMinimumWagePay ? 'Earlier in the year' : 'No';
+}
+
+/** The form has room for one, and its amounts add up all that there were. */
+function drawPreviousEmployers(paper: Paper, { previousEmployer }: PersonYear, employers: Map<string, Employer>) {
+  const sisters = (previousEmployer?.employerIds ?? [])
+    .map((id) => employers.get(id)!)
+    .map((sister) => ({ ...sister, address: addressOf(sister) }));
+  const hasOutsider = previousEmployer?.name || previousEmployer?.tin;
+  drawHeading(paper, 'Previous employer');
+  for (const previous of hasOutsider || !sisters.length ? [previousEmployer, ...sisters] : sisters)
+    drawFacts(paper, [
+      ['16 TIN', previous?.tin && formatGovernmentNumber('tin', previous.tin)],
+      ['17 Name', previous?.name],
+      ['18 Address', previous?.address, 2],
+    ]);
+}
+
+/** Says what the form's one period can't: that it has a gap, or that it is only when pay came. */
+function noteOnPeriod({ employments, employed }: PersonYear) {
+  const hasLeftBefore = employments.some(({ separatedOn }) => separatedOn && separatedOn < employed.start);
+  return (employments.length > 1 || hasLeftBefore) && `Employed ${wordEmployments(employments, employed.end)}.`;
+}
+
+function drawCertificate(paper: Paper, person: PersonYear, request: ReportRequest, employers: Map<string, Employer>) {
+  const { employee, wage } = person;
+  const { employer } = request;
   paper.begin(
     `BIR Form 2316${person.final ? '' : ' (not final)'}`,
     'Certificate of Compensation Payment / Tax Withheld',
@@ -42,8 +75,10 @@ function drawCertificate(paper: Paper, person: PersonYear, order: Order) {
     ['1 Year', String(person.year)],
     ['2 Period', formatRange(person.employed)],
     ['3 TIN', numberOf(employee, 'tin')],
-    ['5 RDO code', company.rdoCode],
+    ['5 RDO code', employer.rdoCode],
   ]);
+  const note = noteOnPeriod(person);
+  if (note) paper.row([{ text: note, style: 'caption' }], { padding: 1 });
   drawFacts(paper, [
     ['4 Employee', filingName(employee)],
     ['6 Address', employee.address],
@@ -52,23 +87,18 @@ function drawCertificate(paper: Paper, person: PersonYear, order: Order) {
     ['7 Date of birth', employee.birthDate && formatDate(employee.birthDate)],
     ['8 Contact number', employee.phone],
     ['9, 10 Minimum wage: day, month', wage && `${formatPeso(wage.dailyRate)}, ${formatPeso(wage.monthlyRate)}`],
-    ['11 Minimum wage earner', person.minimumWageEarner ? 'Yes' : 'No'],
+    ['11 Minimum wage earner', wordMinimumWageStatus(person)],
   ]);
   drawHeading(paper, 'Present employer');
   drawFacts(paper, [
-    ['12 TIN', numberOf(company, 'tin')],
+    ['12 TIN', numberOf(employer, 'tin')],
     ['15 Type of employer', 'Main'],
   ]);
   drawFacts(paper, [
-    ['13 Name', company.name],
-    ['14 Address', [company.address, company.zipCode].filter(Boolean).join(' ')],
+    ['13 Name', employer.name],
+    ['14 Address', addressOf(employer)],
   ]);
-  drawHeading(paper, 'Previous employer');
-  drawFacts(paper, [
-    ['16 TIN', previousEmployer?.tin && formatGovernmentNumber('tin', previousEmployer.tin)],
-    ['17 Name', previousEmployer?.name],
-    ['18 Address', previousEmployer?.address, 2],
-  ]);
+  drawPreviousEmployers(paper, person, employers);
   paper.onNextPage = () => drawFacts(paper, [['4 Employee', filingName(employee)]]);
   const { summary, exempt, taxed } = certificateItems(person);
   drawItems(paper, 'Summary, in pesos', summary);
@@ -76,17 +106,20 @@ function drawCertificate(paper: Paper, person: PersonYear, order: Order) {
   drawItems(paper, 'Taxable compensation', taxed);
   drawSignatures(
     paper,
-    [signatoryOf(order), { name: nameOf(employee), role: 'Employee’s signature and date' }],
+    [signatoryOf(request), { name: nameOf(employee), role: 'Employee’s signature and date' }],
     hasSubstitutedFiling(person) ? `${DECLARATION} ${SUBSTITUTED}` : DECLARATION,
   );
 }
 
-export const bir2316: Maker = async (order) => {
-  const [year, { employeeId }] = [chosen(order, 'year'), order.choice];
-  const subject = employeeId ? `${nameOf(await findEmployee(order.db, employeeId))}, ${year}` : String(year);
-  const [people, released] = await Promise.all([
-    loadTaxYears(order, year, employeeId),
-    loadReleased(order.db, year, employeeId),
+export const bir2316: PrepareReport = async (request) => {
+  const { db, employer } = request;
+  const { employeeId } = request.choice;
+  const year = chosen(request, 'year');
+  const subject = employeeId ? `${nameOf(await findEmployee(db, employeeId))}, ${year}` : String(year);
+  const [people, released, employers] = await Promise.all([
+    loadTaxYears(request, employer, year, employeeId),
+    loadReleased(db, employer, year, employeeId),
+    loadEmployers(db).then(byId),
   ]);
   return {
     subject,
@@ -96,8 +129,8 @@ export const bir2316: Maker = async (order) => {
       released: released.size,
     },
     write: () =>
-      documentsFile(order, nameOfFile(order, subject), people, people.length, (paper, person) =>
-        drawCertificate(paper, person, order),
+      documentsFile(request, nameOfFile(request, subject), people, people.length, (paper, person) =>
+        drawCertificate(paper, person, request, employers),
       ),
   };
 };

@@ -3,77 +3,63 @@ import { equalsIfGiven } from '@/server/db/paging';
 import { employees } from '@/server/db/schema/employees';
 import { offices } from '@/server/db/schema/offices';
 import { payslips } from '@/server/db/schema/payslips';
-import { loadDatedTerms, loadEmployments } from '@/server/features/employees/history';
+import { loadDatedTerms } from '@/server/features/employees/history';
 import { byEmployee } from '@/server/features/employees/terms';
 import { loadLaw } from '@/server/features/law/tables';
-import { loadOpeningBalances } from '@/server/features/pay-items/opening-balances';
 import { loadPreviousEmployers } from '@/server/features/payroll/previous-employers';
 import { idsByName } from '@/server/features/schedules/people';
-import { termOn } from '@/server/rules/employee-terms';
-import { employmentsPaidIn } from '@/server/rules/employment';
-import { daysPerYearWith } from '@/server/rules/pay/rates';
-import { fullTimeWageOf, wageOf } from '@/server/rules/reports/payslip-rates';
+import { employmentsReported, jobIn } from '@/server/rules/reports/employments';
+import { minimumWageOfYear } from '@/server/rules/reports/minimum-wage';
 import { taxStillDue, taxYearOf } from '@/server/rules/reports/tax-year';
-import { minimumWageIn } from '@/server/rules/statutory/amounts';
 import { type Context, today } from '@/server/services/context';
-import type { Term } from '@/shared/api/employments';
-import { earlierOf, wholeYear } from '@/shared/calendar';
+import type { Employer } from '@/shared/api/employers';
+import { wholeYear } from '@/shared/calendar';
 import { byId } from '@/shared/collections';
 import { sumOf } from '@/shared/money';
 import { grossOf } from '@/shared/tax-items';
-import { hasOpeningIn } from './people';
+import { byEmployeeWith, employmentsOf, hasOpeningIn, loadOpenings } from './people';
 import { hasUnpostedRuns, paidWithin, postedPay, YEAR_AT_A_TIME } from './posted-pay';
 import { warningAbout } from './report';
 
-const SIX_DAY_YEAR = daysPerYearWith(1);
-
-/** Everyone whom the company paid in a year, in Tapat or before it. */
-export async function loadTaxYears(context: Context, year: number, employeeId?: string) {
+/** Everyone whom an employer paid in a year, in Tapat or before it. */
+export async function loadTaxYears(context: Context, employer: Employer, year: number, employeeId?: string) {
   const { db } = context;
   const dates = wholeYear(year);
-  const pay = postedPay(db, paidWithin(dates), equalsIfGiven(payslips.employeeId, employeeId));
-  const ids = await idsByName(db, and(equalsIfGiven(employees.id, employeeId), or(pay.isPaid, hasOpeningIn(db, year))));
-  const [law, balances, unposted, employed, terms, allOffices] = await Promise.all([
+  const pay = postedPay(db, employer, paidWithin(dates), equalsIfGiven(payslips.employeeId, employeeId));
+  const wasPaid = or(pay.isPaid, hasOpeningIn(db, employer, year));
+  const ids = await idsByName(db, and(equalsIfGiven(employees.id, employeeId), wasPaid));
+  const [law, allOpenings, allEmployments, terms, unposted, officesById] = await Promise.all([
     loadLaw(db),
-    loadOpeningBalances(db, ids),
-    hasUnpostedRuns(db, paidWithin(dates)),
-    loadEmployments(db, ids),
+    loadOpenings(db, ids, year),
+    employmentsOf(db, ids),
     loadDatedTerms(db, ids, ['homeOfficeId', 'daysPerYear', 'minimumWage']),
+    hasUnpostedRuns(db, employer, paidWithin(dates)),
     db.select().from(offices).then(byId),
   ]);
-  const openings = byEmployee(balances.filter((balance) => balance.year === year));
-  const previousEmployerOf = await loadPreviousEmployers(db, [...employed.values()].flat(), balances, year);
+  const previousEmployerOf = await loadPreviousEmployers(db, allEmployments, allOpenings, year);
+  const openings = byEmployeeWith(employer, allOpenings);
+  const employedHere = byEmployeeWith(employer, allEmployments);
+  const employedAnywhere = byEmployee(allEmployments);
   const closed = !unposted && today(context) > dates.end;
+
   const people = [];
-  for await (const person of pay.each(ids, ['items', 'terms', 'carry'], YEAR_AT_A_TIME)) {
-    const { employee } = person;
-    const employments = employmentsPaidIn(employed.get(employee.id)!, dates);
+  const listed = ids.filter((id) => employedHere.has(id));
+  for await (const { employee, payslips: own } of pay.each(listed, ['items', 'terms', 'carry'], YEAR_AT_A_TIME)) {
+    const { id } = employee;
+    const employments = employmentsReported(employedHere.get(id)!, dates, own);
     const last = employments.at(-1)!;
-    const closingTerm = <Name extends Term>(term: Name) =>
-      termOn(terms.get(employee.id) ?? [], term, earlierOf(dates.end, last.separatedOn ?? dates.end));
     const taxYear = taxYearOf(
-      {
-        employments,
-        payslips: person.payslips,
-        opening: openings.get(employee.id)?.[0],
-        previousEmployer: previousEmployerOf(last),
-        exemptedByHr: closingTerm('minimumWage') === 'exempt',
-      },
+      { employments, payslips: own, opening: openings.get(id)?.[0], previousEmployer: previousEmployerOf(last) },
       year,
       law,
     );
-    if (!person.payslips.length && !grossOf(taxYear.items)) continue;
-    const region = taxYear.terms?.region ?? allOffices.get(closingTerm('homeOfficeId') ?? '')?.wageRegion ?? null;
-    const byLaw = () =>
-      region
-        ? wageOf(minimumWageIn(law, region, taxYear.employed.end).daily, closingTerm('daysPerYear') ?? SIX_DAY_YEAR)
-        : undefined;
+    if (!own.length && !grossOf(taxYear.items)) continue;
     people.push({
       ...taxYear,
-      employee: { ...employee, leavingReason: last.leavingReason },
-      region,
+      ...minimumWageOfYear(taxYear, { payslips: own, terms: terms.get(id) ?? [], offices: officesById }, law),
+      employee: { ...employee, ...jobIn(last, employedAnywhere.get(id)!, employee), leavingReason: last.leavingReason },
+      employments,
       final: taxYear.annualised || closed,
-      wage: taxYear.minimumWageEarner ? (taxYear.terms ? fullTimeWageOf(taxYear.terms) : byLaw()) : undefined,
     });
   }
   return people;

@@ -1,44 +1,60 @@
-import { or } from 'drizzle-orm';
+import { and, eq, or } from 'drizzle-orm';
 import type { Db } from '@/server/db/connection';
-import { loadEmployments } from '@/server/features/employees/history';
+import { payPeriods } from '@/server/db/schema/pay-groups';
+import { loadDatedTerms } from '@/server/features/employees/history';
 import { idsByName } from '@/server/features/schedules/people';
-import { employmentsPaidIn } from '@/server/rules/employment';
 import { Exact } from '@/server/rules/exact';
-import { wholeYear } from '@/shared/calendar';
+import { employmentsReported } from '@/server/rules/reports/employments';
+import type { Employer } from '@/shared/api/employers';
+import { earlierOf, wholeYear } from '@/shared/calendar';
 import { sumOf } from '@/shared/money';
 import { DEPARTMENT, money, WHO } from './columns';
 import { listFile } from './files';
-import { hasOpeningIn, loadOpenings } from './people';
+import { byEmployeeWith, employmentsOf, hasOpeningIn, inDepartmentOn, loadOpenings } from './people';
 import { endedWithin, postedPay, YEAR_AT_A_TIME } from './posted-pay';
-import { chosen, type Maker } from './report';
+import { chosen, type PrepareReport } from './report';
 
-export async function loadThirteenthMonths(db: Db, year: number) {
-  const pay = postedPay(db, endedWithin(wholeYear(year)));
-  const ids = await idsByName(db, or(pay.isPaid, hasOpeningIn(db, year)));
-  const openings = await loadOpenings(db, ids, year);
+export async function loadThirteenthMonths(db: Db, employer: Employer, year: number) {
+  const dates = wholeYear(year);
+  const isLateRun = and(eq(payPeriods.kind, 'thirteenth_month'), endedWithin(wholeYear(year + 1)));
+  const pay = postedPay(db, employer, or(endedWithin(dates), isLateRun));
+  const ids = await idsByName(db, or(pay.isPaid, hasOpeningIn(db, employer, year)));
+  const openings = byEmployeeWith(employer, await loadOpenings(db, ids, year));
+  const employed = byEmployeeWith(employer, await employmentsOf(db, ids));
+  const terms = await loadDatedTerms(db, ids, ['department']);
   const rows = [];
-  for await (const { employee, payslips } of pay.each(ids, ['carry'], YEAR_AT_A_TIME)) {
-    const opening = openings.get(employee.id);
-    const inTapat = payslips.map(({ carry }) => carry.thirteenthMonth).findLast((soFar) => soFar.year === year) ?? {
-      basic: 0,
-      paid: 0,
-    };
-    const [basic, paid] = [inTapat.basic + (opening?.basic ?? 0), inTapat.paid + (opening?.thirteenthMonth ?? 0)];
+  for await (const person of pay.each(
+    ids.filter((id) => employed.has(id)),
+    ['carry'],
+    YEAR_AT_A_TIME,
+  )) {
+    const { id } = person.employee;
+    const opening = openings.get(id)?.[0];
+    const payslips = person.payslips.filter(({ carry }) => carry.thirteenthMonth.year === year);
+    const inTapat = payslips.at(-1)?.carry.thirteenthMonth ?? { basic: 0, paid: 0 };
+    const basic = inTapat.basic + (opening?.basic ?? 0);
+    const paid = inTapat.paid + (opening?.thirteenthMonth ?? 0);
+    if (!basic && !paid) continue;
     const earned = Exact.of(basic, 12).round();
-    if (basic || paid)
-      rows.push({ employee, basic, earned, paid, paidInTapat: inTapat.paid, due: Math.max(0, earned - paid) });
+    const employments = employmentsReported(employed.get(id)!, dates, payslips);
+    const { separatedOn } = employments.at(-1)!;
+    rows.push({
+      employee: inDepartmentOn(earlierOf(separatedOn ?? dates.end, dates.end), person.employee, terms.get(id)),
+      hiredOn: employments[0]!.hiredOn,
+      separatedOn,
+      basic,
+      earned,
+      paid,
+      paidInTapat: inTapat.paid,
+      due: Math.max(0, earned - paid),
+    });
   }
   return rows;
 }
 
-export const thirteenthMonth: Maker = async (order) => {
-  const year = chosen(order, 'year');
-  const rows = await loadThirteenthMonths(order.db, year);
-  const employed = await loadEmployments(
-    order.db,
-    rows.map(({ employee }) => employee.id),
-  );
-  const employmentsOf = ({ id }: { id: string }) => employmentsPaidIn(employed.get(id)!, wholeYear(year));
+export const thirteenthMonth: PrepareReport = async (request) => {
+  const year = chosen(request, 'year');
+  const rows = await loadThirteenthMonths(request.db, request.employer, year);
   return {
     subject: String(year),
     people: rows.length,
@@ -47,14 +63,14 @@ export const thirteenthMonth: Maker = async (order) => {
       { label: 'Still due', amount: sumOf(rows, ({ due }) => due) },
     ],
     write: () =>
-      listFile<(typeof rows)[number]>(order, {
+      listFile<(typeof rows)[number]>(request, {
         subject: String(year),
         rows,
         columns: [
           ...WHO,
           DEPARTMENT,
-          { header: 'Hired', kind: 'date', value: ({ employee }) => employmentsOf(employee)[0]!.hiredOn },
-          { header: 'Left', kind: 'date', value: ({ employee }) => employmentsOf(employee).at(-1)!.separatedOn },
+          { header: 'Hired', kind: 'date', value: ({ hiredOn }) => hiredOn },
+          { header: 'Left', kind: 'date', value: ({ separatedOn }) => separatedOn },
           money('Basic pay', ({ basic }) => basic),
           money('One twelfth', ({ earned }) => earned),
           money('Paid', ({ paid }) => paid),

@@ -13,7 +13,7 @@ import { formatMinutes, formatRange } from '@/shared/format';
 import { type ListColumn, withTotals, words } from './columns';
 import { documentsFile, nameOfFile } from './files';
 import { type RecordedDay, recordedDays } from './recorded-days';
-import { chosenDates, type Maker } from './report';
+import { chosenDates, type PrepareReport } from './report';
 
 /** `06:05 +1` is on the morning after the shift day. */
 const punch = (header: string, field: 'firstIn' | 'lastOut') =>
@@ -81,17 +81,18 @@ const COLUMNS: ListColumn<DayRecord>[] = [
   words('Remarks', remarksOn, 22),
 ];
 
-export const timeRecords: Maker = async (order) => {
-  const [dates, { employeeId }] = [chosenDates(order), order.choice];
-  const subject = `${employeeId ? `${nameOf(await findEmployee(order.db, employeeId))}, ` : ''}${formatRange(dates)}`;
-  const { count, each } = await recordedDays(order, dates, employeeId);
+export const timeRecords: PrepareReport = async (request) => {
+  const dates = chosenDates(request);
+  const { employeeId } = request.choice;
+  const subject = `${employeeId ? `${nameOf(await findEmployee(request.db, employeeId))}, ` : ''}${formatRange(dates)}`;
+  const { count, each } = await recordedDays(request, request.employer, dates, employeeId);
   // The heading gives the year.
   const dayNames = new Map(datesIn(dates).map((date) => [date, format(parseISO(date), 'EEE, d MMM')]));
   return {
     subject,
     people: count,
     write: () =>
-      documentsFile(order, nameOfFile(order, subject), each(), count, (paper, { employee, days, punchExempt }) => {
+      documentsFile(request, nameOfFile(request, subject), each(), count, (paper, { employee, days, punchExempt }) => {
         paper.begin('Daily time record', `${employee.employeeNo} · ${formatRange(dates)}`);
         drawFacts(paper, [
           ['Employee', nameOf(employee), 2],

@@ -12,7 +12,10 @@ export function isEarnedIn({ recurring, startDate }: Earning, { employment, empl
 }
 
 /** The employer at the loan's start, or the one that transfers have since carried it to. */
-function collectorOf(loan: Deduction, employments: PayrollEmployment[]) {
+export function collectorOf(
+  loan: Pick<Deduction, 'startDate'>,
+  employments: Pick<PayrollEmployment, 'hiredOn' | 'separatedOn' | 'employerId' | 'carriesLoans'>[],
+) {
   const lender = employmentOwning(employments, loan.startDate);
   let { employerId } = lender;
   for (const later of employments.slice(employments.indexOf(lender) + 1))

@@ -15,6 +15,8 @@ export interface Listed extends TaxYear {
     'tin' | 'lastName' | 'firstName' | 'middleName' | 'suffix' | 'nationality' | 'employmentStatus' | 'leavingReason'
   >;
   region: WageRegion | null;
+  /** At the end of the year, or of the employment. */
+  minimumWageEarner: boolean;
   wage: { dailyRate: Centavos; monthlyRate: Centavos; daysPerYear: number } | undefined;
 }
 
@@ -27,7 +29,7 @@ const LONGEST_NAME = 50;
 const STATUS_CODES = { regular: 'R', resigned: 'R', probationary: 'P', contractual: 'CP' };
 const LEAVING_CODES = { resigned: 'T', terminated: 'T', transferred: 'TR', retired: 'R', died: 'D' };
 
-export const scheduleOf = ({ minimumWageEarner }: TaxYear): Schedule => (minimumWageEarner ? 2 : 1);
+export const scheduleOf = ({ minimumWageEarner }: Listed): Schedule => (minimumWageEarner ? 2 : 1);
 const branchOf = (tin: string) => String(Number(tin.slice(9))).padStart(4, '0');
 
 const amount = (header: string, value: (person: Listed) => Centavos, only?: Schedule): AlphalistField => ({
@@ -87,10 +89,11 @@ function payFrom(employer: string, itemsOf: (person: Listed) => AllItems) {
   };
 }
 
-const [previous, present] = [
-  payFrom('Previous', (person) => person.previous.items),
-  payFrom('Present', ({ items }) => items),
-];
+const previous = payFrom('Previous', (person) => person.previous.items);
+const present = payFrom('Present', ({ items }) => items);
+
+const wageListed = (person: Listed) => (scheduleOf(person) === 2 ? person.wage : undefined);
+const yearlyRateOf = (wage: Listed['wage']) => (wage ? wage.dailyRate * wage.daysPerYear : 0);
 
 /** A detail record from its seventh field on. */
 export const ALPHALIST_FIELDS: AlphalistField[] = [
@@ -107,10 +110,10 @@ export const ALPHALIST_FIELDS: AlphalistField[] = [
   { header: 'Employed to', kind: 'date', value: ({ employed }) => employed.end },
   present.gross,
   { ...present.exemptBasic, only: 1 },
-  amount('Minimum wage a day', ({ wage }) => wage?.dailyRate ?? 0, 2),
-  amount('Minimum wage a month', ({ wage }) => wage?.monthlyRate ?? 0, 2),
-  amount('Minimum wage a year', ({ wage }) => (wage ? wage.dailyRate * wage.daysPerYear : 0), 2),
-  text('Days a year', ({ wage }) => String(wage?.daysPerYear ?? ''), 2),
+  amount('Minimum wage a day', (person) => wageListed(person)?.dailyRate ?? 0, 2),
+  amount('Minimum wage a month', (person) => wageListed(person)?.monthlyRate ?? 0, 2),
+  amount('Minimum wage a year', (person) => yearlyRateOf(wageListed(person)), 2),
+  text('Days a year', (person) => String(wageListed(person)?.daysPerYear ?? ''), 2),
   ...present.rest,
   amount('Taxable at both employers', ({ taxable }) => taxable),
   amount('Net taxable', ({ taxable }) => taxable),

@@ -13,13 +13,15 @@ interface Taxed {
 
 /** One person's part of a month's return. */
 export function taxMonthOf(payslips: Taxed[], taxFreeLimit: Centavos) {
-  const { terms, yearToDate } = payslips.at(-1)!;
+  const { yearToDate } = payslips.at(-1)!;
   const items = sumOfItems(payslips.map((payslip) => payslip.items));
   // The year's pay isn't known yet, so having had no tax withheld stands for being under the limit.
-  const untaxed = !terms.minimumWageEarner && yearToDate.tax <= 0 && yearToDate.taxable <= taxFreeLimit;
+  const untaxed = yearToDate.tax <= 0 && yearToDate.taxable <= taxFreeLimit;
+  // The item is not for minimum-wage earners, and someone can be one for only part of the month.
+  const aboveMinimum = payslips.filter((payslip) => !payslip.terms.minimumWageEarner || payslip.items.taxableBasic);
   return {
     items,
-    underLimit: untaxed ? taxableOf(items) : 0,
+    underLimit: untaxed ? sumOf(aboveMinimum, (payslip) => taxableOf(payslip.items)) : 0,
     withheld: sumOf(payslips, ({ tax }) => Math.max(0, tax)),
     refunded: sumOf(payslips, ({ tax }) => Math.max(0, -tax)),
   };

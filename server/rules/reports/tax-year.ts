@@ -4,7 +4,7 @@ import type { Carry, PayslipTerms } from '@/server/rules/pay/types';
 import { bracketFor, taxIn } from '@/server/rules/statutory/amounts';
 import type { Law } from '@/shared/api/law';
 import type { OpeningBalance } from '@/shared/api/opening-balances';
-import { type CalendarDate, earlierOf, inForceOn, laterOf, wholeYear } from '@/shared/calendar';
+import { type CalendarDate, type DateRange, earlierOf, inForceOn, laterOf, wholeYear } from '@/shared/calendar';
 import { type Centavos, sumOf } from '@/shared/money';
 import { grossOf, sumOfItems, taxableOf, type TaxItems } from '@/shared/tax-items';
 
@@ -14,23 +14,27 @@ const annualTable = (law: Law, year: number) => inForceOn(law.tax, wholeYear(yea
 export const taxFreeLimit = (law: Law, year: number) => annualTable(law, year)[0]!.over;
 
 interface YearFacts {
-  /** Those that the year's pay is for, oldest first. */
+  /** With this employer, as `employmentsReported` gives them. */
   employments: Employment[];
-  /** For someone with opening balances and no payslip. */
-  exemptedByHr: boolean;
-  previousEmployer: PreviousEmployer | null;
   /** Those paid in the year, in the order in which they were posted. */
   payslips: { payDate: CalendarDate; tax: Centavos; items: TaxItems; terms: PayslipTerms; carry: Carry }[];
   opening: OpeningBalance | undefined;
+  previousEmployer: PreviousEmployer | null;
 }
 
-/** One person's year, as both BIR 2316 and the alphalist report it. */
-export function taxYearOf(
-  { employments, exemptedByHr, previousEmployer, payslips, opening }: YearFacts,
-  year: number,
-  law: Law,
-) {
-  const [{ start, end }, last] = [wholeYear(year), payslips.at(-1)];
+/** From the first day employed in the year to the last. For someone who left before it, to the last payday. */
+function periodOf({ employments, payslips }: YearFacts, { start, end }: DateRange): DateRange {
+  const withinYear = (date: CalendarDate) => earlierOf(laterOf(date, start), end);
+  const lastDay = employments.at(-1)!.separatedOn ?? end;
+  const lastPayday = payslips.reduce((latest, { payDate }) => laterOf(latest, payDate), start);
+  return { start: withinYear(employments[0]!.hiredOn), end: lastDay < start ? lastPayday : withinYear(lastDay) };
+}
+
+/** One person's year with one employer, as both BIR 2316 and the alphalist report it. */
+export function taxYearOf(facts: YearFacts, year: number, law: Law) {
+  const { employments, payslips, opening, previousEmployer } = facts;
+  const dates = wholeYear(year);
+  const last = payslips.at(-1);
   const paid = sumOfItems([opening?.items ?? {}, ...payslips.map(({ items }) => items)]);
   const previous = { items: sumOfItems([previousEmployer?.items ?? {}]), withheld: previousEmployer?.tax ?? 0 };
   const allTaxable = taxableOf(paid) + taxableOf(previous.items);
@@ -41,14 +45,15 @@ export function taxYearOf(
       ? paid
       : { ...paid, minimumWageBasic: paid.minimumWageBasic + paid.taxableBasic, taxableBasic: 0 };
   const { separatedOn } = employments.at(-1)!;
-  const left = separatedOn !== null && separatedOn <= end;
-  const withinYear = (date: CalendarDate) => earlierOf(laterOf(date, start), end);
+  const left = separatedOn !== null && separatedOn <= dates.end;
   return {
     year,
-    employed: { start: withinYear(employments[0]!.hiredOn), end: withinYear(separatedOn ?? end) },
+    employed: periodOf(facts, dates),
     left,
     terms: last?.terms,
-    minimumWageEarner: last?.terms.minimumWageEarner ?? exemptedByHr,
+    /** Pay stays exempt when a raise ends the status, so this can be true of someone who no longer has it. */
+    hadMinimumWagePay: paid.minimumWageBasic > 0,
+    onlyMinimumWagePay: paid.minimumWageBasic > 0 && !paid.taxableBasic,
     /** Tax has been worked out for the whole year. */
     annualised: last ? last.carry.year.annualised : left,
     items,

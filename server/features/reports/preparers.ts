@@ -2,20 +2,21 @@ import type { ReportKind } from '@/shared/report-catalogue';
 import { alphalist } from './alphalist';
 import { attendanceSummary } from './attendance-summary';
 import { certificate } from './certificate';
+import { finalPay } from './final-pay';
 import { journal } from './journal';
 import { leaveBalances } from './leave-balances';
 import { loanLedger } from './loan-ledger';
 import { bir1601c } from './monthly-return';
 import { payoutBy } from './payouts';
-import { finalPay, payslipsOfRun } from './payslips';
+import { payslipsOfRun } from './payslips';
 import { register } from './register';
 import { contributionsTo, loanPaymentsOf } from './remittances';
-import type { Maker } from './report';
+import type { PrepareReport } from './report';
 import { bir2316 } from './tax-certificates';
 import { thirteenthMonth } from './thirteenth-month';
 import { timeRecords } from './time-records';
 
-export const MAKERS: Record<ReportKind, Maker> = {
+export const PREPARERS: Record<ReportKind, PrepareReport> = {
   register,
   payslips: payslipsOfRun,
   cash: payoutBy('cash'),
