@@ -25,7 +25,7 @@ export function contributionCutoffOf(
 }
 
 /** A month that a change of pay group left without its last cutoff. */
-export function unsettledMonthOf({ earlier, awaitsOtherGroup }: PayFacts, cutoff: Cutoff) {
+function unsettledMonthOf({ earlier, awaitsOtherGroup }: PayFacts, cutoff: Cutoff) {
   const latest = earlier.at(-1)?.carry.month;
   return latest && !latest.settled && latest.month < cutoff.month && !awaitsOtherGroup ? latest : undefined;
 }

@@ -165,7 +165,7 @@ export interface PayrollEmployment extends Employment {
 }
 
 /** A payslip that a later one takes its running totals from. */
-export interface EarlierPayslip {
+interface EarlierPayslip {
   employmentId: string;
   runKind: RunKind;
   periodEnd: CalendarDate;
