@@ -39,9 +39,9 @@ function wordSuspendedPay({ lostMin, paidMin }: TimeLost) {
 export const wordSuspension = (lost: TimeLost) => `Suspended: ${lost.reason}, ${wordSuspendedPay(lost)}`;
 
 /** Why the payslip has more or less overtime than the day's approvals give. */
-export function explainOvertimeRate({ paidOtMin, paidAsOvertimeMin }: TimeRecord) {
+export function explainOvertimeRate({ paidOtMin, paidAsOvertimeMin, standsAsPosted }: TimeRecord) {
   const beyondApprovedMin = paidAsOvertimeMin - paidOtMin;
-  if (!beyondApprovedMin) return undefined;
+  if (!beyondApprovedMin || standsAsPosted) return undefined;
   return beyondApprovedMin > 0
     ? `${formatMinutes(beyondApprovedMin)} of the regular time is past 8 hours, so it is paid as overtime with no request.`
     : `Overtime pay starts after 8 hours, so ${formatMinutes(-beyondApprovedMin)} of the approved time is paid at the regular rate.`;

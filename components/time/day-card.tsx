@@ -15,7 +15,7 @@ function describePunches({ date, firstIn, lastOut, strays }: TimeRecord) {
 
 export function DayCard({ day: record, onPress }: { day: TimeRecord; onPress: () => void }) {
   const day = asItStands(record);
-  const changes = record.current ? changesSincePosting(record, record.current) : [];
+  const changes = changesSincePosting(record, day);
   return (
     <Card onPress={onPress} style={{ flexGrow: 1, gap: 10, paddingVertical: 14 }}>
       {hasTimes(day) ? (

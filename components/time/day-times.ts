@@ -4,8 +4,9 @@ import type { CalendarDate } from '@/shared/calendar';
 import { dateAt, type Instant, minuteOf } from '@/shared/company-time';
 import { formatDay, formatTime } from '@/shared/format';
 
-/** A locked day's own fields are as they were posted. This puts its present ones in their place. */
-export const asItStands = <Day extends TimeRecord>(day: Day): Day => ({ ...day, ...day.current });
+/** A locked day's own fields are as they were posted. This puts its present ones in their place, unless only the rules have changed. */
+export const asItStands = <Day extends TimeRecord>(day: Day): Day =>
+  day.standsAsPosted ? day : { ...day, ...day.current };
 
 export const spanOf = ({ from, to }: Interval): Span => [minuteOf(from), minuteOf(to)];
 

@@ -39,11 +39,27 @@ function Line({ cells, heading }: { cells: string[]; heading?: boolean }) {
   );
 }
 
+const CORRECTED = {
+  title: 'Changed since posting',
+  subtitle:
+    'The posted payslip stays as it is. A correction made since then is adjusted on the payslip that follows it.',
+};
+const RECOUNTED = {
+  title: 'Paid under earlier rules',
+  subtitle: 'Nothing was corrected, and no payslip adjusts this. Tapat would now count such a day differently.',
+};
+
+interface Props {
+  day: DayDetail;
+  /** Also compare where only the rules have changed. That is for HR, who can choose to settle it. */
+  withRuleChanges?: boolean;
+}
+
 /** For a day whose payroll is posted: what was paid beside what it is now, where they differ. */
-export function PostedDay({ day }: { day: DayDetail }) {
+export function PostedDay({ day, withRuleChanges }: Props) {
   if (!day.current) return null;
   const changes = [...changedTimes(day, day.current), ...changesSincePosting(day, day.current)];
-  if (!changes.length)
+  if (!changes.length || (day.standsAsPosted && !withRuleChanges))
     return (
       <Banner
         tone="neutral"
@@ -51,17 +67,14 @@ export function PostedDay({ day }: { day: DayDetail }) {
       />
     );
   return (
-    <Card
-      title="Changed since posting"
-      subtitle="The posted payslip stays as it is. A correction made since then is adjusted on the payslip that follows it."
-    >
+    <Card {...(day.standsAsPosted ? RECOUNTED : CORRECTED)}>
       <Stack role="table" aria-label="As paid and now" gap={10}>
         <Line heading cells={['Figure', 'As paid', 'Now']} />
         {changes.map(({ label, paid, now }) => (
           <Line key={label} cells={[label, paid, now]} />
         ))}
       </Stack>
-      {day.postedByEarlierRules && (
+      {day.postedByEarlierRules && !day.standsAsPosted && (
         <Banner
           tone="neutral"
           message="Tapat counted time by earlier rules when this was posted. A difference that comes only from the new rules is paid only if HR adds an adjustment."

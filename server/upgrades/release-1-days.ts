@@ -2,35 +2,15 @@ import { type AttendanceFacts, withNeighbours } from '@/server/rules/attendance/
 import { nightsBetween, paidTimeOf } from '@/server/rules/attendance/paid-time';
 import { planDays } from '@/server/rules/attendance/plan';
 import { recordDay } from '@/server/rules/attendance/record-day';
+import { pairByNearestStart } from '@/server/rules/attendance/release-1-postings';
 import { shiftMovedBy, straightMinutesOf } from '@/server/rules/attendance/shift-owed';
 import type { AttendanceDay, DayPlan } from '@/server/rules/attendance/types';
-import { punchSequence } from '@/shared/attendance/punch-order';
-import { CLOSES_AFTER_END_MIN, type DayPunch, OPENS_BEFORE_START_MIN } from '@/shared/attendance/shift-day';
 import { intersect, leading, span, subtract, unite } from '@/shared/attendance/spans';
 import { type DateRange, isWithin } from '@/shared/calendar';
 import type { Minute } from '@/shared/company-time';
 
 // Days as releases 1.0 and 1.1 built them. The upgrade needs these once, to tell a correction that was still waiting to be
 // paid from a difference in the rules.
-
-function pairByNearestStart(plans: DayPlan[], accepted: DayPunch[]) {
-  const days = plans.map((plan) => ({ plan, punches: [...plan.added] }));
-  type Day = (typeof days)[number];
-  const firstInOf = ({ punches }: Day) => Math.min(...punches.filter(({ type }) => type === 'in').map(({ at }) => at));
-  function holds(day: Day, minute: Minute) {
-    const { restDay, start, end, closes } = day.plan;
-    const movedEnd = restDay && firstInOf(day) < Infinity ? firstInOf(day) + end - start : end;
-    return minute >= start - OPENS_BEFORE_START_MIN && minute <= Math.max(closes, movedEnd + CLOSES_AFTER_END_MIN);
-  }
-
-  for (const punch of punchSequence(accepted, [])) {
-    const open = days.filter((day) => holds(day, punch.at));
-    const distanceOf = ({ plan }: Day) => Math.abs((punch.type === 'in' ? plan.start : plan.end) - punch.at);
-    const begun = punch.type === 'out' ? open.findLast((day) => firstInOf(day) < punch.at) : undefined;
-    (begun ?? open.sort((a, b) => distanceOf(a) - distanceOf(b))[0])?.punches.push(punch);
-  }
-  return days.map(({ plan, punches }) => ({ plan, punches: punches.sort((a, b) => a.at - b.at) }));
-}
 
 function paidFromFirstInToLastOut(plan: DayPlan, firstIn: Minute, lastOut: Minute) {
   const { start, end, unpaidBreak } = shiftMovedBy(plan, plan.restDay ? firstIn - plan.start : 0);

@@ -67,6 +67,8 @@ export const timeRecord = measuredDay.extend({
   locked: z.boolean(),
   /** Only a locked day has this. */
   current: measuredDay.nullable(),
+  /** An earlier release posted it, and nobody has corrected it. Only the rules make `current` differ, and that is not paid. */
+  standsAsPosted: z.boolean(),
   employed: z.boolean(),
   /** By the shift's terms, or because HR docked the day. */
   gapsUnpaid: z.boolean(),

@@ -46,6 +46,13 @@ test('a corrected posted day shows what was paid beside what it is now, and a fe
   expect(screen.queryByText(/OT/)).toBeNull();
 });
 
+test('a day that only the new rules count differently is shown as it was paid', async () => {
+  const posted = new Map([[june(1), weekOf(['1 08:00 in', '1 12:00 out']).record(1)]]);
+  await openDay({ ...mondayOf(['1 08:00 in', '1 17:00 out'], posted), standsAsPosted: true });
+  await see(/This day is locked/);
+  expect(screen.queryByText(/Changed since posting|^8 h$/)).toBeNull();
+});
+
 test('punches of someone with no shift are listed, with why they don’t count', async () => {
   await openTimeRecords({ days: [], punchesWithoutShift: [{ type: 'in', at: '2026-06-01T08:00:00+08:00' }] });
   await see(/count once HR sets a shift.\s+Clock-in: Mon, 1 Jun.*8:00 AM/);

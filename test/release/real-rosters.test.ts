@@ -91,6 +91,17 @@ test('someone who was rehired gets their first employment back, with its final p
   ]);
 });
 
+test('a posted day stands as it was paid, unless it has been corrected', async () => {
+  async function correctedDaysOf(number) {
+    const { days } = await hr(timeRecordApi.ofEmployee, { id: idOf(number), period: '2026-06-01' });
+    return days.filter(({ standsAsPosted }) => !standsAsPosted).map(({ date }) => date);
+  }
+  for (const number of ['CALLED-IN', 'COMPRESSED', 'PART-TIME', 'ROTATING']) {
+    expect(await correctedDaysOf(number)).toEqual([]);
+    expect(await correctedDaysOf(`${number}-WAITING`)).toHaveLength(1);
+  }
+});
+
 test('the first payroll pays the corrections that were waiting, as 1.1.0 would have, and nothing else', async () => {
   expect(await adjustmentsOn('2026-07-01')).toEqual({
     'ROTATING-WAITING': 285_71,

@@ -79,7 +79,7 @@ export function AttendanceDayScreen({ route }: StaticScreenProps<{ employeeId: s
             <Grid columnWidth={340} gap={16}>
               <Stack gap={16}>
                 <DayFigures day={day} />
-                <PostedDay day={day} />
+                <PostedDay withRuleChanges day={day} />
               </Stack>
               <Stack gap={16}>
                 <Card

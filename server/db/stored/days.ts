@@ -42,6 +42,8 @@ const day = intervalDay.extend({
   paidOtMin: z.int(),
   exceptions: z.array(exception),
   reviews: z.array(z.strictObject({ exception, decision: z.enum(['reviewed', 'docked']) })),
+  /** Never written: it marks a day that was read from format 1. */
+  byRelease1: z.literal(true).optional(),
 });
 
 /** Format 1 kept only its length. It is put before the last out, and what can't have been there, before the shift. */
@@ -75,6 +77,7 @@ function withOneStretch(earlier: IntervalDay): z.output<typeof day> {
     gapMin: 0,
     paidOtMin: Math.min(earlier.otMin, earlier.approvedOtMin),
     reviews: [],
+    byRelease1: true,
   };
 }
 

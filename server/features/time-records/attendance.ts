@@ -55,6 +55,7 @@ export async function loadAttendance<Person extends ScheduledEmployee>(
 ) {
   return mapInTurns(await loadAttendanceFacts(db, people, range), (facts) => ({
     employee: facts.employee as Person,
+    facts,
     holidays: facts.holidays,
     days: computeAttendance(facts, range, now),
     punchesWithoutShift: punchesWithoutShift(facts, range),

@@ -7,6 +7,7 @@ import { findEmployee } from '@/server/features/employees/lookup';
 import { withNeighbours } from '@/server/rules/attendance/attendance';
 import { missedTimesOf } from '@/server/rules/attendance/loose-ends';
 import { formTimesOf, nudgesFor } from '@/server/rules/attendance/nudges';
+import { datesStandingAsPosted } from '@/server/rules/attendance/release-1-postings';
 import type { AttendanceDay, DayRecord } from '@/server/rules/attendance/types';
 import { employmentOn } from '@/server/rules/employment';
 import { coversDate, dayOffsetsOn } from '@/server/rules/requests/meaning';
@@ -70,10 +71,10 @@ export async function readDay({ db, clock }: Context, employeeId: string, date: 
       .orderBy(punches.at)
       .then((stored) => asNowRead(db, stored)),
   ]);
-  const { days } = attendance!;
+  const { days, facts } = attendance!;
   const day = dayOn(date, days);
   return {
-    ...presentDay(day, locked),
+    ...presentDay(day, locked, datesStandingAsPosted(facts, range, locked)),
     begun: now >= day.plan.opens,
     punches: nearby
       .filter((punch) => shiftDateOf(punch, days) === date)

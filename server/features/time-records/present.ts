@@ -27,12 +27,17 @@ const suspendedTimeOf = ({ plan, record: { suspension, hours, officeId } }: Atte
   suspension && hours ? intersect([hours], suspendedTimeAt(plan, officeId)) : [];
 
 /** The day as it now stands. A locked one is given as it was posted, with the present day beside it. */
-export function presentDay(day: AttendanceDay, locked?: Map<CalendarDate, DayRecord>) {
+export function presentDay(
+  day: AttendanceDay,
+  locked?: Map<CalendarDate, DayRecord>,
+  standingAsPosted?: Set<CalendarDate>,
+) {
   const posted = locked?.get(day.plan.date);
   return {
     ...presentRecord(posted ?? day.record),
     locked: posted !== undefined,
     current: posted ? presentRecord(day.record) : null,
+    standsAsPosted: standingAsPosted?.has(day.plan.date) ?? false,
     employed: day.plan.employed,
     gapsUnpaid: hasUnpaidGaps(day.plan),
     suspended: suspendedTimeOf(day).map(intervalOf),

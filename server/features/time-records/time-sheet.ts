@@ -5,6 +5,7 @@ import { punches } from '@/server/db/schema/punches';
 import { requests } from '@/server/db/schema/requests';
 import { findHistory, type History } from '@/server/features/employees/history';
 import { findEmployee } from '@/server/features/employees/lookup';
+import { datesStandingAsPosted } from '@/server/rules/attendance/release-1-postings';
 import { entriesOf, termOn } from '@/server/rules/employee-terms';
 import { type Context, today } from '@/server/services/context';
 import type { SheetSpan } from '@/shared/api/time-records';
@@ -67,10 +68,11 @@ export async function readTimeSheet(
   ]);
   // A month can begin before the first cutoff, and those days were never recorded here.
   const days = attendance!.days.filter(({ plan }) => by === 'cutoff' || plan.date >= earliest);
+  const standingAsPosted = datesStandingAsPosted(attendance!.facts, range, locked);
   return {
     ...range,
     started,
-    days: days.map((day) => presentDay(day, locked)),
+    days: days.map((day) => presentDay(day, locked, standingAsPosted)),
     punchesWithoutShift: attendance!.punchesWithoutShift.map(presentPunch),
   };
 }
