@@ -2,6 +2,7 @@ import type { Option } from '@/components/ui/chips';
 import { Select } from '@/components/ui/option-list';
 import { RecordPicker, type RecordPickerProps } from '@/components/ui/record-picker';
 import { useApi } from '@/hooks/use-api';
+import { useEmployers } from '@/hooks/use-employers';
 import { useScreenParams } from '@/hooks/use-screen-params';
 import { officeApi } from '@/shared/api/offices';
 import { workforceApi } from '@/shared/api/workforce';
@@ -47,4 +48,11 @@ export function DepartmentFilter() {
   const departments = useApi(workforceApi.departments, {}).data ?? [];
   const options = departments.map((name) => ({ value: name, label: name }));
   return <OptionFilter name="department" label="Department" placeholder="All departments" options={options} />;
+}
+
+export function EmployerFilter() {
+  const { several, allOptions } = useEmployers();
+  return (
+    several && <OptionFilter name="employerId" label="Employer" placeholder="All employers" options={allOptions} />
+  );
 }

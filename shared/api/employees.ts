@@ -181,6 +181,8 @@ export type Need = keyof typeof NEEDS;
 export const NEEDED_FOR_PAY: Need[] = ['pay_group', 'rate', 'shift'];
 
 export const employeeFilters = z.object({
+  /** Of the latest employment to have begun, or else the first. */
+  employerId: id.optional(),
   officeId: id.optional(),
   payGroupId: id.optional(),
   department: text(60).optional(),

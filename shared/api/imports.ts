@@ -46,6 +46,8 @@ export const importChoices = z.object({
     .refine((orders) => Object.keys(orders).length <= IMPORT_LIMITS.columns)
     .meta({ maxProperties: IMPORT_LIMITS.columns })
     .default({}),
+  /** Whose opening balances they are. */
+  employerId: optional(id),
   officeId: optional(id),
   shiftId: optional(id),
   payGroupId: optional(id),

@@ -40,7 +40,7 @@ export const openingBalanceFields = z.object({
 });
 export type OpeningBalance = z.output<typeof openingBalanceFields>;
 
-/** If left out, their first employer of that year. */
+/** Needed for someone who had more than one employer in the year. */
 const ofEmployer = { employerId: id.optional() };
 
 const path = '/admin/employees/:employeeId/opening-balances';

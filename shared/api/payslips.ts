@@ -4,6 +4,7 @@ import { listQuery, pageOf } from '@/shared/contract/records';
 import { nothing, route } from '@/shared/contract/route';
 import type { Label } from '@/shared/pay-wording/labels';
 import type { Step } from '@/shared/pay-wording/steps';
+import { employerName } from './employers';
 import { REQUEST_TYPES } from './requests';
 import { formTimes } from './time-records';
 
@@ -196,6 +197,7 @@ const summary = payslipTotals.extend({
 });
 const payslip = summary.extend({
   ...evidence.shape,
+  employerName,
   lines: z.array(wordedLine),
   yearToDate,
   loans: z.array(loanBalance),

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import type { z } from 'zod';
-import { DepartmentFilter, OfficeFilter, OptionFilter, RecordFilter } from '@/app/admin/list-filters';
+import { DepartmentFilter, EmployerFilter, OfficeFilter, OptionFilter, RecordFilter } from '@/app/admin/list-filters';
 import { Button } from '@/components/ui/button';
 import { optionsOf } from '@/components/ui/chips';
 import { Row } from '@/components/ui/layout';
@@ -28,6 +28,7 @@ export function EmployeeFilterBar({ filters }: { filters: Filters }) {
       {shown && (
         <Row wrap gap={8} style={{ width: '100%' }}>
           <OptionFilter name="needs" label="Needs" placeholder="Complete or not" options={optionsOf(NEEDS)} />
+          <EmployerFilter />
           <OfficeFilter />
           <RecordFilter name="payGroupId" label="Pay group" placeholder="All pay groups" api={payGroupApi} />
           <DepartmentFilter />

@@ -9,6 +9,7 @@ import { RecordPicker, type RecordPickerProps } from '@/components/ui/record-pic
 import { QueryView } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { useApi } from '@/hooks/use-api';
+import { useEmployers } from '@/hooks/use-employers';
 import { EARNING_KINDS } from '@/shared/api/earnings';
 import { RATE_KINDS } from '@/shared/api/employees';
 import { DATE_ORDERS, type DateQuestion, type ImportKind, type ImportPreview } from '@/shared/api/imports';
@@ -44,6 +45,7 @@ function PeriodChoice({ file: { choices, choose } }: { file: ImportFile }) {
 /** What each kind of file can't say for itself. */
 export function ChoiceFields({ file, layout }: { file: ImportFile; layout: ImportPreview['layout'] }) {
   const { kind, choices, choose } = file;
+  const employers = useEmployers();
   const record = (name: 'officeId' | 'shiftId' | 'payGroupId', label: string, api: RecordPickerProps['api']) => (
     <Labelled key={name} label={label}>
       <RecordPicker
@@ -86,6 +88,18 @@ export function ChoiceFields({ file, layout }: { file: ImportFile; layout: Impor
       option('earningKind', 'Kind of pay', EARNING_KINDS),
       date('date', 'Date earned', 'The cutoff that holds this date pays it.'),
     ],
+    balances: employers.several
+      ? [
+          <Labelled key="employer" label="Employer" hint="Choose one if anyone in the file changed employer that year.">
+            <Select<string | null>
+              label="Employer"
+              options={[{ value: null, label: 'Each person’s own' }, ...employers.allOptions]}
+              value={choices.employerId}
+              onChange={(employerId) => choose({ employerId })}
+            />
+          </Labelled>,
+        ]
+      : undefined,
     register: [<PeriodChoice key="period" file={file} />],
   };
 

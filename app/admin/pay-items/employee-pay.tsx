@@ -8,11 +8,13 @@ import { ListRow } from '@/components/ui/rows';
 import { QueryView, type Readable } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { useApi } from '@/hooks/use-api';
+import { useEmployers } from '@/hooks/use-employers';
 import { adjustmentApi } from '@/shared/api/adjustments';
 import { deductionApi } from '@/shared/api/deductions';
 import { earningApi } from '@/shared/api/earnings';
 import { openingBalanceApi } from '@/shared/api/opening-balances';
 import type { Page } from '@/shared/contract/records';
+import { withEmployer } from '@/shared/employer-wording';
 import { countOf } from '@/shared/format';
 import { formatPeso } from '@/shared/money';
 import { useOpenAdjustment } from './adjustments';
@@ -63,6 +65,7 @@ export function EmployeePay({ employeeId }: { employeeId: string }) {
   const earnings = useApi(earningApi.list, latest);
   const deductions = useApi(deductionApi.list, latest);
   const adjustments = useApi(adjustmentApi.list, latest);
+  const employers = useEmployers();
   const openings = useApi(openingBalanceApi.list, { employeeId });
   return (
     <>
@@ -113,10 +116,15 @@ export function EmployeePay({ employeeId }: { employeeId: string }) {
               noun="opening balances"
               query={openings}
               onAdd={() => navigate('OpeningBalance', { employeeId })}
-              rowOf={({ year, periods, previousEmployer }) => ({
-                title: String(year),
+              rowOf={({ year, employerId, periods, previousEmployer }) => ({
+                title: withEmployer(String(year), employers.nameOf(employerId)),
                 detail: `${countOf(periods, 'payday')} before Tapat${previousEmployer ? ', and a previous employer' : ''}`,
-                onPress: () => navigate('OpeningBalance', { employeeId, year: String(year) }),
+                onPress: () =>
+                  navigate('OpeningBalance', {
+                    employeeId,
+                    year: String(year),
+                    ...(employers.several && { employerId }),
+                  }),
               })}
             />
           </>

@@ -2,23 +2,25 @@ import { type StaticScreenProps, useNavigation } from '@react-navigation/native'
 import { type Control, useWatch } from 'react-hook-form';
 import { FormScreen } from '@/components/form/form-screen';
 import { FreshRead } from '@/components/form/fresh-read';
-import { CheckField } from '@/components/form/picked-fields';
+import { CheckField, SelectField } from '@/components/form/picked-fields';
 import { MoneyField, NumberField, TextField } from '@/components/form/typed-fields';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Grid } from '@/components/ui/layout';
 import { useRecordNames } from '@/components/ui/record-picker';
-import { useAction } from '@/hooks/use-api';
+import { useAction, useApi } from '@/hooks/use-api';
 import { useApiForm } from '@/hooks/use-api-form';
+import { useEmployers } from '@/hooks/use-employers';
 import { useToday } from '@/hooks/use-time-clock';
 import { call } from '@/lib/api';
 import { showDone } from '@/lib/notices';
 import { employeeApi } from '@/shared/api/employees';
+import { employmentApi } from '@/shared/api/employments';
 import { type OpeningBalance, openingBalanceApi, openingBalanceFields } from '@/shared/api/opening-balances';
 import { yearOf } from '@/shared/calendar';
 import { codesOf } from '@/shared/collections';
 import { invalid } from '@/shared/contract/api-error';
-import type { Sent } from '@/shared/contract/route';
+import type { Received, Sent } from '@/shared/contract/route';
 import { EXEMPT_ITEMS, TAX_ITEMS, TAXABLE_ITEMS } from '@/shared/tax-items';
 
 type FormControl = Control<Sent<typeof openingBalanceApi.set>>;
@@ -76,31 +78,46 @@ function PreviousEmployer({
   );
 }
 
-function Editor({ employeeId, stored, years }: { employeeId: string; stored?: OpeningBalance; years: number[] }) {
+type Stored = Received<typeof openingBalanceApi.list>[number];
+
+/** Those that a person has worked for, where the company has several. */
+function useEmployersOf(id: string) {
+  const { several, allOptions } = useEmployers();
+  const employments = useApi(employmentApi.timeline, { id }, { enabled: several }).data?.employments ?? [];
+  return allOptions.filter(({ value }) => several && employments.some(({ employerId }) => employerId === value));
+}
+
+function Editor({ employeeId, stored, all }: { employeeId: string; stored?: Stored; all: Stored[] }) {
   const { goBack } = useNavigation();
   const name = useRecordNames(employeeApi, [employeeId]);
   const today = useToday();
+  const employers = useEmployersOf(employeeId).filter(({ value }) => !stored || value === stored.employerId);
   const form = useApiForm(
     openingBalanceApi.set.input,
     async (values) => {
-      if (!stored && years.includes(values.year))
-        throw invalid({ year: 'This year already has opening balances. Edit those.' });
+      const isSame = ({ year, employerId }: Stored) =>
+        year === values.year && (employers.length < 2 || employerId === values.employerId);
+      if (employers.length > 1 && !values.employerId) throw invalid({ employerId: 'Choose the employer.' });
+      if (!stored && all.some(isSame)) throw invalid({ year: 'This year already has opening balances. Edit those.' });
       await call(openingBalanceApi.set, values);
       showDone('Saved');
       goBack();
     },
-    stored ?? { employeeId, year: yearOf(today) },
+    stored ?? { employeeId, employerId: undefined, year: yearOf(today) },
   );
-  const remove = useAction((year: number) => call(openingBalanceApi.remove, { employeeId, year }), {
-    confirm: {
-      title: 'Delete these balances?',
-      message: 'Later payslips will leave them out of tax and the 13th month.',
-      action: 'Delete',
-      destructive: true,
+  const remove = useAction(
+    ({ year, employerId }: Stored) => call(openingBalanceApi.remove, { employeeId, year, employerId }),
+    {
+      confirm: {
+        title: 'Delete these balances?',
+        message: 'Later payslips will leave them out of tax and the 13th month.',
+        action: 'Delete',
+        destructive: true,
+      },
+      done: 'Deleted',
+      onDone: goBack,
     },
-    done: 'Deleted',
-    onDone: goBack,
-  });
+  );
   const { control } = form;
   return (
     <FormScreen
@@ -109,11 +126,14 @@ function Editor({ employeeId, stored, years }: { employeeId: string; stored?: Op
       title={stored ? `Opening balances, ${stored.year}` : 'Opening balances'}
       subtitle="What was paid in the year outside Tapat. The next payslip takes it in."
       otherActions={
-        stored && <Button kind="danger" label="Delete" busy={remove.busy} onPress={() => remove.run(stored.year)} />
+        stored && <Button kind="danger" label="Delete" busy={remove.busy} onPress={() => remove.run(stored)} />
       }
     >
-      <Card title="With this company">
+      <Card title={`With ${employers.length === 1 ? employers[0]!.label : 'this company'}`}>
         <Grid columnWidth={280}>
+          {employers.length > 1 && (
+            <SelectField control={control} name="employerId" label="Employer" options={employers} />
+          )}
           {!stored && <NumberField control={control} name="year" label="Year" />}
           <NumberField control={control} name="periods" label="Paydays so far" />
           <MoneyField
@@ -150,8 +170,10 @@ function Editor({ employeeId, stored, years }: { employeeId: string; stored?: Op
   );
 }
 
-export function OpeningBalanceScreen({ route }: StaticScreenProps<{ employeeId: string; year?: string }>) {
-  const { employeeId, year } = route.params;
+export function OpeningBalanceScreen({
+  route,
+}: StaticScreenProps<{ employeeId: string; year?: string; employerId?: string }>) {
+  const { employeeId, year, employerId } = route.params;
   return (
     <FreshRead
       route={openingBalanceApi.list}
@@ -161,8 +183,10 @@ export function OpeningBalanceScreen({ route }: StaticScreenProps<{ employeeId: 
       {(balances) => (
         <Editor
           employeeId={employeeId}
-          stored={balances.find((each) => String(each.year) === year)}
-          years={balances.map((each) => each.year)}
+          stored={balances.find(
+            (each) => String(each.year) === year && (!employerId || each.employerId === employerId),
+          )}
+          all={balances}
         />
       )}
     </FreshRead>

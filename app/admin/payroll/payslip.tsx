@@ -12,6 +12,7 @@ import { call } from '@/lib/api';
 import { saveDownload } from '@/lib/download';
 import { type Payslip, payslipApi } from '@/shared/api/payslips';
 import { reportApi } from '@/shared/api/reports';
+import { withEmployer } from '@/shared/employer-wording';
 import { formatRange } from '@/shared/format';
 import { formatPeso, totalOf } from '@/shared/money';
 import { RecomputeButton } from './recompute-button';
@@ -69,7 +70,7 @@ export function AdminPayslipScreen({ route }: StaticScreenProps<{ id: string }>)
       back
       eyebrow="Payslip"
       title={data?.employeeName ?? 'Payslip'}
-      subtitle={data && formatRange(data)}
+      subtitle={data && withEmployer(formatRange(data), data.employerName)}
       actions={
         data &&
         (data.posted ? (

@@ -20,6 +20,7 @@ export function PayslipScreen({ route }: StaticScreenProps<{ id: string }>) {
       back
       eyebrow="Payslip"
       title={query.data ? formatRange(query.data) : 'Payslip'}
+      subtitle={query.data?.employerName ?? undefined}
       footer={query.data && <DownloadButton label="Download PDF" save={save} />}
     >
       <QueryView query={query}>

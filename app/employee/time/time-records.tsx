@@ -1,5 +1,4 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
-import { DownloadButton } from '@/components/download-button';
 import { CutoffSummary } from '@/components/time/cutoff-summary';
 import { CutoffSwitcher } from '@/components/time/cutoff-switcher';
 import { DayCard } from '@/components/time/day-card';
@@ -10,10 +9,9 @@ import { SwipePager } from '@/components/ui/gestures';
 import { Row } from '@/components/ui/layout';
 import { ListScreen } from '@/components/ui/list-screen';
 import { useApi } from '@/hooks/use-api';
-import { saveDownload } from '@/lib/download';
-import { reportApi } from '@/shared/api/reports';
 import { SHEET_SPANS, type SheetSpan, timeRecordApi } from '@/shared/api/time-records';
 import type { CalendarDate } from '@/shared/calendar';
+import { RecordDownloads } from './record-downloads';
 
 type Shown = {
   period?: CalendarDate;
@@ -47,12 +45,7 @@ export function TimeRecordsScreen({ route }: StaticScreenProps<Shown | undefined
               chosen={by}
               onPress={(span) => show({ by: span })}
             />
-            <DownloadButton
-              label="Download PDF"
-              save={() =>
-                saveDownload(reportApi.downloadMine, { report: 'time_records', start: sheet.start, end: sheet.end })
-              }
-            />
+            <RecordDownloads start={sheet.start} end={sheet.end} />
           </Row>
         )}
         {sheet && <CutoffSwitcher noun={by} sheet={sheet} onChange={(date) => show({ period: date })} />}

@@ -24,8 +24,8 @@ export async function lockChosenPeople(context: Context, chosen: ChosenPeople) {
     );
   const employed = await loadEmployments(context.db, idsOf(people));
   return people.map((person) => {
-    const { hiredOn, separatedOn } = employmentOn(employed.get(person.id)!, today(context));
-    return { ...person, hiredOn, separatedOn };
+    const { employerId, hiredOn, separatedOn } = employmentOn(employed.get(person.id)!, today(context));
+    return { ...person, employerId, hiredOn, separatedOn };
   });
 }
 export type ChosenPerson = Awaited<ReturnType<typeof lockChosenPeople>>[number];

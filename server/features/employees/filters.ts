@@ -9,7 +9,7 @@ import {
   employeeSchedules,
   employeeSearchColumns,
 } from '@/server/db/schema/employees';
-import { hasTermOn, isActiveOn } from '@/server/db/schema/employments';
+import { employments, hasTermOn, isActiveOn } from '@/server/db/schema/employments';
 import { facePolicies } from '@/server/db/schema/face-checks';
 import { type Context, today } from '@/server/services/context';
 import { type Need, NEEDS } from '@/shared/api/employees';
@@ -86,6 +86,11 @@ export async function countNeeds(context: Context, among?: SQL) {
   return { staff: totals!.staff, needs: { ...totals!.needs, ...Object.fromEntries(lacking) } as Record<Need, number> };
 }
 
+/** The employer of the employment that `employmentOwning` gives for a date. */
+const worksFor = (employerId: string, date: CalendarDate) =>
+  sql`${employerId} = (select own.employer_id from ${employments} own where own.employee_id = ${employees.id}
+    order by own.hired_on > ${date}, abs(datediff(own.hired_on, ${date})) limit 1)`;
+
 export const employeesMatching = (filters: Omit<ChosenPeople, 'count'>, context: Context) => [
   matching(filters.search, [...employeeSearchColumns, employees.email, employees.department, employees.position]),
   equalsIfGiven(employees.payGroupId, filters.payGroupId),
@@ -93,6 +98,7 @@ export const employeesMatching = (filters: Omit<ChosenPeople, 'count'>, context:
   equalsIfGiven(employees.employmentStatus, filters.employmentStatus),
   equalsIfGiven(employees.faceEnrolled, filters.faceEnrolled),
   filters.officeId ? has(employeeOffices.employeeId, eq(employeeOffices.officeId, filters.officeId)) : undefined,
+  filters.employerId ? worksFor(filters.employerId, today(context)) : undefined,
   filters.needs && withoutIndex(and(isStaff(context), needsOn(today(context))[filters.needs])),
   filters.only && inArray(employees.id, filters.only),
   filters.except && notInArray(employees.id, filters.except),

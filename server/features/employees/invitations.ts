@@ -1,12 +1,12 @@
 import { inArray } from 'drizzle-orm';
 import { employees } from '@/server/db/schema/employees';
-import { readCompany } from '@/server/features/company/settings';
+import { loadEmployers } from '@/server/features/company/employers';
 import { handle } from '@/server/http/handler';
 import { today } from '@/server/services/context';
 import { enqueueAll } from '@/server/services/jobs/queue';
 import { mailJob } from '@/server/services/mail-outbox';
 import { workforceApi } from '@/shared/api/workforce';
-import { idsOf } from '@/shared/collections';
+import { byId, idsOf } from '@/shared/collections';
 import { aboutAll, lockChosenPeople } from './chosen-people';
 import { hasLeft } from './lookup';
 
@@ -16,16 +16,17 @@ export const invitationHandler = handle(workforceApi.invite, async (context) => 
   const invited = chosen.flatMap(({ email, ...person }) =>
     email && !hasLeft(person, today(context)) ? { ...person, email } : [],
   );
-  const employer = (await readCompany(db)).name ?? 'Your employer';
+  const employers = byId(await loadEmployers(db));
+  const nameOfEmployer = (id: string) => employers.get(id)?.name ?? 'Your employer';
   await enqueueAll(
     context,
     mailJob,
-    invited.map(({ email, firstName }) => ({
+    invited.map(({ email, firstName, employerId }) => ({
       to: email,
-      subject: `${employer} invites you to Tapat`,
+      subject: `${nameOfEmployer(employerId)} invites you to Tapat`,
       text: [
         `Hello ${firstName},`,
-        `${employer} uses Tapat for clocking in, leave and payslips.`,
+        `${nameOfEmployer(employerId)} uses Tapat for clocking in, leave and payslips.`,
         `Open ${settings.PUBLIC_URL ?? 'the Tapat app'} on your phone and sign in as ${email}. You get a one-time code by e-mail, so there is no password.`,
       ].join('\n\n'),
     })),

@@ -5,11 +5,7 @@ import { loadEmployments } from '@/server/features/employees/history';
 import { saveDeductions } from '@/server/features/pay-items/deduction-terms';
 import { saveEarnings } from '@/server/features/pay-items/earnings';
 import { employeeIdsOf } from '@/server/features/pay-items/employee-ids';
-import {
-  firstEmployerIn,
-  loadOpeningBalances,
-  saveOpeningBalances,
-} from '@/server/features/pay-items/opening-balances';
+import { loadOpeningBalances, onlyEmployerIn, saveOpeningBalances } from '@/server/features/pay-items/opening-balances';
 import { BALANCE_FIELDS, mergeBalance } from '@/server/rules/imports/balances';
 import { Unreadable } from '@/server/rules/imports/cells';
 import { EARNING_FIELDS, LOAN_FIELDS, readLoanKind } from '@/server/rules/imports/pay-item-fields';
@@ -123,18 +119,31 @@ export const planEarnings: Importer = async ({ db }, source) => {
 
 export const planBalances: Importer = async (context, source) => {
   const { rows, layout, refuse, subjectOf } = await readPeopleSheet(context.db, source, BALANCE_FIELDS);
-  const keyOf = ({ employeeId, year }: { employeeId: string; year: number }) => `${employeeId} ${year}`;
-  const dated = rows.map((row) => ({ ...row, year: row.values.year ?? yearOf(today(context)) }));
+  const keyOf = ({ employeeId, employerId, year }: { employeeId: string; employerId: string; year: number }) =>
+    `${employeeId} ${employerId} ${year}`;
   const employed = await loadEmployments(context.db, employeeIdsOf(rows));
-  const employerOf = ({ employeeId, year }: OpeningBalance) => firstEmployerIn(year, employed.get(employeeId)!);
+  const dated = await mapInTurns(rows, (row) => {
+    const year = row.values.year ?? yearOf(today(context));
+    const employments = employed.get(row.employeeId)!;
+    const employerId = source.choices.employerId ?? onlyEmployerIn(year, employments);
+    if (!employerId)
+      return void refuse(
+        row.row,
+        'employeeNo',
+        `${subjectOf(row)} had more than one employer in ${year}. Choose above whose balances these are.`,
+      );
+    if (!employments.some((employment) => employment.employerId === employerId))
+      return void refuse(row.row, 'employeeNo', `${subjectOf(row)} has never worked for the employer chosen above.`);
+    return { ...row, year, employerId };
+  });
   const stored = new Map<string, OpeningBalance>();
   for (const { employerId, ...balance } of await loadOpeningBalances(context.db, employeeIdsOf(rows)))
-    if (employerId === employerOf(balance)) stored.set(keyOf(balance), balance);
+    stored.set(keyOf({ ...balance, employerId }), balance);
   refuseRepeats(dated, 'employeeNo', keyOf, refuse);
   const merged = await mapInTurns(dated, (row) => {
     const before = stored.get(keyOf(row));
     const after = mergeBalance(row, before ?? row, refuse);
-    return after && { subject: subjectOf(row), employeeId: row.employeeId, before, after };
+    return after && { subject: subjectOf(row), employeeId: row.employeeId, employerId: row.employerId, before, after };
   });
   const changed = merged.filter(({ before, after }) => !isDeepStrictEqual(before, after));
   const replaced = changed.filter(({ before }) => before);
@@ -152,7 +161,7 @@ export const planBalances: Importer = async (context, source) => {
     async save() {
       await saveOpeningBalances(
         context.db,
-        changed.map(({ after }) => ({ ...after, employerId: employerOf(after) })),
+        changed.map(({ after, employerId }) => ({ ...after, employerId })),
       );
       return replaced;
     },

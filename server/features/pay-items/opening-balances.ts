@@ -5,7 +5,7 @@ import { openingBalances } from '@/server/db/schema/pay-items';
 import { loadEmployments } from '@/server/features/employees/history';
 import { about, findEmployee } from '@/server/features/employees/lookup';
 import { handle } from '@/server/http/handler';
-import { type Employment, employmentOn } from '@/server/rules/employment';
+import { type Employment, employmentOn, isEmployedIn } from '@/server/rules/employment';
 import { type OpeningBalance, openingBalanceApi } from '@/shared/api/opening-balances';
 import { wholeYear } from '@/shared/calendar';
 import { invalid } from '@/shared/contract/api-error';
@@ -36,15 +36,20 @@ export const saveOpeningBalances = (db: Db, balances: EmployersBalance[]) =>
     { overwrite: [openingBalances.balance] },
   );
 
-/** Whose opening balances they are unless HR says otherwise. */
-export const firstEmployerIn = (year: number, employments: (Employment & { employerId: string })[]) =>
-  employmentOn(employments, wholeYear(year).start).employerId;
+/** Whose a person's opening balances are if HR doesn't say. Undefined for someone with several employers in the year. */
+export function onlyEmployerIn(year: number, employments: (Employment & { employerId: string })[]) {
+  const dates = wholeYear(year);
+  const { employerId } = employmentOn(employments, dates.start);
+  const hasAnother = employments.some((other) => other.employerId !== employerId && isEmployedIn(dates, other));
+  return hasAnother ? undefined : employerId;
+}
 
 async function findBalance(db: Db, key: Pick<OpeningBalance, 'employeeId' | 'year'> & { employerId?: string }) {
   const { employeeId, year } = key;
   const employee = await findEmployee(db, employeeId);
   const employments = (await loadEmployments(db, [employeeId])).get(employeeId)!;
-  const { employerId = firstEmployerIn(year, employments) } = key;
+  const { employerId = onlyEmployerIn(year, employments) } = key;
+  if (!employerId) throw invalid({ employerId: `They had more than one employer in ${year}. Choose one.` });
   const which = and(
     eq(openingBalances.employeeId, employeeId),
     eq(openingBalances.year, year),

@@ -4,6 +4,7 @@ import { equalsIfGiven, ordered } from '@/server/db/paging';
 import { employeeName, employees } from '@/server/db/schema/employees';
 import { payPeriods } from '@/server/db/schema/pay-groups';
 import { payslipDetails, payslips } from '@/server/db/schema/payslips';
+import { loadEmployerNames } from '@/server/features/company/employers';
 import { ofEmployeeMatching } from '@/server/features/employees/lookup';
 import { type Actor, handle } from '@/server/http/handler';
 import { employerCostsOf } from '@/server/rules/pay/contributions';
@@ -91,9 +92,11 @@ async function readPayslip(db: Db, id: string, scope?: SQL) {
     .innerJoin(payPeriods, eq(payPeriods.id, summary.payPeriodId))
     .where(eq(payslipDetails.payslipId, id));
   if (!details) throw notFound('payslip');
+  const nameOfEmployer = await loadEmployerNames(db);
   return {
     ...summary,
     ...details,
+    employerName: nameOfEmployer(summary.employerId),
     lines: wordLines(details.lines),
     loans: namedAsTheirLines(details.loans, details.lines),
     sinceLast: await sinceLastPayslip(db, { ...summary, lines: details.lines }),

@@ -4,9 +4,12 @@ import { readPage } from '@/server/db/paging';
 import { employeeName, employees } from '@/server/db/schema/employees';
 import { lastDayEmployed } from '@/server/db/schema/employments';
 import { deletionRequests } from '@/server/db/schema/privacy';
+import { findEmployer } from '@/server/features/company/employers';
 import { readCompany } from '@/server/features/company/settings';
+import { findHistory } from '@/server/features/employees/history';
 import { about, findEmployee, hasLeft, ofEmployeeMatching } from '@/server/features/employees/lookup';
 import { handle, type RequestContext } from '@/server/http/handler';
+import { employmentOn } from '@/server/rules/employment';
 import { atomically, type Context, today } from '@/server/services/context';
 import { sendMail } from '@/server/services/mail-outbox';
 import { notify } from '@/server/services/messages';
@@ -71,10 +74,12 @@ async function tell(context: Context, { id, email }: { id: string; email: string
 }
 
 export const deletionHandlers = [
-  handle(privacyApi.notice, async ({ db, actor }) => ({
-    company: await readCompany(db),
-    request: await latestOf(db, actor.employeeId),
-  })),
+  handle(privacyApi.notice, async (context) => {
+    const { db, actor } = context;
+    const { employments } = await findHistory(db, actor.employeeId);
+    const employer = await findEmployer(db, employmentOn(employments, today(context)).employerId);
+    return { company: { ...(await readCompany(db)), ...employer }, request: await latestOf(db, actor.employeeId) };
+  }),
 
   handle(privacyApi.askForDeletion, (context) => ask(context, context.actor.employeeId, context.input.reason)),
 

@@ -1,5 +1,6 @@
 import type { ComparedPerson } from '@/shared/api/imports';
 import { LINE_SECTIONS, type LineCode, type PayslipLine, type PayslipSection } from '@/shared/api/payslips';
+import { groupBy } from '@/shared/collections';
 import { centavos } from '@/shared/contract/fields';
 import { type Centavos, sumOf } from '@/shared/money';
 import { amountField, required } from './fields';
@@ -98,6 +99,15 @@ function amountOn(payslip: ComparedPayslip, name: Line) {
   );
 }
 
+/** A register has a row for each person, and someone with two employments in a period has two payslips. */
+const oneForEachPerson = (payslips: ComparedPayslip[]) =>
+  [...groupBy(payslips, ({ employeeNo }) => employeeNo).values()].map((own) => ({
+    ...own[0]!,
+    gross: sumOf(own, ({ gross }) => gross),
+    net: sumOf(own, ({ net }) => net),
+    lines: own.flatMap(({ lines }) => lines),
+  }));
+
 /** Everyone in either, largest difference in net pay first. Only the lines that the register has are compared. */
 export function compareRegister(
   rows: RegisterRow[],
@@ -129,13 +139,13 @@ export function compareRegister(
     return { employeeNo, employeeName, payslipId: payslip?.id ?? null, verdict, lines };
   }
 
-  const { find } = indexByNumber(payslips);
+  const people = oneForEachPerson(payslips);
+  const { find } = indexByNumber(people);
   const listed = rows.map((row) => compare(row, find(row.values.employeeNo)));
   const matched = new Set(listed.map(({ payslipId }) => payslipId));
   const weight = ({ verdict, lines }: ComparedPerson) =>
     verdict === 'same' ? -1 : Math.abs(lines.at(-1)!.tapat - lines.at(-1)!.old);
-  return [
-    ...listed,
-    ...payslips.filter(({ id }) => !matched.has(id)).map((payslip) => compare(undefined, payslip)),
-  ].sort((a, b) => weight(b) - weight(a));
+  return [...listed, ...people.filter(({ id }) => !matched.has(id)).map((payslip) => compare(undefined, payslip))].sort(
+    (a, b) => weight(b) - weight(a),
+  );
 }
