@@ -12,6 +12,8 @@ interface Props<Values extends FieldValues> {
   form: ApiForm<Values>;
   submitLabel: string;
   submitKind?: ButtonProps['kind'];
+  /** Buttons beside the submit button. */
+  otherActions?: ReactNode;
   onClose: () => void;
   children: ReactNode;
 }
@@ -22,6 +24,7 @@ export function FormDialog<Values extends FieldValues>({
   form,
   submitLabel,
   submitKind,
+  otherActions,
   onClose,
   children,
 }: Props<Values>) {
@@ -31,7 +34,12 @@ export function FormDialog<Values extends FieldValues>({
     <Dialog
       title={title}
       onClose={close}
-      actions={<Button kind={submitKind} label={submitLabel} busy={busy} onPress={form.submit} />}
+      actions={
+        <>
+          {otherActions}
+          <Button kind={submitKind} label={submitLabel} busy={busy} onPress={form.submit} />
+        </>
+      }
     >
       <SubmitContext value={busy ? undefined : form.submit}>{children}</SubmitContext>
       <FormFailure brief form={form} />

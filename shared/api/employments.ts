@@ -43,7 +43,7 @@ export const TERMS: Record<Term, string> = {
   minimumWage: 'Minimum-wage status',
 };
 
-const TIMELINE_EVENTS = {
+export const TIMELINE_EVENTS = {
   hired: 'Hired',
   rehired: 'Rehired',
   transferred: 'Transferred',
@@ -66,16 +66,18 @@ const employment = z.object({
   carriesLeave: z.boolean(),
   carriesLoans: z.boolean(),
   serviceFrom: calendarDate,
+  paidFrom: calendarDate.nullable(),
   paidThrough: calendarDate.nullable(),
   finalPayPosted: z.boolean(),
 });
+export type Employment = z.output<typeof employment>;
 
 const timelineEvent = z.object({
   date: calendarDate,
   kind: oneOf(TIMELINE_EVENTS),
   employmentId: id,
   /** A term's value, a rate's centavos, a schedule's shift, or the reason for leaving. */
-  value: termValue,
+  value: termValue.unwrap(),
   /** Of the pay group, office or shift that the value points at. */
   name: z.string().optional(),
   reason: z.string().nullish(),

@@ -4,11 +4,11 @@ import { Columns } from '@/components/ui/columns';
 import { useApi } from '@/hooks/use-api';
 import { NEEDED_FOR_PAY, NEEDS } from '@/shared/api/employees';
 import { workforceApi } from '@/shared/api/workforce';
-import { RatesCard, SchedulesCard } from './dated-terms';
 import { DevicesCard } from './devices-card';
 import { EnrolmentCard } from './enrolment-card';
 import { type EmployeeProps, EmploymentCard, PayDetailsCard } from './fact-cards';
 import { StandingCard } from './standing-card';
+import { TimelineCard } from './timeline/timeline-card';
 
 export function EmployeeOverview({ employee }: EmployeeProps) {
   const { id, archived, separatedOn, payGroupId } = employee;
@@ -33,8 +33,7 @@ export function EmployeeOverview({ employee }: EmployeeProps) {
         first={
           <>
             <EmploymentCard employee={employee} />
-            <RatesCard id={id} />
-            <SchedulesCard id={id} />
+            <TimelineCard id={id} />
             <PayDetailsCard employee={employee} />
           </>
         }

@@ -45,6 +45,7 @@ export async function readTimeline(db: Db, id: string) {
     employments: employments.map((employment) => ({
       ...employment,
       serviceFrom: serviceStartOf(employments, employment),
+      paidFrom: employment.position?.paidFrom ?? null,
       paidThrough: employment.position?.paidThrough ?? null,
       finalPayPosted: isSettled(employment),
     })),

@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import type { FieldProps } from '@/components/form/field';
+import { ChipsField, RecordField } from '@/components/form/picked-fields';
+import { NumberField, TextField } from '@/components/form/typed-fields';
+import { type Option, optionsOf } from '@/components/ui/chips';
+import type { RecordPickerProps } from '@/components/ui/record-picker';
+import { MINIMUM_WAGE_OVERRULINGS, type Term, type termApi, type TimelineEvent } from '@/shared/api/employments';
+import { officeApi } from '@/shared/api/offices';
+import { payGroupApi } from '@/shared/api/pay-groups';
+import type { Sent } from '@/shared/contract/route';
+
+interface TermEditor {
+  describe: (event: Pick<TimelineEvent, 'value' | 'name'>) => string;
+  field: (props: FieldProps<Sent<typeof termApi.set>>) => ReactNode;
+  hint?: string;
+  /** Where this is set, the form also asks for a reason. */
+  reasonHint?: string;
+}
+
+const aRecord = (api: RecordPickerProps['api'], none: string): TermEditor => ({
+  describe: ({ name }) => name ?? none,
+  field: (props) => <RecordField {...props} api={api} placeholder={none} />,
+});
+
+const aChoice = (options: Option<TimelineEvent['value']>[]): TermEditor => ({
+  describe: ({ value }) => options.find((option) => option.value === value)?.label ?? '',
+  field: (props) => <ChipsField {...props} options={options} />,
+});
+
+const aSwitch = (on: string, off: string) =>
+  aChoice([
+    { value: true, label: on },
+    { value: false, label: off },
+  ]);
+
+/** How the timeline words each dated term, and asks for it. */
+export const TERM_EDITORS: Record<Term, TermEditor> = {
+  payGroupId: { ...aRecord(payGroupApi, 'No pay group'), hint: 'Without one they get no payslip.' },
+  homeOfficeId: { ...aRecord(officeApi, 'No office'), hint: 'It decides their local holidays and minimum wage.' },
+  department: {
+    describe: ({ value }) => String(value ?? 'No department'),
+    field: (props) => <TextField {...props} autoCapitalize="words" />,
+  },
+  daysPerYear: {
+    describe: ({ value }) => (value ? `${value} days` : 'Follows their rest days'),
+    field: (props) => <NumberField {...props} />,
+    hint: 'Turns a monthly rate into a daily one. If blank, it follows their rest days.',
+  },
+  overtimeExempt: { ...aSwitch('Exempt from overtime', 'Earns overtime'), hint: 'For managers and field staff.' },
+  punchExempt: {
+    ...aSwitch('Exempt from punching', 'Clocks in and out'),
+    hint: 'Someone who is exempt is paid as fully present.',
+  },
+  minimumWage: {
+    ...aChoice([{ value: null, label: 'Their rate decides' }, ...optionsOf(MINIMUM_WAGE_OVERRULINGS)]),
+    hint: 'Pay at the minimum is tax-free by itself. An exemption that you give ends at their next raise.',
+    reasonHint: 'Needed to exempt a rate above the minimum.',
+  },
+};
