@@ -3,6 +3,19 @@ import { across, calendarDate, id, oneOf, optional, reason, text, wholeNumber, w
 import { recordApi, storedRecord } from '@/shared/contract/records';
 import { nothing, route } from '@/shared/contract/route';
 
+export const LEAVE_KINDS = {
+  ordinary: 'Ordinary',
+  sick: 'Company sick leave',
+  maternity: 'Maternity',
+  sss_sickness: 'SSS sickness',
+};
+export type LeaveKind = keyof typeof LEAVE_KINDS;
+
+/** Leave of these kinds counts calendar days, and an SSS benefit takes the place of pay for time. */
+export const SSS_LEAVE_KINDS = ['maternity', 'sss_sickness'] as const;
+export type SssLeaveKind = (typeof SSS_LEAVE_KINDS)[number];
+export const isSssLeave = (kind?: LeaveKind) => SSS_LEAVE_KINDS.some((each) => each === kind);
+
 export const LEAVE_GRANTS = {
   unlimited: 'No limit',
   yearly: 'Each January',
@@ -39,15 +52,20 @@ export type CreditTerms = z.output<typeof creditTerms>;
 
 const leaveType = creditTerms.extend({
   name: text(60),
+  kind: oneOf(LEAVE_KINDS),
   paid: z.boolean().default(true),
-  /** Counts rest days and holidays too, as maternity leave does. */
+  /** Counts rest days and holidays too. */
   calendarDays: z.boolean().default(false),
   convertible: z.boolean().default(false),
 });
 
 export const leaveTypeFields = leaveType
-  /** When the credit terms take effect; today if left out. */
-  .extend({ effectiveFrom: optional(calendarDate) })
+  .extend({
+    /** If left out, a new type is ordinary and a changed one keeps its kind. */
+    kind: oneOf(LEAVE_KINDS).optional(),
+    /** When the credit terms take effect; today if left out. */
+    effectiveFrom: optional(calendarDate),
+  })
   .check(
     across(['grant', 'days'], ({ grant, days }, refuse) => {
       if (grant !== 'unlimited' && !days) refuse('days', 'Enter the number of days.');
@@ -70,7 +88,7 @@ export const leaveCredits = z.object({
 });
 export type LeaveCredits = z.output<typeof leaveCredits>;
 
-const leaveBalance = leaveType.omit({ serviceMonths: true, carryOverDays: true }).extend({
+const leaveBalance = leaveType.omit({ kind: true, serviceMonths: true, carryOverDays: true }).extend({
   leaveTypeId: id,
   qualifiesOn: z.string(),
   /** Null where the type has no credits. */

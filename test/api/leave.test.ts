@@ -27,7 +27,7 @@ async function setUpVacation(days) {
 
 async function setUpStatutory() {
   const company = await setUpApprovers(server);
-  expect(await company.hr(leaveApi.addStatutory, {})).toEqual({ added: 6 });
+  expect(await company.hr(leaveApi.addStatutory, {})).toEqual({ added: 7 });
   const { rows } = await company.hr(leaveTypeApi.list, {});
   return { ...company, named: (start) => rows.find(({ name }) => name.startsWith(start)) };
 }

@@ -149,7 +149,7 @@ test('a clawback is taken down to zero pay, and the rest carries over', async ()
 
 test('maternity pay is the benefit and a top-up, tax-free, with contributions still remitted', async () => {
   const { hr, ana, pay } = await withOnePerson();
-  const type = await hr(leaveTypeApi.create, { name: 'Maternity', paid: false, calendarDays: true });
+  const type = await hr(leaveTypeApi.create, { name: 'Maternity', kind: 'maternity' });
   const leave = await ana.approve({
     type: 'leave',
     leaveTypeId: type.id,
@@ -179,7 +179,7 @@ test('maternity pay is the benefit and a top-up, tax-free, with contributions st
 
 test('maternity leave that is filed again with other dates is not paid again', async () => {
   const { hr, ana, pay } = await withOnePerson();
-  const type = await hr(leaveTypeApi.create, { name: 'Maternity', paid: false, calendarDays: true });
+  const type = await hr(leaveTypeApi.create, { name: 'Maternity', kind: 'maternity' });
   const file = (dateFrom, dateTo) => ana.approve({ type: 'leave', leaveTypeId: type.id, dateFrom, dateTo });
   const claim = ({ id }, sssBenefit) => hr(maternityApi.setBenefit, { requestId: id, days: 60, sssBenefit });
   const planned = await file('2026-06-08', '2026-08-06');

@@ -14,6 +14,7 @@ import { readFixture, RELEASES, restoreRelease } from './earlier-releases';
 
 /** Their rows come and go as a server runs. */
 const PASSING_TABLES = ['attendance_summaries', 'jobs', 'rate_counts', 'sessions', 'one_time_codes'];
+const RENAMED_TABLES = { maternity_claims: 'sss_claims' };
 
 describe.each(RELEASES)('a company upgraded from release %s', (version) => {
   const read = (name) => readFixture(version, name);
@@ -34,7 +35,7 @@ describe.each(RELEASES)('a company upgraded from release %s', (version) => {
   test('has lost no row', async () => {
     const rows = await everyRow(server.context.db);
     for (const table of Object.keys(rowsBefore).filter((name) => !PASSING_TABLES.includes(name)))
-      expect(rows[table]?.length, table).toBeGreaterThanOrEqual(rowsBefore[table].length);
+      expect(rows[RENAMED_TABLES[table] ?? table]?.length, table).toBeGreaterThanOrEqual(rowsBefore[table].length);
   });
 
   test('reads each record and photo as that release did', async () => {

@@ -129,8 +129,7 @@ async function leaveWorkWaiting({ hr }, { owner, colleague, otherApprover }) {
     name: 'Maternity',
     grant: 'per_event',
     days: 105,
-    paid: false,
-    calendarDays: true,
+    kind: 'maternity',
   });
   const uploadImport = (kind, fileName, text) => hr(importApi.upload, { kind, fileName }, new Blob([text]));
   return {

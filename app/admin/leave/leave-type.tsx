@@ -6,7 +6,15 @@ import { RecordForm, type RecordValues } from '@/components/records/record-form'
 import { Card } from '@/components/ui/card';
 import { optionsOf } from '@/components/ui/chips';
 import { Grid } from '@/components/ui/layout';
-import { hasCredits, LEAVE_GRANTS, type LeaveGrant, leaveTypeApi } from '@/shared/api/leave';
+import {
+  hasCredits,
+  isSssLeave,
+  LEAVE_GRANTS,
+  LEAVE_KINDS,
+  type LeaveGrant,
+  type LeaveKind,
+  leaveTypeApi,
+} from '@/shared/api/leave';
 
 const GRANT_HINTS: Record<LeaveGrant, string> = {
   unlimited: 'No balance is kept. Approvers decide how much is taken.',
@@ -15,6 +23,33 @@ const GRANT_HINTS: Record<LeaveGrant, string> = {
   anniversary: 'The days arrive on each anniversary of the hire date, as with service incentive leave.',
   per_event: 'It needs no credits, and each request has a limit, as with paternity leave.',
 };
+
+const KIND_HINTS: Record<LeaveKind, string> = {
+  ordinary: 'Vacation and any other leave, paid or not.',
+  sick: 'Its paid days are used up before SSS sickness leave can be filed.',
+  maternity: 'It counts calendar days. The SSS benefit and your top-up take the place of pay.',
+  sss_sickness: 'For four calendar days or more. You advance the SSS benefit in place of pay.',
+};
+
+function KindFields({ control }: { control: Control<RecordValues<typeof leaveTypeApi>> }) {
+  const kind = useWatch({ control, name: 'kind' }) ?? 'ordinary';
+  return (
+    <>
+      <ChipsField control={control} name="kind" label="Kind" options={optionsOf(LEAVE_KINDS)} hint={KIND_HINTS[kind]} />
+      {!isSssLeave(kind) && (
+        <>
+          <CheckField control={control} name="paid" label="Paid" hint="Each workday of it earns the daily rate." />
+          <CheckField
+            control={control}
+            name="calendarDays"
+            label="Counted in calendar days"
+            hint="Rest days and holidays count toward its length."
+          />
+        </>
+      )}
+    </>
+  );
+}
 
 function CreditFields({ control, isNew }: { control: Control<RecordValues<typeof leaveTypeApi>>; isNew: boolean }) {
   const grant = useWatch({ control, name: 'grant' }) ?? 'unlimited';
@@ -68,18 +103,12 @@ function CreditFields({ control, isNew }: { control: Control<RecordValues<typeof
 
 export function LeaveTypeScreen({ route }: RecordScreenProps) {
   return (
-    <RecordForm api={leaveTypeApi} noun="leave type" id={route.params?.id}>
+    <RecordForm api={leaveTypeApi} noun="leave type" id={route.params?.id} initial={{ kind: 'ordinary' }}>
       {({ control }, type) => (
         <>
           <Card>
             <TextField control={control} name="name" label="Name" />
-            <CheckField control={control} name="paid" label="Paid" hint="Each workday of it earns the daily rate." />
-            <CheckField
-              control={control}
-              name="calendarDays"
-              label="Counted in calendar days"
-              hint="Rest days and holidays count toward its length, as with maternity leave."
-            />
+            <KindFields control={control} />
           </Card>
           <CreditFields control={control} isNew={!type} />
         </>

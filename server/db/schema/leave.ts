@@ -1,12 +1,14 @@
 import { boolean, decimal, mysqlTable } from 'drizzle-orm/mysql-core';
 import { calendarDate, code, flag, json, primaryId, recordColumns, uuid, words } from '@/server/db/columns';
 import { storedLeaveTerms } from '@/server/db/stored/leave';
+import type { LeaveKind } from '@/shared/api/leave';
 import { ownedByEmployee } from './employees';
 import { employments } from './employments';
 
 export const leaveTypes = mysqlTable('leave_types', {
   ...recordColumns(),
   name: words(60).notNull().unique('leave_types_name'),
+  kind: code<LeaveKind>().notNull().default('ordinary'),
   paid: boolean().notNull(),
   calendarDays: flag(),
   convertible: flag(),

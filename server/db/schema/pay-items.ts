@@ -8,7 +8,6 @@ import type { DeMinimisKind, EarningKind } from '@/shared/api/earnings';
 import type { CutoffChoice } from '@/shared/pay-calendar';
 import { ofEmployer } from './company';
 import { employeeReference, ownedByEmployee } from './employees';
-import { requests } from './requests';
 
 export const earnings = mysqlTable(
   'earnings',
@@ -52,15 +51,6 @@ export const adjustments = mysqlTable(
   (table) => [index('adjustments_by_payslip').on(table.payslipId)],
 );
 export const isWaitingAdjustment = and(isNull(adjustments.payslipId), eq(adjustments.archived, false));
-
-export const maternityClaims = mysqlTable('maternity_claims', {
-  requestId: uuid()
-    .primaryKey()
-    .references(() => requests.id),
-  days: int().notNull(),
-  sssBenefit: centavos().notNull(),
-  payslipId: uuid(),
-});
 
 export const deductions = mysqlTable(
   'deductions',

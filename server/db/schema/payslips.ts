@@ -55,6 +55,8 @@ export const payslips = mysqlTable(
     taxable: centavos().notNull(),
     tax: centavos().notNull(),
     deductionsTotal: centavos().notNull(),
+    /** Costs paid back. They are in net pay, and not in gross pay. */
+    reimbursed: centavos().notNull().default(0),
     net: centavos().notNull(),
     /** Gross pay and all that the employer remits on top of it. */
     employerCost: centavos().notNull(),

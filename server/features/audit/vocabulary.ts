@@ -16,7 +16,7 @@ import { CSV_CONTENTS } from '@/shared/api/file-settings';
 import { HOLIDAY_TYPES } from '@/shared/api/holidays';
 import { IMPORT_KINDS } from '@/shared/api/imports';
 import { LAW_KINDS } from '@/shared/api/law';
-import { LEAVE_GRANTS } from '@/shared/api/leave';
+import { LEAVE_GRANTS, LEAVE_KINDS } from '@/shared/api/leave';
 import { WAGE_REGIONS } from '@/shared/api/offices';
 import { PERIOD_STATUSES } from '@/shared/api/pay-groups';
 import { RUN_KINDS } from '@/shared/api/payslips';
@@ -85,7 +85,15 @@ export const CODE_FIELDS: Record<string, Labels> = {
   grant: LEAVE_GRANTS,
   half: HALVES,
   holds: CSV_CONTENTS,
-  kind: { ...EARNING_KINDS, ...DEDUCTION_KINDS, ...LAW_KINDS, ...RATE_KINDS, ...IMPORT_KINDS, ...RUN_KINDS },
+  kind: {
+    ...EARNING_KINDS,
+    ...DEDUCTION_KINDS,
+    ...LAW_KINDS,
+    ...RATE_KINDS,
+    ...IMPORT_KINDS,
+    ...RUN_KINDS,
+    ...LEAVE_KINDS,
+  },
   leavingReason: LEAVING_REASONS,
   minimumWage: MINIMUM_WAGE_OVERRULINGS,
   part: ADJUSTED_PAY,

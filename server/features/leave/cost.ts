@@ -7,6 +7,7 @@ import { hasCredits } from '@/shared/api/leave';
 import { countOf, formatDate } from '@/shared/format';
 import { loadAccount } from './balances';
 import { withCoveredDays } from './covered-days';
+import { sicknessRefusal } from './sss-sickness';
 import { findLeaveType } from './types';
 
 /**
@@ -29,6 +30,9 @@ export async function costLeave(
   const held = step === 'filing' ? [...account.approved, ...account.pending] : account.approved;
   const short = shortfallOf(account, today(context), held, covered);
 
+  const barredSickness =
+    type.kind === 'sss_sickness' && step === 'filing' ? await sicknessRefusal(context, person, leave) : undefined;
+
   function refusal(): Record<string, string> | undefined {
     const tooSoon =
       leave.dateFrom < qualified && (short || (step === 'filing' && !hasCredits(terms.grant) && terms.serviceMonths));
@@ -42,7 +46,7 @@ export async function costLeave(
     if (type.calendarDays && leave.half) return { half: `${type.name} is taken in whole days.` };
     if (terms.grant === 'per_event' && terms.days && days > terms.days)
       return { dateTo: `This takes ${countOf(days, 'day')}, and ${type.name} gives at most ${terms.days}.` };
-    return undefined;
+    return barredSickness;
   }
   return { days, refusal: refusal(), leave: { name: type.name, paid: type.paid } };
 }

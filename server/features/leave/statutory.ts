@@ -4,6 +4,8 @@ import { leaveTypes } from '@/server/db/schema/leave';
 import { type Context, today } from '@/server/services/context';
 import { creditTerms, leaveTypeFields } from '@/shared/api/leave';
 
+const PAID_BY_SSS = { grant: 'per_event', paid: false, calendarDays: true } as const;
+
 /** By the law that grants each, as DOLE's Handbook on Workers' Statutory Monetary Benefits gives them. */
 const STATUTORY_LEAVE: Record<string, z.input<typeof leaveTypeFields>> = {
   'Labor Code 95': {
@@ -14,7 +16,8 @@ const STATUTORY_LEAVE: Record<string, z.input<typeof leaveTypeFields>> = {
     convertible: true,
   },
   // 105 days, 15 more for a solo parent, and 30 more by choice. The SSS benefit and its top-up replace pay for time.
-  'RA 11210': { name: 'Maternity leave', grant: 'per_event', days: 150, paid: false, calendarDays: true },
+  'RA 11210': { name: 'Maternity leave', kind: 'maternity', days: 150, ...PAID_BY_SSS },
+  'RA 11199': { name: 'SSS sickness leave', kind: 'sss_sickness', days: 120, ...PAID_BY_SSS },
   'RA 8187': { name: 'Paternity leave', grant: 'per_event', days: 7 },
   'RA 11861': { name: 'Solo parent leave', grant: 'yearly', days: 7, serviceMonths: 6, carryOverDays: 0 },
   'RA 9262': { name: 'VAWC leave', grant: 'per_event', days: 10 },

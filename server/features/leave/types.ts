@@ -7,7 +7,8 @@ import { requests } from '@/server/db/schema/requests';
 import { recordHandlers } from '@/server/http/record-handlers';
 import { reviseTerms } from '@/server/rules/dated-terms';
 import { today } from '@/server/services/context';
-import { creditTerms, hasCredits, leaveTypeApi, type leaveTypeFields } from '@/shared/api/leave';
+import { markFactsChanged } from '@/server/services/fact-changes';
+import { creditTerms, hasCredits, isSssLeave, leaveTypeApi, type leaveTypeFields } from '@/shared/api/leave';
 import { invalid, notFound } from '@/shared/contract/api-error';
 
 type Fields = z.output<typeof leaveTypeFields>;
@@ -18,10 +19,30 @@ export async function findLeaveType(db: Db, id: string): Promise<LeaveType> {
   return type;
 }
 
-async function protectApprovedDays(db: Db, before: LeaveType, fields: Fields) {
-  const changed = (['paid', 'calendarDays'] as const).find((field) => fields[field] !== before[field]);
-  if (changed && (await db.$count(requests, and(eq(requests.leaveTypeId, before.id), eq(requests.status, 'approved')))))
-    throw invalid({ [changed]: 'This would change leave that is already approved. Add a new leave type instead.' });
+const approvedLeaveOf = (id: string) => and(eq(requests.leaveTypeId, id), eq(requests.status, 'approved'));
+
+type PayRules = Pick<LeaveType, 'kind' | 'paid' | 'calendarDays'>;
+
+function payRulesOf(fields: Fields, before?: LeaveType): PayRules {
+  const kind = fields.kind ?? before?.kind ?? 'ordinary';
+  if (isSssLeave(kind)) return { kind, paid: false, calendarDays: true };
+  return { kind, paid: fields.paid, calendarDays: fields.calendarDays };
+}
+
+async function protectApprovedDays(db: Db, before: LeaveType, after: PayRules) {
+  const bearOnPay: (keyof PayRules)[] = isSssLeave(before.kind) ? ['kind'] : ['paid', 'calendarDays'];
+  const changed = bearOnPay.find((field) => after[field] !== before[field]);
+  if (changed && (await db.$count(requests, approvedLeaveOf(before.id))))
+    throw invalid({
+      [isSssLeave(after.kind) ? 'kind' : changed]:
+        'This would change leave that is already approved. Add a new leave type instead.',
+    });
+}
+
+/** Maternity leave takes away holiday pay, which other unpaid leave may not. */
+async function markLeaveChanged(db: Db, leaveTypeId: string) {
+  const approved = await db.select().from(requests).where(approvedLeaveOf(leaveTypeId));
+  for (const { employeeId, dateFrom } of approved) await markFactsChanged(db, [employeeId], dateFrom);
 }
 
 export const leaveTypeHandlers = recordHandlers(leaveTypeApi, {
@@ -40,10 +61,14 @@ export const leaveTypeHandlers = recordHandlers(leaveTypeApi, {
     const { effectiveFrom } = fields;
     const terms = creditTerms.parse(fields);
     const convertible = fields.convertible && hasCredits(terms.grant);
-    if (!before) return { convertible, terms: [{ ...terms, from: effectiveFrom ?? today(context) }] };
-    await protectApprovedDays(context.db, before, fields);
+    const payRules = payRulesOf(fields, before);
+    if (!before) return { ...payRules, convertible, terms: [{ ...terms, from: effectiveFrom ?? today(context) }] };
+    await protectApprovedDays(context.db, before, payRules);
     const revised = reviseTerms(before.terms, terms, { effectiveFrom, today: today(context) });
-    return { convertible, terms: revised?.history ?? before.terms };
+    return { ...payRules, convertible, terms: revised?.history ?? before.terms };
+  },
+  async onChange({ db }, { before, after }) {
+    if (before && after?.kind === 'maternity' && before.kind !== after.kind) await markLeaveChanged(db, after.id);
   },
   present: (_context, types) => types.map((type) => ({ ...type, ...type.terms.at(-1)! })),
 });

@@ -4,15 +4,10 @@ import { employeeName, employeeRates, employees } from '@/server/db/schema/emplo
 import { employments, inPayGroupDuring } from '@/server/db/schema/employments';
 import { employmentFactChanges, factChanges } from '@/server/db/schema/fact-changes';
 import type { PayPeriod } from '@/server/db/schema/pay-groups';
-import {
-  adjustments,
-  earnings,
-  isUnpaidEarning,
-  isWaitingAdjustment,
-  maternityClaims,
-} from '@/server/db/schema/pay-items';
+import { adjustments, earnings, isUnpaidEarning, isWaitingAdjustment } from '@/server/db/schema/pay-items';
 import { payPositions, positionOfEmployment } from '@/server/db/schema/pay-positions';
 import { requests } from '@/server/db/schema/requests';
+import { isWaitingClaim, sssClaims } from '@/server/db/schema/sss-benefits';
 import { RATE_KINDS } from '@/shared/api/employees';
 import { codesOf, groupBy } from '@/shared/collections';
 import { conflict } from '@/shared/contract/api-error';
@@ -73,9 +68,9 @@ export function mayBePaidIn(db: Db, { kind, start, end, payGroupId, employeeIds 
       id,
       db
         .select({ id: requests.employeeId })
-        .from(maternityClaims)
-        .innerJoin(requests, eq(requests.id, maternityClaims.requestId))
-        .where(isNull(maternityClaims.payslipId)),
+        .from(sssClaims)
+        .innerJoin(requests, eq(requests.id, sssClaims.requestId))
+        .where(isWaitingClaim),
     ),
   );
   const owed = {

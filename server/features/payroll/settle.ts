@@ -1,12 +1,13 @@
-import { and, eq, inArray, isNull, lt, or } from 'drizzle-orm';
+import { and, eq, inArray, isNull, lt, or, sql } from 'drizzle-orm';
 import { insertAll, valueByKey } from '@/server/db/bulk';
 import type { Db } from '@/server/db/connection';
 import { brokenUniqueKey } from '@/server/db/errors';
 import { employments } from '@/server/db/schema/employments';
 import type { PayPeriod } from '@/server/db/schema/pay-groups';
-import { adjustments, deductions, earnings, loanPayments, maternityClaims } from '@/server/db/schema/pay-items';
+import { adjustments, deductions, earnings, loanPayments } from '@/server/db/schema/pay-items';
 import { paidSpans, payPositions } from '@/server/db/schema/pay-positions';
 import { payslips } from '@/server/db/schema/payslips';
+import { isWaitingClaim, sssClaims } from '@/server/db/schema/sss-benefits';
 import { recordConversions } from '@/server/features/leave/conversion';
 import type { Context } from '@/server/services/context';
 import { notify } from '@/server/services/messages';
@@ -120,19 +121,27 @@ async function recordOtherPay(db: Db, period: PayPeriod, posted: Posted[]) {
           adjusted.map(([id]) => id),
         ),
       );
-  for (const { sourceId, payslipId } of linesOf(posted, ['maternity_benefit']))
-    await db.update(maternityClaims).set({ payslipId }).where(eq(maternityClaims.requestId, sourceId));
   const converted = posted.flatMap(({ convertedLeave }) => convertedLeave);
   await recordConversions(db, converted, period.end, 'Final pay');
 }
 
+async function recordSssClaims(db: Db, posted: Posted[]) {
+  const { requestId, days, paidBenefit, paidTopUp } = sssClaims;
+  for (const { sourceId, payslipId, amount } of linesOf(posted, ['maternity_benefit']))
+    await db
+      .update(sssClaims)
+      .set({ payslipId, paidDays: sql`${days}`, paidBenefit: sql`${paidBenefit} + ${amount}` })
+      .where(eq(requestId, sourceId));
+  for (const { sourceId, amount } of linesOf(posted, ['maternity_top_up']))
+    await db
+      .update(sssClaims)
+      .set({ paidTopUp: sql`${paidTopUp} + ${amount}` })
+      .where(eq(requestId, sourceId));
+}
+
 /** Claims are few, so a posting holds all that wait rather than look for each batch's. */
 export const lockWaitingClaims = (db: Db) =>
-  db
-    .select({ id: maternityClaims.requestId })
-    .from(maternityClaims)
-    .where(isNull(maternityClaims.payslipId))
-    .for('update');
+  db.select({ id: sssClaims.requestId }).from(sssClaims).where(isWaitingClaim).for('update');
 
 /** Records all that a batch of payslips uses up, and tells their owners. */
 export async function settle(context: Context, period: PayPeriod, posted: Posted[]) {
@@ -143,6 +152,7 @@ export async function settle(context: Context, period: PayPeriod, posted: Posted
   await recordDaysPaid(db, posted);
   await recordDeductions(db, period, posted);
   await recordOtherPay(db, period, posted);
+  await recordSssClaims(db, posted);
   await notify(
     context,
     posted.map(({ employeeId, kind, payslipId }) => ({

@@ -21,6 +21,7 @@ import { dayReviews } from '@/server/db/schema/day-reviews';
 import { employeeTerms, employments } from '@/server/db/schema/employments';
 import { rosterEntries } from '@/server/db/schema/roster';
 import { shifts } from '@/server/db/schema/shifts';
+import { salaryCredits } from '@/server/db/schema/sss-benefits';
 import { findEmployee } from '@/server/features/employees/lookup';
 import { listReferences } from '@/server/features/enrolment/references';
 import { asNowRead } from '@/server/features/time-records/directions';
@@ -48,6 +49,7 @@ const OWN_TABLES: Record<string, MySqlTable & { employeeId: MySqlColumn }> = {
   deductions,
   adjustments,
   openingBalances,
+  salaryCredits,
   terminalNumbers,
   announcementReads,
   deletionRequests,
@@ -55,7 +57,7 @@ const OWN_TABLES: Record<string, MySqlTable & { employeeId: MySqlColumn }> = {
 
 async function postedPayslips(db: Db, employeeId: string) {
   const { start, end, payDate } = payPeriods;
-  const { gross, contributions, taxable, tax, deductionsTotal, net } = payslips;
+  const { gross, contributions, taxable, tax, deductionsTotal, reimbursed, net } = payslips;
   const posted = await db
     .select({
       start,
@@ -66,6 +68,7 @@ async function postedPayslips(db: Db, employeeId: string) {
       taxable,
       tax,
       deductionsTotal,
+      reimbursed,
       net,
       lines: payslipDetails.lines,
     })
