@@ -12,6 +12,7 @@ const TONES: Record<Presence, Tone> = {
   on_business: 'info',
   expected: 'neutral',
   off: 'neutral',
+  on_call: 'neutral',
   suspended: 'info',
   no_in: 'warning',
   no_out: 'warning',

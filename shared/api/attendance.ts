@@ -27,6 +27,7 @@ export const PRESENCES = {
   on_business: 'Official business',
   expected: 'Due later',
   off: 'Day off',
+  on_call: 'On call',
   suspended: 'Work suspended',
   /** The day has only an out. */
   no_in: 'No clock-in',

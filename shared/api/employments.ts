@@ -26,6 +26,8 @@ const datedTerms = z.object({
   daysPerYear,
   overtimeExempt: z.boolean().default(false),
   punchExempt: z.boolean().default(false),
+  /** A day with no punch is no absence, and PhilHealth counts the basic pay earned. */
+  onCall: z.boolean().default(false),
   /** Empty where the rate decides. An exemption ends at the next raise. */
   minimumWage: optional(oneOf(MINIMUM_WAGE_OVERRULINGS)),
 });
@@ -40,6 +42,7 @@ export const TERMS: Record<Term, string> = {
   daysPerYear: 'Days per year',
   overtimeExempt: 'Overtime exemption',
   punchExempt: 'Punching exemption',
+  onCall: 'On call',
   minimumWage: 'Minimum-wage status',
 };
 

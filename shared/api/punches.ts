@@ -116,6 +116,8 @@ const clockDay = z.object({
     parts: z.array(hours).nullish(),
   }),
   restDay: z.boolean(),
+  /** They are on call, and not rostered. */
+  onCall: z.boolean().optional(),
   holidayName: z.string().nullable(),
   leaveName: z.string().nullable(),
   opens: minute,

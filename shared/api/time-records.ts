@@ -70,6 +70,7 @@ export const timeRecord = measuredDay.extend({
   /** An earlier release posted it, and nobody has corrected it. Only the rules make `current` differ, and that is not paid. */
   standsAsPosted: z.boolean(),
   employed: z.boolean(),
+  onCall: z.boolean(),
   /** By the shift's terms, or because HR docked the day. */
   gapsUnpaid: z.boolean(),
   /** The part of `hours` in which work was suspended. */

@@ -38,13 +38,25 @@ test.each([
   ).toMatchObject(expected);
 });
 
+test.each([
+  ['2026-08-22', 'Mabuhay', '2026-07', '2026-08-24'],
+  ['2026-08-22', 'Tala', '2026-07', '2026-08-31'],
+  ['2026-08-22', 'Alon', '2026-08', '2026-09-07'],
+  ['2027-01-02', 'Fuego', '2026-12', '2027-01-07'],
+  ['2027-01-08', 'Fuego', '2027-01', '2027-02-07'],
+  ['2027-01-08', 'Ñora', '2026-12', '2027-01-11'],
+  ['2027-01-08', '3M', '2026-12', '2027-01-15'],
+])('on %s, %s owes Pag-IBIG for %s by %s', (today, name, month, dueOn) => {
+  expect(monthlyDeadlines(today, { name, philhealth: null })).toContainEqual({ report: 'pagibig', month, dueOn });
+});
+
 test('yearly filings show only while they are near', () => {
   const shown = (today) => yearlyDeadlines(today).map(({ report, year, dueOn }) => `${report} ${year} ${dueOn}`);
   expect(['2026-11-20', '2026-12-05', '2027-01-31', '2027-02-01', '2027-03-01'].map(shown)).toEqual([
     [],
     ['thirteenth_month 2026 2027-01-15'],
-    ['bir_2316 2026 2027-01-31', 'alphalist 2026 2027-01-31'],
-    ['bir_2316 2026 2027-02-28'],
+    ['bir_2316 2026 2027-01-31', 'alphalist 2026 2027-02-01'],
+    ['bir_2316 2026 2027-02-28', 'alphalist 2026 2027-02-01'],
     [],
   ]);
 });

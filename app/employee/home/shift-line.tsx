@@ -5,9 +5,10 @@ import { clockOf } from '@/shared/company-time';
 import { formatClock, formatDay, formatHours, formatMinutes } from '@/shared/format';
 import { type ClockDay, expectedHoursOf } from '@/shared/punch-state';
 
-function occasionOf({ leaveName, holidayName, restDay, added }: ClockDay['plan']) {
+function occasionOf({ leaveName, holidayName, restDay, onCall, added }: ClockDay['plan']) {
   if (added.some(({ addedBy }) => addedBy === 'ob')) return 'Official business';
-  return leaveName ?? holidayName ?? (restDay ? 'Rest day' : undefined);
+  const dayOff = leaveName ?? holidayName ?? (restDay ? 'Rest day' : undefined);
+  return dayOff ?? (onCall ? 'On call' : undefined);
 }
 
 /** A flexible shift gets its hours from the first clock-in. */

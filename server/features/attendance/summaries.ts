@@ -25,6 +25,7 @@ export const PRESENCE_LETTERS: Record<Presence, string> = {
   on_business: 'b',
   expected: 'e',
   off: 'o',
+  on_call: 'c',
   suspended: 's',
   no_in: 'x',
   no_out: 'y',

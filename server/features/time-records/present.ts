@@ -39,6 +39,7 @@ export function presentDay(
     current: posted ? presentRecord(day.record) : null,
     standsAsPosted: standingAsPosted?.has(day.plan.date) ?? false,
     employed: day.plan.employed,
+    onCall: day.plan.onCall,
     gapsUnpaid: hasUnpaidGaps(day.plan),
     suspended: suspendedTimeOf(day).map(intervalOf),
     paidAsOvertimeMin: sumOf(day.paidTime, ({ kind, minutes }) => (kind === 'overtime' ? minutes : 0)),

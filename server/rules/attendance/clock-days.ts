@@ -21,6 +21,7 @@ function clockDayOf(day: AttendanceDay, pending: FiledRequest[]) {
   return {
     ...plan,
     shift: shiftOf(plan),
+    onCall: plan.onCall && !plan.rostered,
     // The app takes a named holiday for a day off, which a special working day is not.
     holidayName: plan.workday ? null : (plan.holidays[0]?.name ?? null),
     leaveName: plan.leaves[0]?.name ?? null,

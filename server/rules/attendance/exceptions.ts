@@ -56,7 +56,7 @@ export function exceptionsOf(day: PairedDay<DayPlan>, findings: Findings, now: M
     // An out in the minute of the in was a slip of the thumb, and a day that closes on it still lacks its out.
     const lacksOut = clocked.length ? punches.at(-1)!.type === 'in' : punches.some(({ type }) => type === 'in');
     if (lacksOut) exceptions.push('no_out');
-    if (!punches.length && plan.workday && !wholeDayLeave && !closed) exceptions.push('absent');
+    if (!punches.length && plan.workday && !plan.onCall && !wholeDayLeave && !closed) exceptions.push('absent');
   }
   if (counts && hasDoublePunch(punches)) exceptions.push('double_punch');
   if (work && !hasUnpaidGaps(plan) && work.gapMin > plan.terms.breakMin + LONG_GAP_PAST_BREAK_MIN)

@@ -1,5 +1,6 @@
 import { LONG_BREAK_OVER_MIN } from '@/shared/api/shifts';
 import { type Span, span, subtract, unite } from '@/shared/attendance/spans';
+import { isUncalled } from './plan';
 import { overtimeFollowingShift, type ShiftOwed, shiftOwed } from './shift-owed';
 import { suspendedTimeAt } from './suspension';
 import type { AttendanceDay, DayPlan } from './types';
@@ -21,7 +22,8 @@ export const isOnLeave = ({ plan, record }: AttendanceDay) =>
 export function expectedTimeOf(day: AttendanceDay) {
   const { plan, record } = day;
   const available = plan.employed && !isOnLeave(day);
-  const shift = available && (plan.workday || plan.rostered) ? staysOf(plan, shiftOwed(plan, null)) : [];
+  const hasShift = (plan.workday || plan.rostered) && !isUncalled(day);
+  const shift = available && hasShift ? staysOf(plan, shiftOwed(plan, null)) : [];
   const overtime = shift.length ? overtimeFollowingShift(plan, plan.flexMin) : plan.approvedOvertime;
   const planned = available ? unite(shift, overtime) : [];
   const suspended = suspendedTimeAt(plan, record.officeId);

@@ -22,9 +22,13 @@ const HOLIDAY_RANK = codesOf(HOLIDAY_TYPES);
 const WEEKS_PER_YEAR = 52.2;
 
 /** The dated terms that a day's plan reads. */
-export const ATTENDANCE_TERMS: Term[] = ['homeOfficeId', 'overtimeExempt', 'punchExempt'];
+export const ATTENDANCE_TERMS: Term[] = ['homeOfficeId', 'overtimeExempt', 'punchExempt', 'onCall'];
 
 export const isNonWorking = (holiday: Holiday) => holiday.type !== 'special_working';
+
+/** On call, with no rostered shift and no punch to show that they were called. */
+export const isUncalled = ({ plan, punches }: { plan: DayPlan; punches: DayPunch[] }) =>
+  plan.onCall && !plan.rostered && !punches.length;
 
 const covering = (requests: FiledRequest[], date: CalendarDate) =>
   requests.filter(({ dateFrom, dateTo }) => date >= dateFrom && date <= dateTo);
@@ -86,7 +90,10 @@ export function planDay(facts: ScheduleFacts, date: CalendarDate): DayPlan | und
 
   const day = { date, start, end, workday };
   const requests = covering(facts.requests, date);
-  const punchExempt = termOn(history.terms, 'punchExempt', date);
+  const onCall = termOn(history.terms, 'onCall', date);
+  const rostered = Boolean(entry?.shift);
+  // Only the roster can say which days were worked by someone who is on call and doesn't punch.
+  const punchExempt = termOn(history.terms, 'punchExempt', date) && (rostered || !onCall);
   const { leaves, overtimeRequests, added, unclocked } = grantsOf(requests, day, punchExempt);
   const approvedOvertime = unite([], overtimeRequests);
   const { opens, closes } = windowOf({ start, end, flexMin, approvedOvertime });
@@ -105,9 +112,10 @@ export function planDay(facts: ScheduleFacts, date: CalendarDate): DayPlan | und
     shiftsPerYear: terms.compressedWeek ? WEEKS_PER_YEAR * (7 - schedule.restDays.length) : null,
     employed,
     overtimeExempt: termOn(history.terms, 'overtimeExempt', date),
+    onCall,
     restDay,
     restDaysPerWeek: schedule.restDays.length,
-    rostered: Boolean(entry?.shift),
+    rostered,
     rosteredOfficeId: entry?.officeId ?? null,
     homeOfficeId: termOn(history.terms, 'homeOfficeId', date),
     holidays,

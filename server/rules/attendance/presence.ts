@@ -27,7 +27,9 @@ function presenceBeforeArrival(day: AttendanceDay, now: Minute): Presence {
   const { planned, suspended, arrival } = expectedTimeOf(day);
   const stillInTime = arrival && now < arrival.lateFrom;
   if (!stillInTime && day.punches.some(({ at }) => at <= now)) return 'no_in';
-  if (!planned.length) return 'off';
+  const { onCall, workday } = day.plan;
+  if (!planned.length) return onCall && workday ? 'on_call' : 'off';
+  if (onCall && now > day.closes) return 'on_call';
   if (!arrival || covers(suspended, Math.min(now, planned.at(-1)![1] - 1))) return 'suspended';
   return stillInTime ? 'expected' : 'not_in';
 }

@@ -4,6 +4,7 @@ import type { Minute } from '@/shared/company-time';
 import { sumOf } from '@/shared/money';
 import { exceptionsOf } from './exceptions';
 import { kindsOfPay, nightsBetween, paidTimeOf } from './paid-time';
+import { isUncalled } from './plan';
 import { shiftOwed, straightMinutesOf } from './shift-owed';
 import { spansOf, stretchesOf } from './stretches';
 import { isClosed, suspendedTimeAt, timeLost } from './suspension';
@@ -69,7 +70,7 @@ export function recordDay(day: PairedDay<DayPlan>, now: Minute): AttendanceDay {
   const shift = work ? work.shift : plan.restDay ? null : shiftOwed(plan, firstIn);
   const closed = isClosed(plan);
   const suspension =
-    shift && plan.suspensions.length && plan.workday && !wholeDayLeave
+    shift && plan.suspensions.length && plan.workday && !wholeDayLeave && !isUncalled(day)
       ? timeLost(plan, {
           officeId,
           unworked: subtract(span(shift.start, shift.end), [...shift.unpaidBreak, ...regular]),

@@ -94,6 +94,8 @@ export interface DayPlan extends ShiftDay {
   shiftsPerYear: number | null;
   employed: boolean;
   overtimeExempt: boolean;
+  /** They work only when called, so a day with no punch is no absence. */
+  onCall: boolean;
   restDaysPerWeek: number;
   /** The roster gives this date a shift. */
   rostered: boolean;

@@ -6,13 +6,16 @@ import { groupBy } from '@/shared/collections';
 import { unworkedHolidays } from './holiday-pay';
 import { IS_SALARY, type RateOn } from './rates';
 import { salaryLessTimeMissed, timeBeyondTheUsualDay } from './salary';
-import { minutesMissed, paidSuspendedMinutes, straightMinutesWorked, wasDue } from './straight-time';
+import { isIdleOnCall, minutesMissed, paidSuspendedMinutes, straightMinutesWorked, wasDue } from './straight-time';
 import { addUp, TimeTally } from './time-tally';
 import type { TimePayFacts } from './types';
 import { mergedByKind, UnpaidTally } from './unpaid-time';
 
 const earnedSomething = (day: AttendanceDay) =>
   day.paidTime.length > 0 || day.paidLeaveDays > 0 || paidSuspendedMinutes(day) > 0;
+
+const earnsSalary = (day: AttendanceDay) =>
+  earnedSomething(day) || (day.plan.workday && (day.upcoming || isIdleOnCall(day)));
 
 function wagesFor(days: AttendanceDay[], facts: TimePayFacts, rateOn: RateOn) {
   const worked = new TimeTally(rateOn);
@@ -44,8 +47,7 @@ export function basicPayLine(days: AttendanceDay[], facts: TimePayFacts, law: La
   const { subtotals, unpaidTime } = wagesFor(bySalary.get(false) ?? [], facts, rateOn);
   const salaried = bySalary.get(true);
   if (salaried) {
-    const earnsSalary = days.some((day) => earnedSomething(day) || (day.upcoming && day.plan.workday));
-    const holidaysOnly = earnsSalary
+    const holidaysOnly = days.some(earnsSalary)
       ? undefined
       : unworkedHolidays(salaried, facts, law, rateOn).subtotals((time) => ['holidays_only', ...time]);
     const salary = salaryLessTimeMissed(salaried, facts, rateOn, holidaysOnly);

@@ -7,6 +7,7 @@ import { addDays, type CalendarDate, type DateRange, datesIn, earlierOf, inForce
 import { sumOf } from '@/shared/money';
 import { isOnMaternityLeave } from './maternity';
 import { minutesPerDailyRate, type RateOn } from './rates';
+import { isIdleOnCall } from './straight-time';
 import { TimeTally } from './time-tally';
 import type { TimePayFacts } from './types';
 
@@ -15,7 +16,7 @@ export const LOOK_BACK_DAYS = 14;
 
 function lastWorkdayBefore(holiday: CalendarDate, facts: ScheduleFacts) {
   const earliest = addDays(holiday, -LOOK_BACK_DAYS);
-  const wasOpen = (plan?: DayPlan) => plan?.workday && !isClosed(plan);
+  const wasOpen = (plan?: DayPlan) => plan?.workday && !plan.onCall && !isClosed(plan);
   const { hiredOn } = employmentOwning(facts.history.employments, holiday);
   const decides = (date: CalendarDate) => date < hiredOn || wasOpen(planDay(facts, date));
   return datesIn({ start: earliest, end: addDays(holiday, -1) }).findLast(decides) ?? earliest;
@@ -35,11 +36,15 @@ export const holidayDateOf = (time: PaidTime, plan: DayPlan, law: Law) =>
 const qualifies = ({ punches, paidLeaveDays }: AttendanceDay) => punches.length > 0 || paidLeaveDays > 0;
 
 function isOwed(holiday: CalendarDate, { days, span, employment }: TimePayFacts): boolean {
-  const before = days.findLast(
+  const earlier = days.filter(
     (day) => day.plan.date < holiday && ((day.plan.workday && !day.closed) || qualifies(day)),
   );
+  const before = earlier.at(-1);
   if (!before || before.plan.date < employment.hiredOn || before.plan.date < span.firstPeriodStart) return true;
-  return qualifies(before);
+  if (!isIdleOnCall(before)) return qualifies(before);
+  // Idle days are passed over as rest days are, but someone who is never called earns no holidays.
+  const lastCalled = earlier.findLast((day) => !isIdleOnCall(day));
+  return lastCalled !== undefined && lastCalled.plan.date >= addDays(holiday, -LOOK_BACK_DAYS) && qualifies(lastCalled);
 }
 
 /** The regular holidays that are owed on these days, less the share of a day that was worked on each. */

@@ -6,8 +6,11 @@ export const straightMinutesWorked = (day: AttendanceDay) =>
 
 export const paidSuspendedMinutes = ({ record }: AttendanceDay) => record.suspension?.paidMin ?? 0;
 
+/** Someone on call owes no time on a day without a punch or leave. */
+export const isIdleOnCall = ({ plan, punches }: AttendanceDay) => plan.onCall && !punches.length && !plan.leaves.length;
+
 /** A workday whose shift is over, or that has a result. */
-export const wasDue = ({ plan, upcoming }: AttendanceDay) => plan.workday && !upcoming;
+export const wasDue = (day: AttendanceDay) => day.plan.workday && !day.upcoming && !isIdleOnCall(day);
 
 /** Of the minutes owed on a day, those that neither work, paid leave nor a paid suspension covers. */
 export const minutesMissed = (day: AttendanceDay, owed: number) =>

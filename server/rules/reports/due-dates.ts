@@ -1,15 +1,52 @@
 import type { Company } from '@/shared/api/company';
-import { addDays, type CalendarDate, daysBetween, monthOf, startOfMonth, wholeMonth, yearOf } from '@/shared/calendar';
+import {
+  addDays,
+  type CalendarDate,
+  daysBetween,
+  endOfMonth,
+  monthOf,
+  startOfMonth,
+  weekdayOf,
+  wholeMonth,
+  yearOf,
+} from '@/shared/calendar';
 import { codesOf } from '@/shared/collections';
 
 type Employer = Pick<Company, 'name' | 'philhealth'>;
 
 const YEARLY_NOTICE_DAYS = 45;
 
-function pagIbigDay({ name }: Employer) {
+/** By the employer's initial, and oldest first. `from` is the first month whose savings a schedule applies to. */
+const PAG_IBIG_SCHEDULES = [
+  {
+    from: '1900-01',
+    lastDays: [
+      [/^[A-D]/, 14],
+      [/^[E-L]/, 19],
+      [/^[M-Q]/, 24],
+    ],
+    otherwise: 'last',
+  },
+  // Circular 499, in force from 21 August 2026.
+  {
+    from: '2026-08',
+    lastDays: [
+      [/^[A-F]/, 7],
+      [/^[G-N]/, 11],
+    ],
+    otherwise: 15,
+  },
+] as const;
+
+function pagIbigDay({ name }: Employer, month: string) {
   const initial = (name ?? 'A').normalize('NFD').toUpperCase();
-  return /^[A-D]/.test(initial) ? 14 : /^[E-L]/.test(initial) ? 19 : /^[M-Q]/.test(initial) ? 24 : 'last';
+  const { lastDays, otherwise } = PAG_IBIG_SCHEDULES.findLast(({ from }) => from <= month)!;
+  return lastDays.find(([initials]) => initials.test(initial))?.[1] ?? otherwise;
 }
+
+/** BIR's annual return is due on Monday when its day falls on a weekend. */
+const pastTheWeekend = (date: CalendarDate): CalendarDate =>
+  ['sat', 'sun'].includes(weekdayOf(date)) ? pastTheWeekend(addDays(date, 1)) : date;
 
 /** The last day to remit, in the following month. Where the company's details are missing, it is the earliest there is. */
 const MONTHLY = {
@@ -34,8 +71,9 @@ const YEARLY = {
 export function monthlyDeadlines(today: CalendarDate, employer: Employer) {
   return codesOf(MONTHLY).map((report) => {
     const deadlineFor = (month: string) => {
-      const [following, day] = [monthOf(addDays(wholeMonth(month).end, 1)), MONTHLY[report](employer, month)];
-      return { report, month, dueOn: day === 'last' ? wholeMonth(following).end : `${following}-${day}` };
+      const { end } = wholeMonth(month);
+      const day = MONTHLY[report](employer, month);
+      return { report, month, dueOn: day === 'last' ? endOfMonth(addDays(end, 1)) : addDays(end, day) };
     };
     const forLastMonth = deadlineFor(monthOf(addDays(startOfMonth(today), -1)));
     return forLastMonth.dueOn >= today ? forLastMonth : deadlineFor(monthOf(today));
@@ -48,7 +86,12 @@ export function yearlyDeadlines(today: CalendarDate) {
   return codesOf(YEARLY).flatMap(
     (report) =>
       YEARLY[report]
-        .map(({ on, ...deadline }) => ({ ...deadline, report, year: dueIn - 1, dueOn: `${dueIn}-${on}` }))
+        .map(({ on, ...deadline }) => ({
+          ...deadline,
+          report,
+          year: dueIn - 1,
+          dueOn: report === 'alphalist' ? pastTheWeekend(`${dueIn}-${on}`) : `${dueIn}-${on}`,
+        }))
         .find(({ dueOn }) => dueOn >= today && daysBetween(today, dueOn) <= YEARLY_NOTICE_DAYS) ?? [],
   );
 }

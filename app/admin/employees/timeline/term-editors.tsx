@@ -51,6 +51,10 @@ export const TERM_EDITORS: Record<Term, TermEditor> = {
     ...aSwitch('Exempt from punching', 'Clocks in and out'),
     hint: 'Someone who is exempt is paid as fully present.',
   },
+  onCall: {
+    ...aSwitch('Works only when called', 'Keeps a schedule'),
+    hint: 'A day with no punch is no absence, so a monthly salary is not docked for it. PhilHealth counts what they earn.',
+  },
   minimumWage: {
     ...aChoice([{ value: null, label: 'Their rate decides' }, ...optionsOf(MINIMUM_WAGE_OVERRULINGS)]),
     hint: 'Pay at the minimum is tax-free by itself. An exemption that you give ends at their next raise.',
