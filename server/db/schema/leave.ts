@@ -1,9 +1,11 @@
-import { boolean, decimal, mysqlTable } from 'drizzle-orm/mysql-core';
+import { and, eq, isNull } from 'drizzle-orm';
+import { boolean, decimal, index, mysqlTable, primaryKey } from 'drizzle-orm/mysql-core';
 import { calendarDate, code, flag, json, primaryId, recordColumns, uuid, words } from '@/server/db/columns';
 import { storedLeaveTerms } from '@/server/db/stored/leave';
 import type { LeaveKind } from '@/shared/api/leave';
 import { ownedByEmployee } from './employees';
 import { employments } from './employments';
+import { payslips } from './payslips';
 
 export const leaveTypes = mysqlTable('leave_types', {
   ...recordColumns(),
@@ -12,6 +14,8 @@ export const leaveTypes = mysqlTable('leave_types', {
   paid: boolean().notNull(),
   calendarDays: flag(),
   convertible: flag(),
+  /** The day on which it became convertible in Tapat. Later year ends owe cash for what they can't carry over. */
+  dueInCashAfter: calendarDate(),
   /** Oldest first. */
   terms: json(storedLeaveTerms).notNull(),
   /** The law that grants it, so that a renamed statutory type is not added again. */
@@ -19,9 +23,7 @@ export const leaveTypes = mysqlTable('leave_types', {
 });
 export type LeaveType = typeof leaveTypes.$inferSelect;
 
-/** The ledger's lines that follow from no other fact. They are never changed or deleted. */
-export const leaveEntries = mysqlTable('leave_entries', {
-  id: primaryId(),
+const daysOfLedger = () => ({
   employeeId: ownedByEmployee(),
   employmentId: uuid()
     .notNull()
@@ -29,8 +31,33 @@ export const leaveEntries = mysqlTable('leave_entries', {
   leaveTypeId: uuid()
     .notNull()
     .references(() => leaveTypes.id),
-  kind: code<'adjustment' | 'conversion'>().notNull(),
   date: calendarDate().notNull(),
   days: decimal({ precision: 8, scale: 3, mode: 'number' }).notNull(),
-  note: words(500),
 });
+
+/** The ledger's lines that follow from no other fact. One that is `due` becomes a `conversion` when its payslip is posted. */
+export const leaveEntries = mysqlTable(
+  'leave_entries',
+  {
+    id: primaryId(),
+    ...daysOfLedger(),
+    kind: code<'adjustment' | 'conversion'>().notNull(),
+    note: words(500),
+    /** Empty too for final pay that was posted by 1.1.0 or earlier. */
+    payslipId: uuid().references(() => payslips.id),
+  },
+  (table) => [index('leave_entries_by_kind').on(table.kind, table.employeeId)],
+);
+
+/** Convertible days that expired at the end of `date`, before Tapat paid such days by itself. */
+export const expiredLeave = mysqlTable(
+  'expired_leave',
+  {
+    ...daysOfLedger(),
+    /** The entry that pays or restores them. If it is taken back, they wait for HR again. */
+    entryId: uuid().references(() => leaveEntries.id, { onDelete: 'set null' }),
+    letGo: flag(),
+  },
+  (table) => [primaryKey({ columns: [table.employeeId, table.leaveTypeId, table.date] })],
+);
+export const isUndecidedExpiry = and(isNull(expiredLeave.entryId), eq(expiredLeave.letGo, false));

@@ -7,7 +7,7 @@ import { announcementReads } from '@/server/db/schema/announcements';
 import { employeeOffices, employeeRates, employeeSchedules } from '@/server/db/schema/employees';
 import { facePolicies } from '@/server/db/schema/face-checks';
 import { terminalNumbers } from '@/server/db/schema/imports';
-import { leaveEntries, leaveTypes } from '@/server/db/schema/leave';
+import { expiredLeave, leaveEntries, leaveTypes } from '@/server/db/schema/leave';
 import { media } from '@/server/db/schema/media';
 import { messages } from '@/server/db/schema/messages';
 import { offices } from '@/server/db/schema/offices';
@@ -45,6 +45,7 @@ const OWN_TABLES: Record<string, MySqlTable & { employeeId: MySqlColumn }> = {
   facePolicies,
   requests,
   leaveEntries,
+  expiredLeave,
   earnings,
   deductions,
   adjustments,
