@@ -52,12 +52,16 @@ export const employeeTerms = mysqlTable(
   ],
 );
 
+// Just after a large import, MySQL would otherwise read everyone's rows for each person.
+const BY_EMPLOYEE = sql`force index (employments_by_employee)`;
+const BY_KEY = sql`force index (primary)`;
+
 // These name the few who fail them. No subquery names the outer row, so the database runs each once for everyone.
 
 /** Employed on that date or a later one. */
 export const notGoneBy = (date: CalendarDate) =>
   sql`${employees.id} not in (select ended.employee_id from ${employments} ended
-    where ended.separated_on < ${date} and not exists (select 1 from ${employments} later
+    where ended.separated_on < ${date} and not exists (select 1 from ${employments} later ${BY_EMPLOYEE}
       where later.employee_id = ended.employee_id and later.hired_on > ended.hired_on))`;
 
 /** Neither deactivated nor gone by that date. */
@@ -66,7 +70,7 @@ export const isActiveOn = (date: CalendarDate) => and(eq(employees.archived, fal
 /** On at least one day of the range. */
 export const employedIn = ({ start, end }: DateRange) =>
   sql`${employees.id} not in (select outside.employee_id from ${employments} outside
-    where (outside.separated_on < ${start} or outside.hired_on > ${end}) and not exists (select 1 from ${employments} inside
+    where (outside.separated_on < ${start} or outside.hired_on > ${end}) and not exists (select 1 from ${employments} inside ${BY_EMPLOYEE}
       where inside.employee_id = outside.employee_id and inside.hired_on <= ${end}
         and (inside.separated_on is null or inside.separated_on >= ${start})))`;
 
@@ -74,7 +78,7 @@ export const employedIn = ({ start, end }: DateRange) =>
 export const hasTermOn = (term: Term, date: CalendarDate) =>
   sql`${employees.id} in (select entry.employee_id from ${employeeTerms} entry
     where entry.term = ${term} and entry.value = 'true' and entry.from <= ${date}
-      and not exists (select 1 from ${employeeTerms} later
+      and not exists (select 1 from ${employeeTerms} later ${BY_KEY}
         where later.employee_id = entry.employee_id and later.term = entry.term
           and later.from > entry.from and later.from <= ${date}))`;
 
@@ -87,11 +91,11 @@ export const lastDayEmployed = sql<CalendarDate | null>`(${latestLastDay})`;
 /** Selects the employments that are in a pay group on some day of a range. One that has ended stays in its last group. */
 export function inPayGroupDuring(payGroupId: string, { start, end }: DateRange) {
   const { employeeId, hiredOn, separatedOn } = employments;
-  return sql`exists (select 1 from ${employeeTerms} joined
+  return sql`exists (select 1 from ${employeeTerms} joined ${BY_KEY}
     where joined.employee_id = ${employeeId} and joined.term = 'payGroupId'
       and joined.value = ${storedTermValue.write(payGroupId)}
       and joined.from <= ${end} and (${separatedOn} is null or joined.from <= ${separatedOn})
-      and not exists (select 1 from ${employeeTerms} moved
+      and not exists (select 1 from ${employeeTerms} moved ${BY_KEY}
         where moved.employee_id = joined.employee_id and moved.term = joined.term and moved.from > joined.from
           and (moved.from <= ${start} or moved.from <= ${hiredOn})
           and (${separatedOn} is null or moved.from <= ${separatedOn})))`;
