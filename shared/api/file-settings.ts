@@ -42,6 +42,7 @@ export const JOURNAL_ACCOUNTS = {
   allowances: { name: 'Allowances', code: '6030' },
   otherPay: { name: 'Bonuses and other pay', code: '6040' },
   thirteenthMonthPay: { name: '13th month pay', code: '6050' },
+  leavingPay: { name: 'Separation and retirement pay', code: '6060' },
   sssExpense: { name: 'SSS and EC, employer’s share', code: '6110' },
   philhealthExpense: { name: 'PhilHealth, employer’s share', code: '6120' },
   pagibigExpense: { name: 'Pag-IBIG, employer’s share', code: '6130' },

@@ -27,6 +27,14 @@ const aTime =
   (...time: PricedTime) =>
     timeStep(heading, time);
 
+const forEachYear =
+  (unit: string) =>
+  (units: number, price: Price, years: number, start: CalendarDate, end: CalendarDate, amount: Centavos) =>
+    step(
+      `${units === 0.5 ? `Half a ${unit}` : countOf(units, unit)} of pay a year, for ${countOf(years, 'year')} of service (${formatRange({ start, end })})`,
+      equation(`${formatPrice(price, units * years, amount)} × ${units} × ${years}`, amount),
+    );
+
 function timeStep(heading: string, [minutes, rate, minutesPerRate, amount]: PricedTime, percent = 100) {
   const hourlyRate = formatPrice((rate * 60) / minutesPerRate, (minutes * percent) / 6000, amount);
   const hours = `${formatMinutes(minutes)} × ${hourlyRate}`;
@@ -96,6 +104,20 @@ const STEPS = {
   twelfth: (year: number, basicPay: Centavos, twelfth: Centavos) =>
     step(`A twelfth of basic pay in ${year}`, equation(`${formatPeso(basicPay)} ÷ 12`, twelfth)),
   already_paid: aSum('Less what was already paid'),
+
+  // Separation and retirement
+  month_of_days: (dailyRate: Price, daysPerYear: number, monthly: Centavos) =>
+    step(
+      'A month’s pay',
+      equation(`${formatPrice(dailyRate, daysPerYear / 12, monthly)} × ${daysPerYear} ÷ 12`, monthly),
+    ),
+  with_allowances: aSum('A month’s pay with regular allowances'),
+  months_per_year: forEachYear('month'),
+  days_per_year: forEachYear('day'),
+  one_month_at_least: anAmount('Raised to one month’s pay, the least that is due'),
+  overruled_by_hr: anAmount('Set by HR in its place'),
+  tax_free_part: aSum('Tax-free, and taxable'),
+  no_longer_due: anAmount('Due now that the separation is corrected'),
 
   // Maternity
   advanced_for_sss: (start: CalendarDate, end: CalendarDate, benefit: Centavos) =>

@@ -17,6 +17,7 @@ export const payParts = z.partialRecord(
     'exempt',
     'deMinimis',
     'benefits',
+    'onLeaving',
   ]),
   centavos,
 );
@@ -42,6 +43,12 @@ const yearSoFar = yearToDate.extend({
   convertedLeaveDays: z.number(),
 });
 
+const leavingPaid = z.strictObject({
+  lastDay: calendarDate,
+  allowances: centavos,
+  paid: z.partialRecord(lineCode.extract(['separation_pay', 'retirement_pay', 'ex_gratia']), payParts),
+});
+
 export const storedCarry = storedFormat(
   'a payslip’s running totals',
   z.strictObject({
@@ -50,6 +57,7 @@ export const storedCarry = storedFormat(
     thirteenthMonth: z.strictObject({ year: z.int(), basic: centavos, paid: centavos }),
     owed: payParts.optional(),
     prepaid: fundShares.extend({ from: calendarDate }).optional(),
+    leaving: leavingPaid.optional(),
     last: z.strictObject({ net: centavos, amounts: z.partialRecord(lineCode, centavos) }).optional(),
   }),
 );

@@ -48,6 +48,7 @@ const journalAccount = z.enum([
   'allowances',
   'otherPay',
   'thirteenthMonthPay',
+  'leavingPay',
   'sssExpense',
   'philhealthExpense',
   'pagibigExpense',

@@ -1,3 +1,4 @@
+import { RETIREMENT_SOURCE, SEPARATION_SOURCE } from '@/server/rules/statutory/leaving-pay';
 import type { Law } from '@/shared/api/law';
 import type { Citations } from '@/shared/api/payslips';
 import { addDays, type CalendarDate, inForceOn, monthOf, yearOf } from '@/shared/calendar';
@@ -57,6 +58,9 @@ export function citationsFor({
     adjustment: 'A posted payslip never changes, so a correction is made on a later one',
     thirteenth_month: `PD 851; ${benefits}`,
     leave_conversion: `Labor Code Art. 95; ${benefits}`,
+    separation_pay: SEPARATION_SOURCE,
+    retirement_pay: RETIREMENT_SOURCE,
+    ex_gratia: 'Given beyond what the law asks, and so taxable',
     maternity_benefit: 'RA 11210, from 11 Mar 2019. Tax-free under RMC 105-2019',
     maternity_top_up: 'RA 11210, from 11 Mar 2019, and DOLE Advisory 01-2019. Tax-free under RMC 105-2019',
     sss: cite(law.sss, end),

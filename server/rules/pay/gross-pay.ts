@@ -4,12 +4,19 @@ import { totalOf } from '@/shared/money';
 import { takeAdjustments, timeAdjustment } from './adjustments';
 import { convertLeave, holdToCeilings } from './de-minimis';
 import { earningsDue } from './earnings';
+import { leavingPay } from './leaving-pay';
 import { maternityPay, payDuringMaternity } from './maternity';
 import { exemptSharesOf } from './minimum-wage';
 import { amountOf, type Earned, partsOf } from './parts';
+import { rateAt } from './rates';
 import { thirteenthMonth } from './thirteenth-month';
 import { paidSpanOf, timePay } from './time-pay';
 import type { Cutoff, PayFacts, YearSoFar } from './types';
+
+function leavingPayOf({ leaving, earlier, employment, time }: PayFacts) {
+  const paid = earlier.findLast(({ employmentId }) => employmentId === employment.id)?.carry.leaving;
+  return leaving ? leavingPay(leaving, rateAt(time, leaving.lastDay), paid) : { earned: [], paid };
+}
 
 /** Everything that a payslip pays, with the running totals that earning it moves. */
 export function grossPay(facts: PayFacts, year: YearSoFar, closesYear: boolean, cutoff: Cutoff) {
@@ -44,12 +51,21 @@ export function grossPay(facts: PayFacts, year: YearSoFar, closesYear: boolean, 
   );
 
   const other = [...earnings.earned, ...leave.earned, ...thirteenth.earned];
-  const { taken, owed } = takeAdjustments(corrections, carry?.owed, amountOf(time) + amountOf(other) + topUp);
+  const leaving = leavingPayOf(facts);
+  // A year's forms can't show less than nothing, so held pay of an earlier year is not taken back.
+  const reversible = Math.min(facts.heldPay ?? 0, year.gross);
+  const { taken, owed } = takeAdjustments(
+    [...corrections, ...leaving.earned],
+    carry?.owed,
+    amountOf(time) + amountOf(other) + topUp + reversible,
+  );
+  const { exempt = 0, onLeaving = 0 } = partsOf(taken);
   const wages = [...time, ...other, ...taken];
   const lines = [...wages, ...maternity.earned].map(({ line }) => line);
   const outsideBases =
     totalOf(lines.filter(({ code }) => code === 'allowance_nontaxable' || code === 'thirteenth_month')) +
-    (partsOf(taken).exempt ?? 0);
+    exempt +
+    onLeaving;
 
   return {
     lines,
@@ -66,10 +82,12 @@ export function grossPay(facts: PayFacts, year: YearSoFar, closesYear: boolean, 
     /** There is a reason for a payslip even without days to pay. */
     waiting:
       corrections.some(({ line }) => line.amount) ||
+      leaving.earned.length > 0 ||
+      (reversible > 0 && carry?.owed !== undefined) ||
       maternity.earned.length > 0 ||
       due.some(({ missedIn }) => missedIn && isEmployedIn(missedIn, facts.employment)) ||
       (kind === 'thirteenth_month' && thirteenth.earned.length > 0),
-    carry: { owed, prepaid: maternity.prepaid, thirteenthMonth: thirteenth.soFar },
+    carry: { owed, leaving: leaving.paid, prepaid: maternity.prepaid, thirteenthMonth: thirteenth.soFar },
     ceilings: { deMinimis: earnings.deMinimis, convertedLeaveDays: leave.convertedLeaveDays },
   };
 }

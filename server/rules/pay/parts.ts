@@ -7,9 +7,9 @@ export type TimePart = (typeof TIME_PARTS)[number];
 
 /**
  * The ways in which tax treats pay. An `allowance` is fixed and taxable, `taxable` is any other taxable pay, and
- * `benefits` count against the yearly exclusion.
+ * `benefits` count against the yearly exclusion. `onLeaving` is taxable, but bears no contributions.
  */
-export type PayPart = TimePart | 'allowance' | 'taxable' | 'exempt' | 'deMinimis' | 'benefits';
+export type PayPart = TimePart | 'allowance' | 'taxable' | 'exempt' | 'deMinimis' | 'benefits' | 'onLeaving';
 export type PayParts = Partial<Record<PayPart, Centavos>>;
 
 /** From 0 to 1. */

@@ -25,19 +25,23 @@ export const lastCutoffOf = ({ earlier, employment }: PayFacts) =>
 
 /** One employment's payslip in any kind of run, or undefined if the run has nothing for it. */
 export function computePayslip(facts: PayFacts, cutoff: Cutoff): ComputedPayslip | undefined {
-  const { employment, employments } = facts;
+  const { employment, employments, heldPay = 0 } = facts;
   const final = isFinalPay(employment, cutoff);
   const closesYear = final && !isBackOnPayroll(facts);
   const regularRun = cutoff.kind === 'regular';
   const own = yearBefore(facts, cutoff);
   const pay = grossPay(facts, own, closesYear, cutoff);
   const leftUnsettled = final && employment.position !== null && !isSettled(employment);
-  if (!facts.paysDays && !pay.waiting && !leftUnsettled) return undefined;
+  const callsInLoans = final && !employmentAfter(employments, employment)?.carriesLoans;
+  const owesAtClearance =
+    heldPay > 0 && callsInLoans && facts.deductions.some(({ status, balance }) => status === 'active' && balance > 0);
+  if (!facts.paysDays && !pay.waiting && !leftUnsettled && !owesAtClearance) return undefined;
 
   const contributionCutoff = contributionCutoffOf(facts, final, cutoff);
   const rate = rateAt(facts.time, contributionCutoff.end);
   const { exempt: minimumWageEarner, eightHourRate, region } = closingWageStatus(facts.time, cutoff.law);
-  const { contributionBase, available, forCarriedMonth } = pay;
+  const { contributionBase, forCarriedMonth } = pay;
+  const available = pay.available + heldPay;
   const funds = contributionsOf(
     { contributionBase, available, forCarriedMonth, final, monthlyRate: rate.monthly, prepaid: pay.carry.prepaid },
     facts,
@@ -49,7 +53,9 @@ export function computePayslip(facts: PayFacts, cutoff: Cutoff): ComputedPayslip
   const periods = own.periods + periodsAddedBy(facts, cutoff);
   const before = withEveryPayer({ ...own, periods }, facts, cutoff);
   const exclusionLeft = inForceOn(cutoff.law.benefits, cutoff.payDate)!.exclusion - before.benefits;
-  const { items, ...taxablePay } = taxablePayOf(pay, { contributions, minimumWageEarner, exclusionLeft });
+  // Taxable pay that is taken back from held pay takes its tax with it.
+  const leastTaxable = heldPay ? 0 - own.taxable : 0;
+  const { items, ...taxablePay } = taxablePayOf(pay, { contributions, minimumWageEarner, exclusionLeft, leastTaxable });
   const annualised = closesYear || cutoff.lastPaid || (!regularRun && own.annualised);
   const { taxable, averaged, due } = withhold(taxablePay, before, annualised, cutoff);
   const taxShort = Math.max(0, due.amount - (available - contributions));
@@ -57,7 +63,7 @@ export function computePayslip(facts: PayFacts, cutoff: Cutoff): ComputedPayslip
 
   const occasion = {
     first: !employments.some(({ position }) => position?.paidThrough),
-    final: final && !employmentAfter(employments, employment)?.carriesLoans,
+    final: callsInLoans,
     paysDays: facts.paysDays,
   };
   const {

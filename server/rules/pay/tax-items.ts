@@ -11,13 +11,18 @@ interface Circumstances {
   whollyExempt: boolean;
   /** What is left of the yearly exclusion for benefits. */
   exclusionLeft: Centavos;
+  /** Zero, unless the payslip can take back pay that was taxed. */
+  leastTaxable: Centavos;
 }
 
 /**
  * Divides a payslip's gross pay into BIR's items. `balance` is their taxable sum before it is held at zero, and `deducted`
  * is the contributions that came off it.
  */
-export function taxItemsOf(parts: PayParts, { contributions, exempt, whollyExempt, exclusionLeft }: Circumstances) {
+export function taxItemsOf(
+  parts: PayParts,
+  { contributions, exempt, whollyExempt, exclusionLeft, leastTaxable }: Circumstances,
+) {
   const { basic = 0, holiday = 0, premium = 0, overtime = 0, night = 0 } = partsLess(parts, exempt);
   const { benefits = 0 } = parts;
   const deducted = whollyExempt ? 0 : contributions;
@@ -35,13 +40,15 @@ export function taxItemsOf(parts: PayParts, { contributions, exempt, whollyExemp
     otherExempt: parts.exempt,
     taxableBenefits: benefits - exemptBenefits,
     taxableAllowances: parts.allowance,
-    taxableOther: parts.taxable,
+    taxableOther: (parts.taxable ?? 0) + (parts.onLeaving ?? 0),
   };
   const balance = taxableOf(all);
-  // Contributions or a clawback beyond taxable pay came out of exempt pay.
-  const source = (all.minimumWageBasic ?? 0) + balance >= 0 ? 'minimumWageBasic' : 'otherExempt';
-  all[source] = (all[source] ?? 0) + Math.min(0, balance);
-  if (balance < 0) for (const item of codesOf(TAXABLE_ITEMS)) all[item] = 0;
+  if (balance < leastTaxable) {
+    // Contributions or a clawback beyond taxable pay came out of exempt pay.
+    const source = (all.minimumWageBasic ?? 0) + balance >= 0 ? 'minimumWageBasic' : 'otherExempt';
+    all[source] = (all[source] ?? 0) + balance;
+    for (const item of codesOf(TAXABLE_ITEMS)) all[item] = 0;
+  }
   const items: TaxItems = Object.fromEntries(Object.entries(all).filter(([, amount]) => amount));
   return { items, balance, deducted };
 }

@@ -1,4 +1,5 @@
 import type { Centavos } from '@/shared/money';
+import { taxableOf } from '@/shared/tax-items';
 import { ALL_EXEMPT, exemptPartsOf, NONE_EXEMPT } from './minimum-wage';
 import { type Earned, partsLess, partsOf, type TimeShares } from './parts';
 import { taxItemsOf } from './tax-items';
@@ -14,6 +15,7 @@ interface Circumstances {
   /** On the last day paid. Pay that has no days of its own follows it. */
   minimumWageEarner: boolean;
   exclusionLeft: Centavos;
+  leastTaxable: Centavos;
 }
 
 /** A payslip's pay by BIR's items, and its taxable part as regular and supplementary pay. */
@@ -30,5 +32,5 @@ export function taxablePayOf(
   });
   const { basic = 0, holiday = 0 } = partsLess(partsOf(time), exemptPartsOf(time, usual));
   const regular = (parts.allowance ?? 0) + basic + holiday - deducted;
-  return { items, regular, supplementary: balance - regular };
+  return { items, taxable: taxableOf(items), regular, supplementary: balance - regular };
 }

@@ -22,6 +22,7 @@ import type { Minute } from '@/shared/company-time';
 import type { Centavos } from '@/shared/money';
 import type { CutoffChoice, Frequency, PayCalendar, PeriodDates, PlaceInMonth } from '@/shared/pay-calendar';
 import type { TaxItems } from '@/shared/tax-items';
+import type { LeavingFacts, LeavingPaid } from './leaving-pay';
 import type { Earned, PayParts } from './parts';
 import type { PreviousEmployer } from './previous-employer';
 
@@ -139,6 +140,8 @@ export interface Carry {
   owed?: PayParts;
   /** Contributions that were kept back from a maternity top-up, and are not yet used. */
   prepaid?: Shares & { from: CalendarDate };
+  /** Of the payslip's own employment. */
+  leaving?: LeavingPaid;
   /** The latest payslip of a regular period, to compare the next with. */
   last?: { net: Centavos; amounts: Partial<Record<LineCode, Centavos>> };
 }
@@ -195,6 +198,10 @@ export interface PayFacts {
   projected: PayFacts['past'];
   earnings: Earning[];
   adjustments: Earned[];
+  /** Only for a final pay. */
+  leaving?: LeavingFacts;
+  /** In an off-cycle run, the final pay that is still on hold. What is owed comes off it, as net pay below zero. */
+  heldPay?: Centavos;
   deductions: Deduction[];
   convertibleLeave: { leaveTypeId: string; name: string; days: number }[];
 }

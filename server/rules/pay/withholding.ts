@@ -9,6 +9,8 @@ import type { Cutoff, YearSoFar } from './types';
 import { RunningTotal } from './workings';
 
 export interface TaxablePay {
+  /** The other two together, or zero where they come to less than may be. */
+  taxable: Centavos;
   regular: Centavos;
   supplementary: Centavos;
 }
@@ -45,14 +47,13 @@ function onAverage(brackets: TaxBracket[], taxable: Centavos, before: YearSoFar)
  * periods include this one.
  */
 export function withhold(
-  { regular, supplementary }: TaxablePay,
+  { taxable, regular, supplementary }: TaxablePay,
   before: YearSoFar,
   annualise: boolean,
   { law, payDate, group, kind }: Cutoff,
 ) {
   const table = inForceOn(law.tax, payDate)!.brackets;
   const brackets = table[group.frequency];
-  const taxable = Math.max(0, regular + supplementary);
   const averaged =
     before.averaged || (supplementary > 0 && (!bracketFor(brackets, regular) || supplementary >= regular));
 
