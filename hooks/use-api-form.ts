@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useRef, useState } from 'react';
 import { type DefaultValues, type FieldValues, type Path, useForm, type UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
+import { Declined } from '@/lib/confirm';
 import { refreshAll, refreshIfBehind } from '@/lib/query-client';
 import { ApiError } from '@/shared/contract/api-error';
 import { shownFieldsOf, withoutHidden } from './use-shown-fields';
@@ -35,6 +36,7 @@ export function useApiForm<Values extends FieldValues>(
       form.reset(values);
       void refreshAll();
     } catch (error) {
+      if (error instanceof Declined) return;
       const fields = (error instanceof ApiError && error.fields) || {};
       for (const [name, message] of Object.entries(fields))
         form.setError(name as Path<Values>, { message }, { shouldFocus: true });

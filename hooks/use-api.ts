@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { call } from '@/lib/api';
-import { confirm, type Question } from '@/lib/confirm';
+import { confirm, Declined, type Question } from '@/lib/confirm';
 import { showDone, showError } from '@/lib/notices';
 import { refreshAll, refreshIfBehind } from '@/lib/query-client';
 import { followJob, type Progress } from '@/shared/contract/follow-job';
@@ -69,6 +69,7 @@ export function useAction<Result, Input = void>(
   const mutation = useMutation({
     mutationFn: work,
     onError(error) {
+      if (error instanceof Declined) return;
       refreshIfBehind(error);
       return (options.onError ?? showError)(error);
     },
@@ -83,7 +84,8 @@ export function useAction<Result, Input = void>(
   async function run(input: Input) {
     if (!options.confirm || (await confirm(options.confirm))) mutation.mutate(input);
   }
-  return { run, busy: mutation.isPending, error: mutation.error, result: mutation.data, reset: mutation.reset };
+  const error = mutation.error instanceof Declined ? null : mutation.error;
+  return { run, busy: mutation.isPending, error, result: mutation.data, reset: mutation.reset };
 }
 
 /** An action that starts a job on the server, and follows it to its end. */

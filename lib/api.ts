@@ -4,9 +4,12 @@ import { authApi, type Session } from '@/shared/api/auth';
 import { mediaApi, type MediaPurpose } from '@/shared/api/media';
 import { ApiError } from '@/shared/contract/api-error';
 import { type Call, createClient } from '@/shared/contract/client';
-import { isWrite } from '@/shared/contract/route';
+import type { Progress } from '@/shared/contract/follow-job';
+import { canBePreviewed, type Preview, PREVIEW_HEADER, untilMeasured } from '@/shared/contract/preview';
+import { isWrite, type Route, type Sent } from '@/shared/contract/route';
 import { setReadersClock } from '@/shared/format';
 import { toUpload } from './device/uploads';
+import { withLastLook } from './last-look';
 import { queryClient } from './query-client';
 import { sendOnce } from './send-once';
 import { dropSession, isHeld, sessionFor, useSession } from './session';
@@ -27,22 +30,41 @@ http.interceptors.response.use((response) => {
   return response;
 });
 
-/** For work of several calls. Once its session has ended it stops, so that it never goes on as someone else. */
-export const callAs =
-  (session: Session | undefined): Call =>
+/** Once its session has ended it sends nothing, so that work never goes on as someone else. */
+const clientOf =
+  (session: Session | undefined, key?: string, headers?: Record<string, string>): Call =>
   async (route, input, file) => {
     if (session && !isHeld(session)) throw new ApiError(401, 'signed_out', 'Your session has ended. Sign in again.');
-    const send = (key?: string) => createClient(http, () => session?.token, key)(route, input, file);
-    const caller = session ? `${session.scope} ${session.employeeId}` : 'public';
     try {
-      return await (isWrite(route) ? sendOnce({ caller, route, input, file }, send) : send());
+      return await createClient(http, () => session?.token, key, headers)(route, input, file);
     } catch (error) {
       if (session && error instanceof ApiError && error.status === 401) dropSession(session);
       throw error;
     }
   };
 
+/** For work of several calls in one session. `seen` is the token of an effect that a screen has already shown. */
+export const callAs =
+  (session: Session | undefined, seen?: string): Call =>
+  (route, input, file) => {
+    if (!isWrite(route)) return clientOf(session)(route, input, file);
+    const caller = session ? `${session.scope} ${session.employeeId}` : 'public';
+    return sendOnce({ caller, route, input, file }, (key) => {
+      const send = (headers?: Record<string, string>) => clientOf(session, key, headers)(route, input, file);
+      return session?.scope === 'admin' && canBePreviewed(route) ? withLastLook(send, seen) : send();
+    });
+  };
+
 export const call: Call = (route, input, file) => callAs(sessionFor(route))(route, input, file);
+
+/** What a write would do. Nothing is stored. */
+export function previewWrite<R extends Route>(route: R, input: Sent<R>, onProgress: (progress: Progress) => void) {
+  const session = sessionFor(route);
+  return untilMeasured<unknown>(
+    (headers) => clientOf(session, undefined, { ...headers, [PREVIEW_HEADER]: 'true' })(route, input),
+    onProgress,
+  ) as Promise<Preview<R>>;
+}
 
 export async function uploadPhoto(uri: string, purpose: MediaPurpose): Promise<string> {
   return (await call(mediaApi.upload, { purpose }, await toUpload(uri, 'photo.jpg', 'image/jpeg'))).url;

@@ -1,11 +1,24 @@
 import { create } from 'zustand';
+import type { Progress } from '@/shared/contract/follow-job';
+import type { LastLook } from '@/shared/contract/preview';
 
 export interface Question {
   title: string;
-  message: string;
-  action: string;
+  message?: string;
+  /** What a write would do, or how much of that has been worked out. */
+  look?: LastLook;
+  progress?: Progress;
+  /** Without one, it can only be declined. */
+  action?: string;
   declining?: string;
   destructive?: boolean;
+}
+
+/** Ends work that the person chose not to go on with. It is no failure, so nothing shows it. */
+export class Declined extends Error {
+  constructor() {
+    super('Nothing was saved.');
+  }
 }
 
 export const useOpenQuestion = create<{ question?: Question; answer?: (agreed: boolean) => void }>(() => ({}));

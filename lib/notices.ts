@@ -1,5 +1,6 @@
 import { AccessibilityInfo } from 'react-native';
 import { create } from 'zustand';
+import { Declined } from './confirm';
 
 export const messageOf = (error: unknown) =>
   error instanceof Error ? error.message : 'Something went wrong. Try again.';
@@ -17,5 +18,7 @@ function show(kind: Kind, text: string) {
 }
 
 export const showDone = (text: string) => show('success', text);
-export const showError = (error: unknown) => show('error', messageOf(error));
+export function showError(error: unknown) {
+  if (!(error instanceof Declined)) show('error', messageOf(error));
+}
 export const clearNotice = () => useNotice.setState({ notice: undefined });

@@ -4,6 +4,7 @@ import { connect } from './db/connection';
 import { recordSealingKey } from './db/key-rotation';
 import { features } from './features';
 import { authenticate } from './features/accounts/sessions';
+import { payMeasurer } from './features/payroll/measure';
 import { apiRouter } from './middleware/api-router';
 import { errorHandler, unknownRoute } from './middleware/error-handler';
 import { metrics } from './middleware/metrics';
@@ -51,6 +52,7 @@ export async function createServer({ webFolder, ...parts }: ServerParts) {
       context,
       features.flatMap((feature) => feature.handlers),
       authenticate,
+      payMeasurer,
     ),
   );
   if (webFolder) app.use(webApp(webFolder));

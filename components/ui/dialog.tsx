@@ -2,6 +2,7 @@ import { type ReactNode, useEffect, useId } from 'react';
 import { Keyboard, KeyboardAvoidingView, Modal, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
+import { LastLookView, MeasuringProgress } from '@/components/effect/write-preview';
 import { radius } from '@/constants/theme';
 import { themedStyles } from '@/hooks/use-theme';
 import { useOpenQuestion } from '@/lib/confirm';
@@ -89,15 +90,19 @@ function OpenQuestion({ overDialog }: { overDialog: boolean }) {
       actions={
         <>
           <Button kind="secondary" label={question.declining ?? 'Go back'} onPress={decline} />
-          <Button
-            kind={question.destructive ? 'danger' : 'primary'}
-            label={question.action}
-            onPress={() => answer(true)}
-          />
+          {question.action && (
+            <Button
+              kind={question.destructive ? 'danger' : 'primary'}
+              label={question.action}
+              onPress={() => answer(true)}
+            />
+          )}
         </>
       }
     >
-      <Text>{question.message}</Text>
+      {question.message && <Text>{question.message}</Text>}
+      {question.look && <LastLookView look={question.look} />}
+      {question.progress && <MeasuringProgress progress={question.progress} />}
     </Panel>
   );
   // An answer often closes the dialog too, and of two modals that close at once iOS can leave one over the screen.

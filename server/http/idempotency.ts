@@ -18,14 +18,19 @@ const SIGN_IN_KEY_LIFETIME_MS = (CODE_LIFETIME_MIN / 2) * MINUTE_MS;
 
 type Key = Omit<typeof idempotencyKeys.$inferSelect, 'answer'>;
 
-/** Ties the key that was sent to its caller and to what they ask for. */
-export function keyOf(route: Route, { actor, input, file, clock }: RequestContext, sent: string): Key {
-  if (!KEY_PATTERN.test(sent))
-    throw new ApiError(400, 'malformed', `An ${KEY_HEADER} has 1 to 255 ASCII characters, such as a UUID.`);
-  const fingerprint = createHash('sha256')
+/** The same for two requests only if they ask for the same write. */
+export const fingerprintOf = (route: Route, { input, file }: RequestContext) =>
+  createHash('sha256')
     .update(JSON.stringify([route.method, route.path, input]))
     .update(route.uploadLimitMb ? file.bytes : '')
     .digest('hex');
+
+/** Ties the key that was sent to its caller and to what they ask for. */
+export function keyOf(route: Route, request: RequestContext, sent: string): Key {
+  const { actor, clock } = request;
+  if (!KEY_PATTERN.test(sent))
+    throw new ApiError(400, 'malformed', `An ${KEY_HEADER} has 1 to 255 ASCII characters, such as a UUID.`);
+  const fingerprint = fingerprintOf(route, request);
   // Before signing in, callers differ only by the login and code that they send.
   const caller = actor ? `${actor.scope} ${actor.employeeId}` : keyedHash(fingerprint);
   const lifetimeMs = actor ? KEY_LIFETIME_MS : SIGN_IN_KEY_LIFETIME_MS;

@@ -1,9 +1,24 @@
 import { type Change, writeAuditEntry } from '@/server/services/audit';
 import { atomically } from '@/server/services/context';
+import { beginTrial } from '@/server/services/trial';
+import { ApiError, conflict } from '@/shared/contract/api-error';
 import { keepsAnswer } from '@/shared/contract/idempotency';
+import { ASK, canBePreviewed } from '@/shared/contract/preview';
 import { download, isWrite, type Route } from '@/shared/contract/route';
 import { type Answer, CommittedRefusal, type Handler, type RequestContext, type Work } from './handler';
 import { claimKey, keyOf, releaseKey, storeAnswer } from './idempotency';
+import { type Measurer, startPreview } from './preview';
+import { RolledBack } from './trial-runs';
+
+/** What a request's headers ask of the write path. */
+export interface Wishes {
+  key?: string;
+  preview?: boolean;
+  confirm?: string;
+  bookmark?: string;
+}
+
+type Write = (context: RequestContext) => Promise<Answer>;
 
 const answerOf = ({ output }: Route, reply: unknown): Answer => ({
   body: output === download ? reply : output.encode(reply === undefined ? {} : reply),
@@ -20,17 +35,17 @@ async function runAudited(route: Route, context: RequestContext, work: Work) {
       actorId: context.actor.employeeId,
       action: route.summary,
     });
-  return reply;
+  return answerOf(route, reply);
 }
 
 /** The work, its audit entry, its key and its answer commit together or not at all. */
-async function commitWrite(route: Route, request: RequestContext, sentKey: string | undefined, work: Work) {
+async function commitWrite(route: Route, request: RequestContext, sentKey: string | undefined, write: Write) {
   const key = sentKey === undefined ? undefined : keyOf(route, request, sentKey);
   const outcome = await atomically(request, async (context) => {
     const firstAnswer = key && (await claimKey(context, key));
     if (firstAnswer) return firstAnswer;
     try {
-      const answer = answerOf(route, await runAudited(route, context, work));
+      const answer = await write(context);
       if (key && keepsAnswer(route)) await storeAnswer(context.db, key, answer.body);
       return answer;
     } catch (error) {
@@ -43,10 +58,39 @@ async function commitWrite(route: Route, request: RequestContext, sentKey: strin
   return outcome;
 }
 
+/** Saves a write, previews it, or saves it unless there is something to ask first. */
+async function runWrite(route: Route, request: RequestContext, wishes: Wishes, measurer: Measurer, work: Work) {
+  const write: Write = (context) => runAudited(route, context, work);
+  const save = () => commitWrite(route, request, wishes.key, write);
+  if (!canBePreviewed(route) || !(wishes.preview || wishes.confirm)) return save();
+
+  const agreed = wishes.preview || wishes.confirm === ASK ? undefined : wishes.confirm;
+  const preview = startPreview({ route, request, write, measurer, agreed, bookmark: wishes.bookmark });
+  const mayCommit = !wishes.preview && !agreed;
+  try {
+    // Most writes have nothing to measure or ask, and commit here, having run once.
+    return await commitWrite(route, request, wishes.preview ? undefined : wishes.key, async (context) => {
+      const trial = beginTrial(context.db, mayCommit ? { isHarmless: measurer.harmlessIn(context) } : {});
+      const answer = await write(context);
+      if (mayCommit && !trial.withholdsMarks && !trial.questions.length) return answer;
+      throw new RolledBack(await preview.readTrial(context, trial, answer));
+    });
+  } catch (error) {
+    if (!(error instanceof RolledBack)) throw error;
+    const { look, reply, isAgreed } = await preview.finish(error.found);
+    if (wishes.preview) return { body: { ...look, reply: keepsAnswer(route) ? reply : null }, replayed: false };
+    if (isAgreed || !look.questions.length) return save();
+    throw conflict('needs_confirming', look.questions.map(({ message }) => message).join(' '), look);
+  }
+}
+
 /** Runs a handler: a read as it is, and a write through the one write path. */
-export const runHandler = ({ route, run }: Handler, request: RequestContext, sentKey: string | undefined) =>
-  run(request, async (work) =>
+export async function runHandler({ route, run }: Handler, request: RequestContext, wishes: Wishes, measurer: Measurer) {
+  if (wishes.preview && isWrite(route) && !canBePreviewed(route))
+    throw new ApiError(400, 'no_preview', 'This can’t be previewed. Nothing was done.');
+  return run(request, async (work) =>
     isWrite(route) && !route.idempotentById
-      ? commitWrite(route, request, sentKey, work)
+      ? runWrite(route, request, wishes, measurer, work)
       : answerOf(route, await work(request)),
   );
+}

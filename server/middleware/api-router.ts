@@ -1,10 +1,12 @@
 import { pipeline } from 'node:stream/promises';
 import { type Request, type RequestHandler, type Response, Router } from 'express';
 import type { Actor, Handler, RequestContext } from '@/server/http/handler';
-import { runHandler } from '@/server/http/write-path';
+import type { Measurer } from '@/server/http/preview';
+import { runHandler, type Wishes } from '@/server/http/write-path';
 import type { Context } from '@/server/services/context';
 import { ApiError, forbidden, parseOrRefuse } from '@/shared/contract/api-error';
 import { KEY_HEADER, REPLAYED_HEADER } from '@/shared/contract/idempotency';
+import { BOOKMARK_HEADER, CONFIRM_HEADER, PREVIEW_HEADER } from '@/shared/contract/preview';
 import { type Download, download, type Route, takesBody } from '@/shared/contract/route';
 import { rateLimits } from './rate-limits';
 import { readBody } from './read-body';
@@ -29,6 +31,14 @@ async function admit(context: Context, route: Route, request: Request, authentic
 /** A blank parameter, as in `/dtr?period=`, counts as left out. */
 const filledIn = (query: object) => Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ''));
 
+const wishesOf = (request: Request): Wishes => ({
+  key: request.get(KEY_HEADER),
+  // Whoever misspells the value did not mean to save.
+  preview: (request.get(PREVIEW_HEADER) ?? 'false') !== 'false',
+  confirm: request.get(CONFIRM_HEADER),
+  bookmark: request.get(BOOKMARK_HEADER),
+});
+
 async function sendDownload(response: Response, { type, fileName, body }: Download) {
   if (fileName) response.attachment(fileName);
   response.type(type);
@@ -40,7 +50,12 @@ async function sendDownload(response: Response, { type, fileName, body }: Downlo
     });
 }
 
-export function apiRouter(context: Context, handlers: Handler[], authenticate: Authenticate): Router {
+export function apiRouter(
+  context: Context,
+  handlers: Handler[],
+  authenticate: Authenticate,
+  measurer: Measurer,
+): Router {
   const router = Router();
   const limitOf = rateLimits(context);
   // A fixed path such as /a/new must be tried before /a/:id.
@@ -60,7 +75,7 @@ export function apiRouter(context: Context, handlers: Handler[], authenticate: A
         : { fields: filledIn(request.query), file: undefined };
       const input = parseOrRefuse(route.input, { ...fields, ...request.params });
       const scoped = { ...context, log, input, actor, file, audit: () => {} } as RequestContext;
-      const { body, replayed } = await runHandler(handler, scoped, request.get(KEY_HEADER));
+      const { body, replayed } = await runHandler(handler, scoped, wishesOf(request), measurer);
       if (replayed) response.set(REPLAYED_HEADER, 'true');
       if (route.output === download) await sendDownload(response, body as Download);
       else response.json(body);

@@ -7,15 +7,23 @@ import type { CalendarDate } from '@/shared/calendar';
 import { batchesOf, idsOf } from '@/shared/collections';
 import { instantAt } from '@/shared/company-time';
 import { raiseFactRevisions } from './fact-revisions';
+import { type Mark, withholdInTrial } from './trial';
+
+/** In the order of their ids, so that two writes can't deadlock. */
+async function batchesToMark(db: Db, mark: Mark) {
+  if (await withholdInTrial(db, mark)) return [];
+  const { who } = mark;
+  const ids = who === 'everyone' ? idsOf(await db.select({ id: employees.id }).from(employees)) : [...new Set(who)];
+  return batchesOf(ids.sort(), BATCH_ROWS);
+}
 
 /**
  * Call this in the transaction of every write that can change pay for time: a punch, approval, rate, schedule or holiday.
  * Payroll then knows which posted periods to look at again, and need not recompute a year for everyone.
  */
-export async function markFactsChanged(db: Db, who: string[] | 'everyone', from: Date | CalendarDate) {
-  const ids = who === 'everyone' ? idsOf(await db.select({ id: employees.id }).from(employees)) : [...new Set(who)];
+export async function markFactsChanged(db: Db, who: Mark['who'], from: Date | CalendarDate) {
   const since = typeof from === 'string' ? instantAt(from) : from;
-  for (const batch of batchesOf(ids.sort(), BATCH_ROWS)) {
+  for (const batch of await batchesToMark(db, { who, from: since, movesDays: true })) {
     await db
       .insert(factChanges)
       .values(batch.map((employeeId) => ({ employeeId, since, revision: 1 })))
@@ -27,4 +35,13 @@ export async function markFactsChanged(db: Db, who: string[] | 'everyone', from:
       });
     await raiseFactRevisions(db, batch);
   }
+}
+
+/**
+ * The like for a write that moves a payslip and no day: an earning, a loan, a contribution table. A preview then knows
+ * whom to measure. Give `from` if it may start after the next payslip.
+ */
+export async function markPayChanged(db: Db, who: Mark['who'], from?: CalendarDate) {
+  const mark = { who, from: from ? instantAt(from) : undefined, movesDays: false };
+  for (const batch of await batchesToMark(db, mark)) await raiseFactRevisions(db, batch);
 }

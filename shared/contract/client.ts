@@ -60,11 +60,13 @@ export function createClient(
   http: AxiosInstance,
   tokenFor: (route: Route) => string | undefined,
   idempotencyKey?: string,
+  otherHeaders?: Record<string, string>,
 ): Call {
   return async (route, input, file) => {
     const token = tokenFor(route);
     try {
       const headers = {
+        ...otherHeaders,
         ...(token && { Authorization: `Bearer ${token}` }),
         ...(idempotencyKey && { [KEY_HEADER]: idempotencyKey }),
       };

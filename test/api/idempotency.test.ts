@@ -10,6 +10,7 @@ import { idempotencyKeys } from '@/server/db/schema/idempotency-keys';
 import { forgetExpiredAccess } from '@/server/features/accounts/expiry';
 import { handle } from '@/server/http/handler';
 import { LONGEST_ANSWER_BYTES } from '@/server/http/idempotency';
+import { payMeasurer } from '@/server/features/payroll/measure';
 import { runHandler } from '@/server/http/write-path';
 import { announcementApi } from '@/shared/api/announcements';
 import { authApi } from '@/shared/api/auth';
@@ -85,7 +86,12 @@ test('a refusal is not remembered', async () => {
 });
 
 const runUnderOneKey = (output, work) =>
-  runHandler(handle({ ...authApi.requestCode, output }, work), { ...server.context, input: {} } as never, 'key');
+  runHandler(
+    handle({ ...authApi.requestCode, output }, work),
+    { ...server.context, input: {} } as never,
+    { key: 'key' },
+    payMeasurer,
+  );
 
 test('work that is cut off leaves no key, so its repeat is done', async () => {
   const dropOwnConnection = ({ db }) => db.execute(sql`kill connection_id()`);

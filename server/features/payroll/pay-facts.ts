@@ -6,6 +6,7 @@ import { type LeaveConversion, loadConvertibleLeave } from '@/server/features/le
 import { loadOpeningBalances } from '@/server/features/pay-items/opening-balances';
 import { enteredAdjustment } from '@/server/rules/pay/adjustments';
 import { isFinalPay } from '@/server/rules/pay/final-pay';
+import type { ComputeDays } from '@/server/rules/pay/outlook';
 import { awaitsOtherGroup, firstDayOwed } from '@/server/rules/pay/spans';
 import { firstPayGroupIn } from '@/server/rules/pay/tax-year';
 import { presentFrom } from '@/server/rules/pay/thirteenth-month';
@@ -118,7 +119,7 @@ export async function loadPayFacts(
     now,
   );
 
-  function factsOf({ employeeId, known, spans }: (typeof plans)[number]): PayeeFacts {
+  function factsOf({ employeeId, known, spans }: (typeof plans)[number], computeDays?: ComputeDays): PayeeFacts {
     const { employment, employments } = known;
     const theirs = posted.get(employeeId) ?? [];
     const openedIn = known.openings.length
@@ -133,15 +134,18 @@ export async function loadPayFacts(
       awaitsOtherGroup: employments.some(
         (each) => each.employerId === employment.employerId && awaitsOtherGroup(cutoff, each, groups),
       ),
-      time: timeOf(spans.current),
+      time: timeOf(spans.current, [], computeDays),
       paysDays: spans.paysDays,
-      past: spans.past.map((span) => ({ ...timeOf(span), paid: span.paid })),
-      projected: spans.projected.map((span) => ({ ...timeOf(span), paid: span.paid })),
+      past: spans.past.map((span) => ({ ...timeOf(span, [], computeDays), paid: span.paid })),
+      projected: spans.projected.map((span) => ({ ...timeOf(span, [], computeDays), paid: span.paid })),
       earnings: allEarnings.get(employeeId) ?? [],
       adjustments: (allAdjustments.get(employeeId) ?? []).map(enteredAdjustment),
       deductions: allDeductions.get(employeeId) ?? [],
       convertibleLeave: leave.get(employment.id) ?? [],
     };
   }
-  return { makers: [...byEmployee(plans).values()].map((own) => () => own.map(factsOf)), approvalsOf };
+  const makers = [...byEmployee(plans).values()].map(
+    (own) => (computeDays?: ComputeDays) => own.map((plan) => factsOf(plan, computeDays)),
+  );
+  return { makers, approvalsOf };
 }

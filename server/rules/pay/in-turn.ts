@@ -7,8 +7,8 @@ interface Computed<Facts> {
   payslip: ComputedPayslip;
 }
 
-/** The facts as they will stand once another payslip of the same run is posted. */
-function following<Facts extends PayFacts>(facts: Facts, before: Computed<Facts>, cutoff: Cutoff): Facts {
+/** The facts as they will stand once an earlier payslip, of the run `cutoff`, is posted. */
+export function following<Facts extends PayFacts>(facts: Facts, before: Computed<Facts>, cutoff: Cutoff): Facts {
   const { carry, lines, deductions } = before.payslip;
   const { kind: runKind, end: periodEnd, group } = cutoff;
   const employmentId = before.facts.employment.id;

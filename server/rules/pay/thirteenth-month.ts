@@ -11,7 +11,10 @@ import { RunningTotal } from './workings';
 export const usualYearOfRun = (payDate: CalendarDate) => yearOf(addMonths(payDate, -1));
 
 /** For projecting pay: earlier days stand as they are, and from this one on the person is fully present. */
-export const presentFrom = (date: CalendarDate, employment: PayrollEmployment): PayrollEmployment => ({
+export const presentFrom = <Employed extends Pick<PayrollEmployment, 'terms'>>(
+  date: CalendarDate,
+  employment: Employed,
+): Employed => ({
   ...employment,
   terms: [
     ...employment.terms.filter(({ term, from }) => term !== 'punchExempt' || from < date),
