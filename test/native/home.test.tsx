@@ -1,8 +1,11 @@
 import { focusManager } from '@tanstack/react-query';
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
+import { clockDaysOf } from '@/server/rules/attendance/clock-days';
 import { enrolmentApi } from '@/shared/api/enrolment';
 import { punchApi } from '@/shared/api/punches';
+import { dateAt } from '@/shared/company-time';
+import { approved, factsOf, shiftOf } from '@/test/support/attendance';
 import { openApp, openAsAna, press, see, server, signIn, standingAt } from './phone';
 
 test('outside the zone, a punch is refused before the camera is asked for', async () => {
@@ -39,6 +42,18 @@ test.each([
   await openAsAna();
   await see(notice);
   expect(screen.queryByRole('button', { name: /^Clock/ })).toBeNull();
+});
+
+test.each([
+  [/Start between 7:00 AM and 10:00 AM\s+Ends 9 h later/, []],
+  [/9:30 AM – 6:30 PM/, [approved('missed_punch', 1, { timeFrom: '09:30' })]],
+])('a flexible shift gets its hours from the first clock-in: %s', async (hours, requests) => {
+  const facts = factsOf([], { shift: shiftOf('07:00', '16:00', { latestStart: '10:00' }), requests });
+  const serverTime = '2026-06-01T09:45:00+08:00';
+  const days = clockDaysOf(facts, [], { start: dateAt(serverTime), end: dateAt(serverTime) }, 0);
+  server.on(punchApi.timeClock, () => ({ serverTime, days, faceEnrolled: true, punches: [] }));
+  await openAsAna();
+  await see(hours);
 });
 
 test('403 is shown in the server’s words, and signs nobody out', async () => {
