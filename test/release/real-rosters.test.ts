@@ -14,8 +14,10 @@ import { employeeApi } from '@/shared/api/employees';
 import { employmentApi } from '@/shared/api/employments';
 import { payGroupApi } from '@/shared/api/pay-groups';
 import { payslipApi } from '@/shared/api/payslips';
+import { reportApi } from '@/shared/api/reports';
 import { requestApi } from '@/shared/api/requests';
 import { timeRecordApi } from '@/shared/api/time-records';
+import { pagesOf } from '@/test/support/reports';
 import { wrongSteps } from '@/test/support/workings';
 import { restoreRelease } from './earlier-releases';
 
@@ -100,6 +102,16 @@ test('a posted day stands as it was paid, unless it has been corrected', async (
     expect(await correctedDaysOf(number)).toEqual([]);
     expect(await correctedDaysOf(`${number}-WAITING`)).toHaveLength(1);
   }
+});
+
+test('the printed time record notes only what was corrected since posting', async () => {
+  async function notesFor(number) {
+    const june = { report: 'time_records', start: '2026-06-01', end: '2026-06-15' };
+    const [page] = await pagesOf(await actingAs(server, idOf(number))(reportApi.downloadMine, june));
+    return page.match(/Since posting/g) ?? [];
+  }
+  expect(await notesFor('ROTATING')).toEqual([]);
+  expect(await notesFor('ROTATING-WAITING')).toHaveLength(1);
 });
 
 test('the first payroll pays the corrections that were waiting, as 1.1.0 would have, and nothing else', async () => {

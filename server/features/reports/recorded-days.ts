@@ -6,6 +6,7 @@ import { loadHistories } from '@/server/features/employees/history';
 import { idsByName } from '@/server/features/schedules/people';
 import { loadAttendance } from '@/server/features/time-records/attendance';
 import { loadLockedDaysOfMany } from '@/server/features/time-records/locked-days';
+import { datesStandingAsPosted } from '@/server/rules/attendance/release-1-postings';
 import type { DayRecord } from '@/server/rules/attendance/types';
 import { termOn } from '@/server/rules/employee-terms';
 import { employmentOwning } from '@/server/rules/employment';
@@ -52,13 +53,14 @@ export async function recordedDays(
         loadLockedDaysOfMany(db, idsOf(people), range),
         loadHistories(db, idsOf(people)),
       ]);
-      for (const { employee, days } of attendance) {
+      for (const { employee, days, facts } of attendance) {
         const own = locked(employee.id);
+        const standingAsPosted = datesStandingAsPosted(facts, range, own);
         const { employments, terms } = historyOf(employee.id);
         const recorded = days.flatMap(({ plan, record }): RecordedDay[] => {
           if (employmentOwning(employments, plan.date).employerId !== employer.id) return [];
           const posted = own.get(plan.date);
-          if (posted) return [{ ...posted, current: record }];
+          if (posted) return [standingAsPosted.has(plan.date) ? posted : { ...posted, current: record }];
           const first = groups.get(termOn(terms, 'payGroupId', plan.date) ?? '')?.firstPeriodStart ?? start;
           const isShown = plan.employed || record.exceptions.length > 0;
           return isShown && plan.date >= first ? [record] : [];
