@@ -1,6 +1,6 @@
 import { PAY_METHODS } from './api/employees';
 import type { PayMethod } from './api/file-settings';
-import { PAYSLIP_KINDS, type PayslipKind } from './api/payslips';
+import { nameOfKind, type PayslipKind } from './api/payslips';
 import { WHAT_IS_ERASED, WHAT_THE_LAW_KEEPS } from './api/privacy';
 import type { PunchType } from './api/punches';
 import { type Half, type REQUEST_EVENTS, REQUEST_TYPES, type RequestType } from './api/requests';
@@ -82,9 +82,9 @@ const MESSAGES = {
     body: `It was for ${formatSuspendedTimes(times)}, and no longer covers you.`,
   }),
 
-  payslip_ready: (kind: PayslipKind, start: CalendarDate, end: CalendarDate) => ({
+  payslip_ready: (kind: PayslipKind, start: CalendarDate, end: CalendarDate, year?: number | null) => ({
     title: 'Your payslip is ready',
-    body: `${kind === 'regular' ? 'For' : `${PAYSLIP_KINDS[kind]},`} ${formatRange({ start, end })}`,
+    body: `${kind === 'regular' ? 'For' : `${nameOfKind({ kind, year })},`} ${formatRange({ start, end })}`,
   }),
   pay_held: (start: CalendarDate, end: CalendarDate) => ({
     title: 'Your pay is on hold',

@@ -1,17 +1,17 @@
 import { Row } from '@/components/ui/layout';
 import { Pill } from '@/components/ui/pill';
-import { type Payslip, PAYSLIP_KINDS } from '@/shared/api/payslips';
+import { nameOfKind, type Payslip } from '@/shared/api/payslips';
 
 /** Marks a payslip that is out of the ordinary, and shows nothing for the rest. */
 export function PayslipPills({
-  payslip: { kind, held, posted },
+  payslip: { kind, year, held, posted },
 }: {
-  payslip: Pick<Payslip, 'kind' | 'held' | 'posted'>;
+  payslip: Pick<Payslip, 'kind' | 'year' | 'held' | 'posted'>;
 }) {
   if (kind === 'regular' && !held) return null;
   return (
     <Row wrap gap={6}>
-      {kind !== 'regular' && <Pill tone="info" label={PAYSLIP_KINDS[kind]} />}
+      {kind !== 'regular' && <Pill tone="info" label={nameOfKind({ kind, year })} />}
       {held && <Pill tone="warning" label={posted ? 'On hold' : 'Will be held'} />}
     </Row>
   );

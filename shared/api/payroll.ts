@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { yearOf } from '@/shared/calendar';
+import { addMonths, type CalendarDate, yearOf } from '@/shared/calendar';
 import {
   across,
   calendarDate,
@@ -18,6 +18,9 @@ import { employerName } from './employers';
 import { startedJob } from './jobs';
 import { payPeriod, PERIOD_STATUSES } from './pay-groups';
 import { payslipTotals, phraseData, RUN_KINDS } from './payslips';
+
+/** The year that a 13th-month run is for, unless HR names one. A run in January is late, not eleven months early. */
+export const usualYearOfRun = (payDate: CalendarDate) => yearOf(addMonths(payDate, -1));
 
 const listedPeriod = payPeriod.extend({
   kind: oneOf(RUN_KINDS),

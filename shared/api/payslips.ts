@@ -12,6 +12,9 @@ export const RUN_KINDS = { regular: 'Regular', thirteenth_month: '13th month', o
 export type RunKind = keyof typeof RUN_KINDS;
 export const PAYSLIP_KINDS = { ...RUN_KINDS, final: 'Final pay' };
 export type PayslipKind = keyof typeof PAYSLIP_KINDS;
+/** `Final pay`, `13th month of 2026` */
+export const nameOfKind = ({ kind, year }: { kind: PayslipKind; year?: number | null }) =>
+  kind === 'thirteenth_month' && year ? `${PAYSLIP_KINDS[kind]} of ${year}` : PAYSLIP_KINDS[kind];
 
 export const PAYSLIP_SECTIONS = {
   time: 'Pay for time',
@@ -189,6 +192,8 @@ export type SinceLast = z.output<typeof sinceLast>;
 const summary = payslipTotals.extend({
   id,
   kind: oneOf(PAYSLIP_KINDS),
+  /** In a 13th-month run, the year that it is for. */
+  year: z.number().nullable(),
   employeeId: id,
   employeeName: z.string(),
   employeeNo: z.string(),

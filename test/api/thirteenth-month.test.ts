@@ -1,7 +1,9 @@
 import { expect, test } from 'vitest';
 import { openingBalanceApi } from '@/shared/api/opening-balances';
 import { payrollApi } from '@/shared/api/payroll';
+import { payslipApi } from '@/shared/api/payslips';
 import { refusalOf, serverForTests } from '@/test/support/api';
+import { sentMessages } from '@/test/support/messages';
 import { setUpPayroll } from '@/test/support/payroll';
 
 const server = serverForTests();
@@ -26,6 +28,8 @@ test('a run in January pays what is left of the year before, and leaves the new 
   const late = await runSpecial('thirteenth_month', '2027-01-08');
   expect(late).toMatchObject([{ employeeId: ana.id, gross: 20_000_00 }]);
   expect((await hr(payrollApi.period, { id: late[0].payPeriodId })).year).toBe(2026);
+  expect((await hr(payslipApi.get, { id: late[0].id })).year).toBe(2026);
+  expect((await sentMessages(server)).at(-1).body).toBe('13th month of 2026, 8 Jan 2027');
   expect((await run('2027-01-16'))[0].carry.thirteenthMonth).toEqual({ year: 2027, basic: 21 * 1200_00, paid: 0 });
   expect((await refusalOf(runSpecial('thirteenth_month', '2027-01-08', { year: 2025 }))).fields).toHaveProperty('year');
 });

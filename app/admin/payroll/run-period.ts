@@ -1,5 +1,5 @@
 import type { payrollApi } from '@/shared/api/payroll';
-import { RUN_KINDS, type RunKind } from '@/shared/api/payslips';
+import { nameOfKind, type RunKind } from '@/shared/api/payslips';
 import type { CalendarDate, DateRange } from '@/shared/calendar';
 import { dateAt } from '@/shared/company-time';
 import type { Received } from '@/shared/contract/route';
@@ -13,5 +13,5 @@ export const isEarlyDraft = ({ kind, status, computedAt, end }: RunPeriod) =>
 
 export const dayAndMonth = (date: CalendarDate) => formatDate(date).replace(/ \d{4}$/, '');
 
-export const titleOfRun = (run: DateRange & { kind: RunKind }) =>
-  run.kind === 'regular' ? formatRange(run) : `${RUN_KINDS[run.kind]}, ${formatRange(run)}`;
+export const titleOfRun = (run: DateRange & { kind: RunKind; year: number | null }) =>
+  run.kind === 'regular' ? formatRange(run) : `${nameOfKind(run)}, ${formatRange(run)}`;

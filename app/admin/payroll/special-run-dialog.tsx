@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { FormDialog } from '@/components/form/form-dialog';
 import { ChipsField, DateField, RecordField } from '@/components/form/picked-fields';
@@ -7,12 +8,15 @@ import { useApiForm } from '@/hooks/use-api-form';
 import { call } from '@/lib/api';
 import { employeeApi } from '@/shared/api/employees';
 import { payGroupApi } from '@/shared/api/pay-groups';
-import { payrollApi } from '@/shared/api/payroll';
+import { payrollApi, usualYearOfRun } from '@/shared/api/payroll';
 import { RUN_KINDS } from '@/shared/api/payslips';
+import { yearOf } from '@/shared/calendar';
+import { calendarDate } from '@/shared/contract/fields';
 
 const PURPOSES = {
   off_cycle: 'Pays the adjustments and maternity benefits that are waiting, ahead of the next cutoff.',
-  thirteenth_month: 'Pays a twelfth of the year’s basic pay, counting the rest of the year at full attendance.',
+  thirteenth_month:
+    'Pays a twelfth of the year’s basic pay, with past days as they stand and the rest at full attendance.',
 };
 
 export function SpecialRunDialog({ onClose }: { onClose: () => void }) {
@@ -26,8 +30,13 @@ export function SpecialRunDialog({ onClose }: { onClose: () => void }) {
     },
     { kind: 'off_cycle' },
   );
-  const { control } = form;
+  const { control, setValue } = form;
   const kind = useWatch({ control, name: 'kind' });
+  const payDate = calendarDate.safeParse(useWatch({ control, name: 'payDate' })).data;
+  const usualYear = payDate && usualYearOfRun(payDate);
+  useEffect(() => {
+    if (usualYear) setValue('year', usualYear);
+  }, [usualYear, setValue]);
   return (
     <FormDialog title="Add a special run" submitLabel="Add run" form={form} onClose={onClose}>
       <ChipsField
@@ -39,6 +48,14 @@ export function SpecialRunDialog({ onClose }: { onClose: () => void }) {
       />
       <RecordField control={control} name="payGroupId" label="Pay group" api={payGroupApi} />
       <DateField control={control} name="payDate" label="Payday" />
+      {kind === 'thirteenth_month' && payDate && (
+        <ChipsField
+          control={control}
+          name="year"
+          label="13th month of"
+          options={[yearOf(payDate) - 1, yearOf(payDate)].map((year) => ({ value: year, label: String(year) }))}
+        />
+      )}
       <RecordField
         several
         control={control}

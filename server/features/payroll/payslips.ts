@@ -31,6 +31,7 @@ const selectSummaries = (db: Db) =>
       employeeNo: employees.employeeNo,
       start: payPeriods.start,
       end: payPeriods.end,
+      year: payPeriods.year,
       posted: sql`${isPosted}`.mapWith(Boolean),
     })
     .from(payslips)

@@ -159,7 +159,7 @@ export async function settle(context: Context, period: PayPeriod, posted: Posted
       employeeId,
       kind: 'payslip',
       subjectId: payslipId,
-      phrase: ['payslip_ready', kind, period.start, period.end],
+      phrase: ['payslip_ready', kind, period.start, period.end, period.year],
     })),
   );
 }

@@ -5,7 +5,7 @@ import { findEmployee, nameOf } from '@/server/features/employees/lookup';
 import { byEmployee } from '@/server/features/employees/terms';
 import { sinceLastPayslip } from '@/server/features/payroll/since-last';
 import { jobIn } from '@/server/rules/reports/employments';
-import { PAYSLIP_KINDS } from '@/shared/api/payslips';
+import { nameOfKind } from '@/shared/api/payslips';
 import { formatRange } from '@/shared/format';
 import { documentsFile, nameOfFile } from './files';
 import { drawChanges, drawLines, drawNet, drawPerson, drawStanding, PRINTED_PARTS } from './payslip-blocks';
@@ -41,7 +41,7 @@ export const payslipsOfRun: PrepareReport = async (request) => {
     write: () =>
       documentsFile(request, nameOfFile(request, subject), pages(), count, (paper, { employee, payslip, last }) => {
         paper.begin(
-          payslip.kind === 'regular' ? 'Payslip' : `Payslip: ${PAYSLIP_KINDS[payslip.kind]}`,
+          payslip.kind === 'regular' ? 'Payslip' : `Payslip: ${nameOfKind({ kind: payslip.kind, year: run.year })}`,
           formatRange(payslip),
         );
         paper.onNextPage = () => drawPerson(paper, employee, payslip);

@@ -4,7 +4,7 @@ import { findPeriod } from '@/server/features/pay-groups/periods';
 import type { Context } from '@/server/services/context';
 import type { Employer } from '@/shared/api/employers';
 import type { FileSettings } from '@/shared/api/file-settings';
-import { RUN_KINDS } from '@/shared/api/payslips';
+import { nameOfKind } from '@/shared/api/payslips';
 import { LONGEST_REPORT_DAYS, type Obstacle, type Preview, type ReportChoice } from '@/shared/api/reports';
 import { type DateRange, daysBetween } from '@/shared/calendar';
 import { byId } from '@/shared/collections';
@@ -47,7 +47,7 @@ export async function chosenRun(request: ReportRequest, { orDraft = false } = {}
     throw conflict('not_posted', 'This file can be made once the run is posted.');
   return {
     ...run,
-    subject: [run.group.name, ...(run.kind === 'regular' ? [] : [RUN_KINDS[run.kind]]), formatRange(run)].join(', '),
+    subject: [run.group.name, ...(run.kind === 'regular' ? [] : [nameOfKind(run)]), formatRange(run)].join(', '),
   };
 }
 
