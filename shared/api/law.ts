@@ -125,7 +125,15 @@ const TABLES = {
     mealPercent: percent,
     convertedLeaveDays: wholeNumber(0, 366),
   }),
-  minimumWages: dated.extend({ region: oneOf(WAGE_REGIONS), daily: positiveAmount }),
+  /** `daily` is the highest tier, and applies to every office where there is no lowest. */
+  minimumWages: dated
+    .extend({ region: oneOf(WAGE_REGIONS), daily: positiveAmount, lowestDaily: positiveAmount.nullish() })
+    .check(
+      across(['daily', 'lowestDaily'], ({ daily, lowestDaily }, refuse) => {
+        if (lowestDaily && lowestDaily >= daily)
+          refuse('lowestDaily', 'Enter less than the highest tier, or leave it empty.');
+      }),
+    ),
 };
 export type LawTable<Kind extends LawKind = LawKind> = z.output<(typeof TABLES)[Kind]>;
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { oneOf, text, wholeNumber } from '@/shared/contract/fields';
+import { oneOf, optional, text, wholeNumber } from '@/shared/contract/fields';
 import { recordApi, storedRecord } from '@/shared/contract/records';
 
 export const WAGE_REGIONS = {
@@ -23,6 +23,9 @@ export const WAGE_REGIONS = {
 };
 export type WageRegion = keyof typeof WAGE_REGIONS;
 
+export const WAGE_TIERS = { highest: 'Highest tier', lowest: 'Lowest tier' };
+export type WageTier = keyof typeof WAGE_TIERS;
+
 export const place = { lat: z.number().min(-90).max(90), lng: z.number().min(-180).max(180) };
 
 export const officeFields = z.object({
@@ -30,6 +33,8 @@ export const officeFields = z.object({
   ...place,
   radiusM: wholeNumber(20, 1000),
   wageRegion: oneOf(WAGE_REGIONS).default('NCR'),
+  /** Empty until HR says. It matters only under a wage order that has tiers. */
+  wageTier: optional(oneOf(WAGE_TIERS)),
   /** Has no default: a browser's location is easy to fake, so HR must decide. */
   allowsBrowser: z.boolean('Choose whether browsers may punch here.'),
 });

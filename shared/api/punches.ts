@@ -162,7 +162,7 @@ const timeClock = z.object({
   /** Unused ones, while any office asks this person for a head turn. Each such punch spends the first. */
   headTurns: z.array(headTurn).optional(),
   offices: z.array(
-    officeFields.omit({ wageRegion: true }).extend({
+    officeFields.omit({ wageRegion: true, wageTier: true }).extend({
       id,
       headTurn: z.boolean().optional(),
       /** Only on an office that this person is rostered at, and that isn't theirs: when it takes their punches. */

@@ -145,7 +145,7 @@ export async function playCase(
 
   const company = await setUpCompany(server, {
     shift,
-    office: { wageRegion: region },
+    office: { wageRegion: region, wageTier: 'highest' },
     payGroup: { frequency, firstPeriodStart: from, cutoffRules: { payLagDays: 0 } },
   });
   const { hr } = company;

@@ -10,6 +10,7 @@ import { countOf, formatDay } from '@/shared/format';
 import { Attention } from './attention';
 import { Checklist } from './checklist';
 import { CutoffCard } from './cutoff-card';
+import { UnderMinimumWage, WageTierQuestions } from './minimum-wage';
 import { OperationsAlert } from './operations-alert';
 import { PresenceNow, SevenDays } from './presence';
 import { QuickActions } from './quick-actions';
@@ -38,6 +39,8 @@ export function AdminHomeScreen() {
                   firstShare={1.5}
                   first={
                     <>
+                      <WageTierQuestions />
+                      <UnderMinimumWage />
                       {cutoffs.map((cutoff) => (
                         <CutoffCard key={cutoff.id} cutoff={cutoff} today={today} />
                       ))}

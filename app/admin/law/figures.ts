@@ -72,5 +72,10 @@ export const FIGURES: Record<LawKind, Record<string, Figure[]>> = {
       'pesos',
     ]),
   },
-  minimumWages: { 'Minimum wage': [['daily', 'A day', 'pesos']] },
+  minimumWages: {
+    'Minimum wage': [
+      ['daily', 'A day', 'pesos'],
+      ['lowestDaily', 'Lowest tier, if there are tiers', 'pesos'],
+    ],
+  },
 };

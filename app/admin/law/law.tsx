@@ -59,7 +59,7 @@ function WageOrders({ orders }: { orders: Law['minimumWages'] }) {
   return (
     <>
       <Text color="muted">
-        Each region’s highest tier. A draft warns of rates below these. If a lower tier applies to you, add it.
+        Where an order has tiers, each office says which is its own. If yours is not here, add it.
       </Text>
       <Table
         label="wage orders"
@@ -74,6 +74,12 @@ function WageOrders({ orders }: { orders: Law['minimumWages'] }) {
             cell: (order) => <TableStatus table={order} among={ordersIn(order.region)} />,
           },
           { title: 'A day', width: 0.7, numeric: true, cell: (order) => formatPeso(order.daily) },
+          {
+            title: 'Lowest tier',
+            width: 0.8,
+            numeric: true,
+            cell: ({ lowestDaily }) => lowestDaily && formatPeso(lowestDaily),
+          },
         ]}
       />
     </>

@@ -1,16 +1,24 @@
+import { type Control, useWatch } from 'react-hook-form';
 import type { RecordScreenProps } from '@/app/admin/record-screen';
 import { ChipsField, SelectField } from '@/components/form/picked-fields';
 import { TextField } from '@/components/form/typed-fields';
-import { RecordForm } from '@/components/records/record-form';
+import { RecordForm, type RecordValues } from '@/components/records/record-form';
 import { Card } from '@/components/ui/card';
 import { optionsOf } from '@/components/ui/chips';
 import { officeApi, WAGE_REGIONS } from '@/shared/api/offices';
+import { useWageTiers } from './wage-tiers';
 import { USUAL_RADIUS_M, ZoneFields } from './zone-fields';
 
 const BROWSER_OPTIONS = [
   { value: false, label: 'Phone app only' },
   { value: true, label: 'Allow browsers too' },
 ];
+
+function WageTierField({ control }: { control: Control<RecordValues<typeof officeApi>> }) {
+  const tiersIn = useWageTiers();
+  const tiers = tiersIn(useWatch({ control, name: 'wageRegion' }));
+  return tiers && <ChipsField control={control} name="wageTier" label="Minimum wage here" {...tiers} />;
+}
 
 export function OfficeScreen({ route }: RecordScreenProps) {
   return (
@@ -25,6 +33,7 @@ export function OfficeScreen({ route }: RecordScreenProps) {
               label="Wage region"
               options={optionsOf(WAGE_REGIONS)}
             />
+            <WageTierField control={form.control} />
             <ChipsField
               control={form.control}
               name="allowsBrowser"

@@ -44,6 +44,7 @@ export const employees = mysqlTable(
     tin: sealedText(),
     philhealth: sealedText(),
     hdmf: sealedText(),
+    mp2Account: sealedText(),
     payMethod: code<EmployeeFields['payMethod']>().notNull().default('cash'),
     bankAccount: sealedText(),
     role: code<EmployeeFields['role']>().notNull().default('employee'),

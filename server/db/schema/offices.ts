@@ -1,6 +1,6 @@
 import { boolean, double, int, mysqlTable } from 'drizzle-orm/mysql-core';
 import { code, recordColumns, words } from '@/server/db/columns';
-import type { WageRegion } from '@/shared/api/offices';
+import type { WageRegion, WageTier } from '@/shared/api/offices';
 
 export const offices = mysqlTable('offices', {
   ...recordColumns(),
@@ -9,5 +9,6 @@ export const offices = mysqlTable('offices', {
   lng: double().notNull(),
   radiusM: int().notNull(),
   wageRegion: code<WageRegion>().notNull(),
+  wageTier: code<WageTier>(),
   allowsBrowser: boolean().notNull(),
 });

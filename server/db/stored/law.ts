@@ -81,7 +81,7 @@ const benefits = dated.extend({
   convertedLeaveDays: z.int(),
 });
 
-const minimumWage = dated.extend({ region: wageRegion, daily: centavos });
+const minimumWage = dated.extend({ region: wageRegion, daily: centavos, lowestDaily: centavos.nullish() });
 
 const otherTables = [sss, philhealth, pagibig, tax, benefits, minimumWage] as const;
 const premiumsWithPolicy = premiums.extend({ restDayWorkNeedsApproval: z.boolean(), suspensionPaidAfterMin: z.int() });

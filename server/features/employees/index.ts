@@ -12,12 +12,14 @@ import { followPlannedTerms } from './follow-history';
 import { invitationHandler } from './invitations';
 import { employeeHandlers } from './records';
 import { termHandlers } from './term-entries';
+import { wageRaiseHandlers } from './wage-raises';
 
 export const employeesFeature: Feature = {
   handlers: [
     ...employeeHandlers,
     ...datedTermHandlers,
     bulkChangeHandler,
+    ...wageRaiseHandlers,
     invitationHandler,
     ...employmentHandlers,
     ...termHandlers,

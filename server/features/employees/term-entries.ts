@@ -2,17 +2,14 @@ import { and, eq } from 'drizzle-orm';
 import type { Db } from '@/server/db/connection';
 import { employeeTerms } from '@/server/db/schema/employments';
 import { offices } from '@/server/db/schema/offices';
-import { shifts } from '@/server/db/schema/shifts';
 import { loadLaw } from '@/server/features/law/tables';
 import { handle, type RequestContext } from '@/server/http/handler';
 import { NO_LONGER_EXISTS } from '@/server/http/references';
 import { entriesOf, entryOn, type TermEntry } from '@/server/rules/employee-terms';
-import { wageStatusOn } from '@/server/rules/pay/minimum-wage';
+import { usualWageDay, wageStatusOn } from '@/server/rules/pay/minimum-wage';
 import { markFactsChanged } from '@/server/services/fact-changes';
 import { type Term, termApi } from '@/shared/api/employments';
-import { NORMAL_DAY_MIN, regularMinutesOf } from '@/shared/api/shifts';
-import { type CalendarDate, inForceOn } from '@/shared/calendar';
-import { byId } from '@/shared/collections';
+import type { CalendarDate } from '@/shared/calendar';
 import { invalid, notFound } from '@/shared/contract/api-error';
 import { formatDate } from '@/shared/format';
 import { formatPeso } from '@/shared/money';
@@ -21,21 +18,15 @@ import { findHistory, type History } from './history';
 import { about, findEmployee } from './lookup';
 import { reviseEmployees } from './revise';
 import { loadTerms } from './terms';
+import { loadWageFacts } from './wage-facts';
 import { writeTerms } from './write-terms';
 
 async function refuseUnexplainedExemption(db: Db, id: string, history: History, entry: TermEntry) {
-  const { rates, schedules } = (await loadTerms(db, [id]))(id);
-  if (!rates.length) return;
-  const date = entry.from;
-  const schedule = inForceOn(schedules, date);
-  const [shift] = schedule ? await db.select().from(shifts).where(eq(shifts.id, schedule.shiftId)) : [];
+  const facts = (await loadWageFacts(db, [id]))(id);
+  if (!facts.rates.length) return;
   const { needsReason, minimum } = wageStatusOn(
-    { rates, offices: byId(await db.select().from(offices)), employment: { terms: [...history.terms, entry] } },
-    {
-      date,
-      restDaysPerWeek: schedule?.restDays.length ?? 1,
-      usualMinutes: shift ? regularMinutesOf(inForceOn(shift.terms, date)!) : NORMAL_DAY_MIN,
-    },
+    { ...facts, employment: { terms: [...history.terms, entry] } },
+    usualWageDay(facts.schedules, entry.from),
     await loadLaw(db),
   );
   if (needsReason)

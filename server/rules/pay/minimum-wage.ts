@@ -1,7 +1,8 @@
-import type { AttendanceDay, DayPlan } from '@/server/rules/attendance/types';
+import type { AttendanceDay, DayPlan, ScheduleFacts } from '@/server/rules/attendance/types';
 import { entryOn, type TermEntry, termOn } from '@/server/rules/employee-terms';
-import { minimumWageAt } from '@/server/rules/statutory/amounts';
+import { isMinimumWage, minimumWageAt } from '@/server/rules/statutory/amounts';
 import type { Law } from '@/shared/api/law';
+import { NORMAL_DAY_MIN, regularMinutesOf } from '@/shared/api/shifts';
 import { type CalendarDate, inForceOn } from '@/shared/calendar';
 import { type Earned, partsOf, type PayParts, TIME_PARTS, type TimeShares } from './parts';
 import { daysPerYearOn, eightHourRateOf } from './rates';
@@ -9,7 +10,17 @@ import { closingDayOf, daysOfSpan, timePay } from './time-pay';
 import type { Rate, TimePayFacts } from './types';
 
 type WageDay = Pick<DayPlan, 'date' | 'restDaysPerWeek' | 'usualMinutes'>;
-type WageFacts = Pick<TimePayFacts, 'rates' | 'offices'> & { employment: { terms: TermEntry[] } };
+export type WageFacts = Pick<TimePayFacts, 'rates' | 'offices'> & { employment: { terms: TermEntry[] } };
+
+/** A date with the usual schedule. Someone who has none is taken to work six days of eight hours. */
+export function usualWageDay(schedules: ScheduleFacts['schedules'], date: CalendarDate): WageDay {
+  const schedule = inForceOn(schedules, date);
+  return {
+    date,
+    restDaysPerWeek: schedule?.restDays.length ?? 1,
+    usualMinutes: schedule ? regularMinutesOf(inForceOn(schedule.shift.terms, date)!) : NORMAL_DAY_MIN,
+  };
+}
 
 /** HR's word on a day's minimum-wage status, if one holds. An exemption ends at the next raise. */
 export function overrulingOn(
@@ -37,7 +48,7 @@ export function wageStatusOn({ employment: { terms }, rates, offices }: WageFact
     region: office?.wageRegion ?? null,
     minimum,
     eightHourRate,
-    exempt: overruling ? overruling.value === 'exempt' : minimum !== undefined && eightHourRate <= minimum.daily,
+    exempt: overruling ? overruling.value === 'exempt' : minimum !== undefined && isMinimumWage(eightHourRate, minimum),
     needsReason: overruling?.value === 'exempt' && !overruling.reason && eightHourRate > (minimum?.daily ?? Infinity),
   };
 }

@@ -68,6 +68,23 @@ export const eightHourRateOf = ({ kind, amount }: Rate, daysPerYear: number, usu
     .over(Math.min(usualMinutes, NORMAL_DAY_MIN))
     .round();
 
+/** The least rate of a kind, in whole centavos, at which eight hours earn a minimum wage. */
+export function leastRateEarning(
+  minimum: Centavos,
+  kind: RateKind,
+  daysPerYear: number,
+  usualMinutes: number,
+): Centavos {
+  const forUsualDay = Exact.of(minimum * Math.min(usualMinutes, NORMAL_DAY_MIN), NORMAL_DAY_MIN);
+  const exact = {
+    hourly: Exact.of(minimum * 60, NORMAL_DAY_MIN),
+    daily: forUsualDay,
+    monthly: forUsualDay.times(daysPerYear).over(12),
+  }[kind];
+  const nearest = exact.round();
+  return exact.exceeds(Exact.of(nearest)) ? nearest + 1 : nearest;
+}
+
 /** The minutes that one daily rate pays for: the usual shift's, or the day's own where both are full days. */
 export function minutesPerDailyRate({ regularMinutes, usualMinutes }: DayPlan, { kind }: DayRate) {
   const bothFull = kind !== 'hourly' && Math.min(regularMinutes, usualMinutes) >= FULL_DAY_FROM_MIN;

@@ -1,9 +1,8 @@
 import { type TermEntry, termOn } from '@/server/rules/employee-terms';
 import { daysPerYearWith } from '@/server/rules/pay/rates';
 import type { PayslipTerms } from '@/server/rules/pay/types';
-import { minimumWageIn } from '@/server/rules/statutory/amounts';
+import { minimumWageAt, type WageArea } from '@/server/rules/statutory/amounts';
 import type { Law } from '@/shared/api/law';
-import type { WageRegion } from '@/shared/api/offices';
 import { fullTimeWageOf, wageOf } from './payslip-rates';
 import type { TaxYear } from './tax-year';
 
@@ -12,7 +11,7 @@ const SIX_DAY_YEAR = daysPerYearWith(1);
 interface WageFacts {
   payslips: { terms: PayslipTerms }[];
   terms: TermEntry[];
-  offices: Map<string, { wageRegion: WageRegion | null }>;
+  offices: Map<string, WageArea>;
 }
 
 /**
@@ -32,5 +31,6 @@ export function minimumWageOfYear(taxYear: TaxYear, { payslips, terms, offices }
   if (lastExempt) return { ...status, wage: fullTimeWageOf(lastExempt.terms) };
   if (!region || !(minimumWageEarner || taxYear.hadMinimumWagePay)) return { ...status, wage: undefined };
   const daysPerYear = termOn(terms, 'daysPerYear', lastDay) ?? SIX_DAY_YEAR;
-  return { ...status, wage: wageOf(minimumWageIn(law, region, lastDay).daily, daysPerYear) };
+  const minimum = minimumWageAt(law, { wageRegion: region, wageTier: home?.wageTier ?? null }, lastDay);
+  return { ...status, wage: wageOf(minimum.daily, daysPerYear) };
 }

@@ -1,6 +1,6 @@
 import { Exact } from '@/server/rules/exact';
 import type { Law, LawTable, TaxBracket } from '@/shared/api/law';
-import type { WageRegion } from '@/shared/api/offices';
+import type { WageRegion, WageTier } from '@/shared/api/offices';
 import { type CalendarDate, inForceOn } from '@/shared/calendar';
 import type { Centavos } from '@/shared/money';
 import type { Step } from '@/shared/pay-wording/steps';
@@ -85,7 +85,15 @@ export const minimumWageIn = (law: Law, region: WageRegion, date: CalendarDate) 
 /** What decides an office's minimum wage. */
 export interface WageArea {
   wageRegion: WageRegion;
+  wageTier: WageTier | null;
 }
 
-export const minimumWageAt = (law: Law, office: WageArea, date: CalendarDate) =>
-  minimumWageIn(law, office.wageRegion, date);
+/** An office's minimum is `daily`. Until HR gives its tier, it may be as little as `lowestDaily`. */
+export function minimumWageAt(law: Law, { wageRegion, wageTier }: WageArea, date: CalendarDate) {
+  const { from, source, daily, lowestDaily } = minimumWageIn(law, wageRegion, date);
+  const tiers = { highest: daily, lowest: lowestDaily ?? daily };
+  return { from, source, daily: tiers[wageTier ?? 'highest'], lowestDaily: tiers[wageTier ?? 'lowest'] };
+}
+
+export const isMinimumWage = (eightHourRate: Centavos, { daily, lowestDaily }: ReturnType<typeof minimumWageAt>) =>
+  eightHourRate <= lowestDaily || eightHourRate === daily;
