@@ -1,13 +1,19 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { addFirstAdmin } from '@/dev/company/actors';
+import { importFile } from '@/dev/company/files';
 import { companyApi } from '@/shared/api/company';
 import { dashboardApi } from '@/shared/api/dashboard';
+import { employeeApi } from '@/shared/api/employees';
 import { employerApi } from '@/shared/api/employers';
+import { employmentApi } from '@/shared/api/employments';
 import { fileSettingsApi } from '@/shared/api/file-settings';
+import { openingBalanceApi } from '@/shared/api/opening-balances';
 import { payGroupApi } from '@/shared/api/pay-groups';
 import { payrollApi } from '@/shared/api/payroll';
 import { refusalOf, serverForTests } from '@/test/support/api';
+import { manila } from '@/test/support/company';
+import { problemsOf } from '@/test/support/imports';
 import { setUpFiling } from '@/test/support/reports';
 
 const server = serverForTests();
@@ -104,4 +110,39 @@ test('an employer that is in use is archived, and then takes on nothing', async 
   const another = { ...KITCHEN, name: 'Bakery' };
   expect((await refusalOf(hr(payGroupApi.create, { ...another, employerId: id }))).message).toMatch('archived');
   expect((await hr(payGroupApi.create, another)).employerId).toBe(payGroup.employerId);
+});
+
+async function withTransferInJuly(now) {
+  const company = await setUpFiling(server, {}, now);
+  const { hr, hire } = company;
+  const sister = await hr(employerApi.create, { name: 'Peña Foods' });
+  const kitchen = await hr(payGroupApi.create, { ...KITCHEN, employerId: sister.id });
+  const mover = await hire({ lastName: 'Mover' });
+  await hire({ lastName: 'Stayer' });
+  await hr(employmentApi.transfer, { id: mover.id, hiredOn: '2026-07-01', payGroupId: kitchen.id });
+  return { ...company, sister, mover };
+}
+
+test('the employee list finds people by the employer that they have today', async () => {
+  const { hr, sister, payGroup } = await withTransferInJuly('2026-06-30 23:00');
+  const namesAt = async (employerId) => (await hr(employeeApi.list, { employerId, search: 'Ana' })).rows.map(({ name }) => name);
+  expect(await namesAt(sister.id)).toEqual([]);
+  server.clock.set(manila('2026-07-01 00:10'));
+  expect([await namesAt(payGroup.employerId), await namesAt(sister.id)]).toEqual([['Ana Stayer'], ['Ana Mover']]);
+});
+
+test('the opening balances of someone with two employers in the year must name one', async () => {
+  const { hr, sister, mover, payGroup } = await withTransferInJuly('2026-09-01 09:00');
+  expect((await refusalOf(mover.add(openingBalanceApi.set, { year: 2026 }))).fields).toHaveProperty('employerId');
+  const both = 'Employee No,Taxable pay\nE1,1000\nE2,2000';
+  expect(await problemsOf(hr, 'balances', both)).toEqual([expect.stringMatching(/^2 .*Mover had more than one employer/)]);
+  expect(await problemsOf(hr, 'balances', both, { employerId: sister.id })).toEqual([expect.stringMatching(/^3 .*Stayer has never worked/)]);
+
+  await importFile(hr, 'balances', both, { employerId: payGroup.employerId });
+  await importFile(hr, 'balances', 'Employee No,Taxable pay\nE1,3000', { employerId: sister.id });
+  const stored = await mover.add(openingBalanceApi.list, {});
+  expect(Object.fromEntries(stored.map(({ employerId, items }) => [employerId, items.taxableBasic]))).toEqual({
+    [payGroup.employerId]: 1000_00,
+    [sister.id]: 3000_00,
+  });
 });

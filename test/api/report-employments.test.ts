@@ -1,7 +1,9 @@
 import { expect, test } from 'vitest';
+import { uploadFile } from '@/dev/company/files';
 import { earningApi } from '@/shared/api/earnings';
 import { separationApi } from '@/shared/api/employees';
 import { employmentApi } from '@/shared/api/employments';
+import { parallelRunApi } from '@/shared/api/imports';
 import { officeApi } from '@/shared/api/offices';
 import { payslipApi } from '@/shared/api/payslips';
 import { reportApi } from '@/shared/api/reports';
@@ -153,6 +155,10 @@ test('two payslips of one person in a run are two in the register, and one in wh
   expect(credits).toEqual([expect.stringContaining(`1234567890${String(net).padStart(12, '0')}`)]);
   const journal = await rowsOf('journal', { payPeriodId });
   expect(centavosIn(journal.find((row) => row.Account === 'Net pay payable').Credit)).toBe(net);
+
+  const oldRegister = await uploadFile(hr, 'register', `Employee No,Net Pay\nE1,${net / 100}`);
+  const compared = await hr(parallelRunApi.people, { id: oldRegister, verdict: 'same', choices: JSON.stringify({ payPeriodId }) });
+  expect(compared.rows.map(({ verdict }) => verdict)).toEqual(['same']);
 
   const gross = sumOf(all, (payslip) => payslip.gross);
   expect(await rowsOf('philhealth', { month: '2026-10' })).toMatchObject([
