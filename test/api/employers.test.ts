@@ -125,7 +125,8 @@ async function withTransferInJuly(now) {
 
 test('the employee list finds people by the employer that they have today', async () => {
   const { hr, sister, payGroup } = await withTransferInJuly('2026-06-30 23:00');
-  const namesAt = async (employerId) => (await hr(employeeApi.list, { employerId, search: 'Ana' })).rows.map(({ name }) => name);
+  const namesAt = async (employerId) =>
+    (await hr(employeeApi.list, { employerId, search: 'Ana' })).rows.map(({ name }) => name);
   expect(await namesAt(sister.id)).toEqual([]);
   server.clock.set(manila('2026-07-01 00:10'));
   expect([await namesAt(payGroup.employerId), await namesAt(sister.id)]).toEqual([['Ana Stayer'], ['Ana Mover']]);
@@ -135,8 +136,12 @@ test('the opening balances of someone with two employers in the year must name o
   const { hr, sister, mover, payGroup } = await withTransferInJuly('2026-09-01 09:00');
   expect((await refusalOf(mover.add(openingBalanceApi.set, { year: 2026 }))).fields).toHaveProperty('employerId');
   const both = 'Employee No,Taxable pay\nE1,1000\nE2,2000';
-  expect(await problemsOf(hr, 'balances', both)).toEqual([expect.stringMatching(/^2 .*Mover had more than one employer/)]);
-  expect(await problemsOf(hr, 'balances', both, { employerId: sister.id })).toEqual([expect.stringMatching(/^3 .*Stayer has never worked/)]);
+  expect(await problemsOf(hr, 'balances', both)).toEqual([
+    expect.stringMatching(/^2 .*Mover had more than one employer/),
+  ]);
+  expect(await problemsOf(hr, 'balances', both, { employerId: sister.id })).toEqual([
+    expect.stringMatching(/^3 .*Stayer has never worked/),
+  ]);
 
   await importFile(hr, 'balances', both, { employerId: payGroup.employerId });
   await importFile(hr, 'balances', 'Employee No,Taxable pay\nE1,3000', { employerId: sister.id });

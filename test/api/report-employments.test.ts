@@ -157,7 +157,11 @@ test('two payslips of one person in a run are two in the register, and one in wh
   expect(centavosIn(journal.find((row) => row.Account === 'Net pay payable').Credit)).toBe(net);
 
   const oldRegister = await uploadFile(hr, 'register', `Employee No,Net Pay\nE1,${net / 100}`);
-  const compared = await hr(parallelRunApi.people, { id: oldRegister, verdict: 'same', choices: JSON.stringify({ payPeriodId }) });
+  const compared = await hr(parallelRunApi.people, {
+    id: oldRegister,
+    verdict: 'same',
+    choices: JSON.stringify({ payPeriodId }),
+  });
   expect(compared.rows.map(({ verdict }) => verdict)).toEqual(['same']);
 
   const gross = sumOf(all, (payslip) => payslip.gross);

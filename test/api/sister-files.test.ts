@@ -33,7 +33,9 @@ beforeAll(async () => {
   await hr(officeApi.update, { ...company.office, wageRegion: 'NCR' });
   trading.id = company.payGroup.employerId;
   trading.group = company.payGroup;
-  foods.id = (await hr(employerApi.create, { ...foods, address: 'Clark', sss: '0398765432', philhealth: '009876543211' })).id;
+  foods.id = (
+    await hr(employerApi.create, { ...foods, address: 'Clark', sss: '0398765432', philhealth: '009876543211' })
+  ).id;
   foods.group = await hr(payGroupApi.create, { ...trading.group, name: 'Kitchen', employerId: foods.id });
   const bpi = { ...MADE_UP_BANKS.bpi, companyCode: '98765' };
   await hr(fileSettingsApi.update, { employerId: foods.id, signatoryName: 'Lita Uy', banks: { bpi } });
@@ -50,7 +52,12 @@ beforeAll(async () => {
     items: { taxableBasic: 282_750_00, contributions: 17_250_00 },
     tax: 32_000_00,
   });
-  await mia.add(deductionApi.create, { name: 'Loan', principal: 6000_00, startDate: '2026-06-01', endDate: '2026-08-31' });
+  await mia.add(deductionApi.create, {
+    name: 'Loan',
+    principal: 6000_00,
+    startDate: '2026-06-01',
+    endDate: '2026-08-31',
+  });
   const { id } = mia;
   await hr(employmentApi.transfer, {
     id,
@@ -62,7 +69,13 @@ beforeAll(async () => {
     carriesLoans: true,
   });
   await hr(separationApi.set, { id, separatedOn: '2026-10-30', leavingReason: 'resigned' });
-  await hr(employmentApi.rehire, { id, hiredOn: '2026-11-02', payGroupId: trading.group.id, position: 'Manager', department: 'Sales' });
+  await hr(employmentApi.rehire, {
+    id,
+    hiredOn: '2026-11-02',
+    payGroupId: trading.group.id,
+    position: 'Manager',
+    department: 'Sales',
+  });
   employments = (await hr(employmentApi.timeline, { id })).employments;
 
   for (const month of ['06', '07', '08', '09', '10', '11', '12'])
@@ -104,7 +117,17 @@ test('each employer has its own bank codes and series of batches', async () => {
   }
 });
 
-const EMPTY = ['cash', 'bdo', 'metrobank', 'security_bank', 'unionbank', 'other_bank', 'sss_loan', 'pagibig_loan', 'leave_balances'];
+const EMPTY = [
+  'cash',
+  'bdo',
+  'metrobank',
+  'security_bank',
+  'unionbank',
+  'other_bank',
+  'sss_loan',
+  'pagibig_loan',
+  'leave_balances',
+];
 
 test.each(Object.keys(REPORTS).filter((report) => !EMPTY.includes(report)))('%s holds one employer', async (report) => {
   for (const [employer, other] of [
@@ -125,7 +148,9 @@ test('a request that leaves the employer open is refused', async () => {
     expect((await refusalOf(fileOf(trading, report, { employerId: undefined }))).fields, report).toEqual({
       employerId: 'Choose the employer.',
     });
-  expect((await refusalOf(hr(reportApi.releaseTaxForms, { year, released: true }))).fields).toHaveProperty('employerId');
+  expect((await refusalOf(hr(reportApi.releaseTaxForms, { year, released: true }))).fields).toHaveProperty(
+    'employerId',
+  );
   expect((await refusalOf(fileOf(trading, 'register', { employerId: foods.id }))).message).toMatch('another employer');
   expect((await company.preview('bir_2316', { year, employeeId: bello.id })).employerName).toBe(foods.name);
 });
@@ -136,7 +161,9 @@ test('in the month of the move, each employer remits and files for what it paid'
     [foods, 'Hired 10 Jul 2026'],
   ]) {
     const inJuly = ({ month }) => month === '2026-07';
-    const taken = miasWith(employer).filter(inJuly).flatMap(({ lines }) => lines.filter(({ code }) => code === 'philhealth'));
+    const taken = miasWith(employer)
+      .filter(inJuly)
+      .flatMap(({ lines }) => lines.filter(({ code }) => code === 'philhealth'));
     const [row] = await miasRows(employer, 'philhealth');
     expect([centavosIn(row['Employee share']), row.Remarks]).toEqual([total(taken, 'amount'), remarks]);
     const { totals } = await company.preview('bir_1601c', choiceOf(employer, 'bir_1601c'));
@@ -208,7 +235,9 @@ test('her days, certificates and final pay are each employer’s own', async () 
   );
   for (const [index, employer] of [trading, foods].entries()) {
     const final = miasWith(employer).filter(({ kind }) => kind === 'final');
-    expect(await company.preview('final_pay', { employeeId: mia.id, employmentId: employments[index].id })).toMatchObject({
+    expect(
+      await company.preview('final_pay', { employeeId: mia.id, employmentId: employments[index].id }),
+    ).toMatchObject({
       employerName: employer.name,
       totals: [{ amount: total(final, 'net') }],
     });
@@ -248,5 +277,8 @@ test('she gets each employer’s 2316 once it is released, and her payslips, und
 test('an invitation and the privacy notice come from the person’s own employer', async () => {
   await hr(workforceApi.invite, { people: { only: [bello.id], count: 1 } });
   expect((await server.inbox.take(bello.email, 'invites you')).subject).toBe('Luzon Foods Corp. invites you to Tapat');
-  expect((await bello.call(privacyApi.notice, {})).company).toMatchObject({ name: foods.name, selfieRetentionDays: 90 });
+  expect((await bello.call(privacyApi.notice, {})).company).toMatchObject({
+    name: foods.name,
+    selfieRetentionDays: 90,
+  });
 });

@@ -4,7 +4,10 @@ import { payGroupApi } from '@/shared/api/pay-groups';
 import { setUpFiling } from '@/test/support/reports';
 import { choose, DESKTOP, fill, fillAll, openTab, press, see, signIn, test } from './fixtures';
 
-test('HR adds a sister company, and someone who moves to it gets a 2316 from each employer', async ({ server, openDevice }) => {
+test('HR adds a sister company, and someone who moves to it gets a 2316 from each employer', async ({
+  server,
+  openDevice,
+}) => {
   const company = await setUpFiling(server, { firstPeriodStart: '2026-12-16' }, '2027-01-04 09:00');
   const kitchen = await company.hr(payGroupApi.create, { ...company.payGroup, name: 'Kitchen' });
   const ana = await company.hire({ lastName: 'Peña' });
