@@ -1,10 +1,11 @@
 import { and, eq, sql } from 'drizzle-orm';
 import { index, mysqlTable, primaryKey, unique } from 'drizzle-orm/mysql-core';
-import { calendarDate, code, flag, json, primaryId, words } from '@/server/db/columns';
+import { calendarDate, centavos, code, flag, json, primaryId, words } from '@/server/db/columns';
 import { storedTermValue } from '@/server/db/stored/employments';
 import type { EmployeeFields, LEAVING_REASONS } from '@/shared/api/employees';
 import type { Term } from '@/shared/api/employments';
 import type { CalendarDate, DateRange } from '@/shared/calendar';
+import type { LeavingCause } from '@/shared/leaving-causes';
 import { ofEmployer } from './company';
 import { employees, ownedByEmployee } from './employees';
 
@@ -22,6 +23,10 @@ export const employments = mysqlTable(
     /** The person's position and status when their next employment was recorded. */
     lastPosition: words(60),
     lastStatus: code<EmployeeFields['employmentStatus']>(),
+    leavingCause: code<LeavingCause>(),
+    /** HR's amount, in place of what the law gives for the cause. */
+    leavingPay: centavos(),
+    exGratia: centavos(),
     /** What a transfer brought over from the employment before. */
     carriesService: flag(),
     carriesLeave: flag(),

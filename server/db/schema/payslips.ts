@@ -29,7 +29,7 @@ import type { ProblemKind } from '@/shared/api/payroll';
 import type { PayslipKind } from '@/shared/api/payslips';
 import { payPeriods } from './pay-groups';
 
-/** A payslip is a draft until its period is posted. After that, only its hold changes. */
+/** A payslip is a draft until its period is posted. After that, only how it is paid out changes. */
 export const payslips = mysqlTable(
   'payslips',
   {
@@ -63,6 +63,8 @@ export const payslips = mysqlTable(
     /** A held payslip stays out of bank files. */
     held: flag(),
     releasedAt: instant(),
+    /** A net pay below zero is set off against held pay: negative on the first, and positive on the second. */
+    setOff: centavos().notNull().default(0),
     /** What the review found. */
     problemKinds: codeSet<ProblemKind>().notNull(),
     /** Tells a posting whether the draft still stands, without reading it back. */
