@@ -39,6 +39,7 @@ const FEATURES = [
   'media',
   'attendance',
   'pay-items',
+  'sss-benefits',
   'payroll',
   'imports',
   'reports',

@@ -14,6 +14,7 @@ import { leaveScreens } from './leave/screens';
 import { officeScreens } from './offices/screens';
 import { payGroupScreens } from './pay-groups/screens';
 import { payItemScreens } from './pay-items/screens';
+import { sssBenefitScreens } from './sss-benefits/screens';
 import { payrollScreens } from './payroll/screens';
 import { privacyScreens } from './privacy/screens';
 import { punchReviewScreens } from './punch-review/screens';
@@ -36,6 +37,7 @@ const screens = {
   ...officeScreens,
   ...payGroupScreens,
   ...payItemScreens,
+  ...sssBenefitScreens,
   ...payrollScreens,
   ...privacyScreens,
   ...punchReviewScreens,

@@ -11,6 +11,7 @@ import { addPayItems, postPastPeriods } from './pay';
 import { addPunches } from './punches';
 import { addRequests } from './requests';
 import { planNextWeek } from './schedules';
+import { addSssBenefits } from './sss-benefits';
 
 /** Fills an empty database with a company and two months of its history, up to the server's present. */
 export async function loadDemoCompany(server: LocalServer) {
@@ -22,6 +23,7 @@ export async function loadDemoCompany(server: LocalServer) {
   await addRequests(demo);
   await addAnnouncements(demo);
   await addPayItems(demo);
+  await addSssBenefits(demo);
   await prepareForFiles(demo);
   await postPastPeriods(demo);
   server.clock.set(now);

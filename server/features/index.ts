@@ -16,6 +16,7 @@ import { officesFeature } from './offices';
 import { operations } from './operations';
 import { payGroupsFeature } from './pay-groups';
 import { payItems } from './pay-items';
+import { sssBenefits } from './sss-benefits';
 import { payroll } from './payroll';
 import { privacy } from './privacy';
 import { profile } from './profile';
@@ -43,6 +44,7 @@ export const features: Feature[] = [
   operations,
   payGroupsFeature,
   payItems,
+  sssBenefits,
   payroll,
   privacy,
   profile,

@@ -1,7 +1,6 @@
 import { z } from 'zod';
-import { amount, calendarDate, id, oneOf, text, wholeNumber } from '@/shared/contract/fields';
+import { calendarDate, id, oneOf, text } from '@/shared/contract/fields';
 import { recordApi, storedRecord } from '@/shared/contract/records';
-import { nothing, route } from '@/shared/contract/route';
 import { pesos } from '@/shared/money';
 
 /** What an adjustment corrects, which decides its tax, its contributions and whether the 13th month counts it. */
@@ -39,35 +38,3 @@ export const adjustmentApi = recordApi({
   }),
   filters: { employeeId: id.optional() },
 });
-
-const claim = z.object({
-  /** The calendar days of the leave that are paid. */
-  days: wholeNumber(1, 120),
-  sssBenefit: amount,
-});
-
-export const maternityApi = {
-  list: route({
-    method: 'GET',
-    path: '/admin/employees/:employeeId/maternity',
-    scope: 'admin',
-    summary: 'List an employee’s maternity leave with its benefit',
-    input: z.object({ employeeId: id }),
-    output: z.array(
-      z.object({
-        requestId: id,
-        start: calendarDate,
-        end: calendarDate,
-        claim: claim.extend({ payslipId: id.nullable() }).nullable(),
-      }),
-    ),
-  }),
-  setBenefit: route({
-    method: 'PUT',
-    path: '/admin/maternity/:requestId',
-    scope: 'admin',
-    summary: 'Enter SSS maternity benefit',
-    input: claim.extend({ requestId: id }),
-    output: nothing,
-  }),
-};

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { calendarDate, oneOf } from '@/shared/contract/fields';
+import { calendarDate, centavos, oneOf } from '@/shared/contract/fields';
 import { nothing, type Received, route } from '@/shared/contract/route';
 import { companyPresence } from './attendance';
 import { NEEDS } from './employees';
@@ -23,6 +23,8 @@ export const dashboardApi = {
       setUp: z.record(setUpStep, z.boolean()),
       needs: z.record(oneOf(NEEDS), z.number()),
       waiting: z.record(queue, z.number()),
+      /** How many need HR, how many advances SSS has not repaid in full, and what it owes on them. */
+      sssBenefits: z.object({ toSeeTo: z.number(), advances: z.number(), owed: centavos }),
       /** Each group's earliest period that is not posted, by payday. */
       cutoffs: z.array(
         payPeriod.extend({

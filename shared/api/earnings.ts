@@ -2,11 +2,12 @@ import { z } from 'zod';
 import { across, calendarDate, id, oneOf, optional, positiveAmount, text } from '@/shared/contract/fields';
 import { recordApi, storedRecord } from '@/shared/contract/records';
 
-/** A bonus shares the yearly tax exclusion with the 13th month. */
+/** A bonus shares the yearly tax exclusion with the 13th month. A reimbursement is no part of gross pay. */
 export const EARNING_KINDS = {
   allowance_nontaxable: 'Non-taxable allowance',
   other_comp: 'Other taxable pay',
   bonus: 'Bonus',
+  reimbursement: 'Reimbursement',
 };
 export type EarningKind = keyof typeof EARNING_KINDS;
 

@@ -54,7 +54,9 @@ export const PROBLEM_KINDS = {
   deduction_short: 'Loans not taken in full',
   not_covered: 'Dues that pay can’t cover',
   net_moved: 'Net pay moved sharply',
-  maternity: 'Maternity benefit not entered',
+  maternity: 'Maternity benefit not confirmed',
+  sickness: 'Sickness benefit not confirmed',
+  benefit_cancelled: 'SSS benefit paid for cancelled leave',
   after_leaving: 'Earnings dated after leaving',
   stopped_loan: 'Leavers with a stopped loan',
   no_last_day: 'Deactivated, but still paid',
@@ -79,7 +81,7 @@ export interface Problem extends Omit<WordedProblem, 'detail' | 'detailData'> {
   detail: Finding;
 }
 
-const costs = { gross: centavos, net: centavos, employerCost: centavos };
+const costs = { gross: centavos, reimbursed: centavos.optional(), net: centavos, employerCost: centavos };
 
 export const payrollApi = {
   periods: route({
@@ -110,7 +112,7 @@ export const payrollApi = {
       postedAt: instant.nullable(),
       payslips: z.number(),
       held: z.number(),
-      totals: payslipTotals.extend(costs),
+      totals: payslipTotals.extend({ employerCost: centavos }),
       /** Why it can't be posted yet, where another period is the reason. */
       outOfTurn: z.string().nullable(),
       /** People whose pay could not be computed. */

@@ -23,6 +23,7 @@ export const PAYSLIP_SECTIONS = {
   contributions: 'Statutory contributions',
   tax: 'Tax',
   deductions: 'Deductions',
+  reimbursements: 'Reimbursements',
 };
 export type PayslipSection = keyof typeof PAYSLIP_SECTIONS;
 export const EARNING_SECTIONS: PayslipSection[] = ['time', 'allowances', 'other_pay'];
@@ -45,6 +46,7 @@ export const LINE_SECTIONS = {
   ex_gratia: 'other_pay',
   maternity_benefit: 'other_pay',
   maternity_top_up: 'other_pay',
+  sickness_benefit: 'other_pay',
   sss: 'contributions',
   philhealth: 'contributions',
   pagibig: 'contributions',
@@ -53,9 +55,11 @@ export const LINE_SECTIONS = {
   sss_loan: 'deductions',
   pagibig_loan: 'deductions',
   standing: 'deductions',
+  reimbursement: 'reimbursements',
 } as const satisfies Record<string, PayslipSection>;
 export type LineCode = keyof typeof LINE_SECTIONS;
-export const isEarning = (code: LineCode) => EARNING_SECTIONS.includes(LINE_SECTIONS[code]);
+export const addsToNetPay = (code: LineCode) =>
+  code === 'reimbursement' || EARNING_SECTIONS.includes(LINE_SECTIONS[code]);
 
 /** What all the lines of one code are called together. */
 export const LINE_NAMES: Record<LineCode, string> = {
@@ -75,6 +79,7 @@ export const LINE_NAMES: Record<LineCode, string> = {
   ex_gratia: 'Ex gratia pay',
   maternity_benefit: 'SSS maternity benefit',
   maternity_top_up: 'Maternity top-up',
+  sickness_benefit: 'SSS sickness benefit',
   sss: 'SSS',
   philhealth: 'PhilHealth',
   pagibig: 'Pag-IBIG',
@@ -83,6 +88,7 @@ export const LINE_NAMES: Record<LineCode, string> = {
   sss_loan: 'SSS loans',
   pagibig_loan: 'Pag-IBIG loans',
   standing: 'Standing deductions',
+  reimbursement: 'Reimbursements',
 };
 
 /** Why some of a workday earned no basic pay. */
@@ -119,7 +125,7 @@ const wordedLine = z.object({
   unpaidTime: z.array(unpaidTime).optional(),
   /** The shift days that earned it. */
   dates: z.array(calendarDate).optional(),
-  /** The earning, deduction, adjustment, leave type or maternity request that it comes from. */
+  /** The earning, deduction, adjustment, leave type or leave request that it comes from. */
   sourceId: id.optional(),
 });
 export type WordedLine = z.output<typeof wordedLine>;
@@ -136,6 +142,8 @@ export const payslipTotals = z.object({
   taxable: centavos,
   tax: centavos,
   deductionsTotal: centavos,
+  /** Costs paid back. They are in net pay, and not in gross pay. */
+  reimbursed: centavos,
   net: centavos,
 });
 export type PayslipTotals = z.output<typeof payslipTotals>;

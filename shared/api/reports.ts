@@ -1,5 +1,15 @@
 import { z } from 'zod';
-import { calendarDate, centavos, id, instant, oneOf, queryNumber, wholeNumber, withId } from '@/shared/contract/fields';
+import {
+  calendarDate,
+  calendarMonth,
+  centavos,
+  id,
+  instant,
+  oneOf,
+  queryNumber,
+  wholeNumber,
+  withId,
+} from '@/shared/contract/fields';
 import { download, nothing, route } from '@/shared/contract/route';
 import { FILE_FORMATS, REPORTS } from '@/shared/report-catalogue';
 import { PAY_METHODS } from './employees';
@@ -8,17 +18,13 @@ import { employerName } from './employers';
 export const LONGEST_REPORT_DAYS = 366;
 
 const report = oneOf(REPORTS);
-const month = z
-  .string()
-  .max(7)
-  .regex(/^20\d\d-(0[1-9]|1[0-2])$/, 'Choose a month.');
 
 /** A report reads the fields for what it `covers`, and refuses to go without them. */
 const choice = z.object({
   report,
   format: oneOf(FILE_FORMATS).optional(),
   payPeriodId: id.optional(),
-  month: month.optional(),
+  month: calendarMonth.optional(),
   year: queryNumber(2000, 2099).optional(),
   start: calendarDate.optional(),
   end: calendarDate.optional(),
@@ -78,7 +84,7 @@ export type Preview = z.output<typeof preview>;
 
 const dueFiling = whose.extend({
   report,
-  month: month.optional(),
+  month: calendarMonth.optional(),
   year: z.number().optional(),
   dueOn: calendarDate,
   /** Where a form has a deadline for each of its readers. */

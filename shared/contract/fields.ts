@@ -59,6 +59,10 @@ export const across = <Fields, Name extends keyof Fields>(
 export const calendarDate = z.iso
   .date({ error: (issue) => (issue.input ? 'Choose a date.' : undefined) })
   .refine((date) => date >= '1900-01-01' && date < '2100-01-01', 'Choose a date between 1900 and 2099.');
+export const calendarMonth = z
+  .string()
+  .max(7)
+  .regex(/^20\d\d-(0[1-9]|1[0-2])$/, 'Choose a month.');
 export const clockTime = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Choose a time.');
 const instantWrittenAs = (written: z.ZodISODateTime) =>
   z.codec(written, z.date(), { decode: (text) => new Date(text), encode: (date) => withCompanyOffset(date) });

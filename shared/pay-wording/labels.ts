@@ -37,6 +37,13 @@ const LABELS = {
   period_adjustment: (start: CalendarDate, end: CalendarDate) => named(`Adjustment for ${formatRange({ start, end })}`),
   entered_adjustment: (reason: string) => named(`Adjustment: ${reason}`),
   overpayment: () => named('Overpayment carried over'),
+  overpayment_deferred: () => named('Overpayment left for later payslips'),
+
+  // SSS benefits and the maternity top-up
+  for_leave: (code: LineCode, start: CalendarDate, end: CalendarDate) =>
+    named(LINE_NAMES[code], formatRange({ start, end })),
+  corrected_for_leave: (code: LineCode, start: CalendarDate, end: CalendarDate) =>
+    named(`${LINE_NAMES[code]}, corrected`, formatRange({ start, end })),
 
   earlier_month: (fund: LineCode, month: string) => named(`${LINE_NAMES[fund]}, ${formatRange(wholeMonth(month))}`),
   tax_refund: () => named('Tax refund'),

@@ -1,6 +1,6 @@
 import { LINE_NAMES, type LineCode, UNPAID_TIME_KINDS, type UnpaidTimeKind } from '@/shared/api/payslips';
 import type { CalendarDate } from '@/shared/calendar';
-import { countOf, formatDate, formatMinutes, formatRange } from '@/shared/format';
+import { countOf, formatDate, formatMinutes, formatMonth, formatRange } from '@/shared/format';
 import { type Centavos, formatPeso } from '@/shared/money';
 import { addition, equation, formatMultiplier, formatPeriods, formatPrice, percentage, type Price } from './arithmetic';
 import { type Occasion, wordPremium } from './labels';
@@ -119,7 +119,17 @@ const STEPS = {
   tax_free_part: aSum('Tax-free, and taxable'),
   no_longer_due: anAmount('Due now that the separation is corrected'),
 
-  // Maternity
+  // SSS benefits
+  salary_credits: (months: string[], total: Centavos) =>
+    step(`The highest salary credits, of ${months.map(formatMonth).join(', ')}`, formatPeso(total)),
+  benefit_for_days: (credits: Centavos, divisor: number, percent: number, days: number, benefit: Centavos) =>
+    step(
+      `For ${countOf(days, 'day')}`,
+      equation(`${formatPeso(credits)} ÷ ${divisor} × ${percent}% × ${days}`, benefit),
+    ),
+  holiday_in_sickness: (percent: number, ...time: PricedTime) =>
+    timeStep('Regular holidays while on the SSS sickness benefit', time, percent),
+  left_for_later: anAmount('What this pay can’t cover of the correction'),
   advanced_for_sss: (start: CalendarDate, end: CalendarDate, benefit: Centavos) =>
     step(`Advanced for SSS, for ${formatRange({ start, end })}`, formatPeso(benefit)),
   maternity_full_pay: (monthlyRate: Price, days: number, daysPerMonth: number, pay: Centavos) =>

@@ -2,11 +2,12 @@ import { PAYSLIP_SECTIONS, type PayslipTotals } from '@/shared/api/payslips';
 import { type Centavos, formatPeso } from '@/shared/money';
 
 /** The figures that add up to net pay, as the screen and the PDF both list them. */
-export const grossToNet = ({ gross, contributions, tax, deductionsTotal }: PayslipTotals) => [
+export const grossToNet = ({ gross, contributions, tax, deductionsTotal, reimbursed }: PayslipTotals) => [
   { label: 'Gross pay', amount: gross },
   { label: 'Contributions', amount: -contributions },
   { label: tax < 0 ? 'Tax refund' : PAYSLIP_SECTIONS.tax, amount: -tax },
   { label: PAYSLIP_SECTIONS.deductions, amount: -deductionsTotal },
+  ...(reimbursed ? [{ label: PAYSLIP_SECTIONS.reimbursements, amount: reimbursed }] : []),
 ];
 
 /** `+₱50.00` or `−₱50.00` */

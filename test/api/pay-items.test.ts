@@ -1,13 +1,9 @@
 import { expect, test } from 'vitest';
-import { adjustmentApi, maternityApi } from '@/shared/api/adjustments';
+import { adjustmentApi } from '@/shared/api/adjustments';
 import { deductionApi, loanApi } from '@/shared/api/deductions';
 import { earningApi } from '@/shared/api/earnings';
-import { leaveTypeApi } from '@/shared/api/leave';
-import { requestApi } from '@/shared/api/requests';
-import { sumOf } from '@/shared/money';
 import { refusalOf, serverForTests } from '@/test/support/api';
 import { amountsOf, LOAN, SALARIED, setUpPayroll } from '@/test/support/payroll';
-import { wrongSteps } from '@/test/support/workings';
 
 const server = serverForTests();
 
@@ -145,51 +141,4 @@ test('a clawback is taken down to zero pay, and the rest carries over', async ()
   await ana.add(adjustmentApi.create, { part: 'taxable', amount: -18_000_00, reason: 'Paid twice' });
   expect(await pay('2026-06-01')).toMatchObject({ gross: 0, net: 0 });
   expect([(await pay('2026-06-16')).gross, (await pay('2026-07-01')).gross]).toEqual([12_000_00, 15_000_00]);
-});
-
-test('maternity pay is the benefit and a top-up, tax-free, with contributions still remitted', async () => {
-  const { hr, ana, pay } = await withOnePerson();
-  const type = await hr(leaveTypeApi.create, { name: 'Maternity', kind: 'maternity' });
-  const leave = await ana.approve({
-    type: 'leave',
-    leaveTypeId: type.id,
-    dateFrom: '2026-06-01',
-    dateTo: '2026-07-30',
-  });
-  await hr(maternityApi.setBenefit, { requestId: leave.id, days: 60, sssBenefit: 40_000_00 });
-  const june = [await pay('2026-06-01'), await pay('2026-06-16')];
-
-  // 60,000 of full pay, less two months' contributions of 2,450 and the benefit.
-  expect(amountsOf(june[0], 'maternity_top_up')).toEqual([15_100_00]);
-  expect(june).toMatchObject([
-    { gross: 55_100_00, taxable: 0, net: 55_100_00 },
-    { gross: 0, net: 0 },
-  ]);
-  expect(june[1].carry).toMatchObject({
-    month: {
-      employee: { sss: 1500_00, philhealth: 750_00, pagibig: 200_00 },
-      employer: { sss: 3000_00 },
-      provident: { employee: 500_00 },
-    },
-    thirteenthMonth: { basic: 15_100_00 },
-  });
-  expect(sumOf(june, ({ employer }) => employer.prepaid.sss)).toBe(1500_00);
-  expect(june[0].lines.flatMap(wrongSteps)).toEqual([]);
-});
-
-test('maternity leave that is filed again with other dates is not paid again', async () => {
-  const { hr, ana, pay } = await withOnePerson();
-  const type = await hr(leaveTypeApi.create, { name: 'Maternity', kind: 'maternity' });
-  const file = (dateFrom, dateTo) => ana.approve({ type: 'leave', leaveTypeId: type.id, dateFrom, dateTo });
-  const claim = ({ id }, sssBenefit) => hr(maternityApi.setBenefit, { requestId: id, days: 60, sssBenefit });
-  const planned = await file('2026-06-08', '2026-08-06');
-  await claim(planned, 40_000_00);
-  const first = await pay('2026-06-01');
-  await hr(requestApi.decideAsAdmin, { id: planned.id, action: 'cancel', remark: 'The birth came early' });
-
-  const actual = await file('2026-06-06', '2026-08-04');
-  expect((await refusalOf(claim(actual, 41_000_00))).fields.sssBenefit).toMatch('₱40,000.00 for 60 days was paid');
-  await claim(actual, 40_000_00);
-  expect(await pay('2026-06-16')).toMatchObject({ gross: 0 });
-  expect(await hr(maternityApi.list, { employeeId: ana.id })).toMatchObject([{ claim: { payslipId: first.id } }]);
 });

@@ -27,6 +27,7 @@ import { reportApi } from '@/shared/api/reports';
 import { requestApi } from '@/shared/api/requests';
 import { rosterApi } from '@/shared/api/roster';
 import { shiftApi } from '@/shared/api/shifts';
+import { sssBenefitApi } from '@/shared/api/sss-benefits';
 import { terminalNumberApi } from '@/shared/api/terminal-numbers';
 import { pesos } from '@/shared/money';
 import { manila, setUpCompany } from './company';
@@ -50,6 +51,15 @@ async function hirePeople({ hire }) {
     leaver: await hire({ punchExempt: true, separatedOn: '2026-06-10', leavingReason: 'resigned' }),
     newHire: await hire({ hiredOn: '2026-07-01' }),
   };
+}
+
+/** Gives the id of the leave. */
+async function confirmSicknessBenefit(hr, employeeId) {
+  const type = await hr(leaveTypeApi.create, { name: 'SSS sickness', kind: 'sss_sickness' });
+  const leave = { type: 'leave', leaveTypeId: type.id, dateFrom: '2026-06-08', dateTo: '2026-06-11', reason: 'Flu' };
+  const { id: requestId } = await hr(requestApi.fileFor, { employeeId, ...leave, approved: true });
+  await hr(sssBenefitApi.confirm, { requestId, eventOn: leave.dateFrom, days: 4, sssBenefit: pesos(2400) });
+  return requestId;
 }
 
 /** The first cutoff of June, posted, with a loan, leave and a final pay in it. */
@@ -85,9 +95,16 @@ async function payFirstCutoff(server, { hr, payGroup, office, shift }, { owner, 
       endDate: '2026-08-31',
     }),
   };
+  const requestId = await confirmSicknessBenefit(hr, otherApprover.id);
   const payPeriodId = await runPayroll(hr, payGroup.id, '2026-06-01');
+  const repayment = await hr(sssBenefitApi.repay, { requestId, date: '2026-07-01', amount: pesos(400) });
+  await hr(requestApi.decideAsAdmin, { id: requestId, action: 'cancel', remark: 'Filed in error' });
   await hr(reportApi.download, { report: 'cash', payPeriodId });
-  return { ...records, payslip: (await hr(payslipApi.list, { payPeriodId, employeeId })).rows[0] };
+  return {
+    ...records,
+    sickness: { requestId, repayment },
+    payslip: (await hr(payslipApi.list, { payPeriodId, employeeId })).rows[0],
+  };
 }
 
 /** Records that nothing uses yet, so that they can be deleted. */

@@ -29,7 +29,7 @@ export function AdminHomeScreen() {
     >
       <OperationsAlert />
       <QueryView query={query}>
-        {({ today, setUp, needs, waiting, cutoffs }) => (
+        {({ today, setUp, needs, waiting, sssBenefits, cutoffs }) => (
           <>
             <Checklist setUp={setUp} />
             {setUp.people && (
@@ -47,7 +47,7 @@ export function AdminHomeScreen() {
                       <QuickActions />
                     </>
                   }
-                  second={<Attention needs={needs} waiting={waiting} />}
+                  second={<Attention needs={needs} waiting={waiting} sssBenefits={sssBenefits} />}
                   secondLeads
                 />
                 <Columns firstShare={1.5} first={<SevenDays />} second={<DueFilings />} secondLeads />

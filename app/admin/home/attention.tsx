@@ -7,6 +7,7 @@ import { EmptyState } from '@/components/ui/states';
 import type { TileColor } from '@/constants/theme';
 import type { Dashboard } from '@/shared/api/dashboard';
 import { type Need, NEEDS } from '@/shared/api/employees';
+import { formatPeso } from '@/shared/money';
 
 interface Item {
   title: string;
@@ -18,7 +19,7 @@ interface Item {
   onPress: () => void;
 }
 
-export function Attention({ needs, waiting }: Pick<Dashboard, 'needs' | 'waiting'>) {
+export function Attention({ needs, waiting, sssBenefits }: Pick<Dashboard, 'needs' | 'waiting' | 'sssBenefits'>) {
   const { navigate } = useNavigation();
   const need = (code: Need, icon: IconName, color: TileColor, detail: string): Item => ({
     title: NEEDS[code],
@@ -36,11 +37,20 @@ export function Attention({ needs, waiting }: Pick<Dashboard, 'needs' | 'waiting
     onPress: () => void,
   ): Item => ({ title, detail, icon, color: 'gold', count: waiting[code], onPress });
   const openPhotos = () => navigate('PunchReview', { tab: 'photos' });
-  const items = [
+  const openBenefits = () => navigate('SssBenefits');
+  const all: Item[] = [
     need('pay_group', 'albums', 'rose', 'They get no payslip'),
     need('rate', 'cash', 'rose', 'They can’t be paid'),
     need('shift', 'time', 'rose', 'Their punches earn nothing'),
     need('bank_account', 'card', 'rose', 'The bank can’t pay them'),
+    {
+      title: 'SSS benefits to see to',
+      detail: 'To confirm, correct or report to SSS',
+      icon: 'heart',
+      color: 'rose',
+      count: sssBenefits.toSeeTo,
+      onPress: openBenefits,
+    },
     queue('requests', 'file-tray-full', 'Requests for you', 'Waiting for your decision', () =>
       navigate('AdminApprovals'),
     ),
@@ -53,10 +63,19 @@ export function Attention({ needs, waiting }: Pick<Dashboard, 'needs' | 'waiting
     ),
     need('office', 'location', 'gold', 'They have nowhere to clock in'),
     need('face', 'happy', 'gold', 'They can’t clock in by phone'),
+    {
+      title: `SSS owes ${formatPeso(sssBenefits.owed)}`,
+      detail: 'For benefits that you advanced',
+      icon: 'wallet',
+      color: 'blue',
+      count: sssBenefits.advances,
+      onPress: openBenefits,
+    },
     need('government_numbers', 'id-card', 'blue', 'Remittance files need them'),
     need('email', 'at', 'blue', 'You give them their sign-in codes'),
     need('invitation', 'mail', 'blue', 'They haven’t signed in'),
-  ].filter(({ count }) => count > 0);
+  ];
+  const items = all.filter(({ count }) => count > 0);
   return (
     <Card title="Needs attention" subtitle="What stands between people and their pay">
       {items.map(({ count, ...item }) => (

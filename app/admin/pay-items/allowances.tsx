@@ -18,6 +18,7 @@ const TREATMENTS = {
   allowance_nontaxable: 'Outside tax and contributions.',
   other_comp: 'Taxed, and counted for SSS and Pag-IBIG.',
   bonus: 'Tax-free within the yearly exclusion that it shares with the 13th month.',
+  reimbursement: 'A business cost with a receipt. It is paid with wages, but is not gross pay and is on no form.',
 };
 const REPEATS = [
   { value: true, label: 'Every cutoff' },
@@ -41,7 +42,7 @@ export function AllowancesScreen() {
       noun="allowance"
       eyebrow="Pay"
       title="Allowances"
-      subtitle="Allowances, commissions and bonuses, paid once or every cutoff."
+      subtitle="Allowances, commissions, bonuses and reimbursements, paid once or every cutoff."
       onOpen={(id) => navigate('Allowance', { id })}
       empty={{
         icon: 'gift',

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ComponentProps } from 'react';
 import { Register } from '@/app/admin/payroll/register';
+import { EmployeeBenefits } from '@/app/admin/sss-benefits/employee-benefits';
 import { IconButton } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Columns } from '@/components/ui/columns';
@@ -20,7 +21,6 @@ import { formatPeso } from '@/shared/money';
 import { useOpenAdjustment } from './adjustments';
 import { whenPaid } from './allowances';
 import { DeductionPill, instalmentOf } from './deductions';
-import { MaternityCard } from './maternity-card';
 
 const LATEST_SHOWN = 20;
 
@@ -69,7 +69,7 @@ export function EmployeePay({ employeeId }: { employeeId: string }) {
   const openings = useApi(openingBalanceApi.list, { employeeId });
   return (
     <>
-      <MaternityCard employeeId={employeeId} />
+      <EmployeeBenefits employeeId={employeeId} />
       <Columns
         first={
           <>

@@ -91,7 +91,19 @@ export const PROBLEM_GUIDES: Record<ProblemKind, Guide> = {
   maternity: {
     icon: 'heart',
     color: 'rose',
-    effect: 'The leave is unpaid until you enter the SSS benefit.',
+    effect: 'The leave is unpaid until you confirm the SSS benefit.',
+    fixedIn: 'pay',
+  },
+  sickness: {
+    icon: 'medkit',
+    color: 'rose',
+    effect: 'The leave is unpaid until you confirm the SSS benefit.',
+    fixedIn: 'pay',
+  },
+  benefit_cancelled: {
+    icon: 'heart-dislike',
+    color: 'rose',
+    effect: 'Nothing is taken back until you say so.',
     fixedIn: 'pay',
   },
   stopped_loan: {

@@ -18,6 +18,7 @@ function CostParts({ totals }: Pick<RunPeriod, 'totals'>) {
   return (
     <Card title="Where the cost goes">
       <Fact label="Net pay" value={formatPeso(totals.net)} />
+      {totals.reimbursed > 0 && <Fact label="Less reimbursements" value={formatPeso(-totals.reimbursed)} />}
       <Fact label="Employees’ contributions" value={formatPeso(totals.contributions)} />
       <Fact label="Tax" value={formatPeso(totals.tax)} />
       <Fact label="Deductions" value={formatPeso(totals.deductionsTotal)} />
@@ -44,10 +45,12 @@ export function CostCard({ period }: { period: RunPeriod }) {
               { label: 'Withheld', color: 'gold' },
               { label: 'Employer shares', color: 'violet' },
             ]}
-            bars={[...earlier, { ...period.totals, end: period.end }].map(({ end, net, gross, employerCost }) => ({
-              label: dayAndMonth(end),
-              values: [net, gross - net, employerCost - gross],
-            }))}
+            bars={[...earlier, { ...period.totals, end: period.end }].map(
+              ({ end, net, gross, reimbursed = 0, employerCost }) => ({
+                label: dayAndMonth(end),
+                values: [net - reimbursed, gross + reimbursed - net, employerCost - gross],
+              }),
+            )}
           />
         )}
       </QueryView>

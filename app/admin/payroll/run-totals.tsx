@@ -25,13 +25,15 @@ export function RunTotals({ period: { id, totals, payslips } }: { period: RunPer
       icon: 'wallet',
       label: `Net pay, ${countOf(payslips, 'person', 'people')}`,
       value: formatPeso(totals.net),
-      detail: changeIn('net') ?? 'What they take home',
+      detail: totals.reimbursed
+        ? `With ${formatPeso(totals.reimbursed)} of reimbursements`
+        : (changeIn('net') ?? 'What they take home'),
     },
     {
       icon: 'receipt',
       color: 'gold',
       label: 'Withheld',
-      value: formatPeso(totals.gross - totals.net),
+      value: formatPeso(totals.gross + totals.reimbursed - totals.net),
       detail:
         totals.tax < 0 ? `After a tax refund of ${formatPeso(-totals.tax)}` : `${formatPeso(totals.tax)} of it is tax`,
     },

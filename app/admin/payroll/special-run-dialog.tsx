@@ -14,7 +14,7 @@ import { yearOf } from '@/shared/calendar';
 import { calendarDate } from '@/shared/contract/fields';
 
 const PURPOSES = {
-  off_cycle: 'Pays the adjustments and maternity benefits that are waiting, ahead of the next cutoff.',
+  off_cycle: 'Pays the adjustments and SSS benefits that are waiting, ahead of the next cutoff.',
   thirteenth_month:
     'Pays a twelfth of the year’s basic pay, with past days as they stand and the rest at full attendance.',
 };

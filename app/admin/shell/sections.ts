@@ -17,12 +17,20 @@ import { reportSections } from '@/app/admin/reports/screens';
 import { requestSections } from '@/app/admin/requests/screens';
 import { scheduleSections } from '@/app/admin/schedules/screens';
 import type { Section } from '@/app/admin/section';
+import { sssBenefitSections } from '@/app/admin/sss-benefits/screens';
 
 /** The sidebar, by group. */
 export const SECTIONS: Record<string, Section[]> = {
   Overview: [...homeSections],
   People: [...employeeSections, ...officeSections, ...announcementSections],
   Time: [...attendanceSections, ...punchReviewSections, ...requestSections, ...leaveSections, ...scheduleSections],
-  Pay: [...payrollSections, ...reportSections, ...payItemSections, ...payGroupSections, ...lawSections],
+  Pay: [
+    ...payrollSections,
+    ...reportSections,
+    ...payItemSections,
+    ...sssBenefitSections,
+    ...payGroupSections,
+    ...lawSections,
+  ],
   Company: [...importSections, ...companySections, ...privacySections, ...auditSections],
 };

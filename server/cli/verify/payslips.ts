@@ -21,7 +21,7 @@ function payslipFaults(
   posted: boolean,
   payments: Taken[],
 ) {
-  const { gross, contributions, tax, deductionsTotal, net } = payslip;
+  const { gross, contributions, tax, deductionsTotal, reimbursed, net } = payslip;
   const linesIn = (...sections: PayslipSection[]) =>
     lines?.filter(({ code }) => sections.includes(LINE_SECTIONS[code])) ?? [];
   const sumIn = (...sections: PayslipSection[]) => sumOf(linesIn(...sections), ({ amount }) => amount);
@@ -31,9 +31,10 @@ function payslipFaults(
       gross === sumIn(...EARNING_SECTIONS) &&
       contributions === sumIn('contributions') &&
       tax === sumIn('tax') &&
-      deductionsTotal === sumIn('deductions'),
+      deductionsTotal === sumIn('deductions') &&
+      reimbursed === sumIn('reimbursements'),
     'has a net pay that doesn’t follow from its totals':
-      net >= 0 && net === gross - contributions - tax - deductionsTotal,
+      net >= 0 && net === gross - contributions - tax - deductionsTotal + reimbursed,
     'disagrees with the loan ledgers': listOf(payments) === listOf(posted ? linesIn('deductions') : []),
   });
 }

@@ -17,5 +17,5 @@ export const storedCitations = storedFormat('a run’s citations', z.partialReco
 
 export const storedRunCosts = storedFormat(
   'a run’s costs',
-  z.strictObject({ gross: centavos, net: centavos, employerCost: centavos }),
+  z.strictObject({ gross: centavos, reimbursed: centavos.optional(), net: centavos, employerCost: centavos }),
 );

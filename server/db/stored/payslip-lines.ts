@@ -21,6 +21,8 @@ export const lineCode = z.enum([
   'ex_gratia',
   'maternity_benefit',
   'maternity_top_up',
+  'sickness_benefit',
+  'reimbursement',
   'sss',
   'philhealth',
   'pagibig',

@@ -16,6 +16,8 @@ const problemKind = z.enum([
   'not_covered',
   'net_moved',
   'maternity',
+  'sickness',
+  'benefit_cancelled',
   'after_leaving',
   'stopped_loan',
   'no_last_day',

@@ -12,6 +12,7 @@ import { readCompany } from '@/server/features/company/settings';
 import { countNeeds } from '@/server/features/employees/filters';
 import { countPunchReview } from '@/server/features/punches/review-queue';
 import { countQueue } from '@/server/features/requests/queue';
+import { countOpenBenefits } from '@/server/features/sss-benefits/standing';
 import { type Feature, handle } from '@/server/http/handler';
 import { today } from '@/server/services/context';
 import { dashboardApi } from '@/shared/api/dashboard';
@@ -52,6 +53,7 @@ export const dashboard: Feature = {
         setUp: { ...setUp, company: company.name !== null, people: staff > 0 },
         needs,
         waiting: { ...punchReview, requests: forAdministrators, deletions },
+        sssBenefits: await countOpenBenefits(db),
         cutoffs,
       };
     }),

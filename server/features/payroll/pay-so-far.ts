@@ -5,7 +5,7 @@ import { handle } from '@/server/http/handler';
 import { isEmployedIn } from '@/server/rules/employment';
 import { payAtStake } from '@/server/rules/pay/at-stake';
 import { citationsFor, cutoffOf } from '@/server/rules/pay/cutoff';
-import { earningsDue } from '@/server/rules/pay/earnings';
+import { earningsDue, isReimbursement } from '@/server/rules/pay/earnings';
 import { isEarnedIn } from '@/server/rules/pay/own-items';
 import { ownDaysOf, timePay } from '@/server/rules/pay/time-pay';
 import { today } from '@/server/services/context';
@@ -49,7 +49,7 @@ export const paySoFarHandler = handle(payslipApi.soFar, async (context) => {
     .filter(({ employment, span }) => span.start <= span.end && isEmployedIn(span, employment))
     .reverse();
   const { timeOf, approvalsOf } = await loadTimeFacts(db, unpaid, minuteOf(clock.now()));
-  const earnings = (allEarnings.get(id) ?? []).filter(({ recurring }) => recurring);
+  const earnings = (allEarnings.get(id) ?? []).filter((earning) => earning.recurring && !isReimbursement(earning));
 
   return unpaid.flatMap(({ employment, cutoff, span }) => {
     const time = timeOf(span);

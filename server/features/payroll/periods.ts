@@ -74,6 +74,7 @@ export const periodHandlers = [
           taxable: total(payslips.taxable),
           tax: total(payslips.tax),
           deductionsTotal: total(payslips.deductionsTotal),
+          reimbursed: total(payslips.reimbursed),
           net: total(payslips.net),
           employerCost: total(payslips.employerCost),
         })

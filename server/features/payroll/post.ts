@@ -66,7 +66,7 @@ export async function postPeriod(context: Context, periodId: string) {
     .where(eq(payslips.payPeriodId, periodId));
   const drafts = new Map(rows.map((draft) => [draft.employmentId, draft]));
   const changes: Omit<DraftChange, 'employeeName'>[] = [];
-  const costs = { gross: 0, net: 0, employerCost: 0 };
+  const costs = { gross: 0, reimbursed: 0, net: 0, employerCost: 0 };
   const failures: RunFailure[] = [];
   const { cutoff, payees, batches } = await openRun(context, period, { lock: true });
 

@@ -9,6 +9,7 @@ import { paidSpans, payPositions } from '@/server/db/schema/pay-positions';
 import { payslips } from '@/server/db/schema/payslips';
 import { isWaitingClaim, sssClaims } from '@/server/db/schema/sss-benefits';
 import { recordConversions } from '@/server/features/leave/conversion';
+import { BENEFIT_CODES } from '@/server/rules/pay/sss-pay';
 import type { Context } from '@/server/services/context';
 import { notify } from '@/server/services/messages';
 import { DEDUCTION_KINDS } from '@/shared/api/deductions';
@@ -127,7 +128,7 @@ async function recordOtherPay(db: Db, period: PayPeriod, posted: Posted[]) {
 
 async function recordSssClaims(db: Db, posted: Posted[]) {
   const { requestId, days, paidBenefit, paidTopUp } = sssClaims;
-  for (const { sourceId, payslipId, amount } of linesOf(posted, ['maternity_benefit']))
+  for (const { sourceId, payslipId, amount } of linesOf(posted, Object.values(BENEFIT_CODES)))
     await db
       .update(sssClaims)
       .set({ payslipId, paidDays: sql`${days}`, paidBenefit: sql`${paidBenefit} + ${amount}` })

@@ -1,10 +1,8 @@
-import { inArray } from 'drizzle-orm';
 import type { Db } from '@/server/db/connection';
 import { offices } from '@/server/db/schema/offices';
-import { requests } from '@/server/db/schema/requests';
 import { byEmployee, loadRates } from '@/server/features/employees/terms';
-import { loadMaternityLeave } from '@/server/features/pay-items/maternity';
 import { loadScheduleFacts } from '@/server/features/schedules/facts';
+import { loadSssLeave } from '@/server/features/sss-benefits/leave';
 import { loadAcceptedPunches } from '@/server/features/time-records/attendance';
 import { computeAttendance, withNeighbours } from '@/server/rules/attendance/attendance';
 import type { FiledRequest } from '@/server/rules/attendance/types';
@@ -51,9 +49,9 @@ async function loadSpansOfPeriod(db: Db, period: DateRange, wanted: Wanted[]) {
  */
 export async function loadTimeFacts(db: Db, wanted: Wanted[], now: Minute) {
   const ids = [...new Set(wanted.map(({ employment }) => employment.employeeId))];
-  const [rates, maternity, allOffices] = await Promise.all([
+  const [rates, sssLeave, allOffices] = await Promise.all([
     loadRates(db, ids),
-    loadMaternityLeave(db, inArray(requests.employeeId, ids)).then(byEmployee),
+    loadSssLeave(db, ids).then(byEmployee),
     db.select().from(offices).then(byId),
   ]);
   const loaded = [];
@@ -79,7 +77,7 @@ export async function loadTimeFacts(db: Db, wanted: Wanted[], now: Minute) {
       holidays: facts.holidays,
       offices: allOffices,
       rates: ownEntries(rates.get(id)!, employment),
-      maternity: maternity.get(id) ?? [],
+      sssLeave: sssLeave.get(id) ?? [],
     };
   }
   return { timeOf, approvalsOf };

@@ -25,6 +25,7 @@ const HEADINGS: [heading: string, sections: PayslipSection[]][] = [
   ['Earnings', EARNING_SECTIONS],
   ['Contributions and tax', ['contributions', 'tax']],
   [PAYSLIP_SECTIONS.deductions, ['deductions']],
+  [PAYSLIP_SECTIONS.reimbursements, ['reimbursements']],
 ];
 
 export const amountCells = (label: string, amount: Centavos, style?: Style) => [

@@ -43,6 +43,7 @@ function columnsFor(rows: Row[], { draft, onPaper }: { draft: boolean; onPaper: 
     money('Gross pay', ({ gross }) => gross),
     ...byLine('contributions', 'tax'),
     ...amountsOf('deductions'),
+    ...byLine('reimbursements'),
     money('Net pay', ({ net }) => net),
   ];
   const status = words<Row>('Status', ({ held }) => (draft ? 'Draft' : held ? 'On hold' : 'Posted'), 10);
@@ -86,7 +87,7 @@ export const register: PrepareReport = async (request) => {
         columns: columnsFor(rows, { draft, onPaper: request.format === 'pdf' }),
         print: {
           below: (paper) =>
-            drawSignatures(paper, [{ role: 'PreparedReport by' }, { role: 'Checked by' }, { role: 'Approved by' }]),
+            drawSignatures(paper, [{ role: 'Prepared by' }, { role: 'Checked by' }, { role: 'Approved by' }]),
         },
       });
     },

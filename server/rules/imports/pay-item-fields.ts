@@ -61,6 +61,7 @@ export const EARNING_FIELDS = {
       allowance_nontaxable: /^(nontax|deminimis)/,
       other_comp: /^(taxable|commission|otherpay)/,
       bonus: /bonus$/,
+      reimbursement: /reimburs/,
     }),
   ),
   deMinimis: field('De minimis benefit', /deminimis(type|kind)?/, optionReader(DE_MINIMIS_KINDS)),

@@ -94,7 +94,8 @@ export interface ComparedPayslip {
 
 function amountOn(payslip: ComparedPayslip, name: Line) {
   if (name === 'gross' || name === 'net') return payslip[name];
-  return sumOf(payslip.lines, ({ code, amount }) =>
+  const pay = payslip.lines.filter(({ code }) => code !== 'reimbursement');
+  return sumOf(pay, ({ code, amount }) =>
     (BY_CODE[code] ?? BY_SECTION[LINE_SECTIONS[code]] ?? 'otherPay') === name ? amount : 0,
   );
 }

@@ -3,7 +3,7 @@ import type { AttendanceDay } from '@/server/rules/attendance/types';
 import type { Law } from '@/shared/api/law';
 import type { PayslipLine } from '@/shared/api/payslips';
 import { groupBy } from '@/shared/collections';
-import { unworkedHolidays } from './holiday-pay';
+import { holidaysDuringSickness, unworkedHolidays } from './holiday-pay';
 import { IS_SALARY, type RateOn } from './rates';
 import { salaryLessTimeMissed, timeBeyondTheUsualDay } from './salary';
 import { isIdleOnCall, minutesMissed, paidSuspendedMinutes, straightMinutesWorked, wasDue } from './straight-time';
@@ -49,7 +49,10 @@ export function basicPayLine(days: AttendanceDay[], facts: TimePayFacts, law: La
   if (salaried) {
     const holidaysOnly = days.some(earnsSalary)
       ? undefined
-      : unworkedHolidays(salaried, facts, law, rateOn).subtotals((time) => ['holidays_only', ...time]);
+      : [
+          ...unworkedHolidays(salaried, facts, law, rateOn).subtotals((time) => ['holidays_only', ...time]),
+          ...holidaysDuringSickness(salaried, facts, rateOn),
+        ];
     const salary = salaryLessTimeMissed(salaried, facts, rateOn, holidaysOnly);
     subtotals.push(...salary.subtotals, ...timeBeyondTheUsualDay(salaried, rateOn));
     unpaidTime.push(...salary.unpaidTime);

@@ -63,6 +63,8 @@ export function citationsFor({
     ex_gratia: 'Given beyond what the law asks, and so taxable',
     maternity_benefit: 'RA 11210, from 11 Mar 2019. Tax-free under RMC 105-2019',
     maternity_top_up: 'RA 11210, from 11 Mar 2019, and DOLE Advisory 01-2019. Tax-free under RMC 105-2019',
+    sickness_benefit: 'RA 11199, section 14. It is not taxed, and nothing is deducted from it',
+    reimbursement: 'A business cost that is paid back is not pay, so it bears no tax or contributions',
     sss: cite(law.sss, end),
     philhealth: cite(law.philhealth, end),
     pagibig: cite(law.pagibig, end),

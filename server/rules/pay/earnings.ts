@@ -15,6 +15,8 @@ export interface DueEarning extends Earned {
   missedIn?: DateRange;
 }
 
+export const isReimbursement = ({ kind }: Pick<Earning, 'kind'>) => kind === 'reimbursement';
+
 function labelOf({ name, recurring, startDate }: Earning, missedIn?: DateRange): Label {
   if (!recurring) return ['one_off', name, startDate];
   return missedIn ? ['missed_earning', name, missedIn.start, missedIn.end] : ['recurring', name, startDate];
@@ -23,7 +25,9 @@ function labelOf({ name, recurring, startDate }: Earning, missedIn?: DateRange):
 function dueEarning(earning: Earning, missedIn?: DateRange): DueEarning {
   const { id, kind, amount, recurring, startDate } = earning;
   const taxable = recurring && !missedIn ? 'allowance' : 'taxable';
-  const part = ({ allowance_nontaxable: 'exempt', bonus: 'benefits', other_comp: taxable } as const)[kind];
+  const part = (
+    { allowance_nontaxable: 'exempt', bonus: 'benefits', other_comp: taxable, reimbursement: 'exempt' } as const
+  )[kind];
   const label = labelOf(earning, missedIn);
   const step: Step = [recurring ? 'every_cutoff' : 'once', startDate, amount];
   return { earning, missedIn, ...wholly(part, { code: kind, label, amount, sourceId: id, workings: [step] }) };

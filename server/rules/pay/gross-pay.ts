@@ -3,12 +3,13 @@ import { monthOf } from '@/shared/calendar';
 import { totalOf } from '@/shared/money';
 import { takeAdjustments, timeAdjustment } from './adjustments';
 import { convertLeave, holdToCeilings } from './de-minimis';
-import { earningsDue } from './earnings';
+import { earningsDue, isReimbursement } from './earnings';
 import { leavingPay } from './leaving-pay';
-import { maternityPay, payDuringMaternity } from './maternity';
+import { payDuringMaternity } from './maternity';
 import { exemptSharesOf } from './minimum-wage';
 import { amountOf, type Earned, partsOf } from './parts';
 import { rateAt } from './rates';
+import { recoverOverpaid, sssPay } from './sss-pay';
 import { thirteenthMonth } from './thirteenth-month';
 import { paidSpanOf, timePay } from './time-pay';
 import type { Cutoff, PayFacts, YearSoFar } from './types';
@@ -37,12 +38,16 @@ export function grossPay(facts: PayFacts, year: YearSoFar, closesYear: boolean, 
   corrections.push(...facts.adjustments);
 
   const due = kind === 'regular' ? earningsDue(facts, cutoff) : [];
-  const earnings = holdToCeilings(due, year, facts, cutoff);
+  const earnings = holdToCeilings(
+    due.filter(({ earning }) => !isReimbursement(earning)),
+    year,
+    facts,
+    cutoff,
+  );
   const leave = convertLeave(facts, year, cutoff);
-  const maternity = maternityPay(facts.time, carry?.prepaid, cutoff);
+  const sss = sssPay(facts.time, carry?.prepaid, cutoff);
 
-  const topUp = amountOf(maternity.earned.filter(({ line }) => line.code === 'maternity_top_up'));
-  const basic = (partsOf([...time, ...corrections]).basic ?? 0) + topUp;
+  const basic = (partsOf([...time, ...corrections]).basic ?? 0) + sss.topUp;
   const thirteenth = thirteenthMonth(
     basic,
     closesYear || cutoff.lastPaid || cutoff.lastEnded || kind === 'thirteenth_month',
@@ -57,11 +62,13 @@ export function grossPay(facts: PayFacts, year: YearSoFar, closesYear: boolean, 
   const { taken, owed } = takeAdjustments(
     [...corrections, ...leaving.earned],
     carry?.owed,
-    amountOf(time) + amountOf(other) + topUp + reversible,
+    amountOf(time) + amountOf(other) + sss.available + reversible,
   );
   const { exempt = 0, onLeaving = 0 } = partsOf(taken);
   const wages = [...time, ...other, ...taken];
-  const lines = [...wages, ...maternity.earned].map(({ line }) => line);
+  const deferred = recoverOverpaid(sss.overpaid, amountOf(wages) + sss.available + reversible, owed);
+  const earned = [...wages, ...sss.earned, ...deferred.earned];
+  const lines = earned.map(({ line }) => line);
   const outsideBases =
     totalOf(lines.filter(({ code }) => code === 'allowance_nontaxable' || code === 'thirteenth_month')) +
     exempt +
@@ -70,12 +77,14 @@ export function grossPay(facts: PayFacts, year: YearSoFar, closesYear: boolean, 
   return {
     lines,
     spans,
-    earned: [...wages, ...maternity.earned],
+    earned,
+    /** Paid with wages, but no part of gross pay. */
+    reimbursements: due.filter(({ earning }) => isReimbursement(earning)).map(({ line }) => line),
     /** The pay for the period's own days, and how much of it is minimum-wage pay. */
     time,
     exemptShares,
-    /** The SSS maternity benefit is the fund's money, so nothing is taken from it. */
-    available: amountOf(wages) + topUp,
+    /** What contributions, tax and deductions can come from. */
+    available: amountOf(wages) + sss.available - sss.overpaid + amountOf(deferred.earned),
     contributionBase: amountOf(wages) - outsideBases + (facts.paysDays ? payDuringMaternity(facts.time) : 0),
     /** Of that, the pay for days of the month that the last payslip belonged to. */
     forCarriedMonth,
@@ -84,10 +93,10 @@ export function grossPay(facts: PayFacts, year: YearSoFar, closesYear: boolean, 
       corrections.some(({ line }) => line.amount) ||
       leaving.earned.length > 0 ||
       (reversible > 0 && carry?.owed !== undefined) ||
-      maternity.earned.length > 0 ||
+      sss.earned.length > 0 ||
       due.some(({ missedIn }) => missedIn && isEmployedIn(missedIn, facts.employment)) ||
       (kind === 'thirteenth_month' && thirteenth.earned.length > 0),
-    carry: { owed, leaving: leaving.paid, prepaid: maternity.prepaid, thirteenthMonth: thirteenth.soFar },
+    carry: { owed: deferred.owed, leaving: leaving.paid, prepaid: sss.prepaid, thirteenthMonth: thirteenth.soFar },
     ceilings: { deMinimis: earnings.deMinimis, convertedLeaveDays: leave.convertedLeaveDays },
   };
 }

@@ -2,13 +2,14 @@ import { planDay } from '@/server/rules/attendance/plan';
 import { isClosed } from '@/server/rules/attendance/suspension';
 import type { AttendanceDay, DayPlan, PaidTime, ScheduleFacts } from '@/server/rules/attendance/types';
 import { employmentOwning } from '@/server/rules/employment';
+import { benefitDatesOf, SICKNESS } from '@/server/rules/statutory/sss-benefits';
 import type { Law } from '@/shared/api/law';
 import { addDays, type CalendarDate, type DateRange, datesIn, earlierOf, inForceOn, isWithin } from '@/shared/calendar';
 import { sumOf } from '@/shared/money';
 import { isOnMaternityLeave } from './maternity';
 import { minutesPerDailyRate, type RateOn } from './rates';
 import { isIdleOnCall } from './straight-time';
-import { TimeTally } from './time-tally';
+import { type Subtotal, TimeTally } from './time-tally';
 import type { TimePayFacts } from './types';
 
 /** Longer than any run of rest days and holidays that a calendar makes. Beyond it, the holiday is owed. */
@@ -47,11 +48,14 @@ function isOwed(holiday: CalendarDate, { days, span, employment }: TimePayFacts)
   return lastCalled !== undefined && lastCalled.plan.date >= addDays(holiday, -LOOK_BACK_DAYS) && qualifies(lastCalled);
 }
 
+const regularHolidaysOn = ({ holidays }: DayPlan) =>
+  Math.min(2, holidays.filter(({ type }) => type === 'regular').length);
+
 /** The regular holidays that are owed on these days, less the share of a day that was worked on each. */
 export function unworkedHolidays(days: AttendanceDay[], facts: TimePayFacts, law: Law, rateOn: RateOn): TimeTally {
   const tally = new TimeTally(rateOn);
   for (const { plan } of days) {
-    const holidays = Math.min(2, plan.holidays.filter(({ type }) => type === 'regular').length);
+    const holidays = regularHolidaysOn(plan);
     if (!holidays || !plan.employed || isOnMaternityLeave(plan.date, facts) || !isOwed(plan.date, facts)) continue;
     const worked = facts.days.map((day) => ({
       minutes: sumOf(day.paidTime, (time) =>
@@ -64,4 +68,19 @@ export function unworkedHolidays(days: AttendanceDay[], facts: TimePayFacts, law
     for (const { minutes, minutesPerDay } of worked) tally.addMinutes(plan, -holidays * minutes, minutesPerDay);
   }
   return tally;
+}
+
+const drawsSicknessBenefit = (date: CalendarDate, { sssLeave }: TimePayFacts) =>
+  sssLeave.some(
+    ({ kind, cancelled, claim, ...dates }) =>
+      kind === 'sss_sickness' && !cancelled && claim?.sssBenefit && isWithin(date, benefitDatesOf(dates, claim.days)),
+  );
+
+/** A regular holiday that a sickness would have cost is paid at the SSS benefit's percentage. */
+export function holidaysDuringSickness(days: AttendanceDay[], facts: TimePayFacts, rateOn: RateOn): Subtotal[] {
+  const tally = new TimeTally(rateOn, SICKNESS.percent);
+  for (const { plan, punches } of days)
+    if (plan.employed && !punches.length && drawsSicknessBenefit(plan.date, facts) && !isOwed(plan.date, facts))
+      tally.addDays(plan, regularHolidaysOn(plan));
+  return tally.subtotals((time) => ['holiday_in_sickness', SICKNESS.percent, ...time]);
 }

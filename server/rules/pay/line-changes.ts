@@ -1,4 +1,4 @@
-import { isEarning, type LineChange, type PayslipLine } from '@/shared/api/payslips';
+import { addsToNetPay, type LineChange, type PayslipLine } from '@/shared/api/payslips';
 import { distinctNames, nameOfLine } from '@/shared/pay-wording/lines';
 
 function comparable(lines: PayslipLine[]) {
@@ -20,7 +20,7 @@ const changeOf = ({ code, label }: Line, before: number, now: number): LineChang
   label,
   before,
   now,
-  netEffect: isEarning(code) ? now - before : before - now,
+  netEffect: addsToNetPay(code) ? now - before : before - now,
 });
 
 /** The lines that differ between two payslips, largest move first. Their effects add up to the change in net pay. */

@@ -72,12 +72,14 @@ export function computePayslip(facts: PayFacts, cutoff: Cutoff): ComputedPayslip
     loans,
   } = takeDeductions(facts.deductions, available - contributions - tax, occasion, cutoff);
   const deductionsTotal = totalOf(taken);
-  const net = gross - contributions - tax - deductionsTotal;
+  const reimbursed = totalOf(pay.reimbursements);
+  const net = gross - contributions - tax - deductionsTotal + reimbursed;
   const lines: PayslipLine[] = [
     ...pay.lines,
     ...funds.lines,
     { code: 'tax', label: tax < 0 ? ['tax_refund'] : undefined, ...due.result },
     ...taken,
+    ...pay.reimbursements,
   ];
   const year = {
     year: own.year,
@@ -94,7 +96,7 @@ export function computePayslip(facts: PayFacts, cutoff: Cutoff): ComputedPayslip
 
   return {
     kind: final ? 'final' : cutoff.kind,
-    totals: { gross, contributions, taxable, tax, deductionsTotal, net },
+    totals: { gross, contributions, taxable, tax, deductionsTotal, reimbursed, net },
     lines,
     items,
     loans,

@@ -1,7 +1,7 @@
 import { employmentAfter } from '@/server/rules/employment';
 import type { Problem } from '@/shared/api/payroll';
-import { isEarning, LINE_NAMES, type LineCode } from '@/shared/api/payslips';
-import { type CalendarDate, earlierOf, laterOf } from '@/shared/calendar';
+import { addsToNetPay, LINE_NAMES, type LineCode } from '@/shared/api/payslips';
+import { type CalendarDate, earlierOf, laterOf, overlaps } from '@/shared/calendar';
 import { codesOf } from '@/shared/collections';
 import type { Minute } from '@/shared/company-time';
 import { type Centavos, pesos } from '@/shared/money';
@@ -22,7 +22,7 @@ function* sharpMove(before: Carry['last'], now: Carry['last']): Generator<Proble
     return;
   const movers = codesOf(LINE_NAMES)
     .map((code) => ({ code, by: (now.amounts[code] ?? 0) - (before.amounts[code] ?? 0) }))
-    .filter(({ code, by }) => by && (isEarning(code) ? by > 0 : by < 0) === now.net > before.net)
+    .filter(({ code, by }) => by && (addsToNetPay(code) ? by > 0 : by < 0) === now.net > before.net)
     .sort((a, b) => Math.abs(b.by) - Math.abs(a.by))
     .slice(0, MOVERS_NAMED)
     .map(({ code, by }): [LineCode, Centavos] => [code, by]);
@@ -79,13 +79,21 @@ function* againstTheMinimum({ time }: PayFacts, { law, end }: Cutoff): Generator
   if (needsReason) yield { kind: 'exempt_above_minimum', detail };
 }
 
+function* unsettledBenefits({ time }: PayFacts, cutoff: Cutoff): Generator<Problem> {
+  for (const leave of time.sssLeave) {
+    const about = { subjectId: leave.requestId, detail: ['on_leave', leave.start, leave.end] satisfies Finding };
+    if (leave.cancelled && !leave.claim?.settledAfterCancelling) yield { kind: 'benefit_cancelled', ...about };
+    if (!leave.claim && overlaps(leave, cutoff))
+      yield { kind: leave.kind === 'maternity' ? 'maternity' : 'sickness', ...about };
+  }
+}
+
 /** What, in one person's own facts and result, would make the run wrong. */
 export function problemsOf(facts: PayFacts, payslip: ComputedPayslip, cutoff: Cutoff, now: Minute): Problem[] {
-  const { start, end } = cutoff;
   const problems = [...shortfalls(payslip)];
   if (facts.deactivated && !facts.employment.separatedOn)
     problems.push({ kind: 'no_last_day', detail: ['net_pay', payslip.totals.net] });
-  if (payslip.kind === 'final') problems.push(...leftBehind(facts, end));
+  if (payslip.kind === 'final') problems.push(...leftBehind(facts, cutoff.end));
   if (payslip.kind === 'final' || payslip.kind === 'thirteenth_month' || cutoff.lastPaid)
     problems.push(...missingOpening(facts, cutoff));
   if (!facts.paysDays) return problems;
@@ -93,10 +101,7 @@ export function problemsOf(facts: PayFacts, payslip: ComputedPayslip, cutoff: Cu
     ...attendanceProblems(ownDaysOf(facts.time), now),
     ...sharpMove(lastCutoffOf(facts), payslip.carry.last),
     ...againstTheMinimum(facts, cutoff),
+    ...unsettledBenefits(facts, cutoff),
   );
-
-  for (const leave of facts.time.maternity)
-    if (!leave.claim && leave.start <= end && leave.end >= start)
-      problems.push({ kind: 'maternity', detail: ['on_leave', leave.start, leave.end] });
   return problems;
 }

@@ -4,7 +4,7 @@ import { NEIGHBOURING_DAYS } from '@/shared/attendance/pairing';
 import { addDays, earlierOf, isWithin } from '@/shared/calendar';
 import { DAY_MIN, minuteAt } from '@/shared/company-time';
 import { basicPayLine } from './basic-pay';
-import { unworkedHolidays } from './holiday-pay';
+import { holidaysDuringSickness, unworkedHolidays } from './holiday-pay';
 import { type Earned, partsLess, partsOf, type PayParts, sumOfParts, wholly } from './parts';
 import { premiumPay } from './premium-pay';
 import { IS_SALARY, ratesOf } from './rates';
@@ -27,13 +27,12 @@ export function timePay(facts: TimePayFacts, law: Law, days = daysOfSpan(facts))
   const earned = [wholly('basic', basicPayLine(days, facts, law, rateOn))];
 
   // A monthly salary already covers holidays.
-  const holidays = unworkedHolidays(
-    days.filter(({ plan }) => plan.holidays.length && !IS_SALARY[rateOn(plan).kind]),
-    facts,
-    law,
-    rateOn,
-  );
-  const subtotals = holidays.subtotals((time) => ['not_worked', ...time]);
+  const unsalaried = days.filter(({ plan }) => plan.holidays.length && !IS_SALARY[rateOn(plan).kind]);
+  const holidays = unworkedHolidays(unsalaried, facts, law, rateOn);
+  const subtotals = [
+    ...holidays.subtotals((time) => ['not_worked', ...time]),
+    ...holidaysDuringSickness(unsalaried, facts, rateOn),
+  ];
   if (subtotals.length) earned.push(wholly('holiday', { code: 'holiday', ...addUp(subtotals), dates: holidays.dates }));
 
   return [...earned, ...premiumPay(days, facts.holidays, law, rateOn)];

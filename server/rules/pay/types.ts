@@ -6,6 +6,7 @@ import type { Deduction } from '@/shared/api/deductions';
 import type { DeMinimisKind, EarningFields } from '@/shared/api/earnings';
 import type { RateKind } from '@/shared/api/employees';
 import type { Law } from '@/shared/api/law';
+import type { SssLeaveKind } from '@/shared/api/leave';
 import type { WageRegion } from '@/shared/api/offices';
 import type { OpeningBalance } from '@/shared/api/opening-balances';
 import type {
@@ -62,9 +63,26 @@ export interface PaidSpan extends TimeSpan {
   closes: Minute;
 }
 
-interface MaternityLeave extends DateRange {
+/** The benefit that HR has confirmed, and how much of it posted payslips have paid. */
+export interface SssClaim {
+  days: number;
+  sssBenefit: Centavos;
+  /** Null where HR entered the amount. */
+  creditTotal: Centavos | null;
+  creditMonths: string[] | null;
+  settledAfterCancelling: boolean;
+  paidDays: number;
+  paidBenefit: Centavos;
+  paidTopUp: Centavos;
+  payslipId: string | null;
+}
+
+export interface SssLeave extends DateRange {
   requestId: string;
-  claim: { days: number; sssBenefit: Centavos; payslipId: string | null } | null;
+  kind: SssLeaveKind;
+  /** After its benefit was paid. Other cancelled leave is left out. */
+  cancelled: boolean;
+  claim: SssClaim | null;
 }
 
 export interface TimePayFacts {
@@ -77,7 +95,7 @@ export interface TimePayFacts {
   /** From `firstDayNeeded` to the period's end. */
   days: AttendanceDay[];
   holidays: Holiday[];
-  maternity: MaternityLeave[];
+  sssLeave: SssLeave[];
 }
 
 export interface Earning extends Omit<EarningFields, 'employeeId'> {

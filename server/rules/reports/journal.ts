@@ -1,6 +1,6 @@
 import { FUNDS } from '@/server/rules/pay/contributions';
 import type { JournalAccount } from '@/shared/api/file-settings';
-import { isEarning, type LineCode } from '@/shared/api/payslips';
+import { addsToNetPay, type LineCode } from '@/shared/api/payslips';
 import type { Centavos } from '@/shared/money';
 import { type Contributing, employerShare } from './remittance';
 
@@ -21,6 +21,8 @@ const ACCOUNT_OF: Record<LineCode, JournalAccount> = {
   ex_gratia: 'leavingPay',
   thirteenth_month: 'thirteenthMonthPay',
   maternity_benefit: 'maternityReceivable',
+  sickness_benefit: 'sicknessReceivable',
+  reimbursement: 'reimbursements',
   sss: 'sssPayable',
   philhealth: 'philhealthPayable',
   pagibig: 'pagibigPayable',
@@ -40,7 +42,7 @@ export function addToEntry(
 ): JournalEntry {
   const sums = { ...entry };
   const debit = (account: JournalAccount, amount: Centavos) => (sums[account] = (sums[account] ?? 0) + amount);
-  for (const { code, amount } of lines) debit(ACCOUNT_OF[code], isEarning(code) ? amount : -amount);
+  for (const { code, amount } of lines) debit(ACCOUNT_OF[code], addsToNetPay(code) ? amount : -amount);
   for (const fund of FUNDS) {
     const [own, covered] = [employerShare(employer, fund), employer.advanced[fund] + employer.prepaid[fund]];
     debit(`${fund}Expense`, own);

@@ -1,0 +1,114 @@
+import { eq } from 'drizzle-orm';
+import type { Db } from '@/server/db/connection';
+import { requests } from '@/server/db/schema/requests';
+import { sssClaims } from '@/server/db/schema/sss-benefits';
+import { handle, type RequestContext } from '@/server/http/handler';
+import { SICKNESS } from '@/server/rules/statutory/sss-benefits';
+import { markFactsChanged } from '@/server/services/fact-changes';
+import { meansToCut } from '@/server/services/trial';
+import { type BenefitComputation, maternityApi, MOST_BENEFIT_DAYS, sssBenefitApi } from '@/shared/api/sss-benefits';
+import { addDays, isWithin, overlaps } from '@/shared/calendar';
+import { conflict, invalid, notFound } from '@/shared/contract/api-error';
+import { countOf, formatRange } from '@/shared/format';
+import type { Centavos } from '@/shared/money';
+import { computeBenefit, lengthOf, mostDaysOf } from './compute';
+import { loadSssLeave } from './leave';
+import { aboutBenefit, type Benefit, findBenefit, loadBenefits } from './standing';
+
+type Figures = Omit<typeof sssClaims.$inferInsert, 'requestId'>;
+
+/** Leave whose dates move is cancelled and filed again. What was paid moves with it, so it is paid once. */
+export async function findReplaced(db: Db, benefit: Benefit) {
+  if (benefit.claim) return undefined;
+  const theirs = await loadBenefits(db, eq(requests.employeeId, benefit.employeeId));
+  return theirs.find(
+    (other) =>
+      other.cancelled &&
+      other.kind === benefit.kind &&
+      other.employerId === benefit.employerId &&
+      overlaps(other, benefit),
+  );
+}
+
+const entered = (days: number, sssBenefit: Centavos) => ({ days, sssBenefit, creditTotal: null, creditMonths: null });
+
+/** A benefit that is too low would make the company's top-up too high, so a doubtful one is never paid. */
+function computed({ days, sssBenefit, creditTotal, creditMonths, monthsNeeded, qualifies }: BenefitComputation) {
+  if (days && monthsNeeded.length)
+    throw conflict(
+      'credits_missing',
+      `The benefit depends on ${countOf(monthsNeeded.length, 'month')} with no full record. Fill in the salary credits, or enter the amount that SSS gives.`,
+    );
+  if (days && !qualifies)
+    throw conflict(
+      'not_qualified',
+      'SSS pays nothing with fewer than three contributions in the twelve months. Confirm 0 days, or enter an amount.',
+    );
+  return { days, sssBenefit, creditTotal, creditMonths };
+}
+
+async function refuseTooManyDays(db: Db, benefit: Benefit, days: number) {
+  if (days > lengthOf(benefit)) throw invalid({ days: `The leave is ${countOf(lengthOf(benefit), 'day')} long.` });
+  const mostDays = await mostDaysOf(db, benefit);
+  if (days > mostDays)
+    throw invalid({
+      days: `SSS pays for ${SICKNESS.daysPerYear} days a year, which leaves ${mostDays} for this leave.`,
+    });
+}
+
+const asLogged = ({ days, sssBenefit, eventOn }: Figures) => ({ days, sssBenefit, eventOn });
+
+async function saveClaim({ db, audit }: RequestContext, benefit: Benefit, figures: Figures) {
+  const { requestId, claim } = benefit;
+  const replaced = await findReplaced(db, benefit);
+  if (replaced) await db.update(sssClaims).set({ requestId }).where(eq(sssClaims.requestId, replaced.requestId));
+  const set = { ...figures, settledAfterCancelling: benefit.cancelled };
+  await db
+    .insert(sssClaims)
+    .values({ requestId, ...set })
+    .onDuplicateKeyUpdate({ set });
+  await markFactsChanged(db, [benefit.employeeId], benefit.start);
+  audit({
+    ...aboutBenefit(benefit),
+    before: claim ? asLogged(claim) : undefined,
+    after: asLogged({ ...claim, ...figures }),
+  });
+}
+
+export const claimHandlers = [
+  handle(sssBenefitApi.confirm, async (context) => {
+    const { db, input } = context;
+    const { eventOn, days, sssBenefit } = input;
+    const benefit = await findBenefit(db, input.requestId, { lock: true });
+    // A leave that extends another starts after its event.
+    if (!isWithin(eventOn, { start: addDays(benefit.start, -MOST_BENEFIT_DAYS), end: benefit.end }))
+      throw invalid({ eventOn: `Choose a day in or just before the leave of ${formatRange(benefit)}.` });
+    await refuseTooManyDays(db, benefit, days);
+    const figures =
+      sssBenefit === null ? computed(await computeBenefit(db, benefit, input)) : entered(days, sssBenefit);
+    await saveClaim(context, benefit, { ...figures, eventOn });
+  }),
+
+  handle(sssBenefitApi.settleCancelled, async (context) => {
+    const { db, input } = context;
+    const benefit = await findBenefit(db, input.requestId, { lock: true });
+    const { cancelled, claim } = benefit;
+    if (!cancelled || !claim) throw conflict('not_cancelled', 'This leave has not been cancelled.');
+    if (input.takeBack) meansToCut(db);
+    await saveClaim(context, benefit, input.takeBack ? entered(0, 0) : entered(claim.paidDays, claim.paidBenefit));
+  }),
+
+  handle(maternityApi.list, async ({ db, input }) =>
+    (await loadSssLeave(db, [input.employeeId])).filter(({ kind, cancelled }) => kind === 'maternity' && !cancelled),
+  ),
+
+  handle(maternityApi.setBenefit, async (context) => {
+    const { db, input } = context;
+    const benefit = await findBenefit(db, input.requestId, { lock: true });
+    if (benefit.kind !== 'maternity' || benefit.cancelled) throw notFound('maternity leave');
+    if (benefit.claim?.payslipId)
+      throw conflict('already_posted', 'This benefit is on a posted payslip. Correct it under SSS benefits.');
+    await refuseTooManyDays(db, benefit, input.days);
+    await saveClaim(context, benefit, entered(input.days, input.sssBenefit));
+  }),
+];
