@@ -16,7 +16,7 @@ export async function addOpeningBalances({ hr, people, firstDay }: Demo) {
   for (const { id: employeeId, rate, rateKind } of months ? people : []) {
     const monthly = Exact.of((rate ?? 0) * RATES_IN_A_MONTH[rateKind]);
     const contributions = sumOf(
-      Object.values(monthlySharesOn(monthly, monthly, LAW, firstDay)),
+      Object.values(monthlySharesOn(monthly, monthly, LAW, firstDay, {})),
       ({ employee }) => employee,
     );
     const taxable = monthly.round() - contributions;

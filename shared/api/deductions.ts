@@ -22,8 +22,11 @@ export const DEDUCTION_KINDS = {
   sss_loan: 'SSS loan',
   pagibig_loan: 'Pag-IBIG loan',
   standing: 'Standing deduction',
+  union_dues: 'Union dues',
 };
 export type DeductionKind = keyof typeof DEDUCTION_KINDS;
+/** The other kinds have no principal, and go on until they are ended. */
+export const isLoanKind = (kind: DeductionKind) => kind !== 'standing' && kind !== 'union_dues';
 export const PAYMENT_SOURCES = { opening: 'Paid before Tapat', payslip: 'Payslip', early: 'Early payment' };
 export const LONGEST_LOAN_YEARS = 30;
 
@@ -31,7 +34,7 @@ const terms = z.object({
   employeeId: id,
   kind: oneOf(DEDUCTION_KINDS).default('loan'),
   name: text(60),
-  /** A standing deduction has none. */
+  /** Only a loan has one. */
   principal: optional(positiveAmount),
   /** For every kind but a company loan, whose dates decide its instalments. */
   monthlyAmount: optional(positiveAmount),
@@ -44,7 +47,7 @@ const terms = z.object({
 
 export const deductionFields = terms.check(
   across(['kind', 'principal', 'monthlyAmount', 'endDate'], ({ kind, principal, monthlyAmount, endDate }, refuse) => {
-    if (kind !== 'standing' && !principal) refuse('principal', 'Enter the amount to be repaid.');
+    if (isLoanKind(kind) && !principal) refuse('principal', 'Enter the amount to be repaid.');
     if (kind !== 'loan' && !monthlyAmount) refuse('monthlyAmount', 'Enter the amount for a month.');
     if (kind === 'loan' && !endDate) refuse('endDate', 'Choose the date by which it is repaid.');
   }),
@@ -63,15 +66,13 @@ export type DeductionFields = z.output<typeof deductionFields>;
 /** Without the fields that its kind has no use for. */
 export function termsOf(fields: DeductionFields): DeductionFields {
   if (fields.kind === 'loan') return { ...fields, monthlyAmount: null, takenOn: 'every' };
-  return fields.kind === 'standing'
-    ? { ...fields, principal: null, openingBalance: null }
-    : { ...fields, endDate: null };
+  return isLoanKind(fields.kind) ? { ...fields, endDate: null } : { ...fields, principal: null, openingBalance: null };
 }
 
 const deduction = terms.extend({
   ...storedRecord,
   perPeriod: centavos,
-  /** Always 0 for a standing deduction. */
+  /** Always 0 without a principal. */
   balance: centavos,
   /** What earlier payslips could not take, which is due on the next. */
   arrears: centavos,

@@ -11,6 +11,7 @@ import {
   withId,
 } from '@/shared/contract/fields';
 import { nothing, route } from '@/shared/contract/route';
+import { COVERAGES, mp2Account, PHILHEALTH_COVERAGES } from './contributions';
 import { daysPerYear, department, EMPLOYMENT_STATUSES, LEAVING_REASONS, RATE_KINDS, restDays } from './employees';
 
 export const MINIMUM_WAGE_OVERRULINGS = {
@@ -30,6 +31,12 @@ const datedTerms = z.object({
   onCall: z.boolean().default(false),
   /** Empty where the rate decides. An exemption ends at the next raise. */
   minimumWage: optional(oneOf(MINIMUM_WAGE_OVERRULINGS)),
+  sssCoverage: oneOf(COVERAGES).default('table'),
+  philhealthCoverage: oneOf(PHILHEALTH_COVERAGES).default('table'),
+  pagibigCoverage: oneOf(COVERAGES).default('table'),
+  /** Both are a month's savings with Pag-IBIG, taken after tax. */
+  extraSavings: optional(positiveAmount),
+  mp2Savings: optional(positiveAmount),
 });
 export type Terms = z.output<typeof datedTerms>;
 export type Term = keyof Terms;
@@ -44,6 +51,11 @@ export const TERMS: Record<Term, string> = {
   punchExempt: 'Punching exemption',
   onCall: 'On call',
   minimumWage: 'Minimum-wage status',
+  sssCoverage: 'SSS coverage',
+  philhealthCoverage: 'PhilHealth coverage',
+  pagibigCoverage: 'Pag-IBIG coverage',
+  extraSavings: 'Extra Pag-IBIG savings',
+  mp2Savings: 'MP2 savings',
 };
 
 export const TIMELINE_EVENTS = {
@@ -179,12 +191,20 @@ export const termApi = {
     scope: 'admin',
     summary: 'Set term from a date',
     /** `corrects` is the date of an entry that this one takes the place of. */
-    input: ofTerm.extend({ value: termValue, reason: optional(text(200)), corrects: optional(calendarDate) }).check(
-      across(['term', 'value'], ({ term, value }, refuse) => {
-        const issue = datedTerms.shape[term].safeParse(value).error?.issues[0];
-        if (issue) refuse('value', issue.message);
-      }),
-    ),
+    input: ofTerm
+      .extend({
+        value: termValue,
+        reason: optional(text(200)),
+        corrects: optional(calendarDate),
+        /** For MP2 savings. If empty, the one on record stays. */
+        mp2Account: optional(mp2Account),
+      })
+      .check(
+        across(['term', 'value'], ({ term, value }, refuse) => {
+          const issue = datedTerms.shape[term].safeParse(value).error?.issues[0];
+          if (issue) refuse('value', issue.message);
+        }),
+      ),
     output: nothing,
   }),
   remove: route({

@@ -54,10 +54,12 @@ export const JOURNAL_ACCOUNTS = {
   sssPayable: { name: 'SSS contributions payable', code: '2110' },
   philhealthPayable: { name: 'PhilHealth premiums payable', code: '2120' },
   pagibigPayable: { name: 'Pag-IBIG contributions payable', code: '2130' },
+  mp2Payable: { name: 'Pag-IBIG MP2 savings payable', code: '2135' },
   taxPayable: { name: 'Withholding tax payable', code: '2140' },
   sssLoansPayable: { name: 'SSS loans payable', code: '2150' },
   pagibigLoansPayable: { name: 'Pag-IBIG loans payable', code: '2160' },
   deductionsPayable: { name: 'Other deductions payable', code: '2170' },
+  unionDuesPayable: { name: 'Union dues payable', code: '2175' },
   netPayable: { name: 'Net pay payable', code: '2100' },
 };
 export type JournalAccount = keyof typeof JOURNAL_ACCOUNTS;

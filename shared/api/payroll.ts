@@ -49,6 +49,7 @@ export const PROBLEM_KINDS = {
   unapproved_overtime: 'Overtime not approved',
   below_minimum: 'Below the minimum wage',
   exempt_above_minimum: 'Tax-exempt above the minimum wage',
+  may_be_exempt: 'May be exempt from a contribution',
   missing_number: 'Missing bank or government numbers',
   shared_number: 'Shared bank or government numbers',
   deduction_short: 'Loans not taken in full',

@@ -55,6 +55,9 @@ export const LINE_SECTIONS = {
   sss_loan: 'deductions',
   pagibig_loan: 'deductions',
   standing: 'deductions',
+  union_dues: 'deductions',
+  pagibig_extra: 'deductions',
+  mp2: 'deductions',
   reimbursement: 'reimbursements',
 } as const satisfies Record<string, PayslipSection>;
 export type LineCode = keyof typeof LINE_SECTIONS;
@@ -88,6 +91,9 @@ export const LINE_NAMES: Record<LineCode, string> = {
   sss_loan: 'SSS loans',
   pagibig_loan: 'Pag-IBIG loans',
   standing: 'Standing deductions',
+  union_dues: 'Union dues',
+  pagibig_extra: 'Extra Pag-IBIG savings',
+  mp2: 'Pag-IBIG MP2 savings',
   reimbursement: 'Reimbursements',
 };
 

@@ -1,3 +1,4 @@
+import { EXEMPTION_GROUNDS, type ExemptionGround } from '@/shared/api/contributions';
 import { LINE_NAMES, type LineCode } from '@/shared/api/payslips';
 import { REQUEST_TYPES } from '@/shared/api/requests';
 import { EXCEPTIONS } from '@/shared/api/time-records';
@@ -35,6 +36,10 @@ const FINDINGS = {
     `${formatPeso(before)} → ${formatPeso(now)}\n${moves.map(wordMove).join('; ')}`,
   below_minimum: (eightHourRate: Centavos, minimum: Centavos, wageOrder: string) =>
     `${formatPeso(eightHourRate)} for 8 hours, against ${formatPeso(minimum)} in ${wageOrder}`,
+  may_be_exempt(ground: ExemptionGround, from: CalendarDate) {
+    const { fund, reason } = EXEMPTION_GROUNDS[ground];
+    return `May be exempt from ${LINE_NAMES[fund]} from ${formatDate(from)}\n${reason}`;
+  },
   not_taken: (deduction: string, amount: Centavos) => `${deduction}: ${formatPeso(amount)} not taken`,
   contributions_advanced: (amount: Centavos) => `${formatPeso(amount)} of contributions advanced by the company`,
   tax_not_withheld: (amount: Centavos) => `${formatPeso(amount)} of the year’s tax not withheld`,

@@ -22,6 +22,8 @@ const aPercentage =
   (heading: string) =>
   (...share: Percentage) =>
     step(heading, percentage(...share));
+const aProjection = (heading: string) => (soFar: Centavos, cutoffs: number, cutoff: number, projected: Centavos) =>
+  step(heading, equation(`${formatPeso(soFar)} × ${cutoffs} ÷ ${cutoff}`, projected));
 const aTime =
   (heading: string) =>
   (...time: PricedTime) =>
@@ -143,8 +145,13 @@ const STEPS = {
 
   // Contributions
   month_pay: anAmount('The month’s pay'),
-  projected_pay: (soFar: Centavos, cutoffs: number, cutoff: number, projected: Centavos) =>
-    step('The month’s pay, projected', equation(`${formatPeso(soFar)} × ${cutoffs} ÷ ${cutoff}`, projected)),
+  projected_pay: aProjection('The month’s pay, projected'),
+  month_basic_pay: anAmount('On call, so the month’s basic pay is the monthly rate'),
+  projected_basic_pay: aProjection('On call, so the month’s basic pay, projected, is the monthly rate'),
+  exempt_from_fund: anAmount('Exempt for this month'),
+  employer_share_only: anAmount('Only the employer pays for this month'),
+  share_waived: (source: string) => step(`Only the employer pays, under ${source}`, formatPeso(0)),
+  month_savings: anAmount('The month’s savings'),
   month_without_pay: anAmount('Due on a month with no pay'),
   sss_under: (bracketEnd: Centavos, ...share: Percentage) =>
     step(`Salary credit for the bracket under ${formatPeso(bracketEnd)}`, percentage(...share)),

@@ -4,6 +4,7 @@ import { Columns } from '@/components/ui/columns';
 import { useApi } from '@/hooks/use-api';
 import { NEEDED_FOR_PAY, NEEDS } from '@/shared/api/employees';
 import { workforceApi } from '@/shared/api/workforce';
+import { ContributionsCard } from './contributions-card';
 import { DevicesCard } from './devices-card';
 import { EnrolmentCard } from './enrolment-card';
 import { type EmployeeProps, EmploymentCard, PayDetailsCard } from './fact-cards';
@@ -39,6 +40,7 @@ export function EmployeeOverview({ employee }: EmployeeProps) {
         }
         second={
           <>
+            <ContributionsCard id={id} />
             <EnrolmentCard employeeId={id} />
             <DevicesCard employeeId={id} canIssueCode={employee.role !== 'admin' && !archived} />
             <EmployeeDocuments id={id} separatedOn={separatedOn} />

@@ -7,7 +7,7 @@ import { Card } from '@/components/ui/card';
 import { optionsOf } from '@/components/ui/chips';
 import { Grid } from '@/components/ui/layout';
 import { useShownValues } from '@/hooks/use-shown-fields';
-import { DEDUCTION_KINDS, deductionApi, deductionFields } from '@/shared/api/deductions';
+import { DEDUCTION_KINDS, deductionApi, deductionFields, isLoanKind } from '@/shared/api/deductions';
 import { employeeApi } from '@/shared/api/employees';
 import { CUTOFF_CHOICES } from '@/shared/pay-calendar';
 import { SchedulePreview } from './schedule-preview';
@@ -15,7 +15,8 @@ import type { PayItemScreenProps } from './screen-props';
 
 function Fields({ control }: { control: Control<RecordValues<typeof deductionApi>> }) {
   const values = useShownValues(control);
-  const [isLoan, isMonthly] = [values.kind !== 'standing', values.kind !== 'loan'];
+  const isLoan = isLoanKind(values.kind ?? 'loan');
+  const isMonthly = values.kind !== 'loan';
   return (
     <>
       <Card>
@@ -25,7 +26,7 @@ function Fields({ control }: { control: Control<RecordValues<typeof deductionApi
           name="kind"
           label="Kind"
           options={optionsOf(DEDUCTION_KINDS)}
-          hint="Article 113 of the Labor Code requires the employee’s written authority."
+          hint="Article 113 of the Labor Code requires the employee’s written authority. Only union dues come off before tax."
         />
         <TextField control={control} name="name" label="Name" hint="As it shows on the payslip." />
       </Card>

@@ -21,7 +21,7 @@ export function DeductionsScreen() {
       noun="deduction"
       eyebrow="Pay"
       title="Deductions"
-      subtitle="Company loans, agency loans, and standing deductions such as HMO or dues."
+      subtitle="Company loans, agency loans, union dues, and standing deductions such as HMO."
       onOpen={(id) => (id ? navigate('Deduction', { id }) : navigate('DeductionForm'))}
       empty={{
         icon: 'remove-circle',

@@ -7,7 +7,7 @@ interface Guide {
   color: TileColor;
   /** What happens if the run is posted as it is. */
   effect: string;
-  fixedIn: 'day' | 'request' | 'record' | 'pay' | 'deduction' | 'earning' | 'payslip';
+  fixedIn: 'day' | 'request' | 'record' | 'person' | 'pay' | 'deduction' | 'earning' | 'payslip';
 }
 
 export const PROBLEM_GUIDES: Record<ProblemKind, Guide> = {
@@ -59,7 +59,7 @@ export const PROBLEM_GUIDES: Record<ProblemKind, Guide> = {
   below_minimum: {
     icon: 'trending-down',
     color: 'rose',
-    effect: 'Lawful only if a lower tier of the wage order applies.',
+    effect: 'Lawful only if a lower tier applies. Admin Home can raise them all at once.',
     fixedIn: 'record',
   },
   exempt_above_minimum: {
@@ -67,6 +67,12 @@ export const PROBLEM_GUIDES: Record<ProblemKind, Guide> = {
     color: 'rose',
     effect: 'No tax is withheld on their pay. End the exemption, or give its reason.',
     fixedIn: 'record',
+  },
+  may_be_exempt: {
+    icon: 'shield-checkmark',
+    color: 'blue',
+    effect: 'Contributions are taken until you exempt them.',
+    fixedIn: 'person',
   },
   missing_number: { icon: 'card', color: 'blue', effect: 'Bank and agency files need these.', fixedIn: 'record' },
   shared_number: {

@@ -8,6 +8,7 @@ import { type RowOf, useApi } from '@/hooks/use-api';
 import { useIsDesktop } from '@/hooks/use-theme';
 import { payrollApi, PROBLEM_KINDS, type ProblemKind, type WordedProblem } from '@/shared/api/payroll';
 import { formatDay } from '@/shared/format';
+import { ExemptButton } from './exempt-button';
 import { PROBLEM_GUIDES } from './problem-guides';
 import { RecomputeButton } from './recompute-button';
 import { ReviewAbsencesButton } from './review-absences-button';
@@ -26,6 +27,7 @@ function Person({
       day: () => navigate('AttendanceDay', { employeeId, date }),
       request: () => navigate('AdminRequest', { id: subjectId }),
       record: () => navigate('EmployeeForm', { id: employeeId }),
+      person: () => navigate('Employee', { id: employeeId }),
       pay: () => navigate('Employee', { id: employeeId, tab: 'pay' }),
       deduction: () => navigate('Deduction', { id: subjectId }),
       earning: () => navigate('Allowance', { id: subjectId }),
@@ -55,6 +57,7 @@ function Person({
       {absentFrom && (
         <ReviewAbsencesButton periodId={periodId} employeeId={employeeId} name={employeeName} date={absentFrom} />
       )}
+      {problems[0]?.kind === 'may_be_exempt' && <ExemptButton periodId={periodId} employeeId={employeeId} />}
       {isDesktop && recompute}
     </Row>
   );

@@ -79,10 +79,10 @@ export const employedIn = ({ start, end }: DateRange) =>
       where inside.employee_id = outside.employee_id and inside.hired_on <= ${end}
         and (inside.separated_on is null or inside.separated_on >= ${start})))`;
 
-/** For a term that is true or false. */
-export const hasTermOn = (term: Term, date: CalendarDate) =>
+/** For a value other than the term's default. */
+export const hasTermOn = (term: Term, date: CalendarDate, value: string | boolean = true) =>
   sql`${employees.id} in (select entry.employee_id from ${employeeTerms} entry
-    where entry.term = ${term} and entry.value = 'true' and entry.from <= ${date}
+    where entry.term = ${term} and entry.value = ${storedTermValue.write(value)} and entry.from <= ${date}
       and not exists (select 1 from ${employeeTerms} later ${BY_KEY}
         where later.employee_id = entry.employee_id and later.term = entry.term
           and later.from > entry.from and later.from <= ${date}))`;

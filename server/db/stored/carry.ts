@@ -26,6 +26,12 @@ const monthSoFar = z.strictObject({
   month: z.string(),
   settled: z.boolean(),
   pay: centavos,
+  basicPay: centavos.optional(),
+  onCall: z.boolean().optional(),
+  coverage: z
+    .partialRecord(fundShares.keyof(), z.enum(['table', 'exempt', 'employer_only', 'solo_parent', 'disability']))
+    .optional(),
+  savings: z.partialRecord(z.enum(['pagibig_extra', 'mp2']), centavos).optional(),
   bases: fundShares,
   employee: fundShares,
   advanced: fundShares,

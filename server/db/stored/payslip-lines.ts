@@ -31,6 +31,9 @@ export const lineCode = z.enum([
   'sss_loan',
   'pagibig_loan',
   'standing',
+  'union_dues',
+  'pagibig_extra',
+  'mp2',
 ]);
 
 const lineInWords = z.strictObject({

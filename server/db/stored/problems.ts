@@ -29,6 +29,7 @@ const problemKind = z.enum([
   'not_employed',
   'unplanned_work',
   'exempt_above_minimum',
+  'may_be_exempt',
 ]);
 
 const problemInWords = z.strictObject({

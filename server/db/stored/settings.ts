@@ -65,6 +65,8 @@ const journalAccount = z.enum([
   'pagibigLoansPayable',
   'deductionsPayable',
   'netPayable',
+  'mp2Payable',
+  'unionDuesPayable',
 ]);
 
 const files = z.strictObject({

@@ -1,5 +1,6 @@
 import { ADJUSTED_PAY } from '@/shared/api/adjustments';
 import { CHAIN_SCOPES } from '@/shared/api/approval-chains';
+import { COVERAGES, PHILHEALTH_COVERAGES } from '@/shared/api/contributions';
 import { DEDUCTION_KINDS, DEDUCTION_STATUSES } from '@/shared/api/deductions';
 import { DE_MINIMIS_KINDS, EARNING_KINDS } from '@/shared/api/earnings';
 import {
@@ -17,7 +18,7 @@ import { HOLIDAY_TYPES } from '@/shared/api/holidays';
 import { IMPORT_KINDS } from '@/shared/api/imports';
 import { LAW_KINDS } from '@/shared/api/law';
 import { LEAVE_GRANTS, LEAVE_KINDS } from '@/shared/api/leave';
-import { WAGE_REGIONS } from '@/shared/api/offices';
+import { WAGE_REGIONS, WAGE_TIERS } from '@/shared/api/offices';
 import { PERIOD_STATUSES } from '@/shared/api/pay-groups';
 import { RUN_KINDS } from '@/shared/api/payslips';
 import { PUNCH_SOURCES, PUNCH_STATUSES, PUNCH_TYPES, REJECT_REASONS } from '@/shared/api/punches';
@@ -43,6 +44,13 @@ export const FIELD_NAMES: Record<string, string> = {
   philhealth: 'PhilHealth',
   hdmf: 'Pag-IBIG',
   pagibig: 'Pag-IBIG',
+  sssCoverage: TERMS.sssCoverage,
+  philhealthCoverage: TERMS.philhealthCoverage,
+  pagibigCoverage: TERMS.pagibigCoverage,
+  extraSavings: TERMS.extraSavings,
+  mp2Savings: TERMS.mp2Savings,
+  mp2Account: 'MP2 account',
+  lowestDaily: 'Lowest tier',
   rdoCode: 'RDO code',
   zipCode: 'ZIP code',
   lat: 'Latitude',
@@ -68,7 +76,7 @@ export const HIDDEN_FIELD =
 
 /** Fields that hold centavos, themselves or in all their parts. */
 export const MONEY_FIELD =
-  /^(rate|principal|perPeriod|arrears|paid|net|gross|tax|basic|thirteenthMonth|items|month|over|fixed|floor|low|high|lowPay|daily)$|(amount|balance|benefit|credit|creditLimit|creditStep|ceilings?|exclusion)$/i;
+  /^(rate|principal|perPeriod|arrears|paid|net|gross|tax|basic|thirteenthMonth|items|month|over|fixed|floor|low|high|lowPay|daily)$|(amount|savings|lowestDaily|balance|benefit|credit|creditLimit|creditStep|ceilings?|exclusion)$/i;
 
 /** Fields that hold codes. Only these are reworded, so that what people typed stays as they typed it. */
 export const CODE_FIELDS: Record<string, Labels> = {
@@ -96,8 +104,10 @@ export const CODE_FIELDS: Record<string, Labels> = {
   },
   leavingReason: LEAVING_REASONS,
   minimumWage: MINIMUM_WAGE_OVERRULINGS,
+  pagibigCoverage: COVERAGES,
   part: ADJUSTED_PAY,
   payMethod: PAY_METHODS,
+  philhealthCoverage: PHILHEALTH_COVERAGES,
   rateKind: RATE_KINDS,
   region: WAGE_REGIONS,
   rejectReason: REJECT_REASONS,
@@ -107,10 +117,12 @@ export const CODE_FIELDS: Record<string, Labels> = {
   role: ROLES,
   scope: CHAIN_SCOPES,
   source: PUNCH_SOURCES,
+  sssCoverage: COVERAGES,
   status: { ...DEDUCTION_STATUSES, ...PERIOD_STATUSES, ...PUNCH_STATUSES, ...REQUEST_STATUSES },
   takenOn: CUTOFF_CHOICES,
   term: TERMS,
   type: { ...HOLIDAY_TYPES, ...PUNCH_TYPES, ...REQUEST_TYPES },
   wageRegion: WAGE_REGIONS,
+  wageTier: WAGE_TIERS,
   weekEndsOn: WEEKDAY_NAMES,
 };

@@ -16,6 +16,7 @@ import { type Need, NEEDS } from '@/shared/api/employees';
 import type { ChosenPeople } from '@/shared/api/workforce';
 import type { CalendarDate } from '@/shared/calendar';
 import { codesOf } from '@/shared/collections';
+import { lacksNumberOn } from './missing-numbers';
 
 // Neither subquery names the outer row, so the database can run it once for everyone.
 const has = (owner: MySqlColumn, condition: SQL = sql`true`) =>
@@ -41,7 +42,7 @@ const needsOn = (date: CalendarDate): Record<Need, SQL | undefined> => ({
   face: and(eq(employees.faceEnrolled, false), takesSelfiesOn(date)),
   device_release: has(devices.employeeId, isNotNull(devices.releaseAskedAt)),
   bank_account: and(ne(employees.payMethod, 'cash'), isNull(employees.bankAccount)),
-  government_numbers: or(...[employees.sss, employees.philhealth, employees.hdmf, employees.tin].map(isNull)),
+  government_numbers: or(...Object.values(lacksNumberOn(date))),
   email: isNull(employees.email),
   invitation: and(
     isNotNull(employees.email),

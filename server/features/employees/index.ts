@@ -5,6 +5,7 @@ import { NEEDS } from '@/shared/api/employees';
 import { workforceApi } from '@/shared/api/workforce';
 import { codesOf } from '@/shared/collections';
 import { bulkChangeHandler } from './bulk-change';
+import { contributionHandler } from './contributions';
 import { datedTermHandlers } from './dated-terms';
 import { employmentHandlers } from './employments';
 import { countNeeds } from './filters';
@@ -23,6 +24,7 @@ export const employeesFeature: Feature = {
     invitationHandler,
     ...employmentHandlers,
     ...termHandlers,
+    contributionHandler,
     handle(workforceApi.departments, async ({ db }) => {
       const rows = await db
         .selectDistinct({ name: employees.department })

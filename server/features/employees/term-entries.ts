@@ -13,6 +13,7 @@ import type { CalendarDate } from '@/shared/calendar';
 import { invalid, notFound } from '@/shared/contract/api-error';
 import { formatDate } from '@/shared/format';
 import { formatPeso } from '@/shared/money';
+import { keepMp2Account } from './contributions';
 import { followHistory } from './follow-history';
 import { findHistory, type History } from './history';
 import { about, findEmployee } from './lookup';
@@ -56,6 +57,7 @@ async function editTimeline(
   term: Term,
   removedOn: CalendarDate | null,
   added?: TermEntry,
+  mp2Account?: string | null,
 ) {
   const { db } = context;
   const employee = await findEmployee(db, id, { lock: true });
@@ -72,6 +74,7 @@ async function editTimeline(
   }
   if (added) {
     await refuseUnfitEntry(db, id, history, added);
+    if (term === 'mp2Savings' && added.value) await keepMp2Account(db, employee, mp2Account);
     await writeTerms(context, [{ ...added, employeeId: id }]);
   } else await followHistory(context, [id]);
   await reviseEmployees(db, [id]);
@@ -80,14 +83,14 @@ async function editTimeline(
   context.audit({
     ...about(employee),
     before: logged(entryOn(history.terms, term, removedOn ?? added!.from)),
-    after: logged(added),
+    after: added && { ...logged(added), ...(term === 'mp2Savings' && mp2Account && { mp2Account }) },
   });
 }
 
 export const termHandlers = [
   handle(termApi.set, (context) => {
-    const { id, corrects, ...entry } = context.input;
-    return editTimeline(context, id, entry.term, corrects, entry);
+    const { id, corrects, mp2Account, ...entry } = context.input;
+    return editTimeline(context, id, entry.term, corrects, entry, mp2Account);
   }),
   handle(termApi.remove, (context) => editTimeline(context, context.input.id, context.input.term, context.input.from)),
 ];

@@ -7,6 +7,7 @@ import { notGoneBy } from '@/server/db/schema/employments';
 import { payPeriods } from '@/server/db/schema/pay-groups';
 import { payslipDetails, payslips } from '@/server/db/schema/payslips';
 import { isPending, requests } from '@/server/db/schema/requests';
+import { loadSuggestedExemptions } from '@/server/features/employees/contributions';
 import { byEmployee } from '@/server/features/employees/terms';
 import { findPeriod, type PeriodWithGroup } from '@/server/features/pay-groups/periods';
 import { citationsFor } from '@/server/rules/pay/cutoff';
@@ -48,6 +49,15 @@ async function checkRequests(db: Db, { kind, end }: PeriodWithGroup, only: strin
     }));
 }
 
+async function checkExemptions(db: Db, { kind, end }: PeriodWithGroup, among: SQL | undefined) {
+  const suggested = kind === 'regular' ? await loadSuggestedExemptions(db, among, end) : undefined;
+  return (who: string) =>
+    (suggested?.get(who) ?? []).map(({ ground, from }): Problem => ({
+      kind: 'may_be_exempt',
+      detail: ['may_be_exempt', ground, from],
+    }));
+}
+
 interface DraftScope {
   /** One person, in place of everyone, and the ids that their employments' payslips keep. */
   only?: string;
@@ -70,7 +80,11 @@ async function writeDraft(
   for await (const { computed, progress, ...batch } of batches) {
     failures.push(...batch.failures);
     // Read only now, while the next batches are being computed.
-    const checked = (checks ??= await Promise.all([checkRequests(db, period, only), checkNumbers(db, numbersAmong)]));
+    const checked = (checks ??= await Promise.all([
+      checkRequests(db, period, only),
+      checkNumbers(db, numbersAmong, period.end),
+      checkExemptions(db, period, numbersAmong),
+    ]));
     const reviewed = computed.map(({ stored, problems }) => ({
       ...stored,
       id: payslipIds?.get(stored.summary.employmentId) ?? newId(),

@@ -1,7 +1,9 @@
 import { and, gt, type SQL } from 'drizzle-orm';
 import type { Db } from '@/server/db/connection';
 import { employeeName, employees } from '@/server/db/schema/employees';
+import { lacksNumberOn } from '@/server/features/employees/missing-numbers';
 import type { Problem } from '@/shared/api/payroll';
+import type { CalendarDate } from '@/shared/calendar';
 import { codesOf } from '@/shared/collections';
 import { GOVERNMENT_NUMBERS } from '@/shared/government-numbers';
 
@@ -9,10 +11,10 @@ import { GOVERNMENT_NUMBERS } from '@/shared/government-numbers';
 const PEOPLE_PER_READ = 200;
 const TIN_WITHOUT_BRANCH = 9;
 
-async function loadNumbers(db: Db, which: SQL | undefined, after = '') {
+async function loadNumbers(db: Db, which: SQL | undefined, date: CalendarDate, after = '') {
   const { id, sss, philhealth, hdmf, tin, payMethod, bankAccount } = employees;
   const rows = await db
-    .select({ id, name: employeeName, sss, philhealth, hdmf, tin, payMethod, bankAccount })
+    .select({ id, name: employeeName, lacks: lacksNumberOn(date), sss, philhealth, hdmf, tin, payMethod, bankAccount })
     .from(employees)
     .where(and(which, gt(id, after)))
     .orderBy(id)
@@ -21,10 +23,12 @@ async function loadNumbers(db: Db, which: SQL | undefined, after = '') {
     id: row.id,
     name: row.name,
     numbers: [
-      ...codesOf(GOVERNMENT_NUMBERS).map((agency) => ({
-        kind: agency,
-        key: row[agency] && agency + row[agency].slice(0, agency === 'tin' ? TIN_WITHOUT_BRANCH : undefined),
-      })),
+      ...codesOf(GOVERNMENT_NUMBERS)
+        .filter((agency) => row[agency] || Number(row.lacks[agency]))
+        .map((agency) => ({
+          kind: agency,
+          key: row[agency] && agency + row[agency].slice(0, agency === 'tin' ? TIN_WITHOUT_BRANCH : undefined),
+        })),
       ...(row.payMethod === 'cash'
         ? []
         : [{ kind: 'bank' as const, key: row.bankAccount && row.payMethod + row.bankAccount }]),
@@ -33,13 +37,13 @@ async function loadNumbers(db: Db, which: SQL | undefined, after = '') {
 }
 
 /** Compares the bank and government numbers of some people, and gives a look-up of each one's problems. */
-export async function checkNumbers(db: Db, among: SQL | undefined) {
+export async function checkNumbers(db: Db, among: SQL | undefined, date: CalendarDate) {
   type Holder = Awaited<ReturnType<typeof loadNumbers>>[number];
   const people = new Map<string, Holder>();
   const holders = new Map<string, Holder[]>();
   let page: Holder[] = [];
   do {
-    page = await loadNumbers(db, among, page.at(-1)?.id);
+    page = await loadNumbers(db, among, date, page.at(-1)?.id);
     for (const person of page) {
       people.set(person.id, person);
       // Two holders are enough for everyone who shares a number to be shown another.

@@ -5,11 +5,12 @@ import { payslips } from '@/server/db/schema/payslips';
 import type { Fund } from '@/server/rules/pay/types';
 import { employmentsReported } from '@/server/rules/reports/employments';
 import { remittanceTo } from '@/server/rules/reports/remittance';
+import { PHILHEALTH_COVERAGES } from '@/shared/api/contributions';
 import type { Employer } from '@/shared/api/employers';
 import { monthOf, wholeMonth } from '@/shared/calendar';
 import { groupBy } from '@/shared/collections';
 import { formatDate, formatMonth } from '@/shared/format';
-import { type Agency, GOVERNMENT_NUMBERS } from '@/shared/government-numbers';
+import { type Agency, formatGovernmentNumber, GOVERNMENT_NUMBERS } from '@/shared/government-numbers';
 import { formatPeso, sumOf, totalOf } from '@/shared/money';
 import { nameOfLine } from '@/shared/pay-wording/lines';
 import { figure, filingName, type ListColumn, money, words } from './columns';
@@ -41,7 +42,7 @@ export async function loadRemittances(db: Db, employer: Employer, month: string)
       employee,
       employments: employmentsReported(employed.get(employee.id)!, wholeMonth(month), own),
       month: carry.month,
-      monthlyRate: terms.monthlyRate,
+      monthlyRate: carry.month.onCall ? carry.month.basicPay : terms.monthlyRate,
       sss: remittanceTo('sss', own),
       philhealth: remittanceTo('philhealth', own),
       pagibig: remittanceTo('pagibig', own),
@@ -55,7 +56,22 @@ export async function loadRemittances(db: Db, employer: Employer, month: string)
   }
   return members;
 }
-type Member = Awaited<ReturnType<typeof loadRemittances>>[number];
+type Member = Awaited<ReturnType<typeof loadRemittances>>[number] & { isMp2?: boolean };
+
+/** Pag-IBIG takes MP2 savings on a row of their own, with no employer's share. */
+function byProgramme(member: Member): Member[] {
+  const { pagibig, month } = member;
+  const mp2 = month.savings?.mp2;
+  if (!mp2) return [member];
+  return [
+    { ...member, pagibig: { ...pagibig, employee: pagibig.employee - mp2, total: pagibig.total - mp2 } },
+    {
+      ...member,
+      isMp2: true,
+      pagibig: { base: 0, employee: mp2, employer: 0, takenBeforeTapat: 0, forMonthBefore: 0, total: mp2 },
+    },
+  ];
+}
 
 export const loanPaymentsTo = (kind: AgencyLoan, members: Member[]) =>
   members.flatMap(({ loans }) => loans).filter(({ code }) => code === kind);
@@ -84,8 +100,12 @@ const COLUMNS: Record<Fund, ListColumn<Member>[]> = {
     ...sharesOf('philhealth'),
   ],
   pagibig: [
-    words('MP2 account', () => null, 12),
-    words('Programme', () => 'Pag-IBIG I', 13),
+    words(
+      'MP2 account',
+      ({ isMp2, employee }) => (isMp2 ? formatGovernmentNumber('hdmf', employee.mp2Account!) : null),
+      12,
+    ),
+    words('Programme', ({ isMp2 }) => (isMp2 ? 'Modified Pag-IBIG II' : 'Pag-IBIG I'), 13),
     words('Last name', ({ employee }) => employee.lastName, 18),
     words('First name', ({ employee }) => employee.firstName, 18),
     words('Suffix', ({ employee }) => employee.suffix, 8),
@@ -96,11 +116,12 @@ const COLUMNS: Record<Fund, ListColumn<Member>[]> = {
   ],
 };
 
-function remarksOn({ employments, month: { month } }: Member) {
+function remarksOn({ employments, month: { month, coverage } }: Member, fund: Fund) {
   const remarks = employments.flatMap(({ hiredOn, separatedOn }) => {
     if (separatedOn && monthOf(separatedOn) <= month) return `Left ${formatDate(separatedOn)}`;
     return monthOf(hiredOn) === month ? `Hired ${formatDate(hiredOn)}` : [];
   });
+  if (coverage?.[fund]) remarks.push(PHILHEALTH_COVERAGES[coverage[fund]]);
   return remarks.join('; ') || null;
 }
 
@@ -160,14 +181,14 @@ export const contributionsTo =
   (fund: Fund): PrepareReport =>
   async (request) => {
     const members = await loadRemittances(request.db, request.employer, chosen(request, 'month'));
-    const rows = members.filter((member) => member[fund].total);
+    const rows = (fund === 'pagibig' ? members.flatMap(byProgramme) : members).filter((member) => member[fund].total);
     const sum = (part: keyof Member[Fund]) => sumOf(rows, (member) => member[fund][part]);
     const late = rows.filter((member) => member[fund].forMonthBefore);
     const list = agencyList(request, AGENCY_OF[fund], rows, [
       ...COLUMNS[fund],
       ...(late.length ? [money<Member>('For the month before', (member) => member[fund].forMonthBefore)] : []),
       money('Total', (member) => member[fund].total),
-      words('Remarks', remarksOn, 20),
+      words('Remarks', (member) => remarksOn(member, fund), 20),
     ]);
     return {
       ...list,
@@ -179,7 +200,9 @@ export const contributionsTo =
       warnings: [
         ...(await gapsIn(request, members)),
         warningAbout(
-          members.filter((member) => member.month.settled && !member[fund].total),
+          members.filter(
+            (member) => member.month.settled && !member[fund].total && member.month.coverage?.[fund] !== 'exempt',
+          ),
           'Left out, with nothing to remit',
         ),
         warningAbout(late, 'After a change of pay group, the total includes the rest of the month before for'),

@@ -18,6 +18,7 @@ export const readLoanKind = optionReader(DEDUCTION_KINDS, {
   sss_loan: /^sss/,
   pagibig_loan: /^(pagibig|hdmf|mpl)(?!.*(mp2|saving))/,
   standing: /^(standing|recurring|fixed)/,
+  union_dues: /^union(dues?|fees?)?$/,
 });
 
 export const LOAN_FIELDS = {

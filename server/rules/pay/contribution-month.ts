@@ -1,6 +1,6 @@
 import type { PayslipLine } from '@/shared/api/payslips';
 import { laterOf, monthOf, wholeMonth, yearOf } from '@/shared/calendar';
-import { type Centavos, totalOf } from '@/shared/money';
+import { totalOf } from '@/shared/money';
 import { periodHolding } from '@/shared/pay-calendar';
 import { type ContributoryPay, noShares, sharesOf, takeContributions } from './contributions';
 import type { Cutoff, EmployerShares, MonthSoFar, PayFacts, Shares } from './types';
@@ -60,18 +60,23 @@ const together = (a: EmployerShares, b: EmployerShares): EmployerShares => ({
 });
 
 /** A payslip's contributions. It first settles a month that was left unsettled. */
-export function contributionsOf(pay: ContributoryPay & { forCarriedMonth: Centavos }, facts: PayFacts, cutoff: Cutoff) {
+export function contributionsOf(
+  pay: ContributoryPay & { forCarriedMonth: Pick<ContributoryPay, 'contributionBase' | 'basicPay'> },
+  facts: PayFacts,
+  cutoff: Cutoff,
+) {
   const before = monthBefore(facts, cutoff);
   const carried = unsettledMonthOf(facts, cutoff);
   if (!carried) return takeContributions(pay, before, cutoff);
 
   const dates = wholeMonth(carried.month);
-  const late = takeContributions({ ...pay, contributionBase: pay.forCarriedMonth, final: true }, carried, {
+  const late = takeContributions({ ...pay, ...pay.forCarriedMonth, final: true }, carried, {
     ...cutoff,
     ...dates,
   });
   const rest = {
-    contributionBase: pay.contributionBase - pay.forCarriedMonth,
+    contributionBase: pay.contributionBase - pay.forCarriedMonth.contributionBase,
+    basicPay: pay.basicPay - pay.forCarriedMonth.basicPay,
     available: pay.available - totalOf(late.lines),
     prepaid: late.prepaid,
   };

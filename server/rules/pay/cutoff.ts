@@ -46,6 +46,7 @@ export function citationsFor({
       .map(({ source, from }) => `${source}, applied from ${formatDate(from)}`)
       .join('; ');
   const [premiums, benefits] = [cite(law.premiums, start, end), cite(law.benefits, payDate)];
+  const savings = 'RA 9679. Voluntary, so taken after tax, under RMC 27-2011';
   const authority = 'Labor Code Art. 113. Taken oldest first, and never beyond net pay';
   return {
     basic: 'Regular time on days that aren’t rest days, and paid leave, at the rate in force on each day',
@@ -73,5 +74,8 @@ export function citationsFor({
     sss_loan: authority,
     pagibig_loan: authority,
     standing: authority,
+    union_dues: 'Labor Code Art. 113. Taken before tax, under RMC 27-2011',
+    pagibig_extra: savings,
+    mp2: savings,
   };
 }

@@ -13,6 +13,9 @@ interface Occasion {
   paysDays: boolean;
 }
 
+/** The one kind of deduction that comes before tax. */
+export const isUnionDues = ({ kind }: Deduction) => kind === 'union_dues';
+
 /** A company loan can start before someone's first payslip, in periods that had no pay to take it from. */
 function arrearsAtFirstPay(deduction: Deduction, { group, postedThrough }: Cutoff) {
   const { principal, balance, monthlyAmount, openingBalance } = deduction;

@@ -27,12 +27,12 @@ export function grossPay(facts: PayFacts, year: YearSoFar, closesYear: boolean, 
   const exemptShares = facts.paysDays ? exemptSharesOf(facts.time, priced, law) : undefined;
   const time = priced.map((earned): Earned => ({ ...earned, exemptShares }));
   const spans = facts.paysDays ? [paidSpanOf(facts.time, time)] : [];
-  let forCarriedMonth = 0;
+  const forCarriedMonth: Earned[] = [];
   const corrections = facts.past.flatMap((past) => {
     const now = timePay(past, law);
     spans.push(paidSpanOf(past, now));
     const adjustment = timeAdjustment(past.span, now, past.paid);
-    if (monthOf(past.span.end) === carry?.month.month) forCarriedMonth += amountOf(adjustment);
+    if (monthOf(past.span.end) === carry?.month.month) forCarriedMonth.push(...adjustment);
     return adjustment.map((earned): Earned => ({ ...earned, exemptShares: exemptSharesOf(past, now, law) }));
   });
   corrections.push(...facts.adjustments);
@@ -47,9 +47,9 @@ export function grossPay(facts: PayFacts, year: YearSoFar, closesYear: boolean, 
   const leave = convertLeave(facts, year, cutoff);
   const sss = sssPay(facts.time, carry?.prepaid, cutoff);
 
-  const basic = (partsOf([...time, ...corrections]).basic ?? 0) + sss.topUp;
+  const basicPay = partsOf([...time, ...corrections]).basic ?? 0;
   const thirteenth = thirteenthMonth(
-    basic,
+    basicPay + sss.topUp,
     closesYear || cutoff.lastPaid || cutoff.lastEnded || kind === 'thirteenth_month',
     facts,
     cutoff,
@@ -86,8 +86,9 @@ export function grossPay(facts: PayFacts, year: YearSoFar, closesYear: boolean, 
     /** What contributions, tax and deductions can come from. */
     available: amountOf(wages) + sss.available - sss.overpaid + amountOf(deferred.earned),
     contributionBase: amountOf(wages) - outsideBases + (facts.paysDays ? payDuringMaternity(facts.time) : 0),
-    /** Of that, the pay for days of the month that the last payslip belonged to. */
-    forCarriedMonth,
+    basicPay,
+    /** Of those, the pay for days of the month that the last payslip belonged to. */
+    forCarriedMonth: { contributionBase: amountOf(forCarriedMonth), basicPay: partsOf(forCarriedMonth).basic ?? 0 },
     /** There is a reason for a payslip even without days to pay. */
     waiting:
       corrections.some(({ line }) => line.amount) ||

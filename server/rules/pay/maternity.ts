@@ -3,7 +3,7 @@ import { benefitDatesOf } from '@/server/rules/statutory/sss-benefits';
 import type { Law } from '@/shared/api/law';
 import { type CalendarDate, daysBetween, earlierOf, isWithin, laterOf } from '@/shared/calendar';
 import { type Centavos, sumOf } from '@/shared/money';
-import { monthlySharesOn, sharesOf, sumOfShares } from './contributions';
+import { coveragesOn, monthlySharesOn, sharesOf, sumOfShares } from './contributions';
 import { rateAt } from './rates';
 import type { Carry, SssClaim, TimePayFacts } from './types';
 import { priceOf, RunningTotal } from './workings';
@@ -35,7 +35,7 @@ export function maternityTopUp(
 ) {
   const { monthly } = rateAt(time, start);
   const forDays = (amount: Exact, days: number) => amount.times(days).over(DAYS_PER_MONTH).round();
-  const shares = monthlySharesOn(monthly, monthly, law, start);
+  const shares = monthlySharesOn(monthly, monthly, law, start, coveragesOn(time.employment.terms, start));
   const sharesFor = (days: number) => sharesOf((fund) => forDays(Exact.of(shares[fund].employee), days));
   const keptBack = sharesFor(claim.days);
   const keptBackBefore = sharesFor(claim.paidDays);

@@ -3,12 +3,13 @@ import type { PayslipLine } from '@/shared/api/payslips';
 import { inForceOn } from '@/shared/calendar';
 import { totalOf } from '@/shared/money';
 import { contributionCutoffOf, contributionsOf } from './contribution-month';
-import { takeDeductions } from './deductions';
+import { isUnionDues, takeDeductions } from './deductions';
 import { isBackOnPayroll, isFinalPay, isSettled } from './final-pay';
 import { grossPay } from './gross-pay';
 import { closingWageStatus } from './minimum-wage';
 import { partsOf } from './parts';
 import { rateAt } from './rates';
+import { takeSavings } from './savings';
 import { periodsAddedBy, withEveryPayer, yearBefore, yearToDateOf } from './tax-year';
 import { taxablePayOf } from './taxable-pay';
 import type { Carry, ComputedPayslip, Cutoff, PayFacts } from './types';
@@ -40,37 +41,62 @@ export function computePayslip(facts: PayFacts, cutoff: Cutoff): ComputedPayslip
   const contributionCutoff = contributionCutoffOf(facts, final, cutoff);
   const rate = rateAt(facts.time, contributionCutoff.end);
   const { exempt: minimumWageEarner, eightHourRate, region } = closingWageStatus(facts.time, cutoff.law);
-  const { contributionBase, forCarriedMonth } = pay;
+  const { contributionBase, basicPay, forCarriedMonth } = pay;
   const available = pay.available + heldPay;
   const funds = contributionsOf(
-    { contributionBase, available, forCarriedMonth, final, monthlyRate: rate.monthly, prepaid: pay.carry.prepaid },
+    {
+      contributionBase,
+      basicPay,
+      available,
+      forCarriedMonth,
+      employment,
+      final,
+      monthlyRate: rate.monthly,
+      prepaid: pay.carry.prepaid,
+    },
     facts,
     contributionCutoff,
   );
   const gross = totalOf(pay.lines);
   const contributions = totalOf(funds.lines);
+  const occasion = {
+    first: !employments.some(({ position }) => position?.paidThrough),
+    final: callsInLoans,
+    paysDays: facts.paysDays,
+  };
+  const dues = takeDeductions(facts.deductions.filter(isUnionDues), available - contributions, occasion, cutoff);
+  // BIR's forms have one item for both.
+  const beforeTax = contributions + totalOf(dues.lines);
 
   const periods = own.periods + periodsAddedBy(facts, cutoff);
   const before = withEveryPayer({ ...own, periods }, facts, cutoff);
   const exclusionLeft = inForceOn(cutoff.law.benefits, cutoff.payDate)!.exclusion - before.benefits;
   // Taxable pay that is taken back from held pay takes its tax with it.
   const leastTaxable = heldPay ? 0 - own.taxable : 0;
-  const { items, ...taxablePay } = taxablePayOf(pay, { contributions, minimumWageEarner, exclusionLeft, leastTaxable });
+  const { items, ...taxablePay } = taxablePayOf(pay, {
+    contributions: beforeTax,
+    minimumWageEarner,
+    exclusionLeft,
+    leastTaxable,
+  });
   const annualised = closesYear || cutoff.lastPaid || (!regularRun && own.annualised);
   const { taxable, averaged, due } = withhold(taxablePay, before, annualised, cutoff);
-  const taxShort = Math.max(0, due.amount - (available - contributions));
+  const taxShort = Math.max(0, due.amount - (available - beforeTax));
   const tax = due.less('not_covered', taxShort).amount;
 
-  const occasion = {
-    first: !employments.some(({ position }) => position?.paidThrough),
-    final: callsInLoans,
-    paysDays: facts.paysDays,
-  };
-  const {
-    lines: taken,
-    deductions,
-    loans,
-  } = takeDeductions(facts.deductions, available - contributions - tax, occasion, cutoff);
+  const afterTax = available - beforeTax - tax;
+  const others = takeDeductions(
+    facts.deductions.filter((each) => !isUnionDues(each)),
+    afterTax,
+    occasion,
+    cutoff,
+  );
+  const saved = takeSavings(
+    { employment, final, payLeft: afterTax - heldPay - totalOf(others.lines) },
+    funds.month,
+    contributionCutoff,
+  );
+  const taken = [...dues.lines, ...others.lines, ...saved.lines];
   const deductionsTotal = totalOf(taken);
   const reimbursed = totalOf(pay.reimbursements);
   const net = gross - contributions - tax - deductionsTotal + reimbursed;
@@ -99,13 +125,13 @@ export function computePayslip(facts: PayFacts, cutoff: Cutoff): ComputedPayslip
     totals: { gross, contributions, taxable, tax, deductionsTotal, reimbursed, net },
     lines,
     items,
-    loans,
-    deductions,
+    loans: others.loans,
+    deductions: [...dues.deductions, ...others.deductions],
     employer: funds.employer,
     carry: {
       year,
       ...pay.carry,
-      month: funds.month,
+      month: { ...funds.month, savings: saved.savings },
       prepaid: funds.prepaid,
       last: facts.paysDays ? { net, amounts: amountsByCode(lines) } : lastCutoffOf(facts),
     },

@@ -2,6 +2,7 @@ import type { AttendanceDay, Holiday } from '@/server/rules/attendance/types';
 import type { TermEntry } from '@/server/rules/employee-terms';
 import type { Employment } from '@/server/rules/employment';
 import type { WageArea } from '@/server/rules/statutory/amounts';
+import type { Coverage } from '@/shared/api/contributions';
 import type { Deduction } from '@/shared/api/deductions';
 import type { DeMinimisKind, EarningFields } from '@/shared/api/earnings';
 import type { RateKind } from '@/shared/api/employees';
@@ -105,6 +106,8 @@ export interface Earning extends Omit<EarningFields, 'employeeId'> {
 
 export type Fund = 'sss' | 'philhealth' | 'pagibig';
 export type Shares = Record<Fund, Centavos>;
+/** A fund that is left out follows its table. */
+export type Coverages = Partial<Record<Fund, Coverage>>;
 
 /** One payslip's amounts. What is remitted for the employee is its contribution lines with `advanced` and `prepaid`. */
 export interface EmployerShares extends Shares {
@@ -124,6 +127,12 @@ export interface MonthSoFar {
   settled: boolean;
   /** The pay that SSS and Pag-IBIG count. */
   pay: Centavos;
+  /** Of that, the basic pay, which PhilHealth counts for someone on call. Payslips before release 1.2 lack these three. */
+  basicPay?: Centavos;
+  onCall?: boolean;
+  coverage?: Coverages;
+  /** Voluntary savings with Pag-IBIG that have been taken. */
+  savings?: Partial<Record<'pagibig_extra' | 'mp2', Centavos>>;
   /** What each fund's rate was applied to. For SSS it is the salary credit. */
   bases: Shares;
   /** Deducted or prepaid. With `advanced`, it makes the employee's share. */

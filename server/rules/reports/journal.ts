@@ -31,6 +31,9 @@ const ACCOUNT_OF: Record<LineCode, JournalAccount> = {
   sss_loan: 'sssLoansPayable',
   pagibig_loan: 'pagibigLoansPayable',
   standing: 'deductionsPayable',
+  union_dues: 'unionDuesPayable',
+  pagibig_extra: 'pagibigPayable',
+  mp2: 'mp2Payable',
 };
 
 /** A debit is positive and a credit negative, so a balanced entry sums to zero. */

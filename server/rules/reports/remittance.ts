@@ -29,12 +29,13 @@ export function remittanceTo(fund: Fund, payslips: (Contributing & { carry: Carr
   // Payslips take less than the month owes where an earlier system took the rest, and more where they settle the month before.
   const takenBeforeTapat = employerBeyond ? 0 : Math.max(0, -beyond);
   const forMonthBefore = beyond + takenBeforeTapat;
+  const { pagibig_extra: extra = 0, mp2 = 0 } = (fund === 'pagibig' && month.savings) || {};
   return {
     base: month.bases[fund],
-    employee,
+    employee: employee + extra + mp2,
     employer: month.employer[fund],
     takenBeforeTapat,
     forMonthBefore,
-    total: employee + employer + forMonthBefore,
+    total: employee + extra + mp2 + employer + forMonthBefore,
   };
 }

@@ -83,7 +83,7 @@ export function ScheduleDialog({ id, event, latest, onClose }: Props) {
 }
 
 export function TermDialog({ id, term, event, latest, onClose }: Props & { term: Term }) {
-  const { field, hint, reasonHint } = TERM_EDITORS[term];
+  const { field, hint, reasonHint, dateHint = BACKDATING } = TERM_EDITORS[term];
   const shown = event ?? latest;
   const form = useRouteForm(termApi.set, {
     initial: {
@@ -109,7 +109,7 @@ export function TermDialog({ id, term, event, latest, onClose }: Props & { term:
     >
       {field({ control, name: 'value', label: TERMS[term], hint })}
       {reasonHint && <TextField control={control} name="reason" label="Reason" hint={reasonHint} />}
-      <DateField control={control} name="from" label="From" hint={BACKDATING} />
+      <DateField control={control} name="from" label="From" hint={dateHint} />
     </FormDialog>
   );
 }
