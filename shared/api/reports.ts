@@ -176,9 +176,10 @@ export const reportApi = {
     method: 'GET',
     path: '/employers',
     scope: 'mobile',
-    summary: 'List own employers between two dates',
-    input: z.object({ start: calendarDate, end: calendarDate }),
+    summary: 'List own employers, or those between two dates',
+    input: choice.pick({ start: true, end: true }),
     output: z.array(whose),
+    openToLeavers: true,
   }),
   downloadMine: route({
     method: 'GET',

@@ -67,7 +67,7 @@ export function employeeRoutes({
     'payslipApi.myPayslip': [only('owner'), { id: payslip.id }],
     'payslipApi.soFar': [plus(self, 'leaver')],
     'reportApi.myTaxForms': [plus(self, 'leaver')],
-    'reportApi.myEmployers': [self, { start: '2026-06-01', end: '2026-06-15' }],
+    'reportApi.myEmployers': [plus(self, 'leaver'), { start: '2026-06-01', end: '2026-06-15' }],
     'reportApi.downloadMine': [self, { report: 'time_records', start: '2026-06-01', end: '2026-06-15' }],
     'loanApi.mine': [plus(self, 'leaver')],
     'messageApi.list': [selfAndTeam],

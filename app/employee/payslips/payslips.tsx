@@ -3,8 +3,10 @@ import { PayslipPills } from '@/components/payslip/payslip-pills';
 import { Card } from '@/components/ui/card';
 import { ListScreen } from '@/components/ui/list-screen';
 import { Amount, ListRow } from '@/components/ui/rows';
-import { useEndlessApi } from '@/hooks/use-api';
+import { useApi, useEndlessApi } from '@/hooks/use-api';
 import { payslipApi } from '@/shared/api/payslips';
+import { reportApi } from '@/shared/api/reports';
+import { withEmployer } from '@/shared/employer-wording';
 import { formatDay, formatRange } from '@/shared/format';
 import { formatPeso } from '@/shared/money';
 import { LoansCard } from './loans-card';
@@ -13,6 +15,9 @@ import { TaxFormsCard } from './tax-forms-card';
 
 export function PayslipsScreen() {
   const { navigate } = useNavigation();
+  const employers = useApi(reportApi.myEmployers, {}).data ?? [];
+  const nameOfEmployer = (id: string) =>
+    employers.length > 1 ? employers.find(({ employerId }) => employerId === id)?.employerName : null;
   const query = useEndlessApi(payslipApi.mine, {});
   return (
     <ListScreen
@@ -26,7 +31,7 @@ export function PayslipsScreen() {
           <ListRow
             icon="wallet"
             title={formatRange(payslip)}
-            detail={`Payday ${formatDay(payslip.payDate)}`}
+            detail={withEmployer(`Payday ${formatDay(payslip.payDate)}`, nameOfEmployer(payslip.employerId))}
             trailing={<Amount value={formatPeso(payslip.net)} note="Net pay" />}
           />
           <PayslipPills payslip={payslip} />

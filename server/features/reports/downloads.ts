@@ -5,6 +5,7 @@ import { isEmployedIn } from '@/server/rules/employment';
 import { writeAuditEntry } from '@/server/services/audit';
 import type { Context } from '@/server/services/context';
 import { reportApi, type ReportChoice } from '@/shared/api/reports';
+import { ALL_TIME } from '@/shared/calendar';
 import { conflict, forbidden, invalid } from '@/shared/contract/api-error';
 import type { Route } from '@/shared/contract/route';
 import { withEmployer } from '@/shared/employer-wording';
@@ -97,7 +98,9 @@ export const downloadHandlers = [
       findHistory(db, actor.employeeId),
       loadEmployerNames(db),
     ]);
-    const ids = employments.filter((employment) => isEmployedIn(input, employment)).map(({ employerId }) => employerId);
+    const ids = employments
+      .filter((employment) => isEmployedIn({ ...ALL_TIME, ...input }, employment))
+      .map(({ employerId }) => employerId);
     return [...new Set(ids)].map((employerId) => ({ employerId, employerName: nameOfEmployer(employerId) }));
   }),
 
