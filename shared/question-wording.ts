@@ -1,6 +1,17 @@
-import { countOf } from './format';
-import { type Phrase, wordingBy } from './pay-wording/phrase';
+import { formatRate, type RateKind } from './api/employees';
+import { type Term, TERMS } from './api/employments';
+import type { CalendarDate } from './calendar';
+import { countOf, formatDate } from './format';
+import type { Centavos } from './money';
+import { keyAndValues, type Phrase, wordingBy } from './pay-wording/phrase';
 
+interface QuotedRate {
+  kind: RateKind;
+  amount: Centavos;
+  from: CalendarDate;
+}
+
+const rate = ({ amount, kind }: QuotedRate) => formatRate(amount, kind);
 const people = (count: number) => countOf(count, 'person', 'people');
 
 /** What a last look before saving points out. Each says what is odd, and the dialog asks whether to save. */
@@ -11,7 +22,33 @@ const QUESTIONS = {
   worked_time_cut: (count: number) => `This takes paid time from days that ${people(count)} already worked.`,
   earned_pay_cut: (count: number) => `This lowers pay that ${people(count)} already earned.`,
   far_from_usual: (count: number) => `This puts the pay of ${people(count)} far from usual. Check the amount.`,
+  more_questions: (count: number) => `There ${count === 1 ? 'is' : 'are'} ${countOf(count, 'more case')} like these.`,
+
+  unusual_first_rate: (name: string, given: QuotedRate) =>
+    `${name} would be paid ${rate(given)}. Check the amount, and what it is paid by.`,
+  unusual_rate: (name: string, old: QuotedRate, given: QuotedRate) =>
+    `${name} would go from ${rate(old)} to ${rate(given)}. Check the amount, and what it is paid by.`,
+  rate_cut: (name: string, old: QuotedRate, given: QuotedRate) =>
+    `This is a pay cut for ${name}, from ${rate(old)} to ${rate(given)}.`,
+  raise_undone: (name: string, given: QuotedRate, later: QuotedRate) =>
+    `${name} has a later rate, so on ${formatDate(later.from)} they would drop from ${rate(given)} to ${rate(later)}.`,
+  raise_not_given: (name: string, kept: QuotedRate) =>
+    `${name} already has ${rate(kept)} from ${formatDate(kept.from)}, and keeps that without this raise.`,
+  raise_overtaken: (name: string, planned: QuotedRate, given: QuotedRate) =>
+    `${name} has a smaller raise, to ${rate(planned)} on ${formatDate(planned.from)}. They will keep ${rate(given)}.`,
+  change_ends: (name: string, what: Term | 'schedule', date: CalendarDate) =>
+    `${name} has a later ${what === 'schedule' ? what : `entry for “${TERMS[what]}”`}, so this change ends on ${formatDate(date)}.`,
+
+  hired_too_young: (name: string, born: CalendarDate, age: number) =>
+    `Born on ${formatDate(born)}, ${name} would be under ${age} when hired. Check both dates.`,
+  very_old: (name: string, born: CalendarDate, age: number) =>
+    `Born on ${formatDate(born)}, ${name} would be over ${age}. Check the year.`,
+  office_abroad: (office: string) =>
+    `${office} would be outside the Philippines. People can clock in only there, so check its latitude and longitude.`,
 };
 
 export type Question = Phrase<typeof QUESTIONS>;
-export const wordQuestion = wordingBy(QUESTIONS);
+const wordQuestion = wordingBy(QUESTIONS);
+
+/** A question as the API gives it. */
+export const presentQuestion = (question: Question) => ({ ...keyAndValues(question), message: wordQuestion(question) });

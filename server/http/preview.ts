@@ -1,17 +1,15 @@
-import { hash } from 'node:crypto';
 import type { Context } from '@/server/services/context';
-import { beginTrial, type Trial } from '@/server/services/trial';
+import { beginTrial, PEOPLE_PER_TRIAL, type TrialOptions } from '@/server/services/trial';
 import { batchesOf, idsOf } from '@/shared/collections';
 import { type Minute, minuteOf } from '@/shared/company-time';
 import { conflict } from '@/shared/contract/api-error';
-import { type LastLook, type Measuring, type PersonEffect, surprise } from '@/shared/contract/preview';
-import { keyAndValues } from '@/shared/pay-wording/phrase';
-import { type Question, wordQuestion } from '@/shared/question-wording';
+import type { Measuring, PersonEffect } from '@/shared/contract/preview';
+import type { Route } from '@/shared/contract/route';
 import type { Answer, RequestContext } from './handler';
 import { fingerprintOf } from './idempotency';
-import type { Route } from '@/shared/contract/route';
-import { addToTally, bookmarkOf, emptyTally, type Tally, tallyAt } from './tally';
-import { employeeIdsAfter, peopleReached, type Reached, rollingBack } from './trial-runs';
+import { isAgreedTo, lastLookAt, minuteToMeasureAt } from './last-look';
+import { addPerson, addQuestion, bookmarkOf, emptyTally, tallyAt } from './tally';
+import { peopleReached, type Reached, rollingBack } from './trial-runs';
 
 /** Called once the trial is rolled back. It is `disturbed` if another write changed these people's pay meanwhile. */
 type Compare = (outside: Context) => Promise<{ effects: PersonEffect[]; disturbed: boolean }>;
@@ -24,13 +22,9 @@ export interface Measurer {
   read(inside: Context, people: Reached[], options: { now: Minute; cutIsMeant: boolean }): Promise<Compare>;
 }
 
-const PEOPLE_PER_READING = 250;
 /** After this long, a sending is answered with its progress. */
-const SENDING_MS = 1500;
-const MOST_TRIES_AT_QUIET = 3;
-const MOST_QUESTIONS_LISTED = 10;
-/** Within this time, a confirmation is measured as at the minute of the last look. */
-const LAST_LOOK_MIN = 15;
+const SENDING_MS = 1000;
+const MOST_TRIES_AT_QUIET = 4;
 
 interface Previewed {
   route: Route;
@@ -42,35 +36,8 @@ interface Previewed {
   bookmark: string | undefined;
 }
 
-function minuteToMeasureAt(now: Minute, token = '') {
-  const seenAt = Number.parseInt(token);
-  return seenAt <= now && seenAt >= now - LAST_LOOK_MIN ? seenAt : now;
-}
-
-function lastLookAt(tally: Tally, asked: Question[], effect: LastLook['effect'], agreed: string | undefined) {
-  const found = surprise.options.flatMap((kind): Question[] => {
-    const count = tally.surprised[kind];
-    return count ? [[kind, count]] : [];
-  });
-  const all = [...new Map([...asked, ...found].map((question) => [wordQuestion(question), question]))];
-  const digest = hash('sha256', JSON.stringify([tally.write, tally.digest, all.map(([message]) => message)]));
-  const isAgreed = agreed?.split('.')[1] === digest;
-  const questions = all.slice(-MOST_QUESTIONS_LISTED).map(([, question]) => question);
-  if (agreed && !isAgreed) questions.unshift(['effect_changed']);
-  const look: LastLook = {
-    questions: questions.map((question) => ({ ...keyAndValues(question), message: wordQuestion(question) })),
-    effect,
-    token: `${tally.asOf}.${digest}`,
-  };
-  return { look, isAgreed };
-}
-
-/**
- * Measures a write by trying it and rolling it back. Each trial reads a few people, so that it holds its locks little
- * longer than saving would.
- */
+/** Measures a write by trying it and rolling it back, as often as it takes to read all the people that it reaches. */
 export function startPreview({ route, request, write, measurer, agreed, bookmark }: Previewed) {
-  const began = performance.now();
   const fingerprint = fingerprintOf(route, request);
   const seesPay = request.actor?.scope === 'admin';
   const tally =
@@ -79,89 +46,77 @@ export function startPreview({ route, request, write, measurer, agreed, bookmark
       : emptyTally(fingerprint, minuteToMeasureAt(minuteOf(request.clock.now()), agreed));
   const measured = new Map<string, PersonEffect>();
 
+  async function tryWrite(inside: RequestContext, options?: Partial<TrialOptions>) {
+    const trial = beginTrial(inside.db, { isToBeMeasured: (id) => id > tally.lastId, ...options });
+    const began = performance.now();
+    const answer = await write(inside);
+    return { trial, answer, tookMs: performance.now() - began };
+  }
+
   /** A slow write is read for as long again as it took, so that it needn't be tried often. */
-  async function read(inside: Context, { cutIsMeant }: Trial, reached: Reached[], forMs = 0) {
-    const until = performance.now() + forMs;
-    const readings = [];
-    for (const people of batchesOf(reached, PEOPLE_PER_READING)) {
-      readings.push({ people, compare: await measurer.read(inside, people, { now: tally.asOf, cutIsMeant }) });
+  async function read(inside: Context, { trial, answer, tookMs }: Awaited<ReturnType<typeof tryWrite>>) {
+    const until = performance.now() + tookMs;
+    const reached = seesPay ? await peopleReached(inside.db, trial) : [];
+    const options = { now: tally.asOf, cutIsMeant: trial.cutIsMeant };
+    const ids: string[] = [];
+    const comparisons: Compare[] = [];
+    for (const people of batchesOf(reached, PEOPLE_PER_TRIAL)) {
+      comparisons.push(await measurer.read(inside, people, options));
+      ids.push(...idsOf(people));
       if (performance.now() > until) break;
     }
-    return readings;
+    return { trial, answer, comparisons, ...(trial.share ?? { ids, leftOut: reached.length - ids.length }) };
   }
-  type Reading = Awaited<ReturnType<typeof read>>[number];
+  type Reading = Awaited<ReturnType<typeof read>>;
 
-  async function measureNext(attempt = 1): Promise<void> {
-    const only = await employeeIdsAfter(request.db, tally.lastId, PEOPLE_PER_READING);
-    const isLarge = tally.total > PEOPLE_PER_READING;
-    const readings = await rollingBack(request, async (inside) => {
-      const trial = beginTrial(inside.db, isLarge ? { only } : {});
-      const started = performance.now();
-      await write(inside);
-      const tookMs = performance.now() - started;
-      return read(inside, trial, await peopleReached(inside.db, trial.marks, tally.lastId), tookMs);
-    });
-    if (!(await count(readings, attempt === MOST_TRIES_AT_QUIET))) return measureNext(attempt + 1);
-    const lastTried = isLarge ? only.at(-1) : undefined;
-    if (!lastTried) tally.total = tally.done;
-    else if (lastTried > tally.lastId) tally.lastId = lastTried;
+  const readAgain = (options?: TrialOptions) =>
+    rollingBack(request, async (inside) => read(inside, await tryWrite(inside, options)));
+
+  async function compare({ comparisons }: Reading) {
+    const compared = [];
+    for (const comparison of comparisons) compared.push(await comparison(request));
+    const effects = compared.flatMap((each) => each.effects);
+    for (const person of effects) measured.set(person.employeeId, person);
+    return { effects, disturbed: compared.some((each) => each.disturbed) };
   }
 
-  /** Says whether it counted them all. It stops at one that was disturbed. */
-  async function count(readings: Reading[], evenIfDisturbed = false) {
-    for (const { people, compare } of readings) {
-      const { effects, disturbed } = await compare(request);
-      if (disturbed && !evenIfDisturbed) return false;
-      for (const person of effects) {
-        addToTally(tally, person);
-        measured.set(person.employeeId, person);
-      }
-      tally.done += people.length;
-      tally.lastId = people.at(-1)!.id;
-    }
-    return true;
+  /** Adds a reading to the tally, and gives how many people are still to be measured. */
+  async function count(reading: Reading, attempt = 1): Promise<number> {
+    const { effects, disturbed } = await compare(reading);
+    if (disturbed && attempt < MOST_TRIES_AT_QUIET) return count(await readAgain(), attempt + 1);
+    const { trial, ids, leftOut } = reading;
+    // Each trial of a whole write asks the same.
+    if (trial.share || !tally.done) for (const question of trial.questions) addQuestion(tally, question);
+    for (const person of effects) addPerson(tally, person);
+    tally.done += ids.length;
+    tally.lastId = ids.at(-1) ?? tally.lastId;
+    return leftOut;
   }
 
   /** A bookmark has no room for the details of those who are listed. */
   async function listedPeople() {
     const ids = idsOf(tally.listed);
-    const missing = new Set(ids.filter((id) => !measured.has(id)));
-    if (missing.size) {
-      const readings = await rollingBack(request, async (inside) => {
-        const trial = beginTrial(inside.db, { only: [...missing] });
-        await write(inside);
-        const reached = await peopleReached(inside.db, trial.marks);
-        return read(
-          inside,
-          trial,
-          reached.filter(({ id }) => missing.has(id)),
-        );
-      });
-      for (const { compare } of readings)
-        for (const person of (await compare(request)).effects) measured.set(person.employeeId, person);
-    }
+    const missing = ids.filter((id) => !measured.has(id));
+    if (missing.length) await compare(await readAgain({ isToBeMeasured: (id) => missing.includes(id) }));
     return ids.flatMap((id) => measured.get(id) ?? []);
   }
 
-  /** Takes what it needs from the first trial, which is of the whole write. */
-  async function readTrial(inside: Context, trial: Trial, { body: reply }: Answer) {
-    const reached = seesPay ? await peopleReached(inside.db, trial.marks, tally.lastId) : [];
-    tally.total = tally.done + reached.length;
-    return { reply, questions: trial.questions, readings: await read(inside, trial, reached) };
-  }
-
-  async function finish({ reply, questions, readings }: Awaited<ReturnType<typeof readTrial>>) {
-    await count(readings);
-    for (let doneBefore = tally.done; tally.done < tally.total;) {
-      if (tally.done > doneBefore && performance.now() - began > SENDING_MS) {
-        const progress: Measuring = { done: tally.done, total: tally.total, bookmark: bookmarkOf(tally) };
-        throw conflict('still_measuring', 'This reaches many people. Send it again with the bookmark.', progress);
-      }
-      await measureNext();
+  async function finish(alreadyRead: Reading | undefined) {
+    const first = alreadyRead ?? (await readAgain());
+    const until = performance.now() + SENDING_MS;
+    let leftOut = await count(first);
+    while (leftOut && performance.now() < until) leftOut = await count(await readAgain());
+    if (leftOut) {
+      const progress: Measuring = { done: tally.done, total: tally.done + leftOut, bookmark: bookmarkOf(tally) };
+      throw conflict('still_measuring', 'This reaches many people. Send it again with the bookmark.', progress);
     }
     const effect = seesPay ? { ...tally.totals, people: await listedPeople() } : null;
-    return { reply, ...lastLookAt(tally, questions, effect, agreed) };
+    return {
+      look: lastLookAt(tally, effect, agreed),
+      isAgreed: isAgreedTo(tally, agreed),
+      reply: first.trial.share ? null : first.answer.body,
+    };
   }
 
-  return { readTrial, finish };
+  return { tryWrite, read, finish };
 }

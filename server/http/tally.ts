@@ -1,5 +1,7 @@
 import { hash } from 'node:crypto';
+import { deflateSync, inflateSync } from 'node:zlib';
 import { z } from 'zod';
+import { seal, unseal } from '@/server/db/data-key';
 import { ApiError } from '@/shared/contract/api-error';
 import { id } from '@/shared/contract/fields';
 import {
@@ -8,9 +10,12 @@ import {
   MOST_PEOPLE_LISTED,
   type PersonEffect,
   surprise,
+  wordedQuestion,
 } from '@/shared/contract/preview';
 import { sumOf } from '@/shared/money';
-import { seal, unseal } from '@/server/db/data-key';
+import { presentQuestion, type Question } from '@/shared/question-wording';
+
+const MOST_QUESTIONS_OF_A_KIND = 3;
 
 /** All that is kept of the people measured so far. It travels as the bookmark, so that any server can go on. */
 const tallySchema = z.object({
@@ -20,11 +25,12 @@ const tallySchema = z.object({
   asOf: z.number(),
   lastId: z.string(),
   done: z.number(),
-  total: z.number(),
+  questions: z.array(wordedQuestion),
+  unlistedQuestions: z.number(),
   totals: effectTotals,
   surprised: z.partialRecord(surprise, z.number()),
   listed: z.array(z.object({ id, surprises: z.number(), size: z.number() })),
-  /** Of each person's change, in the order of their ids. */
+  /** Of the write, its questions and each person's change, in order. */
   digest: z.string(),
 });
 export type Tally = z.infer<typeof tallySchema>;
@@ -34,18 +40,28 @@ export const emptyTally = (write: string, asOf: number): Tally => ({
   asOf,
   lastId: '',
   done: 0,
-  total: 0,
+  questions: [],
+  unlistedQuestions: 0,
   totals: { affected: 0, gross: 0, net: 0, posted: 0 },
   surprised: {},
   listed: [],
-  digest: '',
+  digest: write,
 });
 
 const changeIn = ({ payslips }: PersonEffect, figure: 'gross' | 'net') =>
   sumOf(payslips, ({ before, after }) => (after?.[figure] ?? 0) - (before?.[figure] ?? 0));
 
-export function addToTally(tally: Tally, person: PersonEffect) {
-  const { employeeId, posted, days, surprises } = person;
+export function addQuestion(tally: Tally, question: Question) {
+  const worded = presentQuestion(question);
+  const alike = tally.questions.filter(({ key }) => key === worded.key);
+  if (alike.some(({ message }) => message === worded.message)) return;
+  if (alike.length < MOST_QUESTIONS_OF_A_KIND) tally.questions.push(worded);
+  else tally.unlistedQuestions += 1;
+  tally.digest = hash('sha256', tally.digest + worded.message);
+}
+
+export function addPerson(tally: Tally, person: PersonEffect) {
+  const { employeeId, employeeName, posted, days, surprises } = person;
   const gross = changeIn(person, 'gross');
   const net = changeIn(person, 'net');
   tally.totals.affected += 1;
@@ -58,14 +74,15 @@ export function addToTally(tally: Tally, person: PersonEffect) {
     .sort((a, b) => b.surprises - a.surprises || b.size - a.size)
     .slice(0, MOST_PEOPLE_LISTED);
   // Only the differences count, or any punch in a large company would make HR confirm again.
-  tally.digest = hash('sha256', JSON.stringify([tally.digest, gross, net, posted, days]));
+  // The name stands for the id, which for a new hire differs in each trial.
+  tally.digest = hash('sha256', JSON.stringify([tally.digest, employeeName, gross, net, posted, days]));
 }
 
-export const bookmarkOf = (tally: Tally) => seal(Buffer.from(JSON.stringify(tally))).toString('base64url');
+export const bookmarkOf = (tally: Tally) => seal(deflateSync(JSON.stringify(tally))).toString('base64url');
 
 function opened(bookmark: string) {
   try {
-    return tallySchema.parse(JSON.parse(unseal(Buffer.from(bookmark, 'base64url')).toString()));
+    return tallySchema.parse(JSON.parse(inflateSync(unseal(Buffer.from(bookmark, 'base64url'))).toString()));
   } catch {
     return undefined;
   }

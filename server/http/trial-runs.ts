@@ -1,8 +1,7 @@
-import { gt } from 'drizzle-orm';
 import type { Db } from '@/server/db/connection';
 import { employees } from '@/server/db/schema/employees';
 import { atomically, type Context } from '@/server/services/context';
-import type { Mark } from '@/server/services/trial';
+import type { Trial } from '@/server/services/trial';
 import type { CalendarDate } from '@/shared/calendar';
 import { idsOf } from '@/shared/collections';
 import { dateAt } from '@/shared/company-time';
@@ -32,21 +31,17 @@ export interface Reached {
   dates: CalendarDate[];
 }
 
-export function employeeIdsAfter(db: Db, lastId: string, most?: number) {
-  const query = db.select({ id: employees.id }).from(employees).where(gt(employees.id, lastId)).orderBy(employees.id);
-  return (most ? query.limit(most) : query).then(idsOf);
-}
-
-/** Those of a trial's people who come after `lastId`, in order. */
-export async function peopleReached(db: Db, marks: Mark[], lastId = ''): Promise<Reached[]> {
-  const everyone = marks.some(({ who }) => who === 'everyone') ? await employeeIdsAfter(db, lastId) : [];
+/** Those whom a trial marked and has to measure, in the order of their ids. */
+export async function peopleReached(db: Db, { marks, isToBeMeasured }: Trial): Promise<Reached[]> {
+  const marksEveryone = marks.some(({ who }) => who === 'everyone');
+  const everyone = marksEveryone ? idsOf(await db.select({ id: employees.id }).from(employees)) : [];
   const reached = new Map<string, Reached>();
   for (const { who, from, movesDays } of marks)
-    for (const id of who === 'everyone' ? everyone : who) {
+    for (const id of (who === 'everyone' ? everyone : who).filter(isToBeMeasured)) {
       const person = reached.get(id) ?? { id, since: undefined, dates: [] };
       if (from) person.dates.push(dateAt(from));
       if (from && movesDays && from <= (person.since ?? from)) person.since = from;
       reached.set(id, person);
     }
-  return [...reached.values()].filter(({ id }) => id > lastId).sort((a, b) => (a.id < b.id ? -1 : 1));
+  return [...reached.values()].sort((a, b) => (a.id < b.id ? -1 : 1));
 }

@@ -1,6 +1,5 @@
 import { type Change, writeAuditEntry } from '@/server/services/audit';
 import { atomically } from '@/server/services/context';
-import { beginTrial } from '@/server/services/trial';
 import { ApiError, conflict } from '@/shared/contract/api-error';
 import { keepsAnswer } from '@/shared/contract/idempotency';
 import { ASK, canBePreviewed } from '@/shared/contract/preview';
@@ -70,10 +69,9 @@ async function runWrite(route: Route, request: RequestContext, wishes: Wishes, m
   try {
     // Most writes have nothing to measure or ask, and commit here, having run once.
     return await commitWrite(route, request, wishes.preview ? undefined : wishes.key, async (context) => {
-      const trial = beginTrial(context.db, mayCommit ? { isHarmless: measurer.harmlessIn(context) } : {});
-      const answer = await write(context);
-      if (mayCommit && !trial.withholdsMarks && !trial.questions.length) return answer;
-      throw new RolledBack(await preview.readTrial(context, trial, answer));
+      const tried = await preview.tryWrite(context, mayCommit ? { isHarmless: measurer.harmlessIn(context) } : {});
+      if (mayCommit && !tried.trial.isIncomplete && !tried.trial.questions.length) return tried.answer;
+      throw new RolledBack(tried.trial.hasStoredMarks ? undefined : await preview.read(context, tried));
     });
   } catch (error) {
     if (!(error instanceof RolledBack)) throw error;

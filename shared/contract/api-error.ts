@@ -31,6 +31,9 @@ export const invalid = (fields: Record<string, string>) =>
     Object.keys(fields).length === 1 ? Object.values(fields).join() : 'Some fields need correcting.',
     { fields },
   );
+/** For a write that is well formed, and could never take effect. */
+export const noEffect = (field: string, message: string) =>
+  new ApiError(422, 'no_effect', message, { fields: { [field]: message } });
 export const notFound = (noun: string) =>
   new ApiError(404, 'not_found', `This ${noun} was not found. It may have been deleted.`);
 export const forbidden = (message: string) => new ApiError(403, 'forbidden', message);

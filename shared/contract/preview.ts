@@ -44,16 +44,21 @@ export const MOST_PEOPLE_LISTED = 20;
 const effect = effectTotals.extend({ people: z.array(personEffect) });
 export type Effect = z.infer<typeof effect>;
 
+export const wordedQuestion = z.object({ key: z.string(), values: z.array(z.unknown()), message: z.string() });
+
 /** The details of a `needs_confirming` refusal. */
 export const lastLook = z.object({
-  questions: z.array(z.object({ key: z.string(), values: z.array(z.unknown()), message: z.string() })),
+  questions: z.array(wordedQuestion),
   /** Only an admin session is told. */
   effect: effect.nullable(),
   token: z.string(),
 });
 export type LastLook = z.infer<typeof lastLook>;
 
-/** `reply` is what saving would answer, except that a new record's id will differ. It is null for a file. */
+/**
+ * `reply` is what saving would answer, except that a new record's id will differ. It is null for a file, and for a write
+ * that is tried in shares.
+ */
 export type Preview<R extends Route = Route> = LastLook & { reply: Received<R> };
 
 /** The details of a `still_measuring` refusal. */

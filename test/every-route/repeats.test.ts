@@ -1,11 +1,10 @@
-import { hash, randomUUID } from 'node:crypto';
-import { serialize } from 'node:v8';
+import { randomUUID } from 'node:crypto';
 import { afterAll, afterEach, beforeAll, expect, test } from 'vitest';
 import { declaredRoutes, wireSchemaOf } from '@/scripts/contract';
 import { idempotencyKeys } from '@/server/db/schema/idempotency-keys';
 import { keepsAnswer } from '@/shared/contract/idempotency';
 import { isWrite } from '@/shared/contract/route';
-import { everyRow } from '@/test/support/rows';
+import { digestOfEachTable } from '@/test/support/rows';
 import { openSandbox } from './sandbox';
 
 const routes = await declaredRoutes();
@@ -16,12 +15,6 @@ beforeAll(async () => void (sandbox = await openSandbox()));
 afterEach(async () => void (await sandbox.undo()));
 afterAll(() => sandbox.close());
 
-/** A repeat does count toward its caller's rate limit. */
-async function digestOfEachTable() {
-  const tables = Object.entries(await everyRow(sandbox.context.db)).filter(([name]) => name !== 'rate_counts');
-  return Object.fromEntries(tables.map(([name, rows]) => [name, hash('sha1', serialize(rows))]));
-}
-
 test.each(writes)('%s, sent twice with one key, acts once', async (name) => {
   const route = routes[name];
   const [{ admitted, privy }, input = {}, file] = sandbox.table[name];
@@ -30,9 +23,9 @@ test.each(writes)('%s, sent twice with one key, acts once', async (name) => {
 
   const first = await sandbox.send(caller, route, input, file, key);
   expect(first).toMatchObject({ status: 200 });
-  const afterFirst = await digestOfEachTable();
+  const afterFirst = await digestOfEachTable(sandbox.context.db);
   const second = await sandbox.send(caller, route, input, file, key);
-  expect(await digestOfEachTable()).toEqual(afterFirst);
+  expect(await digestOfEachTable(sandbox.context.db)).toEqual(afterFirst);
 
   if (name === 'authApi.signOut') expect(second.status).toBe(401);
   else if (keepsAnswer(route)) expect(second).toEqual(first);

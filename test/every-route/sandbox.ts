@@ -10,6 +10,7 @@ import { issueCode } from '@/server/features/accounts/codes';
 import { signInOnDevice } from '@/server/features/accounts/devices';
 import { authenticate, startSession } from '@/server/features/accounts/sessions';
 import { findEmployee } from '@/server/features/employees/lookup';
+import { payMeasurer } from '@/server/features/payroll/measure';
 import { apiRouter } from '@/server/middleware/api-router';
 import { errorHandler, unknownRoute } from '@/server/middleware/error-handler';
 import { requestLog } from '@/server/middleware/request-log';
@@ -79,7 +80,12 @@ export async function openSandbox() {
   );
   const context = { ...server.context, db, clock: { now: () => world.now } };
   const listener = express()
-    .use(requestLog(context.log), apiRouter(context, handlers, authenticate), unknownRoute, errorHandler(context.log))
+    .use(
+      requestLog(context.log),
+      apiRouter(context, handlers, authenticate, payMeasurer),
+      unknownRoute,
+      errorHandler(context.log),
+    )
     .listen(0, '127.0.0.1');
   await once(listener, 'listening');
   await db.execute(sql`savepoint untouched`);
@@ -87,6 +93,7 @@ export async function openSandbox() {
 
   return {
     url,
+    server,
     world,
     table: { ...employeeRoutes(world), ...adminRoutes(world) },
     tokens,

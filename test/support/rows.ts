@@ -1,3 +1,5 @@
+import { hash } from 'node:crypto';
+import { serialize } from 'node:v8';
 import { sql } from 'drizzle-orm';
 
 /** Each table's rows, as MySQL holds them. */
@@ -5,4 +7,10 @@ export async function everyRow(db) {
   const [tables] = await db.execute(sql`show tables`);
   const read = async (name) => [name, (await db.execute(sql`select * from ${sql.identifier(name)}`))[0]];
   return Object.fromEntries(await Promise.all(tables.flatMap(Object.values).map(read)));
+}
+
+/** Without the rate limits, toward which every call counts. */
+export async function digestOfEachTable(db) {
+  const tables = Object.entries(await everyRow(db)).filter(([name]) => name !== 'rate_counts');
+  return Object.fromEntries(tables.map(([name, rows]) => [name, hash('sha1', serialize(rows))]));
 }

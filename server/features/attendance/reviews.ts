@@ -9,6 +9,7 @@ import { type AuditingContext, auditPeople } from '@/server/http/audit-people';
 import { handle } from '@/server/http/handler';
 import type { Context } from '@/server/services/context';
 import { markFactsChanged } from '@/server/services/fact-changes';
+import { meansToCut } from '@/server/services/trial';
 import { attendanceApi, type ReviewedDays } from '@/shared/api/attendance';
 import { EXCEPTIONS } from '@/shared/api/time-records';
 import { isReviewed } from '@/shared/attendance/reviews';
@@ -94,6 +95,7 @@ export const reviewHandlers = [
     const after = days.map((day) => ({ ...day, exception, decision, note }));
     await insertAll(db, dayReviews, after, { overwrite: [dayReviews.decision, dayReviews.note] });
     await recordChange(context, { days, exception }, before, after);
+    if (decision === 'docked') meansToCut(db);
     return { reviewed: days.length };
   }),
 

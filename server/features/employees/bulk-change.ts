@@ -1,68 +1,19 @@
 import { insertAll } from '@/server/db/bulk';
-import type { Db } from '@/server/db/connection';
 import { employeeRates, employeeSchedules } from '@/server/db/schema/employees';
 import { handle } from '@/server/http/handler';
 import { refuseMissingReferences } from '@/server/http/references';
-import { Exact } from '@/server/rules/exact';
 import { writeAuditEntries } from '@/server/services/audit';
 import { type Context, today } from '@/server/services/context';
-import { USUAL_REST_DAYS } from '@/shared/api/employees';
+import { askFirst, shareToTry } from '@/server/services/trial';
 import { DEFAULT_TERMS } from '@/shared/api/employments';
 import { type BulkChange, workforceApi } from '@/shared/api/workforce';
-import { addDays, type CalendarDate, inForceOn, laterOf } from '@/shared/calendar';
-import { idsOf } from '@/shared/collections';
 import { ApiError } from '@/shared/contract/api-error';
 import { countOf } from '@/shared/format';
-import { aboutAll, type ChosenPerson, lockChosenPeople } from './chosen-people';
+import { changesSchedule, type DatedChange, type Plan, planChange, questionsAbout } from './bulk-plan';
+import { aboutAll, listChosenIds, lockChosenPeople } from './chosen-people';
 import { reviseEmployees } from './revise';
 import { setOffices, startTerms } from './save-terms';
-import { loadTerms } from './terms';
 import { changedTerms, changeTerms, findOpenPayGroup } from './write-terms';
-
-type DatedChange = Omit<BulkChange, 'people'> & { effectiveFrom: CalendarDate };
-
-const changesSchedule = ({ shiftId, restDays }: DatedChange) => Boolean(shiftId || restDays.length);
-
-function newRate({ rate, rateKind, raisePercent }: DatedChange, old?: typeof employeeRates.$inferSelect) {
-  if (rate) return { kind: rateKind, amount: rate };
-  if (!raisePercent || !old) return undefined;
-  return { kind: old.kind, amount: old.amount + Exact.of(old.amount).percent(raisePercent).round() };
-}
-
-function newSchedule(change: DatedChange, old?: typeof employeeSchedules.$inferSelect) {
-  const shiftId = change.shiftId ?? old?.shiftId;
-  if (!changesSchedule(change) || !shiftId) return undefined;
-  return { shiftId, restDays: change.restDays.length ? change.restDays : (old?.restDays ?? USUAL_REST_DAYS) };
-}
-
-/** Each person's old and new terms. It leaves out whoever lacks a rate or shift that the change builds on. */
-async function planChange(db: Db, people: ChosenPerson[], change: DatedChange) {
-  const termsOf = await loadTerms(db, idsOf(people));
-  return people.flatMap((person) => {
-    const { rates, schedules, officeIds } = termsOf(person.id);
-    const from = laterOf(change.effectiveFrom, person.hiredOn);
-    const old = { rate: inForceOn(rates, addDays(change.effectiveFrom, -1)), schedule: inForceOn(schedules, from) };
-    const [rate, schedule] = [newRate(change, old.rate), newSchedule(change, old.schedule)];
-    const isPayable = (rate ?? old.rate) && (schedule ?? old.schedule);
-    const lacksTerms =
-      (change.raisePercent && !rate) || (changesSchedule(change) && !schedule) || (change.payGroupId && !isPayable);
-    const laterSchedules = schedules.filter((later) => later.from > from);
-    return lacksTerms ? [] : { person, old: { ...old, officeIds }, rate, schedule, laterSchedules };
-  });
-}
-type Plan = Awaited<ReturnType<typeof planChange>>[number];
-
-/** A back-dated shift or rest day goes on through the schedules since, except where one of those chose its own. */
-function carriedForward({ old: { schedule: old }, schedule, laterSchedules }: Plan, until: CalendarDate) {
-  if (!old || !schedule) return [];
-  return laterSchedules
-    .filter(({ from }) => from <= until)
-    .map((later) => ({
-      ...later,
-      shiftId: later.shiftId === old.shiftId ? schedule.shiftId : later.shiftId,
-      restDays: later.restDays.join() === old.restDays.join() ? schedule.restDays : later.restDays,
-    }));
-}
 
 async function saveChange(context: Context, plans: Plan[], change: Omit<BulkChange, 'people'>) {
   const { db } = context;
@@ -74,11 +25,17 @@ async function saveChange(context: Context, plans: Plan[], change: Omit<BulkChan
     terms ? { person, terms, isFirst: !old.schedule } : [],
   );
   await startTerms(db, employeeRates, effectiveFrom, rates);
+  await insertAll(
+    db,
+    employeeRates,
+    plans.flatMap(({ laterRates }) => laterRates),
+    { overwrite: [employeeRates.amount] },
+  );
   await startTerms(db, employeeSchedules, effectiveFrom, schedules);
   await insertAll(
     db,
     employeeSchedules,
-    plans.flatMap((plan) => carriedForward(plan, today(context))),
+    plans.flatMap(({ laterSchedules }) => laterSchedules),
     { overwrite: [employeeSchedules.shiftId, employeeSchedules.restDays] },
   );
   if (officeIds.length) await setOffices(db, ids, officeIds);
@@ -114,6 +71,13 @@ function describeForAudit(
   return { ...aboutAll([person]), before, after };
 }
 
+const describeLaterRates = ({ person, old, laterRates }: Plan) =>
+  laterRates.map(({ from, amount }) => ({
+    ...aboutAll([person]),
+    before: { rate: old.rates.find((rate) => rate.from === from)?.amount },
+    after: { rate: amount, effectiveFrom: from },
+  }));
+
 export const bulkChangeHandler = handle(workforceApi.change, async (context) => {
   const { db, actor, audit } = context;
   const { people, ...asked } = context.input;
@@ -124,15 +88,19 @@ export const bulkChangeHandler = handle(workforceApi.change, async (context) => 
   await refuseMissingReferences(db, employeeSchedules, { shiftId });
   if (payGroupId) await findOpenPayGroup(db, payGroupId);
 
-  const chosen = await lockChosenPeople(context, people);
-  const plans = await planChange(db, chosen, change);
+  const share = await shareToTry(db, change.effectiveFrom, () => listChosenIds(context, people));
+  const chosen = await lockChosenPeople(context, share ? { ...people, only: share, count: share.length } : people);
+  const plans = await planChange(db, chosen, change, today(context));
+  for (const plan of plans) askFirst(db, ...questionsAbout(plan, change));
   await saveChange(context, plans, asked);
 
   // Each person's own history shows what they had before.
   const action = 'Change employee in bulk';
   await writeAuditEntries(
     context,
-    plans.map((plan) => ({ ...describeForAudit(plan, change), action, actorId: actor.employeeId })),
+    plans
+      .flatMap((plan) => [...describeLaterRates(plan), describeForAudit(plan, change)])
+      .map((entry) => ({ ...entry, action, actorId: actor.employeeId })),
   );
   audit({ subject: countOf(plans.length, 'employee'), after: { ...change, rateKind: rate && rateKind } });
   return { done: plans.length, leftOut: chosen.length - plans.length };

@@ -9,19 +9,32 @@ import { countOf } from '@/shared/format';
 import { employeesMatching } from './filters';
 import { loadEmployments } from './history';
 
+const isChosen = (chosen: ChosenPeople, context: Context) =>
+  and(eq(employees.archived, false), ...employeesMatching(chosen, context));
+
+function refuseIfListChanged({ count }: ChosenPeople, people: unknown[]) {
+  if (people.length !== count)
+    throw conflict(
+      'list_changed',
+      `You chose ${countOf(count, 'person', 'people')}, but the list now has ${people.length}. Reload it and choose again.`,
+    );
+}
+
+export async function listChosenIds(context: Context, chosen: ChosenPeople) {
+  const people = await context.db.select({ id: employees.id }).from(employees).where(isChosen(chosen, context));
+  refuseIfListChanged(chosen, people);
+  return idsOf(people);
+}
+
 export async function lockChosenPeople(context: Context, chosen: ChosenPeople) {
   const { id, firstName, email, payGroupId } = employees;
   const people = await context.db
     .select({ id, name: employeeName, firstName, email, payGroupId })
     .from(employees)
-    .where(and(eq(employees.archived, false), ...employeesMatching(chosen, context)))
+    .where(isChosen(chosen, context))
     .orderBy(id)
     .for('update');
-  if (people.length !== chosen.count)
-    throw conflict(
-      'list_changed',
-      `You chose ${countOf(chosen.count, 'person', 'people')}, but the list now has ${people.length}. Reload it and choose again.`,
-    );
+  refuseIfListChanged(chosen, people);
   const employed = await loadEmployments(context.db, idsOf(people));
   return people.map((person) => {
     const { employerId, hiredOn, separatedOn } = employmentOn(employed.get(person.id)!, today(context));

@@ -3,12 +3,15 @@ import { insertAll } from '@/server/db/bulk';
 import { employeeRates, employeeSchedules } from '@/server/db/schema/employees';
 import { handle, type RequestContext } from '@/server/http/handler';
 import { refuseMissingReferences } from '@/server/http/references';
+import { questionsAboutRate } from '@/server/rules/rate-questions';
 import { markFactsChanged } from '@/server/services/fact-changes';
+import { askFirst, meansToCut } from '@/server/services/trial';
 import { rateApi, scheduleApi } from '@/shared/api/employees';
 import { type CalendarDate, earlierOf, inForceOn } from '@/shared/calendar';
-import { conflict, invalid, notFound } from '@/shared/contract/api-error';
+import { conflict, invalid, noEffect, notFound } from '@/shared/contract/api-error';
+import { formatDate } from '@/shared/format';
 import { loadEmployments } from './history';
-import { about, findEmployee } from './lookup';
+import { about, findEmployee, nameOf } from './lookup';
 import { reviseEmployees } from './revise';
 import type { DatedTable } from './save-terms';
 import { loadRates, loadSchedules } from './terms';
@@ -28,6 +31,10 @@ async function editHistory(
   if (removedOn && !entryOn(removedOn)) throw notFound(noun);
   if (removedOn && added && added.from !== removedOn && entryOn(added.from))
     throw invalid({ from: `Another ${noun} starts on this date.` });
+  const employments = (await loadEmployments(db, [id])).get(id)!;
+  const { separatedOn } = employments.at(-1)!;
+  if (added && entries.length && separatedOn && added.from > separatedOn)
+    throw noEffect('from', `This is after their last day, ${formatDate(separatedOn)}, so it would never apply.`);
   if (!added && entries.length === 1 && employee.payGroupId)
     throw conflict('in_use', `Someone in a pay group needs a ${noun}. Correct this one instead.`);
 
@@ -40,7 +47,7 @@ async function editHistory(
   const earliest = dates.reduce(earlierOf);
   // The first entry also covers the days before it.
   const touchesFirst = entries.every(({ from }) => earliest <= from);
-  const { hiredOn } = (await loadEmployments(db, [id])).get(id)![0]!;
+  const { hiredOn } = employments[0]!;
   await markFactsChanged(db, [id], touchesFirst ? earlierOf(earliest, hiredOn) : earliest);
   await reviseEmployees(db, [id]);
   audit({ ...about(employee), before: inForceOn(entries, removedOn ?? earliest), after: added });
@@ -48,9 +55,13 @@ async function editHistory(
 
 export const datedTermHandlers = [
   handle(rateApi.list, async ({ db, input }) => (await loadRates(db, [input.id])).get(input.id) ?? []),
-  handle(rateApi.set, ({ input: { id, corrects, ...rate }, ...context }) =>
-    editHistory(context, employeeRates, id, corrects, { ...rate, employeeId: id }),
-  ),
+  handle(rateApi.set, async ({ input: { id, corrects, ...rate }, ...context }) => {
+    const { db } = context;
+    await editHistory(context, employeeRates, id, corrects, { ...rate, employeeId: id });
+    const others = (await loadRates(db, [id])).get(id)!.filter(({ from }) => from !== rate.from);
+    askFirst(db, ...questionsAboutRate(nameOf(await findEmployee(db, id)), others, rate));
+    meansToCut(db);
+  }),
   handle(rateApi.remove, ({ input, ...context }) => editHistory(context, employeeRates, input.id, input.from)),
 
   handle(scheduleApi.list, async ({ db, input }) => (await loadSchedules(db, [input.id])).get(input.id) ?? []),

@@ -10,6 +10,7 @@ import { employeeApi } from '@/shared/api/employees';
 import { followEmployeeChange } from './consequences';
 import { employeesMatching } from './filters';
 import { nameOf } from './lookup';
+import { checkOddDetails } from './odd-details';
 import { saveForm } from './save-form';
 import { withTermsOn } from './terms';
 
@@ -43,7 +44,10 @@ export const employeeHandlers = recordHandlers(employeeApi, {
     [approvalChains.tier2ApproverId, 'chain as Tier 2', 'chains as Tier 2'],
     [auditEntries.actorId, 'change in the audit log', 'changes in the audit log'],
   ],
-  saveRelated: saveForm,
+  saveRelated(context, person, fields, before) {
+    checkOddDetails(context, fields, before);
+    return saveForm(context, person, fields, before);
+  },
   present: (context, people) => withTermsOn(context.db, people, today(context)),
   onChange: followEmployeeChange,
 });

@@ -4,15 +4,19 @@ import type { Db } from '@/server/db/connection';
 import { employeeOffices, employeeRates, employeeSchedules } from '@/server/db/schema/employees';
 import { refuseUnknownOffices } from '@/server/features/offices/lookup';
 import { refuseMissingReferences } from '@/server/http/references';
+import type { Rate } from '@/server/rules/pay/types';
+import { questionsAboutRate } from '@/server/rules/rate-questions';
 import { type Context, today } from '@/server/services/context';
 import { markFactsChanged } from '@/server/services/fact-changes';
+import { askFirst, meansToCut } from '@/server/services/trial';
 import { type EmployeeFields, whyRateIsUnpaid } from '@/shared/api/employees';
 import { type Term, TERMS } from '@/shared/api/employments';
 import { type CalendarDate, earlierOf, laterOf } from '@/shared/calendar';
 import { groupBy } from '@/shared/collections';
 import { invalid } from '@/shared/contract/api-error';
 import { formatDate } from '@/shared/format';
-import type { EmployeeWithTerms, InForceSince } from './terms';
+import { nameOf } from './lookup';
+import { type EmployeeWithTerms, type InForceSince, loadRates } from './terms';
 import { changedTerms, changeTerms, type TermFields } from './write-terms';
 
 export type DatedTable = typeof employeeRates | typeof employeeSchedules;
@@ -76,6 +80,13 @@ export async function setOffices(db: Db, ids: string[], chosen: string[]) {
 export type WantedTerms = TermFields &
   Pick<EmployeeFields, 'payGroupId' | 'rate' | 'rateKind' | 'shiftId' | 'restDays' | 'officeIds'>;
 
+async function askAboutRate(db: Db, shown: EmployeeWithTerms, given: Rate) {
+  const rates = (await loadRates(db, [shown.id])).get(shown.id) ?? [];
+  const others = rates.filter(({ from }) => from !== given.from);
+  askFirst(db, ...questionsAboutRate(nameOf(shown), others, given));
+  if (shown.rate && given.amount < shown.rate) meansToCut(db);
+}
+
 /** Starts whatever differs from the terms that HR was shown. */
 export async function saveChangedTerms(
   context: Context,
@@ -98,6 +109,7 @@ export async function saveChangedTerms(
   if (officeIds.join() !== shown.officeIds.join()) await setOffices(db, [person.id], officeIds);
   if (rate && (rate !== shown.rate || rateKind !== shown.rateKind)) {
     refuseIfTooEarly('rate');
+    await askAboutRate(db, shown, { kind: rateKind, amount: rate, from: laterOf(date, person.hiredOn) });
     await startTerms(db, employeeRates, date, [
       { person, isFirst: !shown.rate, terms: { kind: rateKind, amount: rate } },
     ]);

@@ -8,6 +8,7 @@ import { entriesOf, entryOn, type TermEntry, termOn } from '@/server/rules/emplo
 import { employmentOn } from '@/server/rules/employment';
 import { type Context, today } from '@/server/services/context';
 import { markFactsChanged } from '@/server/services/fact-changes';
+import { askFirst } from '@/server/services/trial';
 import type { EmployeeFields } from '@/shared/api/employees';
 import { type Term, TERMS, type Terms } from '@/shared/api/employments';
 import { type CalendarDate, earlierOf, inForceOn, laterOf } from '@/shared/calendar';
@@ -15,6 +16,7 @@ import { codesOf, groupBy, idsOf } from '@/shared/collections';
 import { invalid } from '@/shared/contract/api-error';
 import { followHistory } from './follow-history';
 import { firstUnpaidDayOf, type History, loadHistories, shownDayOf } from './history';
+import { withEmployeeNames } from './lookup';
 import { loadRates } from './terms';
 
 export type TermFields = Partial<
@@ -74,6 +76,17 @@ function startOfChange(term: Term, history: History, effectiveFrom: CalendarDate
   return laterOf(from, entryOn(history.terms, term, shownDayOf(history, date))?.from ?? from);
 }
 
+/** A form shows a person's present terms, and not a later change that would end this one. */
+async function askIfEndedLater(db: Db, entries: NewEntry[], historyOf: (id: string) => History) {
+  const endings = entries.flatMap(({ employeeId, term, from, value }) => {
+    const later = entriesOf(historyOf(employeeId).terms, term).find((each) => each.from > from && each.value !== value);
+    return later ? { employeeId, term, from: later.from } : [];
+  });
+  if (!endings.length) return;
+  for (const { employeeName, term, from } of await withEmployeeNames(db, endings))
+    askFirst(db, ['change_ends', employeeName, term, from]);
+}
+
 /**
  * Changes people's present terms from a date, or else from each one's first unpaid day. A first pay group or home office
  * starts on the hire date of someone who is not yet paid.
@@ -101,6 +114,7 @@ export async function changeTerms(
       return [{ ...change, employeeId: id, from: laterOf(from, ratedFrom) }];
     }),
   );
+  await askIfEndedLater(context.db, entries, historyOf);
   await writeTerms(context, entries);
   // The others' changes were planned already, and a form or an import has just written them into the copies.
   const written = new Set(entries.map(({ employeeId }) => employeeId));

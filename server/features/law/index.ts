@@ -1,16 +1,18 @@
-import { eq } from 'drizzle-orm';
+import { eq, min } from 'drizzle-orm';
 import { newId } from '@/server/db/columns';
 import type { Db } from '@/server/db/connection';
 import { lawTables } from '@/server/db/schema/law';
 import { payGroups } from '@/server/db/schema/pay-groups';
+import { markGroupChanged } from '@/server/features/pay-groups/members';
 import { findPayGroup } from '@/server/features/pay-groups/periods';
 import { type Feature, handle } from '@/server/http/handler';
 import { ratesBelowTheLaw } from '@/server/rules/statutory/premium-minimums';
-import { markFactsChanged } from '@/server/services/fact-changes';
+import { markFactsChanged, markPayChanged } from '@/server/services/fact-changes';
 import { addLawTableApi, LAW_KINDS, lawApi, type LawKind, type SentPremiums } from '@/shared/api/law';
-import { inForceOn } from '@/shared/calendar';
+import { type CalendarDate, inForceOn } from '@/shared/calendar';
 import { codesOf } from '@/shared/collections';
-import { conflict, notFound } from '@/shared/contract/api-error';
+import { conflict, noEffect, notFound } from '@/shared/contract/api-error';
+import { formatDate } from '@/shared/format';
 import { loadLaw } from './tables';
 
 async function checkedPremiums(db: Db, sent: SentPremiums) {
@@ -25,12 +27,26 @@ async function checkedPremiums(db: Db, sent: SentPremiums) {
   return table;
 }
 
+/** Only premium rates reach back into posted periods. */
+const markTableChanged = (db: Db, kind: LawKind, from: CalendarDate) =>
+  (kind === 'premiums' ? markFactsChanged : markPayChanged)(db, 'everyone', from);
+
+/** Premium rates also judge days that no payroll pays, and a wage order replaces only its own region's. */
+async function refuseIfNeverInForce(db: Db, kind: LawKind, from: CalendarDate) {
+  if (kind === 'premiums' || kind === 'minimumWages') return;
+  const [first] = await db.select({ start: min(payGroups.firstPeriodStart) }).from(payGroups);
+  const next = (await loadLaw(db))[kind].find((table) => table.from > from);
+  if (next && first?.start && next.from <= first.start)
+    throw noEffect('from', `The table from ${formatDate(next.from)} would replace this before your first pay period.`);
+}
+
 const addTable = (kind: LawKind) =>
   handle(addLawTableApi[kind], async ({ db, input, audit }) => {
     const figures = 'belowLawConfirmed' in input ? await checkedPremiums(db, input) : input;
+    await refuseIfNeverInForce(db, kind, input.from);
     const id = newId();
     await db.insert(lawTables).values({ id, kind, figures });
-    if (kind === 'premiums') await markFactsChanged(db, 'everyone', input.from);
+    await markTableChanged(db, kind, input.from);
     audit({ subject: input.source, after: figures });
     return { id };
   });
@@ -44,7 +60,7 @@ export const law: Feature = {
       const [table] = await db.select().from(lawTables).where(eq(lawTables.id, input.id));
       if (!table) throw notFound('table');
       await db.delete(lawTables).where(eq(lawTables.id, table.id));
-      if (table.kind === 'premiums') await markFactsChanged(db, 'everyone', table.figures.from);
+      await markTableChanged(db, table.kind, table.figures.from);
       audit({ subject: table.figures.source, before: table.figures, after: undefined });
     }),
 
@@ -55,6 +71,7 @@ export const law: Feature = {
     handle(lawApi.setContributionCutoff, async ({ db, input: { id, contributionsOn }, audit }) => {
       const group = await findPayGroup(db, id);
       await db.update(payGroups).set({ contributionsOn }).where(eq(payGroups.id, id));
+      await markGroupChanged(db, group);
       audit({ subject: group.name, before: { contributionsOn: group.contributionsOn }, after: { contributionsOn } });
     }),
   ],

@@ -11,9 +11,15 @@ import type { Feature } from '@/server/http/handler';
 import { recordHandlers } from '@/server/http/record-handlers';
 import { refuseIfInUse } from '@/server/http/references';
 import { type Context, today } from '@/server/services/context';
+import { markPayChanged } from '@/server/services/fact-changes';
+import { askFirst } from '@/server/services/trial';
 import { officeApi } from '@/shared/api/offices';
 import { conflict } from '@/shared/contract/api-error';
 import { countOf } from '@/shared/format';
+import type { Place } from '@/shared/geofence';
+
+/** The bounds run from Tawi-Tawi to Batanes, and from Kalayaan to Davao Oriental. */
+const isAbroad = ({ lat, lng }: Place) => lat < 4.3 || lat > 21.2 || lng < 114 || lng > 126.7;
 
 /** Nobody can clock in at an archived office. */
 async function refuseStrandingPeople(context: Context, { id, name }: { id: string; name: string }) {
@@ -81,6 +87,10 @@ export const officesFeature: Feature = {
     },
     async onChange(context, { before, after }) {
       if (after?.archived && !before?.archived) await refuseStrandingPeople(context, after);
+      if (after && isAbroad(after) && (after.lat !== before?.lat || after.lng !== before.lng))
+        askFirst(context.db, ['office_abroad', after.name]);
+      // Its minimum wage decides who pays no tax.
+      if (before && after && before.wageRegion !== after.wageRegion) await markPayChanged(context.db, 'everyone');
     },
   }),
 };

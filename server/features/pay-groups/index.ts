@@ -1,19 +1,20 @@
-import { and, eq, gte, isNull, ne, or } from 'drizzle-orm';
+import { and, eq, ne } from 'drizzle-orm';
 import type { Db } from '@/server/db/connection';
 import { matching } from '@/server/db/paging';
 import { employees } from '@/server/db/schema/employees';
-import { employeeTerms, employments, inPayGroupDuring } from '@/server/db/schema/employments';
+import { employeeTerms } from '@/server/db/schema/employments';
 import { isRegularPeriod, type PayGroup, payGroups, payPeriods } from '@/server/db/schema/pay-groups';
 import { loadEmployerNames } from '@/server/features/company/employers';
 import type { Feature } from '@/server/http/handler';
 import { recordHandlers } from '@/server/http/record-handlers';
 import { refuseIfInUse } from '@/server/http/references';
 import { payGroupApi } from '@/shared/api/pay-groups';
-import { addDays, ALL_TIME } from '@/shared/calendar';
+import { addDays } from '@/shared/calendar';
 import { conflict, invalid } from '@/shared/contract/api-error';
 import { countOf } from '@/shared/format';
 import { periodHolding } from '@/shared/pay-calendar';
 import { employerOfGroup, refuseArchivedEmployer } from './employer';
+import { markGroupChanged, unpaidMembersOf } from './members';
 import { breaksPaydayOrder, paydayHandler } from './payday';
 import { countPostedPeriods, postedThroughOf } from './periods';
 
@@ -24,12 +25,7 @@ const cutoffsOf = ({ frequency, firstPeriodStart, cutoffRules: rules }: Calendar
 
 /** An archived group opens no more periods. */
 async function refuseWhileItPays(db: Db, group: PayGroup) {
-  const open = { start: addDays(await postedThroughOf(db, group), 1), end: ALL_TIME.end };
-  const { separatedOn } = employments;
-  const unpaid = await db.$count(
-    employments,
-    and(inPayGroupDuring(group.id, open), or(isNull(separatedOn), gte(separatedOn, open.start))),
-  );
+  const unpaid = (await unpaidMembersOf(db, group)).length;
   if (unpaid)
     throw conflict(
       'in_use',
@@ -73,6 +69,7 @@ const payGroupHandlers = recordHandlers(payGroupApi, {
     if (after.archived && !before.archived) await refuseWhileItPays(db, after);
     if (cutoffsOf(before) === cutoffsOf(after) && before.cutoffRules.payLagDays === after.cutoffRules.payLagDays)
       return;
+    await markGroupChanged(db, after);
     const next = periodHolding(after, addDays(await postedThroughOf(db, after), 1));
     // They open again with their new dates when they are next listed.
     await db

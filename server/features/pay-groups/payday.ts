@@ -6,6 +6,7 @@ import { LONGEST_PAY_LAG_DAYS, paydayApi } from '@/shared/api/pay-groups';
 import { addDays, isWithin } from '@/shared/calendar';
 import { conflict, invalid } from '@/shared/contract/api-error';
 import { formatRange } from '@/shared/format';
+import { markGroupChanged } from './members';
 import { findPeriod } from './periods';
 
 /** A year's tax is added up period by period, so paydays must stay in the periods' order. */
@@ -29,6 +30,8 @@ export const paydayHandler = handle(paydayApi.move, async ({ db, input: { id, pa
   if (await breaksPaydayOrder(db, { ...period, payDate }))
     throw invalid({ payDate: 'Choose a day between the paydays before and after this one.' });
   await db.update(payPeriods).set({ payDate }).where(eq(payPeriods.id, id));
+  // Tax follows the payday.
+  await markGroupChanged(db, period.group, period.start);
   audit({
     subject: `${period.group.name}, ${formatRange(period)}`,
     before: { payDate: period.payDate },

@@ -3,6 +3,7 @@ import { insertAll } from '@/server/db/bulk';
 import type { Db } from '@/server/db/connection';
 import { punches, type StoredPunch } from '@/server/db/schema/punches';
 import { markFactsChanged } from '@/server/services/fact-changes';
+import { meansToCut } from '@/server/services/trial';
 import type { ReviewMark } from '@/shared/api/punch-review';
 import { groupBy } from '@/shared/collections';
 import { dateAt } from '@/shared/company-time';
@@ -48,6 +49,7 @@ export async function changePunch(
   const counted = punch.status === 'accepted';
   const counts = (changes.status ?? punch.status) === 'accepted';
   if (counts !== counted) await markFactsChanged(db, [punch.employeeId], punch.at);
+  if (counted && !counts) meansToCut(db);
 }
 
 /** A marked punch goes to HR if it counts. A rejected one goes only when the employee sends it. */

@@ -6,6 +6,7 @@ import { type Decider, mayRead, movedOn, outcomeOf, refusalOf, waitingTiers } fr
 import { atomically, type Context } from '@/server/services/context';
 import { markFactsChanged } from '@/server/services/fact-changes';
 import { markDealtWith } from '@/server/services/messages';
+import { meansToCut } from '@/server/services/trial';
 import type { Decisions } from '@/shared/api/approvals';
 import type { Decision } from '@/shared/api/requests';
 import { ApiError, invalid } from '@/shared/contract/api-error';
@@ -57,6 +58,7 @@ export const decideRequest = (outer: Context, decider: Decider, { id, version, a
     await recordEvent(context, decided, { kind: EVENT_OF[action], tier, actorId: decider.employeeId, remark });
     if ([request.status, decided.status].includes('approved'))
       await markFactsChanged(context.db, [employee.id], request.dateFrom);
+    if (request.status === 'approved') meansToCut(context.db);
     return { employee, before: request, after: decided, remark };
   });
 

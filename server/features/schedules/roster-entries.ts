@@ -4,13 +4,15 @@ import type { Db } from '@/server/db/connection';
 import { offices } from '@/server/db/schema/offices';
 import { rosterEntries } from '@/server/db/schema/roster';
 import { shifts } from '@/server/db/schema/shifts';
+import { loadEmployments } from '@/server/features/employees/history';
 import { namesById } from '@/server/features/employees/lookup';
 import { byEmployee, loadSchedules } from '@/server/features/employees/terms';
 import { NO_LONGER_EXISTS } from '@/server/http/references';
+import { isEmployedIn } from '@/server/rules/employment';
 import { markFactsChanged } from '@/server/services/fact-changes';
 import type { RosterEntry } from '@/shared/api/roster';
 import { groupBy } from '@/shared/collections';
-import { invalid } from '@/shared/contract/api-error';
+import { invalid, noEffect } from '@/shared/contract/api-error';
 
 const ASSIGNED = ['shiftId', 'restDay', 'officeId'] as const;
 
@@ -22,7 +24,7 @@ const peopleByDate = (entries: RosterEntry[]) =>
     ids: ofDate.map(({ employeeId }) => employeeId),
   }));
 
-/** A roster varies a usual schedule, so it would do nothing for someone who has none. */
+/** A roster varies a usual schedule, so it would do nothing for someone who has none, or who is not employed then. */
 export async function refuseUnrosterable(
   db: Db,
   entries: RosterEntry[],
@@ -34,12 +36,20 @@ export async function refuseUnrosterable(
   const officeIds = [...new Set(entries.flatMap(({ officeId }) => officeId ?? []))];
   if ((await db.$count(offices, and(inArray(offices.id, officeIds), eq(offices.archived, false)))) < officeIds.length)
     throw invalid({ [fields.offices]: 'A chosen office is archived or no longer exists. Choose another.' });
-  const ids = [...byEmployee(entries).keys()];
-  const schedules = await loadSchedules(db, ids);
+  const people = byEmployee(entries);
+  const ids = [...people.keys()];
+  const [schedules, employments] = await Promise.all([loadSchedules(db, ids), loadEmployments(db, ids)]);
+  const nameOf = async (id: string) => (await namesById(db, [id])).get(id);
   const unscheduled = ids.find((id) => !schedules.has(id));
-  if (!unscheduled) return;
-  const name = (await namesById(db, [unscheduled])).get(unscheduled);
-  throw invalid({ [fields.people]: name ? `Give ${name} a usual shift first.` : NO_LONGER_EXISTS });
+  if (unscheduled) {
+    const name = await nameOf(unscheduled);
+    throw invalid({ [fields.people]: name ? `Give ${name} a usual shift first.` : NO_LONGER_EXISTS });
+  }
+  const counts = (entry: RosterEntry) =>
+    isUsual(entry) ||
+    employments.get(entry.employeeId)!.some((each) => isEmployedIn({ start: entry.date, end: entry.date }, each));
+  const away = ids.find((id) => !people.get(id)!.some(counts));
+  if (away) throw noEffect(fields.people, `${await nameOf(away)} is not employed on any of these days.`);
 }
 
 /** The entries that differ from what is stored, each with what it replaces. Of two for one person and date, the later holds. */

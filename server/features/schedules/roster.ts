@@ -9,6 +9,7 @@ import { planDays } from '@/server/rules/attendance/plan';
 import { rotationEntries } from '@/server/rules/attendance/rotation';
 import { suspendedHoursOf } from '@/server/rules/attendance/suspended-shifts';
 import { today } from '@/server/services/context';
+import { shareToTry } from '@/server/services/trial';
 import { type PeopleFilter, rosterApi } from '@/shared/api/roster';
 import { addDays, type DateRange, weekHolding } from '@/shared/calendar';
 import { idsOf } from '@/shared/collections';
@@ -30,10 +31,11 @@ function listedIn(db: Db, week: DateRange, { officeId, ...filter }: PeopleFilter
 
 /** Entries that clear a week, followed by those that make it the same as the one before. */
 async function lastWeekAgain(db: Db, week: DateRange, filter: PeopleFilter) {
-  const people = db
+  const listed = db
     .select({ id: employees.id })
     .from(employees)
     .where(listedIn(db, week, filter));
+  const people = (await shareToTry(db, week.start, () => listed.then(idsOf))) ?? listed;
   const entries = await db
     .select()
     .from(rosterEntries)
@@ -95,7 +97,8 @@ export const rosterHandlers = [
 
   handle(rosterApi.rotate, async (context) => {
     const { db, input } = context;
-    const entries = rotationEntries(input);
+    const share = await shareToTry(db, input.from, () => input.employeeIds);
+    const entries = rotationEntries({ ...input, employeeIds: share ?? input.employeeIds });
     await refuseUnrosterable(db, entries, {
       people: 'employeeIds',
       shifts: 'steps.0.shiftId',

@@ -12,7 +12,7 @@ import type { TimePayFacts, TimeSpan } from './types';
 type TimeOf = (span: TimeSpan, approved?: FiledRequest[]) => TimePayFacts;
 
 /** How much an approval would change a span's pay for time. */
-export const payAddedBy = (request: FiledRequest, span: TimeSpan, timeOf: TimeOf, law: Law) =>
+const payAddedBy = (request: FiledRequest, span: TimeSpan, timeOf: TimeOf, law: Law) =>
   amountOf(timePay(timeOf(span, [request]), law)) - amountOf(timePay(timeOf(span), law));
 
 function asRequest(date: CalendarDate, remedy: Remedy): FiledRequest {

@@ -1,0 +1,24 @@
+import type { Employee } from '@/server/db/schema/employees';
+import { type Context, today } from '@/server/services/context';
+import { askFirst } from '@/server/services/trial';
+import type { EmployeeFields } from '@/shared/api/employees';
+import { addMonths } from '@/shared/calendar';
+import { invalid } from '@/shared/contract/api-error';
+import { nameOf } from './lookup';
+
+const YOUNGEST_AT_HIRE = 15;
+const OLDEST_USUAL = 90;
+
+/** Refuses what can't be meant on the employee form, and asks about what hardly can. What was already stored passes. */
+export function checkOddDetails(context: Context, fields: EmployeeFields, before?: Employee) {
+  const { role, email, birthDate, hiredOn } = fields;
+  if (role === 'admin' && !email && (role !== before?.role || before.email))
+    throw invalid({ email: 'An administrator needs an e-mail address, because their sign-in code goes only there.' });
+  if (!birthDate || birthDate === before?.birthDate) return;
+  if (birthDate >= today(context)) throw invalid({ birthDate: 'Choose a date in the past.' });
+  if (birthDate >= hiredOn) throw invalid({ birthDate: 'This is not before their hire date. Check both.' });
+  const turns = (age: number) => addMonths(birthDate, age * 12);
+  if (turns(YOUNGEST_AT_HIRE) > hiredOn)
+    askFirst(context.db, ['hired_too_young', nameOf(fields), birthDate, YOUNGEST_AT_HIRE]);
+  if (turns(OLDEST_USUAL) < today(context)) askFirst(context.db, ['very_old', nameOf(fields), birthDate, OLDEST_USUAL]);
+}
