@@ -13,7 +13,7 @@ import { importFiles } from '@/server/db/schema/imports';
 import { lawTables } from '@/server/db/schema/law';
 import { leaveTypes } from '@/server/db/schema/leave';
 import { messages } from '@/server/db/schema/messages';
-import { payGroups, payPeriods } from '@/server/db/schema/pay-groups';
+import { payGroups, payPeriods, replacedDrafts } from '@/server/db/schema/pay-groups';
 import { openingBalances } from '@/server/db/schema/pay-items';
 import { paidSpans, payPositions } from '@/server/db/schema/pay-positions';
 import { payslipDetails } from '@/server/db/schema/payslips';
@@ -33,7 +33,13 @@ import { storedLeaveTerms } from '@/server/db/stored/leave';
 import { storedMessage } from '@/server/db/stored/messages';
 import { storedOpeningBalance } from '@/server/db/stored/opening-balances';
 import { storedDateRanges, storedPaidSpan } from '@/server/db/stored/paid-spans';
-import { storedCitations, storedCutoffRules, storedRunCosts, storedRunFailures } from '@/server/db/stored/pay-groups';
+import {
+  storedCitations,
+  storedCutoffRules,
+  storedReplacedPayslips,
+  storedRunCosts,
+  storedRunFailures,
+} from '@/server/db/stored/pay-groups';
 import { storedLines } from '@/server/db/stored/payslip-lines';
 import {
   storedApprovals,
@@ -83,6 +89,7 @@ export const JSON_COLUMNS: [MySqlColumn, Format][] = [
   [payslipDetails.terms, storedPayslipTerms],
   [payslipDetails.yearToDate, storedYearToDate],
   [punches.marks, storedReviewMarks],
+  [replacedDrafts.payslips, storedReplacedPayslips],
   [requests.days, storedRequestDays],
   [shifts.terms, storedShiftTerms],
   [suspensions.officeIds, storedIds],

@@ -1,8 +1,14 @@
 import { eq } from 'drizzle-orm';
-import { int, mysqlTable, unique } from 'drizzle-orm/mysql-core';
-import { calendarDate, code, instant, json, primaryId, recordColumns, uuid, words } from '@/server/db/columns';
+import { int, mysqlTable, primaryKey, unique } from 'drizzle-orm/mysql-core';
+import { calendarDate, code, flag, instant, json, primaryId, recordColumns, uuid, words } from '@/server/db/columns';
 import { storedIds } from '@/server/db/stored/fields';
-import { storedCitations, storedCutoffRules, storedRunCosts, storedRunFailures } from '@/server/db/stored/pay-groups';
+import {
+  storedCitations,
+  storedCutoffRules,
+  storedReplacedPayslips,
+  storedRunCosts,
+  storedRunFailures,
+} from '@/server/db/stored/pay-groups';
 import type { PERIOD_STATUSES } from '@/shared/api/pay-groups';
 import type { RunKind } from '@/shared/api/payslips';
 import type { CutoffChoice, Frequency } from '@/shared/pay-calendar';
@@ -39,7 +45,13 @@ export const payPeriods = mysqlTable(
     payDate: calendarDate().notNull(),
     status: code<keyof typeof PERIOD_STATUSES>().notNull().default('open'),
     computedAt: instant(),
+    /** Rises whenever the draft's amounts or payday change. */
+    draftVersion: int().notNull().default(1),
+    /** Where HR pays ahead, the day on which the pay was worked out. Shifts that had not ended count as scheduled. */
+    aheadFrom: calendarDate(),
     postedAt: instant(),
+    /** None of its pay waits for a file, so Admin Home need not read its payslips. */
+    paidOut: flag(),
     failures: json(storedRunFailures),
     citations: json(storedCitations),
     /** Summed at posting, for the chart across periods. */
@@ -49,5 +61,20 @@ export const payPeriods = mysqlTable(
 );
 export type PayPeriod = typeof payPeriods.$inferSelect;
 export type RunFailure = NonNullable<PayPeriod['failures']>[number];
+
+/** How each earlier version of a draft differed from the next. They are kept until the run is posted. */
+export const replacedDrafts = mysqlTable(
+  'replaced_drafts',
+  {
+    payPeriodId: uuid()
+      .notNull()
+      .references(() => payPeriods.id, { onDelete: 'cascade' }),
+    version: int().notNull(),
+    payDate: calendarDate().notNull(),
+    paysAhead: flag(),
+    payslips: json(storedReplacedPayslips).notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.payPeriodId, table.version] })],
+);
 
 export const isRegularPeriod = eq(payPeriods.kind, 'regular');

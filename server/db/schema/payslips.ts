@@ -63,6 +63,8 @@ export const payslips = mysqlTable(
     /** A held payslip stays out of bank files. */
     held: flag(),
     releasedAt: instant(),
+    /** HR has said so, and it goes in no bank file or cash sheet. */
+    paidOutside: flag(),
     /** A net pay below zero is set off against held pay: negative on the first, and positive on the second. */
     setOff: centavos().notNull().default(0),
     /** What the review found. */

@@ -1,5 +1,5 @@
 import { index, int, mysqlTable, primaryKey } from 'drizzle-orm/mysql-core';
-import { code, instant, sealedJson, uuid } from '@/server/db/columns';
+import { centavos, code, instant, sealedJson, uuid } from '@/server/db/columns';
 import { storedFileSettings } from '@/server/db/stored/settings';
 import type { PayMethod } from '@/shared/api/file-settings';
 import { ownedByEmployer } from './company';
@@ -17,19 +17,29 @@ export const fileSettings = mysqlTable(
   (table) => [primaryKey({ columns: [table.employerId, table.version] })],
 );
 
-/** The one bank or cash file that a payslip is in. */
+/** A payslip's place in a bank or cash batch. No row is ever deleted, so a batch keeps its number and its history. */
 export const payouts = mysqlTable(
   'payouts',
   {
     payslipId: uuid()
-      .primaryKey()
+      .notNull()
       .references(() => payslips.id),
+    /** One more than the batches that it was taken out of. Two batches that take it at once collide on this. */
+    attempt: int().notNull().default(1),
     payPeriodId: uuid().notNull(),
     payMethod: code<PayMethod>().notNull(),
     batch: int().notNull(),
+    amount: centavos()
+      .notNull()
+      .$defaultFn(() => 0),
     madeAt: instant().notNull(),
+    /** When HR said that this batch did not pay it. */
+    takenOutAt: instant(),
   },
-  (table) => [index('payouts_by_run').on(table.payPeriodId, table.payMethod, table.batch)],
+  (table) => [
+    primaryKey({ columns: [table.payslipId, table.attempt] }),
+    index('payouts_by_run').on(table.payPeriodId, table.payMethod, table.batch),
+  ],
 );
 
 export const taxFormReleases = mysqlTable(

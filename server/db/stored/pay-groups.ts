@@ -13,6 +13,18 @@ export const storedRunFailures = storedFormat(
   z.array(z.strictObject({ employeeId: id, message: z.string() })),
 );
 
+/** `before` is null for someone who had no payslip. */
+export const storedReplacedPayslips = storedFormat(
+  'a replaced draft’s payslips',
+  z.array(
+    z.strictObject({
+      employeeId: id,
+      employmentId: id,
+      before: z.strictObject({ net: centavos, amountsDigest: z.string() }).nullable(),
+    }),
+  ),
+);
+
 export const storedCitations = storedFormat('a run’s citations', z.partialRecord(lineCode, z.string()));
 
 export const storedRunCosts = storedFormat(
