@@ -1,4 +1,5 @@
 import { type ReactNode, useState } from 'react';
+import { Banner } from '@/components/ui/banner';
 import { Dialog } from '@/components/ui/dialog';
 import { Amount, ListRow } from '@/components/ui/rows';
 import { QueryView } from '@/components/ui/states';
@@ -51,6 +52,13 @@ function LedgerDialog({
   );
 }
 
+function DueInCash({ balances }: { balances: LeaveBalance[] }) {
+  const due = balances.flatMap(({ name, dueInCash }) => (dueInCash ? `${countOf(dueInCash, 'day')} of ${name}` : []));
+  return (
+    due.length > 0 && <Banner tone="good" title="Due in cash" message={`The next payslip pays ${due.join(' and ')}.`} />
+  );
+}
+
 /** Someone's standing in each leave type. A type with credits opens its ledger. */
 export function BalanceList(props: Props) {
   const query = useLeaveBalances(props.employeeId);
@@ -60,6 +68,7 @@ export function BalanceList(props: Props) {
       {(balances) => (
         <>
           {!balances.length && <Text color="muted">There are no leave types yet.</Text>}
+          <DueInCash balances={balances} />
           {balances.map((balance) => {
             const { leaveTypeId, name, credits } = balance;
             return (

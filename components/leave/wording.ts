@@ -1,4 +1,4 @@
-import type { CreditTerms, LeaveBalance, LeaveCredits } from '@/shared/api/leave';
+import { type CreditTerms, hasCredits, isLimited, type LeaveBalance, type LeaveCredits } from '@/shared/api/leave';
 import { countOf } from '@/shared/format';
 
 export function describeGrant({ grant, days }: Pick<CreditTerms, 'grant' | 'days'>): string {
@@ -11,6 +11,22 @@ export function describeGrant({ grant, days }: Pick<CreditTerms, 'grant' | 'days
     per_event: `Up to ${count} per event`,
   }[grant];
 }
+
+export function describeCarryOver({ grant, carryOverDays }: CreditTerms) {
+  if (!hasCredits(grant)) return null;
+  if (carryOverDays === null) return 'All';
+  return carryOverDays ? countOf(carryOverDays, 'day') : 'None';
+}
+
+export const describeCreditTerms = (terms: CreditTerms) =>
+  [
+    describeGrant(terms),
+    terms.serviceMonths && `After ${countOf(terms.serviceMonths, 'month')}`,
+    hasCredits(terms.grant) && `${describeCarryOver(terms)} carried over`,
+    isLimited(terms) && 'For some people',
+  ]
+    .filter(Boolean)
+    .join(' · ');
 
 /** `2 booked, 1.5 pending` */
 export const describeHolds = ({ booked, pending }: LeaveCredits) =>

@@ -108,7 +108,6 @@ export async function addRequests(demo: Demo) {
     carryOverDays: 0,
     effectiveFrom,
   });
-  await hr(leaveTypeApi.create, { name: 'Unpaid leave', paid: false });
   await hr(leaveApi.adjust, {
     id: ana.id,
     leaveTypeId: vacation.id,

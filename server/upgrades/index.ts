@@ -4,10 +4,11 @@ import { migrateDatabase } from '@/server/db/migrate';
 import type { UpgradeStep } from '@/server/db/upgrade-steps';
 import type { Clock } from '@/server/services/clock';
 import { rebuildEmployments } from './employments';
+import { listLeaveThatExpired } from './expired-leave';
 import { pinRuleDifferences } from './rule-differences';
 
 /** Oldest first. They run after all the SQL migrations, so each is written against today's schema. */
-const UPGRADE_STEPS: ((clock: Clock) => UpgradeStep)[] = [rebuildEmployments, pinRuleDifferences];
+const UPGRADE_STEPS: ((clock: Clock) => UpgradeStep)[] = [rebuildEmployments, pinRuleDifferences, listLeaveThatExpired];
 
 /** What a server or a command does before it uses the database. */
 export async function prepareDatabase(settings: Settings, clock: Clock) {

@@ -11,6 +11,7 @@ import { startedJob } from './jobs';
 export const SHEET_KINDS = {
   employees: 'Masterlist',
   balances: 'Opening balances',
+  leave: 'Leave balances',
   loans: 'Loans',
   earnings: 'One-off earnings',
   register: 'Payroll register',
@@ -54,7 +55,7 @@ export const importChoices = z.object({
   restDays: z.array(z.enum(WEEKDAYS)).max(7).default(USUAL_REST_DAYS),
   rateKind: optional(oneOf(RATE_KINDS)),
   earningKind: optional(oneOf(EARNING_KINDS)),
-  /** When changed rates and shifts start, or the date of earnings that have none. */
+  /** When changed rates and shifts start, or the date of earnings or leave balances that have none. */
   date: optional(calendarDate),
   start: optional(calendarDate),
   end: optional(calendarDate),

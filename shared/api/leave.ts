@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { across, calendarDate, id, oneOf, optional, reason, text, wholeNumber, withId } from '@/shared/contract/fields';
+import { plannedChanges, revision } from '@/shared/contract/dated-terms';
+import { across, id, oneOf, optional, reason, text, wholeNumber, withId } from '@/shared/contract/fields';
 import { recordApi, storedRecord } from '@/shared/contract/records';
 import { nothing, route } from '@/shared/contract/route';
 
@@ -10,6 +11,7 @@ export const LEAVE_KINDS = {
   sss_sickness: 'SSS sickness',
 };
 export type LeaveKind = keyof typeof LEAVE_KINDS;
+export const kindSuggestedBy = (name: string): LeaveKind => (/\b(sick|sl)\b/i.test(name) ? 'sick' : 'ordinary');
 
 /** Leave of these kinds counts calendar days, and an SSS benefit takes the place of pay for time. */
 export const SSS_LEAVE_KINDS = ['maternity', 'sss_sickness'] as const;
@@ -31,13 +33,25 @@ export const LEDGER_KINDS = {
   rule_change: 'Rules changed',
   use: 'Leave taken',
   expiry: 'Expired',
+  not_carried: 'Not carried over, due in cash',
   carry_over: 'Carried over',
   pro_rata: 'Pro rata on leaving',
   adjustment: 'Adjustment',
+  import: 'Balance imported',
+  due: 'Converted, due in cash',
   conversion: 'Converted to cash',
 };
 
 const dayCount = (least: number) => z.number().min(least).max(366).multipleOf(0.001, 'Use at most three decimals.');
+
+/** Whom a type is for: anyone who fits one of these, or everyone if all are empty. */
+const holders = z.object({
+  employeeIds: z.array(id).max(500),
+  payGroupIds: z.array(id).max(100),
+  departments: z.array(text(60)).max(100),
+});
+export const isLimited = ({ employeeIds, payGroupIds, departments }: z.output<typeof holders>) =>
+  employeeIds.length + payGroupIds.length + departments.length > 0;
 
 /** The rules that can change from a date, leaving earlier credits alone. */
 export const creditTerms = z.object({
@@ -47,8 +61,12 @@ export const creditTerms = z.object({
   serviceMonths: wholeNumber(0, 120).default(0),
   /** Empty carries everything over. */
   carryOverDays: optional(dayCount(0)),
+  /** A joiner gets January’s days only for the rest of their first year. */
+  proRata: z.boolean(),
+  ...holders.shape,
 });
 export type CreditTerms = z.output<typeof creditTerms>;
+export const NEW_TYPE_TERMS = { proRata: true, employeeIds: [], payGroupIds: [], departments: [] };
 
 const leaveType = creditTerms.extend({
   name: text(60),
@@ -61,10 +79,12 @@ const leaveType = creditTerms.extend({
 
 export const leaveTypeFields = leaveType
   .extend({
-    /** If left out, a new type is ordinary and a changed one keeps its kind. */
+    /** If left out, a changed type keeps its kind, and a new one is sick leave if named so, or else ordinary. */
     kind: oneOf(LEAVE_KINDS).optional(),
-    /** When the credit terms take effect; today if left out. */
-    effectiveFrom: optional(calendarDate),
+    /** If these are left out, a changed type keeps its own, and a new one is pro rata and for everyone. */
+    proRata: z.boolean().optional(),
+    ...holders.partial().shape,
+    ...revision.shape,
   })
   .check(
     across(['grant', 'days'], ({ grant, days }, refuse) => {
@@ -76,7 +96,7 @@ export const leaveTypeApi = recordApi({
   path: '/admin/leave-types',
   noun: 'leave type',
   fields: leaveTypeFields,
-  row: leaveType.extend(storedRecord),
+  row: leaveType.extend({ ...storedRecord, planned: plannedChanges(creditTerms) }),
 });
 
 /** `available` is what today's `balance` can spare, given the days `booked` ahead and those `pending`. */
@@ -88,12 +108,16 @@ export const leaveCredits = z.object({
 });
 export type LeaveCredits = z.output<typeof leaveCredits>;
 
-const leaveBalance = leaveType.omit({ kind: true, serviceMonths: true, carryOverDays: true }).extend({
-  leaveTypeId: id,
-  qualifiesOn: z.string(),
-  /** Null where the type has no credits. */
-  credits: leaveCredits.nullable(),
-});
+const leaveBalance = leaveType
+  .pick({ grant: true, days: true, name: true, paid: true, calendarDays: true, convertible: true })
+  .extend({
+    leaveTypeId: id,
+    qualifiesOn: z.string(),
+    /** Null where the type has no credits. */
+    credits: leaveCredits.nullable(),
+    /** Days that have left the balance, and that the next payslip pays. */
+    dueInCash: z.number(),
+  });
 export type LeaveBalance = z.output<typeof leaveBalance>;
 
 const ledgerLine = z.object({

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { DAY_MIN, minutesBetween } from '@/shared/company-time';
+import { plannedChanges, revision } from '@/shared/contract/dated-terms';
 import { across, calendarDate, clockTime, optional, text, wholeNumber } from '@/shared/contract/fields';
 import { recordApi, storedRecord } from '@/shared/contract/records';
 
@@ -50,31 +51,25 @@ export const shiftHours = shiftTerms.pick({
 });
 export type ShiftHours = z.output<typeof shiftHours>;
 
-const shiftFields = shiftTerms
-  .extend({
-    name: text(),
-    /** When changed terms take effect; if left out, as planned or else today. Earlier days keep the old ones. */
-    effectiveFrom: optional(calendarDate),
-  })
-  .check(
-    across(['start', 'end', 'breakMin', 'breakStart'], ({ start, end, breakMin, breakStart }, refuse) => {
-      const length = shiftLengthOf({ start, end });
-      if (breakMin >= length) refuse('breakMin', 'The break must be shorter than the shift.');
-      else if (breakStart && minutesBetween(start, breakStart) + breakMin > length)
-        refuse('breakStart', 'The break must lie inside the shift.');
-    }),
-    across(['start', 'end', 'latestStart'], ({ start, end, latestStart }, refuse) => {
-      if (!latestStart) return;
-      const flexMin = minutesBetween(start, latestStart);
-      if (!flexMin || flexMin > LONGEST_FLEX_MIN)
-        refuse('latestStart', `Choose a time within ${LONGEST_FLEX_MIN / 60} hours after the earliest start.`);
-      else if (flexMin + shiftLengthOf({ start, end }) > DAY_MIN)
-        refuse('latestStart', 'Started this late, the shift would run into the next day’s.');
-    }),
-    across(['start', 'end', 'compressedWeek'], ({ start, end, compressedWeek }, refuse) => {
-      if (compressedWeek && start === end) refuse('compressedWeek', 'A 24-hour shift can’t be a compressed week.');
-    }),
-  );
+const shiftFields = shiftTerms.extend({ name: text(), ...revision.shape }).check(
+  across(['start', 'end', 'breakMin', 'breakStart'], ({ start, end, breakMin, breakStart }, refuse) => {
+    const length = shiftLengthOf({ start, end });
+    if (breakMin >= length) refuse('breakMin', 'The break must be shorter than the shift.');
+    else if (breakStart && minutesBetween(start, breakStart) + breakMin > length)
+      refuse('breakStart', 'The break must lie inside the shift.');
+  }),
+  across(['start', 'end', 'latestStart'], ({ start, end, latestStart }, refuse) => {
+    if (!latestStart) return;
+    const flexMin = minutesBetween(start, latestStart);
+    if (!flexMin || flexMin > LONGEST_FLEX_MIN)
+      refuse('latestStart', `Choose a time within ${LONGEST_FLEX_MIN / 60} hours after the earliest start.`);
+    else if (flexMin + shiftLengthOf({ start, end }) > DAY_MIN)
+      refuse('latestStart', 'Started this late, the shift would run into the next day’s.');
+  }),
+  across(['start', 'end', 'compressedWeek'], ({ start, end, compressedWeek }, refuse) => {
+    if (compressedWeek && start === end) refuse('compressedWeek', 'A 24-hour shift can’t be a compressed week.');
+  }),
+);
 
 export const shiftApi = recordApi({
   path: '/admin/shifts',
@@ -84,7 +79,8 @@ export const shiftApi = recordApi({
     ...storedRecord,
     name: z.string(),
     crossesMidnight: z.boolean(),
-    /** When these terms start, if that is still to come. */
+    planned: plannedChanges(shiftTerms),
+    /** The date of the first of those. */
     plannedFrom: calendarDate.nullable(),
   }),
 });

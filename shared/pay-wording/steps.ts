@@ -89,6 +89,7 @@ const STEPS = {
     step(`Every cutoff from ${formatDate(start)}`, formatPeso(amount)),
   once: (date: CalendarDate, amount: Centavos) => step(`Once, for ${formatDate(date)}`, formatPeso(amount)),
   above_ceiling: aSum('Within its tax-free ceiling, and above it'),
+  sick_leave_converted: anAmount('Sick leave is not de minimis, so it counts with the 13th month and other benefits'),
   unused_leave: (days: number, dailyRate: Price, amount: Centavos) =>
     step('Unused', equation(`${countOf(days, 'day')} × ${formatPrice(dailyRate, days, amount)}`, amount)),
 

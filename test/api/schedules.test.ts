@@ -102,17 +102,25 @@ test('a roster for a shift that is gone, someone with no usual shift, or too lon
   expect(await weekOf(ana, '2026-06-01')).toBe('DDDDD--');
 });
 
-test('a shift’s planned hours stay planned when they are edited, and can be put off', async () => {
+test('a shift’s planned hours outlast a change from today, and can be put off or called off', async () => {
   const { hr, shift, hire } = await setUpCompany(server);
   const ana = await hire();
   const starts = async () => (await ana.call(timeRecordApi.mine, {})).days.slice(0, 3).map((day) => day.shift.start);
   await ana.enter('2026-06-01 07:50 in');
   const planned = await hr(shiftApi.update, { ...shift, start: '07:00', effectiveFrom: '2026-06-02' });
-  const edited = await hr(shiftApi.update, { ...planned, graceMin: 5 });
-  expect(edited.plannedFrom).toBe('2026-06-02');
+  const edited = await hr(shiftApi.update, { ...planned, end: '18:00', graceMin: 5, effectiveFrom: '2026-06-01' });
+  const plan = { from: '2026-06-02', start: '07:00', end: '17:00', graceMin: 5 };
+  expect(edited).toMatchObject({ start: '08:00', end: '18:00', plannedFrom: plan.from, planned: [plan] });
   expect(await starts()).toEqual(['08:00', '07:00', '07:00']);
-  await hr(shiftApi.update, { ...edited, effectiveFrom: '2026-06-03' });
+  const moved = await hr(shiftApi.update, {
+    ...edited,
+    ...plan,
+    cancelPlanned: [plan.from],
+    effectiveFrom: '2026-06-03',
+  });
   expect(await starts()).toEqual(['08:00', '08:00', '07:00']);
+  await hr(shiftApi.update, { ...moved, cancelPlanned: ['2026-06-03'] });
+  expect(await starts()).toEqual(['08:00', '08:00', '08:00']);
 });
 
 test('a change to a shift leaves earlier days alone', async () => {

@@ -39,7 +39,7 @@ test.each([
     '“Salary loan” has a balance that is not its principal less its payments',
   ],
   ["update deductions set status = 'paid'", 'has a status that doesn’t fit its balance'],
-  ["delete from leave_entries where kind = 'conversion'", 'disagrees with final pay about converted days'],
+  ["delete from leave_entries where kind = 'conversion'", 'disagrees with the payslips about converted days'],
   ["update requests set date_to = '2026-06-30' where date_from = '2026-06-03'", 'has more days used than granted'],
   [
     "update requests a, requests b set a.leave_type_id = b.leave_type_id, a.date_from = b.date_from, a.date_to = b.date_to, a.status = b.status where a.type = 'ot' and b.reason = 'Rest'",

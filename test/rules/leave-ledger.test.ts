@@ -38,6 +38,13 @@ test.each([
     '2027-03-01',
     12,
   ],
+  [
+    'a joiner’s first year is pro rata from the hire date',
+    { proRata: true, serviceMonths: 3 },
+    { hiredOn: '2026-07-01' },
+    '2026-10-01',
+    6,
+  ],
   ['nothing is granted the day before qualifying', { serviceMonths: 6 }, { hiredOn: '2025-08-31' }, '2026-02-27', 0],
   ['a short month qualifies on its last day', { serviceMonths: 6 }, { hiredOn: '2025-08-31' }, '2026-02-28', 12],
   [

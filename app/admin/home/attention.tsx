@@ -5,9 +5,11 @@ import { Badge, Pill } from '@/components/ui/pill';
 import { ListRow } from '@/components/ui/rows';
 import { EmptyState } from '@/components/ui/states';
 import type { TileColor } from '@/constants/theme';
+import { useApi } from '@/hooks/use-api';
 import type { Dashboard } from '@/shared/api/dashboard';
 import { type Need, NEEDS } from '@/shared/api/employees';
 import { formatPeso } from '@/shared/money';
+import { leaveCashApi } from '@/shared/api/leave-cash';
 
 interface Item {
   title: string;
@@ -36,6 +38,16 @@ export function Attention({ needs, waiting, sssBenefits }: Pick<Dashboard, 'need
     detail: string,
     onPress: () => void,
   ): Item => ({ title, detail, icon, color: 'gold', count: waiting[code], onPress });
+  // Read apart from the rest, since after a year's end it goes through every ledger.
+  const leaveWaiting = useApi(leaveCashApi.waiting, {}).data;
+  const leave = (tab: 'due' | 'expired', color: TileColor, title: string, detail: string): Item => ({
+    title,
+    detail,
+    icon: 'sunny',
+    color,
+    count: leaveWaiting?.[tab] ?? 0,
+    onPress: () => navigate('LeaveCash', { tab }),
+  });
   const openPhotos = () => navigate('PunchReview', { tab: 'photos' });
   const openBenefits = () => navigate('SssBenefits');
   const all: Item[] = [
@@ -61,6 +73,7 @@ export function Attention({ needs, waiting, sssBenefits }: Pick<Dashboard, 'need
     queue('deletions', 'lock-closed', 'Deletion requests', 'They ask you to erase their data', () =>
       navigate('DeletionRequests'),
     ),
+    leave('expired', 'gold', 'Expired leave to decide', 'They may be owed cash for it'),
     need('office', 'location', 'gold', 'They have nowhere to clock in'),
     need('face', 'happy', 'gold', 'They can’t clock in by phone'),
     {
@@ -71,6 +84,7 @@ export function Attention({ needs, waiting, sssBenefits }: Pick<Dashboard, 'need
       count: sssBenefits.advances,
       onPress: openBenefits,
     },
+    leave('due', 'blue', 'Leave due in cash', 'Their next payslip pays it'),
     need('government_numbers', 'id-card', 'blue', 'Remittance files need them'),
     need('email', 'at', 'blue', 'You give them their sign-in codes'),
     need('invitation', 'mail', 'blue', 'They haven’t signed in'),

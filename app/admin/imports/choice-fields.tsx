@@ -100,6 +100,7 @@ export function ChoiceFields({ file, layout }: { file: ImportFile; layout: Impor
           </Labelled>,
         ]
       : undefined,
+    leave: [date('date', 'Balances as of', 'At the end of that day. Later credits and leave count from there.')],
     register: [<PeriodChoice key="period" file={file} />],
   };
 

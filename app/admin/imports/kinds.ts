@@ -32,6 +32,13 @@ export const KINDS: Record<ImportKind, KindLook> = {
     advice:
       'One row for each person, with the year’s totals so far. The 13th month, the year’s tax and BIR 2316 build on them.',
   },
+  leave: {
+    icon: 'sunny',
+    color: 'green',
+    purpose: 'Everyone’s unused days, as of a date.',
+    advice:
+      'One row for each person with a column for each leave type, or one row for each person and type. Importing again corrects the balances, and never adds to them.',
+  },
   loans: {
     icon: 'card',
     color: 'rose',

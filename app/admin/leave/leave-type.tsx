@@ -1,20 +1,27 @@
+import { useEffect } from 'react';
 import { type Control, useWatch } from 'react-hook-form';
+import { PlannedChanges } from '@/app/admin/planned-changes';
 import type { RecordScreenProps } from '@/app/admin/record-screen';
 import { CheckField, ChipsField, DateField } from '@/components/form/picked-fields';
 import { NumberField, TextField } from '@/components/form/typed-fields';
+import { describeCreditTerms } from '@/components/leave/wording';
 import { RecordForm, type RecordValues } from '@/components/records/record-form';
 import { Card } from '@/components/ui/card';
 import { optionsOf } from '@/components/ui/chips';
 import { Grid } from '@/components/ui/layout';
+import type { ApiForm } from '@/hooks/use-api-form';
 import {
   hasCredits,
   isSssLeave,
+  kindSuggestedBy,
   LEAVE_GRANTS,
   LEAVE_KINDS,
   type LeaveGrant,
   type LeaveKind,
   leaveTypeApi,
+  NEW_TYPE_TERMS,
 } from '@/shared/api/leave';
+import { HolderFields } from './holder-fields';
 
 const GRANT_HINTS: Record<LeaveGrant, string> = {
   unlimited: 'No balance is kept. Approvers decide how much is taken.',
@@ -26,12 +33,17 @@ const GRANT_HINTS: Record<LeaveGrant, string> = {
 
 const KIND_HINTS: Record<LeaveKind, string> = {
   ordinary: 'Vacation and any other leave, paid or not.',
-  sick: 'Its paid days are used up before SSS sickness leave can be filed.',
+  sick: 'Its paid days are used up before SSS sickness leave can be filed. Converted, they are never de minimis.',
   maternity: 'It counts calendar days. The SSS benefit and your top-up take the place of pay.',
   sss_sickness: 'For four calendar days or more. You advance the SSS benefit in place of pay.',
 };
 
-function KindFields({ control }: { control: Control<RecordValues<typeof leaveTypeApi>> }) {
+function KindFields({ form, isNew }: { form: ApiForm<RecordValues<typeof leaveTypeApi>>; isNew: boolean }) {
+  const { control, getValues, setValue } = form;
+  const suggested = kindSuggestedBy(useWatch({ control, name: 'name' }) ?? '');
+  useEffect(() => {
+    if (isNew && !isSssLeave(getValues('kind'))) setValue('kind', suggested);
+  }, [isNew, getValues, setValue, suggested]);
   const kind = useWatch({ control, name: 'kind' }) ?? 'ordinary';
   return (
     <>
@@ -53,6 +65,7 @@ function KindFields({ control }: { control: Control<RecordValues<typeof leaveTyp
 
 function CreditFields({ control, isNew }: { control: Control<RecordValues<typeof leaveTypeApi>>; isNew: boolean }) {
   const grant = useWatch({ control, name: 'grant' }) ?? 'unlimited';
+  const convertible = useWatch({ control, name: 'convertible' });
   const credited = hasCredits(grant);
   return (
     <Card title="Credits">
@@ -73,7 +86,7 @@ function CreditFields({ control, isNew }: { control: Control<RecordValues<typeof
             control={control}
             name="carryOverDays"
             label="Most days carried over"
-            hint="The rest expire with the year. If blank, none expire."
+            hint={`The rest ${convertible ? 'are paid in cash' : 'expire'} when the year ends. If blank, all carry over.`}
           />
         )}
         {credited && (
@@ -81,20 +94,24 @@ function CreditFields({ control, isNew }: { control: Control<RecordValues<typeof
             control={control}
             name="effectiveFrom"
             label={isNew ? 'Credits begin in the year of' : 'Changes apply from'}
-            hint={
-              isNew
-                ? 'Today if blank.'
-                : 'If blank, today or the day already planned. The year’s credits are brought in line then.'
-            }
+            hint={isNew ? 'Today if blank.' : 'Today if blank. The year’s credits are brought in line then.'}
           />
         )}
       </Grid>
+      {grant === 'yearly' && (
+        <CheckField
+          control={control}
+          name="proRata"
+          label="Pro rata for joiners"
+          hint="Someone hired on 1 July gets half of that year’s days."
+        />
+      )}
       {credited && (
         <CheckField
           control={control}
           name="convertible"
           label="Convertible to cash"
-          hint="Unused days are paid with final pay, the last year pro rata."
+          hint="Unused days can be converted at the year’s end, and are paid with final pay."
         />
       )}
     </Card>
@@ -103,14 +120,21 @@ function CreditFields({ control, isNew }: { control: Control<RecordValues<typeof
 
 export function LeaveTypeScreen({ route }: RecordScreenProps) {
   return (
-    <RecordForm api={leaveTypeApi} noun="leave type" id={route.params?.id} initial={{ kind: 'ordinary' }}>
-      {({ control }, type) => (
+    <RecordForm
+      api={leaveTypeApi}
+      noun="leave type"
+      id={route.params?.id}
+      initial={{ kind: 'ordinary', ...NEW_TYPE_TERMS }}
+    >
+      {(form, type) => (
         <>
+          <PlannedChanges form={form} record={type} describe={describeCreditTerms} />
           <Card>
-            <TextField control={control} name="name" label="Name" />
-            <KindFields control={control} />
+            <TextField control={form.control} name="name" label="Name" />
+            <KindFields form={form} isNew={!type} />
           </Card>
-          <CreditFields control={control} isNew={!type} />
+          <CreditFields control={form.control} isNew={!type} />
+          <HolderFields control={form.control} />
         </>
       )}
     </RecordForm>

@@ -1,16 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
+import { withPlanned } from '@/app/admin/planned-changes';
 import { PresetButton } from '@/app/admin/preset-button';
-import { describeGrant } from '@/components/leave/wording';
+import { describeCarryOver, describeGrant } from '@/components/leave/wording';
 import { RecordList } from '@/components/records/record-list';
+import { Button } from '@/components/ui/button';
 import { Pill } from '@/components/ui/pill';
-import { type CreditTerms, hasCredits, leaveTypeApi } from '@/shared/api/leave';
+import { isLimited, leaveTypeApi } from '@/shared/api/leave';
 import { countOf } from '@/shared/format';
-
-function describeCarryOver({ grant, carryOverDays }: CreditTerms) {
-  if (!hasCredits(grant)) return null;
-  if (carryOverDays === null) return 'All';
-  return carryOverDays ? countOf(carryOverDays, 'day') : 'None';
-}
 
 export function LeaveTypesScreen() {
   const { navigate } = useNavigation();
@@ -21,21 +17,37 @@ export function LeaveTypesScreen() {
       eyebrow="Time"
       title="Leave types"
       onOpen={(id) => navigate('LeaveType', { id })}
-      actions={<PresetButton preset="leaveTypes" />}
+      actions={
+        <>
+          <Button
+            kind="secondary"
+            size="small"
+            icon="cash-outline"
+            label="Convert to cash"
+            onPress={() => navigate('LeaveCash')}
+          />
+          <PresetButton preset="leaveTypes" />
+        </>
+      }
       empty={{
         icon: 'sunny',
         title: 'No leave types yet',
-        message: 'Add the six that the law requires in one click, then your own.',
+        message: 'Add those that the law requires in one click, then your own.',
       }}
       columns={[
-        { title: 'Name', sort: 'name', width: 2, cell: (type) => type.name },
-        { title: 'Days', width: 2.6, cell: describeGrant },
+        {
+          title: 'Name',
+          sort: 'name',
+          width: 2,
+          cell: (type) => `${type.name}${isLimited(type) ? ' (for some)' : ''}`,
+        },
+        { title: 'Days', width: 2.6, cell: withPlanned(describeGrant) },
         {
           title: 'Service needed',
           width: 1.2,
           cell: ({ serviceMonths }) => (serviceMonths ? countOf(serviceMonths, 'month') : 'None'),
         },
-        { title: 'Carry-over', cell: describeCarryOver },
+        { title: 'Carry-over', cell: withPlanned(describeCarryOver) },
         {
           title: 'Pay',
           width: 1.7,

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
+import { PlannedChanges } from '@/app/admin/planned-changes';
 import type { RecordScreenProps } from '@/app/admin/record-screen';
 import { Labelled } from '@/components/form/labelled';
 import { CheckField, DateField, TimeField } from '@/components/form/picked-fields';
@@ -12,9 +13,9 @@ import { FoldingCard } from '@/components/ui/folding-card';
 import { Grid } from '@/components/ui/layout';
 import { shiftApi } from '@/shared/api/shifts';
 import type { Received } from '@/shared/contract/route';
-import { formatDate } from '@/shared/format';
 import { explainShift } from '@/shared/shift-wording';
 import { SHIFT_PRESETS } from './shift-presets';
+import { describeShiftTerms } from './shift-terms';
 import { type ShiftForm, useBreakDefaults } from './use-break-defaults';
 
 type PartProps = Pick<ShiftForm, 'control'>;
@@ -128,7 +129,7 @@ function Hours({ form, shift }: { form: ShiftForm; shift: Received<typeof shiftA
           control={control}
           name="effectiveFrom"
           label="These hours and rules apply from"
-          hint={`${shift.plannedFrom ? `${formatDate(shift.plannedFrom)}, as planned,` : 'Today'} if blank. Earlier days keep the old ones.`}
+          hint="Today if blank. Earlier days keep the old ones."
         />
       )}
     </Card>
@@ -140,6 +141,7 @@ export function ShiftScreen({ route }: RecordScreenProps) {
     <RecordForm api={shiftApi} noun="shift" id={route.params?.id}>
       {(form, shift) => (
         <>
+          <PlannedChanges form={form} record={shift} describe={describeShiftTerms} />
           <Hours form={form} shift={shift} />
           <Rules control={form.control} />
           <UnusualHours control={form.control} />

@@ -1,14 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
+import { withPlanned } from '@/app/admin/planned-changes';
 import { PresetButton } from '@/app/admin/preset-button';
 import { RecordList } from '@/components/records/record-list';
-import { shiftApi, type ShiftTerms } from '@/shared/api/shifts';
-import { formatDate, formatMinutes } from '@/shared/format';
-import { formatShiftHours } from '@/shared/shift-wording';
-
-const describeBreak = ({ breakMin, breakPaid, gapsUnpaid }: ShiftTerms) =>
-  [breakMin ? formatMinutes(breakMin) : 'None', breakMin && breakPaid && 'paid', gapsUnpaid && 'clocked']
-    .filter(Boolean)
-    .join(', ');
+import { shiftApi } from '@/shared/api/shifts';
+import { describeBreak, describeGrace, describeHours } from './shift-terms';
 
 export function ShiftsScreen() {
   const { navigate } = useNavigation();
@@ -23,20 +18,9 @@ export function ShiftsScreen() {
       empty={{ icon: 'time', title: 'No shifts yet', message: 'Add the hours that people work.' }}
       columns={[
         { title: 'Name', sort: 'name', width: 2, cell: (shift) => shift.name },
-        {
-          title: 'Hours',
-          width: 3,
-          cell: (shift) =>
-            [
-              formatShiftHours(shift),
-              shift.crossesMidnight && 'next day',
-              shift.plannedFrom && `from ${formatDate(shift.plannedFrom)}`,
-            ]
-              .filter(Boolean)
-              .join(', '),
-        },
-        { title: 'Break', width: 1.4, cell: describeBreak },
-        { title: 'Grace', numeric: true, cell: (shift) => formatMinutes(shift.graceMin) },
+        { title: 'Hours', width: 3, cell: withPlanned(describeHours) },
+        { title: 'Break', width: 1.6, cell: withPlanned(describeBreak) },
+        { title: 'Grace', width: 1.4, numeric: true, cell: withPlanned(describeGrace) },
       ]}
     />
   );

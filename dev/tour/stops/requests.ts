@@ -52,6 +52,15 @@ export const stops: Stop[] = [
   { name: 'hr-requests-detail', as: 'hr', path: async (demo) => `/hr/requests/${await atTier2(demo)}` },
   { name: 'hr-requests-queue', as: 'hr', path: '/hr/requests/queue', act: pressing('Select all') },
   { name: 'hr-requests-file', as: 'hr', path: ({ people }) => `/hr/requests/new?type=ob&employeeId=${people[2]?.id}` },
+  { name: 'hr-leave-cash', as: 'hr', path: '/hr/leave-types/cash?converts=all', act: pressing('Select all') },
+  {
+    name: 'hr-leave-cash-review',
+    as: 'hr',
+    path: '/hr/leave-types/cash?converts=all',
+    act: pressing('Select all', 'Review and convert'),
+  },
+  { name: 'hr-leave-cash-due', as: 'hr', path: '/hr/leave-types/cash?tab=due' },
+  { name: 'hr-leave-cash-expired', as: 'hr', path: '/hr/leave-types/cash?tab=expired' },
   ...['approval-chains', 'leave-types'].flatMap((section): Stop[] => [
     { name: `hr-${section}`, as: 'hr', path: `/hr/${section}` },
     { name: `hr-${section}-form`, as: 'hr', path: `/hr/${section}/edit` },

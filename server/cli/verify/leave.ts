@@ -1,44 +1,55 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { BATCH_ROWS } from '@/server/db/bulk';
 import type { Db } from '@/server/db/connection';
 import { employments } from '@/server/db/schema/employments';
-import { leaveTypes } from '@/server/db/schema/leave';
+import { leaveEntries, leaveTypes } from '@/server/db/schema/leave';
 import { payPeriods } from '@/server/db/schema/pay-groups';
 import { payslipDetails, payslips } from '@/server/db/schema/payslips';
 import { loadAccounts } from '@/server/features/leave/balances';
+import { roundDays } from '@/server/rules/requests/leave-credits';
 import { type LeaveAccount, replayLedger, totalDays } from '@/server/rules/requests/leave-ledger';
 import { hasCredits } from '@/shared/api/leave';
 import type { CalendarDate } from '@/shared/calendar';
 import { batchesOf, groupBy } from '@/shared/collections';
 import { type Checked, faultsOf } from './checked';
 
-/** The dates of the posted payslips that paid for converted leave, by person and leave type. */
+/** The posted payslips that paid for converted leave, by person and leave type. */
 async function loadConversionsPaid(db: Db) {
-  const finalPays = await db
-    .select({ employeeId: payslips.employeeId, date: payslips.periodEnd, lines: payslipDetails.lines })
+  const posted = await db
+    .select({ id: payslips.id, employeeId: payslips.employeeId, date: payslips.periodEnd, lines: payslipDetails.lines })
     .from(payslips)
     .innerJoin(payPeriods, eq(payPeriods.id, payslips.payPeriodId))
     .innerJoin(payslipDetails, eq(payslipDetails.payslipId, payslips.id))
-    .where(and(eq(payslips.kind, 'final'), eq(payPeriods.status, 'posted')));
-  const paid = finalPays.flatMap(({ employeeId, date, lines }) =>
+    .where(and(sql`${payslipDetails.lines} like '%"leave_conversion"%'`, eq(payPeriods.status, 'posted')));
+  const paid = posted.flatMap(({ id, employeeId, date, lines }) =>
     lines.flatMap(({ code, sourceId }) =>
-      code === 'leave_conversion' ? { account: `${employeeId} ${sourceId}`, date } : [],
+      code === 'leave_conversion' ? { account: `${employeeId} ${sourceId}`, id, date } : [],
     ),
   );
   return groupBy(paid, ({ account }) => account);
 }
 
-const datesOf = (dated: { date: CalendarDate }[] = []) => String([...new Set(dated.map(({ date }) => date))].sort());
+type Entry = typeof leaveEntries.$inferSelect;
+
+/** Entries from 1.1.0 and earlier name no payslip, and have its date. */
+function agreesWithPay(converted: Entry[] = [], paid: { id: string; date: CalendarDate }[] = []) {
+  const byPayslip = groupBy(converted, (entry) => entry.payslipId ?? paid.find(({ date }) => date === entry.date)?.id);
+  return (
+    paid.every(
+      ({ id, date }) => byPayslip.has(id) || converted.some((entry) => !entry.payslipId && entry.date === date),
+    ) && [...byPayslip].every(([id, entries]) => !roundDays(totalDays(entries)) || paid.some((each) => each.id === id))
+  );
+}
 
 const isChargedOnce = ({ approved }: LeaveAccount) =>
   [...groupBy(approved, ({ date }) => date).values()].every((sameDate) => totalDays(sameDate) <= 1);
 
-/** HR's adjustments, a change of rules and leaving can all take back credits that were already used. */
+/** HR's adjustments and imports, a change of rules and leaving can all take back credits that were already used. */
 function isCovered(account: LeaveAccount, today: CalendarDate) {
   const lines = replayLedger(account, today);
   return (
     (lines.at(-1)?.balance ?? 0) >= 0 ||
-    lines.some(({ kind, days }) => days < 0 && ['adjustment', 'rule_change', 'pro_rata'].includes(kind))
+    lines.some(({ kind, days }) => days < 0 && ['adjustment', 'import', 'rule_change', 'pro_rata'].includes(kind))
   );
 }
 
@@ -55,19 +66,23 @@ export async function checkLeave(db: Db, today: CalendarDate): Promise<Checked> 
       [...groupBy(rows, ({ id }) => id)].map(([id, own]) => ({ id, hireDates: own.map(({ hiredOn }) => hiredOn) })),
     );
   const conversionsPaid = await loadConversionsPaid(db);
+  const entries = await db.select().from(leaveEntries).where(eq(leaveEntries.kind, 'conversion'));
+  const converted = groupBy(entries, ({ employeeId, leaveTypeId }) => `${employeeId} ${leaveTypeId}`);
   const faults = [];
   for (const batch of batchesOf(people, BATCH_ROWS)) {
     const accountOf = await loadAccounts(db, batch, types);
     for (const person of batch)
       for (const type of types) {
         const accounts = person.hireDates.map((date) => accountOf(person, type, date));
-        const converted = accounts.flatMap(({ entries }) => entries).filter(({ kind }) => kind === 'conversion');
+        const key = `${person.id} ${type.id}`;
         faults.push(
           ...faultsOf(person.id, `The ledger of “${type.name}”`, {
             'is charged twice for one date': accounts.every(isChargedOnce),
             'has more days used than granted': accounts.every((account) => isCovered(account, today)),
-            'disagrees with final pay about converted days':
-              datesOf(converted) === datesOf(conversionsPaid.get(`${person.id} ${type.id}`)),
+            'disagrees with the payslips about converted days': agreesWithPay(
+              converted.get(key),
+              conversionsPaid.get(key),
+            ),
           }),
         );
       }

@@ -41,13 +41,14 @@ export const leaveEntries = mysqlTable(
   {
     id: primaryId(),
     ...daysOfLedger(),
-    kind: code<'adjustment' | 'conversion'>().notNull(),
+    kind: code<'adjustment' | 'import' | 'due' | 'conversion'>().notNull(),
     note: words(500),
     /** Empty too for final pay that was posted by 1.1.0 or earlier. */
     payslipId: uuid().references(() => payslips.id),
   },
   (table) => [index('leave_entries_by_kind').on(table.kind, table.employeeId)],
 );
+export const isDueLeave = eq(leaveEntries.kind, 'due');
 
 /** Convertible days that expired at the end of `date`, before Tapat paid such days by itself. */
 export const expiredLeave = mysqlTable(

@@ -10,4 +10,15 @@ const creditTerms = z.strictObject({
   carryOverDays: z.number().nullable(),
 });
 
-export const storedLeaveTerms = storedFormat('a leave type’s terms', z.array(creditTerms));
+const withHolders = creditTerms.extend({
+  proRata: z.boolean(),
+  employeeIds: z.array(z.string()),
+  payGroupIds: z.array(z.string()),
+  departments: z.array(z.string()),
+});
+
+export const storedLeaveTerms = storedFormat('a leave type’s terms', z.array(creditTerms)).followedBy(
+  z.array(withHolders),
+  (history) =>
+    history.map((terms) => ({ ...terms, proRata: false, employeeIds: [], payGroupIds: [], departments: [] })),
+);

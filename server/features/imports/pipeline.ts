@@ -12,6 +12,7 @@ import { conflict } from '@/shared/contract/api-error';
 import { countOf } from '@/shared/format';
 import { contentsOf, findFile, storeFile } from './files';
 import { firstOf, type Importer } from './importer';
+import { planLeaveBalances } from './leave-balances';
 import { planMasterlist } from './masterlist';
 import { planParallelRun } from './parallel-run';
 import { planBalances, planEarnings, planLoans } from './pay-items';
@@ -21,6 +22,7 @@ import { planTerminalLog } from './terminal-log';
 const IMPORTERS: Record<ImportKind, Importer> = {
   employees: planMasterlist,
   balances: planBalances,
+  leave: planLeaveBalances,
   loans: planLoans,
   earnings: planEarnings,
   punches: planTerminalLog,

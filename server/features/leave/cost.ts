@@ -1,12 +1,14 @@
 import type { ScheduledEmployee } from '@/server/features/schedules/facts';
 import { qualifiesOn } from '@/server/rules/requests/leave-credits';
 import type { LeaveSpan } from '@/server/rules/requests/leave-days';
+import { isHeldOn } from '@/server/rules/requests/leave-holders';
 import { shortfallOf, termsOn, totalDays } from '@/server/rules/requests/leave-ledger';
 import { type Context, today } from '@/server/services/context';
 import { hasCredits } from '@/shared/api/leave';
 import { countOf, formatDate } from '@/shared/format';
 import { loadAccount } from './balances';
 import { withCoveredDays } from './covered-days';
+import { holdLedgers } from './locks';
 import { sicknessRefusal } from './sss-sickness';
 import { findLeaveType } from './types';
 
@@ -21,6 +23,7 @@ export async function costLeave(
   step: 'filing' | 'approval',
 ) {
   const { db } = context;
+  await holdLedgers(db);
   const type = await findLeaveType(db, leave.leaveTypeId);
   const account = await loadAccount(db, person, type, leave.dateFrom);
   const { covered } = (await withCoveredDays(db, [person], [{ ...leave, employeeId: person.id }]))[0]!;
@@ -34,6 +37,9 @@ export async function costLeave(
     type.kind === 'sss_sickness' && step === 'filing' ? await sicknessRefusal(context, person, leave) : undefined;
 
   function refusal(): Record<string, string> | undefined {
+    // Days that they earned while it was theirs can still be taken.
+    if (!isHeldOn(terms, leave.dateFrom) && (hasCredits(terms.grant) ? short : step === 'filing'))
+      return { leaveTypeId: `${type.name} is limited to other people. Choose another.` };
     const tooSoon =
       leave.dateFrom < qualified && (short || (step === 'filing' && !hasCredits(terms.grant) && terms.serviceMonths));
     if (tooSoon) return { leaveTypeId: `${type.name} can be taken from ${formatDate(qualified)}.` };

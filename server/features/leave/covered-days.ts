@@ -18,15 +18,14 @@ export async function withCoveredDays<Leave extends LeaveClaim>(db: Db, people: 
       db,
       people.filter(({ id }) => owners.has(id)),
       range,
+      // No request makes or unmakes a workday, and a ledger's years hold many.
+      { withRequests: false },
     ),
   ]);
   const factsOf = new Map(schedules.map((facts) => [facts.employee.id, facts]));
   return leaves.map((leave) => {
     const leaveType = types.get(leave.leaveTypeId!)!;
-    return {
-      ...leave,
-      leaveType,
-      covered: daysCoveredBy(leave, leaveType.calendarDays, factsOf.get(leave.employeeId)!),
-    };
+    const covered = daysCoveredBy(leave, leaveType.calendarDays, factsOf.get(leave.employeeId)!);
+    return { leaveType, covered, ...leave };
   });
 }

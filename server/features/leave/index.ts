@@ -10,6 +10,7 @@ import { leaveApi } from '@/shared/api/leave';
 import { invalid } from '@/shared/contract/api-error';
 import { countOf } from '@/shared/format';
 import { loadAccount, loadLeaveBalances } from './balances';
+import { leaveCashHandlers } from './cash-routes';
 import { addStatutoryTypes } from './statutory';
 import { findLeaveType, leaveTypeHandlers } from './types';
 
@@ -31,6 +32,7 @@ async function readLedger(context: Context, employeeId: string, leaveTypeId: str
 export const leave: Feature = {
   handlers: [
     ...leaveTypeHandlers,
+    ...leaveCashHandlers,
     handle(leaveApi.addStatutory, async (context) => {
       const added = await addStatutoryTypes(context);
       context.audit({ subject: countOf(added.length, 'leave type'), after: { added } });

@@ -2,7 +2,7 @@ import type { z } from 'zod';
 import { insertAll } from '@/server/db/bulk';
 import { leaveTypes } from '@/server/db/schema/leave';
 import { type Context, today } from '@/server/services/context';
-import { creditTerms, leaveTypeFields } from '@/shared/api/leave';
+import { creditTerms, leaveTypeFields, NEW_TYPE_TERMS } from '@/shared/api/leave';
 
 const PAID_BY_SSS = { grant: 'per_event', paid: false, calendarDays: true } as const;
 
@@ -19,9 +19,18 @@ const STATUTORY_LEAVE: Record<string, z.input<typeof leaveTypeFields>> = {
   'RA 11210': { name: 'Maternity leave', kind: 'maternity', days: 150, ...PAID_BY_SSS },
   'RA 11199': { name: 'SSS sickness leave', kind: 'sss_sickness', days: 120, ...PAID_BY_SSS },
   'RA 8187': { name: 'Paternity leave', grant: 'per_event', days: 7 },
-  'RA 11861': { name: 'Solo parent leave', grant: 'yearly', days: 7, serviceMonths: 6, carryOverDays: 0 },
+  'RA 11861': {
+    name: 'Solo parent leave',
+    grant: 'yearly',
+    days: 7,
+    serviceMonths: 6,
+    carryOverDays: 0,
+    proRata: false,
+  },
   'RA 9262': { name: 'VAWC leave', grant: 'per_event', days: 10 },
   'RA 9710': { name: 'Special leave for women', grant: 'per_event', days: 60, serviceMonths: 6, calendarDays: true },
+  // No law grants it, but without it an agreed day off can only be an absence.
+  unpaid: { name: 'Unpaid leave', paid: false },
 };
 
 /** Adds those that the company does not have yet, and gives their names. */
@@ -37,7 +46,8 @@ export async function addStatutoryTypes(context: Context) {
     missing.map(([statute, fields]) => ({
       ...leaveTypeFields.parse(fields),
       statute,
-      terms: [{ ...creditTerms.parse(fields), from: today(context) }],
+      dueInCashAfter: fields.convertible ? today(context) : null,
+      terms: [{ ...creditTerms.parse({ ...NEW_TYPE_TERMS, ...fields }), from: today(context) }],
     })),
   );
   return missing.map(([, { name }]) => name);

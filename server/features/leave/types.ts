@@ -2,14 +2,24 @@ import { and, eq } from 'drizzle-orm';
 import type { z } from 'zod';
 import type { Db } from '@/server/db/connection';
 import { matching } from '@/server/db/paging';
-import { leaveEntries, type LeaveType, leaveTypes } from '@/server/db/schema/leave';
+import { expiredLeave, leaveEntries, type LeaveType, leaveTypes } from '@/server/db/schema/leave';
 import { requests } from '@/server/db/schema/requests';
 import { recordHandlers } from '@/server/http/record-handlers';
-import { reviseTerms } from '@/server/rules/dated-terms';
-import { today } from '@/server/services/context';
+import { reviseTerms, termsAsShown } from '@/server/rules/dated-terms';
+import { type Context, today } from '@/server/services/context';
 import { markFactsChanged } from '@/server/services/fact-changes';
-import { creditTerms, hasCredits, isSssLeave, leaveTypeApi, type leaveTypeFields } from '@/shared/api/leave';
+import {
+  creditTerms,
+  hasCredits,
+  isSssLeave,
+  kindSuggestedBy,
+  leaveTypeApi,
+  type leaveTypeFields,
+  NEW_TYPE_TERMS,
+} from '@/shared/api/leave';
+import { inForceOn } from '@/shared/calendar';
 import { invalid, notFound } from '@/shared/contract/api-error';
+import { keepDaysDue } from './due';
 
 type Fields = z.output<typeof leaveTypeFields>;
 
@@ -24,7 +34,7 @@ const approvedLeaveOf = (id: string) => and(eq(requests.leaveTypeId, id), eq(req
 type PayRules = Pick<LeaveType, 'kind' | 'paid' | 'calendarDays'>;
 
 function payRulesOf(fields: Fields, before?: LeaveType): PayRules {
-  const kind = fields.kind ?? before?.kind ?? 'ordinary';
+  const kind = fields.kind ?? before?.kind ?? kindSuggestedBy(fields.name);
   if (isSssLeave(kind)) return { kind, paid: false, calendarDays: true };
   return { kind, paid: fields.paid, calendarDays: fields.calendarDays };
 }
@@ -45,6 +55,15 @@ async function markLeaveChanged(db: Db, leaveTypeId: string) {
   for (const { employeeId, dateFrom } of approved) await markFactsChanged(db, [employeeId], dateFrom);
 }
 
+/** Year ends owe cash only while a type is convertible and current, so that ticking a box pays for no earlier year. */
+async function followConvertibility(context: Context, before: LeaveType | undefined, after: LeaveType) {
+  const isConverted = after.convertible && !after.archived;
+  if (isConverted === Boolean(after.dueInCashAfter)) return;
+  if (before && !isConverted) await keepDaysDue(context.db, before, today(context));
+  const dueInCashAfter = isConverted ? today(context) : null;
+  await context.db.update(leaveTypes).set({ dueInCashAfter }).where(eq(leaveTypes.id, after.id));
+}
+
 export const leaveTypeHandlers = recordHandlers(leaveTypeApi, {
   table: leaveTypes,
   noun: 'leave type',
@@ -56,19 +75,26 @@ export const leaveTypeHandlers = recordHandlers(leaveTypeApi, {
   usedBy: [
     [requests.leaveTypeId, 'request'],
     [leaveEntries.leaveTypeId, 'ledger entry', 'ledger entries'],
+    [expiredLeave.leaveTypeId, 'record of expired days', 'records of expired days'],
   ],
   async toColumns(context, fields, before) {
     const { effectiveFrom } = fields;
-    const terms = creditTerms.parse(fields);
+    const earlier = before && inForceOn(before.terms, effectiveFrom ?? today(context));
+    const terms = creditTerms.parse({ ...NEW_TYPE_TERMS, ...earlier, ...fields });
     const convertible = fields.convertible && hasCredits(terms.grant);
     const payRules = payRulesOf(fields, before);
     if (!before) return { ...payRules, convertible, terms: [{ ...terms, from: effectiveFrom ?? today(context) }] };
     await protectApprovedDays(context.db, before, payRules);
-    const revised = reviseTerms(before.terms, terms, { effectiveFrom, today: today(context) });
+    const revised = reviseTerms(before.terms, terms, { ...fields, today: today(context), together: ['grant', 'days'] });
+    // It may change what a year that has ended left due in cash.
+    if (revised && before.dueInCashAfter && revised.changedFrom < today(context))
+      await markFactsChanged(context.db, 'everyone', revised.changedFrom);
     return { ...payRules, convertible, terms: revised?.history ?? before.terms };
   },
-  async onChange({ db }, { before, after }) {
+  async onChange(context, { before, after }) {
+    const { db } = context;
+    if (after) await followConvertibility(context, before, after);
     if (before && after?.kind === 'maternity' && before.kind !== after.kind) await markLeaveChanged(db, after.id);
   },
-  present: (_context, types) => types.map((type) => ({ ...type, ...type.terms.at(-1)! })),
+  present: (context, types) => types.map((type) => ({ ...type, ...termsAsShown(type.terms, today(context)) })),
 });

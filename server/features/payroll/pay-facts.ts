@@ -2,7 +2,8 @@ import { and, eq, inArray, ne } from 'drizzle-orm';
 import type { Db } from '@/server/db/connection';
 import { adjustments, deductions, earnings, isUnpaidEarning, isWaitingAdjustment } from '@/server/db/schema/pay-items';
 import { byEmployee } from '@/server/features/employees/terms';
-import { type LeaveConversion, loadConvertibleLeave } from '@/server/features/leave/conversion';
+import { byEmployment, type LeaveConversion, loadConvertibleLeave } from '@/server/features/leave/conversion';
+import { loadLeaveDue } from '@/server/features/leave/due';
 import { loadOpeningBalances } from '@/server/features/pay-items/opening-balances';
 import { enteredAdjustment } from '@/server/rules/pay/adjustments';
 import { isFinalPay } from '@/server/rules/pay/final-pay';
@@ -23,7 +24,7 @@ import { loadTimeFacts } from './time-facts';
 
 export interface PayeeFacts extends PayFacts {
   employment: PayeeEmployment;
-  convertibleLeave: (LeaveConversion & { name: string })[];
+  convertibleLeave: LeaveConversion[];
   owedFrom: CalendarDate;
   /** The serial of the person's latest posted payslip. */
   lastSerial: number;
@@ -93,11 +94,12 @@ export async function loadPayFacts(
   const ending = inRun
     .map(({ employment }) => employment)
     .filter((employment) => isFinalPay(employment, cutoff) && employment.separatedOn! <= cutoff.end);
-  const [posted, changedOf, previousEmployerOf, leave] = await Promise.all([
+  const [posted, changedOf, previousEmployerOf, leave, leaveDue] = await Promise.all([
     loadEarlierPayslips(db, inRun, cutoff),
     loadChangedSpans(db, cutoff.kind === 'off_cycle' ? [] : inRun),
     loadPreviousEmployers(db, employed.flat(), balances, year),
     loadConvertibleLeave(db, ending, cutoff.end),
+    loadLeaveDue(db, inRun, cutoff.kind === 'regular' ? cutoff.end : undefined).then(byEmployment),
   ]);
 
   const allOpenings = byEmployee(balances);
@@ -141,7 +143,7 @@ export async function loadPayFacts(
       earnings: allEarnings.get(employeeId) ?? [],
       adjustments: (allAdjustments.get(employeeId) ?? []).map(enteredAdjustment),
       deductions: allDeductions.get(employeeId) ?? [],
-      convertibleLeave: leave.get(employment.id) ?? [],
+      convertibleLeave: [leaveDue, leave].flatMap((days) => days.get(employment.id) ?? []),
     };
   }
   const makers = [...byEmployee(plans).values()].map(

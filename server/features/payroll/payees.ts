@@ -3,6 +3,7 @@ import type { Db } from '@/server/db/connection';
 import { employeeName, employeeRates, employees } from '@/server/db/schema/employees';
 import { employments, inPayGroupDuring } from '@/server/db/schema/employments';
 import { employmentFactChanges, factChanges } from '@/server/db/schema/fact-changes';
+import { isDueLeave, leaveEntries } from '@/server/db/schema/leave';
 import type { PayPeriod } from '@/server/db/schema/pay-groups';
 import { adjustments, earnings, isUnpaidEarning, isWaitingAdjustment } from '@/server/db/schema/pay-items';
 import { payPositions, positionOfEmployment } from '@/server/db/schema/pay-positions';
@@ -63,6 +64,7 @@ export function mayBePaidIn(db: Db, { kind, start, end, payGroupId, employeeIds 
   const { paidFrom, paidThrough, gaps, closesAt } = payPositions;
   const stillEmployed = or(isNull(separatedOn), gte(separatedOn, start));
   const waiting = or(
+    inArray(id, db.select({ id: leaveEntries.employeeId }).from(leaveEntries).where(isDueLeave)),
     inArray(id, db.select({ id: adjustments.employeeId }).from(adjustments).where(isWaitingAdjustment)),
     inArray(
       id,

@@ -3,6 +3,7 @@ import type { Db } from '@/server/db/connection';
 import { type PayPeriod, payPeriods, type RunFailure } from '@/server/db/schema/pay-groups';
 import { payslips } from '@/server/db/schema/payslips';
 import { withEmployeeNames } from '@/server/features/employees/lookup';
+import { holdLedgers } from '@/server/features/leave/locks';
 import { findPayGroup, findPeriod } from '@/server/features/pay-groups/periods';
 import { citationsFor } from '@/server/rules/pay/cutoff';
 import type { Context } from '@/server/services/context';
@@ -53,6 +54,7 @@ export async function postPeriod(context: Context, periodId: string) {
   if (outOfTurn) throw conflict('out_of_order', outOfTurn);
   refuseBeforeLastShiftEnds(period, [], clock.now());
   await lockWaitingClaims(db);
+  await holdLedgers(db);
 
   const rows = await db
     .select({

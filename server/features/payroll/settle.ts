@@ -98,7 +98,7 @@ async function recordDeductions(db: Db, period: PayPeriod, posted: Posted[]) {
   );
 }
 
-async function recordOtherPay(db: Db, period: PayPeriod, posted: Posted[]) {
+async function recordOtherPay(db: Db, posted: Posted[]) {
   for (const [through, alike] of groupBy(posted, ({ earningsThrough }) => earningsThrough)) {
     const earned = linesOf(alike, codesOf(EARNING_KINDS)).map(({ sourceId }) => sourceId);
     const isBehind = or(isNull(earnings.paidThrough), lt(earnings.paidThrough, through));
@@ -122,8 +122,10 @@ async function recordOtherPay(db: Db, period: PayPeriod, posted: Posted[]) {
           adjusted.map(([id]) => id),
         ),
       );
-  const converted = posted.flatMap(({ convertedLeave }) => convertedLeave);
-  await recordConversions(db, converted, period.end, 'Final pay');
+  const converted = posted.flatMap(({ convertedLeave, payslipId }) =>
+    convertedLeave.map((days) => ({ ...days, payslipId })),
+  );
+  await recordConversions(db, converted);
 }
 
 async function recordSssClaims(db: Db, posted: Posted[]) {
@@ -152,7 +154,7 @@ export async function settle(context: Context, period: PayPeriod, posted: Posted
   await numberPayslips(db, posted);
   await recordDaysPaid(db, posted);
   await recordDeductions(db, period, posted);
-  await recordOtherPay(db, period, posted);
+  await recordOtherPay(db, posted);
   await recordSssClaims(db, posted);
   await notify(
     context,

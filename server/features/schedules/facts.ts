@@ -71,7 +71,12 @@ function loadDecidedRequests(db: Db, ids: string[], range: DateRange) {
 }
 
 /** Reads what is expected of these people in a range, with the same few queries for one person or many. */
-export async function loadScheduleFacts<Person extends ScheduledEmployee>(db: Db, people: Person[], range: DateRange) {
+export async function loadScheduleFacts<Person extends ScheduledEmployee>(
+  db: Db,
+  people: Person[],
+  range: DateRange,
+  { withRequests = true } = {},
+) {
   const ids = idsOf(people);
   const unread = idsOf(people.filter(({ history }) => !history));
   const [allShifts, allHolidays, schedules, employments, terms, roster, decided, reviews, suspended, law] =
@@ -86,7 +91,7 @@ export async function loadScheduleFacts<Person extends ScheduledEmployee>(db: Db
         .from(rosterEntries)
         .where(and(inArray(rosterEntries.employeeId, ids), between(rosterEntries.date, range.start, range.end)))
         .then(byEmployee),
-      loadDecidedRequests(db, ids, range).then(byEmployee),
+      withRequests ? loadDecidedRequests(db, ids, range).then(byEmployee) : undefined,
       db
         .select()
         .from(dayReviews)
@@ -100,7 +105,7 @@ export async function loadScheduleFacts<Person extends ScheduledEmployee>(db: Db
       employments: employments?.get(employee.id) ?? [],
       terms: terms?.get(employee.id) ?? [],
     };
-    const filed = decided.get(employee.id) ?? [];
+    const filed = decided?.get(employee.id) ?? [];
     return {
       employee,
       history,

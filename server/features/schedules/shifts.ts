@@ -3,13 +3,15 @@ import { employeeSchedules } from '@/server/db/schema/employees';
 import { rosterEntries } from '@/server/db/schema/roster';
 import { shifts } from '@/server/db/schema/shifts';
 import { recordHandlers } from '@/server/http/record-handlers';
-import { reviseTerms } from '@/server/rules/dated-terms';
+import { reviseTerms, termsAsShown } from '@/server/rules/dated-terms';
 import { today } from '@/server/services/context';
 import { markFactsChanged } from '@/server/services/fact-changes';
-import { shiftApi, shiftTerms } from '@/shared/api/shifts';
+import { shiftApi, shiftHours, type ShiftTerms, shiftTerms } from '@/shared/api/shifts';
 
 /** A new shift's terms hold for every earlier day too. */
 export const ALWAYS = '1900-01-01';
+
+const HOURS: (keyof ShiftTerms)[] = [...shiftHours.keyof().options, 'compressedWeek'];
 
 export const shiftHandlers = recordHandlers(shiftApi, {
   table: shifts,
@@ -26,19 +28,19 @@ export const shiftHandlers = recordHandlers(shiftApi, {
   async toColumns(context, fields, before) {
     const terms = shiftTerms.parse(fields);
     if (!before) return { terms: [{ ...terms, from: ALWAYS }] };
-    const revised = reviseTerms(before.terms, terms, { effectiveFrom: fields.effectiveFrom, today: today(context) });
+    const revised = reviseTerms(before.terms, terms, { ...fields, today: today(context), together: HOURS });
     if (!revised) return {};
     await markFactsChanged(context.db, 'everyone', revised.changedFrom);
     return { terms: revised.history };
   },
   present: (context, rows) =>
     rows.map((shift) => {
-      const latest = shift.terms.at(-1)!;
+      const terms = termsAsShown(shift.terms, today(context));
       return {
         ...shift,
-        ...latest,
-        crossesMidnight: latest.end <= latest.start,
-        plannedFrom: latest.from > today(context) ? latest.from : null,
+        ...terms,
+        crossesMidnight: terms.end <= terms.start,
+        plannedFrom: terms.planned[0]?.from ?? null,
       };
     }),
 });

@@ -16,6 +16,8 @@ export interface Field<Value = unknown> {
   summed?: boolean;
   /** Another way to give the field named here. It is not in the template. */
   standsFor?: string;
+  /** It belongs to another layout than the template's. */
+  unlisted?: boolean;
 }
 export type Fields = Record<string, Field>;
 

@@ -1,12 +1,14 @@
 import { Exact } from '@/server/rules/exact';
+import { roundDays } from '@/server/rules/requests/leave-credits';
 import { minimumWageIn } from '@/server/rules/statutory/amounts';
 import { CEILING_MONTHS } from '@/shared/api/law';
-import { dayNumber, inForceOn } from '@/shared/calendar';
-import type { Centavos } from '@/shared/money';
+import { dayNumber, earlierOf, inForceOn } from '@/shared/calendar';
+import { groupBy } from '@/shared/collections';
+import { type Centavos, sumOf } from '@/shared/money';
 import type { Step } from '@/shared/pay-wording/steps';
 import type { DueEarning } from './earnings';
 import { closingWageStatus } from './minimum-wage';
-import type { Earned } from './parts';
+import { type Earned, wholly } from './parts';
 import { rateAt } from './rates';
 import { daysOfSpan } from './time-pay';
 import type { Cutoff, PayFacts, YearSoFar } from './types';
@@ -49,30 +51,39 @@ export function holdToCeilings(
   return { earned, deMinimis };
 }
 
-/** A leaver's unused leave, at their last daily rate. */
+export const worthOfLeave = (dailyRate: Exact, days: number): Centavos =>
+  dailyRate
+    .times(Math.round(days * 1000))
+    .over(1000)
+    .round();
+
+/** Unused leave, in a line for each type, at the daily rate that the period or the employment ends with. */
 export function convertLeave(
   { convertibleLeave, time, employment }: PayFacts,
   before: YearSoFar,
   { law, payDate, end }: Cutoff,
 ) {
   let convertedLeaveDays = before.convertedLeaveDays;
-  const earned = convertibleLeave.map(({ leaveTypeId, name, days }) => {
-    const { daily } = rateAt(time, employment.separatedOn ?? end);
-    const worth = (count: number) =>
-      daily
-        .times(Math.round(count * 1000))
-        .over(1000)
-        .round();
-    const amount = worth(days);
-    const room = worth(inForceOn(law.benefits, payDate)!.convertedLeaveDays - convertedLeaveDays);
-    convertedLeaveDays += days;
-    return exemptUpTo(room, {
-      code: 'leave_conversion',
-      label: ['converted_leave', name],
-      amount,
-      sourceId: leaveTypeId,
-      workings: [['unused_leave', days, priceOf(daily), amount]],
-    });
-  });
+  const earned = [...groupBy(convertibleLeave, ({ leaveTypeId }) => leaveTypeId).values()].flatMap(
+    (alike): Earned[] => {
+      const { leaveTypeId, name, leaveKind } = alike[0]!;
+      const days = roundDays(sumOf(alike, (each) => each.days));
+      if (!days) return [];
+      const { daily } = rateAt(time, earlierOf(end, employment.separatedOn ?? end));
+      const amount = worthOfLeave(daily, days);
+      const line: Earned['line'] = {
+        code: 'leave_conversion',
+        label: ['converted_leave', name],
+        amount,
+        sourceId: leaveTypeId,
+        workings: [['unused_leave', days, priceOf(daily), amount]],
+      };
+      if (leaveKind === 'sick')
+        return [wholly('benefits', { ...line, workings: [...line.workings, ['sick_leave_converted', amount]] })];
+      const room = worthOfLeave(daily, inForceOn(law.benefits, payDate)!.convertedLeaveDays - convertedLeaveDays);
+      convertedLeaveDays = roundDays(convertedLeaveDays + days);
+      return [exemptUpTo(room, line)];
+    },
+  );
   return { earned, convertedLeaveDays };
 }

@@ -95,6 +95,7 @@ export function grossPay(facts: PayFacts, year: YearSoFar, closesYear: boolean, 
       leaving.earned.length > 0 ||
       (reversible > 0 && carry?.owed !== undefined) ||
       sss.earned.length > 0 ||
+      facts.convertibleLeave.some(({ isDue }) => isDue) ||
       due.some(({ missedIn }) => missedIn && isEmployedIn(missedIn, facts.employment)) ||
       (kind === 'thirteenth_month' && thirteenth.earned.length > 0),
     carry: { owed: deferred.owed, leaving: leaving.paid, prepaid: sss.prepaid, thirteenthMonth: thirteenth.soFar },

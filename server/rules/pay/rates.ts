@@ -37,7 +37,7 @@ function dailyRateOf(kind: RateKind, amount: number, daysPerYear: number, usualM
 }
 
 /** Days at the same rate get the same object, so that their time can be added up before it is priced. */
-export function ratesOf({ rates, employment }: TimePayFacts): RateOn {
+export function ratesOf({ rates, employment }: { rates: Rate[]; employment: { terms: TermEntry[] } }): RateOn {
   const known: (DayRate & { amount: number; usualMinutes: number })[] = [];
   return ({ date, restDaysPerWeek, usualMinutes }) => {
     const { kind, amount } = inForceOn(rates, date)!;

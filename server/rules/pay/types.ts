@@ -7,7 +7,7 @@ import type { Deduction } from '@/shared/api/deductions';
 import type { DeMinimisKind, EarningFields } from '@/shared/api/earnings';
 import type { RateKind } from '@/shared/api/employees';
 import type { Law } from '@/shared/api/law';
-import type { SssLeaveKind } from '@/shared/api/leave';
+import type { SssLeaveKind, LeaveKind } from '@/shared/api/leave';
 import type { WageRegion } from '@/shared/api/offices';
 import type { OpeningBalance } from '@/shared/api/opening-balances';
 import type {
@@ -230,7 +230,7 @@ export interface PayFacts {
   /** In an off-cycle run, the final pay that is still on hold. What is owed comes off it, as net pay below zero. */
   heldPay?: Centavos;
   deductions: Deduction[];
-  convertibleLeave: { leaveTypeId: string; name: string; days: number }[];
+  convertibleLeave: { leaveTypeId: string; name: string; leaveKind: LeaveKind; days: number; isDue?: boolean }[];
 }
 
 export interface PayslipTerms {

@@ -3,9 +3,9 @@ import { addDays, addMonths, type CalendarDate, earlierOf, inForceOn, laterOf, s
 import { groupBy } from '@/shared/collections';
 import { sumOf } from '@/shared/money';
 import {
-  type DatedTerms,
   grantedBy,
   leaveYearStart,
+  type OwnTerms,
   proRataOnLeaving,
   qualifiesOn,
   roundDays,
@@ -24,8 +24,10 @@ export interface LeaveDay {
 export interface LeaveAccount {
   service: Service;
   /** Oldest first. Credits begin with the leave year that holds the first one's date. */
-  terms: DatedTerms[];
-  /** Adjustments and conversions. */
+  terms: OwnTerms[];
+  /** A year that starts after this day owes in cash what it can't carry over. Otherwise those days expire. */
+  dueInCashAfter: CalendarDate | null;
+  /** Adjustments, imports and conversions. */
   entries: Movement[];
   approved: LeaveDay[];
   pending: LeaveDay[];
@@ -45,7 +47,8 @@ function creditDates(account: LeaveAccount, until: CalendarDate): Set<CalendarDa
     const current = termsOn(account, date);
     const nextGrant =
       current.grant === 'monthly' ? addMonths(startOfMonth(date), 1) : leaveYearStart(current, service, date, 1);
-    date = [qualifiesOn(current, service), ...terms.map(({ from }) => from)]
+    const moves = current.heldIn?.flatMap(({ start, end }) => [start, addDays(end, 1)]) ?? [];
+    date = [qualifiesOn(current, service), ...terms.map(({ from }) => from), ...moves]
       .filter((each) => each > date)
       .reduce(earlierOf, nextGrant);
   }
@@ -72,7 +75,8 @@ export function replayLedger(account: LeaveAccount, until: CalendarDate, taken =
   }
   function startYear(date: CalendarDate) {
     const { carryOverDays } = termsOn(account, addDays(date, -1));
-    add({ date, kind: 'expiry', days: Math.min(0, (carryOverDays ?? Infinity) - balance) });
+    const kind = account.dueInCashAfter && date > account.dueInCashAfter ? 'not_carried' : 'expiry';
+    add({ date, kind, days: Math.min(0, (carryOverDays ?? Infinity) - balance) });
     if (balance) lines.push({ date, kind: 'carry_over', days: 0, balance });
     grantedThisYear = 0;
   }
@@ -85,9 +89,10 @@ export function replayLedger(account: LeaveAccount, until: CalendarDate, taken =
       // An anniversary from before a transfer was credited by the earlier employer.
       const isTakenOver = date === service.hiredOn && leaveYearStart(terms, service, date) < date;
       if (isTakenOver && terms.grant === 'anniversary') grantedThisYear = due;
+      const isNewRule = grantedThisYear && date === terms.from && terms !== account.terms[0];
       add({
         date,
-        kind: grantedThisYear && date === terms.from && terms !== account.terms[0] ? 'rule_change' : 'grant',
+        kind: isNewRule || due < grantedThisYear ? 'rule_change' : 'grant',
         days: due - grantedThisYear,
       });
       grantedThisYear = due;
@@ -98,11 +103,11 @@ export function replayLedger(account: LeaveAccount, until: CalendarDate, taken =
   return lines;
 }
 
-const balanceOn = (lines: LedgerLine[], date: CalendarDate) =>
+export const balanceOn = (lines: LedgerLine[], date: CalendarDate) =>
   lines.findLast((line) => line.date <= date)?.balance ?? 0;
 
 /** Leave must be covered on each of its days, or by today for a day that is past. */
-const datesToCover = (leave: LeaveDay[], today: CalendarDate) => [
+export const datesToCover = (leave: LeaveDay[], today: CalendarDate) => [
   ...new Set(leave.map(({ date }) => laterOf(date, today))),
 ];
 

@@ -1,0 +1,134 @@
+import { and, countDistinct, inArray, notInArray } from 'drizzle-orm';
+import { BATCH_ROWS, insertAll } from '@/server/db/bulk';
+import type { Db } from '@/server/db/connection';
+import { equalsIfGiven, matching } from '@/server/db/paging';
+import { employees, employeeSearchColumns } from '@/server/db/schema/employees';
+import { expiredLeave, isUndecidedExpiry, leaveEntries } from '@/server/db/schema/leave';
+import { byEmployee } from '@/server/features/employees/terms';
+import { BY_NAME, idsByName, listedColumns } from '@/server/features/schedules/people';
+import { handle, type RequestContext } from '@/server/http/handler';
+import { roundDays } from '@/server/rules/requests/leave-credits';
+import { totalDays } from '@/server/rules/requests/leave-ledger';
+import { type Context, today } from '@/server/services/context';
+import { markPayChanged } from '@/server/services/fact-changes';
+import { type DaysOfPerson, leaveCashApi, type Ticked } from '@/shared/api/leave-cash';
+import { batchesOf } from '@/shared/collections';
+import type { ListQuery } from '@/shared/contract/records';
+import { countOf } from '@/shared/format';
+import { sumOf } from '@/shared/money';
+import { entryOf, type LeaveConversion, planConversion } from './conversion';
+import { loadAllLeaveDue, loadUnpaidConversions } from './due';
+import { decideExpiredLeave, listExpiredLeave, loadExpiredLeave } from './expired';
+import { lockLedgers } from './locks';
+import { loadLeaveWorth } from './worth';
+
+type LoadDays = (ids: string[]) => Promise<LeaveConversion[]>;
+
+/** The days of the chosen people and leave type, in the order of their names. */
+async function loadChosen(db: Db, { search, payGroupId, leaveTypeId, only, except }: Ticked, load: LoadDays) {
+  const ids = await idsByName(
+    db,
+    and(
+      matching(search, employeeSearchColumns),
+      equalsIfGiven(employees.payGroupId, payGroupId),
+      only && inArray(employees.id, only),
+      except && notInArray(employees.id, except),
+    ),
+  );
+  const found = byEmployee((await load(ids)).filter((days) => days.leaveTypeId === (leaveTypeId ?? days.leaveTypeId)));
+  return ids.flatMap((id) => found.get(id) ?? []);
+}
+
+async function readList(context: Context, query: Ticked & ListQuery, load: LoadDays) {
+  const { db } = context;
+  const found = byEmployee(await loadChosen(db, query, load));
+  const ids = [...found.keys()].slice(query.offset, query.offset + query.limit);
+  const [people, worthOf] = await Promise.all([
+    db
+      .select(listedColumns)
+      .from(employees)
+      .where(inArray(employees.id, ids))
+      .orderBy(...BY_NAME),
+    loadLeaveWorth(db, ids, today(context)),
+  ]);
+  const rows = people.map((person): DaysOfPerson => {
+    const leave = found.get(person.id)!;
+    const amounts = leave.map(worthOf);
+    const amount = amounts.includes(null) ? null : sumOf(amounts, Number);
+    return { ...person, leave, days: roundDays(totalDays(leave)), amount };
+  });
+  return { rows, total: found.size };
+}
+
+async function finish({ db, audit }: RequestContext, changed: LeaveConversion[], choices: object = {}) {
+  const ids = [...byEmployee(changed).keys()];
+  const outcome = { people: ids.length, days: roundDays(totalDays(changed)) };
+  await markPayChanged(db, ids);
+  audit({
+    subject: countOf(ids.length, 'person', 'people'),
+    employeeId: ids.length === 1 ? ids[0] : undefined,
+    after: { ...choices, ...outcome },
+  });
+  return outcome;
+}
+
+export const leaveCashHandlers = [
+  handle(leaveCashApi.waiting, async (context) => {
+    const { db } = context;
+    const [due, [expired]] = await Promise.all([
+      loadAllLeaveDue(db, today(context)),
+      db
+        .select({ people: countDistinct(expiredLeave.employeeId) })
+        .from(expiredLeave)
+        .where(isUndecidedExpiry),
+    ]);
+    return { due: byEmployee(due).size, expired: expired!.people };
+  }),
+
+  handle(leaveCashApi.convertible, (context) =>
+    readList(context, context.input, (ids) => planConversion(context.db, ids, context.input, today(context))),
+  ),
+
+  handle(leaveCashApi.convert, async (context) => {
+    const { db, input } = context;
+    await lockLedgers(db);
+    const planned = await loadChosen(db, input, (ids) => planConversion(db, ids, input, today(context)));
+    const note = `Unused in ${input.year}`;
+    await insertAll(
+      db,
+      leaveEntries,
+      planned.map((conversion) => ({ ...entryOf(conversion), kind: 'due' as const, note })),
+    );
+    return finish(context, planned, { year: input.year, converts: input.converts });
+  }),
+
+  handle(leaveCashApi.due, (context) =>
+    readList(context, context.input, () => loadAllLeaveDue(context.db, today(context))),
+  ),
+
+  handle(leaveCashApi.takeBack, async (context) => {
+    const { db, input } = context;
+    await lockLedgers(db);
+    const unpaid = await loadChosen(db, input, (ids) => loadUnpaidConversions(db, ids));
+    const entryIds = unpaid.flatMap(({ entryId }) => entryId ?? []);
+    for (const batch of batchesOf(entryIds, BATCH_ROWS))
+      await db.delete(leaveEntries).where(inArray(leaveEntries.id, batch));
+    return finish(context, unpaid);
+  }),
+
+  handle(leaveCashApi.expired, (context) =>
+    readList(context, context.input, (ids) => loadExpiredLeave(context.db, ids)),
+  ),
+
+  handle(leaveCashApi.decide, async (context) => {
+    const { db, input } = context;
+    await lockLedgers(db);
+    const expired = await loadChosen(db, input, async (ids) => {
+      // Leave may have been approved or cancelled since they were listed.
+      await listExpiredLeave(db, [...byEmployee(await loadExpiredLeave(db, ids)).keys()], today(context));
+      return loadExpiredLeave(db, ids);
+    });
+    const decided = await decideExpiredLeave(db, expired, input.decision, today(context));
+    return finish(context, decided, { decision: input.decision });
+  }),
+];
