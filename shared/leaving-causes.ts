@@ -18,6 +18,8 @@ export const LEAVING_CAUSES = {
   retirement: cause('retired', 'Retirement'),
   plan_retirement: cause('retired', 'Retirement under a BIR-approved plan'),
   death: cause('died', 'Death'),
-  outside_transfer: cause('transferred', 'Move to an employer outside Tapat'),
+  transfer: cause('transferred', 'Move to another employer'),
 };
 export type LeavingCause = keyof typeof LEAVING_CAUSES;
+
+export const isRetirement = (code: LeavingCause | null) => code !== null && LEAVING_CAUSES[code].reason === 'retired';

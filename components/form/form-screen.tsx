@@ -2,6 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { Button } from '@/components/ui/button';
+import type { IconName } from '@/components/ui/icon';
 import { Row } from '@/components/ui/layout';
 import { Screen, type ScreenProps } from '@/components/ui/screen';
 import type { ApiForm } from '@/hooks/use-api-form';
@@ -15,6 +16,7 @@ import { SubmitContext, useIsBusy } from './submission';
 interface Props<Values extends FieldValues> extends Omit<ScreenProps, 'footer'> {
   form: ApiForm<Values>;
   submitLabel?: string;
+  submitIcon?: IconName;
   /** Buttons beside the submit button. */
   otherActions?: ReactNode;
   /** One of those is about to close the form, so there is nothing to ask. */
@@ -27,6 +29,7 @@ interface Props<Values extends FieldValues> extends Omit<ScreenProps, 'footer'> 
 export function FormScreen<Values extends FieldValues>({
   form,
   submitLabel = 'Save',
+  submitIcon = 'checkmark',
   otherActions,
   leaving,
   onReload,
@@ -54,7 +57,7 @@ export function FormScreen<Values extends FieldValues>({
             ) : (
               otherActions
             )}
-            <Button grow={!desktop} icon="checkmark" label={submitLabel} busy={busy} onPress={form.submit} />
+            <Button grow={!desktop} icon={submitIcon} label={submitLabel} busy={busy} onPress={form.submit} />
           </Row>
         </>
       }

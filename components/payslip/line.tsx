@@ -33,7 +33,7 @@ function storyOf(date: CalendarDate, { code }: WordedLine, { days, approvals }: 
   return [...(day ? [punchesOf(day)] : []), ...approved].join('\n');
 }
 
-function Step({ heading, arithmetic }: { heading: string; arithmetic: string }) {
+export function Step({ heading, arithmetic }: { heading: string; arithmetic: string }) {
   return (
     <Stack gap={0}>
       <Text variant="caption">{heading}</Text>

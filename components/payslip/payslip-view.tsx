@@ -14,6 +14,11 @@ import { LineSections } from './line-sections';
 import { PayslipPills } from './payslip-pills';
 import { SinceLastCard } from './since-last';
 
+function headlineOf({ net, held, payDate }: Payslip) {
+  if (net < 0) return 'Comes off the held final pay';
+  return held ? 'Net pay, once HR releases it' : `Net pay on ${formatDate(payDate)}`;
+}
+
 export function PayslipView({
   payslip,
   onOpenDay,
@@ -24,11 +29,14 @@ export function PayslipView({
     <>
       <Card>
         <PayslipPills payslip={payslip} />
-        <Headline
-          label={payslip.held ? 'Net pay, once HR releases it' : `Net pay on ${formatDate(payslip.payDate)}`}
-          amount={payslip.net}
-        />
+        <Headline label={headlineOf(payslip)} amount={payslip.net} />
         {sinceLast && <Text variant="caption">{wordNetChange(payslip.net - sinceLast.net)}</Text>}
+        {payslip.setOff > 0 && (
+          <>
+            <Fact label="Taken at clearance, on a later payslip" value={formatPeso(-payslip.setOff)} />
+            <Fact strong label="Left to pay out" value={formatPeso(payslip.net - payslip.setOff)} />
+          </>
+        )}
         <Divider />
         {grossToNet(payslip).map(({ label, amount }) => (
           <Fact key={label} label={label} value={formatPeso(amount)} />

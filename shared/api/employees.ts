@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { type Weekday, WEEKDAYS } from '@/shared/calendar';
 import {
   across,
+  amount,
   calendarDate,
   email,
   id,
@@ -17,6 +18,7 @@ import {
 import { recordApi, storedRecord } from '@/shared/contract/records';
 import { nothing, route } from '@/shared/contract/route';
 import { type Agency, GOVERNMENT_NUMBERS } from '@/shared/government-numbers';
+import { LEAVING_CAUSES } from '@/shared/leaving-causes';
 import { type Centavos, formatPeso } from '@/shared/money';
 
 export const ROLES = { employee: 'Employee', admin: 'HR administrator' };
@@ -249,13 +251,40 @@ function datedApi<Shape extends z.ZodRawShape>(noun: string, shape: Shape) {
 export const rateApi = datedApi('rate', { kind: oneOf(RATE_KINDS), amount: positiveAmount });
 export const scheduleApi = datedApi('schedule', { shiftId: id, restDays });
 
+/** A cause stands in for the reason, and decides the leaving pay. */
+export const separationWithCause = withId.extend({
+  /** If left out, the latest. */
+  employmentId: optional(id),
+  separatedOn: calendarDate,
+  leavingCause: oneOf(LEAVING_CAUSES),
+  /** In place of the separation or retirement pay that the law gives. */
+  leavingPay: optional(amount),
+  /** On top of that, and taxable. */
+  exGratia: optional(amount),
+});
+
+/** With only a reason, a cause that is on record stays for as long as the reason does. */
+const separation = separationWithCause
+  .extend({ leavingCause: optional(oneOf(LEAVING_CAUSES)), leavingReason: optional(oneOf(LEAVING_REASONS)) })
+  .check(
+    across(['leavingCause', 'leavingReason'], ({ leavingCause, leavingReason }, refuse) => {
+      if (!leavingCause && !leavingReason) refuse('leavingReason', 'Give a reason or a cause.');
+      if (leavingCause && leavingReason && LEAVING_CAUSES[leavingCause].reason !== leavingReason)
+        refuse('leavingReason', 'This reason doesn’t fit the cause.');
+    }),
+    across(['leavingCause', 'leavingPay', 'exGratia'], ({ leavingCause, leavingPay, exGratia }, refuse) => {
+      if (!leavingCause && (leavingPay ?? exGratia) !== null) refuse('leavingCause', 'Leaving pay needs a cause.');
+    }),
+  );
+export type Separation = z.output<typeof separation>;
+
 export const separationApi = {
   set: route({
     method: 'PUT',
     path: '/admin/employees/:id/separation',
     scope: 'admin',
     summary: 'Record separation',
-    input: withId.extend({ separatedOn: calendarDate, leavingReason: oneOf(LEAVING_REASONS) }),
+    input: separation,
     output: nothing,
   }),
 };

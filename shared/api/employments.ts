@@ -1,7 +1,9 @@
 import { z } from 'zod';
+import { addDays } from '@/shared/calendar';
 import {
   across,
   calendarDate,
+  centavos,
   id,
   oneOf,
   optional,
@@ -11,6 +13,7 @@ import {
   withId,
 } from '@/shared/contract/fields';
 import { nothing, route } from '@/shared/contract/route';
+import { LEAVING_CAUSES } from '@/shared/leaving-causes';
 import { COVERAGES, mp2Account, PHILHEALTH_COVERAGES } from './contributions';
 import { daysPerYear, department, EMPLOYMENT_STATUSES, LEAVING_REASONS, RATE_KINDS, restDays } from './employees';
 
@@ -76,6 +79,10 @@ const employment = z.object({
   hiredOn: calendarDate,
   separatedOn: calendarDate.nullable(),
   leavingReason: oneOf(LEAVING_REASONS).nullable(),
+  leavingCause: oneOf(LEAVING_CAUSES).nullable(),
+  /** HR's amount, in place of what the law gives. */
+  leavingPay: centavos.nullable(),
+  exGratia: centavos.nullable(),
   /** What it took over from the employment before. */
   carriesService: z.boolean(),
   carriesLeave: z.boolean(),
@@ -86,6 +93,11 @@ const employment = z.object({
   finalPayPosted: z.boolean(),
 });
 export type Employment = z.output<typeof employment>;
+
+export const isTransferFrom = (
+  earlier: Pick<Employment, 'separatedOn' | 'leavingReason'>,
+  { hiredOn }: Pick<Employment, 'hiredOn'>,
+) => earlier.leavingReason === 'transferred' && earlier.separatedOn === addDays(hiredOn, -1);
 
 const timelineEvent = z.object({
   date: calendarDate,

@@ -117,7 +117,7 @@ export type UnpaidTime = z.output<typeof unpaidTime>;
 /** What some words were made from, for a program that has words of its own. */
 export const phraseData = z.object({ key: z.string(), values: z.array(z.unknown()) });
 
-const wordedLine = z.object({
+export const wordedLine = z.object({
   code: oneOf(LINE_SECTIONS),
   label: z.string(),
   /** Left out where the label is the name of the code. */
@@ -219,6 +219,8 @@ const summary = payslipTotals.extend({
   payDate: calendarDate,
   posted: z.boolean(),
   held: z.boolean(),
+  /** `net` less this is what is paid out. Only a final pay has any: one whose net is below zero, and the held one that covers it. */
+  setOff: centavos,
 });
 const payslip = summary.extend({
   ...evidence.shape,

@@ -4,6 +4,7 @@ import { nothing, route } from '@/shared/contract/route';
 import { FREQUENCIES } from '@/shared/pay-calendar';
 import { oneTimeCode } from './auth';
 import { EMPLOYMENT_STATUSES, ROLES } from './employees';
+import { employerName } from './employers';
 
 const detail = z.string().nullable();
 
@@ -19,6 +20,8 @@ const profile = z.object({
   department: detail,
   position: detail,
   employmentStatus: oneOf(EMPLOYMENT_STATUSES),
+  employerName,
+  /** Of the employment that they are in, or else the next or the last. */
   hiredOn: calendarDate,
   separatedOn: detail,
   payFrequency: oneOf(FREQUENCIES).nullable(),

@@ -66,9 +66,9 @@ test('HR puts unpaid people on the payroll from Admin Home, finds one by keyboar
 
   await test.step('a refused form moves to the picker at fault, and asks before the sidebar leaves it', async () => {
     await press(page, 'Edit');
-    await choose(page, 'Status', 'Resigned');
-    await page.getByLabel('Hire date').press('Enter');
-    await expect(page.getByLabel('Last day')).toBeFocused();
+    await fill(page, 'Hire date', '');
+    await page.getByLabel('First name').press('Enter');
+    await expect(page.getByLabel('Hire date', { exact: true })).toBeFocused();
     await press(page, 'Holidays');
     await press(page, 'Keep editing');
   });

@@ -93,10 +93,14 @@ test('a month from an empty install: set-up, a hire by keyboard, corrections, a 
     await hr.keyboard.type('bautista\n');
     await see(hr, 'Ben Bautista');
     await expect(hr.getByRole('dialog')).toBeHidden();
-    await tabTo(hr, button('Record separation'), '\n');
+    await tabTo(hr, button('Separate'), '\n');
     await type('Last day', '06202026');
-    await tabTo(hr, option('radio', 'Resigned'), ' ');
-    await tabTo(hr, button('Save'), '\n');
+    await choose(hr, 'Cause', 'Resignation');
+    for (const step of [2, 3, 4]) {
+      await tabTo(hr, button('Continue'), '\n');
+      await see(hr, new RegExp(`^Step ${step} of 4`));
+    }
+    await tabTo(hr, button('Record separation'), '\n');
     await see(hr, 'Reason for leaving');
   });
 

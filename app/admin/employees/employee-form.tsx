@@ -3,7 +3,7 @@ import type { RecordScreenProps } from '@/app/admin/record-screen';
 import { RecordForm } from '@/components/records/record-form';
 import { employeeApi } from '@/shared/api/employees';
 import { DEACTIVATION } from './deactivation';
-import { Access, Leaving, PayDetails, PayRules, PersonalDetails } from './further-fields';
+import { Access, PayDetails, PayRules, PersonalDetails } from './further-fields';
 import { Person, Work, WorkingTerms } from './main-fields';
 
 export function EmployeeFormScreen({ route }: RecordScreenProps) {
@@ -19,16 +19,15 @@ export function EmployeeFormScreen({ route }: RecordScreenProps) {
       }
       onDeleted={() => reset({ index: 1, routes: [{ name: 'AdminHome' }, { name: 'Employees' }] })}
     >
-      {({ control }) => (
+      {({ control, resetField }) => (
         <>
           <Person control={control} />
-          <Work control={control} />
-          <WorkingTerms control={control} />
+          <Work control={control} id={route.params?.id} resetHireDate={() => resetField('hiredOn')} />
+          <WorkingTerms control={control} id={route.params?.id} />
           <PayDetails control={control} />
           <PersonalDetails control={control} />
           <PayRules control={control} />
           <Access control={control} />
-          <Leaving control={control} />
         </>
       )}
     </RecordForm>

@@ -3,14 +3,11 @@ import { Row } from '@/components/ui/layout';
 import { Pill } from '@/components/ui/pill';
 import { useRecordNames } from '@/components/ui/record-picker';
 import { Fact } from '@/components/ui/rows';
-import { type employeeApi, LEAVING_REASONS, PAY_METHODS } from '@/shared/api/employees';
-import { officeApi } from '@/shared/api/offices';
+import { type employeeApi, PAY_METHODS } from '@/shared/api/employees';
 import { payGroupApi } from '@/shared/api/pay-groups';
 import { codesOf } from '@/shared/collections';
 import type { Received } from '@/shared/contract/route';
-import { formatDate } from '@/shared/format';
 import { formatGovernmentNumber, GOVERNMENT_NUMBERS } from '@/shared/government-numbers';
-import { StatusPill } from './pills';
 
 export interface EmployeeProps {
   employee: Received<typeof employeeApi.get>;
@@ -21,22 +18,6 @@ const PAY_RULES = {
   overtimeExempt: 'Exempt from overtime',
   punchExempt: 'Exempt from punching',
 };
-
-export function EmploymentCard({ employee }: EmployeeProps) {
-  return (
-    <Card title="Employment" action={<StatusPill employee={employee} />}>
-      <Fact label="Hired" value={formatDate(employee.hiredOn)} />
-      {employee.separatedOn && (
-        <Fact label="Reason for leaving" value={employee.leavingReason && LEAVING_REASONS[employee.leavingReason]} />
-      )}
-      <Fact label="Offices" value={useRecordNames(officeApi, employee.officeIds)} />
-      <Fact label="E-mail" value={employee.email} />
-      <Fact label="Phone" value={employee.phone} />
-      <Fact label="Born" value={employee.birthDate && formatDate(employee.birthDate)} />
-      <Fact label="Address" value={employee.address} />
-    </Card>
-  );
-}
 
 export function PayDetailsCard({ employee }: EmployeeProps) {
   const rules = codesOf(PAY_RULES).filter((rule) => employee[rule]);

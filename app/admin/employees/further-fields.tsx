@@ -7,7 +7,7 @@ import { optionsOf } from '@/components/ui/chips';
 import { FoldingCard } from '@/components/ui/folding-card';
 import { Grid } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
-import { LEAVING_REASONS, PAY_METHODS, ROLES } from '@/shared/api/employees';
+import { PAY_METHODS, ROLES } from '@/shared/api/employees';
 import { codesOf } from '@/shared/collections';
 import { GOVERNMENT_NUMBERS } from '@/shared/government-numbers';
 import type { EmployeeValues, PartProps } from './main-fields';
@@ -70,18 +70,12 @@ export function PayRules({ control }: PartProps) {
     <Part
       control={control}
       title="Pay rules"
-      subtitle="Minimum wage, exemptions, tax status and charting type"
-      fields={['minimumWageEarner', 'overtimeExempt', 'punchExempt', 'daysPerYear', 'taxStatus', 'chartingType']}
+      subtitle="Exemptions, tax status and charting type"
+      fields={['overtimeExempt', 'punchExempt', 'daysPerYear', 'taxStatus', 'chartingType']}
     >
       <Text color="muted">
-        A change here holds for every period that is not yet posted. Post a finished cutoff first.
+        Pay at the minimum wage is tax-free by itself. To overrule that, use the timeline on their page.
       </Text>
-      <CheckField
-        control={control}
-        name="minimumWageEarner"
-        label="Minimum-wage earner"
-        hint="Pay at the minimum is tax-free without this. Tick it to exempt a higher rate, until their next raise."
-      />
       <CheckField
         control={control}
         name="overtimeExempt"
@@ -130,32 +124,6 @@ export function Access({ control }: PartProps) {
       />
       <CheckField control={control} name="isApprover" label="Approves requests" />
       <NumberField control={control} name="deviceLimit" label="Device limit" />
-    </Part>
-  );
-}
-
-export function Leaving({ control }: PartProps) {
-  return (
-    <Part
-      control={control}
-      title="Leaving"
-      subtitle="The last day and the reason"
-      fields={['separatedOn', 'leavingReason']}
-    >
-      <Grid columnWidth={240}>
-        <DateField
-          control={control}
-          name="separatedOn"
-          label="Last day"
-          hint="Clear it if they are staying after all."
-        />
-        <SelectField
-          control={control}
-          name="leavingReason"
-          label="Reason"
-          options={[{ value: null, label: 'None' }, ...optionsOf(LEAVING_REASONS)]}
-        />
-      </Grid>
     </Part>
   );
 }

@@ -1,4 +1,4 @@
-import { type Control, useFormState } from 'react-hook-form';
+import { type Control, useFormState, useWatch } from 'react-hook-form';
 import { OfficesField } from '@/app/admin/common-fields';
 import { ChipsField, DateField, RecordField, SelectField } from '@/components/form/picked-fields';
 import { TextField } from '@/components/form/typed-fields';
@@ -6,11 +6,15 @@ import type { RecordValues } from '@/components/records/record-form';
 import { Card } from '@/components/ui/card';
 import { optionsOf } from '@/components/ui/chips';
 import { Grid } from '@/components/ui/layout';
+import { useApi } from '@/hooks/use-api';
 import { type employeeApi, EMPLOYMENT_STATUSES, RATE_KINDS } from '@/shared/api/employees';
+import { employmentApi, TERMS } from '@/shared/api/employments';
 import { payGroupApi } from '@/shared/api/pay-groups';
 import { shiftApi } from '@/shared/api/shifts';
+import { codesOf } from '@/shared/collections';
 import { RateField } from './rate-field';
 import { REST_DAY_OPTIONS } from './rest-days';
+import { HireDateNotice, ONLY_A_CORRECTION } from './timeline/hire-date';
 
 export type EmployeeValues = RecordValues<typeof employeeApi>;
 export interface PartProps {
@@ -37,28 +41,33 @@ export function Person({ control }: PartProps) {
   );
 }
 
-export function Work({ control }: PartProps) {
+/** `id` is left out for someone new. */
+export function Work({ control, id, resetHireDate }: PartProps & { id?: string; resetHireDate: () => void }) {
+  const employment = useApi(employmentApi.timeline, { id: id! }, { enabled: Boolean(id) }).data?.employments.at(-1);
+  const hiredOn = useWatch({ control, name: 'hiredOn' });
+  // Separating them sets this status.
+  const statuses = optionsOf(EMPLOYMENT_STATUSES).filter(
+    ({ value }) => value !== 'resigned' || employment?.separatedOn,
+  );
   return (
     <Card title="Work">
       <Grid columnWidth={240}>
-        <DateField control={control} name="hiredOn" label="Hire date" />
-        <SelectField
-          control={control}
-          name="employmentStatus"
-          label="Status"
-          options={optionsOf(EMPLOYMENT_STATUSES)}
-        />
+        <DateField control={control} name="hiredOn" label="Hire date" hint={id && ONLY_A_CORRECTION} />
+        <SelectField control={control} name="employmentStatus" label="Status" options={statuses} />
         <TextField control={control} name="department" label="Department" autoCapitalize="words" />
         <TextField control={control} name="position" label="Position" autoCapitalize="words" />
       </Grid>
+      {id && employment && <HireDateNotice id={id} employment={employment} typed={hiredOn} onLeave={resetHireDate} />}
     </Card>
   );
 }
 
-export function WorkingTerms({ control }: PartProps) {
+export function WorkingTerms({ control, id }: PartProps & { id?: string }) {
   const { dirtyFields: changed, defaultValues: stored } = useFormState({ control });
   const replacesTerms =
-    (stored?.rate && (changed.rate || changed.rateKind)) || (stored?.shiftId && (changed.shiftId || changed.restDays));
+    (stored?.rate && (changed.rate || changed.rateKind)) ||
+    (stored?.shiftId && (changed.shiftId || changed.restDays)) ||
+    (id && (changed.officeIds || codesOf(TERMS).some((term) => term in changed)));
   return (
     <Card title="Schedule and pay">
       <Grid columnWidth={240}>
@@ -81,8 +90,8 @@ export function WorkingTerms({ control }: PartProps) {
         <DateField
           control={control}
           name="effectiveFrom"
-          label="The new rate or schedule applies from"
-          hint="Today if blank. Earlier days stay as they are."
+          label="The changed terms apply from"
+          hint="If blank, a rate or schedule starts today, and the others on their first unpaid day."
         />
       )}
     </Card>

@@ -6,8 +6,10 @@ import { NEEDED_FOR_PAY, NEEDS } from '@/shared/api/employees';
 import { workforceApi } from '@/shared/api/workforce';
 import { ContributionsCard } from './contributions-card';
 import { DevicesCard } from './devices-card';
+import { EmploymentCard } from './employment-card';
 import { EnrolmentCard } from './enrolment-card';
-import { type EmployeeProps, EmploymentCard, PayDetailsCard } from './fact-cards';
+import { type EmployeeProps, PayDetailsCard } from './fact-cards';
+import { OpenItemsCard } from './open-items';
 import { StandingCard } from './standing-card';
 import { TimelineCard } from './timeline/timeline-card';
 
@@ -41,6 +43,7 @@ export function EmployeeOverview({ employee }: EmployeeProps) {
         second={
           <>
             <ContributionsCard id={id} />
+            {separatedOn && <OpenItemsCard id={id} separatedOn={separatedOn} />}
             <EnrolmentCard employeeId={id} />
             <DevicesCard employeeId={id} canIssueCode={employee.role !== 'admin' && !archived} />
             <EmployeeDocuments id={id} separatedOn={separatedOn} />

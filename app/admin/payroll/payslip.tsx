@@ -15,6 +15,7 @@ import { reportApi } from '@/shared/api/reports';
 import { withEmployer } from '@/shared/employer-wording';
 import { formatRange } from '@/shared/format';
 import { formatPeso, totalOf } from '@/shared/money';
+import { ClearanceCard } from './clearance-card';
 import { RecomputeButton } from './recompute-button';
 
 const QUESTIONS = {
@@ -86,6 +87,7 @@ export function AdminPayslipScreen({ route }: StaticScreenProps<{ id: string }>)
             {!payslip.posted && (
               <Banner tone="warning" message="This is a draft. The employee sees it once the period is posted." />
             )}
+            {payslip.posted && payslip.held && payslip.kind === 'final' && <ClearanceCard payslipId={payslip.id} />}
             <PayslipView
               payslip={payslip}
               onOpenDay={(date) => navigate('AttendanceDay', { employeeId: payslip.employeeId, date })}

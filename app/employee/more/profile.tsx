@@ -46,6 +46,7 @@ export function ProfileScreen() {
               ))}
             </Card>
             <Card title="Employment">
+              {profile.employerName && <Fact label="Employer" value={profile.employerName} />}
               <Fact label="Employee number" value={profile.employeeNo} />
               <Fact label="Position" value={profile.position} />
               <Fact label="Department" value={profile.department} />

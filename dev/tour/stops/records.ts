@@ -1,4 +1,5 @@
 import { openingFirstRow, pressing, type Stop } from '@/dev/tour/stop';
+import { dateAt } from '@/shared/company-time';
 
 const employeePage: Stop['path'] = ({ people }) => `/hr/employee/${people[2]?.id}`;
 
@@ -22,7 +23,21 @@ export const stops: Stop[] = [
     act: pressing(/^Access/, /^Pay rules/),
   },
   { name: 'hr-employee-rate', as: 'hr', path: employeePage, act: pressing('New rate', 'Save') },
-  { name: 'hr-employee-separation', as: 'hr', path: employeePage, act: pressing('Record separation') },
+  { name: 'hr-employee-term', as: 'hr', path: employeePage, act: pressing('Other change', 'Minimum-wage status') },
+  { name: 'hr-employee-separation', as: 'hr', path: employeePage, act: pressing('Separate', 'Continue') },
+  {
+    name: 'hr-employee-leaving-pay',
+    as: 'hr',
+    path: (demo) => `${employeePage(demo)}/separate`,
+    async act(page) {
+      await page.getByLabel('Last day', { exact: true }).fill(dateAt(Date.now()));
+      await pressing(/^Cause:/)(page);
+      await page.getByRole('radio', { name: 'Redundancy' }).click();
+      await pressing('Continue')(page);
+    },
+  },
+  { name: 'hr-employee-rehire', as: 'hr', path: (demo) => `${employeePage(demo)}/rehire` },
+  { name: 'hr-employee-transfer', as: 'hr', path: (demo) => `${employeePage(demo)}/transfer` },
   {
     name: 'hr-office-zone',
     as: 'hr',

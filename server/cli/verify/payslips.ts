@@ -1,4 +1,4 @@
-import { eq, gt, inArray } from 'drizzle-orm';
+import { eq, gt, inArray, ne } from 'drizzle-orm';
 import { BATCH_ROWS, total } from '@/server/db/bulk';
 import type { Db } from '@/server/db/connection';
 import { payPeriods } from '@/server/db/schema/pay-groups';
@@ -34,7 +34,8 @@ function payslipFaults(
       deductionsTotal === sumIn('deductions') &&
       reimbursed === sumIn('reimbursements'),
     'has a net pay that doesn’t follow from its totals':
-      net >= 0 && net === gross - contributions - tax - deductionsTotal + reimbursed,
+      net === gross - contributions - tax - deductionsTotal + reimbursed,
+    'pays out less than nothing': net >= payslip.setOff || (!posted && payslip.kind === 'final'),
     'disagrees with the loan ledgers': listOf(payments) === listOf(posted ? linesIn('deductions') : []),
   });
 }
@@ -53,8 +54,20 @@ async function periodFaults(db: Db) {
   });
 }
 
+async function setOffFaults(db: Db) {
+  const { employeeId, employmentId, setOff } = payslips;
+  const sums = await db
+    .select({ employeeId, balance: total(setOff) })
+    .from(payslips)
+    .where(ne(setOff, 0))
+    .groupBy(employeeId, employmentId);
+  return sums.flatMap((sum) =>
+    faultsOf(sum.employeeId, 'The final pay', { 'pays out another sum than its payslips come to': sum.balance === 0 }),
+  );
+}
+
 export async function checkPayslips(db: Db): Promise<Checked> {
-  const checked = { count: 0, faults: await periodFaults(db) };
+  const checked = { count: 0, faults: [...(await periodFaults(db)), ...(await setOffFaults(db))] };
   for (let lastId = ''; ;) {
     const batch = await db
       .select({ payslip: payslips, lines: payslipDetails.lines, status: payPeriods.status })

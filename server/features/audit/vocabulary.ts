@@ -24,6 +24,7 @@ import { RUN_KINDS } from '@/shared/api/payslips';
 import { PUNCH_SOURCES, PUNCH_STATUSES, PUNCH_TYPES, REJECT_REASONS } from '@/shared/api/punches';
 import { HALVES, REQUEST_STATUSES, REQUEST_TYPES } from '@/shared/api/requests';
 import { DAY_DECISIONS, EXCEPTIONS } from '@/shared/api/time-records';
+import { LEAVING_CAUSES } from '@/shared/leaving-causes';
 import { CUTOFF_CHOICES, FREQUENCIES } from '@/shared/pay-calendar';
 import { SPREADSHEET_FORMATS } from '@/shared/spreadsheet-formats';
 
@@ -76,7 +77,7 @@ export const HIDDEN_FIELD =
 
 /** Fields that hold centavos, themselves or in all their parts. */
 export const MONEY_FIELD =
-  /^(rate|principal|perPeriod|arrears|paid|net|gross|tax|basic|thirteenthMonth|items|month|over|fixed|floor|low|high|lowPay|daily)$|(amount|savings|lowestDaily|balance|benefit|credit|creditLimit|creditStep|ceilings?|exclusion)$/i;
+  /^(rate|principal|perPeriod|arrears|paid|net|gross|tax|basic|thirteenthMonth|items|month|over|fixed|floor|low|high|lowPay|leavingPay|exGratia|daily)$|(amount|savings|lowestDaily|balance|benefit|credit|creditLimit|creditStep|ceilings?|exclusion)$/i;
 
 /** Fields that hold codes. Only these are reworded, so that what people typed stays as they typed it. */
 export const CODE_FIELDS: Record<string, Labels> = {
@@ -102,6 +103,7 @@ export const CODE_FIELDS: Record<string, Labels> = {
     ...RUN_KINDS,
     ...LEAVE_KINDS,
   },
+  leavingCause: LEAVING_CAUSES,
   leavingReason: LEAVING_REASONS,
   minimumWage: MINIMUM_WAGE_OVERRULINGS,
   pagibigCoverage: COVERAGES,

@@ -25,16 +25,20 @@ export async function keepOneAdministrator(db: Db) {
     );
 }
 
-/** The app shows Approvals only to an approver, so requests sent to anyone else would wait unseen. */
-async function keepNamedApprover(db: Db, id: string) {
-  const inChain = and(eq(chains.archived, false), or(eq(chains.tier1ApproverId, id), eq(chains.tier2ApproverId, id)));
-  if (await db.$count(chains, inChain))
-    throw invalid({ isApprover: 'An approval chain names them. Give it another approver first.' });
-  const awaitsThem = or(
+export const namesApprover = (id: string) =>
+  and(eq(chains.archived, false), or(eq(chains.tier1ApproverId, id), eq(chains.tier2ApproverId, id)));
+
+export const awaitsApprover = (id: string) =>
+  or(
     and(eq(requests.t1ApproverId, id), eq(requests.status, 'pending_t1')),
     and(eq(requests.t2ApproverId, id), isPending),
   );
-  if (await db.$count(requests, awaitsThem))
+
+/** The app shows Approvals only to an approver, so requests sent to anyone else would wait unseen. */
+async function keepNamedApprover(db: Db, id: string) {
+  if (await db.$count(chains, namesApprover(id)))
+    throw invalid({ isApprover: 'An approval chain names them. Give it another approver first.' });
+  if (await db.$count(requests, awaitsApprover(id)))
     throw invalid({ isApprover: 'Requests still wait for them. Have those decided or reassigned first.' });
 }
 

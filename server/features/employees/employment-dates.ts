@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { and, eq, inArray, type SQL } from 'drizzle-orm';
 import type { Db } from '@/server/db/connection';
 import { employeeRates, employeeSchedules } from '@/server/db/schema/employees';
@@ -9,6 +10,7 @@ import { invalid } from '@/shared/contract/api-error';
 import { formatDate } from '@/shared/format';
 import type { EmploymentDates } from './hire';
 import type { History, PaidEmployment } from './history';
+import { leavingTermsOf, NO_LEAVING_TERMS } from './leaving-terms';
 
 export const haveSameDates = (wanted: EmploymentDates, stored: EmploymentDates) =>
   wanted.hiredOn === stored.hiredOn &&
@@ -59,18 +61,30 @@ async function moveStartingTerms(db: Db, history: History, employment: PaidEmplo
     .where(and(eq(employeeTerms.employeeId, employment.employeeId), eq(employeeTerms.from, hiredOn)));
 }
 
-/** Payroll then corrects the posted periods that the change reaches. Follow it with `followHistory`. */
-export async function setEmploymentDates(db: Db, history: History, employment: PaidEmployment, dates: EmploymentDates) {
+/**
+ * Payroll then corrects the posted periods that the change reaches. Follow it with `followHistory`. Without `leaving`, the
+ * cause and its pay stay for as long as the reason does.
+ */
+export async function setEmploymentDates(
+  db: Db,
+  history: History,
+  employment: PaidEmployment,
+  dates: EmploymentDates,
+  leaving = dates.separatedOn && dates.leavingReason === employment.leavingReason
+    ? leavingTermsOf(employment)
+    : NO_LEAVING_TERMS,
+) {
   const { hiredOn, separatedOn } = dates;
   refuseOverlap(history, employment, dates);
   await db
     .update(employments)
-    .set({ hiredOn, separatedOn, leavingReason: separatedOn ? dates.leavingReason : null })
+    .set({ hiredOn, separatedOn, leavingReason: separatedOn ? dates.leavingReason : null, ...leaving })
     .where(eq(employments.id, employment.id));
   if (hiredOn !== employment.hiredOn) await moveStartingTerms(db, history, employment, hiredOn);
 
   const [earliest] = (['hiredOn', 'separatedOn'] as const)
     .flatMap((field) => (dates[field] === employment[field] ? [] : [dates[field], employment[field]]))
+    .concat(isDeepStrictEqual(leaving, leavingTermsOf(employment)) ? [] : [separatedOn])
     .filter((date) => date !== null)
     .sort();
   if (earliest) await markFactsChanged(db, [employment.employeeId], earliest);

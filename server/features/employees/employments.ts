@@ -28,9 +28,10 @@ export const employmentHandlers = [
   handle(employmentApi.timeline, ({ db, input }) => readTimeline(db, input.id)),
 
   handle(separationApi.set, async (context) => {
-    const { id, ...leaving } = context.input;
+    const { id, employmentId } = context.input;
     const { employee, history } = await lockHistory(context.db, id);
-    context.audit({ ...about(employee), ...(await separate(context, employee, history, leaving)) });
+    const employment = employmentId ? findEmployment(history, employmentId) : history.employments.at(-1)!;
+    context.audit({ ...about(employee), ...(await separate(context, employee, history, employment, context.input)) });
   }),
 
   handle(employmentApi.takeBackSeparation, async (context) => {

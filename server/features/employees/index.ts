@@ -11,6 +11,7 @@ import { employmentHandlers } from './employments';
 import { countNeeds } from './filters';
 import { followPlannedTerms } from './follow-history';
 import { invitationHandler } from './invitations';
+import { openItemsHandler } from './open-items';
 import { employeeHandlers } from './records';
 import { termHandlers } from './term-entries';
 import { wageRaiseHandlers } from './wage-raises';
@@ -24,6 +25,7 @@ export const employeesFeature: Feature = {
     invitationHandler,
     ...employmentHandlers,
     ...termHandlers,
+    openItemsHandler,
     contributionHandler,
     handle(workforceApi.departments, async ({ db }) => {
       const rows = await db

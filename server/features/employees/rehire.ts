@@ -2,6 +2,7 @@ import { eq } from 'drizzle-orm';
 import { newId } from '@/server/db/columns';
 import type { Employee } from '@/server/db/schema/employees';
 import { employments, type StoredEmployment } from '@/server/db/schema/employments';
+import type { LeavingTerms } from '@/server/rules/pay/leaving-pay';
 import type { Context } from '@/server/services/context';
 import type { NewEmployment } from '@/shared/api/employments';
 import { addDays } from '@/shared/calendar';
@@ -10,13 +11,14 @@ import { formatDate } from '@/shared/format';
 import { setEmploymentDates } from './employment-dates';
 import type { EmploymentDates } from './hire';
 import { findHistory, type History } from './history';
+import { leavingTermsOf, NO_LEAVING_TERMS } from './leaving-terms';
 import { reviseEmployees } from './revise';
 import { saveChangedTerms, type WantedTerms } from './save-terms';
 import { statusAfter } from './separation';
 import { type EmployeeWithTerms, withTermsOn } from './terms';
 import { findOpenPayGroup, writeTerms } from './write-terms';
 
-type Carried = Partial<Pick<StoredEmployment, 'carriesService' | 'carriesLeave' | 'carriesLoans'>>;
+type Carried = Partial<Pick<StoredEmployment, 'carriesService' | 'carriesLeave' | 'carriesLoans'> & LeavingTerms>;
 
 /** Adds an employment after one that has ended. Its pay group decides the employer, and changed terms start with it. */
 export async function startNextEmployment(
@@ -105,17 +107,23 @@ export async function transfer(
   if (paidThrough && paidThrough > lastDay && !endsThen)
     throw invalid({ hiredOn: `Their pay is posted through ${formatDate(paidThrough)}. Choose a later day.` });
 
-  await setEmploymentDates(context.db, history, present, {
-    ...present,
-    separatedOn: lastDay,
-    leavingReason: 'transferred',
-  });
+  await setEmploymentDates(
+    context.db,
+    history,
+    present,
+    {
+      ...present,
+      separatedOn: lastDay,
+      leavingReason: 'transferred',
+    },
+    endsThen ? leavingTermsOf(present) : NO_LEAVING_TERMS,
+  );
   // A last day that is further on, as of a fixed term, goes with them.
   const { separatedOn = null, leavingReason = null } = endsThen ? {} : present;
   return employAgain(
     context,
     employee,
     { ...asked, separatedOn, leavingReason },
-    { carriesService, carriesLeave, carriesLoans },
+    { carriesService, carriesLeave, carriesLoans, ...(!endsThen && leavingTermsOf(present)) },
   );
 }

@@ -6,9 +6,12 @@ import { leaveEntries } from '@/server/db/schema/leave';
 import { employmentBefore } from '@/server/rules/employment';
 import type { Context } from '@/server/services/context';
 import { markFactsChanged } from '@/server/services/fact-changes';
-import { addDays } from '@/shared/calendar';
+import { isTransferFrom } from '@/shared/api/employments';
 import { conflict } from '@/shared/contract/api-error';
+import { LEAVING_CAUSES } from '@/shared/leaving-causes';
 import type { History, PaidEmployment } from './history';
+import { leavingTermsOf } from './leaving-terms';
+import { reviseEmployees } from './revise';
 import { changeEmployment, refuseAfterFinalPay } from './separation';
 
 /** Those that it started with, and its later pay groups, which may be another employer's. */
@@ -26,6 +29,12 @@ async function removeTermsOf(db: Db, { employeeId, hiredOn }: PaidEmployment) {
     );
 }
 
+/** A separation that a transfer was made out of stays. Any other last day had gone along to the new employer. */
+function endBeforeTransfer(earlier: PaidEmployment, later: PaidEmployment) {
+  const leavingReason = earlier.leavingCause && LEAVING_CAUSES[earlier.leavingCause].reason;
+  return leavingReason && leavingReason !== 'transferred' ? { ...earlier, leavingReason } : later;
+}
+
 /** Undoes the latest rehire or transfer. After a transfer, the employment before it goes on. */
 export async function takeBackEmployment(
   context: Context,
@@ -40,8 +49,7 @@ export async function takeBackEmployment(
   if (!earlier) throw conflict('only_employment', 'This is their only employment. Delete the employee instead.');
   if (employment.position)
     throw conflict('already_posted', 'This employment has a posted payslip. Record a separation instead.');
-  const wasTransfer =
-    earlier.leavingReason === 'transferred' && earlier.separatedOn === addDays(employment.hiredOn, -1);
+  const wasTransfer = isTransferFrom(earlier, employment);
   if (wasTransfer) refuseAfterFinalPay(earlier);
 
   if (employment.carriesLeave)
@@ -49,7 +57,17 @@ export async function takeBackEmployment(
   await db.delete(employments).where(eq(employments.id, employment.id));
   await removeTermsOf(db, employment);
   await markFactsChanged(db, [employee.id], employment.hiredOn);
-  const { separatedOn, leavingReason } = wasTransfer ? employment : earlier;
+  const job = earlier.lastStatus ? { position: earlier.lastPosition, employmentStatus: earlier.lastStatus } : {};
+  await reviseEmployees(db, [employee.id], job);
+  const end = wasTransfer ? endBeforeTransfer(earlier, employment) : earlier;
+  const { separatedOn, leavingReason } = end;
   const remaining = { ...history, employments: history.employments.slice(0, -1) };
-  await changeEmployment(context, employee, remaining, earlier, { separatedOn, leavingReason });
+  await changeEmployment(
+    context,
+    { ...employee, ...job },
+    remaining,
+    earlier,
+    { separatedOn, leavingReason },
+    leavingTermsOf(end),
+  );
 }

@@ -1,5 +1,7 @@
 import type { Feature } from '@/server/http/handler';
+import { clearanceHandler } from './clearance';
 import { computeDraftJob } from './draft';
+import { leavingPayHandler } from './leaving-pay';
 import { paySoFarHandler } from './pay-so-far';
 import { payslipHandlers } from './payslips';
 import { periodHandlers } from './periods';
@@ -7,6 +9,14 @@ import { ownRequestPreviewHandler } from './request-pay';
 import { reviewHandlers } from './review';
 
 export const payroll: Feature = {
-  handlers: [...periodHandlers, ...reviewHandlers, ...payslipHandlers, paySoFarHandler, ownRequestPreviewHandler],
+  handlers: [
+    ...periodHandlers,
+    ...reviewHandlers,
+    ...payslipHandlers,
+    leavingPayHandler,
+    clearanceHandler,
+    paySoFarHandler,
+    ownRequestPreviewHandler,
+  ],
   jobs: [computeDraftJob],
 };

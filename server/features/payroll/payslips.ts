@@ -16,6 +16,7 @@ import { sumOf } from '@/shared/money';
 import { wordLabel } from '@/shared/pay-wording/labels';
 import { namedAsTheirLines, wordLines } from '@/shared/pay-wording/lines';
 import { presentPunches } from './evidence';
+import { refuseReleaseBeforeSetOff } from './held-pay';
 import { sinceLastPayslip } from './since-last';
 
 const ofPeriod = eq(payPeriods.id, payslips.payPeriodId);
@@ -129,6 +130,7 @@ export const payslipHandlers = [
     if (!payslip.posted) throw conflict('not_posted', 'Only a posted payslip can be held or released.');
     audit({ subject: payslip.employeeName, employeeId, before: { held: payslip.held }, after: { held } });
     if (payslip.held === held) return;
+    if (!held) await refuseReleaseBeforeSetOff(db, payslip);
     await db
       .update(payslips)
       .set({ held, releasedAt: held ? null : clock.now() })

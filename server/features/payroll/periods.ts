@@ -1,19 +1,19 @@
-import { and, count, desc, eq, getTableColumns, max, sql } from 'drizzle-orm';
+import { and, count, desc, eq, getTableColumns, sql } from 'drizzle-orm';
 import { total } from '@/server/db/bulk';
-import { newId } from '@/server/db/columns';
 import { equalsIfGiven, matching, ordered } from '@/server/db/paging';
 import { payGroups, payPeriods } from '@/server/db/schema/pay-groups';
 import { payslips } from '@/server/db/schema/payslips';
 import { loadEmployerNames } from '@/server/features/company/employers';
 import { about, findEmployee, withEmployeeNames } from '@/server/features/employees/lookup';
-import { findPayGroup, findPeriod, openDuePeriods, type PeriodWithGroup } from '@/server/features/pay-groups/periods';
+import { findPeriod, openDuePeriods, type PeriodWithGroup } from '@/server/features/pay-groups/periods';
 import { handle } from '@/server/http/handler';
 import { enqueue } from '@/server/services/jobs/queue';
-import { payrollApi, usualYearOfRun } from '@/shared/api/payroll';
-import { conflict, invalid } from '@/shared/contract/api-error';
+import { payrollApi } from '@/shared/api/payroll';
+import { conflict } from '@/shared/contract/api-error';
 import { formatRange } from '@/shared/format';
 import { computeDraftJob, computeOneAgain, findUnpostedPeriod, lockDraft } from './draft';
 import { postPeriod } from './post';
+import { addSpecialRun } from './special-runs';
 import { whyOutOfTurn } from './turn';
 
 const MOST_FAILURES_LISTED = 100;
@@ -113,18 +113,8 @@ export const periodHandlers = [
   }),
 
   handle(payrollApi.addRun, async ({ db, input, audit }) => {
-    const group = await findPayGroup(db, input.payGroupId, { lock: true });
-    const year = input.kind === 'thirteenth_month' ? (input.year ?? usualYearOfRun(input.payDate)) : null;
-    const run = { ...input, year, id: newId(), start: input.payDate, end: input.payDate };
-    if (input.payDate < group.firstPeriodStart) throw invalid({ payDate: 'This is before the group’s first period.' });
-    const outOfTurn = await whyOutOfTurn(db, { ...run, group });
-    if (outOfTurn) throw invalid({ payDate: outOfTurn });
-    const [last] = await db
-      .select({ number: max(payPeriods.runNumber) })
-      .from(payPeriods)
-      .where(eq(payPeriods.payGroupId, group.id));
-    await db.insert(payPeriods).values({ ...run, runNumber: (last?.number ?? 0) + 1 });
-    audit({ subject: subjectOf({ ...run, group }), after: { ...input, year } });
+    const run = await addSpecialRun(db, input);
+    audit({ subject: subjectOf(run), after: { ...input, year: run.year } });
     return run;
   }),
 

@@ -1,11 +1,14 @@
 import { brokenUniqueKey } from '@/server/db/errors';
 import { acceptCode, hasTooManyCodes, issueCode } from '@/server/features/accounts/codes';
+import { loadEmployerNames } from '@/server/features/company/employers';
 import { endLostAccess } from '@/server/features/employees/consequences';
 import { loadEmployments } from '@/server/features/employees/history';
 import { findEmployee, nameOf } from '@/server/features/employees/lookup';
 import { reviseEmployees } from '@/server/features/employees/revise';
 import { findPayGroup } from '@/server/features/pay-groups/periods';
 import { type Feature, handle } from '@/server/http/handler';
+import { employmentOn } from '@/server/rules/employment';
+import { today } from '@/server/services/context';
 import { sendCodeMail, sendMail } from '@/server/services/mail-outbox';
 import { CODE_LIFETIME_MIN } from '@/shared/api/auth';
 import { profileApi } from '@/shared/api/profile';
@@ -13,14 +16,16 @@ import { invalid } from '@/shared/contract/api-error';
 
 export const profile: Feature = {
   handlers: [
-    handle(profileApi.get, async ({ db, actor }) => {
+    handle(profileApi.get, async ({ db, clock, actor }) => {
       const employee = await findEmployee(db, actor.employeeId);
       const group = employee.payGroupId ? await findPayGroup(db, employee.payGroupId) : undefined;
-      const { hiredOn, separatedOn } = (await loadEmployments(db, [employee.id])).get(employee.id)!.at(-1)!;
+      const employments = (await loadEmployments(db, [employee.id])).get(employee.id)!;
+      const { hiredOn, separatedOn, employerId } = employmentOn(employments, today({ clock }));
       return {
         ...employee,
         hiredOn,
         separatedOn,
+        employerName: (await loadEmployerNames(db))(employerId),
         name: nameOf(employee),
         payFrequency: group?.frequency ?? null,
         hasLeft: actor.hasLeft,

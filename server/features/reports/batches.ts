@@ -81,8 +81,8 @@ async function loadPayables({ db, employer }: ReportRequest, run: PayPeriod, pay
   const payoutOf = new Map(made.map((payout) => [payout.payslipId, payout]));
   const payables: Payable[] = [];
   for await (const { employee, payslips: own } of pay.each(ids, []))
-    for (const { id, net, held } of own)
-      payables.push({ payslipId: id, employee, amount: net, held, payout: payoutOf.get(id) });
+    for (const { id, net, setOff, held } of own)
+      payables.push({ payslipId: id, employee, amount: net - setOff, held, payout: payoutOf.get(id) });
   return payables;
 }
 

@@ -1,5 +1,4 @@
 import { and, countDistinct, eq, gt, sql } from 'drizzle-orm';
-import { total } from '@/server/db/bulk';
 import { employees } from '@/server/db/schema/employees';
 import { payslips } from '@/server/db/schema/payslips';
 import { payouts } from '@/server/db/schema/reports';
@@ -20,13 +19,13 @@ export const payoutHandlers = [
       .select({
         payMethod,
         people: countDistinct(payslips.employeeId),
-        amount: total(payslips.net),
+        amount: sql`sum(${payslips.net} - ${payslips.setOff})`.mapWith(Number),
         inNoFile: sql`count(distinct if(${payouts.batch} is null, ${payslips.employeeId}, null))`.mapWith(Number),
       })
       .from(payslips)
       .innerJoin(employees, eq(employees.id, payslips.employeeId))
       .leftJoin(payouts, eq(payouts.payslipId, payslips.id))
-      .where(and(inRun(run), eq(payslips.held, false), gt(payslips.net, 0)))
+      .where(and(inRun(run), eq(payslips.held, false), gt(payslips.net, payslips.setOff)))
       .groupBy(payMethod)
       .orderBy(payMethod);
   }),
@@ -41,7 +40,7 @@ export const payoutHandlers = [
     const { payMethod, batch } = paid.payouts;
     audit({
       ...about(await findEmployee(db, paid.payslips.employeeId)),
-      before: { payMethod, batch, net: paid.payslips.net },
+      before: { payMethod, batch, net: paid.payslips.net - paid.payslips.setOff },
       after: undefined,
     });
     await db.delete(payouts).where(eq(payouts.payslipId, input.id));

@@ -1,4 +1,4 @@
-import { and, or } from 'drizzle-orm';
+import { and, gte, ne, or } from 'drizzle-orm';
 import { equalsIfGiven } from '@/server/db/paging';
 import { employees } from '@/server/db/schema/employees';
 import { offices } from '@/server/db/schema/offices';
@@ -25,7 +25,9 @@ import { warningAbout } from './report';
 export async function loadTaxYears(context: Context, employer: Employer, year: number, employeeId?: string) {
   const { db } = context;
   const dates = wholeYear(year);
-  const pay = postedPay(db, employer, paidWithin(dates), equalsIfGiven(payslips.employeeId, employeeId));
+  // A deduction from last year's held pay puts nobody on this year's forms.
+  const isPay = or(gte(payslips.net, 0), ne(payslips.gross, 0), ne(payslips.tax, 0));
+  const pay = postedPay(db, employer, paidWithin(dates), isPay, equalsIfGiven(payslips.employeeId, employeeId));
   const wasPaid = or(pay.isPaid, hasOpeningIn(db, employer, year));
   const ids = await idsByName(db, and(equalsIfGiven(employees.id, employeeId), wasPaid));
   const [law, allOpenings, allEmployments, terms, unposted, officesById] = await Promise.all([

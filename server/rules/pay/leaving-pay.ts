@@ -3,7 +3,7 @@ import { Exact } from '@/server/rules/exact';
 import { APPROVED_PLAN, HALF_MONTHS_PER_YEAR, RETIREMENT } from '@/server/rules/statutory/leaving-pay';
 import { addDays, addMonths, type CalendarDate, type DateRange, monthNumber } from '@/shared/calendar';
 import { codesOf } from '@/shared/collections';
-import { LEAVING_CAUSES, type LeavingCause } from '@/shared/leaving-causes';
+import { isRetirement, type LeavingCause } from '@/shared/leaving-causes';
 import type { Centavos } from '@/shared/money';
 import type { Step } from '@/shared/pay-wording/steps';
 import { type Earned, type PayParts, sumOfParts } from './parts';
@@ -49,8 +49,6 @@ function wholeMonthsBetween(from: CalendarDate, to: CalendarDate) {
 const monthsIn = ({ start, end }: DateRange) => wholeMonthsBetween(start, addDays(end, 1));
 /** Six months count as a year. */
 const yearsIn = (service: DateRange) => Math.floor((monthsIn(service) + 6) / 12);
-
-const isRetirement = (cause: LeavingCause | null) => cause !== null && LEAVING_CAUSES[cause].reason === 'retired';
 
 function paysOutService({ leavingCause, leavingPay }: LeavingTerms) {
   if (leavingPay !== null) return leavingPay > 0;

@@ -1,14 +1,11 @@
 import { Exact } from '@/server/rules/exact';
-import { addMonths, type CalendarDate, yearOf } from '@/shared/calendar';
+import type { CalendarDate } from '@/shared/calendar';
 import { type Centavos, sumOf } from '@/shared/money';
 import type { Step } from '@/shared/pay-wording/steps';
 import { wholly } from './parts';
 import { partsDueFor, timePay } from './time-pay';
 import type { Cutoff, PayFacts, PayrollEmployment } from './types';
 import { RunningTotal } from './workings';
-
-/** The year that a 13th-month run is for, unless HR names one. A run in January is late, not eleven months early. */
-export const usualYearOfRun = (payDate: CalendarDate) => yearOf(addMonths(payDate, -1));
 
 /** For projecting pay: earlier days stand as they are, and from this one on the person is fully present. */
 export const presentFrom = <Employed extends Pick<PayrollEmployment, 'terms'>>(

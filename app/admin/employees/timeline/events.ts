@@ -2,6 +2,7 @@ import { formatRestDays } from '@/app/admin/employees/rest-days';
 import { formatRate, LEAVING_REASONS } from '@/shared/api/employees';
 import { type Employment, type Term, TERMS, TIMELINE_EVENTS, type TimelineEvent } from '@/shared/api/employments';
 import { codesOf } from '@/shared/collections';
+import { LEAVING_CAUSES } from '@/shared/leaving-causes';
 import { TERM_EDITORS } from './term-editors';
 
 export const isTerm = (kind: TimelineEvent['kind']): kind is Term => kind in TERMS;
@@ -15,6 +16,9 @@ export const listCarried = (carried: Partial<Record<keyof typeof CARRIED, boolea
     .flatMap((flag) => (carried[flag] ? CARRIED[flag] : []))
     .join(', ');
 
+export const whyEnded = ({ leavingCause, leavingReason }: Employment) =>
+  leavingCause ? LEAVING_CAUSES[leavingCause].label : leavingReason && LEAVING_REASONS[leavingReason];
+
 /** `employerName` is null where there is only one employer. */
 export function wordEvent(event: TimelineEvent, employment: Employment, employerName: string | null) {
   const { kind, value, name, reason, rateKind = 'daily', restDays = [] } = event;
@@ -22,8 +26,7 @@ export function wordEvent(event: TimelineEvent, employment: Employment, employer
   if (isTerm(kind)) return { title: TERM_EDITORS[kind].describe(event), details: [label, reason] };
   if (kind === 'rate') return { title: formatRate(Number(value), rateKind), details: [label] };
   if (kind === 'schedule') return { title: `${name} · ${formatRestDays(restDays)}`, details: [label] };
-  if (kind === 'separated')
-    return { title: label, details: [employment.leavingReason && LEAVING_REASONS[employment.leavingReason]] };
+  if (kind === 'separated') return { title: label, details: [employerName, whyEnded(employment)] };
   const carried = listCarried(employment);
   return { title: label, details: [employerName, carried && `With their ${carried}`] };
 }

@@ -45,7 +45,7 @@ function Timeline({ id, employments, events, today }: TimelineProps) {
   const onClose = () => setEditing(undefined);
 
   function correct(event: TimelineEvent) {
-    if (event.kind === 'separated') navigate('EmployeeForm', { id });
+    if (event.kind === 'separated') navigate('Separate', { id, employmentId: event.employmentId });
     else setEditing({ kind: event.kind, event });
   }
 

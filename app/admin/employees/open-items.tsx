@@ -1,0 +1,91 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ComponentProps } from 'react';
+import { Card } from '@/components/ui/card';
+import { ListRow } from '@/components/ui/rows';
+import { QueryView } from '@/components/ui/states';
+import { Text } from '@/components/ui/text';
+import { useApi } from '@/hooks/use-api';
+import { leavingApi, type OpenItems } from '@/shared/api/leaving';
+import { REQUEST_TYPES } from '@/shared/api/requests';
+import { type CalendarDate, rangeHolding } from '@/shared/calendar';
+import { countOf, formatDate, formatRange } from '@/shared/format';
+import { formatPeso } from '@/shared/money';
+
+interface Props {
+  id: string;
+  separatedOn: CalendarDate;
+}
+type OpenRow = ComponentProps<typeof ListRow>;
+
+const nameRequest = ({ type, dateFrom, dateTo }: OpenItems['requests'][number]) =>
+  `${REQUEST_TYPES[type]}, ${formatRange({ start: dateFrom, end: dateTo })}`;
+
+function useOpenRows(leaver: Props) {
+  const { navigate } = useNavigation();
+  const query = useApi(leavingApi.openItems, leaver);
+  const { loans = [], requests = [], toDecide = [], chains = [], rosterDates = [], earnings = [] } = query.data ?? {};
+  const rows = [
+    ...loans.map(({ id, name, balance, stopped }): OpenRow => ({
+      icon: 'remove-circle',
+      color: 'rose',
+      title: `${name}: ${formatPeso(balance)} owed`,
+      detail: stopped
+        ? 'It is stopped, so final pay leaves it. Resume it, or record a payment.'
+        : 'Final pay takes what it can of this. Record a payment, or stop it to leave it out.',
+      onPress: () => navigate('Deduction', { id }),
+    })),
+    ...requests.map((request): OpenRow => ({
+      icon: 'document-text',
+      color: 'gold',
+      title: nameRequest(request),
+      detail: request.status === 'approved' ? 'It runs past their last day. Revoke it.' : 'Still pending. Decide it.',
+      onPress: () => navigate('AdminRequest', { id: request.id }),
+    })),
+    ...toDecide.map((request): OpenRow => ({
+      icon: 'people',
+      color: 'gold',
+      title: `${request.employeeName}: ${nameRequest(request)}`,
+      detail: 'It waits for them. Reassign it, or it goes to the administrators when they leave.',
+      onPress: () => navigate('AdminRequest', { id: request.id }),
+    })),
+    ...chains.map(({ id, requestType, employeeName }): OpenRow => ({
+      icon: 'git-merge',
+      title: `Approves ${REQUEST_TYPES[requestType].toLowerCase()} for ${employeeName ?? 'the company'}`,
+      detail: 'Name another approver.',
+      onPress: () => navigate('ApprovalChain', { id }),
+    })),
+    ...earnings.map(({ id, name, amount, startDate }): OpenRow => ({
+      icon: 'gift',
+      color: 'blue',
+      title: `${name}: ${formatPeso(amount)}, ${formatDate(startDate)}`,
+      detail: 'It is dated after their last day. Date it earlier to pay it, or delete it.',
+      onPress: () => navigate('Allowance', { id }),
+    })),
+  ];
+  if (rosterDates.length)
+    rows.push({
+      icon: 'calendar',
+      title: `Rostered on ${countOf(rosterDates.length, 'later day')}, ${formatRange(rangeHolding(rosterDates))}`,
+      detail: 'They will not work these. Give the shifts to someone else.',
+      onPress: () => navigate('Roster', { week: rosterDates[0] }),
+    });
+  return { query, rows: rows.map((row, index) => <ListRow key={index} {...row} />) };
+}
+
+/** What is still open for a leaver. Each row leads to where it is settled. */
+export function OpenItemList({ brief, ...leaver }: Props & { brief?: boolean }) {
+  const { query, rows } = useOpenRows(leaver);
+  return (
+    <QueryView query={query}>
+      {() => {
+        if (!rows.length) return <Text color="muted">Nothing is left open.</Text>;
+        return brief ? <Text>{countOf(rows.length, 'item')} to settle. Their page keeps the list.</Text> : rows;
+      }}
+    </QueryView>
+  );
+}
+
+export function OpenItemsCard(leaver: Props) {
+  const { rows } = useOpenRows(leaver);
+  return rows.length > 0 && <Card title="Still open">{rows}</Card>;
+}

@@ -1,0 +1,59 @@
+import { and, eq, gt, isNull, or } from 'drizzle-orm';
+import { employeeName, employees } from '@/server/db/schema/employees';
+import { deductions, earnings } from '@/server/db/schema/pay-items';
+import { approvalChains, isLive, isPending, requests } from '@/server/db/schema/requests';
+import { rosterEntries } from '@/server/db/schema/roster';
+import { handle } from '@/server/http/handler';
+import { leavingApi } from '@/shared/api/leaving';
+import { awaitsApprover, namesApprover } from './consequences';
+import { findEmployee, withEmployeeNames } from './lookup';
+
+/** Of each kind. More come into view as these are settled. */
+const MOST_LISTED = 50;
+
+export const openItemsHandler = handle(leavingApi.openItems, async ({ db, input: { id, separatedOn } }) => {
+  await findEmployee(db, id);
+  const selectRequests = () => db.select().from(requests).orderBy(requests.dateFrom).limit(MOST_LISTED);
+  const [loans, own, toDecide, chains, roster, later] = await Promise.all([
+    db
+      .select()
+      .from(deductions)
+      .where(and(eq(deductions.employeeId, id), eq(deductions.archived, false), gt(deductions.balance, 0))),
+    selectRequests().where(
+      and(eq(requests.employeeId, id), or(isPending, and(isLive, gt(requests.dateTo, separatedOn)))),
+    ),
+    selectRequests().where(awaitsApprover(id)),
+    db
+      .select({ chain: approvalChains, employeeName })
+      .from(approvalChains)
+      .leftJoin(employees, eq(employees.id, approvalChains.employeeId))
+      .where(namesApprover(id))
+      .limit(MOST_LISTED),
+    db
+      .select()
+      .from(rosterEntries)
+      .where(
+        and(eq(rosterEntries.employeeId, id), gt(rosterEntries.date, separatedOn), eq(rosterEntries.restDay, false)),
+      )
+      .orderBy(rosterEntries.date),
+    db
+      .select()
+      .from(earnings)
+      .where(
+        and(
+          eq(earnings.employeeId, id),
+          eq(earnings.archived, false),
+          isNull(earnings.paidThrough),
+          gt(earnings.startDate, separatedOn),
+        ),
+      ),
+  ]);
+  return {
+    loans: loans.map((loan) => ({ ...loan, stopped: loan.status === 'stopped' })),
+    requests: own,
+    toDecide: await withEmployeeNames(db, toDecide),
+    chains: chains.map((row) => ({ ...row.chain, employeeName: row.chain.employeeId && row.employeeName })),
+    rosterDates: roster.map(({ date }) => date),
+    earnings: later,
+  };
+});
