@@ -103,6 +103,7 @@ async function payFirstCutoff(server, { hr, payGroup, office, shift }, { owner, 
   return {
     ...records,
     sickness: { requestId, repayment },
+    finalPay: (await hr(payslipApi.list, { payPeriodId, held: true })).rows[0],
     payslip: (await hr(payslipApi.list, { payPeriodId, employeeId })).rows[0],
   };
 }

@@ -27,8 +27,8 @@ export async function loadHeldPay(db: Db, employeeIds: string[]) {
   return (id: string) => sumOf(held, ({ employmentId, net, setOff }) => (employmentId === id ? net - setOff : 0));
 }
 
-/** Takes each net pay below zero in a run off the held pay of its employment, oldest first. */
-export async function setOffAgainstHeldPay(db: Db, payPeriodId: string) {
+/** Takes each net pay below zero off the held pay of its employment, oldest first. */
+export async function setOffAgainstHeldPay(db: Db, payslipIds: string[]) {
   const setOff = (id: string, amount: number) =>
     db
       .update(payslips)
@@ -37,7 +37,7 @@ export async function setOffAgainstHeldPay(db: Db, payPeriodId: string) {
   const owing = await db
     .select()
     .from(payslips)
-    .where(and(eq(payslips.payPeriodId, payPeriodId), lt(payslips.net, 0)));
+    .where(and(inArray(payslips.id, payslipIds), lt(payslips.net, 0)));
   for (const { id, employeeId, employmentId, net } of owing) {
     let owed = -net;
     // The lock makes a release wait for the posting.

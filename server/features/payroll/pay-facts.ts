@@ -17,6 +17,8 @@ import { idsOf } from '@/shared/collections';
 import { dateAt, instantOfMinute, type Minute } from '@/shared/company-time';
 import { loadEarlierPayslips } from './earlier-payslips';
 import { loadGroupStandings, loadPayrollEmployments, type PayeeEmployment } from './employments';
+import { loadHeldPay } from './held-pay';
+import { loadLeavingFacts } from './leaving-facts';
 import type { Payee } from './payees';
 import { loadPreviousEmployers } from './previous-employers';
 import { loadChangedSpans, spansToPay } from './spans-to-pay';
@@ -91,15 +93,18 @@ export async function loadPayFacts(
     loadGroupStandings(db),
   ]);
   const inRun = employmentsInRun(people, employed);
-  const ending = inRun
-    .map(({ employment }) => employment)
-    .filter((employment) => isFinalPay(employment, cutoff) && employment.separatedOn! <= cutoff.end);
-  const [posted, changedOf, previousEmployerOf, leave, leaveDue] = await Promise.all([
+  const leavers = inRun.filter(
+    ({ employment }) => isFinalPay(employment, cutoff) && employment.separatedOn! <= cutoff.end,
+  );
+  const ending = leavers.map(({ employment }) => employment);
+  const [posted, changedOf, previousEmployerOf, leave, leaveDue, leaving, heldPayOf] = await Promise.all([
     loadEarlierPayslips(db, inRun, cutoff),
     loadChangedSpans(db, cutoff.kind === 'off_cycle' ? [] : inRun),
     loadPreviousEmployers(db, employed.flat(), balances, year),
     loadConvertibleLeave(db, ending, cutoff.end),
     loadLeaveDue(db, inRun, cutoff.kind === 'regular' ? cutoff.end : undefined).then(byEmployment),
+    loadLeavingFacts(db, leavers, cutoff.group.frequency),
+    loadHeldPay(db, cutoff.kind === 'off_cycle' ? ending.map(({ employeeId }) => employeeId) : []),
   ]);
 
   const allOpenings = byEmployee(balances);
@@ -142,6 +147,8 @@ export async function loadPayFacts(
       projected: spans.projected.map((span) => ({ ...timeOf(span, [], computeDays), paid: span.paid })),
       earnings: allEarnings.get(employeeId) ?? [],
       adjustments: (allAdjustments.get(employeeId) ?? []).map(enteredAdjustment),
+      leaving: leaving.get(employment.id),
+      heldPay: heldPayOf(employment.id),
       deductions: allDeductions.get(employeeId) ?? [],
       convertibleLeave: [leaveDue, leave].flatMap((days) => days.get(employment.id) ?? []),
     };

@@ -1,4 +1,19 @@
-import { and, eq, gt, gte, inArray, isNotNull, isNull, lt, lte, notInArray, or, type SQL, sql } from 'drizzle-orm';
+import {
+  and,
+  eq,
+  exists,
+  gt,
+  gte,
+  inArray,
+  isNotNull,
+  isNull,
+  lt,
+  lte,
+  notInArray,
+  or,
+  type SQL,
+  sql,
+} from 'drizzle-orm';
 import type { Db } from '@/server/db/connection';
 import { employeeName, employeeRates, employees } from '@/server/db/schema/employees';
 import { employments, inPayGroupDuring } from '@/server/db/schema/employments';
@@ -7,11 +22,13 @@ import { isDueLeave, leaveEntries } from '@/server/db/schema/leave';
 import type { PayPeriod } from '@/server/db/schema/pay-groups';
 import { adjustments, earnings, isUnpaidEarning, isWaitingAdjustment } from '@/server/db/schema/pay-items';
 import { payPositions, positionOfEmployment } from '@/server/db/schema/pay-positions';
+import { payslips } from '@/server/db/schema/payslips';
 import { requests } from '@/server/db/schema/requests';
 import { isWaitingClaim, sssClaims } from '@/server/db/schema/sss-benefits';
 import { RATE_KINDS } from '@/shared/api/employees';
 import { codesOf, groupBy } from '@/shared/collections';
 import { conflict } from '@/shared/contract/api-error';
+import { isHeldFinalPay } from './held-pay';
 
 /**
  * The people of the employments that `which` selects. Read this before any other fact. A write that lands later then raises
@@ -75,8 +92,17 @@ export function mayBePaidIn(db: Db, { kind, start, end, payGroupId, employeeIds 
         .where(isWaitingClaim),
     ),
   );
+  const hasHeldPay = and(
+    isNotNull(payPositions.settledLeaving),
+    exists(
+      db
+        .select({ id: payslips.id })
+        .from(payslips)
+        .where(and(eq(payslips.employeeId, id), isHeldFinalPay(db))),
+    ),
+  );
   const owed = {
-    off_cycle: waiting,
+    off_cycle: or(waiting, hasHeldPay),
     thirteenth_month: stillEmployed,
     regular: and(
       or(isNull(paidThrough), lt(paidThrough, end), gt(paidFrom, start), isNotNull(gaps)),

@@ -17,6 +17,7 @@ import { EARNING_KINDS } from '@/shared/api/earnings';
 import { type LineCode } from '@/shared/api/payslips';
 import { codesOf, groupBy } from '@/shared/collections';
 import { conflict } from '@/shared/contract/api-error';
+import { setOffAgainstHeldPay } from './held-pay';
 import type { Settlement } from './settlement';
 
 export type Posted = Settlement & { payslipId: string };
@@ -156,6 +157,11 @@ export async function settle(context: Context, period: PayPeriod, posted: Posted
   await recordDeductions(db, period, posted);
   await recordOtherPay(db, posted);
   await recordSssClaims(db, posted);
+  if (period.kind === 'off_cycle')
+    await setOffAgainstHeldPay(
+      db,
+      posted.map(({ payslipId }) => payslipId),
+    );
   await notify(
     context,
     posted.map(({ employeeId, kind, payslipId }) => ({
