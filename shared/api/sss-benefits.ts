@@ -38,7 +38,6 @@ export const CREDIT_SOURCES = {
   incomplete: 'Partly on record',
   missing: 'Not on record',
 };
-export type CreditSource = keyof typeof CREDIT_SOURCES;
 
 const ofLeave = z.object({ requestId: id });
 

@@ -2,8 +2,11 @@ import { afterEach, expect, test } from 'vitest';
 import { checkPayslips } from '@/server/cli/verify/payslips';
 import { dashboardApi } from '@/shared/api/dashboard';
 import { deductionApi } from '@/shared/api/deductions';
+import { employerApi } from '@/shared/api/employers';
+import { employmentApi } from '@/shared/api/employments';
 import { holidayApi } from '@/shared/api/holidays';
 import { leaveTypeApi } from '@/shared/api/leave';
+import { payGroupApi } from '@/shared/api/pay-groups';
 import { requestApi } from '@/shared/api/requests';
 import { maternityApi, sssBenefitApi } from '@/shared/api/sss-benefits';
 import { sumOf } from '@/shared/money';
@@ -79,6 +82,27 @@ test('the maternity benefit comes from posted payslips, and waits for the months
   ]);
   // 105,000 of full pay, less 3.5 months' contributions of 2,450.
   expect(payslip).toMatchObject({ gross: 96_425_00, taxable: 0, net: 96_425_00 });
+});
+
+test('credits with a sister company count, and SSS owes the employer that paid', async () => {
+  const { hr, ana, payGroup, read, pay, run, take, confirm, fillIn, runSpecial } = await withLeave('maternity');
+  const sister = await hr(employerApi.create, { name: 'Peña Foods' });
+  const kitchen = await hr(payGroupApi.create, { ...payGroup, name: 'Kitchen', employerId: sister.id });
+  await hr(employmentApi.transfer, { id: ana.id, hiredOn: '2026-06-16', payGroupId: kitchen.id });
+  await pay('2026-06-01');
+  for (const date of ['2026-06-01', '2026-06-16']) await run(date, kitchen.id);
+
+  const leave = await take('2026-10-05', '2026-12-03');
+  expect((await read(leave)).computation.months.at(-1)).toEqual({
+    month: '2026-06',
+    credit: 30_000_00,
+    source: 'payslips',
+  });
+  await fillIn(leave, 20_000_00);
+  await confirm(leave, 60);
+  await runSpecial('off_cycle', '2026-07-05', { payGroupId: kitchen.id });
+  expect(await hr(sssBenefitApi.balances, {})).toMatchObject([{ employerName: 'Peña Foods', owed: 40_000_00 }]);
+  expect((await hr(sssBenefitApi.list, { employerId: payGroup.employerId })).total).toBe(0);
 });
 
 test('with fewer than three contributions, nothing is paid unless HR enters an amount', async () => {

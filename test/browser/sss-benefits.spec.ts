@@ -38,6 +38,7 @@ test('HR fills in the months behind a maternity benefit, it reaches her payslip,
   await press(hr, /SSS owes ₱70,000.00/);
   await hr.getByRole('row', { name: ana.name }).click();
   await press(hr, 'Record a repayment');
+  await fill(hr, 'Date', '2026-06-16');
   await press(hr, 'Record');
   await see(hr, 'Settled');
   await hr.goto('/hr');

@@ -75,6 +75,10 @@ export function ClaimForm({ benefit, onClose }: { benefit: SssBenefit; onClose: 
   const [eventOn, days] = useWatch({ control, name: ['eventOn', 'days'] });
   const asTyped = sssBenefitApi.get.input.safeParse({ requestId, eventOn, days: days ?? undefined }).data;
   const { computation } = useApi(sssBenefitApi.get, asTyped ?? { requestId }, { keepPrevious: true }).data ?? benefit;
+  function fillIn() {
+    form.clearFailure();
+    setFillingIn(true);
+  }
   const daysHint =
     kind === 'maternity'
       ? '105, or 120 for a solo parent and 60 after a miscarriage.'
@@ -99,7 +103,7 @@ export function ClaimForm({ benefit, onClose }: { benefit: SssBenefit; onClose: 
           />
           <NumberField control={control} name="days" label="Paid days" hint={daysHint} />
         </Grid>
-        <Result computation={computation} onFillIn={() => setFillingIn(true)} />
+        <Result computation={computation} onFillIn={fillIn} />
         <MoneyField
           control={control}
           name="sssBenefit"
@@ -112,7 +116,7 @@ export function ClaimForm({ benefit, onClose }: { benefit: SssBenefit; onClose: 
           {claim && <Button kind="secondary" label="Cancel" onPress={onClose} />}
         </Row>
       </Card>
-      <CreditsCard computation={computation} onEdit={() => setFillingIn(true)} />
+      <CreditsCard computation={computation} onEdit={fillIn} />
       {fillingIn && (
         <CreditsDialog employeeId={employeeId} months={computation.months} onClose={() => setFillingIn(false)} />
       )}

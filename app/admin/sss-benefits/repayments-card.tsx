@@ -7,6 +7,7 @@ import { Button, IconButton } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Row } from '@/components/ui/layout';
 import { Fact, ListRow } from '@/components/ui/rows';
+import { Text } from '@/components/ui/text';
 import { useAction } from '@/hooks/use-api';
 import { useToday } from '@/hooks/use-time-clock';
 import { call } from '@/lib/api';
@@ -68,6 +69,11 @@ export function RepaymentsCard({ benefit }: { benefit: SssBenefit }) {
       {repayments.map((repayment) => (
         <Repayment key={repayment.id} {...repayment} />
       ))}
+      {owed < 0 && (
+        <Text color="muted">
+          Once you have returned the excess to SSS, take the repayment back and record what you kept.
+        </Text>
+      )}
       {owed > 0 && (
         <Row>
           <Button size="small" icon="cash-outline" label="Record a repayment" onPress={() => setRecording(true)} />

@@ -4,7 +4,7 @@ import { requests } from '@/server/db/schema/requests';
 import { sssClaims } from '@/server/db/schema/sss-benefits';
 import { handle, type RequestContext } from '@/server/http/handler';
 import { SICKNESS } from '@/server/rules/statutory/sss-benefits';
-import { markFactsChanged } from '@/server/services/fact-changes';
+import { markFactsChanged, markPayChanged } from '@/server/services/fact-changes';
 import { meansToCut } from '@/server/services/trial';
 import { type BenefitComputation, maternityApi, MOST_BENEFIT_DAYS, sssBenefitApi } from '@/shared/api/sss-benefits';
 import { addDays, isWithin, overlaps } from '@/shared/calendar';
@@ -67,7 +67,9 @@ async function saveClaim({ db, audit }: RequestContext, benefit: Benefit, figure
     .insert(sssClaims)
     .values({ requestId, ...set })
     .onDuplicateKeyUpdate({ set });
-  await markFactsChanged(db, [benefit.employeeId], benefit.start);
+  // A sickness benefit also decides holiday pay. Computed maternity pay is meant to be large, so it needs no last look.
+  if (benefit.kind === 'sss_sickness') await markFactsChanged(db, [benefit.employeeId], benefit.start);
+  else if (!figures.creditTotal) await markPayChanged(db, [benefit.employeeId], benefit.start);
   audit({
     ...aboutBenefit(benefit),
     before: claim ? asLogged(claim) : undefined,
