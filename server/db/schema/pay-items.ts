@@ -23,6 +23,8 @@ export const earnings = mysqlTable(
     endDate: calendarDate(),
     /** The end of the last posted period that paid it. */
     paidThrough: calendarDate(),
+    /** It was restored or extended without the periods that had been posted by this day. */
+    skippedThrough: calendarDate(),
   },
   (table) => [index('earnings_by_start').on(table.archived, table.startDate)],
 );
@@ -69,6 +71,10 @@ export const deductions = mysqlTable(
     /** The principal less the ledger's payments. */
     balance: centavos().notNull(),
     arrears: centavos().notNull().default(0),
+    /** Where HR has spread the arrears, the most of them that one payslip takes. */
+    arrearsPerPeriod: centavos(),
+    /** The instalments that it missed up to this day have been added to its arrears. */
+    caughtUpThrough: calendarDate(),
     status: code<keyof typeof DEDUCTION_STATUSES>().notNull(),
   },
   (table) => [index('deductions_by_start').on(table.archived, table.startDate)],
