@@ -19,6 +19,8 @@ export const punches = mysqlTable(
     source: code<Punch['source']>().notNull(),
     /** The terminal's log did not say in or out, or said it wrongly, so `type` is read again from the shifts. */
     typeInferred: flag(),
+    /** The number that its office's terminal logged it under. Punches imported before 1.2.0 have none. */
+    terminalNo: words(20),
     receivedAt: instant().notNull(),
     capturedAt: instant(),
     deviceId: exactText(),

@@ -1,0 +1,1 @@
+ALTER TABLE `punches` ADD `terminal_no` varchar(20);
