@@ -82,8 +82,10 @@ export const leaveTypeFields = leaveType
     /** If left out, a changed type keeps its kind, and a new one is sick leave if named so, or else ordinary. */
     kind: oneOf(LEAVE_KINDS).optional(),
     /** If these are left out, a changed type keeps its own, and a new one is pro rata and for everyone. */
-    proRata: z.boolean().optional(),
-    ...holders.partial().shape,
+    proRata: optional(z.boolean()),
+    employeeIds: optional(holders.shape.employeeIds),
+    payGroupIds: optional(holders.shape.payGroupIds),
+    departments: optional(holders.shape.departments),
     ...revision.shape,
   })
   .check(

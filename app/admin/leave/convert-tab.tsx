@@ -58,8 +58,7 @@ export function ConvertTab() {
     { value: thisYear - 1, label: `31 Dec ${thisYear - 1}` },
     { value: thisYear, label: 'Today' },
   ];
-  const year =
-    years.find(({ value }) => String(value) === params.year)?.value ?? yearOf(addMonths(today, -MONTHS_OF_CLOSING));
+  const year = Number(params.year) || yearOf(addMonths(today, -MONTHS_OF_CLOSING));
   const converts = params.converts === 'all' ? 'all' : 'excess';
   return (
     <>

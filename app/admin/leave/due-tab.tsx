@@ -27,7 +27,7 @@ export function DueTab() {
   return (
     <>
       <Text color="muted">
-        Their next cutoff pays these days by itself. To pay sooner, convert them and add an off-cycle run.
+        Their next cutoff pays these days by itself. An off-cycle run can pay sooner those that you converted.
       </Text>
       <DaysTable
         route={leaveCashApi.due}

@@ -18,6 +18,7 @@ import { HOLIDAY_TYPES } from '@/shared/api/holidays';
 import { IMPORT_KINDS } from '@/shared/api/imports';
 import { LAW_KINDS } from '@/shared/api/law';
 import { LEAVE_GRANTS, LEAVE_KINDS } from '@/shared/api/leave';
+import { DAYS_TO_CONVERT, EXPIRY_DECISIONS } from '@/shared/api/leave-cash';
 import { WAGE_REGIONS, WAGE_TIERS } from '@/shared/api/offices';
 import { PERIOD_STATUSES } from '@/shared/api/pay-groups';
 import { RUN_KINDS } from '@/shared/api/payslips';
@@ -84,7 +85,8 @@ export const CODE_FIELDS: Record<string, Labels> = {
   action: {},
   check: FACE_CHECKS,
   contributionsOn: CUTOFF_CHOICES,
-  decision: DAY_DECISIONS,
+  converts: DAYS_TO_CONVERT,
+  decision: { ...DAY_DECISIONS, ...EXPIRY_DECISIONS },
   deMinimis: DE_MINIMIS_KINDS,
   earningKind: EARNING_KINDS,
   employmentStatus: EMPLOYMENT_STATUSES,

@@ -9,6 +9,7 @@ import { reviseTerms, termsAsShown } from '@/server/rules/dated-terms';
 import { type Context, today } from '@/server/services/context';
 import { markFactsChanged } from '@/server/services/fact-changes';
 import {
+  type CreditTerms,
   creditTerms,
   hasCredits,
   isSssLeave,
@@ -37,6 +38,16 @@ function payRulesOf(fields: Fields, before?: LeaveType): PayRules {
   const kind = fields.kind ?? before?.kind ?? kindSuggestedBy(fields.name);
   if (isSssLeave(kind)) return { kind, paid: false, calendarDays: true };
   return { kind, paid: fields.paid, calendarDays: fields.calendarDays };
+}
+
+function creditTermsOf(fields: Fields, earlier: Pick<CreditTerms, keyof typeof NEW_TYPE_TERMS> = NEW_TYPE_TERMS) {
+  return creditTerms.parse({
+    ...fields,
+    proRata: fields.proRata ?? earlier.proRata,
+    employeeIds: fields.employeeIds ?? earlier.employeeIds,
+    payGroupIds: fields.payGroupIds ?? earlier.payGroupIds,
+    departments: fields.departments ?? earlier.departments,
+  });
 }
 
 async function protectApprovedDays(db: Db, before: LeaveType, after: PayRules) {
@@ -80,7 +91,7 @@ export const leaveTypeHandlers = recordHandlers(leaveTypeApi, {
   async toColumns(context, fields, before) {
     const { effectiveFrom } = fields;
     const earlier = before && inForceOn(before.terms, effectiveFrom ?? today(context));
-    const terms = creditTerms.parse({ ...NEW_TYPE_TERMS, ...earlier, ...fields });
+    const terms = creditTermsOf(fields, earlier);
     const convertible = fields.convertible && hasCredits(terms.grant);
     const payRules = payRulesOf(fields, before);
     if (!before) return { ...payRules, convertible, terms: [{ ...terms, from: effectiveFrom ?? today(context) }] };
