@@ -2,6 +2,7 @@ import { computeDraft, findPeriodId, runPayroll } from '@/dev/company/steps';
 import { adjustmentApi } from '@/shared/api/adjustments';
 import { deductionApi } from '@/shared/api/deductions';
 import { earningApi } from '@/shared/api/earnings';
+import { termApi } from '@/shared/api/employments';
 import { addDays } from '@/shared/calendar';
 import { instantAt } from '@/shared/company-time';
 import { pesos } from '@/shared/money';
@@ -47,6 +48,16 @@ export async function addPayItems(demo: Demo) {
         principal: pesos(22_152),
         monthlyAmount: pesos(923),
         takenOn: 'last',
+      });
+    if (index % 10 === 5)
+      await hr(deductionApi.create, { ...theirs, kind: 'union_dues', name: 'Union dues', monthlyAmount: pesos(150) });
+    if (index === 4)
+      await hr(termApi.set, {
+        id: employeeId,
+        term: 'mp2Savings',
+        from: startDate,
+        value: pesos(1000),
+        mp2Account: '500001112223',
       });
     if (index % 10 === 1)
       await hr(deductionApi.create, {

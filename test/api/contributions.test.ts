@@ -110,8 +110,10 @@ test('union dues come before tax, and are with contributions on BIR’s forms', 
   expect(await hr(loanApi.ledger, dues)).toMatchObject([{ amount: 200_00 }]);
 
   await run('2026-12-01');
-  expect(await textOf(await file('bir_1601c', { month: '2026-11', format: 'pdf' }))).toMatch(/19 Employees\D+2,650.00/);
-  expect(await textOf(await file('bir_2316', { year: 2026, employeeId: member.id }))).toMatch(/36 SSS\D+5,300.00/);
+  expect(await textOf(await file('bir_1601c', { month: '2026-11', format: 'pdf' }))).toMatch(/19 Employees\D+5,100.00/);
+  expect(await textOf(await file('bir_2316', { year: 2026, employeeId: member.id }))).toMatch(
+    /36 Contributions\D+5,300.00/,
+  );
   expect(await textOf(await file('alphalist', { year: 2026, format: 'dat' }))).toContain(',5300.00,');
 });
 

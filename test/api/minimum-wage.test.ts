@@ -1,5 +1,7 @@
 import { expect, test } from 'vitest';
+import { earningApi } from '@/shared/api/earnings';
 import { officeApi } from '@/shared/api/offices';
+import { openingBalanceApi } from '@/shared/api/opening-balances';
 import { grossOf } from '@/shared/tax-items';
 import { refusalOf, serverForTests } from '@/test/support/api';
 import { setUpEmployments } from '@/test/support/employments';
@@ -41,4 +43,20 @@ test('only an exemption above the minimum needs a reason', async () => {
   const drafts = await stored(await draft('2026-06-01'));
   expect(drafts.map(({ taxable }) => taxable)).toEqual([0, 0, 0]);
   expect(drafts.map(({ problemKinds }) => problemKinds.includes('exempt_above_minimum'))).toEqual([false, false, true]);
+});
+
+test('of a minimum-wage earner’s ₱260,000, only the commission is taxable, and no tax is due', async () => {
+  const { hire, run } = await setUpEmployments(server, { firstPeriodStart: '2026-12-16' });
+  const earner = await hire({ rate: 755_00 });
+  const items = { minimumWageBasic: 175_000_00 - 755_00, minimumWageOvertime: 40_000_00, minimumWageNight: 25_000_00 };
+  await earner.add(openingBalanceApi.set, { year: 2026, periods: 23, items });
+  await earner.add(earningApi.create, {
+    kind: 'other_comp',
+    name: 'Commission',
+    amount: 20_000_00,
+    recurring: false,
+    startDate: '2026-12-16',
+  });
+  await earner.work('2026-12-16');
+  expect(await run('2026-12-16')).toMatchObject([{ yearToDate: { taxable: 20_000_00, tax: 0 } }]);
 });

@@ -17,11 +17,17 @@ const COMPANIES = {
   'tax-year': read('tax-year-1.1.0.sql.gz'),
 };
 
-/** The one change that is meant: the 2316 of the raised earner now gives the wage that was exempt. */
-const withCorrection = (_key, value) =>
-  typeof value === 'string' && value.includes('Raised, Ana')
-    ? value.replace('— — — No', '— — ₱755.00, ₱19,692.92 Earlier in the year')
-    : value;
+/** The changes that are meant: two labels name union dues, and the raised earner's 2316 gives the wage that was exempt. */
+function withCorrection(_key, value) {
+  if (typeof value !== 'string') return value;
+  const text = value
+    .replace(
+      'Employees’ SSS, PhilHealth and Pag-IBIG contributions',
+      'Employees’ SSS, PhilHealth, Pag-IBIG and union dues',
+    )
+    .replace('36 SSS, PhilHealth and Pag-IBIG', '36 Contributions and union dues');
+  return text.includes('Raised, Ana') ? text.replace('— — — No', '— — ₱755.00, ₱19,692.92 Earlier in the year') : text;
+}
 
 async function contentsOf(file) {
   if (file.fileName.endsWith('.pdf')) return pagesOf(file);

@@ -49,7 +49,7 @@ async function hirePeople({ hire }) {
     approver: await hire({ isApprover: true }),
     otherApprover: await hire({ isApprover: true, face: faces.colleague }),
     leaver: await hire({ punchExempt: true, separatedOn: '2026-06-10', leavingReason: 'resigned' }),
-    newHire: await hire({ hiredOn: '2026-07-01' }),
+    newHire: await hire({ hiredOn: '2026-07-01', rate: pesos(600) }),
   };
 }
 
@@ -187,7 +187,7 @@ async function leaveWorkWaiting({ hr }, { owner, colleague, otherApprover }) {
 
 /** A small company with every kind of record, on 1 July 2026, with the second cutoff of June in draft. Most are the owner's. */
 export async function buildWholeCompany(server) {
-  const basics = await setUpCompany(server);
+  const basics = await setUpCompany(server, { office: { wageTier: 'highest' } });
   const people = await hirePeople(basics);
   const paid = await payFirstCutoff(server, basics, people);
   const spare = await addSpares(basics, people);

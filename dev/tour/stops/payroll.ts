@@ -61,5 +61,6 @@ export const stops: Stop[] = [
   { name: 'hr-pay-rates-tax', as: 'hr', path: '/hr/rates?kind=tax' },
   { name: 'hr-pay-rates-benefits', as: 'hr', path: '/hr/rates?kind=benefits' },
   { name: 'hr-pay-rates-wages', as: 'hr', path: '/hr/rates?kind=minimumWages' },
+  { name: 'hr-pay-wage-raises', as: 'hr', path: '/hr/rates/raises' },
   { name: 'hr-pay-tax-table', as: 'hr', path: '/hr/rates/add?kind=tax' },
 ];

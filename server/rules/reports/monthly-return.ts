@@ -46,7 +46,7 @@ export function monthlyReturn(people: ReturnType<typeof taxMonthOf>[], credit: C
     ],
     ['17', '13th month pay and other benefits', items.exemptBenefits],
     ['18', 'De minimis benefits', items.deMinimis],
-    ['19', 'Employees’ SSS, PhilHealth and Pag-IBIG contributions', items.contributions],
+    ['19', 'Employees’ SSS, PhilHealth, Pag-IBIG and union dues', items.contributions],
     ['20', 'Other non-taxable compensation', items.otherExempt],
     ['21', 'Total non-taxable compensation (15 to 20)', gross - taxable],
     ['22', 'Total taxable compensation (14 less 21)', taxable],

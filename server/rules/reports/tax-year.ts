@@ -106,7 +106,7 @@ export function certificateItems({
       ['33', 'Hazard pay (minimum wage)', 0],
       ['34', '13th month and other benefits', items.exemptBenefits],
       ['35', 'De minimis benefits', items.deMinimis],
-      ['36', 'SSS, PhilHealth and Pag-IBIG', items.contributions],
+      ['36', 'Contributions and union dues', items.contributions],
       ['37', 'Other non-taxable compensation', items.otherExempt],
       ['38', 'Total non-taxable', gross - taxableHere],
     ],
