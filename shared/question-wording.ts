@@ -1,7 +1,7 @@
 import { formatRate, type RateKind } from './api/employees';
 import { type Term, TERMS } from './api/employments';
 import type { CalendarDate } from './calendar';
-import { countOf, formatDate } from './format';
+import { countOf, formatDate, formatMonth, formatRange } from './format';
 import type { Centavos } from './money';
 import { keyAndValues, type Phrase, wordingBy } from './pay-wording/phrase';
 
@@ -45,6 +45,11 @@ const QUESTIONS = {
     `Born on ${formatDate(born)}, ${name} would be over ${age}. Check the year.`,
   office_abroad: (office: string) =>
     `${office} would be outside the Philippines. People can clock in only there, so check its latitude and longitude.`,
+
+  draft_dropped: (start: CalendarDate, end: CalendarDate) =>
+    `The new cutoffs replace ${formatRange({ start, end })}, so its draft payroll is dropped and must be computed again.`,
+  month_over: (month: string) =>
+    `This payday is in ${formatMonth(month)}, which is over. If that month’s BIR 1601-C is filed, you will have to amend it.`,
 };
 
 export type Question = Phrase<typeof QUESTIONS>;

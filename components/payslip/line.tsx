@@ -19,8 +19,9 @@ export interface Tracing {
   onOpenDay?: (date: CalendarDate) => void;
 }
 
-function punchesOf({ firstIn, lastOut, leave }: Evidence['days'][number]) {
+function punchesOf({ firstIn, lastOut, leave, paidAhead }: Evidence['days'][number]) {
   if (!firstIn && !lastOut) return leave ?? 'No work';
+  if (paidAhead) return 'Paid ahead, as scheduled';
   const times = `${firstIn ? formatTime(firstIn) : 'No clock-in'} – ${lastOut ? formatTime(lastOut) : 'no clock-out'}`;
   return leave ? `${times} · ${leave}` : times;
 }

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { Banner } from '@/components/ui/banner';
 import { Card } from '@/components/ui/card';
 import { Divider } from '@/components/ui/layout';
 import { Fact } from '@/components/ui/rows';
@@ -7,6 +8,7 @@ import type { Payslip } from '@/shared/api/payslips';
 import { yearOf } from '@/shared/calendar';
 import { formatDate } from '@/shared/format';
 import { formatPeso } from '@/shared/money';
+import { wordDaysPaidAhead } from '@/shared/pay-wording/paid-ahead';
 import { grossToNet, wordNetChange } from '@/shared/pay-wording/totals';
 import { Headline } from './headline';
 import type { Tracing } from './line';
@@ -25,6 +27,7 @@ export function PayslipView({
   children,
 }: Pick<Tracing, 'onOpenDay'> & { payslip: Payslip; children?: ReactNode }) {
   const { yearToDate, loans, sinceLast } = payslip;
+  const paidAhead = wordDaysPaidAhead(payslip.days);
   return (
     <>
       <Card>
@@ -43,6 +46,7 @@ export function PayslipView({
         ))}
         <Text variant="caption">Open any line below to see how it was worked out.</Text>
       </Card>
+      {paidAhead && <Banner message={paidAhead} />}
       <LineSections lines={payslip.lines} evidence={payslip} onOpenDay={onOpenDay} />
       {sinceLast && <SinceLastCard last={sinceLast} net={payslip.net} />}
       {children}

@@ -39,6 +39,7 @@ export function DayPills({ day }: { day: TimeRecord }) {
     [day.suspension && wordSuspension(day.suspension), 'info'],
     ...day.leaves.map((leave): Candidate => [wordLeave(leave), leave.paid ? 'good' : 'neutral']),
     [day.restDay && 'Rest day', 'neutral'],
+    [Boolean(day.paidAhead) && 'Paid ahead', 'neutral'],
     [day.onCall && !day.restDay && !day.firstIn && 'On call', 'neutral'],
   ];
   const pills = candidates.flatMap(([label, tone]) => (label ? <Pill key={label} label={label} tone={tone} /> : []));

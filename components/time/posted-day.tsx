@@ -57,6 +57,13 @@ interface Props {
 
 /** For a day whose payroll is posted: what was paid beside what it is now, where they differ. */
 export function PostedDay({ day, withRuleChanges }: Props) {
+  if (day.paidAhead)
+    return (
+      <Banner
+        tone="neutral"
+        message="This day was paid ahead, as scheduled. The next payslip settles any difference, such as an absence or overtime."
+      />
+    );
   if (!day.current) return null;
   const changes = [...changedTimes(day, day.current), ...changesSincePosting(day, day.current)];
   if (!changes.length || (day.standsAsPosted && !withRuleChanges))

@@ -24,7 +24,15 @@ export class DatabaseUnavailable extends Error {
 
 export function driverErrorOf(error: unknown): DriverError | undefined {
   if (error instanceof DrizzleQueryError) return { code: 'QUERY_FAILED', ...error.cause };
-  return error instanceof Error && ('sqlState' in error || 'fatal' in error) ? (error as DriverError) : undefined;
+  if (!(error instanceof Error)) return undefined;
+  if ('sqlState' in error || 'fatal' in error) return error as DriverError;
+  return (error.cause as { driverError?: DriverError } | undefined)?.driverError;
+}
+
+/** An error leaves a thread without its class or fields, but with its cause, where `driverErrorOf` also looks. */
+export function forAnotherThread(error: unknown) {
+  const driverError = driverErrorOf(error);
+  return driverError ? new Error('A query failed on a thread.', { cause: { driverError: { ...driverError } } }) : error;
 }
 
 const errnoOf = (error: unknown) => driverErrorOf(error)?.errno ?? 0;

@@ -22,6 +22,12 @@ import { payslipTotals, phraseData, RUN_KINDS } from './payslips';
 /** The year that a 13th-month run is for, unless HR names one. A run in January is late, not eleven months early. */
 export const usualYearOfRun = (payDate: CalendarDate) => yearOf(addMonths(payDate, -1));
 
+/** How long before its last shift ends a period can be posted, if HR chooses to pay ahead. */
+export const MOST_DAYS_AHEAD = 5;
+
+export const NOBODY_TO_PAY =
+  'This run has nobody to pay. An adjustment that only takes pay back waits for the next regular payslip.';
+
 const listedPeriod = payPeriod.extend({
   kind: oneOf(RUN_KINDS),
   /** The year whose 13th month it pays. */
@@ -30,7 +36,7 @@ const listedPeriod = payPeriod.extend({
   employerName,
 });
 
-/** The `details` of 409 `draft_changed`. A null net means no payslip. */
+/** The `details` of 409 `draft_changed` and `draft_replaced`. A null net means no payslip. */
 export const draftChanges = z.array(
   z.object({ employeeId: id, employeeName: z.string(), draftNet: centavos.nullable(), net: centavos.nullable() }),
 );
@@ -58,6 +64,7 @@ export const PROBLEM_KINDS = {
   maternity: 'Maternity benefit not confirmed',
   sickness: 'Sickness benefit not confirmed',
   benefit_cancelled: 'SSS benefit paid for cancelled leave',
+  final_pay_waits: 'Final pay in the next run',
   after_leaving: 'Earnings dated after leaving',
   stopped_loan: 'Leavers with a stopped loan',
   no_last_day: 'Deactivated, but still paid',
@@ -110,6 +117,10 @@ export const payrollApi = {
     input: withId,
     output: listedPeriod.extend({
       computedAt: instant.nullable(),
+      /** Rises whenever the draft's amounts or payday change. */
+      draftVersion: z.number(),
+      /** Where it pays ahead, the day from which shifts that had not ended count as scheduled. */
+      aheadFrom: calendarDate.nullable(),
       postedAt: instant.nullable(),
       payslips: z.number(),
       held: z.number(),
@@ -153,7 +164,10 @@ export const payrollApi = {
     path: '/admin/pay-periods/:id/compute',
     scope: 'admin',
     summary: 'Compute draft payroll',
-    input: withId,
+    input: withId.extend({
+      /** Counts the shifts to come as scheduled, so that the period can be posted before they end. */
+      payAhead: z.boolean().optional(),
+    }),
     output: startedJob,
   }),
   computeOne: route({
@@ -169,7 +183,10 @@ export const payrollApi = {
     path: '/admin/pay-periods/:id/post',
     scope: 'admin',
     summary: 'Post payroll',
-    input: withId,
+    input: withId.extend({
+      /** Of the draft that was reviewed. If the draft now differs from it, nothing is posted. */
+      draftVersion: wholeNumber(1, 1_000_000).optional(),
+    }),
     output: nothing,
     slow: true,
   }),

@@ -182,6 +182,8 @@ const evidence = z.object({
       firstIn: instant.nullable(),
       lastOut: instant.nullable(),
       leave: z.string().nullable(),
+      /** It was not over, so its times are the shift's. */
+      paidAhead: z.literal(true).optional(),
     }),
   ),
   approvals: z.array(approval),

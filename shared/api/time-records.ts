@@ -59,6 +59,8 @@ const measuredDay = z.object({
   nightDiffMin: z.number(),
   exceptions: z.array(oneOf(EXCEPTIONS)),
   reviews: z.array(z.object({ exception: oneOf(EXCEPTIONS), decision: oneOf(DAY_DECISIONS) })),
+  /** A payslip counted it as scheduled before it was over. The next payslip settles what happened. */
+  paidAhead: z.literal(true).optional(),
 });
 export type MeasuredDay = z.input<typeof measuredDay>;
 

@@ -32,6 +32,7 @@ const FINDINGS = {
 
   // Pay
   net_pay: (net: Centavos) => `Net pay ${formatPeso(net)}`,
+  paid_through: (date: CalendarDate) => `Paid through ${formatDate(date)}`,
   net_moved: (before: Centavos, now: Centavos, moves: [code: LineCode, by: Centavos][]) =>
     `${formatPeso(before)} → ${formatPeso(now)}\n${moves.map(wordMove).join('; ')}`,
   below_minimum: (eightHourRate: Centavos, minimum: Centavos, wageOrder: string) =>

@@ -2,6 +2,7 @@ import { eq, sql } from 'drizzle-orm';
 import { expect, test, vi } from 'vitest';
 import { actingAs } from '@/dev/company/actors';
 import { computeDraft, findPeriodId } from '@/dev/company/steps';
+import { verifyBooks } from '@/server/cli/verify';
 import { newId } from '@/server/db/columns';
 import { employeeRates } from '@/server/db/schema/employees';
 import { factChanges } from '@/server/db/schema/fact-changes';
@@ -163,6 +164,32 @@ test('of two pay groups that post one person at once, the second is refused', as
   expect(await post(await draft('2026-06-01', other.id))).toMatchObject([
     { serial: 2, yearToDate: { gross: 15_000_00 } },
   ]);
+});
+
+test('someone who is moved to another group while theirs posts is paid for those days once', async () => {
+  const { hr, hire, draft, post, run, payGroup } = await setUpPayroll(server);
+  const other = await hr(payGroupApi.create, { ...payGroup, name: 'Other' });
+  const ana = await hire(SALARIED);
+  await run('2026-06-01');
+  await run('2026-06-01', other.id);
+  const id = await draft('2026-06-16');
+
+  let first;
+  let second;
+  await server.context.db.transaction(async (tx) => {
+    await tx.select().from(payPositions).where(eq(payPositions.employeeId, ana.id)).for('update');
+    first = post(id);
+    await connectionsAt('insert into _pay_positions%');
+    await hr(termApi.set, { id: ana.id, term: 'payGroupId', from: '2026-06-16', value: other.id });
+    second = refusalOf(post(await draft('2026-06-16', other.id)));
+    await connectionsAt('update _payslips_ set _serial%');
+  });
+
+  expect(await first).toMatchObject([{ gross: 15_000_00 }]);
+  expect(await second).toMatchObject({ status: 409, code: 'posted_meanwhile' });
+  expect(await run('2026-06-16', other.id)).toEqual([]);
+  expect(await run('2026-07-01', other.id)).toMatchObject([{ gross: 15_000_00, yearToDate: { gross: 45_000_00 } }]);
+  await verifyBooks(server.context);
 });
 
 test('paying off a loan during a posting waits for it, so nothing is repaid twice', async () => {

@@ -136,6 +136,12 @@ export const PROBLEM_GUIDES: Record<ProblemKind, Guide> = {
     effect: 'Their pay goes on until you record their separation.',
     fixedIn: 'record',
   },
+  final_pay_waits: {
+    icon: 'hourglass',
+    color: 'blue',
+    effect: 'A leaver is never paid ahead. The next run pays their last days with their final pay.',
+    fixedIn: 'payslip',
+  },
   after_leaving: {
     icon: 'exit',
     color: 'gold',

@@ -3,12 +3,12 @@ import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Row } from '@/components/ui/layout';
 import { Fact, ListRow } from '@/components/ui/rows';
-import { draftChanges } from '@/shared/api/payroll';
+import { draftChanges, NOBODY_TO_PAY } from '@/shared/api/payroll';
 import { hasCode } from '@/shared/contract/api-error';
 import { formatDay } from '@/shared/format';
 import { type Centavos, formatPeso } from '@/shared/money';
 import { RecomputeButton } from './recompute-button';
-import { isEarlyDraft, type RunPeriod } from './run-period';
+import { hasNobodyToPay, isEarlyDraft, type RunPeriod } from './run-period';
 
 /** Each reason for which the run can't be posted yet. */
 export function PostingBlockers({ period }: { period: RunPeriod }) {
@@ -26,6 +26,7 @@ export function PostingBlockers({ period }: { period: RunPeriod }) {
           message="In this early draft, daily-paid staff have only their days so far, and monthly-paid staff count as present for the rest."
         />
       )}
+      {hasNobodyToPay(period) && <Banner tone="warning" message={NOBODY_TO_PAY} />}
       <RunFailures period={period} />
     </>
   );
@@ -63,7 +64,8 @@ function RunFailures({ period: { id, failures } }: { period: RunPeriod }) {
 }
 
 export function PostingRefused({ error }: { error: Error }) {
-  const changes = hasCode(error, 'draft_changed') ? draftChanges.parse(error.extra.details) : [];
+  const listsChanges = hasCode(error, 'draft_changed') || hasCode(error, 'draft_replaced');
+  const changes = listsChanges ? draftChanges.parse(error.extra.details) : [];
   const net = (amount: Centavos | null) => (amount === null ? 'no payslip' : formatPeso(amount));
   if (hasCode(error, 'unreachable'))
     return (
@@ -75,12 +77,8 @@ export function PostingRefused({ error }: { error: Error }) {
     );
   return (
     <Banner tone="danger" title="Nothing was posted" message={error.message}>
-      {changes.map((change) => (
-        <Fact
-          key={change.employeeId}
-          label={change.employeeName}
-          value={`${net(change.draftNet)} → ${net(change.net)}`}
-        />
+      {changes.map((change, index) => (
+        <Fact key={index} label={change.employeeName} value={`${net(change.draftNet)} → ${net(change.net)}`} />
       ))}
     </Banner>
   );

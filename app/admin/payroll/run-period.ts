@@ -1,6 +1,6 @@
-import type { payrollApi } from '@/shared/api/payroll';
+import { MOST_DAYS_AHEAD, type payrollApi } from '@/shared/api/payroll';
 import { nameOfKind, type RunKind } from '@/shared/api/payslips';
-import type { CalendarDate, DateRange } from '@/shared/calendar';
+import { addDays, type CalendarDate, type DateRange, isWithin } from '@/shared/calendar';
 import { dateAt } from '@/shared/company-time';
 import type { Received } from '@/shared/contract/route';
 import { formatDate, formatRange } from '@/shared/format';
@@ -8,8 +8,17 @@ import { formatDate, formatRange } from '@/shared/format';
 export type RunPeriod = Received<typeof payrollApi.period>;
 
 /** It was computed before its period's last day, so it lacks days. */
-export const isEarlyDraft = ({ kind, status, computedAt, end }: RunPeriod) =>
-  kind === 'regular' && status === 'computed' && computedAt !== null && dateAt(computedAt) < end;
+export const isEarlyDraft = ({ kind, status, computedAt, aheadFrom, end }: RunPeriod) =>
+  kind === 'regular' && status === 'computed' && !aheadFrom && computedAt !== null && dateAt(computedAt) < end;
+
+export const canPayAhead = ({ kind, end }: RunPeriod, today: CalendarDate) =>
+  kind === 'regular' && isWithin(today, { start: addDays(end, -MOST_DAYS_AHEAD), end });
+
+export const hasNobodyToPay = ({ kind, status, payslips, failures }: RunPeriod) =>
+  kind !== 'regular' && status === 'computed' && !payslips && !failures.length;
+
+export const isReadyToPost = (period: RunPeriod) =>
+  !isEarlyDraft(period) && !period.outOfTurn && !period.failures.length && !hasNobodyToPay(period);
 
 export const dayAndMonth = (date: CalendarDate) => formatDate(date).replace(/ \d{4}$/, '');
 

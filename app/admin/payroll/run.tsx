@@ -12,8 +12,9 @@ import { hasCode } from '@/shared/contract/api-error';
 import { withEmployer } from '@/shared/employer-wording';
 import { countOf, formatDate } from '@/shared/format';
 import { formatPeso } from '@/shared/money';
+import { PayAhead } from './pay-ahead';
 import { PostingBlockers, PostingRefused } from './run-banners';
-import { isEarlyDraft, titleOfRun } from './run-period';
+import { isEarlyDraft, isReadyToPost, titleOfRun } from './run-period';
 import { RunPreparation } from './run-preparation';
 import { RunResults } from './run-results';
 import { RunSteps } from './run-steps';
@@ -37,7 +38,7 @@ export function PayrollRunScreen({ route }: StaticScreenProps<{ id: string }>) {
   const { id } = route.params;
   const query = useApi(payrollApi.period, { id });
   const { data } = query;
-  const post = useAction(() => call(payrollApi.post, { id }), {
+  const post = useAction((draftVersion: number) => call(payrollApi.post, { id, draftVersion }), {
     confirm: {
       title: 'Post this payroll?',
       message: `${countOf(data?.payslips ?? 0, 'payslip')} for ${formatPeso(data?.totals.net ?? 0)} will be sent${data?.kind === 'regular' ? ', loan balances will move and the days will be locked' : ''}. This can’t be undone.`,
@@ -46,7 +47,7 @@ export function PayrollRunScreen({ route }: StaticScreenProps<{ id: string }>) {
     done: 'Payroll posted',
     onError: refreshAll,
   });
-  const compute = useJob(() => call(payrollApi.compute, { id }), { onDone: post.reset });
+  const compute = useJob((payAhead: boolean) => call(payrollApi.compute, { id, payAhead }), { onDone: post.reset });
   const { done = 0, total = 0 } = compute.progress ?? {};
   const outdated = hasCode(post.error, 'draft_changed') || (data && isEarlyDraft(data));
 
@@ -63,7 +64,7 @@ export function PayrollRunScreen({ route }: StaticScreenProps<{ id: string }>) {
           <>
             {data.kind !== 'regular' && <DeleteRun id={id} />}
             {data.status === 'open' ? (
-              <Button icon="calculator" label="Compute" busy={compute.busy} onPress={compute.run} />
+              <Button icon="calculator" label="Compute" busy={compute.busy} onPress={() => compute.run(false)} />
             ) : (
               <>
                 <Button
@@ -71,15 +72,15 @@ export function PayrollRunScreen({ route }: StaticScreenProps<{ id: string }>) {
                   label="Compute again"
                   busy={compute.busy}
                   disabled={post.busy}
-                  onPress={compute.run}
+                  onPress={() => compute.run(data.aheadFrom !== null)}
                 />
                 <Button
                   kind={outdated ? 'secondary' : 'primary'}
                   icon="lock-closed"
                   label="Post payroll"
                   busy={post.busy}
-                  disabled={compute.busy || isEarlyDraft(data) || Boolean(data.outOfTurn) || data.failures.length > 0}
-                  onPress={post.run}
+                  disabled={compute.busy || !isReadyToPost(data)}
+                  onPress={() => post.run(data.draftVersion)}
                 />
               </>
             )}
@@ -105,6 +106,7 @@ export function PayrollRunScreen({ route }: StaticScreenProps<{ id: string }>) {
             )}
             {post.error && period.status !== 'posted' && <PostingRefused error={post.error} />}
             <PostingBlockers period={period} />
+            <PayAhead period={period} disabled={compute.busy || post.busy} onCompute={compute.run} />
             {period.status === 'open' ? <RunPreparation period={period} /> : <RunResults period={period} />}
           </>
         )}

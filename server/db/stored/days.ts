@@ -42,6 +42,7 @@ const day = intervalDay.extend({
   paidOtMin: z.int(),
   exceptions: z.array(exception),
   reviews: z.array(z.strictObject({ exception, decision: z.enum(['reviewed', 'docked']) })),
+  paidAhead: z.literal(true).optional(),
   /** Never written: it marks a day that was read from format 1. */
   byRelease1: z.literal(true).optional(),
 });

@@ -21,6 +21,7 @@ const paidSpan = dateRange.extend({
   paid: payParts,
   closes: minute,
   ruleDifference: payParts.optional(),
+  paidAhead: z.literal(true).optional(),
 });
 
 /** Format 1 kept the employee's terms, which had no dates of their own. */

@@ -21,6 +21,7 @@ const problemKind = z.enum([
   'after_leaving',
   'stopped_loan',
   'no_last_day',
+  'final_pay_waits',
   'always_absent',
   'no_opening',
   'off_shift',

@@ -1,22 +1,21 @@
-import { and, eq, ne } from 'drizzle-orm';
 import type { Db } from '@/server/db/connection';
 import { matching } from '@/server/db/paging';
 import { employees } from '@/server/db/schema/employees';
 import { employeeTerms } from '@/server/db/schema/employments';
-import { isRegularPeriod, type PayGroup, payGroups, payPeriods } from '@/server/db/schema/pay-groups';
+import { type PayGroup, payGroups } from '@/server/db/schema/pay-groups';
 import { loadEmployerNames } from '@/server/features/company/employers';
 import type { Feature } from '@/server/http/handler';
 import { recordHandlers } from '@/server/http/record-handlers';
 import { refuseIfInUse } from '@/server/http/references';
 import { payGroupApi } from '@/shared/api/pay-groups';
-import { addDays } from '@/shared/calendar';
 import { conflict, invalid } from '@/shared/contract/api-error';
 import { countOf } from '@/shared/format';
 import { periodHolding } from '@/shared/pay-calendar';
+import { dropUnpostedPeriods, moveUsualPaydays } from './calendar-change';
 import { employerOfGroup, refuseArchivedEmployer } from './employer';
 import { markGroupChanged, unpaidMembersOf } from './members';
-import { breaksPaydayOrder, paydayHandler } from './payday';
-import { countPostedPeriods, postedThroughOf } from './periods';
+import { paydayHandler } from './payday';
+import { countPostedPeriods } from './periods';
 
 type Calendar = Pick<PayGroup, 'frequency' | 'firstPeriodStart' | 'cutoffRules'>;
 
@@ -70,15 +69,8 @@ const payGroupHandlers = recordHandlers(payGroupApi, {
     if (cutoffsOf(before) === cutoffsOf(after) && before.cutoffRules.payLagDays === after.cutoffRules.payLagDays)
       return;
     await markGroupChanged(db, after);
-    const next = periodHolding(after, addDays(await postedThroughOf(db, after), 1));
-    // They open again with their new dates when they are next listed.
-    await db
-      .delete(payPeriods)
-      .where(and(eq(payPeriods.payGroupId, after.id), isRegularPeriod, ne(payPeriods.status, 'posted')));
-    if (await breaksPaydayOrder(db, { ...next, payGroupId: after.id }))
-      throw invalid({
-        'cutoffRules.payLagDays': 'The next payday would come before one that is posted. Shorten this in steps.',
-      });
+    if (cutoffsOf(before) === cutoffsOf(after)) await moveUsualPaydays(db, before, after);
+    else await dropUnpostedPeriods(db, after);
   },
 });
 

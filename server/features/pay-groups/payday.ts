@@ -1,11 +1,13 @@
 import { and, eq, gt, lt, or } from 'drizzle-orm';
 import type { Db } from '@/server/db/connection';
 import { isRegularPeriod, type PayPeriod, payPeriods } from '@/server/db/schema/pay-groups';
+import { payslips } from '@/server/db/schema/payslips';
 import { handle } from '@/server/http/handler';
 import { LONGEST_PAY_LAG_DAYS, paydayApi } from '@/shared/api/pay-groups';
-import { addDays, isWithin } from '@/shared/calendar';
+import { addDays, type CalendarDate, isWithin } from '@/shared/calendar';
 import { conflict, invalid } from '@/shared/contract/api-error';
 import { formatRange } from '@/shared/format';
+import { raiseDraftVersion } from './draft-versions';
 import { markGroupChanged } from './members';
 import { findPeriod } from './periods';
 
@@ -21,6 +23,15 @@ export async function breaksPaydayOrder(
   return (await db.$count(payPeriods, and(eq(payPeriods.payGroupId, payGroupId), isRegularPeriod, overtaken))) > 0;
 }
 
+/** Moves a locked period's payday, with its draft's. If that changes any tax, posting asks for a new draft. */
+export async function movePayday(db: Db, period: PayPeriod, payDate: CalendarDate) {
+  if (payDate === period.payDate) return;
+  await db.update(payPeriods).set({ payDate }).where(eq(payPeriods.id, period.id));
+  if (period.status === 'open') return;
+  await db.update(payslips).set({ payDate }).where(eq(payslips.payPeriodId, period.id));
+  await raiseDraftVersion(db, period);
+}
+
 export const paydayHandler = handle(paydayApi.move, async ({ db, input: { id, payDate }, audit }) => {
   const period = await findPeriod(db, id, { lock: true });
   if (period.status === 'posted') throw conflict('period_posted', 'This period is posted, so its payday is fixed.');
@@ -29,7 +40,7 @@ export const paydayHandler = handle(paydayApi.move, async ({ db, input: { id, pa
   if (!isWithin(payDate, allowed)) throw invalid({ payDate: `Choose a day in ${formatRange(allowed)}.` });
   if (await breaksPaydayOrder(db, { ...period, payDate }))
     throw invalid({ payDate: 'Choose a day between the paydays before and after this one.' });
-  await db.update(payPeriods).set({ payDate }).where(eq(payPeriods.id, id));
+  await movePayday(db, period, payDate);
   // Tax follows the payday.
   await markGroupChanged(db, period.group, period.start);
   audit({

@@ -3,20 +3,40 @@ import type { Db } from '@/server/db/connection';
 import type { RunFailure } from '@/server/db/schema/pay-groups';
 import { computeInTurn } from '@/server/rules/pay/in-turn';
 import { problemsOf } from '@/server/rules/pay/review';
-import { daysOfSpan, ownDaysOf } from '@/server/rules/pay/time-pay';
-import type { Cutoff } from '@/server/rules/pay/types';
+import { daysOfSpan, lastShiftEndOf, ownDaysOf } from '@/server/rules/pay/time-pay';
+import type { ComputedPayslip, Cutoff } from '@/server/rules/pay/types';
 import type { Context } from '@/server/services/context';
 import { loggable } from '@/server/services/logger';
 import { mapInTurns } from '@/server/services/turns';
 import type { Minute } from '@/shared/company-time';
 import { hasCode } from '@/shared/contract/api-error';
-import { loadPayFacts, type PayItems } from './pay-facts';
+import { loadPayFacts, type PayeeFacts, type PayItems } from './pay-facts';
 import type { Payee } from './payees';
 import { settlementOf } from './settlement';
 import { toStored } from './store';
 
+interface Computation {
+  facts: PayeeFacts;
+  payslip: ComputedPayslip;
+  serial: number;
+  cutoff: Cutoff;
+  now: Minute;
+}
+
+/** What each purpose needs beside the payslip. */
+const EXTRAS = {
+  draft: ({ facts, payslip, cutoff, now }: Computation) => ({ problems: problemsOf(facts, payslip, cutoff, now) }),
+  posting: ({ facts, payslip, serial }: Computation) => ({
+    settlement: settlementOf(facts, payslip, serial),
+    lastShiftEnd: facts.paysDays ? lastShiftEndOf(facts.time) : undefined,
+  }),
+};
+export type RunPurpose = keyof typeof EXTRAS;
+type Extras<Purpose extends RunPurpose> = ReturnType<(typeof EXTRAS)[Purpose]>;
+
 /** Some of a run's people. It is plain data, as are its results, so that another thread can compute it. */
 export interface Batch {
+  purpose: RunPurpose;
   people: Payee[];
   items: PayItems;
   cutoff: Cutoff;
@@ -25,7 +45,7 @@ export interface Batch {
 
 const UNREADABLE = 'Something in their record can’t be worked out. Check their rates, shift and rest days.';
 
-async function computePeople(db: Db, { people, items, cutoff, now }: Batch) {
+async function computePeople(db: Db, { purpose, people, items, cutoff, now }: Batch) {
   const { makers, approvalsOf } = await loadPayFacts(db, people, cutoff, items, now);
   const computed = await mapInTurns(makers, (makeFacts) =>
     computeInTurn(makeFacts(), cutoff).map(({ facts, payslip }, index) => {
@@ -36,17 +56,15 @@ async function computePeople(db: Db, { people, items, cutoff, now }: Batch) {
       const approvals = approvalsOf(facts.employment.employeeId, [...days, ...adjustedDays]);
       return {
         stored: toStored(facts.time, payslip, { days, adjustedDays, approvals }),
-        problems: problemsOf(facts, payslip, cutoff, now),
-        settlement: settlementOf(facts, payslip, facts.lastSerial + index + 1),
-        lastShiftEnd: days.findLast(({ plan, punches }) => plan.workday || punches.length)?.plan.end,
+        ...EXTRAS[purpose]({ facts, payslip, serial: facts.lastSerial + index + 1, cutoff, now }),
       };
     }),
   );
   return computed.flat();
 }
 
-export interface BatchResult {
-  computed: Awaited<ReturnType<typeof computePeople>>;
+export interface BatchResult<Purpose extends RunPurpose = RunPurpose> {
+  computed: ({ stored: ReturnType<typeof toStored> } & Extras<Purpose>)[];
   failures: RunFailure[];
 }
 

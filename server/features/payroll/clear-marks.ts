@@ -29,6 +29,24 @@ async function clearUnraised<Owner extends Pick<Payee, 'id' | 'change'>>(
   return cleared;
 }
 
+async function markEmployments(db: Db, marks: { employmentId: string; since: Date }[]) {
+  const { since, revision } = employmentFactChanges;
+  for (const some of batchesOf(marks, BATCH_ROWS))
+    await db
+      .insert(employmentFactChanges)
+      .values(some.map((mark) => ({ ...mark, revision: 1 })))
+      .onDuplicateKeyUpdate({
+        set: { since: sql`least(${since}, ${incoming(since)})`, revision: sql`${revision} + 1` },
+      });
+}
+
+/** An absence writes no fact, so the next run is told here to look again at the days that were paid ahead. */
+export const markDaysPaidAhead = (db: Db, payees: Payee[], since: Date) =>
+  markEmployments(
+    db,
+    payees.flatMap((payee) => payee.employments.map(({ id }) => ({ employmentId: id, since }))),
+  );
+
 /** A cleared mark may also bear on an employment that another run pays, as after a transfer. */
 async function markOtherEmployments(db: Db, cleared: Payee[]) {
   if (!cleared.length) return;
@@ -44,14 +62,9 @@ async function markOtherEmployments(db: Db, cleared: Payee[]) {
     const isOutOfReach = employment.separatedOn && addMonths(employment.separatedOn, 1) < dateAt(change!.since);
     return isOutOfReach || idsOf(examined).includes(employment.id)
       ? []
-      : { employmentId: employment.id, since: change!.since, revision: 1 };
+      : { employmentId: employment.id, since: change!.since };
   });
-  if (!marks.length) return;
-  const { since, revision } = employmentFactChanges;
-  await db
-    .insert(employmentFactChanges)
-    .values(marks)
-    .onDuplicateKeyUpdate({ set: { since: sql`least(${since}, ${incoming(since)})`, revision: sql`${revision} + 1` } });
+  await markEmployments(db, marks);
 }
 
 /** Clears the marks that a posting has dealt with. Call it last, because punches wait on these rows. */

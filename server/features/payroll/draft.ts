@@ -9,6 +9,7 @@ import { payslipDetails, payslips } from '@/server/db/schema/payslips';
 import { isPending, requests } from '@/server/db/schema/requests';
 import { loadSuggestedExemptions } from '@/server/features/employees/contributions';
 import { byEmployee } from '@/server/features/employees/terms';
+import { raiseDraftVersion } from '@/server/features/pay-groups/draft-versions';
 import { findPeriod, type PeriodWithGroup } from '@/server/features/pay-groups/periods';
 import { citationsFor } from '@/server/rules/pay/cutoff';
 import { atomically, type Context } from '@/server/services/context';
@@ -16,6 +17,7 @@ import { defineJob } from '@/server/services/jobs/queue';
 import type { Problem } from '@/shared/api/payroll';
 import { conflict } from '@/shared/contract/api-error';
 import type { Progress } from '@/shared/contract/follow-job';
+import { type DraftPayslip, loadDraftPayslips, replacedPayslips } from './draft-changes';
 import { checkNumbers } from './number-problems';
 import { openRun } from './run';
 import { storePayslips } from './store';
@@ -59,9 +61,9 @@ async function checkExemptions(db: Db, { kind, end }: PeriodWithGroup, among: SQ
 }
 
 interface DraftScope {
-  /** One person, in place of everyone, and the ids that their employments' payslips keep. */
+  /** One person, in place of everyone. Their payslips keep their ids. */
   only?: string;
-  payslipIds?: Map<string, string>;
+  payAhead: boolean;
   /** Whose numbers are compared with each other. */
   numbersAmong: SQL | undefined;
   report?: (progress: Progress) => Promise<void>;
@@ -70,11 +72,13 @@ interface DraftScope {
 async function writeDraft(
   context: Context,
   period: PeriodWithGroup,
-  { only, payslipIds, numbersAmong, report }: DraftScope,
+  { only, payAhead, numbersAmong, report }: DraftScope,
 ) {
   const { db, clock } = context;
+  const before = await loadDraftPayslips(db, period.id, only);
+  const after = new Map<string, DraftPayslip>();
   await db.delete(payslips).where(and(eq(payslips.payPeriodId, period.id), equalsIfGiven(payslips.employeeId, only)));
-  const { cutoff, batches } = await openRun(context, period, { only });
+  const { cutoff, batches } = await openRun(context, period, { purpose: 'draft', payAhead, only });
   let checks: ((employeeId: string) => Problem[])[] | undefined;
   const failures = only ? (period.failures ?? []).filter(({ employeeId }) => employeeId !== only) : [];
   for await (const { computed, progress, ...batch } of batches) {
@@ -87,36 +91,46 @@ async function writeDraft(
     ]));
     const reviewed = computed.map(({ stored, problems }) => ({
       ...stored,
-      id: payslipIds?.get(stored.summary.employmentId) ?? newId(),
+      id: (only && before.get(stored.summary.employmentId)?.id) || newId(),
       problems: [...problems, ...checked.flatMap((check) => check(stored.summary.employeeId))],
     }));
+    for (const { summary } of reviewed) after.set(summary.employmentId, summary);
     await Promise.all([storePayslips(db, period, reviewed), progress.done < progress.total && report?.(progress)]);
+  }
+  if (period.status === 'computed') {
+    const replaced = replacedPayslips(before, after);
+    if (replaced.length || payAhead !== (period.aheadFrom !== null)) await raiseDraftVersion(db, period, replaced);
   }
   await db
     .update(payPeriods)
     .set({
       status: 'computed',
       computedAt: only ? period.computedAt : clock.now(),
+      aheadFrom: only ? period.aheadFrom : (cutoff.aheadFrom ?? null),
       failures,
       citations: citationsFor(cutoff),
     })
     .where(eq(payPeriods.id, period.id));
 }
 
-export const computeDraftJob = defineJob({
-  kind: 'compute-draft',
-  run: (outer, periodId: string, report) =>
-    atomically(outer, async (context) => {
-      const period = await findUnpostedPeriod(context.db, periodId, { lock: true });
-      const onAnyPayroll = and(isNotNull(employees.payGroupId), notGoneBy(period.start));
-      await writeDraft(context, period, { numbersAmong: onAnyPayroll, report });
-    }),
-});
+const draftJob = (kind: string, { payAhead }: Pick<DraftScope, 'payAhead'>) =>
+  defineJob({
+    kind,
+    run: (outer, periodId: string, report) =>
+      atomically(outer, async (context) => {
+        const period = await findUnpostedPeriod(context.db, periodId, { lock: true });
+        const onAnyPayroll = and(isNotNull(employees.payGroupId), notGoneBy(period.start));
+        await writeDraft(context, period, { payAhead, numbersAmong: onAnyPayroll, report });
+      }),
+  });
+
+export const computeDraftJob = draftJob('compute-draft', { payAhead: false });
+export const computeAheadJob = draftJob('compute-draft-ahead', { payAhead: true });
 
 /** Brings one person's draft up to date. Their numbers are compared only with those that they were found to share. */
 export async function computeOneAgain(context: Context, period: PeriodWithGroup, employeeId: string) {
   const drafts = await context.db
-    .select({ id: payslips.id, employmentId: payslips.employmentId, problems: payslipDetails.problems })
+    .select({ problems: payslipDetails.problems })
     .from(payslips)
     .innerJoin(payslipDetails, eq(payslipDetails.payslipId, payslips.id))
     .where(and(eq(payslips.payPeriodId, period.id), eq(payslips.employeeId, employeeId)));
@@ -125,7 +139,7 @@ export async function computeOneAgain(context: Context, period: PeriodWithGroup,
     .flatMap(({ kind, subjectId }) => (kind === 'shared_number' && subjectId) || []);
   await writeDraft(context, period, {
     only: employeeId,
-    payslipIds: new Map(drafts.map(({ employmentId, id }) => [employmentId, id])),
+    payAhead: period.aheadFrom !== null,
     numbersAmong: inArray(employees.id, [employeeId, ...sharedWith]),
   });
 }

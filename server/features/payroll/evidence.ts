@@ -31,8 +31,9 @@ export async function loadApprovals(db: Db, approved: { id: string }[]) {
   };
 }
 
-export const presentPunches = ({ date, firstIn, lastOut, leave }: DayRecord) => ({
+export const presentPunches = ({ date, firstIn, lastOut, leave, paidAhead }: DayRecord) => ({
   date,
+  paidAhead,
   firstIn: firstIn === null ? null : instantOfMinute(firstIn),
   lastOut: lastOut === null ? null : instantOfMinute(lastOut),
   leave: leave?.name ?? null,

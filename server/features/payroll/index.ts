@@ -1,6 +1,6 @@
 import type { Feature } from '@/server/http/handler';
 import { clearanceHandler } from './clearance';
-import { computeDraftJob } from './draft';
+import { computeAheadJob, computeDraftJob } from './draft';
 import { leavingPayHandler } from './leaving-pay';
 import { paySoFarHandler } from './pay-so-far';
 import { payslipHandlers } from './payslips';
@@ -18,5 +18,5 @@ export const payroll: Feature = {
     paySoFarHandler,
     ownRequestPreviewHandler,
   ],
-  jobs: [computeDraftJob],
+  jobs: [computeAheadJob, computeDraftJob],
 };

@@ -9,10 +9,11 @@ import { findPeriod, openDuePeriods, type PeriodWithGroup } from '@/server/featu
 import { handle } from '@/server/http/handler';
 import { enqueue } from '@/server/services/jobs/queue';
 import { payrollApi } from '@/shared/api/payroll';
-import { conflict } from '@/shared/contract/api-error';
+import { conflict, invalid } from '@/shared/contract/api-error';
 import { formatRange } from '@/shared/format';
-import { computeDraftJob, computeOneAgain, findUnpostedPeriod, lockDraft } from './draft';
+import { computeAheadJob, computeDraftJob, computeOneAgain, findUnpostedPeriod, lockDraft } from './draft';
 import { postPeriod } from './post';
+import { askIfMonthIsOver, refuseOutsiders } from './special-run-checks';
 import { addSpecialRun } from './special-runs';
 import { whyOutOfTurn } from './turn';
 
@@ -97,8 +98,11 @@ export const periodHandlers = [
 
   handle(payrollApi.compute, async (context) => {
     const period = await findUnpostedPeriod(context.db, context.input.id);
+    const { payAhead } = context.input;
+    if (payAhead && period.kind !== 'regular')
+      throw invalid({ payAhead: 'Only a regular period has days to pay ahead.' });
     context.audit({ subject: subjectOf(period) });
-    return enqueue(context, computeDraftJob, period.id);
+    return enqueue(context, payAhead ? computeAheadJob : computeDraftJob, period.id);
   }),
 
   handle(payrollApi.computeOne, async (context) => {
@@ -108,12 +112,15 @@ export const periodHandlers = [
   }),
 
   handle(payrollApi.post, async (context) => {
-    const period = await postPeriod(context, context.input.id);
+    const period = await postPeriod(context, context.input.id, context.input.draftVersion);
     context.audit({ subject: subjectOf(period), before: { status: period.status }, after: { status: 'posted' } });
   }),
 
-  handle(payrollApi.addRun, async ({ db, input, audit }) => {
+  handle(payrollApi.addRun, async (context) => {
+    const { db, input, audit } = context;
     const run = await addSpecialRun(db, input);
+    await refuseOutsiders(db, run);
+    askIfMonthIsOver(context, run.payDate);
     audit({ subject: subjectOf(run), after: { ...input, year: run.year } });
     return run;
   }),

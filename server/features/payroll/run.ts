@@ -4,11 +4,11 @@ import { employees } from '@/server/db/schema/employees';
 import { loadLaw } from '@/server/features/law/tables';
 import { payDateAfter, type PeriodWithGroup, postedThroughOf } from '@/server/features/pay-groups/periods';
 import { cutoffOf } from '@/server/rules/pay/cutoff';
-import type { Context } from '@/server/services/context';
+import { type Context, today } from '@/server/services/context';
 import { workingAhead } from '@/server/services/turns';
 import { batchesOf, idsOf } from '@/shared/collections';
 import { minuteOf } from '@/shared/company-time';
-import { type Batch, type BatchResult, computeBatch } from './batch';
+import { type Batch, type BatchResult, computeBatch, type RunPurpose } from './batch';
 import { loadPayItems } from './pay-facts';
 import { loadPayees, mayBePaidIn, refuseUnknownRateKinds } from './payees';
 
@@ -17,34 +17,32 @@ const PEOPLE_PER_BATCH = 250;
 /** Fewer are computed before threads would have started. */
 export const FEWEST_PEOPLE_FOR_THREADS = 1500;
 
-/** Gives a thread's fault the driver's fields back, so that an outage is answered and logged as one. */
-const rethrowWithCause = (fault: Error) => Promise.reject(Object.assign(fault, fault.cause));
-
 /** Prepares to compute a run's payslips, or one person's, from the facts as they now stand. It writes nothing. */
-export async function openRun(
+export async function openRun<Purpose extends RunPurpose>(
   context: Context,
   period: PeriodWithGroup,
-  { only, lock = false }: { only?: string; lock?: boolean } = {},
+  { purpose, payAhead, only }: { purpose: Purpose; payAhead: boolean; only?: string },
 ) {
   const { db, clock, payThreads } = context;
   const isWanted = equalsIfGiven(employees.id, only);
   const payees = await loadPayees(db, and(mayBePaidIn(db, period), isWanted));
   await refuseUnknownRateKinds(db, payees);
-  const cutoff = cutoffOf(
-    period,
-    ...(await Promise.all([postedThroughOf(db, period.group), loadLaw(db), payDateAfter(db, period)])),
-  );
+  const surroundings = await Promise.all([postedThroughOf(db, period.group), loadLaw(db), payDateAfter(db, period)]);
+  const cutoff = { ...cutoffOf(period, ...surroundings), aheadFrom: payAhead ? today(context) : undefined };
   const threads = payees.length >= FEWEST_PEOPLE_FOR_THREADS ? payThreads : undefined;
-  const compute = (batch: Batch): Promise<BatchResult> =>
-    threads?.pool.run(batch).catch(rethrowWithCause) ?? computeBatch(context, batch);
+  const compute = (batch: Batch) =>
+    (threads?.pool.run(batch) ?? computeBatch(context, batch)) as Promise<BatchResult<Purpose>>;
 
   async function* computations() {
     let done = 0;
     for (const people of batchesOf(payees, PEOPLE_PER_BATCH)) {
       // Locks are taken while the caller isn't writing. A write queued behind a deadlock would miss its transaction.
-      const items = await loadPayItems(db, idsOf(people), lock);
+      const items = await loadPayItems(db, idsOf(people), purpose === 'posting');
       const progress = { done: (done += people.length), total: payees.length };
-      yield async () => ({ ...(await compute({ people, items, cutoff, now: minuteOf(clock.now()) })), progress });
+      yield async () => ({
+        ...(await compute({ purpose, people, items, cutoff, now: minuteOf(clock.now()) })),
+        progress,
+      });
     }
   }
 

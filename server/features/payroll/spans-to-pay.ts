@@ -1,6 +1,7 @@
 import { and, eq, gte, or } from 'drizzle-orm';
 import type { Db } from '@/server/db/connection';
 import { paidSpans } from '@/server/db/schema/pay-positions';
+import { spansPaidAhead } from '@/server/rules/pay/pay-ahead';
 import { type GroupStandings, missedSpans, projectedSpans, unpaidSpansOf, wholeSpanOf } from '@/server/rules/pay/spans';
 import type { Cutoff, PaidSpan, TimeSpan } from '@/server/rules/pay/types';
 import { type CalendarDate, yearOf } from '@/shared/calendar';
@@ -37,7 +38,7 @@ interface Standing {
 
 /** The days that a run prices for one employment: its own, those of earlier periods, and the rest of a 13th month's year. */
 export function spansToPay({ employment, owedFrom, changed, groups }: Standing, cutoff: Cutoff) {
-  const own = cutoff.kind === 'regular' ? unpaidSpansOf(cutoff, employment) : [];
+  const own = cutoff.kind === 'regular' ? spansPaidAhead(unpaidSpansOf(cutoff, employment), employment, cutoff) : [];
   // Someone who left the group and came back within the period has more than one.
   const current = own.pop();
   const past =

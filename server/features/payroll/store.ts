@@ -17,7 +17,7 @@ const fingerprint = (parts: (string | Uint8Array)[]) =>
   parts.reduce((hash, part) => hash.update(part), createHash('sha1')).digest('base64');
 
 /** The first half of a digest stands for the amounts, and the second for the records and workings behind them. */
-export const amountsPartOf = (digest: string) => digest.split(' ')[0];
+export const amountsPartOf = (digest: string) => digest.split(' ')[0]!;
 
 interface Evidence {
   days: AttendanceDay[];

@@ -7,6 +7,7 @@ import { loadAcceptedPunches } from '@/server/features/time-records/attendance';
 import { computeAttendance, withNeighbours } from '@/server/rules/attendance/attendance';
 import type { FiledRequest } from '@/server/rules/attendance/types';
 import { firstDayNeeded, LOOK_BACK_DAYS } from '@/server/rules/pay/holiday-pay';
+import { withDaysToCome } from '@/server/rules/pay/pay-ahead';
 import type { PayrollEmployment, TimePayFacts, TimeSpan } from '@/server/rules/pay/types';
 import { withApproved } from '@/server/rules/requests/effect';
 import { addDays, type CalendarDate, type DateRange, earlierOf, inForceOn, isWithin } from '@/shared/calendar';
@@ -64,7 +65,11 @@ export async function loadTimeFacts(db: Db, wanted: Wanted[], now: Minute) {
   );
 
   /** With `approved`, as it would stand if those requests were. */
-  function timeOf(span: TimeSpan, approved: FiledRequest[] = [], computeDays = computeAttendance): TimePayFacts {
+  function timeOf(
+    span: TimeSpan,
+    approved: FiledRequest[] = [],
+    computeDays = span.paidAhead ? withDaysToCome : computeAttendance,
+  ): TimePayFacts {
     const facts = bySpan.get(span)!;
     const { id, employment } = facts.employee;
     const days = computeDays(withApproved(facts, approved), facts.range, now);

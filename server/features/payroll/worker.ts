@@ -1,7 +1,7 @@
 import { workerData } from 'piscina';
 import type { Settings } from '@/server/config/settings';
 import { connect } from '@/server/db/connection';
-import { driverErrorOf } from '@/server/db/errors';
+import { forAnotherThread } from '@/server/db/errors';
 import { createLogger } from '@/server/services/logger';
 import { type Batch, computeBatch } from './batch';
 
@@ -14,8 +14,7 @@ export default async function computeOnThread(batch: Batch) {
   try {
     return await computeBatch({ db, log }, batch);
   } catch (fault) {
-    // An error leaves a thread without its class or fields, but with its cause.
-    throw Object.assign(fault as Error, { cause: driverErrorOf(fault) });
+    throw forAnotherThread(fault);
   } finally {
     await close();
   }

@@ -7,6 +7,7 @@ import { sinceLastPayslip } from '@/server/features/payroll/since-last';
 import { jobIn } from '@/server/rules/reports/employments';
 import { nameOfKind } from '@/shared/api/payslips';
 import { formatRange } from '@/shared/format';
+import { wordDaysPaidAhead } from '@/shared/pay-wording/paid-ahead';
 import { documentsFile, nameOfFile } from './files';
 import { drawChanges, drawLines, drawNet, drawPerson, drawStanding, PRINTED_PARTS } from './payslip-blocks';
 import { employmentsOf } from './people';
@@ -25,7 +26,9 @@ export const payslipsOfRun: PrepareReport = async (request) => {
 
   async function* pages() {
     const employed = byEmployee(await employmentsOf(db, ids));
-    for await (const { employee, payslips: own } of pay.each(ids, PRINTED_PARTS))
+    // Days are slow to read, and only a run that paid ahead prints anything of them.
+    const parts = run.aheadFrom ? ([...PRINTED_PARTS, 'days'] as const) : PRINTED_PARTS;
+    for await (const { employee, payslips: own } of pay.each(ids, parts))
       for (const payslip of own) {
         const employments = employed.get(employee.id)!;
         const employment = employments.find(({ id }) => id === payslip.employmentId)!;
@@ -48,6 +51,8 @@ export const payslipsOfRun: PrepareReport = async (request) => {
         paper.onNextPage();
         drawLines(paper, payslip, { withWorkings: Boolean(only) });
         drawNet(paper, payslip.held ? 'Net pay, on hold' : 'Net pay', payslip.net);
+        const paidAhead = run.aheadFrom && wordDaysPaidAhead(payslip.days);
+        if (paidAhead) paper.row([{ text: paidAhead, style: 'caption' }]);
         if (last) drawChanges(paper, last, payslip.net);
         drawStanding(paper, payslip);
       }),

@@ -60,7 +60,8 @@ export async function recordedDays(
         const recorded = days.flatMap(({ plan, record }): RecordedDay[] => {
           if (employmentOwning(employments, plan.date).employerId !== employer.id) return [];
           const posted = own.get(plan.date);
-          if (posted) return [standingAsPosted.has(plan.date) ? posted : { ...posted, current: record }];
+          if (posted && !posted.paidAhead)
+            return [standingAsPosted.has(plan.date) ? posted : { ...posted, current: record }];
           const first = groups.get(termOn(terms, 'payGroupId', plan.date) ?? '')?.firstPeriodStart ?? start;
           const isShown = plan.employed || record.exceptions.length > 0;
           return isShown && plan.date >= first ? [record] : [];

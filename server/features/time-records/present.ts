@@ -26,17 +26,22 @@ const presentRecord = (record: DayRecord) => ({
 const suspendedTimeOf = ({ plan, record: { suspension, hours, officeId } }: AttendanceDay) =>
   suspension && hours ? intersect([hours], suspendedTimeAt(plan, officeId)) : [];
 
-/** The day as it now stands. A locked one is given as it was posted, with the present day beside it. */
+/**
+ * The day as it now stands. A locked one is given as it was posted, with the present day beside it.
+ * One that was paid ahead was posted with no real times, so it is given only as it stands.
+ */
 export function presentDay(
   day: AttendanceDay,
   locked?: Map<CalendarDate, DayRecord>,
   standingAsPosted?: Set<CalendarDate>,
 ) {
   const posted = locked?.get(day.plan.date);
+  const asPosted = posted?.paidAhead ? undefined : posted;
   return {
-    ...presentRecord(posted ?? day.record),
+    ...presentRecord(asPosted ?? day.record),
+    paidAhead: posted?.paidAhead,
     locked: posted !== undefined,
-    current: posted ? presentRecord(day.record) : null,
+    current: asPosted ? presentRecord(day.record) : null,
     standsAsPosted: standingAsPosted?.has(day.plan.date) ?? false,
     employed: day.plan.employed,
     onCall: day.plan.onCall,

@@ -4,10 +4,15 @@ import type { Cutoff, PayFacts, PayrollEmployment } from './types';
 export const isSettled = ({ separatedOn, position }: Pick<PayrollEmployment, 'separatedOn' | 'position'>) =>
   separatedOn !== null && position?.settledLeaving === separatedOn;
 
+/** The run pays ahead, and the last day is among its days to come. */
+export const finalPayWaits = ({ separatedOn }: PayrollEmployment, { aheadFrom, end }: Cutoff) =>
+  aheadFrom !== undefined && separatedOn !== null && aheadFrom <= separatedOn && separatedOn <= end;
+
 /** An employment's last payslip, which its last pay group gives, or a further one that settles everything again. */
-export function isFinalPay(employment: PayrollEmployment, { kind, end, group }: Cutoff) {
+export function isFinalPay(employment: PayrollEmployment, cutoff: Cutoff) {
+  const { kind, end, group } = cutoff;
   const { separatedOn, terms } = employment;
-  if (separatedOn === null) return false;
+  if (separatedOn === null || finalPayWaits(employment, cutoff)) return false;
   return (
     isSettled(employment) ||
     (kind === 'regular' && separatedOn <= end && termOn(terms, 'payGroupId', separatedOn) === group.id)

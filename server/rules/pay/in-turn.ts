@@ -25,6 +25,9 @@ export function following<Facts extends PayFacts>(facts: Facts, before: Computed
   };
 }
 
+/** A special run gives no such payslip. What it would have taken waits for the next regular one. */
+const paysNothing = ({ totals }: ComputedPayslip) => totals.gross === 0 && totals.net === 0;
+
 /** One person's payslips in a run, from the facts of their employments, oldest first. Each starts where the last ended. */
 export function computeInTurn<Facts extends PayFacts>(all: Facts[], cutoff: Cutoff) {
   const computed: Computed<Facts>[] = [];
@@ -32,7 +35,7 @@ export function computeInTurn<Facts extends PayFacts>(all: Facts[], cutoff: Cuto
     const updated = computed.reduce((facts, before) => following(facts, before, cutoff), loaded);
     const facts = { ...updated, ...ownItems(updated, updated, cutoff) };
     const payslip = computePayslip(facts, cutoff);
-    if (payslip) computed.push({ facts, payslip });
+    if (payslip && (cutoff.kind === 'regular' || !paysNothing(payslip))) computed.push({ facts, payslip });
   }
   return computed;
 }

@@ -8,6 +8,7 @@ import { type Centavos, pesos } from '@/shared/money';
 import type { Finding } from '@/shared/pay-wording/problems';
 import { attendanceProblems } from './attendance-problems';
 import { sumOfShares } from './contributions';
+import { finalPayWaits } from './final-pay';
 import { closingWageStatus } from './minimum-wage';
 import { sumOfParts } from './parts';
 import { lastCutoffOf } from './payslip';
@@ -96,6 +97,8 @@ export function problemsOf(facts: PayFacts, payslip: ComputedPayslip, cutoff: Cu
   if (payslip.kind === 'final') problems.push(...leftBehind(facts, cutoff.end));
   if (payslip.kind === 'final' || payslip.kind === 'thirteenth_month' || cutoff.lastPaid)
     problems.push(...missingOpening(facts, cutoff));
+  if (finalPayWaits(facts.employment, cutoff))
+    problems.push({ kind: 'final_pay_waits', detail: ['paid_through', facts.time.span.end] });
   if (!facts.paysDays) return problems;
   problems.push(
     ...attendanceProblems(ownDaysOf(facts.time), now),

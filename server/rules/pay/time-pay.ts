@@ -17,6 +17,9 @@ export const daysOfSpan = ({ days, span }: TimePayFacts) => days.filter(({ plan 
 export const ownDaysOf = (time: TimePayFacts) =>
   daysOfSpan(time).filter(({ plan }) => isWithin(plan.date, time.employment.ownDates));
 
+export const lastShiftEndOf = (time: TimePayFacts) =>
+  ownDaysOf(time).findLast(({ plan, punches }) => plan.workday || punches.length)?.plan.end;
+
 /** A span's last day, or the employment's if that is earlier. */
 export const closingDayOf = ({ span, employment }: TimePayFacts) =>
   earlierOf(span.end, employment.separatedOn ?? span.end);
@@ -59,5 +62,6 @@ export function partsDueFor({ ruleDifference }: TimeSpan, earned: Earned[]): Pay
 export const paidSpanOf = ({ span, days }: TimePayFacts, earned: Earned[]): PaidSpan => ({
   ...span,
   paid: partsDueFor(span, earned),
+  paidAhead: span.paidAhead && days.find(({ record }) => record.paidAhead)?.record.paidAhead,
   closes: Math.max(minuteAt(addDays(span.end, 1), '00:00'), ...days.map(lastChangeOf)),
 });

@@ -42,6 +42,8 @@ export interface Cutoff extends PeriodDates {
   /** It is the last period to be paid in its year, or the last to end in it. */
   lastPaid: boolean;
   lastEnded: boolean;
+  /** Where HR pays ahead, today's date. */
+  aheadFrom?: CalendarDate;
   law: Law;
 }
 
@@ -58,6 +60,8 @@ export interface TimeSpan extends DateRange {
   firstPeriodStart: CalendarDate;
   /** Where an earlier release posted it: how much more today's rules gave for the same facts. No adjustment pays this. */
   ruleDifference?: PayParts;
+  /** Its shifts count as scheduled until they have ended. */
+  paidAhead?: true;
 }
 export interface PaidSpan extends TimeSpan {
   paid: PayParts;

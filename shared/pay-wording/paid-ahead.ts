@@ -1,0 +1,11 @@
+import type { CalendarDate } from '@/shared/calendar';
+import { formatDate } from '@/shared/format';
+
+/** What a payslip says of the days that it counted before they were over, if there are any. */
+export function wordDaysPaidAhead(days: { date: CalendarDate; paidAhead?: boolean }[]) {
+  const first = days.find(({ paidAhead }) => paidAhead);
+  return (
+    first &&
+    `Workdays from ${formatDate(first.date)} are paid ahead, as scheduled. The next payslip settles what really happened.`
+  );
+}
