@@ -103,6 +103,7 @@ export async function addRequests(demo: Demo) {
   });
   const sick = await hr(leaveTypeApi.create, {
     name: 'Sick leave',
+    kind: 'sick',
     grant: 'yearly',
     days: 10,
     carryOverDays: 0,
