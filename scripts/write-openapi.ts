@@ -1,6 +1,7 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import type { z } from 'zod';
 import { keepsAnswer, KEY_HEADER, KEY_PATTERN, REPLAYED_HEADER } from '@/shared/contract/idempotency';
+import { ASK, BOOKMARK_HEADER, canBePreviewed, CONFIRM_HEADER, lastLook, PREVIEW_HEADER } from '@/shared/contract/preview';
 import { download, errorBody, isWrite, type Route, takesBody } from '@/shared/contract/route';
 import { declaredRoutes, wireSchemaOf } from './contract';
 
@@ -25,6 +26,15 @@ const KEY_PARAMETERS = {
   keyWithoutAnswer: keyHeader('A repeat under this key does nothing, and gets 409 already_done. No answer is stored.'),
   unusedKey: keyHeader('Accepted and not needed. A repeat is known by the id in its body.'),
 };
+
+const textHeader = (name: string, description: string) => ({ name, in: 'header', description, schema: { type: 'string' } });
+const PREVIEW_PARAMETERS = {
+  preview: textHeader(PREVIEW_HEADER, 'With true, nothing is stored. The answer is then a lastLook, with the usual one as its reply.'),
+  confirm: textHeader(CONFIRM_HEADER, `With ${ASK}, a write that would surprise gets 409 needs_confirming, whose details are a lastLook. With its token, that effect is saved.`),
+  bookmark: textHeader(BOOKMARK_HEADER, 'From the details of a 409 still_measuring, to go on from there.'),
+};
+const previewParametersOf = (route: Route) =>
+  canBePreviewed(route) ? Object.keys(PREVIEW_PARAMETERS).map((name) => ({ $ref: `#/components/parameters/${name}` })) : [];
 
 function keyParameterOf(route: Route) {
   const name = route.idempotentById ? 'unusedKey' : keepsAnswer(route) ? 'key' : 'keyWithoutAnswer';
@@ -68,7 +78,7 @@ function operationOf(operationId: string, route: Route) {
       required: inPath(name) || required.includes(name) || undefined,
       schema,
     }));
-  const parameters = isWrite(route) ? [...inAddress, keyParameterOf(route)] : inAddress;
+  const parameters = isWrite(route) ? [...inAddress, keyParameterOf(route), ...previewParametersOf(route)] : inAddress;
   const body = {
     type: 'object' as const,
     properties: Object.fromEntries(Object.entries(properties).filter(([name]) => inBody(name))),
@@ -111,6 +121,7 @@ function layOut(value: unknown, depth = 0): string {
 async function main() {
   named('nothing', { type: 'object', properties: {}, required: [] });
   const refusal = { description: 'Refused', content: named('refusal', compact(errorBody, 'reply')) };
+  named('lastLook', compact(lastLook, 'reply'));
   const paths: Record<string, Record<string, unknown>> = {};
   for (const [name, route] of Object.entries(await declaredRoutes()))
     (paths[route.path.replace(/:(\w+)/g, '{$1}')] ??= {})[route.method.toLowerCase()] = operationOf(
@@ -124,7 +135,7 @@ async function main() {
     paths,
     components: {
       securitySchemes: { mobile: bearer('/auth/verify'), admin: bearer('/admin/auth/verify') },
-      parameters: KEY_PARAMETERS,
+      parameters: { ...KEY_PARAMETERS, ...PREVIEW_PARAMETERS },
       responses: { refusal },
       schemas: Object.fromEntries([...shapeNames].map(([text, name]) => [name, JSON.parse(text)])),
     },

@@ -7,7 +7,7 @@ import type { Context } from '@/server/services/context';
 import { ApiError, forbidden, parseOrRefuse } from '@/shared/contract/api-error';
 import { KEY_HEADER, REPLAYED_HEADER } from '@/shared/contract/idempotency';
 import { BOOKMARK_HEADER, CONFIRM_HEADER, PREVIEW_HEADER } from '@/shared/contract/preview';
-import { type Download, download, type Route, takesBody } from '@/shared/contract/route';
+import { type Download, download, isWrite, type Route, takesBody } from '@/shared/contract/route';
 import { rateLimits } from './rate-limits';
 import { readBody } from './read-body';
 
@@ -75,9 +75,10 @@ export function apiRouter(
         : { fields: filledIn(request.query), file: undefined };
       const input = parseOrRefuse(route.input, { ...fields, ...request.params });
       const scoped = { ...context, log, input, actor, file, audit: () => {} } as RequestContext;
-      const { body, replayed } = await runHandler(handler, scoped, wishesOf(request), measurer);
+      const wishes = isWrite(route) ? wishesOf(request) : {};
+      const { body, replayed } = await runHandler(handler, scoped, wishes, measurer);
       if (replayed) response.set(REPLAYED_HEADER, 'true');
-      if (route.output === download) await sendDownload(response, body as Download);
+      if (route.output === download && !wishes.preview) await sendDownload(response, body as Download);
       else response.json(body);
     });
   }

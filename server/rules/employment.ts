@@ -1,4 +1,5 @@
 import { addDays, ALL_TIME, type CalendarDate, type DateRange } from '@/shared/calendar';
+import { formatDate } from '@/shared/format';
 
 export interface Employment {
   hiredOn: CalendarDate;
@@ -9,6 +10,9 @@ export interface Employment {
 /** On at least one day of the range. */
 export const isEmployedIn = ({ start, end }: DateRange, { hiredOn, separatedOn }: Employment) =>
   hiredOn <= end && (separatedOn === null || separatedOn >= start);
+
+export const whyBirthDateIsWrong = ({ birthDate, hiredOn }: { birthDate: CalendarDate | null; hiredOn: CalendarDate }) =>
+  birthDate && birthDate >= hiredOn ? `This is not before their hire date, ${formatDate(hiredOn)}. Check the year.` : undefined;
 
 // The rest take one person's employments, oldest first. There is always at least one.
 

@@ -9,10 +9,9 @@ import { Screen } from '@/components/ui/screen';
 import { QueryView } from '@/components/ui/states';
 import { Tabs } from '@/components/ui/tabs';
 import { Text } from '@/components/ui/text';
-import { useAction, useApi } from '@/hooks/use-api';
+import { useApi } from '@/hooks/use-api';
 import { useScreenParams } from '@/hooks/use-screen-params';
 import { useToday } from '@/hooks/use-time-clock';
-import { call } from '@/lib/api';
 import { type Law, LAW_KINDS, lawApi, type LawKind } from '@/shared/api/law';
 import { WAGE_REGIONS } from '@/shared/api/offices';
 import { inForceOn } from '@/shared/calendar';
@@ -20,6 +19,7 @@ import { codesOf } from '@/shared/collections';
 import { formatDate } from '@/shared/format';
 import { formatPeso } from '@/shared/money';
 import { ContributionCutoffs } from './contribution-cutoffs';
+import { DeleteTableButton } from './delete-table';
 import { TableView } from './table-view';
 
 type Dated = Law[LawKind][number];
@@ -31,15 +31,6 @@ export const kindIn = ({ params }: LawScreenProps['route']) =>
 function TableStatus({ table, among }: { table: Dated; among: Dated[] }) {
   const today = useToday();
   const { id } = table;
-  const remove = useAction((added: string) => call(lawApi.remove, { id: added }), {
-    confirm: {
-      title: 'Delete this table?',
-      message: 'The one before it applies again. Posted payslips don’t change.',
-      action: 'Delete',
-      destructive: true,
-    },
-    done: 'Deleted',
-  });
   return (
     <Row wrap gap={8}>
       {table === inForceOn(among, today) ? (
@@ -49,7 +40,7 @@ function TableStatus({ table, among }: { table: Dated; among: Dated[] }) {
       ) : (
         <Pill label="Replaced" />
       )}
-      {id && <Button size="small" kind="danger" label="Delete" busy={remove.busy} onPress={() => remove.run(id)} />}
+      {id && <DeleteTableButton id={id} />}
     </Row>
   );
 }

@@ -1,4 +1,5 @@
 import type { Employee } from '@/server/db/schema/employees';
+import { whyBirthDateIsWrong } from '@/server/rules/employment';
 import { type Context, today } from '@/server/services/context';
 import { askFirst } from '@/server/services/trial';
 import type { EmployeeFields } from '@/shared/api/employees';
@@ -15,8 +16,8 @@ export function checkOddDetails(context: Context, fields: EmployeeFields, before
   if (role === 'admin' && !email && (role !== before?.role || before.email))
     throw invalid({ email: 'An administrator needs an e-mail address, because their sign-in code goes only there.' });
   if (!birthDate || birthDate === before?.birthDate) return;
-  if (birthDate >= today(context)) throw invalid({ birthDate: 'Choose a date in the past.' });
-  if (birthDate >= hiredOn) throw invalid({ birthDate: 'This is not before their hire date. Check both.' });
+  const wrong = whyBirthDateIsWrong(fields);
+  if (wrong) throw invalid({ birthDate: wrong });
   const turns = (age: number) => addMonths(birthDate, age * 12);
   if (turns(YOUNGEST_AT_HIRE) > hiredOn)
     askFirst(context.db, ['hired_too_young', nameOf(fields), birthDate, YOUNGEST_AT_HIRE]);

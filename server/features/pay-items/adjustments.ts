@@ -7,6 +7,7 @@ import { today } from '@/server/services/context';
 import { adjustmentApi } from '@/shared/api/adjustments';
 import { conflict } from '@/shared/contract/api-error';
 import { loadPayStandings } from './deduction-terms';
+import { markItemChanged } from './mark-changed';
 
 export const adjustmentHandlers = recordHandlers(adjustmentApi, {
   table: adjustments,
@@ -24,8 +25,9 @@ export const adjustmentHandlers = recordHandlers(adjustmentApi, {
     (await loadPayStandings(context.db, [employeeId]))(employeeId);
     return { addedOn: before?.addedOn ?? today(context) };
   },
-  async onChange(_context, { before }) {
+  async onChange(context, { before, after }) {
     if (before?.payslipId)
       throw conflict('already_posted', 'This is on a posted payslip. Correct it with another adjustment.');
+    await markItemChanged(context, { before, after });
   },
 });

@@ -6,11 +6,13 @@ import { ofEmployeeMatching, withEmployeeNames } from '@/server/features/employe
 import { handle } from '@/server/http/handler';
 import { recordHandlers } from '@/server/http/record-handlers';
 import { today } from '@/server/services/context';
+import { markPayChanged } from '@/server/services/fact-changes';
 import { deductionApi, loanApi, termsOf } from '@/shared/api/deductions';
 import { conflict, invalid, notFound } from '@/shared/contract/api-error';
 import { usualInstalment } from '@/shared/instalments';
 import { formatPeso } from '@/shared/money';
 import { loadPayStandings, recordOpeningPayments, startingState, statusAt } from './deduction-terms';
+import { markItemChanged } from './mark-changed';
 
 const FIXED_ONCE_PAID = ['employeeId', 'kind', 'openingBalance'] as const;
 const SCHEDULE_TERMS = [...FIXED_ONCE_PAID, 'principal', 'monthlyAmount', 'takenOn', 'startDate', 'endDate'] as const;
@@ -66,6 +68,7 @@ export const deductionHandlers = [
       await db.delete(loanPayments).where(eq(loanPayments.deductionId, loan.id));
       await recordOpeningPayments(db, [loan]);
     },
+    onChange: markItemChanged,
   }),
 
   handle(loanApi.mine, ({ db, actor }) =>
@@ -92,6 +95,7 @@ export const deductionHandlers = [
       .update(deductions)
       .set({ balance, arrears: Math.max(0, loan.arrears - payment.amount), status: statusAt(balance, loan) })
       .where(eq(deductions.id, id));
+    await markPayChanged(db, [loan.employeeId], loan.startDate);
     audit({
       subject: loan.name,
       employeeId: loan.employeeId,
@@ -104,6 +108,7 @@ export const deductionHandlers = [
     const loan = await lockDeduction(db, input.id);
     const status = statusAt(loan.balance, { ...loan, status: input.stopped ? 'stopped' : 'active' });
     await db.update(deductions).set({ status }).where(eq(deductions.id, loan.id));
+    await markPayChanged(db, [loan.employeeId], loan.startDate);
     audit({ subject: loan.name, employeeId: loan.employeeId, before: { status: loan.status }, after: { status } });
   }),
 ];

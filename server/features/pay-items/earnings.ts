@@ -13,6 +13,7 @@ import { byId } from '@/shared/collections';
 import { conflict, invalid } from '@/shared/contract/api-error';
 import { formatDate } from '@/shared/format';
 import { employeeIdsOf } from './employee-ids';
+import { markItemChanged } from './mark-changed';
 
 /** After a final pay there is no payslip for a later date to fall on. */
 async function refuseAfterFinalPay(db: Db, wanted: EarningFields[]) {
@@ -64,4 +65,5 @@ export const earningHandlers = recordHandlers(earningApi, {
   async beforeRemove(_context, { name, paidThrough }) {
     if (paidThrough) throw conflict('in_use', `${name} is on a posted payslip.`);
   },
+  onChange: markItemChanged,
 });

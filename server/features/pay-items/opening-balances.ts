@@ -6,6 +6,7 @@ import { loadEmployments } from '@/server/features/employees/history';
 import { about, findEmployee } from '@/server/features/employees/lookup';
 import { handle } from '@/server/http/handler';
 import { type Employment, employmentOn, isEmployedIn } from '@/server/rules/employment';
+import { markPayChanged } from '@/server/services/fact-changes';
 import { type OpeningBalance, openingBalanceApi } from '@/shared/api/opening-balances';
 import { wholeYear } from '@/shared/calendar';
 import { invalid } from '@/shared/contract/api-error';
@@ -68,11 +69,13 @@ export const openingBalanceHandlers = [
     const { employerId, change } = await findBalance(db, { ...balance, employerId: chosen });
     audit({ ...change, after: balance });
     await saveOpeningBalances(db, [{ ...balance, employerId }]);
+    await markPayChanged(db, [balance.employeeId]);
   }),
 
   handle(openingBalanceApi.remove, async ({ db, input, audit }) => {
     const { which, change } = await findBalance(db, input);
     audit({ ...change, after: undefined });
     await db.delete(openingBalances).where(which);
+    await markPayChanged(db, [input.employeeId]);
   }),
 ];

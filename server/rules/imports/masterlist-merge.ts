@@ -1,8 +1,10 @@
-import { employeeFields, type RateKind, whyRateIsUnpaid } from '@/shared/api/employees';
+import { whyBirthDateIsWrong } from '@/server/rules/employment';
+import { PLAUSIBLE_CHANGE, PLAUSIBLE_RATES } from '@/server/rules/rate-questions';
+import { employeeFields, whyRateIsUnpaid } from '@/shared/api/employees';
 import type { ImportChoices } from '@/shared/api/imports';
 import { withoutLeadingZeros } from '@/shared/api/terminal-numbers';
 import { codesOf, groupBy } from '@/shared/collections';
-import { type Centavos, formatPeso, pesos } from '@/shared/money';
+import { formatPeso } from '@/shared/money';
 import { squashed, textOf, tidyCell } from './cells';
 import { type Directory, LISTED_FIELDS, type ListedField, type ListedPerson, masterlistCell } from './masterlist-cells';
 import type { MasterlistRow } from './masterlist-rows';
@@ -15,15 +17,6 @@ type Values = MasterlistRow['values'];
 const NOUNS = { officeIds: 'office', shiftId: 'shift', payGroupId: 'pay group' };
 /** The number that the operator's first administrator gets, until the masterlist brings their real one. */
 const PLACEHOLDER_NUMBER = /^ADMIN-\d+$/;
-/** Where a row doesn't say which its rate is, one outside these bounds is more likely of another kind. */
-const PLAUSIBLE_RATES: Record<RateKind, { least: Centavos; most: Centavos; named: string }> = {
-  hourly: { least: 0, most: pesos(350), named: 'an hourly rate' },
-  daily: { least: pesos(150), most: pesos(6000), named: 'a daily rate' },
-  monthly: { least: pesos(3000), most: Infinity, named: 'a monthly rate' },
-};
-/** A rate within this factor of the person's own is of their own kind, whatever the bounds say. */
-const PLAUSIBLE_CHANGE = 2;
-
 /** Whether a cell only repeats what is stored, though a spreadsheet or a typist has worn it down. */
 function saysTheSame(name: ListedField, given: unknown, stored: unknown) {
   if (name === 'restDays') return (given as string[]).toSorted().join() === (stored as string[]).toSorted().join();
@@ -156,6 +149,8 @@ export function masterlistMerger<Stored extends StoredPerson>(
     if (!fields) return undefined;
     const unpaid = whyRateIsUnpaid(fields, before);
     if (unpaid) return void refuse(row, 'payGroupId', unpaid);
+    const wrongBirthDate = 'birthDate' in given && whyBirthDateIsWrong(fields);
+    if (wrongBirthDate) refuse(row, 'birthDate', wrongBirthDate);
     const staysHome = fields.officeIds[0] === before?.officeIds[0];
     const after: ListedPerson = {
       ...fields,

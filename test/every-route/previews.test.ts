@@ -1,0 +1,89 @@
+import { randomUUID } from 'node:crypto';
+import { create as createAxios } from 'axios';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import { declaredRoutes } from '@/scripts/contract';
+import { findPeriod } from '@/server/features/pay-groups/periods';
+import { openRun } from '@/server/features/payroll/run';
+import { createClient } from '@/shared/contract/client';
+import { canBePreviewed, lastLook, PREVIEW_HEADER } from '@/shared/contract/preview';
+import { isWrite } from '@/shared/contract/route';
+import { refusalOf } from '@/test/support/api';
+import { digestOfEachTable } from '@/test/support/rows';
+import { openSandbox } from './sandbox';
+
+const routes = await declaredRoutes();
+const writes = Object.keys(routes).filter((name) => isWrite(routes[name]));
+const previewed = writes.filter((name) => canBePreviewed(routes[name]));
+const previews = new Map();
+let sandbox;
+let tablesBefore;
+let draftsBefore;
+
+function callOf(name) {
+  const [{ admitted, privy }, input = {}, file] = sandbox.table[name];
+  return { caller: privy.find((each) => admitted.includes(each)), input, file };
+}
+
+/** Goes to the real server, since inside the sandbox's transaction nothing would be rolled back. */
+async function preview(name) {
+  const { caller, input, file } = callOf(name);
+  const http = createAxios({ baseURL: sandbox.server.url, proxy: false });
+  const send = createClient(http, () => sandbox.tokens[caller], randomUUID(), { [PREVIEW_HEADER]: 'true' });
+  return send({ ...routes[name], output: lastLook }, input, file && new Blob([file]));
+}
+
+/** Each person's pay in the period that is next to post, as a draft has it. */
+async function drafts() {
+  const { context, world } = sandbox;
+  const { batches } = await openRun(context, await findPeriod(context.db, world.draft.id));
+  const pay = {};
+  for await (const { computed } of batches)
+    for (const { employeeId, gross, net } of computed.map(({ stored }) => stored.summary))
+      pay[employeeId] = { gross: gross + (pay[employeeId]?.gross ?? 0), net: net + (pay[employeeId]?.net ?? 0) };
+  return pay;
+}
+
+beforeAll(async () => {
+  sandbox = await openSandbox();
+  tablesBefore = await digestOfEachTable(sandbox.context.db);
+  draftsBefore = await drafts();
+  // All come first, because a save in the sandbox keeps its locks.
+  for (const name of previewed) {
+    const look = await preview(name).catch((error) => error.body ?? error);
+    previews.set(name, { look, tables: await digestOfEachTable(sandbox.context.db) });
+  }
+}, 240_000);
+afterAll(() => sandbox.close());
+
+test.each(previewed)('the preview of %s stores nothing, and is what saving does', async (name) => {
+  const { look, tables } = previews.get(name);
+  expect(look).toHaveProperty('token');
+  expect(tables).toEqual(tablesBefore);
+  const { effect } = lastLook.parse(look);
+  const { caller, input, file } = callOf(name);
+  expect(effect === null).toBe(caller !== 'admin');
+  // Posting leaves no draft to compare.
+  if (!effect || name === 'payrollApi.post') return;
+
+  const foreseen = { ...draftsBefore };
+  for (const { employeeId, payslips } of effect.people)
+    for (const { before, after } of payslips.filter(({ start }) => start === '2026-06-16')) {
+      expect(before ?? undefined).toEqual(draftsBefore[employeeId]);
+      foreseen[employeeId] = after ?? undefined;
+    }
+  try {
+    expect(await sandbox.send(caller, routes[name], input, file)).toMatchObject({ status: 200 });
+    expect(await drafts()).toEqual(foreseen);
+  } finally {
+    await sandbox.undo();
+  }
+});
+
+test('some of those writes move pay', () => {
+  expect(previews.get('rateApi.set').look.effect.posted).toBeGreaterThan(0);
+  expect(previews.get('earningApi.create').look.effect.gross).toBe(500_00);
+});
+
+test.each(writes.filter((name) => !previewed.includes(name)))('%s refuses to be previewed', async (name) => {
+  expect(await refusalOf(preview(name))).toMatchObject({ status: 400, code: 'no_preview' });
+});
