@@ -1,7 +1,14 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import type { z } from 'zod';
 import { keepsAnswer, KEY_HEADER, KEY_PATTERN, REPLAYED_HEADER } from '@/shared/contract/idempotency';
-import { ASK, BOOKMARK_HEADER, canBePreviewed, CONFIRM_HEADER, lastLook, PREVIEW_HEADER } from '@/shared/contract/preview';
+import {
+  ASK,
+  BOOKMARK_HEADER,
+  canBePreviewed,
+  CONFIRM_HEADER,
+  lastLook,
+  PREVIEW_HEADER,
+} from '@/shared/contract/preview';
 import { download, errorBody, isWrite, type Route, takesBody } from '@/shared/contract/route';
 import { declaredRoutes, wireSchemaOf } from './contract';
 
@@ -27,14 +34,27 @@ const KEY_PARAMETERS = {
   unusedKey: keyHeader('Accepted and not needed. A repeat is known by the id in its body.'),
 };
 
-const textHeader = (name: string, description: string) => ({ name, in: 'header', description, schema: { type: 'string' } });
+const textHeader = (name: string, description: string) => ({
+  name,
+  in: 'header',
+  description,
+  schema: { type: 'string' },
+});
 const PREVIEW_PARAMETERS = {
-  preview: textHeader(PREVIEW_HEADER, 'With true, nothing is stored. The answer is then a lastLook, with the usual one as its reply.'),
-  confirm: textHeader(CONFIRM_HEADER, `With ${ASK}, a write that would surprise gets 409 needs_confirming, whose details are a lastLook. With its token, that effect is saved.`),
+  preview: textHeader(
+    PREVIEW_HEADER,
+    'With true, nothing is stored. The answer is then a lastLook, with the usual one as its reply.',
+  ),
+  confirm: textHeader(
+    CONFIRM_HEADER,
+    `With ${ASK}, a write that would surprise gets 409 needs_confirming, whose details are a lastLook. With its token, that effect is saved.`,
+  ),
   bookmark: textHeader(BOOKMARK_HEADER, 'From the details of a 409 still_measuring, to go on from there.'),
 };
 const previewParametersOf = (route: Route) =>
-  canBePreviewed(route) ? Object.keys(PREVIEW_PARAMETERS).map((name) => ({ $ref: `#/components/parameters/${name}` })) : [];
+  canBePreviewed(route)
+    ? Object.keys(PREVIEW_PARAMETERS).map((name) => ({ $ref: `#/components/parameters/${name}` }))
+    : [];
 
 function keyParameterOf(route: Route) {
   const name = route.idempotentById ? 'unusedKey' : keepsAnswer(route) ? 'key' : 'keyWithoutAnswer';

@@ -11,8 +11,16 @@ export interface Employment {
 export const isEmployedIn = ({ start, end }: DateRange, { hiredOn, separatedOn }: Employment) =>
   hiredOn <= end && (separatedOn === null || separatedOn >= start);
 
-export const whyBirthDateIsWrong = ({ birthDate, hiredOn }: { birthDate: CalendarDate | null; hiredOn: CalendarDate }) =>
-  birthDate && birthDate >= hiredOn ? `This is not before their hire date, ${formatDate(hiredOn)}. Check the year.` : undefined;
+export const whyBirthDateIsWrong = ({
+  birthDate,
+  hiredOn,
+}: {
+  birthDate: CalendarDate | null;
+  hiredOn: CalendarDate;
+}) =>
+  birthDate && birthDate >= hiredOn
+    ? `This is not before their hire date, ${formatDate(hiredOn)}. Check the year.`
+    : undefined;
 
 // The rest take one person's employments, oldest first. There is always at least one.
 
