@@ -39,7 +39,8 @@ function hasLimit(form) {
   const patterns = [form, ...(form.allOf ?? [])].flatMap(({ pattern }) => pattern ?? []);
   const isBounded = (pattern) => /^\^.*\$$/.test(pattern) && !/[*+]|,\}/.test(pattern.replace(/\\.|\[.*?\]/g, ''));
   const isNumberLimit = (limit) => Math.abs(limit) < Number.MAX_SAFE_INTEGER;
-  if (form.enum || 'const' in form || ['boolean', 'null'].includes(form.type)) return true;
+  if (form.enum || 'const' in form || [form.type].flat().every((type) => ['boolean', 'null'].includes(type)))
+    return true;
   if (form.type === 'string') return 'maxLength' in form || patterns.some(isBounded);
   if (form.type === 'array') return 'maxItems' in form || !form.items;
   if (form.type === 'object') return !form.additionalProperties || form.propertyNames?.enum || 'maxProperties' in form;
