@@ -16,8 +16,9 @@ import { LineSections } from './line-sections';
 import { PayslipPills } from './payslip-pills';
 import { SinceLastCard } from './since-last';
 
-function headlineOf({ net, held, payDate }: Payslip) {
+function headlineOf({ net, setOff, held, payDate }: Payslip) {
   if (net < 0) return 'Comes off the held final pay';
+  if (setOff > 0) return 'Net pay, before clearance';
   return held ? 'Net pay, once HR releases it' : `Net pay on ${formatDate(payDate)}`;
 }
 
@@ -36,7 +37,7 @@ export function PayslipView({
         {sinceLast && <Text variant="caption">{wordNetChange(payslip.net - sinceLast.net)}</Text>}
         {payslip.setOff > 0 && (
           <>
-            <Fact label="Taken at clearance, on a later payslip" value={formatPeso(-payslip.setOff)} />
+            <Fact label="Taken on a later payslip" value={formatPeso(-payslip.setOff)} />
             <Fact strong label="Left to pay out" value={formatPeso(payslip.net - payslip.setOff)} />
           </>
         )}

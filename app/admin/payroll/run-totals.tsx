@@ -27,7 +27,7 @@ export function RunTotals({ period: { id, totals, payslips } }: { period: RunPer
       value: formatPeso(totals.net),
       detail: totals.reimbursed
         ? `With ${formatPeso(totals.reimbursed)} of reimbursements`
-        : (changeIn('net') ?? 'What they take home'),
+        : (changeIn('net') ?? (totals.net < 0 ? 'Comes off held final pay' : 'What they take home')),
     },
     {
       icon: 'receipt',
