@@ -22,6 +22,7 @@ import { fileSettings } from '@/server/db/schema/reports';
 import { requests } from '@/server/db/schema/requests';
 import { shifts } from '@/server/db/schema/shifts';
 import { suspensions } from '@/server/db/schema/suspensions';
+import { undoParts } from '@/server/db/schema/undo';
 import { storedCarry } from '@/server/db/stored/carry';
 import { storedDays } from '@/server/db/stored/days';
 import { storedTermValue } from '@/server/db/stored/employments';
@@ -54,6 +55,7 @@ import { storedReviewMarks } from '@/server/db/stored/punches';
 import { storedRequestDays } from '@/server/db/stored/requests';
 import { storedRestDays, storedShiftTerms } from '@/server/db/stored/schedules';
 import { storedCompanySettings, storedFileSettings } from '@/server/db/stored/settings';
+import { storedReplaced } from '@/server/db/stored/undo';
 import { batchesOf } from '@/shared/collections';
 import type { Fault } from './checked';
 
@@ -93,6 +95,7 @@ export const JSON_COLUMNS: [MySqlColumn, Format][] = [
   [requests.days, storedRequestDays],
   [shifts.terms, storedShiftTerms],
   [suspensions.officeIds, storedIds],
+  [undoParts.replaced, storedReplaced],
 ];
 
 function faultIn(column: MySqlColumn, format: Format, stored: string | Buffer) {

@@ -11,6 +11,8 @@ export const auditEntries = mysqlTable(
     action: words(200).notNull(),
     subject: words(200),
     employeeId: uuid(),
+    /** The change that undoing this entry takes back. One from before 1.2.0 has its own id here, and no record. */
+    undoId: uuid(),
     change: sealedJson<{ before?: unknown; after?: unknown }>(),
   },
   (table) => [

@@ -21,6 +21,8 @@ export const punches = mysqlTable(
     typeInferred: flag(),
     /** The number that its office's terminal logged it under. Punches imported before 1.2.0 have none. */
     terminalNo: words(20),
+    /** The import that brought it, so that undoing the import needs no copy of it. */
+    importId: uuid(),
     receivedAt: instant().notNull(),
     capturedAt: instant(),
     deviceId: exactText(),

@@ -1,0 +1,43 @@
+import { z } from 'zod';
+import { storedFormat, type ValueOf } from './format';
+
+/** As the driver gives them, so a JSON column's text keeps its own format number. */
+const cells = z.record(z.string(), z.union([z.string(), z.number(), z.null()]));
+export type Cells = z.output<typeof cells>;
+
+const replacedRow = z.strictObject({
+  table: z.enum([
+    'employees',
+    'employments',
+    'terms',
+    'rates',
+    'schedules',
+    'offices',
+    'terminalNumbers',
+    'openingBalances',
+    'leaveEntries',
+    'deductions',
+    'earnings',
+    'roster',
+  ]),
+  /** What tells the row from the person's others, joined by spaces. */
+  key: z.string(),
+  /** Left out for a row that the change added. */
+  before: cells.optional(),
+  /** Of the row as the change left it. Left out for one that it removed. */
+  digest: z.string().optional(),
+});
+export type ReplacedRow = z.output<typeof replacedRow>;
+
+export const storedReplaced = storedFormat(
+  'what a change replaced',
+  z.strictObject({
+    rows: z.array(replacedRow),
+    /** How many rows the change left in each timeline that it touched. */
+    lengths: z.record(z.string(), z.number()).optional(),
+    /** The first and last instants of the punches that carry the change's id, in milliseconds. */
+    punches: z.strictObject({ first: z.number(), last: z.number() }).optional(),
+    payment: z.strictObject({ id: z.string(), arrearsPaid: z.number(), wasStopped: z.boolean() }).optional(),
+  }),
+);
+export type Replaced = ValueOf<typeof storedReplaced>;

@@ -1,0 +1,65 @@
+import { z } from 'zod';
+import { id, instant, oneOf, withId } from '@/shared/contract/fields';
+import { pageOf } from '@/shared/contract/records';
+import { route } from '@/shared/contract/route';
+
+export const UNDO_DAYS = 30;
+
+export const UNDO_KINDS = {
+  employees_import: 'masterlist import',
+  balances_import: 'import of opening balances',
+  leave_import: 'import of leave balances',
+  loans_import: 'import of loans',
+  earnings_import: 'import of earnings',
+  punches_import: 'terminal log import',
+  bulk_change: 'bulk change',
+  wage_raise: 'raise to the minimum wage',
+  roster_copy: 'roster copy',
+  rotation: 'rotation',
+  early_payment: 'early payment',
+};
+export type UndoKind = keyof typeof UNDO_KINDS;
+
+/** Part of the reply of a write that can be undone. It is null if the write changed nothing. An import's is its file's id. */
+export const undoable = z.object({ undoId: id.nullable() });
+
+const undoPlan = z.object({
+  /** Null for a change that was made before the upgrade. */
+  kind: oneOf(UNDO_KINDS).nullable(),
+  subject: z.string().nullable(),
+  madeAt: instant,
+  madeBy: z.string().nullable(),
+  /** Why none of it can be undone. */
+  refusal: z
+    .object({ code: z.enum(['already_undone', 'too_old', 'before_upgrade', 'all_blocked']), message: z.string() })
+    .nullable(),
+  /** For how many people it can be undone, and what that does, in words. */
+  people: z.number(),
+  steps: z.array(z.string()),
+  /** The first of those for whom it can't. */
+  blocked: pageOf(z.object({ employeeId: id, employeeName: z.string(), reason: z.string() })),
+  /** Stands for everyone who is blocked. Send it to undo the change for the others. */
+  leaveOut: z.string().nullable(),
+});
+export type UndoPlan = z.output<typeof undoPlan>;
+
+export const undoApi = {
+  plan: route({
+    method: 'GET',
+    path: '/admin/undo/:id',
+    scope: 'admin',
+    summary: 'Read what undoing a change would do',
+    input: withId,
+    output: undoPlan,
+    slow: true,
+  }),
+  undo: route({
+    method: 'POST',
+    path: '/admin/undo/:id',
+    scope: 'admin',
+    summary: 'Undo a change',
+    input: withId.extend({ leaveOut: z.string().max(64).nullish() }),
+    output: z.object({ done: z.number(), leftOut: z.number() }),
+    slow: true,
+  }),
+};
