@@ -1,4 +1,4 @@
-import { formatRate, type RateKind } from './api/employees';
+import { formatRate, PAY_METHODS, type RateKind } from './api/employees';
 import { type Term, TERMS } from './api/employments';
 import type { CalendarDate } from './calendar';
 import { countOf, formatDate, formatMonth, formatRange } from './format';
@@ -48,6 +48,12 @@ const QUESTIONS = {
 
   draft_dropped: (start: CalendarDate, end: CalendarDate) =>
     `The new cutoffs replace ${formatRange({ start, end })}, so its draft payroll is dropped and must be computed again.`,
+  hold_in_batch: (payMethod: keyof typeof PAY_METHODS, batch: number) =>
+    `This pay is already in ${PAY_METHODS[payMethod]} batch ${batch}, and a hold can’t recall that file. If it has not been paid, open the file afterwards and press “Was not paid”.`,
+  release_in_batch: (payMethod: keyof typeof PAY_METHODS, batch: number) =>
+    `This pay counts as paid by ${PAY_METHODS[payMethod]} batch ${batch}, so it will go in no new file. If that batch did not pay it, first open the file and press “Was not paid”.`,
+  paid_outside: () =>
+    'This pay is marked as paid outside Tapat, so it will go in no file. You can undo that on its run.',
   month_over: (month: string) =>
     `This payday is in ${formatMonth(month)}, which is over. If that month’s BIR 1601-C is filed, you will have to amend it.`,
 };

@@ -1,9 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { enrolmentApi } from '@/shared/api/enrolment';
+import type { PayMethod } from '@/shared/api/file-settings';
 import { mediaApi, type MediaPurpose } from '@/shared/api/media';
+import { payoutApi } from '@/shared/api/payouts';
 import { payrollApi } from '@/shared/api/payroll';
 import { punchApi } from '@/shared/api/punches';
+import { reportApi, type ReportChoice } from '@/shared/api/reports';
 import { type CalendarDate, isWithin } from '@/shared/calendar';
+import { hasCode } from '@/shared/contract/api-error';
 import type { Call } from '@/shared/contract/client';
 import { followJob } from '@/shared/contract/follow-job';
 import type { Sent } from '@/shared/contract/route';
@@ -39,6 +43,15 @@ export async function findPeriodId(hr: Call, payGroupId: string, date: CalendarD
 
 export const computeDraft = async (hr: Call, periodId: string) =>
   followJob(hr, await hr(payrollApi.compute, { id: periodId }));
+
+/** Downloads any file, first making the batch of a bank or cash file that needs one. */
+export const downloadFile = (hr: Call, choice: ReportChoice & { progressId?: string }) =>
+  hr(reportApi.download, choice).catch(async (error: unknown) => {
+    if (!hasCode(error, 'batch_not_made')) throw error;
+    const { payPeriodId, report, format } = choice;
+    const { batch } = await hr(payoutApi.makeBatch, { id: payPeriodId!, payMethod: report as PayMethod, format });
+    return hr(reportApi.download, { ...choice, batch });
+  });
 
 /** Computes and posts the period that holds the date, and gives its id. */
 export async function runPayroll(hr: Call, payGroupId: string, date: CalendarDate): Promise<string> {

@@ -1,9 +1,9 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-import { findPeriodId } from '@/dev/company/steps';
+import { downloadFile, findPeriodId } from '@/dev/company/steps';
 import type { Demo } from '@/dev/demo/organisation';
 import { payslipApi } from '@/shared/api/payslips';
-import { reportApi, type ReportChoice } from '@/shared/api/reports';
+import type { ReportChoice } from '@/shared/api/reports';
 import { monthOf, wholeMonth, yearOf } from '@/shared/calendar';
 import { codesOf } from '@/shared/collections';
 import { REPORTS } from '@/shared/report-catalogue';
@@ -20,7 +20,7 @@ export async function saveFiles({ hr, payGroup, people, firstDay }: Demo, folder
     employee: { employeeId: (await hr(payslipApi.list, { held: true })).rows[0]?.employeeId },
   };
   async function save(name: string, choice: ReportChoice) {
-    const { fileName, bytes } = await hr(reportApi.download, { ...covered[REPORTS[choice.report].covers], ...choice });
+    const { fileName, bytes } = await downloadFile(hr, { ...covered[REPORTS[choice.report].covers], ...choice });
     writeFileSync(path.join(folder, name + path.extname(fileName)), bytes);
   }
   for (const report of codesOf(REPORTS)) {

@@ -70,9 +70,9 @@ const preview = whose.extend({
     .object({
       batch: z.number(),
       creditDate: calendarDate,
-      /** Stands for who is in the batch, and whether it has been downloaded. */
+      /** Stands for who is in the batch, and whether it has been made. */
       digest: z.string(),
-      /** Were in an earlier copy, but are now on hold or paid another way. */
+      /** In the batch, but now on hold, paid another way or owed another sum. They stop a new copy. */
       dropped: z.array(z.object({ payslipId: id, name: z.string(), amount: centavos })),
       batches: z.array(z.object({ batch: z.number(), people: z.number(), madeAt: instant.nullable() })),
     })
@@ -129,7 +129,13 @@ export const reportApi = {
     summary: 'Total a run’s payable net pay by bank',
     input: withId,
     output: z.array(
-      z.object({ payMethod: oneOf(PAY_METHODS), people: z.number(), amount: centavos, inNoFile: z.number() }),
+      z.object({
+        payMethod: oneOf(PAY_METHODS),
+        people: z.number(),
+        amount: centavos,
+        inNoFile: z.number(),
+        paidOutside: z.number(),
+      }),
     ),
   }),
   markUnpaid: route({
@@ -137,7 +143,11 @@ export const reportApi = {
     path: '/admin/payslips/:id/payout',
     scope: 'admin',
     summary: 'Mark pay in a bank or cash file as unpaid',
-    input: withId,
+    input: withId.extend({
+      /** The batch that did not pay it. If the pay is by now in another, it stays there. */
+      payMethod: oneOf(PAY_METHODS).optional(),
+      batch: choice.shape.batch,
+    }),
     output: nothing,
   }),
   due: route({

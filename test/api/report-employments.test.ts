@@ -148,7 +148,7 @@ test('two payslips of one person in a run are two in the register, and one in wh
   expect((await rowsOf('register', { payPeriodId })).map((row) => row.Kind)).toEqual(['Final pay', 'Regular']);
   expect(await pagesOf(await file('payslips', { payPeriodId }))).toHaveLength(2);
   expect(await hr(reportApi.payouts, { id: payPeriodId })).toEqual([
-    { payMethod: 'bpi', people: 1, amount: net, inNoFile: 1 },
+    { payMethod: 'bpi', people: 1, amount: net, inNoFile: 1, paidOutside: 0 },
   ]);
   expect(await preview('bpi', { payPeriodId })).toMatchObject({ people: 1, payout: { batches: [{ people: 1 }] } });
   const credits = recordsOf(await file('bpi', { payPeriodId })).slice(1, -1);

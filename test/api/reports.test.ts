@@ -1,93 +1,20 @@
 import { unzipSync } from 'fflate';
 import { expect, test } from 'vitest';
 import { auditEntries } from '@/server/db/schema/audit';
-import { payouts } from '@/server/db/schema/reports';
 import { deductionApi } from '@/shared/api/deductions';
 import { earningApi } from '@/shared/api/earnings';
 import { fileSettingsApi } from '@/shared/api/file-settings';
 import { leaveApi } from '@/shared/api/leave';
 import { openingBalanceApi } from '@/shared/api/opening-balances';
 import { payGroupApi } from '@/shared/api/pay-groups';
-import { payslipApi } from '@/shared/api/payslips';
 import { reportApi } from '@/shared/api/reports';
 import { formatPeso } from '@/shared/money';
 import { refusalOf, serverForTests } from '@/test/support/api';
-import { centavosIn, pagesOf, recordsOf, setUpFiling, tableOf } from '@/test/support/reports';
+import { centavosIn, pagesOf, setUpFiling, tableOf } from '@/test/support/reports';
 
 const server = serverForTests();
 
-const atBdo = (digit) => ({ payMethod: 'bdo', bankAccount: `00000000000${digit}` });
-const accountsIn = (file) => recordsOf(file).map((record) => Number(record.split('\t')[0]));
 const JUNE = { start: '2026-06-01', end: '2026-06-30' };
-
-test('released pay makes a batch of its own, and nobody is in two', async () => {
-  const { hr, hire, run, file, preview } = await setUpFiling(server);
-  const ana = await hire(atBdo(1));
-  for (const digit of [2, 3]) await hire({ ...atBdo(digit), separatedOn: '2026-06-10' });
-  const [stayer, first, second] = await run('2026-06-01');
-  const { payPeriodId } = stayer;
-  const hold = ({ id }, held) => hr(payslipApi.hold, { id, held });
-  const bdo = async (batch) => accountsIn(await file('bdo', { payPeriodId, batch }));
-
-  expect(await preview('bdo', { payPeriodId })).toMatchObject({
-    people: 1,
-    totals: [{ amount: stayer.net }],
-    warnings: [expect.stringMatching(/on hold.*Ana Cruz 2, Ana Cruz 3/)],
-  });
-  expect(await bdo()).toEqual([1]);
-  await hold(first, false);
-  expect(await hr(reportApi.payouts, { id: payPeriodId })).toEqual([
-    { payMethod: 'bdo', people: 2, amount: stayer.net + first.net, inNoFile: 1 },
-  ]);
-  expect(await bdo()).toEqual([2]);
-  // A hold that was a slip, after payday, doesn't make the pay due again.
-  await hold(stayer, true).then(() => hold(stayer, false));
-  await hold(second, false);
-  expect([await bdo(), await bdo(1), await bdo(2)]).toEqual([[3], [1], [2]]);
-  expect((await preview('bdo', { payPeriodId })).warnings).toEqual([expect.stringContaining('Pay it only once')]);
-
-  await ana.change({ payMethod: 'cash' });
-  expect(await preview('cash', { payPeriodId })).toMatchObject({
-    people: 0,
-    warnings: [expect.stringMatching(/already has them: Ana Cruz 1/)],
-  });
-});
-
-test('a batch that changed, or that a colleague downloaded, after it was shown is refused', async () => {
-  const { hr, hire, run, file, preview } = await setUpFiling(server);
-  for (const digit of [1, 2]) await hire(atBdo(digit));
-  const [{ id, payPeriodId }] = await run('2026-06-01');
-  async function open() {
-    const { batch, digest } = (await preview('bdo', { payPeriodId })).payout;
-    return () => file('bdo', { payPeriodId, batch, digest });
-  }
-  const beforeHold = await open();
-  await hr(payslipApi.hold, { id, held: true });
-  expect((await refusalOf(beforeHold())).code).toBe('changed_meanwhile');
-
-  const [mine, colleagues] = [await open(), await open()];
-  expect(accountsIn(await colleagues())).toEqual([2]);
-  expect((await refusalOf(mine())).code).toBe('made_meanwhile');
-  const warned = await open();
-  expect(accountsIn(await warned())).toEqual([2]);
-});
-
-test('runs credited on one day never share a batch number, which stays within two digits', async () => {
-  const { hire, run, file, preview } = await setUpFiling(server);
-  await hire(atBdo(1));
-  const runs = [];
-  for (const start of ['2026-06-01', '2026-06-16', '2026-07-01']) runs.push((await run(start))[0].payPeriodId);
-  async function download(payPeriodId) {
-    const { batch, digest } = (await preview('bdo', { payPeriodId })).payout;
-    return file('bdo', { payPeriodId, batch, digest }).then(
-      ({ fileName }) => fileName,
-      (error) => (error.code === 'changed_meanwhile' ? download(payPeriodId) : Promise.reject(error)),
-    );
-  }
-  expect(await download(runs[0])).toBe('M7X02012701.txt');
-  await server.context.db.update(payouts).set({ batch: 98 });
-  expect((await Promise.all(runs.slice(1).map(download))).sort()).toEqual(['M7X02012701.txt', 'M7X02012799.txt']);
-});
 
 test('a remittance list names the people of a pay group whose month is not posted', async () => {
   const { hr, hire, run, preview } = await setUpFiling(server);
@@ -106,21 +33,6 @@ test('a remittance list names the people of a pay group whose month is not poste
     ]);
   await run('2026-06-01', payGroupId);
   expect(await preview('sss', { month: '2026-06' })).toMatchObject({ people: 2, warnings: [] });
-});
-
-test('HR can take someone out of a file that was not paid, and pay them another way', async () => {
-  const { hr, hire, run, file, preview } = await setUpFiling(server);
-  const [ana] = [await hire(atBdo(1)), await hire(atBdo(2))];
-  const [{ payPeriodId }] = await run('2026-06-01');
-  await file('bdo', { payPeriodId });
-  await ana.change({ payMethod: 'cash' });
-  expect(accountsIn(await file('bdo', { payPeriodId }))).toEqual([2]);
-  expect((await preview('cash', { payPeriodId })).people).toBe(0);
-
-  const { dropped } = (await preview('bdo', { payPeriodId })).payout;
-  expect(dropped).toMatchObject([{ name: 'Ana Cruz 1' }]);
-  await hr(reportApi.markUnpaid, { id: dropped[0].payslipId });
-  expect(await preview('cash', { payPeriodId })).toMatchObject({ people: 1, warnings: [] });
 });
 
 test('what is missing or too wide stops the file, names the people, and is not logged as a download', async () => {

@@ -213,6 +213,9 @@ function payRoutes({ owner: { id: employeeId }, newHire, spare, draft, loan, pay
     'reportApi.progress': [hr, { id: payslip.id }],
     'reportApi.payouts': [hr, { id: payslip.payPeriodId }],
     'reportApi.markUnpaid': [hr, { id: payslip.id }],
+    'payoutApi.makeBatch': [hr, { id: payslip.payPeriodId, payMethod: 'cash' }],
+    'payoutApi.paidOutside': [hr, { id: payslip.payPeriodId, paidOutside: true }],
+    'payoutApi.waiting': [hr],
     'reportApi.due': [hr],
     'reportApi.releaseTaxForms': [hr, { employerId: payslip.employerId, year: 2026, released: true }],
   };

@@ -2,9 +2,12 @@ import { readFileSync } from 'node:fs';
 import { gunzipSync } from 'node:zlib';
 import { expect, onTestFinished, test } from 'vitest';
 import { actingAs } from '@/dev/company/actors';
+import { downloadFile } from '@/dev/company/steps';
 import { createScratchDatabase } from '@/dev/server/database';
 import { startLocalServer } from '@/dev/server/local-server';
-import { reportApi } from '@/shared/api/reports';
+import { verifyBooks } from '@/server/cli/verify';
+import { payoutApi } from '@/shared/api/payouts';
+import { addMonths, laterOf } from '@/shared/calendar';
 import { pagesOf, tableOf } from '@/test/support/reports';
 import { readFixture, restoreRelease } from './earlier-releases';
 
@@ -44,8 +47,14 @@ test.each(Object.keys(COMPANIES))('an upgraded company’s forms are as release 
   onTestFinished(server.close);
   const hr = actingAs(server, adminId, 'admin');
 
+  // Of its old runs, only those with pay on hold come to Admin Home.
+  const waiting = await hr(payoutApi.waiting, {});
+  const monthAgo = addMonths(waiting.map(({ payDate }) => payDate).reduce(laterOf), -1);
+  expect(waiting.filter(({ payDate, held }) => payDate <= monthAgo && !held)).toEqual([]);
+  await verifyBooks(server.context);
+
   for (const { choice, made } of forms) {
-    const madeNow = await hr(reportApi.download, choice).then(
+    const madeNow = await downloadFile(hr, choice).then(
       async (file) => ({ fileName: file.fileName, contents: await contentsOf(file) }),
       (error) => ({ refused: error.body.code }),
     );

@@ -1,6 +1,7 @@
 import { parse } from 'csv-parse/sync';
 import { readSheet } from 'read-excel-file/node';
 import { extractText } from 'unpdf';
+import { downloadFile } from '@/dev/company/steps';
 import { MADE_UP_BANKS } from '@/dev/demo/files';
 import { companyApi } from '@/shared/api/company';
 import { fileSettingsApi } from '@/shared/api/file-settings';
@@ -65,7 +66,7 @@ export async function setUpFiling(server, group = {}, now = undefined) {
         hdmf: `1012345678${count}`,
         ...fields,
       }),
-    file: (report, choice) => hr(reportApi.download, { report, ...choice }),
+    file: (report, choice) => downloadFile(hr, { report, ...choice }),
     preview: (report, choice) => hr(reportApi.preview, { report, ...choice }),
     changeSettings: async (changes) =>
       hr(fileSettingsApi.update, { ...(await hr(fileSettingsApi.get, {})), ...changes }),

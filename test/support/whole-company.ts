@@ -19,6 +19,7 @@ import { leaveApi, leaveTypeApi } from '@/shared/api/leave';
 import { officeApi } from '@/shared/api/offices';
 import { openingBalanceApi } from '@/shared/api/opening-balances';
 import { payGroupApi } from '@/shared/api/pay-groups';
+import { payoutApi } from '@/shared/api/payouts';
 import { payrollApi } from '@/shared/api/payroll';
 import { payslipApi } from '@/shared/api/payslips';
 import { privacyApi } from '@/shared/api/privacy';
@@ -99,7 +100,9 @@ async function payFirstCutoff(server, { hr, payGroup, office, shift }, { owner, 
   const payPeriodId = await runPayroll(hr, payGroup.id, '2026-06-01');
   const repayment = await hr(sssBenefitApi.repay, { requestId, date: '2026-07-01', amount: pesos(400) });
   await hr(requestApi.decideAsAdmin, { id: requestId, action: 'cancel', remark: 'Filed in error' });
-  await hr(reportApi.download, { report: 'cash', payPeriodId });
+  await hr(payoutApi.makeBatch, { id: payPeriodId, payMethod: 'cash' });
+  const [unpaid] = (await hr(payslipApi.list, { payPeriodId, employeeId: otherApprover.id })).rows;
+  await hr(reportApi.markUnpaid, { id: unpaid.id });
   return {
     ...records,
     sickness: { requestId, repayment },

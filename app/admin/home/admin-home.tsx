@@ -14,6 +14,7 @@ import { UnderMinimumWage, WageTierQuestions } from './minimum-wage';
 import { OperationsAlert } from './operations-alert';
 import { PresenceNow, SevenDays } from './presence';
 import { QuickActions } from './quick-actions';
+import { WaitingPay } from './waiting-pay';
 
 export function AdminHomeScreen() {
   const query = useApi(dashboardApi.get, {}, { refetchInterval: MINUTE_MS });
@@ -41,6 +42,7 @@ export function AdminHomeScreen() {
                     <>
                       <WageTierQuestions />
                       <UnderMinimumWage />
+                      <WaitingPay />
                       {cutoffs.map((cutoff) => (
                         <CutoffCard key={cutoff.id} cutoff={cutoff} today={today} />
                       ))}

@@ -23,10 +23,17 @@ function Progress({ id }: { id: string }) {
   );
 }
 
-export function DownloadWithProgress({ choice, disabled }: { choice: ReportChoice; disabled: boolean }) {
+interface Props {
+  /** Gives what to download, after any write that the file needs first. */
+  prepare: () => Promise<ReportChoice>;
+  disabled: boolean;
+}
+
+export function DownloadWithProgress({ prepare, disabled }: Props) {
   const [progressId, setProgressId] = useState<string>();
   const download = useAction(
-    (id: string) => {
+    async (id: string) => {
+      const choice = await prepare();
       setProgressId(id);
       return saveDownload(reportApi.download, { ...choice, progressId: id }).finally(() => setProgressId(undefined));
     },

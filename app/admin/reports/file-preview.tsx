@@ -4,6 +4,9 @@ import { Card } from '@/components/ui/card';
 import { Fact } from '@/components/ui/rows';
 import { EmptyState } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
+import { call } from '@/lib/api';
+import type { PayMethod } from '@/shared/api/file-settings';
+import { payoutApi } from '@/shared/api/payouts';
 import type { reportApi, ReportChoice } from '@/shared/api/reports';
 import type { Received } from '@/shared/contract/route';
 import { formatPeso } from '@/shared/money';
@@ -31,6 +34,21 @@ const WHY_EMPTY: Partial<Record<ReportKind, string>> = {
   attendance: NO_DAYS,
 };
 
+/** The choice for the batch on show, which its first download makes. */
+async function withBatch(choice: ReportChoice, payout: Received<typeof reportApi.preview>['payout']) {
+  if (!payout) return choice;
+  const { batch, batches, digest, creditDate: date } = payout;
+  if (batches.some((each) => each.batch === batch && each.madeAt)) return { ...choice, batch, date, digest };
+  const wanted = {
+    id: choice.payPeriodId!,
+    payMethod: choice.report as PayMethod,
+    format: choice.format,
+    date,
+    digest,
+  };
+  return { ...choice, date, ...(await call(payoutApi.makeBatch, wanted)) };
+}
+
 export function FilePreview({
   choice,
   preview,
@@ -47,7 +65,7 @@ export function FilePreview({
       {warnings.map((warning) => (
         <Banner key={warning} tone="warning" message={warning} />
       ))}
-      {payout && payout.dropped.length > 0 && <DroppedPay dropped={payout.dropped} />}
+      {payout && payout.dropped.length > 0 && <DroppedPay {...payout} payMethod={choice.report as PayMethod} />}
       {people ? (
         <Card title={subject} subtitle={employerName ?? undefined}>
           <Fact label="People" value={people.toLocaleString('en-US')} />
@@ -55,11 +73,8 @@ export function FilePreview({
             <Fact key={label} label={label} value={formatPeso(amount)} strong={index === totals.length - 1} />
           ))}
           <DownloadWithProgress
-            choice={{
-              ...choice,
-              ...(payout && { batch: payout.batch, date: payout.creditDate, digest: payout.digest }),
-            }}
-            disabled={obstacleCount > 0}
+            prepare={() => withBatch(choice, payout)}
+            disabled={obstacleCount > 0 || Boolean(payout?.dropped.length)}
           />
           {caution && <Text variant="caption">{caution}</Text>}
         </Card>

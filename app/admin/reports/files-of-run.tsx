@@ -4,10 +4,17 @@ import { ListRow } from '@/components/ui/rows';
 import { QueryView } from '@/components/ui/states';
 import { useApi } from '@/hooks/use-api';
 import { reportApi } from '@/shared/api/reports';
+import type { Received } from '@/shared/contract/route';
 import { countOf } from '@/shared/format';
 import { formatPeso } from '@/shared/money';
 import { type ReportKind, REPORTS } from '@/shared/report-catalogue';
 import { lookOf } from './looks';
+import { PaidOutside } from './paid-outside';
+
+function PayoutPill({ people, inNoFile, paidOutside }: Received<typeof reportApi.payouts>[number]) {
+  if (inNoFile) return <Pill tone="warning" label={inNoFile < people ? `${inNoFile} in no file yet` : 'To download'} />;
+  return <Pill tone="good" label={paidOutside === people ? 'Paid outside' : 'Downloaded'} />;
+}
 
 /** Rows for a posted run's card. With the pay on hold, its banks and cash add up to its net pay. */
 export function FilesOfRun({ id }: { id: string }) {
@@ -20,22 +27,19 @@ export function FilesOfRun({ id }: { id: string }) {
   return (
     <>
       <QueryView query={useApi(reportApi.payouts, { id })}>
-        {(payouts) =>
-          payouts.map(({ payMethod, people, amount, inNoFile }) => (
-            <ListRow
-              key={payMethod}
-              {...linkTo(payMethod)}
-              detail={`${formatPeso(amount)} to ${countOf(people, 'person', 'people')}`}
-              trailing={
-                inNoFile ? (
-                  <Pill tone="warning" label={inNoFile < people ? `${inNoFile} in no file yet` : 'To download'} />
-                ) : (
-                  <Pill tone="good" label="Downloaded" />
-                )
-              }
-            />
-          ))
-        }
+        {(payouts) => (
+          <>
+            {payouts.map((payout) => (
+              <ListRow
+                key={payout.payMethod}
+                {...linkTo(payout.payMethod)}
+                detail={`${formatPeso(payout.amount)} to ${countOf(payout.people, 'person', 'people')}`}
+                trailing={<PayoutPill {...payout} />}
+              />
+            ))}
+            <PaidOutside id={id} payouts={payouts} />
+          </>
+        )}
       </QueryView>
       {(['register', 'payslips', 'journal'] as const).map((report) => (
         <ListRow key={report} {...linkTo(report)} detail={REPORTS[report].purpose} />

@@ -6,7 +6,9 @@ import type { Fault } from './checked';
 import { checkFormats } from './formats';
 import { checkLeave } from './leave';
 import { checkLoans } from './loans';
+import { checkPaidOnce } from './paid-once';
 import { checkPayslips } from './payslips';
+import { checkYears } from './years';
 
 const MOST_LISTED = 100;
 
@@ -35,6 +37,7 @@ export const verifyBooks = (context: Pick<Context, 'db' | 'clock'>) =>
       const loans = await checkLoans(db);
       const leave = await checkLeave(db, today(context));
       const faults = [payslips, loans, leave].flatMap((checked) => checked.faults);
+      faults.push(...(await checkPaidOnce(db)), ...(await checkYears(db)));
       const scope = `${countOf(payslips.count, 'payslip')}, ${countOf(loans.count, 'loan ledger')} and ${countOf(leave.count, 'leave ledger')}`;
       await throwIfAny(db, faults, scope);
       return `${scope} are consistent.`;

@@ -1,3 +1,4 @@
+import { and, eq, isNull } from 'drizzle-orm';
 import { index, int, mysqlTable, primaryKey } from 'drizzle-orm/mysql-core';
 import { centavos, code, instant, sealedJson, uuid } from '@/server/db/columns';
 import { storedFileSettings } from '@/server/db/stored/settings';
@@ -29,9 +30,7 @@ export const payouts = mysqlTable(
     payPeriodId: uuid().notNull(),
     payMethod: code<PayMethod>().notNull(),
     batch: int().notNull(),
-    amount: centavos()
-      .notNull()
-      .$defaultFn(() => 0),
+    amount: centavos().notNull(),
     madeAt: instant().notNull(),
     /** When HR said that this batch did not pay it. */
     takenOutAt: instant(),
@@ -41,6 +40,12 @@ export const payouts = mysqlTable(
     index('payouts_by_run').on(table.payPeriodId, table.payMethod, table.batch),
   ],
 );
+
+export type Payout = typeof payouts.$inferSelect;
+
+export const isStandingPayout = isNull(payouts.takenOutAt);
+/** Joins a payslip to the one batch that pays it. */
+export const payoutOfPayslip = and(eq(payouts.payslipId, payslips.id), isStandingPayout);
 
 export const taxFormReleases = mysqlTable(
   'tax_form_releases',

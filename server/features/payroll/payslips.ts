@@ -18,6 +18,7 @@ import { namedAsTheirLines, wordLines } from '@/shared/pay-wording/lines';
 import { presentPunches } from './evidence';
 import { refuseReleaseBeforeSetOff } from './held-pay';
 import { sinceLastPayslip } from './since-last';
+import { askIfPaidOut, changePayout } from './waiting-pay';
 
 const ofPeriod = eq(payPeriods.id, payslips.payPeriodId);
 const ofEmployee = eq(employees.id, payslips.employeeId);
@@ -131,10 +132,13 @@ export const payslipHandlers = [
     audit({ subject: payslip.employeeName, employeeId, before: { held: payslip.held }, after: { held } });
     if (payslip.held === held) return;
     if (!held) await refuseReleaseBeforeSetOff(db, payslip);
-    await db
-      .update(payslips)
-      .set({ held, releasedAt: held ? null : clock.now() })
-      .where(eq(payslips.id, id));
+    await changePayout(db, payslip.payPeriodId, async () => {
+      await askIfPaidOut(db, payslip, held);
+      await db
+        .update(payslips)
+        .set({ held, releasedAt: held ? null : clock.now() })
+        .where(eq(payslips.id, id));
+    });
     await notify(context, [
       {
         employeeId,

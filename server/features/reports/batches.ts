@@ -1,39 +1,39 @@
 import { hash } from 'node:crypto';
-import { and, eq, inArray, max, or } from 'drizzle-orm';
+import { eq, max } from 'drizzle-orm';
 import { insertAll } from '@/server/db/bulk';
 import type { Db } from '@/server/db/connection';
-import { brokenUniqueKey } from '@/server/db/errors';
-import { employers } from '@/server/db/schema/company';
-import { type Employee, employees } from '@/server/db/schema/employees';
 import { type PayPeriod, payPeriods } from '@/server/db/schema/pay-groups';
-import { payslips } from '@/server/db/schema/payslips';
 import { payouts } from '@/server/db/schema/reports';
 import { nameOf } from '@/server/features/employees/lookup';
-import { idsByName } from '@/server/features/schedules/people';
 import { batchAfter } from '@/server/rules/reports/bank-layouts';
-import { atomically } from '@/server/services/context';
 import type { Employer } from '@/shared/api/employers';
 import type { PayMethod } from '@/shared/api/file-settings';
 import { groupBy, idsOf } from '@/shared/collections';
 import { conflict, notFound } from '@/shared/contract/api-error';
 import { formatInstant } from '@/shared/format';
-import { type Centavos, formatPeso, totalOf } from '@/shared/money';
-import { inRun, isRunOf, postedPay } from './posted-pay';
+import { sumOf } from '@/shared/money';
+import { leftOutWarnings, loadPayables, type Payable } from './payables';
+import { isRunOf } from './posted-pay';
 import { distinctPeople, type ReportRequest, warningAbout } from './report';
 
-export interface Payable {
-  payslipId: string;
-  employee: Employee;
-  amount: Centavos;
-  held: boolean;
-  payout: typeof payouts.$inferSelect | undefined;
-}
-
 const madeMeanwhile = () =>
-  conflict('made_meanwhile', 'Someone else has just downloaded this batch. Check with them before you pay it.');
+  conflict('made_meanwhile', 'This batch has already been made. Check who downloaded it before you pay it.');
 
 const changedMeanwhile = () =>
   conflict('changed_meanwhile', 'This batch changed after you opened it. Check it, and download it again.');
+
+const notMade = (run: PayPeriod, payMethod: PayMethod) =>
+  conflict(
+    'batch_not_made',
+    `This pay is in no batch yet, and a download doesn’t make one. Send POST /admin/pay-periods/${run.id}/batches with {"payMethod":"${payMethod}"}. Then repeat this call with the “batch” that it answers, and no “digest”.`,
+  );
+
+const cannotBeCopied = (dropped: Payable[]) =>
+  conflict(
+    'batch_stopped',
+    `${warningAbout(dropped, 'This batch has pay that is now on hold, paid another way or of another amount')}. If it did not pay them, mark that pay as unpaid, and download it again.`,
+    dropped.map(({ payslipId }) => ({ payslipId })),
+  );
 
 /** A bank tells one day's files apart by batch, and any run can be credited on any day, so an employer's runs share one series. */
 async function nextBatch(db: Db, employer: Employer, payMethod: PayMethod) {
@@ -47,100 +47,97 @@ async function nextBatch(db: Db, employer: Employer, payMethod: PayMethod) {
   return batchAfter(Math.max(0, ...runs.filter(({ id }) => ownRuns.has(id)).map(({ latest }) => latest)));
 }
 
-async function recordBatch(
-  db: Db,
-  employer: Employer,
-  made: Omit<typeof payouts.$inferInsert, 'payslipId'>,
-  payables: Payable[],
-) {
-  // Downloads of different runs take turns on this one row, so that two can't get the same number.
-  await db.select().from(employers).where(eq(employers.id, employer.id)).for('update');
-  const isNext = made.batch === (await nextBatch(db, employer, made.payMethod));
-  await insertAll(
-    db,
-    payouts,
-    payables.map(({ payslipId }) => ({ ...made, payslipId })),
-  ).catch((error: unknown) => {
-    throw brokenUniqueKey(error) ? madeMeanwhile() : error;
-  });
-  if (!isNext) throw changedMeanwhile();
-}
+const canBePaidBy = (payMethod: PayMethod, { employee, held, paidOutside, amount }: Payable) =>
+  employee.payMethod === payMethod && !held && !paidOutside && amount > 0;
 
-/** Those who are paid this way now, and those who were when a file was made. */
-async function loadPayables({ db, employer }: ReportRequest, run: PayPeriod, payMethod: PayMethod) {
-  const pay = postedPay(db, employer, inRun(run));
-  const filed = db
-    .select({ id: payslips.employeeId })
-    .from(payouts)
-    .innerJoin(payslips, eq(payslips.id, payouts.payslipId))
-    .where(and(eq(payouts.payPeriodId, run.id), eq(payouts.payMethod, payMethod)));
-  const [ids, made] = await Promise.all([
-    idsByName(db, and(pay.isPaid, or(eq(employees.payMethod, payMethod), inArray(employees.id, filed)))),
-    db.select().from(payouts).where(eq(payouts.payPeriodId, run.id)),
-  ]);
-  const payoutOf = new Map(made.map((payout) => [payout.payslipId, payout]));
-  const payables: Payable[] = [];
-  for await (const { employee, payslips: own } of pay.each(ids, []))
-    for (const { id, net, setOff, held } of own)
-      payables.push({ payslipId: id, employee, amount: net - setOff, held, payout: payoutOf.get(id) });
-  return payables;
-}
-
-/**
- * A payslip joins a batch when its file is first downloaded, and is in no other. So pay that is released later makes a
- * batch of its own, and nobody is paid twice. A later copy leaves out whoever is by then on hold or paid another way.
- */
-export async function loadBatch(request: ReportRequest, run: PayPeriod, payMethod: PayMethod) {
-  const [all, next] = await Promise.all([
-    loadPayables(request, run, payMethod),
-    nextBatch(request.db, request.employer, payMethod),
-  ]);
-  const belongs = ({ employee, held, amount }: Payable) => employee.payMethod === payMethod && !held && amount > 0;
-  const members = groupBy(
-    all.filter((payable) => (payable.payout ? payable.payout.payMethod === payMethod : belongs(payable))),
-    ({ payout }) => payout?.batch ?? next,
-  );
-  const batches = [...members]
-    .map(([batch, payables]) => ({
+/** A run's batches for one bank, oldest first, emptied ones too. Pay that is in none is last, under the next number. */
+function batchesAmong(all: Payable[], payMethod: PayMethod, next: number) {
+  const everMade = all.flatMap(({ history }) => history).filter((payout) => payout.payMethod === payMethod);
+  const made = [...groupBy(everMade, ({ batch }) => batch)]
+    .map(([batch, [first]]) => ({
       batch,
-      people: distinctPeople(payables.filter(belongs)).length,
-      madeAt: payables[0]?.payout?.madeAt ?? null,
+      madeAt: first!.madeAt,
+      members: all.filter(({ payout }) => payout?.payMethod === payMethod && payout.batch === batch),
     }))
     .sort((a, b) => a.batch - b.batch);
-  const batch = request.choice.batch ?? batches.at(-1)?.batch ?? next;
-  if (request.choice.batch && !members.has(batch)) throw request.choice.digest ? changedMeanwhile() : notFound('batch');
-  const madeAt = batches.find((each) => each.batch === batch)?.madeAt;
-  const payables = members.get(batch)?.filter(belongs) ?? [];
-  const dropped = members.get(batch)?.filter((payable) => !belongs(payable)) ?? [];
-  const held = all.filter((payable) => payable.held && !payable.payout);
-  const withNetPay = new Set(all.flatMap(({ employee, amount }) => (amount ? employee.id : [])));
-  const digestIf = (made: boolean) => hash('sha1', [made, ...payables.map(({ payslipId }) => payslipId).sort()].join());
-  const digest = digestIf(Boolean(madeAt));
-  const shown = request.choice.digest;
-  if (shown && shown !== digest) throw shown === digestIf(false) ? madeMeanwhile() : changedMeanwhile();
+  const unmade = {
+    batch: next,
+    madeAt: null,
+    members: all.filter((payable) => !payable.payout && canBePaidBy(payMethod, payable)),
+  };
+  return { unmade, batches: unmade.members.length ? [...made, unmade] : made };
+}
+
+const digestOf = (members: Payable[], made: boolean) =>
+  hash('sha1', [made, ...members.map(({ payslipId, amount }) => `${payslipId} ${amount}`).sort()].join());
+
+/**
+ * A batch keeps the payslips that it was made with, unless HR says that it did not pay one. So pay that is released later
+ * makes a batch of its own, and nobody is paid twice.
+ */
+export async function loadBatch(request: ReportRequest, run: PayPeriod, payMethod: PayMethod) {
+  const { db, clock, choice } = request;
+  const [all, next] = await Promise.all([
+    loadPayables(request, run, payMethod),
+    nextBatch(db, request.employer, payMethod),
+  ]);
+  const { batches, unmade } = batchesAmong(all, payMethod, next);
+  const chosen = choice.batch ? batches.find((each) => each.batch === choice.batch) : (batches.at(-1) ?? unmade);
+  if (!chosen) throw choice.digest ? changedMeanwhile() : notFound('batch');
+  const { batch, madeAt, members } = chosen;
+  const digest = digestOf(members, Boolean(madeAt));
+  if (choice.digest && choice.digest !== digest)
+    throw choice.digest === digestOf(members, false) ? madeMeanwhile() : changedMeanwhile();
+
+  const amountInBatch = ({ payout, amount }: Payable) => payout?.amount ?? amount;
+  const stands = (payable: Payable) => canBePaidBy(payMethod, payable) && payable.amount === amountInBatch(payable);
+  const dropped = members.filter((payable) => !stands(payable));
+  const takenOut = all.filter(({ history }) =>
+    history.some((payout) => payout.takenOutAt && payout.payMethod === payMethod && payout.batch === batch),
+  );
 
   return {
-    batch,
-    digest,
-    batches,
-    payables,
-    dropped: dropped.map(({ payslipId, employee, amount }) => ({ payslipId, name: nameOf(employee), amount })),
+    payout: {
+      batch,
+      digest,
+      batches: batches.map((each) => ({
+        batch: each.batch,
+        madeAt: each.madeAt,
+        people: distinctPeople(each.members).length,
+      })),
+      dropped: dropped.map((each) => ({
+        payslipId: each.payslipId,
+        name: nameOf(each.employee),
+        amount: amountInBatch(each),
+      })),
+    },
+    people: distinctPeople(members).length,
+    total: sumOf(members, amountInBatch),
+    payables: members.filter(stands),
     warnings: [
-      Boolean(madeAt) && `This batch was first downloaded on ${formatInstant(madeAt!)}. Pay it only once.`,
-      warningAbout(held, `${formatPeso(totalOf(held))} is on hold, and left out until it is released`),
+      madeAt !== null && `This batch was made on ${formatInstant(madeAt)}. Pay it only once.`,
+      warningAbout(takenOut, 'Pay only a new copy. Older ones have people who were taken out since'),
       warningAbout(
-        all.filter(({ employee }) => !withNetPay.has(employee.id)),
-        'Left out, with no net pay',
+        members.filter(({ history }) => history.some(({ takenOutAt }) => takenOutAt)),
+        'Taken out of an earlier batch, so check that it did not pay them',
       ),
-      warningAbout(
-        all.filter(({ payout }) => payout && payout.payMethod !== payMethod),
-        'Left out, because another bank’s file or the cash sheet already has them',
-      ),
+      ...leftOutWarnings(all, payMethod),
     ],
-    async record() {
-      if (madeAt) return;
-      const made = { payPeriodId: run.id, payMethod, batch, madeAt: request.clock.now() };
-      await atomically(request, ({ db }) => recordBatch(db, request.employer, made, payables));
+    refuseUnlessAsMade() {
+      if (!madeAt) throw notMade(run, payMethod);
+      if (dropped.length) throw cannotBeCopied(dropped);
+    },
+    async make() {
+      if (madeAt) throw madeMeanwhile();
+      const made = { payPeriodId: run.id, payMethod, batch, madeAt: clock.now() };
+      const rows = members.map(({ payslipId, amount, history }) => ({
+        ...made,
+        payslipId,
+        amount,
+        attempt: history.length + 1,
+      }));
+      await insertAll(db, payouts, rows);
+      return batch;
     },
   };
 }

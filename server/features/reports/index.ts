@@ -4,7 +4,8 @@ import { reportApi } from '@/shared/api/reports';
 import { downloadHandlers } from './downloads';
 import { listDueFilings } from './due-filings';
 import { fileSettingsHandlers } from './file-settings';
-import { payoutHandlers } from './payout-status';
+import { payoutChangeHandlers } from './payout-changes';
+import { payoutStatusHandlers } from './payout-status';
 import { taxFormHandlers } from './tax-form-releases';
 
 export const reports: Feature = {
@@ -12,7 +13,8 @@ export const reports: Feature = {
     ...downloadHandlers,
     ...fileSettingsHandlers,
     ...taxFormHandlers,
-    ...payoutHandlers,
+    ...payoutStatusHandlers,
+    ...payoutChangeHandlers,
     handle(reportApi.due, async (context) => ({ today: today(context), filings: await listDueFilings(context) })),
   ],
 };

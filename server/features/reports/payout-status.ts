@@ -1,16 +1,24 @@
-import { and, countDistinct, eq, gt, sql } from 'drizzle-orm';
+import { and, countDistinct, desc, eq, getTableColumns, inArray, type SQLWrapper, sql } from 'drizzle-orm';
 import { employees } from '@/server/db/schema/employees';
+import { payGroups, payPeriods } from '@/server/db/schema/pay-groups';
 import { payslips } from '@/server/db/schema/payslips';
-import { payouts } from '@/server/db/schema/reports';
-import { about, findEmployee } from '@/server/features/employees/lookup';
+import { payoutOfPayslip, payouts } from '@/server/db/schema/reports';
+import { loadEmployerNames } from '@/server/features/company/employers';
 import { findPeriod } from '@/server/features/pay-groups/periods';
+import { isInNoFile, isWaitingPay, paysSomething } from '@/server/features/payroll/waiting-pay';
 import { handle } from '@/server/http/handler';
 import type { PayMethod } from '@/shared/api/file-settings';
+import { payoutApi } from '@/shared/api/payouts';
 import { reportApi } from '@/shared/api/reports';
-import { notFound } from '@/shared/contract/api-error';
+import { byId, idsOf } from '@/shared/collections';
 import { inRun } from './posted-pay';
 
-export const payoutHandlers = [
+const people = countDistinct(payslips.employeeId);
+const amount = sql`sum(${payslips.net} - ${payslips.setOff})`.mapWith(Number);
+const peopleWho = (condition: SQLWrapper | undefined) =>
+  sql`count(distinct if(${condition}, ${payslips.employeeId}, null))`.mapWith(Number);
+
+export const payoutStatusHandlers = [
   handle(reportApi.payouts, async ({ db, input }) => {
     const run = await findPeriod(db, input.id);
     if (run.status !== 'posted') return [];
@@ -18,31 +26,39 @@ export const payoutHandlers = [
     return db
       .select({
         payMethod,
-        people: countDistinct(payslips.employeeId),
-        amount: sql`sum(${payslips.net} - ${payslips.setOff})`.mapWith(Number),
-        inNoFile: sql`count(distinct if(${payouts.batch} is null, ${payslips.employeeId}, null))`.mapWith(Number),
+        people,
+        amount,
+        inNoFile: peopleWho(isInNoFile),
+        paidOutside: peopleWho(payslips.paidOutside),
       })
       .from(payslips)
       .innerJoin(employees, eq(employees.id, payslips.employeeId))
-      .leftJoin(payouts, eq(payouts.payslipId, payslips.id))
-      .where(and(inRun(run), eq(payslips.held, false), gt(payslips.net, payslips.setOff)))
+      .leftJoin(payouts, payoutOfPayslip)
+      .where(and(inRun(run), eq(payslips.held, false), paysSomething))
       .groupBy(payMethod)
       .orderBy(payMethod);
   }),
 
-  handle(reportApi.markUnpaid, async ({ db, input, audit }) => {
-    const [paid] = await db
-      .select()
-      .from(payouts)
-      .innerJoin(payslips, eq(payslips.id, payouts.payslipId))
-      .where(eq(payouts.payslipId, input.id));
-    if (!paid) throw notFound('payment');
-    const { payMethod, batch } = paid.payouts;
-    audit({
-      ...about(await findEmployee(db, paid.payslips.employeeId)),
-      before: { payMethod, batch, net: paid.payslips.net - paid.payslips.setOff },
-      after: undefined,
+  handle(payoutApi.waiting, async ({ db }) => {
+    const runs = await db
+      .select({ ...getTableColumns(payPeriods), payGroupName: payGroups.name, employerId: payGroups.employerId })
+      .from(payPeriods)
+      .innerJoin(payGroups, eq(payGroups.id, payPeriods.payGroupId))
+      .where(and(eq(payPeriods.status, 'posted'), eq(payPeriods.paidOut, false)))
+      .orderBy(desc(payPeriods.payDate), payGroups.name);
+    const [waiting, nameOfEmployer] = await Promise.all([
+      db
+        .select({ id: payslips.payPeriodId, people, amount, held: peopleWho(payslips.held) })
+        .from(payslips)
+        .leftJoin(payouts, payoutOfPayslip)
+        .where(and(inArray(payslips.payPeriodId, idsOf(runs)), isWaitingPay))
+        .groupBy(payslips.payPeriodId)
+        .then(byId),
+      loadEmployerNames(db),
+    ]);
+    return runs.flatMap((run) => {
+      const pay = waiting.get(run.id);
+      return pay ? { ...run, ...pay, employerName: nameOfEmployer(run.employerId) } : [];
     });
-    await db.delete(payouts).where(eq(payouts.payslipId, input.id));
   }),
 ];

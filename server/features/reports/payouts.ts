@@ -9,12 +9,15 @@ import { mapInTurns } from '@/server/services/turns';
 import { PAY_METHODS } from '@/shared/api/employees';
 import { CSV_CONTENTS, type CsvColumn, type PayMethod } from '@/shared/api/file-settings';
 import type { Obstacle } from '@/shared/api/reports';
-import { type CalendarDate, laterOf } from '@/shared/calendar';
+import { addDays, type CalendarDate, earlierOf, isWithin, laterOf } from '@/shared/calendar';
 import { groupBy } from '@/shared/collections';
+import { invalid } from '@/shared/contract/api-error';
+import { formatRange } from '@/shared/format';
 import { totalOf } from '@/shared/money';
-import { loadBatch, type Payable } from './batches';
+import { loadBatch } from './batches';
 import { figure, money, WHO, words } from './columns';
 import { listFile, nameOfFile, textFile } from './files';
+import type { Payable } from './payables';
 import { chosenRun, type PrepareReport, obstacleOf, type ReportRequest, type PreparedReport } from './report';
 
 interface Payment {
@@ -118,14 +121,30 @@ const oneLineEach = (payables: Payable[]): Line[] =>
     sequence: index + 1,
   }));
 
+const MOST_CREDIT_DAYS_AHEAD = 31;
+
+/** A copy for the records may bear any day since the run's period began. */
+function creditDateOf(request: ReportRequest, run: { start: CalendarDate; payDate: CalendarDate }) {
+  const usual = laterOf(run.payDate, today(request));
+  const date = request.choice.date ?? usual;
+  const allowed = { start: earlierOf(run.start, today(request)), end: addDays(usual, MOST_CREDIT_DAYS_AHEAD) };
+  if (!isWithin(date, allowed)) throw invalid({ date: `Choose a credit date in ${formatRange(allowed)}.` });
+  return date;
+}
+
 export const payoutBy =
   (payMethod: PayMethod): PrepareReport =>
   async (request) => {
     const run = await chosenRun(request);
-    const { batch, batches, digest, payables, dropped, warnings, record } = await loadBatch(request, run, payMethod);
+    const { payout, people, total, payables, warnings, refuseUnlessAsMade, make } = await loadBatch(
+      request,
+      run,
+      payMethod,
+    );
+    const { batch } = payout;
     const payment = {
       subject: `${run.subject}, batch ${batch}`,
-      date: request.choice.date ?? laterOf(run.payDate, today(request)),
+      date: creditDateOf(request, run),
       batch,
       payables: oneLineEach(payables),
     };
@@ -137,11 +156,15 @@ export const payoutBy =
           : await bankFile(request, payMethod, payment);
     return {
       subject: payment.subject,
-      people: payment.payables.length,
-      totals: [{ label: 'Total to pay', amount: totalOf(payables) }],
-      payout: { batch, batches, digest, dropped, creditDate: payment.date },
+      people,
+      totals: [{ label: 'Total to pay', amount: total }],
+      payout: { ...payout, creditDate: payment.date },
       obstacles,
       warnings,
-      write: () => record().then(write),
+      makeBatch: make,
+      write() {
+        refuseUnlessAsMade();
+        return write();
+      },
     };
   };

@@ -1,6 +1,6 @@
 import type { Employee } from '@/server/db/schema/employees';
 import { nameOf } from '@/server/features/employees/lookup';
-import { findPeriod } from '@/server/features/pay-groups/periods';
+import { findPeriod, type PeriodWithGroup } from '@/server/features/pay-groups/periods';
 import type { Context } from '@/server/services/context';
 import type { Employer } from '@/shared/api/employers';
 import type { FileSettings } from '@/shared/api/file-settings';
@@ -30,6 +30,8 @@ export interface PreparedReport extends Pick<Preview, 'subject' | 'people' | 'ch
   totals?: Preview['totals'];
   obstacles?: Obstacle[];
   warnings?: (string | false)[];
+  /** Of a bank or cash file, which can be written only after this. It gives the batch's number. */
+  makeBatch?: () => Promise<number>;
   write: () => Download | Promise<Download>;
 }
 
@@ -41,14 +43,14 @@ export function chosen<Field extends keyof ReportChoice>({ choice }: Pick<Report
   return value as NonNullable<ReportChoice[Field]>;
 }
 
+export const subjectOfRun = (run: PeriodWithGroup) =>
+  [run.group.name, ...(run.kind === 'regular' ? [] : [nameOfKind(run)]), formatRange(run)].join(', ');
+
 export async function chosenRun(request: ReportRequest, { orDraft = false } = {}) {
   const run = await findPeriod(request.db, chosen(request, 'payPeriodId'));
   if (run.status !== 'posted' && !orDraft)
     throw conflict('not_posted', 'This file can be made once the run is posted.');
-  return {
-    ...run,
-    subject: [run.group.name, ...(run.kind === 'regular' ? [] : [nameOfKind(run)]), formatRange(run)].join(', '),
-  };
+  return { ...run, subject: subjectOfRun(run) };
 }
 
 export function chosenDates(request: ReportRequest): DateRange {

@@ -1,0 +1,69 @@
+import { loadEmployers } from '@/server/features/company/employers';
+import type { Context } from '@/server/services/context';
+import type { ReportChoice } from '@/shared/api/reports';
+import { conflict, invalid } from '@/shared/contract/api-error';
+import { withEmployer } from '@/shared/employer-wording';
+import { formatPeso } from '@/shared/money';
+import { FILE_FORMATS, REPORTS } from '@/shared/report-catalogue';
+import { readFileSettings } from './file-settings';
+import { PREPARERS } from './preparers';
+import { progressCounter } from './progress';
+import { firstFew } from './report';
+import { employerOfFile } from './whose-file';
+
+export type Asked = ReportChoice & { progressId?: string };
+
+export async function prepare(context: Context, choice: Asked) {
+  const { db } = context;
+  const { formats, covers, narrows } = REPORTS[choice.report];
+  const format = choice.format ?? formats[0];
+  if (!formats.includes(format))
+    throw invalid({ format: `This file comes as: ${formats.map((each) => FILE_FORMATS[each]).join(', ')}.` });
+  if (choice.employeeId && !narrows && covers !== 'employee')
+    throw invalid({ employeeId: 'This file always covers everyone.' });
+  const employers = await loadEmployers(db);
+  const employer = await employerOfFile(db, employers, choice);
+  const employerName = employers.length > 1 ? employer.name : null;
+  const {
+    totals = [],
+    obstacles = [],
+    warnings = [],
+    ...prepared
+  } = await PREPARERS[choice.report]({
+    ...context,
+    choice,
+    format,
+    employer,
+    employerName,
+    fileSettings: await readFileSettings(db, employer.id),
+    withProgress: progressCounter(db, choice.progressId),
+  });
+  return {
+    ...prepared,
+    employerId: employer.id,
+    employerName,
+    totals,
+    obstacles,
+    warnings: warnings.filter((warning) => warning !== false),
+  };
+}
+
+/** Refuses a file that is empty or stopped. `logged` is what the audit log says of it. */
+export async function prepareToWrite(context: Context, choice: Asked) {
+  const { subject, employerName, people, totals, obstacles, write, makeBatch } = await prepare(context, choice);
+  if (!people) throw conflict('nothing_to_report', 'There is nothing to put in this file.');
+  if (obstacles.length)
+    throw conflict(
+      'file_stopped',
+      `This file can’t be made yet. ${firstFew(
+        obstacles.map(({ name, message }) => `${name}: ${message}`),
+        ' ',
+      )}`,
+      obstacles,
+    );
+  const logged = {
+    subject: withEmployer(`${REPORTS[choice.report].title}, ${subject}`, employerName),
+    after: { people, ...Object.fromEntries(totals.map(({ label, amount }) => [label, formatPeso(amount)])) },
+  };
+  return { write, makeBatch, logged };
+}
