@@ -82,7 +82,7 @@ test('a loan that is larger than the held pay takes all of it, and no more', asy
   const { hr, ana, final, runSpecial, hold } = await setUpLeaver();
   const loan = await ana.add(deductionApi.create, { ...LOAN, principal: 500_000_00 });
   expect(await runSpecial('off_cycle', '2026-06-20')).toMatchObject([{ net: -final.net }]);
-  expect(await runSpecial('off_cycle', '2026-06-20')).toEqual([]);
+  expect((await refusalOf(runSpecial('off_cycle', '2026-06-20'))).code).toBe('nobody_to_pay');
   expect((await hr(deductionApi.get, { id: loan.id })).balance).toBe(500_000_00 - final.net);
   await hold(false);
   expect(await hr(reportApi.payouts, { id: final.payPeriodId })).toEqual([]);
