@@ -1,5 +1,4 @@
-import { Children, Fragment, type ReactNode, useState } from 'react';
-import { Button } from '@/components/ui/button';
+import { Children, Fragment, type ReactNode } from 'react';
 import { Divider, Row, Stack } from '@/components/ui/layout';
 import { Amount } from '@/components/ui/rows';
 import { Text } from '@/components/ui/text';
@@ -9,7 +8,6 @@ import type { Effect, PersonEffect } from '@/shared/contract/preview';
 import { countOf, formatDay, formatMinutes, formatRange } from '@/shared/format';
 import { formatPeso } from '@/shared/money';
 
-const PEOPLE_AT_FIRST = 3;
 const MOST_DAYS_SHOWN = 7;
 
 function Section({ title, children }: { title: string; children: ReactNode }) {
@@ -88,9 +86,6 @@ function PersonSection({ person: { employeeName, days, posted, payslips } }: { p
 
 /** Who a write affects, and by how much. */
 export function EffectView({ effect }: { effect: Effect }) {
-  const [showsAll, setShowsAll] = useState(false);
-  const shown = showsAll ? effect.people : effect.people.slice(0, PEOPLE_AT_FIRST);
-  const folded = effect.people.length - shown.length;
   const unlisted = effect.affected - effect.people.length;
   return (
     <>
@@ -101,14 +96,11 @@ export function EffectView({ effect }: { effect: Effect }) {
           <Change label="Net pay" by={effect.net} />
         </Section>
       )}
-      {shown.map((person) => (
+      {effect.people.map((person) => (
         <PersonSection key={person.employeeId} person={person} />
       ))}
-      {folded > 0 && (
-        <Button kind="secondary" size="small" label={`Show ${folded} more`} onPress={() => setShowsAll(true)} />
-      )}
       <Text variant="caption">
-        {!folded && unlisted > 0 && `${countOf(unlisted, 'other is', 'others are')} in the totals only. `}
+        {unlisted > 0 && `${countOf(unlisted, 'other is', 'others are')} in the totals only. `}
         Days still to come count as scheduled.
       </Text>
     </>

@@ -12,9 +12,7 @@ import { EffectView } from './effect-view';
 export function LastLookView({ look: { questions, effect } }: { look: LastLook }) {
   return (
     <>
-      {questions.map(({ message }) => (
-        <Banner key={message} tone="warning" message={message} />
-      ))}
+      {questions.length > 0 && <Banner tone="warning" message={questions.map(({ message }) => message).join('\n\n')} />}
       {effect && effect.affected > 0 && <EffectView effect={effect} />}
     </>
   );

@@ -3,7 +3,7 @@ import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { payMeasurer } from '@/server/features/payroll/measure';
 import { PEOPLE_PER_TRIAL } from '@/server/services/trial';
 import { chainSetApi } from '@/shared/api/approval-chains';
-import { rateApi } from '@/shared/api/employees';
+import { rateApi, separationApi } from '@/shared/api/employees';
 import { holidayApi } from '@/shared/api/holidays';
 import { requestApi } from '@/shared/api/requests';
 import { workforceApi } from '@/shared/api/workforce';
@@ -98,6 +98,17 @@ test('a change that starts months ahead shows on the payslip that it first reach
   expect((await app.preview(rateApi.set, raise(ana, '2026-09-01'))).effect.people).toMatchObject([
     { payslips: [{ start: '2026-09-01', before: { gross: 15_000_00 }, after: { gross: 16_500_00 } }] },
   ]);
+});
+
+test('a final pay is counted once, and no payslip follows it', async () => {
+  const ana = await company.hire(SALARIED);
+  await company.run('2026-06-01');
+  server.clock.set(manila('2026-07-02 09:00'));
+  app = await carefulCaller(server, company.admin.id);
+  const leaving = { id: ana.id, separatedOn: '2026-06-25', leavingReason: 'resigned' };
+  const { effect, token } = await app.preview(separationApi.set, leaving);
+  await app.save(separationApi.set, leaving, token);
+  expect(effect.people[0].payslips).toMatchObject([{ after: await draftOf(ana, '2026-06-16') }, { after: null }]);
 });
 
 test('what a colleague saves in the middle of a preview is not counted as its effect', async () => {

@@ -4,12 +4,12 @@ export const stops: Stop[] = [
   {
     name: 'hr-last-look',
     as: 'hr',
-    path: '/hr/employees?department=Warehouse',
+    path: ({ people }) => `/hr/adjustments/edit?employeeId=${people[2]?.id}`,
     callFails: true,
     async act(page) {
-      await pressing('Select all', 'Change')(page);
-      await page.getByLabel('New rate', { exact: true }).fill('700');
-      await pressing('Apply changes')(page);
+      await page.getByLabel('Amount', { exact: true }).fill('500000');
+      await page.getByLabel('Reason', { exact: true }).fill('Underpaid in the last cutoff');
+      await pressing('Save')(page);
       await page.getByText('Check before you save').waitFor();
     },
   },

@@ -6,6 +6,7 @@ import { employmentOn } from '@/server/rules/employment';
 import { roundDays } from '@/server/rules/requests/leave-credits';
 import { creditsOn, replayLedger } from '@/server/rules/requests/leave-ledger';
 import { type Context, today } from '@/server/services/context';
+import { markPayChanged } from '@/server/services/fact-changes';
 import { leaveApi } from '@/shared/api/leave';
 import { invalid } from '@/shared/contract/api-error';
 import { countOf } from '@/shared/format';
@@ -63,6 +64,8 @@ export const leave: Feature = {
         days,
         note,
       });
+      // A final pay converts what is left.
+      if (employment.separatedOn) await markPayChanged(db, [id], employment.separatedOn);
       context.audit({
         ...about(employee),
         before: { daysLeft: credits.balance },

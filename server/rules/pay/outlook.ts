@@ -40,7 +40,7 @@ export const minutesWorked = (facts: AttendanceFacts, range: DateRange, now: Min
     clocked: strays.length > 0 || punches.some(({ addedBy }) => addedBy !== 'exempt'),
   }));
 
-/** The first payslip takes the corrections and adjustments that wait. */
+/** The first payslip takes the corrections, adjustments and converted leave that wait. */
 function after(facts: PayFacts, before: Expected, { postedThrough }: Cutoff): PayFacts {
   if (facts.employment.employerId !== before.facts.employment.employerId) return facts;
   const isOwn = facts.employment.id === before.facts.employment.id;
@@ -48,6 +48,7 @@ function after(facts: PayFacts, before: Expected, { postedThrough }: Cutoff): Pa
     ...following(facts, before, before.cutoff),
     past: facts.past.filter(({ span }) => !isOwn || span.start > postedThrough),
     adjustments: before.facts.adjustments.length ? [] : facts.adjustments,
+    convertibleLeave: facts.convertibleLeave.slice(isOwn ? before.facts.convertibleLeave.length : 0),
   };
 }
 
@@ -55,7 +56,10 @@ function after(facts: PayFacts, before: Expected, { postedThrough }: Cutoff): Pa
 export function expectedPayslips(runs: { cutoff: Cutoff; facts: PayFacts[] }[]) {
   const expected: Expected[] = [];
   for (const { cutoff, facts } of runs) {
-    const updated = facts.map((loaded) => expected.reduce((own, before) => after(own, before, cutoff), loaded));
+    const ended = expected.filter(({ payslip }) => payslip.kind === 'final').map((final) => final.facts.employment.id);
+    const updated = facts
+      .filter(({ employment }) => !ended.includes(employment.id))
+      .map((loaded) => expected.reduce((own, before) => after(own, before, cutoff), loaded));
     expected.push(...computeInTurn(updated, cutoff).map((computed) => ({ ...computed, cutoff })));
   }
   return expected;
