@@ -2,7 +2,7 @@ import { formatRate, PAY_METHODS, type RateKind } from './api/employees';
 import { type Term, TERMS } from './api/employments';
 import type { CalendarDate } from './calendar';
 import { countOf, formatDate, formatMonth, formatRange } from './format';
-import type { Centavos } from './money';
+import { type Centavos, formatPeso } from './money';
 import { keyAndValues, type Phrase, wordingBy } from './pay-wording/phrase';
 
 interface QuotedRate {
@@ -38,6 +38,9 @@ const QUESTIONS = {
     `${name} has a smaller raise, to ${rate(planned)} on ${formatDate(planned.from)}. They will keep ${rate(given)}.`,
   change_ends: (name: string, what: Term | 'schedule', date: CalendarDate) =>
     `${name} has a later ${what === 'schedule' ? what : `entry for “${TERMS[what]}”`}, so this change ends on ${formatDate(date)}.`,
+
+  collection_stops: (name: string, deduction: string, owed: Centavos) =>
+    `${name} still owes ${formatPeso(owed)} on “${deduction}”. Archiving it stops collection, from final pay too.`,
 
   hired_too_young: (name: string, born: CalendarDate, age: number) =>
     `Born on ${formatDate(born)}, ${name} would be under ${age} when hired. Check both dates.`,

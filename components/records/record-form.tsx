@@ -38,6 +38,8 @@ interface Props<Api extends RecordApi> {
   /** Where to go after deleting, for a form that was opened from the record's own page. */
   onDeleted?: () => void;
   shelving?: Shelving;
+  /** In place of the usual button that restores an archived record. */
+  restoreButton?: (record: Stored<Api>) => ReactNode;
   children: (form: ApiForm<RecordValues<Api>>, record: Stored<Api> | undefined) => ReactNode;
 }
 
@@ -45,6 +47,7 @@ function useRemoval(
   { api, noun, id, onDeleted }: Pick<Props<RecordApi>, 'api' | 'noun' | 'id' | 'onDeleted'>,
   archived: boolean,
   { action, done, undo, undone, advice }: Shelving,
+  restoreButton: ReactNode,
 ) {
   const { goBack } = useNavigation();
   const shelve = useAction(() => call(api.archive, { id, archived: !archived }), {
@@ -64,7 +67,7 @@ function useRemoval(
   const buttons = (
     <>
       <Button kind="danger" label="Delete" busy={remove.busy} onPress={remove.run} />
-      {archived && <Button kind="secondary" label={undo} busy={shelve.busy} onPress={shelve.run} />}
+      {archived && (restoreButton ?? <Button kind="secondary" label={undo} busy={shelve.busy} onPress={shelve.run} />)}
     </>
   );
   return { buttons, busy: remove.busy || shelve.busy };
@@ -77,11 +80,17 @@ function Editor<Api extends RecordApi>({
   onSaved,
   onDeleted,
   shelving = ARCHIVING,
+  restoreButton,
   children,
   record,
 }: Props<Api> & { record?: Stored<Api> }) {
   const { goBack } = useNavigation();
-  const removal = useRemoval({ api, noun, id: record?.id, onDeleted }, record?.archived ?? false, shelving);
+  const removal = useRemoval(
+    { api, noun, id: record?.id, onDeleted },
+    record?.archived ?? false,
+    shelving,
+    record && restoreButton?.(record),
+  );
   const { get, create, update }: RecordApi = api;
   const schema = create.input as z.ZodType<unknown, RecordValues<Api>>;
   // The form keeps the id and version that it opened with, so a save can't overwrite a later edit.

@@ -23,7 +23,7 @@ interface RecordStore<Api extends RecordApi, Table extends RecordTable> extends 
   /** The person whose data it is, for the audit log. */
   employeeOf?: (row: Row<Table>) => string | null;
   /** The conditions for a list's search and filters. */
-  where: (query: z.output<Api['list']['input']>, context: Context) => (SQL | undefined)[];
+  where: (query: z.output<Api['list']['input']>, context: Context) => Eventually<(SQL | undefined)[]>;
   /** For each unique key, the field to blame and what to say. */
   unique?: Record<string, [field: string, message: string]>;
   usedBy?: Use[];
@@ -34,6 +34,12 @@ interface RecordStore<Api extends RecordApi, Table extends RecordTable> extends 
     context: Context,
     fields: Fields<Api>,
     before?: Row<Table>,
+  ) => Eventually<Partial<Table['$inferInsert']>>;
+  /** Gives the columns that change along with archiving or restoring. */
+  onShelving?: (
+    context: Context,
+    row: Row<Table>,
+    input: z.output<Api['archive']['input']>,
   ) => Eventually<Partial<Table['$inferInsert']>>;
   /** Stores the fields that live in other tables. */
   saveRelated?: (context: Context, row: Row<Table>, fields: Fields<Api>, before?: Row<Table>) => Promise<unknown>;
@@ -111,7 +117,8 @@ export function recordHandlers<Api extends RecordApi, Table extends RecordTable>
   return [
     handle(api.list, async (context) => {
       const query = context.input as ListQuery & { archived: boolean };
-      const [inView, filtered] = [eq(table.archived, query.archived), and(...store.where(query as never, context))];
+      const inView = eq(table.archived, query.archived);
+      const filtered = and(...(await store.where(query as never, context)));
       const where = filtered ? and(withoutIndex(inView), filtered) : inView;
       const order = [...ordered(query, store), table.id];
       // Ids are filtered and sorted much faster than whole rows.
@@ -158,7 +165,10 @@ export function recordHandlers<Api extends RecordApi, Table extends RecordTable>
     handle(api.archive, async (context) => {
       const before = await find(context.db, context.input, true);
       await change(context, before, async () => {
-        await update(context.db, before.id, { archived: (context.input as { archived: boolean }).archived });
+        const { archived } = context.input as { archived: boolean };
+        const columns =
+          archived === before.archived ? {} : await store.onShelving?.(context, before, context.input as never);
+        await update(context.db, before.id, { ...columns, archived });
         return find(context.db, before);
       });
     }),

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { calendarDate, id, oneOf, text } from '@/shared/contract/fields';
 import { recordApi, storedRecord } from '@/shared/contract/records';
 import { pesos } from '@/shared/money';
+import { payItemFilters, withPayState } from './pay-states';
 
 /** What an adjustment corrects, which decides its tax, its contributions and whether the 13th month counts it. */
 export const ADJUSTED_PAY = {
@@ -32,9 +33,9 @@ export const adjustmentApi = recordApi({
   fields: adjustmentFields,
   row: adjustmentFields.extend({
     ...storedRecord,
-    employeeName: z.string(),
+    ...withPayState,
     addedOn: calendarDate,
     payslipId: id.nullable(),
   }),
-  filters: { employeeId: id.optional() },
+  filters: payItemFilters,
 });

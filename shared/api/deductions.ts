@@ -9,12 +9,16 @@ import {
   oneOf,
   optional,
   positiveAmount,
+  queryFlag,
+  queryNumber,
   text,
+  wholeNumber,
   withId,
 } from '@/shared/contract/fields';
 import { recordApi, storedRecord } from '@/shared/contract/records';
 import { nothing, route } from '@/shared/contract/route';
 import { CUTOFF_CHOICES } from '@/shared/pay-calendar';
+import { archiveOrRestore, catchingUp, OBSTACLES, payItemFilters, withPayState } from './pay-states';
 
 export const DEDUCTION_STATUSES = { active: 'Active', paid: 'Paid', stopped: 'Stopped' };
 export const DEDUCTION_KINDS = {
@@ -29,6 +33,7 @@ export type DeductionKind = keyof typeof DEDUCTION_KINDS;
 export const isLoanKind = (kind: DeductionKind) => kind !== 'standing' && kind !== 'union_dues';
 export const PAYMENT_SOURCES = { opening: 'Paid before Tapat', payslip: 'Payslip', early: 'Early payment' };
 export const LONGEST_LOAN_YEARS = 30;
+const LONGEST_SPREAD = 104;
 
 const terms = z.object({
   employeeId: id,
@@ -76,17 +81,23 @@ const deduction = terms.extend({
   balance: centavos,
   /** What earlier payslips could not take, which is due on the next. */
   arrears: centavos,
+  /** Where HR has spread the arrears, the most of them that one payslip takes. */
+  arrearsPerPeriod: centavos.nullable(),
+  /** One that is archived is never active. */
   status: oneOf(DEDUCTION_STATUSES),
 });
 export type Deduction = z.output<typeof deduction>;
 
-export const deductionApi = recordApi({
+const records = recordApi({
   path: '/admin/deductions',
   noun: 'deduction',
-  fields: deductionFields,
-  row: deduction.extend({ employeeName: z.string() }),
-  filters: { employeeId: id.optional(), status: oneOf(DEDUCTION_STATUSES).optional() },
+  fields: deductionFields.safeExtend(catchingUp),
+  row: deduction.extend(withPayState),
+  filters: { ...payItemFilters, status: oneOf(DEDUCTION_STATUSES).optional() },
 });
+export const deductionApi = { ...records, archive: route({ ...records.archive, input: archiveOrRestore }) };
+
+const queryAmount = optional(queryNumber(0, amount.maxValue!));
 
 export const loanApi = {
   mine: route({
@@ -128,7 +139,47 @@ export const loanApi = {
     path: '/admin/deductions/:id/stopped',
     scope: 'admin',
     summary: 'Stop or resume deduction',
-    input: withId.extend({ stopped: z.boolean() }),
+    input: withId.extend({ stopped: z.boolean(), ...catchingUp }),
     output: nothing,
+  }),
+  spread: route({
+    method: 'PUT',
+    path: '/admin/deductions/:id/spread',
+    scope: 'admin',
+    summary: 'Spread a deduction’s arrears',
+    input: withId.extend({ payslips: wholeNumber(1, LONGEST_SPREAD) }),
+    output: nothing,
+  }),
+  schedule: route({
+    method: 'GET',
+    path: '/admin/deduction-schedule',
+    scope: 'admin',
+    summary: 'Work out what the coming payslips would take on these terms',
+    input: terms.omit({ name: true }).extend({
+      /** The stored deduction that would get these terms. */
+      deductionId: id.optional(),
+      principal: queryAmount,
+      monthlyAmount: queryAmount,
+      openingBalance: queryAmount,
+      catchUp: queryFlag.default(false),
+    }),
+    output: z.object({
+      balance: centavos,
+      status: oneOf(DEDUCTION_STATUSES),
+      obstacle: oneOf(OBSTACLES).nullable(),
+      /** As long as pay covers them. For one with no end, only the first few. */
+      instalments: z.array(
+        z.object({
+          start: calendarDate,
+          end: calendarDate,
+          payDate: calendarDate,
+          amount: centavos,
+          /** The part of the amount that earlier cutoffs asked for. */
+          arrears: centavos,
+          /** Final pay takes all that is owed. */
+          final: z.boolean(),
+        }),
+      ),
+    }),
   }),
 };

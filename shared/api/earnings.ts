@@ -1,6 +1,18 @@
 import { z } from 'zod';
-import { across, calendarDate, id, oneOf, optional, positiveAmount, text } from '@/shared/contract/fields';
+import {
+  across,
+  calendarDate,
+  centavos,
+  id,
+  oneOf,
+  optional,
+  positiveAmount,
+  text,
+  withId,
+} from '@/shared/contract/fields';
 import { recordApi, storedRecord } from '@/shared/contract/records';
+import { route } from '@/shared/contract/route';
+import { archiveOrRestore, catchingUp, payItemFilters, withPayState } from './pay-states';
 
 /** A bonus shares the yearly tax exclusion with the 13th month. A reimbursement is no part of gross pay. */
 export const EARNING_KINDS = {
@@ -45,10 +57,23 @@ export const earningFields = z
   );
 export type EarningFields = z.output<typeof earningFields>;
 
-export const earningApi = recordApi({
+const records = recordApi({
   path: '/admin/earnings',
   noun: 'earning',
-  fields: earningFields,
-  row: earningFields.safeExtend({ ...storedRecord, employeeName: z.string(), paidThrough: calendarDate.nullable() }),
-  filters: { employeeId: id.optional() },
+  fields: earningFields.safeExtend(catchingUp),
+  row: earningFields.safeExtend({ ...storedRecord, ...withPayState, paidThrough: calendarDate.nullable() }),
+  filters: payItemFilters,
 });
+
+export const earningApi = {
+  ...records,
+  archive: route({ ...records.archive, input: archiveOrRestore }),
+  payslips: route({
+    method: 'GET',
+    path: '/admin/earnings/:id/payslips',
+    scope: 'admin',
+    summary: 'List the posted payslips that paid an earning',
+    input: withId,
+    output: z.array(z.object({ id, payDate: calendarDate, amount: centavos })),
+  }),
+};

@@ -42,6 +42,8 @@ const FINDINGS = {
     return `May be exempt from ${LINE_NAMES[fund]} from ${formatDate(from)}\n${reason}`;
   },
   not_taken: (deduction: string, amount: Centavos) => `${deduction}: ${formatPeso(amount)} not taken`,
+  arrears_taken: (deduction: string, arrears: Centavos, net: Centavos) =>
+    `${deduction}: ${formatPeso(arrears)} of arrears\nNet pay is ${formatPeso(net)}`,
   contributions_advanced: (amount: Centavos) => `${formatPeso(amount)} of contributions advanced by the company`,
   tax_not_withheld: (amount: Centavos) => `${formatPeso(amount)} of the year’s tax not withheld`,
   overpayment_carried: (amount: Centavos) => `${formatPeso(amount)} of overpayment carried over`,

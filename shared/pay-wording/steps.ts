@@ -199,6 +199,7 @@ const STEPS = {
   balance_on_leaving: anAmount('The balance, due on leaving'),
   arrears: aSum('With what was not taken before'),
   beyond_balance: aSum('Less what is beyond the balance'),
+  arrears_spread: aSum('Less what is spread over later payslips'),
   instalment_deferred: aSum('Less what this pay can’t cover, carried over'),
 };
 

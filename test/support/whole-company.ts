@@ -132,6 +132,7 @@ async function addSpares({ hr, hire, office, shift, payGroup }, { newHire: { id:
     leaveType: await hr(leaveTypeApi.create, { name: 'Spare' }),
     earning: await hr(earningApi.create, { ...august, kind: 'other_comp', amount: pesos(500), recurring: true }),
     deduction: await hr(deductionApi.create, { ...august, principal: pesos(500) }),
+    loanInArrears: await hr(deductionApi.create, { ...august, startDate: '2026-06-01', principal: pesos(600) }),
     adjustment: await hr(adjustmentApi.create, { employeeId, part: 'taxable', amount: pesos(50), reason: 'Spare' }),
     lawTable: await hr(addLawTableApi.philhealth, { ...LAW.philhealth.at(-1), from: '2028-01-01' }),
     run: await hr(payrollApi.addRun, { payGroupId: payGroup.id, kind: 'off_cycle', payDate: '2026-07-10' }),

@@ -10,6 +10,7 @@ import type { Dashboard } from '@/shared/api/dashboard';
 import { type Need, NEEDS } from '@/shared/api/employees';
 import { formatPeso } from '@/shared/money';
 import { leaveCashApi } from '@/shared/api/leave-cash';
+import { payStateApi } from '@/shared/api/pay-states';
 
 interface Item {
   title: string;
@@ -48,6 +49,20 @@ export function Attention({ needs, waiting, sssBenefits }: Pick<Dashboard, 'need
     count: leaveWaiting?.[tab] ?? 0,
     onPress: () => navigate('LeaveCash', { tab }),
   });
+  const unpayable = useApi(payStateApi.unpayable, {}).data;
+  const stranded = (
+    screen: 'Allowances' | 'Adjustments' | 'Deductions',
+    title: string,
+    detail: string,
+    count = 0,
+  ): Item => ({
+    title,
+    detail,
+    icon: 'alert-circle',
+    color: 'rose',
+    count,
+    onPress: () => navigate(screen, { state: 'never' }),
+  });
   const openPhotos = () => navigate('PunchReview', { tab: 'photos' });
   const openBenefits = () => navigate('SssBenefits');
   const all: Item[] = [
@@ -55,6 +70,24 @@ export function Attention({ needs, waiting, sssBenefits }: Pick<Dashboard, 'need
     need('rate', 'cash', 'rose', 'They can’t be paid'),
     need('shift', 'time', 'rose', 'Their punches earn nothing'),
     need('bank_account', 'card', 'rose', 'The bank can’t pay them'),
+    stranded(
+      'Allowances',
+      'Earnings that no payslip will pay',
+      'Give them another date, or delete them',
+      unpayable?.earnings,
+    ),
+    stranded(
+      'Adjustments',
+      'Adjustments that no payslip will have',
+      'Settle them outside payroll, then delete them',
+      unpayable?.adjustments,
+    ),
+    stranded(
+      'Deductions',
+      'Deductions that can’t be collected',
+      'Record a payment, or stop them',
+      unpayable?.deductions,
+    ),
     {
       title: 'SSS benefits to see to',
       detail: 'To confirm, correct or report to SSS',

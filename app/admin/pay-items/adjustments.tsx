@@ -8,13 +8,13 @@ import { RecordForm } from '@/components/records/record-form';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { optionsOf } from '@/components/ui/chips';
-import { Pill } from '@/components/ui/pill';
 import { Screen } from '@/components/ui/screen';
 import { ADJUSTED_PAY, adjustmentApi } from '@/shared/api/adjustments';
 import { employeeApi } from '@/shared/api/employees';
 import { formatDate } from '@/shared/format';
 import { formatPeso } from '@/shared/money';
-import type { PayItemScreenProps } from './screen-props';
+import { PayslipRow, StateBanner, StateCell, useStateFilter } from './pay-state';
+import type { PayItemListProps, PayItemScreenProps } from './screen-props';
 
 /** One that is waiting opens its form, and one that is paid opens its payslip. */
 export function useOpenAdjustment() {
@@ -23,10 +23,15 @@ export function useOpenAdjustment() {
     payslipId ? navigate('AdminPayslip', { id: payslipId }) : navigate('Adjustment', { id });
 }
 
-export function AdjustmentsScreen() {
+export function AdjustmentsScreen(_props: PayItemListProps) {
   const { navigate } = useNavigation();
   const open = useOpenAdjustment();
   const [paying, setPaying] = useState(false);
+  const byState = useStateFilter({
+    icon: 'create',
+    title: 'No adjustments',
+    message: 'One that you add goes on the next payslip, or in an off-cycle run.',
+  });
   return (
     <Screen
       wide
@@ -44,20 +49,15 @@ export function AdjustmentsScreen() {
         route={adjustmentApi.list}
         label="adjustments"
         onOpen={open}
-        empty={{
-          icon: 'create',
-          title: 'No adjustments',
-          message: 'One that you add goes on the next payslip, or in an off-cycle run.',
-        }}
+        {...byState}
         columns={[
           { title: 'Employee', width: 1.3, cell: (row) => row.employeeName },
           { title: 'Reason', width: 2.5, cell: (row) => row.reason },
           { title: 'Added', sort: 'addedOn', cell: (row) => formatDate(row.addedOn) },
           {
-            title: 'Status',
-            cell: ({ payslipId }) => (
-              <Pill tone={payslipId ? 'good' : 'warning'} label={payslipId ? 'Posted' : 'Waiting'} />
-            ),
+            title: 'State',
+            width: 1.3,
+            cell: ({ payState, amount }) => <StateCell payState={payState} taken={amount < 0} />,
           },
           { title: 'Amount', sort: 'amount', numeric: true, cell: (row) => formatPeso(row.amount) },
         ]}
@@ -75,8 +75,10 @@ export function AdjustmentScreen({ route: { params } }: PayItemScreenProps) {
       id={params?.id}
       initial={{ employeeId: params?.employeeId, part: 'basic' }}
     >
-      {({ control }) => (
+      {({ control }, stored) => (
         <Card>
+          {stored && <StateBanner payState={stored.payState} taken={stored.amount < 0} />}
+          {stored?.payState.lastPayslip && <PayslipRow {...stored.payState.lastPayslip} amount={stored.amount} />}
           <RecordField control={control} name="employeeId" label="Employee" api={employeeApi} />
           <ChipsField
             control={control}

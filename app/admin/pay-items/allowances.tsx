@@ -1,18 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
 import { type Control, useWatch } from 'react-hook-form';
-import { ChipsField, DateField, RecordField, SelectField } from '@/components/form/picked-fields';
+import { CheckField, ChipsField, DateField, RecordField, SelectField } from '@/components/form/picked-fields';
 import { MoneyField, TextField } from '@/components/form/typed-fields';
 import { RecordForm, type RecordValues } from '@/components/records/record-form';
 import { RecordList } from '@/components/records/record-list';
-import { Banner } from '@/components/ui/banner';
 import { Card } from '@/components/ui/card';
 import { optionsOf } from '@/components/ui/chips';
 import { Grid } from '@/components/ui/layout';
+import { QueryView } from '@/components/ui/states';
+import { useApi } from '@/hooks/use-api';
+import { call } from '@/lib/api';
 import { DE_MINIMIS_KINDS, EARNING_KINDS, earningApi, type EarningFields } from '@/shared/api/earnings';
 import { employeeApi } from '@/shared/api/employees';
+import type { Received } from '@/shared/contract/route';
 import { formatDate, formatRange } from '@/shared/format';
 import { formatPeso } from '@/shared/money';
-import type { PayItemScreenProps } from './screen-props';
+import { reachesOverPosted, ResumeButton } from './catch-up';
+import { PayslipRow, StateBanner, StateCell, useStateFilter } from './pay-state';
+import type { PayItemListProps, PayItemScreenProps } from './screen-props';
 
 const TREATMENTS = {
   allowance_nontaxable: 'Outside tax and contributions.',
@@ -34,8 +39,13 @@ export function whenPaid({
   return end ? `Every cutoff, ${formatRange({ start, end })}` : `Every cutoff from ${formatDate(start)}`;
 }
 
-export function AllowancesScreen() {
+export function AllowancesScreen(_props: PayItemListProps) {
   const { navigate } = useNavigation();
+  const byState = useStateFilter({
+    icon: 'gift',
+    title: 'No allowances yet',
+    message: 'Add one, and it goes on the payslips that its dates touch.',
+  });
   return (
     <RecordList
       api={earningApi}
@@ -44,24 +54,27 @@ export function AllowancesScreen() {
       title="Allowances"
       subtitle="Allowances, commissions, bonuses and reimbursements, paid once or every cutoff."
       onOpen={(id) => navigate('Allowance', { id })}
-      empty={{
-        icon: 'gift',
-        title: 'No allowances yet',
-        message: 'Add one, and it goes on the payslips that its dates touch.',
-      }}
+      {...byState}
       columns={[
         { title: 'Employee', width: 1.3, cell: (earning) => earning.employeeName },
         { title: 'Name', sort: 'name', width: 1.3, cell: (earning) => earning.name },
         { title: 'Kind', width: 1.3, cell: (earning) => EARNING_KINDS[earning.kind] },
-        { title: 'Paid', sort: 'startDate', width: 1.8, cell: whenPaid },
+        { title: 'When', sort: 'startDate', width: 1.8, cell: whenPaid },
+        { title: 'State', width: 1.5, cell: ({ payState }) => <StateCell payState={payState} /> },
         { title: 'Amount', sort: 'amount', numeric: true, cell: (earning) => formatPeso(earning.amount) },
       ]}
     />
   );
 }
 
-function Fields({ control }: { control: Control<RecordValues<typeof earningApi>> }) {
-  const [kind, recurring] = useWatch({ control, name: ['kind', 'recurring'] });
+interface FieldsProps {
+  control: Control<RecordValues<typeof earningApi>>;
+  stored: Received<typeof earningApi.get> | undefined;
+}
+
+function Fields({ control, stored }: FieldsProps) {
+  const [kind, recurring, endDate] = useWatch({ control, name: ['kind', 'recurring', 'endDate'] });
+  const hasSkipped = !!stored?.payState.missed && !stored.archived;
   return (
     <>
       <Card>
@@ -101,12 +114,32 @@ function Fields({ control }: { control: Control<RecordValues<typeof earningApi>>
           />
           {recurring && <DateField control={control} name="endDate" label="Ends" hint="Leave it empty to go on." />}
         </Grid>
+        {recurring && (hasSkipped || reachesOverPosted(stored, endDate)) && (
+          <CheckField
+            control={control}
+            name="catchUp"
+            label="Also pay the posted cutoffs in between"
+            hint="They would go on the next payslip."
+          />
+        )}
       </Card>
     </>
   );
 }
 
+function PaidOn({ id }: { id: string }) {
+  const query = useApi(earningApi.payslips, { id });
+  return (
+    <Card title="Paid on" subtitle="Posted payslips won’t change">
+      <QueryView query={query}>
+        {(payslips) => payslips.map((payslip) => <PayslipRow key={payslip.id} {...payslip} />)}
+      </QueryView>
+    </Card>
+  );
+}
+
 export function AllowanceScreen({ route: { params } }: PayItemScreenProps) {
+  const { goBack } = useNavigation();
   return (
     <RecordForm
       api={earningApi}
@@ -114,15 +147,22 @@ export function AllowanceScreen({ route: { params } }: PayItemScreenProps) {
       id={params?.id}
       // `recurring` has no default, which would pay a bonus every cutoff or an allowance only once.
       initial={{ employeeId: params?.employeeId, kind: 'allowance_nontaxable' }}
+      restoreButton={({ id, payState }) => (
+        <ResumeButton
+          label="Restore"
+          done="Restored"
+          verb="pay"
+          missed={payState.missed}
+          resume={(catchUp) => call(earningApi.archive, { id, archived: false, catchUp })}
+          onDone={goBack}
+        />
+      )}
     >
       {({ control }, earning) => (
         <>
-          {earning?.paidThrough && (
-            <Banner
-              message={`Paid through the cutoff that ended on ${formatDate(earning.paidThrough)}. Posted payslips won’t change.`}
-            />
-          )}
-          <Fields control={control} />
+          {earning && <StateBanner payState={earning.payState} />}
+          <Fields control={control} stored={earning} />
+          {earning?.payState.lastPayslip && <PaidOn id={earning.id} />}
         </>
       )}
     </RecordForm>

@@ -1,22 +1,31 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { Control } from 'react-hook-form';
-import { ChipsField, DateField, RecordField } from '@/components/form/picked-fields';
+import { CheckField, ChipsField, DateField, RecordField } from '@/components/form/picked-fields';
 import { MoneyField, TextField } from '@/components/form/typed-fields';
 import { RecordForm, type RecordValues } from '@/components/records/record-form';
 import { Card } from '@/components/ui/card';
 import { optionsOf } from '@/components/ui/chips';
 import { Grid } from '@/components/ui/layout';
 import { useShownValues } from '@/hooks/use-shown-fields';
-import { DEDUCTION_KINDS, deductionApi, deductionFields, isLoanKind } from '@/shared/api/deductions';
+import { call } from '@/lib/api';
+import { DEDUCTION_KINDS, deductionApi, deductionFields, isLoanKind, termsOf } from '@/shared/api/deductions';
 import { employeeApi } from '@/shared/api/employees';
+import type { Received } from '@/shared/contract/route';
 import { CUTOFF_CHOICES } from '@/shared/pay-calendar';
-import { SchedulePreview } from './schedule-preview';
+import { reachesOverPosted, ResumeButton } from './catch-up';
+import { ScheduleCard } from './schedule-card';
 import type { PayItemScreenProps } from './screen-props';
 
-function Fields({ control }: { control: Control<RecordValues<typeof deductionApi>> }) {
+interface FieldsProps {
+  control: Control<RecordValues<typeof deductionApi>>;
+  stored: Received<typeof deductionApi.get> | undefined;
+}
+
+function Fields({ control, stored }: FieldsProps) {
   const values = useShownValues(control);
   const isLoan = isLoanKind(values.kind ?? 'loan');
   const isMonthly = values.kind !== 'loan';
+  const complete = deductionFields.safeParse({ ...values, name: 'Unnamed' }).data;
   return (
     <>
       <Card>
@@ -54,6 +63,14 @@ function Fields({ control }: { control: Control<RecordValues<typeof deductionApi
             />
           )}
         </Grid>
+        {reachesOverPosted(stored, values.endDate) && (
+          <CheckField
+            control={control}
+            name="catchUp"
+            label="Also take the posted cutoffs in between"
+            hint="They would come off the next payslip."
+          />
+        )}
         {isMonthly && (
           <ChipsField
             control={control}
@@ -64,13 +81,13 @@ function Fields({ control }: { control: Control<RecordValues<typeof deductionApi
           />
         )}
       </Card>
-      <SchedulePreview fields={deductionFields.safeParse({ ...values, name: 'Unnamed' }).data} />
+      <ScheduleCard terms={complete && { ...termsOf(complete), deductionId: stored?.id, catchUp: values.catchUp }} />
     </>
   );
 }
 
 export function DeductionFormScreen({ route: { params } }: PayItemScreenProps) {
-  const { dispatch } = useNavigation();
+  const { dispatch, goBack } = useNavigation();
   return (
     <RecordForm
       api={deductionApi}
@@ -78,8 +95,18 @@ export function DeductionFormScreen({ route: { params } }: PayItemScreenProps) {
       id={params?.id}
       initial={{ employeeId: params?.employeeId }}
       onDeleted={() => dispatch(StackActions.popTo('Deductions'))}
+      restoreButton={({ id, payState }) => (
+        <ResumeButton
+          label="Restore"
+          done="Restored"
+          verb="take"
+          missed={payState.missed}
+          resume={(catchUp) => call(deductionApi.archive, { id, archived: false, catchUp })}
+          onDone={goBack}
+        />
+      )}
     >
-      {({ control }) => <Fields control={control} />}
+      {({ control }, stored) => <Fields control={control} stored={stored} />}
     </RecordForm>
   );
 }

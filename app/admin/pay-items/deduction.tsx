@@ -4,6 +4,7 @@ import { FormDialog } from '@/components/form/form-dialog';
 import { DateField } from '@/components/form/picked-fields';
 import { MoneyField, TextField } from '@/components/form/typed-fields';
 import { useRouteForm } from '@/components/form/use-route-form';
+import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Row } from '@/components/ui/layout';
@@ -16,10 +17,17 @@ import { useAction, useApi } from '@/hooks/use-api';
 import { useToday } from '@/hooks/use-time-clock';
 import { call } from '@/lib/api';
 import { type Deduction, DEDUCTION_KINDS, deductionApi, loanApi, PAYMENT_SOURCES } from '@/shared/api/deductions';
+import type { Received } from '@/shared/contract/route';
 import { formatDate } from '@/shared/format';
 import { formatPeso, totalOf } from '@/shared/money';
 import { CUTOFF_CHOICES } from '@/shared/pay-calendar';
-import { DeductionPill, instalmentOf } from './deductions';
+import { ResumeButton } from './catch-up';
+import { instalmentOf } from './deductions';
+import { StateBanner, StatePill } from './pay-state';
+import { ScheduleCard } from './schedule-card';
+import { SpreadButton } from './spread-button';
+
+type Stored = Received<typeof deductionApi.get>;
 
 function EarlyPayment({ loan: { id, balance }, onClose }: { loan: Deduction; onClose: () => void }) {
   const form = useRouteForm(loanApi.payEarly, {
@@ -41,22 +49,41 @@ function EarlyPayment({ loan: { id, balance }, onClose }: { loan: Deduction; onC
   );
 }
 
-function Terms({ deduction }: { deduction: Deduction }) {
-  const { id, kind, status, principal, balance, arrears, endDate } = deduction;
-  const [paying, setPaying] = useState(false);
-  const stopped = status === 'stopped';
-  const stop = useAction(() => call(loanApi.stop, { id, stopped: !stopped }), {
-    confirm: stopped
-      ? undefined
-      : {
-          title: 'Stop this deduction?',
-          message: 'No payslip takes it, final pay included, until you resume it. What is owed stays owed.',
-          action: 'Stop',
-        },
+function StopOrResume({ deduction: { id, status, archived, payState } }: { deduction: Stored }) {
+  const stop = useAction(() => call(loanApi.stop, { id, stopped: true }), {
+    confirm: {
+      title: 'Stop this deduction?',
+      message: 'No payslip takes it, final pay included, until you resume it. What is owed stays owed.',
+      action: 'Stop',
+    },
     done: 'Saved',
   });
+  if (status === 'active')
+    return (
+      <Button size="small" kind="secondary" icon="pause" label="Stop deducting" busy={stop.busy} onPress={stop.run} />
+    );
   return (
-    <Card title={DEDUCTION_KINDS[kind]} action={<DeductionPill status={status} />}>
+    <ResumeButton
+      size="small"
+      icon="play"
+      label={archived ? 'Restore' : 'Resume deducting'}
+      done="Saved"
+      verb="take"
+      missed={payState.missed}
+      resume={(catchUp) =>
+        archived
+          ? call(deductionApi.archive, { id, archived: false, catchUp })
+          : call(loanApi.stop, { id, stopped: false, catchUp })
+      }
+    />
+  );
+}
+
+function Terms({ deduction }: { deduction: Stored }) {
+  const { id, kind, status, principal, balance, arrears, arrearsPerPeriod, endDate, payState } = deduction;
+  const [paying, setPaying] = useState(false);
+  return (
+    <Card title={DEDUCTION_KINDS[kind]} action={<StatePill taken payState={payState} />}>
       {principal !== null && (
         <>
           <Fact strong label="Balance" value={formatPeso(balance)} />
@@ -66,10 +93,13 @@ function Terms({ deduction }: { deduction: Deduction }) {
       )}
       <Fact label="Instalment" value={instalmentOf(deduction)} />
       {kind !== 'loan' && <Fact label="Taken on" value={CUTOFF_CHOICES[deduction.takenOn]} />}
-      {arrears > 0 && <Fact label="Carried over to the next payslip" value={formatPeso(arrears)} />}
+      {arrears > 0 && <Fact label="Arrears" value={formatPeso(arrears)} />}
+      {arrears > 0 && arrearsPerPeriod !== null && (
+        <Fact label="Spread at" value={`${formatPeso(arrearsPerPeriod)} a payslip`} />
+      )}
       <Fact label="Starts" value={formatDate(deduction.startDate)} />
       {endDate && <Fact label="Ends" value={formatDate(endDate)} />}
-      {status !== 'paid' && (
+      {payState.state !== 'paid' && (
         <Row wrap gap={8}>
           {balance > 0 && (
             <Button
@@ -80,14 +110,10 @@ function Terms({ deduction }: { deduction: Deduction }) {
               onPress={() => setPaying(true)}
             />
           )}
-          <Button
-            size="small"
-            kind="secondary"
-            icon={stopped ? 'play' : 'pause'}
-            label={stopped ? 'Resume deducting' : 'Stop deducting'}
-            busy={stop.busy}
-            onPress={stop.run}
-          />
+          {arrears > 0 && status === 'active' && !payState.obstacle && (
+            <SpreadButton kind="secondary" deductionIds={[id]} />
+          )}
+          <StopOrResume deduction={deduction} />
         </Row>
       )}
       {paying && <EarlyPayment loan={deduction} onClose={() => setPaying(false)} />}
@@ -150,7 +176,12 @@ export function DeductionScreen({ route }: StaticScreenProps<{ id: string }>) {
       <QueryView query={query}>
         {(deduction) => (
           <>
+            {deduction.archived && (
+              <Banner tone="warning" title="Archived" message="No payslip takes it until you restore it." />
+            )}
+            <StateBanner taken payState={deduction.payState} />
             <Terms deduction={deduction} />
+            {!!deduction.payState.next?.payDate && <ScheduleCard terms={{ ...deduction, deductionId: id }} />}
             <Ledger deduction={deduction} />
           </>
         )}

@@ -20,7 +20,8 @@ import { countOf } from '@/shared/format';
 import { formatPeso } from '@/shared/money';
 import { useOpenAdjustment } from './adjustments';
 import { whenPaid } from './allowances';
-import { DeductionPill, instalmentOf } from './deductions';
+import { instalmentOf } from './deductions';
+import { StatePill, whereItStands } from './pay-state';
 
 const LATEST_SHOWN = 20;
 
@@ -80,7 +81,8 @@ export function EmployeePay({ employeeId }: { employeeId: string }) {
               onAdd={() => navigate('Allowance', { employeeId })}
               rowOf={(earning) => ({
                 title: earning.name,
-                detail: `${formatPeso(earning.amount)} · ${whenPaid(earning)}`,
+                detail: `${formatPeso(earning.amount)} · ${whenPaid(earning)}\n${whereItStands(earning.payState)}`,
+                trailing: <StatePill payState={earning.payState} />,
                 onPress: () => navigate('Allowance', { id: earning.id }),
               })}
             />
@@ -91,7 +93,8 @@ export function EmployeePay({ employeeId }: { employeeId: string }) {
               onAdd={() => navigate('Adjustment', { employeeId })}
               rowOf={(row) => ({
                 title: row.reason,
-                detail: `${formatPeso(row.amount)} · ${row.payslipId ? 'Posted' : 'Waiting'}`,
+                detail: `${formatPeso(row.amount)} · ${whereItStands(row.payState)}`,
+                trailing: <StatePill payState={row.payState} taken={row.amount < 0} />,
                 onPress: () => openAdjustment(row),
               })}
             />
@@ -106,8 +109,8 @@ export function EmployeePay({ employeeId }: { employeeId: string }) {
               onAdd={() => navigate('DeductionForm', { employeeId })}
               rowOf={(row) => ({
                 title: row.name,
-                detail: instalmentOf(row) + (row.principal ? ` · ${formatPeso(row.balance)} left` : ''),
-                trailing: <DeductionPill status={row.status} />,
+                detail: `${instalmentOf(row)}${row.principal ? ` · ${formatPeso(row.balance)} left` : ''}\n${whereItStands(row.payState)}`,
+                trailing: <StatePill taken payState={row.payState} />,
                 onPress: () => navigate('Deduction', { id: row.id }),
               })}
             />

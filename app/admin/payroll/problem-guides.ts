@@ -87,6 +87,12 @@ export const PROBLEM_GUIDES: Record<ProblemKind, Guide> = {
     effect: 'The rest is due on the next payslip.',
     fixedIn: 'deduction',
   },
+  heavy_arrears: {
+    icon: 'hourglass',
+    color: 'rose',
+    effect: 'This payslip takes all it can, unless you spread them.',
+    fixedIn: 'deduction',
+  },
   not_covered: { icon: 'shield', color: 'violet', effect: 'The company bears these for now.', fixedIn: 'payslip' },
   net_moved: {
     icon: 'swap-vertical',
@@ -115,7 +121,7 @@ export const PROBLEM_GUIDES: Record<ProblemKind, Guide> = {
   stopped_loan: {
     icon: 'pause',
     color: 'violet',
-    effect: 'Resume it to take the balance from final pay.',
+    effect: 'Resume or restore it to take the balance from final pay.',
     fixedIn: 'deduction',
   },
   always_absent: {

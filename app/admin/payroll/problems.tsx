@@ -1,4 +1,5 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import { SpreadButton } from '@/app/admin/pay-items/spread-button';
 import { PagedTable } from '@/components/records/paged-table';
 import { Grid, Row, Stack } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/rows';
@@ -6,6 +7,7 @@ import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { type RowOf, useApi } from '@/hooks/use-api';
 import { useIsDesktop } from '@/hooks/use-theme';
+import { call } from '@/lib/api';
 import { payrollApi, PROBLEM_KINDS, type ProblemKind, type WordedProblem } from '@/shared/api/payroll';
 import { formatDay } from '@/shared/format';
 import { ExemptButton } from './exempt-button';
@@ -58,6 +60,12 @@ function Person({
         <ReviewAbsencesButton periodId={periodId} employeeId={employeeId} name={employeeName} date={absentFrom} />
       )}
       {problems[0]?.kind === 'may_be_exempt' && <ExemptButton periodId={periodId} employeeId={employeeId} />}
+      {problems[0]?.kind === 'heavy_arrears' && (
+        <SpreadButton
+          deductionIds={problems.flatMap(({ subjectId }) => subjectId ?? [])}
+          afterwards={() => call(payrollApi.computeOne, { id: periodId, employeeId })}
+        />
+      )}
       {isDesktop && recompute}
     </Row>
   );

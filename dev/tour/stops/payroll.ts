@@ -2,6 +2,7 @@ import { findPeriodId } from '@/dev/company/steps';
 import type { Demo } from '@/dev/demo/organisation';
 import { openingFirstRow, pressing, type Stop } from '@/dev/tour/stop';
 import { deductionApi } from '@/shared/api/deductions';
+import { earningApi } from '@/shared/api/earnings';
 import { payrollApi } from '@/shared/api/payroll';
 import { yearOf } from '@/shared/calendar';
 
@@ -40,6 +41,12 @@ export const stops: Stop[] = [
   },
   { name: 'hr-pay-allowances', as: 'hr', path: '/hr/allowances' },
   { name: 'hr-pay-allowance', as: 'hr', path: '/hr/allowances/edit' },
+  {
+    name: 'hr-pay-allowance-paid',
+    as: 'hr',
+    path: async ({ hr }) =>
+      `/hr/allowances/edit/${(await hr(earningApi.list, {})).rows.find(({ paidThrough }) => paidThrough)?.id}`,
+  },
   { name: 'hr-pay-deductions', as: 'hr', path: '/hr/deductions' },
   { name: 'hr-pay-deduction', as: 'hr', path: async (demo) => `/hr/deductions/ledger/${await loanId(demo)}` },
   {

@@ -1,4 +1,4 @@
-import { and, eq, gt, isNull, or } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, lte, not, or } from 'drizzle-orm';
 import { boolean, index, int, mysqlTable, primaryKey } from 'drizzle-orm/mysql-core';
 import { calendarDate, centavos, code, json, primaryId, recordColumns, uuid, words } from '@/server/db/columns';
 import { storedOpeningBalance } from '@/server/db/stored/opening-balances';
@@ -29,14 +29,13 @@ export const earnings = mysqlTable(
   (table) => [index('earnings_by_start').on(table.archived, table.startDate)],
 );
 
+export const isPaidInFull = and(
+  isNotNull(earnings.paidThrough),
+  or(eq(earnings.recurring, false), and(isNotNull(earnings.endDate), lte(earnings.endDate, earnings.paidThrough))),
+)!;
+
 /** It may still have a period to be paid in. */
-export const isUnpaidEarning = and(
-  eq(earnings.archived, false),
-  or(
-    isNull(earnings.paidThrough),
-    and(eq(earnings.recurring, true), or(isNull(earnings.endDate), gt(earnings.endDate, earnings.paidThrough))),
-  ),
-);
+export const isUnpaidEarning = and(eq(earnings.archived, false), not(isPaidInFull));
 
 export const adjustments = mysqlTable(
   'adjustments',

@@ -13,6 +13,7 @@ const problemKind = z.enum([
   'missing_number',
   'shared_number',
   'deduction_short',
+  'heavy_arrears',
   'not_covered',
   'net_moved',
   'maternity',

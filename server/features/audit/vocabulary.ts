@@ -74,11 +74,11 @@ export const FIELD_NAMES: Record<string, string> = {
 
 /** Bookkeeping, and copies of what another field says. */
 export const HIDDEN_FIELD =
-  /^(id|ids|version|slot|updatedAt|inForceSince|crossesMidnight|officeNames|employe[er]Name|tier\d\w*Name)$/;
+  /^(id|ids|version|slot|payState|caughtUpThrough|updatedAt|inForceSince|crossesMidnight|officeNames|employe[er]Name|tier\d\w*Name)$/;
 
 /** Fields that hold centavos, themselves or in all their parts. */
 export const MONEY_FIELD =
-  /^(rate|principal|perPeriod|arrears|paid|net|gross|tax|basic|thirteenthMonth|items|month|over|fixed|floor|low|high|lowPay|leavingPay|exGratia|daily)$|(amount|savings|lowestDaily|balance|benefit|credit|creditLimit|creditStep|ceilings?|exclusion)$/i;
+  /^(rate|principal|perPeriod|arrears|arrearsPerPeriod|paid|net|gross|tax|basic|thirteenthMonth|items|month|over|fixed|floor|low|high|lowPay|leavingPay|exGratia|daily)$|(amount|savings|lowestDaily|balance|benefit|credit|creditLimit|creditStep|ceilings?|exclusion)$/i;
 
 /** Fields that hold codes. Only these are reworded, so that what people typed stays as they typed it. */
 export const CODE_FIELDS: Record<string, Labels> = {

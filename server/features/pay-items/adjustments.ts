@@ -3,31 +3,54 @@ import { equalsIfGiven, matching } from '@/server/db/paging';
 import { adjustments } from '@/server/db/schema/pay-items';
 import { ofEmployeeMatching, withEmployeeNames } from '@/server/features/employees/lookup';
 import { recordHandlers } from '@/server/http/record-handlers';
-import { today } from '@/server/services/context';
+import { fateOfAdjustment } from '@/server/rules/pay/pay-states';
+import { type Context, today } from '@/server/services/context';
 import { adjustmentApi } from '@/shared/api/adjustments';
 import { conflict } from '@/shared/contract/api-error';
-import { loadPayStandings } from './deduction-terms';
+import { loadNamedPayslips } from './item-payslips';
 import { markItemChanged } from './mark-changed';
+import { isInState } from './pay-states';
+import { findProspects, loadProspects } from './prospects';
+import { refuseIfObstructed } from './refusals';
+
+async function present({ db }: Context, rows: (typeof adjustments.$inferSelect)[]) {
+  const [named, prospectsOf, payslipOf] = await Promise.all([
+    withEmployeeNames(db, rows),
+    loadProspects(db, rows),
+    loadNamedPayslips(db, rows),
+  ]);
+  return named.map((row) => ({
+    ...row,
+    payState: {
+      ...fateOfAdjustment(row, prospectsOf(row)),
+      lastPayslip: payslipOf(row.id),
+      missed: 0,
+      endedBeforePosted: false,
+    },
+  }));
+}
 
 export const adjustmentHandlers = recordHandlers(adjustmentApi, {
   table: adjustments,
   noun: 'adjustment',
   nameOf: (adjustment) => adjustment.reason,
   employeeOf: (adjustment) => adjustment.employeeId,
-  where: ({ search, employeeId }, { db }) => [
+  where: async ({ search, employeeId, state }, { db }) => [
     or(matching(search, [adjustments.reason]), ofEmployeeMatching(db, adjustments.employeeId, search)),
     equalsIfGiven(adjustments.employeeId, employeeId),
+    await isInState(db, 'adjustments', state),
   ],
   usualOrder: [desc(isNull(adjustments.payslipId)), desc(adjustments.id)],
   sortable: { amount: adjustments.amount, addedOn: adjustments.addedOn },
-  present: ({ db }, rows) => withEmployeeNames(db, rows),
-  async toColumns(context, { employeeId }, before) {
-    (await loadPayStandings(context.db, [employeeId]))(employeeId);
-    return { addedOn: before?.addedOn ?? today(context) };
-  },
+  present,
+  toColumns: (context, _fields, before) => ({ addedOn: before?.addedOn ?? today(context) }),
   async onChange(context, { before, after }) {
     if (before?.payslipId)
       throw conflict('already_posted', 'This is on a posted payslip. Correct it with another adjustment.');
+    if (after && !before?.archived) {
+      const { obstacle } = fateOfAdjustment(after, await findProspects(context.db, after));
+      await refuseIfObstructed(context.db, after, obstacle);
+    }
     await markItemChanged(context, { before, after });
   },
 });

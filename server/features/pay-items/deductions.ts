@@ -1,30 +1,53 @@
-import { and, desc, eq, ne, or } from 'drizzle-orm';
-import type { Db } from '@/server/db/connection';
+import { and, desc, eq, not, or } from 'drizzle-orm';
 import { equalsIfGiven, matching } from '@/server/db/paging';
-import { deductions, loanPayments } from '@/server/db/schema/pay-items';
-import { ofEmployeeMatching, withEmployeeNames } from '@/server/features/employees/lookup';
+import { type DeductionRow, deductions, loanPayments } from '@/server/db/schema/pay-items';
+import { findEmployee, nameOf, ofEmployeeMatching, withEmployeeNames } from '@/server/features/employees/lookup';
 import { handle } from '@/server/http/handler';
 import { recordHandlers } from '@/server/http/record-handlers';
-import { today } from '@/server/services/context';
+import { endsBeforePosted } from '@/server/rules/pay/coming-payslips';
+import { stoppedIfArchived } from '@/server/rules/pay/deductions';
+import { fateOfDeduction } from '@/server/rules/pay/pay-states';
+import type { Context } from '@/server/services/context';
 import { markPayChanged } from '@/server/services/fact-changes';
-import { deductionApi, loanApi, termsOf } from '@/shared/api/deductions';
-import { conflict, invalid, notFound } from '@/shared/contract/api-error';
-import { usualInstalment } from '@/shared/instalments';
-import { formatPeso } from '@/shared/money';
-import { loadPayStandings, recordOpeningPayments, startingState, statusAt } from './deduction-terms';
+import { askFirst } from '@/server/services/trial';
+import { deductionApi, loanApi } from '@/shared/api/deductions';
+import { conflict } from '@/shared/contract/api-error';
+import {
+  caughtUp,
+  deductionColumns,
+  hasPayments,
+  missedSince,
+  recordOpeningPayments,
+  statusAt,
+} from './deduction-terms';
+import { loadLastPayslipsOfDeductions } from './item-payslips';
+import { lockDeduction } from './loan-payments';
 import { markItemChanged } from './mark-changed';
+import { isInState, isRunningDeduction, loadOnceTaken } from './pay-states';
+import { loadProspects } from './prospects';
 
-const FIXED_ONCE_PAID = ['employeeId', 'kind', 'openingBalance'] as const;
-const SCHEDULE_TERMS = [...FIXED_ONCE_PAID, 'principal', 'monthlyAmount', 'takenOn', 'startDate', 'endDate'] as const;
+const isRepaid = eq(deductions.status, 'paid');
+const HAS_STATUS = { active: isRunningDeduction, paid: isRepaid, stopped: not(or(isRunningDeduction, isRepaid)!) };
 
-const hasPayments = async (db: Db, id: string) =>
-  (await db.$count(loanPayments, and(eq(loanPayments.deductionId, id), ne(loanPayments.source, 'opening')))) > 0;
-
-/** A posting holds the same lock, so that neither works from a balance that the other is moving. */
-async function lockDeduction(db: Db, id: string) {
-  const [deduction] = await db.select().from(deductions).where(eq(deductions.id, id)).for('update');
-  if (!deduction) throw notFound('deduction');
-  return deduction;
+async function present({ db }: Context, rows: DeductionRow[]) {
+  const [named, prospectsOf, lastPayslipOf, taken] = await Promise.all([
+    withEmployeeNames(db, rows.map(stoppedIfArchived)),
+    loadProspects(db, rows),
+    loadLastPayslipsOfDeductions(db, rows),
+    loadOnceTaken(db, rows),
+  ]);
+  return named.map((row) => {
+    const prospects = prospectsOf(row);
+    const lastPayslip = lastPayslipOf(row.id);
+    const payState = {
+      ...fateOfDeduction(row, taken.has(row.id), prospects),
+      lastPayslip,
+      missed: missedSince(row, lastPayslip, prospects),
+      // A loan goes on past its end date until it is repaid.
+      endedBeforePosted: row.principal === null && endsBeforePosted(row, prospects),
+    };
+    return { ...row, payState };
+  });
 }
 
 export const deductionHandlers = [
@@ -33,35 +56,25 @@ export const deductionHandlers = [
     noun: 'deduction',
     nameOf: (deduction) => deduction.name,
     employeeOf: (deduction) => deduction.employeeId,
-    where: ({ search, employeeId, status }, { db }) => [
+    where: async ({ search, employeeId, status, state }, { db }) => [
       or(matching(search, [deductions.name]), ofEmployeeMatching(db, deductions.employeeId, search)),
       equalsIfGiven(deductions.employeeId, employeeId),
-      equalsIfGiven(deductions.status, status),
+      status && HAS_STATUS[status],
+      await isInState(db, 'deductions', state),
     ],
     usualOrder: [desc(deductions.startDate)],
     sortable: { name: deductions.name, balance: deductions.balance, startDate: deductions.startDate },
-    present: ({ db }, rows) => withEmployeeNames(db, rows),
+    present,
     async beforeRemove({ db }, { id, name }) {
       if (await hasPayments(db, id)) throw conflict('in_use', `${name} has payments on its ledger.`);
     },
-    async toColumns({ db }, fields, before) {
-      const terms = termsOf(fields);
-      if (before && SCHEDULE_TERMS.every((field) => terms[field] === before[field])) return terms;
-      const standing = (await loadPayStandings(db, [terms.employeeId]))(terms.employeeId);
-      let state = startingState(terms, standing);
-      if (before && (await hasPayments(db, before.id))) {
-        const changed = FIXED_ONCE_PAID.find((field) => terms[field] !== before[field]);
-        if (changed) throw invalid({ [changed]: 'This can’t change once there are payments.' });
-        const paid = (before.principal ?? 0) - before.balance;
-        state = { balance: (terms.principal ?? 0) - paid, arrears: before.arrears };
-        if (state.balance < 0) throw invalid({ principal: `${formatPeso(paid)} has already been paid.` });
-      }
-      return {
-        ...terms,
-        ...state,
-        perPeriod: usualInstalment(standing.group, terms),
-        status: statusAt(state.balance, { ...before, ...terms }),
-      };
+    toColumns: ({ db }, fields, before) => deductionColumns(db, fields, before),
+    async onShelving({ db }, deduction, { archived, catchUp }) {
+      const { employeeId, name, status, balance, arrears } = deduction;
+      const owed = balance || arrears;
+      if (archived && status === 'active' && owed)
+        askFirst(db, ['collection_stops', nameOf(await findEmployee(db, employeeId)), name, owed]);
+      return !archived && catchUp ? caughtUp(db, deduction) : {};
     },
     async saveRelated({ db }, loan) {
       if (await hasPayments(db, loan.id)) return;
@@ -79,36 +92,17 @@ export const deductionHandlers = [
       .orderBy(desc(deductions.startDate)),
   ),
 
-  handle(loanApi.ledger, ({ db, input }) =>
-    db.select().from(loanPayments).where(eq(loanPayments.deductionId, input.id)).orderBy(loanPayments.id),
-  ),
-
-  handle(loanApi.payEarly, async (context) => {
-    const { db, audit } = context;
-    const { id, ...payment } = context.input;
+  handle(loanApi.stop, async ({ db, input: { id, stopped, catchUp }, audit }) => {
     const loan = await lockDeduction(db, id);
-    const balance = loan.balance - payment.amount;
-    if (balance < 0) throw invalid({ amount: `Only ${formatPeso(loan.balance)} is owed.` });
-    if (payment.paidOn > today(context)) throw invalid({ paidOn: 'Record a payment once it has been made.' });
-    await db.insert(loanPayments).values({ ...payment, deductionId: id, source: 'early' });
-    await db
-      .update(deductions)
-      .set({ balance, arrears: Math.max(0, loan.arrears - payment.amount), status: statusAt(balance, loan) })
-      .where(eq(deductions.id, id));
+    const status = statusAt(loan.balance, { ...loan, status: stopped ? 'stopped' : 'active' });
+    const after = { status, arrears: loan.arrears, ...(catchUp && !stopped && (await caughtUp(db, loan))) };
+    await db.update(deductions).set(after).where(eq(deductions.id, id));
     await markPayChanged(db, [loan.employeeId], loan.startDate);
     audit({
       subject: loan.name,
       employeeId: loan.employeeId,
-      before: { balance: loan.balance },
-      after: { balance, ...payment },
+      before: { status: loan.status, arrears: loan.arrears },
+      after,
     });
-  }),
-
-  handle(loanApi.stop, async ({ db, input, audit }) => {
-    const loan = await lockDeduction(db, input.id);
-    const status = statusAt(loan.balance, { ...loan, status: input.stopped ? 'stopped' : 'active' });
-    await db.update(deductions).set({ status }).where(eq(deductions.id, loan.id));
-    await markPayChanged(db, [loan.employeeId], loan.startDate);
-    audit({ subject: loan.name, employeeId: loan.employeeId, before: { status: loan.status }, after: { status } });
   }),
 ];

@@ -1,69 +1,108 @@
-import { and, desc, eq, inArray, or } from 'drizzle-orm';
+import { desc, eq, or } from 'drizzle-orm';
 import { insertAll } from '@/server/db/bulk';
 import type { Db } from '@/server/db/connection';
 import { equalsIfGiven, matching } from '@/server/db/paging';
-import { employeeName, employees } from '@/server/db/schema/employees';
-import { lastDayEmployed } from '@/server/db/schema/employments';
 import { earnings } from '@/server/db/schema/pay-items';
-import { payPositions } from '@/server/db/schema/pay-positions';
 import { ofEmployeeMatching, withEmployeeNames } from '@/server/features/employees/lookup';
+import { handle } from '@/server/http/handler';
 import { recordHandlers } from '@/server/http/record-handlers';
+import { endsBeforePosted, lastDayPaid } from '@/server/rules/pay/coming-payslips';
+import { fateOfEarning, missedEarnings } from '@/server/rules/pay/pay-states';
+import type { Context } from '@/server/services/context';
+import { mapInTurns } from '@/server/services/turns';
 import { earningApi, type EarningFields } from '@/shared/api/earnings';
-import { byId } from '@/shared/collections';
-import { conflict, invalid } from '@/shared/contract/api-error';
-import { formatDate } from '@/shared/format';
-import { employeeIdsOf } from './employee-ids';
+import { conflict, invalid, notFound } from '@/shared/contract/api-error';
+import { listPayslipsWith, loadLastPayslipsOfEarnings } from './item-payslips';
 import { markItemChanged } from './mark-changed';
+import { isInState } from './pay-states';
+import { findProspects, loadProspects } from './prospects';
+import { isExtended, refuseFirstObstructed, refuseIfObstructed } from './refusals';
 
-/** After a final pay there is no payslip for a later date to fall on. */
-async function refuseAfterFinalPay(db: Db, wanted: EarningFields[]) {
-  const leavers = await db
-    .select({ id: employees.id, name: employeeName, left: payPositions.settledLeaving })
-    .from(employees)
-    .innerJoin(
-      payPositions,
-      and(eq(payPositions.employeeId, employees.id), eq(payPositions.settledLeaving, lastDayEmployed)),
-    )
-    .where(inArray(employees.id, employeeIdsOf(wanted)))
-    .then(byId);
-  for (const { employeeId, startDate } of wanted) {
-    const { name, left } = leavers.get(employeeId) ?? {};
-    if (left && startDate > left)
-      throw invalid({ startDate: `${name} left on ${formatDate(left)}. Date it on or before that day.` });
-  }
+type EarningRow = typeof earnings.$inferSelect;
+
+const UNPAID = { id: '', paidThrough: null, skippedThrough: null };
+const FIXED_ONCE_PAID = ['employeeId', 'recurring', 'startDate'] as const;
+
+/** For each new earning, what would keep it off every payslip. */
+export async function whyNeverPaid(db: Db, wanted: EarningFields[]) {
+  const prospectsOf = await loadProspects(db, wanted);
+  return mapInTurns(wanted, (fields) => fateOfEarning({ ...fields, ...UNPAID }, prospectsOf(fields)).obstacle);
 }
 
 export async function saveEarnings(db: Db, added: EarningFields[]) {
-  await refuseAfterFinalPay(db, added);
+  await refuseFirstObstructed(db, added, await whyNeverPaid(db, added));
   await insertAll(db, earnings, added);
 }
 
-const FIXED_ONCE_PAID = ['employeeId', 'recurring', 'startDate'] as const;
+function refuseChangeOfPaid(fields: EarningFields, before: EarningRow) {
+  const fixed = before.recurring ? FIXED_ONCE_PAID : ([...FIXED_ONCE_PAID, 'kind', 'amount'] as const);
+  const changed = fixed.find((field) => fields[field] !== before[field]);
+  if (changed) throw invalid({ [changed]: 'This is on a posted payslip. Correct it with an adjustment.' });
+}
 
-export const earningHandlers = recordHandlers(earningApi, {
-  table: earnings,
-  noun: 'earning',
-  nameOf: (earning) => earning.name,
-  employeeOf: (earning) => earning.employeeId,
-  where: ({ search, employeeId }, { db }) => [
-    or(matching(search, [earnings.name]), ofEmployeeMatching(db, earnings.employeeId, search)),
-    equalsIfGiven(earnings.employeeId, employeeId),
-  ],
-  usualOrder: [desc(earnings.startDate)],
-  sortable: { name: earnings.name, amount: earnings.amount, startDate: earnings.startDate },
-  present: ({ db }, rows) => withEmployeeNames(db, rows),
-  async toColumns({ db }, fields, before) {
-    if (!before?.paidThrough) {
-      await refuseAfterFinalPay(db, [fields]);
-      return {};
-    }
-    const fixed = before.recurring ? FIXED_ONCE_PAID : ([...FIXED_ONCE_PAID, 'kind', 'amount'] as const);
-    const changed = fixed.find((field) => fields[field] !== before[field]);
-    if (changed) throw invalid({ [changed]: 'This is on a posted payslip. Correct it with an adjustment.' });
-    return {};
-  },
-  async beforeRemove(_context, { name, paidThrough }) {
-    if (paidThrough) throw conflict('in_use', `${name} is on a posted payslip.`);
-  },
-  onChange: markItemChanged,
-});
+export async function earningColumns(db: Db, fields: EarningFields & { catchUp?: boolean }, before?: EarningRow) {
+  if (before?.paidThrough) refuseChangeOfPaid(fields, before);
+  const prospects = await findProspects(db, fields);
+  const goesOn = before !== undefined && FIXED_ONCE_PAID.every((field) => fields[field] === before[field]);
+  // Until it is first paid, a later end only corrects what HR entered.
+  const extended = goesOn && before.paidThrough !== null && isExtended(before, fields);
+  let skippedThrough = goesOn ? before.skippedThrough : null;
+  if (extended && endsBeforePosted(before, prospects)) skippedThrough = lastDayPaid(prospects);
+  if (fields.catchUp) skippedThrough = null;
+
+  const earning = { ...UNPAID, archived: false, ...before, ...fields, skippedThrough };
+  const { state, obstacle } = fateOfEarning(earning, prospects);
+  const skipsAllItAdds = extended && state === 'paid' && missedEarnings(earning, prospects) > 0;
+  await refuseIfObstructed(db, fields, skipsAllItAdds ? 'no_cutoff_left' : obstacle);
+  return { skippedThrough };
+}
+
+async function present({ db }: Context, rows: EarningRow[]) {
+  const [named, prospectsOf, lastPayslipOf] = await Promise.all([
+    withEmployeeNames(db, rows),
+    loadProspects(db, rows),
+    loadLastPayslipsOfEarnings(db, rows),
+  ]);
+  return named.map((row) => {
+    const prospects = prospectsOf(row);
+    const payState = {
+      ...fateOfEarning(row, prospects),
+      lastPayslip: lastPayslipOf(row.id),
+      missed: missedEarnings(row, prospects),
+      endedBeforePosted: row.paidThrough !== null && endsBeforePosted(row, prospects),
+    };
+    return { ...row, payState };
+  });
+}
+
+export const earningHandlers = [
+  ...recordHandlers(earningApi, {
+    table: earnings,
+    noun: 'earning',
+    nameOf: (earning) => earning.name,
+    employeeOf: (earning) => earning.employeeId,
+    where: async ({ search, employeeId, state }, { db }) => [
+      or(matching(search, [earnings.name]), ofEmployeeMatching(db, earnings.employeeId, search)),
+      equalsIfGiven(earnings.employeeId, employeeId),
+      await isInState(db, 'earnings', state),
+    ],
+    usualOrder: [desc(earnings.startDate)],
+    sortable: { name: earnings.name, amount: earnings.amount, startDate: earnings.startDate },
+    present,
+    toColumns: ({ db }, fields, before) => earningColumns(db, fields, before),
+    async onShelving({ db }, earning, { archived, catchUp }) {
+      if (archived || !earning.recurring) return {};
+      return { skippedThrough: catchUp ? null : lastDayPaid(await findProspects(db, earning)) };
+    },
+    async beforeRemove(_context, { name, paidThrough }) {
+      if (paidThrough) throw conflict('in_use', `${name} is on a posted payslip.`);
+    },
+    onChange: markItemChanged,
+  }),
+
+  handle(earningApi.payslips, async ({ db, input }) => {
+    const [earning] = await db.select().from(earnings).where(eq(earnings.id, input.id));
+    if (!earning) throw notFound('earning');
+    return earning.paidThrough ? listPayslipsWith(db, earning) : [];
+  }),
+];

@@ -6,6 +6,7 @@ import { findHistory } from '@/server/features/employees/history';
 import { about, findEmployee } from '@/server/features/employees/lookup';
 import { findPayGroup, findPeriod } from '@/server/features/pay-groups/periods';
 import { saveDeductions } from '@/server/features/pay-items/deduction-terms';
+import { loadHeldPay } from '@/server/features/pay-items/held-final-pay';
 import { handle } from '@/server/http/handler';
 import { employmentAfter } from '@/server/rules/employment';
 import { isSettled } from '@/server/rules/pay/final-pay';
@@ -16,7 +17,6 @@ import { laterOf } from '@/shared/calendar';
 import { conflict, invalid, notFound } from '@/shared/contract/api-error';
 import { formatPeso } from '@/shared/money';
 import { computeOneAgain, findUnpostedPeriod } from './draft';
-import { loadHeldPay } from './held-pay';
 import { addSpecialRun } from './special-runs';
 
 type HeldPayslip = typeof payslips.$inferSelect;

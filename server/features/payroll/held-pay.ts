@@ -1,31 +1,8 @@
-import { and, eq, inArray, isNotNull, isNull, lt, notExists, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNull, lt, sql } from 'drizzle-orm';
 import type { Db } from '@/server/db/connection';
 import { payslips } from '@/server/db/schema/payslips';
-import { payouts } from '@/server/db/schema/reports';
+import { selectHeld } from '@/server/features/pay-items/held-final-pay';
 import { conflict } from '@/shared/contract/api-error';
-import { sumOf } from '@/shared/money';
-
-/** Posted final pay that is on hold, and that no bank file or cash sheet has ever had. */
-export const isHeldFinalPay = (db: Db) =>
-  and(
-    eq(payslips.kind, 'final'),
-    eq(payslips.held, true),
-    isNotNull(payslips.serial),
-    notExists(db.select({ id: payouts.payslipId }).from(payouts).where(eq(payouts.payslipId, payslips.id))),
-  );
-
-const selectHeld = (db: Db, employeeIds: string[]) =>
-  db
-    .select()
-    .from(payslips, { forceIndex: 'payslips_in_series' })
-    .where(and(inArray(payslips.employeeId, employeeIds), isHeldFinalPay(db)))
-    .orderBy(payslips.employeeId, payslips.serial);
-
-/** Gives a look-up of how much is still held of each of these people's employments. */
-export async function loadHeldPay(db: Db, employeeIds: string[]) {
-  const held = employeeIds.length ? await selectHeld(db, employeeIds) : [];
-  return (id: string) => sumOf(held, ({ employmentId, net, setOff }) => (employmentId === id ? net - setOff : 0));
-}
 
 /** Takes each net pay below zero off the held pay of its employment, oldest first. */
 export async function setOffAgainstHeldPay(db: Db, payslipIds: string[]) {

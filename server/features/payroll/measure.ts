@@ -3,6 +3,7 @@ import type { Db } from '@/server/db/connection';
 import { factRevisions } from '@/server/db/schema/attendance';
 import { employeeName, employees } from '@/server/db/schema/employees';
 import { payPositions } from '@/server/db/schema/pay-positions';
+import { loadGroupStandings } from '@/server/features/pay-groups/standings';
 import type { Measurer } from '@/server/http/preview';
 import type { Reached } from '@/server/http/trial-runs';
 import { effectOn, type Outlook } from '@/server/rules/pay/effect';
@@ -14,7 +15,6 @@ import { addDays, type CalendarDate, laterOf } from '@/shared/calendar';
 import { groupBy, idsOf } from '@/shared/collections';
 import { dateAt, dateOfMinute, type Minute } from '@/shared/company-time';
 import { hasCode } from '@/shared/contract/api-error';
-import { loadGroupStandings } from './employments';
 import { loadExpectedPayslips, loadWorkedDays } from './outlook';
 
 const NOTHING: Outlook = { payslips: [], days: [] };

@@ -2,7 +2,9 @@ import { and, inArray, ne } from 'drizzle-orm';
 import type { Db } from '@/server/db/connection';
 import { employments } from '@/server/db/schema/employments';
 import { isRegularPeriod, payPeriods } from '@/server/db/schema/pay-groups';
+import { loadPayrollEmployments } from '@/server/features/employees/payroll-employments';
 import { loadLaw } from '@/server/features/law/tables';
+import { loadGroupStandings } from '@/server/features/pay-groups/standings';
 import { loadAttendanceFacts } from '@/server/features/time-records/attendance';
 import type { Reached } from '@/server/http/trial-runs';
 import { cutoffOf } from '@/server/rules/pay/cutoff';
@@ -14,7 +16,7 @@ import { addDays, type CalendarDate, earlierOf, laterOf, overlaps } from '@/shar
 import { byId, groupBy, idsOf } from '@/shared/collections';
 import { dateAt, dateOfMinute, type Minute } from '@/shared/company-time';
 import { periodHolding } from '@/shared/pay-calendar';
-import { loadGroupStandings, loadPayrollEmployments, type PayeeEmployment } from './employments';
+import type { PayeeEmployment } from './employments';
 import { loadPayFacts, loadPayItems } from './pay-facts';
 import { loadPayees, type Payee } from './payees';
 

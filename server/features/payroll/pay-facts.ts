@@ -1,14 +1,19 @@
-import { and, eq, inArray, ne } from 'drizzle-orm';
+import { and, eq, gt, inArray, ne, or } from 'drizzle-orm';
 import type { Db } from '@/server/db/connection';
 import { adjustments, deductions, earnings, isUnpaidEarning, isWaitingAdjustment } from '@/server/db/schema/pay-items';
+import { loadPayrollEmployments } from '@/server/features/employees/payroll-employments';
 import { byEmployee } from '@/server/features/employees/terms';
 import { byEmployment, type LeaveConversion, loadConvertibleLeave } from '@/server/features/leave/conversion';
 import { loadLeaveDue } from '@/server/features/leave/due';
+import { loadGroupStandings } from '@/server/features/pay-groups/standings';
+import { loadHeldPay } from '@/server/features/pay-items/held-final-pay';
 import { loadOpeningBalances } from '@/server/features/pay-items/opening-balances';
 import { enteredAdjustment } from '@/server/rules/pay/adjustments';
+import { stoppedIfArchived } from '@/server/rules/pay/deductions';
 import { isFinalPay } from '@/server/rules/pay/final-pay';
 import type { ComputeDays } from '@/server/rules/pay/outlook';
-import { awaitsOtherGroup, firstDayOwed } from '@/server/rules/pay/spans';
+import { awaitsOtherGroup, firstDayOwed, showsEarlierPay } from '@/server/rules/pay/spans';
+import { periodsSharedWith } from '@/server/rules/pay/stints';
 import { firstPayGroupIn } from '@/server/rules/pay/tax-year';
 import { presentFrom } from '@/server/rules/pay/thirteenth-month';
 import type { Cutoff, PayFacts } from '@/server/rules/pay/types';
@@ -16,8 +21,7 @@ import { type CalendarDate, yearOf } from '@/shared/calendar';
 import { idsOf } from '@/shared/collections';
 import { dateAt, instantOfMinute, type Minute } from '@/shared/company-time';
 import { loadEarlierPayslips } from './earlier-payslips';
-import { loadGroupStandings, loadPayrollEmployments, type PayeeEmployment } from './employments';
-import { loadHeldPay } from './held-pay';
+import type { PayeeEmployment } from './employments';
 import { loadLeavingFacts } from './leaving-facts';
 import type { Payee } from './payees';
 import { loadPreviousEmployers } from './previous-employers';
@@ -31,6 +35,12 @@ export interface PayeeFacts extends PayFacts {
   /** The serial of the person's latest posted payslip. */
   lastSerial: number;
 }
+
+/** An archived loan is not collected, but final pay's review names what is owed on it. */
+const isUnsettledDeduction = and(
+  ne(deductions.status, 'paid'),
+  or(eq(deductions.archived, false), gt(deductions.balance, 0)),
+);
 
 /** With `lock`, an edit of one of these waits until the posting has recorded what it took. */
 export async function loadPayItems(db: Db, ids: string[], lock = false) {
@@ -56,7 +66,7 @@ export async function loadPayItems(db: Db, ids: string[], lock = false) {
       db
         .select()
         .from(deductions)
-        .where(and(inArray(deductions.employeeId, ids), eq(deductions.archived, false), ne(deductions.status, 'paid'))),
+        .where(and(inArray(deductions.employeeId, ids), isUnsettledDeduction)),
     ),
   ]);
 }
@@ -111,7 +121,7 @@ export async function loadPayFacts(
   const plans = inRun.map(({ employment, employments, deactivated }) => {
     const { id, employeeId, employerId } = employment;
     const openings = (allOpenings.get(employeeId) ?? []).filter((opening) => opening.employerId === employerId);
-    const cameWithBalances = !posted.has(employeeId) && openings.some(({ periods, basic }) => periods || basic);
+    const cameWithBalances = !posted.has(employeeId) && openings.some(showsEarlierPay);
     const owedFrom = firstDayOwed(employment, groups, cameWithBalances);
     const spans = spansToPay({ employment, owedFrom, changed: changedOf(id), groups }, cutoff);
     return { employeeId, spans, known: { employment, employments, deactivated, openings, owedFrom } };
@@ -149,7 +159,8 @@ export async function loadPayFacts(
       adjustments: (allAdjustments.get(employeeId) ?? []).map(enteredAdjustment),
       leaving: leaving.get(employment.id),
       heldPay: heldPayOf(employment.id),
-      deductions: allDeductions.get(employeeId) ?? [],
+      deductions: (allDeductions.get(employeeId) ?? []).map(stoppedIfArchived),
+      sharedPeriods: allDeductions.has(employeeId) ? periodsSharedWith(cutoff, known, groups) : [],
       convertibleLeave: [leaveDue, leave].flatMap((days) => days.get(employment.id) ?? []),
     };
   }

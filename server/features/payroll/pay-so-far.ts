@@ -1,6 +1,7 @@
 import { and, eq } from 'drizzle-orm';
 import { isPending, requests } from '@/server/db/schema/requests';
 import { loadLaw } from '@/server/features/law/tables';
+import { loadGroupStandings } from '@/server/features/pay-groups/standings';
 import { handle } from '@/server/http/handler';
 import { isEmployedIn } from '@/server/rules/employment';
 import { payAtStake } from '@/server/rules/pay/at-stake';
@@ -15,7 +16,7 @@ import { minuteOf } from '@/shared/company-time';
 import { totalOf } from '@/shared/money';
 import { periodHolding } from '@/shared/pay-calendar';
 import { wordLines } from '@/shared/pay-wording/lines';
-import { findPayrollEmployments, loadGroupStandings, unpaidSpansIn } from './employments';
+import { findPayrollEmployments, unpaidSpansIn } from './employments';
 import { presentPunches } from './evidence';
 import { loadPayItems } from './pay-facts';
 import { loadTimeFacts } from './time-facts';

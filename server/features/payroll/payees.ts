@@ -25,10 +25,10 @@ import { payPositions, positionOfEmployment } from '@/server/db/schema/pay-posit
 import { payslips } from '@/server/db/schema/payslips';
 import { requests } from '@/server/db/schema/requests';
 import { isWaitingClaim, sssClaims } from '@/server/db/schema/sss-benefits';
+import { isHeldFinalPay } from '@/server/features/pay-items/held-final-pay';
 import { RATE_KINDS } from '@/shared/api/employees';
 import { codesOf, groupBy } from '@/shared/collections';
 import { conflict } from '@/shared/contract/api-error';
-import { isHeldFinalPay } from './held-pay';
 
 /**
  * The people of the employments that `which` selects. Read this before any other fact. A write that lands later then raises
@@ -101,6 +101,13 @@ export function mayBePaidIn(db: Db, { kind, start, end, payGroupId, employeeIds 
         .where(and(eq(payslips.employeeId, id), isHeldFinalPay(db))),
     ),
   );
+  const isBehind = or(isNull(earnings.paidThrough), lt(earnings.paidThrough, separatedOn));
+  const hasEarningLeft = exists(
+    db
+      .select({ id: earnings.id })
+      .from(earnings)
+      .where(and(eq(earnings.employeeId, id), isUnpaidEarning, isBehind)),
+  );
   const owed = {
     off_cycle: or(waiting, hasHeldPay),
     thirteenth_month: stillEmployed,
@@ -112,13 +119,7 @@ export function mayBePaidIn(db: Db, { kind, start, end, payGroupId, employeeIds 
         isNotNull(employmentFactChanges.since),
         and(isNotNull(payPositions.employeeId), sql`not (${payPositions.settledLeaving} <=> ${separatedOn})`),
         waiting,
-        inArray(
-          id,
-          db
-            .select({ id: earnings.employeeId })
-            .from(earnings)
-            .where(and(isUnpaidEarning, isNull(earnings.paidThrough))),
-        ),
+        hasEarningLeft,
       ),
     ),
   };

@@ -90,12 +90,12 @@ async function recordDeductions(db: Db, period: PayPeriod, posted: Posted[]) {
     loanPayments,
     payments.map(({ sourceId, ...payment }) => ({ ...payment, deductionId: sourceId, paidOn: period.payDate })),
   );
-  const { balance, arrears, perPeriod, status } = deductions;
+  const { balance, arrears, arrearsPerPeriod, perPeriod, status } = deductions;
   await insertAll(
     db,
     deductions,
     posted.flatMap((each) => each.deductions),
-    { overwrite: [balance, arrears, perPeriod, status] },
+    { overwrite: [balance, arrears, arrearsPerPeriod, perPeriod, status] },
   );
 }
 

@@ -1,4 +1,4 @@
-import { isEmployedIn } from '@/server/rules/employment';
+import { type Employment, isEmployedIn } from '@/server/rules/employment';
 import { addDays, clippedTo, type DateRange, earlierOf, laterOf, overlaps } from '@/shared/calendar';
 import { periodHolding, periodsTouching } from '@/shared/pay-calendar';
 import type { Label } from '@/shared/pay-wording/labels';
@@ -7,7 +7,10 @@ import { isPaidOn, paidRanges, withDaysPaid } from './paid-days';
 import { type Earned, wholly } from './parts';
 import type { Cutoff, Earning, PayFacts } from './types';
 
-type Facts = Pick<PayFacts, 'earnings' | 'employment' | 'employments' | 'past' | 'paysDays'>;
+interface Facts extends Pick<PayFacts, 'earnings' | 'employment' | 'employments' | 'paysDays'> {
+  past: { span: DateRange }[];
+}
+type Period = Pick<Cutoff, 'group' | 'start' | 'end' | 'postedThrough'>;
 
 export interface DueEarning extends Earned {
   earning: Earning;
@@ -42,13 +45,12 @@ const daysBehind = ({ employment, past }: Facts) =>
     ),
   );
 
-function recurringDue(earning: Earning, facts: Facts, cutoff: Cutoff): DueEarning[] {
+function recurringDue(earning: Earning, facts: Facts, cutoff: Period): DueEarning[] {
   const { employment, employments, paysDays } = facts;
   const dates = { start: earning.startDate, end: earning.endDate ?? cutoff.end };
-  const unpaid = {
-    ...dates,
-    start: laterOf(dates.start, earning.paidThrough ? addDays(earning.paidThrough, 1) : dates.start),
-  };
+  const unpaid = { ...dates };
+  for (const done of [earning.paidThrough, earning.skippedThrough])
+    if (done) unpaid.start = laterOf(unpaid.start, addDays(done, 1));
   const missed = clippedTo(daysBehind(facts), { ...unpaid, end: earlierOf(unpaid.end, cutoff.postedThrough) })
     .flatMap((days) => periodsTouching(cutoff.group, days))
     .filter((period) => isEmployedIn(period, employment));
@@ -61,7 +63,7 @@ function recurringDue(earning: Earning, facts: Facts, cutoff: Cutoff): DueEarnin
   return [...missed.map((period) => dueEarning(earning, period)), ...(now ? [dueEarning(earning)] : [])];
 }
 
-function oneOffDue(earning: Earning, facts: Facts, cutoff: Cutoff): DueEarning[] {
+function oneOffDue(earning: Earning, facts: Facts, cutoff: Period): DueEarning[] {
   const { startDate, paidThrough } = earning;
   const { group, postedThrough } = cutoff;
   const firstDay = earlierOf(daysBehind(facts)[0]?.start ?? cutoff.start, group.firstPeriodStart);
@@ -69,6 +71,10 @@ function oneOffDue(earning: Earning, facts: Facts, cutoff: Cutoff): DueEarning[]
   return [dueEarning(earning, startDate <= postedThrough ? periodHolding(group, startDate) : undefined)];
 }
 
+/** Such an earning gets a payslip even when there are no days to pay. */
+export const wasMissedWhileEmployed = ({ missedIn }: DueEarning, employment: Employment) =>
+  missedIn !== undefined && isEmployedIn(missedIn, employment);
+
 /** This period's earnings, and those dated in posted periods that no payslip has paid. */
-export const earningsDue = (facts: Facts, cutoff: Cutoff) =>
+export const earningsDue = (facts: Facts, cutoff: Period) =>
   facts.earnings.flatMap((earning) => (earning.recurring ? recurringDue : oneOffDue)(earning, facts, cutoff));

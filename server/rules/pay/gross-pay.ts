@@ -1,9 +1,8 @@
-import { isEmployedIn } from '@/server/rules/employment';
 import { monthOf } from '@/shared/calendar';
 import { totalOf } from '@/shared/money';
 import { takeAdjustments, timeAdjustment } from './adjustments';
 import { convertLeave, holdToCeilings } from './de-minimis';
-import { earningsDue, isReimbursement } from './earnings';
+import { earningsDue, isReimbursement, wasMissedWhileEmployed } from './earnings';
 import { leavingPay } from './leaving-pay';
 import { payDuringMaternity } from './maternity';
 import { exemptSharesOf } from './minimum-wage';
@@ -35,6 +34,7 @@ export function grossPay(facts: PayFacts, year: YearSoFar, closesYear: boolean, 
     if (monthOf(past.span.end) === carry?.month.month) forCarriedMonth.push(...adjustment);
     return adjustment.map((earned): Earned => ({ ...earned, exemptShares: exemptSharesOf(past, now, law) }));
   });
+  const correctsTime = corrections.some(({ line }) => line.amount);
   corrections.push(...facts.adjustments);
 
   const due = kind === 'regular' ? earningsDue(facts, cutoff) : [];
@@ -91,12 +91,14 @@ export function grossPay(facts: PayFacts, year: YearSoFar, closesYear: boolean, 
     forCarriedMonth: { contributionBase: amountOf(forCarriedMonth), basicPay: partsOf(forCarriedMonth).basic ?? 0 },
     /** There is a reason for a payslip even without days to pay. */
     waiting:
-      corrections.some(({ line }) => line.amount) ||
+      correctsTime ||
+      // With no pay to come off, what HR takes back stays in view rather than go on a payslip of nothing.
+      facts.adjustments.some(({ line }) => line.amount > 0 || !!facts.heldPay) ||
       leaving.earned.length > 0 ||
       (reversible > 0 && carry?.owed !== undefined) ||
       sss.earned.length > 0 ||
       facts.convertibleLeave.some(({ isDue }) => isDue) ||
-      due.some(({ missedIn }) => missedIn && isEmployedIn(missedIn, facts.employment)) ||
+      due.some((each) => wasMissedWhileEmployed(each, facts.employment)) ||
       (kind === 'thirteenth_month' && thirteenth.earned.length > 0),
     carry: { owed: deferred.owed, leaving: leaving.paid, prepaid: sss.prepaid, thirteenthMonth: thirteenth.soFar },
     ceilings: { deMinimis: earnings.deMinimis, convertedLeaveDays: leave.convertedLeaveDays },

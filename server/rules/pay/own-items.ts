@@ -24,17 +24,21 @@ export function collectorOf(
   return employerId;
 }
 
-/** Of all that waits for a person, what this employment pays or takes. HR's adjustments go to the latest that has begun. */
-export function ownItems(items: Items, standing: Standing, cutoff: Cutoff): Items {
-  const { employment, employments } = standing;
+export function isTakenIn(deduction: Deduction, { employment, employments }: Standing) {
   const soFar = employments.filter(({ hiredOn }) => hiredOn <= employment.hiredOn);
-  return {
-    earnings: items.earnings.filter((earning) => isEarnedIn(earning, standing)),
-    adjustments: cutoff.kind !== 'thirteenth_month' && cutoff.end <= employment.ownDates.end ? items.adjustments : [],
-    deductions: items.deductions.filter(
-      (deduction) =>
-        deduction.startDate <= employment.ownDates.end &&
-        (deduction.principal === null || collectorOf(deduction, soFar) === employment.employerId),
-    ),
-  };
+  return (
+    deduction.startDate <= employment.ownDates.end &&
+    (deduction.principal === null || collectorOf(deduction, soFar) === employment.employerId)
+  );
 }
+
+/** HR's adjustments go to the latest employment that has begun. */
+export const takesAdjustments = ({ ownDates }: PayrollEmployment, { kind, end }: Pick<Cutoff, 'kind' | 'end'>) =>
+  kind !== 'thirteenth_month' && end <= ownDates.end;
+
+/** Of all that waits for a person, what this employment pays or takes. */
+export const ownItems = (items: Items, standing: Standing, cutoff: Cutoff): Items => ({
+  earnings: items.earnings.filter((earning) => isEarnedIn(earning, standing)),
+  adjustments: takesAdjustments(standing.employment, cutoff) ? items.adjustments : [],
+  deductions: items.deductions.filter((deduction) => isTakenIn(deduction, standing)),
+});

@@ -1,9 +1,8 @@
-import { employmentAfter } from '@/server/rules/employment';
 import type { PayslipLine } from '@/shared/api/payslips';
 import { inForceOn } from '@/shared/calendar';
 import { totalOf } from '@/shared/money';
 import { contributionCutoffOf, contributionsOf } from './contribution-month';
-import { isUnionDues, takeDeductions } from './deductions';
+import { isUnionDues, occasionOf, takeDeductions } from './deductions';
 import { isBackOnPayroll, isFinalPay, isSettled } from './final-pay';
 import { grossPay } from './gross-pay';
 import { closingWageStatus } from './minimum-wage';
@@ -26,16 +25,16 @@ export const lastCutoffOf = ({ earlier, employment }: PayFacts) =>
 
 /** One employment's payslip in any kind of run, or undefined if the run has nothing for it. */
 export function computePayslip(facts: PayFacts, cutoff: Cutoff): ComputedPayslip | undefined {
-  const { employment, employments, heldPay = 0 } = facts;
+  const { employment, heldPay = 0 } = facts;
   const final = isFinalPay(employment, cutoff);
   const closesYear = final && !isBackOnPayroll(facts);
   const regularRun = cutoff.kind === 'regular';
   const own = yearBefore(facts, cutoff);
   const pay = grossPay(facts, own, closesYear, cutoff);
   const leftUnsettled = final && employment.position !== null && !isSettled(employment);
-  const callsInLoans = final && !employmentAfter(employments, employment)?.carriesLoans;
+  const occasion = occasionOf(facts, final);
   const owesAtClearance =
-    heldPay > 0 && callsInLoans && facts.deductions.some(({ status, balance }) => status === 'active' && balance > 0);
+    heldPay > 0 && occasion.final && facts.deductions.some(({ status, balance }) => status === 'active' && balance > 0);
   if (!facts.paysDays && !pay.waiting && !leftUnsettled && !owesAtClearance) return undefined;
 
   const contributionCutoff = contributionCutoffOf(facts, final, cutoff);
@@ -59,11 +58,6 @@ export function computePayslip(facts: PayFacts, cutoff: Cutoff): ComputedPayslip
   );
   const gross = totalOf(pay.lines);
   const contributions = totalOf(funds.lines);
-  const occasion = {
-    first: !employments.some(({ position }) => position?.paidThrough),
-    final: callsInLoans,
-    paysDays: facts.paysDays,
-  };
   const dues = takeDeductions(facts.deductions.filter(isUnionDues), available - contributions, occasion, cutoff);
   // BIR's forms have one item for both.
   const beforeTax = contributions + totalOf(dues.lines);

@@ -4,7 +4,7 @@ import { addsToNetPay, LINE_NAMES, type LineCode } from '@/shared/api/payslips';
 import { type CalendarDate, earlierOf, laterOf, overlaps } from '@/shared/calendar';
 import { codesOf } from '@/shared/collections';
 import type { Minute } from '@/shared/company-time';
-import { type Centavos, pesos } from '@/shared/money';
+import { type Centavos, pesos, sumOf } from '@/shared/money';
 import type { Finding } from '@/shared/pay-wording/problems';
 import { attendanceProblems } from './attendance-problems';
 import { sumOfShares } from './contributions';
@@ -31,14 +31,22 @@ function* sharpMove(before: Carry['last'], now: Carry['last']): Generator<Proble
 }
 
 function* shortfalls({ deductions, employer, taxShort, carry }: ComputedPayslip): Generator<Problem> {
-  for (const { id, name, arrears } of deductions)
-    if (arrears) yield { kind: 'deduction_short', subjectId: id, detail: ['not_taken', name, arrears] };
+  for (const { id, name, shortBy } of deductions)
+    if (shortBy) yield { kind: 'deduction_short', subjectId: id, detail: ['not_taken', name, shortBy] };
   const dues = {
     contributions_advanced: sumOfShares(employer.advanced),
     tax_not_withheld: taxShort,
     overpayment_carried: -sumOfParts(carry.owed ?? {}),
   };
   for (const key of codesOf(dues)) if (dues[key] > 0) yield { kind: 'not_covered', detail: [key, dues[key]] };
+}
+
+/** Arrears that take more than they leave. */
+function* heavyArrears({ deductions, totals }: ComputedPayslip): Generator<Problem> {
+  if (sumOf(deductions, ({ arrearsTaken }) => arrearsTaken) <= totals.net) return;
+  for (const { id, name, arrearsTaken } of deductions)
+    if (arrearsTaken)
+      yield { kind: 'heavy_arrears', subjectId: id, detail: ['arrears_taken', name, arrearsTaken, totals.net] };
 }
 
 /** What a final pay leaves out, with no later payslip to take it. */
@@ -95,6 +103,7 @@ export function problemsOf(facts: PayFacts, payslip: ComputedPayslip, cutoff: Cu
   if (facts.deactivated && !facts.employment.separatedOn)
     problems.push({ kind: 'no_last_day', detail: ['net_pay', payslip.totals.net] });
   if (payslip.kind === 'final') problems.push(...leftBehind(facts, cutoff.end));
+  else problems.push(...heavyArrears(payslip));
   if (payslip.kind === 'final' || payslip.kind === 'thirteenth_month' || cutoff.lastPaid)
     problems.push(...missingOpening(facts, cutoff));
   if (finalPayWaits(facts.employment, cutoff))

@@ -1,4 +1,5 @@
 import { isEmployedIn } from '@/server/rules/employment';
+import type { OpeningBalance } from '@/shared/api/opening-balances';
 import {
   addDays,
   ALL_TIME,
@@ -49,6 +50,8 @@ export const unpaidSpansOf = (period: DateRange & Calendar, employment: PayrollE
     .filter(({ payGroupId }) => payGroupId === period.group.id)
     .map((days) => spanOf(days, period, period));
 
+export const showsEarlierPay = ({ periods, basic }: OpeningBalance) => periods > 0 || basic > 0;
+
 /**
  * The first day that Tapat owes pay for. Someone who was hired before their group's first period, or who came with opening
  * balances, was paid elsewhere for the periods that were posted without them.
@@ -70,7 +73,7 @@ function openDaysOf(payGroupId: string | null, groups: GroupStandings): DateRang
 
 /** Unpaid days that no open period holds: those between two pay groups, or those of a joiner who was entered late. */
 export const missedSpans = (
-  cutoff: Cutoff,
+  cutoff: Pick<Cutoff, 'group' | 'postedThrough'>,
   employment: PayrollEmployment,
   owedFrom: CalendarDate,
   groups: GroupStandings,

@@ -27,6 +27,7 @@ import type { TaxItems } from '@/shared/tax-items';
 import type { LeavingFacts, LeavingPaid } from './leaving-pay';
 import type { Earned, PayParts } from './parts';
 import type { PreviousEmployer } from './previous-employer';
+import type { Stint } from './stints';
 
 /** What is the same for everyone in a run. A 13th-month or off-cycle run starts and ends on its pay date. */
 export interface Cutoff extends PeriodDates {
@@ -106,6 +107,16 @@ export interface TimePayFacts {
 export interface Earning extends Omit<EarningFields, 'employeeId'> {
   id: string;
   paidThrough: CalendarDate | null;
+  /** HR chose not to pay the posted periods up to this day. */
+  skippedThrough: CalendarDate | null;
+}
+
+/** A deduction as it stands after a payslip. */
+export interface TakenDeduction extends Deduction {
+  /** What was due, and the pay could not cover. */
+  shortBy: Centavos;
+  /** Of what was taken, the part that earlier periods asked for. */
+  arrearsTaken: Centavos;
 }
 
 export type Fund = 'sss' | 'philhealth' | 'pagibig';
@@ -234,6 +245,8 @@ export interface PayFacts {
   /** In an off-cycle run, the final pay that is still on hold. What is owed comes off it, as net pay below zero. */
   heldPay?: Centavos;
   deductions: Deduction[];
+  /** The periods of their other payslips that share this one's days, and so its instalments. */
+  sharedPeriods?: Stint[];
   convertibleLeave: { leaveTypeId: string; name: string; leaveKind: LeaveKind; days: number; isDue?: boolean }[];
 }
 
@@ -261,7 +274,7 @@ export interface ComputedPayslip {
   terms: PayslipTerms;
   /** What posting records: the days now paid for, and each deduction that was due, as it then stands. */
   spans: PaidSpan[];
-  deductions: Deduction[];
+  deductions: TakenDeduction[];
   /** The end of the last period that its recurring earnings are for. */
   earningsThrough: CalendarDate;
   /** Tax due for the year that this pay could not cover. */

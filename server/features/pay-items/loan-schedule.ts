@@ -1,0 +1,58 @@
+import { eq } from 'drizzle-orm';
+import { deductions } from '@/server/db/schema/pay-items';
+import { handle } from '@/server/http/handler';
+import { comingInstalments } from '@/server/rules/pay/deduction-schedule';
+import { stoppedIfArchived } from '@/server/rules/pay/deductions';
+import { fateOfDeduction } from '@/server/rules/pay/pay-states';
+import { markPayChanged } from '@/server/services/fact-changes';
+import { deductionFields, loanApi } from '@/shared/api/deductions';
+import { invalid, noEffect, notFound } from '@/shared/contract/api-error';
+import { deductionAfter, hasPayments } from './deduction-terms';
+import { lockDeduction } from './loan-payments';
+import { findProspects } from './prospects';
+
+const SHOWN_WITH_NO_END = 6;
+
+export const loanScheduleHandlers = [
+  handle(loanApi.schedule, async ({ db, input: { deductionId, catchUp, ...terms } }) => {
+    const { data: fields, error } = deductionFields.safeParse({ ...terms, name: 'Unnamed' });
+    if (error) throw invalid(Object.fromEntries(error.issues.map(({ path, message }) => [path.join('.'), message])));
+    const [before] = deductionId ? await db.select().from(deductions).where(eq(deductions.id, deductionId)) : [];
+    if (deductionId && !before) throw notFound('deduction');
+
+    const deduction = stoppedIfArchived(await deductionAfter(db, { ...fields, catchUp }, before));
+    const prospects = await findProspects(db, deduction);
+    const hasNoEnd = deduction.principal === null && deduction.endDate === null;
+    const instalments = [];
+    for (const instalment of comingInstalments(deduction, prospects)) {
+      instalments.push(instalment);
+      if (hasNoEnd && instalments.length === SHOWN_WITH_NO_END) break;
+    }
+    const { obstacle } = fateOfDeduction(deduction, await hasPayments(db, deduction.id), prospects);
+    return { ...deduction, obstacle, instalments };
+  }),
+
+  handle(loanApi.spread, async ({ db, input: { id, payslips }, audit }) => {
+    const loan = await lockDeduction(db, id);
+    const [next] = comingInstalments(
+      { ...stoppedIfArchived(loan), arrearsPerPeriod: null },
+      await findProspects(db, loan),
+    );
+    if (!next?.arrears)
+      throw noEffect(
+        'payslips',
+        next?.final
+          ? 'Their next payslip is their final pay, which takes all that is owed.'
+          : 'It has no arrears to spread.',
+      );
+    const arrearsPerPeriod = payslips > 1 ? Math.ceil(next.arrears / payslips) : null;
+    await db.update(deductions).set({ arrearsPerPeriod }).where(eq(deductions.id, id));
+    await markPayChanged(db, [loan.employeeId], loan.startDate);
+    audit({
+      subject: loan.name,
+      employeeId: loan.employeeId,
+      before: { arrearsPerPeriod: loan.arrearsPerPeriod },
+      after: { arrearsPerPeriod },
+    });
+  }),
+];
