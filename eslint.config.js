@@ -42,6 +42,7 @@ const FEATURES = [
   'sss-benefits',
   'payroll',
   'imports',
+  'undo',
   'reports',
   'privacy',
   'audit',

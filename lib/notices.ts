@@ -6,18 +6,27 @@ export const messageOf = (error: unknown) =>
   error instanceof Error ? error.message : 'Something went wrong. Try again.';
 
 const SHOWN_MS = { success: 2500, error: 7000 };
+const SHOWN_WITH_ACTION_MS = 10_000;
 type Kind = keyof typeof SHOWN_MS;
 
-/** Held apart from the toast that shows it, so that it outlasts the dialog in which it was raised. */
-export const useNotice = create<{ notice?: { kind: Kind; text: string; until: number } }>(() => ({}));
+export interface NoticeAction {
+  label: string;
+  onPress: () => void;
+}
 
-function show(kind: Kind, text: string) {
-  useNotice.setState({ notice: { kind, text, until: Date.now() + SHOWN_MS[kind] } });
+/** Held apart from the toast that shows it, so that it outlasts the dialog in which it was raised. */
+export const useNotice = create<{ notice?: { kind: Kind; text: string; until: number; action?: NoticeAction } }>(
+  () => ({}),
+);
+
+function show(kind: Kind, text: string, action?: NoticeAction) {
+  const until = Date.now() + (action ? SHOWN_WITH_ACTION_MS : SHOWN_MS[kind]);
+  useNotice.setState({ notice: { kind, text, until, action } });
   // A phone's screen reader, unlike a browser's, reads nothing out for a role.
   AccessibilityInfo.announceForAccessibility(text);
 }
 
-export const showDone = (text: string) => show('success', text);
+export const showDone = (text: string, action?: NoticeAction) => show('success', text, action);
 export function showError(error: unknown) {
   if (!(error instanceof Declined)) show('error', messageOf(error));
 }

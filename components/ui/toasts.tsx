@@ -4,14 +4,16 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { radius, sizes, type Tone } from '@/constants/theme';
 import { useColors } from '@/hooks/use-theme';
-import { clearNotice, useNotice } from '@/lib/notices';
+import { clearNotice, type NoticeAction, useNotice } from '@/lib/notices';
 import { Banner } from './banner';
+import { Button } from './button';
+import { Row } from './layout';
 
 const WIDEST = 440;
 const MARGIN = 8;
 const CLEAR_OF_BACK = sizes.pageMargin + sizes.target + MARGIN;
 
-function Notice({ tone, text }: { tone: Tone; text: string | undefined }) {
+function Notice({ tone, text, action }: { tone: Tone; text: string | undefined; action?: NoticeAction }) {
   const colors = useColors();
   const { width } = useWindowDimensions();
   if (!text) return null;
@@ -32,13 +34,27 @@ function Notice({ tone, text }: { tone: Tone; text: string | undefined }) {
         boxShadow: colors.shadow,
       }}
     >
-      <Banner tone={tone} message={text} />
+      <Banner tone={tone} message={text}>
+        {action && (
+          <Row>
+            <Button
+              kind="secondary"
+              size="small"
+              label={action.label}
+              onPress={() => {
+                Toast.hide();
+                action.onPress();
+              }}
+            />
+          </Row>
+        )}
+      </Banner>
     </Pressable>
   );
 }
 
 const config: ToastConfig = {
-  success: ({ text1, isVisible }) => isVisible && <Notice tone="good" text={text1} />,
+  success: ({ text1, isVisible, props }) => isVisible && <Notice tone="good" text={text1} action={props.action} />,
   error: ({ text1, isVisible }) => isVisible && <Notice tone="danger" text={text1} />,
 };
 
@@ -46,7 +62,12 @@ export function ToastHost() {
   const { notice } = useNotice();
   useEffect(() => {
     if (notice && notice.until > Date.now())
-      Toast.show({ type: notice.kind, text1: notice.text, visibilityTime: notice.until - Date.now() });
+      Toast.show({
+        type: notice.kind,
+        text1: notice.text,
+        props: { action: notice.action },
+        visibilityTime: notice.until - Date.now(),
+      });
   }, [notice]);
   return <Toast config={config} onHide={clearNotice} topOffset={useSafeAreaInsets().top + 6} />;
 }

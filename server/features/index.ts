@@ -25,6 +25,7 @@ import { reports } from './reports';
 import { requestsFeature } from './requests';
 import { schedules } from './schedules';
 import { timeRecords } from './time-records';
+import { undo } from './undo';
 
 export const features: Feature[] = [
   accounts,
@@ -53,4 +54,5 @@ export const features: Feature[] = [
   requestsFeature,
   schedules,
   timeRecords,
+  undo,
 ];

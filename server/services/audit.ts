@@ -1,6 +1,7 @@
 import { insertAll } from '@/server/db/bulk';
 import { auditEntries } from '@/server/db/schema/audit';
 import type { Context } from './context';
+import { undoIdOf } from './undo/record';
 
 export interface Change {
   /** The record in words, such as an office's name. */
@@ -21,6 +22,7 @@ export const writeAuditEntries = ({ db, clock }: Pick<Context, 'db' | 'clock'>, 
       ...rest,
       subject: subject?.slice(0, 200),
       at: clock.now(),
+      undoId: undoIdOf(db),
       change: { before, after },
     })),
   );

@@ -22,6 +22,8 @@ export const auditApi = {
         action: z.string(),
         subject: z.string().nullable(),
         changes: z.array(changedField),
+        /** Given for the kinds of change that can be undone. Its plan says whether this one still can. */
+        undoId: id.nullable(),
       }),
     ),
   }),

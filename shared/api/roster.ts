@@ -4,6 +4,7 @@ import { across, calendarDate, id, optional, text, wholeNumber } from '@/shared/
 import { listQuery, pageOf } from '@/shared/contract/records';
 import { nothing, route } from '@/shared/contract/route';
 import { shiftHours } from './shifts';
+import { undoable } from './undo';
 
 const LONGEST_ROTATION_DAYS = 366;
 export const MOST_ROTATION_STEPS = 20;
@@ -98,7 +99,7 @@ export const rosterApi = {
     summary: 'Copy last week’s roster',
     slow: true,
     input: peopleFilter.extend({ week: calendarDate }),
-    output: z.object({ changed: z.number() }),
+    output: undoable.extend({ changed: z.number() }),
   }),
   rotate: route({
     method: 'POST',
@@ -107,6 +108,6 @@ export const rosterApi = {
     summary: 'Roster a repeating rotation',
     slow: true,
     input: rotation,
-    output: nothing,
+    output: undoable,
   }),
 };

@@ -6,6 +6,7 @@ import { route } from '@/shared/contract/route';
 import { RATE_KINDS } from './employees';
 import type { Law } from './law';
 import type { WageRegion } from './offices';
+import { undoable } from './undo';
 
 const NOTICE_DAYS = 60;
 
@@ -53,7 +54,7 @@ export const wageRaiseApi = {
       except: z.array(id).max(2000).optional(),
       count: wholeNumber(1, 50_000),
     }),
-    output: z.object({ done: z.number() }),
+    output: undoable.extend({ done: z.number() }),
     slow: true,
   }),
 };

@@ -12,6 +12,7 @@ import {
 import { listQuery } from '@/shared/contract/records';
 import { nothing, route } from '@/shared/contract/route';
 import { employeeFilters, NEEDS, RATE_KINDS, restDays } from './employees';
+import { undoable } from './undo';
 
 /** Those who match the filters. `count` is how many HR saw, so that a list that has changed since is refused. */
 const people = employeeFilters.extend({
@@ -70,7 +71,7 @@ export const workforceApi = {
     scope: 'admin',
     summary: 'Change employees in bulk',
     input: bulkChange,
-    output: outcome,
+    output: outcome.extend(undoable.shape),
     slow: true,
   }),
   /** It leaves out whoever has no address, or has left. */

@@ -106,7 +106,11 @@ test('whoever would go unpaid is listed, and one bulk change puts them on the pa
     'email',
   ]);
   const people = { needs: 'pay_group', count: 2 };
-  expect(await hr(workforceApi.change, { people, payGroupId: payGroup.id })).toEqual({ done: 0, leftOut: 2 });
+  expect(await hr(workforceApi.change, { people, payGroupId: payGroup.id })).toEqual({
+    done: 0,
+    leftOut: 2,
+    undoId: null,
+  });
   expect(
     await hr(workforceApi.change, {
       people,
@@ -115,7 +119,7 @@ test('whoever would go unpaid is listed, and one bulk change puts them on the pa
       officeIds: [office.id],
       rate: pesos(700),
     }),
-  ).toEqual({ done: 2, leftOut: 0 });
+  ).toEqual({ done: 2, leftOut: 0, undoId: expect.any(String) });
   for (const needs of ['pay_group', 'rate', 'shift', 'office'])
     expect((await hr(employeeApi.list, { needs })).total).toBe(0);
   expect([await ratesOf(hr, bare), await ratesOf(hr, paid)]).toEqual([[['2024-03-04', 700]], [['2020-01-01', 800]]]);

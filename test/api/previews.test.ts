@@ -159,5 +159,9 @@ test('a change for many is measured in parts, with progress, and holds up nobody
   expect(effect.people[0].employeeId).toBe(last.id);
   expect(questions).toMatchObject([{ key: 'rate_cut' }, { key: 'earned_pay_cut' }]);
 
-  expect(await app.save(workforceApi.change, input, token)).toEqual({ done: count, leftOut: 0 });
+  expect(await app.save(workforceApi.change, input, token)).toEqual({
+    done: count,
+    leftOut: 0,
+    undoId: expect.any(String),
+  });
 });

@@ -52,7 +52,7 @@ test('each kind of rate is raised to the minimum from the order’s date, with a
   expect(await Promise.all(under.map(raisesOf))).toEqual(
     [755_00, 94_38, 377_50, 19_692_92].map((amount) => [['2026-09-26', amount]]),
   );
-  expect(await hr(wageRaiseApi.give, { count: 4 })).toEqual({ done: 4 });
+  expect(await hr(wageRaiseApi.give, { count: 4 })).toEqual({ done: 4, undoId: expect.any(String) });
   expect(await refusalOf(hr(wageRaiseApi.give, { count: 4 }))).toMatchObject({ code: 'list_changed' });
   expect(await above.events('rate')).toHaveLength(1);
 

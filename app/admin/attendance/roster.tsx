@@ -1,5 +1,6 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { useUndoNotice } from '@/app/admin/audit/use-undo-notice';
 import { Pager } from '@/components/records/pager';
 import { CutoffSwitcher } from '@/components/time/cutoff-switcher';
 import { Button } from '@/components/ui/button';
@@ -10,7 +11,6 @@ import { EmptyState, QueryView } from '@/components/ui/states';
 import { useAction, useApi } from '@/hooks/use-api';
 import { useScreenParams } from '@/hooks/use-screen-params';
 import { call } from '@/lib/api';
-import { showDone } from '@/lib/notices';
 import { rosterApi } from '@/shared/api/roster';
 import { addDays, type CalendarDate, datesIn } from '@/shared/calendar';
 import { countOf } from '@/shared/format';
@@ -32,14 +32,15 @@ export function RosterScreen({ route }: StaticScreenProps<{ week?: CalendarDate 
   const query = useApi(rosterApi.week, { week: route.params?.week, ...filter, offset }, { keepPrevious: true });
   const { data } = query;
   const [target, setTarget] = useState<RosterTarget>();
+  const showUndoable = useUndoNotice();
   const copy = useAction((week: CalendarDate) => call(rosterApi.copyLastWeek, { week, ...filter }), {
     confirm: {
       title: 'Copy last week?',
       message: `For the ${countOf(data?.total ?? 0, 'person', 'people')} listed, this week’s rostered days are replaced by those of the week before.`,
       action: 'Copy',
     },
-    onDone: ({ changed }) =>
-      showDone(changed ? `${countOf(changed, 'day')} changed` : 'The two weeks were already the same'),
+    onDone: ({ changed, undoId }) =>
+      showUndoable(changed ? `${countOf(changed, 'day')} changed` : 'The two weeks were already the same', { undoId }),
   });
   return (
     <Screen

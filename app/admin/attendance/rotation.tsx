@@ -1,6 +1,7 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { useFieldArray, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
+import { useUndoNotice } from '@/app/admin/audit/use-undo-notice';
 import { FormScreen } from '@/components/form/form-screen';
 import { DateField, RecordField } from '@/components/form/picked-fields';
 import { NumberField } from '@/components/form/typed-fields';
@@ -17,9 +18,12 @@ import type { CalendarDate } from '@/shared/calendar';
 
 export function RotationScreen({ route }: StaticScreenProps<{ from?: CalendarDate } | undefined>) {
   const { goBack } = useNavigation();
+  const showUndoable = useUndoNotice();
   const form = useRouteForm(rosterApi.rotate, {
-    done: 'Rotation rostered',
-    onDone: goBack,
+    onDone(reply) {
+      showUndoable('Rotation rostered', reply);
+      goBack();
+    },
     initial: {
       from: route.params?.from,
       employeeIds: [],

@@ -1,5 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import { Fragment, type ReactNode, useState } from 'react';
 import { PagedTable } from '@/components/records/paged-table';
+import { Button } from '@/components/ui/button';
 import { Dialog } from '@/components/ui/dialog';
 import { Divider, Stack } from '@/components/ui/layout';
 import { Fact } from '@/components/ui/rows';
@@ -17,11 +19,26 @@ const inBrief = ({ field, before, after }: ChangedField) =>
   `${field}: ${before === null ? '' : `${before} → `}${after ?? 'nothing'}`;
 
 function EntryDialog({ entry, onClose }: { entry: Entry; onClose: () => void }) {
+  const { navigate } = useNavigation();
+  const { undoId } = entry;
+  function openUndo(id: string) {
+    onClose();
+    navigate('Undo', { id });
+  }
   return (
     <Dialog title={entry.action} onClose={onClose}>
       <Fact label="By" value={entry.actor} />
       <Fact label="When" value={whenOf(entry)} />
       {entry.subject && <Fact label="About" value={entry.subject} />}
+      {undoId && (
+        <Button
+          kind="secondary"
+          size="small"
+          icon="arrow-undo"
+          label="Undo this change"
+          onPress={() => openUndo(undoId)}
+        />
+      )}
       <Stack role="group" aria-label="Changes" gap={10}>
         {entry.changes.map(({ field, before, after }, index) => (
           <Fragment key={index}>

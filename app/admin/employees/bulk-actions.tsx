@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useUndoNotice } from '@/app/admin/audit/use-undo-notice';
 import { OfficesField } from '@/app/admin/common-fields';
 import { FormDialog } from '@/components/form/form-dialog';
 import { ChipsField, DateField, RecordField } from '@/components/form/picked-fields';
@@ -24,17 +25,20 @@ interface Props {
   onDone?: () => void;
 }
 
-function showOutcome({ done, leftOut }: { done: number; leftOut: number }, verb: string, why: string) {
+function wordOutcome({ done, leftOut }: { done: number; leftOut: number }, verb: string, why: string) {
   const summary = `${countOf(done, 'employee')} ${verb}`;
-  if (leftOut) showError(new Error(`${summary}. ${countOf(leftOut, 'was', 'were')} left out: ${why}.`));
-  else showDone(summary);
+  return leftOut ? `${summary}. ${countOf(leftOut, 'was', 'were')} left out: ${why}.` : summary;
 }
 
 function ChangeDialog({ people, onDone, onClose }: Props & { onClose: () => void }) {
+  const showUndoable = useUndoNotice();
   const form = useApiForm(
     workforceApi.change.input,
     async (values) => {
-      showOutcome(await call(workforceApi.change, values), 'changed', 'they need a rate and a shift first');
+      const outcome = await call(workforceApi.change, values);
+      const text = wordOutcome(outcome, 'changed', 'they need a rate and a shift first');
+      if (outcome.done) showUndoable(text, outcome);
+      else showError(new Error(text));
       onClose();
       onDone?.();
     },
@@ -80,7 +84,9 @@ export function InviteButton({ people, onDone }: Props) {
       action: 'Send',
     },
     onDone(outcome) {
-      showOutcome(outcome, 'invited', 'they have no e-mail address, or have left');
+      const text = wordOutcome(outcome, 'invited', 'they have no e-mail address, or have left');
+      if (outcome.leftOut) showError(new Error(text));
+      else showDone(text);
       onDone?.();
     },
   });

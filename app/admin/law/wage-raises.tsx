@@ -1,3 +1,4 @@
+import { useUndoNotice } from '@/app/admin/audit/use-undo-notice';
 import { PagedTable } from '@/components/records/paged-table';
 import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
@@ -17,6 +18,7 @@ const wordMinimum = ({ minimum, source }: WageRaise) => `${formatPeso(minimum)} 
 
 function RaiseButton({ people, onDone }: { people: Sent<typeof wageRaiseApi.give>; onDone: () => void }) {
   const who = countOf(people.count, 'person', 'people');
+  const showUndoable = useUndoNotice();
   const raise = useAction(() => call(wageRaiseApi.give, people), {
     confirm: {
       title: `Raise ${who} to the minimum?`,
@@ -24,8 +26,10 @@ function RaiseButton({ people, onDone }: { people: Sent<typeof wageRaiseApi.give
         'Each gets the rate and date in the list. For days that are already posted, the difference goes on the next payslip.',
       action: 'Raise',
     },
-    done: `Raised ${who}`,
-    onDone,
+    onDone(reply) {
+      showUndoable(`Raised ${who}`, reply);
+      onDone();
+    },
   });
   return <Button size="small" icon="trending-up" label={`Raise ${who}`} busy={raise.busy} onPress={raise.run} />;
 }

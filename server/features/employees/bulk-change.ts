@@ -5,6 +5,7 @@ import { refuseMissingReferences } from '@/server/http/references';
 import { writeAuditEntries } from '@/server/services/audit';
 import { type Context, today } from '@/server/services/context';
 import { askFirst, shareToTry } from '@/server/services/trial';
+import { undoably, watchPeople } from '@/server/services/undo/record';
 import { DEFAULT_TERMS } from '@/shared/api/employments';
 import { type BulkChange, workforceApi } from '@/shared/api/workforce';
 import { ApiError } from '@/shared/contract/api-error';
@@ -24,6 +25,7 @@ async function saveChange(context: Context, plans: Plan[], change: Omit<BulkChan
   const schedules = plans.flatMap(({ person, old, schedule: terms }) =>
     terms ? { person, terms, isFirst: !old.schedule } : [],
   );
+  await watchPeople(db, ids);
   await startTerms(db, employeeRates, effectiveFrom, rates);
   await insertAll(
     db,
@@ -92,7 +94,7 @@ export const bulkChangeHandler = handle(workforceApi.change, async (context) => 
   const chosen = await lockChosenPeople(context, share ? { ...people, only: share, count: share.length } : people);
   const plans = await planChange(db, chosen, change, today(context));
   for (const plan of plans) askFirst(db, ...questionsAbout(plan, change));
-  await saveChange(context, plans, asked);
+  const { undoId } = await undoably(context, { kind: 'bulk_change' }, () => saveChange(context, plans, asked));
 
   // Each person's own history shows what they had before.
   const action = 'Change employee in bulk';
@@ -103,5 +105,5 @@ export const bulkChangeHandler = handle(workforceApi.change, async (context) => 
       .map((entry) => ({ ...entry, action, actorId: actor.employeeId })),
   );
   audit({ subject: countOf(plans.length, 'employee'), after: { ...change, rateKind: rate && rateKind } });
-  return { done: plans.length, leftOut: chosen.length - plans.length };
+  return { done: plans.length, leftOut: chosen.length - plans.length, undoId };
 });

@@ -13,6 +13,7 @@ import { writeAuditEntries } from '@/server/services/audit';
 import { type Context, today } from '@/server/services/context';
 import { markFactsChanged } from '@/server/services/fact-changes';
 import { mapInTurns } from '@/server/services/turns';
+import { undoably, watchPeople } from '@/server/services/undo/record';
 import { RATE_KINDS } from '@/shared/api/employees';
 import type { Law } from '@/shared/api/law';
 import { NORMAL_DAY_MIN } from '@/shared/api/shifts';
@@ -90,20 +91,29 @@ const giveHandler = handle(wageRaiseApi.give, async (context) => {
     person.raises.map((raise) => ({ ...raise, employeeId: person.id, person })),
   );
   const rates = raises.map(({ employeeId, from, kind, amount }) => ({ employeeId, from, kind, amount }));
-  await insertAll(db, employeeRates, rates, { overwrite: [employeeRates.amount] });
-  for (const [from, alike] of groupBy(raises, (raise) => raise.from))
-    await markFactsChanged(
-      db,
-      alike.map(({ employeeId }) => employeeId),
-      from,
+  const { undoId } = await undoably(context, { kind: 'wage_raise' }, async () => {
+    await watchPeople(db, idsOf(people));
+    await insertAll(db, employeeRates, rates, { overwrite: [employeeRates.amount] });
+    for (const [from, alike] of groupBy(raises, (raise) => raise.from))
+      await markFactsChanged(
+        db,
+        alike.map(({ employeeId }) => employeeId),
+        from,
+      );
+    await writeTerms(
+      context,
+      raises
+        .filter(({ needsExemption }) => needsExemption)
+        .map(({ employeeId, from }) => ({
+          employeeId,
+          from,
+          term: 'minimumWage',
+          value: 'exempt',
+          reason: ROUNDED_UP,
+        })),
     );
-  await writeTerms(
-    context,
-    raises
-      .filter(({ needsExemption }) => needsExemption)
-      .map(({ employeeId, from }) => ({ employeeId, from, term: 'minimumWage', value: 'exempt', reason: ROUNDED_UP })),
-  );
-  await reviseEmployees(db, idsOf(people));
+    await reviseEmployees(db, idsOf(people));
+  });
 
   await writeAuditEntries(
     context,
@@ -116,7 +126,7 @@ const giveHandler = handle(wageRaiseApi.give, async (context) => {
     })),
   );
   audit({ subject: aboutAll(people).subject });
-  return { done: people.length };
+  return { done: people.length, undoId };
 });
 
 export const wageRaiseHandlers = [listHandler, giveHandler];

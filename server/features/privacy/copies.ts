@@ -4,6 +4,7 @@ import { oneTimeCodes } from '@/server/db/schema/accounts';
 import { auditEntries } from '@/server/db/schema/audit';
 import { type Employee, employees } from '@/server/db/schema/employees';
 import { jobs } from '@/server/db/schema/jobs';
+import { undoParts } from '@/server/db/schema/undo';
 import { eraseStoredAnswers } from '@/server/http/idempotency';
 import { mailJob } from '@/server/services/mail-outbox';
 import type { Mail } from '@/server/services/mailer';
@@ -51,9 +52,10 @@ async function dropQueuedMail(db: Db, employeeId: string, addresses: string[]) {
   await db.delete(jobs).where(inArray(jobs.id, ids));
 }
 
-/** Erases what the audit log, the mail outbox and stored answers hold of an employee's contact details, devices and photos. */
+/** Erases an employee's contact details, devices and photos from the audit log, mail, stored answers and undo records. */
 export async function eraseCopies(db: Db, { id, email }: Employee) {
   await eraseStoredAnswers(db);
+  await db.update(undoParts).set({ replaced: null }).where(eq(undoParts.employeeId, id));
   const unconfirmed = await db
     .select({ newEmail: oneTimeCodes.newEmail })
     .from(oneTimeCodes)

@@ -4,15 +4,19 @@ import { employees } from '@/server/db/schema/employees';
 import { offices } from '@/server/db/schema/offices';
 import { rosterEntries } from '@/server/db/schema/roster';
 import { loadOfficeNames } from '@/server/features/offices/lookup';
+import type { AuditingContext } from '@/server/http/audit-people';
 import { handle } from '@/server/http/handler';
 import { planDays } from '@/server/rules/attendance/plan';
 import { rotationEntries } from '@/server/rules/attendance/rotation';
 import { suspendedHoursOf } from '@/server/rules/attendance/suspended-shifts';
 import { today } from '@/server/services/context';
 import { shareToTry } from '@/server/services/trial';
-import { type PeopleFilter, rosterApi } from '@/shared/api/roster';
+import { undoably, watchPeople } from '@/server/services/undo/record';
+import { type PeopleFilter, rosterApi, type RosterEntry } from '@/shared/api/roster';
+import type { UndoKind } from '@/shared/api/undo';
 import { addDays, type DateRange, weekHolding } from '@/shared/calendar';
 import { idsOf } from '@/shared/collections';
+import { formatRange } from '@/shared/format';
 import { loadScheduleFacts } from './facts';
 import { matchingPeople, onStaffIn, pageOfPeople } from './people';
 import { refuseUnrosterable, saveRoster } from './roster-entries';
@@ -55,6 +59,25 @@ async function lastWeekAgain(db: Db, week: DateRange, filter: PeopleFilter) {
   ];
 }
 
+async function saveInBulk(
+  context: AuditingContext & { input: object },
+  kind: UndoKind,
+  dates: DateRange,
+  entries: RosterEntry[],
+) {
+  const { db, input } = context;
+  const { result: changes, undoId } = await undoably(context, { kind, subject: formatRange(dates) }, async () => {
+    await watchPeople(
+      db,
+      entries.map(({ employeeId }) => employeeId),
+      dates,
+    );
+    return saveRoster(db, entries);
+  });
+  await logRosterChanges(context, changes, input);
+  return { changed: changes.length, undoId };
+}
+
 export const rosterHandlers = [
   handle(rosterApi.week, async (context) => {
     const { db, input } = context;
@@ -90,9 +113,8 @@ export const rosterHandlers = [
 
   handle(rosterApi.copyLastWeek, async (context) => {
     const { db, input } = context;
-    const changes = await saveRoster(db, await lastWeekAgain(db, weekHolding(input.week), input));
-    await logRosterChanges(context, changes, input);
-    return { changed: changes.length };
+    const week = weekHolding(input.week);
+    return saveInBulk(context, 'roster_copy', week, await lastWeekAgain(db, week, input));
   }),
 
   handle(rosterApi.rotate, async (context) => {
@@ -104,6 +126,6 @@ export const rosterHandlers = [
       shifts: 'steps.0.shiftId',
       offices: 'steps.0.officeId',
     });
-    await logRosterChanges(context, await saveRoster(db, entries), input);
+    return saveInBulk(context, 'rotation', { start: input.from, end: input.until }, entries);
   }),
 ];

@@ -1,0 +1,90 @@
+import { and, gte, inArray } from 'drizzle-orm';
+import { BATCH_ROWS } from '@/server/db/bulk';
+import type { Db } from '@/server/db/connection';
+import { devices, oneTimeCodes, sessions } from '@/server/db/schema/accounts';
+import { type Employee, employeeName, employees } from '@/server/db/schema/employees';
+import { terminalNumbers } from '@/server/db/schema/imports';
+import type { UndoRecord } from '@/server/db/schema/undo';
+import type { Cells } from '@/server/db/stored/undo';
+import { keepOneAdministrator } from '@/server/features/employees/consequences';
+import { followHistory } from '@/server/features/employees/follow-history';
+import { withEmployeeNames } from '@/server/features/employees/lookup';
+import { tellOfSensitiveChanges } from '@/server/features/employees/notices';
+import { reviseEmployees } from '@/server/features/employees/revise';
+import { employeeIdsOf } from '@/server/features/pay-items/employee-ids';
+import type { Context } from '@/server/services/context';
+import { keyOf } from '@/server/services/undo/rows';
+import { batchesOf } from '@/shared/collections';
+import { changedRows, type Obstacle, type Part } from './parts';
+
+export async function findTakenAddresses(db: Db, parts: Part[]): Promise<Obstacle[]> {
+  const returning = changedRows(parts, 'employees').flatMap(({ employeeId, before }) =>
+    before?.email ? { employeeId, email: String(before.email) } : [],
+  );
+  if (!returning.length) return [];
+  const holders = await db
+    .select({ id: employees.id, email: employees.email, employeeName })
+    .from(employees)
+    .where(
+      inArray(
+        employees.email,
+        returning.map(({ email }) => email),
+      ),
+    );
+  return returning.flatMap(({ employeeId, email }) => {
+    const holder = holders.find((each) => each.email === email && each.id !== employeeId);
+    return holder ? { employeeId, reason: `${holder.employeeName} has their earlier e-mail address now.` } : [];
+  });
+}
+
+/** A number can go back only if it is free, or its holder's part frees it. So one obstacle can lead to another. */
+export async function findTakenTerminalNumbers(db: Db, parts: Part[]) {
+  const changed = changedRows(parts, 'terminalNumbers');
+  const returning = changed.filter(({ before }) => before);
+  if (!returning.length) return [];
+  const numbers = returning.map(({ before }) => String(before!.terminalNo));
+  const held = await db.select().from(terminalNumbers).where(inArray(terminalNumbers.terminalNo, numbers));
+  const holders = new Map((await withEmployeeNames(db, held)).map((row) => [keyOf('terminalNumbers', row), row]));
+  const freed = new Set(changed.filter(({ before }) => !before).map(({ key }) => key));
+  const obstacles = new Map<string, Obstacle>();
+  for (let found = -1; found < obstacles.size;) {
+    found = obstacles.size;
+    for (const { employeeId, key } of returning) {
+      const holder = holders.get(key);
+      if (holder && (!freed.has(key) || obstacles.has(holder.employeeId)))
+        obstacles.set(employeeId, {
+          employeeId,
+          reason: `${holder.employeeName} has their earlier terminal number now.`,
+        });
+    }
+  }
+  return [...obstacles.values()];
+}
+
+/** Whoever signed in through the address that is taken away is signed out, and their phone is forgotten. */
+async function endAccess(db: Db, ids: string[], since: Date) {
+  if (!ids.length) return;
+  for (const table of [oneTimeCodes, sessions]) await db.delete(table).where(inArray(table.employeeId, ids));
+  await db.delete(devices).where(and(inArray(devices.employeeId, ids), gte(devices.registeredAt, since)));
+}
+
+const detailsOf = (row: Cells) => row as Pick<Employee, 'id' | 'email' | 'payMethod' | 'bankAccount'>;
+
+/** All that putting people's details and terms back brings with it. */
+export async function followRestoredRecords(context: Context, record: UndoRecord, parts: Part[]) {
+  const { db } = context;
+  const restored = parts.filter((part) => !part.isNew && part.stored('employees').length);
+  for (const batch of batchesOf(restored, BATCH_ROWS)) {
+    await followHistory(context, employeeIdsOf(batch));
+    await reviseEmployees(db, employeeIdsOf(batch));
+    const changes = changedRows(batch, 'employees').map(({ employeeId, before, now }) => ({
+      employeeId,
+      before: detailsOf(now!),
+      after: detailsOf({ ...now, ...before }),
+    }));
+    const readdressed = changes.filter(({ before, after }) => before.email !== after.email);
+    await endAccess(db, employeeIdsOf(readdressed), record.madeAt);
+    await tellOfSensitiveChanges(context, changes);
+  }
+  if (restored.some((part) => part.stored('employees')[0]!.role === 'admin')) await keepOneAdministrator(db);
+}

@@ -1,0 +1,76 @@
+import type { Db } from '@/server/db/connection';
+import type { UndoRecord } from '@/server/db/schema/undo';
+import type { Cells } from '@/server/db/stored/undo';
+import { employeeIdsOf } from '@/server/features/pay-items/employee-ids';
+import type { Context } from '@/server/services/context';
+import { markFactsChanged, markPayChanged } from '@/server/services/fact-changes';
+import { deleteRows, writeRows } from '@/server/services/undo/rows';
+import { TABLES_OF, TRACKED } from '@/server/services/undo/tables';
+import type { CalendarDate } from '@/shared/calendar';
+import { groupBy } from '@/shared/collections';
+import { dateAt } from '@/shared/company-time';
+import { followRestoredRecords } from './employee-records';
+import { removeFromDrafts } from './employments';
+import { removeNewPeople } from './new-people';
+import { type ChangedRow, changedRows, type Part } from './parts';
+import { followRestoredLeave, followRestoredLoans } from './pay-items';
+import { removePunches } from './punches';
+
+/** Its version rises, so that a form that was opened before can't save over it. */
+function asRestored({ before, now }: ChangedRow): Cells {
+  const version = now?.version;
+  return { ...now, ...before, ...(typeof version === 'number' && { version: version + 1 }) };
+}
+
+async function putRowsBack(db: Db, record: UndoRecord, parts: Part[]) {
+  for (const table of TABLES_OF[record.kind]) {
+    const rows = changedRows(parts, table);
+    const added = rows.filter(({ before }) => !before);
+    const changed = rows.filter(({ before, now }) => before && now);
+    const removed = rows.filter(({ now }) => !now);
+    await deleteRows(
+      db,
+      table,
+      added.map(({ now }) => now!),
+    );
+    await writeRows(db, table, changed.map(asRestored), { exist: true });
+    await writeRows(db, table, removed.map(asRestored), { exist: false });
+  }
+}
+
+function daysReachedBy({ table, before, now }: ChangedRow) {
+  const movedEnd = before?.hiredOn === now?.hiredOn ? 'separatedOn' : 'hiredOn';
+  const field = table === 'employments' ? movedEnd : TRACKED[table].dated;
+  return field ? [before?.[field], now?.[field]] : [];
+}
+
+const earliestOf = (dates: unknown[]): CalendarDate | undefined =>
+  dates.filter((date) => typeof date === 'string').sort()[0];
+
+async function markChanged(db: Db, parts: Part[]) {
+  const firstDayOf = ({ rows, punches }: Part) =>
+    punches ? dateAt(punches.first) : earliestOf(rows.flatMap(daysReachedBy));
+  const firstPayOf = ({ rows }: Part) =>
+    earliestOf(rows.flatMap(({ before, now }) => [before?.startDate, now?.startDate]));
+  const byFirstDay = groupBy(parts, firstDayOf);
+  for (const [from, alike] of byFirstDay) if (from) await markFactsChanged(db, employeeIdsOf(alike), from);
+  for (const [from, alike] of groupBy(byFirstDay.get(undefined) ?? [], firstPayOf))
+    await markPayChanged(db, employeeIdsOf(alike), from);
+}
+
+/** Undoes a change for people whose records are locked, and for whom nothing stands in the way. */
+export async function restore(context: Context, record: UndoRecord, parts: Part[]) {
+  const { db } = context;
+  await removeFromDrafts(db, parts);
+  await removePunches(db, record.id, parts);
+  await markChanged(db, parts);
+  await removeNewPeople(db, parts);
+  await putRowsBack(
+    db,
+    record,
+    parts.filter(({ isNew }) => !isNew),
+  );
+  await followRestoredRecords(context, record, parts);
+  await followRestoredLoans(db, parts);
+  await followRestoredLeave(context, parts);
+}
