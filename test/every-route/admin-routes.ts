@@ -62,6 +62,12 @@ function peopleRoutes({ owner: { id }, newHire, spare, office, shift, ...world }
     'scheduleApi.list': [hr, { id }],
     'scheduleApi.set': [hr, { id, from: '2026-06-02', shiftId: shift.id, restDays: ['sun'] }],
     'scheduleApi.remove': [hr, { id, from: '2026-10-01' }],
+    'leavingApi.pay': [
+      hr,
+      { id, employmentId: world.payslip.employmentId, separatedOn: '2026-06-30', leavingCause: 'redundancy' },
+    ],
+    'leavingApi.openItems': [hr, { id, separatedOn: '2026-06-30' }],
+    'leavingApi.deduct': [hr, { id: world.finalPay.id, name: 'Uniform', amount: 500_00 }],
     'separationApi.set': [hr, { id, separatedOn: '2026-06-30', leavingReason: 'resigned' }],
     'termApi.set': [hr, { id, term: 'department', from: '2026-08-01', value: 'Sales' }],
     'termApi.remove': [hr, { id, term: 'homeOfficeId', from: '2020-01-01' }],
