@@ -1,16 +1,17 @@
 import { and, eq, inArray, isNotNull, notExists } from 'drizzle-orm';
 import type { Db } from '@/server/db/connection';
 import { payslips } from '@/server/db/schema/payslips';
-import { payouts } from '@/server/db/schema/reports';
+import { payoutOfPayslip, payouts } from '@/server/db/schema/reports';
 import { sumOf } from '@/shared/money';
 
-/** Posted final pay that is on hold, and that no bank file or cash sheet has ever had. */
+/** Posted final pay that is on hold, and neither in a batch nor paid outside Tapat. */
 export const isHeldFinalPay = (db: Db) =>
   and(
     eq(payslips.kind, 'final'),
     eq(payslips.held, true),
+    eq(payslips.paidOutside, false),
     isNotNull(payslips.serial),
-    notExists(db.select({ id: payouts.payslipId }).from(payouts).where(eq(payouts.payslipId, payslips.id))),
+    notExists(db.select({ id: payouts.payslipId }).from(payouts).where(payoutOfPayslip)),
   );
 
 export const selectHeld = (db: Db, employeeIds: string[]) =>
