@@ -19,6 +19,7 @@ import { recordApi, storedRecord } from '@/shared/contract/records';
 import { nothing, route } from '@/shared/contract/route';
 import { CUTOFF_CHOICES } from '@/shared/pay-calendar';
 import { archiveOrRestore, catchingUp, OBSTACLES, payItemFilters, withPayState } from './pay-states';
+import { undoable } from './undo';
 
 export const DEDUCTION_STATUSES = { active: 'Active', paid: 'Paid', stopped: 'Stopped' };
 export const DEDUCTION_KINDS = {
@@ -31,7 +32,12 @@ export const DEDUCTION_KINDS = {
 export type DeductionKind = keyof typeof DEDUCTION_KINDS;
 /** The other kinds have no principal, and go on until they are ended. */
 export const isLoanKind = (kind: DeductionKind) => kind !== 'standing' && kind !== 'union_dues';
-export const PAYMENT_SOURCES = { opening: 'Paid before Tapat', payslip: 'Payslip', early: 'Early payment' };
+export const PAYMENT_SOURCES = {
+  opening: 'Paid before Tapat',
+  payslip: 'Payslip',
+  early: 'Early payment',
+  reversal: 'Reversal',
+};
 export const LONGEST_LOAN_YEARS = 30;
 const LONGEST_SPREAD = 104;
 
@@ -132,7 +138,7 @@ export const loanApi = {
     scope: 'admin',
     summary: 'Record early loan payment',
     input: withId.extend({ amount: positiveAmount, paidOn: calendarDate, note: optional(text(200)) }),
-    output: nothing,
+    output: undoable,
   }),
   stop: route({
     method: 'PUT',

@@ -23,6 +23,8 @@ function peopleRoutes({ owner: { id }, newHire, spare, office, shift, ...world }
     ...records('announcementApi', world.announcement),
     'announcementApi.readers': [hr, { id: world.announcement.id }],
     'auditApi.list': [hr],
+    'undoApi.plan': [hr, { id: spare.raise.undoId }],
+    'undoApi.undo': [hr, { id: spare.raise.undoId }],
     'authApi.issueCode': [hr, { id }],
     'authApi.openEmployeeSide': [hr, { deviceId: `phone-of-${world.admin.id}` }],
     'companyApi.get': [hr],

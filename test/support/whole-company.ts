@@ -30,6 +30,7 @@ import { rosterApi } from '@/shared/api/roster';
 import { shiftApi } from '@/shared/api/shifts';
 import { sssBenefitApi } from '@/shared/api/sss-benefits';
 import { terminalNumberApi } from '@/shared/api/terminal-numbers';
+import { workforceApi } from '@/shared/api/workforce';
 import { pesos } from '@/shared/money';
 import { manila, setUpCompany } from './company';
 import { faces } from './faces';
@@ -134,6 +135,11 @@ async function addSpares({ hr, hire, office, shift, payGroup }, { newHire: { id:
     deduction: await hr(deductionApi.create, { ...august, principal: pesos(500) }),
     loanInArrears: await hr(deductionApi.create, { ...august, startDate: '2026-06-01', principal: pesos(600) }),
     adjustment: await hr(adjustmentApi.create, { employeeId, part: 'taxable', amount: pesos(50), reason: 'Spare' }),
+    raise: await hr(workforceApi.change, {
+      people: { only: [employeeId], count: 1 },
+      raisePercent: 5,
+      effectiveFrom: '2026-10-01',
+    }),
     lawTable: await hr(addLawTableApi.philhealth, { ...LAW.philhealth.at(-1), from: '2028-01-01' }),
     run: await hr(payrollApi.addRun, { payGroupId: payGroup.id, kind: 'off_cycle', payDate: '2026-07-10' }),
   };

@@ -1,5 +1,6 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { useUndoNotice } from '@/app/admin/audit/use-undo-notice';
 import { FormDialog } from '@/components/form/form-dialog';
 import { DateField } from '@/components/form/picked-fields';
 import { MoneyField, TextField } from '@/components/form/typed-fields';
@@ -30,10 +31,13 @@ import { SpreadButton } from './spread-button';
 type Stored = Received<typeof deductionApi.get>;
 
 function EarlyPayment({ loan: { id, balance }, onClose }: { loan: Deduction; onClose: () => void }) {
+  const showUndoable = useUndoNotice();
   const form = useRouteForm(loanApi.payEarly, {
     initial: { id, paidOn: useToday() },
-    done: 'Payment recorded',
-    onDone: onClose,
+    onDone(reply) {
+      showUndoable('Payment recorded', reply);
+      onClose();
+    },
   });
   return (
     <FormDialog title="Early payment" submitLabel="Record payment" form={form} onClose={onClose}>

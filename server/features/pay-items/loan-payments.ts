@@ -1,9 +1,11 @@
 import { eq } from 'drizzle-orm';
+import { newId } from '@/server/db/columns';
 import type { Db } from '@/server/db/connection';
 import { deductions, loanPayments } from '@/server/db/schema/pay-items';
 import { handle } from '@/server/http/handler';
 import { today } from '@/server/services/context';
 import { markPayChanged } from '@/server/services/fact-changes';
+import { noteForUndo, undoably } from '@/server/services/undo/record';
 import { loanApi } from '@/shared/api/deductions';
 import { invalid, notFound } from '@/shared/contract/api-error';
 import { formatDate } from '@/shared/format';
@@ -31,11 +33,18 @@ export const loanPaymentHandlers = [
     if (payment.paidOn > today(context)) throw invalid({ paidOn: 'Record a payment once it has been made.' });
     if (payment.paidOn < loan.startDate)
       throw invalid({ paidOn: `This is before the loan starts, on ${formatDate(loan.startDate)}.` });
-    await db.insert(loanPayments).values({ ...payment, deductionId: id, source: 'early' });
-    await db
-      .update(deductions)
-      .set({ balance, arrears: Math.max(0, loan.arrears - payment.amount), status: statusAt(balance, loan) })
-      .where(eq(deductions.id, id));
+    const arrearsPaid = Math.min(loan.arrears, payment.amount);
+    const { undoId } = await undoably(context, { kind: 'early_payment', subject: loan.name }, async () => {
+      const paymentId = newId();
+      await db.insert(loanPayments).values({ ...payment, id: paymentId, deductionId: id, source: 'early' });
+      await db
+        .update(deductions)
+        .set({ balance, arrears: loan.arrears - arrearsPaid, status: statusAt(balance, loan) })
+        .where(eq(deductions.id, id));
+      noteForUndo(db, loan.employeeId, {
+        payment: { id: paymentId, arrearsPaid, wasStopped: loan.status === 'stopped' },
+      });
+    });
     await markPayChanged(db, [loan.employeeId], loan.startDate);
     audit({
       subject: loan.name,
@@ -43,5 +52,6 @@ export const loanPaymentHandlers = [
       before: { balance: loan.balance },
       after: { balance, ...payment },
     });
+    return { undoId };
   }),
 ];

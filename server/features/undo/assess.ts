@@ -12,6 +12,7 @@ import { findLaterEdits, findLostReferences } from './later-edits';
 import { findUsesOfNewPeople } from './new-people';
 import { changedRows, loadParts, type Obstacle, type Part } from './parts';
 import { findPaidEarnings, findSpentLeave, findTakenLoans } from './pay-items';
+import { describeReversal } from './payments';
 import { countPunches } from './punches';
 
 type CountedPart = Part & { punchCount: number };
@@ -66,6 +67,8 @@ export async function assess(db: Db, record: UndoRecord, people: string[], { loc
 
 /** What undoing these parts does, in words. */
 export async function describeSteps(db: Db, parts: CountedPart[]) {
+  const payment = parts[0]?.payment;
+  if (payment) return describeReversal(db, payment);
   const staying = parts.filter(({ isNew }) => !isNew);
   const step = (verb: string, count: number, one: string, many?: string) =>
     count ? [`${verb} ${countOf(count, one, many)}`] : [];

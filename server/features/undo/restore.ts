@@ -14,6 +14,7 @@ import { removeFromDrafts } from './employments';
 import { removeNewPeople } from './new-people';
 import { type ChangedRow, changedRows, type Part } from './parts';
 import { followRestoredLeave, followRestoredLoans } from './pay-items';
+import { reversePayment } from './payments';
 import { removePunches } from './punches';
 
 /** Its version rises, so that a form that was opened before can't save over it. */
@@ -73,4 +74,5 @@ export async function restore(context: Context, record: UndoRecord, parts: Part[
   await followRestoredRecords(context, record, parts);
   await followRestoredLoans(db, parts);
   await followRestoredLeave(context, parts);
+  for (const { payment } of parts) if (payment) await reversePayment(context, payment);
 }
