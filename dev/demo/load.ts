@@ -10,7 +10,7 @@ import { organise } from './organisation';
 import { addPayItems, postPastPeriods } from './pay';
 import { addPunches } from './punches';
 import { addRequests } from './requests';
-import { planNextWeek } from './schedules';
+import { planNextWeek, planRotation } from './schedules';
 import { addSssBenefits } from './sss-benefits';
 
 /** Fills an empty database with a company and two months of its history, up to the server's present. */
@@ -28,6 +28,7 @@ export async function loadDemoCompany(server: LocalServer) {
   await postPastPeriods(demo);
   server.clock.set(now);
   await planNextWeek(demo);
+  await planRotation(demo);
 
   // People have read all but their latest messages.
   await server.context.db

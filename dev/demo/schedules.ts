@@ -33,3 +33,18 @@ export async function planNextWeek({ hr, people, today }: Demo) {
     paid: true,
   });
 }
+
+/** A rotation for the month after next, with one day changed since, so that only part of it can be undone. */
+export async function planRotation({ hr, people, today }: Demo) {
+  const from = addDays(weekHolding(today).start, 63);
+  const employeeIds = ['Dispatcher', 'Stock Clerk', 'Support Agent'].map(
+    (job) => people.find(({ position }) => position === job)!.id,
+  );
+  const shiftId = (await hr(shiftApi.list, { search: 'Flexible' })).rows[0]!.id;
+  const steps = [
+    { shiftId, days: 5 },
+    { shiftId: null, days: 2 },
+  ];
+  await hr(rosterApi.rotate, { employeeIds, from, until: addDays(from, 13), steps });
+  await hr(rosterApi.set, { entries: [{ employeeId: employeeIds[0]!, date: from, shiftId: null, restDay: true }] });
+}

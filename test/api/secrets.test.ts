@@ -4,15 +4,18 @@ import { is, sql } from 'drizzle-orm';
 import { getTableConfig, MySqlTable } from 'drizzle-orm/mysql-core';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { clientFor } from '@/dev/company/actors';
+import { importFile } from '@/dev/company/files';
 import { LOCAL_SETTINGS } from '@/dev/server/local-server';
 import { SEALED_TYPE } from '@/server/db/columns';
 import { sealedHeader, setDataKey, unseal } from '@/server/db/data-key';
 import { rotateDataKey } from '@/server/db/key-rotation';
 import { migrateDatabase } from '@/server/db/migrate';
 import { loggable } from '@/server/services/logger';
+import { auditApi } from '@/shared/api/audit';
 import { authApi } from '@/shared/api/auth';
 import { employeeApi } from '@/shared/api/employees';
 import { profileApi } from '@/shared/api/profile';
+import { undoApi } from '@/shared/api/undo';
 import { refusalOf, serverForTests } from '@/test/support/api';
 import { setUpCompany } from '@/test/support/company';
 import { faces } from '@/test/support/faces';
@@ -116,6 +119,8 @@ test('a wrong key stops the start, and after rotation the new key alone opens ev
   const opened = async () => (await everyValue()).filter(isSealed).map((value) => unseal(value).toString('base64'));
   const { hire, hr } = await setUpCompany(server);
   const ana = await hire({ ...NUMBERS, face: faces.own });
+  await importFile(hr, 'employees', 'Employee no,TIN\nE1,999888777');
+  const { undoId } = (await hr(auditApi.list, { search: 'masterlist' })).rows[0];
   await Promise.all(Array.from({ length: 110 }, () => hr(authApi.issueCode, { id: ana.id })));
   await startWith(oldKey);
   const before = await opened();
@@ -125,6 +130,7 @@ test('a wrong key stops the start, and after rotation the new key alone opens ev
   expect(await rotateDataKey(server.context.db)).toBe(before.length);
   await startWith(newKey);
   expect(await opened()).toEqual(before);
+  await hr(undoApi.undo, { id: undoId });
   expect(await hr(employeeApi.get, { id: ana.id })).toMatchObject(NUMBERS);
   expect(await ana.punch()).toMatchObject({ status: 'accepted' });
 
