@@ -46,6 +46,8 @@ const QUESTIONS = {
     `Born on ${formatDate(born)}, ${name} would be under ${age} when hired. Check both dates.`,
   very_old: (name: string, born: CalendarDate, age: number) =>
     `Born on ${formatDate(born)}, ${name} would be over ${age}. Check the year.`,
+  second_record: (name: string, employeeNo: string) =>
+    `This looks like ${name} (${employeeNo}), who already has a record. If they are coming back, use Rehire on their page.`,
   office_abroad: (office: string) =>
     `${office} would be outside the Philippines. People can clock in only there, so check its latitude and longitude.`,
 

@@ -38,6 +38,7 @@ interface Previewed {
 
 /** Measures a write by trying it and rolling it back, as often as it takes to read all the people that it reaches. */
 export function startPreview({ route, request, write, measurer, agreed, bookmark }: Previewed) {
+  const startedAt = performance.now();
   const fingerprint = fingerprintOf(route, request);
   const seesPay = request.actor?.scope === 'admin';
   const tally =
@@ -103,7 +104,8 @@ export function startPreview({ route, request, write, measurer, agreed, bookmark
 
   async function finish(alreadyRead: Reading | undefined) {
     const first = alreadyRead ?? (await readAgain());
-    const until = performance.now() + SENDING_MS;
+    // A sending that was slow to start, as by reading a file, goes on for longer.
+    const until = performance.now() + Math.max(SENDING_MS, performance.now() - startedAt);
     let leftOut = await count(first);
     while (leftOut && performance.now() < until) leftOut = await count(await readAgain());
     if (leftOut) {

@@ -67,6 +67,17 @@ export async function shareToTry(db: Db, from: CalendarDate, listPeople: () => P
   return ids;
 }
 
+export const isTrial = (db: Db) => trials.has(db);
+
+/** For a write that leaves its work to a job. A trial does that work at once, to be measured, and never commits. */
+export async function rehearse(db: Db, work: () => Promise<unknown>) {
+  const trial = trials.get(db);
+  if (!trial) return;
+  trial.isIncomplete = true;
+  trial.isHarmless = undefined;
+  await work();
+}
+
 /**
  * For what is odd but possible. Go on with the write: if the caller wants to be asked, it is rolled back until they
  * have agreed.

@@ -35,6 +35,12 @@ export const largestMbOf = (kind: ImportKind) => (kind === 'punches' ? IMPORT_LI
 export const DATE_ORDERS = { mdy: 'Month first', dmy: 'Day first' };
 export type DateOrder = keyof typeof DATE_ORDERS;
 
+const decisionTopic = z.enum(['year', 'bank', 'person', 'spelling', 'duplicate', 'correction', 'repeat']);
+export type DecisionTopic = z.output<typeof decisionTopic>;
+/** Who a row is about is settled one row at a time. */
+export const canBeAnsweredForAll = (topic: DecisionTopic) => topic !== 'person' && topic !== 'duplicate';
+export const MOST_ANSWERS = 300;
+
 /** HR's corrections to how a file is read, and what to use where it says nothing. Each kind takes those it needs. */
 export const importChoices = z.object({
   sheet: optional(z.string().max(100)),
@@ -46,6 +52,12 @@ export const importChoices = z.object({
     .record(text(40), oneOf(DATE_ORDERS))
     .refine((orders) => Object.keys(orders).length <= IMPORT_LIMITS.columns)
     .meta({ maxProperties: IMPORT_LIMITS.columns })
+    .default({}),
+  /** To the preview's decisions, by their key. An answer under a topic is for all its rows that have none. */
+  answers: z
+    .record(text(20), text(20))
+    .refine((answers) => Object.keys(answers).length <= MOST_ANSWERS)
+    .meta({ maxProperties: MOST_ANSWERS })
     .default({}),
   /** Whose opening balances they are. */
   employerId: optional(id),
@@ -94,6 +106,18 @@ const dateQuestion = z.object({
 });
 export type DateQuestion = z.output<typeof dateQuestion>;
 
+/** What only HR can say about a row or the whole file. Until it has an answer, it is among the problems too. */
+const decision = z.object({
+  key: z.string(),
+  topic: decisionTopic,
+  row: z.number().nullable(),
+  message: z.string(),
+  detail: z.string().nullable(),
+  options: z.array(z.object({ value: z.string(), label: z.string() })),
+  answer: z.string().nullable(),
+});
+export type Decision = z.output<typeof decision>;
+
 /** Also the result of the job that saves. */
 export const importCounts = z.array(z.object({ label: z.string(), count: z.number() }));
 export type ImportCounts = z.output<typeof importCounts>;
@@ -113,6 +137,7 @@ const preview = z.object({
     })
     .nullable(),
   dateQuestions: z.array(dateQuestion),
+  decisions: pageOf(decision),
   counts: importCounts,
   /** Each page holds the first few. Nothing can be saved while there are problems. */
   problems: pageOf(problem),

@@ -135,7 +135,7 @@ test('the employee list finds people by the employer that they have today', asyn
 test('the opening balances of someone with two employers in the year must name one', async () => {
   const { hr, sister, mover, payGroup } = await withTransferInJuly('2026-09-01 09:00');
   expect((await refusalOf(mover.add(openingBalanceApi.set, { year: 2026 }))).fields).toHaveProperty('employerId');
-  const both = 'Employee No,Taxable pay\nE1,1000\nE2,2000';
+  const both = 'Employee No,Year,Taxable pay\nE1,2026,1000\nE2,2026,2000';
   expect(await problemsOf(hr, 'balances', both)).toEqual([
     expect.stringMatching(/^2 .*Mover had more than one employer/),
   ]);
@@ -144,7 +144,7 @@ test('the opening balances of someone with two employers in the year must name o
   ]);
 
   await importFile(hr, 'balances', both, { employerId: payGroup.employerId });
-  await importFile(hr, 'balances', 'Employee No,Taxable pay\nE1,3000', { employerId: sister.id });
+  await importFile(hr, 'balances', 'Employee No,Year,Taxable pay\nE1,2026,3000', { employerId: sister.id });
   const stored = await mover.add(openingBalanceApi.list, {});
   expect(Object.fromEntries(stored.map(({ employerId, items }) => [employerId, items.taxableBasic]))).toEqual({
     [payGroup.employerId]: 1000_00,

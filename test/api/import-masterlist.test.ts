@@ -155,7 +155,7 @@ test('someone whose bank account or address a file changes is told at the old ad
   await importFile(
     hr,
     'employees',
-    `Employee number,E-mail,Account number\n${ana.employeeNo},new@example.test,9999888877`,
+    `Employee number,First name,Last name,E-mail,Account number\n${ana.employeeNo},Ana,Cruz 1,new@example.test,9999888877`,
     {},
   );
   expect((await server.inbox.take(ana.email, 'bank account')).text).toContain('ending in 8877');
@@ -171,7 +171,9 @@ test('the first administrator takes their own row, and no file can lock them out
     rate: 4000000,
     payGroupId: defaults.payGroupId,
   });
-  expect(await problemsOf(hr, 'employees', 'ID,Email,Last day\nE9,other@example.test,2026-05-01')).toEqual([
+  expect(
+    await problemsOf(hr, 'employees', 'ID,Name,Email,Last day\nE9,Helen Ramos,other@example.test,2026-05-01'),
+  ).toEqual([
     expect.stringMatching(/^2 Email: .*lock them out/),
     expect.stringMatching(/^2 Last day: .*lock them out/),
   ]);
@@ -216,6 +218,42 @@ test('two people can swap biometric IDs', async () => {
     '1 Ana Cruz 2',
     '2 Ana Cruz 1',
   ]);
+});
+
+test('numbers are read as their cells show them, and amounts as they are', async () => {
+  const { hr, db, defaults } = await setUp();
+  const book = new Workbook();
+  book.addWorksheet('Notes').addRow([102]);
+  const sheet = book.addWorksheet('R&D');
+  sheet.addRow(['ID', 'Name', 'Hired', 'Monthly rate', 'SSS', 'Bank', 'Account no']);
+  for (const [number, name, numberFormat] of [
+    [102, 'Go, Ben', '0000'],
+    [7, 'Uy, Cora', '"EMP-"000'],
+  ]) {
+    const row = sheet.addRow([number, name, new Date('2026-01-05'), 25000.5, 341234000 + number, 'BDO', 1234567890]);
+    [numberFormat, '@', 'mm/dd/yyyy', '#,##0', '00\\-0000000\\-0', '@', '0000-0000-0000'].forEach(
+      (numFmt, index) => (row.getCell(index + 1).numFmt = numFmt),
+    );
+  }
+  await importFile(hr, 'employees', Buffer.from(await book.xlsx.writeBuffer()), defaults);
+  const [ben, , cora] = await db.select().from(employees).orderBy(employees.employeeNo);
+  expect(ben).toMatchObject({ employeeNo: '0102', sss: '0341234102', bankAccount: '001234567890' });
+  expect(await hr(employeeApi.get, { id: cora.id })).toMatchObject({
+    employeeNo: 'EMP-007',
+    rate: 25_000_50,
+    hiredOn: '2026-01-05',
+  });
+});
+
+test('account numbers with no bank wait for one', async () => {
+  const { hr, hire, db } = await setUp();
+  await hire({ lastName: 'Cruz', payMethod: 'bpi', bankAccount: '1111222233' });
+  const file =
+    'ID,Name,Hired,ATM NO.\nE1,Ana Cruz,,1111222233\nN1,Ben Go,2026-01-05,001234567890\nN2,Cy Uy,2026-01-05,';
+  expect(await problemsOf(hr, 'employees', file)).toEqual([expect.stringContaining('Which bank')]);
+  await importFile(hr, 'employees', file, { answers: { bank: 'bdo' } });
+  const [, ...people] = await db.select().from(employees).orderBy(employees.employeeNo);
+  expect(people.map(({ payMethod }) => payMethod)).toEqual(['bpi', 'bdo', 'cash']);
 });
 
 async function workbookWith(address, declaredBytes = undefined) {

@@ -9,7 +9,7 @@ import { openingBalanceApi } from '@/shared/api/opening-balances';
 import { payslipApi } from '@/shared/api/payslips';
 import { serverForTests } from '@/test/support/api';
 import { manila, setUpCompany } from '@/test/support/company';
-import { problemsOf } from '@/test/support/imports';
+import { previewOf, problemsOf } from '@/test/support/imports';
 
 const server = serverForTests();
 const fixture = (kind) => readFileSync(`test/fixtures/imports/${kind}.csv`, 'utf8');
@@ -69,7 +69,7 @@ test('earnings come in once, and a corrected amount is not paid on top', async (
     { kind: 'other_comp', amount: 800000 },
   ]);
   expect(await problemsOf(hr, 'earnings', fixture('earnings').replace('8000', '8500'))).toEqual([
-    expect.stringContaining('already has “May commission”'),
+    expect.stringContaining('already has May commission'),
   ]);
   expect(await problemsOf(hr, 'earnings', 'ID,Bonus\n123,500')).toEqual([
     expect.stringContaining('kind of pay'),
@@ -91,7 +91,7 @@ test('opening balances must add up, and a later file changes only what it gives'
     Changed: 0,
     Unchanged: 2,
   });
-  await importFile(hr, 'balances', 'ID,Tax withheld,13th month\n124,,5000');
+  await importFile(hr, 'balances', 'ID,Year,Tax withheld,13th month\n124,2026,,5000');
   expect(await hr(openingBalanceApi.list, { employeeId: juan.id })).toMatchObject([
     {
       year: 2026,
@@ -102,6 +102,22 @@ test('opening balances must add up, and a later file changes only what it gives'
       previousEmployer: null,
     },
   ]);
+});
+
+test('balances with no year wait for one, and the first period’s is offered', async () => {
+  const { hr, juan } = await setUp();
+  server.clock.set(manila('2027-01-08 09:00'));
+  const file = 'ID,Basic pay,Taxable pay\n124,90000,82000';
+  expect((await previewOf(hr, 'balances', file)).decisions.rows).toMatchObject([
+    {
+      key: 'year',
+      answer: null,
+      options: [{ value: '2025' }, { label: '2026, the first period’s year' }, { value: '2027' }],
+    },
+  ]);
+  await expect(importFile(hr, 'balances', file)).rejects.toMatchObject({ code: 'has_problems' });
+  await importFile(hr, 'balances', file, { answers: { year: '2026' } });
+  expect(await hr(openingBalanceApi.list, { employeeId: juan.id })).toMatchObject([{ year: 2026, basic: 90_000_00 }]);
 });
 
 test('a parallel run shows who differs, and on which line', async () => {

@@ -148,6 +148,28 @@ test('taps with no key are read again once the roster is corrected, wherever the
   expect(await hr(punchReviewApi.get, { id })).toMatchObject({ type: 'in', status: 'voided' });
 });
 
+test('punches voided after a wrong match keep no real one out, and one voided on purpose stays out', async () => {
+  const { hr, ana, hire, choices } = await setUp();
+  const ben = await hire();
+  const log = logOf('7 2026-06-01 07:58 0', '8 2026-06-01 07:59 0', '7 2026-06-01 17:00 1', '8 2026-06-01 17:00 1');
+  await importFile(hr, 'punches', log, choices);
+  for (const { id } of await storedPunches()) await hr(punchReviewApi.void, { id, reason: 'These are Ben’s' });
+  const matches = [
+    { terminalNo: '7', employeeId: ben.id },
+    { terminalNo: '8', employeeId: ana.id },
+  ];
+  await hr(terminalNumberApi.match, { officeId: choices.officeId, matches });
+  expect(await importFile(hr, 'punches', log, choices)).toMatchObject({ 'New punches': 4, 'Already in Tapat': 0 });
+  expect(await ana.call(timeRecordApi.myDay, { date: '2026-06-01' })).toMatchObject({ regularMin: 480 });
+
+  const { id } = (await storedPunches()).find(({ terminalNo }) => terminalNo === '8');
+  await hr(punchReviewApi.void, { id, reason: 'Not her finger' });
+  expect(await importFile(hr, 'punches', log, choices)).toMatchObject({ 'New punches': 0 });
+  // As an earlier release stored them.
+  await server.context.db.update(punches).set({ terminalNo: null });
+  expect(await importFile(hr, 'punches', log, choices)).toMatchObject({ 'New punches': 0 });
+});
+
 test('a number belongs to one office, and HR must name the office and the days', async () => {
   const { hr, choices } = await setUp();
   const cebu = await hr(officeApi.create, { name: 'Cebu', ...MAKATI, radiusM: 100, allowsBrowser: false });

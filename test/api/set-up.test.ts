@@ -58,7 +58,7 @@ test('a first cutoff in mid-year asks for the opening balances of those hired be
   await importFile(
     hr,
     'balances',
-    `Employee number,Periods,Basic pay,Taxable pay\n${ana.employeeNo},10,88000,80000`,
+    `Employee number,Year,Periods,Basic pay,Taxable pay\n${ana.employeeNo},2026,10,88000,80000`,
     {},
   );
   expect(await lacking()).toBe(0);

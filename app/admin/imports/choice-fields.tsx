@@ -112,7 +112,7 @@ export function ChoiceFields({ file, layout }: { file: ImportFile; layout: Impor
             label="Sheet"
             options={layout.sheets.map((name) => ({ value: name, label: name }))}
             chosen={layout.sheet}
-            onPress={(sheet) => choose({ sheet, columns: [], dateOrders: {} })}
+            onPress={(sheet) => choose({ sheet, columns: [], dateOrders: {}, answers: {} })}
           />
         </Labelled>
       )}

@@ -10,6 +10,7 @@ import { ApiError } from '@/shared/contract/api-error';
 import { countOf } from '@/shared/format';
 import { ChoiceFields, DateQuestions } from './choice-fields';
 import { ColumnsCard } from './columns-card';
+import { DecisionCards } from './decisions-card';
 import { FormatButtons } from './format-buttons';
 import { KINDS } from './kinds';
 import { Counts, ProblemList } from './lists';
@@ -36,6 +37,14 @@ function ChooseFile({ file: { kind, upload, pick } }: { file: ImportFile }) {
       </EmptyState>
     </Card>
   );
+}
+
+/** A decision that waits is a problem too, but has a card of its own. */
+function problemsToCorrect({ problems, decisions }: ImportPreview) {
+  const waiting = decisions.rows.filter(({ answer }) => !answer);
+  const asked = new Set(waiting.map(({ row, message }) => `${row} ${message}`));
+  const rows = problems.rows.filter(({ row, message }) => !asked.has(`${row} ${message}`));
+  return { rows, total: rows.length && problems.total - waiting.length };
 }
 
 /** From choosing a file to seeing how it was read. `children` shows what the file would do. */
@@ -81,8 +90,9 @@ export function FileReview({ file, children }: { file: ImportFile; children: (pr
                 tone="danger"
                 title="Problems"
                 advice="Settle these here, or correct the file and choose it again."
-                problems={data.problems}
+                problems={problemsToCorrect(data)}
               />
+              <DecisionCards file={file} decisions={data.decisions.rows} />
               {!data.problems.total && <Counts counts={data.counts} />}
               {data.layout && <ColumnsCard file={file} layout={data.layout} />}
               {children(data)}

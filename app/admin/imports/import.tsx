@@ -1,12 +1,14 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import { WritePreview } from '@/components/effect/write-preview';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
 import { Row } from '@/components/ui/layout';
 import { ProgressBar } from '@/components/ui/progress';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { useJob } from '@/hooks/use-api';
-import { call } from '@/lib/api';
+import { usePreviewedWrite } from '@/hooks/use-previewed-write';
 import { IMPORT_KINDS, importApi, importCounts, type ImportKind } from '@/shared/api/imports';
 import { codesOf } from '@/shared/collections';
 import { countOf } from '@/shared/format';
@@ -27,9 +29,15 @@ function ImportFlow({ kind }: { kind: ImportKind }) {
   const { navigate } = useNavigation();
   const file = useImportFile(kind);
   const { fileId, choices } = file;
-  const save = useJob(() => call(importApi.save, { id: fileId!, choices }), { onDone: file.close });
+  const unsettled = whyNotYet(file);
+  const look = usePreviewedWrite(
+    importApi.save,
+    { id: fileId ?? '', choices },
+    { enabled: Boolean(fileId) && !unsettled, basis: file.preview.data?.counts },
+  );
+  const save = useJob(look.save, { onDone: file.close });
   const saved = !fileId && importCounts.safeParse(save.result).data;
-  const obstacle = whyNotYet(file);
+  const obstacle = unsettled ?? (look.query.isFetching ? 'Working out the effect on pay…' : undefined);
   const strangers = file.preview.data?.unmatched.length;
   const readiness = strangers ? `Ready, without ${countOf(strangers, 'unmatched number')}.` : 'Ready to import.';
 
@@ -85,6 +93,11 @@ function ImportFlow({ kind }: { kind: ImportKind }) {
             <>
               {choices.officeId && unmatched.length > 0 && (
                 <UnmatchedCard officeId={choices.officeId} unmatched={unmatched} />
+              )}
+              {!problems.total && changes.total > 0 && (
+                <Card title="Effect on pay">
+                  <WritePreview look={look} />
+                </Card>
               )}
               {!problems.total && <ChangeList title="What will be saved" changes={changes} />}
             </>

@@ -32,8 +32,8 @@ export function useImportFile(kind: ImportKind, initial: Partial<ImportChoices> 
       );
       // The server erases it soon in any case.
       if (fileId) void call(importApi.discard, { id: fileId }).catch(() => {});
-      // Answers about one file's columns and dates don't hold for the next.
-      setParams({ file: id, choices: withChanges({ sheet: null, columns: [], dateOrders: {} }) });
+      // Answers about one file's columns, dates and rows don't hold for the next.
+      setParams({ file: id, choices: withChanges({ sheet: null, columns: [], dateOrders: {}, answers: {} }) });
     },
     { onError() {} },
   );

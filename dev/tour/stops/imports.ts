@@ -1,7 +1,9 @@
 import { stringify } from 'csv-stringify/sync';
 import { sampleMasterlist, sampleTerminalLog, uploadFile } from '@/dev/company/files';
 import { findPeriodId } from '@/dev/company/steps';
-import { openingFirstRow, pressing, type Stop } from '@/dev/tour/stop';
+import { openingFirstRow, pressing, scrollingTo, type Stop } from '@/dev/tour/stop';
+import { deductionApi } from '@/shared/api/deductions';
+import { employeeApi } from '@/shared/api/employees';
 import type { ImportChoices } from '@/shared/api/imports';
 import { officeApi } from '@/shared/api/offices';
 import { payslipApi } from '@/shared/api/payslips';
@@ -30,6 +32,27 @@ const FLAWED = [
   ['N-1', 'PEÑA, ANA', '03/04/2021', '1.21E+11', ''],
   ['N-2', 'TAN, JOSE', '05/06/2022', '', 'jose at example.test'],
 ];
+
+const doubtfulNames: Stop['path'] = async ({ hr, people }) => {
+  const [married, initialled] = await Promise.all(people.slice(0, 2).map(({ id }) => hr(employeeApi.get, { id })));
+  const rows = [
+    ['Emp. No.', 'Surname', 'Given name'],
+    [married!.employeeNo, 'Evangelista', married!.firstName],
+    [initialled!.employeeNo, initialled!.lastName, `${initialled!.firstName[0]}.`],
+  ];
+  return `/hr/imports/employees${showing(await uploadFile(hr, 'employees', stringify(rows), 'Names.csv'), {})}`;
+};
+
+const correctedLoans: Stop['path'] = async ({ hr }) => {
+  const rows = (await hr(deductionApi.list, { status: 'active' })).rows.slice(0, 2).map(async (loan) => {
+    const { employeeNo } = await hr(employeeApi.get, { id: loan.employeeId });
+    const raised = [loan.principal, loan.monthlyAmount].map((amount) => amount && amount / 100 + 500);
+    return [employeeNo, loan.employeeName, loan.kind, loan.name, ...raised, loan.startDate, loan.endDate];
+  });
+  const header = ['ID', 'Name', 'Kind', 'Description', 'Principal', 'Monthly', 'Start', 'End'];
+  const file = await uploadFile(hr, 'loans', stringify([header, ...(await Promise.all(rows))]), 'Loans.csv');
+  return `/hr/imports/loans${showing(file, { answers: { correction: 'correct' } })}`;
+};
 
 const terminalLog: Stop['path'] = async ({ hr, today, people }) => {
   const [officeId, start, end] = [await firstOfficeId(hr), addDays(today, -7), addDays(today, -1)];
@@ -66,6 +89,8 @@ export const stops: Stop[] = [
   { name: 'hr-import-start', as: 'hr', path: '/hr/imports/loans' },
   { name: 'hr-import-masterlist', as: 'hr', path: masterlist(sampleMasterlist(12)) },
   { name: 'hr-import-problems', as: 'hr', path: masterlist(FLAWED), act: pressing('Change the match') },
+  { name: 'hr-import-names', as: 'hr', path: doubtfulNames, act: scrollingTo('Names written differently') },
+  { name: 'hr-import-corrections', as: 'hr', path: correctedLoans },
   { name: 'hr-import-log', as: 'hr', path: terminalLog },
   { name: 'hr-import-terminal-numbers', as: 'hr', path: '/hr/imports/terminal-numbers' },
   { name: 'hr-parallel-run', as: 'hr', path: parallelRun },

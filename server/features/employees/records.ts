@@ -12,6 +12,7 @@ import { employeesMatching } from './filters';
 import { nameOf } from './lookup';
 import { checkOddDetails } from './odd-details';
 import { saveForm } from './save-form';
+import { askAboutSecondRecord } from './second-record';
 import { withTermsOn } from './terms';
 
 export const employeeHandlers = recordHandlers(employeeApi, {
@@ -44,8 +45,9 @@ export const employeeHandlers = recordHandlers(employeeApi, {
     [approvalChains.tier2ApproverId, 'chain as Tier 2', 'chains as Tier 2'],
     [auditEntries.actorId, 'change in the audit log', 'changes in the audit log'],
   ],
-  saveRelated(context, person, fields, before) {
+  async saveRelated(context, person, fields, before) {
     checkOddDetails(context, fields, before);
+    if (!before) await askAboutSecondRecord(context.db, person);
     return saveForm(context, person, fields, before);
   },
   present: (context, people) => withTermsOn(context.db, people, today(context)),

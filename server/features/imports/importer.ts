@@ -1,6 +1,7 @@
 import type { Findings } from '@/server/rules/imports/findings';
 import type { Change } from '@/server/services/audit';
-import type { Context } from '@/server/services/context';
+import { type Context, today } from '@/server/services/context';
+import { shareToTry } from '@/server/services/trial';
 import type { ImportChoices, ImportPreview } from '@/shared/api/imports';
 import type { Progress } from '@/shared/contract/follow-job';
 
@@ -10,13 +11,22 @@ export interface Source {
   findings: Findings;
 }
 
+export type Report = (progress: Progress) => Promise<void>;
+
 /** What a file would do. The preview shows it, and the import works it out again and saves it. */
 export interface Plan extends Partial<Pick<ImportPreview, 'layout' | 'unmatched'>> {
   /** By label. */
   counts: Record<string, number>;
   changes: ImportPreview['changes'];
-  /** Gives the stored records that it changed, for the audit log. */
-  save(report: (progress: Progress) => Promise<void>): Promise<Change[] | void>;
+  /** Gives the stored records that it changed, for the audit log. Trials call it too, and are rolled back. */
+  save(context: Context, report: Report): Promise<Change[] | void>;
+}
+
+/** All the items, except in the trial of a large file, which takes a share of its people at a time. */
+export async function partToSave<Item>(context: Context, items: Item[], personOf: (item: Item) => string) {
+  const share = await shareToTry(context.db, today(context), () => items.map(personOf));
+  const people = new Set(share);
+  return share ? items.filter((item) => people.has(personOf(item))) : items;
 }
 
 const MOST_SHOWN = 500;

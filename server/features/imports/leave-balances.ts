@@ -18,7 +18,7 @@ import { hasCredits } from '@/shared/api/leave';
 import type { CalendarDate } from '@/shared/calendar';
 import { groupBy } from '@/shared/collections';
 import { countOf, formatDate } from '@/shared/format';
-import { firstOf, type Importer, type Source } from './importer';
+import { firstOf, type Importer, partToSave, type Source } from './importer';
 import { readPeopleSheet } from './people';
 
 interface Balance {
@@ -131,8 +131,8 @@ export const planLeaveBalances: Importer = async (context, source) => {
         .filter(Boolean)
         .join(' · '),
     })),
-    async save() {
-      await saveCorrections(context, changed);
+    async save(saving) {
+      await saveCorrections(saving, await partToSave(saving, changed, ({ employeeId }) => employeeId));
       return changed.map((each) => ({
         subject: subjectOf(each),
         employeeId: each.employeeId,

@@ -1,3 +1,5 @@
+import { NIL, v5 as idFromName } from 'uuid';
+import { newId } from '@/server/db/columns';
 import { nameOf } from '@/server/features/employees/lookup';
 import { meansRehire } from '@/server/features/employees/save-form';
 import { whyTooEarly } from '@/server/features/employees/save-terms';
@@ -7,12 +9,14 @@ import { MASTERLIST_FIELDS } from '@/server/rules/imports/masterlist-fields';
 import { masterlistMerger } from '@/server/rules/imports/masterlist-merge';
 import { type Refuse, refuseRepeats } from '@/server/rules/imports/sheet-reader';
 import { type Context, today } from '@/server/services/context';
+import { isTrial } from '@/server/services/trial';
 import { mapInTurns } from '@/server/services/turns';
 import { formatRate } from '@/shared/api/employees';
 import type { CalendarDate } from '@/shared/calendar';
 import { byId, codesOf } from '@/shared/collections';
 import { formatDate } from '@/shared/format';
-import { firstOf, type Importer } from './importer';
+import { firstOf, type Importer, partToSave } from './importer';
+import { askAboutPeople } from './masterlist-questions';
 import { readMasterlist } from './read';
 import { hasNewTerminalNo, type MergedEmployee, saveMasterlist } from './save-masterlist';
 import { loadMasterlist, type StoredMasterlist } from './stored-masterlist';
@@ -95,10 +99,17 @@ async function dropPlannedChanges(context: Context, merged: MergedEmployee[], da
   }
 }
 
+/** Trials go through people in the order of their ids, so a new person has the same one in each. */
+function withIds({ db }: Context, merged: MergedEmployee[]) {
+  const idFor = (employeeNo: string) => (isTrial(db) ? idFromName(employeeNo, NIL) : newId());
+  return merged.map((each) => ({ ...each, id: each.before?.id ?? idFor(each.after.employeeNo) }));
+}
+
 export const planMasterlist: Importer = async (context, source) => {
-  const { rows, layout, refuse } = await readMasterlist(source);
+  const sheet = await readMasterlist(source);
+  const { rows, layout, refuse } = sheet;
   const stored = await loadMasterlist(context);
-  const merged = await mapInTurns(rows, masterlistMerger(stored.people, stored.directory, source.choices, refuse));
+  const merged = await mapInTurns(rows, masterlistMerger(stored.people, stored.directory, source.choices, sheet));
   refuseRepeats(merged, 'employeeNo', ({ before }) => before?.id, refuse);
   refuseTakenTerminalNumbers(merged, stored, refuse);
   const date = source.choices.date ?? today(context);
@@ -111,6 +122,10 @@ export const planMasterlist: Importer = async (context, source) => {
     layout,
     counts: { 'New people': added, Changed: toSave.length - added, Unchanged: merged.length - toSave.length },
     changes: firstOf(toSave, (each) => describe(each, stored.directory)),
-    save: (report) => saveMasterlist(context, toSave, source.choices.date, report),
+    async save(saving, report) {
+      const people = await partToSave(saving, withIds(saving, toSave), ({ id }) => id);
+      if (isTrial(saving.db)) await askAboutPeople(saving, people, date);
+      return saveMasterlist(saving, people, source.choices.date, report);
+    },
   };
 };

@@ -7,10 +7,12 @@ import { handle } from '@/server/http/handler';
 import { squashed } from '@/server/rules/imports/cells';
 import { Findings } from '@/server/rules/imports/findings';
 import { numberKey } from '@/server/rules/imports/masterlist-rows';
+import { indexByNumber } from '@/server/rules/imports/people-index';
 import { type ComparedPayslip, compareRegister, REGISTER_FIELDS } from '@/server/rules/imports/register';
 import { refuseRepeats } from '@/server/rules/imports/sheet-reader';
 import type { Context } from '@/server/services/context';
 import { spreadsheetDownload } from '@/server/services/spreadsheets/write';
+import { mapInTurns } from '@/server/services/turns';
 import { type ComparedPerson, type ImportChoices, parallelRunApi, VERDICTS } from '@/shared/api/imports';
 import { batchesOf, codesOf, groupBy, idsOf } from '@/shared/collections';
 import { conflict } from '@/shared/contract/api-error';
@@ -18,6 +20,7 @@ import { countOf } from '@/shared/format';
 import { formatPeso, sumOf } from '@/shared/money';
 import { contentsOf, findFile } from './files';
 import { firstOf, type Importer, type Source } from './importer';
+import { loadEveryone, rowChecker } from './people';
 import { readSheet } from './read';
 
 async function loadPayslips(db: Db, payPeriodId: string) {
@@ -37,7 +40,15 @@ async function loadPayslips(db: Db, payPeriodId: string) {
 }
 
 async function compare({ db }: Context, source: Source) {
-  const { rows, has, layout, refuse } = await readSheet(source, REGISTER_FIELDS);
+  const sheet = await readSheet(source, REGISTER_FIELDS);
+  const { has, layout, refuse } = sheet;
+  const everyone = await loadEveryone(db);
+  const { find } = indexByNumber(everyone);
+  const isAbout = rowChecker(everyone, sheet);
+  const rows = await mapInTurns(sheet.rows, (row) => {
+    const holder = find(row.values.employeeNo);
+    return !holder || isAbout(row, holder) ? row : undefined;
+  });
   refuseRepeats(rows, 'employeeNo', ({ values }) => numberKey(values.employeeNo), refuse);
   const { payPeriodId } = source.choices;
   const computed = payPeriodId ? await loadPayslips(db, payPeriodId) : [];

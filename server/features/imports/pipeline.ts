@@ -1,21 +1,23 @@
 import { eq } from 'drizzle-orm';
 import { importFiles, importParts } from '@/server/db/schema/imports';
-import { handle } from '@/server/http/handler';
+import { handle, handleInSteps } from '@/server/http/handler';
 import { Findings } from '@/server/rules/imports/findings';
 import { writeAuditEntries } from '@/server/services/audit';
 import { atomically, type Context } from '@/server/services/context';
 import { defineJob, enqueue } from '@/server/services/jobs/queue';
 import { refuseUnusableSpreadsheet } from '@/server/services/spreadsheets/read';
 import { unreadable } from '@/server/services/spreadsheets/refusals';
-import { IMPORT_KINDS, importApi, type ImportChoices, type ImportKind, type Problem } from '@/shared/api/imports';
+import { rehearse } from '@/server/services/trial';
+import { IMPORT_KINDS, importApi, type ImportChoices, type ImportKind } from '@/shared/api/imports';
 import { conflict } from '@/shared/contract/api-error';
 import { countOf } from '@/shared/format';
 import { contentsOf, findFile, storeFile } from './files';
-import { firstOf, type Importer } from './importer';
+import { firstOf, type Importer, type Plan } from './importer';
 import { planLeaveBalances } from './leave-balances';
 import { planMasterlist } from './masterlist';
+import { planBalances } from './opening-balances';
 import { planParallelRun } from './parallel-run';
-import { planBalances, planEarnings, planLoans } from './pay-items';
+import { planEarnings, planLoans } from './pay-items';
 import { logLinesOf } from './read';
 import { planTerminalLog } from './terminal-log';
 
@@ -29,7 +31,7 @@ const IMPORTERS: Record<ImportKind, Importer> = {
   register: planParallelRun,
 };
 
-const firstProblems = (problems: Problem[]) => firstOf(problems, (problem) => problem);
+const firstFew = <Item>(items: Item[]) => firstOf(items, (item) => item);
 
 async function planImport(context: Context, { id, kind }: { id: string; kind: ImportKind }, choices: ImportChoices) {
   const findings = new Findings();
@@ -39,6 +41,16 @@ async function planImport(context: Context, { id, kind }: { id: string; kind: Im
     ...findings.inOrder(),
     counts: Object.entries(plan.counts).map(([label, count]) => ({ label, count })),
   };
+}
+
+async function planToSave(...reading: Parameters<typeof planImport>) {
+  const { problems, ...plan } = await planImport(...reading);
+  if (!problems.length) return plan;
+  throw conflict(
+    'has_problems',
+    `The file has ${countOf(problems.length, 'problem')}, so nothing was imported.`,
+    firstFew(problems),
+  );
 }
 
 export const importJob = defineJob<{ id: string; kind: ImportKind; choices: ImportChoices; actorId: string }>({
@@ -55,15 +67,8 @@ export const importJob = defineJob<{ id: string; kind: ImportKind; choices: Impo
         .for('update');
       const file = await findFile(context, id);
       if (file.saved) return file.saved;
-      const { problems, counts, save } = await planImport(context, file, choices);
-      if (problems.length)
-        throw conflict(
-          'has_problems',
-          `The file has ${countOf(problems.length, 'problem')}, so nothing was imported.`,
-          firstProblems(problems),
-        );
-
-      const changes = (await save(report)) ?? [];
+      const { counts, save } = await planToSave(context, file, choices);
+      const changes = (await save(context, report)) ?? [];
       const summary = {
         subject: file.name,
         after: Object.fromEntries(counts.map(({ label, count }) => [label, count])),
@@ -97,15 +102,26 @@ export const pipelineHandlers = [
       fileName: file.name,
       layout,
       unmatched,
-      problems: firstProblems(plan.problems),
-      leftOut: firstProblems(plan.leftOut),
+      problems: firstFew(plan.problems),
+      leftOut: firstFew(plan.leftOut),
+      decisions: firstFew(plan.decisions),
     };
   }),
 
-  handle(importApi.save, async (context) => {
-    const { kind, name } = await findFile(context, context.input.id);
-    context.audit({ subject: name, after: { kind } });
-    return enqueue(context, importJob, { ...context.input, kind, actorId: context.actor.employeeId });
+  handleInSteps(importApi.save, (_request, commit) => {
+    // The file is read once, however many trials it takes to measure.
+    let plan: Pick<Plan, 'save'> | undefined;
+    return commit(async (context) => {
+      const file = await findFile(context, context.input.id);
+      const { kind, name, saved } = file;
+      if (!saved)
+        await rehearse(context.db, async () => {
+          plan ??= await planToSave(context, file, context.input.choices);
+          await plan.save(context, async () => {});
+        });
+      context.audit({ subject: name, after: { kind } });
+      return enqueue(context, importJob, { ...context.input, kind, actorId: context.actor.employeeId });
+    });
   }),
 
   handle(importApi.discard, async ({ db, input }) => {

@@ -1,6 +1,5 @@
 import { and, eq, getTableColumns, inArray } from 'drizzle-orm';
 import { BATCH_ROWS, insertAll } from '@/server/db/bulk';
-import { newId } from '@/server/db/columns';
 import { type Employee, employeeRates, employees, employeeSchedules } from '@/server/db/schema/employees';
 import { terminalNumbers } from '@/server/db/schema/imports';
 import { followEmployeeChange } from '@/server/features/employees/consequences';
@@ -18,21 +17,22 @@ import { LISTED_FIELDS, type ListedField, type ListedPerson } from '@/server/rul
 import type { Merged } from '@/server/rules/imports/masterlist-merge';
 import type { Change } from '@/server/services/audit';
 import { type Context, today } from '@/server/services/context';
+import { isTrial } from '@/server/services/trial';
 import type { CalendarDate } from '@/shared/calendar';
 import { batchesOf, byId, groupBy, idsOf } from '@/shared/collections';
 import { conflict } from '@/shared/contract/api-error';
-import type { Plan } from './importer';
+import type { Report } from './importer';
 import type { StoredEmployee } from './stored-masterlist';
 
 export type MergedEmployee = Merged<StoredEmployee>;
-type Saving = MergedEmployee & { id: string };
+export type Saving = MergedEmployee & { id: string };
 
 /** Roles and the rest of someone's access are not among these, so no file can change them. */
 const IMPORTED_COLUMNS = Object.entries(getTableColumns(employees)).flatMap(([name, column]) =>
   [...LISTED_FIELDS, 'version'].includes(name) ? column : [],
 );
 
-const changing = (people: Saving[], ...names: ListedField[]) =>
+export const changing = (people: Saving[], ...names: ListedField[]) =>
   people.filter(({ before, changed }) => !before || names.some((name) => changed.includes(name)));
 
 export const hasNewTerminalNo = ({ before, after }: MergedEmployee) =>
@@ -121,11 +121,10 @@ async function saveTerminalNumbers({ db }: Context, people: Saving[]) {
 
 export async function saveMasterlist(
   context: Context,
-  merged: MergedEmployee[],
+  people: Saving[],
   changesFrom: CalendarDate | null,
-  report: Parameters<Plan['save']>[0],
+  report: Report,
 ): Promise<Change[]> {
-  const people = merged.map((each) => ({ ...each, id: each.before?.id ?? newId() }));
   for (const [index, batch] of batchesOf(people, BATCH_ROWS).entries()) {
     await report({ done: index * BATCH_ROWS, total: people.length });
     await updateStored(
@@ -144,7 +143,8 @@ export async function saveMasterlist(
       changesFrom,
     );
   }
-  await saveTerminalNumbers(context, people);
+  // They move no pay, and a trial may hold only one of two people who swap.
+  if (!isTrial(context.db)) await saveTerminalNumbers(context, people);
 
   return people.flatMap(({ before, after, changed }) => {
     const changedOf = (person: ListedPerson) => Object.fromEntries(changed.map((name) => [name, person[name]]));

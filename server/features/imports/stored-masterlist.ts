@@ -1,15 +1,29 @@
-import { inArray } from 'drizzle-orm';
+import { eq, inArray } from 'drizzle-orm';
 import { BATCH_ROWS } from '@/server/db/bulk';
+import type { Db } from '@/server/db/connection';
 import { employees } from '@/server/db/schema/employees';
 import { terminalNumbers } from '@/server/db/schema/imports';
 import { offices } from '@/server/db/schema/offices';
 import { payGroups } from '@/server/db/schema/pay-groups';
+import { deletionRequests } from '@/server/db/schema/privacy';
 import { shifts } from '@/server/db/schema/shifts';
 import { byEmployee, withTermsOn } from '@/server/features/employees/terms';
 import { BY_NAME, idsByName } from '@/server/features/schedules/people';
 import type { Directory } from '@/server/rules/imports/masterlist-cells';
 import { type Context, today } from '@/server/services/context';
 import { batchesOf, byId } from '@/shared/collections';
+import { dateAt } from '@/shared/company-time';
+
+/** The day of each person's latest erasure. */
+async function loadErasures(db: Db) {
+  const { employeeId, decidedAt, status } = deletionRequests;
+  const granted = await db
+    .select({ employeeId, decidedAt })
+    .from(deletionRequests)
+    .where(eq(status, 'erased'))
+    .orderBy(decidedAt);
+  return new Map(granted.map((request) => [request.employeeId, dateAt(request.decidedAt!)]));
+}
 
 /** Everyone as they stand today, by name. A person's terminal number is the one at their home office. */
 export async function loadMasterlist(context: Context) {
@@ -23,6 +37,7 @@ export async function loadMasterlist(context: Context) {
   };
   const numbers = await db.select().from(terminalNumbers).orderBy(terminalNumbers.terminalNo);
   const numbersOf = byEmployee(numbers);
+  const erasures = await loadErasures(db);
   const ids = await idsByName(db);
 
   const people = [];
@@ -35,7 +50,7 @@ export async function loadMasterlist(context: Context) {
       .orderBy(...BY_NAME);
     for (const person of await withTermsOn(db, rows, today(context))) {
       const atHome = numbersOf.get(person.id)?.find(({ officeId }) => officeId === person.officeIds[0]);
-      people.push({ ...person, terminalNo: atHome?.terminalNo ?? null });
+      people.push({ ...person, terminalNo: atHome?.terminalNo ?? null, erasedOn: erasures.get(person.id) });
     }
   }
   return { people, directory, numbers };

@@ -14,7 +14,7 @@ import { byId, groupBy } from '@/shared/collections';
 import { dateAt } from '@/shared/company-time';
 import { countOf, formatDate, formatRange } from '@/shared/format';
 import { sumOf } from '@/shared/money';
-import { firstOf, type Importer, type Plan, type Source } from './importer';
+import { firstOf, type Importer, partToSave, type Plan, type Source } from './importer';
 import { loadEveryone, type Person } from './people';
 import { readLog } from './read';
 import { type PersonLog, type PlannedPunches, planPunches, savePunches } from './terminal-punches';
@@ -90,7 +90,7 @@ export const planTerminalLog: Importer = async (context, source): Promise<Plan> 
     else if (!person) strangers.push(line);
     if (!person || !isWithin(dateAt(line.at), reach)) return;
     if (!logs.has(person)) logs.set(person, { person, taps: [] });
-    logs.get(person)!.taps.push({ at: line.at, pressed: line.pressed, wanted: !why });
+    logs.get(person)!.taps.push({ at: line.at, pressed: line.pressed, terminalNo: line.terminalNo, wanted: !why });
   });
   for (const [why, group] of groupBy(outside, (each) => each.why))
     source.findings.leaveOut(`${countOf(group.length, 'line')} ${why}.`, {
@@ -115,6 +115,7 @@ export const planTerminalLog: Importer = async (context, source): Promise<Plan> 
       .map(([terminalNo, { length }]) => ({ terminalNo, lines: length, likely: free.find(terminalNo) ?? null }))
       .sort((a, b) => b.lines - a.lines)
       .slice(0, MOST_MATCHES),
-    save: (report) => savePunches(context, officeId, withNew, report),
+    save: async (saving, report) =>
+      savePunches(saving, officeId, await partToSave(saving, withNew, ({ person }) => person.id), report),
   };
 };

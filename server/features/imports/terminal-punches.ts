@@ -1,5 +1,6 @@
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, inArray, sql } from 'drizzle-orm';
 import type { Db } from '@/server/db/connection';
+import { terminalNumbers } from '@/server/db/schema/imports';
 import { punches } from '@/server/db/schema/punches';
 import { byEmployee } from '@/server/features/employees/terms';
 import { type NewPunch, storePunchBatches } from '@/server/features/punches/intake';
@@ -10,7 +11,7 @@ import type { Context } from '@/server/services/context';
 import { mapInTurns } from '@/server/services/turns';
 import type { DateRange } from '@/shared/calendar';
 import { batchesOf, idsOf } from '@/shared/collections';
-import type { Plan } from './importer';
+import type { Report } from './importer';
 import type { Person } from './people';
 
 export interface PersonLog {
@@ -21,12 +22,13 @@ export type PlannedPunches = ReturnType<typeof punchesFromTaps> & { person: Pers
 
 const PEOPLE_AT_ONCE = 100;
 
-/** Voided punches count as stored, so that the next log doesn't bring them back. */
 function loadTerminalPunches(db: Db, people: Person[], range: DateRange) {
-  const { employeeId, at, type, typeInferred } = punches;
+  const { employeeId, at, type, typeInferred, status, officeId, terminalNo } = punches;
+  const isOwnNumber = sql`${terminalNumbers.employeeId} <=> ${employeeId}`.mapWith((same) => Number(same) === 1);
   return db
-    .select({ employeeId, at, type, typeInferred })
+    .select({ employeeId, at, type, typeInferred, status, terminalNo, isOwnNumber })
     .from(punches, { forceIndex: 'punches_by_employee' })
+    .leftJoin(terminalNumbers, and(eq(terminalNumbers.officeId, officeId), eq(terminalNumbers.terminalNo, terminalNo)))
     .where(and(inArray(employeeId, idsOf(people)), punchedWithin(range), eq(punches.source, 'terminal')))
     .then(byEmployee);
 }
@@ -53,19 +55,15 @@ export async function planPunches(db: Db, logs: PersonLog[], range: DateRange) {
   return planned;
 }
 
-export async function savePunches(
-  { db, clock }: Context,
-  officeId: string,
-  planned: PlannedPunches[],
-  report: Parameters<Plan['save']>[0],
-) {
+export async function savePunches({ db, clock }: Context, officeId: string, planned: PlannedPunches[], report: Report) {
   const receivedAt = clock.now();
   const punchesOf = ({ person, added }: PlannedPunches) =>
-    added.map(({ at, type, typeInferred }): NewPunch => ({
+    added.map(({ at, type, typeInferred, terminalNo }): NewPunch => ({
       employeeId: person.id,
       at: new Date(at),
       type,
       typeInferred,
+      terminalNo,
       officeId,
       receivedAt,
       status: 'accepted',

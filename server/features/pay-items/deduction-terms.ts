@@ -85,6 +85,13 @@ export const recordOpeningPayments = (
 export const hasPayments = async (db: Db, id: string) =>
   (await db.$count(loanPayments, and(eq(loanPayments.deductionId, id), ne(loanPayments.source, 'opening')))) > 0;
 
+/** Until a loan has payments, what its ledger shows as paid before Tapat follows its terms. */
+export async function renewOpeningPayment(db: Db, loan: DeductionRow) {
+  if (await hasPayments(db, loan.id)) return;
+  await db.delete(loanPayments).where(eq(loanPayments.deductionId, loan.id));
+  await recordOpeningPayments(db, [loan]);
+}
+
 function newDeduction(fields: DeductionFields, standing: PayStanding): DeductionRow {
   const terms = termsOf(fields);
   const state = startingState(terms, standing);

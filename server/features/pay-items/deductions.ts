@@ -1,6 +1,6 @@
 import { and, desc, eq, not, or } from 'drizzle-orm';
 import { equalsIfGiven, matching } from '@/server/db/paging';
-import { type DeductionRow, deductions, loanPayments } from '@/server/db/schema/pay-items';
+import { type DeductionRow, deductions } from '@/server/db/schema/pay-items';
 import { findEmployee, nameOf, ofEmployeeMatching, withEmployeeNames } from '@/server/features/employees/lookup';
 import { handle } from '@/server/http/handler';
 import { recordHandlers } from '@/server/http/record-handlers';
@@ -12,14 +12,7 @@ import { markPayChanged } from '@/server/services/fact-changes';
 import { askFirst } from '@/server/services/trial';
 import { deductionApi, loanApi } from '@/shared/api/deductions';
 import { conflict } from '@/shared/contract/api-error';
-import {
-  caughtUp,
-  deductionColumns,
-  hasPayments,
-  missedSince,
-  recordOpeningPayments,
-  statusAt,
-} from './deduction-terms';
+import { caughtUp, deductionColumns, hasPayments, missedSince, renewOpeningPayment, statusAt } from './deduction-terms';
 import { loadLastPayslipsOfDeductions } from './item-payslips';
 import { lockDeduction } from './loan-payments';
 import { markItemChanged } from './mark-changed';
@@ -76,11 +69,7 @@ export const deductionHandlers = [
         askFirst(db, ['collection_stops', nameOf(await findEmployee(db, employeeId)), name, owed]);
       return !archived && catchUp ? caughtUp(db, deduction) : {};
     },
-    async saveRelated({ db }, loan) {
-      if (await hasPayments(db, loan.id)) return;
-      await db.delete(loanPayments).where(eq(loanPayments.deductionId, loan.id));
-      await recordOpeningPayments(db, [loan]);
-    },
+    saveRelated: ({ db }, loan) => renewOpeningPayment(db, loan),
     onChange: markItemChanged,
   }),
 

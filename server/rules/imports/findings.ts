@@ -1,4 +1,4 @@
-import type { DateOrder, DateQuestion, Problem } from '@/shared/api/imports';
+import type { DateOrder, DateQuestion, Decision, Problem } from '@/shared/api/imports';
 import { formatDate } from '@/shared/format';
 import type { Filled } from './cells';
 import { dateColumn } from './dates';
@@ -20,6 +20,7 @@ export class Findings {
   readonly problems: Problem[] = [];
   readonly leftOut: Problem[] = [];
   readonly dateQuestions: DateQuestion[] = [];
+  private readonly decisions = new Map<string, Decision>();
 
   refuse(message: string, place: Place = {}) {
     this.problems.push(noted(message, place));
@@ -29,10 +30,24 @@ export class Findings {
     this.leftOut.push(noted(message, place));
   }
 
+  /** A decision about the whole file is noted once, however many rows need it. */
+  noteDecision(decision: Decision) {
+    const { key, row, message, answer } = decision;
+    if (this.decisions.has(key)) return;
+    this.decisions.set(key, decision);
+    if (!answer) this.refuse(message, { row });
+  }
+
   /** What concerns the whole file comes first, and then each row's. */
   inOrder() {
-    const byRow = (list: Problem[]) => list.toSorted((a, b) => (a.row ?? 0) - (b.row ?? 0));
-    return { problems: byRow(this.problems), leftOut: byRow(this.leftOut), dateQuestions: this.dateQuestions };
+    const byRow = <Item extends Pick<Problem, 'row'>>(list: Item[]) =>
+      list.toSorted((a, b) => (a.row ?? 0) - (b.row ?? 0));
+    return {
+      problems: byRow(this.problems),
+      leftOut: byRow(this.leftOut),
+      decisions: byRow([...this.decisions.values()]),
+      dateQuestions: this.dateQuestions,
+    };
   }
 
   /** Gives the reader of a column of dates, and asks about its order where the column can't settle it. */

@@ -187,6 +187,10 @@ export const MASTERLIST_FIELDS = {
       other_bank: /.bank|^(other|pnb|rcbc|dbp|lbp|aub|eastwest|gcash|maya)/,
     }),
   ),
-  bankAccount: identifierField('Bank account', /(bank|payroll|atm)?(account|acct)(no)?|atmno/, shape.bankAccount),
+  bankAccount: identifierField(
+    'Bank account',
+    /(bank|payroll|atm|bpi|bdo|metrobank|securitybank|unionbank)*(account|acct)(no)?|atmno/,
+    shape.bankAccount,
+  ),
 };
 export type MasterlistFields = typeof MASTERLIST_FIELDS;

@@ -1,17 +1,17 @@
 import { whyBirthDateIsWrong } from '@/server/rules/employment';
 import { PLAUSIBLE_CHANGE, PLAUSIBLE_RATES } from '@/server/rules/rate-questions';
-import { employeeFields, whyRateIsUnpaid } from '@/shared/api/employees';
+import { employeeFields, PAY_METHODS, whyRateIsUnpaid } from '@/shared/api/employees';
 import type { ImportChoices } from '@/shared/api/imports';
 import { withoutLeadingZeros } from '@/shared/api/terminal-numbers';
 import { codesOf, groupBy } from '@/shared/collections';
 import { formatPeso } from '@/shared/money';
 import { squashed, textOf, tidyCell } from './cells';
 import { type Directory, LISTED_FIELDS, type ListedField, type ListedPerson, masterlistCell } from './masterlist-cells';
+import { holderChecker, newcomerChecker, type StoredPerson, withoutErased } from './masterlist-identity';
 import type { MasterlistRow } from './masterlist-rows';
 import { indexByNumber } from './people-index';
-import { checkRow, type Refuse } from './sheet-reader';
+import { checkRow, type Review } from './sheet-reader';
 
-export type StoredPerson = ListedPerson & { id: string; name: string };
 type Values = MasterlistRow['values'];
 
 const NOUNS = { officeIds: 'office', shiftId: 'shift', payGroupId: 'pay group' };
@@ -26,6 +26,9 @@ function saysTheSame(name: ListedField, given: unknown, stored: unknown) {
   if (name === 'phone' || name === 'bankAccount')
     return squashed(tidied).replace(/^0+/, '') === squashed(name === 'phone' ? withoutLeadingZeros(given) : given);
   if (name === 'middleName' && /^\p{L}\.?$/u.test(given)) return squashed(stored).startsWith(squashed(given));
+  const hasNoAccents = given === given.normalize('NFD');
+  if (name.endsWith('Name') && hasNoAccents && tidied !== tidied.normalize('NFD'))
+    return squashed(given) === squashed(tidied);
   return given === tidied || given === tidied.toUpperCase() || given === tidied.toLowerCase();
 }
 
@@ -34,8 +37,11 @@ export function masterlistMerger<Stored extends StoredPerson>(
   people: Stored[],
   directory: Directory,
   choices: ImportChoices,
-  refuse: Refuse,
+  review: Review,
 ) {
+  const { refuse } = review;
+  const aboutHolder = holderChecker(people, review);
+  const aboutNewcomer = newcomerChecker(people, review);
   const byNumber = indexByNumber(people);
   const byEmail = new Map(people.map((person) => [person.email, person]));
   const byName = new Map(
@@ -54,6 +60,25 @@ export function masterlistMerger<Stored extends StoredPerson>(
       return found;
     const holder = email ? byEmail.get(email) : undefined;
     return holder && PLACEHOLDER_NUMBER.test(holder.employeeNo) ? holder : undefined;
+  }
+
+  /** What a row may say about its person. The first administrator's row is theirs by its address. */
+  function admittedValues(listed: MasterlistRow, before: Stored | undefined) {
+    if (!before) return aboutNewcomer(listed);
+    if (PLACEHOLDER_NUMBER.test(before.employeeNo) && listed.values.email === before.email) return listed.values;
+    return aboutHolder({ ...listed, values: withoutErased(listed, before, review) }, before);
+  }
+
+  /** Without its bank, an account number would leave the person paid in cash. */
+  function withBank(values: Values, before: Stored | undefined): Values {
+    if (!values.bankAccount || values.payMethod || (before && before.payMethod !== 'cash')) return values;
+    const payMethod = review.ask({
+      topic: 'bank',
+      message: 'Which bank are the account numbers with?',
+      detail: 'This is for the rows that name no bank.',
+      options: { ...PAY_METHODS, cash: 'None, pay in cash' },
+    });
+    return payMethod ? { ...values, payMethod } : values;
   }
 
   function idsNamed(row: number, name: keyof Directory, cell: string) {
@@ -119,15 +144,17 @@ export function masterlistMerger<Stored extends StoredPerson>(
 
   return ({ row, values: listed, alsoHourly }: MasterlistRow) => {
     const before = personOf(listed);
-    const values: Values =
-      alsoHourly && assumedRateKind(before) === 'hourly' ? { ...listed, rateKind: 'hourly', rate: alsoHourly } : listed;
-    const lookalike = !before && byNumber.find(values.employeeNo);
+    const lookalike = !before && byNumber.find(listed.employeeNo);
     if (lookalike)
       return void refuse(
         row,
         'employeeNo',
         `${lookalike.name} has ${lookalike.employeeNo}, which differs only by zeros. Write it in full if this is them.`,
       );
+    const admitted = admittedValues({ row, values: listed }, before);
+    if (!admitted) return undefined;
+    const isHourly = alsoHourly && assumedRateKind(before) === 'hourly';
+    const values = withBank(isHourly ? { ...admitted, rateKind: 'hourly', rate: alsoHourly } : admitted, before);
     const given: Record<string, unknown> = { ...values };
     for (const name of codesOf(NOUNS)) {
       const cell = values[name];

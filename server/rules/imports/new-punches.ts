@@ -1,6 +1,6 @@
 import { planDays } from '@/server/rules/attendance/plan';
 import type { ScheduleFacts } from '@/server/rules/attendance/types';
-import type { PunchType } from '@/shared/api/punches';
+import type { Punch, PunchType } from '@/shared/api/punches';
 import { DUPLICATE_WITHIN_MIN } from '@/shared/attendance/punch-order';
 import { addDays } from '@/shared/calendar';
 import { groupBy } from '@/shared/collections';
@@ -10,6 +10,7 @@ import { directionsOf, withoutRepeats } from './directions';
 export interface LoggedTap {
   at: number;
   pressed: PunchType | null;
+  terminalNo: string;
   /** One that is not wanted only helps to tell the others' direction. */
   wanted: boolean;
 }
@@ -18,6 +19,20 @@ interface TerminalPunch<Time> {
   type: PunchType;
   typeInferred: boolean;
 }
+
+interface StoredPunch extends TerminalPunch<Date> {
+  status: Punch['status'];
+  terminalNo: string | null;
+  /** Whether the person still has that number. */
+  isOwnNumber: boolean;
+}
+
+/**
+ * A voided punch keeps its tap from coming back. One that came by a wrong match is no tap of theirs, and so keeps
+ * nothing out. Where its number was not kept, the very second of a tap shows that it is theirs.
+ */
+const standsForTap = ({ status, terminalNo, isOwnNumber, at }: StoredPunch, logged: LoggedTap[]) =>
+  status !== 'voided' || (terminalNo ? isOwnNumber : logged.some((tap) => tap.at === +at));
 
 /** Each stored punch answers for one logged punch near its time, unless their keys both stand and differ. */
 function notYetStored(logged: TerminalPunch<number>[], stored: TerminalPunch<Date>[]) {
@@ -37,7 +52,7 @@ function notYetStored(logged: TerminalPunch<number>[], stored: TerminalPunch<Dat
 }
 
 /** What one person's taps add to the terminal punches that they have. */
-export function punchesFromTaps(logged: LoggedTap[], facts: ScheduleFacts, stored: TerminalPunch<Date>[]) {
+export function punchesFromTaps(logged: LoggedTap[], facts: ScheduleFacts, stored: StoredPunch[]) {
   const inOrder = logged
     .toSorted((a, b) => a.at - b.at)
     .map(({ at, pressed, wanted }) => ({ at, pressed, wanted, minute: minuteOf(at) }));
@@ -48,7 +63,9 @@ export function punchesFromTaps(logged: LoggedTap[], facts: ScheduleFacts, store
   const taps = withoutRepeats(inOrder, plans);
   const directions = directionsOf(taps, plans);
   const punches = taps.flatMap(({ at, wanted }, index) => (wanted ? { at, ...directions[index]! } : []));
-  const added = notYetStored(punches, stored);
+  const numbers = new Map(logged.map(({ at, terminalNo }) => [at, terminalNo]));
+  const standing = stored.filter((punch) => standsForTap(punch, logged));
+  const added = notYetStored(punches, standing).map((punch) => ({ ...punch, terminalNo: numbers.get(punch.at) }));
   return {
     added,
     stored: punches.length - added.length,

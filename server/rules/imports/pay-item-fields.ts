@@ -3,13 +3,17 @@ import { DE_MINIMIS_KINDS, EARNING_KINDS, earningFields } from '@/shared/api/ear
 import { text } from '@/shared/contract/fields';
 import { CUTOFF_CHOICES } from '@/shared/pay-calendar';
 import { optionReader } from './cells';
-import { amountField, dateField, field, required, textField } from './fields';
-import { employeeNoField, FULL_NAME_HEADERS } from './masterlist-fields';
+import { amountField, dateField, type Field, field, required, textField } from './fields';
+import { employeeNoField, FULL_NAME_HEADERS, MASTERLIST_FIELDS } from './masterlist-fields';
+
+const namePart = ({ label, headers }: Field) => ({ ...textField(label, headers, text(250)), unlisted: true });
 
 /** The number decides whose row it is. The name only guards against a wrong number. */
 export const PERSON_FIELDS = {
   employeeNo: employeeNoField,
-  employeeName: textField('Employee name', [FULL_NAME_HEADERS, /(last|sur|family)name/], text(250)),
+  employeeName: textField('Employee name', FULL_NAME_HEADERS, text(250)),
+  lastName: namePart(MASTERLIST_FIELDS.lastName),
+  firstName: namePart(MASTERLIST_FIELDS.firstName),
 };
 
 const loan = deductionFields.shape;

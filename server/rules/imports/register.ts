@@ -4,6 +4,7 @@ import { groupBy } from '@/shared/collections';
 import { centavos } from '@/shared/contract/fields';
 import { type Centavos, sumOf } from '@/shared/money';
 import { amountField, required } from './fields';
+import { writtenName } from './name-check';
 import { PERSON_FIELDS } from './pay-item-fields';
 import { indexByNumber } from './people-index';
 import type { SheetRow } from './sheet-reader';
@@ -129,7 +130,7 @@ export function compareRegister(
       old: row ? oldAmount(row, name) : 0,
       tapat: payslip ? amountOn(payslip, name) : 0,
     }));
-    const { employeeNo, employeeName = employeeNo } = payslip ?? row!.values;
+    const { employeeNo, employeeName = writtenName(row?.values ?? {}) ?? employeeNo } = payslip ?? row!.values;
     const verdict = !payslip
       ? 'only_old'
       : !row

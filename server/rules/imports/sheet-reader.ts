@@ -1,5 +1,5 @@
 import type { z } from 'zod';
-import type { ImportChoices } from '@/shared/api/imports';
+import { canBeAnsweredForAll, type DecisionTopic, type ImportChoices } from '@/shared/api/imports';
 import { type Cell, type Filled, type Sheet, textOf, Unreadable } from './cells';
 import type { Fields, Values } from './fields';
 import { type Findings, quoted } from './findings';
@@ -25,6 +25,36 @@ function chooseSheet(sheets: Sheet[], fields: Fields, wanted: string | null) {
   const found = sheets.map((sheet) => ({ sheet, header: findHeader(sheet.rows, fields) }));
   return found.find(({ sheet }) => sheet.name === wanted) ?? found.sort((a, b) => b.header.known - a.header.known)[0]!;
 }
+
+interface Asked<Answer extends string> {
+  topic: DecisionTopic;
+  /** Without one, it is about the whole file. */
+  row?: number;
+  message: string;
+  detail?: string;
+  options: Record<Answer, string>;
+  /** Taken until HR says otherwise. Without one, the import waits for an answer. */
+  usual?: NoInfer<Answer>;
+}
+
+const asking =
+  ({ answers }: ImportChoices, findings: Findings) =>
+  <Answer extends string>({ topic, row, message, detail, options, usual }: Asked<Answer>) => {
+    const key = row ? `${topic}-${row}` : topic;
+    const answer = [answers[key], canBeAnsweredForAll(topic) ? answers[topic] : undefined, usual].find(
+      (given): given is Answer => given !== undefined && Object.hasOwn(options, given),
+    );
+    findings.noteDecision({
+      key,
+      topic,
+      row: row ?? null,
+      message,
+      detail: detail ?? null,
+      options: Object.entries<string>(options).map(([value, label]) => ({ value, label })),
+      answer: answer ?? null,
+    });
+    return answer;
+  };
 
 /** Works out a file's layout, with HR's corrections. `rows` then reads it, and gives the rows that have no problem. */
 export function openSheet<F extends Fields>(sheets: Sheet[], fields: F, choices: ImportChoices, findings: Findings) {
@@ -148,10 +178,19 @@ export function openSheet<F extends Fields>(sheets: Sheet[], fields: F, choices:
         findings.refuse(`${message} No column was recognised as “${label}”.`, { row, column: label });
       reportedOnce.add(name);
     },
+    leaveOut: (row: number, message: string) => findings.leaveOut(message, { row }),
+    ask: asking(choices, findings),
   };
 }
 
 export type Refuse = (row: number, field: string, message: string) => void;
+
+/** The ways of telling HR about a row. */
+export interface Review {
+  refuse: Refuse;
+  leaveOut: (row: number, message: string) => void;
+  ask: ReturnType<typeof asking>;
+}
 
 /** Checks a whole row by the contract's schema, and blames each fault on its column. */
 export function checkRow<Schema extends z.ZodType>(

@@ -1,11 +1,12 @@
 import type { Readable } from 'node:stream';
 import readWorkbook from 'read-excel-file/universal';
 import { fromBufferPromise } from 'yauzl';
-import { type Sheet, tidyCell } from '@/server/rules/imports/cells';
+import { type Cell, type Sheet, tidyCell } from '@/server/rules/imports/cells';
 import { MB, tooLarge } from '@/server/services/too-large';
 import { mapInTurns } from '@/server/services/turns';
 import { IMPORT_LIMITS } from '@/shared/api/imports';
 import { ApiError } from '@/shared/contract/api-error';
+import { identifierCellsOf, loadSheetPaths, shownAs } from './number-formats';
 import { tooManyCells, unreadable } from './refusals';
 
 const MOST_PARTS = 2000;
@@ -68,16 +69,34 @@ async function survey(bytes: Buffer) {
 /** Refuses a workbook that is damaged or too large, without holding it in memory. */
 export const surveyWorkbook = (bytes: Buffer) => survey(bytes).catch(refuseAsDamaged);
 
-export async function readXlsx(bytes: Buffer): Promise<Sheet[]> {
-  const parts = await surveyWorkbook(bytes);
+/** Excel keeps 15 digits. A longer number stays one, so that it is refused as shortened. */
+const LARGEST_EXACT = 1e15;
+
+/** A cell that holds 102 and shows 0102 is read as it shows. */
+function showAsFormatted(rows: Cell[][], address: string, format: string) {
+  const cells = rows[Number(address.replace(/\D/g, '')) - 1] ?? [];
+  const column = columnNumber(address.replace(/\d/g, '')) - 1;
+  const value = cells[column];
+  if (typeof value === 'number' && Number.isInteger(value) && value > 0 && value < LARGEST_EXACT)
+    cells[column] = tidyCell(shownAs(format, value));
+}
+
+async function readSheets(bytes: Buffer) {
+  const parts = await survey(bytes);
+  const paths = await loadSheetPaths(bytes);
+  const eachIdentifierCell = await identifierCellsOf(bytes);
   const sheets: Sheet[] = [];
-  for (const { sheet, data } of await readWorkbook(new Uint8Array(bytes).buffer).catch(refuseAsDamaged)) {
+  for (const { sheet, data } of await readWorkbook(new Uint8Array(bytes).buffer)) {
+    const path = paths.get(sheet) ?? '';
     const rows = await mapInTurns(data, (cells) => cells.map(tidyCell));
-    for (const { row, column } of parts.get(`xl/worksheets/sheet${sheets.length + 1}.xml`)?.errors ?? []) {
+    for (const { row, column } of parts.get(path)?.errors ?? []) {
       const cells = rows[row];
       if (cells?.[column] === null) cells[column] = '#ERROR!';
     }
+    await eachIdentifierCell(path, (address, format) => showAsFormatted(rows, address, format));
     sheets.push({ name: sheet, rows });
   }
   return sheets.length ? sheets : refuseAsDamaged(undefined);
 }
+
+export const readXlsx = (bytes: Buffer): Promise<Sheet[]> => readSheets(bytes).catch(refuseAsDamaged);

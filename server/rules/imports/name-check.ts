@@ -1,0 +1,54 @@
+import { isWholeFit, type Named, type NameFit, nameFit, wordsOfName } from '@/server/rules/people/name-fit';
+import { groupBy } from '@/shared/collections';
+
+type Person = Named & { name: string; employeeNo: string };
+
+export const withNumber = ({ name, employeeNo }: Pick<Person, 'name' | 'employeeNo'>) => `${name} (${employeeNo})`;
+
+/** All that a row says of someone's name. A middle name alone says too little. */
+export const writtenName = ({ firstName, middleName, lastName, suffix }: Partial<Named>) =>
+  firstName || lastName ? [firstName, middleName, lastName, suffix].filter(Boolean).join(' ') : undefined;
+
+export interface NameCheck {
+  fit: NameFit;
+  /** Only HR can tell whether a `doubtful` name is theirs. */
+  verdict: 'theirs' | 'doubtful' | 'another';
+  /** Says whose the number is, and whose the name. */
+  mismatch: string;
+}
+
+/** Gives the test of a row's name against the holder of its number, among all the company's people. */
+export function nameChecker(people: Person[]) {
+  const words = people.flatMap((person) =>
+    [...new Set(wordsOfName(`${person.firstName}, ${person.lastName}`))].map((word) => ({ word, person })),
+  );
+  const bearers = groupBy(words, ({ word }) => word);
+  const owners = new Map<string, Person | undefined>();
+
+  /** Those who bear each of the name's words, fewest first. */
+  const bearersOf = (name: string) =>
+    wordsOfName(name)
+      .flatMap((word) => (bearers.has(word) ? [bearers.get(word)!] : []))
+      .sort((a, b) => a.length - b.length);
+
+  function ownerOf(name: string) {
+    // An owner bears at least two of the words, so the commonest needs no search.
+    const search = () =>
+      bearersOf(name)
+        .slice(0, -1)
+        .flat()
+        .find(({ person }) => nameFit(name, person) === 'exact');
+    if (!owners.has(name)) owners.set(name, search()?.person);
+    return owners.get(name);
+  }
+
+  return (name: string, holder: Person): NameCheck => {
+    const fit = nameFit(name, holder);
+    const mismatch = `Number ${holder.employeeNo} is ${holder.name}, but this row names`;
+    const owner = fit === 'exact' ? undefined : ownerOf(name);
+    if (owner) return { fit, verdict: 'another', mismatch: `${mismatch} ${withNumber(owner)}.` };
+    const isTheirsAlone = fit === 'lone' && (bearersOf(name)[0] ?? []).every(({ person }) => person === holder);
+    const verdict = isWholeFit(fit) || isTheirsAlone ? 'theirs' : fit === 'none' ? 'another' : 'doubtful';
+    return { fit, verdict, mismatch: `${mismatch} “${name}”.` };
+  };
+}
