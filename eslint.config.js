@@ -145,6 +145,13 @@ module.exports = defineConfig([
       ...FEATURES.slice(0, index + 1).map((earlier) => `server/features/${earlier}`),
     ]),
   ),
+  // The simulation judges the rules, so it may not use them.
+  importsOnly('test/simulation/**', ['dev', 'server/db/schema', 'shared(?!/attendance)', 'test']),
+  importsOnly('test/simulation/{truth,invariants}/**', [
+    'dev/random',
+    'shared/(api/payslips|calendar|collections|company-time|format|money|pay-calendar)',
+    'test/simulation/(truth|words)',
+  ]),
   runsOnPhones,
   forbidden(['shared/**'], ITERATOR_HELPERS),
   forbidden(

@@ -1,12 +1,20 @@
 import type { DayDetail, Exception } from '@/shared/api/time-records';
 import { openExceptionsOf } from '@/shared/attendance/reviews';
-import { formatDate, formatMinutes } from '@/shared/format';
+import { formatDate, formatDay, formatMinutes } from '@/shared/format';
 import { formatTimeOn } from './day-times';
 
 const whatIsPaid = ({ stretches }: DayDetail) =>
   stretches.length
     ? 'Only the time with both an in and an out is paid.'
     : 'The day pays nothing until it is corrected.';
+
+function explainAbsence({ date, workOnOtherDays }: DayDetail) {
+  const first = workOnOtherDays[0];
+  if (!first) return 'It was a workday, and it has no punch.';
+  const last = workOnOtherDays.findLast((work) => work.date === first.date)!;
+  const hours = `${formatTimeOn(date, first.from)} to ${formatTimeOn(date, last.to)}`;
+  return `The work from ${hours} counts on ${formatDay(first.date)}. If it was this day’s shift, HR can roster that shift.`;
+}
 
 function explainNoOut(day: DayDetail) {
   if (!day.lateOut) return whatIsPaid(day);
@@ -26,7 +34,7 @@ const explainEmployment = ({ date, employment: { hiredOn, separatedOn } }: DayDe
     : `Punches before the hire date, ${formatDate(hiredOn)}, are kept but not paid.`;
 
 const EXPLANATIONS: Record<Exception, (day: DayDetail) => string> = {
-  absent: () => 'It was a workday, and it has no punch.',
+  absent: explainAbsence,
   no_out: explainNoOut,
   in_again: explainNoOut,
   no_in: whatIsPaid,

@@ -146,6 +146,8 @@ export const dayDetail = timeRecord.extend({
   strayIds: z.array(id),
   /** The out that followed the day's last in, too late for its window. It may have gone to the next day. */
   lateOut: instant.nullable(),
+  /** For an absence, the work of its date that counts on another shift day. */
+  workOnOtherDays: z.array(interval.extend({ date: calendarDate })),
   employment: z.object({ hiredOn: calendarDate, separatedOn: calendarDate.nullable() }),
   /** Names the day's offices. It is empty in a company that has only one. */
   offices: z.array(z.object({ id, name: z.string() })),

@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 import { paidSpans } from '@/server/db/schema/pay-positions';
 import { attendanceApi } from '@/shared/api/attendance';
 import { officeApi } from '@/shared/api/offices';
+import { payrollApi } from '@/shared/api/payroll';
 import { requestApi } from '@/shared/api/requests';
 import { rosterApi } from '@/shared/api/roster';
 import { shiftApi } from '@/shared/api/shifts';
@@ -35,6 +36,39 @@ test.each([
     regularMin: 0,
     exceptions: [],
   });
+});
+
+test('an absence tells the worker and HR which day took the work of its date', async () => {
+  const { hr, hire } = await setUp();
+  const night = await hr(shiftApi.create, { name: 'Night', start: '22:00', end: '06:00' });
+  const noel = await hire({ shiftId: night.id, restDays: ['sun'] });
+  await noel.enter('2026-06-02 06:00 in', '2026-06-02 14:00 out');
+  await noel.enter('2026-06-03 22:00 in', '2026-06-04 06:00 out');
+  const told = {
+    exceptions: ['absent'],
+    workOnOtherDays: [{ date: '2026-06-01', from: '2026-06-02T06:00:00.000+08:00' }],
+  };
+  expect(await noel.call(timeRecordApi.myDay, { date: '2026-06-02' })).toMatchObject(told);
+  expect(await hr(attendanceApi.day, { employeeId: noel.id, date: '2026-06-02' })).toMatchObject(told);
+  expect(await noel.call(timeRecordApi.myDay, { date: '2026-06-04' })).toMatchObject({ ...told, workOnOtherDays: [] });
+});
+
+test.each([
+  ['07:31', false, false],
+  ['07:15', true, false],
+  ['05:30', true, true],
+])('unpaid time from an in at %s is shown: %s, and Home offers to file for it: %s', async (time, shown, offered) => {
+  const { hr, hire, draft } = await setUp();
+  const ana = await hire();
+  await ana.enter(...onMonday(`${time} in`, '17:00 out'));
+  expect(await ana.call(timeRecordApi.myDay, { date: MONDAY })).toMatchObject({
+    regularMin: 480,
+    otMin: 0,
+    unapprovedOvertime: shown ? [{ to: `${MONDAY}T08:00:00.000+08:00` }] : [],
+  });
+  const review = await hr(payrollApi.problems, { id: await draft(MONDAY), kind: 'unapproved_overtime' });
+  expect(review.total).toBe(Number(shown));
+  expect((await ana.call(timeRecordApi.nudges, {})).nudges).toHaveLength(Number(offered));
 });
 
 test('an out past the window is shown on its day with the overtime that would take it in', async () => {

@@ -5,7 +5,7 @@ import { punches, type StoredPunch } from '@/server/db/schema/punches';
 import { findHistory } from '@/server/features/employees/history';
 import { findEmployee } from '@/server/features/employees/lookup';
 import { withNeighbours } from '@/server/rules/attendance/attendance';
-import { missedTimesOf } from '@/server/rules/attendance/loose-ends';
+import { missedTimesOf, workOnOtherDays } from '@/server/rules/attendance/loose-ends';
 import { formTimesOf, nudgesFor } from '@/server/rules/attendance/nudges';
 import { datesStandingAsPosted } from '@/server/rules/attendance/release-1-postings';
 import type { AttendanceDay, DayRecord } from '@/server/rules/attendance/types';
@@ -84,6 +84,11 @@ export async function readDay({ db, clock }: Context, employeeId: string, date: 
     ),
     strayIds: idsOf(day.strays),
     lateOut: instantOrNull(day.lateOut?.at ?? null),
+    workOnOtherDays: workOnOtherDays(day, days).map((work) => ({
+      date: work.date,
+      from: instantOfMinute(work.from),
+      to: instantOfMinute(work.to),
+    })),
     employment: employmentOn(employee.history.employments, date),
     offices: await loadOfficesOf(db, day.record),
     postedByEarlierRules: locked.has(date) && (await isPostedByEarlierRules(db, employeeId, date)),

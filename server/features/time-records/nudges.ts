@@ -1,5 +1,5 @@
 import { findEmployee } from '@/server/features/employees/lookup';
-import { nudgesFor } from '@/server/rules/attendance/nudges';
+import { isWorthAsking, nudgesFor } from '@/server/rules/attendance/nudges';
 import { type Context, today } from '@/server/services/context';
 import { addDays } from '@/shared/calendar';
 import { minuteOf } from '@/shared/company-time';
@@ -17,5 +17,5 @@ export async function readNudges(context: Context, employeeId: string) {
     loadAttendance(db, [employee], range, minuteOf(clock.now())),
     loadFiledRequests(db, employeeId, range),
   ]);
-  return { today: range.end, nudges: nudgesFor(attendance!.days, filed) };
+  return { today: range.end, nudges: nudgesFor(attendance!.days, filed).filter(isWorthAsking) };
 }

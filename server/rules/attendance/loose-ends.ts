@@ -1,6 +1,7 @@
 import type { Exception } from '@/shared/api/time-records';
 import { LONGEST_OVERTIME_MIN } from '@/shared/attendance/shift-day';
 import { lengthOf, overlapOf, type Span, span, subtract, unite } from '@/shared/attendance/spans';
+import { dateOfMinute } from '@/shared/company-time';
 import type { RequestTimes } from './request-times';
 import { overtimeFollowingShift, shiftOwed } from './shift-owed';
 import type { AttendanceDay, DayRecord } from './types';
@@ -14,6 +15,17 @@ export const missingPunchOf = ({ exceptions }: DayRecord) => exceptions.find((ea
 /** The stays that only an approval would pay, longest first. They include the threshold, as an approval would. */
 export const unapprovedOvertimeOf = ({ needsApproval }: AttendanceDay): Span[] =>
   needsApproval.filter((each) => lengthOf([each]) >= WORTH_FILING_MIN).sort((a, b) => lengthOf([b]) - lengthOf([a]));
+
+/** For an absence, the work of its date that went to a neighbouring day, and lies mostly outside that day's own hours. */
+export function workOnOtherDays({ plan, record }: AttendanceDay, days: AttendanceDay[]) {
+  if (!record.exceptions.includes('absent')) return [];
+  return days.flatMap((other) =>
+    other.record.stretches
+      .filter(({ from, to }) => dateOfMinute(from) === plan.date || dateOfMinute((from + to) / 2) === plan.date)
+      .filter(({ from, to }) => overlapOf(other.plan.due, from, to) * 2 < to - from)
+      .map(({ from, to }) => ({ date: other.plan.date, from, to })),
+  );
+}
 
 /** When the person was to be at work: the shift as it is owed, and approved overtime. */
 function timeOwed({ plan, record }: AttendanceDay): Span[] {

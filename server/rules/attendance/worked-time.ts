@@ -89,16 +89,14 @@ function measureShift(plan: DayPlan, shift: ShiftOwed, clocked: Span[], suspende
     ? lessUnpaidGaps(plan, shift, present, gaps)
     : { regular: subtract(present, unpaidBreak), breakTaken: intersect(present, unpaidBreak) };
 
+  const beforeShift = intersect(clocked, [[-Infinity, start]]);
   const afterShift = intersect(clocked, [[end, Infinity]]);
   const workedBreak = intersect(clocked, breakTaken);
   const approvals = approvalsFor(plan, shift, afterShift);
   const approvedEarlier = approvals.length
-    ? [
-        ...intersect(intersect(clocked, approvals), [[-Infinity, start]]),
-        ...intersect(workedBreak, approvalsOfBreak(plan, shift)),
-      ]
+    ? [...intersect(beforeShift, approvals), ...intersect(workedBreak, approvalsOfBreak(plan, shift))]
     : [];
-  const claimable = plan.terms.breakMin > LONG_BREAK_OVER_MIN ? [...workedBreak, ...afterShift] : afterShift;
+  const claimable = [...beforeShift, ...(plan.terms.breakMin > LONG_BREAK_OVER_MIN ? workedBreak : []), ...afterShift];
   return {
     shift,
     regular,

@@ -1,0 +1,27 @@
+import { calendar } from './calendar';
+import { employments, joining } from './employments';
+import { mistakes } from './mistakes';
+import { payItems } from './pay-items';
+import { paydays } from './paydays';
+import { rosters } from './rosters';
+import { slips } from './slips';
+import { terms } from './terms';
+import { timeAway } from './time-away';
+import { undoneChanges } from './undone-changes';
+import { work } from './work';
+
+/** The truth is settled a stage at a time, so an action can rely on all that the stages before it decided. */
+const STAGES = [
+  calendar,
+  joining,
+  { ...employments, ...terms },
+  rosters,
+  { ...timeAway, ...work },
+  slips,
+  { ...payItems, ...paydays },
+  { ...mistakes, ...undoneChanges },
+];
+
+export const ACTIONS = Object.fromEntries(
+  STAGES.flatMap((actions, stage) => Object.entries(actions).map(([kind, action]) => [kind, { ...action, stage }])),
+);

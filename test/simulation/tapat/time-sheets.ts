@@ -1,0 +1,45 @@
+import { attendanceApi } from '@/shared/api/attendance';
+import { timeRecordApi } from '@/shared/api/time-records';
+import { datesIn } from '@/shared/calendar';
+import { minuteOf } from '@/shared/company-time';
+import { employmentOn } from '@/test/simulation/truth/people';
+import { hasTheApp } from './requests';
+
+const timeOf = (intervals) => intervals.map(({ from, to }) => [minuteOf(from), minuteOf(to)]);
+
+/** What a day says about work that it does not pay. "Absent" says only that there was none. */
+const noticesOf = (day) => ({
+  flags: (day.current ?? day).exceptions.filter((exception) => exception !== 'absent'),
+  notApproved: timeOf([...day.unapprovedOvertime, ...day.rejectedOvertime]),
+});
+
+const hasNotice = ({ flags, notApproved }) => flags.length + notApproved.length > 0;
+
+function inBrief(day) {
+  const { stretches, regularMin, paidOtMin, suspension } = day.current ?? day;
+  return {
+    ...noticesOf(day),
+    clocked: timeOf(stretches),
+    paidMin: regularMin + paidOtMin,
+    overtimeMin: day.paidAsOvertimeMin,
+    paidSuspendedMin: suspension?.paidMin ?? 0,
+  };
+}
+
+/** Someone's days as they finally stand, by date: as they see them, or for a leaver as HR does. */
+export async function readDays({ hr, today, seen }, { person, id, call }) {
+  const shown = new Map();
+  const readSheet = hasTheApp(person, today)
+    ? (period) => call(timeRecordApi.mine, { period, by: 'month' })
+    : (period) => hr(timeRecordApi.ofEmployee, { id, period });
+  for (const date of datesIn(person.company))
+    if (!shown.has(date) && employmentOn(person, date))
+      for (const day of (await readSheet(date)).days) shown.set(day.date, inBrief(day));
+
+  for (const [date, day] of shown)
+    if (hasNotice(day))
+      day.hrIsTold =
+        seen.reviewed.has(`${id} ${date}`) ||
+        hasNotice(noticesOf(await hr(attendanceApi.day, { employeeId: id, date })));
+  return shown;
+}

@@ -1,0 +1,58 @@
+import { seededRandom } from '@/dev/random';
+import { addDays, datesIn } from '@/shared/calendar';
+import { periodHolding, periodsTouching } from '@/shared/pay-calendar';
+
+export const EMPLOYERS = ['Tala Foods', 'Tala Logistics'];
+
+export const LEAVE_TYPES = {
+  vacation: { name: 'Vacation leave', paid: true, grant: 'yearly', days: 20, carryOverDays: 10, convertible: true },
+  sick: { name: 'Sick leave', paid: true },
+  unpaid: { name: 'Unpaid leave', paid: false },
+};
+
+const YEARLY_HOLIDAYS = {
+  regular: ['01-01', '04-09', '05-01', '06-12', '11-30', '12-25', '12-30'],
+  special_non_working: ['08-21', '11-01', '12-08', '12-24', '12-31'],
+  special_working: ['02-25'],
+};
+
+/** The day on which HR posts a period, when its last night shift is over. */
+export const postingDayOf = (period) => addDays(period.end, 2);
+
+export function companyOf({ seed, start, end }) {
+  const { pick } = seededRandom(seed);
+  const group = (name, employer, frequency, rules = {}) => {
+    const usual = { weekEndsOn: 'sun', firstCutoffDay: 15, lastCutoffDay: 31, payLagDays: pick([0, 2, 5]) };
+    return { name, employer, frequency, cutoffRules: { ...usual, ...rules } };
+  };
+  const groups = [
+    group('weekly', EMPLOYERS[0], 'weekly'),
+    group('semi-monthly', EMPLOYERS[0], 'semi_monthly'),
+    group('monthly', EMPLOYERS[0], 'monthly'),
+    group('10th and 25th', EMPLOYERS[1], 'semi_monthly', { firstCutoffDay: 10, lastCutoffDay: 25 }),
+  ];
+  // Work goes on past the story's end, until every group has posted the period that holds it.
+  const lastPostingDay = groups
+    .map((each) => postingDayOf(periodHolding(each, end)))
+    .sort()
+    .at(-1);
+  const holidays = datesIn({ start: addDays(start, -7), end: lastPostingDay }).flatMap((date) =>
+    Object.keys(YEARLY_HOLIDAYS)
+      .filter((type) => YEARLY_HOLIDAYS[type].includes(date.slice(5)))
+      .map((type) => ({ date, type, yearly: true })),
+  );
+  return {
+    start,
+    end,
+    lastPostingDay,
+    groups,
+    periods: new Map(groups.map((each) => [each, periodsTouching(each, { start, end })])),
+    holidays,
+    closedDates: new Set(),
+    /** Dates that Tapat, for a while, wrongly takes for holidays. */
+    falseHolidays: new Set(),
+  };
+}
+
+export const daysOffOn = ({ holidays }, date) =>
+  holidays.filter((holiday) => holiday.date === date && holiday.type !== 'special_working');
