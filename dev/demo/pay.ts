@@ -3,6 +3,8 @@ import { adjustmentApi } from '@/shared/api/adjustments';
 import { deductionApi } from '@/shared/api/deductions';
 import { earningApi } from '@/shared/api/earnings';
 import { termApi } from '@/shared/api/employments';
+import { payoutApi } from '@/shared/api/payouts';
+import { reportApi } from '@/shared/api/reports';
 import { addDays } from '@/shared/calendar';
 import { instantAt } from '@/shared/company-time';
 import { pesos } from '@/shared/money';
@@ -75,7 +77,11 @@ export async function postPastPeriods({ server, hr, payGroup, people, firstDay, 
     const postedOn = addDays(end, 2);
     if (postedOn < today) {
       server.clock.set(instantAt(postedOn, '15:00'));
-      await runPayroll(hr, payGroup.id, end);
+      const id = await runPayroll(hr, payGroup.id, end);
+      // The latest run's files are left to be made.
+      if (addDays(postedOn, 16) < today)
+        for (const { payMethod } of await hr(reportApi.payouts, { id }))
+          await hr(payoutApi.makeBatch, { id, payMethod });
       continue;
     }
     server.clock.set(instantAt(today));

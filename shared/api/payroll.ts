@@ -122,6 +122,8 @@ export const payrollApi = {
       draftVersion: z.number(),
       /** Where it pays ahead, the day from which shifts that had not ended count as scheduled. */
       aheadFrom: calendarDate.nullable(),
+      /** It is a regular period, and today is among its last days. */
+      canPayAhead: z.boolean(),
       postedAt: instant.nullable(),
       payslips: z.number(),
       held: z.number(),

@@ -3,6 +3,7 @@ import { findPeriodId } from '@/dev/company/steps';
 import { verifyBooks } from '@/server/cli/verify';
 import { payrollApi } from '@/shared/api/payroll';
 import { payslipApi } from '@/shared/api/payslips';
+import { shiftApi } from '@/shared/api/shifts';
 import { timeRecordApi } from '@/shared/api/time-records';
 import { followJob } from '@/shared/contract/follow-job';
 import { refusalOf, serverForTests } from '@/test/support/api';
@@ -77,6 +78,23 @@ test('an absence is taken back though nobody writes a fact, in one period paid a
   at('2026-07-16 09:00');
   await ana.work('2026-07-06', '2026-07-15');
   expect(amountsOf((await run('2026-07-01'))[0], 'adjustment')).toEqual([-2000_00]);
+});
+
+test('the next review shows a missing punch on a day that was paid ahead', async () => {
+  const { hire, draft, draftAhead, post, stored } = await setUp();
+  const ana = await hire(DAILY);
+  await post(await draftAhead('2026-06-01'));
+  at('2026-07-01 09:00');
+  await ana.enter('2026-06-15 08:00 in');
+  const [{ problems }] = await stored(await draft('2026-06-16'));
+  expect(problems).toContainEqual(expect.objectContaining({ kind: 'missing_punch', date: '2026-06-15' }));
+});
+
+test('a leaver’s last night shift, while it runs, stops the run from being paid ahead', async () => {
+  const { hr, hire, draftAhead, post } = await setUp('2026-06-12 02:00');
+  const night = await hr(shiftApi.create, { name: 'Night', start: '22:00', end: '06:00', breakMin: 0 });
+  await hire({ shiftId: night.id, separatedOn: '2026-06-11' });
+  expect((await refusalOf(post(await draftAhead('2026-06-01')))).message).toContain('A final pay is never paid ahead.');
 });
 
 test('it is refused more than five days ahead, and once a day that the draft assumed was missed', async () => {

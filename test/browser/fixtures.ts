@@ -1,4 +1,4 @@
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -112,6 +112,11 @@ export const see = (page, text) =>
 export async function choose(page, label, option) {
   await press(page, new RegExp(`^${label}:`));
   await page.getByRole('dialog').last().getByRole('radio', { name: option }).click();
+}
+
+export async function download(page, button) {
+  const [file] = await Promise.all([page.waitForEvent('download'), press(page, button)]);
+  return { fileName: file.suggestedFilename(), bytes: readFileSync(await file.path()) };
 }
 
 export async function upload(page, button, name, contents) {

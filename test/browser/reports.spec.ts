@@ -1,12 +1,6 @@
-import { readFileSync } from 'node:fs';
 import { expect } from '@playwright/test';
 import { pagesOf, setUpFiling } from '@/test/support/reports';
-import { DESKTOP, fill, openTab, press, pressBack, see, signIn, test } from './fixtures';
-
-async function download(page, button) {
-  const [file] = await Promise.all([page.waitForEvent('download'), press(page, button)]);
-  return { fileName: file.suggestedFilename(), bytes: readFileSync(await file.path()) };
-}
+import { DESKTOP, download, fill, openTab, press, pressBack, see, signIn, test } from './fixtures';
 
 test('HR fixes what stops a bank file and releases the 2316, and the employee downloads their own files', async ({
   server,

@@ -1,9 +1,8 @@
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Row } from '@/components/ui/layout';
-import { useToday } from '@/hooks/use-time-clock';
 import { formatDay } from '@/shared/format';
-import { canPayAhead, type RunPeriod } from './run-period';
+import type { RunPeriod } from './run-period';
 
 interface Props {
   period: RunPeriod;
@@ -19,10 +18,9 @@ const OFFER = {
 
 /** Offers to pay ahead in a period's last days, and says so where a run does. */
 export function PayAhead({ period, disabled, onCompute }: Props) {
-  const { aheadFrom, status } = period;
-  const today = useToday();
+  const { aheadFrom, canPayAhead, status } = period;
   const isDraft = status === 'computed';
-  if (!aheadFrom && !(isDraft && canPayAhead(period, today))) return null;
+  if (!aheadFrom && !(isDraft && canPayAhead)) return null;
   const words = aheadFrom
     ? {
         title: `${isDraft ? 'Paying' : 'Paid'} ahead from ${formatDay(aheadFrom)}`,

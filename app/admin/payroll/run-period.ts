@@ -1,6 +1,6 @@
-import { MOST_DAYS_AHEAD, type payrollApi } from '@/shared/api/payroll';
+import type { payrollApi } from '@/shared/api/payroll';
 import { nameOfKind, type RunKind } from '@/shared/api/payslips';
-import { addDays, type CalendarDate, type DateRange, isWithin } from '@/shared/calendar';
+import type { CalendarDate, DateRange } from '@/shared/calendar';
 import { dateAt } from '@/shared/company-time';
 import type { Received } from '@/shared/contract/route';
 import { formatDate, formatRange } from '@/shared/format';
@@ -10,9 +10,6 @@ export type RunPeriod = Received<typeof payrollApi.period>;
 /** It was computed before its period's last day, so it lacks days. */
 export const isEarlyDraft = ({ kind, status, computedAt, aheadFrom, end }: RunPeriod) =>
   kind === 'regular' && status === 'computed' && !aheadFrom && computedAt !== null && dateAt(computedAt) < end;
-
-export const canPayAhead = ({ kind, end }: RunPeriod, today: CalendarDate) =>
-  kind === 'regular' && isWithin(today, { start: addDays(end, -MOST_DAYS_AHEAD), end });
 
 export const hasNobodyToPay = ({ kind, status, payslips, failures }: RunPeriod) =>
   kind !== 'regular' && status === 'computed' && !payslips && !failures.length;

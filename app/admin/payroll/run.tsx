@@ -72,7 +72,7 @@ export function PayrollRunScreen({ route }: StaticScreenProps<{ id: string }>) {
                   label="Compute again"
                   busy={compute.busy}
                   disabled={post.busy}
-                  onPress={() => compute.run(data.aheadFrom !== null)}
+                  onPress={() => compute.run(data.aheadFrom !== null && data.canPayAhead)}
                 />
                 <Button
                   kind={outdated ? 'secondary' : 'primary'}

@@ -73,7 +73,7 @@ export function Choices({ report, choice, runs, today, employeeId, employers, en
               detail: run.status === 'posted' ? `Payday ${formatDate(run.payDate)}` : 'Draft',
             })),
           )}
-        {group === 'banks' && payDate && date('date', 'Credit on', laterOf(payDate, today))}
+        {group === 'banks' && payDate && date('date', 'Credit on', payout?.creditDate ?? laterOf(payDate, today))}
         {covers === 'month' &&
           select(
             'month',

@@ -13,7 +13,7 @@ import { PaidOutside } from './paid-outside';
 
 function PayoutPill({ people, inNoFile, paidOutside }: Received<typeof reportApi.payouts>[number]) {
   if (inNoFile) return <Pill tone="warning" label={inNoFile < people ? `${inNoFile} in no file yet` : 'To download'} />;
-  return <Pill tone="good" label={paidOutside === people ? 'Paid outside' : 'Downloaded'} />;
+  return <Pill tone="good" label={paidOutside ? `${paidOutside} paid outside` : 'Downloaded'} />;
 }
 
 /** Rows for a posted run's card. With the pay on hold, its banks and cash add up to its net pay. */

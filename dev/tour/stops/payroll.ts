@@ -33,6 +33,7 @@ export const stops: Stop[] = [
   },
   { name: 'hr-payroll-problems', as: 'hr', path: async (demo) => `${await draftRun(demo)}/review/net_moved` },
   { name: 'hr-payroll-run', as: 'hr', path: firstRun },
+  { name: 'hr-payroll-paid-outside', as: 'hr', path: '/hr', act: pressing(/to \d+ people/, 'Paid outside Tapat') },
   {
     name: 'hr-payslip',
     as: 'hr',

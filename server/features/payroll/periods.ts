@@ -7,6 +7,7 @@ import { loadEmployerNames } from '@/server/features/company/employers';
 import { about, findEmployee, withEmployeeNames } from '@/server/features/employees/lookup';
 import { findPeriod, openDuePeriods, type PeriodWithGroup } from '@/server/features/pay-groups/periods';
 import { handle } from '@/server/http/handler';
+import { today } from '@/server/services/context';
 import { enqueue } from '@/server/services/jobs/queue';
 import { payrollApi } from '@/shared/api/payroll';
 import { conflict, invalid } from '@/shared/contract/api-error';
@@ -15,6 +16,7 @@ import { computeAheadJob, computeDraftJob, computeOneAgain, findUnpostedPeriod, 
 import { postPeriod } from './post';
 import { askIfMonthIsOver, refuseOutsiders } from './special-run-checks';
 import { addSpecialRun } from './special-runs';
+import { canPayAhead } from './too-early';
 import { whyOutOfTurn } from './turn';
 
 const MOST_FAILURES_LISTED = 100;
@@ -63,7 +65,8 @@ export const periodHandlers = [
     return { rows, total: counted?.total ?? 0 };
   }),
 
-  handle(payrollApi.period, async ({ db, input }) => {
+  handle(payrollApi.period, async (context) => {
+    const { db, input } = context;
     const period = await findPeriod(db, input.id);
     const [[totals], outOfTurn, failures, nameOfEmployer] = await Promise.all([
       db
@@ -92,6 +95,7 @@ export const periodHandlers = [
       employerName: nameOfEmployer(period.group.employerId),
       totals: totals!,
       outOfTurn,
+      canPayAhead: canPayAhead(period, today(context)),
       failures,
     };
   }),

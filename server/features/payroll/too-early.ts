@@ -1,11 +1,15 @@
 import type { PayPeriod } from '@/server/db/schema/pay-groups';
 import { MOST_DAYS_AHEAD } from '@/shared/api/payroll';
+import { addDays, type CalendarDate, isWithin } from '@/shared/calendar';
 import { DAY_MIN, instantOfMinute, type Minute, minuteAt } from '@/shared/company-time';
 import { conflict } from '@/shared/contract/api-error';
 import { formatInstant } from '@/shared/format';
 import type { BatchResult } from './batch';
 
 type Computed = BatchResult<'posting'>['computed'];
+
+export const canPayAhead = ({ kind, end }: PayPeriod, today: CalendarDate) =>
+  kind === 'regular' && isWithin(today, { start: addDays(end, -MOST_DAYS_AHEAD), end });
 
 const lastShiftEndAmong = (computed: Computed) => Math.max(0, ...computed.map(({ lastShiftEnd }) => lastShiftEnd ?? 0));
 

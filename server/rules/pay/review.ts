@@ -1,5 +1,5 @@
 import { employmentAfter } from '@/server/rules/employment';
-import type { Problem } from '@/shared/api/payroll';
+import { MOST_DAYS_AHEAD, type Problem } from '@/shared/api/payroll';
 import { addsToNetPay, LINE_NAMES, type LineCode } from '@/shared/api/payslips';
 import { type CalendarDate, earlierOf, laterOf, overlaps } from '@/shared/calendar';
 import { codesOf } from '@/shared/collections';
@@ -97,9 +97,15 @@ function* unsettledBenefits({ time }: PayFacts, cutoff: Cutoff): Generator<Probl
   }
 }
 
+/** Days that were paid ahead came after their own run's review, and this payslip settles them. */
+function problemsOfDaysPaidAhead({ past }: PayFacts, now: Minute) {
+  const days = past.filter(({ span }) => span.paidAhead).flatMap((time) => ownDaysOf(time).slice(-1 - MOST_DAYS_AHEAD));
+  return [...attendanceProblems(days, now)].filter(({ kind }) => kind !== 'always_absent');
+}
+
 /** What, in one person's own facts and result, would make the run wrong. */
 export function problemsOf(facts: PayFacts, payslip: ComputedPayslip, cutoff: Cutoff, now: Minute): Problem[] {
-  const problems = [...shortfalls(payslip)];
+  const problems = [...problemsOfDaysPaidAhead(facts, now), ...shortfalls(payslip)];
   if (facts.deactivated && !facts.employment.separatedOn)
     problems.push({ kind: 'no_last_day', detail: ['net_pay', payslip.totals.net] });
   if (payslip.kind === 'final') problems.push(...leftBehind(facts, cutoff.end));
