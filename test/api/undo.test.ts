@@ -23,6 +23,7 @@ import { wageRaiseApi } from '@/shared/api/wage-raises';
 import { workforceApi } from '@/shared/api/workforce';
 import { refusalOf, serverForTests } from '@/test/support/api';
 import { MAKATI, manila } from '@/test/support/company';
+import { problemsOf } from '@/test/support/imports';
 import { amountsOf, LOAN, SALARIED, setUpPayroll } from '@/test/support/payroll';
 import { carefulCaller } from '@/test/support/previews';
 import { everyRow } from '@/test/support/rows';
@@ -53,6 +54,7 @@ async function setUp() {
     shiftId: shift.id,
     payGroupId: payGroup.id,
     rateKind: 'daily',
+    answers: { correction: 'correct' },
     date: '2026-06-01',
     start: '2026-06-01',
     end: '2026-06-15',
@@ -64,7 +66,11 @@ async function setUp() {
     ben,
     both: { only: [ana.id, ben.id], count: 2 },
     lastChange,
-    bring: (kind, ...lines) => importFile(hr, kind, lines.join('\n'), choices).then(lastChange),
+    async bring(kind, ...lines) {
+      expect(await problemsOf(hr, kind, lines.join('\n'), choices)).toEqual([]);
+      await importFile(hr, kind, lines.join('\n'), choices);
+      return lastChange();
+    },
     find: async (search) => (await hr(employeeApi.list, { search })).rows[0],
     blockedIn: async (id) =>
       (await hr(undoApi.plan, { id })).blocked.rows.map((row) => `${row.employeeName}: ${row.reason}`),
@@ -92,18 +98,23 @@ const CHANGES = {
       bring(
         'employees',
         `${NEW_PEOPLE},Department,TIN,Terminal no`,
-        '1,Ana,Cruz,2019-03-01,900,ana@example.test,Plant,999888777,2',
-        '2,Ben,Uy,,,,,,1',
+        '1,Ana,Cruz,2019-03-01,900,ana@example.test,Plant,,2',
+        '2,Ben,Uy,,,,,999888777,1',
         '3,Cora,Lim,2026-06-01,800,cora@example.test,Plant,,3',
       ),
   'a masterlist that rehires one and separates another': async ({ bring, hire }) => {
     await hire({ employeeNo: '3', firstName: 'Cora', lastName: 'Lim', punchExempt: true, separatedOn: '2025-01-31' });
     return () =>
-      bring('employees', `${NEW_PEOPLE},Date separated`, '3,Cora,Lim,2026-06-01,900,,', '2,Ben,Uy,,,,2026-06-10');
+      bring(
+        'employees',
+        `${NEW_PEOPLE},Date separated`,
+        '3,Cora,Lim,2026-06-01,900,,2026-12-31',
+        '2,Ben,Uy,,,,2026-06-10',
+      );
   },
   'opening balances, new and replaced': async ({ bring }) => {
-    await bring('balances', 'Employee no,Year,Basic pay', '1,2026,50000');
-    return () => bring('balances', 'Employee no,Year,Basic pay', '1,2026,60000', '2,2026,150000');
+    await bring('balances', 'Employee no,Year,Taxable pay', '1,2026,50000');
+    return () => bring('balances', 'Employee no,Year,Taxable pay', '1,2026,60000', '2,2026,150000');
   },
   'leave balances, new and replaced': async ({ hr, bring }) => {
     await hr(leaveTypeApi.create, { name: 'Vacation leave', paid: true, grant: 'yearly', days: 10 });
@@ -243,7 +254,12 @@ describe('what was edited since', () => {
 
   test('includes an address, a terminal number or a shift that can no longer be given back', async () => {
     const { hr, hire, office, shift, ana, bring, blockedIn } = await setUp();
-    const id = await bring('employees', 'Employee no,Email,Terminal no', '1,new@example.test,', '2,,9');
+    const id = await bring(
+      'employees',
+      'Employee no,First name,Last name,Email,Terminal no',
+      '1,Ana,Cruz,new@example.test,',
+      '2,Ben,Uy,,9',
+    );
     const cora = await hire({ firstName: 'Cora', lastName: 'Lim', email: ana.email });
     await hr(terminalNumberApi.match, { officeId: office.id, matches: [{ employeeId: cora.id, terminalNo: '2' }] });
     expect(await blockedIn(id)).toEqual([
@@ -407,7 +423,7 @@ describe('an early payment', () => {
 
 test('erasure and expiry reach what a change replaced', async () => {
   const { hr, ana, bring, blockedIn } = await setUp();
-  const id = await bring('employees', 'Employee no,Email', '1,a@example.test', '2,b@example.test');
+  const id = await bring('employees', NEW_PEOPLE, '1,Ana,Cruz,,,a@example.test', '2,Ben,Uy,,,b@example.test');
   const kept = async () => JSON.stringify(await server.context.db.select().from(undoParts));
   expect(await kept()).toContain(ana.email);
   expect(String((await everyRow(server.context.db)).undo_parts.map(({ replaced }) => replaced))).not.toContain(

@@ -1,4 +1,5 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { WritePreview } from '@/components/effect/write-preview';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
@@ -35,7 +36,13 @@ function ImportFlow({ kind }: { kind: ImportKind }) {
     { id: fileId ?? '', choices },
     { enabled: Boolean(fileId) && !unsettled, basis: file.preview.data?.counts },
   );
-  const save = useJob(look.save, { onDone: file.close });
+  const [importedId, setImportedId] = useState<string>();
+  const save = useJob(look.save, {
+    onDone() {
+      setImportedId(fileId);
+      file.close();
+    },
+  });
   const saved = !fileId && importCounts.safeParse(save.result).data;
   const obstacle = unsettled ?? (look.query.isFetching ? 'Working out the effect on pay…' : undefined);
   const strangers = file.preview.data?.unmatched.length;
@@ -85,6 +92,14 @@ function ImportFlow({ kind }: { kind: ImportKind }) {
               label="Import another file"
               onPress={() => navigate('Imports', undefined, { pop: true })}
             />
+            {importedId && (
+              <Button
+                kind="secondary"
+                icon="arrow-undo"
+                label="Undo this import"
+                onPress={() => navigate('Undo', { id: importedId })}
+              />
+            )}
           </Row>
         </>
       ) : (

@@ -2,6 +2,7 @@ import type { Findings } from '@/server/rules/imports/findings';
 import type { Change } from '@/server/services/audit';
 import { type Context, today } from '@/server/services/context';
 import { shareToTry } from '@/server/services/trial';
+import { watchPeople } from '@/server/services/undo/record';
 import type { ImportChoices, ImportPreview } from '@/shared/api/imports';
 import type { Progress } from '@/shared/contract/follow-job';
 
@@ -22,8 +23,12 @@ export interface Plan extends Partial<Pick<ImportPreview, 'layout' | 'unmatched'
   save(context: Context, report: Report): Promise<Change[] | void>;
 }
 
-/** All the items, except in the trial of a large file, which takes a share of its people at a time. */
+/**
+ * Every save starts here, so that it can be undone. It gives all the items, except in the trial of a large file, which
+ * takes a share of its people at a time.
+ */
 export async function partToSave<Item>(context: Context, items: Item[], personOf: (item: Item) => string) {
+  await watchPeople(context.db, items.map(personOf));
   const share = await shareToTry(context.db, today(context), () => items.map(personOf));
   const people = new Set(share);
   return share ? items.filter((item) => people.has(personOf(item))) : items;

@@ -8,6 +8,7 @@ import { defineJob, enqueue } from '@/server/services/jobs/queue';
 import { refuseUnusableSpreadsheet } from '@/server/services/spreadsheets/read';
 import { unreadable } from '@/server/services/spreadsheets/refusals';
 import { rehearse } from '@/server/services/trial';
+import { undoably } from '@/server/services/undo/record';
 import { IMPORT_KINDS, importApi, type ImportChoices, type ImportKind } from '@/shared/api/imports';
 import { conflict } from '@/shared/contract/api-error';
 import { countOf } from '@/shared/format';
@@ -68,7 +69,9 @@ export const importJob = defineJob<{ id: string; kind: ImportKind; choices: Impo
       const file = await findFile(context, id);
       if (file.saved) return file.saved;
       const { counts, save } = await planToSave(context, file, choices);
-      const changes = (await save(context, report)) ?? [];
+      const change = { id, kind: `${kind as Exclude<ImportKind, 'register'>}_import`, subject: file.name } as const;
+      const saved = await undoably({ ...context, actor: { employeeId: actorId } }, change, () => save(context, report));
+      const changes = saved.result ?? [];
       const summary = {
         subject: file.name,
         after: Object.fromEntries(counts.map(({ label, count }) => [label, count])),

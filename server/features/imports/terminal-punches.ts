@@ -9,6 +9,7 @@ import { punchedWithin } from '@/server/features/time-records/attendance';
 import { type LoggedTap, punchesFromTaps } from '@/server/rules/imports/new-punches';
 import type { Context } from '@/server/services/context';
 import { mapInTurns } from '@/server/services/turns';
+import { noteForUndo, undoIdOf } from '@/server/services/undo/record';
 import type { DateRange } from '@/shared/calendar';
 import { batchesOf, idsOf } from '@/shared/collections';
 import type { Report } from './importer';
@@ -57,6 +58,11 @@ export async function planPunches(db: Db, logs: PersonLog[], range: DateRange) {
 
 export async function savePunches({ db, clock }: Context, officeId: string, planned: PlannedPunches[], report: Report) {
   const receivedAt = clock.now();
+  const importId = undoIdOf(db);
+  for (const { person, added } of planned) {
+    const times = added.map(({ at }) => at).sort((a, b) => a - b);
+    noteForUndo(db, person.id, { punches: { first: times[0]!, last: times.at(-1)! } });
+  }
   const punchesOf = ({ person, added }: PlannedPunches) =>
     added.map(({ at, type, typeInferred, terminalNo }): NewPunch => ({
       employeeId: person.id,
@@ -66,6 +72,7 @@ export async function savePunches({ db, clock }: Context, officeId: string, plan
       terminalNo,
       officeId,
       receivedAt,
+      importId,
       status: 'accepted',
       source: 'terminal',
     }));
