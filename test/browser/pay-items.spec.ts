@@ -27,8 +27,7 @@ test('HR rescues a stranded commission, restores an allowance and spreads a loan
 
   await hr.goto('/hr');
   await signIn(hr, server, company.admin.email);
-  await see(hr, 'Earnings that no payslip will pay');
-  await press(hr, /Earnings that no payslip will pay/);
+  await press(hr, /Unpayable earnings/);
   await see(hr, 'Outside their employment');
   await hr.getByRole('row', { name: /Commission/ }).click();
   await see(hr, /dated outside their employment/);
@@ -47,6 +46,7 @@ test('HR rescues a stranded commission, restores an allowance and spreads a loan
   await fillAll(hr, { Name: 'Car loan', Principal: '30,000', Starts: '2026-06-01', Ends: '2026-08-31' });
   await see(hr, 'With ₱10,000.00 from earlier cutoffs');
   await press(hr, 'Save');
+  await press(hr, 'Confirm');
   await see(hr, 'Saved');
 
   const run = await company.draft('2026-07-01');

@@ -6,6 +6,7 @@ import { downloadFile } from '@/dev/company/steps';
 import { createScratchDatabase } from '@/dev/server/database';
 import { startLocalServer } from '@/dev/server/local-server';
 import { verifyBooks } from '@/server/cli/verify';
+import { earningApi } from '@/shared/api/earnings';
 import { payoutApi } from '@/shared/api/payouts';
 import { addMonths, laterOf } from '@/shared/calendar';
 import { pagesOf, tableOf } from '@/test/support/reports';
@@ -52,6 +53,11 @@ test.each(Object.keys(COMPANIES))('an upgraded company’s forms are as release 
   const monthAgo = addMonths(waiting.map(({ payDate }) => payDate).reduce(laterOf), -1);
   expect(waiting.filter(({ payDate, held }) => payDate <= monthAgo && !held)).toEqual([]);
   await verifyBooks(server.context);
+
+  const { rows: paid } = await hr(earningApi.list, { state: 'paid' });
+  expect(paid).toHaveLength(name === 'tax-year' ? 1 : 0);
+  for (const { id, amount, payState } of paid)
+    expect(await hr(earningApi.payslips, { id })).toEqual([{ ...payState.lastPayslip, amount }]);
 
   for (const { choice, made } of forms) {
     const madeNow = await downloadFile(hr, choice).then(

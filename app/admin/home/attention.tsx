@@ -70,24 +70,9 @@ export function Attention({ needs, waiting, sssBenefits }: Pick<Dashboard, 'need
     need('rate', 'cash', 'rose', 'They can’t be paid'),
     need('shift', 'time', 'rose', 'Their punches earn nothing'),
     need('bank_account', 'card', 'rose', 'The bank can’t pay them'),
-    stranded(
-      'Allowances',
-      'Earnings that no payslip will pay',
-      'Give them another date, or delete them',
-      unpayable?.earnings,
-    ),
-    stranded(
-      'Adjustments',
-      'Adjustments that no payslip will have',
-      'Settle them outside payroll, then delete them',
-      unpayable?.adjustments,
-    ),
-    stranded(
-      'Deductions',
-      'Deductions that can’t be collected',
-      'Record a payment, or stop them',
-      unpayable?.deductions,
-    ),
+    stranded('Allowances', 'Unpayable earnings', 'Date them again, or delete them', unpayable?.earnings),
+    stranded('Adjustments', 'Unpayable adjustments', 'No payslip is left for them', unpayable?.adjustments),
+    stranded('Deductions', 'Uncollectable deductions', 'Record a payment, or stop them', unpayable?.deductions),
     {
       title: 'SSS benefits to see to',
       detail: 'To confirm, correct or report to SSS',

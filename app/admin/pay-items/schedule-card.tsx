@@ -77,7 +77,7 @@ function OnTerms({ terms: typed }: { terms: Terms }) {
 /** `terms` is undefined while a form is incomplete. */
 export function ScheduleCard({ terms }: { terms: Terms | undefined }) {
   return (
-    <Card title="Schedule" subtitle="What the coming payslips take, as far as pay covers it">
+    <Card title="Schedule" subtitle="What each payslip takes, if pay covers it">
       {terms ? (
         <OnTerms terms={terms} />
       ) : (
