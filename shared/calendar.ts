@@ -70,7 +70,10 @@ export function addMonths(date: CalendarDate, months: number): CalendarDate {
 }
 
 export function datesIn({ start, end }: DateRange): CalendarDate[] {
-  return Array.from({ length: daysBetween(start, end) + 1 }, (_, offset) => addDays(start, offset));
+  const dates: CalendarDate[] = [];
+  const last = dayNumber(end);
+  for (let day = dayNumber(start); day <= last; day++) dates.push(dateOfDayNumber(day));
+  return dates;
 }
 
 /** Monday to Sunday. */
@@ -81,5 +84,6 @@ export function weekHolding(date: CalendarDate): DateRange {
 
 /** The entry in force on a date, from a list sorted by `from`. The first entry also covers the time before it. */
 export function inForceOn<Entry extends { from: CalendarDate }>(entries: readonly Entry[], date: CalendarDate) {
+  if (entries.length === 1) return entries[0];
   return entries.findLast((entry) => entry.from <= date) ?? entries[0];
 }

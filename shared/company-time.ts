@@ -17,7 +17,12 @@ export const instantOfMinute = (minute: Minute) => new Date((minute - MANILA_OFF
 export const dateOfMinute = (minute: Minute) => dateOfDayNumber(Math.floor(minute / DAY_MIN));
 export const dateAt = (instant: Instant) => dateOfMinute(minuteOf(instant));
 
-const minutesIntoDay = (time: ClockTime) => Number(time.slice(0, 2)) * 60 + Number(time.slice(3, 5));
+const ZERO = '0'.charCodeAt(0);
+// A cutoff reads millions of times of day, and cutting each into strings is many times slower.
+const twoDigitsAt = (text: string, index: number) =>
+  (text.charCodeAt(index) - ZERO) * 10 + text.charCodeAt(index + 1) - ZERO;
+const minutesIntoDay = (time: ClockTime) => twoDigitsAt(time, 0) * 60 + twoDigitsAt(time, 3);
+
 export const midnightOf = (date: CalendarDate): Minute => dayNumber(date) * DAY_MIN;
 export const minuteAt = (date: CalendarDate, time: ClockTime): Minute => midnightOf(date) + minutesIntoDay(time);
 export const instantAt = (date: CalendarDate, time: ClockTime = '00:00') => instantOfMinute(minuteAt(date, time));

@@ -70,6 +70,10 @@ export async function insertAll<Table extends MySqlTable>(
   }
 }
 
+/** Like `inArray`, for many ids. The driver spells the list out, where Drizzle would build a parameter for each. */
+export const isAmong = (column: MySqlColumn, ids: string[]): SQL =>
+  ids.length ? sql`${column} in (${sql.param(ids)})` : sql`false`;
+
 /** The rows of a query that is written in SQL. */
 export const rowsOf = async <Row>(db: Db, query: SQLWrapper) => (await db.execute(query))[0] as unknown as Row[];
 

@@ -1,14 +1,16 @@
 import { availableParallelism } from 'node:os';
 import { Piscina } from 'piscina';
 import type { Settings } from '@/server/config/settings';
+import { MINUTE_MS } from '@/shared/calendar';
 
 /** More would only wait for the one connection that stores their payslips. */
 const MOST_THREADS = 3;
 /** One is computed while the next is read. */
 const TASKS_PER_THREAD = 2;
-const IDLE_MS = 30_000;
+/** A new thread spends seconds compiling the rules, so they stay while HR reviews, computes again and posts. */
+const IDLE_MS = 15 * MINUTE_MS;
 
-/** Threads for the payroll of a large company. They start when it does, and end soon after. */
+/** Threads for the payroll of a large company. They start when it does, and end once they stand idle. */
 export function startPayThreads(workerFile: string, settings: Settings, { lowPriority = true } = {}) {
   const maxThreads = Math.max(1, Math.min(availableParallelism() - 1, MOST_THREADS));
   const pool = new Piscina({

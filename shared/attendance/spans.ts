@@ -18,15 +18,16 @@ export function intersect(spans: Span[], others: Span[]): Span[] {
   return shared;
 }
 
-export const subtract = (spans: Span[], holes: Span[]): Span[] =>
-  holes.reduce(
-    (rest, hole) =>
-      intersect(rest, [
-        [-Infinity, hole[0]],
-        [hole[1], Infinity],
-      ]),
-    spans,
-  );
+function without(spans: Span[], hole: Span): Span[] {
+  const rest: Span[] = [];
+  for (const each of spans) {
+    if (each[0] < hole[0]) rest.push([each[0], Math.min(each[1], hole[0])]);
+    if (hole[1] < each[1]) rest.push([Math.max(each[0], hole[1]), each[1]]);
+  }
+  return rest;
+}
+
+export const subtract = (spans: Span[], holes: Span[]): Span[] => holes.reduce(without, spans);
 
 /** Those that meet or overlap become one. */
 export function unite(spans: Span[], others: Span[]): Span[] {

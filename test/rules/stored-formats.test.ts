@@ -27,6 +27,24 @@ test('a strict check finds a value that breaks its own format, and an upgrade th
   expect(forgetful.faultIn('{"pesos":8}')).toContain('format 2 of a rate at $.centavos');
 });
 
+test('posted days are stored without their blanks and repeated shifts, and read back whole', () => {
+  const shift = { id: '019e8000-0000-7000-8000-000000000000', name: 'Day', start: '08:00', end: '17:00' };
+  const stored = [
+    { date: '2026-06-01', shift, firstIn: minuteAt('2026-06-01', '08:05'), lateMin: 5, exceptions: ['no_out'] },
+    { date: '2026-06-02', paidAhead: true },
+    { date: '2026-06-03', shift: { ...shift, end: '16:00' } },
+    { date: '2026-06-04', restDay: true },
+  ];
+  const text = JSON.stringify({ $format: 2, value: stored });
+  const days = storedDays.read(text);
+
+  expect(storedDays.faultIn(text)).toBeUndefined();
+  expect(days.map((day) => day.shift.end)).toEqual(['17:00', '17:00', '16:00', '16:00']);
+  expect(days[1]).toMatchObject({ firstIn: null, lateMin: 0, exceptions: [], restDay: false });
+  expect(days[2].paidAhead).toBeUndefined();
+  expect(JSON.parse(storedDays.write(days)).value).toEqual(stored);
+});
+
 describe('a day that was posted as one interval', () => {
   const at = (time, date = '2026-06-01') => minuteAt(date, time);
   const shift = { id: '019e8000-0000-7000-8000-000000000000', name: 'Day', start: '08:00', end: '17:00' };

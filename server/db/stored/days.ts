@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { span } from '@/shared/attendance/spans';
 import { minuteAt, minutesBetween } from '@/shared/company-time';
 import { calendarDate, clockTime, id, minute } from './fields';
-import { storedFormat } from './format';
+import { type Shorthand, storedFormat } from './format';
 
 const firstExceptions = z.enum(['absent', 'no_out', 'no_in', 'in_again', 'punched_on_leave', 'outside_shift']);
 
@@ -46,6 +46,63 @@ const day = intervalDay.extend({
   /** Never written: it marks a day that was read from format 1. */
   byRelease1: z.literal(true).optional(),
 });
+type Day = z.output<typeof day>;
+
+/** What a day holds wherever its stored form is silent. A change here needs a new format. */
+const blankDay = (): Omit<Day, 'date' | 'shift'> => ({
+  hours: null,
+  officeId: null,
+  restDay: false,
+  holidayType: null,
+  leave: null,
+  leaves: [],
+  suspension: null,
+  firstIn: null,
+  lastOut: null,
+  stretches: [],
+  overtime: [],
+  regularMin: 0,
+  lateMin: 0,
+  undertimeMin: 0,
+  gapMin: 0,
+  otMin: 0,
+  approvedOtMin: 0,
+  paidOtMin: 0,
+  nightDiffMin: 0,
+  exceptions: [],
+  reviews: [],
+});
+const BLANK: Record<string, unknown> = blankDay();
+
+function withoutBlanks(fields: Record<string, unknown>) {
+  const filled: Record<string, unknown> = {};
+  for (const field in fields) {
+    const value = fields[field];
+    const isBlank = Array.isArray(value) ? !value.length && Array.isArray(BLANK[field]) : value === BLANK[field];
+    if (!isBlank) filled[field] = value;
+  }
+  return filled;
+}
+
+const isSameShift = (shift: Day['shift'], other: Day['shift'] | undefined) =>
+  shift.id === other?.id && shift.name === other.name && shift.start === other.start && shift.end === other.end;
+
+/** Leaves out what is blank, and a shift that is the day before's. Together they are most of the text. */
+const shorthand: Shorthand<Day[], Partial<Day>[]> = {
+  shorten: (days) =>
+    days.map((each, index) => {
+      const short = withoutBlanks(each);
+      if (isSameShift(each.shift, days[index - 1]?.shift)) short.shift = undefined;
+      return short;
+    }),
+  expand(days) {
+    let shift: Day['shift'] | undefined;
+    return days.map((short) => {
+      shift = short.shift ?? shift;
+      return { shift, ...blankDay(), ...short } as Day;
+    });
+  },
+};
 
 /** Format 1 kept only its length. It is put before the last out, and what can't have been there, before the shift. */
 function placeOvertime({ firstIn, lastOut, otMin, restDay }: IntervalDay, shiftStart: number, shiftEnd: number) {
@@ -60,7 +117,7 @@ function placeOvertime({ firstIn, lastOut, otMin, restDay }: IntervalDay, shiftS
 const halfOnLeave = ({ firstIn }: IntervalDay, shiftStart: number, shiftEnd: number) =>
   firstIn !== null && firstIn < shiftStart + (shiftEnd - shiftStart) / 4 ? 'second' : 'first';
 
-function withOneStretch(earlier: IntervalDay): z.output<typeof day> {
+function withOneStretch(earlier: IntervalDay): Day {
   const { shift, leave, firstIn, lastOut } = earlier;
   const start = minuteAt(earlier.date, shift.start);
   const end = start + minutesBetween(shift.start, shift.end);
@@ -82,6 +139,8 @@ function withOneStretch(earlier: IntervalDay): z.output<typeof day> {
   };
 }
 
-export const storedDays = storedFormat('a payslip’s days', z.array(intervalDay)).followedBy(z.array(day), (days) =>
-  days.map(withOneStretch),
+export const storedDays = storedFormat('a payslip’s days', z.array(intervalDay)).followedBy(
+  z.array(day),
+  (days) => days.map(withOneStretch),
+  shorthand,
 );

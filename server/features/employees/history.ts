@@ -1,4 +1,5 @@
 import { and, inArray } from 'drizzle-orm';
+import { isAmong } from '@/server/db/bulk';
 import type { Db } from '@/server/db/connection';
 import { employeeTerms, employments } from '@/server/db/schema/employments';
 import { payPositions, positionOfEmployment } from '@/server/db/schema/pay-positions';
@@ -13,7 +14,7 @@ export async function loadEmployments(db: Db, ids: string[]) {
   const rows = await db
     .select()
     .from(employments)
-    .where(inArray(employments.employeeId, ids))
+    .where(isAmong(employments.employeeId, ids))
     .orderBy(employments.employeeId, employments.hiredOn);
   return groupBy(rows, ({ employeeId }) => employeeId);
 }
@@ -28,10 +29,10 @@ async function loadPaidEmployments(db: Db, ids: string[]) {
     })
     .from(employments)
     .leftJoin(payPositions, positionOfEmployment)
-    .where(inArray(employments.employeeId, ids))
+    .where(isAmong(employments.employeeId, ids))
     .orderBy(employments.employeeId, employments.hiredOn);
   return groupBy(
-    rows.map(({ employment, position }) => ({ ...employment, position })),
+    rows.map(({ employment, position }) => ({ position, ...employment })),
     ({ employeeId }) => employeeId,
   );
 }
@@ -41,7 +42,7 @@ export async function loadDatedTerms(db: Db, ids: string[], only?: Term[]): Prom
   const rows = await db
     .select({ employeeId, term, from, value, reason })
     .from(employeeTerms, { forceIndex: 'primary' })
-    .where(and(inArray(employeeId, ids), only && inArray(term, only)))
+    .where(and(isAmong(employeeId, ids), only && inArray(term, only)))
     .orderBy(employeeId, term, from);
   return groupBy(rows, (row) => row.employeeId);
 }

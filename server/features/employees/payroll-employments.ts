@@ -9,7 +9,7 @@ export async function loadPayrollEmployments(db: Db, ids: string[]) {
     const { employments, terms } = historyOf(id);
     return employments.map((employment) => {
       const ownDates = datesOwnedBy(employments, employment);
-      return { ...employment, ownDates, terms: terms.filter(({ from }) => from <= ownDates.end) };
+      return { ownDates, terms: terms.filter(({ from }) => from <= ownDates.end), ...employment };
     });
   };
 }

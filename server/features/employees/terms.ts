@@ -1,4 +1,4 @@
-import { inArray } from 'drizzle-orm';
+import { isAmong } from '@/server/db/bulk';
 import type { Db } from '@/server/db/connection';
 import { type Employee, employeeOffices, employeeRates, employeeSchedules } from '@/server/db/schema/employees';
 import { termOn } from '@/server/rules/employee-terms';
@@ -18,7 +18,7 @@ export const byEmployee = <Row extends { employeeId: string }>(rows: Row[]) => g
 
 export const loadRates = async (db: Db, ids: string[]) =>
   byEmployee(
-    await db.select().from(employeeRates).where(inArray(employeeRates.employeeId, ids)).orderBy(employeeRates.from),
+    await db.select().from(employeeRates).where(isAmong(employeeRates.employeeId, ids)).orderBy(employeeRates.from),
   );
 
 export const loadSchedules = async (db: Db, ids: string[]) =>
@@ -26,7 +26,7 @@ export const loadSchedules = async (db: Db, ids: string[]) =>
     await db
       .select()
       .from(employeeSchedules)
-      .where(inArray(employeeSchedules.employeeId, ids))
+      .where(isAmong(employeeSchedules.employeeId, ids))
       .orderBy(employeeSchedules.from),
   );
 
@@ -36,7 +36,7 @@ export const loadOfficeLinks = async (db: Db, ids: string[]) =>
     await db
       .select()
       .from(employeeOffices)
-      .where(inArray(employeeOffices.employeeId, ids))
+      .where(isAmong(employeeOffices.employeeId, ids))
       .orderBy(employeeOffices.position),
   );
 

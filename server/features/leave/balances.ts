@@ -1,5 +1,5 @@
 import { and, eq, inArray } from 'drizzle-orm';
-import { BATCH_ROWS } from '@/server/db/bulk';
+import { BATCH_ROWS, isAmong } from '@/server/db/bulk';
 import type { Db } from '@/server/db/connection';
 import type { StoredEmployment } from '@/server/db/schema/employments';
 import { leaveEntries, type LeaveType, leaveTypes } from '@/server/db/schema/leave';
@@ -42,13 +42,13 @@ export async function loadAccounts(db: Db, people: ScheduledEmployee[], types: L
     db
       .select()
       .from(leaveEntries)
-      .where(and(inArray(leaveEntries.employeeId, ids), inArray(leaveEntries.leaveTypeId, typeIds)))
+      .where(and(isAmong(leaveEntries.employeeId, ids), inArray(leaveEntries.leaveTypeId, typeIds)))
       .orderBy(leaveEntries.id)
       .then(byEmployee),
     db
       .select({ employeeId, leaveTypeId, dateFrom, dateTo, half, status })
       .from(requests)
-      .where(and(inArray(employeeId, ids), inArray(leaveTypeId, typeIds), isLive))
+      .where(and(isAmong(employeeId, ids), inArray(leaveTypeId, typeIds), isLive))
       .then((live) => withCoveredDays(db, people, live))
       .then(byEmployee),
   ]);

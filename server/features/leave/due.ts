@@ -1,5 +1,5 @@
-import { and, eq, inArray, isNotNull, isNull, lt, or } from 'drizzle-orm';
-import { insertAll } from '@/server/db/bulk';
+import { and, eq, isNotNull, isNull, lt, or } from 'drizzle-orm';
+import { insertAll, isAmong } from '@/server/db/bulk';
 import type { Db } from '@/server/db/connection';
 import { employments, type StoredEmployment } from '@/server/db/schema/employments';
 import { employmentFactChanges, factChanges } from '@/server/db/schema/fact-changes';
@@ -58,7 +58,7 @@ export async function loadUnpaidConversions(db: Db, ids?: string[]): Promise<Lea
     .select({ entryId, employeeId, employmentId, leaveTypeId, name, leaveKind, date, days })
     .from(leaveEntries)
     .innerJoin(leaveTypes, eq(leaveTypes.id, leaveTypeId))
-    .where(and(isDueLeave, ids && inArray(employeeId, ids)))
+    .where(and(isDueLeave, ids && isAmong(employeeId, ids)))
     .orderBy(entryId);
   return entries.map((entry) => ({ ...entry, days: -entry.days, isDue: true }));
 }

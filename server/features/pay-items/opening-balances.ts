@@ -1,5 +1,5 @@
-import { and, desc, eq, inArray } from 'drizzle-orm';
-import { insertAll } from '@/server/db/bulk';
+import { and, desc, eq } from 'drizzle-orm';
+import { insertAll, isAmong } from '@/server/db/bulk';
 import type { Db } from '@/server/db/connection';
 import { openingBalances } from '@/server/db/schema/pay-items';
 import { loadEmployments } from '@/server/features/employees/history';
@@ -18,7 +18,7 @@ export async function loadOpeningBalances(db: Db, employeeIds: string[]): Promis
   const rows = await db
     .select({ balance: openingBalances.balance, employerId: openingBalances.employerId })
     .from(openingBalances)
-    .where(inArray(openingBalances.employeeId, employeeIds))
+    .where(isAmong(openingBalances.employeeId, employeeIds))
     .orderBy(desc(openingBalances.year));
   return rows.map(({ balance, employerId }) => ({ ...balance, employerId }));
 }

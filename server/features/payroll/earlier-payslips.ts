@@ -1,4 +1,5 @@
-import { and, eq, gte, inArray, isNotNull, or, type SQL } from 'drizzle-orm';
+import { and, eq, gte, isNotNull, or, type SQL } from 'drizzle-orm';
+import { isAmong } from '@/server/db/bulk';
 import type { Db } from '@/server/db/connection';
 import { payGroups, payPeriods } from '@/server/db/schema/pay-groups';
 import { payslipDetails, payslips } from '@/server/db/schema/payslips';
@@ -69,7 +70,7 @@ function earliestNeeded({ separatedOn }: PayeeEmployment, { payDate, thirteenthM
 /** The posted payslips that these employments' next ones take their running totals from, by person. */
 export async function loadEarlierPayslips(db: Db, wanted: Wanted[], cutoff: Cutoff) {
   const ids = wanted.flatMap(({ employments }) => employments.flatMap(({ position }) => position?.payslipId ?? []));
-  const latest = ids.length ? await selectPosted(db, inArray(payslips.id, ids)) : [];
+  const latest = ids.length ? await selectPosted(db, isAmong(payslips.id, ids)) : [];
   const byPerson = inOrderOfPosting(latest);
   const lacking = wanted.filter((each) => {
     const last = byPerson.get(each.employment.employeeId)?.at(-1);
@@ -79,7 +80,7 @@ export async function loadEarlierPayslips(db: Db, wanted: Wanted[], cutoff: Cuto
 
   const reaches = [...groupBy(lacking, ({ employment }) => earliestNeeded(employment, cutoff))].map(([date, alike]) =>
     and(
-      inArray(
+      isAmong(
         payslips.employeeId,
         alike.map(({ employment }) => employment.employeeId),
       ),

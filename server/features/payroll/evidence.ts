@@ -1,4 +1,5 @@
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
+import { isAmong } from '@/server/db/bulk';
 import type { Db } from '@/server/db/connection';
 import { employeeName, employees } from '@/server/db/schema/employees';
 import { requestEvents, requests } from '@/server/db/schema/requests';
@@ -17,7 +18,7 @@ export async function loadApprovals(db: Db, approved: { id: string }[]) {
     .from(requests)
     .innerJoin(requestEvents, and(eq(requestEvents.requestId, id), eq(requestEvents.kind, 'approved')))
     .innerJoin(employees, eq(employees.id, requestEvents.actorId))
-    .where(inArray(id, ids))
+    .where(isAmong(id, ids))
     .orderBy(requestEvents.id);
   const decisions = byEmployee(ids.length ? await query : []);
   return (who: string, days: AttendanceDay[]) => {

@@ -1,4 +1,5 @@
-import { and, eq, gt, inArray, ne, or } from 'drizzle-orm';
+import { and, eq, gt, ne, or } from 'drizzle-orm';
+import { isAmong } from '@/server/db/bulk';
 import type { Db } from '@/server/db/connection';
 import { adjustments, deductions, earnings, isUnpaidEarning, isWaitingAdjustment } from '@/server/db/schema/pay-items';
 import { loadPayrollEmployments } from '@/server/features/employees/payroll-employments';
@@ -52,21 +53,21 @@ export async function loadPayItems(db: Db, ids: string[], lock = false) {
       db
         .select()
         .from(earnings)
-        .where(and(inArray(earnings.employeeId, ids), isUnpaidEarning))
+        .where(and(isAmong(earnings.employeeId, ids), isUnpaidEarning))
         .orderBy(earnings.employeeId, earnings.id),
     ),
     read(
       db
         .select()
         .from(adjustments)
-        .where(and(inArray(adjustments.employeeId, ids), isWaitingAdjustment))
+        .where(and(isAmong(adjustments.employeeId, ids), isWaitingAdjustment))
         .orderBy(adjustments.employeeId, adjustments.id),
     ),
     read(
       db
         .select()
         .from(deductions)
-        .where(and(inArray(deductions.employeeId, ids), isUnsettledDeduction)),
+        .where(and(isAmong(deductions.employeeId, ids), isUnsettledDeduction)),
     ),
   ]);
 }
@@ -137,13 +138,15 @@ export async function loadPayFacts(
   );
 
   function factsOf({ employeeId, known, spans }: (typeof plans)[number], computeDays?: ComputeDays): PayeeFacts {
-    const { employment, employments } = known;
+    const { employment, employments, deactivated, openings, owedFrom } = known;
     const theirs = posted.get(employeeId) ?? [];
-    const openedIn = known.openings.length
-      ? groups.get(firstPayGroupIn(year, employment, employments) ?? '')
-      : undefined;
+    const openedIn = openings.length ? groups.get(firstPayGroupIn(year, employment, employments) ?? '') : undefined;
     return {
-      ...known,
+      employment,
+      employments,
+      deactivated,
+      openings,
+      owedFrom,
       lastSerial: theirs.at(-1)?.serial ?? 0,
       earlier: theirs.filter(({ employerId }) => employerId === employment.employerId),
       openingFrequency: (openedIn ?? cutoff.group).frequency,

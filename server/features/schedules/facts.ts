@@ -1,4 +1,5 @@
-import { and, between, eq, gte, inArray, lte, or } from 'drizzle-orm';
+import { and, between, eq, gte, lte, or } from 'drizzle-orm';
+import { isAmong } from '@/server/db/bulk';
 import type { Db } from '@/server/db/connection';
 import { dayReviews } from '@/server/db/schema/day-reviews';
 import { holidays } from '@/server/db/schema/holidays';
@@ -61,7 +62,7 @@ function loadDecidedRequests(db: Db, ids: string[], range: DateRange) {
     .leftJoin(leaveTypes, eq(leaveTypes.id, requests.leaveTypeId))
     .where(
       and(
-        inArray(employeeId, ids),
+        isAmong(employeeId, ids),
         gte(dateTo, range.start),
         lte(dateFrom, range.end),
         or(eq(status, 'approved'), and(eq(status, 'rejected'), eq(type, 'ot'))),
@@ -89,13 +90,13 @@ export async function loadScheduleFacts<Person extends ScheduledEmployee>(
       db
         .select()
         .from(rosterEntries)
-        .where(and(inArray(rosterEntries.employeeId, ids), between(rosterEntries.date, range.start, range.end)))
+        .where(and(isAmong(rosterEntries.employeeId, ids), between(rosterEntries.date, range.start, range.end)))
         .then(byEmployee),
       withRequests ? loadDecidedRequests(db, ids, range).then(byEmployee) : undefined,
       db
         .select()
         .from(dayReviews)
-        .where(and(inArray(dayReviews.employeeId, ids), between(dayReviews.date, range.start, range.end)))
+        .where(and(isAmong(dayReviews.employeeId, ids), between(dayReviews.date, range.start, range.end)))
         .then(byEmployee),
       loadSuspensions(db, range),
       loadLaw(db),

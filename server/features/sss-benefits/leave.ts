@@ -1,4 +1,5 @@
 import { and, eq, getTableColumns, inArray, isNotNull, ne, or, sql } from 'drizzle-orm';
+import { isAmong } from '@/server/db/bulk';
 import type { Db } from '@/server/db/connection';
 import { leaveTypes } from '@/server/db/schema/leave';
 import { requests } from '@/server/db/schema/requests';
@@ -31,5 +32,5 @@ export const loadSssLeave = (db: Db, employeeIds: string[]) =>
     .from(requests)
     .innerJoin(leaveTypes, ofLeaveType)
     .leftJoin(sssClaims, ofRequest)
-    .where(and(inArray(requests.employeeId, employeeIds), bearsBenefit))
+    .where(and(isAmong(requests.employeeId, employeeIds), bearsBenefit))
     .orderBy(requests.dateFrom, requests.id);

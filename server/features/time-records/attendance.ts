@@ -1,5 +1,5 @@
-import { and, eq, gte, inArray, lt, sql } from 'drizzle-orm';
-import { unmappedRows } from '@/server/db/bulk';
+import { and, eq, gte, lt, sql } from 'drizzle-orm';
+import { isAmong, unmappedRows } from '@/server/db/bulk';
 import type { Db } from '@/server/db/connection';
 import { punches } from '@/server/db/schema/punches';
 import { byEmployee } from '@/server/features/employees/terms';
@@ -25,7 +25,7 @@ export async function loadAcceptedPunches(db: Db, ids: string[], range: DateRang
       at: sql<number>`timestampdiff(second, date '1970-01-01', ${punches.at}) * 1000`.as('at'),
     })
     .from(punches, { forceIndex: 'punches_by_employee' })
-    .where(and(inArray(punches.employeeId, ids), punchedWithin(range), eq(punches.status, 'accepted')))
+    .where(and(isAmong(punches.employeeId, ids), punchedWithin(range), eq(punches.status, 'accepted')))
     .orderBy(punches.employeeId, punches.at, punches.status, punches.type);
   const rows = await unmappedRows(db, query);
   for (const row of rows) row.at = minuteOf(row.at);

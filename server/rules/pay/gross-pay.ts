@@ -24,7 +24,7 @@ export function grossPay(facts: PayFacts, year: YearSoFar, closesYear: boolean, 
   const carry = facts.earlier.at(-1)?.carry;
   const priced = facts.paysDays ? timePay(facts.time, law) : [];
   const exemptShares = facts.paysDays ? exemptSharesOf(facts.time, priced, law) : undefined;
-  const time = priced.map((earned): Earned => ({ ...earned, exemptShares }));
+  const time = priced.map(({ line, parts }): Earned => ({ line, parts, exemptShares }));
   const spans = facts.paysDays ? [paidSpanOf(facts.time, time)] : [];
   const forCarriedMonth: Earned[] = [];
   const corrections = facts.past.flatMap((past) => {

@@ -43,7 +43,7 @@ export function payGroupRanges({
   hiredOn,
   separatedOn,
 }: Pick<PayrollEmployment, 'terms' | 'hiredOn' | 'separatedOn'>) {
-  const ranges = [{ ...ALL_TIME, payGroupId: termOn(terms, 'payGroupId', hiredOn) }];
+  const ranges = [{ start: ALL_TIME.start, end: ALL_TIME.end, payGroupId: termOn(terms, 'payGroupId', hiredOn) }];
   for (const { from, value } of entriesOf(terms, 'payGroupId')) {
     const last = ranges.at(-1)!;
     if (from <= hiredOn || from > (separatedOn ?? from) || value === last.payGroupId) continue;

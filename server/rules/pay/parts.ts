@@ -33,10 +33,14 @@ export function partsOf(earned: Earned[]): PayParts {
 }
 
 /** The parts of pay for time in which the two differ. */
-export const partsLess = (parts: PayParts, others: PayParts): PayParts =>
-  Object.fromEntries(
-    TIME_PARTS.map((part) => [part, (parts[part] ?? 0) - (others[part] ?? 0)]).filter(([, difference]) => difference),
-  );
+export function partsLess(parts: PayParts, others: PayParts): PayParts {
+  const differences: PayParts = {};
+  for (const part of TIME_PARTS) {
+    const difference = (parts[part] ?? 0) - (others[part] ?? 0);
+    if (difference) differences[part] = difference;
+  }
+  return differences;
+}
 
 export const wholly = (part: PayPart, line: PayslipLine): Earned => ({ line, parts: { [part]: line.amount } });
 

@@ -67,7 +67,7 @@ export function computePayslip(facts: PayFacts, cutoff: Cutoff): ComputedPayslip
   const exclusionLeft = inForceOn(cutoff.law.benefits, cutoff.payDate)!.exclusion - before.benefits;
   // Taxable pay that is taken back from held pay takes its tax with it.
   const leastTaxable = heldPay ? 0 - own.taxable : 0;
-  const { items, ...taxablePay } = taxablePayOf(pay, {
+  const taxablePay = taxablePayOf(pay, {
     contributions: beforeTax,
     minimumWageEarner,
     exclusionLeft,
@@ -118,7 +118,7 @@ export function computePayslip(facts: PayFacts, cutoff: Cutoff): ComputedPayslip
     kind: final ? 'final' : cutoff.kind,
     totals: { gross, contributions, taxable, tax, deductionsTotal, reimbursed, net },
     lines,
-    items,
+    items: taxablePay.items,
     loans: others.loans,
     deductions: [...dues.deductions, ...others.deductions],
     employer: funds.employer,

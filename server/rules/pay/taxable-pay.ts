@@ -21,12 +21,14 @@ interface Circumstances {
 /** A payslip's pay by BIR's items, and its taxable part as regular and supplementary pay. */
 export function taxablePayOf(
   { earned, time, exemptShares }: Pay,
-  { minimumWageEarner, ...circumstances }: Circumstances,
+  { contributions, minimumWageEarner, exclusionLeft, leastTaxable }: Circumstances,
 ) {
   const usual = minimumWageEarner ? ALL_EXEMPT : NONE_EXEMPT;
   const parts = partsOf(earned);
   const { items, balance, deducted } = taxItemsOf(parts, {
-    ...circumstances,
+    contributions,
+    exclusionLeft,
+    leastTaxable,
     exempt: exemptPartsOf(earned, usual),
     whollyExempt: (exemptShares ?? usual) === ALL_EXEMPT,
   });
