@@ -14,6 +14,7 @@ test('a corrected loan under a married name is settled on screen, seen in pesos,
   await importFile(hr, 'loans', loans('Maria Santos', 6000));
   const page = await openDevice();
   await signIn(page, server, admin.email);
+  await page.waitForURL(/\/hr/);
   await page.goto('/hr/imports/loans');
 
   await upload(page, 'Choose a file', 'Loans.csv', loans('Maria Reyes', 9000));

@@ -5,7 +5,7 @@ import { isWholeFit, type Named, nameFit } from './name-fit';
 
 /** What stays with a person for life, whatever their name or employee number. */
 export const LIFELONG_DETAILS = ['birthDate' as const, ...codesOf(GOVERNMENT_NUMBERS)];
-export type LifelongDetail = (typeof LIFELONG_DETAILS)[number];
+type LifelongDetail = (typeof LIFELONG_DETAILS)[number];
 type Details = { birthDate?: CalendarDate | null } & Partial<Record<Agency, string | null>>;
 
 const TIN_WITHOUT_BRANCH = 9;
