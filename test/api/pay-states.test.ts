@@ -89,7 +89,6 @@ test('a clawback waits on held final pay, and stays in view if that is released 
   const { hr, ana, pay, run } = await withAna();
   await ana.separate('2026-06-15');
   const { id } = await pay('2026-06-01');
-  await hr(payslipApi.hold, { id, held: true });
   expect((await ana.add(adjustmentApi.create, CLAWBACK)).payState.next).toEqual({ payDate: null, amount: -500_00 });
 
   await hr(payslipApi.hold, { id, held: false });
@@ -103,7 +102,8 @@ test('what no payslip would ever have is refused, with the cause', async () => {
   const ungrouped = await hire({ payGroupId: null, rate: null });
   const joiner = await hire({ ...SALARIED, hiredOn: '2026-09-01' });
   await leaver.separate('2026-06-10');
-  await run('2026-06-01');
+  const [, finalPay] = await run('2026-06-01');
+  await hr(payslipApi.hold, { id: finalPay.id, held: false });
 
   for (const [person, api, item, cause] of [
     [ana, earningApi, { ...COMMISSION, startDate: '2026-05-20' }, 'before their pay group’s first period'],
