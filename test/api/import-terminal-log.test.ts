@@ -187,3 +187,13 @@ test('a number belongs to one office, and HR must name the office and the days',
   await hr(terminalNumberApi.remove, { officeId: choices.officeId, terminalNo: '7' });
   expect(await importFile(hr, 'punches', log, choices)).toMatchObject({ 'New punches': 0, 'Unmatched lines': 2 });
 });
+
+test('the clock-in on the eve of a first midnight shift is imported', async () => {
+  const { hr, hire, office, choices } = await setUp({ shift: { start: '00:00', end: '09:00' } });
+  const { id } = await hire({ hiredOn: '2026-06-03' });
+  await hr(terminalNumberApi.match, { officeId: office.id, matches: [{ terminalNo: '8', employeeId: id }] });
+  const log = logOf('8 2026-06-02 14:00 0', '8 2026-06-02 23:40 0', '8 2026-06-03 09:04 1');
+  expect(await importFile(hr, 'punches', log, choices)).toMatchObject({ 'New punches': 2, 'Outside the dates': 1 });
+  const { days } = await hr(timeRecordApi.ofEmployee, { id });
+  expect(days.find(({ date }) => date === '2026-06-03')).toMatchObject({ regularMin: 480, exceptions: [] });
+});

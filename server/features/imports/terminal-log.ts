@@ -9,7 +9,8 @@ import type { Context } from '@/server/services/context';
 import { mapInTurns } from '@/server/services/turns';
 import { IMPORT_LIMITS } from '@/shared/api/imports';
 import { MOST_MATCHES } from '@/shared/api/terminal-numbers';
-import { addDays, type DateRange, daysBetween, isWithin } from '@/shared/calendar';
+import { OPENS_BEFORE_START_MIN } from '@/shared/attendance/shift-day';
+import { addDays, type DateRange, daysBetween, isWithin, MINUTE_MS } from '@/shared/calendar';
 import { byId, groupBy } from '@/shared/collections';
 import { dateAt } from '@/shared/company-time';
 import { countOf, formatDate, formatRange } from '@/shared/format';
@@ -72,8 +73,8 @@ export const planTerminalLog: Importer = async (context, source): Promise<Plan> 
     const date = dateAt(at);
     if (!isWithin(date, range)) return date < range.start ? tooEarly : tooLate;
     if (at > now) return 'dated in the future. Check the terminal’s clock';
-    // A last night shift ends on the morning after the last day.
-    const shiftDays = { start: addDays(date, -1), end: date };
+    // A last night shift ends on the morning after the last day, and a first midnight shift is clocked into the evening before.
+    const shiftDays = { start: addDays(date, -1), end: dateAt(at + OPENS_BEFORE_START_MIN * MINUTE_MS) };
     if (!person || employed.get(person.id)!.some((employment) => isEmployedIn(shiftDays, employment))) return undefined;
     return `of ${person.name} dated before their hiring or after their last day`;
   }

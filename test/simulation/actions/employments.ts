@@ -81,11 +81,13 @@ export const employments = {
       const move = ({ colleague, id }) =>
         colleague(termApi.set, { id, term: 'payGroupId', from: date, value: group.id });
       // Which of the two wins decides how a salary is shared out, but not what wages come to.
-      const races = random.chance(0.5) && person.records.length === 1 && person.rates.at(-1).kind !== 'monthly';
+      const canRace = person.records.length === 1 && person.rates.at(-1).kind !== 'monthly';
+      const { end } = periodHolding(before, date);
+      const races = random.chance(0.5) && canRace && end < company.end;
       if (races) onPayday('posting', move);
       else enter(-3, move, { onTime: true });
       person.groups.push({ from: date, group });
-      person.upheavals.push({ start: date, end: races ? periodHolding(before, date).end : date });
+      person.upheavals.push({ start: date, end: races ? end : date });
       return `${person.name} moves to ${groupInWords(group)}${races ? ', which a colleague enters while HR is posting' : ''}.`;
     },
   },

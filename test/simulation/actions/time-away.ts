@@ -46,9 +46,9 @@ export const timeAway = {
       const { person, date } = scene;
       const day = dayOf(person, date);
       if (person.punchExempt || !canBeAway(person, day)) return;
-      const { start, end } = hoursOf(day.shift, date);
-      if (!leavesRest(person, date, [[start, end]])) return;
-      Object.assign(day, { stays: [[start, end]], taps: [], unusual: true });
+      const stays = hoursOf(day.shift, date).paid;
+      if (!leavesRest(person, date, stays)) return;
+      Object.assign(day, { stays, taps: [], unusual: true });
       request(scene, -1, { type: 'ob' });
       return `${person.name} spends the shift away on official business.`;
     },

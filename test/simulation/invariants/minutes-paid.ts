@@ -1,18 +1,18 @@
 import { datesIn } from '@/shared/calendar';
 import { formatMinutes, formatRange } from '@/shared/format';
 import { formatPeso } from '@/shared/money';
-import { dayOf, hoursKept } from '@/test/simulation/truth/days';
+import { dayOf, hoursKept, neighboursOf } from '@/test/simulation/truth/days';
 import { minutesIn, widened, within, without } from '@/test/simulation/truth/time';
 import { timesOn } from '@/test/simulation/words';
 import { accountsOf, ROUNDING } from './accounts';
-import { isFlagged, isNearUnclearDay, shownAround, TAP_MIN } from './notices';
+import { isFlagged, shownAround, TAP_MIN } from './notices';
 
 /** Less than this, on either side of a shift, is arriving and packing up. */
 const FEW_MINUTES = 30;
 const MEAL_MIN = 60;
 
-/** Of the time that a day shows, the minutes that it must pay. No notice excuses the shift's own hours, or approved ones. */
-function minutesDue(day, { clocked, notApproved, hrIsTold }) {
+/** Of the work that a day shows, the minutes that it must pay. No notice excuses the shift's own hours, or approved ones. */
+function minutesDue(day, clocked, { notApproved, hrIsTold }) {
   const explained = without(hrIsTold ? notApproved : [], day.approved);
   const unexplained = without(clocked, explained);
   // A day off has no set hours, so its meal and its few minutes can lie anywhere.
@@ -29,18 +29,14 @@ function faultOf(file, day) {
   if (isFlagged(file, date)) return undefined;
   const worked = () => `worked ${timesOn(date, stays)}`;
   // Work that no roster or request announced may count on the next day or the one before, and is judged there.
-  const holders = isNearUnclearDay(file, date) && day.unclear ? shownAround(file, date) : [shown];
-  const lost = without(
-    stays,
-    widened(
-      holders.flatMap(({ clocked }) => clocked),
-      TAP_MIN,
-    ),
-  );
-  if (lost.length) return `${worked()}, but the day shows ${timesOn(date, shown.clocked)}, and nobody is told why.`;
-  if (stays.length && day.workday && !shown.clocked.length)
+  const holders = day.unclear ? shownAround(file, date) : [shown];
+  const counted = holders.flatMap(({ clocked }) => widened(clocked, TAP_MIN));
+  if (without(stays, counted).length)
+    return `${worked()}, but the day shows ${timesOn(date, shown.clocked)}, and nobody is told why.`;
+  if (stays.length && day.workday && !shown.clocked.length && !shown.tellsOfOtherDay)
     return `${worked()}, which counts on another day. This one is an absence, and nobody is told why.`;
-  const dueMin = shown.clocked.length ? minutesDue(day, shown) : 0;
+  const atWork = [day, ...neighboursOf(file.record.person, date)].flatMap((each) => each.stays);
+  const dueMin = minutesDue(day, within(shown.clocked, atWork), shown);
   if (shown.paidMin < dueMin)
     return `clocked ${timesOn(date, shown.clocked)}. Of ${formatMinutes(dueMin)}, only ${formatMinutes(shown.paidMin)} is paid, and the worker and HR are not both told why.`;
 }

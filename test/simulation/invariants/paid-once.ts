@@ -25,10 +25,10 @@ function faultOf(file, date) {
 
 function* daysOnTwoPayslips({ record, payslips }) {
   const paid = new Set();
-  for (const { lines } of payslips)
+  for (const { lines, employmentId } of payslips)
     for (const date of lines.flatMap(({ code, dates }) => (code === 'basic' ? (dates ?? []) : []))) {
-      if (paid.has(date)) yield { record, date, fault: 'has basic pay for this day on two payslips.' };
-      paid.add(date);
+      if (paid.has(employmentId + date)) yield { record, date, fault: 'has basic pay for this day on two payslips.' };
+      paid.add(employmentId + date);
     }
 }
 

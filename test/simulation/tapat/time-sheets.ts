@@ -2,6 +2,7 @@ import { attendanceApi } from '@/shared/api/attendance';
 import { timeRecordApi } from '@/shared/api/time-records';
 import { datesIn } from '@/shared/calendar';
 import { minuteOf } from '@/shared/company-time';
+import { dayOf } from '@/test/simulation/truth/days';
 import { employmentOn } from '@/test/simulation/truth/people';
 import { hasTheApp } from './requests';
 
@@ -29,17 +30,20 @@ function inBrief(day) {
 /** Someone's days as they finally stand, by date: as they see them, or for a leaver as HR does. */
 export async function readDays({ hr, today, seen }, { person, id, call }) {
   const shown = new Map();
-  const readSheet = hasTheApp(person, today)
+  const isInApp = hasTheApp(person, today);
+  const readSheet = isInApp
     ? (period) => call(timeRecordApi.mine, { period, by: 'month' })
     : (period) => hr(timeRecordApi.ofEmployee, { id, period });
   for (const date of datesIn(person.company))
     if (!shown.has(date) && employmentOn(person, date))
       for (const day of (await readSheet(date)).days) shown.set(day.date, inBrief(day));
 
-  for (const [date, day] of shown)
-    if (hasNotice(day))
-      day.hrIsTold =
-        seen.reviewed.has(`${id} ${date}`) ||
-        hasNotice(noticesOf(await hr(attendanceApi.day, { employeeId: id, date })));
+  for (const [date, day] of shown) {
+    const asHr = () => hr(attendanceApi.day, { employeeId: id, date });
+    if (hasNotice(day)) day.hrIsTold = seen.reviewed.has(`${id} ${date}`) || hasNotice(noticesOf(await asHr()));
+    if (day.clocked.length || day.flags.length || !dayOf(person, date).stays.length) continue;
+    const views = await Promise.all([asHr(), ...(isInApp ? [call(timeRecordApi.myDay, { date })] : [])]);
+    day.tellsOfOtherDay = views.every(({ workOnOtherDays }) => workOnOtherDays.length);
+  }
   return shown;
 }
