@@ -23,7 +23,7 @@ test('only posted periods that a change can reach are computed again', async () 
   for (const date of ['2026-06-01', '2026-06-16']) await run(date);
   const period = await findPeriod(server.context.db, await draft('2026-07-01'));
   async function lookedAt() {
-    const { batches } = await openRun(server.context, period, { purpose: 'draft', payAhead: false });
+    const { batches } = await openRun(server.context, period, { purpose: 'posting', payAhead: false });
     return (await batches.next()).value.computed[0].settlement.spans.map(({ start }) => start);
   }
 
