@@ -34,11 +34,12 @@ const server = serverForTests();
 const TRACES =
   /^(audit_entries|data_keys|undo_|import_|jobs|messages|sessions|rate_counts|idempotency_keys|fact_|attendance_summaries|pay_periods|payslip|replaced_drafts)/;
 
+/** A version only rises, and a loan's opening line is written anew whenever its terms change. */
+const comparable = (row) => ({ ...row, version: 0, ...(row.source === 'opening' && { id: '' }) });
+
 async function records() {
   const tables = Object.entries(await everyRow(server.context.db)).filter(([name]) => !TRACES.test(name));
-  return Object.fromEntries(
-    tables.map(([name, rows]) => [name, (rows as object[]).map((row) => ({ ...row, version: 0 }))]),
-  );
+  return Object.fromEntries(tables.map(([name, rows]) => [name, (rows as object[]).map(comparable)]));
 }
 
 async function setUp() {
@@ -98,8 +99,8 @@ const CHANGES = {
       bring(
         'employees',
         `${NEW_PEOPLE},Department,TIN,Terminal no`,
-        '1,Ana,Cruz,2019-03-01,900,ana@example.test,Plant,,2',
-        '2,Ben,Uy,,,,,999888777,1',
+        '1,Ana,Cruz,2019-03-01,900,,Plant,,2',
+        '2,Ben,Uy,,,ben@example.test,,999888777,1',
         '3,Cora,Lim,2026-06-01,800,cora@example.test,Plant,,3',
       ),
   'a masterlist that rehires one and separates another': async ({ bring, hire }) => {

@@ -9,7 +9,7 @@ import { employeeIdsOf } from '@/server/features/pay-items/employee-ids';
 import { batchesOf } from '@/shared/collections';
 import type { Obstacle, Part } from './parts';
 
-/** A masterlist's own tables, which are checked row by row, and those that only signing in fills. */
+/** A masterlist's own tables, which are checked row by row, and those that only signing in or recording fills. */
 const GOES_WITH_THEM = [
   'employments',
   'employee_terms',
@@ -23,6 +23,7 @@ const GOES_WITH_THEM = [
   'one_time_codes',
   'announcement_reads',
   'media',
+  'undo_parts',
 ];
 
 const REASONS: Record<string, string> = {
