@@ -6,7 +6,7 @@ import type { Db } from '@/server/db/connection';
 import { brokenUniqueKey } from '@/server/db/errors';
 import { type Ordering, ordered, readPage, withoutIndex } from '@/server/db/paging';
 import type { Context } from '@/server/services/context';
-import { conflict, invalid, notFound } from '@/shared/contract/api-error';
+import { conflict, invalid, notFound, parseOrRefuse } from '@/shared/contract/api-error';
 import type { ListQuery, RecordApi } from '@/shared/contract/records';
 import { handle, type Handler, type RequestContext } from './handler';
 import { refuseIfInUse, refuseMissingReferences, type Use } from './references';
@@ -96,9 +96,19 @@ export function recordHandlers<Api extends RecordApi, Table extends RecordTable>
       .set({ ...columns, version: sql`${table.version} + 1` })
       .where(eq(table.id, id));
 
+  /** Fills in the `kept` fields that a change leaves out, and checks them together with the rest. */
+  async function withKeptFields(context: RequestContext, before: Row<Table>) {
+    const sent = context.input as Record<string, unknown>;
+    const schema = api.update.input as z.ZodObject;
+    const leftOut = Object.keys(schema.shape).filter((name) => sent[name] === undefined);
+    if (!leftOut.length) return sent;
+    const stored = Object.entries((await presentOne(context, before)) as object);
+    return parseOrRefuse(schema, { ...sent, ...Object.fromEntries(stored.filter(([name]) => leftOut.includes(name))) });
+  }
+
   async function save(context: RequestContext, before?: Row<Table>) {
     const { db } = context;
-    const fields = context.input as Fields<Api>;
+    const fields = (before ? await withKeptFields(context, before) : context.input) as Fields<Api>;
     const id = before?.id ?? newId();
     const values = { ...(fields as object), ...(await store.toColumns?.(context, fields, before)), id };
     const columns = Object.fromEntries(Object.entries(values).filter(([name]) => name in getTableColumns(table)));

@@ -64,8 +64,9 @@ export const JOURNAL_ACCOUNTS = {
 };
 export type JournalAccount = keyof typeof JOURNAL_ACCOUNTS;
 
+const accountCode = text(40);
 const accountCodes = Object.fromEntries(
-  codesOf(JOURNAL_ACCOUNTS).map((account) => [account, text(40).default(JOURNAL_ACCOUNTS[account].code)]),
+  codesOf(JOURNAL_ACCOUNTS).map((account) => [account, accountCode.default(JOURNAL_ACCOUNTS[account].code)]),
 ) as Record<JournalAccount, z.ZodDefault<z.ZodString>>;
 
 export const fileSettingsFields = z.object({
@@ -98,6 +99,11 @@ export type FileSettings = z.output<typeof fileSettingsFields>;
 const path = '/admin/file-settings';
 /** If left out, the first employer. */
 const whose = z.object({ employerId: id.optional() });
+/** An account that is left out keeps its code. */
+const changedAccountCodes = z
+  .object(Object.fromEntries(codesOf(JOURNAL_ACCOUNTS).map((account) => [account, accountCode])) as Record<JournalAccount, typeof accountCode>)
+  .partial()
+  .default({});
 const output = fileSettingsFields.extend({ employerId: id, csvColumns: z.array(csvColumn) });
 
 export const fileSettingsApi = {
@@ -107,7 +113,7 @@ export const fileSettingsApi = {
     path,
     scope: 'admin',
     summary: 'Change file settings',
-    input: fileSettingsFields.extend(whose.shape),
+    input: fileSettingsFields.extend({ ...whose.shape, accountCodes: changedAccountCodes }),
     output,
   }),
 };

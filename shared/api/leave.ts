@@ -46,9 +46,9 @@ const dayCount = (least: number) => z.number().min(least).max(366).multipleOf(0.
 
 /** Whom a type is for: anyone who fits one of these, or everyone if all are empty. */
 const holders = z.object({
-  employeeIds: z.array(id).max(500),
-  payGroupIds: z.array(id).max(100),
-  departments: z.array(text(60)).max(100),
+  employeeIds: z.array(id).max(500).default([]),
+  payGroupIds: z.array(id).max(100).default([]),
+  departments: z.array(text(60)).max(100).default([]),
 });
 export const isLimited = ({ employeeIds, payGroupIds, departments }: z.output<typeof holders>) =>
   employeeIds.length + payGroupIds.length + departments.length > 0;
@@ -62,11 +62,10 @@ export const creditTerms = z.object({
   /** Empty carries everything over. */
   carryOverDays: optional(dayCount(0)),
   /** A joiner gets January’s days only for the rest of their first year. */
-  proRata: z.boolean(),
+  proRata: z.boolean().default(true),
   ...holders.shape,
 });
 export type CreditTerms = z.output<typeof creditTerms>;
-export const NEW_TYPE_TERMS = { proRata: true, employeeIds: [], payGroupIds: [], departments: [] };
 
 const leaveType = creditTerms.extend({
   name: text(60),
@@ -79,13 +78,8 @@ const leaveType = creditTerms.extend({
 
 export const leaveTypeFields = leaveType
   .extend({
-    /** If left out, a changed type keeps its kind, and a new one is sick leave if named so, or else ordinary. */
+    /** If left out, a new type is sick leave if named so, or else ordinary. */
     kind: oneOf(LEAVE_KINDS).optional(),
-    /** If these are left out, a changed type keeps its own, and a new one is pro rata and for everyone. */
-    proRata: optional(z.boolean()),
-    employeeIds: optional(holders.shape.employeeIds),
-    payGroupIds: optional(holders.shape.payGroupIds),
-    departments: optional(holders.shape.departments),
     ...revision.shape,
   })
   .check(
@@ -98,6 +92,7 @@ export const leaveTypeApi = recordApi({
   path: '/admin/leave-types',
   noun: 'leave type',
   fields: leaveTypeFields,
+  kept: ['kind', 'proRata', ...holders.keyof().options],
   row: leaveType.extend({ ...storedRecord, planned: plannedChanges(creditTerms) }),
 });
 

@@ -43,5 +43,6 @@ export const officeApi = recordApi({
   path: '/admin/offices',
   noun: 'office',
   fields: officeFields,
+  kept: ['wageTier'],
   row: officeFields.extend(storedRecord),
 });

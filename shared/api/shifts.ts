@@ -75,6 +75,7 @@ export const shiftApi = recordApi({
   path: '/admin/shifts',
   noun: 'shift',
   fields: shiftFields,
+  kept: ['latestStart', 'breakPaid', 'gapsUnpaid'],
   row: shiftTerms.extend({
     ...storedRecord,
     name: z.string(),

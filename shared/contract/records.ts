@@ -36,6 +36,11 @@ function extended<Base extends z.ZodObject, Shape extends z.ZodRawShape>(base: B
   >;
 }
 
+function withoutDefaults({ shape }: z.ZodObject, names: string[]): object {
+  const bare = (field: z.ZodType) => z.optional(field instanceof z.ZodDefault ? field.unwrap() : field);
+  return Object.fromEntries(names.map((name) => [name, bare(shape[name])]));
+}
+
 /** The six routes of something that HR maintains. */
 export function recordApi<
   Fields extends z.ZodObject,
@@ -50,6 +55,8 @@ export function recordApi<
   /** A lighter row for lists. */
   listed?: Listed;
   filters?: Filters;
+  /** Fields that a change may leave out, to keep what is stored. List each one that an earlier release lacked. */
+  kept?: (keyof Fields['shape'] & string)[];
 }) {
   const { path, noun, fields, row } = record;
   const listed = (record.listed ?? row) as Listed;
@@ -70,7 +77,7 @@ export function recordApi<
       path: one,
       scope,
       summary: `Change ${noun}`,
-      input: extended(fields, versioned),
+      input: extended(fields, { ...withoutDefaults(fields, record.kept ?? []), ...versioned }),
       output: row,
     }),
     remove: route({ method: 'DELETE', path: one, scope, summary: `Delete ${noun}`, input: withId, output: nothing }),

@@ -19,7 +19,6 @@ import {
   type LeaveGrant,
   type LeaveKind,
   leaveTypeApi,
-  NEW_TYPE_TERMS,
 } from '@/shared/api/leave';
 import { HolderFields } from './holder-fields';
 
@@ -124,7 +123,7 @@ export function LeaveTypeScreen({ route }: RecordScreenProps) {
       api={leaveTypeApi}
       noun="leave type"
       id={route.params?.id}
-      initial={{ kind: 'ordinary', ...NEW_TYPE_TERMS }}
+      initial={{ kind: 'ordinary' }}
     >
       {(form, type) => (
         <>

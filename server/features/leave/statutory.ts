@@ -2,7 +2,7 @@ import type { z } from 'zod';
 import { insertAll } from '@/server/db/bulk';
 import { leaveTypes } from '@/server/db/schema/leave';
 import { type Context, today } from '@/server/services/context';
-import { creditTerms, leaveTypeFields, NEW_TYPE_TERMS } from '@/shared/api/leave';
+import { creditTerms, leaveTypeFields } from '@/shared/api/leave';
 
 const PAID_BY_SSS = { grant: 'per_event', paid: false, calendarDays: true } as const;
 
@@ -47,7 +47,7 @@ export async function addStatutoryTypes(context: Context) {
       ...leaveTypeFields.parse(fields),
       statute,
       dueInCashAfter: fields.convertible ? today(context) : null,
-      terms: [{ ...creditTerms.parse({ ...NEW_TYPE_TERMS, ...fields }), from: today(context) }],
+      terms: [{ ...creditTerms.parse(fields), from: today(context) }],
     })),
   );
   return missing.map(([, { name }]) => name);

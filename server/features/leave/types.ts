@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { and, eq } from 'drizzle-orm';
 import type { z } from 'zod';
 import type { Db } from '@/server/db/connection';
@@ -7,18 +8,15 @@ import { requests } from '@/server/db/schema/requests';
 import { recordHandlers } from '@/server/http/record-handlers';
 import { reviseTerms, termsAsShown } from '@/server/rules/dated-terms';
 import { type Context, today } from '@/server/services/context';
-import { markFactsChanged } from '@/server/services/fact-changes';
+import { markFactsChanged, markPayChanged } from '@/server/services/fact-changes';
 import {
-  type CreditTerms,
   creditTerms,
   hasCredits,
   isSssLeave,
   kindSuggestedBy,
   leaveTypeApi,
   type leaveTypeFields,
-  NEW_TYPE_TERMS,
 } from '@/shared/api/leave';
-import { inForceOn } from '@/shared/calendar';
 import { invalid, notFound } from '@/shared/contract/api-error';
 import { keepDaysDue } from './due';
 
@@ -34,20 +32,10 @@ const approvedLeaveOf = (id: string) => and(eq(requests.leaveTypeId, id), eq(req
 
 type PayRules = Pick<LeaveType, 'kind' | 'paid' | 'calendarDays'>;
 
-function payRulesOf(fields: Fields, before?: LeaveType): PayRules {
-  const kind = fields.kind ?? before?.kind ?? kindSuggestedBy(fields.name);
+function payRulesOf(fields: Fields): PayRules {
+  const kind = fields.kind ?? kindSuggestedBy(fields.name);
   if (isSssLeave(kind)) return { kind, paid: false, calendarDays: true };
   return { kind, paid: fields.paid, calendarDays: fields.calendarDays };
-}
-
-function creditTermsOf(fields: Fields, earlier: Pick<CreditTerms, keyof typeof NEW_TYPE_TERMS> = NEW_TYPE_TERMS) {
-  return creditTerms.parse({
-    ...fields,
-    proRata: fields.proRata ?? earlier.proRata,
-    employeeIds: fields.employeeIds ?? earlier.employeeIds,
-    payGroupIds: fields.payGroupIds ?? earlier.payGroupIds,
-    departments: fields.departments ?? earlier.departments,
-  });
 }
 
 async function protectApprovedDays(db: Db, before: LeaveType, after: PayRules) {
@@ -66,9 +54,11 @@ async function markLeaveChanged(db: Db, leaveTypeId: string) {
   for (const { employeeId, dateFrom } of approved) await markFactsChanged(db, [employeeId], dateFrom);
 }
 
+const convertedTermsOf = (type?: LeaveType) => (type?.convertible && !type.archived ? type.terms : undefined);
+
 /** Year ends owe cash only while a type is convertible and current, so that ticking a box pays for no earlier year. */
 async function followConvertibility(context: Context, before: LeaveType | undefined, after: LeaveType) {
-  const isConverted = after.convertible && !after.archived;
+  const isConverted = convertedTermsOf(after) !== undefined;
   if (isConverted === Boolean(after.dueInCashAfter)) return;
   if (before && !isConverted) await keepDaysDue(context.db, before, today(context));
   const dueInCashAfter = isConverted ? today(context) : null;
@@ -90,10 +80,9 @@ export const leaveTypeHandlers = recordHandlers(leaveTypeApi, {
   ],
   async toColumns(context, fields, before) {
     const { effectiveFrom } = fields;
-    const earlier = before && inForceOn(before.terms, effectiveFrom ?? today(context));
-    const terms = creditTermsOf(fields, earlier);
+    const terms = creditTerms.parse(fields);
     const convertible = fields.convertible && hasCredits(terms.grant);
-    const payRules = payRulesOf(fields, before);
+    const payRules = payRulesOf(fields);
     if (!before) return { ...payRules, convertible, terms: [{ ...terms, from: effectiveFrom ?? today(context) }] };
     await protectApprovedDays(context.db, before, payRules);
     const revised = reviseTerms(before.terms, terms, { ...fields, today: today(context), together: ['grant', 'days'] });
@@ -106,6 +95,8 @@ export const leaveTypeHandlers = recordHandlers(leaveTypeApi, {
     const { db } = context;
     if (after) await followConvertibility(context, before, after);
     if (before && after?.kind === 'maternity' && before.kind !== after.kind) await markLeaveChanged(db, after.id);
+    // Final pay and the year's end pay for the days of a convertible type.
+    if (!isDeepStrictEqual(convertedTermsOf(before), convertedTermsOf(after))) await markPayChanged(db, 'everyone');
   },
   present: (context, types) => types.map((type) => ({ ...type, ...termsAsShown(type.terms, today(context)) })),
 });

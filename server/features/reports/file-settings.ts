@@ -28,9 +28,11 @@ export const fileSettingsHandlers = [
     const firstId = await firstEmployerId(db);
     const { id } = await findEmployer(db, employerId ?? firstId);
     const nameOfEmployer = await loadEmployerNames(db);
+    const before = await readFileSettings(db, id);
+    const accountCodes = { ...before.accountCodes, ...input.accountCodes };
     const saved = await saveNextVersion(
-      { input, audit },
-      { subject: withEmployer('File settings', nameOfEmployer(id)), before: await readFileSettings(db, id) },
+      { input: { ...input, accountCodes }, audit },
+      { subject: withEmployer('File settings', nameOfEmployer(id)), before },
       (row) => db.insert(fileSettings).values({ ...row, employerId: id }),
     );
     return { ...saved, employerId: id };
