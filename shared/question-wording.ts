@@ -1,5 +1,7 @@
 import { formatRate, PAY_METHODS, type RateKind } from './api/employees';
 import { type Term, TERMS } from './api/employments';
+import { LEAVE_KINDS, type SssLeaveKind } from './api/leave';
+import { BENEFIT_ON_LEAVING } from './api/leaving';
 import type { CalendarDate } from './calendar';
 import { countOf, formatDate, formatMonth, formatRange } from './format';
 import { type Centavos, formatPeso } from './money';
@@ -42,6 +44,8 @@ const QUESTIONS = {
   collection_stops: (name: string, deduction: string, owed: Centavos) =>
     `${name} still owes ${formatPeso(owed)} on “${deduction}”. Archiving it stops collection, from final pay too.`,
 
+  leaves_on_sss_leave: (name: string, kind: SssLeaveKind, end: CalendarDate) =>
+    `${name} is on ${kind === 'maternity' ? kind : LEAVE_KINDS[kind]} leave until ${formatDate(end)}. ${BENEFIT_ON_LEAVING[kind]}`,
   hired_too_young: (name: string, born: CalendarDate, age: number) =>
     `Born on ${formatDate(born)}, ${name} would be under ${age} when hired. Check both dates.`,
   very_old: (name: string, born: CalendarDate, age: number) =>

@@ -13,6 +13,7 @@ import {
 } from '@/shared/contract/fields';
 import { route } from '@/shared/contract/route';
 import { LEAVING_CAUSES } from '@/shared/leaving-causes';
+import { SSS_LEAVE_KINDS, type SssLeaveKind } from './leave';
 import { wordedLine } from './payslips';
 import { REQUEST_STATUSES, REQUEST_TYPES } from './requests';
 
@@ -23,6 +24,11 @@ export const NO_LEAVING_PAY = {
   not_eligible:
     'The law gives retirement pay from the age of 60, after five years of service. They have not reached both.',
   not_on_payroll: 'They have no pay group on their last day, so Tapat pays them nothing.',
+};
+
+export const BENEFIT_ON_LEAVING: Record<SssLeaveKind, string> = {
+  maternity: 'Her maternity pay stays due in full, so keep the leave approved.',
+  sss_sickness: 'Advance the benefit only up to their last day. They claim the rest from SSS.',
 };
 
 const queryAmount = queryNumber(0, positiveAmount.maxValue!).optional();
@@ -39,6 +45,8 @@ const openItems = z.object({
   loans: z.array(z.object({ id, name: z.string(), balance: centavos, stopped: z.boolean() })),
   /** Their own that are pending, or approved for after the last day. */
   requests: z.array(request),
+  /** Leave with an SSS benefit that the last day falls in. It is not among the requests. */
+  sssLeave: z.array(z.object({ requestId: id, kind: z.enum(SSS_LEAVE_KINDS), start: calendarDate, end: calendarDate })),
   /** Other people's that wait for them. */
   toDecide: z.array(request.extend({ employeeName: z.string() })),
   /** Those that name them as an approver. The company's own have no employee. */

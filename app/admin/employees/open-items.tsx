@@ -5,7 +5,8 @@ import { ListRow } from '@/components/ui/rows';
 import { QueryView } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { useApi } from '@/hooks/use-api';
-import { leavingApi, type OpenItems } from '@/shared/api/leaving';
+import { LEAVE_KINDS } from '@/shared/api/leave';
+import { BENEFIT_ON_LEAVING, leavingApi, type OpenItems } from '@/shared/api/leaving';
 import { REQUEST_TYPES } from '@/shared/api/requests';
 import { type CalendarDate, rangeHolding } from '@/shared/calendar';
 import { countOf, formatDate, formatRange } from '@/shared/format';
@@ -23,8 +24,15 @@ const nameRequest = ({ type, dateFrom, dateTo }: OpenItems['requests'][number]) 
 function useOpenRows(leaver: Props) {
   const { navigate } = useNavigation();
   const query = useApi(leavingApi.openItems, leaver);
-  const { loans = [], requests = [], toDecide = [], chains = [], rosterDates = [], earnings = [] } = query.data ?? {};
+  const { sssLeave = [], loans = [], requests = [], toDecide = [], chains = [], rosterDates = [], earnings = [] } = query.data ?? {};
   const rows = [
+    ...sssLeave.map(({ requestId, kind, ...dates }): OpenRow => ({
+      icon: 'medkit',
+      color: 'gold',
+      title: `${LEAVE_KINDS[kind]} leave, ${formatRange(dates)}`,
+      detail: BENEFIT_ON_LEAVING[kind],
+      onPress: () => navigate('SssBenefit', { requestId }),
+    })),
     ...loans.map(({ id, name, balance, stopped }): OpenRow => ({
       icon: 'remove-circle',
       color: 'rose',

@@ -8,8 +8,8 @@ import { markFactsChanged } from '@/server/services/fact-changes';
 import { askFirst, meansToCut } from '@/server/services/trial';
 import { rateApi, scheduleApi } from '@/shared/api/employees';
 import { type CalendarDate, earlierOf, inForceOn } from '@/shared/calendar';
-import { conflict, invalid, noEffect, notFound } from '@/shared/contract/api-error';
-import { formatDate } from '@/shared/format';
+import { conflict, invalid, notFound } from '@/shared/contract/api-error';
+import { refuseAfterLastDay } from './after-leaving';
 import { loadEmployments } from './history';
 import { about, findEmployee, nameOf } from './lookup';
 import { reviseEmployees } from './revise';
@@ -32,9 +32,7 @@ async function editHistory(
   if (removedOn && added && added.from !== removedOn && entryOn(added.from))
     throw invalid({ from: `Another ${noun} starts on this date.` });
   const employments = (await loadEmployments(db, [id])).get(id)!;
-  const { separatedOn } = employments.at(-1)!;
-  if (added && entries.length && separatedOn && added.from > separatedOn)
-    throw noEffect('from', `This is after their last day, ${formatDate(separatedOn)}, so it would never apply.`);
+  if (added && entries.length) refuseAfterLastDay(employments, 'from', added.from);
   if (!added && entries.length === 1 && employee.payGroupId)
     throw conflict('in_use', `Someone in a pay group needs a ${noun}. Correct this one instead.`);
 

@@ -8,6 +8,7 @@ import { markFactsChanged } from '@/server/services/fact-changes';
 import { type CalendarDate, isWithin, rangeHolding } from '@/shared/calendar';
 import { invalid } from '@/shared/contract/api-error';
 import { formatDate } from '@/shared/format';
+import { askIfOnSssLeave } from './after-leaving';
 import type { EmploymentDates } from './hire';
 import type { History, PaidEmployment } from './history';
 import { leavingTermsOf, NO_LEAVING_TERMS } from './leaving-terms';
@@ -76,6 +77,8 @@ export async function setEmploymentDates(
 ) {
   const { hiredOn, separatedOn } = dates;
   refuseOverlap(history, employment, dates);
+  if (separatedOn && separatedOn !== employment.separatedOn && dates.leavingReason !== 'transferred')
+    await askIfOnSssLeave(db, employment.employeeId, separatedOn);
   await db
     .update(employments)
     .set({ hiredOn, separatedOn, leavingReason: separatedOn ? dates.leavingReason : null, ...leaving })

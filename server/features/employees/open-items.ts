@@ -5,6 +5,7 @@ import { approvalChains, isLive, isPending, requests } from '@/server/db/schema/
 import { rosterEntries } from '@/server/db/schema/roster';
 import { handle } from '@/server/http/handler';
 import { leavingApi } from '@/shared/api/leaving';
+import { loadSssLeaveCutShort } from './after-leaving';
 import { awaitsApprover, namesApprover } from './consequences';
 import { findEmployee, withEmployeeNames } from './lookup';
 
@@ -14,7 +15,8 @@ const MOST_LISTED = 50;
 export const openItemsHandler = handle(leavingApi.openItems, async ({ db, input: { id, separatedOn } }) => {
   await findEmployee(db, id);
   const selectRequests = () => db.select().from(requests).orderBy(requests.dateFrom).limit(MOST_LISTED);
-  const [loans, own, toDecide, chains, roster, later] = await Promise.all([
+  const [sssLeave, loans, own, toDecide, chains, roster, later] = await Promise.all([
+    loadSssLeaveCutShort(db, id, separatedOn),
     db
       .select()
       .from(deductions)
@@ -50,7 +52,8 @@ export const openItemsHandler = handle(leavingApi.openItems, async ({ db, input:
   ]);
   return {
     loans: loans.map((loan) => ({ ...loan, stopped: loan.status === 'stopped' })),
-    requests: own,
+    requests: own.filter((request) => !sssLeave.some(({ requestId }) => requestId === request.id)),
+    sssLeave,
     toDecide: await withEmployeeNames(db, toDecide),
     chains: chains.map((row) => ({ ...row.chain, employeeName: row.chain.employeeId && row.employeeName })),
     rosterDates: roster.map(({ date }) => date),

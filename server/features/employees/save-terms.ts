@@ -15,6 +15,7 @@ import { type CalendarDate, earlierOf, laterOf } from '@/shared/calendar';
 import { groupBy } from '@/shared/collections';
 import { invalid } from '@/shared/contract/api-error';
 import { formatDate } from '@/shared/format';
+import { refuseAfterLastDay } from './after-leaving';
 import { nameOf } from './lookup';
 import { type EmployeeWithTerms, type InForceSince, loadRates } from './terms';
 import { changedTerms, changeTerms, type TermFields } from './write-terms';
@@ -91,7 +92,7 @@ async function askAboutRate(db: Db, shown: EmployeeWithTerms, given: Rate) {
 export async function saveChangedTerms(
   context: Context,
   shown: EmployeeWithTerms,
-  wanted: WantedTerms,
+  wanted: WantedTerms & Pick<EmployeeFields, 'hiredOn' | 'separatedOn'>,
   effectiveFrom: CalendarDate | null,
 ) {
   const { db } = context;
@@ -101,24 +102,25 @@ export async function saveChangedTerms(
   const changes = changedTerms(wanted, shown);
   const unpaid = whyRateIsUnpaid(wanted, shown);
   if (unpaid) throw invalid({ payGroupId: unpaid });
-  function refuseIfTooEarly(name: Term | 'rate' | 'schedule') {
+  function refuseUnfitDate(name: Term | 'rate' | 'schedule') {
     const why = whyTooEarly(name, date, shown);
     if (why) throw invalid({ effectiveFrom: why });
+    if (effectiveFrom) refuseAfterLastDay([wanted], 'effectiveFrom', effectiveFrom);
   }
 
   if (officeIds.join() !== shown.officeIds.join()) await setOffices(db, [person.id], officeIds);
   if (rate && (rate !== shown.rate || rateKind !== shown.rateKind)) {
-    refuseIfTooEarly('rate');
+    refuseUnfitDate('rate');
     await askAboutRate(db, shown, { kind: rateKind, amount: rate, from: laterOf(date, person.hiredOn) });
     await startTerms(db, employeeRates, date, [
       { person, isFirst: !shown.rate, terms: { kind: rateKind, amount: rate } },
     ]);
   }
   if (shiftId && (shiftId !== shown.shiftId || restDays.toSorted().join() !== shown.restDays.toSorted().join())) {
-    refuseIfTooEarly('schedule');
+    refuseUnfitDate('schedule');
     await refuseMissingReferences(db, employeeSchedules, { shiftId });
     await startTerms(db, employeeSchedules, date, [{ person, isFirst: !shown.shiftId, terms: { shiftId, restDays } }]);
   }
-  if (effectiveFrom) for (const { term } of changes) refuseIfTooEarly(term);
+  if (effectiveFrom) for (const { term } of changes) refuseUnfitDate(term);
   await changeTerms(context, [{ id: person.id, changes }], effectiveFrom);
 }

@@ -13,6 +13,7 @@ import type { CalendarDate } from '@/shared/calendar';
 import { invalid, notFound } from '@/shared/contract/api-error';
 import { formatDate } from '@/shared/format';
 import { formatPeso } from '@/shared/money';
+import { refuseAfterLastDay } from './after-leaving';
 import { keepMp2Account } from './contributions';
 import { followHistory } from './follow-history';
 import { findHistory, type History } from './history';
@@ -40,6 +41,7 @@ async function refuseUnfitEntry(db: Db, id: string, history: History, entry: Ter
   const { term, from, value } = entry;
   const { hiredOn } = history.employments[0]!;
   if (from < hiredOn) throw invalid({ from: `This is before their hire date, ${formatDate(hiredOn)}.` });
+  refuseAfterLastDay(history.employments, 'from', from);
   if (!value) return;
   if (term === 'minimumWage') await refuseUnexplainedExemption(db, id, history, entry);
   if (term === 'homeOfficeId' && !(await db.$count(offices, eq(offices.id, String(value)))))

@@ -1,5 +1,7 @@
 import type { Db } from '@/server/db/connection';
+import { loadEmployments } from '@/server/features/employees/history';
 import { loadLaw } from '@/server/features/law/tables';
+import { unbrokenDatesOn } from '@/server/rules/employment';
 import {
   BENEFIT_PERCENT,
   benefitDatesOf,
@@ -24,6 +26,12 @@ export async function mostDaysOf(db: Db, benefit: Benefit) {
   return Math.min(payableSickDays(benefit, claimedBefore), MOST_BENEFIT_DAYS);
 }
 
+/** Someone who has left claims the later days of a sickness from SSS. */
+async function daysWhileEmployed(db: Db, { employeeId, start, end }: Benefit) {
+  const { separatedOn } = unbrokenDatesOn((await loadEmployments(db, [employeeId])).get(employeeId)!, start);
+  return Math.max(0, daysBetween(start, separatedOn ?? end) + 1);
+}
+
 /** What the salary credits give. A day or count that is left out is the confirmed one, or else the usual. */
 export async function computeBenefit(
   db: Db,
@@ -37,7 +45,7 @@ export async function computeBenefit(
     loadSalaryCredits(db, employeeId, qualifyingMonths(eventOn)),
     mostDaysOf(db, benefit),
   ]);
-  const usualDays = kind === 'maternity' ? usualMaternityDays(lengthOf(benefit)) : mostDays;
+  const usualDays = kind === 'maternity' ? usualMaternityDays(lengthOf(benefit)) : Math.min(mostDays, await daysWhileEmployed(db, benefit));
   const days = chosen.days ?? claim?.days ?? usualDays;
   const creditLimit = (inForceOn(law.sss, eventOn) ?? law.sss[0]!).regularCreditLimit;
   const { atMaximum, ...result } = sssBenefitFor(kind, days, months, creditLimit);
