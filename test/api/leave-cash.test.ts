@@ -40,17 +40,18 @@ async function setUp(type = {}, person = {}) {
 afterEach(async () => expect((await checkLeave(server.context.db, today(server.context))).faults).toEqual([]));
 
 test('days that can’t be carried over fall due, and the new year’s first cutoff pays them unasked', async () => {
-  const { hr, run, due, standing, ledger } = await setUp();
+  const { hr, hire, run, due, standing, ledger } = await setUp();
+  await hire({ payGroupId: null, rate: null });
   moveTo('2027-02-01');
   expect(await ledger()).toEqual(['grant 15', 'not_carried -10', 'carry_over 0', 'grant 15']);
   expect(await standing()).toMatchObject({ credits: { balance: 20 }, dueInCash: 10 });
   expect(converted(await run('2026-12-16'))).toEqual([]);
   expect(await due()).toMatchObject({ days: 10, amount: 10 * DAY });
-  const waiting = await hr(leaveCashApi.waiting, {});
+  expect((await hr(leaveCashApi.waiting, {})).due).toBe(1);
 
   expect(converted(await run('2027-01-01'))).toEqual([10 * DAY]);
   expect(await ledger()).toEqual(['grant 15', 'conversion -10', 'carry_over 0', 'grant 15']);
-  expect((await hr(leaveCashApi.waiting, {})).due).toBe(waiting.due - 1);
+  expect((await hr(leaveCashApi.waiting, {})).due).toBe(0);
   expect(converted(await run('2027-01-16'))).toEqual([]);
 });
 

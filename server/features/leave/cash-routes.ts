@@ -1,4 +1,4 @@
-import { and, countDistinct, inArray, notInArray } from 'drizzle-orm';
+import { and, countDistinct, inArray, isNotNull, notInArray } from 'drizzle-orm';
 import { BATCH_ROWS, insertAll } from '@/server/db/bulk';
 import type { Db } from '@/server/db/connection';
 import { equalsIfGiven, matching } from '@/server/db/paging';
@@ -82,7 +82,9 @@ export const leaveCashHandlers = [
         .from(expiredLeave)
         .where(isUndecidedExpiry),
     ]);
-    return { due: byEmployee(due).size, expired: expired!.people };
+    // No payslip will pay someone with no pay group, so they would be counted for good.
+    const toBePaid = and(inArray(employees.id, [...byEmployee(due).keys()]), isNotNull(employees.payGroupId));
+    return { due: await db.$count(employees, toBePaid), expired: expired!.people };
   }),
 
   handle(leaveCashApi.convertible, (context) =>
