@@ -101,7 +101,12 @@ const path = '/admin/file-settings';
 const whose = z.object({ employerId: id.optional() });
 /** An account that is left out keeps its code. */
 const changedAccountCodes = z
-  .object(Object.fromEntries(codesOf(JOURNAL_ACCOUNTS).map((account) => [account, accountCode])) as Record<JournalAccount, typeof accountCode>)
+  .object(
+    Object.fromEntries(codesOf(JOURNAL_ACCOUNTS).map((account) => [account, accountCode])) as Record<
+      JournalAccount,
+      typeof accountCode
+    >,
+  )
   .partial()
   .default({});
 const output = fileSettingsFields.extend({ employerId: id, csvColumns: z.array(csvColumn) });

@@ -192,6 +192,12 @@ const STEPS = {
       equation(`${formatPeso(tax)} × ${formatPeriods(periods)}`, total),
     ),
   already_withheld: aSum('Less tax already withheld'),
+  catch_up_share: (behind: Centavos, paydays: number, share: Centavos) =>
+    step(
+      `Tax still due on earlier pay after a change of employer, shared by the ${countOf(paydays, 'payday')} left this year`,
+      equation(`${formatPeso(behind)} ÷ ${paydays}`, share),
+    ),
+  catch_up_later: aSum('Less the shares of later paydays'),
   refund_waits: aSum('Any refund waits for the year’s end'),
 
   // Loans and standing deductions

@@ -40,7 +40,12 @@ test.each([
   ['sss_sickness', 'SSS sickness leave until 19 Aug 2026. Advance the benefit only up to their last day', 10],
 ])('a last day during %s leave is questioned, and listed as open', async (kind, question, days) => {
   const type = await hr(leaveTypeApi.create, { name: 'Leave', kind });
-  const leave = await ana.approve({ type: 'leave', leaveTypeId: type.id, dateFrom: '2026-06-21', dateTo: '2026-08-19' });
+  const leave = await ana.approve({
+    type: 'leave',
+    leaveTypeId: type.id,
+    dateFrom: '2026-06-21',
+    dateTo: '2026-08-19',
+  });
   const leaving = { id: ana.id, separatedOn: '2026-06-30', leavingReason: 'resigned' };
   expect((await app.lastLook(separationApi.set, leaving)).asked.join()).toContain(question);
   expect(await hr(leavingApi.openItems, leaving)).toMatchObject({ sssLeave: [{ requestId: leave.id }], requests: [] });

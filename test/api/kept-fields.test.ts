@@ -24,13 +24,16 @@ test.each([
     { kind: 'sick', proRata: false, departments: ['Sales'] },
     { kind: 'ordinary', proRata: true, departments: [] },
   ],
-])('a program that knows only the older fields of %s leaves the newer alone', async (_what, api, older, newer, cleared) => {
-  const { hr } = await setUpCompany(server);
-  const { id, version } = await hr(api.create, { name: 'First', ...older, ...newer });
-  const renamed = await hr(api.update, { id, version, name: 'Second', ...older });
-  expect(renamed).toMatchObject({ name: 'Second', ...newer });
-  expect(await hr(api.update, { ...renamed, ...cleared })).toMatchObject(cleared);
-});
+])(
+  'a program that knows only the older fields of %s leaves the newer alone',
+  async (_what, api, older, newer, cleared) => {
+    const { hr } = await setUpCompany(server);
+    const { id, version } = await hr(api.create, { name: 'First', ...older, ...newer });
+    const renamed = await hr(api.update, { id, version, name: 'Second', ...older });
+    expect(renamed).toMatchObject({ name: 'Second', ...newer });
+    expect(await hr(api.update, { ...renamed, ...cleared })).toMatchObject(cleared);
+  },
+);
 
 test('a kept field is checked together with those that are sent', async () => {
   const { hr, shift } = await setUpCompany(server, { shift: { latestStart: '09:00' } });

@@ -3,6 +3,7 @@ import { verifyBooks } from '@/server/cli/verify';
 import { adjustmentApi } from '@/shared/api/adjustments';
 import { deductionApi } from '@/shared/api/deductions';
 import { earningApi } from '@/shared/api/earnings';
+import { termApi } from '@/shared/api/employments';
 import { leaveApi, leaveTypeApi } from '@/shared/api/leave';
 import { openingBalanceApi } from '@/shared/api/opening-balances';
 import { serverForTests } from '@/test/support/api';
@@ -140,12 +141,52 @@ test('a sister company counts the first as previous employer, which still pays i
   await ana.enter('2026-06-30 08:00 in', '2026-06-30 21:00 out');
   await ana.approve(overtimeOn('2026-06-30'));
 
-  // Each of three periods has ₱171,775 of taxable pay, which is taxed ₱43,303.30.
+  // Each of three periods has ₱171,775 of taxable pay, which is taxed ₱43,303.30. Twelve paydays share what was refunded.
+  const share = Math.round((2 * 43_303_30 - final.yearToDate.tax) / 12);
   expect(await run('2026-07-01', sister.id)).toMatchObject([
-    { employerId: sister.employerId, tax: 3 * 43_303_30 - final.yearToDate.tax, yearToDate: { gross: 174_000_00 } },
+    { employerId: sister.employerId, tax: 43_303_30 + share, yearToDate: { gross: 174_000_00 } },
   ]);
   expect(await run('2026-07-01')).toMatchObject([{ employerId: payGroup.employerId, gross: 10_000_00, tax: 1500_00 }]);
   expect(await run('2026-07-16')).toEqual([]);
+});
+
+test('the tax that a transfer refunds comes back evenly over the rest of the year', async () => {
+  const { hire, run, runSpecial, addSister } = await setUpEmployments(server, { frequency: 'monthly' });
+  const sister = await addSister('2026-07-01');
+  const ana = await hire({ ...SALARIED, rate: 60_000_00 });
+  // A month has ₱56,550 of taxable pay, which is taxed ₱6,518.40.
+  const items = { taxableBasic: 5 * 56_550_00 };
+  await ana.add(openingBalanceApi.set, { year: 2026, periods: 5, items, tax: 5 * 6518_40 });
+  await ana.transfer('2026-07-01', sister.id);
+  const [final] = await run('2026-06-01');
+  expect(final.yearToDate.tax).toBe(13_395_00);
+
+  const taxes = [];
+  for (const month of ['07', '08', '09', '10', '11', '12']) {
+    taxes.push((await run(`2026-${month}-01`, sister.id))[0].tax);
+    if (month === '10')
+      expect(await runSpecial('thirteenth_month', '2026-11-10', { payGroupId: sister.id })).toMatchObject([{ tax: 0 }]);
+  }
+  expect(taxes.slice(0, 5)).toEqual(Array(5).fill(6518_40 + (6 * 6518_40 - 13_395_00) / 6));
+  expect(taxes.reduce((sum, tax) => sum + tax, 13_395_00)).toBe(78_220_00);
+  expect(await faultsOfPayslips(server.context.db)).toEqual([]);
+});
+
+test('the month of a transfer takes its savings once, and the books agree', async () => {
+  const { hr, hire, run, addSister } = await setUpEmployments(server, { frequency: 'monthly' });
+  const sister = await addSister('2026-06-01');
+  const ana = await hire(SALARIED);
+  await hr(termApi.set, {
+    id: ana.id,
+    term: 'mp2Savings',
+    from: '2026-06-01',
+    value: 1000_00,
+    mp2Account: '501234567890',
+  });
+  await ana.transfer('2026-06-16', sister.id);
+  const runs = [await run('2026-06-01'), await run('2026-06-01', sister.id), await run('2026-07-01', sister.id)];
+  expect(runs.map(([payslip]) => amountsOf(payslip, 'mp2'))).toEqual([[1000_00], [], [1000_00]]);
+  expect(await verifyBooks(server.context)).toMatch(/are consistent/);
 });
 
 test('a transfer carries leave, service and loans only if it is asked to', async () => {

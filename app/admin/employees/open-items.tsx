@@ -24,7 +24,15 @@ const nameRequest = ({ type, dateFrom, dateTo }: OpenItems['requests'][number]) 
 function useOpenRows(leaver: Props) {
   const { navigate } = useNavigation();
   const query = useApi(leavingApi.openItems, leaver);
-  const { sssLeave = [], loans = [], requests = [], toDecide = [], chains = [], rosterDates = [], earnings = [] } = query.data ?? {};
+  const {
+    sssLeave = [],
+    loans = [],
+    requests = [],
+    toDecide = [],
+    chains = [],
+    rosterDates = [],
+    earnings = [],
+  } = query.data ?? {};
   const rows = [
     ...sssLeave.map(({ requestId, kind, ...dates }): OpenRow => ({
       icon: 'medkit',

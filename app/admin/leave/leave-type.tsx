@@ -119,12 +119,7 @@ function CreditFields({ control, isNew }: { control: Control<RecordValues<typeof
 
 export function LeaveTypeScreen({ route }: RecordScreenProps) {
   return (
-    <RecordForm
-      api={leaveTypeApi}
-      noun="leave type"
-      id={route.params?.id}
-      initial={{ kind: 'ordinary' }}
-    >
+    <RecordForm api={leaveTypeApi} noun="leave type" id={route.params?.id} initial={{ kind: 'ordinary' }}>
       {(form, type) => (
         <>
           <PlannedChanges form={form} record={type} describe={describeCreditTerms} />

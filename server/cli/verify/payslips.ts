@@ -4,6 +4,7 @@ import type { Db } from '@/server/db/connection';
 import { payPeriods } from '@/server/db/schema/pay-groups';
 import { loanPayments } from '@/server/db/schema/pay-items';
 import { payslipDetails, payslips } from '@/server/db/schema/payslips';
+import { DEDUCTION_KINDS } from '@/shared/api/deductions';
 import { EARNING_SECTIONS, LINE_SECTIONS, type PayslipLine, type PayslipSection } from '@/shared/api/payslips';
 import { groupBy } from '@/shared/collections';
 import { formatDate, formatRange } from '@/shared/format';
@@ -25,6 +26,8 @@ function payslipFaults(
   const linesIn = (...sections: PayslipSection[]) =>
     lines?.filter(({ code }) => sections.includes(LINE_SECTIONS[code])) ?? [];
   const sumIn = (...sections: PayslipSection[]) => sumOf(linesIn(...sections), ({ amount }) => amount);
+  // Savings with Pag-IBIG are deducted too, but have no ledger.
+  const instalments = linesIn('deductions').filter(({ code }) => code in DEDUCTION_KINDS);
   return faultsOf(payslip.employeeId, `The payslip to ${formatDate(payslip.periodEnd)}`, {
     'has lost its lines': lines !== null,
     'has totals that are not the sums of its lines':
@@ -36,7 +39,7 @@ function payslipFaults(
     'has a net pay that doesn’t follow from its totals':
       net === gross - contributions - tax - deductionsTotal + reimbursed,
     'pays out less than nothing': net >= payslip.setOff || (!posted && payslip.kind === 'final'),
-    'disagrees with the loan ledgers': listOf(payments) === listOf(posted ? linesIn('deductions') : []),
+    'disagrees with the loan ledgers': listOf(payments) === listOf(posted ? instalments : []),
   });
 }
 

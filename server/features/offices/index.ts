@@ -90,7 +90,8 @@ export const officesFeature: Feature = {
       if (after && isAbroad(after) && (after.lat !== before?.lat || after.lng !== before.lng))
         askFirst(context.db, ['office_abroad', after.name]);
       // Its minimum wage decides who pays no tax.
-      if (before && after && (before.wageRegion !== after.wageRegion || before.wageTier !== after.wageTier)) await markPayChanged(context.db, 'everyone');
+      if (before && after && (before.wageRegion !== after.wageRegion || before.wageTier !== after.wageTier))
+        await markPayChanged(context.db, 'everyone');
     },
   }),
 };

@@ -45,7 +45,10 @@ export async function computeBenefit(
     loadSalaryCredits(db, employeeId, qualifyingMonths(eventOn)),
     mostDaysOf(db, benefit),
   ]);
-  const usualDays = kind === 'maternity' ? usualMaternityDays(lengthOf(benefit)) : Math.min(mostDays, await daysWhileEmployed(db, benefit));
+  const usualDays =
+    kind === 'maternity'
+      ? usualMaternityDays(lengthOf(benefit))
+      : Math.min(mostDays, await daysWhileEmployed(db, benefit));
   const days = chosen.days ?? claim?.days ?? usualDays;
   const creditLimit = (inForceOn(law.sss, eventOn) ?? law.sss[0]!).regularCreditLimit;
   const { atMaximum, ...result } = sssBenefitFor(kind, days, months, creditLimit);

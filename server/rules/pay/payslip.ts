@@ -86,7 +86,7 @@ export function computePayslip(facts: PayFacts, cutoff: Cutoff): ComputedPayslip
     cutoff,
   );
   const saved = takeSavings(
-    { employment, final, payLeft: afterTax - heldPay - totalOf(others.lines) },
+    { employment, employments: facts.employments, final, payLeft: afterTax - heldPay - totalOf(others.lines) },
     funds.month,
     contributionCutoff,
   );

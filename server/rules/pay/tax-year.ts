@@ -1,7 +1,7 @@
 import { isEmployedIn } from '@/server/rules/employment';
 import type { YearToDate } from '@/shared/api/payslips';
 import { overlaps, wholeYear, yearOf } from '@/shared/calendar';
-import { convertPeriods } from '@/shared/pay-calendar';
+import { convertPeriods, periodsTouching } from '@/shared/pay-calendar';
 import { benefitsOf, grossOf, taxableOf } from '@/shared/tax-items';
 import { payGroupRanges } from './paid-days';
 import type { Cutoff, PayFacts, PayrollEmployment, YearSoFar } from './types';
@@ -38,6 +38,13 @@ export const periodsAddedBy = ({ earlier }: PayFacts, { kind, end, group }: Cuto
     ? 1
     : 0;
 
+/** The regular paydays of a cutoff's tax year, from its own on. */
+export function paydaysLeftIn({ group, end, payDate }: Cutoff) {
+  const yearEnd = wholeYear(yearOf(payDate)).end;
+  const periods = periodsTouching(group, { start: end, end: yearEnd });
+  return 1 + periods.filter((period) => period.start > end && period.payDate <= yearEnd).length;
+}
+
 /** Opening balances count the periods of the pay group that someone's year with the employer began in. */
 export const firstPayGroupIn = (year: number, { employerId }: PayrollEmployment, employments: PayrollEmployment[]) =>
   employments
@@ -56,10 +63,16 @@ export function yearToDateOf(own: YearSoFar, { openings }: PayFacts): YearToDate
   };
 }
 
+export interface TaxYear extends YearSoFar {
+  /** After a sister company's final pay has refunded tax, the periods before this payslip's. */
+  periodsToCatchUp?: number;
+}
+
 /** The year as tax sees it: what Tapat paid, what was paid before Tapat, and what a previous employer paid. */
-export function withEveryPayer(own: YearSoFar, facts: PayFacts, { group }: Cutoff) {
+export function withEveryPayer(own: YearSoFar, facts: PayFacts, cutoff: Cutoff) {
+  const { group } = cutoff;
   const opening = facts.openings.find(({ year }) => year === own.year);
-  const year = { ...own, ...yearToDateOf(own, facts) };
+  const year: TaxYear = { ...own, ...yearToDateOf(own, facts) };
   if (opening) {
     year.periods += convertPeriods(opening.periods, facts.openingFrequency, group.frequency);
     year.benefits += Math.max(opening.thirteenthMonth, benefitsOf(opening.items));
@@ -73,5 +86,6 @@ export function withEveryPayer(own: YearSoFar, facts: PayFacts, { group }: Cutof
   year.tax += previous.tax;
   year.benefits += benefitsOf(previous.items);
   year.averaged = true;
+  if (previous.employerIds.length) year.periodsToCatchUp = year.periods - periodsAddedBy(facts, cutoff);
   return year;
 }

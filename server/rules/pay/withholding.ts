@@ -5,7 +5,8 @@ import { inForceOn } from '@/shared/calendar';
 import type { Centavos } from '@/shared/money';
 import { PARTS_PER_PERIOD } from '@/shared/pay-calendar';
 import type { Step } from '@/shared/pay-wording/steps';
-import type { Cutoff, YearSoFar } from './types';
+import { paydaysLeftIn, type TaxYear } from './tax-year';
+import type { Cutoff } from './types';
 import { RunningTotal } from './workings';
 
 export interface TaxablePay {
@@ -24,22 +25,25 @@ function byTable(brackets: TaxBracket[], pay: Centavos, firstStep: Step, picksBr
 
 const withoutRefund = (due: RunningTotal) => due.plus('refund_waits', Math.max(0, -due.amount));
 
-function onAverage(brackets: TaxBracket[], taxable: Centavos, before: YearSoFar) {
-  const parts = Math.round(Math.max(1, before.periods) * PARTS_PER_PERIOD);
+/** The tax on the year's average pay, for all its periods so far. */
+function onAverage(brackets: TaxBracket[], earlier: Centavos, taxable: Centavos, periodsSoFar: number) {
+  const parts = Math.round(Math.max(1, periodsSoFar) * PARTS_PER_PERIOD);
   const periods = parts / PARTS_PER_PERIOD;
-  const average = Exact.of(before.taxable + taxable, parts)
+  const average = Exact.of(earlier + taxable, parts)
     .times(PARTS_PER_PERIOD)
     .round();
-  const { amount, workings } = byTable(brackets, average, [
-    'average_taxable',
-    before.taxable,
-    taxable,
-    periods,
-    average,
-  ]);
+  const { amount, workings } = byTable(brackets, average, ['average_taxable', earlier, taxable, periods, average]);
   const total = Exact.of(amount, PARTS_PER_PERIOD).times(parts).round();
-  const step: Step = ['tax_for_periods', amount, periods, total];
-  return withoutRefund(new RunningTotal(total, [...workings, step]).less('already_withheld', before.tax));
+  return new RunningTotal(total, [...workings, ['tax_for_periods', amount, periods, total]]);
+}
+
+/** Leaves this payday its share of the tax that earlier pay is `behind` by. A special run takes none of it. */
+function spreadCatchUp(due: RunningTotal, behind: Centavos, cutoff: Cutoff) {
+  if (behind <= 0 || due.amount <= 0) return;
+  const paydays = paydaysLeftIn(cutoff);
+  const share = cutoff.kind === 'regular' ? Exact.of(behind, paydays).round() : 0;
+  if (share) due.workings.push(['catch_up_share', behind, paydays, share]);
+  due.less('catch_up_later', Math.min(behind - share, due.amount));
 }
 
 /**
@@ -48,10 +52,11 @@ function onAverage(brackets: TaxBracket[], taxable: Centavos, before: YearSoFar)
  */
 export function withhold(
   { taxable, regular, supplementary }: TaxablePay,
-  before: YearSoFar,
+  before: TaxYear,
   annualise: boolean,
-  { law, payDate, group, kind }: Cutoff,
+  cutoff: Cutoff,
 ) {
+  const { law, payDate, group, kind } = cutoff;
   const table = inForceOn(law.tax, payDate)!.brackets;
   const brackets = table[group.frequency];
   const averaged =
@@ -62,7 +67,12 @@ export function withhold(
     const step: Step = ['year_taxable', before.year, before.taxable, taxable];
     due = byTable(table.annual, before.taxable + taxable, step).less('already_withheld', before.tax);
   } else if (averaged && (kind === 'regular' || taxable > 0)) {
-    due = onAverage(brackets, taxable, before);
+    due = onAverage(brackets, before.taxable, taxable, before.periods).less('already_withheld', before.tax);
+    if (before.periodsToCatchUp) {
+      const onEarlierPay = onAverage(brackets, before.taxable, 0, before.periodsToCatchUp);
+      spreadCatchUp(due, onEarlierPay.amount - before.tax, cutoff);
+    }
+    withoutRefund(due);
   } else {
     const step: Step = supplementary ? ['with_supplementary', regular, supplementary] : ['taxable', regular];
     due = withoutRefund(byTable(brackets, taxable, step, regular));
