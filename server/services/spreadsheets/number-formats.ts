@@ -60,16 +60,3 @@ export async function identifierCellsOf(workbook: Buffer) {
     });
   };
 }
-
-/** Fills the format's places from the right. The first takes all the digits that are left. */
-export function shownAs(format: string, number: number) {
-  const pieces = format.match(/"[^"]*"|\\?./g)!;
-  const isPlace = (piece: string) => piece === '0' || piece === '#';
-  const firstPlace = pieces.findIndex(isPlace);
-  const digits = [...String(number)];
-  return pieces.reduceRight((shown, piece, index) => {
-    if (!isPlace(piece)) return piece.replace(/^\\|"/g, '') + shown;
-    const taken = digits.splice(index === firstPlace ? 0 : -1).join('');
-    return (taken || (piece === '0' ? '0' : '')) + shown;
-  }, '');
-}

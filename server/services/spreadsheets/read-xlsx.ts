@@ -1,4 +1,5 @@
 import type { Readable } from 'node:stream';
+import { format as shownAs } from 'numfmt';
 import readWorkbook from 'read-excel-file/universal';
 import { fromBufferPromise } from 'yauzl';
 import { type Cell, type Sheet, tidyCell } from '@/server/rules/imports/cells';
@@ -6,7 +7,7 @@ import { MB, tooLarge } from '@/server/services/too-large';
 import { mapInTurns } from '@/server/services/turns';
 import { IMPORT_LIMITS } from '@/shared/api/imports';
 import { ApiError } from '@/shared/contract/api-error';
-import { identifierCellsOf, loadSheetPaths, shownAs } from './number-formats';
+import { identifierCellsOf, loadSheetPaths } from './number-formats';
 import { tooManyCells, unreadable } from './refusals';
 
 const MOST_PARTS = 2000;
