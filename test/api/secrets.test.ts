@@ -119,7 +119,7 @@ test('a wrong key stops the start, and after rotation the new key alone opens ev
   const opened = async () => (await everyValue()).filter(isSealed).map((value) => unseal(value).toString('base64'));
   const { hire, hr } = await setUpCompany(server);
   const ana = await hire({ ...NUMBERS, face: faces.own });
-  await importFile(hr, 'employees', 'Employee no,TIN\nE1,999888777');
+  await importFile(hr, 'employees', 'Employee no,First name,Last name,TIN\nE1,Ana,Cruz 1,999888777');
   const { undoId } = (await hr(auditApi.list, { search: 'masterlist' })).rows[0];
   await Promise.all(Array.from({ length: 110 }, () => hr(authApi.issueCode, { id: ana.id })));
   await startWith(oldKey);

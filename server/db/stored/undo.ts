@@ -33,6 +33,8 @@ export const storedReplaced = storedFormat(
   'what a change replaced',
   z.strictObject({
     rows: z.array(replacedRow),
+    /** In place of rows, for a person whom the change added: one digest of all of theirs. */
+    added: z.string().optional(),
     /** How many rows the change left in each timeline that it touched. */
     lengths: z.record(z.string(), z.number()).optional(),
     /** The first and last instants of the punches that carry the change's id, in milliseconds. */

@@ -11,8 +11,7 @@ const isAsLeft = ({ table, before, now, digest }: ChangedRow) =>
   digest === (now && digestOf(table, now, watchedFields(table, before ?? now)));
 
 function hasOtherRows(part: Part, table: TableName) {
-  // Removing a person takes all their rows along.
-  const left = part.isNew ? changedRows([part], table).length : part.lengths?.[table];
+  const left = part.lengths?.[table];
   return left !== undefined && left !== part.stored(table).length;
 }
 
@@ -24,6 +23,7 @@ function nameOfRow({ table, key, before, now }: ChangedRow) {
 
 function whyEdited(part: Part) {
   if (part.isErased) return 'Their personal data has been erased, and with it the record of this change.';
+  if (part.isNew) return part.isNewAndEdited ? 'Their details or terms have been changed since.' : undefined;
   const edited = part.rows.find((row) => !isAsLeft(row));
   if (edited) return `${nameOfRow(edited)} has been ${edited.now ? 'changed' : 'removed'} since.`;
   const grown = codesOf(TRACKED).find((table) => hasOtherRows(part, table));

@@ -4,7 +4,7 @@ import type { Db } from '@/server/db/connection';
 import { employeeName, employees } from '@/server/db/schema/employees';
 import { undoParts, type UndoRecord } from '@/server/db/schema/undo';
 import type { Cells, Replaced, ReplacedRow } from '@/server/db/stored/undo';
-import { keyOf, lockPeople, takeSnapshot } from '@/server/services/undo/rows';
+import { digestOfPerson, keyOf, lockPeople, takeSnapshot } from '@/server/services/undo/rows';
 import { type TableName, TABLES_OF } from '@/server/services/undo/tables';
 import { rangeHolding } from '@/shared/calendar';
 import { batchesOf } from '@/shared/collections';
@@ -17,8 +17,9 @@ export interface Part extends Omit<Replaced, 'rows'> {
   employeeId: string;
   employeeName: string;
   isErased: boolean;
-  /** The change added them. */
+  /** The change added them, and so all their rows. */
   isNew: boolean;
+  isNewAndEdited: boolean;
   rows: ChangedRow[];
   stored(table: TableName): Cells[];
 }
@@ -63,13 +64,17 @@ export async function loadParts(db: Db, record: UndoRecord, ids: string[], lock:
   return parts.map(({ replaced, ...person }) => {
     const { employeeId } = person;
     const own = new Map(tables.map((table) => [table, snapshot(employeeId, table)]));
-    const rows = (replaced?.rows ?? []).map((row) => ({ ...row, employeeId, now: own.get(row.table)?.get(row.key) }));
+    const isNew = Boolean(replaced?.added);
+    const rows = isNew
+      ? [...own].flatMap(([table, stored]) => [...stored].map(([key, now]) => ({ table, key, employeeId, now })))
+      : (replaced?.rows ?? []).map((row) => ({ ...row, employeeId, now: own.get(row.table)?.get(row.key) }));
     return {
       ...person,
       ...replaced,
       rows,
       isErased: !replaced,
-      isNew: rows.some(({ table, before }) => table === 'employees' && !before),
+      isNew,
+      isNewAndEdited: isNew && replaced?.added !== digestOfPerson(snapshot, tables, employeeId),
       stored: (table) => [...(own.get(table)?.values() ?? [])],
     };
   });

@@ -8,7 +8,7 @@ import { mapInTurns } from '@/server/services/turns';
 import type { UndoKind } from '@/shared/api/undo';
 import type { DateRange } from '@/shared/calendar';
 import { batchesOf } from '@/shared/collections';
-import { digestOf, lockPeople, type Snapshot, takeSnapshot, watchedFields } from './rows';
+import { digestOf, digestOfPerson, lockPeople, type Snapshot, takeSnapshot, watchedFields } from './rows';
 import { type TableName, TABLES_OF, TRACKED } from './tables';
 
 /** A year of rostered days for more people than this could pass the database's limit on one statement. */
@@ -34,8 +34,8 @@ export async function watchPeople(db: Db, people: string[], dates?: DateRange) {
   if (!recording?.tables.length) return;
   const ids = [...new Set(people)];
   // Otherwise a colleague's edit in the meantime would be recorded as part of this change.
-  await lockPeople(db, ids);
-  recording.watched = { ids, dates, before: await takeSnapshot(db, recording.tables, ids, { dates, lock: true }) };
+  const existing = await lockPeople(db, ids);
+  recording.watched = { ids, dates, before: await takeSnapshot(db, recording.tables, existing, { dates, lock: true }) };
 }
 
 /** In place of `watchPeople`, for a change that is undone without putting rows back. */
@@ -54,7 +54,9 @@ async function compareWatched(db: Db, { tables, watched }: Recording) {
   if (!watched) return [];
   const { ids, dates, before } = watched;
   const after = await takeSnapshot(db, tables, ids, { dates });
-  return mapInTurns(ids, (employeeId) => {
+  return mapInTurns(ids, (employeeId): { employeeId: string; replaced: Replaced } | undefined => {
+    if (after(employeeId, 'employees').size > before(employeeId, 'employees').size)
+      return { employeeId, replaced: { rows: [], added: digestOfPerson(after, tables, employeeId) } };
     const lengths: Record<string, number> = {};
     const rows = tables.flatMap((table) => {
       const old = before(employeeId, table);

@@ -8,7 +8,7 @@ import { seal, unseal } from '@/server/db/data-key';
 import { employees } from '@/server/db/schema/employees';
 import type { Cells } from '@/server/db/stored/undo';
 import type { DateRange } from '@/shared/calendar';
-import { batchesOf, groupBy } from '@/shared/collections';
+import { batchesOf, groupBy, idsOf } from '@/shared/collections';
 import { type TableName, TRACKED } from './tables';
 
 /** Gives one person's rows in one table, by their keys. */
@@ -20,20 +20,32 @@ export const watchedFields = (name: TableName, row: Cells) =>
   Object.keys(row).filter((field) => !TRACKED[name].unwatched?.includes(field));
 
 /** It leaves out defaults, so a column that a later release adds doesn't look like an edit. */
-export function digestOf(name: TableName, row: Cells, fields = watchedFields(name, row)) {
+function textOf(name: TableName, row: Cells, fields = watchedFields(name, row)) {
   const columns = columnsOf(name);
   function isDefault(field: string) {
     const usual = columns[field]?.default ?? null;
     return row[field] === (typeof usual === 'boolean' ? Number(usual) : usual);
   }
-  const set = fields.filter((field) => !isDefault(field)).sort();
-  return hash('sha256', JSON.stringify(row, set), 'base64url').slice(0, 12);
+  return JSON.stringify(row, fields.filter((field) => !isDefault(field)).sort());
 }
 
-/** Nobody can then add a row for them, since its foreign key waits for this lock. */
+const shortHash = (text: string) => hash('sha256', text, 'base64url').slice(0, 12);
+
+export const digestOf = (name: TableName, row: Cells, fields?: string[]) => shortHash(textOf(name, row, fields));
+
+export function digestOfPerson(snapshot: Snapshot, names: TableName[], employeeId: string) {
+  const texts = names.flatMap((name) => [...snapshot(employeeId, name).values()].map((row) => textOf(name, row)));
+  return shortHash(texts.sort().join());
+}
+
+/** Gives those who exist. Nobody can then add a row for them, since its foreign key waits for this lock. */
 export async function lockPeople(db: Db, ids: string[]) {
+  const locked: { id: string }[] = [];
   for (const batch of batchesOf(ids.toSorted(), BATCH_ROWS))
-    await db.select({ id: employees.id }).from(employees).where(inArray(employees.id, batch)).for('update');
+    locked.push(
+      ...(await db.select({ id: employees.id }).from(employees).where(inArray(employees.id, batch)).for('update')),
+    );
+  return idsOf(locked);
 }
 
 interface Reading {
