@@ -6,6 +6,9 @@ export default defineConfig({
   test: {
     include: ['test/**/*.test.ts'],
     exclude: ['test/native/**'],
+    globalSetup: 'test/support/set-up-run.ts',
+    // Loading the server anew for each file would take longer than most files' tests.
+    isolate: false,
     testTimeout: 60_000,
     hookTimeout: 120_000,
     // Each worker's server can hold 22 of the 151 connections that MySQL allows by default.

@@ -20,14 +20,17 @@ async function execute(statements: string) {
 
 export const createDatabase = (name: string) => execute(`create database if not exists ${escapeId(name)}`);
 export const dropDatabase = (name: string) => execute(`drop database if exists ${escapeId(name)}`);
+export const databasesStarting = async (prefix: string): Promise<string[]> =>
+  (await execute('show databases')).map((row) => row.Database).filter((name) => name.startsWith(prefix));
 export const tablesOf = async (name: string): Promise<string[]> =>
   (await execute(`select table_name as name from information_schema.tables where table_schema = ${escape(name)}`)).map(
     (table) => table.name,
   );
 
-/** A database of one's own, for a test file, a pay-case run or a benchmark. */
-export async function createScratchDatabase() {
-  const name = `tapat_scratch_${randomBytes(6).toString('hex')}`;
+export const scratchName = () => `tapat_scratch_${randomBytes(6).toString('hex')}`;
+
+/** A database of one's own, for tests, a pay-case run or a benchmark. */
+export async function createScratchDatabase(name = scratchName()) {
   await createDatabase(name);
   return {
     url: databaseUrl(name),

@@ -7,7 +7,8 @@ import { openingBalanceApi } from '@/shared/api/opening-balances';
 import { reportApi } from '@/shared/api/reports';
 import { groupBy } from '@/shared/collections';
 import { sumOf } from '@/shared/money';
-import { manila, startTestServer } from '@/test/support/company';
+import { startServerForFile } from '@/test/support/api';
+import { manila } from '@/test/support/company';
 import { amountsOf } from '@/test/support/payroll';
 import { centavosIn, pagesOf, recordsOf, setUpFiling, tableOf } from '@/test/support/reports';
 
@@ -22,7 +23,7 @@ const PREVIOUS = {
 let server, company, people, runs, payslips;
 
 beforeAll(async () => {
-  server = await startTestServer();
+  server = await startServerForFile();
   company = await setUpFiling(server, { firstPeriodStart: '2026-01-01' });
   const { hr, hire, run, runSpecial } = company;
   const bank = (payMethod, bankAccount, department = 'Office') => ({ payMethod, bankAccount, department });

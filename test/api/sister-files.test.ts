@@ -14,8 +14,7 @@ import { reportApi } from '@/shared/api/reports';
 import { workforceApi } from '@/shared/api/workforce';
 import { formatAmount, sumOf } from '@/shared/money';
 import { REPORTS } from '@/shared/report-catalogue';
-import { refusalOf } from '@/test/support/api';
-import { startTestServer } from '@/test/support/company';
+import { refusalOf, startServerForFile } from '@/test/support/api';
 import { centavosIn, recordsOf, setUpFiling, tableOf, textOf } from '@/test/support/reports';
 
 // Mia Mover works for Trading until 9 July, for Foods from then to 30 October, and for Trading again from 2 November.
@@ -27,7 +26,7 @@ const year = 2026;
 let server, company, hr, mia, bello, employments;
 
 beforeAll(async () => {
-  server = await startTestServer();
+  server = await startServerForFile();
   company = await setUpFiling(server, {}, '2027-01-05 09:00');
   hr = company.hr;
   await hr(officeApi.update, { ...company.office, wageRegion: 'NCR' });

@@ -20,7 +20,7 @@ import { scheduleApi } from '@/shared/api/employees';
 import { messageApi } from '@/shared/api/messages';
 import { DAY_MS } from '@/shared/calendar';
 import { ApiError } from '@/shared/contract/api-error';
-import { startTestServer } from '@/test/support/company';
+import { startServerForFile } from '@/test/support/api';
 import { faces } from '@/test/support/faces';
 import { buildWholeCompany } from '@/test/support/whole-company';
 import { adminRoutes } from './admin-routes';
@@ -55,7 +55,7 @@ async function tokensOf({ context: { db, clock } }, company) {
 
 /** The whole company, and the real routes on one open transaction, so that whatever a call changes can be undone. */
 export async function openSandbox() {
-  const server = await startTestServer();
+  const server = await startServerForFile();
   const company = await buildWholeCompany(server);
   const { hr, admin, shift } = company;
   await hr(scheduleApi.set, { id: admin.id, from: '2026-06-01', shiftId: shift.id, restDays: ['sun'] });

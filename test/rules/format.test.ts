@@ -1,5 +1,8 @@
-import { expect, test } from 'vitest';
+import { afterAll, expect, test, vi } from 'vitest';
 import { formatDay, formatInstant, setReadersClock } from '@/shared/format';
+
+// Later files share this worker's modules, and their server must have no reader's clock.
+afterAll(() => void vi.resetModules());
 
 test('a date has its year, unless the reader is known to be in that year', () => {
   expect(formatDay('2026-06-01')).toBe('Mon, 1 Jun 2026');

@@ -1,10 +1,24 @@
-import { afterAll, beforeAll, beforeEach } from 'vitest';
+import { afterAll, beforeAll, beforeEach, inject } from 'vitest';
+import { createScratchDatabase } from '@/dev/server/database';
 import { startTestServer } from './company';
+import { rewindShots } from './faces';
+
+/** Migrating takes seconds, so a worker's files take turns in one database, which is dropped when the run ends. */
+async function openWorkerDatabase() {
+  const database = await createScratchDatabase(`${inject('databasePrefix')}_${process.env.VITEST_POOL_ID}`);
+  await database.empty();
+  return { ...database, drop: database.empty };
+}
+
+export function startServerForFile(options = {}) {
+  rewindShots();
+  return startTestServer({ openDatabase: openWorkerDatabase, ...options });
+}
 
 /** Gives a test file its own server, which is a fresh install at the start of each test. */
 export function serverForTests(options = {}) {
   const server = {} as Awaited<ReturnType<typeof startTestServer>>;
-  beforeAll(async () => void Object.assign(server, await startTestServer(options)));
+  beforeAll(async () => void Object.assign(server, await startServerForFile(options)));
   beforeEach(() => server.reset());
   afterAll(() => server.close());
   return server;

@@ -35,8 +35,8 @@ async function endJobs({ db }) {
  * A real server in a database of its own: a fresh install at 07:55 on Monday, 1 June 2026, and again after `reset`.
  * No job recurs by itself, so a test runs the one that it needs.
  */
-export async function startTestServer(options = {}) {
-  const database = await createScratchDatabase();
+export async function startTestServer({ openDatabase = createScratchDatabase, ...options } = {}) {
+  const database = await openDatabase();
   const server = await startLocalServer(database.url, { now: MONDAY_MORNING, ...options });
   await endJobs(server.context);
   const anonymous = clientFor(server);

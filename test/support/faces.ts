@@ -43,6 +43,9 @@ const onDrawnScreen = () =>
 
 let shots = 0;
 
+/** So that a file gets the same pictures whichever files ran before it. */
+export const rewindShots = () => void (shots = 0);
+
 /** The photos are named for the edge that the nose points to, which is the person's other side. */
 const TURNED = { left: 'right', right: 'left' };
 
