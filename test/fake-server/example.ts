@@ -29,6 +29,8 @@ function suggestedBy(name) {
 function build(schema, given, fieldName = '') {
   const { def } = schema;
   if (given === null) return null;
+  // Such a flag is either true or left out, and an example of it would always be true.
+  if (def.type === 'optional' && def.innerType.def.type === 'literal') return given;
   if (def.innerType) return build(def.innerType, given, fieldName);
   switch (def.type) {
     case 'object':
