@@ -116,6 +116,8 @@ const ITERATOR_HELPERS = {
 
 module.exports = defineConfig([
   { ignores: ['dist', '.expo', 'test-results'] },
+  // Expo's preset doesn't name this extension.
+  { files: ['*.mts'] },
   expo,
   {
     rules: {
