@@ -91,6 +91,20 @@ test('one tap with no key between two duties ends the first and begins the secon
   expect([record(1), record(2)]).toMatchObject(Array(2).fill({ regularMin: 420, exceptions: [] }));
 });
 
+test('it does so too where the breaks are tapped', () => {
+  const taps = ['1 21:42', '2 01:31', '2 02:29', '2 06:00', '2 09:31', '2 10:27', '2 14:01'];
+  const { record } = weekOf([], { ...nightThenMorning, punches: keyless(taps.map(at)) });
+  expect([record(1), record(2)]).toMatchObject(Array(2).fill({ regularMin: 420, exceptions: [] }));
+});
+
+test.each([
+  ['a short break and no last tap', ['1 07:58', '1 12:01', '1 12:25'], ['double_punch']],
+  ['a second tap on arriving', ['1 07:40', '1 08:02', '1 17:02'], []],
+  ['a second tap on leaving', ['1 07:58', '1 17:02', '1 17:25'], []],
+])('like taps with no key are flagged only inside the shift: %s', (_name, taps, exceptions) => {
+  expect(weekOf([], { punches: keyless(taps.map(at)) }).record(1).exceptions).toEqual(exceptions);
+});
+
 test('an approved missed in turns the tap after it into an out', () => {
   const punches = keyless([at('1 11:00')]);
   const requests = [approved('missed_punch', 1, { timeFrom: '08:00' })];

@@ -1,4 +1,5 @@
 import type { PunchType } from '@/shared/api/punches';
+import { handoversAmong, SECOND_SHIFT_PAST_MIN } from '@/shared/attendance/pairing';
 import { overlapOf, type Span, span, subtract, unite } from '@/shared/attendance/spans';
 import { DAY_MIN, type Minute } from '@/shared/company-time';
 import { staysOf } from './expected-time';
@@ -73,19 +74,25 @@ function costOfStay(onDuty: Span[], from: Minute, to: Minute) {
 }
 
 /** What a tap costs as an in and as an out, as the like of the tap before it, and as the out of that tap's in. */
-type Costs = ByType<number> & { alike: number; stay: number };
+type Costs = ByType<number> & { inAgain: number; outAgain: number; stay: number };
 
 function costsOf(taps: Tap[], plans: DayPlan[], onDuty: Span[]): Costs[] {
   const expected = expectationsOf(plans);
+  const handovers = handoversAmong(plans);
   return taps.map((tap, index) => {
     const before = taps[index - 1] ?? tap;
     const soonAfter = tap.at - before.at < SHORTEST_STAY_MIN;
     const keyChanged = tap.key && before.key && tap.key !== before.key;
+    const alike = soonAfter && !keyChanged ? SECOND_TAP_COST : FORGOTTEN_PUNCH_COST;
+    const stay = soonAfter ? FORGOTTEN_PUNCH_COST : costOfStay(onDuty, before.at, tap.at);
+    // Between two duties one tap is both the out and the in, so no punch is missing before it.
+    const joinsDuties = !tap.key && handovers.some(({ at }) => Math.abs(tap.at - at) <= SECOND_SHIFT_PAST_MIN);
     return {
       in: costOfTap(tap, 'in', expected),
       out: costOfTap(tap, 'out', expected),
-      alike: soonAfter && !keyChanged ? SECOND_TAP_COST : FORGOTTEN_PUNCH_COST,
-      stay: soonAfter ? FORGOTTEN_PUNCH_COST : costOfStay(onDuty, before.at, tap.at),
+      inAgain: joinsDuties ? Math.min(alike, stay + SECOND_TAP_COST) : alike,
+      outAgain: alike,
+      stay,
     };
   });
 }
@@ -96,8 +103,8 @@ function cheapestReading(costs: Costs[], inBefore: number, inAfter: number): Pun
   let endingOut = costs[0]!.out + inBefore;
   const typesBefore: ByType<PunchType>[] = [];
   for (const cost of costs.slice(1)) {
-    const toIn = Math.min(endingOut, endingIn + cost.alike);
-    const toOut = Math.min(endingIn + cost.stay, endingOut + cost.alike);
+    const toIn = Math.min(endingOut, endingIn + cost.inAgain);
+    const toOut = Math.min(endingIn + cost.stay, endingOut + cost.outAgain);
     typesBefore.push({ in: toIn === endingOut ? 'out' : 'in', out: toOut === endingIn + cost.stay ? 'in' : 'out' });
     endingIn = toIn + cost.in;
     endingOut = toOut + cost.out;

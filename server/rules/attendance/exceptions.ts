@@ -22,11 +22,15 @@ function startsWithLoneOut({ plan, punches }: PairedDay<DayPlan>) {
 /** A handover ends clocked work as a punch does. What a request adds was approved, and is no slip. */
 const boundsClockedWork = ({ addedBy }: DayPunch) => !addedBy || addedBy === 'handover';
 
-const hasDoublePunch = (punches: DayPunch[]) =>
+const hasDoublePunch = ({ plan, punches }: PairedDay<DayPlan>) =>
   punches.some((punch, index) => {
     const before = punches[index - 1];
     const bothClocked = before && boundsClockedWork(before) && boundsClockedWork(punch);
-    return bothClocked && before.type === punch.type && punch.at - before.at > DOUBLE_PUNCH_OVER_MIN;
+    if (!bothClocked || before.type !== punch.type) return false;
+    // Two taps with no key in the middle of a shift may be its break, on a day whose first or last tap was forgotten.
+    const mayBeBreak =
+      before.typeInferred && punch.typeInferred && overlapOf(plan.due, before.at, punch.at) > SLIP_WITHIN_MIN;
+    return mayBeBreak || punch.at - before.at > DOUBLE_PUNCH_OVER_MIN;
   });
 
 /** Work mostly outside a shift that it leaves mostly unworked, as after a swap that nobody rostered. */
@@ -58,7 +62,7 @@ export function exceptionsOf(day: PairedDay<DayPlan>, findings: Findings, now: M
     if (lacksOut) exceptions.push('no_out');
     if (!punches.length && plan.workday && !plan.onCall && !wholeDayLeave && !closed) exceptions.push('absent');
   }
-  if (counts && hasDoublePunch(punches)) exceptions.push('double_punch');
+  if (counts && hasDoublePunch(day)) exceptions.push('double_punch');
   if (work && !hasUnpaidGaps(plan) && work.gapMin > plan.terms.breakMin + LONG_GAP_PAST_BREAK_MIN)
     exceptions.push('long_gap');
   if (work && isOffShift(work, clocked)) exceptions.push('off_shift');

@@ -1,7 +1,8 @@
 import type { Exception } from '@/shared/api/time-records';
+import { SECOND_SHIFT_PAST_MIN } from '@/shared/attendance/pairing';
 import { LONGEST_OVERTIME_MIN } from '@/shared/attendance/shift-day';
 import { lengthOf, overlapOf, type Span, span, subtract, unite } from '@/shared/attendance/spans';
-import { dateOfMinute } from '@/shared/company-time';
+import { DAY_MIN, midnightOf } from '@/shared/company-time';
 import type { RequestTimes } from './request-times';
 import { overtimeFollowingShift, shiftOwed } from './shift-owed';
 import type { AttendanceDay, DayRecord } from './types';
@@ -16,13 +17,13 @@ export const missingPunchOf = ({ exceptions }: DayRecord) => exceptions.find((ea
 export const unapprovedOvertimeOf = ({ needsApproval }: AttendanceDay): Span[] =>
   needsApproval.filter((each) => lengthOf([each]) >= WORTH_FILING_MIN).sort((a, b) => lengthOf([b]) - lengthOf([a]));
 
-/** For an absence, the work of its date that went to a neighbouring day, and lies mostly outside that day's own hours. */
+/** For an absence, the neighbouring days' stretches that reach well into its date, beyond their own day's hours. */
 export function workOnOtherDays({ plan, record }: AttendanceDay, days: AttendanceDay[]) {
   if (!record.exceptions.includes('absent')) return [];
+  const wholeDate = span(midnightOf(plan.date), midnightOf(plan.date) + DAY_MIN);
   return days.flatMap((other) =>
     other.record.stretches
-      .filter(({ from, to }) => dateOfMinute(from) === plan.date || dateOfMinute((from + to) / 2) === plan.date)
-      .filter(({ from, to }) => overlapOf(other.plan.due, from, to) * 2 < to - from)
+      .filter(({ from, to }) => overlapOf(subtract(wholeDate, [...other.plan.due]), from, to) > SECOND_SHIFT_PAST_MIN)
       .map(({ from, to }) => ({ date: other.plan.date, from, to })),
   );
 }

@@ -52,6 +52,7 @@ function* ledgersAgree({ record, payslips, loans, leave }) {
   );
   const takenDays = sumOf(taken, (day) => day.leave.days);
   yield* agree('of leave taken in the ledger', inLedger('use'), takenDays, record, inDays);
+  yield* agree('of convertible leave expired in the ledger', inLedger('expiry'), 0, record, inDays);
   const ofLedger = payslips.filter(({ hiredOn }) => hiredOn >= since);
   const cashedDays = sumOf(linesOf(ofLedger, 'leave_conversion'), ({ workings: [[, days]] }) => days);
   yield* agree('of leave cashed in the ledger', inLedger('conversion', 'not_carried'), cashedDays, record, inDays);

@@ -7,7 +7,7 @@ import { createClient } from '@/shared/contract/client';
 import { PREVIEW_HEADER, untilMeasured } from '@/shared/contract/preview';
 import { isWrite } from '@/shared/contract/route';
 
-const AT_ONCE = 4;
+const AT_ONCE = 8;
 
 /** Works through a list as a few colleagues would. */
 export async function sideBySide(items, work) {
