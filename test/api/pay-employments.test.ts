@@ -131,6 +131,20 @@ test('opening periods count as their share of a year after a move to weekly pay'
   expect(await faultsOfPayslips(server.context.db)).toEqual([]);
 });
 
+test('a move to a group whose next payday is in January settles the year on the last payslip before it', async () => {
+  const { hire, run, addGroup } = await setUpEmployments(server, { firstPeriodStart: '2026-11-16' });
+  const monthly = await addGroup('Monthly', {
+    frequency: 'monthly',
+    firstPeriodStart: '2026-12-01',
+    cutoffRules: { payLagDays: 5 },
+  });
+  const ana = await hire({ ...SALARIED, rate: 60_000_00 });
+  await ana.setTerm('payGroupId', '2026-12-01', monthly.id);
+  // A year's pay of ₱30,000 owes no tax, and earns a 13th month of ₱2,500.
+  expect(await run('2026-11-16')).toMatchObject([{ gross: 32_500_00, tax: 0 }]);
+  expect(await run('2026-12-01', monthly.id)).toMatchObject([{ payDate: '2027-01-05', gross: 65_000_00 }]);
+});
+
 test('a sister company counts the first as previous employer, which still pays its own late overtime', async () => {
   const { hire, run, addSister, payGroup } = await setUpEmployments(server);
   const sister = await addSister('2026-07-01');

@@ -13,7 +13,7 @@ import { enteredAdjustment } from '@/server/rules/pay/adjustments';
 import { stoppedIfArchived } from '@/server/rules/pay/deductions';
 import { isFinalPay } from '@/server/rules/pay/final-pay';
 import type { ComputeDays } from '@/server/rules/pay/outlook';
-import { awaitsOtherGroup, firstDayOwed, showsEarlierPay } from '@/server/rules/pay/spans';
+import { awaitsOtherGroup, firstDayOwed, movesPastYearEnd, showsEarlierPay } from '@/server/rules/pay/spans';
 import { periodsSharedWith } from '@/server/rules/pay/stints';
 import { firstPayGroupIn } from '@/server/rules/pay/tax-year';
 import { presentFrom } from '@/server/rules/pay/thirteenth-month';
@@ -154,6 +154,7 @@ export async function loadPayFacts(
       awaitsOtherGroup: employments.some(
         (each) => each.employerId === employment.employerId && awaitsOtherGroup(cutoff, each, groups),
       ),
+      movesPastYearEnd: movesPastYearEnd(cutoff, employment, groups),
       time: timeOf(spans.current, [], computeDays),
       paysDays: spans.paysDays,
       past: spans.past.map((span) => ({ ...timeOf(span, [], computeDays), paid: span.paid })),

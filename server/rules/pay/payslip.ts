@@ -24,7 +24,8 @@ export const lastCutoffOf = ({ earlier, employment }: PayFacts) =>
   earlier.findLast(({ employmentId }) => employmentId === employment.id)?.carry.last;
 
 /** One employment's payslip in any kind of run, or undefined if the run has nothing for it. */
-export function computePayslip(facts: PayFacts, cutoff: Cutoff): ComputedPayslip | undefined {
+export function computePayslip(facts: PayFacts, run: Cutoff): ComputedPayslip | undefined {
+  const cutoff = facts.movesPastYearEnd ? { ...run, lastPaid: true } : run;
   const { employment, heldPay = 0 } = facts;
   const final = isFinalPay(employment, cutoff);
   const closesYear = final && !isBackOnPayroll(facts);

@@ -1,3 +1,4 @@
+import { termOn } from '@/server/rules/employee-terms';
 import { isEmployedIn } from '@/server/rules/employment';
 import type { OpeningBalance } from '@/shared/api/opening-balances';
 import {
@@ -11,7 +12,7 @@ import {
   wholeYear,
   yearOf,
 } from '@/shared/calendar';
-import { periodsTouching } from '@/shared/pay-calendar';
+import { type PayCalendar, periodHolding, periodsTouching } from '@/shared/pay-calendar';
 import { payGroupRanges, unpaidRanges } from './paid-days';
 import type { Cutoff, PayrollEmployment, TimeSpan } from './types';
 
@@ -20,7 +21,7 @@ type Calendar = Pick<Cutoff, 'group'>;
 /** Where each pay group stands, by its id. */
 export type GroupStandings = Map<
   string,
-  { firstPeriodStart: CalendarDate; postedThrough: CalendarDate; archived: boolean }
+  PayCalendar & { firstPeriodStart: CalendarDate; postedThrough: CalendarDate; archived: boolean }
 >;
 
 const spanOf = (days: DateRange, { start, end }: DateRange, { group }: Calendar): TimeSpan => ({
@@ -89,6 +90,19 @@ export const awaitsOtherGroup = (cutoff: Cutoff, employment: PayrollEmployment, 
       days.payGroupId !== cutoff.group.id &&
       clippedTo([days], openDaysOf(days.payGroupId, groups)).some((open) => isEmployedIn(open, employment)),
   );
+
+/** They go on in another pay group, whose next payday is in a later year. So no other payslip would close this one. */
+export function movesPastYearEnd(
+  { kind, group, end, payDate }: Cutoff,
+  { terms }: PayrollEmployment,
+  groups: GroupStandings,
+) {
+  const payGroupId = termOn(terms, 'payGroupId', addDays(end, 1));
+  const next = kind === 'regular' && payGroupId !== group.id && groups.get(payGroupId ?? '');
+  if (!next) return false;
+  const movedOn = terms.findLast(({ term, from }) => term === 'payGroupId' && from <= addDays(end, 1))?.from ?? end;
+  return yearOf(periodHolding(next, laterOf(movedOn, addDays(next.postedThrough, 1))).payDate) > yearOf(payDate);
+}
 
 /** All unpaid days of the periods that end in the year of a 13th-month run. */
 export const projectedSpans = (cutoff: Cutoff, employment: PayrollEmployment, owedFrom: CalendarDate) =>

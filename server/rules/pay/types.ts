@@ -231,6 +231,8 @@ export interface PayFacts {
   previousEmployer: PreviousEmployer | null;
   /** Another pay group has still to pay days before these. */
   awaitsOtherGroup: boolean;
+  /** This is their last payday of the year, though it is not the pay group's. */
+  movesPastYearEnd: boolean;
   /** The run's own dates. They give the rate even where `paysDays` is false. */
   time: TimePayFacts;
   paysDays: boolean;

@@ -46,7 +46,9 @@ function* ledgersAgree({ record, payslips, loans, leave }) {
 
   const since = person.employments.findLast(({ carries }) => !carries).hiredOn;
   const inDays = (days) => `${Math.abs(days).toFixed(2)} days`;
-  const inLedger = (...kinds) => sumOf(leave, ({ kind, days }) => (kinds.includes(kind) ? days : 0));
+  // A story can end between the new year and the payslip that pays what was not carried over.
+  const reached = leave.filter(({ kind, date }) => kind !== 'not_carried' || date <= payslips.at(-1)?.periodEnd);
+  const inLedger = (...kinds) => sumOf(reached, ({ kind, days }) => (kinds.includes(kind) ? days : 0));
   const taken = [...person.days.values()].filter(
     (day) => day.date >= since && day.leave?.type === LEAVE_TYPES.vacation,
   );

@@ -23,7 +23,11 @@ function minutesDue(day, clocked, { notApproved, hrIsTold }) {
   return minutesIn(within(clocked, owed)) + minutesIn(others.filter(([from, to]) => to - from >= FEW_MINUTES));
 }
 
-const showAll = (days, time) => !without(time, days.flatMap(({ clocked }) => widened(clocked, TAP_MIN))).length;
+const showAll = (days, time) =>
+  !without(
+    time,
+    days.flatMap(({ clocked }) => widened(clocked, TAP_MIN)),
+  ).length;
 
 /** Work that no roster or request announced may count on the next day or the one before, and is judged there. */
 function isOnItsDay(file, day) {
@@ -37,7 +41,8 @@ function faultOf(file, day) {
   const shown = file.days.get(date);
   if (isFlagged(file, date)) return undefined;
   const worked = () => `worked ${timesOn(date, stays)}`;
-  if (!isOnItsDay(file, day)) return `${worked()}, but the day shows ${timesOn(date, shown.clocked)}, and nobody is told why.`;
+  if (!isOnItsDay(file, day))
+    return `${worked()}, but the day shows ${timesOn(date, shown.clocked)}, and nobody is told why.`;
   if (stays.length && day.workday && !shown.clocked.length && !shown.tellsOfOtherDay)
     return `${worked()}, which counts on another day. This one is an absence, and nobody is told why.`;
   const atWork = [day, ...neighboursOf(file.record.person, date)].flatMap((each) => each.stays);
