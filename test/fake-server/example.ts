@@ -23,6 +23,7 @@ type Some<Value> = Value extends object ? { [Key in keyof Value]?: Some<Value[Ke
 /** Some dates and times are declared as plain text, which only their names give away. */
 function suggestedBy(name) {
   if (/^(date|start$|end$)|(Date|On|From)$/.test(name)) return [dateAt(Date.now())];
+  if (/^month$|^months[A-Z]|Months$/.test(name)) return [dateAt(Date.now()).slice(0, 7)];
   return /^at$|At$/.test(name) ? [new Date().toISOString()] : [];
 }
 
@@ -38,7 +39,7 @@ function build(schema, given, fieldName = '') {
         Object.entries(def.shape).map(([name, field]) => [name, build(field, given?.[name], name)]),
       );
     case 'array':
-      return (given ?? [undefined]).map((item) => build(def.element, item));
+      return (given ?? [undefined]).map((item) => build(def.element, item, fieldName));
     case 'pipe':
       return build(def.in.def.type === 'transform' ? def.out : def.in, given);
     case 'union':

@@ -2,6 +2,7 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import { myAnnouncementApi } from '@/shared/api/announcements';
 import { authApi, DEVICE_LIMIT_MESSAGE, type Session } from '@/shared/api/auth';
 import { deviceApi } from '@/shared/api/devices';
+import { lawApi } from '@/shared/api/law';
 import { type Message, messageApi } from '@/shared/api/messages';
 import { payslipApi } from '@/shared/api/payslips';
 import { profileApi } from '@/shared/api/profile';
@@ -107,6 +108,8 @@ export function answerFromRecords(on: On, records: ReturnType<typeof newRecords>
     return Object.assign(request, { status: STATUS_AFTER[action] });
   });
 
+  // Examples of the two tiers would be equal, which the contract refuses.
+  on(lawApi.get, () => ({ minimumWages: [{ daily: 695_00, lowestDaily: 658_00 }] }));
   on(payslipApi.mine, (_, { employeeId }) => pageOf([{ employeeId, posted: true }]));
   on(myAnnouncementApi.list, () => pageOf(records.announcements));
   on(myAnnouncementApi.get, ({ id }) => ({ id, ...records.announcements.find((each) => each.id === id) }));
