@@ -7,7 +7,7 @@ import { rateApi } from '@/shared/api/employees';
 import { holidayApi } from '@/shared/api/holidays';
 import { EARNING_SECTIONS, LINE_SECTIONS } from '@/shared/api/payslips';
 import { shiftApi } from '@/shared/api/shifts';
-import { addDays, datesIn, weekdayOf } from '@/shared/calendar';
+import { addDays, datesIn, earlierOf, weekdayOf } from '@/shared/calendar';
 import { groupBy } from '@/shared/collections';
 import { instantOfMinute, minuteAt, nextMinuteShowing, withCompanyOffset } from '@/shared/company-time';
 import { sumOf, totalOf } from '@/shared/money';
@@ -67,7 +67,11 @@ function inventPerson({ between, chance, pick }, shifts, anyDay) {
       rate: rate(),
     },
     punches,
-    newRate: { from: anyDay(125, 200), kind: monthly ? 'monthly' : 'daily', amount: rate() },
+    newRate: {
+      from: earlierOf(anyDay(125, 200), separatedOn ?? '2026-12-31'),
+      kind: monthly ? 'monthly' : 'daily',
+      amount: rate(),
+    },
     overtime: [121, 131, 141].map((from) => ({
       type: 'ot',
       dateFrom: anyDay(from, from + 8),
@@ -164,6 +168,15 @@ test.each([
     await hr(rateApi.set, { id: employee.id, ...newRate });
     for (const request of overtime) await employee.approve(request);
   }
+  /** Only a charge on a leaver whose final pay holds nothing may be refused. */
+  async function adjust({ employee }, posted) {
+    const part = random.pick(['basic', 'taxable']);
+    const amount = random.between(-30_000_00, 9000_00) || 1;
+    await employee.add(adjustmentApi.create, { part, amount, reason: 'Correction' }).catch(({ code }) => {
+      const { kind, net } = posted.findLast(({ employeeId }) => employeeId === employee.id);
+      expect([code, Math.sign(amount), kind, net]).toEqual(['no_effect', -1, 'final', 0]);
+    });
+  }
   const people = [];
   for (let index = 0; index < size; index++) people.push(await enrol(inventPerson(random, shifts, anyDay)));
   for (const { employee, punches } of people) await employee.enter(...punches);
@@ -184,12 +197,7 @@ test.each([
     if (period === periods.find(({ start }) => start >= '2026-09-01')) {
       await late.employee.enter(...piles[0]);
       for (const person of [late, ...others]) await enterChanges(person);
-      for (const { employee } of others)
-        await employee.add(adjustmentApi.create, {
-          part: random.pick(['basic', 'taxable']),
-          amount: random.between(-30_000_00, 9000_00) || 1,
-          reason: 'Correction',
-        });
+      for (const person of others) await adjust(person, all);
     }
     all.push(...(await run(period.end)));
   }

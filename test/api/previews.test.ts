@@ -31,12 +31,12 @@ async function draftOf(person, date) {
 const raise = ({ id }, from, amount = 33_000_00) => ({ id, from, kind: 'monthly', amount });
 
 /** Does something in each trial, once it has read its people and while it still holds its locks. */
-function duringTrials(work) {
+function duringTrials(work, afterEachTrial = () => {}) {
   const { read } = payMeasurer;
   vi.spyOn(payMeasurer, 'read').mockImplementation(async (inside, people, options) => {
     const compare = await read(inside, people, options);
     await work(people);
-    return compare;
+    return (outside) => compare(outside).finally(afterEachTrial);
   });
 }
 
@@ -143,10 +143,8 @@ test('a change for many is measured in parts, with progress, and holds up nobody
   const count = PEOPLE_PER_TRIAL + 11;
   const input = { people: { payGroupId: company.payGroup.id, count }, rate: 900_00, effectiveFrom: '2026-06-16' };
   let punched;
-  duringTrials(async () => {
-    await (punched ??= last.enter('2026-06-19 08:00 in'));
-    vi.spyOn(performance, 'now').mockImplementation(() => Date.now() * 1000);
-  });
+  const runOutOfTime = () => void vi.spyOn(performance, 'now').mockImplementation(() => Date.now() * 1000);
+  duringTrials(() => (punched ??= last.enter('2026-06-19 08:00 in')), runOutOfTime);
 
   const { code, details } = await refusalOf(app.send({ [PREVIEW_HEADER]: 'true' }, workforceApi.change, input));
   expect({ code, ...details }).toMatchObject({ code: 'still_measuring', done: PEOPLE_PER_TRIAL, total: count });

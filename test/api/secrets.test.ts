@@ -43,7 +43,7 @@ test('sealed columns have a type of their own, and every table has the primary k
       .map(({ name }) => name),
   ).toEqual([]);
   const blobs = tables.flatMap(({ columns }) => columns).filter((column) => /blob/.test(column.getSQLType()));
-  const sealed = blobs.filter((column) => isSealed(column.mapToDriverValue(Buffer.from('x')))).map(({ name }) => name);
+  const sealed = blobs.filter((column) => isSealed(column.mapToDriverValue(Buffer.from('')))).map(({ name }) => name);
   expect(sealed).toEqual(expect.arrayContaining([...Object.keys(NUMBERS), 'jpeg', 'embedding']));
   expect(blobs.filter((column) => column.getSQLType() === SEALED_TYPE).map(({ name }) => name)).toEqual(sealed);
 });
