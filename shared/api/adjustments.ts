@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { calendarDate, id, oneOf, text } from '@/shared/contract/fields';
+import { calendarDate, centavos, id, oneOf, text } from '@/shared/contract/fields';
 import { recordApi, storedRecord } from '@/shared/contract/records';
 import { pesos } from '@/shared/money';
 import { payItemFilters, withPayState } from './pay-states';
@@ -36,6 +36,8 @@ export const adjustmentApi = recordApi({
     ...withPayState,
     addedOn: calendarDate,
     payslipId: id.nullable(),
+    /** How much of a posted negative one no pay has covered yet. */
+    uncovered: centavos,
   }),
   filters: payItemFilters,
 });

@@ -96,6 +96,38 @@ test('a clawback waits on held final pay, and stays in view if that is released 
   expect(await statesIn(hr, adjustmentApi)).toEqual({ 'Paid twice': 'final_pay_done' });
 });
 
+test('what pay leaves of a clawback goes on waiting, the oldest being taken first', async () => {
+  const { hr, ana, pay } = await withAna();
+  const uncovered = async () => (await hr(adjustmentApi.list, {})).rows.map((row) => row.uncovered);
+  await ana.add(adjustmentApi.create, { ...CLAWBACK, amount: -20_000_00 });
+  await pay('2026-06-01');
+  expect(await uncovered()).toEqual([5000_00]);
+  expect(await statesIn(hr, adjustmentApi)).toEqual({ 'Paid twice': 'waiting' });
+
+  await ana.add(adjustmentApi.create, { ...CLAWBACK, amount: -12_000_00, reason: 'And again' });
+  await pay('2026-06-16');
+  expect(await uncovered()).toEqual([2000_00, 0]);
+  expect(await statesIn(hr, adjustmentApi)).toEqual({ 'Paid twice': 'paid', 'And again': 'waiting' });
+  expect((await pay('2026-07-01')).gross).toBe(13_000_00);
+  expect(await uncovered()).toEqual([0, 0]);
+});
+
+test('what final pay leaves of a clawback is counted until it is written off', async () => {
+  const { hr, ana, pay } = await withAna();
+  await ana.add(adjustmentApi.create, { ...CLAWBACK, amount: -20_000_00 });
+  await ana.separate('2026-06-15');
+  await pay('2026-06-01');
+  // Half a month's pay, and its share of the 13th month.
+  expect((await hr(adjustmentApi.list, {})).rows).toMatchObject([{ uncovered: 3750_00 }]);
+  expect(await statesIn(hr, adjustmentApi)).toEqual({ 'Paid twice': 'final_pay_done' });
+  expect(await hr(payStateApi.unpayable, {})).toMatchObject({ adjustments: 1 });
+
+  await ana.add(adjustmentApi.create, { ...CLAWBACK, amount: 3750_00, reason: 'Written off' });
+  expect(await hr(payStateApi.unpayable, {})).toMatchObject({ adjustments: 0 });
+  expect(await pay('2026-06-16')).toMatchObject({ gross: 0, net: 0 });
+  expect(await statesIn(hr, adjustmentApi)).toEqual({ 'Paid twice': 'paid', 'Written off': 'paid' });
+});
+
 test('what no payslip would ever have is refused, with the cause', async () => {
   const { hr, ana, hire, run } = await withAna();
   const leaver = await hire(SALARIED);

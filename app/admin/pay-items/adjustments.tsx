@@ -5,6 +5,7 @@ import { ChipsField, RecordField } from '@/components/form/picked-fields';
 import { MoneyField, TextField } from '@/components/form/typed-fields';
 import { PagedTable } from '@/components/records/paged-table';
 import { RecordForm } from '@/components/records/record-form';
+import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { optionsOf } from '@/components/ui/chips';
@@ -12,15 +13,15 @@ import { Screen } from '@/components/ui/screen';
 import { ADJUSTED_PAY, adjustmentApi } from '@/shared/api/adjustments';
 import { employeeApi } from '@/shared/api/employees';
 import { formatDate } from '@/shared/format';
-import { formatPeso } from '@/shared/money';
+import { type Centavos, formatPeso } from '@/shared/money';
 import { PayslipRow, StateBanner, StateCell, useStateFilter } from './pay-state';
 import type { PayItemListProps, PayItemScreenProps } from './screen-props';
 
 /** One that is waiting opens its form, and one that is paid opens its payslip. */
 export function useOpenAdjustment() {
   const { navigate } = useNavigation();
-  return ({ id, payslipId }: { id: string; payslipId: string | null }) =>
-    payslipId ? navigate('AdminPayslip', { id: payslipId }) : navigate('Adjustment', { id });
+  return ({ id, payslipId, uncovered }: { id: string; payslipId: string | null; uncovered: Centavos }) =>
+    payslipId && !uncovered ? navigate('AdminPayslip', { id: payslipId }) : navigate('Adjustment', { id });
 }
 
 export function AdjustmentsScreen(_props: PayItemListProps) {
@@ -59,7 +60,7 @@ export function AdjustmentsScreen(_props: PayItemListProps) {
             width: 1.3,
             cell: ({ payState, amount }) => <StateCell payState={payState} taken={amount < 0} />,
           },
-          { title: 'Amount', sort: 'amount', numeric: true, cell: (row) => formatPeso(row.amount) },
+          { title: 'Amount', sort: 'amount', numeric: true, cell: ({ amount, uncovered }) => formatPeso(amount) + (uncovered ? `\n${formatPeso(uncovered)} left` : '') },
         ]}
       />
       {paying && <SpecialRunDialog onClose={() => setPaying(false)} />}
@@ -78,7 +79,14 @@ export function AdjustmentScreen({ route: { params } }: PayItemScreenProps) {
       {({ control }, stored) => (
         <Card>
           {stored && <StateBanner payState={stored.payState} taken={stored.amount < 0} />}
-          {stored?.payState.lastPayslip && <PayslipRow {...stored.payState.lastPayslip} amount={stored.amount} />}
+          {stored && stored.uncovered > 0 && (
+            <Banner
+              tone="warning"
+              title={`Their pay left ${formatPeso(stored.uncovered)} of this uncovered`}
+              message={`To write that off, add an adjustment of ${formatPeso(stored.uncovered)} that corrects the same pay.`}
+            />
+          )}
+          {stored?.payState.lastPayslip && <PayslipRow {...stored.payState.lastPayslip} amount={stored.amount + stored.uncovered} />}
           <RecordField control={control} name="employeeId" label="Employee" api={employeeApi} />
           <ChipsField
             control={control}

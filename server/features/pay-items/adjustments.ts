@@ -6,20 +6,25 @@ import { recordHandlers } from '@/server/http/record-handlers';
 import { fateOfAdjustment } from '@/server/rules/pay/pay-states';
 import { type Context, today } from '@/server/services/context';
 import { adjustmentApi } from '@/shared/api/adjustments';
+import { byId } from '@/shared/collections';
 import { conflict } from '@/shared/contract/api-error';
+import { employeeIdsOf } from './employee-ids';
 import { loadNamedPayslips } from './item-payslips';
 import { markItemChanged } from './mark-changed';
 import { isInState } from './pay-states';
 import { findProspects, loadProspects } from './prospects';
 import { refuseIfObstructed } from './refusals';
+import { loadUncoveredAdjustments } from './uncovered-adjustments';
 
 async function present({ db }: Context, rows: (typeof adjustments.$inferSelect)[]) {
-  const [named, prospectsOf, payslipOf] = await Promise.all([
+  const [named, prospectsOf, payslipOf, partlyTaken] = await Promise.all([
     withEmployeeNames(db, rows),
     loadProspects(db, rows),
     loadNamedPayslips(db, rows),
+    loadUncoveredAdjustments(db, employeeIdsOf(rows)).then(byId),
   ]);
-  return named.map((row) => ({
+  const withUncovered = named.map((row) => ({ ...row, uncovered: partlyTaken.get(row.id)?.uncovered ?? 0 }));
+  return withUncovered.map((row) => ({
     ...row,
     payState: {
       ...fateOfAdjustment(row, prospectsOf(row)),

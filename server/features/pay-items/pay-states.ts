@@ -19,6 +19,7 @@ import { mapInTurns } from '@/server/services/turns';
 import { payStateApi, type PayStateCode } from '@/shared/api/pay-states';
 import { byId, idsOf } from '@/shared/collections';
 import { loadProspects } from './prospects';
+import { loadUncoveredAdjustments } from './uncovered-adjustments';
 
 // An open item of someone who stays in their pay group is waiting. SQL picks out the rest, and the rules decide on those.
 
@@ -61,7 +62,7 @@ async function judgeAdjustments(db: Db) {
     .from(adjustments)
     .innerJoin(employees, eq(employees.id, adjustments.employeeId))
     .where(and(isWaitingAdjustment, await inDoubt(db)));
-  const rows = found.map(({ row }) => row);
+  const rows = [...found.map(({ row }) => row), ...(await loadUncoveredAdjustments(db))];
   const prospectsOf = await loadProspects(db, rows);
   return mapInTurns(rows, (row) => ({ id: row.id, ...fateOfAdjustment(row, prospectsOf(row)) }));
 }
@@ -108,9 +109,9 @@ export async function isInState(db: Db, kind: keyof typeof KINDS, wanted: PaySta
   if (wanted === 'stopped') return not(or(isOpen, isPaid)!);
   const { id } = { earnings, adjustments, deductions }[kind];
   const judged = await judge(db);
-  if (wanted === 'waiting') return and(isOpen, notInArray(id, idsOf(judged.filter(({ state }) => state !== wanted))));
   const isJudgedSo = inArray(id, idsOf(judged.filter(({ state }) => state === wanted)));
-  return wanted === 'paid' ? or(isPaid, isJudgedSo) : isJudgedSo;
+  if (wanted === 'never') return isJudgedSo;
+  return or(isJudgedSo, and(wanted === 'paid' ? isPaid : isOpen, notInArray(id, idsOf(judged))));
 }
 
 export const unpayableHandler = handle(payStateApi.unpayable, async ({ db }) => {

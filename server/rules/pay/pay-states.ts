@@ -7,8 +7,9 @@ import { comingPayslips, earningsOn, type Prospects, willBeGiven } from './comin
 import { comingInstalments } from './deduction-schedule';
 import { occasionOf } from './deductions';
 import { isTakenIn, takesAdjustments } from './own-items';
+import { sumOfParts } from './parts';
 import { stintsOf } from './stints';
-import type { Earning } from './types';
+import type { Carry, Earning } from './types';
 
 export type Fate = Pick<PayState, 'state' | 'obstacle' | 'next'>;
 
@@ -68,12 +69,40 @@ export function missedEarnings(earning: Earning & { archived: boolean }, prospec
   return paidLate({ ...earning, skippedThrough: null }) - (earning.archived ? 0 : paidLate(earning));
 }
 
+interface PostedPayslip {
+  lines: { sourceId?: string; amount: Centavos }[];
+  carry: Pick<Carry, 'owed'>;
+}
+
+/**
+ * How much of each negative adjustment is still owed, after one person's payslips from one employer. Pay covers the
+ * oldest debt first, so what is owed belongs to the latest adjustments.
+ */
+export function uncoveredParts(adjustments: { id: string; amount: Centavos }[], payslips: PostedPayslip[]) {
+  const parts: [string, Centavos][] = [];
+  let owed = Infinity;
+  for (const { lines, carry } of payslips.toReversed()) {
+    owed = Math.min(owed, -sumOfParts(carry.owed ?? {}));
+    if (owed <= 0) break;
+    for (const line of lines.toReversed()) {
+      const adjustment = adjustments.find(({ id }) => id === line.sourceId);
+      if (!adjustment) continue;
+      const part = Math.min(owed, line.amount - adjustment.amount);
+      parts.push([adjustment.id, part]);
+      owed -= part;
+    }
+  }
+  return parts;
+}
+
 export function fateOfAdjustment(
-  { amount, payslipId, archived }: { amount: Centavos; payslipId: string | null; archived: boolean },
+  adjustment: { amount: Centavos; payslipId: string | null; archived: boolean; uncovered?: Centavos },
   prospects: Prospects,
 ): Fate {
-  if (payslipId) return PAID;
+  const { payslipId, archived, uncovered } = adjustment;
+  if (payslipId && !uncovered) return PAID;
   if (archived) return STOPPED;
+  const amount = uncovered ? -uncovered : adjustment.amount;
   const withIt = { ...prospects, isOwedAdjustment: prospects.isOwedAdjustment || amount > 0 };
   for (const payslip of comingPayslips(prospects, ALL_TIME.start))
     if (takesAdjustments(payslip.employment, payslip.period) && willBeGiven(payslip, withIt))
