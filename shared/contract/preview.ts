@@ -59,7 +59,7 @@ export type LastLook = z.infer<typeof lastLook>;
  * `reply` is what saving would answer, except that a new record's id will differ. It is null for a file, and for a write
  * that is tried in shares.
  */
-export type Preview<R extends Route = Route> = LastLook & { reply: Received<R> };
+export type Preview<R extends Route = Route> = LastLook & { reply: Received<R> | null };
 
 /** The details of a `still_measuring` refusal. */
 export type Measuring = Progress & { bookmark: string };

@@ -1,6 +1,7 @@
 import { afterEach, expect, test } from 'vitest';
 import { checkLeave } from '@/server/cli/verify/leave';
 import { today } from '@/server/services/context';
+import { PEOPLE_PER_TRIAL } from '@/server/services/trial';
 import { leaveApi, leaveTypeApi } from '@/shared/api/leave';
 import { leaveCashApi } from '@/shared/api/leave-cash';
 import { requestApi } from '@/shared/api/requests';
@@ -8,6 +9,7 @@ import { refusalOf, serverForTests } from '@/test/support/api';
 import { manila } from '@/test/support/company';
 import { setUpEmployments } from '@/test/support/employments';
 import { amountsOf } from '@/test/support/payroll';
+import { carefulCaller } from '@/test/support/previews';
 
 const server = serverForTests();
 
@@ -204,4 +206,16 @@ test('making a type convertible pays for no year that has ended', async () => {
   expect(await standing()).toMatchObject({ credits: { balance: 20 }, dueInCash: 0 });
   moveTo('2028-01-04');
   expect(await standing()).toMatchObject({ credits: { balance: 20 }, dueInCash: 15 });
+});
+
+test('a conversion for many is tried a share at a time, and saved whole', async () => {
+  const { hr, admin, hireMany } = await setUp();
+  await hireMany(PEOPLE_PER_TRIAL);
+  const people = PEOPLE_PER_TRIAL + 1;
+  const app = await carefulCaller(server, admin.id);
+  const choice = { year: 2026, except: [admin.id] };
+  const { effect, reply, token } = await app.preview(leaveCashApi.convert, choice);
+  expect({ ...effect, reply }).toMatchObject({ affected: people, gross: people * 10 * DAY, reply: null });
+  expect((await hr(leaveCashApi.due, {})).total).toBe(0);
+  expect(await app.save(leaveCashApi.convert, choice, token)).toEqual({ people, days: people * 10 });
 });

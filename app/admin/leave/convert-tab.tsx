@@ -41,7 +41,8 @@ function ConversionReview({ choice, onClose }: { choice: ConversionChoice; onClo
     >
       {look.preview && (
         <Text>
-          This converts {describeOutcome(look.preview.reply)}. You can take it back until the payslip is posted.
+          {look.preview.reply && `This converts ${describeOutcome(look.preview.reply)}. `}
+          You can take it back until the payslip is posted.
         </Text>
       )}
       <WritePreview look={look} />

@@ -11,6 +11,7 @@ import { roundDays } from '@/server/rules/requests/leave-credits';
 import { totalDays } from '@/server/rules/requests/leave-ledger';
 import { type Context, today } from '@/server/services/context';
 import { markPayChanged } from '@/server/services/fact-changes';
+import { shareToTry } from '@/server/services/trial';
 import { type DaysOfPerson, leaveCashApi, type Ticked } from '@/shared/api/leave-cash';
 import { batchesOf } from '@/shared/collections';
 import type { ListQuery } from '@/shared/contract/records';
@@ -24,9 +25,8 @@ import { loadLeaveWorth } from './worth';
 
 type LoadDays = (ids: string[]) => Promise<LeaveConversion[]>;
 
-/** The days of the chosen people and leave type, in the order of their names. */
-async function loadChosen(db: Db, { search, payGroupId, leaveTypeId, only, except }: Ticked, load: LoadDays) {
-  const ids = await idsByName(
+const listChosen = (db: Db, { search, payGroupId, only, except }: Ticked) =>
+  idsByName(
     db,
     and(
       matching(search, employeeSearchColumns),
@@ -35,13 +35,25 @@ async function loadChosen(db: Db, { search, payGroupId, leaveTypeId, only, excep
       except && notInArray(employees.id, except),
     ),
   );
+
+/** These people's days of the chosen leave type, in the same order. */
+async function loadDaysOf(ids: string[], { leaveTypeId }: Ticked, load: LoadDays) {
   const found = byEmployee((await load(ids)).filter((days) => days.leaveTypeId === (leaveTypeId ?? days.leaveTypeId)));
   return ids.flatMap((id) => found.get(id) ?? []);
 }
 
+/** The days that a write is to change, under lock. */
+async function lockChosen(context: Context, ticked: Ticked, load: LoadDays) {
+  const { db } = context;
+  await lockLedgers(db);
+  const chosen = await listChosen(db, ticked);
+  const share = await shareToTry(db, today(context), () => chosen);
+  return loadDaysOf(share ?? chosen, ticked, load);
+}
+
 async function readList(context: Context, query: Ticked & ListQuery, load: LoadDays) {
   const { db } = context;
-  const found = byEmployee(await loadChosen(db, query, load));
+  const found = byEmployee(await loadDaysOf(await listChosen(db, query), query, load));
   const ids = [...found.keys()].slice(query.offset, query.offset + query.limit);
   const [people, worthOf] = await Promise.all([
     db
@@ -93,8 +105,7 @@ export const leaveCashHandlers = [
 
   handle(leaveCashApi.convert, async (context) => {
     const { db, input } = context;
-    await lockLedgers(db);
-    const planned = await loadChosen(db, input, (ids) => planConversion(db, ids, input, today(context)));
+    const planned = await lockChosen(context, input, (ids) => planConversion(db, ids, input, today(context)));
     const note = `Unused in ${input.year}`;
     await insertAll(
       db,
@@ -110,8 +121,7 @@ export const leaveCashHandlers = [
 
   handle(leaveCashApi.takeBack, async (context) => {
     const { db, input } = context;
-    await lockLedgers(db);
-    const unpaid = await loadChosen(db, input, (ids) => loadUnpaidConversions(db, ids));
+    const unpaid = await lockChosen(context, input, (ids) => loadUnpaidConversions(db, ids));
     const entryIds = unpaid.flatMap(({ entryId }) => entryId ?? []);
     for (const batch of batchesOf(entryIds, BATCH_ROWS))
       await db.delete(leaveEntries).where(inArray(leaveEntries.id, batch));
@@ -124,8 +134,7 @@ export const leaveCashHandlers = [
 
   handle(leaveCashApi.decide, async (context) => {
     const { db, input } = context;
-    await lockLedgers(db);
-    const expired = await loadChosen(db, input, async (ids) => {
+    const expired = await lockChosen(context, input, async (ids) => {
       // Leave may have been approved or cancelled since they were listed.
       await listExpiredLeave(db, [...byEmployee(await loadExpiredLeave(db, ids)).keys()], today(context));
       return loadExpiredLeave(db, ids);
