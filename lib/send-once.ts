@@ -12,7 +12,7 @@ interface Write {
   file?: Upload;
 }
 
-type Address = Pick<Route, 'method' | 'path'>;
+type Address = Pick<Route, 'method' | 'path' | 'addsToRecord'>;
 
 interface Unconfirmed extends Address {
   caller: string;
@@ -45,12 +45,16 @@ const collectionOf = ({ path }: Address) => path.replace(/^\/admin/, '').split('
 
 /**
  * After hold, release and hold, the second hold is meant anew, and must not get the first one's answer. An addition
- * is taken back only by another route of its own collection, so its key outlasts other work.
+ * is taken back only by an undo, or by another route of its own collection, so its key outlasts other work.
  */
 function mayTakeBack(later: Address, earlier: Address) {
+  if (collectionOf(later) === 'undo') return true;
+  const isSameCollection = collectionOf(later) === collectionOf(earlier);
+  // A deduction from held pay is taken back by deleting its run.
+  if (earlier.addsToRecord) return later.method === 'DELETE' && (isSameCollection || collectionOf(later) === 'pay-periods');
   const isAddition = earlier.method === 'POST' && !earlier.path.includes(':');
   const isSameRoute = later.method === earlier.method && later.path === earlier.path;
-  return !isAddition || (!isSameRoute && collectionOf(later) === collectionOf(earlier));
+  return !isAddition || (!isSameRoute && isSameCollection);
 }
 
 function keyFor(write: Write) {
@@ -61,7 +65,8 @@ function keyFor(write: Write) {
   if (same) return same.key;
   const standing = recent.filter((earlier) => earlier.caller !== caller || !mayTakeBack(route, earlier));
   const key = randomUUID();
-  const sent = { caller, method: route.method, path: route.path, checksum, key, sentAt: Date.now() };
+  const { method, path, addsToRecord } = route;
+  const sent = { caller, method, path, addsToRecord, checksum, key, sentAt: Date.now() };
   keep([...standing, sent]);
   return key;
 }

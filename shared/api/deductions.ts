@@ -137,6 +137,7 @@ export const loanApi = {
     path: '/admin/deductions/:id/payments',
     scope: 'admin',
     summary: 'Record early loan payment',
+    addsToRecord: true,
     input: withId.extend({ amount: positiveAmount, paidOn: calendarDate, note: optional(text(200)) }),
     output: undoable,
   }),

@@ -80,6 +80,7 @@ export const enrolmentApi = {
     path: '/admin/employees/:id/reference-photos',
     scope: 'admin',
     summary: 'Enrol reference photo',
+    addsToRecord: true,
     input: withId.extend({ photoUrl: mediaUrl, consent: z.literal(true, 'Enrolment needs the employee’s consent.') }),
     output: nothing,
   }),

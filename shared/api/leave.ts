@@ -164,6 +164,7 @@ export const leaveApi = {
     path: '/admin/employees/:id/leave/:leaveTypeId',
     scope: 'admin',
     summary: 'Adjust leave balance',
+    addsToRecord: true,
     input: withId.extend({
       leaveTypeId: id,
       days: dayCount(-366).refine((days) => days !== 0, 'Enter a number other than zero.'),

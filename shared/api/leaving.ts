@@ -90,6 +90,7 @@ export const leavingApi = {
     path: '/admin/payslips/:id/clearance',
     scope: 'admin',
     summary: 'Deduct from held final pay',
+    addsToRecord: true,
     /** With neither, the run takes only the loans and overpayments that are already on record. */
     input: withId.extend({ name: optional(text(60)), amount: optional(positiveAmount) }).check(
       across(['name', 'amount'], ({ name, amount }, refuse) => {

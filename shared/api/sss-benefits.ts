@@ -178,6 +178,7 @@ export const sssBenefitApi = {
     path: `${path}/:requestId/repayments`,
     scope: 'admin',
     summary: 'Record repayment by SSS',
+    addsToRecord: true,
     input: repayment.extend(ofLeave.shape),
     output: withId,
   }),

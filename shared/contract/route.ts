@@ -26,6 +26,8 @@ export interface Route<
   secretAnswer?: boolean;
   /** The sender's own `id` in the input makes a repeat safe, so it gets no stored key and no one transaction. */
   idempotentById?: boolean;
+  /** It adds something to the record in its path, as a payment to a loan, so a second sending would add another. */
+  addsToRecord?: boolean;
 }
 
 export const route = <Input extends z.ZodType, Output extends z.ZodType, S extends Scope>(

@@ -1,12 +1,16 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { sendOnce, useUnconfirmedWrites } from '@/lib/send-once';
 import { authApi } from '@/shared/api/auth';
+import { deductionApi, loanApi } from '@/shared/api/deductions';
 import { earningApi } from '@/shared/api/earnings';
 import { mediaApi } from '@/shared/api/media';
 import { payslipApi } from '@/shared/api/payslips';
+import { undoApi } from '@/shared/api/undo';
+import { workforceApi } from '@/shared/api/workforce';
 import { ApiError } from '@/shared/contract/api-error';
 
 const BONUS = { name: 'Christmas bonus', amount: 500_000 };
+const PAYMENT = { id: 'a', amount: 100_000, paidOn: '2026-06-03' };
 
 /** Gives the key that the write went under. */
 async function keyOf(route, input, error = undefined, caller = 'hr') {
@@ -45,6 +49,23 @@ test('a write that was since taken back is meant anew', async () => {
   const added = await lost(earningApi.create, BONUS);
   await keyOf(earningApi.remove, { id: 'a' });
   expect(await keyOf(earningApi.create, BONUS)).not.toBe(added);
+});
+
+test('an early payment keeps its key through other work, on loans too', async () => {
+  const key = await lost(loanApi.payEarly, PAYMENT);
+  await keyOf(deductionApi.update, { id: 'a', name: 'Car loan' });
+  await keyOf(loanApi.payEarly, { ...PAYMENT, id: 'b' });
+  await keyOf(earningApi.remove, { id: 'c' });
+  expect(await keyOf(loanApi.payEarly, PAYMENT)).toBe(key);
+});
+
+test.each([
+  ['an early payment', loanApi.payEarly, PAYMENT],
+  ['a bulk change', workforceApi.change, { raisePercent: 5 }],
+])('%s that was since undone is meant anew', async (_name, route, input) => {
+  const key = await lost(route, input);
+  await keyOf(undoApi.undo, { id: 'u' });
+  expect(await keyOf(route, input)).not.toBe(key);
 });
 
 test('a lost secret is asked for anew', async () => {
