@@ -58,9 +58,9 @@ const QUESTIONS = {
   draft_dropped: (start: CalendarDate, end: CalendarDate) =>
     `The new cutoffs replace ${formatRange({ start, end })}, so its draft payroll is dropped and must be computed again.`,
   hold_in_batch: (payMethod: keyof typeof PAY_METHODS, batch: number) =>
-    `This pay is already in ${PAY_METHODS[payMethod]} batch ${batch}, and a hold can’t recall that file. If it has not been paid, open the file afterwards and press “Was not paid”.`,
+    `This pay is already in ${PAY_METHODS[payMethod]} batch ${batch}, and a hold can’t recall that file. If it has not been paid, open the file afterwards and press “Take out”.`,
   release_in_batch: (payMethod: keyof typeof PAY_METHODS, batch: number) =>
-    `This pay counts as paid by ${PAY_METHODS[payMethod]} batch ${batch}, so it will go in no new file. If that batch did not pay it, first open the file and press “Was not paid”.`,
+    `This pay counts as paid by ${PAY_METHODS[payMethod]} batch ${batch}, so it will go in no new file. If that batch did not pay it, first open the file and press “Take out”.`,
   paid_outside: () =>
     'This pay is marked as paid outside Tapat, so it will go in no file. You can undo that on its run.',
   month_over: (month: string) =>

@@ -76,9 +76,9 @@ test('two administrators pay a cutoff ahead, and nobody is posted unseen or paid
     await press(phone, 'Confirm');
     await see(phone, 'Release pay');
     await openBankFile(desk);
-    await see(desk, 'Did this batch pay them?');
-    await press(desk, 'Was not paid');
-    await press(desk, 'Mark as unpaid');
+    await see(desk, 'Take them out before you download again');
+    await press(desk, 'Take out');
+    await press(desk, 'Take it out');
     expect(await accountsIn(desk)).toEqual([2]);
     await press(phone, 'Release pay');
     await press(phone, 'Release');

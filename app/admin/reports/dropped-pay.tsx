@@ -14,19 +14,19 @@ export function DroppedPay({ dropped, batch, payMethod }: Props) {
   const [, setParams] = useScreenParams();
   const markUnpaid = useAction((id: string) => call(reportApi.markUnpaid, { id, payMethod, batch }), {
     confirm: {
-      title: 'Mark this as unpaid?',
-      message: `It leaves batch ${batch} for good, and can go into a new one. If an earlier copy was paid, they would be paid twice.`,
-      action: 'Mark as unpaid',
+      title: `Take this pay out of batch ${batch}?`,
+      message: 'It then counts as unpaid, and can go into a new batch. If an earlier copy was paid, they would be paid twice.',
+      action: 'Take it out',
       destructive: true,
     },
-    done: 'Marked as unpaid',
+    done: `Taken out of batch ${batch}`,
     // This batch stays on show, though the pay may now start a newer one.
     onDone: () => setParams({ batch: String(batch) }),
   });
   return (
     <Card
-      title="Did this batch pay them?"
-      subtitle="Their pay is now on hold, or its bank or amount has changed. They count as paid unless you say otherwise, and no new copy can be made with them in it."
+      title="Take them out before you download again"
+      subtitle="Their pay is now on hold, or its bank or amount has changed. If this batch has already paid them, leave them in it."
     >
       {dropped.map(({ payslipId, name, amount }) => (
         <ListRow
@@ -37,7 +37,7 @@ export function DroppedPay({ dropped, batch, payMethod }: Props) {
             <Button
               kind="secondary"
               size="small"
-              label="Was not paid"
+              label="Take out"
               disabled={markUnpaid.busy}
               onPress={() => markUnpaid.run(payslipId)}
             />
