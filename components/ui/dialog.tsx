@@ -51,9 +51,15 @@ function Panel({ title, onClose, actions, atTop, children }: Props) {
   );
 }
 
-function Layer({ title, onClose, children }: Pick<Props, 'title' | 'onClose' | 'children'>) {
+interface LayerProps extends Pick<Props, 'title' | 'onClose' | 'children'> {
+  /** Another dialog lies over it. A phone hides it from screen readers unasked. */
+  covered?: boolean;
+}
+
+function Layer({ title, onClose, covered, children }: LayerProps) {
+  const hidden = (isBrowser && covered) || undefined;
   return (
-    <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <Modal transparent statusBarTranslucent aria-label={title} aria-hidden={hidden} onRequestClose={onClose}>
       {children}
     </Modal>
   );
@@ -68,8 +74,10 @@ export function Dialog(props: Props) {
     useOpenDialogs.setState(({ ids }) => ({ ids: [...ids, id] }));
     return () => useOpenDialogs.setState(({ ids }) => ({ ids: ids.filter((open) => open !== id) }));
   }, [id]);
+  const underDialog = useOpenDialogs(({ ids }) => ids.slice(0, -1).includes(id));
+  const underQuestion = useOpenQuestion(({ question }) => question !== undefined);
   return (
-    <Layer title={props.title} onClose={props.onClose}>
+    <Layer title={props.title} onClose={props.onClose} covered={underDialog || underQuestion}>
       <Panel {...props} />
       <Overlays inside={id} />
     </Layer>

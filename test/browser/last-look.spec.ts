@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { accessFaults } from '@/dev/tour/checks';
 import { LAW } from '@/server/rules/statutory/tables';
 import { rateApi } from '@/shared/api/employees';
 import { addLawTableApi } from '@/shared/api/law';
@@ -27,6 +28,7 @@ test('a slip in a bulk change is shown first, and going back leaves the form as 
   await fill(desk, 'New rate', '45000');
   await press(desk, 'Apply changes');
   await see(desk, /from ₱30,000.00 a month to ₱45,000.00 a day/);
+  expect(await accessFaults(desk)).toEqual([]);
   await press(desk, 'Go back');
   await expect(desk.getByLabel('New rate', { exact: true })).toHaveValue(/45,?000/);
   await expect(desk.getByRole('alert')).toHaveCount(0);
