@@ -21,7 +21,7 @@ interface Props<Values extends FieldValues> extends Omit<ScreenProps, 'footer'> 
   otherActions?: ReactNode;
   /** One of those is about to close the form, so there is nothing to ask. */
   leaving?: boolean;
-  /** Starts the form over, once someone else's edit has made the server refuse it. */
+  /** Brings in someone else's edit, once that has made the server refuse the form. */
   onReload?: () => unknown;
 }
 

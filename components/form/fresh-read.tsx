@@ -1,4 +1,4 @@
-import { Fragment, type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { type HeadingProps, Screen } from '@/components/ui/screen';
 import { QueryView } from '@/components/ui/states';
 import { useApi } from '@/hooks/use-api';
@@ -9,17 +9,13 @@ interface Props<R extends Route> {
   input: Sent<R>;
   /** Shown until the answer comes. */
   heading: HeadingProps;
-  /** `reload` reads again and starts the form over. */
-  children: (stored: Received<R>, reload: () => unknown) => ReactNode;
+  children: (stored: Received<R>) => ReactNode;
 }
 
 /** Opens a form on what is stored now. A cached copy may be behind, and a form takes its values only once. */
 export function FreshRead<R extends Route>({ route, input, heading, children }: Props<R>) {
   const query = useApi(route, input, { refetchOnMount: 'always' });
-  const [reloads, setReloads] = useState(0);
-  const reload = () => query.refetch().then(() => setReloads(reloads + 1));
-  if (query.isFetchedAfterMount && query.data !== undefined)
-    return <Fragment key={reloads}>{children(query.data, reload)}</Fragment>;
+  if (query.isFetchedAfterMount && query.data !== undefined) return children(query.data);
   return (
     <Screen {...heading}>
       <QueryView query={{ ...query, data: undefined }}>{() => null}</QueryView>

@@ -1,10 +1,12 @@
 import { type ReactNode, useState } from 'react';
 import type { z } from 'zod';
 import type { HeadingProps } from '@/components/ui/screen';
+import { useAction } from '@/hooks/use-api';
 import { type ApiForm, useApiForm } from '@/hooks/use-api-form';
 import { call } from '@/lib/api';
 import { showDone } from '@/lib/notices';
 import type { Route } from '@/shared/contract/route';
+import { loadKeepingEdits } from './changed-fields';
 import { FormScreen } from './form-screen';
 import { FreshRead } from './fresh-read';
 
@@ -19,11 +21,11 @@ interface Props<Values extends Versioned> extends HeadingProps {
 
 function SettingsForm<Values extends Versioned>({
   api,
+  whose = {},
   stored,
-  onReload,
   children,
   ...heading
-}: Props<Values> & { stored: Values; onReload: () => unknown }) {
+}: Props<Values> & { stored: Values }) {
   // The form stays open after a save, so the next one starts from the version that this one made.
   const [version, setVersion] = useState(stored.version);
   const form = useApiForm(
@@ -34,8 +36,14 @@ function SettingsForm<Values extends Versioned>({
     },
     stored,
   );
+  const reload = useAction(() => call(api.get, whose) as Promise<Values>, {
+    onDone(theirs) {
+      setVersion(theirs.version);
+      loadKeepingEdits(form, theirs);
+    },
+  });
   return (
-    <FormScreen {...heading} form={form} onReload={onReload}>
+    <FormScreen {...heading} form={form} onReload={reload.run}>
       {children(form)}
     </FormScreen>
   );
@@ -45,7 +53,7 @@ function SettingsForm<Values extends Versioned>({
 export function SettingsScreen<Values extends Versioned>(props: Props<Values>) {
   return (
     <FreshRead route={props.api.get} input={props.whose ?? {}} heading={props}>
-      {(stored, reload) => <SettingsForm {...props} stored={stored as Values} onReload={reload} />}
+      {(stored) => <SettingsForm {...props} stored={stored as Values} />}
     </FreshRead>
   );
 }
