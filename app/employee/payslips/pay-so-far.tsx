@@ -85,8 +85,8 @@ export function PaySoFarScreen({ route }: StaticScreenProps<{ start?: string } |
           ) : (
             <EmptyState
               icon="hourglass"
-              title="Nothing earned yet"
-              message="Your pay shows here after your first punch of the cutoff."
+              title="No time recorded yet"
+              message="This cutoff’s pay shows here after your first punch. One-off pay and corrections to earlier cutoffs come with your payslip."
             />
           )
         }
