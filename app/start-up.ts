@@ -4,8 +4,8 @@ import { useCallback, useEffect, useState } from 'react';
 import { AppState, type AppStateStatus, Linking } from 'react-native';
 import { watchConnection } from '@/lib/device/connection';
 import { loadFonts } from '@/lib/device/fonts';
-import { trueNow } from '@/lib/punch/clock-sync';
 import { restoreState } from '@/lib/restore';
+import { roughServerTime } from '@/lib/server-date';
 import { type Area, showArea, useSession } from '@/lib/session';
 import { setReadersClock } from '@/shared/format';
 
@@ -24,7 +24,7 @@ type Stage = 'loading' | 'keychain_locked' | 'ready';
 /** The app starts even without its fonts. */
 async function load(): Promise<Stage> {
   const [restored] = await Promise.all([restoreState(), loadFonts().catch(() => {})]);
-  setReadersClock(trueNow());
+  setReadersClock(roughServerTime());
   if (!restored) return 'keychain_locked';
   await showLinkedArea().catch(() => {});
   return 'ready';

@@ -8,9 +8,9 @@ import { useEmployeeSession } from '@/lib/owner';
 import { useClockSync } from '@/lib/punch/clock-sync';
 import { syncTimeClock, withQueued } from '@/lib/punch/time-clock';
 import { queryClient } from '@/lib/query-client';
+import { serverToday, useReplyClock } from '@/lib/server-date';
 import { punchApi } from '@/shared/api/punches';
 import { MINUTE_MS } from '@/shared/calendar';
-import { dateAt } from '@/shared/company-time';
 import { useOwnQueue } from './use-outbox';
 
 const queryKey = [punchApi.timeClock.path];
@@ -47,7 +47,11 @@ export function useNow(everyMs = 1000): number {
   return now - skewMs;
 }
 
-export const useToday = () => dateAt(useNow(MINUTE_MS));
+/** The server's date, whatever the device says. */
+export function useToday() {
+  useNow(MINUTE_MS);
+  return useReplyClock(serverToday);
+}
 
 /** Where the phone is, if that can be known without asking for permission. */
 export function useKnownPlace() {

@@ -7,11 +7,11 @@ import { type Call, createClient } from '@/shared/contract/client';
 import type { Progress } from '@/shared/contract/follow-job';
 import { canBePreviewed, type Preview, PREVIEW_HEADER, untilMeasured } from '@/shared/contract/preview';
 import { isWrite, type Route, type Sent } from '@/shared/contract/route';
-import { setReadersClock } from '@/shared/format';
 import { toUpload } from './device/uploads';
 import { withLastLook } from './last-look';
 import { queryClient } from './query-client';
 import { sendOnce } from './send-once';
+import { noteReplyTime } from './server-date';
 import { dropSession, isHeld, sessionFor, useSession } from './session';
 
 // Only XHR can upload a phone's file by its address.
@@ -23,10 +23,10 @@ http.interceptors.response.use((response) => {
   throw new ApiError(0, 'unreachable', 'This network doesn’t reach the server. Check your Wi-Fi or mobile data.');
 });
 
-// The server knows the year better than a device whose clock was reset.
+// The server knows the date better than a device whose clock was reset.
 http.interceptors.response.use((response) => {
   const answeredAt = Date.parse(String(response.headers.date));
-  if (answeredAt && response.headers['cache-control'] === 'no-store') setReadersClock(answeredAt);
+  if (answeredAt && response.headers['cache-control'] === 'no-store') noteReplyTime(answeredAt);
   return response;
 });
 

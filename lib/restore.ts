@@ -6,6 +6,7 @@ import { useClockSync } from './punch/clock-sync';
 import { loadOutbox } from './punch/outbox';
 import { useUnconfirmedWrites } from './send-once';
 import { useChosenServer } from './server-address';
+import { useReplyClock } from './server-date';
 import { useSession } from './session';
 
 const read = async ({ persist }: { persist: { hasHydrated(): boolean; rehydrate(): unknown } }) =>
@@ -15,6 +16,7 @@ async function readAll(): Promise<boolean> {
   await Promise.allSettled([
     loadOutbox(),
     read(useClockSync),
+    read(useReplyClock),
     read(spentHeadTurns),
     read(useDismissedNudges),
     read(useLastSeenStore),

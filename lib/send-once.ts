@@ -51,7 +51,8 @@ function mayTakeBack(later: Address, earlier: Address) {
   if (collectionOf(later) === 'undo') return true;
   const isSameCollection = collectionOf(later) === collectionOf(earlier);
   // A deduction from held pay is taken back by deleting its run.
-  if (earlier.addsToRecord) return later.method === 'DELETE' && (isSameCollection || collectionOf(later) === 'pay-periods');
+  if (earlier.addsToRecord)
+    return later.method === 'DELETE' && (isSameCollection || collectionOf(later) === 'pay-periods');
   const isAddition = earlier.method === 'POST' && !earlier.path.includes(':');
   const isSameRoute = later.method === earlier.method && later.path === earlier.path;
   return !isAddition || (!isSameRoute && isSameCollection);

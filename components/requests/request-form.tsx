@@ -10,9 +10,9 @@ import { Chips, optionsOf } from '@/components/ui/chips';
 import { useApiForm } from '@/hooks/use-api-form';
 import { call } from '@/lib/api';
 import { showDone } from '@/lib/notices';
+import { serverToday } from '@/lib/server-date';
 import { employeeApi } from '@/shared/api/employees';
 import { REQUEST_TYPES, requestApi, type RequestType } from '@/shared/api/requests';
-import { dateAt } from '@/shared/company-time';
 import { readPrefill, type RequestPrefill, type RequestValues } from './form-values';
 import { LeaveFields } from './leave-fields';
 import { holderOf, REQUEST_TILES } from './look';
@@ -30,7 +30,7 @@ interface Props {
 
 export function RequestForm({ forOthers = false, prefill = {}, onFiled }: Props) {
   const route = forOthers ? requestApi.fileFor : requestApi.file;
-  const [today] = useState(() => dateAt(Date.now()));
+  const [today] = useState(serverToday);
   const given = readPrefill(forOthers ? prefill : { ...prefill, employeeId: undefined });
   const form = useApiForm<RequestValues>(
     route.input,

@@ -3,6 +3,7 @@ import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
 import { Platform } from 'react-native';
+import { roughServerTime } from '@/lib/server-date';
 import { clockAt, dateAt } from '@/shared/company-time';
 import { formatClock, formatDate } from '@/shared/format';
 import { Button, IconButton } from './button';
@@ -40,7 +41,7 @@ export function MomentPicker({ mode, label, value, onChange, invalid }: MomentPi
   }
 
   function open() {
-    const start = toDate(value ?? valueAt(Date.now()));
+    const start = toDate(value ?? valueAt(roughServerTime()));
     if (Platform.OS === 'android')
       DateTimePickerAndroid.open({ mode, value: start, onValueChange: (_event, date) => choose(date) });
     else setSpinning(start);

@@ -3,12 +3,14 @@ import { eq } from 'drizzle-orm';
 import { punches } from '@/server/db/schema/punches';
 import { adjustmentApi } from '@/shared/api/adjustments';
 import { announcementApi } from '@/shared/api/announcements';
+import { companyApi } from '@/shared/api/company';
 import { deductionApi } from '@/shared/api/deductions';
 import { earningApi } from '@/shared/api/earnings';
 import { employeeApi } from '@/shared/api/employees';
 import { punchReviewApi } from '@/shared/api/punch-review';
 import { requestApi } from '@/shared/api/requests';
 import { manila, setUpCompany } from '@/test/support/company';
+import { LOAN } from '@/test/support/payroll';
 import { decide, OVERTIME, setUpApprovers } from '@/test/support/requests';
 import { choose, DESKTOP, fill, fillAll, press, see, signIn, test } from './fixtures';
 
@@ -128,6 +130,30 @@ test('a form leaves out its hidden fields, says an error on one, and keeps edits
   await press(desk, 'Save');
   await see(desk, 'Saved');
   expect((await hr(earningApi.list, {})).rows).toMatchObject([{ name: 'Midyear', amount: 200_000 }]);
+
+  await desk.goto('/hr/company');
+  await fill(desk, 'Registered name', 'Tala Foods');
+  await hr(companyApi.update, { ...(await hr(companyApi.get, {})), name: 'Tala', address: '12 Mabini Street' });
+  await press(desk, 'Save');
+  await press(desk, 'Load their version');
+  await expect(desk.getByLabel('Registered name', { exact: true })).toHaveValue('Tala');
+  await fill(desk, 'Registered name', 'Tala Foods');
+  await hr(companyApi.update, { ...(await hr(companyApi.get, {})), address: '14 Mabini Street' });
+  await press(desk, 'Save');
+  await press(desk, 'Load their version');
+  await expect(desk.getByRole('button', { name: 'Load their version' })).toBeHidden();
+  await press(desk, 'Save');
+  await see(desk, 'Saved');
+  expect(await hr(companyApi.get, {})).toMatchObject({ name: 'Tala Foods', address: '14 Mabini Street' });
+});
+
+test('a form starts on the server’s date, whatever the computer’s clock says', async ({ server, openDevice }) => {
+  server.clock.set(manila('2026-06-03 09:00'));
+  const { hr, desk, ana } = await openDesk(server, openDevice);
+  const loan = await hr(deductionApi.create, { ...LOAN, employeeId: ana.id });
+  await desk.goto(`/hr/deductions/ledger/${loan.id}`);
+  await press(desk, 'Early payment');
+  await expect(desk.getByLabel('Paid on', { exact: true })).toHaveValue('2026-06-03');
 });
 
 test('punch review decides only the punch that was seen, and keeps a reason while another arrives', async ({

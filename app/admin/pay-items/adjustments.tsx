@@ -60,7 +60,12 @@ export function AdjustmentsScreen(_props: PayItemListProps) {
             width: 1.3,
             cell: ({ payState, amount }) => <StateCell payState={payState} taken={amount < 0} />,
           },
-          { title: 'Amount', sort: 'amount', numeric: true, cell: ({ amount, uncovered }) => formatPeso(amount) + (uncovered ? `\n${formatPeso(uncovered)} left` : '') },
+          {
+            title: 'Amount',
+            sort: 'amount',
+            numeric: true,
+            cell: ({ amount, uncovered }) => formatPeso(amount) + (uncovered ? `\n${formatPeso(uncovered)} left` : ''),
+          },
         ]}
       />
       {paying && <SpecialRunDialog onClose={() => setPaying(false)} />}
@@ -86,7 +91,9 @@ export function AdjustmentScreen({ route: { params } }: PayItemScreenProps) {
               message={`To write that off, add an adjustment of ${formatPeso(stored.uncovered)} that corrects the same pay.`}
             />
           )}
-          {stored?.payState.lastPayslip && <PayslipRow {...stored.payState.lastPayslip} amount={stored.amount + stored.uncovered} />}
+          {stored?.payState.lastPayslip && (
+            <PayslipRow {...stored.payState.lastPayslip} amount={stored.amount + stored.uncovered} />
+          )}
           <RecordField control={control} name="employeeId" label="Employee" api={employeeApi} />
           <ChipsField
             control={control}

@@ -15,7 +15,8 @@ export function DroppedPay({ dropped, batch, payMethod }: Props) {
   const markUnpaid = useAction((id: string) => call(reportApi.markUnpaid, { id, payMethod, batch }), {
     confirm: {
       title: `Take this pay out of batch ${batch}?`,
-      message: 'It then counts as unpaid, and can go into a new batch. If an earlier copy was paid, they would be paid twice.',
+      message:
+        'It then counts as unpaid, and can go into a new batch. If an earlier copy was paid, they would be paid twice.',
       action: 'Take it out',
       destructive: true,
     },

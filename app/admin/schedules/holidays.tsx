@@ -7,9 +7,9 @@ import { optionsOf } from '@/components/ui/chips';
 import { Pill } from '@/components/ui/pill';
 import { Tabs } from '@/components/ui/tabs';
 import { useScreenParams } from '@/hooks/use-screen-params';
+import { serverToday } from '@/lib/server-date';
 import { HOLIDAY_TYPES, holidayApi } from '@/shared/api/holidays';
 import { yearOf } from '@/shared/calendar';
-import { dateAt } from '@/shared/company-time';
 import { formatDay } from '@/shared/format';
 import { SuspensionList } from './suspensions';
 
@@ -20,7 +20,7 @@ const TABS = optionsOf({ holidays: 'Holidays', suspensions: 'Work suspensions' }
 function HolidayList({ tabs }: { tabs: ReactNode }) {
   const { navigate } = useNavigation();
   const [params, setParams] = useScreenParams();
-  const [thisYear] = useState(() => yearOf(dateAt(Date.now())));
+  const [thisYear] = useState(() => yearOf(serverToday()));
   const year = Number(params.year) || thisYear;
   return (
     <RecordList

@@ -13,7 +13,13 @@ export async function loadUncoveredAdjustments(db: Db, people?: string[]) {
     .select({ row: adjustments })
     .from(adjustments)
     .innerJoin(payslipDetails, eq(payslipDetails.payslipId, adjustments.payslipId))
-    .where(and(people && inArray(adjustments.employeeId, people), lt(adjustments.amount, 0), isNotNull(storedField(payslipDetails.carry, 'owed'))));
+    .where(
+      and(
+        people && inArray(adjustments.employeeId, people),
+        lt(adjustments.amount, 0),
+        isNotNull(storedField(payslipDetails.carry, 'owed')),
+      ),
+    );
   const rows = found.map(({ row }) => row);
   if (!rows.length) return [];
 
