@@ -65,8 +65,10 @@ export const clippedTo = <Range extends DateRange>(ranges: Range[], bounds: Date
 /** The same day of a later month, or the last day of a month that is too short. */
 export function addMonths(date: CalendarDate, months: number): CalendarDate {
   const month = monthNumber(date) + months;
-  const first = `${Math.floor(month / 12)}-${String((month % 12) + 1).padStart(2, '0')}-01`;
-  return earlierOf(addDays(first, dayOfMonth(date) - 1), endOfMonth(first));
+  const year = Math.floor(month / 12);
+  const sameDay = Date.UTC(year, month % 12, dayOfMonth(date));
+  const lastDay = Date.UTC(year, (month % 12) + 1, 0);
+  return dateOfDayNumber(Math.min(sameDay, lastDay) / DAY_MS);
 }
 
 export function datesIn({ start, end }: DateRange): CalendarDate[] {

@@ -30,12 +30,17 @@ export const limitsCarryOver = ({ terms }: LeaveType) => terms.some(({ carryOver
  * Reads the facts behind many people's balances at once. Gives a way to pick out one person's account of one type, in their
  * employment on a date.
  */
-export async function loadAccounts(db: Db, people: ScheduledEmployee[], types: LeaveType[]) {
+export async function loadAccounts(
+  db: Db,
+  people: ScheduledEmployee[],
+  types: LeaveType[],
+  alreadyRead?: Map<string, StoredEmployment[]>,
+) {
   const ids = idsOf(people);
   const typeIds = idsOf(types.filter(({ terms }) => terms.some(({ grant }) => hasCredits(grant))));
   const { employeeId, leaveTypeId, dateFrom, dateTo, half, status } = requests;
   const [employed, placements, entries, leaves] = await Promise.all([
-    loadEmployments(db, ids),
+    alreadyRead ?? loadEmployments(db, ids),
     types.some(({ terms }) => terms.some(isLimited))
       ? loadDatedTerms(db, ids, ['payGroupId', 'department'])
       : undefined,
@@ -86,7 +91,8 @@ interface Ledger {
 export async function mapLedgers<Item>(db: Db, ids: string[], types: LeaveType[], work: (ledger: Ledger) => Item[]) {
   async function mapBatch(batch: string[]) {
     const people = batch.map((id) => ({ id }));
-    const [employed, accountOf] = await Promise.all([loadEmployments(db, batch), loadAccounts(db, people, types)]);
+    const employed = await loadEmployments(db, batch);
+    const accountOf = await loadAccounts(db, people, types, employed);
     const found = await mapInTurns(employed, ([employeeId, employments]) =>
       employments
         .filter(({ carriesLeave }) => !carriesLeave)

@@ -4,17 +4,16 @@ import { payPeriods } from '@/server/db/schema/pay-groups';
 import { openingBalances } from '@/server/db/schema/pay-items';
 import { storedField } from '@/server/db/stored/format';
 import { loadEmployerNames, loadEmployers } from '@/server/features/company/employers';
-import { sharesOf } from '@/server/rules/pay/contributions';
 import { monthlyDeadlines, yearlyDeadlines } from '@/server/rules/reports/due-dates';
 import { creditAfter } from '@/server/rules/reports/monthly-return';
 import { type Context, today } from '@/server/services/context';
 import type { Employer } from '@/shared/api/employers';
 import type { DueFiling } from '@/shared/api/reports';
 import { ALL_TIME, type DateRange, monthOf, wholeMonth, wholeYear, yearOf } from '@/shared/calendar';
-import { sumOf, totalOf } from '@/shared/money';
+import { sumOf } from '@/shared/money';
 import { endedWithin, hasUnpostedRuns, isRunOf, paidWithin, postedPay } from './posted-pay';
-import { loadRemittances, loanPaymentsTo } from './remittances';
-import { loadThirteenthMonths } from './thirteenth-month';
+import { totalsToRemit } from './remittances';
+import { thirteenthMonthPaidInTapat } from './thirteenth-month';
 
 /** Posted pay never changes, so its sums hold until its employer posts another run. */
 const kept = new Map<string, { postings: string; sums: Map<string, Promise<unknown>> }>();
@@ -32,19 +31,8 @@ function sumsFor(db: Db, employer: Employer, postings: string) {
   }
   return {
     tax: () => once('tax', () => postedPay(db, employer).taxByMonth()),
-    thirteenthMonth: (year: number) =>
-      once(String(year), async () =>
-        sumOf(await loadThirteenthMonths(db, employer, year), ({ paidInTapat }) => paidInTapat),
-      ),
-    remittances: (month: string) =>
-      once(month, async () => {
-        const members = await loadRemittances(db, employer, month);
-        return {
-          ...sharesOf((fund) => sumOf(members, (member) => member[fund].total)),
-          sss_loan: totalOf(loanPaymentsTo('sss_loan', members)),
-          pagibig_loan: totalOf(loanPaymentsTo('pagibig_loan', members)),
-        };
-      }),
+    thirteenthMonth: (year: number) => once(String(year), () => thirteenthMonthPaidInTapat(db, employer, year)),
+    remittances: (month: string) => once(month, () => totalsToRemit(db, employer, month)),
   };
 }
 

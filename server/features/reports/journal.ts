@@ -12,7 +12,7 @@ export const journal: PrepareReport = async (request) => {
   const pay = postedPay(request.db, request.employer, inRun(run));
   const ids = await pay.people();
   const entries = new Map<string, JournalEntry>();
-  for await (const { payslips } of pay.each(ids, ['lines', 'employer']))
+  for await (const payslips of pay.byPerson(ids, ['lines', 'employer']))
     for (const payslip of payslips) {
       const department = payslip.department ?? 'No department';
       entries.set(department, addToEntry(entries.get(department) ?? {}, payslip));

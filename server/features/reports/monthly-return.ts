@@ -23,7 +23,7 @@ export const bir1601c: PrepareReport = async (request) => {
     hasUnpostedRuns(db, employer, paidWithin(dates)),
   ]);
   const people = [];
-  for await (const { payslips } of pay.each(ids, ['items', 'terms', 'yearToDate']))
+  for await (const payslips of pay.byPerson(ids, ['items', 'terms', 'yearToDate']))
     people.push(taxMonthOf(payslips, taxFreeLimit(law, yearOf(month))));
   const { form, gross, due } = monthlyReturn(people, creditAfter(earlier.map(({ tax }) => tax)));
   const subject = formatMonth(month);

@@ -1,4 +1,5 @@
 import { and, eq, gte, inArray, isNull, lte, or, type SQL, sql } from 'drizzle-orm';
+import { isAmong } from '@/server/db/bulk';
 import type { Db } from '@/server/db/connection';
 import { type Employee, employees } from '@/server/db/schema/employees';
 import { employments, inPayGroupDuring, type StoredEmployment } from '@/server/db/schema/employments';
@@ -13,12 +14,12 @@ import type { CalendarDate, DateRange } from '@/shared/calendar';
 import { batchesOf, byId } from '@/shared/collections';
 
 /** Each read holds up the server while its rows are parsed, so it is kept short. */
-const ROWS_AT_ONCE = 250;
+export const ROWS_AT_ONCE = 250;
 
 /** Whole records, in the order of their ids. */
 export async function* employeesInBatches(db: Db, ids: string[], size = ROWS_AT_ONCE): AsyncGenerator<Employee[]> {
   for (const batch of batchesOf(ids, size)) {
-    const found = byId(await db.select().from(employees).where(inArray(employees.id, batch)));
+    const found = byId(await db.select().from(employees).where(isAmong(employees.id, batch)));
     yield batch.flatMap((each) => found.get(each) ?? []);
   }
 }

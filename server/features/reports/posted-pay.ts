@@ -1,5 +1,5 @@
 import { and, between, eq, getTableColumns, inArray, ne, type SQL } from 'drizzle-orm';
-import { total } from '@/server/db/bulk';
+import { isAmong, total } from '@/server/db/bulk';
 import type { Db } from '@/server/db/connection';
 import { employees } from '@/server/db/schema/employees';
 import { payGroups, payPeriods } from '@/server/db/schema/pay-groups';
@@ -8,9 +8,9 @@ import { byEmployee } from '@/server/features/employees/terms';
 import { idsByName } from '@/server/features/schedules/people';
 import type { Employer } from '@/shared/api/employers';
 import { type DateRange, monthOf } from '@/shared/calendar';
-import { groupBy, idsOf } from '@/shared/collections';
+import { batchesOf, groupBy, idsOf } from '@/shared/collections';
 import { sumOf } from '@/shared/money';
-import { employeesInBatches } from './people';
+import { employeesInBatches, ROWS_AT_ONCE } from './people';
 
 /** For reading a year of each person's payslips. */
 export const YEAR_AT_A_TIME = 15;
@@ -40,19 +40,36 @@ function reading(db: Db, where: SQL | undefined) {
     db.select({ employeeId }).from(payslips).innerJoin(payPeriods, ofPeriod).where(where),
   );
 
-  /** Each person with their payslips, in the order in which those were posted. */
-  async function* each<Part extends keyof Details>(ids: string[], parts: readonly Part[], peopleAtOnce?: number) {
+  /** By person, in the order in which they were posted. */
+  async function loadPayslips<Part extends keyof Details>(ids: string[], parts: readonly Part[]) {
     const details = Object.fromEntries(parts.map((part) => [part, payslipDetails[part]]));
+    const rows = await db
+      .select({ ...getTableColumns(payslips), start: payPeriods.start, end: payPeriods.end, ...details })
+      .from(payslips)
+      .innerJoin(payPeriods, ofPeriod)
+      .leftJoin(payslipDetails, eq(payslipDetails.payslipId, id))
+      .where(and(where, isAmong(employeeId, ids)))
+      .orderBy(payslips.serial, payslips.employmentId);
+    return byEmployee(rows as unknown as PayslipWith<Part>[]);
+  }
+
+  /** Each person with their payslips. */
+  async function* each<Part extends keyof Details>(ids: string[], parts: readonly Part[], peopleAtOnce?: number) {
     for await (const people of employeesInBatches(db, ids, peopleAtOnce)) {
-      const rows = await db
-        .select({ ...getTableColumns(payslips), start: payPeriods.start, end: payPeriods.end, ...details })
-        .from(payslips)
-        .innerJoin(payPeriods, ofPeriod)
-        .leftJoin(payslipDetails, eq(payslipDetails.payslipId, id))
-        .where(and(where, inArray(employeeId, idsOf(people))))
-        .orderBy(payslips.serial, payslips.employmentId);
-      const own = byEmployee(rows as unknown as PayslipWith<Part>[]);
+      const own = await loadPayslips(idsOf(people), parts);
       for (const employee of people) yield { employee, payslips: own.get(employee.id) ?? [] };
+    }
+  }
+
+  /** Each person's payslips alone, for sums. Their records are slow to read, since the numbers in them are encrypted. */
+  async function* byPerson<Part extends keyof Details>(
+    ids: string[],
+    parts: readonly Part[],
+    peopleAtOnce = ROWS_AT_ONCE,
+  ) {
+    for (const batch of batchesOf(ids, peopleAtOnce)) {
+      const own = await loadPayslips(batch, parts);
+      for (const person of batch) yield own.get(person) ?? [];
     }
   }
 
@@ -61,6 +78,7 @@ function reading(db: Db, where: SQL | undefined) {
     isPaid,
     people: () => idsByName(db, isPaid),
     each,
+    byPerson,
     async totals() {
       const [sums] = await db
         .select({ gross: total(gross), net: total(net) })

@@ -4,11 +4,11 @@ import { type Employee, employees } from '@/server/db/schema/employees';
 import { payslips } from '@/server/db/schema/payslips';
 import type { Fund } from '@/server/rules/pay/types';
 import { employmentsReported } from '@/server/rules/reports/employments';
-import { remittanceTo } from '@/server/rules/reports/remittance';
+import { paidAs, remittanceTo } from '@/server/rules/reports/remittance';
 import { PHILHEALTH_COVERAGES } from '@/shared/api/contributions';
 import type { Employer } from '@/shared/api/employers';
 import { monthOf, wholeMonth } from '@/shared/calendar';
-import { groupBy } from '@/shared/collections';
+import { codesOf, groupBy } from '@/shared/collections';
 import { formatDate, formatMonth } from '@/shared/format';
 import { type Agency, formatGovernmentNumber, GOVERNMENT_NUMBERS } from '@/shared/government-numbers';
 import { formatPeso, sumOf, totalOf } from '@/shared/money';
@@ -28,16 +28,37 @@ const AGENCY_OF = {
 } as const;
 type AgencyLoan = Exclude<keyof typeof AGENCY_OF, Fund>;
 
-export async function loadRemittances(db: Db, employer: Employer, month: string) {
-  const pay = postedPay(db, employer, eq(payslips.month, month));
+const isAgencyLoan = (code: string): code is AgencyLoan => code === 'sss_loan' || code === 'pagibig_loan';
+
+/** For reading a month of each person's payslips. */
+const MONTH_AT_A_TIME = 100;
+
+const payOfMonth = (db: Db, employer: Employer, month: string) => postedPay(db, employer, eq(payslips.month, month));
+
+/** What a month's list for each fund, and for each kind of loan, adds up to. */
+export async function totalsToRemit(db: Db, employer: Employer, month: string) {
+  const pay = payOfMonth(db, employer, month);
+  const totals = { sss: 0, philhealth: 0, pagibig: 0, sss_loan: 0, pagibig_loan: 0 };
+  for await (const own of pay.byPerson(await pay.people(), ['lines', 'employer', 'carry'], MONTH_AT_A_TIME))
+    for (const kind of codesOf(totals))
+      totals[kind] += isAgencyLoan(kind)
+        ? sumOf(own, (payslip) => paidAs(payslip, kind))
+        : remittanceTo(kind, own).total;
+  return totals;
+}
+
+async function loadRemittances(db: Db, employer: Employer, month: string) {
+  const pay = payOfMonth(db, employer, month);
   const ids = await pay.people();
   const employed = byEmployeeWith(employer, await employmentsOf(db, ids));
   const members = [];
-  for await (const { employee, payslips: own } of pay.each(ids, ['lines', 'employer', 'carry', 'terms'], 100)) {
+  for await (const { employee, payslips: own } of pay.each(
+    ids,
+    ['lines', 'employer', 'carry', 'terms'],
+    MONTH_AT_A_TIME,
+  )) {
     const { carry, terms } = own.at(-1)!;
-    const payments = own
-      .flatMap(({ lines }) => lines)
-      .filter(({ code, amount }) => amount && (code === 'sss_loan' || code === 'pagibig_loan'));
+    const payments = own.flatMap(({ lines }) => lines).filter(({ code, amount }) => amount && isAgencyLoan(code));
     members.push({
       employee,
       employments: employmentsReported(employed.get(employee.id)!, wholeMonth(month), own),
@@ -73,7 +94,7 @@ function byProgramme(member: Member): Member[] {
   ];
 }
 
-export const loanPaymentsTo = (kind: AgencyLoan, members: Member[]) =>
+const loanPaymentsTo = (kind: AgencyLoan, members: Member[]) =>
   members.flatMap(({ loans }) => loans).filter(({ code }) => code === kind);
 
 const NAME = words<{ employee: Employee }>('Name', ({ employee }) => filingName(employee), 32);

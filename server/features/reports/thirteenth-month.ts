@@ -4,6 +4,7 @@ import { payPeriods } from '@/server/db/schema/pay-groups';
 import { loadDatedTerms } from '@/server/features/employees/history';
 import { idsByName } from '@/server/features/schedules/people';
 import { Exact } from '@/server/rules/exact';
+import type { Carry } from '@/server/rules/pay/types';
 import { employmentsReported } from '@/server/rules/reports/employments';
 import type { Employer } from '@/shared/api/employers';
 import { earlierOf, wholeYear } from '@/shared/calendar';
@@ -14,10 +15,28 @@ import { byEmployeeWith, employmentsOf, hasOpeningIn, inDepartmentOn, loadOpenin
 import { endedWithin, postedPay, YEAR_AT_A_TIME } from './posted-pay';
 import { chosen, type PrepareReport } from './report';
 
-export async function loadThirteenthMonths(db: Db, employer: Employer, year: number) {
-  const dates = wholeYear(year);
+function payToward(db: Db, employer: Employer, year: number) {
   const isLateRun = and(eq(payPeriods.kind, 'thirteenth_month'), endedWithin(wholeYear(year + 1)));
-  const pay = postedPay(db, employer, or(endedWithin(dates), isLateRun));
+  return postedPay(db, employer, or(endedWithin(wholeYear(year)), isLateRun));
+}
+
+/** Those of a person's payslips that count toward a year's 13th month, and where the last of them left it. */
+function countedIn<Payslip extends { carry: Carry }>(year: number, all: Payslip[]) {
+  const payslips = all.filter(({ carry }) => carry.thirteenthMonth.year === year);
+  return { payslips, inTapat: payslips.at(-1)?.carry.thirteenthMonth ?? { basic: 0, paid: 0 } };
+}
+
+export async function thirteenthMonthPaidInTapat(db: Db, employer: Employer, year: number) {
+  const pay = payToward(db, employer, year);
+  let paid = 0;
+  for await (const own of pay.byPerson(await pay.people(), ['carry'], YEAR_AT_A_TIME))
+    paid += countedIn(year, own).inTapat.paid;
+  return paid;
+}
+
+async function loadThirteenthMonths(db: Db, employer: Employer, year: number) {
+  const dates = wholeYear(year);
+  const pay = payToward(db, employer, year);
   const ids = await idsByName(db, or(pay.isPaid, hasOpeningIn(db, employer, year)));
   const openings = byEmployeeWith(employer, await loadOpenings(db, ids, year));
   const employed = byEmployeeWith(employer, await employmentsOf(db, ids));
@@ -30,8 +49,7 @@ export async function loadThirteenthMonths(db: Db, employer: Employer, year: num
   )) {
     const { id } = person.employee;
     const opening = openings.get(id)?.[0];
-    const payslips = person.payslips.filter(({ carry }) => carry.thirteenthMonth.year === year);
-    const inTapat = payslips.at(-1)?.carry.thirteenthMonth ?? { basic: 0, paid: 0 };
+    const { payslips, inTapat } = countedIn(year, person.payslips);
     const basic = inTapat.basic + (opening?.basic ?? 0);
     const paid = inTapat.paid + (opening?.thirteenthMonth ?? 0);
     if (!basic && !paid) continue;
@@ -45,7 +63,6 @@ export async function loadThirteenthMonths(db: Db, employer: Employer, year: num
       basic,
       earned,
       paid,
-      paidInTapat: inTapat.paid,
       due: Math.max(0, earned - paid),
     });
   }

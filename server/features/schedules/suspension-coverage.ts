@@ -1,10 +1,13 @@
+import { BATCH_ROWS } from '@/server/db/bulk';
 import type { Db } from '@/server/db/connection';
 import { employees } from '@/server/db/schema/employees';
 import { loadLaw } from '@/server/features/law/tables';
 import { planDays } from '@/server/rules/attendance/plan';
-import { suspendedShiftsOf } from '@/server/rules/attendance/suspended-shifts';
+import { shiftsLostIn, suspendedShiftsOf } from '@/server/rules/attendance/suspended-shifts';
+import { mapInTurns } from '@/server/services/turns';
 import type { SuspendedTimes } from '@/shared/api/suspensions';
 import { addDays, type CalendarDate, earlierOf, inForceOn } from '@/shared/calendar';
+import { batchesOf } from '@/shared/collections';
 import { loadScheduleFacts } from './facts';
 import { onStaffIn } from './people';
 
@@ -18,12 +21,17 @@ export async function coverageOf(db: Db, scope: SuspendedTimes & { officeIds: st
   const range = { start: addDays(dateFrom, -1), end: earlierOf(dateTo, addDays(dateFrom, DAYS_READ - 1)) };
   const people = await db.select({ id: employees.id }).from(employees).where(onStaffIn(range));
   const suspensions = [{ ...scope, reason: '', paid: false }];
-  return suspendedShiftsOf(
-    (await loadScheduleFacts(db, people, range)).map((facts) => ({
-      id: facts.employee.id,
-      plans: planDays({ ...facts, suspensions }, range),
-    })),
-  );
+  const lost = [];
+  for (const batch of batchesOf(people, BATCH_ROWS)) {
+    const scheduled = await loadScheduleFacts(db, batch, range, { withRequests: false });
+    lost.push(
+      ...(await mapInTurns(scheduled, (facts) => ({
+        id: facts.employee.id,
+        shifts: shiftsLostIn(planDays({ ...facts, suspensions }, range)),
+      }))),
+    );
+  }
+  return suspendedShiftsOf(lost);
 }
 
 export const paidAfterMinOn = async (db: Db, date: CalendarDate) =>

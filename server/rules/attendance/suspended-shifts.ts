@@ -17,18 +17,23 @@ export function suspendedHoursOf(plan: DayPlan) {
   };
 }
 
+/** Those of one person's shifts that lose time, each with the part that it loses unless that is the whole. */
+export const shiftsLostIn = (plans: DayPlan[]) =>
+  plans.flatMap((plan) => {
+    const lost = suspendedHoursOf(plan);
+    if (!lost) return [];
+    const part = lost.extent === 'part' ? { date: plan.date, start: lost.start, end: lost.end } : null;
+    return { key: JSON.stringify([plan.shift.id, part]), name: plan.shift.name, part, start: plan.start };
+  });
+
 /** Who loses time, and from which shifts. A shift that is lost whole is listed once, however many days that is. */
-export function suspendedShiftsOf(people: { id: string; plans: DayPlan[] }[]) {
+export function suspendedShiftsOf(people: { id: string; shifts: ReturnType<typeof shiftsLostIn> }[]) {
   const employeeIds = new Set<string>();
   const groups = new Map<string, Omit<SuspendedShift, 'people'> & { start: number; ids: Set<string> }>();
-  for (const { id, plans } of people)
-    for (const plan of plans) {
-      const lost = suspendedHoursOf(plan);
-      if (!lost) continue;
-      const part = lost.extent === 'part' ? { date: plan.date, start: lost.start, end: lost.end } : null;
-      const key = JSON.stringify([plan.shift.id, part]);
-      const group = groups.get(key) ?? { name: plan.shift.name, part, start: plan.start, ids: new Set() };
-      group.start = Math.min(group.start, plan.start);
+  for (const { id, shifts } of people)
+    for (const { key, name, part, start } of shifts) {
+      const group = groups.get(key) ?? { name, part, start, ids: new Set() };
+      group.start = Math.min(group.start, start);
       group.ids.add(id);
       groups.set(key, group);
       employeeIds.add(id);

@@ -13,9 +13,9 @@ import {
 
 /** What each leave year that has ended by a date lost in one way, above zero. A line is dated on the new year's first day. */
 export const lostAtYearEnds = (account: LeaveAccount, kind: 'expiry' | 'not_carried', until: CalendarDate) =>
-  replayLedger(account, until).flatMap((line) =>
-    line.kind === kind && line.date <= until ? { date: line.date, days: -line.days } : [],
-  );
+  replayLedger(account, until)
+    .filter((line) => line.kind === kind && line.date <= until)
+    .map(({ date, days }) => ({ date, days: -days }));
 
 const isDue = ({ kind }: Pick<LedgerLine, 'kind'>) => kind === 'due' || kind === 'not_carried';
 
