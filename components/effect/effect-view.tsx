@@ -9,6 +9,7 @@ import { countOf, formatDay, formatMinutes, formatRange } from '@/shared/format'
 import { formatPeso } from '@/shared/money';
 
 const MOST_DAYS_SHOWN = 7;
+const FIGURES = ['gross', 'net'] as const;
 
 function Section({ title, children }: { title: string; children: ReactNode }) {
   const styles = useStyles();
@@ -71,7 +72,7 @@ function PersonSection({ person: { employeeName, days, posted, payslips } }: { p
         />
       ))}
       {payslips.flatMap(({ before, after, ...period }) =>
-        (['gross', 'net'] as const).map((figure) => (
+        FIGURES.filter((figure) => before?.[figure] !== after?.[figure]).map((figure) => (
           <Change
             key={figure + period.start + period.end}
             label={`${figure === 'gross' ? 'Gross' : 'Net'}, ${formatRange(period)}`}
