@@ -107,6 +107,8 @@ export async function organise(server: LocalServer, firstDay: CalendarDate, toda
         : await hr(employeeApi.create, fields);
     people.push({ ...employee, portrait, office, shift, call: actingAs(server, employee.id) });
   }
+  // On a busy computer, the matcher takes longer to load its models than an enrolment waits.
+  await server.context.faces.read(await shootPortrait(people[0]!.portrait));
   // Each enrolment holds a connection while the matcher works, so all at once would run the pool dry.
   for (const few of batchesOf(people, 4))
     await Promise.all(few.map(async ({ id, portrait }) => enrol(hr, id, await shootPortrait(portrait))));
