@@ -1,7 +1,9 @@
 import { useWatch } from 'react-hook-form';
 import { MovableTime } from '@/components/time/movable-time';
 import { Banner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
+import { Row } from '@/components/ui/layout';
 import { Pill } from '@/components/ui/pill';
 import { Text } from '@/components/ui/text';
 import type { ApiForm } from '@/hooks/use-api-form';
@@ -19,6 +21,16 @@ function PayChange({ pay }: { pay: number }) {
       title={pay > 0 ? `Adds ${formatPeso(pay)} to your pay` : `Takes ${formatPeso(-pay)} off your pay`}
       message="Before tax and contributions, on your punches so far. Only you see this."
     />
+  );
+}
+
+export function PreviewFailure({ onRetry }: { onRetry: () => void }) {
+  return (
+    <Banner tone="warning" message="We couldn’t check what this request will do. You can still submit it.">
+      <Row>
+        <Button kind="secondary" size="small" icon="refresh" label="Retry" onPress={onRetry} />
+      </Row>
+    </Banner>
   );
 }
 

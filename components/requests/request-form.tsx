@@ -16,7 +16,7 @@ import { REQUEST_TYPES, requestApi, type RequestType } from '@/shared/api/reques
 import { readPrefill, type RequestPrefill, type RequestValues } from './form-values';
 import { LeaveFields } from './leave-fields';
 import { holderOf, REQUEST_TILES } from './look';
-import { PreviewCard } from './preview-card';
+import { PreviewCard, PreviewFailure } from './preview-card';
 import { TimeFields } from './time-fields';
 import { usePreview } from './use-preview';
 import { useStartingPoint } from './use-starting-point';
@@ -44,7 +44,7 @@ export function RequestForm({ forOthers = false, prefill = {}, onFiled }: Props)
   const { control } = form;
   const [type, employeeId] = useWatch({ control, name: ['type', 'employeeId'] });
   useStartingPoint(form, { given, today, forOthers });
-  const preview = usePreview(form, forOthers);
+  const { preview, failed, retry } = usePreview(form, forOthers);
 
   return (
     <FormScreen
@@ -74,6 +74,7 @@ export function RequestForm({ forOthers = false, prefill = {}, onFiled }: Props)
         {type === 'leave' && (!forOthers || !!employeeId) && <LeaveFields control={control} />}
       </Card>
       {preview && <PreviewCard form={form} preview={preview} />}
+      {failed && <PreviewFailure onRetry={retry} />}
       <Card>
         <TextField multiline control={control} name="reason" label="Reason" />
         <PhotoField
