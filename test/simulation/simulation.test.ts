@@ -1,5 +1,5 @@
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
-import { startTestServer } from '@/test/support/company';
+import { startServerForFile } from '@/test/support/api';
 import { ACTIONS } from './actions';
 import { violationsIn } from './invariants';
 import { live } from './live';
@@ -14,7 +14,7 @@ describe('a simulated company', () => {
   let server;
   let seen;
   beforeAll(async () => {
-    server = await startTestServer();
+    server = await startServerForFile();
     seen = await live(server, unfold(inventStory(SIZE)));
   }, 600_000);
   afterAll(() => server.close());

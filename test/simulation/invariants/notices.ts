@@ -6,7 +6,7 @@ export const TAP_MIN = 2;
 
 const around = (date) => [-1, 0, 1].map((days) => addDays(date, days));
 
-export const isNearUnclearDay = ({ record }, date) => around(date).some((each) => dayOf(record.person, each).unclear);
+const isNearUnclearDay = ({ record }, date) => around(date).some((each) => dayOf(record.person, each).unclear);
 
 export const shownAround = ({ days }, date) => around(date).flatMap((each) => days.get(each) ?? []);
 
