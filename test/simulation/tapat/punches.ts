@@ -40,7 +40,8 @@ export function terminalLog(tapat, batches) {
   for (const { record, taps } of batches)
     taps.forEach(({ type, at }, index) => {
       const time = withCompanyOffset(instantOfMinute(at)).slice(0, 16).replace('T', ' ');
-      const seconds = taps[index - 1]?.at === at ? 40 : 10;
+      // No two taps share a second, and within a minute the out comes first.
+      const seconds = (type === 'out' ? 10 : 40) + (taps[index - 1]?.at === at ? 5 : 0);
       const state = Number(record.person.clocksBy === 'keys' && type === 'out');
       lines.push(`${record.employeeNo}\t${time}:${seconds}\t1\t${state}\t1\t0`);
       first = Math.min(first, at);
