@@ -37,20 +37,19 @@ test('the review lists each odd day until HR has dealt with it', async () => {
     long_gap: ['2026-06-02 4 h'],
     double_punch: ['2026-06-03 8:00 AM, 1:00 PM, 5:00 PM'],
     off_shift: ['2026-06-04 4:00 AM, 10:00 AM'],
-    unapproved_overtime: ['2026-06-05 2 h'],
+    unapproved_overtime: ['2026-06-04 4 h', '2026-06-05 2 h'],
     unplanned_work: ['2026-06-07 4 h'],
   });
 
   for (const [exception, day] of Object.entries({ long_gap: 2, double_punch: 3, off_shift: 4 }))
     await hr(attendanceApi.review, { days: [{ employeeId: ana.id, date: june(day) }], exception });
-  const { id } = await ana.approve({
-    type: 'ot',
-    dateFrom: june(5),
-    timeFrom: '17:00',
-    timeTo: '19:00',
-    approved: false,
-  });
-  await hr(requestApi.decideAsAdmin, { id, action: 'reject', remark: 'Not asked for' });
+  for (const stay of [
+    { dateFrom: june(4), timeFrom: '04:00', timeTo: '08:00' },
+    { dateFrom: june(5), timeFrom: '17:00', timeTo: '19:00' },
+  ]) {
+    const { id } = await ana.approve({ type: 'ot', ...stay, approved: false });
+    await hr(requestApi.decideAsAdmin, { id, action: 'reject', remark: 'Not asked for' });
+  }
   await hr(rosterApi.set, { entries: [{ employeeId: ana.id, date: june(7), shiftId: shift.id, restDay: true }] });
   await ana.change({ hiredOn: june(1) });
   expect(await reviewOf(company)).toEqual({});
