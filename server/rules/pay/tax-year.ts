@@ -64,8 +64,8 @@ export function yearToDateOf(own: YearSoFar, { openings }: PayFacts): YearToDate
 }
 
 export interface TaxYear extends YearSoFar {
-  /** After a sister company's final pay has refunded tax, the periods before this payslip's. */
-  periodsToCatchUp?: number;
+  /** An earlier employment's final pay may have refunded the tax of these periods, which come before this payslip's. */
+  catchUp?: { after: 'transfer' | 'rehire'; periods: number };
 }
 
 /** The year as tax sees it: what Tapat paid, what was paid before Tapat, and what a previous employer paid. */
@@ -80,12 +80,17 @@ export function withEveryPayer(own: YearSoFar, facts: PayFacts, cutoff: Cutoff) 
   }
 
   const previous = facts.previousEmployer;
-  if (!previous) return year;
-  year.periods += Math.round(convertPeriods(previous.months, 'monthly', group.frequency));
-  year.taxable += taxableOf(previous.items);
-  year.tax += previous.tax;
-  year.benefits += benefitsOf(previous.items);
-  year.averaged = true;
-  if (previous.employerIds.length) year.periodsToCatchUp = year.periods - periodsAddedBy(facts, cutoff);
+  if (previous) {
+    year.periods += Math.round(convertPeriods(previous.months, 'monthly', group.frequency));
+    year.taxable += taxableOf(previous.items);
+    year.tax += previous.tax;
+    year.benefits += benefitsOf(previous.items);
+    year.averaged = true;
+  }
+
+  const { employment, employments } = facts;
+  const isBackThisYear = employments[0]!.id !== employment.id && yearOf(employment.hiredOn) === own.year;
+  const after = previous?.employerIds.length ? 'transfer' : isBackThisYear ? 'rehire' : undefined;
+  if (after) year.catchUp = { after, periods: year.periods - periodsAddedBy(facts, cutoff) };
   return year;
 }

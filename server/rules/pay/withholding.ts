@@ -68,8 +68,9 @@ export function withhold(
     due = byTable(table.annual, before.taxable + taxable, step).less('already_withheld', before.tax);
   } else if (averaged && (kind === 'regular' || taxable > 0)) {
     due = onAverage(brackets, before.taxable, taxable, before.periods).less('already_withheld', before.tax);
-    if (before.periodsToCatchUp) {
-      const onEarlierPay = onAverage(brackets, before.taxable, 0, before.periodsToCatchUp);
+    const { catchUp } = before;
+    if (catchUp?.periods && (catchUp.after === 'transfer' || due.amount * 2 > taxable)) {
+      const onEarlierPay = onAverage(brackets, before.taxable, 0, catchUp.periods);
       spreadCatchUp(due, onEarlierPay.amount - before.tax, cutoff);
     }
     withoutRefund(due);
