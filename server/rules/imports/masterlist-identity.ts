@@ -135,7 +135,7 @@ export function newcomerChecker(people: StoredPerson[], review: Review) {
       .find((other) => isSamePerson(details, other.details));
     if (twin) {
       const same = labelsOf(compareDetails(details, twin.details).agreeing);
-      const message = `Number ${values.employeeNo} is new, but the name and these are those of ${twin.where}: ${same}. One person should have one record, also when rehired.`;
+      const message = `Number ${values.employeeNo} is new, but this looks like ${twin.where}. Besides the name, these match: ${same}. One person should have one record, also when rehired.`;
       if (!isAdded(row, message)) return undefined;
       return twin.stored ? withoutErased({ row, values }, twin.stored, review) : values;
     }
