@@ -35,7 +35,8 @@ async function preview(name) {
 /** Each person's pay in the period that is next to post, as a draft has it. */
 async function drafts() {
   const { context, world } = sandbox;
-  const { batches } = await openRun(context, await findPeriod(context.db, world.draft.id));
+  const period = await findPeriod(context.db, world.draft.id);
+  const { batches } = await openRun(context, period, { purpose: 'draft', payAhead: false });
   const pay = {};
   for await (const { computed } of batches)
     for (const { employeeId, gross, net } of computed.map(({ stored }) => stored.summary))
