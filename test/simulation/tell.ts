@@ -1,7 +1,7 @@
 import { formatRate } from '@/shared/api/employees';
 import { groupBy } from '@/shared/collections';
 import { formatDate, formatDay } from '@/shared/format';
-import { groupInWords, shiftInWords } from './words';
+import { daysInWords, groupInWords, shiftInWords } from './words';
 
 const CLOCKING = {
   keys: 'uses the terminal’s in and out keys',
@@ -18,7 +18,7 @@ function introduce({ name, rates, groups, schedules, punchExempt, clocksBy, reco
   ]);
   return [
     `${name} (no. ${records[0].employeeNo}) earns ${formatRate(rates[0].amount, rates[0].kind)} in ${groupInWords(groups[0].group)},`,
-    `works ${shiftInWords(shift)}, rests on ${restDays.join(', ')}, and ${punchExempt ? 'need not punch' : CLOCKING[clocksBy]}.`,
+    `works ${shiftInWords(shift)}, rests on ${daysInWords(restDays)}, and ${punchExempt ? 'need not punch' : CLOCKING[clocksBy]}.`,
     ...keeping.filter(Boolean),
   ].join(' ');
 }

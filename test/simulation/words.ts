@@ -1,3 +1,4 @@
+import { WEEKDAY_NAMES } from '@/shared/api/employees';
 import { clockOf, dateOfMinute } from '@/shared/company-time';
 import { formatClock, formatDay, formatHours } from '@/shared/format';
 
@@ -10,3 +11,5 @@ export const timesOn = (date, time) =>
 export const shiftInWords = (shift) => `the ${shift.name} shift (${formatHours(shift)})`;
 
 export const groupInWords = ({ employer, name }) => `the ${name} payroll of ${employer}`;
+
+export const daysInWords = (weekdays) => new Intl.ListFormat('en').format(weekdays.map((day) => WEEKDAY_NAMES[day]));

@@ -4,7 +4,7 @@ import { addDays } from '@/shared/calendar';
 import { dutyOn } from '@/test/simulation/truth/days';
 import { anyRate, employmentOn, isSettledOn } from '@/test/simulation/truth/people';
 import { anySchedule } from '@/test/simulation/truth/shifts';
-import { shiftInWords } from '@/test/simulation/words';
+import { daysInWords, shiftInWords } from '@/test/simulation/words';
 
 export const terms = {
   raised: {
@@ -36,7 +36,7 @@ export const terms = {
       enter(-2, ({ hr, id, tapat }) => hr(scheduleApi.set, { id, from: date, shiftId: tapat.idOf(shift), restDays }), {
         shapes: { start: date },
       });
-      return `${person.name} changes to ${shiftInWords(shift)}, resting on ${restDays.join(', ')}.`;
+      return `${person.name} changes to ${shiftInWords(shift)}, resting on ${daysInWords(restDays)}.`;
     },
   },
 };
