@@ -234,7 +234,7 @@ function payRoutes({ owner: { id: employeeId }, newHire, spare, draft, loan, pay
 }
 
 function fileRoutes({ log, register, office, payslip: { payPeriodId } }) {
-  const choices = { officeId: office.id };
+  const choices = { officeId: office.id, start: '2026-06-17', end: '2026-06-17' };
   const comparison = { id: register.id, choices: JSON.stringify({ payPeriodId }) };
   return {
     'importApi.template': [hr, { kind: 'employees' }],
