@@ -74,6 +74,7 @@ test.each(previewed)('the preview of %s stores nothing, and is what saving does'
     }
   try {
     expect(await sandbox.send(caller, routes[name], input, file)).toMatchObject({ status: 200 });
+    await sandbox.runJobs();
     expect(await drafts()).toEqual(foreseen);
   } finally {
     await sandbox.undo();
