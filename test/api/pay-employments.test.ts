@@ -145,6 +145,17 @@ test('a move to a group whose next payday is in January settles the year on the 
   expect(await run('2026-12-01', monthly.id)).toMatchObject([{ payDate: '2027-01-05', gross: 65_000_00 }]);
 });
 
+test('a rehired person’s bonus for a posted period goes on their next payslip', async () => {
+  const { hire, run } = await setUpEmployments(server);
+  const ana = await hire(SALARIED);
+  await ana.separate('2026-06-03');
+  await ana.rehire('2026-06-08');
+  await run('2026-06-01');
+  const bonus = { kind: 'bonus', name: 'Bonus', amount: 5000_00, recurring: false, startDate: '2026-06-10' };
+  expect(await ana.add(earningApi.create, bonus)).toMatchObject({ payState: { state: 'waiting' } });
+  expect((await run('2026-06-16')).flatMap((payslip) => amountsOf(payslip, 'bonus'))).toEqual([5000_00]);
+});
+
 test('a sister company counts the first as previous employer, which still pays its own late overtime', async () => {
   const { hire, run, addSister, payGroup } = await setUpEmployments(server);
   const sister = await addSister('2026-07-01');

@@ -42,7 +42,9 @@ function nextPaying(earning: Earning, prospects: Prospects) {
     const { start, payDate } = payslip.period;
     const due = earningsOn(payslip, [earning]);
     if (due.length && willBeGiven(payslip, withIt)) return { payDate, due };
-    if (start > datesOf(earning).end && start > lastStint!.start) break;
+    // An ended employment's next run comes first, and says nothing of the later ones.
+    const isLastEmployment = payslip.employment.id === lastStint!.employment.id;
+    if (isLastEmployment && start > datesOf(earning).end && start > lastStint!.start) break;
   }
   return undefined;
 }

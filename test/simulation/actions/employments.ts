@@ -83,7 +83,13 @@ export const employments = {
       // Which of the two wins decides how a salary is shared out, but not what wages come to.
       const canRace = person.records.length === 1 && person.rates.at(-1).kind !== 'monthly';
       const { end } = periodHolding(before, date);
-      const races = random.chance(0.5) && canRace && end < company.end;
+      // In December, a move that loses the race can leave no payslip on which to settle the year's tax.
+      const races =
+        random.chance(0.5) &&
+        canRace &&
+        end < company.end &&
+        !addDays(end, 5).includes('-12-') &&
+        !date.includes('-12-');
       if (races) onPayday('posting', move);
       else enter(-3, move, { onTime: true });
       person.groups.push({ from: date, group });
