@@ -1,7 +1,8 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
 import { employeeName, employees } from '@/server/db/schema/employees';
 import { employmentOn } from '@/server/rules/employment';
 import { type Context, today } from '@/server/services/context';
+import { lockPeople } from '@/server/services/undo/rows';
 import type { ChosenPeople } from '@/shared/api/workforce';
 import { idsOf } from '@/shared/collections';
 import { conflict } from '@/shared/contract/api-error';
@@ -28,12 +29,13 @@ export async function listChosenIds(context: Context, chosen: ChosenPeople) {
 
 export async function lockChosenPeople(context: Context, chosen: ChosenPeople) {
   const { id, firstName, email, payGroupId } = employees;
+  const ids = await listChosenIds(context, chosen);
+  await lockPeople(context.db, ids);
   const people = await context.db
     .select({ id, name: employeeName, firstName, email, payGroupId })
     .from(employees)
-    .where(isChosen(chosen, context))
-    .orderBy(id)
-    .for('update');
+    .where(and(inArray(id, ids), isChosen(chosen, context)))
+    .orderBy(id);
   refuseIfListChanged(chosen, people);
   const employed = await loadEmployments(context.db, idsOf(people));
   return people.map((person) => {
