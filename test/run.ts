@@ -8,31 +8,44 @@ const { titled } = parseArgs({ options: { titled: { type: 'string' } } }).values
 const folder = mkdtempSync(path.join(tmpdir(), 'tapat-tests-'));
 const report = path.join(folder, 'report.json');
 const totals = { passed: 0, failed: 0 };
+const failures = [];
 
 const run = (command) =>
   spawnSync(command, { shell: true, stdio: 'inherit', env: { ...process.env, PLAYWRIGHT_JSON_OUTPUT_FILE: report } })
     .status === 0;
 
 /** A runner that fails without naming a failed test counts as one failure. */
-function runSuite(command, countsIn) {
+function runSuite(command, outcomeIn) {
   rmSync(report, { force: true });
   const succeeded = run(command);
-  const [passed, failed] = existsSync(report) ? countsIn(JSON.parse(readFileSync(report, 'utf8'))) : [0, 0];
+  const outcome = existsSync(report) ? outcomeIn(JSON.parse(readFileSync(report, 'utf8'))) : {};
+  const { passed = 0, failed = 0, causes = [] } = outcome;
   totals.passed += passed;
   totals.failed += succeeded ? failed : Math.max(1, failed);
+  failures.push(...causes);
 }
 
-const jestCounts = ({ numPassedTests, numFailedTests }) => [numPassedTests, numFailedTests];
+const jestOutcome = ({ numPassedTests, numFailedTests, testResults }) => ({
+  passed: numPassedTests,
+  failed: numFailedTests,
+  causes: testResults.flatMap(({ name, assertionResults }) =>
+    assertionResults
+      .filter(({ status }) => status === 'failed')
+      .map(({ fullName, failureMessages }) => `${name}: ${fullName}\n${failureMessages.join().slice(0, 1000)}`),
+  ),
+});
 const only = (flag) => (titled ? `${flag} "${titled}"` : '');
 
-runSuite(`vitest run --reporter=default --reporter=json --outputFile="${report}" ${only('-t')}`, jestCounts);
-if (!titled) runSuite(`jest --json --outputFile="${report}"`, jestCounts);
-runSuite(`npm run -s build && playwright test --reporter=list,json ${only('-g')}`, ({ stats }) => [
-  stats.expected,
-  stats.unexpected,
-]);
+runSuite(`vitest run --reporter=default --reporter=json --outputFile="${report}" ${only('-t')}`, jestOutcome);
+if (!titled) runSuite(`jest --json --outputFile="${report}"`, jestOutcome);
+runSuite(`npm run -s build && playwright test --reporter=list,json ${only('-g')}`, ({ stats }) => ({
+  passed: stats.expected,
+  failed: stats.unexpected,
+}));
 rmSync(folder, { recursive: true });
 
+// The later runners' output has pushed these far up the screen.
+for (const failure of failures) console.log(`\nFailed: ${failure}`);
 if (!process.env.FACE_PHOTOS)
   console.log('The matcher’s accuracy tests were skipped: set FACE_PHOTOS to a folder of real photos to run them.');
 console.log(`${totals.passed} passed, ${totals.failed} failed`);

@@ -1,4 +1,4 @@
-import { eq, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { expect, test, vi } from 'vitest';
 import { actingAs } from '@/dev/company/actors';
 import { computeDraft, findPeriodId } from '@/dev/company/steps';
@@ -59,11 +59,15 @@ async function duringPosting(employeeId, post, meanwhile) {
   const [{ id: employmentId }] = (await findHistory(db, employeeId)).employments;
   let posting;
   await db.transaction(async (tx) => {
-    await tx.insert(payPositions).values({ employeeId, employmentId, payslipId: newId() });
+    // MySQL lists a statement for a moment after it has answered, so this one must not read like the posting's.
+    await tx.insert(payPositions).ignore().values({ employeeId, employmentId, payslipId: newId() });
     posting = post();
     await connectionsAt('insert into _pay_positions%');
     await meanwhile();
-    await tx.delete(payPositions).where(eq(payPositions.employeeId, employeeId));
+    // By its whole key, so that no lock is needed beyond the one that the posting waits for.
+    await tx
+      .delete(payPositions)
+      .where(and(eq(payPositions.employeeId, employeeId), eq(payPositions.employmentId, employmentId)));
   });
   return posting;
 }
