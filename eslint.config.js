@@ -27,6 +27,7 @@ const FEATURES = [
   'law',
   'employees',
   'accounts',
+  'access',
   'messages',
   'schedules',
   'announcements',

@@ -11,7 +11,7 @@ import { metrics } from './middleware/metrics';
 import { requestLog } from './middleware/request-log';
 import { requireHttps, securityHeaders } from './middleware/transport-security';
 import { webApp } from './middleware/web-app';
-import type { Context } from './services/context';
+import { type Context, THE_SERVER } from './services/context';
 import { startJobRunner } from './services/jobs/runner';
 import { createLogger } from './services/logger';
 import { prepareDatabase } from './upgrades';
@@ -32,6 +32,7 @@ export async function createServer({ webFolder, ...parts }: ServerParts) {
   const context: Context = {
     ...parts,
     db: database.db,
+    caller: THE_SERVER,
     log: createLogger(settings),
     wakeJobs: () => jobs.wake(),
   };

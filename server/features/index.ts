@@ -1,4 +1,5 @@
 import type { Feature } from '@/server/http/handler';
+import { accessFeature } from './access';
 import { accounts } from './accounts';
 import { announcementsFeature } from './announcements';
 import { attendance } from './attendance';
@@ -28,6 +29,7 @@ import { timeRecords } from './time-records';
 import { undo } from './undo';
 
 export const features: Feature[] = [
+  accessFeature,
   accounts,
   announcementsFeature,
   attendance,

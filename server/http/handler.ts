@@ -2,13 +2,18 @@ import type { z } from 'zod';
 import type { Change } from '@/server/services/audit';
 import type { Context } from '@/server/services/context';
 import type { Job } from '@/server/services/jobs/queue';
+import type { Access } from '@/shared/access';
 import type { ApiError } from '@/shared/contract/api-error';
 import type { Route } from '@/shared/contract/route';
 
 /** Whoever a token belongs to. */
 export interface Actor {
+  /** For an API key, the owner who made it. */
   employeeId: string;
+  apiKeyId?: string;
   scope: 'mobile' | 'admin';
+  /** Empty for a mobile token, whatever roles its person has. */
+  access: Access;
   tokenHash: string;
   /** Null for an admin session. */
   device: { deviceId: string; browser: boolean } | null;
@@ -62,7 +67,7 @@ export const handleInSteps = <R extends Route>(
 ) => ({ route, run }) as unknown as Handler;
 
 /**
- * Gives a route its work. The scope is checked and the input parsed before it, and its reply is cut down to the
+ * Gives a route its work. The scope and permission are checked and the input parsed before it, and its reply is cut down to the
  * route's output after it. A write runs in one transaction, with its idempotency key and an admin's audit entry.
  */
 export const handle = <R extends Route>(route: R, work: Work<R>) =>

@@ -32,7 +32,7 @@ export function keyOf(route: Route, request: RequestContext, sent: string): Key 
     throw new ApiError(400, 'malformed', `An ${KEY_HEADER} has 1 to 255 ASCII characters, such as a UUID.`);
   const fingerprint = fingerprintOf(route, request);
   // Before signing in, callers differ only by the login and code that they send.
-  const caller = actor ? `${actor.scope} ${actor.employeeId}` : keyedHash(fingerprint);
+  const caller = actor ? `${actor.scope} ${request.caller.id}` : keyedHash(fingerprint);
   const lifetimeMs = actor ? KEY_LIFETIME_MS : SIGN_IN_KEY_LIFETIME_MS;
   return { id: hash('sha256', `${caller} ${sent}`), fingerprint, expiresAt: new Date(+clock.now() + lifetimeMs) };
 }

@@ -6,7 +6,7 @@ import type { Db } from '@/server/db/connection';
 import { brokenUniqueKey } from '@/server/db/errors';
 import { type Ordering, ordered, readPage, withoutIndex } from '@/server/db/paging';
 import type { Context } from '@/server/services/context';
-import { conflict, invalid, notFound, parseOrRefuse } from '@/shared/contract/api-error';
+import { conflict, forbidden, invalid, notFound, parseOrRefuse } from '@/shared/contract/api-error';
 import type { ListQuery, RecordApi } from '@/shared/contract/records';
 import { handle, type Handler, type RequestContext } from './handler';
 import { refuseIfInUse, refuseMissingReferences, type Use } from './references';
@@ -22,6 +22,8 @@ interface RecordStore<Api extends RecordApi, Table extends RecordTable> extends 
   nameOf: (row: Row<Table>) => string;
   /** The person whose data it is, for the audit log. */
   employeeOf?: (row: Row<Table>) => string | null;
+  /** The rows that the caller may reach. No other is listed or found, and no write may leave a row outside it. */
+  reach?: (context: Context) => SQL | undefined;
   /** The conditions for a list's search and filters. */
   where: (query: z.output<Api['list']['input']>, context: Context) => Eventually<(SQL | undefined)[]>;
   /** For each unique key, the field to blame and what to say. */
@@ -70,6 +72,17 @@ export function recordHandlers<Api extends RecordApi, Table extends RecordTable>
     return row as Row<Table>;
   }
 
+  async function isInReach(context: Context, { id }: Row<Table>) {
+    const reached = store.reach?.(context);
+    return !reached || (await context.db.$count(table, and(eq(table.id, id), reached))) > 0;
+  }
+
+  async function findAskedFor(context: RequestContext, lock = false) {
+    const row = await find(context.db, context.input, lock);
+    if (!(await isInReach(context, row))) throw notFound(store.noun);
+    return row;
+  }
+
   /** Makes a change, and reports it to `onChange` and the audit log. */
   async function change(
     context: RequestContext,
@@ -78,6 +91,10 @@ export function recordHandlers<Api extends RecordApi, Table extends RecordTable>
   ) {
     const shownBefore = before && (await presentOne(context, before));
     const after = await write();
+    if (after && !(await isInReach(context, after)))
+      throw forbidden(
+        `This ${store.noun} would be outside the offices, departments or pay groups that you look after.`,
+      );
     await store.onChange?.(context, { before, after });
     const shownAfter = after && (await presentOne(context, after));
     const row = (after ?? before)!;
@@ -128,7 +145,7 @@ export function recordHandlers<Api extends RecordApi, Table extends RecordTable>
     handle(api.list, async (context) => {
       const query = context.input as ListQuery & { archived: boolean };
       const inView = eq(table.archived, query.archived);
-      const filtered = and(...(await store.where(query as never, context)));
+      const filtered = and(store.reach?.(context), ...(await store.where(query as never, context)));
       const where = filtered ? and(withoutIndex(inView), filtered) : inView;
       const order = [...ordered(query, store), table.id];
       // Ids are filtered and sorted much faster than whole rows.
@@ -150,12 +167,12 @@ export function recordHandlers<Api extends RecordApi, Table extends RecordTable>
       return { rows: await present(context, rows as Row<Table>[]), total };
     }),
 
-    handle(api.get, async (context) => presentOne(context, await find(context.db, context.input))),
+    handle(api.get, async (context) => presentOne(context, await findAskedFor(context))),
 
     handle(api.create, (context) => change(context, undefined, () => save(context))),
 
     handle(api.update, async (context) => {
-      const before = await find(context.db, context.input, true);
+      const before = await findAskedFor(context, true);
       if (before.version !== (context.input as { version: number }).version) {
         throw conflict(
           'edited_meanwhile',
@@ -166,14 +183,14 @@ export function recordHandlers<Api extends RecordApi, Table extends RecordTable>
     }),
 
     handle(api.remove, async (context) => {
-      const before = await find(context.db, context.input, true);
+      const before = await findAskedFor(context, true);
       await refuseIfInUse(context.db, before.id, store.nameOf(before), store.usedBy ?? []);
       await store.beforeRemove?.(context, before);
       await change(context, before, async () => void (await context.db.delete(table).where(eq(table.id, before.id))));
     }),
 
     handle(api.archive, async (context) => {
-      const before = await find(context.db, context.input, true);
+      const before = await findAskedFor(context, true);
       await change(context, before, async () => {
         const { archived } = context.input as { archived: boolean };
         const columns =

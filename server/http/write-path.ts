@@ -7,6 +7,7 @@ import { download, isWrite, type Route } from '@/shared/contract/route';
 import { type Answer, CommittedRefusal, type Handler, type RequestContext, type Work } from './handler';
 import { claimKey, keyOf, releaseKey, storeAnswer } from './idempotency';
 import { type Measurer, startPreview } from './preview';
+import { heldToReach, refuseSubjectOutOfReach } from './reach-guard';
 import { RolledBack } from './trial-runs';
 
 /** What a request's headers ask of the write path. */
@@ -86,9 +87,11 @@ async function runWrite(route: Route, request: RequestContext, wishes: Wishes, m
 export async function runHandler({ route, run }: Handler, request: RequestContext, wishes: Wishes, measurer: Measurer) {
   if (wishes.preview && isWrite(route) && !canBePreviewed(route))
     throw new ApiError(400, 'no_preview', 'This can’t be previewed. Nothing was done.');
-  return run(request, async (work) =>
-    isWrite(route) && !route.idempotentById
+  await refuseSubjectOutOfReach(route, request);
+  return run(request, async (unguarded) => {
+    const work = heldToReach(route, unguarded);
+    return isWrite(route) && !route.idempotentById
       ? runWrite(route, request, wishes, measurer, work)
-      : answerOf(route, await work(request)),
-  );
+      : answerOf(route, await work(request));
+  });
 }

@@ -3,11 +3,19 @@ import { type Request, type RequestHandler, type Response, Router } from 'expres
 import type { Actor, Handler, RequestContext } from '@/server/http/handler';
 import type { Measurer } from '@/server/http/preview';
 import { runHandler, type Wishes } from '@/server/http/write-path';
-import type { Context } from '@/server/services/context';
+import type { Caller, Context } from '@/server/services/context';
 import { ApiError, forbidden, parseOrRefuse } from '@/shared/contract/api-error';
 import { KEY_HEADER, REPLAYED_HEADER } from '@/shared/contract/idempotency';
 import { BOOKMARK_HEADER, CONFIRM_HEADER, PREVIEW_HEADER } from '@/shared/contract/preview';
-import { type Download, download, isWrite, type Route, takesBody } from '@/shared/contract/route';
+import {
+  type Download,
+  download,
+  isWrite,
+  mayCall,
+  permissionOf,
+  type Route,
+  takesBody,
+} from '@/shared/contract/route';
 import { rateLimits } from './rate-limits';
 import { readBody } from './read-body';
 
@@ -25,8 +33,16 @@ async function admit(context: Context, route: Route, request: Request, authentic
   }
   if (actor.hasLeft && !route.openToLeavers)
     throw forbidden('After leaving, you can read only your payslips and tax forms.');
+  if (route.scope === 'admin' && !mayCall(actor.access, route))
+    throw forbidden('Your role doesn’t allow this. An owner can change it.');
   return actor;
 }
+
+const callerOf = (route: Route, actor: Actor | undefined): Caller => ({
+  id: actor?.apiKeyId ?? actor?.employeeId ?? null,
+  access: actor?.access ?? {},
+  needs: permissionOf(route),
+});
 
 /** A blank parameter, as in `/dtr?period=`, counts as left out. */
 const filledIn = (query: object) => Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ''));
@@ -74,7 +90,8 @@ export function apiRouter(
         ? await readBody(route, request, response)
         : { fields: filledIn(request.query), file: undefined };
       const input = parseOrRefuse(route.input, { ...fields, ...request.params });
-      const scoped = { ...context, log, input, actor, file, audit: () => {} } as RequestContext;
+      const caller = callerOf(route, actor);
+      const scoped = { ...context, log, input, actor, caller, file, audit: () => {} } as RequestContext;
       const wishes = isWrite(route) ? wishesOf(request) : {};
       const { body, replayed } = await runHandler(handler, scoped, wishes, measurer);
       if (replayed) response.set(REPLAYED_HEADER, 'true');

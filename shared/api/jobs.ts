@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { ANY_STAFF } from '@/shared/access';
 import { id, withId } from '@/shared/contract/fields';
 import { errorBody, route } from '@/shared/contract/route';
 
@@ -12,6 +13,8 @@ export const jobApi = {
     method: 'GET',
     path: '/admin/jobs/:id',
     scope: 'admin',
+    permission: ANY_STAFF,
+    about: 'caller',
     summary: 'Follow long work',
     input: withId,
     output: z.object({

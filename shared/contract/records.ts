@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { Needed } from '@/shared/access';
 import { id, queryFlag, queryNumber, wholeNumber, withId } from './fields';
 import { nothing, route } from './route';
 
@@ -50,6 +51,12 @@ export function recordApi<
 >(record: {
   path: string;
   noun: string;
+  /** What it takes to add or change one. */
+  permission?: Needed;
+  /** What it takes to read them, where that differs. */
+  toRead?: Needed;
+  /** For records that hold nothing of any person. Otherwise the handlers' `reach` says whose they are. */
+  about?: 'company';
   fields: Fields;
   row: Row;
   /** A lighter row for lists. */
@@ -58,33 +65,41 @@ export function recordApi<
   /** Fields that a change may leave out, to keep what is stored. List each one that an earlier release lacked. */
   kept?: (keyof Fields['shape'] & string)[];
 }) {
-  const { path, noun, fields, row } = record;
+  const { path, noun, fields, row, permission, toRead = permission, about } = record;
   const listed = (record.listed ?? row) as Listed;
-  const [scope, one] = ['admin', `${path}/:id`] as const;
+  const one = `${path}/:id`;
+  const reading = { method: 'GET', scope: 'admin', permission: toRead, about } as const;
+  const writing = { scope: 'admin', permission, about } as const;
   return {
     list: route({
-      method: 'GET',
+      ...reading,
       path,
-      scope,
       summary: `List ${noun}s`,
       input: extended(recordQuery, record.filters ?? ({} as Filters)),
       output: pageOf(listed),
     }),
-    get: route({ method: 'GET', path: one, scope, summary: `Read ${noun}`, input: withId, output: row }),
-    create: route({ method: 'POST', path, scope, summary: `Add ${noun}`, input: fields, output: row }),
+    get: route({ ...reading, path: one, summary: `Read ${noun}`, input: withId, output: row }),
+    create: route({ ...writing, method: 'POST', path, summary: `Add ${noun}`, input: fields, output: row }),
     update: route({
+      ...writing,
       method: 'PUT',
       path: one,
-      scope,
       summary: `Change ${noun}`,
       input: extended(fields, { ...withoutDefaults(fields, record.kept ?? []), ...versioned }),
       output: row,
     }),
-    remove: route({ method: 'DELETE', path: one, scope, summary: `Delete ${noun}`, input: withId, output: nothing }),
+    remove: route({
+      ...writing,
+      method: 'DELETE',
+      path: one,
+      summary: `Delete ${noun}`,
+      input: withId,
+      output: nothing,
+    }),
     archive: route({
+      ...writing,
       method: 'PUT',
       path: `${one}/archived`,
-      scope,
       summary: `Archive or restore ${noun}`,
       input: withId.extend({ archived: z.boolean() }),
       output: nothing,

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { type Access, holds, holdsForEveryone, type Needed } from '@/shared/access';
 
 /** Who may call a route. `signed_in` takes a token of either scope. */
 export type Scope = 'public' | 'mobile' | 'admin' | 'signed_in';
@@ -11,6 +12,17 @@ export interface Route<
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
   path: string;
   scope: S;
+  /** What a caller in the admin area must hold. */
+  permission?: Needed;
+  /**
+   * Whose data an admin route holds, so that the server can check the caller's reach. If it is left out, the handler
+   * must ask for that reach itself.
+   * - `employee`: the person in the input's `employeeId`, or else its `id`.
+   * - `run`: the pay period in the input's `id`.
+   * - `company`: nobody's. A write needs its permission for everyone.
+   * - `caller`: only their own.
+   */
+  about?: 'employee' | 'run' | 'company' | 'caller';
   /** Names the action in the API reference and the audit log. */
   summary: string;
   /** One object: path parameters, with the query of a GET or DELETE, or else the body. */
@@ -74,3 +86,9 @@ export type ErrorBody = z.infer<typeof errorBody>;
 
 export const isWrite = ({ method }: Route) => method !== 'GET';
 export const takesBody = ({ method }: Route) => method !== 'GET' && method !== 'DELETE';
+
+export const permissionOf = ({ scope, permission = 'access' }: Route): Needed => (scope === 'admin' ? permission : []);
+
+/** Whether an admin route is open to a caller, for at least some people. */
+export const mayCall = (access: Access, route: Route) =>
+  (route.about === 'company' && isWrite(route) ? holdsForEveryone : holds)(access, permissionOf(route));

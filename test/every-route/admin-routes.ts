@@ -21,6 +21,8 @@ function peopleRoutes({ owner: { id }, newHire, spare, office, shift, ...world }
     ...records('employerApi', spare.employer),
     ...records('officeApi', spare.office),
     ...records('announcementApi', world.announcement),
+    'accessApi.mine': [hr],
+    'accessApi.setRoles': [hr, { id, grants: [{ role: 'timekeeper', reach: 'everyone' }] }],
     'announcementApi.readers': [hr, { id: world.announcement.id }],
     'auditApi.list': [hr],
     'undoApi.plan': [hr, { id: spare.raise.undoId }],

@@ -7,6 +7,7 @@ import { startLocalServer } from '@/dev/server/local-server';
 import { codeIn } from '@/dev/server/mail-catcher';
 import { idBatches } from '@/server/db/id-batches';
 import { jobs } from '@/server/db/schema/jobs';
+import { accessApi } from '@/shared/api/access';
 import { authApi } from '@/shared/api/auth';
 import { employeeApi } from '@/shared/api/employees';
 import { officeApi } from '@/shared/api/offices';
@@ -120,5 +121,15 @@ export async function setUpCompany(
     };
   }
 
-  return { admin, hr, office, shift, payGroup, hire };
+  /** Hires someone with roles, each for everyone unless it says: `appoint({ role: 'timekeeper', reach: 'offices', within: [id] })`. */
+  async function appoint(grants, fields = {}) {
+    const person = await hire(fields);
+    await hr(accessApi.setRoles, {
+      id: person.id,
+      grants: [grants].flat().map((grant) => ({ reach: 'everyone', ...grant })),
+    });
+    return { ...person, asStaff: actingAs(server, person.id, 'admin') };
+  }
+
+  return { admin, hr, office, shift, payGroup, hire, appoint };
 }

@@ -5,6 +5,7 @@ import { SEALED_TYPE } from '@/server/db/columns';
 import type { Db } from '@/server/db/connection';
 import { unseal } from '@/server/db/data-key';
 import { unpack } from '@/server/db/packed-json';
+import { roleGrants } from '@/server/db/schema/access';
 import { companySettings } from '@/server/db/schema/company';
 import { employeeSchedules } from '@/server/db/schema/employees';
 import { employeeTerms } from '@/server/db/schema/employments';
@@ -23,6 +24,7 @@ import { requests } from '@/server/db/schema/requests';
 import { shifts } from '@/server/db/schema/shifts';
 import { suspensions } from '@/server/db/schema/suspensions';
 import { undoParts } from '@/server/db/schema/undo';
+import { storedReachValues } from '@/server/db/stored/access';
 import { storedCarry } from '@/server/db/stored/carry';
 import { storedDays } from '@/server/db/stored/days';
 import { storedTermValue } from '@/server/db/stored/employments';
@@ -93,6 +95,7 @@ export const JSON_COLUMNS: [MySqlColumn, Format][] = [
   [punches.marks, storedReviewMarks],
   [replacedDrafts.payslips, storedReplacedPayslips],
   [requests.days, storedRequestDays],
+  [roleGrants.within, storedReachValues],
   [shifts.terms, storedShiftTerms],
   [suspensions.officeIds, storedIds],
   [undoParts.replaced, storedReplaced],

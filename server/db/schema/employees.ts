@@ -33,12 +33,13 @@ export const employees = mysqlTable(
     birthDate: calendarDate(),
     address: words(250),
     nationality: words(40).notNull().default('Filipino'),
-    /** This and `payGroupId` are copies of today's dated terms, for lists and filters. Pay reads neither. */
+    /** This, `payGroupId` and `employerId` are copies of today's terms, for lists and reach. Pay reads none of them. */
     department: words(60),
     position: words(60),
     employmentStatus: code<EmployeeFields['employmentStatus']>().notNull().default('regular'),
     chartingType: words(40),
     payGroupId: uuid().references(() => payGroups.id),
+    employerId: uuid(),
     taxStatus: words(20),
     sss: sealedText(),
     tin: sealedText(),

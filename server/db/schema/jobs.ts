@@ -1,5 +1,6 @@
 import { index, int, mysqlTable } from 'drizzle-orm/mysql-core';
 import { code, instant, primaryId, sealedJson } from '@/server/db/columns';
+import type { Access, Needed } from '@/shared/access';
 import type { JOB_STATUSES } from '@/shared/api/jobs';
 import type { ErrorBody } from '@/shared/contract/route';
 
@@ -14,6 +15,8 @@ export const jobs = mysqlTable(
     attempts: int().notNull().default(0),
     done: int().notNull().default(0),
     total: int().notNull().default(0),
+    /** Whoever started it, with whose access it runs. Null for the server's own work. */
+    caller: sealedJson<{ id: string | null; access: Access; needs: Needed }>(),
     /** Erased when the job ends. */
     input: sealedJson<unknown>(),
     result: sealedJson<unknown>(),

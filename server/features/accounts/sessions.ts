@@ -5,7 +5,9 @@ import { type Employee, employees } from '@/server/db/schema/employees';
 import { lastDayEmployed } from '@/server/db/schema/employments';
 import { hasLeft, nameOf } from '@/server/features/employees/lookup';
 import type { Actor } from '@/server/http/handler';
+import { accessOfPerson } from '@/server/services/access';
 import { type Context, today } from '@/server/services/context';
+import { ANY_STAFF, holds } from '@/shared/access';
 import { addDays, DAY_MS, HOUR_MS } from '@/shared/calendar';
 
 const LIFETIME_MS = { mobile: 30 * DAY_MS, admin: 12 * HOUR_MS };
@@ -41,13 +43,15 @@ export async function authenticate(context: Context, token: string): Promise<Act
     .innerJoin(employees, eq(employees.id, sessions.employeeId))
     .leftJoin(devices, eq(devices.id, sessions.registrationId))
     .where(and(eq(sessions.tokenHash, tokenHash), gt(sessions.expiresAt, clock.now()), eq(employees.archived, false)));
-  if (!session || (session.scope === 'admin' && session.role !== 'admin')) return undefined;
+  if (!session) return undefined;
+  const { employeeId, role, scope, device } = session;
+  const access = scope === 'admin' ? await accessOfPerson(db, { id: employeeId, role }) : {};
+  if (scope === 'admin' && !holds(access, ANY_STAFF)) return undefined;
 
-  const { employeeId, scope, device } = session;
   const expiresAt = new Date(+clock.now() + LIFETIME_MS.mobile);
   if (scope === 'mobile' && +expiresAt - +session.expiresAt > SLIDE_STEP_MS)
     await db.update(sessions).set({ expiresAt }).where(eq(sessions.tokenHash, tokenHash));
   // A last night shift ends, and its queued punches arrive, on the day after the last day.
   const asOf = addDays(today(context), scope === 'mobile' ? -1 : 0);
-  return { employeeId, scope, device, tokenHash, hasLeft: hasLeft(session, asOf) };
+  return { employeeId, scope, access, device, tokenHash, hasLeft: hasLeft(session, asOf) };
 }

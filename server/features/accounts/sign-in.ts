@@ -4,6 +4,7 @@ import { devices, sessions } from '@/server/db/schema/accounts';
 import type { Employee } from '@/server/db/schema/employees';
 import { about, findEmployee, isGoneBy } from '@/server/features/employees/lookup';
 import { handle, handleInSteps, type Work } from '@/server/http/handler';
+import { isStaff } from '@/server/services/access';
 import { type Context, today } from '@/server/services/context';
 import { sendCodeMail } from '@/server/services/mail-outbox';
 import { authApi, CODE_DIGITS, CODE_LIFETIME_MIN } from '@/shared/api/auth';
@@ -50,7 +51,9 @@ async function mailCode(context: Context, login: string) {
 }
 
 const opensAdminArea = async (context: Context, employee: Employee, code: OneTimeCode) =>
-  employee.role === 'admin' && code.purpose === 'sign_in' && !(await isGoneBy(context.db, employee.id, today(context)));
+  code.purpose === 'sign_in' &&
+  (await isStaff(context.db, employee.id)) &&
+  !(await isGoneBy(context.db, employee.id, today(context)));
 
 export const signInHandlers = [
   handleInSteps(authApi.requestCode, async ({ input }, commit) => {
@@ -92,7 +95,8 @@ export const signInHandlers = [
 
   handle(authApi.issueCode, async (context) => {
     const employee = await findEmployee(context.db, context.input.id);
-    if (employee.role === 'admin') throw forbidden('An administrator’s code goes only to their own e-mail.');
+    if (await isStaff(context.db, employee.id))
+      throw forbidden('An administrator’s code goes only to their own e-mail.');
     if (employee.archived)
       throw conflict('deactivated', 'A deactivated employee can’t sign in. Reactivate them first.');
     context.audit(about(employee));

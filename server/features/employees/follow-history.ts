@@ -6,6 +6,7 @@ import { employeeTerms, employments } from '@/server/db/schema/employments';
 import { type PayGroup, payGroups } from '@/server/db/schema/pay-groups';
 import { openingBalances } from '@/server/db/schema/pay-items';
 import { entriesOf, termOn } from '@/server/rules/employee-terms';
+import { employmentOwning } from '@/server/rules/employment';
 import { payGroupRanges } from '@/server/rules/pay/paid-days';
 import { atomically, type Context, today } from '@/server/services/context';
 import { defineJob } from '@/server/services/jobs/queue';
@@ -17,7 +18,8 @@ import { reviseEmployees } from './revise';
 import { loadOfficeLinks } from './terms';
 
 /** An employment's pay groups belong to its employer. Until it is first paid, correcting the group corrects the employer. */
-async function alignEmployer(db: Db, history: History, groups: Map<string, PayGroup>) {
+async function alignEmployers(db: Db, history: History, groups: Map<string, PayGroup>) {
+  const corrected = new Map<string, string>();
   for (const employment of history.employments) {
     const { id, employeeId, position } = employment;
     const own = payGroupRanges({ ...employment, terms: history.terms }).flatMap(
@@ -33,7 +35,9 @@ async function alignEmployer(db: Db, history: History, groups: Map<string, PayGr
     await db.update(employments).set({ employerId }).where(eq(employments.id, id));
     if (history.employments.length === 1)
       await db.update(openingBalances).set({ employerId }).where(eq(openingBalances.employeeId, employeeId));
+    corrected.set(id, employerId);
   }
+  return history.employments.map((each) => ({ ...each, employerId: corrected.get(each.id) ?? each.employerId }));
 }
 
 async function putHomeOfficeFirst(db: Db, employeeId: string, officeId: string) {
@@ -60,10 +64,14 @@ export async function followHistory(context: Pick<Context, 'db' | 'clock'>, ids:
     const history = historyOf(id);
     const { terms } = history;
     const day = shownDayOf(history, today(context));
-    await alignEmployer(db, history, groups);
+    const { employerId } = employmentOwning(await alignEmployers(db, history, groups), today(context));
     copies.push({
       id,
-      columns: { payGroupId: termOn(terms, 'payGroupId', day), department: termOn(terms, 'department', day) },
+      columns: {
+        employerId,
+        payGroupId: termOn(terms, 'payGroupId', day),
+        department: termOn(terms, 'department', day),
+      },
     });
 
     // The list of offices has no date, so it may already begin with a home that is planned.

@@ -1,11 +1,12 @@
 import { inArray } from 'drizzle-orm';
 import { insertAll } from '@/server/db/bulk';
 import type { Db } from '@/server/db/connection';
+import { employees } from '@/server/db/schema/employees';
 import { employeeTerms, employments, type StoredEmployment } from '@/server/db/schema/employments';
 import { payGroups } from '@/server/db/schema/pay-groups';
 import { firstEmployerId } from '@/server/features/company/employers';
 import { DEFAULT_TERMS } from '@/shared/api/employments';
-import { byId } from '@/shared/collections';
+import { byId, groupBy, idsOf } from '@/shared/collections';
 import { changedTerms, type TermFields } from './write-terms';
 
 export type EmploymentDates = Pick<StoredEmployment, 'hiredOn' | 'separatedOn' | 'leavingReason'>;
@@ -17,12 +18,19 @@ export async function startFirstEmployments(db: Db, people: NewHire[]) {
   const payGroupIds = [...new Set(people.flatMap(({ payGroupId }) => payGroupId ?? []))];
   const groups = byId(await db.select().from(payGroups).where(inArray(payGroups.id, payGroupIds)));
   const usualEmployerId = await firstEmployerId(db);
+  const employerOf = ({ payGroupId }: Pick<NewHire, 'payGroupId'>) =>
+    groups.get(payGroupId ?? '')?.employerId ?? usualEmployerId;
+  for (const [employerId, hired] of groupBy(people, employerOf))
+    await db
+      .update(employees)
+      .set({ employerId })
+      .where(inArray(employees.id, idsOf(hired)));
   await insertAll(
     db,
     employments,
     people.map(({ id, payGroupId, hiredOn, separatedOn, leavingReason }) => ({
       employeeId: id,
-      employerId: groups.get(payGroupId ?? '')?.employerId ?? usualEmployerId,
+      employerId: employerOf({ payGroupId }),
       hiredOn,
       separatedOn,
       leavingReason: separatedOn ? leavingReason : null,

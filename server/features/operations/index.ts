@@ -3,6 +3,7 @@ import { jobs } from '@/server/db/schema/jobs';
 import { type Feature, handle } from '@/server/http/handler';
 import { failingJobs } from '@/server/services/jobs/failing';
 import { mailJob } from '@/server/services/mail-outbox';
+import { holds } from '@/shared/access';
 import { healthApi } from '@/shared/api/health';
 import { jobApi } from '@/shared/api/jobs';
 import { operationsApi } from '@/shared/api/operations';
@@ -21,10 +22,13 @@ export const operations: Feature = {
       attribution: settings.MAP_ATTRIBUTION ?? null,
     })),
     handle(operationsApi.failing, ({ db }) => failingJobs(db)),
-    handle(jobApi.get, async ({ db, input }) => {
-      const { status, done, total, result, error } = jobs;
-      const [job] = await db.select({ status, done, total, result, error }).from(jobs).where(eq(jobs.id, input.id));
-      if (!job) throw notFound('job');
+    handle(jobApi.get, async ({ db, input, caller }) => {
+      const { status, done, total, result, error, caller: starter } = jobs;
+      const [job] = await db
+        .select({ status, done, total, result, error, starter })
+        .from(jobs)
+        .where(eq(jobs.id, input.id));
+      if (!job || (job.starter?.id !== caller.id && !holds(caller.access, 'access'))) throw notFound('job');
       return job;
     }),
   ],

@@ -62,7 +62,7 @@ export async function attemptJob(context: Context, queueDb: Db, job: Job, row: R
 
   const heartbeat = setInterval(() => record(lease).catch(() => {}), RENEWAL_MS);
   const outcome = await outcomeOf(
-    { ...context, db, log: context.log.child({ job: job.kind, jobId: row.id }) },
+    { ...context, db, caller: row.caller ?? context.caller, log: context.log.child({ job: job.kind, jobId: row.id }) },
     job,
     row,
     record,

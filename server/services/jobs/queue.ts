@@ -28,14 +28,15 @@ export const secondsFromNow = (seconds: number) => sql`utc_timestamp(3) + interv
 
 /** Queues one job for each input, and gives their ids. */
 export async function enqueueAll<Input>(
-  { db, wakeJobs }: Context,
+  { db, caller, wakeJobs }: Context,
   { kind }: Job<Input>,
   inputs: Input[],
   { urgent = false } = {},
 ) {
   // The job that has been due longest goes first.
   const dueAt = secondsFromNow(urgent ? -DAY_SECONDS : 0);
-  const rows = inputs.map((input) => ({ id: newId(), kind, input, status: 'queued' as const, dueAt }));
+  const queued = { kind, status: 'queued' as const, dueAt, caller: caller.id ? caller : null };
+  const rows = inputs.map((input) => ({ ...queued, id: newId(), input }));
   for (const batch of batchesOf(rows, BATCH_ROWS)) await db.insert(jobs).values(batch);
   if (rows.length) afterCommit(db, wakeJobs);
   return rows.map(({ id }) => ({ jobId: id }));

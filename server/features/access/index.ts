@@ -1,0 +1,4 @@
+import type { Feature } from '@/server/http/handler';
+import { grantHandlers } from './grants';
+
+export const accessFeature: Feature = { handlers: grantHandlers };

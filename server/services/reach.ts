@@ -1,0 +1,77 @@
+import { and, eq, inArray, or, type SQL, sql } from 'drizzle-orm';
+import type { MySqlColumn } from 'drizzle-orm/mysql-core';
+import { employeeOffices, employees } from '@/server/db/schema/employees';
+import { payPeriods } from '@/server/db/schema/pay-groups';
+import { type Needed, type Reach, reachIn } from '@/shared/access';
+import { idsOf } from '@/shared/collections';
+import { notFound } from '@/shared/contract/api-error';
+import type { Context } from './context';
+
+type Asker = Pick<Context, 'db' | 'caller'>;
+
+// Each function here goes by the permission of the route or job at hand, unless it is given another.
+
+export function reachOf({ caller }: Pick<Context, 'caller'>, needed: Needed = caller.needs): Reach {
+  caller.hasAskedReach = true;
+  return reachIn(caller.access, needed);
+}
+
+/** The one condition on `employees` that says who is in a reach. It reads today's copies of the dated terms. */
+export function peopleIn(reach: Reach): SQL | undefined {
+  if (reach === 'everyone') return undefined;
+  const oneOf = (column: MySqlColumn, values: string[]) => (values.length ? inArray(column, values) : undefined);
+  const atOffices = reach.offices.length
+    ? sql`${employees.id} in (select listed.employee_id from ${employeeOffices} listed where listed.office_id in ${reach.offices})`
+    : undefined;
+  return (
+    or(
+      oneOf(employees.employerId, reach.employers),
+      oneOf(employees.payGroupId, reach.payGroups),
+      oneOf(employees.department, reach.departments),
+      atOffices,
+    ) ?? sql`false`
+  );
+}
+
+/** For a query that reads `employees`. */
+export const inReach = (context: Asker, needed?: Needed) => peopleIn(reachOf(context, needed));
+
+/** For a query of other rows, by the column that names their person. */
+export function ofPeopleInReach(context: Asker, column: MySqlColumn, needed?: Needed): SQL | undefined {
+  const reached = inReach(context, needed);
+  return reached && inArray(column, context.db.select({ id: employees.id }).from(employees).where(reached));
+}
+
+/** A run, with its payslips and files, goes by its pay group, wherever its people are now. */
+export function ofPayGroupsInReach(context: Asker, column: MySqlColumn, needed?: Needed): SQL | undefined {
+  const reach = reachOf(context, needed);
+  return reach === 'everyone' ? undefined : inArray(column, reach.payGroups);
+}
+
+/** Gives the test of which of these people are in reach. */
+export async function reachedAmong(context: Asker, ids: string[], needed?: Needed): Promise<(id: string) => boolean> {
+  const reached = inReach(context, needed);
+  if (!reached) return () => true;
+  const rows = await context.db
+    .select({ id: employees.id })
+    .from(employees)
+    .where(and(inArray(employees.id, ids), reached));
+  const found = new Set(idsOf(rows));
+  return (id) => found.has(id);
+}
+
+/** What is out of reach is refused as if it didn't exist. `noun` is what the caller asked for. */
+export async function refuseOutOfReach(
+  context: Asker,
+  people: string | string[],
+  { noun = 'employee', needed }: { noun?: string; needed?: Needed } = {},
+) {
+  const ids = [people].flat();
+  if (!ids.every(await reachedAmong(context, ids, needed))) throw notFound(noun);
+}
+
+export async function refuseRunOutOfReach(context: Asker, payPeriodId: string, needed?: Needed) {
+  const reached = ofPayGroupsInReach(context, payPeriods.payGroupId, needed);
+  if (reached && !(await context.db.$count(payPeriods, and(eq(payPeriods.id, payPeriodId), reached))))
+    throw notFound('pay period');
+}

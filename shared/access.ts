@@ -1,0 +1,87 @@
+import { codesOf } from './collections';
+
+/** What a role is made of. */
+export const PERMISSIONS = {
+  people: 'Hire people and keep their records',
+  sign_in: 'Help people sign in',
+  leave: 'Manage leave and requests',
+  announcements: 'Publish announcements',
+  time: 'Keep attendance and punches',
+  roster: 'Make the roster',
+  selfies: 'See selfies and places',
+  pay: 'Set rates, bank accounts and pay items',
+  payroll: 'Compute, post and pay out payroll',
+  approve_payroll: 'Approve payroll',
+  books: 'Read posted runs and their files',
+  settings: 'Change offices, shifts, holidays and company details',
+  audit: 'Read the audit log',
+  /** Only owners have it. */
+  access: 'Give roles and API keys',
+};
+export type Permission = keyof typeof PERMISSIONS;
+/** One permission, or several of which any will do. */
+export type Needed = Permission | readonly Permission[];
+
+export const ANY_STAFF: readonly Permission[] = codesOf(PERMISSIONS);
+/** Rates, bank accounts, pay items and drafts. */
+export const SEES_PAY = ['pay', 'payroll', 'approve_payroll'] as const;
+/** These are held by whole pay groups, since a group's totals would give away whoever was left out. */
+export const SEES_POSTED_PAY = [...SEES_PAY, 'books'] as const;
+/** Days and their minutes, without selfies or places. */
+export const SEES_TIME = ['time', 'roster', 'leave', ...SEES_PAY] as const;
+export const SEES_GOVERNMENT_NUMBERS = ['people', ...SEES_POSTED_PAY] as const;
+
+export const READY_MADE_ROLES = {
+  owner: { name: 'Owner', permissions: ANY_STAFF },
+  hr_officer: { name: 'HR officer', permissions: ['people', 'sign_in', 'leave', 'announcements', 'audit'] },
+  timekeeper: { name: 'Timekeeper', permissions: ['time', 'roster', 'selfies'] },
+  branch_manager: { name: 'Branch manager', permissions: ['time', 'roster', 'selfies', 'sign_in'] },
+  payroll_officer: { name: 'Payroll officer', permissions: ['pay', 'payroll', 'books', 'audit'] },
+  payroll_approver: { name: 'Payroll approver', permissions: ['approve_payroll', 'books', 'audit'] },
+  accountant: { name: 'Accountant', permissions: ['books'] },
+} satisfies Record<string, { name: string; permissions: readonly Permission[] }>;
+export type ReadyMadeRole = keyof typeof READY_MADE_ROLES;
+
+/** What a role can be held for. */
+export const REACH_KINDS = {
+  everyone: 'Everyone',
+  employers: 'Chosen employers',
+  offices: 'Chosen offices',
+  departments: 'Chosen departments',
+  payGroups: 'Chosen pay groups',
+};
+export type ReachKind = keyof typeof REACH_KINDS;
+
+/** Whoever is in any one of these. Departments go by name, and the rest by id. An employer's pay groups are listed too. */
+export type LimitedReach = Record<Exclude<ReachKind, 'everyone'>, string[]>;
+export type Reach = 'everyone' | LimitedReach;
+
+/** For whom a caller holds each of their permissions. */
+export type Access = Partial<Record<Permission, Reach>>;
+
+export const NOBODY: LimitedReach = { employers: [], offices: [], departments: [], payGroups: [] };
+export const OWNERS_ACCESS: Access = Object.fromEntries(ANY_STAFF.map((permission) => [permission, 'everyone']));
+
+export const permissionsIn = (needed: Needed): readonly Permission[] =>
+  typeof needed === 'string' ? [needed] : needed;
+
+export function joinReaches(one: Reach, other: Reach): Reach {
+  if (one === 'everyone' || other === 'everyone') return 'everyone';
+  const both = (kind: keyof LimitedReach) => [...new Set([...one[kind], ...other[kind]])];
+  return {
+    employers: both('employers'),
+    offices: both('offices'),
+    departments: both('departments'),
+    payGroups: both('payGroups'),
+  };
+}
+
+/** For anyone at all. */
+export const holds = (access: Access, needed: Needed) => permissionsIn(needed).some((permission) => access[permission]);
+
+export const reachIn = (access: Access, needed: Needed): Reach =>
+  permissionsIn(needed)
+    .map((permission) => access[permission] ?? NOBODY)
+    .reduce(joinReaches, NOBODY);
+
+export const holdsForEveryone = (access: Access, needed: Needed) => reachIn(access, needed) === 'everyone';
