@@ -1,13 +1,23 @@
 import { useQuery } from '@tanstack/react-query';
 import { call } from '@/lib/api';
-import { type Access, holds, holdsForEveryone, type Needed } from '@/shared/access';
+import { type Access, holds, holdsForEveryone, type Needed, type Permission } from '@/shared/access';
 import { accessApi } from '@/shared/api/access';
+import { MINUTE_MS } from '@/shared/calendar';
 import { mayCall, type Route } from '@/shared/contract/route';
+import { useApi } from './use-api';
+
+/** A route that one may call or a permission that one holds, or several of which any will do. */
+export type Gate = Route | Permission | readonly (Route | Permission)[];
 
 const NONE: Access = {};
 
-export const useAccessQuery = () =>
-  useQuery({ queryKey: [accessApi.mine.path, {}], queryFn: () => call(accessApi.mine, {}), staleTime: 60_000 });
+export const useAccessQuery = (options?: { refetchInterval: number; refetchOnWindowFocus: 'always' }) =>
+  useQuery({
+    queryKey: [accessApi.mine.path, {}],
+    queryFn: () => call(accessApi.mine, {}),
+    staleTime: MINUTE_MS,
+    ...options,
+  });
 
 /** What the admin area's user may do, so that screens offer nothing else. The server decides for itself. */
 export function useAccess() {
@@ -17,5 +27,11 @@ export function useAccess() {
     mayCall: (route: Route) => mayCall(access, route),
     holds: (needed: Needed) => holds(access, needed),
     holdsForEveryone: (needed: Needed) => holdsForEveryone(access, needed),
+    passes: (gate: Gate) =>
+      [gate].flat().some((each) => (typeof each === 'string' ? holds(access, each) : mayCall(access, each))),
   };
 }
+
+/** For a read that a screen can do without. It has no data for a role that may not make it. */
+export const useApiIfAllowed: typeof useApi = (route, input, options) =>
+  useApi(route, input, { ...options, enabled: useAccess().mayCall(route) && options?.enabled !== false });

@@ -1,8 +1,9 @@
 import { create as createAxios } from 'axios';
 import { randomUUID } from 'expo-crypto';
+import { accessApi } from '@/shared/api/access';
 import { authApi, type Session } from '@/shared/api/auth';
 import { mediaApi, type MediaPurpose } from '@/shared/api/media';
-import { ApiError } from '@/shared/contract/api-error';
+import { ApiError, hasCode } from '@/shared/contract/api-error';
 import { type Call, createClient } from '@/shared/contract/client';
 import type { Progress } from '@/shared/contract/follow-job';
 import { canBePreviewed, type Preview, PREVIEW_HEADER, untilMeasured } from '@/shared/contract/preview';
@@ -39,6 +40,9 @@ const clientOf =
       return await createClient(http, () => session?.token, key, headers)(route, input, file);
     } catch (error) {
       if (session && error instanceof ApiError && error.status === 401) dropSession(session);
+      // The screen offered more than the role allows, so the role has changed.
+      if (hasCode(error, 'forbidden') && route.path !== accessApi.mine.path)
+        void queryClient.invalidateQueries({ queryKey: [accessApi.mine.path] });
       throw error;
     }
   };

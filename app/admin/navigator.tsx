@@ -23,6 +23,8 @@ import { requestScreens } from './requests/screens';
 import { scheduleScreens } from './schedules/screens';
 import { AdminShell } from './shell/admin-shell';
 import { currentSection } from './shell/current-section';
+import { type AdminScreen, useMayOpen } from './shell/gates';
+import { GatedScreen, WithAccess } from './shell/with-access';
 
 const screens = {
   ...homeScreens,
@@ -53,6 +55,7 @@ export const stack = createNativeStackNavigator({
       {children}
     </AdminShell>
   ),
+  screenLayout: ({ route, children }): ReactElement => <GatedScreen name={route.name}>{children}</GatedScreen>,
   screens,
 });
 
@@ -61,14 +64,26 @@ export type AdminRoutes = StaticParamList<typeof stack>;
 const Navigation = createStaticNavigation(stack);
 
 /** A linked or reloaded screen opens over its section, so that Back and Save lead there. */
-const openOverSection: typeof getStateFromPath = (path, options) => {
-  const state = getStateFromPath(path, options);
-  const [home, linked] = state?.routes ?? [];
-  const section = linked && currentSection([linked], screens);
-  return home && section && section !== linked.name ? { index: 2, routes: [home, { name: section }, linked] } : state;
-};
+const openOverSection =
+  (mayOpen: (screen: AdminScreen) => boolean): typeof getStateFromPath =>
+  (path, options) => {
+    const state = getStateFromPath(path, options);
+    const [home, linked] = state?.routes ?? [];
+    const section = linked && currentSection([linked], screens);
+    if (!home || !section || section === linked.name || !mayOpen(section)) return state;
+    return { index: 2, routes: [home, { name: section }, linked] };
+  };
+
+function AdminNavigation() {
+  const container = useContainerProps('AdminHome');
+  const mayOpen = useMayOpen();
+  return <Navigation {...container} linking={{ ...container.linking, getStateFromPath: openOverSection(mayOpen) }} />;
+}
 
 export default function AdminArea() {
-  const container = useContainerProps('AdminHome');
-  return <Navigation {...container} linking={{ ...container.linking, getStateFromPath: openOverSection }} />;
+  return (
+    <WithAccess>
+      <AdminNavigation />
+    </WithAccess>
+  );
 }

@@ -1,9 +1,10 @@
 import type { IconName } from '@/components/ui/icon';
 import type { TileColor } from '@/constants/theme';
+import type { AdminScreen } from './shell/gates';
 
-/** A link in the sidebar. */
+/** A link in the sidebar, for the roles that may open its screen. */
 export interface Section {
-  screen: keyof ReactNavigation.RootParamList;
+  screen: AdminScreen;
   label: string;
   icon: IconName;
   color: TileColor;

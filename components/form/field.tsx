@@ -1,9 +1,10 @@
-import { type ReactNode, useEffect, useRef } from 'react';
+import { type ReactNode, use, useEffect, useRef } from 'react';
 import { type Control, type FieldPath, type FieldValues, useController, useFormState } from 'react-hook-form';
-import type { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useShowField } from '@/hooks/use-shown-fields';
 import { isBrowser } from '@/lib/device/identity';
 import { Labelled } from './labelled';
+import { ReadOnlyContext } from './submission';
 
 export interface FieldProps<Values extends FieldValues> {
   control: Control<Values>;
@@ -56,9 +57,19 @@ export function Field<Values extends FieldValues, Value>({
   useEffect(() => {
     if (isBrowser) register({ focus: () => moveTo(frame.current) });
   });
+  const readOnly = use(ReadOnlyContext);
+  const binding = { value: value ?? null, onChange, invalid, focusTarget: isBrowser ? undefined : register };
   return (
     <Labelled ref={frame} error={error?.message} {...(!labelInside && { label, hint })}>
-      {children({ value: value ?? null, onChange, invalid, focusTarget: isBrowser ? undefined : register })}
+      {readOnly ? (
+        <View role="group" aria-disabled style={styles.untouchable}>
+          {children({ ...binding, onChange: () => {} })}
+        </View>
+      ) : (
+        children(binding)
+      )}
     </Labelled>
   );
 }
+
+const styles = StyleSheet.create({ untouchable: { pointerEvents: 'box-only' } });

@@ -1,6 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
+import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import type { IconName } from '@/components/ui/icon';
 import { Row } from '@/components/ui/layout';
@@ -11,7 +12,7 @@ import { useUnloadWarning } from '@/hooks/use-unload-warning';
 import { confirmDiscard } from '@/lib/confirm';
 import { hasCode } from '@/shared/contract/api-error';
 import { FormFailure } from './form-failure';
-import { SubmitContext, useIsBusy } from './submission';
+import { ReadOnlyContext, SubmitContext, useIsBusy } from './submission';
 
 interface Props<Values extends FieldValues> extends Omit<ScreenProps, 'footer'> {
   form: ApiForm<Values>;
@@ -23,6 +24,8 @@ interface Props<Values extends FieldValues> extends Omit<ScreenProps, 'footer'> 
   leaving?: boolean;
   /** Brings in someone else's edit, once that has made the server refuse the form. */
   onReload?: () => unknown;
+  /** For a role that may see these values and not change them. */
+  readOnly?: boolean;
 }
 
 /** A form whose submit button stays in view, and that asks before typed text is lost. */
@@ -33,17 +36,25 @@ export function FormScreen<Values extends FieldValues>({
   otherActions,
   leaving,
   onReload,
+  readOnly,
   children,
   ...screen
 }: Props<Values>) {
   const navigation = useNavigation();
   const desktop = useIsDesktop();
   const busy = useIsBusy(form);
-  const unsaved = form.formState.isDirty && !form.busy && !leaving;
+  const unsaved = form.formState.isDirty && !form.busy && !leaving && !readOnly;
   useUnloadWarning(unsaved);
   usePreventRemove(unsaved, async ({ data }) => {
     if (await confirmDiscard()) navigation.dispatch(data.action);
   });
+  if (readOnly)
+    return (
+      <Screen back {...screen}>
+        <Banner message="Your role can read this, and not change it." />
+        <ReadOnlyContext value>{children}</ReadOnlyContext>
+      </Screen>
+    );
   return (
     <Screen
       back

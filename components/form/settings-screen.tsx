@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import type { z } from 'zod';
 import type { HeadingProps } from '@/components/ui/screen';
+import { useAccess } from '@/hooks/use-access';
 import { useAction } from '@/hooks/use-api';
 import { type ApiForm, useApiForm } from '@/hooks/use-api-form';
 import { call } from '@/lib/api';
@@ -26,6 +27,7 @@ function SettingsForm<Values extends Versioned>({
   children,
   ...heading
 }: Props<Values> & { stored: Values }) {
+  const { mayCall } = useAccess();
   // The form stays open after a save, so the next one starts from the version that this one made.
   const [version, setVersion] = useState(stored.version);
   const form = useApiForm(
@@ -43,7 +45,7 @@ function SettingsForm<Values extends Versioned>({
     },
   });
   return (
-    <FormScreen {...heading} form={form} onReload={reload.run}>
+    <FormScreen {...heading} form={form} onReload={reload.run} readOnly={!mayCall(api.update)}>
       {children(form)}
     </FormScreen>
   );

@@ -12,6 +12,9 @@ export function useIsBusy<Values extends FieldValues>(form: ApiForm<Values>) {
   return useIsMutating(FIELD_UPLOAD) > 0 || form.busy;
 }
 
+/** True inside a form that its user may only read. */
+export const ReadOnlyContext = createContext(false);
+
 export const SubmitContext = createContext<(() => unknown) | undefined>(undefined);
 
 /** Enter submits a form in a browser. On a phone the same key only puts the keyboard away. */

@@ -2,11 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import type { z } from 'zod';
+import { IfAllowed, NotInRoleScreen } from '@/components/access';
 import { loadKeepingEdits } from '@/components/form/changed-fields';
 import { FormScreen } from '@/components/form/form-screen';
 import { FreshRead } from '@/components/form/fresh-read';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
+import { useAccess } from '@/hooks/use-access';
 import { useAction } from '@/hooks/use-api';
 import { type ApiForm, useApiForm } from '@/hooks/use-api-form';
 import { call } from '@/lib/api';
@@ -66,8 +68,13 @@ function useRemoval(
   });
   const buttons = (
     <>
-      <Button kind="danger" label="Delete" busy={remove.busy} onPress={remove.run} />
-      {archived && (restoreButton ?? <Button kind="secondary" label={undo} busy={shelve.busy} onPress={shelve.run} />)}
+      <IfAllowed to={api.remove}>
+        <Button kind="danger" label="Delete" busy={remove.busy} onPress={remove.run} />
+      </IfAllowed>
+      <IfAllowed to={api.archive}>
+        {archived &&
+          (restoreButton ?? <Button kind="secondary" label={undo} busy={shelve.busy} onPress={shelve.run} />)}
+      </IfAllowed>
     </>
   );
   return { buttons, busy: remove.busy || shelve.busy };
@@ -92,6 +99,7 @@ function Editor<Api extends RecordApi>({
     record && restoreButton?.(record),
   );
   const { get, create, update }: RecordApi = api;
+  const readOnly = !useAccess().mayCall(record ? update : create);
   const schema = create.input as z.ZodType<unknown, RecordValues<Api>>;
   // The form keeps the id and version that it opened with, so a save can't overwrite a later edit.
   const form = useApiForm(
@@ -107,11 +115,13 @@ function Editor<Api extends RecordApi>({
     onDone: (stored) => loadKeepingEdits(form, stored as object),
   });
 
+  if (readOnly && !record) return <NotInRoleScreen />;
   return (
     <FormScreen
       form={form}
+      readOnly={readOnly}
       leaving={removal.busy}
-      eyebrow={record ? `Edit ${noun}` : 'Add'}
+      eyebrow={record ? `${readOnly ? 'View' : 'Edit'} ${noun}` : 'Add'}
       title={record ? (record.name ?? record.title ?? `This ${noun}`) : `New ${noun}`}
       otherActions={record && removal.buttons}
       onReload={reload.run}

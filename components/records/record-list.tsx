@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { IfAllowed } from '@/components/access';
 import { Button } from '@/components/ui/button';
 import { Chips } from '@/components/ui/chips';
 import { type HeadingProps, Screen } from '@/components/ui/screen';
@@ -51,7 +52,9 @@ export function RecordList<Api extends RecordApi>({
       actions={
         <>
           {actions}
-          <Button size="small" icon="add" label={`Add ${noun}`} onPress={() => onOpen()} />
+          <IfAllowed to={api.create}>
+            <Button size="small" icon="add" label={`Add ${noun}`} onPress={() => onOpen()} />
+          </IfAllowed>
         </>
       }
     >

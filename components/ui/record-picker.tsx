@@ -1,10 +1,12 @@
 import { useQueries } from '@tanstack/react-query';
 import { useState } from 'react';
+import { useAccess } from '@/hooks/use-access';
 import { useApi } from '@/hooks/use-api';
 import { useDebounced } from '@/hooks/use-debounced';
 import { call } from '@/lib/api';
 import { shiftHours } from '@/shared/api/shifts';
 import { toggled } from '@/shared/collections';
+import { hasCode } from '@/shared/contract/api-error';
 import type { Page, RecordApi } from '@/shared/contract/records';
 import { formatShiftHours } from '@/shared/shift-wording';
 import { Button } from './button';
@@ -84,13 +86,17 @@ function Choices({ label, api, ids, several, onChange, onClose }: RecordPickerPr
 
 /** The names of these records, joined by commas. */
 export function useRecordNames(api: Pick<RecordApi, 'get'>, ids: string[]) {
+  const mayRead = useAccess().mayCall(api.get);
   const chosen = useQueries({
     queries: ids.map((id) => ({
       queryKey: [api.get.path, { id }],
       queryFn: () => call(api.get, { id }) as Promise<Named>,
+      enabled: mayRead,
     })),
   });
-  return chosen.map(({ data }) => data?.name ?? '…').join(', ');
+  return chosen
+    .map(({ data, error }) => data?.name ?? (!mayRead || hasCode(error, 'not_found') ? 'Outside your role' : '…'))
+    .join(', ');
 }
 
 /** Chooses records by name, searching on the server. */

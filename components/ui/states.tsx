@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import type { TileColor } from '@/constants/theme';
 import { useColors } from '@/hooks/use-theme';
-import { ApiError } from '@/shared/contract/api-error';
+import { ApiError, hasCode } from '@/shared/contract/api-error';
 import { Banner } from './banner';
 import { Button } from './button';
 import { type IconName, IconTile } from './icon';
@@ -73,6 +73,8 @@ export function QueryView<Data>({ query, children }: { query: Readable<Data>; ch
   );
   if (data === undefined) {
     if (!error) return <Loading />;
+    if (hasCode(error, 'forbidden'))
+      return <EmptyState icon="lock-closed" color="gold" title="Not open to you" message={error.message} />;
     return (
       <EmptyState
         icon={offline ? 'cloud-offline' : 'alert-circle'}

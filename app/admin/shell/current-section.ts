@@ -1,3 +1,4 @@
+import type { AdminScreen } from './gates';
 import { SECTIONS } from './sections';
 
 type Addresses = Record<string, { linking: string | { path: string } }>;
@@ -9,7 +10,7 @@ function stemOf(screen: Addresses[string] | undefined) {
 }
 
 /** The section of the newest open screen that has one: the screen itself, or the nearest whose address it lies under. */
-export function currentSection(openScreens: { name: string }[], addresses: Addresses): string | undefined {
+export function currentSection(openScreens: { name: string }[], addresses: Addresses): AdminScreen | undefined {
   const sections = Object.values(SECTIONS)
     .flat()
     .map((section) => ({ ...section, stem: stemOf(addresses[section.screen]) }))

@@ -1,6 +1,6 @@
 import { call } from '@/lib/api';
 import { employeeApi } from '@/shared/api/employees';
-import { SECTIONS } from './sections';
+import type { SectionGroup } from './sections';
 
 const MOST_OF_A_KIND = 6;
 
@@ -20,11 +20,11 @@ export async function findPeople(search: string) {
     }));
 }
 
-export function findScreens(search: string) {
+export function findScreens(groups: SectionGroup[], search: string) {
   const words = search.toLowerCase().split(/\s+/);
   const matches = (text: string) => words.every((word) => ` ${text.toLowerCase()}`.includes(` ${word}`));
-  return Object.entries(SECTIONS)
-    .flatMap(([group, sections]) =>
+  return groups
+    .flatMap(({ group, sections }) =>
       sections.flatMap(({ screen, label, icon, color, alsoFoundBy }) => {
         const detail = matches(label) ? group : alsoFoundBy?.find(matches);
         return detail ? { title: label, detail, icon, color, destination: { screen } } : [];

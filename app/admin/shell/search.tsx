@@ -14,23 +14,28 @@ import { radius, sizes } from '@/constants/theme';
 import { useDebounced } from '@/hooks/use-debounced';
 import { themedStyles, useIsDesktop } from '@/hooks/use-theme';
 import { isBrowser } from '@/lib/device/identity';
+import { useMayOpen } from './gates';
 import { findPeople, findScreens } from './search-results';
+import { useSections } from './sections';
 import { useOpen } from './use-open';
 
-const LABEL = 'Find a person or a screen';
+const useLabel = () => (useMayOpen()('Employee') ? 'Find a person or a screen' : 'Find a screen');
 
 function SearchDialog({ onChoose, onClose }: { onChoose: () => void; onClose: () => void }) {
   const styles = useStyles();
   const open = useOpen();
+  const mayOpen = useMayOpen();
+  const groups = useSections();
+  const label = useLabel();
   const [{ typed, position }, setState] = useState({ typed: '', position: 0 });
   const search = typed.trim();
   const settled = useDebounced(search) === search;
   const people = useQuery({
     queryKey: ['people found', search],
-    queryFn: () => findPeople(search),
+    queryFn: () => (mayOpen('Employee') ? findPeople(search) : []),
     enabled: settled && search !== '',
   });
-  const results = [...findScreens(search), ...(people.data ?? [])];
+  const results = [...findScreens(groups, search), ...(people.data ?? [])];
   const active = results[position];
   const searching = search !== '' && people.isPending;
 
@@ -48,7 +53,7 @@ function SearchDialog({ onChoose, onClose }: { onChoose: () => void; onClose: ()
     <Dialog atTop title="Search" onClose={onClose}>
       <SearchInput
         autoFocus
-        label={LABEL}
+        label={label}
         value={typed}
         submitBehavior="submit"
         blurOnSubmit={false}
@@ -82,6 +87,7 @@ function SearchDialog({ onChoose, onClose }: { onChoose: () => void; onClose: ()
 
 export function HeaderSearch({ onChoose }: { onChoose: () => void }) {
   const styles = useStyles();
+  const label = useLabel();
   const [open, setOpen] = useState(false);
   useEffect(() => {
     if (!isBrowser) return;
@@ -101,12 +107,12 @@ export function HeaderSearch({ onChoose }: { onChoose: () => void }) {
         <Touchable onPress={() => setOpen(true)} style={styles.box}>
           <Icon name="search" size={18} />
           <Text color="muted" numberOfLines={1} style={{ flex: 1 }}>
-            {LABEL}
+            {label}
           </Text>
           {isBrowser && <Pill label="Ctrl K" />}
         </Touchable>
       ) : (
-        <IconButton icon="search" label={LABEL} onPress={() => setOpen(true)} />
+        <IconButton icon="search" label={label} onPress={() => setOpen(true)} />
       )}
       {open && <SearchDialog onChoose={onChoose} onClose={() => setOpen(false)} />}
     </>

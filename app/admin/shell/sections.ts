@@ -18,6 +18,7 @@ import { requestSections } from '@/app/admin/requests/screens';
 import { scheduleSections } from '@/app/admin/schedules/screens';
 import type { Section } from '@/app/admin/section';
 import { sssBenefitSections } from '@/app/admin/sss-benefits/screens';
+import { useMayOpen } from './gates';
 
 /** The sidebar, by group. */
 export const SECTIONS: Record<string, Section[]> = {
@@ -34,3 +35,13 @@ export const SECTIONS: Record<string, Section[]> = {
   ],
   Company: [...importSections, ...companySections, ...privacySections, ...auditSections],
 };
+
+export type SectionGroup = { group: string; sections: Section[] };
+
+/** Those that the user's roles can open. */
+export function useSections(): SectionGroup[] {
+  const mayOpen = useMayOpen();
+  return Object.entries(SECTIONS)
+    .map(([group, sections]) => ({ group, sections: sections.filter(({ screen }) => mayOpen(screen)) }))
+    .filter(({ sections }) => sections.length > 0);
+}

@@ -6,7 +6,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { radius, sizes } from '@/constants/theme';
 import { themedStyles } from '@/hooks/use-theme';
 import { toggled } from '@/shared/collections';
-import { SECTIONS } from './sections';
+import { useSections } from './sections';
 import { useOpen } from './use-open';
 
 /** The sections in groups that fold. It scrolls by itself only when the current one is out of sight. */
@@ -21,6 +21,7 @@ export function Sidebar({
 }) {
   const styles = useStyles();
   const open = useOpen();
+  const groups = useSections();
   const [folded, setFolded] = useState<string[]>([]);
   const [tops, setTops] = useState<Record<string, number>>({});
   const [height, setHeight] = useState(0);
@@ -47,11 +48,11 @@ export function Sidebar({
       onScroll={({ nativeEvent }) => void (scrolled.current = nativeEvent.contentOffset.y)}
       onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
     >
-      {Object.entries(SECTIONS).map(([group, sections]) => {
+      {groups.map(({ group, sections }, index) => {
         const unfolded = !folded.includes(group);
         return (
           <Fragment key={group}>
-            {sections.length > 1 && (
+            {index > 0 && (
               <Touchable
                 aria-label={`${group} sections`}
                 aria-expanded={unfolded}
