@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { ANY_STAFF } from '@/shared/access';
 import { calendarDate, id, oneOf, queryNumber, text } from '@/shared/contract/fields';
 import { recordApi, storedRecord } from '@/shared/contract/records';
 
@@ -21,6 +22,9 @@ const holidayFields = z.object({
 export const holidayApi = recordApi({
   path: '/admin/holidays',
   noun: 'holiday',
+  permission: 'settings',
+  toRead: ANY_STAFF,
+  about: 'company',
   fields: holidayFields,
   row: holidayFields.extend({ ...storedRecord, officeNames: z.array(z.string()) }),
   filters: {

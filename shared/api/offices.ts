@@ -1,6 +1,8 @@
 import { z } from 'zod';
+import { ANY_STAFF } from '@/shared/access';
 import { oneOf, optional, text, wholeNumber } from '@/shared/contract/fields';
 import { recordApi, storedRecord } from '@/shared/contract/records';
+import { route } from '@/shared/contract/route';
 
 export const WAGE_REGIONS = {
   NCR: 'Metro Manila (NCR)',
@@ -39,10 +41,20 @@ export const officeFields = z.object({
   allowsBrowser: z.boolean('Choose whether browsers may punch here.'),
 });
 
-export const officeApi = recordApi({
+const office = officeFields.extend(storedRecord);
+/** Its coordinates are only for those who change offices or see places. */
+const officeAsRead = office.partial({ lat: true, lng: true });
+
+const officeRecords = recordApi({
   path: '/admin/offices',
   noun: 'office',
+  permission: 'settings',
+  toRead: ANY_STAFF,
+  about: 'company',
   fields: officeFields,
   kept: ['wageTier'],
-  row: officeFields.extend(storedRecord),
+  row: office,
+  listed: officeAsRead,
 });
+
+export const officeApi = { ...officeRecords, get: route({ ...officeRecords.get, output: officeAsRead }) };

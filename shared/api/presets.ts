@@ -2,7 +2,16 @@ import { z } from 'zod';
 import { nothing, route } from '@/shared/contract/route';
 
 const preset = (path: string, summary: string) =>
-  route({ method: 'POST', path, scope: 'admin', summary, input: nothing, output: z.object({ added: z.number() }) });
+  route({
+    method: 'POST',
+    path,
+    scope: 'admin',
+    permission: 'settings',
+    about: 'company',
+    summary,
+    input: nothing,
+    output: z.object({ added: z.number() }),
+  });
 
 /** Set-up in one click. Each adds only what is missing. */
 export const presetApi = {

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { ANY_STAFF } from '@/shared/access';
 import { DAY_MIN, minutesBetween } from '@/shared/company-time';
 import { plannedChanges, revision } from '@/shared/contract/dated-terms';
 import { across, calendarDate, clockTime, optional, text, wholeNumber } from '@/shared/contract/fields';
@@ -74,6 +75,9 @@ const shiftFields = shiftTerms.extend({ name: text(), ...revision.shape }).check
 export const shiftApi = recordApi({
   path: '/admin/shifts',
   noun: 'shift',
+  permission: 'settings',
+  toRead: ANY_STAFF,
+  about: 'company',
   fields: shiftFields,
   kept: ['latestStart', 'breakPaid', 'gapsUnpaid'],
   row: shiftTerms.extend({

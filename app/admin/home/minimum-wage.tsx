@@ -17,9 +17,12 @@ const MOST_NAMED = 3;
 export function WageTierQuestions() {
   const tiersIn = useWageTiers();
   const offices = useApi(officeApi.list, { limit: 500 }).data?.rows ?? [];
-  const save = useAction((office: RowOf<typeof officeApi.list>) => call(officeApi.update, office), {
-    done: 'Saved. You can change it under Offices.',
-  });
+  const save = useAction(
+    (office: RowOf<typeof officeApi.list>) => call(officeApi.update, officeApi.update.input.parse(office)),
+    {
+      done: 'Saved. You can change it under Offices.',
+    },
+  );
   const unanswered = offices.flatMap((office) => {
     const tiers = tiersIn(office.wageRegion);
     return tiers && !office.wageTier ? { office, ...tiers } : [];

@@ -5,6 +5,8 @@ import { instantOrNull } from '@/server/features/time-records/present';
 import { handle } from '@/server/http/handler';
 import { presenceAt, presenceRange } from '@/server/rules/attendance/presence';
 import type { Context } from '@/server/services/context';
+import { inReach } from '@/server/services/reach';
+import { SEES_TIME } from '@/shared/access';
 import { attendanceApi, type CompanyPresence, type Presence, PRESENCES } from '@/shared/api/attendance';
 import { addDays, type CalendarDate, datesIn } from '@/shared/calendar';
 import { codesOf, groupBy } from '@/shared/collections';
@@ -23,10 +25,11 @@ export function recentDays({ clock }: Pick<Context, 'clock'>) {
   return { now, date, range, who: onStaffIn(range) };
 }
 
-/** How many are in, late, absent or on leave: now, and on each of the last seven days. */
-export async function readCompanyPresence(context: Pick<Context, 'db' | 'clock'>): Promise<CompanyPresence> {
+/** How many in the caller's reach are in, late, absent or on leave: now, and on each of the last seven days. */
+export async function readCompanyPresence(context: Context): Promise<CompanyPresence> {
   const recent = recentDays(context);
-  const staff = await readSummaries(context.db, recent, ['presences', 'presenceNow', 'clockedIn']);
+  const who = and(recent.who, inReach(context, SEES_TIME));
+  const staff = await readSummaries(context.db, { ...recent, who }, ['presences', 'presenceNow', 'clockedIn']);
   // Before the first pay period, people weren't absent: Tapat wasn't in use.
   const [first] = await context.db.select({ day: min(payGroups.firstPeriodStart) }).from(payGroups);
   const isCounted = (day: CalendarDate, presence: Presence) => presence !== 'absent' || day >= (first?.day ?? day);
@@ -57,7 +60,7 @@ const isListedUnder = (asked: Presence | undefined, presence: Presence | null) =
 export const presenceHandler = handle(attendanceApi.now, async (context) => {
   const { db, input } = context;
   const { date, now, range, who: onStaff } = recentDays(context);
-  const who = and(onStaff, matchingPeople(db, input));
+  const who = and(onStaff, inReach(context), matchingPeople(db, input));
   const staff = await inNameOrder(db, readSummaries(db, { who, range, now }, ['presenceNow']));
   const listed = staff.filter(({ presenceNow }) => isListedUnder(input.presence, presenceNow));
   const rows = (await loadPageOf(db, listed, input, presenceRange(date), now)).flatMap(({ employee, days }) => {

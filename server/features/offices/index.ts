@@ -17,6 +17,7 @@ import { officeApi } from '@/shared/api/offices';
 import { conflict } from '@/shared/contract/api-error';
 import { countOf } from '@/shared/format';
 import type { Place } from '@/shared/geofence';
+import { officesInReach, reachesOffice } from './reach';
 
 /** The bounds run from Tawi-Tawi to Batanes, and from Kalayaan to Davao Oriental. */
 const isAbroad = ({ lat, lng }: Place) => lat < 4.3 || lat > 21.2 || lng < 114 || lng > 126.7;
@@ -69,6 +70,7 @@ export const officesFeature: Feature = {
     table: offices,
     noun: 'office',
     nameOf: (office) => office.name,
+    reach: officesInReach,
     where: ({ search }) => [matching(search, [offices.name])],
     usualOrder: [offices.name],
     sortable: { name: offices.name, radiusM: offices.radiusM, wageRegion: offices.wageRegion },
@@ -78,6 +80,10 @@ export const officesFeature: Feature = {
       [punches.officeId, 'punch', 'punches'],
       [rosterEntries.officeId, 'rostered day'],
     ],
+    present: (context, rows) =>
+      rows.map(({ lat, lng, ...office }) =>
+        reachesOffice(context, office.id, ['settings', 'selfies']) ? { ...office, lat, lng } : office,
+      ),
     async beforeRemove({ db }, { id, name }) {
       await refuseIfInUse(db, id, name, [[employeeTerms.value, 'timeline entry', 'timeline entries']]);
       const local = await db.$count(holidays, matching(id, [holidays.officeIds]));

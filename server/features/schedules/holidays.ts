@@ -1,7 +1,8 @@
 import { between } from 'drizzle-orm';
 import { equalsIfGiven, matching } from '@/server/db/paging';
 import { holidays } from '@/server/db/schema/holidays';
-import { refuseUnknownOffices, withOfficeNames } from '@/server/features/offices/lookup';
+import { refuseUnknownOffices } from '@/server/features/offices/lookup';
+import { holdingAtReachedOffices, withReachedOffices } from '@/server/features/offices/reach';
 import { recordHandlers } from '@/server/http/record-handlers';
 import { markFactsChanged } from '@/server/services/fact-changes';
 import { holidayApi } from '@/shared/api/holidays';
@@ -10,6 +11,7 @@ export const holidayHandlers = recordHandlers(holidayApi, {
   table: holidays,
   noun: 'holiday',
   nameOf: (holiday) => holiday.name,
+  reach: (context) => holdingAtReachedOffices(context, holidays.officeIds),
   where: ({ search, date, year, type }) => [
     equalsIfGiven(holidays.date, date),
     matching(search, [holidays.name]),
@@ -23,7 +25,7 @@ export const holidayHandlers = recordHandlers(holidayApi, {
     await refuseUnknownOffices(db, officeIds);
     return { officeIds: [...new Set(officeIds)] };
   },
-  present: ({ db }, rows) => withOfficeNames(db, rows),
+  present: withReachedOffices,
   async onChange({ db }, { before, after }) {
     for (const date of new Set([before?.date, after?.date])) if (date) await markFactsChanged(db, 'everyone', date);
   },
