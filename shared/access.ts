@@ -31,6 +31,9 @@ export const SEES_POSTED_PAY = [...SEES_PAY, 'books'] as const;
 export const SEES_TIME = ['time', 'roster', 'leave', ...SEES_PAY] as const;
 export const SEES_GOVERNMENT_NUMBERS = ['people', ...SEES_POSTED_PAY] as const;
 
+/** No API key has these, whatever its roles. */
+export const ONLY_FOR_PEOPLE: readonly Permission[] = ['access', 'sign_in', 'approve_payroll'];
+
 export const READY_MADE_ROLES = {
   owner: { name: 'Owner', permissions: ANY_STAFF },
   hr_officer: { name: 'HR officer', permissions: ['people', 'sign_in', 'leave', 'announcements', 'audit'] },

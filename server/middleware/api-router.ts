@@ -1,5 +1,6 @@
 import { pipeline } from 'node:stream/promises';
 import { type Request, type RequestHandler, type Response, Router } from 'express';
+import { authenticateKey, isApiKey } from '@/server/http/api-keys';
 import type { Actor, Handler, RequestContext } from '@/server/http/handler';
 import type { Measurer } from '@/server/http/preview';
 import { runHandler, type Wishes } from '@/server/http/write-path';
@@ -10,6 +11,7 @@ import { BOOKMARK_HEADER, CONFIRM_HEADER, PREVIEW_HEADER } from '@/shared/contra
 import {
   type Download,
   download,
+  isClosedToKeys,
   isWrite,
   mayCall,
   permissionOf,
@@ -23,14 +25,17 @@ type Authenticate = (context: Context, token: string) => Promise<Actor | undefin
 
 async function admit(context: Context, route: Route, request: Request, authenticate: Authenticate) {
   if (route.scope === 'public') return undefined;
-  const token = /^Bearer ([0-9a-f]{64})$/.exec(request.headers.authorization ?? '')?.[1];
-  const actor = token && (await authenticate(context, token));
+  const token = /^Bearer (\w{64,80})$/.exec(request.headers.authorization ?? '')?.[1];
+  const actor = token && (await (isApiKey(token) ? authenticateKey : authenticate)(context, token));
+  if (!actor && token && isApiKey(token))
+    throw new ApiError(401, 'signed_out', 'This API key is unknown or revoked, or its maker is no longer an owner.');
   if (!actor) throw new ApiError(401, 'signed_out', 'Your session has ended. Sign in again.');
   if (route.scope !== 'signed_in' && route.scope !== actor.scope) {
     throw forbidden(
       route.scope === 'admin' ? 'Only the admin area can do this.' : 'Open your own time clock to do this.',
     );
   }
+  if (actor.apiKeyId && isClosedToKeys(route)) throw forbidden('An API key can’t do this. It needs a person.');
   if (actor.hasLeft && !route.openToLeavers)
     throw forbidden('After leaving, you can read only your payslips and tax forms.');
   if (route.scope === 'admin' && !mayCall(actor.access, route))
@@ -40,6 +45,7 @@ async function admit(context: Context, route: Route, request: Request, authentic
 
 const callerOf = (route: Route, actor: Actor | undefined): Caller => ({
   id: actor?.apiKeyId ?? actor?.employeeId ?? null,
+  apiKeyId: actor?.apiKeyId,
   access: actor?.access ?? {},
   needs: permissionOf(route),
 });

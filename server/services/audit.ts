@@ -14,7 +14,10 @@ export interface Change {
 
 type Entry = Change & { actorId: string | null; action: string };
 
-export const writeAuditEntries = ({ db, clock }: Pick<Context, 'db' | 'clock'>, entries: Entry[]) =>
+/** An operator's command has no caller. */
+type Writer = Pick<Context, 'db' | 'clock'> & Partial<Pick<Context, 'caller'>>;
+
+export const writeAuditEntries = ({ db, clock, caller }: Writer, entries: Entry[]) =>
   insertAll(
     db,
     auditEntries,
@@ -22,10 +25,10 @@ export const writeAuditEntries = ({ db, clock }: Pick<Context, 'db' | 'clock'>, 
       ...rest,
       subject: subject?.slice(0, 200),
       at: clock.now(),
+      apiKeyId: caller?.apiKeyId,
       undoId: undoIdOf(db),
       change: { before, after },
     })),
   );
 
-export const writeAuditEntry = (context: Pick<Context, 'db' | 'clock'>, entry: Entry) =>
-  writeAuditEntries(context, [entry]);
+export const writeAuditEntry = (context: Writer, entry: Entry) => writeAuditEntries(context, [entry]);

@@ -13,6 +13,7 @@ import type { PayThreads } from './pay-threads';
 export interface Caller {
   /** An employee's or an API key's. Null before signing in, and for the server's own work. */
   id: string | null;
+  apiKeyId?: string;
   access: Access;
   /** The permission of the route that they called. */
   needs: Needed;

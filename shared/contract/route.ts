@@ -32,6 +32,8 @@ export interface Route<
   uploadLimitMb?: number;
   /** Someone who has left the company may still call it. */
   openToLeavers?: boolean;
+  /** No API key may call it. Nor may one call a route with a `secretAnswer`. */
+  needsPerson?: boolean;
   /** May take minutes in a large company. */
   slow?: boolean;
   /** Its answer holds a token or a code, so it is never stored for a repeat. */
@@ -92,3 +94,5 @@ export const permissionOf = ({ scope, permission = 'access' }: Route): Needed =>
 /** Whether an admin route is open to a caller, for at least some people. */
 export const mayCall = (access: Access, route: Route) =>
   (route.about === 'company' && isWrite(route) ? holdsForEveryone : holds)(access, permissionOf(route));
+
+export const isClosedToKeys = (route: Route) => Boolean(route.needsPerson || route.secretAnswer);

@@ -8,6 +8,8 @@ export const auditEntries = mysqlTable(
     at: instant().notNull(),
     /** Null for a command run on the server. */
     actorId: uuid(),
+    /** Where a key did it, for the owner in `actorId`. */
+    apiKeyId: uuid(),
     action: words(200).notNull(),
     subject: words(200),
     employeeId: uuid(),

@@ -8,7 +8,7 @@ import { auditApi } from '@/shared/api/audit';
 import { addDays } from '@/shared/calendar';
 import { instantAt } from '@/shared/company-time';
 import { changesInWords } from './in-words';
-import { loadNames } from './names';
+import { actorInWords, loadNames } from './names';
 
 const listEntries = handle(auditApi.list, async ({ db, input }) => {
   const actors = db.selectDistinct({ id: entries.actorId }).from(entries).as('actors');
@@ -41,7 +41,7 @@ const listEntries = handle(auditApi.list, async ({ db, input }) => {
       return {
         ...entry,
         changes,
-        actor: entry.actorId ? nameOf(entry.actorId) : 'The server’s operator',
+        actor: actorInWords(entry, nameOf),
         subject: entry.subject ?? (entry.employeeId && nameOf(entry.employeeId)),
       };
     });

@@ -1,5 +1,6 @@
 import { inArray } from 'drizzle-orm';
 import type { Db } from '@/server/db/connection';
+import { apiKeys } from '@/server/db/schema/access';
 import { leaveTypes } from '@/server/db/schema/leave';
 import { offices } from '@/server/db/schema/offices';
 import { payGroups, payPeriods } from '@/server/db/schema/pay-groups';
@@ -14,7 +15,7 @@ export async function loadNames(db: Db, ids: string[]) {
     namesById(db, ids),
     loadEmployers(db),
     db.select().from(payPeriods).where(inArray(payPeriods.id, ids)),
-    ...[offices, shifts, payGroups, leaveTypes].map((table) =>
+    ...[offices, shifts, payGroups, leaveTypes, apiKeys].map((table) =>
       db.select({ id: table.id, name: table.name }).from(table).where(inArray(table.id, ids)),
     ),
   ]);
@@ -22,4 +23,12 @@ export async function loadNames(db: Db, ids: string[]) {
   for (const period of periods) names.set(period.id, formatRange(period));
   for (const { id, name } of named.flat()) names.set(id, name);
   return (id: string) => names.get(id) ?? '(deleted since)';
+}
+
+export function actorInWords(
+  { actorId, apiKeyId }: { actorId: string | null; apiKeyId: string | null },
+  nameOf: (id: string) => string,
+) {
+  if (!actorId) return 'The server’s operator';
+  return apiKeyId ? `API key “${nameOf(apiKeyId)}”, made by ${nameOf(actorId)}` : nameOf(actorId);
 }

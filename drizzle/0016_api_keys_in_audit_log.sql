@@ -1,0 +1,1 @@
+ALTER TABLE `audit_entries` ADD `api_key_id` char(36) character set ascii collate ascii_bin;
