@@ -88,3 +88,5 @@ export const reachIn = (access: Access, needed: Needed): Reach =>
     .reduce(joinReaches, NOBODY);
 
 export const holdsForEveryone = (access: Access, needed: Needed) => reachIn(access, needed) === 'everyone';
+
+export const hasPayGroup = (reach: Reach, id: string) => reach === 'everyone' || reach.payGroups.includes(id);

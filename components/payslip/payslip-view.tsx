@@ -9,7 +9,7 @@ import { yearOf } from '@/shared/calendar';
 import { formatDate } from '@/shared/format';
 import { formatPeso } from '@/shared/money';
 import { wordDaysPaidAhead } from '@/shared/pay-wording/paid-ahead';
-import { grossToNet, wordNetChange } from '@/shared/pay-wording/totals';
+import { grossToNet, wordNetChange, YEAR_TO_DATE_HIDDEN } from '@/shared/pay-wording/totals';
 import { Headline } from './headline';
 import type { Tracing } from './line';
 import { LineSections } from './line-sections';
@@ -59,10 +59,16 @@ export function PayslipView({
         </Card>
       )}
       <Card title={`${yearOf(payslip.payDate)} to date`}>
-        <Fact label="Gross pay" value={formatPeso(yearToDate.gross)} />
-        <Fact label="Contributions" value={formatPeso(yearToDate.contributions)} />
-        <Fact label="Taxable pay" value={formatPeso(yearToDate.taxable)} />
-        <Fact label="Tax withheld" value={formatPeso(yearToDate.tax)} />
+        {yearToDate ? (
+          <>
+            <Fact label="Gross pay" value={formatPeso(yearToDate.gross)} />
+            <Fact label="Contributions" value={formatPeso(yearToDate.contributions)} />
+            <Fact label="Taxable pay" value={formatPeso(yearToDate.taxable)} />
+            <Fact label="Tax withheld" value={formatPeso(yearToDate.tax)} />
+          </>
+        ) : (
+          <Text color="muted">{YEAR_TO_DATE_HIDDEN}</Text>
+        )}
       </Card>
     </>
   );

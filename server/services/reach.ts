@@ -2,7 +2,7 @@ import { and, eq, inArray, or, type SQL, sql } from 'drizzle-orm';
 import type { MySqlColumn } from 'drizzle-orm/mysql-core';
 import { employeeOffices, employees } from '@/server/db/schema/employees';
 import { payPeriods } from '@/server/db/schema/pay-groups';
-import { type Needed, type Reach, reachIn } from '@/shared/access';
+import { hasPayGroup, type Needed, type Reach, reachIn } from '@/shared/access';
 import { idsOf } from '@/shared/collections';
 import { notFound } from '@/shared/contract/api-error';
 import type { Context } from './context';
@@ -74,4 +74,8 @@ export async function refuseRunOutOfReach(context: Asker, payPeriodId: string, n
   const reached = ofPayGroupsInReach(context, payPeriods.payGroupId, needed);
   if (reached && !(await context.db.$count(payPeriods, and(eq(payPeriods.id, payPeriodId), reached))))
     throw notFound('pay period');
+}
+
+export function refusePayGroupOutOfReach(context: Pick<Context, 'caller'>, payGroupId: string) {
+  if (!hasPayGroup(reachOf(context), payGroupId)) throw notFound('pay group');
 }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { ANY_STAFF, SEES_PAY } from '@/shared/access';
 import { codesOf } from '@/shared/collections';
 import {
   across,
@@ -159,6 +160,8 @@ export const addLawTableApi = forEachKind((kind) =>
     method: 'POST',
     path: `/admin/law/${kind}`,
     scope: 'admin',
+    permission: 'pay',
+    about: 'company',
     summary: `Add table: ${LAW_KINDS[kind]}`,
     input: kind === 'premiums' ? confirmedPremiums : TABLES[kind],
     output: withId,
@@ -170,6 +173,8 @@ export const lawApi = {
     method: 'GET',
     path: '/admin/law',
     scope: 'admin',
+    permission: ANY_STAFF,
+    about: 'company',
     summary: 'Read every legal table and premium rate',
     input: nothing,
     output: law,
@@ -178,6 +183,8 @@ export const lawApi = {
     method: 'DELETE',
     path: '/admin/law/:id',
     scope: 'admin',
+    permission: 'pay',
+    about: 'company',
     summary: 'Delete added table',
     input: withId,
     output: nothing,
@@ -186,6 +193,7 @@ export const lawApi = {
     method: 'GET',
     path: '/admin/contribution-cutoffs',
     scope: 'admin',
+    permission: SEES_PAY,
     summary: 'List when each pay group takes contributions',
     input: nothing,
     output: z.array(z.object({ id, name: z.string(), contributionsOn: oneOf(CUTOFF_CHOICES) })),
@@ -194,6 +202,7 @@ export const lawApi = {
     method: 'PUT',
     path: '/admin/contribution-cutoffs/:id',
     scope: 'admin',
+    permission: 'payroll',
     summary: 'Set when a pay group takes contributions',
     input: withId.extend({ contributionsOn: oneOf(CUTOFF_CHOICES) }),
     output: nothing,

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { SEES_PAY } from '@/shared/access';
 import {
   across,
   calendarDate,
@@ -62,6 +63,8 @@ export const leavingApi = {
     method: 'GET',
     path: '/admin/employees/:id/employments/:employmentId/leaving-pay',
     scope: 'admin',
+    permission: SEES_PAY,
+    about: 'employee',
     summary: 'Work out separation or retirement pay',
     input: withId.extend({
       employmentId: id,
@@ -89,6 +92,7 @@ export const leavingApi = {
     method: 'POST',
     path: '/admin/payslips/:id/clearance',
     scope: 'admin',
+    permission: 'payroll',
     summary: 'Deduct from held final pay',
     addsToRecord: true,
     /** With neither, the run takes only the loans and overpayments that are already on record. */

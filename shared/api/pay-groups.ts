@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { ANY_STAFF } from '@/shared/access';
 import { WEEKDAYS } from '@/shared/calendar';
 import { across, calendarDate, id, oneOf, text, wholeNumber, withId } from '@/shared/contract/fields';
 import { recordApi, storedRecord } from '@/shared/contract/records';
@@ -50,6 +51,9 @@ export const payPeriod = z.object({
 export const payGroupApi = recordApi({
   path: '/admin/pay-groups',
   noun: 'pay group',
+  permission: 'payroll',
+  toRead: ANY_STAFF,
+  about: 'company',
   fields: payGroupFields,
   row: payGroupFields.safeExtend({ ...storedRecord, employerId: id, employerName }),
 });
@@ -59,6 +63,8 @@ export const paydayApi = {
     method: 'PUT',
     path: '/admin/pay-periods/:id/payday',
     scope: 'admin',
+    permission: 'payroll',
+    about: 'run',
     summary: 'Move payday',
     input: withId.extend({ payDate: calendarDate }),
     output: nothing,

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { SEES_PAY, SEES_POSTED_PAY } from '@/shared/access';
 import { addMonths, type CalendarDate, yearOf } from '@/shared/calendar';
 import {
   across,
@@ -97,6 +98,7 @@ export const payrollApi = {
     method: 'GET',
     path: '/admin/pay-periods',
     scope: 'admin',
+    permission: SEES_POSTED_PAY,
     summary: 'List pay periods and special runs',
     input: listQuery.extend({
       payGroupId: id.optional(),
@@ -114,6 +116,8 @@ export const payrollApi = {
     method: 'GET',
     path: '/admin/pay-periods/:id',
     scope: 'admin',
+    permission: SEES_POSTED_PAY,
+    about: 'run',
     summary: 'Read a pay period with its totals',
     input: withId,
     output: listedPeriod.extend({
@@ -138,6 +142,8 @@ export const payrollApi = {
     method: 'GET',
     path: '/admin/pay-periods/:id/problem-counts',
     scope: 'admin',
+    permission: SEES_PAY,
+    about: 'run',
     summary: 'Count the people with each kind of problem in a draft',
     input: withId,
     output: z.array(z.object({ kind: oneOf(PROBLEM_KINDS), people: z.number() })),
@@ -146,6 +152,8 @@ export const payrollApi = {
     method: 'GET',
     path: '/admin/pay-periods/:id/problems',
     scope: 'admin',
+    permission: SEES_PAY,
+    about: 'run',
     summary: 'List the people with one kind of problem in a draft',
     input: listQuery.extend({ id, kind: oneOf(PROBLEM_KINDS) }),
     output: pageOf(z.object({ id, employeeId: id, employeeName: z.string(), problems: z.array(wordedProblem) })),
@@ -154,6 +162,8 @@ export const payrollApi = {
     method: 'GET',
     path: '/admin/pay-periods/:id/costs',
     scope: 'admin',
+    permission: SEES_POSTED_PAY,
+    about: 'run',
     summary: 'Read a period’s cost by department, and the periods before it',
     input: withId,
     output: z.object({
@@ -166,6 +176,8 @@ export const payrollApi = {
     method: 'POST',
     path: '/admin/pay-periods/:id/compute',
     scope: 'admin',
+    permission: 'payroll',
+    about: 'run',
     summary: 'Compute draft payroll',
     input: withId.extend({
       /** Counts the shifts to come as scheduled, so that the period can be posted before they end. */
@@ -177,6 +189,8 @@ export const payrollApi = {
     method: 'POST',
     path: '/admin/pay-periods/:id/compute/:employeeId',
     scope: 'admin',
+    permission: 'payroll',
+    about: 'run',
     summary: 'Compute one draft payslip again',
     input: withId.extend({ employeeId: id }),
     output: nothing,
@@ -185,6 +199,8 @@ export const payrollApi = {
     method: 'POST',
     path: '/admin/pay-periods/:id/post',
     scope: 'admin',
+    permission: 'payroll',
+    about: 'run',
     summary: 'Post payroll',
     input: withId.extend({
       /** Of the draft that was reviewed. If the draft now differs from it, nothing is posted. */
@@ -197,6 +213,7 @@ export const payrollApi = {
     method: 'POST',
     path: '/admin/pay-periods',
     scope: 'admin',
+    permission: 'payroll',
     summary: 'Add 13th-month or off-cycle run',
     input: z
       .object({
@@ -224,6 +241,8 @@ export const payrollApi = {
     method: 'DELETE',
     path: '/admin/pay-periods/:id',
     scope: 'admin',
+    permission: 'payroll',
+    about: 'run',
     summary: 'Delete 13th-month or off-cycle run',
     input: withId,
     output: nothing,

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { SEES_POSTED_PAY } from '@/shared/access';
 import { calendarDate, centavos, id, instant, oneOf, queryFlag, withId } from '@/shared/contract/fields';
 import { listQuery, pageOf } from '@/shared/contract/records';
 import { nothing, route } from '@/shared/contract/route';
@@ -216,6 +217,7 @@ const summary = payslipTotals.extend({
   employmentId: id,
   employerId: id,
   payPeriodId: id,
+  payGroupId: id,
   start: calendarDate,
   end: calendarDate,
   payDate: calendarDate,
@@ -228,9 +230,10 @@ const payslip = summary.extend({
   ...evidence.shape,
   employerName,
   lines: z.array(wordedLine),
-  yearToDate,
+  /** Null if it takes in pay from a pay group that is outside the caller's reach. */
+  yearToDate: yearToDate.nullable(),
   loans: z.array(loanBalance),
-  /** Null on a first payslip, and in a 13th-month or off-cycle run. */
+  /** Null on a first payslip, in a 13th-month or off-cycle run, and if the last is outside the caller's reach. */
   sinceLast: sinceLast.nullable(),
 });
 export type Payslip = z.input<typeof payslip>;
@@ -287,6 +290,7 @@ export const payslipApi = {
     method: 'GET',
     path: '/admin/payslips',
     scope: 'admin',
+    permission: SEES_POSTED_PAY,
     summary: 'List draft and posted payslips',
     input: listQuery.extend({ payPeriodId: id.optional(), employeeId: id.optional(), held: queryFlag.optional() }),
     output: pageOf(summary),
@@ -295,6 +299,7 @@ export const payslipApi = {
     method: 'GET',
     path: '/admin/payslips/:id',
     scope: 'admin',
+    permission: SEES_POSTED_PAY,
     summary: 'Read a payslip',
     input: withId,
     output: payslip.extend({ employerCosts: z.array(z.object({ label: z.string(), amount: centavos })) }),
@@ -303,6 +308,7 @@ export const payslipApi = {
     method: 'PUT',
     path: '/admin/payslips/:id/held',
     scope: 'admin',
+    permission: 'payroll',
     summary: 'Hold or release payslip',
     input: withId.extend({ held: z.boolean() }),
     output: nothing,

@@ -55,6 +55,12 @@ const FINDINGS = {
   // Bank and government numbers
   missing_numbers: (...kinds: NumberKind[]) => `No ${kinds.map(nameOfNumber).join(', ')}`,
   shared_number: (kind: NumberKind, colleague: string) => `Same ${nameOfNumber(kind)} number as ${colleague}`,
+
+  // Never stored. These stand in for findings that their reader may not see whole.
+  last_pay_hidden: (net: Centavos) =>
+    `Net pay ${formatPeso(net)}\nTheir last payslip is in a pay group that you don’t look after`,
+  shared_with_hidden: (kind: NumberKind | null) =>
+    `Same ${kind ? nameOfNumber(kind) : 'bank or government'} number as someone in another pay group\nAn owner can see who`,
 };
 
 export type Finding = Phrase<typeof FINDINGS>;

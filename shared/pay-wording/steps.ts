@@ -53,6 +53,8 @@ const STEPS = {
   total_before_rounding: (total: Centavos, ...shown: Centavos[]) =>
     step('In all, added before rounding', addition(shown, total)),
   not_covered: aSum('Less what this pay can’t cover'),
+  /** Never stored. It stands in for workings that their reader may not see. */
+  rests_on_hidden_pay: anAmount('Worked out with pay from a pay group that you don’t look after'),
 
   // Pay for time
   worked: aTime('Worked'),

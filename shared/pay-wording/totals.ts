@@ -22,3 +22,6 @@ export function wordNetChange(change: Centavos) {
   if (!change) return 'The same as the last payslip';
   return `${formatPeso(Math.abs(change))} ${change > 0 ? 'more' : 'less'} than the last payslip`;
 }
+
+export const YEAR_TO_DATE_HIDDEN =
+  'Not shown, since it includes pay from another pay group. The employee’s own copy has it.';

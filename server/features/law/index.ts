@@ -1,4 +1,4 @@
-import { eq, min } from 'drizzle-orm';
+import { and, eq, min } from 'drizzle-orm';
 import { newId } from '@/server/db/columns';
 import type { Db } from '@/server/db/connection';
 import { lawTables } from '@/server/db/schema/law';
@@ -8,6 +8,7 @@ import { findPayGroup } from '@/server/features/pay-groups/periods';
 import { type Feature, handle } from '@/server/http/handler';
 import { ratesBelowTheLaw } from '@/server/rules/statutory/premium-minimums';
 import { markFactsChanged, markPayChanged } from '@/server/services/fact-changes';
+import { ofPayGroupsInReach, refusePayGroupOutOfReach } from '@/server/services/reach';
 import { addLawTableApi, LAW_KINDS, lawApi, type LawKind, type SentPremiums } from '@/shared/api/law';
 import { type CalendarDate, inForceOn } from '@/shared/calendar';
 import { codesOf } from '@/shared/collections';
@@ -64,11 +65,18 @@ export const law: Feature = {
       audit({ subject: table.figures.source, before: table.figures, after: undefined });
     }),
 
-    handle(lawApi.contributionCutoffs, ({ db }) =>
-      db.select().from(payGroups).where(eq(payGroups.archived, false)).orderBy(payGroups.name),
+    handle(lawApi.contributionCutoffs, (context) =>
+      context.db
+        .select()
+        .from(payGroups)
+        .where(and(eq(payGroups.archived, false), ofPayGroupsInReach(context, payGroups.id)))
+        .orderBy(payGroups.name),
     ),
 
-    handle(lawApi.setContributionCutoff, async ({ db, input: { id, contributionsOn }, audit }) => {
+    handle(lawApi.setContributionCutoff, async (context) => {
+      const { db, audit } = context;
+      const { id, contributionsOn } = context.input;
+      refusePayGroupOutOfReach(context, id);
       const group = await findPayGroup(db, id);
       await db.update(payGroups).set({ contributionsOn }).where(eq(payGroups.id, id));
       await markGroupChanged(db, group);

@@ -11,10 +11,12 @@ import { handle } from '@/server/http/handler';
 import { employmentAfter } from '@/server/rules/employment';
 import { isSettled } from '@/server/rules/pay/final-pay';
 import { type Context, today } from '@/server/services/context';
+import { reachOf } from '@/server/services/reach';
+import { hasPayGroup } from '@/shared/access';
 import { deductionFields } from '@/shared/api/deductions';
 import { leavingApi } from '@/shared/api/leaving';
 import { laterOf } from '@/shared/calendar';
-import { conflict, invalid, notFound } from '@/shared/contract/api-error';
+import { conflict, forbidden, invalid, notFound } from '@/shared/contract/api-error';
 import { formatPeso } from '@/shared/money';
 import { computeOneAgain, findUnpostedPeriod } from './draft';
 import { addSpecialRun } from './special-runs';
@@ -57,8 +59,12 @@ export const clearanceHandler = handle(leavingApi.deduct, async (context) => {
   const { id, name, amount } = context.input;
   const [payslip] = await db.select().from(payslips).where(eq(payslips.id, id));
   if (!payslip) throw notFound('payslip');
+  const { payGroupId } = await findPeriod(db, payslip.payPeriodId);
+  if (!hasPayGroup(reachOf(context), payGroupId)) throw notFound('payslip');
+  if (amount && !hasPayGroup(reachOf(context, 'pay'), payGroupId))
+    throw forbidden('Your role can take only what is already on record. Someone who sets pay items can add this.');
   const { employeeId, employmentId } = payslip;
-  const group = await findPayGroup(db, (await findPeriod(db, payslip.payPeriodId)).payGroupId, { lock: true });
+  const group = await findPayGroup(db, payGroupId, { lock: true });
   const held = (await loadHeldPay(db, [employeeId]))(employmentId);
   if (!held)
     throw conflict('not_held', 'Deductions come only off posted final pay that is on hold and was in no bank file.');

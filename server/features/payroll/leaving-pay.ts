@@ -7,9 +7,11 @@ import { termOn } from '@/server/rules/employee-terms';
 import { asFirstPaid, type LeavingFacts, leavingPayByLaw, leavingPayDue } from '@/server/rules/pay/leaving-pay';
 import { sumOfParts } from '@/server/rules/pay/parts';
 import { rateAt } from '@/server/rules/pay/rates';
+import { reachOf } from '@/server/services/reach';
+import { hasPayGroup } from '@/shared/access';
 import { leavingApi } from '@/shared/api/leaving';
 import { minuteOf } from '@/shared/company-time';
-import { invalid, notFound } from '@/shared/contract/api-error';
+import { forbidden, invalid, notFound } from '@/shared/contract/api-error';
 import { isRetirement } from '@/shared/leaving-causes';
 import { sumOf } from '@/shared/money';
 import { periodHolding } from '@/shared/pay-calendar';
@@ -31,7 +33,8 @@ function whyNone({ leavingCause, birthDate }: LeavingFacts) {
 }
 
 /** The final payslip's own rule, for a separation that need not be recorded yet. */
-export const leavingPayHandler = handle(leavingApi.pay, async ({ db, clock, input }) => {
+export const leavingPayHandler = handle(leavingApi.pay, async (context) => {
+  const { db, clock, input } = context;
   const { separatedOn, leavingCause, leavingPay = null, exGratia = null } = input;
   const employments = await findPayrollEmployments(db, input.id);
   const stored = employments.find(({ id }) => id === input.employmentId);
@@ -39,6 +42,8 @@ export const leavingPayHandler = handle(leavingApi.pay, async ({ db, clock, inpu
   if (separatedOn < stored.hiredOn) throw invalid({ separatedOn: 'The last day can’t be before the hire date.' });
   const payGroupId = termOn(stored.terms, 'payGroupId', separatedOn);
   if (!payGroupId) return { whyNoneByLaw: 'not_on_payroll' as const, lines: [], alreadyPaid: 0 };
+  if (!hasPayGroup(reachOf(context), payGroupId))
+    throw forbidden('On that day they are in a pay group that you don’t look after. Its payroll officer can see this.');
 
   const employment = { ...stored, separatedOn, leavingCause, leavingPay, exGratia };
   const group = await findPayGroup(db, payGroupId);

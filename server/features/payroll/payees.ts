@@ -75,6 +75,17 @@ export async function refuseUnknownRateKinds(db: Db, payees: Payee[]) {
     );
 }
 
+/** They are in its pay group on one of its days, or were when its draft was computed. */
+export async function isInRun(db: Db, run: PayPeriod, employeeId: string) {
+  const asMember = and(eq(employments.employeeId, employeeId), inPayGroupDuring(run.payGroupId, run));
+  const asDrafted = and(eq(payslips.payPeriodId, run.id), eq(payslips.employeeId, employeeId));
+  return (
+    run.failures?.some((failure) => failure.employeeId === employeeId) ||
+    (await db.$count(payslips, asDrafted)) > 0 ||
+    (await db.$count(employments, asMember)) > 0
+  );
+}
+
 /** Every employment that a run may owe a payslip. The rules then decide. */
 export function mayBePaidIn(db: Db, { kind, start, end, payGroupId, employeeIds }: PayPeriod) {
   const { employeeId: id, hiredOn, separatedOn } = employments;

@@ -6,9 +6,13 @@ import { payPeriods } from '@/server/db/schema/pay-groups';
 import { payslipDetails, payslips } from '@/server/db/schema/payslips';
 import { loadEmployerNames } from '@/server/features/company/employers';
 import { ofEmployeeMatching } from '@/server/features/employees/lookup';
+import { loadPayslipsOutside, payReachOf } from '@/server/features/pay-groups/pay-outside';
+import { isVisibleRun } from '@/server/features/pay-groups/visible-runs';
 import { type Actor, handle } from '@/server/http/handler';
 import { employerCostsOf } from '@/server/rules/pay/contributions';
 import { notify } from '@/server/services/messages';
+import { ofPayGroupsInReach } from '@/server/services/reach';
+import type { Reach } from '@/shared/access';
 import { payslipApi } from '@/shared/api/payslips';
 import { conflict, notFound } from '@/shared/contract/api-error';
 import type { ListQuery } from '@/shared/contract/records';
@@ -17,6 +21,7 @@ import { wordLabel } from '@/shared/pay-wording/labels';
 import { namedAsTheirLines, wordLines } from '@/shared/pay-wording/lines';
 import { presentPunches } from './evidence';
 import { refuseReleaseBeforeSetOff } from './held-pay';
+import { withoutPayOutside } from './hidden-history';
 import { sinceLastPayslip } from './since-last';
 import { askIfPaidOut, changePayout } from './waiting-pay';
 
@@ -31,6 +36,7 @@ const selectSummaries = (db: Db) =>
       ...getTableColumns(payslips),
       employeeName,
       employeeNo: employees.employeeNo,
+      payGroupId: payPeriods.payGroupId,
       start: payPeriods.start,
       end: payPeriods.end,
       year: payPeriods.year,
@@ -81,13 +87,14 @@ export async function listPayslips(db: Db, query: ListQuery & { payPeriodId?: st
   return { rows, total: sumOf(paydays, ({ people }) => people) };
 }
 
-async function findSummary(db: Db, id: string, scope?: SQL) {
+async function findSummary(db: Db, id: string, scope: SQL | undefined) {
   const [summary] = await selectSummaries(db).where(and(eq(payslips.id, id), scope));
   if (!summary) throw notFound('payslip');
   return summary;
 }
 
-async function readPayslip(db: Db, id: string, scope?: SQL) {
+/** `reach` is the pay groups whose part in the person's earlier pay may show. */
+async function readPayslip(db: Db, id: string, scope: SQL | undefined, reach: Reach) {
   const summary = await findSummary(db, id, scope);
   const [details] = await db
     .select({ ...getTableColumns(payslipDetails), citations: payPeriods.citations })
@@ -96,13 +103,16 @@ async function readPayslip(db: Db, id: string, scope?: SQL) {
     .where(eq(payslipDetails.payslipId, id));
   if (!details) throw notFound('payslip');
   const nameOfEmployer = await loadEmployerNames(db);
+  const shown = withoutPayOutside(
+    { ...summary, ...details },
+    await loadPayslipsOutside(db, reach, [summary.employeeId]),
+  );
   return {
-    ...summary,
-    ...details,
+    ...shown,
     employerName: nameOfEmployer(summary.employerId),
-    lines: wordLines(details.lines),
+    lines: wordLines(shown.lines),
     loans: namedAsTheirLines(details.loans, details.lines),
-    sinceLast: await sinceLastPayslip(db, { ...summary, lines: details.lines }),
+    sinceLast: await sinceLastPayslip(db, shown, reach),
     citations: details.citations ?? {},
     days: [...details.adjustedDays, ...details.days].map(presentPunches),
     employerCosts: employerCostsOf(details.employer)
@@ -113,20 +123,20 @@ async function readPayslip(db: Db, id: string, scope?: SQL) {
 
 export const payslipHandlers = [
   handle(payslipApi.mine, ({ db, input, actor }) => listPayslips(db, input, visibleTo(actor))),
-  handle(payslipApi.myPayslip, ({ db, input, actor }) => readPayslip(db, input.id, visibleTo(actor))),
-  handle(payslipApi.list, ({ db, input }) =>
-    listPayslips(
-      db,
-      input,
-      and(equalsIfGiven(payslips.employeeId, input.employeeId), equalsIfGiven(payslips.held, input.held)),
-    ),
+  handle(payslipApi.myPayslip, ({ db, input, actor }) => readPayslip(db, input.id, visibleTo(actor), 'everyone')),
+  handle(payslipApi.list, (context) => {
+    const { db, input } = context;
+    const chosen = and(equalsIfGiven(payslips.employeeId, input.employeeId), equalsIfGiven(payslips.held, input.held));
+    return listPayslips(db, input, and(isVisibleRun(context), chosen));
+  }),
+  handle(payslipApi.get, (context) =>
+    readPayslip(context.db, context.input.id, isVisibleRun(context), payReachOf(context)),
   ),
-  handle(payslipApi.get, ({ db, input }) => readPayslip(db, input.id)),
 
   handle(payslipApi.hold, async (context) => {
     const { db, clock, audit } = context;
     const { id, held } = context.input;
-    const payslip = await findSummary(db, id);
+    const payslip = await findSummary(db, id, ofPayGroupsInReach(context, payPeriods.payGroupId));
     const { employeeId } = payslip;
     if (!payslip.posted) throw conflict('not_posted', 'Only a posted payslip can be held or released.');
     audit({ subject: payslip.employeeName, employeeId, before: { held: payslip.held }, after: { held } });

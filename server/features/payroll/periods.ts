@@ -5,14 +5,17 @@ import { payGroups, payPeriods } from '@/server/db/schema/pay-groups';
 import { payslips } from '@/server/db/schema/payslips';
 import { loadEmployerNames } from '@/server/features/company/employers';
 import { about, findEmployee, withEmployeeNames } from '@/server/features/employees/lookup';
-import { findPeriod, openDuePeriods, type PeriodWithGroup } from '@/server/features/pay-groups/periods';
+import { openDuePeriods, type PeriodWithGroup } from '@/server/features/pay-groups/periods';
+import { findVisibleRun, isVisibleRun } from '@/server/features/pay-groups/visible-runs';
 import { handle } from '@/server/http/handler';
 import { today } from '@/server/services/context';
 import { enqueue } from '@/server/services/jobs/queue';
+import { refuseOutOfReach, refusePayGroupOutOfReach } from '@/server/services/reach';
 import { payrollApi } from '@/shared/api/payroll';
 import { conflict, invalid } from '@/shared/contract/api-error';
 import { formatRange } from '@/shared/format';
 import { computeAheadJob, computeDraftJob, computeOneAgain, findUnpostedPeriod, lockDraft } from './draft';
+import { isInRun } from './payees';
 import { postPeriod } from './post';
 import { askIfMonthIsOver, refuseOutsiders } from './special-run-checks';
 import { addSpecialRun } from './special-runs';
@@ -39,6 +42,7 @@ export const periodHandlers = [
     await openDuePeriods(context);
     const ofGroup = eq(payGroups.id, payPeriods.payGroupId);
     const where = and(
+      isVisibleRun(context),
       matching(input.search, [payGroups.name]),
       equalsIfGiven(payPeriods.payGroupId, input.payGroupId),
       equalsIfGiven(payPeriods.status, input.status),
@@ -67,7 +71,7 @@ export const periodHandlers = [
 
   handle(payrollApi.period, async (context) => {
     const { db, input } = context;
-    const period = await findPeriod(db, input.id);
+    const period = await findVisibleRun(context, input.id);
     const [[totals], outOfTurn, failures, nameOfEmployer] = await Promise.all([
       db
         .select({
@@ -111,8 +115,11 @@ export const periodHandlers = [
 
   handle(payrollApi.computeOne, async (context) => {
     const { db, input, audit } = context;
+    const draft = await lockDraft(db, input.id);
+    // Someone who has moved to another pay group is still this run's to finish.
+    if (!(await isInRun(db, draft, input.employeeId))) await refuseOutOfReach(context, input.employeeId);
     audit(about(await findEmployee(db, input.employeeId)));
-    await computeOneAgain(context, await lockDraft(db, input.id), input.employeeId);
+    await computeOneAgain(context, draft, input.employeeId);
   }),
 
   handle(payrollApi.post, async (context) => {
@@ -122,8 +129,9 @@ export const periodHandlers = [
 
   handle(payrollApi.addRun, async (context) => {
     const { db, input, audit } = context;
+    refusePayGroupOutOfReach(context, input.payGroupId);
     const run = await addSpecialRun(db, input);
-    await refuseOutsiders(db, run);
+    await refuseOutsiders(context, run);
     askIfMonthIsOver(context, run.payDate);
     audit({ subject: subjectOf(run), after: { ...input, year: run.year } });
     return run;

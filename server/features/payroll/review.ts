@@ -2,13 +2,14 @@ import { and, count, desc, eq, inArray, lt, sql } from 'drizzle-orm';
 import { total } from '@/server/db/bulk';
 import { payPeriods } from '@/server/db/schema/pay-groups';
 import { payslipDetails, payslips } from '@/server/db/schema/payslips';
-import { findPeriod } from '@/server/features/pay-groups/periods';
+import { findVisibleRun } from '@/server/features/pay-groups/visible-runs';
 import { handle } from '@/server/http/handler';
 import { payrollApi, type Problem, PROBLEM_KINDS, type WordedProblem } from '@/shared/api/payroll';
 import { byId, codesOf, idsOf } from '@/shared/collections';
 import { sumOf } from '@/shared/money';
 import { keyAndValues } from '@/shared/pay-wording/phrase';
 import { wordFinding } from '@/shared/pay-wording/problems';
+import { withoutFindingsOutside } from './hidden-findings';
 import { listPayslips } from './payslips';
 
 const EARLIER_PERIODS_CHARTED = 5;
@@ -31,7 +32,8 @@ export const reviewHandlers = [
       .filter(({ people }) => people > 0);
   }),
 
-  handle(payrollApi.problems, async ({ db, input }) => {
+  handle(payrollApi.problems, async (context) => {
+    const { db, input } = context;
     const page = await listPayslips(
       db,
       { ...input, payPeriodId: input.id },
@@ -43,11 +45,14 @@ export const reviewHandlers = [
       .where(inArray(payslipDetails.payslipId, idsOf(page.rows)))
       .then(byId);
     const problemsOf = (id: string) => details.get(id)?.problems.filter(({ kind }) => kind === input.kind) ?? [];
-    return { ...page, rows: page.rows.map((row) => ({ ...row, problems: problemsOf(row.id).map(wordProblem) })) };
+    const found = page.rows.map((row) => ({ ...row, problems: problemsOf(row.id) }));
+    const shown = await withoutFindingsOutside(context, found);
+    return { ...page, rows: shown.map((row) => ({ ...row, problems: row.problems.map(wordProblem) })) };
   }),
 
-  handle(payrollApi.costs, async ({ db, input }) => {
-    const period = await findPeriod(db, input.id);
+  handle(payrollApi.costs, async (context) => {
+    const { db, input } = context;
+    const period = await findVisibleRun(context, input.id);
     const [departments, earlier] = await Promise.all([
       db
         .select({

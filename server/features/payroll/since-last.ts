@@ -3,6 +3,7 @@ import type { Db } from '@/server/db/connection';
 import { payPeriods } from '@/server/db/schema/pay-groups';
 import { payslipDetails, payslips } from '@/server/db/schema/payslips';
 import { lineChanges } from '@/server/rules/pay/line-changes';
+import { hasPayGroup, type Reach } from '@/shared/access';
 import type { PayslipLine, SinceLast } from '@/shared/api/payslips';
 
 type Compared = Pick<typeof payslips.$inferSelect, 'employeeId' | 'employmentId' | 'kind' | 'periodEnd'> & {
@@ -10,10 +11,17 @@ type Compared = Pick<typeof payslips.$inferSelect, 'employeeId' | 'employmentId'
 };
 
 /** Compares a cutoff's payslip with the one posted before it. Special runs stay out, and a final pay ends the series. */
-export async function sinceLastPayslip(db: Db, payslip: Compared): Promise<SinceLast | null> {
+export async function sinceLastPayslip(db: Db, payslip: Compared, reach: Reach): Promise<SinceLast | null> {
   if (payslip.kind !== 'regular' && payslip.kind !== 'final') return null;
   const [last] = await db
-    .select({ id: payslips.id, kind: payslips.kind, net: payslips.net, start: payPeriods.start, end: payPeriods.end })
+    .select({
+      id: payslips.id,
+      kind: payslips.kind,
+      net: payslips.net,
+      start: payPeriods.start,
+      end: payPeriods.end,
+      payGroupId: payPeriods.payGroupId,
+    })
     .from(payslips)
     .innerJoin(payPeriods, eq(payPeriods.id, payslips.payPeriodId))
     .where(
@@ -27,7 +35,7 @@ export async function sinceLastPayslip(db: Db, payslip: Compared): Promise<Since
     )
     .orderBy(desc(payslips.periodEnd))
     .limit(1);
-  if (!last || last.kind === 'final') return null;
+  if (!last || last.kind === 'final' || !hasPayGroup(reach, last.payGroupId)) return null;
   const [details] = await db
     .select({ lines: payslipDetails.lines })
     .from(payslipDetails)

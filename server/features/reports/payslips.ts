@@ -32,7 +32,7 @@ export const payslipsOfRun: PrepareReport = async (request) => {
       for (const payslip of own) {
         const employments = employed.get(employee.id)!;
         const employment = employments.find(({ id }) => id === payslip.employmentId)!;
-        const last = only ? await sinceLastPayslip(db, payslip) : null;
+        const last = only ? await sinceLastPayslip(db, payslip, 'everyone') : null;
         yield { employee: { ...employee, ...jobIn(employment, employments, employee) }, payslip, last };
       }
   }
