@@ -81,15 +81,16 @@ export function TimeField<Values extends FieldValues>(field: FieldProps<Values>)
 export function RecordField<Values extends FieldValues>({
   api,
   several,
+  stored,
   placeholder,
   ...field
-}: FieldProps<Values> & Pick<RecordPickerProps, 'api' | 'several' | 'placeholder'>) {
+}: FieldProps<Values> & Pick<RecordPickerProps, 'api' | 'several' | 'stored' | 'placeholder'>) {
   return (
     <Field<Values, string | string[]> {...field}>
       {({ value, onChange, invalid }) => (
         <RecordPicker
           label={field.label}
-          {...{ api, several, placeholder, invalid }}
+          {...{ api, several, stored, placeholder, invalid }}
           ids={[value ?? []].flat()}
           onChange={(ids) => onChange(several ? ids : (ids[0] ?? null))}
         />

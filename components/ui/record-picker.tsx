@@ -7,7 +7,8 @@ import { call } from '@/lib/api';
 import { shiftHours } from '@/shared/api/shifts';
 import { toggled } from '@/shared/collections';
 import { hasCode } from '@/shared/contract/api-error';
-import type { Page, RecordApi } from '@/shared/contract/records';
+import type { Page } from '@/shared/contract/records';
+import type { Route } from '@/shared/contract/route';
 import { formatShiftHours } from '@/shared/shift-wording';
 import { Button } from './button';
 import { Dialog } from './dialog';
@@ -32,8 +33,10 @@ function detailOf(row: Named) {
 export interface RecordPickerProps {
   label: string;
   /** Any kind of record whose rows have a name. */
-  api: Pick<RecordApi, 'list' | 'get'>;
+  api: Record<'list' | 'get', Route>;
   ids: string[];
+  /** The stored choice, which the reader may not be allowed to look up. */
+  stored?: { id: string | null; name: string | null };
   onChange: (ids: string[]) => void;
   several?: boolean;
   placeholder?: string;
@@ -85,7 +88,7 @@ function Choices({ label, api, ids, several, onChange, onClose }: RecordPickerPr
 }
 
 /** The names of these records, joined by commas. */
-export function useRecordNames(api: Pick<RecordApi, 'get'>, ids: string[]) {
+export function useRecordNames(api: Record<'get', Route>, ids: string[]) {
   const mayRead = useAccess().mayCall(api.get);
   const chosen = useQueries({
     queries: ids.map((id) => ({
@@ -101,14 +104,15 @@ export function useRecordNames(api: Pick<RecordApi, 'get'>, ids: string[]) {
 
 /** Chooses records by name, searching on the server. */
 export function RecordPicker(props: RecordPickerProps) {
-  const { api, ids, label, placeholder, invalid, compact } = props;
+  const { api, ids, stored, label, placeholder, invalid, compact } = props;
   const [open, setOpen] = useState(false);
-  const names = useRecordNames(api, ids);
+  const storedName = stored && ids.join() === stored.id ? stored.name : null;
+  const names = useRecordNames(api, storedName ? [] : ids);
   return (
     <>
       <PickerButton
         {...{ label, placeholder, invalid, compact }}
-        value={names || undefined}
+        value={storedName || names || undefined}
         onPress={() => setOpen(true)}
       />
       {open && <Choices {...props} onClose={() => setOpen(false)} />}

@@ -7,6 +7,8 @@ import { REQUEST_TYPES } from './requests';
 
 export const CHAIN_SCOPES = { company: 'Whole company', employee: 'One employee' };
 
+export type Superior = 'supervisor' | 'next_up';
+
 const tiers = z
   .object({
     /** Empty for the company's chain. */

@@ -97,6 +97,8 @@ const personal = {
 const employment = {
   department,
   position: optional(text(60)),
+  /** Whom they report to. */
+  supervisorId: optional(id),
   employmentStatus: oneOf(EMPLOYMENT_STATUSES).default('regular'),
   chartingType: optional(text(40)),
   /** Of the latest employment. A date after its recorded last day starts another. */
@@ -162,6 +164,7 @@ export const whyRateIsUnpaid = (
 const row = employee.extend({
   ...storedRecord,
   name: z.string(),
+  supervisorName: z.string().nullable(),
   faceEnrolled: z.boolean(),
   invitedOn: calendarDate.nullable(),
 });
@@ -188,6 +191,7 @@ export const employeeFilters = z.object({
   officeId: id.optional(),
   payGroupId: id.optional(),
   department: text(60).optional(),
+  supervisorId: id.optional(),
   employmentStatus: oneOf(EMPLOYMENT_STATUSES).optional(),
   faceEnrolled: queryFlag.optional(),
   needs: oneOf(NEEDS).optional(),
@@ -216,6 +220,7 @@ export const employeeApi = recordApi({
     rateKind: true,
   }),
   filters: employeeFilters.shape,
+  kept: ['supervisorId'],
 });
 
 /** The routes of something that an employee has from a date until its next entry. */

@@ -31,6 +31,8 @@ const bulkChange = z
     restDays: restDays.default([]),
     officeIds: z.array(id).max(500).default([]),
     payGroupId: optional(id),
+    /** If they are among the people, they keep their own supervisor. */
+    supervisorId: optional(id),
     rateKind: oneOf(RATE_KINDS).default('daily'),
     rate: optional(positiveAmount),
     /** Of the rate on the day before, so a raise that is sent twice is given once. */

@@ -19,6 +19,7 @@ import { type ChosenPeople, workforceApi } from '@/shared/api/workforce';
 import { countOf } from '@/shared/format';
 import { RateField } from './rate-field';
 import { REST_DAY_OPTIONS } from './rest-days';
+import { SupervisorField } from './supervisor-field';
 
 interface Props {
   people: ChosenPeople;
@@ -58,6 +59,7 @@ function ChangeDialog({ people, onDone, onClose }: Props & { onClose: () => void
         <OfficesField control={control} placeholder="No change" />
       </Grid>
       <RecordField control={control} name="payGroupId" label="Pay group" api={payGroupApi} placeholder="No change" />
+      <SupervisorField control={control} placeholder="No change" hint="This applies at once." />
       <ChipsField control={control} name="restDays" label="Rest days" options={REST_DAY_OPTIONS} />
       <Grid columnWidth={200}>
         <RateField control={control} name="rate" kindName="rateKind" label="New rate" />

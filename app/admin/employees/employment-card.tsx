@@ -62,6 +62,7 @@ export function EmploymentCard({ employee }: EmployeeProps) {
       {latest?.carriesService && <Fact label="Service counts from" value={formatDate(latest.serviceFrom)} />}
       {latest?.separatedOn && <Fact label="Reason for leaving" value={whyEnded(latest)} />}
       <Fact label="Offices" value={useRecordNames(officeApi, employee.officeIds)} />
+      {employee.supervisorName && <Fact label="Reports to" value={employee.supervisorName} />}
       <Fact label="E-mail" value={employee.email} />
       <Fact label="Phone" value={employee.phone} />
       <Fact label="Born" value={employee.birthDate && formatDate(employee.birthDate)} />

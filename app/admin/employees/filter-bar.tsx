@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/button';
 import { optionsOf } from '@/components/ui/chips';
 import { Row } from '@/components/ui/layout';
 import { useScreenParams } from '@/hooks/use-screen-params';
-import { type employeeFilters, EMPLOYMENT_STATUSES, NEEDS } from '@/shared/api/employees';
+import { employeeApi, type employeeFilters, EMPLOYMENT_STATUSES, NEEDS } from '@/shared/api/employees';
 import { payGroupApi } from '@/shared/api/pay-groups';
 
 export type Filters = z.output<typeof employeeFilters>;
@@ -32,6 +32,7 @@ export function EmployeeFilterBar({ filters }: { filters: Filters }) {
           <OfficeFilter />
           <RecordFilter name="payGroupId" label="Pay group" placeholder="All pay groups" api={payGroupApi} />
           <DepartmentFilter />
+          <RecordFilter name="supervisorId" label="Reports to" placeholder="All supervisors" api={employeeApi} />
           <OptionFilter
             name="employmentStatus"
             label="Status"

@@ -14,6 +14,7 @@ import { shiftApi } from '@/shared/api/shifts';
 import { codesOf } from '@/shared/collections';
 import { RateField } from './rate-field';
 import { REST_DAY_OPTIONS } from './rest-days';
+import { SupervisorField } from './supervisor-field';
 import { HireDateNotice, ONLY_A_CORRECTION } from './timeline/hire-date';
 
 export type EmployeeValues = RecordValues<typeof employeeApi>;
@@ -56,6 +57,11 @@ export function Work({ control, id, resetHireDate }: PartProps & { id?: string; 
         <SelectField control={control} name="employmentStatus" label="Status" options={statuses} />
         <TextField control={control} name="department" label="Department" autoCapitalize="words" />
         <TextField control={control} name="position" label="Position" autoCapitalize="words" />
+        <SupervisorField
+          control={control}
+          placeholder="Nobody"
+          hint="An approval chain can send their requests there."
+        />
       </Grid>
       {id && employment && <HireDateNotice id={id} employment={employment} typed={hiredOn} onLeave={resetHireDate} />}
     </Card>

@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { index, int, mysqlTable, primaryKey } from 'drizzle-orm/mysql-core';
+import { type AnyMySqlColumn, index, int, mysqlTable, primaryKey } from 'drizzle-orm/mysql-core';
 import {
   calendarDate,
   centavos,
@@ -36,6 +36,7 @@ export const employees = mysqlTable(
     /** This, `payGroupId` and `employerId` are copies of today's terms, for lists and reach. Pay reads none of them. */
     department: words(60),
     position: words(60),
+    supervisorId: uuid().references((): AnyMySqlColumn => employees.id, { onDelete: 'set null' }),
     employmentStatus: code<EmployeeFields['employmentStatus']>().notNull().default('regular'),
     chartingType: words(40),
     payGroupId: uuid().references(() => payGroups.id),

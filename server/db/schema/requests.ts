@@ -5,6 +5,7 @@ import {
   clockTime,
   code,
   exactText,
+  flag,
   instant,
   json,
   primaryId,
@@ -13,19 +14,43 @@ import {
   words,
 } from '@/server/db/columns';
 import { storedRequestDays } from '@/server/db/stored/requests';
+import type { Superior } from '@/shared/api/approval-chains';
 import type { Half, REQUEST_EVENTS, RequestStatus, RequestType } from '@/shared/api/requests';
-import { employeeReference } from './employees';
+import { employeeReference, ownedByEmployee } from './employees';
 import { leaveTypes } from './leave';
+import { offices } from './offices';
 
 export const approvalChains = mysqlTable('approval_chains', {
   ...recordColumns(),
+  /** At most one of these three says whom it is for. With none, it is the company's. */
   employeeId: employeeReference(),
+  department: words(60),
+  officeId: uuid().references(() => offices.id, { onDelete: 'cascade' }),
   requestType: code<RequestType>().notNull(),
-  /** The two above in one value, since a unique key would let a null employee repeat. */
+  /** The four above in one value, since a unique key would let nulls repeat. */
   slot: exactText().notNull().unique('approval_chains_slot'),
-  tier1ApproverId: employeeReference().notNull(),
+  /** A tier names a person, or else a place in the requester's reporting line. */
+  tier1ApproverId: employeeReference(),
+  tier1Superior: code<Superior>(),
   tier2ApproverId: employeeReference(),
+  tier2Superior: code<Superior>(),
 });
+export type StoredChain = typeof approvalChains.$inferSelect;
+
+/** On these dates the stand-in can decide whatever waits for the employee. */
+export const standIns = mysqlTable(
+  'stand_ins',
+  {
+    id: primaryId(),
+    employeeId: ownedByEmployee(),
+    standInId: ownedByEmployee(),
+    dateFrom: calendarDate().notNull(),
+    dateTo: calendarDate().notNull(),
+    /** The stand-in has been told of what was already waiting on their first day. */
+    briefed: flag(),
+  },
+  (table) => [index('stand_ins_by_last_day').on(table.dateTo)],
+);
 
 export const requests = mysqlTable(
   'requests',
@@ -49,6 +74,8 @@ export const requests = mysqlTable(
     t2ApproverId: employeeReference(),
     t1Remark: words(500),
     t2Remark: words(500),
+    /** Whoever it waits for now has been reminded of the cutoff. */
+    chased: flag(),
     filedAt: instant().notNull(),
     updatedAt: instant().notNull(),
   },
@@ -71,6 +98,8 @@ export const requestEvents = mysqlTable('request_events', {
   kind: code<(typeof REQUEST_EVENTS)[number]>().notNull(),
   tier: int(),
   actorId: employeeReference().notNull(),
+  /** The approver for whom a stand-in decided. */
+  onBehalfOfId: employeeReference(),
   /** Whom it was reassigned to. */
   assigneeId: employeeReference(),
   remark: words(500),

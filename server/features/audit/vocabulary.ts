@@ -38,6 +38,7 @@ export const FIELD_NAMES: Record<string, string> = {
   hiredOn: 'Hire date',
   separatedOn: 'Last day',
   isApprover: 'Approves requests',
+  supervisorId: 'Reports to',
   payMethod: 'Paid through',
   rateKind: 'Paid by',
   raisePercent: 'Raise in percent',
@@ -74,7 +75,7 @@ export const FIELD_NAMES: Record<string, string> = {
 
 /** Bookkeeping, and copies of what another field says. */
 export const HIDDEN_FIELD =
-  /^(id|ids|version|slot|payState|caughtUpThrough|updatedAt|inForceSince|crossesMidnight|officeNames|employe[er]Name|tier\d\w*Name)$/;
+  /^(id|ids|version|slot|payState|caughtUpThrough|updatedAt|inForceSince|crossesMidnight|officeNames|employe[er]Name|supervisorName|tier\d\w*Name)$/;
 
 /** Fields that hold centavos, themselves or in all their parts. */
 export const MONEY_FIELD =

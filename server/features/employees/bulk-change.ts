@@ -1,5 +1,5 @@
 import { insertAll } from '@/server/db/bulk';
-import { employeeRates, employeeSchedules } from '@/server/db/schema/employees';
+import { employeeRates, employees, employeeSchedules } from '@/server/db/schema/employees';
 import { handle } from '@/server/http/handler';
 import { refuseMissingReferences } from '@/server/http/references';
 import { writeAuditEntries } from '@/server/services/audit';
@@ -14,11 +14,16 @@ import { changesSchedule, type DatedChange, type Plan, planChange, questionsAbou
 import { aboutAll, listChosenIds, lockChosenPeople } from './chosen-people';
 import { reviseEmployees } from './revise';
 import { setOffices, startTerms } from './save-terms';
+import { setSupervisors } from './supervisors';
 import { changedTerms, changeTerms, findOpenPayGroup } from './write-terms';
+
+/** A supervisor who was chosen along with their team keeps their own. */
+const getsSupervisor = (person: Plan['person'], supervisorId: string | null) =>
+  supervisorId !== null && supervisorId !== person.id && supervisorId !== person.supervisorId;
 
 async function saveChange(context: Context, plans: Plan[], change: Omit<BulkChange, 'people'>) {
   const { db } = context;
-  const { officeIds, payGroupId } = change;
+  const { officeIds, payGroupId, supervisorId } = change;
   const effectiveFrom = change.effectiveFrom ?? today(context);
   const ids = plans.map(({ person }) => person.id);
   const rates = plans.flatMap(({ person, old, rate: terms }) => (terms ? { person, terms, isFirst: !old.rate } : []));
@@ -47,12 +52,16 @@ async function saveChange(context: Context, plans: Plan[], change: Omit<BulkChan
     ids.map((id) => ({ id, changes })),
     change.effectiveFrom,
   );
+  await setSupervisors(
+    context,
+    plans.flatMap(({ person }) => (getsSupervisor(person, supervisorId) ? { id: person.id, supervisorId } : [])),
+  );
   await reviseEmployees(db, ids);
 }
 
 function describeForAudit(
   { person, old, rate, schedule }: Plan,
-  { officeIds, payGroupId, effectiveFrom }: DatedChange,
+  { officeIds, payGroupId, supervisorId, effectiveFrom }: DatedChange,
 ) {
   const before = {
     rate: old.rate?.amount,
@@ -61,6 +70,7 @@ function describeForAudit(
     restDays: old.schedule?.restDays,
     officeIds: old.officeIds,
     payGroupId: person.payGroupId,
+    supervisorId: person.supervisorId,
   };
   const after = {
     ...before,
@@ -68,6 +78,7 @@ function describeForAudit(
     ...schedule,
     ...(officeIds.length && { officeIds }),
     ...(payGroupId && { payGroupId }),
+    ...(getsSupervisor(person, supervisorId) && { supervisorId }),
     effectiveFrom,
   };
   return { ...aboutAll([person]), before, after };
@@ -84,10 +95,11 @@ export const bulkChangeHandler = handle(workforceApi.change, async (context) => 
   const { db, actor, audit } = context;
   const { people, ...asked } = context.input;
   const change = { ...asked, effectiveFrom: asked.effectiveFrom ?? today(context) };
-  const { shiftId, officeIds, payGroupId, rate, rateKind, raisePercent } = change;
-  if (!(changesSchedule(change) || officeIds.length || payGroupId || rate || raisePercent))
+  const { shiftId, officeIds, payGroupId, supervisorId, rate, rateKind, raisePercent } = change;
+  if (!(changesSchedule(change) || officeIds.length || payGroupId || supervisorId || rate || raisePercent))
     throw new ApiError(422, 'invalid', 'Choose at least one thing to change.');
   await refuseMissingReferences(db, employeeSchedules, { shiftId });
+  await refuseMissingReferences(db, employees, { supervisorId });
   if (payGroupId) await findOpenPayGroup(db, payGroupId);
 
   const share = await shareToTry(db, change.effectiveFrom, () => listChosenIds(context, people));

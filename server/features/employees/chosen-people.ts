@@ -28,11 +28,11 @@ export async function listChosenIds(context: Context, chosen: ChosenPeople) {
 }
 
 export async function lockChosenPeople(context: Context, chosen: ChosenPeople) {
-  const { id, firstName, email, payGroupId } = employees;
+  const { id, firstName, email, payGroupId, supervisorId } = employees;
   const ids = await listChosenIds(context, chosen);
   await lockPeople(context.db, ids);
   const people = await context.db
-    .select({ id, name: employeeName, firstName, email, payGroupId })
+    .select({ id, name: employeeName, firstName, email, payGroupId, supervisorId })
     .from(employees)
     .where(and(inArray(id, ids), isChosen(chosen, context)))
     .orderBy(id);

@@ -9,6 +9,7 @@ import type { Context } from '@/server/services/context';
 import { idsOf } from '@/shared/collections';
 import { conflict, invalid } from '@/shared/contract/api-error';
 import { tellOfSensitiveChanges } from './notices';
+import { checkReportingLines } from './supervisors';
 
 export async function keepOneAdministrator(db: Db) {
   // A locking read, so that two administrators can't remove each other at the same moment.
@@ -56,6 +57,7 @@ export async function followEmployeeChange(
   { before, after }: { before?: Employee; after?: Employee },
 ) {
   const { db } = context;
+  if (after && after.supervisorId !== before?.supervisorId) await checkReportingLines(context, [after]);
   if (!before) return;
   if (before.role === 'admin') await keepOneAdministrator(db);
   if (!after) {

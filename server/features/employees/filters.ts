@@ -96,6 +96,7 @@ export const employeesMatching = (filters: Omit<ChosenPeople, 'count'>, context:
   matching(filters.search, [...employeeSearchColumns, employees.email, employees.department, employees.position]),
   equalsIfGiven(employees.payGroupId, filters.payGroupId),
   equalsIfGiven(employees.department, filters.department),
+  equalsIfGiven(employees.supervisorId, filters.supervisorId),
   equalsIfGiven(employees.employmentStatus, filters.employmentStatus),
   equalsIfGiven(employees.faceEnrolled, filters.faceEnrolled),
   filters.officeId ? has(employeeOffices.employeeId, eq(employeeOffices.officeId, filters.officeId)) : undefined,

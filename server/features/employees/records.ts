@@ -13,6 +13,7 @@ import { nameOf } from './lookup';
 import { checkOddDetails } from './odd-details';
 import { saveForm } from './save-form';
 import { askAboutSecondRecord } from './second-record';
+import { withSupervisorNames } from './supervisors';
 import { withTermsOn } from './terms';
 
 export const employeeHandlers = recordHandlers(employeeApi, {
@@ -38,6 +39,7 @@ export const employeeHandlers = recordHandlers(employeeApi, {
     [requests.employeeId, 'request'],
     [requests.t1ApproverId, 'request as Tier 1', 'requests as Tier 1'],
     [requests.t2ApproverId, 'request as Tier 2', 'requests as Tier 2'],
+    [employees.supervisorId, 'person who reports to them', 'people who report to them'],
     [earnings.employeeId, 'allowance'],
     [deductions.employeeId, 'deduction'],
     [approvalChains.employeeId, 'approval chain'],
@@ -50,6 +52,7 @@ export const employeeHandlers = recordHandlers(employeeApi, {
     if (!before) await askAboutSecondRecord(context.db, person);
     return saveForm(context, person, fields, before);
   },
-  present: (context, people) => withTermsOn(context.db, people, today(context)),
+  present: async (context, people) =>
+    withSupervisorNames(context.db, await withTermsOn(context.db, people, today(context))),
   onChange: followEmployeeChange,
 });

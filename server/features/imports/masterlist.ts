@@ -20,6 +20,7 @@ import { askAboutPeople } from './masterlist-questions';
 import { readMasterlist } from './read';
 import { hasNewTerminalNo, type MergedEmployee, saveMasterlist } from './save-masterlist';
 import { loadMasterlist, type StoredMasterlist } from './stored-masterlist';
+import { planSupervisors } from './supervisors';
 
 function describe({ before, after, changed }: MergedEmployee, directory: Directory) {
   const details = before
@@ -36,6 +37,7 @@ function describe({ before, after, changed }: MergedEmployee, directory: Directo
         ...(['officeIds', 'shiftId', 'payGroupId', 'payMethod'] as const).map((name) =>
           masterlistCell(after, name, directory),
         ),
+        after.reportsTo && `reports to ${after.reportsTo}`,
       ];
   return { subject: `${nameOf(after)} (${after.employeeNo})`, detail: details.filter(Boolean).join(' · ') };
 }
@@ -112,6 +114,7 @@ export const planMasterlist: Importer = async (context, source) => {
   const merged = await mapInTurns(rows, masterlistMerger(stored.people, stored.directory, source.choices, sheet));
   refuseRepeats(merged, 'employeeNo', ({ before }) => before?.id, refuse);
   refuseTakenTerminalNumbers(merged, stored, refuse);
+  const saveSupervisors = await planSupervisors(context, sheet, stored.people, merged);
   const date = source.choices.date ?? today(context);
   await dropPlannedChanges(context, merged, date);
   // With no date given, only rates and schedules start today. The other terms start on the first unpaid day.
@@ -125,7 +128,10 @@ export const planMasterlist: Importer = async (context, source) => {
     async save(saving, report) {
       const people = await partToSave(saving, withIds(saving, toSave), ({ id }) => id);
       if (isTrial(saving.db)) await askAboutPeople(saving, people, date);
-      return saveMasterlist(saving, people, source.choices.date, report);
+      const changes = await saveMasterlist(saving, people, source.choices.date, report);
+      // Supervisors move no pay, and a trial may hold someone without theirs.
+      if (!isTrial(saving.db)) await saveSupervisors(saving, people);
+      return changes;
     },
   };
 };

@@ -1,7 +1,7 @@
 import { eq, inArray } from 'drizzle-orm';
 import { BATCH_ROWS } from '@/server/db/bulk';
 import type { Db } from '@/server/db/connection';
-import { employees } from '@/server/db/schema/employees';
+import { employeeName, employees } from '@/server/db/schema/employees';
 import { terminalNumbers } from '@/server/db/schema/imports';
 import { offices } from '@/server/db/schema/offices';
 import { payGroups } from '@/server/db/schema/pay-groups';
@@ -10,6 +10,7 @@ import { shifts } from '@/server/db/schema/shifts';
 import { byEmployee, withTermsOn } from '@/server/features/employees/terms';
 import { BY_NAME, idsByName } from '@/server/features/schedules/people';
 import type { Directory } from '@/server/rules/imports/masterlist-cells';
+import { withNumber } from '@/server/rules/imports/name-check';
 import { type Context, today } from '@/server/services/context';
 import { batchesOf, byId } from '@/shared/collections';
 import { dateAt } from '@/shared/company-time';
@@ -25,6 +26,16 @@ async function loadErasures(db: Db) {
   return new Map(granted.map((request) => [request.employeeId, dateAt(request.decidedAt!)]));
 }
 
+/** Each supervisor as the masterlist names them. */
+async function loadSupervisorCells(db: Db) {
+  const { id, employeeNo, supervisorId } = employees;
+  const supervisors = await db
+    .select({ id, employeeNo, name: employeeName })
+    .from(employees)
+    .where(inArray(id, db.select({ supervisorId }).from(employees)));
+  return new Map<string | null, string>(supervisors.map((each) => [each.id, withNumber(each)]));
+}
+
 /** Everyone as they stand today, by name. A person's terminal number is the one at their home office. */
 export async function loadMasterlist(context: Context) {
   const { db } = context;
@@ -38,6 +49,7 @@ export async function loadMasterlist(context: Context) {
   const numbers = await db.select().from(terminalNumbers).orderBy(terminalNumbers.terminalNo);
   const numbersOf = byEmployee(numbers);
   const erasures = await loadErasures(db);
+  const supervisors = await loadSupervisorCells(db);
   const ids = await idsByName(db);
 
   const people = [];
@@ -50,7 +62,12 @@ export async function loadMasterlist(context: Context) {
       .orderBy(...BY_NAME);
     for (const person of await withTermsOn(db, rows, today(context))) {
       const atHome = numbersOf.get(person.id)?.find(({ officeId }) => officeId === person.officeIds[0]);
-      people.push({ ...person, terminalNo: atHome?.terminalNo ?? null, erasedOn: erasures.get(person.id) });
+      people.push({
+        ...person,
+        terminalNo: atHome?.terminalNo ?? null,
+        reportsTo: supervisors.get(person.supervisorId) ?? null,
+        erasedOn: erasures.get(person.id),
+      });
     }
   }
   return { people, directory, numbers };

@@ -26,10 +26,11 @@ async function present(context: Context, chains: Chain[]) {
   const approver = (id: string) => ({ name: people.get(id).name, active: people.canAct(id) });
   return chains.map((chain) => ({
     ...chain,
+    tier1ApproverId: chain.tier1ApproverId!,
     name: nameOf(chain),
     scope: chain.employeeId ? ('employee' as const) : ('company' as const),
     employeeName: chain.employeeId && people.get(chain.employeeId).name,
-    tier1: approver(chain.tier1ApproverId),
+    tier1: approver(chain.tier1ApproverId!),
     tier2: chain.tier2ApproverId ? approver(chain.tier2ApproverId) : null,
   }));
 }

@@ -14,6 +14,7 @@ import { changedRows, loadParts, type Obstacle, type Part } from './parts';
 import { findPaidEarnings, findSpentLeave, findTakenLoans } from './pay-items';
 import { describeReversal } from './payments';
 import { countPunches } from './punches';
+import { findBrokenReportingLines } from './reporting-lines';
 
 type CountedPart = Part & { punchCount: number };
 
@@ -53,7 +54,12 @@ export async function assess(db: Db, record: UndoRecord, people: string[], { loc
   }
   // Terminal numbers move no pay, and a trial's share may hold only one of two people who swapped theirs.
   if (isShare) for (const part of parts) part.rows = part.rows.filter(({ table }) => table !== 'terminalNumbers');
-  block(await findTakenTerminalNumbers(db, parts.filter(isFree)));
+  // These tie people to each other, so leaving someone out for one can leave another out for the other.
+  for (let found = -1; found < reasons.size;) {
+    found = reasons.size;
+    block(await findTakenTerminalNumbers(db, parts.filter(isFree)));
+    block(await findBrokenReportingLines(db, parts.filter(isFree)));
+  }
 
   return {
     free: parts.filter(isFree),

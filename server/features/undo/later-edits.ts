@@ -41,6 +41,7 @@ const REFERENCES: Record<string, string> = {
   officeId: 'office',
   leaveTypeId: 'leave type',
   employerId: 'employer',
+  supervisorId: 'supervisor',
 };
 
 /** A row can't be put back once what it named is gone. */

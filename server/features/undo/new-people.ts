@@ -11,6 +11,7 @@ import type { Obstacle, Part } from './parts';
 
 /** A masterlist's own tables, which are checked row by row, and those that only signing in or recording fills. */
 const GOES_WITH_THEM = [
+  'employees',
   'employments',
   'employee_terms',
   'employee_rates',
@@ -30,6 +31,7 @@ const REASONS: Record<string, string> = {
   punches: 'They have punched since.',
   requests: 'A request names them now.',
   approval_chains: 'An approval chain names them now.',
+  stand_ins: 'They have a stand-in now, or are one.',
   earnings: 'They have been given an earning since.',
   deductions: 'They have been given a loan or deduction since.',
   adjustments: 'They have been given an adjustment since.',

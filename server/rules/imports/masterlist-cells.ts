@@ -11,7 +11,11 @@ import { type Agency, formatGovernmentNumber, GOVERNMENT_NUMBERS } from '@/share
 import { formatPeso } from '@/shared/money';
 import { MASTERLIST_FIELDS, type MasterlistFields } from './masterlist-fields';
 
-export type ListedPerson = Omit<EmployeeFields, 'effectiveFrom'> & { terminalNo: string | null };
+export type ListedPerson = Omit<EmployeeFields, 'effectiveFrom'> & {
+  terminalNo: string | null;
+  /** Their supervisor's name and number. */
+  reportsTo: string | null;
+};
 export type ListedField = keyof MasterlistFields & keyof ListedPerson;
 /** The fields that name another record, with those records by id. */
 export type Directory = Record<

@@ -102,6 +102,11 @@ export const MASTERLIST_FIELDS = {
   nationality: textField('Nationality', /citizenship/, shape.nationality),
   department: textField('Department', [/(dept|department)(name)?/, /division|section/], shape.department),
   position: textField('Position', /jobtitle|designation|positiontitle|jobposition/, shape.position),
+  reportsTo: nameField(
+    'Reports to',
+    /((immediate|direct)?(supervisor|superior)|(immediate|direct|line|reporting)(head|manager)|report(s|ing)?to)s?(name|(employee)?(id|no|idno|code))?/,
+    text(200),
+  ),
   employmentStatus: field(
     'Employment status',
     [/employeestatus|statusofemployment/, /status|(employee|employment)type/],

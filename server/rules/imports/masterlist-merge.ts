@@ -156,6 +156,8 @@ export function masterlistMerger<Stored extends StoredPerson>(
     const isHourly = alsoHourly && assumedRateKind(before) === 'hourly';
     const values = withBank(isHourly ? { ...admitted, rateKind: 'hourly', rate: alsoHourly } : admitted, before);
     const given: Record<string, unknown> = { ...values };
+    // A supervisor may be further down the file, so `linkSupervisors` reads this once every row is merged.
+    delete given.reportsTo;
     for (const name of codesOf(NOUNS)) {
       const cell = values[name];
       delete given[name];
@@ -181,6 +183,7 @@ export function masterlistMerger<Stored extends StoredPerson>(
     const staysHome = fields.officeIds[0] === before?.officeIds[0];
     const after: ListedPerson = {
       ...fields,
+      reportsTo: before?.reportsTo ?? null,
       terminalNo: values.terminalNo ?? (staysHome ? before?.terminalNo : null) ?? null,
     };
     if (after.terminalNo && !after.officeIds.length)

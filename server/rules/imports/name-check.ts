@@ -17,28 +17,43 @@ export interface NameCheck {
   mismatch: string;
 }
 
-/** Gives the test of a row's name against the holder of its number, among all the company's people. */
-export function nameChecker(people: Person[]) {
+function indexByWord<Bearer extends Named>(people: Bearer[]) {
   const words = people.flatMap((person) =>
     [...new Set(wordsOfName(`${person.firstName}, ${person.lastName}`))].map((word) => ({ word, person })),
   );
   const bearers = groupBy(words, ({ word }) => word);
-  const owners = new Map<string, Person | undefined>();
 
   /** Those who bear each of the name's words, fewest first. */
   const bearersOf = (name: string) =>
     wordsOfName(name)
       .flatMap((word) => (bearers.has(word) ? [bearers.get(word)!] : []))
       .sort((a, b) => a.length - b.length);
+  // An owner bears at least two of the words, so the commonest needs no search.
+  const mayOwn = (name: string) =>
+    bearersOf(name)
+      .slice(0, -1)
+      .flat()
+      .map(({ person }) => person);
+  return { bearersOf, mayOwn };
+}
+
+/** Gives the search for those whom a name fits exactly, or else as a shorter form of theirs. */
+export function nameFinder<Bearer extends Named>(people: Bearer[]) {
+  const { mayOwn } = indexByWord(people);
+  return (name: string) => {
+    const byFit = groupBy(new Set(mayOwn(name)), (person) => nameFit(name, person));
+    return byFit.get('exact') ?? byFit.get('short') ?? [];
+  };
+}
+
+/** Gives the test of a row's name against the holder of its number, among all the company's people. */
+export function nameChecker(people: Person[]) {
+  const { bearersOf, mayOwn } = indexByWord(people);
+  const owners = new Map<string, Person | undefined>();
 
   function ownerOf(name: string) {
-    // An owner bears at least two of the words, so the commonest needs no search.
-    const search = () =>
-      bearersOf(name)
-        .slice(0, -1)
-        .flat()
-        .find(({ person }) => nameFit(name, person) === 'exact');
-    if (!owners.has(name)) owners.set(name, search()?.person);
+    const search = () => mayOwn(name).find((person) => nameFit(name, person) === 'exact');
+    if (!owners.has(name)) owners.set(name, search());
     return owners.get(name);
   }
 

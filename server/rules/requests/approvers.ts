@@ -1,6 +1,6 @@
 interface Chain {
   employeeId: string | null;
-  tier1ApproverId: string;
+  tier1ApproverId: string | null;
   tier2ApproverId: string | null;
 }
 
