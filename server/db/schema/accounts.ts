@@ -1,5 +1,6 @@
 import { index, int, mysqlTable, unique } from 'drizzle-orm/mysql-core';
 import { code, exactText, flag, instant, primaryId, uuid, words } from '@/server/db/columns';
+import type { Clearance } from '@/shared/clearance';
 import { ownedByEmployee } from './employees';
 
 export const devices = mysqlTable(
@@ -21,12 +22,32 @@ export const devices = mysqlTable(
   ],
 );
 
+/** A way into someone's account that a colleague who is no owner made, and so could use too: a code, or an address. */
+export const signInAssists = mysqlTable(
+  'sign_in_assists',
+  {
+    id: primaryId(),
+    employeeId: ownedByEmployee(),
+    /** Null for a code. The row outlasts its address, so that putting the address back can't clear it. */
+    email: exactText(),
+    /** An employee's id or an API key's. */
+    helperId: uuid().notNull(),
+    madeAt: instant().notNull(),
+    clearance: code<Clearance>().notNull(),
+  },
+  (table) => [unique('sign_in_assists_by_employee').on(table.employeeId, table.email)],
+);
+export type SignInAssist = typeof signInAssists.$inferSelect;
+
+const throughAssist = () => uuid().references(() => signInAssists.id, { onDelete: 'cascade' });
+
 export const sessions = mysqlTable('sessions', {
   tokenHash: exactText().primaryKey(),
   employeeId: ownedByEmployee(),
   scope: code<'mobile' | 'admin'>().notNull(),
   /** Null for an admin session, which is outside the device limit. */
   registrationId: uuid().references(() => devices.id, { onDelete: 'cascade' }),
+  assistId: throughAssist(),
   expiresAt: instant().notNull(),
 });
 
@@ -39,6 +60,7 @@ export const oneTimeCodes = mysqlTable(
     purpose: code<'sign_in' | 'issued_by_hr' | 'new_email'>().notNull(),
     codeHash: exactText().notNull(),
     newEmail: exactText(),
+    assistId: throughAssist(),
     digits: int().notNull(),
     spent: flag(),
     wrongTries: int().notNull().default(0),
