@@ -28,6 +28,20 @@ test('a period posts only after its last shift ends, and a draft is hidden until
   expect((await ana.call(payslipApi.mine, {})).rows).toMatchObject([{ gross: 800_00, net: 441_50 }]);
 });
 
+test('a flexible shift ends where its first in puts it, and at its latest until there is one', async () => {
+  server.clock.set(manila('2026-06-15 17:30'));
+  const { hr, hire, payGroup } = await setUpCompany(server, { shift: { latestStart: '10:00' } });
+  const ana = await hire();
+  const run = () => runPayroll(hr, payGroup.id, '2026-06-01');
+  expect((await refusalOf(run())).message).toMatch(/runs until .*7:00\sPM/);
+  await ana.enter('2026-06-15 09:00 in');
+  expect((await refusalOf(run())).message).toMatch(/runs until .*6:00\sPM/);
+  server.clock.set(manila('2026-06-15 18:00'));
+  await ana.enter('2026-06-15 18:00 out');
+  await run();
+  expect((await ana.call(payslipApi.mine, {})).rows).toMatchObject([{ gross: 800_00 }]);
+});
+
 test('periods post in order, and once', async () => {
   const { hr, payGroup, post } = await draftOfOneDay('2026-07-02 09:00');
   expect(await refusalOf(runPayroll(hr, payGroup.id, '2026-06-16'))).toMatchObject({ code: 'out_of_order' });

@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
-import { approved, june, NIGHT_SHIFT, shiftOf, weekOf } from '@/test/support/attendance';
+import { expectedTimeOf } from '@/server/rules/attendance/expected-time';
+import { approved, at, june, NIGHT_SHIFT, shiftOf, weekOf } from '@/test/support/attendance';
 
 const suspended = (fields = {}) => ({
   suspensions: [
@@ -56,6 +57,13 @@ test('a suspension covers the office where the day was worked', () => {
   const inCebu = suspended({ officeIds: ['Cebu'], timeFrom: '14:00' });
   expect(weekOf(['2 08:00 in Cebu', '2 14:00 out Cebu'], inCebu).record(2).undertimeMin).toBe(0);
   expect(weekOf(['2 08:00 in Makati', '2 14:00 out Makati'], inCebu).record(2).undertimeMin).toBe(180);
+});
+
+test('someone is expected to stay, or not, by the office where they clocked in', () => {
+  const expectedHours = (closedOffice) =>
+    expectedTimeOf(weekOf(['2 08:00 in Cebu'], suspended({ officeIds: [closedOffice] }), '2 09:00').day(2)).hours;
+  expect(expectedHours('Makati').at(-1)[1]).toBe(at('2 17:00'));
+  expect(expectedHours('Cebu')).toEqual([]);
 });
 
 test('paid time lost is at most a day, with its leave', () => {

@@ -2,7 +2,7 @@ import { and, eq, inArray } from 'drizzle-orm';
 import { employeeName, employees } from '@/server/db/schema/employees';
 import { employmentOn } from '@/server/rules/employment';
 import { type Context, today } from '@/server/services/context';
-import { lockPeople } from '@/server/services/undo/rows';
+import { lockPeople } from '@/server/services/lock-people';
 import type { ChosenPeople } from '@/shared/api/workforce';
 import { idsOf } from '@/shared/collections';
 import { conflict } from '@/shared/contract/api-error';

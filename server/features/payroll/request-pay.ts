@@ -1,10 +1,10 @@
 import type { Employee } from '@/server/db/schema/employees';
 import { previewRequest } from '@/server/features/requests/preview';
 import { handle } from '@/server/http/handler';
-import { computeAttendance, withNeighbours } from '@/server/rules/attendance/attendance';
+import { withNeighbours } from '@/server/rules/attendance/attendance';
 import type { FiledRequest } from '@/server/rules/attendance/types';
 import { LOOK_BACK_DAYS } from '@/server/rules/pay/holiday-pay';
-import { withApproved } from '@/server/rules/requests/effect';
+import { asIfApproved } from '@/server/rules/requests/effect';
 import type { Context } from '@/server/services/context';
 import { requestPreviewApi } from '@/shared/api/request-previews';
 import { addDays, datesIn, daysBetween } from '@/shared/calendar';
@@ -25,7 +25,7 @@ async function priceRequest({ db, clock }: Context, { id, payGroupId }: Employee
   const payslipsOf = await loadExpectedPayslips(db, [{ id, since: instantAt(dateFrom), dates }], minuteOf(clock.now()));
   const grossWith = (approved: FiledRequest[]) =>
     sumOf(
-      payslipsOf(id, (facts, range, now) => computeAttendance(withApproved(facts, approved), range, now)),
+      payslipsOf(id, asIfApproved(approved)),
       ({ payslip }) => payslip.totals.gross,
     );
   try {

@@ -5,11 +5,9 @@ import { loadScheduleFacts } from '@/server/features/schedules/facts';
 import { loadSssLeave } from '@/server/features/sss-benefits/leave';
 import { loadAcceptedPunches } from '@/server/features/time-records/attendance';
 import { computeAttendance, withNeighbours } from '@/server/rules/attendance/attendance';
-import type { FiledRequest } from '@/server/rules/attendance/types';
 import { firstDayNeeded, LOOK_BACK_DAYS } from '@/server/rules/pay/holiday-pay';
 import { withDaysToCome } from '@/server/rules/pay/pay-ahead';
 import type { PayrollEmployment, TimePayFacts, TimeSpan } from '@/server/rules/pay/types';
-import { withApproved } from '@/server/rules/requests/effect';
 import { addDays, type CalendarDate, type DateRange, earlierOf, inForceOn, isWithin } from '@/shared/calendar';
 import { byId, groupBy, idsOf } from '@/shared/collections';
 import type { Minute } from '@/shared/company-time';
@@ -64,15 +62,13 @@ export async function loadTimeFacts(db: Db, wanted: Wanted[], now: Minute) {
     loaded.flatMap((facts) => facts.requests),
   );
 
-  /** With `approved`, as it would stand if those requests were. */
   function timeOf(
     span: TimeSpan,
-    approved: FiledRequest[] = [],
     computeDays = span.paidAhead ? withDaysToCome : computeAttendance,
   ): TimePayFacts {
     const facts = bySpan.get(span)!;
     const { id, employment } = facts.employee;
-    const days = computeDays(withApproved(facts, approved), facts.range, now);
+    const days = computeDays(facts, facts.range, now);
     if (!rates.has(id)) throw conflict('bad_record', 'No rate of pay is set.');
     if (!days.length) throw conflict('bad_record', 'No shift is set.');
     return {

@@ -10,7 +10,7 @@ import { shifts } from '@/server/db/schema/shifts';
 import { suspensions } from '@/server/db/schema/suspensions';
 import { loadDatedTerms, loadEmployments } from '@/server/features/employees/history';
 import { byEmployee, loadSchedules } from '@/server/features/employees/terms';
-import { loadLaw } from '@/server/features/law/tables';
+import { loadPremiums } from '@/server/features/law/tables';
 import { ATTENDANCE_TERMS } from '@/server/rules/attendance/plan';
 import type { ScheduleFacts } from '@/server/rules/attendance/types';
 import { termOn } from '@/server/rules/employee-terms';
@@ -80,7 +80,7 @@ export async function loadScheduleFacts<Person extends ScheduledEmployee>(
 ) {
   const ids = idsOf(people);
   const unread = idsOf(people.filter(({ history }) => !history));
-  const [allShifts, allHolidays, schedules, employments, terms, roster, decided, reviews, suspended, law] =
+  const [allShifts, allHolidays, schedules, employments, terms, roster, decided, reviews, suspended, policies] =
     await Promise.all([
       db.select().from(shifts).then(byId),
       loadHolidays(db, range),
@@ -99,7 +99,7 @@ export async function loadScheduleFacts<Person extends ScheduledEmployee>(
         .where(and(isAmong(dayReviews.employeeId, ids), between(dayReviews.date, range.start, range.end)))
         .then(byEmployee),
       loadSuspensions(db, range),
-      loadLaw(db),
+      loadPremiums(db),
     ]);
   return people.map((employee): ScheduleFacts & { employee: Person } => {
     const history = employee.history ?? {
@@ -128,7 +128,7 @@ export async function loadScheduleFacts<Person extends ScheduledEmployee>(
       rejectedOvertime: filed.filter(({ status }) => status === 'rejected'),
       suspensions: suspended,
       reviews: reviews.get(employee.id) ?? [],
-      policies: law.premiums,
+      policies,
     };
   });
 }

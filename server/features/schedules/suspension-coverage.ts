@@ -1,7 +1,7 @@
 import { BATCH_ROWS } from '@/server/db/bulk';
 import type { Db } from '@/server/db/connection';
 import { employees } from '@/server/db/schema/employees';
-import { loadLaw } from '@/server/features/law/tables';
+import { loadPremiums } from '@/server/features/law/tables';
 import { planDays } from '@/server/rules/attendance/plan';
 import { shiftsLostIn, suspendedShiftsOf } from '@/server/rules/attendance/suspended-shifts';
 import { mapInTurns } from '@/server/services/turns';
@@ -35,4 +35,4 @@ export async function coverageOf(db: Db, scope: SuspendedTimes & { officeIds: st
 }
 
 export const paidAfterMinOn = async (db: Db, date: CalendarDate) =>
-  inForceOn((await loadLaw(db)).premiums, date)!.suspensionPaidAfterMin;
+  inForceOn(await loadPremiums(db), date)!.suspensionPaidAfterMin;

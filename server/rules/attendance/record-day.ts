@@ -7,7 +7,7 @@ import { kindsOfPay, nightsBetween, paidTimeOf } from './paid-time';
 import { isUncalled } from './plan';
 import { shiftOwed, straightMinutesOf } from './shift-owed';
 import { spansOf, stretchesOf } from './stretches';
-import { isClosed, suspendedTimeAt, timeLost } from './suspension';
+import { isClosed, officeOfDay, suspendedTimeAt, timeLost } from './suspension';
 import type { AttendanceDay, DayPlan } from './types';
 import { measureWork, type Work } from './worked-time';
 
@@ -57,7 +57,7 @@ export function recordDay(day: PairedDay<DayPlan>, now: Minute): AttendanceDay {
   const out = outIndex > inIndex ? punches[outIndex]!.at : null;
   const stretches = stretchesOf(punches, plan.unclocked);
   const clocked = spansOf(stretches);
-  const officeId = plan.rosteredOfficeId ?? punches.find((punch) => punch.officeId)?.officeId ?? plan.homeOfficeId;
+  const officeId = officeOfDay(plan, punches);
 
   const [leave] = plan.leaves;
   const wholeDayLeave = daysOf(plan.leaves) === 1;
@@ -68,7 +68,7 @@ export function recordDay(day: PairedDay<DayPlan>, now: Minute): AttendanceDay {
   const earned = work ? earningsOf(plan, work, clocked) : NO_WORK;
   const regular = work?.regular ?? [];
   const shift = work ? work.shift : plan.restDay ? null : shiftOwed(plan, firstIn);
-  const closed = isClosed(plan);
+  const closed = isClosed(plan, punches);
   const suspension =
     shift && plan.suspensions.length && plan.workday && !wholeDayLeave && !isUncalled(day)
       ? timeLost(plan, {

@@ -1,17 +1,17 @@
 import type { SuspendedShift } from '@/shared/api/suspensions';
 import { intersect } from '@/shared/attendance/spans';
 import { clockOf } from '@/shared/company-time';
-import { isClosed, suspendedTimeAt } from './suspension';
+import { isClosed, officeOfDay, suspendedTimeAt } from './suspension';
 import type { DayPlan } from './types';
 
 /** What suspensions take from a shift that is to be worked, at the office where it is expected. */
 export function suspendedHoursOf(plan: DayPlan) {
   if (!plan.suspensions.length || !(plan.workday || (plan.employed && plan.rostered))) return undefined;
-  const officeId = plan.rosteredOfficeId ?? plan.homeOfficeId;
+  const officeId = officeOfDay(plan, []);
   const lost = intersect([[plan.start, plan.end + plan.flexMin]], suspendedTimeAt(plan, officeId));
   if (!lost.length) return undefined;
   return {
-    extent: isClosed(plan) ? ('whole' as const) : ('part' as const),
+    extent: isClosed(plan, []) ? ('whole' as const) : ('part' as const),
     start: clockOf(lost[0]![0]),
     end: clockOf(lost.at(-1)![1]),
   };

@@ -1,4 +1,5 @@
 import { coveringOffice } from '@/server/rules/offices';
+import type { DayPunch } from '@/shared/attendance/shift-day';
 import { intersect, lengthOf, overlapOf, type Span, subtract, unite } from '@/shared/attendance/spans';
 import type { CalendarDate } from '@/shared/calendar';
 import { minuteAt } from '@/shared/company-time';
@@ -45,7 +46,11 @@ export function timeLost(plan: DayPlan, { officeId, unworked, workedMin, payable
   return { reason: suspensions[0]!.reason, lostMin: lengthOf(lost), paidMin: Math.min(lengthOf(paid), payableMin) };
 }
 
-/** Whether work was suspended for the whole shift, where the person was due. */
-export const isClosed = (plan: DayPlan) =>
+/** A day counts where it is rostered, or else where it is punched, or else at the home office. */
+export const officeOfDay = (plan: DayPlan, punches: DayPunch[]) =>
+  plan.rosteredOfficeId ?? punches.find((punch) => punch.officeId)?.officeId ?? plan.homeOfficeId;
+
+/** Whether work was suspended for the whole shift, at the day's office. */
+export const isClosed = (plan: DayPlan, punches: DayPunch[]) =>
   plan.suspensions.length > 0 &&
-  !subtract([[plan.start, plan.end]], suspendedTimeAt(plan, plan.rosteredOfficeId ?? plan.homeOfficeId)).length;
+  !subtract([[plan.start, plan.end]], suspendedTimeAt(plan, officeOfDay(plan, punches))).length;

@@ -1,19 +1,20 @@
 import type { Remedy } from '@/server/rules/attendance/loose-ends';
 import { formTimesOf, remediesFor } from '@/server/rules/attendance/nudges';
 import type { FiledRequest } from '@/server/rules/attendance/types';
+import { asIfApproved } from '@/server/rules/requests/effect';
 import { requestDayOf } from '@/server/rules/requests/settle-times';
 import type { Law } from '@/shared/api/law';
 import type { CalendarDate } from '@/shared/calendar';
+import type { ComputeDays } from './outlook';
 import { amountOf } from './parts';
 import { daysOfSpan, timePay } from './time-pay';
 import type { TimePayFacts, TimeSpan } from './types';
 
-/** A span's facts, as they would stand if some more requests were approved. */
-type TimeOf = (span: TimeSpan, approved?: FiledRequest[]) => TimePayFacts;
+type TimeOf = (span: TimeSpan, computeDays?: ComputeDays) => TimePayFacts;
 
 /** How much an approval would change a span's pay for time. */
 const payAddedBy = (request: FiledRequest, span: TimeSpan, timeOf: TimeOf, law: Law) =>
-  amountOf(timePay(timeOf(span, [request]), law)) - amountOf(timePay(timeOf(span), law));
+  amountOf(timePay(timeOf(span, asIfApproved([request])), law)) - amountOf(timePay(timeOf(span), law));
 
 function asRequest(date: CalendarDate, remedy: Remedy): FiledRequest {
   const { timeFrom = null, timeTo = null } = formTimesOf(date, remedy);

@@ -17,7 +17,7 @@ export const LOOK_BACK_DAYS = 14;
 
 function lastWorkdayBefore(holiday: CalendarDate, facts: ScheduleFacts) {
   const earliest = addDays(holiday, -LOOK_BACK_DAYS);
-  const wasOpen = (plan?: DayPlan) => plan?.workday && !plan.onCall && !isClosed(plan);
+  const wasOpen = (plan?: DayPlan) => plan?.workday && !plan.onCall && !isClosed(plan, []);
   const { hiredOn } = employmentOwning(facts.history.employments, holiday);
   const decides = (date: CalendarDate) => date < hiredOn || wasOpen(planDay(facts, date));
   return datesIn({ start: earliest, end: addDays(holiday, -1) }).findLast(decides) ?? earliest;

@@ -17,8 +17,11 @@ export const daysOfSpan = ({ days, span }: TimePayFacts) => days.filter(({ plan 
 export const ownDaysOf = (time: TimePayFacts) =>
   daysOfSpan(time).filter(({ plan }) => isWithin(plan.date, time.employment.ownDates));
 
-export const lastShiftEndOf = (time: TimePayFacts) =>
-  ownDaysOf(time).findLast(({ plan, punches }) => plan.workday || punches.length)?.plan.end;
+/** A plan has a flexible shift's earliest end. The record's hours follow the first in, and are the latest until there is one. */
+export function lastShiftEndOf(time: TimePayFacts) {
+  const last = ownDaysOf(time).findLast(({ plan, punches }) => plan.workday || punches.length);
+  return last && Math.max(last.plan.end, last.record.hours?.[1] ?? 0);
+}
 
 /** A span's last day, or the employment's if that is earlier. */
 export const closingDayOf = ({ span, employment }: TimePayFacts) =>

@@ -11,6 +11,12 @@ const DAYS_SHOWN = 7;
 export const withApproved = (facts: AttendanceFacts, requests: FiledRequest[]): AttendanceFacts =>
   requests.length ? { ...facts, requests: [...facts.requests, ...requests] } : facts;
 
+/** Computes days as they would then stand. */
+export const asIfApproved =
+  (requests: FiledRequest[]): typeof computeAttendance =>
+  (facts, range, now) =>
+    computeAttendance(withApproved(facts, requests), range, now);
+
 /** The days that are searched for a request's effect. It can take a punch from a neighbour. */
 export const reachOf = ({ dateFrom, dateTo, days }: Pick<FiledRequest, 'dateFrom' | 'dateTo' | 'days'>): DateRange =>
   withNeighbours({ start: dateFrom, end: earlierOf(dateTo, addDays(days?.[0]?.date ?? dateFrom, DAYS_SHOWN - 1)) });
@@ -26,7 +32,7 @@ const outlineOf = ({ record, punches }: AttendanceDay) => JSON.stringify([record
 /** The days that an approval would change, or else the request's first. The facts must serve for `reachOf(request)`. */
 export function effectOf(facts: AttendanceFacts, request: FiledRequest, now: Minute): Effect {
   const reach = reachOf(request);
-  const onceApproved = computeAttendance(withApproved(facts, [request]), reach, now);
+  const onceApproved = asIfApproved([request])(facts, reach, now);
   const days = computeAttendance(facts, reach, now).map((before, index) => ({ before, after: onceApproved[index]! }));
   const changed = days.filter(({ before, after }) => outlineOf(before) !== outlineOf(after));
   return {

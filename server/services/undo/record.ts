@@ -4,11 +4,12 @@ import type { Db } from '@/server/db/connection';
 import { undoParts, undoRecords } from '@/server/db/schema/undo';
 import type { Cells, Replaced, ReplacedRow } from '@/server/db/stored/undo';
 import type { Context } from '@/server/services/context';
+import { lockPeople } from '@/server/services/lock-people';
 import { mapInTurns } from '@/server/services/turns';
 import type { UndoKind } from '@/shared/api/undo';
 import type { DateRange } from '@/shared/calendar';
 import { batchesOf } from '@/shared/collections';
-import { digestOf, digestOfPerson, lockPeople, type Snapshot, takeSnapshot, watchedFields } from './rows';
+import { digestOf, digestOfPerson, type Snapshot, takeSnapshot, watchedFields } from './rows';
 import { type TableName, TABLES_OF, TRACKED } from './tables';
 
 /** A year of rostered days for more people than this could pass the database's limit on one statement. */

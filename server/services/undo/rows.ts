@@ -1,14 +1,13 @@
 import { hash } from 'node:crypto';
-import { and, between, eq, getTableColumns, inArray, or, sql } from 'drizzle-orm';
+import { and, between, eq, getTableColumns, or, sql } from 'drizzle-orm';
 import type { MySqlColumn } from 'drizzle-orm/mysql-core';
 import { asEncoded, BATCH_ROWS, insertAll, rowsOf } from '@/server/db/bulk';
 import { SEALED_TYPE } from '@/server/db/columns';
 import type { Db } from '@/server/db/connection';
 import { seal, unseal } from '@/server/db/data-key';
-import { employees } from '@/server/db/schema/employees';
 import type { Cells } from '@/server/db/stored/undo';
 import type { DateRange } from '@/shared/calendar';
-import { batchesOf, groupBy, idsOf } from '@/shared/collections';
+import { batchesOf, groupBy } from '@/shared/collections';
 import { type TableName, TRACKED } from './tables';
 
 /** Gives one person's rows in one table, by their keys. */
@@ -36,21 +35,6 @@ export const digestOf = (name: TableName, row: Cells, fields?: string[]) => shor
 export function digestOfPerson(snapshot: Snapshot, names: TableName[], employeeId: string) {
   const texts = names.flatMap((name) => [...snapshot(employeeId, name).values()].map((row) => textOf(name, row)));
   return shortHash(texts.sort().join());
-}
-
-/** Gives those who exist. Nobody can then add a row for them, since its foreign key waits for this lock. */
-export async function lockPeople(db: Db, ids: string[]) {
-  const locked: { id: string }[] = [];
-  // MariaDB keeps the lock on every row that a scan passes, which would hold up other people's punches.
-  for (const batch of batchesOf(ids.toSorted(), BATCH_ROWS))
-    locked.push(
-      ...(await db
-        .select({ id: employees.id })
-        .from(employees, { forceIndex: 'primary' })
-        .where(inArray(employees.id, batch))
-        .for('update')),
-    );
-  return idsOf(locked);
 }
 
 interface Reading {
