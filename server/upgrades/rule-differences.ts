@@ -32,9 +32,7 @@ async function pinDifferences(db: Db, ids: string[], now: Minute) {
     const { span } = row;
     try {
       const hasWaitingCorrection = change && change.since <= row.closesAt;
-      const byOldRules = hasWaitingCorrection
-        ? partsOf(timePay(timeOf(span, computeRelease1Days), law))
-        : span.paid;
+      const byOldRules = hasWaitingCorrection ? partsOf(timePay(timeOf(span, computeRelease1Days), law)) : span.paid;
       const ruleDifference = partsLess(partsOf(timePay(timeOf(span), law)), byOldRules);
       return Object.keys(ruleDifference).length ? { ...row, span: { ...span, ruleDifference } } : [];
     } catch (fault) {

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { SEES_TIME } from '@/shared/access';
 import {
   across,
   calendarDate,
@@ -90,10 +91,11 @@ export const attendanceApi = {
     method: 'GET',
     path: '/admin/attendance',
     scope: 'admin',
+    permission: SEES_TIME,
     summary: 'List a cutoff’s attendance, exceptions first',
     input: listQuery.extend({
       ...peopleFilter.shape,
-      /** The first group if left out. */
+      /** The first of `payGroups` if left out. */
       payGroupId: id.or(z.literal(NO_PAY_GROUP)).optional(),
       /** Any date in the cutoff; today if left out. */
       period: calendarDate.optional(),
@@ -108,6 +110,8 @@ export const attendanceApi = {
         }),
       ).shape,
       payGroupId: id.nullable(),
+      /** Those to choose from. A caller with a limited reach gets the ones that their people are in. */
+      payGroups: z.array(z.object({ id, name: z.string() })),
       /** Days with an exception that HR has not reviewed. */
       exceptionDays: z.number(),
       peopleWithExceptions: z.number(),
@@ -117,6 +121,8 @@ export const attendanceApi = {
     method: 'GET',
     path: '/admin/attendance/:employeeId/:date',
     scope: 'admin',
+    permission: SEES_TIME,
+    about: 'employee',
     summary: 'Read an employee’s day with its punches',
     input: z.object({ employeeId: id, date: calendarDate }),
     output: dayDetail.extend({
@@ -135,6 +141,8 @@ export const attendanceApi = {
     method: 'GET',
     path: '/admin/attendance/:employeeId/:date/entry',
     scope: 'admin',
+    permission: 'time',
+    about: 'employee',
     summary: 'See what entering an in or an out on a shift day would do',
     input: z.object({
       employeeId: id,
@@ -162,6 +170,7 @@ export const attendanceApi = {
     method: 'POST',
     path: '/admin/attendance/reviews',
     scope: 'admin',
+    permission: 'time',
     summary: 'Review an attendance exception',
     input: reviewedDays.extend({ decision: oneOf(DAY_DECISIONS).default('reviewed'), note: optional(reason) }).check(
       across(['exception', 'decision', 'note'], ({ exception, decision, note }, refuse) => {
@@ -177,6 +186,7 @@ export const attendanceApi = {
     method: 'POST',
     path: '/admin/attendance/reviews/undo',
     scope: 'admin',
+    permission: 'time',
     summary: 'Undo the review of an attendance exception',
     input: reviewedDays,
     output: nothing,
@@ -185,6 +195,7 @@ export const attendanceApi = {
     method: 'GET',
     path: '/admin/attendance/now',
     scope: 'admin',
+    permission: SEES_TIME,
     summary: 'List who is in, late or away now',
     input: listQuery.extend({ ...peopleFilter.shape, presence: oneOf(PRESENCES).optional() }),
     output: pageOf(

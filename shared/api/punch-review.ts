@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { SEES_TIME } from '@/shared/access';
 import { id, instant, oneOf, queryNumber, reason, withId } from '@/shared/contract/fields';
 import { asSeen, listQuery, pageOf, version } from '@/shared/contract/records';
 import { nothing, route } from '@/shared/contract/route';
@@ -28,6 +29,8 @@ export type ReviewMark = keyof typeof REVIEW_MARKS;
 
 export const OFTEN_REFUSED = { times: 3, days: 30 };
 
+const REVIEWS_PUNCHES = ['time', 'selfies'] as const;
+
 const listedPunch = punch.extend({
   employeeId: id,
   employeeName: z.string(),
@@ -39,6 +42,8 @@ const punchDetail = listedPunch.extend({
   version,
   receivedAt: instant,
   note: z.string().nullable(),
+  /** The caller may not see this person's selfies and places, so `distanceM` and all that follows are blank. */
+  evidenceWithheld: z.boolean(),
   /** Null once the photo has expired, too. */
   selfieUrl: mediaUrl.nullable(),
   headTurnUrl: mediaUrl.nullable(),
@@ -48,6 +53,8 @@ const punchDetail = listedPunch.extend({
   liveness: z.number().nullable(),
   fix: z.object({ ...place, accuracyM: z.number() }).nullable(),
   office: z.object({ ...place, name: z.string(), radiusM: z.number() }).nullable(),
+  /** At an office that the caller doesn't look after, so `fix` and `office` are blank. */
+  madeElsewhere: z.boolean(),
   deviceModel: z.string().nullable(),
   /** The other employees who have signed in on that device. */
   deviceSharedWith: z.array(z.string()),
@@ -67,6 +74,7 @@ export const punchReviewApi = {
     method: 'GET',
     path: '/admin/punch-review/counts',
     scope: 'admin',
+    permission: REVIEWS_PUNCHES,
     summary: 'Count what waits in punch review',
     input: nothing,
     output: z.object({ punches: z.number(), photos: z.number(), lookalikes: z.number() }),
@@ -75,6 +83,7 @@ export const punchReviewApi = {
     method: 'GET',
     path: '/admin/punch-review',
     scope: 'admin',
+    permission: REVIEWS_PUNCHES,
     summary: 'List punches that wait for review, rejected ones first',
     input: listQuery.extend({ source: oneOf(PUNCH_SOURCES).optional() }),
     output: pageOf(listedPunch),
@@ -83,6 +92,7 @@ export const punchReviewApi = {
     method: 'GET',
     path: '/admin/punch-review/often-refused',
     scope: 'admin',
+    permission: 'selfies',
     summary: 'List employees whose selfies are often refused',
     input: listQuery,
     output: pageOf(
@@ -99,6 +109,7 @@ export const punchReviewApi = {
     method: 'GET',
     path: '/admin/punches',
     scope: 'admin',
+    permission: REVIEWS_PUNCHES,
     summary: 'List a week of punches',
     input: listQuery.extend({
       status: oneOf(PUNCH_STATUSES).default('accepted'),
@@ -111,6 +122,7 @@ export const punchReviewApi = {
     method: 'GET',
     path: '/admin/punches/:id',
     scope: 'admin',
+    permission: [...SEES_TIME, 'selfies'],
     summary: 'Read a punch with its selfie, scores, place and device',
     input: withId,
     output: punchDetail,
@@ -119,6 +131,7 @@ export const punchReviewApi = {
     method: 'POST',
     path: '/admin/punches/:id/accept',
     scope: 'admin',
+    permission: 'time',
     summary: 'Accept punch',
     input: asSeen.extend({ reason }),
     output: nothing,
@@ -127,6 +140,7 @@ export const punchReviewApi = {
     method: 'POST',
     path: '/admin/punches/:id/void',
     scope: 'admin',
+    permission: 'time',
     summary: 'Void punch',
     input: asSeen.extend({ reason }),
     output: nothing,
@@ -135,6 +149,7 @@ export const punchReviewApi = {
     method: 'POST',
     path: '/admin/punches/:id/uphold',
     scope: 'admin',
+    permission: 'time',
     summary: 'Let a reviewed punch stand as it is',
     input: asSeen,
     output: nothing,

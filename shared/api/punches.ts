@@ -199,6 +199,8 @@ export const punchApi = {
     method: 'POST',
     path: '/admin/punches',
     scope: 'admin',
+    permission: 'time',
+    about: 'employee',
     summary: 'Enter punches',
     input: z.object({
       employeeId: id,

@@ -41,9 +41,24 @@ const rosterDay = z.object({
   suspended: z.enum(['whole', 'part']).nullable(),
   /** The leave or holiday that falls on it. */
   note: z.string().nullable(),
+  /** False for a visitor's day, and for one that is rostered at an office that the caller doesn't look after. */
+  changeable: z.boolean(),
 });
 
 export type RosterDay = z.output<typeof rosterDay>;
+
+const rosteredPerson = listedPerson.extend({
+  /** Their home office is not one that the caller looks after. */
+  basedElsewhere: z.boolean(),
+  /** Of a visitor from outside the caller's reach, only the days at the caller's offices. */
+  days: z.array(rosterDay),
+});
+
+const bulkChange = undoable.extend({
+  changed: z.number(),
+  /** Days that belong to an office that the caller doesn't look after. */
+  leftAlone: z.number(),
+});
 
 const rotation = z
   .object({
@@ -75,10 +90,11 @@ export const rosterApi = {
     method: 'GET',
     path: '/admin/roster',
     scope: 'admin',
+    permission: 'roster',
     summary: 'Read a week of the roster',
     /** `week` is any date from its Monday to its Sunday; today if left out. */
     input: listQuery.extend({ ...peopleFilter.shape, week: calendarDate.optional() }),
-    output: pageOf(listedPerson.extend({ days: z.array(rosterDay) })).extend({
+    output: pageOf(rosteredPerson).extend({
       start: calendarDate,
       end: calendarDate,
       today: calendarDate,
@@ -88,6 +104,7 @@ export const rosterApi = {
     method: 'PUT',
     path: '/admin/roster',
     scope: 'admin',
+    permission: 'roster',
     summary: 'Change roster',
     input: z.object({ entries: z.array(rosterEntry).min(1).max(5000) }),
     output: nothing,
@@ -96,18 +113,20 @@ export const rosterApi = {
     method: 'POST',
     path: '/admin/roster/copy',
     scope: 'admin',
+    permission: 'roster',
     summary: 'Copy last week’s roster',
     slow: true,
     input: peopleFilter.extend({ week: calendarDate }),
-    output: undoable.extend({ changed: z.number() }),
+    output: bulkChange,
   }),
   rotate: route({
     method: 'POST',
     path: '/admin/roster/rotation',
     scope: 'admin',
+    permission: 'roster',
     summary: 'Roster a repeating rotation',
     slow: true,
     input: rotation,
-    output: undoable,
+    output: bulkChange,
   }),
 };

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { ANY_STAFF } from '@/shared/access';
 import { type CalendarDate, daysBetween } from '@/shared/calendar';
 import { across, calendarDate, clockTime, id, optional, text } from '@/shared/contract/fields';
 import { recordApi, storedRecord } from '@/shared/contract/records';
@@ -49,13 +50,24 @@ export const suspensionApi = {
   ...recordApi({
     path: '/admin/suspensions',
     noun: 'work suspension',
+    permission: 'time',
+    toRead: ANY_STAFF,
+    about: 'offices',
     fields: checkedTimes.safeExtend(terms),
-    row: times.extend({ ...terms, ...storedRecord, dateTo: calendarDate, officeNames: z.array(z.string()) }),
+    row: times.extend({
+      ...terms,
+      ...storedRecord,
+      dateTo: calendarDate,
+      officeNames: z.array(z.string()),
+      /** The caller looks after every office that it covers. */
+      changeable: z.boolean(),
+    }),
   }),
   coverage: route({
     method: 'GET',
     path: '/admin/suspensions/coverage',
     scope: 'admin',
+    permission: 'time',
     summary: 'See whom a work suspension would cover',
     input: checkedTimes.safeExtend({
       /** Separated by commas. Every office if left out. */

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { SEES_TIME } from '@/shared/access';
 import { anyInstant, calendarDate, clockTime, id, instant, oneOf, withId } from '@/shared/contract/fields';
 import { nothing, route } from '@/shared/contract/route';
 import { HOLIDAY_TYPES } from './holidays';
@@ -214,6 +215,8 @@ export const timeRecordApi = {
     method: 'GET',
     path: '/admin/employees/:id/dtr',
     scope: 'admin',
+    permission: SEES_TIME,
+    about: 'employee',
     summary: 'Read an employee’s time records for a cutoff',
     input: z.object({ id, period }),
     output: timeSheet,

@@ -56,7 +56,7 @@ export function recordApi<
   /** What it takes to read them, where that differs. */
   toRead?: Needed;
   /** For records that hold nothing of any person. Otherwise the handlers' `reach` says whose they are. */
-  about?: 'company';
+  about?: 'company' | 'offices';
   fields: Fields;
   row: Row;
   /** A lighter row for lists. */

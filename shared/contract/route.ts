@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { type Access, holds, holdsForEveryone, type Needed } from '@/shared/access';
+import { type Access, holds, type Needed, reachIn } from '@/shared/access';
 
 /** Who may call a route. `signed_in` takes a token of either scope. */
 export type Scope = 'public' | 'mobile' | 'admin' | 'signed_in';
@@ -20,9 +20,10 @@ export interface Route<
    * - `employee`: the person in the input's `employeeId`, or else its `id`.
    * - `run`: the pay period in the input's `id`.
    * - `company`: nobody's. A write needs its permission for everyone.
+   * - `offices`: everyone's at some offices. A write needs its permission for offices or for everyone.
    * - `caller`: only their own.
    */
-  about?: 'employee' | 'run' | 'company' | 'caller';
+  about?: 'employee' | 'run' | 'company' | 'offices' | 'caller';
   /** Names the action in the API reference and the audit log. */
   summary: string;
   /** One object: path parameters, with the query of a GET or DELETE, or else the body. */
@@ -92,7 +93,12 @@ export const takesBody = ({ method }: Route) => method !== 'GET' && method !== '
 export const permissionOf = ({ scope, permission = 'access' }: Route): Needed => (scope === 'admin' ? permission : []);
 
 /** Whether an admin route is open to a caller, for at least some people. */
-export const mayCall = (access: Access, route: Route) =>
-  (route.about === 'company' && isWrite(route) ? holdsForEveryone : holds)(access, permissionOf(route));
+export function mayCall(access: Access, route: Route) {
+  const reach = reachIn(access, permissionOf(route));
+  if (reach === 'everyone') return true;
+  if (isWrite(route) && route.about === 'company') return false;
+  if (isWrite(route) && route.about === 'offices') return reach.offices.length > 0;
+  return holds(access, permissionOf(route));
+}
 
 export const isClosedToKeys = (route: Route) => Boolean(route.needsPerson || route.secretAnswer);

@@ -456,7 +456,7 @@ test('erasure and expiry reach what a change replaced', async () => {
 
 test('a change from before the upgrade says so, and one that changed nothing offers no undo', async () => {
   const { hr, lastChange } = await setUp();
-  expect(await hr(rosterApi.copyLastWeek, { week: '2026-06-08' })).toEqual({ changed: 0, undoId: null });
+  expect(await hr(rosterApi.copyLastWeek, { week: '2026-06-08' })).toEqual({ changed: 0, leftAlone: 0, undoId: null });
   await server.context.db.execute(sql`update audit_entries set undo_id = id where action like 'Copy last week%'`);
   const id = await lastChange();
   expect((await hr(undoApi.plan, { id })).refusal.message).toMatch(/before the upgrade/);

@@ -2,6 +2,8 @@ import { eq } from 'drizzle-orm';
 import type { Employee } from '@/server/db/schema/employees';
 import { shifts } from '@/server/db/schema/shifts';
 import { findEmployee, nameOf } from '@/server/features/employees/lookup';
+import { officeNameFor, reachesOffice } from '@/server/features/offices/reach';
+import { withPlacesInReach } from '@/server/features/punches/punch-detail';
 import { loadAttendanceFacts } from '@/server/features/time-records/attendance';
 import { readDay } from '@/server/features/time-records/day';
 import { handle } from '@/server/http/handler';
@@ -27,9 +29,12 @@ export const dayHandler = handle(attendanceApi.day, async (context) => {
   const day = await readDay(context, employeeId, date);
   const offShift = openExceptionsOf(day.current ?? day).includes('off_shift');
   const hasMisfits = offShift || day.strays.length > 0 || day.lateOut !== null;
+  const isElsewhere = day.officeId !== null && !reachesOffice(context, day.officeId);
   return {
     ...day,
+    punches: await withPlacesInReach(context, day.punches),
+    offices: day.offices.map((office) => ({ ...office, name: officeNameFor(context, office) })),
     employee: { ...employee, name: nameOf(employee) },
-    fittingShifts: hasMisfits ? await findFittingShifts(context, employee, date) : [],
+    fittingShifts: hasMisfits && !isElsewhere ? await findFittingShifts(context, employee, date) : [],
   };
 });

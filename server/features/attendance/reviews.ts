@@ -9,6 +9,7 @@ import { type AuditingContext, auditPeople } from '@/server/http/audit-people';
 import { handle } from '@/server/http/handler';
 import type { Context } from '@/server/services/context';
 import { markFactsChanged } from '@/server/services/fact-changes';
+import { refuseOutOfReach } from '@/server/services/reach';
 import { meansToCut } from '@/server/services/trial';
 import { attendanceApi, type ReviewedDays } from '@/shared/api/attendance';
 import { EXCEPTIONS } from '@/shared/api/time-records';
@@ -23,6 +24,7 @@ const LONGEST_RANGE_DAYS = 62;
 type Review = typeof dayReviews.$inferSelect;
 
 const rangeOf = (days: ReviewedDays['days']) => rangeHolding(days.map(({ date }) => date));
+const peopleOf = ({ days }: ReviewedDays) => [...byEmployee(days).keys()];
 
 function reviewsOf({ days, exception }: ReviewedDays) {
   const people = [...byEmployee(days)].map(([employeeId, own]) => {
@@ -85,6 +87,7 @@ export const reviewHandlers = [
   handle(attendanceApi.review, async (context) => {
     const { db, input } = context;
     const { exception, decision, note } = input;
+    await refuseOutOfReach(context, peopleOf(input));
     const days = await daysWithException(context, input);
     if (!days.length)
       throw conflict(
@@ -101,6 +104,7 @@ export const reviewHandlers = [
 
   handle(attendanceApi.undoReview, async (context) => {
     const { db, input } = context;
+    await refuseOutOfReach(context, peopleOf(input));
     const before = await db.select().from(dayReviews).where(reviewsOf(input));
     if (!before.length) return;
     await db.delete(dayReviews).where(reviewsOf(input));

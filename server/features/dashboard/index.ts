@@ -43,7 +43,7 @@ export const dashboard: Feature = {
         readSetUp(db, yearOf(date)),
         countNeeds(context),
         readNextCutoffs(context),
-        countPunchReview(db),
+        countPunchReview(context),
         countQueue(context, context.actor),
         db.$count(deletionRequests, eq(deletionRequests.status, 'pending')),
       ]);

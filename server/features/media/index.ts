@@ -1,8 +1,26 @@
+import type { media } from '@/server/db/schema/media';
 import { approvesAttachment } from '@/server/features/requests/lookup';
 import { type Feature, handle, handleInSteps } from '@/server/http/handler';
+import type { Context } from '@/server/services/context';
 import { readPhoto, reencodePhoto, storePhoto } from '@/server/services/media-store';
-import { mediaApi } from '@/shared/api/media';
+import { reachedAmong } from '@/server/services/reach';
+import type { Needed } from '@/shared/access';
+import { mediaApi, type MediaPurpose } from '@/shared/api/media';
 import { notFound } from '@/shared/contract/api-error';
+
+const TO_SEE: Record<MediaPurpose, Needed> = {
+  selfie: 'selfies',
+  reference: ['people', 'selfies'],
+  attachment: 'leave',
+};
+
+/** It goes by the caller's id, so an API key gets neither its maker's own photos nor those that they approve. */
+async function maySee(context: Context, { id, ownerId, purpose }: typeof media.$inferSelect) {
+  const { db, caller } = context;
+  if (ownerId === caller.id) return true;
+  const isInReach = await reachedAmong(context, [ownerId], TO_SEE[purpose]);
+  return isInReach(ownerId) || approvesAttachment(db, caller.id!, id);
+}
 
 export const mediaFeature: Feature = {
   handlers: [
@@ -10,13 +28,9 @@ export const mediaFeature: Feature = {
       const jpeg = await reencodePhoto(file.bytes, input.purpose);
       return commit(async (context) => ({ url: await storePhoto(context, actor.employeeId, input.purpose, jpeg) }));
     }),
-    handle(mediaApi.read, async ({ db, input, actor }) => {
-      const photo = await readPhoto(db, input.id);
-      const allowed =
-        actor.scope === 'admin' ||
-        photo?.ownerId === actor.employeeId ||
-        (await approvesAttachment(db, actor.employeeId, input.id));
-      if (!photo || !allowed) throw notFound('photo');
+    handle(mediaApi.read, async (context) => {
+      const photo = await readPhoto(context.db, context.input.id);
+      if (!photo || !(await maySee(context, photo))) throw notFound('photo');
       return { type: 'image/jpeg', body: photo.jpeg };
     }),
   ],

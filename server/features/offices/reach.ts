@@ -19,6 +19,9 @@ export function reachedOfficeIds({ caller }: Asker, needed: Needed = ANY_STAFF):
 export const reachesOffice = (context: Asker, id: string, needed?: Needed) =>
   reachedOfficeIds(context, needed)?.includes(id) ?? true;
 
+export const officeNameFor = (context: Asker, { id, name }: { id: string; name: string }) =>
+  reachesOffice(context, id) ? name : 'another office';
+
 /** For a query that reads `offices`. */
 export function officesInReach(context: Asker, needed?: Needed) {
   const ids = reachedOfficeIds(context, needed);

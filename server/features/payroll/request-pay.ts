@@ -24,10 +24,7 @@ async function priceRequest({ db, clock }: Context, { id, payGroupId }: Employee
   const dates = datesIn(withNeighbours({ start: dateFrom, end: addDays(dateTo, LOOK_BACK_DAYS) }));
   const payslipsOf = await loadExpectedPayslips(db, [{ id, since: instantAt(dateFrom), dates }], minuteOf(clock.now()));
   const grossWith = (approved: FiledRequest[]) =>
-    sumOf(
-      payslipsOf(id, asIfApproved(approved)),
-      ({ payslip }) => payslip.totals.gross,
-    );
+    sumOf(payslipsOf(id, asIfApproved(approved)), ({ payslip }) => payslip.totals.gross);
   try {
     return grossWith([request]) - grossWith([]);
   } catch (error) {

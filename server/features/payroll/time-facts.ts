@@ -62,10 +62,7 @@ export async function loadTimeFacts(db: Db, wanted: Wanted[], now: Minute) {
     loaded.flatMap((facts) => facts.requests),
   );
 
-  function timeOf(
-    span: TimeSpan,
-    computeDays = span.paidAhead ? withDaysToCome : computeAttendance,
-  ): TimePayFacts {
+  function timeOf(span: TimeSpan, computeDays = span.paidAhead ? withDaysToCome : computeAttendance): TimePayFacts {
     const facts = bySpan.get(span)!;
     const { id, employment } = facts.employee;
     const days = computeDays(facts, facts.range, now);

@@ -1,26 +1,54 @@
 import { and, eq, inArray } from 'drizzle-orm';
-import type { Db } from '@/server/db/connection';
 import { devices } from '@/server/db/schema/accounts';
 import { employeeName, employees } from '@/server/db/schema/employees';
 import { media } from '@/server/db/schema/media';
 import { offices } from '@/server/db/schema/offices';
-import { punches } from '@/server/db/schema/punches';
+import { punches, type StoredPunch } from '@/server/db/schema/punches';
+import { byEmployee } from '@/server/features/employees/terms';
 import { listReferences } from '@/server/features/enrolment/references';
+import { reachesOffice } from '@/server/features/offices/reach';
 import { asNowRead } from '@/server/features/time-records/directions';
+import type { Context } from '@/server/services/context';
+import { inReach, reachedAmong } from '@/server/services/reach';
+import { idsOf } from '@/shared/collections';
 import { notFound } from '@/shared/contract/api-error';
 
-export async function readPunchDetail(db: Db, id: string) {
-  const [found] = await db
-    .select({ punch: punches, office: offices, employeeName })
-    .from(punches)
-    .innerJoin(employees, eq(employees.id, punches.employeeId))
-    .leftJoin(offices, eq(offices.id, punches.officeId))
-    .where(eq(punches.id, id));
-  if (!found) throw notFound('punch');
-  const { punch: stored, ...named } = found;
-  const punch = (await asNowRead(db, [stored]))[0]!;
-  const { employeeId, lat, lng, accuracyM, selfieId, turnPhotoId } = punch;
-  const [references, photos, users] = await Promise.all([
+const NO_EVIDENCE = {
+  evidenceWithheld: true,
+  distanceM: null,
+  selfieUrl: null,
+  headTurnUrl: null,
+  turnSide: null,
+  referenceUrls: [],
+  faceScore: null,
+  liveness: null,
+  fix: null,
+  office: null,
+  madeElsewhere: false,
+  deviceModel: null,
+  deviceSharedWith: [],
+};
+
+/** A punch's distance tells where its person was, so it is only for those who may see their places. */
+export async function withPlacesInReach<Punch extends StoredPunch>(context: Context, listed: Punch[]) {
+  const people = [...byEmployee(listed).keys()];
+  const seesPlacesOf = await reachedAmong(context, people, 'selfies');
+  return listed.map((punch): Punch => (seesPlacesOf(punch.employeeId) ? punch : { ...punch, distanceM: null }));
+}
+
+async function readPlace(context: Context, { officeId, lat, lng, accuracyM }: StoredPunch) {
+  if (officeId && !reachesOffice(context, officeId, 'selfies')) return { fix: null, office: null, madeElsewhere: true };
+  const [office = null] = officeId ? await context.db.select().from(offices).where(eq(offices.id, officeId)) : [];
+  const fix = lat === null || lng === null || accuracyM === null ? null : { lat, lng, accuracyM };
+  return { fix, office, madeElsewhere: false };
+}
+
+/** The photos, the place and the device. */
+async function readEvidence(context: Context, punch: StoredPunch) {
+  const { db } = context;
+  const { employeeId, selfieId, turnPhotoId } = punch;
+  const [place, references, photos, users] = await Promise.all([
+    readPlace(context, punch),
     listReferences(db, [employeeId]),
     db
       .select({ id: media.id })
@@ -35,15 +63,33 @@ export async function readPunchDetail(db: Db, id: string) {
           .where(eq(devices.deviceId, punch.deviceId)),
   ]);
   const ifKept = (photoId: string | null) => photos.find((photo) => photo.id === photoId)?.id ?? null;
+  const others = users.filter((user) => user.id !== employeeId);
+  const isInReach = await reachedAmong(context, idsOf(others), 'selfies');
   return {
-    ...punch,
-    ...named,
-    marks: punch.marks ?? [],
+    ...place,
+    evidenceWithheld: false,
     selfieUrl: ifKept(selfieId),
     headTurnUrl: ifKept(turnPhotoId),
     referenceUrls: references.map(({ photoUrl }) => photoUrl),
-    fix: lat === null || lng === null || accuracyM === null ? null : { lat, lng, accuracyM },
     deviceModel: users.find((user) => user.id === employeeId)?.model ?? null,
-    deviceSharedWith: users.filter((user) => user.id !== employeeId).map(({ name }) => name),
+    deviceSharedWith: others.map(({ id, name }) => (isInReach(id) ? name : 'Another employee')),
+  };
+}
+
+export async function readPunchDetail(context: Context, id: string) {
+  const { db } = context;
+  const [found] = await db
+    .select({ stored: punches, employeeName })
+    .from(punches)
+    .innerJoin(employees, eq(employees.id, punches.employeeId))
+    .where(and(eq(punches.id, id), inReach(context)));
+  if (!found) throw notFound('punch');
+  const punch = (await asNowRead(db, [found.stored]))[0]!;
+  const seesSelfiesOf = await reachedAmong(context, [punch.employeeId], 'selfies');
+  return {
+    ...punch,
+    employeeName: found.employeeName,
+    marks: punch.marks ?? [],
+    ...(seesSelfiesOf(punch.employeeId) ? await readEvidence(context, punch) : NO_EVIDENCE),
   };
 }

@@ -1,10 +1,10 @@
-import type { Db } from '@/server/db/connection';
 import type { StoredPunch } from '@/server/db/schema/punches';
 import { about, findEmployee } from '@/server/features/employees/lookup';
 import { asNowRead } from '@/server/features/time-records/directions';
 import { handle, type RequestContext } from '@/server/http/handler';
 import type { Context } from '@/server/services/context';
 import { notify } from '@/server/services/messages';
+import { refuseOutOfReach } from '@/server/services/reach';
 import { punchReviewApi } from '@/shared/api/punch-review';
 import { conflict, notFound } from '@/shared/contract/api-error';
 import type { MessagePhrase } from '@/shared/message-wording';
@@ -19,8 +19,9 @@ function describeStanding({ status, inReview, note }: StoredPunch) {
   return note ? `An administrator ${status} it: “${note}”` : `It is settled as ${status}.`;
 }
 
-async function lockAsSeen(db: Db, { id, version }: { id: string; version?: number }) {
-  const punch = await lockPunch(db, id);
+async function lockAsSeen(context: Context, { id, version }: { id: string; version?: number }) {
+  const punch = await lockPunch(context.db, id);
+  await refuseOutOfReach(context, punch.employeeId, { noun: 'punch' });
   if (version !== undefined && version !== punch.version)
     throw conflict('edited_meanwhile', `This punch changed after you opened it. ${describeStanding(punch)}`);
   return punch;
@@ -28,7 +29,7 @@ async function lockAsSeen(db: Db, { id, version }: { id: string; version?: numbe
 
 async function overrule(context: RequestContext<typeof punchReviewApi.accept>, status: 'accepted' | 'voided') {
   const { db, input, audit } = context;
-  const punch = (await asNowRead(db, [await lockAsSeen(db, input)]))[0]!;
+  const punch = (await asNowRead(db, [await lockAsSeen(context, input)]))[0]!;
   if (punch.status === status) throw conflict('already_decided', `This punch is already ${status}.`);
   const before = { id: punch.id, type: punch.type, at: punch.at, status: punch.status };
   audit({
@@ -47,7 +48,7 @@ export const decisionHandlers = [
 
   handle(punchReviewApi.uphold, async (context) => {
     const { db, input, audit } = context;
-    const punch = await lockAsSeen(db, input);
+    const punch = await lockAsSeen(context, input);
     const { id, type, at, status } = punch;
     if (!punch.inReview) throw conflict('already_decided', 'This punch is no longer waiting for review.');
     if (status === 'pending_sync') throw conflict('not_checked', 'This punch has no result yet. Accept it or void it.');

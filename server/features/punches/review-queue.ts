@@ -1,6 +1,5 @@
 import { and, count, desc, eq, gte, inArray, lt, max, type SQL, sql } from 'drizzle-orm';
 import type { MySqlColumn } from 'drizzle-orm/mysql-core';
-import type { Db } from '@/server/db/connection';
 import { equalsIfGiven, readPage } from '@/server/db/paging';
 import { punches } from '@/server/db/schema/punches';
 import { offeredPhotos } from '@/server/db/schema/reference-photos';
@@ -8,13 +7,17 @@ import { ofEmployeeMatching, withEmployeeNames } from '@/server/features/employe
 import { countLookalikes } from '@/server/features/enrolment/lookalikes';
 import { asNowRead } from '@/server/features/time-records/directions';
 import { handle } from '@/server/http/handler';
-import { today } from '@/server/services/context';
+import { type Context, today } from '@/server/services/context';
+import { ofPeopleInReach } from '@/server/services/reach';
+import { holdsForEveryone } from '@/shared/access';
+import { enrolmentApi } from '@/shared/api/enrolment';
 import { OFTEN_REFUSED, punchReviewApi } from '@/shared/api/punch-review';
 import type { Punch, RejectReason } from '@/shared/api/punches';
 import { addDays } from '@/shared/calendar';
 import { instantAt } from '@/shared/company-time';
 import type { ListQuery } from '@/shared/contract/records';
-import { readPunchDetail } from './punch-detail';
+import { permissionOf, type Route } from '@/shared/contract/route';
+import { readPunchDetail, withPlacesInReach } from './punch-detail';
 
 const SELFIE_REFUSALS: RejectReason[] = [
   'face_mismatch',
@@ -26,24 +29,28 @@ const SELFIE_REFUSALS: RejectReason[] = [
   'head_turn_failed',
 ];
 
-/** Each count reads one short index. */
-export async function countPunchReview(db: Db) {
+/** Each count is of what the caller would find in its list. */
+export async function countPunchReview(context: Context) {
+  const { db, caller } = context;
+  const listedBy = (list: Route, person: MySqlColumn) => ofPeopleInReach(context, person, permissionOf(list));
   const [waiting, photos, lookalikes] = await Promise.all([
-    db.$count(punches, eq(punches.inReview, true)),
-    db.$count(offeredPhotos),
-    countLookalikes(db),
+    db.$count(punches, and(eq(punches.inReview, true), listedBy(punchReviewApi.queue, punches.employeeId))),
+    db.$count(offeredPhotos, listedBy(enrolmentApi.offered, offeredPhotos.employeeId)),
+    holdsForEveryone(caller.access, permissionOf(enrolmentApi.lookalikes)) ? countLookalikes(db) : 0,
   ]);
   return { punches: waiting, photos, lookalikes };
 }
 
 async function pageOfPunches(
-  db: Db,
+  context: Context,
   query: ListQuery & { source?: Punch['source'] },
   chosen: SQL | undefined,
   order: (SQL | MySqlColumn)[],
 ) {
+  const { db } = context;
   const where = and(
     chosen,
+    ofPeopleInReach(context, punches.employeeId),
     equalsIfGiven(punches.source, query.source),
     ofEmployeeMatching(db, punches.employeeId, query.search),
   );
@@ -56,17 +63,22 @@ async function pageOfPunches(
       .orderBy(...order),
     db.$count(punches, where),
   );
-  const marked = (await asNowRead(db, rows)).map((row) => ({ ...row, marks: row.marks ?? [] }));
+  const shown = await withPlacesInReach(context, await asNowRead(db, rows));
+  const marked = shown.map((row) => ({ ...row, marks: row.marks ?? [] }));
   return { rows: await withEmployeeNames(db, marked), total };
 }
 
 export const reviewHandlers = [
-  handle(punchReviewApi.counts, ({ db }) => countPunchReview(db)),
-  handle(punchReviewApi.get, ({ db, input }) => readPunchDetail(db, input.id)),
+  handle(punchReviewApi.counts, countPunchReview),
+  handle(punchReviewApi.get, (context) => readPunchDetail(context, context.input.id)),
 
   // Someone's pay waits on each punch that doesn't count yet.
-  handle(punchReviewApi.queue, ({ db, input }) =>
-    pageOfPunches(db, input, eq(punches.inReview, true), [eq(punches.status, 'accepted'), punches.at, punches.id]),
+  handle(punchReviewApi.queue, (context) =>
+    pageOfPunches(context, context.input, eq(punches.inReview, true), [
+      eq(punches.status, 'accepted'),
+      punches.at,
+      punches.id,
+    ]),
   ),
 
   handle(punchReviewApi.list, (context) => {
@@ -77,7 +89,7 @@ export const reviewHandlers = [
       gte(punches.at, instantAt(addDays(weekEnding, -6))),
       lt(punches.at, instantAt(addDays(weekEnding, 1))),
     );
-    return pageOfPunches(context.db, context.input, chosen, [punches.at, punches.source, punches.id].map(desc));
+    return pageOfPunches(context, context.input, chosen, [punches.at, punches.source, punches.id].map(desc));
   }),
 
   // A refusal that HR overruled counts too: it is the surest sign of a poor reference photo.
@@ -98,6 +110,7 @@ export const reviewHandlers = [
         and(
           inArray(punches.rejectReason, SELFIE_REFUSALS),
           gte(punches.at, since),
+          ofPeopleInReach(context, punches.employeeId),
           ofEmployeeMatching(db, punches.employeeId, input.search),
         ),
       )

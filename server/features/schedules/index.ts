@@ -2,9 +2,17 @@ import type { Feature } from '@/server/http/handler';
 import { holidayHandlers } from './holidays';
 import { presetHandlers } from './presets';
 import { rosterHandlers } from './roster';
+import { rosterWeekHandler } from './roster-week';
 import { shiftHandlers } from './shifts';
 import { suspensionHandlers } from './suspensions';
 
 export const schedules: Feature = {
-  handlers: [...shiftHandlers, ...suspensionHandlers, ...holidayHandlers, ...presetHandlers, ...rosterHandlers],
+  handlers: [
+    ...shiftHandlers,
+    ...suspensionHandlers,
+    ...holidayHandlers,
+    ...presetHandlers,
+    rosterWeekHandler,
+    ...rosterHandlers,
+  ],
 };

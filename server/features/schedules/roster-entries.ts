@@ -7,15 +7,19 @@ import { shifts } from '@/server/db/schema/shifts';
 import { loadEmployments } from '@/server/features/employees/history';
 import { namesById } from '@/server/features/employees/lookup';
 import { byEmployee, loadSchedules } from '@/server/features/employees/terms';
+import { officesInReach } from '@/server/features/offices/reach';
 import { NO_LONGER_EXISTS } from '@/server/http/references';
 import { isEmployedIn } from '@/server/rules/employment';
+import type { Context } from '@/server/services/context';
 import { markFactsChanged } from '@/server/services/fact-changes';
 import type { RosterEntry } from '@/shared/api/roster';
 import { groupBy } from '@/shared/collections';
 import { invalid, noEffect } from '@/shared/contract/api-error';
+import { loadRosterReach, type RosterReach } from './roster-reach';
 
 const ASSIGNED = ['shiftId', 'restDay', 'officeId'] as const;
 
+export const peopleOf = (entries: RosterEntry[]) => [...new Set(entries.map(({ employeeId }) => employeeId))];
 const byDay = (entries: RosterEntry[]) => new Map(entries.map((entry) => [`${entry.employeeId} ${entry.date}`, entry]));
 const isUsual = ({ shiftId, restDay, officeId }: RosterEntry) => !shiftId && !restDay && !officeId;
 const peopleByDate = (entries: RosterEntry[]) =>
@@ -26,16 +30,20 @@ const peopleByDate = (entries: RosterEntry[]) =>
 
 /** A roster varies a usual schedule, so it would do nothing for someone who has none, or who is not employed then. */
 export async function refuseUnrosterable(
-  db: Db,
+  context: Context,
   entries: RosterEntry[],
   fields: Record<'people' | 'shifts' | 'offices', string>,
 ) {
+  const { db } = context;
   const shiftIds = [...new Set(entries.flatMap(({ shiftId }) => shiftId ?? []))];
   if ((await db.$count(shifts, inArray(shifts.id, shiftIds))) < shiftIds.length)
     throw invalid({ [fields.shifts]: 'A chosen shift no longer exists. Choose another.' });
   const officeIds = [...new Set(entries.flatMap(({ officeId }) => officeId ?? []))];
-  if ((await db.$count(offices, and(inArray(offices.id, officeIds), eq(offices.archived, false)))) < officeIds.length)
-    throw invalid({ [fields.offices]: 'A chosen office is archived or no longer exists. Choose another.' });
+  const isOpen = and(eq(offices.archived, false), officesInReach(context, 'roster'));
+  if ((await db.$count(offices, and(inArray(offices.id, officeIds), isOpen))) < officeIds.length)
+    throw invalid({
+      [fields.offices]: 'A chosen office is archived, gone, or not one that you look after. Choose another.',
+    });
   const people = byEmployee(entries);
   const ids = [...people.keys()];
   const [schedules, employments] = await Promise.all([loadSchedules(db, ids), loadEmployments(db, ids)]);
@@ -53,7 +61,7 @@ export async function refuseUnrosterable(
 }
 
 /** The entries that differ from what is stored, each with what it replaces. Of two for one person and date, the later holds. */
-async function changesAmong(db: Db, entries: RosterEntry[]) {
+async function changesAmong(db: Db, entries: RosterEntry[], { impliedOfficeId }: RosterReach) {
   const among = (column: 'employeeId' | 'date') =>
     inArray(rosterEntries[column], [...new Set(entries.map((entry) => entry[column]))]);
   const stored = byDay(
@@ -65,16 +73,22 @@ async function changesAmong(db: Db, entries: RosterEntry[]) {
   return [...byDay(entries)].flatMap(([day, given]) => {
     const replaced = stored.get(day);
     const keptOfficeId = given.shiftId && replaced ? replaced.officeId : null;
-    const entry = { ...given, officeId: given.officeId === undefined ? keptOfficeId : given.officeId };
+    const officeId = given.officeId === undefined ? keptOfficeId : given.officeId;
+    const entry = { ...given, officeId: officeId ?? (given.shiftId && impliedOfficeId(given.employeeId)) };
     const isSame = replaced ? ASSIGNED.every((field) => replaced[field] === entry[field]) : isUsual(entry);
     return isSame ? [] : { ...entry, replaced };
   });
 }
 export type RosterChange = Awaited<ReturnType<typeof changesAmong>>[number];
 
-/** Gives the days that it changed. */
-export async function saveRoster(db: Db, given: RosterEntry[]) {
-  const entries = await changesAmong(db, given);
+/** Gives the days that it changed, and those that it left alone because they are another office's. */
+export async function saveRoster(context: Context, given: RosterEntry[]) {
+  const { db } = context;
+  const reach = await loadRosterReach(context, peopleOf(given));
+  const wanted = await changesAmong(db, given, reach);
+  const isAllowed = ({ replaced, ...entry }: RosterChange) =>
+    (!replaced || reach.isOwn(replaced)) && (isUsual(entry) || reach.isOwn(entry));
+  const entries = wanted.filter(isAllowed);
   for (const { date, ids } of peopleByDate(entries.filter(isUsual)))
     await db.delete(rosterEntries).where(and(inArray(rosterEntries.employeeId, ids), eq(rosterEntries.date, date)));
   await insertAll(
@@ -85,5 +99,5 @@ export async function saveRoster(db: Db, given: RosterEntry[]) {
   );
   const earliest = [...byEmployee(entries).values()].map((own) => own.reduce((a, b) => (b.date < a.date ? b : a)));
   for (const { date, ids } of peopleByDate(earliest)) await markFactsChanged(db, ids, date);
-  return entries;
+  return { changes: entries, leftAlone: wanted.filter((change) => !isAllowed(change)) };
 }

@@ -1,3 +1,4 @@
+import { and, type SQL } from 'drizzle-orm';
 import { BATCH_ROWS } from '@/server/db/bulk';
 import type { Db } from '@/server/db/connection';
 import { employees } from '@/server/db/schema/employees';
@@ -15,11 +16,14 @@ import { onStaffIn } from './people';
 const DAYS_READ = 14;
 
 /** Who has a shift that a suspension takes time from, and which shifts those are. */
-export async function coverageOf(db: Db, scope: SuspendedTimes & { officeIds: string[] }) {
+export async function coverageOf(db: Db, scope: SuspendedTimes & { officeIds: string[] }, among?: SQL) {
   const { dateFrom, dateTo } = scope;
   // The night shift of the day before can still be running when work stops.
   const range = { start: addDays(dateFrom, -1), end: earlierOf(dateTo, addDays(dateFrom, DAYS_READ - 1)) };
-  const people = await db.select({ id: employees.id }).from(employees).where(onStaffIn(range));
+  const people = await db
+    .select({ id: employees.id })
+    .from(employees)
+    .where(and(onStaffIn(range), among));
   const suspensions = [{ ...scope, reason: '', paid: false }];
   const lost = [];
   for (const batch of batchesOf(people, BATCH_ROWS)) {

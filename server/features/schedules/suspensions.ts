@@ -3,16 +3,19 @@ import { and, desc, eq, gte, lte, ne } from 'drizzle-orm';
 import type { Db } from '@/server/db/connection';
 import { matching } from '@/server/db/paging';
 import { suspensions } from '@/server/db/schema/suspensions';
-import { refuseUnknownOffices, withOfficeNames } from '@/server/features/offices/lookup';
+import { refuseUnknownOffices } from '@/server/features/offices/lookup';
+import { holdingAtReachedOffices, withReachedOffices } from '@/server/features/offices/reach';
 import { handle } from '@/server/http/handler';
 import { recordHandlers } from '@/server/http/record-handlers';
 import { markFactsChanged } from '@/server/services/fact-changes';
+import { inReach } from '@/server/services/reach';
 import { suspensionApi } from '@/shared/api/suspensions';
 import { DAY_MIN, midnightOf, minuteAt } from '@/shared/company-time';
-import { invalid } from '@/shared/contract/api-error';
+import { forbidden, invalid } from '@/shared/contract/api-error';
 import { formatSuspendedTimes } from '@/shared/suspension-wording';
 import { coverageOf, paidAfterMinOn } from './suspension-coverage';
 import { tellThoseCovered, timesOf } from './suspension-notices';
+import { maySuspendAt, officesToSuspend } from './suspension-reach';
 
 type Row = typeof suspensions.$inferSelect;
 
@@ -59,15 +62,23 @@ export const suspensionHandlers = [
     table: suspensions,
     noun: 'work suspension',
     nameOf: ({ reason }) => reason,
+    reach: (context) => holdingAtReachedOffices(context, suspensions.officeIds),
     where: ({ search }) => [matching(search, [suspensions.reason])],
     usualOrder: [desc(suspensions.dateFrom), desc(suspensions.id)],
     sortable: { dateFrom: suspensions.dateFrom, reason: suspensions.reason },
-    async toColumns({ db }, { officeIds, dateFrom, dateTo }) {
-      await refuseUnknownOffices(db, officeIds);
-      return { officeIds: [...new Set(officeIds)], dateTo: dateTo ?? dateFrom };
+    async toColumns(context, { officeIds: chosen, dateFrom, dateTo }) {
+      const officeIds = officesToSuspend(context, chosen);
+      await refuseUnknownOffices(context.db, chosen);
+      return { officeIds, dateTo: dateTo ?? dateFrom };
     },
-    present: ({ db }, rows) => withOfficeNames(db, rows),
+    present: (context, rows) =>
+      withReachedOffices(
+        context,
+        rows.map((row) => ({ ...row, changeable: maySuspendAt(context, row.officeIds) })),
+      ),
     async onChange(context, change) {
+      if (change.before && !maySuspendAt(context, change.before.officeIds))
+        throw forbidden('This covers other offices too, so only someone who looks after them all can change it.');
       const before = inForce(change.before);
       const after = inForce(change.after);
       if (isDeepStrictEqual(termsOf(before), termsOf(after))) return;
@@ -78,9 +89,11 @@ export const suspensionHandlers = [
     },
   }),
 
-  handle(suspensionApi.coverage, async ({ db, input }) => {
-    const scope = { ...input, dateTo: input.dateTo ?? input.dateFrom, officeIds: input.officeIds ?? [] };
-    const { employeeIds, shifts } = await coverageOf(db, scope);
+  handle(suspensionApi.coverage, async (context) => {
+    const { db, input } = context;
+    const officeIds = officesToSuspend(context, input.officeIds);
+    const scope = { ...input, dateTo: input.dateTo ?? input.dateFrom, officeIds };
+    const { employeeIds, shifts } = await coverageOf(db, scope, inReach(context));
     return { people: employeeIds.size, shifts, paidAfterMin: await paidAfterMinOn(db, input.dateFrom) };
   }),
 ];

@@ -1,0 +1,33 @@
+import { isAmong } from '@/server/db/bulk';
+import { employeeOffices } from '@/server/db/schema/employees';
+import { byEmployee } from '@/server/features/employees/terms';
+import { reachedOfficeIds } from '@/server/features/offices/reach';
+import type { Context } from '@/server/services/context';
+import type { RosterEntry } from '@/shared/api/roster';
+
+export interface RosterReach {
+  /** Whether the caller rosters for a day's office, which is the person's home office unless the day names another. */
+  isOwn: (day: Pick<RosterEntry, 'employeeId' | 'officeId'>) => boolean;
+  /** Where a shift with no office is worked. That is the caller's office for someone who is based at another. */
+  impliedOfficeId: (employeeId: string) => string | null;
+}
+
+const EVERYWHERE: RosterReach = { isOwn: () => true, impliedOfficeId: () => null };
+
+/** Two branch managers can share a person, and each then rosters only the days at their own offices. */
+export async function loadRosterReach(context: Context, employeeIds: string[]): Promise<RosterReach> {
+  const own = reachedOfficeIds(context, 'roster');
+  if (!own) return EVERYWHERE;
+  const listed = await context.db
+    .select()
+    .from(employeeOffices)
+    .where(isAmong(employeeOffices.employeeId, employeeIds))
+    .orderBy(employeeOffices.position)
+    .then(byEmployee);
+  const firstOwn = (employeeId: string) => listed.get(employeeId)?.find(({ officeId }) => own.includes(officeId));
+  const isBasedHere = (employeeId: string) => firstOwn(employeeId)?.position === 0;
+  return {
+    isOwn: ({ employeeId, officeId }) => (officeId ? own.includes(officeId) : isBasedHere(employeeId)),
+    impliedOfficeId: (employeeId) => (isBasedHere(employeeId) ? null : (firstOwn(employeeId)?.officeId ?? null)),
+  };
+}
