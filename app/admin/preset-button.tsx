@@ -1,3 +1,4 @@
+import { IfAllowed } from '@/components/access';
 import { Button } from '@/components/ui/button';
 import { useAction } from '@/hooks/use-api';
 import { call } from '@/lib/api';
@@ -18,5 +19,9 @@ export function PresetButton({ preset }: { preset: keyof typeof PRESETS }) {
   const add = useAction(() => call(route, {}), {
     onDone: ({ added }) => showDone(added ? `Added ${countOf(added, noun)}` : 'You already have them all'),
   });
-  return <Button kind="secondary" size="small" icon="flash-outline" label={label} busy={add.busy} onPress={add.run} />;
+  return (
+    <IfAllowed to={route}>
+      <Button kind="secondary" size="small" icon="flash-outline" label={label} busy={add.busy} onPress={add.run} />
+    </IfAllowed>
+  );
 }

@@ -26,6 +26,8 @@ type Stored<Api extends RecordApi> = Received<Api['get']> & {
   archived: boolean;
   name?: string;
   title?: string;
+  /** False where the role may change such records, and not this one. */
+  changeable?: boolean;
 };
 
 interface Props<Api extends RecordApi> {
@@ -99,7 +101,7 @@ function Editor<Api extends RecordApi>({
     record && restoreButton?.(record),
   );
   const { get, create, update }: RecordApi = api;
-  const readOnly = !useAccess().mayCall(record ? update : create);
+  const readOnly = !useAccess().mayCall(record ? update : create) || record?.changeable === false;
   const schema = create.input as z.ZodType<unknown, RecordValues<Api>>;
   // The form keeps the id and version that it opened with, so a save can't overwrite a later edit.
   const form = useApiForm(

@@ -4,7 +4,7 @@ import { REQUEST_TYPES } from '@/shared/api/requests';
 import type { DayDetail } from '@/shared/api/time-records';
 import { describeTimes } from '@/shared/request-wording';
 
-export function DayRequests({ requests, onOpen }: Pick<DayDetail, 'requests'> & { onOpen: (id: string) => void }) {
+export function DayRequests({ requests, onOpen }: Pick<DayDetail, 'requests'> & { onOpen?: (id: string) => void }) {
   return requests.map(({ id, type, status, date, ...times }) => (
     <ListRow
       key={id}
@@ -12,7 +12,7 @@ export function DayRequests({ requests, onOpen }: Pick<DayDetail, 'requests'> & 
       title={REQUEST_TYPES[type]}
       detail={describeTimes({ type, dateFrom: date, dateTo: date, ...times })}
       trailing={<StatusPill status={status} />}
-      onPress={() => onOpen(id)}
+      onPress={onOpen && (() => onOpen(id))}
     />
   ));
 }

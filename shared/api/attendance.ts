@@ -131,6 +131,8 @@ export const attendanceApi = {
       decisions: z.array(
         z.object({ exception: oneOf(EXCEPTIONS), decision: oneOf(DAY_DECISIONS), note: z.string().nullable() }),
       ),
+      /** The caller makes the roster for this person, at this day's office. */
+      mayRoster: z.boolean(),
       /** For punches that look like another shift's: the day as it would be with each shift that does fit. */
       fittingShifts: z.array(
         timeRecord.pick({ date: true, shift: true, restDay: true, regularMin: true, lateMin: true }),

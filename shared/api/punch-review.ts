@@ -74,7 +74,7 @@ export const punchReviewApi = {
     method: 'GET',
     path: '/admin/punch-review/counts',
     scope: 'admin',
-    permission: REVIEWS_PUNCHES,
+    permission: [...REVIEWS_PUNCHES, 'people'],
     summary: 'Count what waits in punch review',
     input: nothing,
     output: z.object({ punches: z.number(), photos: z.number(), lookalikes: z.number() }),

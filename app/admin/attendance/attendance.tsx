@@ -12,10 +12,10 @@ import { Row } from '@/components/ui/layout';
 import { Select } from '@/components/ui/option-list';
 import { Screen } from '@/components/ui/screen';
 import { EmptyState, QueryView } from '@/components/ui/states';
+import { useAccess } from '@/hooks/use-access';
 import { type RowOf, useApi } from '@/hooks/use-api';
 import { useScreenParams } from '@/hooks/use-screen-params';
 import { attendanceApi, NO_PAY_GROUP } from '@/shared/api/attendance';
-import { payGroupApi } from '@/shared/api/pay-groups';
 import { openExceptionsOf } from '@/shared/attendance/reviews';
 import { type CalendarDate, datesIn } from '@/shared/calendar';
 import { countOf, formatMinutes } from '@/shared/format';
@@ -43,7 +43,7 @@ const ALL_CLEAR = {
 const NOBODY = {
   icon: 'people',
   title: 'Nobody in this cutoff',
-  message: 'Choose another cutoff or pay group, or add employees.',
+  message: 'People show here once they are hired. Try another cutoff or pay group.',
 } as const;
 
 const WITHOUT_SHIFT = { ...MARKS.faulty, label: 'Punched with no shift' };
@@ -71,7 +71,8 @@ export function AttendanceScreen({ route }: StaticScreenProps<Shown | undefined>
   const { filter, narrowed, offset, onMove, controls } = usePeopleFilter(shown);
   const query = useApi(attendanceApi.grid, { ...shown, ...filter, offset }, { keepPrevious: true });
   const { data } = query;
-  const groups = useApi(payGroupApi.list, { limit: 500 }).data?.rows ?? [];
+  const groups = data?.payGroups ?? [];
+  const mayCorrect = useAccess().mayCall(attendanceApi.review);
   const absences = data?.rows.flatMap(absencesToReview) ?? [];
   const [reviewing, setReviewing] = useState<Absence[]>();
   const open = ({ id, days }: Person, date: CalendarDate) =>
@@ -84,7 +85,7 @@ export function AttendanceScreen({ route }: StaticScreenProps<Shown | undefined>
       subtitle={
         data?.exceptionDays
           ? `${countOf(data.exceptionDays, 'exception')} among ${countOf(data.peopleWithExceptions, 'person', 'people')}, listed first.`
-          : 'Open a day to see or correct its punches.'
+          : `Open a day to ${mayCorrect ? 'see or correct' : 'see'} its punches.`
       }
       actions={
         <>
@@ -119,7 +120,7 @@ export function AttendanceScreen({ route }: StaticScreenProps<Shown | undefined>
       </Row>
       <Row wrap gap={8}>
         {controls}
-        {absences.length > 0 && (
+        {mayCorrect && absences.length > 0 && (
           <Button
             kind="secondary"
             size="small"

@@ -6,6 +6,7 @@ import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
+import { useAccess } from '@/hooks/use-access';
 import { useAction } from '@/hooks/use-api';
 import { useApiForm } from '@/hooks/use-api-form';
 import { call } from '@/lib/api';
@@ -50,7 +51,8 @@ export function ReviewButtons({ day, exception }: { day: EmployeeDay; exception:
   const accept = useAction((accepted: Reviewable) =>
     call(attendanceApi.review, { days: daysOf(day), exception: accepted }),
   );
-  if (!isReviewable(exception)) return null;
+  const mayReview = useAccess().mayCall(attendanceApi.review);
+  if (!mayReview || !isReviewable(exception)) return null;
   return (
     <Row wrap gap={8}>
       <Button
@@ -71,10 +73,11 @@ export function ReviewButtons({ day, exception }: { day: EmployeeDay; exception:
 /** What HR has said of the day, each with the way to take it back. */
 export function DayDecisions({ day }: { day: EmployeeDay }) {
   const undo = useAction((exception: Reviewable) => call(attendanceApi.undoReview, { days: daysOf(day), exception }));
+  const mayUndo = useAccess().mayCall(attendanceApi.undoReview);
   const { exceptions } = asItStands(day);
   return reviewsInForce({ exceptions, reviews: day.decisions }).map(({ exception, decision, note }) => (
     <Banner key={exception} tone="good" title={wordReview({ exception, decision })} message={note ?? undefined}>
-      {isReviewable(exception) && (
+      {mayUndo && isReviewable(exception) && (
         <Row>
           <Button kind="secondary" size="small" label="Undo" busy={undo.busy} onPress={() => undo.run(exception)} />
         </Row>

@@ -1,5 +1,6 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { useMayOpen } from '@/app/admin/shell/gates';
 import { Stepper } from '@/components/stepper';
 import { DayFigures } from '@/components/time/day-figures';
 import { DayFindings } from '@/components/time/day-findings';
@@ -14,8 +15,10 @@ import { Grid, Row, Stack } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/screen';
 import { QueryView } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
+import { useAccess } from '@/hooks/use-access';
 import { useApi } from '@/hooks/use-api';
 import { attendanceApi } from '@/shared/api/attendance';
+import { punchApi } from '@/shared/api/punches';
 import type { Exception } from '@/shared/api/time-records';
 import { addDays, type CalendarDate } from '@/shared/calendar';
 import { formatDay } from '@/shared/format';
@@ -27,7 +30,9 @@ import { ReviewedPunch } from './reviewed-punch';
 function Remedy({ day, exception }: { day: EmployeeDay; exception: Exception }) {
   const { navigate } = useNavigation();
   const { employee, date, overtimeToFile } = day;
-  if (!overtimeToFile || !lacksWindow(day, exception)) return <ReviewButtons day={day} exception={exception} />;
+  const mayFile = useMayOpen()('AdminFileRequest');
+  if (!mayFile || !overtimeToFile || !lacksWindow(day, exception))
+    return <ReviewButtons day={day} exception={exception} />;
   return (
     <Row>
       <Button
@@ -47,6 +52,8 @@ export function AttendanceDayScreen({ route }: StaticScreenProps<{ employeeId: s
   const query = useApi(attendanceApi.day, { employeeId, date });
   const { data } = query;
   const [entering, setEntering] = useState(false);
+  const mayOpen = useMayOpen();
+  const mayEnter = useAccess().mayCall(punchApi.enter);
   const step = (days: number) => navigate('AttendanceDay', { employeeId, date: addDays(date, days) });
   return (
     <Screen
@@ -85,6 +92,7 @@ export function AttendanceDayScreen({ route }: StaticScreenProps<{ employeeId: s
                 <Card
                   title="Punches"
                   action={
+                    mayEnter &&
                     day.begun && (
                       <Button size="small" icon="add" label="Enter punch" onPress={() => setEntering(true)} />
                     )
@@ -95,15 +103,20 @@ export function AttendanceDayScreen({ route }: StaticScreenProps<{ employeeId: s
                 <Card
                   title="Requests"
                   action={
-                    <Button
-                      kind="secondary"
-                      size="small"
-                      label="File request"
-                      onPress={() => navigate('AdminFileRequest', { employeeId, dateFrom: date })}
-                    />
+                    mayOpen('AdminFileRequest') && (
+                      <Button
+                        kind="secondary"
+                        size="small"
+                        label="File request"
+                        onPress={() => navigate('AdminFileRequest', { employeeId, dateFrom: date })}
+                      />
+                    )
                   }
                 >
-                  <DayRequests requests={day.requests} onOpen={(id) => navigate('AdminRequest', { id })} />
+                  <DayRequests
+                    requests={day.requests}
+                    onOpen={mayOpen('AdminRequest') ? (id) => navigate('AdminRequest', { id }) : undefined}
+                  />
                   {!day.requests.length && <Text color="muted">None covers this day.</Text>}
                 </Card>
               </Stack>

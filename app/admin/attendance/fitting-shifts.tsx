@@ -4,9 +4,11 @@ import { findingsOf, lacksWindow } from '@/components/time/finding-words';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/rows';
+import { useAccess } from '@/hooks/use-access';
 import { useAction } from '@/hooks/use-api';
 import { call } from '@/lib/api';
 import { rosterApi, type RosterEntry } from '@/shared/api/roster';
+import { shiftApi } from '@/shared/api/shifts';
 import { formatDay, formatHours, formatMinutes } from '@/shared/format';
 import type { EmployeeDay } from './day-review';
 
@@ -21,7 +23,8 @@ export function FittingShifts({ day }: { day: EmployeeDay }) {
   const roster = useAction((entry: RosterEntry) => call(rosterApi.set, { entries: [entry] }), {
     done: 'Shift rostered',
   });
-  if (!day.fittingShifts.length && !needsShift(day)) return null;
+  const mayAddShift = useAccess().mayCall(shiftApi.create);
+  if (!day.mayRoster || (!day.fittingShifts.length && !needsShift(day))) return null;
   return (
     <Card
       title="A shift that fits"
@@ -50,8 +53,8 @@ export function FittingShifts({ day }: { day: EmployeeDay }) {
           icon="add"
           color="gold"
           title="None of your shifts fits"
-          detail="Add one with these hours, then come back."
-          onPress={() => navigate('Shift')}
+          detail={`${mayAddShift ? 'Add one' : 'Ask an owner to add one'} with these hours, then come back.`}
+          onPress={mayAddShift ? () => navigate('Shift') : undefined}
         />
       )}
     </Card>

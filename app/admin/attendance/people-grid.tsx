@@ -19,7 +19,8 @@ interface GridCell {
   label: string;
   /** A card has no heading row, so there each tile must be `dated`. */
   tile: (dated: boolean) => ReactNode;
-  onPress: () => void;
+  /** Left out for a day that this role can't open. */
+  onPress?: () => void;
 }
 
 interface Props {
@@ -40,20 +41,19 @@ function useCells({ dates, rows }: Props, dated: boolean) {
   const styles = useStyles();
   const matrix = rows.map(({ cells }) => dates.map((date) => cells.find((cell) => cell.date === date)));
   const dayNames = dates.map(formatDay);
-  const keyboardProps = useArrowKeys(matrix.map((cells) => cells.map(Boolean)));
+  const keyboardProps = useArrowKeys(matrix.map((cells) => cells.map((cell) => Boolean(cell?.onPress))));
   return function cellAt(row: number, column: number) {
     const cell = matrix[row]?.[column];
-    return (
-      cell && (
-        <Touchable
-          aria-label={`${rows[row]?.name}, ${dayNames[column]}: ${cell.label}`}
-          onPress={cell.onPress}
-          style={styles.button}
-          {...keyboardProps(row, column)}
-        >
-          {cell.tile(dated)}
-        </Touchable>
-      )
+    if (!cell) return null;
+    const frame = { 'aria-label': `${rows[row]?.name}, ${dayNames[column]}: ${cell.label}`, style: styles.button };
+    return cell.onPress ? (
+      <Touchable {...frame} onPress={cell.onPress} {...keyboardProps(row, column)}>
+        {cell.tile(dated)}
+      </Touchable>
+    ) : (
+      <View accessible role="group" {...frame}>
+        {cell.tile(dated)}
+      </View>
     );
   };
 }

@@ -34,7 +34,7 @@ export function ReviewedPunch({ punch, stray }: { punch: Punch; stray: boolean }
               {detail.note && <Text variant="caption">Reason: {detail.note}</Text>}
               <Row wrap gap={8}>
                 <PunchDecision punch={detail} />
-                {punch.source !== 'hr' && (
+                {punch.source !== 'hr' && !detail.evidenceWithheld && (
                   <Button kind="quiet" size="small" label="Details" onPress={() => navigate('AdminPunch', { id })} />
                 )}
               </Row>

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { FormDialog } from '@/components/form/form-dialog';
 import { CheckField, ChipsField, RecordField } from '@/components/form/picked-fields';
+import { Banner } from '@/components/ui/banner';
 import type { RowOf } from '@/hooks/use-api';
 import { useApiForm } from '@/hooks/use-api-form';
 import { useHasSeveralOffices } from '@/hooks/use-several-offices';
@@ -26,9 +27,12 @@ export function RosterDialog({ person, day, onClose }: RosterTarget & { onClose:
     { employeeId: person.id, dates: [day.date], ...day.rostered },
   );
   const { control } = form;
-  const asksForOffice = useHasSeveralOffices() || day.officeName !== null;
+  const asksForOffice = useHasSeveralOffices() || (day.officeName !== null && !person.basedElsewhere);
   return (
     <FormDialog title={`Roster ${person.name}`} form={form} submitLabel="Save" onClose={onClose}>
+      {person.basedElsewhere && (
+        <Banner message="They are based at another office, which sets their rest days. A shift that you give them is worked at yours." />
+      )}
       <ChipsField
         control={control}
         name="dates"

@@ -1,6 +1,5 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useUndoNotice } from '@/app/admin/audit/use-undo-notice';
 import { Pager } from '@/components/records/pager';
 import { CutoffSwitcher } from '@/components/time/cutoff-switcher';
 import { Button } from '@/components/ui/button';
@@ -18,12 +17,18 @@ import { NOBODY_MATCHES, usePeopleFilter } from './people-filter';
 import { PeopleGrid } from './people-grid';
 import { RosterDialog, type RosterTarget } from './roster-dialog';
 import { describeRosterDay, RosterTile } from './roster-tile';
+import { useRosterNotice } from './use-roster-notice';
 
 const NOBODY = {
   icon: 'people',
   title: 'Nobody to roster',
-  message: 'Add employees and give each a usual shift.',
+  message: 'People show here once they are hired and have a usual shift.',
 } as const;
+
+function detailOf({ days, employeeNo, basedElsewhere }: RosterTarget['person']) {
+  if (basedElsewhere) return 'Based at another office';
+  return days.length ? employeeNo : 'Needs a usual shift first';
+}
 
 export function RosterScreen({ route }: StaticScreenProps<{ week?: CalendarDate } | undefined>) {
   const { navigate } = useNavigation();
@@ -32,15 +37,18 @@ export function RosterScreen({ route }: StaticScreenProps<{ week?: CalendarDate 
   const query = useApi(rosterApi.week, { week: route.params?.week, ...filter, offset }, { keepPrevious: true });
   const { data } = query;
   const [target, setTarget] = useState<RosterTarget>();
-  const showUndoable = useUndoNotice();
+  const showResult = useRosterNotice();
   const copy = useAction((week: CalendarDate) => call(rosterApi.copyLastWeek, { week, ...filter }), {
     confirm: {
       title: 'Copy last week?',
       message: `For the ${countOf(data?.total ?? 0, 'person', 'people')} listed, this week’s rostered days are replaced by those of the week before.`,
       action: 'Copy',
     },
-    onDone: ({ changed, undoId }) =>
-      showUndoable(changed ? `${countOf(changed, 'day')} changed` : 'The two weeks were already the same', { undoId }),
+    onDone: (reply) =>
+      showResult(
+        reply.changed ? `${countOf(reply.changed, 'day')} changed` : 'The two weeks were already the same',
+        reply,
+      ),
   });
   return (
     <Screen
@@ -93,12 +101,12 @@ export function RosterScreen({ route }: StaticScreenProps<{ week?: CalendarDate 
                 cellWidth={98}
                 rows={week.rows.map((person) => ({
                   ...person,
-                  detail: person.days.length ? person.employeeNo : 'Needs a usual shift first',
+                  detail: detailOf(person),
                   cells: person.days.map((day) => ({
                     date: day.date,
                     label: describeRosterDay(day),
                     tile: (dated) => <RosterTile day={day} dated={dated} />,
-                    onPress: () => setTarget({ person, day }),
+                    onPress: day.changeable ? () => setTarget({ person, day }) : undefined,
                   })),
                 }))}
               />

@@ -1,7 +1,6 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { useFieldArray, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
-import { useUndoNotice } from '@/app/admin/audit/use-undo-notice';
 import { FormScreen } from '@/components/form/form-screen';
 import { DateField, RecordField } from '@/components/form/picked-fields';
 import { NumberField } from '@/components/form/typed-fields';
@@ -15,13 +14,14 @@ import { officeApi } from '@/shared/api/offices';
 import { MOST_ROTATION_STEPS, rosterApi } from '@/shared/api/roster';
 import { shiftApi } from '@/shared/api/shifts';
 import type { CalendarDate } from '@/shared/calendar';
+import { useRosterNotice } from './use-roster-notice';
 
 export function RotationScreen({ route }: StaticScreenProps<{ from?: CalendarDate } | undefined>) {
   const { goBack } = useNavigation();
-  const showUndoable = useUndoNotice();
+  const showResult = useRosterNotice();
   const form = useRouteForm(rosterApi.rotate, {
     onDone(reply) {
-      showUndoable('Rotation rostered', reply);
+      showResult('Rotation rostered', reply);
       goBack();
     },
     initial: {

@@ -38,7 +38,9 @@ function Faces({ punch }: { punch: PunchDetail }) {
           ]}
         />
       ) : (
-        <Text variant="caption">No selfie is stored for this punch.</Text>
+        <Text variant="caption">
+          {punch.evidenceWithheld ? 'Your role doesn’t see selfies or places.' : 'No selfie is stored for this punch.'}
+        </Text>
       )}
       {punch.faceScore !== null && (
         <Row wrap gap={6}>
@@ -51,12 +53,13 @@ function Faces({ punch }: { punch: PunchDetail }) {
 }
 
 function Whereabouts({ punch }: { punch: PunchDetail }) {
-  const { fix, office, distanceM, deviceModel, deviceSharedWith } = punch;
+  const { fix, office, madeElsewhere, distanceM, deviceModel, deviceSharedWith } = punch;
   return (
     <Row wrap gap={16} align="flex-start">
       {fix && office && <ZonePlot fix={fix} office={office} />}
       <Stack gap={4} style={{ flexGrow: 1, flexShrink: 1, flexBasis: 220 }}>
         {office && <Fact label="Zone" value={`${office.name}, ${formatDistance(office.radiusM)}`} />}
+        {madeElsewhere && <Fact label="Zone" value="Another office" />}
         {fix && office && distanceM !== null && (
           <Fact
             label="Place"

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { Button } from '@/components/ui/button';
 import { Row } from '@/components/ui/layout';
+import { useAccess } from '@/hooks/use-access';
 import { useAction } from '@/hooks/use-api';
 import { useKeys } from '@/hooks/use-keys';
 import { call } from '@/lib/api';
@@ -56,7 +57,9 @@ export function PunchDecision({
   const disabled = useHasJustArrived(inQueue) || uphold.busy;
   const accept = () => (status === 'accepted' ? uphold.run() : setOverruling('accept'));
   const reject = () => (status === 'rejected' ? uphold.run() : setOverruling('void'));
-  useKeys(inQueue && inReview && !disabled ? { a: accept, r: reject } : {});
+  const mayDecide = useAccess().mayCall(punchReviewApi.accept);
+  useKeys(mayDecide && inQueue && inReview && !disabled ? { a: accept, r: reject } : {});
+  if (!mayDecide) return null;
   return (
     <Row wrap gap={8}>
       {(inReview || status !== 'accepted') && (

@@ -1,8 +1,11 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { Screen } from '@/components/ui/screen';
 import { Tabs } from '@/components/ui/tabs';
+import { useAccess } from '@/hooks/use-access';
 import { useApi } from '@/hooks/use-api';
 import { useScreenParams } from '@/hooks/use-screen-params';
+import { enrolmentApi } from '@/shared/api/enrolment';
+import { faceCheckApi } from '@/shared/api/face-check';
 import { punchReviewApi } from '@/shared/api/punch-review';
 import { AllPunches } from './all-punches';
 import { HeadTurns } from './head-turns';
@@ -11,11 +14,11 @@ import { Photos } from './photos';
 import { Queue } from './queue';
 
 const TABS = [
-  { value: 'queue', label: 'To review', Content: Queue },
-  { value: 'photos', label: 'Reference photos', Content: Photos },
-  { value: 'refused', label: 'Often refused', Content: OftenRefused },
-  { value: 'all', label: 'All punches', Content: AllPunches },
-  { value: 'turns', label: 'Head turns', Content: HeadTurns },
+  { value: 'queue', label: 'To review', Content: Queue, route: punchReviewApi.queue },
+  { value: 'photos', label: 'Reference photos', Content: Photos, route: enrolmentApi.offered },
+  { value: 'refused', label: 'Often refused', Content: OftenRefused, route: punchReviewApi.oftenRefused },
+  { value: 'all', label: 'All punches', Content: AllPunches, route: punchReviewApi.list },
+  { value: 'turns', label: 'Head turns', Content: HeadTurns, route: faceCheckApi.setOffice },
 ] as const;
 type Tab = (typeof TABS)[number]['value'];
 
@@ -25,12 +28,14 @@ export function PunchReviewScreen({ route }: StaticScreenProps<{ tab?: Tab } | u
   const waiting: Partial<Record<Tab, number>> = counts
     ? { queue: counts.punches, photos: counts.photos + counts.lookalikes }
     : {};
-  const open = TABS.find(({ value }) => value === route.params?.tab) ?? TABS[0];
+  const { mayCall } = useAccess();
+  const tabs = TABS.filter((tab) => mayCall(tab.route));
+  const open = tabs.find(({ value }) => value === route.params?.tab) ?? tabs[0]!;
   return (
     <Screen wide eyebrow="Time" title="Punch review">
       <Tabs<Tab>
         label="Parts of the review"
-        options={TABS.map(({ value, label }) => ({
+        options={tabs.map(({ value, label }) => ({
           value,
           label: waiting[value] ? `${label} · ${waiting[value]}` : label,
         }))}

@@ -8,6 +8,7 @@ import { EmptyState, QueryView } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { radius } from '@/constants/theme';
+import { useAccess } from '@/hooks/use-access';
 import type { RowOf } from '@/hooks/use-api';
 import { useKeys } from '@/hooks/use-keys';
 import { useColors, useIsDesktop } from '@/hooks/use-theme';
@@ -59,6 +60,7 @@ export function Queue() {
   const desktop = useIsDesktop();
   const { source, sourceFilter } = useSourceFilter();
   const { query, total, position, openId, isDisplaced, openRow, move, onDecided } = useQueue(source);
+  const mayDecide = useAccess().mayCall(punchReviewApi.accept);
   useKeys({ j: () => move(1), k: () => move(-1) });
 
   return (
@@ -67,7 +69,7 @@ export function Queue() {
         {sourceFilter}
         {total > 0 && (
           <Row>
-            {desktop && <Text variant="caption">Keys: A accept, R reject, J next, K previous</Text>}
+            {desktop && <Text variant="caption">Keys: {mayDecide && 'A accept, R reject, '}J next, K previous</Text>}
             <Stepper
               noun="punch"
               label={`${position + 1} of ${total}`}

@@ -6,6 +6,7 @@ import { Stepper } from '@/components/stepper';
 import { optionsOf } from '@/components/ui/chips';
 import { Pill } from '@/components/ui/pill';
 import { Tabs } from '@/components/ui/tabs';
+import { useAccess } from '@/hooks/use-access';
 import { useScreenParams } from '@/hooks/use-screen-params';
 import { serverToday } from '@/lib/server-date';
 import { HOLIDAY_TYPES, holidayApi } from '@/shared/api/holidays';
@@ -22,13 +23,16 @@ function HolidayList({ tabs }: { tabs: ReactNode }) {
   const [params, setParams] = useScreenParams();
   const [thisYear] = useState(() => yearOf(serverToday()));
   const year = Number(params.year) || thisYear;
+  const mayAdd = useAccess().mayCall(holidayApi.create);
   return (
     <RecordList
       api={holidayApi}
       noun="holiday"
       eyebrow="Time"
       title="Holidays"
-      subtitle="The national list covers 2025 to 2027. Add the two Eids of 2027 when they are proclaimed."
+      subtitle={
+        mayAdd ? 'The national list covers 2025 to 2027. Add the two Eids of 2027 when they are proclaimed.' : undefined
+      }
       actions={<PresetButton preset="holidays" />}
       onOpen={(id) => navigate('Holiday', { id })}
       filters={{ year }}

@@ -6,6 +6,7 @@ import { TextField } from '@/components/form/typed-fields';
 import { RecordForm } from '@/components/records/record-form';
 import { Card } from '@/components/ui/card';
 import { Grid } from '@/components/ui/layout';
+import { useAccess } from '@/hooks/use-access';
 import { useHasSeveralOffices } from '@/hooks/use-several-offices';
 import { useToday } from '@/hooks/use-time-clock';
 import { suspensionApi } from '@/shared/api/suspensions';
@@ -40,6 +41,7 @@ function Times({ control }: { control: SuspensionControl }) {
 export function SuspensionScreen({ route }: RecordScreenProps) {
   const { dispatch } = useNavigation();
   const hasSeveralOffices = useHasSeveralOffices();
+  const isLimited = !useAccess().holdsForEveryone('time');
   const today = useToday();
   return (
     <RecordForm
@@ -61,7 +63,7 @@ export function SuspensionScreen({ route }: RecordScreenProps) {
             {(hasSeveralOffices || Boolean(suspension?.officeIds.length)) && (
               <OfficesField
                 control={control}
-                placeholder="All offices"
+                placeholder={isLimited && suspension?.changeable !== false ? 'All your offices' : 'All offices'}
                 hint="A day counts where it is rostered, or else where it is punched, or else at the home office."
               />
             )}
@@ -73,7 +75,7 @@ export function SuspensionScreen({ route }: RecordScreenProps) {
               hint="For a day that is already posted, any difference goes on the next payslip."
             />
           </Card>
-          <SuspensionCoverage control={control} />
+          {suspension?.changeable !== false && <SuspensionCoverage control={control} />}
         </>
       )}
     </RecordForm>

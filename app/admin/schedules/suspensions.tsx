@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { IfAllowed } from '@/components/access';
 import { RecordList } from '@/components/records/record-list';
 import { Button } from '@/components/ui/button';
 import { Pill } from '@/components/ui/pill';
@@ -9,13 +10,15 @@ import { formatSuspendedTimes } from '@/shared/suspension-wording';
 export function SuspendWorkButton() {
   const { navigate } = useNavigation();
   return (
-    <Button
-      kind="secondary"
-      size="small"
-      icon="thunderstorm-outline"
-      label="Suspend work"
-      onPress={() => navigate('Suspension')}
-    />
+    <IfAllowed to={suspensionApi.create}>
+      <Button
+        kind="secondary"
+        size="small"
+        icon="thunderstorm-outline"
+        label="Suspend work"
+        onPress={() => navigate('Suspension')}
+      />
+    </IfAllowed>
   );
 }
 

@@ -10,6 +10,7 @@ import { handle } from '@/server/http/handler';
 import { fittingShifts } from '@/server/rules/attendance/fitting-shifts';
 import { daysAround } from '@/server/rules/attendance/presence';
 import type { Context } from '@/server/services/context';
+import { reachedAmong } from '@/server/services/reach';
 import { attendanceApi } from '@/shared/api/attendance';
 import { openExceptionsOf } from '@/shared/attendance/reviews';
 import type { CalendarDate } from '@/shared/calendar';
@@ -29,12 +30,13 @@ export const dayHandler = handle(attendanceApi.day, async (context) => {
   const day = await readDay(context, employeeId, date);
   const offShift = openExceptionsOf(day.current ?? day).includes('off_shift');
   const hasMisfits = offShift || day.strays.length > 0 || day.lateOut !== null;
-  const isElsewhere = day.officeId !== null && !reachesOffice(context, day.officeId);
+  const rostersFor = await reachedAmong(context, [employeeId], 'roster');
   return {
     ...day,
     punches: await withPlacesInReach(context, day.punches),
     offices: day.offices.map((office) => ({ ...office, name: officeNameFor(context, office) })),
     employee: { ...employee, name: nameOf(employee) },
-    fittingShifts: hasMisfits && !isElsewhere ? await findFittingShifts(context, employee, date) : [],
+    mayRoster: rostersFor(employeeId) && (!day.officeId || reachesOffice(context, day.officeId, 'roster')),
+    fittingShifts: hasMisfits ? await findFittingShifts(context, employee, date) : [],
   };
 });
