@@ -16,6 +16,8 @@ export const punches = mysqlTable(
     at: instant().notNull(),
     status: code<Punch['status']>().notNull(),
     rejectReason: code<RejectReason>(),
+    /** With `too_dark`: the light was behind the person. */
+    backlit: flag(),
     source: code<Punch['source']>().notNull(),
     /** The terminal's log did not say in or out, or said it wrongly, so `type` is read again from the shifts. */
     typeInferred: flag(),

@@ -1,7 +1,8 @@
-import { type AnyMySqlColumn, char, index, mysqlTable } from 'drizzle-orm/mysql-core';
+import { type AnyMySqlColumn, char, index, int, mysqlTable } from 'drizzle-orm/mysql-core';
 import { flag, instant, primaryId, sealedBytes, uuid, words } from '@/server/db/columns';
 import { ownedByEmployee } from './employees';
 import { media } from './media';
+import { punches } from './punches';
 
 const photoColumns = () => ({
   id: primaryId(),
@@ -17,6 +18,8 @@ export const referencePhotos = mysqlTable(
   {
     ...photoColumns(),
     model: words(60).notNull(),
+    /** The matcher's, when it read the photo. */
+    revision: int().notNull().default(1),
     embedding: sealedBytes().notNull(),
     hash: char({ length: 64 }).notNull(),
     /** Whether it has been compared with everyone else's. */
@@ -24,8 +27,31 @@ export const referencePhotos = mysqlTable(
     /** Another employee's photo of the same face, until HR has looked. */
     lookalikeId: uuid().references((): AnyMySqlColumn => referencePhotos.id, { onDelete: 'set null' }),
   },
-  (table) => [index('reference_photos_to_compare').on(table.compared)],
+  (table) => [
+    index('reference_photos_to_compare').on(table.compared),
+    index('reference_photos_to_renew').on(table.revision),
+  ],
 );
 
-/** Taken by the employee. No selfie is matched to one until HR approves it. */
-export const offeredPhotos = mysqlTable('offered_photos', photoColumns());
+const furtherPhoto = () => uuid().references(() => media.id, { onDelete: 'set null' });
+
+/** Up to three, taken by the employee at one sitting. No selfie is matched to them until HR approves. */
+export const offeredPhotos = mysqlTable('offered_photos', {
+  ...photoColumns(),
+  secondMediaId: furtherPhoto(),
+  thirdMediaId: furtherPhoto(),
+});
+
+/** The faces in someone's latest strong selfies, which join their reference photos. Each is deleted with its selfie. */
+export const recentFaces = mysqlTable('recent_faces', {
+  id: primaryId(),
+  employeeId: ownedByEmployee(),
+  punchId: uuid()
+    .notNull()
+    .references(() => punches.id, { onDelete: 'cascade' }),
+  selfieId: uuid()
+    .notNull()
+    .references(() => media.id, { onDelete: 'cascade' }),
+  model: words(60).notNull(),
+  embedding: sealedBytes().notNull(),
+});
