@@ -44,6 +44,7 @@ export const READY_MADE_ROLES = {
   accountant: { name: 'Accountant', permissions: ['books'] },
 } satisfies Record<string, { name: string; permissions: readonly Permission[] }>;
 export type ReadyMadeRole = keyof typeof READY_MADE_ROLES;
+export const isReadyMade = (role: string): role is ReadyMadeRole => Object.hasOwn(READY_MADE_ROLES, role);
 
 /** What a role can be held for. */
 export const REACH_KINDS = {
@@ -54,6 +55,17 @@ export const REACH_KINDS = {
   payGroups: 'Chosen pay groups',
 };
 export type ReachKind = keyof typeof REACH_KINDS;
+
+export const showsPay = (permission: Permission) => SEES_POSTED_PAY.some((each) => each === permission);
+
+export function whyReachIsWrong(held: { role: string; permissions: readonly Permission[]; reach: ReachKind }) {
+  const { role, permissions, reach } = held;
+  if (role === 'owner' && reach !== 'everyone') return 'An owner is one for everyone.';
+  if (role === 'branch_manager' && reach !== 'offices') return 'A branch manager is one for chosen offices.';
+  if (permissions.some(showsPay) && (reach === 'offices' || reach === 'departments'))
+    return 'A role that sees pay is held for whole pay groups or employers.';
+  return undefined;
+}
 
 /** Whoever is in any one of these. Departments go by name, and the rest by id. An employer's pay groups are listed too. */
 export type LimitedReach = Record<Exclude<ReachKind, 'everyone'>, string[]>;

@@ -107,6 +107,10 @@ const MESSAGES = {
     title: 'HR changed your e-mail address',
     body: `${email ? `You now sign in to Tapat as ${email}.` : 'You now get your sign-in codes from HR.'} ${IF_UNEXPECTED}`,
   }),
+  roles_changed: (roles: string[]) => ({
+    title: 'Your role in Tapat has changed',
+    body: roles.length ? `In the admin area, you are now ${roles.join(', and ')}.` : 'You no longer have a role in the admin area.',
+  }),
   photo_approved: () => ({ title: 'Reference photo approved', body: 'Your selfies are now matched to it.' }),
   photo_declined: (reason: string) => ({ title: 'HR asks for another reference photo', body: reason }),
   data_erased: () => ({

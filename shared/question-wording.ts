@@ -26,6 +26,10 @@ const QUESTIONS = {
   far_from_usual: (count: number) => `This puts the pay of ${people(count)} far from usual. Check the amount.`,
   more_questions: (count: number) => `There ${count === 1 ? 'is' : 'are'} ${countOf(count, 'more case')} like these.`,
 
+  becomes_owner: (name: string, email: string) =>
+    `${name}, who signs in as ${email}, would see everyone’s pay and could change anyone’s role, yours too.`,
+  gives_up_ownership: () => 'You would stop being an owner, and be signed out. Only another owner can make you one again.',
+
   unusual_first_rate: (name: string, given: QuotedRate) =>
     `${name} would be paid ${rate(given)}. Check the amount, and what it is paid by.`,
   unusual_rate: (name: string, old: QuotedRate, given: QuotedRate) =>

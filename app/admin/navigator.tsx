@@ -2,6 +2,7 @@ import { createStaticNavigation, getStateFromPath, type StaticParamList } from '
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useContainerProps } from '@/app/navigation';
+import { accessScreens } from './access/screens';
 import { announcementScreens } from './announcements/screens';
 import { attendanceScreens } from './attendance/screens';
 import { auditScreens } from './audit/screens';
@@ -28,6 +29,7 @@ import { GatedScreen, WithAccess } from './shell/with-access';
 
 const screens = {
   ...homeScreens,
+  ...accessScreens,
   ...announcementScreens,
   ...attendanceScreens,
   ...auditScreens,

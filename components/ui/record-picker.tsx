@@ -44,7 +44,8 @@ export interface RecordPickerProps {
   compact?: boolean;
 }
 
-function Choices({ label, api, ids, several, onChange, onClose }: RecordPickerProps & { onClose: () => void }) {
+/** The picker's list by itself, for a button that leads on from the choice. */
+export function RecordDialog({ label, api, ids, several, onChange, onClose }: RecordPickerProps & { onClose: () => void }) {
   const [search, setSearch] = useState('');
   const query = useApi(api.list, { search: useDebounced(search) }, { keepPrevious: true });
   function finish(chosen: string[]) {
@@ -115,7 +116,7 @@ export function RecordPicker(props: RecordPickerProps) {
         value={storedName || names || undefined}
         onPress={() => setOpen(true)}
       />
-      {open && <Choices {...props} onClose={() => setOpen(false)} />}
+      {open && <RecordDialog {...props} onClose={() => setOpen(false)} />}
     </>
   );
 }

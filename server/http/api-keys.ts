@@ -1,5 +1,6 @@
 import { hash, randomBytes } from 'node:crypto';
 import { and, eq, isNull } from 'drizzle-orm';
+import type { Db } from '@/server/db/connection';
 import { apiKeys, isActiveOwnerOn, roleGrants } from '@/server/db/schema/access';
 import { employees } from '@/server/db/schema/employees';
 import { accessFrom } from '@/server/services/access';
@@ -20,6 +21,12 @@ export function newApiKey() {
   return { token, tokenHash: hash('sha256', token) };
 }
 
+export async function accessOfKey(db: Db, id: string) {
+  const access = await accessFrom(db, await db.select().from(roleGrants).where(eq(roleGrants.apiKeyId, id)));
+  for (const permission of ONLY_FOR_PEOPLE) delete access[permission];
+  return access;
+}
+
 export async function authenticateKey(context: Context, token: string): Promise<Actor | undefined> {
   const { db, clock } = context;
   const tokenHash = hash('sha256', token);
@@ -30,8 +37,7 @@ export async function authenticateKey(context: Context, token: string): Promise<
     .where(and(eq(apiKeys.tokenHash, tokenHash), isNull(apiKeys.revokedAt), isActiveOwnerOn(today(context))));
   if (!key) return undefined;
 
-  const access = await accessFrom(db, await db.select().from(roleGrants).where(eq(roleGrants.apiKeyId, key.id)));
-  for (const permission of ONLY_FOR_PEOPLE) delete access[permission];
+  const access = await accessOfKey(db, key.id);
   if (!key.lastUsedAt || +clock.now() - +key.lastUsedAt >= LAST_USE_STEP_MS)
     await db.update(apiKeys).set({ lastUsedAt: clock.now() }).where(eq(apiKeys.id, key.id));
   return { employeeId: key.makerId, apiKeyId: key.id, scope: 'admin', access, tokenHash, device: null, hasLeft: false };

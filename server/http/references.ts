@@ -1,6 +1,8 @@
 import { eq, getTableColumns } from 'drizzle-orm';
 import { getTableConfig, type MySqlColumn, type MySqlTable } from 'drizzle-orm/mysql-core';
 import type { Db } from '@/server/db/connection';
+import { matching } from '@/server/db/paging';
+import { roleGrants } from '@/server/db/schema/access';
 import { conflict, invalid } from '@/shared/contract/api-error';
 import { countOf } from '@/shared/format';
 
@@ -16,6 +18,13 @@ export async function refuseIfInUse(db: Db, id: string, name: string, uses: Use[
     if (count) found.push(countOf(count, one, many));
   }
   if (found.length) throw conflict('in_use', `${name} is used by ${new Intl.ListFormat('en').format(found)}.`);
+}
+
+/** For an employer, an office or a pay group. */
+export async function refuseIfRolesName(db: Db, id: string, name: string) {
+  const count = await db.$count(roleGrants, matching(id, [roleGrants.within]));
+  if (count)
+    throw conflict('in_use', `${countOf(count, 'role is', 'roles are')} held for ${name}. An owner can change that under Roles and access.`);
 }
 
 /** Names the field whose record is gone, which the database's own refusal would not. */

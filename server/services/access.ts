@@ -5,18 +5,16 @@ import { type Employee, employees } from '@/server/db/schema/employees';
 import { payGroups } from '@/server/db/schema/pay-groups';
 import {
   type Access,
+  isReadyMade,
   joinReaches,
   NOBODY,
   OWNERS_ACCESS,
   type Permission,
   type Reach,
   READY_MADE_ROLES,
-  type ReadyMadeRole,
 } from '@/shared/access';
 import type { Grant } from '@/shared/api/access';
 import { idsOf } from '@/shared/collections';
-
-const isReadyMade = (role: string): role is ReadyMadeRole => Object.hasOwn(READY_MADE_ROLES, role);
 
 /** None, for a role that is gone. */
 export async function permissionsOfRole(db: Db, role: string): Promise<readonly Permission[]> {

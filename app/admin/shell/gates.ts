@@ -2,6 +2,7 @@ import { CommonActions, useNavigation } from '@react-navigation/native';
 import type { AdminRoutes } from '@/app/admin/navigator';
 import { type Gate, useAccess } from '@/hooks/use-access';
 import { ANY_STAFF, SEES_PAY, SEES_POSTED_PAY, SEES_TIME } from '@/shared/access';
+import { accessApi, apiKeyApi, roleApi } from '@/shared/api/access';
 import { adjustmentApi } from '@/shared/api/adjustments';
 import { announcementApi } from '@/shared/api/announcements';
 import { approvalChainApi } from '@/shared/api/approval-chains';
@@ -109,6 +110,13 @@ const GATES: Record<AdminScreen, Gate> = {
   Import: importApi.upload,
   TerminalNumbers: terminalNumberApi.list,
   ParallelRun: parallelRunApi.people,
+
+  Staff: accessApi.staff,
+  StaffRoles: accessApi.setRoles,
+  Roles: roleApi.list,
+  Role: roleApi.get,
+  ApiKeys: apiKeyApi.list,
+  NewApiKey: apiKeyApi.create,
 
   Company: companyApi.update,
   Employer: employerApi.update,

@@ -1,3 +1,4 @@
+import { accessSections } from '@/app/admin/access/screens';
 import { announcementSections } from '@/app/admin/announcements/screens';
 import { attendanceSections } from '@/app/admin/attendance/screens';
 import { auditSections } from '@/app/admin/audit/screens';
@@ -33,7 +34,7 @@ export const SECTIONS: Record<string, Section[]> = {
     ...payGroupSections,
     ...lawSections,
   ],
-  Company: [...importSections, ...companySections, ...privacySections, ...auditSections],
+  Company: [...importSections, ...companySections, ...accessSections, ...privacySections, ...auditSections],
 };
 
 export type SectionGroup = { group: string; sections: Section[] };

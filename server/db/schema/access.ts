@@ -1,11 +1,11 @@
-import { and, eq, gte, isNull, or, sql } from 'drizzle-orm';
+import { and, eq, or, sql } from 'drizzle-orm';
 import { mysqlTable } from 'drizzle-orm/mysql-core';
 import { code, codeSet, exactText, instant, json, primaryId, recordColumns, uuid, words } from '@/server/db/columns';
 import { storedReachValues } from '@/server/db/stored/access';
 import type { Permission, ReachKind } from '@/shared/access';
 import type { CalendarDate } from '@/shared/calendar';
 import { employeeReference, employees } from './employees';
-import { lastDayEmployed } from './employments';
+import { isActiveOn } from './employments';
 
 /** Those that owners put together. The ready-made ones are code, so that they follow new permissions. */
 export const roles = mysqlTable('roles', {
@@ -45,6 +45,4 @@ export const holdsARole = or(
 export const isActiveOwnerOn = (date: CalendarDate) =>
   and(
     eq(employees.role, 'admin'),
-    eq(employees.archived, false),
-    or(isNull(lastDayEmployed), gte(lastDayEmployed, date)),
-  )!;
+isActiveOn(date)  )!;

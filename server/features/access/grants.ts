@@ -1,33 +1,65 @@
-import { eq } from 'drizzle-orm';
-import { insertAll } from '@/server/db/bulk';
+import { inArray } from 'drizzle-orm';
 import type { Db } from '@/server/db/connection';
-import { roleGrants } from '@/server/db/schema/access';
-import { about, findEmployee } from '@/server/features/employees/lookup';
-import { handle } from '@/server/http/handler';
-import { permissionsOfRole } from '@/server/services/access';
-import { SEES_POSTED_PAY } from '@/shared/access';
-import { accessApi, type Grant } from '@/shared/api/access';
-import { invalid } from '@/shared/contract/api-error';
+import { roleGrants, roles } from '@/server/db/schema/access';
+import { offices } from '@/server/db/schema/offices';
+import { payGroups } from '@/server/db/schema/pay-groups';
+import { loadEmployers } from '@/server/features/company/employers';
+import { isReadyMade, READY_MADE_ROLES } from '@/shared/access';
+import type { Grant, NamedGrant } from '@/shared/api/access';
+import { byId, groupBy } from '@/shared/collections';
 
-async function checkGrant(db: Db, { role, reach }: Grant, path: string) {
-  const permissions = await permissionsOfRole(db, role);
-  const seesPay = SEES_POSTED_PAY.some((permission) => permissions.includes(permission));
-  if (seesPay && (reach === 'offices' || reach === 'departments'))
-    throw invalid({ [`${path}.reach`]: 'A role that sees pay is held for whole pay groups or employers.' });
+export const OWNER: NamedGrant = {
+  role: 'owner',
+  roleName: READY_MADE_ROLES.owner.name,
+  reach: 'everyone',
+  within: [],
+  withinNames: [],
+};
+
+interface Named {
+  id: string;
+  name: string | null;
+  archived: boolean;
 }
 
-export const grantHandlers = [
-  handle(accessApi.mine, async ({ caller }) => ({ access: caller.access })),
+/** By kind and id, the records of each kind that one of these grants is held for. */
+export async function loadReachRecords(db: Db, grants: Grant[]) {
+  const load = async (kind: Grant['reach'], read: () => Promise<Named[]>) =>
+    byId(grants.some(({ reach }) => reach === kind) ? await read() : []);
+  return {
+    employers: await load('employers', () => loadEmployers(db)),
+    offices: await load('offices', () => db.select().from(offices)),
+    payGroups: await load('payGroups', () => db.select().from(payGroups)),
+  };
+}
 
-  handle(accessApi.setRoles, async ({ db, input: { id, grants }, audit }) => {
-    const employee = await findEmployee(db, id, { lock: true });
-    for (const [index, grant] of grants.entries()) await checkGrant(db, grant, `grants.${index}`);
-    await db.delete(roleGrants).where(eq(roleGrants.employeeId, id));
-    await insertAll(
-      db,
-      roleGrants,
-      grants.map((grant) => ({ ...grant, employeeId: id })),
-    );
-    audit({ ...about(employee), after: { grants } });
-  }),
-];
+/** Gives the roles of each of these people or keys, in the order in which they were given. An owner has none stored. */
+export async function loadGrants(db: Db, holder: 'employeeId' | 'apiKeyId', ids: string[]) {
+  const rows = await db
+    .select({
+      holderId: roleGrants[holder],
+      role: roleGrants.role,
+      reach: roleGrants.reach,
+      within: roleGrants.within,
+    })
+    .from(roleGrants)
+    .where(inArray(roleGrants[holder], ids))
+    .orderBy(roleGrants.id);
+  const ownRoles = byId(rows.some(({ role }) => !isReadyMade(role)) ? await db.select().from(roles) : []);
+  const records = await loadReachRecords(db, rows);
+
+  function namesWithin({ reach, within }: Grant) {
+    if (reach === 'everyone' || reach === 'departments') return within;
+    return within.map((id) => {
+      const record = records[reach].get(id);
+      return record ? `${record.name ?? 'Your company'}${record.archived ? ' (archived)' : ''}` : '(deleted since)';
+    });
+  }
+  const held = groupBy(rows, ({ holderId }) => holderId);
+  return (id: string): NamedGrant[] =>
+    (held.get(id) ?? []).map((grant) => ({
+      ...grant,
+      roleName: isReadyMade(grant.role) ? READY_MADE_ROLES[grant.role].name : ownRoles.get(grant.role)!.name,
+      withinNames: namesWithin(grant),
+    }));
+}

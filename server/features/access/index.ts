@@ -1,4 +1,6 @@
 import type { Feature } from '@/server/http/handler';
-import { grantHandlers } from './grants';
+import { apiKeyHandlers } from './api-keys';
+import { roleHandlers } from './roles';
+import { staffHandlers } from './staff';
 
-export const accessFeature: Feature = { handlers: grantHandlers };
+export const accessFeature: Feature = { handlers: [...staffHandlers, ...roleHandlers, ...apiKeyHandlers] };

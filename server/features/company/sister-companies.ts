@@ -6,7 +6,7 @@ import { employments } from '@/server/db/schema/employments';
 import { payGroups } from '@/server/db/schema/pay-groups';
 import { openingBalances } from '@/server/db/schema/pay-items';
 import { handle } from '@/server/http/handler';
-import { refuseIfInUse } from '@/server/http/references';
+import { refuseIfInUse, refuseIfRolesName } from '@/server/http/references';
 import { saveNextVersion } from '@/server/http/versioned-settings';
 import { type Employer, employerApi } from '@/shared/api/employers';
 import { conflict } from '@/shared/contract/api-error';
@@ -57,6 +57,7 @@ export const employerHandlers = [
       [employments.employerId, 'employment'],
       [openingBalances.employerId, 'opening balance'],
     ]);
+    await refuseIfRolesName(db, id, before.name);
     await db.delete(employers).where(eq(employers.id, id));
     audit({ subject: before.name, before, after: undefined });
   }),

@@ -9,7 +9,7 @@ import { rosterEntries } from '@/server/db/schema/roster';
 import { suspensions } from '@/server/db/schema/suspensions';
 import type { Feature } from '@/server/http/handler';
 import { recordHandlers } from '@/server/http/record-handlers';
-import { refuseIfInUse } from '@/server/http/references';
+import { refuseIfInUse, refuseIfRolesName } from '@/server/http/references';
 import { type Context, today } from '@/server/services/context';
 import { markPayChanged } from '@/server/services/fact-changes';
 import { askFirst } from '@/server/services/trial';
@@ -86,6 +86,7 @@ export const officesFeature: Feature = {
       ),
     async beforeRemove({ db }, { id, name }) {
       await refuseIfInUse(db, id, name, [[employeeTerms.value, 'timeline entry', 'timeline entries']]);
+      await refuseIfRolesName(db, id, name);
       const local = await db.$count(holidays, matching(id, [holidays.officeIds]));
       if (local) throw conflict('in_use', `${name} is used by ${countOf(local, 'local holiday')}.`);
       const suspended = await db.$count(suspensions, matching(id, [suspensions.officeIds]));

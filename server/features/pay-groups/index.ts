@@ -6,7 +6,7 @@ import { type PayGroup, payGroups } from '@/server/db/schema/pay-groups';
 import { loadEmployerNames } from '@/server/features/company/employers';
 import type { Feature } from '@/server/http/handler';
 import { recordHandlers } from '@/server/http/record-handlers';
-import { refuseIfInUse } from '@/server/http/references';
+import { refuseIfInUse, refuseIfRolesName } from '@/server/http/references';
 import { payGroupApi } from '@/shared/api/pay-groups';
 import { conflict, invalid } from '@/shared/contract/api-error';
 import { countOf } from '@/shared/format';
@@ -44,6 +44,7 @@ const payGroupHandlers = recordHandlers(payGroupApi, {
   async beforeRemove({ db }, group) {
     if (await countPostedPeriods(db, group.id)) throw conflict('in_use', `${group.name} is used by posted payslips.`);
     await refuseIfInUse(db, group.id, group.name, [[employeeTerms.value, 'timeline entry', 'timeline entries']]);
+    await refuseIfRolesName(db, group.id, group.name);
   },
   async toColumns({ db }, fields, before) {
     const firstPeriodStart = periodHolding(fields, fields.firstPeriodStart).start;
