@@ -1,4 +1,6 @@
 import { PORTRAITS } from '@/dev/portraits/cast';
+import { READY_MADE_ROLES, type ReadyMadeRole } from '@/shared/access';
+import { codesOf } from '@/shared/collections';
 
 const NAMES = [
   'Helen Ramos',
@@ -54,7 +56,22 @@ export const DEMO_PEOPLE = NAMES.map((name, index) => {
 });
 
 /** The first people above, whom the dev panel offers. */
-export const TEST_LOGINS = ['HR administrator', 'Approver', 'Day worker', 'Night worker'].map((part, index) => ({
+export const TEST_LOGINS = ['Owner', 'Approver', 'Day worker', 'Night worker'].map((part, index) => ({
   ...DEMO_PEOPLE[index]!,
   part,
+}));
+
+/** Who holds each of the other roles, by their place above. */
+export const ROLE_HOLDERS: Record<Exclude<ReadyMadeRole, 'owner'>, number> = {
+  hr_officer: 20,
+  timekeeper: 26,
+  branch_manager: 30,
+  payroll_officer: 22,
+  payroll_approver: 28,
+  accountant: 34,
+};
+
+export const STAFF_LOGINS = codesOf(ROLE_HOLDERS).map((role) => ({
+  ...DEMO_PEOPLE[ROLE_HOLDERS[role]]!,
+  part: READY_MADE_ROLES[role].name,
 }));

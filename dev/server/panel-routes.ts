@@ -2,7 +2,7 @@ import { buffer } from 'node:stream/consumers';
 import { Router } from 'express';
 import { actingAs } from '@/dev/company/actors';
 import { enrol } from '@/dev/company/steps';
-import { DEMO_PEOPLE, TEST_LOGINS } from '@/dev/demo/logins';
+import { DEMO_PEOPLE, STAFF_LOGINS, TEST_LOGINS } from '@/dev/demo/logins';
 import type { TestLogin } from '@/dev/panel-api';
 import { findByLogin } from '@/server/features/accounts/codes';
 import { findEmployee } from '@/server/features/employees/lookup';
@@ -21,7 +21,7 @@ export function panelRoutes(server: LocalServer): Router {
 
   router.get('/logins', (_request, response) => {
     response.json(
-      TEST_LOGINS.map(({ firstName, lastName, part, email }): TestLogin => ({
+      [...TEST_LOGINS, ...STAFF_LOGINS].map(({ firstName, lastName, part, email }): TestLogin => ({
         name: `${firstName} ${lastName}`,
         part,
         email,

@@ -4,6 +4,7 @@ import path from 'node:path';
 import type { Browser } from '@playwright/test';
 import { launchChromium } from '@/dev/chromium';
 import { sessionOf } from '@/dev/company/actors';
+import { ROLE_HOLDERS } from '@/dev/demo/logins';
 import type { Demo } from '@/dev/demo/organisation';
 import { shootPortrait } from '@/dev/portraits/shoot';
 import { placeNorthOf } from '@/shared/geofence';
@@ -12,7 +13,7 @@ import { enlargeText } from './large-text';
 import type { Stop } from './stop';
 import { DESKTOP, openVisitor, PHONE, type Visitor } from './visitor';
 
-const PERSON = { nobody: 2, hr: 0, approver: 1, employee: 2 };
+const PERSON = { nobody: 2, hr: 0, approver: 1, employee: 2, ...ROLE_HOLDERS };
 
 export interface TourOptions {
   only: RegExp;
@@ -27,7 +28,7 @@ export function allStops(): Stop[] {
 
 async function openBothSizes(browser: Browser, demo: Demo, as: Stop['as'], phoneWidth: number) {
   const { id, office } = demo.people[PERSON[as]]!;
-  const session = as === 'nobody' ? undefined : await sessionOf(demo.server, id, as === 'hr' ? 'admin' : 'mobile');
+  const session = as === 'nobody' ? undefined : await sessionOf(demo.server, id, as === 'hr' || as in ROLE_HOLDERS ? 'admin' : 'mobile');
   const person = { url: demo.server.url, session, place: placeNorthOf(office, 60) };
   return {
     phone: await openVisitor(browser, { ...person, viewport: { ...PHONE, width: phoneWidth } }),

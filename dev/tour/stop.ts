@@ -1,10 +1,11 @@
 import type { Page } from '@playwright/test';
+import type { ROLE_HOLDERS } from '@/dev/demo/logins';
 import type { Demo } from '@/dev/demo/organisation';
 
 /** One picture of the tour. */
 export interface Stop {
   name: string;
-  as: 'nobody' | 'hr' | 'approver' | 'employee';
+  as: 'nobody' | 'hr' | 'approver' | 'employee' | keyof typeof ROLE_HOLDERS;
   path: string | ((demo: Demo) => string | Promise<string>);
   /** What holds before the screen opens, such as an altered reply. */
   given?: ((page: Page) => Promise<unknown>)[];

@@ -1,6 +1,7 @@
 import { computeDraft, findPeriodId, runPayroll, uploadJpeg } from '@/dev/company/steps';
 import { findLookalikes } from '@/server/features/enrolment/lookalikes';
 import { LAW } from '@/server/rules/statutory/tables';
+import { apiKeyApi, roleApi } from '@/shared/api/access';
 import { adjustmentApi } from '@/shared/api/adjustments';
 import { announcementApi, myAnnouncementApi } from '@/shared/api/announcements';
 import { approvalChainApi, chainSetApi } from '@/shared/api/approval-chains';
@@ -126,6 +127,8 @@ async function addSpares({ hr, hire, office, shift, payGroup }, { newHire: { id:
     employee: await hire({ hiredOn: '2026-07-01' }),
     employer: await hr(employerApi.create, { name: 'Spare' }),
     office: await hr(officeApi.create, { ...office, name: 'Spare' }),
+    role: await hr(roleApi.create, { name: 'Spare', permissions: ['roster'] }),
+    apiKey: await hr(apiKeyApi.create, { name: 'Spare', grants: [{ role: 'accountant', reach: 'everyone' }] }),
     shift: await hr(shiftApi.create, { ...shift, name: 'Spare' }),
     payGroup: await hr(payGroupApi.create, { ...payGroup, name: 'Spare' }),
     suspension: await hr(suspensionApi.create, { reason: 'Spare', dateFrom: '2026-09-01' }),

@@ -1,3 +1,4 @@
+import { PERMISSIONS } from '@/shared/access';
 import { ADJUSTED_PAY } from '@/shared/api/adjustments';
 import { CHAIN_SCOPES } from '@/shared/api/approval-chains';
 import { COVERAGES, PHILHEALTH_COVERAGES } from '@/shared/api/contributions';
@@ -112,6 +113,7 @@ export const CODE_FIELDS: Record<string, Labels> = {
   pagibigCoverage: COVERAGES,
   part: ADJUSTED_PAY,
   payMethod: PAY_METHODS,
+  permissions: PERMISSIONS,
   philhealthCoverage: PHILHEALTH_COVERAGES,
   rateKind: RATE_KINDS,
   region: WAGE_REGIONS,
