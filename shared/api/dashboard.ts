@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { ANY_STAFF, SEES_TIME } from '@/shared/access';
 import { calendarDate, centavos, oneOf } from '@/shared/contract/fields';
 import { nothing, type Received, route } from '@/shared/contract/route';
 import { companyPresence } from './attendance';
@@ -10,10 +11,12 @@ const setUpStep = z.enum(['company', 'offices', 'shifts', 'holidays', 'leaveType
 const queue = z.enum(['requests', 'punches', 'photos', 'lookalikes', 'deletions']);
 
 export const dashboardApi = {
+  /** Each count is of what the caller can see to, and so is 0 without its permission. */
   get: route({
     method: 'GET',
     path: '/admin/dashboard',
     scope: 'admin',
+    permission: ANY_STAFF,
     summary: 'Read the figures of Admin Home',
     input: nothing,
     output: z.object({
@@ -41,6 +44,7 @@ export const dashboardApi = {
     method: 'GET',
     path: '/admin/dashboard/presence',
     scope: 'admin',
+    permission: SEES_TIME,
     summary: 'Count who is in now, and on each of the last seven days',
     input: nothing,
     output: companyPresence,

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { ANY_STAFF } from '@/shared/access';
 import { id, text } from '@/shared/contract/fields';
 import { recordApi } from '@/shared/contract/records';
 import { nothing, route } from '@/shared/contract/route';
@@ -16,6 +17,8 @@ export const employerApi = {
   ...recordApi({
     path,
     noun: 'employer',
+    permission: 'settings',
+    about: 'company',
     fields: details.omit({ version: true }).extend({ name: text(100) }),
     row: employer,
   }),
@@ -23,6 +26,8 @@ export const employerApi = {
     method: 'GET',
     path,
     scope: 'admin',
+    permission: ANY_STAFF,
+    about: 'company',
     summary: 'List every employer, in the order in which they were added',
     input: nothing,
     output: z.array(employer.pick({ id: true, name: true, archived: true })),

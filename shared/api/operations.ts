@@ -9,6 +9,8 @@ export const operationsApi = {
     method: 'GET',
     path: '/admin/map',
     scope: 'admin',
+    permission: 'settings',
+    about: 'company',
     summary: 'Read where the office map gets its tiles',
     input: nothing,
     /** The attribution is plain text. With no address, the map draws the pin and its zone on a blank ground. */
@@ -18,6 +20,8 @@ export const operationsApi = {
     method: 'GET',
     path: '/admin/failing-work',
     scope: 'admin',
+    permission: ['settings', 'people'],
+    about: 'company',
     summary: 'List the mail and jobs that are failing',
     input: nothing,
     output: z.array(

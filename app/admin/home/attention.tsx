@@ -5,7 +5,7 @@ import { Badge, Pill } from '@/components/ui/pill';
 import { ListRow } from '@/components/ui/rows';
 import { EmptyState } from '@/components/ui/states';
 import type { TileColor } from '@/constants/theme';
-import { useApi } from '@/hooks/use-api';
+import { useApiIfAllowed } from '@/hooks/use-access';
 import type { Dashboard } from '@/shared/api/dashboard';
 import { type Need, NEEDS } from '@/shared/api/employees';
 import { formatPeso } from '@/shared/money';
@@ -21,6 +21,9 @@ interface Item {
   count: number;
   onPress: () => void;
 }
+
+/** The permissions for which something can need attention. */
+export const ATTENDS = ['people', 'sign_in', 'leave', 'time', 'roster', 'selfies', 'pay', 'payroll'] as const;
 
 export function Attention({ needs, waiting, sssBenefits }: Pick<Dashboard, 'needs' | 'waiting' | 'sssBenefits'>) {
   const { navigate } = useNavigation();
@@ -40,7 +43,7 @@ export function Attention({ needs, waiting, sssBenefits }: Pick<Dashboard, 'need
     onPress: () => void,
   ): Item => ({ title, detail, icon, color: 'gold', count: waiting[code], onPress });
   // Read apart from the rest, since after a year's end it goes through every ledger.
-  const leaveWaiting = useApi(leaveCashApi.waiting, {}).data;
+  const leaveWaiting = useApiIfAllowed(leaveCashApi.waiting, {}).data;
   const leave = (tab: 'due' | 'expired', color: TileColor, title: string, detail: string): Item => ({
     title,
     detail,
@@ -49,7 +52,7 @@ export function Attention({ needs, waiting, sssBenefits }: Pick<Dashboard, 'need
     count: leaveWaiting?.[tab] ?? 0,
     onPress: () => navigate('LeaveCash', { tab }),
   });
-  const unpayable = useApi(payStateApi.unpayable, {}).data;
+  const unpayable = useApiIfAllowed(payStateApi.unpayable, {}).data;
   const stranded = (
     screen: 'Allowances' | 'Adjustments' | 'Deductions',
     title: string,

@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
+import { useLinkTo } from '@/app/admin/shell/gates';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Row } from '@/components/ui/layout';
 import { Pill } from '@/components/ui/pill';
 import { Steps } from '@/components/ui/progress';
-import { useApi } from '@/hooks/use-api';
+import { useApiIfAllowed } from '@/hooks/use-access';
 import { attendanceApi } from '@/shared/api/attendance';
 import type { Dashboard } from '@/shared/api/dashboard';
 import { type CalendarDate, daysBetween } from '@/shared/calendar';
@@ -31,12 +32,17 @@ function describeExceptions(days: number | undefined) {
 
 export function CutoffCard({ cutoff, today }: { cutoff: Dashboard['cutoffs'][number]; today: CalendarDate }) {
   const { navigate } = useNavigation();
+  const linkTo = useLinkTo();
   const { id, payGroupId, pendingRequests, payDate } = cutoff;
   const attendance = { payGroupId, period: cutoff.start };
-  const exceptionDays = useApi(attendanceApi.grid, { ...attendance, limit: 1 }).data?.exceptionDays;
+  const exceptionDays = useApiIfAllowed(attendanceApi.grid, { ...attendance, limit: 1 }).data?.exceptionDays;
   const drafted = cutoff.status !== 'open';
   const unfinished = [today <= cutoff.end || (!drafted && exceptionDays !== 0), pendingRequests > 0, !drafted, true];
-  const openRun = () => navigate('PayrollRun', { id });
+  const openRun = linkTo('PayrollRun', { id });
+  const payrollSteps = [
+    { title: 'Compute the draft', detail: drafted ? 'Ready to check' : 'As often as you like', onPress: openRun },
+    { title: 'Check and post', detail: `By ${formatDay(payDate)}`, onPress: openRun },
+  ];
   return (
     <Card
       title={`Cutoff ${formatRange(cutoff)}`}
@@ -49,15 +55,14 @@ export function CutoffCard({ cutoff, today }: { cutoff: Dashboard['cutoffs'][num
           {
             title: 'Review attendance',
             detail: describeExceptions(exceptionDays),
-            onPress: () => navigate('Attendance', attendance),
+            onPress: linkTo('Attendance', attendance),
           },
           {
             title: 'Settle requests',
             detail: pendingRequests ? `${pendingRequests} still pending` : 'None is pending',
-            onPress: () => navigate('AdminRequests', { status: 'pending', payPeriodId: id }),
+            onPress: linkTo('AdminRequests', { status: 'pending', payPeriodId: id }),
           },
-          { title: 'Compute the draft', detail: drafted ? 'Ready to check' : 'As often as you like', onPress: openRun },
-          { title: 'Check and post', detail: `By ${formatDay(payDate)}`, onPress: openRun },
+          ...(openRun ? payrollSteps : []),
         ]}
       />
       {cutoff.withoutOpeningBalances > 0 && (

@@ -6,6 +6,7 @@ import { Card } from '@/components/ui/card';
 import { Row, Stack } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/rows';
 import { Text } from '@/components/ui/text';
+import { useApiIfAllowed } from '@/hooks/use-access';
 import { type RowOf, useAction, useApi } from '@/hooks/use-api';
 import { call } from '@/lib/api';
 import { officeApi, WAGE_REGIONS } from '@/shared/api/offices';
@@ -56,7 +57,7 @@ export function WageTierQuestions() {
 
 export function UnderMinimumWage() {
   const { navigate } = useNavigation();
-  const { data } = useApi(wageRaiseApi.list, { limit: MOST_NAMED });
+  const { data } = useApiIfAllowed(wageRaiseApi.list, { limit: MOST_NAMED });
   if (!data?.total) return null;
   return (
     <Card title="Under the minimum wage" subtitle={`${countOf(data.total, 'person needs', 'people need')} a raise`}>

@@ -1,5 +1,5 @@
 import { Banner } from '@/components/ui/banner';
-import { useApi } from '@/hooks/use-api';
+import { useApiIfAllowed } from '@/hooks/use-access';
 import { MAIL_JOB, operationsApi } from '@/shared/api/operations';
 import { MINUTE_MS } from '@/shared/calendar';
 import type { Received } from '@/shared/contract/route';
@@ -25,7 +25,7 @@ function inWords({ kind, since, waiting, givenUp }: Received<typeof operationsAp
 
 /** Says when mail or a job is failing, and otherwise shows nothing. */
 export function OperationsAlert() {
-  const { data: failing } = useApi(operationsApi.failing, {}, { refetchInterval: MINUTE_MS });
+  const { data: failing } = useApiIfAllowed(operationsApi.failing, {}, { refetchInterval: MINUTE_MS });
   return failing?.map((work) => (
     <Banner key={work.kind} tone={work.waiting ? 'danger' : 'warning'} {...inWords(work)} />
   ));

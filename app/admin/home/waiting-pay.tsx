@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Pill } from '@/components/ui/pill';
 import { ListRow } from '@/components/ui/rows';
-import { useApi } from '@/hooks/use-api';
+import { useApiIfAllowed } from '@/hooks/use-access';
 import { payoutApi } from '@/shared/api/payouts';
 import { MINUTE_MS } from '@/shared/calendar';
 import { withEmployer } from '@/shared/employer-wording';
@@ -17,7 +17,7 @@ const RUNS_AT_FIRST = 4;
 export function WaitingPay() {
   const { navigate } = useNavigation();
   const [showsAll, setShowsAll] = useState(false);
-  const { data: runs = [] } = useApi(payoutApi.waiting, {}, { refetchInterval: MINUTE_MS });
+  const { data: runs = [] } = useApiIfAllowed(payoutApi.waiting, {}, { refetchInterval: MINUTE_MS });
   if (!runs.length) return null;
   const shown = showsAll ? runs : runs.slice(0, RUNS_AT_FIRST);
   return (

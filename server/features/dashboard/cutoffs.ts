@@ -1,4 +1,4 @@
-import { and, eq, ne, notInArray } from 'drizzle-orm';
+import { and, eq, inArray, ne, notInArray, or } from 'drizzle-orm';
 import type { Db } from '@/server/db/connection';
 import { employees } from '@/server/db/schema/employees';
 import { employedIn, isActiveOn } from '@/server/db/schema/employments';
@@ -9,6 +9,8 @@ import { loadEmployerNames } from '@/server/features/company/employers';
 import { openDuePeriods } from '@/server/features/pay-groups/periods';
 import { bearingOn } from '@/server/features/requests/lists';
 import type { Context } from '@/server/services/context';
+import { inReach, ofPayGroupsInReach, ofPeopleInReach, reachOf } from '@/server/services/reach';
+import { hasPayGroup, SEES_TIME } from '@/shared/access';
 import { addDays, yearOf } from '@/shared/calendar';
 import { groupBy } from '@/shared/collections';
 import { periodHolding } from '@/shared/pay-calendar';
@@ -31,6 +33,14 @@ function countWithoutOpeningBalances(db: Db, group: PayGroup, { start, payDate }
   );
 }
 
+/** The caller's own pay groups, and those of the people whose days they see. */
+function concernsCaller(context: Context) {
+  const reached = inReach(context, SEES_TIME);
+  if (!reached) return undefined;
+  const ofTheirPeople = context.db.select({ id: employees.payGroupId }).from(employees).where(reached);
+  return or(ofPayGroupsInReach(context, payGroups.id, SEES_TIME), inArray(payGroups.id, ofTheirPeople));
+}
+
 export async function readNextCutoffs(context: Context) {
   const { db } = context;
   await openDuePeriods(context);
@@ -38,19 +48,21 @@ export async function readNextCutoffs(context: Context) {
     .select({ period: payPeriods, group: payGroups })
     .from(payPeriods)
     .innerJoin(payGroups, eq(payGroups.id, payPeriods.payGroupId))
-    .where(and(isRegularPeriod, ne(payPeriods.status, 'posted'), eq(payGroups.archived, false)))
+    .where(and(isRegularPeriod, ne(payPeriods.status, 'posted'), eq(payGroups.archived, false), concernsCaller(context)))
     .orderBy(payPeriods.payDate, payPeriods.end);
   const next = [...groupBy(unposted, ({ period }) => period.payGroupId).values()].flatMap((periods) =>
     periods.slice(0, 1),
   );
   const nameOfEmployer = await loadEmployerNames(db);
+  const requestsInReach = ofPeopleInReach(context, requests.employeeId, SEES_TIME);
+  const payReach = reachOf(context, 'pay');
   return Promise.all(
     next.map(async ({ period, group }) => ({
       ...period,
       payGroupName: group.name,
       employerName: nameOfEmployer(group.employerId),
-      withoutOpeningBalances: await countWithoutOpeningBalances(db, group, period),
-      pendingRequests: await db.$count(requests, and(isPending, bearingOn(db, period))),
+      withoutOpeningBalances: hasPayGroup(payReach, group.id) ? await countWithoutOpeningBalances(db, group, period) : 0,
+      pendingRequests: await db.$count(requests, and(isPending, bearingOn(db, period), requestsInReach)),
     })),
   );
 }

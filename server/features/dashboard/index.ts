@@ -9,15 +9,19 @@ import { deletionRequests } from '@/server/db/schema/privacy';
 import { shifts } from '@/server/db/schema/shifts';
 import { readCompanyPresence } from '@/server/features/attendance';
 import { readCompany } from '@/server/features/company/settings';
-import { countNeeds } from '@/server/features/employees/filters';
+import { hasWorkers } from '@/server/features/employees/filters';
 import { countPunchReview } from '@/server/features/punches/review-queue';
 import { countQueue } from '@/server/features/requests/queue';
 import { countOpenBenefits } from '@/server/features/sss-benefits/standing';
 import { type Feature, handle } from '@/server/http/handler';
 import { today } from '@/server/services/context';
+import { ofPeopleInReach } from '@/server/services/reach';
 import { dashboardApi } from '@/shared/api/dashboard';
+import { deletionApi } from '@/shared/api/privacy';
 import { yearOf } from '@/shared/calendar';
+import { permissionOf } from '@/shared/contract/route';
 import { readNextCutoffs } from './cutoffs';
+import { countNeedsToMeet } from './needs';
 
 async function readSetUp(db: Db, year: number) {
   const hasAny = async (table: MySqlTable & { archived: MySqlColumn }, where?: SQL) =>
@@ -38,19 +42,21 @@ export const dashboard: Feature = {
     handle(dashboardApi.get, async (context) => {
       const { db } = context;
       const date = today(context);
-      const [company, setUp, { staff, needs }, cutoffs, punchReview, forAdministrators, deletions] = await Promise.all([
+      const deletionsInReach = ofPeopleInReach(context, deletionRequests.employeeId, permissionOf(deletionApi.list));
+      const [company, setUp, people, needs, cutoffs, punchReview, forAdministrators, deletions] = await Promise.all([
         readCompany(db),
         readSetUp(db, yearOf(date)),
-        countNeeds(context),
+        hasWorkers(context),
+        countNeedsToMeet(context),
         readNextCutoffs(context),
         countPunchReview(context),
         countQueue(context, context.actor),
-        db.$count(deletionRequests, eq(deletionRequests.status, 'pending')),
+        db.$count(deletionRequests, and(eq(deletionRequests.status, 'pending'), deletionsInReach)),
       ]);
       return {
         today: date,
         companyName: company.name,
-        setUp: { ...setUp, company: company.name !== null, people: staff > 0 },
+        setUp: { ...setUp, company: company.name !== null, people },
         needs,
         waiting: { ...punchReview, requests: forAdministrators, deletions },
         sssBenefits: await countOpenBenefits(db),

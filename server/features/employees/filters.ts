@@ -1,6 +1,7 @@
 import { and, count, eq, inArray, isNotNull, isNull, ne, not, notInArray, or, type SQL, sql } from 'drizzle-orm';
 import type { MySqlColumn } from 'drizzle-orm/mysql-core';
 import { equalsIfGiven, matching, withoutIndex } from '@/server/db/paging';
+import { holdsARole } from '@/server/db/schema/access';
 import { devices } from '@/server/db/schema/accounts';
 import {
   employeeOffices,
@@ -47,22 +48,27 @@ const needsOn = (date: CalendarDate): Record<Need, SQL | undefined> => ({
   invitation: and(
     isNotNull(employees.email),
     isNull(employees.invitedOn),
-    ne(employees.role, 'admin'),
+    not(holdsARole),
     lacks(devices.employeeId),
   ),
 });
 
-/** Everyone who works here now. An administrator with no pay group and no rate is taken for an outside one. */
-const isStaff = (context: Context) =>
+/** Everyone who works here now. Someone with a role, and neither a pay group nor a rate, is taken for an outsider. */
+const isWorker = (context: Context) =>
   and(
     isActiveOn(today(context)),
-    or(ne(employees.role, 'admin'), isNotNull(employees.payGroupId), has(employeeRates.employeeId)),
+    or(not(holdsARole), isNotNull(employees.payGroupId), has(employeeRates.employeeId)),
   );
+
+export async function hasWorkers(context: Context) {
+  const found = await context.db.select({ id: employees.id }).from(employees).where(isWorker(context)).limit(1);
+  return found.length > 0;
+}
 
 /** How many staff there are, and how many have each need. */
 export async function countNeeds(context: Context, among?: SQL) {
   const { db } = context;
-  const staff = and(withoutIndex(isStaff(context)), among);
+  const staff = and(withoutIndex(isWorker(context)), among);
   const hasNeed = needsOn(today(context));
   const sums = codesOf(NEEDS)
     .filter((need) => !(need in KEPT_APART))
@@ -101,7 +107,7 @@ export const employeesMatching = (filters: Omit<ChosenPeople, 'count'>, context:
   equalsIfGiven(employees.faceEnrolled, filters.faceEnrolled),
   filters.officeId ? has(employeeOffices.employeeId, eq(employeeOffices.officeId, filters.officeId)) : undefined,
   filters.employerId ? worksFor(filters.employerId, today(context)) : undefined,
-  filters.needs && withoutIndex(and(isStaff(context), needsOn(today(context))[filters.needs])),
+  filters.needs && withoutIndex(and(isWorker(context), needsOn(today(context))[filters.needs])),
   filters.only && inArray(employees.id, filters.only),
   filters.except && notInArray(employees.id, filters.except),
 ];
