@@ -14,7 +14,12 @@ export function useRememberPerson() {
   useEffect(() => {
     if (!session || data?.id !== session.employeeId) return;
     void remember(session, {
-      person: { firstName: data.firstName, role: data.role, isApprover: data.isApprover, hasLeft: data.hasLeft },
+      person: {
+        firstName: data.firstName,
+        opensAdminArea: data.opensAdminArea,
+        isApprover: data.isApprover,
+        hasLeft: data.hasLeft,
+      },
     });
   }, [session, data]);
 }

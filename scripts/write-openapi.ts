@@ -1,5 +1,6 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import type { z } from 'zod';
+import { ONLY_FOR_PEOPLE, permissionsIn } from '@/shared/access';
 import { keepsAnswer, KEY_HEADER, KEY_PATTERN, REPLAYED_HEADER } from '@/shared/contract/idempotency';
 import {
   ASK,
@@ -9,7 +10,15 @@ import {
   lastLook,
   PREVIEW_HEADER,
 } from '@/shared/contract/preview';
-import { download, errorBody, isWrite, type Route, takesBody } from '@/shared/contract/route';
+import {
+  download,
+  errorBody,
+  isClosedToKeys,
+  isWrite,
+  permissionOf,
+  type Route,
+  takesBody,
+} from '@/shared/contract/route';
 import { declaredRoutes, wireSchemaOf } from './contract';
 
 type Schema = z.core.JSONSchema.JSONSchema;
@@ -86,6 +95,14 @@ function named(name: string, schema: Schema) {
   return { 'application/json': { schema: { $ref: `#/components/schemas/${shapeNames.get(text)}` } } };
 }
 
+/** Any one of the permissions opens the route. */
+function accessOf(route: Route) {
+  if (route.scope !== 'admin') return {};
+  const permissions = permissionsIn(permissionOf(route));
+  const needsPerson = isClosedToKeys(route) || permissions.every((permission) => ONLY_FOR_PEOPLE.includes(permission));
+  return { 'x-permissions': permissions, 'x-api-keys': !needsPerson };
+}
+
 function operationOf(operationId: string, route: Route) {
   const { properties = {}, required = [] } = compact(route.input, 'request');
   const inPath = (name: string) => route.path.split('/').includes(`:${name}`);
@@ -123,6 +140,7 @@ function operationOf(operationId: string, route: Route) {
     summary: route.summary,
     tags: operationId.split('.', 1),
     security: SECURITY[route.scope],
+    ...accessOf(route),
     parameters: parameters.length ? parameters : undefined,
     requestBody: content && { required: true, content },
     responses: { 200: { description: 'Done', content: reply }, default: { $ref: '#/components/responses/refusal' } },
@@ -154,7 +172,7 @@ async function main() {
     info: { title: 'Tapat', version: JSON.parse(readFileSync('package.json', 'utf8')).version },
     paths,
     components: {
-      securitySchemes: { mobile: bearer('/auth/verify'), admin: bearer('/admin/auth/verify') },
+      securitySchemes: { mobile: bearer('/auth/verify'), admin: bearer('/admin/auth/verify, or an API key') },
       parameters: { ...KEY_PARAMETERS, ...PREVIEW_PARAMETERS },
       responses: { refusal },
       schemas: Object.fromEntries([...shapeNames].map(([text, name]) => [name, JSON.parse(text)])),

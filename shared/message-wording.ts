@@ -109,7 +109,9 @@ const MESSAGES = {
   }),
   roles_changed: (roles: string[]) => ({
     title: 'Your role in Tapat has changed',
-    body: roles.length ? `In the admin area, you are now ${roles.join(', and ')}.` : 'You no longer have a role in the admin area.',
+    body: roles.length
+      ? `In the admin area, you are now ${roles.join(', and ')}.`
+      : 'You no longer have a role in the admin area.',
   }),
   photo_approved: () => ({ title: 'Reference photo approved', body: 'Your selfies are now matched to it.' }),
   photo_declined: (reason: string) => ({ title: 'HR asks for another reference photo', body: reason }),

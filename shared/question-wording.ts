@@ -28,7 +28,8 @@ const QUESTIONS = {
 
   becomes_owner: (name: string, email: string) =>
     `${name}, who signs in as ${email}, would see everyone’s pay and could change anyone’s role, yours too.`,
-  gives_up_ownership: () => 'You would stop being an owner, and be signed out. Only another owner can make you one again.',
+  gives_up_ownership: () =>
+    'You would stop being an owner, and be signed out. Only another owner can make you one again.',
 
   unusual_first_rate: (name: string, given: QuotedRate) =>
     `${name} would be paid ${rate(given)}. Check the amount, and what it is paid by.`,

@@ -45,7 +45,14 @@ export interface RecordPickerProps {
 }
 
 /** The picker's list by itself, for a button that leads on from the choice. */
-export function RecordDialog({ label, api, ids, several, onChange, onClose }: RecordPickerProps & { onClose: () => void }) {
+export function RecordDialog({
+  label,
+  api,
+  ids,
+  several,
+  onChange,
+  onClose,
+}: RecordPickerProps & { onClose: () => void }) {
   const [search, setSearch] = useState('');
   const query = useApi(api.list, { search: useDebounced(search) }, { keepPrevious: true });
   function finish(chosen: string[]) {

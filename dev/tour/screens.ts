@@ -28,7 +28,10 @@ export function allStops(): Stop[] {
 
 async function openBothSizes(browser: Browser, demo: Demo, as: Stop['as'], phoneWidth: number) {
   const { id, office } = demo.people[PERSON[as]]!;
-  const session = as === 'nobody' ? undefined : await sessionOf(demo.server, id, as === 'hr' || as in ROLE_HOLDERS ? 'admin' : 'mobile');
+  const session =
+    as === 'nobody'
+      ? undefined
+      : await sessionOf(demo.server, id, as === 'hr' || as in ROLE_HOLDERS ? 'admin' : 'mobile');
   const person = { url: demo.server.url, session, place: placeNorthOf(office, 60) };
   return {
     phone: await openVisitor(browser, { ...person, viewport: { ...PHONE, width: phoneWidth } }),

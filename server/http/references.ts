@@ -24,7 +24,10 @@ export async function refuseIfInUse(db: Db, id: string, name: string, uses: Use[
 export async function refuseIfRolesName(db: Db, id: string, name: string) {
   const count = await db.$count(roleGrants, matching(id, [roleGrants.within]));
   if (count)
-    throw conflict('in_use', `${countOf(count, 'role is', 'roles are')} held for ${name}. An owner can change that under Roles and access.`);
+    throw conflict(
+      'in_use',
+      `${countOf(count, 'role is', 'roles are')} held for ${name}. An owner can change that under Roles and access.`,
+    );
 }
 
 /** Names the field whose record is gone, which the database's own refusal would not. */

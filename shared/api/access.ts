@@ -16,7 +16,8 @@ const grant = z
   .check(
     across(['reach', 'within'], ({ reach, within }, refuse) => {
       if (reach !== 'everyone' && !within.length) refuse('within', 'Choose at least one.');
-      if (reach === 'everyone' && within.length) refuse('reach', 'A role for everyone takes no list to keep it within.');
+      if (reach === 'everyone' && within.length)
+        refuse('reach', 'A role for everyone takes no list to keep it within.');
     }),
   );
 export type Grant = z.output<typeof grant>;

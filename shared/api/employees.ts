@@ -21,7 +21,7 @@ import { type Agency, GOVERNMENT_NUMBERS } from '@/shared/government-numbers';
 import { LEAVING_CAUSES } from '@/shared/leaving-causes';
 import { type Centavos, formatPeso } from '@/shared/money';
 
-export const ROLES = { employee: 'Employee', admin: 'HR administrator' };
+export const ROLES = { employee: 'Employee', admin: 'Owner' };
 export const EMPLOYMENT_STATUSES = {
   probationary: 'Probationary',
   regular: 'Regular',

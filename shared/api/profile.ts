@@ -32,6 +32,8 @@ const profile = z.object({
   philhealth: detail,
   hdmf: detail,
   role: oneOf(ROLES),
+  /** They hold a role. `role` is `admin` only for an owner. */
+  opensAdminArea: z.boolean(),
   isApprover: z.boolean(),
   faceEnrolled: z.boolean(),
   deviceLimit: z.number(),

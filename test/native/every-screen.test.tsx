@@ -25,7 +25,7 @@ describe.each([
     const complaints = jest.spyOn(console, 'error');
     const link = `tapat://${path.replace(/:(\w+)\??/g, (_, name) => PARAMETERS[name] ?? randomUUID())}`;
     jest.mocked(Linking.getInitialURL).mockResolvedValue(link);
-    Object.assign(server.records.ana.profile, { role: 'admin', isApprover: true });
+    Object.assign(server.records.ana.profile, { opensAdminArea: true, isApprover: true });
     server.records.announcements.push({});
     for (const list of ['punches', 'requests', 'messages']) server.records.ana[list].push({});
     beginSession(server.records.startSession(server.records.ana, scope));

@@ -53,7 +53,11 @@ export function ApiKeysScreen() {
           { title: 'Name', width: 1.2, cell: (key) => key.name },
           { title: 'Role', width: 1.6, cell: ({ grants }) => (grants.length ? formatGrants(grants) : null) },
           { title: 'Made', width: 1.4, cell: (key) => `${formatDate(dateAt(key.madeAt))} by ${key.makerName}` },
-          { title: 'Last used', width: 1.3, cell: ({ lastUsedAt }) => (lastUsedAt ? formatInstant(lastUsedAt) : 'Never') },
+          {
+            title: 'Last used',
+            width: 1.3,
+            cell: ({ lastUsedAt }) => (lastUsedAt ? formatInstant(lastUsedAt) : 'Never'),
+          },
           { title: 'Status', cell: ({ status }) => <Pill {...STATUSES[status]} /> },
           { title: 'Action', cell: (key) => (key.revokedAt ? null : <RevokeButton apiKey={key} />) },
         ]}

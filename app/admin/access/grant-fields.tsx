@@ -105,7 +105,13 @@ function GrantCard({ form, index, roles, onRemove }: GrantProps & { roles: RoleO
 }
 
 /** The roles of a person or a key, each with whom it is held for. */
-export function GrantFields<Whole extends Values>({ form: whole, fewest = 0 }: { form: ApiForm<Whole>; fewest?: number }) {
+export function GrantFields<Whole extends Values>({
+  form: whole,
+  fewest = 0,
+}: {
+  form: ApiForm<Whole>;
+  fewest?: number;
+}) {
   const form = whole as unknown as ApiForm<Values>;
   const { fields, append, remove } = useFieldArray({ control: form.control, name: 'grants' });
   const grants = useWatch({ control: form.control, name: 'grants' });

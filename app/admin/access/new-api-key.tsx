@@ -42,7 +42,10 @@ function ShownOnce({ token }: { token: string }) {
 }
 
 function KeyForm({ onMade }: { onMade: (token: string) => void }) {
-  const form = useRouteForm(apiKeyApi.create, { initial: { grants: [NEW_GRANT] }, onDone: ({ token }) => onMade(token) });
+  const form = useRouteForm(apiKeyApi.create, {
+    initial: { grants: [NEW_GRANT] },
+    onDone: ({ token }) => onMade(token),
+  });
   return (
     <FormScreen form={form} eyebrow="API keys" title="New key" submitLabel="Make the key" submitIcon="key-outline">
       <Card>
@@ -50,7 +53,8 @@ function KeyForm({ onMade }: { onMade: (token: string) => void }) {
       </Card>
       <GrantFields form={form} fewest={1} />
       <Text variant="caption">
-        A key works for as long as you are an owner. Whatever its role, it can’t give roles, make keys, help anyone sign in or approve a run.
+        A key works for as long as you are an owner. Whatever its role, it can’t give roles, make keys, help anyone sign
+        in or approve a run.
       </Text>
     </FormScreen>
   );

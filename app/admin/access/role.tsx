@@ -22,7 +22,11 @@ export function RoleScreen({ route }: RecordScreenProps) {
           {role && <Banner message="A change holds at once, for everyone who has this role." />}
           <Card>
             <TextField control={control} name="name" label="Name" hint="Such as Roster planner." />
-            <Field<RecordValues<typeof roleApi>, Permission[]> control={control} name="permissions" label="What it allows">
+            <Field<RecordValues<typeof roleApi>, Permission[]>
+              control={control}
+              name="permissions"
+              label="What it allows"
+            >
               {({ value, onChange }) => (
                 <OptionList
                   several

@@ -26,7 +26,13 @@ export function RolesScreen() {
           }
         </QueryView>
         <Row>
-          <Button kind="secondary" size="small" icon="add" label="Put a role together" onPress={() => navigate('Role')} />
+          <Button
+            kind="secondary"
+            size="small"
+            icon="add"
+            label="Put a role together"
+            onPress={() => navigate('Role')}
+          />
         </Row>
       </Card>
     </Screen>

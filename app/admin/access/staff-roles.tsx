@@ -11,7 +11,11 @@ import { call } from '@/lib/api';
 import { accessApi, type RoleHolder } from '@/shared/api/access';
 import { GrantFields, NEW_GRANT } from './grant-fields';
 
-const valuesOf = ({ id, grants }: RoleHolder) => ({ id, replaces: grants, grants: grants.length ? grants : [NEW_GRANT] });
+const valuesOf = ({ id, grants }: RoleHolder) => ({
+  id,
+  replaces: grants,
+  grants: grants.length ? grants : [NEW_GRANT],
+});
 
 function CannotSignIn({ holder: { id, email, active } }: { holder: RoleHolder }) {
   const { navigate } = useNavigation();
@@ -54,7 +58,12 @@ function RolesForm({ holder }: { holder: RoleHolder }) {
 export function StaffRolesScreen({ route }: StaticScreenProps<{ id: string }>) {
   const { id } = route.params;
   return (
-    <FreshRead key={id} route={accessApi.rolesOf} input={{ id }} heading={{ back: true, eyebrow: 'Roles', title: 'Their roles' }}>
+    <FreshRead
+      key={id}
+      route={accessApi.rolesOf}
+      input={{ id }}
+      heading={{ back: true, eyebrow: 'Roles', title: 'Their roles' }}
+    >
       {(holder) => <RolesForm holder={holder} />}
     </FreshRead>
   );

@@ -34,7 +34,9 @@ function Summary({ total }: { total: number }) {
           {countOf(total, 'person opens', 'people open')} the admin area
         </Text>
         <Text variant="caption" color="onPrimary">
-          {total > 1 ? 'Each sees only what their roles need.' : 'Give a role to share the work without sharing everything.'}
+          {total > 1
+            ? 'Each sees only what their roles need.'
+            : 'Give a role to share the work without sharing everything.'}
         </Text>
       </Stack>
     </Row>
@@ -44,7 +46,10 @@ function Summary({ total }: { total: number }) {
 function HolderCard({ holder: { id, name, email, position, active, grants } }: { holder: RoleHolder }) {
   const { navigate } = useNavigation();
   const styles = useStyles();
-  const initials = name.split(' ').slice(0, 2).map(([letter]) => letter);
+  const initials = name
+    .split(' ')
+    .slice(0, 2)
+    .map(([letter]) => letter);
   return (
     <Card onPress={() => navigate('StaffRoles', { id })} style={styles.holder}>
       <Row>

@@ -12,7 +12,7 @@ export function openSubject(navigate: Navigate, { kind, subjectId: id }: Subject
     case 'approval':
       if (id) return navigate('Request', { id });
       // A request with no approver is decided in the admin area.
-      return lastSeenBy(employeeSession()).person?.role === 'admin' ? showArea('admin') : navigate('Approvals');
+      return lastSeenBy(employeeSession()).person?.opensAdminArea ? showArea('admin') : navigate('Approvals');
     case 'request':
       return id ? navigate('Request', { id }) : openTab('Requests');
     case 'announcement':

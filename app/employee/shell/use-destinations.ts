@@ -20,7 +20,7 @@ export interface Destination {
 /** The places that Home and More lead to. One that is not for this person is false. */
 export function useDestinations() {
   const { navigate } = useNavigation();
-  const { isApprover = false, role } = useLastSeen('person') ?? {};
+  const { isApprover = false, opensAdminArea = false } = useLastSeen('person') ?? {};
   const unread = useApi(myAnnouncementApi.unread, {}).data?.count;
   const pending = useApi(approvalApi.count, {}, { enabled: isApprover }).data?.pending;
   const waiting = useWaitingPunches().length;
@@ -91,9 +91,9 @@ export function useDestinations() {
       color: 'blue',
       onPress: () => navigate('Profile'),
     },
-    adminArea: role === 'admin' && {
+    adminArea: opensAdminArea && {
       label: 'Admin area',
-      detail: 'People, schedules and payroll',
+      detail: 'The work of your role',
       icon: 'shield-checkmark',
       color: 'gold',
       onPress: () => showArea('admin'),

@@ -42,7 +42,4 @@ export const holdsARole = or(
   sql`${employees.id} in (select held.employee_id from ${roleGrants} held where held.employee_id is not null)`,
 )!;
 
-export const isActiveOwnerOn = (date: CalendarDate) =>
-  and(
-    eq(employees.role, 'admin'),
-isActiveOn(date)  )!;
+export const isActiveOwnerOn = (date: CalendarDate) => and(eq(employees.role, 'admin'), isActiveOn(date))!;

@@ -33,7 +33,12 @@ export const apiKeyHandlers = [
       return row.hasOwner ? ('working' as const) : ('stopped' as const);
     };
     return {
-      rows: rows.map((row) => ({ ...row.key, makerName: row.makerName, grants: grantsOf(row.key.id), status: statusOf(row) })),
+      rows: rows.map((row) => ({
+        ...row.key,
+        makerName: row.makerName,
+        grants: grantsOf(row.key.id),
+        status: statusOf(row),
+      })),
       total,
     };
   }),
@@ -62,7 +67,10 @@ export const apiKeyHandlers = [
     const [key] = await db.select().from(apiKeys).where(eq(apiKeys.id, id)).for('update');
     if (!key) throw notFound('API key');
     const grantsOf = await loadGrants(db, 'apiKeyId', [id]);
-    await db.update(apiKeys).set({ revokedAt: key.revokedAt ?? clock.now() }).where(eq(apiKeys.id, id));
+    await db
+      .update(apiKeys)
+      .set({ revokedAt: key.revokedAt ?? clock.now() })
+      .where(eq(apiKeys.id, id));
     await db.delete(roleGrants).where(eq(roleGrants.apiKeyId, id));
     audit({ subject: key.name, before: { roles: formatGrants(grantsOf(id)) }, after: { roles: formatGrants([]) } });
   }),

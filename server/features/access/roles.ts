@@ -27,7 +27,8 @@ function nameHolders(holders: Awaited<ReturnType<typeof loadHolders>>) {
 
 async function refuseWhileHeld(db: Db, { id, name }: { id: string; name: string }) {
   const holders = await loadHolders(db, id);
-  if (holders.length) throw conflict('role_held', `${name} is held by ${nameHolders(holders)}. Take it from them first.`);
+  if (holders.length)
+    throw conflict('role_held', `${name} is held by ${nameHolders(holders)}. Take it from them first.`);
 }
 
 async function refuseIfHeldTooNarrowly(db: Db, role: string, permissions: Permission[]) {

@@ -14,7 +14,14 @@ import { sendMail } from '@/server/services/mail-outbox';
 import { notify } from '@/server/services/messages';
 import { askFirst } from '@/server/services/trial';
 import { holds } from '@/shared/access';
-import { accessApi, formatGrant, formatGrants, type Grant, type NamedGrant, type RoleHolder } from '@/shared/api/access';
+import {
+  accessApi,
+  formatGrant,
+  formatGrants,
+  type Grant,
+  type NamedGrant,
+  type RoleHolder,
+} from '@/shared/api/access';
 import { idsOf } from '@/shared/collections';
 import { conflict } from '@/shared/contract/api-error';
 import { type MessagePhrase, wordMessage } from '@/shared/message-wording';
@@ -41,7 +48,8 @@ const readHolder = async (context: Context, person: Employee) => (await withRole
 
 const keyOf = ({ role, reach, within }: Grant) => JSON.stringify([role, reach, within.toSorted()]);
 const areAmong = (some: Grant[], all: Grant[]) => some.every((grant) => all.map(keyOf).includes(keyOf(grant)));
-const areSame = (one: Grant[], other: Grant[]) => one.length === other.length && areAmong(one, other) && areAmong(other, one);
+const areSame = (one: Grant[], other: Grant[]) =>
+  one.length === other.length && areAmong(one, other) && areAmong(other, one);
 
 function refuseUnlessTheyCanSignIn({ name, email, active }: RoleHolder) {
   if (!active) throw conflict('not_active', `${name} has left or is deactivated, so can’t be given a role.`);
@@ -65,7 +73,8 @@ async function storeRoles(context: Context, before: Employee, grants: Grant[]) {
       grants.map((grant) => ({ ...grant, employeeId })),
     );
   // A later role must not bring an old session back to life.
-  if (!grants.length) await db.delete(sessions).where(and(eq(sessions.employeeId, employeeId), eq(sessions.scope, 'admin')));
+  if (!grants.length)
+    await db.delete(sessions).where(and(eq(sessions.employeeId, employeeId), eq(sessions.scope, 'admin')));
 }
 
 async function tellOfRoles(context: Context, { id, email }: Employee, grants: NamedGrant[]) {
@@ -93,7 +102,11 @@ const setRoles = handle(accessApi.setRoles, async (context) => {
   await storeRoles(context, employee, grants);
   const after = await readHolder(context, await findEmployee(db, id));
   if (after.active) await tellOfRoles(context, employee, after.grants);
-  audit({ ...about(employee), before: { roles: formatGrants(before.grants) }, after: { roles: formatGrants(after.grants) } });
+  audit({
+    ...about(employee),
+    before: { roles: formatGrants(before.grants) },
+    after: { roles: formatGrants(after.grants) },
+  });
 });
 
 export const staffHandlers = [
@@ -110,7 +123,11 @@ export const staffHandlers = [
     const order = [desc(eq(employees.role, 'admin')), employees.lastName, employees.firstName, employees.id];
     const { rows, total } = await readPage(
       input,
-      db.select().from(employees).where(where).orderBy(...order),
+      db
+        .select()
+        .from(employees)
+        .where(where)
+        .orderBy(...order),
       db.$count(employees, where),
     );
     return { rows: await withRoles(context, rows), total };

@@ -48,7 +48,9 @@ export async function readNextCutoffs(context: Context) {
     .select({ period: payPeriods, group: payGroups })
     .from(payPeriods)
     .innerJoin(payGroups, eq(payGroups.id, payPeriods.payGroupId))
-    .where(and(isRegularPeriod, ne(payPeriods.status, 'posted'), eq(payGroups.archived, false), concernsCaller(context)))
+    .where(
+      and(isRegularPeriod, ne(payPeriods.status, 'posted'), eq(payGroups.archived, false), concernsCaller(context)),
+    )
     .orderBy(payPeriods.payDate, payPeriods.end);
   const next = [...groupBy(unposted, ({ period }) => period.payGroupId).values()].flatMap((periods) =>
     periods.slice(0, 1),
@@ -61,7 +63,9 @@ export async function readNextCutoffs(context: Context) {
       ...period,
       payGroupName: group.name,
       employerName: nameOfEmployer(group.employerId),
-      withoutOpeningBalances: hasPayGroup(payReach, group.id) ? await countWithoutOpeningBalances(db, group, period) : 0,
+      withoutOpeningBalances: hasPayGroup(payReach, group.id)
+        ? await countWithoutOpeningBalances(db, group, period)
+        : 0,
       pendingRequests: await db.$count(requests, and(isPending, bearingOn(db, period), requestsInReach)),
     })),
   );

@@ -45,20 +45,12 @@ const needsOn = (date: CalendarDate): Record<Need, SQL | undefined> => ({
   bank_account: and(ne(employees.payMethod, 'cash'), isNull(employees.bankAccount)),
   government_numbers: or(...Object.values(lacksNumberOn(date))),
   email: isNull(employees.email),
-  invitation: and(
-    isNotNull(employees.email),
-    isNull(employees.invitedOn),
-    not(holdsARole),
-    lacks(devices.employeeId),
-  ),
+  invitation: and(isNotNull(employees.email), isNull(employees.invitedOn), not(holdsARole), lacks(devices.employeeId)),
 });
 
 /** Everyone who works here now. Someone with a role, and neither a pay group nor a rate, is taken for an outsider. */
 const isWorker = (context: Context) =>
-  and(
-    isActiveOn(today(context)),
-    or(not(holdsARole), isNotNull(employees.payGroupId), has(employeeRates.employeeId)),
-  );
+  and(isActiveOn(today(context)), or(not(holdsARole), isNotNull(employees.payGroupId), has(employeeRates.employeeId)));
 
 export async function hasWorkers(context: Context) {
   const found = await context.db.select({ id: employees.id }).from(employees).where(isWorker(context)).limit(1);

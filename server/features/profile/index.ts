@@ -8,6 +8,7 @@ import { reviseEmployees } from '@/server/features/employees/revise';
 import { findPayGroup } from '@/server/features/pay-groups/periods';
 import { type Feature, handle } from '@/server/http/handler';
 import { employmentOn } from '@/server/rules/employment';
+import { isStaff } from '@/server/services/access';
 import { today } from '@/server/services/context';
 import { sendCodeMail, sendMail } from '@/server/services/mail-outbox';
 import { CODE_LIFETIME_MIN } from '@/shared/api/auth';
@@ -27,6 +28,7 @@ export const profile: Feature = {
         separatedOn,
         employerName: (await loadEmployerNames(db))(employerId),
         name: nameOf(employee),
+        opensAdminArea: await isStaff(db, employee.id),
         payFrequency: group?.frequency ?? null,
         hasLeft: actor.hasLeft,
       };
