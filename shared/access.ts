@@ -102,3 +102,4 @@ export const reachIn = (access: Access, needed: Needed): Reach =>
 export const holdsForEveryone = (access: Access, needed: Needed) => reachIn(access, needed) === 'everyone';
 
 export const hasPayGroup = (reach: Reach, id: string) => reach === 'everyone' || reach.payGroups.includes(id);
+export const hasEmployer = (reach: Reach, id: string) => reach === 'everyone' || reach.employers.includes(id);

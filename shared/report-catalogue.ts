@@ -1,3 +1,4 @@
+import { type Needed, SEES_PAY, SEES_POSTED_PAY, SEES_TIME } from './access';
 import { PAY_METHODS } from './api/employees';
 import { SPREADSHEET_FORMATS } from './spreadsheet-formats';
 
@@ -25,6 +26,7 @@ interface Report {
   group: ReportGroup;
   title: string;
   purpose: string;
+  permission: Needed;
   /** What HR chooses before making it. */
   covers: 'run' | 'month' | 'year' | 'dates' | 'day' | 'employee';
   /** The first is the usual one. */
@@ -38,6 +40,7 @@ const bank = (title: string, formats: Report['formats'] = ['bank', 'bank_csv']):
   group: 'banks',
   title,
   purpose: 'The payroll upload file',
+  permission: SEES_POSTED_PAY,
   covers: 'run',
   formats,
 });
@@ -45,6 +48,7 @@ const remittance = (title: string, purpose: string): Report => ({
   group: 'agencies',
   title,
   purpose,
+  permission: SEES_POSTED_PAY,
   covers: 'month',
   formats: LIST,
 });
@@ -54,6 +58,7 @@ const CATALOGUE = {
     group: 'payday',
     title: 'Payroll register',
     purpose: 'Everyone’s pay and deductions',
+    permission: SEES_POSTED_PAY,
     covers: 'run',
     formats: LIST,
   },
@@ -61,6 +66,7 @@ const CATALOGUE = {
     group: 'payday',
     title: 'Payslips',
     purpose: 'All in one file, for printing',
+    permission: SEES_POSTED_PAY,
     covers: 'run',
     formats: ['pdf'],
     narrows: true,
@@ -69,6 +75,7 @@ const CATALOGUE = {
     group: 'payday',
     title: 'Cash signature sheet',
     purpose: 'For people paid in cash',
+    permission: SEES_POSTED_PAY,
     covers: 'run',
     formats: ['pdf'],
   },
@@ -87,6 +94,7 @@ const CATALOGUE = {
     group: 'bir',
     title: 'BIR 1601-C',
     purpose: 'The month’s figures by item number',
+    permission: SEES_POSTED_PAY,
     covers: 'month',
     formats: ['pdf', 'xlsx', 'csv'],
   },
@@ -94,6 +102,7 @@ const CATALOGUE = {
     group: 'bir',
     title: 'BIR 2316',
     purpose: 'Each employee’s tax certificate',
+    permission: SEES_POSTED_PAY,
     covers: 'year',
     formats: ['pdf'],
     narrows: true,
@@ -102,6 +111,7 @@ const CATALOGUE = {
     group: 'bir',
     title: 'BIR 1604-C alphalist',
     purpose: 'The year’s pay and tax, by person',
+    permission: SEES_POSTED_PAY,
     covers: 'year',
     formats: ['dat', 'xlsx'],
   },
@@ -109,6 +119,7 @@ const CATALOGUE = {
     group: 'accounting',
     title: 'Journal',
     purpose: 'Debits and credits by department',
+    permission: SEES_POSTED_PAY,
     covers: 'run',
     formats: LIST,
   },
@@ -116,6 +127,7 @@ const CATALOGUE = {
     group: 'accounting',
     title: 'Loan ledger',
     purpose: 'Every payment and balance',
+    permission: SEES_POSTED_PAY,
     covers: 'year',
     formats: LIST,
     narrows: true,
@@ -124,6 +136,7 @@ const CATALOGUE = {
     group: 'accounting',
     title: '13th-month report',
     purpose: 'Earned, paid and still due',
+    permission: SEES_POSTED_PAY,
     covers: 'year',
     formats: LIST,
   },
@@ -131,6 +144,7 @@ const CATALOGUE = {
     group: 'accounting',
     title: 'Leave balances',
     purpose: 'Everyone’s credits on a date',
+    permission: ['leave', ...SEES_POSTED_PAY],
     covers: 'day',
     formats: LIST,
   },
@@ -138,6 +152,7 @@ const CATALOGUE = {
     group: 'labour',
     title: 'Daily time records',
     purpose: 'With lines for signatures',
+    permission: SEES_TIME,
     covers: 'dates',
     formats: ['pdf'],
     narrows: true,
@@ -146,6 +161,7 @@ const CATALOGUE = {
     group: 'labour',
     title: 'Lateness, absence and overtime',
     purpose: 'Totals by person, with charts',
+    permission: SEES_TIME,
     covers: 'dates',
     formats: ['pdf', 'xlsx', 'csv'],
   },
@@ -153,6 +169,7 @@ const CATALOGUE = {
     group: 'labour',
     title: 'Final pay statement',
     purpose: 'A leaver’s last pay, worked out',
+    permission: SEES_POSTED_PAY,
     covers: 'employee',
     formats: ['pdf'],
   },
@@ -160,6 +177,7 @@ const CATALOGUE = {
     group: 'labour',
     title: 'Certificate of employment',
     purpose: 'Due three days after it is asked for',
+    permission: ['people', ...SEES_PAY],
     covers: 'employee',
     formats: ['pdf'],
   },

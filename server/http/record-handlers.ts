@@ -1,4 +1,4 @@
-import { and, eq, getTableColumns, inArray, type SQL, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, inArray, not, type SQL, sql } from 'drizzle-orm';
 import type { MySqlColumn, MySqlTable } from 'drizzle-orm/mysql-core';
 import type { z } from 'zod';
 import { newId } from '@/server/db/columns';
@@ -16,14 +16,24 @@ type Row<Table extends RecordTable> = Table['$inferSelect'] & { id: string; vers
 type Fields<Api extends RecordApi> = z.output<Api['create']['input']>;
 type Eventually<Value> = Value | Promise<Value>;
 
-interface RecordStore<Api extends RecordApi, Table extends RecordTable> extends Ordering {
+interface Visibility {
+  /** The rows that the caller may reach. No other is listed or found, and no write may leave a row outside it. */
+  reach?: (context: Context) => SQL | undefined;
+  /** Those of them that are neither listed nor found. A write may make a row one of these. */
+  hidden?: (context: Context) => SQL | undefined;
+}
+
+export function isVisibleRecord(context: Context, { reach, hidden }: Visibility) {
+  const isHidden = hidden?.(context);
+  return and(reach?.(context), isHidden && not(isHidden));
+}
+
+interface RecordStore<Api extends RecordApi, Table extends RecordTable> extends Ordering, Visibility {
   table: Table;
   noun: string;
   nameOf: (row: Row<Table>) => string;
   /** The person whose data it is, for the audit log. */
   employeeOf?: (row: Row<Table>) => string | null;
-  /** The rows that the caller may reach. No other is listed or found, and no write may leave a row outside it. */
-  reach?: (context: Context) => SQL | undefined;
   /** The conditions for a list's search and filters. */
   where: (query: z.output<Api['list']['input']>, context: Context) => Eventually<(SQL | undefined)[]>;
   /** For each unique key, the field to blame and what to say. */
@@ -72,14 +82,12 @@ export function recordHandlers<Api extends RecordApi, Table extends RecordTable>
     return row as Row<Table>;
   }
 
-  async function isInReach(context: Context, { id }: Row<Table>) {
-    const reached = store.reach?.(context);
-    return !reached || (await context.db.$count(table, and(eq(table.id, id), reached))) > 0;
-  }
+  const meets = async (db: Db, { id }: Row<Table>, condition: SQL | undefined) =>
+    !condition || (await db.$count(table, and(eq(table.id, id), condition))) > 0;
 
   async function findAskedFor(context: RequestContext, lock = false) {
     const row = await find(context.db, context.input, lock);
-    if (!(await isInReach(context, row))) throw notFound(store.noun);
+    if (!(await meets(context.db, row, isVisibleRecord(context, store)))) throw notFound(store.noun);
     return row;
   }
 
@@ -91,7 +99,7 @@ export function recordHandlers<Api extends RecordApi, Table extends RecordTable>
   ) {
     const shownBefore = before && (await presentOne(context, before));
     const after = await write();
-    if (after && !(await isInReach(context, after)))
+    if (after && !(await meets(context.db, after, store.reach?.(context))))
       throw forbidden(
         `This ${store.noun} would be outside the offices, departments or pay groups that you look after.`,
       );
@@ -145,7 +153,7 @@ export function recordHandlers<Api extends RecordApi, Table extends RecordTable>
     handle(api.list, async (context) => {
       const query = context.input as ListQuery & { archived: boolean };
       const inView = eq(table.archived, query.archived);
-      const filtered = and(store.reach?.(context), ...(await store.where(query as never, context)));
+      const filtered = and(isVisibleRecord(context, store), ...(await store.where(query as never, context)));
       const where = filtered ? and(withoutIndex(inView), filtered) : inView;
       const order = [...ordered(query, store), table.id];
       // Ids are filtered and sorted much faster than whole rows.

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { SEES_PAY } from '@/shared/access';
 import { calendarDate, centavos, id, oneOf, text } from '@/shared/contract/fields';
 import { recordApi, storedRecord } from '@/shared/contract/records';
 import { pesos } from '@/shared/money';
@@ -30,6 +31,8 @@ const adjustmentFields = z.object({
 export const adjustmentApi = recordApi({
   path: '/admin/adjustments',
   noun: 'adjustment',
+  permission: 'pay',
+  toRead: SEES_PAY,
   fields: adjustmentFields,
   row: adjustmentFields.extend({
     ...storedRecord,

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { SEES_PAY } from '@/shared/access';
 import { yearOf } from '@/shared/calendar';
 import {
   across,
@@ -97,6 +98,8 @@ export type Deduction = z.output<typeof deduction>;
 const records = recordApi({
   path: '/admin/deductions',
   noun: 'deduction',
+  permission: 'pay',
+  toRead: SEES_PAY,
   fields: deductionFields.safeExtend(catchingUp),
   row: deduction.extend(withPayState),
   filters: { ...payItemFilters, status: oneOf(DEDUCTION_STATUSES).optional() },
@@ -119,6 +122,7 @@ export const loanApi = {
     method: 'GET',
     path: '/admin/deductions/:id/payments',
     scope: 'admin',
+    permission: SEES_PAY,
     summary: 'List a deduction’s payments',
     input: withId,
     output: z.array(
@@ -136,6 +140,7 @@ export const loanApi = {
     method: 'POST',
     path: '/admin/deductions/:id/payments',
     scope: 'admin',
+    permission: 'pay',
     summary: 'Record early loan payment',
     addsToRecord: true,
     input: withId.extend({ amount: positiveAmount, paidOn: calendarDate, note: optional(text(200)) }),
@@ -145,6 +150,7 @@ export const loanApi = {
     method: 'PUT',
     path: '/admin/deductions/:id/stopped',
     scope: 'admin',
+    permission: 'pay',
     summary: 'Stop or resume deduction',
     input: withId.extend({ stopped: z.boolean(), ...catchingUp }),
     output: nothing,
@@ -153,6 +159,7 @@ export const loanApi = {
     method: 'PUT',
     path: '/admin/deductions/:id/spread',
     scope: 'admin',
+    permission: 'pay',
     summary: 'Spread a deduction’s arrears',
     input: withId.extend({ payslips: wholeNumber(1, LONGEST_SPREAD) }),
     output: nothing,
@@ -161,6 +168,7 @@ export const loanApi = {
     method: 'GET',
     path: '/admin/deduction-schedule',
     scope: 'admin',
+    permission: SEES_PAY,
     summary: 'Work out what the coming payslips would take on these terms',
     input: terms.omit({ name: true }).extend({
       /** The stored deduction that would get these terms. */

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { SEES_PAY } from '@/shared/access';
 import {
   across,
   calendarDate,
@@ -60,6 +61,8 @@ export type EarningFields = z.output<typeof earningFields>;
 const records = recordApi({
   path: '/admin/earnings',
   noun: 'earning',
+  permission: 'pay',
+  toRead: SEES_PAY,
   fields: earningFields.safeExtend(catchingUp),
   row: earningFields.safeExtend({ ...storedRecord, ...withPayState, paidThrough: calendarDate.nullable() }),
   filters: payItemFilters,
@@ -72,6 +75,7 @@ export const earningApi = {
     method: 'GET',
     path: '/admin/earnings/:id/payslips',
     scope: 'admin',
+    permission: SEES_PAY,
     summary: 'List the posted payslips that paid an earning',
     input: withId,
     output: z.array(z.object({ id, payDate: calendarDate, amount: centavos })),

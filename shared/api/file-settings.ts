@@ -112,11 +112,20 @@ const changedAccountCodes = z
 const output = fileSettingsFields.extend({ employerId: id, csvColumns: z.array(csvColumn) });
 
 export const fileSettingsApi = {
-  get: route({ method: 'GET', path, scope: 'admin', summary: 'Read file settings', input: whose, output }),
+  get: route({
+    method: 'GET',
+    path,
+    scope: 'admin',
+    permission: 'payroll',
+    summary: 'Read file settings',
+    input: whose,
+    output,
+  }),
   update: route({
     method: 'PUT',
     path,
     scope: 'admin',
+    permission: 'payroll',
     summary: 'Change file settings',
     input: fileSettingsFields.extend({ ...whose.shape, accountCodes: changedAccountCodes }),
     output,

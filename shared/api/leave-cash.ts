@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { SEES_PAY } from '@/shared/access';
 import { calendarDate, centavos, id, oneOf, queryNumber } from '@/shared/contract/fields';
 import { listQuery, pageOf } from '@/shared/contract/records';
 import { nothing, route } from '@/shared/contract/route';
@@ -42,6 +43,7 @@ export const leaveCashApi = {
     method: 'GET',
     path: '/admin/leave-cash',
     scope: 'admin',
+    permission: SEES_PAY,
     summary: 'Count the people with leave due in cash, or expired leave to decide',
     input: nothing,
     output: z.object({ due: z.number(), expired: z.number() }),
@@ -51,6 +53,7 @@ export const leaveCashApi = {
     method: 'GET',
     path: '/admin/leave-cash/convertible',
     scope: 'admin',
+    permission: SEES_PAY,
     summary: 'List the leave that a conversion would pay',
     input: listed.extend(conversion.shape),
     output: pageOf(daysOfPerson),
@@ -60,6 +63,7 @@ export const leaveCashApi = {
     method: 'POST',
     path: '/admin/leave-cash/conversions',
     scope: 'admin',
+    permission: 'pay',
     summary: 'Convert leave to cash',
     input: ticked.extend(conversion.shape),
     output: outcome,
@@ -69,6 +73,7 @@ export const leaveCashApi = {
     method: 'GET',
     path: '/admin/leave-cash/due',
     scope: 'admin',
+    permission: SEES_PAY,
     summary: 'List the leave that is due in cash',
     input: listed,
     output: pageOf(daysOfPerson),
@@ -78,6 +83,7 @@ export const leaveCashApi = {
     method: 'POST',
     path: '/admin/leave-cash/take-back',
     scope: 'admin',
+    permission: 'pay',
     summary: 'Take back leave conversion',
     input: ticked,
     output: outcome,
@@ -86,6 +92,7 @@ export const leaveCashApi = {
     method: 'GET',
     path: '/admin/leave-cash/expired',
     scope: 'admin',
+    permission: SEES_PAY,
     summary: 'List convertible leave that expired unpaid',
     input: listed,
     output: pageOf(daysOfPerson),
@@ -94,6 +101,7 @@ export const leaveCashApi = {
     method: 'POST',
     path: '/admin/leave-cash/expired',
     scope: 'admin',
+    permission: 'pay',
     summary: 'Decide expired leave',
     input: ticked.extend({ decision: oneOf(EXPIRY_DECISIONS) }),
     output: outcome,

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { SEES_PAY } from '@/shared/access';
 import { codesOf } from '@/shared/collections';
 import { amount, id, optional, queryNumber, text, wholeNumber } from '@/shared/contract/fields';
 import { nothing, route } from '@/shared/contract/route';
@@ -50,6 +51,8 @@ export const openingBalanceApi = {
     method: 'GET',
     path,
     scope: 'admin',
+    permission: SEES_PAY,
+    about: 'employee',
     summary: 'List an employee’s opening balances',
     input: z.object({ employeeId: id }),
     output: z.array(openingBalanceFields.extend({ employerId: id })),
@@ -58,6 +61,8 @@ export const openingBalanceApi = {
     method: 'PUT',
     path,
     scope: 'admin',
+    permission: 'pay',
+    about: 'employee',
     summary: 'Set opening balances',
     input: openingBalanceFields.extend(ofEmployer),
     output: nothing,
@@ -66,6 +71,8 @@ export const openingBalanceApi = {
     method: 'DELETE',
     path,
     scope: 'admin',
+    permission: 'pay',
+    about: 'employee',
     summary: 'Delete opening balances',
     input: z.object({ employeeId: id, year: queryNumber(2023, 2099), ...ofEmployer }),
     output: nothing,

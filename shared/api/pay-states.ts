@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { SEES_PAY } from '@/shared/access';
 import { calendarDate, centavos, id, oneOf, withId } from '@/shared/contract/fields';
 import { nothing, route } from '@/shared/contract/route';
 
@@ -41,6 +42,7 @@ export const payStateApi = {
     method: 'GET',
     path: '/admin/unpayable',
     scope: 'admin',
+    permission: SEES_PAY,
     summary: 'Count what no payslip will ever pay or take',
     input: nothing,
     output: z.object({ earnings: z.number(), adjustments: z.number(), deductions: z.number() }),

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { SEES_POSTED_PAY } from '@/shared/access';
 import { calendarDate, centavos, id, oneOf, wholeNumber, withId } from '@/shared/contract/fields';
 import { nothing, route } from '@/shared/contract/route';
 import { FILE_FORMATS } from '@/shared/report-catalogue';
@@ -6,11 +7,16 @@ import { PAY_METHODS } from './employees';
 import { employerName } from './employers';
 import { RUN_KINDS } from './payslips';
 
+export const BATCH_WAITS_FOR_PAYROLL =
+  'This pay is in no batch yet. Once a payroll officer has made it, you can download a copy.';
+
 export const payoutApi = {
   makeBatch: route({
     method: 'POST',
     path: '/admin/pay-periods/:id/batches',
     scope: 'admin',
+    permission: 'payroll',
+    about: 'run',
     summary: 'Make a bank or cash batch',
     input: withId.extend({
       payMethod: oneOf(PAY_METHODS),
@@ -27,6 +33,8 @@ export const payoutApi = {
     method: 'PUT',
     path: '/admin/pay-periods/:id/paid-outside',
     scope: 'admin',
+    permission: 'payroll',
+    about: 'run',
     summary: 'Say whether pay in no file was paid outside Tapat',
     input: withId.extend({
       paidOutside: z.boolean(),
@@ -39,6 +47,7 @@ export const payoutApi = {
     method: 'GET',
     path: '/admin/waiting-pay',
     scope: 'admin',
+    permission: SEES_POSTED_PAY,
     summary: 'List posted runs with pay that is in no file or on hold',
     input: nothing,
     output: z.array(

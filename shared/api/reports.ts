@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { permissionsIn, SEES_POSTED_PAY } from '@/shared/access';
 import {
   calendarDate,
   calendarMonth,
@@ -18,6 +19,9 @@ import { employerName } from './employers';
 export const LONGEST_REPORT_DAYS = 366;
 
 const report = oneOf(REPORTS);
+
+/** Each file then needs its own, as the catalogue says. */
+const MAKES_A_FILE = [...new Set(Object.values(REPORTS).flatMap(({ permission }) => permissionsIn(permission)))];
 
 /** A report reads the fields for what it `covers`, and refuses to go without them. */
 const choice = z.object({
@@ -100,6 +104,7 @@ export const reportApi = {
     method: 'GET',
     path: '/admin/reports/:report',
     scope: 'admin',
+    permission: MAKES_A_FILE,
     summary: 'Read a file’s totals, and what stops it',
     input: choice,
     output: preview,
@@ -109,6 +114,7 @@ export const reportApi = {
     method: 'GET',
     path: '/admin/reports/:report/file',
     scope: 'admin',
+    permission: MAKES_A_FILE,
     summary: 'Download a file',
     input: choice.extend({ /** Made up by the caller, to ask for progress with. */ progressId: id.optional() }),
     output: download,
@@ -118,6 +124,8 @@ export const reportApi = {
     method: 'GET',
     path: '/admin/downloads/:id',
     scope: 'admin',
+    permission: MAKES_A_FILE,
+    about: 'caller',
     summary: 'Read a download’s progress',
     input: withId,
     output: z.object({ done: z.number(), total: z.number() }),
@@ -126,6 +134,8 @@ export const reportApi = {
     method: 'GET',
     path: '/admin/pay-periods/:id/payouts',
     scope: 'admin',
+    permission: SEES_POSTED_PAY,
+    about: 'run',
     summary: 'Total a run’s payable net pay by bank',
     input: withId,
     output: z.array(
@@ -142,6 +152,7 @@ export const reportApi = {
     method: 'DELETE',
     path: '/admin/payslips/:id/payout',
     scope: 'admin',
+    permission: 'payroll',
     summary: 'Mark pay in a bank or cash file as unpaid',
     input: withId.extend({
       /** The batch that did not pay it. If the pay is by now in another, it stays there. */
@@ -154,6 +165,7 @@ export const reportApi = {
     method: 'GET',
     path: '/admin/due-filings',
     scope: 'admin',
+    permission: SEES_POSTED_PAY,
     summary: 'List the next remittances and filings',
     input: nothing,
     output: z.object({ today: calendarDate, filings: z.array(dueFiling) }),
@@ -163,6 +175,7 @@ export const reportApi = {
     method: 'PUT',
     path: '/admin/tax-forms',
     scope: 'admin',
+    permission: 'payroll',
     summary: 'Release or withdraw BIR 2316',
     input: z.object({
       year: wholeNumber(2000, 2099),

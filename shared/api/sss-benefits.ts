@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { SEES_PAY, SEES_POSTED_PAY } from '@/shared/access';
 import {
   across,
   amount,
@@ -37,6 +38,8 @@ export const CREDIT_SOURCES = {
   entered: 'Entered by HR',
   incomplete: 'Partly on record',
   missing: 'Not on record',
+  /** It counts, and its credit is given as 0, since its payslips are outside the caller's reach. */
+  hidden: 'From another pay group’s payslips',
 };
 
 const ofLeave = z.object({ requestId: id });
@@ -112,6 +115,7 @@ export const sssBenefitApi = {
     method: 'GET',
     path,
     scope: 'admin',
+    permission: SEES_PAY,
     summary: 'List maternity and SSS sickness leave with its benefit',
     input: listQuery.extend({ employeeId: id.optional(), employerId: id.optional() }),
     output: pageOf(benefit),
@@ -120,6 +124,7 @@ export const sssBenefitApi = {
     method: 'GET',
     path: '/admin/sss-balances',
     scope: 'admin',
+    permission: SEES_POSTED_PAY,
     summary: 'Read what SSS owes each employer',
     input: nothing,
     output: z.array(balance.extend({ employerId: id, employerName })),
@@ -128,6 +133,7 @@ export const sssBenefitApi = {
     method: 'GET',
     path: `${path}/:requestId`,
     scope: 'admin',
+    permission: SEES_PAY,
     summary: 'Read an SSS benefit, and compute it from the salary credits',
     input: ofLeave.extend({ eventOn: calendarDate.optional(), days: queryNumber(0, MOST_BENEFIT_DAYS).optional() }),
     output: benefit.extend({
@@ -141,6 +147,7 @@ export const sssBenefitApi = {
     method: 'PUT',
     path: `${path}/:requestId`,
     scope: 'admin',
+    permission: 'pay',
     summary: 'Confirm or correct SSS benefit',
     input: ofLeave
       .extend({
@@ -161,6 +168,7 @@ export const sssBenefitApi = {
     method: 'PUT',
     path: `${path}/:requestId/cancellation`,
     scope: 'admin',
+    permission: 'pay',
     summary: 'Take back or keep the SSS benefit of cancelled leave',
     input: ofLeave.extend({ takeBack: z.boolean() }),
     output: nothing,
@@ -169,6 +177,7 @@ export const sssBenefitApi = {
     method: 'PUT',
     path: `${path}/:requestId/notice`,
     scope: 'admin',
+    permission: 'pay',
     summary: 'Record when SSS was told of a sickness',
     input: ofLeave.extend({ notifiedOn: optional(calendarDate) }),
     output: nothing,
@@ -177,6 +186,7 @@ export const sssBenefitApi = {
     method: 'POST',
     path: `${path}/:requestId/repayments`,
     scope: 'admin',
+    permission: 'pay',
     summary: 'Record repayment by SSS',
     addsToRecord: true,
     input: repayment.extend(ofLeave.shape),
@@ -186,6 +196,7 @@ export const sssBenefitApi = {
     method: 'DELETE',
     path: '/admin/sss-repayments/:id',
     scope: 'admin',
+    permission: 'pay',
     summary: 'Take back repayment by SSS',
     input: withId,
     output: nothing,
@@ -194,6 +205,8 @@ export const sssBenefitApi = {
     method: 'PUT',
     path: '/admin/employees/:employeeId/salary-credits',
     scope: 'admin',
+    permission: 'pay',
+    about: 'employee',
     summary: 'Enter SSS salary credits',
     input: z.object({
       employeeId: id,
@@ -210,14 +223,18 @@ export const maternityApi = {
     method: 'GET',
     path: '/admin/employees/:employeeId/maternity',
     scope: 'admin',
+    permission: ['leave', ...SEES_PAY],
+    about: 'employee',
     summary: 'List an employee’s maternity leave with its benefit',
     input: z.object({ employeeId: id }),
+    // `claim` is null too for a caller who may not see that pay.
     output: z.array(ofLeave.extend({ start: calendarDate, end: calendarDate, claim: claim.nullable() })),
   }),
   setBenefit: route({
     method: 'PUT',
     path: '/admin/maternity/:requestId',
     scope: 'admin',
+    permission: 'pay',
     summary: 'Enter SSS maternity benefit',
     input: ofLeave.extend({ days: wholeNumber(1, MOST_BENEFIT_DAYS), sssBenefit: amount }),
     output: nothing,

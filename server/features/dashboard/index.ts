@@ -59,7 +59,7 @@ export const dashboard: Feature = {
         setUp: { ...setUp, company: company.name !== null, people },
         needs,
         waiting: { ...punchReview, requests: forAdministrators, deletions },
-        sssBenefits: await countOpenBenefits(db),
+        sssBenefits: await countOpenBenefits(context),
         cutoffs,
       };
     }),

@@ -1,6 +1,5 @@
 import { and, countDistinct, inArray, isNotNull, notInArray } from 'drizzle-orm';
 import { BATCH_ROWS, insertAll } from '@/server/db/bulk';
-import type { Db } from '@/server/db/connection';
 import { equalsIfGiven, matching } from '@/server/db/paging';
 import { employees, employeeSearchColumns } from '@/server/db/schema/employees';
 import { expiredLeave, isUndecidedExpiry, leaveEntries } from '@/server/db/schema/leave';
@@ -11,6 +10,7 @@ import { roundDays } from '@/server/rules/requests/leave-credits';
 import { totalDays } from '@/server/rules/requests/leave-ledger';
 import { type Context, today } from '@/server/services/context';
 import { markPayChanged } from '@/server/services/fact-changes';
+import { inReach, ofPeopleInReach } from '@/server/services/reach';
 import { shareToTry } from '@/server/services/trial';
 import { type DaysOfPerson, leaveCashApi, type Ticked } from '@/shared/api/leave-cash';
 import { batchesOf } from '@/shared/collections';
@@ -25,10 +25,11 @@ import { loadLeaveWorth } from './worth';
 
 type LoadDays = (ids: string[]) => Promise<LeaveConversion[]>;
 
-const listChosen = (db: Db, { search, payGroupId, only, except }: Ticked) =>
+const listChosen = (context: Context, { search, payGroupId, only, except }: Ticked) =>
   idsByName(
-    db,
+    context.db,
     and(
+      inReach(context),
       matching(search, employeeSearchColumns),
       equalsIfGiven(employees.payGroupId, payGroupId),
       only && inArray(employees.id, only),
@@ -46,14 +47,14 @@ async function loadDaysOf(ids: string[], { leaveTypeId }: Ticked, load: LoadDays
 async function lockChosen(context: Context, ticked: Ticked, load: LoadDays) {
   const { db } = context;
   await lockLedgers(db);
-  const chosen = await listChosen(db, ticked);
+  const chosen = await listChosen(context, ticked);
   const share = await shareToTry(db, today(context), () => chosen);
   return loadDaysOf(share ?? chosen, ticked, load);
 }
 
 async function readList(context: Context, query: Ticked & ListQuery, load: LoadDays) {
   const { db } = context;
-  const found = byEmployee(await loadDaysOf(await listChosen(db, query), query, load));
+  const found = byEmployee(await loadDaysOf(await listChosen(context, query), query, load));
   const ids = [...found.keys()].slice(query.offset, query.offset + query.limit);
   const [people, worthOf] = await Promise.all([
     db
@@ -92,11 +93,11 @@ export const leaveCashHandlers = [
       db
         .select({ people: countDistinct(expiredLeave.employeeId) })
         .from(expiredLeave)
-        .where(isUndecidedExpiry),
+        .where(and(isUndecidedExpiry, ofPeopleInReach(context, expiredLeave.employeeId))),
     ]);
     // No payslip will pay someone with no pay group, so they would be counted for good.
     const toBePaid = and(inArray(employees.id, [...byEmployee(due).keys()]), isNotNull(employees.payGroupId));
-    return { due: await db.$count(employees, toBePaid), expired: expired!.people };
+    return { due: await db.$count(employees, and(toBePaid, inReach(context))), expired: expired!.people };
   }),
 
   handle(leaveCashApi.convertible, (context) =>

@@ -1,4 +1,5 @@
 import { and, eq, gte, inArray, lte, notInArray, or } from 'drizzle-orm';
+import { isAmong } from '@/server/db/bulk';
 import type { Db } from '@/server/db/connection';
 import { payGroups, payPeriods } from '@/server/db/schema/pay-groups';
 import { payslips } from '@/server/db/schema/payslips';
@@ -6,7 +7,6 @@ import type { Context } from '@/server/services/context';
 import { reachOf } from '@/server/services/reach';
 import { type LimitedReach, type Reach, SEES_POSTED_PAY } from '@/shared/access';
 import type { DateRange } from '@/shared/calendar';
-import { idsOf } from '@/shared/collections';
 
 // What a pay group has paid stays that group's secret after the person moves to another.
 
@@ -32,15 +32,11 @@ export async function loadPayslipsOutside(db: Db, reach: Reach, employeeIds: str
   return db
     .select({ id, employeeId, employerId, serial, payDate, periodEnd, month })
     .from(payslips)
-    .where(and(inArray(employeeId, employeeIds), isPostedOutside(db, reach)));
+    .where(and(isAmong(employeeId, employeeIds), isPostedOutside(db, reach)));
 }
-export type PayslipOutside = Awaited<ReturnType<typeof loadPayslipsOutside>>[number];
 
-/** Gives the test of whether a payslip of one of these people is hidden from the caller. */
-export async function hiddenPayslipsOf(context: Context, employeeIds: string[]) {
-  const hidden = new Set(idsOf(await loadPayslipsOutside(context.db, payReachOf(context), employeeIds)));
-  return (payslipId: string | null | undefined) => hidden.has(payslipId ?? '');
-}
+export const findHiddenPayslips = (context: Context, employeeId: string) =>
+  loadPayslipsOutside(context.db, payReachOf(context), [employeeId]);
 
 /** The pay groups outside a reach that an employer's totals for some dates would take in. */
 export async function loadGroupsOutside(db: Db, reach: Reach, employerId: string, { start, end }: DateRange) {

@@ -5,11 +5,13 @@ import { ofEmployeeMatching, withEmployeeNames } from '@/server/features/employe
 import { recordHandlers } from '@/server/http/record-handlers';
 import { fateOfAdjustment } from '@/server/rules/pay/pay-states';
 import { type Context, today } from '@/server/services/context';
+import { refuseOutOfReach } from '@/server/services/reach';
 import { adjustmentApi } from '@/shared/api/adjustments';
 import { byId } from '@/shared/collections';
 import { conflict } from '@/shared/contract/api-error';
 import { employeeIdsOf } from './employee-ids';
 import { loadNamedPayslips } from './item-payslips';
+import { ITEM_REACH } from './item-reach';
 import { markItemChanged } from './mark-changed';
 import { isInState } from './pay-states';
 import { findProspects, loadProspects } from './prospects';
@@ -40,6 +42,7 @@ export const adjustmentHandlers = recordHandlers(adjustmentApi, {
   noun: 'adjustment',
   nameOf: (adjustment) => adjustment.reason,
   employeeOf: (adjustment) => adjustment.employeeId,
+  ...ITEM_REACH.adjustments,
   where: async ({ search, employeeId, state }, { db }) => [
     or(matching(search, [adjustments.reason]), ofEmployeeMatching(db, adjustments.employeeId, search)),
     equalsIfGiven(adjustments.employeeId, employeeId),
@@ -48,7 +51,10 @@ export const adjustmentHandlers = recordHandlers(adjustmentApi, {
   usualOrder: [desc(isNull(adjustments.payslipId)), desc(adjustments.id)],
   sortable: { amount: adjustments.amount, addedOn: adjustments.addedOn },
   present,
-  toColumns: (context, _fields, before) => ({ addedOn: before?.addedOn ?? today(context) }),
+  async toColumns(context, { employeeId }, before) {
+    await refuseOutOfReach(context, employeeId);
+    return { addedOn: before?.addedOn ?? today(context) };
+  },
   async onChange(context, { before, after }) {
     if (before?.payslipId)
       throw conflict('already_posted', 'This is on a posted payslip. Correct it with another adjustment.');

@@ -9,12 +9,14 @@ import { stoppedIfArchived } from '@/server/rules/pay/deductions';
 import { fateOfDeduction } from '@/server/rules/pay/pay-states';
 import type { Context } from '@/server/services/context';
 import { markPayChanged } from '@/server/services/fact-changes';
+import { refuseOutOfReach } from '@/server/services/reach';
 import { askFirst } from '@/server/services/trial';
 import { deductionApi, loanApi } from '@/shared/api/deductions';
 import { conflict } from '@/shared/contract/api-error';
 import { caughtUp, deductionColumns, hasPayments, missedSince, renewOpeningPayment, statusAt } from './deduction-terms';
 import { loadLastPayslipsOfDeductions } from './item-payslips';
-import { lockDeduction } from './loan-payments';
+import { ITEM_REACH } from './item-reach';
+import { lockDeductionInReach } from './loan-payments';
 import { markItemChanged } from './mark-changed';
 import { isInState, isRunningDeduction, loadOnceTaken } from './pay-states';
 import { loadProspects } from './prospects';
@@ -49,6 +51,7 @@ export const deductionHandlers = [
     noun: 'deduction',
     nameOf: (deduction) => deduction.name,
     employeeOf: (deduction) => deduction.employeeId,
+    ...ITEM_REACH.deductions,
     where: async ({ search, employeeId, status, state }, { db }) => [
       or(matching(search, [deductions.name]), ofEmployeeMatching(db, deductions.employeeId, search)),
       equalsIfGiven(deductions.employeeId, employeeId),
@@ -61,7 +64,10 @@ export const deductionHandlers = [
     async beforeRemove({ db }, { id, name }) {
       if (await hasPayments(db, id)) throw conflict('in_use', `${name} has payments on its ledger.`);
     },
-    toColumns: ({ db }, fields, before) => deductionColumns(db, fields, before),
+    async toColumns(context, fields, before) {
+      await refuseOutOfReach(context, fields.employeeId);
+      return deductionColumns(context.db, fields, before);
+    },
     async onShelving({ db }, deduction, { archived, catchUp }) {
       const { employeeId, name, status, balance, arrears } = deduction;
       const owed = balance || arrears;
@@ -81,8 +87,10 @@ export const deductionHandlers = [
       .orderBy(desc(deductions.startDate)),
   ),
 
-  handle(loanApi.stop, async ({ db, input: { id, stopped, catchUp }, audit }) => {
-    const loan = await lockDeduction(db, id);
+  handle(loanApi.stop, async (context) => {
+    const { db, audit } = context;
+    const { id, stopped, catchUp } = context.input;
+    const loan = await lockDeductionInReach(context, id);
     const status = statusAt(loan.balance, { ...loan, status: stopped ? 'stopped' : 'active' });
     const after = { status, arrears: loan.arrears, ...(catchUp && !stopped && (await caughtUp(db, loan))) };
     await db.update(deductions).set(after).where(eq(deductions.id, id));

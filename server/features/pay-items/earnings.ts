@@ -1,18 +1,22 @@
-import { desc, eq, or } from 'drizzle-orm';
+import { and, desc, eq, or } from 'drizzle-orm';
 import { insertAll } from '@/server/db/bulk';
 import type { Db } from '@/server/db/connection';
 import { equalsIfGiven, matching } from '@/server/db/paging';
 import { earnings } from '@/server/db/schema/pay-items';
 import { ofEmployeeMatching, withEmployeeNames } from '@/server/features/employees/lookup';
+import { findHiddenPayslips } from '@/server/features/pay-groups/pay-outside';
 import { handle } from '@/server/http/handler';
-import { recordHandlers } from '@/server/http/record-handlers';
+import { isVisibleRecord, recordHandlers } from '@/server/http/record-handlers';
 import { endsBeforePosted, lastDayPaid } from '@/server/rules/pay/coming-payslips';
 import { fateOfEarning, missedEarnings } from '@/server/rules/pay/pay-states';
 import type { Context } from '@/server/services/context';
+import { refuseOutOfReach } from '@/server/services/reach';
 import { mapInTurns } from '@/server/services/turns';
 import { earningApi, type EarningFields } from '@/shared/api/earnings';
+import { byId } from '@/shared/collections';
 import { conflict, invalid, notFound } from '@/shared/contract/api-error';
 import { listPayslipsWith, loadLastPayslipsOfEarnings } from './item-payslips';
+import { ITEM_REACH } from './item-reach';
 import { markItemChanged } from './mark-changed';
 import { isInState } from './pay-states';
 import { findProspects, loadProspects } from './prospects';
@@ -81,6 +85,7 @@ export const earningHandlers = [
     noun: 'earning',
     nameOf: (earning) => earning.name,
     employeeOf: (earning) => earning.employeeId,
+    ...ITEM_REACH.earnings,
     where: async ({ search, employeeId, state }, { db }) => [
       or(matching(search, [earnings.name]), ofEmployeeMatching(db, earnings.employeeId, search)),
       equalsIfGiven(earnings.employeeId, employeeId),
@@ -89,7 +94,10 @@ export const earningHandlers = [
     usualOrder: [desc(earnings.startDate)],
     sortable: { name: earnings.name, amount: earnings.amount, startDate: earnings.startDate },
     present,
-    toColumns: ({ db }, fields, before) => earningColumns(db, fields, before),
+    async toColumns(context, fields, before) {
+      await refuseOutOfReach(context, fields.employeeId);
+      return earningColumns(context.db, fields, before);
+    },
     async onShelving({ db }, earning, { archived, catchUp }) {
       if (archived || !earning.recurring) return {};
       return { skippedThrough: catchUp ? null : lastDayPaid(await findProspects(db, earning)) };
@@ -100,9 +108,15 @@ export const earningHandlers = [
     onChange: markItemChanged,
   }),
 
-  handle(earningApi.payslips, async ({ db, input }) => {
-    const [earning] = await db.select().from(earnings).where(eq(earnings.id, input.id));
+  handle(earningApi.payslips, async (context) => {
+    const { db, input } = context;
+    const [earning] = await db
+      .select()
+      .from(earnings)
+      .where(and(eq(earnings.id, input.id), isVisibleRecord(context, ITEM_REACH.earnings)));
     if (!earning) throw notFound('earning');
-    return earning.paidThrough ? listPayslipsWith(db, earning) : [];
+    if (!earning.paidThrough) return [];
+    const hidden = byId(await findHiddenPayslips(context, earning.employeeId));
+    return (await listPayslipsWith(db, earning)).filter(({ id }) => !hidden.has(id));
   }),
 ];

@@ -5,20 +5,23 @@ import { comingInstalments } from '@/server/rules/pay/deduction-schedule';
 import { stoppedIfArchived } from '@/server/rules/pay/deductions';
 import { fateOfDeduction } from '@/server/rules/pay/pay-states';
 import { markPayChanged } from '@/server/services/fact-changes';
+import { refuseOutOfReach } from '@/server/services/reach';
 import { deductionFields, loanApi } from '@/shared/api/deductions';
-import { invalid, noEffect, notFound } from '@/shared/contract/api-error';
+import { invalid, noEffect } from '@/shared/contract/api-error';
 import { deductionAfter, hasPayments } from './deduction-terms';
-import { lockDeduction } from './loan-payments';
+import { findDeductionInReach, lockDeductionInReach } from './loan-payments';
 import { findProspects } from './prospects';
 
 const SHOWN_WITH_NO_END = 6;
 
 export const loanScheduleHandlers = [
-  handle(loanApi.schedule, async ({ db, input: { deductionId, catchUp, ...terms } }) => {
+  handle(loanApi.schedule, async (context) => {
+    const { db } = context;
+    const { deductionId, catchUp, ...terms } = context.input;
+    await refuseOutOfReach(context, terms.employeeId);
     const { data: fields, error } = deductionFields.safeParse({ ...terms, name: 'Unnamed' });
     if (error) throw invalid(Object.fromEntries(error.issues.map(({ path, message }) => [path.join('.'), message])));
-    const [before] = deductionId ? await db.select().from(deductions).where(eq(deductions.id, deductionId)) : [];
-    if (deductionId && !before) throw notFound('deduction');
+    const before = deductionId ? await findDeductionInReach(context, deductionId) : undefined;
 
     const deduction = stoppedIfArchived(await deductionAfter(db, { ...fields, catchUp }, before));
     const prospects = await findProspects(db, deduction);
@@ -32,8 +35,10 @@ export const loanScheduleHandlers = [
     return { ...deduction, obstacle, instalments };
   }),
 
-  handle(loanApi.spread, async ({ db, input: { id, payslips }, audit }) => {
-    const loan = await lockDeduction(db, id);
+  handle(loanApi.spread, async (context) => {
+    const { db, audit } = context;
+    const { id, payslips } = context.input;
+    const loan = await lockDeductionInReach(context, id);
     const [next] = comingInstalments(
       { ...stoppedIfArchived(loan), arrearsPerPeriod: null },
       await findProspects(db, loan),

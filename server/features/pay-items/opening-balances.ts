@@ -6,10 +6,13 @@ import { loadEmployments } from '@/server/features/employees/history';
 import { about, findEmployee } from '@/server/features/employees/lookup';
 import { handle } from '@/server/http/handler';
 import { type Employment, employmentOn, isEmployedIn } from '@/server/rules/employment';
+import type { Context } from '@/server/services/context';
 import { markPayChanged } from '@/server/services/fact-changes';
+import { reachOf } from '@/server/services/reach';
 import { type OpeningBalance, openingBalanceApi } from '@/shared/api/opening-balances';
 import { wholeYear } from '@/shared/calendar';
-import { invalid } from '@/shared/contract/api-error';
+import { forbidden, invalid } from '@/shared/contract/api-error';
+import { OPENING_OUT_OF_REACH, openingsOutside } from './opening-reach';
 
 type EmployersBalance = OpeningBalance & { employerId: string };
 
@@ -45,7 +48,11 @@ export function onlyEmployerIn(year: number, employments: (Employment & { employ
   return hasAnother ? undefined : employerId;
 }
 
-async function findBalance(db: Db, key: Pick<OpeningBalance, 'employeeId' | 'year'> & { employerId?: string }) {
+async function findBalance(
+  context: Context,
+  key: Pick<OpeningBalance, 'employeeId' | 'year'> & { employerId?: string },
+) {
+  const { db } = context;
   const { employeeId, year } = key;
   const employee = await findEmployee(db, employeeId);
   const employments = (await loadEmployments(db, [employeeId])).get(employeeId)!;
@@ -59,21 +66,30 @@ async function findBalance(db: Db, key: Pick<OpeningBalance, 'employeeId' | 'yea
   const [stored] = await db.select().from(openingBalances).where(which);
   if (!stored && !employments.some((employment) => employment.employerId === employerId))
     throw invalid({ employerId: 'They have never worked for this employer.' });
+  const outside = await openingsOutside(db, reachOf(context), [{ employeeId, employerId, year }]);
+  if (outside.length) throw forbidden(OPENING_OUT_OF_REACH);
   return { employerId, which, change: { ...about(employee), before: stored?.balance } };
 }
 
 export const openingBalanceHandlers = [
-  handle(openingBalanceApi.list, ({ db, input }) => loadOpeningBalances(db, [input.employeeId])),
+  handle(openingBalanceApi.list, async (context) => {
+    const balances = await loadOpeningBalances(context.db, [context.input.employeeId]);
+    const outside = await openingsOutside(context.db, reachOf(context), balances);
+    return balances.filter((balance) => !outside.includes(balance));
+  }),
 
-  handle(openingBalanceApi.set, async ({ db, input: { employerId: chosen, ...balance }, audit }) => {
-    const { employerId, change } = await findBalance(db, { ...balance, employerId: chosen });
+  handle(openingBalanceApi.set, async (context) => {
+    const { db, audit } = context;
+    const { employerId: chosen, ...balance } = context.input;
+    const { employerId, change } = await findBalance(context, { ...balance, employerId: chosen });
     audit({ ...change, after: balance });
     await saveOpeningBalances(db, [{ ...balance, employerId }]);
     await markPayChanged(db, [balance.employeeId]);
   }),
 
-  handle(openingBalanceApi.remove, async ({ db, input, audit }) => {
-    const { which, change } = await findBalance(db, input);
+  handle(openingBalanceApi.remove, async (context) => {
+    const { db, input, audit } = context;
+    const { which, change } = await findBalance(context, input);
     audit({ ...change, after: undefined });
     await db.delete(openingBalances).where(which);
     await markPayChanged(db, [input.employeeId]);

@@ -14,10 +14,12 @@ import {
 } from '@/server/db/schema/pay-items';
 import { loadGroupStandings } from '@/server/features/pay-groups/standings';
 import { handle } from '@/server/http/handler';
+import { isVisibleRecord } from '@/server/http/record-handlers';
 import { type Fate, fateOfAdjustment, fateOfDeduction, fateOfEarning } from '@/server/rules/pay/pay-states';
 import { mapInTurns } from '@/server/services/turns';
 import { payStateApi, type PayStateCode } from '@/shared/api/pay-states';
 import { byId, idsOf } from '@/shared/collections';
+import { ITEM_REACH } from './item-reach';
 import { loadProspects } from './prospects';
 import { loadUncoveredAdjustments } from './uncovered-adjustments';
 
@@ -96,6 +98,8 @@ interface ItemKind {
   judge: (db: Db) => Promise<(Fate & { id: string })[]>;
 }
 
+const TABLES = { earnings, adjustments, deductions };
+
 const KINDS = {
   earnings: { isOpen: isUnpaidEarning!, isPaid: isPaidInFull, judge: judgeEarnings },
   adjustments: { isOpen: isWaitingAdjustment!, isPaid: isNotNull(adjustments.payslipId), judge: judgeAdjustments },
@@ -107,18 +111,20 @@ export async function isInState(db: Db, kind: keyof typeof KINDS, wanted: PaySta
   if (!wanted) return undefined;
   const { isOpen, isPaid, judge } = KINDS[kind];
   if (wanted === 'stopped') return not(or(isOpen, isPaid)!);
-  const { id } = { earnings, adjustments, deductions }[kind];
+  const { id } = TABLES[kind];
   const judged = await judge(db);
   const isJudgedSo = inArray(id, idsOf(judged.filter(({ state }) => state === wanted)));
   if (wanted === 'never') return isJudgedSo;
   return or(isJudgedSo, and(wanted === 'paid' ? isPaid : isOpen, notInArray(id, idsOf(judged))));
 }
 
-export const unpayableHandler = handle(payStateApi.unpayable, async ({ db }) => {
-  const count = async ({ judge }: ItemKind) => (await judge(db)).filter(({ state }) => state === 'never').length;
+export const unpayableHandler = handle(payStateApi.unpayable, async (context) => {
+  const { db } = context;
+  const count = async (kind: keyof typeof KINDS) =>
+    db.$count(TABLES[kind], and(await isInState(db, kind, 'never'), isVisibleRecord(context, ITEM_REACH[kind])));
   return {
-    earnings: await count(KINDS.earnings),
-    adjustments: await count(KINDS.adjustments),
-    deductions: await count(KINDS.deductions),
+    earnings: await count('earnings'),
+    adjustments: await count('adjustments'),
+    deductions: await count('deductions'),
   };
 });

@@ -6,7 +6,7 @@ import { payPeriods } from '@/server/db/schema/pay-groups';
 import { payslipDetails, payslips } from '@/server/db/schema/payslips';
 import { loadEmployerNames } from '@/server/features/company/employers';
 import { ofEmployeeMatching } from '@/server/features/employees/lookup';
-import { loadPayslipsOutside, payReachOf } from '@/server/features/pay-groups/pay-outside';
+import { payReachOf } from '@/server/features/pay-groups/pay-outside';
 import { isVisibleRun } from '@/server/features/pay-groups/visible-runs';
 import { type Actor, handle } from '@/server/http/handler';
 import { employerCostsOf } from '@/server/rules/pay/contributions';
@@ -21,7 +21,7 @@ import { wordLabel } from '@/shared/pay-wording/labels';
 import { namedAsTheirLines, wordLines } from '@/shared/pay-wording/lines';
 import { presentPunches } from './evidence';
 import { refuseReleaseBeforeSetOff } from './held-pay';
-import { withoutPayOutside } from './hidden-history';
+import { loadHistoryHider } from './hidden-history';
 import { sinceLastPayslip } from './since-last';
 import { askIfPaidOut, changePayout } from './waiting-pay';
 
@@ -103,10 +103,8 @@ async function readPayslip(db: Db, id: string, scope: SQL | undefined, reach: Re
     .where(eq(payslipDetails.payslipId, id));
   if (!details) throw notFound('payslip');
   const nameOfEmployer = await loadEmployerNames(db);
-  const shown = withoutPayOutside(
-    { ...summary, ...details },
-    await loadPayslipsOutside(db, reach, [summary.employeeId]),
-  );
+  const hideHistory = await loadHistoryHider(db, reach, [summary.employeeId]);
+  const shown = hideHistory({ ...summary, ...details });
   return {
     ...shown,
     employerName: nameOfEmployer(summary.employerId),

@@ -17,7 +17,7 @@ import { formatRange } from '@/shared/format';
 import { computeAheadJob, computeDraftJob, computeOneAgain, findUnpostedPeriod, lockDraft } from './draft';
 import { isInRun } from './payees';
 import { postPeriod } from './post';
-import { askIfMonthIsOver, refuseOutsiders } from './special-run-checks';
+import { askIfMonthIsOver, refuseOutsiders, refusePeopleOutOfReach } from './special-run-checks';
 import { addSpecialRun } from './special-runs';
 import { canPayAhead } from './too-early';
 import { whyOutOfTurn } from './turn';
@@ -132,6 +132,7 @@ export const periodHandlers = [
     refusePayGroupOutOfReach(context, input.payGroupId);
     const run = await addSpecialRun(db, input);
     await refuseOutsiders(context, run);
+    await refusePeopleOutOfReach(context, run);
     askIfMonthIsOver(context, run.payDate);
     audit({ subject: subjectOf(run), after: { ...input, year: run.year } });
     return run;

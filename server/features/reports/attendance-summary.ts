@@ -12,7 +12,7 @@ import { sumOf } from '@/shared/money';
 import { DEPARTMENT, type ListColumn, WHO } from './columns';
 import { listFile } from './files';
 import { recordedDays } from './recorded-days';
-import { chosenDates, type PrepareReport } from './report';
+import { chosenDates, type PrepareReport, remarkOnReach } from './report';
 
 const MEASURES = {
   'Days worked': (day) => Number(day.regularMin > 0),
@@ -69,7 +69,7 @@ function barsOf(range: DateRange) {
 
 export const attendanceSummary: PrepareReport = async (request) => {
   const dates = chosenDates(request);
-  const { range, count, each } = await recordedDays(request, request.employer, dates);
+  const { range, count, each } = await recordedDays(request, dates);
   const series = CHARTED.map((chart) => ({ ...chart, byDate: new Map<CalendarDate, number>() }));
   const rows: Row[] = [];
   for await (const { employee, days } of each()) {
@@ -90,9 +90,11 @@ export const attendanceSummary: PrepareReport = async (request) => {
     subject,
     people: count,
     charts,
+    warnings: [remarkOnReach(request)],
     write: () =>
       listFile<Row>(request, {
         subject,
+        remark: remarkOnReach(request) || undefined,
         rows,
         columns: [
           ...WHO,

@@ -6,8 +6,11 @@ import { type PayPeriod, payPeriods } from '@/server/db/schema/pay-groups';
 import { payouts } from '@/server/db/schema/reports';
 import { nameOf } from '@/server/features/employees/lookup';
 import { batchAfter } from '@/server/rules/reports/bank-layouts';
+import { reachOf } from '@/server/services/reach';
+import { hasPayGroup } from '@/shared/access';
 import type { Employer } from '@/shared/api/employers';
 import type { PayMethod } from '@/shared/api/file-settings';
+import { BATCH_WAITS_FOR_PAYROLL } from '@/shared/api/payouts';
 import { groupBy, idsOf } from '@/shared/collections';
 import { conflict, notFound } from '@/shared/contract/api-error';
 import { formatInstant } from '@/shared/format';
@@ -124,6 +127,8 @@ export async function loadBatch(request: ReportRequest, run: PayPeriod, payMetho
       ...leftOutWarnings(all, payMethod),
     ],
     refuseUnlessAsMade() {
+      if (!madeAt && !hasPayGroup(reachOf(request, 'payroll'), run.payGroupId))
+        throw conflict('batch_not_made', BATCH_WAITS_FOR_PAYROLL);
       if (!madeAt) throw notMade(run, payMethod);
       if (dropped.length) throw cannotBeCopied(dropped);
     },

@@ -4,10 +4,12 @@ import { type Actor, handle } from '@/server/http/handler';
 import { isEmployedIn } from '@/server/rules/employment';
 import { writeAuditEntry } from '@/server/services/audit';
 import type { Context } from '@/server/services/context';
+import type { Reach } from '@/shared/access';
 import { reportApi } from '@/shared/api/reports';
 import { ALL_TIME } from '@/shared/calendar';
 import { forbidden } from '@/shared/contract/api-error';
 import type { Route } from '@/shared/contract/route';
+import { admitToFile } from './file-access';
 import { type Asked, prepare, prepareToWrite } from './prepare';
 import { readProgress } from './progress';
 import { chosen } from './report';
@@ -16,8 +18,8 @@ import { releasingEmployerId } from './tax-form-releases';
 const MOST_OBSTACLES_LISTED = 200;
 
 /** Every refusal comes before the first byte, and so does the entry in the audit log. */
-async function send(context: Context & { actor: Actor }, { summary }: Route, choice: Asked) {
-  const { write, logged } = await prepareToWrite(context, choice);
+async function send(context: Context & { actor: Actor }, { summary }: Route, choice: Asked, reach: Reach) {
+  const { write, logged } = await prepareToWrite(context, choice, reach);
   const file = await write();
   await writeAuditEntry(context, {
     actorId: context.actor.employeeId,
@@ -31,11 +33,14 @@ async function send(context: Context & { actor: Actor }, { summary }: Route, cho
 
 export const downloadHandlers = [
   handle(reportApi.preview, async (context) => {
-    const { obstacles, ...preview } = await prepare(context, context.input);
+    const reach = await admitToFile(context, context.input);
+    const { obstacles, ...preview } = await prepare(context, context.input, reach);
     return { ...preview, obstacles: obstacles.slice(0, MOST_OBSTACLES_LISTED), obstacleCount: obstacles.length };
   }),
-  handle(reportApi.download, (context) => send(context, reportApi.download, context.input)),
-  handle(reportApi.progress, ({ db, input }) => readProgress(db, input.id)),
+  handle(reportApi.download, async (context) =>
+    send(context, reportApi.download, context.input, await admitToFile(context, context.input)),
+  ),
+  handle(reportApi.progress, (context) => readProgress(context, context.input.id)),
 
   handle(reportApi.myEmployers, async ({ db, input, actor }) => {
     const [{ employments }, nameOfEmployer] = await Promise.all([
@@ -55,6 +60,7 @@ export const downloadHandlers = [
       throw forbidden('After leaving, ask HR for your time records.');
     if (input.report === 'bir_2316')
       choice.employerId = await releasingEmployerId(db, { ...choice, year: chosen({ choice }, 'year') });
-    return send(context, reportApi.downloadMine, choice);
+    // The choice holds it to their own pay, of which no pay group's part is hidden from them.
+    return send(context, reportApi.downloadMine, choice, 'everyone');
   }),
 ];

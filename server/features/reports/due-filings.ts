@@ -7,6 +7,7 @@ import { loadEmployerNames, loadEmployers } from '@/server/features/company/empl
 import { monthlyDeadlines, yearlyDeadlines } from '@/server/rules/reports/due-dates';
 import { creditAfter } from '@/server/rules/reports/monthly-return';
 import { type Context, today } from '@/server/services/context';
+import { reachOf } from '@/server/services/reach';
 import type { Employer } from '@/shared/api/employers';
 import type { DueFiling } from '@/shared/api/reports';
 import { ALL_TIME, type DateRange, monthOf, wholeMonth, wholeYear, yearOf } from '@/shared/calendar';
@@ -14,6 +15,7 @@ import { sumOf } from '@/shared/money';
 import { endedWithin, hasUnpostedRuns, isRunOf, paidWithin, postedPay } from './posted-pay';
 import { totalsToRemit } from './remittances';
 import { thirteenthMonthPaidInTapat } from './thirteenth-month';
+import { groupsMissingFrom } from './whole-files';
 
 /** Posted pay never changes, so its sums hold until its employer posts another run. */
 const kept = new Map<string, { postings: string; sums: Map<string, Promise<unknown>> }>();
@@ -96,11 +98,15 @@ async function dueFilingsOf(context: Context, employer: Employer) {
   return filings.filter(({ report, amount }) => amount || !report.endsWith('_loan'));
 }
 
+/** Those whose files the caller can make. */
 export async function listDueFilings(context: Context): Promise<DueFiling[]> {
   const [employers, nameOfEmployer] = await Promise.all([loadEmployers(context.db), loadEmployerNames(context.db)]);
+  const reach = reachOf(context);
   const filings: DueFiling[] = [];
   for (const employer of employers)
-    for (const filing of await dueFilingsOf(context, employer))
-      filings.push({ ...filing, employerId: employer.id, employerName: nameOfEmployer(employer.id) });
+    for (const due of await dueFilingsOf(context, employer)) {
+      const filing = { ...due, employerId: employer.id, employerName: nameOfEmployer(employer.id) };
+      if (!(await groupsMissingFrom(context.db, reach, filing)).length) filings.push(filing);
+    }
   return filings.sort((a, b) => a.dueOn.localeCompare(b.dueOn));
 }

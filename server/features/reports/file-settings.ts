@@ -5,7 +5,11 @@ import { fileSettings } from '@/server/db/schema/reports';
 import { findEmployer, firstEmployerId, loadEmployerNames } from '@/server/features/company/employers';
 import { handle } from '@/server/http/handler';
 import { saveNextVersion } from '@/server/http/versioned-settings';
+import type { Context } from '@/server/services/context';
+import { reachOf } from '@/server/services/reach';
+import { hasEmployer } from '@/shared/access';
 import { fileSettingsApi, fileSettingsFields } from '@/shared/api/file-settings';
+import { forbidden } from '@/shared/contract/api-error';
 import { withEmployer } from '@/shared/employer-wording';
 
 export async function readFileSettings(db: Db, employerId: string) {
@@ -18,15 +22,25 @@ export async function readFileSettings(db: Db, employerId: string) {
   return fileSettingsFields.parse(latest?.settings ?? {});
 }
 
+/** They shape the bank files of all of an employer's pay groups, so one group's officer has no say in them. */
+async function findOwnEmployer(context: Context, id: string) {
+  if (!hasEmployer(reachOf(context), id))
+    throw forbidden('File settings are for an owner, or a payroll officer of the whole employer.');
+  return findEmployer(context.db, id);
+}
+
 export const fileSettingsHandlers = [
-  handle(fileSettingsApi.get, async ({ db, input }) => {
-    const { id } = await findEmployer(db, input.employerId ?? FIRST_EMPLOYER_ID);
+  handle(fileSettingsApi.get, async (context) => {
+    const { db, input } = context;
+    const { id } = await findOwnEmployer(context, input.employerId ?? FIRST_EMPLOYER_ID);
     return { ...(await readFileSettings(db, id)), employerId: id };
   }),
 
-  handle(fileSettingsApi.update, async ({ db, input: { employerId, ...input }, audit }) => {
+  handle(fileSettingsApi.update, async (context) => {
+    const { db, audit } = context;
+    const { employerId, ...input } = context.input;
     const firstId = await firstEmployerId(db);
-    const { id } = await findEmployer(db, employerId ?? firstId);
+    const { id } = await findOwnEmployer(context, employerId ?? firstId);
     const nameOfEmployer = await loadEmployerNames(db);
     const before = await readFileSettings(db, id);
     const accountCodes = { ...before.accountCodes, ...input.accountCodes };

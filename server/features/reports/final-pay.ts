@@ -2,6 +2,8 @@ import { eq } from 'drizzle-orm';
 import { payslips } from '@/server/db/schema/payslips';
 import { findHistory } from '@/server/features/employees/history';
 import { findEmployee, nameOf } from '@/server/features/employees/lookup';
+import { isVisibleRun } from '@/server/features/pay-groups/visible-runs';
+import { loadHistoryHider } from '@/server/features/payroll/hidden-history';
 import { jobIn } from '@/server/rules/reports/employments';
 import { drawFacts, drawSignatures } from '@/server/services/pdf/blocks';
 import { LEAVING_REASONS } from '@/shared/api/employees';
@@ -22,12 +24,13 @@ import { chosen, type PrepareReport } from './report';
 
 /** Each employment has its own: the one that is named, or else the latest that has final pay. */
 export const finalPay: PrepareReport = async (request) => {
-  const { db, employer, choice } = request;
+  const { db, employer, choice, reach } = request;
   const employee = await findEmployee(db, chosen(request, 'employeeId'));
   const { employments } = await findHistory(db, employee.id);
   const finals: PrintedPayslip[] = [];
-  for await (const person of postedPay(db, employer, eq(payslips.kind, 'final')).each([employee.id], PRINTED_PARTS))
-    finals.push(...person.payslips);
+  const pay = postedPay(db, employer, eq(payslips.kind, 'final'), isVisibleRun(request));
+  const hideHistory = await loadHistoryHider(db, reach, [employee.id]);
+  for await (const person of pay.each([employee.id], PRINTED_PARTS)) finals.push(...person.payslips.map(hideHistory));
   const settled = employments.filter(
     ({ id, separatedOn }) => separatedOn && finals.some(({ employmentId }) => employmentId === id),
   );

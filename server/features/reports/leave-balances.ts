@@ -1,15 +1,17 @@
+import { and } from 'drizzle-orm';
 import type { Employee } from '@/server/db/schema/employees';
 import { loadDatedTerms } from '@/server/features/employees/history';
 import { loadLeaveBalances } from '@/server/features/leave/balances';
 import { idsByName } from '@/server/features/schedules/people';
 import { today } from '@/server/services/context';
+import { peopleIn } from '@/server/services/reach';
 import type { LeaveCredits } from '@/shared/api/leave';
 import { idsOf } from '@/shared/collections';
 import { formatDate } from '@/shared/format';
 import { DEPARTMENT, type ListColumn, WHO, words } from './columns';
 import { listFile } from './files';
 import { employedBy, employeesInBatches, inDepartmentOn } from './people';
-import type { PrepareReport } from './report';
+import { type PrepareReport, remarkOnReach } from './report';
 
 type Row = LeaveCredits & { employee: Employee; name: string; convertible: boolean };
 
@@ -20,10 +22,10 @@ const days = (header: string, part: keyof LeaveCredits): ListColumn<Row> => ({
 });
 
 export const leaveBalances: PrepareReport = async (request) => {
-  const { db, employer } = request;
+  const { db, employer, reach } = request;
   const date = request.choice.date ?? today(request);
   const rows: Row[] = [];
-  const ids = await idsByName(db, employedBy(db, employer, { start: date, end: date }));
+  const ids = await idsByName(db, and(peopleIn(reach), employedBy(db, employer, { start: date, end: date })));
   for await (const people of employeesInBatches(db, ids)) {
     const terms = await loadDatedTerms(db, idsOf(people), ['department']);
     const balances = await loadLeaveBalances(db, people, date);
@@ -35,9 +37,11 @@ export const leaveBalances: PrepareReport = async (request) => {
   return {
     subject,
     people: new Set(rows.map(({ employee }) => employee)).size,
+    warnings: [remarkOnReach(request)],
     write: () =>
       listFile<Row>(request, {
         subject,
+        remark: remarkOnReach(request) || undefined,
         rows,
         columns: [
           ...WHO,

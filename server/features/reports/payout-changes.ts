@@ -6,6 +6,8 @@ import { isStandingPayout, payoutOfPayslip, payouts } from '@/server/db/schema/r
 import { about, findEmployee } from '@/server/features/employees/lookup';
 import { changePayout, findStandingPayout, isInNoFile, paysSomething } from '@/server/features/payroll/waiting-pay';
 import { handle } from '@/server/http/handler';
+import { reachOf } from '@/server/services/reach';
+import { hasPayGroup } from '@/shared/access';
 import { payoutApi } from '@/shared/api/payouts';
 import { reportApi } from '@/shared/api/reports';
 import { batchesOf, idsOf } from '@/shared/collections';
@@ -21,18 +23,19 @@ const makeBatch = handle(payoutApi.makeBatch, (context) => {
   return changePayout(db, id, async ({ group }) => {
     // An employer's runs take turns on this one row, so that two batches can't get the same number.
     await db.select({ id: employers.id }).from(employers).where(eq(employers.id, group.employerId)).for('update');
-    const file = await prepareToWrite(context, { ...choice, report: payMethod, payPeriodId: id });
+    const file = await prepareToWrite(context, { ...choice, report: payMethod, payPeriodId: id }, reachOf(context));
     audit(file.logged);
     return { batch: await file.makeBatch!() };
   });
 });
 
-const markUnpaid = handle(reportApi.markUnpaid, async ({ db, clock, input, audit }) => {
+const markUnpaid = handle(reportApi.markUnpaid, async (context) => {
+  const { db, clock, input, audit } = context;
   const [payslip] = await db.select().from(payslips).where(eq(payslips.id, input.id));
   if (!payslip) throw notFound('payment');
-  await changePayout(db, payslip.payPeriodId, async () => {
+  await changePayout(db, payslip.payPeriodId, async (run) => {
     const payout = await findStandingPayout(db, payslip.id);
-    if (!payout) throw notFound('payment');
+    if (!payout || !hasPayGroup(reachOf(context), run.payGroupId)) throw notFound('payment');
     const { payMethod, batch, amount } = payout;
     if ((input.payMethod ?? payMethod) !== payMethod || (input.batch ?? batch) !== batch)
       throw conflict('changed_meanwhile', 'This pay has already been taken out, and is now in another batch.');

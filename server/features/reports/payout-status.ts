@@ -4,7 +4,7 @@ import { payGroups, payPeriods } from '@/server/db/schema/pay-groups';
 import { payslips } from '@/server/db/schema/payslips';
 import { payoutOfPayslip, payouts } from '@/server/db/schema/reports';
 import { loadEmployerNames } from '@/server/features/company/employers';
-import { findPeriod } from '@/server/features/pay-groups/periods';
+import { findVisibleRun, isVisibleRun } from '@/server/features/pay-groups/visible-runs';
 import { isInNoFile, isWaitingPay, paysSomething } from '@/server/features/payroll/waiting-pay';
 import { handle } from '@/server/http/handler';
 import type { PayMethod } from '@/shared/api/file-settings';
@@ -19,8 +19,9 @@ const peopleWho = (condition: SQLWrapper | undefined) =>
   sql`count(distinct if(${condition}, ${payslips.employeeId}, null))`.mapWith(Number);
 
 export const payoutStatusHandlers = [
-  handle(reportApi.payouts, async ({ db, input }) => {
-    const run = await findPeriod(db, input.id);
+  handle(reportApi.payouts, async (context) => {
+    const { db, input } = context;
+    const run = await findVisibleRun(context, input.id);
     if (run.status !== 'posted') return [];
     const payMethod = sql<PayMethod>`coalesce(${payouts.payMethod}, ${employees.payMethod})`;
     return db
@@ -39,12 +40,13 @@ export const payoutStatusHandlers = [
       .orderBy(payMethod);
   }),
 
-  handle(payoutApi.waiting, async ({ db }) => {
+  handle(payoutApi.waiting, async (context) => {
+    const { db } = context;
     const runs = await db
       .select({ ...getTableColumns(payPeriods), payGroupName: payGroups.name, employerId: payGroups.employerId })
       .from(payPeriods)
       .innerJoin(payGroups, eq(payGroups.id, payPeriods.payGroupId))
-      .where(and(eq(payPeriods.status, 'posted'), eq(payPeriods.paidOut, false)))
+      .where(and(eq(payPeriods.status, 'posted'), eq(payPeriods.paidOut, false), isVisibleRun(context)))
       .orderBy(desc(payPeriods.payDate), payGroups.name);
     const [waiting, nameOfEmployer] = await Promise.all([
       db

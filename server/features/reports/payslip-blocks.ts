@@ -12,12 +12,13 @@ import {
   type PayslipSection,
   type SinceLast,
   type WordedLine,
+  type YearToDate,
 } from '@/shared/api/payslips';
 import { yearOf } from '@/shared/calendar';
 import { formatDate, formatRange } from '@/shared/format';
 import { type Centavos, formatPeso } from '@/shared/money';
 import { namedAsTheirLines, wordLines } from '@/shared/pay-wording/lines';
-import { formatChange, grossToNet, wordBeforeAndNow } from '@/shared/pay-wording/totals';
+import { formatChange, grossToNet, wordBeforeAndNow, YEAR_TO_DATE_HIDDEN } from '@/shared/pay-wording/totals';
 import { UNPAID_TIME_HEADING, wordUnpaidTime } from '@/shared/pay-wording/unpaid-time';
 import type { PayslipWith } from './posted-pay';
 
@@ -85,24 +86,23 @@ export function drawChanges(paper: Paper, last: SinceLast, net: Centavos) {
   ]);
 }
 
-export function drawStanding(
-  paper: Paper,
-  { yearToDate, lines, loans, payDate }: PayslipWith<'yearToDate' | 'lines' | 'loans'>,
-) {
+export function drawStanding(paper: Paper, { yearToDate, lines, loans, payDate }: PrintedPayslip) {
   drawHeading(paper, `${yearOf(payDate)} to date`);
-  drawFacts(paper, [
-    ['Gross', formatPeso(yearToDate.gross)],
-    ['Contributions', formatPeso(yearToDate.contributions)],
-    ['Taxable', formatPeso(yearToDate.taxable)],
-    ['Tax withheld', formatPeso(yearToDate.tax)],
-  ]);
+  if (!yearToDate) paper.row([{ text: YEAR_TO_DATE_HIDDEN, style: 'caption' }]);
+  else
+    drawFacts(paper, [
+      ['Gross', formatPeso(yearToDate.gross)],
+      ['Contributions', formatPeso(yearToDate.contributions)],
+      ['Taxable', formatPeso(yearToDate.taxable)],
+      ['Tax withheld', formatPeso(yearToDate.tax)],
+    ]);
   if (loans.length) drawHeading(paper, 'Loan balances after this pay');
   for (const { name, balance } of namedAsTheirLines(loans, lines))
     paper.row(amountCells(name, balance), { ruled: true });
 }
 
 export const PRINTED_PARTS = ['lines', 'terms', 'yearToDate', 'loans'] as const;
-export type PrintedPayslip = PayslipWith<(typeof PRINTED_PARTS)[number]>;
+export type PrintedPayslip = PayslipWith<'lines' | 'terms' | 'loans'> & { yearToDate: YearToDate | null };
 
 export function drawPerson(paper: Paper, employee: Employee, { department, terms, payDate }: PrintedPayslip) {
   const rate = formatRate(agreedRateOf(terms), terms.rateKind);

@@ -3,6 +3,7 @@ import { equalsIfGiven } from '@/server/db/paging';
 import { payslips } from '@/server/db/schema/payslips';
 import { findEmployee, nameOf } from '@/server/features/employees/lookup';
 import { byEmployee } from '@/server/features/employees/terms';
+import { loadHistoryHider } from '@/server/features/payroll/hidden-history';
 import { sinceLastPayslip } from '@/server/features/payroll/since-last';
 import { jobIn } from '@/server/rules/reports/employments';
 import { nameOfKind } from '@/shared/api/payslips';
@@ -16,7 +17,7 @@ import { chosenRun, type PrepareReport } from './report';
 
 /** One person's payslip also shows how each line was worked out, and what changed since their last. */
 export const payslipsOfRun: PrepareReport = async (request) => {
-  const { db, choice } = request;
+  const { db, choice, reach } = request;
   const run = await chosenRun(request);
   const wanted = and(inRun(run), equalsIfGiven(payslips.employeeId, choice.employeeId));
   const pay = postedPay(db, request.employer, wanted);
@@ -26,14 +27,19 @@ export const payslipsOfRun: PrepareReport = async (request) => {
 
   async function* pages() {
     const employed = byEmployee(await employmentsOf(db, ids));
+    const hideHistory = await loadHistoryHider(db, reach, ids);
     // Days are slow to read, and only a run that paid ahead prints anything of them.
     const parts = run.aheadFrom ? ([...PRINTED_PARTS, 'days'] as const) : PRINTED_PARTS;
     for await (const { employee, payslips: own } of pay.each(ids, parts))
       for (const payslip of own) {
         const employments = employed.get(employee.id)!;
         const employment = employments.find(({ id }) => id === payslip.employmentId)!;
-        const last = only ? await sinceLastPayslip(db, payslip, 'everyone') : null;
-        yield { employee: { ...employee, ...jobIn(employment, employments, employee) }, payslip, last };
+        const last = only ? await sinceLastPayslip(db, payslip, reach) : null;
+        yield {
+          employee: { ...employee, ...jobIn(employment, employments, employee) },
+          payslip: hideHistory({ ...payslip, year: run.year }),
+          last,
+        };
       }
   }
 

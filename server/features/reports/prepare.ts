@@ -1,5 +1,6 @@
 import { loadEmployers } from '@/server/features/company/employers';
 import type { Context } from '@/server/services/context';
+import type { Reach } from '@/shared/access';
 import type { ReportChoice } from '@/shared/api/reports';
 import { conflict, invalid } from '@/shared/contract/api-error';
 import { withEmployer } from '@/shared/employer-wording';
@@ -9,11 +10,12 @@ import { readFileSettings } from './file-settings';
 import { PREPARERS } from './preparers';
 import { progressCounter } from './progress';
 import { firstFew } from './report';
+import { refuseUnlessWhole } from './whole-files';
 import { employerOfFile } from './whose-file';
 
 export type Asked = ReportChoice & { progressId?: string };
 
-export async function prepare(context: Context, choice: Asked) {
+export async function prepare(context: Context, choice: Asked, reach: Reach) {
   const { db } = context;
   const { formats, covers, narrows } = REPORTS[choice.report];
   const format = choice.format ?? formats[0];
@@ -23,6 +25,7 @@ export async function prepare(context: Context, choice: Asked) {
     throw invalid({ employeeId: 'This file always covers everyone.' });
   const employers = await loadEmployers(db);
   const employer = await employerOfFile(db, employers, choice);
+  await refuseUnlessWhole(db, reach, { ...choice, employerId: employer.id });
   const employerName = employers.length > 1 ? employer.name : null;
   const {
     totals = [],
@@ -35,8 +38,9 @@ export async function prepare(context: Context, choice: Asked) {
     format,
     employer,
     employerName,
+    reach,
     fileSettings: await readFileSettings(db, employer.id),
-    withProgress: progressCounter(db, choice.progressId),
+    withProgress: progressCounter(context, choice.progressId),
   });
   return {
     ...prepared,
@@ -49,8 +53,8 @@ export async function prepare(context: Context, choice: Asked) {
 }
 
 /** Refuses a file that is empty or stopped. `logged` is what the audit log says of it. */
-export async function prepareToWrite(context: Context, choice: Asked) {
-  const { subject, employerName, people, totals, obstacles, write, makeBatch } = await prepare(context, choice);
+export async function prepareToWrite(context: Context, choice: Asked, reach: Reach) {
+  const { subject, employerName, people, totals, obstacles, write, makeBatch } = await prepare(context, choice, reach);
   if (!people) throw conflict('nothing_to_report', 'There is nothing to put in this file.');
   if (obstacles.length)
     throw conflict(

@@ -1,13 +1,19 @@
 import { eq } from 'drizzle-orm';
-import type { Db } from '@/server/db/connection';
+import { NIL, v5 } from 'uuid';
 import { downloadProgress } from '@/server/db/schema/reports';
+import type { Context } from '@/server/services/context';
 
 const SAVE_EVERY_MS = 300;
 
+/** The caller makes a download's id up, so it is stored in a form that nobody else can ask for. */
+const storedIdOf = ({ caller }: Context, progressId: string) => v5(`${caller.id} ${progressId}`, NIL);
+
 /** Passes items through, and keeps count of them for whoever asks about the download. */
-export const progressCounter = (db: Db, id: string | undefined) =>
+export const progressCounter = (context: Context, progressId: string | undefined) =>
   async function* <Item>(items: Iterable<Item> | AsyncIterable<Item>, total: number): AsyncGenerator<Item> {
-    if (!id) return yield* items;
+    if (!progressId) return yield* items;
+    const { db } = context;
+    const id = storedIdOf(context, progressId);
     let [done, savedAt] = [0, performance.now()];
     try {
       for await (const item of items) {
@@ -23,7 +29,8 @@ export const progressCounter = (db: Db, id: string | undefined) =>
   };
 export type WithProgress = ReturnType<typeof progressCounter>;
 
-export async function readProgress(db: Db, id: string) {
-  const [progress] = await db.select().from(downloadProgress).where(eq(downloadProgress.id, id));
+export async function readProgress(context: Context, progressId: string) {
+  const id = storedIdOf(context, progressId);
+  const [progress] = await context.db.select().from(downloadProgress).where(eq(downloadProgress.id, id));
   return progress ?? { done: 0, total: 0 };
 }

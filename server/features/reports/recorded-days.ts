@@ -10,12 +10,13 @@ import { datesStandingAsPosted } from '@/server/rules/attendance/release-1-posti
 import type { DayRecord } from '@/server/rules/attendance/types';
 import { termOn } from '@/server/rules/employee-terms';
 import { employmentOwning } from '@/server/rules/employment';
-import { type Context, today } from '@/server/services/context';
-import type { Employer } from '@/shared/api/employers';
+import { today } from '@/server/services/context';
+import { peopleIn } from '@/server/services/reach';
 import { type DateRange, daysBetween, earlierOf } from '@/shared/calendar';
 import { byId, idsOf } from '@/shared/collections';
 import { minuteOf } from '@/shared/company-time';
 import { employedBy, employeesInBatches, inDepartmentOn, onPayrollOf } from './people';
+import type { ReportRequest } from './report';
 
 const DAYS_AT_ONCE = 1500;
 
@@ -23,16 +24,12 @@ const DAYS_AT_ONCE = 1500;
 export type RecordedDay = DayRecord & { current?: DayRecord };
 
 /** People's days with an employer up to today: as posting locked them, or else as they now stand. Days before Tapat was in use are left out. */
-export async function recordedDays(
-  context: Context,
-  employer: Employer,
-  { start, end }: DateRange,
-  employeeId?: string,
-) {
-  const { db, clock } = context;
-  const range = { start, end: earlierOf(end, today(context)) };
+export async function recordedDays(request: ReportRequest, { start, end }: DateRange, employeeId?: string) {
+  const { db, clock, employer, reach } = request;
+  const range = { start, end: earlierOf(end, today(request)) };
   const groups = byId(await db.select().from(payGroups));
   const isRecorded = and(
+    peopleIn(reach),
     equalsIfGiven(employees.id, employeeId),
     inArray(employees.id, db.select({ id: employeeSchedules.employeeId }).from(employeeSchedules)),
     or(

@@ -2,6 +2,7 @@ import type { Employee } from '@/server/db/schema/employees';
 import { nameOf } from '@/server/features/employees/lookup';
 import { findPeriod, type PeriodWithGroup } from '@/server/features/pay-groups/periods';
 import type { Context } from '@/server/services/context';
+import { hasEmployer, type Reach } from '@/shared/access';
 import type { Employer } from '@/shared/api/employers';
 import type { FileSettings } from '@/shared/api/file-settings';
 import { nameOfKind } from '@/shared/api/payslips';
@@ -21,6 +22,8 @@ export interface ReportRequest extends Context {
   employer: Employer;
   /** Null where there is no other employer to tell it from. */
   employerName: string | null;
+  /** Whose records it may show. */
+  reach: Reach;
   fileSettings: FileSettings;
   withProgress: WithProgress;
 }
@@ -52,6 +55,10 @@ export async function chosenRun(request: ReportRequest, { orDraft = false } = {}
     throw conflict('not_posted', 'This file can be made once the run is posted.');
   return { ...run, subject: subjectOfRun(run) };
 }
+
+/** A list of people says so if its reader's reach may have left some of the employer's out. */
+export const remarkOnReach = ({ reach, employer, choice }: ReportRequest) =>
+  !choice.employeeId && !hasEmployer(reach, employer.id) && 'Limited to some offices, departments or pay groups.';
 
 export function chosenDates(request: ReportRequest): DateRange {
   const start = chosen(request, 'start');

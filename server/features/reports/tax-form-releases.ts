@@ -10,7 +10,9 @@ import { notify } from '@/server/services/messages';
 import type { Employer } from '@/shared/api/employers';
 import { reportApi } from '@/shared/api/reports';
 import { conflict, invalid } from '@/shared/contract/api-error';
+import { admitToFile } from './file-access';
 import { loadTaxYears } from './tax-years';
+import { refuseUnlessWhole } from './whole-files';
 import { employerOfFile } from './whose-file';
 
 const ofYear = (employer: Employer, year: number, employeeId?: string) =>
@@ -55,7 +57,10 @@ export const taxFormHandlers = [
   handle(reportApi.releaseTaxForms, async (context) => {
     const { db, audit } = context;
     const { year, employeeId, employerId, released } = context.input;
-    const employer = await employerOfFile(db, await loadEmployers(db), { report: 'bir_2316', employeeId, employerId });
+    const forms = { report: 'bir_2316' as const, year, employeeId, employerId };
+    const reach = await admitToFile(context, forms, 'payroll');
+    const employer = await employerOfFile(db, await loadEmployers(db), forms);
+    await refuseUnlessWhole(db, reach, { ...forms, employerId: employer.id });
     const nameOfEmployer = await loadEmployerNames(db);
     audit({
       subject: `BIR 2316 for ${year}`,

@@ -13,7 +13,7 @@ import { formatMinutes, formatRange } from '@/shared/format';
 import { type ListColumn, withTotals, words } from './columns';
 import { documentsFile, nameOfFile } from './files';
 import { type RecordedDay, recordedDays } from './recorded-days';
-import { chosenDates, type PrepareReport } from './report';
+import { chosenDates, type PrepareReport, remarkOnReach } from './report';
 
 /** `06:05 +1` is on the morning after the shift day. */
 const punch = (header: string, field: 'firstIn' | 'lastOut') =>
@@ -85,12 +85,13 @@ export const timeRecords: PrepareReport = async (request) => {
   const dates = chosenDates(request);
   const { employeeId } = request.choice;
   const subject = `${employeeId ? `${nameOf(await findEmployee(request.db, employeeId))}, ` : ''}${formatRange(dates)}`;
-  const { count, each } = await recordedDays(request, request.employer, dates, employeeId);
+  const { count, each } = await recordedDays(request, dates, employeeId);
   // The heading gives the year.
   const dayNames = new Map(datesIn(dates).map((date) => [date, format(parseISO(date), 'EEE, d MMM')]));
   return {
     subject,
     people: count,
+    warnings: [remarkOnReach(request)],
     write: () =>
       documentsFile(request, nameOfFile(request, subject), each(), count, (paper, { employee, days, punchExempt }) => {
         paper.begin('Daily time record', `${employee.employeeNo} · ${formatRange(dates)}`);

@@ -4,33 +4,47 @@ import { requests } from '@/server/db/schema/requests';
 import { sssClaims, sssRepayments } from '@/server/db/schema/sss-benefits';
 import { loadEmployerNames } from '@/server/features/company/employers';
 import { ofEmployeeMatching } from '@/server/features/employees/lookup';
+import { loadGroupsOutside } from '@/server/features/pay-groups/pay-outside';
 import { type Feature, handle } from '@/server/http/handler';
+import { reachOf } from '@/server/services/reach';
 import { sssBenefitApi } from '@/shared/api/sss-benefits';
+import { ALL_TIME } from '@/shared/calendar';
 import { groupBy } from '@/shared/collections';
 import { sumOf } from '@/shared/money';
 import { claimHandlers, findReplaced } from './claims';
 import { computeBenefit } from './compute';
 import { repaymentHandlers } from './repayments';
-import { setCreditsHandler } from './salary-credits';
-import { findBenefit, loadBenefits } from './standing';
+import { setCreditsHandler, withoutHiddenCredits } from './salary-credits';
+import { findBenefit, isVisibleBenefit, loadBenefits } from './standing';
 
 export const sssBenefits: Feature = {
   handlers: [
-    handle(sssBenefitApi.list, async ({ db, input: { employeeId, employerId, search, offset, limit } }) => {
+    handle(sssBenefitApi.list, async (context) => {
+      const { db } = context;
+      const { employeeId, employerId, search, offset, limit } = context.input;
       const matches = await loadBenefits(
         db,
-        and(equalsIfGiven(requests.employeeId, employeeId), ofEmployeeMatching(db, requests.employeeId, search)),
+        and(
+          isVisibleBenefit(context),
+          equalsIfGiven(requests.employeeId, employeeId),
+          ofEmployeeMatching(db, requests.employeeId, search),
+        ),
       );
       const all = matches.filter((benefit) => !employerId || benefit.employerId === employerId);
       return { rows: all.slice(offset, offset + limit), total: all.length };
     }),
 
-    handle(sssBenefitApi.balances, async ({ db }) => {
+    handle(sssBenefitApi.balances, async (context) => {
+      const { db } = context;
+      const reach = reachOf(context);
       const [advances, nameOf] = await Promise.all([
         loadBenefits(db, isNotNull(sssClaims.payslipId)),
         loadEmployerNames(db),
       ]);
-      return [...groupBy(advances, ({ employerId }) => employerId)]
+      const byEmployer = groupBy(advances, ({ employerId }) => employerId);
+      for (const id of byEmployer.keys())
+        if ((await loadGroupsOutside(db, reach, id, ALL_TIME)).length) byEmployer.delete(id);
+      return [...byEmployer]
         .sort(([a], [b]) => a.localeCompare(b))
         .map(([employerId, own]) => ({
           employerId,
@@ -42,18 +56,20 @@ export const sssBenefits: Feature = {
         }));
     }),
 
-    handle(sssBenefitApi.get, async ({ db, input }) => {
-      const benefit = await findBenefit(db, input.requestId);
+    handle(sssBenefitApi.get, async (context) => {
+      const { db, input } = context;
+      const benefit = await findBenefit(context, input.requestId);
       const [computation, replaced, repayments] = await Promise.all([
         computeBenefit(db, benefit, input),
-        findReplaced(db, benefit),
+        findReplaced(db, benefit, isVisibleBenefit(context)),
         db
           .select()
           .from(sssRepayments)
           .where(eq(sssRepayments.requestId, input.requestId))
           .orderBy(sssRepayments.date, sssRepayments.id),
       ]);
-      return { ...benefit, computation, replaces: replaced ?? null, repayments };
+      const months = await withoutHiddenCredits(context, benefit.employeeId, computation.months);
+      return { ...benefit, computation: { ...computation, months }, replaces: replaced ?? null, repayments };
     }),
 
     ...claimHandlers,

@@ -5,9 +5,11 @@ import { payslipDetails, payslips } from '@/server/db/schema/payslips';
 import { salaryCredits } from '@/server/db/schema/sss-benefits';
 import { findHistory } from '@/server/features/employees/history';
 import { about, findEmployee } from '@/server/features/employees/lookup';
+import { findHiddenPayslips } from '@/server/features/pay-groups/pay-outside';
 import { handle } from '@/server/http/handler';
 import { isEmployedIn } from '@/server/rules/employment';
 import { isPaidOn } from '@/server/rules/pay/paid-days';
+import type { Context } from '@/server/services/context';
 import { type BenefitComputation, sssBenefitApi } from '@/shared/api/sss-benefits';
 import { type CalendarDate, datesIn, wholeMonth } from '@/shared/calendar';
 import { invalid } from '@/shared/contract/api-error';
@@ -48,6 +50,18 @@ export async function loadSalaryCredits(
     const isWhole = settled.length === latestOfEachEmployer.length && datesIn(wholeMonth(month)).every(isOnRecord);
     return { month, credit: sumOf(settled, ({ bases }) => bases.sss), source: isWhole ? 'payslips' : 'incomplete' };
   });
+}
+
+/** A month's salary credit is close to its pay, so it shows only with that month's payslips. */
+export async function withoutHiddenCredits(
+  context: Context,
+  employeeId: string,
+  months: BenefitComputation['months'],
+): Promise<BenefitComputation['months']> {
+  const hidden = new Set((await findHiddenPayslips(context, employeeId)).map(({ month }) => month));
+  return months.map((each) =>
+    each.source !== 'entered' && hidden.has(each.month) ? { ...each, credit: 0, source: 'hidden' } : each,
+  );
 }
 
 const asLogged = (credits: { month: string; credit: Centavos }[]) =>

@@ -1,4 +1,4 @@
-import { and, desc, eq, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq, isNull, not, or, type SQL, sql } from 'drizzle-orm';
 import type { Db } from '@/server/db/connection';
 import { employeeName, employees } from '@/server/db/schema/employees';
 import { employments } from '@/server/db/schema/employments';
@@ -6,7 +6,11 @@ import { leaveTypes } from '@/server/db/schema/leave';
 import { payslips } from '@/server/db/schema/payslips';
 import { requests } from '@/server/db/schema/requests';
 import { isWaitingClaim, sssClaims, sssRepayments } from '@/server/db/schema/sss-benefits';
+import { isPostedOutside, payReachOf } from '@/server/features/pay-groups/pay-outside';
 import { SICKNESS } from '@/server/rules/statutory/sss-benefits';
+import type { Context } from '@/server/services/context';
+import { inReach } from '@/server/services/reach';
+import { type Needed, SEES_PAY } from '@/shared/access';
 import { BENEFIT_STATUSES, type BenefitStatus } from '@/shared/api/sss-benefits';
 import { addDays, laterOf } from '@/shared/calendar';
 import { codesOf } from '@/shared/collections';
@@ -68,13 +72,21 @@ export async function loadBenefits(db: Db, which?: SQL) {
 
 export type Benefit = Awaited<ReturnType<typeof loadBenefits>>[number];
 
+/** A benefit goes by where its person is now. Once another pay group has paid it, it is that group's pay. */
+export function isVisibleBenefit(context: Context, needed?: Needed) {
+  const reach = payReachOf(context);
+  const isOwnPay = reach === 'everyone' ? undefined : or(isNull(payslips.id), not(isPostedOutside(context.db, reach)));
+  return and(inReach(context, needed), isOwnPay);
+}
+
 /** With `lock`, changes to one benefit take turns. */
-export async function findBenefit(db: Db, requestId: string, { lock = false } = {}): Promise<Benefit> {
+export async function findBenefit(context: Context, requestId: string, { lock = false } = {}): Promise<Benefit> {
+  const { db } = context;
   if (lock) {
     await db.select({ id: requests.id }).from(requests).where(eq(requests.id, requestId)).for('update');
     await db.select().from(sssClaims).where(eq(sssClaims.requestId, requestId)).for('update');
   }
-  const [benefit] = await loadBenefits(db, eq(requests.id, requestId));
+  const [benefit] = await loadBenefits(db, and(eq(requests.id, requestId), isVisibleBenefit(context)));
   if (!benefit) throw notFound('maternity or SSS sickness leave');
   return benefit;
 }
@@ -82,8 +94,8 @@ export async function findBenefit(db: Db, requestId: string, { lock = false } = 
 export const aboutBenefit = ({ employeeName, employeeId }: Benefit) => ({ subject: employeeName, employeeId });
 
 /** For Admin Home. */
-export async function countOpenBenefits(db: Db) {
-  const open = await loadBenefits(db, sql`${status} <> 'settled'`);
+export async function countOpenBenefits(context: Context) {
+  const open = await loadBenefits(context.db, and(sql`${status} <> 'settled'`, isVisibleBenefit(context, SEES_PAY)));
   const unrepaid = open.filter((benefit) => benefit.owed > 0);
   return {
     toSeeTo: open.filter((benefit) => benefit.notifyBy || !['waiting', 'owed'].includes(benefit.status)).length,
