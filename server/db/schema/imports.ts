@@ -12,6 +12,8 @@ export const importFiles = mysqlTable(
     kind: code<ImportKind>().notNull(),
     name: words(255).notNull(),
     uploadedAt: instant().notNull(),
+    /** An employee or an API key. Nobody else can read the file. */
+    uploaderId: uuid(),
     /** Set by the import's own transaction, so that a job which runs again saves nothing twice. */
     saved: json(storedImportCounts),
   },
