@@ -7,7 +7,7 @@ import { type Half, type REQUEST_EVENTS, REQUEST_TYPES, type RequestType } from 
 import type { SuspendedTimes } from './api/suspensions';
 import type { CalendarDate } from './calendar';
 import type { ClockTime } from './company-time';
-import { formatInstant, formatRange } from './format';
+import { countOf, formatDate, formatInstant, formatRange } from './format';
 import { type Phrase, wordingBy } from './pay-wording/phrase';
 import { describeWhen } from './request-wording';
 import { describeSuspendedPay, formatSuspendedTimes } from './suspension-wording';
@@ -38,6 +38,14 @@ const requestWaitingFor = (whom: string) => (request: QuotedRequest, employeeNam
   body: `${describeWhen(request)}. For ${whom}.`,
 });
 
+const QUEUES = { own: 'under Approvals', hr: 'under Requests in the admin area' };
+export type RequestQueue = keyof typeof QUEUES;
+
+const requestsWaiting = (count: number, queue: RequestQueue, why: string) => ({
+  title: `${countOf(count, 'request waits', 'requests wait')} for you`,
+  body: `${why} Decide ${count === 1 ? 'it' : 'them'} ${QUEUES[queue]}.`,
+});
+
 const requestNews = (outcome: string, request: QuotedRequest, actorName: string, remark: string | null) => ({
   title: `${REQUEST_TYPES[request.type]} request ${outcome}`,
   body: `${describeWhen(request)}. By ${actorName}${remark ? `: ${remark}` : '.'}`,
@@ -61,6 +69,26 @@ const MESSAGES = {
 
   request_for_approver: requestWaitingFor('you to decide, under Approvals'),
   request_for_administrators: requestWaitingFor('an administrator to decide, under Requests in the admin area'),
+  request_for_stand_in: (request: QuotedRequest, employeeName: string, approverName: string) =>
+    requestWaitingFor(`you to decide in place of ${approverName}, ${QUEUES.own}`)(request, employeeName),
+  request_needs_approver: (request: QuotedRequest) => ({
+    title: 'Your request needs an approver',
+    body: `${describeWhen(request)}. Nobody else can decide it now. Reassign it ${QUEUES.hr}.`,
+  }),
+  requests_before_cutoff: (count: number, queue: RequestQueue, cutoff: CalendarDate) =>
+    requestsWaiting(count, queue, `The cutoff of ${formatDate(cutoff)} pays only what is approved.`),
+  requests_handed_over: (count: number, queue: RequestQueue, approverName: string) =>
+    requestsWaiting(count, queue, `You take over from ${approverName}.`),
+  requests_while_away: (count: number, queue: RequestQueue, approverName: string) =>
+    requestsWaiting(count, queue, `${approverName} is away.`),
+  stand_in_named: (approverName: string, standInName: string, start: CalendarDate, end: CalendarDate) => ({
+    title: `${standInName} stands in for ${approverName}`,
+    body: `${formatRange({ start, end })}. Either can decide the requests that wait on those days.`,
+  }),
+  stand_in_removed: (approverName: string, standInName: string, start: CalendarDate, end: CalendarDate) => ({
+    title: `${standInName} no longer stands in for ${approverName}`,
+    body: `It was for ${formatRange({ start, end })}.`,
+  }),
   request_passed_tier_1: (request: QuotedRequest, actorName: string, remark: string | null) =>
     requestNews('approved at Tier 1', request, actorName, remark),
   request_changed: (

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { id } from '@/shared/contract/fields';
 import { listQuery, pageOf, version } from '@/shared/contract/records';
-import { nothing, route } from '@/shared/contract/route';
+import { nothing, type Route, route } from '@/shared/contract/route';
 import { requestInContext, verdict } from './requests';
 
 const MOST_DECIDED_AT_ONCE = 100;
@@ -18,11 +18,13 @@ const decisions = verdict
   });
 export type Decisions = z.output<typeof decisions>;
 
-const queueApi = (scope: 'mobile' | 'admin', path: string, whose: string) => ({
+type Area = { scope: 'mobile' | 'admin' } & Pick<Route, 'permission'>;
+
+const queueApi = (area: Area, path: string, whose: string) => ({
   queue: route({
     method: 'GET',
     path,
-    scope,
+    ...area,
     summary: `List the requests in ${whose} queue`,
     input: listQuery,
     output: pageOf(requestInContext),
@@ -30,7 +32,7 @@ const queueApi = (scope: 'mobile' | 'admin', path: string, whose: string) => ({
   count: route({
     method: 'GET',
     path: `${path}/count`,
-    scope,
+    ...area,
     summary: `Count the requests in ${whose} queue`,
     input: nothing,
     output: z.object({ pending: z.number() }),
@@ -38,7 +40,7 @@ const queueApi = (scope: 'mobile' | 'admin', path: string, whose: string) => ({
   decide: route({
     method: 'POST',
     path,
-    scope,
+    ...area,
     summary: `Decide requests in ${whose} queue`,
     input: decisions,
     /** Each is decided by itself, so one that has moved on holds up no other. */
@@ -46,7 +48,7 @@ const queueApi = (scope: 'mobile' | 'admin', path: string, whose: string) => ({
   }),
 });
 
-export const approvalApi = queueApi('mobile', '/approvals', 'an approver’s');
-/** Holds what has no approver, or one who has left, and what waits for this administrator by name. */
-export const adminApprovalApi = queueApi('admin', '/admin/approvals', 'the administrators’');
+export const approvalApi = queueApi({ scope: 'mobile' }, '/approvals', 'an approver’s');
+/** Of the people in reach: what no approver or stand-in can decide, and what waits for the caller by name. */
+export const adminApprovalApi = queueApi({ scope: 'admin', permission: 'leave' }, '/admin/approvals', 'the administrators’');
 export type ApprovalApi = typeof approvalApi;

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { ANY_STAFF } from '@/shared/access';
 import { plannedChanges, revision } from '@/shared/contract/dated-terms';
 import { across, id, oneOf, optional, reason, text, wholeNumber, withId } from '@/shared/contract/fields';
 import { recordApi, storedRecord } from '@/shared/contract/records';
@@ -91,6 +92,9 @@ export const leaveTypeFields = leaveType
 export const leaveTypeApi = recordApi({
   path: '/admin/leave-types',
   noun: 'leave type',
+  permission: 'leave',
+  toRead: ANY_STAFF,
+  about: 'company',
   fields: leaveTypeFields,
   kept: ['kind', 'proRata', ...holders.keyof().options],
   row: leaveType.extend({ ...storedRecord, planned: plannedChanges(creditTerms) }),
@@ -147,6 +151,8 @@ export const leaveApi = {
     method: 'GET',
     path: '/admin/employees/:id/leave',
     scope: 'admin',
+    permission: 'leave',
+    about: 'employee',
     summary: 'List an employee’s leave balances',
     input: withId,
     output: z.array(leaveBalance),
@@ -155,6 +161,8 @@ export const leaveApi = {
     method: 'GET',
     path: '/admin/employees/:id/leave/:leaveTypeId',
     scope: 'admin',
+    permission: 'leave',
+    about: 'employee',
     summary: 'Read an employee’s leave ledger',
     input: withId.extend({ leaveTypeId: id }),
     output: z.array(ledgerLine),
@@ -163,6 +171,8 @@ export const leaveApi = {
     method: 'POST',
     path: '/admin/employees/:id/leave/:leaveTypeId',
     scope: 'admin',
+    permission: 'leave',
+    about: 'employee',
     summary: 'Adjust leave balance',
     addsToRecord: true,
     input: withId.extend({
@@ -176,6 +186,8 @@ export const leaveApi = {
     method: 'POST',
     path: '/admin/leave-types/statutory',
     scope: 'admin',
+    permission: 'leave',
+    about: 'company',
     summary: 'Add the statutory leave types',
     input: nothing,
     output: z.object({ added: z.number() }),

@@ -7,7 +7,7 @@ const LARGEST = 10 ** 15;
 
 const message = z.object({
   id: z.number(),
-  /** `approval` waits for the reader's decision, `request` is news of their own, and `punch` of their time records. */
+  /** `approval` waits for the reader's decision, `request` is other news of requests, and `punch` of their time records. */
   kind: z.enum(['approval', 'request', 'announcement', 'payslip', 'punch', 'profile']),
   subjectId: id.nullable(),
   title: z.string(),

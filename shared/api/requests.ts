@@ -125,7 +125,17 @@ const request = filed.extend({
   t1Remark: z.string().nullable(),
   t2Remark: z.string().nullable(),
   /** The tiers still to decide, in order. With no approver, a tier is the administrators'. */
-  waiting: z.array(z.object({ tier: z.number(), approverId: id.nullable(), approverName: z.string().nullable() })),
+  waiting: z.array(
+    z.object({
+      tier: z.number(),
+      approverId: id.nullable(),
+      approverName: z.string().nullable(),
+      /** Who can decide it today in the approver's place. */
+      standInName: z.string().nullable(),
+      /** It has no approver, or one who is away with no stand-in who may decide it. */
+      withHr: z.boolean(),
+    }),
+  ),
   /** The days follow the schedule, roster and holidays as they now stand. */
   leave: z.object({ name: z.string(), days: z.number() }).nullable(),
   filedAt: instant,
@@ -163,6 +173,8 @@ const requestDetail = requestInContext.extend({
       kind: z.enum(REQUEST_EVENTS),
       tier: z.number().nullable(),
       actorName: z.string(),
+      /** The approver who was away. */
+      onBehalfOfName: z.string().nullable(),
       assigneeName: z.string().nullable(),
       remark: z.string().nullable(),
       at: instant,
@@ -240,14 +252,17 @@ export const requestApi = {
     method: 'GET',
     path: '/admin/requests',
     scope: 'admin',
+    permission: 'leave',
     summary: 'List everyone’s requests',
-    input: filters.extend({ employeeId: id.optional(), payPeriodId: id.optional() }),
+    /** `approverId` finds those that this person has yet to decide, at either tier. */
+    input: filters.extend({ employeeId: id.optional(), approverId: id.optional(), payPeriodId: id.optional() }),
     output: pageOf(request),
   }),
   getAsAdmin: route({
     method: 'GET',
     path: '/admin/requests/:id',
     scope: 'admin',
+    permission: 'leave',
     summary: 'Read any request',
     input: withId,
     output: requestDetail,
@@ -256,6 +271,8 @@ export const requestApi = {
     method: 'GET',
     path: '/admin/requests/leave-cost',
     scope: 'admin',
+    permission: 'leave',
+    about: 'employee',
     summary: 'Count the days of an employee’s leave before filing it',
     input: leaveSpan.safeExtend({ employeeId: id }),
     output: leaveCost,
@@ -264,6 +281,8 @@ export const requestApi = {
     method: 'POST',
     path: '/admin/requests',
     scope: 'admin',
+    permission: 'leave',
+    about: 'employee',
     summary: 'File a request for an employee',
     /** With `approved`, it skips the chain and counts as approved by the administrator. */
     input: requestFields.safeExtend({ employeeId: id, approved: z.boolean().default(false) }),
@@ -273,6 +292,7 @@ export const requestApi = {
     method: 'PATCH',
     path: '/admin/requests/:id',
     scope: 'admin',
+    permission: 'leave',
     summary: 'Decide or cancel a request',
     input: decision,
     output: request,
@@ -281,6 +301,7 @@ export const requestApi = {
     method: 'PUT',
     path: '/admin/requests/:id/approver',
     scope: 'admin',
+    permission: 'leave',
     summary: 'Reassign a pending request',
     input: asSeen.extend({ approverId: id, remark: optional(reason) }),
     output: request,

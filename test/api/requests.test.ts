@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { actingAs } from '@/dev/company/actors';
 import { runPayroll, uploadJpeg } from '@/dev/company/steps';
-import { handOverFromLeavers } from '@/server/features/requests/hand-over';
+import { handOverFromLeavers } from '@/server/features/requests/leavers';
 import { approvalChainApi, chainSetApi } from '@/shared/api/approval-chains';
 import { adminApprovalApi, approvalApi } from '@/shared/api/approvals';
 import { auditApi } from '@/shared/api/audit';

@@ -1,6 +1,6 @@
 import { PERMISSIONS } from '@/shared/access';
 import { ADJUSTED_PAY } from '@/shared/api/adjustments';
-import { CHAIN_SCOPES } from '@/shared/api/approval-chains';
+import { CHAIN_SCOPES, SUPERIORS } from '@/shared/api/approval-chains';
 import { COVERAGES, PHILHEALTH_COVERAGES } from '@/shared/api/contributions';
 import { DEDUCTION_KINDS, DEDUCTION_STATUSES } from '@/shared/api/deductions';
 import { DE_MINIMIS_KINDS, EARNING_KINDS } from '@/shared/api/earnings';
@@ -68,6 +68,7 @@ export const FIELD_NAMES: Record<string, string> = {
   suspensionPaidAfterMin: 'Work that earns a suspended day',
   tier1ApproverId: 'Tier 1 approver',
   tier2ApproverId: 'Tier 2 approver',
+  standInId: 'Stand-in',
   t1ApproverId: 'Tier 1 approver',
   t2ApproverId: 'Tier 2 approver',
   t1Remark: 'Tier 1 remark',
@@ -128,6 +129,8 @@ export const CODE_FIELDS: Record<string, Labels> = {
   status: { ...DEDUCTION_STATUSES, ...PERIOD_STATUSES, ...PUNCH_STATUSES, ...REQUEST_STATUSES },
   takenOn: CUTOFF_CHOICES,
   term: TERMS,
+  tier1Superior: SUPERIORS,
+  tier2Superior: SUPERIORS,
   type: { ...HOLIDAY_TYPES, ...PUNCH_TYPES, ...REQUEST_TYPES },
   wageRegion: WAGE_REGIONS,
   wageTier: WAGE_TIERS,

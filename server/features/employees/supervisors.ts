@@ -12,7 +12,8 @@ import {
   type ReportingLines,
 } from '@/server/rules/people/reporting-lines';
 import { type Context, today } from '@/server/services/context';
-import { inReach, reachedAmong } from '@/server/services/reach';
+import { outOfReach, reachedAmong } from '@/server/services/reach';
+import { holdsForEveryone } from '@/shared/access';
 import { batchesOf, idsOf } from '@/shared/collections';
 import { invalid } from '@/shared/contract/api-error';
 import { namesById } from './lookup';
@@ -36,8 +37,7 @@ async function refuseUnfitSupervisors(context: Context, ids: string[]) {
 /** A supervisor may get the requests of their reports and of those people's reports, and so may their stand-in. */
 async function refuseWideningOwnAccess(context: Context, lines: ReportingLine[]) {
   const { db, caller } = context;
-  const managed = inReach(context, 'leave');
-  if (!managed || !caller.id) return;
+  if (!caller.id || holdsForEveryone(caller.access, 'leave')) return;
   const covered = await db
     .select({ id: standIns.employeeId })
     .from(standIns)
@@ -45,7 +45,7 @@ async function refuseWideningOwnAccess(context: Context, lines: ReportingLine[])
   const selves: (string | null)[] = [caller.id, ...idsOf(covered)];
   const gained = idsOf(lines.filter(({ supervisorId }) => selves.includes(supervisorId)));
   const below = or(isAmong(employees.id, gained), isAmong(employees.supervisorId, gained));
-  if (await db.$count(employees, and(below, sql`(${managed}) is not true`)))
+  if (await db.$count(employees, and(below, outOfReach(context, 'leave'))))
     throw invalid({
       supervisorId: 'This would send you requests that your role doesn’t let you see. Ask an owner to make the change.',
     });

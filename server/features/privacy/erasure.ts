@@ -6,7 +6,7 @@ import { headTurns, selfieHashes } from '@/server/db/schema/face-checks';
 import { media } from '@/server/db/schema/media';
 import { messages } from '@/server/db/schema/messages';
 import { punches } from '@/server/db/schema/punches';
-import { requests } from '@/server/db/schema/requests';
+import { requests, standIns } from '@/server/db/schema/requests';
 import { reviseEmployees } from '@/server/features/employees/revise';
 import { eraseCopies } from './copies';
 import { NO_SELFIE_OR_PLACE } from './retention';
@@ -22,7 +22,7 @@ export async function erasePersonalData(db: Db, employee: Employee) {
     .update(punches)
     .set({ ...NO_SELFIE_OR_PLACE, deviceId: null, faceScore: null, liveness: null })
     .where(eq(punches.employeeId, id));
-  for (const table of [selfieHashes, headTurns, sessions, devices, oneTimeCodes, messages])
+  for (const table of [standIns, selfieHashes, headTurns, sessions, devices, oneTimeCodes, messages])
     await db.delete(table).where(eq(table.employeeId, id));
   await reviseEmployees(db, [id], { email: null, phone: null, address: null, faceEnrolled: false });
 }

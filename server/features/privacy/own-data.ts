@@ -16,7 +16,7 @@ import { adjustments, deductions, earnings, openingBalances } from '@/server/db/
 import { payslipDetails, payslips } from '@/server/db/schema/payslips';
 import { deletionRequests } from '@/server/db/schema/privacy';
 import { punches } from '@/server/db/schema/punches';
-import { requests } from '@/server/db/schema/requests';
+import { requests, standIns } from '@/server/db/schema/requests';
 import { dayReviews } from '@/server/db/schema/day-reviews';
 import { employeeTerms, employments } from '@/server/db/schema/employments';
 import { rosterEntries } from '@/server/db/schema/roster';
@@ -44,6 +44,7 @@ const OWN_TABLES: Record<string, MySqlTable & { employeeId: MySqlColumn }> = {
   devices,
   facePolicies,
   requests,
+  standIns,
   leaveEntries,
   expiredLeave,
   earnings,

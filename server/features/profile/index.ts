@@ -1,6 +1,7 @@
 import { brokenUniqueKey } from '@/server/db/errors';
 import { acceptCode, hasTooManyCodes, issueCode } from '@/server/features/accounts/codes';
 import { loadEmployerNames } from '@/server/features/company/employers';
+import { approvesRequests } from '@/server/features/employees/approving';
 import { endLostAccess } from '@/server/features/employees/consequences';
 import { loadEmployments } from '@/server/features/employees/history';
 import { findEmployee, nameOf } from '@/server/features/employees/lookup';
@@ -29,6 +30,7 @@ export const profile: Feature = {
         employerName: (await loadEmployerNames(db))(employerId),
         name: nameOf(employee),
         opensAdminArea: await isStaff(db, employee.id),
+        isApprover: await approvesRequests({ db, clock }, employee),
         payFrequency: group?.frequency ?? null,
         hasLeft: actor.hasLeft,
       };

@@ -1,38 +1,98 @@
-import { inArray, isNotNull, isNull, or, sql } from 'drizzle-orm';
-import { equalsIfGiven } from '@/server/db/paging';
-import { approvalChains } from '@/server/db/schema/requests';
+import { and, inArray, or, sql } from 'drizzle-orm';
+import { equalsIfGiven, matching } from '@/server/db/paging';
+import { offices } from '@/server/db/schema/offices';
+import { approvalChains, type StoredChain } from '@/server/db/schema/requests';
+import { chainsInReach, isChainInUse } from '@/server/features/employees/approving';
+import { namesApprover } from '@/server/features/employees/consequences';
 import { ofEmployeeMatching } from '@/server/features/employees/lookup';
 import { handle } from '@/server/http/handler';
 import { recordHandlers } from '@/server/http/record-handlers';
 import { refuseMissingReferences } from '@/server/http/references';
 import type { Context } from '@/server/services/context';
-import { approvalChainApi, chainSetApi, type ChainTiers } from '@/shared/api/approval-chains';
+import { reachOf, refuseOutOfReach } from '@/server/services/reach';
+import {
+  approvalChainApi,
+  CHAIN_SCOPES,
+  type ChainAudience,
+  chainSetApi,
+  type ChainTiers,
+  scopeOf,
+  type Superior,
+  SUPERIORS,
+} from '@/shared/api/approval-chains';
 import { REQUEST_TYPES, type RequestType } from '@/shared/api/requests';
+import { byId } from '@/shared/collections';
+import { forbidden } from '@/shared/contract/api-error';
 import { loadPeople, markAsApprovers, refuseUnfitApprovers } from './people';
+import { OF_SCOPE } from './routing';
 
-type Chain = typeof approvalChains.$inferSelect;
+/** The database tells departments apart by neither case nor accents. */
+const departmentKey = (name: string) => name.normalize('NFD').replace(/\p{M}/gu, '').normalize().toLowerCase();
 
-export const slotOf = (employeeId: string | null, type: RequestType) => `${employeeId ?? 'company'} ${type}`;
-const nameOf = (chain: Chain) => `${REQUEST_TYPES[chain.requestType]} chain`;
+export function slotOf({ employeeId, department, officeId }: Partial<ChainAudience>, type: RequestType) {
+  const audience = department ? `department ${departmentKey(department)}` : (employeeId ?? officeId ?? 'company');
+  return `${audience} ${type}`;
+}
 
-const refuseUnfitTiers = (context: Context, { employeeId, tier1ApproverId, tier2ApproverId }: ChainTiers) =>
-  refuseUnfitApprovers(context, employeeId, { tier1ApproverId, tier2ApproverId });
+const nameOf = (chain: StoredChain) => `${REQUEST_TYPES[chain.requestType]} chain`;
 
-async function present(context: Context, chains: Chain[]) {
+async function refuseAudienceOutOfReach(context: Context, { employeeId, department, officeId }: ChainAudience) {
+  if (employeeId) return refuseOutOfReach(context, employeeId);
+  const reach = reachOf(context);
+  if (reach === 'everyone' || (officeId && reach.offices.includes(officeId))) return;
+  if (department && reach.departments.map(departmentKey).includes(departmentKey(department))) return;
+  throw forbidden('This chain could govern people whom you don’t look after. Ask an owner to set it.');
+}
+
+/** Checks a chain, and gives it as it is stored. */
+async function checked(context: Context, tiers: ChainTiers, before?: StoredChain): Promise<ChainTiers> {
+  const { employeeId, tier1ApproverId, tier2ApproverId } = tiers;
+  const alreadyNamed = before && [before.tier1ApproverId, before.tier2ApproverId];
+  await refuseAudienceOutOfReach(context, tiers);
+  await refuseMissingReferences(context.db, approvalChains, tiers);
+  await refuseUnfitApprovers(context, employeeId, { tier1ApproverId, tier2ApproverId }, alreadyNamed);
+  return {
+    ...tiers,
+    tier1Superior: tier1ApproverId ? null : tiers.tier1Superior,
+    tier2Superior: tier2ApproverId ? null : tiers.tier2Superior,
+  };
+}
+
+export async function presentChains(context: Context, chains: StoredChain[]) {
   const people = await loadPeople(
     context,
     chains.flatMap((chain) => [chain.employeeId, chain.tier1ApproverId, chain.tier2ApproverId]),
   );
-  const approver = (id: string) => ({ name: people.get(id).name, active: people.canAct(id) });
-  return chains.map((chain) => ({
-    ...chain,
-    tier1ApproverId: chain.tier1ApproverId!,
-    name: nameOf(chain),
-    scope: chain.employeeId ? ('employee' as const) : ('company' as const),
-    employeeName: chain.employeeId && people.get(chain.employeeId).name,
-    tier1: approver(chain.tier1ApproverId!),
-    tier2: chain.tier2ApproverId ? approver(chain.tier2ApproverId) : null,
-  }));
+  const officeIds = chains.flatMap(({ officeId }) => officeId ?? []);
+  const places = byId(await context.db.select().from(offices).where(inArray(offices.id, officeIds)));
+  function approver(id: string | null, superior: Superior | null) {
+    if (id) return { name: people.get(id).name, active: people.canAct(id) };
+    return superior && { name: SUPERIORS[superior], active: true };
+  }
+  return chains.map((chain) => {
+    const employeeName = chain.employeeId && people.get(chain.employeeId).name;
+    const department = chain.department && `Department: ${chain.department}`;
+    const office = chain.officeId && `Office: ${places.get(chain.officeId)?.name}`;
+    return {
+      ...chain,
+      name: nameOf(chain),
+      scope: scopeOf(chain),
+      appliesTo: employeeName ?? department ?? office ?? CHAIN_SCOPES.company,
+      employeeName,
+      tier1: approver(chain.tier1ApproverId, chain.tier1Superior)!,
+      tier2: approver(chain.tier2ApproverId, chain.tier2Superior),
+    };
+  });
+}
+
+function matchingChains({ db }: Context, search: string | undefined) {
+  if (!search) return undefined;
+  const { employeeId, department, officeId, tier1ApproverId, tier2ApproverId } = approvalChains;
+  return or(
+    ...[employeeId, tier1ApproverId, tier2ApproverId].map((column) => ofEmployeeMatching(db, column, search)),
+    matching(search, [department]),
+    inArray(officeId, db.select({ id: offices.id }).from(offices).where(matching(search, [offices.name]))),
+  );
 }
 
 export const chainHandlers = [
@@ -41,60 +101,49 @@ export const chainHandlers = [
     noun: 'approval chain',
     nameOf,
     employeeOf: (chain) => chain.employeeId,
-    where: ({ search, scope, requestType }, { db }) => [
-      or(
-        ...[approvalChains.employeeId, approvalChains.tier1ApproverId, approvalChains.tier2ApproverId].map((column) =>
-          ofEmployeeMatching(db, column, search),
-        ),
-      ),
-      scope && (scope === 'company' ? isNull : isNotNull)(approvalChains.employeeId),
+    reach: chainsInReach,
+    where: ({ search, scope, requestType, approverId }, context) => [
+      matchingChains(context, search),
+      scope && OF_SCOPE[scope],
       equalsIfGiven(approvalChains.requestType, requestType),
+      approverId ? and(namesApprover(approverId), isChainInUse(context)) : undefined,
     ],
-    usualOrder: [approvalChains.employeeId, approvalChains.requestType],
+    usualOrder: [approvalChains.employeeId, approvalChains.department, approvalChains.officeId, approvalChains.requestType],
     unique: { approval_chains_slot: ['requestType', 'There is already a chain for this. Change or restore that one.'] },
-    async toColumns(context, fields) {
-      await refuseUnfitTiers(context, fields);
-      return { slot: slotOf(fields.employeeId, fields.requestType) };
-    },
+    toColumns: async (context, fields, before) => ({
+      ...(await checked(context, fields, before)),
+      slot: slotOf(fields, fields.requestType),
+    }),
     async onChange({ db }, { after }) {
       if (after && !after.archived) await markAsApprovers(db, [after.tier1ApproverId, after.tier2ApproverId]);
     },
-    present,
+    present: presentChains,
   }),
 
   handle(chainSetApi.set, async (context) => {
-    const {
-      db,
-      input: { requestTypes, ...tiers },
-    } = context;
-    await refuseMissingReferences(db, approvalChains, tiers);
-    await refuseUnfitTiers(context, tiers);
-    const rows = requestTypes.map((requestType) => ({
-      ...tiers,
-      requestType,
-      slot: slotOf(tiers.employeeId, requestType),
-    }));
+    const { db } = context;
+    const { requestTypes, scope, ...asked } = context.input;
+    const tiers = await checked(context, asked);
+    const rows = requestTypes.map((requestType) => ({ ...tiers, requestType, slot: slotOf(tiers, requestType) }));
     const slots = rows.map(({ slot }) => slot);
-    async function describeChains() {
-      const chains = await present(
-        context,
-        await db.select().from(approvalChains).where(inArray(approvalChains.slot, slots)),
-      );
-      return Object.fromEntries(
+    const readChains = async () =>
+      presentChains(context, await db.select().from(approvalChains).where(inArray(approvalChains.slot, slots)));
+    const inWords = (chains: Awaited<ReturnType<typeof readChains>>) =>
+      Object.fromEntries(
         chains.map(({ name, tier1, tier2 }) => [name, tier2 ? `${tier1.name}, then ${tier2.name}` : tier1.name]),
       );
-    }
-    const before = await describeChains();
+    const before = await readChains();
     await markAsApprovers(db, [tiers.tier1ApproverId, tiers.tier2ApproverId]);
     await db
       .insert(approvalChains)
       .values(rows)
       .onDuplicateKeyUpdate({ set: { ...tiers, archived: false, version: sql`${approvalChains.version} + 1` } });
+    const after = await readChains();
     context.audit({
-      subject: 'Approval chains',
+      subject: tiers.department || tiers.officeId ? `Approval chains (${after[0]!.appliesTo})` : 'Approval chains',
       employeeId: tiers.employeeId ?? undefined,
-      before,
-      after: await describeChains(),
+      before: inWords(before),
+      after: inWords(after),
     });
   }),
 ];

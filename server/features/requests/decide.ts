@@ -2,7 +2,7 @@ import { eq } from 'drizzle-orm';
 import type { Employee } from '@/server/db/schema/employees';
 import { requests, type StoredRequest } from '@/server/db/schema/requests';
 import { costLeave } from '@/server/features/leave/cost';
-import { type Decider, mayRead, movedOn, outcomeOf, refusalOf, waitingTiers } from '@/server/rules/requests/decision';
+import { type Decider, movedOn, namedTier, outcomeOf, refusalOf, waitingTiers } from '@/server/rules/requests/decision';
 import { atomically, type Context } from '@/server/services/context';
 import { markFactsChanged } from '@/server/services/fact-changes';
 import { markDealtWith } from '@/server/services/messages';
@@ -12,8 +12,8 @@ import type { Decision } from '@/shared/api/requests';
 import { ApiError, invalid } from '@/shared/contract/api-error';
 import type { RequestChange } from './audit-entry';
 import { recordEvent } from './events';
-import { lockRequest, requestNotFound } from './lookup';
-import { loadPeople, markAsApprovers, partiesTo, refuseUnfitApprovers } from './people';
+import { lockRequest, mayRead, requestNotFound } from './lookup';
+import { loadAbsences, loadPeople, markAsApprovers, partiesTo, refuseUnfitApprovers, withStandIns } from './people';
 import { refuseIfChangedSince } from './versions';
 
 const EVENT_OF = { cancel: 'cancelled', approve: 'approved', reject: 'rejected' } as const;
@@ -24,12 +24,14 @@ export async function moveOn(
   request: StoredRequest,
   changes: Partial<StoredRequest>,
 ): Promise<StoredRequest> {
-  const columns = { ...changes, updatedAt: context.clock.now() };
+  const columns = { ...changes, chased: false, updatedAt: context.clock.now() };
   await context.db.update(requests).set(columns).where(eq(requests.id, request.id));
   await markDealtWith(
     context,
     request.id,
-    [request.t1ApproverId, request.t2ApproverId].filter((id) => id !== null),
+    withStandIns([request.t1ApproverId, request.t2ApproverId], await loadAbsences(context)).filter(
+      (id) => id !== request.employeeId,
+    ),
   );
   return { ...request, ...columns };
 }
@@ -43,19 +45,25 @@ async function refuseUncoveredLeave(context: Context, employee: Employee, { leav
 export const decideRequest = (outer: Context, decider: Decider, { id, version, action, remark }: Decision) =>
   atomically(outer, async (context) => {
     const { employee, request } = await lockRequest(context.db, id);
-    if (!mayRead(request, decider)) throw requestNotFound();
+    if (!(await mayRead(context, request, decider))) throw requestNotFound();
     await refuseIfChangedSince(context, request, version);
-    const { canAct } = await loadPeople(context, partiesTo(request));
-    const refusal = refusalOf(request, decider, action, canAct);
+    const people = await loadPeople(context, partiesTo(request));
+    const refusal = refusalOf(request, decider, action, people);
     if (refusal) throw refusal;
     if (action === 'cancel' && decider.employeeId !== employee.id && !remark)
       throw invalid({ remark: 'Say why you are cancelling it.' });
-    const outcome = outcomeOf(request, decider.employeeId, { action, remark }, canAct);
+    const outcome = outcomeOf(request, decider.employeeId, { action, remark }, people);
     if (outcome.status === 'approved') await refuseUncoveredLeave(context, employee, request);
 
     const decided = await moveOn(context, request, outcome);
-    const tier = action === 'cancel' ? null : waitingTiers(request, canAct)[0]?.tier;
-    await recordEvent(context, decided, { kind: EVENT_OF[action], tier, actorId: decider.employeeId, remark });
+    const [turn] = action === 'cancel' ? [] : waitingTiers(request, people);
+    await recordEvent(context, decided, {
+      kind: EVENT_OF[action],
+      tier: turn?.tier,
+      actorId: decider.employeeId,
+      onBehalfOfId: turn?.approverId === decider.employeeId ? null : turn?.approverId,
+      remark,
+    });
     if ([request.status, decided.status].includes('approved'))
       await markFactsChanged(context.db, [employee.id], request.dateFrom);
     if (request.status === 'approved') meansToCut(context.db);
@@ -79,12 +87,13 @@ export async function decideEach(context: Context, decider: Decider, { ids, vers
 /** Hands the tier that is now waiting to someone else. */
 export async function reassignRequest(
   context: Context,
-  adminId: string,
+  admin: Decider,
   { id, version, approverId, remark }: { id: string; version?: number; approverId: string; remark: string | null },
 ) {
   const { employee, request } = await lockRequest(context.db, id);
+  if (!(await mayRead(context, request, admin))) throw requestNotFound();
   await refuseIfChangedSince(context, request, version);
-  const [current] = waitingTiers(request, () => true);
+  const current = namedTier(request);
   if (!current) throw movedOn(request);
   await refuseUnfitApprovers(context, request.employeeId, { approverId });
   if (approverId === current.approverId) throw invalid({ approverId: 'It is already with this person.' });
@@ -102,7 +111,7 @@ export async function reassignRequest(
   await recordEvent(context, reassigned, {
     kind: 'reassigned',
     tier: current.tier,
-    actorId: adminId,
+    actorId: admin.employeeId,
     assigneeId: approverId,
     remark,
   });

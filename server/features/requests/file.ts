@@ -1,37 +1,29 @@
-import { and, eq, isNull, or } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { newId } from '@/server/db/columns';
+import type { Employee } from '@/server/db/schema/employees';
 import { media } from '@/server/db/schema/media';
-import { approvalChains, requests } from '@/server/db/schema/requests';
+import { requests } from '@/server/db/schema/requests';
 import { findEmployee } from '@/server/features/employees/lookup';
-import { approversFor } from '@/server/rules/requests/approvers';
 import { atomically, type Context } from '@/server/services/context';
 import { markFactsChanged } from '@/server/services/fact-changes';
 import { readOwnPhoto } from '@/server/services/media-store';
 import type { RequestFields, RequestType } from '@/shared/api/requests';
+import { idsOf } from '@/shared/collections';
 import { conflict, invalid } from '@/shared/contract/api-error';
 import { examineClaim } from './claim';
 import { recordEvent } from './events';
 import { findRequest } from './lookup';
-import { loadOtherAdministrators, loadPeople } from './people';
+import { loadRouting } from './routing';
 
-async function routeToApprovers(context: Context, employeeId: string, type: RequestType) {
-  const chains = await context.db
-    .select()
-    .from(approvalChains)
-    .where(
-      and(
-        eq(approvalChains.requestType, type),
-        eq(approvalChains.archived, false),
-        or(eq(approvalChains.employeeId, employeeId), isNull(approvalChains.employeeId)),
-      ),
+async function routeToApprovers(context: Context, employee: Employee, type: RequestType) {
+  const routeOf = await loadRouting(context, employee);
+  const { approvers, hasHr } = await routeOf(type);
+  const [t1ApproverId = null, t2ApproverId = null] = idsOf(approvers);
+  if (!t1ApproverId && !hasHr)
+    throw conflict(
+      'no_approver',
+      'Nobody else can approve this. An approver must be named first, in an approval chain or under Reports to.',
     );
-  const { canAct } = await loadPeople(
-    context,
-    chains.flatMap((chain) => [chain.tier1ApproverId, chain.tier2ApproverId]),
-  );
-  const [t1ApproverId = null, t2ApproverId = null] = approversFor(employeeId, chains, canAct);
-  if (!t1ApproverId && !(await loadOtherAdministrators(context, employeeId)).length)
-    throw conflict('no_approver', 'Nobody else can approve this. An approver must be named first.');
   return { status: 'pending_t1' as const, t1ApproverId, t2ApproverId };
 }
 
@@ -56,7 +48,7 @@ export const fileRequest = (
 
     const routing = approved
       ? { status: 'approved' as const, t1ApproverId: filerId }
-      : await routeToApprovers(context, employeeId, claim.type);
+      : await routeToApprovers(context, employee, claim.type);
     const id = newId();
     await db.insert(requests).values({
       ...claim,

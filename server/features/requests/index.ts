@@ -1,21 +1,28 @@
+import { requests } from '@/server/db/schema/requests';
 import { findEmployee } from '@/server/features/employees/lookup';
 import { costLeave } from '@/server/features/leave/cost';
 import { type Feature, handle, type RequestContext } from '@/server/http/handler';
 import { writeAuditEntries } from '@/server/services/audit';
 import type { Context } from '@/server/services/context';
+import { ofPeopleInReach } from '@/server/services/reach';
 import { adminApprovalApi, type ApprovalApi, approvalApi } from '@/shared/api/approvals';
 import { requestPreviewApi } from '@/shared/api/request-previews';
 import { requestApi } from '@/shared/api/requests';
 import { countOf } from '@/shared/format';
 import { auditEntryOf, type RequestChange } from './audit-entry';
+import { chainPreviewHandlers } from './chain-preview';
 import { chainHandlers } from './chains';
 import { decideEach, decideRequest, reassignRequest } from './decide';
+import { dutyHandlers } from './duties';
 import { fileRequest } from './file';
-import { handOverFromLeavers } from './hand-over';
+import { handOverHandler } from './hand-over';
+import { handOverFromLeavers } from './leavers';
 import { listQueue, listRequests } from './lists';
 import { presentRequests, readDetail } from './present';
 import { previewRequest, suggestStart } from './preview';
 import { countQueue } from './queue';
+import { remindApprovers } from './reminders';
+import { standInHandlers } from './stand-ins';
 import { teamHandler } from './team';
 
 async function logAndPresent(context: Context & Pick<RequestContext, 'audit'>, change: RequestChange) {
@@ -42,14 +49,18 @@ async function previewLeave(context: Context, employeeId: string, leave: Paramet
 }
 
 export const requestsFeature: Feature = {
-  jobs: [handOverFromLeavers],
+  jobs: [handOverFromLeavers, remindApprovers],
   handlers: [
     ...chainHandlers,
+    ...chainPreviewHandlers,
+    ...standInHandlers,
+    ...dutyHandlers,
+    handOverHandler,
     teamHandler,
     handle(requestApi.mine, (context) =>
       listRequests(context, { ...context.input, employeeId: context.actor.employeeId }),
     ),
-    handle(requestApi.all, (context) => listRequests(context, context.input)),
+    handle(requestApi.all, (context) => listRequests(context, context.input, ofPeopleInReach(context, requests.employeeId))),
     handle(requestApi.leaveCost, (context) => previewLeave(context, context.actor.employeeId, context.input)),
     handle(requestApi.leaveCostFor, (context) => previewLeave(context, context.input.employeeId, context.input)),
     handle(requestPreviewApi.start, (context) => suggestStart(context, context.actor.employeeId, context.input)),
@@ -66,7 +77,7 @@ export const requestsFeature: Feature = {
       logAndPresent(context, await fileRequest(context, context.actor.employeeId, context.input)),
     ),
     handle(requestApi.reassign, async (context) =>
-      logAndPresent(context, await reassignRequest(context, context.actor.employeeId, context.input)),
+      logAndPresent(context, await reassignRequest(context, context.actor, context.input)),
     ),
     ...[requestApi.get, requestApi.getAsAdmin].map((route) =>
       handle(route, (context) => readDetail(context, context.actor, context.input.id)),

@@ -5,6 +5,7 @@ import { equalsIfGiven, matching, ordered, readPage } from '@/server/db/paging';
 import { employees } from '@/server/db/schema/employees';
 import type { PayPeriod } from '@/server/db/schema/pay-groups';
 import { isPending, requests } from '@/server/db/schema/requests';
+import { awaitsApprover } from '@/server/features/employees/consequences';
 import { ofEmployeeMatching } from '@/server/features/employees/lookup';
 import { findPeriod } from '@/server/features/pay-groups/periods';
 import type { Decider } from '@/server/rules/requests/decision';
@@ -54,8 +55,10 @@ export const bearingOn = (db: Db, { start, end, payGroupId }: PayPeriod) =>
   );
 
 /** Newest first. */
-export async function listRequests(context: Context, query: z.output<typeof requestApi.all.input>) {
+export async function listRequests(context: Context, query: z.output<typeof requestApi.all.input>, among?: SQL) {
   const condition = and(
+    among,
+    query.approverId ? awaitsApprover(query.approverId) : undefined,
     equalsIfGiven(requests.employeeId, query.employeeId),
     equalsIfGiven(requests.type, query.type),
     query.payPeriodId ? bearingOn(context.db, await findPeriod(context.db, query.payPeriodId)) : undefined,
@@ -67,6 +70,6 @@ export async function listRequests(context: Context, query: z.output<typeof requ
 
 /** Longest waiting first. */
 export async function listQueue(context: Context, decider: Decider, query: ListQuery) {
-  const { rows, total } = await pageOfRequests(context.db, query, inQueueOf(context, decider), asc(requests.id));
+  const { rows, total } = await pageOfRequests(context.db, query, await inQueueOf(context, decider), asc(requests.id));
   return { rows: await presentInContext(context, rows), total };
 }

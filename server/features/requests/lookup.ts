@@ -1,8 +1,12 @@
-import { and, eq, or } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { Db } from '@/server/db/connection';
-import { requests, type StoredRequest } from '@/server/db/schema/requests';
+import { requestEvents, requests, type StoredRequest } from '@/server/db/schema/requests';
 import { findEmployee } from '@/server/features/employees/lookup';
+import { type Decider, waitingTiers } from '@/server/rules/requests/decision';
+import type { Context } from '@/server/services/context';
+import { reachedAmong } from '@/server/services/reach';
 import { ApiError } from '@/shared/contract/api-error';
+import { loadPeople, partiesTo } from './people';
 
 export const requestNotFound = () =>
   new ApiError(404, 'not_found', 'This request was not found. HR may have reassigned it to someone else.');
@@ -19,11 +23,18 @@ export async function lockRequest(db: Db, id: string) {
   return { employee, request: await findRequest(db, id) };
 }
 
-export const approvesAttachment = async (db: Db, approverId: string, mediaId: string) =>
-  (await db.$count(
-    requests,
-    and(
-      eq(requests.attachmentId, mediaId),
-      or(eq(requests.t1ApproverId, approverId), eq(requests.t2ApproverId, approverId)),
-    ),
-  )) > 0;
+/** Staff read those of people in their reach. On a phone: its owner, its approvers, and their stand-ins while it waits. */
+export async function mayRead(context: Context, request: StoredRequest, { employeeId, scope }: Decider) {
+  if (scope === 'admin') return (await reachedAmong(context, [request.employeeId], 'leave'))(request.employeeId);
+  if (partiesTo(request).includes(employeeId)) return true;
+  const [current] = waitingTiers(request, await loadPeople(context, partiesTo(request)));
+  if (current?.standInId === employeeId) return true;
+  const decidedForThem = and(eq(requestEvents.requestId, request.id), eq(requestEvents.onBehalfOfId, employeeId));
+  return (await context.db.$count(requestEvents, decidedForThem)) > 0;
+}
+
+export async function approvesAttachment(context: Context, approverId: string, mediaId: string) {
+  for (const request of await context.db.select().from(requests).where(eq(requests.attachmentId, mediaId)))
+    if (await mayRead(context, request, { employeeId: approverId, scope: 'mobile' })) return true;
+  return false;
+}

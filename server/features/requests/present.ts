@@ -1,13 +1,13 @@
 import type { StoredRequest } from '@/server/db/schema/requests';
 import { loadLeaveBalances } from '@/server/features/leave/balances';
 import { withCoveredDays } from '@/server/features/leave/covered-days';
-import { type Decider, mayRead, refusalOf, waitingTiers } from '@/server/rules/requests/decision';
+import { type Decider, refusalOf, waitingTiers } from '@/server/rules/requests/decision';
 import { totalDays } from '@/server/rules/requests/leave-ledger';
 import { meaningOf } from '@/server/rules/requests/meaning';
 import { type Context, today } from '@/server/services/context';
 import { byId, idsOf } from '@/shared/collections';
 import { withDays } from './days';
-import { findRequest, requestNotFound } from './lookup';
+import { findRequest, mayRead, requestNotFound } from './lookup';
 import { loadPeople, partiesTo, type People } from './people';
 import { loadTimeline, loadVersions } from './versions';
 
@@ -31,9 +31,10 @@ async function describe({ db }: Context, rows: StoredRequest[], people: People) 
       version: versionOf(request.id),
       attachmentUrl: request.attachmentId,
       employeeName: people.get(request.employeeId).name,
-      waiting: waitingTiers(request, people.canAct).map((each) => ({
+      waiting: waitingTiers(request, people).map((each) => ({
         ...each,
         approverName: each.approverId && people.get(each.approverId).name,
+        standInName: each.standInId && people.get(each.standInId).name,
       })),
       leave: leave ? { name: leave.leaveType.name, paid: leave.leaveType.paid, days: totalDays(leave.covered) } : null,
     };
@@ -67,11 +68,11 @@ export const presentInContext = async (context: Context, rows: StoredRequest[]) 
 export async function readDetail(context: Context, reader: Decider, id: string) {
   const { db } = context;
   const request = await findRequest(db, id);
-  if (!mayRead(request, reader)) throw requestNotFound();
+  if (!(await mayRead(context, request, reader))) throw requestNotFound();
   const events = await loadTimeline(db, id);
   const people = await loadPeople(context, [
     ...partiesTo(request),
-    ...events.flatMap(({ actorId, assigneeId }) => [actorId, assigneeId]),
+    ...events.flatMap(({ actorId, onBehalfOfId, assigneeId }) => [actorId, onBehalfOfId, assigneeId]),
   ]);
   const [described] = await describeInContext(context, [request], people);
   return {
@@ -79,11 +80,12 @@ export async function readDetail(context: Context, reader: Decider, id: string) 
     events: events.map((event) => ({
       ...event,
       actorName: people.get(event.actorId).name,
+      onBehalfOfName: event.onBehalfOfId && people.get(event.onBehalfOfId).name,
       assigneeName: event.assigneeId && people.get(event.assigneeId).name,
     })),
     can: {
-      decide: !refusalOf(request, reader, 'approve', people.canAct),
-      cancel: !refusalOf(request, reader, 'cancel', people.canAct),
+      decide: !refusalOf(request, reader, 'approve', people),
+      cancel: !refusalOf(request, reader, 'cancel', people),
     },
   };
 }

@@ -1,9 +1,12 @@
-import { and, eq, ne, notExists, or, sql } from 'drizzle-orm';
+import { and, eq, ne, not, notExists, or, sql } from 'drizzle-orm';
 import { employees } from '@/server/db/schema/employees';
 import { isActiveOn } from '@/server/db/schema/employments';
 import { isPending, requests } from '@/server/db/schema/requests';
 import type { Decider } from '@/server/rules/requests/decision';
 import { type Context, today } from '@/server/services/context';
+import { ofPeopleInReach } from '@/server/services/reach';
+import { loadHr } from './hr';
+import { loadAbsences } from './people';
 
 /** Whom a pending request's waiting tier names. */
 export const namedApproverId = sql`if(${requests.status} = 'pending_t1', ${requests.t1ApproverId}, ${requests.t2ApproverId})`;
@@ -16,15 +19,45 @@ export const lacksApprover = (context: Context) =>
       .where(and(eq(employees.id, namedApproverId), isActiveOn(today(context)))),
   );
 
-/** The requests that this person can decide now: `waitingTiers` as a condition. */
-export function inQueueOf(context: Context, { employeeId, scope }: Decider) {
-  const byName = or(
-    and(eq(requests.t1ApproverId, employeeId), eq(requests.status, 'pending_t1')),
-    and(eq(requests.t2ApproverId, employeeId), eq(requests.status, 'pending_t2')),
+export const waitsFor = (approverId: string) =>
+  or(
+    and(eq(requests.t1ApproverId, approverId), eq(requests.status, 'pending_t1')),
+    and(eq(requests.t2ApproverId, approverId), eq(requests.status, 'pending_t2')),
   );
-  if (scope !== 'admin') return byName;
-  return and(isPending, ne(requests.employeeId, employeeId), or(byName, lacksApprover(context)));
+
+/** A stand-in decides neither their own request nor a second tier of one. */
+const isBarredTo = (standInId: string) =>
+  or(eq(requests.employeeId, standInId), and(eq(requests.status, 'pending_t2'), eq(requests.t1ApproverId, standInId)))!;
+
+/** Whether some of their own requests are HR's, and they are all the HR that there is. */
+async function hasStrandedRequests(context: Context, employeeId: string, withHr: SQL | undefined) {
+  if (!(await context.db.$count(requests, and(eq(requests.employeeId, employeeId), isPending, withHr)))) return false;
+  return !(await loadHr(context, [employeeId]))(employeeId).length;
 }
 
-export const countQueue = (context: Context, decider: Decider) =>
-  context.db.$count(requests, inQueueOf(context, decider));
+/**
+ * The requests that this person can decide now: `waitingTiers` as a condition. The only administrator also has their
+ * own that nobody can decide, to give each an approver.
+ */
+export async function inQueueOf(context: Context, { employeeId, scope, apiKeyId }: Decider) {
+  const absences = [...(await loadAbsences(context))];
+  const asStandIn = absences
+    .filter(([, standInId]) => standInId === employeeId)
+    .map(([approverId]) => and(waitsFor(approverId), not(isBarredTo(employeeId))));
+  const byName = or(waitsFor(employeeId), ...asStandIn);
+  if (scope !== 'admin') return byName;
+
+  const uncovered = absences.map(([approverId, standInId]) =>
+    and(waitsFor(approverId), standInId ? isBarredTo(standInId) : undefined),
+  );
+  const withHr = or(lacksApprover(context), ...uncovered);
+  return and(
+    isPending,
+    ofPeopleInReach(context, requests.employeeId, 'leave'),
+    (await hasStrandedRequests(context, employeeId, withHr)) ? undefined : ne(requests.employeeId, employeeId),
+    apiKeyId ? withHr : or(byName, withHr),
+  );
+}
+
+export const countQueue = async (context: Context, decider: Decider) =>
+  context.db.$count(requests, await inQueueOf(context, decider));

@@ -1,8 +1,10 @@
-import { and, count, eq, inArray, isNotNull, isNull, ne, notInArray, or } from 'drizzle-orm';
+import { and, eq, ne, or } from 'drizzle-orm';
+import { isAmong } from '@/server/db/bulk';
 import type { Db } from '@/server/db/connection';
 import { matching } from '@/server/db/paging';
 import { employees, employeeSearchColumns } from '@/server/db/schema/employees';
 import { approvalChains as chains } from '@/server/db/schema/requests';
+import { namesApprover } from '@/server/features/employees/consequences';
 import { onStaffIn, pageOfPeople } from '@/server/features/schedules/people';
 import { loadAttendance } from '@/server/features/time-records/attendance';
 import { instantOrNull } from '@/server/features/time-records/present';
@@ -10,33 +12,19 @@ import { handle } from '@/server/http/handler';
 import { presenceAt, presenceRange } from '@/server/rules/attendance/presence';
 import { today } from '@/server/services/context';
 import { teamApi } from '@/shared/api/team';
+import { idsOf } from '@/shared/collections';
 import { minuteOf } from '@/shared/company-time';
+import { governedBy } from './routing';
 
-/** Those whose own chain names the approver, and those with a type of request left to a company chain that does. */
-async function onTeamOf(db: Db, approverId: string) {
-  const current = eq(chains.archived, false);
-  const naming = and(current, or(eq(chains.tier1ApproverId, approverId), eq(chains.tier2ApproverId, approverId)));
-  const ownersOfChains = () => db.select({ id: chains.employeeId }).from(chains);
-  const byOwnChain = inArray(employees.id, ownersOfChains().where(naming));
-  const companyWide = await db
-    .select({ type: chains.requestType })
-    .from(chains)
-    .where(and(naming, isNull(chains.employeeId)));
-  if (!companyWide.length) return byOwnChain;
-  const overridingAll = ownersOfChains()
-    .where(
-      and(
-        current,
-        isNotNull(chains.employeeId),
-        inArray(
-          chains.requestType,
-          companyWide.map(({ type }) => type),
-        ),
-      ),
-    )
-    .groupBy(chains.employeeId)
-    .having(eq(count(), companyWide.length));
-  return or(byOwnChain, notInArray(employees.id, overridingAll));
+/** An approver's direct reports, and everyone whose requests of some type would come to them. */
+export async function onTeamOf(db: Db, approverId: string) {
+  const isReport = eq(employees.supervisorId, approverId);
+  const reports = idsOf(await db.select({ id: employees.id }).from(employees).where(isReport));
+  const namingNextUp = or(eq(chains.tier1Superior, 'next_up'), eq(chains.tier2Superior, 'next_up'));
+  const asNextUp = reports.length
+    ? and(isAmong(employees.supervisorId, reports), await governedBy(db, namingNextUp))
+    : undefined;
+  return and(ne(employees.id, approverId), or(isReport, asNextUp, await governedBy(db, namesApprover(approverId))));
 }
 
 export const teamHandler = handle(teamApi.today, async (context) => {
@@ -45,7 +33,6 @@ export const teamHandler = handle(teamApi.today, async (context) => {
   const now = minuteOf(context.clock.now());
   const where = and(
     onStaffIn({ start: date, end: date }),
-    ne(employees.id, actor.employeeId),
     await onTeamOf(db, actor.employeeId),
     matching(input.search, employeeSearchColumns),
   );

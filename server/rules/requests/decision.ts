@@ -11,20 +11,33 @@ export interface Routing {
 export interface Decider {
   employeeId: string;
   scope: 'mobile' | 'admin';
+  /** A key counts as its maker, but never as the approver whom a tier names. */
+  apiKeyId?: string;
 }
-type CanAct = (approverId: string) => boolean;
+export interface Availability {
+  canAct: (approverId: string) => boolean;
+  /** Who is away today, each with their stand-in, or null if that person can't act either. */
+  absences: Map<string, string | null>;
+}
 
-/** The tiers still to decide, in order. One with no approver, or whose approver has left, is the administrators'. */
-export function waitingTiers({ status, t1ApproverId, t2ApproverId }: Routing, canAct: CanAct) {
-  const tierOf = (tier: 1 | 2, id: string | null) => ({ tier, approverId: id && canAct(id) ? id : null });
+/** The tiers still to decide, in order. HR has one that neither its approver nor a stand-in is there to decide. */
+export function waitingTiers(request: Routing, { canAct, absences }: Availability) {
+  const { employeeId, status, t1ApproverId, t2ApproverId } = request;
+  function tierOf(tier: 1 | 2, approverId: string | null) {
+    if (!approverId || !canAct(approverId)) return { tier, approverId: null, standInId: null, withHr: true };
+    const standIn = absences.get(approverId) ?? null;
+    const isBarred = standIn === employeeId || (tier === 2 && standIn === t1ApproverId);
+    const standInId = isBarred ? null : standIn;
+    return { tier, approverId, standInId, withHr: absences.has(approverId) && !standInId };
+  }
   if (status === 'pending_t2') return [tierOf(2, t2ApproverId)];
   if (status !== 'pending_t1') return [];
   const first = tierOf(1, t1ApproverId);
   return t2ApproverId ? [first, tierOf(2, t2ApproverId)] : [first];
 }
 
-export const mayRead = (request: Routing, { employeeId, scope }: Decider) =>
-  scope === 'admin' || [request.employeeId, request.t1ApproverId, request.t2ApproverId].includes(employeeId);
+/** The tier that is waiting now, with whom it names even if they have left. */
+export const namedTier = (request: Routing) => waitingTiers(request, { canAct: () => true, absences: new Map() })[0];
 
 export const movedOn = ({ status }: Routing) =>
   conflict('already_decided', `This request has moved on. It is now: ${REQUEST_STATUSES[status]}.`);
@@ -32,12 +45,12 @@ export const movedOn = ({ status }: Routing) =>
 /** Why this person can't do this now, or undefined if they can. */
 export function refusalOf(
   request: Routing,
-  { employeeId, scope }: Decider,
+  { employeeId, scope, apiKeyId }: Decider,
   action: Decision['action'],
-  canAct: CanAct,
+  availability: Availability,
 ): ApiError | undefined {
   const isOwn = request.employeeId === employeeId;
-  const [current] = waitingTiers(request, canAct);
+  const [current] = waitingTiers(request, availability);
   if (action === 'cancel') {
     if (isOwn) return current?.tier === 1 ? undefined : movedOn(request);
     if (scope !== 'admin') return forbidden('Only the person who filed a request, or HR, can cancel it.');
@@ -45,9 +58,10 @@ export function refusalOf(
   }
   if (isOwn) return forbidden('You can’t decide your own request.');
   if (!current) return movedOn(request);
-  if (current.tier === 2 && request.t1ApproverId === employeeId && !current.approverId)
+  if (!apiKeyId && [current.approverId, current.standInId].includes(employeeId)) return undefined;
+  if (current.tier === 2 && request.t1ApproverId === employeeId && current.withHr)
     return conflict('already_decided', NEEDS_SECOND_PERSON);
-  if (current.approverId ? current.approverId === employeeId : scope === 'admin') return undefined;
+  if (current.withHr && scope === 'admin') return undefined;
   return request.t1ApproverId === employeeId
     ? movedOn(request)
     : forbidden('This request is waiting for someone else.');
@@ -58,15 +72,15 @@ export function outcomeOf(
   request: Routing,
   deciderId: string,
   { action, remark }: Omit<Decision, 'id'>,
-  canAct: CanAct,
+  availability: Availability,
 ) {
-  const [current, next] = waitingTiers(request, canAct);
+  const [current, next] = waitingTiers(request, availability);
   if (action === 'cancel') return { status: 'cancelled' as const };
   const status: RequestStatus = action === 'approve' ? 'approved' : 'rejected';
   if (current?.tier === 2) return { status, t2ApproverId: deciderId, t2Remark: remark };
   const decided = { status, t1ApproverId: deciderId, t1Remark: remark };
   if (action === 'reject' || !next) return decided;
-  // Two tiers are two people, so an administrator who stood in at Tier 1 gives up their own Tier 2.
+  // Two tiers are two people, so whoever stood in at Tier 1 gives up their own Tier 2.
   const t2ApproverId = next.approverId === deciderId ? null : next.approverId;
   return { ...decided, status: 'pending_t2' as const, t2ApproverId };
 }

@@ -1,0 +1,29 @@
+import { and, isNotNull } from 'drizzle-orm';
+import { holdsARole, roleGrants } from '@/server/db/schema/access';
+import { employees } from '@/server/db/schema/employees';
+import { isActiveOn } from '@/server/db/schema/employments';
+import { accessFrom } from '@/server/services/access';
+import { type Context, today } from '@/server/services/context';
+import { reachedAmong } from '@/server/services/reach';
+import { holds, OWNERS_ACCESS } from '@/shared/access';
+import { groupBy } from '@/shared/collections';
+
+/** Gives, for each of these requesters, the other staff who manage their leave and requests. */
+export async function loadHr(context: Context, requesterIds: string[]) {
+  const { db } = context;
+  const staff = await db
+    .select({ id: employees.id, email: employees.email, role: employees.role })
+    .from(employees)
+    .where(and(holdsARole, isActiveOn(today(context))));
+  const grants = groupBy(
+    await db.select().from(roleGrants).where(isNotNull(roleGrants.employeeId)),
+    ({ employeeId }) => employeeId,
+  );
+  const officers: { id: string; email: string | null; reaches: (id: string) => boolean }[] = [];
+  for (const { id, email, role } of staff) {
+    const access = role === 'admin' ? OWNERS_ACCESS : await accessFrom(db, grants.get(id) ?? []);
+    if (!holds(access, 'leave')) continue;
+    officers.push({ id, email, reaches: await reachedAmong({ db, caller: { id, access, needs: 'leave' } }, requesterIds) });
+  }
+  return (requesterId: string) => officers.filter(({ id, reaches }) => id !== requesterId && reaches(requesterId));
+}
