@@ -12,6 +12,8 @@ import { describeWhen, NEEDS_SECOND_PERSON } from '@/shared/request-wording';
 import { ApprovalCard } from './approval-card';
 import { useDecisionButtons } from './decision-buttons';
 
+const NEEDS_AN_APPROVER = 'This is your own, and nobody else can decide it. Open it and reassign it.';
+
 const nameOf = (request: RequestRow) => `${request.employeeName}, ${describeWhen(request)}`;
 /** A tick is for the request as it was seen. */
 const tickIdOf = ({ id, version }: RequestRow) => `${id} ${version}`;
@@ -29,8 +31,11 @@ export function ApprovalQueue({
   const ticked = rows.filter((request) => ticks.has(tickIdOf(request)));
   const { buttonsFor, dialog } = useDecisionButtons(api);
   const readerId = sessionFor(api.queue)?.employeeId;
-  const needsSecondPerson = (request: RequestRow) =>
-    request.status === 'pending_t2' && request.t1ApproverId === readerId;
+  function buttonsOrWhyNot(request: RequestRow) {
+    if (request.employeeId === readerId) return <Text color="muted">{NEEDS_AN_APPROVER}</Text>;
+    const decidedTier1 = request.status === 'pending_t2' && request.t1ApproverId === readerId;
+    return decidedTier1 ? <Text color="muted">{NEEDS_SECOND_PERSON}</Text> : buttonsFor([request]);
+  }
   return (
     <Screen
       back
@@ -63,13 +68,7 @@ export function ApprovalQueue({
                   tick={
                     rows.length > 1 && <Tick ticks={ticks} row={{ id: tickIdOf(request), name: nameOf(request) }} />
                   }
-                  buttons={
-                    needsSecondPerson(request) ? (
-                      <Text color="muted">{NEEDS_SECOND_PERSON}</Text>
-                    ) : (
-                      buttonsFor([request])
-                    )
-                  }
+                  buttons={buttonsOrWhyNot(request)}
                   onOpen={() => onOpen(request.id)}
                 />
               ))}

@@ -25,7 +25,14 @@ const TONES: Record<RequestStatus, Tone> = {
 };
 
 export const titleOf = ({ type, leave }: RequestRow) => leave?.name ?? REQUEST_TYPES[type];
-export const holderOf = ({ approverName }: RequestRow['waiting'][number]) => approverName ?? 'HR';
+
+export function holderOf({ approverName, standInName, withHr }: RequestRow['waiting'][number]) {
+  const inTheirPlace = withHr ? 'HR' : standInName;
+  if (!approverName) return 'HR';
+  return inTheirPlace ? `${inTheirPlace}, in place of ${approverName}` : approverName;
+}
+
+export const describeApprovers = (names: string[]) => names.join(', then ') || 'HR, for want of an approver';
 
 export function StatusPill({ status }: { status: RequestStatus }) {
   return <Pill tone={TONES[status]} label={REQUEST_STATUSES[status]} />;

@@ -29,11 +29,11 @@ const EVENTS: Record<RequestDetail['events'][number]['kind'], Pick<Step, 'icon' 
 export function Timeline({ request: { events, waiting } }: { request: RequestDetail }) {
   const { border } = useColors();
   const steps = [
-    ...events.map(({ kind, tier, actorName, assigneeName, remark, at }): Step => ({
+    ...events.map(({ kind, tier, actorName, onBehalfOfName, assigneeName, remark, at }): Step => ({
       ...EVENTS[kind],
       tier,
       remark,
-      title: `${EVENTS[kind].verb}${assigneeName ? ` to ${assigneeName}` : ''} by ${actorName}`,
+      title: `${EVENTS[kind].verb}${assigneeName ? ` to ${assigneeName}` : ''} by ${actorName}${onBehalfOfName ? `, in place of ${onBehalfOfName}` : ''}`,
       when: formatInstant(at),
     })),
     ...waiting.map((each, position): Step => ({

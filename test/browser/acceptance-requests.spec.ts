@@ -62,7 +62,8 @@ test('Acceptance 8: an employee’s own chain overrides the company’s', async 
   await signIn(desk, server, admin.email);
   await press(desk.getByRole('navigation'), 'Approval chains');
   await press(desk, 'Add approval chain');
-  await choose(desk, 'Applies to', 'Ana Cruz');
+  await desk.getByRole('radio', { name: 'One employee' }).click();
+  await choose(desk, 'Employee', 'Ana Cruz');
   await choose(desk, 'Tier 1', 'Grace Lim');
   await press(desk, 'Save');
   await expect(desk.getByRole('row', { name: /Ana Cruz.*Grace Lim/ })).toHaveCount(4);

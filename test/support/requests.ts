@@ -26,3 +26,14 @@ export async function setUpApprovers(server, { tiers = 1 } = {}) {
   await company.hr(chainSetApi.set, { tier1ApproverId: marco.id, tier2ApproverId: tiers === 2 ? grace.id : null });
   return { ...company, ana, marco, grace };
 }
+
+/** A company where Ana reports to Marco, and he to Grace. It has no chain yet. */
+export async function setUpReportingLine(server) {
+  const company = await setUpCompany(server);
+  const grace = await company.hire({ firstName: 'Grace', lastName: 'Lim' });
+  const marco = await company.hire({ firstName: 'Marco', lastName: 'Villanueva', supervisorId: grace.id });
+  const ana = await company.hire({ firstName: 'Ana', lastName: 'Cruz', supervisorId: marco.id });
+  return { ...company, ana, marco, grace };
+}
+
+export const UP_THE_LINE = { tier1Superior: 'supervisor', tier2Superior: 'next_up' };

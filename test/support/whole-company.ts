@@ -30,6 +30,7 @@ import { requestApi } from '@/shared/api/requests';
 import { rosterApi } from '@/shared/api/roster';
 import { shiftApi } from '@/shared/api/shifts';
 import { sssBenefitApi } from '@/shared/api/sss-benefits';
+import { standInApi } from '@/shared/api/stand-ins';
 import { terminalNumberApi } from '@/shared/api/terminal-numbers';
 import { workforceApi } from '@/shared/api/workforce';
 import { pesos } from '@/shared/money';
@@ -90,6 +91,7 @@ async function payFirstCutoff(server, { hr, payGroup, office, shift }, { owner, 
       approved: true,
     }),
     chain: await hr(approvalChainApi.create, { requestType: 'ot', tier1ApproverId: otherApprover.id }),
+    standIn: await approver.call(standInApi.add, { standInId: otherApprover.id, dateFrom: '2026-08-03', dateTo: '2026-08-07' }),
     loan: await hr(deductionApi.create, {
       employeeId,
       name: 'Salary loan',

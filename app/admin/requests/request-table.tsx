@@ -9,6 +9,7 @@ import { useScreenParams } from '@/hooks/use-screen-params';
 import { REQUEST_TYPES, requestApi, type RequestRow } from '@/shared/api/requests';
 import { formatRange } from '@/shared/format';
 import { describeDateList, describeLength, describeTimes, leavesShiftDay } from '@/shared/request-wording';
+import { ApproverFilter } from './approver-filter';
 
 const TYPES = optionsOf(REQUEST_TYPES);
 
@@ -34,16 +35,18 @@ const COLUMNS: Column<RequestRow>[] = [
 export function RequestTable({ employeeId, payPeriodId }: { employeeId?: string; payPeriodId?: string }) {
   const { navigate } = useNavigation();
   const [params] = useScreenParams();
+  const { approverId } = params;
   const type = TYPES.find(({ value }) => value === params.type)?.value;
   const { status, chips } = useStatusFilter();
   return (
     <PagedTable
       route={requestApi.all}
       label="requests"
-      filters={{ employeeId, payPeriodId, status, type }}
+      filters={{ employeeId, approverId, payPeriodId, status, type }}
       toolbar={
         <>
           <OptionFilter name="type" label="Type" placeholder="All types" options={TYPES} />
+          <ApproverFilter />
           {chips}
         </>
       }
@@ -53,7 +56,7 @@ export function RequestTable({ employeeId, payPeriodId }: { employeeId?: string;
         icon: 'document-text',
         title: 'No requests',
         message:
-          status || type || payPeriodId
+          status || type || approverId || payPeriodId
             ? 'None fits these filters.'
             : 'Employees file them on their phones, and you can file one for them.',
       }}

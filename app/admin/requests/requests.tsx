@@ -2,7 +2,7 @@ import { type StaticScreenProps, useNavigation } from '@react-navigation/native'
 import { WaitingCard } from '@/components/requests/waiting-card';
 import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
-import { useApi } from '@/hooks/use-api';
+import { useApiIfAllowed } from '@/hooks/use-access';
 import { useScreenParams } from '@/hooks/use-screen-params';
 import { adminApprovalApi } from '@/shared/api/approvals';
 import { payrollApi } from '@/shared/api/payroll';
@@ -11,13 +11,13 @@ import type { Sent } from '@/shared/contract/route';
 import { formatRange } from '@/shared/format';
 import { RequestTable } from './request-table';
 
-type Filters = Pick<Sent<typeof requestApi.all>, 'status' | 'type' | 'payPeriodId'>;
+type Filters = Pick<Sent<typeof requestApi.all>, 'status' | 'type' | 'approverId' | 'payPeriodId'>;
 
 export function AdminRequestsScreen({ route }: StaticScreenProps<Filters | undefined>) {
   const { navigate } = useNavigation();
   const [, setParams] = useScreenParams();
   const payPeriodId = route.params?.payPeriodId;
-  const period = useApi(payrollApi.period, { id: payPeriodId ?? '' }, { enabled: Boolean(payPeriodId) }).data;
+  const period = useApiIfAllowed(payrollApi.period, { id: payPeriodId ?? '' }, { enabled: Boolean(payPeriodId) }).data;
   return (
     <Screen
       wide

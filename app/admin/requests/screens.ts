@@ -1,5 +1,7 @@
 import type { Section } from '@/app/admin/section';
 import { AdminApprovalsScreen } from './approvals';
+import { ApproverScreen } from './approver';
+import { ApproversScreen } from './approvers';
 import { ApprovalChainScreen } from './chain';
 import { ApprovalChainsScreen } from './chains';
 import { AdminFileRequestScreen } from './file-request';
@@ -13,6 +15,8 @@ export const requestScreens = {
   AdminRequest: { screen: AdminRequestScreen, linking: 'hr/requests/:id' },
   ApprovalChains: { screen: ApprovalChainsScreen, linking: 'hr/approval-chains' },
   ApprovalChain: { screen: ApprovalChainScreen, linking: 'hr/approval-chains/edit/:id?' },
+  Approvers: { screen: ApproversScreen, linking: 'hr/approval-chains/approvers' },
+  Approver: { screen: ApproverScreen, linking: 'hr/approval-chains/approvers/:id' },
 };
 
 export const requestSections: Section[] = [
@@ -23,5 +27,5 @@ export const requestSections: Section[] = [
     color: 'violet',
     alsoFoundBy: ['Approvals', 'Overtime, leave and missed punches'],
   },
-  { screen: 'ApprovalChains', label: 'Approval chains', icon: 'git-merge-outline', color: 'blue' },
+  { screen: 'ApprovalChains', label: 'Approval chains', icon: 'git-merge-outline', color: 'blue', alsoFoundBy: ['Approvers and supervisors', 'Stand-ins', 'Hand over'] },
 ];

@@ -7,6 +7,7 @@ import { adjustmentApi } from '@/shared/api/adjustments';
 import { announcementApi } from '@/shared/api/announcements';
 import { approvalChainApi } from '@/shared/api/approval-chains';
 import { adminApprovalApi } from '@/shared/api/approvals';
+import { approverApi } from '@/shared/api/approvers';
 import { attendanceApi } from '@/shared/api/attendance';
 import { auditApi } from '@/shared/api/audit';
 import { companyApi } from '@/shared/api/company';
@@ -75,6 +76,8 @@ const GATES: Record<AdminScreen, Gate> = {
   AdminApprovals: adminApprovalApi.queue,
   ApprovalChains: approvalChainApi.list,
   ApprovalChain: approvalChainApi.get,
+  Approvers: approverApi.list,
+  Approver: approverApi.get,
 
   LeaveTypes: [leaveTypeApi.update, leaveCashApi.waiting, 'leave'],
   LeaveType: [leaveTypeApi.update, leaveCashApi.waiting, 'leave'],

@@ -12,7 +12,10 @@ export function ApprovalsScreen() {
       title="Approvals"
       onOpen={(id) => navigate('Request', { id })}
       actions={
+        <>
         <Button kind="secondary" size="small" icon="people-outline" label="My team" onPress={() => navigate('Team')} />
+        <Button kind="secondary" size="small" icon="sunny-outline" label="Stand-in" onPress={() => navigate('StandIns')} />
+        </>
       }
     />
   );

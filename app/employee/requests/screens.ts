@@ -2,6 +2,7 @@ import { ApprovalsScreen } from './approvals';
 import { FileRequestScreen } from './file-request';
 import { LeaveBalancesScreen } from './leave-balances';
 import { RequestScreen } from './request';
+import { StandInsScreen } from './stand-ins';
 import { TeamScreen } from './team';
 
 export const requestScreens = {
@@ -9,5 +10,6 @@ export const requestScreens = {
   Request: { screen: RequestScreen, linking: 'me/requests/:id' },
   MyLeave: { screen: LeaveBalancesScreen, linking: 'me/leave' },
   Approvals: { screen: ApprovalsScreen, linking: 'me/approvals' },
+  StandIns: { screen: StandInsScreen, linking: 'me/approvals/stand-ins' },
   Team: { screen: TeamScreen, linking: 'me/team' },
 };

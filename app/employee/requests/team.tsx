@@ -55,7 +55,7 @@ export function TeamScreen() {
           : {
               icon: 'people',
               title: 'Nobody on your team',
-              message: 'Your team is everyone whose approval chain names you.',
+              message: 'Your team is everyone who reports to you, or whose requests come to you.',
             }
       }
     >

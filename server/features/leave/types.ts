@@ -9,7 +9,9 @@ import { recordHandlers } from '@/server/http/record-handlers';
 import { reviseTerms, termsAsShown } from '@/server/rules/dated-terms';
 import { type Context, today } from '@/server/services/context';
 import { markFactsChanged, markPayChanged } from '@/server/services/fact-changes';
+import { reachedAmong } from '@/server/services/reach';
 import {
+  type CreditTerms,
   creditTerms,
   hasCredits,
   isSssLeave,
@@ -65,6 +67,14 @@ async function followConvertibility(context: Context, before: LeaveType | undefi
   await context.db.update(leaveTypes).set({ dueInCashAfter }).where(eq(leaveTypes.id, after.id));
 }
 
+/** Having a type such as VAWC leave says much about someone, so only those who manage their leave see them listed. */
+async function present(context: Context, types: LeaveType[]) {
+  const holders = types.flatMap(({ terms }) => terms.flatMap(({ employeeIds }) => employeeIds));
+  const isReached = await reachedAmong(context, holders, 'leave');
+  const asSeen = <Terms extends CreditTerms>(terms: Terms) => ({ ...terms, employeeIds: terms.employeeIds.filter(isReached) });
+  return types.map((type) => ({ ...type, ...termsAsShown(type.terms.map(asSeen), today(context)) }));
+}
+
 export const leaveTypeHandlers = recordHandlers(leaveTypeApi, {
   table: leaveTypes,
   noun: 'leave type',
@@ -98,5 +108,5 @@ export const leaveTypeHandlers = recordHandlers(leaveTypeApi, {
     // Final pay and the year's end pay for the days of a convertible type.
     if (!isDeepStrictEqual(convertedTermsOf(before), convertedTermsOf(after))) await markPayChanged(db, 'everyone');
   },
-  present: (context, types) => types.map((type) => ({ ...type, ...termsAsShown(type.terms, today(context)) })),
+  present,
 });

@@ -16,10 +16,10 @@ const TO_SEE: Record<MediaPurpose, Needed> = {
 
 /** It goes by the caller's id, so an API key gets neither its maker's own photos nor those that they approve. */
 async function maySee(context: Context, { id, ownerId, purpose }: typeof media.$inferSelect) {
-  const { db, caller } = context;
+  const { caller } = context;
   if (ownerId === caller.id) return true;
   const isInReach = await reachedAmong(context, [ownerId], TO_SEE[purpose]);
-  return isInReach(ownerId) || approvesAttachment(db, caller.id!, id);
+  return isInReach(ownerId) || approvesAttachment(context, caller.id!, id);
 }
 
 export const mediaFeature: Feature = {
