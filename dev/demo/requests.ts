@@ -2,8 +2,11 @@ import { chainSetApi } from '@/shared/api/approval-chains';
 import { leaveApi, leaveTypeApi } from '@/shared/api/leave';
 import { requestPreviewApi } from '@/shared/api/request-previews';
 import { requestApi } from '@/shared/api/requests';
+import { standInApi } from '@/shared/api/stand-ins';
 import { type TimeRecord, timeRecordApi } from '@/shared/api/time-records';
+import { workforceApi } from '@/shared/api/workforce';
 import { addDays, type CalendarDate, HOUR_MS, weekdayOf } from '@/shared/calendar';
+import { idsOf } from '@/shared/collections';
 import { clockAt, instantAt } from '@/shared/company-time';
 import type { Sent } from '@/shared/contract/route';
 import type { Demo } from './organisation';
@@ -82,8 +85,12 @@ export async function addRequests(demo: Demo) {
     Person,
     Person,
   ];
-  await hr(chainSetApi.set, { tier1ApproverId: marco.id });
-  await hr(chainSetApi.set, { requestTypes: ['ot'], tier1ApproverId: marco.id, tier2ApproverId: helen.id });
+  const reportTo = ({ id: supervisorId }: Person, team: Person[]) =>
+    hr(workforceApi.change, { people: { only: idsOf(team), count: team.length }, supervisorId });
+  await reportTo(helen, [marco]);
+  await reportTo(marco, people.slice(2));
+  await hr(chainSetApi.set, { tier1Superior: 'supervisor' });
+  await hr(chainSetApi.set, { requestTypes: ['ot'], tier1Superior: 'supervisor', tier2Superior: 'next_up' });
   await hr(chainSetApi.set, {
     employeeId: grace.id,
     requestTypes: ['leave'],
@@ -162,4 +169,5 @@ export async function addRequests(demo: Demo) {
   });
   await playIfPossible(demo, noel, yesterday, holiday(7, 8, 'My daughter’s recital'), BOTH_APPROVE);
   await playIfPossible(demo, marco, yesterday, holiday(10, 11, 'A wedding in Tagaytay'));
+  await marco.call(standInApi.add, { standInId: liza.id, dateFrom: addDays(monday, 10), dateTo: addDays(monday, 11) });
 }

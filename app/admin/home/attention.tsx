@@ -6,6 +6,7 @@ import { ListRow } from '@/components/ui/rows';
 import { EmptyState } from '@/components/ui/states';
 import type { TileColor } from '@/constants/theme';
 import { useApiIfAllowed } from '@/hooks/use-access';
+import { approverApi } from '@/shared/api/approvers';
 import type { Dashboard } from '@/shared/api/dashboard';
 import { type Need, NEEDS } from '@/shared/api/employees';
 import { formatPeso } from '@/shared/money';
@@ -66,6 +67,7 @@ export function Attention({ needs, waiting, sssBenefits }: Pick<Dashboard, 'need
     count,
     onPress: () => navigate(screen, { state: 'never' }),
   });
+  const leavers = useApiIfAllowed(approverApi.list, { left: true, limit: 1 }).data;
   const openPhotos = () => navigate('PunchReview', { tab: 'photos' });
   const openBenefits = () => navigate('SssBenefits');
   const all: Item[] = [
@@ -87,6 +89,14 @@ export function Attention({ needs, waiting, sssBenefits }: Pick<Dashboard, 'need
     queue('requests', 'file-tray-full', 'Requests for you', 'Waiting for your decision', () =>
       navigate('AdminApprovals'),
     ),
+    {
+      title: 'Approvers who have left',
+      detail: 'A chain or reporting line still names them',
+      icon: 'git-merge',
+      color: 'gold',
+      count: leavers?.total ?? 0,
+      onPress: () => navigate('Approvers', { show: 'left' }),
+    },
     queue('punches', 'shield-checkmark', 'Punches to review', 'Appealed or unusual', () => navigate('PunchReview')),
     queue('photos', 'camera', 'Photos to approve', 'Sent in by employees', openPhotos),
     queue('lookalikes', 'people', 'Faces that look alike', 'One person may be enrolled twice', openPhotos),

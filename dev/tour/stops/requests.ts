@@ -1,10 +1,12 @@
 import type { Demo } from '@/dev/demo/organisation';
-import { pressing, type Stop } from '@/dev/tour/stop';
+import { pressing, scrollingTo, type Stop } from '@/dev/tour/stop';
 import { requestApi } from '@/shared/api/requests';
 import { addDays, weekHolding } from '@/shared/calendar';
 
 const atTier2 = async ({ hr, people }: Demo) =>
   (await hr(requestApi.all, { employeeId: people[2]?.id, status: 'pending_t2' })).rows[0]?.id;
+
+const pageOfApprover = ({ people }: Demo) => `/hr/approval-chains/approvers/${people[1]?.id}`;
 
 export const stops: Stop[] = [
   { name: 'requests', as: 'employee', path: '/me/requests' },
@@ -48,6 +50,20 @@ export const stops: Stop[] = [
   { name: 'requests-to-decide', as: 'approver', path: '/me/approvals', act: pressing('Details') },
   { name: 'requests-reject', as: 'approver', path: '/me/approvals', act: pressing('Reject', 'Reject request') },
   { name: 'requests-team', as: 'approver', path: '/me/team' },
+  { name: 'requests-stand-ins', as: 'approver', path: '/me/approvals/stand-ins' },
+  { name: 'requests-stand-in-form', as: 'approver', path: '/me/approvals/stand-ins', act: pressing('Name a stand-in') },
+  { name: 'hr-approvers', as: 'hr', path: '/hr/approval-chains/approvers' },
+  { name: 'hr-approver', as: 'hr', path: pageOfApprover },
+  { name: 'hr-approver-hand-over', as: 'hr', path: pageOfApprover, act: pressing('Hand over') },
+  {
+    name: 'hr-approval-chain-preview',
+    as: 'hr',
+    path: '/hr/approval-chains/edit',
+    async act(page) {
+      await page.getByRole('radio', { name: 'Their supervisor' }).first().click();
+      await scrollingTo('Who would approve')(page);
+    },
+  },
   { name: 'hr-requests', as: 'hr', path: '/hr/requests' },
   { name: 'hr-requests-detail', as: 'hr', path: async (demo) => `/hr/requests/${await atTier2(demo)}` },
   { name: 'hr-requests-queue', as: 'hr', path: '/hr/requests/queue', act: pressing('Select all') },

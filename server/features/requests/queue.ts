@@ -1,4 +1,4 @@
-import { and, eq, ne, not, notExists, or, sql } from 'drizzle-orm';
+import { and, eq, ne, not, notExists, or, type SQL, sql } from 'drizzle-orm';
 import { employees } from '@/server/db/schema/employees';
 import { isActiveOn } from '@/server/db/schema/employments';
 import { isPending, requests } from '@/server/db/schema/requests';

@@ -19,15 +19,16 @@ async function addAdmin(tapat, firstName) {
   return tapat.callerFor((await addFirstAdmin(tapat.server, { email, firstName, lastName: 'Ramos' })).id, 'admin');
 }
 
-/** The first decides every request, and the second leave as well. */
+/** Everyone reports to the first, who decides every request. His own supervisor decides leave as well. */
 async function addApprovers(tapat) {
   const ids = [];
-  for (const firstName of ['Marco', 'Grace']) {
-    const approver = { employeeNo: firstName, firstName, lastName: 'Uy', hiredOn: '2020-01-06', isApprover: true };
-    ids.push((await tapat.hr(employeeApi.create, approver)).id);
+  for (const firstName of ['Grace', 'Marco']) {
+    const approver = { employeeNo: firstName, firstName, lastName: 'Uy', hiredOn: '2020-01-06', supervisorId: ids[0] };
+    ids.unshift((await tapat.hr(employeeApi.create, approver)).id);
   }
-  await tapat.hr(chainSetApi.set, { tier1ApproverId: ids[0] });
-  await tapat.hr(chainSetApi.set, { tier1ApproverId: ids[0], tier2ApproverId: ids[1], requestTypes: ['leave'] });
+  tapat.supervisorId = ids[0];
+  await tapat.hr(chainSetApi.set, { tier1Superior: 'supervisor' });
+  await tapat.hr(chainSetApi.set, { tier1Superior: 'supervisor', tier2Superior: 'next_up', requestTypes: ['leave'] });
   return ids.map((id) => tapat.callerFor(id, 'mobile'));
 }
 
@@ -40,6 +41,7 @@ async function addEmployee(tapat, record) {
     lastName: person.lastName,
     tin: record.tin,
     hiredOn: person.employments[0].hiredOn,
+    supervisorId: tapat.supervisorId,
     officeIds: [tapat.officeId],
     shiftId: tapat.idOf(person.schedules[0].shift),
     restDays: person.schedules[0].restDays,
