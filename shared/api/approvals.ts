@@ -50,5 +50,9 @@ const queueApi = (area: Area, path: string, whose: string) => ({
 
 export const approvalApi = queueApi({ scope: 'mobile' }, '/approvals', 'an approver’s');
 /** Of the people in reach: what no approver or stand-in can decide, and what waits for the caller by name. */
-export const adminApprovalApi = queueApi({ scope: 'admin', permission: 'leave' }, '/admin/approvals', 'the administrators’');
+export const adminApprovalApi = queueApi(
+  { scope: 'admin', permission: 'leave' },
+  '/admin/approvals',
+  'the administrators’',
+);
 export type ApprovalApi = typeof approvalApi;

@@ -23,7 +23,10 @@ const queueOf = async (call, api = approvalApi) => (await call(api.queue, {})).r
 async function setUp() {
   const company = await setUpReportingLine(server);
   await company.hr(chainSetApi.set, UP_THE_LINE);
-  return { ...company, noel: await company.hire({ firstName: 'Noel', lastName: 'Tan', supervisorId: company.marco.id }) };
+  return {
+    ...company,
+    noel: await company.hire({ firstName: 'Noel', lastName: 'Tan', supervisorId: company.marco.id }),
+  };
 }
 
 test('a stand-in gets waiting and new requests on their dates only, and what they approve is paid', async () => {
@@ -57,7 +60,9 @@ test('a stand-in gets waiting and new requests on their dates only, and what the
   expect(await refusalOf(noel.call(requestApi.get, { id: later.id }))).toMatchObject({ status: 404 });
   server.clock.set(manila('2026-06-17 09:00'));
   const payPeriodId = await runPayroll(hr, payGroup.id, '2026-06-01');
-  expect((await hr(payslipApi.list, { payPeriodId, employeeId: ana.id })).rows).toMatchObject([{ gross: pesos(800 + 250) }]);
+  expect((await hr(payslipApi.list, { payPeriodId, employeeId: ana.id })).rows).toMatchObject([
+    { gross: pesos(800 + 250) },
+  ]);
 });
 
 test('what a stand-in may not decide goes to HR: their own request, and a second tier', async () => {
@@ -71,7 +76,9 @@ test('what a stand-in may not decide goes to HR: their own request, and a second
   expect(await refusalOf(decide(noel, anas, 'approve'))).toMatchObject({ status: 409 });
   expect(await queueOf(noel.call)).toEqual([]);
   expect(await queueOf(hr, adminApprovalApi)).toEqual([own.id, anas.id]);
-  expect(await hr(adminApprovalApi.decide, { ids: [own.id, anas.id], action: 'approve' })).toMatchObject({ decided: 2 });
+  expect(await hr(adminApprovalApi.decide, { ids: [own.id, anas.id], action: 'approve' })).toMatchObject({
+    decided: 2,
+  });
 });
 
 test('HR takes over from a stand-in who goes away or leaves, and removing one gives the requests back', async () => {
@@ -100,7 +107,9 @@ test('an approver chooses among their team and other approvers, for days that ar
   const faultOf = async (person, fields) =>
     (await refusalOf(person.call(standInApi.add, { standInId: noel.id, ...THIS_WEEK, ...fields }))).fields;
   await marco.call(standInApi.add, { standInId: noel.id, ...THIS_WEEK });
-  expect((await faultOf(marco, { dateFrom: '2026-06-05', dateTo: '2026-06-09' })).dateFrom).toMatch(/already stands in/);
+  expect((await faultOf(marco, { dateFrom: '2026-06-05', dateTo: '2026-06-09' })).dateFrom).toMatch(
+    /already stands in/,
+  );
   expect((await faultOf(grace, { standInId: marco.id })).standInId).toMatch(/away on some/);
   expect((await faultOf(grace, { dateFrom: '2026-05-01', dateTo: '2026-05-31' })).dateTo).toMatch(/has passed/);
   for (const { id } of [stranger, grace]) expect(await faultOf(grace, { standInId: id })).toHaveProperty('standInId');

@@ -16,7 +16,10 @@ const server = serverForTests();
 
 const HEADER = 'Employee No,First Name,Last Name,Date Hired,Immediate Superior';
 const masterlist = (...rows) =>
-  [HEADER, ...rows.map(([number, name, superior]) => `${number},${name.replace(' ', ',')},2021-01-04,"${superior}"`)].join('\n');
+  [
+    HEADER,
+    ...rows.map(([number, name, superior]) => `${number},${name.replace(' ', ',')},2021-01-04,"${superior}"`),
+  ].join('\n');
 
 async function supervisorOf(hr, search) {
   const [{ id }] = (await hr(employeeApi.list, { search })).rows;
@@ -35,7 +38,9 @@ test('a supervisor is an approver for as long as someone reports to them, and no
   const approves = async ({ call }) => (await call(profileApi.get, {})).isApprover;
   expect([await approves(ana), await approves(marco)]).toEqual([false, true]);
   expect((await hr(employeeApi.list, { supervisorId: marco.id })).rows).toMatchObject([{ id: ana.id }]);
-  expect((await refusalOf(grace.change({ supervisorId: ana.id }))).fields.supervisorId).toMatch(/^Ana Cruz reports to Grace/);
+  expect((await refusalOf(grace.change({ supervisorId: ana.id }))).fields.supervisorId).toMatch(
+    /^Ana Cruz reports to Grace/,
+  );
   expect((await refusalOf(grace.change({ supervisorId: grace.id }))).fields.supervisorId).toMatch(/themselves/);
   expect((await refusalOf(hr(employeeApi.remove, { id: marco.id }))).message).toMatch(/1 person who reports to them/);
 
@@ -50,13 +55,17 @@ test('a bulk change spares the supervisor who is among the chosen, and is undone
   const { hr, hire, ana, marco, grace } = await setUpReportingLine(server);
   const noel = await hire({ firstName: 'Noel' });
   const people = { only: [ana.id, noel.id, grace.id], count: 3 };
-  expect((await refusalOf(hr(workforceApi.change, { people, supervisorId: marco.id }))).fields).toHaveProperty('supervisorId');
+  expect((await refusalOf(hr(workforceApi.change, { people, supervisorId: marco.id }))).fields).toHaveProperty(
+    'supervisorId',
+  );
   const { undoId: id } = await hr(workforceApi.change, { people, supervisorId: grace.id });
   expect((await hr(employeeApi.list, { supervisorId: grace.id })).total).toBe(3);
 
   await marco.change({ supervisorId: ana.id });
   const { blocked, leaveOut } = await hr(undoApi.plan, { id });
-  expect(blocked.rows).toMatchObject([{ employeeName: 'Ana Cruz', reason: 'Their earlier supervisor reports to them now.' }]);
+  expect(blocked.rows).toMatchObject([
+    { employeeName: 'Ana Cruz', reason: 'Their earlier supervisor reports to them now.' },
+  ]);
   await hr(undoApi.undo, { id, leaveOut });
   expect([await supervisorOf(hr, 'Ana'), await supervisorOf(hr, 'Noel')]).toEqual(['Grace Lim', null]);
 });
@@ -87,7 +96,10 @@ test('a masterlist names supervisors by number, by name or by both, and its expo
   expect(await importFile(hr, 'employees', exported)).toMatchObject({ 'New people': 0, Changed: 0 });
 
   expect(await hr(undoApi.undo, { id })).toMatchObject({ done: 8, leftOut: 0 });
-  expect([await supervisorOf(hr, 'Ana Cruz'), await supervisorOf(hr, 'Marco')]).toEqual(['Marco Villanueva', 'Grace Lim']);
+  expect([await supervisorOf(hr, 'Ana Cruz'), await supervisorOf(hr, 'Marco')]).toEqual([
+    'Marco Villanueva',
+    'Grace Lim',
+  ]);
 });
 
 test('a supervisor who is unknown, doubtful or part of a loop stops the import, and a leaver is passed over', async () => {
@@ -116,7 +128,10 @@ test('a supervisor who is unknown, doubtful or part of a loop stops the import, 
 
 test('undoing an import keeps the new supervisors of anyone who stays', async () => {
   const { hr, hire } = await setUpCompany(server);
-  const id = await importMasterlist(hr, masterlist(['1', 'Bea Santos', ''], ['2', 'Carlo Reyes', '1'], ['3', 'Dina Uy', '2']));
+  const id = await importMasterlist(
+    hr,
+    masterlist(['1', 'Bea Santos', ''], ['2', 'Carlo Reyes', '1'], ['3', 'Dina Uy', '2']),
+  );
   const [carlo] = (await hr(employeeApi.list, { search: 'Carlo' })).rows;
   await hire({ supervisorId: carlo.id });
   expect(await hr(undoApi.plan, { id })).toMatchObject({

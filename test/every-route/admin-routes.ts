@@ -108,7 +108,15 @@ function timeRoutes({ owner: { id }, spare, office, shift, request, vacation, ..
     'approverApi.get': [hr, { id: world.approver.id }],
     'approverApi.handOver': [hr, { id: world.approver.id, successorId: world.otherApprover.id }],
     'standInApi.listFor': [hr, { employeeId: world.approver.id }],
-    'standInApi.addFor': [hr, { employeeId: world.approver.id, standInId: world.otherApprover.id, dateFrom: '2026-07-01', dateTo: '2026-07-03' }],
+    'standInApi.addFor': [
+      hr,
+      {
+        employeeId: world.approver.id,
+        standInId: world.otherApprover.id,
+        dateFrom: '2026-07-01',
+        dateTo: '2026-07-03',
+      },
+    ],
     'standInApi.removeFor': [hr, { employeeId: world.approver.id, id: world.standIn.id }],
     'adminApprovalApi.queue': [hr],
     'adminApprovalApi.count': [hr],

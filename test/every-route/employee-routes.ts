@@ -62,7 +62,10 @@ export function employeeRoutes({
     ],
     'teamApi.today': [selfAndTeam],
     'standInApi.mine': [self],
-    'standInApi.add': [{ ...only('approver'), refusals: [403, 422] }, { standInId: world.otherApprover.id, dateFrom: '2026-07-01', dateTo: '2026-07-03' }],
+    'standInApi.add': [
+      { ...only('approver'), refusals: [403, 422] },
+      { standInId: world.otherApprover.id, dateFrom: '2026-07-01', dateTo: '2026-07-03' },
+    ],
     'standInApi.remove': [only('approver'), { id: world.standIn.id }],
     'standInCandidateApi.list': [plus(only('approver'), 'otherApprover')],
     'standInCandidateApi.get': [only('approver'), { id: owner.id }],

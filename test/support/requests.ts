@@ -31,7 +31,12 @@ export async function setUpApprovers(server, { tiers = 1 } = {}) {
 export async function setUpReportingLine(server) {
   const company = await setUpCompany(server);
   const grace = await company.hire({ firstName: 'Grace', lastName: 'Lim' });
-  const marco = await company.hire({ firstName: 'Marco', lastName: 'Villanueva', supervisorId: grace.id, deviceLimit: 2 });
+  const marco = await company.hire({
+    firstName: 'Marco',
+    lastName: 'Villanueva',
+    supervisorId: grace.id,
+    deviceLimit: 2,
+  });
   const ana = await company.hire({ firstName: 'Ana', lastName: 'Cruz', supervisorId: marco.id });
   return { ...company, ana, marco, grace };
 }

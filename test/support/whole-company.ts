@@ -91,7 +91,11 @@ async function payFirstCutoff(server, { hr, payGroup, office, shift }, { owner, 
       approved: true,
     }),
     chain: await hr(approvalChainApi.create, { requestType: 'ot', tier1ApproverId: otherApprover.id }),
-    standIn: await approver.call(standInApi.add, { standInId: otherApprover.id, dateFrom: '2026-08-03', dateTo: '2026-08-07' }),
+    standIn: await approver.call(standInApi.add, {
+      standInId: otherApprover.id,
+      dateFrom: '2026-08-03',
+      dateTo: '2026-08-07',
+    }),
     loan: await hr(deductionApi.create, {
       employeeId,
       name: 'Salary loan',

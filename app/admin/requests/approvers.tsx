@@ -18,17 +18,29 @@ export function ApproversScreen({ route }: StaticScreenProps<{ show?: 'left' } |
   const [, setParams] = useScreenParams();
   const left = route.params?.show === 'left';
   return (
-    <Screen wide back eyebrow="Approval chains" title="Approvers" subtitle="Open one to hand over their duties or name a stand-in.">
+    <Screen
+      wide
+      back
+      eyebrow="Approval chains"
+      title="Approvers"
+      subtitle="Open one to hand over their duties or name a stand-in."
+    >
       <PagedTable
         route={approverApi.list}
         label="approvers"
         filters={{ left }}
-        toolbar={<Chips label="Show" options={SHOWN} chosen={route.params?.show} onPress={(show) => setParams({ show })} />}
+        toolbar={
+          <Chips label="Show" options={SHOWN} chosen={route.params?.show} onPress={(show) => setParams({ show })} />
+        }
         onOpen={({ id }) => navigate('Approver', { id })}
         empty={
           left
             ? { icon: 'checkmark-done', title: 'All clear', message: 'Nothing rests on someone who has left.' }
-            : { icon: 'people', title: 'No approvers yet', message: 'Give people a supervisor, or add an approval chain.' }
+            : {
+                icon: 'people',
+                title: 'No approvers yet',
+                message: 'Give people a supervisor, or add an approval chain.',
+              }
         }
         columns={[
           { title: 'Name', width: 1.6, cell: ({ name }) => name },

@@ -47,7 +47,12 @@ export function ApprovalChainScreen({ route }: RecordScreenProps) {
           <>
             <Card>
               <Fact label="Applies to" value={chain?.appliesTo} />
-              <ChipsField control={control} name="requestType" label="Request type" options={optionsOf(REQUEST_TYPES)} />
+              <ChipsField
+                control={control}
+                name="requestType"
+                label="Request type"
+                options={optionsOf(REQUEST_TYPES)}
+              />
             </Card>
             <TiersCard control={tiers} stored={chain} />
             <ChainPreview control={tiers} requestType={watch('requestType')} />

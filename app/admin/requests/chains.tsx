@@ -25,7 +25,13 @@ export function ApprovalChainsScreen({ route }: StaticScreenProps<{ approverId?:
       filters={{ approverId }}
       toolbar={<ApproverFilter />}
       actions={
-        <Button kind="secondary" size="small" icon="people-outline" label="Approvers" onPress={() => navigate('Approvers')} />
+        <Button
+          kind="secondary"
+          size="small"
+          icon="people-outline"
+          label="Approvers"
+          onPress={() => navigate('Approvers')}
+        />
       }
       empty={
         approverId

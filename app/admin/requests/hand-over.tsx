@@ -41,7 +41,12 @@ export function HandOverDialog({ approver: { id, name, duties }, movable, onClos
         options={movable.map((duty) => ({ value: duty, label: `${DUTIES[duty]} (${duties[duty]})` }))}
       />
       {duties.requests > 0 && (
-        <TextField control={control} name="remark" label="Remark (optional)" hint="It goes on each request’s timeline." />
+        <TextField
+          control={control}
+          name="remark"
+          label="Remark (optional)"
+          hint="It goes on each request’s timeline."
+        />
       )}
     </FormDialog>
   );

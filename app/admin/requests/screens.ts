@@ -27,5 +27,11 @@ export const requestSections: Section[] = [
     color: 'violet',
     alsoFoundBy: ['Approvals', 'Overtime, leave and missed punches'],
   },
-  { screen: 'ApprovalChains', label: 'Approval chains', icon: 'git-merge-outline', color: 'blue', alsoFoundBy: ['Approvers and supervisors', 'Stand-ins', 'Hand over'] },
+  {
+    screen: 'ApprovalChains',
+    label: 'Approval chains',
+    icon: 'git-merge-outline',
+    color: 'blue',
+    alsoFoundBy: ['Approvers and supervisors', 'Stand-ins', 'Hand over'],
+  },
 ];

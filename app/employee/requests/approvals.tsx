@@ -13,8 +13,20 @@ export function ApprovalsScreen() {
       onOpen={(id) => navigate('Request', { id })}
       actions={
         <>
-        <Button kind="secondary" size="small" icon="people-outline" label="My team" onPress={() => navigate('Team')} />
-        <Button kind="secondary" size="small" icon="sunny-outline" label="Stand-in" onPress={() => navigate('StandIns')} />
+          <Button
+            kind="secondary"
+            size="small"
+            icon="people-outline"
+            label="My team"
+            onPress={() => navigate('Team')}
+          />
+          <Button
+            kind="secondary"
+            size="small"
+            icon="sunny-outline"
+            label="Stand-in"
+            onPress={() => navigate('StandIns')}
+          />
         </>
       }
     />

@@ -40,6 +40,12 @@ export const isChainInUse = (context: Dated) =>
     eq(chains.archived, false),
     or(
       isNull(chains.employeeId),
-      inArray(chains.employeeId, context.db.select({ id: employees.id }).from(employees).where(isActiveOn(today(context)))),
+      inArray(
+        chains.employeeId,
+        context.db
+          .select({ id: employees.id })
+          .from(employees)
+          .where(isActiveOn(today(context))),
+      ),
     ),
   );

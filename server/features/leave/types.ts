@@ -71,7 +71,10 @@ async function followConvertibility(context: Context, before: LeaveType | undefi
 async function present(context: Context, types: LeaveType[]) {
   const holders = types.flatMap(({ terms }) => terms.flatMap(({ employeeIds }) => employeeIds));
   const isReached = await reachedAmong(context, holders, 'leave');
-  const asSeen = <Terms extends CreditTerms>(terms: Terms) => ({ ...terms, employeeIds: terms.employeeIds.filter(isReached) });
+  const asSeen = <Terms extends CreditTerms>(terms: Terms) => ({
+    ...terms,
+    employeeIds: terms.employeeIds.filter(isReached),
+  });
   return types.map((type) => ({ ...type, ...termsAsShown(type.terms.map(asSeen), today(context)) }));
 }
 

@@ -36,7 +36,11 @@ const previewHandler = handle(chainSetApi.preview, async (context) => {
     namedIds.includes(id) && !isNameable(id) ? 'The named approver' : people.get(id).name;
   const routed = governed.map(({ id, name }) => ({ name, approverIds: approversFor(id, chain, people) }));
   const groups = [...groupBy(routed, ({ approverIds }) => approverIds.join()).values()]
-    .map((alike) => ({ approverNames: alike[0]!.approverIds.map(nameOf), people: alike.length, example: alike[0]!.name }))
+    .map((alike) => ({
+      approverNames: alike[0]!.approverIds.map(nameOf),
+      people: alike.length,
+      example: alike[0]!.name,
+    }))
     .sort((a, b) => Math.sign(a.approverNames.length) - Math.sign(b.approverNames.length) || b.people - a.people);
   return { people: governed.length, withCloserChain, groups: groups.slice(0, MOST_GROUPS) };
 });

@@ -91,7 +91,13 @@ function matchingChains({ db }: Context, search: string | undefined) {
   return or(
     ...[employeeId, tier1ApproverId, tier2ApproverId].map((column) => ofEmployeeMatching(db, column, search)),
     matching(search, [department]),
-    inArray(officeId, db.select({ id: offices.id }).from(offices).where(matching(search, [offices.name]))),
+    inArray(
+      officeId,
+      db
+        .select({ id: offices.id })
+        .from(offices)
+        .where(matching(search, [offices.name])),
+    ),
   );
 }
 
@@ -108,7 +114,12 @@ export const chainHandlers = [
       equalsIfGiven(approvalChains.requestType, requestType),
       approverId ? and(namesApprover(approverId), isChainInUse(context)) : undefined,
     ],
-    usualOrder: [approvalChains.employeeId, approvalChains.department, approvalChains.officeId, approvalChains.requestType],
+    usualOrder: [
+      approvalChains.employeeId,
+      approvalChains.department,
+      approvalChains.officeId,
+      approvalChains.requestType,
+    ],
     unique: { approval_chains_slot: ['requestType', 'There is already a chain for this. Change or restore that one.'] },
     toColumns: async (context, fields, before) => ({
       ...(await checked(context, fields, before)),

@@ -25,7 +25,12 @@ function tellEmployee(
  * Adds an event to the timeline of a request as it now stands, and tells the people who should know. With `inDigest`,
  * the caller tells whoever it comes to.
  */
-export async function recordEvent(context: Context, request: StoredRequest, event: RequestEvent, { inDigest = false } = {}) {
+export async function recordEvent(
+  context: Context,
+  request: StoredRequest,
+  event: RequestEvent,
+  { inDigest = false } = {},
+) {
   await context.db.insert(requestEvents).values({ ...event, requestId: request.id, at: context.clock.now() });
   const people = await loadPeople(context, [...partiesTo(request), event.actorId]);
   if (!inDigest) await tellHolders(context, request, people);

@@ -52,7 +52,12 @@ const moveRequests: Mover = async (context, approver) => {
     changes.push(auditEntryOf({ employee, before: request, after, remark }));
     if (tier === turn.tier) nowTheirs.push(after);
   }
-  await sendDigests(context, nowTheirs, (theirs, queue) => ['requests_handed_over', theirs.length, queue, approver.name]);
+  await sendDigests(context, nowTheirs, (theirs, queue) => [
+    'requests_handed_over',
+    theirs.length,
+    queue,
+    approver.name,
+  ]);
   return changes;
 };
 

@@ -23,7 +23,11 @@ export async function loadHr(context: Context, requesterIds: string[]) {
   for (const { id, email, role } of staff) {
     const access = role === 'admin' ? OWNERS_ACCESS : await accessFrom(db, grants.get(id) ?? []);
     if (!holds(access, 'leave')) continue;
-    officers.push({ id, email, reaches: await reachedAmong({ db, caller: { id, access, needs: 'leave' } }, requesterIds) });
+    officers.push({
+      id,
+      email,
+      reaches: await reachedAmong({ db, caller: { id, access, needs: 'leave' } }, requesterIds),
+    });
   }
   return (requesterId: string) => officers.filter(({ id, reaches }) => id !== requesterId && reaches(requesterId));
 }

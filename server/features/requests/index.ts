@@ -60,7 +60,9 @@ export const requestsFeature: Feature = {
     handle(requestApi.mine, (context) =>
       listRequests(context, { ...context.input, employeeId: context.actor.employeeId }),
     ),
-    handle(requestApi.all, (context) => listRequests(context, context.input, ofPeopleInReach(context, requests.employeeId))),
+    handle(requestApi.all, (context) =>
+      listRequests(context, context.input, ofPeopleInReach(context, requests.employeeId)),
+    ),
     handle(requestApi.leaveCost, (context) => previewLeave(context, context.actor.employeeId, context.input)),
     handle(requestApi.leaveCostFor, (context) => previewLeave(context, context.input.employeeId, context.input)),
     handle(requestPreviewApi.start, (context) => suggestStart(context, context.actor.employeeId, context.input)),

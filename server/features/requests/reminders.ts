@@ -30,7 +30,10 @@ export async function briefStandIns(context: Context, id?: string) {
     const waiting = await db.select().from(requests).where(waitsFor(employeeId));
     await sendDigests(context, waiting, (theirs, queue) => ['requests_while_away', theirs.length, queue, employeeName]);
   }
-  await db.update(standIns).set({ briefed: true }).where(isAmong(standIns.id, idsOf(begun)));
+  await db
+    .update(standIns)
+    .set({ briefed: true })
+    .where(isAmong(standIns.id, idsOf(begun)));
 }
 
 /**
@@ -49,7 +52,10 @@ async function chaseBeforeCutoff(context: Context) {
   const cutoffs = new Map(idle.map(({ request, group }) => [request, periodHolding(group, request.dateFrom).end]));
   const horizon = addDays(today(context), DAYS_BEFORE_CUTOFF);
   const due = [...cutoffs].filter(([, cutoff]) => cutoff <= horizon).map(([request]) => request);
-  await db.update(requests).set({ chased: true }).where(and(isAmong(requests.id, idsOf(due)), isIdle));
+  await db
+    .update(requests)
+    .set({ chased: true })
+    .where(and(isAmong(requests.id, idsOf(due)), isIdle));
   await sendDigests(context, due, (theirs, queue) => {
     const cutoff = theirs.map((request) => cutoffs.get(request)!).reduce(laterOf);
     return ['requests_before_cutoff', theirs.length, queue, cutoff];

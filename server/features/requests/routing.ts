@@ -50,7 +50,10 @@ export function haveCloserChain(db: Db, scope: ChainScope, type: RequestType) {
 
 /** The employees who have some type of request governed by one of these chains: `closestChain` as a condition. */
 export async function governedBy(db: Db, which: SQL | undefined) {
-  const found = await db.select().from(chains).where(and(eq(chains.archived, false), which));
+  const found = await db
+    .select()
+    .from(chains)
+    .where(and(eq(chains.archived, false), which));
   const kinds = new Map(found.map((chain) => [`${scopeOf(chain)} ${chain.requestType}`, chain]));
   const governed = [...kinds.values()].map((chain) =>
     and(
@@ -89,7 +92,9 @@ export async function loadRouting(context: Context, employee: Employee) {
   const theirs = await db
     .select()
     .from(chains)
-    .where(and(eq(chains.archived, false), or(eq(chains.employeeId, id), and(isNull(chains.employeeId), forTheirGroups))));
+    .where(
+      and(eq(chains.archived, false), or(eq(chains.employeeId, id), and(isNull(chains.employeeId), forTheirGroups))),
+    );
   const people = await loadApprovers(
     context,
     [employee],
