@@ -1,5 +1,6 @@
 import { mysqlTable, primaryKey, text } from 'drizzle-orm/mysql-core';
-import { instant, recordColumns, uuid, words } from '@/server/db/columns';
+import { code, instant, recordColumns, uuid, words } from '@/server/db/columns';
+import type { ReachKind } from '@/shared/access';
 import { ownedByEmployee } from './employees';
 
 export const announcements = mysqlTable('announcements', {
@@ -7,14 +8,29 @@ export const announcements = mysqlTable('announcements', {
   title: words(150).notNull(),
   body: text().notNull(),
   publishedAt: instant().notNull(),
+  reach: code<ReachKind>().notNull().default('everyone'),
 });
+
+const ownedByAnnouncement = () =>
+  uuid()
+    .notNull()
+    .references(() => announcements.id, { onDelete: 'cascade' });
+
+/** The groups that an announcement is for, unless it is for everyone. */
+export const announcementGroups = mysqlTable(
+  'announcement_groups',
+  {
+    announcementId: ownedByAnnouncement(),
+    /** The id of an employer, an office or a pay group, or a department's name. */
+    value: words(60).notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.announcementId, table.value] })],
+);
 
 export const announcementReads = mysqlTable(
   'announcement_reads',
   {
-    announcementId: uuid()
-      .notNull()
-      .references(() => announcements.id, { onDelete: 'cascade' }),
+    announcementId: ownedByAnnouncement(),
     employeeId: ownedByEmployee(),
     readAt: instant().notNull(),
   },
