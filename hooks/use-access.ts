@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { createContext, useContext } from 'react';
 import { call } from '@/lib/api';
 import { type Access, holds, holdsForEveryone, type Needed, type Permission } from '@/shared/access';
 import { accessApi } from '@/shared/api/access';
@@ -11,6 +12,9 @@ export type Gate = Route | Permission | readonly (Route | Permission)[];
 
 const NONE: Access = {};
 
+/** On one person's screens, those of the user's permissions that reach that person. */
+export const AccessToPerson = createContext<Access | undefined>(undefined);
+
 export const useAccessQuery = (options?: { refetchInterval: number; refetchOnWindowFocus: 'always' }) =>
   useQuery({
     queryKey: [accessApi.mine.path, {}],
@@ -21,7 +25,8 @@ export const useAccessQuery = (options?: { refetchInterval: number; refetchOnWin
 
 /** What the admin area's user may do, so that screens offer nothing else. The server decides for itself. */
 export function useAccess() {
-  const access = useAccessQuery().data?.access ?? NONE;
+  const whole = useAccessQuery().data?.access ?? NONE;
+  const access = useContext(AccessToPerson) ?? whole;
   return {
     access,
     mayCall: (route: Route) => mayCall(access, route),

@@ -30,6 +30,8 @@ export const SEES_POSTED_PAY = [...SEES_PAY, 'books'] as const;
 /** Days and their minutes, without selfies or places. */
 export const SEES_TIME = ['time', 'roster', 'leave', ...SEES_PAY] as const;
 export const SEES_GOVERNMENT_NUMBERS = ['people', ...SEES_POSTED_PAY] as const;
+/** Reference photos, and how each person's face is checked. */
+export const ENROLS_FACES = ['people', 'selfies'] as const;
 
 /** No API key has these, whatever its roles. */
 export const ONLY_FOR_PEOPLE: readonly Permission[] = ['access', 'sign_in', 'approve_payroll'];
@@ -93,6 +95,10 @@ export function joinReaches(one: Reach, other: Reach): Reach {
 
 /** For anyone at all. */
 export const holds = (access: Access, needed: Needed) => permissionsIn(needed).some((permission) => access[permission]);
+
+/** Those of a caller's permissions that pass a test, such as reaching one person. */
+export const accessWhere = (access: Access, passes: (reach: Reach, permission: Permission) => unknown): Access =>
+  Object.fromEntries(Object.entries(access).filter(([permission, reach]) => passes(reach, permission as Permission)));
 
 export const reachIn = (access: Access, needed: Needed): Reach =>
   permissionsIn(needed)

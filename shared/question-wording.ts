@@ -57,6 +57,8 @@ const QUESTIONS = {
     `Born on ${formatDate(born)}, ${name} would be over ${age}. Check the year.`,
   second_record: (name: string, employeeNo: string) =>
     `This looks like ${name} (${employeeNo}), who already has a record. If they are coming back, use Rehire on their page.`,
+  second_record_elsewhere: () =>
+    'This person may already have a record, outside the people that you look after. Ask an owner before you add another.',
   office_abroad: (office: string) =>
     `${office} would be outside the Philippines. People can clock in only there, so check its latitude and longitude.`,
 

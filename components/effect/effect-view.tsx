@@ -48,7 +48,7 @@ function Change({ label, detail, by, format = formatPeso }: ChangeProps) {
 
 const pesosOrNone = (amount?: number) => (amount === undefined ? 'no payslip' : formatPeso(amount));
 
-function PersonSection({ person: { employeeName, days, posted, payslips } }: { person: PersonEffect }) {
+function PersonSection({ person: { employeeName, days, posted, payslips, payUnseen } }: { person: PersonEffect }) {
   return (
     <Section title={employeeName}>
       {days.slice(0, MOST_DAYS_SHOWN).map(({ date, beforeMin, afterMin }) => (
@@ -81,20 +81,29 @@ function PersonSection({ person: { employeeName, days, posted, payslips } }: { p
           />
         )),
       )}
+      {payUnseen && <Text variant="label">Their pay changes.</Text>}
     </Section>
   );
 }
 
 /** Who a write affects, and by how much. */
 export function EffectView({ effect }: { effect: Effect }) {
-  const unlisted = effect.affected - effect.people.length;
+  const { affected, payUnseen } = effect;
+  const unlisted = affected - effect.people.length;
+  const hasAmounts = !payUnseen || [effect.gross, effect.net, effect.posted].some(Boolean);
   return (
     <>
-      {effect.affected > 1 && (
-        <Section title={`In all, for ${countOf(effect.affected, 'person', 'people')}`}>
+      {affected > 1 && (
+        <Section title={`In all, for ${countOf(affected, 'person', 'people')}`}>
           {effect.posted !== 0 && <Change label="For posted periods" by={effect.posted} />}
-          <Change label="Gross pay" by={effect.gross} />
-          <Change label="Net pay" by={effect.net} />
+          {hasAmounts && <Change label="Gross pay" by={effect.gross} />}
+          {hasAmounts && <Change label="Net pay" by={effect.net} />}
+          {payUnseen !== undefined && (
+            <Text variant="label">
+              Pay {hasAmounts && 'also '}changes for {countOf(payUnseen, 'person', 'people')} whose amounts your role
+              doesn’t show.
+            </Text>
+          )}
         </Section>
       )}
       {effect.people.map((person) => (

@@ -14,7 +14,7 @@ const RATES_IN_A_MONTH: Record<RateKind, number> = { hourly: 26 * 8, daily: 26, 
 export async function addOpeningBalances({ hr, people, firstDay }: Demo) {
   const months = Number(firstDay.slice(5, 7)) - 1;
   for (const { id: employeeId, rate, rateKind } of months ? people : []) {
-    const monthly = Exact.of((rate ?? 0) * RATES_IN_A_MONTH[rateKind]);
+    const monthly = Exact.of((rate ?? 0) * RATES_IN_A_MONTH[rateKind!]);
     const contributions = sumOf(
       Object.values(monthlySharesOn(monthly, monthly, LAW, firstDay, {})),
       ({ employee }) => employee,

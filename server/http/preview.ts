@@ -8,6 +8,7 @@ import type { Route } from '@/shared/contract/route';
 import type { Answer, RequestContext } from './handler';
 import { fingerprintOf } from './idempotency';
 import { isAgreedTo, lastLookAt, minuteToMeasureAt } from './last-look';
+import { readingAsSeen } from './seen-effects';
 import { addPerson, addQuestion, bookmarkOf, emptyTally, tallyAt } from './tally';
 import { peopleReached, type Reached, rollingBack } from './trial-runs';
 
@@ -40,9 +41,9 @@ interface Previewed {
 export function startPreview({ route, request, write, measurer, agreed, bookmark }: Previewed) {
   const startedAt = performance.now();
   const fingerprint = fingerprintOf(route, request);
-  const seesPay = request.actor?.scope === 'admin';
+  const isStaff = request.actor?.scope === 'admin';
   const tally =
-    bookmark && seesPay
+    bookmark && isStaff
       ? tallyAt(bookmark, fingerprint)
       : emptyTally(fingerprint, minuteToMeasureAt(minuteOf(request.clock.now()), agreed));
   const measured = new Map<string, PersonEffect>();
@@ -57,12 +58,12 @@ export function startPreview({ route, request, write, measurer, agreed, bookmark
   /** A slow write is read for as long again as it took, so that it needn't be tried often. */
   async function read(inside: Context, { trial, answer, tookMs }: Awaited<ReturnType<typeof tryWrite>>) {
     const until = performance.now() + tookMs;
-    const reached = seesPay ? await peopleReached(inside.db, trial) : [];
+    const reached = isStaff ? await peopleReached(inside.db, trial) : [];
     const options = { now: tally.asOf, cutIsMeant: trial.cutIsMeant };
     const ids: string[] = [];
     const comparisons: Compare[] = [];
     for (const people of batchesOf(reached, PEOPLE_PER_TRIAL)) {
-      comparisons.push(await measurer.read(inside, people, options));
+      comparisons.push(await readingAsSeen(measurer)(inside, people, options));
       ids.push(...idsOf(people));
       if (performance.now() > until) break;
     }
@@ -112,7 +113,7 @@ export function startPreview({ route, request, write, measurer, agreed, bookmark
       const progress: Measuring = { done: tally.done, total: tally.done + leftOut, bookmark: bookmarkOf(tally) };
       throw conflict('still_measuring', 'This reaches many people. Send it again with the bookmark.', progress);
     }
-    const effect = seesPay ? { ...tally.totals, people: await listedPeople() } : null;
+    const effect = isStaff ? { ...tally.totals, people: await listedPeople() } : null;
     return {
       look: lastLookAt(tally, effect, agreed),
       isAgreed: isAgreedTo(tally, agreed),

@@ -14,6 +14,7 @@ import { refuseIfInUse, refuseMissingReferences, type Use } from './references';
 type RecordTable = MySqlTable & Record<'id' | 'version' | 'archived', MySqlColumn>;
 type Row<Table extends RecordTable> = Table['$inferSelect'] & { id: string; version: number; archived: boolean };
 type Fields<Api extends RecordApi> = z.output<Api['create']['input']>;
+type Shown<Api extends RecordApi> = z.output<Api['get']['output']>;
 type Eventually<Value> = Value | Promise<Value>;
 
 interface Visibility {
@@ -41,6 +42,8 @@ interface RecordStore<Api extends RecordApi, Table extends RecordTable> extends 
   usedBy?: Use[];
   /** Refuses a deletion for a reason that `usedBy` can't state. */
   beforeRemove?: (context: Context, row: Row<Table>) => Promise<void>;
+  /** Where roles share a record: gives the fields to save, or refuses those that the caller may not change. */
+  admit?: (context: Context, fields: Fields<Api>, before?: Row<Table>) => Promise<Fields<Api>>;
   /** Checks the fields and gives the columns to store, where those differ from the fields. */
   toColumns?: (
     context: Context,
@@ -58,7 +61,9 @@ interface RecordStore<Api extends RecordApi, Table extends RecordTable> extends 
   /** Runs after every kind of write, and can undo it by throwing. */
   onChange?: (context: Context, change: { before?: Row<Table>; after?: Row<Table> }) => Promise<unknown>;
   /** Gives the contract's rows, where those differ from the table's. */
-  present?: (context: Context, rows: Row<Table>[]) => Eventually<z.output<Api['get']['output']>[]>;
+  present?: (context: Context, rows: Row<Table>[]) => Eventually<Shown<Api>[]>;
+  /** Cuts those rows down to what the caller may see. The audit log keeps them whole. */
+  forCaller?: (context: Context, rows: Shown<Api>[]) => Promise<Shown<Api>[]>;
 }
 
 /** The work behind the six routes of `recordApi`. */
@@ -71,6 +76,9 @@ export function recordHandlers<Api extends RecordApi, Table extends RecordTable>
   const present = async (context: Context, rows: Row<Table>[]): Promise<unknown[]> =>
     (await store.present?.(context, rows)) ?? rows;
   const presentOne = async (context: Context, row: Row<Table>) => (await present(context, [row]))[0];
+  const forCaller = async (context: Context, shown: unknown[]) =>
+    (await store.forCaller?.(context, shown as Shown<Api>[])) ?? shown;
+  const replyWith = async (context: Context, shown: unknown) => (await forCaller(context, [shown]))[0];
 
   async function find(db: Db, input: unknown, lock = false) {
     const query = db
@@ -112,7 +120,7 @@ export function recordHandlers<Api extends RecordApi, Table extends RecordTable>
       before: shownBefore,
       after: shownAfter,
     });
-    return shownAfter;
+    return shownAfter && replyWith(context, shownAfter);
   }
 
   const update = (db: Db, id: string, columns: object) =>
@@ -133,7 +141,8 @@ export function recordHandlers<Api extends RecordApi, Table extends RecordTable>
 
   async function save(context: RequestContext, before?: Row<Table>) {
     const { db } = context;
-    const fields = (before ? await withKeptFields(context, before) : context.input) as Fields<Api>;
+    const sent = (before ? await withKeptFields(context, before) : context.input) as Fields<Api>;
+    const fields = store.admit ? await store.admit(context, sent, before) : sent;
     const id = before?.id ?? newId();
     const values = { ...(fields as object), ...(await store.toColumns?.(context, fields, before)), id };
     const columns = Object.fromEntries(Object.entries(values).filter(([name]) => name in getTableColumns(table)));
@@ -172,10 +181,10 @@ export function recordHandlers<Api extends RecordApi, Table extends RecordTable>
         .from(table)
         .where(inArray(table.id, ids))
         .orderBy(...order);
-      return { rows: await present(context, rows as Row<Table>[]), total };
+      return { rows: await forCaller(context, await present(context, rows as Row<Table>[])), total };
     }),
 
-    handle(api.get, async (context) => presentOne(context, await findAskedFor(context))),
+    handle(api.get, async (context) => replyWith(context, await presentOne(context, await findAskedFor(context)))),
 
     handle(api.create, (context) => change(context, undefined, () => save(context))),
 

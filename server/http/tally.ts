@@ -61,13 +61,14 @@ export function addQuestion(tally: Tally, question: Question) {
 }
 
 export function addPerson(tally: Tally, person: PersonEffect) {
-  const { employeeId, employeeName, posted, days, surprises } = person;
+  const { employeeId, employeeName, posted, days, surprises, payUnseen } = person;
   const gross = changeIn(person, 'gross');
   const net = changeIn(person, 'net');
   tally.totals.affected += 1;
   tally.totals.gross += gross;
   tally.totals.net += net;
   tally.totals.posted += sumOf(posted, ({ amount }) => amount);
+  if (payUnseen) tally.totals.payUnseen = (tally.totals.payUnseen ?? 0) + 1;
   for (const kind of surprises) tally.surprised[kind] = (tally.surprised[kind] ?? 0) + 1;
   const size = Math.max(Math.abs(gross), Math.abs(net));
   tally.listed = [...tally.listed, { id: employeeId, surprises: surprises.length, size }]
@@ -75,7 +76,10 @@ export function addPerson(tally: Tally, person: PersonEffect) {
     .slice(0, MOST_PEOPLE_LISTED);
   // Only the differences count, or any punch in a large company would make HR confirm again.
   // The name stands for the id, which for a new hire differs in each trial.
-  tally.digest = hash('sha256', JSON.stringify([tally.digest, employeeName, gross, net, posted, days]));
+  tally.digest = hash(
+    'sha256',
+    JSON.stringify([tally.digest, employeeName, gross, net, posted, days, payUnseen && surprises]),
+  );
 }
 
 export const bookmarkOf = (tally: Tally) => seal(deflateSync(JSON.stringify(tally))).toString('base64url');

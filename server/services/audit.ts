@@ -1,5 +1,8 @@
-import { insertAll } from '@/server/db/bulk';
+import { insertAll, isAmong } from '@/server/db/bulk';
+import type { Db } from '@/server/db/connection';
 import { auditEntries } from '@/server/db/schema/audit';
+import { employees } from '@/server/db/schema/employees';
+import { type Needed, type Permission, permissionsIn, SEES_PAY, SEES_TIME } from '@/shared/access';
 import type { Context } from './context';
 import { undoIdOf } from './undo/record';
 
@@ -8,6 +11,10 @@ export interface Change {
   subject?: string;
   /** The person whose data it is. */
   employeeId?: string;
+  /** The pay group whose run it is. */
+  payGroupId?: string | null;
+  /** Who may read the entry, if not whoever may do or see what the route does. */
+  seenWith?: Needed;
   before?: unknown;
   after?: unknown;
 }
@@ -17,18 +24,39 @@ type Entry = Change & { actorId: string | null; action: string };
 /** An operator's command has no caller. */
 type Writer = Pick<Context, 'db' | 'clock'> & Partial<Pick<Context, 'caller'>>;
 
-export const writeAuditEntries = ({ db, clock, caller }: Writer, entries: Entry[]) =>
-  insertAll(
+/** Who else sees what a permission changes. */
+const ALSO_SEEN_WITH: Partial<Record<Permission, readonly Permission[]>> = {
+  time: SEES_TIME,
+  roster: SEES_TIME,
+  pay: SEES_PAY,
+  payroll: SEES_PAY,
+  approve_payroll: SEES_PAY,
+};
+
+async function loadPayGroupIds(db: Db, entries: Entry[]) {
+  const ids = entries.flatMap(({ employeeId }) => employeeId ?? []);
+  const { id, payGroupId } = employees;
+  const people = ids.length ? await db.select({ id, payGroupId }).from(employees).where(isAmong(id, ids)) : [];
+  return new Map<string | undefined, string | null>(people.map((person) => [person.id, person.payGroupId]));
+}
+
+export async function writeAuditEntries({ db, clock, caller }: Writer, entries: Entry[]) {
+  const usualReaders = permissionsIn(caller?.needs ?? 'access').flatMap((needed) => ALSO_SEEN_WITH[needed] ?? needed);
+  const payGroupIds = await loadPayGroupIds(db, entries);
+  await insertAll(
     db,
     auditEntries,
-    entries.map(({ before, after, subject, ...rest }) => ({
+    entries.map(({ before, after, subject, payGroupId, seenWith = usualReaders, ...rest }) => ({
       ...rest,
       subject: subject?.slice(0, 200),
       at: clock.now(),
       apiKeyId: caller?.apiKeyId,
+      payGroupId: payGroupId ?? payGroupIds.get(rest.employeeId),
+      seenWith: [...permissionsIn(seenWith)],
       undoId: undoIdOf(db),
       change: { before, after },
     })),
   );
+}
 
 export const writeAuditEntry = (context: Writer, entry: Entry) => writeAuditEntries(context, [entry]);

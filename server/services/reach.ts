@@ -1,10 +1,11 @@
 import { and, eq, inArray, or, type SQL, sql } from 'drizzle-orm';
 import type { MySqlColumn } from 'drizzle-orm/mysql-core';
+import { isAmong } from '@/server/db/bulk';
 import { employeeOffices, employees } from '@/server/db/schema/employees';
 import { payPeriods } from '@/server/db/schema/pay-groups';
-import { hasPayGroup, type Needed, type Reach, reachIn } from '@/shared/access';
-import { idsOf } from '@/shared/collections';
-import { notFound } from '@/shared/contract/api-error';
+import { type Access, accessWhere, hasPayGroup, holds, type Needed, type Reach, reachIn } from '@/shared/access';
+import { byId, idsOf } from '@/shared/collections';
+import { forbidden, notFound } from '@/shared/contract/api-error';
 import type { Context } from './context';
 
 type Asker = Pick<Context, 'db' | 'caller'>;
@@ -14,6 +15,12 @@ type Asker = Pick<Context, 'db' | 'caller'>;
 export function reachOf({ caller }: Pick<Context, 'caller'>, needed: Needed = caller.needs): Reach {
   caller.hasAskedReach = true;
   return reachIn(caller.access, needed);
+}
+
+/** For a route whose input decides which permission it takes. Its reach, its jobs and its audit entry then go by that. */
+export function narrowTo({ caller }: Pick<Context, 'caller'>, needed: Needed) {
+  if (!holds(caller.access, needed)) throw forbidden('Your role doesn’t allow this. An owner can change it.');
+  caller.needs = needed;
 }
 
 /** The one condition on `employees` that says who is in a reach. It reads today's copies of the dated terms. */
@@ -58,6 +65,20 @@ export async function reachedAmong(context: Asker, ids: string[], needed?: Neede
     .where(and(inArray(employees.id, ids), reached));
   const found = new Set(idsOf(rows));
   return (id) => found.has(id);
+}
+
+/** Gives, for each of these people, those of the caller's permissions that reach them. */
+export async function accessAmong({ db, caller }: Asker, ids: string[]): Promise<(id: string) => Access> {
+  const limited = Object.entries(caller.access).filter(([, reach]) => reach !== 'everyone');
+  if (!limited.length) return () => caller.access;
+  const reaches = limited.map(([name, reach]) => [name, sql`(${peopleIn(reach)}) is true`.mapWith(Number)] as const);
+  const people = await db
+    .select({ id: employees.id, isReachedBy: Object.fromEntries(reaches) })
+    .from(employees)
+    .where(isAmong(employees.id, ids))
+    .then(byId);
+  return (id) =>
+    accessWhere(caller.access, (reach, permission) => reach === 'everyone' || people.get(id)?.isReachedBy[permission]);
 }
 
 /** What is out of reach is refused as if it didn't exist. `noun` is what the caller asked for. */

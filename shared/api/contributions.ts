@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { SEES_PAY } from '@/shared/access';
 import { calendarDate, oneOf, withId } from '@/shared/contract/fields';
 import { route } from '@/shared/contract/route';
 import { digits } from './employees';
@@ -37,6 +38,8 @@ export const contributionApi = {
     method: 'GET',
     path: '/admin/employees/:id/contributions',
     scope: 'admin',
+    permission: SEES_PAY,
+    about: 'employee',
     summary: 'Read an employee’s MP2 account and suggested exemptions',
     input: withId,
     output: z.object({ mp2Account: z.string().nullable(), suggestions: z.array(suggestedExemption) }),

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { ANY_STAFF, ENROLS_FACES, type Needed } from '@/shared/access';
 import { type Weekday, WEEKDAYS } from '@/shared/calendar';
 import {
   across,
@@ -20,6 +21,7 @@ import { nothing, route } from '@/shared/contract/route';
 import { type Agency, GOVERNMENT_NUMBERS } from '@/shared/government-numbers';
 import { LEAVING_CAUSES } from '@/shared/leaving-causes';
 import { type Centavos, formatPeso } from '@/shared/money';
+import { KEEPS_RECORDS, RECORD_PARTS, type RecordField, type RecordPart } from '@/shared/record-parts';
 
 export const ROLES = { employee: 'Employee', admin: 'Owner' };
 export const EMPLOYMENT_STATUSES = {
@@ -81,6 +83,9 @@ export const department = optional(text(60));
 /** Empty to follow the rest days. */
 export const daysPerYear = optional(wholeNumber(200, 396));
 
+/** A field compiles only once `RECORD_PARTS` says who sees and changes it. */
+type Declared = Partial<Record<RecordField, z.ZodType>>;
+
 const personal = {
   employeeNo: text(30).regex(/^[^@]*$/, 'An employee number can’t contain @.'),
   firstName: text(60),
@@ -92,7 +97,7 @@ const personal = {
   birthDate: optional(calendarDate),
   address: optional(text(250)),
   nationality: text(40).default('Filipino'),
-};
+} satisfies Declared;
 
 const employment = {
   department,
@@ -110,7 +115,7 @@ const employment = {
   officeIds: z.array(id).max(500).default([]),
   shiftId: optional(id),
   restDays: restDays.default(USUAL_REST_DAYS),
-};
+} satisfies Declared;
 
 const pay = {
   /** Empty for someone who is not on the payroll, such as an outside administrator. */
@@ -129,19 +134,23 @@ const pay = {
   hdmf: governmentNumber('hdmf'),
   payMethod: oneOf(PAY_METHODS).default('cash'),
   bankAccount: optional(digits),
-};
+} satisfies Declared;
 
 const access = {
   role: oneOf(ROLES).default('employee'),
   isApprover: z.boolean().default(false),
   deviceLimit: wholeNumber(1, 10).default(1),
-};
+} satisfies Declared;
 
 const employee = z.object({ ...personal, ...employment, ...pay, ...access });
 
 export const employeeFields = employee
-  /** When changed terms take effect. If left out, a rate or schedule does today, and the others on the first unpaid day. */
-  .extend({ effectiveFrom: optional(calendarDate) })
+  .extend({
+    /** When changed terms take effect. If left out, a rate or schedule does today, and the others on the first unpaid day. */
+    effectiveFrom: optional(calendarDate),
+    /** For someone new who has no pay group to decide it. */
+    hiringEmployerId: id.nullish(),
+  })
   .check(
     across(['payGroupId', 'rate', 'shiftId'], ({ payGroupId, rate, shiftId }, refuse) => {
       if (payGroupId && !rate) refuse('rate', 'Someone in a pay group needs a rate.');
@@ -161,7 +170,20 @@ export const whyRateIsUnpaid = (
   stored?: Pick<EmployeeFields, 'rate'>,
 ) => (rate && rate !== stored?.rate && !payGroupId ? 'Choose the pay group that pays this rate.' : undefined);
 
-const row = employee.extend({
+const CONFIDENTIAL_PARTS = ['personal', 'numbers', 'pay'] as const;
+/** A reply leaves out those that its caller may not see of the person. */
+const confidential = Object.fromEntries(
+  CONFIDENTIAL_PARTS.flatMap((part) => RECORD_PARTS[part].fields)
+    .filter((field) => field in employee.shape)
+    .map((field) => [field, true]),
+) as Record<RecordField<(typeof CONFIDENTIAL_PARTS)[number]> & keyof typeof employee.shape, true>;
+
+/** What a form sends for a field that it doesn't show. */
+export const BLANK_RECORD: Record<string, unknown> = Object.fromEntries(
+  Object.entries(employee.shape).map(([name, field]) => [name, field.safeParse(undefined).data]),
+);
+
+const row = employee.partial(confidential).extend({
   ...storedRecord,
   name: z.string(),
   supervisorName: z.string().nullable(),
@@ -183,6 +205,19 @@ export const NEEDS = {
   invitation: 'Not invited yet',
 };
 export type Need = keyof typeof NEEDS;
+/** Who can meet each need. Nobody else is told of it. */
+export const NEED_MET_WITH: Record<Need, Needed> = {
+  pay_group: 'pay',
+  rate: 'pay',
+  shift: RECORD_PARTS.schedule.changedWith,
+  office: 'people',
+  face: ENROLS_FACES,
+  device_release: 'sign_in',
+  bank_account: 'pay',
+  government_numbers: RECORD_PARTS.numbers.changedWith,
+  email: 'people',
+  invitation: ['people', 'sign_in'],
+};
 export const NEEDED_FOR_PAY: Need[] = ['pay_group', 'rate', 'shift'];
 
 export const employeeFilters = z.object({
@@ -197,9 +232,11 @@ export const employeeFilters = z.object({
   needs: oneOf(NEEDS).optional(),
 });
 
-export const employeeApi = recordApi({
+const records = recordApi({
   path: '/admin/employees',
   noun: 'employee',
+  permission: 'people',
+  toRead: ANY_STAFF,
   fields: employeeFields,
   row,
   listed: row.pick({
@@ -222,15 +259,18 @@ export const employeeApi = recordApi({
   filters: employeeFilters.shape,
   kept: ['supervisorId'],
 });
+export const employeeApi = { ...records, update: route({ ...records.update, permission: KEEPS_RECORDS }) };
 
 /** The routes of something that an employee has from a date until its next entry. */
-function datedApi<Shape extends z.ZodRawShape>(noun: string, shape: Shape) {
-  const common = { path: `/admin/employees/:id/${noun}s`, scope: 'admin' } as const;
+function datedApi<Shape extends z.ZodRawShape>(noun: string, part: RecordPart, shape: Shape) {
+  const { seenWith, changedWith: permission } = RECORD_PARTS[part];
+  const common = { path: `/admin/employees/:id/${noun}s`, scope: 'admin', permission, about: 'employee' } as const;
   const entry = { from: calendarDate, ...shape };
   return {
     list: route({
       ...common,
       method: 'GET',
+      permission: seenWith,
       summary: `List an employee’s dated ${noun}s`,
       input: withId,
       output: z.array(z.object(entry)),
@@ -253,8 +293,8 @@ function datedApi<Shape extends z.ZodRawShape>(noun: string, shape: Shape) {
   };
 }
 
-export const rateApi = datedApi('rate', { kind: oneOf(RATE_KINDS), amount: positiveAmount });
-export const scheduleApi = datedApi('schedule', { shiftId: id, restDays });
+export const rateApi = datedApi('rate', 'pay', { kind: oneOf(RATE_KINDS), amount: positiveAmount });
+export const scheduleApi = datedApi('schedule', 'schedule', { shiftId: id, restDays });
 
 /** A cause stands in for the reason, and decides the leaving pay. */
 export const separationWithCause = withId.extend({
@@ -288,6 +328,8 @@ export const separationApi = {
     method: 'PUT',
     path: '/admin/employees/:id/separation',
     scope: 'admin',
+    permission: KEEPS_RECORDS,
+    about: 'employee',
     summary: 'Record separation',
     input: separation,
     output: nothing,

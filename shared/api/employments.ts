@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { ANY_STAFF } from '@/shared/access';
 import { addDays } from '@/shared/calendar';
 import {
   across,
@@ -14,6 +15,7 @@ import {
 } from '@/shared/contract/fields';
 import { nothing, route } from '@/shared/contract/route';
 import { LEAVING_CAUSES } from '@/shared/leaving-causes';
+import { KEEPS_RECORDS, type RecordField } from '@/shared/record-parts';
 import { COVERAGES, mp2Account, PHILHEALTH_COVERAGES } from './contributions';
 import { daysPerYear, department, EMPLOYMENT_STATUSES, LEAVING_REASONS, RATE_KINDS, restDays } from './employees';
 
@@ -40,7 +42,7 @@ const datedTerms = z.object({
   /** Both are a month's savings with Pag-IBIG, taken after tax. */
   extraSavings: optional(positiveAmount),
   mp2Savings: optional(positiveAmount),
-});
+} satisfies Partial<Record<RecordField, z.ZodType>>);
 export type Terms = z.output<typeof datedTerms>;
 export type Term = keyof Terms;
 
@@ -129,6 +131,15 @@ const newEmployment = withId.extend({
 });
 export type NewEmployment = z.output<typeof newEmployment>;
 
+export const transferFields = newEmployment.extend({
+  /** In place of a pay group, which payroll must then give them. */
+  employerId: id.nullish(),
+  carriesService: z.boolean().default(false),
+  carriesLeave: z.boolean().default(false),
+  carriesLoans: z.boolean().default(false),
+});
+export type Transfer = z.output<typeof transferFields>;
+
 const path = '/admin/employees/:id';
 const ofEmployment = withId.extend({ employmentId: id });
 const ofTerm = withId.extend({ term: oneOf(TERMS), from: calendarDate });
@@ -138,6 +149,8 @@ export const employmentApi = {
     method: 'GET',
     path: `${path}/timeline`,
     scope: 'admin',
+    permission: ANY_STAFF,
+    about: 'employee',
     summary: 'Read an employee’s employments and dated terms',
     input: withId,
     /** Both are oldest first. */
@@ -147,6 +160,8 @@ export const employmentApi = {
     method: 'POST',
     path: `${path}/employments`,
     scope: 'admin',
+    permission: 'people',
+    about: 'employee',
     summary: 'Rehire employee',
     input: newEmployment,
     output: withId,
@@ -156,19 +171,23 @@ export const employmentApi = {
     method: 'POST',
     path: `${path}/transfer`,
     scope: 'admin',
+    permission: 'people',
+    about: 'employee',
     summary: 'Transfer to another employer',
-    input: newEmployment.extend({
-      payGroupId: id,
-      carriesService: z.boolean().default(false),
-      carriesLeave: z.boolean().default(false),
-      carriesLoans: z.boolean().default(false),
-    }),
+    input: transferFields.check(
+      across(['payGroupId', 'employerId'], ({ payGroupId, employerId }, refuse) => {
+        if (!payGroupId && !employerId) refuse('payGroupId', 'This is required.');
+        if (payGroupId && employerId) refuse('employerId', 'The pay group decides the employer. Give one of them.');
+      }),
+    ),
     output: withId,
   }),
   correct: route({
     method: 'PUT',
     path: `${path}/employments/:employmentId`,
     scope: 'admin',
+    permission: 'people',
+    about: 'employee',
     summary: 'Correct employment dates',
     /** What is left empty stays as it is. */
     input: ofEmployment.extend({
@@ -182,6 +201,8 @@ export const employmentApi = {
     method: 'DELETE',
     path: `${path}/employments/:employmentId`,
     scope: 'admin',
+    permission: 'people',
+    about: 'employee',
     summary: 'Take back rehire or transfer',
     input: ofEmployment,
     output: nothing,
@@ -190,6 +211,8 @@ export const employmentApi = {
     method: 'DELETE',
     path: `${path}/separation`,
     scope: 'admin',
+    permission: 'people',
+    about: 'employee',
     summary: 'Take back separation',
     input: withId,
     output: nothing,
@@ -201,6 +224,8 @@ export const termApi = {
     method: 'PUT',
     path: `${path}/terms`,
     scope: 'admin',
+    permission: KEEPS_RECORDS,
+    about: 'employee',
     summary: 'Set term from a date',
     /** `corrects` is the date of an entry that this one takes the place of. */
     input: ofTerm
@@ -223,6 +248,8 @@ export const termApi = {
     method: 'DELETE',
     path: `${path}/terms`,
     scope: 'admin',
+    permission: KEEPS_RECORDS,
+    about: 'employee',
     summary: 'Remove dated term',
     input: ofTerm,
     output: nothing,

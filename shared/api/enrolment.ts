@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { ENROLS_FACES } from '@/shared/access';
 import { id, instant, reason, withId } from '@/shared/contract/fields';
 import { listQuery, pageOf } from '@/shared/contract/records';
 import { nothing, route } from '@/shared/contract/route';
@@ -31,6 +32,7 @@ export const enrolmentApi = {
     method: 'GET',
     path: '/admin/offered-photos',
     scope: 'admin',
+    permission: ENROLS_FACES,
     summary: 'List reference photos that wait for approval',
     input: paging,
     output: pageOf(namedPhoto.extend({ enrolledUrls: z.array(mediaUrl) })),
@@ -39,6 +41,7 @@ export const enrolmentApi = {
     method: 'POST',
     path: '/admin/offered-photos/:id/approve',
     scope: 'admin',
+    permission: ENROLS_FACES,
     summary: 'Approve reference photo',
     input: withId,
     output: nothing,
@@ -47,6 +50,7 @@ export const enrolmentApi = {
     method: 'POST',
     path: '/admin/offered-photos/:id/decline',
     scope: 'admin',
+    permission: ENROLS_FACES,
     summary: 'Decline reference photo',
     input: withId.extend({ reason }),
     output: nothing,
@@ -55,6 +59,7 @@ export const enrolmentApi = {
     method: 'GET',
     path: '/admin/lookalikes',
     scope: 'admin',
+    permission: ENROLS_FACES,
     summary: 'List faces that are enrolled as two employees',
     input: paging,
     output: pageOf(z.object({ id, photos: z.array(namedPhoto) })),
@@ -63,6 +68,7 @@ export const enrolmentApi = {
     method: 'DELETE',
     path: '/admin/lookalikes/:id',
     scope: 'admin',
+    permission: ENROLS_FACES,
     summary: 'Confirm that two faces are different people',
     input: withId,
     output: nothing,
@@ -71,6 +77,8 @@ export const enrolmentApi = {
     method: 'GET',
     path: '/admin/employees/:id/reference-photos',
     scope: 'admin',
+    permission: ENROLS_FACES,
+    about: 'employee',
     summary: 'List an employee’s reference photos',
     input: withId,
     output: z.array(photo),
@@ -79,6 +87,8 @@ export const enrolmentApi = {
     method: 'POST',
     path: '/admin/employees/:id/reference-photos',
     scope: 'admin',
+    permission: ENROLS_FACES,
+    about: 'employee',
     summary: 'Enrol reference photo',
     addsToRecord: true,
     input: withId.extend({ photoUrl: mediaUrl, consent: z.literal(true, 'Enrolment needs the employee’s consent.') }),
@@ -88,6 +98,7 @@ export const enrolmentApi = {
     method: 'DELETE',
     path: '/admin/reference-photos/:id',
     scope: 'admin',
+    permission: ENROLS_FACES,
     summary: 'Remove reference photo',
     input: withId,
     output: nothing,

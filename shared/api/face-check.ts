@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { ENROLS_FACES } from '@/shared/access';
 import { id, oneOf, reason, withId } from '@/shared/contract/fields';
 import { nothing, route } from '@/shared/contract/route';
 
@@ -15,6 +16,8 @@ export const faceCheckApi = {
     method: 'GET',
     path: '/admin/employees/:id/face-check',
     scope: 'admin',
+    permission: ENROLS_FACES,
+    about: 'employee',
     summary: 'Read how an employee’s face is checked',
     input: withId,
     output: z.object({ check: oneOf(FACE_CHECKS), reason: z.string().nullable() }),
@@ -23,6 +26,8 @@ export const faceCheckApi = {
     method: 'PUT',
     path: '/admin/employees/:id/face-check',
     scope: 'admin',
+    permission: ENROLS_FACES,
+    about: 'employee',
     summary: 'Change face check',
     input: withId.extend({ check: oneOf(FACE_CHECKS), reason }),
     output: nothing,
@@ -31,6 +36,8 @@ export const faceCheckApi = {
     method: 'GET',
     path: '/admin/head-turn-offices',
     scope: 'admin',
+    permission: 'settings',
+    about: 'company',
     summary: 'List offices with whether each asks for a head turn',
     input: nothing,
     output: z.array(z.object({ id, name: z.string(), required: z.boolean() })),
@@ -39,6 +46,8 @@ export const faceCheckApi = {
     method: 'PUT',
     path: '/admin/head-turn-offices/:id',
     scope: 'admin',
+    permission: 'settings',
+    about: 'company',
     summary: 'Change an office’s head turn',
     input: withId.extend({ required: z.boolean() }),
     output: nothing,

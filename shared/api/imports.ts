@@ -1,8 +1,10 @@
 import { z } from 'zod';
+import type { Needed } from '@/shared/access';
 import { WEEKDAYS } from '@/shared/calendar';
 import { calendarDate, centavos, id, oneOf, optional, text, withId } from '@/shared/contract/fields';
 import { listQuery, pageOf } from '@/shared/contract/records';
 import { download, nothing, route } from '@/shared/contract/route';
+import { KEEPS_RECORDS } from '@/shared/record-parts';
 import { spreadsheetFormat } from '@/shared/spreadsheet-formats';
 import { EARNING_KINDS } from './earnings';
 import { RATE_KINDS, USUAL_REST_DAYS } from './employees';
@@ -19,6 +21,16 @@ export const SHEET_KINDS = {
 export type SheetKind = keyof typeof SHEET_KINDS;
 export const IMPORT_KINDS = { ...SHEET_KINDS, punches: 'Terminal log' };
 export type ImportKind = keyof typeof IMPORT_KINDS;
+
+export const IMPORTED_WITH: Record<ImportKind, Needed> = {
+  employees: KEEPS_RECORDS,
+  balances: 'pay',
+  leave: 'leave',
+  loans: 'pay',
+  earnings: 'pay',
+  register: 'payroll',
+  punches: 'time',
+};
 
 export const IMPORT_LIMITS = {
   sheetMb: 10,
@@ -59,7 +71,7 @@ export const importChoices = z.object({
     .refine((answers) => Object.keys(answers).length <= MOST_ANSWERS)
     .meta({ maxProperties: MOST_ANSWERS })
     .default({}),
-  /** Whose opening balances they are. */
+  /** Whose opening balances they are, or who hires new people that have no pay group. */
   employerId: optional(id),
   officeId: optional(id),
   shiftId: optional(id),
@@ -169,6 +181,8 @@ const comparedPerson = z.object({
 export type ComparedPerson = z.output<typeof comparedPerson>;
 
 const [scope, path] = ['admin', '/admin/imports/:id'] as const;
+/** The kind of file narrows it to one. */
+const permission = [...new Set(Object.values(IMPORTED_WITH).flat())];
 const reading = withId.extend({ choices: choicesAsJson });
 
 export const importApi = {
@@ -176,6 +190,8 @@ export const importApi = {
     method: 'GET',
     path: '/admin/import-templates/:kind',
     scope,
+    permission,
+    about: 'caller',
     summary: 'Download an import template',
     input: z.object({ kind: oneOf(SHEET_KINDS), format: spreadsheetFormat }),
     output: download,
@@ -184,6 +200,7 @@ export const importApi = {
     method: 'POST',
     path: '/admin/masterlist-exports',
     scope,
+    permission: IMPORTED_WITH.employees,
     summary: 'Export masterlist',
     input: z.object({ format: spreadsheetFormat }),
     output: download,
@@ -193,6 +210,8 @@ export const importApi = {
     method: 'POST',
     path: '/admin/imports',
     scope,
+    permission,
+    about: 'caller',
     summary: 'Upload a file to check',
     uploadLimitMb: IMPORT_LIMITS.logMb,
     input: z.object({ kind: oneOf(IMPORT_KINDS), fileName: text(255) }),
@@ -203,6 +222,8 @@ export const importApi = {
     method: 'GET',
     path,
     scope,
+    permission,
+    about: 'caller',
     summary: 'Preview an import',
     input: reading,
     output: preview,
@@ -212,6 +233,8 @@ export const importApi = {
     method: 'POST',
     path: `${path}/save`,
     scope,
+    permission,
+    about: 'caller',
     summary: 'Start an import',
     input: withId.extend({ choices: importChoices.prefault({}) }),
     output: startedJob,
@@ -220,6 +243,8 @@ export const importApi = {
     method: 'DELETE',
     path,
     scope,
+    permission,
+    about: 'caller',
     summary: 'Discard an uploaded file',
     input: withId,
     output: nothing,
@@ -231,6 +256,7 @@ export const parallelRunApi = {
     method: 'GET',
     path: `${path}/comparison`,
     scope,
+    permission: IMPORTED_WITH.register,
     summary: 'Compare a register with a period',
     input: reading.extend({ ...listQuery.shape, verdict: oneOf(VERDICTS).optional() }),
     output: pageOf(comparedPerson),
@@ -240,6 +266,7 @@ export const parallelRunApi = {
     method: 'GET',
     path: `${path}/differences`,
     scope,
+    permission: IMPORTED_WITH.register,
     summary: 'Download a parallel run’s differences',
     input: reading.extend({ format: spreadsheetFormat }),
     output: download,

@@ -14,6 +14,7 @@ import {
 } from '@/shared/contract/fields';
 import { route } from '@/shared/contract/route';
 import { LEAVING_CAUSES } from '@/shared/leaving-causes';
+import { KEEPS_RECORDS } from '@/shared/record-parts';
 import { SSS_LEAVE_KINDS, type SssLeaveKind } from './leave';
 import { wordedLine } from './payslips';
 import { REQUEST_STATUSES, REQUEST_TYPES } from './requests';
@@ -83,6 +84,8 @@ export const leavingApi = {
     method: 'GET',
     path: '/admin/employees/:id/open-items',
     scope: 'admin',
+    permission: KEEPS_RECORDS,
+    about: 'employee',
     summary: 'List what is still open for a leaver',
     input: withId.extend({ separatedOn: calendarDate }),
     output: openItems,

@@ -21,6 +21,7 @@ export const terminalNumberApi = {
     method: 'GET',
     path: '/admin/terminal-numbers',
     scope: 'admin',
+    permission: 'time',
     summary: 'List terminal numbers',
     input: listQuery.extend({ officeId: id.optional() }),
     output: pageOf(
@@ -37,6 +38,7 @@ export const terminalNumberApi = {
     method: 'PUT',
     path: '/admin/offices/:officeId/terminal-numbers',
     scope: 'admin',
+    permission: 'time',
     summary: 'Match terminal numbers',
     input: z.object({ officeId: id, matches: z.array(terminalMatch).min(1).max(MOST_MATCHES) }),
     output: nothing,
@@ -45,6 +47,7 @@ export const terminalNumberApi = {
     method: 'DELETE',
     path: '/admin/offices/:officeId/terminal-numbers/:terminalNo',
     scope: 'admin',
+    permission: 'time',
     summary: 'Remove terminal number',
     input: z.object({ officeId: id, terminalNo }),
     output: nothing,

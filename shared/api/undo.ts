@@ -1,7 +1,9 @@
 import { z } from 'zod';
+import type { Needed } from '@/shared/access';
 import { id, instant, oneOf, withId } from '@/shared/contract/fields';
 import { pageOf } from '@/shared/contract/records';
 import { route } from '@/shared/contract/route';
+import { IMPORTED_WITH } from './imports';
 
 export const UNDO_DAYS = 30;
 
@@ -20,6 +22,21 @@ export const UNDO_KINDS = {
 };
 export type UndoKind = keyof typeof UNDO_KINDS;
 
+/** An undo needs what the change needed. */
+export const UNDONE_WITH: Record<UndoKind, Needed> = {
+  employees_import: IMPORTED_WITH.employees,
+  balances_import: IMPORTED_WITH.balances,
+  leave_import: IMPORTED_WITH.leave,
+  loans_import: IMPORTED_WITH.loans,
+  earnings_import: IMPORTED_WITH.earnings,
+  punches_import: IMPORTED_WITH.punches,
+  bulk_change: ['people', 'pay', 'roster'],
+  wage_raise: 'pay',
+  roster_copy: 'roster',
+  rotation: 'roster',
+  early_payment: 'pay',
+};
+
 /** Part of the reply of a write that can be undone. It is null if the write changed nothing. An import's is its file's id. */
 export const undoable = z.object({ undoId: id.nullable() });
 
@@ -31,7 +48,10 @@ const undoPlan = z.object({
   madeBy: z.string().nullable(),
   /** Why none of it can be undone. */
   refusal: z
-    .object({ code: z.enum(['already_undone', 'too_old', 'before_upgrade', 'all_blocked']), message: z.string() })
+    .object({
+      code: z.enum(['already_undone', 'too_old', 'before_upgrade', 'all_blocked', 'forbidden']),
+      message: z.string(),
+    })
     .nullable(),
   /** For how many people it can be undone, and what that does, in words. */
   people: z.number(),
@@ -43,11 +63,15 @@ const undoPlan = z.object({
 });
 export type UndoPlan = z.output<typeof undoPlan>;
 
+/** The kind of change narrows it to one. */
+const permission = [...new Set(Object.values(UNDONE_WITH).flat())];
+
 export const undoApi = {
   plan: route({
     method: 'GET',
     path: '/admin/undo/:id',
     scope: 'admin',
+    permission,
     summary: 'Read what undoing a change would do',
     input: withId,
     output: undoPlan,
@@ -57,6 +81,7 @@ export const undoApi = {
     method: 'POST',
     path: '/admin/undo/:id',
     scope: 'admin',
+    permission,
     summary: 'Undo a change',
     input: withId.extend({ leaveOut: z.string().max(64).nullish() }),
     output: z.object({ done: z.number(), leftOut: z.number() }),

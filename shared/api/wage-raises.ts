@@ -38,6 +38,7 @@ export const wageRaiseApi = {
     method: 'GET',
     path: '/admin/wage-raises',
     scope: 'admin',
+    permission: 'pay',
     summary: 'List who is under a present or coming minimum wage',
     input: listQuery,
     output: pageOf(z.object({ id, name: z.string(), raises: z.array(wageRaise) })),
@@ -46,6 +47,7 @@ export const wageRaiseApi = {
     method: 'POST',
     path: '/admin/wage-raises',
     scope: 'admin',
+    permission: 'pay',
     summary: 'Raise employees to the minimum wage',
     /** `count` is how many HR saw, so that a list that has changed since is refused. */
     input: z.object({

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { ANY_STAFF, PERMISSIONS } from '@/shared/access';
 import {
   across,
   calendarDate,
@@ -11,8 +12,8 @@ import {
 } from '@/shared/contract/fields';
 import { listQuery } from '@/shared/contract/records';
 import { nothing, route } from '@/shared/contract/route';
-import { employeeFilters, NEEDS, RATE_KINDS, restDays } from './employees';
-import { undoable } from './undo';
+import { employeeFilters, NEED_MET_WITH, NEEDS, RATE_KINDS, restDays } from './employees';
+import { undoable, UNDONE_WITH } from './undo';
 
 /** Those who match the filters. `count` is how many HR saw, so that a list that has changed since is refused. */
 const people = employeeFilters.extend({
@@ -54,6 +55,7 @@ export const workforceApi = {
     method: 'GET',
     path: '/admin/departments',
     scope: 'admin',
+    permission: ANY_STAFF,
     summary: 'List the departments in use',
     input: nothing,
     output: z.array(z.string()),
@@ -62,15 +64,28 @@ export const workforceApi = {
     method: 'GET',
     path: '/admin/employees/:id/needs',
     scope: 'admin',
+    permission: ANY_STAFF,
+    about: 'employee',
     summary: 'List what an employee still needs',
     input: withId,
     output: z.array(oneOf(NEEDS)),
+  }),
+  permissionsOver: route({
+    method: 'GET',
+    path: '/admin/employees/:id/my-permissions',
+    scope: 'admin',
+    permission: ANY_STAFF,
+    about: 'employee',
+    summary: 'List own permissions that reach an employee',
+    input: withId,
+    output: z.array(oneOf(PERMISSIONS)),
   }),
   /** It leaves out whoever lacks a rate or shift that the change builds on. */
   change: route({
     method: 'POST',
     path: '/admin/employees/bulk-change',
     scope: 'admin',
+    permission: UNDONE_WITH.bulk_change,
     summary: 'Change employees in bulk',
     input: bulkChange,
     output: outcome.extend(undoable.shape),
@@ -81,6 +96,7 @@ export const workforceApi = {
     method: 'POST',
     path: '/admin/employees/invitations',
     scope: 'admin',
+    permission: NEED_MET_WITH.invitation,
     summary: 'Invite employees',
     input: z.object({ people }),
     output: outcome,

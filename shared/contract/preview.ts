@@ -33,11 +33,20 @@ const personEffect = z.object({
   /** The worked days whose regular time and paid overtime change. */
   days: z.array(z.object({ date: calendarDate, beforeMin: z.number(), afterMin: z.number() })),
   surprises: z.array(surprise),
+  /** Their pay changes too, but the caller may not see it, so `payslips` and `posted` are empty. */
+  payUnseen: z.literal(true).optional(),
 });
 export type PersonEffect = z.infer<typeof personEffect>;
 
-/** The amounts are changes, summed over everyone. */
-export const effectTotals = z.object({ affected: z.number(), gross: centavos, net: centavos, posted: centavos });
+/** The amounts are changes, summed over everyone whose pay the caller may see. */
+export const effectTotals = z.object({
+  affected: z.number(),
+  gross: centavos,
+  net: centavos,
+  posted: centavos,
+  /** How many others' pay changes. */
+  payUnseen: z.number().optional(),
+});
 export const MOST_PEOPLE_LISTED = 20;
 
 /** It lists those with a surprise first, and then the largest changes. */

@@ -8,6 +8,7 @@ import { features } from '@/server/features';
 import { CODE_FIELDS, MONEY_FIELD } from '@/server/features/audit/vocabulary';
 import { handle } from '@/server/http/handler';
 import { apiRouter } from '@/server/middleware/api-router';
+import { OWNERS_ACCESS } from '@/shared/access';
 import { auditApi } from '@/shared/api/audit';
 import { employeeApi, rateApi, separationApi } from '@/shared/api/employees';
 import { faceCheckApi } from '@/shared/api/face-check';
@@ -35,7 +36,7 @@ test('every admin write route is audited, even if its own work says nothing', as
   const router = apiRouter(
     server.context,
     routes.map((route) => handle(route, async () => {})),
-    async () => ({ employeeId: admin.id, scope: 'admin' }),
+    async () => ({ employeeId: admin.id, scope: 'admin', access: OWNERS_ACCESS }),
   );
   const listener = express().use(router).listen(0, '127.0.0.1');
   onTestFinished(() => void listener.close());

@@ -86,6 +86,7 @@ function peopleRoutes({ owner: { id }, newHire, spare, office, shift, ...world }
     'wageRaiseApi.give': [hr, { count: 1 }],
     'workforceApi.departments': [hr],
     'workforceApi.needsOf': [hr, { id }],
+    'workforceApi.permissionsOver': [hr, { id }],
     'workforceApi.change': [hr, { people, raisePercent: 5 }],
     'workforceApi.invite': [hr, { people }],
   };

@@ -2,6 +2,7 @@ import { DateChoice } from '@/components/form/date-choice';
 import { Row, Stack } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
+import { useAccess } from '@/hooks/use-access';
 import { useScreenParams } from '@/hooks/use-screen-params';
 import { AuditTable } from './audit-table';
 
@@ -10,8 +11,9 @@ const BOUNDS = { from: 'From', to: 'To' };
 export function AuditLogScreen() {
   const [params, setParams] = useScreenParams();
   const { from, to } = params;
+  const scope = useAccess().holds('access') ? '' : ', as far as your role sees it';
   return (
-    <Screen wide eyebrow="Company" title="Audit log" subtitle="Who changed what. Nobody can edit it.">
+    <Screen wide eyebrow="Company" title="Audit log" subtitle={`Who changed what${scope}. Nobody can edit it.`}>
       <AuditTable
         filters={{ from, to }}
         toolbar={Object.entries(BOUNDS).map(([bound, label]) => (

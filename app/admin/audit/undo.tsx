@@ -1,6 +1,8 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { FirstRows } from '@/app/admin/imports/lists';
+import { useDraftAdvice } from '@/app/admin/imports/use-draft-advice';
+import { useMayOpen } from '@/app/admin/shell/gates';
 import { WritePreview } from '@/components/effect/write-preview';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
@@ -36,14 +38,8 @@ function BlockedCard({ blocked }: Pick<Plan, 'blocked'>) {
 }
 
 function Verdict({ plan: { refusal, blocked, people: free }, outcome }: { plan: Plan; outcome?: Outcome }) {
-  if (outcome)
-    return (
-      <Banner
-        tone="good"
-        title={`Undone for ${people(outcome.done)}`}
-        message="Compute any draft payroll again to take this in."
-      />
-    );
+  const draftAdvice = useDraftAdvice();
+  if (outcome) return <Banner tone="good" title={`Undone for ${people(outcome.done)}`} message={draftAdvice} />;
   if (refusal?.code === 'already_undone') return <Banner title="Already undone" message={refusal.message} />;
   if (refusal) return <Banner tone="warning" title="This can’t be undone" message={refusal.message} />;
   if (!blocked.total) return null;
@@ -68,7 +64,8 @@ function UndoFlow({ id }: { id: string }) {
     { enabled: isOpen && query.isFetchedAfterMount },
   );
   const undo = useAction(look.save, { onDone: setOutcome });
-  const leave = () => (canGoBack() ? goBack() : navigate('AuditLog'));
+  const readsLog = useMayOpen()('AuditLog');
+  const leave = () => (canGoBack() ? goBack() : navigate(readsLog ? 'AuditLog' : 'AdminHome'));
 
   const footer = plan && (
     <Row wrap justify="flex-end" gap={8}>
@@ -88,7 +85,7 @@ function UndoFlow({ id }: { id: string }) {
   return (
     <Screen
       back
-      eyebrow="Audit log"
+      eyebrow={readsLog ? 'Audit log' : 'Undo'}
       title={plan?.kind ? `Undo the ${UNDO_KINDS[plan.kind]}` : 'Undo a change'}
       footer={footer}
     >

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useUndoNotice } from '@/app/admin/audit/use-undo-notice';
 import { OfficesField } from '@/app/admin/common-fields';
+import { IfAllowed } from '@/components/access';
 import { FormDialog } from '@/components/form/form-dialog';
 import { ChipsField, DateField, RecordField } from '@/components/form/picked-fields';
 import { NumberField } from '@/components/form/typed-fields';
@@ -20,6 +21,7 @@ import { countOf } from '@/shared/format';
 import { RateField } from './rate-field';
 import { REST_DAY_OPTIONS } from './rest-days';
 import { SupervisorField } from './supervisor-field';
+import { useRecordAccess } from './use-record-access';
 
 interface Props {
   people: ChosenPeople;
@@ -46,6 +48,7 @@ function ChangeDialog({ people, onDone, onClose }: Props & { onClose: () => void
     { people },
   );
   const { control } = form;
+  const { changes } = useRecordAccess();
   return (
     <FormDialog
       title={`Change ${countOf(people.count, 'employee')}`}
@@ -54,17 +57,27 @@ function ChangeDialog({ people, onDone, onClose }: Props & { onClose: () => void
       onClose={onClose}
     >
       <Text color="muted">What you leave empty stays as it is.</Text>
-      <Grid columnWidth={200}>
-        <RecordField control={control} name="shiftId" label="Shift" api={shiftApi} placeholder="No change" />
-        <OfficesField control={control} placeholder="No change" />
-      </Grid>
-      <RecordField control={control} name="payGroupId" label="Pay group" api={payGroupApi} placeholder="No change" />
-      <SupervisorField control={control} placeholder="No change" hint="This applies at once." />
-      <ChipsField control={control} name="restDays" label="Rest days" options={REST_DAY_OPTIONS} />
-      <Grid columnWidth={200}>
-        <RateField control={control} name="rate" kindName="rateKind" label="New rate" />
-        <NumberField control={control} name="raisePercent" label="Or a raise in percent" />
-      </Grid>
+      {changes('shiftId') && (
+        <Grid columnWidth={200}>
+          <RecordField control={control} name="shiftId" label="Shift" api={shiftApi} placeholder="No change" />
+          {changes('officeIds') && <OfficesField control={control} placeholder="No change" />}
+        </Grid>
+      )}
+      {changes('payGroupId') && (
+        <RecordField control={control} name="payGroupId" label="Pay group" api={payGroupApi} placeholder="No change" />
+      )}
+      {changes('supervisorId') && (
+        <SupervisorField control={control} placeholder="No change" hint="This applies at once." />
+      )}
+      {changes('restDays') && (
+        <ChipsField control={control} name="restDays" label="Rest days" options={REST_DAY_OPTIONS} />
+      )}
+      {changes('rate') && (
+        <Grid columnWidth={200}>
+          <RateField control={control} name="rate" kindName="rateKind" label="New rate" />
+          <NumberField control={control} name="raisePercent" label="Or a raise in percent" />
+        </Grid>
+      )}
       {form.watch('rate') !== null && (
         <ChipsField control={control} name="rateKind" label="Paid by" options={optionsOf(RATE_KINDS)} />
       )}
@@ -101,8 +114,12 @@ export function BulkActions(props: Props) {
   const [changing, setChanging] = useState(false);
   return (
     <>
-      <InviteButton {...props} />
-      <Button size="small" icon="create-outline" label="Change" onPress={() => setChanging(true)} />
+      <IfAllowed to={workforceApi.invite}>
+        <InviteButton {...props} />
+      </IfAllowed>
+      <IfAllowed to={workforceApi.change}>
+        <Button size="small" icon="create-outline" label="Change" onPress={() => setChanging(true)} />
+      </IfAllowed>
       {changing && <ChangeDialog {...props} onClose={() => setChanging(false)} />}
     </>
   );

@@ -22,6 +22,7 @@ import { formatGovernmentNumber } from '@/shared/government-numbers';
 import { wordFinding } from '@/shared/pay-wording/problems';
 import { TermDialog } from './timeline/change-dialogs';
 import { TERM_EDITORS } from './timeline/term-editors';
+import { useRecordAccess } from './use-record-access';
 
 const SHOWN: Term[] = [...Object.values(COVERAGE_TERMS), 'extraSavings', 'mp2Savings'];
 
@@ -64,13 +65,13 @@ export function ContributionsCard({ id }: { id: string }) {
   const timeline = useApi(employmentApi.timeline, { id });
   const { mp2Account, suggestions = [] } = useApi(contributionApi.get, { id }).data ?? {};
   const [editing, setEditing] = useState<Term>();
+  const mayEdit = useRecordAccess().changes('sssCoverage');
   const accountOf = (term: Term) =>
     term === 'mp2Savings' && mp2Account ? [`Account ${formatGovernmentNumber('hdmf', mp2Account)}`] : [];
   return (
     <Card title="Contributions">
-      {suggestions.map((suggestion) => (
-        <Suggestion key={suggestion.ground} id={id} suggestion={suggestion} />
-      ))}
+      {mayEdit &&
+        suggestions.map((suggestion) => <Suggestion key={suggestion.ground} id={id} suggestion={suggestion} />)}
       <QueryView query={timeline}>
         {({ events }) => (
           <>
@@ -79,7 +80,7 @@ export function ContributionsCard({ id }: { id: string }) {
                 key={term}
                 title={TERMS[term]}
                 detail={[...wordTerm(term, events, dateAt(timeline.dataUpdatedAt)), ...accountOf(term)].join('\n')}
-                onPress={() => setEditing(term)}
+                onPress={mayEdit ? () => setEditing(term) : undefined}
               />
             ))}
             {editing && (

@@ -3,10 +3,13 @@ import type { RecordScreenProps } from '@/app/admin/record-screen';
 import { RecordForm } from '@/components/records/record-form';
 import { employeeApi } from '@/shared/api/employees';
 import { DEACTIVATION } from './deactivation';
+import { ForPerson } from './for-person';
 import { Access, PayDetails, PayRules, PersonalDetails } from './further-fields';
 import { Person, Work, WorkingTerms } from './main-fields';
+import { useRecordAccess } from './use-record-access';
 
-export function EmployeeFormScreen({ route }: RecordScreenProps) {
+function EmployeeForm({ route }: RecordScreenProps) {
+  const { changes } = useRecordAccess();
   const { dispatch, reset } = useNavigation();
   return (
     <RecordForm
@@ -21,15 +24,23 @@ export function EmployeeFormScreen({ route }: RecordScreenProps) {
     >
       {({ control, resetField }) => (
         <>
-          <Person control={control} />
-          <Work control={control} id={route.params?.id} resetHireDate={() => resetField('hiredOn')} />
+          {changes('firstName') && <Person control={control} />}
+          {changes('hiredOn') && (
+            <Work control={control} id={route.params?.id} resetHireDate={() => resetField('hiredOn')} />
+          )}
           <WorkingTerms control={control} id={route.params?.id} />
           <PayDetails control={control} />
-          <PersonalDetails control={control} />
+          {changes('birthDate') && <PersonalDetails control={control} />}
           <PayRules control={control} />
-          <Access control={control} />
+          {changes('isApprover') && <Access control={control} />}
         </>
       )}
     </RecordForm>
   );
 }
+
+export const EmployeeFormScreen = ({ route }: RecordScreenProps) => (
+  <ForPerson id={route.params?.id} gate={route.params?.id ? employeeApi.update : employeeApi.create}>
+    <EmployeeForm route={route} />
+  </ForPerson>
+);

@@ -8,29 +8,39 @@ import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
 import { QueryView } from '@/components/ui/states';
 import { Tabs } from '@/components/ui/tabs';
+import { useAccess } from '@/hooks/use-access';
 import { useApi } from '@/hooks/use-api';
 import { useScreenParams } from '@/hooks/use-screen-params';
+import { SEES_PAY } from '@/shared/access';
 import { employeeApi } from '@/shared/api/employees';
+import { timeRecordApi } from '@/shared/api/time-records';
+import { ForPerson } from './for-person';
 import { EmployeeOverview } from './overview';
 
 const EmployeeChanges = ({ employeeId }: { employeeId: string }) => <AuditTable filters={{ employeeId }} />;
 
 const OVERVIEW = { value: 'overview', label: 'Overview' };
 const FURTHER_TABS = [
-  { value: 'time', label: 'Time', Content: EmployeeTimeRecords },
-  { value: 'requests', label: 'Requests', Content: EmployeeRequests },
-  { value: 'leave', label: 'Leave', Content: EmployeeLeave },
-  { value: 'pay', label: 'Pay', Content: EmployeePay },
-  { value: 'history', label: 'History', Content: EmployeeChanges },
-];
+  { value: 'time', label: 'Time', Content: EmployeeTimeRecords, gate: timeRecordApi.ofEmployee },
+  { value: 'requests', label: 'Requests', Content: EmployeeRequests, gate: 'leave' },
+  { value: 'leave', label: 'Leave', Content: EmployeeLeave, gate: 'leave' },
+  { value: 'pay', label: 'Pay', Content: EmployeePay, gate: SEES_PAY },
+  { value: 'history', label: 'History', Content: EmployeeChanges, gate: 'audit' },
+] as const;
 
-export function EmployeeScreen({ route }: StaticScreenProps<{ id: string; tab?: string }>) {
-  const { id } = route.params;
+type Params = {
+  id: string;
+  tab?: string;
+};
+
+function EmployeePage({ id, tab: chosenTab }: Params) {
+  const { passes } = useAccess();
+  const tabs = FURTHER_TABS.filter(({ gate }) => passes(gate));
   const { navigate } = useNavigation();
   const [, setParams] = useScreenParams();
   const query = useApi(employeeApi.get, { id });
   const { name, employeeNo, position, department } = query.data ?? {};
-  const further = FURTHER_TABS.find(({ value }) => value === route.params.tab);
+  const further = tabs.find(({ value }) => value === chosenTab);
   return (
     // Keyed, so that nothing shown for one person, such as a sign-in code, stays when the address names another.
     <Screen
@@ -41,7 +51,8 @@ export function EmployeeScreen({ route }: StaticScreenProps<{ id: string; tab?: 
       title={name ?? 'Employee'}
       subtitle={[employeeNo, position, department].filter(Boolean).join(' · ')}
       actions={
-        query.data && (
+        query.data &&
+        passes(employeeApi.update) && (
           <Button size="small" icon="create-outline" label="Edit" onPress={() => navigate('EmployeeForm', { id })} />
         )
       }
@@ -49,12 +60,14 @@ export function EmployeeScreen({ route }: StaticScreenProps<{ id: string; tab?: 
       <QueryView query={query}>
         {(employee) => (
           <>
-            <Tabs
-              label="Parts of the record"
-              options={[OVERVIEW, ...FURTHER_TABS]}
-              chosen={(further ?? OVERVIEW).value}
-              onPress={(tab) => setParams({ tab })}
-            />
+            {tabs.length > 0 && (
+              <Tabs
+                label="Parts of the record"
+                options={[OVERVIEW, ...tabs]}
+                chosen={(further ?? OVERVIEW).value}
+                onPress={(tab) => setParams({ tab })}
+              />
+            )}
             {further ? <further.Content employeeId={id} /> : <EmployeeOverview employee={employee} />}
           </>
         )}
@@ -62,3 +75,9 @@ export function EmployeeScreen({ route }: StaticScreenProps<{ id: string; tab?: 
     </Screen>
   );
 }
+
+export const EmployeeScreen = ({ route: { params } }: StaticScreenProps<Params>) => (
+  <ForPerson id={params.id} gate={employeeApi.get}>
+    <EmployeePage {...params} />
+  </ForPerson>
+);

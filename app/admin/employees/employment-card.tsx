@@ -14,6 +14,7 @@ import { formatDate } from '@/shared/format';
 import type { EmployeeProps } from './fact-cards';
 import { StatusPill } from './pills';
 import { whyEnded } from './timeline/events';
+import { useRecordAccess } from './use-record-access';
 
 const UNDOING = {
   separation: 'They stay employed, and get no final pay.',
@@ -51,6 +52,7 @@ export function EmploymentCard({ employee }: EmployeeProps) {
   const { several, nameOf, options } = useEmployers();
   const employments = useApi(employmentApi.timeline, { id }).data?.employments ?? [];
   const latest = employments.at(-1);
+  const { sees, changes } = useRecordAccess();
   const undoable = undoableOf(employments);
   const flowButton = (screen: 'Separate' | 'Rehire' | 'Transfer', icon: IconName) => (
     <Button kind="secondary" size="small" icon={icon} label={screen} onPress={() => navigate(screen, { id })} />
@@ -60,18 +62,20 @@ export function EmploymentCard({ employee }: EmployeeProps) {
       {several && <Fact label="Employer" value={nameOf(latest?.employerId)} />}
       <Fact label="Hired" value={formatDate(hiredOn)} />
       {latest?.carriesService && <Fact label="Service counts from" value={formatDate(latest.serviceFrom)} />}
-      {latest?.separatedOn && <Fact label="Reason for leaving" value={whyEnded(latest)} />}
+      {latest?.separatedOn && sees('leavingReason') && <Fact label="Reason for leaving" value={whyEnded(latest)} />}
       <Fact label="Offices" value={useRecordNames(officeApi, employee.officeIds)} />
       {employee.supervisorName && <Fact label="Reports to" value={employee.supervisorName} />}
       <Fact label="E-mail" value={employee.email} />
       <Fact label="Phone" value={employee.phone} />
-      <Fact label="Born" value={employee.birthDate && formatDate(employee.birthDate)} />
-      <Fact label="Address" value={employee.address} />
-      <Row wrap gap={8}>
-        {separatedOn ? flowButton('Rehire', 'enter-outline') : flowButton('Separate', 'exit-outline')}
-        {options.length > 1 && !latest?.finalPayPosted && flowButton('Transfer', 'swap-horizontal')}
-        {undoable && <TakeBackButton id={id} employmentId={latest!.id} what={undoable} />}
-      </Row>
+      {sees('birthDate') && <Fact label="Born" value={employee.birthDate && formatDate(employee.birthDate)} />}
+      {sees('address') && <Fact label="Address" value={employee.address} />}
+      {changes('separatedOn') && (
+        <Row wrap gap={8}>
+          {separatedOn ? flowButton('Rehire', 'enter-outline') : flowButton('Separate', 'exit-outline')}
+          {options.length > 1 && !latest?.finalPayPosted && flowButton('Transfer', 'swap-horizontal')}
+          {undoable && <TakeBackButton id={id} employmentId={latest!.id} what={undoable} />}
+        </Row>
+      )}
     </Card>
   );
 }

@@ -21,11 +21,17 @@ const PAY_RULES = {
 
 export function PayDetailsCard({ employee }: EmployeeProps) {
   const rules = codesOf(PAY_RULES).filter((rule) => employee[rule]);
+  const { payMethod } = employee;
+  const payGroup = useRecordNames(payGroupApi, [employee.payGroupId ?? []].flat());
   return (
-    <Card title="Pay details">
-      <Fact label="Pay group" value={useRecordNames(payGroupApi, [employee.payGroupId ?? []].flat())} />
-      <Fact label="Paid through" value={PAY_METHODS[employee.payMethod]} />
-      {employee.payMethod !== 'cash' && <Fact label="Account number" value={employee.bankAccount} />}
+    <Card title={payMethod ? 'Pay details' : 'Government numbers'}>
+      {payMethod && (
+        <>
+          <Fact label="Pay group" value={payGroup} />
+          <Fact label="Paid through" value={PAY_METHODS[payMethod]} />
+          {payMethod !== 'cash' && <Fact label="Account number" value={employee.bankAccount} />}
+        </>
+      )}
       {codesOf(GOVERNMENT_NUMBERS).map((agency) => (
         <Fact
           key={agency}

@@ -4,14 +4,18 @@ import { DepartmentFilter, EmployerFilter, OfficeFilter, OptionFilter, RecordFil
 import { Button } from '@/components/ui/button';
 import { optionsOf } from '@/components/ui/chips';
 import { Row } from '@/components/ui/layout';
+import { useAccess } from '@/hooks/use-access';
 import { useScreenParams } from '@/hooks/use-screen-params';
-import { employeeApi, type employeeFilters, EMPLOYMENT_STATUSES, NEEDS } from '@/shared/api/employees';
+import { SEES_PAY } from '@/shared/access';
+import { employeeApi, type employeeFilters, EMPLOYMENT_STATUSES, NEED_MET_WITH, NEEDS } from '@/shared/api/employees';
 import { payGroupApi } from '@/shared/api/pay-groups';
 
 export type Filters = z.output<typeof employeeFilters>;
 
 export function EmployeeFilterBar({ filters }: { filters: Filters }) {
   const [, setParams] = useScreenParams();
+  const { holds } = useAccess();
+  const needs = optionsOf(NEEDS).filter(({ value }) => holds(NEED_MET_WITH[value]));
   const inUse = Object.values(filters).some((value) => value !== undefined);
   const [shown, setShown] = useState(false);
   if (inUse && !shown) setShown(true);
@@ -27,10 +31,14 @@ export function EmployeeFilterBar({ filters }: { filters: Filters }) {
       />
       {shown && (
         <Row wrap gap={8} style={{ width: '100%' }}>
-          <OptionFilter name="needs" label="Needs" placeholder="Complete or not" options={optionsOf(NEEDS)} />
+          {needs.length > 0 && (
+            <OptionFilter name="needs" label="Needs" placeholder="Complete or not" options={needs} />
+          )}
           <EmployerFilter />
           <OfficeFilter />
-          <RecordFilter name="payGroupId" label="Pay group" placeholder="All pay groups" api={payGroupApi} />
+          {holds(SEES_PAY) && (
+            <RecordFilter name="payGroupId" label="Pay group" placeholder="All pay groups" api={payGroupApi} />
+          )}
           <DepartmentFilter />
           <RecordFilter name="supervisorId" label="Reports to" placeholder="All supervisors" api={employeeApi} />
           <OptionFilter

@@ -1,6 +1,7 @@
 import type { ComponentProps } from 'react';
 import { useFormState } from 'react-hook-form';
 import { GovernmentNumberFields } from '@/app/admin/common-fields';
+import { IfAllowed } from '@/components/access';
 import { CheckField, ChipsField, DateField, SelectField } from '@/components/form/picked-fields';
 import { NumberField, TextField } from '@/components/form/typed-fields';
 import { optionsOf } from '@/components/ui/chips';
@@ -11,6 +12,7 @@ import { PAY_METHODS, ROLES } from '@/shared/api/employees';
 import { codesOf } from '@/shared/collections';
 import { GOVERNMENT_NUMBERS } from '@/shared/government-numbers';
 import type { EmployeeValues, PartProps } from './main-fields';
+import { useRecordAccess } from './use-record-access';
 
 /** Folded away until it is wanted, or one of its `fields` is at fault. */
 function Part({
@@ -23,24 +25,27 @@ function Part({
 }
 
 export function PayDetails({ control }: PartProps) {
+  const withBank = useRecordAccess().changes('bankAccount');
   return (
     <Part
       control={control}
-      title="Bank and government numbers"
-      subtitle="SSS, PhilHealth, Pag-IBIG, TIN and where pay goes"
+      title={withBank ? 'Bank and government numbers' : 'Government numbers'}
+      subtitle={`SSS, PhilHealth, Pag-IBIG${withBank ? ', TIN and where pay goes' : ' and TIN'}`}
       fields={[...codesOf(GOVERNMENT_NUMBERS), 'payMethod', 'bankAccount']}
     >
       <GovernmentNumberFields control={control} />
-      <Grid columnWidth={240}>
-        <SelectField control={control} name="payMethod" label="Paid through" options={optionsOf(PAY_METHODS)} />
-        <TextField
-          control={control}
-          name="bankAccount"
-          label="Account number"
-          keyboardType="number-pad"
-          hint="They are told whenever it changes."
-        />
-      </Grid>
+      {withBank && (
+        <Grid columnWidth={240}>
+          <SelectField control={control} name="payMethod" label="Paid through" options={optionsOf(PAY_METHODS)} />
+          <TextField
+            control={control}
+            name="bankAccount"
+            label="Account number"
+            keyboardType="number-pad"
+            hint="They are told whenever it changes."
+          />
+        </Grid>
+      )}
     </Part>
   );
 }
@@ -66,6 +71,7 @@ export function PersonalDetails({ control }: PartProps) {
 }
 
 export function PayRules({ control }: PartProps) {
+  const { changes } = useRecordAccess();
   return (
     <Part
       control={control}
@@ -73,9 +79,11 @@ export function PayRules({ control }: PartProps) {
       subtitle="Exemptions, tax status and charting type"
       fields={['overtimeExempt', 'punchExempt', 'daysPerYear', 'taxStatus', 'chartingType']}
     >
-      <Text color="muted">
-        Pay at the minimum wage is tax-free by itself. To overrule that, use the timeline on their page.
-      </Text>
+      {changes('minimumWage') && (
+        <Text color="muted">
+          Pay at the minimum wage is tax-free by itself. To overrule that, use the timeline on their page.
+        </Text>
+      )}
       <CheckField
         control={control}
         name="overtimeExempt"
@@ -89,12 +97,14 @@ export function PayRules({ control }: PartProps) {
         hint="They are paid as fully present."
       />
       <Grid columnWidth={240}>
-        <NumberField
-          control={control}
-          name="daysPerYear"
-          label="Paid days per year"
-          hint="Turns a monthly rate into a daily one. If blank, it follows their rest days."
-        />
+        {changes('daysPerYear') && (
+          <NumberField
+            control={control}
+            name="daysPerYear"
+            label="Paid days per year"
+            hint="Turns a monthly rate into a daily one. If blank, it follows their rest days."
+          />
+        )}
         <TextField
           control={control}
           name="taxStatus"
@@ -115,13 +125,15 @@ export function Access({ control }: PartProps) {
       subtitle="Role, approving and devices"
       fields={['role', 'isApprover', 'deviceLimit']}
     >
-      <ChipsField
-        control={control}
-        name="role"
-        label="Role"
-        options={optionsOf(ROLES)}
-        hint="An administrator sees everyone’s pay, and needs an e-mail address to sign in."
-      />
+      <IfAllowed to="access">
+        <ChipsField
+          control={control}
+          name="role"
+          label="Role"
+          options={optionsOf(ROLES)}
+          hint="An administrator sees everyone’s pay, and needs an e-mail address to sign in."
+        />
+      </IfAllowed>
       <CheckField control={control} name="isApprover" label="Approves requests" />
       <NumberField control={control} name="deviceLimit" label="Device limit" />
     </Part>

@@ -7,6 +7,7 @@ import { Card } from '@/components/ui/card';
 import { optionsOf } from '@/components/ui/chips';
 import { Grid } from '@/components/ui/layout';
 import { useApi } from '@/hooks/use-api';
+import { useEmployers } from '@/hooks/use-employers';
 import { type employeeApi, EMPLOYMENT_STATUSES, RATE_KINDS } from '@/shared/api/employees';
 import { employmentApi, TERMS } from '@/shared/api/employments';
 import { payGroupApi } from '@/shared/api/pay-groups';
@@ -16,6 +17,7 @@ import { RateField } from './rate-field';
 import { REST_DAY_OPTIONS } from './rest-days';
 import { SupervisorField } from './supervisor-field';
 import { HireDateNotice, ONLY_A_CORRECTION } from './timeline/hire-date';
+import { useRecordAccess } from './use-record-access';
 
 export type EmployeeValues = RecordValues<typeof employeeApi>;
 export interface PartProps {
@@ -70,28 +72,50 @@ export function Work({ control, id, resetHireDate }: PartProps & { id?: string; 
 
 export function WorkingTerms({ control, id }: PartProps & { id?: string }) {
   const { dirtyFields: changed, defaultValues: stored } = useFormState({ control });
+  const { changes } = useRecordAccess();
+  const employers = useEmployers().options;
   const replacesTerms =
     (stored?.rate && (changed.rate || changed.rateKind)) ||
     (stored?.shiftId && (changed.shiftId || changed.restDays)) ||
     (id && (changed.officeIds || codesOf(TERMS).some((term) => term in changed)));
   return (
-    <Card title="Schedule and pay">
-      <Grid columnWidth={240}>
-        <OfficesField control={control} hint="The first is their home office." />
-        <RecordField control={control} name="shiftId" label="Shift" api={shiftApi} />
-      </Grid>
-      <ChipsField control={control} name="restDays" label="Rest days" options={REST_DAY_OPTIONS} />
-      <ChipsField control={control} name="rateKind" label="Paid by" options={optionsOf(RATE_KINDS)} />
-      <Grid columnWidth={240}>
-        <RateField control={control} name="rate" kindName="rateKind" label="Rate" />
-        <RecordField
+    <Card
+      title={!changes('rate') ? 'Schedule' : changes('shiftId') ? 'Schedule and pay' : 'Pay'}
+      subtitle={id || changes('rate') ? undefined : 'Payroll gives them their rate and pay group afterwards.'}
+    >
+      {changes('shiftId') && (
+        <>
+          <Grid columnWidth={240}>
+            {changes('officeIds') && <OfficesField control={control} hint="The first is their home office." />}
+            <RecordField control={control} name="shiftId" label="Shift" api={shiftApi} />
+          </Grid>
+          <ChipsField control={control} name="restDays" label="Rest days" options={REST_DAY_OPTIONS} />
+        </>
+      )}
+      {!id && !changes('payGroupId') && employers.length > 1 && (
+        <SelectField
           control={control}
-          name="payGroupId"
-          label="Pay group"
-          api={payGroupApi}
-          hint="Without one they get no payslip."
+          name="hiringEmployerId"
+          label="Employer"
+          options={employers}
+          hint={`If blank, ${employers[0]!.label}.`}
         />
-      </Grid>
+      )}
+      {changes('rate') && (
+        <>
+          <ChipsField control={control} name="rateKind" label="Paid by" options={optionsOf(RATE_KINDS)} />
+          <Grid columnWidth={240}>
+            <RateField control={control} name="rate" kindName="rateKind" label="Rate" />
+            <RecordField
+              control={control}
+              name="payGroupId"
+              label="Pay group"
+              api={payGroupApi}
+              hint="Without one they get no payslip."
+            />
+          </Grid>
+        </>
+      )}
       {Boolean(replacesTerms) && (
         <DateField
           control={control}

@@ -1,10 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ComponentProps } from 'react';
+import { useLinkTo } from '@/app/admin/shell/gates';
 import { Card } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/rows';
 import { QueryView } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
-import { useApi } from '@/hooks/use-api';
+import { useApiIfAllowed } from '@/hooks/use-access';
 import { LEAVE_KINDS } from '@/shared/api/leave';
 import { BENEFIT_ON_LEAVING, leavingApi, type OpenItems } from '@/shared/api/leaving';
 import { REQUEST_TYPES } from '@/shared/api/requests';
@@ -22,8 +22,8 @@ const nameRequest = ({ type, dateFrom, dateTo }: OpenItems['requests'][number]) 
   `${REQUEST_TYPES[type]}, ${formatRange({ start: dateFrom, end: dateTo })}`;
 
 function useOpenRows(leaver: Props) {
-  const { navigate } = useNavigation();
-  const query = useApi(leavingApi.openItems, leaver);
+  const linkTo = useLinkTo();
+  const query = useApiIfAllowed(leavingApi.openItems, leaver);
   const {
     sssLeave = [],
     loans = [],
@@ -39,7 +39,7 @@ function useOpenRows(leaver: Props) {
       color: 'gold',
       title: `${LEAVE_KINDS[kind]} leave, ${formatRange(dates)}`,
       detail: BENEFIT_ON_LEAVING[kind],
-      onPress: () => navigate('SssBenefit', { requestId }),
+      onPress: linkTo('SssBenefit', { requestId }),
     })),
     ...loans.map(({ id, name, balance, stopped }): OpenRow => ({
       icon: 'remove-circle',
@@ -48,34 +48,34 @@ function useOpenRows(leaver: Props) {
       detail: stopped
         ? 'It is stopped, so final pay leaves it. Resume it, or record a payment.'
         : 'Final pay takes what it can of this. Record a payment, or stop it to leave it out.',
-      onPress: () => navigate('Deduction', { id }),
+      onPress: linkTo('Deduction', { id }),
     })),
     ...requests.map((request): OpenRow => ({
       icon: 'document-text',
       color: 'gold',
       title: nameRequest(request),
       detail: request.status === 'approved' ? 'It runs past their last day. Revoke it.' : 'Still pending. Decide it.',
-      onPress: () => navigate('AdminRequest', { id: request.id }),
+      onPress: linkTo('AdminRequest', { id: request.id }),
     })),
     ...toDecide.map((request): OpenRow => ({
       icon: 'people',
       color: 'gold',
       title: `${request.employeeName}: ${nameRequest(request)}`,
       detail: 'It waits for them. Reassign it, or it goes to the administrators when they leave.',
-      onPress: () => navigate('AdminRequest', { id: request.id }),
+      onPress: linkTo('AdminRequest', { id: request.id }),
     })),
     ...chains.map(({ id, requestType, employeeName }): OpenRow => ({
       icon: 'git-merge',
       title: `Approves ${REQUEST_TYPES[requestType].toLowerCase()} for ${employeeName ?? 'the company'}`,
       detail: 'Name another approver.',
-      onPress: () => navigate('ApprovalChain', { id }),
+      onPress: linkTo('ApprovalChain', { id }),
     })),
     ...earnings.map(({ id, name, amount, startDate }): OpenRow => ({
       icon: 'gift',
       color: 'blue',
       title: `${name}: ${formatPeso(amount)}, ${formatDate(startDate)}`,
       detail: 'It is dated after their last day. Date it earlier to pay it, or delete it.',
-      onPress: () => navigate('Allowance', { id }),
+      onPress: linkTo('Allowance', { id }),
     })),
   ];
   if (rosterDates.length)
@@ -83,7 +83,7 @@ function useOpenRows(leaver: Props) {
       icon: 'calendar',
       title: `Rostered on ${countOf(rosterDates.length, 'later day')}, ${formatRange(rangeHolding(rosterDates))}`,
       detail: 'They will not work these. Give the shifts to someone else.',
-      onPress: () => navigate('Roster', { week: rosterDates[0] }),
+      onPress: linkTo('Roster', { week: rosterDates[0] }),
     });
   return { query, rows: rows.map((row, index) => <ListRow key={index} {...row} />) };
 }

@@ -1,8 +1,12 @@
 import { EmployeeDocuments } from '@/app/admin/reports/employee-documents';
+import { IfAllowed } from '@/components/access';
 import { Banner } from '@/components/ui/banner';
 import { Columns } from '@/components/ui/columns';
+import { useAccess } from '@/hooks/use-access';
 import { useApi } from '@/hooks/use-api';
-import { NEEDED_FOR_PAY, NEEDS } from '@/shared/api/employees';
+import { ENROLS_FACES } from '@/shared/access';
+import { deviceApi } from '@/shared/api/devices';
+import { employeeApi, NEEDED_FOR_PAY, NEEDS } from '@/shared/api/employees';
 import { workforceApi } from '@/shared/api/workforce';
 import { ContributionsCard } from './contributions-card';
 import { DevicesCard } from './devices-card';
@@ -12,9 +16,12 @@ import { type EmployeeProps, PayDetailsCard } from './fact-cards';
 import { OpenItemsCard } from './open-items';
 import { StandingCard } from './standing-card';
 import { TimelineCard } from './timeline/timeline-card';
+import { useRecordAccess } from './use-record-access';
 
 export function EmployeeOverview({ employee }: EmployeeProps) {
   const { id, archived, separatedOn, payGroupId } = employee;
+  const { sees } = useRecordAccess();
+  const remedy = useAccess().mayCall(employeeApi.update) ? 'Edit' : 'New schedule';
   const missing = (useApi(workforceApi.needsOf, { id }).data ?? []).filter((need) => NEEDED_FOR_PAY.includes(need));
   return (
     <>
@@ -29,7 +36,7 @@ export function EmployeeOverview({ employee }: EmployeeProps) {
         <Banner
           tone="danger"
           title="They would go unpaid"
-          message={`${missing.map((need) => NEEDS[need]).join('. ')}. Choose Edit to complete their record.`}
+          message={`${missing.map((need) => NEEDS[need]).join('. ')}. Choose ${remedy} to complete their record.`}
         />
       )}
       <Columns
@@ -37,17 +44,23 @@ export function EmployeeOverview({ employee }: EmployeeProps) {
           <>
             <EmploymentCard employee={employee} />
             <TimelineCard id={id} />
-            <PayDetailsCard employee={employee} />
+            {sees('tin') && <PayDetailsCard employee={employee} />}
           </>
         }
         second={
           <>
-            <ContributionsCard id={id} />
+            {sees('sssCoverage') && <ContributionsCard id={id} />}
             {separatedOn && <OpenItemsCard id={id} separatedOn={separatedOn} />}
-            <EnrolmentCard employeeId={id} />
-            <DevicesCard employeeId={id} canIssueCode={employee.role !== 'admin' && !archived} />
+            <IfAllowed to={ENROLS_FACES}>
+              <EnrolmentCard employeeId={id} />
+            </IfAllowed>
+            <IfAllowed to={deviceApi.ofEmployee}>
+              <DevicesCard employeeId={id} canIssueCode={employee.role !== 'admin' && !archived} />
+            </IfAllowed>
             <EmployeeDocuments id={id} separatedOn={separatedOn} />
-            <StandingCard employee={employee} />
+            <IfAllowed to={[employeeApi.archive, workforceApi.invite]}>
+              <StandingCard employee={employee} />
+            </IfAllowed>
           </>
         }
       />

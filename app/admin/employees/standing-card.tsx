@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { IfAllowed } from '@/components/access';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Row } from '@/components/ui/layout';
@@ -41,14 +42,16 @@ export function StandingCard({ employee }: EmployeeProps) {
       <Fact label="Device limit" value={String(employee.deviceLimit)} />
       <Row wrap gap={8}>
         {email && !archived && <InviteButton people={{ only: [id], count: 1 }} />}
-        <Button
-          kind={archived ? 'primary' : 'danger'}
-          size="small"
-          label={archived ? undo : action}
-          busy={toggle.busy}
-          onPress={toggle.run}
-        />
-        {archived && <DeletionRequestButton employeeId={id} />}
+        <IfAllowed to={employeeApi.archive}>
+          <Button
+            kind={archived ? 'primary' : 'danger'}
+            size="small"
+            label={archived ? undo : action}
+            busy={toggle.busy}
+            onPress={toggle.run}
+          />
+          {archived && <DeletionRequestButton employeeId={id} />}
+        </IfAllowed>
       </Row>
     </Card>
   );

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { REST_DAY_OPTIONS } from '@/app/admin/employees/rest-days';
+import { useRecordAccess } from '@/app/admin/employees/use-record-access';
 import { DateChoice } from '@/components/form/date-choice';
 import { Labelled } from '@/components/form/labelled';
 import { Chips, optionsOf } from '@/components/ui/chips';
@@ -46,6 +47,7 @@ function PeriodChoice({ file: { choices, choose } }: { file: ImportFile }) {
 export function ChoiceFields({ file, layout }: { file: ImportFile; layout: ImportPreview['layout'] }) {
   const { kind, choices, choose } = file;
   const employers = useEmployers();
+  const { changes } = useRecordAccess();
   const record = (name: 'officeId' | 'shiftId' | 'payGroupId', label: string, api: RecordPickerProps['api']) => (
     <Labelled key={name} label={label}>
       <RecordPicker
@@ -61,7 +63,7 @@ export function ChoiceFields({ file, layout }: { file: ImportFile; layout: Impor
       <DateChoice label={label} value={choices[name]} onChange={(value) => choose({ [name]: value })} />
     </Labelled>
   );
-  const option = (name: 'rateKind' | 'earningKind', label: string, labels: Record<string, string>) => (
+  const option = (name: 'rateKind' | 'earningKind' | 'employerId', label: string, labels: Record<string, string>) => (
     <Labelled key={name} label={label}>
       <Select<string | null>
         label={label}
@@ -73,10 +75,17 @@ export function ChoiceFields({ file, layout }: { file: ImportFile; layout: Impor
   );
   const fields: Partial<Record<ImportKind, ReactNode[]>> = {
     employees: [
-      record('officeId', 'Office', officeApi),
-      record('shiftId', 'Shift', shiftApi),
-      record('payGroupId', 'Pay group', payGroupApi),
-      option('rateKind', 'Paid by', RATE_KINDS),
+      changes('officeIds') && record('officeId', 'Office', officeApi),
+      changes('shiftId') && record('shiftId', 'Shift', shiftApi),
+      changes('payGroupId')
+        ? record('payGroupId', 'Pay group', payGroupApi)
+        : employers.options.length > 1 &&
+          option(
+            'employerId',
+            'Employer',
+            Object.fromEntries(employers.options.map(({ value, label }) => [value, label])),
+          ),
+      changes('rateKind') && option('rateKind', 'Paid by', RATE_KINDS),
       date('date', 'Changed rates and shifts start on', 'For people already in Tapat. Today if blank.'),
     ],
     punches: [
@@ -118,7 +127,7 @@ export function ChoiceFields({ file, layout }: { file: ImportFile; layout: Impor
       )}
       {(kind === 'employees' || kind === 'earnings') && <Text color="muted">Where the file doesn’t say, use:</Text>}
       {fields[kind] && <Grid columnWidth={270}>{fields[kind]}</Grid>}
-      {kind === 'employees' && (
+      {kind === 'employees' && changes('restDays') && (
         <Labelled label="Rest days">
           <Chips
             label="Rest days"

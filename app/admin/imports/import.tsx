@@ -1,5 +1,6 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { NotInRoleScreen } from '@/components/access';
 import { WritePreview } from '@/components/effect/write-preview';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
@@ -8,15 +9,17 @@ import { Row } from '@/components/ui/layout';
 import { ProgressBar } from '@/components/ui/progress';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
+import { useAccess } from '@/hooks/use-access';
 import { useJob } from '@/hooks/use-api';
 import { usePreviewedWrite } from '@/hooks/use-previewed-write';
-import { IMPORT_KINDS, importApi, importCounts, type ImportKind } from '@/shared/api/imports';
+import { IMPORT_KINDS, importApi, importCounts, IMPORTED_WITH, type ImportKind } from '@/shared/api/imports';
 import { codesOf } from '@/shared/collections';
 import { countOf } from '@/shared/format';
 import { FileReview } from './file-review';
 import { KINDS } from './kinds';
 import { ChangeList, Counts } from './lists';
 import { UnmatchedCard } from './unmatched-card';
+import { useDraftAdvice } from './use-draft-advice';
 import { type ImportFile, useImportFile } from './use-import-file';
 
 function whyNotYet({ preview: { data, isFetching, error } }: ImportFile) {
@@ -28,6 +31,8 @@ function whyNotYet({ preview: { data, isFetching, error } }: ImportFile) {
 
 function ImportFlow({ kind }: { kind: ImportKind }) {
   const { navigate } = useNavigation();
+  const runsPayroll = useAccess().holds('payroll');
+  const draftAdvice = useDraftAdvice();
   const file = useImportFile(kind);
   const { fileId, choices } = file;
   const unsettled = whyNotYet(file);
@@ -77,7 +82,7 @@ function ImportFlow({ kind }: { kind: ImportKind }) {
             message={
               kind === 'employees'
                 ? 'New people have not been invited yet. You can do that from Employees.'
-                : 'Compute any draft payroll again to take this in.'
+                : draftAdvice
             }
           />
           <Counts counts={saved} />
@@ -85,7 +90,7 @@ function ImportFlow({ kind }: { kind: ImportKind }) {
             {kind === 'employees' ? (
               <Button label="See employees" onPress={() => navigate('Employees')} />
             ) : (
-              <Button label="Go to payroll" onPress={() => navigate('Payroll')} />
+              runsPayroll && <Button label="Go to payroll" onPress={() => navigate('Payroll')} />
             )}
             <Button
               kind="secondary"
@@ -125,5 +130,5 @@ function ImportFlow({ kind }: { kind: ImportKind }) {
 
 export function ImportScreen({ route }: StaticScreenProps<{ kind: Exclude<ImportKind, 'register'> }>) {
   const kind = codesOf(IMPORT_KINDS).find((each) => each !== 'register' && each === route.params.kind) ?? 'employees';
-  return <ImportFlow key={kind} kind={kind} />;
+  return useAccess().holds(IMPORTED_WITH[kind]) ? <ImportFlow key={kind} kind={kind} /> : <NotInRoleScreen />;
 }

@@ -1,25 +1,31 @@
 import { useNavigation } from '@react-navigation/native';
+import { IfAllowed } from '@/components/access';
 import { ActionCard, Card } from '@/components/ui/card';
 import { Grid } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/rows';
 import { Screen } from '@/components/ui/screen';
+import { useAccess } from '@/hooks/use-access';
 import { saveDownload } from '@/lib/download';
-import { IMPORT_KINDS, importApi } from '@/shared/api/imports';
+import { SEES_PAY } from '@/shared/access';
+import { IMPORT_KINDS, importApi, IMPORTED_WITH } from '@/shared/api/imports';
+import { terminalNumberApi } from '@/shared/api/terminal-numbers';
 import { codesOf } from '@/shared/collections';
 import { FormatButtons } from './format-buttons';
 import { KINDS } from './kinds';
 
 export function ImportsScreen() {
   const { navigate } = useNavigation();
+  const { holds } = useAccess();
+  const kinds = codesOf(KINDS).filter((kind) => holds(IMPORTED_WITH[kind]));
   return (
     <Screen
       wide
       eyebrow="Company"
       title="Imports"
-      subtitle="You see what a file will do before anything is saved. Start with the masterlist."
+      subtitle={`You see what a file will do before anything is saved.${holds('people') ? ' Start with the masterlist.' : ''}`}
     >
       <Grid columnWidth={280}>
-        {codesOf(KINDS).map((kind) => (
+        {kinds.map((kind) => (
           <ActionCard
             key={kind}
             icon={KINDS[kind].icon}
@@ -30,22 +36,26 @@ export function ImportsScreen() {
           />
         ))}
       </Grid>
-      <Card
-        title="Export the masterlist"
-        subtitle="Edit it in Excel and import it again. It holds rates and government numbers, so keep it safe."
-        action={
-          <FormatButtons label="Export" save={(format) => saveDownload(importApi.exportMasterlist, { format })} />
-        }
-      />
-      <Card>
-        <ListRow
-          icon="keypad"
-          color="blue"
-          title="Terminal numbers"
-          detail="Who each number on an office’s clock belongs to."
-          onPress={() => navigate('TerminalNumbers')}
+      <IfAllowed to={importApi.exportMasterlist}>
+        <Card
+          title="Export the masterlist"
+          subtitle={`Edit it in Excel and import it again. It holds ${holds(SEES_PAY) ? 'rates and ' : ''}government numbers, so keep it safe.`}
+          action={
+            <FormatButtons label="Export" save={(format) => saveDownload(importApi.exportMasterlist, { format })} />
+          }
         />
-      </Card>
+      </IfAllowed>
+      <IfAllowed to={terminalNumberApi.list}>
+        <Card>
+          <ListRow
+            icon="keypad"
+            color="blue"
+            title="Terminal numbers"
+            detail="Who each number on an office’s clock belongs to."
+            onPress={() => navigate('TerminalNumbers')}
+          />
+        </Card>
+      </IfAllowed>
     </Screen>
   );
 }

@@ -37,6 +37,10 @@ export const storedReplaced = storedFormat(
     added: z.string().optional(),
     /** How many rows the change left in each timeline that it touched. */
     lengths: z.record(z.string(), z.number()).optional(),
+    /** Those of the employee record that the change set. Undoing it takes the same permissions. */
+    recordParts: z
+      .array(z.enum(['details', 'personal', 'numbers', 'schedule', 'exemptions', 'pay', 'role']))
+      .optional(),
     /** The first and last instants of the punches that carry the change's id, in milliseconds. */
     punches: z.strictObject({ first: z.number(), last: z.number() }).optional(),
     payment: z.strictObject({ id: z.string(), arrearsPaid: z.number(), wasStopped: z.boolean() }).optional(),

@@ -2,15 +2,17 @@ import { and, desc, eq, gte, inArray, lt, or } from 'drizzle-orm';
 import { equalsIfGiven, matching, readPage } from '@/server/db/paging';
 import { auditEntries as entries } from '@/server/db/schema/audit';
 import { employees, employeeSearchColumns } from '@/server/db/schema/employees';
-import { ofEmployeeMatching } from '@/server/features/employees/lookup';
+import { namesInReach, ofEmployeeMatching } from '@/server/features/employees/lookup';
 import { type Feature, handle } from '@/server/http/handler';
 import { auditApi } from '@/shared/api/audit';
 import { addDays } from '@/shared/calendar';
 import { instantAt } from '@/shared/company-time';
 import { changesInWords } from './in-words';
 import { actorInWords, loadNames } from './names';
+import { asReadBy, isReadable } from './readers';
 
-const listEntries = handle(auditApi.list, async ({ db, input }) => {
+const listEntries = handle(auditApi.list, async (context) => {
+  const { db, input } = context;
   const actors = db.selectDistinct({ id: entries.actorId }).from(entries).as('actors');
   const actorsNamed = (word: string) =>
     db
@@ -25,19 +27,21 @@ const listEntries = handle(auditApi.list, async ({ db, input }) => {
       ofEmployeeMatching(db, entries.employeeId, word),
     );
   const where = and(
+    isReadable(context),
     ...(input.search?.match(/[^\s,]+/g) ?? []).map(mentions),
     equalsIfGiven(entries.employeeId, input.employeeId),
     input.from ? gte(entries.at, instantAt(input.from)) : undefined,
     input.to ? lt(entries.at, instantAt(addDays(input.to, 1))) : undefined,
   );
-  const { rows: found, total } = await readPage(
+  const { rows, total } = await readPage(
     input,
     db.select().from(entries).where(where).orderBy(desc(entries.at), desc(entries.id)),
     db.$count(entries, where),
   );
-  const inWords = (nameOf: (id: string) => string) =>
+  const found = await asReadBy(context, rows);
+  const inWords = (nameOf: (id: string) => string, people?: Map<string, string>) =>
     found.map((entry) => {
-      const changes = changesInWords(entry.change ?? {}, nameOf);
+      const changes = changesInWords(entry.change ?? {}, (id) => people?.get(id) ?? nameOf(id));
       return {
         ...entry,
         changes,
@@ -51,7 +55,7 @@ const listEntries = handle(auditApi.list, async ({ db, input }) => {
     ids.add(id);
     return id;
   });
-  return { rows: inWords(await loadNames(db, [...ids])), total };
+  return { rows: inWords(await loadNames(db, [...ids]), await namesInReach(context, [...ids])), total };
 });
 
 export const audit: Feature = { handlers: [listEntries] };

@@ -1,4 +1,4 @@
-import { PERMISSIONS } from '@/shared/access';
+import { PERMISSIONS, REACH_KINDS } from '@/shared/access';
 import { ADJUSTED_PAY } from '@/shared/api/adjustments';
 import { CHAIN_SCOPES, SUPERIORS } from '@/shared/api/approval-chains';
 import { COVERAGES, PHILHEALTH_COVERAGES } from '@/shared/api/contributions';
@@ -117,6 +117,7 @@ export const CODE_FIELDS: Record<string, Labels> = {
   permissions: PERMISSIONS,
   philhealthCoverage: PHILHEALTH_COVERAGES,
   rateKind: RATE_KINDS,
+  reach: REACH_KINDS,
   region: WAGE_REGIONS,
   rejectReason: REJECT_REASONS,
   requestType: REQUEST_TYPES,

@@ -9,7 +9,7 @@ import { deletionRequests } from '@/server/db/schema/privacy';
 import { shifts } from '@/server/db/schema/shifts';
 import { readCompanyPresence } from '@/server/features/attendance';
 import { readCompany } from '@/server/features/company/settings';
-import { hasWorkers } from '@/server/features/employees/filters';
+import { countNeeds, hasWorkers } from '@/server/features/employees/filters';
 import { countPunchReview } from '@/server/features/punches/review-queue';
 import { countQueue } from '@/server/features/requests/queue';
 import { countOpenBenefits } from '@/server/features/sss-benefits/standing';
@@ -21,7 +21,6 @@ import { deletionApi } from '@/shared/api/privacy';
 import { yearOf } from '@/shared/calendar';
 import { permissionOf } from '@/shared/contract/route';
 import { readNextCutoffs } from './cutoffs';
-import { countNeedsToMeet } from './needs';
 
 async function readSetUp(db: Db, year: number) {
   const hasAny = async (table: MySqlTable & { archived: MySqlColumn }, where?: SQL) =>
@@ -47,7 +46,7 @@ export const dashboard: Feature = {
         readCompany(db),
         readSetUp(db, yearOf(date)),
         hasWorkers(context),
-        countNeedsToMeet(context),
+        countNeeds(context),
         readNextCutoffs(context),
         countPunchReview(context),
         countQueue(context, context.actor),

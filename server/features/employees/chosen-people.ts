@@ -3,6 +3,8 @@ import { employeeName, employees } from '@/server/db/schema/employees';
 import { employmentOn } from '@/server/rules/employment';
 import { type Context, today } from '@/server/services/context';
 import { lockPeople } from '@/server/services/lock-people';
+import { inReach } from '@/server/services/reach';
+import { ANY_STAFF } from '@/shared/access';
 import type { ChosenPeople } from '@/shared/api/workforce';
 import { idsOf } from '@/shared/collections';
 import { conflict } from '@/shared/contract/api-error';
@@ -11,7 +13,7 @@ import { employeesMatching } from './filters';
 import { loadEmployments } from './history';
 
 const isChosen = (chosen: ChosenPeople, context: Context) =>
-  and(eq(employees.archived, false), ...employeesMatching(chosen, context));
+  and(eq(employees.archived, false), inReach(context, ANY_STAFF), ...employeesMatching(chosen, context));
 
 function refuseIfListChanged({ count }: ChosenPeople, people: unknown[]) {
   if (people.length !== count)

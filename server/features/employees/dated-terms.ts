@@ -10,10 +10,12 @@ import { rateApi, scheduleApi } from '@/shared/api/employees';
 import { type CalendarDate, earlierOf, inForceOn } from '@/shared/calendar';
 import { conflict, invalid, notFound } from '@/shared/contract/api-error';
 import { refuseAfterLastDay } from './after-leaving';
-import { loadEmployments } from './history';
+import { findHistory, loadEmployments } from './history';
 import { about, findEmployee, nameOf } from './lookup';
+import { accessTo } from './record-access';
 import { reviseEmployees } from './revise';
 import type { DatedTable } from './save-terms';
+import { entriesSeen } from './seen-pay';
 import { loadRates, loadSchedules } from './terms';
 
 /** Takes an entry out of someone's rates or schedules, puts one in, or both. */
@@ -52,7 +54,11 @@ async function editHistory(
 }
 
 export const datedTermHandlers = [
-  handle(rateApi.list, async ({ db, input }) => (await loadRates(db, [input.id])).get(input.id) ?? []),
+  handle(rateApi.list, async (context) => {
+    const { db, input } = context;
+    const rates = (await loadRates(db, [input.id])).get(input.id) ?? [];
+    return entriesSeen(await accessTo(context, input.id), await findHistory(db, input.id), 'rate', rates);
+  }),
   handle(rateApi.set, async ({ input: { id, corrects, ...rate }, ...context }) => {
     const { db } = context;
     await editHistory(context, employeeRates, id, corrects, { ...rate, employeeId: id });

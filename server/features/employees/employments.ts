@@ -2,12 +2,15 @@ import { eq } from 'drizzle-orm';
 import type { Db } from '@/server/db/connection';
 import { employments } from '@/server/db/schema/employments';
 import { handle } from '@/server/http/handler';
-import { separationApi } from '@/shared/api/employees';
+import type { Access } from '@/shared/access';
+import { type Separation, separationApi } from '@/shared/api/employees';
 import { employmentApi } from '@/shared/api/employments';
 import { notFound } from '@/shared/contract/api-error';
-import { findHistory, type History } from './history';
+import { findHistory, type History, type PaidEmployment } from './history';
 import { about, findEmployee } from './lookup';
+import { accessTo, keepingOthersFields, refuseOthersFields } from './record-access';
 import { rehire, transfer } from './rehire';
+import { accessToLeaving } from './seen-pay';
 import { changeEmployment, separate, takeBackSeparation } from './separation';
 import { takeBackEmployment } from './take-back';
 import { readTimeline } from './timeline';
@@ -24,14 +27,24 @@ function findEmployment(history: History, employmentId: string) {
   return employment;
 }
 
+/** HR gives the last day and the cause, and payroll the amounts. */
+function admitSeparation(access: Access, { leavingReason, ...sent }: Separation, stored: PaidEmployment): Separation {
+  if (leavingReason && leavingReason !== stored.leavingReason) refuseOthersFields(access, ['leavingReason']);
+  return { ...keepingOthersFields(access, sent, stored), leavingReason };
+}
+
 export const employmentHandlers = [
-  handle(employmentApi.timeline, ({ db, input }) => readTimeline(db, input.id)),
+  handle(employmentApi.timeline, async (context) =>
+    readTimeline(context.db, context.input.id, await accessTo(context, context.input.id)),
+  ),
 
   handle(separationApi.set, async (context) => {
     const { id, employmentId } = context.input;
     const { employee, history } = await lockHistory(context.db, id);
     const employment = employmentId ? findEmployment(history, employmentId) : history.employments.at(-1)!;
-    context.audit({ ...about(employee), ...(await separate(context, employee, history, employment, context.input)) });
+    const access = accessToLeaving(await accessTo(context, id), history, employment);
+    const separation = admitSeparation(access, context.input, employment);
+    context.audit({ ...about(employee), ...(await separate(context, employee, history, employment, separation)) });
   }),
 
   handle(employmentApi.takeBackSeparation, async (context) => {

@@ -13,7 +13,9 @@ import {
 import { employments, hasTermOn, isActiveOn } from '@/server/db/schema/employments';
 import { facePolicies } from '@/server/db/schema/face-checks';
 import { type Context, today } from '@/server/services/context';
-import { type Need, NEEDS } from '@/shared/api/employees';
+import { inReach } from '@/server/services/reach';
+import { ANY_STAFF, SEES_PAY } from '@/shared/access';
+import { type Need, NEED_MET_WITH, NEEDS } from '@/shared/api/employees';
 import type { ChosenPeople } from '@/shared/api/workforce';
 import type { CalendarDate } from '@/shared/calendar';
 import { codesOf } from '@/shared/collections';
@@ -57,14 +59,17 @@ export async function hasWorkers(context: Context) {
   return found.length > 0;
 }
 
-/** How many staff there are, and how many have each need. */
+/** Only among the people for whom the caller can meet it. */
+const hasNeed = (context: Context, need: Need) =>
+  and(inReach(context, NEED_MET_WITH[need]), needsOn(today(context))[need]);
+
+/** How many have each need, of the people for whom the caller can meet it. */
 export async function countNeeds(context: Context, among?: SQL) {
   const { db } = context;
-  const staff = and(withoutIndex(isWorker(context)), among);
-  const hasNeed = needsOn(today(context));
+  const staff = and(withoutIndex(isWorker(context)), inReach(context, ANY_STAFF), among);
   const sums = codesOf(NEEDS)
     .filter((need) => !(need in KEPT_APART))
-    .map((need) => [need, sql`coalesce(sum(${hasNeed[need]}), 0)`.mapWith(Number)] as const);
+    .map((need) => [need, sql`coalesce(sum(${hasNeed(context, need)}), 0)`.mapWith(Number)] as const);
   // For a whole company, a join of its own is much faster than a subquery inside a sum.
   const countLacking = async (need: keyof typeof KEPT_APART) => {
     const owner = KEPT_APART[need];
@@ -72,17 +77,14 @@ export async function countNeeds(context: Context, among?: SQL) {
       .select({ people: count() })
       .from(employees)
       .leftJoin(owner.table, eq(owner, employees.id))
-      .where(and(isNull(owner), staff));
+      .where(and(isNull(owner), staff, inReach(context, NEED_MET_WITH[need])));
     return [need, row!.people] as const;
   };
   const [[totals], ...lacking] = await Promise.all([
-    db
-      .select({ staff: count(), needs: Object.fromEntries(sums) })
-      .from(employees)
-      .where(staff),
+    db.select(Object.fromEntries(sums)).from(employees).where(staff),
     ...codesOf(KEPT_APART).map(countLacking),
   ]);
-  return { staff: totals!.staff, needs: { ...totals!.needs, ...Object.fromEntries(lacking) } as Record<Need, number> };
+  return { ...totals, ...Object.fromEntries(lacking) } as Record<Need, number>;
 }
 
 /** The employer of the employment that `employmentOwning` gives for a date. */
@@ -92,14 +94,14 @@ const worksFor = (employerId: string, date: CalendarDate) =>
 
 export const employeesMatching = (filters: Omit<ChosenPeople, 'count'>, context: Context) => [
   matching(filters.search, [...employeeSearchColumns, employees.email, employees.department, employees.position]),
-  equalsIfGiven(employees.payGroupId, filters.payGroupId),
+  filters.payGroupId ? and(eq(employees.payGroupId, filters.payGroupId), inReach(context, SEES_PAY)) : undefined,
   equalsIfGiven(employees.department, filters.department),
   equalsIfGiven(employees.supervisorId, filters.supervisorId),
   equalsIfGiven(employees.employmentStatus, filters.employmentStatus),
   equalsIfGiven(employees.faceEnrolled, filters.faceEnrolled),
   filters.officeId ? has(employeeOffices.employeeId, eq(employeeOffices.officeId, filters.officeId)) : undefined,
   filters.employerId ? worksFor(filters.employerId, today(context)) : undefined,
-  filters.needs && withoutIndex(and(isWorker(context), needsOn(today(context))[filters.needs])),
+  filters.needs && withoutIndex(and(isWorker(context), hasNeed(context, filters.needs))),
   filters.only && inArray(employees.id, filters.only),
   filters.except && notInArray(employees.id, filters.except),
 ];

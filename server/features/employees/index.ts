@@ -1,6 +1,8 @@
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { employees } from '@/server/db/schema/employees';
 import { type Feature, handle } from '@/server/http/handler';
+import { inReach } from '@/server/services/reach';
+import { ANY_STAFF } from '@/shared/access';
 import { NEEDS } from '@/shared/api/employees';
 import { workforceApi } from '@/shared/api/workforce';
 import { codesOf } from '@/shared/collections';
@@ -11,33 +13,36 @@ import { employmentHandlers } from './employments';
 import { countNeeds } from './filters';
 import { followPlannedTerms } from './follow-history';
 import { invitationHandler } from './invitations';
+import { ofOneRecord } from './moves';
 import { openItemsHandler } from './open-items';
+import { accessTo } from './record-access';
 import { employeeHandlers } from './records';
 import { termHandlers } from './term-entries';
 import { wageRaiseHandlers } from './wage-raises';
 
 export const employeesFeature: Feature = {
   handlers: [
-    ...employeeHandlers,
-    ...datedTermHandlers,
+    ...[...employeeHandlers, ...datedTermHandlers, ...employmentHandlers, ...termHandlers].map(ofOneRecord),
     bulkChangeHandler,
     ...wageRaiseHandlers,
     invitationHandler,
-    ...employmentHandlers,
-    ...termHandlers,
     openItemsHandler,
     contributionHandler,
-    handle(workforceApi.departments, async ({ db }) => {
-      const rows = await db
+    handle(workforceApi.departments, async (context) => {
+      const rows = await context.db
         .selectDistinct({ name: employees.department })
         .from(employees)
-        .where(eq(employees.archived, false))
+        .where(and(eq(employees.archived, false), inReach(context)))
         .orderBy(employees.department);
       return rows.flatMap(({ name }) => name ?? []);
     }),
     handle(workforceApi.needsOf, async (context) => {
-      const { needs } = await countNeeds(context, eq(employees.id, context.input.id));
+      const needs = await countNeeds(context, eq(employees.id, context.input.id));
       return codesOf(NEEDS).filter((need) => needs[need]);
+    }),
+    handle(workforceApi.permissionsOver, async (context) => {
+      const access = await accessTo(context, context.input.id);
+      return ANY_STAFF.filter((permission) => access[permission]);
     }),
   ],
   jobs: [followPlannedTerms],

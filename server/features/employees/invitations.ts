@@ -5,14 +5,19 @@ import { handle } from '@/server/http/handler';
 import { today } from '@/server/services/context';
 import { enqueueAll } from '@/server/services/jobs/queue';
 import { mailJob } from '@/server/services/mail-outbox';
+import { reachedAmong } from '@/server/services/reach';
 import { workforceApi } from '@/shared/api/workforce';
 import { byId, idsOf } from '@/shared/collections';
+import { forbidden } from '@/shared/contract/api-error';
 import { aboutAll, lockChosenPeople } from './chosen-people';
 import { hasLeft } from './lookup';
 
 export const invitationHandler = handle(workforceApi.invite, async (context) => {
   const { db, settings, audit } = context;
   const chosen = await lockChosenPeople(context, context.input.people);
+  const isReached = await reachedAmong(context, idsOf(chosen));
+  const stranger = chosen.find(({ id }) => !isReached(id));
+  if (stranger) throw forbidden(`Your role can’t invite ${stranger.name}.`);
   const invited = chosen.flatMap(({ email, ...person }) =>
     email && !hasLeft(person, today(context)) ? { ...person, email } : [],
   );

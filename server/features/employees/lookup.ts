@@ -5,6 +5,9 @@ import { matching } from '@/server/db/paging';
 import { type Employee, employeeName, employees, employeeSearchColumns } from '@/server/db/schema/employees';
 import { lastDayEmployed } from '@/server/db/schema/employments';
 import type { Employment } from '@/server/rules/employment';
+import type { Context } from '@/server/services/context';
+import { reachedAmong } from '@/server/services/reach';
+import { ANY_STAFF } from '@/shared/access';
 import type { CalendarDate } from '@/shared/calendar';
 import { notFound } from '@/shared/contract/api-error';
 
@@ -36,6 +39,12 @@ export async function namesById(db: Db, ids: (string | null)[]): Promise<Map<str
       ),
     );
   return new Map(rows.map(({ id, name }) => [id, name]));
+}
+
+/** For naming a third person in a message. One whom no permission of the caller's reaches has no name. */
+export async function namesInReach(context: Context, ids: string[]) {
+  const [names, isReached] = await Promise.all([namesById(context.db, ids), reachedAmong(context, ids, ANY_STAFF)]);
+  return new Map([...names].map(([id, name]) => [id, isReached(id) ? name : 'Someone else']));
 }
 
 export async function withEmployeeNames<Row extends { employeeId: string }>(db: Db, rows: Row[]) {

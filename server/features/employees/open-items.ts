@@ -4,15 +4,21 @@ import { deductions, earnings } from '@/server/db/schema/pay-items';
 import { approvalChains, isLive, isPending, requests } from '@/server/db/schema/requests';
 import { rosterEntries } from '@/server/db/schema/roster';
 import { handle } from '@/server/http/handler';
+import { ofPeopleInReach } from '@/server/services/reach';
+import { holds, type Needed, SEES_PAY, SEES_TIME } from '@/shared/access';
 import { leavingApi } from '@/shared/api/leaving';
 import { loadSssLeaveCutShort } from './after-leaving';
+import { chainsInReach } from './approving';
 import { awaitsApprover, namesApprover } from './consequences';
 import { findEmployee, withEmployeeNames } from './lookup';
+import { accessTo } from './record-access';
 
 /** Of each kind. More come into view as these are settled. */
 const MOST_LISTED = 50;
 
-export const openItemsHandler = handle(leavingApi.openItems, async ({ db, input: { id, separatedOn } }) => {
+export const openItemsHandler = handle(leavingApi.openItems, async (context) => {
+  const { db } = context;
+  const { id, separatedOn } = context.input;
   await findEmployee(db, id);
   const selectRequests = () => db.select().from(requests).orderBy(requests.dateFrom).limit(MOST_LISTED);
   const [sssLeave, loans, own, toDecide, chains, roster, later] = await Promise.all([
@@ -24,12 +30,12 @@ export const openItemsHandler = handle(leavingApi.openItems, async ({ db, input:
     selectRequests().where(
       and(eq(requests.employeeId, id), or(isPending, and(isLive, gt(requests.dateTo, separatedOn)))),
     ),
-    selectRequests().where(awaitsApprover(id)),
+    selectRequests().where(and(awaitsApprover(id), ofPeopleInReach(context, requests.employeeId, 'leave'))),
     db
       .select({ chain: approvalChains, employeeName })
       .from(approvalChains)
       .leftJoin(employees, eq(employees.id, approvalChains.employeeId))
-      .where(namesApprover(id))
+      .where(and(namesApprover(id), chainsInReach(context)))
       .limit(MOST_LISTED),
     db
       .select()
@@ -50,13 +56,15 @@ export const openItemsHandler = handle(leavingApi.openItems, async ({ db, input:
         ),
       ),
   ]);
+  const access = await accessTo(context, id);
+  const seenWith = <Item>(needed: Needed, items: Item[]) => (holds(access, needed) ? items : []);
   return {
-    loans: loans.map((loan) => ({ ...loan, stopped: loan.status === 'stopped' })),
-    requests: own.filter((request) => !sssLeave.some(({ requestId }) => requestId === request.id)),
+    loans: seenWith(SEES_PAY, loans).map((loan) => ({ ...loan, stopped: loan.status === 'stopped' })),
+    requests: seenWith('leave', own).filter((request) => !sssLeave.some(({ requestId }) => requestId === request.id)),
     sssLeave,
     toDecide: await withEmployeeNames(db, toDecide),
     chains: chains.map((row) => ({ ...row.chain, employeeName: row.chain.employeeId && row.employeeName })),
-    rosterDates: roster.map(({ date }) => date),
-    earnings: later,
+    rosterDates: seenWith(SEES_TIME, roster).map(({ date }) => date),
+    earnings: seenWith(SEES_PAY, later),
   };
 });

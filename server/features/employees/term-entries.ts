@@ -18,6 +18,7 @@ import { keepMp2Account } from './contributions';
 import { followHistory } from './follow-history';
 import { findHistory, type History } from './history';
 import { about, findEmployee } from './lookup';
+import { accessTo, refuseOthersFields } from './record-access';
 import { reviseEmployees } from './revise';
 import { loadTerms } from './terms';
 import { loadWageFacts } from './wage-facts';
@@ -63,6 +64,7 @@ async function editTimeline(
 ) {
   const { db } = context;
   const employee = await findEmployee(db, id, { lock: true });
+  refuseOthersFields(await accessTo(context, id), [term]);
   const history = await findHistory(db, id);
   const startsOn = (date: CalendarDate) => entriesOf(history.terms, term).some(({ from }) => from === date);
   if (removedOn) {

@@ -12,6 +12,7 @@ import { raisesToMinimum } from '@/server/rules/pay/wage-raises';
 import { writeAuditEntries } from '@/server/services/audit';
 import { type Context, today } from '@/server/services/context';
 import { markFactsChanged } from '@/server/services/fact-changes';
+import { inReach } from '@/server/services/reach';
 import { mapInTurns } from '@/server/services/turns';
 import { undoably, watchPeople } from '@/server/services/undo/record';
 import { RATE_KINDS } from '@/shared/api/employees';
@@ -60,7 +61,9 @@ async function loadUnderMinimum(context: Context, filters: Omit<ChosenPeople, 'c
   const candidates = await db
     .select({ id: employees.id, name: employeeName })
     .from(employees)
-    .where(and(isActiveOn(date), mayBeUnderMinimum(db, law, date), ...employeesMatching(filters, context)))
+    .where(
+      and(isActiveOn(date), inReach(context), mayBeUnderMinimum(db, law, date), ...employeesMatching(filters, context)),
+    )
     .orderBy(employees.lastName, employees.firstName, employees.id);
   const people = [];
   for (const batch of batchesOf(candidates, PEOPLE_PER_READ)) {

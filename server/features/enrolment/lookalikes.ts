@@ -1,4 +1,5 @@
 import { and, eq, inArray, isNotNull } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/mysql-core';
 import type { Db } from '@/server/db/connection';
 import { isMissingReference } from '@/server/db/errors';
 import { readPage } from '@/server/db/paging';
@@ -6,7 +7,10 @@ import { referencePhotos } from '@/server/db/schema/reference-photos';
 import { withEmployeeNames } from '@/server/features/employees/lookup';
 import { handle } from '@/server/http/handler';
 import { faceScore } from '@/server/rules/punches/face-score';
+import type { Context } from '@/server/services/context';
 import { defineJob } from '@/server/services/jobs/queue';
+import { ofPeopleInReach } from '@/server/services/reach';
+import { ENROLS_FACES } from '@/shared/access';
 import { enrolmentApi } from '@/shared/api/enrolment';
 import { notFound } from '@/shared/contract/api-error';
 import { loadEmbeddings, referenceColumns } from './references';
@@ -15,8 +19,18 @@ import { loadEmbeddings, referenceColumns } from './references';
 const SAME_PERSON_SCORE = 0.72;
 const MOST_PER_RUN = 500;
 
-const hasLookalike = isNotNull(referencePhotos.lookalikeId);
-export const countLookalikes = (db: Db) => db.$count(referencePhotos, hasLookalike);
+/** A pair is for someone who reaches both of its people. */
+function hasLookalike(context: Context) {
+  const other = alias(referencePhotos, 'other');
+  const isOtherInReach = ofPeopleInReach(context, other.employeeId, ENROLS_FACES);
+  return and(
+    isNotNull(referencePhotos.lookalikeId),
+    ofPeopleInReach(context, referencePhotos.employeeId, ENROLS_FACES),
+    isOtherInReach &&
+      inArray(referencePhotos.lookalikeId, context.db.select({ id: other.id }).from(other).where(isOtherInReach)),
+  );
+}
+export const countLookalikes = (context: Context) => context.db.$count(referencePhotos, hasLookalike(context));
 
 /** Compares new reference photos with all earlier ones. As a job, it reads them once for a whole batch. */
 export const findLookalikes = defineJob({
@@ -49,11 +63,12 @@ const selectPhotos = (db: Db) =>
   db.select({ ...referenceColumns, lookalikeId: referencePhotos.lookalikeId }).from(referencePhotos);
 
 export const lookalikeHandlers = [
-  handle(enrolmentApi.lookalikes, async ({ db, input }) => {
+  handle(enrolmentApi.lookalikes, async (context) => {
+    const { db, input } = context;
     const { rows: newer, total } = await readPage(
       input,
-      selectPhotos(db).where(hasLookalike).orderBy(referencePhotos.id),
-      countLookalikes(db),
+      selectPhotos(db).where(hasLookalike(context)).orderBy(referencePhotos.id),
+      countLookalikes(context),
     );
     const pairedIds = newer.flatMap(({ id, lookalikeId }) => [id, lookalikeId!]);
     const photos = await withEmployeeNames(db, await selectPhotos(db).where(inArray(referencePhotos.id, pairedIds)));
@@ -66,8 +81,9 @@ export const lookalikeHandlers = [
     };
   }),
 
-  handle(enrolmentApi.dismissLookalike, async ({ db, input, audit }) => {
-    const isIt = and(eq(referencePhotos.id, input.id), hasLookalike);
+  handle(enrolmentApi.dismissLookalike, async (context) => {
+    const { db, input, audit } = context;
+    const isIt = and(eq(referencePhotos.id, input.id), hasLookalike(context));
     const [photo] = await withEmployeeNames(db, await selectPhotos(db).where(isIt));
     if (!photo) throw notFound('pair of photos');
     audit({ subject: photo.employeeName, employeeId: photo.employeeId });

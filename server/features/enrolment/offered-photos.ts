@@ -1,12 +1,15 @@
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { Db } from '@/server/db/connection';
 import { readPage } from '@/server/db/paging';
 import { media } from '@/server/db/schema/media';
 import { offeredPhotos, referencePhotos } from '@/server/db/schema/reference-photos';
 import { about, findEmployee, withEmployeeNames } from '@/server/features/employees/lookup';
 import { handle, handleInSteps, type RequestContext } from '@/server/http/handler';
+import type { Context } from '@/server/services/context';
 import { readOwnPhoto } from '@/server/services/media-store';
 import { notify } from '@/server/services/messages';
+import { ofPeopleInReach } from '@/server/services/reach';
+import { ENROLS_FACES } from '@/shared/access';
 import { enrolmentApi, MOST_REFERENCE_PHOTOS } from '@/shared/api/enrolment';
 import { ApiError, invalid } from '@/shared/contract/api-error';
 import { PASSING_LIVENESS } from '@/shared/face-scores';
@@ -22,6 +25,9 @@ const selectOffers = (db: Db) =>
     })
     .from(offeredPhotos);
 
+const isOfferInReach = (context: Context) => ofPeopleInReach(context, offeredPhotos.employeeId, ENROLS_FACES);
+export const countOfferedPhotos = (context: Context) => context.db.$count(offeredPhotos, isOfferInReach(context));
+
 async function photosOf(db: Db, employeeId: string) {
   const [offered = null] = await selectOffers(db).where(eq(offeredPhotos.employeeId, employeeId));
   return { offered, enrolled: await listReferences(db, [employeeId]) };
@@ -31,16 +37,22 @@ const readOffer = (db: Db, id: string, ownerId: string) =>
   readOwnPhoto(db, { id, ownerId, purpose: 'reference' }, 'photoUrl');
 
 /** A waiting photo never changes, since a newer one has its own id. So the id is the version that was seen. */
-async function noLongerWaiting(db: Db, id: string) {
-  const isApproved = await db.$count(referencePhotos, eq(referencePhotos.id, id));
+async function noLongerWaiting(context: Context, id: string) {
+  const isApproved = await context.db.$count(
+    referencePhotos,
+    and(eq(referencePhotos.id, id), ofPeopleInReach(context, referencePhotos.employeeId)),
+  );
   const why = isApproved ? 'It has already been approved.' : 'It was declined, or the employee sent a newer one.';
   return new ApiError(404, 'not_found', `This photo is no longer waiting. ${why}`);
 }
 
 /** Takes a photo off the waiting list. Of two administrators who decide at once, one gets it. */
-async function takeOffer({ db, audit }: Pick<RequestContext, 'db' | 'audit'>, id: string) {
-  const [offer] = await selectOffers(db).where(eq(offeredPhotos.id, id)).for('update');
-  if (!offer) throw await noLongerWaiting(db, id);
+async function takeOffer(context: Context & Pick<RequestContext, 'audit'>, id: string) {
+  const { db, audit } = context;
+  const [offer] = await selectOffers(db)
+    .where(and(eq(offeredPhotos.id, id), isOfferInReach(context)))
+    .for('update');
+  if (!offer) throw await noLongerWaiting(context, id);
   audit(about(await findEmployee(db, offer.employeeId)));
   await db.delete(offeredPhotos).where(eq(offeredPhotos.id, id));
   return offer;
@@ -65,8 +77,13 @@ export const offeredPhotoHandlers = [
     });
   }),
 
-  handle(enrolmentApi.offered, async ({ db, input }) => {
-    const { rows, total } = await readPage(input, selectOffers(db).orderBy(offeredPhotos.id), db.$count(offeredPhotos));
+  handle(enrolmentApi.offered, async (context) => {
+    const { db, input } = context;
+    const { rows, total } = await readPage(
+      input,
+      selectOffers(db).where(isOfferInReach(context)).orderBy(offeredPhotos.id),
+      countOfferedPhotos(context),
+    );
     const offers = await withEmployeeNames(db, rows);
     const enrolled = await listReferences(
       db,

@@ -19,9 +19,9 @@ const gone = () =>
   );
 const oldestKept = ({ clock }: Context) => new Date(+clock.now() - IMPORT_LIMITS.keptHours * HOUR_MS);
 
-export async function storeFile({ db, clock }: Context, kind: ImportKind, name: string, bytes: Buffer) {
+export async function storeFile({ db, clock, caller }: Context, kind: ImportKind, name: string, bytes: Buffer) {
   const [id, packed] = [newId(), await promisify(gzip)(bytes, { level: 1 })];
-  await db.insert(importFiles).values({ id, kind, name, uploadedAt: clock.now() });
+  await db.insert(importFiles).values({ id, kind, name, uploadedAt: clock.now(), uploaderId: caller.id });
   for (let position = 0; position < packed.length; position += MB)
     await db.insert(importParts).values({ fileId: id, position, bytes: packed.subarray(position, position + MB) });
   return id;
@@ -29,7 +29,7 @@ export async function storeFile({ db, clock }: Context, kind: ImportKind, name: 
 
 export async function findFile(context: Context, id: string) {
   const [file] = await context.db.select().from(importFiles).where(eq(importFiles.id, id));
-  if (!file || file.uploadedAt < oldestKept(context)) throw gone();
+  if (!file || file.uploaderId !== context.caller.id || file.uploadedAt < oldestKept(context)) throw gone();
   return file;
 }
 

@@ -36,7 +36,7 @@ export const loadTypesWithCredits = async (context: Context) =>
 
 /** One balance for each filled cell, whichever way the file is laid out. */
 async function readBalances(context: Context, source: Source, types: LeaveType[]) {
-  const { rows, ...sheet } = await readPeopleSheet(context.db, source, leaveBalanceFields(types));
+  const { rows, ...sheet } = await readPeopleSheet(context, source, leaveBalanceFields(types));
   const { refuse } = sheet;
   const balances = rows.flatMap(({ row, employeeId, values }) => {
     const { date = source.choices.date, leaveTypeId, days } = values;

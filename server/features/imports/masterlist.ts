@@ -1,6 +1,9 @@
 import { NIL, v5 as idFromName } from 'uuid';
 import { newId } from '@/server/db/columns';
+import { chooseHiringEmployer } from '@/server/features/employees/hire';
 import { nameOf } from '@/server/features/employees/lookup';
+import { guardingMoves } from '@/server/features/employees/moves';
+import { asRecordChange } from '@/server/features/employees/record-access';
 import { meansRehire } from '@/server/features/employees/save-form';
 import { whyTooEarly } from '@/server/features/employees/save-terms';
 import { withTermsOn } from '@/server/features/employees/terms';
@@ -11,11 +14,14 @@ import { type Refuse, refuseRepeats } from '@/server/rules/imports/sheet-reader'
 import { type Context, today } from '@/server/services/context';
 import { isTrial } from '@/server/services/trial';
 import { mapInTurns } from '@/server/services/turns';
+import { noteChangedFields } from '@/server/services/undo/record';
+import { holds } from '@/shared/access';
 import { formatRate } from '@/shared/api/employees';
 import type { CalendarDate } from '@/shared/calendar';
-import { byId, codesOf } from '@/shared/collections';
+import { byId, codesOf, idsOf } from '@/shared/collections';
 import { formatDate } from '@/shared/format';
 import { firstOf, type Importer, partToSave } from './importer';
+import { fieldsSetBy, refuseOthersChanges, rowsOpenTo } from './masterlist-access';
 import { askAboutPeople } from './masterlist-questions';
 import { readMasterlist } from './read';
 import { hasNewTerminalNo, type MergedEmployee, saveMasterlist } from './save-masterlist';
@@ -46,16 +52,20 @@ function describe({ before, after, changed }: MergedEmployee, directory: Directo
 function refuseTakenTerminalNumbers(merged: MergedEmployee[], { people, numbers }: StoredMasterlist, refuse: Refuse) {
   const stored = byId(people);
   const holders = new Map(
-    numbers.map(({ officeId, terminalNo, employeeId }) => [`${officeId} ${terminalNo}`, stored.get(employeeId)]),
+    numbers.map(({ officeId, terminalNo, employeeId }) => [`${officeId} ${terminalNo}`, employeeId]),
   );
   const renumbered = merged.filter(hasNewTerminalNo);
   const released = new Set(renumbered.map(({ before, after }) => `${after.officeIds[0]} ${before?.id}`));
   const keyOf = ({ after }: MergedEmployee) => `${after.officeIds[0]} ${after.terminalNo}`;
   refuseRepeats(renumbered, 'terminalNo', keyOf, refuse);
   for (const each of renumbered) {
-    const holder = holders.get(keyOf(each));
-    if (holder && !released.has(`${each.after.officeIds[0]} ${holder.id}`))
-      refuse(each.row, 'terminalNo', `${holder.name} has this number at the same office.`);
+    const holderId = holders.get(keyOf(each));
+    if (holderId && !released.has(`${each.after.officeIds[0]} ${holderId}`))
+      refuse(
+        each.row,
+        'terminalNo',
+        `${stored.get(holderId)?.name ?? 'Someone else'} has this number at the same office.`,
+      );
   }
 }
 
@@ -109,12 +119,19 @@ function withIds({ db }: Context, merged: MergedEmployee[]) {
 
 export const planMasterlist: Importer = async (context, source) => {
   const sheet = await readMasterlist(source);
-  const { rows, layout, refuse } = sheet;
+  const { layout, refuse } = sheet;
   const stored = await loadMasterlist(context);
-  const merged = await mapInTurns(rows, masterlistMerger(stored.people, stored.directory, source.choices, sheet));
+  const rows = await rowsOpenTo(context, sheet, stored, source.findings);
+  const choices = holds(context.caller.access, 'pay')
+    ? source.choices
+    : { ...source.choices, payGroupId: null, rateKind: null };
+  const merged = await mapInTurns(rows, masterlistMerger(stored.people, stored.directory, choices, sheet));
+  const hiringEmployerId = await chooseHiringEmployer(context, choices.employerId);
+  for (const { before, after } of merged) if (!before) after.hiringEmployerId = hiringEmployerId;
   refuseRepeats(merged, 'employeeNo', ({ before }) => before?.id, refuse);
   refuseTakenTerminalNumbers(merged, stored, refuse);
   const saveSupervisors = await planSupervisors(context, sheet, stored.people, merged);
+  refuseOthersChanges(context, merged, stored, refuse);
   const date = source.choices.date ?? today(context);
   await dropPlannedChanges(context, merged, date);
   // With no date given, only rates and schedules start today. The other terms start on the first unpaid day.
@@ -128,10 +145,13 @@ export const planMasterlist: Importer = async (context, source) => {
     async save(saving, report) {
       const people = await partToSave(saving, withIds(saving, toSave), ({ id }) => id);
       if (isTrial(saving.db)) await askAboutPeople(saving, people, date);
-      const changes = await saveMasterlist(saving, people, source.choices.date, report);
+      for (const person of people) noteChangedFields(saving.db, person.id, fieldsSetBy(person));
+      const changes = await guardingMoves(saving, idsOf(people), () =>
+        saveMasterlist(saving, people, source.choices.date, report),
+      );
       // Supervisors move no pay, and a trial may hold someone without theirs.
       if (!isTrial(saving.db)) await saveSupervisors(saving, people);
-      return changes;
+      return changes.map(asRecordChange);
     },
   };
 };

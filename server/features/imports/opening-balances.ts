@@ -5,10 +5,12 @@ import { payGroups } from '@/server/db/schema/pay-groups';
 import { loadEmployments } from '@/server/features/employees/history';
 import { employeeIdsOf } from '@/server/features/pay-items/employee-ids';
 import { loadOpeningBalances, onlyEmployerIn, saveOpeningBalances } from '@/server/features/pay-items/opening-balances';
+import { OPENING_OUT_OF_REACH, openingsOutside } from '@/server/features/pay-items/opening-reach';
 import { BALANCE_FIELDS, mergeBalance } from '@/server/rules/imports/balances';
 import { refuseRepeats, type Review } from '@/server/rules/imports/sheet-reader';
 import { type Context, today } from '@/server/services/context';
 import { markPayChanged } from '@/server/services/fact-changes';
+import { reachOf } from '@/server/services/reach';
 import { mapInTurns } from '@/server/services/turns';
 import type { OpeningBalance } from '@/shared/api/opening-balances';
 import { yearOf } from '@/shared/calendar';
@@ -38,7 +40,7 @@ async function askYear(context: Context, { employeeId }: { employeeId: string },
 }
 
 export const planBalances: Importer = async (context, source) => {
-  const { rows, layout, refuse, ask, subjectOf } = await readPeopleSheet(context.db, source, BALANCE_FIELDS);
+  const { rows, layout, refuse, ask, subjectOf } = await readPeopleSheet(context, source, BALANCE_FIELDS);
   const keyOf = ({ employeeId, employerId, year }: { employeeId: string; employerId: string; year: number }) =>
     `${employeeId} ${employerId} ${year}`;
   const employed = await loadEmployments(context.db, employeeIdsOf(rows));
@@ -63,7 +65,9 @@ export const planBalances: Importer = async (context, source) => {
   for (const { employerId, ...balance } of await loadOpeningBalances(context.db, employeeIdsOf(rows)))
     stored.set(keyOf({ ...balance, employerId }), balance);
   refuseRepeats(dated, 'employeeNo', keyOf, refuse);
+  const outside = new Set(await openingsOutside(context.db, reachOf(context), dated));
   const merged = await mapInTurns(dated, (row) => {
+    if (outside.has(row)) return void refuse(row.row, 'employeeNo', OPENING_OUT_OF_REACH);
     const before = stored.get(keyOf(row));
     const after = mergeBalance(row, before ?? row, refuse);
     return after && { subject: subjectOf(row), employeeId: row.employeeId, employerId: row.employerId, before, after };

@@ -11,6 +11,7 @@ import { indexByNumber } from '@/server/rules/imports/people-index';
 import { type ComparedPayslip, compareRegister, REGISTER_FIELDS } from '@/server/rules/imports/register';
 import { refuseRepeats } from '@/server/rules/imports/sheet-reader';
 import type { Context } from '@/server/services/context';
+import { refuseRunOutOfReach } from '@/server/services/reach';
 import { spreadsheetDownload } from '@/server/services/spreadsheets/write';
 import { mapInTurns } from '@/server/services/turns';
 import { type ComparedPerson, type ImportChoices, parallelRunApi, VERDICTS } from '@/shared/api/imports';
@@ -39,19 +40,20 @@ async function loadPayslips(db: Db, payPeriodId: string) {
   return loaded;
 }
 
-async function compare({ db }: Context, source: Source) {
+async function compare(context: Context, source: Source) {
+  const { payPeriodId } = source.choices;
+  if (payPeriodId) await refuseRunOutOfReach(context, payPeriodId);
   const sheet = await readSheet(source, REGISTER_FIELDS);
   const { has, layout, refuse } = sheet;
-  const everyone = await loadEveryone(db);
+  const everyone = await loadEveryone(context);
   const { find } = indexByNumber(everyone);
   const isAbout = rowChecker(everyone, sheet);
   const rows = await mapInTurns(sheet.rows, (row) => {
     const holder = find(row.values.employeeNo);
-    return !holder || isAbout(row, holder) ? row : undefined;
+    return !holder?.isInReach || isAbout(row, holder) ? row : undefined;
   });
   refuseRepeats(rows, 'employeeNo', ({ values }) => numberKey(values.employeeNo), refuse);
-  const { payPeriodId } = source.choices;
-  const computed = payPeriodId ? await loadPayslips(db, payPeriodId) : [];
+  const computed = payPeriodId ? await loadPayslips(context.db, payPeriodId) : [];
   if (!computed.length)
     source.findings.refuse(
       payPeriodId

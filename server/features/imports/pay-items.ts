@@ -1,10 +1,12 @@
-import { inArray } from 'drizzle-orm';
+import { and, inArray } from 'drizzle-orm';
 import type { Db } from '@/server/db/connection';
 import { deductions, earnings } from '@/server/db/schema/pay-items';
 import { correctDeduction, correctEarning } from '@/server/features/pay-items/corrections';
 import { deductionColumns, saveDeductions, whyNeverTaken } from '@/server/features/pay-items/deduction-terms';
 import { earningColumns, saveEarnings, whyNeverPaid } from '@/server/features/pay-items/earnings';
 import { employeeIdsOf } from '@/server/features/pay-items/employee-ids';
+import { ITEM_REACH } from '@/server/features/pay-items/item-reach';
+import { isVisibleRecord } from '@/server/http/record-handlers';
 import { Unreadable } from '@/server/rules/imports/cells';
 import { type Listed, type Sorted, sortListed } from '@/server/rules/imports/corrections';
 import { EARNING_CORRECTIONS, LOAN_CORRECTIONS } from '@/server/rules/imports/pay-item-corrections';
@@ -123,8 +125,9 @@ async function planItems<Fields extends Item, Stored extends Fields>(
   };
 }
 
-export const planLoans: Importer = async ({ db }, source) => {
-  const sheet = await readPeopleSheet(db, source, LOAN_FIELDS);
+export const planLoans: Importer = async (context, source) => {
+  const { db } = context;
+  const sheet = await readPeopleSheet(context, source, LOAN_FIELDS);
   const listed = await mapInTurns(sheet.rows, ({ row, values, employeeId }) => {
     const described = readLoanKind(values.name ?? '');
     const stated = described instanceof Unreadable ? values : { kind: described, ...values };
@@ -149,8 +152,9 @@ export const planLoans: Importer = async ({ db }, source) => {
   });
 };
 
-export const planEarnings: Importer = async ({ db }, source) => {
-  const sheet = await readPeopleSheet(db, source, EARNING_FIELDS);
+export const planEarnings: Importer = async (context, source) => {
+  const { db } = context;
+  const sheet = await readPeopleSheet(context, source, EARNING_FIELDS);
   const { refuse } = sheet;
   const listed = await mapInTurns(sheet.rows, ({ row, values, employeeId }) => {
     const { kind = source.choices.earningKind, startDate = source.choices.date } = values;
@@ -164,7 +168,7 @@ export const planEarnings: Importer = async ({ db }, source) => {
   const stored = await db
     .select()
     .from(earnings)
-    .where(inArray(earnings.employeeId, employeeIdsOf(listed)))
+    .where(and(inArray(earnings.employeeId, employeeIdsOf(listed)), isVisibleRecord(context, ITEM_REACH.earnings)))
     .orderBy(earnings.archived, earnings.id);
   return planItems(db, sheet, sortListed(EARNING_CORRECTIONS, { listed, stored }), {
     plural: 'earnings',

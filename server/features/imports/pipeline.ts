@@ -1,15 +1,16 @@
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { importFiles, importParts } from '@/server/db/schema/imports';
 import { handle, handleInSteps } from '@/server/http/handler';
 import { Findings } from '@/server/rules/imports/findings';
 import { writeAuditEntries } from '@/server/services/audit';
 import { atomically, type Context } from '@/server/services/context';
 import { defineJob, enqueue } from '@/server/services/jobs/queue';
+import { narrowTo } from '@/server/services/reach';
 import { refuseUnusableSpreadsheet } from '@/server/services/spreadsheets/read';
 import { unreadable } from '@/server/services/spreadsheets/refusals';
 import { rehearse } from '@/server/services/trial';
 import { undoably } from '@/server/services/undo/record';
-import { IMPORT_KINDS, importApi, type ImportChoices, type ImportKind } from '@/shared/api/imports';
+import { IMPORT_KINDS, importApi, type ImportChoices, IMPORTED_WITH, type ImportKind } from '@/shared/api/imports';
 import { conflict } from '@/shared/contract/api-error';
 import { countOf } from '@/shared/format';
 import { contentsOf, findFile, storeFile } from './files';
@@ -87,9 +88,17 @@ export const importJob = defineJob<{ id: string; kind: ImportKind; choices: Impo
     }),
 });
 
+/** From here on, the request goes by the permission of the file's kind. */
+async function openFile(context: Context, id: string) {
+  const file = await findFile(context, id);
+  narrowTo(context, IMPORTED_WITH[file.kind]);
+  return file;
+}
+
 export const pipelineHandlers = [
   handle(importApi.upload, async (context) => {
     const { input, file, audit } = context;
+    narrowTo(context, IMPORTED_WITH[input.kind]);
     if (!file.bytes.length) throw unreadable('This file is empty.');
     await (input.kind === 'punches' ? logLinesOf : refuseUnusableSpreadsheet)(file.bytes);
     audit({ subject: input.fileName });
@@ -97,7 +106,7 @@ export const pipelineHandlers = [
   }),
 
   handle(importApi.preview, async (context) => {
-    const file = await findFile(context, context.input.id);
+    const file = await openFile(context, context.input.id);
     const { layout = null, unmatched = [], ...plan } = await planImport(context, file, context.input.choices);
     return {
       ...plan,
@@ -115,7 +124,7 @@ export const pipelineHandlers = [
     // The file is read once, however many trials it takes to measure.
     let plan: Pick<Plan, 'save'> | undefined;
     return commit(async (context) => {
-      const file = await findFile(context, context.input.id);
+      const file = await openFile(context, context.input.id);
       const { kind, name, saved } = file;
       if (!saved)
         await rehearse(context.db, async () => {
@@ -127,7 +136,7 @@ export const pipelineHandlers = [
     });
   }),
 
-  handle(importApi.discard, async ({ db, input }) => {
-    await db.delete(importFiles).where(eq(importFiles.id, input.id));
+  handle(importApi.discard, async ({ db, input, caller }) => {
+    await db.delete(importFiles).where(and(eq(importFiles.id, input.id), eq(importFiles.uploaderId, caller.id!)));
   }),
 ];

@@ -12,6 +12,7 @@ import { BY_NAME, idsByName } from '@/server/features/schedules/people';
 import type { Directory } from '@/server/rules/imports/masterlist-cells';
 import { withNumber } from '@/server/rules/imports/name-check';
 import { type Context, today } from '@/server/services/context';
+import { accessAmong, inReach } from '@/server/services/reach';
 import { batchesOf, byId } from '@/shared/collections';
 import { dateAt } from '@/shared/company-time';
 
@@ -36,7 +37,7 @@ async function loadSupervisorCells(db: Db) {
   return new Map<string | null, string>(supervisors.map((each) => [each.id, withNumber(each)]));
 }
 
-/** Everyone as they stand today, by name. A person's terminal number is the one at their home office. */
+/** Everyone in the caller's reach as they stand today, by name. A person's terminal number is the one at their home office. */
 export async function loadMasterlist(context: Context) {
   const { db } = context;
   const named = (table: typeof offices | typeof shifts | typeof payGroups) =>
@@ -50,7 +51,7 @@ export async function loadMasterlist(context: Context) {
   const numbersOf = byEmployee(numbers);
   const erasures = await loadErasures(db);
   const supervisors = await loadSupervisorCells(db);
-  const ids = await idsByName(db);
+  const ids = await idsByName(db, inReach(context));
 
   const people = [];
   // In batches, since opening everyone's sealed numbers at once would hold up the server.
@@ -70,7 +71,7 @@ export async function loadMasterlist(context: Context) {
       });
     }
   }
-  return { people, directory, numbers };
+  return { people, directory, numbers, accessOf: await accessAmong(context, ids) };
 }
 
 export type StoredMasterlist = Awaited<ReturnType<typeof loadMasterlist>>;

@@ -1,7 +1,8 @@
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { terminalNumbers } from '@/server/db/schema/imports';
 import { offices } from '@/server/db/schema/offices';
 import { loadEmployments } from '@/server/features/employees/history';
+import { officesInReach } from '@/server/features/offices/reach';
 import { isEmployedIn } from '@/server/rules/employment';
 import { indexByNumber } from '@/server/rules/imports/people-index';
 import type { LogLine } from '@/server/rules/imports/terminal-log';
@@ -20,13 +21,20 @@ import { loadEveryone, type Person } from './people';
 import { readLog } from './read';
 import { type PersonLog, type PlannedPunches, planPunches, savePunches } from './terminal-punches';
 
+const OUT_OF_REACH = 'of people whom you don’t look after';
+
 const spanOf = (lines: { at: number }[]): DateRange => ({
   start: dateAt(lines.reduce((first, { at }) => Math.min(first, at), Infinity)),
   end: dateAt(lines.reduce((last, { at }) => Math.max(last, at), -Infinity)),
 });
 
-async function chosenScope({ db }: Context, { choices: { officeId, start, end }, findings }: Source, lines: LogLine[]) {
-  const hasOffice = officeId && (await db.$count(offices, eq(offices.id, officeId)));
+async function chosenScope(
+  context: Context,
+  { choices: { officeId, start, end }, findings }: Source,
+  lines: LogLine[],
+) {
+  const hasOffice =
+    officeId && (await context.db.$count(offices, and(eq(offices.id, officeId), officesInReach(context, 'time'))));
   if (!hasOffice) findings.refuse('Choose the office where this terminal stands.');
   if (!start || !end)
     return findings.refuse(`Choose the first and last day to import. The log covers ${formatRange(spanOf(lines))}.`);
@@ -57,7 +65,7 @@ export const planTerminalLog: Importer = async (context, source): Promise<Plan> 
     };
 
   const { officeId, range } = scope;
-  const people = await loadEveryone(context.db);
+  const people = await loadEveryone(context);
   const known = byId(people);
   const numbers = await context.db.select().from(terminalNumbers).where(eq(terminalNumbers.officeId, officeId));
   const holders = new Map(numbers.map(({ terminalNo, employeeId }) => [terminalNo, known.get(employeeId)]));
@@ -73,6 +81,7 @@ export const planTerminalLog: Importer = async (context, source): Promise<Plan> 
     const date = dateAt(at);
     if (!isWithin(date, range)) return date < range.start ? tooEarly : tooLate;
     if (at > now) return 'dated in the future. Check the terminal’s clock';
+    if (person && !person.isInReach) return OUT_OF_REACH;
     // A last night shift ends on the morning after the last day, and a first midnight shift is clocked into the evening before.
     const shiftDays = { start: addDays(date, -1), end: dateAt(at + OPENS_BEFORE_START_MIN * MINUTE_MS) };
     if (!person || employed.get(person.id)!.some((employment) => isEmployedIn(shiftDays, employment))) return undefined;
@@ -89,7 +98,7 @@ export const planTerminalLog: Importer = async (context, source): Promise<Plan> 
     const why = whyOutside(line, person);
     if (why) outside.push({ line, why });
     else if (!person) strangers.push(line);
-    if (!person || !isWithin(dateAt(line.at), reach)) return;
+    if (!person?.isInReach || !isWithin(dateAt(line.at), reach)) return;
     if (!logs.has(person)) logs.set(person, { person, taps: [] });
     logs.get(person)!.taps.push({ at: line.at, pressed: line.pressed, terminalNo: line.terminalNo, wanted: !why });
   });
@@ -101,14 +110,14 @@ export const planTerminalLog: Importer = async (context, source): Promise<Plan> 
   const planned = await planPunches(context.db, [...logs.values()], reach);
   const withNew = planned.filter(({ added }) => added.length);
   const taken = new Set(holders.values());
-  const free = indexByNumber(people.filter((person) => !taken.has(person)));
+  const free = indexByNumber(people.filter((person) => person.isInReach && !taken.has(person)));
   return {
     counts: {
       'New punches': sumOf(planned, ({ added }) => added.length),
       'Already in Tapat': sumOf(planned, ({ stored }) => stored),
       'Repeated taps': sumOf(planned, ({ repeats }) => repeats),
       'Unmatched lines': strangers.length,
-      'Outside the dates': outside.length,
+      'Outside the dates': outside.filter(({ why }) => why !== OUT_OF_REACH).length,
       'Corrupt lines': corrupt,
     },
     changes: firstOf(withNew, describe),

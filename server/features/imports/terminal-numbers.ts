@@ -5,9 +5,14 @@ import { equalsIfGiven, matching, readPage } from '@/server/db/paging';
 import { employeeName, employees, employeeSearchColumns } from '@/server/db/schema/employees';
 import { terminalNumbers } from '@/server/db/schema/imports';
 import { offices } from '@/server/db/schema/offices';
+import { reachesOffice } from '@/server/features/offices/reach';
+import { employeeIdsOf } from '@/server/features/pay-items/employee-ids';
 import { handle } from '@/server/http/handler';
 import { refuseMissingReferences } from '@/server/http/references';
+import type { Context } from '@/server/services/context';
+import { inReach, reachedAmong, refuseOutOfReach } from '@/server/services/reach';
 import { terminalNumberApi } from '@/shared/api/terminal-numbers';
+import { invalid, notFound } from '@/shared/contract/api-error';
 import { countOf } from '@/shared/format';
 
 const { officeId, terminalNo, employeeId } = terminalNumbers;
@@ -23,9 +28,18 @@ async function namesByNumber(db: Db, office: string, numbers: string[]) {
   return Object.fromEntries(rows.map((row) => [row.terminalNo, row.employeeName]));
 }
 
+/** The first of these numbers that belongs to someone out of the caller's reach. */
+async function numberOfOutsider(context: Context, office: string, numbers: string[]) {
+  const held = await context.db.select().from(terminalNumbers).where(among(office, numbers)).for('update');
+  const isReached = await reachedAmong(context, employeeIdsOf(held));
+  return held.find((number) => !isReached(number.employeeId))?.terminalNo;
+}
+
 export const terminalNumberHandlers = [
-  handle(terminalNumberApi.list, async ({ db, input }) => {
+  handle(terminalNumberApi.list, async (context) => {
+    const { db, input } = context;
     const where = and(
+      inReach(context),
       equalsIfGiven(officeId, input.officeId),
       matching(input.search, [...employeeSearchColumns, terminalNo]),
     );
@@ -47,9 +61,14 @@ export const terminalNumberHandlers = [
     );
   }),
 
-  handle(terminalNumberApi.match, async ({ db, input, audit }) => {
+  handle(terminalNumberApi.match, async (context) => {
+    const { db, input, audit } = context;
     await refuseMissingReferences(db, terminalNumbers, input);
+    if (!reachesOffice(context, input.officeId, 'time')) throw notFound('office');
     const numbers = input.matches.map((match) => match.terminalNo);
+    await refuseOutOfReach(context, employeeIdsOf(input.matches));
+    const taken = await numberOfOutsider(context, input.officeId, numbers);
+    if (taken) throw invalid({ terminalNo: `Number ${taken} belongs to someone whom you don’t look after.` });
     const before = await namesByNumber(db, input.officeId, numbers);
     await insertAll(
       db,
@@ -64,7 +83,9 @@ export const terminalNumberHandlers = [
     });
   }),
 
-  handle(terminalNumberApi.remove, async ({ db, input, audit }) => {
+  handle(terminalNumberApi.remove, async (context) => {
+    const { db, input, audit } = context;
+    if (await numberOfOutsider(context, input.officeId, [input.terminalNo])) throw notFound('number');
     audit({
       subject: `Terminal number ${input.terminalNo}`,
       before: await namesByNumber(db, input.officeId, [input.terminalNo]),

@@ -10,9 +10,11 @@ import { findHistory } from '@/server/features/employees/history';
 import { about, findEmployee, hasLeft, ofEmployeeMatching } from '@/server/features/employees/lookup';
 import { handle, type RequestContext } from '@/server/http/handler';
 import { employmentOn } from '@/server/rules/employment';
+import { isStaff } from '@/server/services/access';
 import { atomically, type Context, today } from '@/server/services/context';
 import { sendMail } from '@/server/services/mail-outbox';
 import { notify } from '@/server/services/messages';
+import { ofPeopleInReach, refuseOutOfReach } from '@/server/services/reach';
 import { deletionApi, type DeletionStatus, privacyApi } from '@/shared/api/privacy';
 import { conflict, notFound } from '@/shared/contract/api-error';
 import { type MessagePhrase, wordMessage } from '@/shared/message-wording';
@@ -50,13 +52,15 @@ const ask = (context: Context, employeeId: string, reason: string | null) =>
 
 /** Of a decision and a withdrawal at the same moment, one wins. Gives the employee, locked. */
 async function decide(
-  { db, clock, audit }: Pick<RequestContext, 'db' | 'clock' | 'audit'>,
+  context: Context & Pick<RequestContext, 'audit'>,
   id: string,
   decision: { status: 'erased'; reason: null } | { status: 'declined'; remark: string },
 ) {
+  const { db, clock, audit } = context;
   const read = async () => (await db.select().from(deletionRequests).where(eq(deletionRequests.id, id)))[0];
   const request = await read();
   if (!request) throw notFound('request');
+  await refuseOutOfReach(context, request.employeeId, { noun: 'request' });
   const employee = await findEmployee(db, request.employeeId, { lock: true });
   const [{ affectedRows }] = await db
     .update(deletionRequests)
@@ -94,7 +98,10 @@ export const deletionHandlers = [
   handle(deletionApi.list, async (context) => {
     const { db, input } = context;
     const { email, archived } = employees;
-    const where = ofEmployeeMatching(db, deletionRequests.employeeId, input.search);
+    const where = and(
+      ofPeopleInReach(context, deletionRequests.employeeId),
+      ofEmployeeMatching(db, deletionRequests.employeeId, input.search),
+    );
     const { rows, total } = await readPage(
       input,
       db
@@ -123,10 +130,10 @@ export const deletionHandlers = [
 
   handle(deletionApi.grant, async (context) => {
     const employee = await decide(context, context.input.id, { status: 'erased', reason: null });
-    if (employee.role === 'admin')
+    if (await isStaff(context.db, employee.id))
       throw conflict(
         'is_administrator',
-        'An administrator signs in by e-mail, which this would erase. Change their role to employee first.',
+        'They hold a role, and sign in to it by e-mail, which this would erase. An owner must take their roles away first.',
       );
     await erasePersonalData(context.db, employee);
     await tell(context, employee, ['data_erased']);

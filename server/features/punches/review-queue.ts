@@ -2,21 +2,19 @@ import { and, count, desc, eq, gte, inArray, lt, max, type SQL, sql } from 'driz
 import type { MySqlColumn } from 'drizzle-orm/mysql-core';
 import { equalsIfGiven, readPage } from '@/server/db/paging';
 import { punches } from '@/server/db/schema/punches';
-import { offeredPhotos } from '@/server/db/schema/reference-photos';
 import { ofEmployeeMatching, withEmployeeNames } from '@/server/features/employees/lookup';
 import { countLookalikes } from '@/server/features/enrolment/lookalikes';
+import { countOfferedPhotos } from '@/server/features/enrolment/offered-photos';
 import { asNowRead } from '@/server/features/time-records/directions';
 import { handle } from '@/server/http/handler';
 import { type Context, today } from '@/server/services/context';
 import { ofPeopleInReach } from '@/server/services/reach';
-import { holdsForEveryone } from '@/shared/access';
-import { enrolmentApi } from '@/shared/api/enrolment';
 import { OFTEN_REFUSED, punchReviewApi } from '@/shared/api/punch-review';
 import type { Punch, RejectReason } from '@/shared/api/punches';
 import { addDays } from '@/shared/calendar';
 import { instantAt } from '@/shared/company-time';
 import type { ListQuery } from '@/shared/contract/records';
-import { permissionOf, type Route } from '@/shared/contract/route';
+import { permissionOf } from '@/shared/contract/route';
 import { readPunchDetail, withPlacesInReach } from './punch-detail';
 
 const SELFIE_REFUSALS: RejectReason[] = [
@@ -31,12 +29,11 @@ const SELFIE_REFUSALS: RejectReason[] = [
 
 /** Each count is of what the caller would find in its list. */
 export async function countPunchReview(context: Context) {
-  const { db, caller } = context;
-  const listedBy = (list: Route, person: MySqlColumn) => ofPeopleInReach(context, person, permissionOf(list));
+  const isInReach = ofPeopleInReach(context, punches.employeeId, permissionOf(punchReviewApi.queue));
   const [waiting, photos, lookalikes] = await Promise.all([
-    db.$count(punches, and(eq(punches.inReview, true), listedBy(punchReviewApi.queue, punches.employeeId))),
-    db.$count(offeredPhotos, listedBy(enrolmentApi.offered, offeredPhotos.employeeId)),
-    holdsForEveryone(caller.access, permissionOf(enrolmentApi.lookalikes)) ? countLookalikes(db) : 0,
+    context.db.$count(punches, and(eq(punches.inReview, true), isInReach)),
+    countOfferedPhotos(context),
+    countLookalikes(context),
   ]);
   return { punches: waiting, photos, lookalikes };
 }

@@ -9,6 +9,7 @@ import { reportApi } from '@/shared/api/reports';
 import { ALL_TIME } from '@/shared/calendar';
 import { forbidden } from '@/shared/contract/api-error';
 import type { Route } from '@/shared/contract/route';
+import { REPORTS } from '@/shared/report-catalogue';
 import { admitToFile } from './file-access';
 import { type Asked, prepare, prepareToWrite } from './prepare';
 import { readProgress } from './progress';
@@ -26,6 +27,7 @@ async function send(context: Context & { actor: Actor }, { summary }: Route, cho
     action: summary,
     subject: logged.subject,
     employeeId: choice.employeeId,
+    seenWith: REPORTS[choice.report].permission,
     after: { file: file.fileName, ...logged.after },
   });
   return file;

@@ -2,6 +2,9 @@ import { hash } from 'node:crypto';
 import { BATCH_ROWS } from '@/server/db/bulk';
 import type { Db } from '@/server/db/connection';
 import type { UndoRecord } from '@/server/db/schema/undo';
+import { partNotAllowed } from '@/server/features/employees/record-access';
+import type { Context } from '@/server/services/context';
+import { accessAmong } from '@/server/services/reach';
 import { TRACKED } from '@/server/services/undo/tables';
 import { batchesOf, codesOf } from '@/shared/collections';
 import { countOf } from '@/shared/format';
@@ -19,20 +22,29 @@ import { findBrokenReportingLines } from './reporting-lines';
 type CountedPart = Part & { punchCount: number };
 
 /** Of a person's obstacles HR is told the first, so the most telling come first. */
-const findObstacles = async (db: Db, record: UndoRecord, parts: Part[]): Promise<Obstacle[]> => [
-  ...(await findPayObstacles(db, parts)),
-  ...(await findUsesOfNewPeople(db, parts)),
-  ...(await findUsesOfRehires(db, parts)),
-  ...(await findTakenLoans(db, parts, record)),
-  ...findPaidEarnings(parts),
-  ...(await findSpentLeave(db, parts, record)),
-  ...findLaterEdits(parts),
-  ...(await findTakenAddresses(db, parts)),
-  ...(await findLostReferences(db, parts)),
-];
+async function findObstacles(context: Context, record: UndoRecord, parts: Part[]): Promise<Obstacle[]> {
+  const { db } = context;
+  return [
+    ...(await findPayObstacles(db, parts)),
+    ...(await findUsesOfNewPeople(context, parts)),
+    ...(await findUsesOfRehires(db, parts)),
+    ...(await findTakenLoans(db, parts, record)),
+    ...findPaidEarnings(parts),
+    ...(await findSpentLeave(db, parts, record)),
+    ...findLaterEdits(parts),
+    ...(await findTakenAddresses(context, parts)),
+    ...(await findLostReferences(db, parts)),
+  ];
+}
 
 /** Sorts these people into those for whom the change can be undone, and those for whom it can't. */
-export async function assess(db: Db, record: UndoRecord, people: string[], { lock = false, isShare = false } = {}) {
+export async function assess(
+  context: Context,
+  record: UndoRecord,
+  people: string[],
+  { lock = false, isShare = false } = {},
+) {
+  const { db } = context;
   const parts: CountedPart[] = [];
   const reasons = new Map<string, string>();
   const isFree = ({ employeeId }: { employeeId: string }) => !reasons.has(employeeId);
@@ -44,7 +56,7 @@ export async function assess(db: Db, record: UndoRecord, people: string[], { loc
     const batch = await loadParts(db, record, ids, lock);
     const punched = await countPunches(db, record.id, batch);
     const counts = new Map(punched.map(({ employeeId, asImported }) => [employeeId, asImported]));
-    block(await findObstacles(db, record, batch));
+    block(await findObstacles(context, record, batch));
     block(
       punched
         .filter(({ acceptedByHr }) => acceptedByHr)
@@ -57,11 +69,13 @@ export async function assess(db: Db, record: UndoRecord, people: string[], { loc
   // These tie people to each other, so leaving someone out for one can leave another out for the other.
   for (let found = -1; found < reasons.size;) {
     found = reasons.size;
-    block(await findTakenTerminalNumbers(db, parts.filter(isFree)));
+    block(await findTakenTerminalNumbers(context, parts.filter(isFree)));
     block(await findBrokenReportingLines(db, parts.filter(isFree)));
   }
 
+  const accessOf = await accessAmong(context, people);
   return {
+    isAllowed: !parts.some(({ employeeId, recordParts = [] }) => partNotAllowed(accessOf(employeeId), recordParts)),
     free: parts.filter(isFree),
     blocked: parts
       .filter((part) => !isFree(part))

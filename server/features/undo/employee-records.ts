@@ -2,28 +2,28 @@ import { and, gte, inArray } from 'drizzle-orm';
 import { BATCH_ROWS } from '@/server/db/bulk';
 import type { Db } from '@/server/db/connection';
 import { devices, oneTimeCodes, sessions } from '@/server/db/schema/accounts';
-import { type Employee, employeeName, employees } from '@/server/db/schema/employees';
+import { type Employee, employees } from '@/server/db/schema/employees';
 import { terminalNumbers } from '@/server/db/schema/imports';
 import type { UndoRecord } from '@/server/db/schema/undo';
 import type { Cells } from '@/server/db/stored/undo';
 import { keepOneAdministrator } from '@/server/features/employees/consequences';
 import { followHistory } from '@/server/features/employees/follow-history';
-import { withEmployeeNames } from '@/server/features/employees/lookup';
+import { namesInReach } from '@/server/features/employees/lookup';
 import { tellOfSensitiveChanges } from '@/server/features/employees/notices';
 import { reviseEmployees } from '@/server/features/employees/revise';
 import { employeeIdsOf } from '@/server/features/pay-items/employee-ids';
 import type { Context } from '@/server/services/context';
 import { keyOf } from '@/server/services/undo/rows';
-import { batchesOf } from '@/shared/collections';
+import { batchesOf, idsOf } from '@/shared/collections';
 import { changedRows, type Obstacle, type Part } from './parts';
 
-export async function findTakenAddresses(db: Db, parts: Part[]): Promise<Obstacle[]> {
+export async function findTakenAddresses(context: Context, parts: Part[]): Promise<Obstacle[]> {
   const returning = changedRows(parts, 'employees').flatMap(({ employeeId, before }) =>
     before?.email ? { employeeId, email: String(before.email) } : [],
   );
   if (!returning.length) return [];
-  const holders = await db
-    .select({ id: employees.id, email: employees.email, employeeName })
+  const holders = await context.db
+    .select({ id: employees.id, email: employees.email })
     .from(employees)
     .where(
       inArray(
@@ -31,20 +31,22 @@ export async function findTakenAddresses(db: Db, parts: Part[]): Promise<Obstacl
         returning.map(({ email }) => email),
       ),
     );
+  const names = await namesInReach(context, idsOf(holders));
   return returning.flatMap(({ employeeId, email }) => {
     const holder = holders.find((each) => each.email === email && each.id !== employeeId);
-    return holder ? { employeeId, reason: `${holder.employeeName} has their earlier e-mail address now.` } : [];
+    return holder ? { employeeId, reason: `${names.get(holder.id)} has their earlier e-mail address now.` } : [];
   });
 }
 
 /** A number can go back only if it is free, or its holder's part frees it. So one obstacle can lead to another. */
-export async function findTakenTerminalNumbers(db: Db, parts: Part[]) {
+export async function findTakenTerminalNumbers(context: Context, parts: Part[]) {
   const changed = changedRows(parts, 'terminalNumbers');
   const returning = changed.filter(({ before }) => before);
   if (!returning.length) return [];
   const numbers = returning.map(({ before }) => String(before!.terminalNo));
-  const held = await db.select().from(terminalNumbers).where(inArray(terminalNumbers.terminalNo, numbers));
-  const holders = new Map((await withEmployeeNames(db, held)).map((row) => [keyOf('terminalNumbers', row), row]));
+  const held = await context.db.select().from(terminalNumbers).where(inArray(terminalNumbers.terminalNo, numbers));
+  const names = await namesInReach(context, employeeIdsOf(held));
+  const holders = new Map(held.map((row) => [keyOf('terminalNumbers', row), row]));
   const freed = new Set(changed.filter(({ before }) => !before).map(({ key }) => key));
   const obstacles = new Map<string, Obstacle>();
   for (let found = -1; found < obstacles.size;) {
@@ -54,7 +56,7 @@ export async function findTakenTerminalNumbers(db: Db, parts: Part[]) {
       if (holder && (!freed.has(key) || obstacles.has(holder.employeeId)))
         obstacles.set(employeeId, {
           employeeId,
-          reason: `${holder.employeeName} has their earlier terminal number now.`,
+          reason: `${names.get(holder.employeeId)} has their earlier terminal number now.`,
         });
     }
   }

@@ -3,16 +3,19 @@ import type { Db } from '@/server/db/connection';
 import { auditEntries } from '@/server/db/schema/audit';
 import { type UndoRecord, undoRecords } from '@/server/db/schema/undo';
 import { namesById } from '@/server/features/employees/lookup';
+import { guardingMoves } from '@/server/features/employees/moves';
 import { employeeIdsOf } from '@/server/features/pay-items/employee-ids';
 import { type AuditingContext, auditPeople } from '@/server/http/audit-people';
 import { type Feature, handle } from '@/server/http/handler';
 import type { Change } from '@/server/services/audit';
 import { type Context, today } from '@/server/services/context';
+import { narrowTo, reachedAmong, reachOf } from '@/server/services/reach';
 import { meansToCut, shareToTry } from '@/server/services/trial';
 import { takingTurns } from '@/server/services/turns';
-import { UNDO_DAYS, UNDO_KINDS, undoApi, type UndoPlan } from '@/shared/api/undo';
+import { holds } from '@/shared/access';
+import { UNDO_DAYS, UNDO_KINDS, undoApi, UNDONE_WITH, type UndoPlan } from '@/shared/api/undo';
 import { dateAt } from '@/shared/company-time';
-import { conflict, notFound } from '@/shared/contract/api-error';
+import { conflict, forbidden, notFound } from '@/shared/contract/api-error';
 import { countOf, formatDate, formatTime } from '@/shared/format';
 import { assess, describeSteps } from './assess';
 import { expireUndoRecords, oldestUndoable } from './expiry';
@@ -26,6 +29,11 @@ const NOTHING_TO_DO = { people: 0, steps: [], blocked: { rows: [], total: 0 }, l
 const ALL_BLOCKED = {
   code: 'all_blocked',
   message: 'Too much has happened since, so none of it can be undone.',
+} as const;
+
+const NOT_ALLOWED = {
+  code: 'forbidden',
+  message: 'This changed more than your role can. Ask an owner to undo it.',
 } as const;
 
 const asConflict = ({ code, message }: NonNullable<UndoPlan['refusal']>, details?: unknown) =>
@@ -43,12 +51,22 @@ async function whyClosed(context: Context, record: UndoRecord, people: string[])
   return { code: 'already_undone', message: `${who} undid this on ${whenOf(record.undoneAt)}.` };
 }
 
-async function planWithoutRecord(db: Db, id: string) {
+/** The change's people whom the caller reaches with the permission that it took. The others' parts stay as they are. */
+async function listPeopleInReach(context: Context, record: UndoRecord) {
+  narrowTo(context, UNDONE_WITH[record.kind]);
+  const all = await listPeople(context.db, record.id);
+  const people = all.filter(await reachedAmong(context, all));
+  const isOwn = [record.madeBy, record.undoneBy].includes(context.caller.id);
+  if (!people.length && !isOwn && reachOf(context) !== 'everyone') throw notFound('change');
+  return people;
+}
+
+async function planWithoutRecord({ db, caller }: Context, id: string) {
   const [entry] = await db
     .select()
     .from(auditEntries)
     .where(and(eq(auditEntries.id, id), eq(auditEntries.undoId, id)));
-  if (!entry) throw notFound('change');
+  if (!entry || !holds(caller.access, 'access')) throw notFound('change');
   const message = 'This was done before the upgrade to Tapat 1.2, so nothing recorded what it replaced.';
   return {
     ...NOTHING_TO_DO,
@@ -63,12 +81,13 @@ async function planWithoutRecord(db: Db, id: string) {
 const planHandler = handle(undoApi.plan, async (context) => {
   const { db, input } = context;
   const [record] = await db.select().from(undoRecords).where(eq(undoRecords.id, input.id));
-  if (!record) return planWithoutRecord(db, input.id);
+  if (!record) return planWithoutRecord(context, input.id);
   const change = { ...record, madeBy: await nameOf(db, record.madeBy) };
-  const people = await listPeople(db, record.id);
+  const people = await listPeopleInReach(context, record);
   const refusal = await whyClosed(context, record, people);
   if (refusal) return { ...change, ...NOTHING_TO_DO, refusal };
-  const assessment = await assess(db, record, people);
+  const assessment = await assess(context, record, people);
+  if (!assessment.isAllowed) return { ...change, ...NOTHING_TO_DO, refusal: NOT_ALLOWED };
   const { free, leaveOut } = assessment;
   return {
     ...change,
@@ -109,18 +128,21 @@ const undoHandler = handle(undoApi.undo, async (context) => {
   const { db, clock, input, actor } = context;
   // Two people who undo one change take turns here, and the second finds it done.
   const [record] = await db.select().from(undoRecords).where(eq(undoRecords.id, input.id)).for('update');
-  if (!record) throw asConflict((await planWithoutRecord(db, input.id)).refusal);
-  const people = await listPeople(db, record.id);
+  if (!record) throw asConflict((await planWithoutRecord(context, input.id)).refusal);
+  const people = await listPeopleInReach(context, record);
   const refusal = await whyClosed(context, record, people);
   if (refusal) throw asConflict(refusal);
 
   const share = await shareToTry(db, today(context), () => people);
-  const assessment = await assess(db, record, share ?? people, { lock: true, isShare: Boolean(share) });
+  const assessment = await assess(context, record, share ?? people, { lock: true, isShare: Boolean(share) });
+  if (!assessment.isAllowed) throw forbidden(NOT_ALLOWED.message);
   if (!share) refuseUnlessChosen(assessment, input.leaveOut ?? null);
   const { free, blocked } = assessment;
   meansToCut(db);
   await deleteParts(db, record.id, employeeIdsOf(free));
-  await restore(context, record, free);
+  await guardingMoves(context, employeeIdsOf(free.filter(({ recordParts }) => recordParts)), () =>
+    restore(context, record, free),
+  );
   await db
     .update(undoRecords)
     .set({ undoneAt: clock.now(), undoneBy: actor.employeeId })

@@ -6,6 +6,8 @@ import { employees } from '@/server/db/schema/employees';
 import { factChanges } from '@/server/db/schema/fact-changes';
 import { messages } from '@/server/db/schema/messages';
 import { employeeIdsOf } from '@/server/features/pay-items/employee-ids';
+import type { Context } from '@/server/services/context';
+import { holdsForEveryone, SEES_PAY } from '@/shared/access';
 import { batchesOf } from '@/shared/collections';
 import type { Obstacle, Part } from './parts';
 
@@ -32,9 +34,6 @@ const REASONS: Record<string, string> = {
   requests: 'A request names them now.',
   approval_chains: 'An approval chain names them now.',
   stand_ins: 'They have a stand-in now, or are one.',
-  earnings: 'They have been given an earning since.',
-  deductions: 'They have been given a loan or deduction since.',
-  adjustments: 'They have been given an adjustment since.',
   leave_entries: 'They have been given a leave balance since.',
   roster_entries: 'They have been rostered since.',
   reference_photos: 'Their face has been enrolled since.',
@@ -42,15 +41,23 @@ const REASONS: Record<string, string> = {
   day_reviews: 'One of their days has been reviewed since.',
 };
 
+const REASONS_WITH_PAY: Record<string, string> = {
+  ...REASONS,
+  earnings: 'They have been given an earning since.',
+  deductions: 'They have been given a loan or deduction since.',
+  adjustments: 'They have been given an adjustment since.',
+};
+
 /** What has been built on people whom the change added. It asks the database, so that a new table can't be forgotten. */
-export async function findUsesOfNewPeople(db: Db, parts: Part[]) {
+export async function findUsesOfNewPeople({ db, caller }: Context, parts: Part[]) {
+  const reasons = holdsForEveryone(caller.access, SEES_PAY) ? REASONS_WITH_PAY : REASONS;
   const ids = employeeIdsOf(parts.filter(({ isNew }) => isNew));
   if (!ids.length) return [];
   const references = await rowsOf<{ tableName: string; columnName: string }>(
     db,
     sql`select table_name as tableName, column_name as columnName from information_schema.key_column_usage
         where table_schema = database() and referenced_table_name = 'employees' and table_name not in ${GOES_WITH_THEM}
-        order by table_name <> 'punches', table_name not in ${Object.keys(REASONS)}, table_name`,
+        order by table_name <> 'punches', table_name not in ${Object.keys(reasons)}, table_name`,
   );
   const obstacles: Obstacle[] = [];
   for (const { tableName, columnName } of references) {
@@ -59,7 +66,7 @@ export async function findUsesOfNewPeople(db: Db, parts: Part[]) {
       db,
       sql`select distinct ${column} as employeeId from ${sql.identifier(tableName)} where ${column} in (${sql.param(ids)})`,
     );
-    const reason = REASONS[tableName] ?? 'More has been added to their record since.';
+    const reason = reasons[tableName] ?? 'More has been added to their record since.';
     obstacles.push(...used.map(({ employeeId }) => ({ employeeId, reason })));
   }
   return obstacles;

@@ -9,6 +9,7 @@ import { mapInTurns } from '@/server/services/turns';
 import type { UndoKind } from '@/shared/api/undo';
 import type { DateRange } from '@/shared/calendar';
 import { batchesOf } from '@/shared/collections';
+import { partsHolding, type RecordPart } from '@/shared/record-parts';
 import { digestOf, digestOfPerson, type Snapshot, takeSnapshot, watchedFields } from './rows';
 import { type TableName, TABLES_OF, TRACKED } from './tables';
 
@@ -22,6 +23,7 @@ interface Recording {
   tables: TableName[];
   watched?: { ids: string[]; dates: DateRange | undefined; before: Snapshot };
   notes: Map<string, Note>;
+  recordParts: Map<string, RecordPart[]>;
 }
 
 const recordings = new WeakMap<Db, Recording>();
@@ -42,6 +44,10 @@ export async function watchPeople(db: Db, people: string[], dates?: DateRange) {
 /** In place of `watchPeople`, for a change that is undone without putting rows back. */
 export const noteForUndo = (db: Db, employeeId: string, note: Note) =>
   void recordings.get(db)?.notes.set(employeeId, note);
+
+/** Beside `watchPeople`, for a change to fields that belong to different roles. */
+export const noteChangedFields = (db: Db, employeeId: string, fields: string[]) =>
+  void recordings.get(db)?.recordParts.set(employeeId, partsHolding(fields));
 
 function compareRow(table: TableName, key: string, before?: Cells, after?: Cells): ReplacedRow[] {
   if (!before || !after) return [{ table, key, before, digest: after && digestOf(table, after) }];
@@ -80,11 +86,15 @@ export async function undoably<Result>(
   { id = newId(), kind, subject }: { id?: string; kind: UndoKind; subject?: string },
   write: () => Promise<Result>,
 ) {
-  const recording: Recording = { id, tables: TABLES_OF[kind], notes: new Map() };
+  const recording: Recording = { id, tables: TABLES_OF[kind], notes: new Map(), recordParts: new Map() };
   recordings.set(db, recording);
   const result = await write();
   const noted = [...recording.notes].map(([employeeId, note]) => ({ employeeId, replaced: { rows: [], ...note } }));
-  const parts = [...(await compareWatched(db, recording)), ...noted].map((part) => ({ ...part, undoId: id }));
+  const parts = [...(await compareWatched(db, recording)), ...noted].map(({ employeeId, replaced }) => ({
+    undoId: id,
+    employeeId,
+    replaced: { ...replaced, recordParts: recording.recordParts.get(employeeId) },
+  }));
   if (!parts.length) {
     recordings.delete(db);
     return { result, undoId: null };

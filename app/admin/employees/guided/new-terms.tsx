@@ -23,11 +23,23 @@ type NewTerms = Sent<typeof employmentApi.rehire>;
 
 const STATUS_OPTIONS = optionsOf(EMPLOYMENT_STATUSES).filter(({ value }) => value !== 'resigned');
 
+/** `withPay` is false where payroll sees to the rate afterwards. */
+type TermsProps = EmployeeProps & { withPay: boolean };
+
 /** A new employment starts from the terms of the last. */
-export function lastTermsOf(employee: EmployeeProps['employee']) {
+export function lastTermsOf({ employee, withPay }: TermsProps) {
   const { id, rate, rateKind, shiftId, restDays, officeIds, department, position, employmentStatus: status } = employee;
   const employmentStatus = status === 'resigned' ? 'regular' : status;
-  return { id, rate, rateKind, shiftId, restDays, officeIds, department, position, employmentStatus };
+  return {
+    id,
+    ...(withPay && { rate, rateKind }),
+    shiftId,
+    restDays,
+    officeIds,
+    department,
+    position,
+    employmentStatus,
+  };
 }
 
 export function PayGroupFacts({ id }: { id: string | null | undefined }) {
@@ -40,12 +52,12 @@ export function PayGroupFacts({ id }: { id: string | null | undefined }) {
   );
 }
 
-function TermFields({ control }: { control: Control<NewTerms> }) {
+function TermFields({ control, withPay }: TermsProps & { control: Control<NewTerms> }) {
   return (
     <Card title="Their terms" subtitle="These are as they were. What you change starts on the first day.">
-      <ChipsField control={control} name="rateKind" label="Paid by" options={optionsOf(RATE_KINDS)} />
+      {withPay && <ChipsField control={control} name="rateKind" label="Paid by" options={optionsOf(RATE_KINDS)} />}
       <Grid columnWidth={240}>
-        <RateField control={control} name="rate" kindName="rateKind" label="Rate" />
+        {withPay && <RateField control={control} name="rate" kindName="rateKind" label="Rate" />}
         <SelectField control={control} name="employmentStatus" label="Status" options={STATUS_OPTIONS} />
         <TextField control={control} name="department" label="Department" autoCapitalize="words" />
         <TextField control={control} name="position" label="Position" autoCapitalize="words" />
@@ -58,13 +70,14 @@ function TermFields({ control }: { control: Control<NewTerms> }) {
 }
 
 /** A field that was emptied goes on as it was. */
-function TermFacts({ values, employee }: EmployeeProps & { values: NewTerms }) {
-  const last = lastTermsOf(employee);
+function TermFacts({ values, ...props }: TermsProps & { values: NewTerms }) {
+  const last = lastTermsOf(props);
+  const rateKind = values.rateKind ?? last.rateKind;
   const rate = values.rate ?? last.rate;
   const officeIds = values.officeIds?.length ? values.officeIds : last.officeIds;
   return (
     <>
-      <Fact label="Rate" value={rate ? formatRate(rate, values.rateKind ?? last.rateKind) : null} />
+      {rateKind && <Fact label="Rate" value={rate ? formatRate(rate, rateKind) : null} />}
       <Fact label="Status" value={EMPLOYMENT_STATUSES[values.employmentStatus ?? last.employmentStatus]} />
       <Fact label="Department" value={values.department ?? last.department} />
       <Fact label="Position" value={values.position ?? last.position} />
@@ -79,7 +92,7 @@ function TermFacts({ values, employee }: EmployeeProps & { values: NewTerms }) {
 export const termsStep = <Values extends NewTerms>(
   control: Control<Values>,
   values: Values,
-  employee: EmployeeProps['employee'],
+  props: TermsProps,
 ): GuidedStep<Values> => ({
   title: 'Terms',
   fields: [
@@ -92,6 +105,6 @@ export const termsStep = <Values extends NewTerms>(
     'shiftId',
     'restDays',
   ] as Path<Values>[],
-  content: <TermFields control={control as unknown as Control<NewTerms>} />,
-  summary: <TermFacts values={values} employee={employee} />,
+  content: <TermFields {...props} control={control as unknown as Control<NewTerms>} />,
+  summary: <TermFacts values={values} {...props} />,
 });

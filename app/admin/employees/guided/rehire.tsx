@@ -1,4 +1,5 @@
 import type { StaticScreenProps } from '@react-navigation/native';
+import { useRecordAccess } from '@/app/admin/employees/use-record-access';
 import { GuidedForm } from '@/components/form/guided-form';
 import { DateField, RecordField } from '@/components/form/picked-fields';
 import { useGuidedForm } from '@/components/form/use-guided-form';
@@ -14,8 +15,9 @@ import { type FlowProps, WithEmployments } from './with-employments';
 
 function Rehire({ employee, onDone }: FlowProps) {
   const { payGroupId, separatedOn, archived } = employee;
+  const withPay = useRecordAccess().changes('payGroupId');
   const flow = useGuidedForm(employmentApi.rehire, {
-    initial: { ...lastTermsOf(employee), payGroupId },
+    initial: { ...lastTermsOf({ employee, withPay }), ...(withPay && { payGroupId }) },
     done: 'Rehired',
     onDone,
   });
@@ -41,7 +43,7 @@ function Rehire({ employee, onDone }: FlowProps) {
                 label="New hire date"
                 hint="Service and leave start afresh. The earlier employment keeps its final pay and its forms."
               />
-              <RecordField control={control} name="payGroupId" label="Pay group" api={payGroupApi} />
+              {withPay && <RecordField control={control} name="payGroupId" label="Pay group" api={payGroupApi} />}
               {archived && (
                 <Banner
                   tone="warning"
@@ -53,11 +55,11 @@ function Rehire({ employee, onDone }: FlowProps) {
           summary: (
             <>
               <Fact label="New hire date" value={hiredOn && formatDate(hiredOn)} />
-              <PayGroupFacts id={values.payGroupId ?? payGroupId} />
+              {withPay && <PayGroupFacts id={values.payGroupId ?? payGroupId} />}
             </>
           ),
         },
-        termsStep(control, values, employee),
+        termsStep(control, values, { employee, withPay }),
       ]}
     />
   );
@@ -65,7 +67,7 @@ function Rehire({ employee, onDone }: FlowProps) {
 
 export function RehireScreen({ route }: StaticScreenProps<{ id: string }>) {
   return (
-    <WithEmployments id={route.params.id} title="Rehire">
+    <WithEmployments id={route.params.id} title="Rehire" gate={employmentApi.rehire}>
       {(props) => <Rehire {...props} />}
     </WithEmployments>
   );

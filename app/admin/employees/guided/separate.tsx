@@ -1,6 +1,8 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { OpenItemList } from '@/app/admin/employees/open-items';
-import { GuidedForm } from '@/components/form/guided-form';
+import { useRecordAccess } from '@/app/admin/employees/use-record-access';
+import { NotInRoleScreen } from '@/components/access';
+import { GuidedForm, type GuidedStep } from '@/components/form/guided-form';
 import { DateField, SelectField } from '@/components/form/picked-fields';
 import { MoneyField } from '@/components/form/typed-fields';
 import { useGuidedForm } from '@/components/form/use-guided-form';
@@ -37,6 +39,43 @@ function Separate({ employee, employments, employmentId, onDone }: FlowProps & {
   const { control } = flow.form;
   const lastDay = calendarDate.safeParse(values.separatedOn).data;
   const underPlan = values.leavingCause === 'plan_retirement';
+  const { sees, changes } = useRecordAccess();
+  if (!changes('separatedOn') && !employment.leavingCause) return <NotInRoleScreen />;
+  const lastDayFacts = (
+    <>
+      <Fact label="Last day" value={lastDay && formatDate(lastDay)} />
+      <Fact label="Cause" value={LEAVING_CAUSES[values.leavingCause]?.label} />
+    </>
+  );
+  const leavingPayStep: GuidedStep<typeof values> = {
+    title: 'Leaving pay',
+    fields: ['leavingPay', 'exGratia'],
+    content: (
+      <>
+        <Card title="On their final payslip" subtitle="On top of their last wages, 13th month and unused leave.">
+          <LeavingPayView values={values} />
+        </Card>
+        {changes('leavingPay') && (
+          <Card>
+            <Grid columnWidth={240}>
+              <MoneyField
+                control={control}
+                name="leavingPay"
+                label={underPlan ? 'The plan’s benefit' : 'Pay this amount instead'}
+                hint={
+                  underPlan
+                    ? 'It is topped up to what the law gives.'
+                    : 'For a contract or an agreement that sets another. If blank, the law decides.'
+                }
+              />
+              <MoneyField control={control} name="exGratia" label="Ex gratia" hint="Given on top, and taxable." />
+            </Grid>
+          </Card>
+        )}
+      </>
+    ),
+    summary: <LeavingPayView brief values={values} />,
+  };
   return (
     <GuidedForm
       flow={flow}
@@ -47,7 +86,9 @@ function Separate({ employee, employments, employmentId, onDone }: FlowProps & {
         {
           title: 'Last day and cause',
           fields: ['separatedOn', 'leavingCause'],
-          content: (
+          content: !changes('separatedOn') ? (
+            <Card>{lastDayFacts}</Card>
+          ) : (
             <Card>
               <DateField
                 control={control}
@@ -64,40 +105,9 @@ function Separate({ employee, employments, employmentId, onDone }: FlowProps & {
               />
             </Card>
           ),
-          summary: (
-            <>
-              <Fact label="Last day" value={lastDay && formatDate(lastDay)} />
-              <Fact label="Cause" value={LEAVING_CAUSES[values.leavingCause]?.label} />
-            </>
-          ),
+          summary: lastDayFacts,
         },
-        {
-          title: 'Leaving pay',
-          fields: ['leavingPay', 'exGratia'],
-          content: (
-            <>
-              <Card title="On their final payslip" subtitle="On top of their last wages, 13th month and unused leave.">
-                <LeavingPayView values={values} />
-              </Card>
-              <Card>
-                <Grid columnWidth={240}>
-                  <MoneyField
-                    control={control}
-                    name="leavingPay"
-                    label={underPlan ? 'The plan’s benefit' : 'Pay this amount instead'}
-                    hint={
-                      underPlan
-                        ? 'It is topped up to what the law gives.'
-                        : 'For a contract or an agreement that sets another. If blank, the law decides.'
-                    }
-                  />
-                  <MoneyField control={control} name="exGratia" label="Ex gratia" hint="Given on top, and taxable." />
-                </Grid>
-              </Card>
-            </>
-          ),
-          summary: <LeavingPayView brief values={values} />,
-        },
+        ...(sees('leavingPay') ? [leavingPayStep] : []),
         {
           title: 'Still open',
           fields: [],
@@ -116,7 +126,7 @@ function Separate({ employee, employments, employmentId, onDone }: FlowProps & {
 export function SeparateScreen({ route }: StaticScreenProps<{ id: string; employmentId?: string }>) {
   const { id, employmentId } = route.params;
   return (
-    <WithEmployments id={id} title="Separate">
+    <WithEmployments id={id} title="Separate" gate={separationApi.set}>
       {(props) => <Separate {...props} employmentId={employmentId} />}
     </WithEmployments>
   );

@@ -1,12 +1,13 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { listCarried } from '@/app/admin/employees/timeline/events';
 import { GuidedForm } from '@/components/form/guided-form';
-import { CheckField, DateField, RecordField } from '@/components/form/picked-fields';
+import { CheckField, DateField, RecordField, SelectField } from '@/components/form/picked-fields';
 import { useGuidedForm } from '@/components/form/use-guided-form';
 import { Card } from '@/components/ui/card';
 import { Fact } from '@/components/ui/rows';
+import { useAccess } from '@/hooks/use-access';
 import { useEmployers } from '@/hooks/use-employers';
-import { employmentApi } from '@/shared/api/employments';
+import { employmentApi, transferFields } from '@/shared/api/employments';
 import { payGroupApi } from '@/shared/api/pay-groups';
 import { addDays } from '@/shared/calendar';
 import { calendarDate } from '@/shared/contract/fields';
@@ -14,9 +15,26 @@ import { formatDate } from '@/shared/format';
 import { lastTermsOf, PayGroupFacts, termsStep } from './new-terms';
 import { type FlowProps, WithEmployments } from './with-employments';
 
+const TO_AN_EMPLOYER = {
+  ...employmentApi.transfer,
+  input: transferFields.refine(({ employerId }) => employerId, {
+    path: ['employerId'],
+    message: 'This is required.',
+    when: () => true,
+  }),
+};
+
 function Transfer({ employee, employments, onDone }: FlowProps) {
-  const present = useEmployers().nameOf(employments.at(-1)!.employerId) ?? 'their employer';
-  const flow = useGuidedForm(employmentApi.transfer, { initial: lastTermsOf(employee), done: 'Transferred', onDone });
+  const { nameOf, options } = useEmployers();
+  const { employerId } = employments.at(-1)!;
+  const present = nameOf(employerId) ?? 'their employer';
+  // Anyone else names only the employer, whose payroll then chooses the pay group.
+  const withPay = useAccess().holdsForEveryone('pay');
+  const flow = useGuidedForm(withPay ? employmentApi.transfer : TO_AN_EMPLOYER, {
+    initial: lastTermsOf({ employee, withPay }),
+    done: 'Transferred',
+    onDone,
+  });
   const { values } = flow;
   const { control } = flow.form;
   const hiredOn = calendarDate.safeParse(values.hiredOn).data;
@@ -34,13 +52,23 @@ function Transfer({ employee, employments, onDone }: FlowProps) {
           content: (
             <>
               <Card>
-                <RecordField
-                  control={control}
-                  name="payGroupId"
-                  label="New pay group"
-                  api={payGroupApi}
-                  hint="It decides their new employer."
-                />
+                {withPay ? (
+                  <RecordField
+                    control={control}
+                    name="payGroupId"
+                    label="New pay group"
+                    api={payGroupApi}
+                    hint="It decides their new employer."
+                  />
+                ) : (
+                  <SelectField
+                    control={control}
+                    name="employerId"
+                    label="New employer"
+                    options={options.filter(({ value }) => value !== employerId)}
+                    hint="Payroll gives them a pay group there. Until then they get no payslip from it."
+                  />
+                )}
                 <DateField
                   control={control}
                   name="hiredOn"
@@ -73,13 +101,17 @@ function Transfer({ employee, employments, onDone }: FlowProps) {
           summary: (
             <>
               <Fact label={`Last day with ${present}`} value={hiredOn && formatDate(addDays(hiredOn, -1))} />
-              <PayGroupFacts id={values.payGroupId} />
+              {withPay ? (
+                <PayGroupFacts id={values.payGroupId} />
+              ) : (
+                <Fact label="Employer" value={nameOf(values.employerId)} />
+              )}
               <Fact label="First day there" value={hiredOn && formatDate(hiredOn)} />
               <Fact label="They take along" value={listCarried(values) || 'nothing'} />
             </>
           ),
         },
-        termsStep(control, values, employee),
+        termsStep(control, values, { employee, withPay }),
       ]}
     />
   );
@@ -87,7 +119,7 @@ function Transfer({ employee, employments, onDone }: FlowProps) {
 
 export function TransferScreen({ route }: StaticScreenProps<{ id: string }>) {
   return (
-    <WithEmployments id={route.params.id} title="Transfer">
+    <WithEmployments id={route.params.id} title="Transfer" gate={employmentApi.transfer}>
       {(props) => <Transfer {...props} />}
     </WithEmployments>
   );

@@ -45,7 +45,7 @@ export function EventRow({
 }: {
   event: TimelineEvent;
   employment: Employment;
-  onCorrect: () => void;
+  onCorrect: (() => void) | undefined;
 }) {
   const { nameOf } = useEmployers();
   const { title, details } = wordEvent(event, employment, nameOf(employment.employerId));
@@ -57,11 +57,13 @@ export function EventRow({
         <Text variant="strong">{title}</Text>
         {detail ? <Text variant="caption">{detail}</Text> : null}
       </Stack>
-      <IconButton
-        icon="create-outline"
-        label={`Correct the ${noun} from ${formatDate(event.date)}`}
-        onPress={onCorrect}
-      />
+      {onCorrect && (
+        <IconButton
+          icon="create-outline"
+          label={`Correct the ${noun} from ${formatDate(event.date)}`}
+          onPress={onCorrect}
+        />
+      )}
     </Row>
   );
 }

@@ -3,10 +3,18 @@ import { formatRate, LEAVING_REASONS } from '@/shared/api/employees';
 import { type Employment, type Term, TERMS, TIMELINE_EVENTS, type TimelineEvent } from '@/shared/api/employments';
 import { codesOf } from '@/shared/collections';
 import { LEAVING_CAUSES } from '@/shared/leaving-causes';
+import type { RecordField } from '@/shared/record-parts';
 import { TERM_EDITORS } from './term-editors';
 
 export const isTerm = (kind: TimelineEvent['kind']): kind is Term => kind in TERMS;
 export const startsEmployment = (kind: TimelineEvent['kind']) => ['hired', 'rehired', 'transferred'].includes(kind);
+
+/** The field of the record that an event changes, which says who may correct it. */
+export function fieldOfEvent(kind: TimelineEvent['kind']): RecordField {
+  if (isTerm(kind) || kind === 'rate') return kind;
+  if (kind === 'schedule') return 'shiftId';
+  return kind === 'separated' ? 'separatedOn' : 'hiredOn';
+}
 
 const CARRIED = { carriesService: 'service', carriesLeave: 'leave', carriesLoans: 'loans' };
 

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { useRecordAccess } from '@/app/admin/employees/use-record-access';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Dialog } from '@/components/ui/dialog';
@@ -14,7 +15,7 @@ import { dateAt } from '@/shared/company-time';
 import { countOf } from '@/shared/format';
 import { RateDialog, ScheduleDialog, TermDialog } from './change-dialogs';
 import { EventRow, TimelineDay } from './event-row';
-import { isTerm } from './events';
+import { fieldOfEvent, isTerm } from './events';
 import { HireDateDialog } from './hire-date';
 
 interface TimelineProps {
@@ -34,6 +35,8 @@ function Timeline({ id, employments, events, today }: TimelineProps) {
   const { navigate } = useNavigation();
   const [editing, setEditing] = useState<Editing | 'choosing'>();
   const [unfolded, setUnfolded] = useState(false);
+  const { changes } = useRecordAccess();
+  const otherTerms = codesOf(TERMS).filter(changes);
   const first = employments[0]!;
   const employmentOf = (event?: TimelineEvent) => employments.find((each) => each.id === event?.employmentId) ?? first;
   // The other cards say what these are, for as long as they have never changed.
@@ -43,6 +46,11 @@ function Timeline({ id, employments, events, today }: TimelineProps) {
     ({ date }) => date,
   );
   const onClose = () => setEditing(undefined);
+
+  // Payroll opens a separation for its leaving pay, which needs a cause.
+  const mayCorrect = (event: TimelineEvent) =>
+    changes(fieldOfEvent(event.kind)) ||
+    (event.kind === 'separated' && employmentOf(event).leavingCause && changes('leavingPay'));
 
   function correct(event: TimelineEvent) {
     if (event.kind === 'separated') navigate('Separate', { id, employmentId: event.employmentId });
@@ -63,9 +71,9 @@ function Timeline({ id, employments, events, today }: TimelineProps) {
   return (
     <>
       <Row wrap gap={8}>
-        {adding('New rate', { kind: 'rate' })}
-        {adding('New schedule', { kind: 'schedule' })}
-        {adding('Other change', 'choosing')}
+        {changes('rate') && adding('New rate', { kind: 'rate' })}
+        {changes('shiftId') && adding('New schedule', { kind: 'schedule' })}
+        {otherTerms.length > 0 && adding('Other change', 'choosing')}
       </Row>
       {[...days].reverse().map(([date, ofDay]) => (
         <TimelineDay key={date} date={date} planned={date > today}>
@@ -74,7 +82,7 @@ function Timeline({ id, employments, events, today }: TimelineProps) {
               key={event.kind}
               event={event}
               employment={employmentOf(event)}
-              onCorrect={() => correct(event)}
+              onCorrect={mayCorrect(event) ? () => correct(event) : undefined}
             />
           ))}
         </TimelineDay>
@@ -89,7 +97,7 @@ function Timeline({ id, employments, events, today }: TimelineProps) {
       )}
       {editing === 'choosing' ? (
         <Dialog title="What changes?" onClose={onClose}>
-          {codesOf(TERMS).map((kind) => (
+          {otherTerms.map((kind) => (
             <ListRow key={kind} title={TERMS[kind]} onPress={() => setEditing({ kind })} />
           ))}
         </Dialog>
