@@ -1,6 +1,6 @@
 import { PAY_METHODS } from './api/employees';
 import type { PayMethod } from './api/file-settings';
-import { nameOfKind, type PayslipKind } from './api/payslips';
+import { nameOfKind, type PayslipKind, type RunKind } from './api/payslips';
 import { WHAT_IS_ERASED, WHAT_THE_LAW_KEEPS } from './api/privacy';
 import type { PunchType } from './api/punches';
 import { type Half, type REQUEST_EVENTS, REQUEST_TYPES, type RequestType } from './api/requests';
@@ -23,6 +23,15 @@ export interface QuotedRequest {
   dayFrom: number | null;
   dayTo: number | null;
   dates: CalendarDate[] | null;
+}
+
+/** What a message keeps of a run. It holds no amount and no remark, for the same reason. */
+export interface QuotedRun {
+  payGroupName: string;
+  kind: RunKind;
+  year: number | null;
+  start: CalendarDate;
+  end: CalendarDate;
 }
 
 const IF_UNEXPECTED = 'If you did not expect this, tell HR or your manager at once.';
@@ -61,6 +70,11 @@ const suspensionNews =
     title: `${title}: ${reason}`,
     body: `${formatSuspendedTimes(times)}${officeNames.length ? `, at ${officeNames.join(', ')}` : ''}. ${describeSuspendedPay(paidAfterMin)}`,
   });
+
+const runNews = (title: string, next: string) => (run: QuotedRun, actorName: string) => ({
+  title,
+  body: `${run.payGroupName}, ${run.kind === 'regular' ? '' : `${nameOfKind(run)}, `}${formatRange(run)}. By ${actorName}. ${next}`,
+});
 
 /** Messages are stored as phrases, so a key that has been released stays, and so does the order of its values. */
 const MESSAGES = {
@@ -125,6 +139,19 @@ const MESSAGES = {
   tax_form_ready: (year: number) => ({
     title: `Your BIR 2316 for ${year} is ready`,
     body: 'Download it from Payslips.',
+  }),
+
+  run_submitted: runNews('Payroll submitted for your approval', 'Review it under Run payroll.'),
+  run_approved: runNews('Payroll approved', 'It can now be posted.'),
+  run_sent_back: runNews('Payroll sent back', 'The remark is on the run.'),
+  payout_to_check: runNews('Posted pay sent for your check', 'It goes in no bank file until you confirm it.'),
+  checker_setting_changed: (required: boolean, actorName: string) => ({
+    title: `Maker and checker is now ${required ? 'on' : 'off'}`,
+    body: `By ${actorName}. ${required ? 'A second person approves each run before it is posted.' : 'One person can now compute and post a run.'}`,
+  }),
+  bank_settings_changed: (actorName: string) => ({
+    title: 'Bank file settings changed',
+    body: `By ${actorName}. They decide where pay goes, so check them under Reports.`,
   }),
 
   pay_account_changed: (payMethod: PayMethod, lastDigits: string | null) => ({

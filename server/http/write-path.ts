@@ -1,5 +1,6 @@
 import { type Change, writeAuditEntry } from '@/server/services/audit';
 import { atomically } from '@/server/services/context';
+import { recordingPayChanges } from '@/server/services/pay-changes/record';
 import { ApiError, conflict } from '@/shared/contract/api-error';
 import { keepsAnswer } from '@/shared/contract/idempotency';
 import { ASK, canBePreviewed } from '@/shared/contract/preview';
@@ -27,7 +28,8 @@ const answerOf = ({ output }: Route, reply: unknown): Answer => ({
 
 async function runAudited(route: Route, context: RequestContext, work: Work) {
   let change: Change = {};
-  const reply = await work({ ...context, audit: (described) => (change = described) });
+  const write = () => work({ ...context, audit: (described) => (change = described) });
+  const reply = await (route.scope === 'admin' ? recordingPayChanges(context, write) : write());
   if (context.actor && route.scope === 'admin')
     await writeAuditEntry(context, {
       after: context.input,

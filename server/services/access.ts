@@ -17,7 +17,7 @@ import type { Grant } from '@/shared/api/access';
 import { idsOf } from '@/shared/collections';
 
 /** None, for a role that is gone. */
-async function permissionsOfRole(db: Db, role: string): Promise<readonly Permission[]> {
+export async function permissionsOfRole(db: Db, role: string): Promise<readonly Permission[]> {
   if (isReadyMade(role)) return READY_MADE_ROLES[role].permissions;
   const [own] = await db.select().from(roles).where(eq(roles.id, role));
   return own?.permissions ?? [];

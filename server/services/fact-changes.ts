@@ -5,8 +5,9 @@ import { employees } from '@/server/db/schema/employees';
 import { factChanges } from '@/server/db/schema/fact-changes';
 import type { CalendarDate } from '@/shared/calendar';
 import { batchesOf, idsOf } from '@/shared/collections';
-import { instantAt } from '@/shared/company-time';
+import { dateAt, instantAt } from '@/shared/company-time';
 import { raiseFactRevisions } from './fact-revisions';
+import { noteDaysChanged } from './pay-changes/record';
 import { type Mark, withholdInTrial } from './trial';
 
 /** In the order of their ids, so that two writes can't deadlock. */
@@ -23,6 +24,7 @@ async function batchesToMark(db: Db, mark: Mark) {
  */
 export async function markFactsChanged(db: Db, who: Mark['who'], from: Date | CalendarDate) {
   const since = typeof from === 'string' ? instantAt(from) : from;
+  if (who !== 'everyone') noteDaysChanged(db, who, dateAt(since));
   for (const batch of await batchesToMark(db, { who, from: since, movesDays: true })) {
     await db
       .insert(factChanges)

@@ -24,6 +24,7 @@ import { startServerForFile } from '@/test/support/api';
 import { faces } from '@/test/support/faces';
 import { buildWholeCompany } from '@/test/support/whole-company';
 import { adminRoutes } from './admin-routes';
+import { addCheckedRuns } from './checked-runs';
 import { employeeRoutes } from './employee-routes';
 
 export const handlers = features.flatMap((feature) => feature.handlers);
@@ -59,6 +60,7 @@ export async function openSandbox() {
   const company = await buildWholeCompany(server);
   const { hr, admin, shift } = company;
   await hr(scheduleApi.set, { id: admin.id, from: '2026-06-01', shiftId: shift.id, restDays: ['sun'] });
+  const checked = await addCheckedRuns(company);
   const [message] = (await company.owner.call(messageApi.list, {})).rows;
   const { tokens, device } = await tokensOf(server, company);
   const codeOf = ({ id }, purpose = 'sign_in') => issueCode(server.context, { employeeId: id, purpose });
@@ -68,7 +70,16 @@ export async function openSandbox() {
     newEmail: await codeOf(company.owner, 'new_email'),
   };
   const [job] = await server.context.db.select().from(jobs).where(eq(jobs.status, 'done')).limit(1);
-  const world = { ...company, device, message, job, codes, jpeg: await faces.nobody.selfie(), now: server.clock.now() };
+  const world = {
+    ...company,
+    checked,
+    device,
+    message,
+    job,
+    codes,
+    jpeg: await faces.nobody.selfie(),
+    now: server.clock.now(),
+  };
   // Mail that the server has yet to send would wait on the transaction's locks.
   await server.context.db.update(jobs).set({ status: 'queued', dueAt: secondsFromNow(DAY_SECONDS) });
   const lastOldId = newId();

@@ -13,6 +13,7 @@ import { holidays } from '@/server/db/schema/holidays';
 import { importFiles } from '@/server/db/schema/imports';
 import { lawTables } from '@/server/db/schema/law';
 import { leaveTypes } from '@/server/db/schema/leave';
+import { payChanges } from '@/server/db/schema/maker-checker';
 import { messages } from '@/server/db/schema/messages';
 import { payGroups, payPeriods, replacedDrafts } from '@/server/db/schema/pay-groups';
 import { openingBalances } from '@/server/db/schema/pay-items';
@@ -36,6 +37,7 @@ import { storedLeaveTerms } from '@/server/db/stored/leave';
 import { storedMessage } from '@/server/db/stored/messages';
 import { storedOpeningBalance } from '@/server/db/stored/opening-balances';
 import { storedDateRanges, storedPaidSpan } from '@/server/db/stored/paid-spans';
+import { storedPayChange } from '@/server/db/stored/pay-changes';
 import {
   storedCitations,
   storedCutoffRules,
@@ -75,6 +77,7 @@ export const JSON_COLUMNS: [MySqlColumn, Format][] = [
   [messages.phrase, storedMessage],
   [openingBalances.balance, storedOpeningBalance],
   [paidSpans.span, storedPaidSpan],
+  [payChanges.change, storedPayChange],
   [payGroups.cutoffRules, storedCutoffRules],
   [payPeriods.citations, storedCitations],
   [payPeriods.costs, storedRunCosts],

@@ -9,6 +9,7 @@ import { type AuditingContext, auditPeople } from '@/server/http/audit-people';
 import { handle } from '@/server/http/handler';
 import type { Context } from '@/server/services/context';
 import { markFactsChanged } from '@/server/services/fact-changes';
+import { notePayAdded, notePayRemoved } from '@/server/services/pay-changes/record';
 import { refuseOutOfReach } from '@/server/services/reach';
 import { meansToCut } from '@/server/services/trial';
 import { attendanceApi, type ReviewedDays } from '@/shared/api/attendance';
@@ -97,6 +98,7 @@ export const reviewHandlers = [
     const before = await db.select().from(dayReviews).where(reviewsOf({ days, exception }));
     const after = days.map((day) => ({ ...day, exception, decision, note }));
     await insertAll(db, dayReviews, after, { overwrite: [dayReviews.decision, dayReviews.note] });
+    notePayAdded(db, 'day_review', after);
     await recordChange(context, { days, exception }, before, after);
     if (decision === 'docked') meansToCut(db);
     return { reviewed: days.length };
@@ -108,6 +110,7 @@ export const reviewHandlers = [
     const before = await db.select().from(dayReviews).where(reviewsOf(input));
     if (!before.length) return;
     await db.delete(dayReviews).where(reviewsOf(input));
+    notePayRemoved(db, 'day_review', before);
     await recordChange(context, { ...input, days: before }, before, []);
   }),
 ];

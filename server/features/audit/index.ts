@@ -4,11 +4,12 @@ import { auditEntries as entries } from '@/server/db/schema/audit';
 import { employees, employeeSearchColumns } from '@/server/db/schema/employees';
 import { namesInReach, ofEmployeeMatching } from '@/server/features/employees/lookup';
 import { type Feature, handle } from '@/server/http/handler';
+import { actorInWords } from '@/server/services/authors';
 import { auditApi } from '@/shared/api/audit';
 import { addDays } from '@/shared/calendar';
 import { instantAt } from '@/shared/company-time';
 import { changesInWords } from './in-words';
-import { actorInWords, loadNames } from './names';
+import { loadNames } from './names';
 import { asReadBy, isReadable } from './readers';
 
 const listEntries = handle(auditApi.list, async (context) => {

@@ -24,11 +24,3 @@ export async function loadNames(db: Db, ids: string[]) {
   for (const { id, name } of named.flat()) names.set(id, name);
   return (id: string) => names.get(id) ?? '(deleted since)';
 }
-
-export function actorInWords(
-  { actorId, apiKeyId }: { actorId: string | null; apiKeyId: string | null },
-  nameOf: (id: string) => string,
-) {
-  if (!actorId) return 'The server’s operator';
-  return apiKeyId ? `API key “${nameOf(apiKeyId)}”, made by ${nameOf(actorId)}` : nameOf(actorId);
-}

@@ -19,6 +19,7 @@ import { changesSchedule, type DatedChange, type Plan, planChange, questionsAbou
 import { aboutAll, listChosenIds, lockChosenPeople } from './chosen-people';
 import { loadHistories } from './history';
 import { guardingMoves } from './moves';
+import { noteNewEntries } from './note-entries';
 import { asRecordChange, refuseOthersFields } from './record-access';
 import { reviseEmployees } from './revise';
 import { setOffices, startTerms } from './save-terms';
@@ -62,12 +63,9 @@ async function saveChange(context: Context, plans: Plan[], change: Omit<BulkChan
   await watchPeople(db, ids);
   for (const id of ids) noteChangedFields(db, id, fieldsSetBy(change));
   await startTerms(db, employeeRates, effectiveFrom, rates);
-  await insertAll(
-    db,
-    employeeRates,
-    plans.flatMap(({ laterRates }) => laterRates),
-    { overwrite: [employeeRates.amount] },
-  );
+  const laterRates = plans.flatMap((plan) => plan.laterRates);
+  await noteNewEntries(db, employeeRates, laterRates);
+  await insertAll(db, employeeRates, laterRates, { overwrite: [employeeRates.amount] });
   await startTerms(db, employeeSchedules, effectiveFrom, schedules);
   await insertAll(
     db,

@@ -5,6 +5,7 @@ import { handle, type RequestContext } from '@/server/http/handler';
 import { refuseMissingReferences } from '@/server/http/references';
 import { questionsAboutRate } from '@/server/rules/rate-questions';
 import { markFactsChanged } from '@/server/services/fact-changes';
+import { notePayChanges } from '@/server/services/pay-changes/record';
 import { askFirst, meansToCut } from '@/server/services/trial';
 import { rateApi, scheduleApi } from '@/shared/api/employees';
 import { type CalendarDate, earlierOf, inForceOn } from '@/shared/calendar';
@@ -12,9 +13,9 @@ import { conflict, invalid, notFound } from '@/shared/contract/api-error';
 import { refuseAfterLastDay } from './after-leaving';
 import { findHistory, loadEmployments } from './history';
 import { about, findEmployee, nameOf } from './lookup';
+import { type DatedTable, nounOf } from './note-entries';
 import { accessTo } from './record-access';
 import { reviseEmployees } from './revise';
-import type { DatedTable } from './save-terms';
 import { entriesSeen } from './seen-pay';
 import { loadRates, loadSchedules } from './terms';
 
@@ -26,7 +27,7 @@ async function editHistory(
   removedOn: CalendarDate | null,
   added?: DatedTable['$inferInsert'],
 ) {
-  const noun = table === employeeRates ? 'rate' : 'schedule';
+  const noun = nounOf(table);
   const employee = await findEmployee(db, id, { lock: true });
   const entries = await db.select().from(table).where(eq(table.employeeId, id)).orderBy(table.from);
   const entryOn = (date: CalendarDate) => entries.find(({ from }) => from === date);
@@ -50,7 +51,9 @@ async function editHistory(
   const { hiredOn } = employments[0]!;
   await markFactsChanged(db, [id], touchesFirst ? earlierOf(earliest, hiredOn) : earliest);
   await reviseEmployees(db, [id]);
-  audit({ ...about(employee), before: inForceOn(entries, removedOn ?? earliest), after: added });
+  const change = { before: inForceOn(entries, removedOn ?? earliest), after: added };
+  notePayChanges(db, noun, [change]);
+  audit({ ...about(employee), ...change });
 }
 
 export const datedTermHandlers = [

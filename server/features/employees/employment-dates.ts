@@ -5,6 +5,7 @@ import { employeeRates, employeeSchedules } from '@/server/db/schema/employees';
 import { employeeTerms, employments } from '@/server/db/schema/employments';
 import { employmentAfter, employmentBefore } from '@/server/rules/employment';
 import { markFactsChanged } from '@/server/services/fact-changes';
+import { notePayChanges } from '@/server/services/pay-changes/record';
 import { type CalendarDate, isWithin, rangeHolding } from '@/shared/calendar';
 import { invalid } from '@/shared/contract/api-error';
 import { formatDate } from '@/shared/format';
@@ -83,6 +84,9 @@ export async function setEmploymentDates(
     .update(employments)
     .set({ hiredOn, separatedOn, leavingReason: separatedOn ? dates.leavingReason : null, ...leaving })
     .where(eq(employments.id, employment.id));
+  notePayChanges(db, 'employment', [
+    { before: employment, after: { ...employment, hiredOn, separatedOn, ...leaving } },
+  ]);
   if (hiredOn !== employment.hiredOn) await moveStartingTerms(db, history, employment, hiredOn);
 
   const [earliest] = (['hiredOn', 'separatedOn'] as const)

@@ -9,16 +9,18 @@ import { firstEmployerId, loadEmployers } from '@/server/features/company/employ
 import { NO_LONGER_EXISTS } from '@/server/http/references';
 import { accessAt, type Placement } from '@/server/rules/people/placement';
 import type { Context } from '@/server/services/context';
+import { notePayAdded } from '@/server/services/pay-changes/record';
 import { reachOf } from '@/server/services/reach';
 import type { EmployeeFields } from '@/shared/api/employees';
 import { DEFAULT_TERMS } from '@/shared/api/employments';
+import type { PayAccount } from '@/shared/api/pay-changes';
 import { byId, groupBy, idsOf } from '@/shared/collections';
 import { invalid } from '@/shared/contract/api-error';
 import { changedTerms, type TermFields } from './write-terms';
 
 export type EmploymentDates = Pick<StoredEmployment, 'hiredOn' | 'separatedOn' | 'leavingReason'>;
 type NewHire = TermFields &
-  Partial<EmploymentDates> &
+  Partial<EmploymentDates & PayAccount> &
   Pick<EmployeeFields, 'hiredOn' | 'hiringEmployerId'> & { id: string };
 
 export const HIRED_OUT_OF_REACH =
@@ -42,9 +44,25 @@ export const accessToNewHire = (
   hired: Omit<Placement, 'employerId'> & Pick<NewHire, 'hiringEmployerId'>,
 ) => accessAt(caller.access, { ...hired, employerId: hired.payGroupId ? null : (hired.hiringEmployerId ?? null) });
 
+function noteNewHires(db: Db, people: NewHire[]) {
+  const hires = people.map(({ id, hiredOn, payMethod = 'cash', bankAccount = null }) => ({
+    employeeId: id,
+    hiredOn,
+    payMethod,
+    bankAccount,
+  }));
+  notePayAdded(db, 'hire', hires);
+  notePayAdded(
+    db,
+    'account',
+    hires.filter(({ payMethod }) => payMethod !== 'cash'),
+  );
+}
+
 /** Gives people who were just added their first employment, with their pay group's employer, and its dated terms. */
 export async function startFirstEmployments(db: Db, people: NewHire[]) {
   if (!people.length) return;
+  noteNewHires(db, people);
   const payGroupIds = [...new Set(people.flatMap(({ payGroupId }) => payGroupId ?? []))];
   const groups = byId(await db.select().from(payGroups).where(inArray(payGroups.id, payGroupIds)));
   const usualEmployerId = await firstEmployerId(db);

@@ -3,6 +3,7 @@ import type { Context } from '@/server/services/context';
 import { enqueueAll } from '@/server/services/jobs/queue';
 import { mailJob } from '@/server/services/mail-outbox';
 import { notify } from '@/server/services/messages';
+import { notePayChanges } from '@/server/services/pay-changes/record';
 import { type MessagePhrase, wordMessage } from '@/shared/message-wording';
 
 type Details = Pick<Employee, 'id' | 'email' | 'payMethod' | 'bankAccount'>;
@@ -17,6 +18,12 @@ function* noticesFor(before: Details, after: Details): Generator<MessagePhrase> 
 
 /** Nobody's pay or sign-in can be redirected in silence: they are told in the app, and at the old address and the new. */
 export async function tellOfSensitiveChanges(context: Context, changes: { before: Details; after: Details }[]) {
+  const accountOf = (details: Details) => ({ ...details, employeeId: details.id });
+  notePayChanges(
+    context.db,
+    'account',
+    changes.map(({ before, after }) => ({ before: accountOf(before), after: accountOf(after) })),
+  );
   const notices = changes.flatMap(({ before, after }) => {
     const addresses = [...new Set([before.email, after.email])].filter((address) => address !== null);
     return [...noticesFor(before, after)].map((phrase) => ({

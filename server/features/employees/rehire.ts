@@ -7,6 +7,7 @@ import { payGroups } from '@/server/db/schema/pay-groups';
 import { entriesOf } from '@/server/rules/employee-terms';
 import type { LeavingTerms } from '@/server/rules/pay/leaving-pay';
 import type { Context } from '@/server/services/context';
+import { notePayAdded } from '@/server/services/pay-changes/record';
 import type { NewEmployment, Transfer } from '@/shared/api/employments';
 import { addDays } from '@/shared/calendar';
 import { conflict, invalid } from '@/shared/contract/api-error';
@@ -55,6 +56,7 @@ export async function startNextEmployment(
   await db
     .insert(employments)
     .values({ id, employeeId: shown.id, employerId, hiredOn, separatedOn, leavingReason, ...carried });
+  notePayAdded(db, 'rehire', [{ employeeId: shown.id, hiredOn }]);
   await writeTerms(context, [{ employeeId: shown.id, term: 'payGroupId', from: hiredOn, value: payGroupId }]);
   await saveChangedTerms(
     context,

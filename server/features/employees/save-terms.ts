@@ -17,10 +17,10 @@ import { invalid } from '@/shared/contract/api-error';
 import { formatDate } from '@/shared/format';
 import { refuseAfterLastDay } from './after-leaving';
 import { nameOf } from './lookup';
+import { type DatedTable, noteNewEntries } from './note-entries';
 import { type EmployeeWithTerms, type InForceSince, loadRates } from './terms';
 import { changedTerms, changeTerms, type TermFields } from './write-terms';
 
-export type DatedTable = typeof employeeRates | typeof employeeSchedules;
 /** With the hire date of the employment whose terms change. */
 interface Person {
   id: string;
@@ -43,13 +43,18 @@ export async function startTerms<Table extends DatedTable>(
   const startOf = ({ person, isFirst }: NewTerms<Table>) => (isFirst ? person.hiredOn : laterOf(date, person.hiredOn));
   const peopleIn = (some: NewTerms<Table>[]) => some.map(({ person }) => person.id);
   const [firsts, later] = [changes.filter(({ isFirst }) => isFirst), changes.filter(({ isFirst }) => !isFirst)];
+  const rows = changes.map((change) => ({
+    ...change.terms,
+    employeeId: change.person.id,
+    from: startOf(change),
+  })) as Table['$inferInsert'][];
+  await noteNewEntries(db, table, rows);
   for (const [from, group] of groupBy(later, startOf)) {
     await db.delete(table).where(and(inArray(table.employeeId, peopleIn(group)), eq(table.from, from)));
     await markFactsChanged(db, peopleIn(group), from);
   }
   if (firsts.length) await markFactsChanged(db, peopleIn(firsts), firsts.map(startOf).reduce(earlierOf));
-  const rows = changes.map((change) => ({ ...change.terms, employeeId: change.person.id, from: startOf(change) }));
-  await insertAll(db, table, rows as Table['$inferInsert'][]);
+  await insertAll(db, table, rows);
 }
 
 /** A form or a masterlist gives today's terms, so they can't start before the ones now in force did. */

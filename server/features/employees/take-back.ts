@@ -6,6 +6,7 @@ import { leaveEntries } from '@/server/db/schema/leave';
 import { employmentBefore } from '@/server/rules/employment';
 import type { Context } from '@/server/services/context';
 import { markFactsChanged } from '@/server/services/fact-changes';
+import { notePayRemoved } from '@/server/services/pay-changes/record';
 import { isTransferFrom } from '@/shared/api/employments';
 import { conflict } from '@/shared/contract/api-error';
 import { LEAVING_CAUSES } from '@/shared/leaving-causes';
@@ -56,6 +57,7 @@ export async function takeBackEmployment(
     await db.update(leaveEntries).set({ employmentId: earlier.id }).where(eq(leaveEntries.employmentId, employment.id));
   await db.delete(employments).where(eq(employments.id, employment.id));
   await removeTermsOf(db, employment);
+  notePayRemoved(db, 'rehire', [employment]);
   await markFactsChanged(db, [employee.id], employment.hiredOn);
   const job = earlier.lastStatus ? { position: earlier.lastPosition, employmentStatus: earlier.lastStatus } : {};
   await reviseEmployees(db, [employee.id], job);

@@ -8,6 +8,7 @@ import { NO_LONGER_EXISTS } from '@/server/http/references';
 import { entriesOf, entryOn, type TermEntry } from '@/server/rules/employee-terms';
 import { usualWageDay, wageStatusOn } from '@/server/rules/pay/minimum-wage';
 import { markFactsChanged } from '@/server/services/fact-changes';
+import { notePayRemoved } from '@/server/services/pay-changes/record';
 import { type Term, termApi } from '@/shared/api/employments';
 import type { CalendarDate } from '@/shared/calendar';
 import { invalid, notFound } from '@/shared/contract/api-error';
@@ -74,6 +75,7 @@ async function editTimeline(
     await db
       .delete(employeeTerms)
       .where(and(eq(employeeTerms.employeeId, id), eq(employeeTerms.term, term), eq(employeeTerms.from, removedOn)));
+    notePayRemoved(db, 'term', [{ ...entryOn(history.terms, term, removedOn)!, employeeId: id }]);
     await markFactsChanged(db, [id], removedOn);
   }
   if (added) {

@@ -25,6 +25,7 @@ import { batchesOf, codesOf, groupBy, idsOf } from '@/shared/collections';
 import { aboutAll, lockChosenPeople } from './chosen-people';
 import { employeesMatching } from './filters';
 import { loadHistories } from './history';
+import { noteNewEntries } from './note-entries';
 import { reviseEmployees } from './revise';
 import { loadWageFacts } from './wage-facts';
 import { writeTerms } from './write-terms';
@@ -96,6 +97,7 @@ const giveHandler = handle(wageRaiseApi.give, async (context) => {
   const rates = raises.map(({ employeeId, from, kind, amount }) => ({ employeeId, from, kind, amount }));
   const { undoId } = await undoably(context, { kind: 'wage_raise' }, async () => {
     await watchPeople(db, idsOf(people));
+    await noteNewEntries(db, employeeRates, rates);
     await insertAll(db, employeeRates, rates, { overwrite: [employeeRates.amount] });
     for (const [from, alike] of groupBy(raises, (raise) => raise.from))
       await markFactsChanged(

@@ -8,6 +8,7 @@ import { entriesOf, entryOn, type TermEntry, termOn } from '@/server/rules/emplo
 import { employmentOn } from '@/server/rules/employment';
 import { type Context, today } from '@/server/services/context';
 import { markFactsChanged } from '@/server/services/fact-changes';
+import { notePayAdded } from '@/server/services/pay-changes/record';
 import { askFirst } from '@/server/services/trial';
 import type { EmployeeFields } from '@/shared/api/employees';
 import { type Term, TERMS, type Terms } from '@/shared/api/employments';
@@ -60,6 +61,7 @@ export async function writeTerms(context: Context, entries: NewEntry[]) {
     entries.map((entry) => ({ reason: null, ...entry, planned: entry.from > today(context) })),
     { overwrite: [employeeTerms.value, employeeTerms.reason, employeeTerms.planned] },
   );
+  notePayAdded(db, 'term', entries);
   for (const [from, alike] of groupBy(entries, (entry) => entry.from))
     await markFactsChanged(db, ownersOf(alike), from);
   await followHistory(context, ownersOf(entries));

@@ -14,6 +14,7 @@ import { type LeaveAccount, termsOn } from '@/server/rules/requests/leave-ledger
 import { ledgerOn } from '@/server/rules/requests/leave-service';
 import { type Context, today } from '@/server/services/context';
 import { markFactsChanged } from '@/server/services/fact-changes';
+import { notePayAdded } from '@/server/services/pay-changes/record';
 import { hasCredits } from '@/shared/api/leave';
 import type { CalendarDate } from '@/shared/calendar';
 import { groupBy } from '@/shared/collections';
@@ -84,13 +85,11 @@ async function saveCorrections(context: Context, corrections: Correction[]) {
       .where(and(isTheirs, eq(leaveTypeId, first.leaveTypeId), eq(kind, 'import'), gte(date, first.date)));
     await markFactsChanged(db, employeeIdsOf(alike.filter(({ dueInCash }) => dueInCash)), first.date);
   }
-  await insertAll(
-    db,
-    leaveEntries,
-    corrections
-      .filter(({ difference }) => difference)
-      .map((each) => ({ ...each, kind: 'import' as const, days: each.difference })),
-  );
+  const entries = corrections
+    .filter(({ difference }) => difference)
+    .map((each) => ({ ...each, kind: 'import' as const, days: each.difference }));
+  await insertAll(db, leaveEntries, entries);
+  notePayAdded(db, 'leave', entries);
   await listExpiredLeave(db, employeeIdsOf(corrections.filter(({ changesExpiry }) => changesExpiry)), today(context));
 }
 

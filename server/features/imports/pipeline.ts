@@ -5,6 +5,7 @@ import { Findings } from '@/server/rules/imports/findings';
 import { writeAuditEntries } from '@/server/services/audit';
 import { atomically, type Context } from '@/server/services/context';
 import { defineJob, enqueue } from '@/server/services/jobs/queue';
+import { recordingPayChanges } from '@/server/services/pay-changes/record';
 import { narrowTo } from '@/server/services/reach';
 import { refuseUnusableSpreadsheet } from '@/server/services/spreadsheets/read';
 import { unreadable } from '@/server/services/spreadsheets/refusals';
@@ -71,7 +72,9 @@ export const importJob = defineJob<{ id: string; kind: ImportKind; choices: Impo
       if (file.saved) return file.saved;
       const { counts, save } = await planToSave(context, file, choices);
       const change = { id, kind: `${kind as Exclude<ImportKind, 'register'>}_import`, subject: file.name } as const;
-      const saved = await undoably({ ...context, actor: { employeeId: actorId } }, change, () => save(context, report));
+      const saved = await undoably({ ...context, actor: { employeeId: actorId } }, change, () =>
+        recordingPayChanges(context, () => save(context, report)),
+      );
       const changes = saved.result ?? [];
       const summary = {
         subject: file.name,

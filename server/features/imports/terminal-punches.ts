@@ -8,6 +8,7 @@ import { loadScheduleFacts } from '@/server/features/schedules/facts';
 import { punchedWithin } from '@/server/features/time-records/attendance';
 import { type LoggedTap, punchesFromTaps } from '@/server/rules/imports/new-punches';
 import type { Context } from '@/server/services/context';
+import { notePayAdded } from '@/server/services/pay-changes/record';
 import { mapInTurns } from '@/server/services/turns';
 import { noteForUndo, undoIdOf } from '@/server/services/undo/record';
 import type { DateRange } from '@/shared/calendar';
@@ -62,6 +63,7 @@ export async function savePunches({ db, clock }: Context, officeId: string, plan
   for (const { person, added } of planned) {
     const times = added.map(({ at }) => at).sort((a, b) => a - b);
     noteForUndo(db, person.id, { punches: { first: times[0]!, last: times.at(-1)! } });
+    notePayAdded(db, 'imported_punches', [{ employeeId: person.id, count: added.length }]);
   }
   const punchesOf = ({ person, added }: PlannedPunches) =>
     added.map(({ at, type, typeInferred, terminalNo }): NewPunch => ({

@@ -10,6 +10,7 @@ import { roundDays } from '@/server/rules/requests/leave-credits';
 import { totalDays } from '@/server/rules/requests/leave-ledger';
 import { type Context, today } from '@/server/services/context';
 import { markPayChanged } from '@/server/services/fact-changes';
+import { notePayAdded, notePayRemoved } from '@/server/services/pay-changes/record';
 import { inReach, ofPeopleInReach } from '@/server/services/reach';
 import { shareToTry } from '@/server/services/trial';
 import { type DaysOfPerson, leaveCashApi, type Ticked } from '@/shared/api/leave-cash';
@@ -113,6 +114,7 @@ export const leaveCashHandlers = [
       leaveEntries,
       planned.map((conversion) => ({ ...entryOf(conversion), kind: 'due' as const, note })),
     );
+    notePayAdded(db, 'leave_cash', planned);
     return finish(context, planned, { year: input.year, converts: input.converts });
   }),
 
@@ -126,6 +128,7 @@ export const leaveCashHandlers = [
     const entryIds = unpaid.flatMap(({ entryId }) => entryId ?? []);
     for (const batch of batchesOf(entryIds, BATCH_ROWS))
       await db.delete(leaveEntries).where(inArray(leaveEntries.id, batch));
+    notePayRemoved(db, 'leave_cash', unpaid);
     return finish(context, unpaid);
   }),
 

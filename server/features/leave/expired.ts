@@ -8,6 +8,7 @@ import { hasLeft } from '@/server/features/employees/lookup';
 import { employmentOwning } from '@/server/rules/employment';
 import { lostAtYearEnds } from '@/server/rules/requests/leave-cash';
 import { ledgerOn } from '@/server/rules/requests/leave-service';
+import { notePayAdded } from '@/server/services/pay-changes/record';
 import type { EXPIRY_DECISIONS } from '@/shared/api/leave-cash';
 import { addDays, type CalendarDate } from '@/shared/calendar';
 import { formatDate } from '@/shared/format';
@@ -70,6 +71,8 @@ export async function decideExpiredLeave(
     return { ...entry, kind: 'adjustment' as const, date: today, days: each.days, note };
   });
   if (!letGo) await insertAll(db, leaveEntries, entries);
+  if (decision === 'pay') notePayAdded(db, 'leave_cash', decided);
+  if (decision === 'restore') notePayAdded(db, 'leave', entries);
   await insertAll(db, expiredLeave, decided, { overwrite: [expiredLeave.letGo, expiredLeave.entryId] });
   return decided;
 }

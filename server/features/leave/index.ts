@@ -7,6 +7,7 @@ import { roundDays } from '@/server/rules/requests/leave-credits';
 import { creditsOn, replayLedger } from '@/server/rules/requests/leave-ledger';
 import { type Context, today } from '@/server/services/context';
 import { markPayChanged } from '@/server/services/fact-changes';
+import { notePayAdded } from '@/server/services/pay-changes/record';
 import { leaveApi } from '@/shared/api/leave';
 import { invalid } from '@/shared/contract/api-error';
 import { countOf } from '@/shared/format';
@@ -64,6 +65,7 @@ export const leave: Feature = {
         days,
         note,
       });
+      notePayAdded(db, 'leave', [{ employeeId: id, leaveTypeId, date: today(context), days, note }]);
       // A final pay converts what is left.
       if (employment.separatedOn) await markPayChanged(db, [id], employment.separatedOn);
       context.audit({

@@ -2,8 +2,10 @@ import { and, eq, max } from 'drizzle-orm';
 import type { Db } from '@/server/db/connection';
 import { isRegularPeriod, type PayGroup, payGroups, type PayPeriod, payPeriods } from '@/server/db/schema/pay-groups';
 import { type Context, today } from '@/server/services/context';
+import { nameOfKind } from '@/shared/api/payslips';
 import { addDays, type CalendarDate, laterOf } from '@/shared/calendar';
 import { notFound } from '@/shared/contract/api-error';
+import { formatRange } from '@/shared/format';
 import { periodsTouching } from '@/shared/pay-calendar';
 
 /** Gives every group its periods up to today. */
@@ -65,3 +67,6 @@ export async function findPeriod(db: Db, id: string, { lock = false } = {}) {
 }
 
 export type PeriodWithGroup = Awaited<ReturnType<typeof findPeriod>>;
+
+export const subjectOfRun = (run: PeriodWithGroup) =>
+  [run.group.name, ...(run.kind === 'regular' ? [] : [nameOfKind(run)]), formatRange(run)].join(', ');

@@ -62,6 +62,6 @@ export const adjustmentHandlers = recordHandlers(adjustmentApi, {
       const { obstacle } = fateOfAdjustment(after, await findProspects(context.db, after));
       await refuseIfObstructed(context.db, after, obstacle);
     }
-    await markItemChanged(context, { before, after });
+    await markItemChanged(context, 'adjustment', { before, after });
   },
 });

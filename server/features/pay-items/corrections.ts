@@ -17,7 +17,7 @@ export async function correctDeduction(context: Context, { id }: Pick<DeductionR
   const after = { ...(await deductionColumns(db, fields, before)), version: before.version + 1 };
   await db.update(deductions).set(after).where(eq(deductions.id, id));
   await renewOpeningPayment(db, after);
-  await markItemChanged(context, { before, after });
+  await markItemChanged(context, 'deduction', { before, after });
 }
 
 export async function correctEarning(context: Context, { id }: { id: string }, fields: EarningFields) {
@@ -26,5 +26,5 @@ export async function correctEarning(context: Context, { id }: { id: string }, f
   if (!before) throw notFound('earning');
   const after = { ...fields, ...(await earningColumns(db, fields, before)), version: before.version + 1 };
   await db.update(earnings).set(after).where(eq(earnings.id, id));
-  await markItemChanged(context, { before, after });
+  await markItemChanged(context, 'earning', { before, after: { ...before, ...after } });
 }

@@ -10,6 +10,7 @@ import { lastDayPaid, type Prospects } from '@/server/rules/pay/coming-payslips'
 import { missedInstalments } from '@/server/rules/pay/deduction-schedule';
 import { stoppedIfArchived } from '@/server/rules/pay/deductions';
 import { fateOfDeduction } from '@/server/rules/pay/pay-states';
+import { notePayAdded } from '@/server/services/pay-changes/record';
 import { mapInTurns } from '@/server/services/turns';
 import { type DeductionFields, termsOf } from '@/shared/api/deductions';
 import { addDays, type CalendarDate, laterOf } from '@/shared/calendar';
@@ -124,6 +125,7 @@ export async function saveDeductions(db: Db, wanted: DeductionFields[]) {
   const { rows, obstacles } = await planDeductions(db, wanted);
   await refuseFirstObstructed(db, rows, obstacles);
   await insertAll(db, deductions, rows);
+  notePayAdded(db, 'deduction', rows);
   await recordOpeningPayments(db, rows);
 }
 

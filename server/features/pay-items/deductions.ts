@@ -9,6 +9,7 @@ import { stoppedIfArchived } from '@/server/rules/pay/deductions';
 import { fateOfDeduction } from '@/server/rules/pay/pay-states';
 import type { Context } from '@/server/services/context';
 import { markPayChanged } from '@/server/services/fact-changes';
+import { notePayChanges } from '@/server/services/pay-changes/record';
 import { refuseOutOfReach } from '@/server/services/reach';
 import { askFirst } from '@/server/services/trial';
 import { deductionApi, loanApi } from '@/shared/api/deductions';
@@ -76,7 +77,7 @@ export const deductionHandlers = [
       return !archived && catchUp ? caughtUp(db, deduction) : {};
     },
     saveRelated: ({ db }, loan) => renewOpeningPayment(db, loan),
-    onChange: markItemChanged,
+    onChange: (context, change) => markItemChanged(context, 'deduction', change),
   }),
 
   handle(loanApi.mine, ({ db, actor }) =>
@@ -94,6 +95,7 @@ export const deductionHandlers = [
     const status = statusAt(loan.balance, { ...loan, status: stopped ? 'stopped' : 'active' });
     const after = { status, arrears: loan.arrears, ...(catchUp && !stopped && (await caughtUp(db, loan))) };
     await db.update(deductions).set(after).where(eq(deductions.id, id));
+    notePayChanges(db, 'deduction', [{ before: loan, after: { ...loan, ...after } }]);
     await markPayChanged(db, [loan.employeeId], loan.startDate);
     audit({
       subject: loan.name,

@@ -10,6 +10,7 @@ import { isVisibleRecord, recordHandlers } from '@/server/http/record-handlers';
 import { endsBeforePosted, lastDayPaid } from '@/server/rules/pay/coming-payslips';
 import { fateOfEarning, missedEarnings } from '@/server/rules/pay/pay-states';
 import type { Context } from '@/server/services/context';
+import { notePayAdded } from '@/server/services/pay-changes/record';
 import { refuseOutOfReach } from '@/server/services/reach';
 import { mapInTurns } from '@/server/services/turns';
 import { earningApi, type EarningFields } from '@/shared/api/earnings';
@@ -36,6 +37,7 @@ export async function whyNeverPaid(db: Db, wanted: EarningFields[]) {
 export async function saveEarnings(db: Db, added: EarningFields[]) {
   await refuseFirstObstructed(db, added, await whyNeverPaid(db, added));
   await insertAll(db, earnings, added);
+  notePayAdded(db, 'earning', added);
 }
 
 function refuseChangeOfPaid(fields: EarningFields, before: EarningRow) {
@@ -105,7 +107,7 @@ export const earningHandlers = [
     async beforeRemove(_context, { name, paidThrough }) {
       if (paidThrough) throw conflict('in_use', `${name} is on a posted payslip.`);
     },
-    onChange: markItemChanged,
+    onChange: (context, change) => markItemChanged(context, 'earning', change),
   }),
 
   handle(earningApi.payslips, async (context) => {

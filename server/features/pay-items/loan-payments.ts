@@ -6,6 +6,7 @@ import { findHiddenPayslips } from '@/server/features/pay-groups/pay-outside';
 import { handle } from '@/server/http/handler';
 import { type Context, today } from '@/server/services/context';
 import { markPayChanged } from '@/server/services/fact-changes';
+import { notePayAdded } from '@/server/services/pay-changes/record';
 import { refuseOutOfReach } from '@/server/services/reach';
 import { noteForUndo, undoably } from '@/server/services/undo/record';
 import { loanApi } from '@/shared/api/deductions';
@@ -91,6 +92,7 @@ export const loanPaymentHandlers = [
         payment: { id: paymentId, arrearsPaid, wasStopped: loan.status === 'stopped' },
       });
     });
+    notePayAdded(db, 'loan_payment', [{ ...loan, ...payment }]);
     await markPayChanged(db, [loan.employeeId], loan.startDate);
     audit({
       subject: loan.name,

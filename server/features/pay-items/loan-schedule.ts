@@ -5,6 +5,7 @@ import { comingInstalments } from '@/server/rules/pay/deduction-schedule';
 import { stoppedIfArchived } from '@/server/rules/pay/deductions';
 import { fateOfDeduction } from '@/server/rules/pay/pay-states';
 import { markPayChanged } from '@/server/services/fact-changes';
+import { notePayChanges } from '@/server/services/pay-changes/record';
 import { refuseOutOfReach } from '@/server/services/reach';
 import { deductionFields, loanApi } from '@/shared/api/deductions';
 import { invalid, noEffect } from '@/shared/contract/api-error';
@@ -52,6 +53,7 @@ export const loanScheduleHandlers = [
       );
     const arrearsPerPeriod = payslips > 1 ? Math.ceil(next.arrears / payslips) : null;
     await db.update(deductions).set({ arrearsPerPeriod }).where(eq(deductions.id, id));
+    notePayChanges(db, 'deduction', [{ before: loan, after: { ...loan, arrearsPerPeriod } }]);
     await markPayChanged(db, [loan.employeeId], loan.startDate);
     audit({
       subject: loan.name,

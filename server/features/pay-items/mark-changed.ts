@@ -1,13 +1,12 @@
 import type { Context } from '@/server/services/context';
 import { markPayChanged } from '@/server/services/fact-changes';
-import type { CalendarDate } from '@/shared/calendar';
+import { notePayChanges, type RowChange } from '@/server/services/pay-changes/record';
 
-interface Item {
-  employeeId: string;
-  startDate?: CalendarDate;
-}
+type ItemKind = 'earning' | 'deduction' | 'adjustment';
 
 /** An edit can move an item to another person or date, so both its old and its new place are marked. */
-export async function markItemChanged({ db }: Context, { before, after }: { before?: Item; after?: Item }) {
-  for (const item of [before, after]) if (item) await markPayChanged(db, [item.employeeId], item.startDate);
+export async function markItemChanged({ db }: Context, kind: ItemKind, change: RowChange<ItemKind>) {
+  notePayChanges(db, kind, [change]);
+  for (const item of [change.before, change.after])
+    if (item) await markPayChanged(db, [item.employeeId], 'startDate' in item ? item.startDate : undefined);
 }

@@ -8,6 +8,7 @@ import { handle } from '@/server/http/handler';
 import { type Employment, employmentOn, isEmployedIn } from '@/server/rules/employment';
 import type { Context } from '@/server/services/context';
 import { markPayChanged } from '@/server/services/fact-changes';
+import { notePayAdded, notePayRemoved } from '@/server/services/pay-changes/record';
 import { reachOf } from '@/server/services/reach';
 import { type OpeningBalance, openingBalanceApi } from '@/shared/api/opening-balances';
 import { wholeYear } from '@/shared/calendar';
@@ -27,8 +28,9 @@ export async function loadOpeningBalances(db: Db, employeeIds: string[]): Promis
 }
 
 /** Each replaces what its employee has for its year and employer. */
-export const saveOpeningBalances = (db: Db, balances: EmployersBalance[]) =>
-  insertAll(
+export async function saveOpeningBalances(db: Db, balances: EmployersBalance[]) {
+  notePayAdded(db, 'opening_balance', balances);
+  await insertAll(
     db,
     openingBalances,
     balances.map(({ employerId, ...balance }) => ({
@@ -39,6 +41,7 @@ export const saveOpeningBalances = (db: Db, balances: EmployersBalance[]) =>
     })),
     { overwrite: [openingBalances.balance] },
   );
+}
 
 /** Whose a person's opening balances are if HR doesn't say. Undefined for someone with several employers in the year. */
 export function onlyEmployerIn(year: number, employments: (Employment & { employerId: string })[]) {
@@ -92,6 +95,7 @@ export const openingBalanceHandlers = [
     const { which, change } = await findBalance(context, input);
     audit({ ...change, after: undefined });
     await db.delete(openingBalances).where(which);
+    if (change.before) notePayRemoved(db, 'opening_balance', [change.before]);
     await markPayChanged(db, [input.employeeId]);
   }),
 ];

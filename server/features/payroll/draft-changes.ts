@@ -47,9 +47,9 @@ export const listChanges = (db: Db, changes: NetChange[]) =>
     [...changes].sort((a, b) => Math.abs(rise(b)) - Math.abs(rise(a))).slice(0, MOST_CHANGES_LISTED),
   );
 
-/** Refuses to act on a locked draft that differs from the version that someone saw. A change that was undone is none. */
-export async function refuseUnlessAsSeen(db: Db, period: PayPeriod, seenVersion: number) {
-  if (seenVersion === period.draftVersion) return;
+/** How a draft differs from a version that someone saw, in sentences and by person. A change that was undone is none. */
+export async function differencesSince(db: Db, period: PayPeriod, seenVersion: number) {
+  if (seenVersion === period.draftVersion) return { differences: [], changes: [] };
   const replaced = await db
     .select()
     .from(replacedDrafts)
@@ -75,6 +75,12 @@ export async function refuseUnlessAsSeen(db: Db, period: PayPeriod, seenVersion:
       `Payday moved from ${formatDate(seen.payDate)} to ${formatDate(period.payDate)}.`,
     seen.paysAhead !== paysAhead && (paysAhead ? 'It now pays ahead.' : 'It no longer pays ahead.'),
   ].filter(Boolean);
+  return { differences, changes };
+}
+
+/** Refuses to act on a locked draft that differs from the version that someone saw. */
+export async function refuseUnlessAsSeen(db: Db, period: PayPeriod, seenVersion: number) {
+  const { differences, changes } = await differencesSince(db, period, seenVersion);
   if (differences.length)
     throw conflict(
       'draft_replaced',

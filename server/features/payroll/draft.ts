@@ -17,6 +17,7 @@ import { defineJob } from '@/server/services/jobs/queue';
 import type { Problem } from '@/shared/api/payroll';
 import { conflict } from '@/shared/contract/api-error';
 import type { Progress } from '@/shared/contract/follow-job';
+import { addRunEvent } from './checker/events';
 import { type DraftPayslip, loadDraftPayslips, replacedPayslips } from './draft-changes';
 import { checkNumbers } from './number-problems';
 import { openRun } from './run';
@@ -111,6 +112,7 @@ async function writeDraft(
       citations: citationsFor(cutoff),
     })
     .where(eq(payPeriods.id, period.id));
+  await addRunEvent(context, period.id, { kind: only ? 'computed_one' : 'computed' });
 }
 
 const draftJob = (kind: string, { payAhead }: Pick<DraftScope, 'payAhead'>) =>

@@ -1,4 +1,5 @@
 import type { Feature } from '@/server/http/handler';
+import { checkerHandlers } from './checker';
 import { clearanceHandler } from './clearance';
 import { computeAheadJob, computeDraftJob } from './draft';
 import { leavingPayHandler } from './leaving-pay';
@@ -12,6 +13,7 @@ export const payroll: Feature = {
   handlers: [
     ...periodHandlers,
     ...reviewHandlers,
+    ...checkerHandlers,
     ...payslipHandlers,
     leavingPayHandler,
     clearanceHandler,

@@ -11,6 +11,7 @@ import { isVisibleRun } from '@/server/features/pay-groups/visible-runs';
 import { type Actor, handle } from '@/server/http/handler';
 import { employerCostsOf } from '@/server/rules/pay/contributions';
 import { notify } from '@/server/services/messages';
+import { notePayAdded } from '@/server/services/pay-changes/record';
 import { ofPayGroupsInReach } from '@/server/services/reach';
 import type { Reach } from '@/shared/access';
 import { payslipApi } from '@/shared/api/payslips';
@@ -19,6 +20,7 @@ import type { ListQuery } from '@/shared/contract/records';
 import { sumOf } from '@/shared/money';
 import { wordLabel } from '@/shared/pay-wording/labels';
 import { namedAsTheirLines, wordLines } from '@/shared/pay-wording/lines';
+import { quotePay } from './checker/unchecked-pay';
 import { presentPunches } from './evidence';
 import { refuseReleaseBeforeSetOff } from './held-pay';
 import { loadHistoryHider } from './hidden-history';
@@ -147,6 +149,7 @@ export const payslipHandlers = [
         .set({ held, releasedAt: held ? null : clock.now() })
         .where(eq(payslips.id, id));
     });
+    if (!held) notePayAdded(db, 'released', [quotePay(payslip)]);
     await notify(context, [
       {
         employeeId,

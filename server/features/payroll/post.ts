@@ -2,7 +2,6 @@ import { eq, inArray } from 'drizzle-orm';
 import type { Db } from '@/server/db/connection';
 import { payPeriods, replacedDrafts, type RunFailure } from '@/server/db/schema/pay-groups';
 import { payslips } from '@/server/db/schema/payslips';
-import { withEmployeeNames } from '@/server/features/employees/lookup';
 import { holdLedgers } from '@/server/features/leave/locks';
 import { findPayGroup, findPeriod } from '@/server/features/pay-groups/periods';
 import { citationsFor } from '@/server/rules/pay/cutoff';
@@ -12,21 +11,19 @@ import { codesOf, idsOf } from '@/shared/collections';
 import { minuteOf } from '@/shared/company-time';
 import { conflict } from '@/shared/contract/api-error';
 import { countOf } from '@/shared/format';
+import { passChecker } from './checker/posting';
 import { clearFactChanges, markDaysPaidAhead } from './clear-marks';
 import { lockDraft } from './draft';
-import { listChanges, loadDraftPayslips, type NetChange, refuseUnlessAsSeen } from './draft-changes';
+import { listChanges, loadDraftPayslips, type NetChange } from './draft-changes';
+import { refuseFailures, refuseUnlessDue } from './readiness';
 import { openRun } from './run';
 import { lockWaitingClaims, type Posted, settle } from './settle';
 import { askIfMonthIsOver } from './special-run-checks';
 import { amountsPartOf, type StoredPayslip, storePayslips } from './store';
 import { refuseIfTooEarly } from './too-early';
-import { whyOutOfTurn } from './turn';
 
 async function refuseUnlessAsDrafted(db: Db, failures: RunFailure[], changes: NetChange[]) {
-  if (failures.length) {
-    const [first] = await withEmployeeNames(db, failures.slice(0, 1));
-    throw conflict('bad_record', `${first!.employeeName} has no payslip. ${first!.message}`);
-  }
+  await refuseFailures(db, failures);
   if (changes.length)
     throw conflict(
       'draft_changed',
@@ -42,10 +39,8 @@ export async function postPeriod(context: Context, periodId: string, seenVersion
   // A group's runs post one at a time, because each starts from the totals of the last.
   await findPayGroup(db, (await findPeriod(db, periodId)).payGroupId, { lock: true });
   const period = await lockDraft(db, periodId);
-  if (seenVersion) await refuseUnlessAsSeen(db, period, seenVersion);
-  const outOfTurn = await whyOutOfTurn(db, period);
-  if (outOfTurn) throw conflict('out_of_order', outOfTurn);
-  refuseIfTooEarly(period, [], minuteOf(startedAt));
+  await refuseUnlessDue(context, period, seenVersion);
+  await passChecker(context, period);
   await lockWaitingClaims(db);
   await holdLedgers(db);
 

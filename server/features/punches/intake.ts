@@ -3,6 +3,7 @@ import { insertAll } from '@/server/db/bulk';
 import type { Db } from '@/server/db/connection';
 import { punches, type StoredPunch } from '@/server/db/schema/punches';
 import { markFactsChanged } from '@/server/services/fact-changes';
+import { notePayAdded, notePayChanges } from '@/server/services/pay-changes/record';
 import { meansToCut } from '@/server/services/trial';
 import type { ReviewMark } from '@/shared/api/punch-review';
 import { groupBy } from '@/shared/collections';
@@ -28,7 +29,10 @@ export async function storePunchBatches(db: Db, batches: Iterable<NewPunch[]> | 
   }
 }
 
-export const storePunches = (db: Db, made: NewPunch[]) => storePunchBatches(db, [made]);
+export function storePunches(db: Db, made: NewPunch[]) {
+  notePayAdded(db, 'punch', made);
+  return storePunchBatches(db, [made]);
+}
 
 export async function lockPunch(db: Db, id: string) {
   const [punch] = await db.select().from(punches).where(eq(punches.id, id)).for('update');
@@ -46,6 +50,7 @@ export async function changePunch(
     .update(punches)
     .set({ ...changes, version: punch.version + 1 })
     .where(eq(punches.id, punch.id));
+  notePayChanges(db, 'punch', [{ before: punch, after: { ...punch, ...changes } }]);
   const counted = punch.status === 'accepted';
   const counts = (changes.status ?? punch.status) === 'accepted';
   if (counts !== counted) await markFactsChanged(db, [punch.employeeId], punch.at);

@@ -38,6 +38,13 @@ const cannotBeCopied = (dropped: Payable[]) =>
     dropped.map(({ payslipId }) => ({ payslipId })),
   );
 
+const notChecked = (unchecked: Payable[]) =>
+  conflict(
+    'not_checked',
+    `${warningAbout(unchecked, 'A checker must first confirm the changed bank account of')}.`,
+    unchecked.map(({ payslipId }) => ({ payslipId })),
+  );
+
 /** A bank tells one day's files apart by batch, and any run can be credited on any day, so an employer's runs share one series. */
 async function nextBatch(db: Db, employer: Employer, payMethod: PayMethod) {
   const ownRuns = new Set(idsOf(await db.select({ id: payPeriods.id }).from(payPeriods).where(isRunOf(db, employer))));
@@ -50,8 +57,8 @@ async function nextBatch(db: Db, employer: Employer, payMethod: PayMethod) {
   return batchAfter(Math.max(0, ...runs.filter(({ id }) => ownRuns.has(id)).map(({ latest }) => latest)));
 }
 
-const canBePaidBy = (payMethod: PayMethod, { employee, held, paidOutside, amount }: Payable) =>
-  employee.payMethod === payMethod && !held && !paidOutside && amount > 0;
+const canBePaidBy = (payMethod: PayMethod, { employee, held, paidOutside, unchecked, amount }: Payable) =>
+  employee.payMethod === payMethod && !held && !paidOutside && !unchecked && amount > 0;
 
 /** A run's batches for one bank, oldest first, emptied ones too. Pay that is in none is last, under the next number. */
 function batchesAmong(all: Payable[], payMethod: PayMethod, next: number) {
@@ -94,7 +101,9 @@ export async function loadBatch(request: ReportRequest, run: PayPeriod, payMetho
 
   const amountInBatch = ({ payout, amount }: Payable) => payout?.amount ?? amount;
   const stands = (payable: Payable) => canBePaidBy(payMethod, payable) && payable.amount === amountInBatch(payable);
-  const dropped = members.filter((payable) => !stands(payable));
+  // Pay that only waits for a checker need not be taken out.
+  const dropped = members.filter((payable) => !stands({ ...payable, unchecked: false }));
+  const unchecked = members.filter((payable) => payable.unchecked);
   const takenOut = all.filter(({ history }) =>
     history.some((payout) => payout.takenOutAt && payout.payMethod === payMethod && payout.batch === batch),
   );
@@ -131,6 +140,7 @@ export async function loadBatch(request: ReportRequest, run: PayPeriod, payMetho
         throw conflict('batch_not_made', BATCH_WAITS_FOR_PAYROLL);
       if (!madeAt) throw notMade(run, payMethod);
       if (dropped.length) throw cannotBeCopied(dropped);
+      if (unchecked.length) throw notChecked(unchecked);
     },
     async make() {
       if (madeAt) throw madeMeanwhile();

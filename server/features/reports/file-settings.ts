@@ -1,8 +1,10 @@
+import { isDeepStrictEqual } from 'node:util';
 import { desc, eq } from 'drizzle-orm';
 import type { Db } from '@/server/db/connection';
 import { FIRST_EMPLOYER_ID } from '@/server/db/schema/company';
 import { fileSettings } from '@/server/db/schema/reports';
 import { findEmployer, firstEmployerId, loadEmployerNames } from '@/server/features/company/employers';
+import { tellOfBankSettings } from '@/server/features/payroll/checker/setting';
 import { handle } from '@/server/http/handler';
 import { saveNextVersion } from '@/server/http/versioned-settings';
 import type { Context } from '@/server/services/context';
@@ -49,6 +51,8 @@ export const fileSettingsHandlers = [
       { subject: withEmployer('File settings', nameOfEmployer(id)), before },
       (row) => db.insert(fileSettings).values({ ...row, employerId: id }),
     );
+    if (!isDeepStrictEqual([saved.banks, saved.csvColumns], [before.banks, before.csvColumns]))
+      await tellOfBankSettings(context, id);
     return { ...saved, employerId: id };
   }),
 ];

@@ -3,6 +3,7 @@ import { type Employee, employees } from '@/server/db/schema/employees';
 import type { PayPeriod } from '@/server/db/schema/pay-groups';
 import { payslips } from '@/server/db/schema/payslips';
 import { type Payout, payouts } from '@/server/db/schema/reports';
+import { loadUncheckedAmong } from '@/server/features/payroll/checker/unchecked-pay';
 import { idsByName } from '@/server/features/schedules/people';
 import type { PayMethod } from '@/shared/api/file-settings';
 import { groupBy } from '@/shared/collections';
@@ -17,6 +18,8 @@ export interface Payable {
   amount: Centavos;
   held: boolean;
   paidOutside: boolean;
+  /** It waits for a checker. */
+  unchecked: boolean;
   /** Its place in the batch that pays it, and in every batch that it has been in. */
   payout: Payout | undefined;
   history: Payout[];
@@ -35,14 +38,22 @@ export async function loadPayables({ db, employer }: ReportRequest, run: PayPeri
     db.select().from(payouts).where(eq(payouts.payPeriodId, run.id)),
   ]);
   const histories = groupBy(made, ({ payslipId }) => payslipId);
-  const payables: Payable[] = [];
+  const payables: Omit<Payable, 'unchecked'>[] = [];
   for await (const { employee, payslips: own } of pay.each(ids, []))
     for (const { id, net, setOff, held, paidOutside } of own) {
       const history = histories.get(id) ?? [];
       const payout = history.find(({ takenOutAt }) => !takenOutAt);
       payables.push({ payslipId: id, employee, amount: net - setOff, held, paidOutside, payout, history });
     }
-  return payables;
+  const isUnchecked = await loadUncheckedAmong(
+    db,
+    run.id,
+    payables.map(({ employee }) => employee),
+  );
+  return payables.map((payable): Payable => ({
+    ...payable,
+    unchecked: isUnchecked(payable.payslipId, payable.employee.id),
+  }));
 }
 
 export function leftOutWarnings(all: Payable[], payMethod: PayMethod) {
@@ -50,6 +61,10 @@ export function leftOutWarnings(all: Payable[], payMethod: PayMethod) {
   const withNetPay = new Set(all.flatMap(({ employee, amount }) => (amount ? employee.id : [])));
   return [
     warningAbout(held, `${formatPeso(totalOf(held))} is on hold, and left out until it is released`),
+    warningAbout(
+      all.filter(({ unchecked, paidOutside, amount }) => unchecked && !paidOutside && amount > 0),
+      'No file can have them until a checker confirms their pay on the run’s page',
+    ),
     warningAbout(
       all.filter(({ employee }) => !withNetPay.has(employee.id)),
       'Left out, with no net pay',

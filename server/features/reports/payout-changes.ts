@@ -4,6 +4,8 @@ import { employers } from '@/server/db/schema/company';
 import { payslips } from '@/server/db/schema/payslips';
 import { isStandingPayout, payoutOfPayslip, payouts } from '@/server/db/schema/reports';
 import { about, findEmployee } from '@/server/features/employees/lookup';
+import { subjectOfRun } from '@/server/features/pay-groups/periods';
+import { reopenPay } from '@/server/features/payroll/checker/unchecked-pay';
 import { changePayout, findStandingPayout, isInNoFile, paysSomething } from '@/server/features/payroll/waiting-pay';
 import { handle } from '@/server/http/handler';
 import { reachOf } from '@/server/services/reach';
@@ -15,7 +17,6 @@ import { conflict, notFound } from '@/shared/contract/api-error';
 import { sumOf } from '@/shared/money';
 import { inRun } from './posted-pay';
 import { prepareToWrite } from './prepare';
-import { subjectOfRun } from './report';
 
 const makeBatch = handle(payoutApi.makeBatch, (context) => {
   const { db, audit } = context;
@@ -48,11 +49,13 @@ const markUnpaid = handle(reportApi.markUnpaid, async (context) => {
       .update(payouts)
       .set({ takenOutAt: clock.now() })
       .where(and(eq(payouts.payslipId, payslip.id), isStandingPayout));
+    await reopenPay(context, [payslip]);
   });
 });
 
-const markPaidOutside = handle(payoutApi.paidOutside, ({ db, input, audit }) =>
-  changePayout(db, input.id, async (run) => {
+const markPaidOutside = handle(payoutApi.paidOutside, (context) =>
+  changePayout(context.db, context.input.id, async (run) => {
+    const { db, input, audit } = context;
     const { paidOutside } = input;
     if (run.status !== 'posted') throw conflict('not_posted', 'This run is not posted yet.');
     const isAffected = paidOutside
@@ -71,6 +74,11 @@ const markPaidOutside = handle(payoutApi.paidOutside, ({ db, input, audit }) =>
         .update(payslips)
         .set({ paidOutside })
         .where(inArray(payslips.id, idsOf(some)));
+    if (!paidOutside)
+      await reopenPay(
+        context,
+        affected.map((payslip) => ({ ...payslip, payDate: run.payDate })),
+      );
     audit({
       subject: subjectOfRun(run),
       after: { paidOutside, people, amount: sumOf(affected, ({ net, setOff }) => net - setOff) },

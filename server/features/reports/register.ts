@@ -1,3 +1,4 @@
+import { readSigners } from '@/server/features/payroll/checker/standing';
 import { agreedRateOf } from '@/server/rules/reports/payslip-rates';
 import { paidAs } from '@/server/rules/reports/remittance';
 import { drawSignatures } from '@/server/services/pdf/blocks';
@@ -80,14 +81,20 @@ export const register: PrepareReport = async (request) => {
             employee,
             amounts: Object.fromEntries(lines.map(({ code }) => [code, paidAs({ lines }, code)])),
           });
+      const { preparedBy, approvedBy } = await readSigners(request.db, run);
       return listFile(request, {
         subject: run.subject,
+        remark: approvedBy && `Prepared by ${preparedBy} · Approved by ${approvedBy}`,
         draft,
         rows,
         columns: columnsFor(rows, { draft, onPaper: request.format === 'pdf' }),
         print: {
           below: (paper) =>
-            drawSignatures(paper, [{ role: 'Prepared by' }, { role: 'Checked by' }, { role: 'Approved by' }]),
+            drawSignatures(paper, [
+              { role: 'Prepared by', name: preparedBy },
+              { role: 'Checked by' },
+              { role: 'Approved by', name: approvedBy },
+            ]),
         },
       });
     },

@@ -1,17 +1,15 @@
 import type { Employee } from '@/server/db/schema/employees';
 import { nameOf } from '@/server/features/employees/lookup';
-import { findPeriod, type PeriodWithGroup } from '@/server/features/pay-groups/periods';
+import { findPeriod, subjectOfRun } from '@/server/features/pay-groups/periods';
 import type { Context } from '@/server/services/context';
 import { hasEmployer, type Reach } from '@/shared/access';
 import type { Employer } from '@/shared/api/employers';
 import type { FileSettings } from '@/shared/api/file-settings';
-import { nameOfKind } from '@/shared/api/payslips';
 import { LONGEST_REPORT_DAYS, type Obstacle, type Preview, type ReportChoice } from '@/shared/api/reports';
 import { type DateRange, daysBetween } from '@/shared/calendar';
 import { byId } from '@/shared/collections';
 import { conflict, invalid } from '@/shared/contract/api-error';
 import type { Download } from '@/shared/contract/route';
-import { formatRange } from '@/shared/format';
 import type { FileFormat } from '@/shared/report-catalogue';
 import type { WithProgress } from './progress';
 
@@ -45,9 +43,6 @@ export function chosen<Field extends keyof ReportChoice>({ choice }: Pick<Report
   if (value === undefined) throw invalid({ [field]: 'Choose what the file should cover.' });
   return value as NonNullable<ReportChoice[Field]>;
 }
-
-export const subjectOfRun = (run: PeriodWithGroup) =>
-  [run.group.name, ...(run.kind === 'regular' ? [] : [nameOfKind(run)]), formatRange(run)].join(', ');
 
 export async function chosenRun(request: ReportRequest, { orDraft = false } = {}) {
   const run = await findPeriod(request.db, chosen(request, 'payPeriodId'));

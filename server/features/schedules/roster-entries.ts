@@ -12,6 +12,7 @@ import { NO_LONGER_EXISTS } from '@/server/http/references';
 import { isEmployedIn } from '@/server/rules/employment';
 import type { Context } from '@/server/services/context';
 import { markFactsChanged } from '@/server/services/fact-changes';
+import { notePayChanges } from '@/server/services/pay-changes/record';
 import type { RosterEntry } from '@/shared/api/roster';
 import { groupBy } from '@/shared/collections';
 import { invalid, noEffect } from '@/shared/contract/api-error';
@@ -96,6 +97,11 @@ export async function saveRoster(context: Context, given: RosterEntry[]) {
     rosterEntries,
     entries.filter((entry) => !isUsual(entry)),
     { overwrite: ASSIGNED.map((field) => rosterEntries[field]) },
+  );
+  notePayChanges(
+    db,
+    'roster',
+    entries.map((entry) => ({ before: entry.replaced, after: entry })),
   );
   const earliest = [...byEmployee(entries).values()].map((own) => own.reduce((a, b) => (b.date < a.date ? b : a)));
   for (const { date, ids } of peopleByDate(earliest)) await markFactsChanged(db, ids, date);

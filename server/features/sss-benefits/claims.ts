@@ -5,6 +5,7 @@ import { sssClaims } from '@/server/db/schema/sss-benefits';
 import { handle, type RequestContext } from '@/server/http/handler';
 import { SICKNESS } from '@/server/rules/statutory/sss-benefits';
 import { markFactsChanged, markPayChanged } from '@/server/services/fact-changes';
+import { notePayChanges } from '@/server/services/pay-changes/record';
 import { meansToCut } from '@/server/services/trial';
 import { SEES_PAY } from '@/shared/access';
 import { type BenefitComputation, maternityApi, MOST_BENEFIT_DAYS, sssBenefitApi } from '@/shared/api/sss-benefits';
@@ -71,6 +72,10 @@ async function saveClaim(context: RequestContext, benefit: Benefit, figures: Fig
     .insert(sssClaims)
     .values({ requestId, ...set })
     .onDuplicateKeyUpdate({ set });
+  const { employeeId } = benefit;
+  notePayChanges(db, 'sss_benefit', [
+    { before: claim ? { ...claim, employeeId } : undefined, after: { ...figures, employeeId } },
+  ]);
   // A sickness benefit also decides holiday pay. Computed maternity pay is meant to be large, so it needs no last look.
   if (benefit.kind === 'sss_sickness') await markFactsChanged(db, [benefit.employeeId], benefit.start);
   else if (!figures.creditTotal) await markPayChanged(db, [benefit.employeeId], benefit.start);

@@ -27,6 +27,9 @@ const GOES_WITH_THEM = [
   'announcement_reads',
   'media',
   'undo_parts',
+  'pay_changes',
+  'checked_accounts',
+  'submitted_accounts',
 ];
 
 const REASONS: Record<string, string> = {

@@ -6,6 +6,7 @@ import { statusAt } from '@/server/features/pay-items/deduction-terms';
 import { lockDeduction } from '@/server/features/pay-items/loan-payments';
 import { type Context, today } from '@/server/services/context';
 import { markPayChanged } from '@/server/services/fact-changes';
+import { notePayRemoved } from '@/server/services/pay-changes/record';
 import { formatDate } from '@/shared/format';
 import { formatPeso } from '@/shared/money';
 
@@ -40,5 +41,6 @@ export async function reversePayment(context: Context, { id, arrearsPaid, wasSto
     .update(deductions)
     .set({ balance, arrears: loan.arrears + arrearsPaid, status })
     .where(eq(deductions.id, deductionId));
+  notePayRemoved(db, 'loan_payment', [{ ...loan, amount }]);
   await markPayChanged(db, [loan.employeeId], loan.startDate);
 }

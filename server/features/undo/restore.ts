@@ -12,6 +12,7 @@ import { dateAt } from '@/shared/company-time';
 import { followRestoredRecords } from './employee-records';
 import { removeFromDrafts } from './employments';
 import { removeNewPeople } from './new-people';
+import { noteUndone } from './note-undone';
 import { type ChangedRow, changedRows, type Part } from './parts';
 import { followRestoredLeave, followRestoredLoans } from './pay-items';
 import { reversePayment } from './payments';
@@ -66,11 +67,9 @@ export async function restore(context: Context, record: UndoRecord, parts: Part[
   await removePunches(db, record.id, parts);
   await markChanged(db, parts);
   await removeNewPeople(db, parts);
-  await putRowsBack(
-    db,
-    record,
-    parts.filter(({ isNew }) => !isNew),
-  );
+  const staying = parts.filter(({ isNew }) => !isNew);
+  await putRowsBack(db, record, staying);
+  noteUndone(db, staying);
   await followRestoredRecords(context, record, parts);
   await followRestoredLoans(db, parts);
   await followRestoredLeave(context, parts);
