@@ -59,6 +59,16 @@ export const payGroupApi = recordApi({
 });
 
 export const paydayApi = {
+  get: route({
+    method: 'GET',
+    path: '/admin/pay-periods/:id/payday',
+    scope: 'admin',
+    permission: ANY_STAFF,
+    about: 'company',
+    summary: 'Read a period’s dates and payday, without its pay',
+    input: withId,
+    output: payPeriod.extend({ payGroupName: z.string() }),
+  }),
   move: route({
     method: 'PUT',
     path: '/admin/pay-periods/:id/payday',

@@ -122,9 +122,19 @@ describe('a run goes by its pay group', () => {
     for (const [route, input] of calls) expect(await statusOf(officer(route, input)), route.summary).toBe(404);
   });
 
-  test('any staff read pay groups and the law, and only someone with all of payroll changes them', async () => {
+  test('any staff read pay groups, cutoff dates and the law, and only someone with all of payroll changes them', async () => {
     expect(valuesOf(await hrOfficer(payGroupApi.list, {}), 'name')).toEqual(['Executives', 'Staff']);
     expect(await statusOf(hrOfficer(payrollApi.periods, {}))).toBe(403);
+    const id = runs.executives;
+    expect(await hrOfficer(paydayApi.get, { id })).toEqual({
+      id,
+      payGroupId: executives.id,
+      payGroupName: 'Executives',
+      start: '2026-06-16',
+      end: '2026-06-30',
+      payDate: '2026-06-30',
+      status: 'posted',
+    });
     const { philhealth } = await hrOfficer(lawApi.get, {});
     expect(await statusOf(officer(addLawTableApi.philhealth, philhealth.at(-1)))).toBe(403);
     expect(await statusOf(officer(payGroupApi.update, executives))).toBe(403);

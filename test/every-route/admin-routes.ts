@@ -214,6 +214,7 @@ function payRoutes({ owner: { id: employeeId }, newHire, spare, draft, loan, pay
     'openingBalanceApi.list': [hr, { employeeId: newHire.id }],
     'openingBalanceApi.set': [hr, { employeeId: newHire.id, year: 2026 }],
     'openingBalanceApi.remove': [hr, { employeeId: newHire.id, year: 2026 }],
+    'paydayApi.get': [hr, draft],
     'paydayApi.move': [hr, { ...draft, payDate: '2026-07-03' }],
     'payrollApi.periods': [hr],
     'payrollApi.period': [hr, draft],

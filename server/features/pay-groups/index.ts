@@ -14,7 +14,7 @@ import { periodHolding } from '@/shared/pay-calendar';
 import { dropUnpostedPeriods, moveUsualPaydays } from './calendar-change';
 import { employerOfGroup, refuseArchivedEmployer } from './employer';
 import { markGroupChanged, unpaidMembersOf } from './members';
-import { paydayHandler } from './payday';
+import { paydayHandlers } from './payday';
 import { countPostedPeriods } from './periods';
 
 type Calendar = Pick<PayGroup, 'frequency' | 'firstPeriodStart' | 'cutoffRules'>;
@@ -75,4 +75,4 @@ const payGroupHandlers = recordHandlers(payGroupApi, {
   },
 });
 
-export const payGroupsFeature: Feature = { handlers: [...payGroupHandlers, paydayHandler] };
+export const payGroupsFeature: Feature = { handlers: [...payGroupHandlers, ...paydayHandlers] };

@@ -32,7 +32,7 @@ export async function movePayday(db: Db, period: PayPeriod, payDate: CalendarDat
   await raiseDraftVersion(db, period);
 }
 
-export const paydayHandler = handle(paydayApi.move, async ({ db, input: { id, payDate }, audit }) => {
+const movePaydayHandler = handle(paydayApi.move, async ({ db, input: { id, payDate }, audit }) => {
   const period = await findPeriod(db, id, { lock: true });
   if (period.status === 'posted') throw conflict('period_posted', 'This period is posted, so its payday is fixed.');
   if (period.kind !== 'regular') throw conflict('special_run', 'To move this run, delete it and add another.');
@@ -49,3 +49,10 @@ export const paydayHandler = handle(paydayApi.move, async ({ db, input: { id, pa
     after: { payDate },
   });
 });
+
+const readPaydayHandler = handle(paydayApi.get, async ({ db, input }) => {
+  const period = await findPeriod(db, input.id);
+  return { ...period, payGroupName: period.group.name };
+});
+
+export const paydayHandlers = [readPaydayHandler, movePaydayHandler];
