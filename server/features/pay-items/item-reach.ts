@@ -1,25 +1,22 @@
-import { and, eq, exists, not, type SQL } from 'drizzle-orm';
+import { and, not, sql } from 'drizzle-orm';
+import type { MySqlColumn } from 'drizzle-orm/mysql-core';
 import { adjustments, deductions, earnings, isUnpaidEarning } from '@/server/db/schema/pay-items';
 import { payslips } from '@/server/db/schema/payslips';
 import { isPostedOutside, payReachOf } from '@/server/features/pay-groups/pay-outside';
 import type { Context } from '@/server/services/context';
 import { ofPeopleInReach } from '@/server/services/reach';
 
-function hasHiddenPayslip(context: Context, which: SQL | undefined) {
+/** The subquery names no outer row, so the database can run it once where few payslips are hidden. */
+function matchesHiddenPayslip(context: Context, ofItem: MySqlColumn[], ofPayslip: Record<string, MySqlColumn>) {
   const { db } = context;
   const reach = payReachOf(context);
   if (reach === 'everyone') return undefined;
-  return exists(
-    db
-      .select({ id: payslips.id })
-      .from(payslips)
-      .where(and(which, isPostedOutside(db, reach))),
-  );
+  return sql`(${ofItem} in ${db.select(ofPayslip).from(payslips).where(isPostedOutside(db, reach))}) is true`;
 }
 
 function isEarningPaidOutside(context: Context) {
-  const paidItLast = and(eq(payslips.employeeId, earnings.employeeId), eq(payslips.periodEnd, earnings.paidThrough));
-  const wasLastPaidOutside = hasHiddenPayslip(context, paidItLast);
+  const { employeeId, periodEnd } = payslips;
+  const wasLastPaidOutside = matchesHiddenPayslip(context, [earnings.employeeId, earnings.paidThrough], { employeeId, periodEnd });
   return wasLastPaidOutside && and(not(isUnpaidEarning!), wasLastPaidOutside);
 }
 
@@ -31,7 +28,7 @@ export const ITEM_REACH = {
   },
   adjustments: {
     reach: (context: Context) => ofPeopleInReach(context, adjustments.employeeId),
-    hidden: (context: Context) => hasHiddenPayslip(context, eq(payslips.id, adjustments.payslipId)),
+    hidden: (context: Context) => matchesHiddenPayslip(context, [adjustments.payslipId], { id: payslips.id }),
   },
   deductions: {
     reach: (context: Context) => ofPeopleInReach(context, deductions.employeeId),

@@ -1,6 +1,6 @@
 import { and, count, desc, eq, getTableColumns, gte, type SQL, sql } from 'drizzle-orm';
 import type { Db } from '@/server/db/connection';
-import { equalsIfGiven, ordered } from '@/server/db/paging';
+import { equalsIfGiven, ordered, withoutIndex } from '@/server/db/paging';
 import { employeeName, employees } from '@/server/db/schema/employees';
 import { payPeriods } from '@/server/db/schema/pay-groups';
 import { payslipDetails, payslips } from '@/server/db/schema/payslips';
@@ -127,7 +127,7 @@ export const payslipHandlers = [
   handle(payslipApi.list, (context) => {
     const { db, input } = context;
     const chosen = and(equalsIfGiven(payslips.employeeId, input.employeeId), equalsIfGiven(payslips.held, input.held));
-    return listPayslips(db, input, and(isVisibleRun(context), chosen));
+    return listPayslips(db, input, and(withoutIndex(isVisibleRun(context)), chosen));
   }),
   handle(payslipApi.get, (context) =>
     readPayslip(context.db, context.input.id, isVisibleRun(context), payReachOf(context)),
