@@ -2,10 +2,10 @@ import { type StaticScreenProps, useNavigation } from '@react-navigation/native'
 import { WaitingCard } from '@/components/requests/waiting-card';
 import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
-import { useApiIfAllowed } from '@/hooks/use-access';
+import { useApi } from '@/hooks/use-api';
 import { useScreenParams } from '@/hooks/use-screen-params';
 import { adminApprovalApi } from '@/shared/api/approvals';
-import { payrollApi } from '@/shared/api/payroll';
+import { paydayApi } from '@/shared/api/pay-groups';
 import type { requestApi } from '@/shared/api/requests';
 import type { Sent } from '@/shared/contract/route';
 import { formatRange } from '@/shared/format';
@@ -17,7 +17,7 @@ export function AdminRequestsScreen({ route }: StaticScreenProps<Filters | undef
   const { navigate } = useNavigation();
   const [, setParams] = useScreenParams();
   const payPeriodId = route.params?.payPeriodId;
-  const period = useApiIfAllowed(payrollApi.period, { id: payPeriodId ?? '' }, { enabled: Boolean(payPeriodId) }).data;
+  const period = useApi(paydayApi.get, { id: payPeriodId ?? '' }, { enabled: Boolean(payPeriodId) }).data;
   return (
     <Screen
       wide
