@@ -16,7 +16,10 @@ function matchesHiddenPayslip(context: Context, ofItem: MySqlColumn[], ofPayslip
 
 function isEarningPaidOutside(context: Context) {
   const { employeeId, periodEnd } = payslips;
-  const wasLastPaidOutside = matchesHiddenPayslip(context, [earnings.employeeId, earnings.paidThrough], { employeeId, periodEnd });
+  const wasLastPaidOutside = matchesHiddenPayslip(context, [earnings.employeeId, earnings.paidThrough], {
+    employeeId,
+    periodEnd,
+  });
   return wasLastPaidOutside && and(not(isUnpaidEarning!), wasLastPaidOutside);
 }
 
