@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { createContext, useContext } from 'react';
 import { call } from '@/lib/api';
-import { type Access, holds, holdsForEveryone, type Needed, type Permission } from '@/shared/access';
+import { type Access, hasEmployer, hasPayGroup, holds, holdsForEveryone, type Needed, type Permission, reachIn } from '@/shared/access';
 import { accessApi } from '@/shared/api/access';
 import { MINUTE_MS } from '@/shared/calendar';
 import { mayCall, type Route } from '@/shared/contract/route';
@@ -32,6 +32,8 @@ export function useAccess() {
     mayCall: (route: Route) => mayCall(access, route),
     holds: (needed: Needed) => holds(access, needed),
     holdsForEveryone: (needed: Needed) => holdsForEveryone(access, needed),
+    holdsForGroup: (needed: Needed, payGroupId: string) => hasPayGroup(reachIn(access, needed), payGroupId),
+    holdsForEmployer: (needed: Needed, employerId: string) => hasEmployer(reachIn(access, needed), employerId),
     passes: (gate: Gate) =>
       [gate].flat().some((each) => (typeof each === 'string' ? holds(access, each) : mayCall(access, each))),
   };

@@ -3,7 +3,7 @@ import type { MySqlColumn } from 'drizzle-orm/mysql-core';
 import { isAmong } from '@/server/db/bulk';
 import { employeeOffices, employees } from '@/server/db/schema/employees';
 import { payPeriods } from '@/server/db/schema/pay-groups';
-import { type Access, accessWhere, hasPayGroup, holds, type Needed, type Reach, reachIn } from '@/shared/access';
+import { type Access, accessWhere, ANY_STAFF, hasPayGroup, holds, type Needed, type Reach, reachIn } from '@/shared/access';
 import { byId, idsOf } from '@/shared/collections';
 import { forbidden, notFound } from '@/shared/contract/api-error';
 import type { Context } from './context';
@@ -99,4 +99,13 @@ export async function refuseRunOutOfReach(context: Asker, payPeriodId: string, n
 
 export function refusePayGroupOutOfReach(context: Pick<Context, 'caller'>, payGroupId: string) {
   if (!hasPayGroup(reachOf(context), payGroupId)) throw notFound('pay group');
+}
+
+/** A run can hold people who have left the caller's reach, so its rows say what the caller may do about each. */
+export async function withPermissions<Row extends { employeeId?: string }>(context: Asker, rows: Row[]) {
+  const accessTo = await accessAmong(
+    context,
+    rows.flatMap(({ employeeId }) => employeeId ?? []),
+  );
+  return rows.map((row) => ({ ...row, permissions: ANY_STAFF.filter((each) => accessTo(row.employeeId ?? '')[each]) }));
 }

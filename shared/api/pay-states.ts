@@ -30,7 +30,12 @@ const payState = z.object({
 });
 export type PayState = z.output<typeof payState>;
 
-export const withPayState = { employeeName: z.string(), payState };
+export const withPayState = {
+  employeeName: z.string(),
+  payState,
+  /** The caller sets this person's pay, and doesn't only read it. */
+  changeable: z.boolean(),
+};
 export const payItemFilters = { employeeId: id.optional(), state: oneOf(PAY_STATES).optional() };
 
 /** Whether restoring, resuming or extending also makes up for the posted periods in between. */

@@ -18,7 +18,7 @@ import type { Finding } from '@/shared/pay-wording/problems';
 import { employerName } from './employers';
 import { startedJob } from './jobs';
 import { payPeriod, PERIOD_STATUSES } from './pay-groups';
-import { payslipTotals, phraseData, RUN_KINDS } from './payslips';
+import { payslipTotals, permissions, phraseData, RUN_KINDS } from './payslips';
 
 /** The year that a 13th-month run is for, unless HR names one. A run in January is late, not eleven months early. */
 export const usualYearOfRun = (payDate: CalendarDate) => yearOf(addMonths(payDate, -1));
@@ -135,7 +135,7 @@ export const payrollApi = {
       /** Why it can't be posted yet, where another period is the reason. */
       outOfTurn: z.string().nullable(),
       /** People whose pay could not be computed. */
-      failures: z.array(z.object({ employeeId: id, employeeName: z.string(), message: z.string() })),
+      failures: z.array(z.object({ employeeId: id, employeeName: z.string(), message: z.string(), permissions })),
     }),
   }),
   problemCounts: route({
@@ -156,7 +156,7 @@ export const payrollApi = {
     about: 'run',
     summary: 'List the people with one kind of problem in a draft',
     input: listQuery.extend({ id, kind: oneOf(PROBLEM_KINDS) }),
-    output: pageOf(z.object({ id, employeeId: id, employeeName: z.string(), problems: z.array(wordedProblem) })),
+    output: pageOf(z.object({ id, employeeId: id, employeeName: z.string(), permissions, problems: z.array(wordedProblem) })),
   }),
   costs: route({
     method: 'GET',

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { SEES_POSTED_PAY } from '@/shared/access';
+import { PERMISSIONS, SEES_POSTED_PAY } from '@/shared/access';
 import { calendarDate, centavos, id, instant, oneOf, queryFlag, withId } from '@/shared/contract/fields';
 import { listQuery, pageOf } from '@/shared/contract/records';
 import { nothing, route } from '@/shared/contract/route';
@@ -114,6 +114,9 @@ export type UnpaidTimeKind = keyof typeof UNPAID_TIME_KINDS;
 
 const unpaidTime = z.object({ kind: oneOf(UNPAID_TIME_KINDS), minutes: z.number(), amount: centavos });
 export type UnpaidTime = z.output<typeof unpaidTime>;
+
+/** Those of the caller's permissions that reach a row's person today. */
+export const permissions = z.array(oneOf(PERMISSIONS));
 
 /** What some words were made from, for a program that has words of its own. */
 export const phraseData = z.object({ key: z.string(), values: z.array(z.unknown()) });
@@ -302,7 +305,7 @@ export const payslipApi = {
     permission: SEES_POSTED_PAY,
     summary: 'Read a payslip',
     input: withId,
-    output: payslip.extend({ employerCosts: z.array(z.object({ label: z.string(), amount: centavos })) }),
+    output: payslip.extend({ permissions, employerCosts: z.array(z.object({ label: z.string(), amount: centavos })) }),
   }),
   hold: route({
     method: 'PUT',

@@ -15,6 +15,7 @@ import { download, nothing, route } from '@/shared/contract/route';
 import { FILE_FORMATS, REPORTS } from '@/shared/report-catalogue';
 import { PAY_METHODS } from './employees';
 import { employerName } from './employers';
+import { permissions } from './payslips';
 
 export const LONGEST_REPORT_DAYS = 366;
 
@@ -66,7 +67,7 @@ const preview = whose.extend({
   people: z.number(),
   totals: z.array(z.object({ label: z.string(), amount: centavos })),
   /** The first few. */
-  obstacles: z.array(obstacle),
+  obstacles: z.array(obstacle.extend({ permissions })),
   obstacleCount: z.number(),
   warnings: z.array(z.string()),
   charts: z.array(chart).optional(),

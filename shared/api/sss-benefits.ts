@@ -19,6 +19,7 @@ import { listQuery, pageOf } from '@/shared/contract/records';
 import { nothing, type Received, route } from '@/shared/contract/route';
 import { employerName } from './employers';
 import { SSS_LEAVE_KINDS } from './leave';
+import { withPayState } from './pay-states';
 
 export const MOST_BENEFIT_DAYS = 120;
 
@@ -138,6 +139,7 @@ export const sssBenefitApi = {
     input: ofLeave.extend({ eventOn: calendarDate.optional(), days: queryNumber(0, MOST_BENEFIT_DAYS).optional() }),
     output: benefit.extend({
       computation,
+      changeable: withPayState.changeable,
       /** A cancelled leave whose payment this one takes over, so that only the difference is paid. */
       replaces: benefit.pick({ requestId: true, start: true, end: true, advanced: true }).nullable(),
       repayments: z.array(repayment.extend({ id })),

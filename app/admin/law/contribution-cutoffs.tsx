@@ -3,6 +3,7 @@ import { Chips, optionsOf } from '@/components/ui/chips';
 import { Stack } from '@/components/ui/layout';
 import { QueryView } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
+import { useAccess } from '@/hooks/use-access';
 import { useAction, useApi } from '@/hooks/use-api';
 import { call } from '@/lib/api';
 import { lawApi } from '@/shared/api/law';
@@ -10,6 +11,7 @@ import type { Sent } from '@/shared/contract/route';
 import { CUTOFF_CHOICES } from '@/shared/pay-calendar';
 
 export function ContributionCutoffs() {
+  const { holdsForGroup } = useAccess();
   const query = useApi(lawApi.contributionCutoffs, {});
   const set = useAction(
     (choice: Sent<typeof lawApi.setContributionCutoff>) => call(lawApi.setContributionCutoff, choice),
@@ -26,12 +28,12 @@ export function ContributionCutoffs() {
             groups.map(({ id, name, contributionsOn }) => (
               <Stack key={id} gap={6}>
                 <Text variant="label">{name}</Text>
-                <Chips
+                {holdsForGroup('payroll', id) ? <Chips
                   label={name}
                   options={optionsOf(CUTOFF_CHOICES)}
                   chosen={contributionsOn}
                   onPress={(chosen) => set.run({ id, contributionsOn: chosen })}
-                />
+                /> : <Text>{CUTOFF_CHOICES[contributionsOn]}</Text>}
               </Stack>
             ))
           ) : (

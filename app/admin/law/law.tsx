@@ -1,4 +1,5 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import { IfAllowed } from '@/components/access';
 import { Table } from '@/components/records/table';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
@@ -12,7 +13,7 @@ import { Text } from '@/components/ui/text';
 import { useApi } from '@/hooks/use-api';
 import { useScreenParams } from '@/hooks/use-screen-params';
 import { useToday } from '@/hooks/use-time-clock';
-import { type Law, LAW_KINDS, lawApi, type LawKind } from '@/shared/api/law';
+import { addLawTableApi, type Law, LAW_KINDS, lawApi, type LawKind } from '@/shared/api/law';
 import { WAGE_REGIONS } from '@/shared/api/offices';
 import { inForceOn } from '@/shared/calendar';
 import { codesOf } from '@/shared/collections';
@@ -40,7 +41,7 @@ function TableStatus({ table, among }: { table: Dated; among: Dated[] }) {
       ) : (
         <Pill label="Replaced" />
       )}
-      {id && <DeleteTableButton id={id} />}
+      <IfAllowed to={lawApi.remove}>{id && <DeleteTableButton id={id} />}</IfAllowed>
     </Row>
   );
 }
@@ -89,7 +90,7 @@ export function LawScreen({ route }: LawScreenProps) {
       title="Rates and tables"
       subtitle="Each applies from its date until a later one. Add one when an agency or your policy changes."
       actions={
-        <Button size="small" icon="add" label="Add dated table" onPress={() => navigate('LawTable', { kind })} />
+        <IfAllowed to={addLawTableApi[kind]}><Button size="small" icon="add" label="Add dated table" onPress={() => navigate('LawTable', { kind })} /></IfAllowed>
       }
     >
       <Tabs
@@ -116,7 +117,7 @@ export function LawScreen({ route }: LawScreenProps) {
           )
         }
       </QueryView>
-      {(kind === 'sss' || kind === 'philhealth' || kind === 'pagibig') && <ContributionCutoffs />}
+      {(kind === 'sss' || kind === 'philhealth' || kind === 'pagibig') && <IfAllowed to={lawApi.contributionCutoffs}><ContributionCutoffs /></IfAllowed>}
     </Screen>
   );
 }

@@ -2,8 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { RecordFilter } from '@/app/admin/list-filters';
 import { PagedTable } from '@/components/records/paged-table';
+import type { BulkActions } from '@/components/records/selection';
 import type { Column } from '@/components/records/table';
 import type { Emptiness } from '@/components/ui/states';
+import { useAccess } from '@/hooks/use-access';
 import { useScreenParams } from '@/hooks/use-screen-params';
 import { leaveTypeApi } from '@/shared/api/leave';
 import type { DaysOfPerson, leaveCashApi, LeaveOutcome, Ticked } from '@/shared/api/leave-cash';
@@ -40,10 +42,13 @@ interface Props {
   actions: (ticked: Ticked, clear: () => void) => ReactNode;
 }
 
-/** People with their days of leave and what those are worth. A row opens the person's ledgers. */
+/** People with their days of leave and what those are worth. A row opens the person's ledgers, or else their pay. */
 export function DaysTable({ choices, actions, ...table }: Props) {
   const { navigate } = useNavigation();
   const [{ payGroupId, leaveTypeId }] = useScreenParams();
+  const { holds } = useAccess();
+  const bulkActions: BulkActions = ({ only, except, search }, clear) =>
+    actions({ only, except, search, payGroupId, leaveTypeId }, clear);
   return (
     <PagedTable
       {...table}
@@ -55,10 +60,8 @@ export function DaysTable({ choices, actions, ...table }: Props) {
           <RecordFilter name="payGroupId" label="Pay group" placeholder="All pay groups" api={payGroupApi} />
         </>
       }
-      bulkActions={({ only, except, search }, clear) =>
-        actions({ only, except, search, payGroupId, leaveTypeId }, clear)
-      }
-      onOpen={({ id }) => navigate('Employee', { id, tab: 'leave' })}
+      bulkActions={holds('pay') ? bulkActions : undefined}
+      onOpen={({ id }) => navigate('Employee', { id, tab: holds('leave') ? 'leave' : 'pay' })}
     />
   );
 }

@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { withPlanned } from '@/app/admin/planned-changes';
 import { PresetButton } from '@/app/admin/preset-button';
+import { IfAllowed } from '@/components/access';
 import { describeCarryOver, describeGrant } from '@/components/leave/wording';
 import { RecordList } from '@/components/records/record-list';
 import { Button } from '@/components/ui/button';
 import { Pill } from '@/components/ui/pill';
 import { isLimited, leaveTypeApi } from '@/shared/api/leave';
+import { leaveCashApi } from '@/shared/api/leave-cash';
 import { countOf } from '@/shared/format';
 
 export function LeaveTypesScreen() {
@@ -19,13 +21,13 @@ export function LeaveTypesScreen() {
       onOpen={(id) => navigate('LeaveType', { id })}
       actions={
         <>
-          <Button
+          <IfAllowed to={leaveCashApi.waiting}><Button
             kind="secondary"
             size="small"
             icon="cash-outline"
             label="Convert to cash"
             onPress={() => navigate('LeaveCash')}
-          />
+          /></IfAllowed>
           <PresetButton preset="leaveTypes" />
         </>
       }

@@ -9,6 +9,8 @@ import { Card } from '@/components/ui/card';
 import { optionsOf } from '@/components/ui/chips';
 import { Grid } from '@/components/ui/layout';
 import { Fact } from '@/components/ui/rows';
+import { useAccess } from '@/hooks/use-access';
+import { SEES_PAY } from '@/shared/access';
 import { WEEKDAY_NAMES } from '@/shared/api/employees';
 import { payGroupApi } from '@/shared/api/pay-groups';
 import { addDays } from '@/shared/calendar';
@@ -80,6 +82,7 @@ function Cutoffs({ control, isNew }: { control: Control<RecordValues<typeof payG
 }
 
 export function PayGroupScreen({ route }: RecordScreenProps) {
+  const { holdsForGroup } = useAccess();
   return (
     <RecordForm api={payGroupApi} noun="pay group" id={route.params?.id} initial={{ frequency: 'semi_monthly' }}>
       {({ control }, group) => (
@@ -96,7 +99,7 @@ export function PayGroupScreen({ route }: RecordScreenProps) {
             />
           </Card>
           <Cutoffs control={control} isNew={!group} />
-          {group && <PeriodsCard payGroupId={group.id} />}
+          {group && holdsForGroup(SEES_PAY, group.id) && <PeriodsCard payGroupId={group.id} />}
         </>
       )}
     </RecordForm>

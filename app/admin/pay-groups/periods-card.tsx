@@ -2,6 +2,7 @@ import { useState } from 'react';
 import type { z } from 'zod';
 import { FormDialog } from '@/components/form/form-dialog';
 import { DateField } from '@/components/form/picked-fields';
+import { ReadOnlyContext } from '@/components/form/submission';
 import { useRouteForm } from '@/components/form/use-route-form';
 import { Pager } from '@/components/records/pager';
 import { Button } from '@/components/ui/button';
@@ -9,6 +10,7 @@ import { Card } from '@/components/ui/card';
 import { Pill } from '@/components/ui/pill';
 import { ListRow } from '@/components/ui/rows';
 import { QueryView } from '@/components/ui/states';
+import { useAccess } from '@/hooks/use-access';
 import { useApi } from '@/hooks/use-api';
 import { paydayApi, type payPeriod, PERIOD_STATUSES } from '@/shared/api/pay-groups';
 import { payrollApi } from '@/shared/api/payroll';
@@ -35,6 +37,7 @@ function PaydayDialog({ period, onClose }: { period: Period; onClose: () => void
 }
 
 export function PeriodsCard({ payGroupId }: { payGroupId: string }) {
+  const movesPaydays = useAccess().holdsForGroup('payroll', payGroupId);
   const [offset, setOffset] = useState(0);
   const [moving, setMoving] = useState<Period>();
   const query = useApi(
@@ -56,7 +59,7 @@ export function PeriodsCard({ payGroupId }: { payGroupId: string }) {
                   period.status === 'posted' ? (
                     <Pill tone="good" label={PERIOD_STATUSES.posted} />
                   ) : (
-                    <Button kind="secondary" size="small" label="Move payday" onPress={() => setMoving(period)} />
+                    movesPaydays && <Button kind="secondary" size="small" label="Move payday" onPress={() => setMoving(period)} />
                   )
                 }
               />
@@ -64,7 +67,8 @@ export function PeriodsCard({ payGroupId }: { payGroupId: string }) {
           </Pager>
         )}
       </QueryView>
-      {moving && <PaydayDialog period={moving} onClose={() => setMoving(undefined)} />}
+      {/* A group's officer moves its paydays, though the group's own form may be read-only for them. */}
+<ReadOnlyContext value={false}>{moving && <PaydayDialog period={moving} onClose={() => setMoving(undefined)} />}</ReadOnlyContext>
     </Card>
   );
 }

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { SpecialRunDialog } from '@/app/admin/payroll/special-run-dialog';
+import { IfAllowed } from '@/components/access';
 import { ChipsField, RecordField } from '@/components/form/picked-fields';
 import { MoneyField, TextField } from '@/components/form/typed-fields';
 import { PagedTable } from '@/components/records/paged-table';
@@ -41,8 +42,8 @@ export function AdjustmentsScreen(_props: PayItemListProps) {
       subtitle="Corrections to posted pay. Late punches, approvals and raises need none: payroll finds those itself."
       actions={
         <>
-          <Button size="small" kind="secondary" label="Pay off-cycle" onPress={() => setPaying(true)} />
-          <Button size="small" icon="add" label="Add adjustment" onPress={() => navigate('Adjustment')} />
+          <IfAllowed to="payroll"><Button size="small" kind="secondary" label="Pay off-cycle" onPress={() => setPaying(true)} /></IfAllowed>
+          <IfAllowed to={adjustmentApi.create}><Button size="small" icon="add" label="Add adjustment" onPress={() => navigate('Adjustment')} /></IfAllowed>
         </>
       }
     >

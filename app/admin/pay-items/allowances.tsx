@@ -8,6 +8,7 @@ import { Card } from '@/components/ui/card';
 import { optionsOf } from '@/components/ui/chips';
 import { Grid } from '@/components/ui/layout';
 import { QueryView } from '@/components/ui/states';
+import { Text } from '@/components/ui/text';
 import { useApi } from '@/hooks/use-api';
 import { call } from '@/lib/api';
 import { DE_MINIMIS_KINDS, EARNING_KINDS, earningApi, type EarningFields } from '@/shared/api/earnings';
@@ -132,7 +133,7 @@ function PaidOn({ id }: { id: string }) {
   return (
     <Card title="Paid on" subtitle="Posted payslips won’t change">
       <QueryView query={query}>
-        {(payslips) => payslips.map((payslip) => <PayslipRow key={payslip.id} {...payslip} />)}
+        {(payslips) => payslips.length ? payslips.map((payslip) => <PayslipRow key={payslip.id} {...payslip} />) : <Text color="muted">So far, only another pay group has paid it.</Text>}
       </QueryView>
     </Card>
   );

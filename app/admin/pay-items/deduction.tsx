@@ -103,7 +103,7 @@ function Terms({ deduction }: { deduction: Stored }) {
       )}
       <Fact label="Starts" value={formatDate(deduction.startDate)} />
       {endDate && <Fact label="Ends" value={formatDate(endDate)} />}
-      {payState.state !== 'paid' && (
+      {deduction.changeable && payState.state !== 'paid' && (
         <Row wrap gap={8}>
           {balance > 0 && (
             <Button
@@ -172,7 +172,7 @@ export function DeductionScreen({ route }: StaticScreenProps<{ id: string }>) {
       title={query.data?.name ?? 'Deduction'}
       subtitle={query.data?.employeeName}
       actions={
-        query.data && (
+        query.data?.changeable && (
           <Button size="small" icon="create-outline" label="Edit" onPress={() => navigate('DeductionForm', { id })} />
         )
       }

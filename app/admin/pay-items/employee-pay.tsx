@@ -8,6 +8,7 @@ import { Columns } from '@/components/ui/columns';
 import { ListRow } from '@/components/ui/rows';
 import { QueryView, type Readable } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
+import { useAccess } from '@/hooks/use-access';
 import { useApi } from '@/hooks/use-api';
 import { useEmployers } from '@/hooks/use-employers';
 import { adjustmentApi } from '@/shared/api/adjustments';
@@ -30,12 +31,12 @@ interface ItemsProps<Item> {
   noun: string;
   query: Readable<Page<Item> | Item[]>;
   rowOf: (item: Item) => ComponentProps<typeof ListRow>;
-  onAdd: () => void;
+  onAdd: (() => void) | undefined;
 }
 
 function Items<Item>({ title, noun, query, rowOf, onAdd }: ItemsProps<Item>) {
   return (
-    <Card title={title} action={<IconButton icon="add" label={`Add ${noun}`} onPress={onAdd} />}>
+    <Card title={title} action={onAdd && <IconButton icon="add" label={`Add ${noun}`} onPress={onAdd} />}>
       <QueryView query={query}>
         {(data) => {
           const { rows, total } = Array.isArray(data) ? { rows: data, total: data.length } : data;
@@ -62,6 +63,9 @@ function Items<Item>({ title, noun, query, rowOf, onAdd }: ItemsProps<Item>) {
 export function EmployeePay({ employeeId }: { employeeId: string }) {
   const { navigate } = useNavigation();
   const openAdjustment = useOpenAdjustment();
+  const setsTheirPay = useAccess().holds('pay');
+  const toAdd = (form: 'Allowance' | 'Adjustment' | 'DeductionForm' | 'OpeningBalance') =>
+    setsTheirPay ? () => navigate(form, { employeeId }) : undefined;
   const latest = { employeeId, limit: LATEST_SHOWN };
   const earnings = useApi(earningApi.list, latest);
   const deductions = useApi(deductionApi.list, latest);
@@ -78,7 +82,7 @@ export function EmployeePay({ employeeId }: { employeeId: string }) {
               title="Allowances"
               noun="allowance"
               query={earnings}
-              onAdd={() => navigate('Allowance', { employeeId })}
+              onAdd={toAdd('Allowance')}
               rowOf={(earning) => ({
                 title: earning.name,
                 detail: `${formatPeso(earning.amount)} · ${whenPaid(earning)}\n${whereItStands(earning.payState)}`,
@@ -90,7 +94,7 @@ export function EmployeePay({ employeeId }: { employeeId: string }) {
               title="Adjustments"
               noun="adjustment"
               query={adjustments}
-              onAdd={() => navigate('Adjustment', { employeeId })}
+              onAdd={toAdd('Adjustment')}
               rowOf={(row) => ({
                 title: row.reason,
                 detail: `${formatPeso(row.amount)} · ${whereItStands(row.payState)}`,
@@ -106,7 +110,7 @@ export function EmployeePay({ employeeId }: { employeeId: string }) {
               title="Deductions"
               noun="deduction"
               query={deductions}
-              onAdd={() => navigate('DeductionForm', { employeeId })}
+              onAdd={toAdd('DeductionForm')}
               rowOf={(row) => ({
                 title: row.name,
                 detail: `${instalmentOf(row)}${row.principal ? ` · ${formatPeso(row.balance)} left` : ''}\n${whereItStands(row.payState)}`,
@@ -118,7 +122,7 @@ export function EmployeePay({ employeeId }: { employeeId: string }) {
               title="Opening balances"
               noun="opening balances"
               query={openings}
-              onAdd={() => navigate('OpeningBalance', { employeeId })}
+              onAdd={toAdd('OpeningBalance')}
               rowOf={({ year, employerId, periods, previousEmployer }) => ({
                 title: withEmployer(String(year), employers.nameOf(employerId)),
                 detail: `${countOf(periods, 'payday')} before Tapat${previousEmployer ? ', and a previous employer' : ''}`,

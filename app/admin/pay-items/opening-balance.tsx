@@ -1,5 +1,7 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { type Control, useWatch } from 'react-hook-form';
+import { ForPerson } from '@/app/admin/employees/for-person';
+import { IfAllowed, NotInRoleScreen } from '@/components/access';
 import { FormScreen } from '@/components/form/form-screen';
 import { FreshRead } from '@/components/form/fresh-read';
 import { CheckField, SelectField } from '@/components/form/picked-fields';
@@ -8,6 +10,7 @@ import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Grid } from '@/components/ui/layout';
 import { useRecordNames } from '@/components/ui/record-picker';
+import { useAccess } from '@/hooks/use-access';
 import { useAction, useApi } from '@/hooks/use-api';
 import { useApiForm } from '@/hooks/use-api-form';
 import { useEmployers } from '@/hooks/use-employers';
@@ -50,7 +53,7 @@ function PreviousEmployer({
       title="Previous employer"
       subtitle="From the BIR 2316 of a joiner who worked elsewhere this year."
       action={
-        <Button size="small" kind="secondary" label={present ? 'Remove employer' : 'Add employer'} onPress={toggle} />
+<IfAllowed to={openingBalanceApi.set}><Button size="small" kind="secondary" label={present ? 'Remove employer' : 'Add employer'} onPress={toggle} /></IfAllowed>
       }
     >
       {present && (
@@ -118,10 +121,13 @@ function Editor({ employeeId, stored, all }: { employeeId: string; stored?: Stor
       onDone: goBack,
     },
   );
+  const readOnly = !useAccess().mayCall(openingBalanceApi.set);
   const { control } = form;
+  if (readOnly && !stored) return <NotInRoleScreen />;
   return (
     <FormScreen
       form={form}
+      readOnly={readOnly}
       eyebrow={name}
       title={stored ? `Opening balances, ${stored.year}` : 'Opening balances'}
       subtitle="What was paid in the year outside Tapat. The next payslip takes it in."
@@ -175,7 +181,7 @@ export function OpeningBalanceScreen({
 }: StaticScreenProps<{ employeeId: string; year?: string; employerId?: string }>) {
   const { employeeId, year, employerId } = route.params;
   return (
-    <FreshRead
+    <ForPerson id={employeeId} gate={openingBalanceApi.list}><FreshRead
       route={openingBalanceApi.list}
       input={{ employeeId }}
       heading={{ back: true, eyebrow: 'Pay', title: 'Opening balances' }}
@@ -189,6 +195,6 @@ export function OpeningBalanceScreen({
           all={balances}
         />
       )}
-    </FreshRead>
+    </FreshRead></ForPerson>
   );
 }

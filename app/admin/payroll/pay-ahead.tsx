@@ -1,6 +1,7 @@
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Row } from '@/components/ui/layout';
+import { useAccess } from '@/hooks/use-access';
 import { formatDay } from '@/shared/format';
 import type { RunPeriod } from './run-period';
 
@@ -20,7 +21,8 @@ const OFFER = {
 export function PayAhead({ period, disabled, onCompute }: Props) {
   const { aheadFrom, canPayAhead, status } = period;
   const isDraft = status === 'computed';
-  if (!aheadFrom && !(isDraft && canPayAhead)) return null;
+  const mayChoose = useAccess().holdsForGroup('payroll', period.payGroupId) && isDraft;
+  if (!aheadFrom && !(mayChoose && canPayAhead)) return null;
   const words = aheadFrom
     ? {
         title: `${isDraft ? 'Paying' : 'Paid'} ahead from ${formatDay(aheadFrom)}`,
@@ -30,7 +32,7 @@ export function PayAhead({ period, disabled, onCompute }: Props) {
     : OFFER;
   return (
     <Banner {...words}>
-      {isDraft && (
+      {mayChoose && (
         <Row>
           <Button
             size="small"

@@ -7,15 +7,19 @@ import { Card } from '@/components/ui/card';
 import { Fact } from '@/components/ui/rows';
 import { Screen } from '@/components/ui/screen';
 import { QueryView } from '@/components/ui/states';
+import { useAccess } from '@/hooks/use-access';
 import { useAction, useApi } from '@/hooks/use-api';
 import { call } from '@/lib/api';
 import { saveDownload } from '@/lib/download';
-import { type Payslip, payslipApi } from '@/shared/api/payslips';
+import { SEES_TIME } from '@/shared/access';
+import { payslipApi } from '@/shared/api/payslips';
 import { reportApi } from '@/shared/api/reports';
+import type { Received } from '@/shared/contract/route';
 import { withEmployer } from '@/shared/employer-wording';
 import { formatRange } from '@/shared/format';
 import { formatPeso, totalOf } from '@/shared/money';
 import { ClearanceCard } from './clearance-card';
+import { includesAny } from './menders';
 import { RecomputeButton } from './recompute-button';
 
 const QUESTIONS = {
@@ -31,7 +35,8 @@ const QUESTIONS = {
   },
 };
 
-function PostedActions({ payslip: { id, held, employeeId, payPeriodId } }: { payslip: Payslip }) {
+function PostedActions({ payslip: { id, held, employeeId, payPeriodId, payGroupId, permissions } }: { payslip: Received<typeof payslipApi.get> }) {
+  const { holdsForGroup } = useAccess();
   const { navigate } = useNavigation();
   const hold = useAction(() => call(payslipApi.hold, { id, held: !held }), {
     confirm: QUESTIONS[held ? 'release' : 'hold'],
@@ -43,21 +48,21 @@ function PostedActions({ payslip: { id, held, employeeId, payPeriodId } }: { pay
         label="PDF"
         save={() => saveDownload(reportApi.download, { report: 'payslips', payPeriodId, employeeId })}
       />
-      <Button
+      {permissions.includes('pay') && <Button
         size="small"
         kind="secondary"
         icon="create-outline"
         label="Adjust"
         onPress={() => navigate('Adjustment', { employeeId })}
-      />
-      <Button
+      />}
+      {holdsForGroup('payroll', payGroupId) && <Button
         size="small"
         kind={held ? 'primary' : 'secondary'}
         icon={held ? 'lock-open-outline' : 'pause'}
         label={held ? 'Release pay' : 'Hold pay'}
         busy={hold.busy}
         onPress={hold.run}
-      />
+      />}
     </>
   );
 }
@@ -66,6 +71,8 @@ export function AdminPayslipScreen({ route }: StaticScreenProps<{ id: string }>)
   const { navigate } = useNavigation();
   const query = useApi(payslipApi.get, route.params);
   const { data } = query;
+  const { holdsForGroup } = useAccess();
+  const runsPayroll = data && holdsForGroup('payroll', data.payGroupId);
   return (
     <Screen
       back
@@ -77,7 +84,7 @@ export function AdminPayslipScreen({ route }: StaticScreenProps<{ id: string }>)
         (data.posted ? (
           <PostedActions payslip={data} />
         ) : (
-          <RecomputeButton id={data.payPeriodId} employeeId={data.employeeId} />
+          runsPayroll && <RecomputeButton id={data.payPeriodId} employeeId={data.employeeId} />
         ))
       }
     >
@@ -87,10 +94,10 @@ export function AdminPayslipScreen({ route }: StaticScreenProps<{ id: string }>)
             {!payslip.posted && (
               <Banner tone="warning" message="This is a draft. The employee sees it once the period is posted." />
             )}
-            {payslip.posted && payslip.held && payslip.kind === 'final' && <ClearanceCard payslipId={payslip.id} />}
+            {runsPayroll && payslip.posted && payslip.held && payslip.kind === 'final' && <ClearanceCard payslipId={payslip.id} />}
             <PayslipView
               payslip={payslip}
-              onOpenDay={(date) => navigate('AttendanceDay', { employeeId: payslip.employeeId, date })}
+              onOpenDay={includesAny(payslip.permissions, SEES_TIME) ? (date) => navigate('AttendanceDay', { employeeId: payslip.employeeId, date }) : undefined}
             >
               <Card title="Employer cost" subtitle="The employee doesn’t see this card.">
                 <Fact label="Gross pay" value={formatPeso(payslip.gross)} />

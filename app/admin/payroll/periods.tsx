@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/button';
 import { Pill } from '@/components/ui/pill';
 import { Screen } from '@/components/ui/screen';
 import { Tabs } from '@/components/ui/tabs';
+import { useAccess } from '@/hooks/use-access';
 import { useEmployers } from '@/hooks/use-employers';
 import { useScreenParams } from '@/hooks/use-screen-params';
 import { PERIOD_STATUSES } from '@/shared/api/pay-groups';
@@ -22,19 +23,34 @@ const TABS = [
   { value: 'held', label: 'Pay on hold' },
 ];
 
+const TO_RUN = {
+  title: 'Run payroll',
+  subtitle: 'Choose a period. The next to be posted is first.',
+  noPeriods: 'Add a pay group, and its periods show here.',
+  noneHeld: 'Final pay waits here until you release it.',
+};
+const TO_READ = {
+  title: 'Payroll',
+  subtitle: 'Choose a period for its payslips, costs and files.',
+  noPeriods: 'They show here as a payroll officer runs them.',
+  noneHeld: 'Final pay waits here until a payroll officer releases it.',
+};
+
 export function PayrollScreen({ route }: StaticScreenProps<{ tab?: string } | undefined>) {
   const { navigate } = useNavigation();
   const { several } = useEmployers();
   const { tab = 'periods' } = route.params ?? {};
   const [, setParams] = useScreenParams();
+  const runsPayroll = useAccess().holds('payroll');
+  const words = runsPayroll ? TO_RUN : TO_READ;
   const [adding, setAdding] = useState(false);
   return (
     <Screen
       wide
       eyebrow="Pay"
-      title="Run payroll"
-      subtitle="Choose a period. The next to be posted is first."
-      actions={
+      title={words.title}
+      subtitle={words.subtitle}
+      actions={runsPayroll &&
         <Button
           size="small"
           kind="secondary"
@@ -51,7 +67,7 @@ export function PayrollScreen({ route }: StaticScreenProps<{ tab?: string } | un
           empty={{
             icon: 'lock-open',
             title: 'No pay is on hold',
-            message: 'Final pay waits here until you release it.',
+            message: words.noneHeld,
           }}
         />
       ) : (
@@ -59,7 +75,7 @@ export function PayrollScreen({ route }: StaticScreenProps<{ tab?: string } | un
           route={payrollApi.periods}
           label="periods by pay group"
           onOpen={({ id }) => navigate('PayrollRun', { id })}
-          empty={{ icon: 'cash', title: 'No periods yet', message: 'Add a pay group, and its periods show here.' }}
+          empty={{ icon: 'cash', title: 'No periods yet', message: words.noPeriods }}
           columns={[
             { title: 'Period', sort: 'start', width: 1.3, cell: titleOfRun },
             { title: 'Pay group', sort: 'payGroupName', cell: (period) => period.payGroupName },

@@ -1,13 +1,30 @@
 import type { IconName } from '@/components/ui/icon';
 import type { TileColor } from '@/constants/theme';
+import { type Needed, SEES_PAY, SEES_TIME } from '@/shared/access';
 import type { ProblemKind } from '@/shared/api/payroll';
+import { KEEPS_RECORDS } from '@/shared/record-parts';
+import type { Mender } from './menders';
+
+/** The screens that a review links to: what it takes to open each, and who usually mends things there. */
+export const PLACES = {
+  day: { opensWith: SEES_TIME, mender: 'time' },
+  request: { opensWith: 'leave', mender: 'leave' },
+  record: { opensWith: KEEPS_RECORDS, mender: 'pay' },
+  person: { opensWith: SEES_PAY, mender: 'pay' },
+  pay: { opensWith: SEES_PAY, mender: 'pay' },
+  deduction: { opensWith: SEES_PAY, mender: 'pay' },
+  earning: { opensWith: SEES_PAY, mender: 'pay' },
+} satisfies Record<string, { opensWith: Needed; mender: Mender }>;
 
 interface Guide {
   icon: IconName;
   color: TileColor;
   /** What happens if the run is posted as it is. */
   effect: string;
-  fixedIn: 'day' | 'request' | 'record' | 'person' | 'pay' | 'deduction' | 'earning' | 'payslip';
+  /** A payslip only explains, and whoever reads the review can open it. */
+  fixedIn: keyof typeof PLACES | 'payslip';
+  /** If not the usual one there. */
+  mender?: Mender;
 }
 
 export const PROBLEM_GUIDES: Record<ProblemKind, Guide> = {
@@ -27,7 +44,7 @@ export const PROBLEM_GUIDES: Record<ProblemKind, Guide> = {
   off_shift: {
     icon: 'swap-horizontal',
     color: 'rose',
-    effect: 'Little of the work is paid until you roster the shift that was worked.',
+    effect: 'Little of the work is paid until the shift that was worked is rostered.',
     fixedIn: 'day',
   },
   double_punch: {
@@ -36,7 +53,7 @@ export const PROBLEM_GUIDES: Record<ProblemKind, Guide> = {
     effect: 'The time between two ins or two outs is paid as worked.',
     fixedIn: 'day',
   },
-  long_gap: { icon: 'cafe', color: 'gold', effect: 'The time clocked out is paid unless you dock it.', fixedIn: 'day' },
+  long_gap: { icon: 'cafe', color: 'gold', effect: 'The time clocked out is paid unless it is docked.', fixedIn: 'day' },
   not_employed: {
     icon: 'calendar',
     color: 'rose',
@@ -139,8 +156,9 @@ export const PROBLEM_GUIDES: Record<ProblemKind, Guide> = {
   no_last_day: {
     icon: 'exit',
     color: 'rose',
-    effect: 'Their pay goes on until you record their separation.',
-    fixedIn: 'record',
+    effect: 'Their pay goes on until their separation is recorded.',
+    fixedIn: 'person',
+    mender: 'people',
   },
   final_pay_waits: {
     icon: 'hourglass',

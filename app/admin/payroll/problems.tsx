@@ -5,26 +5,35 @@ import { Grid, Row, Stack } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/rows';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
+import { useAccess } from '@/hooks/use-access';
 import { type RowOf, useApi } from '@/hooks/use-api';
 import { useIsDesktop } from '@/hooks/use-theme';
 import { call } from '@/lib/api';
 import { payrollApi, PROBLEM_KINDS, type ProblemKind, type WordedProblem } from '@/shared/api/payroll';
 import { formatDay } from '@/shared/format';
 import { ExemptButton } from './exempt-button';
-import { PROBLEM_GUIDES } from './problem-guides';
+import { includesAny, whomToAsk } from './menders';
+import { PLACES, PROBLEM_GUIDES } from './problem-guides';
 import { RecomputeButton } from './recompute-button';
 import { ReviewAbsencesButton } from './review-absences-button';
 import { titleOfRun } from './run-period';
 
-function Person({
-  periodId,
-  row: { id, employeeId, employeeName, problems },
-}: {
+interface PersonProps {
   periodId: string;
+  kind: ProblemKind;
+  runsPayroll: boolean;
   row: RowOf<typeof payrollApi.problems>;
-}) {
+}
+
+function Person({ periodId, kind, runsPayroll, row }: PersonProps) {
+  const { id, employeeId, employeeName, problems, permissions } = row;
   const { navigate } = useNavigation();
-  const open = ({ kind, date = '', subjectId = '' }: WordedProblem) =>
+  const { fixedIn, mender } = PROBLEM_GUIDES[kind];
+  const place = fixedIn === 'payslip' ? undefined : PLACES[fixedIn];
+  const mayOpen = !place || includesAny(permissions, place.opensWith);
+  const referral = place && whomToAsk(mender ?? place.mender, permissions);
+  const mendsHere = runsPayroll && !referral;
+  const open = ({ date = '', subjectId = '' }: WordedProblem) =>
     ({
       day: () => navigate('AttendanceDay', { employeeId, date }),
       request: () => navigate('AdminRequest', { id: subjectId }),
@@ -34,16 +43,17 @@ function Person({
       deduction: () => navigate('Deduction', { id: subjectId }),
       earning: () => navigate('Allowance', { id: subjectId }),
       payslip: () => navigate('AdminPayslip', { id }),
-    })[PROBLEM_GUIDES[kind].fixedIn]();
+    })[fixedIn]();
   const isDesktop = useIsDesktop();
-  const recompute = <RecomputeButton id={periodId} employeeId={employeeId} />;
-  const absentFrom = problems.find(({ kind }) => kind === 'always_absent')?.date;
+  const recompute = runsPayroll && <RecomputeButton id={periodId} employeeId={employeeId} />;
+  const absentFrom = kind === 'always_absent' && problems[0]?.date;
   return (
     <Row wrap={!isDesktop} gap={16} style={{ flexGrow: 1, flexShrink: 1, paddingVertical: 6 }}>
       <Row justify="space-between" style={{ width: isDesktop ? 180 : '100%' }}>
-        <Text variant="strong" style={{ flexShrink: 1 }}>
-          {employeeName}
-        </Text>
+        <Stack gap={2} style={{ flexShrink: 1 }}>
+          <Text variant="strong">{employeeName}</Text>
+          {referral && <Text variant="caption">{referral}</Text>}
+        </Stack>
         {!isDesktop && recompute}
       </Row>
       <Stack style={isDesktop ? { flex: 1 } : { width: '100%' }}>
@@ -52,15 +62,15 @@ function Person({
             const [title = '', detail] = problem.date
               ? [formatDay(problem.date), problem.detail]
               : problem.detail.split('\n');
-            return <ListRow key={index} title={title} detail={detail} onPress={() => open(problem)} />;
+            return <ListRow key={index} title={title} detail={detail} onPress={mayOpen ? () => open(problem) : undefined} />;
           })}
         </Grid>
       </Stack>
-      {absentFrom && (
+      {mendsHere && absentFrom && (
         <ReviewAbsencesButton periodId={periodId} employeeId={employeeId} name={employeeName} date={absentFrom} />
       )}
-      {problems[0]?.kind === 'may_be_exempt' && <ExemptButton periodId={periodId} employeeId={employeeId} />}
-      {problems[0]?.kind === 'heavy_arrears' && (
+      {mendsHere && kind === 'may_be_exempt' && <ExemptButton periodId={periodId} employeeId={employeeId} />}
+      {mendsHere && kind === 'heavy_arrears' && (
         <SpreadButton
           deductionIds={problems.flatMap(({ subjectId }) => subjectId ?? [])}
           afterwards={() => call(payrollApi.computeOne, { id: periodId, employeeId })}
@@ -75,13 +85,15 @@ export function PayrollProblemsScreen({ route }: StaticScreenProps<{ id: string;
   const { id } = route.params;
   const period = useApi(payrollApi.period, { id }).data;
   const kind = Object.hasOwn(PROBLEM_KINDS, route.params.kind) ? route.params.kind : 'missing_punch';
+  const { holdsForGroup } = useAccess();
+  const runsPayroll = period !== undefined && holdsForGroup('payroll', period.payGroupId);
   return (
     <Screen
       wide
       back
       eyebrow={period ? `Review of ${titleOfRun(period)}` : 'Review'}
       title={PROBLEM_KINDS[kind]}
-      subtitle={`${PROBLEM_GUIDES[kind].effect} Open one to fix it, then recompute that person.`}
+      subtitle={`${PROBLEM_GUIDES[kind].effect}${runsPayroll ? ' Once one is fixed, recompute that person.' : ''}`}
     >
       <PagedTable
         route={payrollApi.problems}
@@ -89,7 +101,7 @@ export function PayrollProblemsScreen({ route }: StaticScreenProps<{ id: string;
         filters={{ id, kind }}
         empty={{ icon: 'checkmark-circle', title: 'All clear', message: 'Nobody in this draft has this problem.' }}
         columns={[
-          { title: 'Employee, and what was found', cell: (row) => <Person key={row.id} periodId={id} row={row} /> },
+          { title: 'Employee, and what was found', cell: (row) => <Person key={row.id} periodId={id} {...{ kind, runsPayroll, row }} /> },
         ]}
       />
     </Screen>

@@ -3,10 +3,13 @@ import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Row } from '@/components/ui/layout';
 import { Fact, ListRow } from '@/components/ui/rows';
+import { useAccess } from '@/hooks/use-access';
 import { draftChanges, NOBODY_TO_PAY } from '@/shared/api/payroll';
 import { hasCode } from '@/shared/contract/api-error';
 import { formatDay } from '@/shared/format';
 import { type Centavos, formatPeso } from '@/shared/money';
+import { KEEPS_RECORDS } from '@/shared/record-parts';
+import { includesAny, whomToAsk } from './menders';
 import { RecomputeButton } from './recompute-button';
 import { hasNobodyToPay, isEarlyDraft, type RunPeriod } from './run-period';
 
@@ -32,7 +35,8 @@ export function PostingBlockers({ period }: { period: RunPeriod }) {
   );
 }
 
-function RunFailures({ period: { id, failures } }: { period: RunPeriod }) {
+function RunFailures({ period: { id, payGroupId, failures } }: { period: RunPeriod }) {
+  const { holdsForGroup } = useAccess();
   const { navigate } = useNavigation();
   if (!failures.length) return null;
   return (
@@ -41,20 +45,20 @@ function RunFailures({ period: { id, failures } }: { period: RunPeriod }) {
       title="These people have no payslip"
       message="Everyone else’s is ready. Correct these records, and then the run can be posted."
     >
-      {failures.map(({ employeeId, employeeName, message }) => (
+      {failures.map(({ employeeId, employeeName, message, permissions }) => (
         <ListRow
           key={employeeId}
           title={employeeName}
-          detail={message}
+          detail={[message, whomToAsk('pay', permissions)].filter(Boolean).join(' ')}
           trailing={
             <Row wrap gap={8}>
-              <Button
+              {includesAny(permissions, KEEPS_RECORDS) && <Button
                 size="small"
                 kind="secondary"
                 label="Open record"
                 onPress={() => navigate('EmployeeForm', { id: employeeId })}
-              />
-              <RecomputeButton id={id} employeeId={employeeId} />
+              />}
+              {holdsForGroup('payroll', payGroupId) && <RecomputeButton id={id} employeeId={employeeId} />}
             </Row>
           }
         />

@@ -2,12 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { FilesOfRun } from '@/app/admin/reports/files-of-run';
 import { Card } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/rows';
+import { useAccess } from '@/hooks/use-access';
 import { countOf, formatDate } from '@/shared/format';
 import type { RunPeriod } from './run-period';
 
 /** What is left to do once a run is posted. */
-export function RunFiles({ period: { id, payslips, held, payDate } }: { period: RunPeriod }) {
+export function RunFiles({ period: { id, payGroupId, payslips, held, payDate } }: { period: RunPeriod }) {
   const { navigate } = useNavigation();
+  const paysOut = useAccess().holdsForGroup('payroll', payGroupId);
   return (
     <Card title="Payday" subtitle={formatDate(payDate)}>
       <ListRow
@@ -20,11 +22,11 @@ export function RunFiles({ period: { id, payslips, held, payDate } }: { period: 
           icon="pause"
           color="gold"
           title={`${countOf(held, 'payslip')} on hold`}
-          detail="Release final pay once the leaver is cleared."
+          detail={`${paysOut ? 'Release' : 'A payroll officer releases'} final pay once the leaver is cleared.`}
           onPress={() => navigate('Payroll', { tab: 'held' })}
         />
       )}
-      <FilesOfRun id={id} />
+      <FilesOfRun id={id} paysOut={paysOut} />
     </Card>
   );
 }

@@ -1,14 +1,25 @@
 import { useNavigation } from '@react-navigation/native';
-import { ActionCard } from '@/components/ui/card';
+import { useLinkTo } from '@/app/admin/shell/gates';
+import { ActionCard, Card } from '@/components/ui/card';
 import { Grid } from '@/components/ui/layout';
+import { EmptyState } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
+import { useAccess } from '@/hooks/use-access';
 import type { RunPeriod } from './run-period';
 import { useOpenAttendance } from './run-steps';
 
 export function RunPreparation({ period }: { period: RunPeriod }) {
   const { navigate } = useNavigation();
+  const linkTo = useLinkTo();
   const openAttendance = useOpenAttendance(period);
+  const { holdsForGroup } = useAccess();
   const regular = period.kind === 'regular';
+  if (!holdsForGroup(['pay', 'payroll'], period.payGroupId))
+    return (
+      <Card>
+        <EmptyState icon="calculator" title="No draft yet" message="It shows here once a payroll officer computes it." />
+      </Card>
+    );
   return (
     <>
       <Text variant="heading">Before you compute</Text>
@@ -45,7 +56,7 @@ export function RunPreparation({ period }: { period: RunPeriod }) {
             color="blue"
             label="Opening balances"
             detail="Basic pay from before Tapat counts only once it is entered."
-            onPress={() => navigate('Imports')}
+            onPress={linkTo('Imports')}
           />
         ) : (
           <ActionCard

@@ -5,19 +5,21 @@ import { Row } from '@/components/ui/layout';
 import { Pill } from '@/components/ui/pill';
 import { ListRow } from '@/components/ui/rows';
 import { EmptyState, QueryView } from '@/components/ui/states';
+import { useAccess } from '@/hooks/use-access';
 import { useApi } from '@/hooks/use-api';
 import { payrollApi, PROBLEM_KINDS } from '@/shared/api/payroll';
 import { countOf } from '@/shared/format';
 import { PROBLEM_GUIDES } from './problem-guides';
 import type { RunPeriod } from './run-period';
 
-export function RunReview({ period: { id, kind: runKind } }: { period: RunPeriod }) {
+export function RunReview({ period: { id, kind: runKind, payGroupId } }: { period: RunPeriod }) {
   const { navigate } = useNavigation();
+  const { holdsForGroup } = useAccess();
   const query = useApi(payrollApi.problemCounts, { id });
   return (
     <Card
       title="Check before posting"
-      subtitle={query.data?.length ? 'None of these stops you from posting.' : undefined}
+      subtitle={query.data?.length ? 'None of these stops the posting.' : undefined}
       action={
         <Row wrap gap={8}>
           <Button
@@ -26,7 +28,7 @@ export function RunReview({ period: { id, kind: runKind } }: { period: RunPeriod
             label="Draft register"
             onPress={() => navigate('Report', { report: 'register', payPeriodId: id })}
           />
-          {runKind === 'regular' && (
+          {runKind === 'regular' && holdsForGroup('payroll', payGroupId) && (
             <Button
               size="small"
               kind="secondary"

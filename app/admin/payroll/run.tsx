@@ -4,6 +4,7 @@ import { Card } from '@/components/ui/card';
 import { ProgressBar } from '@/components/ui/progress';
 import { Screen } from '@/components/ui/screen';
 import { QueryView } from '@/components/ui/states';
+import { useAccess } from '@/hooks/use-access';
 import { useAction, useApi, useJob } from '@/hooks/use-api';
 import { call } from '@/lib/api';
 import { refreshAll } from '@/lib/query-client';
@@ -38,6 +39,7 @@ export function PayrollRunScreen({ route }: StaticScreenProps<{ id: string }>) {
   const { id } = route.params;
   const query = useApi(payrollApi.period, { id });
   const { data } = query;
+  const { holdsForGroup } = useAccess();
   const post = useAction((draftVersion: number) => call(payrollApi.post, { id, draftVersion }), {
     confirm: {
       title: 'Post this payroll?',
@@ -55,12 +57,13 @@ export function PayrollRunScreen({ route }: StaticScreenProps<{ id: string }>) {
     <Screen
       wide
       back
-      eyebrow="Run payroll"
+      eyebrow="Payroll"
       title={data ? titleOfRun(data) : 'Period'}
       subtitle={data && `${withEmployer(data.payGroupName, data.employerName)} · payday ${formatDate(data.payDate)}`}
       actions={
         data &&
-        data.status !== 'posted' && (
+        data.status !== 'posted' &&
+        holdsForGroup('payroll', data.payGroupId) && (
           <>
             {data.kind !== 'regular' && <DeleteRun id={id} />}
             {data.status === 'open' ? (

@@ -15,6 +15,7 @@ export const payrollSections: Section[] = [
   {
     screen: 'Payroll',
     label: 'Run payroll',
+    forReaders: { without: 'payroll', label: 'Payroll' },
     icon: 'cash-outline',
     color: 'green',
     alsoFoundBy: ['Payslips', '13th month', 'Final pay'],

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
+import { usePayGroups } from '@/app/admin/pay-groups/use-pay-groups';
 import { FormDialog } from '@/components/form/form-dialog';
-import { ChipsField, DateField, RecordField } from '@/components/form/picked-fields';
+import { ChipsField, DateField, RecordField, SelectField } from '@/components/form/picked-fields';
 import { optionsOf } from '@/components/ui/chips';
 import { useApiForm } from '@/hooks/use-api-form';
 import { call } from '@/lib/api';
 import { employeeApi } from '@/shared/api/employees';
-import { payGroupApi } from '@/shared/api/pay-groups';
 import { payrollApi, usualYearOfRun } from '@/shared/api/payroll';
 import { RUN_KINDS } from '@/shared/api/payslips';
 import { yearOf } from '@/shared/calendar';
@@ -21,6 +21,7 @@ const PURPOSES = {
 
 export function SpecialRunDialog({ onClose }: { onClose: () => void }) {
   const { navigate } = useNavigation();
+  const groups = usePayGroups('payroll').own;
   const form = useApiForm(
     payrollApi.addRun.input,
     async (values) => {
@@ -46,7 +47,7 @@ export function SpecialRunDialog({ onClose }: { onClose: () => void }) {
         options={optionsOf(RUN_KINDS).filter(({ value }) => value in PURPOSES)}
         hint={PURPOSES[kind]}
       />
-      <RecordField control={control} name="payGroupId" label="Pay group" api={payGroupApi} />
+      <SelectField control={control} name="payGroupId" label="Pay group" options={groups.map(({ id, name, employerName }) => ({ value: id, label: name, detail: employerName ?? undefined }))} />
       <DateField control={control} name="payDate" label="Payday" />
       {kind === 'thirteenth_month' && payDate && (
         <ChipsField

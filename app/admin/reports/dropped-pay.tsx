@@ -8,9 +8,9 @@ import type { PayMethod } from '@/shared/api/file-settings';
 import { type Preview, reportApi } from '@/shared/api/reports';
 import { formatPeso } from '@/shared/money';
 
-type Props = Pick<NonNullable<Preview['payout']>, 'dropped' | 'batch'> & { payMethod: PayMethod };
+type Props = Pick<NonNullable<Preview['payout']>, 'dropped' | 'batch'> & { payMethod: PayMethod; paysOut: boolean };
 
-export function DroppedPay({ dropped, batch, payMethod }: Props) {
+export function DroppedPay({ dropped, batch, payMethod, paysOut }: Props) {
   const [, setParams] = useScreenParams();
   const markUnpaid = useAction((id: string) => call(reportApi.markUnpaid, { id, payMethod, batch }), {
     confirm: {
@@ -26,7 +26,7 @@ export function DroppedPay({ dropped, batch, payMethod }: Props) {
   });
   return (
     <Card
-      title="Take them out before you download again"
+      title={`${paysOut ? 'Take' : 'A payroll officer must take'} them out before you download again`}
       subtitle="Their pay is now on hold, or its bank or amount has changed. If this batch has already paid them, leave them in it."
     >
       {dropped.map(({ payslipId, name, amount }) => (
@@ -34,7 +34,7 @@ export function DroppedPay({ dropped, batch, payMethod }: Props) {
           key={payslipId}
           title={name}
           detail={formatPeso(amount)}
-          trailing={
+          trailing={paysOut &&
             <Button
               kind="secondary"
               size="small"

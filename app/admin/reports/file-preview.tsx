@@ -6,7 +6,7 @@ import { EmptyState } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { call } from '@/lib/api';
 import type { PayMethod } from '@/shared/api/file-settings';
-import { payoutApi } from '@/shared/api/payouts';
+import { BATCH_WAITS_FOR_PAYROLL, payoutApi } from '@/shared/api/payouts';
 import type { reportApi, ReportChoice } from '@/shared/api/reports';
 import type { Received } from '@/shared/contract/route';
 import { formatPeso } from '@/shared/money';
@@ -34,11 +34,15 @@ const WHY_EMPTY: Partial<Record<ReportKind, string>> = {
   attendance: NO_DAYS,
 };
 
+type Payout = NonNullable<Received<typeof reportApi.preview>['payout']>;
+
+const isMade = ({ batch, batches }: Payout) => batches.some((each) => each.batch === batch && each.madeAt);
+
 /** The choice for the batch on show, which its first download makes. */
-async function withBatch(choice: ReportChoice, payout: Received<typeof reportApi.preview>['payout']) {
+async function withBatch(choice: ReportChoice, payout: Payout | undefined) {
   if (!payout) return choice;
-  const { batch, batches, digest, creditDate: date } = payout;
-  if (batches.some((each) => each.batch === batch && each.madeAt)) return { ...choice, batch, date, digest };
+  const { batch, digest, creditDate: date } = payout;
+  if (isMade(payout)) return { ...choice, batch, date, digest };
   const wanted = {
     id: choice.payPeriodId!,
     payMethod: choice.report as PayMethod,
@@ -52,31 +56,35 @@ async function withBatch(choice: ReportChoice, payout: Received<typeof reportApi
 export function FilePreview({
   choice,
   preview,
+  paysOut,
 }: {
   choice: ReportChoice;
   preview: Received<typeof reportApi.preview>;
+  /** The user makes this run's batches. */
+  paysOut: boolean;
 }) {
   const { subject, employerId, employerName, people, totals, warnings, obstacleCount, payout, release, charts } =
     preview;
+  const waitsForPayroll = payout && !isMade(payout) && !paysOut;
   const caution = choice.format && CAUTIONS[choice.format];
   return (
     <>
-      {obstacleCount > 0 && people > 0 && <Obstacles {...preview} />}
+      {obstacleCount > 0 && people > 0 && <Obstacles {...preview} report={choice.report} />}
       {warnings.map((warning) => (
         <Banner key={warning} tone="warning" message={warning} />
       ))}
-      {payout && payout.dropped.length > 0 && <DroppedPay {...payout} payMethod={choice.report as PayMethod} />}
+      {payout && payout.dropped.length > 0 && <DroppedPay {...payout} payMethod={choice.report as PayMethod} paysOut={paysOut} />}
       {people ? (
         <Card title={subject} subtitle={employerName ?? undefined}>
           <Fact label="People" value={people.toLocaleString('en-US')} />
           {totals.map(({ label, amount }, index) => (
             <Fact key={label} label={label} value={formatPeso(amount)} strong={index === totals.length - 1} />
           ))}
-          <DownloadWithProgress
+          {waitsForPayroll ? <Banner message={BATCH_WAITS_FOR_PAYROLL} /> : <DownloadWithProgress
             prepare={() => withBatch(choice, payout)}
             disabled={obstacleCount > 0 || Boolean(payout?.dropped.length)}
-          />
-          {caution && <Text variant="caption">{caution}</Text>}
+          />}
+          {caution && !waitsForPayroll && <Text variant="caption">{caution}</Text>}
         </Card>
       ) : (
         <EmptyState

@@ -11,13 +11,13 @@ import { type ReportKind, REPORTS } from '@/shared/report-catalogue';
 import { lookOf } from './looks';
 import { PaidOutside } from './paid-outside';
 
-function PayoutPill({ people, inNoFile, paidOutside }: Received<typeof reportApi.payouts>[number]) {
-  if (inNoFile) return <Pill tone="warning" label={inNoFile < people ? `${inNoFile} in no file yet` : 'To download'} />;
+function PayoutPill({ people, inNoFile, paidOutside, paysOut }: Received<typeof reportApi.payouts>[number] & { paysOut: boolean }) {
+  if (inNoFile) return <Pill tone="warning" label={inNoFile < people || !paysOut ? `${inNoFile} in no file yet` : 'To download'} />;
   return <Pill tone="good" label={paidOutside ? `${paidOutside} paid outside` : 'Downloaded'} />;
 }
 
 /** Rows for a posted run's card. With the pay on hold, its banks and cash add up to its net pay. */
-export function FilesOfRun({ id }: { id: string }) {
+export function FilesOfRun({ id, paysOut }: { id: string; paysOut: boolean }) {
   const { navigate } = useNavigation();
   const linkTo = (report: ReportKind) => ({
     ...lookOf(report),
@@ -34,10 +34,10 @@ export function FilesOfRun({ id }: { id: string }) {
                 key={payout.payMethod}
                 {...linkTo(payout.payMethod)}
                 detail={`${formatPeso(payout.amount)} to ${countOf(payout.people, 'person', 'people')}`}
-                trailing={<PayoutPill {...payout} />}
+                trailing={<PayoutPill {...payout} paysOut={paysOut} />}
               />
             ))}
-            <PaidOutside id={id} payouts={payouts} />
+            {paysOut && <PaidOutside id={id} payouts={payouts} />}
           </>
         )}
       </QueryView>

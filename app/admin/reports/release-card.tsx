@@ -1,3 +1,4 @@
+import { IfAllowed } from '@/components/access';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Row } from '@/components/ui/layout';
@@ -41,7 +42,7 @@ export function ReleaseCard({ ready, released, ...forms }: Props) {
     >
       <Fact label="Released" value={released.toLocaleString('en-US')} />
       <Fact label="Ready to release" value={waiting.toLocaleString('en-US')} />
-      <Row wrap gap={8}>
+      <IfAllowed to={reportApi.releaseTaxForms}><Row wrap gap={8}>
         <Button
           kind="secondary"
           icon="send-outline"
@@ -51,7 +52,7 @@ export function ReleaseCard({ ready, released, ...forms }: Props) {
           onPress={release.run}
         />
         {released > 0 && <Button kind="quiet" label="Withdraw" busy={withdraw.busy} onPress={withdraw.run} />}
-      </Row>
+      </Row></IfAllowed>
     </Card>
   );
 }

@@ -1,7 +1,9 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import { NotInRoleScreen } from '@/components/access';
 import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
 import { EmptyState, QueryView } from '@/components/ui/states';
+import { useAccess } from '@/hooks/use-access';
 import { useApi } from '@/hooks/use-api';
 import { reportApi } from '@/shared/api/reports';
 import { REPORT_GROUPS, REPORTS } from '@/shared/report-catalogue';
@@ -16,7 +18,10 @@ function OneReport(params: ReportParams) {
   const { report } = params;
   const { title, purpose, group, covers } = REPORTS[report];
   const choosing = useChoice(params);
-  const { choice, periods, loaded } = choosing;
+  const { choice, periods, runs, loaded } = choosing;
+  const { holds, holdsForGroup } = useAccess();
+  const run = runs.find(({ id }) => id === choice?.payPeriodId);
+  const paysOut = run ? holdsForGroup('payroll', run.payGroupId) : holds('payroll');
   const query = useApi(reportApi.preview, choice ?? { report }, {
     enabled: loaded && Boolean(choice),
     refetchOnMount: 'always',
@@ -31,7 +36,7 @@ function OneReport(params: ReportParams) {
               title="No payroll is posted yet"
               message="This file is made from a run’s payslips."
             >
-              <Button label="Run payroll" onPress={() => navigate('Payroll')} />
+              {holds('payroll') && <Button label="Run payroll" onPress={() => navigate('Payroll')} />}
             </EmptyState>
           )}
         </QueryView>
@@ -39,7 +44,7 @@ function OneReport(params: ReportParams) {
         <>
           <Choices {...choosing} report={report} payout={query.data?.payout} />
           {choice ? (
-            <QueryView query={query}>{(preview) => <FilePreview choice={choice} preview={preview} />}</QueryView>
+            <QueryView query={query}>{(preview) => <FilePreview choice={choice} preview={preview} paysOut={paysOut} />}</QueryView>
           ) : (
             <EmptyState
               {...lookOf(report)}
@@ -53,5 +58,8 @@ function OneReport(params: ReportParams) {
   );
 }
 
-export const ReportScreen = ({ route: { params } }: StaticScreenProps<ReportParams>) =>
-  Object.hasOwn(REPORTS, params.report) ? <OneReport key={params.report} {...params} /> : <ReportsScreen />;
+export function ReportScreen({ route: { params } }: StaticScreenProps<ReportParams>) {
+  const { holds } = useAccess();
+  if (!Object.hasOwn(REPORTS, params.report)) return <ReportsScreen />;
+  return holds(REPORTS[params.report].permission) ? <OneReport key={params.report} {...params} /> : <NotInRoleScreen />;
+}

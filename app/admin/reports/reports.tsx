@@ -1,30 +1,50 @@
 import { useNavigation } from '@react-navigation/native';
+import { usePayGroups } from '@/app/admin/pay-groups/use-pay-groups';
+import { Banner } from '@/components/ui/banner';
 import { Card } from '@/components/ui/card';
 import { Grid, Stack } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/rows';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
-import { codesOf } from '@/shared/collections';
-import { REPORT_GROUPS, REPORTS } from '@/shared/report-catalogue';
+import { useAccess } from '@/hooks/use-access';
+import { SEES_POSTED_PAY } from '@/shared/access';
+import { codesOf, groupBy } from '@/shared/collections';
+import { REPORT_GROUPS, type ReportKind, REPORTS } from '@/shared/report-catalogue';
 import { FileSettingsButton } from './file-settings-button';
 import { lookOf } from './looks';
 
+const coversWholeEmployer = (report: ReportKind) =>
+  ['month', 'year'].includes(REPORTS[report].covers) && !REPORTS[report].narrows;
+
 export function ReportsScreen() {
+  const { holds } = useAccess();
+  const { own, others } = usePayGroups(SEES_POSTED_PAY);
+  const hasOnlyPartOfEmployers =
+    own.length > 0 && own.every(({ employerId }) => others.some((other) => other.employerId === employerId));
+  const offered = codesOf(REPORTS).filter(
+    (report) => holds(REPORTS[report].permission) && !(hasOnlyPartOfEmployers && coversWholeEmployer(report)),
+  );
   const { navigate } = useNavigation();
   return (
     <Screen
       wide
       eyebrow="Pay"
       title="Reports"
-      subtitle="Pay, remit and file from posted payslips. Every download is logged."
+      subtitle={`${holds(SEES_POSTED_PAY) ? 'Pay, remit and file from posted payslips. ' : ''}Every download is logged.`}
       actions={<FileSettingsButton />}
     >
-      {codesOf(REPORT_GROUPS).map((group) => (
+      {hasOnlyPartOfEmployers && (
+        <Banner
+          tone="neutral"
+          title="Someone else remits and files"
+          message="SSS, PhilHealth, Pag-IBIG and BIR lists and the 13th-month report cover all of an employer’s pay groups. An owner can make them, or a payroll officer or accountant who has every group."
+        />
+      )}
+      {[...groupBy(offered, (report) => REPORTS[report].group)].map(([group, reports]) => (
         <Stack key={group} gap={10}>
           <Text variant="heading">{REPORT_GROUPS[group]}</Text>
           <Grid columnWidth={300}>
-            {codesOf(REPORTS)
-              .filter((report) => REPORTS[report].group === group)
+            {reports
               .map((report) => (
                 <Card
                   key={report}

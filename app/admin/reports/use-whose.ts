@@ -1,3 +1,4 @@
+import { usePayGroups } from '@/app/admin/pay-groups/use-pay-groups';
 import { useApi } from '@/hooks/use-api';
 import { useEmployers } from '@/hooks/use-employers';
 import { employmentApi } from '@/shared/api/employments';
@@ -18,7 +19,8 @@ export function useWhose({ report, employerId, employeeId, employmentId }: Named
   const needsHistory = Boolean(employeeId) && !isOfRun && (several || report === 'final_pay');
   const history = useApi(employmentApi.timeline, { id: employeeId ?? '' }, { enabled: needsHistory });
   const employments = history.data?.employments ?? [];
-  const loaded = !query.isLoading && !history.isLoading;
+  const groups = usePayGroups(REPORTS[report].permission);
+  const loaded = !query.isLoading && !history.isLoading && !(several && groups.isLoading);
 
   if (report === 'final_pay') {
     const ended = employments.filter(({ separatedOn }) => separatedOn);
@@ -32,5 +34,6 @@ export function useWhose({ report, employerId, employeeId, employmentId }: Named
   );
   const present = employments.findLast(({ hiredOn }) => hiredOn <= today)?.employerId;
   const named = employers.find(({ value }) => value === employerId)?.value;
-  return { loaded, employers, ended: [], whose: { employerId: named ?? present ?? employers[0]?.value } };
+  const usersOwn = employers.find(({ value }) => groups.own.some((group) => group.employerId === value))?.value;
+  return { loaded, employers, ended: [], whose: { employerId: named ?? present ?? usersOwn ?? employers[0]?.value } };
 }

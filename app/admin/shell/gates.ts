@@ -99,7 +99,7 @@ const GATES: Record<AdminScreen, Gate> = {
   DeductionForm: deductionApi.get,
   Adjustments: adjustmentApi.list,
   Adjustment: adjustmentApi.get,
-  OpeningBalance: openingBalanceApi.set,
+  OpeningBalance: openingBalanceApi.list,
   SssBenefits: sssBenefitApi.list,
   SssBenefit: sssBenefitApi.get,
 

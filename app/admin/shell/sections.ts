@@ -19,6 +19,7 @@ import { requestSections } from '@/app/admin/requests/screens';
 import { scheduleSections } from '@/app/admin/schedules/screens';
 import type { Section } from '@/app/admin/section';
 import { sssBenefitSections } from '@/app/admin/sss-benefits/screens';
+import { useAccess } from '@/hooks/use-access';
 import { useMayOpen } from './gates';
 
 /** The sidebar, by group. */
@@ -42,7 +43,10 @@ export type SectionGroup = { group: string; sections: Section[] };
 /** Those that the user's roles can open. */
 export function useSections(): SectionGroup[] {
   const mayOpen = useMayOpen();
+  const { holds } = useAccess();
+  const inOwnWords = ({ forReaders, ...section }: Section) =>
+    forReaders && !holds(forReaders.without) ? { ...section, label: forReaders.label } : section;
   return Object.entries(SECTIONS)
-    .map(([group, sections]) => ({ group, sections: sections.filter(({ screen }) => mayOpen(screen)) }))
+    .map(([group, sections]) => ({ group, sections: sections.filter(({ screen }) => mayOpen(screen)).map(inOwnWords) }))
     .filter(({ sections }) => sections.length > 0);
 }

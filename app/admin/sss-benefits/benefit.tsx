@@ -1,5 +1,6 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState } from 'react';
+import { Banner } from '@/components/ui/banner';
 import { Screen } from '@/components/ui/screen';
 import { QueryView } from '@/components/ui/states';
 import { useApi } from '@/hooks/use-api';
@@ -33,8 +34,13 @@ export function SssBenefitScreen({ route }: StaticScreenProps<{ requestId: strin
                 {benefit.claim.payslipId && <RepaymentsCard benefit={benefit} />}
                 {Boolean(benefit.claim.creditTotal) && <CreditsCard computation={benefit.computation} />}
               </>
-            ) : (
+            ) : benefit.changeable ? (
               <ClaimForm benefit={benefit} onClose={() => setCorrecting(false)} />
+            ) : (
+              <>
+                <Banner tone="warning" title="Not confirmed yet" message="The leave is unpaid until their payroll officer confirms its benefit." />
+                <CreditsCard computation={benefit.computation} />
+              </>
             )}
           </>
         )}

@@ -37,7 +37,7 @@ interface Props {
 export function ClaimCard({ benefit, claim, onCorrect }: Props) {
   const { navigate } = useNavigation();
   const [notifying, setNotifying] = useState(false);
-  const { kind, status, advanced } = benefit;
+  const { kind, status, advanced, changeable } = benefit;
   const { payslipId } = claim;
   const stillDue = claim.sssBenefit - advanced;
   return (
@@ -55,7 +55,7 @@ export function ClaimCard({ benefit, claim, onCorrect }: Props) {
       )}
       {claim.notifiedOn && <Fact label="SSS was told on" value={formatDate(claim.notifiedOn)} />}
       <Row wrap gap={8}>
-        {kind === 'sss_sickness' && (
+        {changeable && kind === 'sss_sickness' && (
           <Button
             size="small"
             kind="secondary"
@@ -64,7 +64,7 @@ export function ClaimCard({ benefit, claim, onCorrect }: Props) {
             onPress={() => setNotifying(true)}
           />
         )}
-        <Button size="small" kind="secondary" icon="create-outline" label="Correct" onPress={onCorrect} />
+        {changeable && <Button size="small" kind="secondary" icon="create-outline" label="Correct" onPress={onCorrect} />}
         {payslipId && (
           <Button
             size="small"

@@ -26,7 +26,7 @@ export function CreditsDialog({ employeeId, months, onClose }: Props) {
     let above: number | undefined;
     for (const [index, { source }] of months.entries()) {
       above = form.getValues(`credits.${index}.credit`) ?? above;
-      if (source !== 'payslips' && above !== undefined)
+      if (source !== 'payslips' && source !== 'hidden' && above !== undefined)
         form.setValue(`credits.${index}.credit`, above, { shouldDirty: true });
     }
   }

@@ -36,7 +36,7 @@ function RepaymentDialog({ benefit: { requestId, owed }, onClose }: { benefit: S
   );
 }
 
-function Repayment({ id, amount, date, writtenOff, note }: SssBenefit['repayments'][number]) {
+function Repayment({ id, amount, date, writtenOff, note, changeable }: SssBenefit['repayments'][number] & Pick<SssBenefit, 'changeable'>) {
   const title = `${formatPeso(amount)} ${writtenOff ? 'written off' : 'repaid'}`;
   const remove = useAction(() => call(sssBenefitApi.removeRepayment, { id }), {
     confirm: {
@@ -50,13 +50,13 @@ function Repayment({ id, amount, date, writtenOff, note }: SssBenefit['repayment
     <ListRow
       title={title}
       detail={[formatDate(date), note].filter(Boolean).join(' · ')}
-      trailing={<IconButton icon="arrow-undo-outline" label={`Take back ${title}`} onPress={remove.run} />}
+      trailing={changeable && <IconButton icon="arrow-undo-outline" label={`Take back ${title}`} onPress={remove.run} />}
     />
   );
 }
 
 export function RepaymentsCard({ benefit }: { benefit: SssBenefit }) {
-  const { advanced, owed, repayments } = benefit;
+  const { advanced, owed, repayments, changeable } = benefit;
   const [recording, setRecording] = useState(false);
   return (
     <Card title="Repayment by SSS">
@@ -67,14 +67,14 @@ export function RepaymentsCard({ benefit }: { benefit: SssBenefit }) {
       />
       <Fact label="Advanced" value={formatPeso(advanced)} />
       {repayments.map((repayment) => (
-        <Repayment key={repayment.id} {...repayment} />
+        <Repayment key={repayment.id} {...repayment} changeable={changeable} />
       ))}
       {owed < 0 && (
         <Text color="muted">
           Once you have returned the excess to SSS, take the repayment back and record what you kept.
         </Text>
       )}
-      {owed > 0 && (
+      {changeable && owed > 0 && (
         <Row>
           <Button size="small" icon="cash-outline" label="Record a repayment" onPress={() => setRecording(true)} />
         </Row>

@@ -1,7 +1,7 @@
 import { desc, isNull, or } from 'drizzle-orm';
 import { equalsIfGiven, matching } from '@/server/db/paging';
 import { adjustments } from '@/server/db/schema/pay-items';
-import { ofEmployeeMatching, withEmployeeNames } from '@/server/features/employees/lookup';
+import { ofEmployeeMatching } from '@/server/features/employees/lookup';
 import { recordHandlers } from '@/server/http/record-handlers';
 import { fateOfAdjustment } from '@/server/rules/pay/pay-states';
 import { type Context, today } from '@/server/services/context';
@@ -11,16 +11,17 @@ import { byId } from '@/shared/collections';
 import { conflict } from '@/shared/contract/api-error';
 import { employeeIdsOf } from './employee-ids';
 import { loadNamedPayslips } from './item-payslips';
-import { ITEM_REACH } from './item-reach';
+import { ITEM_REACH, withTheirPeople } from './item-reach';
 import { markItemChanged } from './mark-changed';
 import { isInState } from './pay-states';
 import { findProspects, loadProspects } from './prospects';
 import { refuseIfObstructed } from './refusals';
 import { loadUncoveredAdjustments } from './uncovered-adjustments';
 
-async function present({ db }: Context, rows: (typeof adjustments.$inferSelect)[]) {
+async function present(context: Context, rows: (typeof adjustments.$inferSelect)[]) {
+  const { db } = context;
   const [named, prospectsOf, payslipOf, partlyTaken] = await Promise.all([
-    withEmployeeNames(db, rows),
+    withTheirPeople(context, rows),
     loadProspects(db, rows),
     loadNamedPayslips(db, rows),
     loadUncoveredAdjustments(db, employeeIdsOf(rows)).then(byId),

@@ -1,7 +1,7 @@
 import { and, desc, eq, not, or } from 'drizzle-orm';
 import { equalsIfGiven, matching } from '@/server/db/paging';
 import { type DeductionRow, deductions } from '@/server/db/schema/pay-items';
-import { findEmployee, nameOf, ofEmployeeMatching, withEmployeeNames } from '@/server/features/employees/lookup';
+import { findEmployee, nameOf, ofEmployeeMatching } from '@/server/features/employees/lookup';
 import { handle } from '@/server/http/handler';
 import { recordHandlers } from '@/server/http/record-handlers';
 import { endsBeforePosted } from '@/server/rules/pay/coming-payslips';
@@ -16,7 +16,7 @@ import { deductionApi, loanApi } from '@/shared/api/deductions';
 import { conflict } from '@/shared/contract/api-error';
 import { caughtUp, deductionColumns, hasPayments, missedSince, renewOpeningPayment, statusAt } from './deduction-terms';
 import { loadLastPayslipsOfDeductions } from './item-payslips';
-import { ITEM_REACH } from './item-reach';
+import { ITEM_REACH, withTheirPeople } from './item-reach';
 import { lockDeductionInReach } from './loan-payments';
 import { markItemChanged } from './mark-changed';
 import { isInState, isRunningDeduction, loadOnceTaken } from './pay-states';
@@ -25,9 +25,10 @@ import { loadProspects } from './prospects';
 const isRepaid = eq(deductions.status, 'paid');
 const HAS_STATUS = { active: isRunningDeduction, paid: isRepaid, stopped: not(or(isRunningDeduction, isRepaid)!) };
 
-async function present({ db }: Context, rows: DeductionRow[]) {
+async function present(context: Context, rows: DeductionRow[]) {
+  const { db } = context;
   const [named, prospectsOf, lastPayslipOf, taken] = await Promise.all([
-    withEmployeeNames(db, rows.map(stoppedIfArchived)),
+    withTheirPeople(context, rows.map(stoppedIfArchived)),
     loadProspects(db, rows),
     loadLastPayslipsOfDeductions(db, rows),
     loadOnceTaken(db, rows),

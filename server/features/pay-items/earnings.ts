@@ -3,7 +3,7 @@ import { insertAll } from '@/server/db/bulk';
 import type { Db } from '@/server/db/connection';
 import { equalsIfGiven, matching } from '@/server/db/paging';
 import { earnings } from '@/server/db/schema/pay-items';
-import { ofEmployeeMatching, withEmployeeNames } from '@/server/features/employees/lookup';
+import { ofEmployeeMatching } from '@/server/features/employees/lookup';
 import { findHiddenPayslips } from '@/server/features/pay-groups/pay-outside';
 import { handle } from '@/server/http/handler';
 import { isVisibleRecord, recordHandlers } from '@/server/http/record-handlers';
@@ -17,7 +17,7 @@ import { earningApi, type EarningFields } from '@/shared/api/earnings';
 import { byId } from '@/shared/collections';
 import { conflict, invalid, notFound } from '@/shared/contract/api-error';
 import { listPayslipsWith, loadLastPayslipsOfEarnings } from './item-payslips';
-import { ITEM_REACH } from './item-reach';
+import { ITEM_REACH, withTheirPeople } from './item-reach';
 import { markItemChanged } from './mark-changed';
 import { isInState } from './pay-states';
 import { findProspects, loadProspects } from './prospects';
@@ -63,9 +63,10 @@ export async function earningColumns(db: Db, fields: EarningFields & { catchUp?:
   return { skippedThrough };
 }
 
-async function present({ db }: Context, rows: EarningRow[]) {
+async function present(context: Context, rows: EarningRow[]) {
+  const { db } = context;
   const [named, prospectsOf, lastPayslipOf] = await Promise.all([
-    withEmployeeNames(db, rows),
+    withTheirPeople(context, rows),
     loadProspects(db, rows),
     loadLastPayslipsOfEarnings(db, rows),
   ]);

@@ -2,9 +2,11 @@ import { and, not, sql } from 'drizzle-orm';
 import type { MySqlColumn } from 'drizzle-orm/mysql-core';
 import { adjustments, deductions, earnings, isUnpaidEarning } from '@/server/db/schema/pay-items';
 import { payslips } from '@/server/db/schema/payslips';
+import { withEmployeeNames } from '@/server/features/employees/lookup';
 import { isPostedOutside, payReachOf } from '@/server/features/pay-groups/pay-outside';
 import type { Context } from '@/server/services/context';
-import { ofPeopleInReach } from '@/server/services/reach';
+import { ofPeopleInReach, reachedAmong } from '@/server/services/reach';
+import { employeeIdsOf } from './employee-ids';
 
 /** The subquery names no outer row, so the database can run it once where few payslips are hidden. */
 function matchesHiddenPayslip(context: Context, ofItem: MySqlColumn[], ofPayslip: Record<string, MySqlColumn>) {
@@ -37,3 +39,12 @@ export const ITEM_REACH = {
     reach: (context: Context) => ofPeopleInReach(context, deductions.employeeId),
   },
 };
+
+/** Adds each item's person by name, and whether the caller may change it. */
+export async function withTheirPeople<Item extends { employeeId: string }>(context: Context, items: Item[]) {
+  const [named, setsPayOf] = await Promise.all([
+    withEmployeeNames(context.db, items),
+    reachedAmong(context, employeeIdsOf(items), 'pay'),
+  ]);
+  return named.map((item) => ({ ...item, changeable: setsPayOf(item.employeeId) }));
+}

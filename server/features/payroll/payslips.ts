@@ -12,7 +12,7 @@ import { type Actor, handle } from '@/server/http/handler';
 import { employerCostsOf } from '@/server/rules/pay/contributions';
 import { notify } from '@/server/services/messages';
 import { notePayAdded } from '@/server/services/pay-changes/record';
-import { ofPayGroupsInReach } from '@/server/services/reach';
+import { ofPayGroupsInReach, withPermissions } from '@/server/services/reach';
 import type { Reach } from '@/shared/access';
 import { payslipApi } from '@/shared/api/payslips';
 import { conflict, notFound } from '@/shared/contract/api-error';
@@ -129,9 +129,10 @@ export const payslipHandlers = [
     const chosen = and(equalsIfGiven(payslips.employeeId, input.employeeId), equalsIfGiven(payslips.held, input.held));
     return listPayslips(db, input, and(withoutIndex(isVisibleRun(context)), chosen));
   }),
-  handle(payslipApi.get, (context) =>
-    readPayslip(context.db, context.input.id, isVisibleRun(context), payReachOf(context)),
-  ),
+  handle(payslipApi.get, async (context) => {
+    const payslip = await readPayslip(context.db, context.input.id, isVisibleRun(context), payReachOf(context));
+    return (await withPermissions(context, [payslip]))[0]!;
+  }),
 
   handle(payslipApi.hold, async (context) => {
     const { db, clock, audit } = context;

@@ -10,7 +10,7 @@ import { findVisibleRun, isVisibleRun } from '@/server/features/pay-groups/visib
 import { handle } from '@/server/http/handler';
 import { today } from '@/server/services/context';
 import { enqueue } from '@/server/services/jobs/queue';
-import { refuseOutOfReach, refusePayGroupOutOfReach } from '@/server/services/reach';
+import { refuseOutOfReach, refusePayGroupOutOfReach, withPermissions } from '@/server/services/reach';
 import { payrollApi } from '@/shared/api/payroll';
 import { conflict, invalid } from '@/shared/contract/api-error';
 import { formatRange } from '@/shared/format';
@@ -100,7 +100,7 @@ export const periodHandlers = [
       totals: totals!,
       outOfTurn,
       canPayAhead: canPayAhead(period, today(context)),
-      failures,
+      failures: await withPermissions(context, failures),
     };
   }),
 

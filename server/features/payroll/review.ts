@@ -4,6 +4,7 @@ import { payPeriods } from '@/server/db/schema/pay-groups';
 import { payslipDetails, payslips } from '@/server/db/schema/payslips';
 import { findVisibleRun } from '@/server/features/pay-groups/visible-runs';
 import { handle } from '@/server/http/handler';
+import { withPermissions } from '@/server/services/reach';
 import { payrollApi, type Problem, PROBLEM_KINDS, type WordedProblem } from '@/shared/api/payroll';
 import { byId, codesOf, idsOf } from '@/shared/collections';
 import { sumOf } from '@/shared/money';
@@ -46,7 +47,7 @@ export const reviewHandlers = [
       .then(byId);
     const problemsOf = (id: string) => details.get(id)?.problems.filter(({ kind }) => kind === input.kind) ?? [];
     const found = page.rows.map((row) => ({ ...row, problems: problemsOf(row.id) }));
-    const shown = await withoutFindingsOutside(context, found);
+    const shown = await withPermissions(context, await withoutFindingsOutside(context, found));
     return { ...page, rows: shown.map((row) => ({ ...row, problems: row.problems.map(wordProblem) })) };
   }),
 

@@ -4,6 +4,7 @@ import { type Actor, handle } from '@/server/http/handler';
 import { isEmployedIn } from '@/server/rules/employment';
 import { writeAuditEntry } from '@/server/services/audit';
 import type { Context } from '@/server/services/context';
+import { withPermissions } from '@/server/services/reach';
 import type { Reach } from '@/shared/access';
 import { reportApi } from '@/shared/api/reports';
 import { ALL_TIME } from '@/shared/calendar';
@@ -37,7 +38,8 @@ export const downloadHandlers = [
   handle(reportApi.preview, async (context) => {
     const reach = await admitToFile(context, context.input);
     const { obstacles, ...preview } = await prepare(context, context.input, reach);
-    return { ...preview, obstacles: obstacles.slice(0, MOST_OBSTACLES_LISTED), obstacleCount: obstacles.length };
+    const listed = await withPermissions(context, obstacles.slice(0, MOST_OBSTACLES_LISTED));
+    return { ...preview, obstacles: listed, obstacleCount: obstacles.length };
   }),
   handle(reportApi.download, async (context) =>
     send(context, reportApi.download, context.input, await admitToFile(context, context.input)),

@@ -6,7 +6,7 @@ import { loadEmployerNames } from '@/server/features/company/employers';
 import { ofEmployeeMatching } from '@/server/features/employees/lookup';
 import { loadGroupsOutside } from '@/server/features/pay-groups/pay-outside';
 import { type Feature, handle } from '@/server/http/handler';
-import { reachOf } from '@/server/services/reach';
+import { reachedAmong, reachOf } from '@/server/services/reach';
 import { sssBenefitApi } from '@/shared/api/sss-benefits';
 import { ALL_TIME } from '@/shared/calendar';
 import { groupBy } from '@/shared/collections';
@@ -69,7 +69,8 @@ export const sssBenefits: Feature = {
           .orderBy(sssRepayments.date, sssRepayments.id),
       ]);
       const months = await withoutHiddenCredits(context, benefit.employeeId, computation.months);
-      return { ...benefit, computation: { ...computation, months }, replaces: replaced ?? null, repayments };
+      const setsPayOf = await reachedAmong(context, [benefit.employeeId], 'pay');
+      return { ...benefit, changeable: setsPayOf(benefit.employeeId), computation: { ...computation, months }, replaces: replaced ?? null, repayments };
     }),
 
     ...claimHandlers,
