@@ -35,6 +35,8 @@ interface RecordStore<Api extends RecordApi, Table extends RecordTable> extends 
   nameOf: (row: Row<Table>) => string;
   /** The person whose data it is, for the audit log. */
   employeeOf?: (row: Row<Table>) => string | null;
+  /** For the audit log too: whose pay it is, if not that of the person's present pay group. */
+  payGroupOf?: (db: Db, row: Row<Table>) => Promise<string | undefined>;
   /** The conditions for a list's search and filters. */
   where: (query: z.output<Api['list']['input']>, context: Context) => Eventually<(SQL | undefined)[]>;
   /** For each unique key, the field to blame and what to say. */
@@ -117,6 +119,7 @@ export function recordHandlers<Api extends RecordApi, Table extends RecordTable>
     context.audit({
       subject: store.nameOf(row),
       employeeId: store.employeeOf?.(row) ?? undefined,
+      payGroupId: await store.payGroupOf?.(context.db, before ?? row),
       before: shownBefore,
       after: shownAfter,
     });

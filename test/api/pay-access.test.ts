@@ -1,6 +1,7 @@
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { computeDraft, findPeriodId } from '@/dev/company/steps';
 import { adjustmentApi } from '@/shared/api/adjustments';
+import { auditApi } from '@/shared/api/audit';
 import { deductionApi, loanApi } from '@/shared/api/deductions';
 import { earningApi } from '@/shared/api/earnings';
 import { termApi } from '@/shared/api/employments';
@@ -236,6 +237,26 @@ describe('what another group paid someone who has moved stays hidden', () => {
     expect(await officer(loanApi.ledger, { id })).toMatchObject([
       { amount: 1000_00, paidOn: '2026-06-30', payslipId: null },
     ]);
+  });
+
+  test('the audit log doesn’t give it away when an owner, or they themselves, later handle it', async () => {
+    const employeeId = dina.id;
+    const [opening] = await hr(openingBalanceApi.list, { employeeId });
+    const entriesFor = async (call) => (await call(auditApi.list, { employeeId })).rows;
+    await hr(openingBalanceApi.set, { ...opening, basic: 2_000_000_00 });
+    await hr(earningApi.update, { ...items.dinasBonus, name: 'Board bonus' });
+    await hr(reportApi.markUnpaid, { id: (await payslipOf(dina, runs.executives)).id });
+    await hr(reportApi.download, { report: 'bir_2316', year: 2026, employeeId });
+    await dina.call(reportApi.downloadMine, { report: 'payslips', payPeriodId: runs.executives });
+
+    const whole = JSON.stringify(await entriesFor(hr));
+    const shown = JSON.stringify(await entriesFor(officer));
+    for (const secret of ['2,000,000', 'Board bonus', reportApi.markUnpaid.summary, '793,000']) {
+      expect(whole).toContain(secret);
+      expect(shown).not.toContain(secret);
+    }
+    expect(shown).toContain('BIR 2316');
+    expect(shown).not.toMatch(/2,8\d\d,\d\d\d/);
   });
 
   test('a special run can’t be dated back to take in someone who has moved out', async () => {

@@ -17,7 +17,7 @@ import { earningApi, type EarningFields } from '@/shared/api/earnings';
 import { byId } from '@/shared/collections';
 import { conflict, invalid, notFound } from '@/shared/contract/api-error';
 import { listPayslipsWith, loadLastPayslipsOfEarnings } from './item-payslips';
-import { ITEM_REACH, withTheirPeople } from './item-reach';
+import { groupThatFinishedPaying, ITEM_REACH, withTheirPeople } from './item-reach';
 import { markItemChanged } from './mark-changed';
 import { isInState } from './pay-states';
 import { findProspects, loadProspects } from './prospects';
@@ -88,6 +88,7 @@ export const earningHandlers = [
     noun: 'earning',
     nameOf: (earning) => earning.name,
     employeeOf: (earning) => earning.employeeId,
+    payGroupOf: groupThatFinishedPaying,
     ...ITEM_REACH.earnings,
     where: async ({ search, employeeId, state }, { db }) => [
       or(matching(search, [earnings.name]), ofEmployeeMatching(db, earnings.employeeId, search)),

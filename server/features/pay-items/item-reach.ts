@@ -1,5 +1,7 @@
-import { and, not, sql } from 'drizzle-orm';
+import { and, eq, not, sql } from 'drizzle-orm';
 import type { MySqlColumn } from 'drizzle-orm/mysql-core';
+import type { Db } from '@/server/db/connection';
+import { payPeriods } from '@/server/db/schema/pay-groups';
 import { adjustments, deductions, earnings, isUnpaidEarning } from '@/server/db/schema/pay-items';
 import { payslips } from '@/server/db/schema/payslips';
 import { withEmployeeNames } from '@/server/features/employees/lookup';
@@ -23,6 +25,17 @@ function isEarningPaidOutside(context: Context) {
     periodEnd,
   });
   return wasLastPaidOutside && and(not(isUnpaidEarning!), wasLastPaidOutside);
+}
+
+export async function groupThatFinishedPaying(db: Db, earning: { id: string }) {
+  const [run] = await db
+    .select({ payGroupId: payPeriods.payGroupId })
+    .from(earnings)
+    .innerJoin(payslips, and(eq(payslips.employeeId, earnings.employeeId), eq(payslips.periodEnd, earnings.paidThrough)))
+    .innerJoin(payPeriods, eq(payPeriods.id, payslips.payPeriodId))
+    .where(and(eq(earnings.id, earning.id), not(isUnpaidEarning!), eq(payPeriods.status, 'posted')))
+    .orderBy(payslips.serial);
+  return run?.payGroupId;
 }
 
 /** An item goes by where its person is now. Once another pay group has paid the last of it, it is that group's pay. */

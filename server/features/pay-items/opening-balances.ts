@@ -13,7 +13,7 @@ import { reachOf } from '@/server/services/reach';
 import { type OpeningBalance, openingBalanceApi } from '@/shared/api/opening-balances';
 import { wholeYear } from '@/shared/calendar';
 import { forbidden, invalid } from '@/shared/contract/api-error';
-import { OPENING_OUT_OF_REACH, openingsOutside } from './opening-reach';
+import { loadGroupsOfOpenings, OPENING_OUT_OF_REACH, openingsOutside } from './opening-reach';
 
 type EmployersBalance = OpeningBalance & { employerId: string };
 
@@ -69,9 +69,11 @@ async function findBalance(
   const [stored] = await db.select().from(openingBalances).where(which);
   if (!stored && !employments.some((employment) => employment.employerId === employerId))
     throw invalid({ employerId: 'They have never worked for this employer.' });
-  const outside = await openingsOutside(db, reachOf(context), [{ employeeId, employerId, year }]);
+  const opening = { employeeId, employerId, year };
+  const outside = await openingsOutside(db, reachOf(context), [opening]);
   if (outside.length) throw forbidden(OPENING_OUT_OF_REACH);
-  return { employerId, which, change: { ...about(employee), before: stored?.balance } };
+  const payGroupId = (await loadGroupsOfOpenings(db, [opening]))(opening);
+  return { employerId, which, change: { ...about(employee), payGroupId, before: stored?.balance } };
 }
 
 export const openingBalanceHandlers = [

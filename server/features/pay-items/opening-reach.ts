@@ -8,19 +8,25 @@ import { employeeIdsOf } from './employee-ids';
 export const OPENING_OUT_OF_REACH =
   'They began that year in a pay group that you don’t look after. An owner can enter its opening balances.';
 
-/** Those of these opening balances that are outside a reach. Each is the pay of the group in which its year began. */
-export async function openingsOutside<Opening extends { employeeId: string; employerId: string; year: number }>(
-  db: Db,
-  reach: Reach,
-  openings: Opening[],
-) {
-  const inDoubt = openings.filter(({ employerId }) => !hasEmployer(reach, employerId));
-  if (!inDoubt.length) return [];
-  const employmentsOf = await loadPayrollEmployments(db, employeeIdsOf(inDoubt));
-  return inDoubt.filter(({ employeeId, employerId, year }) => {
+interface OpeningKey {
+  employeeId: string;
+  employerId: string;
+  year: number;
+}
+
+/** Gives a look-up of the pay group whose pay each of these opening balances is: the one in which its year began. */
+export async function loadGroupsOfOpenings(db: Db, openings: OpeningKey[]) {
+  const employmentsOf = await loadPayrollEmployments(db, employeeIdsOf(openings));
+  return ({ employeeId, employerId, year }: OpeningKey) => {
     const there = employmentsOf(employeeId).filter((employment) => employment.employerId === employerId);
     const firstEver = there.flatMap(payGroupRanges).find((range) => range.payGroupId)?.payGroupId;
-    const payGroupId = firstEver && (firstPayGroupIn(year, there[0]!, there) ?? firstEver);
-    return !payGroupId || !hasPayGroup(reach, payGroupId);
-  });
+    return firstEver && (firstPayGroupIn(year, there[0]!, there) ?? firstEver);
+  };
+}
+
+export async function openingsOutside<Opening extends OpeningKey>(db: Db, reach: Reach, openings: Opening[]) {
+  const inDoubt = openings.filter(({ employerId }) => !hasEmployer(reach, employerId));
+  if (!inDoubt.length) return [];
+  const groupOf = await loadGroupsOfOpenings(db, inDoubt);
+  return inDoubt.filter((opening) => !hasPayGroup(reach, groupOf(opening) ?? ''));
 }

@@ -88,6 +88,6 @@ export const clearanceHandler = handle(leavingApi.deduct, async (context) => {
     await saveDeductions(db, [deductionFields.parse(loan)]);
     await draftNet();
   } else if (netSoFar === undefined) throw invalid({ amount: 'They owe nothing that is on record. Enter the amount.' });
-  context.audit({ ...about(await findEmployee(db, employeeId)), after: { name, amount } });
+  context.audit({ ...about(await findEmployee(db, employeeId)), payGroupId, after: { name, amount } });
   return run;
 });

@@ -138,9 +138,9 @@ export const payslipHandlers = [
     const { db, clock, audit } = context;
     const { id, held } = context.input;
     const payslip = await findSummary(db, id, ofPayGroupsInReach(context, payPeriods.payGroupId));
-    const { employeeId } = payslip;
+    const { employeeId, payGroupId } = payslip;
     if (!payslip.posted) throw conflict('not_posted', 'Only a posted payslip can be held or released.');
-    audit({ subject: payslip.employeeName, employeeId, before: { held: payslip.held }, after: { held } });
+    audit({ subject: payslip.employeeName, employeeId, payGroupId, before: { held: payslip.held }, after: { held } });
     if (payslip.held === held) return;
     if (!held) await refuseReleaseBeforeSetOff(db, payslip);
     await changePayout(db, payslip.payPeriodId, async () => {

@@ -134,7 +134,7 @@ export const periodHandlers = [
     await refuseOutsiders(context, run);
     await refusePeopleOutOfReach(context, run);
     askIfMonthIsOver(context, run.payDate);
-    audit({ subject: subjectOf(run), after: { ...input, year: run.year } });
+    audit({ subject: subjectOf(run), payGroupId: run.payGroupId, after: { ...input, year: run.year } });
     return run;
   }),
 

@@ -1,5 +1,6 @@
 import { loadEmployerNames } from '@/server/features/company/employers';
 import { findHistory } from '@/server/features/employees/history';
+import { findPeriod } from '@/server/features/pay-groups/periods';
 import { type Actor, handle } from '@/server/http/handler';
 import { isEmployedIn } from '@/server/rules/employment';
 import { writeAuditEntry } from '@/server/services/audit';
@@ -23,13 +24,17 @@ const MOST_OBSTACLES_LISTED = 200;
 async function send(context: Context & { actor: Actor }, { summary }: Route, choice: Asked, reach: Reach) {
   const { write, logged } = await prepareToWrite(context, choice, reach);
   const file = await write();
+  const run = REPORTS[choice.report].covers === 'run' ? await findPeriod(context.db, choice.payPeriodId!) : undefined;
+  // One person's other files can span pay groups, and whoever pays them now reads their entries.
+  const totals = run || !choice.employeeId ? logged.after : {};
   await writeAuditEntry(context, {
     actorId: context.actor.employeeId,
     action: summary,
     subject: logged.subject,
     employeeId: choice.employeeId,
+    payGroupId: run?.payGroupId,
     seenWith: REPORTS[choice.report].permission,
-    after: { file: file.fileName, ...logged.after },
+    after: { file: file.fileName, ...totals },
   });
   return file;
 }

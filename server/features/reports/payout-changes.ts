@@ -42,6 +42,7 @@ const markUnpaid = handle(reportApi.markUnpaid, async (context) => {
       throw conflict('changed_meanwhile', 'This pay has already been taken out, and is now in another batch.');
     audit({
       ...about(await findEmployee(db, payslip.employeeId)),
+      payGroupId: run.payGroupId,
       before: { payMethod, batch, net: amount },
       after: undefined,
     });

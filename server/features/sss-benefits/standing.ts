@@ -3,6 +3,7 @@ import type { Db } from '@/server/db/connection';
 import { employeeName, employees } from '@/server/db/schema/employees';
 import { employments } from '@/server/db/schema/employments';
 import { leaveTypes } from '@/server/db/schema/leave';
+import { payPeriods } from '@/server/db/schema/pay-groups';
 import { payslips } from '@/server/db/schema/payslips';
 import { requests } from '@/server/db/schema/requests';
 import { isWaitingClaim, sssClaims, sssRepayments } from '@/server/db/schema/sss-benefits';
@@ -45,6 +46,8 @@ export async function loadBenefits(db: Db, which?: SQL) {
       ...leaveColumns,
       employeeName,
       employerId,
+      /** Of the run that last paid it. */
+      payGroupId: payPeriods.payGroupId,
       status,
       filedAt: requests.filedAt,
       advanced: sql`${advanced}`.mapWith(Number),
@@ -57,6 +60,7 @@ export async function loadBenefits(db: Db, which?: SQL) {
     .innerJoin(employees, eq(employees.id, requests.employeeId))
     .leftJoin(sssClaims, ofRequest)
     .leftJoin(payslips, eq(payslips.id, sssClaims.payslipId))
+    .leftJoin(payPeriods, eq(payPeriods.id, payslips.payPeriodId))
     .where(and(bearsBenefit, which))
     .orderBy(desc(requests.dateFrom), requests.id);
   const statuses = codesOf(BENEFIT_STATUSES);
@@ -91,7 +95,7 @@ export async function findBenefit(context: Context, requestId: string, { lock = 
   return benefit;
 }
 
-export const aboutBenefit = ({ employeeName, employeeId }: Benefit) => ({ subject: employeeName, employeeId });
+export const aboutBenefit = ({ employeeName, employeeId, payGroupId }: Benefit) => ({ subject: employeeName, employeeId, payGroupId });
 
 /** For Admin Home. */
 export async function countOpenBenefits(context: Context) {
