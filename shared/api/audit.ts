@@ -12,6 +12,7 @@ export const auditApi = {
     method: 'GET',
     path: '/admin/audit-log',
     scope: 'admin',
+    permission: 'audit',
     summary: 'Search the audit log',
     input: listQuery.extend({ employeeId: id.optional(), from: calendarDate.optional(), to: calendarDate.optional() }),
     output: pageOf(
