@@ -1,7 +1,16 @@
 import { useQuery } from '@tanstack/react-query';
 import { createContext, useContext } from 'react';
 import { call } from '@/lib/api';
-import { type Access, hasEmployer, hasPayGroup, holds, holdsForEveryone, type Needed, type Permission, reachIn } from '@/shared/access';
+import {
+  type Access,
+  hasEmployer,
+  hasPayGroup,
+  holds,
+  holdsForEveryone,
+  type Needed,
+  type Permission,
+  reachIn,
+} from '@/shared/access';
 import { accessApi } from '@/shared/api/access';
 import { MINUTE_MS } from '@/shared/calendar';
 import { mayCall, type Route } from '@/shared/contract/route';

@@ -3,7 +3,16 @@ import type { MySqlColumn } from 'drizzle-orm/mysql-core';
 import { isAmong } from '@/server/db/bulk';
 import { employeeOffices, employees } from '@/server/db/schema/employees';
 import { payPeriods } from '@/server/db/schema/pay-groups';
-import { type Access, accessWhere, ANY_STAFF, hasPayGroup, holds, type Needed, type Reach, reachIn } from '@/shared/access';
+import {
+  type Access,
+  accessWhere,
+  ANY_STAFF,
+  hasPayGroup,
+  holds,
+  type Needed,
+  type Reach,
+  reachIn,
+} from '@/shared/access';
 import { byId, idsOf } from '@/shared/collections';
 import { forbidden, notFound } from '@/shared/contract/api-error';
 import type { Context } from './context';

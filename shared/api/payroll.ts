@@ -156,7 +156,9 @@ export const payrollApi = {
     about: 'run',
     summary: 'List the people with one kind of problem in a draft',
     input: listQuery.extend({ id, kind: oneOf(PROBLEM_KINDS) }),
-    output: pageOf(z.object({ id, employeeId: id, employeeName: z.string(), permissions, problems: z.array(wordedProblem) })),
+    output: pageOf(
+      z.object({ id, employeeId: id, employeeName: z.string(), permissions, problems: z.array(wordedProblem) }),
+    ),
   }),
   costs: route({
     method: 'GET',

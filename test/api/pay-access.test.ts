@@ -194,7 +194,13 @@ describe('what another group paid someone who has moved stays hidden', () => {
     expect(stepsOf(shown, 'basic')).toEqual(stepsOf(whole, 'basic'));
 
     const stayer = { id: (await payslipOf(sam, runs.draft)).id };
-    expect(await officer(payslipApi.get, stayer)).toEqual(await hr(payslipApi.get, stayer));
+    expect(await officer(payslipApi.get, stayer)).toEqual({
+      ...(await hr(payslipApi.get, stayer)),
+      permissions: expect.arrayContaining(['pay']),
+    });
+    const ofLeaver = await officer(payslipApi.get, { id: (await payslipOf(uma, runs.staff)).id });
+    expect(ofLeaver.yearToDate).not.toBeNull();
+    expect(ofLeaver.permissions).not.toContain('pay');
   });
 
   test('the review keeps its findings, without the last net pay or the name of someone out of reach', async () => {

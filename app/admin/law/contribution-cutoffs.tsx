@@ -28,12 +28,16 @@ export function ContributionCutoffs() {
             groups.map(({ id, name, contributionsOn }) => (
               <Stack key={id} gap={6}>
                 <Text variant="label">{name}</Text>
-                {holdsForGroup('payroll', id) ? <Chips
-                  label={name}
-                  options={optionsOf(CUTOFF_CHOICES)}
-                  chosen={contributionsOn}
-                  onPress={(chosen) => set.run({ id, contributionsOn: chosen })}
-                /> : <Text>{CUTOFF_CHOICES[contributionsOn]}</Text>}
+                {holdsForGroup('payroll', id) ? (
+                  <Chips
+                    label={name}
+                    options={optionsOf(CUTOFF_CHOICES)}
+                    chosen={contributionsOn}
+                    onPress={(chosen) => set.run({ id, contributionsOn: chosen })}
+                  />
+                ) : (
+                  <Text>{CUTOFF_CHOICES[contributionsOn]}</Text>
+                )}
               </Stack>
             ))
           ) : (

@@ -90,7 +90,9 @@ export function LawScreen({ route }: LawScreenProps) {
       title="Rates and tables"
       subtitle="Each applies from its date until a later one. Add one when an agency or your policy changes."
       actions={
-        <IfAllowed to={addLawTableApi[kind]}><Button size="small" icon="add" label="Add dated table" onPress={() => navigate('LawTable', { kind })} /></IfAllowed>
+        <IfAllowed to={addLawTableApi[kind]}>
+          <Button size="small" icon="add" label="Add dated table" onPress={() => navigate('LawTable', { kind })} />
+        </IfAllowed>
       }
     >
       <Tabs
@@ -117,7 +119,11 @@ export function LawScreen({ route }: LawScreenProps) {
           )
         }
       </QueryView>
-      {(kind === 'sss' || kind === 'philhealth' || kind === 'pagibig') && <IfAllowed to={lawApi.contributionCutoffs}><ContributionCutoffs /></IfAllowed>}
+      {(kind === 'sss' || kind === 'philhealth' || kind === 'pagibig') && (
+        <IfAllowed to={lawApi.contributionCutoffs}>
+          <ContributionCutoffs />
+        </IfAllowed>
+      )}
     </Screen>
   );
 }

@@ -21,13 +21,15 @@ export function LeaveTypesScreen() {
       onOpen={(id) => navigate('LeaveType', { id })}
       actions={
         <>
-          <IfAllowed to={leaveCashApi.waiting}><Button
-            kind="secondary"
-            size="small"
-            icon="cash-outline"
-            label="Convert to cash"
-            onPress={() => navigate('LeaveCash')}
-          /></IfAllowed>
+          <IfAllowed to={leaveCashApi.waiting}>
+            <Button
+              kind="secondary"
+              size="small"
+              icon="cash-outline"
+              label="Convert to cash"
+              onPress={() => navigate('LeaveCash')}
+            />
+          </IfAllowed>
           <PresetButton preset="leaveTypes" />
         </>
       }

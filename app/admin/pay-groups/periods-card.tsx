@@ -59,7 +59,9 @@ export function PeriodsCard({ payGroupId }: { payGroupId: string }) {
                   period.status === 'posted' ? (
                     <Pill tone="good" label={PERIOD_STATUSES.posted} />
                   ) : (
-                    movesPaydays && <Button kind="secondary" size="small" label="Move payday" onPress={() => setMoving(period)} />
+                    movesPaydays && (
+                      <Button kind="secondary" size="small" label="Move payday" onPress={() => setMoving(period)} />
+                    )
                   )
                 }
               />
@@ -68,7 +70,9 @@ export function PeriodsCard({ payGroupId }: { payGroupId: string }) {
         )}
       </QueryView>
       {/* A group's officer moves its paydays, though the group's own form may be read-only for them. */}
-<ReadOnlyContext value={false}>{moving && <PaydayDialog period={moving} onClose={() => setMoving(undefined)} />}</ReadOnlyContext>
+      <ReadOnlyContext value={false}>
+        {moving && <PaydayDialog period={moving} onClose={() => setMoving(undefined)} />}
+      </ReadOnlyContext>
     </Card>
   );
 }

@@ -42,8 +42,12 @@ export function AdjustmentsScreen(_props: PayItemListProps) {
       subtitle="Corrections to posted pay. Late punches, approvals and raises need none: payroll finds those itself."
       actions={
         <>
-          <IfAllowed to="payroll"><Button size="small" kind="secondary" label="Pay off-cycle" onPress={() => setPaying(true)} /></IfAllowed>
-          <IfAllowed to={adjustmentApi.create}><Button size="small" icon="add" label="Add adjustment" onPress={() => navigate('Adjustment')} /></IfAllowed>
+          <IfAllowed to="payroll">
+            <Button size="small" kind="secondary" label="Pay off-cycle" onPress={() => setPaying(true)} />
+          </IfAllowed>
+          <IfAllowed to={adjustmentApi.create}>
+            <Button size="small" icon="add" label="Add adjustment" onPress={() => navigate('Adjustment')} />
+          </IfAllowed>
         </>
       }
     >

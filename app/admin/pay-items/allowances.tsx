@@ -133,7 +133,13 @@ function PaidOn({ id }: { id: string }) {
   return (
     <Card title="Paid on" subtitle="Posted payslips won’t change">
       <QueryView query={query}>
-        {(payslips) => payslips.length ? payslips.map((payslip) => <PayslipRow key={payslip.id} {...payslip} />) : <Text color="muted">So far, only another pay group has paid it.</Text>}
+        {(payslips) =>
+          payslips.length ? (
+            payslips.map((payslip) => <PayslipRow key={payslip.id} {...payslip} />)
+          ) : (
+            <Text color="muted">So far, only another pay group has paid it.</Text>
+          )
+        }
       </QueryView>
     </Card>
   );

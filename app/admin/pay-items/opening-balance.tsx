@@ -53,7 +53,9 @@ function PreviousEmployer({
       title="Previous employer"
       subtitle="From the BIR 2316 of a joiner who worked elsewhere this year."
       action={
-<IfAllowed to={openingBalanceApi.set}><Button size="small" kind="secondary" label={present ? 'Remove employer' : 'Add employer'} onPress={toggle} /></IfAllowed>
+        <IfAllowed to={openingBalanceApi.set}>
+          <Button size="small" kind="secondary" label={present ? 'Remove employer' : 'Add employer'} onPress={toggle} />
+        </IfAllowed>
       }
     >
       {present && (
@@ -181,20 +183,22 @@ export function OpeningBalanceScreen({
 }: StaticScreenProps<{ employeeId: string; year?: string; employerId?: string }>) {
   const { employeeId, year, employerId } = route.params;
   return (
-    <ForPerson id={employeeId} gate={openingBalanceApi.list}><FreshRead
-      route={openingBalanceApi.list}
-      input={{ employeeId }}
-      heading={{ back: true, eyebrow: 'Pay', title: 'Opening balances' }}
-    >
-      {(balances) => (
-        <Editor
-          employeeId={employeeId}
-          stored={balances.find(
-            (each) => String(each.year) === year && (!employerId || each.employerId === employerId),
-          )}
-          all={balances}
-        />
-      )}
-    </FreshRead></ForPerson>
+    <ForPerson id={employeeId} gate={openingBalanceApi.list}>
+      <FreshRead
+        route={openingBalanceApi.list}
+        input={{ employeeId }}
+        heading={{ back: true, eyebrow: 'Pay', title: 'Opening balances' }}
+      >
+        {(balances) => (
+          <Editor
+            employeeId={employeeId}
+            stored={balances.find(
+              (each) => String(each.year) === year && (!employerId || each.employerId === employerId),
+            )}
+            all={balances}
+          />
+        )}
+      </FreshRead>
+    </ForPerson>
   );
 }

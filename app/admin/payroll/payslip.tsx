@@ -35,7 +35,11 @@ const QUESTIONS = {
   },
 };
 
-function PostedActions({ payslip: { id, held, employeeId, payPeriodId, payGroupId, permissions } }: { payslip: Received<typeof payslipApi.get> }) {
+function PostedActions({
+  payslip: { id, held, employeeId, payPeriodId, payGroupId, permissions },
+}: {
+  payslip: Received<typeof payslipApi.get>;
+}) {
   const { holdsForGroup } = useAccess();
   const { navigate } = useNavigation();
   const hold = useAction(() => call(payslipApi.hold, { id, held: !held }), {
@@ -48,21 +52,25 @@ function PostedActions({ payslip: { id, held, employeeId, payPeriodId, payGroupI
         label="PDF"
         save={() => saveDownload(reportApi.download, { report: 'payslips', payPeriodId, employeeId })}
       />
-      {permissions.includes('pay') && <Button
-        size="small"
-        kind="secondary"
-        icon="create-outline"
-        label="Adjust"
-        onPress={() => navigate('Adjustment', { employeeId })}
-      />}
-      {holdsForGroup('payroll', payGroupId) && <Button
-        size="small"
-        kind={held ? 'primary' : 'secondary'}
-        icon={held ? 'lock-open-outline' : 'pause'}
-        label={held ? 'Release pay' : 'Hold pay'}
-        busy={hold.busy}
-        onPress={hold.run}
-      />}
+      {permissions.includes('pay') && (
+        <Button
+          size="small"
+          kind="secondary"
+          icon="create-outline"
+          label="Adjust"
+          onPress={() => navigate('Adjustment', { employeeId })}
+        />
+      )}
+      {holdsForGroup('payroll', payGroupId) && (
+        <Button
+          size="small"
+          kind={held ? 'primary' : 'secondary'}
+          icon={held ? 'lock-open-outline' : 'pause'}
+          label={held ? 'Release pay' : 'Hold pay'}
+          busy={hold.busy}
+          onPress={hold.run}
+        />
+      )}
     </>
   );
 }
@@ -94,10 +102,16 @@ export function AdminPayslipScreen({ route }: StaticScreenProps<{ id: string }>)
             {!payslip.posted && (
               <Banner tone="warning" message="This is a draft. The employee sees it once the period is posted." />
             )}
-            {runsPayroll && payslip.posted && payslip.held && payslip.kind === 'final' && <ClearanceCard payslipId={payslip.id} />}
+            {runsPayroll && payslip.posted && payslip.held && payslip.kind === 'final' && (
+              <ClearanceCard payslipId={payslip.id} />
+            )}
             <PayslipView
               payslip={payslip}
-              onOpenDay={includesAny(payslip.permissions, SEES_TIME) ? (date) => navigate('AttendanceDay', { employeeId: payslip.employeeId, date }) : undefined}
+              onOpenDay={
+                includesAny(payslip.permissions, SEES_TIME)
+                  ? (date) => navigate('AttendanceDay', { employeeId: payslip.employeeId, date })
+                  : undefined
+              }
             >
               <Card title="Employer cost" subtitle="The employee doesn’t see this card.">
                 <Fact label="Gross pay" value={formatPeso(payslip.gross)} />

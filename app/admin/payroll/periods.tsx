@@ -50,14 +50,16 @@ export function PayrollScreen({ route }: StaticScreenProps<{ tab?: string } | un
       eyebrow="Pay"
       title={words.title}
       subtitle={words.subtitle}
-      actions={runsPayroll &&
-        <Button
-          size="small"
-          kind="secondary"
-          icon="add"
-          label="13th month or off-cycle"
-          onPress={() => setAdding(true)}
-        />
+      actions={
+        runsPayroll && (
+          <Button
+            size="small"
+            kind="secondary"
+            icon="add"
+            label="13th month or off-cycle"
+            onPress={() => setAdding(true)}
+          />
+        )
       }
     >
       <Tabs label="Payroll" options={TABS} chosen={tab} onPress={(chosen) => setParams({ tab: chosen })} />

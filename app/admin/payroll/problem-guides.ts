@@ -53,7 +53,12 @@ export const PROBLEM_GUIDES: Record<ProblemKind, Guide> = {
     effect: 'The time between two ins or two outs is paid as worked.',
     fixedIn: 'day',
   },
-  long_gap: { icon: 'cafe', color: 'gold', effect: 'The time clocked out is paid unless it is docked.', fixedIn: 'day' },
+  long_gap: {
+    icon: 'cafe',
+    color: 'gold',
+    effect: 'The time clocked out is paid unless it is docked.',
+    fixedIn: 'day',
+  },
   not_employed: {
     icon: 'calendar',
     color: 'rose',

@@ -62,7 +62,9 @@ function Person({ periodId, kind, runsPayroll, row }: PersonProps) {
             const [title = '', detail] = problem.date
               ? [formatDay(problem.date), problem.detail]
               : problem.detail.split('\n');
-            return <ListRow key={index} title={title} detail={detail} onPress={mayOpen ? () => open(problem) : undefined} />;
+            return (
+              <ListRow key={index} title={title} detail={detail} onPress={mayOpen ? () => open(problem) : undefined} />
+            );
           })}
         </Grid>
       </Stack>
@@ -101,7 +103,10 @@ export function PayrollProblemsScreen({ route }: StaticScreenProps<{ id: string;
         filters={{ id, kind }}
         empty={{ icon: 'checkmark-circle', title: 'All clear', message: 'Nobody in this draft has this problem.' }}
         columns={[
-          { title: 'Employee, and what was found', cell: (row) => <Person key={row.id} periodId={id} {...{ kind, runsPayroll, row }} /> },
+          {
+            title: 'Employee, and what was found',
+            cell: (row) => <Person key={row.id} periodId={id} {...{ kind, runsPayroll, row }} />,
+          },
         ]}
       />
     </Screen>

@@ -52,12 +52,14 @@ function RunFailures({ period: { id, payGroupId, failures } }: { period: RunPeri
           detail={[message, whomToAsk('pay', permissions)].filter(Boolean).join(' ')}
           trailing={
             <Row wrap gap={8}>
-              {includesAny(permissions, KEEPS_RECORDS) && <Button
-                size="small"
-                kind="secondary"
-                label="Open record"
-                onPress={() => navigate('EmployeeForm', { id: employeeId })}
-              />}
+              {includesAny(permissions, KEEPS_RECORDS) && (
+                <Button
+                  size="small"
+                  kind="secondary"
+                  label="Open record"
+                  onPress={() => navigate('EmployeeForm', { id: employeeId })}
+                />
+              )}
               {holdsForGroup('payroll', payGroupId) && <RecomputeButton id={id} employeeId={employeeId} />}
             </Row>
           }

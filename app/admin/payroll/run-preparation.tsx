@@ -17,7 +17,11 @@ export function RunPreparation({ period }: { period: RunPeriod }) {
   if (!holdsForGroup(['pay', 'payroll'], period.payGroupId))
     return (
       <Card>
-        <EmptyState icon="calculator" title="No draft yet" message="It shows here once a payroll officer computes it." />
+        <EmptyState
+          icon="calculator"
+          title="No draft yet"
+          message="It shows here once a payroll officer computes it."
+        />
       </Card>
     );
   return (

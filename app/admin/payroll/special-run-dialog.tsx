@@ -47,7 +47,16 @@ export function SpecialRunDialog({ onClose }: { onClose: () => void }) {
         options={optionsOf(RUN_KINDS).filter(({ value }) => value in PURPOSES)}
         hint={PURPOSES[kind]}
       />
-      <SelectField control={control} name="payGroupId" label="Pay group" options={groups.map(({ id, name, employerName }) => ({ value: id, label: name, detail: employerName ?? undefined }))} />
+      <SelectField
+        control={control}
+        name="payGroupId"
+        label="Pay group"
+        options={groups.map(({ id, name, employerName }) => ({
+          value: id,
+          label: name,
+          detail: employerName ?? undefined,
+        }))}
+      />
       <DateField control={control} name="payDate" label="Payday" />
       {kind === 'thirteenth_month' && payDate && (
         <ChipsField

@@ -34,14 +34,16 @@ export function DroppedPay({ dropped, batch, payMethod, paysOut }: Props) {
           key={payslipId}
           title={name}
           detail={formatPeso(amount)}
-          trailing={paysOut &&
-            <Button
-              kind="secondary"
-              size="small"
-              label="Take out"
-              disabled={markUnpaid.busy}
-              onPress={() => markUnpaid.run(payslipId)}
-            />
+          trailing={
+            paysOut && (
+              <Button
+                kind="secondary"
+                size="small"
+                label="Take out"
+                disabled={markUnpaid.busy}
+                onPress={() => markUnpaid.run(payslipId)}
+              />
+            )
           }
         />
       ))}

@@ -73,17 +73,23 @@ export function FilePreview({
       {warnings.map((warning) => (
         <Banner key={warning} tone="warning" message={warning} />
       ))}
-      {payout && payout.dropped.length > 0 && <DroppedPay {...payout} payMethod={choice.report as PayMethod} paysOut={paysOut} />}
+      {payout && payout.dropped.length > 0 && (
+        <DroppedPay {...payout} payMethod={choice.report as PayMethod} paysOut={paysOut} />
+      )}
       {people ? (
         <Card title={subject} subtitle={employerName ?? undefined}>
           <Fact label="People" value={people.toLocaleString('en-US')} />
           {totals.map(({ label, amount }, index) => (
             <Fact key={label} label={label} value={formatPeso(amount)} strong={index === totals.length - 1} />
           ))}
-          {waitsForPayroll ? <Banner message={BATCH_WAITS_FOR_PAYROLL} /> : <DownloadWithProgress
-            prepare={() => withBatch(choice, payout)}
-            disabled={obstacleCount > 0 || Boolean(payout?.dropped.length)}
-          />}
+          {waitsForPayroll ? (
+            <Banner message={BATCH_WAITS_FOR_PAYROLL} />
+          ) : (
+            <DownloadWithProgress
+              prepare={() => withBatch(choice, payout)}
+              disabled={obstacleCount > 0 || Boolean(payout?.dropped.length)}
+            />
+          )}
           {caution && !waitsForPayroll && <Text variant="caption">{caution}</Text>}
         </Card>
       ) : (

@@ -11,8 +11,14 @@ import { type ReportKind, REPORTS } from '@/shared/report-catalogue';
 import { lookOf } from './looks';
 import { PaidOutside } from './paid-outside';
 
-function PayoutPill({ people, inNoFile, paidOutside, paysOut }: Received<typeof reportApi.payouts>[number] & { paysOut: boolean }) {
-  if (inNoFile) return <Pill tone="warning" label={inNoFile < people || !paysOut ? `${inNoFile} in no file yet` : 'To download'} />;
+function PayoutPill({
+  people,
+  inNoFile,
+  paidOutside,
+  paysOut,
+}: Received<typeof reportApi.payouts>[number] & { paysOut: boolean }) {
+  if (inNoFile)
+    return <Pill tone="warning" label={inNoFile < people || !paysOut ? `${inNoFile} in no file yet` : 'To download'} />;
   return <Pill tone="good" label={paidOutside ? `${paidOutside} paid outside` : 'Downloaded'} />;
 }
 

@@ -42,17 +42,19 @@ export function ReleaseCard({ ready, released, ...forms }: Props) {
     >
       <Fact label="Released" value={released.toLocaleString('en-US')} />
       <Fact label="Ready to release" value={waiting.toLocaleString('en-US')} />
-      <IfAllowed to={reportApi.releaseTaxForms}><Row wrap gap={8}>
-        <Button
-          kind="secondary"
-          icon="send-outline"
-          label="Release to employees"
-          disabled={!waiting}
-          busy={release.busy}
-          onPress={release.run}
-        />
-        {released > 0 && <Button kind="quiet" label="Withdraw" busy={withdraw.busy} onPress={withdraw.run} />}
-      </Row></IfAllowed>
+      <IfAllowed to={reportApi.releaseTaxForms}>
+        <Row wrap gap={8}>
+          <Button
+            kind="secondary"
+            icon="send-outline"
+            label="Release to employees"
+            disabled={!waiting}
+            busy={release.busy}
+            onPress={release.run}
+          />
+          {released > 0 && <Button kind="quiet" label="Withdraw" busy={withdraw.busy} onPress={withdraw.run} />}
+        </Row>
+      </IfAllowed>
     </Card>
   );
 }

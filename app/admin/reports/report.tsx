@@ -44,7 +44,9 @@ function OneReport(params: ReportParams) {
         <>
           <Choices {...choosing} report={report} payout={query.data?.payout} />
           {choice ? (
-            <QueryView query={query}>{(preview) => <FilePreview choice={choice} preview={preview} paysOut={paysOut} />}</QueryView>
+            <QueryView query={query}>
+              {(preview) => <FilePreview choice={choice} preview={preview} paysOut={paysOut} />}
+            </QueryView>
           ) : (
             <EmptyState
               {...lookOf(report)}

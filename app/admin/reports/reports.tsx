@@ -44,16 +44,15 @@ export function ReportsScreen() {
         <Stack key={group} gap={10}>
           <Text variant="heading">{REPORT_GROUPS[group]}</Text>
           <Grid columnWidth={300}>
-            {reports
-              .map((report) => (
-                <Card
-                  key={report}
-                  style={{ flexGrow: 1, justifyContent: 'center' }}
-                  onPress={() => navigate('Report', { report })}
-                >
-                  <ListRow {...lookOf(report)} title={REPORTS[report].title} detail={REPORTS[report].purpose} />
-                </Card>
-              ))}
+            {reports.map((report) => (
+              <Card
+                key={report}
+                style={{ flexGrow: 1, justifyContent: 'center' }}
+                onPress={() => navigate('Report', { report })}
+              >
+                <ListRow {...lookOf(report)} title={REPORTS[report].title} detail={REPORTS[report].purpose} />
+              </Card>
+            ))}
           </Grid>
         </Stack>
       ))}

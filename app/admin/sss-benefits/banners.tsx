@@ -31,10 +31,12 @@ export function CancelledBanner({
       title={`${paid} was paid, and then the leave was cancelled`}
       message="If its dates changed, file the new leave and confirm its benefit. Only the difference is then paid or taken back."
     >
-      {changeable && <Row wrap gap={8}>
-        <Button size="small" kind="secondary" label="Take it back" busy={takeBack.busy} onPress={takeBack.run} />
-        <Button size="small" kind="secondary" label="Leave it paid" busy={keep.busy} onPress={keep.run} />
-      </Row>}
+      {changeable && (
+        <Row wrap gap={8}>
+          <Button size="small" kind="secondary" label="Take it back" busy={takeBack.busy} onPress={takeBack.run} />
+          <Button size="small" kind="secondary" label="Leave it paid" busy={keep.busy} onPress={keep.run} />
+        </Row>
+      )}
     </Banner>
   );
 }

@@ -38,7 +38,11 @@ export function SssBenefitScreen({ route }: StaticScreenProps<{ requestId: strin
               <ClaimForm benefit={benefit} onClose={() => setCorrecting(false)} />
             ) : (
               <>
-                <Banner tone="warning" title="Not confirmed yet" message="The leave is unpaid until their payroll officer confirms its benefit." />
+                <Banner
+                  tone="warning"
+                  title="Not confirmed yet"
+                  message="The leave is unpaid until their payroll officer confirms its benefit."
+                />
                 <CreditsCard computation={benefit.computation} />
               </>
             )}

@@ -64,7 +64,9 @@ export function ClaimCard({ benefit, claim, onCorrect }: Props) {
             onPress={() => setNotifying(true)}
           />
         )}
-        {changeable && <Button size="small" kind="secondary" icon="create-outline" label="Correct" onPress={onCorrect} />}
+        {changeable && (
+          <Button size="small" kind="secondary" icon="create-outline" label="Correct" onPress={onCorrect} />
+        )}
         {payslipId && (
           <Button
             size="small"

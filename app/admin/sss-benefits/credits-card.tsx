@@ -22,7 +22,8 @@ export function CreditsCard({ computation, onEdit }: { computation: BenefitCompu
           title={formatMonth(month)}
           detail={CREDIT_SOURCES[source]}
           trailing={
-            source !== 'missing' && source !== 'hidden' && (
+            source !== 'missing' &&
+            source !== 'hidden' && (
               <Row gap={8}>
                 {creditMonths.includes(month) && <Pill label="Counts" tone="good" />}
                 <Text variant="strong" figures>

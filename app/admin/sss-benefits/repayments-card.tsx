@@ -36,7 +36,14 @@ function RepaymentDialog({ benefit: { requestId, owed }, onClose }: { benefit: S
   );
 }
 
-function Repayment({ id, amount, date, writtenOff, note, changeable }: SssBenefit['repayments'][number] & Pick<SssBenefit, 'changeable'>) {
+function Repayment({
+  id,
+  amount,
+  date,
+  writtenOff,
+  note,
+  changeable,
+}: SssBenefit['repayments'][number] & Pick<SssBenefit, 'changeable'>) {
   const title = `${formatPeso(amount)} ${writtenOff ? 'written off' : 'repaid'}`;
   const remove = useAction(() => call(sssBenefitApi.removeRepayment, { id }), {
     confirm: {
@@ -50,7 +57,9 @@ function Repayment({ id, amount, date, writtenOff, note, changeable }: SssBenefi
     <ListRow
       title={title}
       detail={[formatDate(date), note].filter(Boolean).join(' · ')}
-      trailing={changeable && <IconButton icon="arrow-undo-outline" label={`Take back ${title}`} onPress={remove.run} />}
+      trailing={
+        changeable && <IconButton icon="arrow-undo-outline" label={`Take back ${title}`} onPress={remove.run} />
+      }
     />
   );
 }

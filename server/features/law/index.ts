@@ -80,7 +80,12 @@ export const law: Feature = {
       const group = await findPayGroup(db, id);
       await db.update(payGroups).set({ contributionsOn }).where(eq(payGroups.id, id));
       await markGroupChanged(db, group);
-      audit({ subject: group.name, payGroupId: id, before: { contributionsOn: group.contributionsOn }, after: { contributionsOn } });
+      audit({
+        subject: group.name,
+        payGroupId: id,
+        before: { contributionsOn: group.contributionsOn },
+        after: { contributionsOn },
+      });
     }),
   ],
 };

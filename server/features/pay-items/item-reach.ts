@@ -31,7 +31,10 @@ export async function groupThatFinishedPaying(db: Db, earning: { id: string }) {
   const [run] = await db
     .select({ payGroupId: payPeriods.payGroupId })
     .from(earnings)
-    .innerJoin(payslips, and(eq(payslips.employeeId, earnings.employeeId), eq(payslips.periodEnd, earnings.paidThrough)))
+    .innerJoin(
+      payslips,
+      and(eq(payslips.employeeId, earnings.employeeId), eq(payslips.periodEnd, earnings.paidThrough)),
+    )
     .innerJoin(payPeriods, eq(payPeriods.id, payslips.payPeriodId))
     .where(and(eq(earnings.id, earning.id), not(isUnpaidEarning!), eq(payPeriods.status, 'posted')))
     .orderBy(payslips.serial);

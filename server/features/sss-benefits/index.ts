@@ -70,7 +70,13 @@ export const sssBenefits: Feature = {
       ]);
       const months = await withoutHiddenCredits(context, benefit.employeeId, computation.months);
       const setsPayOf = await reachedAmong(context, [benefit.employeeId], 'pay');
-      return { ...benefit, changeable: setsPayOf(benefit.employeeId), computation: { ...computation, months }, replaces: replaced ?? null, repayments };
+      return {
+        ...benefit,
+        changeable: setsPayOf(benefit.employeeId),
+        computation: { ...computation, months },
+        replaces: replaced ?? null,
+        repayments,
+      };
     }),
 
     ...claimHandlers,

@@ -95,7 +95,11 @@ export async function findBenefit(context: Context, requestId: string, { lock = 
   return benefit;
 }
 
-export const aboutBenefit = ({ employeeName, employeeId, payGroupId }: Benefit) => ({ subject: employeeName, employeeId, payGroupId });
+export const aboutBenefit = ({ employeeName, employeeId, payGroupId }: Benefit) => ({
+  subject: employeeName,
+  employeeId,
+  payGroupId,
+});
 
 /** For Admin Home. */
 export async function countOpenBenefits(context: Context) {
