@@ -68,7 +68,7 @@ export function AttendanceScreen({ route }: StaticScreenProps<Shown | undefined>
   const [, show] = useScreenParams();
   const onlyExceptions = route.params?.only === 'exceptions';
   const shown = { payGroupId: route.params?.payGroupId, period: route.params?.period, onlyExceptions };
-  const { filter, narrowed, offset, onMove, controls } = usePeopleFilter(shown);
+  const { filter, narrowed, offset, onMove, renderControls } = usePeopleFilter(shown);
   const query = useApi(attendanceApi.grid, { ...shown, ...filter, offset }, { keepPrevious: true });
   const { data } = query;
   const groups = data?.payGroups ?? [];
@@ -77,6 +77,17 @@ export function AttendanceScreen({ route }: StaticScreenProps<Shown | undefined>
   const [reviewing, setReviewing] = useState<Absence[]>();
   const open = ({ id, days }: Person, date: CalendarDate) =>
     days.length ? navigate('AttendanceDay', { employeeId: id, date }) : navigate('Employee', { id, tab: 'time' });
+  const desktop = useIsDesktop();
+  const foldsGroup = !desktop && groups.length < 2 && !shown.payGroupId;
+  const groupFilter = data && groups.length > 0 && (
+          <Select
+            compact
+            label="Pay group"
+            options={[...groups.map(({ id, name }) => ({ value: id, label: name })), UNGROUPED]}
+            value={data.payGroupId ?? NO_PAY_GROUP}
+            onChange={(payGroupId) => show({ payGroupId })}
+          />
+        );
   return (
     <Screen
       wide
@@ -94,7 +105,7 @@ export function AttendanceScreen({ route }: StaticScreenProps<Shown | undefined>
             kind="secondary"
             size="small"
             icon="people-outline"
-            label="Who is in now"
+            label="Who is in"
             onPress={() => navigate('WhoIsIn')}
           />
         </>
@@ -102,15 +113,7 @@ export function AttendanceScreen({ route }: StaticScreenProps<Shown | undefined>
     >
       <Row wrap gap={8}>
         {data && <CutoffSwitcher inToolbar sheet={data} onChange={(period) => show({ period })} />}
-        {data && groups.length > 0 && (
-          <Select
-            compact
-            label="Pay group"
-            options={[...groups.map(({ id, name }) => ({ value: id, label: name })), UNGROUPED]}
-            value={data.payGroupId ?? NO_PAY_GROUP}
-            onChange={(payGroupId) => show({ payGroupId })}
-          />
-        )}
+        {!foldsGroup && groupFilter}
         <Chips
           label="Show"
           options={WHO}
@@ -119,7 +122,7 @@ export function AttendanceScreen({ route }: StaticScreenProps<Shown | undefined>
         />
       </Row>
       <Row wrap gap={8}>
-        {controls}
+        {renderControls(foldsGroup && groupFilter)}
         {mayCorrect && absences.length > 0 && (
           <Button
             kind="secondary"
@@ -134,7 +137,7 @@ export function AttendanceScreen({ route }: StaticScreenProps<Shown | undefined>
         {(grid) =>
           grid.total ? (
             <Pager offset={offset} total={grid.total} onMove={onMove}>
-              <MarkLegend />
+              {desktop && <MarkLegend />}
               <PeopleGrid
                 label="Attendance"
                 dates={datesIn(grid)}
@@ -152,6 +155,7 @@ export function AttendanceScreen({ route }: StaticScreenProps<Shown | undefined>
                   })),
                 }))}
               />
+{!desktop && <MarkLegend />}
             </Pager>
           ) : (
             <Card>

@@ -17,6 +17,7 @@ import { QueryView } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { useAccess } from '@/hooks/use-access';
 import { useApi } from '@/hooks/use-api';
+import { useIsDesktop } from '@/hooks/use-theme';
 import { attendanceApi } from '@/shared/api/attendance';
 import { punchApi } from '@/shared/api/punches';
 import type { Exception } from '@/shared/api/time-records';
@@ -46,12 +47,23 @@ function Remedy({ day, exception }: { day: EmployeeDay; exception: Exception }) 
   );
 }
 
+/** On a phone they come after the punches, which are what a manager opens a day to correct. */
+function Figures({ day }: { day: EmployeeDay }) {
+  return (
+              <Stack gap={16}>
+                <DayFigures day={day} />
+                <PostedDay withRuleChanges day={day} />
+              </Stack>
+);
+}
+
 export function AttendanceDayScreen({ route }: StaticScreenProps<{ employeeId: string; date: CalendarDate }>) {
   const { navigate } = useNavigation();
   const { employeeId, date } = route.params;
   const query = useApi(attendanceApi.day, { employeeId, date });
   const { data } = query;
   const [entering, setEntering] = useState(false);
+  const desktop = useIsDesktop();
   const mayOpen = useMayOpen();
   const mayEnter = useAccess().mayCall(punchApi.enter);
   const step = (days: number) => navigate('AttendanceDay', { employeeId, date: addDays(date, days) });
@@ -84,10 +96,7 @@ export function AttendanceDayScreen({ route }: StaticScreenProps<{ employeeId: s
             <DayDecisions day={day} />
             <FittingShifts day={day} />
             <Grid columnWidth={340} gap={16}>
-              <Stack gap={16}>
-                <DayFigures day={day} />
-                <PostedDay withRuleChanges day={day} />
-              </Stack>
+{desktop && <Figures day={day} />}
               <Stack gap={16}>
                 <Card
                   title="Punches"
@@ -120,6 +129,7 @@ export function AttendanceDayScreen({ route }: StaticScreenProps<{ employeeId: s
                   {!day.requests.length && <Text color="muted">None covers this day.</Text>}
                 </Card>
               </Stack>
+{!desktop && <Figures day={day} />}
             </Grid>
             {entering && <EnterPunchDialog day={day} onClose={() => setEntering(false)} />}
           </>

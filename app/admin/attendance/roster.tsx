@@ -33,7 +33,7 @@ function detailOf({ days, employeeNo, basedElsewhere }: RosterTarget['person']) 
 export function RosterScreen({ route }: StaticScreenProps<{ week?: CalendarDate } | undefined>) {
   const { navigate } = useNavigation();
   const [, show] = useScreenParams();
-  const { filter, narrowed, offset, onMove, controls } = usePeopleFilter();
+  const { filter, narrowed, offset, onMove, renderControls } = usePeopleFilter();
   const query = useApi(rosterApi.week, { week: route.params?.week, ...filter, offset }, { keepPrevious: true });
   const { data } = query;
   const [target, setTarget] = useState<RosterTarget>();
@@ -88,7 +88,7 @@ export function RosterScreen({ route }: StaticScreenProps<{ week?: CalendarDate 
             onChange={(week) => show({ week })}
           />
         )}
-        {controls}
+        {renderControls()}
       </Row>
       <QueryView query={query}>
         {(week) =>

@@ -1,14 +1,36 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
-import { OptionFilter } from '@/app/admin/list-filters';
 import { PagedTable } from '@/components/records/paged-table';
 import { PresencePill } from '@/components/time/presence-pill';
-import { optionsOf } from '@/components/ui/chips';
+import { Chips, optionsOf } from '@/components/ui/chips';
 import { Screen } from '@/components/ui/screen';
+import { LIVE, useApi } from '@/hooks/use-api';
+import { useScreenParams } from '@/hooks/use-screen-params';
 import { attendanceApi, type Presence, PRESENCES } from '@/shared/api/attendance';
+import { dashboardApi } from '@/shared/api/dashboard';
 import { formatHours, formatTime } from '@/shared/format';
 
 // A day seldom becomes an absence before it is over, so those few are listed under "Not in".
 const GROUPS = optionsOf(PRESENCES).filter(({ value }) => value !== 'absent');
+
+/** Each status that somebody has now, with how many. */
+function PresenceFilter({ presence }: { presence?: Presence }) {
+  const [, setParams] = useScreenParams();
+  const now = useApi(dashboardApi.presence, {}, LIVE).data?.now;
+  if (!now) return null;
+  const counts = { ...now, not_in: now.not_in + now.absent };
+  const groups = GROUPS.filter(({ value }) => counts[value] || value === presence).map(({ value, label }) => ({
+    value,
+    label: `${label} · ${counts[value].toLocaleString('en-US')}`,
+  }));
+  return (
+    <Chips<Presence | undefined>
+      label="Status"
+      options={[{ value: undefined, label: 'Everyone' }, ...groups]}
+      chosen={presence}
+      onPress={(chosen) => setParams({ presence: chosen })}
+    />
+  );
+}
 
 export function WhoIsInScreen({ route }: StaticScreenProps<{ presence?: Presence } | undefined>) {
   const { navigate } = useNavigation();
@@ -26,7 +48,7 @@ export function WhoIsInScreen({ route }: StaticScreenProps<{ presence?: Presence
         label="people"
         live
         filters={{ presence }}
-        toolbar={<OptionFilter name="presence" label="Status" placeholder="Everyone" options={GROUPS} />}
+        toolbar={<PresenceFilter presence={presence} />}
         onOpen={({ id, date }) => navigate('AttendanceDay', { employeeId: id, date })}
         empty={{
           icon: 'people',

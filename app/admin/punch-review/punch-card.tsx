@@ -74,6 +74,20 @@ function Whereabouts({ punch }: { punch: PunchDetail }) {
   );
 }
 
+/** What is in doubt comes first, so that a phone shows it together with the buttons. */
+function Evidence({ punch }: { punch: PunchDetail }) {
+  const isAboutPlace = punch.rejectReason === 'outside_zone' || punch.rejectReason === 'low_accuracy';
+  const faces = <Faces punch={punch} />;
+  const whereabouts = <Whereabouts punch={punch} />;
+  return (
+    <>
+      {isAboutPlace ? whereabouts : faces}
+      <Divider />
+      {isAboutPlace ? faces : whereabouts}
+    </>
+  );
+}
+
 /** All that HR needs to judge one punch, with the buttons to accept or void it. */
 export function PunchCard({ id, ...queue }: QueueProps & { id: string }) {
   return (
@@ -90,9 +104,7 @@ export function PunchCard({ id, ...queue }: QueueProps & { id: string }) {
             />
           ))}
           {punch.note && <Banner tone="neutral" title="HR’s reason" message={punch.note} />}
-          <Faces punch={punch} />
-          <Divider />
-          <Whereabouts punch={punch} />
+<Evidence punch={punch} />
         </Card>
       )}
     </QueryView>
