@@ -12,6 +12,11 @@ export async function addAnnouncements({ hr, people }: Demo) {
     title: 'File overtime before the cutoff',
     body: 'Overtime is paid once it is approved. File it by the last day of the cutoff to have it on that payslip.',
   });
+  await hr(announcementApi.create, {
+    title: 'Stock count on Saturday',
+    body: 'The count starts at eight, and lunch is provided. File the hours as overtime.',
+    addressedTo: { reach: 'departments', within: ['Warehouse'] },
+  });
   const readers = people.slice(TEST_LOGINS.length).filter((_, index) => index % 3 === 0);
   for (const { call } of readers) await call(myAnnouncementApi.markRead, { id });
   await readers

@@ -4,11 +4,9 @@ import { across, id, instant, oneOf, text, withId } from '@/shared/contract/fiel
 import { listQuery, pageOf, recordApi, storedRecord } from '@/shared/contract/records';
 import { nothing, route } from '@/shared/contract/route';
 
-/** A role, held for some people. */
-const grant = z
+/** Everyone, or the people of some employers, offices, departments or pay groups. */
+export const chosenReach = z
   .object({
-    /** A ready-made role's code, or the id of one that an owner put together. */
-    role: z.union([oneOf(READY_MADE_ROLES), id], { error: 'Choose a role.' }),
     reach: oneOf(REACH_KINDS),
     /** The ids of the employers, offices or pay groups, or the departments' names. */
     within: z.array(text(60)).max(500).default([]),
@@ -17,9 +15,16 @@ const grant = z
     across(['reach', 'within'], ({ reach, within }, refuse) => {
       if (reach !== 'everyone' && !within.length) refuse('within', 'Choose at least one.');
       if (reach === 'everyone' && within.length)
-        refuse('reach', 'A role for everyone takes no list to keep it within.');
+        refuse('reach', 'What is for everyone takes no list to keep it within.');
     }),
   );
+export type ChosenReach = z.output<typeof chosenReach>;
+
+/** A role, held for some people. */
+const grant = chosenReach.safeExtend({
+  /** A ready-made role's code, or the id of one that an owner put together. */
+  role: z.union([oneOf(READY_MADE_ROLES), id], { error: 'Choose a role.' }),
+});
 export type Grant = z.output<typeof grant>;
 
 export const MOST_GRANTS = 20;

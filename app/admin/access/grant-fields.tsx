@@ -1,20 +1,16 @@
 import { useFieldArray, useWatch } from 'react-hook-form';
 import { Field } from '@/components/form/field';
-import { ChipsField, RecordField } from '@/components/form/picked-fields';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Chips, optionsOf } from '@/components/ui/chips';
 import { Row } from '@/components/ui/layout';
 import { Select } from '@/components/ui/option-list';
-import { useApi } from '@/hooks/use-api';
 import type { ApiForm } from '@/hooks/use-api-form';
 import { useEmployers } from '@/hooks/use-employers';
 import { REACH_KINDS, type ReachKind, whyReachIsWrong } from '@/shared/access';
 import { MOST_GRANTS } from '@/shared/api/access';
-import { officeApi } from '@/shared/api/offices';
-import { payGroupApi } from '@/shared/api/pay-groups';
-import { workforceApi } from '@/shared/api/workforce';
 import { READY_MADE_OPTIONS, type RoleOption, useOwnRoles } from './use-roles';
+import { WithinField } from './within-field';
 
 type GrantValues = { role: string; reach: ReachKind; within?: string[] };
 type Values = { grants: GrantValues[] };
@@ -24,28 +20,6 @@ export const NEW_GRANT: GrantValues = { role: '', reach: 'everyone', within: [] 
 interface GrantProps {
   form: ApiForm<Values>;
   index: number;
-}
-
-function WithinField({ form: { control }, index }: GrantProps) {
-  const { reach, within = [] } = useWatch({ control, name: `grants.${index}` }) ?? NEW_GRANT;
-  const employers = useEmployers().allOptions;
-  const departments = useApi(workforceApi.departments, {}, { enabled: reach === 'departments' }).data ?? [];
-  const field = { control, name: `grants.${index}.within` as const };
-  switch (reach) {
-    case 'everyone':
-      return null;
-    case 'offices':
-      return <RecordField {...field} several label="Offices" api={officeApi} />;
-    case 'payGroups':
-      return <RecordField {...field} several label="Pay groups" api={payGroupApi} />;
-    case 'employers':
-      return <ChipsField {...field} label="Employers" options={employers} />;
-    case 'departments': {
-      const options = [...new Set([...departments, ...within])].map((name) => ({ value: name, label: name }));
-      const hint = options.length ? undefined : 'Nobody has a department yet.';
-      return <ChipsField {...field} label="Departments" options={options} hint={hint} />;
-    }
-  }
 }
 
 function GrantCard({ form, index, roles, onRemove }: GrantProps & { roles: RoleOption[]; onRemove?: () => void }) {
@@ -94,7 +68,7 @@ function GrantCard({ form, index, roles, onRemove }: GrantProps & { roles: RoleO
           {() => <Chips label="For whom" options={reaches} chosen={reach} onPress={chooseReach} />}
         </Field>
       )}
-      <WithinField form={form} index={index} />
+      <WithinField control={control} name={`${path}.within`} reach={reach} />
       {onRemove && (
         <Row justify="flex-end">
           <Button kind="quiet" size="small" icon="trash-outline" label="Remove this role" onPress={onRemove} />

@@ -9,6 +9,7 @@ import { Text } from '@/components/ui/text';
 import { announcementApi } from '@/shared/api/announcements';
 import type { Received } from '@/shared/contract/route';
 import { formatInstant } from '@/shared/format';
+import { AudienceFields, useUsualAudience } from './audience-fields';
 
 function Readers({
   announcement: { id, readCount, audience },
@@ -40,25 +41,27 @@ function Readers({
 }
 
 export function AdminAnnouncementScreen({ route }: RecordScreenProps) {
+  const addressedTo = useUsualAudience();
   return (
-    <RecordForm api={announcementApi} noun="announcement" id={route.params?.id}>
-      {({ control }, announcement) => (
+    <RecordForm api={announcementApi} noun="announcement" id={route.params?.id} initial={{ addressedTo }}>
+      {(form, announcement) => (
         <>
           <Card>
-            <TextField control={control} name="title" label="Title" />
+            <TextField control={form.control} name="title" label="Title" />
             <TextField
-              control={control}
+              control={form.control}
               name="body"
               label="Message"
               multiline
               style={{ minHeight: 180 }}
               hint={
                 announcement
-                  ? 'Editing it sends no second notice.'
-                  : 'Saving publishes it, and everyone is told in the app.'
+                  ? 'Editing it tells nobody a second time.'
+                  : 'Saving publishes it, and everyone that it is for is told in the app.'
               }
             />
           </Card>
+          <AudienceFields form={form} />
           {announcement && <Readers announcement={announcement} />}
         </>
       )}

@@ -13,9 +13,10 @@ export function AdminAnnouncementsScreen() {
       eyebrow="People"
       title="Announcements"
       onOpen={(id) => navigate('AdminAnnouncement', { id })}
-      empty={{ icon: 'megaphone', title: 'No announcements', message: 'Add one, and everyone is told in the app.' }}
+      empty={{ icon: 'megaphone', title: 'No announcements', message: 'Add one, and people are told in the app.' }}
       columns={[
         { title: 'Title', sort: 'title', width: 3, cell: ({ title }) => title },
+        { title: 'For', width: 2, cell: ({ addressedToNames }) => addressedToNames.join(', ') || 'Everyone' },
         { title: 'Published', sort: 'publishedAt', cell: ({ publishedAt }) => formatDate(dateAt(publishedAt)) },
         {
           title: 'Read by',

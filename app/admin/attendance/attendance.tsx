@@ -15,6 +15,7 @@ import { EmptyState, QueryView } from '@/components/ui/states';
 import { useAccess } from '@/hooks/use-access';
 import { type RowOf, useApi } from '@/hooks/use-api';
 import { useScreenParams } from '@/hooks/use-screen-params';
+import { useIsDesktop } from '@/hooks/use-theme';
 import { attendanceApi, NO_PAY_GROUP } from '@/shared/api/attendance';
 import { openExceptionsOf } from '@/shared/attendance/reviews';
 import { type CalendarDate, datesIn } from '@/shared/calendar';
@@ -80,14 +81,14 @@ export function AttendanceScreen({ route }: StaticScreenProps<Shown | undefined>
   const desktop = useIsDesktop();
   const foldsGroup = !desktop && groups.length < 2 && !shown.payGroupId;
   const groupFilter = data && groups.length > 0 && (
-          <Select
-            compact
-            label="Pay group"
-            options={[...groups.map(({ id, name }) => ({ value: id, label: name })), UNGROUPED]}
-            value={data.payGroupId ?? NO_PAY_GROUP}
-            onChange={(payGroupId) => show({ payGroupId })}
-          />
-        );
+    <Select
+      compact
+      label="Pay group"
+      options={[...groups.map(({ id, name }) => ({ value: id, label: name })), UNGROUPED]}
+      value={data.payGroupId ?? NO_PAY_GROUP}
+      onChange={(payGroupId) => show({ payGroupId })}
+    />
+  );
   return (
     <Screen
       wide
@@ -155,7 +156,7 @@ export function AttendanceScreen({ route }: StaticScreenProps<Shown | undefined>
                   })),
                 }))}
               />
-{!desktop && <MarkLegend />}
+              {!desktop && <MarkLegend />}
             </Pager>
           ) : (
             <Card>

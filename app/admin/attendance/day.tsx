@@ -50,11 +50,11 @@ function Remedy({ day, exception }: { day: EmployeeDay; exception: Exception }) 
 /** On a phone they come after the punches, which are what a manager opens a day to correct. */
 function Figures({ day }: { day: EmployeeDay }) {
   return (
-              <Stack gap={16}>
-                <DayFigures day={day} />
-                <PostedDay withRuleChanges day={day} />
-              </Stack>
-);
+    <Stack gap={16}>
+      <DayFigures day={day} />
+      <PostedDay withRuleChanges day={day} />
+    </Stack>
+  );
 }
 
 export function AttendanceDayScreen({ route }: StaticScreenProps<{ employeeId: string; date: CalendarDate }>) {
@@ -96,7 +96,7 @@ export function AttendanceDayScreen({ route }: StaticScreenProps<{ employeeId: s
             <DayDecisions day={day} />
             <FittingShifts day={day} />
             <Grid columnWidth={340} gap={16}>
-{desktop && <Figures day={day} />}
+              {desktop && <Figures day={day} />}
               <Stack gap={16}>
                 <Card
                   title="Punches"
@@ -129,7 +129,7 @@ export function AttendanceDayScreen({ route }: StaticScreenProps<{ employeeId: s
                   {!day.requests.length && <Text color="muted">None covers this day.</Text>}
                 </Card>
               </Stack>
-{!desktop && <Figures day={day} />}
+              {!desktop && <Figures day={day} />}
             </Grid>
             {entering && <EnterPunchDialog day={day} onClose={() => setEntering(false)} />}
           </>

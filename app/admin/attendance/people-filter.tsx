@@ -31,10 +31,10 @@ export function usePeopleFilter(scope?: unknown) {
       <>
         <ListSearch {...searchBox} />
         <FoldedFilters isFiltered={Boolean(officeId ?? department)}>
-{(hasSeveralOffices || officeId !== undefined) && <OfficeFilter />}
-        <DepartmentFilter />
-{moreFilters}
-</FoldedFilters>
+          {(hasSeveralOffices || officeId !== undefined) && <OfficeFilter />}
+          <DepartmentFilter />
+          {moreFilters}
+        </FoldedFilters>
       </>
     ),
   };

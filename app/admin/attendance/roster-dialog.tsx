@@ -37,7 +37,9 @@ export function RosterDialog({ person, day, onClose }: RosterTarget & { onClose:
         control={control}
         name="dates"
         label="Days"
-        options={person.days.filter(({ changeable }) => changeable).map(({ date }) => ({ value: date, label: formatShortDay(date) }))}
+        options={person.days
+          .filter(({ changeable }) => changeable)
+          .map(({ date }) => ({ value: date, label: formatShortDay(date) }))}
       />
       <RecordField
         control={control}

@@ -104,7 +104,7 @@ export function PunchCard({ id, ...queue }: QueueProps & { id: string }) {
             />
           ))}
           {punch.note && <Banner tone="neutral" title="HR’s reason" message={punch.note} />}
-<Evidence punch={punch} />
+          <Evidence punch={punch} />
         </Card>
       )}
     </QueryView>

@@ -1,37 +1,17 @@
-import { eq, inArray } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { Db } from '@/server/db/connection';
 import { roles } from '@/server/db/schema/access';
-import { employees } from '@/server/db/schema/employees';
 import { NO_LONGER_EXISTS } from '@/server/http/references';
 import { isReadyMade, READY_MADE_ROLES, whyReachIsWrong } from '@/shared/access';
 import type { Grant } from '@/shared/api/access';
 import { invalid } from '@/shared/contract/api-error';
-import { loadReachRecords } from './grants';
+import { whyWithinIsWrong } from './chosen-reach';
 
 async function permissionsToGive(db: Db, role: string) {
   if (isReadyMade(role)) return READY_MADE_ROLES[role].permissions;
   // Locked, so that it can't gain pay or be deleted while it is being given.
   const [own] = await db.select().from(roles).where(eq(roles.id, role)).for('update');
   return own && !own.archived ? own.permissions : undefined;
-}
-
-/** A department that is held already may stay while nobody is in it. */
-async function whyWithinIsWrong(db: Db, grant: Grant, held: Grant[]) {
-  const { reach, within } = grant;
-  if (reach === 'everyone') return undefined;
-  if (reach !== 'departments') {
-    const records = (await loadReachRecords(db, [grant]))[reach];
-    return within.every((id) => records.has(id)) ? undefined : NO_LONGER_EXISTS;
-  }
-  const inUse = await db
-    .selectDistinct({ name: employees.department })
-    .from(employees)
-    .where(inArray(employees.department, within));
-  const known = [...inUse.map(({ name }) => name!), ...held.flatMap((each) => each.within)];
-  // As the database compares them.
-  const { compare } = new Intl.Collator('en', { sensitivity: 'base' });
-  const unknown = within.find((name) => known.every((other) => compare(name, other)));
-  return unknown && `Nobody is in a department called ${unknown}.`;
 }
 
 /** Refuses roles that can't be held in this way, each on its field. `held` are those that they replace. */

@@ -1,67 +1,75 @@
 import { and, count, desc, eq, inArray, isNotNull, isNull, not, type SQL } from 'drizzle-orm';
-import { idBatches } from '@/server/db/id-batches';
 import { matching, readPage } from '@/server/db/paging';
 import { announcementReads as reads, announcements } from '@/server/db/schema/announcements';
 import { employeeName, employees, employeeSearchColumns } from '@/server/db/schema/employees';
-import { isActiveOn } from '@/server/db/schema/employments';
-import { messages } from '@/server/db/schema/messages';
+import { loadNamesWithin, whyWithinIsWrong } from '@/server/features/access/chosen-reach';
 import { BY_NAME } from '@/server/features/schedules/people';
 import { handle } from '@/server/http/handler';
 import { recordHandlers } from '@/server/http/record-handlers';
-import { type Context, today } from '@/server/services/context';
-import { notify } from '@/server/services/messages';
+import type { Context } from '@/server/services/context';
+import { reachOf } from '@/server/services/reach';
+import type { ChosenReach } from '@/shared/api/access';
 import { announcementApi } from '@/shared/api/announcements';
-import { idsOf } from '@/shared/collections';
-import type { MessagePhrase } from '@/shared/message-wording';
-import { excerptOf } from './reading';
+import { byId, groupBy, idsOf } from '@/shared/collections';
+import { invalid, notFound } from '@/shared/contract/api-error';
+import {
+  type Announcement,
+  announcementsInReach,
+  inAudience,
+  keyOf,
+  loadAddressees,
+  storeAddressees,
+} from './audience';
+import { reviseMessages, tellAudience } from './notices';
 
-type Announcement = typeof announcements.$inferSelect;
-
-async function withReadCounts(context: Context, rows: Announcement[]) {
+/** For announcements that share an audience: its size, and how many of it have read each. */
+async function countReaders(context: Context, ids: string[], addressedTo: ChosenReach) {
   const { db } = context;
-  const inAudience = isActiveOn(today(context))!;
-  async function countReads(by?: SQL) {
+  const isAddressed = inAudience(context, addressedTo);
+  async function countReadsBy(people?: SQL) {
+    const byThem = people && inArray(reads.employeeId, db.select({ id: employees.id }).from(employees).where(people));
     const counted = await db
       .select({ id: reads.announcementId, readers: count() })
       .from(reads)
-      .where(and(inArray(reads.announcementId, idsOf(rows)), by))
-      .groupBy(reads.announcementId);
-    return new Map(counted.map(({ id, readers }) => [id, readers]));
+      .where(and(inArray(reads.announcementId, ids), byThem))
+      .groupBy(reads.announcementId)
+      .then(byId);
+    return (id: string) => counted.get(id)?.readers ?? 0;
   }
   // Taking off the few who have left is far cheaper than looking up every reader.
-  const [audience, all, gone] = await Promise.all([
-    db.$count(employees, inAudience),
-    countReads(),
-    countReads(inArray(reads.employeeId, db.select({ id: employees.id }).from(employees).where(not(inAudience)))),
+  async function countReadsByEveryone() {
+    const [all, gone] = await Promise.all([countReadsBy(), countReadsBy(not(isAddressed))]);
+    return (id: string) => all(id) - gone(id);
+  }
+  const [audience, readCountOf] = await Promise.all([
+    db.$count(employees, isAddressed),
+    addressedTo.reach === 'everyone' ? countReadsByEveryone() : countReadsBy(isAddressed),
   ]);
-  return rows.map((row) => ({ ...row, audience, readCount: (all.get(row.id) ?? 0) - (gone.get(row.id) ?? 0) }));
+  return ids.map((id) => ({ id, audience, readCount: readCountOf(id) }));
 }
 
-const quoting = ({ title, body }: Announcement): MessagePhrase => ['announcement', title, excerptOf(body)];
-
-async function tellEveryone(context: Context, announcement: Announcement) {
-  const audience = await context.db
-    .select({ employeeId: employees.id })
-    .from(employees)
-    .where(isActiveOn(today(context)));
-  const message = { kind: 'announcement' as const, subjectId: announcement.id, phrase: quoting(announcement) };
-  await notify(
-    context,
-    audience.map((reader) => ({ ...reader, ...message })),
-  );
+async function withAudiences(context: Context, rows: Announcement[]) {
+  const addresseesOf = await loadAddressees(context.db, rows);
+  const namesOf = await loadNamesWithin(context.db, rows.map(addresseesOf));
+  const alike = [...groupBy(rows, (row) => keyOf(addresseesOf(row))).values()];
+  const counted = await Promise.all(alike.map((some) => countReaders(context, idsOf(some), addresseesOf(some[0]!))));
+  const counts = byId(counted.flat());
+  return rows.map((row) => {
+    const addressedTo = addresseesOf(row);
+    return { ...row, ...counts.get(row.id)!, addressedTo, addressedToNames: namesOf(addressedTo) };
+  });
 }
 
-/** Each person's message quotes the announcement, so it follows a correction and must not outlive a withdrawal. */
-async function reviseMessages({ db, clock }: Context, id: string, announcement: Announcement | undefined) {
-  const change: { phrase: MessagePhrase; readAt?: Date } =
-    announcement && !announcement.archived
-      ? { phrase: quoting(announcement) }
-      : { phrase: ['announcement_withdrawn'], readAt: clock.now() };
-  for (const batch of await idBatches(db, messages, eq(messages.subjectId, id)))
-    await db
-      .update(messages)
-      .set({ ...change, title: null, body: null })
-      .where(batch);
+async function refuseWrongAddressees(context: Context, addressedTo: ChosenReach, earlier: ChosenReach[]) {
+  const own = reachOf(context);
+  const { reach, within } = addressedTo;
+  if (own !== 'everyone') {
+    const beyondReach = 'You can address only the people that you look after.';
+    if (reach === 'everyone') throw invalid({ 'addressedTo.reach': beyondReach });
+    if (within.some((value) => !own[reach].includes(value))) throw invalid({ 'addressedTo.within': beyondReach });
+  }
+  const wrong = await whyWithinIsWrong(context.db, addressedTo, earlier);
+  if (wrong) throw invalid({ 'addressedTo.within': wrong });
 }
 
 export const publishingHandlers = [
@@ -69,22 +77,38 @@ export const publishingHandlers = [
     table: announcements,
     noun: 'announcement',
     nameOf: (announcement) => announcement.title,
+    reach: announcementsInReach,
     where: ({ search }) => [matching(search, [announcements.title, announcements.body])],
     usualOrder: [desc(announcements.publishedAt)],
     sortable: { title: announcements.title, publishedAt: announcements.publishedAt },
-    toColumns: ({ clock }, _fields, before) => ({ publishedAt: before?.publishedAt ?? clock.now() }),
-    present: withReadCounts,
+    toColumns: ({ clock }, { addressedTo }, before) => ({
+      reach: addressedTo.reach,
+      publishedAt: before?.publishedAt ?? clock.now(),
+    }),
+    async saveRelated(context, announcement, { addressedTo }, before) {
+      const earlier = before ? [(await loadAddressees(context.db, [before]))(before)] : [];
+      if (earlier.map(keyOf).includes(keyOf(addressedTo))) return;
+      await refuseWrongAddressees(context, addressedTo, earlier);
+      await storeAddressees(context.db, announcement.id, addressedTo);
+      await tellAudience(context, announcement, addressedTo);
+    },
+    present: withAudiences,
     async onChange(context, { before, after }) {
       if (before) await reviseMessages(context, before.id, after);
-      else if (after) await tellEveryone(context, after);
     },
   }),
 
   handle(announcementApi.readers, async (context) => {
     const { db, input } = context;
+    const [announcement] = await db
+      .select()
+      .from(announcements)
+      .where(and(eq(announcements.id, input.id), announcementsInReach(context)));
+    if (!announcement) throw notFound('announcement');
+    const addresseesOf = await loadAddressees(db, [announcement]);
     const theirRead = and(eq(reads.announcementId, input.id), eq(reads.employeeId, employees.id));
     const where = and(
-      isActiveOn(today(context)),
+      inAudience(context, addresseesOf(announcement)),
       matching(input.search, employeeSearchColumns),
       input.read === undefined ? undefined : (input.read ? isNotNull : isNull)(reads.readAt),
     );

@@ -6,6 +6,7 @@ import { handle } from '@/server/http/handler';
 import { markDealtWith } from '@/server/services/messages';
 import { myAnnouncementApi } from '@/shared/api/announcements';
 import { notFound } from '@/shared/contract/api-error';
+import { publishedTo } from './audience';
 
 const EXCERPT_LENGTH = 140;
 
@@ -14,12 +15,14 @@ export function excerptOf(body: string) {
   return letters.slice(0, EXCERPT_LENGTH).join('') + (letters.length > EXCERPT_LENGTH ? '…' : '');
 }
 
-const isPublished = eq(announcements.archived, false);
 const readBy = (employeeId: string) =>
   and(eq(announcementReads.announcementId, announcements.id), eq(announcementReads.employeeId, employeeId));
 
-const countUnreadAnnouncements = (db: Db, employeeId: string) =>
-  db.$count(announcements, and(isPublished, notExists(db.select().from(announcementReads).where(readBy(employeeId)))));
+const countUnreadAnnouncements = async (db: Db, employeeId: string) =>
+  db.$count(
+    announcements,
+    and(await publishedTo(db, employeeId), notExists(db.select().from(announcementReads).where(readBy(employeeId)))),
+  );
 
 function selectFor(db: Db, employeeId: string) {
   const { id, title, body, publishedAt } = announcements;
@@ -30,6 +33,7 @@ function selectFor(db: Db, employeeId: string) {
 }
 
 async function findPublished(db: Db, employeeId: string, id: string) {
+  const isPublished = await publishedTo(db, employeeId);
   const [announcement] = await selectFor(db, employeeId).where(and(isPublished, eq(announcements.id, id)));
   if (!announcement) throw notFound('announcement');
   return announcement;
@@ -37,6 +41,7 @@ async function findPublished(db: Db, employeeId: string, id: string) {
 
 export const readingHandlers = [
   handle(myAnnouncementApi.list, async ({ db, actor, input }) => {
+    const isPublished = await publishedTo(db, actor.employeeId);
     const where = and(isPublished, matching(input.search, [announcements.title, announcements.body]));
     const { rows, total } = await readPage(
       input,

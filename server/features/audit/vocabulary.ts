@@ -77,7 +77,7 @@ export const FIELD_NAMES: Record<string, string> = {
 
 /** Bookkeeping, and copies of what another field says. */
 export const HIDDEN_FIELD =
-  /^(id|ids|version|slot|payState|changeable|caughtUpThrough|updatedAt|inForceSince|crossesMidnight|officeNames|changeable|employe[er]Name|supervisorName|tier\d\w*Name)$/;
+  /^(id|ids|version|slot|payState|changeable|addressedToNames|caughtUpThrough|updatedAt|inForceSince|crossesMidnight|officeNames|changeable|employe[er]Name|supervisorName|tier\d\w*Name)$/;
 
 /** Fields that hold centavos, themselves or in all their parts. */
 export const MONEY_FIELD =
