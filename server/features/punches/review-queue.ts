@@ -1,6 +1,8 @@
 import { and, count, desc, eq, gte, inArray, lt, max, type SQL, sql } from 'drizzle-orm';
 import type { MySqlColumn } from 'drizzle-orm/mysql-core';
+import { isAmong } from '@/server/db/bulk';
 import { equalsIfGiven, readPage } from '@/server/db/paging';
+import { employees } from '@/server/db/schema/employees';
 import { punches } from '@/server/db/schema/punches';
 import { ofEmployeeMatching, withEmployeeNames } from '@/server/features/employees/lookup';
 import { countLookalikes } from '@/server/features/enrolment/lookalikes';
@@ -8,10 +10,11 @@ import { countOfferedPhotos } from '@/server/features/enrolment/offered-photos';
 import { asNowRead } from '@/server/features/time-records/directions';
 import { handle } from '@/server/http/handler';
 import { type Context, today } from '@/server/services/context';
-import { ofPeopleInReach } from '@/server/services/reach';
+import { inReach, ofPeopleInReach } from '@/server/services/reach';
 import { OFTEN_REFUSED, punchReviewApi } from '@/shared/api/punch-review';
 import type { Punch, RejectReason } from '@/shared/api/punches';
 import { addDays } from '@/shared/calendar';
+import { idsOf } from '@/shared/collections';
 import { instantAt } from '@/shared/company-time';
 import type { ListQuery } from '@/shared/contract/records';
 import { permissionOf } from '@/shared/contract/route';
@@ -38,31 +41,57 @@ export async function countPunchReview(context: Context) {
   return { punches: waiting, photos, lookalikes };
 }
 
+interface Listing {
+  chosen: SQL | undefined;
+  order: (SQL | MySqlColumn)[];
+  forceIndex?: string;
+}
+
 async function pageOfPunches(
   context: Context,
   query: ListQuery & { source?: Punch['source'] },
-  chosen: SQL | undefined,
-  order: (SQL | MySqlColumn)[],
+  { chosen, order, forceIndex }: Listing,
 ) {
   const { db } = context;
   const where = and(
     chosen,
-    ofPeopleInReach(context, punches.employeeId),
     equalsIfGiven(punches.source, query.source),
     ofEmployeeMatching(db, punches.employeeId, query.search),
   );
-  const { rows, total } = await readPage(
+  // Ids come from an index alone, so they are sorted much faster than whole rows.
+  const { rows: page, total } = await readPage(
     query,
     db
-      .select()
-      .from(punches)
+      .select({ id: punches.id })
+      .from(punches, { forceIndex })
       .where(where)
       .orderBy(...order),
-    db.$count(punches, where),
+    db
+      .select({ total: count() })
+      .from(punches, { forceIndex })
+      .where(where)
+      .then(([all]) => all!.total),
   );
+  const rows = await db
+    .select()
+    .from(punches)
+    .where(inArray(punches.id, idsOf(page)))
+    .orderBy(...order);
   const shown = await withPlacesInReach(context, await asNowRead(db, rows));
   const marked = shown.map((row) => ({ ...row, marks: row.marks ?? [] }));
   return { rows: await withEmployeeNames(db, marked), total };
+}
+
+/** Everyone's punches are read in the order of the index by status. That one has no person, so a reach reads its people's own. */
+async function latestInReach(context: Context, chosen: SQL | undefined): Promise<Listing> {
+  const reached = inReach(context);
+  if (!reached) return { chosen, order: [punches.at, punches.source, punches.id].map(desc) };
+  const people = await context.db.select({ id: employees.id }).from(employees).where(reached);
+  return {
+    chosen: and(chosen, isAmong(punches.employeeId, idsOf(people))),
+    order: [punches.at, punches.id].map(desc),
+    forceIndex: 'punches_by_employee',
+  };
 }
 
 export const reviewHandlers = [
@@ -71,14 +100,13 @@ export const reviewHandlers = [
 
   // Someone's pay waits on each punch that doesn't count yet.
   handle(punchReviewApi.queue, (context) =>
-    pageOfPunches(context, context.input, eq(punches.inReview, true), [
-      eq(punches.status, 'accepted'),
-      punches.at,
-      punches.id,
-    ]),
+    pageOfPunches(context, context.input, {
+      chosen: and(eq(punches.inReview, true), ofPeopleInReach(context, punches.employeeId)),
+      order: [eq(punches.status, 'accepted'), punches.at, punches.id],
+    }),
   ),
 
-  handle(punchReviewApi.list, (context) => {
+  handle(punchReviewApi.list, async (context) => {
     const { status, weeksAgo } = context.input;
     const weekEnding = addDays(today(context), -7 * weeksAgo);
     const chosen = and(
@@ -86,7 +114,7 @@ export const reviewHandlers = [
       gte(punches.at, instantAt(addDays(weekEnding, -6))),
       lt(punches.at, instantAt(addDays(weekEnding, 1))),
     );
-    return pageOfPunches(context, context.input, chosen, [punches.at, punches.source, punches.id].map(desc));
+    return pageOfPunches(context, context.input, await latestInReach(context, chosen));
   }),
 
   // A refusal that HR overruled counts too: it is the surest sign of a poor reference photo.
