@@ -1,13 +1,32 @@
+import { and, eq } from 'drizzle-orm';
+import { isAmong } from '@/server/db/bulk';
+import { employeeTerms } from '@/server/db/schema/employments';
+import type { Context } from '@/server/services/context';
 import { accessAmong } from '@/server/services/reach';
-import { type Access, ANY_STAFF, holds, SEES_PAY } from '@/shared/access';
-import { idsOf } from '@/shared/collections';
+import { type Access, ANY_STAFF, hasPayGroup, holds, reachIn, SEES_PAY } from '@/shared/access';
+import type { CalendarDate } from '@/shared/calendar';
+import { groupBy, idsOf } from '@/shared/collections';
 import type { PersonEffect } from '@/shared/contract/preview';
 import type { Measurer } from './preview';
 
-function asSeenWith(access: Access, person: PersonEffect): PersonEffect[] {
+/** By person, the planned moves into pay groups whose pay the caller may not see. */
+async function loadMovesOutOfSight({ db, caller }: Context, ids: string[]) {
+  const reach = reachIn(caller.access, SEES_PAY);
+  const { employeeId, term, planned } = employeeTerms;
+  const isPlannedMove = and(eq(term, 'payGroupId'), eq(planned, true), isAmong(employeeId, ids));
+  const moves = reach === 'everyone' ? [] : await db.select().from(employeeTerms).where(isPlannedMove);
+  return groupBy(
+    moves.filter(({ value }) => value && !hasPayGroup(reach, String(value))),
+    (move) => move.employeeId,
+  );
+}
+
+function asSeenWith(access: Access, person: PersonEffect, movesAway: { from: CalendarDate }[] = []): PersonEffect[] {
   if (!holds(access, ANY_STAFF)) return [];
-  const changesPay = person.payslips.length > 0 || person.posted.length > 0;
-  return [changesPay && !holds(access, SEES_PAY) ? { ...person, payslips: [], posted: [], payUnseen: true } : person];
+  const { payslips, posted } = person;
+  const changesPay = payslips.length > 0 || posted.length > 0;
+  const seesPay = holds(access, SEES_PAY) && !movesAway.some(({ from }) => payslips.some(({ end }) => end >= from));
+  return [changesPay && !seesPay ? { ...person, payslips: [], posted: [], payUnseen: true } : person];
 }
 
 /**
@@ -24,6 +43,8 @@ export const readingAsSeen =
       const { effects, disturbed } = await compare(outside);
       const accessBefore = await accessAmong(outside, idsOf(people));
       const accessOf = ({ employeeId }: PersonEffect) => ({ ...accessBefore(employeeId), ...accessAfter(employeeId) });
-      return { effects: effects.flatMap((person) => asSeenWith(accessOf(person), person)), disturbed };
+      const moves = await loadMovesOutOfSight(outside, idsOf(people));
+      const seen = effects.flatMap((person) => asSeenWith(accessOf(person), person, moves.get(person.employeeId)));
+      return { effects: seen, disturbed };
     };
   };

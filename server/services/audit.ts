@@ -11,8 +11,10 @@ export interface Change {
   subject?: string;
   /** The person whose data it is. */
   employeeId?: string;
-  /** The pay group whose run it is. */
+  /** Whose pay it is, if not that of the person's present pay group. */
   payGroupId?: string | null;
+  /** The person's pay groups around the change. Its reader needs the one that is not their present one too. */
+  movingBetween?: (string | null)[];
   /** Who may read the entry, if not whoever may do or see what the route does. */
   seenWith?: Needed;
   before?: unknown;
@@ -42,16 +44,20 @@ async function loadPayGroupIds(db: Db, entries: Entry[]) {
 
 export async function writeAuditEntries({ db, clock, caller }: Writer, entries: Entry[]) {
   const usualReaders = permissionsIn(caller?.needs ?? 'access').flatMap((needed) => ALSO_SEEN_WITH[needed] ?? needed);
-  const payGroupIds = await loadPayGroupIds(db, entries);
+  const presentGroups = await loadPayGroupIds(db, entries);
+  function payGroupOf(employeeId: string | undefined, movingBetween: Change['movingBetween'] = []) {
+    const present = presentGroups.get(employeeId);
+    return movingBetween.find((id) => id && id !== present) ?? present;
+  }
   await insertAll(
     db,
     auditEntries,
-    entries.map(({ before, after, subject, payGroupId, seenWith = usualReaders, ...rest }) => ({
+    entries.map(({ before, after, subject, payGroupId, movingBetween, seenWith = usualReaders, ...rest }) => ({
       ...rest,
       subject: subject?.slice(0, 200),
       at: clock.now(),
       apiKeyId: caller?.apiKeyId,
-      payGroupId: payGroupId ?? payGroupIds.get(rest.employeeId),
+      payGroupId: payGroupId ?? payGroupOf(rest.employeeId, movingBetween),
       seenWith: [...permissionsIn(seenWith)],
       undoId: undoIdOf(db),
       change: { before, after },

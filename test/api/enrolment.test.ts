@@ -6,6 +6,7 @@ import { enrolmentApi } from '@/shared/api/enrolment';
 import { punchReviewApi } from '@/shared/api/punch-review';
 import { DAY_MS } from '@/shared/calendar';
 import { refusalOf, serverForTests } from '@/test/support/api';
+import { setUpBranches } from '@/test/support/branches';
 import { setUpCompany } from '@/test/support/company';
 import { beside, faces, farAway, retouch } from '@/test/support/faces';
 import { sentMessages } from '@/test/support/messages';
@@ -76,4 +77,24 @@ test('one face enrolled as two employees is shown to HR, and not refused', async
   await hr(enrolmentApi.dismissLookalike, { id: rows[0].id });
   await findLookalikes.run(server.context);
   expect(await hr(punchReviewApi.counts, {})).toMatchObject({ lookalikes: 0 });
+});
+
+test('photos and pairs of lookalikes are only for someone who reaches all of their people', async () => {
+  const { hr, manager, ana, zed, makati } = await setUpBranches(server);
+  await enrol(manager, ana.id, await faces.own.reference());
+  await enrol(hr, zed.id, await faces.own.selfie());
+  await offer(zed, faces.colleague.reference());
+  await findLookalikes.run(server.context);
+  const [offered] = (await hr(enrolmentApi.offered, {})).rows;
+  const [pair] = (await hr(enrolmentApi.lookalikes, {})).rows;
+  expect(await manager(punchReviewApi.counts, {})).toMatchObject({ photos: 0, lookalikes: 0 });
+  for (const list of [enrolmentApi.offered, enrolmentApi.lookalikes]) expect((await manager(list, {})).rows).toEqual([]);
+  for (const [route, { id }] of [
+    [enrolmentApi.approve, offered],
+    [enrolmentApi.dismissLookalike, pair],
+    [enrolmentApi.remove, pair],
+  ])
+    expect(await refusalOf(manager(route, { id }))).toMatchObject({ status: 404 });
+  await zed.change({ officeIds: [makati.id] });
+  expect(await manager(punchReviewApi.counts, {})).toMatchObject({ photos: 1, lookalikes: 1 });
 });

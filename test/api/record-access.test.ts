@@ -1,9 +1,11 @@
 import { expect, test } from 'vitest';
+import { auditApi } from '@/shared/api/audit';
 import { deductionApi } from '@/shared/api/deductions';
 import { earningApi } from '@/shared/api/earnings';
 import { employeeApi, rateApi, scheduleApi, separationApi } from '@/shared/api/employees';
 import { employmentApi, termApi } from '@/shared/api/employments';
 import { leavingApi } from '@/shared/api/leaving';
+import { officeApi } from '@/shared/api/offices';
 import { payGroupApi } from '@/shared/api/pay-groups';
 import { deletionApi } from '@/shared/api/privacy';
 import { shiftApi } from '@/shared/api/shifts';
@@ -120,8 +122,10 @@ test('HR separates, rehires and transfers without seeing or losing any pay', asy
   await officer.call(employmentApi.takeBack, { id: ana.id, employmentId: moved.id });
   expect(await hr(employeeApi.get, { id: ana.id })).toMatchObject({ payGroupId: ana.payGroupId });
   await officer.call(employmentApi.transfer, transfer);
-  expect(await namesListed(payroll, { needs: 'pay_group', employerId: sister.employerId })).toEqual(['Ana Abad']);
-  await payroll.edit(ana, { payGroupId: sister.id });
+  const forSister = { reach: 'employers', within: [sister.employerId] };
+  const sistersPayroll = await staff({ role: 'payroll_officer', ...forSister });
+  expect(await namesListed(sistersPayroll, { needs: 'pay_group' })).toEqual(['Ana Abad']);
+  await sistersPayroll.edit(ana, { payGroupId: sister.id });
   expect((await ana.events('payGroupId')).at(-1)).toEqual(['2026-06-10', sister.id]);
 
   await zed.separate('2025-12-31');
@@ -129,7 +133,7 @@ test('HR separates, rehires and transfers without seeing or losing any pay', asy
   await officer.call(employmentApi.rehire, { id: zed.id, hiredOn: '2026-06-08' });
   expect(await namesListed(payroll, { needs: 'pay_group' })).toEqual(['Zed Zamora']);
 
-  const sistersHr = await staff({ role: 'hr_officer', reach: 'employers', within: [sister.employerId] });
+  const sistersHr = await staff({ role: 'hr_officer', ...forSister });
   await sistersHr.call(employeeApi.create, NEW_HIRE);
   expect(await namesListed(sistersHr)).toEqual(['Ana Abad', 'Nina Nuevo']);
 });
@@ -195,6 +199,19 @@ test('a move between pay groups needs both, and what the other group paid stays 
   expect(await forBoth.edit(ana, { payGroupId: executives.id })).toMatchObject({ payGroupId: executives.id });
 });
 
+test('the rate that another pay group plans for someone is in no list, preview, question or entry', async () => {
+  const { staff, staffPayroll, ana, executives } = await setUpConfidential(server);
+  const { id } = ana;
+  const payroll = await staff(staffPayroll);
+  const { preview } = await carefulCaller(server, payroll.id);
+  await ana.change({ payGroupId: executives.id, rate: 1234_56, effectiveFrom: '2026-08-01' });
+  expect(await payroll.call(rateApi.list, { id })).toMatchObject([{ amount: 800_00 }]);
+  expect(JSON.stringify(await payroll.call(auditApi.list, {}))).not.toContain('1,234.56');
+  const { effect } = await preview(termApi.set, { id, term: 'extraSavings', from: '2026-08-16', value: 500_00 });
+  expect(effect.people).toMatchObject([{ payslips: [], payUnseen: true }]);
+  expect(await statusOf(preview(rateApi.set, { id, from: '2026-07-01', kind: 'daily', amount: 9000_00 }))).toBe(403);
+});
+
 test('HR can neither end an owner’s roles nor prolong their own', async () => {
   const { hr, staff } = await setUpConfidential(server);
   const officer = await staff('hr_officer');
@@ -206,7 +223,7 @@ test('HR can neither end an owner’s roles nor prolong their own', async () => 
 });
 
 test('a change for many needs its permission for each of them', async () => {
-  const { hr, staff, inMakati, staffPayroll, ana, zed } = await setUpConfidential(server);
+  const { hr, staff, inMakati, staffPayroll, ana, zed, makati, cebu } = await setUpConfidential(server);
   const manager = await staff(inMakati('branch_manager'));
   expect(await manager.call(workforceApi.change, { people: { count: 1 }, restDays: ['mon'] })).toMatchObject({
     done: 1,
@@ -220,6 +237,7 @@ test('a change for many needs its permission for each of them', async () => {
     'Your role can’t change the pay of Zed Zamora.',
   );
 
+  for (const office of [makati, cebu]) await hr(officeApi.update, { ...office, wageTier: 'highest' });
   for (const person of [ana, zed]) await person.change({ rate: 400_00 });
   expect((await hr(wageRaiseApi.list, {})).total).toBe(2);
   expect(await both.call(wageRaiseApi.give, { count: 1 })).toMatchObject({ done: 1 });

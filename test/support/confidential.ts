@@ -31,14 +31,14 @@ export async function setUpConfidential(server) {
     staffPayroll: { role: 'payroll_officer', reach: 'payGroups', within: [payGroup.id] },
     /** Someone with these roles, who is in no office or pay group. A bare name is a role for everyone. */
     async staff(...grants) {
-      const { id, asStaff } = await appoint(
+      const { id, email, asStaff } = await appoint(
         grants.map((role) => (role.role ? role : { role })),
         outsider,
       );
       /** Saves the form as it was shown to them. */
       const edit = async (person, changes) =>
         asStaff(employeeApi.update, { ...(await asStaff(employeeApi.get, { id: person.id })), ...changes });
-      return { id, call: asStaff, edit };
+      return { id, email, call: asStaff, edit };
     },
   };
 }

@@ -15,5 +15,8 @@ export const stops: Stop[] = [
   { name: 'hr-access-new-key', as: 'hr', path: '/hr/access/keys/new' },
   { name: 'branch-manager-home', as: 'branch_manager', path: '/hr' },
   { name: 'branch-manager-not-in-role', as: 'branch_manager', path: '/hr/payroll' },
+  { name: 'branch-manager-employees', as: 'branch_manager', path: '/hr/employees' },
+  { name: 'hr-officer-employee', as: 'hr_officer', path: ({ people }) => `/hr/employee/${people[2]!.id}` },
+  { name: 'payroll-officer-employee-form', as: 'payroll_officer', path: ({ people }) => `/hr/employees/edit/${people[2]!.id}` },
   { name: 'accountant-home', as: 'accountant', path: '/hr' },
 ];

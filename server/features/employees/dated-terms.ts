@@ -3,15 +3,16 @@ import { insertAll } from '@/server/db/bulk';
 import { employeeRates, employeeSchedules } from '@/server/db/schema/employees';
 import { handle, type RequestContext } from '@/server/http/handler';
 import { refuseMissingReferences } from '@/server/http/references';
+import { termOn } from '@/server/rules/employee-terms';
 import { questionsAboutRate } from '@/server/rules/rate-questions';
 import { markFactsChanged } from '@/server/services/fact-changes';
 import { notePayChanges } from '@/server/services/pay-changes/record';
 import { askFirst, meansToCut } from '@/server/services/trial';
 import { rateApi, scheduleApi } from '@/shared/api/employees';
-import { type CalendarDate, earlierOf, inForceOn } from '@/shared/calendar';
+import { addDays, type CalendarDate, earlierOf, inForceOn } from '@/shared/calendar';
 import { conflict, invalid, notFound } from '@/shared/contract/api-error';
 import { refuseAfterLastDay } from './after-leaving';
-import { findHistory, loadEmployments } from './history';
+import { findHistory } from './history';
 import { about, findEmployee, nameOf } from './lookup';
 import { type DatedTable, nounOf } from './note-entries';
 import { accessTo } from './record-access';
@@ -34,7 +35,7 @@ async function editHistory(
   if (removedOn && !entryOn(removedOn)) throw notFound(noun);
   if (removedOn && added && added.from !== removedOn && entryOn(added.from))
     throw invalid({ from: `Another ${noun} starts on this date.` });
-  const employments = (await loadEmployments(db, [id])).get(id)!;
+  const { employments, terms } = await findHistory(db, id);
   if (added && entries.length) refuseAfterLastDay(employments, 'from', added.from);
   if (!added && entries.length === 1 && employee.payGroupId)
     throw conflict('in_use', `Someone in a pay group needs a ${noun}. Correct this one instead.`);
@@ -53,7 +54,8 @@ async function editHistory(
   await reviseEmployees(db, [id]);
   const change = { before: inForceOn(entries, removedOn ?? earliest), after: added };
   notePayChanges(db, noun, [change]);
-  audit({ ...about(employee), ...change });
+  const movingBetween = [...dates, addDays(earliest, -1)].map((date) => termOn(terms, 'payGroupId', date));
+  audit({ ...about(employee), ...change, movingBetween });
 }
 
 export const datedTermHandlers = [

@@ -79,17 +79,17 @@ function payGroupsAffected(before: Career, after: Career) {
     .filter((id) => id !== null);
 }
 
-/** Removing the rate that someone moved in with would bring back the one that their old pay group paid. */
-function uncoversRate({ caller }: Context, before: Career, after: Career) {
-  const seenIn = (career: Career) => entriesSeen(caller.access, career, 'rate', career.rates);
-  const hidden = before.rates.filter((rate) => !seenIn(before).includes(rate));
-  return seenIn(after).some((rate) => hidden.some((each) => isDeepStrictEqual(each, rate)));
-}
-
 function whyPayForbids(context: Context, before: Career, after: Career) {
-  const reach = reachIn(context.caller.access, 'pay');
-  const isOwn = payGroupsAffected(before, after).every((id) => hasPayGroup(reach, id));
-  return isOwn && !uncoversRate(context, before, after) ? undefined : 'It reaches into a pay group that is not yours.';
+  const { access } = context.caller;
+  const affected = payGroupsAffected(before, after);
+  if (!affected.length) return undefined;
+  const seenIn = (career: Career) => startsOf(entriesSeen(access, career, 'rate', career.rates));
+  const present = inForceOn(before.rates, today(context));
+  const hidden = before.rates.filter((rate) => rate !== present && !seenIn(before).includes(rate.from));
+  // A last look would quote the rate that their next group plans, and a removal could bring back their old group's.
+  const uncoversRate = hidden.some(({ from }) => from > today(context) || seenIn(after).includes(from));
+  const isOwn = affected.every((id) => hasPayGroup(reachIn(access, 'pay'), id));
+  return isOwn && !uncoversRate ? undefined : 'It reaches into a pay group that is not yours.';
 }
 
 /** A last day ends someone's roles too. */

@@ -47,5 +47,6 @@ export function asRecordChange<Entry extends Change>(entry: Entry): Entry {
   const changed = partsHolding(named.filter((field) => !isDeepStrictEqual(before[field], after[field])));
   const parts = changed.length ? changed : partsHolding(named);
   if (!parts.length) return entry;
-  return { payGroupId: before.payGroupId, ...entry, seenWith: parts.flatMap((part) => RECORD_PARTS[part].seenWith) };
+  const movingBetween = [before.payGroupId, after.payGroupId].filter((id) => typeof id === 'string');
+  return { ...entry, movingBetween, seenWith: parts.flatMap((part) => RECORD_PARTS[part].seenWith) };
 }

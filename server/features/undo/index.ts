@@ -115,6 +115,8 @@ async function auditUndo(context: AuditingContext, record: UndoRecord, { free, b
   const { db } = context;
   const undone = `The ${UNDO_KINDS[record.kind]} of ${whenOf(record.madeAt)}${record.subject ? ` (${record.subject})` : ''}`;
   const describe = async (parts: typeof free) => ({ undone, effect: (await describeSteps(db, parts)).join('. ') });
+  // Only those who see pay may read that a rate was put back.
+  if (free.some(({ recordParts }) => recordParts?.includes('pay'))) narrowTo(context, 'pay');
   const changes: Change[] = [];
   for await (const part of takingTurns(free))
     changes.push({ subject: part.employeeName, employeeId: part.employeeId, after: await describe([part]) });
