@@ -10,18 +10,18 @@ import { useEmployers } from '@/hooks/use-employers';
 import { employmentApi, transferFields } from '@/shared/api/employments';
 import { payGroupApi } from '@/shared/api/pay-groups';
 import { addDays } from '@/shared/calendar';
-import { calendarDate } from '@/shared/contract/fields';
+import { across, calendarDate } from '@/shared/contract/fields';
 import { formatDate } from '@/shared/format';
 import { lastTermsOf, PayGroupFacts, termsStep } from './new-terms';
 import { type FlowProps, WithEmployments } from './with-employments';
 
 const TO_AN_EMPLOYER = {
   ...employmentApi.transfer,
-  input: transferFields.refine(({ employerId }) => employerId, {
-    path: ['employerId'],
-    message: 'This is required.',
-    when: () => true,
-  }),
+  input: transferFields.check(
+    across(['employerId'], ({ employerId }, refuse) => {
+      if (!employerId) refuse('employerId', 'This is required.');
+    }),
+  ),
 };
 
 function Transfer({ employee, employments, onDone }: FlowProps) {
@@ -48,7 +48,7 @@ function Transfer({ employee, employments, onDone }: FlowProps) {
       steps={[
         {
           title: 'Where and when',
-          fields: ['payGroupId', 'hiredOn'],
+          fields: ['payGroupId', 'employerId', 'hiredOn'],
           content: (
             <>
               <Card>
