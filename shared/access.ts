@@ -100,6 +100,10 @@ export const holds = (access: Access, needed: Needed) => permissionsIn(needed).s
 export const accessWhere = (access: Access, passes: (reach: Reach, permission: Permission) => unknown): Access =>
   Object.fromEntries(Object.entries(access).filter(([permission, reach]) => passes(reach, permission as Permission)));
 
+/** Then whoever is reached by one of the permissions is reached by all. */
+export const hasOneReach = (access: Access) =>
+  new Set(Object.values(access).map((reach) => JSON.stringify(reach))).size < 2;
+
 export const reachIn = (access: Access, needed: Needed): Reach =>
   permissionsIn(needed)
     .map((permission) => access[permission] ?? NOBODY)

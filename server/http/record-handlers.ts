@@ -165,8 +165,8 @@ export function recordHandlers<Api extends RecordApi, Table extends RecordTable>
     handle(api.list, async (context) => {
       const query = context.input as ListQuery & { archived: boolean };
       const inView = eq(table.archived, query.archived);
-      const filtered = and(isVisibleRecord(context, store), ...(await store.where(query as never, context)));
-      const where = filtered ? and(withoutIndex(inView), filtered) : inView;
+      const filtered = and(...(await store.where(query as never, context)));
+      const where = and(filtered ? withoutIndex(inView) : inView, isVisibleRecord(context, store), filtered);
       const order = [...ordered(query, store), table.id];
       // Ids are filtered and sorted much faster than whole rows.
       const { rows: page, total } = await readPage(

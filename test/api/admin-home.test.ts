@@ -53,7 +53,7 @@ test('each role’s Admin Home counts only what it can see to, within its reach'
     cutoffs: { Staff: [1, 0] },
   });
   expect(await homeOf({ role: 'branch_manager', reach: 'offices', within: [cebu.id] })).toEqual({
-    needs: {},
+    needs: { face: 1 },
     deletions: 0,
     cutoffs: { Staff: [1, 0] },
   });

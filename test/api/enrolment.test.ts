@@ -88,7 +88,8 @@ test('photos and pairs of lookalikes are only for someone who reaches all of the
   const [offered] = (await hr(enrolmentApi.offered, {})).rows;
   const [pair] = (await hr(enrolmentApi.lookalikes, {})).rows;
   expect(await manager(punchReviewApi.counts, {})).toMatchObject({ photos: 0, lookalikes: 0 });
-  for (const list of [enrolmentApi.offered, enrolmentApi.lookalikes]) expect((await manager(list, {})).rows).toEqual([]);
+  for (const list of [enrolmentApi.offered, enrolmentApi.lookalikes])
+    expect((await manager(list, {})).rows).toEqual([]);
   for (const [route, { id }] of [
     [enrolmentApi.approve, offered],
     [enrolmentApi.dismissLookalike, pair],

@@ -2,7 +2,10 @@ import { expect } from '@playwright/test';
 import { setUpConfidential } from '@/test/support/confidential';
 import { choose, DESKTOP, fill, fillAll, press, see, signIn, test } from './fixtures';
 
-test('HR hires someone without pay, payroll gives the rate, and HR’s next edit keeps it', async ({ server, openDevice }) => {
+test('HR hires someone without pay, payroll gives the rate, and HR’s next edit keeps it', async ({
+  server,
+  openDevice,
+}) => {
   const { staff, run } = await setUpConfidential(server);
   const hr = await openDevice({ viewport: DESKTOP });
   await hr.goto('/hr/employees/edit');

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { NotInRoleScreen } from '@/components/access';
 import { FreshRead } from '@/components/form/fresh-read';
 import { AccessToPerson, type Gate, useAccess } from '@/hooks/use-access';
-import { accessWhere } from '@/shared/access';
+import { accessWhere, hasOneReach } from '@/shared/access';
 import { workforceApi } from '@/shared/api/workforce';
 
 interface Props {
@@ -19,8 +19,7 @@ const Gated = ({ gate, children }: Props) => (useAccess().passes(gate) ? childre
 export function ForPerson(props: Props) {
   const { id } = props;
   const { access } = useAccess();
-  const reaches = new Set(Object.values(access).map((reach) => JSON.stringify(reach)));
-  if (!id || reaches.size < 2) return <Gated {...props} />;
+  if (!id || hasOneReach(access)) return <Gated {...props} />;
   return (
     <FreshRead
       key={id}

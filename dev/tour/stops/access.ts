@@ -17,6 +17,10 @@ export const stops: Stop[] = [
   { name: 'branch-manager-not-in-role', as: 'branch_manager', path: '/hr/payroll' },
   { name: 'branch-manager-employees', as: 'branch_manager', path: '/hr/employees' },
   { name: 'hr-officer-employee', as: 'hr_officer', path: ({ people }) => `/hr/employee/${people[2]!.id}` },
-  { name: 'payroll-officer-employee-form', as: 'payroll_officer', path: ({ people }) => `/hr/employees/edit/${people[2]!.id}` },
+  {
+    name: 'payroll-officer-employee-form',
+    as: 'payroll_officer',
+    path: ({ people }) => `/hr/employees/edit/${people[2]!.id}`,
+  },
   { name: 'accountant-home', as: 'accountant', path: '/hr' },
 ];

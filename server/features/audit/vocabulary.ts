@@ -1,6 +1,7 @@
 import { PERMISSIONS, REACH_KINDS } from '@/shared/access';
 import { ADJUSTED_PAY } from '@/shared/api/adjustments';
 import { CHAIN_SCOPES, SUPERIORS } from '@/shared/api/approval-chains';
+import { DUTIES } from '@/shared/api/approvers';
 import { COVERAGES, PHILHEALTH_COVERAGES } from '@/shared/api/contributions';
 import { DEDUCTION_KINDS, DEDUCTION_STATUSES } from '@/shared/api/deductions';
 import { DE_MINIMIS_KINDS, EARNING_KINDS } from '@/shared/api/earnings';
@@ -91,6 +92,7 @@ export const CODE_FIELDS: Record<string, Labels> = {
   converts: DAYS_TO_CONVERT,
   decision: { ...DAY_DECISIONS, ...EXPIRY_DECISIONS },
   deMinimis: DE_MINIMIS_KINDS,
+  duties: DUTIES,
   earningKind: EARNING_KINDS,
   employmentStatus: EMPLOYMENT_STATUSES,
   exception: EXCEPTIONS,

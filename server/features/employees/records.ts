@@ -8,7 +8,7 @@ import { recordHandlers } from '@/server/http/record-handlers';
 import { refuseIfInUse, type Use } from '@/server/http/references';
 import { type Context, today } from '@/server/services/context';
 import { accessAmong, inReach } from '@/server/services/reach';
-import { holds } from '@/shared/access';
+import { hasOneReach, holds } from '@/shared/access';
 import { BLANK_RECORD, employeeApi, type EmployeeFields } from '@/shared/api/employees';
 import { idsOf } from '@/shared/collections';
 import { conflict, forbidden, hasCode } from '@/shared/contract/api-error';
@@ -85,7 +85,8 @@ export const employeeHandlers = recordHandlers(employeeApi, {
   present: async (context, people) =>
     withSupervisorNames(context.db, await withTermsOn(context.db, people, today(context))),
   async forCaller(context, people) {
-    const accessOf = await accessAmong(context, idsOf(people));
+    const { access } = context.caller;
+    const accessOf = hasOneReach(access) ? () => access : await accessAmong(context, idsOf(people));
     return people.map((person) => seenPartOf(accessOf(person.id), person));
   },
   onChange: followEmployeeChange,
