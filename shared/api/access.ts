@@ -23,7 +23,7 @@ export type ChosenReach = z.output<typeof chosenReach>;
 /** A role, held for some people. */
 const grant = chosenReach.safeExtend({
   /** A ready-made role's code, or the id of one that an owner put together. */
-  role: z.union([oneOf(READY_MADE_ROLES), id], { error: 'Choose a role.' }),
+  role: z.union([oneOf(READY_MADE_ROLES), id]),
 });
 export type Grant = z.output<typeof grant>;
 

@@ -31,7 +31,7 @@ function Summary({ total }: { total: number }) {
       <IconTile name="people" size={50} />
       <Stack grow gap={2}>
         <Text variant="heading" color="onPrimary">
-          {countOf(total, 'person opens', 'people open')} the admin area
+          {countOf(total, 'person holds', 'people hold')} a role
         </Text>
         <Text variant="caption" color="onPrimary">
           {total > 1
