@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useLinkTo } from '@/app/admin/shell/gates';
 import { SettingsScreen } from '@/components/form/settings-screen';
 import { NumberField } from '@/components/form/typed-fields';
 import { Card } from '@/components/ui/card';
@@ -8,21 +8,21 @@ import { EmployerCards } from './employer-cards';
 import { SisterCompanies } from './sister-companies';
 
 export function CompanyScreen() {
-  const { navigate } = useNavigation();
+  const openRates = useLinkTo()('Law', { kind: 'premiums' });
   return (
     <SettingsScreen api={companyApi} eyebrow="Company" title="Company settings" back={false}>
       {({ control }) => (
         <>
           <EmployerCards control={control} />
-          <Card>
+          {openRates && <Card>
             <ListRow
               icon="library"
               color="violet"
               title="Pay rates"
               detail="Overtime, holiday and night premiums, and the legal tables"
-              onPress={() => navigate('Law', { kind: 'premiums' })}
+              onPress={openRates}
             />
-          </Card>
+          </Card>}
           <Card title="Privacy">
             <NumberField
               control={control}

@@ -1,14 +1,13 @@
 import type { ComponentProps } from 'react';
 import { useFormState } from 'react-hook-form';
 import { GovernmentNumberFields } from '@/app/admin/common-fields';
-import { IfAllowed } from '@/components/access';
-import { CheckField, ChipsField, DateField, SelectField } from '@/components/form/picked-fields';
+import { CheckField, DateField, SelectField } from '@/components/form/picked-fields';
 import { NumberField, TextField } from '@/components/form/typed-fields';
 import { optionsOf } from '@/components/ui/chips';
 import { FoldingCard } from '@/components/ui/folding-card';
 import { Grid } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
-import { PAY_METHODS, ROLES } from '@/shared/api/employees';
+import { PAY_METHODS } from '@/shared/api/employees';
 import { codesOf } from '@/shared/collections';
 import { GOVERNMENT_NUMBERS } from '@/shared/government-numbers';
 import type { EmployeeValues, PartProps } from './main-fields';
@@ -122,18 +121,9 @@ export function Access({ control }: PartProps) {
     <Part
       control={control}
       title="Access"
-      subtitle="Role, approving and devices"
-      fields={['role', 'isApprover', 'deviceLimit']}
+      subtitle="Approving and devices"
+      fields={['isApprover', 'deviceLimit']}
     >
-      <IfAllowed to="access">
-        <ChipsField
-          control={control}
-          name="role"
-          label="Role"
-          options={optionsOf(ROLES)}
-          hint="An administrator sees everyone’s pay, and needs an e-mail address to sign in."
-        />
-      </IfAllowed>
       <CheckField control={control} name="isApprover" label="Approves requests" />
       <NumberField control={control} name="deviceLimit" label="Device limit" />
     </Part>

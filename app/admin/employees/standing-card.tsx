@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { RolesRow } from '@/app/admin/access/roles-row';
 import { IfAllowed } from '@/components/access';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
@@ -6,7 +7,7 @@ import { Row } from '@/components/ui/layout';
 import { Fact } from '@/components/ui/rows';
 import { useAction } from '@/hooks/use-api';
 import { call } from '@/lib/api';
-import { employeeApi, ROLES } from '@/shared/api/employees';
+import { employeeApi } from '@/shared/api/employees';
 import { deletionApi } from '@/shared/api/privacy';
 import { formatDate } from '@/shared/format';
 import { InviteButton } from './bulk-actions';
@@ -37,7 +38,8 @@ export function StandingCard({ employee }: EmployeeProps) {
   );
   return (
     <Card title="Access">
-      <Fact label="Role" value={`${ROLES[employee.role]}${employee.isApprover ? ', approver' : ''}`} />
+      <RolesRow id={id} />
+      <Fact label="Approves requests" value={employee.isApprover ? 'Yes' : 'No'} />
       <Fact label="Invited" value={invitedOn && formatDate(invitedOn)} />
       <Fact label="Device limit" value={String(employee.deviceLimit)} />
       <Row wrap gap={8}>

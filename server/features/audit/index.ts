@@ -1,5 +1,6 @@
 import { and, desc, eq, gte, inArray, lt, or } from 'drizzle-orm';
 import { equalsIfGiven, matching, readPage } from '@/server/db/paging';
+import { apiKeys } from '@/server/db/schema/access';
 import { auditEntries as entries } from '@/server/db/schema/audit';
 import { employees, employeeSearchColumns } from '@/server/db/schema/employees';
 import { namesInReach, ofEmployeeMatching } from '@/server/features/employees/lookup';
@@ -21,10 +22,12 @@ const listEntries = handle(auditApi.list, async (context) => {
       .from(actors)
       .innerJoin(employees, eq(employees.id, actors.id))
       .where(matching(word, employeeSearchColumns));
+  const keysNamed = (word: string) => db.select({ id: apiKeys.id }).from(apiKeys).where(matching(word, [apiKeys.name]));
   const mentions = (word: string) =>
     or(
       matching(word, [entries.action, entries.subject]),
       inArray(entries.actorId, actorsNamed(word)),
+      inArray(entries.apiKeyId, keysNamed(word)),
       ofEmployeeMatching(db, entries.employeeId, word),
     );
   const where = and(

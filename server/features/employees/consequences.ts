@@ -3,12 +3,15 @@ import type { Db } from '@/server/db/connection';
 import { oneTimeCodes, sessions } from '@/server/db/schema/accounts';
 import { type Employee, employees } from '@/server/db/schema/employees';
 import { employments } from '@/server/db/schema/employments';
+import { roleGrants } from '@/server/db/schema/access';
 import { messages } from '@/server/db/schema/messages';
 import { approvalChains as chains, isPending, requests } from '@/server/db/schema/requests';
+import { isStaff } from '@/server/services/access';
 import type { Context } from '@/server/services/context';
 import { idsOf } from '@/shared/collections';
 import { conflict, invalid } from '@/shared/contract/api-error';
 import { tellOfSensitiveChanges } from './notices';
+import { STAFF_NEED_EMAIL } from './odd-details';
 import { checkReportingLines } from './supervisors';
 
 export async function keepOneAdministrator(db: Db) {
@@ -22,7 +25,7 @@ export async function keepOneAdministrator(db: Db) {
   if (!(await db.$count(employments, staying)))
     throw conflict(
       'last_administrator',
-      'This is the last administrator. Appoint another, with an e-mail address, first.',
+      'This is the last owner. Make someone else an owner first.',
     );
 }
 
@@ -66,6 +69,9 @@ export async function followEmployeeChange(
     return;
   }
   if (before.isApprover && !after.isApprover) await keepNamedApprover(db, after.id);
+  if (before.email && !after.email && (await isStaff(db, after.id))) throw invalid({ email: STAFF_NEED_EMAIL });
+  // An owner's earlier roles must not come back when they stop being one.
+  if (before.role !== after.role) await db.delete(roleGrants).where(eq(roleGrants.employeeId, after.id));
   await endLostAccess(db, before, after);
   await tellOfSensitiveChanges(context, [{ before, after }]);
 }

@@ -7,6 +7,8 @@ import { addMonths } from '@/shared/calendar';
 import { invalid } from '@/shared/contract/api-error';
 import { nameOf } from './lookup';
 
+export const STAFF_NEED_EMAIL = 'Someone with a role needs an e-mail address, because their sign-in code goes only there.';
+
 const YOUNGEST_AT_HIRE = 15;
 const OLDEST_USUAL = 90;
 
@@ -14,7 +16,7 @@ const OLDEST_USUAL = 90;
 export function checkOddDetails(context: Context, fields: EmployeeFields, before?: Employee) {
   const { role, email, birthDate, hiredOn } = fields;
   if (role === 'admin' && !email && (role !== before?.role || before.email))
-    throw invalid({ email: 'An administrator needs an e-mail address, because their sign-in code goes only there.' });
+    throw invalid({ email: STAFF_NEED_EMAIL });
   if (!birthDate || birthDate === before?.birthDate) return;
   const wrong = whyBirthDateIsWrong(fields);
   if (wrong) throw invalid({ birthDate: wrong });
