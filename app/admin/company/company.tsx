@@ -14,15 +14,17 @@ export function CompanyScreen() {
       {({ control }) => (
         <>
           <EmployerCards control={control} />
-          {openRates && <Card>
-            <ListRow
-              icon="library"
-              color="violet"
-              title="Pay rates"
-              detail="Overtime, holiday and night premiums, and the legal tables"
-              onPress={openRates}
-            />
-          </Card>}
+          {openRates && (
+            <Card>
+              <ListRow
+                icon="library"
+                color="violet"
+                title="Pay rates"
+                detail="Overtime, holiday and night premiums, and the legal tables"
+                onPress={openRates}
+              />
+            </Card>
+          )}
           <Card title="Privacy">
             <NumberField
               control={control}

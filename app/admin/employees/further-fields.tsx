@@ -118,12 +118,7 @@ export function PayRules({ control }: PartProps) {
 
 export function Access({ control }: PartProps) {
   return (
-    <Part
-      control={control}
-      title="Access"
-      subtitle="Approving and devices"
-      fields={['isApprover', 'deviceLimit']}
-    >
+    <Part control={control} title="Access" subtitle="Approving and devices" fields={['isApprover', 'deviceLimit']}>
       <CheckField control={control} name="isApprover" label="Approves requests" />
       <NumberField control={control} name="deviceLimit" label="Device limit" />
     </Part>

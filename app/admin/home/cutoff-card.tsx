@@ -37,8 +37,10 @@ export function CutoffCard({ cutoff, today }: { cutoff: Dashboard['cutoffs'][num
   const attendance = { payGroupId, period: cutoff.start };
   const exceptionDays = useApiIfAllowed(attendanceApi.grid, { ...attendance, limit: 1 }).data?.exceptionDays;
   const drafted = cutoff.status !== 'open';
-  const unfinished = [today <= cutoff.end || (!drafted && exceptionDays !== 0), pendingRequests > 0, !drafted, true];
   const openRun = linkTo('PayrollRun', { id });
+  // A draft's own review lists the exceptions, for those who can open it.
+  const exceptionsWait = exceptionDays !== 0 && !(drafted && openRun);
+  const unfinished = [today <= cutoff.end || exceptionsWait, pendingRequests > 0, !drafted, true];
   const payrollSteps = [
     { title: 'Compute the draft', detail: drafted ? 'Ready to check' : 'As often as you like', onPress: openRun },
     { title: 'Check and post', detail: `By ${formatDay(payDate)}`, onPress: openRun },

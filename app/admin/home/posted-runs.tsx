@@ -6,7 +6,6 @@ import { EmptyState, QueryView } from '@/components/ui/states';
 import { useApi } from '@/hooks/use-api';
 import { payrollApi } from '@/shared/api/payroll';
 import { withEmployer } from '@/shared/employer-wording';
-import { formatDay } from '@/shared/format';
 import { formatPeso } from '@/shared/money';
 
 const MOST_SHOWN = 4;
@@ -24,7 +23,7 @@ export function PostedRuns() {
                 key={run.id}
                 icon="cash"
                 title={titleOfRun(run)}
-                detail={`${withEmployer(run.payGroupName, run.employerName)} · Payday ${formatDay(run.payDate)}`}
+                detail={withEmployer(run.payGroupName, run.employerName)}
                 trailing={run.costs && <Amount value={formatPeso(run.costs.net)} note="Net pay" />}
                 onPress={() => navigate('PayrollRun', { id: run.id })}
               />

@@ -22,7 +22,11 @@ const listEntries = handle(auditApi.list, async (context) => {
       .from(actors)
       .innerJoin(employees, eq(employees.id, actors.id))
       .where(matching(word, employeeSearchColumns));
-  const keysNamed = (word: string) => db.select({ id: apiKeys.id }).from(apiKeys).where(matching(word, [apiKeys.name]));
+  const keysNamed = (word: string) =>
+    db
+      .select({ id: apiKeys.id })
+      .from(apiKeys)
+      .where(matching(word, [apiKeys.name]));
   const mentions = (word: string) =>
     or(
       matching(word, [entries.action, entries.subject]),

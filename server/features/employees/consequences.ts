@@ -23,10 +23,7 @@ export async function keepOneAdministrator(db: Db) {
     .for('update');
   const staying = and(inArray(employments.employeeId, idsOf(administrators)), isNull(employments.separatedOn));
   if (!(await db.$count(employments, staying)))
-    throw conflict(
-      'last_administrator',
-      'This is the last owner. Make someone else an owner first.',
-    );
+    throw conflict('last_administrator', 'This is the last owner. Make someone else an owner first.');
 }
 
 export const namesApprover = (id: string) =>

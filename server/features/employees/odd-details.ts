@@ -7,7 +7,8 @@ import { addMonths } from '@/shared/calendar';
 import { invalid } from '@/shared/contract/api-error';
 import { nameOf } from './lookup';
 
-export const STAFF_NEED_EMAIL = 'Someone with a role needs an e-mail address, because their sign-in code goes only there.';
+export const STAFF_NEED_EMAIL =
+  'Someone with a role needs an e-mail address, because their sign-in code goes only there.';
 
 const YOUNGEST_AT_HIRE = 15;
 const OLDEST_USUAL = 90;
@@ -15,8 +16,7 @@ const OLDEST_USUAL = 90;
 /** Refuses what can't be meant on the employee form, and asks about what hardly can. What was already stored passes. */
 export function checkOddDetails(context: Context, fields: EmployeeFields, before?: Employee) {
   const { role, email, birthDate, hiredOn } = fields;
-  if (role === 'admin' && !email && (role !== before?.role || before.email))
-    throw invalid({ email: STAFF_NEED_EMAIL });
+  if (role === 'admin' && !email && (role !== before?.role || before.email)) throw invalid({ email: STAFF_NEED_EMAIL });
   if (!birthDate || birthDate === before?.birthDate) return;
   const wrong = whyBirthDateIsWrong(fields);
   if (wrong) throw invalid({ birthDate: wrong });
