@@ -8,9 +8,9 @@ import type { Shot } from '@/lib/device/sensors';
 import { nextHeadTurn, spendHeadTurn } from '@/lib/head-turns';
 import { showError } from '@/lib/notices';
 import { trueNow } from '@/lib/punch/clock-sync';
-import { type PreparedPunch, preparePunch, sendPunch } from '@/lib/punch/send';
+import { type PreparedPunch, preparePunch, sendPunch, withAskedTurn } from '@/lib/punch/send';
 import type { HeadTurn } from '@/shared/api/face-check';
-import type { Punch, PunchType, RejectReason, TimeClock } from '@/shared/api/punches';
+import type { PunchAnswer, PunchType, RejectReason, TimeClock } from '@/shared/api/punches';
 import { MINUTE_MS } from '@/shared/calendar';
 import type { ZoneCheck } from '@/shared/geofence';
 import { checkPlace, officesOpenAt, type ReportedFix } from '@/shared/punch-place';
@@ -31,7 +31,7 @@ export type PunchStep =
   | ({ name: 'exempt' } & Whereabouts)
   /** The selfie is taken, then any head turn, and then the punch is ready to submit. */
   | ({ name: 'camera'; selfie?: Shot; turn?: HeadTurn; punch?: PreparedPunch } & Whereabouts)
-  | { name: 'result'; punch: Punch };
+  | { name: 'result'; punch: PunchAnswer; sent: PreparedPunch };
 
 /** An older fix says nothing of where the punch is made. */
 const FIX_LASTS_MS = 3 * MINUTE_MS;
@@ -63,6 +63,11 @@ async function reachCamera(
     : { name: 'blocked', obstacle: 'camera_denied' };
 }
 
+function feedbackOn({ status, turnAsked }: PunchAnswer) {
+  if (turnAsked) return NotificationFeedbackType.Warning;
+  return status === 'rejected' ? NotificationFeedbackType.Error : NotificationFeedbackType.Success;
+}
+
 export function usePunchFlow(type: PunchType, timeClock: TimeClock) {
   const parts = useParts();
   const [step, setStep] = useState<PunchStep>({ name: 'locating' });
@@ -82,13 +87,10 @@ export function usePunchFlow(type: PunchType, timeClock: TimeClock) {
   // People go back, or pocket the phone, as soon as they have tapped Submit.
   const navigation = useNavigation();
   const isWatched = () => navigation.isFocused() && focusManager.isFocused();
-  const sending = useAction((punch: PreparedPunch) => sendPunch(punch, isWatched), {
-    onDone(punch) {
-      if (!isBrowser)
-        void notificationAsync(
-          punch.status === 'rejected' ? NotificationFeedbackType.Error : NotificationFeedbackType.Success,
-        );
-      setStep({ name: 'result', punch });
+  const sending = useAction(async (sent: PreparedPunch) => ({ sent, punch: await sendPunch(sent, isWatched) }), {
+    onDone(result) {
+      if (!isBrowser) void notificationAsync(feedbackOn(result.punch));
+      setStep({ name: 'result', ...result });
     },
   });
 
@@ -124,12 +126,17 @@ export function usePunchFlow(type: PunchType, timeClock: TimeClock) {
     return sending.run(step.punch);
   }
 
+  function answerTurn({ uri }: Shot) {
+    if (step.name === 'result' && !restartIfStale()) return sending.run(withAskedTurn(step.sent, uri));
+  }
+
   return {
     step,
     sending,
     wasDark,
     addShot,
     submit,
+    answerTurn,
     retake: () => step.name === 'camera' && setStep({ name: 'camera', fix: step.fix, nearest: step.nearest }),
     restart(after?: RejectReason) {
       if (after === 'too_dark') setWasDark(true);

@@ -1,7 +1,7 @@
 import { Pill } from '@/components/ui/pill';
 import { ListRow } from '@/components/ui/rows';
 import type { Tone } from '@/constants/theme';
-import { type Punch, PUNCH_SOURCES, PUNCH_STATUSES, PUNCH_TYPES, REJECT_REASONS } from '@/shared/api/punches';
+import { explainRejection, type Punch, PUNCH_SOURCES, PUNCH_STATUSES, PUNCH_TYPES } from '@/shared/api/punches';
 import { formatInstant } from '@/shared/format';
 
 const TONES: Record<Punch['status'], Tone> = {
@@ -16,7 +16,7 @@ const TILE_COLORS = { in: 'green', out: 'blue' } as const;
 export function PunchRow({ punch, stray }: { punch: Punch; stray?: boolean }) {
   const status =
     punch.status === 'rejected' && punch.rejectReason
-      ? REJECT_REASONS[punch.rejectReason].label
+      ? explainRejection(punch.rejectReason, punch.backlit).label
       : PUNCH_STATUSES[punch.status];
   const inferred = punch.typeInferred ? ` · Read as a clock-${punch.type} from the shift` : '';
   return (

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { enrolmentApi } from '@/shared/api/enrolment';
+import type { TurnSide } from '@/shared/api/face-check';
 import type { PayMethod } from '@/shared/api/file-settings';
 import { mediaApi, type MediaPurpose } from '@/shared/api/media';
 import { payoutApi } from '@/shared/api/payouts';
@@ -33,6 +34,14 @@ export function honestSubmission(office: Place, now: Date, selfieUrl?: string, s
     selfieUrl,
     clock: { queuedAt: at, sentAt: sent.toISOString(), syncedAt: at, skewMs: 0 },
   };
+}
+
+/** Sends a punch, and then any head turn that the server asks for, as the app does. */
+export async function punchAndTurn(call: Call, punch: Submission, shootTurn: (side: TurnSide) => Promise<Uint8Array>) {
+  const answer = await call(punchApi.submit, punch);
+  if (!answer.turnAsked) return answer;
+  const headTurnUrl = await uploadJpeg(call, await shootTurn(answer.turnAsked), 'selfie');
+  return call(punchApi.submit, { ...punch, headTurnUrl });
 }
 
 export async function findPeriodId(hr: Call, payGroupId: string, date: CalendarDate): Promise<string> {

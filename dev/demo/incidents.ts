@@ -1,9 +1,9 @@
-import { honestSubmission, uploadJpeg } from '@/dev/company/steps';
+import { honestSubmission, punchAndTurn, uploadJpeg } from '@/dev/company/steps';
 import { STRANGER } from '@/dev/portraits/cast';
 import { shootPortrait } from '@/dev/portraits/shoot';
 import { enrolmentApi } from '@/shared/api/enrolment';
 import { punchReviewApi } from '@/shared/api/punch-review';
-import { punchApi, type PunchType } from '@/shared/api/punches';
+import type { PunchType } from '@/shared/api/punches';
 import { MINUTE_MS } from '@/shared/calendar';
 import { type Place, placeNorthOf } from '@/shared/geofence';
 import type { Demo } from './organisation';
@@ -29,7 +29,8 @@ export async function punchByPhone(
     await shootPortrait(portrait, random.between(1, 1e9), { dark }),
     'selfie',
   );
-  return person.call(punchApi.submit, { ...honestSubmission(near, at, selfieUrl, sentAt), type });
+  const punch = { ...honestSubmission(near, at, selfieUrl, sentAt), type };
+  return punchAndTurn(person.call, punch, (turn) => shootPortrait(portrait, 1, { turn }));
 }
 
 const sendToHr = (person: Person, { id }: { id: string }) => person.call(punchReviewApi.appeal, { id });

@@ -2,7 +2,7 @@ import { callAs } from '@/lib/api';
 import { keptPhotos } from '@/lib/device/kept-photos';
 import type { Session } from '@/shared/api/auth';
 import { mediaApi } from '@/shared/api/media';
-import { type Punch, PUNCH_STATUSES, punchApi, REJECT_REASONS } from '@/shared/api/punches';
+import { explainRejection, type Punch, PUNCH_STATUSES, type PunchAnswer, punchApi } from '@/shared/api/punches';
 import { ApiError, conflict } from '@/shared/contract/api-error';
 import type { Call } from '@/shared/contract/client';
 import type { Sent } from '@/shared/contract/route';
@@ -10,8 +10,8 @@ import { amendQueued, type QueuedPunch, removeQueued } from './outbox';
 import { rememberPunch } from './time-clock';
 
 /** A newer server may give a reason that this release has no words for. */
-const whyNotCounted = ({ status, rejectReason }: Punch) =>
-  `${(rejectReason && REJECT_REASONS[rejectReason]?.label) ?? PUNCH_STATUSES[status]}.`;
+const whyNotCounted = ({ status, rejectReason, backlit }: Punch) =>
+  `${(rejectReason && explainRejection(rejectReason, backlit)?.label) ?? PUNCH_STATUSES[status]}.`;
 
 /** Each URL is stored as it comes, so that a weak signal never has to carry a photo twice. */
 async function uploadPhotos(call: Call, punch: QueuedPunch, afresh: boolean) {
@@ -26,18 +26,17 @@ async function uploadPhotos(call: Call, punch: QueuedPunch, afresh: boolean) {
   return Object.fromEntries(Object.entries(photos).map(([field, { url }]) => [field, url]));
 }
 
-async function submit(call: Call, punch: QueuedPunch, afresh = false): Promise<Punch> {
+async function submit(call: Call, punch: QueuedPunch, isAttended: () => boolean, afresh = false): Promise<PunchAnswer> {
   const urls = await uploadPhotos(call, punch, afresh);
   const clock = { ...punch.clock, sentAt: new Date().toISOString() };
+  const submission = { id: punch.id, ...punch.facts, ...urls, attended: isAttended(), clock };
   try {
-    const answer = await call(punchApi.submit, { id: punch.id, ...punch.facts, ...urls, clock } as Sent<
-      typeof punchApi.submit
-    >);
+    const answer = await call(punchApi.submit, submission as Sent<typeof punchApi.submit>);
     if (!(answer.status in PUNCH_STATUSES)) throw new Error('The answer is not a punch.');
     return answer;
   } catch (error) {
     const serverLostPhoto = error instanceof ApiError && Object.keys(urls).some((field) => error.fields?.[field]);
-    if (serverLostPhoto && !afresh) return submit(call, punch, true);
+    if (serverLostPhoto && !afresh) return submit(call, punch, isAttended, true);
     throw error;
   }
 }
@@ -56,14 +55,14 @@ function holdUpOf(error: unknown): QueuedPunch['holdUp'] {
 
 /** With neither, the punch is still waiting. */
 export interface Delivery {
-  answer?: Punch;
+  answer?: PunchAnswer;
   refused?: ApiError;
 }
 
 /** One try at sending a punch, whose outcome is stored. Only an accepted punch leaves the outbox. */
-export async function deliver(session: Session, punch: QueuedPunch): Promise<Delivery> {
+export async function deliver(session: Session, punch: QueuedPunch, isAttended: () => boolean): Promise<Delivery> {
   try {
-    const answer = await submit(callAs(session), punch);
+    const answer = await submit(callAs(session), punch, isAttended);
     await rememberPunch(session, answer);
     if (answer.status === 'accepted') await removeQueued(punch.id);
     else if (answer.status === 'pending_sync') await amendQueued(punch.id, { holdUp: 'checking' });

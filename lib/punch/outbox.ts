@@ -70,11 +70,11 @@ async function save(punch: QueuedPunch) {
   await loadOutbox();
 }
 
-/** The photos are kept first, so that no stored punch lacks them. */
+/** The photos are kept first, so that no stored punch lacks them. One that is queued again keeps those it has. */
 export async function enqueue(prepared: PreparedPunch, owner: Owner) {
-  const photos: QueuedPunch['photos'] = {};
+  const photos = { ...(await findQueued(prepared.id))?.photos };
   for (const [field, uri] of Object.entries(prepared.photos)) {
-    if (!uri) continue;
+    if (!uri || photos[field]) continue;
     const name = `${prepared.id}.${field}.jpg`;
     await keptPhotos.keep(name, uri);
     photos[field] = { name };

@@ -4,7 +4,7 @@ import { notifications } from '@/lib/device/notifications';
 import { employeeSession, ownerOf } from '@/lib/owner';
 import { refreshAll } from '@/lib/query-client';
 import type { Session } from '@/shared/api/auth';
-import type { Punch, punchApi } from '@/shared/api/punches';
+import type { PunchAnswer, punchApi } from '@/shared/api/punches';
 import type { Sent } from '@/shared/contract/route';
 import { formatInstant } from '@/shared/format';
 import { useClockSync } from './clock-sync';
@@ -27,6 +27,8 @@ type Photos = Pick<Submission, PhotoField>;
 
 /** How long someone at the door is kept waiting for the server's answer. */
 const PATIENCE_MS = 4000;
+/** After this long, a screen that is still open no longer means that someone is looking at it. */
+const ATTENTION_MS = 30_000;
 
 /** Fixes the punch's id and clock readings, so that it is the same punch however often it is sent. */
 export const preparePunch = (facts: Omit<Submission, 'id' | 'clock' | PhotoField>, photos: Photos) => ({
@@ -37,17 +39,27 @@ export const preparePunch = (facts: Omit<Submission, 'id' | 'clock' | PhotoField
 });
 export type PreparedPunch = ReturnType<typeof preparePunch>;
 
+/** The same punch, at the same time, with the head turn that the server asked for after seeing its selfie. */
+export const withAskedTurn = (punch: PreparedPunch, headTurnUrl: string): PreparedPunch => ({
+  ...punch,
+  photos: { ...punch.photos, headTurnUrl },
+  clock: { ...punch.clock, queuedAt: new Date().toISOString() },
+});
+
 /** By punch id, since the app started: the try that is under way, and the server's latest answer. */
-export const useDeliveries = create<Record<string, { underWay?: Promise<Delivery>; answer?: Punch }>>(() => ({}));
+export const useDeliveries = create<Record<string, { underWay?: Promise<Delivery>; answer?: PunchAnswer }>>(() => ({}));
 
 /** By punch id: whether its sender is still looking at the screen, and is told there. */
 const watchers = new Map<string, () => boolean>();
+/** By punch id: whether its sender could still be asked for a head turn. It outlasts the wait for the answer. */
+const attenders = new Map<string, () => boolean>();
 
 async function deliverAndTell(session: Session, id: string): Promise<Delivery> {
   const punch = await findQueued(id);
   if (!punch || punch.refusal) return {};
-  const delivery = await deliver(session, punch);
-  if (watchers.get(id)?.()) return delivery;
+  const isAttended = attenders.get(id) ?? (() => false);
+  const delivery = await deliver(session, punch, isAttended);
+  if (watchers.get(id)?.() || (delivery.answer?.turnAsked && isAttended())) return delivery;
   if (delivery.answer) void refreshAll();
   const refusal = (await findQueued(id))?.refusal;
   if (refusal)
@@ -76,16 +88,20 @@ function tryOnce(session: Session, id: string): Promise<Delivery> {
 
 /**
  * Stores the punch, then sends it. With no answer in a few seconds it is `pending_sync`, and the sending goes on.
- * One that doesn't count stays in the outbox, unless it `isWatched` when the answer comes.
+ * One that doesn't count stays in the outbox, unless it `isWatched` when the answer comes. One that waits
+ * for a head turn stays even then, so that Home reminds someone who walks away from it.
  */
-export async function sendPunch(prepared: PreparedPunch, isWatched = () => false): Promise<Punch> {
+export async function sendPunch(prepared: PreparedPunch, isWatched = () => false): Promise<PunchAnswer> {
   const session = employeeSession();
   if (!session) throw new Error('Your session has ended. Sign in again.');
   await enqueue(prepared, ownerOf(session)).catch((cause: unknown) => {
     throw new Error('This device could not save the punch. Free some space and try again.', { cause });
   });
 
+  const sentAt = Date.now();
+  useDeliveries.setState({ [prepared.id]: { underWay: useDeliveries.getState()[prepared.id]?.underWay } });
   watchers.set(prepared.id, isWatched);
+  attenders.set(prepared.id, () => Date.now() - sentAt < ATTENTION_MS && isWatched());
   const { answer, refused } = await new Promise<Delivery>((resolve) => {
     const patience = setTimeout(() => resolve({}), PATIENCE_MS);
     void tryOnce(session, prepared.id)
@@ -94,7 +110,7 @@ export async function sendPunch(prepared: PreparedPunch, isWatched = () => false
   });
   watchers.delete(prepared.id);
 
-  if (isWatched() && (refused || answer?.status === 'rejected')) await removeQueued(prepared.id);
+  if (isWatched() && (refused || (answer?.status === 'rejected' && !answer.turnAsked))) await removeQueued(prepared.id);
   if (refused) throw refused;
   return answer ?? asWaitingPunch(prepared);
 }

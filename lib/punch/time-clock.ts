@@ -11,9 +11,13 @@ function withPunches(timeClock: TimeClock, punches: Punch[]): TimeClock {
   return { ...timeClock, punches: [...latestById.values()].sort(byTime) };
 }
 
-/** Where the server already knows a queued punch, its word wins. */
-export const withQueued = (timeClock: TimeClock, queued: QueuedPunch[]) =>
-  withPunches(timeClock, [...queued.filter(({ refusal }) => !refusal).map(asWaitingPunch), ...timeClock.punches]);
+/** Where the server already knows a queued punch, its word wins, unless the head turn that it wants is on its way. */
+export function withQueued(timeClock: TimeClock, queued: QueuedPunch[]) {
+  const waiting = queued.filter(({ refusal }) => !refusal).map(asWaitingPunch);
+  const isAnswered = ({ id, status, rejectReason }: Punch) =>
+    status === 'rejected' && rejectReason === 'head_turn_needed' && waiting.some((punch) => punch.id === id);
+  return withPunches(timeClock, [...waiting, ...timeClock.punches.filter((punch) => !isAnswered(punch))]);
+}
 
 // Numbers the readings, so that a slow reply can't replace a newer one or undo a punch.
 const readings = { begun: 0, kept: 0 };

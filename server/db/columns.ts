@@ -52,6 +52,11 @@ export const sealedBytes = () =>
     (bytes) => bytes,
     (bytes) => bytes,
   );
+export const sealedFloats = () =>
+  sealed<Float32Array>(
+    (floats) => Buffer.from(floats.buffer, floats.byteOffset, floats.byteLength),
+    (bytes) => new Float32Array(new Uint8Array(bytes).buffer),
+  );
 export const sealedText = () => sealed<string>((text) => Buffer.from(text), String);
 /** With no format, it holds JSON of any shape, as the audit log and jobs do. */
 export const sealedJson = <Value>(

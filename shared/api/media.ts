@@ -6,7 +6,7 @@ export const MEDIA_PURPOSES = ['selfie', 'reference', 'attachment'] as const;
 export type MediaPurpose = (typeof MEDIA_PURPOSES)[number];
 
 /** In pixels. The app shrinks a photo to this before sending it, and the server does so again. */
-export const LONGEST_SIDE: Record<MediaPurpose, number> = { selfie: 640, reference: 640, attachment: 1600 };
+export const LONGEST_SIDE: Record<MediaPurpose, number> = { selfie: 640, reference: 1280, attachment: 1600 };
 
 /** Clients see a URL relative to the server's address, and the server sees the photo's id. */
 export const mediaUrl = z.codec(z.string().regex(/^\/media\/[0-9a-f-]{36}$/, 'Upload the photo first.'), z.string(), {

@@ -31,7 +31,7 @@ export const REJECT_REASONS = {
   too_far: { label: 'Too far away', advice: 'Bring the phone closer, until your face fills the oval.' },
   not_live: {
     label: 'Looks like a print or a screen',
-    advice: 'Take the selfie in person, in even light. You will be asked to turn your head too.',
+    advice: 'Take the selfie in person, in even, white light. You will be asked to turn your head too.',
   },
   reused_selfie: {
     label: 'Photo used before',
@@ -56,6 +56,12 @@ export const REJECT_REASONS = {
 };
 export type RejectReason = keyof typeof REJECT_REASONS;
 
+const BACKLIT = {
+  label: 'Light from behind',
+  advice: 'A window or a lamp behind you puts your face in shadow. Turn to face it, and try again.',
+};
+export const explainRejection = (reason: RejectReason, backlit = false) => (backlit ? BACKLIT : REJECT_REASONS[reason]);
+
 /** Readings of the phone's own clock, from which the server works out the true time. */
 const deviceClock = z.object({
   queuedAt: instant,
@@ -68,7 +74,7 @@ const deviceClock = z.object({
 export type DeviceClock = z.output<typeof deviceClock>;
 
 const submission = z.object({
-  /** Made by the app, so that sending a punch again returns the stored result. */
+  /** Made by the app, so that sending a punch again returns the stored result, unless it answers `turnAsked`. */
   id,
   type: oneOf(PUNCH_TYPES),
   capturedAt: instant,
@@ -81,6 +87,8 @@ const submission = z.object({
   /** A head turn from the time clock, and the photo that answers it. Neither photo is mirrored. */
   headTurnId: id.optional(),
   headTurnUrl: mediaUrl.optional(),
+  /** Whether the person is still looking at the screen, and could be asked for a head turn. */
+  attended: z.boolean().optional(),
   clock: deviceClock,
 });
 export type PunchSubmission = z.output<typeof submission>;
@@ -92,6 +100,8 @@ export const punch = z.object({
   at: instant,
   status: oneOf(PUNCH_STATUSES),
   rejectReason: oneOf(REJECT_REASONS).nullable(),
+  /** With `too_dark`: the light was behind the person. It is no reason of its own, since older apps know only these. */
+  backlit: z.boolean().optional(),
   source: oneOf(PUNCH_SOURCES),
   /** A terminal's log did not say in or out, or said it wrongly, so `type` follows the shifts as they now stand. */
   typeInferred: z.boolean().optional(),
@@ -99,6 +109,15 @@ export const punch = z.object({
   distanceM: z.number().nullable(),
 });
 export type Punch = z.input<typeof punch>;
+
+const punchAnswer = punch.extend({
+  /**
+   * With `head_turn_needed`: send this punch again, with a turn to this side as its `headTurnUrl` and that photo's time
+   * as `clock.queuedAt`. If the turn passes, the punch counts at the time of its selfie.
+   */
+  turnAsked: headTurn.shape.side.optional(),
+});
+export type PunchAnswer = z.input<typeof punchAnswer>;
 
 /** Minutes since 1970 on the company's clock. */
 const minute = z.number();
@@ -192,7 +211,7 @@ export const punchApi = {
     scope: 'mobile',
     summary: 'Clock in or out',
     input: submission,
-    output: punch,
+    output: punchAnswer,
     idempotentById: true,
   }),
   enter: route({

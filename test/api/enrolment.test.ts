@@ -1,14 +1,19 @@
 import { expect, test } from 'vitest';
 import { enrol, uploadJpeg } from '@/dev/company/steps';
 import { media } from '@/server/db/schema/media';
+import { recentFaces, referencePhotos } from '@/server/db/schema/reference-photos';
 import { findLookalikes } from '@/server/features/enrolment/lookalikes';
+import { renewReferences } from '@/server/features/enrolment/renewal';
+import { loadTemplates } from '@/server/features/enrolment/templates';
+import { expirePersonalData } from '@/server/features/privacy/retention';
+import { recognise } from '@/server/rules/punches/recognise';
 import { enrolmentApi } from '@/shared/api/enrolment';
 import { punchReviewApi } from '@/shared/api/punch-review';
 import { DAY_MS } from '@/shared/calendar';
 import { refusalOf, serverForTests } from '@/test/support/api';
 import { setUpBranches } from '@/test/support/branches';
 import { setUpCompany } from '@/test/support/company';
-import { beside, faces, farAway, retouch } from '@/test/support/faces';
+import { beside, faces, farAway, masked, retouch, rotated } from '@/test/support/faces';
 import { sentMessages } from '@/test/support/messages';
 
 const server = serverForTests();
@@ -26,6 +31,7 @@ test('enrolment refuses a poor photo, and a fourth one, and says why', async () 
   expect(await why(faces.inTheDark.selfie())).toMatch(/too dark/);
   expect(await why(retouch(good, (image) => image.blur(5)))).toMatch(/blurred/);
   expect(await why(farAway(good))).toMatch(/too small/);
+  expect(await why(masked())).toMatch(/no mask/);
   for (let count = 0; count < 3; count++) await enrol(hr, ana.id, await faces.own.selfie());
   expect(await why(good)).toMatch(/at most 3/);
 });
@@ -98,4 +104,51 @@ test('photos and pairs of lookalikes are only for someone who reaches all of the
     expect(await refusalOf(manager(route, { id }))).toMatchObject({ status: 404 });
   await zed.change({ officeIds: [makati.id] });
   expect(await manager(punchReviewApi.counts, {})).toMatchObject({ photos: 1, lookalikes: 1 });
+});
+
+test('people enrolled from across the room, or upside down, are each recognised, and a stranger is not', async () => {
+  const { hire } = await setUpCompany(server);
+  const ana = await hire({ face: { reference: () => farAway(faces.own.reference(), 240, 460) } });
+  const ben = await hire({ face: { reference: () => rotated(faces.colleague.reference(), 180) } });
+  const templates = await loadTemplates(server.context, [ana.id, ben.id, (await hire()).id]);
+  const who = async (person) => recognise((await server.context.faces.read(await person.selfie())).embedding, templates);
+  expect([await who(faces.own), await who(faces.colleague), await who(faces.stranger)]).toEqual([ana.id, ben.id, undefined]);
+});
+
+test('a day’s first strong selfie joins the template, until it is voided, outdone or erased', async () => {
+  const { hr, hire } = await setUpCompany(server);
+  const ana = await hire({ face: faces.own });
+  const mean = async () => (await loadTemplates(server.context, [ana.id])).get(ana.id).mean;
+  const kept = () => server.context.db.$count(recentFaces);
+  const enrolled = await mean();
+
+  await ana.punch({ of: faces.stranger });
+  await ana.punch({ mocked: true });
+  expect(await kept()).toBe(0);
+  const { id } = await ana.punch();
+  await ana.punch({ type: 'out' });
+  expect(await kept()).toBe(1);
+  expect(await mean()).not.toEqual(enrolled);
+  await hr(punchReviewApi.void, { id, reason: 'Her twin' });
+  expect(await mean()).toEqual(enrolled);
+
+  for (let day = 0; day < 4; day++) {
+    server.clock.advance(DAY_MS);
+    await ana.punch();
+  }
+  expect(await kept()).toBe(3);
+  server.clock.advance(89.5 * DAY_MS);
+  await expirePersonalData.run(server.context);
+  expect(await kept()).toBe(1);
+  await hr(enrolmentApi.remove, (await hr(enrolmentApi.list, { id: ana.id }))[0]);
+  expect(await kept()).toBe(0);
+});
+
+test('a photo that an earlier release read badly is read again', async () => {
+  const ana = await (await setUpCompany(server)).hire({ face: faces.own });
+  const { embedding } = await server.context.faces.read(await faces.stranger.reference());
+  await server.context.db.update(referencePhotos).set({ revision: 1, embedding });
+  await renewReferences.run(server.context);
+  expect(await ana.punch()).toMatchObject({ status: 'accepted' });
+  expect(await server.context.db.select().from(referencePhotos)).toMatchObject([{ revision: 2 }]);
 });

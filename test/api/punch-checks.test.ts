@@ -1,4 +1,4 @@
-import { describe, expect, test, vi } from 'vitest';
+import { afterEach, describe, expect, test, vi } from 'vitest';
 import { clientFor } from '@/dev/company/actors';
 import { honestSubmission, uploadJpeg } from '@/dev/company/steps';
 import { auditEntries } from '@/server/db/schema/audit';
@@ -12,7 +12,7 @@ import { MINUTE_MS } from '@/shared/calendar';
 import { placeNorthOf } from '@/shared/geofence';
 import { refusalOf, serverForTests } from '@/test/support/api';
 import { MAKATI, manila, setUpCompany } from '@/test/support/company';
-import { beside, faces, farAway, retouch } from '@/test/support/faces';
+import { beside, faces, farAway, retouch, rotated } from '@/test/support/faces';
 
 const server = serverForTests();
 
@@ -65,6 +65,14 @@ describe('a selfie', () => {
     expect(await resultOf(ana.punch(showing(farAway(faces.stranger.reference()))))).toBe('too_far');
   });
 
+  test('that leans, or lies any way up, matches its own person only, and counts once', async () => {
+    const { ana } = await setUp();
+    for (const degrees of [40, 90, 180, 270])
+      expect(await resultOf(ana.punch(showing(rotated(faces.own.selfie(), degrees)))), `${degrees}°`).toBe('accepted');
+    expect(await resultOf(ana.punch(showing(rotated(faces.own.reference(), 90))))).toBe('reused_selfie');
+    expect(await resultOf(ana.punch(showing(rotated(faces.stranger.selfie(), 270))))).toBe('face_mismatch');
+  });
+
   test('with a second face is refused, but not with a distant passer-by', async () => {
     const { ana } = await setUp();
     const withStranger = (size) =>
@@ -83,17 +91,6 @@ describe('a head turn', () => {
     expect(await resultOf(ana.punch(await answer(ana, (await turnsOf(ana))[0])))).toBe('accepted');
     expect(await turnsOf(ana)).toEqual([]);
     expect(await resultOf(ana.punch())).toBe('accepted');
-  });
-
-  test('is asked for when a selfie nearly fails liveness', async () => {
-    const { ana } = await setUp();
-    const { read } = server.context.faces;
-    vi.spyOn(server.context.faces, 'read').mockImplementationOnce(async (jpeg) => ({
-      ...(await read(jpeg)),
-      liveness: 0.6,
-    }));
-    expect(await resultOf(ana.punch())).toBe('head_turn_needed');
-    expect(await turnsOf(ana)).not.toEqual([]);
   });
 
   test('must be the same person, to the side that the server chose, and counts once', async () => {
@@ -128,6 +125,84 @@ describe('a head turn', () => {
     server.clock.advance(300 * MINUTE_MS);
     expect(await resultOf(ana.punch(takenAgo(240)))).toBe('head_turn_needed');
     expect(await resultOf(ana.punch({ ...(await answer(ana, turn)), ...takenAgo(240) }))).toBe('accepted');
+  });
+});
+
+describe('a selfie whose liveness is in doubt', () => {
+  afterEach(() => vi.restoreAllMocks());
+
+  async function sendInDoubt(ana, changes = {}, measured = { liveness: 0.8 }) {
+    vi.restoreAllMocks();
+    const { read } = server.context.faces;
+    vi.spyOn(server.context.faces, 'read').mockImplementation(async (...task) => ({
+      ...(await read(...task)),
+      ...measured,
+    }));
+    const sent = await ana.submission({ attended: true, ...changes });
+    const asked = await ana.call(punchApi.submit, sent);
+    async function turnAfter(minutes, { side = asked.turnAsked, sentAfter = minutes } = {}) {
+      server.clock.advance(minutes * MINUTE_MS);
+      const queuedAt = server.clock.now().toISOString();
+      server.clock.advance((sentAfter - minutes) * MINUTE_MS);
+      const clock = { ...sent.clock, queuedAt, sentAt: server.clock.now().toISOString() };
+      const headTurnUrl = await uploadJpeg(ana.call, await faces.own.turned(side), 'selfie');
+      return ana.call(punchApi.submit, { ...sent, headTurnUrl, clock });
+    }
+    return { sent, asked, turnAfter };
+  }
+
+  test('gets a head turn at once, and is then one punch, at the selfie’s time', async () => {
+    const { ana } = await setUp();
+    const selfie = showing(faces.own.selfie());
+    const { sent, asked, turnAfter } = await sendInDoubt(ana, selfie);
+    expect(asked).toMatchObject({ status: 'rejected', turnAsked: expect.stringMatching(/left|right/) });
+    expect(await ana.call(punchApi.submit, sent)).toEqual(asked);
+    await turnAfter(2);
+    expect(await ana.call(punchApi.timeClock, {})).toMatchObject({
+      punches: [{ id: asked.id, at: asked.at, status: 'accepted', rejectReason: null }],
+      headTurns: [],
+    });
+    expect(await resultOf(ana.punch(selfie))).toBe('reused_selfie');
+  });
+
+  test('takes one answer, given within minutes, even if the signal then holds it up', async () => {
+    const { hr, ana } = await setUp();
+    const wrong = await sendInDoubt(ana);
+    const side = wrong.asked.turnAsked === 'left' ? 'right' : 'left';
+    expect(await resultOf(wrong.turnAfter(0, { side }))).toBe('head_turn_failed');
+    expect(await resultOf(wrong.turnAfter(0))).toBe('head_turn_failed');
+
+    const late = await (await sendInDoubt(ana)).turnAfter(11);
+    expect([late.rejectReason, late.turnAsked]).toEqual(['head_turn_needed', undefined]);
+
+    const { id } = await (await sendInDoubt(ana)).turnAfter(1, { sentAfter: 120 });
+    expect(await hr(punchReviewApi.get, { id })).toMatchObject({ status: 'accepted', marks: ['sent_late'] });
+  });
+
+  test('is left as HR decided it', async () => {
+    const { hr, ana } = await setUp();
+    const { asked, turnAfter } = await sendInDoubt(ana);
+    await hr(punchReviewApi.void, { id: asked.id, reason: 'A print' });
+    expect((await turnAfter(1)).status).toBe('voided');
+  });
+
+  test('from an app before 1.2.0 is refused in words that it knows, and its next try takes the turn', async () => {
+    const { ana } = await setUp();
+    expect((await sendInDoubt(ana, { attended: undefined })).asked.rejectReason).toBe('head_turn_needed');
+    expect(await resultOf(ana.punch(await answer(ana, (await turnsOf(ana))[0])))).toBe('accepted');
+  });
+
+  test('from someone who has left the screen counts, is marked, and makes a turn due', async () => {
+    const { hr, ana } = await setUp();
+    const { id } = (await sendInDoubt(ana, { attended: false })).asked;
+    expect(await hr(punchReviewApi.get, { id })).toMatchObject({ status: 'accepted', marks: ['no_head_turn'] });
+    expect(await turnsOf(ana)).not.toEqual([]);
+  });
+
+  test('against a window gets advice, under a reason that every app knows', async () => {
+    const { ana } = await setUp();
+    const { asked } = await sendInDoubt(ana, {}, { liveness: 0.02, light: 255, faceLight: 130 });
+    expect(asked).toMatchObject({ rejectReason: 'too_dark', backlit: true });
   });
 });
 

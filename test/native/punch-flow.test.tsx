@@ -12,6 +12,7 @@ import { loadOutbox } from '@/lib/punch/outbox';
 import { sendWaitingPunches } from '@/lib/punch/send';
 import { storedMessages } from '@/lib/push/stored-messages';
 import { beginSession } from '@/lib/session';
+import { mediaApi } from '@/shared/api/media';
 import { punchApi } from '@/shared/api/punches';
 import { OFFICE } from '@/test/fake-server/records';
 import { press, see, server } from './phone';
@@ -113,6 +114,47 @@ describe('a selfie that doesn’t match', () => {
     await see(/Your clock-in of .* was not counted/);
     await waitFor(() => expect(scheduleNotificationAsync).toHaveBeenCalledTimes(1));
     expect(await loadOutbox()).toMatchObject([{ refusal: { why: 'Face mismatch.' } }]);
+  });
+});
+
+describe('a head turn that the server asks for', () => {
+  const sent = () => server.callsTo(punchApi.submit).map(({ input }) => input);
+
+  beforeEach(async () => {
+    server.on(punchApi.submit, ({ id, type, capturedAt: at, headTurnUrl }) =>
+      headTurnUrl
+        ? { id, type, at, status: 'accepted' }
+        : { id, type, at, status: 'rejected', rejectReason: 'head_turn_needed', turnAsked: 'left' },
+    );
+    openAtOffice();
+    for (const button of ['Clock In', 'Take selfie', 'Submit']) await press(button);
+    await see('Now turn your head to your left');
+  });
+
+  test('completes the same punch, and sends its selfie only once', async () => {
+    await press('Take photo');
+    await see('Accepted');
+    const [{ id, capturedAt, selfieUrl }] = sent();
+    expect(sent()).toMatchObject([{ attended: true }, { id, capturedAt, selfieUrl, headTurnUrl: expect.any(String) }]);
+    expect(server.callsTo(mediaApi.upload)).toHaveLength(2);
+    expect(await loadOutbox()).toEqual([]);
+  });
+
+  test('waits in the outbox if the signal has gone, and the person is In meanwhile', async () => {
+    server.setMode('unreachable');
+    for (const button of ['Take photo', 'Done']) await press(button);
+    await see('Clock Out');
+    server.setMode('normal');
+    await waitFor(async () => {
+      await sendWaitingPunches();
+      expect(await loadOutbox()).toEqual([]);
+    });
+    expect(sent().at(-1)).toMatchObject({ attended: false, headTurnUrl: expect.any(String) });
+  });
+
+  test('leaves a reminder on Home for someone who walks away from it', async () => {
+    await press('Back');
+    await see(/Your clock-in of .* was not counted/);
   });
 });
 

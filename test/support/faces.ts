@@ -14,8 +14,23 @@ export const retouch = async (jpeg, change) =>
     .jpeg({ quality: 92 })
     .toBuffer();
 
-export const farAway = (jpeg) =>
-  retouch(jpeg, (image) => image.resize(150).extend({ left: 90, right: 90, top: 90, bottom: 90, background: 'white' }));
+/** The photo shrunk to `width`, in a room that is `margin` wider on every side. */
+export const farAway = (jpeg, width = 110, margin = 70) =>
+  retouch(jpeg, (image) =>
+    image.resize(width).extend({ left: margin, right: margin, top: margin, bottom: margin, background: 'white' }),
+  );
+
+export const rotated = (jpeg, degrees) => retouch(jpeg, (image) => image.rotate(degrees, { background: '#ddd' }));
+
+/** The reference photo of `faces.own`, behind a surgical mask. */
+export function masked() {
+  const place = FACE_PHOTOS ? 'translate(240 238) scale(0.82)' : 'translate(228 292)';
+  const mask = `<svg xmlns="http://www.w3.org/2000/svg" width="480" height="480"><g transform="${place}">
+    <path d="M-92 18Q-36 14 0 0Q36 14 92 18Q88 140 0 146Q-88 140 -92 18Z" fill="#8fc1dd"/>
+    <path d="M-80 50Q0 40 80 50M-74 76Q0 86 74 76M-60 102Q0 122 60 102" fill="none" stroke="#6f9cb6" stroke-width="3"/>
+  </g></svg>`;
+  return retouch(faces.own.reference(), (image) => image.composite([{ input: Buffer.from(mask), gravity: 'north' }]));
+}
 
 /** One picture of two people, the second at `size` times the first's. */
 export async function beside(jpeg, other, size) {

@@ -4,12 +4,12 @@ const readFace = require('../../dev/server/face-worker.cjs');
 
 const faultFile = process.env.FACE_FAULT_FILE;
 
-module.exports = (jpeg) => {
+module.exports = (task) => {
   if (existsSync(faultFile)) {
     const fault = readFileSync(faultFile, 'utf8');
     rmSync(faultFile);
     if (fault === 'crashes') process.exit(1);
     Atomics.wait(new Int32Array(new SharedArrayBuffer(4)), 0, 0);
   }
-  return readFace(jpeg);
+  return readFace(task);
 };

@@ -21,10 +21,12 @@ interface Props {
   /** Lights the face whatever the hour. */
   dark?: boolean;
   /** A photo that was taken. It covers the camera, and `children` take the shutter's place. */
-  preview: string | undefined;
+  preview?: string;
+  /** The last photo is being sent. */
+  busy?: boolean;
   onShot: (shot: Shot) => void;
   onFail: () => void;
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 /** The heading, a banner and the buttons, which must fit on the screen with the camera. */
@@ -35,7 +37,7 @@ function isNight() {
   return hour >= 18 || hour < 6;
 }
 
-export function FaceCamera({ shutterLabel, turn, dark, preview, onShot, onFail, children }: Props) {
+export function FaceCamera({ shutterLabel, turn, dark, preview, busy, onShot, onFail, children }: Props) {
   const styles = useStyles();
   const { Viewfinder } = useParts().camera;
   const focused = useIsFocused();
@@ -94,7 +96,7 @@ export function FaceCamera({ shutterLabel, turn, dark, preview, onShot, onFail, 
           icon="camera"
           label={shutterLabel}
           disabled={!ready}
-          busy={capture.isPending}
+          busy={busy || capture.isPending}
           onPress={capture.mutate}
         />
       )}

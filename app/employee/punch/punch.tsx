@@ -4,13 +4,20 @@ import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Screen } from '@/components/ui/screen';
 import { EmptyState, QueryView } from '@/components/ui/states';
-import { usePunchFlow } from '@/hooks/use-punch-flow';
+import { useLatestAnswer } from '@/hooks/use-outbox';
+import { type PunchFlow, usePunchFlow } from '@/hooks/use-punch-flow';
 import { useTimeClock } from '@/hooks/use-time-clock';
-import { BREAK_PUNCHES, PUNCH_TYPES, type PunchType, type TimeClock } from '@/shared/api/punches';
+import { BREAK_PUNCHES, PUNCH_TYPES, type PunchAnswer, type PunchType, type TimeClock } from '@/shared/api/punches';
 import { ObstacleCard } from './obstacle';
 import { describePlace, Locating, WayToZone } from './place';
 import { Rejection, Result } from './result';
-import { SelfieStep } from './selfie-step';
+import { AskedTurnStep, SelfieStep } from './selfie-step';
+
+function Answer({ flow, first, timeClock }: { flow: PunchFlow; first: PunchAnswer; timeClock: TimeClock }) {
+  const punch = useLatestAnswer(first);
+  if (punch.turnAsked) return <AskedTurnStep flow={flow} side={punch.turnAsked} at={punch.at} />;
+  return <Result punch={punch} timeClock={timeClock} onRetry={flow.restart} />;
+}
 
 function Flow({ type, timeClock }: { type: PunchType; timeClock: TimeClock }) {
   const flow = usePunchFlow(type, timeClock);
@@ -37,7 +44,7 @@ function Flow({ type, timeClock }: { type: PunchType; timeClock: TimeClock }) {
     case 'camera':
       return <SelfieStep flow={flow} step={step} />;
     case 'result':
-      return <Result punch={step.punch} timeClock={timeClock} onRetry={restart} />;
+      return <Answer flow={flow} first={step.punch} timeClock={timeClock} />;
   }
 }
 

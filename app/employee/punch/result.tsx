@@ -10,13 +10,14 @@ import { Stack } from '@/components/ui/layout';
 import { OneLine } from '@/components/ui/one-line';
 import { EmptyState } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
-import { useLatestAnswer, useOwnQueue } from '@/hooks/use-outbox';
+import { useOwnQueue } from '@/hooks/use-outbox';
 import { HOLD_UPS } from '@/lib/punch/outbox';
-import { type Punch, REJECT_REASONS, type RejectReason, type TimeClock } from '@/shared/api/punches';
+import { explainRejection, type Punch, type RejectReason, type TimeClock } from '@/shared/api/punches';
 import { formatTime } from '@/shared/format';
 
 interface RejectionProps {
   reason: RejectReason;
+  backlit?: boolean;
   detail?: string;
   /** Only a punch that reached the server can be sent to HR. */
   punchId?: string;
@@ -24,9 +25,9 @@ interface RejectionProps {
   children?: ReactNode;
 }
 
-export function Rejection({ reason, detail, punchId, onRetry, children }: RejectionProps) {
+export function Rejection({ reason, backlit, detail, punchId, onRetry, children }: RejectionProps) {
   const { goBack } = useNavigation();
-  const { label, advice } = REJECT_REASONS[reason];
+  const { label, advice } = explainRejection(reason, backlit);
   return (
     <Card>
       <Stack gap={8} align="center">
@@ -46,7 +47,7 @@ export function Rejection({ reason, detail, punchId, onRetry, children }: Reject
 }
 
 export function Result({
-  punch: sent,
+  punch,
   timeClock,
   onRetry,
 }: {
@@ -55,10 +56,9 @@ export function Result({
   onRetry: (after: RejectReason) => void;
 }) {
   const { goBack } = useNavigation();
-  const punch = useLatestAnswer(sent);
-  const holdUp = useOwnQueue().find(({ id }) => id === sent.id)?.holdUp;
+  const holdUp = useOwnQueue().find(({ id }) => id === punch.id)?.holdUp;
   if (punch.status === 'rejected' && punch.rejectReason)
-    return <Rejection reason={punch.rejectReason} punchId={punch.id} onRetry={onRetry} />;
+    return <Rejection reason={punch.rejectReason} backlit={punch.backlit} punchId={punch.id} onRetry={onRetry} />;
   const officeName = timeClock.offices.find(({ id }) => id === punch.officeId)?.name;
   const time = (
     <OneLine variant="timer" align="center" color="primaryText">

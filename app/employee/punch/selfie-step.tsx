@@ -2,8 +2,31 @@ import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Stack } from '@/components/ui/layout';
 import type { PunchFlow, PunchStep } from '@/hooks/use-punch-flow';
+import type { TurnSide } from '@/shared/api/face-check';
+import { formatTime } from '@/shared/format';
 import { FaceCamera } from './face-camera';
 import { describePlace } from './place';
+
+function TurnPrompt({ side, why = '' }: { side: TurnSide; why?: string }) {
+  return <Banner title={`Now turn your head to your ${side}`} message={`Halfway to your shoulder, with the phone still. ${why}`.trim()} />;
+}
+
+/** The server has seen the selfie, and wants a head turn before the punch counts. */
+export function AskedTurnStep({ flow, side, at }: { flow: PunchFlow; side: TurnSide; at: string }) {
+  return (
+    <>
+      <TurnPrompt side={side} why={`With this photo, your punch counts at ${formatTime(at)}.`} />
+      <FaceCamera
+        shutterLabel="Take photo"
+        turn={side}
+        dark={flow.wasDark}
+        busy={flow.sending.busy}
+        onShot={flow.answerTurn}
+        onFail={flow.cameraFailed}
+      />
+    </>
+  );
+}
 
 export function SelfieStep({ flow, step }: { flow: PunchFlow; step: Extract<PunchStep, { name: 'camera' }> }) {
   const { busy, error } = flow.sending;
@@ -11,10 +34,7 @@ export function SelfieStep({ flow, step }: { flow: PunchFlow; step: Extract<Punc
   return (
     <>
       {turn ? (
-        <Banner
-          title={`Now turn your head to your ${turn}`}
-          message="Halfway to your shoulder, with the phone still."
-        />
+        <TurnPrompt side={turn} />
       ) : (
         <Banner tone="good" message={describePlace(step)} />
       )}

@@ -1,5 +1,5 @@
 import { type AnyMySqlColumn, char, index, int, mysqlTable } from 'drizzle-orm/mysql-core';
-import { flag, instant, primaryId, sealedBytes, uuid, words } from '@/server/db/columns';
+import { flag, instant, primaryId, sealedFloats, uuid, words } from '@/server/db/columns';
 import { ownedByEmployee } from './employees';
 import { media } from './media';
 import { punches } from './punches';
@@ -20,7 +20,7 @@ export const referencePhotos = mysqlTable(
     model: words(60).notNull(),
     /** The matcher's, when it read the photo. */
     revision: int().notNull().default(1),
-    embedding: sealedBytes().notNull(),
+    embedding: sealedFloats().notNull(),
     hash: char({ length: 64 }).notNull(),
     /** Whether it has been compared with everyone else's. */
     compared: flag(),
@@ -53,5 +53,5 @@ export const recentFaces = mysqlTable('recent_faces', {
     .notNull()
     .references(() => media.id, { onDelete: 'cascade' }),
   model: words(60).notNull(),
-  embedding: sealedBytes().notNull(),
+  embedding: sealedFloats().notNull(),
 });

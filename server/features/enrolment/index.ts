@@ -11,9 +11,10 @@ import { findLookalikes, lookalikeHandlers } from './lookalikes';
 import { offeredPhotoHandlers } from './offered-photos';
 import { policyHandlers } from './policy';
 import { enrolPhoto, listReferences, refreshEnrolment } from './references';
+import { renewReferences } from './renewal';
 
 export const enrolment: Feature = {
-  jobs: [findLookalikes],
+  jobs: [findLookalikes, renewReferences],
   handlers: [
     ...offeredPhotoHandlers,
     ...lookalikeHandlers,

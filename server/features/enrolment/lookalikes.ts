@@ -13,7 +13,7 @@ import { ofPeopleInReach } from '@/server/services/reach';
 import { ENROLS_FACES } from '@/shared/access';
 import { enrolmentApi } from '@/shared/api/enrolment';
 import { notFound } from '@/shared/contract/api-error';
-import { loadEmbeddings, referenceColumns } from './references';
+import { referenceColumns } from './references';
 
 /** Well above a punch's pass mark, which ten strangers in a company of 10,000 would reach for each face. */
 const SAME_PERSON_SCORE = 0.72;
@@ -36,16 +36,21 @@ export const countLookalikes = (context: Context) => context.db.$count(reference
 export const findLookalikes = defineJob({
   kind: 'find-lookalikes',
   everySeconds: 15,
-  async run(context) {
-    const { db } = context;
+  async run({ db, faces }) {
     if (!(await db.$count(referencePhotos, eq(referencePhotos.compared, false)))) return;
-    const all = await loadEmbeddings(context);
+    const all = await db.select().from(referencePhotos).where(eq(referencePhotos.model, faces.model));
+    const reportedPairs = new Set<string>();
     const earlier = all.filter(({ compared }) => compared);
     for (const photo of all.filter(({ compared }) => !compared).slice(0, MOST_PER_RUN)) {
+      // Photos are enrolled three at a time, and HR needs to see two people side by side only once.
+      const pairWith = (other: typeof photo) => [photo.employeeId, other.employeeId].sort().join();
       const lookalike = earlier.find(
         (other) =>
-          other.employeeId !== photo.employeeId && faceScore(other.embedding, photo.embedding) >= SAME_PERSON_SCORE,
+          other.employeeId !== photo.employeeId &&
+          faceScore(other.embedding, photo.embedding) >= SAME_PERSON_SCORE &&
+          !reportedPairs.has(pairWith(other)),
       );
+      if (lookalike) reportedPairs.add(pairWith(lookalike));
       await db
         .update(referencePhotos)
         .set({ compared: true, lookalikeId: lookalike?.id })

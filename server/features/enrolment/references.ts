@@ -1,14 +1,16 @@
-import { and, eq, inArray } from 'drizzle-orm';
+import { eq, inArray } from 'drizzle-orm';
 import type { Db } from '@/server/db/connection';
-import { equalsIfGiven } from '@/server/db/paging';
 import { employees } from '@/server/db/schema/employees';
 import { media } from '@/server/db/schema/media';
 import { referencePhotos } from '@/server/db/schema/reference-photos';
 import { findEmployee } from '@/server/features/employees/lookup';
-import { problemOf, referenceFlawOf } from '@/server/rules/punches/photo-quality';
+import type { Face } from '@/server/rules/punches/face';
+import { referenceFlawOf } from '@/server/rules/punches/photo-quality';
 import { atomically, type Context } from '@/server/services/context';
+import { readUpright } from '@/server/services/faces/upright';
 import { MOST_REFERENCE_PHOTOS } from '@/shared/api/enrolment';
 import { invalid } from '@/shared/contract/api-error';
+import { forgetRecentFaces } from './templates';
 
 const PROBLEMS = {
   no_face: 'No face was found in this photo. Use a clear one, taken from the front.',
@@ -17,12 +19,15 @@ const PROBLEMS = {
   too_far: 'The face is too small in this photo. Use one taken from closer.',
   blurred: 'This photo is blurred. Use a sharper one.',
   turned_away: 'The head is turned in this photo. Use one that looks straight at the camera.',
+  masked: 'The nose and mouth seem to be covered in this photo. Use one with no mask.',
 };
 
 const countReferences = (db: Db, employeeId: string) =>
   db.$count(referencePhotos, eq(referencePhotos.employeeId, employeeId));
 
+/** After any change to someone's reference photos. Their recent faces were vouched for by the old ones, so they go. */
 export async function refreshEnrolment(db: Db, employeeId: string) {
+  await forgetRecentFaces(db, employeeId);
   await db
     .update(employees)
     .set({ faceEnrolled: (await countReferences(db, employeeId)) > 0 })
@@ -45,11 +50,10 @@ export const listReferences = (db: Db, employeeIds: string[]) =>
 
 /** Refuses a photo that selfies would match badly, and says why. */
 export async function readReference({ faces }: Context, jpeg: Buffer) {
-  const reading = await faces.read(jpeg);
-  if (reading.problem) throw invalid({ photoUrl: PROBLEMS[problemOf(reading)] });
+  const reading = await readUpright(faces, jpeg, { seekMask: true });
   const flaw = referenceFlawOf(reading);
   if (flaw) throw invalid({ photoUrl: PROBLEMS[flaw] });
-  return reading;
+  return reading as Face;
 }
 
 export async function enrolPhoto(
@@ -72,21 +76,12 @@ export async function enrolPhoto(
       employeeId,
       mediaId: photo.id,
       model: faces.model,
+      revision: faces.revision,
       hash: reading.hash,
-      embedding: Buffer.from(reading.embedding.buffer),
+      embedding: reading.embedding,
       consentedAt: photo.consentedAt ?? clock.now(),
     });
     await refreshEnrolment(db, employeeId);
     return employee;
   });
-}
-
-/** One employee's, or everyone's. */
-export async function loadEmbeddings({ db, faces }: Context, ofEmployee?: string) {
-  const { id, employeeId, compared, hash, embedding, model } = referencePhotos;
-  const rows = await db
-    .select({ id, employeeId, compared, hash, embedding })
-    .from(referencePhotos)
-    .where(and(equalsIfGiven(employeeId, ofEmployee), eq(model, faces.model)));
-  return rows.map((row) => ({ ...row, embedding: new Float32Array(new Uint8Array(row.embedding).buffer) }));
 }

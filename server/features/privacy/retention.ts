@@ -27,7 +27,7 @@ export const NO_SELFIE_OR_PLACE = {
 /** An upload that none of these points at is deleted. */
 const PHOTO_USES: Record<MediaPurpose, MySqlColumn[]> = {
   selfie: [punches.selfieId, punches.turnPhotoId],
-  reference: [referencePhotos.mediaId, offeredPhotos.mediaId],
+  reference: [referencePhotos.mediaId, offeredPhotos.mediaId, offeredPhotos.secondMediaId, offeredPhotos.thirdMediaId],
   attachment: [requests.attachmentId],
 };
 

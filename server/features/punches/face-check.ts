@@ -2,17 +2,19 @@ import { and, eq, isNull, lt, or } from 'drizzle-orm';
 import type { Db } from '@/server/db/connection';
 import { selfieHashes } from '@/server/db/schema/face-checks';
 import { punches, type StoredPunch } from '@/server/db/schema/punches';
+import { referencePhotos } from '@/server/db/schema/reference-photos';
 import { lockFacePolicy, saveFacePolicy } from '@/server/features/enrolment/policy';
-import { loadEmbeddings } from '@/server/features/enrolment/references';
-import type { FaceReading } from '@/server/rules/punches/face';
-import { judgeSelfie, type SelfieVerdict } from '@/server/rules/punches/selfie';
+import { keepRecentFace, loadTemplates } from '@/server/features/enrolment/templates';
+import type { Face, FaceReading } from '@/server/rules/punches/face';
+import { isSamePerson, judgeSelfie, matchesTemplate, type SelfieVerdict } from '@/server/rules/punches/selfie';
 import { atomically, type Context } from '@/server/services/context';
+import { readUpright } from '@/server/services/faces/upright';
 import { defineJob } from '@/server/services/jobs/queue';
 import { loggable } from '@/server/services/logger';
 import { readPhoto } from '@/server/services/media-store';
 import { MINUTE_MS } from '@/shared/calendar';
 import { hasCode } from '@/shared/contract/api-error';
-import { couldAskForTurn, loadTurnRule } from './head-turns';
+import { anySide, heldTurnsAt, loadTurnRule } from './head-turns';
 import { changePunch, lockPunch, resultColumns } from './intake';
 
 export interface PunchPhotos {
@@ -25,8 +27,12 @@ const HR_STEPS_IN_MS = 10 * MINUTE_MS;
 /** Someone who tries again at once, at a fixed camera, can honestly give the same picture. */
 const RETRY_MS = 10 * MINUTE_MS;
 
-const earlierHashes = (db: Db, { employeeId, at }: StoredPunch) =>
-  db
+async function loadKnownHashes(db: Db, { employeeId, at }: StoredPunch) {
+  const references = await db
+    .select({ hash: referencePhotos.hash })
+    .from(referencePhotos)
+    .where(eq(referencePhotos.employeeId, employeeId));
+  const selfies = await db
     .select({ hash: selfieHashes.hash })
     .from(selfieHashes)
     .where(
@@ -35,64 +41,90 @@ const earlierHashes = (db: Db, { employeeId, at }: StoredPunch) =>
         or(isNull(selfieHashes.rejectedAt), lt(selfieHashes.rejectedAt, new Date(+at - RETRY_MS))),
       ),
     );
-
-async function readFace({ db, faces }: Context, photoId: string | null, alreadyRead: Buffer | undefined) {
-  if (!photoId) return undefined;
-  const jpeg = alreadyRead ?? (await readPhoto(db, photoId))?.jpeg;
-  return jpeg && faces.read(jpeg);
+  return [...references, ...selfies].map(({ hash }) => hash);
 }
 
-async function judgePunchSelfie(
-  context: Context,
-  punch: StoredPunch,
-  selfie: FaceReading,
-  turned: FaceReading | undefined,
-) {
-  const { db } = context;
+/** The slow part of a check, which holds no lock. */
+async function readPunchPhotos(context: Context, punch: StoredPunch, alreadyRead: PunchPhotos) {
+  const { db, faces } = context;
+  const { employeeId, selfieId, turnPhotoId } = punch;
+  async function read(photoId: string | null, known: Buffer | undefined, isMatch: (face: Face) => boolean) {
+    const jpeg = photoId && (known ?? (await readPhoto(db, photoId))?.jpeg);
+    return jpeg ? readUpright(faces, jpeg, { isMatch }) : undefined;
+  }
+  const template = (await loadTemplates(context, [employeeId])).get(employeeId);
+  const [selfie, turned] = await Promise.all([
+    read(selfieId, alreadyRead.selfie, (face) => matchesTemplate(template, face)),
+    read(turnPhotoId, alreadyRead.headTurn, (face) => template !== undefined && isSamePerson(template.mean, face)),
+  ]);
+  return { template, selfie, turned };
+}
+type Readings = Awaited<ReturnType<typeof readPunchPhotos>> & { attended: boolean };
+
+async function judgePunchSelfie(db: Db, punch: StoredPunch, selfie: FaceReading, readings: Readings) {
+  const { template, turned, attended } = readings;
   // One person's checks take turns, so that one selfie can't pass twice at once.
   const isTurnDueAt = await loadTurnRule(db, await lockFacePolicy(db, punch.employeeId));
-  const references = await loadEmbeddings(context, punch.employeeId);
+  const turnDue = isTurnDueAt(punch.officeId);
   return judgeSelfie(selfie, {
-    references: references.map(({ embedding }) => embedding),
-    knownHashes: [...references, ...(await earlierHashes(db, punch))].map(({ hash }) => hash),
+    template,
+    knownHashes: await loadKnownHashes(db, punch),
     turn: punch.turnSide && turned ? { side: punch.turnSide, reading: turned } : undefined,
-    turnDue: isTurnDueAt(punch.officeId),
-    couldAskForTurn: await couldAskForTurn(db, punch),
+    turnDue,
+    heldTurns: turnDue && (await heldTurnsAt(db, punch)),
+    attended,
   });
 }
 
-/** A punch that already has its result gains only the scores, for HR. */
-async function recordVerdict(context: Context, id: string, selfie?: FaceReading, turned?: FaceReading) {
-  const { db } = context;
-  const punch = await lockPunch(db, id);
-  const { employeeId, at } = punch;
-  const { refusal, scores, turnOwed, turnExcused }: SelfieVerdict = selfie
-    ? await judgePunchSelfie(context, punch, selfie, turned)
-    : { refusal: 'no_face' };
+function verdictColumns(punch: StoredPunch, { refusal, backlit, turnExcused }: SelfieVerdict, attended: boolean) {
   const marks = (punch.marks ?? []).filter((mark) => mark !== 'unchecked');
-  const result =
-    punch.status === 'pending_sync'
-      ? resultColumns(refusal, turnExcused ? [...marks, 'no_head_turn'] : marks)
-      : undefined;
+  const askedSide = refusal === 'head_turn_needed' && attended ? anySide() : null;
+  return {
+    ...resultColumns(refusal, turnExcused ? [...marks, 'no_head_turn'] : marks),
+    backlit,
+    turnSide: punch.turnPhotoId ? punch.turnSide : askedSide,
+  };
+}
+
+/** A punch that already has its result gains only the scores, for HR. */
+async function recordVerdict(context: Context, asRead: StoredPunch, readings: Readings) {
+  const { db } = context;
+  const punch = await lockPunch(db, asRead.id);
+  // A head turn arrived meanwhile, and the check that it started has the last word.
+  if (punch.turnPhotoId !== asRead.turnPhotoId) return;
+  const { id: punchId, employeeId, at } = punch;
+  const { selfie, attended } = readings;
+  const verdict: SelfieVerdict = selfie ? await judgePunchSelfie(db, punch, selfie, readings) : { refusal: 'no_face' };
+  const { scores, turnOwed, strong } = verdict;
+  const result = punch.status === 'pending_sync' ? verdictColumns(punch, verdict, attended) : undefined;
 
   if (scores || result) await changePunch(db, punch, { ...scores, ...result });
   if (selfie && !selfie.problem) {
     const rejectedAt = (result ?? punch).status === 'rejected' ? at : null;
-    await db.insert(selfieHashes).ignore().values({ employeeId, punchId: id, hash: selfie.hash, rejectedAt });
+    await db
+      .insert(selfieHashes)
+      .values({ employeeId, punchId, hash: selfie.hash, rejectedAt })
+      .onDuplicateKeyUpdate({ set: { rejectedAt } });
+    if (strong && result && !result.inReview) await keepRecentFace(context, punch, selfie.embedding);
   }
   if (result && turnOwed !== undefined) await saveFacePolicy(db, employeeId, { turnOwed });
 }
 
+interface CheckOptions {
+  /** Those that the caller has already read from the store. */
+  photos?: PunchPhotos;
+  /** Whether the person is still at the camera, and can be asked for a head turn. */
+  attended?: boolean;
+}
+
 /** Checks a stored punch. A fault in the matcher is no mismatch: the punch goes on waiting. */
-export async function checkFace(context: Context, punch: StoredPunch, alreadyRead: PunchPhotos = {}) {
-  const readings = await Promise.all([
-    readFace(context, punch.selfieId, alreadyRead.selfie),
-    readFace(context, punch.turnPhotoId, alreadyRead.headTurn),
-  ]).catch((fault: unknown) => {
+export async function checkFace(context: Context, punch: StoredPunch, options: CheckOptions = {}) {
+  const { photos = {}, attended = false } = options;
+  const readings = await readPunchPhotos(context, punch, photos).catch((fault: unknown) => {
     if (!hasCode(fault, 'busy')) context.log.error('The face matcher failed', loggable(fault));
     else if (punch.status === 'pending_sync') throw fault;
   });
-  if (readings) await atomically(context, (inside) => recordVerdict(inside, punch.id, ...readings));
+  if (readings) await atomically(context, (inside) => recordVerdict(inside, punch, { ...readings, attended }));
 }
 
 async function askHrToStepIn({ db }: Context, id: string) {

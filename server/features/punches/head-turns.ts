@@ -7,12 +7,12 @@ import type { StoredPunch } from '@/server/db/schema/punches';
 import type { FacePolicy } from '@/server/features/enrolment/policy';
 import type { Context } from '@/server/services/context';
 import { headTurn } from '@/shared/api/face-check';
-import { MINUTE_MS } from '@/shared/calendar';
 
 /** More than a day offline needs. */
 const IN_HAND = 12;
-/** Whoever took a punch this recently is still there to take it again. */
-const STILL_THERE_MS = MINUTE_MS;
+const SIDES = headTurn.shape.side.options;
+
+export const anySide = () => SIDES[randomInt(SIDES.length)]!;
 
 /** Gives the test of whether this person's punches at an office need a head turn. */
 export async function loadTurnRule(db: Db, { check, turnOwed }: FacePolicy) {
@@ -29,11 +29,10 @@ export async function handOutTurns({ db, clock }: Context, employeeId: string, d
     if (unused.length) await db.delete(headTurns).where(own);
     return [];
   }
-  const sides = headTurn.shape.side.options;
   const added = Array.from({ length: IN_HAND - unused.length }, () => ({
     id: newId(),
     employeeId,
-    side: sides[randomInt(sides.length)]!,
+    side: anySide(),
     issuedAt: clock.now(),
   }));
   if (added.length) await db.insert(headTurns).values(added);
@@ -51,6 +50,6 @@ export async function spendTurn(db: Db, employeeId: string, id: string) {
   return turn?.side;
 }
 
-export const couldAskForTurn = async (db: Db, { employeeId, at, receivedAt }: StoredPunch) =>
-  +receivedAt - +at < STILL_THERE_MS ||
+/** Whether the phone had been handed head turns by the time of a punch. */
+export const heldTurnsAt = async (db: Db, { employeeId, at }: StoredPunch) =>
   (await db.$count(headTurns, and(eq(headTurns.employeeId, employeeId), lte(headTurns.issuedAt, at)))) > 0;

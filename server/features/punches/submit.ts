@@ -9,15 +9,19 @@ import { judgePunchTime } from '@/server/rules/punches/punch-time';
 import { atomically, type Context } from '@/server/services/context';
 import { readOwnPhoto } from '@/server/services/media-store';
 import type { PunchSubmission } from '@/shared/api/punches';
-import { addDays } from '@/shared/calendar';
+import { addDays, MINUTE_MS } from '@/shared/calendar';
 import { dateAt } from '@/shared/company-time';
 import { conflict, invalid } from '@/shared/contract/api-error';
 import { checkPlace, officesOpenAt } from '@/shared/punch-place';
+import { takeAskedTurn, turnAskedOf } from './asked-turn';
 import { checkFace, type PunchPhotos } from './face-check';
 import { spendTurn } from './head-turns';
 import { findMarks } from './marks';
 import { resultColumns, storePunches } from './intake';
 import { zonesOf } from './zones';
+
+/** Where a client doesn't say, whoever took a punch this recently is taken to be still at the camera. */
+const STILL_THERE_MS = MINUTE_MS;
 
 async function findOwnPunch(db: Db, id: string, employeeId: string) {
   const [punch] = await db.select().from(punches).where(eq(punches.id, id));
@@ -83,13 +87,20 @@ async function storePunch(context: Context, actor: Actor, submitted: PunchSubmis
 }
 
 /** Stores the punch before its face is checked, so that no fault in the check can lose it. */
-export async function submitPunch(context: Context, actor: Actor, submitted: PunchSubmission) {
+async function storeAndCheck(context: Context, actor: Actor, submitted: PunchSubmission) {
   const find = () => findOwnPunch(context.db, submitted.id, actor.employeeId);
   const earlier = await find();
-  if (earlier && earlier.status !== 'pending_sync') return earlier;
+  if (earlier) await takeAskedTurn(context, earlier, submitted);
   const photos = earlier ? undefined : await storePunch(context, actor, submitted);
-  const stored = earlier ?? (await find())!;
-  if (!stored.selfieId && stored.status !== 'pending_sync') return stored;
-  await checkFace(context, stored, photos);
+  const stored = (await find())!;
+  // A new punch that was refused for its time or place still gets its scores, for HR.
+  if (stored.status !== 'pending_sync' && (earlier || !stored.selfieId)) return stored;
+  const attended = submitted.attended ?? +context.clock.now() - +stored.at < STILL_THERE_MS;
+  await checkFace(context, stored, { photos, attended });
   return (await find())!;
+}
+
+export async function submitPunch(context: Context, actor: Actor, submitted: PunchSubmission) {
+  const punch = await storeAndCheck(context, actor, submitted);
+  return { ...punch, turnAsked: submitted.headTurnUrl ? undefined : turnAskedOf(punch) };
 }

@@ -1,7 +1,7 @@
 import { PASSING_FACE_SCORE } from '@/shared/face-scores';
 
-/** The cosine that the passing score stands for: about 0.1% of impostors reach it. */
-const PASSING_COSINE = 0.53;
+/** The cosine between two photos that the passing score stands for: about 0.1% of impostors reach it. */
+export const PASSING_COSINE = 0.53;
 
 export function cosineOf(a: Float32Array, b: Float32Array): number {
   let total = 0;
@@ -10,11 +10,8 @@ export function cosineOf(a: Float32Array, b: Float32Array): number {
 }
 
 /** How alike two unit embeddings are, from 0 to 1. */
-export function faceScore(a: Float32Array, b: Float32Array): number {
+export function faceScore(a: Float32Array, b: Float32Array, passingCosine = PASSING_COSINE): number {
   const cosine = cosineOf(a, b);
-  if (cosine < PASSING_COSINE) return (Math.max(0, cosine) / PASSING_COSINE) * PASSING_FACE_SCORE;
-  return Math.min(
-    1,
-    PASSING_FACE_SCORE + ((cosine - PASSING_COSINE) / (1 - PASSING_COSINE)) * (1 - PASSING_FACE_SCORE),
-  );
+  if (cosine < passingCosine) return (Math.max(0, cosine) / passingCosine) * PASSING_FACE_SCORE;
+  return Math.min(1, PASSING_FACE_SCORE + ((cosine - passingCosine) / (1 - passingCosine)) * (1 - PASSING_FACE_SCORE));
 }

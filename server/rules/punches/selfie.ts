@@ -2,11 +2,13 @@ import type { TurnSide } from '@/shared/api/face-check';
 import type { RejectReason } from '@/shared/api/punches';
 import { PASSING_FACE_SCORE, PASSING_LIVENESS } from '@/shared/face-scores';
 import type { Face, FaceReading } from './face';
-import { cosineOf, faceScore } from './face-score';
-import { flawOf, problemOf } from './photo-quality';
+import { cosineOf } from './face-score';
+import { type FaceTemplate, isUnmistakable, scoreAgainst } from './face-template';
+import { flawOf, isBacklit, isClearAndBare, problemOf } from './photo-quality';
 
-/** A selfie that passes liveness by less than this needs a head turn too. */
-const SURE_LIVENESS = 0.7;
+/** Between these two, liveness is in doubt, and a head turn decides. */
+const SURE_LIVENESS = 0.9;
+const HOPELESS_LIVENESS = 0.1;
 const MOST_BITS_CHANGED_IN_A_COPY = 10;
 const LEAST_TURN = { noseMove: 0.2, yawDeg: 15, cosine: 0.45 };
 
@@ -19,57 +21,89 @@ function isCopy(a: string, b: string): boolean {
   return changed <= MOST_BITS_CHANGED_IN_A_COPY;
 }
 
+/** Whether a turned head is the person whose embedding was taken from the front. */
+export const isSamePerson = (front: Float32Array, turned: Face) =>
+  cosineOf(front, turned.embedding) >= LEAST_TURN.cosine;
+
+export const matchesTemplate = (template: FaceTemplate | undefined, face: Face) =>
+  scoreAgainst(template, face.embedding) >= PASSING_FACE_SCORE;
+
 /** A tilted picture narrows, but its nose stays between its eyes. In an unmirrored photo, one's left is on the right. */
-function turnedHead(front: Face, turned: FaceReading, side: TurnSide): boolean {
+function turnedHead(front: Face, turned: Face, side: TurnSide): boolean {
   const way = side === 'left' ? 1 : -1;
   return (
-    !turned.problem &&
     way * (turned.noseOffset - front.noseOffset) >= LEAST_TURN.noseMove &&
     way * turned.yawDeg >= LEAST_TURN.yawDeg &&
-    cosineOf(front.embedding, turned.embedding) >= LEAST_TURN.cosine
+    isSamePerson(front.embedding, turned)
   );
 }
 
 export interface SelfieEvidence {
-  references: Float32Array[];
+  template: FaceTemplate | undefined;
   /** Of the reference photos and earlier selfies. */
   knownHashes: string[];
   turn: { side: TurnSide; reading: FaceReading } | undefined;
+  /** Whether a head turn was due whatever this selfie shows. */
   turnDue: boolean;
-  /** False for a punch taken offline by a phone that had not heard of any head turn. */
-  couldAskForTurn: boolean;
+  /** Whether the phone held head turns when it took the selfie, and so could ask for a due one offline. */
+  heldTurns: boolean;
+  /** Whether the person is still at the camera, and can be asked for a head turn now. */
+  attended: boolean;
 }
 
 export interface SelfieVerdict {
   refusal: RejectReason | null;
+  /** With `too_dark`: the light is behind the person. */
+  backlit?: boolean;
   scores?: { faceScore: number; liveness: number };
   /** Whether the next punch needs a head turn, if this one changes that. */
   turnOwed?: boolean;
   turnExcused?: boolean;
+  /** The selfie is beyond doubt, and good enough to join the template. */
+  strong?: boolean;
+}
+
+/** The liveness model takes an honest face in bad light for a picture of one, so bad light gets advice. */
+function failedLiveness(face: Face): SelfieVerdict {
+  const flaw = flawOf(face);
+  if (flaw === 'too_dark') return { refusal: flaw };
+  return { refusal: isBacklit(face) ? 'too_dark' : (flaw ?? 'not_live'), turnOwed: true };
 }
 
 function judgeFace(face: Face, score: number, evidence: SelfieEvidence): SelfieVerdict {
-  const flaw = flawOf(face);
+  const { turn, turnDue, heldTurns, attended } = evidence;
   if (evidence.knownHashes.some((hash) => isCopy(hash, face.hash))) return { refusal: 'reused_selfie' };
-  // The liveness model takes an honest face in the dark for a picture of one.
-  if (face.liveness < PASSING_LIVENESS)
-    return flaw === 'too_dark' ? { refusal: flaw } : { refusal: flaw ?? 'not_live', turnOwed: true };
+  const matches = score >= PASSING_FACE_SCORE;
+  const turnCanDecide = matches && face.liveness >= HOPELESS_LIVENESS && (attended || turn !== undefined);
+  if (face.liveness < PASSING_LIVENESS && !turnCanDecide) return failedLiveness(face);
   const turnOwed = face.liveness < SURE_LIVENESS || undefined;
-  if (score < PASSING_FACE_SCORE) return { refusal: flaw ?? 'face_mismatch', turnOwed };
-  if (!turnOwed && !evidence.turnDue) return { refusal: null };
+  if (!matches) return { refusal: flawOf(face) ?? 'face_mismatch', turnOwed };
+  if (!turnOwed && !turnDue) return { refusal: null };
 
-  const { turn } = evidence;
-  if (turn)
-    return turnedHead(face, turn.reading, turn.side)
-      ? { refusal: null, turnOwed: false }
-      : { refusal: 'head_turn_failed', turnOwed };
-  return evidence.couldAskForTurn
-    ? { refusal: 'head_turn_needed', turnOwed }
-    : { refusal: null, turnOwed, turnExcused: true };
+  if (!turn)
+    return attended || (turnDue && heldTurns)
+      ? { refusal: 'head_turn_needed', turnOwed }
+      : { refusal: null, turnOwed, turnExcused: true };
+  const turned = turn.reading;
+  if (turned.problem || !turnedHead(face, turned, turn.side)) return { refusal: 'head_turn_failed', turnOwed };
+  // Two pictures on a screen make a turn too, so one of the photos must still pass liveness.
+  if (Math.max(face.liveness, turned.liveness) < PASSING_LIVENESS) return failedLiveness(face);
+  return { refusal: null, turnOwed: false };
 }
 
 export function judgeSelfie(selfie: FaceReading, evidence: SelfieEvidence): SelfieVerdict {
   if (selfie.problem) return { refusal: problemOf(selfie) };
-  const best = Math.max(0, ...evidence.references.map((reference) => faceScore(reference, selfie.embedding)));
-  return { ...judgeFace(selfie, best, evidence), scores: { faceScore: best, liveness: selfie.liveness } };
+  const { embedding, liveness } = selfie;
+  const faceScore = scoreAgainst(evidence.template, embedding);
+  const verdict = judgeFace(selfie, faceScore, evidence);
+  return {
+    ...verdict,
+    scores: { faceScore, liveness },
+    backlit: verdict.refusal === 'too_dark' && isBacklit(selfie),
+    strong:
+      !verdict.refusal &&
+      liveness >= SURE_LIVENESS &&
+      isClearAndBare(selfie) &&
+      isUnmistakable(embedding, evidence.template?.approved ?? []),
+  };
 }

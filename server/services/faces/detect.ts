@@ -1,9 +1,11 @@
-import { type Frame, type Point, sample, squareView, toFramePoint } from './frame';
+import { type Frame, type Point, rollOf, sample, squareView, toFramePoint } from './frame';
 import { INPUT_SIDE, type Models } from './models';
 
 /** A square around a face, by its centre. */
 export interface FaceBox extends Point {
   size: number;
+  /** How far the head leans, in radians clockwise. */
+  roll: number;
 }
 
 const SIDE = INPUT_SIDE.detector;
@@ -31,13 +33,15 @@ export function detectFaces(models: Models, frame: Frame): FaceBox[] {
     output[logits].forEach((logit, anchor) => {
       if (logit <= 0) return;
       const cell = Math.floor(anchor / perCell);
-      const [dx = 0, dy = 0, width = 0, height = 0] = output[boxes].subarray(anchor * valuesPerBox);
+      const values = output[boxes].subarray(anchor * valuesPerBox);
+      const [dx = 0, dy = 0, width = 0, height = 0, leftX = 0, leftY = 0, rightX = 0, rightY = 0] = values;
+      const roll = rollOf({ x: leftX, y: leftY }, { x: rightX, y: rightY });
       const centre = toFramePoint(
         view,
         ((cell % cellsPerRow) + 0.5) * stride + dx,
         (Math.floor(cell / cellsPerRow) + 0.5) * stride + dy,
       );
-      candidates.push({ ...centre, size: Math.max(width, height) * view.cos, logit });
+      candidates.push({ ...centre, size: Math.max(width, height) * view.cos, roll, logit });
     });
   }
   const faces: FaceBox[] = [];

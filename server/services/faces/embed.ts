@@ -26,10 +26,12 @@ export function alignedView(landmarks: Point[]): View {
   return { cos, sin, x: to.x - cos * from.x + sin * from.y, y: to.y - sin * from.x - cos * from.y };
 }
 
+/** The face as the embedder sees it: a square of interleaved RGB values from 0 to 255. */
+export const cropFace = (frame: Frame, aligned: View) => sample(frame, aligned, INPUT_SIDE.embedder, (value) => value);
+
 /** A unit vector that stands for the face. */
-export async function embedFace(models: Models, frame: Frame, aligned: View): Promise<Float32Array> {
-  const pixels = sample(frame, aligned, INPUT_SIDE.embedder, (value) => (value - 127) / 128);
-  const embedding = await models.embedder(toBgrPlanes(pixels));
+export async function embedFace(models: Models, crop: Float32Array): Promise<Float32Array> {
+  const embedding = await models.embedder(toBgrPlanes(crop.map((value) => (value - 127) / 128)));
   const length = Math.hypot(...embedding);
   return embedding.map((value) => value / length);
 }

@@ -16,9 +16,16 @@ export interface View extends Point {
   sin: number;
 }
 
-export async function decodeFrame(jpeg: Uint8Array): Promise<Frame> {
+export interface Photo {
+  jpeg: Uint8Array;
+  /** Degrees to turn it clockwise before it is read. */
+  rotation: 0 | 90 | 180 | 270;
+}
+
+export async function decodeFrame({ jpeg, rotation }: Photo, longestSide: number): Promise<Frame> {
   const { data, info } = await sharp(jpeg, { autoOrient: true })
-    .resize(640, 640, { fit: 'inside', withoutEnlargement: true })
+    .rotate(rotation)
+    .resize(longestSide, longestSide, { fit: 'inside', withoutEnlargement: true })
     .removeAlpha()
     .toColourspace('srgb')
     .raw()
@@ -26,12 +33,15 @@ export async function decodeFrame(jpeg: Uint8Array): Promise<Frame> {
   return { rgb: data, width: info.width, height: info.height };
 }
 
-export const squareView = (centre: Point, size: number, side: number): View => ({
-  cos: size / side,
-  sin: 0,
-  x: centre.x - size / 2,
-  y: centre.y - size / 2,
-});
+/** A square of `size` frame pixels, seen as `side` input pixels and turned about its centre by `roll` radians. */
+export function squareView(centre: Point, size: number, side: number, roll = 0): View {
+  const cos = (Math.cos(roll) * size) / side;
+  const sin = (Math.sin(roll) * size) / side;
+  return { cos, sin, x: centre.x - ((cos - sin) * side) / 2, y: centre.y - ((sin + cos) * side) / 2 };
+}
+
+/** The slope of the line between two eyes, in radians clockwise from level. */
+export const rollOf = (left: Point, right: Point) => Math.atan2(right.y - left.y, right.x - left.x);
 
 export const toFramePoint = (view: View, x: number, y: number): Point => ({
   x: view.cos * x - view.sin * y + view.x,

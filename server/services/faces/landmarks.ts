@@ -1,10 +1,12 @@
 import { sumOf } from '@/shared/money';
 import type { FaceBox } from './detect';
-import { type Frame, type Point, sample, squareView, toFramePoint } from './frame';
+import { type Frame, type Point, rollOf, sample, squareView, toFramePoint } from './frame';
 import { INPUT_SIDE, type Models } from './models';
 
 const CROP_MARGIN = 1.4;
 const LEAST_CONFIDENCE = 0.5;
+/** A face that leans further is read in another rotation of the photo, since the liveness model needs it upright. */
+const MOST_ROLL = (55 * Math.PI) / 180;
 /** FaceMesh's points for both eyes, the nose and both corners of the mouth, each from the photo's left. */
 const FIVE_POINTS = [[33, 133], [362, 263], [1], [61], [291]];
 const OUTER_EYE_CORNERS = [33, 263] as const;
@@ -27,9 +29,10 @@ function poseOf(points: Point[], mesh: Float32Array) {
   };
 }
 
-/** Five points and the pose of the face in a box, or undefined where the box holds no face after all. */
+/** Five points and the pose of the face in a box, or undefined where the box holds no upright face after all. */
 export function findLandmarks(models: Models, frame: Frame, box: FaceBox) {
-  const view = squareView(box, box.size * CROP_MARGIN, INPUT_SIDE.mesh);
+  // The crop is levelled, because FaceMesh misplaces its points on a face that leans.
+  const view = squareView(box, box.size * CROP_MARGIN, INPUT_SIDE.mesh, box.roll);
   const { Identity_1: confidence, Identity_2: mesh } = models.mesh(
     sample(frame, view, INPUT_SIDE.mesh, (value) => value / 255),
   );
@@ -37,5 +40,6 @@ export function findLandmarks(models: Models, frame: Frame, box: FaceBox) {
   const points = FIVE_POINTS.map((indexes) =>
     centreOf(indexes.map((index) => toFramePoint(view, mesh[index * 3]!, mesh[index * 3 + 1]!))),
   );
-  return { points, pose: poseOf(points, mesh) };
+  if (Math.abs(rollOf(points[0]!, points[1]!)) > MOST_ROLL) return undefined;
+  return { points, confidence: confidence[0]!, pose: poseOf(points, mesh) };
 }

@@ -2,12 +2,20 @@ import { availableParallelism } from 'node:os';
 import { Piscina } from 'piscina';
 import type { FaceReading } from '@/server/rules/punches/face';
 import { ApiError } from '@/shared/contract/api-error';
+import type { Photo } from './frame';
+
+export interface ReadingTask extends Photo {
+  /** Also measures `maskedLikeness`, which takes a third longer. */
+  seekMask?: boolean;
+}
 
 export interface FaceMatcher {
   /** Stored with each embedding, because two models' embeddings can't be compared. */
   model: string;
+  /** Goes up when the same model is shown faces better. Stored reference photos are then read again. */
+  revision: number;
   /** Refuses with the code `busy` when its queue is full. */
-  read(jpeg: Uint8Array): Promise<FaceReading>;
+  read(jpeg: Uint8Array, options?: Partial<Omit<ReadingTask, 'jpeg'>>): Promise<FaceReading>;
   close(): Promise<void>;
 }
 
@@ -31,7 +39,7 @@ export function startFaceMatcher(
     mostWaiting = workers * WAITING_PER_WORKER,
   }: PoolOptions = {},
 ): FaceMatcher {
-  const pool = new Piscina<Uint8Array, FaceReading>({
+  const pool = new Piscina<ReadingTask, FaceReading>({
     filename: workerFile,
     minThreads: warm ? workers : 0,
     maxThreads: workers,
@@ -39,11 +47,12 @@ export function startFaceMatcher(
   });
   return {
     model: 'faceplugin-fr_feature-0.0.1',
-    async read(jpeg) {
+    revision: 2,
+    async read(jpeg, { rotation = 0, seekMask } = {}) {
       if (pool.queueSize >= mostWaiting)
         throw new ApiError(503, 'busy', 'Many faces are being checked right now. Try again in a moment.');
       // The pool ends a worker whose task is aborted, and replaces any worker that ends.
-      return pool.run(jpeg, { signal: AbortSignal.timeout(DEADLINE_MS) });
+      return pool.run({ jpeg, rotation, seekMask }, { signal: AbortSignal.timeout(DEADLINE_MS) });
     },
     close: () => pool.destroy(),
   };
