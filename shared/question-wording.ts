@@ -59,6 +59,8 @@ const QUESTIONS = {
     `This looks like ${name} (${employeeNo}), who already has a record. If they are coming back, use Rehire on their page.`,
   second_record_elsewhere: () =>
     'This person may already have a record, outside the people that you look after. Ask an owner before you add another.',
+  another_face: (name: string) =>
+    `One of these photos doesn’t look like the other photos of ${name}. Whoever it shows could punch as them.`,
   office_abroad: (office: string) =>
     `${office} would be outside the Philippines. People can clock in only there, so check its latitude and longitude.`,
 

@@ -3,7 +3,7 @@ import { STRANGER } from '@/dev/portraits/cast';
 import { shootPortrait } from '@/dev/portraits/shoot';
 import { enrolmentApi } from '@/shared/api/enrolment';
 import { punchReviewApi } from '@/shared/api/punch-review';
-import type { PunchType } from '@/shared/api/punches';
+import { punchApi, type PunchType } from '@/shared/api/punches';
 import { MINUTE_MS } from '@/shared/calendar';
 import { type Place, placeNorthOf } from '@/shared/geofence';
 import type { Demo } from './organisation';
@@ -30,6 +30,7 @@ export async function punchByPhone(
     'selfie',
   );
   const punch = { ...honestSubmission(near, at, selfieUrl, sentAt), type };
+  if (dark) return person.call(punchApi.submit, punch);
   return punchAndTurn(person.call, punch, (turn) => shootPortrait(portrait, 1, { turn }));
 }
 
@@ -51,7 +52,8 @@ export const INCIDENTS: ((demo: Demo, person: Person, punch: Planned) => Promise
   async (demo, person, punch) => {
     for (let tries = 1; tries < 3; tries++) await punchByPhone(demo, person, punch, { dark: true });
     await sendToHr(person, await punchByPhone(demo, person, punch, { dark: true }));
-    const photoUrl = await uploadJpeg(person.call, await shootPortrait(person.portrait, 1), 'reference');
-    await person.call(enrolmentApi.offer, { photoUrl, consent: true });
+    const upload = async (shot: number) => uploadJpeg(person.call, await shootPortrait(person.portrait, shot), 'reference');
+    const photos = { photoUrl: await upload(1), secondPhotoUrl: await upload(2), thirdPhotoUrl: await upload(0) };
+    await person.call(enrolmentApi.offer, { ...photos, consent: true });
   },
 ];

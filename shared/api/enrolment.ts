@@ -5,7 +5,13 @@ import { listQuery, pageOf } from '@/shared/contract/records';
 import { nothing, route } from '@/shared/contract/route';
 import { mediaUrl } from './media';
 
-export const MOST_REFERENCE_PHOTOS = 3;
+export const PHOTO_FIELDS = ['photoUrl', 'secondPhotoUrl', 'thirdPhotoUrl'] as const;
+export const MOST_REFERENCE_PHOTOS = PHOTO_FIELDS.length;
+
+/** Selfies are matched to the mean of someone's photos, so three do better than one. */
+const photoSet = z.object({ photoUrl: mediaUrl, secondPhotoUrl: mediaUrl.nullish(), thirdPhotoUrl: mediaUrl.nullish() });
+export type PhotoSet = z.output<typeof photoSet>;
+export const photosIn = (set: PhotoSet) => PHOTO_FIELDS.flatMap((field) => set[field] ?? []);
 
 const photo = z.object({ id, photoUrl: mediaUrl, consentedAt: instant });
 const namedPhoto = photo.extend({ employeeId: id, employeeName: z.string() });
@@ -18,14 +24,14 @@ export const enrolmentApi = {
     scope: 'mobile',
     summary: 'Read own reference photos',
     input: nothing,
-    output: z.object({ enrolled: z.array(photo), offered: photo.nullable() }),
+    output: z.object({ enrolled: z.array(photo), offered: photo.extend(photoSet.shape).nullable() }),
   }),
   offer: route({
     method: 'POST',
     path: '/reference-photos',
     scope: 'mobile',
-    summary: 'Send HR own reference photo, in place of any that is waiting',
-    input: z.object({ photoUrl: mediaUrl, consent: z.literal(true, 'Enrolment needs your consent.') }),
+    summary: 'Send HR own reference photos, in place of any that are waiting',
+    input: photoSet.extend({ consent: z.literal(true, 'Enrolment needs your consent.') }),
     output: nothing,
   }),
   offered: route({
@@ -35,7 +41,7 @@ export const enrolmentApi = {
     permission: ENROLS_FACES,
     summary: 'List reference photos that wait for approval',
     input: paging,
-    output: pageOf(namedPhoto.extend({ enrolledUrls: z.array(mediaUrl) })),
+    output: pageOf(namedPhoto.extend({ ...photoSet.shape, enrolledUrls: z.array(mediaUrl) })),
   }),
   approve: route({
     method: 'POST',
@@ -91,7 +97,12 @@ export const enrolmentApi = {
     about: 'employee',
     summary: 'Enrol reference photo',
     addsToRecord: true,
-    input: withId.extend({ photoUrl: mediaUrl, consent: z.literal(true, 'Enrolment needs the employee’s consent.') }),
+    input: withId.extend({
+      ...photoSet.shape,
+      consent: z.literal(true, 'Enrolment needs the employee’s consent.'),
+      /** Removes the oldest photos where there would be more than three. */
+      replaceOldest: z.boolean().optional(),
+    }),
     output: nothing,
   }),
   remove: route({

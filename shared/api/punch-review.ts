@@ -21,7 +21,7 @@ export const REVIEW_MARKS = {
   },
   no_head_turn: {
     label: 'No head turn',
-    meaning: 'A head turn was due, but the phone was offline and could not be told.',
+    meaning: 'A head turn was needed, but the phone was offline or the person had left the screen.',
   },
   unchecked: { label: 'Not checked', meaning: 'The face check keeps failing to finish. Compare the photos yourself.' },
 };

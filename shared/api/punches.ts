@@ -115,7 +115,7 @@ const punchAnswer = punch.extend({
    * With `head_turn_needed`: send this punch again, with a turn to this side as its `headTurnUrl` and that photo's time
    * as `clock.queuedAt`. If the turn passes, the punch counts at the time of its selfie.
    */
-  turnAsked: headTurn.shape.side.optional(),
+  turnAsked: headTurn.shape.side.nullish(),
 });
 export type PunchAnswer = z.input<typeof punchAnswer>;
 

@@ -7,7 +7,7 @@ import { renewReferences } from '@/server/features/enrolment/renewal';
 import { loadTemplates } from '@/server/features/enrolment/templates';
 import { expirePersonalData } from '@/server/features/privacy/retention';
 import { recognise } from '@/server/rules/punches/recognise';
-import { enrolmentApi } from '@/shared/api/enrolment';
+import { enrolmentApi, PHOTO_FIELDS, photosIn } from '@/shared/api/enrolment';
 import { punchReviewApi } from '@/shared/api/punch-review';
 import { DAY_MS } from '@/shared/calendar';
 import { refusalOf, serverForTests } from '@/test/support/api';
@@ -57,6 +57,42 @@ test('an employee’s own photo needs their consent, and counts only once HR app
     enrolled: [{ consentedAt: rows[0].consentedAt }],
   });
   expect(await ana.punch({ of: faces.own })).toMatchObject({ status: 'accepted' });
+});
+
+async function setOf(call, ...people) {
+  const photos = { consent: true };
+  for (const [index, person] of people.entries())
+    photos[PHOTO_FIELDS[index]] = await uploadJpeg(call, await person.selfie(), 'reference');
+  return photos;
+}
+
+test('three photos go to HR as one offer, with only a poor one retaken, and replace the old photo', async () => {
+  const { hr, hire } = await setUpCompany(server);
+  const ana = await hire({ face: faces.own });
+  const first = await setOf(ana.call, faces.own, faces.stranger, faces.own);
+  expect((await refusalOf(ana.call(enrolmentApi.offer, first))).fields).toEqual({
+    secondPhotoUrl: expect.stringMatching(/doesn’t look like/),
+  });
+  const retaken = { ...first, secondPhotoUrl: (await setOf(ana.call, faces.own)).photoUrl };
+  await ana.call(enrolmentApi.offer, retaken);
+
+  server.clock.advance(3 * DAY_MS);
+  await expirePersonalData.run(server.context);
+  const { rows } = await hr(enrolmentApi.offered, {});
+  expect(rows.map(photosIn)).toEqual([photosIn(retaken)]);
+  await hr(enrolmentApi.approve, { id: rows[0].id });
+  expect((await hr(enrolmentApi.list, { id: ana.id })).map(({ photoUrl }) => photoUrl)).toEqual(photosIn(retaken));
+  expect(await server.context.db.$count(media)).toBe(3);
+  expect(await ana.punch()).toMatchObject({ status: 'accepted' });
+});
+
+test('HR’s photos are enrolled all or none', async () => {
+  const { hr, hire } = await setUpCompany(server);
+  const { id } = await hire();
+  const photos = await setOf(hr, faces.own, faces.nobody);
+  const { fields } = await refusalOf(hr(enrolmentApi.add, { id, ...photos, thirdPhotoUrl: photos.photoUrl }));
+  expect(fields).toEqual({ secondPhotoUrl: expect.stringMatching(/No face/), thirdPhotoUrl: expect.stringMatching(/twice/) });
+  expect(await hr(enrolmentApi.list, { id })).toEqual([]);
 });
 
 test('a declined photo is deleted, and the employee is told why', async () => {

@@ -36,8 +36,9 @@ test('from an empty database to a payslip, through the screens', async ({ server
     await choose(hr, 'Pay group', 'Staff');
     await press(hr, 'Save');
 
-    await press(hr, 'Add a reference photo');
-    const [chooser] = await Promise.all([hr.waitForEvent('filechooser'), press(hr, 'Choose a photo')]);
+    await press(hr, 'Add reference photos');
+    const firstPhoto = hr.getByRole('button', { name: 'Choose a photo' }).first();
+    const [chooser] = await Promise.all([hr.waitForEvent('filechooser'), firstPhoto.click()]);
     await chooser.setFiles({ name: 'ana.jpg', mimeType: 'image/jpeg', buffer: await faces.own.reference() });
     await see(hr, 'Choose another');
     await hr.getByRole('checkbox', { name: 'The employee has consented' }).click();

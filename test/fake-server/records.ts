@@ -92,7 +92,7 @@ export function answerFromRecords(on: On, records: ReturnType<typeof newRecords>
       const at = new Date(+capturedAt - clock.skewMs).toISOString();
       punches.push({ id, type, at, rejectReason, status: rejectReason ? 'rejected' : 'accepted', officeId: OFFICE.id });
     }
-    return punches.find((punch) => punch.id === id)!;
+    return { ...punches.find((punch) => punch.id === id)!, turnAsked: null };
   });
   on(timeRecordApi.mine, (_, session) => ({ started: own(session).punches.length > 0 }));
 

@@ -34,7 +34,7 @@ test.each([
 
 test.each([
   ['Your face isn’t enrolled yet', { punchExempt: false, offered: null }],
-  ['Your photo is with HR', { punchExempt: false, offered: {} }],
+  ['Your photos are with HR', { punchExempt: false, offered: {} }],
   ['You don’t need to clock in', { punchExempt: true, offered: null }],
 ])('with no face enrolled, Home has no clock button and says: %s', async (notice, { punchExempt, offered }) => {
   server.on(punchApi.timeClock, () => ({ faceEnrolled: false, punchExempt }));

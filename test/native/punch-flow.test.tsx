@@ -96,7 +96,7 @@ test('Android’s location dialog may show only while location is off, so that G
 
 describe('a selfie that doesn’t match', () => {
   beforeEach(async () => {
-    server.on(punchApi.submit, ({ id }) => ({ id, status: 'rejected', rejectReason: 'face_mismatch' }));
+    server.on(punchApi.submit, ({ id }) => ({ id, status: 'rejected', rejectReason: 'face_mismatch', turnAsked: null }));
     openAtOffice();
     for (const button of ['Clock In', 'Take selfie']) await press(button);
   });
@@ -121,11 +121,11 @@ describe('a head turn that the server asks for', () => {
   const sent = () => server.callsTo(punchApi.submit).map(({ input }) => input);
 
   beforeEach(async () => {
-    server.on(punchApi.submit, ({ id, type, capturedAt: at, headTurnUrl }) =>
-      headTurnUrl
-        ? { id, type, at, status: 'accepted' }
-        : { id, type, at, status: 'rejected', rejectReason: 'head_turn_needed', turnAsked: 'left' },
-    );
+    server.on(punchApi.submit, ({ id, type, capturedAt, headTurnUrl }) => {
+      const result = headTurnUrl ? { status: 'accepted' } : { status: 'rejected', rejectReason: 'head_turn_needed' };
+      server.records.ana.punches[0] = { id, type, at: capturedAt.toISOString(), ...result };
+      return { ...server.records.ana.punches[0], turnAsked: headTurnUrl ? null : 'left' };
+    });
     openAtOffice();
     for (const button of ['Clock In', 'Take selfie', 'Submit']) await press(button);
     await see('Now turn your head to your left');

@@ -10,8 +10,8 @@ export function OftenRefused() {
   return (
     <>
       <Text color="muted">
-        People with {OFTEN_REFUSED.times} or more selfies refused in {OFTEN_REFUSED.days} days. Open one to add a newer
-        reference photo.
+        People with {OFTEN_REFUSED.times} or more selfies refused in {OFTEN_REFUSED.days} days. Open one to enrol newer
+        reference photos.
       </Text>
       <PagedTable
         route={punchReviewApi.oftenRefused}

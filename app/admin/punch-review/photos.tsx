@@ -8,7 +8,7 @@ import { EmptyState, QueryView } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { type RowOf, useAction, useApi } from '@/hooks/use-api';
 import { call } from '@/lib/api';
-import { enrolmentApi } from '@/shared/api/enrolment';
+import { enrolmentApi, MOST_REFERENCE_PHOTOS, photosIn } from '@/shared/api/enrolment';
 import { formatInstant } from '@/shared/format';
 import { ReasonDialog } from './reason-dialog';
 
@@ -16,15 +16,17 @@ function OfferedPhoto({ offer, onDecline }: { offer: RowOf<typeof enrolmentApi.o
   const approve = useAction(() => call(enrolmentApi.approve, { id: offer.id }), {
     done: `${offer.employeeName} is enrolled`,
   });
+  const newUrls = photosIn(offer);
+  const replaced = offer.enrolledUrls.length + newUrls.length - MOST_REFERENCE_PHOTOS;
   return (
     <Card
       title={offer.employeeName}
-      subtitle={`Took this photo and consented on ${formatInstant(offer.consentedAt)}. Approve it only if it shows them.`}
+      subtitle={`Consented on ${formatInstant(offer.consentedAt)}. Approve only if every new photo shows them.`}
     >
       <PhotoRow
         photos={[
-          { url: offer.photoUrl, label: 'New photo' },
-          ...offer.enrolledUrls.map((url) => ({ url, label: 'Enrolled' })),
+          ...newUrls.map((url) => ({ url, label: 'New photo' })),
+          ...offer.enrolledUrls.map((url, index) => ({ url, label: index < replaced ? 'To be replaced' : 'Enrolled' })),
         ]}
       />
       <Row wrap gap={8}>
@@ -109,10 +111,10 @@ export function Photos() {
         <ReasonDialog
           route={enrolmentApi.decline}
           id={decliningId}
-          title="Decline this photo"
-          action="Decline photo"
-          hint="The photo will be deleted."
-          done="Photo declined"
+          title="Decline these photos"
+          action="Decline photos"
+          hint="The new photos will be deleted."
+          done="Photos declined"
           onClose={() => setDecliningId(undefined)}
         />
       )}

@@ -12,15 +12,15 @@ export function EnrolmentNotice({ punchExempt }: { punchExempt?: boolean }) {
     return <Banner tone="good" title="You don’t need to clock in" message="Your workdays count as worked in full." />;
   if (offered)
     return (
-      <Banner title="Your photo is with HR" message="You can clock in once they approve it. You’ll get a message." />
+      <Banner title="Your photos are with HR" message="You can clock in once they are approved. You’ll get a message." />
     );
   return (
     <Banner
       tone="warning"
       title="Your face isn’t enrolled yet"
-      message="Take a reference photo. You can clock in once HR has approved it."
+      message="Take three reference photos. You can clock in once HR has approved them."
     >
-      <Button size="small" icon="camera" label="Reference photo" onPress={() => navigate('ReferencePhoto')} />
+      <Button size="small" icon="camera" label="Reference photos" onPress={() => navigate('ReferencePhoto')} />
     </Banner>
   );
 }

@@ -17,17 +17,17 @@ const sectionsFor = ({ name, address, phone, selfieRetentionDays }: Received<typ
   'What is collected': [
     'Your personal, employment and pay details, your requests, and the devices that you sign in on.',
     'A selfie and your location at each punch. Your location is sent at no other time.',
-    'A reference photo, with your consent, and face data worked out from it.',
+    'Reference photos, with your consent, and face data worked out from them and from your last three clear selfies.',
   ],
   'Automatic checks': [
-    'A punch is rejected if it is outside your office’s zone, or if its selfie doesn’t match your reference photo. You can ask HR to review it, or to enter your time without a selfie.',
+    'A punch is rejected if it is outside your office’s zone, or if its selfie doesn’t match your reference photos. You can ask HR to review it, or to enter your time without a selfie.',
   ],
   'Who sees it': [
     'HR administrators see all of it. Your approvers see your requests, attendance and leave balance, and never your pay or government numbers.',
     'The BIR, SSS, PhilHealth, Pag-IBIG and the company’s bank get what payroll needs.',
   ],
   'How long it is kept': [
-    `A punch’s selfie and location are erased after ${countOf(selfieRetentionDays, 'day')}. A fingerprint of the selfie stays, so that it can’t be used again. Your reference photo stays until HR removes it or erases your data.`,
+    `A punch’s selfie, its face data and its location are erased after ${countOf(selfieRetentionDays, 'day')}. A fingerprint of the selfie stays, so that it can’t be used again. Your reference photos stay until HR removes them or erases your data.`,
     WHAT_THE_LAW_KEEPS,
   ],
   'Your rights': [

@@ -62,7 +62,7 @@ export function ProfileScreen() {
             <Card>
               <ListRow
                 icon="happy"
-                title="Reference photo"
+                title="Reference photos"
                 detail="For the face check"
                 trailing={
                   profile.faceEnrolled ? (

@@ -3,34 +3,30 @@ import { PhotoRow } from '@/components/punch/photo-row';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
-import { Stack } from '@/components/ui/layout';
 import { OptionList } from '@/components/ui/option-list';
 import { ListRow } from '@/components/ui/rows';
 import { Screen } from '@/components/ui/screen';
 import { QueryView } from '@/components/ui/states';
-import { useAction, useApi } from '@/hooks/use-api';
-import { call, uploadPhoto } from '@/lib/api';
+import { useApi } from '@/hooks/use-api';
 import { useParts } from '@/lib/device/parts';
-import { messageOf } from '@/lib/notices';
-import { enrolmentApi, MOST_REFERENCE_PHOTOS } from '@/shared/api/enrolment';
-import { hasCode } from '@/shared/contract/api-error';
-import { FaceCamera } from './face-camera';
+import { enrolmentApi, MOST_REFERENCE_PHOTOS, photosIn } from '@/shared/api/enrolment';
 import { ObstacleCard } from './obstacle';
+import { PhotoSitting } from './photo-sitting';
 
 function Consent({ onGiven }: { onGiven: () => unknown }) {
   const [agreed, setAgreed] = useState(false);
   return (
-    <Card title="Take a reference photo">
+    <Card title="Take three reference photos">
       <ListRow
         icon="scan"
-        title="What it is for"
-        detail="Each selfie is matched to it, so that nobody else can punch as you."
+        title="What they are for"
+        detail="Each selfie is matched to them and to your latest clear selfies, so that nobody else can punch as you."
       />
       <ListRow
         icon="lock-closed"
         color="blue"
-        title="Who sees it"
-        detail="You and HR. It is kept encrypted on your company’s own server."
+        title="Who sees them"
+        detail="You and HR. They are kept encrypted on your company’s own server."
       />
       <ListRow
         icon="hand-left"
@@ -49,47 +45,6 @@ function Consent({ onGiven }: { onGiven: () => unknown }) {
   );
 }
 
-function Capture({ onSent, onFail }: { onSent: () => void; onFail: () => void }) {
-  const [photo, setPhoto] = useState<string>();
-  const send = useAction(
-    async (uri: string) => call(enrolmentApi.offer, { photoUrl: await uploadPhoto(uri, 'reference'), consent: true }),
-    {
-      onDone: onSent,
-      // A poor photo is taken again. One that didn't get through is kept.
-      onError: (error) => hasCode(error, 'invalid') && setPhoto(undefined),
-    },
-  );
-  return (
-    <>
-      {send.error ? (
-        <Banner tone="danger" message={messageOf(send.error)} />
-      ) : (
-        <Banner message="Look straight ahead in good light, with no mask or cap." />
-      )}
-      <FaceCamera
-        shutterLabel="Take photo"
-        preview={photo}
-        onFail={onFail}
-        onShot={({ uri }) => {
-          send.reset();
-          setPhoto(uri);
-        }}
-      >
-        <Stack gap={4}>
-          <Button
-            size="clock"
-            icon="paper-plane"
-            label="Send to HR"
-            busy={send.busy}
-            onPress={() => photo && send.run(photo)}
-          />
-          <Button kind="quiet" label="Retake" disabled={send.busy} onPress={() => setPhoto(undefined)} />
-        </Stack>
-      </FaceCamera>
-    </>
-  );
-}
-
 export function ReferencePhotoScreen() {
   const { camera } = useParts();
   const query = useApi(enrolmentApi.mine, {});
@@ -98,8 +53,8 @@ export function ReferencePhotoScreen() {
   const openCamera = () =>
     camera.requestPermission().then((granted) => setStep(granted ? 'camera' : 'camera_denied'), cameraFailed);
   return (
-    <Screen back eyebrow="Face check" title="Reference photo">
-      {step === 'camera' && <Capture onSent={() => setStep('photos')} onFail={cameraFailed} />}
+    <Screen back eyebrow="Face check" title="Reference photos">
+      {step === 'camera' && <PhotoSitting onSent={() => setStep('photos')} onFail={cameraFailed} />}
       {step !== 'camera' && step !== 'photos' && <ObstacleCard obstacle={step} onRetry={openCamera} />}
       {step === 'photos' && (
         <QueryView query={query}>
@@ -108,23 +63,23 @@ export function ReferencePhotoScreen() {
               {offered && (
                 <Banner
                   title="Waiting for HR"
-                  message="You will get a message once HR has looked at your photo. A new one would take its place."
+                  message="You will get a message once HR has looked at your photos. New ones would take their place."
                 />
               )}
               {(offered || enrolled.length > 0) && (
                 <Card
                   title="Your photos"
-                  subtitle={`You can have up to ${MOST_REFERENCE_PHOTOS}, such as with and without glasses.`}
+                  subtitle={enrolled.length < MOST_REFERENCE_PHOTOS ? 'With three, your selfies pass more easily.' : 'If your selfies are often refused, take new ones to replace these.'}
                 >
                   <PhotoRow
                     photos={[
                       ...enrolled.map(({ photoUrl }) => ({ url: photoUrl, label: 'Enrolled' })),
-                      { url: offered?.photoUrl ?? null, label: 'Waiting' },
+                      ...(offered ? photosIn(offered) : []).map((url) => ({ url, label: 'Waiting' })),
                     ]}
                   />
                 </Card>
               )}
-              {enrolled.length < MOST_REFERENCE_PHOTOS && <Consent onGiven={openCamera} />}
+              <Consent onGiven={openCamera} />
             </>
           )}
         </QueryView>

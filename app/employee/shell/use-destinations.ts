@@ -99,7 +99,7 @@ export function useDestinations() {
       onPress: () => showArea('admin'),
     },
     referencePhoto: {
-      label: 'Reference photo',
+      label: 'Reference photos',
       detail: 'For the face check',
       icon: 'happy',
       color: 'green',

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { altering, answering } from '@/dev/tour/replies';
 import { pressing, type Stop } from '@/dev/tour/stop';
-import { type Punch, punchApi } from '@/shared/api/punches';
+import { type Punch, type PunchAnswer, punchApi } from '@/shared/api/punches';
 
 const punching = (name: string, act: Stop['act'], ...given: NonNullable<Stop['given']>): Stop => ({
   name,
@@ -29,8 +29,8 @@ const headTurnAsked = altering(punchApi.timeClock, (clock) => ({
   offices: clock.offices.map((office) => ({ ...office, headTurn: true })),
   headTurns: [{ id: 'tour', side: 'left' as const }],
 }));
-const judged = (status: Punch['status'], rejectReason: Punch['rejectReason'] = null) =>
-  answering(punchApi.submit, ({ id, type, capturedAt: at }): Punch => ({
+const judged = (status: Punch['status'], rejectReason: Punch['rejectReason'] = null, more?: Partial<PunchAnswer>) =>
+  answering(punchApi.submit, ({ id, type, capturedAt: at }): PunchAnswer => ({
     id,
     type,
     at,
@@ -39,6 +39,7 @@ const judged = (status: Punch['status'], rejectReason: Punch['rejectReason'] = n
     source: 'browser',
     officeId: null,
     distanceM: null,
+    ...more,
   }));
 
 async function readyWithoutLight(page: Page) {
@@ -53,6 +54,16 @@ async function rejectedAfterWaiting(page: Page) {
   await reaching('was not counted')(page);
 }
 
+const sitting = (name: string, text: string, ...buttons: string[]): Stop => ({
+  name,
+  as: 'employee',
+  path: '/me/reference-photo',
+  async act(page) {
+    await page.getByRole('checkbox', { name: /I consent/ }).click();
+    await reaching(text, 'Open the camera', ...buttons)(page);
+  },
+});
+
 export const stops: Stop[] = [
   punching('punch-not-allowed', reaching('is not allowed'), nothingAllowed),
   punching('punch-locating', reaching('Accurate to'), standingAt(14.5547, 240)),
@@ -60,6 +71,8 @@ export const stops: Stop[] = [
   punching('punch-camera', readyWithoutLight),
   punching('punch-preview', reaching('Retake', 'Take selfie')),
   punching('punch-head-turn', reaching('turn your head', 'Take selfie'), headTurnAsked),
+  punching('punch-turn-asked', reaching('your punch counts at', ...SUBMIT), judged('rejected', 'head_turn_needed', { turnAsked: 'right' })),
+  punching('punch-backlit', reaching('Light from behind', ...SUBMIT), judged('rejected', 'too_dark', { backlit: true })),
   punching('punch-accepted', reaching('Accepted', ...SUBMIT), judged('accepted')),
   punching('punch-saved', reaching('keeps this time', ...SUBMIT), weakSignal),
   punching('waiting-punches', pressing(...SUBMIT, 'Done', /1 punch waiting/), weakSignal),
@@ -68,6 +81,8 @@ export const stops: Stop[] = [
   { ...punching('punch-rejected', reaching('Send to HR', ...SUBMIT)), as: 'approver' },
   { name: 'punch-rejected-day', as: 'approver', path: ({ today }) => `/me/time/${today}` },
   { name: 'reference-photo', as: 'employee', path: '/me/reference-photo' },
+  sitting('reference-photo-camera', 'Photo 2 of 3', 'Take photo 1'),
+  sitting('reference-photo-check', 'Check your photos', 'Take photo 1', 'Take photo 2', 'Take photo 3'),
   ...['queue', 'photos', 'refused', 'all', 'turns'].map((tab): Stop => ({
     name: `hr-punch-review-${tab}`,
     as: 'hr',

@@ -3,14 +3,14 @@ import { media } from '@/server/db/schema/media';
 import { referencePhotos } from '@/server/db/schema/reference-photos';
 import { about, findEmployee } from '@/server/features/employees/lookup';
 import { type Feature, handle } from '@/server/http/handler';
-import { readOwnPhoto } from '@/server/services/media-store';
 import { refuseOutOfReach } from '@/server/services/reach';
 import { enrolmentApi } from '@/shared/api/enrolment';
 import { notFound } from '@/shared/contract/api-error';
 import { findLookalikes, lookalikeHandlers } from './lookalikes';
 import { offeredPhotoHandlers } from './offered-photos';
+import { checkPhotos } from './photo-checks';
 import { policyHandlers } from './policy';
-import { enrolPhoto, listReferences, refreshEnrolment } from './references';
+import { enrolPhotos, listReferences, refreshEnrolment } from './references';
 import { renewReferences } from './renewal';
 
 export const enrolment: Feature = {
@@ -23,13 +23,9 @@ export const enrolment: Feature = {
     handle(enrolmentApi.list, ({ db, input }) => listReferences(db, [input.id])),
 
     handle(enrolmentApi.add, async (context) => {
-      const { db, input, actor } = context;
-      const jpeg = await readOwnPhoto(
-        db,
-        { id: input.photoUrl, ownerId: actor.employeeId, purpose: 'reference' },
-        'photoUrl',
-      );
-      context.audit(about(await enrolPhoto(context, input.id, { id: input.photoUrl, jpeg })));
+      const { input, actor, audit } = context;
+      const photos = await checkPhotos(context, actor.employeeId, input);
+      audit(about(await enrolPhotos(context, input.id, photos, { replaceOldest: input.replaceOldest })));
     }),
 
     handle(enrolmentApi.remove, async (context) => {

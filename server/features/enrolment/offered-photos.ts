@@ -1,4 +1,4 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
 import type { Db } from '@/server/db/connection';
 import { readPage } from '@/server/db/paging';
 import { media } from '@/server/db/schema/media';
@@ -6,14 +6,13 @@ import { offeredPhotos, referencePhotos } from '@/server/db/schema/reference-pho
 import { about, findEmployee, withEmployeeNames } from '@/server/features/employees/lookup';
 import { handle, handleInSteps, type RequestContext } from '@/server/http/handler';
 import type { Context } from '@/server/services/context';
-import { readOwnPhoto } from '@/server/services/media-store';
 import { notify } from '@/server/services/messages';
 import { ofPeopleInReach } from '@/server/services/reach';
 import { ENROLS_FACES } from '@/shared/access';
-import { enrolmentApi, MOST_REFERENCE_PHOTOS } from '@/shared/api/enrolment';
+import { enrolmentApi, photosIn } from '@/shared/api/enrolment';
 import { ApiError, invalid } from '@/shared/contract/api-error';
-import { PASSING_LIVENESS } from '@/shared/face-scores';
-import { enrolPhoto, listReferences, readReference } from './references';
+import { checkOwnPhotos, checkPhotos } from './photo-checks';
+import { enrolPhotos, listReferences } from './references';
 
 const selectOffers = (db: Db) =>
   db
@@ -21,6 +20,8 @@ const selectOffers = (db: Db) =>
       id: offeredPhotos.id,
       employeeId: offeredPhotos.employeeId,
       photoUrl: offeredPhotos.mediaId,
+      secondPhotoUrl: offeredPhotos.secondMediaId,
+      thirdPhotoUrl: offeredPhotos.thirdMediaId,
       consentedAt: offeredPhotos.consentedAt,
     })
     .from(offeredPhotos);
@@ -32,9 +33,6 @@ async function photosOf(db: Db, employeeId: string) {
   const [offered = null] = await selectOffers(db).where(eq(offeredPhotos.employeeId, employeeId));
   return { offered, enrolled: await listReferences(db, [employeeId]) };
 }
-
-const readOffer = (db: Db, id: string, ownerId: string) =>
-  readOwnPhoto(db, { id, ownerId, purpose: 'reference' }, 'photoUrl');
 
 /** A waiting photo never changes, since a newer one has its own id. So the id is the version that was seen. */
 async function noLongerWaiting(context: Context, id: string) {
@@ -62,18 +60,27 @@ export const offeredPhotoHandlers = [
   handle(enrolmentApi.mine, ({ db, actor }) => photosOf(db, actor.employeeId)),
 
   handleInSteps(enrolmentApi.offer, async (request, commit) => {
-    const [{ employeeId }, mediaId] = [request.actor, request.input.photoUrl];
-    const { liveness } = await readReference(request, await readOffer(request.db, mediaId, employeeId));
-    if (liveness < PASSING_LIVENESS)
-      throw invalid({ photoUrl: 'This didn’t pass as a live photo. Take it in person, in brighter, even light.' });
+    const { actor, input } = request;
+    const { employeeId } = actor;
+    await checkOwnPhotos(request, employeeId, input);
     return commit(async ({ db, clock }) => {
       await findEmployee(db, employeeId, { lock: true });
       const { offered, enrolled } = await photosOf(db, employeeId);
-      if ([offered, ...enrolled].some((photo) => photo?.photoUrl === mediaId)) return;
-      if (enrolled.length >= MOST_REFERENCE_PHOTOS)
-        throw invalid({ photoUrl: `You have ${MOST_REFERENCE_PHOTOS} reference photos. Ask HR to remove one first.` });
-      if (offered) await db.delete(media).where(eq(media.id, offered.photoUrl));
-      await db.insert(offeredPhotos).values({ employeeId, mediaId, consentedAt: clock.now() });
+      const sent = photosIn(input);
+      const waiting = offered ? photosIn(offered) : [];
+      const isEnrolled = (mediaId: string) => enrolled.some(({ photoUrl }) => photoUrl === mediaId);
+      if (sent.every((mediaId) => waiting.includes(mediaId) || isEnrolled(mediaId))) return;
+      if (sent.some(isEnrolled)) throw invalid({ photoUrl: 'One of these photos is enrolled already. Take new ones.' });
+      const dropped = waiting.filter((mediaId) => !sent.includes(mediaId));
+      await db.delete(offeredPhotos).where(eq(offeredPhotos.employeeId, employeeId));
+      await db.delete(media).where(inArray(media.id, dropped));
+      await db.insert(offeredPhotos).values({
+        employeeId,
+        mediaId: input.photoUrl,
+        secondMediaId: input.secondPhotoUrl,
+        thirdMediaId: input.thirdPhotoUrl,
+        consentedAt: clock.now(),
+      });
     });
   }),
 
@@ -101,15 +108,15 @@ export const offeredPhotoHandlers = [
   }),
 
   handle(enrolmentApi.approve, async (context) => {
-    const { employeeId, photoUrl: id, consentedAt } = await takeOffer(context, context.input.id);
-    const jpeg = await readOffer(context.db, id, employeeId);
-    await enrolPhoto(context, employeeId, { id, consentedAt, jpeg, offerId: context.input.id });
+    const offer = await takeOffer(context, context.input.id);
+    const { employeeId } = offer;
+    await enrolPhotos(context, employeeId, await checkPhotos(context, employeeId, offer), { replaceOldest: true, offer });
     await notify(context, [{ employeeId, kind: 'profile', phrase: ['photo_approved'] }]);
   }),
 
   handle(enrolmentApi.decline, async (context) => {
-    const { employeeId, photoUrl } = await takeOffer(context, context.input.id);
-    await context.db.delete(media).where(eq(media.id, photoUrl));
+    const { employeeId, ...offer } = await takeOffer(context, context.input.id);
+    await context.db.delete(media).where(inArray(media.id, photosIn(offer)));
     await notify(context, [{ employeeId, kind: 'profile', phrase: ['photo_declined', context.input.reason] }]);
   }),
 ];

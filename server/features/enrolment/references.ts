@@ -3,24 +3,13 @@ import type { Db } from '@/server/db/connection';
 import { employees } from '@/server/db/schema/employees';
 import { media } from '@/server/db/schema/media';
 import { referencePhotos } from '@/server/db/schema/reference-photos';
-import { findEmployee } from '@/server/features/employees/lookup';
-import type { Face } from '@/server/rules/punches/face';
-import { referenceFlawOf } from '@/server/rules/punches/photo-quality';
-import { atomically, type Context } from '@/server/services/context';
-import { readUpright } from '@/server/services/faces/upright';
+import { about, findEmployee } from '@/server/features/employees/lookup';
+import type { Context } from '@/server/services/context';
+import { askFirst } from '@/server/services/trial';
 import { MOST_REFERENCE_PHOTOS } from '@/shared/api/enrolment';
 import { invalid } from '@/shared/contract/api-error';
+import { type CheckedPhoto, isOddOneOut, isUnlike } from './photo-checks';
 import { forgetRecentFaces } from './templates';
-
-const PROBLEMS = {
-  no_face: 'No face was found in this photo. Use a clear one, taken from the front.',
-  multiple_faces: 'This photo has more than one face. Use one with nobody else in it.',
-  too_dark: 'This photo is too dark. Use one with light on the face.',
-  too_far: 'The face is too small in this photo. Use one taken from closer.',
-  blurred: 'This photo is blurred. Use a sharper one.',
-  turned_away: 'The head is turned in this photo. Use one that looks straight at the camera.',
-  masked: 'The nose and mouth seem to be covered in this photo. Use one with no mask.',
-};
 
 const countReferences = (db: Db, employeeId: string) =>
   db.$count(referencePhotos, eq(referencePhotos.employeeId, employeeId));
@@ -48,40 +37,46 @@ export const listReferences = (db: Db, employeeIds: string[]) =>
     .where(inArray(referencePhotos.employeeId, employeeIds))
     .orderBy(referencePhotos.id);
 
-/** Refuses a photo that selfies would match badly, and says why. */
-export async function readReference({ faces }: Context, jpeg: Buffer) {
-  const reading = await readUpright(faces, jpeg, { seekMask: true });
-  const flaw = referenceFlawOf(reading);
-  if (flaw) throw invalid({ photoUrl: PROBLEMS[flaw] });
-  return reading as Face;
+interface Enrolment {
+  replaceOldest?: boolean;
+  /** The offer that HR approved, if the employee took the photos. */
+  offer?: { id: string; consentedAt: Date };
 }
 
-export async function enrolPhoto(
-  context: Context,
+export async function enrolPhotos(
+  { db, clock, faces }: Context,
   employeeId: string,
-  photo: { id: string; jpeg: Buffer; consentedAt?: Date; offerId?: string },
+  photos: CheckedPhoto[],
+  { replaceOldest, offer }: Enrolment,
 ) {
-  const reading = await readReference(context, photo.jpeg);
-  return atomically(context, async ({ db, clock, faces }) => {
-    const employee = await findEmployee(db, employeeId, { lock: true });
-    if ((await countReferences(db, employeeId)) >= MOST_REFERENCE_PHOTOS) {
-      throw invalid({
-        photoUrl: `An employee has at most ${MOST_REFERENCE_PHOTOS} reference photos. Remove one first.`,
-      });
-    }
-    await db.update(media).set({ ownerId: employeeId }).where(eq(media.id, photo.id));
+  const employee = await findEmployee(db, employeeId, { lock: true });
+  const enrolled = await db
+    .select()
+    .from(referencePhotos)
+    .where(eq(referencePhotos.employeeId, employeeId))
+    .orderBy(referencePhotos.id);
+  const replaced = enrolled.slice(0, Math.max(0, enrolled.length + photos.length - MOST_REFERENCE_PHOTOS));
+  if (replaced.length && !replaceOldest)
+    throw invalid({ photoUrl: `An employee has at most ${MOST_REFERENCE_PHOTOS} reference photos. Remove one first.` });
+  const known = enrolled.map(({ embedding }) => embedding);
+  if (photos.some((photo) => isOddOneOut(photo, photos)) || photos.every(({ face }) => isUnlike(face, known)))
+    askFirst(db, ['another_face', about(employee).subject]);
+
+  for (const { mediaId } of replaced) await db.delete(media).where(eq(media.id, mediaId));
+  for (const [index, { mediaId, face }] of photos.entries()) {
+    await db.update(media).set({ ownerId: employeeId }).where(eq(media.id, mediaId));
     await db.insert(referencePhotos).values({
-      // An approved photo keeps its id, which tells a late decision what became of it.
-      id: photo.offerId,
+      // An approved offer's first photo keeps its id, which tells a late decision what became of it.
+      id: index === 0 ? offer?.id : undefined,
       employeeId,
-      mediaId: photo.id,
+      mediaId,
       model: faces.model,
       revision: faces.revision,
-      hash: reading.hash,
-      embedding: reading.embedding,
-      consentedAt: photo.consentedAt ?? clock.now(),
+      hash: face.hash,
+      embedding: face.embedding,
+      consentedAt: offer?.consentedAt ?? clock.now(),
     });
-    await refreshEnrolment(db, employeeId);
-    return employee;
-  });
+  }
+  await refreshEnrolment(db, employeeId);
+  return employee;
 }

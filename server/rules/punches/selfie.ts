@@ -63,21 +63,23 @@ export interface SelfieVerdict {
   strong?: boolean;
 }
 
-/** The liveness model takes an honest face in bad light for a picture of one, so bad light gets advice. */
-function failedLiveness(face: Face): SelfieVerdict {
-  const flaw = flawOf(face);
-  if (flaw === 'too_dark') return { refusal: flaw };
-  return { refusal: isBacklit(face) ? 'too_dark' : (flaw ?? 'not_live'), turnOwed: true };
-}
+/** Backlight and blur make an honest face fail too, so they get advice and no accusation. */
+const failedLiveness = (face: Face): SelfieVerdict => ({
+  refusal: isBacklit(face) ? 'too_dark' : (flawOf(face) ?? 'not_live'),
+  turnOwed: true,
+});
 
 function judgeFace(face: Face, score: number, evidence: SelfieEvidence): SelfieVerdict {
   const { turn, turnDue, heldTurns, attended } = evidence;
   if (evidence.knownHashes.some((hash) => isCopy(hash, face.hash))) return { refusal: 'reused_selfie' };
   const matches = score >= PASSING_FACE_SCORE;
+  const flaw = flawOf(face);
+  // The liveness model takes an honest face in the dark for a picture of one, and a head turn there would do no better.
+  if (flaw === 'too_dark' && (!matches || face.liveness < PASSING_LIVENESS)) return { refusal: flaw };
   const turnCanDecide = matches && face.liveness >= HOPELESS_LIVENESS && (attended || turn !== undefined);
   if (face.liveness < PASSING_LIVENESS && !turnCanDecide) return failedLiveness(face);
   const turnOwed = face.liveness < SURE_LIVENESS || undefined;
-  if (!matches) return { refusal: flawOf(face) ?? 'face_mismatch', turnOwed };
+  if (!matches) return { refusal: flaw ?? 'face_mismatch', turnOwed };
   if (!turnOwed && !turnDue) return { refusal: null };
 
   if (!turn)
