@@ -127,7 +127,7 @@ export function usePunchFlow(type: PunchType, timeClock: TimeClock) {
   }
 
   function answerTurn({ uri }: Shot) {
-    if (step.name === 'result' && !restartIfStale()) return sending.run(withAskedTurn(step.sent, uri));
+    if (step.name === 'result') return sending.run(withAskedTurn(step.sent, uri));
   }
 
   return {

@@ -52,7 +52,8 @@ export const INCIDENTS: ((demo: Demo, person: Person, punch: Planned) => Promise
   async (demo, person, punch) => {
     for (let tries = 1; tries < 3; tries++) await punchByPhone(demo, person, punch, { dark: true });
     await sendToHr(person, await punchByPhone(demo, person, punch, { dark: true }));
-    const upload = async (shot: number) => uploadJpeg(person.call, await shootPortrait(person.portrait, shot), 'reference');
+    const upload = async (shot: number) =>
+      uploadJpeg(person.call, await shootPortrait(person.portrait, shot), 'reference');
     const photos = { photoUrl: await upload(1), secondPhotoUrl: await upload(2), thirdPhotoUrl: await upload(0) };
     await person.call(enrolmentApi.offer, { ...photos, consent: true });
   },

@@ -9,7 +9,11 @@ export const PHOTO_FIELDS = ['photoUrl', 'secondPhotoUrl', 'thirdPhotoUrl'] as c
 export const MOST_REFERENCE_PHOTOS = PHOTO_FIELDS.length;
 
 /** Selfies are matched to the mean of someone's photos, so three do better than one. */
-const photoSet = z.object({ photoUrl: mediaUrl, secondPhotoUrl: mediaUrl.nullish(), thirdPhotoUrl: mediaUrl.nullish() });
+const photoSet = z.object({
+  photoUrl: mediaUrl,
+  secondPhotoUrl: mediaUrl.nullish(),
+  thirdPhotoUrl: mediaUrl.nullish(),
+});
 export type PhotoSet = z.output<typeof photoSet>;
 export const photosIn = (set: PhotoSet) => PHOTO_FIELDS.flatMap((field) => set[field] ?? []);
 

@@ -91,7 +91,10 @@ test('HR’s photos are enrolled all or none', async () => {
   const { id } = await hire();
   const photos = await setOf(hr, faces.own, faces.nobody);
   const { fields } = await refusalOf(hr(enrolmentApi.add, { id, ...photos, thirdPhotoUrl: photos.photoUrl }));
-  expect(fields).toEqual({ secondPhotoUrl: expect.stringMatching(/No face/), thirdPhotoUrl: expect.stringMatching(/twice/) });
+  expect(fields).toEqual({
+    secondPhotoUrl: expect.stringMatching(/No face/),
+    thirdPhotoUrl: expect.stringMatching(/twice/),
+  });
   expect(await hr(enrolmentApi.list, { id })).toEqual([]);
 });
 
@@ -147,8 +150,13 @@ test('people enrolled from across the room, or upside down, are each recognised,
   const ana = await hire({ face: { reference: () => farAway(faces.own.reference(), 240, 460) } });
   const ben = await hire({ face: { reference: () => rotated(faces.colleague.reference(), 180) } });
   const templates = await loadTemplates(server.context, [ana.id, ben.id, (await hire()).id]);
-  const who = async (person) => recognise((await server.context.faces.read(await person.selfie())).embedding, templates);
-  expect([await who(faces.own), await who(faces.colleague), await who(faces.stranger)]).toEqual([ana.id, ben.id, undefined]);
+  const who = async (person) =>
+    recognise((await server.context.faces.read(await person.selfie())).embedding, templates);
+  expect([await who(faces.own), await who(faces.colleague), await who(faces.stranger)]).toEqual([
+    ana.id,
+    ben.id,
+    undefined,
+  ]);
 });
 
 test('a day’s first strong selfie joins the template, until it is voided, outdone or erased', async () => {

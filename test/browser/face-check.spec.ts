@@ -33,7 +33,8 @@ test('an employee enrols, and HR accepts their dark selfie from the keyboard', a
   await phone.goto('/me/reference-photo');
   await expect(phone.getByRole('button', { name: 'Open the camera' })).toBeDisabled();
   await phone.getByRole('checkbox', { name: /I consent/ }).click();
-  for (const button of ['Open the camera', 'Take photo 1', 'Take photo 2', 'Take photo 3', 'Send to HR']) await press(phone, button);
+  for (const button of ['Open the camera', 'Take photo 1', 'Take photo 2', 'Take photo 3', 'Send to HR'])
+    await press(phone, button);
   await see(phone, 'Waiting for HR');
 
   await signIn(desk, server, admin.email);

@@ -96,7 +96,12 @@ test('Android’s location dialog may show only while location is off, so that G
 
 describe('a selfie that doesn’t match', () => {
   beforeEach(async () => {
-    server.on(punchApi.submit, ({ id }) => ({ id, status: 'rejected', rejectReason: 'face_mismatch', turnAsked: null }));
+    server.on(punchApi.submit, ({ id }) => ({
+      id,
+      status: 'rejected',
+      rejectReason: 'face_mismatch',
+      turnAsked: null,
+    }));
     openAtOffice();
     for (const button of ['Clock In', 'Take selfie']) await press(button);
   });

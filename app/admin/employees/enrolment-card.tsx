@@ -28,7 +28,12 @@ function EnrolDialog({ employeeId, room, onClose }: { employeeId: string; room: 
     onDone: onClose,
   });
   return (
-    <FormDialog title={room ? 'Add reference photos' : 'Replace photos'} form={form} submitLabel="Enrol" onClose={onClose}>
+    <FormDialog
+      title={room ? 'Add reference photos' : 'Replace photos'}
+      form={form}
+      submitLabel="Enrol"
+      onClose={onClose}
+    >
       <Text color="muted">
         {room
           ? 'One photo is enough to start. With three in all, far fewer honest selfies are refused.'

@@ -12,7 +12,10 @@ export function EnrolmentNotice({ punchExempt }: { punchExempt?: boolean }) {
     return <Banner tone="good" title="You don’t need to clock in" message="Your workdays count as worked in full." />;
   if (offered)
     return (
-      <Banner title="Your photos are with HR" message="You can clock in once they are approved. You’ll get a message." />
+      <Banner
+        title="Your photos are with HR"
+        message="You can clock in once they are approved. You’ll get a message."
+      />
     );
   return (
     <Banner

@@ -69,7 +69,11 @@ export function ReferencePhotoScreen() {
               {(offered || enrolled.length > 0) && (
                 <Card
                   title="Your photos"
-                  subtitle={enrolled.length < MOST_REFERENCE_PHOTOS ? 'With three, your selfies pass more easily.' : 'If your selfies are often refused, take new ones to replace these.'}
+                  subtitle={
+                    enrolled.length < MOST_REFERENCE_PHOTOS
+                      ? 'With three, your selfies pass more easily.'
+                      : 'If your selfies are often refused, take new ones to replace these.'
+                  }
                 >
                   <PhotoRow
                     photos={[

@@ -8,7 +8,12 @@ import { FaceCamera } from './face-camera';
 import { describePlace } from './place';
 
 function TurnPrompt({ side, why = '' }: { side: TurnSide; why?: string }) {
-  return <Banner title={`Now turn your head to your ${side}`} message={`Halfway to your shoulder, with the phone still. ${why}`.trim()} />;
+  return (
+    <Banner
+      title={`Now turn your head to your ${side}`}
+      message={`Halfway to your shoulder, with the phone still. ${why}`.trim()}
+    />
+  );
 }
 
 /** The server has seen the selfie, and wants a head turn before the punch counts. */
@@ -33,11 +38,7 @@ export function SelfieStep({ flow, step }: { flow: PunchFlow; step: Extract<Punc
   const turn = step.punch ? undefined : step.turn?.side;
   return (
     <>
-      {turn ? (
-        <TurnPrompt side={turn} />
-      ) : (
-        <Banner tone="good" message={describePlace(step)} />
-      )}
+      {turn ? <TurnPrompt side={turn} /> : <Banner tone="good" message={describePlace(step)} />}
       <FaceCamera
         shutterLabel={turn ? 'Take photo' : 'Take selfie'}
         turn={turn}

@@ -71,8 +71,16 @@ export const stops: Stop[] = [
   punching('punch-camera', readyWithoutLight),
   punching('punch-preview', reaching('Retake', 'Take selfie')),
   punching('punch-head-turn', reaching('turn your head', 'Take selfie'), headTurnAsked),
-  punching('punch-turn-asked', reaching('your punch counts at', ...SUBMIT), judged('rejected', 'head_turn_needed', { turnAsked: 'right' })),
-  punching('punch-backlit', reaching('Light from behind', ...SUBMIT), judged('rejected', 'too_dark', { backlit: true })),
+  punching(
+    'punch-turn-asked',
+    reaching('your punch counts at', ...SUBMIT),
+    judged('rejected', 'head_turn_needed', { turnAsked: 'right' }),
+  ),
+  punching(
+    'punch-backlit',
+    reaching('Light from behind', ...SUBMIT),
+    judged('rejected', 'too_dark', { backlit: true }),
+  ),
   punching('punch-accepted', reaching('Accepted', ...SUBMIT), judged('accepted')),
   punching('punch-saved', reaching('keeps this time', ...SUBMIT), weakSignal),
   punching('waiting-punches', pressing(...SUBMIT, 'Done', /1 punch waiting/), weakSignal),

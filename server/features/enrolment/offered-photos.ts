@@ -110,7 +110,10 @@ export const offeredPhotoHandlers = [
   handle(enrolmentApi.approve, async (context) => {
     const offer = await takeOffer(context, context.input.id);
     const { employeeId } = offer;
-    await enrolPhotos(context, employeeId, await checkPhotos(context, employeeId, offer), { replaceOldest: true, offer });
+    await enrolPhotos(context, employeeId, await checkPhotos(context, employeeId, offer), {
+      replaceOldest: true,
+      offer,
+    });
     await notify(context, [{ employeeId, kind: 'profile', phrase: ['photo_approved'] }]);
   }),
 

@@ -51,7 +51,9 @@ export async function checkPhotos({ db, faces }: Context, ownerId: string, set: 
     photos.push({ field, mediaId, face: await readUpright(faces, jpeg, { seekMask: true }) });
   }
   const firstFieldWith = (mediaId: string) => PHOTO_FIELDS.find((field) => set[field] === mediaId);
-  refuseAny(photos, ({ field, mediaId, face }) => (field === firstFieldWith(mediaId) ? referenceFlawOf(face) : 'repeated'));
+  refuseAny(photos, ({ field, mediaId, face }) =>
+    field === firstFieldWith(mediaId) ? referenceFlawOf(face) : 'repeated',
+  );
   return photos.flatMap(({ face, ...photo }) => (face.problem ? [] : [{ ...photo, face }]));
 }
 

@@ -16,6 +16,7 @@ import { adjustments, deductions, earnings, openingBalances } from '@/server/db/
 import { payslipDetails, payslips } from '@/server/db/schema/payslips';
 import { deletionRequests } from '@/server/db/schema/privacy';
 import { punches } from '@/server/db/schema/punches';
+import { recentFaces } from '@/server/db/schema/reference-photos';
 import { requests, standIns } from '@/server/db/schema/requests';
 import { dayReviews } from '@/server/db/schema/day-reviews';
 import { employeeTerms, employments } from '@/server/db/schema/employments';
@@ -88,6 +89,10 @@ async function readRecords(db: Db, employeeId: string) {
     about: 'Amounts are in centavos. A time that ends in Z is in UTC, 8 hours behind Manila.',
     employee: await findEmployee(db, employeeId),
     referencePhotos: await listReferences(db, [employeeId]),
+    selfiesUsedForMatching: await db
+      .select({ selfieId: recentFaces.selfieId })
+      .from(recentFaces)
+      .where(eq(recentFaces.employeeId, employeeId)),
     punches: await asNowRead(db, await db.select().from(punches).where(eq(punches.employeeId, employeeId))),
     payslips: await postedPayslips(db, employeeId),
     messages: (await db.select().from(messages).where(eq(messages.employeeId, employeeId))).map(presentMessage),
