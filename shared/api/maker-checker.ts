@@ -16,6 +16,9 @@ export const APPROVAL_STATES = {
 };
 export type ApprovalState = keyof typeof APPROVAL_STATES;
 
+/** Its latest submission still stands. */
+export const isSubmitted = (state: ApprovalState) => state === 'submitted' || state === 'approved';
+
 export const RUN_EVENTS = {
   computed: 'Computed',
   computed_one: 'One payslip computed',

@@ -37,7 +37,7 @@ function sceneOf(incident, company, person, steps) {
       }
     },
 
-    /** At a moment of the run that pays the date: `drafted`, `posting`, `posted` or `downloaded`. */
+    /** At a moment of the run that pays the date: `drafted`, `posting`, `posted`, `downloaded` or `paid`. */
     onPayday(moment, act) {
       const group = groupOn(person, date);
       const day = postingDayOf(periodHolding(group, date));

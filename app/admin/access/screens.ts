@@ -21,6 +21,6 @@ export const accessSections: Section[] = [
     label: 'Roles and access',
     icon: 'key-outline',
     color: 'gold',
-    alsoFoundBy: ['Administrators and owners', 'Permissions', 'API keys'],
+    alsoFoundBy: ['Administrators and owners', 'Permissions', 'API keys', 'Maker and checker'],
   },
 ];

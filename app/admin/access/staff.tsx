@@ -20,6 +20,7 @@ import { themedStyles } from '@/hooks/use-theme';
 import { accessApi, formatGrant, type RoleHolder } from '@/shared/api/access';
 import { employeeApi } from '@/shared/api/employees';
 import { countOf } from '@/shared/format';
+import { MakerCheckerCard } from './maker-checker-card';
 
 /** A shorter list is read at a glance. */
 const WORTH_SEARCHING = 9;
@@ -145,6 +146,7 @@ export function StaffScreen() {
           onPress={() => navigate('ApiKeys')}
         />
       </Card>
+      <MakerCheckerCard />
     </Screen>
   );
 }

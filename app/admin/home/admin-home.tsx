@@ -21,6 +21,7 @@ import { OperationsAlert } from './operations-alert';
 import { PostedRuns } from './posted-runs';
 import { PresenceNow, SevenDays } from './presence';
 import { QuickActions } from './quick-actions';
+import { RunApprovals } from './run-approvals';
 import { WaitingPay } from './waiting-pay';
 
 /** An owner is shown the company, and anyone else what they hold in it. */
@@ -48,6 +49,7 @@ function DaysWork({ today, needs, waiting, sssBenefits, cutoffs }: Dashboard) {
               <WageTierQuestions />
             </IfAllowed>
             <UnderMinimumWage />
+            <RunApprovals />
             <WaitingPay />
             {cutoffs.map((cutoff) => (
               <CutoffCard key={cutoff.id} cutoff={cutoff} today={today} />

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useApprovalsUnderWay } from '@/app/admin/payroll/checker/approval';
 import { useLinkTo } from '@/app/admin/shell/gates';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
@@ -9,6 +10,7 @@ import { Steps } from '@/components/ui/progress';
 import { useApiIfAllowed } from '@/hooks/use-access';
 import { attendanceApi } from '@/shared/api/attendance';
 import type { Dashboard } from '@/shared/api/dashboard';
+import { APPROVAL_STATES, isSubmitted } from '@/shared/api/maker-checker';
 import { type CalendarDate, daysBetween } from '@/shared/calendar';
 import { withEmployer } from '@/shared/employer-wording';
 import { countOf, formatDay, formatRange } from '@/shared/format';
@@ -40,10 +42,14 @@ export function CutoffCard({ cutoff, today }: { cutoff: Dashboard['cutoffs'][num
   const openRun = linkTo('PayrollRun', { id });
   // A draft's own review lists the exceptions, for those who can open it.
   const exceptionsWait = exceptionDays !== 0 && !(drafted && openRun);
-  const unfinished = [today <= cutoff.end || exceptionsWait, pendingRequests > 0, !drafted, true];
+  const { required, runs } = useApprovalsUnderWay();
+  const approval = runs.find((run) => run.id === id)?.state ?? 'not_submitted';
+  const preparing = [today <= cutoff.end || exceptionsWait, pendingRequests > 0, !drafted];
+  const unfinished = [...preparing.map((open) => open && !isSubmitted(approval)), approval !== 'approved', true];
   const payrollSteps = [
     { title: 'Compute the draft', detail: drafted ? 'Ready to check' : 'As often as you like', onPress: openRun },
-    { title: 'Check and post', detail: `By ${formatDay(payDate)}`, onPress: openRun },
+    ...(required ? [{ title: 'Check and approve', detail: APPROVAL_STATES[approval], onPress: openRun }] : []),
+    { title: required ? 'Post' : 'Check and post', detail: `By ${formatDay(payDate)}`, onPress: openRun },
   ];
   return (
     <Card

@@ -7,12 +7,15 @@ import { Pill } from '@/components/ui/pill';
 import { Screen } from '@/components/ui/screen';
 import { Tabs } from '@/components/ui/tabs';
 import { useAccess } from '@/hooks/use-access';
+import type { RowOf } from '@/hooks/use-api';
 import { useEmployers } from '@/hooks/use-employers';
 import { useScreenParams } from '@/hooks/use-screen-params';
+import { APPROVAL_STATES } from '@/shared/api/maker-checker';
 import { PERIOD_STATUSES } from '@/shared/api/pay-groups';
 import { payrollApi } from '@/shared/api/payroll';
 import { formatDate } from '@/shared/format';
 import { formatPeso } from '@/shared/money';
+import { APPROVAL_TONES, useApprovalsUnderWay } from './checker/approval';
 import { Register } from './register';
 import { titleOfRun } from './run-period';
 import { SpecialRunDialog } from './special-run-dialog';
@@ -44,6 +47,12 @@ export function PayrollScreen({ route }: StaticScreenProps<{ tab?: string } | un
   const runsPayroll = useAccess().holds('payroll');
   const words = runsPayroll ? TO_RUN : TO_READ;
   const [adding, setAdding] = useState(false);
+  const { runs } = useApprovalsUnderWay();
+  function statusPill({ id, status }: RowOf<typeof payrollApi.periods>) {
+    const state = status === 'computed' && runs.find((run) => run.id === id)?.state;
+    if (state) return <Pill tone={APPROVAL_TONES[state]} label={APPROVAL_STATES[state]} />;
+    return <Pill tone={TONES[status]} label={PERIOD_STATUSES[status]} />;
+  }
   return (
     <Screen
       wide
@@ -83,7 +92,7 @@ export function PayrollScreen({ route }: StaticScreenProps<{ tab?: string } | un
             { title: 'Pay group', sort: 'payGroupName', cell: (period) => period.payGroupName },
             ...(several ? [EMPLOYER_COLUMN] : []),
             { title: 'Payday', cell: (period) => formatDate(period.payDate) },
-            { title: 'Status', cell: ({ status }) => <Pill tone={TONES[status]} label={PERIOD_STATUSES[status]} /> },
+            { title: 'Status', cell: statusPill },
             { title: 'Net pay', numeric: true, cell: ({ costs }) => costs && formatPeso(costs.net) },
           ]}
         />

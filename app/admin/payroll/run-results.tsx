@@ -1,6 +1,7 @@
 import { Columns } from '@/components/ui/columns';
 import { Tabs } from '@/components/ui/tabs';
 import { useScreenParams } from '@/hooks/use-screen-params';
+import { RunChanges } from './checker/run-changes';
 import { Register } from './register';
 import { CostCard, DepartmentCosts } from './run-costs';
 import { RunFiles } from './run-files';
@@ -26,6 +27,7 @@ export function RunResults({ period }: { period: RunPeriod }) {
   return (
     <>
       <RunTotals period={period} />
+      <RunChanges period={period} />
       <Columns
         firstShare={1.3}
         first={status === 'posted' ? <RunFiles period={period} /> : <RunReview period={period} />}

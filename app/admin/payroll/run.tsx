@@ -13,6 +13,9 @@ import { hasCode } from '@/shared/contract/api-error';
 import { withEmployer } from '@/shared/employer-wording';
 import { countOf, formatDate } from '@/shared/format';
 import { formatPeso } from '@/shared/money';
+import { useApproval } from './checker/approval';
+import { ApprovalCard } from './checker/approval-card';
+import { PayoutChecks } from './checker/payout-checks';
 import { PayAhead } from './pay-ahead';
 import { PostingBlockers, PostingRefused } from './run-banners';
 import { isEarlyDraft, isReadyToPost, titleOfRun } from './run-period';
@@ -40,6 +43,10 @@ export function PayrollRunScreen({ route }: StaticScreenProps<{ id: string }>) {
   const query = useApi(payrollApi.period, { id });
   const { data } = query;
   const { holdsForGroup } = useAccess();
+  const approval = useApproval(data);
+  const lacksApproval = approval !== undefined && approval.state !== 'approved';
+  // Computing it would make them its maker.
+  const isItsChecker = approval?.state === 'submitted' && !approval.whyNotYou;
   const post = useAction((draftVersion: number) => call(payrollApi.post, { id, draftVersion }), {
     confirm: {
       title: 'Post this payroll?',
@@ -63,6 +70,7 @@ export function PayrollRunScreen({ route }: StaticScreenProps<{ id: string }>) {
       actions={
         data &&
         data.status !== 'posted' &&
+        !isItsChecker &&
         holdsForGroup('payroll', data.payGroupId) && (
           <>
             {data.kind !== 'regular' && <DeleteRun id={id} />}
@@ -78,11 +86,11 @@ export function PayrollRunScreen({ route }: StaticScreenProps<{ id: string }>) {
                   onPress={() => compute.run(data.aheadFrom !== null && data.canPayAhead)}
                 />
                 <Button
-                  kind={outdated ? 'secondary' : 'primary'}
+                  kind={outdated || lacksApproval ? 'secondary' : 'primary'}
                   icon="lock-closed"
                   label="Post payroll"
                   busy={post.busy}
-                  disabled={compute.busy || !isReadyToPost(data)}
+                  disabled={compute.busy || lacksApproval || !isReadyToPost(data)}
                   onPress={() => post.run(data.draftVersion)}
                 />
               </>
@@ -110,6 +118,8 @@ export function PayrollRunScreen({ route }: StaticScreenProps<{ id: string }>) {
             {post.error && period.status !== 'posted' && <PostingRefused error={post.error} />}
             <PostingBlockers period={period} />
             <PayAhead period={period} disabled={compute.busy || post.busy} onCompute={compute.run} />
+            {approval && period.status === 'posted' && <PayoutChecks id={id} />}
+            {approval && <ApprovalCard period={period} approval={approval} busy={compute.busy || post.busy} />}
             {period.status === 'open' ? <RunPreparation period={period} /> : <RunResults period={period} />}
           </>
         )}

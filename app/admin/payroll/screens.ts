@@ -1,4 +1,5 @@
 import type { Section } from '@/app/admin/section';
+import { PayrollChangesScreen } from './checker/changes';
 import { AdminPayslipScreen } from './payslip';
 import { PayrollScreen } from './periods';
 import { PayrollProblemsScreen } from './problems';
@@ -8,6 +9,7 @@ export const payrollScreens = {
   Payroll: { screen: PayrollScreen, linking: 'hr/payroll' },
   PayrollRun: { screen: PayrollRunScreen, linking: 'hr/payroll/:id' },
   PayrollProblems: { screen: PayrollProblemsScreen, linking: 'hr/payroll/:id/review/:kind' },
+  PayrollChanges: { screen: PayrollChangesScreen, linking: 'hr/payroll/:id/changes/:kind' },
   AdminPayslip: { screen: AdminPayslipScreen, linking: 'hr/payslips/:id' },
 };
 

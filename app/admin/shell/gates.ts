@@ -23,6 +23,7 @@ import { leaveTypeApi } from '@/shared/api/leave';
 import { leaveCashApi } from '@/shared/api/leave-cash';
 import { officeApi } from '@/shared/api/offices';
 import { openingBalanceApi } from '@/shared/api/opening-balances';
+import { payChangeApi } from '@/shared/api/pay-changes';
 import { payGroupApi } from '@/shared/api/pay-groups';
 import { payrollApi } from '@/shared/api/payroll';
 import { payslipApi } from '@/shared/api/payslips';
@@ -86,6 +87,7 @@ const GATES: Record<AdminScreen, Gate> = {
   Payroll: payrollApi.period,
   PayrollRun: payrollApi.period,
   PayrollProblems: payrollApi.problems,
+  PayrollChanges: payChangeApi.list,
   AdminPayslip: payslipApi.get,
 
   Reports: reportApi.preview,

@@ -6,9 +6,9 @@ import { earningApi } from '@/shared/api/earnings';
 import { payrollApi } from '@/shared/api/payroll';
 import { yearOf } from '@/shared/calendar';
 
-const firstRun = async ({ hr, payGroup, firstDay }: Demo) =>
+export const firstRun = async ({ hr, payGroup, firstDay }: Demo) =>
   `/hr/payroll/${await findPeriodId(hr, payGroup.id, firstDay)}`;
-const draftRun = async ({ hr }: Demo) => `/hr/payroll/${(await hr(payrollApi.periods, {})).rows[0]?.id}`;
+export const draftRun = async ({ hr }: Demo) => `/hr/payroll/${(await hr(payrollApi.periods, {})).rows[0]?.id}`;
 const loanId = async ({ hr }: Demo) => (await hr(deductionApi.list, {})).rows.find(({ kind }) => kind === 'loan')?.id;
 
 export const stops: Stop[] = [

@@ -8,6 +8,7 @@ import { employeeOffices, employeeRates, employeeSchedules } from '@/server/db/s
 import { facePolicies } from '@/server/db/schema/face-checks';
 import { terminalNumbers } from '@/server/db/schema/imports';
 import { expiredLeave, leaveEntries, leaveTypes } from '@/server/db/schema/leave';
+import { checkedAccounts, payChanges } from '@/server/db/schema/maker-checker';
 import { media } from '@/server/db/schema/media';
 import { messages } from '@/server/db/schema/messages';
 import { offices } from '@/server/db/schema/offices';
@@ -53,6 +54,7 @@ const OWN_TABLES: Record<string, MySqlTable & { employeeId: MySqlColumn }> = {
   adjustments,
   openingBalances,
   salaryCredits,
+  checkedAccounts,
   terminalNumbers,
   announcementReads,
   deletionRequests,
@@ -95,6 +97,7 @@ async function readRecords(db: Db, employeeId: string) {
       .where(eq(recentFaces.employeeId, employeeId)),
     punches: await asNowRead(db, await db.select().from(punches).where(eq(punches.employeeId, employeeId))),
     payslips: await postedPayslips(db, employeeId),
+    bankAccountChanges: await db.select({ at: payChanges.at, change: payChanges.change }).from(payChanges).where(and(eq(payChanges.employeeId, employeeId), eq(payChanges.kind, 'account'))),
     messages: (await db.select().from(messages).where(eq(messages.employeeId, employeeId))).map(presentMessage),
   };
   for (const [name, table] of Object.entries(OWN_TABLES))

@@ -1,4 +1,5 @@
 import { calendar } from './calendar';
+import { checking } from './checking';
 import { employments, joining } from './employments';
 import { mistakes } from './mistakes';
 import { payItems } from './pay-items';
@@ -20,6 +21,7 @@ const STAGES = [
   slips,
   { ...payItems, ...paydays },
   { ...mistakes, ...undoneChanges },
+  checking,
 ];
 
 export const ACTIONS = Object.fromEntries(

@@ -7,7 +7,7 @@ import { isSettledOn } from '@/test/simulation/truth/people';
 import { bonusOf } from './pay-items';
 
 /** An action while someone's cutoff is being paid. Each person has one at most in a cutoff. */
-const duringPayroll = (perYear, happen) => ({
+export const duringPayroll = (perYear, happen) => ({
   perYear,
   happen(scene) {
     const { person, date } = scene;

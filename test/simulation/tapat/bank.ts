@@ -1,3 +1,4 @@
+import { payoutCheckApi } from '@/shared/api/maker-checker';
 import { payoutApi } from '@/shared/api/payouts';
 import { reportApi } from '@/shared/api/reports';
 import { hasCode } from '@/shared/contract/api-error';
@@ -25,8 +26,9 @@ async function readAgain(hr, choice) {
 /** Pays all of a run that is in no file. `meanwhile` acts before the files are sent, and says whether anything happened. */
 export async function payOut({ hr }, run, meanwhile = async () => false) {
   const made = [];
+  const { rows: unchecked } = await hr(payoutCheckApi.list, { id: run.id });
   for (const { payMethod, inNoFile } of await hr(reportApi.payouts, { id: run.id })) {
-    if (!inNoFile) continue;
+    if (inNoFile <= unchecked.filter(({ account }) => account.payMethod === payMethod).length) continue;
     const { batch } = await hr(payoutApi.makeBatch, { id: run.id, payMethod });
     const choice = { report: payMethod, payPeriodId: run.id, batch };
     made.push({ choice, credits: await readBatch(hr, choice) });

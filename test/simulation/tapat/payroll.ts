@@ -1,4 +1,5 @@
 import { computeDraft } from '@/dev/company/steps';
+import { runApprovalApi } from '@/shared/api/maker-checker';
 import { payrollApi } from '@/shared/api/payroll';
 import { hasCode } from '@/shared/contract/api-error';
 import { payOut } from './bank';
@@ -18,24 +19,36 @@ async function review({ hr, seen }, id) {
       for (const { date } of problems) seen.reviewed.add(`${employeeId} ${date}`);
 }
 
+/** Gives the draft as HR reads it, approved if the company requires that. */
+async function readyDraft({ hr, checker }, id) {
+  const draft = await hr(payrollApi.period, { id });
+  const { required, state } = await hr(runApprovalApi.get, { id });
+  if (required && state !== 'approved') {
+    const { submissionId } = await hr(runApprovalApi.submit, { id, draftVersion: draft.draftVersion });
+    await checker(runApprovalApi.approve, { id, submissionId });
+  }
+  return draft;
+}
+
 /** Posts a run that has a draft, and pays it out. `at` lets others act at each moment of that. */
 export async function postAndPay(tapat, run, at = async () => {}) {
   const { hr } = tapat;
   const { id } = run;
-  let draft = await hr(payrollApi.period, { id });
+  let draft = await readyDraft(tapat, id);
   const post = () => hr(payrollApi.post, { id, draftVersion: draft.draftVersion });
   await at('drafted');
   const [first] = await Promise.allSettled([post(), at('posting')]);
   if (first.status === 'rejected') {
-    if (!['draft_changed', 'draft_replaced'].some((code) => hasCode(first.reason, code))) throw first.reason;
+    if (!['draft_changed', 'draft_replaced', 'not_approved'].some((code) => hasCode(first.reason, code))) throw first.reason;
     await computeDraft(hr, id);
-    draft = await hr(payrollApi.period, { id });
+    draft = await readyDraft(tapat, id);
     await post();
   }
   Object.assign(run, { confirmedNet: draft.totals.net, seals: await readSeals(tapat, id), batches: new Map() });
   tapat.seen.runs.push(run);
   await at('posted');
   await payOut(tapat, run, () => at('downloaded'));
+  await at('paid');
 }
 
 export async function runPeriod(tapat, group, period, at) {

@@ -66,6 +66,7 @@ export async function setUp(tapat, { company, people, records }) {
   tapat.wakeOn(company.start);
   const hr = (tapat.hr = await addAdmin(tapat, 'Helen'));
   tapat.colleague = await addAdmin(tapat, 'Rico');
+  tapat.checker = await addAdmin(tapat, 'Carla');
 
   await hr(companyApi.update, { ...(await hr(companyApi.get, {})), name: EMPLOYERS[0] });
   await hr(employerApi.create, { name: EMPLOYERS[1] });

@@ -6,7 +6,7 @@ import { refuseFailures, refuseUnlessDue } from '@/server/features/payroll/readi
 import { type Actor, handle, type RequestContext } from '@/server/http/handler';
 import { loadAuthorNames } from '@/server/services/authors';
 import type { Context } from '@/server/services/context';
-import { runApprovalApi } from '@/shared/api/maker-checker';
+import { isSubmitted, runApprovalApi } from '@/shared/api/maker-checker';
 import { NOBODY_TO_PAY } from '@/shared/api/payroll';
 import { conflict, forbidden } from '@/shared/contract/api-error';
 import { checkSubmittedAccounts, copySubmittedAccounts } from './accounts';
@@ -15,7 +15,7 @@ import { addRunEvent, computersOfDraft } from './events';
 import { quoteRun, tellStaff } from './news';
 import { isCheckerRequired } from './setting';
 import { loadApprovers, loadPayrollStaff, namesOf, type PayrollStaff } from './staff';
-import { isSubmitted, readStanding, type Standing } from './standing';
+import { readStanding, type Standing } from './standing';
 
 const ALREADY = {
   submitted: 'This draft has already been submitted.',

@@ -3,7 +3,7 @@ import type { RunEvent } from '@/server/db/schema/maker-checker';
 import type { PayPeriod } from '@/server/db/schema/pay-groups';
 import { differencesSince } from '@/server/features/payroll/draft-changes';
 import { loadAuthorNames } from '@/server/services/authors';
-import type { ApprovalState, RunEventKind } from '@/shared/api/maker-checker';
+import { type ApprovalState, isSubmitted, type RunEventKind } from '@/shared/api/maker-checker';
 import { countOf } from '@/shared/format';
 import { asSubmitted, isPaidIn, loadChangedAccounts } from './accounts';
 import { isComputing, loadRunEvents } from './events';
@@ -14,8 +14,6 @@ const STATE_AFTER: Partial<Record<RunEventKind, ApprovalState>> = {
   approved: 'approved',
   posted: 'approved',
 };
-
-export const isSubmitted = (state: ApprovalState) => state === 'submitted' || state === 'approved';
 
 async function whatChangedSince(db: Db, run: PayPeriod, submission: RunEvent) {
   const { differences } = await differencesSince(db, run, submission.draftVersion!);
