@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
-import { importFile } from '@/dev/company/files';
+import { importFile, sampleTerminalLog } from '@/dev/company/files';
 import { punches } from '@/server/db/schema/punches';
 import { accessApi } from '@/shared/api/access';
 import { adjustmentApi } from '@/shared/api/adjustments';
@@ -18,8 +18,8 @@ import { payrollApi } from '@/shared/api/payroll';
 import { payslipApi } from '@/shared/api/payslips';
 import { punchReviewApi } from '@/shared/api/punch-review';
 import { punchApi } from '@/shared/api/punches';
-import { requestApi } from '@/shared/api/requests';
 import { rosterApi } from '@/shared/api/roster';
+import { terminalNumberApi } from '@/shared/api/terminal-numbers';
 import { undoApi } from '@/shared/api/undo';
 import { workforceApi } from '@/shared/api/workforce';
 import { serverForTests } from '@/test/support/api';
@@ -73,13 +73,12 @@ test('the checker sees each change since the last cutoff with its author, whatev
 });
 
 test('with no checker, what someone changed in their own pay and time is still in the review', async () => {
-  const { hr, maker, ana, paolo, compute, shift } = await setUpMakerAndChecker(server, { required: false });
+  const { hr, maker, ana, paolo, compute, shift, office } = await setUpMakerAndChecker(server, { required: false });
   const { id: employeeId } = paolo;
   const grants = ['payroll_officer', 'timekeeper', 'hr_officer'].map((role) => ({ role, reach: 'everyone' }));
   await hr(accessApi.setRoles, { id: employeeId, grants });
   const { id: leaveTypeId } = await hr(leaveTypeApi.create, { name: 'Vacation', grant: 'yearly', days: 10 });
-  const leave = { employeeId, type: 'leave', leaveTypeId, dateFrom: '2026-06-09', reason: 'Rest', approved: true };
-  const request = await hr(requestApi.fileFor, leave);
+  await hr(terminalNumberApi.match, { officeId: office.id, matches: [{ terminalNo: '7', employeeId }] });
 
   await maker(termApi.set, { id: employeeId, term: 'punchExempt', from: '2026-06-01', value: false });
   const entry = { punches: [{ type: 'in', at: '2026-06-02T08:00:00+08:00' }], reason: 'Logbook' };
@@ -92,7 +91,9 @@ test('with no checker, what someone changed in their own pay and time is still i
   });
   await maker(scheduleApi.set, { id: employeeId, from: '2026-06-15', shiftId: shift.id, restDays: ['mon'] });
   await maker(leaveApi.adjust, { id: employeeId, leaveTypeId, days: 3, note: 'Owed' });
-  await maker(requestApi.decideAsAdmin, { id: request.id, action: 'cancel', remark: 'Worked' });
+  const day = { start: '2026-06-09', end: '2026-06-09' };
+  await importFile(maker, 'punches', sampleTerminalLog([7], day).join('\n'), { ...day, officeId: office.id });
+  await maker(undoApi.undo, { id: (await hr(auditApi.list, {})).rows[0].undoId });
   const loan = await hr(deductionApi.create, { ...LOAN, employeeId });
   await maker(loanApi.payEarly, { id: loan.id, amount: 1000_00, paidOn: '2026-06-05' });
   await maker(loanApi.stop, { id: loan.id, stopped: true });
@@ -108,6 +109,7 @@ test('with no checker, what someone changed in their own pay and time is still i
     'Roster for 4 Jun 2026: rest day',
     'Day shift from 15 Jun 2026, resting on Monday',
     'Vacation: 3 days on 2 Jul 2026, “Owed”',
+    '2 punches from a terminal’s log',
     expect.stringContaining('behind their days from 9 Jun 2026'),
     'Early payment of ₱1,000.00 on “Loan”',
     'Company loan “Loan” from 1 Jun 2026 to 31 Aug 2026, ₱2,000.00 left of ₱3,000.00, stopped',
@@ -131,7 +133,9 @@ test('what is slipped in after the approval, and a leaver’s released pay, are 
 
   const id = await compute('2026-06-16');
   expect(await counted(checker, id)).toEqual({ own: 1, rate: 1, payout: 1 });
-  expect(await listed(checker, id, 'payout')).toEqual([expect.stringMatching(/^Ana Cruz.*released from hold, by Paolo/)]);
+  expect(await listed(checker, id, 'payout')).toEqual([
+    expect.stringMatching(/^Ana Cruz.*released from hold, by Paolo/),
+  ]);
 });
 
 test('an account that two people share is found after the draft too, and nothing is shown from out of reach', async () => {
@@ -141,6 +145,9 @@ test('an account that two people share is found after the draft too, and nothing
   const { asStaff } = await appoint({ role: 'payroll_approver', reach: 'payGroups', within: [payGroup.id] });
   await hr(termApi.set, { id: ana.id, term: 'payGroupId', from: '2026-06-16', value: payGroupId });
   await hr(rateApi.set, { id: ana.id, from: '2026-06-16', kind: 'monthly', amount: 55_555_00 });
+  const { id: demoted } = await hire({ lastName: 'Tan', payGroupId, rate: 77_777_00 });
+  await hr(termApi.set, { id: demoted, term: 'payGroupId', from: '2026-06-01', value: payGroup.id });
+  await hr(rateApi.set, { id: demoted, from: '2026-06-01', kind: 'monthly', amount: 20_000_00 });
   const id = await compute('2026-06-01');
   await ana.change(atBdo(2));
 
@@ -152,6 +159,7 @@ test('an account that two people share is found after the draft too, and nothing
     'Carla Santos and Someone outside your pay groups',
   ]);
   expect((await listed(hr, id, 'rate')).join()).toContain('55,555');
-  expect((await listed(asStaff, id, 'rate')).join()).not.toMatch(/55,555|Ayala/);
+  expect((await listed(asStaff, id, 'rate')).join()).not.toMatch(/55,555|77,777|Ayala/);
+  expect((await listed(asStaff, id, 'rate')).at(-1)).toContain('another pay group → ₱20,000.00 a month');
   expect((await listed(asStaff, id, 'account')).at(-1)).toContain('BDO 000000000001 → BDO 000000000002');
 });

@@ -38,6 +38,10 @@ export const stops: Stop[] = [
   { name: 'hr-maker-checker', as: 'hr', path: '/hr/access', act: scrollingTo('Maker and checker') },
   { name: 'checker-run', as: 'payroll_approver', path: draftRun, given: [submitted] },
   { name: 'checker-send-back', as: 'payroll_approver', path: draftRun, given: [submitted], act: pressing('Send back') },
-  { name: 'checker-changes', as: 'payroll_approver', path: async (demo) => `${await firstRun(demo)}/changes/deduction` },
+  {
+    name: 'checker-changes',
+    as: 'payroll_approver',
+    path: async (demo) => `${await firstRun(demo)}/changes/deduction`,
+  },
   { name: 'checker-payouts', as: 'payroll_approver', path: firstRun, given: [accountChanged] },
 ];

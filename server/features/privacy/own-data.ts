@@ -97,7 +97,10 @@ async function readRecords(db: Db, employeeId: string) {
       .where(eq(recentFaces.employeeId, employeeId)),
     punches: await asNowRead(db, await db.select().from(punches).where(eq(punches.employeeId, employeeId))),
     payslips: await postedPayslips(db, employeeId),
-    bankAccountChanges: await db.select({ at: payChanges.at, change: payChanges.change }).from(payChanges).where(and(eq(payChanges.employeeId, employeeId), eq(payChanges.kind, 'account'))),
+    bankAccountChanges: await db
+      .select({ at: payChanges.at, change: payChanges.change })
+      .from(payChanges)
+      .where(and(eq(payChanges.employeeId, employeeId), eq(payChanges.kind, 'account'))),
     messages: (await db.select().from(messages).where(eq(messages.employeeId, employeeId))).map(presentMessage),
   };
   for (const [name, table] of Object.entries(OWN_TABLES))

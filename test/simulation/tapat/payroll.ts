@@ -39,7 +39,8 @@ export async function postAndPay(tapat, run, at = async () => {}) {
   await at('drafted');
   const [first] = await Promise.allSettled([post(), at('posting')]);
   if (first.status === 'rejected') {
-    if (!['draft_changed', 'draft_replaced', 'not_approved'].some((code) => hasCode(first.reason, code))) throw first.reason;
+    if (!['draft_changed', 'draft_replaced', 'not_approved'].some((code) => hasCode(first.reason, code)))
+      throw first.reason;
     await computeDraft(hr, id);
     draft = await readyDraft(tapat, id);
     await post();

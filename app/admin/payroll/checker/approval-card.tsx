@@ -26,7 +26,9 @@ function whatComesNext({ state, checkers, whyNotYou }: Approval) {
   if (state === 'not_submitted') return 'A second person approves this draft before it is posted.';
   if (state !== 'submitted') return 'It must be submitted again before it can be approved.';
   if (!whyNotYou) return 'Look through the changes and payslips below, and then decide.';
-  return checkers.length ? `${checkers.join(' or ')} can approve it.` : 'Nobody can approve it now. Its maker can compute it again, or an owner can appoint an approver.';
+  return checkers.length
+    ? `${checkers.join(' or ')} can approve it.`
+    : 'Nobody can approve it now. Its maker can compute it again, or an owner can appoint an approver.';
 }
 
 function History({ history }: Pick<Approval, 'history'>) {
@@ -78,7 +80,12 @@ function Decisions({ period, approval: { state, submissionId, whyNotYou }, busy 
           />
         )}
         {!!submission && isChecker && state === 'submitted' && (
-          <Button icon="checkmark" label="Approve payroll" busy={approve.busy} onPress={() => approve.run(submission)} />
+          <Button
+            icon="checkmark"
+            label="Approve payroll"
+            busy={approve.busy}
+            onPress={() => approve.run(submission)}
+          />
         )}
         {!!submission && isChecker && (
           <Button kind="secondary" label="Send back" disabled={busy} onPress={() => setDialog('sendBack')} />
@@ -105,12 +112,13 @@ export function ApprovalCard({ period, approval, busy }: Props) {
   const isDraft = period.status === 'computed';
   if (!isDraft && !submissionId) return null;
   return (
-    <Card
-      title="Approval"
-      action={<Pill tone={APPROVAL_TONES[state]} label={APPROVAL_STATES[state]} />}
-    >
+    <Card title="Approval" action={<Pill tone={APPROVAL_TONES[state]} label={APPROVAL_STATES[state]} />}>
       {isDraft && <Text color="muted">{whatComesNext(approval)}</Text>}
-      {history.length > 0 && <Stack gap={6}><History history={history} /></Stack>}
+      {history.length > 0 && (
+        <Stack gap={6}>
+          <History history={history} />
+        </Stack>
+      )}
       {!!whyVoid && <Banner tone="warning" message={whyVoid} />}
       {isDraft && <Decisions period={period} approval={approval} busy={busy} />}
     </Card>

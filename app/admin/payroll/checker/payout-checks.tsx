@@ -58,10 +58,20 @@ export function PayoutChecks({ id }: { id: string }) {
         {rows.map(({ payslipId, digest, ...check }) => (
           <Row key={payslipId} wrap gap={8}>
             <View style={{ flexGrow: 1, flexShrink: 1, flexBasis: 260 }}>
-              <ListRow icon="card" color="rose" title={`${check.employeeName}, ${formatPeso(check.amount)}`} detail={whyItWaits(check)} />
+              <ListRow
+                icon="card"
+                color="rose"
+                title={`${check.employeeName}, ${formatPeso(check.amount)}`}
+                detail={whyItWaits(check)}
+              />
             </View>
             {!!digest && (
-              <Button size="small" label="Confirm pay" disabled={confirm.busy} onPress={() => confirm.run({ payslipId, digest })} />
+              <Button
+                size="small"
+                label="Confirm pay"
+                disabled={confirm.busy}
+                onPress={() => confirm.run({ payslipId, digest })}
+              />
             )}
           </Row>
         ))}

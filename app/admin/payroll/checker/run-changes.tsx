@@ -35,7 +35,9 @@ export function RunChanges({ period }: { period: RunPeriod }) {
                   key={kind}
                   {...CHANGE_LOOKS[kind]}
                   title={PAY_CHANGE_KINDS[kind]}
-                  trailing={<Pill tone={kind === 'own' ? 'danger' : 'neutral'} label={changes.toLocaleString('en-US')} />}
+                  trailing={
+                    <Pill tone={kind === 'own' ? 'danger' : 'neutral'} label={changes.toLocaleString('en-US')} />
+                  }
                   onPress={() => navigate('PayrollChanges', { id, kind })}
                 />
               ))}

@@ -13,8 +13,10 @@ import { inReach } from '@/server/services/reach';
 import { PAY_CHANGE_KINDS, payChangeApi } from '@/shared/api/pay-changes';
 import { codesOf, idsOf } from '@/shared/collections';
 import { sumOf } from '@/shared/money';
+import type { PayFact } from '@/shared/pay-change-wording';
 import { isPaidIn } from './accounts';
 import { loadFactWording } from './fact-wording';
+import { loadHiddenFacts, OF_ANOTHER_GROUP } from './hidden-facts';
 
 const isOwn = eq(payChanges.actorId, payChanges.employeeId);
 const ofEmployee = eq(employees.id, payChanges.employeeId);
@@ -97,18 +99,19 @@ export const changeHandlers = [
       db.select({ total: count() }).from(payChanges).innerJoin(employees, ofEmployee).where(where),
       loadFactWording(db),
     ]);
-    const nameOf = await loadAuthorNames(
-      db,
-      found.map(({ stored }) => stored),
-    );
-    const rows = found.map(({ stored, ...person }) => ({
-      ...stored,
-      ...person,
-      before: inWords(stored.change.before),
-      after: inWords(stored.change.after),
-      by: nameOf(stored),
-      own: stored.actorId === stored.employeeId,
-    }));
+    const changes = found.map(({ stored, ...person }) => ({ ...stored, ...person }));
+    const [nameOf, isHidden] = await Promise.all([loadAuthorNames(db, changes), loadHiddenFacts(context, changes)]);
+    const rows = changes.map((row) => {
+      const shown = (fact: PayFact | null) => (fact && isHidden(row, fact) ? OF_ANOTHER_GROUP : inWords(fact));
+      const { before, after } = row.change;
+      return {
+        ...row,
+        before: shown(before),
+        after: shown(after),
+        by: nameOf(row),
+        own: row.actorId === row.employeeId,
+      };
+    });
     return { rows, total: counted!.total };
   }),
 ];
