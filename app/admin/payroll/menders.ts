@@ -5,8 +5,8 @@ const MENDERS = {
   time: { needs: 'time', name: 'their timekeeper or branch manager' },
   leave: { needs: 'leave', name: 'its approver or an HR officer' },
   people: { needs: 'people', name: 'an HR officer' },
-  numbers: { needs: ['people', 'pay'], name: 'their payroll officer' },
-  pay: { needs: 'pay', name: 'their payroll officer' },
+  numbers: { needs: ['people', 'pay'], name: 'their present payroll officer' },
+  pay: { needs: 'pay', name: 'their present payroll officer' },
 } satisfies Record<string, { needs: Needed; name: string }>;
 export type Mender = keyof typeof MENDERS;
 

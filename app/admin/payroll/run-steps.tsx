@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useLinkTo } from '@/app/admin/shell/gates';
 import { Card } from '@/components/ui/card';
 import { ProgressBar, type Step, Steps } from '@/components/ui/progress';
 import { useIsDesktop } from '@/hooks/use-theme';
@@ -11,8 +11,8 @@ import { dayAndMonth, type RunPeriod } from './run-period';
 const doneAt = (instant: Instant) => `${dayAndMonth(dateAt(instant))}, ${formatTime(instant)}`;
 
 export function useOpenAttendance({ payGroupId, start }: RunPeriod) {
-  const { navigate } = useNavigation();
-  return () => navigate('Attendance', { payGroupId, period: start });
+  const linkTo = useLinkTo();
+  return linkTo('Attendance', { payGroupId, period: start });
 }
 
 export function RunSteps({ period, computing, posting }: { period: RunPeriod; computing: boolean; posting: boolean }) {
@@ -23,7 +23,7 @@ export function RunSteps({ period, computing, posting }: { period: RunPeriod; co
   // A run that was posted before checking began had no such step.
   const state = postedAt && approval?.state !== 'approved' ? undefined : approval?.state;
   const steps: Step[] = [
-    ...(kind === 'regular' ? [{ title: 'Attendance', detail: 'See the days', onPress: openAttendance }] : []),
+    ...(kind === 'regular' ? [{ title: 'Attendance', detail: openAttendance ? 'See the days' : 'The days worked', onPress: openAttendance }] : []),
     { title: 'Compute', detail: computedAt ? doneAt(computedAt) : 'Make draft payslips' },
     { title: 'Review', detail: computedAt ? countOf(period.payslips, 'payslip') : 'Fix what is wrong' },
     ...(state ? [{ title: 'Approve', detail: APPROVAL_STATES[state] }] : []),

@@ -27,7 +27,7 @@ const CAUTIONS: Partial<Record<FileFormat, string>> = {
 
 const NO_DAYS = 'Nobody was scheduled on these dates. Choose others.';
 const WHY_EMPTY: Partial<Record<ReportKind, string>> = {
-  final_pay: 'Record their separation, then post the period that holds their last day.',
+  final_pay: 'It is ready once their separation is recorded, and the period of their last day is posted.',
   loan_ledger: 'No loan was open in this year.',
   leave_balances: 'Nobody had a kind of leave with credits on this date.',
   time_records: NO_DAYS,

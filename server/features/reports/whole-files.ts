@@ -98,8 +98,9 @@ export async function groupsMissingFrom(db: Db, reach: Reach, choice: FileOfEmpl
 
 export async function refuseUnlessWhole(db: Db, reach: Reach, choice: FileOfEmployer) {
   const names = (await groupsMissingFrom(db, reach, choice)).map(({ name }) => name);
+  const otherWay = REPORTS[choice.report].narrows && !choice.employeeId ? ' You can choose one employee instead.' : '';
   if (names.length)
     throw forbidden(
-      `This file includes pay from ${new Intl.ListFormat('en').format(names)}, which you don’t look after. An owner can make it, or a payroll officer or accountant who has all of its pay groups.`,
+      `This file includes pay from ${new Intl.ListFormat('en').format(names)}, which you don’t look after. An owner can make it, or a payroll officer or accountant who has all of its pay groups.${otherWay}`,
     );
 }
