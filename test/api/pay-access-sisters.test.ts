@@ -1,13 +1,16 @@
 import { expect, test } from 'vitest';
+import { earningApi } from '@/shared/api/earnings';
 import { fileSettingsApi } from '@/shared/api/file-settings';
 import { leaveTypeApi } from '@/shared/api/leave';
 import { leavingApi } from '@/shared/api/leaving';
 import { openingBalanceApi } from '@/shared/api/opening-balances';
+import { payChangeApi } from '@/shared/api/pay-changes';
 import { payrollApi } from '@/shared/api/payroll';
 import { payslipApi } from '@/shared/api/payslips';
 import { reportApi } from '@/shared/api/reports';
 import { maternityApi, sssBenefitApi } from '@/shared/api/sss-benefits';
 import { refusalOf, serverForTests } from '@/test/support/api';
+import { manila } from '@/test/support/company';
 import { setUpEmployments } from '@/test/support/employments';
 import { SALARIED } from '@/test/support/payroll';
 
@@ -84,4 +87,18 @@ test('a benefit that was advanced, and what SSS owes for it, stay with the emplo
   expect((await atLogistics(sssBenefitApi.list, {})).total).toBe(0);
   expect(await atLogistics(maternityApi.list, { employeeId: ana.id })).toMatchObject([{ claim: null }]);
   expect((await refusalOf(atLogistics(sssBenefitApi.removeRepayment, repayment))).status).toBe(404);
+});
+
+test('a run’s list of changes leaves out those from someone’s time with another pay group', async () => {
+  const { hr, run, draft, logistics, ana, atLogistics } = await setUp();
+  const bonus = { kind: 'bonus', name: 'Bonus', amount: 9000_00, recurring: false };
+  await ana.add(earningApi.create, { ...bonus, startDate: '2026-06-20' });
+  server.clock.set(manila('2026-06-10 09:00'));
+  await ana.add(earningApi.create, { ...bonus, startDate: '2026-06-10' });
+  server.clock.set(manila('2026-07-05 09:00'));
+  await ana.transfer('2026-06-16', logistics.id);
+  await run('2026-06-01');
+  const changes = { id: await draft('2026-06-16', logistics.id), kind: 'earning' };
+  expect((await hr(payChangeApi.list, changes)).total).toBe(2);
+  expect((await atLogistics(payChangeApi.list, changes)).total).toBe(1);
 });

@@ -23,7 +23,9 @@ export function RunSteps({ period, computing, posting }: { period: RunPeriod; co
   // A run that was posted before checking began had no such step.
   const state = postedAt && approval?.state !== 'approved' ? undefined : approval?.state;
   const steps: Step[] = [
-    ...(kind === 'regular' ? [{ title: 'Attendance', detail: openAttendance ? 'See the days' : 'The days worked', onPress: openAttendance }] : []),
+    ...(kind === 'regular'
+      ? [{ title: 'Attendance', detail: openAttendance ? 'See the days' : 'The days worked', onPress: openAttendance }]
+      : []),
     { title: 'Compute', detail: computedAt ? doneAt(computedAt) : 'Make draft payslips' },
     { title: 'Review', detail: computedAt ? countOf(period.payslips, 'payslip') : 'Fix what is wrong' },
     ...(state ? [{ title: 'Approve', detail: APPROVAL_STATES[state] }] : []),

@@ -1,15 +1,16 @@
-import { and, count, desc, eq, inArray, isNull, ne, or, sql } from 'drizzle-orm';
+import { and, count, desc, eq, gte, inArray, isNull, ne, not, notExists, or, sql } from 'drizzle-orm';
 import type { Db } from '@/server/db/connection';
 import { idBatches } from '@/server/db/id-batches';
 import { matching } from '@/server/db/paging';
 import { employeeName, employees, employeeSearchColumns } from '@/server/db/schema/employees';
 import { payChanges } from '@/server/db/schema/maker-checker';
 import { type PayPeriod, payPeriods } from '@/server/db/schema/pay-groups';
+import { payslips } from '@/server/db/schema/payslips';
 import { findPeriod } from '@/server/features/pay-groups/periods';
 import { handle } from '@/server/http/handler';
 import { loadAuthorNames } from '@/server/services/authors';
 import type { Context } from '@/server/services/context';
-import { inReach } from '@/server/services/reach';
+import { inReach, ofPayGroupsInReach } from '@/server/services/reach';
 import { PAY_CHANGE_KINDS, payChangeApi } from '@/shared/api/pay-changes';
 import { codesOf, idsOf } from '@/shared/collections';
 import { sumOf } from '@/shared/money';
@@ -39,6 +40,24 @@ export async function fileChangesUnder(db: Db, run: PayPeriod) {
     await db.update(payChanges).set({ payPeriodId: run.id }).where(batch);
 }
 
+/** Leaves out what was changed while a pay group out of reach still paid the person, except the account that they bring. */
+function isOfTimeInReach(context: Context) {
+  const ofOwnGroups = ofPayGroupsInReach(context, payPeriods.payGroupId);
+  if (!ofOwnGroups) return undefined;
+  const paidOutsideThen = context.db
+    .select({ id: payslips.id })
+    .from(payslips)
+    .innerJoin(payPeriods, eq(payPeriods.id, payslips.payPeriodId))
+    .where(
+      and(
+        eq(payslips.employeeId, payChanges.employeeId),
+        gte(payslips.periodEnd, sql`date(${payChanges.at})`),
+        not(ofOwnGroups),
+      ),
+    );
+  return or(eq(payChanges.kind, 'account'), notExists(paidOutsideThen));
+}
+
 /** For changes joined to their people. A cutoff also shows its group's leavers, and those who start later. */
 async function isInReviewOf(context: Context, runId: string) {
   const { db } = context;
@@ -53,7 +72,7 @@ async function isInReviewOf(context: Context, runId: string) {
         );
   // Of someone who has moved out of reach, the caller sees only the account that this run pays into.
   const reached = inReach(context);
-  return and(isTheRuns, reached && or(reached, and(eq(payChanges.kind, 'account'), isPaid)));
+  return and(isTheRuns, isOfTimeInReach(context), reached && or(reached, and(eq(payChanges.kind, 'account'), isPaid)));
 }
 
 export const changeHandlers = [
