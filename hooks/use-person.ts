@@ -13,13 +13,7 @@ export function useRememberPerson() {
   const { data } = useQuery({ queryKey: [profileApi.get.path, {}], queryFn: () => call(profileApi.get, {}) });
   useEffect(() => {
     if (!session || data?.id !== session.employeeId) return;
-    void remember(session, {
-      person: {
-        firstName: data.firstName,
-        opensAdminArea: data.opensAdminArea,
-        isApprover: data.isApprover,
-        hasLeft: data.hasLeft,
-      },
-    });
+    const { firstName, opensAdminArea, awaitsOwner, unconfirmed, isApprover, hasLeft } = data;
+    void remember(session, { person: { firstName, opensAdminArea, awaitsOwner, unconfirmed, isApprover, hasLeft } });
   }, [session, data]);
 }

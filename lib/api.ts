@@ -13,7 +13,7 @@ import { withLastLook } from './last-look';
 import { queryClient } from './query-client';
 import { sendOnce } from './send-once';
 import { noteReplyTime } from './server-date';
-import { dropSession, isHeld, sessionFor, useSession } from './session';
+import { dropSession, isHeld, sessionFor, setMustSetUpAuthenticator, useSession } from './session';
 
 // Only XHR can upload a phone's file by its address.
 export const http = createAxios({ adapter: ['xhr', 'http'] });
@@ -40,6 +40,7 @@ const clientOf =
       return await createClient(http, () => session?.token, key, headers)(route, input, file);
     } catch (error) {
       if (session && error instanceof ApiError && error.status === 401) dropSession(session);
+      if (hasCode(error, 'authenticator_required')) setMustSetUpAuthenticator(true);
       // The screen offered more than the role allows, so the role has changed.
       if (hasCode(error, 'forbidden') && route.path !== accessApi.mine.path)
         void queryClient.invalidateQueries({ queryKey: [accessApi.mine.path] });

@@ -8,7 +8,10 @@ import { storedState } from './stored-state';
 /** What the app needs in order to open with no signal. */
 interface LastSeen {
   timeClock?: TimeClock;
-  person?: Pick<Received<typeof profileApi.get>, 'firstName' | 'opensAdminArea' | 'isApprover' | 'hasLeft'>;
+  person?: Pick<
+    Received<typeof profileApi.get>,
+    'firstName' | 'opensAdminArea' | 'awaitsOwner' | 'unconfirmed' | 'isApprover' | 'hasLeft'
+  >;
   messageCursor?: number;
 }
 

@@ -36,6 +36,11 @@ export function dropSession(session: Session) {
     useSession.setState(({ sessions }) => ({ sessions: { ...sessions, [session.scope]: undefined } }));
 }
 
+export const setMustSetUpAuthenticator = (mustSetUpAuthenticator: boolean) =>
+  useSession.setState(({ sessions }) => ({
+    sessions: { ...sessions, admin: sessions.admin && { ...sessions.admin, mustSetUpAuthenticator } },
+  }));
+
 export const showArea = (area: Area) => useSession.setState({ area });
 
 export function sessionFor({ scope }: Route): Session | undefined {

@@ -1,3 +1,5 @@
+import { ApiError } from './contract/api-error';
+
 /**
  * How much of someone's account a way of signing in opens. Each includes those before it.
  * - `time`: their punches, time records and requests.
@@ -13,3 +15,10 @@ export const clearancesBelow = (needed: Clearance) => CLEARANCES.slice(0, CLEARA
 /** A sign-in that nobody assisted opens everything. */
 export const isClearedFor = (needed: Clearance, assist: { clearance: Clearance } | null | undefined) =>
   !assist || !clearancesBelow(needed).includes(assist.clearance);
+
+export const unconfirmedSignIn = () =>
+  new ApiError(
+    403,
+    'unconfirmed_sign_in',
+    'A colleague helped you sign in, so this opens once someone in payroll has confirmed that it is you.',
+  );

@@ -158,6 +158,9 @@ const MESSAGES = {
     title: 'HR changed your bank account',
     body: `${payDestination(payMethod, lastDigits)} ${IF_UNEXPECTED}`,
   }),
+  pay_account_changed_unnamed: () => ({ title: 'HR changed your bank account', body: IF_UNEXPECTED }),
+  withheld: () => ({ title: 'A message is waiting', body: 'You can read it once your sign-in is confirmed.' }),
+  sign_in_confirmed: () => ({ title: 'Your sign-in is confirmed', body: 'Your whole account is now open to you.' }),
   email_changed: (email: string | null) => ({
     title: 'HR changed your e-mail address',
     body: `${email ? `You now sign in to Tapat as ${email}.` : 'You now get your sign-in codes from HR.'} ${IF_UNEXPECTED}`,

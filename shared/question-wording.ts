@@ -28,6 +28,8 @@ const QUESTIONS = {
 
   becomes_owner: (name: string, email: string) =>
     `${name}, who signs in as ${email}, would see everyone’s pay and could change anyone’s role, yours too.`,
+  address_unconfirmed: (name: string, email: string) =>
+    `No owner entered ${name}’s address, ${email}. The admin area opens to them once you confirm it on Home, under “Sign-ins to confirm”.`,
   gives_up_ownership: () =>
     'You would stop being an owner, and be signed out. Only another owner can make you one again.',
 

@@ -2,6 +2,7 @@ import { createStaticNavigation, getStateFromPath, type StaticParamList } from '
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useContainerProps } from '@/app/navigation';
+import { useSession } from '@/lib/session';
 import { accessScreens } from './access/screens';
 import { announcementScreens } from './announcements/screens';
 import { attendanceScreens } from './attendance/screens';
@@ -15,6 +16,8 @@ import { leaveScreens } from './leave/screens';
 import { officeScreens } from './offices/screens';
 import { payGroupScreens } from './pay-groups/screens';
 import { payItemScreens } from './pay-items/screens';
+import { RequiredSetUp } from './sign-ins/required-set-up';
+import { signInScreens } from './sign-ins/screens';
 import { sssBenefitScreens } from './sss-benefits/screens';
 import { payrollScreens } from './payroll/screens';
 import { privacyScreens } from './privacy/screens';
@@ -48,6 +51,7 @@ const screens = {
   ...reportScreens,
   ...requestScreens,
   ...scheduleScreens,
+  ...signInScreens,
 };
 
 export const stack = createNativeStackNavigator({
@@ -83,6 +87,8 @@ function AdminNavigation() {
 }
 
 export default function AdminArea() {
+  const mustSetUpAuthenticator = useSession(({ sessions }) => sessions.admin?.mustSetUpAuthenticator);
+  if (mustSetUpAuthenticator) return <RequiredSetUp />;
   return (
     <WithAccess>
       <AdminNavigation />

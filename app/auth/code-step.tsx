@@ -11,8 +11,14 @@ import { signIn } from '@/lib/sign-in';
 import { authApi, credentials } from '@/shared/api/auth';
 import { hasCode } from '@/shared/contract/api-error';
 
-export function CodeStep({ login, onBack }: { login: string; onBack: () => void }) {
-  const form = useApiForm(credentials, signIn, { email: login });
+interface Props {
+  login: string;
+  onBack: () => void;
+  onAuthenticatorNeeded: (mailedCode: string) => void;
+}
+
+export function CodeStep({ login, onBack, onAuthenticatorNeeded }: Props) {
+  const form = useApiForm(credentials, (typed) => signIn(typed, onAuthenticatorNeeded), { email: login });
   const resend = useAction(() => call(authApi.requestCode, { email: login }), { done: 'A new code is on its way' });
   const askHr = useAction(() => call(authApi.askForRelease, form.getValues()));
   useAndroidBack(true, onBack);

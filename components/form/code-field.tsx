@@ -6,18 +6,22 @@ import { TextField } from './typed-fields';
 export function CodeField<Values extends FieldValues>({
   form,
   name,
+  label = 'One-time code',
+  autoFocus = true,
 }: {
   form: ApiForm<Values>;
   name: FieldPath<Values>;
+  label?: string;
+  autoFocus?: boolean;
 }) {
   return (
     <TextField
       control={form.control}
       name={name}
-      label="One-time code"
+      label={label}
       keyboardType="number-pad"
       autoComplete="one-time-code"
-      autoFocus
+      autoFocus={autoFocus}
       onSubmitEditing={form.submit}
     />
   );

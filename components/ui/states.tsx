@@ -73,6 +73,8 @@ export function QueryView<Data>({ query, children }: { query: Readable<Data>; ch
   );
   if (data === undefined) {
     if (!error) return <Loading />;
+    if (hasCode(error, 'unconfirmed_sign_in'))
+      return <EmptyState icon="lock-closed" color="gold" title="Closed for now" message={error.message} />;
     if (hasCode(error, 'forbidden'))
       return <EmptyState icon="lock-closed" color="gold" title="Not open to you" message={error.message} />;
     return (

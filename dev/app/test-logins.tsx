@@ -14,6 +14,10 @@ const MOST_POLLS = 50;
 const readLogins = async () => (await http.get<TestLogin[]>('/dev-panel/logins')).data;
 const latestCodeOf = async (email: string) => (await readLogins()).find((login) => login.email === email)?.latestCode;
 
+function refuseSecondStep() {
+  throw new Error('This person has an authenticator app now. Use the sign-in screen.');
+}
+
 /** The real sign-in: asks for a code, reads it from the mail catcher, and enters it. */
 async function signInAs(email: string) {
   const before = await latestCodeOf(email);
@@ -24,7 +28,7 @@ async function signInAs(email: string) {
   for (let polls = 0; polls < MOST_POLLS; polls++) {
     await new Promise((resume) => setTimeout(resume, POLL_MS));
     const code = await latestCodeOf(email);
-    if (code && code !== before) return signIn({ email, code });
+    if (code && code !== before) return signIn({ email, code }, refuseSecondStep);
   }
   throw new Error('No code arrived.');
 }

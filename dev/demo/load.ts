@@ -10,7 +10,7 @@ import { organise } from './organisation';
 import { addPayItems, postPastPeriods } from './pay';
 import { addPunches } from './punches';
 import { addRequests } from './requests';
-import { giveRoles } from './roles';
+import { correctAnAddress, giveRoles } from './roles';
 import { planNextWeek, planRotation } from './schedules';
 import { addSssBenefits } from './sss-benefits';
 
@@ -31,6 +31,7 @@ export async function loadDemoCompany(server: LocalServer) {
   await planNextWeek(demo);
   await planRotation(demo);
   await giveRoles(demo);
+  await correctAnAddress(demo);
 
   // People have read all but their latest messages.
   await server.context.db

@@ -1,5 +1,9 @@
 import { z } from 'zod';
-import { appointAdministrator, issueCodeFromCommandLine } from '@/server/features/accounts/operator';
+import {
+  appointAdministrator,
+  issueCodeFromCommandLine,
+  resetAuthenticatorFromCommandLine,
+} from '@/server/features/accounts/operator';
 import { CODE_LIFETIME_MIN } from '@/shared/api/auth';
 import { parseOrRefuse } from '@/shared/contract/api-error';
 import { email, text } from '@/shared/contract/fields';
@@ -21,4 +25,13 @@ export const signInCode: Command = {
   usage: 'EMAIL',
   summary: `Prints a sign-in code that lasts ${CODE_LIFETIME_MIN} minutes, for when mail is down.`,
   run: ([address = '']) => withDatabase((context) => issueCodeFromCommandLine(context, address)),
+};
+
+export const resetAuthenticator: Command = {
+  usage: 'EMAIL',
+  summary: 'Removes the authenticator app of someone who has lost it and its recovery codes.',
+  async run([address = '']) {
+    await withDatabase((context) => resetAuthenticatorFromCommandLine(context, address));
+    return `${address} is signed out of the admin area, and can sign in with a mailed code and set up a new app.`;
+  },
 };

@@ -1,6 +1,6 @@
 import { driverErrorOf } from '@/server/db/errors';
 import { ApiError } from '@/shared/contract/api-error';
-import { createAdmin, signInCode } from './account-commands';
+import { createAdmin, resetAuthenticator, signInCode } from './account-commands';
 import type { Command } from './command';
 import { rotateKey, verify } from './data-commands';
 import { ruleDifferences } from './rule-differences';
@@ -9,6 +9,7 @@ import { checkFile } from './file-commands';
 const commands: Record<string, Command> = {
   'create-admin': createAdmin,
   'sign-in-code': signInCode,
+  'reset-authenticator': resetAuthenticator,
   'check-file': checkFile,
   verify,
   'rule-differences': ruleDifferences,

@@ -1,4 +1,5 @@
 import type { z } from 'zod';
+import type { SignInAssist } from '@/server/db/schema/accounts';
 import type { Change } from '@/server/services/audit';
 import type { Context } from '@/server/services/context';
 import type { Job } from '@/server/services/jobs/queue';
@@ -18,6 +19,9 @@ export interface Actor {
   /** Null for an admin session. */
   device: { deviceId: string; browser: boolean } | null;
   hasLeft: boolean;
+  /** How a colleague helped this session in, if one did. */
+  assist?: Pick<SignInAssist, 'id' | 'helperId' | 'clearance'> | null;
+  mustSetUpAuthenticator?: boolean;
 }
 
 export interface RequestContext<R extends Route = Route> extends Context {

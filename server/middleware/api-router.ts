@@ -4,7 +4,9 @@ import { authenticateKey, isApiKey } from '@/server/http/api-keys';
 import type { Actor, Handler, RequestContext } from '@/server/http/handler';
 import type { Measurer } from '@/server/http/preview';
 import { runHandler, type Wishes } from '@/server/http/write-path';
+import { announcedOnly } from '@/server/services/announced-only';
 import type { Caller, Context } from '@/server/services/context';
+import { isClearedFor, unconfirmedSignIn } from '@/shared/clearance';
 import { ApiError, forbidden, parseOrRefuse } from '@/shared/contract/api-error';
 import { KEY_HEADER, REPLAYED_HEADER } from '@/shared/contract/idempotency';
 import { BOOKMARK_HEADER, CONFIRM_HEADER, PREVIEW_HEADER } from '@/shared/contract/preview';
@@ -36,6 +38,9 @@ async function admit(context: Context, route: Route, request: Request, authentic
     );
   }
   if (actor.apiKeyId && isClosedToKeys(route)) throw forbidden('An API key can’t do this. It needs a person.');
+  if (actor.mustSetUpAuthenticator && !route.openWithoutAuthenticator)
+    throw new ApiError(403, 'authenticator_required', 'Set up an authenticator app first. An owner requires one.');
+  if (route.confirmedOnly && !isClearedFor('pay', actor.assist)) throw unconfirmedSignIn();
   if (actor.hasLeft && !route.openToLeavers)
     throw forbidden('After leaving, you can read only your payslips and tax forms.');
   if (route.scope === 'admin' && !mayCall(actor.access, route))
@@ -97,7 +102,8 @@ export function apiRouter(
         : { fields: filledIn(request.query), file: undefined };
       const input = parseOrRefuse(route.input, { ...fields, ...request.params });
       const caller = callerOf(route, actor);
-      const scoped = { ...context, log, input, actor, caller, file, audit: () => {} } as RequestContext;
+      const shown = route.scope === 'mobile' && !isWrite(route) ? announcedOnly(context) : context;
+      const scoped = { ...shown, log, input, actor, caller, file, audit: () => {} } as RequestContext;
       const wishes = isWrite(route) ? wishesOf(request) : {};
       const { body, replayed } = await runHandler(handler, scoped, wishes, measurer);
       if (replayed) response.set(REPLAYED_HEADER, 'true');

@@ -25,6 +25,7 @@ const queueApi = (area: Area, path: string, whose: string) => ({
     method: 'GET',
     path,
     ...area,
+    confirmedOnly: true,
     summary: `List the requests in ${whose} queue`,
     input: listQuery,
     output: pageOf(requestInContext),
@@ -41,6 +42,7 @@ const queueApi = (area: Area, path: string, whose: string) => ({
     method: 'POST',
     path,
     ...area,
+    confirmedOnly: true,
     summary: `Decide requests in ${whose} queue`,
     input: decisions,
     /** Each is decided by itself, so one that has moved on holds up no other. */

@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { id, instant, text, withId } from '@/shared/contract/fields';
+import { ANY_STAFF } from '@/shared/access';
+import { id, instant, optional, text, withId } from '@/shared/contract/fields';
 import { nothing, route } from '@/shared/contract/route';
 
 export const DEVICE_LIMIT_MESSAGE = 'Device limit reached, ask HR to release a device';
@@ -17,6 +18,20 @@ export const oneTimeCode = z
   .overwrite((typed) => typed.replace(/\s/g, ''))
   .regex(new RegExp(`^(\\d{${CODE_DIGITS.usual}}|\\d{${CODE_DIGITS.long}})$`), 'Enter all the digits of the code.');
 export const credentials = codeRequest.extend({ code: oneTimeCode });
+
+/** Its alphabet has no characters that look alike. */
+export const RECOVERY_CODE = { length: 16, alphabet: 'abcdefghjkmnpqrstuvwxyz23456789' };
+const typedCode = z
+  .string()
+  .max(40)
+  .overwrite((typed) => typed.replace(/[\s-]/g, '').toLowerCase());
+export const appCode = typedCode.regex(/^\d{6}$/, 'Enter the 6 digits that the app shows.');
+export const appOrRecoveryCode = typedCode.regex(
+  new RegExp(`^(\\d{6}|[a-z\\d]{${RECOVERY_CODE.length}})$`),
+  'Enter the 6 digits that the app shows, or a whole recovery code.',
+);
+export const secondStep = z.object({ authenticatorCode: appOrRecoveryCode });
+
 const device = z.object({
   deviceId: text(100),
   model: text(100).default('Unknown device'),
@@ -30,6 +45,8 @@ const session = z.object({
   expiresAt: instant,
   employeeId: id,
   name: z.string(),
+  /** An owner requires one, so the admin area answers 403 `authenticator_required` until it is set up. */
+  mustSetUpAuthenticator: z.boolean().optional(),
 });
 export type Session = z.input<typeof session>;
 
@@ -48,7 +65,7 @@ export const authApi = {
     scope: 'public',
     summary: 'Learn which area a code opens, without spending it',
     input: credentials,
-    output: z.object({ opensAdminArea: z.boolean() }),
+    output: z.object({ opensAdminArea: z.boolean(), needsAuthenticatorCode: z.boolean() }),
   }),
   verify: route({
     method: 'POST',
@@ -64,7 +81,10 @@ export const authApi = {
     path: '/admin/auth/verify',
     scope: 'public',
     summary: 'Sign in to the admin area',
-    input: credentials,
+    input: credentials.extend({
+      /** Only for someone who has set up an authenticator app: its code, or a recovery code. */
+      authenticatorCode: optional(appOrRecoveryCode),
+    }),
     output: session,
     secretAnswer: true,
   }),
@@ -72,10 +92,13 @@ export const authApi = {
     method: 'POST',
     path: '/admin/auth/employee-session',
     scope: 'admin',
+    permission: ANY_STAFF,
+    about: 'caller',
     summary: 'Open own time clock',
     input: device,
     output: session,
     secretAnswer: true,
+    openWithoutAuthenticator: true,
   }),
   askForRelease: route({
     method: 'POST',
@@ -93,11 +116,15 @@ export const authApi = {
     input: nothing,
     output: nothing,
     openToLeavers: true,
+    openWithoutAuthenticator: true,
+    needsPerson: true,
   }),
   issueCode: route({
     method: 'POST',
     path: '/admin/employees/:id/sign-in-code',
     scope: 'admin',
+    permission: 'sign_in',
+    about: 'employee',
     summary: 'Issue a sign-in code',
     input: withId,
     output: z.object({ code: z.string(), login: z.string() }),

@@ -113,6 +113,7 @@ export const loanApi = {
     method: 'GET',
     path: '/loans',
     scope: 'mobile',
+    confirmedOnly: true,
     summary: 'List own loans and deductions',
     input: nothing,
     output: z.array(deduction),

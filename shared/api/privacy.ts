@@ -48,6 +48,7 @@ export const privacyApi = {
     method: 'GET',
     path: '/profile/data',
     scope: 'mobile',
+    confirmedOnly: true,
     summary: 'Download own data',
     slow: true,
     input: nothing,

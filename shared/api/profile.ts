@@ -32,8 +32,12 @@ const profile = z.object({
   philhealth: detail,
   hdmf: detail,
   role: oneOf(ROLES),
-  /** They hold a role. `role` is `admin` only for an owner. */
+  /** They hold a role, and can use it. `role` is `admin` only for an owner. */
   opensAdminArea: z.boolean(),
+  /** They hold a role, but a colleague entered their address, and an owner has yet to confirm it. */
+  awaitsOwner: z.boolean(),
+  /** This sign-in awaits confirmation. The worker reads `reference` out to whoever confirms it. */
+  unconfirmed: z.object({ reference: z.string(), hidesNumbers: z.boolean() }).nullable(),
   isApprover: z.boolean(),
   faceEnrolled: z.boolean(),
   deviceLimit: z.number(),
@@ -62,6 +66,7 @@ export const profileApi = {
     method: 'POST',
     path: '/profile/email',
     scope: 'mobile',
+    confirmedOnly: true,
     summary: 'Confirm a new e-mail address',
     input: z.object({ code: oneTimeCode }),
     output: nothing,

@@ -191,6 +191,7 @@ export const reportApi = {
     method: 'GET',
     path: '/tax-forms',
     scope: 'mobile',
+    confirmedOnly: true,
     summary: 'List own released tax forms',
     input: nothing,
     output: z.array(whose.extend({ year: z.number() })),
@@ -209,6 +210,7 @@ export const reportApi = {
     method: 'GET',
     path: '/files/:report',
     scope: 'mobile',
+    confirmedOnly: true,
     summary: 'Download own file',
     input: choice
       .pick({ employerId: true, payPeriodId: true, year: true, start: true, end: true })

@@ -16,7 +16,7 @@ const preview = z.object({
 });
 
 const ownPreview = preview.extend({
-  /** The change in gross pay, on the punches so far. Null where it can't be worked out. */
+  /** The change in gross pay, on the punches so far. Null where it can't be worked out, or the sign-in awaits confirmation. */
   pay: centavos.nullable(),
 });
 export type RequestPreview = z.input<typeof preview> & Partial<z.input<typeof ownPreview>>;

@@ -26,6 +26,7 @@ export const teamApi = {
     method: 'GET',
     path: '/team',
     scope: 'mobile',
+    confirmedOnly: true,
     summary: 'List who is in, late or away among your reports and those whose requests come to you',
     input: listQuery,
     output: pageOf(member),

@@ -33,6 +33,10 @@ export interface Route<
   uploadLimitMb?: number;
   /** Someone who has left the company may still call it. */
   openToLeavers?: boolean;
+  /** On the employee side, it shows pay or deals with other people. A sign-in that awaits confirmation is refused. */
+  confirmedOnly?: boolean;
+  /** Staff who have yet to set up a required authenticator app may call it. */
+  openWithoutAuthenticator?: boolean;
   /** No API key may call it. Nor may one call a route with a `secretAnswer`. */
   needsPerson?: boolean;
   /** May take minutes in a large company. */

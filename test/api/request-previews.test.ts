@@ -58,7 +58,7 @@ test('a request that can have no effect is refused on its field', async () => {
   const onLeave = { dateFrom: '2026-06-03' };
   await approve(ana, { ...leave, ...onLeave });
   const manager = await hire({ overtimeExempt: true });
-  const leaver = await hire({ separatedOn: '2026-06-15' });
+  const leaver = await hire({ separatedOn: '2026-06-15', leavingReason: 'resigned' });
   const unassigned = await hire({ shiftId: null, payGroupId: null, rate: null });
   for (const [person, claim, field, reason] of [
     [ana, claimOf('ot', '19:00', '17:00'), 'timeTo', '22 h'],

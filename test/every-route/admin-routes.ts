@@ -16,6 +16,7 @@ const reason = 'Checked with the guard';
 
 function peopleRoutes({ owner: { id }, newHire, spare, office, shift, ...world }) {
   const people = { only: [id], count: 1 };
+  const secondStep = { authenticatorCode: world.authenticatorCode };
   return {
     ...records('employeeApi', spare.employee, { employeeNo: 'X1', email: 'x1@example.test' }),
     ...records('employerApi', spare.employer),
@@ -35,6 +36,19 @@ function peopleRoutes({ owner: { id }, newHire, spare, office, shift, ...world }
     'undoApi.undo': [hr, { id: spare.raise.undoId }],
     'authApi.issueCode': [hr, { id }],
     'authApi.openEmployeeSide': [hr, { deviceId: `phone-of-${world.admin.id}` }],
+    'authenticatorApi.mine': [hr],
+    'authenticatorApi.begin': [hr, secondStep],
+    'authenticatorApi.confirm': [hr, secondStep],
+    'authenticatorApi.renewRecoveryCodes': [hr, secondStep],
+    'authenticatorApi.turnOff': [hr, secondStep],
+    'authenticatorApi.ofStaff': [hr],
+    'authenticatorApi.require': [hr, { required: true }],
+    'authenticatorApi.reset': [hr, { id: world.colleague.id }],
+    'signInAssistApi.loginOf': [hr, { id }],
+    'signInAssistApi.setEmail': [hr, { id, email: 'another@example.test' }],
+    'signInAssistApi.waiting': [hr],
+    'signInAssistApi.confirm': [hr, { ids: [world.assist.id] }],
+    'signInAssistApi.refuse': [hr, { id: world.assist.id }],
     'companyApi.get': [hr],
     'companyApi.update': [hr, { version: 1, name: 'Another' }],
     'dashboardApi.get': [hr],

@@ -21,7 +21,10 @@ export function employeeRoutes({
     'authApi.requestCode': [codeHolder, { email: owner.email }],
     'authApi.checkCode': [codeHolder, credentials],
     'authApi.verify': [codeHolder, { ...credentials, deviceId: 'new' }],
-    'authApi.verifyAdmin': [codeHolder, { email: admin.email, code: codes.admin }],
+    'authApi.verifyAdmin': [
+      codeHolder,
+      { email: admin.email, code: codes.admin, authenticatorCode: world.authenticatorCode },
+    ],
     'authApi.askForRelease': [codeHolder, credentials],
     'authApi.signOut': [plus(self, 'leaver', 'admin')],
     'deviceApi.mine': [self],

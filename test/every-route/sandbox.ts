@@ -26,6 +26,7 @@ import { buildWholeCompany } from '@/test/support/whole-company';
 import { adminRoutes } from './admin-routes';
 import { addCheckedRuns } from './checked-runs';
 import { employeeRoutes } from './employee-routes';
+import { prepareSignIns } from './sign-ins';
 
 export const handlers = features.flatMap((feature) => feature.handlers);
 
@@ -72,6 +73,7 @@ export async function openSandbox() {
   const [job] = await server.context.db.select().from(jobs).where(eq(jobs.status, 'done')).limit(1);
   const world = {
     ...company,
+    ...(await prepareSignIns(server, company)),
     checked,
     device,
     message,

@@ -29,7 +29,7 @@ export const CODE = '123456';
 const employee = (firstName: string) => ({
   id: randomUUID() as string,
   email: `${firstName.toLowerCase()}@example.test`,
-  profile: { firstName, name: `${firstName} Cruz`, role: 'employee', faceEnrolled: true } as Reply<
+  profile: { firstName, name: `${firstName} Cruz`, role: 'employee', unconfirmed: null, faceEnrolled: true } as Reply<
     typeof profileApi.get.output
   >,
   devices: [] as { id: string; deviceId: string }[],

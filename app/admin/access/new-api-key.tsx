@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { setStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
+import { CopyButton } from '@/components/copy-button';
 import { FormScreen } from '@/components/form/form-screen';
 import { TextField } from '@/components/form/typed-fields';
 import { useRouteForm } from '@/components/form/use-route-form';
@@ -10,17 +10,11 @@ import { Card } from '@/components/ui/card';
 import { Row } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
-import { useAction } from '@/hooks/use-api';
 import { apiKeyApi } from '@/shared/api/access';
 import { GrantFields, NEW_GRANT } from './grant-fields';
 
-async function copyToClipboard(text: string) {
-  if (!(await setStringAsync(text))) throw new Error('It couldn’t be copied. Select it and copy it yourself.');
-}
-
 function ShownOnce({ token }: { token: string }) {
   const { goBack } = useNavigation();
-  const copy = useAction(() => copyToClipboard(token), { done: 'Copied' });
   return (
     <Screen eyebrow="API keys" title="Your new key">
       <Banner
@@ -33,7 +27,7 @@ function ShownOnce({ token }: { token: string }) {
           {token}
         </Text>
         <Row wrap gap={8}>
-          <Button icon="copy-outline" label="Copy" onPress={copy.run} />
+          <CopyButton kind="primary" size="regular" label="Copy" text={token} />
           <Button kind="secondary" label="Done" onPress={goBack} />
         </Row>
       </Card>

@@ -139,6 +139,12 @@ export function StaffScreen() {
           onPress={() => navigate('Roles')}
         />
         <ListRow
+          icon="shield-half"
+          title="Two-step sign-in"
+          detail="Require an authenticator app, or reset a colleague’s"
+          onPress={() => navigate('Authenticator')}
+        />
+        <ListRow
           icon="key"
           color="gold"
           title="API keys"

@@ -6,14 +6,13 @@ import { QueryView } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { useAction, useApi } from '@/hooks/use-api';
 import { call } from '@/lib/api';
-import { authApi, CODE_LIFETIME_MIN } from '@/shared/api/auth';
 import { deviceApi } from '@/shared/api/devices';
 import { dateAt } from '@/shared/company-time';
 import { formatDate } from '@/shared/format';
+import { SignInHelp } from './sign-in-help';
 
-export function DevicesCard({ employeeId, canIssueCode }: { employeeId: string; canIssueCode: boolean }) {
+export function DevicesCard({ employeeId }: { employeeId: string }) {
   const query = useApi(deviceApi.ofEmployee, { id: employeeId });
-  const issue = useAction(() => call(authApi.issueCode, { id: employeeId }));
   const release = useAction((id: string) => call(deviceApi.release, { id }), {
     confirm: {
       title: 'Release this device?',
@@ -24,7 +23,7 @@ export function DevicesCard({ employeeId, canIssueCode }: { employeeId: string; 
     done: 'Device released',
   });
   return (
-    <Card title="Devices">
+    <Card title="Devices and sign-in">
       <QueryView query={query}>
         {(devices) => (
           <>
@@ -48,23 +47,7 @@ export function DevicesCard({ employeeId, canIssueCode }: { employeeId: string; 
           </>
         )}
       </QueryView>
-      {issue.result && (
-        <Banner
-          tone="good"
-          title={issue.result.code}
-          message={`They sign in as ${issue.result.login} with this code, within ${CODE_LIFETIME_MIN} minutes.`}
-        />
-      )}
-      {canIssueCode && (
-        <Button
-          kind="secondary"
-          size="small"
-          icon="key-outline"
-          label="Issue a sign-in code"
-          busy={issue.busy}
-          onPress={issue.run}
-        />
-      )}
+      <SignInHelp id={employeeId} />
     </Card>
   );
 }

@@ -55,7 +55,7 @@ export function EmployeeOverview({ employee }: EmployeeProps) {
               <EnrolmentCard employeeId={id} />
             </IfAllowed>
             <IfAllowed to={deviceApi.ofEmployee}>
-              <DevicesCard employeeId={id} canIssueCode={employee.role !== 'admin' && !archived} />
+              <DevicesCard employeeId={id} />
             </IfAllowed>
             <EmployeeDocuments id={id} separatedOn={separatedOn} />
             <IfAllowed to={[employeeApi.archive, workforceApi.invite]}>

@@ -9,6 +9,7 @@ import { useApiIfAllowed } from '@/hooks/use-access';
 import { approverApi } from '@/shared/api/approvers';
 import type { Dashboard } from '@/shared/api/dashboard';
 import { type Need, NEEDS } from '@/shared/api/employees';
+import { signInAssistApi } from '@/shared/api/sign-in-assists';
 import { formatPeso } from '@/shared/money';
 import { leaveCashApi } from '@/shared/api/leave-cash';
 import { payStateApi } from '@/shared/api/pay-states';
@@ -68,6 +69,7 @@ export function Attention({ needs, waiting, sssBenefits }: Pick<Dashboard, 'need
     onPress: () => navigate(screen, { state: 'never' }),
   });
   const leavers = useApiIfAllowed(approverApi.list, { left: true, limit: 1 }).data;
+  const signIns = useApiIfAllowed(signInAssistApi.waiting, { limit: 1 }).data;
   const openPhotos = () => navigate('PunchReview', { tab: 'photos' });
   const openBenefits = () => navigate('SssBenefits');
   const all: Item[] = [
@@ -100,6 +102,14 @@ export function Attention({ needs, waiting, sssBenefits }: Pick<Dashboard, 'need
     queue('punches', 'shield-checkmark', 'Punches to review', 'Appealed or unusual', () => navigate('PunchReview')),
     queue('photos', 'camera', 'Photos to approve', 'Sent in by employees', openPhotos),
     queue('lookalikes', 'people', 'Faces that look alike', 'One person may be enrolled twice', openPhotos),
+    {
+      title: 'Sign-ins to confirm',
+      detail: 'A colleague helped them in',
+      icon: 'key',
+      color: 'gold',
+      count: signIns?.total ?? 0,
+      onPress: () => navigate('WaitingSignIns'),
+    },
     need('device_release', 'phone-portrait', 'gold', 'They can’t use their new phone'),
     queue('deletions', 'lock-closed', 'Deletion requests', 'They ask you to erase their data', () =>
       navigate('DeletionRequests'),

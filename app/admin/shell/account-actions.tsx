@@ -4,16 +4,13 @@ import { useAction } from '@/hooks/use-api';
 import { call, signOut } from '@/lib/api';
 import { identifyDevice } from '@/lib/device/identity';
 import { beginSession, showArea, useSession } from '@/lib/session';
+import { DEVICE_QUESTION } from '@/lib/sign-in';
 import { authApi } from '@/shared/api/auth';
 
 export function AccountActions() {
   const registered = useSession(({ sessions }) => sessions.mobile !== undefined);
   const register = useAction(async () => beginSession(await call(authApi.openEmployeeSide, await identifyDevice())), {
-    confirm: {
-      title: 'Use this device as your time clock?',
-      message: 'It will count toward your own device limit.',
-      action: 'Use this device',
-    },
+    confirm: DEVICE_QUESTION,
   });
   return (
     <Row wrap gap={8}>

@@ -32,6 +32,7 @@ import { punchReviewApi } from '@/shared/api/punch-review';
 import { reportApi } from '@/shared/api/reports';
 import { requestApi } from '@/shared/api/requests';
 import { rosterApi } from '@/shared/api/roster';
+import { signInAssistApi } from '@/shared/api/sign-in-assists';
 import { sssBenefitApi } from '@/shared/api/sss-benefits';
 import { suspensionApi } from '@/shared/api/suspensions';
 import { terminalNumberApi } from '@/shared/api/terminal-numbers';
@@ -125,6 +126,8 @@ const GATES: Record<AdminScreen, Gate> = {
 
   Company: companyApi.update,
   Employer: employerApi.update,
+  Authenticator: ANY_STAFF,
+  WaitingSignIns: signInAssistApi.waiting,
   DeletionRequests: deletionApi.list,
   AuditLog: auditApi.list,
   Undo: undoApi.plan,

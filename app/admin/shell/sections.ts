@@ -18,6 +18,7 @@ import { reportSections } from '@/app/admin/reports/screens';
 import { requestSections } from '@/app/admin/requests/screens';
 import { scheduleSections } from '@/app/admin/schedules/screens';
 import type { Section } from '@/app/admin/section';
+import { signInSections } from '@/app/admin/sign-ins/screens';
 import { sssBenefitSections } from '@/app/admin/sss-benefits/screens';
 import { useAccess } from '@/hooks/use-access';
 import { useMayOpen } from './gates';
@@ -35,7 +36,14 @@ export const SECTIONS: Record<string, Section[]> = {
     ...payGroupSections,
     ...lawSections,
   ],
-  Company: [...importSections, ...companySections, ...accessSections, ...privacySections, ...auditSections],
+  Company: [
+    ...importSections,
+    ...companySections,
+    ...accessSections,
+    ...signInSections,
+    ...privacySections,
+    ...auditSections,
+  ],
 };
 
 export type SectionGroup = { group: string; sections: Section[] };

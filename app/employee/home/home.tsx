@@ -1,3 +1,4 @@
+import { UnconfirmedNotice } from '@/app/employee/shell/unconfirmed-notice';
 import { Nudges } from '@/app/employee/time/nudges';
 import { CutoffSummary } from '@/components/time/cutoff-summary';
 import { Screen } from '@/components/ui/screen';
@@ -26,6 +27,7 @@ export function HomeScreen() {
       ))}
       <SyncState error={timeClock.syncError} />
       <QueryView query={timeClock}>{(data) => <StatusCard timeClock={data} />}</QueryView>
+      <UnconfirmedNotice />
       <Nudges />
       {cutoff && (
         <>

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { UnconfirmedNotice } from '@/app/employee/shell/unconfirmed-notice';
 import { DownloadButton } from '@/components/download-button';
 import { FormDialog } from '@/components/form/form-dialog';
 import { TextField } from '@/components/form/typed-fields';
@@ -12,6 +13,7 @@ import { Text } from '@/components/ui/text';
 import { useAction, useApi } from '@/hooks/use-api';
 import { call } from '@/lib/api';
 import { saveDownload } from '@/lib/download';
+import { useLastSeen } from '@/lib/last-seen';
 import { privacyApi, WHAT_IS_ERASED, WHAT_THE_LAW_KEEPS } from '@/shared/api/privacy';
 import { dateAt } from '@/shared/company-time';
 import { formatDate } from '@/shared/format';
@@ -31,6 +33,7 @@ function AskForDeletion({ onClose }: { onClose: () => void }) {
 
 export function MyDataScreen() {
   const query = useApi(privacyApi.notice, {});
+  const unconfirmed = useLastSeen('person')?.unconfirmed;
   const [asking, setAsking] = useState(false);
   const withdraw = useAction(() => call(privacyApi.withdraw, {}), { done: 'Request withdrawn' });
   return (
@@ -40,7 +43,11 @@ export function MyDataScreen() {
           <>
             <Card title="Get a copy">
               <Text>One ZIP file with your details, punches, requests, payslips and photos.</Text>
-              <DownloadButton label="Download my data" save={() => saveDownload(privacyApi.download, {})} />
+              {unconfirmed ? (
+                <UnconfirmedNotice />
+              ) : (
+                <DownloadButton label="Download my data" save={() => saveDownload(privacyApi.download, {})} />
+              )}
             </Card>
             <Card title="Have it deleted">
               <Text>You can ask HR to erase your {WHAT_IS_ERASED}.</Text>

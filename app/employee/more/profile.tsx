@@ -36,14 +36,22 @@ export function ProfileScreen() {
                 onPress={() => navigate('ContactDetails')}
               />
             </Card>
-            <Card title="Government numbers" subtitle="Ask HR to correct any of these.">
-              {codesOf(GOVERNMENT_NUMBERS).map((agency) => (
-                <Fact
-                  key={agency}
-                  label={GOVERNMENT_NUMBERS[agency].label}
-                  value={profile[agency] && formatGovernmentNumber(agency, profile[agency])}
-                />
-              ))}
+            <Card
+              title="Government numbers"
+              subtitle={
+                profile.unconfirmed?.hidesNumbers
+                  ? 'They show once payroll has confirmed your sign-in.'
+                  : 'Ask HR to correct any of these.'
+              }
+            >
+              {!profile.unconfirmed?.hidesNumbers &&
+                codesOf(GOVERNMENT_NUMBERS).map((agency) => (
+                  <Fact
+                    key={agency}
+                    label={GOVERNMENT_NUMBERS[agency].label}
+                    value={profile[agency] && formatGovernmentNumber(agency, profile[agency])}
+                  />
+                ))}
             </Card>
             <Card title="Employment">
               {profile.employerName && <Fact label="Employer" value={profile.employerName} />}

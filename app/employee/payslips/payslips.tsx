@@ -1,9 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
+import { UnconfirmedNotice } from '@/app/employee/shell/unconfirmed-notice';
 import { PayslipPills } from '@/components/payslip/payslip-pills';
 import { Card } from '@/components/ui/card';
 import { ListScreen } from '@/components/ui/list-screen';
 import { Amount, ListRow } from '@/components/ui/rows';
+import { Screen } from '@/components/ui/screen';
 import { useApi, useEndlessApi } from '@/hooks/use-api';
+import { useLastSeen } from '@/lib/last-seen';
 import { payslipApi } from '@/shared/api/payslips';
 import { reportApi } from '@/shared/api/reports';
 import { withEmployer } from '@/shared/employer-wording';
@@ -13,7 +16,9 @@ import { LoansCard } from './loans-card';
 import { PaySoFarCards } from './pay-so-far';
 import { TaxFormsCard } from './tax-forms-card';
 
-export function PayslipsScreen() {
+const HEADING = { eyebrow: 'Your pay', title: 'Payslips' };
+
+function PayslipList() {
   const { navigate } = useNavigation();
   const employers = useApi(reportApi.myEmployers, {}).data ?? [];
   const nameOfEmployer = (id: string) =>
@@ -21,8 +26,7 @@ export function PayslipsScreen() {
   const query = useEndlessApi(payslipApi.mine, {});
   return (
     <ListScreen
-      eyebrow="Your pay"
-      title="Payslips"
+      {...HEADING}
       query={query}
       items={query.data}
       keyOf={(payslip) => payslip.id}
@@ -47,5 +51,14 @@ export function PayslipsScreen() {
       <LoansCard />
       <TaxFormsCard />
     </ListScreen>
+  );
+}
+
+export function PayslipsScreen() {
+  if (!useLastSeen('person')?.unconfirmed) return <PayslipList />;
+  return (
+    <Screen {...HEADING}>
+      <UnconfirmedNotice />
+    </Screen>
   );
 }

@@ -1,12 +1,28 @@
 import type { Page } from '@playwright/test';
-import { answering, refusing } from '@/dev/tour/replies';
+import { altering, answering, refusing } from '@/dev/tour/replies';
 import { pressing, type Stop } from '@/dev/tour/stop';
 import { authApi, DEVICE_LIMIT_MESSAGE } from '@/shared/api/auth';
+import { authenticatorApi } from '@/shared/api/authenticators';
+import { profileApi } from '@/shared/api/profile';
 
 async function askForCode(page: Page) {
   await page.getByLabel('E-mail').fill('ana@example.test');
   await pressing('Send code')(page);
 }
+
+async function enterCode(page: Page) {
+  await askForCode(page);
+  await page.getByLabel('One-time code').fill('482913');
+  await pressing('Sign in')(page);
+}
+
+const SECRET = 'JBSWY3DPEHPK3PXPJBSWY3DPEHPK3PXP';
+const settingUp = [
+  answering(authenticatorApi.begin, () => ({ secret: SECRET, uri: `otpauth://totp/Tapat:helen?secret=${SECRET}` })),
+];
+const unconfirmed = [
+  altering(profileApi.get, (profile) => ({ ...profile, unconfirmed: { reference: '7C2E', hidesNumbers: true } })),
+];
 
 export const stops: Stop[] = [
   { name: 'sign-in', as: 'nobody', path: '/' },
@@ -17,14 +33,24 @@ export const stops: Stop[] = [
     path: '/',
     given: [
       answering(authApi.requestCode, () => ({})),
-      answering(authApi.checkCode, () => ({ opensAdminArea: false })),
+      answering(authApi.checkCode, () => ({ opensAdminArea: false, needsAuthenticatorCode: false })),
       refusing(authApi.verify, 409, { code: 'device_limit', message: DEVICE_LIMIT_MESSAGE }),
     ],
     callFails: true,
-    async act(page) {
-      await askForCode(page);
-      await page.getByLabel('One-time code').fill('482913');
-      await pressing('Sign in')(page);
-    },
+    act: enterCode,
   },
+  {
+    name: 'sign-in-second-step',
+    as: 'nobody',
+    path: '/',
+    given: [
+      answering(authApi.requestCode, () => ({})),
+      answering(authApi.checkCode, () => ({ opensAdminArea: true, needsAuthenticatorCode: true })),
+    ],
+    act: enterCode,
+  },
+  { name: 'two-step-sign-in', as: 'hr', path: '/hr/authenticator' },
+  { name: 'two-step-set-up', as: 'hr', path: '/hr/authenticator', given: settingUp, act: pressing('Set it up') },
+  { name: 'sign-ins-to-confirm', as: 'hr', path: '/hr/sign-ins' },
+  { name: 'sign-in-unconfirmed', as: 'employee', path: '/me/payslips', given: unconfirmed },
 ];

@@ -5,6 +5,7 @@ import { holdsARole, roleGrants } from '@/server/db/schema/access';
 import { sessions } from '@/server/db/schema/accounts';
 import { type Employee, employees, employeeSearchColumns } from '@/server/db/schema/employees';
 import { isActiveOn } from '@/server/db/schema/employments';
+import { findAddressAssist } from '@/server/features/employees/assists';
 import { followEmployeeChange } from '@/server/features/employees/consequences';
 import { about, findEmployee, nameOf } from '@/server/features/employees/lookup';
 import { reviseEmployees } from '@/server/features/employees/revise';
@@ -22,6 +23,7 @@ import {
   type NamedGrant,
   type RoleHolder,
 } from '@/shared/api/access';
+import { isClearedFor } from '@/shared/clearance';
 import { idsOf } from '@/shared/collections';
 import { conflict } from '@/shared/contract/api-error';
 import { type MessagePhrase, wordMessage } from '@/shared/message-wording';
@@ -98,6 +100,8 @@ const setRoles = handle(accessApi.setRoles, async (context) => {
   if (!areAmong(grants, before.grants)) refuseUnlessTheyCanSignIn(before);
   if (areSame(grants, [OWNER])) askFirst(db, ['becomes_owner', before.name, before.email!]);
   if (id === actor.employeeId) askFirst(db, ['gives_up_ownership']);
+  if (grants.length && !isClearedFor('roles', await findAddressAssist(db, employee)))
+    askFirst(db, ['address_unconfirmed', before.name, before.email!]);
 
   await storeRoles(context, employee, grants);
   const after = await readHolder(context, await findEmployee(db, id));

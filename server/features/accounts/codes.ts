@@ -7,6 +7,7 @@ import { oneTimeCodes } from '@/server/db/schema/accounts';
 import { type Employee, employees } from '@/server/db/schema/employees';
 import { findEmployee } from '@/server/features/employees/lookup';
 import { CommittedRefusal } from '@/server/http/handler';
+import { isStaff } from '@/server/services/access';
 import type { Context } from '@/server/services/context';
 import { CODE_DIGITS, CODE_LIFETIME_MIN } from '@/shared/api/auth';
 import { DAY_MS, MINUTE_MS } from '@/shared/calendar';
@@ -65,9 +66,9 @@ const forgiveTypos = ({ db, clock }: CodeContext, employeeId: string) =>
     );
 
 /** Whoever sets the address gets the next code, so this would turn a mobile token into an admin one. */
-function refuseIfAdministrator({ role }: Employee, field: 'email' | 'code') {
-  if (role === 'admin')
-    throw invalid({ [field]: 'An administrator’s address is changed in the admin area, under Employees.' });
+async function refuseIfStaff(db: Db, employeeId: string, field: 'email' | 'code') {
+  if (await isStaff(db, employeeId))
+    throw invalid({ [field]: 'You hold a role, so an owner changes your address, in the admin area.' });
 }
 
 /** A login is an e-mail address or, in its place, an employee number. */
@@ -94,9 +95,9 @@ export async function hasTooManyCodes(context: CodeContext, employeeId: string, 
 
 export async function issueCode(
   context: CodeContext,
-  issued: Pick<typeof oneTimeCodes.$inferInsert, 'employeeId' | 'purpose' | 'newEmail'>,
+  issued: Pick<typeof oneTimeCodes.$inferInsert, 'employeeId' | 'purpose' | 'newEmail' | 'assistId'>,
 ) {
-  if (issued.newEmail) refuseIfAdministrator(await findEmployee(context.db, issued.employeeId), 'email');
+  if (issued.newEmail) await refuseIfStaff(context.db, issued.employeeId, 'email');
   const guessedAt =
     (await wrongTries(context, eq(oneTimeCodes.employeeId, issued.employeeId))) >= MOST_TRIES.person ||
     (await isCompanyGuessedAt(context));
@@ -113,12 +114,10 @@ interface Attempt {
   employeeId: string;
   code: string;
   purposes: OneTimeCode['purpose'][];
-  /** Whether success uses the code up. */
-  spend: boolean;
 }
 
-/** Gives the employee, locked, if the code is right. Call it in a write: if that is then refused, the code stays good. */
-export async function acceptCode(context: Context, { employeeId, code, purposes, spend }: Attempt) {
+/** Gives the employee, locked, if the code is right. The code stays good until it is spent. */
+export async function acceptCode(context: Context, { employeeId, code, purposes }: Attempt) {
   const { db } = context;
   const employee = await findEmployee(db, employeeId, { lock: true });
   const usable = and(await usableBy(context, employeeId, purposes), eq(oneTimeCodes.digits, code.length));
@@ -134,8 +133,12 @@ export async function acceptCode(context: Context, { employeeId, code, purposes,
         .where(usable);
     throw new CommittedRefusal(wrongCode());
   }
-  if (match.newEmail) refuseIfAdministrator(employee, 'code');
-  if (spend && match.digits === CODE_DIGITS.usual) await forgiveTypos(context, employeeId);
-  if (spend) await db.update(oneTimeCodes).set({ spent: true, newEmail: null }).where(eq(oneTimeCodes.id, match.id));
+  if (match.newEmail) await refuseIfStaff(db, employeeId, 'code');
   return { employee, code: match };
+}
+
+/** If the write is then refused, the code stays good. */
+export async function spendCode(context: CodeContext, { id, employeeId, digits }: OneTimeCode) {
+  if (digits === CODE_DIGITS.usual) await forgiveTypos(context, employeeId);
+  await context.db.update(oneTimeCodes).set({ spent: true, newEmail: null }).where(eq(oneTimeCodes.id, id));
 }

@@ -6,6 +6,7 @@ import type { Employee } from '@/server/db/schema/employees';
 import { about, findEmployee } from '@/server/features/employees/lookup';
 import { handle } from '@/server/http/handler';
 import type { Context } from '@/server/services/context';
+import { refuseOutOfReach } from '@/server/services/reach';
 import { DEVICE_LIMIT_MESSAGE, type DeviceIdentity } from '@/shared/api/auth';
 import { deviceApi } from '@/shared/api/devices';
 import { DAY_MS } from '@/shared/calendar';
@@ -27,6 +28,7 @@ export async function signInOnDevice(
   context: Pick<Context, 'db' | 'clock'>,
   employee: Employee,
   { deviceId, model, browser }: DeviceIdentity,
+  assistId: string | null = null,
 ) {
   const { db, clock } = context;
   const all = await db.select().from(devices).where(eq(devices.employeeId, employee.id));
@@ -44,10 +46,10 @@ export async function signInOnDevice(
   }
   // One session a device, or a copied device id would get round the limit.
   await db.delete(sessions).where(eq(sessions.registrationId, id));
-  return startSession(context, employee, id);
+  return startSession(context, employee, id, assistId);
 }
 
-async function release(db: Db, id: string, removedByOwnerAt?: Date) {
+export async function releaseDevice(db: Db, id: string, removedByOwnerAt?: Date) {
   await db
     .update(devices)
     .set({ status: 'released', releaseAskedAt: null, removedByOwnerAt })
@@ -69,18 +71,20 @@ export const deviceHandlers = [
         `You can remove a device once in ${DAYS_BETWEEN_REMOVALS} days. Ask HR to release this one.`,
       );
     }
-    await release(db, input.id, clock.now());
+    await releaseDevice(db, input.id, clock.now());
   }),
 
-  handle(deviceApi.release, async ({ db, input, audit }) => {
+  handle(deviceApi.release, async (context) => {
+    const { db, input, audit } = context;
     const [device] = await db.select().from(devices).where(eq(devices.id, input.id));
     if (!device) throw notFound('device');
+    await refuseOutOfReach(context, device.employeeId, { noun: 'device' });
     audit({
       ...about(await findEmployee(db, device.employeeId, { lock: true })),
       before: { model: device.model, status: device.status },
       after: { model: device.model, status: 'released' },
     });
-    await release(db, device.id);
+    await releaseDevice(db, device.id);
     await closeReleaseRequest(db, device.employeeId);
   }),
 ];

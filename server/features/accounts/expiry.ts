@@ -1,5 +1,5 @@
-import { and, eq, lt } from 'drizzle-orm';
-import { oneTimeCodes, sessions } from '@/server/db/schema/accounts';
+import { and, eq, isNull, lt, notExists } from 'drizzle-orm';
+import { oneTimeCodes, sessions, signInAssists } from '@/server/db/schema/accounts';
 import { rateCounts } from '@/server/db/schema/operations';
 import { forgetExpiredKeys } from '@/server/http/idempotency';
 import { defineJob } from '@/server/services/jobs/queue';
@@ -16,5 +16,9 @@ export const forgetExpiredAccess = defineJob({
     await db.delete(oneTimeCodes).where(and(expired, eq(oneTimeCodes.wrongTries, 0)));
     await db.delete(oneTimeCodes).where(lt(oneTimeCodes.expiresAt, new Date(+clock.now() - TRIES_REMEMBERED_MS)));
     await db.update(oneTimeCodes).set({ newEmail: null }).where(expired);
+    const isUnused = [sessions, oneTimeCodes].map((table) =>
+      notExists(db.select({ id: table.assistId }).from(table).where(eq(table.assistId, signInAssists.id))),
+    );
+    await db.delete(signInAssists).where(and(isNull(signInAssists.email), ...isUnused));
   },
 });

@@ -1,6 +1,6 @@
 import { hash, randomBytes } from 'node:crypto';
 import { and, eq, gt } from 'drizzle-orm';
-import { devices, sessions } from '@/server/db/schema/accounts';
+import { devices, sessions, signInAssists } from '@/server/db/schema/accounts';
 import { type Employee, employees } from '@/server/db/schema/employees';
 import { lastDayEmployed } from '@/server/db/schema/employments';
 import { hasLeft, nameOf } from '@/server/features/employees/lookup';
@@ -9,6 +9,7 @@ import { accessOfPerson } from '@/server/services/access';
 import { type Context, today } from '@/server/services/context';
 import { ANY_STAFF, holds } from '@/shared/access';
 import { addDays, DAY_MS, HOUR_MS } from '@/shared/calendar';
+import { mustSetUpAuthenticator } from './second-step';
 
 const LIFETIME_MS = { mobile: 30 * DAY_MS, admin: 12 * HOUR_MS };
 /** A mobile session slides in steps, so that most requests write nothing. */
@@ -19,11 +20,12 @@ export async function startSession(
   { db, clock }: Pick<Context, 'db' | 'clock'>,
   employee: Employee,
   registrationId: string | null,
+  assistId: string | null = null,
 ) {
   const scope: Actor['scope'] = registrationId ? 'mobile' : 'admin';
   const token = randomBytes(32).toString('hex');
   const session = { scope, employeeId: employee.id, expiresAt: new Date(+clock.now() + LIFETIME_MS[scope]) };
-  await db.insert(sessions).values({ ...session, registrationId, tokenHash: hash('sha256', token) });
+  await db.insert(sessions).values({ ...session, registrationId, assistId, tokenHash: hash('sha256', token) });
   return { ...session, token, name: nameOf(employee) };
 }
 
@@ -38,13 +40,15 @@ export async function authenticate(context: Context, token: string): Promise<Act
       role: employees.role,
       separatedOn: lastDayEmployed,
       device: { deviceId: devices.deviceId, browser: devices.browser },
+      assist: { id: signInAssists.id, helperId: signInAssists.helperId, clearance: signInAssists.clearance },
     })
     .from(sessions)
     .innerJoin(employees, eq(employees.id, sessions.employeeId))
     .leftJoin(devices, eq(devices.id, sessions.registrationId))
+    .leftJoin(signInAssists, eq(signInAssists.id, sessions.assistId))
     .where(and(eq(sessions.tokenHash, tokenHash), gt(sessions.expiresAt, clock.now()), eq(employees.archived, false)));
   if (!session) return undefined;
-  const { employeeId, role, scope, device } = session;
+  const { employeeId, role, scope, device, assist } = session;
   const access = scope === 'admin' ? await accessOfPerson(db, { id: employeeId, role }) : {};
   if (scope === 'admin' && !holds(access, ANY_STAFF)) return undefined;
 
@@ -53,5 +57,14 @@ export async function authenticate(context: Context, token: string): Promise<Act
     await db.update(sessions).set({ expiresAt }).where(eq(sessions.tokenHash, tokenHash));
   // A last night shift ends, and its queued punches arrive, on the day after the last day.
   const asOf = addDays(today(context), scope === 'mobile' ? -1 : 0);
-  return { employeeId, scope, access, device, tokenHash, hasLeft: hasLeft(session, asOf) };
+  return {
+    employeeId,
+    scope,
+    access,
+    device,
+    assist,
+    tokenHash,
+    hasLeft: hasLeft(session, asOf),
+    mustSetUpAuthenticator: scope === 'admin' && (await mustSetUpAuthenticator(db, employeeId)),
+  };
 }

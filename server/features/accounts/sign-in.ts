@@ -2,29 +2,29 @@ import { setTimeout as pause } from 'node:timers/promises';
 import { eq } from 'drizzle-orm';
 import { devices, sessions } from '@/server/db/schema/accounts';
 import type { Employee } from '@/server/db/schema/employees';
+import { findAddressAssist } from '@/server/features/employees/assists';
 import { about, findEmployee, isGoneBy } from '@/server/features/employees/lookup';
 import { handle, handleInSteps, type Work } from '@/server/http/handler';
 import { isStaff } from '@/server/services/access';
 import { type Context, today } from '@/server/services/context';
 import { sendCodeMail } from '@/server/services/mail-outbox';
 import { authApi, CODE_DIGITS, CODE_LIFETIME_MIN } from '@/shared/api/auth';
-import { conflict, forbidden } from '@/shared/contract/api-error';
+import { isClearedFor } from '@/shared/clearance';
+import { forbidden } from '@/shared/contract/api-error';
 import type { Route } from '@/shared/contract/route';
-import { acceptCode, findByLogin, hasTooManyCodes, issueCode, type OneTimeCode, wrongCode } from './codes';
+import { acceptCode, findByLogin, hasTooManyCodes, issueCode, type OneTimeCode, spendCode, wrongCode } from './codes';
 import { activeDevicesOf, signInOnDevice } from './devices';
+import { hasAuthenticator, mustSetUpAuthenticator, passSecondStep } from './second-step';
 import { startSession } from './sessions';
 
 /** A known address takes more work than an unknown one, so both answers wait this long. */
 const EVEN_ANSWER_MS = 150;
 
-async function acceptSignInCode(
-  context: Context & { input: { email: string; code: string } },
-  { spend }: { spend: boolean },
-) {
+async function acceptSignInCode(context: Context & { input: { email: string; code: string } }) {
   const { email, code } = context.input;
   const employee = await findByLogin(context.db, email);
   if (!employee) throw wrongCode();
-  return acceptCode(context, { employeeId: employee.id, code, purposes: ['sign_in', 'issued_by_hr'], spend });
+  return acceptCode(context, { employeeId: employee.id, code, purposes: ['sign_in', 'issued_by_hr'] });
 }
 
 const handleCodeTry = <R extends Route>(route: R, work: Work<R>) =>
@@ -39,21 +39,27 @@ const handleCodeTry = <R extends Route>(route: R, work: Work<R>) =>
   });
 
 async function mailCode(context: Context, login: string) {
-  const employee = await findByLogin(context.db, login);
-  if (!employee?.email) return;
-  await findEmployee(context.db, employee.id, { lock: true });
-  if (await hasTooManyCodes(context, employee.id, 'sign_in')) return;
-  const code = await issueCode(context, { employeeId: employee.id, purpose: 'sign_in' });
+  const found = await findByLogin(context.db, login);
+  // Read again under the lock, so that no code goes to an address that has just been replaced.
+  const employee = found && (await findEmployee(context.db, found.id, { lock: true }));
+  if (!employee?.email || (await hasTooManyCodes(context, employee.id, 'sign_in'))) return;
+  const assist = await findAddressAssist(context.db, employee);
+  const code = await issueCode(context, { employeeId: employee.id, purpose: 'sign_in', assistId: assist?.id });
   const whyLong =
     code.length > CODE_DIGITS.usual ? ' It is longer than usual because wrong codes were tried lately.' : '';
   const text = `Your sign-in code is ${code}. It lasts ${CODE_LIFETIME_MIN} minutes.${whyLong}\n\nShare it with nobody. If you didn’t ask for it, ignore this message.`;
   await sendCodeMail(context, { to: employee.email, subject: 'Your Tapat sign-in code', text });
 }
 
-const opensAdminArea = async (context: Context, employee: Employee, code: OneTimeCode) =>
-  code.purpose === 'sign_in' &&
-  (await isStaff(context.db, employee.id)) &&
-  !(await isGoneBy(context.db, employee.id, today(context)));
+/** Undefined if this code opens the admin area. */
+async function whyAdminAreaIsClosed(context: Context, employee: Employee, code: OneTimeCode) {
+  const { db } = context;
+  const holdsRole = (await isStaff(db, employee.id)) && !(await isGoneBy(db, employee.id, today(context)));
+  if (code.purpose !== 'sign_in' || !holdsRole) return 'Only someone who holds a role can open the admin area.';
+  if (code.assistId && !isClearedFor('roles', await findAddressAssist(db, employee)))
+    return 'A colleague entered your e-mail address, so the admin area opens once an owner has confirmed it.';
+  return undefined;
+}
 
 export const signInHandlers = [
   handleInSteps(authApi.requestCode, async ({ input }, commit) => {
@@ -62,20 +68,31 @@ export const signInHandlers = [
   }),
 
   handleCodeTry(authApi.checkCode, async (context) => {
-    const { employee, code } = await acceptSignInCode(context, { spend: false });
-    return { opensAdminArea: await opensAdminArea(context, employee, code) };
+    const { employee, code } = await acceptSignInCode(context);
+    const opensAdminArea = !(await whyAdminAreaIsClosed(context, employee, code));
+    return {
+      opensAdminArea,
+      needsAuthenticatorCode: opensAdminArea && (await hasAuthenticator(context.db, employee.id)),
+    };
   }),
 
   handleCodeTry(authApi.verify, async (context) => {
-    const { employee } = await acceptSignInCode(context, { spend: true });
-    return signInOnDevice(context, employee, context.input);
+    const { employee, code } = await acceptSignInCode(context);
+    await spendCode(context, code);
+    return signInOnDevice(context, employee, context.input, code.assistId);
   }),
 
   handleCodeTry(authApi.verifyAdmin, async (context) => {
-    const { employee, code } = await acceptSignInCode(context, { spend: true });
-    if (!(await opensAdminArea(context, employee, code)))
-      throw forbidden('Only administrators can open the admin area.');
-    return startSession(context, employee, null);
+    const { employee, code } = await acceptSignInCode(context);
+    const refusal = await whyAdminAreaIsClosed(context, employee, code);
+    if (refusal) throw forbidden(refusal);
+    // A wrong second step is committed, to be counted, so the mailed code is spent only after it.
+    await passSecondStep(context, employee, context.input.authenticatorCode);
+    await spendCode(context, code);
+    return {
+      ...(await startSession(context, employee, null)),
+      mustSetUpAuthenticator: await mustSetUpAuthenticator(context.db, employee.id),
+    };
   }),
 
   handle(authApi.openEmployeeSide, async (context) => {
@@ -85,24 +102,11 @@ export const signInHandlers = [
   }),
 
   handleCodeTry(authApi.askForRelease, async (context) => {
-    const { employee } = await acceptSignInCode(context, { spend: false });
+    const { employee } = await acceptSignInCode(context);
     await context.db.update(devices).set({ releaseAskedAt: context.clock.now() }).where(activeDevicesOf(employee.id));
   }),
 
   handle(authApi.signOut, async ({ db, actor }) => {
     await db.delete(sessions).where(eq(sessions.tokenHash, actor.tokenHash));
-  }),
-
-  handle(authApi.issueCode, async (context) => {
-    const employee = await findEmployee(context.db, context.input.id);
-    if (await isStaff(context.db, employee.id))
-      throw forbidden('An administrator’s code goes only to their own e-mail.');
-    if (employee.archived)
-      throw conflict('deactivated', 'A deactivated employee can’t sign in. Reactivate them first.');
-    context.audit(about(employee));
-    return {
-      code: await issueCode(context, { employeeId: employee.id, purpose: 'issued_by_hr' }),
-      login: employee.email ?? employee.employeeNo,
-    };
   }),
 ];

@@ -1,6 +1,6 @@
 import { and, eq, inArray, isNotNull, isNull, or } from 'drizzle-orm';
 import type { Db } from '@/server/db/connection';
-import { oneTimeCodes, sessions } from '@/server/db/schema/accounts';
+import { sessions } from '@/server/db/schema/accounts';
 import { type Employee, employees } from '@/server/db/schema/employees';
 import { employments } from '@/server/db/schema/employments';
 import { roleGrants } from '@/server/db/schema/access';
@@ -10,6 +10,7 @@ import { isStaff } from '@/server/services/access';
 import type { Context } from '@/server/services/context';
 import { idsOf } from '@/shared/collections';
 import { conflict, invalid } from '@/shared/contract/api-error';
+import { followLoginChanges } from './logins';
 import { tellOfSensitiveChanges } from './notices';
 import { STAFF_NEED_EMAIL } from './odd-details';
 import { checkReportingLines } from './supervisors';
@@ -43,9 +44,8 @@ async function keepNamedApprover(db: Db, id: string) {
     throw invalid({ isApprover: 'Requests still wait for them. Have those decided or reassigned first.' });
 }
 
-/** Codes went to the old address, and sessions were opened for the old role. */
-export async function endLostAccess(db: Db, before: Employee, after: Employee) {
-  if (after.email !== before.email) await db.delete(oneTimeCodes).where(eq(oneTimeCodes.employeeId, after.id));
+/** Sessions were opened for the old role. */
+async function endLostAccess(db: Db, before: Employee, after: Employee) {
   if (after.archived) await db.delete(sessions).where(eq(sessions.employeeId, after.id));
   else if (after.role !== before.role)
     await db.delete(sessions).where(and(eq(sessions.employeeId, after.id), eq(sessions.scope, 'admin')));
@@ -58,6 +58,7 @@ export async function followEmployeeChange(
 ) {
   const { db } = context;
   if (after && after.supervisorId !== before?.supervisorId) await checkReportingLines(context, [after]);
+  if (after) await followLoginChanges(context, [{ before, after }]);
   if (!before) return;
   if (before.role === 'admin') await keepOneAdministrator(db);
   if (!after) {

@@ -3,8 +3,10 @@ import { isAmong } from '@/server/db/bulk';
 import type { Db } from '@/server/db/connection';
 import { employeeTerms, employments } from '@/server/db/schema/employments';
 import { payPositions, positionOfEmployment } from '@/server/db/schema/pay-positions';
+import { announcedEmployments, announcedTerms } from '@/server/rules/announced';
 import type { TermEntry } from '@/server/rules/employee-terms';
 import { employmentOn } from '@/server/rules/employment';
+import { asShownBy, eachAsShownBy } from '@/server/services/announced-only';
 import type { Term } from '@/shared/api/employments';
 import { addDays, type CalendarDate, laterOf } from '@/shared/calendar';
 import { groupBy } from '@/shared/collections';
@@ -16,7 +18,8 @@ export async function loadEmployments(db: Db, ids: string[]) {
     .from(employments)
     .where(isAmong(employments.employeeId, ids))
     .orderBy(employments.employeeId, employments.hiredOn);
-  return groupBy(rows, ({ employeeId }) => employeeId);
+  const byPerson = groupBy(rows, ({ employeeId }) => employeeId);
+  return eachAsShownBy(db, byPerson, announcedEmployments);
 }
 
 /** The same, with where each one's pay stands. */
@@ -31,10 +34,11 @@ async function loadPaidEmployments(db: Db, ids: string[]) {
     .leftJoin(payPositions, positionOfEmployment)
     .where(isAmong(employments.employeeId, ids))
     .orderBy(employments.employeeId, employments.hiredOn);
-  return groupBy(
+  const byPerson = groupBy(
     rows.map(({ employment, position }) => ({ position, ...employment })),
     ({ employeeId }) => employeeId,
   );
+  return eachAsShownBy(db, byPerson, announcedEmployments);
 }
 
 export async function loadDatedTerms(db: Db, ids: string[], only?: Term[]): Promise<Map<string, TermEntry[]>> {
@@ -50,7 +54,13 @@ export async function loadDatedTerms(db: Db, ids: string[], only?: Term[]): Prom
 /** Gives a look-up of each person's employments and dated terms. */
 export async function loadHistories(db: Db, ids: string[]) {
   const [employed, terms] = await Promise.all([loadPaidEmployments(db, ids), loadDatedTerms(db, ids)]);
-  return (id: string) => ({ employments: employed.get(id) ?? [], terms: terms.get(id) ?? [] });
+  return (id: string) => {
+    const own = employed.get(id) ?? [];
+    return {
+      employments: own,
+      terms: asShownBy(db, terms.get(id) ?? [], (all, date) => announcedTerms(all, own, date)),
+    };
+  };
 }
 
 export const findHistory = async (db: Db, id: string) => (await loadHistories(db, [id]))(id);

@@ -1,10 +1,13 @@
+import type { SignInAssist } from '@/server/db/schema/accounts';
 import type { Employee } from '@/server/db/schema/employees';
 import type { Context } from '@/server/services/context';
 import { enqueueAll } from '@/server/services/jobs/queue';
 import { mailJob } from '@/server/services/mail-outbox';
 import { notify } from '@/server/services/messages';
 import { notePayChanges } from '@/server/services/pay-changes/record';
+import { isClearedFor } from '@/shared/clearance';
 import { type MessagePhrase, wordMessage } from '@/shared/message-wording';
+import { loadAddressAssists } from './assists';
 
 type Details = Pick<Employee, 'id' | 'email' | 'payMethod' | 'bankAccount'>;
 
@@ -14,6 +17,12 @@ function* noticesFor(before: Details, after: Details): Generator<MessagePhrase> 
     yield ['pay_account_changed', after.payMethod, lastDigits];
   }
   if (before.email !== after.email) yield ['email_changed', after.email];
+}
+
+function mailOf(phrase: MessagePhrase, to: string, assist: SignInAssist | undefined) {
+  const hidesAccount = phrase[0] === 'pay_account_changed' && !isClearedFor('pay', assist);
+  const { title, body } = wordMessage(hidesAccount ? ['pay_account_changed_unnamed'] : phrase);
+  return { to, subject: title, text: body };
 }
 
 /** Nobody's pay or sign-in can be redirected in silence: they are told in the app, and at the old address and the new. */
@@ -28,11 +37,14 @@ export async function tellOfSensitiveChanges(context: Context, changes: { before
     const addresses = [...new Set([before.email, after.email])].filter((address) => address !== null);
     return [...noticesFor(before, after)].map((phrase) => ({
       phrase,
-      ...wordMessage(phrase),
       employeeId: after.id,
       addresses,
     }));
   });
+  const assistOf = await loadAddressAssists(
+    context.db,
+    notices.map(({ employeeId }) => employeeId),
+  );
   await notify(
     context,
     notices.map(({ employeeId, phrase }) => ({ employeeId, kind: 'profile', phrase })),
@@ -40,6 +52,8 @@ export async function tellOfSensitiveChanges(context: Context, changes: { before
   await enqueueAll(
     context,
     mailJob,
-    notices.flatMap(({ addresses, title, body }) => addresses.map((to) => ({ to, subject: title, text: body }))),
+    notices.flatMap(({ employeeId, addresses, phrase }) =>
+      addresses.map((to) => mailOf(phrase, to, assistOf(employeeId, to))),
+    ),
   );
 }

@@ -16,6 +16,7 @@ import { seenPartOf } from '@/shared/record-parts';
 import { followEmployeeChange } from './consequences';
 import { employeesMatching } from './filters';
 import { accessToNewHire, chooseHiringEmployer, HIRED_OUT_OF_REACH } from './hire';
+import { refuseDeletingStaff } from './logins';
 import { nameOf } from './lookup';
 import { checkOddDetails } from './odd-details';
 import { accessTo, keepingOthersFields } from './record-access';
@@ -75,7 +76,10 @@ export const employeeHandlers = recordHandlers(employeeApi, {
     employees_number: ['employeeNo', 'Another employee has this number.'],
     employees_email: ['email', 'Another employee has this address.'],
   },
-  beforeRemove: refuseIfUsed,
+  async beforeRemove(context, person) {
+    await refuseDeletingStaff(context, [person.id]);
+    await refuseIfUsed(context, person);
+  },
   admit,
   async saveRelated(context, person, fields, before) {
     checkOddDetails(context, fields, before);

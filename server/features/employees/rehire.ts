@@ -17,6 +17,7 @@ import { setEmploymentDates } from './employment-dates';
 import { type EmploymentDates, refuseClosedEmployer } from './hire';
 import { findHistory, type History } from './history';
 import { leavingTermsOf, NO_LEAVING_TERMS } from './leaving-terms';
+import { refuseBringingBackStaff } from './logins';
 import { accessTo, refuseOthersFields } from './record-access';
 import { reviseEmployees } from './revise';
 import { saveChangedTerms, type WantedTerms } from './save-terms';
@@ -45,6 +46,7 @@ export async function startNextEmployment(
   const { db } = context;
   const { hiredOn, separatedOn } = wanted;
   const payGroupId = await withoutClosedPayGroup(context, shown.id, wanted.payGroupId);
+  await refuseBringingBackStaff(context, [shown.id]);
   const id = newId();
   const ended = (await findHistory(db, shown.id)).employments.at(-1)!;
   const { employerId } = payGroupId ? await findOpenPayGroup(db, payGroupId) : ended;

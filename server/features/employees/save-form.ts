@@ -5,6 +5,7 @@ import { haveSameDates, setEmploymentDates } from './employment-dates';
 import { followHistory } from './follow-history';
 import { type EmploymentDates, startFirstEmployments } from './hire';
 import { findHistory } from './history';
+import { refuseBringingBackStaff } from './logins';
 import { startNextEmployment } from './rehire';
 import { saveChangedTerms } from './save-terms';
 import { withTermsOn } from './terms';
@@ -28,6 +29,7 @@ export async function saveForm(context: Context, person: Employee, fields: Emplo
     return startNextEmployment(context, { ...shown, position, employmentStatus }, fields);
   }
   if (!haveSameDates(fields, shown)) {
+    await refuseBringingBackStaff(context, [person.id]);
     if (shown.separatedOn && !fields.separatedOn && fields.payGroupId) await findOpenPayGroup(db, fields.payGroupId);
     const history = await findHistory(db, person.id);
     await setEmploymentDates(db, history, history.employments.at(-1)!, fields);

@@ -14,6 +14,7 @@ import { followHistory } from './follow-history';
 import type { EmploymentDates } from './hire';
 import type { History, PaidEmployment } from './history';
 import { leavingTermsOf, NO_LEAVING_TERMS } from './leaving-terms';
+import { refuseBringingBackStaff } from './logins';
 import { reviseEmployees } from './revise';
 import { findOpenPayGroup } from './write-terms';
 
@@ -37,6 +38,7 @@ export async function changeEmployment(
   const before = { hiredOn, separatedOn, leavingReason, ...(leaving && leavingTermsOf(employment)) };
   const after = { ...before, ...changes, ...leaving };
   const isLatest = employment === history.employments.at(-1);
+  await refuseBringingBackStaff(context, [employee.id]);
   await setEmploymentDates(db, history, employment, after, leaving);
   await reviseEmployees(db, [employee.id], isLatest ? { employmentStatus: statusAfter(employee, after) } : {});
   await followHistory(context, [employee.id]);

@@ -1,10 +1,12 @@
 import { isAmong } from '@/server/db/bulk';
 import type { Db } from '@/server/db/connection';
 import { type Employee, employeeOffices, employeeRates, employeeSchedules } from '@/server/db/schema/employees';
+import { announcedRates } from '@/server/rules/announced';
 import { termOn } from '@/server/rules/employee-terms';
 import { employmentOn } from '@/server/rules/employment';
 import { overrulingOn } from '@/server/rules/pay/minimum-wage';
 import type { Rate } from '@/server/rules/pay/types';
+import { eachAsShownBy } from '@/server/services/announced-only';
 import { USUAL_REST_DAYS } from '@/shared/api/employees';
 import type { Term } from '@/shared/api/employments';
 import { type CalendarDate, inForceOn, laterOf } from '@/shared/calendar';
@@ -16,10 +18,14 @@ export type InForceSince = { employment: CalendarDate } & Partial<Record<Term | 
 
 export const byEmployee = <Row extends { employeeId: string }>(rows: Row[]) => groupBy(rows, (row) => row.employeeId);
 
-export const loadRates = async (db: Db, ids: string[]) =>
-  byEmployee(
-    await db.select().from(employeeRates).where(isAmong(employeeRates.employeeId, ids)).orderBy(employeeRates.from),
-  );
+export async function loadRates(db: Db, ids: string[]) {
+  const rates = await db
+    .select()
+    .from(employeeRates)
+    .where(isAmong(employeeRates.employeeId, ids))
+    .orderBy(employeeRates.from);
+  return eachAsShownBy(db, byEmployee(rates), announcedRates);
+}
 
 export const loadSchedules = async (db: Db, ids: string[]) =>
   byEmployee(

@@ -7,6 +7,7 @@ import { haveSameDates, setEmploymentDates } from '@/server/features/employees/e
 import { followHistory } from '@/server/features/employees/follow-history';
 import { startFirstEmployments } from '@/server/features/employees/hire';
 import { loadEmployments, loadHistories } from '@/server/features/employees/history';
+import { followLoginChanges, refuseBringingBackStaff } from '@/server/features/employees/logins';
 import { about } from '@/server/features/employees/lookup';
 import { startNextEmployment } from '@/server/features/employees/rehire';
 import { meansRehire } from '@/server/features/employees/save-form';
@@ -75,6 +76,7 @@ async function saveEmployments(context: Context, people: Saving[]) {
     people.flatMap(({ id, before, after }) => (before ? [] : { ...after, id })),
   );
   const redated = people.filter(({ before, after }) => before && !haveSameDates(after, before));
+  await refuseBringingBackStaff(context, idsOf(redated));
   const historyOf = await loadHistories(db, idsOf(redated));
   for (const person of redated) {
     const history = historyOf(person.id);
@@ -131,12 +133,13 @@ export async function saveMasterlist(
       context,
       batch.filter(({ before }) => before),
     );
-    await insertAll(
-      context.db,
-      employees,
-      batch.flatMap(({ id, before, after }) => (before ? [] : { ...after, id })),
-    );
+    const newcomers = batch.flatMap(({ id, before, after }) => (before ? [] : { ...after, id }));
+    await insertAll(context.db, employees, newcomers);
     await saveEmployments(context, batch);
+    await followLoginChanges(
+      context,
+      newcomers.map((person) => ({ after: { ...person, archived: false } })),
+    );
     await saveTerms(
       context,
       batch.filter((person) => !isRehired(person)),

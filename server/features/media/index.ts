@@ -1,11 +1,11 @@
 import type { media } from '@/server/db/schema/media';
 import { approvesAttachment } from '@/server/features/requests/lookup';
-import { type Feature, handle, handleInSteps } from '@/server/http/handler';
-import type { Context } from '@/server/services/context';
+import { type Feature, handle, handleInSteps, type RequestContext } from '@/server/http/handler';
 import { readPhoto, reencodePhoto, storePhoto } from '@/server/services/media-store';
 import { reachedAmong } from '@/server/services/reach';
 import type { Needed } from '@/shared/access';
 import { mediaApi, type MediaPurpose } from '@/shared/api/media';
+import { isClearedFor } from '@/shared/clearance';
 import { notFound } from '@/shared/contract/api-error';
 
 const TO_SEE: Record<MediaPurpose, Needed> = {
@@ -15,11 +15,14 @@ const TO_SEE: Record<MediaPurpose, Needed> = {
 };
 
 /** It goes by the caller's id, so an API key gets neither its maker's own photos nor those that they approve. */
-async function maySee(context: Context, { id, ownerId, purpose }: typeof media.$inferSelect) {
-  const { caller } = context;
+async function maySee(
+  context: RequestContext<typeof mediaApi.read>,
+  { id, ownerId, purpose }: typeof media.$inferSelect,
+) {
+  const { caller, actor } = context;
   if (ownerId === caller.id) return true;
   const isInReach = await reachedAmong(context, [ownerId], TO_SEE[purpose]);
-  return isInReach(ownerId) || approvesAttachment(context, caller.id!, id);
+  return isInReach(ownerId) || (isClearedFor('pay', actor.assist) && approvesAttachment(context, caller.id!, id));
 }
 
 export const mediaFeature: Feature = {

@@ -3,7 +3,8 @@ import type { Db } from '@/server/db/connection';
 import { messages } from '@/server/db/schema/messages';
 import { transaction } from '@/server/db/transaction';
 import { findEmployee } from '@/server/features/employees/lookup';
-import { presentMessage } from './present';
+import type { Actor } from '@/server/http/handler';
+import { presentMessagesTo } from './present';
 
 const MOST_AT_ONCE = 100;
 
@@ -39,7 +40,8 @@ async function placeNewMessages(db: Db, employeeId: string) {
   });
 }
 
-export async function collectMessages(db: Db, employeeId: string, after: number | undefined) {
+export async function collectMessages(db: Db, actor: Actor, after: number | undefined) {
+  const { employeeId } = actor;
   await placeNewMessages(db, employeeId);
   const last = await lastPosition(db, employeeId);
   // A cursor is ahead of the messages when the database was restored from a backup.
@@ -50,5 +52,5 @@ export async function collectMessages(db: Db, employeeId: string, after: number 
     .where(and(eq(messages.employeeId, employeeId), gt(messages.position, after)))
     .orderBy(messages.position)
     .limit(MOST_AT_ONCE);
-  return { messages: found.map(presentMessage), cursor: found.at(-1)?.position ?? last };
+  return { messages: presentMessagesTo(actor, found), cursor: found.at(-1)?.position ?? last };
 }

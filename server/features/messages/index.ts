@@ -4,7 +4,7 @@ import { messages } from '@/server/db/schema/messages';
 import { type Actor, type Feature, handle } from '@/server/http/handler';
 import { messageApi } from '@/shared/api/messages';
 import { collectMessages } from './collect';
-import { presentMessage } from './present';
+import { presentMessagesTo } from './present';
 
 const sentTo = ({ employeeId }: Actor) => eq(messages.employeeId, employeeId);
 const unreadBy = (actor: Actor) => and(sentTo(actor), isNull(messages.readAt));
@@ -17,10 +17,10 @@ export const messagesFeature: Feature = {
         db.select().from(messages).where(sentTo(actor)).orderBy(desc(messages.sentAt), desc(messages.id)),
         db.$count(messages, sentTo(actor)),
       );
-      return { rows: rows.map(presentMessage), total };
+      return { rows: presentMessagesTo(actor, rows), total };
     }),
     handle(messageApi.unread, async ({ db, actor }) => ({ count: await db.$count(messages, unreadBy(actor)) })),
-    handle(messageApi.collect, ({ db, actor, input }) => collectMessages(db, actor.employeeId, input.after)),
+    handle(messageApi.collect, ({ db, actor, input }) => collectMessages(db, actor, input.after)),
     handle(messageApi.markRead, async ({ db, clock, actor, input }) => {
       await db
         .update(messages)

@@ -1,8 +1,23 @@
 import type { messages } from '@/server/db/schema/messages';
+import type { Actor } from '@/server/http/handler';
+import { isClearedFor } from '@/shared/clearance';
 import { wordMessage } from '@/shared/message-wording';
 import { keyAndValues } from '@/shared/pay-wording/phrase';
 
-export function presentMessage({ phrase, title, body, ...message }: typeof messages.$inferSelect) {
+type StoredMessage = typeof messages.$inferSelect;
+
+export function presentMessage({ phrase, title, body, ...message }: StoredMessage) {
   if (phrase) return { ...message, ...wordMessage(phrase), ...keyAndValues(phrase) };
   return { ...message, title: title ?? '', body: body ?? '', key: null, values: [] };
 }
+
+/** For a sign-in that awaits confirmation. Old news of a profile is plain text, and may name a bank account. */
+function withoutPayOrOthers(message: StoredMessage): StoredMessage {
+  const { kind, phrase } = message;
+  if (phrase?.[0] === 'pay_account_changed') return { ...message, phrase: ['pay_account_changed_unnamed'] };
+  const isWithheld = kind === 'payslip' || kind === 'approval' || (kind === 'profile' && !phrase);
+  return isWithheld ? { ...message, phrase: ['withheld'], subjectId: null } : message;
+}
+
+export const presentMessagesTo = ({ assist }: Actor, stored: StoredMessage[]) =>
+  (isClearedFor('pay', assist) ? stored : stored.map(withoutPayOrOthers)).map(presentMessage);

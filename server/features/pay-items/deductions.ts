@@ -4,10 +4,11 @@ import { type DeductionRow, deductions } from '@/server/db/schema/pay-items';
 import { findEmployee, nameOf, ofEmployeeMatching } from '@/server/features/employees/lookup';
 import { handle } from '@/server/http/handler';
 import { recordHandlers } from '@/server/http/record-handlers';
+import { isAnnouncedDeduction } from '@/server/rules/announced';
 import { endsBeforePosted } from '@/server/rules/pay/coming-payslips';
 import { stoppedIfArchived } from '@/server/rules/pay/deductions';
 import { fateOfDeduction } from '@/server/rules/pay/pay-states';
-import type { Context } from '@/server/services/context';
+import { type Context, today } from '@/server/services/context';
 import { markPayChanged } from '@/server/services/fact-changes';
 import { notePayChanges } from '@/server/services/pay-changes/record';
 import { refuseOutOfReach } from '@/server/services/reach';
@@ -81,13 +82,14 @@ export const deductionHandlers = [
     onChange: (context, change) => markItemChanged(context, 'deduction', change),
   }),
 
-  handle(loanApi.mine, ({ db, actor }) =>
-    db
+  handle(loanApi.mine, async (context) => {
+    const own = await context.db
       .select()
       .from(deductions)
-      .where(and(eq(deductions.employeeId, actor.employeeId), eq(deductions.archived, false)))
-      .orderBy(desc(deductions.startDate)),
-  ),
+      .where(and(eq(deductions.employeeId, context.actor.employeeId), eq(deductions.archived, false)))
+      .orderBy(desc(deductions.startDate));
+    return own.filter((deduction) => isAnnouncedDeduction(deduction, today(context)));
+  }),
 
   handle(loanApi.stop, async (context) => {
     const { db, audit } = context;

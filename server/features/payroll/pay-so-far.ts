@@ -3,6 +3,7 @@ import { isPending, requests } from '@/server/db/schema/requests';
 import { loadLaw } from '@/server/features/law/tables';
 import { loadGroupStandings } from '@/server/features/pay-groups/standings';
 import { handle } from '@/server/http/handler';
+import { announcedEarnings } from '@/server/rules/announced';
 import { isEmployedIn } from '@/server/rules/employment';
 import { payAtStake } from '@/server/rules/pay/at-stake';
 import { citationsFor, cutoffOf } from '@/server/rules/pay/cutoff';
@@ -50,7 +51,9 @@ export const paySoFarHandler = handle(payslipApi.soFar, async (context) => {
     .filter(({ employment, span }) => span.start <= span.end && isEmployedIn(span, employment))
     .reverse();
   const { timeOf, approvalsOf } = await loadTimeFacts(db, unpaid, minuteOf(clock.now()));
-  const earnings = (allEarnings.get(id) ?? []).filter((earning) => earning.recurring && !isReimbursement(earning));
+  const earnings = announcedEarnings(allEarnings.get(id) ?? [], date).filter(
+    (earning) => earning.recurring && !isReimbursement(earning),
+  );
 
   return unpaid.flatMap(({ employment, cutoff, span }) => {
     const time = timeOf(span);

@@ -8,6 +8,7 @@ import { asIfApproved } from '@/server/rules/requests/effect';
 import type { Context } from '@/server/services/context';
 import { requestPreviewApi } from '@/shared/api/request-previews';
 import { addDays, datesIn, daysBetween } from '@/shared/calendar';
+import { isClearedFor } from '@/shared/clearance';
 import { instantAt, minuteOf } from '@/shared/company-time';
 import { hasCode } from '@/shared/contract/api-error';
 import { sumOf } from '@/shared/money';
@@ -36,5 +37,6 @@ async function priceRequest({ db, clock }: Context, { id, payGroupId }: Employee
 /** Only the employee's own preview has pesos, so it is answered here. The requests feature never reads pay. */
 export const ownRequestPreviewHandler = handle(requestPreviewApi.preview, async (context) => {
   const { employee, request, preview } = await previewRequest(context, context.actor.employeeId, context.input);
-  return { ...preview, pay: preview.refusal ? null : await priceRequest(context, employee, request) };
+  const isPriced = !preview.refusal && isClearedFor('pay', context.actor.assist);
+  return { ...preview, pay: isPriced ? await priceRequest(context, employee, request) : null };
 });

@@ -1,12 +1,13 @@
 import { eq } from 'drizzle-orm';
 import type { Db } from '@/server/db/connection';
-import { devices, oneTimeCodes, sessions } from '@/server/db/schema/accounts';
+import { devices, oneTimeCodes, sessions, signInAssists } from '@/server/db/schema/accounts';
 import type { Employee } from '@/server/db/schema/employees';
 import { headTurns, selfieHashes } from '@/server/db/schema/face-checks';
 import { media } from '@/server/db/schema/media';
 import { messages } from '@/server/db/schema/messages';
 import { punches } from '@/server/db/schema/punches';
 import { requests, standIns } from '@/server/db/schema/requests';
+import { removeAuthenticator } from '@/server/features/accounts/second-step';
 import { reviseEmployees } from '@/server/features/employees/revise';
 import { eraseCopies } from './copies';
 import { NO_SELFIE_OR_PLACE } from './retention';
@@ -22,7 +23,8 @@ export async function erasePersonalData(db: Db, employee: Employee) {
     .update(punches)
     .set({ ...NO_SELFIE_OR_PLACE, deviceId: null, faceScore: null, liveness: null })
     .where(eq(punches.employeeId, id));
-  for (const table of [standIns, selfieHashes, headTurns, sessions, devices, oneTimeCodes, messages])
+  for (const table of [standIns, selfieHashes, headTurns, sessions, devices, oneTimeCodes, signInAssists, messages])
     await db.delete(table).where(eq(table.employeeId, id));
+  await removeAuthenticator(db, id);
   await reviseEmployees(db, [id], { email: null, phone: null, address: null, faceEnrolled: false });
 }

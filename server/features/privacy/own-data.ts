@@ -1,10 +1,10 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, isNotNull, ne } from 'drizzle-orm';
 import type { MySqlColumn, MySqlTable } from 'drizzle-orm/mysql-core';
 import { Zip, ZipDeflate, ZipPassThrough } from 'fflate';
 import type { Db } from '@/server/db/connection';
-import { devices } from '@/server/db/schema/accounts';
+import { devices, signInAssists } from '@/server/db/schema/accounts';
 import { announcementReads } from '@/server/db/schema/announcements';
-import { employeeOffices, employeeRates, employeeSchedules } from '@/server/db/schema/employees';
+import { employeeOffices, employeeSchedules } from '@/server/db/schema/employees';
 import { facePolicies } from '@/server/db/schema/face-checks';
 import { terminalNumbers } from '@/server/db/schema/imports';
 import { expiredLeave, leaveEntries, leaveTypes } from '@/server/db/schema/leave';
@@ -17,41 +17,41 @@ import { adjustments, deductions, earnings, openingBalances } from '@/server/db/
 import { payslipDetails, payslips } from '@/server/db/schema/payslips';
 import { deletionRequests } from '@/server/db/schema/privacy';
 import { punches } from '@/server/db/schema/punches';
-import { recentFaces } from '@/server/db/schema/reference-photos';
+import { offeredPhotos, recentFaces } from '@/server/db/schema/reference-photos';
 import { requests, standIns } from '@/server/db/schema/requests';
 import { dayReviews } from '@/server/db/schema/day-reviews';
-import { employeeTerms, employments } from '@/server/db/schema/employments';
 import { rosterEntries } from '@/server/db/schema/roster';
 import { shifts } from '@/server/db/schema/shifts';
 import { salaryCredits } from '@/server/db/schema/sss-benefits';
+import { findHistory } from '@/server/features/employees/history';
 import { findEmployee } from '@/server/features/employees/lookup';
+import { loadRates } from '@/server/features/employees/terms';
 import { listReferences } from '@/server/features/enrolment/references';
 import { asNowRead } from '@/server/features/time-records/directions';
 import { presentMessage } from '@/server/features/messages/present';
+import { announcedEarnings, isAnnouncedDeduction } from '@/server/rules/announced';
+import { isSettled } from '@/server/rules/pay/final-pay';
 import { type Context, today } from '@/server/services/context';
 import { readPhoto } from '@/server/services/media-store';
+import type { CalendarDate } from '@/shared/calendar';
 import { idsOf } from '@/shared/collections';
 import type { Download } from '@/shared/contract/route';
 import { wordLines } from '@/shared/pay-wording/lines';
 
-/** Their rows of these are given whole. */
+/** Their rows of these are given whole, so none may hold what HR has yet to announce. */
 const OWN_TABLES: Record<string, MySqlTable & { employeeId: MySqlColumn }> = {
-  employments,
-  terms: employeeTerms,
   offices: employeeOffices,
-  rates: employeeRates,
   schedules: employeeSchedules,
   roster: rosterEntries,
   reviewedDays: dayReviews,
   devices,
+  signInAssists,
+  offeredPhotos,
   facePolicies,
   requests,
   standIns,
   leaveEntries,
   expiredLeave,
-  earnings,
-  deductions,
-  adjustments,
   openingBalances,
   salaryCredits,
   checkedAccounts,
@@ -85,11 +85,48 @@ async function postedPayslips(db: Db, employeeId: string) {
   return posted.map((payslip) => ({ ...payslip, lines: wordLines(payslip.lines) }));
 }
 
-async function readRecords(db: Db, employeeId: string) {
+/** What HR means to pay on leaving is known from the final payslip. */
+async function readHistory(db: Db, employeeId: string) {
+  const { employments, terms } = await findHistory(db, employeeId);
+  return {
+    employments: employments.map((employment) => ({
+      ...employment,
+      ...(!isSettled(employment) && { leavingPay: null, exGratia: null }),
+      position: undefined,
+    })),
+    terms,
+    rates: (await loadRates(db, [employeeId])).get(employeeId) ?? [],
+  };
+}
+
+async function readPayItems(db: Db, employeeId: string, date: CalendarDate) {
+  const allEarnings = await db.select().from(earnings).where(eq(earnings.employeeId, employeeId));
+  const allDeductions = await db.select().from(deductions).where(eq(deductions.employeeId, employeeId));
+  return {
+    earnings: announcedEarnings(allEarnings, date),
+    deductions: allDeductions.filter((deduction) => isAnnouncedDeduction(deduction, date)),
+    adjustments: await db
+      .select()
+      .from(adjustments)
+      .where(and(eq(adjustments.employeeId, employeeId), isNotNull(adjustments.payslipId))),
+  };
+}
+
+/** Without those that called them to decide a colleague's request. */
+const readMessages = (db: Db, employeeId: string) =>
+  db
+    .select()
+    .from(messages)
+    .where(and(eq(messages.employeeId, employeeId), ne(messages.kind, 'approval')));
+
+async function readRecords(db: Db, employeeId: string, date: CalendarDate) {
   const records: Record<string, unknown> = {
     format: 1,
     about: 'Amounts are in centavos. A time that ends in Z is in UTC, 8 hours behind Manila.',
-    employee: await findEmployee(db, employeeId),
+    // The version rises with a planned change too.
+    employee: { ...(await findEmployee(db, employeeId)), version: undefined },
+    ...(await readHistory(db, employeeId)),
+    ...(await readPayItems(db, employeeId, date)),
     referencePhotos: await listReferences(db, [employeeId]),
     selfiesUsedForMatching: await db
       .select({ selfieId: recentFaces.selfieId })
@@ -101,14 +138,23 @@ async function readRecords(db: Db, employeeId: string) {
       .select({ at: payChanges.at, change: payChanges.change })
       .from(payChanges)
       .where(and(eq(payChanges.employeeId, employeeId), eq(payChanges.kind, 'account'))),
-    messages: (await db.select().from(messages).where(eq(messages.employeeId, employeeId))).map(presentMessage),
+    messages: (await readMessages(db, employeeId)).map(presentMessage),
   };
   for (const [name, table] of Object.entries(OWN_TABLES))
     records[name] = await db.select().from(table).where(eq(table.employeeId, employeeId));
+  return records;
+}
+
+async function readNames(db: Db, isMentioned: (row: { id: string }) => boolean) {
   const named = await Promise.all(
     [offices, shifts, payGroups, leaveTypes].map((table) => db.select({ id: table.id, name: table.name }).from(table)),
   );
-  return { ...records, namesById: Object.fromEntries(named.flat().map(({ id, name }) => [id, name])) };
+  return Object.fromEntries(
+    named
+      .flat()
+      .filter(isMentioned)
+      .map(({ id, name }) => [id, name]),
+  );
 }
 
 /** Photos are read one at a time, so years of selfies take no more memory than one. */
@@ -134,10 +180,14 @@ async function* zipped(db: Db, records: object, photoIds: string[]) {
 
 export async function packOwnData(context: Context, employeeId: string): Promise<Download> {
   const { db } = context;
+  const records = await readRecords(db, employeeId, today(context));
+  const mentioned = new Set(JSON.stringify(records).match(/[\da-f-]{36}/g));
+  const isMentioned = ({ id }: { id: string }) => mentioned.has(id);
+  // A colleague's photo is the uploader's until it is put to use.
   const photos = await db.select({ id: media.id }).from(media).where(eq(media.ownerId, employeeId));
   return {
     type: 'application/zip',
     fileName: `tapat-my-data-${today(context)}.zip`,
-    body: zipped(db, await readRecords(db, employeeId), idsOf(photos)),
+    body: zipped(db, { ...records, namesById: await readNames(db, isMentioned) }, idsOf(photos.filter(isMentioned))),
   };
 }

@@ -1,9 +1,11 @@
-import { brokenUniqueKey } from '@/server/db/errors';
-import { acceptCode, hasTooManyCodes, issueCode } from '@/server/features/accounts/codes';
+import { storeEmail } from '@/server/features/accounts/assists';
+import { acceptCode, hasTooManyCodes, issueCode, spendCode } from '@/server/features/accounts/codes';
+import { referenceOf } from '@/server/features/accounts/waiting-assists';
 import { loadEmployerNames } from '@/server/features/company/employers';
 import { approvesRequests } from '@/server/features/employees/approving';
-import { endLostAccess } from '@/server/features/employees/consequences';
+import { findAddressAssist } from '@/server/features/employees/assists';
 import { loadEmployments } from '@/server/features/employees/history';
+import { followOwnNewAddress } from '@/server/features/employees/logins';
 import { findEmployee, nameOf } from '@/server/features/employees/lookup';
 import { reviseEmployees } from '@/server/features/employees/revise';
 import { findPayGroup } from '@/server/features/pay-groups/periods';
@@ -14,7 +16,10 @@ import { today } from '@/server/services/context';
 import { sendCodeMail, sendMail } from '@/server/services/mail-outbox';
 import { CODE_LIFETIME_MIN } from '@/shared/api/auth';
 import { profileApi } from '@/shared/api/profile';
+import { isClearedFor } from '@/shared/clearance';
 import { invalid } from '@/shared/contract/api-error';
+
+const NO_NUMBERS = { sss: null, tin: null, philhealth: null, hdmf: null, taxStatus: null };
 
 export const profile: Feature = {
   handlers: [
@@ -23,16 +28,23 @@ export const profile: Feature = {
       const group = employee.payGroupId ? await findPayGroup(db, employee.payGroupId) : undefined;
       const employments = (await loadEmployments(db, [employee.id])).get(employee.id)!;
       const { hiredOn, separatedOn, employerId } = employmentOn(employments, today({ clock }));
+      const holdsRole = await isStaff(db, employee.id);
+      const awaitsOwner = holdsRole && !isClearedFor('roles', await findAddressAssist(db, employee));
+      const { assist } = actor;
+      const hidesNumbers = !isClearedFor('numbers', assist);
       return {
         ...employee,
+        ...(hidesNumbers && NO_NUMBERS),
         hiredOn,
         separatedOn,
         employerName: (await loadEmployerNames(db))(employerId),
         name: nameOf(employee),
-        opensAdminArea: await isStaff(db, employee.id),
+        opensAdminArea: holdsRole && !awaitsOwner,
         isApprover: await approvesRequests({ db, clock }, employee),
         payFrequency: group?.frequency ?? null,
         hasLeft: actor.hasLeft,
+        awaitsOwner,
+        unconfirmed: assist && !isClearedFor('pay', assist) ? { reference: referenceOf(assist), hidesNumbers } : null,
       };
     }),
 
@@ -43,6 +55,8 @@ export const profile: Feature = {
         throw invalid({ email: 'You sign in with this address, so it can be changed but not removed.' });
       await reviseEmployees(context.db, [employee.id], contact);
       if (!email || email === employee.email) return { emailToConfirm: null };
+      if (!isClearedFor('pay', context.actor.assist))
+        throw invalid({ email: 'You can change your address once someone in payroll has confirmed your sign-in.' });
       if (await hasTooManyCodes(context, employee.id, 'new_email'))
         throw invalid({ email: `Too many codes were sent. Try again in ${CODE_LIFETIME_MIN} minutes.` });
       const code = await issueCode(context, { employeeId: employee.id, purpose: 'new_email', newEmail: email });
@@ -59,19 +73,17 @@ export const profile: Feature = {
         employeeId: context.actor.employeeId,
         code: context.input.code,
         purposes: ['new_email'],
-        spend: true,
       });
-      const { newEmail } = code;
+      await spendCode(context, code);
+      const newEmail = code.newEmail!;
       if (employee.email)
         await sendMail(context, {
           to: employee.email,
           subject: 'Your e-mail address was changed',
           text: `You now sign in to Tapat as ${newEmail}. If you did not do this, tell HR at once.`,
         });
-      await reviseEmployees(context.db, [employee.id], { email: newEmail }).catch((error: unknown) => {
-        throw brokenUniqueKey(error) ? invalid({ code: 'Another employee has this address.' }) : error;
-      });
-      await endLostAccess(context.db, employee, { ...employee, email: newEmail });
+      await storeEmail(context, employee.id, newEmail, 'code');
+      await followOwnNewAddress(context, employee, newEmail, context.actor.assist);
     }),
   ],
 };

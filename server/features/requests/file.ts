@@ -4,6 +4,7 @@ import type { Employee } from '@/server/db/schema/employees';
 import { media } from '@/server/db/schema/media';
 import { requests } from '@/server/db/schema/requests';
 import { findEmployee } from '@/server/features/employees/lookup';
+import { announcedOnly } from '@/server/services/announced-only';
 import { atomically, type Context } from '@/server/services/context';
 import { markFactsChanged } from '@/server/services/fact-changes';
 import { readOwnPhoto } from '@/server/services/media-store';
@@ -43,7 +44,8 @@ export const fileRequest = (
       // It is the employee's data, whoever uploaded it.
       await db.update(media).set({ ownerId: employeeId }).where(eq(media.id, attachmentId));
     }
-    const { request: claim, refusal } = await examineClaim(context, employee, fields);
+    const asFilerKnows = filerId === employeeId ? announcedOnly(context) : context;
+    const { request: claim, refusal } = await examineClaim(asFilerKnows, employee, fields);
     if (refusal) throw invalid(refusal);
 
     const routing = approved

@@ -5,6 +5,7 @@ import { findEmployee } from '@/server/features/employees/lookup';
 import { type Decider, waitingTiers } from '@/server/rules/requests/decision';
 import type { Context } from '@/server/services/context';
 import { reachedAmong } from '@/server/services/reach';
+import { isClearedFor } from '@/shared/clearance';
 import { ApiError } from '@/shared/contract/api-error';
 import { loadPeople, partiesTo } from './people';
 
@@ -24,7 +25,9 @@ export async function lockRequest(db: Db, id: string) {
 }
 
 /** Staff read those of people in their reach. On a phone: its owner, its approvers, and their stand-ins while it waits. */
-export async function mayRead(context: Context, request: StoredRequest, { employeeId, scope }: Decider) {
+export async function mayRead(context: Context, request: StoredRequest, { employeeId, scope, assist }: Decider) {
+  // Whoever helped an approver sign in could be the one who filed it.
+  if (!isClearedFor('pay', assist)) return request.employeeId === employeeId;
   if (scope === 'admin') return (await reachedAmong(context, [request.employeeId], 'leave'))(request.employeeId);
   if (partiesTo(request).includes(employeeId)) return true;
   const [current] = waitingTiers(request, await loadPeople(context, partiesTo(request)));

@@ -8,6 +8,7 @@ import type { UndoRecord } from '@/server/db/schema/undo';
 import type { Cells } from '@/server/db/stored/undo';
 import { keepOneAdministrator } from '@/server/features/employees/consequences';
 import { followHistory } from '@/server/features/employees/follow-history';
+import { followLoginChanges } from '@/server/features/employees/logins';
 import { namesInReach } from '@/server/features/employees/lookup';
 import { tellOfSensitiveChanges } from '@/server/features/employees/notices';
 import { reviseEmployees } from '@/server/features/employees/revise';
@@ -70,7 +71,10 @@ async function endAccess(db: Db, ids: string[], since: Date) {
   await db.delete(devices).where(and(inArray(devices.employeeId, ids), gte(devices.registeredAt, since)));
 }
 
-const detailsOf = (row: Cells) => row as Pick<Employee, 'id' | 'email' | 'payMethod' | 'bankAccount'>;
+const detailsOf = (row: Cells) => ({
+  ...(row as Pick<Employee, 'id' | 'email' | 'employeeNo' | 'payMethod' | 'bankAccount'>),
+  archived: Boolean(row.archived),
+});
 
 /** All that putting people's details and terms back brings with it. */
 export async function followRestoredRecords(context: Context, record: UndoRecord, parts: Part[]) {
@@ -84,6 +88,7 @@ export async function followRestoredRecords(context: Context, record: UndoRecord
       before: detailsOf(now!),
       after: detailsOf({ ...now, ...before }),
     }));
+    await followLoginChanges(context, changes);
     const readdressed = changes.filter(({ before, after }) => before.email !== after.email);
     await endAccess(db, employeeIdsOf(readdressed), record.madeAt);
     await tellOfSensitiveChanges(context, changes);

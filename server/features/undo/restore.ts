@@ -1,6 +1,7 @@
 import type { Db } from '@/server/db/connection';
 import type { UndoRecord } from '@/server/db/schema/undo';
 import type { Cells } from '@/server/db/stored/undo';
+import { refuseBringingBackStaff, refuseDeletingStaff } from '@/server/features/employees/logins';
 import { employeeIdsOf } from '@/server/features/pay-items/employee-ids';
 import type { Context } from '@/server/services/context';
 import { markFactsChanged, markPayChanged } from '@/server/services/fact-changes';
@@ -63,6 +64,8 @@ async function markChanged(db: Db, parts: Part[]) {
 /** Undoes a change for people whose records are locked, and for whom nothing stands in the way. */
 export async function restore(context: Context, record: UndoRecord, parts: Part[]) {
   const { db } = context;
+  await refuseBringingBackStaff(context, employeeIdsOf(changedRows(parts, 'employments')));
+  await refuseDeletingStaff(context, employeeIdsOf(parts.filter(({ isNew }) => isNew)));
   await removeFromDrafts(db, parts);
   await removePunches(db, record.id, parts);
   await markChanged(db, parts);

@@ -1,4 +1,5 @@
 import { type Decision, REQUEST_STATUSES, type RequestStatus } from '@/shared/api/requests';
+import type { Clearance } from '@/shared/clearance';
 import { type ApiError, conflict, forbidden } from '@/shared/contract/api-error';
 import { NEEDS_SECOND_PERSON } from '@/shared/request-wording';
 
@@ -13,6 +14,7 @@ export interface Decider {
   scope: 'mobile' | 'admin';
   /** A key counts as its maker, but never as the approver whom a tier names. */
   apiKeyId?: string;
+  assist?: { clearance: Clearance } | null;
 }
 export interface Availability {
   canAct: (approverId: string) => boolean;

@@ -1,0 +1,12 @@
+import { setStringAsync } from 'expo-clipboard';
+import { Button, type ButtonProps } from '@/components/ui/button';
+import { useAction } from '@/hooks/use-api';
+
+async function copyToClipboard(text: string) {
+  if (!(await setStringAsync(text))) throw new Error('It couldn’t be copied. Select it and copy it yourself.');
+}
+
+export function CopyButton({ text, ...button }: Pick<ButtonProps, 'label' | 'kind' | 'size'> & { text: string }) {
+  const { run } = useAction(() => copyToClipboard(text), { done: 'Copied' });
+  return <Button kind="secondary" size="small" icon="copy-outline" {...button} onPress={run} />;
+}

@@ -1,0 +1,46 @@
+import { and, count, eq, gt, inArray, or, type SQL, sql } from 'drizzle-orm';
+import type { Db } from '@/server/db/connection';
+import { holdsARole } from '@/server/db/schema/access';
+import { sessions, signInAssists } from '@/server/db/schema/accounts';
+import { employees } from '@/server/db/schema/employees';
+import { isOwner, withAllPayInReach } from '@/server/features/employees/assists';
+import type { Context } from '@/server/services/context';
+import { clearancesBelow } from '@/shared/clearance';
+
+// Conditions on `signInAssists`, joined to `employees`.
+
+export const ofAssistedEmployee = eq(employees.id, signInAssists.employeeId);
+const isPresentAddress = eq(signInAssists.email, employees.email);
+export const isStaffAddress = sql`(${and(isPresentAddress, holdsARole)}) is true`;
+
+export const isSignedInThrough = ({ db, clock }: Context) =>
+  sql`exists ${db
+    .select({ id: sessions.assistId })
+    .from(sessions)
+    .where(and(eq(sessions.assistId, signInAssists.id), gt(sessions.expiresAt, clock.now())))}`;
+
+const hidesPay = (context: Context) =>
+  and(inArray(signInAssists.clearance, clearancesBelow('pay')), or(isPresentAddress, isSignedInThrough(context)));
+
+const closesAdminArea = and(inArray(signInAssists.clearance, clearancesBelow('roles')), isStaffAddress);
+const canSignIn = eq(employees.archived, false);
+
+/** An owner can confirm all that waits. */
+export const waitsForOwner = (context: Context) => and(canSignIn, or(hidesPay(context), closesAdminArea));
+
+export const waitsForCaller = (context: Context) =>
+  isOwner(context)
+    ? waitsForOwner(context)
+    : and(canSignIn, hidesPay(context), sql`not (${isStaffAddress})`, withAllPayInReach(context));
+
+export async function countWaiting(db: Db, where: SQL | undefined) {
+  const [row] = await db
+    .select({ total: count() })
+    .from(signInAssists)
+    .innerJoin(employees, ofAssistedEmployee)
+    .where(where);
+  return row!.total;
+}
+
+/** The end of an id is random. */
+export const referenceOf = ({ id }: { id: string }) => id.slice(-4).toUpperCase();
