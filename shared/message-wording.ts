@@ -95,6 +95,10 @@ const MESSAGES = {
     requestsWaiting(count, queue, `You take over from ${approverName}.`),
   requests_while_away: (count: number, queue: RequestQueue, approverName: string) =>
     requestsWaiting(count, queue, `${approverName} is away.`),
+  stand_in_wanted: (start: CalendarDate, end: CalendarDate) => ({
+    title: 'Who approves while you are away?',
+    body: `Name a stand-in for ${formatRange({ start, end })}, ${QUEUES.own}.`,
+  }),
   stand_in_named: (approverName: string, standInName: string, start: CalendarDate, end: CalendarDate) => ({
     title: `${standInName} stands in for ${approverName}`,
     body: `${formatRange({ start, end })}. Either can decide the requests that wait on those days.`,

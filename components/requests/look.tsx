@@ -32,7 +32,7 @@ export function holderOf({ approverName, standInName, withHr }: RequestRow['wait
   return inTheirPlace ? `${inTheirPlace}, in place of ${approverName}` : approverName;
 }
 
-export const describeApprovers = (names: string[]) => names.join(', then ') || 'HR, for want of an approver';
+export const describeApprovers = (names: string[]) => names.join(', then ') || 'HR, since there is no approver';
 
 export function StatusPill({ status }: { status: RequestStatus }) {
   return <Pill tone={TONES[status]} label={REQUEST_STATUSES[status]} />;

@@ -52,6 +52,10 @@ export function peopleIn(reach: Reach): SQL | undefined {
 /** For a query that reads `employees`. */
 export const inReach = (context: Asker, needed?: Needed) => peopleIn(reachOf(context, needed));
 
+/** Everyone else, and so nobody for a caller who reaches everyone. */
+export const outOfReach = (context: Asker, needed?: Needed) =>
+  sql`(${inReach(context, needed) ?? sql`true`}) is not true`;
+
 /** For a query of other rows, by the column that names their person. */
 export function ofPeopleInReach(context: Asker, column: MySqlColumn, needed?: Needed): SQL | undefined {
   const reached = inReach(context, needed);

@@ -4,6 +4,7 @@ import { remindApprovers } from '@/server/features/requests/reminders';
 import { chainSetApi } from '@/shared/api/approval-chains';
 import { adminApprovalApi, approvalApi } from '@/shared/api/approvals';
 import { employeeApi } from '@/shared/api/employees';
+import { leaveTypeApi } from '@/shared/api/leave';
 import { payslipApi } from '@/shared/api/payslips';
 import { profileApi } from '@/shared/api/profile';
 import { requestApi } from '@/shared/api/requests';
@@ -113,4 +114,16 @@ test('an approver chooses among their team and other approvers, for days that ar
   expect((await faultOf(grace, { standInId: marco.id })).standInId).toMatch(/away on some/);
   expect((await faultOf(grace, { dateFrom: '2026-05-01', dateTo: '2026-05-31' })).dateTo).toMatch(/has passed/);
   for (const { id } of [stranger, grace]) expect(await faultOf(grace, { standInId: id })).toHaveProperty('standInId');
+});
+
+test('an approver whose leave is approved is asked for a stand-in, unless they have one', async () => {
+  const { hr, ana, marco, grace, noel } = await setUp();
+  const { id: leaveTypeId } = await hr(leaveTypeApi.create, { name: 'Vacation' });
+  await grace.call(standInApi.add, { standInId: noel.id, ...THIS_WEEK });
+  const leave = { type: 'leave', leaveTypeId, ...THIS_WEEK, reason: 'Rest', approved: true };
+  for (const person of [ana, marco, grace]) {
+    await hr(requestApi.fileFor, { ...leave, employeeId: person.id });
+    const titles = await titlesSentTo(server, person);
+    expect(titles.includes('Who approves while you are away?')).toBe(person === marco);
+  }
 });

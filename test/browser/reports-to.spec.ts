@@ -24,7 +24,7 @@ test('requests go up the line, to a stand-in, and from a leaver to their success
   const { id } = await ana.call(requestApi.file, OVERTIME);
   const phone = await openDevice();
   await signIn(phone, server, marco.email);
-  await press(phone, /^Approvals/);
+  await press(phone, /For you to decide/);
   await press(phone, 'Stand-in');
   await press(phone, 'Name a stand-in');
   await choose(phone, 'Stand-in', 'Noel Tan');

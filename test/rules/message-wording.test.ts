@@ -23,6 +23,7 @@ test.each([
   [['requests_before_cutoff', 2, 'own', '2026-06-15'], /^2 requests wait for you\n.* 15 Jun 2026 .* under Approvals/],
   [['requests_handed_over', 1, 'own', 'Ben'], /^1 request waits for you\nYou take over from Ben/],
   [['requests_while_away', 1, 'hr', 'Ben'], /\nBen is away\. Decide it under Requests/],
+  [['stand_in_wanted', '2026-06-01', '2026-06-05'], /\nName a stand-in for 1–5 Jun/],
   [['stand_in_named', 'Ben', 'Ana', '2026-06-01', '2026-06-05'], /^Ana stands in for Ben\n/],
   [['stand_in_removed', 'Ben', 'Ana', '2026-06-01', '2026-06-05'], /^Ana no longer stands in for Ben\n/],
   [['request_passed_tier_1', OVERTIME, 'Ben', null], /^Overtime request approved at Tier 1\n.* By Ben\.$/],

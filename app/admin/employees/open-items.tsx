@@ -5,10 +5,12 @@ import { ListRow } from '@/components/ui/rows';
 import { QueryView } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { useApiIfAllowed } from '@/hooks/use-access';
+import { approverApi, DUTIES } from '@/shared/api/approvers';
 import { LEAVE_KINDS } from '@/shared/api/leave';
 import { BENEFIT_ON_LEAVING, leavingApi, type OpenItems } from '@/shared/api/leaving';
 import { REQUEST_TYPES } from '@/shared/api/requests';
 import { type CalendarDate, rangeHolding } from '@/shared/calendar';
+import { codesOf } from '@/shared/collections';
 import { countOf, formatDate, formatRange } from '@/shared/format';
 import { formatPeso } from '@/shared/money';
 
@@ -24,6 +26,7 @@ const nameRequest = ({ type, dateFrom, dateTo }: OpenItems['requests'][number]) 
 function useOpenRows(leaver: Props) {
   const linkTo = useLinkTo();
   const query = useApiIfAllowed(leavingApi.openItems, leaver);
+  const duties = useApiIfAllowed(approverApi.get, { id: leaver.id }).data?.duties;
   const {
     sssLeave = [],
     loans = [],
@@ -78,6 +81,15 @@ function useOpenRows(leaver: Props) {
       onPress: linkTo('Allowance', { id }),
     })),
   ];
+  const held = codesOf(DUTIES).flatMap((duty) => (duties?.[duty] ? `${DUTIES[duty]}: ${duties[duty]}.` : []));
+  if (held.length)
+    rows.unshift({
+      icon: 'swap-horizontal',
+      color: 'violet',
+      title: 'Hand over their duties',
+      detail: held.join(' '),
+      onPress: linkTo('Approver', { id: leaver.id }),
+    });
   if (rosterDates.length)
     rows.push({
       icon: 'calendar',

@@ -12,17 +12,13 @@ import {
   type ReportingLines,
 } from '@/server/rules/people/reporting-lines';
 import { type Context, today } from '@/server/services/context';
-import { inReach, reachedAmong } from '@/server/services/reach';
-import { holdsForEveryone, type Needed } from '@/shared/access';
+import { outOfReach, reachedAmong } from '@/server/services/reach';
+import { holdsForEveryone } from '@/shared/access';
 import { batchesOf, idsOf } from '@/shared/collections';
 import { invalid } from '@/shared/contract/api-error';
 import { namesById } from './lookup';
 
 export type ReportingLine = Pick<Employee, 'id' | 'supervisorId'>;
-
-/** Everyone else, and so nobody for a caller who reaches everyone. */
-export const outOfReach = (context: Context, needed?: Needed) =>
-  sql`(${inReach(context, needed) ?? sql`true`}) is not true`;
 
 const supervisorsIn = (lines: ReportingLine[]) => [...new Set(lines.flatMap(({ supervisorId }) => supervisorId ?? []))];
 

@@ -1,9 +1,11 @@
-import { requestEvents, type StoredRequest } from '@/server/db/schema/requests';
-import type { Context } from '@/server/services/context';
+import { requestEvents, standIns, type StoredRequest } from '@/server/db/schema/requests';
+import { approvesRequests } from '@/server/features/employees/approving';
+import { findEmployee } from '@/server/features/employees/lookup';
+import { type Context, today } from '@/server/services/context';
 import { notify } from '@/server/services/messages';
 import type { MessagePhrase } from '@/shared/message-wording';
 import { quote, tellHolders } from './notices';
-import { loadPeople, partiesTo, type People } from './people';
+import { awayDuring, loadPeople, partiesTo, type People } from './people';
 
 type RequestEvent = Omit<typeof requestEvents.$inferInsert, 'requestId' | 'at'>;
 
@@ -21,6 +23,15 @@ function tellEmployee(
   return notify(context, [{ employeeId: request.employeeId, kind: 'request', subjectId: request.id, phrase }]);
 }
 
+/** For an approver's leave of several days that is not over, and that nobody covers. */
+async function suggestStandIn(context: Context, { employeeId, dateFrom: start, dateTo: end }: StoredRequest) {
+  const { db } = context;
+  if (start === end || end <= today(context)) return;
+  if (!(await approvesRequests(context, await findEmployee(db, employeeId)))) return;
+  if (await db.$count(standIns, awayDuring(employeeId, { start, end }))) return;
+  await notify(context, [{ employeeId, kind: 'request', phrase: ['stand_in_wanted', start, end] }]);
+}
+
 /**
  * Adds an event to the timeline of a request as it now stands, and tells the people who should know. With `inDigest`,
  * the caller tells whoever it comes to.
@@ -35,4 +46,6 @@ export async function recordEvent(
   const people = await loadPeople(context, [...partiesTo(request), event.actorId]);
   if (!inDigest) await tellHolders(context, request, people);
   if (event.actorId !== request.employeeId) await tellEmployee(context, request, people, event);
+  if (event.kind === 'approved' && request.status === 'approved' && request.type === 'leave')
+    await suggestStandIn(context, request);
 }

@@ -11,6 +11,7 @@ import { NO_LONGER_EXISTS } from '@/server/http/references';
 import type { Availability } from '@/server/rules/requests/decision';
 import { type Context, today } from '@/server/services/context';
 import { reachedAmong } from '@/server/services/reach';
+import type { DateRange } from '@/shared/calendar';
 import { byId } from '@/shared/collections';
 import { invalid } from '@/shared/contract/api-error';
 
@@ -27,6 +28,9 @@ const named = (ids: (string | null)[]) => [...new Set(ids)].filter((id) => id !=
 
 export const standsInToday = (context: Context) =>
   and(lte(standIns.dateFrom, today(context)), gte(standIns.dateTo, today(context)));
+
+export const awayDuring = (approverId: string, { start, end }: DateRange) =>
+  and(eq(standIns.employeeId, approverId), lte(standIns.dateFrom, end), gte(standIns.dateTo, start));
 
 /** Who is away today, with their stand-in. One who has left or is away too counts as none: nothing is passed on twice. */
 export async function loadAbsences(context: Context) {
