@@ -51,6 +51,13 @@ test('a supervisor is an approver for as long as someone reports to them, and no
   expect((await refusalOf(ana.change({ supervisorId: marco.id }))).fields.supervisorId).toMatch(/no longer works/);
 });
 
+test('changes at the same moment can share a supervisor, but not close a loop', async () => {
+  const { hr, hire, marco } = await setUpReportingLine(server);
+  const [one, other] = await Promise.all(Array.from({ length: 8 }, () => hire({ supervisorId: marco.id })));
+  await Promise.allSettled([one.change({ supervisorId: other.id }), other.change({ supervisorId: one.id })]);
+  expect((await hr(employeeApi.list, { supervisorId: marco.id })).total).toBe(8);
+});
+
 test('a bulk change spares the supervisor who is among the chosen, and is undone unless that would make a loop', async () => {
   const { hr, hire, ana, marco, grace } = await setUpReportingLine(server);
   const noel = await hire({ firstName: 'Noel' });

@@ -1,5 +1,5 @@
 import { and, eq, gte, not, or, sql } from 'drizzle-orm';
-import { BATCH_ROWS, isAmong, valueByKey } from '@/server/db/bulk';
+import { BATCH_ROWS, isAmong, rowsOf, valueByKey } from '@/server/db/bulk';
 import type { Db } from '@/server/db/connection';
 import { type Employee, employees } from '@/server/db/schema/employees';
 import { isActiveOn } from '@/server/db/schema/employments';
@@ -51,17 +51,21 @@ async function refuseWideningOwnAccess(context: Context, lines: ReportingLine[])
     });
 }
 
+/** The lock is shared, so many people can be given one supervisor at once. MariaDB lacks Drizzle's `for share`. */
+const holdLines = (db: Db, ids: string[]) =>
+  rowsOf<ReportingLine>(
+    db,
+    sql`select ${employees.id}, ${employees.supervisorId} as supervisorId from ${employees} force index (primary)
+        where ${isAmong(employees.id, ids)} lock in share mode`,
+  );
+
 /** It locks each line that it climbs, so that two changes at the same moment can't close a loop between them. */
 async function refuseLoops(db: Db, changed: ReportingLine[]) {
   const lines: ReportingLines = new Map();
   for (let level = changed; level.length;) {
     for (const { id, supervisorId } of level) lines.set(id, supervisorId);
     const above = supervisorsIn(level).filter((id) => !lines.has(id));
-    level = await db
-      .select({ id: employees.id, supervisorId: employees.supervisorId })
-      .from(employees, { forceIndex: 'primary' })
-      .where(isAmong(employees.id, above))
-      .for('update');
+    level = above.length ? await holdLines(db, above) : [];
   }
   const looping = findLoops(lines);
   const closing = changed.find(({ id }) => looping.has(id));
