@@ -60,7 +60,8 @@ export const approvalChainApi = recordApi({
   permission: 'leave',
   fields: chainFields,
   kept: ['department', 'officeId', 'tier1Superior', 'tier2Superior'],
-  row: chainFields.safeExtend({
+  row: z.object({
+    ...chainFields.shape,
     ...storedRecord,
     name: z.string(),
     scope: oneOf(CHAIN_SCOPES),

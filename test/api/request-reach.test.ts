@@ -37,8 +37,15 @@ async function setUp() {
 test('a request with no approver goes to the staff who manage that person’s leave, and others can’t find it', async () => {
   const { hr, appoint, ana, noel, rosa, statusOf } = await setUp();
   const timekeeper = await appoint({ role: 'timekeeper' });
-  const type = await hr(leaveTypeApi.create, { name: 'VAWC', grant: 'yearly', days: 10, employeeIds: [ana.id, noel.id] });
-  const [outside, inside, own] = await Promise.all([ana, noel, rosa].map(({ call }) => call(requestApi.file, OVERTIME)));
+  const type = await hr(leaveTypeApi.create, {
+    name: 'VAWC',
+    grant: 'yearly',
+    days: 10,
+    employeeIds: [ana.id, noel.id],
+  });
+  const [outside, inside, own] = await Promise.all(
+    [ana, noel, rosa].map(({ call }) => call(requestApi.file, OVERTIME)),
+  );
   expect(await titlesSentTo(server, rosa)).toContain('Overtime request from Noel Tan');
   expect(String([await titlesSentTo(server, rosa), await titlesSentTo(server, timekeeper)])).not.toMatch(/Ana|Rosa/);
   expect(await hr(adminApprovalApi.count, {})).toEqual({ pending: 3 });

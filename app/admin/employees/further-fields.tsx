@@ -119,7 +119,12 @@ export function PayRules({ control }: PartProps) {
 export function Access({ control }: PartProps) {
   return (
     <Part control={control} title="Access" subtitle="Approving and devices" fields={['isApprover', 'deviceLimit']}>
-      <CheckField control={control} name="isApprover" label="Approves requests" hint="A supervisor or a stand-in does so without this." />
+      <CheckField
+        control={control}
+        name="isApprover"
+        label="Approves requests"
+        hint="A supervisor or a stand-in does so without this."
+      />
       <NumberField control={control} name="deviceLimit" label="Device limit" />
     </Part>
   );

@@ -6,12 +6,14 @@ import { describeCarryOver, describeGrant } from '@/components/leave/wording';
 import { RecordList } from '@/components/records/record-list';
 import { Button } from '@/components/ui/button';
 import { Pill } from '@/components/ui/pill';
+import { useAccess } from '@/hooks/use-access';
 import { isLimited, leaveTypeApi } from '@/shared/api/leave';
 import { leaveCashApi } from '@/shared/api/leave-cash';
 import { countOf } from '@/shared/format';
 
 export function LeaveTypesScreen() {
   const { navigate } = useNavigation();
+  const mayAdd = useAccess().mayCall(leaveTypeApi.create);
   return (
     <RecordList
       api={leaveTypeApi}
@@ -36,7 +38,7 @@ export function LeaveTypesScreen() {
       empty={{
         icon: 'sunny',
         title: 'No leave types yet',
-        message: 'Add those that the law requires in one click, then your own.',
+        message: mayAdd ? 'Add those that the law requires in one click, then your own.' : 'Ask an owner to add them.',
       }}
       columns={[
         {
