@@ -4,28 +4,36 @@ import { employeeTerms } from '@/server/db/schema/employments';
 import type { Context } from '@/server/services/context';
 import { accessAmong } from '@/server/services/reach';
 import { type Access, ANY_STAFF, hasPayGroup, holds, reachIn, SEES_PAY } from '@/shared/access';
-import type { CalendarDate } from '@/shared/calendar';
+import { addDays, ALL_TIME, type DateRange, overlaps } from '@/shared/calendar';
 import { groupBy, idsOf } from '@/shared/collections';
 import type { PersonEffect } from '@/shared/contract/preview';
 import type { Measurer } from './preview';
 
-/** By person, the planned moves into pay groups whose pay the caller may not see. */
-async function loadMovesOutOfSight({ db, caller }: Context, ids: string[]) {
+/** By person, their past and planned time in pay groups whose pay the caller may not see. */
+async function loadTimesOutOfSight({ db, caller }: Context, ids: string[]) {
   const reach = reachIn(caller.access, SEES_PAY);
-  const { employeeId, term, planned } = employeeTerms;
-  const isPlannedMove = and(eq(term, 'payGroupId'), eq(planned, true), isAmong(employeeId, ids));
-  const moves = reach === 'everyone' ? [] : await db.select().from(employeeTerms).where(isPlannedMove);
-  return groupBy(
-    moves.filter(({ value }) => value && !hasPayGroup(reach, String(value))),
-    (move) => move.employeeId,
-  );
+  const { employeeId, term, from } = employeeTerms;
+  const query = db
+    .select()
+    .from(employeeTerms)
+    .where(and(eq(term, 'payGroupId'), isAmong(employeeId, ids)))
+    .orderBy(employeeId, from);
+  const moves = reach === 'everyone' ? [] : await query;
+  const times = moves.flatMap((move, index) => {
+    if (!move.value || hasPayGroup(reach, String(move.value))) return [];
+    const next = moves[index + 1];
+    const end = next?.employeeId === move.employeeId ? addDays(next.from, -1) : ALL_TIME.end;
+    return { employeeId: move.employeeId, start: move.from, end };
+  });
+  return groupBy(times, (time) => time.employeeId);
 }
 
-function asSeenWith(access: Access, person: PersonEffect, movesAway: { from: CalendarDate }[] = []): PersonEffect[] {
+function asSeenWith(access: Access, person: PersonEffect, timesAway: DateRange[] = []): PersonEffect[] {
   if (!holds(access, ANY_STAFF)) return [];
   const { payslips, posted } = person;
   const changesPay = payslips.length > 0 || posted.length > 0;
-  const seesPay = holds(access, SEES_PAY) && !movesAway.some(({ from }) => payslips.some(({ end }) => end >= from));
+  const isOfTimeAway = [...payslips, ...posted].some((period) => timesAway.some((away) => overlaps(period, away)));
+  const seesPay = holds(access, SEES_PAY) && !isOfTimeAway;
   return [changesPay && !seesPay ? { ...person, payslips: [], posted: [], payUnseen: true } : person];
 }
 
@@ -43,8 +51,8 @@ export const readingAsSeen =
       const { effects, disturbed } = await compare(outside);
       const accessBefore = await accessAmong(outside, idsOf(people));
       const accessOf = ({ employeeId }: PersonEffect) => ({ ...accessBefore(employeeId), ...accessAfter(employeeId) });
-      const moves = await loadMovesOutOfSight(outside, idsOf(people));
-      const seen = effects.flatMap((person) => asSeenWith(accessOf(person), person, moves.get(person.employeeId)));
+      const away = await loadTimesOutOfSight(outside, idsOf(people));
+      const seen = effects.flatMap((person) => asSeenWith(accessOf(person), person, away.get(person.employeeId)));
       return { effects: seen, disturbed };
     };
   };

@@ -22,6 +22,7 @@ import { codesOf } from '@/shared/collections';
 import { REPORTS } from '@/shared/report-catalogue';
 import { refusalOf, startServerForFile } from '@/test/support/api';
 import { LOAN } from '@/test/support/payroll';
+import { carefulCaller } from '@/test/support/previews';
 import { setUpFiling, textOf } from '@/test/support/reports';
 
 // On 1 July, Dina Down moves from Executives to Staff, and Uma Up moves the other way. Sam and Eva stay where they are.
@@ -263,6 +264,16 @@ describe('what another group paid someone who has moved stays hidden', () => {
     }
     expect(shown).toContain('BIR 2316');
     expect(shown).not.toMatch(/2,8\d\d,\d\d\d/);
+  });
+
+  test('a preview that reaches back into their time in the other group has no pesos', async () => {
+    const grant = { role: 'payroll_officer', reach: 'payGroups', within: [staff.id] };
+    const { id } = await company.appoint([grant, { role: 'hr_officer' }], { payGroupId: null, rate: null });
+    const { preview } = await carefulCaller(server, id);
+    const mustPunchFrom = async (from) =>
+      (await preview(termApi.set, { id: dina.id, term: 'punchExempt', from, value: false })).effect.people[0];
+    expect(await mustPunchFrom('2026-06-16')).toMatchObject({ payUnseen: true, payslips: [], posted: [] });
+    expect((await mustPunchFrom('2026-07-06')).payslips).not.toEqual([]);
   });
 
   test('a special run can’t be dated back to take in someone who has moved out', async () => {
