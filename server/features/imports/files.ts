@@ -29,7 +29,13 @@ export async function storeFile({ db, clock, caller }: Context, kind: ImportKind
 
 export async function findFile(context: Context, id: string) {
   const [file] = await context.db.select().from(importFiles).where(eq(importFiles.id, id));
-  if (!file || file.uploaderId !== context.caller.id || file.uploadedAt < oldestKept(context)) throw gone();
+  if (!file || file.uploadedAt < oldestKept(context)) throw gone();
+  return file;
+}
+
+export async function findOwnFile(context: Context, id: string) {
+  const file = await findFile(context, id);
+  if (file.uploaderId !== context.caller.id) throw gone();
   return file;
 }
 

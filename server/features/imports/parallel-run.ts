@@ -19,7 +19,7 @@ import { batchesOf, codesOf, groupBy, idsOf } from '@/shared/collections';
 import { conflict } from '@/shared/contract/api-error';
 import { countOf } from '@/shared/format';
 import { formatPeso, sumOf } from '@/shared/money';
-import { contentsOf, findFile } from './files';
+import { contentsOf, findOwnFile } from './files';
 import { firstOf, type Importer, type Source } from './importer';
 import { loadEveryone, rowChecker } from './people';
 import { readSheet } from './read';
@@ -92,7 +92,7 @@ export const planParallelRun: Importer = async (context, source) => {
 };
 
 async function comparedPeople(context: Context, { id, choices }: { id: string; choices: ImportChoices }) {
-  await findFile(context, id);
+  await findOwnFile(context, id);
   const findings = new Findings();
   const { people } = await compare(context, { bytes: await contentsOf(context.db, id), choices, findings });
   if (findings.problems[0]) throw conflict('has_problems', findings.problems[0].message);

@@ -14,7 +14,7 @@ import { undoably } from '@/server/services/undo/record';
 import { IMPORT_KINDS, importApi, type ImportChoices, IMPORTED_WITH, type ImportKind } from '@/shared/api/imports';
 import { conflict } from '@/shared/contract/api-error';
 import { countOf } from '@/shared/format';
-import { contentsOf, findFile, storeFile } from './files';
+import { contentsOf, findFile, findOwnFile, storeFile } from './files';
 import { firstOf, type Importer, type Plan } from './importer';
 import { planLeaveBalances } from './leave-balances';
 import { planMasterlist } from './masterlist';
@@ -93,7 +93,7 @@ export const importJob = defineJob<{ id: string; kind: ImportKind; choices: Impo
 
 /** From here on, the request goes by the permission of the file's kind. */
 async function openFile(context: Context, id: string) {
-  const file = await findFile(context, id);
+  const file = await findOwnFile(context, id);
   narrowTo(context, IMPORTED_WITH[file.kind]);
   return file;
 }
