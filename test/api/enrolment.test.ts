@@ -15,6 +15,7 @@ import { setUpBranches } from '@/test/support/branches';
 import { setUpCompany } from '@/test/support/company';
 import { beside, faces, farAway, masked, retouch, rotated } from '@/test/support/faces';
 import { sentMessages } from '@/test/support/messages';
+import { carefulCaller } from '@/test/support/previews';
 
 const server = serverForTests();
 
@@ -96,6 +97,16 @@ test('HR’s photos are enrolled all or none', async () => {
     thirdPhotoUrl: expect.stringMatching(/twice/),
   });
   expect(await hr(enrolmentApi.list, { id })).toEqual([]);
+});
+
+test('HR is asked first about a photo of someone else, and not about another of the same person', async () => {
+  const { admin, hr, hire } = await setUpCompany(server);
+  const { id } = await hire({ face: faces.own });
+  const app = await carefulCaller(server, admin.id);
+  const { questions } = await app.lastLook(enrolmentApi.add, { id, ...(await setOf(hr, faces.stranger)) });
+  expect(questions).toMatchObject([{ key: 'another_face' }]);
+  await app.save(enrolmentApi.add, { id, ...(await setOf(hr, faces.own)) });
+  expect(await hr(enrolmentApi.list, { id })).toHaveLength(2);
 });
 
 test('a declined photo is deleted, and the employee is told why', async () => {
