@@ -6,7 +6,8 @@ import { shiftApi } from '@/shared/api/shifts';
 import { suspensionApi } from '@/shared/api/suspensions';
 import { refusalOf, serverForTests } from '@/test/support/api';
 import { setUpBranches } from '@/test/support/branches';
-import { MAKATI } from '@/test/support/company';
+import { MAKATI, manila } from '@/test/support/company';
+import { carefulCaller } from '@/test/support/previews';
 
 const server = serverForTests();
 const TUESDAY = '2026-06-02';
@@ -60,6 +61,17 @@ test('a branch manager suspends work only at their own offices', async () => {
 
   const ofSales = await staff({ role: 'timekeeper', reach: 'departments', within: ['Sales'] });
   expect(await statusOf(ofSales(suspensionApi.create, { ...flood, dateFrom: '2026-06-09' }))).toBe(403);
+});
+
+test('the preview of a branch manager’s suspension has no pesos, and nobody from outside their reach', async () => {
+  const { hr, appoint, makati, zed } = await setUpBranches(server);
+  const manager = await appoint({ role: 'branch_manager', reach: 'offices', within: [makati.id] });
+  await hr(rosterApi.set, { entries: [{ employeeId: zed.id, date: TUESDAY, officeId: makati.id }] });
+  server.clock.set(manila(`${WEDNESDAY} 09:00`));
+  const { preview } = await carefulCaller(server, manager.id);
+  const shown = JSON.stringify(await preview(suspensionApi.create, { reason: 'Flood', dateFrom: TUESDAY, paid: true }));
+  expect(shown).toContain('Flood');
+  expect(shown).not.toMatch(/Zamora|₱|:80000\b/);
 });
 
 async function setUpRoster() {

@@ -56,7 +56,17 @@ async function withAudiences(context: Context, rows: Announcement[]) {
   const counts = byId(counted.flat());
   return rows.map((row) => {
     const addressedTo = addresseesOf(row);
-    return { ...row, ...counts.get(row.id)!, addressedTo, addressedToNames: namesOf(addressedTo) };
+    const { id, version, archived, title, body, publishedAt } = row;
+    return {
+      version,
+      archived,
+      title,
+      body,
+      publishedAt,
+      ...counts.get(id)!,
+      addressedTo,
+      addressedToNames: namesOf(addressedTo),
+    };
   });
 }
 
