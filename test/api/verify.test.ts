@@ -11,7 +11,7 @@ afterEach(async () => void (await sandbox.undo()));
 afterAll(() => sandbox.close());
 
 test('a company with posted, draft and final pay is consistent', async () => {
-  expect(await verifyBooks(sandbox.context)).toBe('9 payslips, 3 loan ledgers and 10 leave ledgers are consistent.');
+  expect(await verifyBooks(sandbox.context)).toBe('11 payslips, 3 loan ledgers and 12 leave ledgers are consistent.');
 });
 
 test('it knows the format of every JSON column', async () => {
