@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { id } from '@/shared/contract/fields';
 import { listQuery, pageOf, version } from '@/shared/contract/records';
-import { nothing, type Route, route } from '@/shared/contract/route';
+import { type Guarded, nothing, route } from '@/shared/contract/route';
 import { requestInContext, verdict } from './requests';
 
 const MOST_DECIDED_AT_ONCE = 100;
@@ -18,9 +18,7 @@ const decisions = verdict
   });
 export type Decisions = z.output<typeof decisions>;
 
-type Area = { scope: 'mobile' | 'admin' } & Pick<Route, 'permission'>;
-
-const queueApi = (area: Area, path: string, whose: string) => ({
+const queueApi = (area: Guarded, path: string, whose: string) => ({
   queue: route({
     method: 'GET',
     path,

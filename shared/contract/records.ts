@@ -52,7 +52,7 @@ export function recordApi<
   path: string;
   noun: string;
   /** What it takes to add or change one. */
-  permission?: Needed;
+  permission: Needed;
   /** What it takes to read them, where that differs. */
   toRead?: Needed;
   /** For records that hold nothing of any person. Otherwise the handlers' `reach` says whose they are. */

@@ -49,8 +49,11 @@ export interface Route<
   addsToRecord?: boolean;
 }
 
+/** An admin route names its permission, and no other route has one. */
+export type Guarded = { scope: 'admin'; permission: Needed } | { scope: Exclude<Scope, 'admin'>; permission?: never };
+
 export const route = <Input extends z.ZodType, Output extends z.ZodType, S extends Scope>(
-  declared: Route<Input, Output, S>,
+  declared: Route<Input, Output, S> & Guarded,
 ) => declared;
 
 /** What a client sends and gets. The server sees the other side of each codec, such as a Date for an instant. */
@@ -94,7 +97,7 @@ export type ErrorBody = z.infer<typeof errorBody>;
 export const isWrite = ({ method }: Route) => method !== 'GET';
 export const takesBody = ({ method }: Route) => method !== 'GET' && method !== 'DELETE';
 
-export const permissionOf = ({ scope, permission = 'access' }: Route): Needed => (scope === 'admin' ? permission : []);
+export const permissionOf = ({ permission = [] }: Route): Needed => permission;
 
 /** Whether an admin route is open to a caller, for at least some people. */
 export function mayCall(access: Access, route: Route) {
