@@ -11,6 +11,8 @@ export const devices = mysqlTable(
     deviceId: exactText().notNull(),
     model: words(100).notNull(),
     browser: flag(),
+    /** A browser that holds no place under the device limit, and can't punch until it takes one. */
+    outsideLimit: flag(),
     status: code<'active' | 'released'>().notNull(),
     registeredAt: instant().notNull(),
     releaseAskedAt: instant(),
