@@ -28,6 +28,7 @@ export const punches = mysqlTable(
     receivedAt: instant().notNull(),
     capturedAt: instant(),
     deviceId: exactText(),
+    kioskId: uuid(),
     lat: double(),
     lng: double(),
     accuracyM: double(),
