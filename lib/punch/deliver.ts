@@ -1,51 +1,34 @@
 import { callAs } from '@/lib/api';
-import { keptPhotos } from '@/lib/device/kept-photos';
 import type { Session } from '@/shared/api/auth';
 import { mediaApi } from '@/shared/api/media';
 import { explainRejection, type Punch, PUNCH_STATUSES, type PunchAnswer, punchApi } from '@/shared/api/punches';
-import { ApiError, conflict } from '@/shared/contract/api-error';
+import { ApiError } from '@/shared/contract/api-error';
 import type { Call } from '@/shared/contract/client';
 import type { Sent } from '@/shared/contract/route';
-import { amendQueued, type QueuedPunch, removeQueued } from './outbox';
+import { amendQueued, type QueuedPunch, removeQueued, sendQueued } from './outbox';
 import { rememberPunch } from './time-clock';
 
 /** A newer server may give a reason that this release has no words for. */
 const whyNotCounted = ({ status, rejectReason, backlit }: Punch) =>
   `${(rejectReason && explainRejection(rejectReason, backlit)?.label) ?? PUNCH_STATUSES[status]}.`;
 
-/** Each URL is stored as it comes, so that a weak signal never has to carry a photo twice. */
-async function uploadPhotos(call: Call, punch: QueuedPunch, afresh: boolean) {
-  const photos = { ...punch.photos };
-  for (const [field, { name, url }] of Object.entries(photos)) {
-    if (url && !afresh) continue;
-    const file = await keptPhotos.open(name);
-    if (!file) throw conflict('photo_lost', 'Its selfie is no longer on this device.');
-    photos[field] = { name, url: (await call(mediaApi.upload, { purpose: 'selfie' }, file)).url };
-    await amendQueued(punch.id, { photos });
-  }
-  return Object.fromEntries(Object.entries(photos).map(([field, { url }]) => [field, url]));
-}
-
-async function submit(call: Call, punch: QueuedPunch, isAttended: () => boolean, afresh = false): Promise<PunchAnswer> {
-  const urls = await uploadPhotos(call, punch, afresh);
-  const clock = { ...punch.clock, sentAt: new Date().toISOString() };
-  const submission = { id: punch.id, ...punch.facts, ...urls, attended: isAttended(), clock };
-  try {
-    const answer = await call(punchApi.submit, submission as Sent<typeof punchApi.submit>);
-    if (!(answer.status in PUNCH_STATUSES)) throw new Error('The answer is not a punch.');
-    return answer;
-  } catch (error) {
-    const serverLostPhoto = error instanceof ApiError && Object.keys(urls).some((field) => error.fields?.[field]);
-    if (serverLostPhoto && !afresh) return submit(call, punch, isAttended, true);
-    throw error;
-  }
-}
+const submit = (call: Call, punch: QueuedPunch, isAttended: () => boolean) =>
+  sendQueued<PunchAnswer>(punch, {
+    upload: async (file) => (await call(mediaApi.upload, { purpose: 'selfie' }, file)).url,
+    async submit(urls) {
+      const clock = { ...punch.clock, sentAt: new Date().toISOString() };
+      const submission = { id: punch.id, ...punch.facts, ...urls, attended: isAttended(), clock };
+      const answer = await call(punchApi.submit, submission as Sent<typeof punchApi.submit>);
+      if (!(answer.status in PUNCH_STATUSES)) throw new Error('The answer is not a punch.');
+      return answer;
+    },
+  });
 
 /** A body that broke off, or a proxy that is badly set up. */
 const FAULTS_ON_THE_WAY = ['malformed', 'unexpected', 'unknown_route', 'https_required'];
 
 /** Undefined only where our own server has refused the punch, so that sending it again would change nothing. */
-function holdUpOf(error: unknown): QueuedPunch['holdUp'] {
+export function holdUpOf(error: unknown): QueuedPunch['holdUp'] {
   if (!(error instanceof ApiError)) return 'fault';
   if (error.status === 0 || error.status === 408) return 'offline';
   if (error.status === 401) return 'signed_out';
