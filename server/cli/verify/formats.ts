@@ -11,7 +11,7 @@ import { employeeSchedules } from '@/server/db/schema/employees';
 import { employeeTerms } from '@/server/db/schema/employments';
 import { holidays } from '@/server/db/schema/holidays';
 import { importFiles } from '@/server/db/schema/imports';
-import { lawTables } from '@/server/db/schema/law';
+import { groupPremiums, lawTables } from '@/server/db/schema/law';
 import { leaveTypes } from '@/server/db/schema/leave';
 import { payChanges } from '@/server/db/schema/maker-checker';
 import { messages } from '@/server/db/schema/messages';
@@ -29,10 +29,10 @@ import { storedReachValues } from '@/server/db/stored/access';
 import { storedCarry } from '@/server/db/stored/carry';
 import { storedDays } from '@/server/db/stored/days';
 import { storedTermValue } from '@/server/db/stored/employments';
-import { storedIds } from '@/server/db/stored/fields';
+import { storedIds, storedNames } from '@/server/db/stored/fields';
 import type { StoredFormat } from '@/server/db/stored/format';
 import { storedImportCounts } from '@/server/db/stored/imports';
-import { storedLawTable } from '@/server/db/stored/law';
+import { storedGroupRates, storedLawTable } from '@/server/db/stored/law';
 import { storedLeaveTerms } from '@/server/db/stored/leave';
 import { storedMessage } from '@/server/db/stored/messages';
 import { storedOpeningBalance } from '@/server/db/stored/opening-balances';
@@ -70,7 +70,10 @@ export const JSON_COLUMNS: [MySqlColumn, Format][] = [
   [employeeSchedules.restDays, storedRestDays],
   [employeeTerms.value, storedTermValue],
   [fileSettings.settings, storedFileSettings],
+  [groupPremiums.rates, storedGroupRates],
+  [holidays.departments, storedNames],
   [holidays.officeIds, storedIds],
+  [holidays.payGroupIds, storedIds],
   [importFiles.saved, storedImportCounts],
   [lawTables.figures, storedLawTable],
   [leaveTypes.terms, storedLeaveTerms],

@@ -16,3 +16,4 @@ export const phrase = <Phrase extends [string, ...unknown[]]>() =>
   z.custom<Phrase>((value) => Array.isArray(value) && typeof value[0] === 'string');
 
 export const storedIds = storedFormat('a list of ids', z.array(id));
+export const storedNames = storedFormat('a list of names', z.array(z.string()));

@@ -35,7 +35,8 @@ export const deMinimisKind = z.enum([
 
 const percent = z.number();
 const dated = z.strictObject({ from: calendarDate, source: z.string() });
-const percentByDay = z.record(z.enum(['ordinary', 'special', 'double_special', 'regular', 'double_regular']), percent);
+const dayKind = z.enum(['ordinary', 'special', 'double_special', 'regular', 'double_regular']);
+const percentByDay = z.record(dayKind, percent);
 
 const premiums = dated.extend({
   worked: percentByDay,
@@ -89,4 +90,20 @@ const premiumsWithPolicy = premiums.extend({ restDayWorkNeedsApproval: z.boolean
 export const storedLawTable = storedFormat('a table of the law', z.union([premiums, ...otherTables])).followedBy(
   z.union([premiumsWithPolicy, ...otherTables]),
   (table) => ('worked' in table ? { ...table, restDayWorkNeedsApproval: false, suspensionPaidAfterMin: 360 } : table),
+);
+
+const somePercentsByDay = z.record(dayKind, percent.nullable());
+
+export const storedGroupRates = storedFormat(
+  'a group’s premium rates',
+  z.strictObject({
+    worked: somePercentsByDay,
+    workedOnRestDay: somePercentsByDay,
+    overtime: percent.nullable(),
+    overtimeOnPremiumDay: percent.nullable(),
+    night: percent.nullable(),
+    holidaysFollowShiftDay: z.boolean().nullable(),
+    restDayWorkNeedsApproval: z.boolean().nullable(),
+    suspensionPaidAfterMin: z.int().nullable(),
+  }),
 );
