@@ -3,6 +3,7 @@ import { code, exactText, flag, instant, json, primaryId, uuid, words } from '@/
 import { storedReviewMarks } from '@/server/db/stored/punches';
 import type { TurnSide } from '@/shared/api/face-check';
 import type { Punch, PunchType, RejectReason } from '@/shared/api/punches';
+import type { RemotePlace } from '@/shared/remote-work';
 import { employeeReference } from './employees';
 import { offices } from './offices';
 
@@ -18,6 +19,8 @@ export const punches = mysqlTable(
     rejectReason: code<RejectReason>(),
     /** With `too_dark`: the light was behind the person. */
     backlit: flag(),
+    /** Only for one that was rejected for its age or clock: what the checks of its place and face found. */
+    otherChecks: code<'waiting' | 'passed' | RejectReason>(),
     source: code<Punch['source']>().notNull(),
     /** The terminal's log did not say in or out, or said it wrongly, so `type` is read again from the shifts. */
     typeInferred: flag(),
@@ -33,6 +36,8 @@ export const punches = mysqlTable(
     lng: double(),
     accuracyM: double(),
     officeId: uuid().references(() => offices.id),
+    /** In place of an office. At home, the distance is from the home zone. */
+    remotePlace: code<RemotePlace>(),
     distanceM: double(),
     selfieId: uuid(),
     faceScore: double(),
