@@ -1,5 +1,7 @@
+import type { RejectReason, TimeClock } from './api/punches';
 import { type Instant, type Minute, minuteOf } from './company-time';
-import { checkZone, type Fix, type Zone } from './geofence';
+import { checkZone, type Fix, type Zone, type ZoneCheck } from './geofence';
+import type { RemotePlace } from './remote-work';
 
 /** Only Android says whether another app set the location. */
 export type ReportedFix = Fix & { mocked?: boolean };
@@ -9,7 +11,7 @@ export function checkPlace<Office extends Zone>(fix: ReportedFix, offices: reado
   return { nearest, refusal: fix.mocked ? ('mocked_location' as const) : refusal };
 }
 
-/** When someone can punch at an office that they are only rostered at. */
+/** When someone can punch at a place that is theirs only on some days. */
 export interface ZoneWindow {
   opens: Minute;
   closes: Minute;
@@ -22,4 +24,22 @@ export function officesOpenAt<Office extends { windows?: ZoneWindow[] }>(offices
     ...offices.filter(({ windows }) => windows?.some(({ opens, closes }) => minute >= opens && minute <= closes)),
     ...offices.filter(({ windows }) => !windows),
   ];
+}
+
+export type PunchPlaces = Pick<TimeClock, 'offices' | 'anywhere'>;
+
+export interface PlaceVerdict {
+  nearest: ZoneCheck<TimeClock['offices'][number]>['nearest'];
+  refusal: ZoneCheck<never>['refusal'] | Extract<RejectReason, 'mocked_location'>;
+  /** Set where the punch belongs to no office. */
+  remotePlace?: RemotePlace;
+}
+
+/** Checks one person's own punch. Inside a zone it belongs there, even for someone who may punch anywhere. */
+export function judgePlace(fix: ReportedFix, places: PunchPlaces, at: Instant, fromBrowser: boolean): PlaceVerdict {
+  const { nearest, refusal } = checkPlace(fix, officesOpenAt(places.offices, at), fromBrowser);
+  const anywhere = officesOpenAt(places.anywhere ?? [], at);
+  if (!refusal || !anywhere.length) return { nearest, refusal, remotePlace: nearest?.office.isHome && 'home' };
+  const zonesAroundFix = anywhere.map(({ allowsBrowser }) => ({ ...fix, radiusM: 0, allowsBrowser }));
+  return { nearest: undefined, refusal: checkPlace(fix, zonesAroundFix, fromBrowser).refusal, remotePlace: 'anywhere' };
 }

@@ -4,6 +4,8 @@ import { type CalendarDate, type Weekday, weekdayOf } from './calendar';
 export const REMOTE_PLACES = { home: 'At home', anywhere: 'Anywhere' };
 export type RemotePlace = keyof typeof REMOTE_PLACES;
 
+export const HOME_ZONE_NAME = 'Home';
+
 /** Shift days, so a night shift goes by the day on which it starts. */
 export interface RemoteDays {
   /** Empty for every day. */

@@ -1,6 +1,8 @@
 import { z } from 'zod';
+import { DAY_MS } from '@/shared/calendar';
 import { calendarDate, clockTime, id, instant, oneOf, optional, reason } from '@/shared/contract/fields';
 import { nothing, route } from '@/shared/contract/route';
+import { REMOTE_PLACES } from '@/shared/remote-work';
 import { headTurn } from './face-check';
 import { mediaUrl } from './media';
 import { officeFields, place } from './offices';
@@ -12,15 +14,18 @@ export const BREAK_PUNCHES: Record<PunchType, string> = { out: 'Start break', in
 export const PUNCH_STATUSES = { accepted: 'Accepted', rejected: 'Rejected', pending_sync: 'Waiting', voided: 'Voided' };
 export const PUNCH_SOURCES = { phone: 'Phone', browser: 'Browser', hr: 'Entered by HR', terminal: 'Terminal' };
 
+/** One that reaches the server later than this counts only if HR accepts it. */
+export const PUNCH_LASTS_MS = DAY_MS;
+
 export const REJECT_REASONS = {
-  outside_zone: { label: 'Outside zone', advice: 'Move closer to your office and try again.' },
+  outside_zone: { label: 'Outside zone', advice: 'Move inside the zone and try again.' },
   low_accuracy: {
     label: 'Low GPS accuracy',
     advice: 'Turn on precise location, then try again outdoors or near a window.',
   },
   browser_not_allowed: {
     label: 'Browser not allowed',
-    advice: 'This office takes punches from the Tapat phone app only.',
+    advice: 'From this place, you can punch only with the Tapat phone app.',
   },
   mocked_location: {
     label: 'Mock location',
@@ -51,7 +56,7 @@ export const REJECT_REASONS = {
   clock_changed: { label: 'Phone clock changed', advice: 'Set the date and time to automatic, then try again.' },
   too_old: {
     label: 'Sent too late',
-    advice: 'A punch must reach the server within 24 hours. File a missed punch for it.',
+    advice: 'It reached the server after more than 24 hours, so it counts only if HR accepts it.',
   },
 };
 export type RejectReason = keyof typeof REJECT_REASONS;
@@ -106,11 +111,16 @@ export const punch = z.object({
   /** A terminal's log did not say in or out, or said it wrongly, so `type` follows the shifts as they now stand. */
   typeInferred: z.boolean().optional(),
   officeId: id.nullable(),
+  /** In place of an office, for someone whom HR lets punch at home or anywhere. */
+  remotePlace: oneOf(REMOTE_PLACES).nullish(),
   distanceM: z.number().nullable(),
 });
 export type Punch = z.input<typeof punch>;
 
-const punchAnswer = punch.extend({
+/** `withHr` marks a rejected one that waits for HR to accept it or not. */
+const ownPunch = punch.extend({ withHr: z.boolean().optional() });
+
+const punchAnswer = ownPunch.extend({
   /**
    * With `head_turn_needed`: send this punch again, with a turn to this side as its `headTurnUrl` and that photo's time
    * as `clock.queuedAt`. If the turn passes, the punch counts at the time of its selfie.
@@ -170,6 +180,12 @@ const clockDay = z.object({
   suspensions: z.array(z.object({ reason: z.string(), from: minute.nullable(), to: minute.nullable() })).optional(),
 });
 
+const placeTerms = {
+  headTurn: z.boolean().optional(),
+  /** Only on a place that takes this person's punches on some days, such as an office that they are rostered at: when. */
+  windows: z.array(z.object({ opens: minute, closes: minute })).optional(),
+};
+
 /** All that the app needs to show the punch state and check the zone, offline too. */
 const timeClock = z.object({
   serverTime: instant,
@@ -183,16 +199,17 @@ const timeClock = z.object({
   offices: z.array(
     officeFields.omit({ wageRegion: true, wageTier: true }).extend({
       id,
-      headTurn: z.boolean().optional(),
-      /** Only on an office that this person is rostered at, and that isn't theirs: when it takes their punches. */
-      windows: z.array(z.object({ opens: z.number(), closes: z.number() })).optional(),
+      ...placeTerms,
+      /** Their home zone, whose `id` is no office's. It is listed here so that an app from before 1.2.0 can use it. */
+      isHome: z.literal(true).optional(),
     }),
   ),
+  /** While one of these is open, they may punch outside every zone. */
+  anywhere: z.array(z.object({ allowsBrowser: z.boolean(), ...placeTerms })).optional(),
   hiredOn: calendarDate.optional(),
   separatedOn: calendarDate.nullish(),
   days: z.array(clockDay),
-  /** `withHr` marks a rejected one that HR has been asked to accept, and has not answered. */
-  punches: z.array(punch.extend({ withHr: z.boolean().optional() })),
+  punches: z.array(ownPunch),
 });
 export type TimeClock = z.input<typeof timeClock>;
 

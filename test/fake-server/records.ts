@@ -82,6 +82,7 @@ export function answerFromRecords(on: On, records: ReturnType<typeof newRecords>
   on(punchApi.timeClock, (_, session) => ({
     faceEnrolled: true,
     offices: [OFFICE],
+    anywhere: [],
     days: [],
     punches: own(session).punches,
   }));
@@ -90,7 +91,7 @@ export function answerFromRecords(on: On, records: ReturnType<typeof newRecords>
     if (!punches.some((punch) => punch.id === id)) {
       const rejectReason = checkZone(fix, [OFFICE], false).refusal ?? null;
       const at = new Date(+capturedAt - clock.skewMs).toISOString();
-      punches.push({ id, type, at, rejectReason, status: rejectReason ? 'rejected' : 'accepted', officeId: OFFICE.id });
+      punches.push({ id, type, at, rejectReason, status: rejectReason ? 'rejected' : 'accepted', officeId: OFFICE.id, remotePlace: null });
     }
     return { ...punches.find((punch) => punch.id === id)!, turnAsked: null };
   });

@@ -1,6 +1,7 @@
+import { gte, isNull, or } from 'drizzle-orm';
 import { boolean, double, int, mysqlTable } from 'drizzle-orm/mysql-core';
 import { calendarDate, code, codeSet, flag, instant, primaryId } from '@/server/db/columns';
-import type { Weekday } from '@/shared/calendar';
+import type { CalendarDate, Weekday } from '@/shared/calendar';
 import type { RemotePlace } from '@/shared/remote-work';
 import { ownedByEmployee } from './employees';
 
@@ -16,6 +17,10 @@ export const remoteArrangements = mysqlTable('remote_arrangements', {
   allowsBrowser: boolean().notNull(),
 });
 export type RemoteArrangement = typeof remoteArrangements.$inferSelect;
+
+/** Selects the arrangements that have not ended before a date. */
+export const lastsUntil = (date: CalendarDate) =>
+  or(isNull(remoteArrangements.dateTo), gte(remoteArrangements.dateTo, date));
 
 export const homeZones = mysqlTable('home_zones', {
   employeeId: ownedByEmployee().primaryKey(),

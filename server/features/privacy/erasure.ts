@@ -6,6 +6,7 @@ import { headTurns, selfieHashes } from '@/server/db/schema/face-checks';
 import { media } from '@/server/db/schema/media';
 import { messages } from '@/server/db/schema/messages';
 import { punches } from '@/server/db/schema/punches';
+import { homeZones, offeredHomes } from '@/server/db/schema/remote-work';
 import { requests, standIns } from '@/server/db/schema/requests';
 import { removeAuthenticator } from '@/server/features/accounts/second-step';
 import { reviseEmployees } from '@/server/features/employees/revise';
@@ -25,6 +26,7 @@ export async function erasePersonalData(db: Db, employee: Employee) {
     .where(eq(punches.employeeId, id));
   for (const table of [standIns, selfieHashes, headTurns, sessions, devices, oneTimeCodes, signInAssists, messages])
     await db.delete(table).where(eq(table.employeeId, id));
+  for (const table of [homeZones, offeredHomes]) await db.delete(table).where(eq(table.employeeId, id));
   await removeAuthenticator(db, id);
   await reviseEmployees(db, [id], { email: null, phone: null, address: null, faceEnrolled: false });
 }

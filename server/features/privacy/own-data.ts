@@ -18,6 +18,7 @@ import { payslipDetails, payslips } from '@/server/db/schema/payslips';
 import { deletionRequests } from '@/server/db/schema/privacy';
 import { punches } from '@/server/db/schema/punches';
 import { offeredPhotos, recentFaces } from '@/server/db/schema/reference-photos';
+import { homeZones, offeredHomes, remoteArrangements } from '@/server/db/schema/remote-work';
 import { requests, standIns } from '@/server/db/schema/requests';
 import { dayReviews } from '@/server/db/schema/day-reviews';
 import { rosterEntries } from '@/server/db/schema/roster';
@@ -48,6 +49,9 @@ const OWN_TABLES: Record<string, MySqlTable & { employeeId: MySqlColumn }> = {
   signInAssists,
   offeredPhotos,
   facePolicies,
+  remoteArrangements,
+  homeZones,
+  offeredHomes,
   requests,
   standIns,
   leaveEntries,

@@ -27,6 +27,9 @@ const HR_STEPS_IN_MS = 10 * MINUTE_MS;
 /** Someone who tries again at once, at a fixed camera, can honestly give the same picture. */
 const RETRY_MS = 10 * MINUTE_MS;
 
+export const awaitsFaceCheck = ({ status, otherChecks }: StoredPunch) =>
+  status === 'pending_sync' || otherChecks === 'waiting';
+
 async function loadKnownHashes(db: Db, { employeeId, at }: StoredPunch) {
   const references = await db
     .select({ hash: referencePhotos.hash })
@@ -86,7 +89,13 @@ function verdictColumns(punch: StoredPunch, { refusal, backlit, turnExcused }: S
   };
 }
 
-/** A punch that already has its result gains only the scores, for HR. */
+/** For a punch that stays rejected for its age or clock, whatever its face shows. */
+const otherCheckColumns = ({ marks }: StoredPunch, { refusal, turnExcused }: SelfieVerdict) => ({
+  otherChecks: refusal ?? ('passed' as const),
+  marks: turnExcused ? [...(marks ?? []), 'no_head_turn' as const] : marks,
+});
+
+/** A punch that already has its result gains only what HR needs to judge it. */
 async function recordVerdict(context: Context, asRead: StoredPunch, readings: Readings) {
   const { db } = context;
   const punch = await lockPunch(db, asRead.id);
@@ -97,10 +106,12 @@ async function recordVerdict(context: Context, asRead: StoredPunch, readings: Re
   const verdict: SelfieVerdict = selfie ? await judgePunchSelfie(db, punch, selfie, readings) : { refusal: 'no_face' };
   const { scores, turnOwed, strong } = verdict;
   const result = punch.status === 'pending_sync' ? verdictColumns(punch, verdict, attended) : undefined;
+  const found = punch.otherChecks === 'waiting' ? otherCheckColumns(punch, verdict) : undefined;
 
-  if (scores || result) await changePunch(db, punch, { ...scores, ...result });
+  if (scores || result || found) await changePunch(db, punch, { ...scores, ...result, ...found });
   if (selfie && !selfie.problem) {
-    const rejectedAt = (result ?? punch).status === 'rejected' ? at : null;
+    const isOnlyLate = punch.rejectReason === 'too_old' && (found ?? punch).otherChecks === 'passed';
+    const rejectedAt = (result ?? punch).status === 'rejected' && !isOnlyLate ? at : null;
     await db
       .insert(selfieHashes)
       .values({ employeeId, punchId, hash: selfie.hash, rejectedAt })
@@ -119,7 +130,8 @@ interface CheckOptions {
 
 /** Checks a stored punch. A fault in the matcher is no mismatch: the punch goes on waiting. */
 export async function checkFace(context: Context, punch: StoredPunch, options: CheckOptions = {}) {
-  const { photos = {}, attended = false } = options;
+  const { photos = {} } = options;
+  const attended = !!options.attended && punch.status === 'pending_sync';
   const readings = await readPunchPhotos(context, punch, photos).catch((fault: unknown) => {
     if (!hasCode(fault, 'busy')) context.log.error('The face matcher failed', loggable(fault));
     else if (punch.status === 'pending_sync') throw fault;
@@ -144,10 +156,14 @@ export const recheckWaitingPunches = defineJob({
   everySeconds: RECHECK_SECONDS,
   async run(context) {
     const overdue = new Date(+context.clock.now() - RECHECK_SECONDS * 1000);
+    const isUnchecked = or(
+      eq(punches.status, 'pending_sync'),
+      and(eq(punches.inReview, true), eq(punches.otherChecks, 'waiting')),
+    );
     const waiting = await context.db
       .select()
       .from(punches)
-      .where(and(eq(punches.status, 'pending_sync'), lt(punches.receivedAt, overdue)))
+      .where(and(isUnchecked, lt(punches.receivedAt, overdue)))
       // Those that keep failing go last, so that they hold up nobody else's.
       .orderBy(punches.inReview, punches.at)
       .limit(500);

@@ -1,4 +1,4 @@
-import type { StoredPunch } from '@/server/db/schema/punches';
+import { type StoredPunch, wasSentToHr } from '@/server/db/schema/punches';
 import { about, findEmployee } from '@/server/features/employees/lookup';
 import { asNowRead } from '@/server/features/time-records/directions';
 import { handle, type RequestContext } from '@/server/http/handler';
@@ -63,7 +63,7 @@ export const decisionHandlers = [
     if (employeeId !== actor.employeeId) throw notFound('punch');
     if (status !== 'rejected') throw conflict('not_rejected', 'Only a rejected punch can be sent to HR.');
     if (inReview) return;
-    if (marks?.includes('appealed'))
+    if (wasSentToHr(punch))
       throw conflict(
         'already_decided',
         'HR has already looked at this punch. If you were at work, file a missed punch.',

@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 import type { Db } from '@/server/db/connection';
 import { brokenUniqueKey } from '@/server/db/errors';
-import { punches } from '@/server/db/schema/punches';
+import { isWithHr, punches } from '@/server/db/schema/punches';
 import { findEmployee } from '@/server/features/employees/lookup';
 import { facePolicyOf } from '@/server/features/enrolment/policy';
 import type { Actor } from '@/server/http/handler';
@@ -12,13 +12,13 @@ import type { PunchSubmission } from '@/shared/api/punches';
 import { addDays, MINUTE_MS } from '@/shared/calendar';
 import { dateAt } from '@/shared/company-time';
 import { conflict, invalid } from '@/shared/contract/api-error';
-import { checkPlace, officesOpenAt } from '@/shared/punch-place';
+import { judgePlace } from '@/shared/punch-place';
 import { takeAskedTurn, turnAskedOf } from './asked-turn';
-import { checkFace, type PunchPhotos } from './face-check';
+import { awaitsFaceCheck, checkFace, type PunchPhotos } from './face-check';
 import { spendTurn } from './head-turns';
 import { findMarks } from './marks';
 import { resultColumns, storePunches } from './intake';
-import { zonesOf } from './zones';
+import { placesOf } from './zones';
 
 /** Where a client doesn't say, whoever took a punch this recently is taken to be still at the camera. */
 const STILL_THERE_MS = MINUTE_MS;
@@ -43,23 +43,25 @@ async function checkTimeAndPlace({ db, clock }: Context, { employeeId, device }:
   const receivedAt = clock.now();
   const time = judgePunchTime(capturedAt, submitted.clock, receivedAt);
   const date = dateAt(time.at);
-  const [employee, policy, offices] = await Promise.all([
+  const [employee, policy, places] = await Promise.all([
     findEmployee(db, employeeId),
     facePolicyOf(db, employeeId),
-    zonesOf(db, employeeId, { start: addDays(date, -2), end: addDays(date, 1) }),
+    placesOf(db, employeeId, { start: addDays(date, -2), end: addDays(date, 1) }),
   ]);
   const exempt = policy.check === 'exempt';
   if (!employee.faceEnrolled && !exempt)
     throw conflict('not_enrolled', 'You can clock in once HR has enrolled your reference photo.');
 
-  const place = checkPlace(submitted, officesOpenAt(offices, time.at), device?.browser ?? false);
+  const place = judgePlace(submitted, places, time.at, device?.browser ?? false);
   const refusal = time.refusal ?? place.refusal;
+  const faceSoFar = exempt ? ('passed' as const) : ('waiting' as const);
   const punch = {
     ...{ id, type, capturedAt, lat, lng, accuracyM, employeeId, receivedAt },
     at: time.at,
     source: device?.browser ? ('browser' as const) : ('phone' as const),
     deviceId: device?.deviceId ?? null,
-    officeId: place.nearest?.office.id,
+    officeId: place.remotePlace ? null : place.nearest?.office.id,
+    remotePlace: place.remotePlace,
     distanceM: place.nearest?.distanceM,
   };
   return {
@@ -68,6 +70,8 @@ async function checkTimeAndPlace({ db, clock }: Context, { employeeId, device }:
     // Without consent no face is read, even if a phone that has not heard yet sends one.
     ...(!exempt && { selfieId: submitted.selfieUrl, turnPhotoId: submitted.headTurnUrl }),
     ...(!exempt && !refusal && { status: 'pending_sync' as const, inReview: false }),
+    // An outage or a flat battery is as likely as a trick, so HR judges it unasked.
+    ...(time.refusal && { inReview: true, otherChecks: place.refusal ?? faceSoFar }),
   };
 }
 
@@ -93,8 +97,8 @@ async function storeAndCheck(context: Context, actor: Actor, submitted: PunchSub
   if (earlier) await takeAskedTurn(context, earlier, submitted);
   const photos = earlier ? undefined : await storePunch(context, actor, submitted);
   const stored = (await find())!;
-  // A new punch that was refused for its time or place still gets its scores, for HR.
-  if (stored.status !== 'pending_sync' && (earlier || !stored.selfieId)) return stored;
+  // A new punch that was refused for its place still gets its scores, for HR.
+  if (!awaitsFaceCheck(stored) && (earlier || !stored.selfieId)) return stored;
   const attended = submitted.attended ?? +context.clock.now() - +stored.at < STILL_THERE_MS;
   await checkFace(context, stored, { photos, attended });
   return (await find())!;
@@ -102,5 +106,5 @@ async function storeAndCheck(context: Context, actor: Actor, submitted: PunchSub
 
 export async function submitPunch(context: Context, actor: Actor, submitted: PunchSubmission) {
   const punch = await storeAndCheck(context, actor, submitted);
-  return { ...punch, turnAsked: submitted.headTurnUrl ? undefined : turnAskedOf(punch) };
+  return { ...punch, withHr: isWithHr(punch), turnAsked: submitted.headTurnUrl ? undefined : turnAskedOf(punch) };
 }

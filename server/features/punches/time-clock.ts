@@ -1,5 +1,5 @@
 import { and, desc, eq, ne } from 'drizzle-orm';
-import { punches } from '@/server/db/schema/punches';
+import { isWithHr, punches } from '@/server/db/schema/punches';
 import { findHistory } from '@/server/features/employees/history';
 import { findEmployee } from '@/server/features/employees/lookup';
 import { facePolicyOf } from '@/server/features/enrolment/policy';
@@ -9,16 +9,16 @@ import { unbrokenDatesOn } from '@/server/rules/employment';
 import { type Context, today } from '@/server/services/context';
 import { clockRange, loadClockDays } from './clock-days';
 import { handOutTurns, loadTurnRule } from './head-turns';
-import { zonesOf } from './zones';
+import { placesOf } from './zones';
 
 const LATEST_PUNCHES = 30;
 
 export async function readTimeClock(context: Context, employeeId: string) {
   const { db, clock } = context;
   const [employee, history] = await Promise.all([findEmployee(db, employeeId), findHistory(db, employeeId)]);
-  const [days, zones, latest] = await Promise.all([
+  const [days, places, latest] = await Promise.all([
     loadClockDays(context, { id: employeeId, history }),
-    zonesOf(db, employeeId, clockRange(context)),
+    placesOf(db, employeeId, clockRange(context)),
     db
       .select()
       .from(punches)
@@ -30,20 +30,20 @@ export async function readTimeClock(context: Context, employeeId: string) {
   const policy = await facePolicyOf(db, employeeId);
   const faceExempt = policy.check === 'exempt';
   const isTurnDueAt = await loadTurnRule(db, policy);
-  const headTurns = await handOutTurns(
-    context,
-    employeeId,
-    zones.some(({ id }) => isTurnDueAt(id)),
-  );
+  const offices = places.offices.map((office) => ({ ...office, headTurn: isTurnDueAt(office.id) }));
+  const anywhere = places.anywhere.map((terms) => ({ ...terms, headTurn: isTurnDueAt(null) }));
+  const isTurnDue = [...offices, ...anywhere].some(({ headTurn }) => headTurn);
+  const headTurns = await handOutTurns(context, employeeId, isTurnDue);
   return {
     serverTime: clock.now(),
     faceEnrolled: employee.faceEnrolled || faceExempt,
     faceExempt,
     punchExempt: termOn(history.terms, 'punchExempt', today(context)),
     headTurns,
-    offices: zones.map((zone) => ({ ...zone, headTurn: isTurnDueAt(zone.id) })),
+    offices,
+    anywhere,
     ...unbrokenDatesOn(history.employments, today(context)),
     days,
-    punches: latest.reverse().map((punch) => ({ ...punch, withHr: punch.status === 'rejected' && punch.inReview })),
+    punches: latest.reverse().map((punch) => ({ ...punch, withHr: isWithHr(punch) })),
   };
 }

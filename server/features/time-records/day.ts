@@ -1,7 +1,7 @@
 import { and, eq, inArray } from 'drizzle-orm';
 import type { Db } from '@/server/db/connection';
 import { offices } from '@/server/db/schema/offices';
-import { punches, type StoredPunch } from '@/server/db/schema/punches';
+import { punches, type StoredPunch, wasSentToHr } from '@/server/db/schema/punches';
 import { findHistory } from '@/server/features/employees/history';
 import { findEmployee } from '@/server/features/employees/lookup';
 import { withNeighbours } from '@/server/rules/attendance/attendance';
@@ -32,9 +32,9 @@ function shiftDateOf({ id, type, at }: StoredPunch, days: AttendanceDay[]) {
   return (paired ?? likely())?.plan.date ?? dateAt(at);
 }
 
-function appealOf({ status, marks, inReview }: StoredPunch): 'waiting' | 'declined' | null {
-  if (status !== 'rejected' || !marks?.includes('appealed')) return null;
-  return inReview ? 'waiting' : 'declined';
+function appealOf(punch: StoredPunch): 'waiting' | 'declined' | null {
+  if (punch.status !== 'rejected' || !wasSentToHr(punch)) return null;
+  return punch.inReview ? 'waiting' : 'declined';
 }
 
 /** With one office there is none to tell apart. */
