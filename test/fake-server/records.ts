@@ -91,7 +91,15 @@ export function answerFromRecords(on: On, records: ReturnType<typeof newRecords>
     if (!punches.some((punch) => punch.id === id)) {
       const rejectReason = checkZone(fix, [OFFICE], false).refusal ?? null;
       const at = new Date(+capturedAt - clock.skewMs).toISOString();
-      punches.push({ id, type, at, rejectReason, status: rejectReason ? 'rejected' : 'accepted', officeId: OFFICE.id, remotePlace: null });
+      punches.push({
+        id,
+        type,
+        at,
+        rejectReason,
+        status: rejectReason ? 'rejected' : 'accepted',
+        officeId: OFFICE.id,
+        remotePlace: null,
+      });
     }
     return { ...punches.find((punch) => punch.id === id)!, turnAsked: null };
   });

@@ -73,4 +73,5 @@ export type StoredPunch = typeof punches.$inferSelect;
 export const isWithHr = ({ status, inReview }: StoredPunch) => status === 'rejected' && inReview;
 
 /** By its employee, or unasked, for its age or clock. */
-export const wasSentToHr = ({ marks, otherChecks }: StoredPunch) => otherChecks !== null || !!marks?.includes('appealed');
+export const wasSentToHr = ({ marks, otherChecks }: StoredPunch) =>
+  otherChecks !== null || !!marks?.includes('appealed');

@@ -35,7 +35,9 @@ const loadArrangements = (db: Db, employeeId: string, { start, end }: DateRange)
     })
     .from(remoteArrangements)
     .leftJoin(homeZones, eq(homeZones.employeeId, remoteArrangements.employeeId))
-    .where(and(eq(remoteArrangements.employeeId, employeeId), lte(remoteArrangements.dateFrom, end), lastsUntil(start)));
+    .where(
+      and(eq(remoteArrangements.employeeId, employeeId), lte(remoteArrangements.dateFrom, end), lastsUntil(start)),
+    );
 
 /** One that always holds has none, so that it outlasts the days that a phone keeps. */
 function windowsOf(arrangement: RemoteArrangement, facts: ScheduleFacts, range: DateRange) {
@@ -61,7 +63,9 @@ export async function placesOf(db: Db, employeeId: string, range: DateRange): Pr
   const windowsAt = (id: string) => plans.filter(({ rosteredOfficeId }) => rosteredOfficeId === id).map(windowOfDay);
   const remote = arrangements.map((each) => ({ ...each, windows: windowsOf(each, facts!, range) }));
   const homes = remote.flatMap(({ id, place, home, allowsBrowser, windows }) =>
-    place === 'home' && home ? { ...home, id, allowsBrowser, windows, name: HOME_ZONE_NAME, isHome: true as const } : [],
+    place === 'home' && home
+      ? { ...home, id, allowsBrowser, windows, name: HOME_ZONE_NAME, isHome: true as const }
+      : [],
   );
   return {
     offices: [...own, ...visited.map((office) => ({ ...office, windows: windowsAt(office.id) })), ...homes],
