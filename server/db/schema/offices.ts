@@ -5,6 +5,7 @@ import type { WageRegion, WageTier } from '@/shared/api/offices';
 export const offices = mysqlTable('offices', {
   ...recordColumns(),
   name: words(100).notNull().unique('offices_name'),
+  client: words(100),
   lat: double().notNull(),
   lng: double().notNull(),
   radiusM: int().notNull(),

@@ -64,6 +64,7 @@ export const punches = mysqlTable(
       table.officeId,
     ),
     index('punches_by_status').on(table.status, table.at, table.source),
+    index('punches_by_office').on(table.officeId, table.at),
     index('punches_in_review').on(table.inReview),
     index('punches_by_refusal').on(table.rejectReason, table.at),
   ],

@@ -29,10 +29,13 @@ export const yearToDate = z.strictObject({
 
 export const storedTaxItems = storedFormat('a payslip’s tax items', z.partialRecord(taxItem, centavos));
 
-export const storedEmployerShares = storedFormat(
-  'the employer’s shares',
-  fundShares.extend({ compensation: centavos, advanced: fundShares, prepaid: fundShares, provident: providentShares }),
-);
+export const employerShares = fundShares.extend({
+  compensation: centavos,
+  advanced: fundShares,
+  prepaid: fundShares,
+  provident: providentShares,
+});
+export const storedEmployerShares = storedFormat('the employer’s shares', employerShares);
 
 export const storedYearToDate = storedFormat('year-to-date totals', yearToDate);
 
