@@ -79,6 +79,7 @@ export function rebuiltTerms({ employments, present, spans, cutoffs, ratedOn }: 
       timeline(term, ({ terms }) => terms[term]),
     ),
     ...timeline('department', (span) => payslipOf(span).department),
+    ...timeline('position', () => now('position')),
     // The pay group of a leaver's last day pays whatever comes late.
     ...timeline(
       'payGroupId',

@@ -242,7 +242,7 @@ describe('what was edited since', () => {
     const id = await bring('employees', 'Employee no,Position', '1,Cashier', '2,Driver');
     const opened = await ana.change({ address: 'Pasig' });
     await ben.change({ position: 'Manager' });
-    expect(await blockedIn(id)).toEqual(['Ben Uy: Their employee record has been changed since.']);
+    expect(await blockedIn(id)).toEqual(['Ben Uy: Their employment term has been changed since.']);
     await undoThePart(id);
     expect(await hr(employeeApi.get, { id: ana.id })).toMatchObject({ position: 'Clerk', address: 'Pasig' });
     expect((await refusalOf(hr(employeeApi.update, opened))).status).toBe(409);

@@ -15,6 +15,7 @@ import { groupPremiums, lawTables } from '@/server/db/schema/law';
 import { leaveTypes } from '@/server/db/schema/leave';
 import { payChanges } from '@/server/db/schema/maker-checker';
 import { messages } from '@/server/db/schema/messages';
+import { payItems } from '@/server/db/schema/pay-catalogue';
 import { payGroups, payPeriods, replacedDrafts } from '@/server/db/schema/pay-groups';
 import { openingBalances } from '@/server/db/schema/pay-items';
 import { paidSpans, payPositions } from '@/server/db/schema/pay-positions';
@@ -45,6 +46,7 @@ import {
   storedRunCosts,
   storedRunFailures,
 } from '@/server/db/stored/pay-groups';
+import { storedPayItemTerms } from '@/server/db/stored/pay-items';
 import { storedLines } from '@/server/db/stored/payslip-lines';
 import {
   storedApprovals,
@@ -82,6 +84,7 @@ export const JSON_COLUMNS: [MySqlColumn, Format][] = [
   [paidSpans.span, storedPaidSpan],
   [payChanges.change, storedPayChange],
   [payGroups.cutoffRules, storedCutoffRules],
+  [payItems.terms, storedPayItemTerms],
   [payPeriods.citations, storedCitations],
   [payPeriods.costs, storedRunCosts],
   [payPeriods.employeeIds, storedIds],

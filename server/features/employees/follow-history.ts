@@ -71,6 +71,7 @@ export async function followHistory(context: Pick<Context, 'db' | 'clock'>, ids:
         employerId,
         payGroupId: termOn(terms, 'payGroupId', day),
         department: termOn(terms, 'department', day),
+        position: termOn(terms, 'position', day),
       },
     });
 
@@ -92,7 +93,7 @@ export const followPlannedTerms = defineJob({
   everySeconds: 600,
   async run(outer) {
     const { employeeId, term, planned, from } = employeeTerms;
-    const isCopied = inArray(term, ['payGroupId', 'department', 'homeOfficeId']);
+    const isCopied = inArray(term, ['payGroupId', 'department', 'position', 'homeOfficeId']);
     const isDue = and(isCopied, eq(planned, true), lte(from, today(outer)));
     const due = idsOf(await outer.db.selectDistinct({ id: employeeId }).from(employeeTerms).where(isDue));
     for (const ids of batchesOf(due, BATCH_ROWS))

@@ -89,12 +89,12 @@ async function employAgain(
     restDays: asked.restDays ?? shown.restDays,
     officeIds: asked.officeIds.length ? asked.officeIds : shown.officeIds,
     department: asked.department ?? shown.department,
+    position: asked.position ?? shown.position,
   };
   if (wanted.rateKind !== shown.rateKind && !asked.rate) throw invalid({ rate: 'Give the new rate.' });
   if (wanted.payGroupId && !wanted.rate) throw invalid({ rate: 'Someone in a pay group needs a rate.' });
   if (wanted.payGroupId && !wanted.shiftId) throw invalid({ shiftId: 'Someone in a pay group needs a shift.' });
   await reviseEmployees(context.db, [employee.id], {
-    position: asked.position ?? employee.position,
     employmentStatus: asked.employmentStatus ?? statusAfter(employee, asked),
   });
   return startNextEmployment(context, shown, wanted, carried);

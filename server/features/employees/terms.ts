@@ -65,6 +65,7 @@ function shownTerms(history: History, rates: Rate[], day: { date: CalendarDate; 
   return {
     payGroupId: valueOf('payGroupId'),
     department: valueOf('department'),
+    position: valueOf('position'),
     daysPerYear: valueOf('daysPerYear'),
     overtimeExempt: valueOf('overtimeExempt'),
     punchExempt: valueOf('punchExempt'),

@@ -75,6 +75,7 @@ const DATED_FIELDS = {
   ...RATE_AND_SCHEDULE,
   payGroupId: 'payGroupId',
   department: 'department',
+  position: 'position',
   daysPerYear: 'daysPerYear',
   overtimeExempt: 'overtimeExempt',
   punchExempt: 'punchExempt',

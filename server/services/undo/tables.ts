@@ -37,7 +37,7 @@ export const TRACKED: Record<TableName, Tracking & { table: MySqlTable; owner: s
     noun: 'employee record',
     owner: 'id',
     key: [],
-    unwatched: ['version', 'invitedOn', 'faceEnrolled', 'payGroupId', 'department', 'employerId'],
+    unwatched: ['version', 'invitedOn', 'faceEnrolled', 'payGroupId', 'department', 'position', 'employerId'],
     byField: true,
   }),
   employments: tracked(employments, { noun: 'employment', key: ['id'], isTimeline: true }),

@@ -26,6 +26,11 @@ const aRecord = (api: RecordPickerProps['api'], none: string): TermEditor => ({
   field: (props) => <RecordField {...props} api={api} placeholder={none} />,
 });
 
+const aName = (none: string): TermEditor => ({
+  describe: ({ value }) => String(value ?? none),
+  field: (props) => <TextField {...props} autoCapitalize="words" />,
+});
+
 const aChoice = (options: Option<TimelineEvent['value']>[]): TermEditor => ({
   describe: ({ value }) => options.find((option) => option.value === value)?.label ?? '',
   field: (props) => <ChipsField {...props} options={options} />,
@@ -58,10 +63,8 @@ const MONTHLY_SAVINGS: TermEditor = {
 export const TERM_EDITORS: Record<Term, TermEditor> = {
   payGroupId: { ...aRecord(payGroupApi, 'No pay group'), hint: 'Without one they get no payslip.' },
   homeOfficeId: { ...aRecord(officeApi, 'No office'), hint: 'It decides their local holidays and minimum wage.' },
-  department: {
-    describe: ({ value }) => String(value ?? 'No department'),
-    field: (props) => <TextField {...props} autoCapitalize="words" />,
-  },
+  department: aName('No department'),
+  position: aName('No position'),
   daysPerYear: {
     describe: ({ value }) => (value ? `${value} days` : 'Follows their rest days'),
     field: (props) => <NumberField {...props} />,
