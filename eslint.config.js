@@ -40,6 +40,7 @@ const FEATURES = [
   'media',
   'attendance',
   'pay-items',
+  'pay-catalogue',
   'sss-benefits',
   'payroll',
   'imports',

@@ -7,6 +7,7 @@ import type { storedLeaveTerms } from '@/server/db/stored/leave';
 import type { storedOpeningBalance } from '@/server/db/stored/opening-balances';
 import type { storedPaidSpan } from '@/server/db/stored/paid-spans';
 import type { storedCitations, storedCutoffRules } from '@/server/db/stored/pay-groups';
+import type { storedPayItemTerms } from '@/server/db/stored/pay-items';
 import type { storedLines } from '@/server/db/stored/payslip-lines';
 import type {
   storedApprovals,
@@ -23,6 +24,7 @@ import type { storedRestDays, storedShiftTerms } from '@/server/db/stored/schedu
 import type { storedCompanySettings, storedFileSettings } from '@/server/db/stored/settings';
 import type { PostedRecord } from '@/server/rules/attendance/release-1-postings';
 import type { RequestDay, Shift } from '@/server/rules/attendance/types';
+import type { DatedItemTerms } from '@/server/rules/pay/items/given';
 import type { Carry, EmployerShares, PaidSpan, PayslipTerms } from '@/server/rules/pay/types';
 import type { DatedTerms } from '@/server/rules/requests/leave-credits';
 import type { Company } from '@/shared/api/company';
@@ -63,6 +65,7 @@ isUsedAs<Carry>(stored<typeof storedCarry>());
 isUsedAs<Citations>(stored<typeof storedCitations>());
 isUsedAs<Company>(stored<typeof storedCompanySettings>());
 isUsedAs<CutoffRules>(stored<typeof storedCutoffRules>());
+isUsedAs<DatedItemTerms[]>(stored<typeof storedPayItemTerms>());
 isUsedAs<DatedTerms[]>(stored<typeof storedLeaveTerms>());
 isUsedAs<PostedRecord[]>(stored<typeof storedDays>());
 isUsedAs<EmployerShares>(stored<typeof storedEmployerShares>());

@@ -51,6 +51,9 @@ interface Earning {
   paidThrough: CalendarDate | null;
 }
 
+const withPastEnd = <Dated extends { endDate: CalendarDate | null }>(ending: Dated, today: CalendarDate): Dated =>
+  ending.endDate && ending.endDate >= today ? { ...ending, endDate: null } : ending;
+
 /** One-off pay is known from its payslip, an allowance from its first day, and its end once that has passed. */
 export const announcedEarnings = <Each extends Earning>(earnings: Each[], today: CalendarDate): Each[] =>
   earnings
@@ -58,7 +61,21 @@ export const announcedEarnings = <Each extends Earning>(earnings: Each[], today:
       ({ archived, recurring, startDate, paidThrough }) =>
         paidThrough || (recurring && !archived && startDate <= today),
     )
-    .map((earning) => (earning.endDate && earning.endDate >= today ? { ...earning, endDate: null } : earning));
+    .map((earning) => withPastEnd(earning, today));
+
+interface PayItem {
+  startDate: CalendarDate;
+  terms: { from: CalendarDate; endDate: CalendarDate | null }[];
+}
+
+/** As with an allowance, and each change from its own day. */
+export const announcedItems = <Each extends PayItem>(items: Each[], today: CalendarDate): Each[] =>
+  items
+    .filter(({ startDate }) => startDate <= today)
+    .map((item) => ({ ...item, terms: announcedRates(item.terms, today).map((terms) => withPastEnd(terms, today)) }));
+
+export const announcedOwnAmounts = <Each extends { from: CalendarDate }>(amounts: Each[], today: CalendarDate) =>
+  amounts.filter(({ from }) => from <= today);
 
 /** They asked for a loan themselves. */
 export const isAnnouncedDeduction = (

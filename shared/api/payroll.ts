@@ -54,6 +54,7 @@ export const PROBLEM_KINDS = {
   unplanned_work: 'Rest-day work not rostered or approved',
   pending_request: 'Pending requests',
   unapproved_overtime: 'Overtime not approved',
+  piece_count: 'Pieces and hours that disagree',
   below_minimum: 'Below the minimum wage',
   exempt_above_minimum: 'Tax-exempt above the minimum wage',
   may_be_exempt: 'May be exempt from a contribution',

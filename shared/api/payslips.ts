@@ -37,6 +37,8 @@ export const LINE_SECTIONS = {
   overtime: 'time',
   night: 'time',
   allowance_nontaxable: 'allowances',
+  item_allowance: 'allowances',
+  item_pay: 'other_pay',
   other_comp: 'other_pay',
   bonus: 'other_pay',
   adjustment: 'other_pay',
@@ -73,6 +75,8 @@ export const LINE_NAMES: Record<LineCode, string> = {
   overtime: 'Overtime',
   night: 'Night differential',
   allowance_nontaxable: 'Non-taxable allowances',
+  item_allowance: 'Allowances',
+  item_pay: 'Incentives and commissions',
   other_comp: 'Other taxable pay',
   bonus: 'Bonuses',
   adjustment: 'Adjustments',
@@ -135,7 +139,7 @@ export const wordedLine = z.object({
   unpaidTime: z.array(unpaidTime).optional(),
   /** The shift days that earned it. */
   dates: z.array(calendarDate).optional(),
-  /** The earning, deduction, adjustment, leave type or leave request that it comes from. */
+  /** The earning, pay item, deduction, adjustment, leave type or leave request that it comes from. */
   sourceId: id.optional(),
 });
 export type WordedLine = z.output<typeof wordedLine>;

@@ -1,4 +1,5 @@
 import { DAY_KINDS, type DayKind } from '@/shared/api/law';
+import { TAX_KINDS, type TaxKind } from '@/shared/api/pay-items';
 import { LINE_NAMES, type LineCode } from '@/shared/api/payslips';
 import { type CalendarDate, wholeMonth } from '@/shared/calendar';
 import { formatDate, formatRange } from '@/shared/format';
@@ -27,11 +28,17 @@ const LABELS = {
   premium: (code: LineCode, occasions: Occasion[], dayPercent: number) =>
     named(wordPremium(code, occasions), `${code === 'night' ? 'on' : 'at'} ${dayPercent}%`),
 
+  piece_work: () => named('Piece work'),
+  wage_top_up: (toMinimumWage: boolean) => named(`Top-up to ${toMinimumWage ? 'the minimum wage' : 'the agreed rate'}`),
+
   // Earnings and deductions, by the names that HR gave them
   recurring: (name: string, start: CalendarDate) => named(name, `from ${formatDate(start)}`),
   one_off: (name: string, date: CalendarDate) => named(name, formatDate(date)),
   missed_earning: (name: string, start: CalendarDate, end: CalendarDate) =>
     named(`${name}, ${formatRange({ start, end })}`),
+  pay_item: (name: string, taxKind: TaxKind) => named(name, TAX_KINDS[taxKind].toLowerCase()),
+  item_adjustment: (name: string, start: CalendarDate, end: CalendarDate, taxKind: TaxKind) =>
+    named(`${name}, adjustment for ${formatRange({ start, end })}`, TAX_KINDS[taxKind].toLowerCase()),
   converted_leave: (leaveType: string) => named(`${leaveType}, converted`),
 
   period_adjustment: (start: CalendarDate, end: CalendarDate) => named(`Adjustment for ${formatRange({ start, end })}`),

@@ -31,6 +31,8 @@ const FINDINGS = {
   on_leave: (start: CalendarDate, end: CalendarDate) => `On leave ${formatRange({ start, end })}`,
 
   // Pay
+  no_pieces: (minutes: number) => `${formatMinutes(minutes)} worked, and no pieces entered`,
+  pieces_without_time: (worth: Centavos) => `${formatPeso(worth)} of pieces, and no time worked`,
   net_pay: (net: Centavos) => `Net pay ${formatPeso(net)}`,
   paid_through: (date: CalendarDate) => `Paid through ${formatDate(date)}`,
   net_moved: (before: Centavos, now: Centavos, moves: [code: LineCode, by: Centavos][]) =>

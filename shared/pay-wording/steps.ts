@@ -2,6 +2,7 @@ import { LINE_NAMES, type LineCode, UNPAID_TIME_KINDS, type UnpaidTimeKind } fro
 import type { CalendarDate } from '@/shared/calendar';
 import { countOf, formatDate, formatMinutes, formatMonth, formatRange } from '@/shared/format';
 import { type Centavos, formatPeso } from '@/shared/money';
+import { formatQuantity, type PickedDays, wordPickedDays } from '@/shared/pay-item-wording';
 import { addition, equation, formatMultiplier, formatPeriods, formatPrice, percentage, type Price } from './arithmetic';
 import { type Occasion, wordPremium } from './labels';
 import { type Phrase, wordingBy } from './phrase';
@@ -28,6 +29,9 @@ const aTime =
   (heading: string) =>
   (...time: PricedTime) =>
     timeStep(heading, time);
+
+const onDays = (heading: string, picked: PickedDays) =>
+  picked.some(Boolean) ? `${heading} on days ${wordPickedDays(picked)}` : heading;
 
 const forEachYear =
   (unit: string) =>
@@ -94,6 +98,63 @@ const STEPS = {
   sick_leave_converted: anAmount('Sick leave is not de minimis, so it counts with the 13th month and other benefits'),
   unused_leave: (days: number, dailyRate: Price, amount: Centavos) =>
     step('Unused', equation(`${countOf(days, 'day')} × ${formatPrice(dailyRate, days, amount)}`, amount)),
+
+  // Pay items
+  each_cutoff: anAmount('Each cutoff'),
+  each_month: anAmount('Each month'),
+  share_of_month: (monthly: Centavos, cutoffs: number, amount: Centavos) =>
+    step(
+      `A month’s amount, for one of its ${cutoffs} cutoffs`,
+      equation(`${formatPeso(monthly)} ÷ ${cutoffs}`, amount),
+    ),
+  share_of_days: (whole: Price, days: number, allDays: number, amount: Centavos) =>
+    step(
+      `For ${days} of ${allDays} days`,
+      equation(`${formatPrice(whole, days / allDays, amount)} × ${days} ÷ ${allDays}`, amount),
+    ),
+  pro_rata: (picked: PickedDays, whole: Price, paid: number, scheduled: number, amount: Centavos) =>
+    step(
+      `${onDays('For the time paid', picked)}, out of the time scheduled`,
+      equation(
+        `${formatPrice(whole, paid / scheduled, amount)} × ${formatMinutes(paid)} ÷ ${formatMinutes(scheduled)}`,
+        amount,
+      ),
+    ),
+  item_days: (paidDaysToo: boolean, picked: PickedDays, days: number, price: Centavos) =>
+    step(
+      `Days ${paidDaysToo ? 'worked or paid' : 'worked'} ${wordPickedDays(picked)}`.trim(),
+      equation(`${countOf(days, 'day')} × ${formatPeso(price)}`, days * price),
+    ),
+  item_hours: (picked: PickedDays, minutes: number, price: Centavos, amount: Centavos) =>
+    step(onDays('Time worked', picked), equation(`${formatMinutes(minutes)} × ${formatPeso(price)}`, amount)),
+  item_units: (name: string, quantity: number, price: Centavos, amount: Centavos) =>
+    step(name, equation(`${formatQuantity(quantity)} × ${formatPeso(price)}`, amount)),
+  lost_by_absence: (date: CalendarDate) =>
+    step(`Not earned, since ${formatDate(date)} was an absence, unpaid leave or short of a punch`, formatPeso(0)),
+  lost_by_lateness: (lateMin: number, limitMin: number) =>
+    step(
+      `Not earned, with ${formatMinutes(lateMin)} of lateness${limitMin > 1 ? ` against a limit of under ${formatMinutes(limitMin)}` : ''}`,
+      formatPeso(0),
+    ),
+  with_minimum_wage: anAmount('Tax-free, as the minimum wage is'),
+  on_minimum_wage_days: aSum('Tax-free on minimum-wage days, and taxable on the others'),
+  item_not_due: anAmount('Due as those days now stand'),
+
+  // Piece work
+  pieces_in_premium_time: anAmount('Less the pieces of overtime and rest days, which those lines pay'),
+  topped_up: (date: CalendarDate, minutes: number, hourlyRate: Price, least: Centavos, topUp: Centavos) =>
+    step(
+      `Time worked on ${formatDate(date)}, less its pieces`,
+      equation(
+        `${formatMinutes(minutes)} × ${formatPrice(hourlyRate, minutes / 60, least)} − ${formatPeso(least - topUp)}`,
+        topUp,
+      ),
+    ),
+  piece_average: (date: CalendarDate, total: Centavos, days: number, average: Centavos) =>
+    step(
+      `Average pieces of the last ${countOf(days, 'day')} worked before ${formatDate(date)}`,
+      equation(`${formatPeso(total)} ÷ ${days}`, average),
+    ),
 
   // Adjustments
   rules_as_posted: aSum('Without the effect of rules that changed after it was posted'),

@@ -24,7 +24,7 @@ import { yearOf } from '@/shared/calendar';
 import { codesOf } from '@/shared/collections';
 import { invalid } from '@/shared/contract/api-error';
 import type { Received, Sent } from '@/shared/contract/route';
-import { EXEMPT_ITEMS, TAX_ITEMS, TAXABLE_ITEMS } from '@/shared/tax-items';
+import { EXEMPT_ITEMS, OPENING_ITEMS, TAXABLE_ITEMS } from '@/shared/tax-items';
 
 type FormControl = Control<Sent<typeof openingBalanceApi.set>>;
 
@@ -33,7 +33,7 @@ function ItemFields({ control, under }: { control: FormControl; under: '' | 'pre
     <Grid columnWidth={280}>
       <MoneyField control={control} name={`${under}tax`} label="Tax withheld" />
       {[...codesOf(TAXABLE_ITEMS), ...codesOf(EXEMPT_ITEMS).reverse()].map((item) => (
-        <MoneyField key={item} control={control} name={`${under}items.${item}`} label={TAX_ITEMS[item]} />
+        <MoneyField key={item} control={control} name={`${under}items.${item}`} label={OPENING_ITEMS[item]} />
       ))}
     </Grid>
   );

@@ -78,6 +78,14 @@ export const PROBLEM_GUIDES: Record<ProblemKind, Guide> = {
     effect: 'Half an hour or more was worked and is not paid.',
     fixedIn: 'day',
   },
+  piece_count: {
+    icon: 'cube',
+    color: 'gold',
+    effect:
+      'Hours with no pieces get only the top-up, and pieces with no hours get none. Enter pieces under Allowances.',
+    fixedIn: 'day',
+    mender: 'pay',
+  },
   below_minimum: {
     icon: 'trending-down',
     color: 'rose',

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import { centavos, id } from './fields';
 import { storedFormat } from './format';
-import { fundShares, taxItem } from './payslips';
+import { fundShares, openingItem } from './payslips';
 
-const items = z.record(taxItem, centavos);
+const items = z.record(openingItem, centavos);
 
 const previousEmployer = z.strictObject({
   name: z.string().nullable(),

@@ -2,6 +2,8 @@ import { z } from 'zod';
 import { payParts } from './carry';
 import { calendarDate, id, minute, payFrequency } from './fields';
 import { storedFormat } from './format';
+import { deMinimisKind } from './law';
+import { taxKind } from './pay-items';
 
 const dateRange = z.strictObject({ start: calendarDate, end: calendarDate });
 
@@ -14,11 +16,22 @@ const workTerms = z.strictObject({
   homeOfficeId: id.nullable(),
 });
 
+const paidItem = z.strictObject({
+  itemId: id,
+  name: z.string(),
+  taxKind,
+  deMinimis: deMinimisKind.nullable(),
+  contributes: z.boolean(),
+  inThirteenthMonth: z.boolean(),
+  parts: payParts,
+});
+
 const paidSpan = dateRange.extend({
   period: dateRange,
   frequency: payFrequency,
   firstPeriodStart: calendarDate,
   paid: payParts,
+  paidItems: z.array(paidItem).optional(),
   closes: minute,
   ruleDifference: payParts.optional(),
   paidAhead: z.literal(true).optional(),

@@ -11,6 +11,8 @@ export const lineCode = z.enum([
   'overtime',
   'night',
   'allowance_nontaxable',
+  'item_allowance',
+  'item_pay',
   'other_comp',
   'bonus',
   'adjustment',

@@ -3,7 +3,7 @@ import { calendarDate, centavos, id } from './fields';
 import { storedFormat } from './format';
 import { wageRegion } from './law';
 
-export const taxItem = z.enum([
+export const openingItem = z.enum([
   'minimumWageBasic',
   'minimumWageHoliday',
   'minimumWageOvertime',
@@ -17,6 +17,16 @@ export const taxItem = z.enum([
   'taxableOvertime',
   'taxableBenefits',
   'taxableOther',
+]);
+const taxItem = z.enum([
+  ...openingItem.options,
+  'minimumWageHazard',
+  'taxableRepresentation',
+  'taxableTransport',
+  'taxableCola',
+  'taxableHousing',
+  'taxableCommission',
+  'taxableHazard',
 ]);
 export const fundShares = z.strictObject({ sss: centavos, philhealth: centavos, pagibig: centavos });
 export const providentShares = z.strictObject({ employee: centavos, employer: centavos });

@@ -32,6 +32,7 @@ const problemKind = z.enum([
   'unplanned_work',
   'exempt_above_minimum',
   'may_be_exempt',
+  'piece_count',
 ]);
 
 const problemInWords = z.strictObject({

@@ -57,7 +57,8 @@ export async function loadHistoryHider(db: Db, reach: Reach, employeeIds: string
     const hidden = [...(isInRunningTotals ? ON_RUNNING_TOTALS : []), ...(earlier.length ? ON_ANY_EARLIER_PAY : [])];
     const lines = payslip.lines.map((line): PayslipLine => {
       const wasEntered = line.code === 'adjustment' && line.sourceId;
-      if (wasEntered || !hidden.includes(line.code)) return line;
+      const code = line.label?.[0] === 'item_adjustment' ? 'adjustment' : line.code;
+      if (wasEntered || !hidden.includes(code)) return line;
       return { ...line, workings: [['rests_on_hidden_pay', line.amount]] };
     });
     return { ...payslip, lines, yearToDate: isInYearToDate ? null : yearToDate };

@@ -4,6 +4,7 @@ import { payslipDetails } from '@/server/db/schema/payslips';
 import { findPayGroup } from '@/server/features/pay-groups/periods';
 import { handle } from '@/server/http/handler';
 import { termOn } from '@/server/rules/employee-terms';
+import { withRegularItems } from '@/server/rules/pay/items/regular-allowances';
 import { asFirstPaid, type LeavingFacts, leavingPayByLaw, leavingPayDue } from '@/server/rules/pay/leaving-pay';
 import { sumOfParts } from '@/server/rules/pay/parts';
 import { rateAt } from '@/server/rules/pay/rates';
@@ -54,8 +55,9 @@ export const leavingPayHandler = handle(leavingApi.pay, async (context) => {
     loadLeavingFacts(db, [{ employment, employments }], group.frequency),
     findLeavingPaid(db, stored),
   ]);
-  const facts = asFirstPaid(loaded.get(employment.id)!, before);
-  const rate = rateAt(timeOf(span), separatedOn);
+  const time = timeOf(span);
+  const facts = asFirstPaid(withRegularItems(loaded.get(employment.id)!, time), before);
+  const rate = rateAt(time, separatedOn);
   const due = leavingPayDue(facts, rate);
   return {
     whyNoneByLaw: leavingPayByLaw(facts, rate).amount ? null : whyNone(facts),

@@ -130,9 +130,9 @@ export async function loadPayFacts(
   const today = dateAt(instantOfMinute(now));
   const { timeOf, approvalsOf } = await loadTimeFacts(
     db,
-    plans.flatMap(({ known: { employment }, spans: { current, past, projected } }) => [
-      ...[current, ...past].map((span) => ({ employment, span })),
-      ...projected.map((span) => ({ employment: presentFrom(today, employment), span })),
+    plans.flatMap(({ known: { employment, employments, owedFrom }, spans: { current, past, projected } }) => [
+      ...[current, ...past].map((span) => ({ employment, employments, owedFrom, span })),
+      ...projected.map((span) => ({ employment: presentFrom(today, employment), employments, owedFrom, span })),
     ]),
     now,
   );

@@ -8,8 +8,9 @@ import { isEmployedIn } from '@/server/rules/employment';
 import { payAtStake } from '@/server/rules/pay/at-stake';
 import { citationsFor, cutoffOf } from '@/server/rules/pay/cutoff';
 import { earningsDue, isReimbursement } from '@/server/rules/pay/earnings';
+import { payForDays } from '@/server/rules/pay/items/item-pay';
 import { isEarnedIn } from '@/server/rules/pay/own-items';
-import { ownDaysOf, timePay } from '@/server/rules/pay/time-pay';
+import { ownDaysOf } from '@/server/rules/pay/time-pay';
 import { today } from '@/server/services/context';
 import { payslipApi } from '@/shared/api/payslips';
 import { addDays, earlierOf } from '@/shared/calendar';
@@ -22,7 +23,7 @@ import { presentPunches } from './evidence';
 import { loadPayItems } from './pay-facts';
 import { loadTimeFacts } from './time-facts';
 
-/** Pay for time and recurring earnings, to date. One-off pay stays out, so that HR announces a bonus before the app does. */
+/** Pay for time, pay items and recurring earnings, to date. One-off pay stays out, so that HR announces a bonus before the app does. */
 export const paySoFarHandler = handle(payslipApi.soFar, async (context) => {
   const { db, clock, actor } = context;
   const id = actor.employeeId;
@@ -45,6 +46,7 @@ export const paySoFarHandler = handle(payslipApi.soFar, async (context) => {
     .filter(({ period }) => period.start > period.group.postedThrough)
     .map(({ employment, period, span }) => ({
       employment,
+      employments,
       cutoff: cutoffOf({ ...period, kind: 'regular' }, period.group.postedThrough, law),
       span: { ...span, end: earlierOf(span.end, date) },
     }))
@@ -62,7 +64,7 @@ export const paySoFarHandler = handle(payslipApi.soFar, async (context) => {
     const standing = { employment, employments, past: [], paysDays: true };
     const own = earnings.filter((earning) => isEarnedIn(earning, standing));
     const recurring = earningsDue({ ...standing, earnings: own }, cutoff).filter(({ missedIn }) => !missedIn);
-    const lines = [...timePay(time, law), ...recurring].map(({ line }) => line);
+    const lines = [...payForDays(time, law), ...recurring].map(({ line }) => line);
     return {
       start: cutoff.start,
       end: cutoff.end,

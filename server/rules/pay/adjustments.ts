@@ -79,7 +79,7 @@ export function takeAdjustments(adjustments: Earned[], owedBefore: PayParts | un
   let available = otherPay + sumOf(all, ({ line }) => Math.max(0, line.amount));
   const owed: PayParts = {};
 
-  const taken = all.map(({ line, parts, exemptShares }): Earned => {
+  const taken = all.map(({ line, parts, ...treatment }): Earned => {
     const due = Math.max(0, -line.amount);
     let short = Math.max(0, due - available);
     available -= due - short;
@@ -92,7 +92,7 @@ export function takeAdjustments(adjustments: Earned[], owedBefore: PayParts | un
       owed[part] = (owed[part] ?? 0) - deferred;
       short -= deferred;
     }
-    return { line: { ...line, ...result }, parts: kept, exemptShares };
+    return { line: { ...line, ...result }, parts: kept, ...treatment };
   });
   return { taken, owed: sumOfParts(owed) ? owed : undefined };
 }

@@ -5,16 +5,17 @@ import { asIfApproved } from '@/server/rules/requests/effect';
 import { requestDayOf } from '@/server/rules/requests/settle-times';
 import type { Law } from '@/shared/api/law';
 import type { CalendarDate } from '@/shared/calendar';
+import { payForDays } from './items/item-pay';
 import type { ComputeDays } from './outlook';
 import { amountOf } from './parts';
-import { daysOfSpan, timePay } from './time-pay';
+import { daysOfSpan } from './time-pay';
 import type { TimePayFacts, TimeSpan } from './types';
 
 type TimeOf = (span: TimeSpan, computeDays?: ComputeDays) => TimePayFacts;
 
-/** How much an approval would change a span's pay for time. */
+/** How much an approval would change a span's pay. */
 const payAddedBy = (request: FiledRequest, span: TimeSpan, timeOf: TimeOf, law: Law) =>
-  amountOf(timePay(timeOf(span, asIfApproved([request])), law)) - amountOf(timePay(timeOf(span), law));
+  amountOf(payForDays(timeOf(span, asIfApproved([request])), law)) - amountOf(payForDays(timeOf(span), law));
 
 function asRequest(date: CalendarDate, remedy: Remedy): FiledRequest {
   const { timeFrom = null, timeTo = null } = formTimesOf(date, remedy);

@@ -24,10 +24,11 @@ function wagesFor(days: AttendanceDay[], facts: TimePayFacts, rateOn: RateOn) {
   const unpaid = new UnpaidTally(rateOn, facts);
   for (const day of days) {
     const { plan, paidLeaveDays } = day;
-    worked.addMinutes(plan, straightMinutesWorked(day));
     if (plan.shiftsPerYear) leave.addMinutes(plan, paidLeaveDays * plan.regularMinutes);
     else leave.addDays(plan, paidLeaveDays);
     suspended.addMinutes(plan, paidSuspendedMinutes(day));
+    if (facts.payItems && rateOn(plan).byThePiece) continue;
+    worked.addMinutes(plan, straightMinutesWorked(day));
     if (wasDue(day)) unpaid.addMinutes(day, minutesMissed(day, straightMinutesOf(plan)));
   }
   return {

@@ -34,6 +34,8 @@ export function cutoffOf(
   };
 }
 
+const COMPANY_ITEM = 'A pay item of the company’s, on the terms that it had each day';
+
 /** The rule behind each kind of line, from the same tables that the run is computed with. */
 export function citationsFor({
   law,
@@ -55,6 +57,8 @@ export function citationsFor({
     overtime: premiums,
     night: premiums,
     allowance_nontaxable: benefits,
+    item_allowance: COMPANY_ITEM,
+    item_pay: COMPANY_ITEM,
     bonus: benefits,
     adjustment: 'A posted payslip never changes, so a correction is made on a later one',
     thirteenth_month: `PD 851; ${benefits}`,

@@ -51,12 +51,18 @@ function isOwed(holiday: CalendarDate, { days, span, employment }: TimePayFacts)
 const regularHolidaysOn = ({ holidays }: DayPlan) =>
   Math.min(2, holidays.filter(({ type }) => type === 'regular').length);
 
+/** How many regular holidays a day is paid for, even if it is not worked. */
+export function regularHolidaysPaidOn(plan: DayPlan, facts: TimePayFacts) {
+  const holidays = regularHolidaysOn(plan);
+  return holidays && plan.employed && !isOnMaternityLeave(plan.date, facts) && isOwed(plan.date, facts) ? holidays : 0;
+}
+
 /** The regular holidays that are owed on these days, less the share of a day that was worked on each. */
 export function unworkedHolidays(days: AttendanceDay[], facts: TimePayFacts, law: Law, rateOn: RateOn): TimeTally {
   const tally = new TimeTally(rateOn);
   for (const { plan } of days) {
-    const holidays = regularHolidaysOn(plan);
-    if (!holidays || !plan.employed || isOnMaternityLeave(plan.date, facts) || !isOwed(plan.date, facts)) continue;
+    const holidays = regularHolidaysPaidOn(plan, facts);
+    if (!holidays) continue;
     const worked = facts.days.map((day) => ({
       minutes: sumOf(day.paidTime, (time) =>
         time.kind === 'regular' && holidayDateOf(time, day.plan, law) === plan.date ? time.minutes : 0,

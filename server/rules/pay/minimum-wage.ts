@@ -5,7 +5,8 @@ import type { Law } from '@/shared/api/law';
 import { NORMAL_DAY_MIN, regularMinutesOf } from '@/shared/api/shifts';
 import { type CalendarDate, inForceOn } from '@/shared/calendar';
 import { type Earned, partsOf, type PayParts, TIME_PARTS, type TimeShares } from './parts';
-import { daysPerYearOn, eightHourRateOf } from './rates';
+import { pieceRatesOf } from './piece-rates';
+import { type DayRate, daysPerYearOn, eightHourRateOf, forEightHours } from './rates';
 import { closingDayOf, daysOfSpan, timePay } from './time-pay';
 import type { Rate, TimePayFacts } from './types';
 
@@ -37,12 +38,19 @@ export function overrulingOn(
 }
 
 /** How a day's rate stands against the home office's minimum, and so whether its pay is free of tax. */
-export function wageStatusOn({ employment: { terms }, rates, offices }: WageFacts, day: WageDay, law: Law) {
+export function wageStatusOn(
+  { employment: { terms }, rates, offices }: WageFacts,
+  day: WageDay,
+  law: Law,
+  pieceRate?: DayRate,
+) {
   const { date, restDaysPerWeek, usualMinutes } = day;
   const office = offices.get(termOn(terms, 'homeOfficeId', date) ?? '');
   const minimum = office && minimumWageAt(law, office, date);
   const daysPerYear = daysPerYearOn(terms, date, restDaysPerWeek);
-  const eightHourRate = eightHourRateOf(inForceOn(rates, date)!, daysPerYear, usualMinutes);
+  const eightHourRate = pieceRate?.byThePiece
+    ? forEightHours(pieceRate.daily, usualMinutes)
+    : eightHourRateOf(inForceOn(rates, date)!, daysPerYear, usualMinutes);
   const overruling = overrulingOn(terms, rates, day);
   return {
     region: office?.wageRegion ?? null,
@@ -53,8 +61,19 @@ export function wageStatusOn({ employment: { terms }, rates, offices }: WageFact
   };
 }
 
-export const closingWageStatus = (time: TimePayFacts, law: Law) =>
-  wageStatusOn(time, { ...time.days.at(-1)!.plan, date: closingDayOf(time) }, law);
+export function closingWageStatus(time: TimePayFacts, law: Law) {
+  const day = { ...time.days.at(-1)!.plan, date: closingDayOf(time) };
+  return wageStatusOn(time, day, law, pieceRatesOf(time, law)?.idleRateOn(day));
+}
+
+/** Gives the test of whether a date's pay is a minimum wage. A piece worker's goes by what they earned that day. */
+export function exemptDaysOf(time: TimePayFacts, law: Law) {
+  const pieces = pieceRatesOf(time, law);
+  return (date: CalendarDate) => {
+    const day = time.days.find(({ plan }) => plan.date === date)?.plan ?? { ...time.days[0]!.plan, date };
+    return wageStatusOn(time, day, law, pieces?.rateOn(day)).exempt;
+  };
+}
 
 const sharesOf = (shareOf: (part: keyof TimeShares) => number): TimeShares =>
   Object.fromEntries(TIME_PARTS.map((part) => [part, shareOf(part)]));
@@ -77,9 +96,10 @@ export function exemptSharesOf(time: TimePayFacts, earned: Earned[], law: Law): 
   const days = daysOfSpan(time);
   const employed = days.filter(({ plan }) => plan.employed);
   if (!employed.length) return undefined;
-  if (isSteady(time, employed, law))
+  if (isSteady(time, employed, law) && !pieceRatesOf(time, law))
     return wageStatusOn(time, employed[0]!.plan, law).exempt ? ALL_EXEMPT : NONE_EXEMPT;
-  const taxed = employed.filter(({ plan }) => !wageStatusOn(time, plan, law).exempt);
+  const isExemptOn = exemptDaysOf(time, law);
+  const taxed = employed.filter(({ plan }) => !isExemptOn(plan.date));
   if (!taxed.length) return ALL_EXEMPT;
   if (taxed.length === employed.length) return NONE_EXEMPT;
 

@@ -4,9 +4,10 @@ import { addDays, type CalendarDate, type DateRange, earlierOf } from '@/shared/
 import { dateOfMinute, type Minute } from '@/shared/company-time';
 import { type Centavos, sumOf } from '@/shared/money';
 import { computeInTurn, following } from './in-turn';
+import { payForDays } from './items/item-pay';
+import { totalPaid } from './items/settle-items';
 import { amountOf, sumOfParts } from './parts';
 import { presentFrom } from './thirteenth-month';
-import { timePay } from './time-pay';
 import type { ComputedPayslip, Cutoff, PayFacts } from './types';
 
 export type ComputeDays = typeof computeAttendance;
@@ -67,15 +68,16 @@ export function expectedPayslips(runs: { cutoff: Cutoff; facts: PayFacts[] }[]) 
 
 /** What a payslip adds or takes back for each earlier stretch of days. */
 export const correctionsIn = ({ facts, payslip }: Expected) =>
-  facts.past.map(({ span: { start, end }, paid }) => {
-    const due = payslip.spans.find((span) => span.start === start)?.paid ?? paid;
-    return { start, end, amount: sumOfParts(due) - sumOfParts(paid) };
+  facts.past.map(({ span: { start, end, paidItems }, paid }) => {
+    const due = payslip.spans.find((span) => span.start === start) ?? { paid, paidItems };
+    const forTime = sumOfParts(due.paid) - sumOfParts(paid);
+    return { start, end, amount: forTime + totalPaid(due.paidItems) - totalPaid(paidItems) };
   });
 
-/** These payslips' pay for time, up to and including a day. */
+/** These payslips' pay for days, up to and including a day. */
 export const earnedThrough = (date: CalendarDate, expected: Expected[]): Centavos =>
   sumOf(
     expected.filter(({ facts }) => facts.paysDays && facts.time.span.start <= date),
     ({ facts: { time }, cutoff }) =>
-      amountOf(timePay({ ...time, span: { ...time.span, end: earlierOf(time.span.end, date) } }, cutoff.law)),
+      amountOf(payForDays({ ...time, span: { ...time.span, end: earlierOf(time.span.end, date) } }, cutoff.law)),
   );

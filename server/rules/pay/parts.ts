@@ -5,11 +5,17 @@ import { type Centavos, sumOf } from '@/shared/money';
 export const TIME_PARTS = ['basic', 'holiday', 'premium', 'overtime', 'night'] as const;
 export type TimePart = (typeof TIME_PARTS)[number];
 
+/** Fixed and taxable, and so regular pay. BIR 2316 has an item for each. */
+export const ALLOWANCE_PARTS = ['allowance', 'transport', 'representation', 'housing', 'cola'] as const;
+type AllowancePart = (typeof ALLOWANCE_PARTS)[number];
+type ItemisedPart = 'commission' | 'hazard' | 'minimumWageHazard' | 'minimumWageCola';
+
 /**
- * The ways in which tax treats pay. An `allowance` is fixed and taxable, `taxable` is any other taxable pay, and
+ * The ways in which tax treats pay. `taxable` is any taxable pay that has no part of its own, and
  * `benefits` count against the yearly exclusion. `onLeaving` is taxable, but bears no contributions.
  */
-export type PayPart = TimePart | 'allowance' | 'taxable' | 'exempt' | 'deMinimis' | 'benefits' | 'onLeaving';
+export type PayPart =
+  TimePart | AllowancePart | ItemisedPart | 'taxable' | 'exempt' | 'deMinimis' | 'benefits' | 'onLeaving';
 export type PayParts = Partial<Record<PayPart, Centavos>>;
 
 /** From 0 to 1. */
@@ -21,6 +27,10 @@ export interface Earned {
   parts: PayParts;
   /** How much of each part is minimum-wage pay, where the line's own days decide that. */
   exemptShares?: TimeShares;
+  /** Whether SSS and Pag-IBIG count it, where that doesn't follow from its code and parts. */
+  contributes?: boolean;
+  /** The 13th month counts it, though it is not basic pay. */
+  inThirteenthMonth?: boolean;
 }
 
 export const sumOfParts = (parts: PayParts) => sumOf(Object.values(parts), Number);

@@ -12,6 +12,8 @@ export interface DayRate {
   daily: Exact;
   monthly: Exact;
   daysPerYear: number;
+  /** The daily rate follows their pieces, and time worked is paid as those. */
+  byThePiece?: true;
 }
 export type RateOn = (plan: Pick<DayPlan, 'date' | 'restDaysPerWeek' | 'usualMinutes'>) => DayRate;
 
@@ -62,11 +64,11 @@ export function ratesOf({ rates, employment }: { rates: Rate[]; employment: { te
 export const rateAt = (facts: TimePayFacts, date: CalendarDate) => ratesOf(facts)({ ...facts.days.at(-1)!.plan, date });
 
 /** What eight hours earn. A minimum wage is for that long, whatever the person's own shift. */
-export const eightHourRateOf = ({ kind, amount }: Rate, daysPerYear: number, usualMinutes = NORMAL_DAY_MIN): Centavos =>
-  dailyRateOf(kind, amount, daysPerYear, usualMinutes)
-    .times(NORMAL_DAY_MIN)
-    .over(Math.min(usualMinutes, NORMAL_DAY_MIN))
-    .round();
+export const forEightHours = (daily: Exact, usualMinutes: number): Centavos =>
+  daily.times(NORMAL_DAY_MIN).over(Math.min(usualMinutes, NORMAL_DAY_MIN)).round();
+
+export const eightHourRateOf = ({ kind, amount }: Rate, daysPerYear: number, usualMinutes = NORMAL_DAY_MIN) =>
+  forEightHours(dailyRateOf(kind, amount, daysPerYear, usualMinutes), usualMinutes);
 
 /** The least rate of a kind, in whole centavos, at which eight hours earn a minimum wage. */
 export function leastRateEarning(

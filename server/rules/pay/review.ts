@@ -12,6 +12,8 @@ import { finalPayWaits } from './final-pay';
 import { closingWageStatus } from './minimum-wage';
 import { sumOfParts } from './parts';
 import { lastCutoffOf } from './payslip';
+import { pieceRatesOf } from './piece-rates';
+import { paidMinutesWorked } from './straight-time';
 import { ownDaysOf } from './time-pay';
 import type { Carry, ComputedPayslip, Cutoff, PayFacts } from './types';
 
@@ -88,6 +90,20 @@ function* againstTheMinimum({ time }: PayFacts, { law, end }: Cutoff): Generator
   if (needsReason) yield { kind: 'exempt_above_minimum', detail };
 }
 
+/** Days on which a piece worker has hours and no pieces, or pieces and no hours. */
+function* unmatchedPieces({ time }: PayFacts, { law }: Cutoff): Generator<Problem> {
+  const pieces = pieceRatesOf(time, law);
+  if (!pieces) return;
+  for (const day of ownDaysOf(time)) {
+    const { date } = day.plan;
+    if (day.record.paidAhead || !pieces.isPieceDay(day.plan)) continue;
+    const minutes = paidMinutesWorked(day);
+    const earned = pieces.earnedOn(date).round();
+    if (minutes && !earned) yield { kind: 'piece_count', date, detail: ['no_pieces', minutes] };
+    if (earned && !minutes) yield { kind: 'piece_count', date, detail: ['pieces_without_time', earned] };
+  }
+}
+
 function* unsettledBenefits({ time }: PayFacts, cutoff: Cutoff): Generator<Problem> {
   for (const leave of time.sssLeave) {
     const about = { subjectId: leave.requestId, detail: ['on_leave', leave.start, leave.end] satisfies Finding };
@@ -119,6 +135,7 @@ export function problemsOf(facts: PayFacts, payslip: ComputedPayslip, cutoff: Cu
     ...attendanceProblems(ownDaysOf(facts.time), now),
     ...sharpMove(lastCutoffOf(facts), payslip.carry.last),
     ...againstTheMinimum(facts, cutoff),
+    ...unmatchedPieces(facts, cutoff),
     ...unsettledBenefits(facts, cutoff),
   );
   return problems;

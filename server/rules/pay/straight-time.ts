@@ -4,6 +4,10 @@ import { sumOf } from '@/shared/money';
 export const straightMinutesWorked = (day: AttendanceDay) =>
   sumOf(day.paidTime, ({ kind, minutes }) => (kind === 'regular' ? minutes : 0));
 
+/** With overtime. */
+export const paidMinutesWorked = (day: AttendanceDay) =>
+  sumOf(day.paidTime, ({ kind, minutes }) => (kind === 'break' ? 0 : minutes));
+
 export const paidSuspendedMinutes = ({ record }: AttendanceDay) => record.suspension?.paidMin ?? 0;
 
 /** Someone on call owes no time on a day without a punch or leave. */

@@ -1,6 +1,6 @@
 import { codesOf } from '@/shared/collections';
 import type { Centavos } from '@/shared/money';
-import { TAXABLE_ITEMS, taxableOf, type TaxItems } from '@/shared/tax-items';
+import { ALL_TAXABLE_ITEMS, taxableOf, type TaxItems } from '@/shared/tax-items';
 import { partsLess, type PayParts } from './parts';
 
 interface Circumstances {
@@ -26,13 +26,15 @@ export function taxItemsOf(
   const { basic = 0, holiday = 0, premium = 0, overtime = 0, night = 0 } = partsLess(parts, exempt);
   const { benefits = 0 } = parts;
   const deducted = whollyExempt ? 0 : contributions;
-  const exemptBenefits = Math.min(benefits, Math.max(0, exclusionLeft));
+  // What is taken back comes first off the benefits that were above the exclusion.
+  const exemptBenefits = Math.min(benefits, exclusionLeft) - Math.min(0, exclusionLeft);
   const all: TaxItems = {
     contributions,
-    minimumWageBasic: (exempt.basic ?? 0) - (contributions - deducted),
+    minimumWageBasic: (exempt.basic ?? 0) + (parts.minimumWageCola ?? 0) - (contributions - deducted),
     minimumWageHoliday: (exempt.holiday ?? 0) + (exempt.premium ?? 0),
     minimumWageOvertime: exempt.overtime,
     minimumWageNight: exempt.night,
+    minimumWageHazard: parts.minimumWageHazard,
     taxableBasic: basic + holiday - deducted,
     taxableOvertime: premium + overtime + night,
     exemptBenefits,
@@ -40,6 +42,12 @@ export function taxItemsOf(
     otherExempt: parts.exempt,
     taxableBenefits: benefits - exemptBenefits,
     taxableAllowances: parts.allowance,
+    taxableRepresentation: parts.representation,
+    taxableTransport: parts.transport,
+    taxableCola: parts.cola,
+    taxableHousing: parts.housing,
+    taxableCommission: parts.commission,
+    taxableHazard: parts.hazard,
     taxableOther: (parts.taxable ?? 0) + (parts.onLeaving ?? 0),
   };
   const balance = taxableOf(all);
@@ -47,7 +55,7 @@ export function taxItemsOf(
     // Contributions or a clawback beyond taxable pay came out of exempt pay.
     const source = (all.minimumWageBasic ?? 0) + balance >= 0 ? 'minimumWageBasic' : 'otherExempt';
     all[source] = (all[source] ?? 0) + balance;
-    for (const item of codesOf(TAXABLE_ITEMS)) all[item] = 0;
+    for (const item of codesOf(ALL_TAXABLE_ITEMS)) all[item] = 0;
   }
   const items: TaxItems = Object.fromEntries(Object.entries(all).filter(([, amount]) => amount));
   return { items, balance, deducted };

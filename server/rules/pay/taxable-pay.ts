@@ -1,12 +1,13 @@
-import type { Centavos } from '@/shared/money';
+import { type Centavos, sumOf } from '@/shared/money';
 import { taxableOf } from '@/shared/tax-items';
 import { ALL_EXEMPT, exemptPartsOf, NONE_EXEMPT } from './minimum-wage';
-import { type Earned, partsLess, partsOf, type TimeShares } from './parts';
+import { ALLOWANCE_PARTS, type Earned, partsLess, partsOf, type TimeShares } from './parts';
 import { taxItemsOf } from './tax-items';
 
 interface Pay {
   earned: Earned[];
   time: Earned[];
+  allowances: Earned[];
   exemptShares: TimeShares | undefined;
 }
 
@@ -20,7 +21,7 @@ interface Circumstances {
 
 /** A payslip's pay by BIR's items, and its taxable part as regular and supplementary pay. */
 export function taxablePayOf(
-  { earned, time, exemptShares }: Pay,
+  { earned, time, allowances, exemptShares }: Pay,
   { contributions, minimumWageEarner, exclusionLeft, leastTaxable }: Circumstances,
 ) {
   const usual = minimumWageEarner ? ALL_EXEMPT : NONE_EXEMPT;
@@ -33,6 +34,7 @@ export function taxablePayOf(
     whollyExempt: (exemptShares ?? usual) === ALL_EXEMPT,
   });
   const { basic = 0, holiday = 0 } = partsLess(partsOf(time), exemptPartsOf(time, usual));
-  const regular = (parts.allowance ?? 0) + basic + holiday - deducted;
+  const fixed = partsOf(allowances);
+  const regular = sumOf(ALLOWANCE_PARTS, (part) => fixed[part] ?? 0) + basic + holiday - deducted;
   return { items, taxable: taxableOf(items), regular, supplementary: balance - regular };
 }

@@ -2,6 +2,7 @@ import { Exact } from '@/server/rules/exact';
 import type { CalendarDate } from '@/shared/calendar';
 import { type Centavos, sumOf } from '@/shared/money';
 import type { Step } from '@/shared/pay-wording/steps';
+import { itemsToCount } from './items/settle-items';
 import { wholly } from './parts';
 import { partsDueFor, timePay } from './time-pay';
 import type { Cutoff, PayFacts, PayrollEmployment } from './types';
@@ -35,7 +36,8 @@ export function thirteenthMonth(
   const toDate = soFar.basic + (opening?.basic ?? 0);
   const toCome = sumOf(
     projected,
-    (time) => (partsDueFor(time.span, timePay(time, law)).basic ?? 0) - (time.paid.basic ?? 0),
+    (time) =>
+      (partsDueFor(time.span, timePay(time, law)).basic ?? 0) - (time.paid.basic ?? 0) + itemsToCount(time, law),
   );
   const twelfth = Exact.of(toDate + toCome, 12).round();
   const steps: Step[] = toCome ? [['basic_projected', toDate, toCome]] : [];

@@ -6,6 +6,8 @@ import { DAY_MIN, minuteAt } from '@/shared/company-time';
 import { basicPayLine } from './basic-pay';
 import { holidaysDuringSickness, unworkedHolidays } from './holiday-pay';
 import { type Earned, partsLess, partsOf, type PayParts, sumOfParts, wholly } from './parts';
+import { averageSteps, withPieces } from './piece-pay';
+import { pieceRatesOf } from './piece-rates';
 import { premiumPay } from './premium-pay';
 import { IS_SALARY, ratesOf } from './rates';
 import { addUp } from './time-tally';
@@ -29,8 +31,10 @@ export const closingDayOf = ({ span, employment }: TimePayFacts) =>
 
 /** The pay for a span's days. Payslips, adjustments, projections and estimates all come from here. */
 export function timePay(facts: TimePayFacts, law: Law, days = daysOfSpan(facts)): Earned[] {
-  const rateOn = ratesOf(facts);
-  const earned = [wholly('basic', basicPayLine(days, facts, law, rateOn))];
+  const pieces = pieceRatesOf(facts, law);
+  const rateOn = pieces?.idleRateOn ?? ratesOf(facts);
+  const byTime = basicPayLine(days, facts, law, rateOn);
+  const earned = (pieces ? withPieces(byTime, days, pieces) : [byTime]).map((line) => wholly('basic', line));
 
   // A monthly salary already covers holidays.
   const unsalaried = days.filter(({ plan }) => plan.holidays.length && !IS_SALARY[rateOn(plan).kind]);
@@ -39,9 +43,16 @@ export function timePay(facts: TimePayFacts, law: Law, days = daysOfSpan(facts))
     ...holidays.subtotals((time) => ['not_worked', ...time]),
     ...holidaysDuringSickness(unsalaried, facts, rateOn),
   ];
-  if (subtotals.length) earned.push(wholly('holiday', { code: 'holiday', ...addUp(subtotals), dates: holidays.dates }));
+  if (subtotals.length) {
+    const { amount, workings } = addUp(subtotals);
+    const { dates } = holidays;
+    const paid = unsalaried.filter(({ plan }) => dates.includes(plan.date));
+    earned.push(
+      wholly('holiday', { code: 'holiday', amount, workings: [...averageSteps(paid, pieces), ...workings], dates }),
+    );
+  }
 
-  return [...earned, ...premiumPay(days, facts.holidays, law, rateOn)];
+  return [...earned, ...premiumPay(days, facts.holidays, law, pieces?.rateOn ?? rateOn)];
 }
 
 /**
@@ -62,9 +73,14 @@ export function partsDueFor({ ruleDifference }: TimeSpan, earned: Earned[]): Pay
   return Object.fromEntries(Object.entries(partsLess(parts, ruleDifference)).filter(([, amount]) => amount > 0));
 }
 
-export const paidSpanOf = ({ span, days }: TimePayFacts, earned: Earned[]): PaidSpan => ({
+export const paidSpanOf = (
+  { span, days }: TimePayFacts,
+  earned: Earned[],
+  paidItems: PaidSpan['paidItems'],
+): PaidSpan => ({
   ...span,
   paid: partsDueFor(span, earned),
+  paidItems,
   paidAhead: span.paidAhead && days.find(({ record }) => record.paidAhead)?.record.paidAhead,
   closes: Math.max(minuteAt(addDays(span.end, 1), '00:00'), ...days.map(lastChangeOf)),
 });

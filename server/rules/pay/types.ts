@@ -24,6 +24,8 @@ import type { Minute } from '@/shared/company-time';
 import type { Centavos } from '@/shared/money';
 import type { CutoffChoice, Frequency, PayCalendar, PeriodDates, PlaceInMonth } from '@/shared/pay-calendar';
 import type { TaxItems } from '@/shared/tax-items';
+import type { HeldItem, Person } from './items/given';
+import type { PaidItem } from './items/item-pay';
 import type { LeavingFacts, LeavingPaid } from './leaving-pay';
 import type { Earned, PayParts } from './parts';
 import type { PreviousEmployer } from './previous-employer';
@@ -61,6 +63,8 @@ export interface TimeSpan extends DateRange {
   firstPeriodStart: CalendarDate;
   /** Where an earlier release posted it: how much more today's rules gave for the same facts. No adjustment pays this. */
   ruleDifference?: PayParts;
+  /** What has been paid for it of the company's pay items. */
+  paidItems?: PaidItem[];
   /** Its shifts count as scheduled until they have ended. */
   paidAhead?: true;
 }
@@ -102,6 +106,8 @@ export interface TimePayFacts {
   days: AttendanceDay[];
   holidays: Holiday[];
   sssLeave: SssLeave[];
+  /** Left out for someone who has none. Their `days` go back to the month's start, if an item is judged on the month. */
+  payItems?: { person: Person; held: HeldItem[]; days: AttendanceDay[]; owedFrom: CalendarDate };
 }
 
 export interface Earning extends Omit<EarningFields, 'employeeId'> {

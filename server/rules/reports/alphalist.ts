@@ -67,7 +67,7 @@ function payFrom(employer: string, itemsOf: (person: Listed) => AllItems) {
       field('exempt holiday', (items) => items.minimumWageHoliday, 2),
       field('exempt overtime', (items) => items.minimumWageOvertime, 2),
       field('exempt night', (items) => items.minimumWageNight, 2),
-      field('exempt hazard', () => 0, 2),
+      field('exempt hazard', (items) => items.minimumWageHazard, 2),
       field('exempt benefits', (items) => items.exemptBenefits),
       field('de minimis', (items) => items.deMinimis),
       field('contributions', (items) => items.contributions),
@@ -75,7 +75,9 @@ function payFrom(employer: string, itemsOf: (person: Listed) => AllItems) {
         'other exempt',
         (items, schedule) =>
           items.otherExempt +
-          (schedule === 1 ? items.minimumWageHoliday + items.minimumWageOvertime + items.minimumWageNight : 0),
+          (schedule === 1
+            ? items.minimumWageHoliday + items.minimumWageOvertime + items.minimumWageNight + items.minimumWageHazard
+            : 0),
       ),
       field('total exempt', (items) => grossOf(items) - taxableOf(items)),
       field('taxable basic', (items) => items.taxableBasic, 1),

@@ -13,6 +13,8 @@ const ACCOUNT_OF: Record<LineCode, JournalAccount> = {
   overtime: 'premiumPay',
   night: 'premiumPay',
   allowance_nontaxable: 'allowances',
+  item_allowance: 'allowances',
+  item_pay: 'otherPay',
   other_comp: 'otherPay',
   bonus: 'otherPay',
   leave_conversion: 'otherPay',

@@ -42,7 +42,7 @@ export function monthlyReturn(people: ReturnType<typeof taxMonthOf>[], credit: C
     [
       '16',
       'Minimum-wage earners’ holiday, overtime, night and hazard pay',
-      items.minimumWageHoliday + items.minimumWageOvertime + items.minimumWageNight,
+      items.minimumWageHoliday + items.minimumWageOvertime + items.minimumWageNight + items.minimumWageHazard,
     ],
     ['17', '13th month pay and other benefits', items.exemptBenefits],
     ['18', 'De minimis benefits', items.deMinimis],
