@@ -41,6 +41,7 @@ const FEATURES = [
   'attendance',
   'pay-items',
   'pay-catalogue',
+  'cash-requests',
   'sss-benefits',
   'payroll',
   'imports',

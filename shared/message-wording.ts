@@ -35,6 +35,7 @@ export interface QuotedRun {
 }
 
 const IF_UNEXPECTED = 'If you did not expect this, tell HR or your manager at once.';
+const IF_NOT_RECEIVED = 'If you did not get the money, tell HR at once.';
 
 function payDestination(payMethod: PayMethod, lastDigits: string | null) {
   if (payMethod === 'cash') return 'You are now paid in cash.';
@@ -115,6 +116,26 @@ const MESSAGES = {
     actorName: string,
     remark: string | null,
   ) => requestNews(event, request, actorName, remark),
+  cash_to_release: (request: QuotedRequest, employeeName: string) => ({
+    title: `${REQUEST_TYPES[request.type]} approved for ${employeeName}`,
+    body: 'Release it under Cash requests in the admin area.',
+  }),
+  advance_handed_over: (date: CalendarDate) => ({
+    title: 'Your cash advance was handed over',
+    body: `Payroll recorded that you got it on ${formatDate(date)}. Your payslips now repay it. ${IF_NOT_RECEIVED}`,
+  }),
+  reimbursement_handed_over: (spentOn: CalendarDate, date: CalendarDate) => ({
+    title: 'Your reimbursement was handed over',
+    body: `Payroll recorded that your expense of ${formatDate(spentOn)} was paid back on ${formatDate(date)}. ${IF_NOT_RECEIVED}`,
+  }),
+  reimbursement_on_payslip: (spentOn: CalendarDate) => ({
+    title: 'Your reimbursement comes with your pay',
+    body: `Payroll has added your expense of ${formatDate(spentOn)} to your coming payslip.`,
+  }),
+  cash_release_recalled: () => ({
+    title: 'Your request waits for payroll again',
+    body: 'Payroll took back its release. No payslip pays it or deducts it for now.',
+  }),
 
   punch_overruled: (status: 'accepted' | 'voided', type: PunchType, at: string, reason: string) =>
     punchNews(`was ${status} by HR`, type, at, reason),

@@ -1,3 +1,4 @@
+import { EARNING_KINDS, type EarningKind } from './api/earnings';
 import { formatRate, PAY_METHODS, type RateKind } from './api/employees';
 import { type Term, TERMS } from './api/employments';
 import { LEAVE_KINDS, type SssLeaveKind } from './api/leave';
@@ -50,6 +51,12 @@ const QUESTIONS = {
 
   collection_stops: (name: string, deduction: string, owed: Centavos) =>
     `${name} still owes ${formatPeso(owed)} on “${deduction}”. Archiving it stops collection, from final pay too.`,
+  advance_to_leaver: (name: string, owed: Centavos) =>
+    `${name} is leaving, so their final pay would have to repay ${formatPeso(owed)} of this advance.`,
+  claimed_before: (name: string, amount: Centavos) =>
+    `${name}’s expense of ${formatPeso(amount)} looks like one that was already claimed. Compare the two receipts.`,
+  named_as_reimbursement: (earning: string, kind: EarningKind) =>
+    `“${earning}” is entered as “${EARNING_KINDS[kind]}”, so it counts as pay and goes on the BIR forms. If it pays back a business cost, make its kind “Reimbursement”.`,
 
   leaves_on_sss_leave: (name: string, kind: SssLeaveKind, end: CalendarDate) =>
     `${name} is on ${kind === 'maternity' ? kind : LEAVE_KINDS[kind]} leave until ${formatDate(end)}. ${BENEFIT_ON_LEAVING[kind]}`,

@@ -2,6 +2,7 @@ import { HALVES, type RequestRow } from './api/requests';
 import { addDays, type CalendarDate, rangeHolding } from './calendar';
 import { type ClockTime, minutesBetween } from './company-time';
 import { countOf, formatClock, formatDay, formatMinutes, formatRange } from './format';
+import { formatPeso } from './money';
 
 type Claim = Pick<
   RequestRow,
@@ -55,13 +56,17 @@ export function describeWhen(claim: Claim) {
 }
 
 /** `2 h 30 min` or `1.5 days`. A missed punch has no length. */
-export function describeLength(claim: Claim & Partial<Pick<RequestRow, 'leave'>>): string | undefined {
+function describeLength(claim: Claim & Partial<Pick<RequestRow, 'leave'>>): string | undefined {
   const { type, timeFrom, timeTo, leave } = claim;
   if (leave) return countOf(leave.days, 'day');
   if (type === 'missed_punch') return undefined;
   const each = timeFrom && timeTo ? formatMinutes(minutesBetween(timeFrom, timeTo)) : 'Whole shift';
   return onlyDateOf(claim) ? each : `${each} each day`;
 }
+
+/** How much is asked for, in pesos or in time. */
+export const describeSize = (request: RequestRow) =>
+  request.cash ? formatPeso(request.cash.amount) : describeLength(request);
 
 export const NEEDS_SECOND_PERSON =
   'You approved Tier 1, so Tier 2 needs someone else. Reassign it, or leave it to another administrator.';

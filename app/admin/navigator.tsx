@@ -7,6 +7,7 @@ import { accessScreens } from './access/screens';
 import { announcementScreens } from './announcements/screens';
 import { attendanceScreens } from './attendance/screens';
 import { auditScreens } from './audit/screens';
+import { cashRequestScreens } from './cash-requests/screens';
 import { companyScreens } from './company/screens';
 import { employeeScreens } from './employees/screens';
 import { homeScreens } from './home/screens';
@@ -36,6 +37,7 @@ const screens = {
   ...announcementScreens,
   ...attendanceScreens,
   ...auditScreens,
+  ...cashRequestScreens,
   ...companyScreens,
   ...employeeScreens,
   ...importScreens,

@@ -6,7 +6,7 @@ import { Pill } from '@/components/ui/pill';
 import { ListRow } from '@/components/ui/rows';
 import { Text } from '@/components/ui/text';
 import type { RequestInContext } from '@/shared/api/requests';
-import { describeLength, describeWhen } from '@/shared/request-wording';
+import { describeSize, describeWhen } from '@/shared/request-wording';
 import { Evidence } from './evidence';
 import { REQUEST_TILES, titleOf } from './look';
 
@@ -19,7 +19,7 @@ interface Props {
 
 /** A request with enough beside it to decide without opening it. */
 export function ApprovalCard({ request, tick, buttons, onOpen }: Props) {
-  const length = describeLength(request);
+  const size = describeSize(request);
   return (
     <Card style={{ gap: 12 }}>
       <Row gap={4}>
@@ -31,7 +31,7 @@ export function ApprovalCard({ request, tick, buttons, onOpen }: Props) {
       <Stack gap={6}>
         <Row wrap gap={6}>
           <Text variant="strong">{describeWhen(request)}</Text>
-          {length && <Pill tone="info" label={length} />}
+          {size && <Pill tone="info" label={size} />}
         </Row>
         <Text>{request.reason}</Text>
         {request.status === 'pending_t2' && (

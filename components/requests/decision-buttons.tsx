@@ -3,6 +3,7 @@ import { FormDialog } from '@/components/form/form-dialog';
 import { TextField } from '@/components/form/typed-fields';
 import { Button } from '@/components/ui/button';
 import { Row } from '@/components/ui/layout';
+import { Fact } from '@/components/ui/rows';
 import { Text } from '@/components/ui/text';
 import { useApiForm } from '@/hooks/use-api-form';
 import { useIsDesktop } from '@/hooks/use-theme';
@@ -11,6 +12,7 @@ import { showDone, showError } from '@/lib/notices';
 import type { ApprovalApi } from '@/shared/api/approvals';
 import { type Decision, type RequestRow, verdict } from '@/shared/api/requests';
 import { conflict } from '@/shared/contract/api-error';
+import { formatPeso, sumOf } from '@/shared/money';
 import { describeWhen } from '@/shared/request-wording';
 import { titleOf } from './look';
 
@@ -46,6 +48,7 @@ function DecisionDialog({ api, action, requests, onClose }: Question & { api: Ap
     { action },
   );
   const subject = only ? 'request' : `${requests.length} requests`;
+  const money = sumOf(requests, ({ cash }) => cash?.amount ?? 0);
   return (
     <FormDialog
       title={`${verb} ${only ? 'this' : 'these'} ${subject}?`}
@@ -59,6 +62,7 @@ function DecisionDialog({ api, action, requests, onClose }: Question & { api: Ap
           ? `${only.employeeName}: ${titleOf(only)}, ${describeWhen(only)}`
           : [...new Set(requests.map(({ employeeName }) => employeeName))].join(', ')}
       </Text>
+      {money > 0 && <Fact strong label={only ? 'Amount' : 'Advances and reimbursements'} value={formatPeso(money)} />}
       <TextField
         multiline
         control={form.control}

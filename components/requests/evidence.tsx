@@ -3,13 +3,16 @@ import { DayPills } from '@/components/time/day-pills';
 import { Text } from '@/components/ui/text';
 import type { RequestInContext } from '@/shared/api/requests';
 import { formatDay } from '@/shared/format';
+import { CashFacts } from './cash-facts';
 import { DayChanges, describeShift, Inset } from './day-changes';
 import { describePunches } from './day-outcome';
 
 /** What an approver checks a request against: the leave balance, and what it would do. Once decided, its first day. */
-export function Evidence({ request: { type, day, effect, credits } }: { request: RequestInContext }) {
+export function Evidence({ request }: { request: RequestInContext }) {
+  const { type, day, effect, credits, cash } = request;
   return (
     <>
+      {cash && <CashFacts cash={cash} hasPhoto={request.attachmentUrl !== null} />}
       {credits && (
         <Inset title="Leave balance">
           <Text variant="strong" color={credits.available < 0 ? 'danger' : 'ink'}>

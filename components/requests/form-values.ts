@@ -1,9 +1,15 @@
-import { DAY_OFFSETS, type requestApi, requestFields, type RequestType } from '@/shared/api/requests';
-import { calendarDate, clockTime, id, queryNumber } from '@/shared/contract/fields';
+import type { cashRequestApi } from '@/shared/api/cash-requests';
+import { DAY_OFFSETS, REQUEST_TYPES, type requestApi, type RequestType } from '@/shared/api/requests';
+import { calendarDate, clockTime, id, oneOf, queryNumber } from '@/shared/contract/fields';
 import type { Sent } from '@/shared/contract/route';
 
-/** `employeeId` and `approved` are only for an administrator who files for someone. */
-export type RequestValues = Sent<typeof requestApi.file> & { employeeId?: string; approved?: boolean };
+/** Only an administrator who files for someone gives these. */
+type ForOthers = { employeeId?: string; approved?: boolean };
+export type RequestValues = Sent<typeof requestApi.file> & ForOthers;
+export type CashValues = Sent<typeof cashRequestApi.file> & ForOthers;
+
+/** What every type's form has. */
+export type Begun = { type: RequestType; employeeId?: string; reason?: string };
 
 export type RequestPrefill = {
   employeeId?: string;
@@ -20,7 +26,7 @@ const dayOffset = queryNumber(DAY_OFFSETS.least, DAY_OFFSETS.most);
 /** An address can hold anything, so what is not valid is left out. */
 export const readPrefill = (prefill: RequestPrefill) => ({
   employeeId: id.safeParse(prefill.employeeId).data,
-  type: requestFields.shape.type.safeParse(prefill.type).data ?? 'ot',
+  type: oneOf(REQUEST_TYPES).safeParse(prefill.type).data ?? 'ot',
   dateFrom: calendarDate.safeParse(prefill.dateFrom).data,
   timeFrom: clockTime.safeParse(prefill.timeFrom).data ?? null,
   timeTo: clockTime.safeParse(prefill.timeTo).data ?? null,

@@ -2,6 +2,7 @@ import type { IconName } from '@/components/ui/icon';
 import { Pill } from '@/components/ui/pill';
 import type { TileColor, Tone } from '@/constants/theme';
 import {
+  CASH_STAGES,
   REQUEST_STATUSES,
   REQUEST_TYPES,
   type RequestRow,
@@ -14,6 +15,8 @@ export const REQUEST_TILES: Record<RequestType, { icon: IconName; color: TileCol
   leave: { icon: 'sunny', color: 'green' },
   ob: { icon: 'briefcase', color: 'blue' },
   missed_punch: { icon: 'finger-print', color: 'rose' },
+  cash_advance: { icon: 'cash', color: 'gold' },
+  reimbursement: { icon: 'receipt', color: 'green' },
 };
 
 const TONES: Record<RequestStatus, Tone> = {
@@ -34,6 +37,8 @@ export function holderOf({ approverName, standInName, withHr }: RequestRow['wait
 
 export const describeApprovers = (names: string[]) => names.join(', then ') || 'HR, since there is no approver';
 
-export function StatusPill({ status }: { status: RequestStatus }) {
+/** An approved cash request goes on to say where its money stands. */
+export function StatusPill({ status, cash }: Pick<RequestRow, 'status'> & Partial<Pick<RequestRow, 'cash'>>) {
+  if (cash?.stage) return <Pill tone={cash.stage === 'to_release' ? 'info' : 'good'} label={CASH_STAGES[cash.stage]} />;
   return <Pill tone={TONES[status]} label={REQUEST_STATUSES[status]} />;
 }

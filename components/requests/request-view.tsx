@@ -8,25 +8,21 @@ import { QueryView, type Readable } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import type { RequestDetail } from '@/shared/api/requests';
 import { formatDay } from '@/shared/format';
-import { describeDates, describeLength, describeTimes } from '@/shared/request-wording';
+import { describeDates, describeSize, describeTimes } from '@/shared/request-wording';
 import { Evidence } from './evidence';
 import { StatusPill, titleOf } from './look';
 import { Timeline } from './timeline';
 
 function Particulars({ request }: { request: RequestDetail }) {
-  const length = describeLength(request);
+  const size = describeSize(request);
   return (
     <>
-      <Card
-        title={describeDates(request)}
-        subtitle={describeTimes(request)}
-        action={<StatusPill status={request.status} />}
-      >
+      <Card title={describeDates(request)} subtitle={describeTimes(request)} action={<StatusPill {...request} />}>
         <Fact label="Employee" value={request.employeeName} />
         {request.dates && request.dates.length > 2 && (
           <Fact label="Days" value={request.dates.map((date) => formatDay(date)).join(' · ')} />
         )}
-        {length && <Fact label="Length" value={length} />}
+        {size && <Fact strong={!!request.cash} label={request.cash ? 'Amount' : 'Length'} value={size} />}
         <Stack gap={2}>
           <Text color="muted">Reason</Text>
           <Text>{request.reason}</Text>
@@ -34,7 +30,7 @@ function Particulars({ request }: { request: RequestDetail }) {
         <Evidence request={request} />
       </Card>
       {request.attachmentUrl && (
-        <Card title="Photo">
+        <Card title={request.type === 'reimbursement' ? 'Receipt' : 'Photo'}>
           <StoredPhoto
             whole
             url={request.attachmentUrl}

@@ -23,6 +23,8 @@ const EVENTS: Record<RequestDetail['events'][number]['kind'], Pick<Step, 'icon' 
   rejected: { verb: 'Rejected', icon: 'close', color: 'rose' },
   cancelled: { verb: 'Cancelled', icon: 'ban', color: 'rose' },
   reassigned: { verb: 'Reassigned', icon: 'swap-horizontal', color: 'violet' },
+  released: { verb: 'Released', icon: 'cash', color: 'green' },
+  recalled: { verb: 'Release taken back', icon: 'arrow-undo', color: 'gold' },
 };
 
 /** What has happened to a request, and who is still to decide it. */

@@ -4,6 +4,7 @@ import { accounts } from './accounts';
 import { announcementsFeature } from './announcements';
 import { attendance } from './attendance';
 import { audit } from './audit';
+import { cashRequestsFeature } from './cash-requests';
 import { companyFeature } from './company';
 import { dashboard } from './dashboard';
 import { employeesFeature } from './employees';
@@ -34,6 +35,7 @@ export const features: Feature[] = [
   announcementsFeature,
   attendance,
   audit,
+  cashRequestsFeature,
   companyFeature,
   dashboard,
   employeesFeature,

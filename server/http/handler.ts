@@ -4,6 +4,7 @@ import type { Change } from '@/server/services/audit';
 import type { Context } from '@/server/services/context';
 import type { Job } from '@/server/services/jobs/queue';
 import type { Access } from '@/shared/access';
+import type { RequestType } from '@/shared/api/requests';
 import type { ApiError } from '@/shared/contract/api-error';
 import type { Route } from '@/shared/contract/route';
 
@@ -22,6 +23,8 @@ export interface Actor {
   /** How a colleague helped this session in, if one did. */
   assist?: Pick<SignInAssist, 'id' | 'helperId' | 'clearance'> | null;
   mustSetUpAuthenticator?: boolean;
+  /** Those that their app or program can show. */
+  knownRequestTypes?: RequestType[];
 }
 
 export interface RequestContext<R extends Route = Route> extends Context {

@@ -6,6 +6,7 @@ import type { Measurer } from '@/server/http/preview';
 import { runHandler, type Wishes } from '@/server/http/write-path';
 import { announcedOnly } from '@/server/services/announced-only';
 import type { Caller, Context } from '@/server/services/context';
+import { REQUEST_TYPES_HEADER, requestTypesNamedIn } from '@/shared/api/requests';
 import { isClearedFor, unconfirmedSignIn } from '@/shared/clearance';
 import { ApiError, forbidden, parseOrRefuse } from '@/shared/contract/api-error';
 import { KEY_HEADER, REPLAYED_HEADER } from '@/shared/contract/idempotency';
@@ -45,7 +46,7 @@ async function admit(context: Context, route: Route, request: Request, authentic
     throw forbidden('After leaving, you can read only your payslips and tax forms.');
   if (route.scope === 'admin' && !mayCall(actor.access, route))
     throw forbidden('Your role doesn’t allow this. An owner can change it.');
-  return actor;
+  return { ...actor, knownRequestTypes: requestTypesNamedIn(request.get(REQUEST_TYPES_HEADER)) };
 }
 
 const callerOf = (route: Route, actor: Actor | undefined): Caller => ({

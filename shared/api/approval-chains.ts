@@ -77,7 +77,7 @@ export const approvalChainApi = recordApi({
   },
 });
 
-const requestTypes = z.array(oneOf(REQUEST_TYPES)).min(1).max(4);
+const requestTypes = z.array(oneOf(REQUEST_TYPES)).min(1).max(codesOf(REQUEST_TYPES).length);
 
 export const chainSetApi = {
   set: route({
@@ -88,7 +88,8 @@ export const chainSetApi = {
     summary: 'Set the approvers of several request types',
     input: tiers
       .safeExtend({
-        requestTypes: requestTypes.default(codesOf(REQUEST_TYPES)),
+        /** Left out, it is every type that `GET /request-types` gives. */
+        requestTypes: requestTypes.optional(),
         /** If it is given, a forgotten employee, department or office can't replace the company's chain. */
         scope: oneOf(CHAIN_SCOPES).optional(),
       })
@@ -109,7 +110,7 @@ export const chainSetApi = {
       /** Joined by commas. */
       requestTypes: z
         .string()
-        .max(40)
+        .max(codesOf(REQUEST_TYPES).join().length)
         .transform((list) => list.split(','))
         .pipe(requestTypes),
     }),

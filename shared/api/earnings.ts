@@ -23,6 +23,7 @@ export const EARNING_KINDS = {
   reimbursement: 'Reimbursement',
 };
 export type EarningKind = keyof typeof EARNING_KINDS;
+export const REIMBURSEMENT_WORDS = /reimburs|liquidation/i;
 
 export const DE_MINIMIS_KINDS = {
   rice: 'Rice',

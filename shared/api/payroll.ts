@@ -53,6 +53,7 @@ export const PROBLEM_KINDS = {
   not_employed: 'Punches outside employment',
   unplanned_work: 'Rest-day work not rostered or approved',
   pending_request: 'Pending requests',
+  unreleased_cash: 'Cash requests not released',
   unapproved_overtime: 'Overtime not approved',
   piece_count: 'Pieces and hours that disagree',
   below_minimum: 'Below the minimum wage',

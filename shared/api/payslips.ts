@@ -6,7 +6,7 @@ import { nothing, route } from '@/shared/contract/route';
 import type { Label } from '@/shared/pay-wording/labels';
 import type { Step } from '@/shared/pay-wording/steps';
 import { employerName } from './employers';
-import { REQUEST_TYPES } from './requests';
+import { TIME_REQUEST_TYPES } from './requests';
 import { formTimes } from './time-records';
 
 export const RUN_KINDS = { regular: 'Regular', thirteenth_month: '13th month', off_cycle: 'Off-cycle' };
@@ -171,7 +171,7 @@ export type LoanBalance = z.output<typeof loanBalance>;
 
 const approval = z.object({
   id,
-  type: oneOf(REQUEST_TYPES),
+  type: oneOf(TIME_REQUEST_TYPES),
   dateFrom: calendarDate,
   dateTo: calendarDate,
   approvers: z.array(z.string()),

@@ -1,7 +1,34 @@
+import { codesOf } from '@/shared/collections';
+
 // Apart from the requests' contract, because time records name these and requests hold a time record.
 
-export const REQUEST_TYPES = { ot: 'Overtime', leave: 'Leave', ob: 'Official business', missed_punch: 'Missed punch' };
+/** The attendance rules read these, and no others. */
+export const TIME_REQUEST_TYPES = {
+  ot: 'Overtime',
+  leave: 'Leave',
+  ob: 'Official business',
+  missed_punch: 'Missed punch',
+};
+export type TimeRequestType = keyof typeof TIME_REQUEST_TYPES;
+export const CASH_REQUEST_TYPES = { cash_advance: 'Cash advance', reimbursement: 'Reimbursement' };
+export type CashRequestType = keyof typeof CASH_REQUEST_TYPES;
+export const REQUEST_TYPES = { ...TIME_REQUEST_TYPES, ...CASH_REQUEST_TYPES };
 export type RequestType = keyof typeof REQUEST_TYPES;
+
+const isOfFamily =
+  <Type extends RequestType>(family: Record<Type, string>) =>
+  <Request extends { type: RequestType }>(request: Request): request is Request & { type: Type } =>
+    Object.hasOwn(family, request.type);
+export const isTimeRequest = isOfFamily(TIME_REQUEST_TYPES);
+export const isCashRequest = isOfFamily(CASH_REQUEST_TYPES);
+
+/** A client names the types that it can show, joined by commas, and is given no others. */
+export const REQUEST_TYPES_HEADER = 'Tapat-Request-Types';
+
+/** Release 1.1 sent no such header. */
+export const requestTypesNamedIn = (header: string | undefined): RequestType[] =>
+  header ? codesOf(REQUEST_TYPES).filter((type) => header.split(/[ ,]/).includes(type)) : codesOf(TIME_REQUEST_TYPES);
+
 export const REQUEST_STATUSES = {
   pending_t1: 'Pending Tier 1',
   pending_t2: 'Pending Tier 2',

@@ -4,6 +4,7 @@ import {
   across,
   anyInstant,
   calendarDate,
+  centavos,
   clockTime,
   id,
   instant,
@@ -15,11 +16,11 @@ import {
   withId,
 } from '@/shared/contract/fields';
 import { asSeen, listQuery, pageOf, version } from '@/shared/contract/records';
-import { route } from '@/shared/contract/route';
+import { nothing, route } from '@/shared/contract/route';
 import { leaveCredits } from './leave';
 import { mediaUrl } from './media';
 import { PUNCH_TYPES } from './punches';
-import { HALVES, REQUEST_STATUSES, REQUEST_TYPES } from './request-kinds';
+import { HALVES, REQUEST_STATUSES, REQUEST_TYPES, TIME_REQUEST_TYPES } from './request-kinds';
 import { timeRecord } from './time-records';
 
 export * from './request-kinds';
@@ -38,9 +39,9 @@ export const DAY_OFFSETS = { least: -1, most: 3 };
 const dayOffset = wholeNumber(DAY_OFFSETS.least, DAY_OFFSETS.most);
 const coveredDates = z.array(calendarDate).min(1).max(LONGEST_REQUEST_DAYS);
 
-/** What a request asks for. */
+/** What a request about time asks for. */
 const claim = z.object({
-  type: oneOf(REQUEST_TYPES),
+  type: oneOf(TIME_REQUEST_TYPES),
   /** The shift day: for a night shift, the date on which it starts. */
   dateFrom: calendarDate,
   dateTo: optional(calendarDate),
@@ -110,8 +111,35 @@ export const requestTimes = z
   .array(z.object({ date: calendarDate, from: anyInstant.nullable(), to: anyInstant.nullable() }))
   .nullable();
 
+/** Where the money of an approved cash request stands. */
+export const CASH_STAGES = {
+  to_release: 'Waiting for payroll',
+  next_payslip: 'On the next payslip',
+  paid: 'Paid with a payslip',
+  handed_over: 'Handed over',
+};
+export type CashStage = keyof typeof CASH_STAGES;
+
+export const EARLIER_CLAIMS = {
+  same_person: 'This looks like an expense that was already claimed.',
+  colleague: 'This looks like a receipt that a colleague has already claimed.',
+};
+
+const cash = z.object({
+  amount: centavos,
+  /** How many payslips repay an advance. */
+  instalments: z.number().nullable(),
+  receiptNo: z.string().nullable(),
+  /** Null unless it is approved. */
+  stage: oneOf(CASH_STAGES).nullable(),
+  handedOverOn: calendarDate.nullable(),
+  /** Until it is released: another live request has its photo, its amount and number, or its person, amount and day. */
+  claimedBefore: oneOf(EARLIER_CLAIMS).nullable(),
+});
+
 const request = filed.extend({
   id,
+  type: oneOf(REQUEST_TYPES),
   /** How many events its timeline has. */
   version,
   employeeId: id,
@@ -138,9 +166,12 @@ const request = filed.extend({
   ),
   /** The days follow the schedule, roster and holidays as they now stand. */
   leave: z.object({ name: z.string(), days: z.number() }).nullable(),
+  /** For a cash advance or a reimbursement. */
+  cash: cash.nullable(),
   filedAt: instant,
   updatedAt: instant,
 });
+export { request as requestRow };
 export type RequestRow = z.input<typeof request>;
 
 const dayWithPunches = timeRecord.extend({ punches: z.array(z.object({ type: oneOf(PUNCH_TYPES), at: anyInstant })) });
@@ -165,9 +196,17 @@ export const requestInContext = request.extend({
 });
 export type RequestInContext = z.input<typeof requestInContext>;
 
-export const REQUEST_EVENTS = ['filed', 'approved', 'rejected', 'cancelled', 'reassigned'] as const;
+export const REQUEST_EVENTS = [
+  'filed',
+  'approved',
+  'rejected',
+  'cancelled',
+  'reassigned',
+  'released',
+  'recalled',
+] as const;
 
-const requestDetail = requestInContext.extend({
+export const requestDetail = requestInContext.extend({
   events: z.array(
     z.object({
       kind: z.enum(REQUEST_EVENTS),
@@ -208,6 +247,14 @@ const leaveSpan = z
 const leaveCost = z.object({ days: z.number(), refusal: z.string().nullable() });
 
 export const requestApi = {
+  types: route({
+    method: 'GET',
+    path: '/request-types',
+    scope: 'signed_in',
+    summary: 'List the types of request that can be filed',
+    input: nothing,
+    output: z.array(oneOf(REQUEST_TYPES)),
+  }),
   mine: route({
     method: 'GET',
     path: '/requests',

@@ -4,7 +4,7 @@ import { anyInstant, calendarDate, clockTime, id, instant, oneOf, withId } from 
 import { nothing, route } from '@/shared/contract/route';
 import { HOLIDAY_TYPES } from './holidays';
 import { punch, PUNCH_TYPES } from './punches';
-import { HALVES, REQUEST_STATUSES, REQUEST_TYPES } from './request-kinds';
+import { HALVES, REQUEST_STATUSES, TIME_REQUEST_TYPES } from './request-kinds';
 
 export const EXCEPTIONS = {
   absent: 'Absent',
@@ -159,7 +159,7 @@ export const dayDetail = timeRecord.extend({
   requests: z.array(
     z.object({
       id,
-      type: oneOf(REQUEST_TYPES),
+      type: oneOf(TIME_REQUEST_TYPES),
       status: oneOf(REQUEST_STATUSES),
       date: calendarDate,
       timeFrom: clockTime.nullable(),

@@ -1,4 +1,5 @@
 import { type AxiosInstance, type AxiosRequestConfig, type AxiosResponseTransformer, isAxiosError } from 'axios';
+import { REQUEST_TYPES, REQUEST_TYPES_HEADER } from '@/shared/api/request-kinds';
 import { ApiError } from './api-error';
 import { KEY_HEADER } from './idempotency';
 import { download, errorBody, type Received, type ReceivedFile, type Route, type Sent, takesBody } from './route';
@@ -66,6 +67,7 @@ export function createClient(
     const token = tokenFor(route);
     try {
       const headers = {
+        [REQUEST_TYPES_HEADER]: Object.keys(REQUEST_TYPES).join(),
         ...otherHeaders,
         ...(token && { Authorization: `Bearer ${token}` }),
         ...(idempotencyKey && { [KEY_HEADER]: idempotencyKey }),

@@ -34,6 +34,8 @@ const FINDINGS = {
   no_pieces: (minutes: number) => `${formatMinutes(minutes)} worked, and no pieces entered`,
   pieces_without_time: (worth: Centavos) => `${formatPeso(worth)} of pieces, and no time worked`,
   net_pay: (net: Centavos) => `Net pay ${formatPeso(net)}`,
+  cash_request: (type: keyof typeof REQUEST_TYPES, amount: Centavos) =>
+    `${REQUEST_TYPES[type]} of ${formatPeso(amount)}`,
   paid_through: (date: CalendarDate) => `Paid through ${formatDate(date)}`,
   net_moved: (before: Centavos, now: Centavos, moves: [code: LineCode, by: Centavos][]) =>
     `${formatPeso(before)} → ${formatPeso(now)}\n${moves.map(wordMove).join('; ')}`,

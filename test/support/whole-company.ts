@@ -5,6 +5,7 @@ import { apiKeyApi, roleApi } from '@/shared/api/access';
 import { adjustmentApi } from '@/shared/api/adjustments';
 import { announcementApi, myAnnouncementApi } from '@/shared/api/announcements';
 import { approvalChainApi, chainSetApi } from '@/shared/api/approval-chains';
+import { cashReleaseApi, cashRequestApi, cashRequestSettingsApi } from '@/shared/api/cash-requests';
 import { companyApi } from '@/shared/api/company';
 import { deductionApi } from '@/shared/api/deductions';
 import { earningApi } from '@/shared/api/earnings';
@@ -154,6 +155,20 @@ async function addSpares({ hr, hire, office, shift, payGroup }, { newHire: { id:
   };
 }
 
+async function approveCashRequests({ hr }, { colleague }) {
+  await hr(cashRequestSettingsApi.update, { offersAdvances: true, offersReimbursements: true });
+  const agreed = { employeeId: colleague.id, amount: pesos(500), reason: 'Agreed', approved: true };
+  const advance = await hr(cashRequestApi.fileFor, { ...agreed, type: 'cash_advance', instalments: 2 });
+  const expense = await hr(cashRequestApi.fileFor, {
+    ...agreed,
+    type: 'reimbursement',
+    spentOn: '2026-06-29',
+    noReceipt: true,
+  });
+  await hr(cashReleaseApi.release, { ids: [expense.id], handedOverOn: '2026-06-30' });
+  return { toRelease: { id: advance.id }, released: { id: expense.id } };
+}
+
 /** What waits for an approver or for HR. */
 async function leaveWorkWaiting({ hr }, { owner, colleague, otherApprover }) {
   const upload = async (purpose) => uploadJpeg(owner.call, await faces.own.selfie(), purpose);
@@ -210,10 +225,11 @@ export async function buildWholeCompany(server) {
   const people = await hirePeople(basics);
   const paid = await payFirstCutoff(server, basics, people);
   const spare = await addSpares(basics, people);
+  const cash = await approveCashRequests(basics, people);
   const waiting = await leaveWorkWaiting(basics, people);
   const draft = { id: await findPeriodId(basics.hr, basics.payGroup.id, '2026-06-16') };
   await computeDraft(basics.hr, draft.id);
   await findLookalikes.run(server.context);
   const [lookalike] = (await basics.hr(enrolmentApi.lookalikes, {})).rows;
-  return { ...basics, ...people, ...paid, ...waiting, spare, draft, lookalike };
+  return { ...basics, ...people, ...paid, ...waiting, spare, cash, draft, lookalike };
 }

@@ -8,7 +8,9 @@ import { EmployerCards } from './employer-cards';
 import { SisterCompanies } from './sister-companies';
 
 export function CompanyScreen() {
-  const openRates = useLinkTo()('Law', { kind: 'premiums' });
+  const linkTo = useLinkTo();
+  const openCashRequests = linkTo('CashRequestSettings');
+  const openRates = linkTo('Law', { kind: 'premiums' });
   return (
     <SettingsScreen api={companyApi} eyebrow="Company" title="Company settings" back={false}>
       {({ control }) => (
@@ -23,6 +25,15 @@ export function CompanyScreen() {
                 detail="Overtime, holiday and night premiums, and the legal tables"
                 onPress={openRates}
               />
+              {openCashRequests && (
+                <ListRow
+                  icon="receipt"
+                  color="green"
+                  title="Cash requests"
+                  detail="Whether people can ask for cash advances and reimbursements"
+                  onPress={openCashRequests}
+                />
+              )}
             </Card>
           )}
           <Card title="Privacy">

@@ -7,6 +7,7 @@ import { EmptyState } from '@/components/ui/states';
 import type { TileColor } from '@/constants/theme';
 import { useApiIfAllowed } from '@/hooks/use-access';
 import { approverApi } from '@/shared/api/approvers';
+import { cashReleaseApi } from '@/shared/api/cash-requests';
 import type { Dashboard } from '@/shared/api/dashboard';
 import { type Need, NEEDS } from '@/shared/api/employees';
 import { signInAssistApi } from '@/shared/api/sign-in-assists';
@@ -70,6 +71,7 @@ export function Attention({ needs, waiting, sssBenefits }: Pick<Dashboard, 'need
   });
   const leavers = useApiIfAllowed(approverApi.list, { left: true, limit: 1 }).data;
   const signIns = useApiIfAllowed(signInAssistApi.waiting, { limit: 1 }).data;
+  const unreleased = useApiIfAllowed(cashReleaseApi.list, { stage: 'to_release', limit: 1 }).data;
   const openPhotos = () => navigate('PunchReview', { tab: 'photos' });
   const openBenefits = () => navigate('SssBenefits');
   const all: Item[] = [
@@ -91,6 +93,14 @@ export function Attention({ needs, waiting, sssBenefits }: Pick<Dashboard, 'need
     queue('requests', 'file-tray-full', 'Requests for you', 'Waiting for your decision', () =>
       navigate('AdminApprovals'),
     ),
+    {
+      title: 'Cash requests to release',
+      detail: 'Approved advances and reimbursements',
+      icon: 'receipt',
+      color: 'gold',
+      count: unreleased?.total ?? 0,
+      onPress: () => navigate('CashRequests', { stage: 'to_release' }),
+    },
     {
       title: 'Approvers who have left',
       detail: 'A chain or reporting line still names them',

@@ -14,6 +14,7 @@ export const PLACES = {
   pay: { opensWith: SEES_PAY, mender: 'pay' },
   deduction: { opensWith: SEES_PAY, mender: 'pay' },
   earning: { opensWith: SEES_PAY, mender: 'pay' },
+  cash_request: { opensWith: SEES_PAY, mender: 'pay' },
 } satisfies Record<string, { opensWith: Needed; mender: Mender }>;
 
 interface Guide {
@@ -71,6 +72,12 @@ export const PROBLEM_GUIDES: Record<ProblemKind, Guide> = {
     color: 'gold',
     effect: 'One approved later is paid on the next payslip.',
     fixedIn: 'request',
+  },
+  unreleased_cash: {
+    icon: 'receipt',
+    color: 'gold',
+    effect: 'They are approved, but no payslip pays or deducts one until you release it.',
+    fixedIn: 'cash_request',
   },
   unapproved_overtime: {
     icon: 'time',

@@ -42,6 +42,7 @@ function Person({ periodId, kind, runsPayroll, row }: PersonProps) {
       pay: () => navigate('Employee', { id: employeeId, tab: 'pay' }),
       deduction: () => navigate('Deduction', { id: subjectId }),
       earning: () => navigate('Allowance', { id: subjectId }),
+      cash_request: () => navigate('CashRequest', { id: subjectId }),
       payslip: () => navigate('AdminPayslip', { id }),
     })[fixedIn]();
   const isDesktop = useIsDesktop();

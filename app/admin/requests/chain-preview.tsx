@@ -41,7 +41,7 @@ export function ChainPreview({ control, requestType }: ChainFormProps & { reques
   const chain = chainSetApi.set.input.safeParse(requestType ? { ...values, requestTypes: [requestType] } : values).data;
   const query = useApi(
     chainSetApi.preview,
-    { ...chain, requestTypes: chain?.requestTypes.join() ?? '' },
+    { ...chain, requestTypes: chain?.requestTypes?.join() ?? '' },
     { enabled: Boolean(chain), keepPrevious: true },
   );
   if (!chain) return null;

@@ -1,32 +1,36 @@
 import { useNavigation } from '@react-navigation/native';
 import type { RecordScreenProps } from '@/app/admin/record-screen';
 import { FormScreen } from '@/components/form/form-screen';
+import { FreshRead } from '@/components/form/fresh-read';
 import { ChipsField } from '@/components/form/picked-fields';
 import { useRouteForm } from '@/components/form/use-route-form';
 import { RecordForm } from '@/components/records/record-form';
 import { Card } from '@/components/ui/card';
-import { optionsOf } from '@/components/ui/chips';
 import { Fact } from '@/components/ui/rows';
 import { useAccess } from '@/hooks/use-access';
+import { useRequestTypes } from '@/hooks/use-request-types';
 import { approvalChainApi, chainSetApi } from '@/shared/api/approval-chains';
-import { REQUEST_TYPES } from '@/shared/api/requests';
+import { requestApi, type RequestType } from '@/shared/api/requests';
 import { AudienceFields, type ChainFormProps, TiersCard } from './chain-fields';
 import { ChainPreview } from './chain-preview';
 
-function NewChains() {
+const NEW_CHAIN = { eyebrow: 'Add', title: 'New approval chain' };
+
+function NewChains({ requestTypes }: { requestTypes: RequestType[] }) {
+  const { options } = useRequestTypes();
   const { goBack } = useNavigation();
   const scope = useAccess().holdsForEveryone('leave') ? 'company' : 'employee';
-  const form = useRouteForm(chainSetApi.set, { initial: { scope }, done: 'Saved', onDone: goBack });
+  const form = useRouteForm(chainSetApi.set, { initial: { scope, requestTypes }, done: 'Saved', onDone: goBack });
   const { control } = form;
   return (
-    <FormScreen form={form} eyebrow="Add" title="New approval chain">
+    <FormScreen form={form} {...NEW_CHAIN}>
       <Card>
         <AudienceFields control={control} />
         <ChipsField
           control={control}
           name="requestTypes"
           label="Request types"
-          options={optionsOf(REQUEST_TYPES)}
+          options={options}
           hint="A type that already has a chain gets these approvers instead."
         />
       </Card>
@@ -37,7 +41,13 @@ function NewChains() {
 }
 
 export function ApprovalChainScreen({ route }: RecordScreenProps) {
-  if (!route.params?.id) return <NewChains />;
+  const { options } = useRequestTypes();
+  if (!route.params?.id)
+    return (
+      <FreshRead route={requestApi.types} input={{}} heading={NEW_CHAIN}>
+        {(types) => <NewChains requestTypes={types} />}
+      </FreshRead>
+    );
   return (
     <RecordForm api={approvalChainApi} noun="approval chain" id={route.params.id}>
       {({ control, watch }, chain) => {
@@ -47,12 +57,7 @@ export function ApprovalChainScreen({ route }: RecordScreenProps) {
           <>
             <Card>
               <Fact label="Applies to" value={chain?.appliesTo} />
-              <ChipsField
-                control={control}
-                name="requestType"
-                label="Request type"
-                options={optionsOf(REQUEST_TYPES)}
-              />
+              <ChipsField control={control} name="requestType" label="Request type" options={options} />
             </Card>
             <TiersCard control={tiers} stored={chain} />
             <ChainPreview control={tiers} requestType={watch('requestType')} />

@@ -4,17 +4,15 @@ import { PagedTable } from '@/components/records/paged-table';
 import type { Column } from '@/components/records/table';
 import { holderOf, StatusPill, titleOf } from '@/components/requests/look';
 import { useStatusFilter } from '@/components/requests/status-filter';
-import { optionsOf } from '@/components/ui/chips';
+import { useRequestTypes } from '@/hooks/use-request-types';
 import { useScreenParams } from '@/hooks/use-screen-params';
-import { REQUEST_TYPES, requestApi, type RequestRow } from '@/shared/api/requests';
+import { requestApi, type RequestRow } from '@/shared/api/requests';
 import { formatRange } from '@/shared/format';
-import { describeDateList, describeLength, describeTimes, leavesShiftDay } from '@/shared/request-wording';
+import { describeDateList, describeSize, describeTimes, leavesShiftDay } from '@/shared/request-wording';
 import { ApproverFilter } from './approver-filter';
 
-const TYPES = optionsOf(REQUEST_TYPES);
-
-const timeOf = (request: RequestRow) =>
-  leavesShiftDay(request) ? describeTimes(request) : (describeLength(request) ?? describeTimes(request));
+const askedIn = (request: RequestRow) =>
+  leavesShiftDay(request) ? describeTimes(request) : (describeSize(request) ?? describeTimes(request));
 
 const COLUMNS: Column<RequestRow>[] = [
   { title: 'Employee', width: 1.3, cell: (request) => request.employeeName },
@@ -26,8 +24,8 @@ const COLUMNS: Column<RequestRow>[] = [
     cell: ({ dateFrom, dateTo, dates }) =>
       dates ? describeDateList(dates) : formatRange({ start: dateFrom, end: dateTo }),
   },
-  { title: 'Time', width: 1.6, cell: timeOf },
-  { title: 'Status', width: 1.3, cell: ({ status }) => <StatusPill status={status} /> },
+  { title: 'Asks for', width: 1.6, cell: askedIn },
+  { title: 'Status', width: 1.3, cell: (request) => <StatusPill {...request} /> },
   { title: 'Waiting for', width: 1.3, cell: ({ waiting: [holder] }) => holder && holderOf(holder) },
 ];
 
@@ -36,7 +34,8 @@ export function RequestTable({ employeeId, payPeriodId }: { employeeId?: string;
   const { navigate } = useNavigation();
   const [params] = useScreenParams();
   const { approverId } = params;
-  const type = TYPES.find(({ value }) => value === params.type)?.value;
+  const types = useRequestTypes().options;
+  const type = types.find(({ value }) => value === params.type)?.value;
   const { status, chips } = useStatusFilter();
   return (
     <PagedTable
@@ -45,7 +44,7 @@ export function RequestTable({ employeeId, payPeriodId }: { employeeId?: string;
       filters={{ employeeId, approverId, payPeriodId, status, type }}
       toolbar={
         <>
-          <OptionFilter name="type" label="Type" placeholder="All types" options={TYPES} />
+          <OptionFilter name="type" label="Type" placeholder="All types" options={types} />
           <ApproverFilter />
           {chips}
         </>

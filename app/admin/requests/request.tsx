@@ -1,5 +1,6 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState } from 'react';
+import { useLinkTo } from '@/app/admin/shell/gates';
 import { FormDialog } from '@/components/form/form-dialog';
 import { RecordField } from '@/components/form/picked-fields';
 import { TextField } from '@/components/form/typed-fields';
@@ -38,13 +39,15 @@ export function AdminRequestScreen({ route }: StaticScreenProps<{ id: string }>)
   const request = query.data;
   const [reassigning, setReassigning] = useState(false);
   const { ask, buttonsFor, dialog } = useDecisionButtons(adminApprovalApi);
+  const openForPayroll = useLinkTo()('CashRequest', { id });
+  const stage = request?.cash?.stage;
   const pending = !!request?.waiting.length;
   return (
     <RequestView
       query={query}
       buttons={
         request &&
-        (pending || request.can.cancel) && (
+        (pending || request.can.cancel || (stage && openForPayroll)) && (
           <>
             {request.can.cancel && (
               <Button
@@ -61,6 +64,13 @@ export function AdminRequestScreen({ route }: StaticScreenProps<{ id: string }>)
                 icon="swap-horizontal"
                 label="Reassign"
                 onPress={() => setReassigning(true)}
+              />
+            )}
+            {stage && openForPayroll && (
+              <Button
+                size="small"
+                label={stage === 'to_release' ? 'Release it' : 'Open in Cash requests'}
+                onPress={openForPayroll}
               />
             )}
             {request.can.decide && buttonsFor([request])}

@@ -25,7 +25,12 @@ export const requestSections: Section[] = [
     label: 'Requests',
     icon: 'document-text-outline',
     color: 'violet',
-    alsoFoundBy: ['Approvals', 'Overtime, leave and missed punches'],
+    alsoFoundBy: [
+      'Approvals',
+      'Overtime, leave and missed punches',
+      'Approve a cash advance, CA, vale or bale',
+      'Approve a reimbursement or liquidation',
+    ],
   },
   {
     screen: 'ApprovalChains',

@@ -10,6 +10,7 @@ import { adminApprovalApi } from '@/shared/api/approvals';
 import { approverApi } from '@/shared/api/approvers';
 import { attendanceApi } from '@/shared/api/attendance';
 import { auditApi } from '@/shared/api/audit';
+import { cashReleaseApi } from '@/shared/api/cash-requests';
 import { companyApi } from '@/shared/api/company';
 import { deductionApi, loanApi } from '@/shared/api/deductions';
 import { earningApi } from '@/shared/api/earnings';
@@ -103,6 +104,9 @@ const GATES: Record<AdminScreen, Gate> = {
   Adjustments: adjustmentApi.list,
   Adjustment: adjustmentApi.get,
   OpeningBalance: openingBalanceApi.list,
+  CashRequests: cashReleaseApi.list,
+  CashRequest: cashReleaseApi.get,
+  CashRequestSettings: cashReleaseApi.list,
   SssBenefits: sssBenefitApi.list,
   SssBenefit: sssBenefitApi.get,
 

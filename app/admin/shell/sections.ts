@@ -2,6 +2,7 @@ import { accessSections } from '@/app/admin/access/screens';
 import { announcementSections } from '@/app/admin/announcements/screens';
 import { attendanceSections } from '@/app/admin/attendance/screens';
 import { auditSections } from '@/app/admin/audit/screens';
+import { cashRequestSections } from '@/app/admin/cash-requests/screens';
 import { companySections } from '@/app/admin/company/screens';
 import { employeeSections } from '@/app/admin/employees/screens';
 import { homeSections } from '@/app/admin/home/screens';
@@ -21,7 +22,8 @@ import type { Section } from '@/app/admin/section';
 import { signInSections } from '@/app/admin/sign-ins/screens';
 import { sssBenefitSections } from '@/app/admin/sss-benefits/screens';
 import { useAccess } from '@/hooks/use-access';
-import { useMayOpen } from './gates';
+import { useRequestTypes } from '@/hooks/use-request-types';
+import { type AdminScreen, useMayOpen } from './gates';
 
 /** The sidebar, by group. */
 export const SECTIONS: Record<string, Section[]> = {
@@ -32,6 +34,7 @@ export const SECTIONS: Record<string, Section[]> = {
     ...payrollSections,
     ...reportSections,
     ...payItemSections,
+    ...cashRequestSections,
     ...sssBenefitSections,
     ...payGroupSections,
     ...lawSections,
@@ -57,4 +60,13 @@ export function useSections(): SectionGroup[] {
   return Object.entries(SECTIONS)
     .map(([group, sections]) => ({ group, sections: sections.filter(({ screen }) => mayOpen(screen)).map(inOwnWords) }))
     .filter(({ sections }) => sections.length > 0);
+}
+
+/** The sidebar leaves out what the company doesn't use. The search still finds it. */
+export function useListedSections(): SectionGroup[] {
+  const isUsed: Partial<Record<AdminScreen, boolean>> = { CashRequests: useRequestTypes().offersCash };
+  return useSections().map(({ group, sections }) => ({
+    group,
+    sections: sections.filter(({ screen }) => isUsed[screen] ?? true),
+  }));
 }

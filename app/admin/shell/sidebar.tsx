@@ -6,7 +6,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { radius, sizes } from '@/constants/theme';
 import { themedStyles } from '@/hooks/use-theme';
 import { toggled } from '@/shared/collections';
-import { useSections } from './sections';
+import { useListedSections } from './sections';
 import { useOpen } from './use-open';
 
 /** The sections in groups that fold. It scrolls by itself only when the current one is out of sight. */
@@ -21,7 +21,7 @@ export function Sidebar({
 }) {
   const styles = useStyles();
   const open = useOpen();
-  const groups = useSections();
+  const groups = useListedSections();
   const [folded, setFolded] = useState<string[]>([]);
   const [tops, setTops] = useState<Record<string, number>>({});
   const [height, setHeight] = useState(0);

@@ -12,7 +12,7 @@ import { Text } from '@/components/ui/text';
 import { useEndlessApi } from '@/hooks/use-api';
 import { approvalApi } from '@/shared/api/approvals';
 import { requestApi, type RequestRow } from '@/shared/api/requests';
-import { describeLength, describeWhen } from '@/shared/request-wording';
+import { describeSize, describeWhen } from '@/shared/request-wording';
 
 function RequestCard({ request }: { request: RequestRow }) {
   const { navigate } = useNavigation();
@@ -21,9 +21,9 @@ function RequestCard({ request }: { request: RequestRow }) {
     <Card onPress={() => navigate('Request', { id: request.id })} style={{ padding: 16, gap: 12 }}>
       <ListRow {...REQUEST_TILES[request.type]} title={titleOf(request)} detail={describeWhen(request)} />
       <Row wrap gap={8} justify="space-between">
-        <StatusPill status={request.status} />
+        <StatusPill {...request} />
         <Text variant="caption">
-          {[describeLength(request), holder && `With ${holderOf(holder)}`].filter(Boolean).join(' · ')}
+          {[describeSize(request), holder && `With ${holderOf(holder)}`].filter(Boolean).join(' · ')}
         </Text>
       </Row>
     </Card>

@@ -2,6 +2,7 @@ import type { Db } from '@/server/db/connection';
 import { findEmployee } from '@/server/features/employees/lookup';
 import { type Context, today } from '@/server/services/context';
 import { countOf } from '@/shared/format';
+import { checkCashRequests } from './cash-requests';
 import type { Fault } from './checked';
 import { checkFormats } from './formats';
 import { checkLeave } from './leave';
@@ -38,6 +39,7 @@ export const verifyBooks = (context: Pick<Context, 'db' | 'clock'>) =>
       const leave = await checkLeave(db, today(context));
       const faults = [payslips, loans, leave].flatMap((checked) => checked.faults);
       faults.push(...(await checkPaidOnce(db)), ...(await checkYears(db)));
+      faults.push(...(await checkCashRequests(db)));
       const scope = `${countOf(payslips.count, 'payslip')}, ${countOf(loans.count, 'loan ledger')} and ${countOf(leave.count, 'leave ledger')}`;
       await throwIfAny(db, faults, scope);
       return `${scope} are consistent.`;

@@ -1,4 +1,4 @@
-import { inArray } from 'drizzle-orm';
+import { inArray, sql } from 'drizzle-orm';
 import { bigint, index, int, mysqlTable } from 'drizzle-orm/mysql-core';
 import {
   calendarDate,
@@ -15,7 +15,16 @@ import {
 } from '@/server/db/columns';
 import { storedRequestDays } from '@/server/db/stored/requests';
 import type { Superior } from '@/shared/api/approval-chains';
-import type { Half, REQUEST_EVENTS, RequestStatus, RequestType } from '@/shared/api/requests';
+import {
+  CASH_REQUEST_TYPES,
+  type Half,
+  type REQUEST_EVENTS,
+  type RequestStatus,
+  type RequestType,
+  TIME_REQUEST_TYPES,
+  type TimeRequestType,
+} from '@/shared/api/requests';
+import { codesOf } from '@/shared/collections';
 import { employeeReference, ownedByEmployee } from './employees';
 import { leaveTypes } from './leave';
 import { offices } from './offices';
@@ -109,3 +118,8 @@ export const requestEvents = mysqlTable('request_events', {
 export const isPending = inArray(requests.status, ['pending_t1', 'pending_t2']);
 /** Pending or approved, and so holding its dates and its leave credits. */
 export const isLive = inArray(requests.status, ['pending_t1', 'pending_t2', 'approved']);
+
+export const isAboutCash = inArray(requests.type, codesOf(CASH_REQUEST_TYPES));
+export const isAboutTime = inArray(requests.type, codesOf(TIME_REQUEST_TYPES));
+/** The `type` column, for a query that has `isAboutTime`. */
+export const timeRequestType = sql<TimeRequestType>`${requests.type}`;

@@ -8,6 +8,7 @@ const problemKind = z.enum([
   'clocked_in',
   'stray_punch',
   'pending_request',
+  'unreleased_cash',
   'unapproved_overtime',
   'below_minimum',
   'missing_number',

@@ -56,6 +56,7 @@ export const FIELD_NAMES: Record<string, string> = {
   mp2Savings: TERMS.mp2Savings,
   mp2Account: 'MP2 account',
   lowestDaily: 'Lowest tier',
+  receiptNo: 'Receipt number',
   rdoCode: 'RDO code',
   zipCode: 'ZIP code',
   lat: 'Latitude',
@@ -82,7 +83,7 @@ export const HIDDEN_FIELD =
 
 /** Fields that hold centavos, themselves or in all their parts. */
 export const MONEY_FIELD =
-  /^(rate|principal|perPeriod|arrears|arrearsPerPeriod|paid|net|gross|tax|basic|thirteenthMonth|items|month|over|fixed|floor|low|high|lowPay|leavingPay|exGratia|daily)$|(amount|savings|lowestDaily|balance|benefit|credit|creditLimit|creditStep|ceilings?|exclusion)$/i;
+  /^(rate|principal|perPeriod|arrears|arrearsPerPeriod|paid|net|gross|tax|basic|thirteenthMonth|items|month|over|fixed|floor|low|high|lowPay|leavingPay|exGratia|daily)$|(amount|savings|lowestDaily|balance|benefit|credit|creditLimit|advanceLimit|creditStep|ceilings?|exclusion)$/i;
 
 /** Fields that hold codes. Only these are reworded, so that what people typed stays as they typed it. */
 export const CODE_FIELDS: Record<string, Labels> = {

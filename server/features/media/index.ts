@@ -1,9 +1,9 @@
 import type { media } from '@/server/db/schema/media';
-import { approvesAttachment } from '@/server/features/requests/lookup';
+import { approvesAttachment, isAttachedToCashRequest } from '@/server/features/requests/lookup';
 import { type Feature, handle, handleInSteps, type RequestContext } from '@/server/http/handler';
 import { readPhoto, reencodePhoto, storePhoto } from '@/server/services/media-store';
 import { reachedAmong } from '@/server/services/reach';
-import type { Needed } from '@/shared/access';
+import { type Needed, SEES_PAY } from '@/shared/access';
 import { mediaApi, type MediaPurpose } from '@/shared/api/media';
 import { isClearedFor } from '@/shared/clearance';
 import { notFound } from '@/shared/contract/api-error';
@@ -21,7 +21,8 @@ async function maySee(
 ) {
   const { caller, actor } = context;
   if (ownerId === caller.id) return true;
-  const isInReach = await reachedAmong(context, [ownerId], TO_SEE[purpose]);
+  const isReceipt = purpose === 'attachment' && (await isAttachedToCashRequest(context.db, id));
+  const isInReach = await reachedAmong(context, [ownerId], isReceipt ? ['leave', ...SEES_PAY] : TO_SEE[purpose]);
   return isInReach(ownerId) || (isClearedFor('pay', actor.assist) && approvesAttachment(context, caller.id!, id));
 }
 

@@ -22,6 +22,7 @@ import { employeeIdsOf } from './employee-ids';
 import { loadLastPayslipsOfDeductions } from './item-payslips';
 import { findProspects, loadProspects } from './prospects';
 import { isExtended, refuseFirstObstructed, refuseIfObstructed } from './refusals';
+import { refuseHarderTerms } from './requested';
 
 const FIXED_ONCE_PAID = ['employeeId', 'kind', 'openingBalance'] as const;
 const SCHEDULE_TERMS = [...FIXED_ONCE_PAID, 'principal', 'monthlyAmount', 'takenOn', 'startDate', 'endDate'] as const;
@@ -127,6 +128,7 @@ export async function saveDeductions(db: Db, wanted: DeductionFields[]) {
   await insertAll(db, deductions, rows);
   notePayAdded(db, 'deduction', rows);
   await recordOpeningPayments(db, rows);
+  return rows;
 }
 
 /** The instalments of the posted periods since a payslip last charged it, or HR last caught it up. */
@@ -177,6 +179,7 @@ export async function deductionAfter(db: Db, { catchUp, ...fields }: Wanted, bef
 
 /** The columns to store. It refuses terms that no payslip would ever take. */
 export async function deductionColumns(db: Db, fields: Wanted, before?: DeductionRow) {
+  if (before) await refuseHarderTerms(db, fields, before);
   const deduction = await deductionAfter(db, fields, before);
   if (before && keepsSchedule(deduction, before)) return deduction;
   const prospects = await findProspects(db, deduction);

@@ -22,6 +22,7 @@ import { lockDeductionInReach } from './loan-payments';
 import { markItemChanged } from './mark-changed';
 import { isInState, isRunningDeduction, loadOnceTaken } from './pay-states';
 import { loadProspects } from './prospects';
+import { refuseIfRequested } from './requested';
 
 const isRepaid = eq(deductions.status, 'paid');
 const HAS_STATUS = { active: isRunningDeduction, paid: isRepaid, stopped: not(or(isRunningDeduction, isRepaid)!) };
@@ -66,6 +67,7 @@ export const deductionHandlers = [
     present,
     async beforeRemove({ db }, { id, name }) {
       if (await hasPayments(db, id)) throw conflict('in_use', `${name} has payments on its ledger.`);
+      await refuseIfRequested(db, { id });
     },
     async toColumns(context, fields, before) {
       await refuseOutOfReach(context, fields.employeeId);

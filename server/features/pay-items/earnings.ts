@@ -19,9 +19,11 @@ import { conflict, invalid, notFound } from '@/shared/contract/api-error';
 import { listPayslipsWith, loadLastPayslipsOfEarnings } from './item-payslips';
 import { groupThatFinishedPaying, ITEM_REACH, withTheirPeople } from './item-reach';
 import { markItemChanged } from './mark-changed';
+import { askIfMeantAsReimbursement } from './mistaken-kind';
 import { isInState } from './pay-states';
 import { findProspects, loadProspects } from './prospects';
 import { isExtended, refuseFirstObstructed, refuseIfObstructed } from './refusals';
+import { refuseChangeOfExpense, refuseIfRequested } from './requested';
 
 type EarningRow = typeof earnings.$inferSelect;
 
@@ -36,6 +38,7 @@ export async function whyNeverPaid(db: Db, wanted: EarningFields[]) {
 
 export async function saveEarnings(db: Db, added: EarningFields[]) {
   await refuseFirstObstructed(db, added, await whyNeverPaid(db, added));
+  askIfMeantAsReimbursement(db, added);
   await insertAll(db, earnings, added);
   notePayAdded(db, 'earning', added);
 }
@@ -48,6 +51,8 @@ function refuseChangeOfPaid(fields: EarningFields, before: EarningRow) {
 
 export async function earningColumns(db: Db, fields: EarningFields & { catchUp?: boolean }, before?: EarningRow) {
   if (before?.paidThrough) refuseChangeOfPaid(fields, before);
+  if (before) await refuseChangeOfExpense(db, fields, before);
+  if (fields.name !== before?.name || fields.kind !== before.kind) askIfMeantAsReimbursement(db, [fields]);
   const prospects = await findProspects(db, fields);
   const goesOn = before !== undefined && FIXED_ONCE_PAID.every((field) => fields[field] === before[field]);
   // Until it is first paid, a later end only corrects what HR entered.
@@ -103,11 +108,13 @@ export const earningHandlers = [
       return earningColumns(context.db, fields, before);
     },
     async onShelving({ db }, earning, { archived, catchUp }) {
+      if (archived && !earning.paidThrough) await refuseIfRequested(db, earning);
       if (archived || !earning.recurring) return {};
       return { skippedThrough: catchUp ? null : lastDayPaid(await findProspects(db, earning)) };
     },
-    async beforeRemove(_context, { name, paidThrough }) {
+    async beforeRemove({ db }, { id, name, paidThrough }) {
       if (paidThrough) throw conflict('in_use', `${name} is on a posted payslip.`);
+      await refuseIfRequested(db, { id });
     },
     onChange: (context, change) => markItemChanged(context, 'earning', change),
   }),

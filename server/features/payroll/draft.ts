@@ -1,4 +1,4 @@
-import { and, eq, inArray, isNotNull, lte, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, lte, not, type SQL } from 'drizzle-orm';
 import { newId } from '@/server/db/columns';
 import type { Db } from '@/server/db/connection';
 import { equalsIfGiven } from '@/server/db/paging';
@@ -6,7 +6,7 @@ import { employees } from '@/server/db/schema/employees';
 import { notGoneBy } from '@/server/db/schema/employments';
 import { payPeriods } from '@/server/db/schema/pay-groups';
 import { payslipDetails, payslips } from '@/server/db/schema/payslips';
-import { isPending, requests } from '@/server/db/schema/requests';
+import { isAboutCash, isPending, requests } from '@/server/db/schema/requests';
 import { loadSuggestedExemptions } from '@/server/features/employees/contributions';
 import { byEmployee } from '@/server/features/employees/terms';
 import { raiseDraftVersion } from '@/server/features/pay-groups/draft-versions';
@@ -22,6 +22,7 @@ import { type DraftPayslip, loadDraftPayslips, replacedPayslips } from './draft-
 import { checkNumbers } from './number-problems';
 import { openRun } from './run';
 import { storePayslips } from './store';
+import { checkCashRequests } from './unreleased-cash';
 
 export async function findUnpostedPeriod(db: Db, id: string, options?: { lock: boolean }) {
   const period = await findPeriod(db, id, options);
@@ -40,7 +41,7 @@ async function checkRequests(db: Db, { kind, end }: PeriodWithGroup, only: strin
   const query = db
     .select({ id, employeeId, type, dateFrom })
     .from(requests)
-    .where(and(isPending, lte(dateFrom, end), equalsIfGiven(employeeId, only)))
+    .where(and(isPending, not(isAboutCash), lte(dateFrom, end), equalsIfGiven(employeeId, only)))
     .orderBy(dateFrom);
   const pending = byEmployee(kind === 'regular' ? await query : []);
   return (who: string) =>
@@ -87,6 +88,7 @@ async function writeDraft(
     // Read only now, while the next batches are being computed.
     const checked = (checks ??= await Promise.all([
       checkRequests(db, period, only),
+      checkCashRequests(db, period),
       checkNumbers(db, numbersAmong, period.end),
       checkExemptions(db, period, numbersAmong),
     ]));

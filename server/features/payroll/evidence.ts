@@ -2,7 +2,7 @@ import { and, eq } from 'drizzle-orm';
 import { isAmong } from '@/server/db/bulk';
 import type { Db } from '@/server/db/connection';
 import { employeeName, employees } from '@/server/db/schema/employees';
-import { requestEvents, requests } from '@/server/db/schema/requests';
+import { requestEvents, requests, timeRequestType } from '@/server/db/schema/requests';
 import { byEmployee } from '@/server/features/employees/terms';
 import type { AttendanceDay, DayRecord } from '@/server/rules/attendance/types';
 import type { Approval } from '@/shared/api/payslips';
@@ -12,9 +12,9 @@ import { instantOfMinute } from '@/shared/company-time';
 /** Reads who approved these requests. Gives a look-up of those that are behind some of an employee's days. */
 export async function loadApprovals(db: Db, approved: { id: string }[]) {
   const ids = [...new Set(idsOf(approved))];
-  const { id, employeeId, type, dateFrom, dateTo } = requests;
+  const { id, employeeId, dateFrom, dateTo } = requests;
   const query = db
-    .select({ employeeId, request: { id, type, dateFrom, dateTo }, approver: employeeName })
+    .select({ employeeId, request: { id, type: timeRequestType, dateFrom, dateTo }, approver: employeeName })
     .from(requests)
     .innerJoin(requestEvents, and(eq(requestEvents.requestId, id), eq(requestEvents.kind, 'approved')))
     .innerJoin(employees, eq(employees.id, requestEvents.actorId))

@@ -1,9 +1,10 @@
-import { and, eq, isNotNull, ne } from 'drizzle-orm';
+import { and, eq, getTableColumns, isNotNull, ne } from 'drizzle-orm';
 import type { MySqlColumn, MySqlTable } from 'drizzle-orm/mysql-core';
 import { Zip, ZipDeflate, ZipPassThrough } from 'fflate';
 import type { Db } from '@/server/db/connection';
 import { devices, signInAssists } from '@/server/db/schema/accounts';
 import { announcementReads } from '@/server/db/schema/announcements';
+import { cashOfRequest, cashRequests } from '@/server/db/schema/cash-requests';
 import { employeeOffices, employeeSchedules } from '@/server/db/schema/employees';
 import { facePolicies } from '@/server/db/schema/face-checks';
 import { terminalNumbers } from '@/server/db/schema/imports';
@@ -138,6 +139,11 @@ async function readRecords(db: Db, employeeId: string, date: CalendarDate) {
       .where(eq(recentFaces.employeeId, employeeId)),
     punches: await asNowRead(db, await db.select().from(punches).where(eq(punches.employeeId, employeeId))),
     payslips: await postedPayslips(db, employeeId),
+    cashRequests: await db
+      .select(getTableColumns(cashRequests))
+      .from(cashRequests)
+      .innerJoin(requests, cashOfRequest)
+      .where(eq(requests.employeeId, employeeId)),
     bankAccountChanges: await db
       .select({ at: payChanges.at, change: payChanges.change })
       .from(payChanges)

@@ -6,6 +6,7 @@ import type { ScheduledEmployee } from '@/server/features/schedules/facts';
 import { loadAttendanceFacts } from '@/server/features/time-records/attendance';
 import { clockDaysOf } from '@/server/rules/attendance/clock-days';
 import { type Context, today } from '@/server/services/context';
+import { isTimeRequest } from '@/shared/api/requests';
 import { addDays, type DateRange } from '@/shared/calendar';
 import { minuteOf } from '@/shared/company-time';
 
@@ -25,7 +26,7 @@ async function loadPendingRequests(db: Db, employeeId: string, { start, end }: D
     .where(
       and(eq(requests.employeeId, employeeId), gte(requests.dateTo, start), lte(requests.dateFrom, end), isPending),
     );
-  return pending.map((request) => ({ ...request, leave: null }));
+  return pending.filter(isTimeRequest).map((request) => ({ ...request, leave: null }));
 }
 
 export async function loadClockDays(context: Context, employee: ScheduledEmployee) {

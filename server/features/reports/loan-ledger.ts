@@ -1,5 +1,6 @@
 import { and, eq, getTableColumns, inArray, isNotNull } from 'drizzle-orm';
 import { equalsIfGiven } from '@/server/db/paging';
+import { cashRequests } from '@/server/db/schema/cash-requests';
 import { type Employee, employees } from '@/server/db/schema/employees';
 import { type DeductionRow, deductions, loanPayments } from '@/server/db/schema/pay-items';
 import { payslips } from '@/server/db/schema/payslips';
@@ -31,7 +32,13 @@ export const loanLedger: PrepareReport = async (request) => {
   for await (const people of employeesInBatches(db, borrowers, 100)) {
     const theirs = and(isLoan, inArray(deductions.employeeId, idsOf(people)));
     const [loans, paid, employed] = await Promise.all([
-      db.select().from(deductions).where(theirs).orderBy(deductions.startDate, deductions.id).then(byEmployee),
+      db
+        .select({ ...getTableColumns(deductions), handedOverOn: cashRequests.handedOverOn })
+        .from(deductions)
+        .leftJoin(cashRequests, eq(cashRequests.deductionId, deductions.id))
+        .where(theirs)
+        .orderBy(deductions.startDate, deductions.id)
+        .then(byEmployee),
       db
         .select({ ...getTableColumns(loanPayments), employmentId: payslips.employmentId })
         .from(loanPayments)
@@ -44,7 +51,12 @@ export const loanLedger: PrepareReport = async (request) => {
     const payments = groupBy(paid, ({ deductionId }) => deductionId);
     for (const employee of people)
       for (const loan of loans.get(employee.id) ?? []) {
-        const facts = { loan, payments: payments.get(loan.id) ?? [], employments: employed.get(employee.id)! };
+        const facts = {
+          loan,
+          handedOverOn: loan.handedOverOn,
+          payments: payments.get(loan.id) ?? [],
+          employments: employed.get(employee.id)!,
+        };
         rows.push(...loanLedgerOf(facts, employer.id, dates).map((entry) => ({ ...entry, employee, loan })));
       }
   }

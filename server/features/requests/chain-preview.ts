@@ -8,10 +8,10 @@ import { approversFor } from '@/server/rules/requests/approvers';
 import { today } from '@/server/services/context';
 import { inReach, refuseOutOfReach } from '@/server/services/reach';
 import { chainSetApi, scopeOf } from '@/shared/api/approval-chains';
-import { REQUEST_TYPES } from '@/shared/api/requests';
-import { codesOf, groupBy } from '@/shared/collections';
+import { groupBy } from '@/shared/collections';
 import { nameableAmong } from './people';
 import { haveCloserChain, inAudience, loadApprovers, loadRouting } from './routing';
+import { typesOfferedTo } from './types';
 
 const MOST_GROUPS = 8;
 
@@ -47,8 +47,9 @@ const previewHandler = handle(chainSetApi.preview, async (context) => {
 
 const ofEmployeeHandler = handle(chainSetApi.ofEmployee, async (context) => {
   const routeOf = await loadRouting(context, await findEmployee(context.db, context.input.id));
+  const types = await typesOfferedTo(context.db, context.actor);
   return Promise.all(
-    codesOf(REQUEST_TYPES).map(async (requestType) => {
+    types.map(async (requestType) => {
       const { scope, approvers } = await routeOf(requestType);
       return { requestType, scope, approverNames: approvers.map(({ name }) => name) };
     }),

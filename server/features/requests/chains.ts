@@ -25,6 +25,7 @@ import { byId } from '@/shared/collections';
 import { forbidden } from '@/shared/contract/api-error';
 import { loadPeople, markAsApprovers, refuseUnfitApprovers } from './people';
 import { OF_SCOPE } from './routing';
+import { typesOfferedTo } from './types';
 
 /** The database tells departments apart by neither case nor accents. */
 const departmentKey = (name: string) => name.normalize('NFD').replace(/\p{M}/gu, '').normalize().toLowerCase();
@@ -133,7 +134,7 @@ export const chainHandlers = [
 
   handle(chainSetApi.set, async (context) => {
     const { db } = context;
-    const { requestTypes, scope, ...asked } = context.input;
+    const { requestTypes = await typesOfferedTo(db, context.actor), scope, ...asked } = context.input;
     const tiers = await checked(context, asked);
     const rows = requestTypes.map((requestType) => ({ ...tiers, requestType, slot: slotOf(tiers, requestType) }));
     const slots = rows.map(({ slot }) => slot);

@@ -10,7 +10,7 @@ import { withApproved } from '@/server/rules/requests/effect';
 import { refuseClaim } from '@/server/rules/requests/refusals';
 import { settleDays } from '@/server/rules/requests/settle-times';
 import type { Context } from '@/server/services/context';
-import type { RequestClaim } from '@/shared/api/requests';
+import { isTimeRequest, type RequestClaim } from '@/shared/api/requests';
 import type { DateRange } from '@/shared/calendar';
 import { minuteOf } from '@/shared/company-time';
 
@@ -38,7 +38,7 @@ export async function examineClaim(context: Context, employee: Employee, fields:
   const now = minuteOf(clock.now());
   await refuseMissingReferences(db, requests, claim);
   const facts = (await loadAttendanceFacts(db, [employee], withNeighbours(range)))[0]!;
-  const live = await loadLiveRequests(db, employee.id, range);
+  const live = (await loadLiveRequests(db, employee.id, range)).filter(isTimeRequest);
   const cost = leaveTypeId ? await costLeave(context, employee, { ...claim, leaveTypeId }, 'filing') : undefined;
 
   // A missed punch may lean on overtime or another missed punch that is still with its approver.

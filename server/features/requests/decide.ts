@@ -8,12 +8,14 @@ import { markFactsChanged } from '@/server/services/fact-changes';
 import { markDealtWith } from '@/server/services/messages';
 import { meansToCut } from '@/server/services/trial';
 import type { Decisions } from '@/shared/api/approvals';
-import type { Decision } from '@/shared/api/requests';
+import { type Decision, isCashRequest, isTimeRequest } from '@/shared/api/requests';
 import { ApiError, invalid } from '@/shared/contract/api-error';
 import type { RequestChange } from './audit-entry';
+import { refuseIfReleased } from './cash';
 import { recordEvent } from './events';
 import { lockRequest, mayRead, requestNotFound } from './lookup';
 import { loadAbsences, loadPeople, markAsApprovers, partiesTo, refuseUnfitApprovers, withStandIns } from './people';
+import { refuseIfAppIsTooOld } from './types';
 import { refuseIfChangedSince } from './versions';
 
 const EVENT_OF = { cancel: 'cancelled', approve: 'approved', reject: 'rejected' } as const;
@@ -46,10 +48,12 @@ export const decideRequest = (outer: Context, decider: Decider, { id, version, a
   atomically(outer, async (context) => {
     const { employee, request } = await lockRequest(context.db, id);
     if (!(await mayRead(context, request, decider))) throw requestNotFound();
+    refuseIfAppIsTooOld(request, decider);
     await refuseIfChangedSince(context, request, version);
     const people = await loadPeople(context, partiesTo(request));
     const refusal = refusalOf(request, decider, action, people);
     if (refusal) throw refusal;
+    if (isCashRequest(request)) await refuseIfReleased(context.db, { requestId: id });
     if (action === 'cancel' && decider.employeeId !== employee.id && !remark)
       throw invalid({ remark: 'Say why you are cancelling it.' });
     const outcome = outcomeOf(request, decider.employeeId, { action, remark }, people);
@@ -64,7 +68,7 @@ export const decideRequest = (outer: Context, decider: Decider, { id, version, a
       onBehalfOfId: turn?.approverId === decider.employeeId ? null : turn?.approverId,
       remark,
     });
-    if ([request.status, decided.status].includes('approved'))
+    if (isTimeRequest(request) && [request.status, decided.status].includes('approved'))
       await markFactsChanged(context.db, [employee.id], request.dateFrom);
     if (request.status === 'approved') meansToCut(context.db);
     return { employee, before: request, after: decided, remark };

@@ -3,24 +3,18 @@ import { approvesRequests } from '@/server/features/employees/approving';
 import { findEmployee } from '@/server/features/employees/lookup';
 import { type Context, today } from '@/server/services/context';
 import { notify } from '@/server/services/messages';
+import { isCashRequest } from '@/shared/api/requests';
 import type { MessagePhrase } from '@/shared/message-wording';
-import { quote, tellHolders } from './notices';
+import { quote, tellHolders, tellPayroll } from './notices';
 import { awayDuring, loadPeople, partiesTo, type People } from './people';
 
 type RequestEvent = Omit<typeof requestEvents.$inferInsert, 'requestId' | 'at'>;
 
-function tellEmployee(
-  context: Context,
-  request: StoredRequest,
-  people: People,
-  { kind, actorId, remark = null }: RequestEvent,
-) {
+function newsOf(request: StoredRequest, people: People, { kind, actorId, remark = null }: RequestEvent): MessagePhrase {
   const actorName = people.get(actorId).name;
-  const phrase: MessagePhrase =
-    kind === 'approved' && request.status === 'pending_t2'
-      ? ['request_passed_tier_1', quote(request), actorName, remark]
-      : ['request_changed', kind, quote(request), actorName, remark];
-  return notify(context, [{ employeeId: request.employeeId, kind: 'request', subjectId: request.id, phrase }]);
+  return kind === 'approved' && request.status === 'pending_t2'
+    ? ['request_passed_tier_1', quote(request), actorName, remark]
+    : ['request_changed', kind, quote(request), actorName, remark];
 }
 
 /** For an approver's leave of several days that is not over, and that nobody covers. */
@@ -32,20 +26,27 @@ async function suggestStandIn(context: Context, { employeeId, dateFrom: start, d
   await notify(context, [{ employeeId, kind: 'request', phrase: ['stand_in_wanted', start, end] }]);
 }
 
-/**
- * Adds an event to the timeline of a request as it now stands, and tells the people who should know. With `inDigest`,
- * the caller tells whoever it comes to.
- */
+interface Telling {
+  /** The caller tells whoever the request comes to. */
+  inDigest?: boolean;
+  /** What the employee is told, in place of the usual words. */
+  news?: MessagePhrase;
+}
+
+/** Adds an event to the timeline of a request as it now stands, and tells the people who should know. */
 export async function recordEvent(
   context: Context,
   request: StoredRequest,
   event: RequestEvent,
-  { inDigest = false } = {},
+  telling: Telling = {},
 ) {
-  await context.db.insert(requestEvents).values({ ...event, requestId: request.id, at: context.clock.now() });
+  const { id, employeeId } = request;
+  await context.db.insert(requestEvents).values({ ...event, requestId: id, at: context.clock.now() });
   const people = await loadPeople(context, [...partiesTo(request), event.actorId]);
-  if (!inDigest) await tellHolders(context, request, people);
-  if (event.actorId !== request.employeeId) await tellEmployee(context, request, people, event);
-  if (event.kind === 'approved' && request.status === 'approved' && request.type === 'leave')
-    await suggestStandIn(context, request);
+  const phrase = telling.news ?? newsOf(request, people, event);
+  if (!telling.inDigest) await tellHolders(context, request, people);
+  if (event.actorId !== employeeId) await notify(context, [{ employeeId, kind: 'request', subjectId: id, phrase }]);
+  if (event.kind !== 'approved' || request.status !== 'approved') return;
+  if (request.type === 'leave') await suggestStandIn(context, request);
+  if (isCashRequest(request)) await tellPayroll(context, request, people);
 }

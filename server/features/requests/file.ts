@@ -2,7 +2,7 @@ import { eq } from 'drizzle-orm';
 import { newId } from '@/server/db/columns';
 import type { Employee } from '@/server/db/schema/employees';
 import { media } from '@/server/db/schema/media';
-import { requests } from '@/server/db/schema/requests';
+import { requests, type StoredRequest } from '@/server/db/schema/requests';
 import { findEmployee } from '@/server/features/employees/lookup';
 import { announcedOnly } from '@/server/services/announced-only';
 import { atomically, type Context } from '@/server/services/context';
@@ -29,44 +29,59 @@ async function routeToApprovers(context: Context, employee: Employee, type: Requ
 }
 
 /** `filerId` is the employee, or an administrator, who can also file it as `approved`. */
+interface Filing extends Pick<RequestFields, 'reason' | 'attachmentUrl'> {
+  filerId: string;
+  employee: Employee;
+  approved?: boolean;
+}
+
+type Particulars = Pick<StoredRequest, 'type' | 'dateFrom' | 'dateTo'> & Partial<StoredRequest>;
+
+/** A refusal must not tell someone of a change that HR has only planned. */
+export const asFilerKnows = (context: Context, filerId: string, employee: Employee) =>
+  filerId === employee.id ? announcedOnly(context) : context;
+
+/** Stores a request of any type and sends it up its chain. The caller has locked the employee and checked what it asks. */
+export async function submitRequest(context: Context, filing: Filing, particulars: Particulars) {
+  const { db, clock } = context;
+  const { filerId, employee, approved, reason, attachmentUrl: attachmentId } = filing;
+  if (approved && filerId === employee.id) throw invalid({ approved: 'You can’t approve your own request.' });
+  if (attachmentId) {
+    await readOwnPhoto(db, { id: attachmentId, ownerId: filerId, purpose: 'attachment' }, 'attachmentUrl');
+    // It is the employee's data, whoever uploaded it.
+    await db.update(media).set({ ownerId: employee.id }).where(eq(media.id, attachmentId));
+  }
+  const routing = approved
+    ? { status: 'approved' as const, t1ApproverId: filerId }
+    : await routeToApprovers(context, employee, particulars.type);
+  const id = newId();
+  await db.insert(requests).values({
+    ...particulars,
+    ...routing,
+    id,
+    employeeId: employee.id,
+    reason,
+    attachmentId,
+    filedAt: clock.now(),
+    updatedAt: clock.now(),
+  });
+  const request = await findRequest(db, id);
+  await recordEvent(context, request, { kind: 'filed', actorId: filerId });
+  if (approved) await recordEvent(context, request, { kind: 'approved', actorId: filerId });
+  return { employee, after: request };
+}
+
+/** Files overtime, leave, official business or a missed punch. */
 export const fileRequest = (
   outer: Context,
   filerId: string,
-  { employeeId, approved, ...fields }: RequestFields & { employeeId: string; approved?: boolean },
+  { employeeId, ...fields }: RequestFields & { employeeId: string; approved?: boolean },
 ) =>
   atomically(outer, async (context) => {
-    const { db, clock } = context;
-    const employee = await findEmployee(db, employeeId, { lock: true });
-    const { attachmentUrl: attachmentId, reason } = fields;
-    if (approved && filerId === employeeId) throw invalid({ approved: 'You can’t approve your own request.' });
-    if (attachmentId) {
-      await readOwnPhoto(db, { id: attachmentId, ownerId: filerId, purpose: 'attachment' }, 'attachmentUrl');
-      // It is the employee's data, whoever uploaded it.
-      await db.update(media).set({ ownerId: employeeId }).where(eq(media.id, attachmentId));
-    }
-    const asFilerKnows = filerId === employeeId ? announcedOnly(context) : context;
-    const { request: claim, refusal } = await examineClaim(asFilerKnows, employee, fields);
+    const employee = await findEmployee(context.db, employeeId, { lock: true });
+    const { request: claim, refusal } = await examineClaim(asFilerKnows(context, filerId, employee), employee, fields);
     if (refusal) throw invalid(refusal);
-
-    const routing = approved
-      ? { status: 'approved' as const, t1ApproverId: filerId }
-      : await routeToApprovers(context, employee, claim.type);
-    const id = newId();
-    await db.insert(requests).values({
-      ...claim,
-      ...routing,
-      id,
-      employeeId,
-      reason,
-      attachmentId,
-      filedAt: clock.now(),
-      updatedAt: clock.now(),
-    });
-    const request = await findRequest(db, id);
-    await recordEvent(context, request, { kind: 'filed', actorId: filerId });
-    if (approved) {
-      await recordEvent(context, request, { kind: 'approved', actorId: filerId });
-      await markFactsChanged(db, [employeeId], claim.dateFrom);
-    }
-    return { employee, after: request };
+    const filed = await submitRequest(context, { filerId, employee, ...fields }, claim);
+    if (fields.approved) await markFactsChanged(context.db, [employeeId], claim.dateFrom);
+    return filed;
   });

@@ -5,11 +5,11 @@ import { isActiveOn } from '@/server/db/schema/employments';
 import { accessFrom } from '@/server/services/access';
 import { type Context, today } from '@/server/services/context';
 import { reachedAmong } from '@/server/services/reach';
-import { holds, OWNERS_ACCESS } from '@/shared/access';
+import { holds, OWNERS_ACCESS, type Permission } from '@/shared/access';
 import { groupBy } from '@/shared/collections';
 
-/** Gives, for each of these requesters, the other staff who manage their leave and requests. */
-export async function loadHr(context: Context, requesterIds: string[]) {
+/** Gives, for each of these requesters, the other staff who hold a permission over them: usually, to manage their requests. */
+export async function loadHr(context: Context, requesterIds: string[], needs: Permission = 'leave') {
   const { db } = context;
   const staff = await db
     .select({ id: employees.id, email: employees.email, role: employees.role })
@@ -22,11 +22,11 @@ export async function loadHr(context: Context, requesterIds: string[]) {
   const officers: { id: string; email: string | null; reaches: (id: string) => boolean }[] = [];
   for (const { id, email, role } of staff) {
     const access = role === 'admin' ? OWNERS_ACCESS : await accessFrom(db, grants.get(id) ?? []);
-    if (!holds(access, 'leave')) continue;
+    if (!holds(access, needs)) continue;
     officers.push({
       id,
       email,
-      reaches: await reachedAmong({ db, caller: { id, access, needs: 'leave' } }, requesterIds),
+      reaches: await reachedAmong({ db, caller: { id, access, needs } }, requesterIds),
     });
   }
   return (requesterId: string) => officers.filter(({ id, reaches }) => id !== requesterId && reaches(requesterId));

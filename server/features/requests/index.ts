@@ -24,8 +24,9 @@ import { countQueue } from './queue';
 import { remindApprovers } from './reminders';
 import { standInHandlers } from './stand-ins';
 import { teamHandler } from './team';
+import { typesOfferedTo } from './types';
 
-async function logAndPresent(context: Context & Pick<RequestContext, 'audit'>, change: RequestChange) {
+export async function logAndPresent(context: Context & Pick<RequestContext, 'audit'>, change: RequestChange) {
   context.audit(auditEntryOf(change));
   return (await presentRequests(context, [change.after]))[0]!;
 }
@@ -57,6 +58,7 @@ export const requestsFeature: Feature = {
     ...dutyHandlers,
     handOverHandler,
     teamHandler,
+    handle(requestApi.types, ({ db, actor }) => typesOfferedTo(db, actor)),
     handle(requestApi.mine, (context) =>
       listRequests(context, { ...context.input, employeeId: context.actor.employeeId }),
     ),

@@ -1,10 +1,10 @@
-import { and, asc, desc, eq, gte, inArray, lte, type SQL } from 'drizzle-orm';
+import { and, asc, desc, eq, gte, inArray, lte, not, type SQL } from 'drizzle-orm';
 import type { z } from 'zod';
 import type { Db } from '@/server/db/connection';
 import { equalsIfGiven, matching, ordered, readPage } from '@/server/db/paging';
 import { employees } from '@/server/db/schema/employees';
 import type { PayPeriod } from '@/server/db/schema/pay-groups';
-import { isPending, requests } from '@/server/db/schema/requests';
+import { isAboutCash, isPending, requests } from '@/server/db/schema/requests';
 import { awaitsApprover } from '@/server/features/employees/consequences';
 import { ofEmployeeMatching } from '@/server/features/employees/lookup';
 import { findPeriod } from '@/server/features/pay-groups/periods';
@@ -14,6 +14,7 @@ import type { requestApi } from '@/shared/api/requests';
 import type { ListQuery } from '@/shared/contract/records';
 import { presentInContext, presentRequests } from './present';
 import { inQueueOf } from './queue';
+import { typesShownTo } from './types';
 
 /** A search looks for the employee, or among one employee's requests for the reason. */
 async function pageOfRequests(
@@ -46,6 +47,7 @@ async function pageOfRequests(
 /** The requests of a period's people that cover any of its days. */
 export const bearingOn = (db: Db, { start, end, payGroupId }: PayPeriod) =>
   and(
+    not(isAboutCash),
     lte(requests.dateFrom, end),
     gte(requests.dateTo, start),
     inArray(
@@ -55,9 +57,14 @@ export const bearingOn = (db: Db, { start, end, payGroupId }: PayPeriod) =>
   );
 
 /** Newest first. */
-export async function listRequests(context: Context, query: z.output<typeof requestApi.all.input>, among?: SQL) {
+export async function listRequests(
+  context: Context & { actor: Decider },
+  query: z.output<typeof requestApi.all.input>,
+  among?: SQL,
+) {
   const condition = and(
     among,
+    inArray(requests.type, typesShownTo(context.actor)),
     query.approverId ? awaitsApprover(query.approverId) : undefined,
     equalsIfGiven(requests.employeeId, query.employeeId),
     equalsIfGiven(requests.type, query.type),

@@ -1,10 +1,11 @@
 import { and, eq } from 'drizzle-orm';
 import type { Db } from '@/server/db/connection';
-import { requestEvents, requests, type StoredRequest } from '@/server/db/schema/requests';
+import { isAboutCash, requestEvents, requests, type StoredRequest } from '@/server/db/schema/requests';
 import { findEmployee } from '@/server/features/employees/lookup';
 import { type Decider, waitingTiers } from '@/server/rules/requests/decision';
 import type { Context } from '@/server/services/context';
 import { reachedAmong } from '@/server/services/reach';
+import { isCashRequest } from '@/shared/api/requests';
 import { isClearedFor } from '@/shared/clearance';
 import { ApiError } from '@/shared/contract/api-error';
 import { loadPeople, partiesTo } from './people';
@@ -24,11 +25,14 @@ export async function lockRequest(db: Db, id: string) {
   return { employee, request: await findRequest(db, id) };
 }
 
-/** Staff read those of people in their reach. On a phone: its owner, its approvers, and their stand-ins while it waits. */
+/**
+ * Staff read those of the people whom the route's permission reaches. On a phone: its owner, its approvers, and their
+ * stand-ins while it waits.
+ */
 export async function mayRead(context: Context, request: StoredRequest, { employeeId, scope, assist }: Decider) {
   // Whoever helped an approver sign in could be the one who filed it.
-  if (!isClearedFor('pay', assist)) return request.employeeId === employeeId;
-  if (scope === 'admin') return (await reachedAmong(context, [request.employeeId], 'leave'))(request.employeeId);
+  if (!isClearedFor('pay', assist)) return request.employeeId === employeeId && !isCashRequest(request);
+  if (scope === 'admin') return (await reachedAmong(context, [request.employeeId]))(request.employeeId);
   if (partiesTo(request).includes(employeeId)) return true;
   const [current] = waitingTiers(request, await loadPeople(context, partiesTo(request)));
   if (current?.standInId === employeeId) return true;
@@ -41,3 +45,6 @@ export async function approvesAttachment(context: Context, approverId: string, m
     if (await mayRead(context, request, { employeeId: approverId, scope: 'mobile' })) return true;
   return false;
 }
+
+export const isAttachedToCashRequest = async (db: Db, mediaId: string) =>
+  (await db.$count(requests, and(eq(requests.attachmentId, mediaId), isAboutCash))) > 0;

@@ -81,6 +81,17 @@ export async function tellHolders(context: Context, request: StoredRequest, peop
   );
 }
 
+/** Tells those who can release a cash request that it has been approved. */
+export async function tellPayroll(context: Context, request: StoredRequest, people: People) {
+  const { employeeId, id } = request;
+  const staff = (await loadHr(context, [employeeId], 'pay'))(employeeId);
+  const phrase: MessagePhrase = ['cash_to_release', quote(request), people.get(employeeId).name];
+  await send(
+    context,
+    staff.map((person) => ({ person, kind: 'approval', phrase, path: `/hr/cash-requests/${id}` })),
+  );
+}
+
 /** Tells each person of all their share of these requests in one message. */
 export async function sendDigests(
   context: Context,

@@ -5,10 +5,13 @@ import { type Decider, refusalOf, waitingTiers } from '@/server/rules/requests/d
 import { totalDays } from '@/server/rules/requests/leave-ledger';
 import { meaningOf } from '@/server/rules/requests/meaning';
 import { type Context, today } from '@/server/services/context';
+import { isTimeRequest } from '@/shared/api/requests';
 import { byId, idsOf } from '@/shared/collections';
+import { loadCash } from './cash';
 import { withDays } from './days';
 import { findRequest, mayRead, requestNotFound } from './lookup';
 import { loadPeople, partiesTo, type People } from './people';
+import { refuseIfAppIsTooOld } from './types';
 import { loadTimeline, loadVersions } from './versions';
 
 const ownersOf = (rows: StoredRequest[], people: People) =>
@@ -23,12 +26,14 @@ async function describe({ db }: Context, rows: StoredRequest[], people: People) 
     ),
   );
   const versionOf = await loadVersions(db, idsOf(rows));
+  const cashOf = await loadCash(db, rows);
   return rows.map((request) => {
     const leave = leaves.get(request.id);
     return {
       ...request,
       ...meaningOf(request),
       version: versionOf(request.id),
+      cash: cashOf(request.id),
       attachmentUrl: request.attachmentId,
       employeeName: people.get(request.employeeId).name,
       waiting: waitingTiers(request, people).map((each) => ({
@@ -47,13 +52,18 @@ async function describeInContext(context: Context, rows: StoredRequest[], people
     people,
   );
   const [described, balances] = await Promise.all([
-    describe(context, rows, people).then((requests) => withDays(context, requests, ownersOf(rows, people))),
+    describe(context, rows, people),
     loadLeaveBalances(context.db, onLeave, today(context)),
   ]);
+  const aboutTime = described.filter(isTimeRequest);
+  const days = byId(await withDays(context, aboutTime, ownersOf(aboutTime, people)));
   return described.map((request) => {
+    const { day = null, effect = null } = days.get(request.id) ?? {};
     const balance = balances.get(request.employeeId)?.find(({ leaveTypeId }) => leaveTypeId === request.leaveTypeId);
     return {
       ...request,
+      day,
+      effect,
       credits: balance && request.waiting.length ? balance.credits : null,
     };
   });
@@ -69,6 +79,7 @@ export async function readDetail(context: Context, reader: Decider, id: string) 
   const { db } = context;
   const request = await findRequest(db, id);
   if (!(await mayRead(context, request, reader))) throw requestNotFound();
+  refuseIfAppIsTooOld(request, reader);
   const events = await loadTimeline(db, id);
   const people = await loadPeople(context, [
     ...partiesTo(request),
@@ -85,7 +96,7 @@ export async function readDetail(context: Context, reader: Decider, id: string) 
     })),
     can: {
       decide: !refusalOf(request, reader, 'approve', people),
-      cancel: !refusalOf(request, reader, 'cancel', people),
+      cancel: !refusalOf(request, reader, 'cancel', people) && !described!.cash?.releasedAt,
     },
   };
 }

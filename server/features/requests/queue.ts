@@ -1,4 +1,4 @@
-import { and, eq, ne, not, notExists, or, type SQL, sql } from 'drizzle-orm';
+import { and, eq, inArray, ne, not, notExists, or, type SQL, sql } from 'drizzle-orm';
 import { employees } from '@/server/db/schema/employees';
 import { isActiveOn } from '@/server/db/schema/employments';
 import { isPending, requests } from '@/server/db/schema/requests';
@@ -7,6 +7,7 @@ import { type Context, today } from '@/server/services/context';
 import { ofPeopleInReach } from '@/server/services/reach';
 import { loadHr } from './hr';
 import { loadAbsences } from './people';
+import { typesShownTo } from './types';
 
 /** Whom a pending request's waiting tier names. */
 export const namedApproverId = sql`if(${requests.status} = 'pending_t1', ${requests.t1ApproverId}, ${requests.t2ApproverId})`;
@@ -39,7 +40,7 @@ async function hasStrandedRequests(context: Context, employeeId: string, withHr:
  * The requests that this person can decide now: `waitingTiers` as a condition. The only administrator also has their
  * own that nobody can decide, to give each an approver.
  */
-export async function inQueueOf(context: Context, { employeeId, scope, apiKeyId }: Decider) {
+async function isDecidableBy(context: Context, { employeeId, scope, apiKeyId }: Decider) {
   const absences = [...(await loadAbsences(context))];
   const asStandIn = absences
     .filter(([, standInId]) => standInId === employeeId)
@@ -58,6 +59,9 @@ export async function inQueueOf(context: Context, { employeeId, scope, apiKeyId 
     apiKeyId ? withHr : or(byName, withHr),
   );
 }
+
+export const inQueueOf = async (context: Context, decider: Decider) =>
+  and(await isDecidableBy(context, decider), inArray(requests.type, typesShownTo(decider)));
 
 export const countQueue = async (context: Context, decider: Decider) =>
   context.db.$count(requests, await inQueueOf(context, decider));

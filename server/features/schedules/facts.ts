@@ -4,7 +4,7 @@ import type { Db } from '@/server/db/connection';
 import { dayReviews } from '@/server/db/schema/day-reviews';
 import { holidays } from '@/server/db/schema/holidays';
 import { leaveTypes } from '@/server/db/schema/leave';
-import { requests } from '@/server/db/schema/requests';
+import { isAboutTime, requests, timeRequestType } from '@/server/db/schema/requests';
 import { rosterEntries } from '@/server/db/schema/roster';
 import { shifts } from '@/server/db/schema/shifts';
 import { suspensions } from '@/server/db/schema/suspensions';
@@ -48,7 +48,7 @@ function loadDecidedRequests(db: Db, ids: string[], range: DateRange) {
     .select({
       id,
       employeeId,
-      type,
+      type: timeRequestType,
       dateFrom,
       dateTo,
       timeFrom,
@@ -65,6 +65,7 @@ function loadDecidedRequests(db: Db, ids: string[], range: DateRange) {
         isAmong(employeeId, ids),
         gte(dateTo, range.start),
         lte(dateFrom, range.end),
+        isAboutTime,
         or(eq(status, 'approved'), and(eq(status, 'rejected'), eq(type, 'ot'))),
       ),
     )

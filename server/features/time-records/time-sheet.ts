@@ -2,7 +2,7 @@ import { and, eq, inArray } from 'drizzle-orm';
 import type { Db } from '@/server/db/connection';
 import { payGroups } from '@/server/db/schema/pay-groups';
 import { punches } from '@/server/db/schema/punches';
-import { requests } from '@/server/db/schema/requests';
+import { isAboutTime, requests } from '@/server/db/schema/requests';
 import { findHistory, type History } from '@/server/features/employees/history';
 import { findEmployee } from '@/server/features/employees/lookup';
 import { datesStandingAsPosted } from '@/server/rules/attendance/release-1-postings';
@@ -27,7 +27,12 @@ async function loadFirstPunchDate(db: Db, employeeId: string) {
 }
 
 async function hasApprovedRequest(db: Db, employeeId: string) {
-  return (await db.$count(requests, and(eq(requests.employeeId, employeeId), eq(requests.status, 'approved')))) > 0;
+  return (
+    (await db.$count(
+      requests,
+      and(eq(requests.employeeId, employeeId), eq(requests.status, 'approved'), isAboutTime),
+    )) > 0
+  );
 }
 
 /** The person's pay group on a date, and the first day that any of their groups pays. */

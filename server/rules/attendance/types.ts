@@ -2,7 +2,7 @@ import type { TermEntry } from '@/server/rules/employee-terms';
 import type { Employment } from '@/server/rules/employment';
 import type { HolidayType } from '@/shared/api/holidays';
 import type { LawTable } from '@/shared/api/law';
-import type { Half, RequestType } from '@/shared/api/requests';
+import type { Half, TimeRequestType } from '@/shared/api/requests';
 import type { ShiftTerms } from '@/shared/api/shifts';
 import type { DayDecision, Exception, MeasuredDay } from '@/shared/api/time-records';
 import type { PairedDay, ShiftDay } from '@/shared/attendance/shift-day';
@@ -30,7 +30,7 @@ export interface RequestDay {
 
 export interface FiledRequest {
   id: string;
-  type: RequestType;
+  type: TimeRequestType;
   dateFrom: CalendarDate;
   dateTo: CalendarDate;
   timeFrom: ClockTime | null;

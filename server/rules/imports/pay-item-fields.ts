@@ -1,5 +1,5 @@
 import { DEDUCTION_KINDS, deductionFields } from '@/shared/api/deductions';
-import { DE_MINIMIS_KINDS, EARNING_KINDS, earningFields } from '@/shared/api/earnings';
+import { DE_MINIMIS_KINDS, EARNING_KINDS, earningFields, REIMBURSEMENT_WORDS } from '@/shared/api/earnings';
 import { text } from '@/shared/contract/fields';
 import { CUTOFF_CHOICES } from '@/shared/pay-calendar';
 import { optionReader } from './cells';
@@ -66,13 +66,17 @@ export const EARNING_FIELDS = {
       allowance_nontaxable: /^(nontax|deminimis)/,
       other_comp: /^(taxable|commission|otherpay)/,
       bonus: /bonus$/,
-      reimbursement: /reimburs/,
+      reimbursement: REIMBURSEMENT_WORDS,
     }),
   ),
   deMinimis: field('De minimis benefit', /deminimis(type|kind)?/, optionReader(DE_MINIMIS_KINDS)),
   name: textField('Description', /earning(name)?|particulars|(pay)?item/, earning.name),
   amount: required(
-    amountField('Amount', [/(earning|bonus|total)amount/, /bonus|incentive|commission|value/], earning.amount),
+    amountField(
+      'Amount',
+      [/(earning|bonus|reimbursement|total)amount/, /bonus|incentive|commission|reimbursement|value/],
+      earning.amount,
+    ),
   ),
   startDate: dateField('Date earned', /(start|effective|earning)?date/),
 };

@@ -16,6 +16,8 @@ export interface LedgerEntry {
 
 interface LoanFacts {
   loan: { principal: Centavos | null; startDate: CalendarDate; archived: boolean };
+  /** For a cash advance, whose first instalment can be in a later period. */
+  handedOverOn?: CalendarDate | null;
   /** Oldest first. One that a payslip took names the payslip's employment. */
   payments: {
     paidOn: CalendarDate;
@@ -27,12 +29,12 @@ interface LoanFacts {
 }
 
 /** A loan's whole life. A transfer that carries it takes its balance out of one employer's books and into the next's. */
-function entriesOf({ loan, payments, employments }: LoanFacts): LedgerEntry[] {
+function entriesOf({ loan, handedOverOn, payments, employments }: LoanFacts): LedgerEntry[] {
   const lender = employmentOwning(employments, loan.startDate);
   let { employerId } = lender;
   let balance = loan.principal!;
   // Final pay can call a loan in before its first instalment.
-  const opened = earlierOf(loan.startDate, payments[0]?.paidOn ?? loan.startDate);
+  const opened = earlierOf(handedOverOn ?? loan.startDate, payments[0]?.paidOn ?? loan.startDate);
   const entries: LedgerEntry[] = [{ employerId, date: opened, entry: 'Lent', owed: balance, balance }];
 
   for (const [index, employment] of employments.entries()) {

@@ -1,4 +1,4 @@
-import { type Decision, REQUEST_STATUSES, type RequestStatus } from '@/shared/api/requests';
+import { type Decision, REQUEST_STATUSES, type RequestStatus, type RequestType } from '@/shared/api/requests';
 import type { Clearance } from '@/shared/clearance';
 import { type ApiError, conflict, forbidden } from '@/shared/contract/api-error';
 import { NEEDS_SECOND_PERSON } from '@/shared/request-wording';
@@ -15,6 +15,8 @@ export interface Decider {
   /** A key counts as its maker, but never as the approver whom a tier names. */
   apiKeyId?: string;
   assist?: { clearance: Clearance } | null;
+  /** Left out, it is all of them. */
+  knownRequestTypes?: RequestType[];
 }
 export interface Availability {
   canAct: (approverId: string) => boolean;

@@ -1,0 +1,81 @@
+import type { ReactNode } from 'react';
+import type { Path } from 'react-hook-form';
+import { Field } from '@/components/form/field';
+import { FormScreen } from '@/components/form/form-screen';
+import { CheckField } from '@/components/form/picked-fields';
+import { Chips } from '@/components/ui/chips';
+import type { ApiForm } from '@/hooks/use-api-form';
+import { useRequestTypes } from '@/hooks/use-request-types';
+import { showDone } from '@/lib/notices';
+import type { RequestRow, RequestType } from '@/shared/api/requests';
+import type { Begun } from './form-values';
+import { holderOf, REQUEST_TILES } from './look';
+
+// What the forms of every family of request types share.
+
+export interface FilingProps<Type extends RequestType> {
+  begun: Begun & { type: Type };
+  forOthers: boolean;
+  onFiled: () => void;
+  onOtherFamily: (begun: Begun) => void;
+}
+
+export function showFiled({ waiting: [holder] }: RequestRow) {
+  showDone(holder ? `Sent to ${holderOf(holder)}` : 'Filed and approved');
+}
+
+interface ScreenProps<Values extends Begun> extends Pick<FilingProps<RequestType>, 'forOthers' | 'onOtherFamily'> {
+  form: ApiForm<Values>;
+  /** The types that this form files. */
+  family: Partial<Record<RequestType, string>>;
+  children: ReactNode;
+}
+
+export function FilingScreen<Values extends Begun>({
+  form,
+  family,
+  forOthers,
+  onOtherFamily,
+  children,
+}: ScreenProps<Values>) {
+  const { options } = useRequestTypes();
+  function choose(chosen: RequestType, onChange: (type: RequestType) => void) {
+    const { type, employeeId, reason } = form.getValues();
+    if (chosen === type) return;
+    if (!family[chosen]) return onOtherFamily({ type: chosen, employeeId, reason });
+    onChange(chosen);
+    form.clearErrors();
+  }
+  return (
+    <FormScreen
+      form={form}
+      eyebrow={forOthers ? 'For an employee' : 'Requests'}
+      title="File request"
+      submitLabel="Submit request"
+    >
+      <Field<Values, RequestType> labelInside control={form.control} name={'type' as Path<Values>} label="Type">
+        {({ value, onChange }) => (
+          <Chips
+            label="Type"
+            options={options}
+            chosen={value!}
+            onPress={(chosen) => choose(chosen, onChange)}
+            tileOf={(each) => REQUEST_TILES[each]}
+          />
+        )}
+      </Field>
+      {children}
+    </FormScreen>
+  );
+}
+
+export function ApproveNowField<Values extends { approved?: boolean }>({ control }: Pick<ApiForm<Values>, 'control'>) {
+  return (
+    <CheckField
+      control={control}
+      name={'approved' as Path<Values>}
+      label="Approve it now"
+      hint="It skips the approval chain, and the timeline names you."
+    />
+  );
+}
