@@ -14,12 +14,14 @@ const cameraPermission = 'Tapat takes a selfie when you clock in or out, to conf
 /** The folder with Firebase's two files. Naming it turns on crash reports: their plugins, and their loading. */
 const firebaseFolder = process.env.TAPAT_FIREBASE_DIR;
 const firebaseFile = (name: string) => (firebaseFolder ? `${firebaseFolder}/${name}` : undefined);
-const firebasePlugins: ExpoConfig['plugins'] = [
-  '@react-native-firebase/app',
-  '@react-native-firebase/crashlytics',
+const firebasePlugins: ExpoConfig['plugins'] = ['@react-native-firebase/app', '@react-native-firebase/crashlytics'];
+
+const iosBuild = {
+  // An app that is built with the iOS 27 SDK crashes at launch without it.
+  enableSceneSupport: true,
   // Firebase comes through Swift Package Manager, which needs this.
-  ['expo-build-properties', { ios: { useFrameworks: 'dynamic' } }],
-];
+  ...(firebaseFolder && { useFrameworks: 'dynamic' }),
+};
 
 /** The template and the libraries ask for these, for features that Tapat doesn't use. */
 const UNUSED_ON_ANDROID = [
@@ -135,6 +137,7 @@ const config: ExpoConfig = {
     'expo-background-task',
     ['expo-notifications', { icon: './assets/notification.png', color: GREEN }],
     ...(firebaseFolder ? firebasePlugins : []),
+    ['expo-build-properties', { ios: iosBuild }],
   ],
 };
 

@@ -1,3 +1,4 @@
+import '@/lib/device/built-ins';
 import { registerRootComponent } from 'expo';
 import { createApp } from '@/app/create-app';
 import { registerBackgroundWork } from '@/lib/device/background';

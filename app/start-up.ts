@@ -3,7 +3,9 @@ import { hideAsync } from 'expo-splash-screen';
 import { useCallback, useEffect, useState } from 'react';
 import { AppState, type AppStateStatus, Linking } from 'react-native';
 import { watchConnection } from '@/lib/device/connection';
+import { readDeviceId } from '@/lib/device/device-id';
 import { loadFonts } from '@/lib/device/fonts';
+import { isBrowser } from '@/lib/device/identity';
 import { restoreState } from '@/lib/restore';
 import { roughServerTime } from '@/lib/server-date';
 import { type Area, showArea, useSession } from '@/lib/session';
@@ -26,6 +28,8 @@ async function load(): Promise<Stage> {
   const [restored] = await Promise.all([restoreState(), loadFonts().catch(() => {})]);
   setReadersClock(roughServerTime());
   if (!restored) return 'keychain_locked';
+  // A browser that signed in under an earlier release has no cookie yet.
+  if (isBrowser && useSession.getState().sessions.mobile) readDeviceId().catch(() => {});
   await showLinkedArea().catch(() => {});
   return 'ready';
 }

@@ -1,4 +1,4 @@
-import { Image, type ImageStyle } from 'expo-image';
+import { Image, type ImageProps, type ImageStyle } from 'expo-image';
 import { useMemo } from 'react';
 import { radius } from '@/constants/theme';
 import { useColors } from '@/hooks/use-theme';
@@ -11,11 +11,13 @@ export function StoredPhoto({
   label,
   style,
   whole,
+  onLoad,
 }: {
   url: string;
   label: string;
   style: ImageStyle;
   whole?: boolean;
+  onLoad?: ImageProps['onLoad'];
 }) {
   const token = useSession(({ sessions, area }) => sessions[area]?.token);
   const source = useMemo(
@@ -26,6 +28,7 @@ export function StoredPhoto({
     <Image
       source={source}
       accessibilityLabel={label}
+      onLoad={onLoad}
       cachePolicy="memory"
       contentFit={whole ? 'contain' : 'cover'}
       style={[{ borderRadius: radius.control, backgroundColor: useColors().neutralSoft }, style]}

@@ -5,6 +5,7 @@ import { call } from '@/lib/api';
 import { confirm, Declined, type Question } from '@/lib/confirm';
 import { showDone, showError } from '@/lib/notices';
 import { refreshAll, refreshIfBehind } from '@/lib/query-client';
+import { hasCode } from '@/shared/contract/api-error';
 import { followJob, type Progress } from '@/shared/contract/follow-job';
 import type { Page } from '@/shared/contract/records';
 import type { Received, Route, Sent } from '@/shared/contract/route';
@@ -31,6 +32,12 @@ export function useApi<R extends Route>(route: R, input: Sent<R>, { keepPrevious
     placeholderData: keepPrevious ? keepPreviousData : undefined,
     ...options,
   });
+}
+
+/** Reads something that can be withdrawn or handed to someone else. Once it is, what was last loaded goes too. */
+export function useWithdrawable<R extends Route>(route: R, input: Sent<R>) {
+  const { data, error, isFetching, refetch } = useApi(route, input);
+  return { data: hasCode(error, 'not_found') ? undefined : data, error, isFetching, refetch };
 }
 
 /** Reads a paged route a page at a time, for a list that grows as it scrolls. */

@@ -1,4 +1,5 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
+import { askOnceForExactAlarms } from '@/lib/device/exact-alarms';
 import { notifications } from '@/lib/device/notifications';
 import { useParts } from '@/lib/device/parts';
 import { atEveryChance } from '@/lib/every-chance';
@@ -19,12 +20,14 @@ export function useEmployeeSync() {
   const token = useEmployeeSession()?.token;
   const employed = useIsEmployed();
   const timeClock = useKnownTimeClock();
+  const [backFromAlarmSetting, setBackFromAlarmSetting] = useState(false);
 
   useEffect(() => (token ? atEveryChance(sendWaitingPunches, RESEND_MS) : forgetLastSeen()), [token]);
 
   useEffect(() => {
     if (!token || !employed) return void notifications.clear();
-    void notifications.askPermission();
+    // Without the setting, reminders still come, only later.
+    notifications.askPermission().then(askOnceForExactAlarms).then(setBackFromAlarmSetting, () => {});
     let refresh: ReturnType<typeof setTimeout> | undefined;
     const stopListening = push.onMessage((message) => {
       void showMessage(message);
@@ -41,5 +44,5 @@ export function useEmployeeSync() {
 
   useEffect(() => {
     if (timeClock && employed) void scheduleReminders(timeClock);
-  }, [timeClock, employed]);
+  }, [timeClock, employed, backFromAlarmSetting]);
 }

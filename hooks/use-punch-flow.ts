@@ -48,12 +48,13 @@ async function reachCamera(
   { locator, camera }: AppParts,
   timeClock: TimeClock,
   onProgress: (step: PunchStep) => void,
+  stop: AbortSignal,
 ): Promise<PunchStep> {
   const offices = officesOpenAt(timeClock.offices, trueNow());
   const fix = await locator.locate((latest) => {
     onProgress({ name: 'locating', accuracyM: latest.accuracyM });
     return isDecisive(latest, offices);
-  });
+  }, stop);
   if (typeof fix === 'string') return { name: 'blocked', obstacle: `location_${fix}` };
   const { refusal, nearest } = checkPlace(fix, offices, isBrowser);
   if (refusal) return { name: 'refused', reason: refusal, fix, nearest };
@@ -74,14 +75,17 @@ export function usePunchFlow(type: PunchType, timeClock: TimeClock) {
   const [wasDark, setWasDark] = useState(false);
 
   const locatedAt = useRef(0);
-  const locate = useEffectEvent(() =>
-    reachCamera(parts, timeClock, setStep).finally(() => (locatedAt.current = Date.now())),
+  const wait = useRef<AbortController>(null);
+  const locate = useEffectEvent((stop: AbortSignal) =>
+    reachCamera(parts, timeClock, setStep, stop).finally(() => (locatedAt.current = Date.now())),
   );
   useEffect(() => {
     if (step.name !== 'locating') return;
     // So that a clock that was put right since the last sync costs no punch.
     void resyncTimeClock();
-    locate().then(setStep, () => setStep({ name: 'blocked', obstacle: 'camera_unavailable' }));
+    wait.current = new AbortController();
+    locate(wait.current.signal).then(setStep, () => setStep({ name: 'blocked', obstacle: 'camera_unavailable' }));
+    return () => wait.current?.abort();
   }, [step.name]);
 
   // People go back, or pocket the phone, as soon as they have tapped Submit.
@@ -142,6 +146,7 @@ export function usePunchFlow(type: PunchType, timeClock: TimeClock) {
       if (after === 'too_dark') setWasDark(true);
       setStep({ name: 'locating' });
     },
+    stopLocating: () => wait.current?.abort(),
     cameraFailed: () => setStep({ name: 'blocked', obstacle: 'camera_unavailable' }),
   };
 }

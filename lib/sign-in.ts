@@ -10,7 +10,7 @@ export type Credentials = Sent<typeof authApi.checkCode>;
 /** Staff are asked first, since they are often at a desktop that they don't clock in on. */
 export const DEVICE_QUESTION: Question = {
   title: 'Use this device as your time clock?',
-  message: 'It will count toward your own device limit.',
+  message: 'If you can punch from it, it will count toward your own device limit.',
   action: 'Use this device',
 };
 

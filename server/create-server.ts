@@ -6,6 +6,7 @@ import { features } from './features';
 import { authenticate } from './features/accounts/sessions';
 import { payMeasurer } from './features/payroll/measure';
 import { apiRouter } from './middleware/api-router';
+import { renewDeviceCookie } from './middleware/device-cookie';
 import { errorHandler, unknownRoute } from './middleware/error-handler';
 import { metrics } from './middleware/metrics';
 import { requestLog } from './middleware/request-log';
@@ -46,7 +47,7 @@ export async function createServer({ webFolder, ...parts }: ServerParts) {
   const app = express();
   app.set('etag', false);
   app.set('trust proxy', settings.TRUSTED_PROXIES ?? false);
-  app.use(requestLog(context.log), securityHeaders(settings), requireHttps);
+  app.use(requestLog(context.log), securityHeaders(settings), requireHttps, renewDeviceCookie());
   if (settings.METRICS_TOKEN) app.use(metrics(context.db, settings.METRICS_TOKEN));
   app.use(
     apiRouter(

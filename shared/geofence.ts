@@ -14,6 +14,9 @@ const EARTH_RADIUS_M = 6_371_000;
 export const WORST_ACCURACY_M = 100;
 const ACCURACY_ALLOWANCE_M = 50;
 
+/** A phone that doesn't know its accuracy gives 0. */
+export const isAccurateEnough = ({ accuracyM }: Pick<Fix, 'accuracyM'>) => accuracyM > 0 && accuracyM <= WORST_ACCURACY_M;
+
 const radians = (degrees: number) => (degrees * Math.PI) / 180;
 
 export function distanceM(a: Place, b: Place): number {
@@ -46,7 +49,7 @@ export function checkZone<Office extends Zone>(
   const inside = byDistance.filter((each) => each.distanceM <= each.office.radiusM + allowance);
   const allowed = inside.find(({ office }) => office.allowsBrowser || !fromBrowser);
   const nearest = allowed ?? inside[0] ?? byDistance[0];
-  if (!(fix.accuracyM > 0 && fix.accuracyM <= WORST_ACCURACY_M)) return { nearest, refusal: 'low_accuracy' };
+  if (!isAccurateEnough(fix)) return { nearest, refusal: 'low_accuracy' };
   if (!inside.length) return { nearest, refusal: 'outside_zone' };
   return { nearest, refusal: allowed ? null : 'browser_not_allowed' };
 }

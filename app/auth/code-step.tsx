@@ -8,7 +8,7 @@ import { useAction } from '@/hooks/use-api';
 import { useApiForm } from '@/hooks/use-api-form';
 import { call } from '@/lib/api';
 import { signIn } from '@/lib/sign-in';
-import { authApi, credentials } from '@/shared/api/auth';
+import { authApi, CODE_LIFETIME_MIN, credentials, MOST_LIVE_CODES } from '@/shared/api/auth';
 import { hasCode } from '@/shared/contract/api-error';
 
 interface Props {
@@ -17,9 +17,16 @@ interface Props {
   onAuthenticatorNeeded: (mailedCode: string) => void;
 }
 
+/** The server answers alike whether or not it mailed a code, so that nobody can learn who works here. */
+function adviceAfterAsking(login: string) {
+  if (!login.includes('@'))
+    return 'A code is e-mailed only if HR has an address for you. If not, ask HR or your manager for a new one.';
+  return `A code is sent only if HR has ${login} on file, so check its spelling and your spam folder. Up to ${MOST_LIVE_CODES} are sent at a time, and each works for ${CODE_LIFETIME_MIN} minutes.`;
+}
+
 export function CodeStep({ login, onBack, onAuthenticatorNeeded }: Props) {
   const form = useApiForm(credentials, (typed) => signIn(typed, onAuthenticatorNeeded), { email: login });
-  const resend = useAction(() => call(authApi.requestCode, { email: login }), { done: 'A new code is on its way' });
+  const resend = useAction(() => call(authApi.requestCode, { email: login }));
   const askHr = useAction(() => call(authApi.askForRelease, form.getValues()));
   useAndroidBack(true, onBack);
 
@@ -38,6 +45,7 @@ export function CodeStep({ login, onBack, onAuthenticatorNeeded }: Props) {
         <Button kind="quiet" size="small" label="Change e-mail" onPress={onBack} />
         <Button kind="quiet" size="small" label="Send a new code" busy={resend.busy} onPress={resend.run} />
       </Row>
+      {resend.result && <Banner tone="neutral" message={adviceAfterAsking(login)} />}
     </>
   );
 }

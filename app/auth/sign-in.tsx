@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { isBrowser } from '@/lib/device/identity';
+import { findInAppBrowser } from '@/lib/device/in-app-browser';
 import { useOutbox } from '@/lib/punch/outbox';
 import { showArea, useSession } from '@/lib/session';
 import { CODE_LIFETIME_MIN } from '@/shared/api/auth';
@@ -9,12 +10,15 @@ import { countOf } from '@/shared/format';
 import { AuthPage, StepCard } from './auth-page';
 import { AuthenticatorStep } from './authenticator-step';
 import { CodeStep } from './code-step';
+import { LeaveInAppBrowser } from './leave-in-app-browser';
 import { LoginStep } from './login-step';
+import { PrivacyLink } from './privacy-link';
 import { ServerChoice } from './server-choice';
 
 type Step = { name: 'login' | 'code' } | { name: 'authenticator'; mailedCode: string };
 
 export function SignInScreen() {
+  const [inAppBrowser, setInAppBrowser] = useState(findInAppBrowser);
   const [login, setLogin] = useState('');
   const [step, setStep] = useState<Step>({ name: 'login' });
   const otherSession = useSession(({ sessions }) => sessions.mobile ?? sessions.admin);
@@ -27,6 +31,12 @@ export function SignInScreen() {
     setLogin(typed);
     setStep({ name: 'code' });
   }
+  if (inAppBrowser)
+    return (
+      <AuthPage>
+        <LeaveInAppBrowser {...inAppBrowser} onStay={() => setInAppBrowser(undefined)} />
+      </AuthPage>
+    );
   return (
     <AuthPage>
       {waiting > 0 && (
@@ -64,6 +74,7 @@ export function SignInScreen() {
         />
       )}
       {!isBrowser && step.name === 'login' && <ServerChoice />}
+      {step.name === 'login' && <PrivacyLink />}
     </AuthPage>
   );
 }

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import type { FieldValues } from 'react-hook-form';
-import { StoredPhoto } from '@/components/stored-photo';
+import { EnlargeablePhoto } from '@/components/enlargeable-photo';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Row } from '@/components/ui/layout';
@@ -25,7 +25,7 @@ function PhotoPicker({ label, purpose, value, onChange }: Binding<string> & { la
   return (
     <>
       <Row wrap>
-        {value && <StoredPhoto url={value} label={label} style={{ width: 96, height: 120 }} />}
+        {value && <EnlargeablePhoto url={value} label={label} style={{ width: 96, height: 120 }} />}
         <Button
           kind="secondary"
           size="small"

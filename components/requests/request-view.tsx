@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StoredPhoto } from '@/components/stored-photo';
+import { EnlargeablePhoto } from '@/components/enlargeable-photo';
 import { Card } from '@/components/ui/card';
 import { Row, Stack } from '@/components/ui/layout';
 import { Fact } from '@/components/ui/rows';
@@ -30,8 +30,8 @@ function Particulars({ request }: { request: RequestDetail }) {
         <Evidence request={request} />
       </Card>
       {request.attachmentUrl && (
-        <Card title={request.type === 'reimbursement' ? 'Receipt' : 'Photo'}>
-          <StoredPhoto
+        <Card title={request.type === 'reimbursement' ? 'Receipt' : 'Photo'} subtitle="Tap it to enlarge it.">
+          <EnlargeablePhoto
             whole
             url={request.attachmentUrl}
             label="Attached photo"

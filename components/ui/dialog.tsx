@@ -20,17 +20,19 @@ interface Props {
   actions?: ReactNode;
   /** For content whose height changes as one types. */
   atTop?: boolean;
+  /** For a picture, which needs the whole window. */
+  wide?: boolean;
   children: ReactNode;
 }
 
-function Panel({ title, onClose, actions, atTop, children }: Props) {
+function Panel({ title, onClose, actions, atTop, wide, children }: Props) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const bodyId = useId();
   useDialogFocus(bodyId);
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.scrim, atTop && { justifyContent: 'flex-start' }]}>
-      <View style={[styles.panel, { marginTop: insets.top + 16, marginBottom: insets.bottom + 16 }]}>
+      <View style={[styles.panel, wide && { maxWidth: '100%' }, { marginTop: insets.top + 16, marginBottom: insets.bottom + 16 }]}>
         <Row style={styles.part}>
           <Text variant="heading" style={{ flex: 1 }}>
             {title}

@@ -77,6 +77,8 @@ export function QueryView<Data>({ query, children }: { query: Readable<Data>; ch
       return <EmptyState icon="lock-closed" color="gold" title="Closed for now" message={error.message} />;
     if (hasCode(error, 'forbidden'))
       return <EmptyState icon="lock-closed" color="gold" title="Not open to you" message={error.message} />;
+    if (hasCode(error, 'not_found'))
+      return <EmptyState icon="file-tray" color="blue" title="No longer here" message={error.message} />;
     return (
       <EmptyState
         icon={offline ? 'cloud-offline' : 'alert-circle'}

@@ -1,5 +1,5 @@
+import '@/lib/device/built-ins';
 import '@expo/metro-runtime';
-import './plain-http';
 import { registerRootComponent } from 'expo';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { createApp } from '@/app/create-app';

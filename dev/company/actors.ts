@@ -1,5 +1,5 @@
 import { create as createAxios } from 'axios';
-import { signInOnDevice } from '@/server/features/accounts/devices';
+import { signInOnDevice } from '@/server/features/accounts/device-limit';
 import { appointAdministrator } from '@/server/features/accounts/operator';
 import { startSession } from '@/server/features/accounts/sessions';
 import { findEmployee } from '@/server/features/employees/lookup';

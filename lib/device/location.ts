@@ -17,7 +17,7 @@ export const deviceLocator: Locator = {
   isAllowed: async () =>
     isPrecise(await Location.getForegroundPermissionsAsync()) && Location.hasServicesEnabledAsync(),
 
-  async locate(isEnough) {
+  async locate(isEnough, stop) {
     if (!isPrecise(await Location.requestForegroundPermissionsAsync())) return 'denied';
     // Android's dialog turns location on. It also asks for Google's own positioning, and a no to that would stop GPS too.
     const mayShowUserSettingsDialog = !(await Location.hasServicesEnabledAsync());
@@ -29,6 +29,7 @@ export const deviceLocator: Locator = {
             report({ lat: coords.latitude, lng: coords.longitude, accuracyM: coords.accuracy ?? 0, mocked });
         }),
       isEnough,
+      stop,
     );
   },
 };

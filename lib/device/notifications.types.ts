@@ -4,6 +4,8 @@ import type { Message } from '@/shared/api/messages';
 export interface Subject {
   kind: Message['kind'] | 'outbox' | 'shift';
   subjectId?: string | null;
+  /** Which message it is, where its kind leaves the screen open. */
+  key?: Message['key'];
 }
 
 export interface Notice {

@@ -29,6 +29,9 @@ export type Located = ReportedFix | 'denied' | 'unavailable';
 export interface Locator {
   /** Whether `locate` would answer without asking for permission. */
   isAllowed(): Promise<boolean>;
-  /** Shows `isEnough` each fix that is at least as accurate as the last. Without it, the first fix is enough. */
-  locate(isEnough?: (fix: ReportedFix) => boolean): Promise<Located>;
+  /**
+   * Shows `isEnough` each fix that is at least as accurate as the last. Without it, the first fix is enough.
+   * `stop` ends the wait with the best so far.
+   */
+  locate(isEnough?: (fix: ReportedFix) => boolean, stop?: AbortSignal): Promise<Located>;
 }

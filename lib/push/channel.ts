@@ -1,7 +1,7 @@
 import { notifications } from '@/lib/device/notifications';
 import type { Message } from '@/shared/api/messages';
 
-export type PushMessage = Pick<Message, 'kind' | 'subjectId' | 'title' | 'body'>;
+export type PushMessage = Pick<Message, 'kind' | 'subjectId' | 'title' | 'body'> & Partial<Pick<Message, 'key'>>;
 type Handler = (message: PushMessage) => void;
 
 /** How news reaches the app. Each method gives the function that undoes it. */
@@ -23,5 +23,5 @@ export function messageHandlers() {
   };
 }
 
-export const showMessage = ({ title, body, kind, subjectId }: PushMessage) =>
-  notifications.show({ title, body, subject: { kind, subjectId } });
+export const showMessage = ({ title, body, kind, subjectId, key }: PushMessage) =>
+  notifications.show({ title, body, subject: { kind, subjectId, key } });

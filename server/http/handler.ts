@@ -18,7 +18,7 @@ export interface Actor {
   access: Access;
   tokenHash: string;
   /** Null for an admin session. */
-  device: { deviceId: string; browser: boolean } | null;
+  device: { deviceId: string; browser: boolean; outsideLimit?: boolean } | null;
   hasLeft: boolean;
   /** How a colleague helped this session in, if one did. */
   assist?: Pick<SignInAssist, 'id' | 'helperId' | 'clearance'> | null;

@@ -5,6 +5,8 @@ import { nothing, route } from '@/shared/contract/route';
 
 export const DEVICE_LIMIT_MESSAGE = 'Device limit reached, ask HR to release a device';
 export const CODE_LIFETIME_MIN = 10;
+/** No more are mailed to one person while so many still work. */
+export const MOST_LIVE_CODES = 5;
 /** Codes are long after someone has been guessing them. */
 export const CODE_DIGITS = { usual: 6, long: 16 };
 
@@ -36,6 +38,8 @@ const device = z.object({
   deviceId: text(100),
   model: text(100).default('Unknown device'),
   browser: z.boolean().default(false),
+  /** With `browser`: it was opened from a home screen. */
+  installed: z.boolean().optional(),
 });
 export type DeviceIdentity = z.output<typeof device>;
 

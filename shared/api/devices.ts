@@ -8,6 +8,8 @@ const devices = z.array(
     deviceId: z.string(),
     model: z.string(),
     browser: z.boolean(),
+    /** A browser that doesn't count toward the device limit, and must take a place in it to punch. */
+    outsideLimit: z.boolean(),
     registeredAt: instant,
     releaseAskedAt: instant.nullable(),
   }),
@@ -28,6 +30,14 @@ export const deviceApi = {
     scope: 'mobile',
     summary: 'Remove own device',
     input: withId,
+    output: nothing,
+  }),
+  askForRelease: route({
+    method: 'POST',
+    path: '/devices/release-request',
+    scope: 'mobile',
+    summary: 'Ask HR to release a device, so that this browser can punch',
+    input: nothing,
     output: nothing,
   }),
   ofEmployee: route({

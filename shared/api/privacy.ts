@@ -28,6 +28,14 @@ const deletionRequest = z.object({
 const asked = z.object({ reason: optional(reason) });
 
 export const privacyApi = {
+  publicNotice: route({
+    method: 'GET',
+    path: '/privacy',
+    scope: 'public',
+    summary: 'Read the privacy notice as a web page',
+    input: nothing,
+    output: download,
+  }),
   notice: route({
     method: 'GET',
     path: '/profile/privacy',

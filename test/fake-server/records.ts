@@ -2,6 +2,7 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import { myAnnouncementApi } from '@/shared/api/announcements';
 import { authApi, DEVICE_LIMIT_MESSAGE, type Session } from '@/shared/api/auth';
 import { deviceApi } from '@/shared/api/devices';
+import { enrolmentApi } from '@/shared/api/enrolment';
 import { lawApi } from '@/shared/api/law';
 import { type Message, messageApi } from '@/shared/api/messages';
 import { payslipApi } from '@/shared/api/payslips';
@@ -73,6 +74,7 @@ export function answerFromRecords(on: On, records: ReturnType<typeof newRecords>
   on(deviceApi.remove, ({ id }, session) => {
     own(session).devices = own(session).devices.filter((device) => device.id !== id);
   });
+  on(enrolmentApi.mine, () => ({ declinedFor: null }));
   on(profileApi.get, (_, session) => ({ id: session.employeeId, email: own(session).email, ...own(session).profile }));
   on(profileApi.update, ({ email, ...contact }, session) => {
     Object.assign(own(session).profile, contact);

@@ -40,3 +40,9 @@ test('the iOS app asks only for what it uses, in its own words', () => {
   });
   expect([info.UIBackgroundModes, ios.entitlements]).toEqual([['processing'], {}]);
 });
+
+test('the iOS app starts in a scene, as iOS 27 requires', () => {
+  expect(ios.infoPlist.UIApplicationSceneManifest.UISceneConfigurations).toMatchObject({
+    UIWindowSceneSessionRoleApplication: [{ UISceneDelegateClassName: 'EXExpoAppSceneDelegate' }],
+  });
+});

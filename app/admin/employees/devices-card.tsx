@@ -33,13 +33,13 @@ export function DevicesCard({ employeeId }: { employeeId: string }) {
                 message="They have asked you to release a device, so that they can use a new one."
               />
             )}
-            {devices.map(({ id, model, browser, registeredAt }) => (
+            {devices.map(({ id, model, browser, outsideLimit, registeredAt }) => (
               <ListRow
                 key={id}
                 icon={browser ? 'globe' : 'phone-portrait'}
                 color="blue"
                 title={model}
-                detail={`Since ${formatDate(dateAt(registeredAt))}`}
+                detail={`Since ${formatDate(dateAt(registeredAt))}${outsideLimit ? '. Not counted in their limit, so releasing it frees no place.' : ''}`}
                 trailing={<Button kind="secondary" size="small" label="Release" onPress={() => release.run(id)} />}
               />
             ))}

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { DeclinedPhotos } from '@/app/employee/punch/declined-photos';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { useApi } from '@/hooks/use-api';
@@ -7,7 +8,8 @@ import { enrolmentApi } from '@/shared/api/enrolment';
 /** Stands in the clock button's place until the face is enrolled. */
 export function EnrolmentNotice({ punchExempt }: { punchExempt?: boolean }) {
   const { navigate } = useNavigation();
-  const offered = useApi(enrolmentApi.mine, {}).data?.offered;
+  const { offered, declinedFor } = useApi(enrolmentApi.mine, {}).data ?? {};
+  const openPhotos = () => navigate('ReferencePhoto');
   if (punchExempt)
     return <Banner tone="good" title="You don’t need to clock in" message="Your workdays count as worked in full." />;
   if (offered)
@@ -17,13 +19,19 @@ export function EnrolmentNotice({ punchExempt }: { punchExempt?: boolean }) {
         message="You can clock in once they are approved. You’ll get a message."
       />
     );
+  if (declinedFor)
+    return (
+      <DeclinedPhotos reason={declinedFor}>
+        <Button size="small" icon="camera" label="Retake photos" onPress={openPhotos} />
+      </DeclinedPhotos>
+    );
   return (
     <Banner
       tone="warning"
       title="Your face isn’t enrolled yet"
       message="Take three reference photos. You can clock in once HR has approved them."
     >
-      <Button size="small" icon="camera" label="Reference photos" onPress={() => navigate('ReferencePhoto')} />
+      <Button size="small" icon="camera" label="Reference photos" onPress={openPhotos} />
     </Banner>
   );
 }

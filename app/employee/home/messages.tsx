@@ -53,6 +53,7 @@ export function MessagesScreen() {
           title={message.title}
           detail={formatInstant(message.sentAt)}
           excerpt={message.body}
+          whole
           isNew={!message.readAt}
           onPress={() => open(message)}
         />

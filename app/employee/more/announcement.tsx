@@ -4,7 +4,7 @@ import { Card } from '@/components/ui/card';
 import { Screen } from '@/components/ui/screen';
 import { QueryView } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
-import { useApi } from '@/hooks/use-api';
+import { useWithdrawable } from '@/hooks/use-api';
 import { call } from '@/lib/api';
 import { refreshAll } from '@/lib/query-client';
 import { myAnnouncementApi } from '@/shared/api/announcements';
@@ -12,7 +12,7 @@ import { formatInstant } from '@/shared/format';
 
 export function AnnouncementScreen({ route }: StaticScreenProps<{ id: string }>) {
   const { id } = route.params;
-  const query = useApi(myAnnouncementApi.get, { id });
+  const query = useWithdrawable(myAnnouncementApi.get, { id });
   const unread = query.data?.read === false;
   useEffect(() => {
     // If this fails it stays marked as new, and the next opening tries again.

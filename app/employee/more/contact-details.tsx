@@ -6,8 +6,10 @@ import { FormDialog } from '@/components/form/form-dialog';
 import { FormScreen } from '@/components/form/form-screen';
 import { FreshRead } from '@/components/form/fresh-read';
 import { TextField } from '@/components/form/typed-fields';
+import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
+import { useAction } from '@/hooks/use-api';
 import { useApiForm } from '@/hooks/use-api-form';
 import { call } from '@/lib/api';
 import { showDone } from '@/lib/notices';
@@ -28,8 +30,11 @@ function ConfirmEmail({
   const form = useApiForm(profileApi.confirmEmail.input, (values) =>
     call(profileApi.confirmEmail, values).then(onConfirmed),
   );
+  const resend = useAction(() => call(profileApi.update, { email }), { done: 'A new code is on its way' });
   return (
-    <FormDialog title="Confirm your new e-mail" form={form} submitLabel="Confirm" onClose={onClose}>
+    <FormDialog title="Confirm your new e-mail" form={form} submitLabel="Confirm"
+      otherActions={<Button kind="quiet" label="Send a new code" busy={resend.busy} onPress={resend.run} />}
+      onClose={onClose}>
       <Text>We sent a code to {email}. Until you enter it, you sign in as before.</Text>
       <CodeField form={form} name="code" />
     </FormDialog>

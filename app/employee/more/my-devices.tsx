@@ -13,7 +13,12 @@ import { countOf, formatDate } from '@/shared/format';
 export function MyDevices({ limit }: { limit: number }) {
   const query = useApi(deviceApi.mine, {});
   const inHand = useQuery({ queryKey: ['this device'], queryFn: identifyDevice }).data;
-  const remove = useAction((id: string) => call(deviceApi.remove, { id }), {
+  const removeDevice = (id: string) => call(deviceApi.remove, { id });
+  const signOutBrowser = useAction(removeDevice, {
+    confirm: { title: 'Sign this browser out?', action: 'Sign it out', destructive: true },
+    done: 'Browser signed out',
+  });
+  const remove = useAction(removeDevice, {
     confirm: {
       title: 'Remove this device?',
       message: 'It is signed out at once, and another can take its place. You can do this once in 30 days.',
@@ -26,20 +31,20 @@ export function MyDevices({ limit }: { limit: number }) {
     <Card title="Devices" subtitle={`You can use ${countOf(limit, 'device')} at a time.`}>
       <QueryView query={query}>
         {(devices) =>
-          devices.map(({ id, deviceId, model, browser, registeredAt }) => (
+          devices.map(({ id, deviceId, model, browser, outsideLimit, registeredAt }) => (
             <ListRow
               key={id}
               icon={browser ? 'globe' : 'phone-portrait'}
               color="blue"
               title={model}
-              detail={`${deviceId === inHand?.deviceId ? 'This device, since' : 'Since'} ${formatDate(dateAt(registeredAt))}`}
+              detail={`${deviceId === inHand?.deviceId ? 'This device, since' : 'Since'} ${formatDate(dateAt(registeredAt))}${outsideLimit ? '. Not counted in your limit.' : ''}`}
               trailing={
                 <Button
                   kind="secondary"
                   size="small"
                   label="Remove"
                   disabled={remove.busy}
-                  onPress={() => remove.run(id)}
+                  onPress={() => (outsideLimit ? signOutBrowser : remove).run(id)}
                 />
               }
             />

@@ -1,4 +1,7 @@
+import { useEffect, useState } from 'react';
 import { ZonePlot } from '@/components/punch/zone-plot';
+import { Banner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Row, Stack } from '@/components/ui/layout';
 import { ProgressBar } from '@/components/ui/progress';
@@ -14,7 +17,14 @@ export const describePlace = ({ fix, nearest }: Whereabouts) =>
     ? `${formatDistance(nearest.distanceM)} from ${nearest.office.name} (±${formatDistance(fix.accuracyM)})`
     : 'You have no office yet. Ask HR to assign you to one.';
 
-export function Locating({ accuracyM }: { accuracyM: number | undefined }) {
+const ADVICE_AFTER_MS = 5000;
+
+export function Locating({ accuracyM, onStop }: { accuracyM: number | undefined; onStop?: () => void }) {
+  const [isSlow, setSlow] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setSlow(true), ADVICE_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, []);
   return (
     <Card>
       <Loading label="Finding where you are…" />
@@ -25,10 +35,18 @@ export function Locating({ accuracyM }: { accuracyM: number | undefined }) {
           </Text>
           <ProgressBar label="GPS accuracy" done={WORST_ACCURACY_M} total={Math.max(accuracyM, WORST_ACCURACY_M)} />
           <Text variant="caption" align="center">
-            A punch needs {formatDistance(WORST_ACCURACY_M)} or better. It settles sooner outdoors or near a window.
+            A punch needs {formatDistance(WORST_ACCURACY_M)} or better.
           </Text>
         </Stack>
       ) : null}
+      {isSlow && (
+        <Banner
+          tone="warning"
+          title={accuracyM ? 'Low GPS accuracy' : 'No GPS signal yet'}
+          message="Step outside or near a window, and keep this screen open. Turning on Wi-Fi helps, even with no connection. It can take a minute."
+        />
+      )}
+      {isSlow && onStop && <Button kind="quiet" label="Stop waiting" onPress={onStop} />}
     </Card>
   );
 }

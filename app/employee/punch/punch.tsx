@@ -24,7 +24,7 @@ function Flow({ type, timeClock }: { type: PunchType; timeClock: TimeClock }) {
   const { step, restart } = flow;
   switch (step.name) {
     case 'locating':
-      return <Locating accuracyM={step.accuracyM} />;
+      return <Locating accuracyM={step.accuracyM} onStop={flow.stopLocating} />;
     case 'blocked':
       return <ObstacleCard obstacle={step.obstacle} onRetry={restart} />;
     case 'refused':

@@ -10,6 +10,7 @@ import { QueryView } from '@/components/ui/states';
 import { useApi } from '@/hooks/use-api';
 import { useParts } from '@/lib/device/parts';
 import { enrolmentApi, MOST_REFERENCE_PHOTOS, photosIn } from '@/shared/api/enrolment';
+import { DeclinedPhotos } from './declined-photos';
 import { ObstacleCard } from './obstacle';
 import { PhotoSitting } from './photo-sitting';
 
@@ -58,8 +59,9 @@ export function ReferencePhotoScreen() {
       {step !== 'camera' && step !== 'photos' && <ObstacleCard obstacle={step} onRetry={openCamera} />}
       {step === 'photos' && (
         <QueryView query={query}>
-          {({ enrolled, offered }) => (
+          {({ enrolled, offered, declinedFor }) => (
             <>
+{declinedFor && <DeclinedPhotos reason={declinedFor} />}
               {offered && (
                 <Banner
                   title="Waiting for HR"

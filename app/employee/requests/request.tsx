@@ -2,14 +2,14 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import { useDecisionButtons } from '@/components/requests/decision-buttons';
 import { RequestView } from '@/components/requests/request-view';
 import { Button } from '@/components/ui/button';
-import { useAction, useApi } from '@/hooks/use-api';
+import { useAction, useWithdrawable } from '@/hooks/use-api';
 import { call } from '@/lib/api';
 import { approvalApi } from '@/shared/api/approvals';
 import { requestApi } from '@/shared/api/requests';
 
 export function RequestScreen({ route }: StaticScreenProps<{ id: string }>) {
   const { id } = route.params;
-  const query = useApi(requestApi.get, { id });
+  const query = useWithdrawable(requestApi.get, { id });
   const request = query.data;
   const { buttonsFor, dialog } = useDecisionButtons(approvalApi);
   const cancel = useAction((version: number) => call(requestApi.decide, { id, version, action: 'cancel' }), {

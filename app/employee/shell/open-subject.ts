@@ -3,10 +3,24 @@ import type { Subject } from '@/lib/device/notifications.types';
 import { lastSeenBy } from '@/lib/last-seen';
 import { employeeSession } from '@/lib/owner';
 import { showArea } from '@/lib/session';
+import type { MessagePhrase } from '@/shared/message-wording';
 
 type Navigate = NavigationProp<ReactNavigation.RootParamList>['navigate'];
 
-export function openSubject(navigate: Navigate, { kind, subjectId: id }: Subject) {
+type PlainScreen = 'Announcements' | 'MyData' | 'ReferencePhoto';
+
+/** Messages that open another screen than the rest of their kind. */
+const SCREEN_OF_KEY: Partial<Record<string, PlainScreen>> = {
+  announcement_withdrawn: 'Announcements',
+  photo_approved: 'ReferencePhoto',
+  photo_declined: 'ReferencePhoto',
+  data_erased: 'MyData',
+  deletion_declined: 'MyData',
+} satisfies Partial<Record<MessagePhrase[0], PlainScreen>>;
+
+export function openSubject(navigate: Navigate, { kind, subjectId: id, key }: Subject) {
+  const ownScreen = key && SCREEN_OF_KEY[key];
+  if (ownScreen) return navigate(ownScreen);
   const openTab = (screen: 'Home' | 'Time' | 'Requests' | 'Payslips') => navigate('Tabs', { screen }, { pop: true });
   switch (kind) {
     case 'approval':

@@ -9,7 +9,7 @@ import { findEmployee } from '@/server/features/employees/lookup';
 import { CommittedRefusal } from '@/server/http/handler';
 import { isStaff } from '@/server/services/access';
 import type { Context } from '@/server/services/context';
-import { CODE_DIGITS, CODE_LIFETIME_MIN } from '@/shared/api/auth';
+import { CODE_DIGITS, CODE_LIFETIME_MIN, MOST_LIVE_CODES } from '@/shared/api/auth';
 import { DAY_MS, MINUTE_MS } from '@/shared/calendar';
 import { invalid } from '@/shared/contract/api-error';
 
@@ -17,7 +17,6 @@ export type OneTimeCode = typeof oneTimeCodes.$inferSelect;
 type CodeContext = Pick<Context, 'db' | 'clock'>;
 
 const LIFETIME_MS = CODE_LIFETIME_MIN * MINUTE_MS;
-const MOST_LIVE_CODES = 5;
 
 /**
  * Refusing a much-guessed address would let a stranger lock its owner out. So guessing closes nothing: it makes the

@@ -39,7 +39,7 @@ export async function authenticate(context: Context, token: string): Promise<Act
       expiresAt: sessions.expiresAt,
       role: employees.role,
       separatedOn: lastDayEmployed,
-      device: { deviceId: devices.deviceId, browser: devices.browser },
+      device: { deviceId: devices.deviceId, browser: devices.browser, outsideLimit: devices.outsideLimit },
       assist: { id: signInAssists.id, helperId: signInAssists.helperId, clearance: signInAssists.clearance },
     })
     .from(sessions)

@@ -1,6 +1,6 @@
 import { setTimeout as pause } from 'node:timers/promises';
 import { eq } from 'drizzle-orm';
-import { devices, sessions } from '@/server/db/schema/accounts';
+import { sessions } from '@/server/db/schema/accounts';
 import type { Employee } from '@/server/db/schema/employees';
 import { findAddressAssist } from '@/server/features/employees/assists';
 import { about, findEmployee, isGoneBy } from '@/server/features/employees/lookup';
@@ -13,7 +13,8 @@ import { isClearedFor } from '@/shared/clearance';
 import { forbidden } from '@/shared/contract/api-error';
 import type { Route } from '@/shared/contract/route';
 import { acceptCode, findByLogin, hasTooManyCodes, issueCode, type OneTimeCode, spendCode, wrongCode } from './codes';
-import { activeDevicesOf, signInOnDevice } from './devices';
+import { signInOnDevice } from './device-limit';
+import { askForRelease } from './devices';
 import { hasAuthenticator, mustSetUpAuthenticator, passSecondStep } from './second-step';
 import { startSession } from './sessions';
 
@@ -103,7 +104,7 @@ export const signInHandlers = [
 
   handleCodeTry(authApi.askForRelease, async (context) => {
     const { employee } = await acceptSignInCode(context);
-    await context.db.update(devices).set({ releaseAskedAt: context.clock.now() }).where(activeDevicesOf(employee.id));
+    await askForRelease(context, employee.id);
   }),
 
   handle(authApi.signOut, async ({ db, actor }) => {

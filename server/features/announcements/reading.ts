@@ -5,7 +5,7 @@ import { announcementReads, announcements } from '@/server/db/schema/announcemen
 import { handle } from '@/server/http/handler';
 import { markDealtWith } from '@/server/services/messages';
 import { myAnnouncementApi } from '@/shared/api/announcements';
-import { notFound } from '@/shared/contract/api-error';
+import { ApiError } from '@/shared/contract/api-error';
 import { publishedTo } from './audience';
 
 const EXCERPT_LENGTH = 140;
@@ -35,7 +35,7 @@ function selectFor(db: Db, employeeId: string) {
 async function findPublished(db: Db, employeeId: string, id: string) {
   const isPublished = await publishedTo(db, employeeId);
   const [announcement] = await selectFor(db, employeeId).where(and(isPublished, eq(announcements.id, id)));
-  if (!announcement) throw notFound('announcement');
+  if (!announcement) throw new ApiError(404, 'not_found', 'HR has withdrawn this announcement.');
   return announcement;
 }
 

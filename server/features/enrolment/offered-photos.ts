@@ -1,7 +1,8 @@
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, desc, eq, inArray } from 'drizzle-orm';
 import type { Db } from '@/server/db/connection';
 import { readPage } from '@/server/db/paging';
 import { media } from '@/server/db/schema/media';
+import { messages } from '@/server/db/schema/messages';
 import { offeredPhotos, referencePhotos } from '@/server/db/schema/reference-photos';
 import { about, findEmployee, withEmployeeNames } from '@/server/features/employees/lookup';
 import { handle, handleInSteps, type RequestContext } from '@/server/http/handler';
@@ -34,6 +35,20 @@ async function photosOf(db: Db, employeeId: string) {
   return { offered, enrolled: await listReferences(db, [employeeId]) };
 }
 
+/** HR's last answer, if it was no. Declined photos are erased, so only the message holds the reason. */
+async function findLastDecline(db: Db, employeeId: string) {
+  const news = await db
+    .select()
+    .from(messages)
+    .where(and(eq(messages.employeeId, employeeId), eq(messages.kind, 'profile')))
+    .orderBy(desc(messages.id));
+  for (const { phrase, sentAt } of news) {
+    if (phrase?.[0] === 'photo_approved') break;
+    if (phrase?.[0] === 'photo_declined') return { reason: phrase[1], at: sentAt };
+  }
+  return undefined;
+}
+
 /** A waiting photo never changes, since a newer one has its own id. So the id is the version that was seen. */
 async function noLongerWaiting(context: Context, id: string) {
   const isApproved = await context.db.$count(
@@ -57,7 +72,12 @@ async function takeOffer(context: Context & Pick<RequestContext, 'audit'>, id: s
 }
 
 export const offeredPhotoHandlers = [
-  handle(enrolmentApi.mine, ({ db, actor }) => photosOf(db, actor.employeeId)),
+  handle(enrolmentApi.mine, async ({ db, actor }) => {
+    const { offered, enrolled } = await photosOf(db, actor.employeeId);
+    const declined = offered ? undefined : await findLastDecline(db, actor.employeeId);
+    const stands = declined && enrolled.every(({ consentedAt }) => consentedAt <= declined.at);
+    return { offered, enrolled, declinedFor: stands ? declined.reason : null };
+  }),
 
   handleInSteps(enrolmentApi.offer, async (request, commit) => {
     const { actor, input } = request;

@@ -1,0 +1,3 @@
+import { Camera } from 'expo-camera';
+
+export const requestCameraPermission = async () => (await Camera.requestCameraPermissionsAsync()).granted;

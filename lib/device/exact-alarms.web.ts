@@ -1,0 +1,2 @@
+// A browser sets no reminders.
+export const askOnceForExactAlarms = async () => false;

@@ -1,0 +1,1 @@
+export const findInAppBrowser = (): { browserName: string; link: string } | undefined => undefined;
