@@ -2,7 +2,7 @@ import { afterEach, describe, expect, test, vi } from 'vitest';
 import { clientFor } from '@/dev/company/actors';
 import { honestSubmission, uploadJpeg } from '@/dev/company/steps';
 import { auditEntries } from '@/server/db/schema/audit';
-import { signInOnDevice } from '@/server/features/accounts/devices';
+import { signInOnDevice } from '@/server/features/accounts/device-limit';
 import { findEmployee } from '@/server/features/employees/lookup';
 import { faceCheckApi } from '@/shared/api/face-check';
 import { officeApi } from '@/shared/api/offices';

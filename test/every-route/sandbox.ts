@@ -7,7 +7,7 @@ import { jobs } from '@/server/db/schema/jobs';
 import { transaction } from '@/server/db/transaction';
 import { features } from '@/server/features';
 import { issueCode } from '@/server/features/accounts/codes';
-import { signInOnDevice } from '@/server/features/accounts/devices';
+import { signInOnDevice } from '@/server/features/accounts/device-limit';
 import { authenticate, startSession } from '@/server/features/accounts/sessions';
 import { findEmployee } from '@/server/features/employees/lookup';
 import { payMeasurer } from '@/server/features/payroll/measure';
