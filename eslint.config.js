@@ -35,6 +35,7 @@ const FEATURES = [
   'profile',
   'time-records',
   'punches',
+  'store-review',
   'leave',
   'requests',
   'media',

@@ -25,8 +25,20 @@ function EnlargedPhoto({ url, label, onClose }: Pick<Props, 'url' | 'label'> & {
       onClose={onClose}
       actions={
         <>
-          <Button {...zoomButton} icon="remove" label="Zoom out" disabled={zoom === 1} onPress={() => setZoom(zoom / 2)} />
-          <Button {...zoomButton} icon="add" label="Zoom in" disabled={zoom === MOST_ZOOM} onPress={() => setZoom(zoom * 2)} />
+          <Button
+            {...zoomButton}
+            icon="remove"
+            label="Zoom out"
+            disabled={zoom === 1}
+            onPress={() => setZoom(zoom / 2)}
+          />
+          <Button
+            {...zoomButton}
+            icon="add"
+            label="Zoom in"
+            disabled={zoom === MOST_ZOOM}
+            onPress={() => setZoom(zoom * 2)}
+          />
         </>
       }
     >

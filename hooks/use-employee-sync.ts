@@ -27,7 +27,10 @@ export function useEmployeeSync() {
   useEffect(() => {
     if (!token || !employed) return void notifications.clear();
     // Without the setting, reminders still come, only later.
-    notifications.askPermission().then(askOnceForExactAlarms).then(setBackFromAlarmSetting, () => {});
+    notifications
+      .askPermission()
+      .then(askOnceForExactAlarms)
+      .then(setBackFromAlarmSetting, () => {});
     let refresh: ReturnType<typeof setTimeout> | undefined;
     const stopListening = push.onMessage((message) => {
       void showMessage(message);

@@ -3,8 +3,11 @@ import type { Settings } from './config/settings';
 import { connect } from './db/connection';
 import { recordSealingKey } from './db/key-rotation';
 import { features } from './features';
+import { authenticateReviewer } from './features/accounts/reviewers';
 import { authenticate } from './features/accounts/sessions';
 import { payMeasurer } from './features/payroll/measure';
+import { reviewerHandlers } from './features/store-review';
+import { onlyForReviewers } from './features/store-review/gate';
 import { apiRouter } from './middleware/api-router';
 import { renewDeviceCookie } from './middleware/device-cookie';
 import { errorHandler, unknownRoute } from './middleware/error-handler';
@@ -49,6 +52,7 @@ export async function createServer({ webFolder, ...parts }: ServerParts) {
   app.set('trust proxy', settings.TRUSTED_PROXIES ?? false);
   app.use(requestLog(context.log), securityHeaders(settings), requireHttps, renewDeviceCookie());
   if (settings.METRICS_TOKEN) app.use(metrics(context.db, settings.METRICS_TOKEN));
+  app.use(onlyForReviewers(apiRouter(context, reviewerHandlers, authenticateReviewer, payMeasurer)));
   app.use(
     apiRouter(
       context,

@@ -15,7 +15,8 @@ export const WORST_ACCURACY_M = 100;
 const ACCURACY_ALLOWANCE_M = 50;
 
 /** A phone that doesn't know its accuracy gives 0. */
-export const isAccurateEnough = ({ accuracyM }: Pick<Fix, 'accuracyM'>) => accuracyM > 0 && accuracyM <= WORST_ACCURACY_M;
+export const isAccurateEnough = ({ accuracyM }: Pick<Fix, 'accuracyM'>) =>
+  accuracyM > 0 && accuracyM <= WORST_ACCURACY_M;
 
 const radians = (degrees: number) => (degrees * Math.PI) / 180;
 

@@ -33,4 +33,3 @@ export const privacySections = ({ name, address, phone, selfieRetentionDays }: D
     'For a copy or a deletion, open More and then My data in Tapat, or ask HR.',
   ],
 });
-

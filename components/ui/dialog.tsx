@@ -32,7 +32,13 @@ function Panel({ title, onClose, actions, atTop, wide, children }: Props) {
   useDialogFocus(bodyId);
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.scrim, atTop && { justifyContent: 'flex-start' }]}>
-      <View style={[styles.panel, wide && { maxWidth: '100%' }, { marginTop: insets.top + 16, marginBottom: insets.bottom + 16 }]}>
+      <View
+        style={[
+          styles.panel,
+          wide && { maxWidth: '100%' },
+          { marginTop: insets.top + 16, marginBottom: insets.bottom + 16 },
+        ]}
+      >
         <Row style={styles.part}>
           <Text variant="heading" style={{ flex: 1 }}>
             {title}

@@ -5,10 +5,11 @@ import { ListRow } from './rows';
 import { Text } from './text';
 
 type Props = Omit<ComponentProps<typeof ListRow>, 'trailing'> & {
- excerpt: string | null;
- /** For a text that may be shown nowhere else. */
- whole?: boolean;
- isNew: boolean };
+  excerpt: string | null;
+  /** For a text that may be shown nowhere else. */
+  whole?: boolean;
+  isNew: boolean;
+};
 
 /** A message or an announcement in its list. */
 export function NewsCard({ excerpt, whole, isNew, onPress, ...row }: Props) {

@@ -78,7 +78,7 @@ export function QueryView<Data>({ query, children }: { query: Readable<Data>; ch
     if (hasCode(error, 'forbidden'))
       return <EmptyState icon="lock-closed" color="gold" title="Not open to you" message={error.message} />;
     if (hasCode(error, 'not_found'))
-      return <EmptyState icon="file-tray" color="blue" title="No longer here" message={error.message} />;
+      return <EmptyState icon="file-tray" color="blue" title="Nothing to show" message={error.message} />;
     return (
       <EmptyState
         icon={offline ? 'cloud-offline' : 'alert-circle'}

@@ -10,7 +10,8 @@ const ASKED_KEY = 'tapat.asked-for-exact-alarms';
 
 const QUESTION: Question = {
   title: 'Get reminders on time?',
-  message: 'Android can hold a reminder back until your shift has begun. Allow alarms and reminders on the next screen.',
+  message:
+    'Android can hold a reminder back until your shift has begun. Allow alarms and reminders on the next screen.',
   action: 'Open Settings',
   declining: 'No thanks',
 };

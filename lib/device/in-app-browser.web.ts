@@ -7,6 +7,9 @@ export function findInAppBrowser() {
   if (!isInApp || isOnHomeScreen()) return undefined;
   const { protocol, host, pathname, search, href } = location;
   return /Android/.test(ua)
-    ? { browserName: 'my browser', link: `intent://${host}${pathname}${search}#Intent;scheme=${protocol.replace(':', '')};end` }
+    ? {
+        browserName: 'my browser',
+        link: `intent://${host}${pathname}${search}#Intent;scheme=${protocol.replace(':', '')};end`,
+      }
     : { browserName: 'Safari', link: `x-safari-${href}` };
 }

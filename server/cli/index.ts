@@ -1,6 +1,6 @@
 import { driverErrorOf } from '@/server/db/errors';
 import { ApiError } from '@/shared/contract/api-error';
-import { createAdmin, resetAuthenticator, signInCode } from './account-commands';
+import { createAdmin, endReviewAccount, resetAuthenticator, reviewAccount, signInCode } from './account-commands';
 import type { Command } from './command';
 import { rotateKey, verify } from './data-commands';
 import { ruleDifferences } from './rule-differences';
@@ -10,6 +10,8 @@ const commands: Record<string, Command> = {
   'create-admin': createAdmin,
   'sign-in-code': signInCode,
   'reset-authenticator': resetAuthenticator,
+  'review-account': reviewAccount,
+  'close-review-account': endReviewAccount,
   'check-file': checkFile,
   verify,
   'rule-differences': ruleDifferences,

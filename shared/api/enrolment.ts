@@ -28,9 +28,12 @@ export const enrolmentApi = {
     scope: 'mobile',
     summary: 'Read own reference photos',
     input: nothing,
-    output: z.object({ enrolled: z.array(photo), offered: photo.extend(photoSet.shape).nullable(),
-/** HR's reason, until other photos are sent or enrolled. */
-declinedFor: z.string().nullable() }),
+    output: z.object({
+      enrolled: z.array(photo),
+      offered: photo.extend(photoSet.shape).nullable(),
+      /** HR's reason, until other photos are sent or enrolled. */
+      declinedFor: z.string().nullable(),
+    }),
   }),
   offer: route({
     method: 'POST',

@@ -206,6 +206,8 @@ const timeClock = z.object({
   ),
   /** While one of these is open, they may punch outside every zone. */
   anywhere: z.array(z.object({ allowsBrowser: z.boolean(), ...placeTerms })).optional(),
+  /** The caller is a browser outside the device limit, and can't punch until a device is released. */
+  waitsForPlace: z.literal(true).optional(),
   hiredOn: calendarDate.optional(),
   separatedOn: calendarDate.nullish(),
   days: z.array(clockDay),

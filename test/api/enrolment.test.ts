@@ -122,6 +122,24 @@ test('a declined photo is deleted, and the employee is told why', async () => {
   });
 });
 
+test('HR’s reason for declining stays until other photos are sent or enrolled', async () => {
+  const { hr, hire } = await setUpCompany(server);
+  const ana = await hire();
+  const reasonShown = async () => (await ana.call(enrolmentApi.mine, {})).declinedFor;
+  async function decline(reason) {
+    await hr(enrolmentApi.decline, { id: (await hr(enrolmentApi.offered, {})).rows[0].id, reason });
+    expect(await reasonShown()).toBe(reason);
+  }
+  await offer(ana, faces.own.reference());
+  await decline('Take off the cap. Face the window.');
+  await offer(ana, faces.own.reference());
+  expect(await reasonShown()).toBeNull();
+  await decline('Come to HR, and we will take them.');
+  server.clock.advance(DAY_MS);
+  await enrol(hr, ana.id, await faces.own.reference());
+  expect(await reasonShown()).toBeNull();
+});
+
 test('one face enrolled as two employees is shown to HR, and not refused', async () => {
   const { hr, hire } = await setUpCompany(server);
   const ana = await hire({ face: faces.own });

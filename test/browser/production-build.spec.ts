@@ -2,6 +2,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { expect } from '@playwright/test';
 import getPort from 'get-port';
 import { startBuiltServer } from '@/dev/server/built-server';
+import { findTooNew } from '@/test/support/old-browsers';
 import { test } from './fixtures';
 
 test('the production bundles hold nothing from dev/, test/ or bench/', () => {
@@ -19,6 +20,29 @@ test('no source map is served, and nothing of the admin area loads before it is 
   for (const file of ['index.html', 'service-worker.js']) {
     const text = readFileSync(`dist/web/${file}`, 'utf8');
     expect(text.match(/_expo\/[^"]+|[\w-]+\.css/g)).toEqual([expect.stringMatching(/\/index-\w+\.js$/)]);
+  }
+});
+
+/** lib/device/built-ins.web.ts adds these. */
+const ADDED = [];
+/** Each use of these checks for it first, or is of something else with the same name. */
+const HARMLESS = [];
+
+test('the scripts and the service worker use nothing that Safari 15.3 or Chromium 96 lacks', () => {
+  const tooNew =
+    'class A { static {} } /(?<=a)b/; [].toSorted(); Object.groupBy; navigator.wakeLock; new BroadcastChannel()';
+  expect(findTooNew(tooNew)).toHaveLength(6);
+  const scripts = readdirSync('dist/web', { recursive: true, encoding: 'utf8' }).filter((file) => file.endsWith('.js'));
+  expect(scripts).toContain('service-worker.js');
+  for (const file of scripts) {
+    const allowed = file === 'service-worker.js' ? [] : [...ADDED, ...HARMLESS];
+    const found = findTooNew(readFileSync(`dist/web/${file}`, 'utf8'));
+    expect
+      .soft(
+        found.filter((name) => !allowed.includes(name)),
+        file,
+      )
+      .toEqual([]);
   }
 });
 

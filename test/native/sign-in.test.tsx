@@ -1,7 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 import * as SecureStore from 'expo-secure-store';
-import { useSession } from '@/lib/session';
+import { Linking } from 'react-native';
+import { beginSession, useSession } from '@/lib/session';
 import { authApi } from '@/shared/api/auth';
+import { profileApi } from '@/shared/api/profile';
 import { punchApi } from '@/shared/api/punches';
 import { startFakeServer } from '@/test/fake-server/server';
 import { openApp, press, see, server, signIn, type } from './phone';
@@ -88,4 +90,29 @@ test('a keychain that fails at start offers another try, and the session is stil
   await see('Your sign-in can’t be read yet');
   await press('Try again');
   await see('Hello, Ana');
+});
+
+test.each([
+  ['1042', /only if HR has an address for you/],
+  ['ana@example.tset', /only if HR has ana@example.tset on file/],
+])('asking again as %s promises no code that the server may not have sent', async (login, advice) => {
+  openApp();
+  await type('E-mail', login);
+  await press('Send code');
+  await press('Send a new code');
+  await see(advice);
+  expect(screen.queryByText('A new code is on its way')).toBeNull();
+});
+
+test('the code for a new address can be asked for again from its dialog', async () => {
+  jest.mocked(Linking.getInitialURL).mockResolvedValue('tapat://me/profile/contact');
+  beginSession(server.records.startSession(server.records.ana));
+  Object.assign(server.records.ana.profile, { phone: null });
+  openApp();
+  await type('E-mail', 'new@example.test');
+  await press('Save');
+  await press('Send a new code');
+  await see('A new code is on its way');
+  expect(server.callsTo(profileApi.update).map(({ input }) => input.email)).toEqual(Array(2).fill('new@example.test'));
+  jest.mocked(Linking.getInitialURL).mockResolvedValue(null);
 });

@@ -12,11 +12,11 @@ async function settle(accuracies, { enoughM = 100, stop = undefined } = {}) {
   const settling = settleFix(
     async (report) => {
       for (const [second, accuracyM] of Object.entries(accuracies))
- setTimeout(() => report({ lat: 0, lng: 0, accuracyM }), second * 1000);
+        setTimeout(() => report({ lat: 0, lng: 0, accuracyM }), second * 1000);
       return { remove };
     },
     ({ accuracyM }) => shown.push(accuracyM) && accuracyM > 0 && accuracyM <= enoughM,
- stop,
+    stop,
   ).then((located) => ({ shown, result: located.accuracyM ?? located, seconds: (Date.now() - startedAt) / 1000 }));
   await vi.runAllTimersAsync();
   expect(remove).toHaveBeenCalledOnce();

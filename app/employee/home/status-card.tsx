@@ -12,6 +12,7 @@ import { punchStateAt } from '@/shared/punch-state';
 import { ClockButtons } from './clock-buttons';
 import { ClockFace } from './clock-face';
 import { DayNotices } from './day-notices';
+import { IfDeviceCanPunch } from './device-notices';
 import { EnrolmentNotice } from './enrolment-notice';
 import { ShiftLine } from './shift-line';
 
@@ -53,7 +54,9 @@ export function StatusCard({ timeClock }: { timeClock: TimeClock }) {
     <Card>
       <ClockFace state={state} now={now} />
       {timeClock.faceEnrolled ? (
-        <ClockButtons next={state.next} breaks={state.breaks} />
+        <IfDeviceCanPunch timeClock={timeClock}>
+          <ClockButtons next={state.next} breaks={state.breaks} />
+        </IfDeviceCanPunch>
       ) : (
         <EnrolmentNotice punchExempt={timeClock.punchExempt} />
       )}

@@ -32,9 +32,13 @@ function ConfirmEmail({
   );
   const resend = useAction(() => call(profileApi.update, { email }), { done: 'A new code is on its way' });
   return (
-    <FormDialog title="Confirm your new e-mail" form={form} submitLabel="Confirm"
+    <FormDialog
+      title="Confirm your new e-mail"
+      form={form}
+      submitLabel="Confirm"
       otherActions={<Button kind="quiet" label="Send a new code" busy={resend.busy} onPress={resend.run} />}
-      onClose={onClose}>
+      onClose={onClose}
+    >
       <Text>We sent a code to {email}. Until you enter it, you sign in as before.</Text>
       <CodeField form={form} name="code" />
     </FormDialog>

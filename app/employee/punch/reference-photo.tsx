@@ -61,7 +61,7 @@ export function ReferencePhotoScreen() {
         <QueryView query={query}>
           {({ enrolled, offered, declinedFor }) => (
             <>
-{declinedFor && <DeclinedPhotos reason={declinedFor} />}
+              {declinedFor && <DeclinedPhotos reason={declinedFor} />}
               {offered && (
                 <Banner
                   title="Waiting for HR"

@@ -28,6 +28,8 @@ export const TRIES_REMEMBERED_MS = 30 * DAY_MS;
 
 export const wrongCode = () => invalid({ code: 'This code is wrong or has expired. Check it, or ask for a new one.' });
 
+export const randomDigits = (length: number) => Array.from({ length }, () => randomInt(10)).join('');
+
 const hashOf = (employeeId: string, code: string) => keyedHash(`${employeeId} ${code}`);
 
 async function wrongTries({ db, clock }: CodeContext, whose?: SQL) {
@@ -101,7 +103,7 @@ export async function issueCode(
     (await wrongTries(context, eq(oneTimeCodes.employeeId, issued.employeeId))) >= MOST_TRIES.person ||
     (await isCompanyGuessedAt(context));
   const digits = guessedAt ? CODE_DIGITS.long : CODE_DIGITS.usual;
-  const code = Array.from({ length: digits }, () => randomInt(10)).join('');
+  const code = randomDigits(digits);
   const expiresAt = new Date(+context.clock.now() + LIFETIME_MS);
   await context.db
     .insert(oneTimeCodes)

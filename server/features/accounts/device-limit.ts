@@ -5,6 +5,7 @@ import { devices, sessions } from '@/server/db/schema/accounts';
 import type { Employee } from '@/server/db/schema/employees';
 import { offices } from '@/server/db/schema/offices';
 import { punches } from '@/server/db/schema/punches';
+import { lastsUntil, remoteArrangements } from '@/server/db/schema/remote-work';
 import { rosterEntries } from '@/server/db/schema/roster';
 import { findEmployee } from '@/server/features/employees/lookup';
 import { officesOf } from '@/server/features/offices/lookup';
@@ -33,6 +34,12 @@ async function loadPlaces(db: Db, employee: Employee) {
 async function canPunchFromBrowser(context: DeviceContext, employeeId: string) {
   const { db } = context;
   if ((await officesOf(db, employeeId)).some(({ allowsBrowser }) => allowsBrowser)) return true;
+  const isRemoteInBrowser = and(
+    eq(remoteArrangements.employeeId, employeeId),
+    eq(remoteArrangements.allowsBrowser, true),
+    lastsUntil(today(context)),
+  );
+  if (await db.$count(remoteArrangements, isRemoteInBrowser)) return true;
   const [visit] = await db
     .select({ id: offices.id })
     .from(rosterEntries)
@@ -114,7 +121,7 @@ export async function waitsForPlace(db: Db, { employeeId, device }: Actor) {
 }
 
 /** A browser outside the limit takes a place before it punches, and is refused if none is free. */
-export async function takePlace(context: DeviceContext, { employeeId, device }: Actor) {
+export async function takePlace(context: DeviceContext, { employeeId, device }: Pick<Actor, 'employeeId' | 'device'>) {
   if (!device?.outsideLimit) return;
   await atomically(context, async ({ db }) => {
     const employee = await findEmployee(db, employeeId, { lock: true });

@@ -11,8 +11,7 @@ import { conflict, notFound } from '@/shared/contract/api-error';
 
 const DAYS_BETWEEN_REMOVALS = 30;
 
-const activeDevicesOf = (employeeId: string) =>
-  and(eq(devices.employeeId, employeeId), eq(devices.status, 'active'));
+const activeDevicesOf = (employeeId: string) => and(eq(devices.employeeId, employeeId), eq(devices.status, 'active'));
 export const listDevices = (db: Db, employeeId: string) =>
   db.select().from(devices).where(activeDevicesOf(employeeId)).orderBy(devices.registeredAt);
 

@@ -1,6 +1,7 @@
-import { and, eq, isNull, lt, notExists } from 'drizzle-orm';
+import { and, eq, isNull, lt, lte, notExists } from 'drizzle-orm';
 import { oneTimeCodes, sessions, signInAssists } from '@/server/db/schema/accounts';
 import { rateCounts } from '@/server/db/schema/operations';
+import { reviewerCodes } from '@/server/db/schema/store-review';
 import { forgetExpiredKeys } from '@/server/http/idempotency';
 import { defineJob } from '@/server/services/jobs/queue';
 import { TRIES_REMEMBERED_MS } from './codes';
@@ -10,6 +11,7 @@ export const forgetExpiredAccess = defineJob({
   everySeconds: 3600,
   async run({ db, clock }) {
     await db.delete(sessions).where(lt(sessions.expiresAt, clock.now()));
+    await db.delete(reviewerCodes).where(lte(reviewerCodes.expiresAt, clock.now()));
     await db.delete(rateCounts).where(lt(rateCounts.expiresAt, clock.now()));
     await forgetExpiredKeys({ db, clock });
     const expired = lt(oneTimeCodes.expiresAt, clock.now());

@@ -15,6 +15,7 @@ import type { Route } from '@/shared/contract/route';
 import { acceptCode, findByLogin, hasTooManyCodes, issueCode, type OneTimeCode, spendCode, wrongCode } from './codes';
 import { signInOnDevice } from './device-limit';
 import { askForRelease } from './devices';
+import { acceptReviewerCode, isReviewer, signInReviewer } from './reviewers';
 import { hasAuthenticator, mustSetUpAuthenticator, passSecondStep } from './second-step';
 import { startSession } from './sessions';
 
@@ -69,6 +70,10 @@ export const signInHandlers = [
   }),
 
   handleCodeTry(authApi.checkCode, async (context) => {
+    if (isReviewer(context.input.email)) {
+      await acceptReviewerCode(context, context.input.code);
+      return { opensAdminArea: false, needsAuthenticatorCode: false };
+    }
     const { employee, code } = await acceptSignInCode(context);
     const opensAdminArea = !(await whyAdminAreaIsClosed(context, employee, code));
     return {
@@ -78,6 +83,7 @@ export const signInHandlers = [
   }),
 
   handleCodeTry(authApi.verify, async (context) => {
+    if (isReviewer(context.input.email)) return signInReviewer(context, context.input);
     const { employee, code } = await acceptSignInCode(context);
     await spendCode(context, code);
     return signInOnDevice(context, employee, context.input, code.assistId);

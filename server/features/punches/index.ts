@@ -1,3 +1,4 @@
+import { waitsForPlace } from '@/server/features/accounts/device-limit';
 import { type Feature, handle } from '@/server/http/handler';
 import { punchApi } from '@/shared/api/punches';
 import { recheckWaitingPunches } from './face-check';
@@ -10,7 +11,10 @@ import { readTimeClock } from './time-clock';
 export const punchesFeature: Feature = {
   jobs: [recheckWaitingPunches],
   handlers: [
-    handle(punchApi.timeClock, (context) => readTimeClock(context, context.actor.employeeId)),
+    handle(punchApi.timeClock, async (context) => ({
+      ...(await readTimeClock(context, context.actor.employeeId)),
+      waitsForPlace: (await waitsForPlace(context.db, context.actor)) || undefined,
+    })),
     handle(punchApi.submit, (context) => submitPunch(context, context.actor, context.input)),
     ...hrPunchHandlers,
     ...reviewHandlers,

@@ -2,6 +2,7 @@ import { eq } from 'drizzle-orm';
 import type { Db } from '@/server/db/connection';
 import { brokenUniqueKey } from '@/server/db/errors';
 import { isWithHr, punches } from '@/server/db/schema/punches';
+import { takePlace } from '@/server/features/accounts/device-limit';
 import { findEmployee } from '@/server/features/employees/lookup';
 import { facePolicyOf } from '@/server/features/enrolment/policy';
 import type { Actor } from '@/server/http/handler';
@@ -53,6 +54,7 @@ async function checkTimeAndPlace({ db, clock }: Context, { employeeId, device }:
     throw conflict('not_enrolled', 'You can clock in once HR has enrolled your reference photo.');
 
   const place = judgePlace(submitted, places, time.at, device?.browser ?? false);
+  if (!place.refusal) await takePlace({ db, clock }, { employeeId, device });
   const refusal = time.refusal ?? place.refusal;
   const faceSoFar = exempt ? ('passed' as const) : ('waiting' as const);
   const punch = {

@@ -11,7 +11,11 @@ import { ApiError } from '@/shared/contract/api-error';
 import { loadPeople, partiesTo } from './people';
 
 export const requestNotFound = () =>
-  new ApiError(404, 'not_found', 'This request is not with you, so there is nothing to do. It may have been reassigned.');
+  new ApiError(
+    404,
+    'not_found',
+    'This request is not with you, so there is nothing to do. It may have been reassigned.',
+  );
 
 export async function findRequest(db: Db, id: string): Promise<StoredRequest> {
   const [request] = await db.select().from(requests).where(eq(requests.id, id));
