@@ -20,9 +20,15 @@ const isInOldest = ({ __compat }) =>
 const featuresOf = (owner) =>
   Object.entries(owner)
     .map(([name, feature]) => [name.replace(/_static$/, ''), feature])
-    .filter(([name]) => /^[a-z\d]+$/i.test(name));
+    .filter(([name, feature]) => feature.__compat && /^[a-z\d]+$/i.test(name));
 
-const missingFrom = (owner) => featuresOf(owner).flatMap(([name, feature]) => (isInOldest(feature) ? [] : name));
+const presentIn = (owner) => featuresOf(owner).flatMap(([name, feature]) => (isInOldest(feature) ? name : []));
+
+/** A new static can share its name with an old method, as `Response.json` does. */
+function missingFrom(owner) {
+  const present = presentIn(owner);
+  return featuresOf(owner).flatMap(([name]) => (present.includes(name) ? [] : name));
+}
 
 const everything = { ...api, ...javascript.builtins };
 
@@ -51,8 +57,7 @@ const GLOBAL_OBJECTS = ['window', 'globalThis', 'self'];
 /** A script doesn't say whose method it calls, so only a name that no older built-in has can be told. */
 const olderMethods = new Set(
   featuresOf(javascript.builtins).flatMap(([, owner]) =>
-    featuresOf(owner).flatMap(([name, feature]) => (isInOldest(feature) ? name : [])),
-  ),
+presentIn(owner)),
 );
 const newerMethods = new Set(
   ['Array', 'String', 'Set', 'Map', 'ArrayBuffer', 'AbortSignal', 'HTMLInputElement']
