@@ -92,6 +92,7 @@ export const sizes = {
   sidebar: 250,
   header: 72,
   pageMargin: 16,
+  desktopMargin: 28,
   desktopFrom: 900,
   narrowPage: 720,
   widePage: 1280,

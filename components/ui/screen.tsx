@@ -56,7 +56,7 @@ export function usePageStyle(wide?: boolean) {
     width: '100%',
     maxWidth: wide ? sizes.widePage : sizes.narrowPage,
     alignSelf: 'center',
-    padding: useIsDesktop() ? 28 : sizes.pageMargin,
+    padding: useIsDesktop() ? sizes.desktopMargin : sizes.pageMargin,
   } as const;
 }
 

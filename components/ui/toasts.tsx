@@ -3,7 +3,7 @@ import { Pressable, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { radius, sizes, type Tone } from '@/constants/theme';
-import { useColors } from '@/hooks/use-theme';
+import { useColors, useIsDesktop } from '@/hooks/use-theme';
 import { clearNotice, type NoticeAction, useNotice } from '@/lib/notices';
 import { Banner } from './banner';
 import { Button } from './button';
@@ -11,13 +11,15 @@ import { Row } from './layout';
 
 const WIDEST = 440;
 const MARGIN = 8;
-const CLEAR_OF_BACK = sizes.pageMargin + sizes.target + MARGIN;
+/** Where a screen's Back button begins, at the furthest. */
+const BACK_STARTS = { phone: sizes.pageMargin, desktop: sizes.sidebar + sizes.desktopMargin };
 
 function Notice({ tone, text, action }: { tone: Tone; text: string | undefined; action?: NoticeAction }) {
   const colors = useColors();
   const { width } = useWindowDimensions();
+  const clearOfBack = BACK_STARTS[useIsDesktop() ? 'desktop' : 'phone'] + sizes.target + MARGIN;
   if (!text) return null;
-  const left = Math.max(CLEAR_OF_BACK, (width - WIDEST) / 2);
+  const left = Math.max(clearOfBack, (width - WIDEST) / 2);
   return (
     // It covers the heading, so a tap puts it away.
     <Pressable

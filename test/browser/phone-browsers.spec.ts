@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 import sharp from 'sharp';
+import { sessionOf } from '@/dev/company/actors';
 import { deviceApi } from '@/shared/api/devices';
 import { setUpCompany } from '@/test/support/company';
 import { faces } from '@/test/support/faces';
@@ -51,5 +52,23 @@ test('inside Messenger, the page sends people to a real browser, where it can go
   for (const { src, sizes } of [...icons, { src: appleIcon, sizes: '180x180' }]) {
     const { width, height } = await sharp(await (await phone.request.get(src)).body()).metadata();
     expect(`${width}x${height}`).toBe(sizes);
+  }
+});
+
+test('a notice leaves Back free, on a phone and beside the sidebar', async ({ server, openDevice }) => {
+  const { admin, hire } = await setUpCompany(server);
+  const ana = await hire();
+  const page = await openDevice();
+  await signIn(page, server, admin.email);
+  await see(page, 'HR back office');
+  for (const width of [390, 900]) {
+    await sessionOf(server, ana.id, 'mobile');
+    await page.setViewportSize({ width, height: 800 });
+    await page.goto(`/hr/employees/${ana.id}`);
+    await press(page, 'Release');
+    await page.getByRole('dialog').getByRole('button', { name: 'Release' }).click();
+    const notice = await page.getByRole('status').filter({ hasText: 'Device released' }).boundingBox();
+    const back = await page.getByRole('button', { name: 'Back', exact: true }).boundingBox();
+    expect(notice.x).toBeGreaterThan(back.x + back.width);
   }
 });

@@ -55,10 +55,7 @@ const OWNERS = { navigator: 'Navigator', document: 'Document', crypto: 'Crypto',
 const GLOBAL_OBJECTS = ['window', 'globalThis', 'self'];
 
 /** A script doesn't say whose method it calls, so only a name that no older built-in has can be told. */
-const olderMethods = new Set(
-  featuresOf(javascript.builtins).flatMap(([, owner]) =>
-presentIn(owner)),
-);
+const olderMethods = new Set(featuresOf(javascript.builtins).flatMap(([, owner]) => presentIn(owner)));
 const newerMethods = new Set(
   ['Array', 'String', 'Set', 'Map', 'ArrayBuffer', 'AbortSignal', 'HTMLInputElement']
     .flatMap((owner) => MISSING.members[owner])

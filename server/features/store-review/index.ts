@@ -16,8 +16,10 @@ import { payslipApi } from '@/shared/api/payslips';
 import { privacyApi } from '@/shared/api/privacy';
 import { profileApi } from '@/shared/api/profile';
 import { reportApi } from '@/shared/api/reports';
+import { TIME_REQUEST_TYPES } from '@/shared/api/request-kinds';
 import { requestPreviewApi } from '@/shared/api/request-previews';
 import { requestApi } from '@/shared/api/requests';
+import { codesOf } from '@/shared/collections';
 import { timeHandlers } from './time';
 
 const EMPTY_LISTS = [
@@ -60,6 +62,7 @@ export const reviewerHandlers: Handler[] = [
   handle(enrolmentApi.mine, async () => ({ enrolled: [], offered: null, declinedFor: null })),
   handle(privacyApi.notice, async () => ({ company: companyFields.parse({}), request: null })),
   handle(profileApi.get, async (context) => ({ ...PROFILE, id: context.actor.employeeId, hiredOn: today(context) })),
+  handle(requestApi.types, async () => codesOf(TIME_REQUEST_TYPES)),
   handle(requestPreviewApi.start, async (context) => ({ dateFrom: context.input.dateFrom ?? today(context) })),
   handle(requestPreviewApi.preview, async () => ({
     refusal: null,
