@@ -1,18 +1,7 @@
 import { z } from 'zod';
 import { ANY_STAFF } from '@/shared/access';
 import { addDays } from '@/shared/calendar';
-import {
-  across,
-  calendarDate,
-  centavos,
-  id,
-  oneOf,
-  optional,
-  positiveAmount,
-  text,
-  wholeNumber,
-  withId,
-} from '@/shared/contract/fields';
+import { across, calendarDate, centavos, id, oneOf, optional, positiveAmount, text, wholeNumber, withId } from '@/shared/contract/fields';
 import { nothing, route } from '@/shared/contract/route';
 import { LEAVING_CAUSES } from '@/shared/leaving-causes';
 import { KEEPS_RECORDS, type RecordField } from '@/shared/record-parts';
@@ -108,7 +97,7 @@ const timelineEvent = z.object({
   kind: oneOf(TIMELINE_EVENTS),
   employmentId: id,
   /** A term's value, a rate's centavos, a schedule's shift, or the reason for leaving. */
-  value: termValue.unwrap(),
+  value: z.union([termValue.unwrap(), centavos]),
   /** Of the pay group, office or shift that the value points at. */
   name: z.string().optional(),
   reason: z.string().nullish(),

@@ -127,7 +127,6 @@ export const bulkChangeHandler = handle(workforceApi.change, async (context) => 
   if (!(changesSchedule(change) || officeIds.length || payGroupId || supervisorId || rate || raisePercent))
     throw new ApiError(422, 'invalid', 'Choose at least one thing to change.');
   await refuseMissingReferences(db, employeeSchedules, { shiftId });
-  await refuseMissingReferences(db, employees, { supervisorId });
   if (payGroupId) await findOpenPayGroup(db, payGroupId);
 
   const share = await shareToTry(db, change.effectiveFrom, () => listChosenIds(context, people));
@@ -135,6 +134,7 @@ export const bulkChangeHandler = handle(workforceApi.change, async (context) => 
   const fields = fieldsSetBy(asked);
   const accessOf = await accessAmong(context, idsOf(chosen));
   for (const { id, name } of chosen) refuseOthersFields(accessOf(id), fields, name);
+  await refuseMissingReferences(db, employees, { supervisorId });
   const plans = await planChange(db, chosen, change, today(context));
   await refuseRaisingHiddenRates(context, plans, change);
   for (const plan of plans) askFirst(db, ...questionsAbout(plan, change));

@@ -92,6 +92,6 @@ export const lookalikeHandlers = [
     const [photo] = await withEmployeeNames(db, await selectPhotos(db).where(isIt));
     if (!photo) throw notFound('pair of photos');
     audit({ subject: photo.employeeName, employeeId: photo.employeeId });
-    await db.update(referencePhotos).set({ lookalikeId: null }).where(isIt);
+    await db.update(referencePhotos).set({ lookalikeId: null }).where(eq(referencePhotos.id, photo.id));
   }),
 ];

@@ -6,6 +6,7 @@ import { type Decider, movedOn, namedTier, outcomeOf, refusalOf, waitingTiers } 
 import { atomically, type Context } from '@/server/services/context';
 import { markFactsChanged } from '@/server/services/fact-changes';
 import { markDealtWith } from '@/server/services/messages';
+import { reachOf } from '@/server/services/reach';
 import { meansToCut } from '@/server/services/trial';
 import type { Decisions } from '@/shared/api/approvals';
 import { type Decision, isCashRequest, isTimeRequest } from '@/shared/api/requests';
@@ -75,6 +76,8 @@ export const decideRequest = (outer: Context, decider: Decider, { id, version, a
   });
 
 export async function decideEach(context: Context, decider: Decider, { ids, versions, ...verdict }: Decisions) {
+  // The write path wants the reach asked for, and with only unknown ids no decision would.
+  reachOf(context);
   const changes: RequestChange[] = [];
   const refused: { id: string; message: string }[] = [];
   for (const id of new Set(ids)) {
