@@ -14,7 +14,7 @@ import { employments, hasTermOn, isActiveOn } from '@/server/db/schema/employmen
 import { facePolicies } from '@/server/db/schema/face-checks';
 import { type Context, today } from '@/server/services/context';
 import { inReach } from '@/server/services/reach';
-import { ANY_STAFF, SEES_PAY } from '@/shared/access';
+import { ANY_STAFF, hasOneReach, holds, SEES_PAY } from '@/shared/access';
 import { type Need, NEED_MET_WITH, NEEDS } from '@/shared/api/employees';
 import type { ChosenPeople } from '@/shared/api/workforce';
 import type { CalendarDate } from '@/shared/calendar';
@@ -59,9 +59,13 @@ export async function hasWorkers(context: Context) {
   return found.length > 0;
 }
 
-/** Only among the people for whom the caller can meet it. */
-const hasNeed = (context: Context, need: Need) =>
-  and(inReach(context, NEED_MET_WITH[need]), needsOn(today(context))[need]);
+/** Of the people in the caller's reach, those for whom they can meet a need. With one reach, that is all or none. */
+function canMeet(context: Context, need: Need) {
+  const { access } = context.caller;
+  return hasOneReach(access) && holds(access, NEED_MET_WITH[need]) ? undefined : inReach(context, NEED_MET_WITH[need]);
+}
+
+const hasNeed = (context: Context, need: Need) => and(canMeet(context, need), needsOn(today(context))[need]);
 
 /** How many have each need, of the people for whom the caller can meet it. */
 export async function countNeeds(context: Context, among?: SQL) {
@@ -77,7 +81,7 @@ export async function countNeeds(context: Context, among?: SQL) {
       .select({ people: count() })
       .from(employees)
       .leftJoin(owner.table, eq(owner, employees.id))
-      .where(and(isNull(owner), staff, inReach(context, NEED_MET_WITH[need])));
+      .where(and(isNull(owner), staff, canMeet(context, need)));
     return [need, row!.people] as const;
   };
   const [[totals], ...lacking] = await Promise.all([

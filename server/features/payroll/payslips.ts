@@ -1,6 +1,6 @@
-import { and, count, desc, eq, getTableColumns, gte, type SQL, sql } from 'drizzle-orm';
+import { and, count, desc, eq, getTableColumns, gte, inArray, type SQL, sql } from 'drizzle-orm';
 import type { Db } from '@/server/db/connection';
-import { equalsIfGiven, ordered, withoutIndex } from '@/server/db/paging';
+import { equalsIfGiven, ordered } from '@/server/db/paging';
 import { employeeName, employees } from '@/server/db/schema/employees';
 import { payPeriods } from '@/server/db/schema/pay-groups';
 import { payslipDetails, payslips } from '@/server/db/schema/payslips';
@@ -15,6 +15,7 @@ import { notePayAdded } from '@/server/services/pay-changes/record';
 import { ofPayGroupsInReach, withPermissions } from '@/server/services/reach';
 import type { Reach } from '@/shared/access';
 import { payslipApi } from '@/shared/api/payslips';
+import { idsOf } from '@/shared/collections';
 import { conflict, notFound } from '@/shared/contract/api-error';
 import type { ListQuery } from '@/shared/contract/records';
 import { sumOf } from '@/shared/money';
@@ -124,10 +125,13 @@ async function readPayslip(db: Db, id: string, scope: SQL | undefined, reach: Re
 export const payslipHandlers = [
   handle(payslipApi.mine, ({ db, input, actor }) => listPayslips(db, input, visibleTo(actor))),
   handle(payslipApi.myPayslip, ({ db, input, actor }) => readPayslip(db, input.id, visibleTo(actor), 'everyone')),
-  handle(payslipApi.list, (context) => {
+  handle(payslipApi.list, async (context) => {
     const { db, input } = context;
     const chosen = and(equalsIfGiven(payslips.employeeId, input.employeeId), equalsIfGiven(payslips.held, input.held));
-    return listPayslips(db, input, and(withoutIndex(isVisibleRun(context)), chosen));
+    // Given the runs' ids, the database can tell a few payslips from nearly all, and reads each in the quicker way.
+    const visible = isVisibleRun(context);
+    const runs = visible && (await db.select({ id: payPeriods.id }).from(payPeriods).where(visible));
+    return listPayslips(db, input, and(runs && inArray(payslips.payPeriodId, idsOf(runs)), chosen));
   }),
   handle(payslipApi.get, async (context) => {
     const payslip = await readPayslip(context.db, context.input.id, isVisibleRun(context), payReachOf(context));

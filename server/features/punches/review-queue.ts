@@ -1,8 +1,9 @@
 import { and, count, desc, eq, gte, inArray, lt, max, type SQL, sql } from 'drizzle-orm';
 import type { MySqlColumn } from 'drizzle-orm/mysql-core';
 import { isAmong } from '@/server/db/bulk';
-import { equalsIfGiven, readPage } from '@/server/db/paging';
-import { employees } from '@/server/db/schema/employees';
+import type { Db } from '@/server/db/connection';
+import { equalsIfGiven, matching, readPage } from '@/server/db/paging';
+import { employees, employeeSearchColumns } from '@/server/db/schema/employees';
 import { punches } from '@/server/db/schema/punches';
 import { ofEmployeeMatching, withEmployeeNames } from '@/server/features/employees/lookup';
 import { countLookalikes } from '@/server/features/enrolment/lookalikes';
@@ -10,9 +11,9 @@ import { countOfferedPhotos } from '@/server/features/enrolment/offered-photos';
 import { asNowRead } from '@/server/features/time-records/directions';
 import { handle } from '@/server/http/handler';
 import { type Context, today } from '@/server/services/context';
-import { inReach, ofPeopleInReach } from '@/server/services/reach';
+import { inReach, ofPeopleInReach, outOfReach } from '@/server/services/reach';
 import { OFTEN_REFUSED, punchReviewApi } from '@/shared/api/punch-review';
-import type { Punch, RejectReason } from '@/shared/api/punches';
+import type { RejectReason } from '@/shared/api/punches';
 import { addDays } from '@/shared/calendar';
 import { idsOf } from '@/shared/collections';
 import { instantAt } from '@/shared/company-time';
@@ -45,19 +46,20 @@ interface Listing {
   chosen: SQL | undefined;
   order: (SQL | MySqlColumn)[];
   forceIndex?: string;
+  /** Where it was counted in a quicker way. */
+  total?: number;
 }
 
-async function pageOfPunches(
-  context: Context,
-  query: ListQuery & { source?: Punch['source'] },
-  { chosen, order, forceIndex }: Listing,
-) {
+const BY_EMPLOYEE = 'punches_by_employee';
+
+async function countPunches(db: Db, where: SQL | undefined, forceIndex?: string) {
+  const [all] = await db.select({ total: count() }).from(punches, { forceIndex }).where(where);
+  return all!.total;
+}
+
+async function pageOfPunches(context: Context, query: ListQuery, { chosen, order, forceIndex, ...listing }: Listing) {
   const { db } = context;
-  const where = and(
-    chosen,
-    equalsIfGiven(punches.source, query.source),
-    ofEmployeeMatching(db, punches.employeeId, query.search),
-  );
+  const where = and(chosen, ofEmployeeMatching(db, punches.employeeId, query.search));
   // Ids come from an index alone, so they are sorted much faster than whole rows.
   const { rows: page, total } = await readPage(
     query,
@@ -66,11 +68,7 @@ async function pageOfPunches(
       .from(punches, { forceIndex })
       .where(where)
       .orderBy(...order),
-    db
-      .select({ total: count() })
-      .from(punches, { forceIndex })
-      .where(where)
-      .then(([all]) => all!.total),
+    listing.total === undefined ? countPunches(db, where, forceIndex) : Promise.resolve(listing.total),
   );
   const rows = await db
     .select()
@@ -82,16 +80,30 @@ async function pageOfPunches(
   return { rows: await withEmployeeNames(db, marked), total };
 }
 
-/** Everyone's punches are read in the order of the index by status. That one has no person, so a reach reads its people's own. */
-async function latestInReach(context: Context, chosen: SQL | undefined): Promise<Listing> {
+/**
+ * Everyone's punches are read in the order of the index by status. That one has no person, so a few people's are read
+ * from their own. For most of the company, the count is everyone's less the others'.
+ */
+async function latestInReach(context: Context, chosen: SQL | undefined, search: string | undefined): Promise<Listing> {
+  const { db } = context;
   const reached = inReach(context);
-  if (!reached) return { chosen, order: [punches.at, punches.source, punches.id].map(desc) };
-  const people = await context.db.select({ id: employees.id }).from(employees).where(reached);
-  return {
-    chosen: and(chosen, isAmong(punches.employeeId, idsOf(people))),
-    order: [punches.at, punches.id].map(desc),
-    forceIndex: 'punches_by_employee',
-  };
+  const asIndexed = [punches.at, punches.source, punches.id].map(desc);
+  if (!reached) return { chosen, order: asIndexed };
+  const ofThose = async (people: SQL | undefined) =>
+    and(chosen, isAmong(punches.employeeId, idsOf(await db.select({ id: employees.id }).from(employees).where(people))));
+  const isOfMost = !search && (await db.$count(employees, reached)) * 2 > (await db.$count(employees));
+  if (!isOfMost)
+    return {
+      chosen: await ofThose(and(reached, matching(search, employeeSearchColumns))),
+      order: [punches.at, punches.id].map(desc),
+      forceIndex: BY_EMPLOYEE,
+    };
+  const [all, others] = await Promise.all([
+    countPunches(db, chosen),
+    ofThose(outOfReach(context)).then((theirs) => countPunches(db, theirs, BY_EMPLOYEE)),
+  ]);
+  const isReached = sql`(select ${reached} from ${employees} where ${employees.id} = ${punches.employeeId})`;
+  return { chosen: and(chosen, isReached), order: asIndexed, forceIndex: 'punches_by_status', total: all - others };
 }
 
 export const reviewHandlers = [
@@ -101,20 +113,21 @@ export const reviewHandlers = [
   // Someone's pay waits on each punch that doesn't count yet.
   handle(punchReviewApi.queue, (context) =>
     pageOfPunches(context, context.input, {
-      chosen: and(eq(punches.inReview, true), ofPeopleInReach(context, punches.employeeId)),
+      chosen: and(eq(punches.inReview, true), equalsIfGiven(punches.source, context.input.source), ofPeopleInReach(context, punches.employeeId)),
       order: [eq(punches.status, 'accepted'), punches.at, punches.id],
     }),
   ),
 
   handle(punchReviewApi.list, async (context) => {
-    const { status, weeksAgo } = context.input;
+    const { status, source, search, weeksAgo } = context.input;
     const weekEnding = addDays(today(context), -7 * weeksAgo);
     const chosen = and(
       eq(punches.status, status),
+      equalsIfGiven(punches.source, source),
       gte(punches.at, instantAt(addDays(weekEnding, -6))),
       lt(punches.at, instantAt(addDays(weekEnding, 1))),
     );
-    return pageOfPunches(context, context.input, await latestInReach(context, chosen));
+    return pageOfPunches(context, context.input, await latestInReach(context, chosen, search));
   }),
 
   // A refusal that HR overruled counts too: it is the surest sign of a poor reference photo.

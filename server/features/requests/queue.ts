@@ -1,4 +1,5 @@
 import { and, eq, inArray, ne, not, notExists, or, type SQL, sql } from 'drizzle-orm';
+import { withoutIndex } from '@/server/db/paging';
 import { employees } from '@/server/db/schema/employees';
 import { isActiveOn } from '@/server/db/schema/employments';
 import { isPending, requests } from '@/server/db/schema/requests';
@@ -54,7 +55,7 @@ async function isDecidableBy(context: Context, { employeeId, scope, apiKeyId }: 
   const withHr = or(lacksApprover(context), ...uncovered);
   return and(
     isPending,
-    ofPeopleInReach(context, requests.employeeId, 'leave'),
+    withoutIndex(ofPeopleInReach(context, requests.employeeId, 'leave')),
     (await hasStrandedRequests(context, employeeId, withHr)) ? undefined : ne(requests.employeeId, employeeId),
     apiKeyId ? withHr : or(byName, withHr),
   );
