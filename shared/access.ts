@@ -111,5 +111,16 @@ export const reachIn = (access: Access, needed: Needed): Reach =>
 
 export const holdsForEveryone = (access: Access, needed: Needed) => reachIn(access, needed) === 'everyone';
 
-export const hasPayGroup = (reach: Reach, id: string) => reach === 'everyone' || reach.payGroups.includes(id);
-export const hasEmployer = (reach: Reach, id: string) => reach === 'everyone' || reach.employers.includes(id);
+/** The database tells departments apart by neither case nor accents. */
+export const departmentKey = (name: string) => name.normalize('NFD').replace(/\p{M}/gu, '').normalize().toLowerCase();
+export const isAmongDepartments = (names: string[], name: string) => names.map(departmentKey).includes(departmentKey(name));
+
+/** Whether a reach holds the whole of one employer, office, department or pay group. */
+export function covers(reach: Reach, kind: keyof LimitedReach, value: string | null) {
+  if (reach === 'everyone') return true;
+  if (value === null) return false;
+  return kind === 'departments' ? isAmongDepartments(reach.departments, value) : reach[kind].includes(value);
+}
+
+export const hasPayGroup = (reach: Reach, id: string) => covers(reach, 'payGroups', id);
+export const hasEmployer = (reach: Reach, id: string) => covers(reach, 'employers', id);

@@ -8,7 +8,7 @@ import { announcedOnly } from '@/server/services/announced-only';
 import type { Caller, Context } from '@/server/services/context';
 import { REQUEST_TYPES_HEADER, requestTypesNamedIn } from '@/shared/api/requests';
 import { isClearedFor, unconfirmedSignIn } from '@/shared/clearance';
-import { ApiError, forbidden, parseOrRefuse } from '@/shared/contract/api-error';
+import { ApiError, forbidden, notInRole, parseOrRefuse } from '@/shared/contract/api-error';
 import { KEY_HEADER, REPLAYED_HEADER } from '@/shared/contract/idempotency';
 import { BOOKMARK_HEADER, CONFIRM_HEADER, PREVIEW_HEADER } from '@/shared/contract/preview';
 import {
@@ -45,7 +45,7 @@ async function admit(context: Context, route: Route, request: Request, authentic
   if (actor.hasLeft && !route.openToLeavers)
     throw forbidden('After leaving, you can read only your payslips and tax forms.');
   if (route.scope === 'admin' && !mayCall(actor.access, route))
-    throw forbidden('Your role doesn’t allow this. An owner can change it.');
+    throw notInRole();
   return { ...actor, knownRequestTypes: requestTypesNamedIn(request.get(REQUEST_TYPES_HEADER)) };
 }
 

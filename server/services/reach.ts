@@ -14,12 +14,14 @@ import {
   reachIn,
 } from '@/shared/access';
 import { byId, idsOf } from '@/shared/collections';
-import { forbidden, notFound } from '@/shared/contract/api-error';
+import { notFound, notInRole } from '@/shared/contract/api-error';
 import type { Context } from './context';
 
 type Asker = Pick<Context, 'db' | 'caller'>;
 
-// Each function here goes by the permission of the route or job at hand, unless it is given another.
+export const isOwner = ({ caller }: Pick<Context, 'caller'>) => holds(caller.access, 'access');
+
+// Each function below goes by the permission of the route or job at hand, unless it is given another.
 
 export function reachOf({ caller }: Pick<Context, 'caller'>, needed: Needed = caller.needs): Reach {
   caller.hasAskedReach = true;
@@ -28,7 +30,7 @@ export function reachOf({ caller }: Pick<Context, 'caller'>, needed: Needed = ca
 
 /** For a route whose input decides which permission it takes. Its reach, its jobs and its audit entry then go by that. */
 export function narrowTo({ caller }: Pick<Context, 'caller'>, needed: Needed) {
-  if (!holds(caller.access, needed)) throw forbidden('Your role doesn’t allow this. An owner can change it.');
+  if (!holds(caller.access, needed)) throw notInRole();
   caller.needs = needed;
 }
 

@@ -37,6 +37,7 @@ export const noEffect = (field: string, message: string) =>
 export const notFound = (noun: string) =>
   new ApiError(404, 'not_found', `This ${noun} was not found. It may have been deleted.`);
 export const forbidden = (message: string) => new ApiError(403, 'forbidden', message);
+export const notInRole = () => forbidden('Your role doesn’t allow this. An owner can change it.');
 export const conflict = (code: string, message: string, details?: unknown) =>
   new ApiError(409, code, message, { details });
 

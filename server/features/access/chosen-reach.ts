@@ -5,6 +5,7 @@ import { offices } from '@/server/db/schema/offices';
 import { payGroups } from '@/server/db/schema/pay-groups';
 import { loadEmployers } from '@/server/features/company/employers';
 import { NO_LONGER_EXISTS } from '@/server/http/references';
+import { isAmongDepartments } from '@/shared/access';
 import type { ChosenReach } from '@/shared/api/access';
 import { byId } from '@/shared/collections';
 
@@ -50,8 +51,6 @@ export async function whyWithinIsWrong(db: Db, chosen: ChosenReach, earlier: Cho
     .from(employees)
     .where(inArray(employees.department, within));
   const known = [...inUse.map(({ name }) => name!), ...earlier.flatMap((each) => each.within)];
-  // As the database compares them.
-  const { compare } = new Intl.Collator('en', { sensitivity: 'base' });
-  const unknown = within.find((name) => known.every((other) => compare(name, other)));
+  const unknown = within.find((name) => !isAmongDepartments(known, name));
   return unknown && `Nobody is in a department called ${unknown}.`;
 }

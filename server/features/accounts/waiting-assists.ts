@@ -3,8 +3,9 @@ import type { Db } from '@/server/db/connection';
 import { holdsARole } from '@/server/db/schema/access';
 import { sessions, signInAssists } from '@/server/db/schema/accounts';
 import { employees } from '@/server/db/schema/employees';
-import { isOwner, withAllPayInReach } from '@/server/features/employees/assists';
+import { withAllPayInReach } from '@/server/features/employees/assists';
 import type { Context } from '@/server/services/context';
+import { isOwner } from '@/server/services/reach';
 import { clearancesBelow } from '@/shared/clearance';
 
 // Conditions on `signInAssists`, joined to `employees`.

@@ -8,6 +8,7 @@ import { handle } from '@/server/http/handler';
 import { recordHandlers } from '@/server/http/record-handlers';
 import type { Context } from '@/server/services/context';
 import { reachOf } from '@/server/services/reach';
+import { covers } from '@/shared/access';
 import type { ChosenReach } from '@/shared/api/access';
 import { announcementApi } from '@/shared/api/announcements';
 import { byId, groupBy, idsOf } from '@/shared/collections';
@@ -76,7 +77,7 @@ async function refuseWrongAddressees(context: Context, addressedTo: ChosenReach,
   if (own !== 'everyone') {
     const beyondReach = 'You can address only the people that you look after.';
     if (reach === 'everyone') throw invalid({ 'addressedTo.reach': beyondReach });
-    if (within.some((value) => !own[reach].includes(value))) throw invalid({ 'addressedTo.within': beyondReach });
+    if (within.some((value) => !covers(own, reach, value))) throw invalid({ 'addressedTo.within': beyondReach });
   }
   const wrong = await whyWithinIsWrong(context.db, addressedTo, earlier);
   if (wrong) throw invalid({ 'addressedTo.within': wrong });

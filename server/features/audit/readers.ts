@@ -3,16 +3,8 @@ import { auditEntries as entries } from '@/server/db/schema/audit';
 import { undoRecords } from '@/server/db/schema/undo';
 import { accessWhileIn } from '@/server/rules/people/placement';
 import type { Context } from '@/server/services/context';
-import { accessAmong, ofPayGroupsInReach, ofPeopleInReach } from '@/server/services/reach';
-import {
-  ANY_STAFF,
-  holds,
-  holdsForEveryone,
-  type Needed,
-  type Permission,
-  permissionsIn,
-  SEES_POSTED_PAY,
-} from '@/shared/access';
+import { accessAmong, isOwner, ofPayGroupsInReach, ofPeopleInReach } from '@/server/services/reach';
+import { ANY_STAFF, hasOneReach, holds, holdsForEveryone, type Needed, type Permission, SEES_POSTED_PAY, showsPay } from '@/shared/access';
 import { adjustmentApi } from '@/shared/api/adjustments';
 import { announcementApi } from '@/shared/api/announcements';
 import { deductionApi } from '@/shared/api/deductions';
@@ -44,8 +36,6 @@ const OLDER_ROUTES = [
   announcementApi,
 ].flatMap((api) => Object.values<Route>(api).filter(isWrite));
 
-const showsPay = (permission: Permission) => permissionsIn(SEES_POSTED_PAY).includes(permission);
-
 /** An entry with neither a person nor a pay group is only in a reach of everyone. */
 function isInReach(context: Context, needed: Needed) {
   const ofPeople = ofPeopleInReach(context, entries.employeeId, needed);
@@ -76,14 +66,14 @@ function isOlderAndSeen({ caller: { access } }: Context) {
 /** Selects the entries of what the caller could do or see, for the people whom that permission reaches. */
 export function isReadable(context: Context): SQL | undefined {
   const { access } = context.caller;
-  if (holds(access, 'access')) return undefined;
+  if (isOwner(context)) return undefined;
   const alike = groupBy(
     ANY_STAFF.filter((permission) => access[permission]),
     (permission) => JSON.stringify([access[permission], showsPay(permission)]),
   );
   return and(
     or(...[...alike.values()].map((permissions) => isSeenThrough(context, permissions)), isOlderAndSeen(context)),
-    isInReach(context, 'audit'),
+    hasOneReach(access) ? undefined : isInReach(context, 'audit'),
   );
 }
 
@@ -93,7 +83,7 @@ const withoutFields = (change: Entry['change'], isHidden: (field: string) => boo
 /** Leaves out the fields that the caller may not see of each person, and an undo that is another role's. */
 export async function asReadBy(context: Context, found: Entry[]): Promise<Entry[]> {
   const { db, caller } = context;
-  if (holds(caller.access, 'access')) return found;
+  if (isOwner(context)) return found;
   const undoIds = found.flatMap(({ undoId }) => undoId ?? []);
   const undoable = byId(await db.select().from(undoRecords).where(inArray(undoRecords.id, undoIds)));
   const accessOf = await accessAmong(

@@ -5,14 +5,12 @@ import { type SignInAssist, signInAssists } from '@/server/db/schema/accounts';
 import { employees } from '@/server/db/schema/employees';
 import { employeeTerms } from '@/server/db/schema/employments';
 import type { Context } from '@/server/services/context';
-import { peopleIn, reachedAmong, reachOf } from '@/server/services/reach';
-import { holds, SEES_GOVERNMENT_NUMBERS, SEES_PAY } from '@/shared/access';
+import { isOwner, peopleIn, reachedAmong, reachOf } from '@/server/services/reach';
+import { SEES_GOVERNMENT_NUMBERS, SEES_PAY } from '@/shared/access';
 import { type Clearance, isClearedFor } from '@/shared/clearance';
 import { idsOf } from '@/shared/collections';
 
 export type Helper = Pick<SignInAssist, 'helperId' | 'clearance'>;
-
-export const isOwner = ({ caller }: Context) => holds(caller.access, 'access');
 
 /** An account shows the payslips of every pay group that its person has been in, so the caller must reach them all. */
 export function withAllPayInReach(context: Context): SQL | undefined {

@@ -5,10 +5,11 @@ import { oneTimeCodes, sessions } from '@/server/db/schema/accounts';
 import { type Employee, employees } from '@/server/db/schema/employees';
 import { lastDayEmployed } from '@/server/db/schema/employments';
 import { type Context, today } from '@/server/services/context';
+import { isOwner } from '@/server/services/reach';
 import { isClearedFor } from '@/shared/clearance';
 import { idsOf } from '@/shared/collections';
 import { forbidden } from '@/shared/contract/api-error';
-import { callerAsHelper, type Helper, isOwner, loadAddressAssists, noteAddresses } from './assists';
+import { callerAsHelper, type Helper, loadAddressAssists, noteAddresses } from './assists';
 import { nameOf } from './lookup';
 
 // Whoever can change where someone's codes go can sign in as them. Every write to a login comes through here.

@@ -9,6 +9,7 @@ import { accessAt, type Placement } from '@/server/rules/people/placement';
 import type { Change } from '@/server/services/audit';
 import { type Context, today } from '@/server/services/context';
 import { lockPeople } from '@/server/services/lock-people';
+import { isOwner } from '@/server/services/reach';
 import { takingTurns } from '@/server/services/turns';
 import { ANY_STAFF, hasPayGroup, holds, reachIn } from '@/shared/access';
 import { ALL_TIME, type CalendarDate, inForceOn, laterOf } from '@/shared/calendar';
@@ -104,8 +105,8 @@ function whyLastDayIsFixed({ caller }: Context, id: string, owners: string[], be
  * It compares them before and after, and undoes a write that would widen the caller's own access.
  */
 export async function guardingMoves<Result>(context: Context, ids: string[], write: () => Promise<Result>) {
-  const { db, caller } = context;
-  if (holds(caller.access, 'access')) return write();
+  const { db } = context;
+  if (isOwner(context)) return write();
   const stored = await lockPeople(db, ids);
   const before = await loadCareers(db, stored);
   const result = await write();

@@ -7,7 +7,7 @@ import { approvalChains, requests } from '@/server/db/schema/requests';
 import { recordHandlers } from '@/server/http/record-handlers';
 import { refuseIfInUse, type Use } from '@/server/http/references';
 import { type Context, today } from '@/server/services/context';
-import { accessAmong, inReach } from '@/server/services/reach';
+import { accessAmong, inReach, isOwner } from '@/server/services/reach';
 import { hasOneReach, holds } from '@/shared/access';
 import { BLANK_RECORD, employeeApi, type EmployeeFields } from '@/shared/api/employees';
 import { idsOf } from '@/shared/collections';
@@ -41,9 +41,9 @@ const USES: Use[] = [
 ];
 
 /** Only an owner is told what uses them, since a count of allowances would give a bonus away. */
-const refuseIfUsed = ({ db, caller }: Context, person: Employee) =>
-  refuseIfInUse(db, person.id, nameOf(person), USES).catch((error: unknown) => {
-    if (!hasCode(error, 'in_use') || holds(caller.access, 'access')) throw error;
+const refuseIfUsed = (context: Context, person: Employee) =>
+  refuseIfInUse(context.db, person.id, nameOf(person), USES).catch((error: unknown) => {
+    if (!hasCode(error, 'in_use') || isOwner(context)) throw error;
     throw conflict('in_use', `${nameOf(person)} has records that must be kept.`);
   });
 

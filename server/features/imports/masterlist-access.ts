@@ -7,6 +7,7 @@ import type { MasterlistRow } from '@/server/rules/imports/masterlist-rows';
 import { indexByNumber } from '@/server/rules/imports/people-index';
 import type { Refuse } from '@/server/rules/imports/sheet-reader';
 import type { Context } from '@/server/services/context';
+import { isOwner } from '@/server/services/reach';
 import { mapInTurns } from '@/server/services/turns';
 import { holds } from '@/shared/access';
 import { countOf } from '@/shared/format';
@@ -25,7 +26,7 @@ export async function rowsOpenTo(
   { accessOf }: StoredMasterlist,
   findings: Findings,
 ) {
-  if (holds(context.caller.access, 'access')) return rows;
+  if (isOwner(context)) return rows;
   const everyone = await loadEveryone(context);
   const byNumber = indexByNumber(everyone);
   const byEmail = new Map(everyone.map((person) => [person.email, person]));

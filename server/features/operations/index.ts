@@ -3,7 +3,7 @@ import { jobs } from '@/server/db/schema/jobs';
 import { type Feature, handle } from '@/server/http/handler';
 import { failingJobs } from '@/server/services/jobs/failing';
 import { mailJob } from '@/server/services/mail-outbox';
-import { holds } from '@/shared/access';
+import { isOwner } from '@/server/services/reach';
 import { healthApi } from '@/shared/api/health';
 import { jobApi } from '@/shared/api/jobs';
 import { operationsApi } from '@/shared/api/operations';
@@ -28,7 +28,7 @@ export const operations: Feature = {
         .select({ status, done, total, result, error, starter })
         .from(jobs)
         .where(eq(jobs.id, input.id));
-      if (!job || (job.starter?.id !== caller.id && !holds(caller.access, 'access'))) throw notFound('job');
+      if (!job || (job.starter?.id !== caller.id && !isOwner({ caller }))) throw notFound('job');
       return job;
     }),
   ],

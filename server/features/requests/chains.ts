@@ -10,6 +10,7 @@ import { recordHandlers } from '@/server/http/record-handlers';
 import { refuseMissingReferences } from '@/server/http/references';
 import type { Context } from '@/server/services/context';
 import { reachOf, refuseOutOfReach } from '@/server/services/reach';
+import { covers, departmentKey } from '@/shared/access';
 import {
   approvalChainApi,
   CHAIN_SCOPES,
@@ -27,9 +28,6 @@ import { loadPeople, markAsApprovers, refuseUnfitApprovers } from './people';
 import { OF_SCOPE } from './routing';
 import { typesOfferedTo } from './types';
 
-/** The database tells departments apart by neither case nor accents. */
-const departmentKey = (name: string) => name.normalize('NFD').replace(/\p{M}/gu, '').normalize().toLowerCase();
-
 export function slotOf({ employeeId, department, officeId }: Partial<ChainAudience>, type: RequestType) {
   const audience = department ? `department ${departmentKey(department)}` : (employeeId ?? officeId ?? 'company');
   return `${audience} ${type}`;
@@ -40,8 +38,7 @@ const nameOf = (chain: StoredChain) => `${REQUEST_TYPES[chain.requestType]} chai
 async function refuseAudienceOutOfReach(context: Context, { employeeId, department, officeId }: ChainAudience) {
   if (employeeId) return refuseOutOfReach(context, employeeId);
   const reach = reachOf(context);
-  if (reach === 'everyone' || (officeId && reach.offices.includes(officeId))) return;
-  if (department && reach.departments.map(departmentKey).includes(departmentKey(department))) return;
+  if (covers(reach, 'offices', officeId) || covers(reach, 'departments', department)) return;
   throw forbidden('This chain could govern people whom you don’t look after. Ask an owner to set it.');
 }
 

@@ -9,10 +9,9 @@ import { type AuditingContext, auditPeople } from '@/server/http/audit-people';
 import { type Feature, handle } from '@/server/http/handler';
 import type { Change } from '@/server/services/audit';
 import { type Context, today } from '@/server/services/context';
-import { narrowTo, reachedAmong, reachOf } from '@/server/services/reach';
+import { isOwner, narrowTo, reachedAmong, reachOf } from '@/server/services/reach';
 import { meansToCut, shareToTry } from '@/server/services/trial';
 import { takingTurns } from '@/server/services/turns';
-import { holds } from '@/shared/access';
 import { UNDO_DAYS, UNDO_KINDS, undoApi, UNDONE_WITH, type UndoPlan } from '@/shared/api/undo';
 import { dateAt } from '@/shared/company-time';
 import { conflict, forbidden, notFound } from '@/shared/contract/api-error';
@@ -56,17 +55,19 @@ async function listPeopleInReach(context: Context, record: UndoRecord) {
   narrowTo(context, UNDONE_WITH[record.kind]);
   const all = await listPeople(context.db, record.id);
   const people = all.filter(await reachedAmong(context, all));
-  const isOwn = [record.madeBy, record.undoneBy].includes(context.caller.id);
+  const { id } = context.caller;
+  const isOwn = record.undoneBy === id || (record.madeBy === id && !all.length);
   if (!people.length && !isOwn && reachOf(context) !== 'everyone') throw notFound('change');
   return people;
 }
 
-async function planWithoutRecord({ db, caller }: Context, id: string) {
+async function planWithoutRecord(context: Context, id: string) {
+  const { db } = context;
   const [entry] = await db
     .select()
     .from(auditEntries)
     .where(and(eq(auditEntries.id, id), eq(auditEntries.undoId, id)));
-  if (!entry || !holds(caller.access, 'access')) throw notFound('change');
+  if (!entry || !isOwner(context)) throw notFound('change');
   const message = 'This was done before the upgrade to Tapat 1.2, so nothing recorded what it replaced.';
   return {
     ...NOTHING_TO_DO,
