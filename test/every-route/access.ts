@@ -11,7 +11,6 @@ const access = (admitted, privy, refusals = [403]) => ({ admitted, privy, refusa
 export const anyone = access(CALLERS, []);
 /** The code in the input admits, whatever the token. */
 export const codeHolder = access(CALLERS, CALLERS);
-export const hr = access(['admin'], ['admin']);
 /** Every employee may call it, and reaches only their own records. */
 export const self = access(PHONES, ['owner']);
 export const selfAndTeam = access(PHONES, ['owner', 'approver']);
@@ -21,3 +20,27 @@ export const only = (...callers) => access(callers, callers, [403, 404]);
 export const photosOwner = access(['owner'], ['owner'], [403, 409, 422]);
 
 export const plus = ({ admitted, privy, refusals }, ...callers) => access([...admitted, ...callers], privy, refusals);
+
+// Who may use an admin route besides an owner, from the table of roles in docs/hr-guide.md. It doesn't come from
+// shared/access.ts, so that a wrong permission on a route or in a role fails the test.
+
+const staff = (...roles) => ({ ...access(['admin'], ['admin']), roles });
+export const either = (...groups) => staff(...groups.flatMap(({ roles }) => roles));
+
+export const owners = staff();
+export const hr = staff('hr_officer');
+export const timekeepers = staff('timekeeper', 'branch_manager');
+export const payroll = staff('payroll_officer');
+export const checkers = staff('payroll_approver');
+export const helpSignIn = staff('hr_officer', 'branch_manager');
+/** Rates, pay items and drafts. */
+export const seePay = either(payroll, checkers);
+/** Posted runs and their files. */
+export const seeBooks = either(seePay, staff('accountant'));
+export const seeTime = either(hr, timekeepers, seePay);
+export const allStaff = either(seeTime, seeBooks);
+
+/** The call holds for the whole company, so the role must be held for everyone, `or` with one other kind of reach. */
+export const forEveryone = (group, { or = undefined } = {}) => ({ ...group, needsEveryone: (kind) => kind !== or });
+/** The call is about nobody, or only its caller. `but` is a kind of reach that limits it all the same. */
+export const anyReach = (group, { but = undefined } = {}) => ({ ...group, ignoresReach: (kind) => kind !== but });

@@ -7,7 +7,7 @@ import { payslipApi } from '@/shared/api/payslips';
 /** Turns maker and checker on, and leaves a run at each step: computed, submitted, approved, and with pay to confirm. */
 export async function addCheckedRuns({ hr, appoint, payGroup, draft, colleague, finalPay }) {
   const { payPeriodId } = finalPay;
-  const unpaid = { payGroupId: null, rate: null };
+  const unpaid = { lastName: 'Santos', payGroupId: null, rate: null };
   const { asStaff: maker } = await appoint({ role: 'payroll_officer' }, unpaid);
   await appoint({ role: 'payroll_approver' }, unpaid);
   await hr(makerCheckerApi.set, { required: true });

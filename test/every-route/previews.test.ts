@@ -1,20 +1,16 @@
 import { randomUUID } from 'node:crypto';
-import { create as createAxios } from 'axios';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { afterAll, afterEach, beforeAll, expect, test } from 'vitest';
 import { declaredRoutes } from '@/scripts/contract';
 import { findPeriod } from '@/server/features/pay-groups/periods';
 import { openRun } from '@/server/features/payroll/run';
-import { createClient } from '@/shared/contract/client';
-import { canBePreviewed, lastLook, PREVIEW_HEADER } from '@/shared/contract/preview';
+import { canBePreviewed, lastLook } from '@/shared/contract/preview';
 import { isWrite } from '@/shared/contract/route';
-import { refusalOf } from '@/test/support/api';
 import { digestOfEachTable } from '@/test/support/rows';
 import { openSandbox } from './sandbox';
 
 const routes = await declaredRoutes();
 const writes = Object.keys(routes).filter((name) => isWrite(routes[name]));
 const previewed = writes.filter((name) => canBePreviewed(routes[name]));
-const previews = new Map();
 let sandbox;
 let tablesBefore;
 let draftsBefore;
@@ -24,12 +20,9 @@ function callOf(name) {
   return { caller: privy.find((each) => admitted.includes(each)), input, file };
 }
 
-/** Goes to the real server, since inside the sandbox's transaction nothing would be rolled back. */
-async function preview(name) {
+function preview(name) {
   const { caller, input, file } = callOf(name);
-  const http = createAxios({ baseURL: sandbox.server.url, proxy: false });
-  const send = createClient(http, () => sandbox.tokens[caller], randomUUID(), { [PREVIEW_HEADER]: 'true' });
-  return send({ ...routes[name], output: lastLook }, input, file && new Blob([file]));
+  return sandbox.preview(caller, routes[name], input, file, randomUUID());
 }
 
 /** Each person's pay in the period that is next to post, as a draft has it. */
@@ -48,18 +41,14 @@ beforeAll(async () => {
   sandbox = await openSandbox();
   tablesBefore = await digestOfEachTable(sandbox.context.db);
   draftsBefore = await drafts();
-  // All come first, because a save in the sandbox keeps its locks.
-  for (const name of previewed) {
-    const look = await preview(name).catch((error) => error.body ?? error);
-    previews.set(name, { look, tables: await digestOfEachTable(sandbox.context.db) });
-  }
-}, 240_000);
+});
+afterEach(async () => void (await sandbox.undo()));
 afterAll(() => sandbox.close());
 
 test.each(previewed)('the preview of %s stores nothing, and is what saving does', async (name) => {
-  const { look, tables } = previews.get(name);
+  const { reply: look } = await preview(name);
   expect(look).toHaveProperty('token');
-  expect(tables).toEqual(tablesBefore);
+  expect(await digestOfEachTable(sandbox.context.db)).toEqual(tablesBefore);
   const { effect } = lastLook.parse(look);
   const { caller, input, file } = callOf(name);
   expect(effect === null).toBe(caller !== 'admin');
@@ -72,20 +61,16 @@ test.each(previewed)('the preview of %s stores nothing, and is what saving does'
       expect(before ?? undefined).toEqual(draftsBefore[employeeId]);
       foreseen[employeeId] = after ?? undefined;
     }
-  try {
-    expect(await sandbox.send(caller, routes[name], input, file)).toMatchObject({ status: 200 });
-    await sandbox.runJobs();
-    expect(await drafts()).toEqual(foreseen);
-  } finally {
-    await sandbox.undo();
-  }
+  expect(await sandbox.send(caller, routes[name], input, file)).toMatchObject({ status: 200 });
+  await sandbox.runJobs();
+  expect(await drafts()).toEqual(foreseen);
 });
 
-test('some of those writes move pay', () => {
-  expect(previews.get('rateApi.set').look.effect.posted).toBeGreaterThan(0);
-  expect(previews.get('earningApi.create').look.effect.gross).toBe(2 * 500_00);
+test('some of those writes move pay', async () => {
+  expect((await preview('rateApi.set')).reply.effect.posted).toBeGreaterThan(0);
+  expect((await preview('earningApi.create')).reply.effect.gross).toBe(2 * 500_00);
 });
 
 test.each(writes.filter((name) => !previewed.includes(name)))('%s refuses to be previewed', async (name) => {
-  expect(await refusalOf(preview(name))).toMatchObject({ status: 400, code: 'no_preview' });
+  expect(await preview(name)).toMatchObject({ status: 400, reply: { code: 'no_preview' } });
 });

@@ -1,10 +1,9 @@
 import { once } from 'node:events';
+import { create as createAxios } from 'axios';
 import { and, eq, gt, sql } from 'drizzle-orm';
 import express from 'express';
-import { clientFor } from '@/dev/company/actors';
 import { newId } from '@/server/db/columns';
 import { jobs } from '@/server/db/schema/jobs';
-import { transaction } from '@/server/db/transaction';
 import { features } from '@/server/features';
 import { issueCode } from '@/server/features/accounts/codes';
 import { signInOnDevice } from '@/server/features/accounts/device-limit';
@@ -20,6 +19,8 @@ import { scheduleApi } from '@/shared/api/employees';
 import { messageApi } from '@/shared/api/messages';
 import { DAY_MS } from '@/shared/calendar';
 import { ApiError } from '@/shared/contract/api-error';
+import { createClient } from '@/shared/contract/client';
+import { lastLook, PREVIEW_HEADER } from '@/shared/contract/preview';
 import { startServerForFile } from '@/test/support/api';
 import { faces } from '@/test/support/faces';
 import { buildWholeCompany } from '@/test/support/whole-company';
@@ -29,6 +30,7 @@ import { employeeRoutes } from './employee-routes';
 import { prepareSignIns } from './sign-ins';
 
 export const handlers = features.flatMap((feature) => feature.handlers);
+export const declaredJobs = features.flatMap((feature) => feature.jobs ?? []);
 
 async function tokensOf({ context: { db, clock } }, company) {
   const longAgo = { now: () => new Date(+clock.now() - 31 * DAY_MS) };
@@ -55,12 +57,16 @@ async function tokensOf({ context: { db, clock } }, company) {
   return { tokens, device: devices.find(({ model }) => model === 'old') };
 }
 
-/** The whole company, and the real routes on one open transaction, so that whatever a call changes can be undone. */
-export async function openSandbox() {
+/**
+ * The whole company, and the real routes on one open transaction, so that whatever a call changes can be undone. What
+ * `addRecords` gives joins the `world`.
+ */
+export async function openSandbox(addRecords = async (_server, _company) => ({})) {
   const server = await startServerForFile();
   const company = await buildWholeCompany(server);
   const { hr, admin, shift } = company;
   await hr(scheduleApi.set, { id: admin.id, from: '2026-06-01', shiftId: shift.id, restDays: ['sun'] });
+  const added = await addRecords(server, company);
   const checked = await addCheckedRuns(company);
   const [message] = (await company.owner.call(messageApi.list, {})).rows;
   const { tokens, device } = await tokensOf(server, company);
@@ -73,6 +79,7 @@ export async function openSandbox() {
   const [job] = await server.context.db.select().from(jobs).where(eq(jobs.status, 'done')).limit(1);
   const world = {
     ...company,
+    ...added,
     ...(await prepareSignIns(server, company)),
     checked,
     device,
@@ -86,12 +93,13 @@ export async function openSandbox() {
   await server.context.db.update(jobs).set({ status: 'queued', dueAt: secondsFromNow(DAY_SECONDS) });
   const lastOldId = newId();
 
+  // Drizzle makes each transaction inside this one a savepoint, so refusals and previews are rolled back as usual.
   let finish, finished;
   const db = await new Promise(
     (begun) =>
-      (finished = transaction(server.context.db, (tx) => new Promise((resolve) => ((finish = resolve), begun(tx))))),
+      (finished = server.context.db.transaction((tx) => new Promise((resolve) => ((finish = resolve), begun(tx))))),
   );
-  const context = { ...server.context, db, clock: { now: () => world.now } };
+  const context = { ...server.context, db, clock: { now: () => world.now }, wakeJobs: () => {} };
   const listener = express()
     .use(
       requestLog(context.log),
@@ -103,6 +111,14 @@ export async function openSandbox() {
   await once(listener, 'listening');
   await db.execute(sql`savepoint untouched`);
   const url = `http://127.0.0.1:${listener.address().port}`;
+  const http = createAxios({ baseURL: url, proxy: false });
+  const outcomeOf = (work) =>
+    work.then(
+      (reply) => ({ status: 200, reply }),
+      (error) => (error instanceof ApiError ? { status: error.status, reply: error.body } : Promise.reject(error)),
+    );
+  const send = (caller, route, input, file, key = undefined, headers = {}) =>
+    outcomeOf(createClient(http, () => tokens[caller], key, headers)(route, input, file && new Blob([file])));
 
   return {
     url,
@@ -112,23 +128,27 @@ export async function openSandbox() {
     tokens,
     context,
     /** Gives the status with the reply or the refusal. */
-    send: (caller, route, input, file, key = undefined) =>
-      clientFor({ url }, tokens[caller], key)(route, input, file && new Blob([file])).then(
-        (reply) => ({ status: 200, reply }),
-        (error) => (error instanceof ApiError ? { status: error.status, reply: error.body } : Promise.reject(error)),
-      ),
+    send,
+    preview: (caller, route, input, file, key = undefined) =>
+      send(caller, { ...route, output: lastLook }, input, file, key, { [PREVIEW_HEADER]: 'true' }),
     /** Runs the jobs that calls have started, which the server's runner can't see. Only a fault is thrown. */
     async runJobs() {
-      for (const { kind, input } of await db
+      const started = await db
         .select()
         .from(jobs)
-        .where(and(gt(jobs.id, lastOldId), sql`${jobs.dueAt} <= ${secondsFromNow(0)}`))) {
-        const { run } = features.flatMap((feature) => feature.jobs ?? []).find((each) => each.kind === kind);
-        await run({ ...context, mailer: { send: async () => {} } }, input, async () => {}).catch(
-          (error) => error instanceof ApiError || Promise.reject(error),
-        );
+        .where(and(gt(jobs.id, lastOldId), sql`${jobs.dueAt} <= ${secondsFromNow(0)}`));
+      const outcomes = [];
+      const mail = [];
+      const mailer = { send: async (letter) => void mail.push(letter) };
+      for (const { kind, input, caller } of started) {
+        const { run } = declaredJobs.find((each) => each.kind === kind);
+        const asItsStarter = { ...context, mailer, caller: caller ?? context.caller };
+        outcomes.push(await outcomeOf(run(asItsStarter, input, async () => {})));
       }
+      return { outcomes, mail };
     },
+    /** From now on, `undo` comes back to here. */
+    keep: () => db.execute(sql`savepoint untouched`),
     undo: () => db.execute(sql`rollback to savepoint untouched`),
     async close() {
       listener.close().closeAllConnections();
