@@ -113,7 +113,8 @@ export const holdsForEveryone = (access: Access, needed: Needed) => reachIn(acce
 
 /** The database tells departments apart by neither case nor accents. */
 export const departmentKey = (name: string) => name.normalize('NFD').replace(/\p{M}/gu, '').normalize().toLowerCase();
-export const isAmongDepartments = (names: string[], name: string) => names.map(departmentKey).includes(departmentKey(name));
+export const isAmongDepartments = (names: string[], name: string) =>
+  names.map(departmentKey).includes(departmentKey(name));
 
 /** Whether a reach holds the whole of one employer, office, department or pay group. */
 export function covers(reach: Reach, kind: keyof LimitedReach, value: string | null) {

@@ -44,8 +44,7 @@ async function admit(context: Context, route: Route, request: Request, authentic
   if (route.confirmedOnly && !isClearedFor('pay', actor.assist)) throw unconfirmedSignIn();
   if (actor.hasLeft && !route.openToLeavers)
     throw forbidden('After leaving, you can read only your payslips and tax forms.');
-  if (route.scope === 'admin' && !mayCall(actor.access, route))
-    throw notInRole();
+  if (route.scope === 'admin' && !mayCall(actor.access, route)) throw notInRole();
   return { ...actor, knownRequestTypes: requestTypesNamedIn(request.get(REQUEST_TYPES_HEADER)) };
 }
 

@@ -1,7 +1,18 @@
 import { z } from 'zod';
 import { ANY_STAFF } from '@/shared/access';
 import { addDays } from '@/shared/calendar';
-import { across, calendarDate, centavos, id, oneOf, optional, positiveAmount, text, wholeNumber, withId } from '@/shared/contract/fields';
+import {
+  across,
+  calendarDate,
+  centavos,
+  id,
+  oneOf,
+  optional,
+  positiveAmount,
+  text,
+  wholeNumber,
+  withId,
+} from '@/shared/contract/fields';
 import { nothing, route } from '@/shared/contract/route';
 import { LEAVING_CAUSES } from '@/shared/leaving-causes';
 import { KEEPS_RECORDS, type RecordField } from '@/shared/record-parts';

@@ -135,7 +135,10 @@ function timeRoutes({ owner: { id }, spare, office, shift, request, vacation, ..
   return {
     ...records('shiftApi', setUpBy(owners), spare.shift),
     ...records('suspensionApi', setUpBy(timekeepers), spare.suspension),
-    'suspensionApi.create': [forEveryone(timekeepers, { or: 'offices' }), { reason, officeIds: [officeId], dateFrom: '2026-09-03', dateTo: '2026-09-04' }],
+    'suspensionApi.create': [
+      forEveryone(timekeepers, { or: 'offices' }),
+      { reason, officeIds: [officeId], dateFrom: '2026-09-03', dateTo: '2026-09-04' },
+    ],
     'suspensionApi.coverage': [timekeepers, { dateFrom: date }],
     ...records('holidayApi', setUpBy(owners), spare.holiday, { date: '2026-06-19' }),
     ...records('leaveTypeApi', setUpBy(hr), spare.leaveType),
@@ -261,7 +264,10 @@ function payRoutes({ owner: { id: employeeId }, newHire, spare, draft, loan, pay
     'sssBenefitApi.setNotified': [payroll, { requestId: world.sickness.requestId, notifiedOn: '2026-07-01' }],
     'sssBenefitApi.repay': [payroll, { requestId: world.sickness.requestId, date: '2026-07-01', amount: 100 }],
     'sssBenefitApi.removeRepayment': [payroll, world.sickness.repayment],
-    'sssBenefitApi.setCredits': [payroll, { employeeId: newHire.id, credits: [{ month: '2026-01', credit: 2_000_000 }] }],
+    'sssBenefitApi.setCredits': [
+      payroll,
+      { employeeId: newHire.id, credits: [{ month: '2026-01', credit: 2_000_000 }] },
+    ],
     'openingBalanceApi.list': [seePay, { employeeId: newHire.id }],
     'openingBalanceApi.set': [payroll, { employeeId: newHire.id, year: 2026 }],
     'openingBalanceApi.remove': [payroll, { employeeId: newHire.id, year: 2026 }],

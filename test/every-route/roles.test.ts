@@ -35,7 +35,12 @@ let calls;
 beforeAll(async () => {
   sandbox = await openSandbox();
   const usual = Object.entries(adminRoutes(sandbox.world)).map(([name, line]) => [name, ...line]);
-  calls = [...usual, ...otherInputs(sandbox.world)].map(([name, who, input = {}, file]) => ({ name, who, input, file }));
+  calls = [...usual, ...otherInputs(sandbox.world)].map(([name, who, input = {}, file]) => ({
+    name,
+    who,
+    input,
+    file,
+  }));
 });
 afterAll(() => sandbox.close());
 
@@ -107,7 +112,11 @@ test('every ready-made role is tried, and the owner’s in permissions.test.ts',
 test.each(ROLES)('inside their reach, the %s can do their work and nothing else', async (role) => {
   const { office, payGroup, spare } = sandbox.world;
   const [kind] = REACHES[role];
-  const everybody = { offices: [office.id], employers: [payGroup.employerId], payGroups: idsOf([payGroup, spare.payGroup]) };
+  const everybody = {
+    offices: [office.id],
+    employers: [payGroup.employerId],
+    payGroups: idsOf([payGroup, spare.payGroup]),
+  };
   await hold(role, kind, everybody[kind]);
   const faults = await faultsOf(calls, ({ who }, answer) => {
     if (!who.roles.includes(role)) return mustAnswer(answer, 403);
@@ -121,7 +130,9 @@ test.each(['hr_officer', 'timekeeper', 'payroll_officer'])(
   async (role) => {
     await hold(role, 'everyone');
     const companyWide = calls.filter(({ who }) => who.needsEveryone);
-    const faults = await faultsOf(companyWide, ({ who }, answer) => mustAnswer(answer, who.roles.includes(role) ? 200 : 403));
+    const faults = await faultsOf(companyWide, ({ who }, answer) =>
+      mustAnswer(answer, who.roles.includes(role) ? 200 : 403),
+    );
     expect(faults).toEqual([]);
   },
 );
@@ -129,7 +140,12 @@ test.each(['hr_officer', 'timekeeper', 'payroll_officer'])(
 test.each(ROLES)('outside their reach, the %s finds nothing, counts nobody and changes no row', async (role) => {
   const { spare } = sandbox.world;
   const [, kind] = REACHES[role];
-  const nobody = { offices: spare.office.id, departments: 'Spare', employers: spare.employer.id, payGroups: spare.payGroup.id };
+  const nobody = {
+    offices: spare.office.id,
+    departments: 'Spare',
+    employers: spare.employer.id,
+    payGroups: spare.payGroup.id,
+  };
   await hold(role, kind, [nobody[kind]]);
   const before = await digestOfEachTable(sandbox.context.db);
   const theirWork = calls.filter(({ who }) => who.roles.includes(role));

@@ -59,6 +59,8 @@ export const employees = mysqlTable(
     index('employees_by_name').on(table.archived, table.lastName, table.firstName),
     index('employees_by_department').on(table.archived, table.department),
     index('employees_by_role').on(table.role),
+    index('employees_by_employer').on(table.employerId),
+    index('employees_by_reach').on(table.archived, table.payGroupId, table.employerId, table.department),
   ],
 );
 export type Employee = typeof employees.$inferSelect;

@@ -4,7 +4,16 @@ import { undoRecords } from '@/server/db/schema/undo';
 import { accessWhileIn } from '@/server/rules/people/placement';
 import type { Context } from '@/server/services/context';
 import { accessAmong, isOwner, ofPayGroupsInReach, ofPeopleInReach } from '@/server/services/reach';
-import { ANY_STAFF, hasOneReach, holds, holdsForEveryone, type Needed, type Permission, SEES_POSTED_PAY, showsPay } from '@/shared/access';
+import {
+  ANY_STAFF,
+  hasOneReach,
+  holds,
+  holdsForEveryone,
+  type Needed,
+  type Permission,
+  SEES_POSTED_PAY,
+  showsPay,
+} from '@/shared/access';
 import { adjustmentApi } from '@/shared/api/adjustments';
 import { announcementApi } from '@/shared/api/announcements';
 import { deductionApi } from '@/shared/api/deductions';

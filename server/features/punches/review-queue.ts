@@ -90,7 +90,10 @@ async function latestInReach(context: Context, chosen: SQL | undefined, search: 
   const asIndexed = [punches.at, punches.source, punches.id].map(desc);
   if (!reached) return { chosen, order: asIndexed };
   const ofThose = async (people: SQL | undefined) =>
-    and(chosen, isAmong(punches.employeeId, idsOf(await db.select({ id: employees.id }).from(employees).where(people))));
+    and(
+      chosen,
+      isAmong(punches.employeeId, idsOf(await db.select({ id: employees.id }).from(employees).where(people))),
+    );
   const isOfMost = !search && (await db.$count(employees, reached)) * 2 > (await db.$count(employees));
   if (!isOfMost)
     return {
@@ -113,7 +116,11 @@ export const reviewHandlers = [
   // Someone's pay waits on each punch that doesn't count yet.
   handle(punchReviewApi.queue, (context) =>
     pageOfPunches(context, context.input, {
-      chosen: and(eq(punches.inReview, true), equalsIfGiven(punches.source, context.input.source), ofPeopleInReach(context, punches.employeeId)),
+      chosen: and(
+        eq(punches.inReview, true),
+        equalsIfGiven(punches.source, context.input.source),
+        ofPeopleInReach(context, punches.employeeId),
+      ),
       order: [eq(punches.status, 'accepted'), punches.at, punches.id],
     }),
   ),

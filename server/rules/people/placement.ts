@@ -20,8 +20,4 @@ export const accessAt = (access: Access, placement: Placement) =>
 
 /** What a pay group pays stays its secret after the person moves to another. */
 export const accessWhileIn = (access: Access, payGroupId: string | null) =>
-  accessWhere(
-    access,
-    (reach, permission) =>
-      !payGroupId || !showsPay(permission) || hasPayGroup(reach, payGroupId),
-  );
+  accessWhere(access, (reach, permission) => !payGroupId || !showsPay(permission) || hasPayGroup(reach, payGroupId));

@@ -15,14 +15,26 @@ const fieldsOf = Object.fromEntries(
 );
 const call = (name, input = {}, file = undefined) => ({ name, route: routes[name], input, file });
 const callsIn = (table) => Object.entries(table).map(([name, [, input, file]]) => call(name, input, file));
-const distinct = (calls) => [...groupBy(calls, ({ name, input }) => name + JSON.stringify(input)).values()].map(([first]) => first);
+const distinct = (calls) =>
+  [...groupBy(calls, ({ name, input }) => name + JSON.stringify(input)).values()].map(([first]) => first);
 
 /** The whole company, with a planted person and their records in the places that the tables take their inputs from. */
 function aimedAt(world, { person, bonus, plannedBonus, adjustment, raise, ...records }) {
   // A write that copied a telltale amount would make it the new item's own.
-  const items = { earning: { ...bonus, amount: 100_00 }, adjustment: { ...adjustment, amount: 100_00 }, deduction: records.loan };
+  const items = {
+    earning: { ...bonus, amount: 100_00 },
+    adjustment: { ...adjustment, amount: 100_00 },
+    deduction: records.loan,
+  };
   const spare = { ...world.spare, ...items, employee: person, raise };
-  return { ...world, ...records, owner: person, newHire: person, spare, checked: { ...world.checked, computed: records.draft } };
+  return {
+    ...world,
+    ...records,
+    owner: person,
+    newHire: person,
+    spare,
+    checked: { ...world.checked, computed: records.draft },
+  };
 }
 
 /** A read again with each filter that it takes, and a spreadsheet in each format. */
@@ -58,7 +70,9 @@ function filesOf({ owner, draft, payslip: { employerId, payPeriodId } }) {
       call('reportApi.preview', choice),
       ...formats.map((format) => call('reportApi.download', { ...choice, format })),
       ...(narrows ? [call('reportApi.download', { ...choice, employeeId: owner.id })] : []),
-      ...(['register', 'payslips'].includes(report) ? [call('reportApi.download', { report, payPeriodId: draft.id })] : []),
+      ...(['register', 'payslips'].includes(report)
+        ? [call('reportApi.download', { report, payPeriodId: draft.id })]
+        : []),
     ];
   });
 }
@@ -92,7 +106,8 @@ export function adminCalls(world, morePayslips) {
 
 export const phoneReads = (world) => callsIn(employeeRoutes(world)).filter(({ route }) => !isWrite(route));
 
-export const searchableLists = (world) => callsIn(adminRoutes(world)).filter(({ name }) => fieldsOf[name].includes('search'));
+export const searchableLists = (world) =>
+  callsIn(adminRoutes(world)).filter(({ name }) => fieldsOf[name].includes('search'));
 
 /** A file of each kind. Its rows give planted people's numbers with other names, and their names with another's number. */
 export function filesToImport({ owner, planted }) {
@@ -101,7 +116,13 @@ export function filesToImport({ owner, planted }) {
     employees: { Position: 'Clerk', Rate: '900', 'Bank account': '1234567890' },
     balances: { Year: '2026', 'Basic pay': '1000' },
     leave: { Vacation: '3' },
-    loans: { Kind: 'SSS loan', Description: 'Loan', Principal: '5000', 'Monthly amount': '200', 'Start date': '2026-06-01' },
+    loans: {
+      Kind: 'SSS loan',
+      Description: 'Loan',
+      Principal: '5000',
+      'Monthly amount': '200',
+      'Start date': '2026-06-01',
+    },
     earnings: { Kind: 'Bonus', Description: 'Bonus', Amount: '100', Date: '2026-06-05' },
     register: { 'Net pay': '1000' },
   };
@@ -110,12 +131,21 @@ export function filesToImport({ owner, planted }) {
     ...people.map(({ employeeNo }) => [employeeNo, 'Jose Rizal']),
   ];
   const sheet = (kind, rows) =>
-    [['Employee No', 'Name', ...Object.keys(columns[kind])], ...rows.map((row) => [...row, ...Object.values(columns[kind])])].join('\n');
+    [
+      ['Employee No', 'Name', ...Object.keys(columns[kind])],
+      ...rows.map((row) => [...row, ...Object.values(columns[kind])]),
+    ].join('\n');
   const taps = ['7', ...Object.values(planted).map(({ terminalNo }) => terminalNo)];
   return [
     ...Object.keys(SHEET_KINDS).map((kind) => [kind, sheet(kind, named)]),
     ...['employees', 'earnings'].flatMap((kind) =>
-      people.slice(0, 2).map(({ employeeNo }) => [kind, sheet(kind, people.map(({ name }) => [employeeNo, name]))]),
+      people.slice(0, 2).map(({ employeeNo }) => [
+        kind,
+        sheet(
+          kind,
+          people.map(({ name }) => [employeeNo, name]),
+        ),
+      ]),
     ),
     ['punches', taps.map((terminalNo) => `${terminalNo}\t2026-06-17 07:55:00\t1\t0\t1\t0\r\n`).join('')],
   ].map(([kind, file]) => call('importApi.upload', { kind, fileName: 'file.csv' }, file));

@@ -41,11 +41,19 @@ async function readyForFiles({ context: { db } }, { hr, payGroup, spare }) {
     const registered = { ...numbersEnding(90 + index), tin: `00123456${index}000` };
     const employer = await hr(employerApi.get, { id });
     await hr(employerApi.update, { ...employer, ...registered, address: '1 Ayala Avenue', rdoCode: '047' });
-    await hr(fileSettingsApi.update, { employerId: id, banks: MADE_UP_BANKS, signatoryName: 'Helen Ramos', signatoryPosition: 'Owner' });
+    await hr(fileSettingsApi.update, {
+      employerId: id,
+      banks: MADE_UP_BANKS,
+      signatoryName: 'Helen Ramos',
+      signatoryPosition: 'Owner',
+    });
   }
   const unnumbered = await db.select().from(employees).where(isNull(employees.sss)).orderBy(employees.employeeNo);
   for (const [index, { id }] of unnumbered.entries())
-    await db.update(employees).set(numbersEnding(50 + index)).where(eq(employees.id, id));
+    await db
+      .update(employees)
+      .set(numbersEnding(50 + index))
+      .where(eq(employees.id, id));
 }
 
 /** Someone with a record of each common kind. `serial` makes their numbers and amounts their own. */
@@ -103,12 +111,29 @@ export async function plantPeople(server, company) {
   const planted = {
     executive: await plant(company, 1, { ...executives, lastName: 'Quisumbing', rate: 87_654_321_98 }),
     mover: await plant(company, 2, { ...executives, lastName: 'Montelibano', rate: 654_739_82 }),
-    branch: await plant(company, 3, { ...branch, lastName: 'Ybarrola', rate: 13_579_24, department: 'Dispatch', face: faces.own }),
+    branch: await plant(company, 3, {
+      ...branch,
+      lastName: 'Ybarrola',
+      rate: 13_579_24,
+      department: 'Dispatch',
+      face: faces.own,
+    }),
     sister: await plant(company, 4, { ...sister, lastName: 'Katigbak', rate: 246_813_58 }),
   };
-  const atSister = { ...SALARIED, lastName: 'Katigbak', officeIds: [sister.office.id], payGroupId: sister.payGroup.id, rate: 30_000_00 };
+  const atSister = {
+    ...SALARIED,
+    lastName: 'Katigbak',
+    officeIds: [sister.office.id],
+    payGroupId: sister.payGroup.id,
+    rate: 30_000_00,
+  };
   for (const [payMethod, length] of Object.entries(ACCOUNT_DIGITS).slice(0, -1))
-    await hire({ ...atSister, firstName: payMethod, payMethod, bankAccount: planted.sister.person.bankAccount.padEnd(length, '0').slice(0, length) });
+    await hire({
+      ...atSister,
+      firstName: payMethod,
+      payMethod,
+      bankAccount: planted.sister.person.bankAccount.padEnd(length, '0').slice(0, length),
+    });
   await hire(atSister);
   await readyForFiles(server, company);
 

@@ -30,8 +30,18 @@ async function leaveTrail() {
   const trail = { entries: [], messages: [], mail: [] };
   const writes = calls.filter(({ route }) => isWrite(route));
   const deeds = [
-    ...writes.map(({ route, input, file }) => async () => (await sandbox.send('admin', route, input, file)).status === 200),
-    ...declaredJobs.filter(({ everySeconds }) => everySeconds).map(({ run }) => () => run(context).then(() => true)),
+    ...writes.map(
+      ({ route, input, file }) =>
+        async () =>
+          (await sandbox.send('admin', route, input, file)).status === 200,
+    ),
+    ...declaredJobs
+      .filter(({ everySeconds }) => everySeconds)
+      .map(
+        ({ run }) =>
+          () =>
+            run(context).then(() => true),
+      ),
   ];
   for (const isDone of deeds) {
     if (!(await isDone())) continue;
@@ -54,7 +64,10 @@ beforeAll(async () => {
   const { world, tokens, context } = sandbox;
   Object.assign(tokens, world.viewers.tokens);
   telltales = await telltalesOf(world);
-  const ofMover = await context.db.select().from(payslips).where(eq(payslips.employeeId, world.planted.mover.person.id));
+  const ofMover = await context.db
+    .select()
+    .from(payslips)
+    .where(eq(payslips.employeeId, world.planted.mover.person.id));
   calls = adminCalls(world, ofMover);
   mail = await leaveTrail();
 }, PATIENCE_MS);
@@ -86,14 +99,21 @@ async function* imports(caller) {
   const { world } = sandbox;
   const places = [world, ...Object.values(world.planted)];
   const choicesFor = {
-    punches: [...new Set(places.map(({ office }) => office.id))].map((officeId) => ({ officeId, start: '2026-06-17', end: '2026-06-17' })),
+    punches: [...new Set(places.map(({ office }) => office.id))].map((officeId) => ({
+      officeId,
+      start: '2026-06-17',
+      end: '2026-06-17',
+    })),
     register: [...new Set(places.map(({ draft }) => draft.id))].map((payPeriodId) => ({ payPeriodId })),
   };
   for (const upload of filesToImport(world)) {
     const { status, reply } = await sandbox.send(caller, upload.route, upload.input, upload.file);
     if (status === 403) continue;
     const { kind } = upload.input;
-    const readers = ['importApi.preview', ...(kind === 'register' ? ['parallelRunApi.people', 'parallelRunApi.download'] : [])];
+    const readers = [
+      'importApi.preview',
+      ...(kind === 'register' ? ['parallelRunApi.people', 'parallelRunApi.download'] : []),
+    ];
     for (const choices of choicesFor[kind] ?? [{ employerId: world.payGroup.employerId }])
       for (const name of readers) {
         const answer = await sandbox.send(caller, routes[name], { id: reply.id, choices: JSON.stringify(choices) });
@@ -128,7 +148,10 @@ async function findsIn({ name, input = {}, file = '', status, reply }, sought) {
     .map((telltale) => {
       const at = text.search(telltale.pattern);
       const around = text.slice(Math.max(0, at - 150), at + 60);
-      return { telltale, told: `${name} ${input.report ?? input.kind ?? ''} gave ${telltale.value}, of ${telltale.whose}: ${around}` };
+      return {
+        telltale,
+        told: `${name} ${input.report ?? input.kind ?? ''} gave ${telltale.value}, of ${telltale.whose}: ${around}`,
+      };
     });
 }
 
@@ -139,35 +162,42 @@ test.each([
   expect(spellings.filter((text) => !foundIn(text, [telltale]).length)).toEqual([]);
 });
 
-test('an owner finds every telltale, some by every way, and gets every file in every format', { timeout: PATIENCE_MS }, async () => {
-  const found = new Set();
-  const telling = new Set();
-  const downloaded = new Set();
-  // Fewer calls are enough to show that they can be found. The sister has most kinds of file.
-  const { sister } = sandbox.world.planted;
-  const ofSister = [sister.payslip.payPeriodId, sister.payslip.employerId, sister.person.id, sandbox.world.leaver.id];
-  const some = calls.filter(({ name, route, input, isVariant }) => {
-    if (input.report) return input.format && ofSister.includes(input.payPeriodId ?? input.employerId ?? input.employeeId);
-    return isWrite(route) ? name === 'rateApi.set' : !isVariant;
-  });
-  for (const [way, answersTo] of Object.entries(WAYS))
-    for await (const answer of answersTo('admin', some)) {
-      const { report, format } = answer.input ?? {};
-      if (answer.status === 200) downloaded.add(`${report} as ${format}`);
-      for (const { telltale } of await findsIn(answer, telltales)) {
-        found.add(telltale);
-        telling.add(way).add(format);
+test(
+  'an owner finds every telltale, some by every way, and gets every file in every format',
+  { timeout: PATIENCE_MS },
+  async () => {
+    const found = new Set();
+    const telling = new Set();
+    const downloaded = new Set();
+    // Fewer calls are enough to show that they can be found. The sister has most kinds of file.
+    const { sister } = sandbox.world.planted;
+    const ofSister = [sister.payslip.payPeriodId, sister.payslip.employerId, sister.person.id, sandbox.world.leaver.id];
+    const some = calls.filter(({ name, route, input, isVariant }) => {
+      if (input.report)
+        return input.format && ofSister.includes(input.payPeriodId ?? input.employerId ?? input.employeeId);
+      return isWrite(route) ? name === 'rateApi.set' : !isVariant;
+    });
+    for (const [way, answersTo] of Object.entries(WAYS))
+      for await (const answer of answersTo('admin', some)) {
+        const { report, format } = answer.input ?? {};
+        if (answer.status === 200) downloaded.add(`${report} as ${format}`);
+        for (const { telltale } of await findsIn(answer, telltales)) {
+          found.add(telltale);
+          telling.add(way).add(format);
+        }
       }
-    }
-  await sandbox.undo();
-  const files = Object.entries(REPORTS).flatMap(([report, { formats }]) => formats.map((format) => `${report} as ${format}`));
-  const formats = Object.values(REPORTS).flatMap((report) => report.formats);
-  expect({
-    notFound: telltales.filter((each) => !found.has(each)).map(({ value, whose }) => `${value}, of ${whose}`),
-    notTelling: [...Object.keys(WAYS), ...formats].filter((each) => !telling.has(each)),
-    notDownloaded: files.filter((file) => !downloaded.has(file)),
-  }).toEqual({ notFound: [], notTelling: [], notDownloaded: [] });
-});
+    await sandbox.undo();
+    const files = Object.entries(REPORTS).flatMap(([report, { formats }]) =>
+      formats.map((format) => `${report} as ${format}`),
+    );
+    const formats = Object.values(REPORTS).flatMap((report) => report.formats);
+    expect({
+      notFound: telltales.filter((each) => !found.has(each)).map(({ value, whose }) => `${value}, of ${whose}`),
+      notTelling: [...Object.keys(WAYS), ...formats].filter((each) => !telling.has(each)),
+      notDownloaded: files.filter((file) => !downloaded.has(file)),
+    }).toEqual({ notFound: [], notTelling: [], notDownloaded: [] });
+  },
+);
 
 /** A search for a hidden value must answer as one for nonsense, or even its count would confirm a guess. */
 async function tellingSearches(viewer, isOpen) {
@@ -185,19 +215,24 @@ async function tellingSearches(viewer, isOpen) {
   return telling;
 }
 
-test.each(VIEWERS.map((viewer) => [viewer.name, viewer]))('the %s finds none that is hidden from them', { timeout: PATIENCE_MS }, async (name, viewer) => {
-  const { access } = (await sandbox.send(name, routes['accessApi.mine'], {})).reply;
-  // roles.test.ts tries the routes that refuse a role outright.
-  const isOpen = ({ route }) => route.scope !== 'admin' || mayCall(access, route);
-  const finds = [];
-  for (const answersTo of Object.values(WAYS))
-    for await (const answer of answersTo(name, calls.filter(isOpen))) finds.push(...(await findsIn(answer, telltales)));
-  const theirMail = mail.filter(({ to }) => to === sandbox.world.viewers.emails[name]);
-  finds.push(...(await findsIn({ name: 'Mail', status: 200, reply: theirMail }, telltales)));
-  const searches = await tellingSearches(viewer, isOpen);
-  await sandbox.undo();
+test.each(VIEWERS.map((viewer) => [viewer.name, viewer]))(
+  'the %s finds none that is hidden from them',
+  { timeout: PATIENCE_MS },
+  async (name, viewer) => {
+    const { access } = (await sandbox.send(name, routes['accessApi.mine'], {})).reply;
+    // roles.test.ts tries the routes that refuse a role outright.
+    const isOpen = ({ route }) => route.scope !== 'admin' || mayCall(access, route);
+    const finds = [];
+    for (const answersTo of Object.values(WAYS))
+      for await (const answer of answersTo(name, calls.filter(isOpen)))
+        finds.push(...(await findsIn(answer, telltales)));
+    const theirMail = mail.filter(({ to }) => to === sandbox.world.viewers.emails[name]);
+    finds.push(...(await findsIn({ name: 'Mail', status: 200, reply: theirMail }, telltales)));
+    const searches = await tellingSearches(viewer, isOpen);
+    await sandbox.undo();
 
-  const leaks = finds.filter(({ telltale }) => !maySee(viewer, telltale));
-  expect([...new Set(leaks.map(({ told }) => told)), ...searches]).toEqual([]);
-  expect(finds.length).toBeGreaterThan(0);
-});
+    const leaks = finds.filter(({ telltale }) => !maySee(viewer, telltale));
+    expect([...new Set(leaks.map(({ told }) => told)), ...searches]).toEqual([]);
+    expect(finds.length).toBeGreaterThan(0);
+  },
+);

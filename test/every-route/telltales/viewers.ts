@@ -23,7 +23,9 @@ export const VIEWERS = [
   { payroll_officer: 'Executives' },
   { payroll_approver: 'Staff' },
 ].map((held) => ({
-  name: Object.entries(held).map(([role, reach]) => `${role} for ${reach}`).join(' and '),
+  name: Object.entries(held)
+    .map(([role, reach]) => `${role} for ${reach}`)
+    .join(' and '),
   held: Object.entries(held),
 }));
 
@@ -65,7 +67,10 @@ const accountOf = ({ person }) => ({ accounts: [digits(person.bankAccount)] });
 const postedPayOf = ({ person, payslip, bonus, adjustment }) => ({
   pay: [person.rate, payslip.gross, payslip.net, bonus.amount, adjustment.amount].map(amount),
 });
-const openItemsOf = ({ loan, plannedBonus }) => ({ pay: [amount(loan.principal)], plans: [amount(plannedBonus.amount)] });
+const openItemsOf = ({ loan, plannedBonus }) => ({
+  pay: [amount(loan.principal)],
+  plans: [amount(plannedBonus.amount)],
+});
 
 /** Every value to look for, with its kind and the reaches that it is in. */
 export async function telltalesOf({ hr, owner, office, punch, payslip, loan, request, planted }) {
@@ -73,7 +78,9 @@ export async function telltalesOf({ hr, owner, office, punch, payslip, loan, req
   const selfieOf = async ({ selfieUrl }) =>
     words(digestOfPhoto((await hr(mediaApi.read, { id: selfieUrl.split('/').pop() })).bytes));
   const allOf = (reaches, whose, records) =>
-    [identityOf(records.person), postedPayOf(records), openItemsOf(records)].flatMap((part) => within(reaches, whose, part));
+    [identityOf(records.person), postedPayOf(records), openItemsOf(records)].flatMap((part) =>
+      within(reaches, whose, part),
+    );
   // People of a department, a pay group or an employer can work anywhere, so only a reach by offices hides an office.
   const officeOf = ({ name, lng }) =>
     within([name, 'Dispatch', 'Staff', 'Executives', 'Sister'], name, { names: [words(name)], places: [digits(lng)] });
@@ -91,14 +98,24 @@ export async function telltalesOf({ hr, owner, office, punch, payslip, loan, req
       ...accountOf(executive),
       plans: [amount(PLANNED_RATE)],
       // Nobody else's pay comes near, so this finds any total that has theirs in it.
-      pay: [{ value: 'a sum over ₱10 million', isNumber: true, pattern: /\d\d,\d{3},\d{3}\.|":-?\d{10,11}[,}]|\b[1-9]\d{7,8}\.\d\d?\b/ }],
+      pay: [
+        {
+          value: 'a sum over ₱10 million',
+          isNumber: true,
+          pattern: /\d\d,\d{3},\d{3}\.|":-?\d{10,11}[,}]|\b[1-9]\d{7,8}\.\d\d?\b/,
+        },
+      ],
     }),
     ...allOf(['Mandaue', 'Dispatch'], 'the branch', branch),
     ...within(['Mandaue'], 'the branch', { places: [await selfieOf(branch.punch)] }),
     ...within(['Staff'], 'the branch', accountOf(branch)),
     ...allOf(['Sister'], 'the sister', sister),
     ...within(['Sister'], 'the sister', accountOf(sister)),
-    ...within(['Makati', 'Executives', 'Staff'], 'the mover', { ...identityOf(mover.person), ...accountOf(mover), pay: openItemsOf(mover).pay }),
+    ...within(['Makati', 'Executives', 'Staff'], 'the mover', {
+      ...identityOf(mover.person),
+      ...accountOf(mover),
+      pay: openItemsOf(mover).pay,
+    }),
     ...within(['Executives'], 'the mover', postedPayOf(mover)),
     ...within(['Staff'], 'the mover', { plans: [...openItemsOf(mover).plans, amount(RATE_AFTER_MOVING)] }),
     ...[office, branch.office, sister.office].flatMap(officeOf),
