@@ -45,6 +45,7 @@ const FEATURES = [
   'cash-requests',
   'sss-benefits',
   'payroll',
+  'terminals',
   'imports',
   'undo',
   'reports',

@@ -8,6 +8,7 @@ import { authenticate } from './features/accounts/sessions';
 import { payMeasurer } from './features/payroll/measure';
 import { reviewerHandlers } from './features/store-review';
 import { onlyForReviewers } from './features/store-review/gate';
+import { pushRouter } from './features/terminals/push-router';
 import { apiRouter } from './middleware/api-router';
 import { renewDeviceCookie } from './middleware/device-cookie';
 import { errorHandler, unknownRoute } from './middleware/error-handler';
@@ -61,6 +62,7 @@ export async function createServer({ webFolder, ...parts }: ServerParts) {
       payMeasurer,
     ),
   );
+  app.use(pushRouter(context));
   if (webFolder) app.use(webApp(webFolder));
   app.use(unknownRoute, errorHandler(context.log));
 

@@ -26,6 +26,7 @@ import { punchReviewScreens } from './punch-review/screens';
 import { reportScreens } from './reports/screens';
 import { requestScreens } from './requests/screens';
 import { scheduleScreens } from './schedules/screens';
+import { terminalScreens } from './terminals/screens';
 import { AdminShell } from './shell/admin-shell';
 import { currentSection } from './shell/current-section';
 import { type AdminScreen, useMayOpen } from './shell/gates';
@@ -54,6 +55,7 @@ const screens = {
   ...requestScreens,
   ...scheduleScreens,
   ...signInScreens,
+  ...terminalScreens,
 };
 
 export const stack = createNativeStackNavigator({

@@ -26,6 +26,7 @@ import { punchesFeature } from './punches';
 import { reports } from './reports';
 import { requestsFeature } from './requests';
 import { schedules } from './schedules';
+import { terminalsFeature } from './terminals';
 import { timeRecords } from './time-records';
 import { undo } from './undo';
 
@@ -57,6 +58,7 @@ export const features: Feature[] = [
   reports,
   requestsFeature,
   schedules,
+  terminalsFeature,
   timeRecords,
   undo,
 ];

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { id } from '@/shared/contract/fields';
 import { listQuery, pageOf } from '@/shared/contract/records';
 import { nothing, route } from '@/shared/contract/route';
+import { undoable } from './undo';
 
 /** Terminals pad numbers with spaces and spreadsheets drop zeros, so `00123` and `123` are one number. */
 export const withoutLeadingZeros = (number: string) => number.toUpperCase().replace(/^0+(?=.)/, '');
@@ -34,6 +35,7 @@ export const terminalNumberApi = {
       }),
     ),
   }),
+  /** Taps that the office's terminals have pushed under these numbers become punches. */
   match: route({
     method: 'PUT',
     path: '/admin/offices/:officeId/terminal-numbers',
@@ -41,7 +43,8 @@ export const terminalNumberApi = {
     permission: 'time',
     summary: 'Match terminal numbers',
     input: z.object({ officeId: id, matches: z.array(terminalMatch).min(1).max(MOST_MATCHES) }),
-    output: nothing,
+    output: undoable,
+    slow: true,
   }),
   remove: route({
     method: 'DELETE',

@@ -1,10 +1,7 @@
-import { once } from 'node:events';
-import { createConnection, createServer } from 'node:net';
 import { sql } from 'drizzle-orm';
 import { expect, onTestFinished, test } from 'vitest';
 import { addFirstAdmin } from '@/dev/company/actors';
 import { createScratchDatabase } from '@/dev/server/database';
-import { startLocalServer } from '@/dev/server/local-server';
 import { connect } from '@/server/db/connection';
 import { isDatabaseDown } from '@/server/db/errors';
 import { migrateDatabase } from '@/server/db/migrate';
@@ -13,34 +10,20 @@ import { healthApi } from '@/shared/api/health';
 import { officeApi } from '@/shared/api/offices';
 import { refusalOf, serverForTests } from '@/test/support/api';
 import { MAKATI } from '@/test/support/company';
+import { startServerBehindRelay } from '@/test/support/database-relay';
 
 const server = serverForTests();
 
 test('a stopped database gives 503, and service resumes when it is back', async () => {
-  const database = new URL(server.databaseUrl);
-  const sockets = [];
-  const relay = createServer((inbound) => {
-    const outbound = createConnection(Number(database.port || 3306), database.hostname);
-    sockets.push(
-      inbound.on('error', () => {}),
-      outbound.on('error', () => {}),
-    );
-    inbound.pipe(outbound).pipe(inbound);
-  });
-  await once(relay.listen(0, '127.0.0.1'), 'listening');
-  const { port } = relay.address();
-  const behindRelay = await startLocalServer(Object.assign(new URL(database), { host: `127.0.0.1:${port}` }).href);
-  onTestFinished(() => behindRelay.close().then(() => void relay.close()));
-  behindRelay.context.log.silent = true;
+  const behindRelay = await startServerBehindRelay(server);
   const { call } = await addFirstAdmin(behindRelay);
   await call(officeApi.create, { name: 'Makati', ...MAKATI, radiusM: 100, allowsBrowser: false });
 
-  relay.close();
-  for (const socket of sockets) socket.destroy();
+  behindRelay.cutDatabaseOff();
   for (const route of [officeApi.list, healthApi.ready])
     expect(await refusalOf(call(route, {}))).toMatchObject({ status: 503, code: 'database_unavailable' });
 
-  await once(relay.listen(port, '127.0.0.1'), 'listening');
+  await behindRelay.bringDatabaseBack();
   expect((await call(officeApi.list, {})).total).toBe(1);
 });
 

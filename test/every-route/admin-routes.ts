@@ -214,6 +214,27 @@ function timeRoutes({ owner: { id }, spare, office, shift, request, vacation, ..
   };
 }
 
+function terminalRoutes({ terminal, office, draft }) {
+  const fields = { officeId: office.id, name: 'Back door', serial: 'CKJ002' };
+  const day = { ...terminal, start: '2026-06-18', end: '2026-06-18' };
+  return {
+    'terminalApi.list': [hr],
+    'terminalApi.callers': [hr],
+    'terminalApi.get': [hr, terminal],
+    'terminalApi.approve': [hr, fields],
+    'terminalApi.update': [hr, { ...terminal, ...fields }],
+    'terminalApi.renew': [hr, terminal],
+    'terminalApi.revoke': [hr, terminal],
+    'terminalApi.askForHistory': [hr, day],
+    'terminalApi.setClock': [hr, terminal],
+    'terminalApi.ignoreNumber': [hr, { ...terminal, terminalNo: '99', ignored: true }],
+    'terminalApi.ofRun': [hr, { id: draft.id }],
+    'heldTapApi.list': [hr, { ...day, hold: 'late' }],
+    'heldTapApi.accept': [hr, { ...day, hold: 'late', taps: 2 }],
+    'heldTapApi.discard': [hr, { ...day, hold: 'late', taps: 2 }],
+  };
+}
+
 function payRoutes({ owner: { id: employeeId }, newHire, spare, draft, loan, payslip, payGroup, ...world }) {
   const lawTable = (kind) => ({ ...LAW[kind].at(-1), from: '2026-07-01' });
   return {
@@ -349,6 +370,7 @@ function fileRoutes({ log, register, office, payslip: { payPeriodId } }) {
 export const adminRoutes = (world) => ({
   ...peopleRoutes(world),
   ...timeRoutes(world),
+  ...terminalRoutes(world),
   ...payRoutes(world),
   ...fileRoutes(world),
 });

@@ -37,6 +37,7 @@ import { workforceApi } from '@/shared/api/workforce';
 import { pesos } from '@/shared/money';
 import { manila, setUpCompany } from './company';
 import { faces } from './faces';
+import { installTerminal } from './terminals';
 
 export const NUMBERS = {
   sss: '3412345678',
@@ -219,6 +220,17 @@ async function leaveWorkWaiting({ hr }, { owner, colleague, otherApprover }) {
   };
 }
 
+/** A day of the owner's waits on it, and a stranger's tap. */
+async function addTerminal(server, basics) {
+  const terminal = await installTerminal(server, basics);
+  await terminal.enrol(99, 'AGENCY GUARD');
+  terminal.record(7, manila('2026-06-18 07:55'), 0);
+  terminal.record(7, manila('2026-06-18 17:05'), 1);
+  await terminal.tap(99);
+  await fetch(`${server.url}/iclock/ping?SN=UNKNOWN1`);
+  return { id: terminal.id };
+}
+
 /** A small company with every kind of record, on 1 July 2026, with the second cutoff of June in draft. Most are the owner's. */
 export async function buildWholeCompany(server) {
   const basics = await setUpCompany(server, { office: { wageTier: 'highest' } });
@@ -227,9 +239,10 @@ export async function buildWholeCompany(server) {
   const spare = await addSpares(basics, people);
   const cash = await approveCashRequests(basics, people);
   const waiting = await leaveWorkWaiting(basics, people);
+  const terminal = await addTerminal(server, basics);
   const draft = { id: await findPeriodId(basics.hr, basics.payGroup.id, '2026-06-16') };
   await computeDraft(basics.hr, draft.id);
   await findLookalikes.run(server.context);
   const [lookalike] = (await basics.hr(enrolmentApi.lookalikes, {})).rows;
-  return { ...basics, ...people, ...paid, ...waiting, spare, cash, draft, lookalike };
+  return { ...basics, ...people, ...paid, ...waiting, spare, cash, terminal, draft, lookalike };
 }

@@ -11,7 +11,9 @@ import { cashReleaseApi } from '@/shared/api/cash-requests';
 import type { Dashboard } from '@/shared/api/dashboard';
 import { type Need, NEEDS } from '@/shared/api/employees';
 import { signInAssistApi } from '@/shared/api/sign-in-assists';
-import { formatPeso } from '@/shared/money';
+import { type ListedTerminal, terminalApi } from '@/shared/api/terminals';
+import { MINUTE_MS } from '@/shared/calendar';
+import { formatPeso, sumOf } from '@/shared/money';
 import { leaveCashApi } from '@/shared/api/leave-cash';
 import { payStateApi } from '@/shared/api/pay-states';
 
@@ -72,6 +74,12 @@ export function Attention({ needs, waiting, sssBenefits }: Pick<Dashboard, 'need
   const leavers = useApiIfAllowed(approverApi.list, { left: true, limit: 1 }).data;
   const signIns = useApiIfAllowed(signInAssistApi.waiting, { limit: 1 }).data;
   const unreleased = useApiIfAllowed(cashReleaseApi.list, { stage: 'to_release', limit: 1 }).data;
+  const terminals = useApiIfAllowed(terminalApi.list, {}, { refetchInterval: MINUTE_MS }).data ?? [];
+  function ofTerminals(title: string, detail: string, countAt: (terminal: ListedTerminal) => number): Item {
+    const [first, second] = terminals.filter(countAt);
+    const onPress = () => (first && !second ? navigate('Terminal', { id: first.id }) : navigate('Terminals'));
+    return { title, detail, icon: 'finger-print', color: 'rose', count: sumOf(terminals, countAt), onPress };
+  }
   const openPhotos = () => navigate('PunchReview', { tab: 'photos' });
   const openBenefits = () => navigate('SssBenefits');
   const all: Item[] = [
@@ -79,6 +87,8 @@ export function Attention({ needs, waiting, sssBenefits }: Pick<Dashboard, 'need
     need('rate', 'cash', 'rose', 'They can’t be paid'),
     need('shift', 'time', 'rose', 'Their punches earn nothing'),
     need('bank_account', 'card', 'rose', 'The bank can’t pay them'),
+    ofTerminals('Silent terminals', 'Their punches aren’t arriving', ({ isSilent }) => Number(isSilent)),
+    ofTerminals('Terminal punches waiting', 'Unpaid until you match or accept them', (terminal) => terminal.waiting),
     stranded('Allowances', 'Unpayable earnings', 'Date them again, or delete them', unpayable?.earnings),
     stranded('Adjustments', 'Unpayable adjustments', 'No payslip is left for them', unpayable?.adjustments),
     stranded('Deductions', 'Uncollectable deductions', 'Record a payment, or stop them', unpayable?.deductions),

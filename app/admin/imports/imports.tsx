@@ -48,6 +48,12 @@ export function ImportsScreen() {
       <IfAllowed to={terminalNumberApi.list}>
         <Card>
           <ListRow
+            icon="finger-print"
+            title="Terminals"
+            detail="A ZKTeco terminal can send its punches by itself, with no file to carry."
+            onPress={() => navigate('Terminals')}
+          />
+          <ListRow
             icon="keypad"
             color="blue"
             title="Terminal numbers"

@@ -17,6 +17,14 @@ export const importSections: Section[] = [
     label: 'Imports',
     icon: 'cloud-upload-outline',
     color: 'blue',
-    alsoFoundBy: ['Masterlist', 'Terminal log', 'Terminal numbers', 'Opening balances', 'Parallel run'],
+    alsoHolds: ['Terminals', 'Terminal', 'HeldTaps'],
+    alsoFoundBy: [
+      'Masterlist',
+      'ZKTeco terminals',
+      'Terminal log',
+      'Terminal numbers',
+      'Opening balances',
+      'Parallel run',
+    ],
   },
 ];

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { OfficeFilter } from '@/app/admin/list-filters';
+import { useMatchNumbers } from '@/app/admin/terminals/use-match-numbers';
 import { FormDialog } from '@/components/form/form-dialog';
 import { RecordField } from '@/components/form/picked-fields';
 import { TextField } from '@/components/form/typed-fields';
@@ -18,11 +19,10 @@ import { id } from '@/shared/contract/fields';
 const matchFields = terminalMatch.extend({ officeId: id });
 
 function MatchDialog({ officeId: filtered, onClose }: { officeId?: string; onClose: () => void }) {
-  const form = useApiForm(
-    matchFields,
-    ({ officeId, ...match }) => call(terminalNumberApi.match, { officeId, matches: [match] }).then(onClose),
-    { officeId: filtered },
-  );
+  const matchNumbers = useMatchNumbers();
+  const form = useApiForm(matchFields, ({ officeId, ...match }) => matchNumbers(officeId, [match]).then(onClose), {
+    officeId: filtered,
+  });
   return (
     <FormDialog title="Match a number" form={form} submitLabel="Save" onClose={onClose}>
       <RecordField control={form.control} name="officeId" label="Office" api={officeApi} />
@@ -41,7 +41,7 @@ function RemoveButton({ officeId, terminalNo, employeeName }: RowOf<typeof termi
   const remove = useAction(() => call(terminalNumberApi.remove, { officeId, terminalNo }), {
     confirm: {
       title: `Take number ${terminalNo} from ${employeeName}?`,
-      message: 'Punches that are already imported stay theirs.',
+      message: 'Punches that already count stay theirs.',
       action: 'Remove',
       destructive: true,
     },

@@ -1,21 +1,17 @@
+import { type Match, useMatchNumbers } from '@/app/admin/terminals/use-match-numbers';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { RecordPicker } from '@/components/ui/record-picker';
 import { ListRow } from '@/components/ui/rows';
 import { useAction } from '@/hooks/use-api';
-import { call } from '@/lib/api';
 import { employeeApi } from '@/shared/api/employees';
 import type { ImportPreview } from '@/shared/api/imports';
-import { terminalNumberApi } from '@/shared/api/terminal-numbers';
-import type { Sent } from '@/shared/contract/route';
 import { countOf } from '@/shared/format';
 import { FirstRows } from './lists';
 
 export function UnmatchedCard({ officeId, unmatched }: { officeId: string; unmatched: ImportPreview['unmatched'] }) {
-  const match = useAction(
-    (matches: Sent<typeof terminalNumberApi.match>['matches']) => call(terminalNumberApi.match, { officeId, matches }),
-    { done: 'Matched' },
-  );
+  const matchNumbers = useMatchNumbers();
+  const match = useAction((matches: Match[]) => matchNumbers(officeId, matches));
   const suggested = unmatched.flatMap(({ terminalNo, likely }) =>
     likely ? { terminalNo, employeeId: likely.id } : [],
   );

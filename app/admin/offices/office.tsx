@@ -1,5 +1,6 @@
 import { type Control, useWatch } from 'react-hook-form';
 import type { RecordScreenProps } from '@/app/admin/record-screen';
+import { OfficeTerminals } from '@/app/admin/terminals/terminals';
 import { ChipsField, SelectField } from '@/components/form/picked-fields';
 import { TextField } from '@/components/form/typed-fields';
 import { RecordForm, type RecordValues } from '@/components/records/record-form';
@@ -23,7 +24,7 @@ function WageTierField({ control }: { control: Control<RecordValues<typeof offic
 export function OfficeScreen({ route }: RecordScreenProps) {
   return (
     <RecordForm api={officeApi} noun="office" id={route.params?.id} initial={{ radiusM: USUAL_RADIUS_M }}>
-      {(form) => (
+      {(form, office) => (
         <>
           <Card>
             <TextField control={form.control} name="name" label="Name" />
@@ -43,6 +44,7 @@ export function OfficeScreen({ route }: RecordScreenProps) {
             />
           </Card>
           <ZoneFields form={form} />
+          {office && <OfficeTerminals officeId={office.id} />}
         </>
       )}
     </RecordForm>

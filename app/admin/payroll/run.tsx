@@ -1,4 +1,5 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import { TerminalsOfRun } from '@/app/admin/terminals/of-run';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { ProgressBar } from '@/components/ui/progress';
@@ -117,6 +118,7 @@ export function PayrollRunScreen({ route }: StaticScreenProps<{ id: string }>) {
             )}
             {post.error && period.status !== 'posted' && <PostingRefused error={post.error} />}
             <PostingBlockers period={period} />
+            {period.kind === 'regular' && period.status !== 'posted' && <TerminalsOfRun id={id} />}
             <PayAhead period={period} disabled={compute.busy || post.busy} onCompute={compute.run} />
             {approval && period.status === 'posted' && <PayoutChecks id={id} />}
             {approval && <ApprovalCard period={period} approval={approval} busy={compute.busy || post.busy} />}

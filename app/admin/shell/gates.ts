@@ -37,6 +37,7 @@ import { signInAssistApi } from '@/shared/api/sign-in-assists';
 import { sssBenefitApi } from '@/shared/api/sss-benefits';
 import { suspensionApi } from '@/shared/api/suspensions';
 import { terminalNumberApi } from '@/shared/api/terminal-numbers';
+import { heldTapApi, terminalApi } from '@/shared/api/terminals';
 import { undoApi } from '@/shared/api/undo';
 import { wageRaiseApi } from '@/shared/api/wage-raises';
 
@@ -118,6 +119,9 @@ const GATES: Record<AdminScreen, Gate> = {
 
   Imports: importApi.upload,
   Import: importApi.upload,
+  Terminals: terminalApi.list,
+  Terminal: terminalApi.get,
+  HeldTaps: heldTapApi.list,
   TerminalNumbers: terminalNumberApi.list,
   ParallelRun: parallelRunApi.people,
 

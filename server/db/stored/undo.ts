@@ -43,6 +43,8 @@ export const storedReplaced = storedFormat(
       .optional(),
     /** The first and last instants of the punches that carry the change's id, in milliseconds. */
     punches: z.strictObject({ first: z.number(), last: z.number() }).optional(),
+    /** How many of a terminal's waiting taps the change counted or discarded. They carry its id too. */
+    taps: z.number().optional(),
     payment: z.strictObject({ id: z.string(), arrearsPaid: z.number(), wasStopped: z.boolean() }).optional(),
   }),
 );

@@ -3,9 +3,8 @@ import { downloadHandlers } from './downloads';
 import { eraseOldFiles } from './files';
 import { parallelRunHandlers } from './parallel-run';
 import { importJob, pipelineHandlers } from './pipeline';
-import { terminalNumberHandlers } from './terminal-numbers';
 
 export const imports: Feature = {
-  handlers: [...pipelineHandlers, ...downloadHandlers, ...terminalNumberHandlers, ...parallelRunHandlers],
+  handlers: [...pipelineHandlers, ...downloadHandlers, ...parallelRunHandlers],
   jobs: [importJob, eraseOldFiles],
 };

@@ -3,15 +3,14 @@ import { terminalNumbers } from '@/server/db/schema/imports';
 import { offices } from '@/server/db/schema/offices';
 import { loadEmployments } from '@/server/features/employees/history';
 import { officesInReach } from '@/server/features/offices/reach';
-import { isEmployedIn } from '@/server/rules/employment';
-import { indexByNumber } from '@/server/rules/imports/people-index';
 import type { LogLine } from '@/server/rules/imports/terminal-log';
+import { holderFinder } from '@/server/rules/terminals/likely-holder';
+import { wasEmployedAt } from '@/server/rules/terminals/taps';
 import type { Context } from '@/server/services/context';
 import { mapInTurns } from '@/server/services/turns';
 import { IMPORT_LIMITS } from '@/shared/api/imports';
 import { MOST_MATCHES } from '@/shared/api/terminal-numbers';
-import { OPENS_BEFORE_START_MIN } from '@/shared/attendance/shift-day';
-import { addDays, type DateRange, daysBetween, isWithin, MINUTE_MS } from '@/shared/calendar';
+import { addDays, type DateRange, daysBetween, isWithin } from '@/shared/calendar';
 import { byId, groupBy } from '@/shared/collections';
 import { dateAt } from '@/shared/company-time';
 import { countOf, formatDate, formatRange } from '@/shared/format';
@@ -82,9 +81,7 @@ export const planTerminalLog: Importer = async (context, source): Promise<Plan> 
     if (!isWithin(date, range)) return date < range.start ? tooEarly : tooLate;
     if (at > now) return 'dated in the future. Check the terminal’s clock';
     if (person && !person.isInReach) return OUT_OF_REACH;
-    // A last night shift ends on the morning after the last day, and a first midnight shift is clocked into the evening before.
-    const shiftDays = { start: addDays(date, -1), end: dateAt(at + OPENS_BEFORE_START_MIN * MINUTE_MS) };
-    if (!person || employed.get(person.id)!.some((employment) => isEmployedIn(shiftDays, employment))) return undefined;
+    if (!person || wasEmployedAt(at, employed.get(person.id)!)) return undefined;
     return `of ${person.name} dated before their hiring or after their last day`;
   }
 
@@ -110,7 +107,7 @@ export const planTerminalLog: Importer = async (context, source): Promise<Plan> 
   const planned = await planPunches(context.db, [...logs.values()], reach);
   const withNew = planned.filter(({ added }) => added.length);
   const taken = new Set(holders.values());
-  const free = indexByNumber(people.filter((person) => person.isInReach && !taken.has(person)));
+  const likelyHolder = holderFinder(people.filter((person) => person.isInReach && !taken.has(person)));
   return {
     counts: {
       'New punches': sumOf(planned, ({ added }) => added.length),
@@ -122,7 +119,7 @@ export const planTerminalLog: Importer = async (context, source): Promise<Plan> 
     },
     changes: firstOf(withNew, describe),
     unmatched: [...groupBy(strangers, (line) => line.terminalNo)]
-      .map(([terminalNo, { length }]) => ({ terminalNo, lines: length, likely: free.find(terminalNo) ?? null }))
+      .map(([terminalNo, { length }]) => ({ terminalNo, lines: length, likely: likelyHolder(terminalNo) }))
       .sort((a, b) => b.lines - a.lines)
       .slice(0, MOST_MATCHES),
     save: async (saving, report) =>

@@ -7,6 +7,7 @@ import { offices } from '@/server/db/schema/offices';
 import { punches } from '@/server/db/schema/punches';
 import { rosterEntries } from '@/server/db/schema/roster';
 import { suspensions } from '@/server/db/schema/suspensions';
+import { terminals } from '@/server/db/schema/terminals';
 import type { Feature } from '@/server/http/handler';
 import { recordHandlers } from '@/server/http/record-handlers';
 import { refuseIfInUse, refuseIfRolesName } from '@/server/http/references';
@@ -79,6 +80,7 @@ export const officesFeature: Feature = {
       [employeeOffices.officeId, 'employee'],
       [punches.officeId, 'punch', 'punches'],
       [rosterEntries.officeId, 'rostered day'],
+      [terminals.officeId, 'terminal'],
     ],
     present: (context, rows) =>
       rows.map(({ lat, lng, ...office }) =>

@@ -8,8 +8,10 @@ import { messages } from '@/server/db/schema/messages';
 import { punches } from '@/server/db/schema/punches';
 import { homeZones, offeredHomes } from '@/server/db/schema/remote-work';
 import { requests, standIns } from '@/server/db/schema/requests';
+import { terminalUsers } from '@/server/db/schema/terminals';
 import { removeAuthenticator } from '@/server/features/accounts/second-step';
 import { reviseEmployees } from '@/server/features/employees/revise';
+import { isUserOf } from '@/server/features/terminals/users';
 import { eraseCopies } from './copies';
 import { NO_SELFIE_OR_PLACE } from './retention';
 
@@ -28,5 +30,6 @@ export async function erasePersonalData(db: Db, employee: Employee) {
     await db.delete(table).where(eq(table.employeeId, id));
   for (const table of [homeZones, offeredHomes]) await db.delete(table).where(eq(table.employeeId, id));
   await removeAuthenticator(db, id);
+  await db.delete(terminalUsers).where(isUserOf(db, id));
   await reviseEmployees(db, [id], { email: null, phone: null, address: null, faceEnrolled: false });
 }

@@ -25,10 +25,12 @@ import { dayReviews } from '@/server/db/schema/day-reviews';
 import { rosterEntries } from '@/server/db/schema/roster';
 import { shifts } from '@/server/db/schema/shifts';
 import { salaryCredits } from '@/server/db/schema/sss-benefits';
+import { terminalTaps, terminalUsers } from '@/server/db/schema/terminals';
 import { findHistory } from '@/server/features/employees/history';
 import { findEmployee } from '@/server/features/employees/lookup';
 import { loadRates } from '@/server/features/employees/terms';
 import { listReferences } from '@/server/features/enrolment/references';
+import { isUserOf } from '@/server/features/terminals/users';
 import { asNowRead } from '@/server/features/time-records/directions';
 import { presentMessage } from '@/server/features/messages/present';
 import { announcedEarnings, isAnnouncedDeduction } from '@/server/rules/announced';
@@ -61,6 +63,7 @@ const OWN_TABLES: Record<string, MySqlTable & { employeeId: MySqlColumn }> = {
   salaryCredits,
   checkedAccounts,
   terminalNumbers,
+  terminalTaps,
   announcementReads,
   deletionRequests,
 };
@@ -138,6 +141,7 @@ async function readRecords(db: Db, employeeId: string, date: CalendarDate) {
       .from(recentFaces)
       .where(eq(recentFaces.employeeId, employeeId)),
     punches: await asNowRead(db, await db.select().from(punches).where(eq(punches.employeeId, employeeId))),
+    namesOnTerminals: await db.select().from(terminalUsers).where(isUserOf(db, employeeId)),
     payslips: await postedPayslips(db, employeeId),
     cashRequests: await db
       .select(getTableColumns(cashRequests))

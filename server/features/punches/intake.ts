@@ -1,18 +1,28 @@
 import { eq } from 'drizzle-orm';
-import { insertAll } from '@/server/db/bulk';
+import { BATCH_ROWS, insertAll, isAmong } from '@/server/db/bulk';
 import type { Db } from '@/server/db/connection';
 import { punches, type StoredPunch } from '@/server/db/schema/punches';
 import { markFactsChanged } from '@/server/services/fact-changes';
 import { notePayAdded, notePayChanges } from '@/server/services/pay-changes/record';
 import { meansToCut } from '@/server/services/trial';
 import type { ReviewMark } from '@/shared/api/punch-review';
-import { groupBy } from '@/shared/collections';
+import { batchesOf, groupBy, idsOf } from '@/shared/collections';
 import { dateAt } from '@/shared/company-time';
 import { notFound } from '@/shared/contract/api-error';
 
 // Every source stores and changes punches through here, in its own transaction, so that none can leave pay out of date.
 
 export type NewPunch = typeof punches.$inferInsert;
+
+type Moment = Pick<StoredPunch, 'employeeId' | 'at'>;
+
+async function markDaysOf(db: Db, changes: Moment[]) {
+  const inOrder = changes.toSorted((a, b) => +a.at - +b.at);
+  for (const ofDate of groupBy(inOrder, ({ at }) => dateAt(at)).values()) {
+    const employeeIds = ofDate.map(({ employeeId }) => employeeId);
+    await markFactsChanged(db, employeeIds, ofDate[0]!.at);
+  }
+}
 
 /** Facts are marked only after the last batch, since each mark holds up that person's other punches until the commit. */
 export async function storePunchBatches(db: Db, batches: Iterable<NewPunch[]> | AsyncIterable<NewPunch[]>) {
@@ -22,11 +32,8 @@ export async function storePunchBatches(db: Db, batches: Iterable<NewPunch[]> | 
     for (const { employeeId, at, status } of batch)
       if (status === 'accepted' && at <= (firstAccepted.get(employeeId) ?? at)) firstAccepted.set(employeeId, at);
   }
-  const changes = [...firstAccepted].map(([employeeId, at]) => ({ employeeId, at })).sort((a, b) => +a.at - +b.at);
-  for (const ofDate of groupBy(changes, ({ at }) => dateAt(at)).values()) {
-    const employeeIds = ofDate.map(({ employeeId }) => employeeId);
-    await markFactsChanged(db, employeeIds, ofDate[0]!.at);
-  }
+  const changes = [...firstAccepted].map(([employeeId, at]) => ({ employeeId, at }));
+  await markDaysOf(db, changes);
 }
 
 export function storePunches(db: Db, made: NewPunch[]) {
@@ -55,6 +62,19 @@ export async function changePunch(
   const counts = (changes.status ?? punch.status) === 'accepted';
   if (counts !== counted) await markFactsChanged(db, [punch.employeeId], punch.at);
   if (counted && !counts) meansToCut(db);
+}
+
+type Reading = Moment & Pick<StoredPunch, 'id' | 'type' | 'typeInferred'>;
+
+/** For a terminal's punches that later taps show in another light. Nobody has decided on them, so they keep their version. */
+export async function rereadPunches(db: Db, { changed, removed }: Record<'changed' | 'removed', Reading[]>) {
+  for (const alike of groupBy(changed, ({ type, typeInferred }) => `${type} ${typeInferred}`).values()) {
+    const { type, typeInferred } = alike[0]!;
+    for (const ids of batchesOf(idsOf(alike), BATCH_ROWS))
+      await db.update(punches).set({ type, typeInferred }).where(isAmong(punches.id, ids));
+  }
+  for (const ids of batchesOf(idsOf(removed), BATCH_ROWS)) await db.delete(punches).where(isAmong(punches.id, ids));
+  await markDaysOf(db, [...changed, ...removed]);
 }
 
 /** A marked punch goes to HR if it counts. A rejected one goes only when the employee sends it. */

@@ -100,6 +100,12 @@ export async function describeSteps(db: Db, parts: CountedPart[]) {
       'punch',
       'punches',
     ),
+    ...step(
+      'Puts',
+      sumOf(parts, ({ taps = 0 }) => taps),
+      'punch back to wait on its terminal’s page',
+      'punches back to wait on their terminal’s page',
+    ),
     ...codesOf(TRACKED).flatMap((table) => {
       const rows = changedRows(staying, table);
       const added = rows.filter(({ before }) => !before).length;

@@ -3,6 +3,7 @@ import type { UndoRecord } from '@/server/db/schema/undo';
 import type { Cells } from '@/server/db/stored/undo';
 import { refuseBringingBackStaff, refuseDeletingStaff } from '@/server/features/employees/logins';
 import { employeeIdsOf } from '@/server/features/pay-items/employee-ids';
+import { followUndoneTaps } from '@/server/features/terminals/counted-taps';
 import type { Context } from '@/server/services/context';
 import { markFactsChanged, markPayChanged } from '@/server/services/fact-changes';
 import { deleteRows, writeRows } from '@/server/services/undo/rows';
@@ -68,6 +69,7 @@ export async function restore(context: Context, record: UndoRecord, parts: Part[
   await refuseDeletingStaff(context, employeeIdsOf(parts.filter(({ isNew }) => isNew)));
   await removeFromDrafts(db, parts);
   await removePunches(db, record.id, parts);
+  await followUndoneTaps(db, record.id, parts);
   await markChanged(db, parts);
   await removeNewPeople(db, parts);
   const staying = parts.filter(({ isNew }) => !isNew);

@@ -1,3 +1,4 @@
+import { keyOfState } from '@/server/rules/terminals/taps';
 import type { DateOrder } from '@/shared/api/imports';
 import type { PunchType } from '@/shared/api/punches';
 import { withoutLeadingZeros } from '@/shared/api/terminal-numbers';
@@ -15,8 +16,6 @@ export interface LogLine {
   pressed: PunchType | null;
 }
 
-/** By state: in, out, break out, break in, overtime in and overtime out. */
-const STATES: PunchType[] = ['in', 'out', 'out', 'in', 'in', 'out'];
 /** User, date and time, with a space between their parts, and whatever else the time's cell holds. */
 const WHO_AND_WHEN =
   /^(\w{1,20}) (\S+|\S+ \S+ \d{2,4})[ T]([01]?\d|2[0-3]):([0-5]\d)(?::([0-5]\d)(?:\.\d+)?)?(?: ?([AP])M)?(?: (.+))?$/i;
@@ -50,14 +49,13 @@ function parseLine(line: string) {
   const rest = cells.slice(afterTime);
   const codes = tidy((besideTime ? [besideTime, ...rest] : rest).join(' ').trimEnd()).split(' ');
   if (codes.filter(Boolean).length > MOST_CODES || codes.some((code) => /\D/.test(code))) return undefined;
-  const state = codes[STATE_INDEX];
   const hour = half ? (Number(hours) % 12) + (/p/i.test(half) ? 12 : 0) : Number(hours);
   return {
     terminalNo: withoutLeadingZeros(user),
     date,
     intoDayMs: ((hour * 60 + Number(minutes)) * 60 + Number(seconds)) * 1000,
     // With more cells than codes, some of the empty ones are padding, and the state's place is not known.
-    pressed: state && codes.length <= MOST_CODES ? (STATES[Number(state)] ?? null) : null,
+    pressed: codes.length <= MOST_CODES ? keyOfState(codes[STATE_INDEX]) : null,
   };
 }
 

@@ -16,7 +16,7 @@ import { type TableName, TABLES_OF, TRACKED } from './tables';
 /** A year of rostered days for more people than this could pass the database's limit on one statement. */
 const PARTS_PER_WRITE = 100;
 
-type Note = Pick<Replaced, 'punches' | 'payment'>;
+type Note = Pick<Replaced, 'punches' | 'taps' | 'payment'>;
 
 interface Recording {
   id: string;
@@ -41,7 +41,7 @@ export async function watchPeople(db: Db, people: string[], dates?: DateRange) {
   recording.watched = { ids, dates, before: await takeSnapshot(db, recording.tables, existing, { dates, lock: true }) };
 }
 
-/** In place of `watchPeople`, for a change that is undone without putting rows back. */
+/** For a change, or a part of one, that is undone without putting rows back. */
 export const noteForUndo = (db: Db, employeeId: string, note: Note) =>
   void recordings.get(db)?.notes.set(employeeId, note);
 
@@ -89,8 +89,10 @@ export async function undoably<Result>(
   const recording: Recording = { id, tables: TABLES_OF[kind], notes: new Map(), recordParts: new Map() };
   recordings.set(db, recording);
   const result = await write();
-  const noted = [...recording.notes].map(([employeeId, note]) => ({ employeeId, replaced: { rows: [], ...note } }));
-  const parts = [...(await compareWatched(db, recording)), ...noted].map(({ employeeId, replaced }) => ({
+  const changes = new Map((await compareWatched(db, recording)).map((each) => [each.employeeId, each.replaced]));
+  for (const [employeeId, note] of recording.notes)
+    changes.set(employeeId, { rows: [], ...changes.get(employeeId), ...note });
+  const parts = [...changes].map(([employeeId, replaced]) => ({
     undoId: id,
     employeeId,
     replaced: { ...replaced, recordParts: recording.recordParts.get(employeeId) },

@@ -11,9 +11,12 @@ import { handle } from '@/server/http/handler';
 import { refuseMissingReferences } from '@/server/http/references';
 import type { Context } from '@/server/services/context';
 import { inReach, reachedAmong, refuseOutOfReach } from '@/server/services/reach';
+import { undoably, watchPeople } from '@/server/services/undo/record';
 import { terminalNumberApi } from '@/shared/api/terminal-numbers';
 import { invalid, notFound } from '@/shared/contract/api-error';
 import { countOf } from '@/shared/format';
+import { lockTerminalsAt } from './lookup';
+import { followMatches } from './matched-taps';
 
 const { officeId, terminalNo, employeeId } = terminalNumbers;
 const holder = eq(employees.id, employeeId);
@@ -67,20 +70,24 @@ export const terminalNumberHandlers = [
     if (!reachesOffice(context, input.officeId, 'time')) throw notFound('office');
     const numbers = input.matches.map((match) => match.terminalNo);
     await refuseOutOfReach(context, employeeIdsOf(input.matches));
+    const terminalIds = await lockTerminalsAt(db, input.officeId);
     const taken = await numberOfOutsider(context, input.officeId, numbers);
     if (taken) throw invalid({ terminalNo: `Number ${taken} belongs to someone whom you don’t look after.` });
     const before = await namesByNumber(db, input.officeId, numbers);
-    await insertAll(
-      db,
-      terminalNumbers,
-      input.matches.map((match) => ({ ...match, officeId: input.officeId })),
-      { overwrite: [employeeId] },
-    );
-    audit({
-      subject: countOf(numbers.length, 'terminal number'),
-      before,
-      after: await namesByNumber(db, input.officeId, numbers),
+    const subject = countOf(numbers.length, 'terminal number');
+    const { undoId } = await undoably(context, { kind: 'terminal_match', subject }, async () => {
+      const held = await db.select().from(terminalNumbers).where(among(input.officeId, numbers));
+      await watchPeople(db, employeeIdsOf([...held, ...input.matches]));
+      await insertAll(
+        db,
+        terminalNumbers,
+        input.matches.map((match) => ({ ...match, officeId: input.officeId })),
+        { overwrite: [employeeId] },
+      );
+      if (terminalIds.length) await followMatches(context, terminalIds, numbers);
     });
+    audit({ subject, before, after: await namesByNumber(db, input.officeId, numbers) });
+    return { undoId };
   }),
 
   handle(terminalNumberApi.remove, async (context) => {
