@@ -3,7 +3,9 @@ import { altering, answering, refusing } from '@/dev/tour/replies';
 import { pressing, type Stop } from '@/dev/tour/stop';
 import { authApi, DEVICE_LIMIT_MESSAGE } from '@/shared/api/auth';
 import { authenticatorApi } from '@/shared/api/authenticators';
+import { enrolmentApi } from '@/shared/api/enrolment';
 import { profileApi } from '@/shared/api/profile';
+import { punchApi } from '@/shared/api/punches';
 
 async function askForCode(page: Page) {
   await page.getByLabel('E-mail').fill('ana@example.test');
@@ -48,6 +50,23 @@ export const stops: Stop[] = [
       answering(authApi.checkCode, () => ({ opensAdminArea: true, needsAuthenticatorCode: true })),
     ],
     act: enterCode,
+  },
+  {
+    name: 'browser-outside-the-limit',
+    as: 'employee',
+    path: '/me',
+    given: [altering(punchApi.timeClock, (timeClock) => ({ ...timeClock, waitsForPlace: true as const }))],
+  },
+  {
+    name: 'photos-declined',
+    as: 'employee',
+    path: '/me/reference-photo',
+    given: [
+      altering(enrolmentApi.mine, (photos) => ({
+        ...photos,
+        declinedFor: 'Your cap hides your eyes. Please take them again without it, facing a window.',
+      })),
+    ],
   },
   { name: 'two-step-sign-in', as: 'hr', path: '/hr/authenticator' },
   { name: 'two-step-set-up', as: 'hr', path: '/hr/authenticator', given: settingUp, act: pressing('Set it up') },
