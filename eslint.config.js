@@ -36,6 +36,7 @@ const FEATURES = [
   'time-records',
   'punches',
   'store-review',
+  'kiosks',
   'leave',
   'requests',
   'media',

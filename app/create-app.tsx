@@ -7,14 +7,17 @@ import { Overlays } from '@/components/ui/dialog';
 import { GestureRoot } from '@/components/ui/gestures';
 import { Loading } from '@/components/ui/states';
 import { useEmployeeSync } from '@/hooks/use-employee-sync';
+import { useKioskSync } from '@/hooks/use-kiosk-sync';
 import { useColors } from '@/hooks/use-theme';
 import { http } from '@/lib/api';
 import { type AppParts, PartsContext } from '@/lib/device/parts';
+import { useKiosk } from '@/lib/kiosk/pairing';
 import { queryClient } from '@/lib/query-client';
 import { useSession } from '@/lib/session';
 import { SignInScreen } from './auth/sign-in';
 import { EmployeeArea } from './employee/navigator';
 import { FaultBoundary, KeychainLocked } from './faults';
+import { KioskArea } from './kiosk/navigator';
 import { useStartUp } from './start-up';
 
 // Most people never open the admin area, so a browser fetches it only when someone does.
@@ -22,6 +25,8 @@ const AdminArea = lazy(() => import('./admin/navigator'));
 
 function CurrentArea() {
   const session = useSession(({ sessions, area }) => sessions[area]);
+  const showsKiosk = useKiosk(({ showing }) => showing);
+  if (showsKiosk) return <KioskArea />;
   if (!session) return <SignInScreen />;
   if (session.scope === 'mobile') return <EmployeeArea key={session.employeeId} />;
   return (
@@ -34,6 +39,7 @@ function CurrentArea() {
 /** Waiting punches are sent even while no screen can be shown. */
 function Started() {
   useEmployeeSync();
+  useKioskSync();
   return (
     <FaultBoundary>
       <CurrentArea />

@@ -6,6 +6,7 @@ import { watchConnection } from '@/lib/device/connection';
 import { readDeviceId } from '@/lib/device/device-id';
 import { loadFonts } from '@/lib/device/fonts';
 import { isBrowser } from '@/lib/device/identity';
+import { showKiosk } from '@/lib/kiosk/pairing';
 import { restoreState } from '@/lib/restore';
 import { roughServerTime } from '@/lib/server-date';
 import { type Area, showArea, useSession } from '@/lib/session';
@@ -14,7 +15,8 @@ import { setReadersClock } from '@/shared/format';
 const AREA_OF_PATH: Record<string, Area> = { me: 'mobile', hr: 'admin' };
 
 async function showLinkedArea() {
-  const firstSegment = /\/(me|hr)(?:[/?]|$)/.exec((await Linking.getInitialURL()) ?? '')?.[1];
+  const firstSegment = /\/(me|hr|kiosk)(?:[/?]|$)/.exec((await Linking.getInitialURL()) ?? '')?.[1];
+  if (firstSegment === 'kiosk') showKiosk();
   const linkedArea = AREA_OF_PATH[firstSegment ?? ''];
   if (linkedArea && useSession.getState().sessions[linkedArea]) showArea(linkedArea);
 }

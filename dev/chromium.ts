@@ -1,6 +1,6 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
-import { chromium } from '@playwright/test';
+import { chromium, type Page } from '@playwright/test';
 
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
@@ -16,3 +16,15 @@ export function launchChromium(cameraFile?: string) {
     : [];
   return chromium.launch({ executablePath, args: ['--disable-background-networking', '--disable-gpu', ...camera] });
 }
+
+/** Chromium reads its camera's file only once, so this feeds the open view itself. */
+export const showInOpenCamera = (page: Page, jpeg: Buffer) =>
+  page.locator('video').evaluate(async (video: HTMLVideoElement, base64) => {
+    const picture = Object.assign(new Image(), { src: `data:image/jpeg;base64,${base64}` });
+    await picture.decode();
+    const canvas = Object.assign(document.createElement('canvas'), { width: picture.width, height: picture.height });
+    const drawing = setInterval(() => canvas.getContext('2d')!.drawImage(picture, 0, 0), 20);
+    video.srcObject = canvas.captureStream();
+    await video.play();
+    clearInterval(drawing);
+  }, jpeg.toString('base64'));

@@ -1,3 +1,4 @@
+import { syncKiosk } from './kiosk/outbox';
 import { lastSeenBy } from './last-seen';
 import { employeeSession } from './owner';
 import { queuedBy } from './punch/outbox';
@@ -11,6 +12,8 @@ import { restoreState } from './restore';
 /** What the app does when the system wakes it, perhaps with no screen. Punches go first, since time may run out. */
 export async function syncInBackground() {
   await restoreState();
+  // A crew's punches that can't be sent must not hold up the foreman's own.
+  await syncKiosk().catch(() => {});
   const session = employeeSession();
   if (!session || lastSeenBy(session).person?.hasLeft) return;
   await sendWaitingPunches();

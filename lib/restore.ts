@@ -1,6 +1,7 @@
 import { punchApi } from '@/shared/api/punches';
 import { useDismissedNudges } from './dismissed-nudges';
 import { spentHeadTurns } from './head-turns';
+import { useKiosk } from './kiosk/pairing';
 import { useLastSeenStore } from './last-seen';
 import { useClockSync } from './punch/clock-sync';
 import { loadOutbox } from './punch/outbox';
@@ -23,12 +24,13 @@ async function readAll(): Promise<boolean> {
     read(useUnconfirmedWrites),
     // A token is read only once it is known which server it belongs to.
     read(useChosenServer).then(() => useChosenServer.persist.hasHydrated() && read(useSession)),
+    read(useKiosk),
   ]);
   // An earlier release may have stored a reply that lacks something that this one shows.
   const { timeClock } = useLastSeenStore.getState();
   if (timeClock && !punchApi.timeClock.output.safeParse(timeClock).success)
     useLastSeenStore.setState({ timeClock: undefined });
-  return useSession.persist.hasHydrated();
+  return useSession.persist.hasHydrated() && useKiosk.persist.hasHydrated();
 }
 
 // The screen and the background task can start together, and a store's second reading would cancel its first.

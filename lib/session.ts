@@ -45,5 +45,5 @@ export const showArea = (area: Area) => useSession.setState({ area });
 
 export function sessionFor({ scope }: Route): Session | undefined {
   const { area, sessions } = useSession.getState();
-  return scope === 'public' ? undefined : sessions[scope === 'signed_in' ? area : scope];
+  return scope === 'public' || scope === 'kiosk' ? undefined : sessions[scope === 'signed_in' ? area : scope];
 }

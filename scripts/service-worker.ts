@@ -24,7 +24,7 @@ export async function buildServiceWorker(folder: string) {
       {
         // A page comes from the server whenever that answers, so a reload always brings the latest release.
         urlPattern: ({ request, url }) =>
-          request.mode === 'navigate' && /^\/($|(sign-in|me|hr)(\/|$))/.test(url.pathname),
+          request.mode === 'navigate' && /^\/($|(sign-in|kiosk|me|hr)(\/|$))/.test(url.pathname),
         handler: 'NetworkFirst',
         options: {
           cacheName: 'pages',

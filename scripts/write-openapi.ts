@@ -27,6 +27,7 @@ const SECURITY = {
   public: [],
   mobile: [{ mobile: [] }],
   admin: [{ admin: [] }],
+  kiosk: [{ kiosk: [] }],
   signed_in: [{ mobile: [] }, { admin: [] }],
 };
 const FILE = { type: 'string', contentMediaType: 'application/octet-stream' };
@@ -172,7 +173,11 @@ async function main() {
     info: { title: 'Tapat', version: JSON.parse(readFileSync('package.json', 'utf8')).version },
     paths,
     components: {
-      securitySchemes: { mobile: bearer('/auth/verify'), admin: bearer('/admin/auth/verify, or an API key') },
+      securitySchemes: {
+        mobile: bearer('/auth/verify'),
+        admin: bearer('/admin/auth/verify, or an API key'),
+        kiosk: bearer('/kiosk/pair'),
+      },
       parameters: { ...KEY_PARAMETERS, ...PREVIEW_PARAMETERS },
       responses: { refusal },
       schemas: Object.fromEntries([...shapeNames].map(([text, name]) => [name, JSON.parse(text)])),

@@ -8,6 +8,7 @@ import type { SuspendedTimes } from './api/suspensions';
 import type { CalendarDate } from './calendar';
 import type { ClockTime } from './company-time';
 import { countOf, formatDate, formatInstant, formatRange } from './format';
+import { KIOSK_PROBLEMS, type KioskProblem } from './kiosk-wording';
 import { type Phrase, wordingBy } from './pay-wording/phrase';
 import { describeWhen } from './request-wording';
 import { describeSuspendedPay, formatSuspendedTimes } from './suspension-wording';
@@ -141,6 +142,12 @@ const MESSAGES = {
     punchNews(`was ${status} by HR`, type, at, reason),
   punch_stays_rejected: (type: PunchType, at: string) =>
     punchNews('stays rejected', type, at, 'HR has looked at it. If you were at work, file a missed punch.'),
+
+  kiosk_punch_not_counted: (type: PunchType, at: string, problem: KioskProblem) => ({
+    title: type === 'in' ? 'Your clock-in at a kiosk was not counted' : 'Your clock-out at a kiosk was not counted',
+    body: `It was made on ${formatInstant(at)}. ${KIOSK_PROBLEMS[problem].cause} HR has it, and can still accept it.`,
+  }),
+  kiosk_pin_issued: () => ({ title: 'HR gave you a new kiosk PIN', body: IF_UNEXPECTED }),
 
   work_suspended: suspensionNews('Work suspended'),
   suspension_changed: suspensionNews('Work suspension changed'),

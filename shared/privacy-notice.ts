@@ -14,6 +14,7 @@ export const privacySections = ({ name, address, phone, selfieRetentionDays }: D
     'Your personal, employment and pay details, your requests, and the devices that you sign in on.',
     'A selfie and your location at each punch. Your location is sent at no other time.',
     'Reference photos, with your consent, and face data worked out from them and from your last three clear selfies.',
+    'At a kiosk, your selfie is compared with everyone at that office, to find your name. One that leads to no punch is erased within 20 minutes.',
     'A browser keeps one cookie, with a random number by which it is known as your device.',
   ],
   'Automatic checks': [

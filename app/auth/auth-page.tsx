@@ -21,11 +21,18 @@ export function AuthPage({ children }: { children: ReactNode }) {
   );
 }
 
-export function StepCard({ title, advice, children }: { title: string; advice: string; children: ReactNode }) {
+interface StepProps {
+  eyebrow?: string;
+  title: string;
+  advice: string;
+  children: ReactNode;
+}
+
+export function StepCard({ eyebrow = 'Sign in', title, advice, children }: StepProps) {
   return (
     <Card style={styles.card}>
       <Stack gap={6}>
-        <Text variant="eyebrow">Sign in</Text>
+        <Text variant="eyebrow">{eyebrow}</Text>
         <Text variant="title">{title}</Text>
         <Text color="muted">{advice}</Text>
       </Stack>

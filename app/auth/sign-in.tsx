@@ -3,6 +3,7 @@ import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { isBrowser } from '@/lib/device/identity';
 import { findInAppBrowser } from '@/lib/device/in-app-browser';
+import { currentPairing, showKiosk, useKiosk } from '@/lib/kiosk/pairing';
 import { useOutbox } from '@/lib/punch/outbox';
 import { showArea, useSession } from '@/lib/session';
 import { CODE_LIFETIME_MIN } from '@/shared/api/auth';
@@ -23,6 +24,7 @@ export function SignInScreen() {
   const [step, setStep] = useState<Step>({ name: 'login' });
   const otherSession = useSession(({ sessions }) => sessions.mobile ?? sessions.admin);
   const waiting = useOutbox(({ queued }) => queued.filter(({ refusal }) => !refusal).length);
+  const isKiosk = useKiosk(currentPairing) !== undefined;
   const codeAdvice = login.includes('@')
     ? `If ${login} is on file, a code is on its way. It lasts ${CODE_LIFETIME_MIN} minutes.`
     : 'Enter the code that HR or your manager gave you, or the one in your e-mail.';
@@ -71,6 +73,15 @@ export function SignInScreen() {
           icon="arrow-back"
           label={otherSession.scope === 'admin' ? 'Back to the admin area' : 'Back to my time clock'}
           onPress={() => showArea(otherSession.scope)}
+        />
+      )}
+      {step.name === 'login' && (
+        <Button
+          kind="quiet"
+          size="small"
+          icon="tablet-landscape-outline"
+          label={isKiosk ? 'Back to the kiosk' : 'Set up a kiosk'}
+          onPress={showKiosk}
         />
       )}
       {!isBrowser && step.name === 'login' && <ServerChoice />}

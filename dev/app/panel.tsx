@@ -7,10 +7,12 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { PLACES, SUBJECTS } from '@/dev/panel-api';
 import { useColors } from '@/hooks/use-theme';
+import { useKiosk } from '@/lib/kiosk/pairing';
 import { refreshAll } from '@/lib/query-client';
 import { useSession } from '@/lib/session';
 import { useChoices } from './choices';
 import { EnrolMe } from './enrol-me';
+import { KioskControls } from './kiosk-controls';
 import { TestLogins } from './test-logins';
 
 /** A strip above the app that opens the test logins and the stand-ins' settings. */
@@ -18,6 +20,7 @@ export function DevPanel() {
   const colors = useColors();
   const { place, subject } = useChoices();
   const { mobile, admin } = useSession(({ sessions }) => sessions);
+  const isKiosk = useKiosk().showing;
   const [open, setOpen] = useState(false);
   function close() {
     setOpen(false);
@@ -31,11 +34,13 @@ export function DevPanel() {
         style={{ padding: 8, backgroundColor: colors.tiles.violet.fill }}
       >
         <Text variant="label" align="center">
-          Dev panel: {(mobile ?? admin) ? `${PLACES[place]} · ${SUBJECTS[subject]}` : 'tap here for test logins'}
+          Dev panel:{' '}
+          {mobile || admin || isKiosk ? `${PLACES[place]} · ${SUBJECTS[subject]}` : 'tap here for test logins'}
         </Text>
       </Touchable>
       {open && (
         <Dialog title="Dev panel" onClose={close}>
+          <KioskControls onChoose={() => setOpen(false)} />
           <Text variant="eyebrow">Sign in as</Text>
           <TestLogins onChoose={() => setOpen(false)} />
           <Text variant="eyebrow">Place</Text>

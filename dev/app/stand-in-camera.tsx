@@ -6,6 +6,7 @@ import { drawScene } from '@/dev/portraits/scene';
 import { deviceCamera } from '@/lib/device/camera';
 import type { SelfieCamera, ViewfinderProps } from '@/lib/device/sensors';
 import { configuredServerUrl } from '@/lib/device/server-url';
+import { useKiosk } from '@/lib/kiosk/pairing';
 import { useSession } from '@/lib/session';
 import { useChoices } from './choices';
 
@@ -22,12 +23,13 @@ useSession.subscribe(({ sessions }) => void learnPortrait(sessions.mobile?.emplo
 
 function PortraitViewfinder({ ref, turn, onReady, onFail }: ViewfinderProps) {
   const employeeId = useSession(({ sessions }) => sessions.mobile?.employeeId);
-  const { subject, portraits } = useChoices();
+  const { subject, portraits, atKiosk } = useChoices();
+  const isKiosk = useKiosk().showing;
   const [shot, setShot] = useState(anyShot);
   const fail = useEffectEvent(onFail);
   useEffect(() => void learnPortrait(employeeId).catch(() => fail()), [employeeId]);
 
-  const own = portraits[employeeId ?? ''];
+  const own = isKiosk ? atKiosk : portraits[employeeId ?? ''];
   const seed = subject === 'nobody' ? null : subject === 'stranger' ? STRANGER : own;
   const uri = `data:image/svg+xml;base64,${btoa(drawScene(seed ?? null, shot, { turn, dark: subject === 'dark' }))}`;
   useImperativeHandle(ref, () => ({

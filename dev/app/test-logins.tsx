@@ -4,6 +4,7 @@ import { ListRow } from '@/components/ui/rows';
 import type { TestLogin } from '@/dev/panel-api';
 import { call, http, signOut } from '@/lib/api';
 import { isBrowser } from '@/lib/device/identity';
+import { hideKiosk } from '@/lib/kiosk/pairing';
 import { showError } from '@/lib/notices';
 import { signIn } from '@/lib/sign-in';
 import { authApi } from '@/shared/api/auth';
@@ -22,6 +23,7 @@ function refuseSecondStep() {
 async function signInAs(email: string) {
   const before = await latestCodeOf(email);
   signOut();
+  hideKiosk();
   await call(authApi.requestCode, { email });
   // The address would otherwise open the last person's screen.
   if (isBrowser) history.replaceState(null, '', '/');

@@ -6,6 +6,7 @@ import { addDays, startOfMonth } from '@/shared/calendar';
 import { dateAt, instantAt } from '@/shared/company-time';
 import { addAnnouncements } from './announcements';
 import { prepareForFiles } from './files';
+import { addKiosk } from './kiosks';
 import { organise } from './organisation';
 import { addPayItems, postPastPeriods } from './pay';
 import { addPunches } from './punches';
@@ -30,6 +31,7 @@ export async function loadDemoCompany(server: LocalServer) {
   server.clock.set(now);
   await planNextWeek(demo);
   await planRotation(demo);
+  await addKiosk(demo);
   await giveRoles(demo);
   await correctAnAddress(demo);
 

@@ -48,6 +48,7 @@ const NAMES = [
 export const DEMO_PEOPLE = NAMES.map((name, index) => {
   const [firstName = '', ...rest] = name.split(' ');
   return {
+    employeeNo: String(101 + index).padStart(5, '0'),
     firstName,
     lastName: rest.join(' '),
     email: `${firstName.toLowerCase()}@example.test`,

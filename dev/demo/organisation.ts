@@ -80,7 +80,6 @@ export async function organise(server: LocalServer, firstDay: CalendarDate, toda
       ...person,
       department,
       position,
-      employeeNo: String(101 + index).padStart(5, '0'),
       phone: `0917 555 ${digits(4)}`,
       address: `${11 + index} Mabini Street, ${['Makati', 'Pasig', 'Cebu'][job.office]} City`,
       birthDate: addDays(firstDay, -random.between(22 * 365, 58 * 365)),

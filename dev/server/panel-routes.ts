@@ -6,8 +6,10 @@ import { DEMO_PEOPLE, STAFF_LOGINS, TEST_LOGINS } from '@/dev/demo/logins';
 import type { TestLogin } from '@/dev/panel-api';
 import { findByLogin } from '@/server/features/accounts/codes';
 import { findEmployee } from '@/server/features/employees/lookup';
+import { officesOf } from '@/server/features/offices/lookup';
 import { errorHandler } from '@/server/middleware/error-handler';
 import { enrolmentApi } from '@/shared/api/enrolment';
+import { kioskApi } from '@/shared/api/kiosks';
 import type { LocalServer } from './local-server';
 import { codeIn } from './mail-catcher';
 
@@ -18,6 +20,7 @@ const SPARE_PORTRAIT = 206;
 export function panelRoutes(server: LocalServer): Router {
   const { db, log } = server.context;
   const router = Router();
+  const findOwnerId = async () => (await findByLogin(db, TEST_LOGINS[0]!.email))?.id ?? '';
 
   router.get('/logins', (_request, response) => {
     response.json(
@@ -50,10 +53,17 @@ export function panelRoutes(server: LocalServer): Router {
   /** Keeps the first reference photo, and puts this one in place of the others. */
   router.post('/enrol/:employeeId', async (request, response) => {
     const { employeeId } = request.params;
-    const hr = actingAs(server, (await findByLogin(db, TEST_LOGINS[0]!.email))?.id ?? '', 'admin');
+    const hr = actingAs(server, await findOwnerId(), 'admin');
     for (const { id } of (await hr(enrolmentApi.list, { id: employeeId })).slice(1))
       await hr(enrolmentApi.remove, { id });
     response.json(await enrol(hr, employeeId, await buffer(request)));
+  });
+
+  router.post('/kiosk-code', async (_request, response) => {
+    const ownerId = await findOwnerId();
+    const [office] = await officesOf(db, ownerId);
+    const kiosk = { officeId: office!.id, name: 'Front door', carried: false };
+    response.json(await actingAs(server, ownerId, 'admin')(kioskApi.add, kiosk));
   });
 
   return router.use(errorHandler(log));

@@ -10,6 +10,7 @@ import { dashboard } from './dashboard';
 import { employeesFeature } from './employees';
 import { enrolment } from './enrolment';
 import { imports } from './imports';
+import { kiosksFeature } from './kiosks';
 import { law } from './law';
 import { leave } from './leave';
 import { mediaFeature } from './media';
@@ -42,6 +43,7 @@ export const features: Feature[] = [
   employeesFeature,
   enrolment,
   imports,
+  kiosksFeature,
   law,
   leave,
   mediaFeature,

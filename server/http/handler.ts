@@ -7,6 +7,7 @@ import type { Access } from '@/shared/access';
 import type { RequestType } from '@/shared/api/requests';
 import type { ApiError } from '@/shared/contract/api-error';
 import type { Route } from '@/shared/contract/route';
+import type { CallingKiosk } from './kiosk-tokens';
 
 /** Whoever a token belongs to. */
 export interface Actor {
@@ -29,12 +30,16 @@ export interface Actor {
 
 export interface RequestContext<R extends Route = Route> extends Context {
   input: z.output<R['input']>;
-  actor: R['scope'] extends 'public' ? undefined : Actor;
+  actor: R['scope'] extends 'public' | 'kiosk' ? undefined : Actor;
+  /** Only on a kiosk's route. */
+  kiosk: CallingKiosk;
   /** Only on a route with an upload limit. */
   file: { name: string; bytes: Buffer };
   /** Describes an admin write for the audit log, which otherwise keeps the input. */
   audit: (change: Change) => void;
 }
+
+export type KioskContext = Context & Pick<RequestContext, 'kiosk'>;
 
 type Reply<Output> = Output extends Record<string, never> ? Output | void : Output;
 export type Work<R extends Route = Route> = (context: RequestContext<R>) => Promise<Reply<z.output<R['output']>>>;

@@ -27,13 +27,14 @@ export const fingerprintOf = (route: Route, { input, file }: RequestContext) =>
 
 /** Ties the key that was sent to its caller and to what they ask for. */
 export function keyOf(route: Route, request: RequestContext, sent: string): Key {
-  const { actor, clock } = request;
+  const { actor, kiosk, clock } = request;
+  const scope = kiosk ? 'kiosk' : actor?.scope;
   if (!KEY_PATTERN.test(sent))
     throw new ApiError(400, 'malformed', `An ${KEY_HEADER} has 1 to 255 ASCII characters, such as a UUID.`);
   const fingerprint = fingerprintOf(route, request);
   // Before signing in, callers differ only by the login and code that they send.
-  const caller = actor ? `${actor.scope} ${request.caller.id}` : keyedHash(fingerprint);
-  const lifetimeMs = actor ? KEY_LIFETIME_MS : SIGN_IN_KEY_LIFETIME_MS;
+  const caller = scope ? `${scope} ${request.caller.id}` : keyedHash(fingerprint);
+  const lifetimeMs = scope ? KEY_LIFETIME_MS : SIGN_IN_KEY_LIFETIME_MS;
   return { id: hash('sha256', `${caller} ${sent}`), fingerprint, expiresAt: new Date(+clock.now() + lifetimeMs) };
 }
 

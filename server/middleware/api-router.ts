@@ -2,6 +2,7 @@ import { pipeline } from 'node:stream/promises';
 import { type Request, type RequestHandler, type Response, Router } from 'express';
 import { authenticateKey, isApiKey } from '@/server/http/api-keys';
 import type { Actor, Handler, RequestContext } from '@/server/http/handler';
+import { admitKiosk, isKioskToken } from '@/server/http/kiosk-tokens';
 import type { Measurer } from '@/server/http/preview';
 import { runHandler, type Wishes } from '@/server/http/write-path';
 import { announcedOnly } from '@/server/services/announced-only';
@@ -26,18 +27,19 @@ import { readBody } from './read-body';
 
 type Authenticate = (context: Context, token: string) => Promise<Actor | undefined>;
 
-async function admit(context: Context, route: Route, request: Request, authenticate: Authenticate) {
-  if (route.scope === 'public') return undefined;
-  const token = /^Bearer (\w{64,80})$/.exec(request.headers.authorization ?? '')?.[1];
+const WRONG_SCOPE = {
+  admin: 'Only the admin area can do this.',
+  mobile: 'Open your own time clock to do this.',
+  kiosk: 'Only a paired kiosk can do this.',
+};
+
+async function admitActor(context: Context, route: Route, token: string | undefined, authenticate: Authenticate) {
   const actor = token && (await (isApiKey(token) ? authenticateKey : authenticate)(context, token));
   if (!actor && token && isApiKey(token))
     throw new ApiError(401, 'signed_out', 'This API key is unknown or revoked, or its maker is no longer an owner.');
   if (!actor) throw new ApiError(401, 'signed_out', 'Your session has ended. Sign in again.');
-  if (route.scope !== 'signed_in' && route.scope !== actor.scope) {
-    throw forbidden(
-      route.scope === 'admin' ? 'Only the admin area can do this.' : 'Open your own time clock to do this.',
-    );
-  }
+  if (route.scope !== 'public' && route.scope !== 'signed_in' && route.scope !== actor.scope)
+    throw forbidden(WRONG_SCOPE[route.scope]);
   if (actor.apiKeyId && isClosedToKeys(route)) throw forbidden('An API key can’t do this. It needs a person.');
   if (actor.mustSetUpAuthenticator && !route.openWithoutAuthenticator)
     throw new ApiError(403, 'authenticator_required', 'Set up an authenticator app first. An owner requires one.');
@@ -45,11 +47,21 @@ async function admit(context: Context, route: Route, request: Request, authentic
   if (actor.hasLeft && !route.openToLeavers)
     throw forbidden('After leaving, you can read only your payslips and tax forms.');
   if (route.scope === 'admin' && !mayCall(actor.access, route)) throw notInRole();
-  return { ...actor, knownRequestTypes: requestTypesNamedIn(request.get(REQUEST_TYPES_HEADER)) };
+  return actor;
 }
 
-const callerOf = (route: Route, actor: Actor | undefined): Caller => ({
-  id: actor?.apiKeyId ?? actor?.employeeId ?? null,
+type Admitted = Pick<Response['locals'], 'actor' | 'kiosk'>;
+
+async function admit(context: Context, route: Route, request: Request, authenticate: Authenticate): Promise<Admitted> {
+  if (route.scope === 'public') return {};
+  const token = /^Bearer (\w{64,80})$/.exec(request.headers.authorization ?? '')?.[1];
+  if (token && isKioskToken(token)) return { kiosk: await admitKiosk(context, route, token) };
+  const actor = await admitActor(context, route, token, authenticate);
+  return { actor: { ...actor, knownRequestTypes: requestTypesNamedIn(request.get(REQUEST_TYPES_HEADER)) } };
+}
+
+const callerOf = (route: Route, { actor, kiosk }: Admitted): Caller => ({
+  id: actor?.apiKeyId ?? actor?.employeeId ?? kiosk?.id ?? null,
   apiKeyId: actor?.apiKeyId,
   access: actor?.access ?? {},
   needs: permissionOf(route),
@@ -91,19 +103,19 @@ export function apiRouter(
     const { route } = handler;
     const guard: RequestHandler = async (request, response, next) => {
       response.set({ 'Cache-Control': 'no-store', Date: context.clock.now().toUTCString() });
-      response.locals.actor = await admit(context, route, request, authenticate);
+      Object.assign(response.locals, await admit(context, route, request, authenticate));
       next();
     };
     const method = route.method.toLowerCase() as Lowercase<Route['method']>;
     router[method](route.path, guard, limitOf(route), async (request, response) => {
-      const { actor, log } = response.locals;
+      const { actor, kiosk, log } = response.locals;
       const { fields, file } = takesBody(route)
         ? await readBody(route, request, response)
         : { fields: filledIn(request.query), file: undefined };
       const input = parseOrRefuse(route.input, { ...fields, ...request.params });
-      const caller = callerOf(route, actor);
+      const caller = callerOf(route, response.locals);
       const shown = route.scope === 'mobile' && !isWrite(route) ? announcedOnly(context) : context;
-      const scoped = { ...shown, log, input, actor, caller, file, audit: () => {} } as RequestContext;
+      const scoped = { ...shown, log, input, actor, kiosk, caller, file, audit: () => {} } as RequestContext;
       const wishes = isWrite(route) ? wishesOf(request) : {};
       const { body, replayed } = await runHandler(handler, scoped, wishes, measurer);
       if (replayed) response.set(REPLAYED_HEADER, 'true');

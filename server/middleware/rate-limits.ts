@@ -6,6 +6,7 @@ import { rateCounts } from '@/server/db/schema/operations';
 import type { Actor } from '@/server/http/handler';
 import type { Context } from '@/server/services/context';
 import { authApi } from '@/shared/api/auth';
+import { kioskDeviceApi } from '@/shared/api/kiosk-device';
 import { mediaApi } from '@/shared/api/media';
 import { MINUTE_MS } from '@/shared/calendar';
 import { codesOf } from '@/shared/collections';
@@ -19,6 +20,9 @@ export const RATE_LIMITS = {
   // A whole office shares one address, and a sign-in asks for one code and uses it twice.
   codeRequests: { limit: 2000, tooMany: 'Too many codes were asked for from this network.' },
   codeTries: { limit: 5000, tooMany: 'Too many codes were tried from this network.' },
+  pairingTries: { limit: 50, tooMany: 'Too many pairing codes were tried from this network.' },
+  // A punch takes up to three calls, and a kiosk that has been offline sends its whole queue at once.
+  kioskCalls: { limit: 3000, tooMany: 'This kiosk has sent too much.' },
   uploads: { limit: 300, tooMany: 'You have sent too many photos.' },
   // More than two years of weekly payslips.
   downloads: { limit: 120, tooMany: 'You have downloaded too many files.' },
@@ -29,6 +33,8 @@ type LimitName = keyof typeof RATE_LIMITS;
 
 function limitOn(route: Route, actor: Actor | undefined): LimitName | undefined {
   if (route === authApi.requestCode) return 'codeRequests';
+  if (route === kioskDeviceApi.pair) return 'pairingTries';
+  if (route.scope === 'kiosk') return 'kioskCalls';
   if (!actor) return takesBody(route) ? 'codeTries' : undefined;
   // HR enrols a whole company's photos at a sitting.
   if (actor.scope === 'admin') return undefined;
@@ -60,7 +66,7 @@ function mysqlStore({ db, clock }: Context, prefix: string): Store {
   };
 }
 
-/** Gives a route's limit: by network where nobody is signed in, and otherwise by employee. */
+/** Gives a route's limit: by network where nobody is signed in, and otherwise by employee or kiosk. */
 export function rateLimits(context: Context): (route: Route) => RequestHandler {
   const limiterFor = (name: LimitName) =>
     rateLimit({
@@ -70,7 +76,7 @@ export function rateLimits(context: Context): (route: Route) => RequestHandler {
       store: name === 'reads' ? new MemoryStore() : mysqlStore(context, name),
       standardHeaders: true,
       legacyHeaders: false,
-      keyGenerator: ({ ip = '' }, { locals }) => locals.actor?.employeeId ?? ipKeyGenerator(ip),
+      keyGenerator: ({ ip = '' }, { locals }) => locals.actor?.employeeId ?? locals.kiosk?.id ?? ipKeyGenerator(ip),
       handler: (_request, _response, next) =>
         next(new ApiError(429, 'too_many', `${RATE_LIMITS[name].tooMany} Try again in ${WINDOW_MIN} minutes.`)),
     });

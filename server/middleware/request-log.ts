@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Request, RequestHandler } from 'express';
 import type { Actor } from '@/server/http/handler';
+import type { CallingKiosk } from '@/server/http/kiosk-tokens';
 import type { Logger } from '@/server/services/logger';
 
 declare module 'express-serve-static-core' {
@@ -8,6 +9,7 @@ declare module 'express-serve-static-core' {
     requestId: string;
     log: Logger;
     actor?: Actor;
+    kiosk?: CallingKiosk;
   }
 }
 

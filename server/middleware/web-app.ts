@@ -3,7 +3,7 @@ import express, { Router } from 'express';
 import precompressed from 'express-static-gzip';
 
 /** The app's own addresses. Every other path belongs to the API. */
-export const APP_PATHS = ['/', '/sign-in', '/me{/*rest}', '/hr{/*rest}'];
+export const APP_PATHS = ['/', '/sign-in', '/kiosk', '/me{/*rest}', '/hr{/*rest}'];
 /** Files here have their content's hash in their names. */
 const HASHED_FOLDERS = ['/_expo', '/assets'];
 

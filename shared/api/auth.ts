@@ -23,7 +23,7 @@ export const credentials = codeRequest.extend({ code: oneTimeCode });
 
 /** Its alphabet has no characters that look alike. */
 export const RECOVERY_CODE = { length: 16, alphabet: 'abcdefghjkmnpqrstuvwxyz23456789' };
-const typedCode = z
+export const typedCode = z
   .string()
   .max(40)
   .overwrite((typed) => typed.replace(/[\s-]/g, '').toLowerCase());

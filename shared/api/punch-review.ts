@@ -23,6 +23,16 @@ export const REVIEW_MARKS = {
     label: 'No head turn',
     meaning: 'A head turn was needed, but the phone was offline or the person had left the screen.',
   },
+  visitor: {
+    label: 'Visitor',
+    meaning: 'They used a kiosk at an office where they are neither assigned nor rostered.',
+  },
+  rejected_at_kiosk: {
+    label: 'Rejected at a kiosk',
+    meaning: 'They had left before the answer came, or they say that this punch should count.',
+  },
+  no_pin: { label: 'No right PIN', meaning: 'The PIN was wrong, paused or left out, or this person has none.' },
+  revoked_kiosk: { label: 'Revoked kiosk', meaning: 'It arrived after its kiosk was revoked.' },
   unchecked: { label: 'Not checked', meaning: 'The face check keeps failing to finish. Compare the photos yourself.' },
 };
 export type ReviewMark = keyof typeof REVIEW_MARKS;
@@ -41,6 +51,7 @@ const listedPunch = punch.extend({
 const punchDetail = listedPunch.extend({
   version,
   receivedAt: instant,
+  kioskName: z.string().nullable(),
   note: z.string().nullable(),
   /** The caller may not see this person's selfies and places, so `distanceM` and all that follows are blank. */
   evidenceWithheld: z.boolean(),

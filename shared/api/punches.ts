@@ -12,7 +12,13 @@ export type PunchType = keyof typeof PUNCH_TYPES;
 export const BREAK_PUNCHES: Record<PunchType, string> = { out: 'Start break', in: 'End break' };
 /** On the server, `pending_sync` is a stored punch whose face check has yet to finish. */
 export const PUNCH_STATUSES = { accepted: 'Accepted', rejected: 'Rejected', pending_sync: 'Waiting', voided: 'Voided' };
-export const PUNCH_SOURCES = { phone: 'Phone', browser: 'Browser', hr: 'Entered by HR', terminal: 'Terminal' };
+export const PUNCH_SOURCES = {
+  phone: 'Phone',
+  browser: 'Browser',
+  hr: 'Entered by HR',
+  terminal: 'Terminal',
+  kiosk: 'Kiosk',
+};
 
 /** One that reaches the server later than this counts only if HR accepts it. */
 export const PUNCH_LASTS_MS = DAY_MS;
@@ -68,7 +74,7 @@ const BACKLIT = {
 export const explainRejection = (reason: RejectReason, backlit = false) => (backlit ? BACKLIT : REJECT_REASONS[reason]);
 
 /** Readings of the phone's own clock, from which the server works out the true time. */
-const deviceClock = z.object({
+export const deviceClock = z.object({
   queuedAt: instant,
   sentAt: instant,
   /** The phone's clock less the server's, at the last sync before the punch. */

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { type Access, holds, type Needed, reachIn } from '@/shared/access';
 
-/** Who may call a route. `signed_in` takes a token of either scope. */
-export type Scope = 'public' | 'mobile' | 'admin' | 'signed_in';
+/** Who may call a route. `signed_in` takes a mobile or an admin token, and never a kiosk's. */
+export type Scope = 'public' | 'mobile' | 'admin' | 'signed_in' | 'kiosk';
 
 export interface Route<
   Input extends z.ZodType = z.ZodType,
@@ -37,6 +37,8 @@ export interface Route<
   confirmedOnly?: boolean;
   /** Staff who have yet to set up a required authenticator app may call it. */
   openWithoutAuthenticator?: boolean;
+  /** A revoked kiosk may still call it, to hand in the punches that it holds. */
+  openWhenRevoked?: boolean;
   /** No API key may call it. Nor may one call a route with a `secretAnswer`. */
   needsPerson?: boolean;
   /** May take minutes in a large company. */

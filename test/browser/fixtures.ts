@@ -3,7 +3,7 @@ import { createRequire } from 'node:module';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { test as base, expect } from '@playwright/test';
-import { launchChromium } from '@/dev/chromium';
+import { launchChromium, showInOpenCamera } from '@/dev/chromium';
 import { codeIn } from '@/dev/server/mail-catcher';
 import { DESKTOP, PHONE } from '@/dev/tour/visitor';
 import { startFaceMatcher } from '@/server/services/faces/matcher';
@@ -132,19 +132,10 @@ export async function signIn(page, server, email) {
   await press(page, 'Sign in');
 }
 
-/** Answers the request for a head turn. Chromium reads its camera's file only once, so this feeds the open view itself. */
+/** Answers the request for a head turn. */
 export async function turnHead(page, person = faces.own) {
   const side = (await page.getByText(/turn your head to your/).textContent()).split(' ').at(-1);
-  await page.locator('video').evaluate(
-    async (video, jpeg) => {
-      const picture = await createImageBitmap(new Blob([new Uint8Array(jpeg)]));
-      const canvas = Object.assign(document.createElement('canvas'), { width: picture.width, height: picture.height });
-      setInterval(() => canvas.getContext('2d').drawImage(picture, 0, 0), 50);
-      video.srcObject = canvas.captureStream();
-      await video.play();
-    },
-    [...(await person.turned(side))],
-  );
+  await showInOpenCamera(page, await person.turned(side));
   await press(page, 'Take photo');
 }
 

@@ -29,6 +29,8 @@ const CHECKED_FOR_FIRST = `
   browser cookieStore navigation navigator.connection navigator.permissions navigator.vibrate reportError setImmediate
   Error.captureStackTrace Error.isError JSON.isRawJSON JSON.rawJSON SuppressedError URL.canParse
   BarcodeDetector OffscreenCanvas OffscreenCanvasRenderingContext2D VideoFrame`.split(/\s+/);
+/** Where it is missing, the failure is caught, and a kiosk's screen may sleep. */
+const DONE_WITHOUT = ['navigator.wakeLock'];
 /** In parts of libraries that the app never calls. */
 const UNREACHED = [
   'requestIdleCallback',
@@ -47,7 +49,8 @@ test('the scripts and the service worker use nothing that Safari 15.3 or Chromiu
   const scripts = readdirSync('dist/web', { recursive: true, encoding: 'utf8' }).filter((file) => file.endsWith('.js'));
   expect(scripts).toContain('service-worker.js');
   for (const file of scripts) {
-    const allowed = file === 'service-worker.js' ? [] : [...ADDED, ...CHECKED_FOR_FIRST, ...UNREACHED, ...NAMESAKES];
+    const allowed =
+      file === 'service-worker.js' ? [] : [...ADDED, ...CHECKED_FOR_FIRST, ...DONE_WITHOUT, ...UNREACHED, ...NAMESAKES];
     const found = findTooNew(readFileSync(`dist/web/${file}`, 'utf8'));
     expect
       .soft(

@@ -1,6 +1,6 @@
 export const SIGNED_OUT = ['nobody', 'expired', 'expiredAdmin', 'released'];
 const PHONES = ['owner', 'colleague', 'approver', 'otherApprover', 'adminsPhone'];
-export const CALLERS = [...SIGNED_OUT, ...PHONES, 'leaver', 'admin'];
+export const CALLERS = [...SIGNED_OUT, ...PHONES, 'leaver', 'admin', 'kiosk'];
 
 /**
  * The `admitted` get 200, and those who are signed out get 401. Others get one of the `refusals`. Only the `privy` may
@@ -11,6 +11,7 @@ const access = (admitted, privy, refusals = [403]) => ({ admitted, privy, refusa
 export const anyone = access(CALLERS, []);
 /** The code in the input admits, whatever the token. */
 export const codeHolder = access(CALLERS, CALLERS);
+export const kiosk = access(['kiosk'], ['kiosk']);
 /** Every employee may call it, and reaches only their own records. */
 export const self = access(PHONES, ['owner']);
 export const selfAndTeam = access(PHONES, ['owner', 'approver']);

@@ -15,6 +15,7 @@ import {
   seeTime,
   timekeepers,
 } from './access';
+import { kioskAdminRoutes } from './kiosks';
 
 /** The six routes of `recordApi`, on a record that nothing uses. */
 const records = (api, [readers, writers = readers], row, another = { name: 'Another' }) => ({
@@ -371,6 +372,7 @@ export const adminRoutes = (world) => ({
   ...peopleRoutes(world),
   ...timeRoutes(world),
   ...terminalRoutes(world),
+  ...kioskAdminRoutes(world),
   ...payRoutes(world),
   ...fileRoutes(world),
 });

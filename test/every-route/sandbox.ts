@@ -27,6 +27,7 @@ import { buildWholeCompany } from '@/test/support/whole-company';
 import { adminRoutes } from './admin-routes';
 import { addCheckedRuns } from './checked-runs';
 import { employeeRoutes } from './employee-routes';
+import { kioskRoutes, prepareKiosks } from './kiosks';
 import { prepareSignIns } from './sign-ins';
 
 export const handlers = features.flatMap((feature) => feature.handlers);
@@ -77,11 +78,14 @@ export async function openSandbox(addRecords = async (_server, _company) => ({})
     newEmail: await codeOf(company.owner, 'new_email'),
   };
   const [job] = await server.context.db.select().from(jobs).where(eq(jobs.status, 'done')).limit(1);
+  const kiosks = await prepareKiosks(server, company);
+  tokens.kiosk = kiosks.paired.pairing.token;
   const world = {
     ...company,
     ...added,
     ...(await prepareSignIns(server, company)),
     checked,
+    kiosks,
     device,
     message,
     job,
@@ -124,7 +128,7 @@ export async function openSandbox(addRecords = async (_server, _company) => ({})
     url,
     server,
     world,
-    table: { ...employeeRoutes(world), ...adminRoutes(world) },
+    table: { ...employeeRoutes(world), ...adminRoutes(world), ...kioskRoutes(world) },
     tokens,
     context,
     /** Gives the status with the reply or the refusal. */

@@ -34,7 +34,10 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
-jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+jest.mock('expo-crypto', () => ({
+  randomUUID: jest.requireActual('node:crypto').randomUUID,
+  getRandomValues: jest.requireActual('node:crypto').randomFillSync,
+}));
 jest.mock('expo-application', () => ({ getAndroidId: () => 'android-id', applicationId: 'ph.tapat.app' }));
 jest.mock('expo-intent-launcher', () => ({
   ActivityAction: { REQUEST_SCHEDULE_EXACT_ALARM: 'android.settings.REQUEST_SCHEDULE_EXACT_ALARM' },

@@ -1,3 +1,4 @@
+import { readdirSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import sharp from 'sharp';
@@ -74,6 +75,12 @@ function person(photoFolder, portrait) {
     /** To their own `left` or `right`. */
     turned: shoot,
   };
+}
+
+/** So many different people, none of whom is the stranger. */
+export function crowdOf(count) {
+  const folders = FACE_PHOTOS ? readdirSync(path.join(FACE_PHOTOS, 'people')).filter((name) => name !== '044') : [];
+  return PORTRAITS.slice(0, count).map((portrait, index) => person(folders[index], portrait));
 }
 
 /** Real photos where FACE_PHOTOS names a folder of them, and drawn portraits otherwise. Each shot is framed anew. */

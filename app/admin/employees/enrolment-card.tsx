@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { KioskPinRow } from '@/app/admin/kiosks/pin-row';
 import { FormDialog } from '@/components/form/form-dialog';
 import { PhotoField } from '@/components/form/photo-field';
 import { CheckField } from '@/components/form/picked-fields';
@@ -96,6 +97,7 @@ export function EnrolmentCard({ employeeId }: { employeeId: string }) {
       </QueryView>
       <Divider />
       <FaceCheckSetting employeeId={employeeId} />
+      <KioskPinRow employeeId={employeeId} />
       {adding && <EnrolDialog employeeId={employeeId} room={room} onClose={() => setAdding(false)} />}
     </Card>
   );

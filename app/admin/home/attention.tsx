@@ -10,6 +10,7 @@ import { approverApi } from '@/shared/api/approvers';
 import { cashReleaseApi } from '@/shared/api/cash-requests';
 import type { Dashboard } from '@/shared/api/dashboard';
 import { type Need, NEEDS } from '@/shared/api/employees';
+import { unmatchedKioskPunchApi } from '@/shared/api/kiosks';
 import { signInAssistApi } from '@/shared/api/sign-in-assists';
 import { type ListedTerminal, terminalApi } from '@/shared/api/terminals';
 import { MINUTE_MS } from '@/shared/calendar';
@@ -80,6 +81,7 @@ export function Attention({ needs, waiting, sssBenefits }: Pick<Dashboard, 'need
     const onPress = () => (first && !second ? navigate('Terminal', { id: first.id }) : navigate('Terminals'));
     return { title, detail, icon: 'finger-print', color: 'rose', count: sumOf(terminals, countAt), onPress };
   }
+  const unmatched = useApiIfAllowed(unmatchedKioskPunchApi.list, { limit: 1 }).data;
   const openPhotos = () => navigate('PunchReview', { tab: 'photos' });
   const openBenefits = () => navigate('SssBenefits');
   const all: Item[] = [
@@ -120,6 +122,14 @@ export function Attention({ needs, waiting, sssBenefits }: Pick<Dashboard, 'need
       onPress: () => navigate('Approvers', { show: 'left' }),
     },
     queue('punches', 'shield-checkmark', 'Punches to review', 'Appealed or unusual', () => navigate('PunchReview')),
+    {
+      title: 'Wrong numbers at a kiosk',
+      detail: 'Say whose each punch is',
+      icon: 'keypad',
+      color: 'gold',
+      count: unmatched?.total ?? 0,
+      onPress: () => navigate('PunchReview', { tab: 'numbers' }),
+    },
     queue('photos', 'camera', 'Photos to approve', 'Sent in by employees', openPhotos),
     queue('lookalikes', 'people', 'Faces that look alike', 'One person may be enrolled twice', openPhotos),
     {

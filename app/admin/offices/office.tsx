@@ -1,4 +1,5 @@
 import { type Control, useWatch } from 'react-hook-form';
+import { KiosksCard } from '@/app/admin/kiosks/kiosks-card';
 import type { RecordScreenProps } from '@/app/admin/record-screen';
 import { OfficeTerminals } from '@/app/admin/terminals/terminals';
 import { ChipsField, SelectField } from '@/components/form/picked-fields';
@@ -44,6 +45,7 @@ export function OfficeScreen({ route }: RecordScreenProps) {
             />
           </Card>
           <ZoneFields form={form} />
+          {office && <KiosksCard officeId={office.id} />}
           {office && <OfficeTerminals officeId={office.id} />}
         </>
       )}

@@ -66,6 +66,7 @@ function Whereabouts({ punch }: { punch: PunchDetail }) {
             value={`${formatDistance(distanceM)} ${compassPoint(office, fix)}, ±${formatDistance(fix.accuracyM)}`}
           />
         )}
+        {punch.kioskName && <Fact label="Kiosk" value={punch.kioskName} />}
         {deviceModel && <Fact label="Device" value={deviceModel} />}
         {deviceSharedWith.length > 0 && <Fact label="Also used by" value={deviceSharedWith.join(', ')} />}
         <Fact label="Received" value={formatInstant(punch.receivedAt)} />

@@ -1,11 +1,13 @@
 import type { StaticScreenProps } from '@react-navigation/native';
+import { UnmatchedKioskPunches } from '@/app/admin/kiosks/unmatched-punches';
 import { Screen } from '@/components/ui/screen';
 import { Tabs } from '@/components/ui/tabs';
-import { useAccess } from '@/hooks/use-access';
+import { useAccess, useApiIfAllowed } from '@/hooks/use-access';
 import { useApi } from '@/hooks/use-api';
 import { useScreenParams } from '@/hooks/use-screen-params';
 import { enrolmentApi } from '@/shared/api/enrolment';
 import { faceCheckApi } from '@/shared/api/face-check';
+import { unmatchedKioskPunchApi } from '@/shared/api/kiosks';
 import { punchReviewApi } from '@/shared/api/punch-review';
 import { AllPunches } from './all-punches';
 import { HeadTurns } from './head-turns';
@@ -15,6 +17,7 @@ import { Queue } from './queue';
 
 const TABS = [
   { value: 'queue', label: 'To review', Content: Queue, route: punchReviewApi.queue },
+  { value: 'numbers', label: 'Wrong numbers', Content: UnmatchedKioskPunches, route: unmatchedKioskPunchApi.list },
   { value: 'photos', label: 'Reference photos', Content: Photos, route: enrolmentApi.offered },
   { value: 'refused', label: 'Often refused', Content: OftenRefused, route: punchReviewApi.oftenRefused },
   { value: 'all', label: 'All punches', Content: AllPunches, route: punchReviewApi.list },
@@ -25,11 +28,13 @@ type Tab = (typeof TABS)[number]['value'];
 export function PunchReviewScreen({ route }: StaticScreenProps<{ tab?: Tab } | undefined>) {
   const [, setParams] = useScreenParams();
   const counts = useApi(punchReviewApi.counts, {}).data;
+  const numbers = useApiIfAllowed(unmatchedKioskPunchApi.list, { limit: 1 }).data?.total;
   const waiting: Partial<Record<Tab, number>> = counts
-    ? { queue: counts.punches, photos: counts.photos + counts.lookalikes }
+    ? { queue: counts.punches, numbers, photos: counts.photos + counts.lookalikes }
     : {};
   const { mayCall } = useAccess();
-  const tabs = TABS.filter((tab) => mayCall(tab.route));
+  const isOfUse = (tab: Tab) => tab !== 'numbers' || !!numbers || tab === route.params?.tab;
+  const tabs = TABS.filter((tab) => mayCall(tab.route) && isOfUse(tab.value));
   const open = tabs.find(({ value }) => value === route.params?.tab) ?? tabs[0]!;
   return (
     <Screen wide eyebrow="Time" title="Punch review">

@@ -19,6 +19,7 @@ import { employerApi } from '@/shared/api/employers';
 import { employmentApi } from '@/shared/api/employments';
 import { fileSettingsApi } from '@/shared/api/file-settings';
 import { importApi, parallelRunApi } from '@/shared/api/imports';
+import { kioskApi } from '@/shared/api/kiosks';
 import { lawApi } from '@/shared/api/law';
 import { leaveTypeApi } from '@/shared/api/leave';
 import { leaveCashApi } from '@/shared/api/leave-cash';
@@ -55,8 +56,8 @@ const GATES: Record<AdminScreen, Gate> = {
   Transfer: employmentApi.transfer,
 
   // Every role reads offices, shifts and pay groups for its pickers, and few need their screens.
-  Offices: officeApi.update,
-  Office: officeApi.update,
+  Offices: [officeApi.update, kioskApi.add],
+  Office: [officeApi.update, kioskApi.add],
   Shifts: ['settings', 'time', 'roster'],
   Shift: ['settings', 'time', 'roster'],
   Holidays: ['settings', ...SEES_TIME],

@@ -6,7 +6,7 @@ export function QuickActions() {
   const to = useDestinations();
   return (
     <Grid columnWidth={135}>
-      {[to.approvals, to.announcements, to.fileRequest, to.team, to.timeRecords, to.payslips].map(
+      {[to.kiosk, to.approvals, to.announcements, to.fileRequest, to.team, to.timeRecords, to.payslips].map(
         (each) => each && <ActionCard key={each.label} {...each} />,
       )}
     </Grid>

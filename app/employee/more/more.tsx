@@ -10,6 +10,7 @@ import { useWaitingPunches } from '@/hooks/use-outbox';
 import { signOut } from '@/lib/api';
 import { confirm } from '@/lib/confirm';
 import { countOf } from '@/shared/format';
+import { KioskLinks } from './kiosk-links';
 
 function Links({ title, to }: { title?: string; to: (Destination | false)[] }) {
   return (
@@ -44,6 +45,7 @@ export function MoreScreen() {
     <Screen eyebrow="Your account" title="More">
       <Links to={[to.profile, to.adminArea]} />
       <Links title="Work" to={[to.announcements, to.fileRequest, to.leave, to.outbox, to.approvals, to.team]} />
+      <KioskLinks />
       <Links title="Privacy" to={[to.referencePhoto, to.privacyNotice, to.myData]} />
       <SignOut />
       <Text variant="caption" align="center">

@@ -3,6 +3,7 @@ import type { IconName } from '@/components/ui/icon';
 import type { TileColor } from '@/constants/theme';
 import { useApi } from '@/hooks/use-api';
 import { useWaitingPunches } from '@/hooks/use-outbox';
+import { currentPairing, showKiosk, useKiosk } from '@/lib/kiosk/pairing';
 import { useLastSeen } from '@/lib/last-seen';
 import { showArea } from '@/lib/session';
 import { myAnnouncementApi } from '@/shared/api/announcements';
@@ -24,7 +25,15 @@ export function useDestinations() {
   const unread = useApi(myAnnouncementApi.unread, {}).data?.count;
   const pending = useApi(approvalApi.count, {}, { enabled: isApprover }).data?.pending;
   const waiting = useWaitingPunches().length;
+  const isKiosk = useKiosk(currentPairing) !== undefined;
   return {
+    kiosk: isKiosk && {
+      label: 'Clock the crew',
+      detail: 'This phone is their kiosk',
+      icon: 'scan',
+      color: 'green',
+      onPress: showKiosk,
+    },
     approvals: isApprover && {
       label: 'Approvals',
       detail: 'For you to decide',

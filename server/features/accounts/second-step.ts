@@ -11,19 +11,15 @@ import {
 import type { Employee } from '@/server/db/schema/employees';
 import { about } from '@/server/features/employees/lookup';
 import { CommittedRefusal } from '@/server/http/handler';
+import { pauseAfter } from '@/server/rules/guess-pause';
 import { writeAuditEntry } from '@/server/services/audit';
 import type { Context } from '@/server/services/context';
 import { RECOVERY_CODE } from '@/shared/api/auth';
-import { DAY_MS, MINUTE_MS } from '@/shared/calendar';
+import { MINUTE_MS } from '@/shared/calendar';
 import { ApiError, invalid } from '@/shared/contract/api-error';
 import { formatMinutes } from '@/shared/format';
 
 const RECOVERY_CODES = 10;
-
-/** From this many wrong tries in a row, each pauses the app's codes, twice as long as the one before. */
-const TRIES_BEFORE_PAUSE = 5;
-const FIRST_PAUSE_MS = 15 * MINUTE_MS;
-const LONGEST_PAUSE_MS = DAY_MS;
 
 export const NO_WRONG_TRIES = { wrongTries: 0, pausedUntil: null };
 
@@ -79,8 +75,7 @@ function refuseIfPaused({ clock }: Context, { pausedUntil, secret }: Authenticat
 }
 
 async function countWrongTry(context: Context, employee: Employee, wrongTries: number) {
-  const pauseMs = Math.min(FIRST_PAUSE_MS * 2 ** (wrongTries - TRIES_BEFORE_PAUSE), LONGEST_PAUSE_MS);
-  const pausedUntil = wrongTries < TRIES_BEFORE_PAUSE ? null : new Date(+context.clock.now() + pauseMs);
+  const pausedUntil = pauseAfter(wrongTries, context.clock.now());
   await updateAuthenticator(context.db, employee.id, { wrongTries, pausedUntil });
   if (pausedUntil)
     await writeAuditEntry(context, {

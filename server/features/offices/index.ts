@@ -1,8 +1,9 @@
-import { and, eq, gte, inArray, notInArray, type SQL } from 'drizzle-orm';
+import { and, eq, gte, inArray, isNull, notInArray, type SQL } from 'drizzle-orm';
 import { matching } from '@/server/db/paging';
 import { employeeOffices, employees } from '@/server/db/schema/employees';
 import { employeeTerms, isActiveOn } from '@/server/db/schema/employments';
 import { holidays } from '@/server/db/schema/holidays';
+import { kiosks } from '@/server/db/schema/kiosks';
 import { offices } from '@/server/db/schema/offices';
 import { punches } from '@/server/db/schema/punches';
 import { rosterEntries } from '@/server/db/schema/roster';
@@ -66,6 +67,12 @@ async function refuseStrandingPeople(context: Context, { id, name }: { id: strin
     );
 }
 
+const revokeKiosksAt = ({ db, clock }: Context, officeId: string) =>
+  db
+    .update(kiosks)
+    .set({ revokedAt: clock.now() })
+    .where(and(eq(kiosks.officeId, officeId), isNull(kiosks.revokedAt)));
+
 export const officesFeature: Feature = {
   handlers: recordHandlers(officeApi, {
     table: offices,
@@ -96,6 +103,7 @@ export const officesFeature: Feature = {
     },
     async onChange(context, { before, after }) {
       if (after?.archived && !before?.archived) await refuseStrandingPeople(context, after);
+      if (after?.archived) await revokeKiosksAt(context, after.id);
       if (after && isAbroad(after) && (after.lat !== before?.lat || after.lng !== before.lng))
         askFirst(context.db, ['office_abroad', after.name]);
       // Its minimum wage decides who pays no tax.

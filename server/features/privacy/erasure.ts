@@ -3,6 +3,7 @@ import type { Db } from '@/server/db/connection';
 import { devices, oneTimeCodes, sessions, signInAssists } from '@/server/db/schema/accounts';
 import type { Employee } from '@/server/db/schema/employees';
 import { headTurns, selfieHashes } from '@/server/db/schema/face-checks';
+import { kioskPins, unmatchedKioskPunches } from '@/server/db/schema/kiosks';
 import { media } from '@/server/db/schema/media';
 import { messages } from '@/server/db/schema/messages';
 import { punches } from '@/server/db/schema/punches';
@@ -29,6 +30,7 @@ export async function erasePersonalData(db: Db, employee: Employee) {
   for (const table of [standIns, selfieHashes, headTurns, sessions, devices, oneTimeCodes, signInAssists, messages])
     await db.delete(table).where(eq(table.employeeId, id));
   for (const table of [homeZones, offeredHomes]) await db.delete(table).where(eq(table.employeeId, id));
+  for (const table of [kioskPins, unmatchedKioskPunches]) await db.delete(table).where(eq(table.employeeId, id));
   await removeAuthenticator(db, id);
   await db.delete(terminalUsers).where(isUserOf(db, id));
   await reviseEmployees(db, [id], { email: null, phone: null, address: null, faceEnrolled: false });

@@ -8,6 +8,7 @@ import { cashOfRequest, cashRequests } from '@/server/db/schema/cash-requests';
 import { employeeOffices, employeeSchedules } from '@/server/db/schema/employees';
 import { facePolicies } from '@/server/db/schema/face-checks';
 import { terminalNumbers } from '@/server/db/schema/imports';
+import { kioskPins, unmatchedKioskPunches } from '@/server/db/schema/kiosks';
 import { expiredLeave, leaveEntries, leaveTypes } from '@/server/db/schema/leave';
 import { checkedAccounts, payChanges } from '@/server/db/schema/maker-checker';
 import { media } from '@/server/db/schema/media';
@@ -142,6 +143,11 @@ async function readRecords(db: Db, employeeId: string, date: CalendarDate) {
       .where(eq(recentFaces.employeeId, employeeId)),
     punches: await asNowRead(db, await db.select().from(punches).where(eq(punches.employeeId, employeeId))),
     namesOnTerminals: await db.select().from(terminalUsers).where(isUserOf(db, employeeId)),
+    kioskPin: await db.select({ setAt: kioskPins.setAt }).from(kioskPins).where(eq(kioskPins.employeeId, employeeId)),
+    kioskPunchesThatMayBeYours: await db
+      .select({ type: unmatchedKioskPunches.type, at: unmatchedKioskPunches.at })
+      .from(unmatchedKioskPunches)
+      .where(eq(unmatchedKioskPunches.employeeId, employeeId)),
     payslips: await postedPayslips(db, employeeId),
     cashRequests: await db
       .select(getTableColumns(cashRequests))

@@ -15,7 +15,11 @@ export function turnAskedOf({ status, rejectReason, turnSide, turnPhotoId, marks
 }
 
 /** Puts the punch back to wait for its face check, at its first time. It takes one answer, given within minutes. */
-export async function takeAskedTurn(context: Context, asked: StoredPunch, { headTurnUrl, clock }: PunchSubmission) {
+export async function takeAskedTurn(
+  context: Context,
+  asked: StoredPunch,
+  { headTurnUrl, clock }: Pick<PunchSubmission, 'headTurnUrl' | 'clock'>,
+) {
   const now = context.clock.now();
   if (!headTurnUrl || !turnAskedOf(asked) || judgePunchTime(asked.capturedAt ?? asked.at, clock, now).refusal) return;
   await readOwnPhoto(context.db, { id: headTurnUrl, ownerId: asked.employeeId, purpose: 'selfie' }, 'headTurnUrl');

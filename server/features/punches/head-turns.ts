@@ -50,6 +50,6 @@ export async function spendTurn(db: Db, employeeId: string, id: string) {
   return turn?.side;
 }
 
-/** Whether the phone had been handed head turns by the time of a punch. */
-export const heldTurnsAt = async (db: Db, { employeeId, at }: StoredPunch) =>
-  (await db.$count(headTurns, and(eq(headTurns.employeeId, employeeId), lte(headTurns.issuedAt, at)))) > 0;
+/** Whether the phone had been handed head turns by the time of a punch. A kiosk is handed none. */
+export const heldTurnsAt = async (db: Db, { employeeId, at, kioskId }: StoredPunch) =>
+  !kioskId && (await db.$count(headTurns, and(eq(headTurns.employeeId, employeeId), lte(headTurns.issuedAt, at)))) > 0;

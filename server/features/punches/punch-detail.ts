@@ -1,6 +1,7 @@
 import { and, eq, inArray } from 'drizzle-orm';
 import { devices } from '@/server/db/schema/accounts';
 import { employeeName, employees } from '@/server/db/schema/employees';
+import { kiosks } from '@/server/db/schema/kiosks';
 import { media } from '@/server/db/schema/media';
 import { offices } from '@/server/db/schema/offices';
 import { punches, type StoredPunch } from '@/server/db/schema/punches';
@@ -79,9 +80,10 @@ async function readEvidence(context: Context, punch: StoredPunch) {
 export async function readPunchDetail(context: Context, id: string) {
   const { db } = context;
   const [found] = await db
-    .select({ stored: punches, employeeName })
+    .select({ stored: punches, employeeName, kioskName: kiosks.name })
     .from(punches)
     .innerJoin(employees, eq(employees.id, punches.employeeId))
+    .leftJoin(kiosks, eq(kiosks.id, punches.kioskId))
     .where(and(eq(punches.id, id), inReach(context)));
   if (!found) throw notFound('punch');
   const punch = (await asNowRead(db, [found.stored]))[0]!;
@@ -89,6 +91,7 @@ export async function readPunchDetail(context: Context, id: string) {
   return {
     ...punch,
     employeeName: found.employeeName,
+    kioskName: punch.officeId && reachesOffice(context, punch.officeId) ? found.kioskName : null,
     marks: punch.marks ?? [],
     ...(seesSelfiesOf(punch.employeeId) ? await readEvidence(context, punch) : NO_EVIDENCE),
   };

@@ -16,9 +16,10 @@ import { conflict, invalid } from '@/shared/contract/api-error';
 import { judgePlace } from '@/shared/punch-place';
 import { takeAskedTurn, turnAskedOf } from './asked-turn';
 import { awaitsFaceCheck, checkFace, type PunchPhotos } from './face-check';
+import { firstResultColumns } from './first-result';
 import { spendTurn } from './head-turns';
 import { findMarks } from './marks';
-import { resultColumns, storePunches } from './intake';
+import { storePunches } from './intake';
 import { placesOf } from './zones';
 
 /** Where a client doesn't say, whoever took a punch this recently is taken to be still at the camera. */
@@ -55,8 +56,6 @@ async function checkTimeAndPlace({ db, clock }: Context, { employeeId, device }:
 
   const place = judgePlace(submitted, places, time.at, device?.browser ?? false);
   if (!place.refusal) await takePlace({ db, clock }, { employeeId, device });
-  const refusal = time.refusal ?? place.refusal;
-  const faceSoFar = exempt ? ('passed' as const) : ('waiting' as const);
   const punch = {
     ...{ id, type, capturedAt, lat, lng, accuracyM, employeeId, receivedAt },
     at: time.at,
@@ -68,12 +67,9 @@ async function checkTimeAndPlace({ db, clock }: Context, { employeeId, device }:
   };
   return {
     ...punch,
-    ...resultColumns(refusal, await findMarks(db, punch)),
+    ...firstResultColumns({ time: time.refusal, place: place.refusal }, await findMarks(db, punch), exempt),
     // Without consent no face is read, even if a phone that has not heard yet sends one.
     ...(!exempt && { selfieId: submitted.selfieUrl, turnPhotoId: submitted.headTurnUrl }),
-    ...(!exempt && !refusal && { status: 'pending_sync' as const, inReview: false }),
-    // An outage or a flat battery is as likely as a trick, so HR judges it unasked.
-    ...(time.refusal && { inReview: true, otherChecks: place.refusal ?? faceSoFar }),
   };
 }
 

@@ -1,4 +1,5 @@
 import { and, desc, eq, ne } from 'drizzle-orm';
+import type { Db } from '@/server/db/connection';
 import { isWithHr, punches } from '@/server/db/schema/punches';
 import { findHistory } from '@/server/features/employees/history';
 import { findEmployee } from '@/server/features/employees/lookup';
@@ -13,19 +14,24 @@ import { placesOf } from './zones';
 
 const LATEST_PUNCHES = 30;
 
+/** Oldest first. */
+export async function loadLatestPunches(db: Db, employeeId: string) {
+  const stored = await db
+    .select()
+    .from(punches)
+    .where(and(eq(punches.employeeId, employeeId), ne(punches.status, 'voided')))
+    .orderBy(desc(punches.at))
+    .limit(LATEST_PUNCHES);
+  return asNowRead(db, stored.reverse());
+}
+
 export async function readTimeClock(context: Context, employeeId: string) {
   const { db, clock } = context;
   const [employee, history] = await Promise.all([findEmployee(db, employeeId), findHistory(db, employeeId)]);
   const [days, places, latest] = await Promise.all([
     loadClockDays(context, { id: employeeId, history }),
     placesOf(db, employeeId, clockRange(context)),
-    db
-      .select()
-      .from(punches)
-      .where(and(eq(punches.employeeId, employeeId), ne(punches.status, 'voided')))
-      .orderBy(desc(punches.at))
-      .limit(LATEST_PUNCHES)
-      .then((stored) => asNowRead(db, stored)),
+    loadLatestPunches(db, employeeId),
   ]);
   const policy = await facePolicyOf(db, employeeId);
   const faceExempt = policy.check === 'exempt';
@@ -44,6 +50,11 @@ export async function readTimeClock(context: Context, employeeId: string) {
     anywhere,
     ...unbrokenDatesOn(history.employments, today(context)),
     days,
-    punches: latest.reverse().map((punch) => ({ ...punch, withHr: isWithHr(punch) })),
+    punches: latest.map((punch) => ({
+      ...punch,
+      // An app from before 1.2.0 won't keep a time clock with a source that it doesn't know, and so can't punch offline.
+      source: punch.source === 'kiosk' ? ('terminal' as const) : punch.source,
+      withHr: isWithHr(punch),
+    })),
   };
 }

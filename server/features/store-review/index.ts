@@ -10,6 +10,7 @@ import { companyFields } from '@/shared/api/company';
 import { loanApi } from '@/shared/api/deductions';
 import { deviceApi } from '@/shared/api/devices';
 import { enrolmentApi } from '@/shared/api/enrolment';
+import { myKioskApi } from '@/shared/api/kiosks';
 import { leaveApi } from '@/shared/api/leave';
 import { messageApi } from '@/shared/api/messages';
 import { payslipApi } from '@/shared/api/payslips';
@@ -58,6 +59,7 @@ export const reviewerHandlers: Handler[] = [
   ...EMPTY_PAGES.map((route) => handle(route, async () => ({ rows: [], total: 0 }))),
   ...UNREAD_COUNTS.map((route) => handle(route, async () => ({ count: 0 }))),
   handle(approvalApi.count, async () => ({ pending: 0 })),
+  handle(myKioskApi.get, async () => ({ pinState: 'unneeded' as const, mayPair: false })),
   handle(messageApi.collect, async () => ({ messages: [], cursor: 0 })),
   handle(enrolmentApi.mine, async () => ({ enrolled: [], offered: null, declinedFor: null })),
   handle(privacyApi.notice, async () => ({ company: companyFields.parse({}), request: null })),

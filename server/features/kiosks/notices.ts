@@ -1,0 +1,42 @@
+import { and, between, desc, eq, inArray, isNull } from 'drizzle-orm';
+import { messages } from '@/server/db/schema/messages';
+import type { StoredPunch } from '@/server/db/schema/punches';
+import { presentMessage } from '@/server/features/messages/present';
+import type { Context } from '@/server/services/context';
+import { notify } from '@/server/services/messages';
+import { DAY_MS } from '@/shared/calendar';
+import type { KioskProblem } from '@/shared/kiosk-wording';
+
+// Someone with no phone reads the messages about their punches at a kiosk, after their next one.
+
+const SHOWN_FOR_MS = 14 * DAY_MS;
+const MOST_SHOWN = 3;
+
+type Told = Pick<StoredPunch, 'employeeId' | 'type' | 'at'> & { id: string | null };
+
+export const tellNotCounted = (context: Context, { id, employeeId, type, at }: Told, problem: KioskProblem) =>
+  notify(context, [
+    { employeeId, kind: 'punch', subjectId: id, phrase: ['kiosk_punch_not_counted', type, at.toISOString(), problem] },
+  ]);
+
+export async function noticesBefore({ db }: Context, { employeeId, receivedAt }: StoredPunch) {
+  const unread = await db
+    .select()
+    .from(messages)
+    .where(
+      and(
+        eq(messages.employeeId, employeeId),
+        eq(messages.kind, 'punch'),
+        isNull(messages.readAt),
+        between(messages.sentAt, new Date(+receivedAt - SHOWN_FOR_MS), receivedAt),
+      ),
+    )
+    .orderBy(desc(messages.id))
+    .limit(MOST_SHOWN);
+  return unread.map(presentMessage);
+}
+
+export async function markNoticesRead(context: Context, punch: StoredPunch) {
+  const shownIds = (await noticesBefore(context, punch)).map(({ id }) => id);
+  await context.db.update(messages).set({ readAt: context.clock.now() }).where(inArray(messages.id, shownIds));
+}
