@@ -88,7 +88,7 @@ test('a day or a punch out of reach can be neither read nor changed, and one in 
 });
 
 test('punch review lists only those in reach, and names neither another office nor its people', async () => {
-  const { hr, manager, ana, zed, makati, cebu } = await setUpBranches(server);
+  const { hr, manager, staff, ana, zed, makati, cebu } = await setUpBranches(server);
   for (const person of [ana, zed]) {
     const { email } = person;
     const device = { deviceId: DEVICE_ID, model: 'Nokia', browser: false };
@@ -108,6 +108,12 @@ test('punch review lists only those in reach, and names neither another office n
     expect((await call(punchReviewApi.list, { status: 'rejected' })).total).toBe(3 * people);
     expect((await call(punchReviewApi.oftenRefused, {})).total).toBe(people);
   }
+  // Cebu has most of the company, whose punches are listed and counted in another way.
+  const ofMost = await staff({ role: 'timekeeper', reach: 'offices', within: [cebu.id] });
+  expect(await ofMost(punchReviewApi.list, { status: 'rejected' })).toMatchObject({
+    rows: Array(3).fill({ employeeId: zed.id }),
+    total: 3,
+  });
   expect((await hr(punchReviewApi.get, here)).deviceSharedWith).toEqual(['Zed Zamora']);
   expect(await manager(punchReviewApi.get, here)).toMatchObject({
     fix: MAKATI,
