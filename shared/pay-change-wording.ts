@@ -6,6 +6,7 @@ import { formatRate, PAY_METHODS, type RateKind, WEEKDAY_NAMES } from './api/emp
 import { type Employment, MINIMUM_WAGE_OVERRULINGS, type Term, TERMS } from './api/employments';
 import type { OpeningBalance } from './api/opening-balances';
 import type { PayAccount } from './api/pay-changes';
+import type { ItemAudience, ItemEntry, OwnAmount, PayItemTerms } from './api/pay-items';
 import { type Punch, PUNCH_STATUSES, type PunchType } from './api/punches';
 import type { DayDecision, Exception } from './api/time-records';
 import type { CalendarDate, Weekday } from './calendar';
@@ -15,11 +16,13 @@ import { countOf, formatDate, formatInstant } from './format';
 import { LEAVING_CAUSES } from './leaving-causes';
 import { type Centavos, formatPeso } from './money';
 import { CUTOFF_CHOICES } from './pay-calendar';
+import { wordConditions, wordFigure, wordItemAmount, wordItemTax, wordOwnAmount } from './pay-item-wording';
 import { type Phrase, wordingBy } from './pay-wording/phrase';
 
 type TermValue = string | number | boolean | null;
 type PostedPay = { amount: Centavos; payDate: CalendarDate };
 type QuotedEarning = Omit<EarningFields, 'employeeId'> & { archived?: boolean; skippedThrough?: CalendarDate | null };
+type QuotedItem = Omit<PayItemTerms, keyof ItemAudience> & { name: string; from: CalendarDate };
 type QuotedDeduction = Omit<DeductionFields, 'employeeId' | 'openingBalance'> & {
   balance: Centavos;
   arrearsPerPeriod: Centavos | null;
@@ -76,6 +79,18 @@ const PAY_FACTS = {
       earning.skippedThrough && `without the cutoffs missed by ${formatDate(earning.skippedThrough)}`,
       earning.archived && 'archived',
     ),
+  pay_item: (item: QuotedItem) =>
+    listed(
+      `${item.name}: ${wordItemAmount(item)} ${fromAndTo(item.from, item.endDate)}`,
+      ...wordConditions(item),
+      wordItemTax(item),
+      item.contributes ? 'with contributions' : 'no contributions',
+      item.inThirteenthMonth && 'in the 13th month',
+    ),
+  own_amount: ({ payItemId, amount, from }: OwnAmount & { payItemId: string }) =>
+    `${payItemId}: ${wordOwnAmount(amount)} from ${formatDate(from)}`,
+  item_entry: (entry: ItemEntry & { payItemId: string }) =>
+    `${entry.payItemId}: ${wordFigure(entry)}, dated ${formatDate(entry.date)}`,
   adjustment: (adjustment: { part: keyof typeof ADJUSTED_PAY; amount: Centavos; reason: string; archived: boolean }) =>
     listed(
       ADJUSTED_PAY[adjustment.part],

@@ -31,6 +31,11 @@ const FOR_EACH: Record<Basis, string> = {
 export const wordItemAmount = ({ basis, amount }: { basis: Basis; amount: Centavos | null }) =>
   basis === 'amount' ? 'As entered' : `${formatPeso(amount ?? 0)} ${FOR_EACH[basis]}`;
 
+export function wordOwnAmount(amount: Centavos | null) {
+  if (amount === null) return 'As the item says';
+  return amount ? `Their own ${formatPeso(amount)}` : 'None';
+}
+
 type Conditions = Pick<PayItemTerms, 'prorated' | 'conditions' | 'lateUnderMin' | 'leastNightMin' | 'leastOvertimeMin'>;
 
 /** `pro rata`, `with no absence` */

@@ -49,6 +49,11 @@ const QUESTIONS = {
   change_ends: (name: string, what: Term | 'schedule', date: CalendarDate) =>
     `${name} has a later ${what === 'schedule' ? what : `entry for “${TERMS[what]}”`}, so this change ends on ${formatDate(date)}.`,
 
+  item_for_nobody: (item: string) => `Nobody would get ${item} yet. It goes to whoever joins those groups later.`,
+  item_twice: (item: string) => `There is already a pay item called ${item}. Anyone who gets both is paid both.`,
+  item_beside_earnings: (item: string, count: number) =>
+    `${people(count)} would be paid ${item} as well as a like allowance of their own. End those, or they get it twice.`,
+
   collection_stops: (name: string, deduction: string, owed: Centavos) =>
     `${name} still owes ${formatPeso(owed)} on “${deduction}”. Archiving it stops collection, from final pay too.`,
   advance_to_leaver: (name: string, owed: Centavos) =>

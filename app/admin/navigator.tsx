@@ -15,6 +15,7 @@ import { importScreens } from './imports/screens';
 import { lawScreens } from './law/screens';
 import { leaveScreens } from './leave/screens';
 import { officeScreens } from './offices/screens';
+import { payCatalogueScreens } from './pay-catalogue/screens';
 import { payGroupScreens } from './pay-groups/screens';
 import { payItemScreens } from './pay-items/screens';
 import { RequiredSetUp } from './sign-ins/required-set-up';
@@ -47,6 +48,7 @@ const screens = {
   ...officeScreens,
   ...payGroupScreens,
   ...payItemScreens,
+  ...payCatalogueScreens,
   ...sssBenefitScreens,
   ...payrollScreens,
   ...privacyScreens,

@@ -11,19 +11,21 @@ import { pesos } from '@/shared/money';
 import { periodsTouching } from '@/shared/pay-calendar';
 import { addOpeningBalances } from './opening-balances';
 import type { Demo } from './organisation';
+import { addCompanyItems } from './pay-items';
 
 export async function addPayItems(demo: Demo) {
   const { hr, people, firstDay: startDate, today } = demo;
   await addOpeningBalances(demo);
+  await addCompanyItems(demo);
   for (const [index, { id: employeeId }] of people.entries()) {
     const theirs = { employeeId, startDate };
-    if (index % 2 === 0)
+    if (index % 4 === 2)
       await hr(earningApi.create, {
         ...theirs,
         kind: 'allowance_nontaxable',
-        deMinimis: 'rice',
-        name: 'Rice allowance',
-        amount: pesos(1000),
+        deMinimis: 'laundry',
+        name: 'Laundry allowance',
+        amount: pesos(150),
         recurring: true,
       });
     if (index % 12 === 6)
@@ -31,7 +33,7 @@ export async function addPayItems(demo: Demo) {
         employeeId,
         startDate: today,
         kind: 'other_comp',
-        name: 'Sales commission',
+        name: 'Referral fee',
         amount: pesos(7500),
         recurring: false,
       });

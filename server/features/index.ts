@@ -17,6 +17,7 @@ import { mediaFeature } from './media';
 import { messagesFeature } from './messages';
 import { officesFeature } from './offices';
 import { operations } from './operations';
+import { payCatalogue } from './pay-catalogue';
 import { payGroupsFeature } from './pay-groups';
 import { payItems } from './pay-items';
 import { sssBenefits } from './sss-benefits';
@@ -50,6 +51,7 @@ export const features: Feature[] = [
   messagesFeature,
   officesFeature,
   operations,
+  payCatalogue,
   payGroupsFeature,
   payItems,
   sssBenefits,

@@ -37,6 +37,8 @@ interface RecordStore<Api extends RecordApi, Table extends RecordTable> extends 
   employeeOf?: (row: Row<Table>) => string | null;
   /** For the audit log too: whose pay it is, if not that of the person's present pay group. */
   payGroupOf?: (db: Db, row: Row<Table>) => Promise<string | undefined>;
+  /** In place of `hidden`, where it takes queries to say which rows the caller may read. */
+  readable?: (context: Context) => Promise<SQL>;
   /** The conditions for a list's search and filters. */
   where: (query: z.output<Api['list']['input']>, context: Context) => Eventually<(SQL | undefined)[]>;
   /** For each unique key, the field to blame and what to say. */
@@ -95,9 +97,11 @@ export function recordHandlers<Api extends RecordApi, Table extends RecordTable>
   const meets = async (db: Db, { id }: Row<Table>, condition: SQL | undefined) =>
     !condition || (await db.$count(table, and(eq(table.id, id), condition))) > 0;
 
+  const isVisible = async (context: Context) => and(isVisibleRecord(context, store), await store.readable?.(context));
+
   async function findAskedFor(context: RequestContext, lock = false) {
     const row = await find(context.db, context.input, lock);
-    if (!(await meets(context.db, row, isVisibleRecord(context, store)))) throw notFound(store.noun);
+    if (!(await meets(context.db, row, await isVisible(context)))) throw notFound(store.noun);
     return row;
   }
 
@@ -166,7 +170,7 @@ export function recordHandlers<Api extends RecordApi, Table extends RecordTable>
       const query = context.input as ListQuery & { archived: boolean };
       const inView = eq(table.archived, query.archived);
       const filtered = and(...(await store.where(query as never, context)));
-      const where = and(filtered ? withoutIndex(inView) : inView, isVisibleRecord(context, store), filtered);
+      const where = and(filtered ? withoutIndex(inView) : inView, await isVisible(context), filtered);
       const order = [...ordered(query, store), table.id];
       // Ids are filtered and sorted much faster than whole rows.
       const { rows: page, total } = await readPage(

@@ -16,6 +16,7 @@ export const SHEET_KINDS = {
   leave: 'Leave balances',
   loans: 'Loans',
   earnings: 'One-off earnings',
+  quantities: 'Quantities and commissions',
   register: 'Payroll register',
 };
 export type SheetKind = keyof typeof SHEET_KINDS;
@@ -28,6 +29,7 @@ export const IMPORTED_WITH: Record<ImportKind, Needed> = {
   leave: 'leave',
   loans: 'pay',
   earnings: 'pay',
+  quantities: 'pay',
   register: 'payroll',
   punches: 'time',
 };
@@ -79,7 +81,8 @@ export const importChoices = z.object({
   restDays: z.array(z.enum(WEEKDAYS)).max(7).default(USUAL_REST_DAYS),
   rateKind: optional(oneOf(RATE_KINDS)),
   earningKind: optional(oneOf(EARNING_KINDS)),
-  /** When changed rates and shifts start, or the date of earnings or leave balances that have none. */
+  payItemId: optional(id),
+  /** When changed rates and shifts start, or the date of earnings, quantities or leave balances that have none. */
   date: optional(calendarDate),
   start: optional(calendarDate),
   end: optional(calendarDate),

@@ -12,6 +12,8 @@ export const PAY_CHANGE_KINDS = {
   rate: 'Rates',
   hire: 'New people',
   earning: 'Allowances and bonuses',
+  pay_item: 'Pay items',
+  quantity: 'Quantities and commissions',
   adjustment: 'Adjustments',
   deduction: 'Loans and deductions',
   term: 'Last days and other terms',

@@ -17,6 +17,7 @@ import {
 } from '@/shared/contract/fields';
 import { listQuery, pageOf, recordApi, storedRecord } from '@/shared/contract/records';
 import { nothing, route } from '@/shared/contract/route';
+import { sumOf } from '@/shared/money';
 import { DE_MINIMIS_KINDS } from './earnings';
 import { undoable } from './undo';
 
@@ -38,6 +39,8 @@ export type TaxKind = keyof typeof TAX_KINDS;
 
 /** A wage order's COLA, and hazard pay for a certified posting, are tax-free on minimum-wage days. */
 export const mayBeMinimumWagePay = (kind: TaxKind | null | undefined) => kind === 'cola' || kind === 'hazard';
+
+export const usuallyContributes = (kind: TaxKind) => kind !== 'de_minimis' && kind !== 'exempt';
 
 export const BASES = {
   cutoff: 'Each cutoff',
@@ -170,6 +173,8 @@ const records = recordApi({
     unpaidFrom: calendarDate,
     /** Who gets it, in words. This and the audience are empty if it also reaches pay groups that the caller can't see. */
     givenTo: z.array(z.string()),
+    /** The pay groups of its people, among those that the caller sees. */
+    paidByGroupIds: z.array(id),
     changeable: z.boolean(),
     /** For a piece rate that a wage order has overtaken: the rate raised by the order's percentage. */
     wageOrderRaise: z.object({ from: calendarDate, source: z.string(), amount: centavos }).nullable(),
@@ -245,6 +250,10 @@ export const quantity = z
 const figure = z.object({ quantity: optional(quantity), amount: optional(amount) });
 export type Figure = z.output<typeof figure>;
 export const figureNameOf = (basis: Basis): keyof Figure => (basis === 'amount' ? 'amount' : 'quantity');
+
+/** In centavos, or as a quantity. */
+export const totalFigureOf = (figures: Figure[]) =>
+  sumOf(figures, (each) => Math.round((each.quantity ?? each.amount ?? 0) * 100)) / 100;
 
 const entry = figure.extend({ date: calendarDate });
 export type ItemEntry = z.output<typeof entry>;

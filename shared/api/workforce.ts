@@ -60,6 +60,15 @@ export const workforceApi = {
     input: nothing,
     output: z.array(z.string()),
   }),
+  positions: route({
+    method: 'GET',
+    path: '/admin/positions',
+    scope: 'admin',
+    permission: ANY_STAFF,
+    summary: 'List the positions in use',
+    input: nothing,
+    output: z.array(z.string()),
+  }),
   needsOf: route({
     method: 'GET',
     path: '/admin/employees/:id/needs',

@@ -4,12 +4,23 @@ import { employeeRates, employees } from '@/server/db/schema/employees';
 import { employments } from '@/server/db/schema/employments';
 import { leaveEntries } from '@/server/db/schema/leave';
 import { payChanges } from '@/server/db/schema/maker-checker';
+import { itemEntries, ownAmounts } from '@/server/db/schema/pay-catalogue';
 import { adjustments, deductions, earnings, openingBalances } from '@/server/db/schema/pay-items';
 import { loadFactWording } from '@/server/features/payroll/checker/fact-wording';
 import { isWrite } from '@/shared/contract/route';
 import { openSandbox } from './sandbox';
 
-const PAY_TABLES = [employeeRates, employments, earnings, deductions, adjustments, openingBalances, leaveEntries];
+const PAY_TABLES = [
+  employeeRates,
+  employments,
+  earnings,
+  deductions,
+  adjustments,
+  openingBalances,
+  leaveEntries,
+  ownAmounts,
+  itemEntries,
+];
 /** The one settles what was reviewed, and the other leaves nobody to pay. */
 const NEED_NO_REVIEW = ['payrollApi.post', 'employeeApi.remove'];
 

@@ -19,7 +19,14 @@ const payCase = z.strictObject({
     'breakPaid',
     'compressedWeek',
   ),
-  earnings: z.array(only('kind', 'amount', 'recurring', 'startDate', 'endDate')).optional(),
+  earnings: z
+    .array(
+      z.strictObject({
+        ...anyOf('kind', 'amount', 'recurring', 'startDate', 'endDate'),
+        per: z.literal('day').optional(),
+      }),
+    )
+    .optional(),
   loans: z.array(only('principal', 'startDate', 'endDate')).optional(),
   opening: only('periods', 'basic', 'taxable', 'tax', 'thirteenthMonth'),
   steps: z.array(z.unknown()),

@@ -9,6 +9,7 @@ import { holidayApi } from '@/shared/api/holidays';
 import { leaveTypeApi } from '@/shared/api/leave';
 import { openingBalanceApi } from '@/shared/api/opening-balances';
 import { payGroupApi } from '@/shared/api/pay-groups';
+import { payItemApi } from '@/shared/api/pay-items';
 import { payslipApi, payslipTotals } from '@/shared/api/payslips';
 import { requestApi } from '@/shared/api/requests';
 import { rosterApi } from '@/shared/api/roster';
@@ -18,7 +19,7 @@ import { timeRecordApi } from '@/shared/api/time-records';
 import { addDays, ALL_TIME, clippedTo, datesIn, inForceOn, weekdayOf, yearOf } from '@/shared/calendar';
 import { instantAt } from '@/shared/company-time';
 import { pesos } from '@/shared/money';
-import { periodsTouching } from '@/shared/pay-calendar';
+import { periodHolding, periodsTouching } from '@/shared/pay-calendar';
 import { setUpCompany } from '@/test/support/company';
 
 const DAY_FIELDS = [
@@ -44,6 +45,21 @@ const rateOf = ({ dailyRate = 800, monthlyRate, hourlyRate }) => ({
 
 /** A case may roster or raise someone outside their employment, which the server refuses as changing nothing. */
 const unlessOfNoEffect = (error) => (error.code === 'no_effect' ? undefined : Promise.reject(error));
+
+const TAX_KIND_OF = { allowance_nontaxable: 'exempt', other_comp: 'allowance', bonus: 'benefits' };
+
+/** One that is paid by the day is a pay item. If it doesn't recur, it ends with the period that it starts in. */
+function addEarning({ hr, payGroup }, employeeId, { per, recurring = false, ...written }) {
+  const earning = { name: 'Earning', ...written, amount: pesos(written.amount) };
+  if (!per) return hr(earningApi.create, { ...earning, recurring, employeeId }).catch(unlessOfNoEffect);
+  return hr(payItemApi.create, {
+    ...earning,
+    basis: per,
+    taxKind: earning.kind === 'other_comp' && !recurring ? 'taxable' : TAX_KIND_OF[earning.kind],
+    endDate: recurring ? earning.endDate : periodHolding(payGroup, earning.startDate).end,
+    employeeIds: [employeeId],
+  });
+}
 
 function stepsFor(server, { hr, shift, payGroup }, employee) {
   const holidays = [];
@@ -178,14 +194,7 @@ export async function playCase(
     });
   }
   for (const holiday of given.holidays ?? []) await steps.holiday(holiday);
-  for (const earning of given.earnings ?? [])
-    await hr(earningApi.create, {
-      name: 'Earning',
-      recurring: false,
-      ...earning,
-      employeeId,
-      amount: pesos(earning.amount),
-    }).catch(unlessOfNoEffect);
+  for (const earning of given.earnings ?? []) await addEarning(company, employeeId, earning);
   const loanIds = [];
   for (const loan of given.loans ?? [])
     loanIds.push(

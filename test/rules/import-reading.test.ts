@@ -247,6 +247,7 @@ test.each([
     'loans',
     { kind: 'loan', principal: 600000, startDate: '2026-03-16', endDate: '2026-09-15', openingBalance: 350050 },
   ],
+  ['quantities', { date: '2026-06-15', quantity: 1250, amount: 123450 }],
   ['earnings', { kind: 'bonus', name: 'Perfect attendance', amount: 123450, startDate: '2026-06-15' }],
   [
     'balances',

@@ -13,6 +13,7 @@ import { rateApi, scheduleApi } from '@/shared/api/employees';
 import { employerApi } from '@/shared/api/employers';
 import { employmentApi } from '@/shared/api/employments';
 import { enrolmentApi } from '@/shared/api/enrolment';
+import { ownAmountApi, payItemApi } from '@/shared/api/pay-items';
 import { suspensionApi } from '@/shared/api/suspensions';
 import { holidayApi } from '@/shared/api/holidays';
 import { importApi } from '@/shared/api/imports';
@@ -128,6 +129,9 @@ async function addSpares({ hr, hire, office, shift, payGroup }, { newHire: { id:
   const sister = await hr(employerApi.create, { name: 'Sister' });
   const offPayroll = { payGroupId: null, rate: null, separatedOn: '2026-05-15' };
   const { id } = await hire(offPayroll);
+  const perTrip = { basis: 'quantity', amount: pesos(70), taxKind: 'taxable', employeeIds: [employeeId] };
+  const payItem = await hr(payItemApi.create, { ...august, ...perTrip });
+  await hr(ownAmountApi.set, { id: payItem.id, employeeId, from: august.startDate, amount: pesos(75) });
   return {
     leaver: await hire(offPayroll),
     rehire: { id, employmentId: (await hr(employmentApi.rehire, { id, hiredOn: '2026-08-03' })).id },
@@ -142,6 +146,7 @@ async function addSpares({ hr, hire, office, shift, payGroup }, { newHire: { id:
     suspension: await hr(suspensionApi.create, { reason: 'Spare', dateFrom: '2026-09-01' }),
     holiday: await hr(holidayApi.create, { name: 'Spare', date: '2026-08-31', type: 'regular' }),
     leaveType: await hr(leaveTypeApi.create, { name: 'Spare' }),
+    payItem,
     earning: await hr(earningApi.create, { ...august, kind: 'other_comp', amount: pesos(500), recurring: true }),
     deduction: await hr(deductionApi.create, { ...august, principal: pesos(500) }),
     loanInArrears: await hr(deductionApi.create, { ...august, startDate: '2026-06-01', principal: pesos(600) }),

@@ -16,6 +16,7 @@ import { RATE_KINDS } from '@/shared/api/employees';
 import { DATE_ORDERS, type DateQuestion, type ImportKind, type ImportPreview } from '@/shared/api/imports';
 import { officeApi } from '@/shared/api/offices';
 import { payGroupApi } from '@/shared/api/pay-groups';
+import { isEntered, payItemApi } from '@/shared/api/pay-items';
 import { payrollApi } from '@/shared/api/payroll';
 import { shiftApi } from '@/shared/api/shifts';
 import { toggled } from '@/shared/collections';
@@ -48,6 +49,8 @@ export function ChoiceFields({ file, layout }: { file: ImportFile; layout: Impor
   const { kind, choices, choose } = file;
   const employers = useEmployers();
   const { changes } = useRecordAccess();
+  const payItems = useApi(payItemApi.list, { limit: 500 }, { enabled: kind === 'quantities' }).data?.rows ?? [];
+  const enteredItems = payItems.filter(({ basis }) => isEntered(basis));
   const record = (name: 'officeId' | 'shiftId' | 'payGroupId', label: string, api: RecordPickerProps['api']) => (
     <Labelled key={name} label={label}>
       <RecordPicker
@@ -63,7 +66,11 @@ export function ChoiceFields({ file, layout }: { file: ImportFile; layout: Impor
       <DateChoice label={label} value={choices[name]} onChange={(value) => choose({ [name]: value })} />
     </Labelled>
   );
-  const option = (name: 'rateKind' | 'earningKind' | 'employerId', label: string, labels: Record<string, string>) => (
+  const option = (
+    name: 'rateKind' | 'earningKind' | 'employerId' | 'payItemId',
+    label: string,
+    labels: Record<string, string>,
+  ) => (
     <Labelled key={name} label={label}>
       <Select<string | null>
         label={label}
@@ -97,6 +104,10 @@ export function ChoiceFields({ file, layout }: { file: ImportFile; layout: Impor
       option('earningKind', 'Kind of pay', EARNING_KINDS),
       date('date', 'Date earned', 'The cutoff that holds this date pays it.'),
     ],
+    quantities: [
+      option('payItemId', 'Pay item', Object.fromEntries(enteredItems.map(({ id, name }) => [id, name]))),
+      date('date', 'Date', 'The cutoff that holds this date pays it. Pieces are for that very day.'),
+    ],
     balances: employers.several
       ? [
           <Labelled key="employer" label="Employer" hint="Choose one if anyone in the file changed employer that year.">
@@ -125,7 +136,9 @@ export function ChoiceFields({ file, layout }: { file: ImportFile; layout: Impor
           />
         </Labelled>
       )}
-      {(kind === 'employees' || kind === 'earnings') && <Text color="muted">Where the file doesn’t say, use:</Text>}
+      {['employees', 'earnings', 'quantities'].includes(kind) && (
+        <Text color="muted">Where the file doesn’t say, use:</Text>
+      )}
       {fields[kind] && <Grid columnWidth={270}>{fields[kind]}</Grid>}
       {kind === 'employees' && changes('restDays') && (
         <Labelled label="Rest days">

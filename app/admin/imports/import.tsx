@@ -128,7 +128,9 @@ function ImportFlow({ kind }: { kind: ImportKind }) {
   );
 }
 
-export function ImportScreen({ route }: StaticScreenProps<{ kind: Exclude<ImportKind, 'register'> }>) {
+export function ImportScreen({
+  route,
+}: StaticScreenProps<{ kind: Exclude<ImportKind, 'register'>; choices?: string }>) {
   const kind = codesOf(IMPORT_KINDS).find((each) => each !== 'register' && each === route.params.kind) ?? 'employees';
   return useAccess().holds(IMPORTED_WITH[kind]) ? <ImportFlow key={kind} kind={kind} /> : <NotInRoleScreen />;
 }

@@ -49,8 +49,15 @@ export const KINDS: Record<ImportKind, KindLook> = {
   earnings: {
     icon: 'gift',
     color: 'gold',
-    purpose: 'Bonuses, commissions and other pay for one cutoff.',
+    purpose: 'Bonuses and other pay that is given once.',
     advice: 'One row for each payment. An employee number and an amount are enough.',
+  },
+  quantities: {
+    icon: 'cube',
+    color: 'blue',
+    purpose: 'Pieces, trips and commissions for your pay items.',
+    advice:
+      'One row for each person with a quantity or an amount, or a column named after each pay item. Pieces need a row for each day. Importing again corrects the figures, and never adds to them.',
   },
   register: {
     icon: 'git-compare',

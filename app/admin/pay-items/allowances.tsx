@@ -1,5 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 import { type Control, useWatch } from 'react-hook-form';
+import { PayItemList } from '@/app/admin/pay-catalogue/item-list';
 import { CheckField, ChipsField, DateField, RecordField, SelectField } from '@/components/form/picked-fields';
 import { MoneyField, TextField } from '@/components/form/typed-fields';
 import { RecordForm, type RecordValues } from '@/components/records/record-form';
@@ -8,11 +10,14 @@ import { Card } from '@/components/ui/card';
 import { optionsOf } from '@/components/ui/chips';
 import { Grid } from '@/components/ui/layout';
 import { QueryView } from '@/components/ui/states';
+import { Tabs } from '@/components/ui/tabs';
 import { Text } from '@/components/ui/text';
 import { useApi } from '@/hooks/use-api';
+import { useScreenParams } from '@/hooks/use-screen-params';
 import { call } from '@/lib/api';
 import { DE_MINIMIS_KINDS, EARNING_KINDS, earningApi, type EarningFields } from '@/shared/api/earnings';
 import { employeeApi } from '@/shared/api/employees';
+import { payItemApi } from '@/shared/api/pay-items';
 import type { Received } from '@/shared/contract/route';
 import { formatDate, formatRange } from '@/shared/format';
 import { formatPeso } from '@/shared/money';
@@ -40,7 +45,7 @@ export function whenPaid({
   return end ? `Every cutoff, ${formatRange({ start, end })}` : `Every cutoff from ${formatDate(start)}`;
 }
 
-export function AllowancesScreen(_props: PayItemListProps) {
+function EarningList({ children }: { children: ReactNode }) {
   const { navigate } = useNavigation();
   const byState = useStateFilter({
     icon: 'gift',
@@ -53,7 +58,7 @@ export function AllowancesScreen(_props: PayItemListProps) {
       noun="allowance"
       eyebrow="Pay"
       title="Allowances"
-      subtitle="Allowances, commissions, bonuses and reimbursements, paid once or every cutoff."
+      subtitle="A bonus, a reimbursement or a flat allowance for one person."
       onOpen={(id) => navigate('Allowance', { id })}
       {...byState}
       columns={[
@@ -64,7 +69,36 @@ export function AllowancesScreen(_props: PayItemListProps) {
         { title: 'State', width: 1.5, cell: ({ payState }) => <StateCell payState={payState} /> },
         { title: 'Amount', sort: 'amount', numeric: true, cell: (earning) => formatPeso(earning.amount) },
       ]}
-    />
+    >
+      {children}
+    </RecordList>
+  );
+}
+
+const TABS = [
+  { value: 'items', label: 'For groups' },
+  { value: 'people', label: 'For one person' },
+];
+
+/** It opens on the pay items once the company has any, unless a link asks for earnings in some state. */
+export function AllowancesScreen(_props: PayItemListProps) {
+  const [params, setParams] = useScreenParams();
+  const items = useApi(payItemApi.list, { limit: 1 });
+  const asked = params.tab ?? (params.state && 'people');
+  if (!asked && items.isLoading) return null;
+  const tab = asked ?? (items.data?.total ? 'items' : 'people');
+  const List = tab === 'items' ? PayItemList : EarningList;
+  // The two lists share the names of their search and filters.
+  const cleared = Object.fromEntries(Object.keys(params).map((name) => [name, undefined]));
+  return (
+    <List>
+      <Tabs
+        label="Kinds of allowance"
+        options={TABS}
+        chosen={tab}
+        onPress={(chosen) => setParams({ ...cleared, tab: chosen })}
+      />
+    </List>
   );
 }
 
@@ -104,7 +138,11 @@ function Fields({ control, stored }: FieldsProps) {
           control={control}
           name="amount"
           label="Amount"
-          hint={recurring ? 'Paid whole in each cutoff that its dates touch.' : undefined}
+          hint={
+            recurring
+              ? 'Paid whole in each cutoff that its dates touch. For many people, or by the day, add a pay item under “For groups”.'
+              : undefined
+          }
         />
         <Grid columnWidth={220}>
           <DateField

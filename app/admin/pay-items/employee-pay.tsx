@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ComponentProps } from 'react';
+import { EmployeeItems } from '@/app/admin/pay-catalogue/employee-items';
 import { Register } from '@/app/admin/payroll/register';
 import { EmployeeBenefits } from '@/app/admin/sss-benefits/employee-benefits';
 import { IconButton } from '@/components/ui/button';
@@ -78,6 +79,7 @@ export function EmployeePay({ employeeId }: { employeeId: string }) {
       <Columns
         first={
           <>
+            <EmployeeItems employeeId={employeeId} />
             <Items
               title="Allowances"
               noun="allowance"

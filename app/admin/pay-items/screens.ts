@@ -18,7 +18,24 @@ export const payItemScreens = {
 };
 
 export const payItemSections: Section[] = [
-  { screen: 'Allowances', label: 'Allowances', icon: 'gift-outline', color: 'blue' },
+  {
+    screen: 'Allowances',
+    label: 'Allowances',
+    icon: 'gift-outline',
+    color: 'blue',
+    alsoFoundBy: [
+      'Pay items',
+      'Rice',
+      'Meal',
+      'Transport',
+      'COLA',
+      'Hazard pay',
+      'Perfect attendance',
+      'Commissions',
+      'Piece rates',
+      'Bonuses',
+    ],
+  },
   { screen: 'Deductions', label: 'Deductions', icon: 'remove-circle-outline', color: 'rose', alsoFoundBy: ['Loans'] },
   { screen: 'Adjustments', label: 'Adjustments', icon: 'create-outline', color: 'gold' },
 ];

@@ -27,6 +27,7 @@ import { officeApi } from '@/shared/api/offices';
 import { openingBalanceApi } from '@/shared/api/opening-balances';
 import { payChangeApi } from '@/shared/api/pay-changes';
 import { payGroupApi } from '@/shared/api/pay-groups';
+import { payItemApi, quantityApi } from '@/shared/api/pay-items';
 import { payrollApi } from '@/shared/api/payroll';
 import { payslipApi } from '@/shared/api/payslips';
 import { deletionApi } from '@/shared/api/privacy';
@@ -100,6 +101,9 @@ const GATES: Record<AdminScreen, Gate> = {
 
   Allowances: earningApi.list,
   Allowance: earningApi.get,
+  PayItem: payItemApi.get,
+  PayItemForm: payItemApi.get,
+  Quantities: quantityApi.sheet,
   Deductions: deductionApi.list,
   Deduction: loanApi.ledger,
   DeductionForm: deductionApi.get,

@@ -40,7 +40,7 @@ export const stops: Stop[] = [
     path: firstRun,
     act: (page) => openingFirstRow(/Jun Abad/)(page).then(() => pressing(/Basic pay/)(page)),
   },
-  { name: 'hr-pay-allowances', as: 'hr', path: '/hr/allowances' },
+  { name: 'hr-pay-allowances', as: 'hr', path: '/hr/allowances?tab=people' },
   { name: 'hr-pay-allowance', as: 'hr', path: '/hr/allowances/edit' },
   {
     name: 'hr-pay-allowance-paid',

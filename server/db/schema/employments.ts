@@ -79,13 +79,16 @@ export const employedIn = ({ start, end }: DateRange) =>
       where inside.employee_id = outside.employee_id and inside.hired_on <= ${end}
         and (inside.separated_on is null or inside.separated_on >= ${start})))`;
 
-/** For a value other than the term's default. */
-export const hasTermOn = (term: Term, date: CalendarDate, value: string | boolean = true) =>
+/** On at least one day of the range, for values other than the term's default. */
+export const hasTermDuring = (term: Term, values: (string | boolean)[], { start, end }: DateRange) =>
   sql`${employees.id} in (select entry.employee_id from ${employeeTerms} entry
-    where entry.term = ${term} and entry.value = ${storedTermValue.write(value)} and entry.from <= ${date}
+    where entry.term = ${term} and entry.value in ${values.map((value) => storedTermValue.write(value))} and entry.from <= ${end}
       and not exists (select 1 from ${employeeTerms} later ${BY_KEY}
         where later.employee_id = entry.employee_id and later.term = entry.term
-          and later.from > entry.from and later.from <= ${date}))`;
+          and later.from > entry.from and later.from <= ${start}))`;
+
+export const hasTermOn = (term: Term, date: CalendarDate, value: string | boolean = true) =>
+  hasTermDuring(term, [value], { start: date, end: date });
 
 const latestLastDay = sql`select latest.separated_on from ${employments} latest
   where latest.employee_id = ${employees.id} order by latest.hired_on desc limit 1`;

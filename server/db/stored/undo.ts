@@ -18,6 +18,7 @@ const replacedRow = z.strictObject({
     'leaveEntries',
     'deductions',
     'earnings',
+    'itemEntries',
     'roster',
   ]),
   /** What tells the row from the person's others, joined by spaces. */

@@ -3,6 +3,7 @@ import type { Db } from '@/server/db/connection';
 import { apiKeys } from '@/server/db/schema/access';
 import { leaveTypes } from '@/server/db/schema/leave';
 import { offices } from '@/server/db/schema/offices';
+import { payItems } from '@/server/db/schema/pay-catalogue';
 import { payGroups, payPeriods } from '@/server/db/schema/pay-groups';
 import { shifts } from '@/server/db/schema/shifts';
 import { loadEmployers } from '@/server/features/company/employers';
@@ -15,7 +16,7 @@ export async function loadNames(db: Db, ids: string[]) {
     namesById(db, ids),
     loadEmployers(db),
     db.select().from(payPeriods).where(inArray(payPeriods.id, ids)),
-    ...[offices, shifts, payGroups, leaveTypes, apiKeys].map((table) =>
+    ...[offices, shifts, payGroups, payItems, leaveTypes, apiKeys].map((table) =>
       db.select({ id: table.id, name: table.name }).from(table).where(inArray(table.id, ids)),
     ),
   ]);

@@ -23,6 +23,7 @@ import { LEAVE_GRANTS, LEAVE_KINDS } from '@/shared/api/leave';
 import { DAYS_TO_CONVERT, EXPIRY_DECISIONS } from '@/shared/api/leave-cash';
 import { WAGE_REGIONS, WAGE_TIERS } from '@/shared/api/offices';
 import { PERIOD_STATUSES } from '@/shared/api/pay-groups';
+import { BASES, CONDITIONS, TAX_KINDS } from '@/shared/api/pay-items';
 import { RUN_KINDS } from '@/shared/api/payslips';
 import { PUNCH_SOURCES, PUNCH_STATUSES, PUNCH_TYPES, REJECT_REASONS } from '@/shared/api/punches';
 import { HALVES, REQUEST_STATUSES, REQUEST_TYPES } from '@/shared/api/requests';
@@ -55,6 +56,10 @@ export const FIELD_NAMES: Record<string, string> = {
   extraSavings: TERMS.extraSavings,
   mp2Savings: TERMS.mp2Savings,
   mp2Account: 'MP2 account',
+  prorated: 'Pro rata',
+  contributes: 'Counts for SSS and Pag-IBIG',
+  inThirteenthMonth: 'Counts for the 13th month',
+  withinPayGroupIds: 'Only within pay groups',
   lowestDaily: 'Lowest tier',
   receiptNo: 'Receipt number',
   rdoCode: 'RDO code',
@@ -79,7 +84,7 @@ export const FIELD_NAMES: Record<string, string> = {
 
 /** Bookkeeping, and copies of what another field says. */
 export const HIDDEN_FIELD =
-  /^(id|ids|version|slot|payState|changeable|addressedToNames|caughtUpThrough|updatedAt|inForceSince|crossesMidnight|officeNames|changeable|employe[er]Name|supervisorName|tier\d\w*Name)$/;
+  /^(id|ids|version|slot|payState|givenTo|paidByGroupIds|earlier|unpaidFrom|wageOrderRaise|changeable|addressedToNames|caughtUpThrough|updatedAt|inForceSince|crossesMidnight|officeNames|changeable|employe[er]Name|supervisorName|tier\d\w*Name)$/;
 
 /** Fields that hold centavos, themselves or in all their parts. */
 export const MONEY_FIELD =
@@ -88,7 +93,9 @@ export const MONEY_FIELD =
 /** Fields that hold codes. Only these are reworded, so that what people typed stays as they typed it. */
 export const CODE_FIELDS: Record<string, Labels> = {
   action: {},
+  basis: BASES,
   check: FACE_CHECKS,
+  conditions: CONDITIONS,
   contributionsOn: CUTOFF_CHOICES,
   converts: DAYS_TO_CONVERT,
   decision: { ...DAY_DECISIONS, ...EXPIRY_DECISIONS },
@@ -132,6 +139,7 @@ export const CODE_FIELDS: Record<string, Labels> = {
   sssCoverage: COVERAGES,
   status: { ...DEDUCTION_STATUSES, ...PERIOD_STATUSES, ...PUNCH_STATUSES, ...REQUEST_STATUSES },
   takenOn: CUTOFF_CHOICES,
+  taxKind: TAX_KINDS,
   term: TERMS,
   tier1Superior: SUPERIORS,
   tier2Superior: SUPERIORS,

@@ -1,6 +1,7 @@
 import { and, eq } from 'drizzle-orm';
 import { employees } from '@/server/db/schema/employees';
 import { type Feature, handle } from '@/server/http/handler';
+import type { Context } from '@/server/services/context';
 import { inReach } from '@/server/services/reach';
 import { ANY_STAFF } from '@/shared/access';
 import { NEEDS } from '@/shared/api/employees';
@@ -20,6 +21,15 @@ import { employeeHandlers } from './records';
 import { termHandlers } from './term-entries';
 import { wageRaiseHandlers } from './wage-raises';
 
+async function namesInUse(context: Context, field: 'department' | 'position') {
+  const rows = await context.db
+    .selectDistinct({ name: employees[field] })
+    .from(employees)
+    .where(and(eq(employees.archived, false), inReach(context)))
+    .orderBy(employees[field]);
+  return rows.flatMap(({ name }) => name ?? []);
+}
+
 export const employeesFeature: Feature = {
   handlers: [
     ...[...employeeHandlers, ...datedTermHandlers, ...employmentHandlers, ...termHandlers].map(ofOneRecord),
@@ -28,14 +38,8 @@ export const employeesFeature: Feature = {
     invitationHandler,
     openItemsHandler,
     contributionHandler,
-    handle(workforceApi.departments, async (context) => {
-      const rows = await context.db
-        .selectDistinct({ name: employees.department })
-        .from(employees)
-        .where(and(eq(employees.archived, false), inReach(context)))
-        .orderBy(employees.department);
-      return rows.flatMap(({ name }) => name ?? []);
-    }),
+    handle(workforceApi.departments, (context) => namesInUse(context, 'department')),
+    handle(workforceApi.positions, (context) => namesInUse(context, 'position')),
     handle(workforceApi.needsOf, async (context) => {
       const needs = await countNeeds(context, eq(employees.id, context.input.id));
       return codesOf(NEEDS).filter((need) => needs[need]);

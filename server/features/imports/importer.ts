@@ -4,6 +4,7 @@ import { type Context, today } from '@/server/services/context';
 import { shareToTry } from '@/server/services/trial';
 import { watchPeople } from '@/server/services/undo/record';
 import type { ImportChoices, ImportPreview } from '@/shared/api/imports';
+import type { DateRange } from '@/shared/calendar';
 import type { Progress } from '@/shared/contract/follow-job';
 
 export interface Source {
@@ -27,8 +28,13 @@ export interface Plan extends Partial<Pick<ImportPreview, 'layout' | 'unmatched'
  * Every save starts here, so that it can be undone. It gives all the items, except in the trial of a large file, which
  * takes a share of its people at a time.
  */
-export async function partToSave<Item>(context: Context, items: Item[], personOf: (item: Item) => string) {
-  await watchPeople(context.db, items.map(personOf));
+export async function partToSave<Item>(
+  context: Context,
+  items: Item[],
+  personOf: (item: Item) => string,
+  dates?: DateRange,
+) {
+  await watchPeople(context.db, items.map(personOf), dates);
   const share = await shareToTry(context.db, today(context), () => items.map(personOf));
   const people = new Set(share);
   return share ? items.filter((item) => people.has(personOf(item))) : items;

@@ -21,6 +21,7 @@ import { planMasterlist } from './masterlist';
 import { planBalances } from './opening-balances';
 import { planParallelRun } from './parallel-run';
 import { planEarnings, planLoans } from './pay-items';
+import { planQuantities } from './quantities';
 import { logLinesOf } from './read';
 import { planTerminalLog } from './terminal-log';
 
@@ -30,6 +31,7 @@ const IMPORTERS: Record<ImportKind, Importer> = {
   leave: planLeaveBalances,
   loans: planLoans,
   earnings: planEarnings,
+  quantities: planQuantities,
   punches: planTerminalLog,
   register: planParallelRun,
 };

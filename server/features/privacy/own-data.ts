@@ -1,4 +1,4 @@
-import { and, eq, getTableColumns, isNotNull, ne } from 'drizzle-orm';
+import { and, eq, getTableColumns, isNotNull, lte, ne } from 'drizzle-orm';
 import type { MySqlColumn, MySqlTable } from 'drizzle-orm/mysql-core';
 import { Zip, ZipDeflate, ZipPassThrough } from 'fflate';
 import type { Db } from '@/server/db/connection';
@@ -14,6 +14,7 @@ import { checkedAccounts, payChanges } from '@/server/db/schema/maker-checker';
 import { media } from '@/server/db/schema/media';
 import { messages } from '@/server/db/schema/messages';
 import { offices } from '@/server/db/schema/offices';
+import { itemEntries, ownAmounts, payItems } from '@/server/db/schema/pay-catalogue';
 import { payGroups, payPeriods } from '@/server/db/schema/pay-groups';
 import { adjustments, deductions, earnings, openingBalances } from '@/server/db/schema/pay-items';
 import { payslipDetails, payslips } from '@/server/db/schema/payslips';
@@ -34,7 +35,7 @@ import { listReferences } from '@/server/features/enrolment/references';
 import { isUserOf } from '@/server/features/terminals/users';
 import { asNowRead } from '@/server/features/time-records/directions';
 import { presentMessage } from '@/server/features/messages/present';
-import { announcedEarnings, isAnnouncedDeduction } from '@/server/rules/announced';
+import { announcedEarnings, announcedOwnAmounts, isAnnouncedDeduction } from '@/server/rules/announced';
 import { isSettled } from '@/server/rules/pay/final-pay';
 import { type Context, today } from '@/server/services/context';
 import { readPhoto } from '@/server/services/media-store';
@@ -113,6 +114,14 @@ async function readPayItems(db: Db, employeeId: string, date: CalendarDate) {
   const allDeductions = await db.select().from(deductions).where(eq(deductions.employeeId, employeeId));
   return {
     earnings: announcedEarnings(allEarnings, date),
+    ownAmounts: announcedOwnAmounts(
+      await db.select().from(ownAmounts).where(eq(ownAmounts.employeeId, employeeId)),
+      date,
+    ),
+    quantities: await db
+      .select()
+      .from(itemEntries)
+      .where(and(eq(itemEntries.employeeId, employeeId), lte(itemEntries.date, date))),
     deductions: allDeductions.filter((deduction) => isAnnouncedDeduction(deduction, date)),
     adjustments: await db
       .select()
@@ -167,7 +176,9 @@ async function readRecords(db: Db, employeeId: string, date: CalendarDate) {
 
 async function readNames(db: Db, isMentioned: (row: { id: string }) => boolean) {
   const named = await Promise.all(
-    [offices, shifts, payGroups, leaveTypes].map((table) => db.select({ id: table.id, name: table.name }).from(table)),
+    [offices, shifts, payGroups, payItems, leaveTypes].map((table) =>
+      db.select({ id: table.id, name: table.name }).from(table),
+    ),
   );
   return Object.fromEntries(
     named

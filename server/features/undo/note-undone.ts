@@ -16,6 +16,7 @@ const SUBJECT_OF: Partial<Record<TableName, Subject>> = {
   leaveEntries: 'leave',
   deductions: 'deduction',
   earnings: 'earning',
+  itemEntries: 'item_entry',
   roster: 'roster',
 };
 

@@ -6,7 +6,7 @@ import { undoParts, type UndoRecord } from '@/server/db/schema/undo';
 import type { Cells, Replaced, ReplacedRow } from '@/server/db/stored/undo';
 import { lockPeople } from '@/server/services/lock-people';
 import { digestOfPerson, keyOf, takeSnapshot } from '@/server/services/undo/rows';
-import { type TableName, TABLES_OF } from '@/server/services/undo/tables';
+import { type TableName, TABLES_OF, TRACKED } from '@/server/services/undo/tables';
 import { rangeHolding } from '@/shared/calendar';
 import { batchesOf } from '@/shared/collections';
 
@@ -59,8 +59,10 @@ export async function loadParts(db: Db, record: UndoRecord, ids: string[], lock:
     .from(undoParts)
     .innerJoin(employees, eq(employees.id, undoParts.employeeId))
     .where(partsAmong(record.id, ids));
-  const days = parts.flatMap(({ replaced }) => replaced?.rows ?? []).filter(({ table }) => table === 'roster');
-  const dates = days.length ? rangeHolding([...new Set(days.map(({ key }) => key))]) : undefined;
+  const days = parts
+    .flatMap(({ replaced }) => replaced?.rows ?? [])
+    .filter(({ table }) => TRACKED[table].key[0] === 'date');
+  const dates = days.length ? rangeHolding([...new Set(days.map(({ key }) => key.split(' ')[0]!))]) : undefined;
   const snapshot = await takeSnapshot(db, tables, ids, { dates, lock });
   return parts.map(({ replaced, ...person }) => {
     const { employeeId } = person;

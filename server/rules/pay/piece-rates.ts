@@ -7,7 +7,6 @@ import type { Law } from '@/shared/api/law';
 import { NORMAL_DAY_MIN } from '@/shared/api/shifts';
 import { addDays, type CalendarDate } from '@/shared/calendar';
 import { groupBy } from '@/shared/collections';
-import type { Centavos } from '@/shared/money';
 import { givenOn, pricedEntries } from './items/given';
 import { type DayRate, IS_SALARY, minutesPerDailyRate, type RateOn, ratesOf } from './rates';
 import { paidMinutesWorked } from './straight-time';
@@ -16,10 +15,6 @@ import type { TimePayFacts } from './types';
 const DAYS_AVERAGED = 7;
 /** How far back those days are looked for. */
 export const AVERAGED_WITHIN_DAYS = 31;
-
-/** A piece rate rises by a wage order's percentage. */
-export const raisedWithMinimum = (rate: Centavos, minimumBefore: Centavos, minimum: Centavos) =>
-  Exact.of(rate).times(minimum).over(minimumBefore).round();
 
 type Day = Parameters<RateOn>[0];
 

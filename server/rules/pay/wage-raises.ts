@@ -1,10 +1,12 @@
 import type { ScheduleFacts } from '@/server/rules/attendance/types';
 import { entriesOf, termOn } from '@/server/rules/employee-terms';
 import type { Employment } from '@/server/rules/employment';
-import { minimumWageIn } from '@/server/rules/statutory/amounts';
+import { Exact } from '@/server/rules/exact';
+import { minimumWageAt, minimumWageIn, type WageArea } from '@/server/rules/statutory/amounts';
 import type { Law } from '@/shared/api/law';
 import { isAnnounced, type WageRaise } from '@/shared/api/wage-raises';
-import { type CalendarDate, inForceOn, laterOf } from '@/shared/calendar';
+import { ALL_TIME, type CalendarDate, inForceOn, laterOf } from '@/shared/calendar';
+import type { PayItem } from './items/given';
 import { usualWageDay, type WageFacts, wageStatusOn } from './minimum-wage';
 import { daysPerYearOn, eightHourRateOf, leastRateEarning } from './rates';
 import type { Rate } from './types';
@@ -57,4 +59,17 @@ export function raisesToMinimum(earner: Earner, wholeLaw: Law, today: CalendarDa
     if (raise) raises.push(raise);
   }
   return raises;
+}
+
+/** A piece rate rises by the percentage of the wage orders since it was set. Among several areas, the largest rise counts. */
+export function raiseByWageOrder({ startDate, terms }: PayItem, areas: WageArea[], law: Law, today: CalendarDate) {
+  const { amount, endDate } = terms.at(-1)!;
+  const setOn = laterOf(startDate, terms[terms.findLastIndex((each) => each.amount !== amount) + 1]!.from);
+  const announced = { ...law, minimumWages: law.minimumWages.filter((order) => isAnnounced(order, today)) };
+  const raises = areas.flatMap((area) => {
+    const before = minimumWageAt(announced, area, setOn);
+    const { from, source, daily } = minimumWageAt(announced, area, endDate ?? ALL_TIME.end);
+    return daily > before.daily ? { from, source, amount: Exact.of(amount!, before.daily).times(daily).round() } : [];
+  });
+  return raises.sort((a, b) => b.amount - a.amount)[0];
 }

@@ -3,6 +3,7 @@ import { employeeOffices, employeeRates, employees, employeeSchedules } from '@/
 import { employeeTerms, employments } from '@/server/db/schema/employments';
 import { terminalNumbers } from '@/server/db/schema/imports';
 import { leaveEntries } from '@/server/db/schema/leave';
+import { itemEntries } from '@/server/db/schema/pay-catalogue';
 import { deductions, earnings, openingBalances } from '@/server/db/schema/pay-items';
 import { rosterEntries } from '@/server/db/schema/roster';
 import type { ReplacedRow } from '@/server/db/stored/undo';
@@ -56,6 +57,7 @@ export const TRACKED: Record<TableName, Tracking & { table: MySqlTable; owner: s
   leaveEntries: tracked(leaveEntries, { noun: 'leave balance', key: ['id'], dated: 'date', isTimeline: true }),
   deductions: tracked(deductions, { noun: 'deduction', key: ['id'], unwatched: ['version', 'perPeriod'] }),
   earnings: tracked(earnings, { noun: 'earning', key: ['id'], unwatched: ['version'] }),
+  itemEntries: tracked(itemEntries, { noun: 'figure', key: ['date', 'payItemId'], dated: 'date' }),
   roster: tracked(rosterEntries, { noun: 'rostered day', key: ['date'], dated: 'date' }),
 };
 
@@ -70,6 +72,8 @@ export const TABLES_OF: Record<UndoKind, TableName[]> = {
   leave_import: ['leaveEntries'],
   loans_import: ['deductions'],
   earnings_import: ['earnings'],
+  quantities_import: ['itemEntries'],
+  quantities: ['itemEntries'],
   punches_import: [],
   terminal_match: ['terminalNumbers'],
   taps_accepted: [],

@@ -124,6 +124,7 @@ export function filesToImport({ owner, planted }) {
       'Start date': '2026-06-01',
     },
     earnings: { Kind: 'Bonus', Description: 'Bonus', Amount: '100', Date: '2026-06-05' },
+    quantities: { Quantity: '2', Date: '2026-08-03' },
     register: { 'Net pay': '1000' },
   };
   const named = [

@@ -26,7 +26,11 @@ export async function loadHiddenFacts(context: Context, changes: Change[]) {
     const wasOutsideOn = (date: CalendarDate) => isOutside(termOn(terms, 'payGroupId', date));
     switch (key) {
       case 'rate':
+      case 'pay_item':
+      case 'own_amount':
         return wasOutsideOn(fields.from);
+      case 'item_entry':
+        return wasOutsideOn(fields.date);
       case 'earning':
         return wasOutsideOn(fields.startDate);
       case 'adjustment':

@@ -1,0 +1,216 @@
+import { type StaticScreenProps, useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useCallback, useMemo, useState } from 'react';
+import { useUndoNotice } from '@/app/admin/audit/use-undo-notice';
+import { usePayGroups } from '@/app/admin/pay-groups/use-pay-groups';
+import { ListSearch } from '@/components/records/list-search';
+import { Pager } from '@/components/records/pager';
+import { useListState } from '@/components/records/use-list-state';
+import { Stepper } from '@/components/stepper';
+import { Banner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { Row } from '@/components/ui/layout';
+import { Select } from '@/components/ui/option-list';
+import { Screen } from '@/components/ui/screen';
+import { EmptyState, QueryView } from '@/components/ui/states';
+import { Text } from '@/components/ui/text';
+import { useAccess } from '@/hooks/use-access';
+import { useAction, useApi } from '@/hooks/use-api';
+import { useScreenParams } from '@/hooks/use-screen-params';
+import { useIsDesktop } from '@/hooks/use-theme';
+import { useUnloadWarning } from '@/hooks/use-unload-warning';
+import { call } from '@/lib/api';
+import { confirmDiscard } from '@/lib/confirm';
+import { refreshAll } from '@/lib/query-client';
+import { SEES_PAY } from '@/shared/access';
+import { type Basis, figureNameOf, payItemApi, quantityApi } from '@/shared/api/pay-items';
+import { addDays } from '@/shared/calendar';
+import { countOf, formatRange } from '@/shared/format';
+import { wordItemAmount } from '@/shared/pay-item-wording';
+import { columnsOf, figuresOf, pasted, rowsOf, type Typed } from './sheet-cells';
+import { SheetGrid } from './sheet-grid';
+
+/** What has been typed and not saved. It outlasts a change of page, search or cutoff. */
+function useEdits(id: string, basis: Basis) {
+  const navigation = useNavigation();
+  const showSaved = useUndoNotice();
+  const [edits, setEdits] = useState<Record<string, Typed>>({});
+  const figures = useMemo(() => figuresOf(basis), [basis]);
+  const onType = useCallback(
+    (typed: Typed[]) =>
+      setEdits((earlier) => ({ ...earlier, ...Object.fromEntries(typed.map((cell) => [cell.key, cell])) })),
+    [],
+  );
+  const changed = Object.values(edits).filter(({ text, stored }) => figures.read(text) !== stored);
+  const save = useAction(
+    async () => {
+      const entries = changed.map(({ employeeId, start, end, stored, text }) => ({
+        employeeId,
+        date: start,
+        through: end,
+        seen: stored,
+        [figureNameOf(basis)]: figures.read(text),
+      }));
+      const saved = await call(quantityApi.set, { id, entries });
+      await refreshAll();
+      // Whatever was typed while it was saving stays.
+      setEdits((now) => Object.fromEntries(Object.entries(now).filter(([key, cell]) => edits[key] !== cell)));
+      showSaved('Saved', saved);
+    },
+    { onError() {} },
+  );
+  useUnloadWarning(changed.length > 0);
+  usePreventRemove(changed.length > 0, async ({ data }) => {
+    if (await confirmDiscard()) navigation.dispatch(data.action);
+  });
+  return {
+    edits,
+    figures,
+    onType,
+    changed,
+    save,
+    unreadable: changed.find(({ text }) => figures.read(text) === undefined),
+  };
+}
+
+function SaveBar({ changed, unreadable, save, leftOut }: ReturnType<typeof useEdits> & { leftOut: number }) {
+  return (
+    <>
+      {leftOut > 0 && (
+        <Banner
+          tone="warning"
+          message={`${countOf(leftOut, 'pasted line')} fit nobody’s days on this page, and ${leftOut > 1 ? 'were' : 'was'} left out. Use Import for a longer list.`}
+        />
+      )}
+      {unreadable && (
+        <Banner
+          tone="danger"
+          message={`“${unreadable.text}” for ${unreadable.employeeName} is not a number with at most two decimals.`}
+        />
+      )}
+      {save.error && <Banner tone="danger" message={save.error.message} />}
+      <Row justify="space-between">
+        <Text role="status" color="muted" style={{ flex: 1 }}>
+          {changed.length ? `${countOf(changed.length, 'change')} not saved yet` : 'Nothing to save'}
+        </Text>
+        <Button
+          icon="checkmark"
+          label="Save"
+          busy={save.busy}
+          disabled={!changed.length || !!unreadable}
+          onPress={save.run}
+        />
+      </Row>
+    </>
+  );
+}
+
+export function QuantitiesScreen({
+  route: { params },
+}: StaticScreenProps<{ id: string; group?: string; date?: string }>) {
+  const { id, date } = params;
+  const { navigate } = useNavigation();
+  const [, setParams] = useScreenParams();
+  const desktop = useIsDesktop();
+  const itemQuery = useApi(payItemApi.get, { id });
+  const item = itemQuery.data;
+  const basis = item?.basis ?? 'quantity';
+  const groups = usePayGroups(SEES_PAY).own;
+  const payGroupId =
+    params.group ?? (groups.find((group) => item?.paidByGroupIds.includes(group.id)) ?? groups[0])?.id ?? '';
+  const mayEnter = useAccess().holdsForGroup('pay', payGroupId);
+  const { searchBox, search, offset, onMove } = useListState('people', [payGroupId, date]);
+  const query = useApi(
+    quantityApi.sheet,
+    { id, payGroupId, date, search, offset },
+    { keepPrevious: true, enabled: !!item && !!payGroupId },
+  );
+  const sheet = query.data;
+  const columns = useMemo(() => (sheet ? columnsOf(sheet, basis) : []), [sheet, basis]);
+  const rows = useMemo(() => (sheet ? rowsOf(sheet, columns) : []), [sheet, columns]);
+  const editing = useEdits(id, basis);
+  const { edits, figures, onType } = editing;
+  const [leftOut, setLeftOut] = useState(0);
+
+  const choices = JSON.stringify({ payItemId: id, date: basis === 'piece' ? undefined : sheet?.end });
+  return (
+    <Screen
+      back
+      wide={basis === 'piece'}
+      eyebrow={figures.title}
+      title={item?.name ?? 'Pay item'}
+      subtitle={item && basis !== 'amount' ? wordItemAmount(item) : undefined}
+      actions={
+        mayEnter && (
+          <Button
+            kind="secondary"
+            size="small"
+            icon="cloud-upload-outline"
+            label="Import"
+            onPress={() => navigate('Import', { kind: 'quantities', choices })}
+          />
+        )
+      }
+      footer={mayEnter && <SaveBar {...editing} leftOut={leftOut} />}
+    >
+      <Row wrap gap={8}>
+        <ListSearch {...searchBox} />
+        {groups.length > 1 && (
+          <Select
+            compact
+            label="Pay group"
+            options={groups.map((group) => ({ value: group.id, label: group.name }))}
+            value={payGroupId}
+            onChange={(group) => setParams({ group, date: undefined })}
+          />
+        )}
+        {sheet && (
+          <Stepper
+            noun="cutoff"
+            label={formatRange(sheet)}
+            atFirst={sheet.isFirst}
+            onStep={(step) => setParams({ date: addDays(step < 0 ? sheet.start : sheet.end, step) })}
+          />
+        )}
+      </Row>
+      {itemQuery.error ? (
+        <QueryView query={itemQuery}>{() => null}</QueryView>
+      ) : (
+        <QueryView query={query}>
+          {({ total, posted }) =>
+            total ? (
+              <Pager {...{ offset, total, onMove }}>
+                {posted && mayEnter && (
+                  <Banner message="This cutoff is posted. A change here becomes an adjustment on the next payslip." />
+                )}
+                <SheetGrid
+                  {...{ columns, rows, figures, edits }}
+                  onType={mayEnter ? onType : undefined}
+                  onPaste={(text, at) => {
+                    const placed = pasted(text, rows, at, figures);
+                    onType(placed.typed);
+                    setLeftOut(placed.leftOut);
+                  }}
+                />
+                {desktop && mayEnter && (
+                  <Text variant="caption">
+                    Enter and the arrow keys move between cells. You can paste from a spreadsheet, with or without
+                    employee numbers in its first column.
+                  </Text>
+                )}
+              </Pager>
+            ) : (
+              <Card>
+                <EmptyState
+                  icon="people"
+                  title="Nobody here gets it"
+                  message="Try another cutoff, pay group or search."
+                />
+              </Card>
+            )
+          }
+        </QueryView>
+      )}
+    </Screen>
+  );
+}
