@@ -57,6 +57,8 @@ const unmatchedNumber = z.object({
   /** As the terminal has it. Only someone who keeps time for the whole office is told. */
   name: z.string().nullable(),
   taps: z.number(),
+  /** Those of them that must still be accepted once it is matched. */
+  held: z.number(),
   lastDate: calendarDate,
   ignored: z.boolean(),
   /** Who has the number, if they were not employed at its last tap. */

@@ -149,6 +149,9 @@ export function HeldTapsScreen({ route: { params: choice } }: StaticScreenProps<
         {(shown) =>
           shown.taps ? (
             <>
+              {shown.hasUnproven && hold !== 'unproven' && (
+                <Banner tone="warning" title={TAP_HOLDS.unproven} message={WHY_HELD.unproven} />
+              )}
               {needsOneDay && <Banner message="Punches that came without the secret are accepted a day at a time." />}
               <People held={shown} day={isRange ? undefined : start} />
               {mayAccept && (

@@ -4,6 +4,7 @@ import { FirstRows } from '@/app/admin/imports/lists';
 import { IfAllowed } from '@/components/access';
 import { WritePreview } from '@/components/effect/write-preview';
 import { Labelled } from '@/components/form/labelled';
+import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Dialog } from '@/components/ui/dialog';
@@ -47,7 +48,7 @@ interface DialogProps {
 }
 
 function NumberDialog({ terminal: { id, officeId }, number, onClose }: DialogProps) {
-  const { terminalNo, ignored, likely } = number;
+  const { terminalNo, ignored, likely, taps, held } = number;
   const showUndoable = useUndoNotice();
   const [ids, setIds] = useState(likely ? [likely.id] : []);
   const matches = ids.map((employeeId) => ({ terminalNo, employeeId }));
@@ -84,7 +85,8 @@ function NumberDialog({ terminal: { id, officeId }, number, onClose }: DialogPro
       <Labelled label="Employee">
         <RecordPicker label="Employee" placeholder="Choose a person" api={employeeApi} ids={ids} onChange={setIds} />
       </Labelled>
-      {ids.length > 0 && <WritePreview look={look} />}
+      {held > 0 && <Banner message={`Once it is matched, ${punches(held)} will still wait for you to accept.`} />}
+      {ids.length > 0 && held < taps && <WritePreview look={look} />}
     </Dialog>
   );
 }

@@ -78,7 +78,6 @@ export const terminalTaps = mysqlTable(
     index('terminal_taps_by_employee').on(table.employeeId, table.at),
   ],
 );
-export type Tap = typeof terminalTaps.$inferSelect;
 
 /** What a terminal calls each of its user numbers. Nothing else of its users is kept. */
 export const terminalUsers = mysqlTable(

@@ -27,6 +27,7 @@ function loadNumbers(context: Context, { id }: Terminal) {
       holderId,
       ignored,
       taps: count(),
+      held: count(waiting.hold),
       lastDate: sql`max(${waiting.date})`.mapWith(terminalTaps.date),
       lastAt: sql`max(${waiting.stampedAt})`.mapWith(terminalTaps.stampedAt),
     })
