@@ -40,3 +40,10 @@ export function parsePeso(text: string): Centavos | undefined {
   const amount = Number(whole.replaceAll(',', '')) * 100 + Number(cents.padEnd(2, '0'));
   return minus ? 0 - amount : amount;
 }
+
+/** `₱1.25M`, for a chart. */
+export function formatBriefly(amount: Centavos) {
+  const whole = Math.abs(amount);
+  const [size, unit] = whole >= 1e8 ? [1e8, 'M'] : whole >= 1e5 ? [1e5, 'k'] : [100, ''];
+  return `${amount < 0 ? '−' : ''}₱${Number((whole / size).toPrecision(3))}${unit}`;
+}

@@ -123,6 +123,14 @@ const CATALOGUE = {
     covers: 'run',
     formats: LIST,
   },
+  labour_cost: {
+    group: 'accounting',
+    title: 'Labour cost',
+    purpose: 'With overtime and absence over time',
+    permission: SEES_POSTED_PAY,
+    covers: 'dates',
+    formats: LIST,
+  },
   loan_ledger: {
     group: 'accounting',
     title: 'Loan ledger',

@@ -4,6 +4,7 @@ import { themedStyles, useColors } from '@/hooks/use-theme';
 import { sumOf } from '@/shared/money';
 import { Row, Stack } from './layout';
 import { Text } from './text';
+import { Touchable } from './touchable';
 
 interface Props {
   /** What the chart shows, for screen readers. */
@@ -11,7 +12,7 @@ interface Props {
   /** Stacked from the bottom up. With several, a legend shows. */
   series: { label: string; color: TileColor }[];
   /** `values` follow the order of `series`. */
-  bars: { label: string; values: number[] }[];
+  bars: { label: string; values: number[]; onPress?: () => unknown }[];
   /** Writes the total above each bar, so keep it short. */
   format?: (value: number) => string;
 }
@@ -28,13 +29,13 @@ export function BarChart({ label, series, bars, format = (value) => value.toLoca
       <Row gap={4} align="flex-start">
         {bars.map((bar, position) => {
           const parts = series.map((part, index) => ({ ...part, value: bar.values[index] ?? 0 }));
+          const Bar = bar.onPress ? Touchable : View;
           return (
-            <Stack
+            <Bar
               key={position}
-              grow
               accessible
-              gap={6}
-              role="img"
+              {...(bar.onPress ? { onPress: bar.onPress } : { role: 'img' })}
+              style={styles.column}
               aria-label={`${bar.label}: ${parts.map((part) => `${part.label} ${format(part.value)}`).join(', ')}`}
             >
               <View style={styles.plot}>
@@ -56,7 +57,7 @@ export function BarChart({ label, series, bars, format = (value) => value.toLoca
               <Text variant="caption" align="center" style={styles.small}>
                 {bar.label}
               </Text>
-            </Stack>
+            </Bar>
           );
         })}
       </Row>
@@ -75,6 +76,7 @@ export function BarChart({ label, series, bars, format = (value) => value.toLoca
 }
 
 const useStyles = themedStyles((colors) => ({
+  column: { flex: 1, gap: 6, borderRadius: 7 },
   plot: {
     height: TALLEST + 36,
     gap: 4,

@@ -32,6 +32,8 @@ export const place = { lat: z.number().min(-90).max(90), lng: z.number().min(-18
 
 export const officeFields = z.object({
   name: text(),
+  /** Whom the work here is done for. Labour cost is added up by it. */
+  client: optional(text()),
   ...place,
   radiusM: wholeNumber(20, 1000),
   wageRegion: oneOf(WAGE_REGIONS).default('NCR'),
@@ -51,8 +53,11 @@ const officeRecords = recordApi({
   permission: 'settings',
   toRead: ANY_STAFF,
   about: 'company',
-  fields: officeFields,
-  kept: ['wageTier'],
+  fields: officeFields.extend({
+    /** The client's name was wrong, so posted costs take the new one too. Otherwise they stay with the old client. */
+    correctsClient: z.boolean().default(false),
+  }),
+  kept: ['wageTier', 'client'],
   row: office,
   listed: officeAsRead,
 });

@@ -17,6 +17,7 @@ import { nothing, route } from '@/shared/contract/route';
 import type { Finding } from '@/shared/pay-wording/problems';
 import { employerName } from './employers';
 import { startedJob } from './jobs';
+import { officeCost } from './labour-costs';
 import { payPeriod, PERIOD_STATUSES } from './pay-groups';
 import { payslipTotals, permissions, phraseData, RUN_KINDS } from './payslips';
 
@@ -168,10 +169,12 @@ export const payrollApi = {
     scope: 'admin',
     permission: SEES_POSTED_PAY,
     about: 'run',
-    summary: 'Read a period’s cost by department, and the periods before it',
+    summary: 'Read a period’s cost by department and office, and the periods before it',
     input: withId,
     output: z.object({
       departments: z.array(z.object({ department: z.string().nullable(), people: z.number(), ...costs })),
+      /** Largest first. Empty in a company with one office. */
+      offices: z.array(officeCost),
       /** Oldest first. */
       earlier: z.array(z.object({ end: calendarDate, ...costs })),
     }),

@@ -312,7 +312,12 @@ export const payslipApi = {
     permission: SEES_POSTED_PAY,
     summary: 'Read a payslip',
     input: withId,
-    output: payslip.extend({ permissions, employerCosts: z.array(z.object({ label: z.string(), amount: centavos })) }),
+    output: payslip.extend({
+      permissions,
+      employerCosts: z.array(z.object({ label: z.string(), amount: centavos })),
+      /** What each office bears of it. Empty in a company with one office. */
+      officeCosts: z.array(z.object({ officeName: z.string(), client: z.string().nullable(), cost: centavos })),
+    }),
   }),
   hold: route({
     method: 'PUT',

@@ -15,6 +15,7 @@ import { download, nothing, route } from '@/shared/contract/route';
 import { FILE_FORMATS, REPORTS } from '@/shared/report-catalogue';
 import { PAY_METHODS } from './employees';
 import { employerName } from './employers';
+import { COST_GROUPINGS, costFilter } from './labour-costs';
 import { permissions } from './payslips';
 
 export const LONGEST_REPORT_DAYS = 366;
@@ -44,6 +45,9 @@ const choice = z.object({
   batch: queryNumber(1, 9_999_999).optional(),
   /** From the preview. A batch that is no longer as it was shown is refused. */
   digest: z.string().max(40).optional(),
+  /** Of labour cost, as are the filters: what each row is. If left out, an office. */
+  by: oneOf(COST_GROUPINGS).optional(),
+  ...costFilter.shape,
 });
 export type ReportChoice = z.output<typeof choice>;
 

@@ -8,6 +8,7 @@ import { RecordForm, type RecordValues } from '@/components/records/record-form'
 import { Card } from '@/components/ui/card';
 import { optionsOf } from '@/components/ui/chips';
 import { officeApi, WAGE_REGIONS } from '@/shared/api/offices';
+import { ClientFields } from './client-fields';
 import { useWageTiers } from './wage-tiers';
 import { USUAL_RADIUS_M, ZoneFields } from './zone-fields';
 
@@ -29,6 +30,7 @@ export function OfficeScreen({ route }: RecordScreenProps) {
         <>
           <Card>
             <TextField control={form.control} name="name" label="Name" />
+            <ClientFields control={form.control} stored={office} />
             <SelectField
               control={form.control}
               name="wageRegion"

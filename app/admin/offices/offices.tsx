@@ -14,7 +14,7 @@ export function OfficesScreen() {
       onOpen={(id) => navigate('Office', { id })}
       empty={{ icon: 'location', title: 'No offices yet', message: 'Add each place where people clock in.' }}
       columns={[
-        { title: 'Name', sort: 'name', width: 2, cell: (office) => office.name },
+        { title: 'Name', sort: 'name', width: 2, cell: ({ name, client }) => (client ? `${name} · ${client}` : name) },
         { title: 'Wage region', sort: 'wageRegion', width: 2, cell: (office) => WAGE_REGIONS[office.wageRegion] },
         {
           title: 'Punches from',

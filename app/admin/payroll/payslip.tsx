@@ -4,6 +4,7 @@ import { PayslipView } from '@/components/payslip/payslip-view';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
+import { Divider } from '@/components/ui/layout';
 import { Fact } from '@/components/ui/rows';
 import { Screen } from '@/components/ui/screen';
 import { QueryView } from '@/components/ui/states';
@@ -119,6 +120,10 @@ export function AdminPayslipScreen({ route }: StaticScreenProps<{ id: string }>)
                   <Fact key={label} label={label} value={formatPeso(amount)} />
                 ))}
                 <Fact strong label="In all" value={formatPeso(payslip.gross + totalOf(payslip.employerCosts))} />
+                {payslip.officeCosts.length > 0 && <Divider />}
+                {payslip.officeCosts.map(({ officeName, client, cost }) => (
+                  <Fact key={officeName} label={client ? `${officeName}, for ${client}` : officeName} value={formatPeso(cost)} />
+                ))}
               </Card>
             </PayslipView>
           </>

@@ -6,13 +6,8 @@ import { Fact } from '@/components/ui/rows';
 import { QueryView } from '@/components/ui/states';
 import { useApi } from '@/hooks/use-api';
 import { payrollApi } from '@/shared/api/payroll';
-import { type Centavos, formatPeso } from '@/shared/money';
+import { formatBriefly, formatPeso } from '@/shared/money';
 import { dayAndMonth, type RunPeriod } from './run-period';
-
-function formatBriefly(amount: Centavos) {
-  const [size, unit] = amount >= 1e8 ? [1e8, 'M'] : amount >= 1e5 ? [1e5, 'k'] : [100, ''];
-  return `₱${Number((amount / size).toPrecision(3))}${unit}`;
-}
 
 function CostParts({ totals }: Pick<RunPeriod, 'totals'>) {
   return (

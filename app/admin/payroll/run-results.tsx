@@ -1,6 +1,9 @@
+import { OfficeCostTable } from '@/app/admin/reports/labour-cost/tables';
 import { Columns } from '@/components/ui/columns';
 import { Tabs } from '@/components/ui/tabs';
+import { useApi } from '@/hooks/use-api';
 import { useScreenParams } from '@/hooks/use-screen-params';
+import { payrollApi } from '@/shared/api/payroll';
 import { RunChanges } from './checker/run-changes';
 import { Register } from './register';
 import { CostCard, DepartmentCosts } from './run-costs';
@@ -18,9 +21,11 @@ const WHY_NOBODY = {
 export function RunResults({ period }: { period: RunPeriod }) {
   const { id, status, held } = period;
   const [params, setParams] = useScreenParams();
+  const offices = useApi(payrollApi.costs, { id }).data?.offices ?? [];
   const tabs = [
     { value: 'payslips', label: 'Payslips' },
     { value: 'departments', label: 'By department' },
+    ...(offices.length ? [{ value: 'offices', label: 'By office' }] : []),
     ...(held ? [{ value: 'held', label: 'On hold' }] : []),
   ];
   const tab = tabs.find(({ value }) => value === params.tab)?.value ?? 'payslips';
@@ -36,6 +41,8 @@ export function RunResults({ period }: { period: RunPeriod }) {
       <Tabs label="Results" options={tabs} chosen={tab} onPress={(chosen) => setParams({ tab: chosen })} />
       {tab === 'departments' ? (
         <DepartmentCosts id={id} />
+      ) : tab === 'offices' ? (
+        <OfficeCostTable offices={offices} scope={{ payPeriodId: id, start: period.start, end: period.end }} />
       ) : (
         <Register
           filters={{ payPeriodId: id, held: tab === 'held' || undefined }}

@@ -25,6 +25,7 @@ const ICONS: Partial<Record<ReportKind, IconName>> = {
   bir_2316: 'document-text',
   alphalist: 'list',
   journal: 'book',
+  labour_cost: 'stats-chart',
   loan_ledger: 'card',
   thirteenth_month: 'gift',
   leave_balances: 'sunny',

@@ -9,6 +9,7 @@ import { reportApi } from '@/shared/api/reports';
 import { REPORT_GROUPS, REPORTS } from '@/shared/report-catalogue';
 import { Choices } from './choices';
 import { FilePreview } from './file-preview';
+import { LabourCostReport } from './labour-cost/report';
 import { lookOf } from './looks';
 import { ReportsScreen } from './reports';
 import { type ReportParams, useChoice } from './use-choice';
@@ -63,5 +64,6 @@ function OneReport(params: ReportParams) {
 export function ReportScreen({ route: { params } }: StaticScreenProps<ReportParams>) {
   const { holds } = useAccess();
   if (!Object.hasOwn(REPORTS, params.report)) return <ReportsScreen />;
-  return holds(REPORTS[params.report].permission) ? <OneReport key={params.report} {...params} /> : <NotInRoleScreen />;
+  if (!holds(REPORTS[params.report].permission)) return <NotInRoleScreen />;
+  return params.report === 'labour_cost' ? <LabourCostReport /> : <OneReport key={params.report} {...params} />;
 }

@@ -20,6 +20,7 @@ import { employmentApi } from '@/shared/api/employments';
 import { fileSettingsApi } from '@/shared/api/file-settings';
 import { importApi, parallelRunApi } from '@/shared/api/imports';
 import { kioskApi } from '@/shared/api/kiosks';
+import { labourCostApi } from '@/shared/api/labour-costs';
 import { lawApi } from '@/shared/api/law';
 import { leaveTypeApi } from '@/shared/api/leave';
 import { leaveCashApi } from '@/shared/api/leave-cash';
@@ -97,6 +98,7 @@ const GATES: Record<AdminScreen, Gate> = {
 
   Reports: reportApi.preview,
   Report: reportApi.preview,
+  CostPeople: labourCostApi.people,
   FileSettings: fileSettingsApi.get,
 
   Allowances: earningApi.list,

@@ -11,6 +11,7 @@ import { employeeSchedules } from '@/server/db/schema/employees';
 import { employeeTerms } from '@/server/db/schema/employments';
 import { holidays } from '@/server/db/schema/holidays';
 import { importFiles } from '@/server/db/schema/imports';
+import { labourCosts } from '@/server/db/schema/labour-costs';
 import { groupPremiums, lawTables } from '@/server/db/schema/law';
 import { leaveTypes } from '@/server/db/schema/leave';
 import { payChanges } from '@/server/db/schema/maker-checker';
@@ -33,6 +34,7 @@ import { storedTermValue } from '@/server/db/stored/employments';
 import { storedIds, storedNames } from '@/server/db/stored/fields';
 import type { StoredFormat } from '@/server/db/stored/format';
 import { storedImportCounts } from '@/server/db/stored/imports';
+import { storedCostPart } from '@/server/db/stored/labour-costs';
 import { storedGroupRates, storedLawTable } from '@/server/db/stored/law';
 import { storedLeaveTerms } from '@/server/db/stored/leave';
 import { storedMessage } from '@/server/db/stored/messages';
@@ -77,6 +79,7 @@ export const JSON_COLUMNS: [MySqlColumn, Format][] = [
   [holidays.officeIds, storedIds],
   [holidays.payGroupIds, storedIds],
   [importFiles.saved, storedImportCounts],
+  [labourCosts.part, storedCostPart],
   [lawTables.figures, storedLawTable],
   [leaveTypes.terms, storedLeaveTerms],
   [messages.phrase, storedMessage],

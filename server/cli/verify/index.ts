@@ -5,6 +5,7 @@ import { countOf } from '@/shared/format';
 import { checkCashRequests } from './cash-requests';
 import type { Fault } from './checked';
 import { checkFormats } from './formats';
+import { checkLabourCosts } from './labour-costs';
 import { checkLeave } from './leave';
 import { checkLoans } from './loans';
 import { checkPaidOnce } from './paid-once';
@@ -40,6 +41,7 @@ export const verifyBooks = (context: Pick<Context, 'db' | 'clock'>) =>
       const faults = [payslips, loans, leave].flatMap((checked) => checked.faults);
       faults.push(...(await checkPaidOnce(db)), ...(await checkYears(db)));
       faults.push(...(await checkCashRequests(db)));
+      faults.push(...(await checkLabourCosts(db)));
       const scope = `${countOf(payslips.count, 'payslip')}, ${countOf(loans.count, 'loan ledger')} and ${countOf(leave.count, 'leave ledger')}`;
       await throwIfAny(db, faults, scope);
       return `${scope} are consistent.`;

@@ -4,9 +4,11 @@ import { employeeOffices, employees } from '@/server/db/schema/employees';
 import { employeeTerms, isActiveOn } from '@/server/db/schema/employments';
 import { holidays } from '@/server/db/schema/holidays';
 import { kiosks } from '@/server/db/schema/kiosks';
+import { runCosts } from '@/server/db/schema/labour-costs';
 import { offices } from '@/server/db/schema/offices';
 import { punches } from '@/server/db/schema/punches';
 import { rosterEntries } from '@/server/db/schema/roster';
+import { serviceCharges } from '@/server/db/schema/service-charges';
 import { suspensions } from '@/server/db/schema/suspensions';
 import { terminals } from '@/server/db/schema/terminals';
 import type { Feature } from '@/server/http/handler';
@@ -19,6 +21,7 @@ import { officeApi } from '@/shared/api/offices';
 import { conflict } from '@/shared/contract/api-error';
 import { countOf } from '@/shared/format';
 import type { Place } from '@/shared/geofence';
+import { followClient } from './clients';
 import { officesInReach, reachesOffice } from './reach';
 
 /** The bounds run from Tawi-Tawi to Batanes, and from Kalayaan to Davao Oriental. */
@@ -79,7 +82,7 @@ export const officesFeature: Feature = {
     noun: 'office',
     nameOf: (office) => office.name,
     reach: officesInReach,
-    where: ({ search }) => [matching(search, [offices.name])],
+    where: ({ search }) => [matching(search, [offices.name, offices.client])],
     usualOrder: [offices.name],
     sortable: { name: offices.name, radiusM: offices.radiusM, wageRegion: offices.wageRegion },
     unique: { offices_name: ['name', 'Another office has this name.'] },
@@ -88,7 +91,11 @@ export const officesFeature: Feature = {
       [punches.officeId, 'punch', 'punches'],
       [rosterEntries.officeId, 'rostered day'],
       [terminals.officeId, 'terminal'],
+      [runCosts.officeId, 'posted run'],
+      [serviceCharges.officeId, 'service charge'],
     ],
+    saveRelated: async ({ db }, office, { correctsClient }, before) =>
+      before && followClient(db, before, office, correctsClient),
     present: (context, rows) =>
       rows.map(({ lat, lng, ...office }) =>
         reachesOffice(context, office.id, ['settings', 'selfies']) ? { ...office, lat, lng } : office,

@@ -1,6 +1,7 @@
 import { DrizzleQueryError } from 'drizzle-orm';
 import type { Db } from '@/server/db/connection';
 import type { RunFailure } from '@/server/db/schema/pay-groups';
+import { labourCostOf } from '@/server/rules/labour-cost/payslip-cost';
 import { computeInTurn } from '@/server/rules/pay/in-turn';
 import { problemsOf } from '@/server/rules/pay/review';
 import { daysOfSpan, lastShiftEndOf, ownDaysOf } from '@/server/rules/pay/time-pay';
@@ -8,8 +9,10 @@ import type { ComputedPayslip, Cutoff } from '@/server/rules/pay/types';
 import type { Context } from '@/server/services/context';
 import { loggable } from '@/server/services/logger';
 import { mapInTurns } from '@/server/services/turns';
+import { idsOf } from '@/shared/collections';
 import type { Minute } from '@/shared/company-time';
 import { hasCode } from '@/shared/contract/api-error';
+import { loadEarlierCosts } from './office-costs';
 import { loadPayFacts, type PayeeFacts, type PayItems } from './pay-facts';
 import type { Payee } from './payees';
 import { settlementOf } from './settlement';
@@ -47,6 +50,7 @@ const UNREADABLE = 'Something in their record can’t be worked out. Check their
 
 async function computePeople(db: Db, { purpose, people, items, cutoff, now }: Batch) {
   const { makers, approvalsOf } = await loadPayFacts(db, people, cutoff, items, now);
+  const earlierCostOf = await loadEarlierCosts(db, idsOf(people), cutoff);
   const computed = await mapInTurns(makers, (makeFacts) =>
     computeInTurn(makeFacts(), cutoff).map(({ facts, payslip }, index) => {
       const days = facts.paysDays ? ownDaysOf(facts.time) : [];
@@ -54,9 +58,10 @@ async function computePeople(db: Db, { purpose, people, items, cutoff, now }: Ba
         .flatMap(daysOfSpan)
         .filter(({ plan }) => payslip.lines.some(({ dates }) => dates?.includes(plan.date)));
       const approvals = approvalsOf(facts.employment.employeeId, [...days, ...adjustedDays]);
+      const { costs, spans } = labourCostOf(facts, payslip, cutoff.law, earlierCostOf?.(facts.employment.id));
       return {
-        stored: toStored(facts.time, payslip, { days, adjustedDays, approvals }),
-        ...EXTRAS[purpose]({ facts, payslip, serial: facts.lastSerial + index + 1, cutoff, now }),
+        stored: toStored(facts.time, payslip, { days, adjustedDays, approvals }, costs),
+        ...EXTRAS[purpose]({ facts, payslip: { ...payslip, spans }, serial: facts.lastSerial + index + 1, cutoff, now }),
       };
     }),
   );

@@ -25,6 +25,7 @@ import { quotePay } from './checker/unchecked-pay';
 import { presentPunches } from './evidence';
 import { refuseReleaseBeforeSetOff } from './held-pay';
 import { loadHistoryHider } from './hidden-history';
+import { loadOfficeCosts } from './office-costs';
 import { sinceLastPayslip } from './since-last';
 import { askIfPaidOut, changePayout } from './waiting-pay';
 
@@ -135,7 +136,8 @@ export const payslipHandlers = [
   }),
   handle(payslipApi.get, async (context) => {
     const payslip = await readPayslip(context.db, context.input.id, isVisibleRun(context), payReachOf(context));
-    return (await withPermissions(context, [payslip]))[0]!;
+    const officeCosts = await loadOfficeCosts(context.db, payslip.payPeriodId, payslip);
+    return (await withPermissions(context, [{ ...payslip, officeCosts }]))[0]!;
   }),
 
   handle(payslipApi.hold, async (context) => {

@@ -15,6 +15,7 @@ import { passChecker } from './checker/posting';
 import { clearFactChanges, markDaysPaidAhead } from './clear-marks';
 import { lockDraft } from './draft';
 import { listChanges, loadDraftPayslips, type NetChange } from './draft-changes';
+import { storeRunCosts } from './office-costs';
 import { refuseFailures, refuseUnlessDue } from './readiness';
 import { openRun } from './run';
 import { lockWaitingClaims, type Posted, settle } from './settle';
@@ -84,6 +85,7 @@ export async function postPeriod(context: Context, periodId: string, seenVersion
     askIfMonthIsOver(context, period.payDate);
   }
   const aheadFrom = hasDaysToCome ? (cutoff.aheadFrom ?? null) : null;
+  await storeRunCosts(db, periodId);
   await db.delete(replacedDrafts).where(eq(replacedDrafts.payPeriodId, periodId));
   await db
     .update(payPeriods)

@@ -11,6 +11,7 @@ import { sumOf } from '@/shared/money';
 import { keyAndValues } from '@/shared/pay-wording/phrase';
 import { wordFinding } from '@/shared/pay-wording/problems';
 import { withoutFindingsOutside } from './hidden-findings';
+import { loadOfficeCosts } from './office-costs';
 import { listPayslips } from './payslips';
 
 const EARLIER_PERIODS_CHARTED = 5;
@@ -54,7 +55,8 @@ export const reviewHandlers = [
   handle(payrollApi.costs, async (context) => {
     const { db, input } = context;
     const period = await findVisibleRun(context, input.id);
-    const [departments, earlier] = await Promise.all([
+    const [offices, departments, earlier] = await Promise.all([
+      loadOfficeCosts(db, period.id),
       db
         .select({
           department: payslips.department,
@@ -81,6 +83,6 @@ export const reviewHandlers = [
         .orderBy(desc(payPeriods.end))
         .limit(EARLIER_PERIODS_CHARTED),
     ]);
-    return { departments, earlier: earlier.reverse().map(({ end, costs }) => ({ end, ...costs! })) };
+    return { offices, departments, earlier: earlier.reverse().map(({ end, costs }) => ({ end, ...costs! })) };
   }),
 ];

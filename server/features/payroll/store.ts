@@ -1,10 +1,12 @@
 import { createHash } from 'node:crypto';
 import { asEncoded, encode, insertAll } from '@/server/db/bulk';
 import type { Db } from '@/server/db/connection';
+import { labourCosts } from '@/server/db/schema/labour-costs';
 import type { PayPeriod } from '@/server/db/schema/pay-groups';
 import { payslipDetails, payslips } from '@/server/db/schema/payslips';
 import type { AttendanceDay } from '@/server/rules/attendance/types';
 import { termOn } from '@/server/rules/employee-terms';
+import type { OfficeCost } from '@/server/rules/labour-cost/office-costs';
 import { employerCostsOf } from '@/server/rules/pay/contributions';
 import { closingDayOf } from '@/server/rules/pay/time-pay';
 import type { ComputedPayslip, TimePayFacts } from '@/server/rules/pay/types';
@@ -26,7 +28,7 @@ interface Evidence {
   approvals: Approval[];
 }
 
-export function toStored(time: TimePayFacts, payslip: ComputedPayslip, evidence: Evidence) {
+export function toStored(time: TimePayFacts, payslip: ComputedPayslip, evidence: Evidence, costs: OfficeCost[]) {
   const { id: employmentId, employeeId, employerId } = time.employment;
   const department = termOn(time.employment.terms, 'department', closingDayOf(time));
   const { kind, totals, lines, items, employer, carry, yearToDate, loans, terms } = payslip;
@@ -54,9 +56,10 @@ export function toStored(time: TimePayFacts, payslip: ComputedPayslip, evidence:
       ...totals,
       employerCost: totals.gross + totalOf(employerCostsOf(employer)),
       held: kind === 'final' && totals.net > 0,
-      digest: `${fingerprint([amounts])} ${fingerprint([JSON.stringify(department), ...Object.values(details)])}`,
+      digest: `${fingerprint([amounts])} ${fingerprint([JSON.stringify([department, costs]), ...Object.values(details)])}`,
     },
     details,
+    costs,
   };
 }
 
@@ -77,6 +80,13 @@ export async function storePayslips(db: Db, period: PayPeriod, stored: StoredPay
       problemKinds: problems.map(({ kind }) => kind),
       ...summary,
     })),
+  );
+  await insertAll(
+    db,
+    labourCosts,
+    stored.flatMap(({ summary: { employeeId, employmentId }, costs }) =>
+      costs.map((cost, position) => ({ payPeriodId: period.id, employeeId, employmentId, position, ...cost })),
+    ),
   );
   for (const some of batchesOf(stored, DETAILS_PER_WRITE))
     await insertAll(

@@ -9,6 +9,7 @@ import { employeeOffices, employeeSchedules } from '@/server/db/schema/employees
 import { facePolicies } from '@/server/db/schema/face-checks';
 import { terminalNumbers } from '@/server/db/schema/imports';
 import { kioskPins, unmatchedKioskPunches } from '@/server/db/schema/kiosks';
+import { labourCosts } from '@/server/db/schema/labour-costs';
 import { expiredLeave, leaveEntries, leaveTypes } from '@/server/db/schema/leave';
 import { checkedAccounts, payChanges } from '@/server/db/schema/maker-checker';
 import { media } from '@/server/db/schema/media';
@@ -95,6 +96,16 @@ async function postedPayslips(db: Db, employeeId: string) {
   return posted.map((payslip) => ({ ...payslip, lines: wordLines(payslip.lines) }));
 }
 
+function postedCosts(db: Db, employeeId: string) {
+  const { officeId, cost, workedMin, overtimeMin, absenceMin } = labourCosts;
+  return db
+    .select({ periodEnd: payPeriods.end, officeId, cost, workedMin, overtimeMin, absenceMin })
+    .from(payPeriods)
+    .innerJoin(labourCosts, and(eq(labourCosts.payPeriodId, payPeriods.id), eq(labourCosts.employeeId, employeeId)))
+    .where(eq(payPeriods.status, 'posted'))
+    .orderBy(payPeriods.end);
+}
+
 /** What HR means to pay on leaving is known from the final payslip. */
 async function readHistory(db: Db, employeeId: string) {
   const { employments, terms } = await findHistory(db, employeeId);
@@ -163,6 +174,7 @@ async function readRecords(db: Db, employeeId: string, date: CalendarDate) {
       .from(cashRequests)
       .innerJoin(requests, cashOfRequest)
       .where(eq(requests.employeeId, employeeId)),
+    labourCosts: await postedCosts(db, employeeId),
     bankAccountChanges: await db
       .select({ at: payChanges.at, change: payChanges.change })
       .from(payChanges)

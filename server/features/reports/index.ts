@@ -4,6 +4,7 @@ import { reportApi } from '@/shared/api/reports';
 import { downloadHandlers } from './downloads';
 import { listDueFilings } from './due-filings';
 import { fileSettingsHandlers } from './file-settings';
+import { labourCostHandlers } from './labour-cost/routes';
 import { payoutChangeHandlers } from './payout-changes';
 import { payoutStatusHandlers } from './payout-status';
 import { taxFormHandlers } from './tax-form-releases';
@@ -12,6 +13,7 @@ export const reports: Feature = {
   handlers: [
     ...downloadHandlers,
     ...fileSettingsHandlers,
+    ...labourCostHandlers,
     ...taxFormHandlers,
     ...payoutStatusHandlers,
     ...payoutChangeHandlers,

@@ -1,29 +1,48 @@
-import { addToEntry, type JournalEntry } from '@/server/rules/reports/journal';
-import { JOURNAL_ACCOUNTS } from '@/shared/api/file-settings';
+import { loadPayslipCosts } from '@/server/features/payroll/office-costs';
+import { costsOf, duesOf, type Posting } from '@/server/rules/reports/journal';
+import { JOURNAL_ACCOUNTS, type JournalAccount } from '@/shared/api/file-settings';
 import { codesOf } from '@/shared/collections';
-import { sumOf } from '@/shared/money';
+import { type Centavos, sumOf } from '@/shared/money';
 import { money, words } from './columns';
 import { listFile } from './files';
+import { costCentreColumns } from './labour-cost/columns';
 import { inRun, postedPay } from './posted-pay';
 import { chosenRun, type PrepareReport } from './report';
+
+interface Heading {
+  department: string;
+  officeName?: string;
+  client?: string | null;
+}
+type Entry = Heading & { sums: Partial<Record<JournalAccount, Centavos>> };
 
 export const journal: PrepareReport = async (request) => {
   const run = await chosenRun(request);
   const pay = postedPay(request.db, request.employer, inRun(run));
   const ids = await pay.people();
-  const entries = new Map<string, JournalEntry>();
+  const officesOf = await loadPayslipCosts(request.db, run);
+  const entries = new Map<string, Entry>();
+  function enter({ department, officeName, client }: Heading, postings: Posting[]) {
+    // An office's costs sort before its department's dues, which have no office.
+    const key = [department, officeName ? 0 : 1, officeName].join('\t');
+    if (!entries.has(key)) entries.set(key, { department, officeName, client, sums: {} });
+    const { sums } = entries.get(key)!;
+    for (const { account, amount } of postings) sums[account] = (sums[account] ?? 0) + amount;
+  }
   for await (const payslips of pay.byPerson(ids, ['lines', 'employer']))
     for (const payslip of payslips) {
       const department = payslip.department ?? 'No department';
-      entries.set(department, addToEntry(entries.get(department) ?? {}, payslip));
+      if (!officesOf) enter({ department }, costsOf(payslip));
+      else for (const office of officesOf(payslip)) enter({ ...office, department }, costsOf(payslip, office.part));
+      enter({ department }, duesOf(payslip));
     }
   const rows = [...entries]
     .sort(([a], [b]) => a.localeCompare(b))
-    .flatMap(([department, entry]) =>
+    .flatMap(([, { sums, ...heading }]) =>
       codesOf(JOURNAL_ACCOUNTS).flatMap((account) => {
-        const amount = entry[account];
+        const amount = sums[account];
         return amount
-          ? { department, account, debit: amount > 0 ? amount : null, credit: amount < 0 ? -amount : null }
+          ? { ...heading, account, debit: amount > 0 ? amount : null, credit: amount < 0 ? -amount : null }
           : [];
       }),
     );
@@ -45,6 +64,7 @@ export const journal: PrepareReport = async (request) => {
           words('Account', ({ account }) => JOURNAL_ACCOUNTS[account].name, 38),
           money('Debit', ({ debit }) => debit),
           money('Credit', ({ credit }) => credit),
+          ...costCentreColumns(rows),
         ],
       }),
   };

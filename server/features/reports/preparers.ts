@@ -4,6 +4,7 @@ import { attendanceSummary } from './attendance-summary';
 import { certificate } from './certificate';
 import { finalPay } from './final-pay';
 import { journal } from './journal';
+import { labourCost } from './labour-cost/file';
 import { leaveBalances } from './leave-balances';
 import { loanLedger } from './loan-ledger';
 import { bir1601c } from './monthly-return';
@@ -35,6 +36,7 @@ export const PREPARERS: Record<ReportKind, PrepareReport> = {
   bir_2316: bir2316,
   alphalist,
   journal,
+  labour_cost: labourCost,
   loan_ledger: loanLedger,
   thirteenth_month: thirteenthMonth,
   leave_balances: leaveBalances,

@@ -1,4 +1,5 @@
 import { readSigners } from '@/server/features/payroll/checker/standing';
+import { loadOfficeCosts, loadPayslipCosts } from '@/server/features/payroll/office-costs';
 import { agreedRateOf } from '@/server/rules/reports/payslip-rates';
 import { paidAs } from '@/server/rules/reports/remittance';
 import { drawSignatures } from '@/server/services/pdf/blocks';
@@ -15,10 +16,11 @@ import { codesOf } from '@/shared/collections';
 import { type Centavos, sumOf } from '@/shared/money';
 import { figure, type ListColumn, type Listed, money, WHO, words } from './columns';
 import { listFile } from './files';
+import { drawOfficeCosts, type InOffices, officeColumns } from './labour-cost/in-register';
 import { draftPay, inRun, type PayslipWith, postedPay } from './posted-pay';
 import { chosenRun, type PrepareReport } from './report';
 
-type Row = PayslipWith<'terms'> & { employee: Listed; amounts: Partial<Record<LineCode, Centavos>> };
+type Row = PayslipWith<'terms'> & InOffices & { employee: Listed; amounts: Partial<Record<LineCode, Centavos>> };
 
 const ALWAYS_SHOWN: LineCode[] = ['basic', 'sss', 'philhealth', 'pagibig', 'tax'];
 
@@ -59,6 +61,7 @@ function columnsFor(rows: Row[], { draft, onPaper }: { draft: boolean; onPaper: 
     ...pay,
     money('Taxable pay', ({ taxable }) => taxable),
     money('Employer cost', ({ employerCost }) => employerCost),
+    ...officeColumns(rows),
   ];
 }
 
@@ -74,11 +77,14 @@ export const register: PrepareReport = async (request) => {
     warnings: [draft && 'This run is not posted, so every page of its register says “Draft”.'],
     async write() {
       const rows: Row[] = [];
+      const officesOf = await loadPayslipCosts(request.db, run);
+      const officeCosts = await loadOfficeCosts(request.db, run.id);
       for await (const { employee, payslips } of pay.each(ids, ['lines', 'terms']))
         for (const { lines, ...payslip } of payslips)
           rows.push({
             ...payslip,
             employee,
+            offices: officesOf?.(payslip) ?? [],
             amounts: Object.fromEntries(lines.map(({ code }) => [code, paidAs({ lines }, code)])),
           });
       const { preparedBy, approvedBy } = await readSigners(request.db, run);
@@ -89,12 +95,14 @@ export const register: PrepareReport = async (request) => {
         rows,
         columns: columnsFor(rows, { draft, onPaper: request.format === 'pdf' }),
         print: {
-          below: (paper) =>
+          below(paper) {
+            drawOfficeCosts(paper, officeCosts);
             drawSignatures(paper, [
               { role: 'Prepared by', name: preparedBy },
               { role: 'Checked by' },
               { role: 'Approved by', name: approvedBy },
-            ]),
+            ]);
+          },
         },
       });
     },

@@ -38,7 +38,7 @@ export interface PreparedReport extends Pick<Preview, 'subject' | 'people' | 'ch
 
 export type PrepareReport = (request: ReportRequest) => Promise<PreparedReport>;
 
-export function chosen<Field extends keyof ReportChoice>({ choice }: Pick<ReportRequest, 'choice'>, field: Field) {
+export function chosen<Field extends keyof ReportChoice>({ choice }: { choice: Partial<ReportChoice> }, field: Field) {
   const value = choice[field];
   if (value === undefined) throw invalid({ [field]: 'Choose what the file should cover.' });
   return value as NonNullable<ReportChoice[Field]>;
@@ -55,7 +55,7 @@ export async function chosenRun(request: ReportRequest, { orDraft = false } = {}
 export const remarkOnReach = ({ reach, employer, choice }: ReportRequest) =>
   !choice.employeeId && !hasEmployer(reach, employer.id) && 'Limited to some offices, departments or pay groups.';
 
-export function chosenDates(request: ReportRequest): DateRange {
+export function chosenDates(request: { choice: Partial<ReportChoice> }): DateRange {
   const start = chosen(request, 'start');
   const end = chosen(request, 'end');
   if (end < start) throw invalid({ end: 'The last day can’t be before the first.' });

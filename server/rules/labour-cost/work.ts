@@ -1,5 +1,6 @@
 import type { AttendanceDay } from '@/server/rules/attendance/types';
 import { termOn } from '@/server/rules/employee-terms';
+import { paidMinutesWorked } from '@/server/rules/pay/straight-time';
 import { closingDayOf, daysOfSpan, timePay } from '@/server/rules/pay/time-pay';
 import type { TimePayFacts, WorkAtOffice } from '@/server/rules/pay/types';
 import type { Law } from '@/shared/api/law';
@@ -9,10 +10,6 @@ import { sumOf } from '@/shared/money';
 import { allAt, type ByOffice, type OfficeId, splitBy, weightsOf } from './by-office';
 
 export const isPayForTime = ({ code }: PayslipLine) => LINE_SECTIONS[code] === 'time';
-
-/** Regular time and paid overtime. Leave is not work. */
-export const paidMinutesWorked = ({ paidTime }: AttendanceDay) =>
-  sumOf(paidTime, ({ kind, minutes }) => (kind === 'break' ? 0 : minutes));
 
 const overtimeMinutesOf = ({ paidTime }: AttendanceDay) =>
   sumOf(paidTime, ({ kind, minutes }) => (kind === 'overtime' ? minutes : 0));

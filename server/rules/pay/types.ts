@@ -56,6 +56,17 @@ export interface Rate {
   amount: Centavos;
 }
 
+/** A span's days at one office, with their pay for time. */
+export interface WorkAtOffice {
+  officeId: string | null;
+  pay: Centavos;
+  overtimePay: Centavos;
+  absencePay: Centavos;
+  workedMin: number;
+  overtimeMin: number;
+  absenceMin: number;
+}
+
 /** Days that are paid together: a period, or what is left of one after a change of pay group. */
 export interface TimeSpan extends DateRange {
   period: DateRange;
@@ -67,6 +78,8 @@ export interface TimeSpan extends DateRange {
   paidItems?: PaidItem[];
   /** Its shifts count as scheduled until they have ended. */
   paidAhead?: true;
+  /** As it was last paid. Releases 1.0 and 1.1 kept none. */
+  work?: WorkAtOffice[];
 }
 export interface PaidSpan extends TimeSpan {
   paid: PayParts;

@@ -1,4 +1,6 @@
+import type { CostPart } from '@/server/rules/labour-cost/office-costs';
 import { FUNDS } from '@/server/rules/pay/contributions';
+import type { EmployerShares, Fund } from '@/server/rules/pay/types';
 import type { JournalAccount } from '@/shared/api/file-settings';
 import { addsToNetPay, type LineCode } from '@/shared/api/payslips';
 import type { Centavos } from '@/shared/money';
@@ -38,22 +40,35 @@ const ACCOUNT_OF: Record<LineCode, JournalAccount> = {
   mp2: 'mp2Payable',
 };
 
-/** A debit is positive and a credit negative, so a balanced entry sums to zero. */
-export type JournalEntry = Partial<Record<JournalAccount, Centavos>>;
-
-export function addToEntry(
-  entry: JournalEntry,
-  { lines, employer, net }: Contributing & { net: Centavos },
-): JournalEntry {
-  const sums = { ...entry };
-  const debit = (account: JournalAccount, amount: Centavos) => (sums[account] = (sums[account] ?? 0) + amount);
-  for (const { code, amount } of lines) debit(ACCOUNT_OF[code], addsToNetPay(code) ? amount : -amount);
-  for (const fund of FUNDS) {
-    const [own, covered] = [employerShare(employer, fund), employer.advanced[fund] + employer.prepaid[fund]];
-    debit(`${fund}Expense`, own);
-    debit('sharesCovered', covered);
-    debit(`${fund}Payable`, -own - covered);
-  }
-  debit('netPayable', -net);
-  return sums;
+/** A debit is positive and a credit negative, so a payslip's costs and dues sum to zero. */
+export interface Posting {
+  account: JournalAccount;
+  amount: Centavos;
 }
+
+const coveredShare = (employer: EmployerShares, fund: Fund) => employer.advanced[fund] + employer.prepaid[fund];
+
+/** What a payslip costs, or one office's part of that. */
+export function costsOf(payslip: Contributing, part?: CostPart | null): Posting[] {
+  const { employer } = part ?? payslip;
+  return [
+    ...payslip.lines.flatMap(({ code, amount }, index) =>
+      addsToNetPay(code) ? { account: ACCOUNT_OF[code], amount: part?.lines[index] ?? amount } : [],
+    ),
+    { account: 'wages', amount: part?.moved ?? 0 },
+    ...FUNDS.flatMap((fund): Posting[] => [
+      { account: `${fund}Expense`, amount: employerShare(employer, fund) },
+      { account: 'sharesCovered', amount: coveredShare(employer, fund) },
+    ]),
+  ];
+}
+
+/** Whom that cost is owed to. The employer owes it, and no office does. */
+export const duesOf = ({ lines, employer, net }: Contributing & { net: Centavos }): Posting[] => [
+  ...lines.flatMap(({ code, amount }) => (addsToNetPay(code) ? [] : { account: ACCOUNT_OF[code], amount: -amount })),
+  ...FUNDS.map((fund): Posting => ({
+    account: `${fund}Payable`,
+    amount: -employerShare(employer, fund) - coveredShare(employer, fund),
+  })),
+  { account: 'netPayable', amount: -net },
+];

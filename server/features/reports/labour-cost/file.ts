@@ -3,7 +3,7 @@ import type { Db } from '@/server/db/connection';
 import { employees } from '@/server/db/schema/employees';
 import { labourCosts } from '@/server/db/schema/labour-costs';
 import { byFigure, SUMMED_COSTS } from '@/server/features/payroll/office-costs';
-import { type ListColumn, money, WHO, words } from '@/server/features/reports/columns';
+import { type ListColumn, WHO, words } from '@/server/features/reports/columns';
 import { listFile } from '@/server/features/reports/files';
 import { chosenDates, type PrepareReport, remarkOnReach } from '@/server/features/reports/report';
 import { BY_NAME } from '@/server/features/schedules/people';
@@ -17,36 +17,9 @@ import {
   NO_CLIENT,
 } from '@/shared/api/labour-costs';
 import { formatRange } from '@/shared/format';
+import { costCentreColumns, figureColumns } from './columns';
 import { isBehind } from './people';
 import { loadRunCosts, summariseCosts } from './summary';
-
-const hours = (header: string, minutesOf: (row: CostFigures) => number): ListColumn<CostFigures> => ({
-  // An amount is in hundredths, and so is written and totalled with two decimals.
-  ...money(header, (row: CostFigures) => Math.round((minutesOf(row) * 100) / 60)),
-  width: 12,
-});
-
-const figureColumns = ({ passedOn }: CostFigures): ListColumn<CostFigures>[] => [
-  hours('Hours worked', ({ workedMin }) => workedMin),
-  hours('Overtime hours', ({ overtimeMin }) => overtimeMin),
-  hours('Hours absent', ({ absenceMin }) => absenceMin),
-  money('Not paid for absence', ({ absencePay }) => absencePay),
-  money('Pay without overtime', (row) => row.cost - row.overtimePay - row.passedOn - row.employerShares),
-  money('Overtime pay', ({ overtimePay }) => overtimePay),
-  ...(passedOn ? [money<CostFigures>('Service charge and SSS benefits', (row) => row.passedOn)] : []),
-  money('Employer shares', ({ employerShares }) => employerShares),
-  money('Labour cost', ({ cost }) => cost),
-];
-
-type CostCentre = Pick<NamedOfficeCost, 'officeName' | 'client'>;
-
-/** The office, and its client where any has one. */
-export const costCentreColumns = (centres: Partial<CostCentre>[]): ListColumn<Partial<CostCentre>>[] => [
-  ...(centres.some(({ officeName }) => officeName)
-    ? [words<Partial<CostCentre>>('Office', ({ officeName }) => officeName, 24)]
-    : []),
-  ...(centres.some(({ client }) => client) ? [words<Partial<CostCentre>>('Client', ({ client }) => client, 24)] : []),
-];
 
 const chartsOf = ({ overTime }: CostSummary) =>
   (

@@ -1,0 +1,30 @@
+import { type ListColumn, money, words } from '@/server/features/reports/columns';
+import type { CostFigures, NamedOfficeCost } from '@/shared/api/labour-costs';
+
+const hours = (header: string, minutesOf: (row: CostFigures) => number): ListColumn<CostFigures> => ({
+  // An amount is in hundredths, and so is written and totalled with two decimals.
+  ...money(header, (row: CostFigures) => Math.round((minutesOf(row) * 100) / 60)),
+  width: 12,
+});
+
+export const figureColumns = ({ passedOn }: Pick<CostFigures, 'passedOn'>): ListColumn<CostFigures>[] => [
+  hours('Hours worked', ({ workedMin }) => workedMin),
+  hours('Overtime hours', ({ overtimeMin }) => overtimeMin),
+  hours('Hours absent', ({ absenceMin }) => absenceMin),
+  money('Not paid for absence', ({ absencePay }) => absencePay),
+  money('Pay without overtime', (row) => row.cost - row.overtimePay - row.passedOn - row.employerShares),
+  money('Overtime pay', ({ overtimePay }) => overtimePay),
+  ...(passedOn ? [money<CostFigures>('Service charge and SSS benefits', (row) => row.passedOn)] : []),
+  money('Employer shares', ({ employerShares }) => employerShares),
+  money('Labour cost', ({ cost }) => cost),
+];
+
+type CostCentre = Pick<NamedOfficeCost, 'officeName' | 'client'>;
+
+/** The office, and its client where any has one. */
+export const costCentreColumns = (centres: Partial<CostCentre>[]): ListColumn<Partial<CostCentre>>[] => [
+  ...(centres.some(({ officeName }) => officeName)
+    ? [words<Partial<CostCentre>>('Office', ({ officeName }) => officeName, 24)]
+    : []),
+  ...(centres.some(({ client }) => client) ? [words<Partial<CostCentre>>('Client', ({ client }) => client, 24)] : []),
+];
