@@ -357,6 +357,8 @@ function payRoutes({ owner: { id: employeeId }, newHire, spare, draft, loan, pay
     'payoutApi.paidOutside': [payroll, { id: payslip.payPeriodId, paidOutside: true }],
     'payoutApi.waiting': [seeBooks],
     'reportApi.due': [seeBooks],
+    'labourCostApi.summary': [seeBooks, { start: '2026-06-01', end: '2026-06-30' }],
+    'labourCostApi.people': [seeBooks, { start: '2026-06-01', end: '2026-06-30' }],
     'reportApi.releaseTaxForms': [payroll, { employerId: payslip.employerId, year: 2026, released: true }],
   };
 }

@@ -5,6 +5,8 @@ export const stops: Stop[] = [
   { name: 'hr-reports', as: 'hr', path: '/hr/reports' },
   { name: 'hr-reports-bank', as: 'hr', path: '/hr/reports/bpi' },
   { name: 'hr-reports-sss', as: 'hr', path: ({ firstDay }) => `/hr/reports/sss?month=${monthOf(firstDay)}` },
+  { name: 'hr-reports-labour-cost', as: 'hr', path: '/hr/reports/labour_cost' },
+  { name: 'hr-reports-labour-cost-people', as: 'hr', path: '/hr/reports/labour_cost/people?figure=overtimeMin' },
   { name: 'hr-reports-2316', as: 'hr', path: '/hr/reports/bir_2316' },
   {
     name: 'hr-reports-attendance',
