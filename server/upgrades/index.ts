@@ -9,7 +9,13 @@ import { placeEarlierPayslips, sumEarlierRuns } from './labour-costs';
 import { pinRuleDifferences } from './rule-differences';
 
 /** Oldest first. They run after all the SQL migrations, so each is written against today's schema. */
-const UPGRADE_STEPS: ((clock: Clock) => UpgradeStep)[] = [rebuildEmployments, pinRuleDifferences, listLeaveThatExpired, placeEarlierPayslips, sumEarlierRuns];
+const UPGRADE_STEPS: ((clock: Clock) => UpgradeStep)[] = [
+  rebuildEmployments,
+  pinRuleDifferences,
+  listLeaveThatExpired,
+  placeEarlierPayslips,
+  sumEarlierRuns,
+];
 
 /** What a server or a command does before it uses the database. */
 export async function prepareDatabase(settings: Settings, clock: Clock) {

@@ -34,7 +34,9 @@ async function setUp() {
       hr(rosterApi.set, { entries: dates.map((date) => ({ employeeId: id, date, shiftId: shift.id, officeId })) }),
     async costsOf([{ payPeriodId }]) {
       const { offices } = await hr(payrollApi.costs, { id: payPeriodId });
-      return Object.fromEntries(offices.map((each) => [each.officeName, { ...each, pay: each.cost - each.employerShares }]));
+      return Object.fromEntries(
+        offices.map((each) => [each.officeName, { ...each, pay: each.cost - each.employerShares }]),
+      );
     },
   };
 }
@@ -154,7 +156,12 @@ test('whoever works wherever, each office’s costs add up to the run and to its
   await hr(holidayApi.create, { name: 'Independence Day', date: '2026-06-12', type: 'regular' });
   const someDays = (start, end) => datesIn({ start, end }).filter(() => random.between(0, 2) > 0);
   const people = [];
-  for (const [rateKind, least] of [['daily', 700_00], ['monthly', 20_000_00], ['hourly', 95_00], ['monthly', 50_000_00]])
+  for (const [rateKind, least] of [
+    ['daily', 700_00],
+    ['monthly', 20_000_00],
+    ['hourly', 95_00],
+    ['monthly', 50_000_00],
+  ])
     people.push(await hire({ ...DAILY, rateKind, rate: Number(least) + random.between(1, 9999) }));
 
   async function scatter(person, start, end) {

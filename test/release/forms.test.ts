@@ -33,9 +33,12 @@ function withCorrection(_key, value) {
   return text.includes('Raised, Ana') ? text.replace('— — — No', '— — ₱755.00, ₱19,692.92 Earlier in the year') : text;
 }
 
+/** Where there are several offices, the register and the journal have gained this column. */
+const withoutOffice = (key, value) => (key === 'Office' ? undefined : value);
+
 async function contentsOf(file) {
   if (file.fileName.endsWith('.pdf')) return pagesOf(file);
-  if (/\.(csv|xlsx)$/.test(file.fileName)) return JSON.parse(JSON.stringify(await tableOf(file)));
+  if (/\.(csv|xlsx)$/.test(file.fileName)) return JSON.parse(JSON.stringify(await tableOf(file), withoutOffice));
   return Buffer.from(file.bytes).toString('latin1');
 }
 

@@ -122,7 +122,11 @@ export function AdminPayslipScreen({ route }: StaticScreenProps<{ id: string }>)
                 <Fact strong label="In all" value={formatPeso(payslip.gross + totalOf(payslip.employerCosts))} />
                 {payslip.officeCosts.length > 0 && <Divider />}
                 {payslip.officeCosts.map(({ officeName, client, cost }) => (
-                  <Fact key={officeName} label={client ? `${officeName}, for ${client}` : officeName} value={formatPeso(cost)} />
+                  <Fact
+                    key={officeName}
+                    label={client ? `${officeName}, for ${client}` : officeName}
+                    value={formatPeso(cost)}
+                  />
                 ))}
               </Card>
             </PayslipView>

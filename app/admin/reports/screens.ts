@@ -12,5 +12,11 @@ export const reportScreens = {
 };
 
 export const reportSections: Section[] = [
-  { screen: 'Reports', label: 'Reports', icon: 'documents-outline', color: 'violet', alsoFoundBy: ['Labour cost', 'Labor cost'] },
+  {
+    screen: 'Reports',
+    label: 'Reports',
+    icon: 'documents-outline',
+    color: 'violet',
+    alsoFoundBy: ['Labour cost', 'Labor cost'],
+  },
 ];

@@ -61,7 +61,13 @@ async function computePeople(db: Db, { purpose, people, items, cutoff, now }: Ba
       const { costs, spans } = labourCostOf(facts, payslip, cutoff.law, earlierCostOf?.(facts.employment.id));
       return {
         stored: toStored(facts.time, payslip, { days, adjustedDays, approvals }, costs),
-        ...EXTRAS[purpose]({ facts, payslip: { ...payslip, spans }, serial: facts.lastSerial + index + 1, cutoff, now }),
+        ...EXTRAS[purpose]({
+          facts,
+          payslip: { ...payslip, spans },
+          serial: facts.lastSerial + index + 1,
+          cutoff,
+          now,
+        }),
       };
     }),
   );

@@ -7,7 +7,7 @@ import type { Law } from '@/shared/api/law';
 import { LINE_SECTIONS, type PayslipLine } from '@/shared/api/payslips';
 import { groupBy } from '@/shared/collections';
 import { sumOf } from '@/shared/money';
-import { allAt, type ByOffice, type OfficeId, splitBy, weightsOf } from './by-office';
+import { type ByOffice, type OfficeId, splitBy, weightsOf } from './by-office';
 
 export const isPayForTime = ({ code }: PayslipLine) => LINE_SECTIONS[code] === 'time';
 

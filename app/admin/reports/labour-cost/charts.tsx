@@ -35,7 +35,12 @@ export function CostMetrics({ total, scope }: Props) {
         color="gold"
         detail={`${formatPeso(overtimePay)}, or ${shareOf(overtimePay, cost)} of the cost`}
       />
-      <MetricCard {...metric('absenceMin')} icon="close-circle" color="rose" detail={`${formatPeso(absencePay)} not paid`} />
+      <MetricCard
+        {...metric('absenceMin')}
+        icon="close-circle"
+        color="rose"
+        detail={`${formatPeso(absencePay)} not paid`}
+      />
     </Grid>
   );
 }

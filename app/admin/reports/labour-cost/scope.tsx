@@ -37,9 +37,18 @@ export function useCostScope() {
 export function ScopeChoices({ scope, employers, offices }: ReturnType<typeof useCostScope>) {
   const [, setParams] = useScreenParams();
   const clients = [...new Set(offices.flatMap(({ client }) => client ?? []))].sort();
-  const select = (field: 'employerId' | 'officeId' | 'client', label: string, options: Option<string | undefined>[]) => (
+  const select = (
+    field: 'employerId' | 'officeId' | 'client',
+    label: string,
+    options: Option<string | undefined>[],
+  ) => (
     <Labelled label={label}>
-      <Select label={label} options={options} value={scope[field]} onChange={(value) => setParams({ [field]: value })} />
+      <Select
+        label={label}
+        options={options}
+        value={scope[field]}
+        onChange={(value) => setParams({ [field]: value })}
+      />
     </Labelled>
   );
   const date = (field: 'start' | 'end', label: string) => (

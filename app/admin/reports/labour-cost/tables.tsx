@@ -14,7 +14,9 @@ export function OfficeCostTable({ offices, scope }: Props<'offices'>) {
     <Table
       label="offices"
       items={offices}
-      onOpen={({ officeId, officeName }) => open({ of: officeName, ...(officeId ? { officeId } : { without: 'office' }) })}
+      onOpen={({ officeId, officeName }) =>
+        open({ of: officeName, ...(officeId ? { officeId } : { without: 'office' }) })
+      }
       columns={[
         { title: 'Office', width: 2, cell: (row) => row.officeName },
         ...(offices.some(({ client }) => client) ? [clientColumn] : []),
