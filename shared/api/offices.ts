@@ -32,8 +32,6 @@ export const place = { lat: z.number().min(-90).max(90), lng: z.number().min(-18
 
 export const officeFields = z.object({
   name: text(),
-  /** Whom the work here is done for. Labour cost is added up by it. */
-  client: optional(text()),
   ...place,
   radiusM: wholeNumber(20, 1000),
   wageRegion: oneOf(WAGE_REGIONS).default('NCR'),
@@ -43,7 +41,9 @@ export const officeFields = z.object({
   allowsBrowser: z.boolean('Choose whether browsers may punch here.'),
 });
 
-const office = officeFields.extend(storedRecord);
+/** The client is whom the work there is done for. Phones and kiosks are not told. */
+const withClient = officeFields.extend({ client: optional(text()) });
+const office = withClient.extend(storedRecord);
 /** Its coordinates are only for those who change offices or see places. */
 const officeAsRead = office.partial({ lat: true, lng: true });
 
@@ -53,7 +53,7 @@ const officeRecords = recordApi({
   permission: 'settings',
   toRead: ANY_STAFF,
   about: 'company',
-  fields: officeFields.extend({
+  fields: withClient.extend({
     /** The client's name was wrong, so posted costs take the new one too. Otherwise they stay with the old client. */
     correctsClient: z.boolean().default(false),
   }),

@@ -203,7 +203,7 @@ const timeClock = z.object({
   /** Unused ones, while any office asks this person for a head turn. Each such punch spends the first. */
   headTurns: z.array(headTurn).optional(),
   offices: z.array(
-    officeFields.omit({ client: true, wageRegion: true, wageTier: true }).extend({
+    officeFields.omit({ wageRegion: true, wageTier: true }).extend({
       id,
       ...placeTerms,
       /** Their home zone, whose `id` is no office's. It is listed here so that an app from before 1.2.0 can use it. */
