@@ -33,6 +33,7 @@ const FEATURES = [
   'announcements',
   'enrolment',
   'profile',
+  'remote-work',
   'time-records',
   'punches',
   'store-review',

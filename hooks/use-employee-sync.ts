@@ -5,6 +5,7 @@ import { useParts } from '@/lib/device/parts';
 import { atEveryChance } from '@/lib/every-chance';
 import { forgetLastSeen } from '@/lib/last-seen';
 import { useEmployeeSession } from '@/lib/owner';
+import { useOutbox } from '@/lib/punch/outbox';
 import { scheduleReminders } from '@/lib/punch/reminders';
 import { sendWaitingPunches } from '@/lib/punch/send';
 import { showMessage } from '@/lib/push/channel';
@@ -20,6 +21,7 @@ export function useEmployeeSync() {
   const token = useEmployeeSession()?.token;
   const employed = useIsEmployed();
   const timeClock = useKnownTimeClock();
+  const { queued } = useOutbox();
   const [backFromAlarmSetting, setBackFromAlarmSetting] = useState(false);
 
   useEffect(() => (token ? atEveryChance(sendWaitingPunches, RESEND_MS) : forgetLastSeen()), [token]);
@@ -46,6 +48,6 @@ export function useEmployeeSync() {
   }, [push, token, employed]);
 
   useEffect(() => {
-    if (timeClock && employed) void scheduleReminders(timeClock);
-  }, [timeClock, employed, backFromAlarmSetting]);
+    void scheduleReminders(employed ? timeClock : undefined);
+  }, [token, queued, timeClock, employed, backFromAlarmSetting]);
 }

@@ -6,22 +6,22 @@ import { isBrowser } from '@/lib/device/identity';
 import { type AppParts, useParts } from '@/lib/device/parts';
 import type { Shot } from '@/lib/device/sensors';
 import { nextHeadTurn, spendHeadTurn } from '@/lib/head-turns';
+import { lastSeenBy } from '@/lib/last-seen';
 import { showError } from '@/lib/notices';
+import { employeeSession } from '@/lib/owner';
 import { trueNow } from '@/lib/punch/clock-sync';
 import { type PreparedPunch, preparePunch, sendPunch, withAskedTurn } from '@/lib/punch/send';
 import type { HeadTurn } from '@/shared/api/face-check';
 import type { PunchAnswer, PunchType, RejectReason, TimeClock } from '@/shared/api/punches';
 import { MINUTE_MS } from '@/shared/calendar';
-import type { ZoneCheck } from '@/shared/geofence';
-import { checkPlace, officesOpenAt, type ReportedFix } from '@/shared/punch-place';
+import { judgePlace, type PlaceVerdict, type ReportedFix } from '@/shared/punch-place';
 import { useAction } from './use-api';
 import { resyncTimeClock } from './use-time-clock';
 
 export type Obstacle = 'location_denied' | 'location_unavailable' | 'camera_denied' | 'camera_unavailable';
 
-export interface Whereabouts {
+export interface Whereabouts extends Omit<PlaceVerdict, 'refusal'> {
   fix: ReportedFix;
-  nearest: ZoneCheck<TimeClock['offices'][number]>['nearest'];
 }
 
 export type PunchStep =
@@ -37,8 +37,7 @@ export type PunchStep =
 const FIX_LASTS_MS = 3 * MINUTE_MS;
 
 /** Whether a more accurate fix could no longer put the phone inside a zone that this one doesn't. */
-function isDecisive(fix: ReportedFix, offices: TimeClock['offices']) {
-  const { refusal, nearest } = checkPlace(fix, offices, isBrowser);
+function isDecisive(fix: ReportedFix, { refusal, nearest }: PlaceVerdict) {
   if (refusal !== 'outside_zone' || !nearest) return refusal !== 'low_accuracy';
   return nearest.distanceM - 2 * fix.accuracyM > nearest.office.radiusM;
 }
@@ -50,17 +49,21 @@ async function reachCamera(
   onProgress: (step: PunchStep) => void,
   stop: AbortSignal,
 ): Promise<PunchStep> {
-  const offices = officesOpenAt(timeClock.offices, trueNow());
+  // HR may have changed their places or face check, or the clock may have been put right, since the last sync.
+  const syncing = resyncTimeClock();
+  const known = () => lastSeenBy(employeeSession()).timeClock ?? timeClock;
+  const judge = (fix: ReportedFix) => judgePlace(fix, known(), trueNow(), isBrowser);
   const fix = await locator.locate((latest) => {
     onProgress({ name: 'locating', accuracyM: latest.accuracyM });
-    return isDecisive(latest, offices);
+    return isDecisive(latest, judge(latest));
   }, stop);
   if (typeof fix === 'string') return { name: 'blocked', obstacle: `location_${fix}` };
-  const { refusal, nearest } = checkPlace(fix, offices, isBrowser);
-  if (refusal) return { name: 'refused', reason: refusal, fix, nearest };
-  if (timeClock.faceExempt) return { name: 'exempt', fix, nearest };
+  await syncing;
+  const { refusal, ...place } = judge(fix);
+  if (refusal) return { name: 'refused', reason: refusal, fix, ...place };
+  if (known().faceExempt) return { name: 'exempt', fix, ...place };
   return (await camera.requestPermission())
-    ? { name: 'camera', fix, nearest }
+    ? { name: 'camera', fix, ...place }
     : { name: 'blocked', obstacle: 'camera_denied' };
 }
 
@@ -81,8 +84,6 @@ export function usePunchFlow(type: PunchType, timeClock: TimeClock) {
   );
   useEffect(() => {
     if (step.name !== 'locating') return;
-    // So that a clock that was put right since the last sync costs no punch.
-    void resyncTimeClock();
     wait.current = new AbortController();
     locate(wait.current.signal).then(setStep, () => setStep({ name: 'blocked', obstacle: 'camera_unavailable' }));
     return () => wait.current?.abort();
@@ -112,7 +113,8 @@ export function usePunchFlow(type: PunchType, timeClock: TimeClock) {
       const facts = { type, ...fix, capturedAt: selfie.capturedAt, headTurnId: turn.id };
       return setStep({ ...step, punch: preparePunch(facts, { selfieUrl: selfie.uri, headTurnUrl: shot.uri }) });
     }
-    const asksForTurn = timeClock.offices.some(({ id, headTurn }) => id === nearest?.office.id && headTurn);
+    const places = nearest ? timeClock.offices.filter(({ id }) => id === nearest.office.id) : timeClock.anywhere;
+    const asksForTurn = places?.some(({ headTurn }) => headTurn);
     const next = asksForTurn ? nextHeadTurn(timeClock.headTurns) : undefined;
     if (next) return setStep({ ...step, selfie: shot, turn: next });
     setStep({
@@ -141,7 +143,7 @@ export function usePunchFlow(type: PunchType, timeClock: TimeClock) {
     addShot,
     submit,
     answerTurn,
-    retake: () => step.name === 'camera' && setStep({ name: 'camera', fix: step.fix, nearest: step.nearest }),
+    retake: () => step.name === 'camera' && setStep({ ...step, selfie: undefined, turn: undefined, punch: undefined }),
     restart(after?: RejectReason) {
       if (after === 'too_dark') setWasDark(true);
       setStep({ name: 'locating' });

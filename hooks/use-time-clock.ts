@@ -15,7 +15,17 @@ import { useOwnQueue } from './use-outbox';
 
 const queryKey = [punchApi.timeClock.path];
 
-export const resyncTimeClock = () => queryClient.invalidateQueries({ queryKey }, { cancelRefetch: false });
+/** How long a weak signal may hold up a punch. After that it goes by what was last seen. */
+const SYNC_PATIENCE_MS = 4000;
+
+export const resyncTimeClock = () =>
+  new Promise<void>((resolve) => {
+    const patience = setTimeout(resolve, SYNC_PATIENCE_MS);
+    void queryClient
+      .invalidateQueries({ queryKey, refetchType: 'all' }, { cancelRefetch: false })
+      .then(resolve)
+      .finally(() => clearTimeout(patience));
+  });
 
 /** The time clock as it was last seen, with the punches that wait to be sent. */
 export function useKnownTimeClock() {

@@ -17,6 +17,9 @@ export async function syncInBackground() {
   const session = employeeSession();
   if (!session || lastSeenBy(session).person?.hasLeft) return;
   await sendWaitingPunches();
+  // At once, so that a signal that goes again leaves no reminder of a punch that was sent.
+  const seen = lastSeenBy(session).timeClock;
+  await scheduleReminders(seen && withQueued(seen, queuedBy(session)));
   for (const message of await collectMessages()) await showMessage(message);
   await scheduleReminders(withQueued(await syncTimeClock(session), queuedBy(session)));
 }

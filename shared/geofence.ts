@@ -11,6 +11,7 @@ export interface Zone extends Place {
 }
 
 const EARTH_RADIUS_M = 6_371_000;
+export const USUAL_RADIUS_M = 100;
 export const WORST_ACCURACY_M = 100;
 const ACCURACY_ALLOWANCE_M = 50;
 

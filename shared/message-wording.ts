@@ -10,6 +10,8 @@ import type { ClockTime } from './company-time';
 import { countOf, formatDate, formatInstant, formatRange } from './format';
 import { KIOSK_PROBLEMS, type KioskProblem } from './kiosk-wording';
 import { type Phrase, wordingBy } from './pay-wording/phrase';
+import type { RemoteDays, RemotePlace } from './remote-work';
+import { describeRemoteDays } from './remote-work-wording';
 import { describeWhen } from './request-wording';
 import { describeSuspendedPay, formatSuspendedTimes } from './suspension-wording';
 
@@ -142,6 +144,25 @@ const MESSAGES = {
     punchNews(`was ${status} by HR`, type, at, reason),
   punch_stays_rejected: (type: PunchType, at: string) =>
     punchNews('stays rejected', type, at, 'HR has looked at it. If you were at work, file a missed punch.'),
+  late_punches_accepted: (start: CalendarDate, end: CalendarDate, reason: string) => ({
+    title: 'HR accepted the punches that arrived late',
+    body: `${formatRange({ start, end })}: ${reason}`,
+  }),
+  late_punches_reopened: () => ({
+    title: 'Your late punches are with HR again',
+    body: 'HR took back its decision. They count once HR accepts them.',
+  }),
+
+  remote_work_allowed: (place: RemotePlace, days: RemoteDays, sentOn: CalendarDate) => ({
+    title: place === 'home' ? 'You can clock in at home' : 'You can clock in anywhere',
+    body: describeRemoteDays(days, sentOn),
+  }),
+  remote_work_changed: () => ({
+    title: 'HR changed where you can clock in',
+    body: 'Your profile lists any days on which you can clock in away from the office.',
+  }),
+  home_zone_set: () => ({ title: 'Your home zone is set', body: 'You can clock in there on the days that HR allows.' }),
+  home_zone_declined: (reason: string) => ({ title: 'HR declined the place that you sent as your home', body: reason }),
 
   kiosk_punch_not_counted: (type: PunchType, at: string, problem: KioskProblem) => ({
     title: type === 'in' ? 'Your clock-in at a kiosk was not counted' : 'Your clock-out at a kiosk was not counted',
@@ -196,6 +217,10 @@ const MESSAGES = {
   email_changed: (email: string | null) => ({
     title: 'HR changed your e-mail address',
     body: `${email ? `You now sign in to Tapat as ${email}.` : 'You now get your sign-in codes from HR.'} ${IF_UNEXPECTED}`,
+  }),
+  device_released: (model: string) => ({
+    title: 'HR released your device',
+    body: `${model} is signed out of Tapat, and you can sign in on another device. If it holds punches that it has not sent, its sign-in screen shows their times. File those as missed punches.`,
   }),
   roles_changed: (roles: string[]) => ({
     title: 'Your role in Tapat has changed',

@@ -26,6 +26,12 @@ export function officesOpenAt<Office extends { windows?: ZoneWindow[] }>(offices
   ];
 }
 
+/** Where no zone binds, a fix must still be accurate, not mocked, and from a device that one of the terms allows. */
+export function refusalAnywhere(fix: ReportedFix, terms: { allowsBrowser: boolean }[], fromBrowser: boolean) {
+  const zonesAroundFix = terms.map(({ allowsBrowser }) => ({ ...fix, radiusM: 0, allowsBrowser }));
+  return checkPlace(fix, zonesAroundFix, fromBrowser).refusal;
+}
+
 export type PunchPlaces = Pick<TimeClock, 'offices' | 'anywhere'>;
 
 export interface PlaceVerdict {
@@ -40,6 +46,5 @@ export function judgePlace(fix: ReportedFix, places: PunchPlaces, at: Instant, f
   const { nearest, refusal } = checkPlace(fix, officesOpenAt(places.offices, at), fromBrowser);
   const anywhere = officesOpenAt(places.anywhere ?? [], at);
   if (!refusal || !anywhere.length) return { nearest, refusal, remotePlace: nearest?.office.isHome && 'home' };
-  const zonesAroundFix = anywhere.map(({ allowsBrowser }) => ({ ...fix, radiusM: 0, allowsBrowser }));
-  return { nearest: undefined, refusal: checkPlace(fix, zonesAroundFix, fromBrowser).refusal, remotePlace: 'anywhere' };
+  return { nearest: undefined, refusal: refusalAnywhere(fix, anywhere, fromBrowser), remotePlace: 'anywhere' };
 }

@@ -16,3 +16,6 @@ export interface RemoteDays {
 
 export const holdsOn = ({ weekdays, dateFrom, dateTo }: RemoteDays, date: CalendarDate) =>
   date >= dateFrom && date <= (dateTo ?? date) && (!weekdays.length || weekdays.includes(weekdayOf(date)));
+
+export const worksAtHome = ({ arrangements }: { arrangements: { place: RemotePlace }[] }) =>
+  arrangements.some(({ place }) => place === 'home');

@@ -1,13 +1,10 @@
 import { useState } from 'react';
-import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { isBrowser } from '@/lib/device/identity';
 import { findInAppBrowser } from '@/lib/device/in-app-browser';
 import { currentPairing, showKiosk, useKiosk } from '@/lib/kiosk/pairing';
-import { useOutbox } from '@/lib/punch/outbox';
 import { showArea, useSession } from '@/lib/session';
 import { CODE_LIFETIME_MIN } from '@/shared/api/auth';
-import { countOf } from '@/shared/format';
 import { AuthPage, StepCard } from './auth-page';
 import { AuthenticatorStep } from './authenticator-step';
 import { CodeStep } from './code-step';
@@ -15,6 +12,7 @@ import { LeaveInAppBrowser } from './leave-in-app-browser';
 import { LoginStep } from './login-step';
 import { PrivacyLink } from './privacy-link';
 import { ServerChoice } from './server-choice';
+import { UnsentPunches } from './unsent-punches';
 
 type Step = { name: 'login' | 'code' } | { name: 'authenticator'; mailedCode: string };
 
@@ -23,7 +21,6 @@ export function SignInScreen() {
   const [login, setLogin] = useState('');
   const [step, setStep] = useState<Step>({ name: 'login' });
   const otherSession = useSession(({ sessions }) => sessions.mobile ?? sessions.admin);
-  const waiting = useOutbox(({ queued }) => queued.filter(({ refusal }) => !refusal).length);
   const isKiosk = useKiosk(currentPairing) !== undefined;
   const codeAdvice = login.includes('@')
     ? `If ${login} is on file, a code is on its way. It lasts ${CODE_LIFETIME_MIN} minutes.`
@@ -41,13 +38,7 @@ export function SignInScreen() {
     );
   return (
     <AuthPage>
-      {waiting > 0 && (
-        <Banner
-          tone="warning"
-          title={`${countOf(waiting, 'punch', 'punches')} not sent yet`}
-          message="Punches saved on this device are sent when the person who made them signs in. They count if they arrive within 24 hours."
-        />
-      )}
+      <UnsentPunches />
       {step.name === 'login' && (
         <StepCard title="Welcome" advice="We’ll e-mail you a one-time code. There is no password to remember.">
           <LoginStep login={login} onSent={askForCode} />

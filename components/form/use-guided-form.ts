@@ -6,26 +6,26 @@ import { usePreviewedWrite } from '@/hooks/use-previewed-write';
 import { useShownValues } from '@/hooks/use-shown-fields';
 import { showDone } from '@/lib/notices';
 import { ApiError } from '@/shared/contract/api-error';
-import type { Route } from '@/shared/contract/route';
+import type { Received, Route } from '@/shared/contract/route';
 
-interface Options<Values> {
+interface Options<Values, Reply> {
   initial: Partial<NoInfer<Values>>;
   /** Shown as a notice on success. */
-  done: string;
-  onDone: () => void;
+  done?: string;
+  onDone: (reply: Reply) => void;
 }
 
 /** The state of a `GuidedForm`, whose values are one route's whole input. What is saved is what was reviewed. */
-export function useGuidedForm<Values extends FieldValues>(
-  route: Route<z.ZodType<unknown, Values>>,
-  { initial, done, onDone }: Options<Values>,
+export function useGuidedForm<Values extends FieldValues, Output extends z.ZodType = z.ZodType>(
+  route: Route<z.ZodType<unknown, Values>, Output>,
+  { initial, done, onDone }: Options<Values, Received<typeof route>>,
 ) {
   const [reviewed, setReviewed] = useState<Values>();
   const look = usePreviewedWrite(route, reviewed!, { enabled: reviewed !== undefined });
   async function save() {
-    await look.save();
-    showDone(done);
-    onDone();
+    const reply = await look.save();
+    if (done) showDone(done);
+    onDone(reply);
   }
   const form = useApiForm(route.input, save, initial);
   const { setError, clearErrors, subscribe } = form;

@@ -6,6 +6,10 @@ import { showDone } from '@/lib/notices';
 import { findQueued, removeQueued } from '@/lib/punch/outbox';
 import { punchReviewApi } from '@/shared/api/punch-review';
 
+export const SentToHr = () => (
+  <Banner tone="good" title="Sent to HR" message="If HR accepts this punch, it keeps its time." />
+);
+
 /** Asks HR to accept a punch that the server rejected. If it was queued, Home then stops warning of it. */
 export function SendToHr({ punchId, size }: { punchId: string; size?: ButtonProps['size'] }) {
   const appeal = useAction(async () => {
@@ -13,8 +17,7 @@ export function SendToHr({ punchId, size }: { punchId: string; size?: ButtonProp
     if (await findQueued(punchId)) await removeQueued(punchId).then(() => showDone('Sent to HR'));
     return true;
   });
-  if (appeal.result)
-    return <Banner tone="good" title="Sent to HR" message="If HR accepts this punch, it keeps its time." />;
+  if (appeal.result) return <SentToHr />;
   return (
     <Button
       kind="secondary"

@@ -3,6 +3,7 @@ import { ListRow } from '@/components/ui/rows';
 import type { Tone } from '@/constants/theme';
 import { explainRejection, type Punch, PUNCH_SOURCES, PUNCH_STATUSES, PUNCH_TYPES } from '@/shared/api/punches';
 import { formatInstant } from '@/shared/format';
+import { REMOTE_PLACES } from '@/shared/remote-work';
 
 const TONES: Record<Punch['status'], Tone> = {
   accepted: 'good',
@@ -13,18 +14,29 @@ const TONES: Record<Punch['status'], Tone> = {
 
 const TILE_COLORS = { in: 'green', out: 'blue' } as const;
 
-export function PunchRow({ punch, stray }: { punch: Punch; stray?: boolean }) {
+export function PunchRow({
+  punch,
+  stray,
+  onPress,
+}: {
+  punch: Omit<Punch, 'distanceM'>;
+  stray?: boolean;
+  onPress?: () => void;
+}) {
   const status =
     punch.status === 'rejected' && punch.rejectReason
       ? explainRejection(punch.rejectReason, punch.backlit).label
       : PUNCH_STATUSES[punch.status];
   const inferred = punch.typeInferred ? ` · Read as a clock-${punch.type} from the shift` : '';
+  const place =
+    punch.remotePlace && punch.rejectReason !== 'outside_zone' ? ` · ${REMOTE_PLACES[punch.remotePlace]}` : '';
   return (
     <ListRow
       icon={`log-${punch.type}-outline`}
       color={punch.status === 'rejected' ? 'rose' : TILE_COLORS[punch.type]}
       title={PUNCH_TYPES[punch.type]}
-      detail={`${formatInstant(punch.at)}\n${PUNCH_SOURCES[punch.source]}${inferred}`}
+      detail={`${formatInstant(punch.at)}\n${PUNCH_SOURCES[punch.source]}${place}${inferred}`}
+      onPress={onPress}
       trailing={
         stray ? <Pill tone="warning" label="Fits no shift" /> : <Pill tone={TONES[punch.status]} label={status} />
       }

@@ -10,6 +10,7 @@ import { addKiosk } from './kiosks';
 import { organise } from './organisation';
 import { addPayItems, postPastPeriods } from './pay';
 import { addPunches } from './punches';
+import { allowWorkAtHome } from './remote-work';
 import { addRequests } from './requests';
 import { correctAnAddress, giveRoles } from './roles';
 import { planNextWeek, planRotation } from './schedules';
@@ -32,6 +33,7 @@ export async function loadDemoCompany(server: LocalServer) {
   await planNextWeek(demo);
   await planRotation(demo);
   await addKiosk(demo);
+  await allowWorkAtHome(demo);
   await giveRoles(demo);
   await correctAnAddress(demo);
 

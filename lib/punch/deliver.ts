@@ -49,7 +49,10 @@ export async function deliver(session: Session, punch: QueuedPunch, isAttended: 
     await rememberPunch(session, answer);
     if (answer.status === 'accepted') await removeQueued(punch.id);
     else if (answer.status === 'pending_sync') await amendQueued(punch.id, { holdUp: 'checking' });
-    else await amendQueued(punch.id, { refusal: { why: whyNotCounted(answer) } });
+    else
+      await amendQueued(punch.id, {
+        refusal: { why: whyNotCounted(answer), standing: answer.withHr ? 'with_hr' : undefined },
+      });
     return { answer };
   } catch (error) {
     const holdUp = holdUpOf(error);

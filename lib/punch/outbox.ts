@@ -1,12 +1,12 @@
 import { isBrowser } from '@/lib/device/identity';
 import { belongsTo, type Owner } from '@/lib/owner';
 import type { Session } from '@/shared/api/auth';
-import type { Punch } from '@/shared/api/punches';
+import type { Punch, PunchStanding } from '@/shared/api/punches';
 import { type KeptPunch, punchQueue } from './queue';
 import type { PreparedPunch } from './send';
 
 export const HOLD_UPS = {
-  offline: 'The server can’t be reached. It will be sent when you are back online.',
+  offline: 'The server can’t be reached, so it is not sent yet.',
   busy: 'The server is busy. It will be sent again shortly.',
   signed_out: 'Your session had ended. It will be sent again shortly.',
   fault: 'It could not be sent. It will be tried again shortly.',
@@ -18,8 +18,8 @@ export interface QueuedPunch extends Omit<PreparedPunch, 'photos'>, KeptPunch {
   owner: Owner;
   /** Why the last try left it waiting. */
   holdUp?: keyof typeof HOLD_UPS;
-  /** Why it didn't count. It then stays, and is not sent again, until the employee dismisses it. */
-  refusal?: { why: string; mayRetry?: boolean };
+  /** Why it didn't count. It then stays, and is not sent again, until it is made good or the employee dismisses it. */
+  refusal?: { why: string; mayRetry?: boolean; mayAppeal?: boolean; standing?: Exclude<PunchStanding, 'settled'> };
 }
 
 type Timed = Pick<QueuedPunch, 'id' | 'facts' | 'clock'>;

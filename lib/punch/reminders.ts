@@ -5,6 +5,8 @@ import { instantOfMinute, type Minute, minuteOf } from '@/shared/company-time';
 import { formatTime } from '@/shared/format';
 import { type ClockDay, expectedHoursOf, punchStateAt } from '@/shared/punch-state';
 import { trueNow, useClockSync } from './clock-sync';
+import { deadlineReminders } from './deadline';
+import { useOutbox } from './outbox';
 
 /** Early enough to clock in on time. */
 const LEAD_MIN = 5;
@@ -31,7 +33,7 @@ const toClockOut = (day: ClockDay, end: Minute): Reminder => ({
 /** One before each stay at work that is expected, and one at the end of the stay that is under way. */
 function remindersFor(timeClock: TimeClock, now: number): Reminder[] {
   const state = punchStateAt(timeClock, now);
-  const reminders = state.days.flatMap((day) => {
+  return state.days.flatMap((day) => {
     const stays = expectedHoursOf(day);
     const underWay = state.isIn && day === state.day ? stays.find(([, end]) => end > minuteOf(now)) : undefined;
     return stays.flatMap((stay) => {
@@ -39,13 +41,17 @@ function remindersFor(timeClock: TimeClock, now: number): Reminder[] {
       return timeClock.faceEnrolled ? toClockIn(day, stay[0]) : [];
     });
   });
-  return reminders.filter(({ at }) => at > now);
 }
 
-/** The phone rings by its own clock, however wrong that is. */
-export function scheduleReminders(timeClock: TimeClock) {
+/** The phone rings by its own clock, however wrong that is. Unsent punches outlast a session, and so do their reminders. */
+export function scheduleReminders(timeClock: TimeClock | undefined) {
   const { skewMs } = useClockSync.getState();
+  const now = trueNow();
+  const reminders = [
+    ...(timeClock ? remindersFor(timeClock, now) : []),
+    ...deadlineReminders(useOutbox.getState().queued, now),
+  ];
   return notifications.setReminders(
-    remindersFor(timeClock, trueNow()).map((each) => ({ ...each, at: each.at + skewMs })),
+    reminders.filter(({ at }) => at > now).map((each) => ({ ...each, at: each.at + skewMs })),
   );
 }

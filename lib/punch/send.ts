@@ -54,6 +54,19 @@ const watchers = new Map<string, () => boolean>();
 /** By punch id: whether its sender could still be asked for a head turn. It outlasts the wait for the answer. */
 const attenders = new Map<string, () => boolean>();
 
+const REFUSAL_NOTICES = {
+  open: {
+    in: 'Your clock-in was not counted',
+    out: 'Your clock-out was not counted',
+    advice: 'You can file a missed punch.',
+  },
+  with_hr: {
+    in: 'Your clock-in is waiting for HR',
+    out: 'Your clock-out is waiting for HR',
+    advice: 'It counts if HR accepts it.',
+  },
+};
+
 async function deliverAndTell(session: Session, id: string): Promise<Delivery> {
   const punch = await findQueued(id);
   if (!punch || punch.refusal) return {};
@@ -62,12 +75,13 @@ async function deliverAndTell(session: Session, id: string): Promise<Delivery> {
   if (watchers.get(id)?.() || (delivery.answer?.turnAsked && isAttended())) return delivery;
   if (delivery.answer) void refreshAll();
   const refusal = (await findQueued(id))?.refusal;
-  if (refusal)
-    await notifications.show({
-      title: `Your clock-${punch.facts.type} was not counted`,
-      body: `${formatInstant(trueTimeOf(punch))}: ${refusal.why} You can file a missed punch.`,
-      subject: { kind: 'outbox' },
-    });
+  if (!refusal) return delivery;
+  const notice = REFUSAL_NOTICES[refusal.standing === 'with_hr' ? 'with_hr' : 'open'];
+  await notifications.show({
+    title: notice[punch.facts.type],
+    body: `${formatInstant(trueTimeOf(punch))}: ${refusal.why} ${notice.advice}`,
+    subject: { kind: 'outbox' },
+  });
   return delivery;
 }
 

@@ -25,6 +25,7 @@ import { payroll } from './payroll';
 import { privacy } from './privacy';
 import { profile } from './profile';
 import { punchesFeature } from './punches';
+import { remoteWork } from './remote-work';
 import { reports } from './reports';
 import { requestsFeature } from './requests';
 import { schedules } from './schedules';
@@ -59,6 +60,7 @@ export const features: Feature[] = [
   privacy,
   profile,
   punchesFeature,
+  remoteWork,
   reports,
   requestsFeature,
   schedules,

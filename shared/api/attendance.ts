@@ -14,6 +14,7 @@ import {
 } from '@/shared/contract/fields';
 import { listQuery, pageOf } from '@/shared/contract/records';
 import { nothing, route } from '@/shared/contract/route';
+import { REMOTE_PLACES } from '@/shared/remote-work';
 import { DAY_OFFSETS } from './requests';
 import { listedPerson, peopleFilter } from './roster';
 import { clocking, cutoff, DAY_DECISIONS, dayDetail, EXCEPTIONS, timeRecord } from './time-records';
@@ -207,6 +208,8 @@ export const attendanceApi = {
         presence: oneOf(PRESENCES),
         clockedIn: z.boolean(),
         firstIn: instant.nullable(),
+        /** Of the day's latest punch. */
+        remotePlace: oneOf(REMOTE_PLACES).nullable(),
         lateMin: z.number(),
       }),
     ),

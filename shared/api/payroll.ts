@@ -45,6 +45,7 @@ export const draftChanges = z.array(
 export type DraftChange = z.output<typeof draftChanges>[number];
 
 export const PROBLEM_KINDS = {
+  waiting_punch: 'Punches waiting for review',
   missing_punch: 'Missing punches',
   clocked_in: 'Still clocked in',
   stray_punch: 'Punches that fit no shift',

@@ -1,12 +1,14 @@
 import { z } from 'zod';
 import { SEES_TIME } from '@/shared/access';
-import { id, instant, oneOf, queryNumber, reason, withId } from '@/shared/contract/fields';
+import { codesOf } from '@/shared/collections';
+import { anyInstant, id, instant, oneOf, queryNumber, reason, withId } from '@/shared/contract/fields';
 import { asSeen, listQuery, pageOf, version } from '@/shared/contract/records';
 import { nothing, route } from '@/shared/contract/route';
 import { headTurn } from './face-check';
 import { mediaUrl } from './media';
 import { place } from './offices';
-import { punch, PUNCH_SOURCES, PUNCH_STATUSES, REJECT_REASONS } from './punches';
+import { punch, PUNCH_SOURCES, PUNCH_STATUSES, REJECT_REASONS, type RejectReason } from './punches';
+import { undoable, UNDONE_WITH } from './undo';
 
 export const REVIEW_MARKS = {
   appealed: { label: 'Sent to HR', meaning: 'The employee says that this punch should count.' },
@@ -37,6 +39,10 @@ export const REVIEW_MARKS = {
 };
 export type ReviewMark = keyof typeof REVIEW_MARKS;
 
+/** A punch that was rejected for its age needs no mark that says the same. */
+export const marksToShow = ({ marks, rejectReason }: { marks: ReviewMark[]; rejectReason: RejectReason | null }) =>
+  marks.filter((mark) => mark !== 'sent_late' || rejectReason !== 'too_old');
+
 export const OFTEN_REFUSED = { times: 3, days: 30 };
 
 const REVIEWS_PUNCHES = ['time', 'selfies'] as const;
@@ -52,6 +58,10 @@ const punchDetail = listedPunch.extend({
   version,
   receivedAt: instant,
   kioskName: z.string().nullable(),
+  /** What the phone's own clock showed. */
+  capturedAt: anyInstant.nullable(),
+  /** Only for one that was rejected for its age or clock: what the checks of its place and face found. */
+  otherChecks: z.enum(['passed', 'waiting', ...codesOf(REJECT_REASONS)]).nullable(),
   note: z.string().nullable(),
   /** The caller may not see this person's selfies and places, so `distanceM` and all that follows are blank. */
   evidenceWithheld: z.boolean(),
@@ -63,6 +73,7 @@ const punchDetail = listedPunch.extend({
   faceScore: z.number().nullable(),
   liveness: z.number().nullable(),
   fix: z.object({ ...place, accuracyM: z.number() }).nullable(),
+  /** At home it is the home zone. For a punch made anywhere, it is the nearest of their offices. */
   office: z.object({ ...place, name: z.string(), radiusM: z.number() }).nullable(),
   /** At an office that the caller doesn't look after, so `fix` and `office` are blank. */
   madeElsewhere: z.boolean(),
@@ -164,5 +175,36 @@ export const punchReviewApi = {
     summary: 'Let a reviewed punch stand as it is',
     input: asSeen,
     output: nothing,
+  }),
+};
+
+/** Punches that reached the server after more than 24 hours, as after an outage, and wait for review. */
+export const latePunchApi = {
+  summary: route({
+    method: 'GET',
+    path: '/admin/punch-review/late',
+    scope: 'admin',
+    permission: UNDONE_WITH.late_punches,
+    summary: 'Count the punches that arrived too late',
+    input: nothing,
+    output: z.object({
+      /** Those whose place and face passed. */
+      passed: z
+        .object({ punches: z.number(), people: z.number(), firstAt: instant, lastAt: instant, receivedBy: instant })
+        .nullable(),
+      beingChecked: z.number(),
+      notPassed: z.number(),
+    }),
+  }),
+  /** Takes all whose place and face passed, or those of them that had arrived by `receivedBy`. */
+  accept: route({
+    method: 'POST',
+    path: '/admin/punch-review/late/accept',
+    scope: 'admin',
+    permission: UNDONE_WITH.late_punches,
+    summary: 'Accept late punches',
+    input: z.object({ reason, receivedBy: instant.optional() }),
+    output: undoable.extend({ accepted: z.number() }),
+    slow: true,
   }),
 };

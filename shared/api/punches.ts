@@ -214,12 +214,21 @@ const timeClock = z.object({
   anywhere: z.array(z.object({ allowsBrowser: z.boolean(), ...placeTerms })).optional(),
   /** The caller is a browser outside the device limit, and can't punch until a device is released. */
   waitsForPlace: z.literal(true).optional(),
+  /** They may work at home, and have no home zone yet. */
+  lacksHomeZone: z.boolean().optional(),
   hiredOn: calendarDate.optional(),
   separatedOn: calendarDate.nullish(),
   days: z.array(clockDay),
   punches: z.array(ownPunch),
 });
 export type TimeClock = z.input<typeof timeClock>;
+
+/**
+ * `settled`: HR accepted or voided it, or another punch or an approved request has made it good. `filed`: such a request
+ * is pending. `punched_later`: they clocked in again, too late to make up for it.
+ */
+const punchStanding = z.enum(['open', 'with_hr', 'filed', 'punched_later', 'settled']);
+export type PunchStanding = z.output<typeof punchStanding>;
 
 export const punchApi = {
   timeClock: route({
@@ -238,6 +247,14 @@ export const punchApi = {
     input: submission,
     output: punchAnswer,
     idempotentById: true,
+  }),
+  standing: route({
+    method: 'GET',
+    path: '/punches/:id/standing',
+    scope: 'mobile',
+    summary: 'Read what has become of an own punch that was refused',
+    input: punch.pick({ id: true, type: true, at: true }),
+    output: z.object({ standing: punchStanding, mayAppeal: z.boolean() }),
   }),
   enter: route({
     method: 'POST',

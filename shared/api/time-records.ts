@@ -98,9 +98,14 @@ export const cutoff = z.object({
   next: calendarDate.nullable(),
 });
 
+/** `appeal` says where a rejected punch stands that was sent to HR. */
+const dayPunch = punch.extend({ appeal: z.enum(['waiting', 'declined']).nullable() });
+
 const timeSheet = cutoff.extend({
   /** False until the employee has an accepted punch or an approved request. */
   started: z.boolean(),
+  /** Until then, their latest rejected punches, which no listed day leads to. */
+  rejected: z.array(dayPunch.omit({ distanceM: true })),
   days: z.array(timeRecord),
   /** Someone who has never had a shift has no days, so their punches count on none. */
   punchesWithoutShift: z.array(clocking),
@@ -139,8 +144,7 @@ export const ADDED_BY = {
 export const dayDetail = timeRecord.extend({
   /** Its window has opened. */
   begun: z.boolean(),
-  /** `appeal` says where a rejected punch stands that was sent to HR. */
-  punches: z.array(punch.extend({ appeal: z.enum(['waiting', 'declined']).nullable() })),
+  punches: z.array(dayPunch),
   /** The punches that count though nobody clocked. */
   added: z.array(clocking.extend({ by: oneOf(ADDED_BY) })),
   /** Those of `punches` that fit no shift. */

@@ -24,6 +24,8 @@ export const UNDO_KINDS = {
   roster_copy: 'roster copy',
   rotation: 'rotation',
   early_payment: 'early payment',
+  remote_work: 'change of remote work',
+  late_punches: 'acceptance of late punches',
 };
 export type UndoKind = keyof typeof UNDO_KINDS;
 
@@ -45,6 +47,8 @@ export const UNDONE_WITH: Record<UndoKind, Needed> = {
   roster_copy: 'roster',
   rotation: 'roster',
   early_payment: 'pay',
+  remote_work: ['people', 'time'],
+  late_punches: 'time',
 };
 
 /** Part of the reply of a write that can be undone. It is null if the write changed nothing. An import's is its file's id. */

@@ -16,18 +16,18 @@ import { employeeFilters, NEED_MET_WITH, NEEDS, RATE_KINDS, restDays } from './e
 import { undoable, UNDONE_WITH } from './undo';
 
 /** Those who match the filters. `count` is how many HR saw, so that a list that has changed since is refused. */
-const people = employeeFilters.extend({
+export const chosenPeople = employeeFilters.extend({
   search: listQuery.shape.search,
   only: z.array(id).max(2000).optional(),
   except: z.array(id).max(2000).optional(),
   count: wholeNumber(1, 50_000),
 });
-export type ChosenPeople = z.output<typeof people>;
+export type ChosenPeople = z.output<typeof chosenPeople>;
 
 /** What is left empty stays as it is. */
 const bulkChange = z
   .object({
-    people,
+    people: chosenPeople,
     shiftId: optional(id),
     restDays: restDays.default([]),
     officeIds: z.array(id).max(500).default([]),
@@ -107,7 +107,7 @@ export const workforceApi = {
     scope: 'admin',
     permission: NEED_MET_WITH.invitation,
     summary: 'Invite employees',
-    input: z.object({ people }),
+    input: z.object({ people: chosenPeople }),
     output: outcome,
     slow: true,
   }),

@@ -1,5 +1,6 @@
 import { EXEMPTION_GROUNDS, type ExemptionGround } from '@/shared/api/contributions';
 import { LINE_NAMES, type LineCode } from '@/shared/api/payslips';
+import { PUNCH_TYPES, type PunchType, REJECT_REASONS, type RejectReason } from '@/shared/api/punches';
 import { REQUEST_TYPES } from '@/shared/api/requests';
 import { EXCEPTIONS } from '@/shared/api/time-records';
 import type { CalendarDate } from '@/shared/calendar';
@@ -26,6 +27,8 @@ const FINDINGS = {
   exception: (exception: keyof typeof EXCEPTIONS) => EXCEPTIONS[exception],
   in_since: (time: ClockTime) => `In since ${formatClock(time)}`,
   punch_times: (...times: ClockTime[]) => times.map(formatClock).join(', '),
+  punch: (type: PunchType, time: ClockTime, reason: RejectReason | null) =>
+    `${PUNCH_TYPES[type]}, ${formatClock(time)}\n${reason ? REJECT_REASONS[reason].label : 'Not checked'}`,
   duration: (minutes: number) => formatMinutes(minutes),
   request: (type: keyof typeof REQUEST_TYPES) => REQUEST_TYPES[type],
   on_leave: (start: CalendarDate, end: CalendarDate) => `On leave ${formatRange({ start, end })}`,

@@ -93,7 +93,7 @@ test('an office’s pin is dragged with no tile server, and neither Back nor a r
   await press(page, 'Offices');
   await page.getByRole('row', { name: /Makati/ }).click();
   await page
-    .getByRole('button', { name: 'The office' })
+    .getByRole('button', { name: 'Middle of the zone' })
     .dragTo(page.getByLabel('Map of the zone'), { targetPosition: { x: 500, y: 130 }, steps: 4 });
   await expect(page.getByLabel('Longitude')).not.toHaveValue(String(office.lng));
 

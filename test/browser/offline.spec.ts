@@ -40,7 +40,7 @@ test('Acceptance 4: a punch in airplane mode outlasts an offline reload, and is 
   await phone.reload();
   await expect(punchState(phone)).toHaveText('In');
   await press(phone, /1 punch waiting/);
-  await see(phone, /It counts if it arrives by Tue, 2 Jun, 7:5\d AM/);
+  await see(phone, /Open Tapat with a signal by Tue, 2 Jun, 7:5\d AM/);
   expect(await storedPunches(server)).toEqual([]);
 
   await phone.context().setOffline(false);

@@ -44,6 +44,12 @@ export function employeeRoutes({
     'enrolmentApi.offer': [photosOwner, { photoUrl: unusedPhotos.reference, consent: true }],
     'punchApi.timeClock': [self],
     'punchApi.submit': [photosOwner, honestSubmission(world.office, world.now, unusedPhotos.selfie)],
+    'punchApi.standing': [self, { id: world.rejected.id, type: 'in', at: world.rejected.at }],
+    'remoteWorkApi.mine': [self],
+    'homeZoneApi.offer': [
+      { ...only('owner'), refusals: [403, 409] },
+      { lat: 14.6, lng: 121.1, accuracyM: 20 },
+    ],
     'punchReviewApi.appeal': [only('owner'), { id: world.rejected.id }],
     'timeRecordApi.mine': [self],
     'timeRecordApi.myDay': [self, { date: '2026-07-01' }],

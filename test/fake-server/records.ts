@@ -105,7 +105,11 @@ export function answerFromRecords(on: On, records: ReturnType<typeof newRecords>
     }
     return { ...punches.find((punch) => punch.id === id)!, turnAsked: null };
   });
-  on(timeRecordApi.mine, (_, session) => ({ started: own(session).punches.length > 0 }));
+  on(timeRecordApi.mine, (_, session) => ({ started: own(session).punches.length > 0, rejected: [] }));
+  on(punchApi.standing, ({ id }, session) => {
+    const { status } = own(session).punches.find((punch) => punch.id === id) ?? {};
+    return { standing: status === 'accepted' ? 'settled' : 'open', mayAppeal: status === 'rejected' };
+  });
 
   on(requestApi.mine, (_, session) => pageOf(own(session).requests));
   on(requestApi.file, ({ type, dateFrom, reason }, session) => {

@@ -1,5 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
 import { act, cleanupAsync, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import * as Notifications from 'expo-notifications';
 import { AppState } from 'react-native';
 import { preparePunch, sendPunch, sendWaitingPunches } from '@/lib/punch/send';
 import { queryClient, refreshAll } from '@/lib/query-client';
@@ -16,7 +17,7 @@ async function punchOffline(options = {}) {
   await see('Hello, Ana');
   server.setMode('unreachable');
   const punch = await act(() => sendPunch(preparePunch(...punchMade('in', options))));
-  await see(/It will be sent when you are back online/);
+  await see(/Open Tapat with a signal by Tue, 2 Jun, 9:0\d AM/);
   return punch;
 }
 
@@ -27,7 +28,7 @@ test('the app opens offline as it was, with its waiting punch, which goes on rec
   openApp();
   for (const text of ['Hello, Ana', 'In', 'Makati', 'Clock Out']) await see(text);
   await press(/1 punch waiting/);
-  await see(/It counts if it arrives by/);
+  await see(/it is not sent yet/);
   await act(sendWaitingPunches);
 
   server.setMode('normal');
@@ -92,6 +93,47 @@ test('More opens offline, and asks before signing out with a punch waiting', asy
   await see('Sign out with 1 punch waiting?');
   await press('Sign out anyway');
   await see('1 punch not sent yet');
+});
+
+/** Those that are set now, as `date time title`. */
+function remindersSet() {
+  const cleared = jest.mocked(Notifications.cancelAllScheduledNotificationsAsync).mock.invocationCallOrder.at(-1);
+  const { calls, invocationCallOrder } = jest.mocked(Notifications.scheduleNotificationAsync).mock;
+  return calls
+    .filter(([{ trigger }], index) => trigger?.date && invocationCallOrder[index] > cleared)
+    .map(([{ trigger, content }]) => `${dateAt(trigger.date)} ${clockAt(trigger.date).slice(0, 2)}h ${content.title}`);
+}
+const BEFORE_THE_DEADLINE = ['2026-06-01 21h', '2026-06-02 08h'].map(
+  (time) => `${time} Your clock-in has not been sent`,
+);
+
+test('a punch that waits has reminders before its deadline, which go once it is sent', async () => {
+  await punchOffline();
+  await waitFor(() => expect(remindersSet()).toEqual(BEFORE_THE_DEADLINE));
+  server.setMode('normal');
+  await comeToForeground();
+  await waitFor(() => expect([server.records.ana.punches.length, remindersSet()]).toEqual([1, []]));
+});
+
+test('a phone that HR released shows the time of its waiting punch, and still reminds of it', async () => {
+  await punchOffline();
+  server.records.sessions.clear();
+  server.setMode('normal');
+  await comeToForeground();
+  await see(/^Clock In: Mon, 1 Jun, 9:0\d AM$/);
+  await see(/file these times there as missed punches/);
+  await waitFor(() => expect(remindersSet()).toEqual(BEFORE_THE_DEADLINE));
+});
+
+test('Home’s warning calms down once a missed punch is filed, and goes when it is approved', async () => {
+  await queueRejectedPunch();
+  server.on(punchApi.standing, () => ({ standing: 'filed' }));
+  await act(refreshAll);
+  await see(/Your request for that time is waiting for approval/);
+  expect(screen.queryByRole('button', { name: 'File missed punch' })).toBeNull();
+  server.on(punchApi.standing, () => ({ standing: 'settled' }));
+  await act(refreshAll);
+  await waitFor(() => expect(screen.queryAllByText(/not counted/)).toHaveLength(0));
 });
 
 test('a queued punch that the server refuses stays, with its reason, and can be sent again', async () => {

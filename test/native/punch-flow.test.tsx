@@ -117,7 +117,9 @@ describe('a selfie that doesn’t match', () => {
     for (const button of ['Submit', 'Back']) await press(button);
     server.setMode('normal');
     await see(/Your clock-in of .* was not counted/);
-    await waitFor(() => expect(scheduleNotificationAsync).toHaveBeenCalledTimes(1));
+    const shownAtOnce = () =>
+      jest.mocked(scheduleNotificationAsync).mock.calls.filter(([{ trigger }]) => !trigger?.date);
+    await waitFor(() => expect(shownAtOnce()).toHaveLength(1));
     expect(await loadOutbox()).toMatchObject([{ refusal: { why: 'Face mismatch.' } }]);
   });
 });
@@ -203,4 +205,22 @@ test('with no shift, the result of a punch and then Home say that it won’t cou
   await press('Done');
   await see('Clock Out');
   await see(/^You have no shift/);
+});
+
+test('an office and an exemption that HR gave after Home opened hold for the very next punch', async () => {
+  const timeClock = { faceEnrolled: true, anywhere: [], days: [], punches: [] };
+  server.on(punchApi.timeClock, () => ({ ...timeClock, offices: [{ ...OFFICE, name: 'Cebu', lat: 10.3 }] }));
+  openAtOffice();
+  await see('Cebu');
+  server.on(punchApi.timeClock, () => ({ ...timeClock, offices: [OFFICE], faceExempt: true }));
+  await press('Clock In');
+  await see('No selfie needed');
+});
+
+test('the preview says which time counts, and warns once a clock-out’s minute has passed', async () => {
+  openAtOffice();
+  for (const button of ['Clock out instead', 'Take selfie']) await press(button);
+  await see(/^Your clock-out counts at 9:0\d AM$/);
+  jest.setSystemTime(Date.parse('2026-06-01T09:30:00+08:00'));
+  await see(/Retake it to clock out at 9:3\d AM/);
 });

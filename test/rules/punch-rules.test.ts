@@ -94,4 +94,13 @@ describe('a punch’s time', () => {
       'clock_changed',
     ],
   ])('%s', (_name, readings, result) => expect(judge(readings)).toBe(result));
+
+  test.each([
+    ['keeps its own time', at('07:55'), '07:55'],
+    ['has its arrival’s if its own is still to come', at('17:00'), '12:30'],
+    ['has its arrival’s if the clock went back by years', at('07:55', '2000-01-01'), '12:30'],
+  ])('one from a changed clock %s', (_name, captured, time) => {
+    const clock = { queuedAt: captured, sentAt: captured, skewMs: 0, syncedAt: at('07:00') };
+    expect(judgePunchTime(captured, clock, at('12:30'))).toEqual({ at: at(time), refusal: 'clock_changed' });
+  });
 });

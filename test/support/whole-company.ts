@@ -1,4 +1,4 @@
-import { computeDraft, findPeriodId, runPayroll, uploadJpeg } from '@/dev/company/steps';
+import { computeDraft, findPeriodId, honestSubmission, runPayroll, uploadJpeg } from '@/dev/company/steps';
 import { findLookalikes } from '@/server/features/enrolment/lookalikes';
 import { LAW } from '@/server/rules/statutory/tables';
 import { apiKeyApi, roleApi } from '@/shared/api/access';
@@ -27,6 +27,7 @@ import { payrollApi } from '@/shared/api/payroll';
 import { payslipApi } from '@/shared/api/payslips';
 import { privacyApi } from '@/shared/api/privacy';
 import { punchReviewApi } from '@/shared/api/punch-review';
+import { homeZoneApi, remoteWorkApi } from '@/shared/api/remote-work';
 import { reportApi } from '@/shared/api/reports';
 import { requestApi } from '@/shared/api/requests';
 import { rosterApi } from '@/shared/api/roster';
@@ -236,6 +237,17 @@ async function addTerminal(server, basics) {
   return { id: terminal.id };
 }
 
+/** The owner works at home and has sent a new place, and a punch of theirs arrived two days late. */
+async function workRemotely(server, { hr, office }, { owner }) {
+  const home = { lat: 14.676543, lng: 121.043789 };
+  await hr(remoteWorkApi.allow, { people: { only: [owner.id], count: 1 }, place: 'home', allowsBrowser: false });
+  await hr(homeZoneApi.set, { id: owner.id, ...home, radiusM: 80 });
+  await owner.call(homeZoneApi.offer, { ...home, accuracyM: 12 });
+  const { capturedAt, clock } = honestSubmission(office, manila('2026-06-29 07:50'), undefined, server.clock.now());
+  await owner.punch({ capturedAt, clock });
+  return (await hr(homeZoneApi.offered, {})).rows[0];
+}
+
 /** A small company with every kind of record, on 1 July 2026, with the second cutoff of June in draft. Most are the owner's. */
 export async function buildWholeCompany(server) {
   const basics = await setUpCompany(server, { office: { wageTier: 'highest' } });
@@ -245,9 +257,10 @@ export async function buildWholeCompany(server) {
   const cash = await approveCashRequests(basics, people);
   const waiting = await leaveWorkWaiting(basics, people);
   const terminal = await addTerminal(server, basics);
+  const offeredHome = await workRemotely(server, basics, people);
   const draft = { id: await findPeriodId(basics.hr, basics.payGroup.id, '2026-06-16') };
   await computeDraft(basics.hr, draft.id);
   await findLookalikes.run(server.context);
   const [lookalike] = (await basics.hr(enrolmentApi.lookalikes, {})).rows;
-  return { ...basics, ...people, ...paid, ...waiting, spare, cash, terminal, draft, lookalike };
+  return { ...basics, ...people, ...paid, ...waiting, spare, cash, terminal, draft, offeredHome, lookalike };
 }

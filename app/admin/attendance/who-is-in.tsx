@@ -2,12 +2,15 @@ import { type StaticScreenProps, useNavigation } from '@react-navigation/native'
 import { PagedTable } from '@/components/records/paged-table';
 import { PresencePill } from '@/components/time/presence-pill';
 import { Chips, optionsOf } from '@/components/ui/chips';
+import { Row } from '@/components/ui/layout';
+import { Pill } from '@/components/ui/pill';
 import { Screen } from '@/components/ui/screen';
 import { LIVE, useApi } from '@/hooks/use-api';
 import { useScreenParams } from '@/hooks/use-screen-params';
 import { attendanceApi, type Presence, PRESENCES } from '@/shared/api/attendance';
 import { dashboardApi } from '@/shared/api/dashboard';
 import { formatHours, formatTime } from '@/shared/format';
+import { REMOTE_PLACES } from '@/shared/remote-work';
 
 // A day seldom becomes an absence before it is over, so those few are listed under "Not in".
 const GROUPS = optionsOf(PRESENCES).filter(({ value }) => value !== 'absent');
@@ -57,7 +60,15 @@ export function WhoIsInScreen({ route }: StaticScreenProps<{ presence?: Presence
         }}
         columns={[
           { title: 'Name', cell: ({ name }) => name },
-          { title: 'Status', cell: (row) => <PresencePill presence={row.presence} lateMin={row.lateMin} /> },
+          {
+            title: 'Status',
+            cell: (row) => (
+              <Row wrap gap={4}>
+                <PresencePill presence={row.presence} lateMin={row.lateMin} />
+                {row.remotePlace && <Pill tone="info" label={REMOTE_PLACES[row.remotePlace]} />}
+              </Row>
+            ),
+          },
           { title: 'Shift', cell: ({ shift }) => formatHours(shift) },
           {
             title: 'Clocked in',

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useUndoNotice } from '@/app/admin/audit/use-undo-notice';
 import { OfficesField } from '@/app/admin/common-fields';
+import { RemoteWorkButton } from '@/app/admin/remote-work/arrangement-dialog';
 import { IfAllowed } from '@/components/access';
 import { FormDialog } from '@/components/form/form-dialog';
 import { ChipsField, DateField, RecordField } from '@/components/form/picked-fields';
@@ -15,6 +16,7 @@ import { call } from '@/lib/api';
 import { showDone, showError } from '@/lib/notices';
 import { RATE_KINDS } from '@/shared/api/employees';
 import { payGroupApi } from '@/shared/api/pay-groups';
+import { remoteWorkApi } from '@/shared/api/remote-work';
 import { shiftApi } from '@/shared/api/shifts';
 import { type ChosenPeople, workforceApi } from '@/shared/api/workforce';
 import { countOf } from '@/shared/format';
@@ -116,6 +118,9 @@ export function BulkActions(props: Props) {
     <>
       <IfAllowed to={workforceApi.invite}>
         <InviteButton {...props} />
+      </IfAllowed>
+      <IfAllowed to={remoteWorkApi.allow}>
+        <RemoteWorkButton inBulk {...props} />
       </IfAllowed>
       <IfAllowed to={workforceApi.change}>
         <Button size="small" icon="create-outline" label="Change" onPress={() => setChanging(true)} />

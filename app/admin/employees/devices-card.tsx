@@ -16,7 +16,8 @@ export function DevicesCard({ employeeId }: { employeeId: string }) {
   const release = useAction((id: string) => call(deviceApi.release, { id }), {
     confirm: {
       title: 'Release this device?',
-      message: 'It is signed out at once, and another can take its place.',
+      message:
+        'It is signed out at once, and another can take its place. They are told. Any punch that it has not sent must then be filed as a missed punch.',
       action: 'Release',
       destructive: true,
     },

@@ -5,6 +5,7 @@ import { useAccess } from '@/hooks/use-access';
 import type { RowOf } from '@/hooks/use-api';
 import { SEES_PAY } from '@/shared/access';
 import { employeeApi, employeeFilters, formatRate } from '@/shared/api/employees';
+import { remoteWorkApi } from '@/shared/api/remote-work';
 import { workforceApi } from '@/shared/api/workforce';
 import { BulkActions } from './bulk-actions';
 import { DEACTIVATION } from './deactivation';
@@ -31,7 +32,7 @@ export function EmployeesScreen({ route }: StaticScreenProps<Filters | undefined
       filters={filters}
       toolbar={<EmployeeFilterBar filters={filters} />}
       bulkActions={
-        passes([workforceApi.change, workforceApi.invite])
+        passes([workforceApi.change, workforceApi.invite, remoteWorkApi.allow])
           ? (selected, clear) => <BulkActions people={{ ...filters, ...selected }} onDone={clear} />
           : undefined
       }

@@ -1,3 +1,4 @@
+import { RemoteWorkCard } from '@/app/admin/remote-work/remote-work-card';
 import { EmployeeDocuments } from '@/app/admin/reports/employee-documents';
 import { IfAllowed } from '@/components/access';
 import { Banner } from '@/components/ui/banner';
@@ -57,6 +58,7 @@ export function EmployeeOverview({ employee }: EmployeeProps) {
             <IfAllowed to={deviceApi.ofEmployee}>
               <DevicesCard employeeId={id} />
             </IfAllowed>
+            {!archived && <RemoteWorkCard id={id} />}
             <EmployeeDocuments id={id} separatedOn={separatedOn} />
             <IfAllowed to={[employeeApi.archive, workforceApi.invite]}>
               <StandingCard employee={employee} />

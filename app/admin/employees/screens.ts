@@ -1,3 +1,4 @@
+import { HomeZoneScreen } from '@/app/admin/remote-work/home-zone';
 import type { Section } from '@/app/admin/section';
 import { EmployeeScreen } from './employee';
 import { EmployeeFormScreen } from './employee-form';
@@ -10,6 +11,7 @@ export const employeeScreens = {
   Employees: { screen: EmployeesScreen, linking: 'hr/employees' },
   Employee: { screen: EmployeeScreen, linking: 'hr/employee/:id' },
   EmployeeForm: { screen: EmployeeFormScreen, linking: 'hr/employees/edit/:id?' },
+  HomeZone: { screen: HomeZoneScreen, linking: 'hr/employee/:id/home-zone' },
   Separate: { screen: SeparateScreen, linking: 'hr/employee/:id/separate' },
   Rehire: { screen: RehireScreen, linking: 'hr/employee/:id/rehire' },
   Transfer: { screen: TransferScreen, linking: 'hr/employee/:id/transfer' },

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useOfferedHomeCount } from '@/app/admin/remote-work/offered-homes';
 import { Card } from '@/components/ui/card';
 import type { IconName } from '@/components/ui/icon';
 import { Badge, Pill } from '@/components/ui/pill';
@@ -11,6 +12,7 @@ import { cashReleaseApi } from '@/shared/api/cash-requests';
 import type { Dashboard } from '@/shared/api/dashboard';
 import { type Need, NEEDS } from '@/shared/api/employees';
 import { unmatchedKioskPunchApi } from '@/shared/api/kiosks';
+import { latePunchApi } from '@/shared/api/punch-review';
 import { signInAssistApi } from '@/shared/api/sign-in-assists';
 import { type ListedTerminal, terminalApi } from '@/shared/api/terminals';
 import { MINUTE_MS } from '@/shared/calendar';
@@ -82,6 +84,8 @@ export function Attention({ needs, waiting, sssBenefits }: Pick<Dashboard, 'need
     return { title, detail, icon: 'finger-print', color: 'rose', count: sumOf(terminals, countAt), onPress };
   }
   const unmatched = useApiIfAllowed(unmatchedKioskPunchApi.list, { limit: 1 }).data;
+  const latePunches = useApiIfAllowed(latePunchApi.summary, {}).data?.passed;
+  const offeredHomes = useOfferedHomeCount();
   const openPhotos = () => navigate('PunchReview', { tab: 'photos' });
   const openBenefits = () => navigate('SssBenefits');
   const all: Item[] = [
@@ -91,6 +95,14 @@ export function Attention({ needs, waiting, sssBenefits }: Pick<Dashboard, 'need
     need('bank_account', 'card', 'rose', 'The bank can’t pay them'),
     ofTerminals('Silent terminals', 'Their punches aren’t arriving', ({ isSilent }) => Number(isSilent)),
     ofTerminals('Terminal punches waiting', 'Unpaid until you match or accept them', (terminal) => terminal.waiting),
+    {
+      title: 'Punches that arrived too late',
+      detail: 'Unpaid until you accept them',
+      icon: 'cloud-offline',
+      color: 'rose',
+      count: latePunches?.punches ?? 0,
+      onPress: () => navigate('LatePunches'),
+    },
     stranded('Allowances', 'Unpayable earnings', 'Date them again, or delete them', unpayable?.earnings),
     stranded('Adjustments', 'Unpayable adjustments', 'No payslip is left for them', unpayable?.adjustments),
     stranded('Deductions', 'Uncollectable deductions', 'Record a payment, or stop them', unpayable?.deductions),
@@ -131,6 +143,14 @@ export function Attention({ needs, waiting, sssBenefits }: Pick<Dashboard, 'need
       onPress: () => navigate('PunchReview', { tab: 'numbers' }),
     },
     queue('photos', 'camera', 'Photos to approve', 'Sent in by employees', openPhotos),
+    {
+      title: 'Homes to approve',
+      detail: 'Sent in by people who work at home',
+      icon: 'home',
+      color: 'gold',
+      count: offeredHomes,
+      onPress: () => navigate('PunchReview', { tab: 'homes' }),
+    },
     queue('lookalikes', 'people', 'Faces that look alike', 'One person may be enrolled twice', openPhotos),
     {
       title: 'Sign-ins to confirm',

@@ -8,14 +8,10 @@ import { RecordForm, type RecordValues } from '@/components/records/record-form'
 import { Card } from '@/components/ui/card';
 import { optionsOf } from '@/components/ui/chips';
 import { officeApi, WAGE_REGIONS } from '@/shared/api/offices';
+import { USUAL_RADIUS_M } from '@/shared/geofence';
 import { ClientFields } from './client-fields';
 import { useWageTiers } from './wage-tiers';
-import { USUAL_RADIUS_M, ZoneFields } from './zone-fields';
-
-const BROWSER_OPTIONS = [
-  { value: false, label: 'Phone app only' },
-  { value: true, label: 'Allow browsers too' },
-];
+import { BROWSER_OPTIONS, ZoneFields } from './zone-fields';
 
 function WageTierField({ control }: { control: Control<RecordValues<typeof officeApi>> }) {
   const tiersIn = useWageTiers();

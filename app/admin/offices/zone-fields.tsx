@@ -1,20 +1,26 @@
 import { useWatch } from 'react-hook-form';
 import { NumberField } from '@/components/form/typed-fields';
-import type { RecordValues } from '@/components/records/record-form';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Grid } from '@/components/ui/layout';
 import { useAction } from '@/hooks/use-api';
 import type { ApiForm } from '@/hooks/use-api-form';
 import { useParts } from '@/lib/device/parts';
-import { type officeApi, officeFields } from '@/shared/api/offices';
-import type { Place } from '@/shared/geofence';
+import { officeFields } from '@/shared/api/offices';
+import { type Place, USUAL_RADIUS_M } from '@/shared/geofence';
 import { ZoneMap } from './zone-map';
 
 const coordinates = officeFields.pick({ lat: true, lng: true });
-export const USUAL_RADIUS_M = 100;
 
-export function ZoneFields({ form: { control, setValue } }: { form: ApiForm<RecordValues<typeof officeApi>> }) {
+export const BROWSER_OPTIONS = [
+  { value: false, label: 'Phone app only' },
+  { value: true, label: 'Allow browsers too' },
+];
+
+type ZoneValues = Record<'lat' | 'lng' | 'radiusM', number>;
+
+export function ZoneFields<Values extends ZoneValues>({ form }: { form: ApiForm<Values> }) {
+  const { control, setValue } = form as unknown as ApiForm<ZoneValues>;
   const { locator } = useParts();
   const [lat, lng, radiusM] = useWatch({ control, name: ['lat', 'lng', 'radiusM'] });
   function moveTo(place: Place) {

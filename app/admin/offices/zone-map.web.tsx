@@ -70,7 +70,7 @@ export function ZoneMap({ centre, radiusM, onMove }: ZoneMapProps) {
     }).addTo(shown);
     const pin = marker(at, {
       draggable: true,
-      title: 'The office',
+      title: 'Middle of the zone',
       icon: pinIcon(colors.primary, colors.onPrimary),
     }).addTo(shown);
     pin.on('dragend', () => move(pin.getLatLng()));
@@ -82,7 +82,7 @@ export function ZoneMap({ centre, radiusM, onMove }: ZoneMapProps) {
   const hint = centre
     ? 'Drag the pin to move the zone.'
     : tileUrl
-      ? 'Zoom in and click on the office.'
+      ? 'Zoom in and click on the place.'
       : 'Use your location or type the coordinates, and the zone shows here.';
   return (
     <>

@@ -8,6 +8,7 @@ import type { Mender } from './menders';
 /** The screens that a review links to: what it takes to open each, and who usually mends things there. */
 export const PLACES = {
   day: { opensWith: SEES_TIME, mender: 'time' },
+  punchReview: { opensWith: ['time', 'selfies'], mender: 'time' },
   request: { opensWith: 'leave', mender: 'leave' },
   record: { opensWith: KEEPS_RECORDS, mender: 'pay' },
   person: { opensWith: SEES_PAY, mender: 'pay' },
@@ -29,6 +30,12 @@ interface Guide {
 }
 
 export const PROBLEM_GUIDES: Record<ProblemKind, Guide> = {
+  waiting_punch: {
+    icon: 'shield-checkmark',
+    color: 'rose',
+    effect: 'That time is unpaid until they are accepted under Punch review.',
+    fixedIn: 'punchReview',
+  },
   missing_punch: {
     icon: 'alert-circle',
     color: 'rose',

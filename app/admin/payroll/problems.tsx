@@ -36,6 +36,7 @@ function Person({ periodId, kind, runsPayroll, row }: PersonProps) {
   const open = ({ date = '', subjectId = '' }: WordedProblem) =>
     ({
       day: () => navigate('AttendanceDay', { employeeId, date }),
+      punchReview: () => navigate('PunchReview'),
       request: () => navigate('AdminRequest', { id: subjectId }),
       record: () => navigate('EmployeeForm', { id: employeeId }),
       person: () => navigate('Employee', { id: employeeId }),

@@ -5,9 +5,10 @@ import { optionsOf } from '@/components/ui/chips';
 import { Select } from '@/components/ui/option-list';
 import { Pill } from '@/components/ui/pill';
 import { useScreenParams } from '@/hooks/use-screen-params';
-import { punchReviewApi, REVIEW_MARKS } from '@/shared/api/punch-review';
+import { marksToShow, punchReviewApi, REVIEW_MARKS } from '@/shared/api/punch-review';
 import { PUNCH_SOURCES, PUNCH_STATUSES, PUNCH_TYPES, REJECT_REASONS } from '@/shared/api/punches';
 import { countOf, formatDistance, formatInstant } from '@/shared/format';
+import { REMOTE_PLACES } from '@/shared/remote-work';
 import { useSourceFilter } from './source-filter';
 
 const STATUSES = optionsOf(PUNCH_STATUSES);
@@ -55,13 +56,19 @@ export function AllPunches() {
         {
           title: 'Distance',
           width: 0.9,
-          cell: ({ distanceM }) => (distanceM === null ? null : formatDistance(distanceM)),
+          cell: ({ distanceM, remotePlace, rejectReason }) => {
+            if (remotePlace && rejectReason !== 'outside_zone') return REMOTE_PLACES[remotePlace];
+            return distanceM === null ? null : formatDistance(distanceM);
+          },
         },
         {
           title: 'Remarks',
           width: 1.6,
           cell: ({ rejectReason, marks }) =>
-            [...(rejectReason ? [REJECT_REASONS[rejectReason]] : []), ...marks.map((mark) => REVIEW_MARKS[mark])]
+            [
+              ...(rejectReason ? [REJECT_REASONS[rejectReason]] : []),
+              ...marksToShow({ rejectReason, marks }).map((mark) => REVIEW_MARKS[mark]),
+            ]
               .map(({ label }) => label)
               .join(', ') || null,
         },

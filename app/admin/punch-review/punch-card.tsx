@@ -9,7 +9,8 @@ import { Fact } from '@/components/ui/rows';
 import { QueryView } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { useApi } from '@/hooks/use-api';
-import { type PunchDetail, punchReviewApi, REVIEW_MARKS } from '@/shared/api/punch-review';
+import { marksToShow, type PunchDetail, punchReviewApi, REVIEW_MARKS } from '@/shared/api/punch-review';
+import { REJECT_REASONS } from '@/shared/api/punches';
 import { compassPoint } from '@/shared/compass';
 import { PASSING_FACE_SCORE, PASSING_LIVENESS } from '@/shared/face-scores';
 import { formatDistance, formatInstant } from '@/shared/format';
@@ -54,11 +55,13 @@ function Faces({ punch }: { punch: PunchDetail }) {
 
 function Whereabouts({ punch }: { punch: PunchDetail }) {
   const { fix, office, madeElsewhere, distanceM, deviceModel, deviceSharedWith } = punch;
+  const wasAnywhere = punch.remotePlace === 'anywhere';
   return (
     <Row wrap gap={16} align="flex-start">
       {fix && office && <ZonePlot fix={fix} office={office} />}
       <Stack gap={4} style={{ flexGrow: 1, flexShrink: 1, flexBasis: 220 }}>
-        {office && <Fact label="Zone" value={`${office.name}, ${formatDistance(office.radiusM)}`} />}
+        {office && wasAnywhere && <Fact label="Nearest office" value={office.name} />}
+        {office && !wasAnywhere && <Fact label="Zone" value={`${office.name}, ${formatDistance(office.radiusM)}`} />}
         {madeElsewhere && <Fact label="Zone" value="Another office" />}
         {fix && office && distanceM !== null && (
           <Fact
@@ -67,11 +70,28 @@ function Whereabouts({ punch }: { punch: PunchDetail }) {
           />
         )}
         {punch.kioskName && <Fact label="Kiosk" value={punch.kioskName} />}
+        {fix && wasAnywhere && <Fact label="Coordinates" value={`${fix.lat.toFixed(5)}, ${fix.lng.toFixed(5)}`} />}
         {deviceModel && <Fact label="Device" value={deviceModel} />}
         {deviceSharedWith.length > 0 && <Fact label="Also used by" value={deviceSharedWith.join(', ')} />}
-        <Fact label="Received" value={formatInstant(punch.receivedAt)} />
+        {!punch.otherChecks && <Fact label="Received" value={formatInstant(punch.receivedAt)} />}
       </Stack>
     </Row>
+  );
+}
+
+/** For a punch that was rejected for its age or clock. */
+function Timing({ punch: { at, receivedAt, capturedAt, rejectReason, otherChecks } }: { punch: PunchDetail }) {
+  if (!otherChecks) return null;
+  const checks = { ...REJECT_REASONS, passed: { label: 'Passed' }, waiting: { label: 'Still being checked' } };
+  return (
+    <Stack gap={4}>
+      <Fact label="Time that counts if accepted" value={formatInstant(at)} />
+      <Fact label="Arrived" value={formatInstant(receivedAt)} />
+      {rejectReason === 'clock_changed' && capturedAt && (
+        <Fact label="The device’s clock showed" value={formatInstant(capturedAt)} />
+      )}
+      <Fact label="Place and face" value={checks[otherChecks].label} />
+    </Stack>
   );
 }
 
@@ -96,7 +116,8 @@ export function PunchCard({ id, ...queue }: QueueProps & { id: string }) {
       {(punch) => (
         <Card title={punch.employeeName} action={<PunchDecision key={id} punch={punch} {...queue} />}>
           <PunchRow punch={punch} />
-          {punch.marks.map((mark) => (
+          <Timing punch={punch} />
+          {marksToShow(punch).map((mark) => (
             <Banner
               key={mark}
               tone={punch.inReview ? 'warning' : 'neutral'}

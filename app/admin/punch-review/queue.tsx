@@ -12,9 +12,10 @@ import { useAccess } from '@/hooks/use-access';
 import type { RowOf } from '@/hooks/use-api';
 import { useKeys } from '@/hooks/use-keys';
 import { useColors, useIsDesktop } from '@/hooks/use-theme';
-import { punchReviewApi, REVIEW_MARKS } from '@/shared/api/punch-review';
-import { PUNCH_SOURCES, PUNCH_TYPES } from '@/shared/api/punches';
+import { marksToShow, punchReviewApi, REVIEW_MARKS } from '@/shared/api/punch-review';
+import { PUNCH_SOURCES, PUNCH_TYPES, REJECT_REASONS } from '@/shared/api/punches';
 import { formatInstant } from '@/shared/format';
+import { LatePunchesBanner } from './late-punches';
 import { PunchCard } from './punch-card';
 import { useSourceFilter } from './source-filter';
 import { useQueue } from './use-queue';
@@ -46,7 +47,10 @@ function QueueEntry({
         {PUNCH_TYPES[punch.type]} · {formatInstant(punch.at)}
       </Text>
       <Row wrap gap={4}>
-        {punch.marks.map((mark) => (
+        {punch.status === 'rejected' && punch.rejectReason && (
+          <Pill tone="danger" label={REJECT_REASONS[punch.rejectReason].label} />
+        )}
+        {marksToShow(punch).map((mark) => (
           <Pill key={mark} tone={mark === 'appealed' ? 'info' : 'warning'} label={REVIEW_MARKS[mark].label} />
         ))}
         {punch.source === 'browser' && <Pill label={PUNCH_SOURCES.browser} />}
@@ -65,6 +69,7 @@ export function Queue() {
 
   return (
     <>
+      <LatePunchesBanner />
       <Row wrap gap={8} justify="space-between">
         {sourceFilter}
         {total > 0 && (
@@ -88,7 +93,7 @@ export function Queue() {
                 <EmptyState
                   icon="shield-checkmark"
                   title="Nothing to review"
-                  message="Punches that look odd, and rejected ones that employees send to you, wait here."
+                  message="Punches that look odd or arrived too late, and rejected ones that employees send to you, wait here."
                 />
               </Card>
             );

@@ -32,7 +32,8 @@ import { payItemApi, quantityApi } from '@/shared/api/pay-items';
 import { payrollApi } from '@/shared/api/payroll';
 import { payslipApi } from '@/shared/api/payslips';
 import { deletionApi } from '@/shared/api/privacy';
-import { punchReviewApi } from '@/shared/api/punch-review';
+import { latePunchApi, punchReviewApi } from '@/shared/api/punch-review';
+import { homeZoneApi } from '@/shared/api/remote-work';
 import { reportApi } from '@/shared/api/reports';
 import { requestApi } from '@/shared/api/requests';
 import { rosterApi } from '@/shared/api/roster';
@@ -53,6 +54,7 @@ const GATES: Record<AdminScreen, Gate> = {
   Employees: employeeApi.list,
   Employee: employeeApi.get,
   EmployeeForm: employeeApi.update,
+  HomeZone: homeZoneApi.get,
   Separate: separationApi.set,
   Rehire: employmentApi.rehire,
   Transfer: employmentApi.transfer,
@@ -75,6 +77,7 @@ const GATES: Record<AdminScreen, Gate> = {
   Roster: rosterApi.week,
   Rotation: rosterApi.rotate,
   PunchReview: punchReviewApi.counts,
+  LatePunches: latePunchApi.accept,
   AdminPunch: punchReviewApi.get,
 
   AdminRequests: requestApi.all,

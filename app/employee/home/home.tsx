@@ -5,26 +5,20 @@ import { Screen } from '@/components/ui/screen';
 import { QueryView } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { useApi } from '@/hooks/use-api';
-import { useOwnQueue } from '@/hooks/use-outbox';
 import { useTimeClock, useToday } from '@/hooks/use-time-clock';
 import { useLastSeen } from '@/lib/last-seen';
 import { timeRecordApi } from '@/shared/api/time-records';
 import { formatDay } from '@/shared/format';
 import { QuickActions } from './quick-actions';
-import { RefusedPunch } from './refused-punch';
 import { StatusCard } from './status-card';
 import { SyncState } from './sync-state';
 
 export function HomeScreen() {
   const timeClock = useTimeClock();
   const person = useLastSeen('person');
-  const queued = useOwnQueue();
   const cutoff = useApi(timeRecordApi.mine, {}).data;
   return (
     <Screen eyebrow={formatDay(useToday())} title={person ? `Hello, ${person.firstName}` : 'Hello'}>
-      {queued.map((punch) => (
-        <RefusedPunch key={punch.id} punch={punch} />
-      ))}
       <SyncState error={timeClock.syncError} />
       <QueryView query={timeClock}>{(data) => <StatusCard timeClock={data} />}</QueryView>
       <UnconfirmedNotice />

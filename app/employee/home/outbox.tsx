@@ -6,27 +6,28 @@ import { Screen } from '@/components/ui/screen';
 import { EmptyState } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { useAction } from '@/hooks/use-api';
-import { useOwnQueue } from '@/hooks/use-outbox';
-import { asWaitingPunch, HOLD_UPS, type QueuedPunch, trueTimeOf, useOutbox } from '@/lib/punch/outbox';
+import { useRefusedPunches, useWaitingPunches } from '@/hooks/use-outbox';
+import { useNow } from '@/hooks/use-time-clock';
+import { describeDeadline, isUnsent } from '@/lib/punch/deadline';
+import { asWaitingPunch, HOLD_UPS, type QueuedPunch, useOutbox } from '@/lib/punch/outbox';
 import { sendWaitingPunches } from '@/lib/punch/send';
-import { DAY_MS } from '@/shared/calendar';
-import { countOf, formatInstant } from '@/shared/format';
+import { MINUTE_MS } from '@/shared/calendar';
+import { countOf } from '@/shared/format';
 import { RefusedPunch } from './refused-punch';
 
 function WaitingPunch({ punch }: { punch: QueuedPunch }) {
+  const now = useNow(MINUTE_MS);
   return (
     <Card style={{ gap: 10 }}>
       <PunchRow punch={asWaitingPunch(punch)} />
       <Text>{punch.holdUp ? HOLD_UPS[punch.holdUp] : 'It is on its way. The signal may be weak.'}</Text>
-      {punch.holdUp !== 'checking' && (
-        <Text variant="caption">It counts if it arrives by {formatInstant(trueTimeOf(punch) + DAY_MS)}.</Text>
-      )}
+      {isUnsent(punch) && <Text variant="caption">{describeDeadline(punch, now)}</Text>}
     </Card>
   );
 }
 
 export function OutboxScreen() {
-  const own = useOwnQueue();
+  const own = [...useWaitingPunches(), ...useRefusedPunches()];
   const others = useOutbox().queued.filter((punch) => !punch.refusal && !own.includes(punch)).length;
   const send = useAction(sendWaitingPunches);
   return (

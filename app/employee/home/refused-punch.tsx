@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
 import { SendToHr } from '@/components/punch/send-to-hr';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Row } from '@/components/ui/layout';
 import { useAction } from '@/hooks/use-api';
+import { useRefusedPunches } from '@/hooks/use-outbox';
 import { useKnownTimeClock } from '@/hooks/use-time-clock';
 import { asWaitingPunch, type QueuedPunch, removeQueued, trueTimeOf } from '@/lib/punch/outbox';
 import { sendRefusedAgain } from '@/lib/punch/send';
@@ -13,49 +13,89 @@ import { clockAt, dateAt } from '@/shared/company-time';
 import { formatInstant } from '@/shared/format';
 import { placeOfPunch } from '@/shared/punch-state';
 
+/** Red only while nothing has been done about it. */
+const STANDINGS = {
+  open: { tone: 'danger', advice: '' },
+  with_hr: { tone: 'info', advice: 'HR has it. If HR accepts it, it keeps its time.' },
+  filed: { tone: 'info', advice: 'Your request for that time is waiting for approval.' },
+  punched_later: {
+    tone: 'warning',
+    advice: 'Your later clock-in counts. If you were at work before it, file a missed punch.',
+  },
+} as const;
+
+const standingOf = ({ refusal }: QueuedPunch) => refusal?.standing ?? 'open';
+
+function titleOf(punch: QueuedPunch) {
+  const when = formatInstant(trueTimeOf(punch));
+  const isIn = punch.facts.type === 'in';
+  if (standingOf(punch) === 'with_hr')
+    return isIn ? `Your clock-in of ${when} is waiting for HR` : `Your clock-out of ${when} is waiting for HR`;
+  return isIn ? `Your clock-in of ${when} was not counted` : `Your clock-out of ${when} was not counted`;
+}
+
 export function RefusedPunch({ punch }: { punch: QueuedPunch }) {
   const { navigate } = useNavigation();
   const timeClock = useKnownTimeClock() ?? { days: [], punches: [] };
-  const stored = timeClock.punches.find(({ id }) => id === punch.id);
-  // With a changed clock the server holds it under the time that it arrived, which is not the time to ask HR for.
-  const mayAppeal = stored?.status === 'rejected' && stored.rejectReason !== 'clock_changed';
-  const acceptedByHr = stored?.status === 'accepted' && !!punch.refusal;
-  useEffect(() => {
-    if (acceptedByHr) void removeQueued(punch.id);
-  }, [acceptedByHr, punch.id]);
+  const standing = standingOf(punch);
+  const isInHand = standing === 'with_hr' || standing === 'filed';
   const resend = useAction(() => sendRefusedAgain(punch.id));
   const dismiss = useAction(() => removeQueued(punch.id), {
-    confirm: {
-      title: 'Dismiss this punch?',
-      message: 'It will not be paid unless you have punched again or filed a missed punch.',
-      action: 'Dismiss',
-      destructive: true,
-    },
+    confirm: isInHand
+      ? undefined
+      : {
+          title: 'Dismiss this punch?',
+          message: 'It will not be paid unless you have punched again or filed a missed punch.',
+          action: 'Dismiss',
+          destructive: true,
+        },
   });
   if (!punch.refusal) return null;
 
-  const at = trueTimeOf(punch);
-  const { type } = punch.facts;
   function fileMissedPunch() {
+    const at = trueTimeOf(punch);
     const { date } = placeOfPunch(timeClock, asWaitingPunch(punch));
     const time = clockAt(at);
     const day = daysBetween(date, dateAt(at));
-    const times = type === 'in' ? { timeFrom: time, dayFrom: day } : { timeTo: time, dayTo: day };
+    const times = punch.facts.type === 'in' ? { timeFrom: time, dayFrom: day } : { timeTo: time, dayTo: day };
     navigate('FileRequest', { type: 'missed_punch', dateFrom: date, ...times });
   }
+  const { tone, advice } = STANDINGS[standing];
   return (
-    <Banner
-      tone="danger"
-      title={`Your clock-${type} of ${formatInstant(at)} was not counted`}
-      message={punch.refusal.why}
-    >
+    <Banner tone={tone} title={titleOf(punch)} message={`${punch.refusal.why} ${advice}`.trim()}>
       <Row wrap gap={6}>
-        <Button size="small" label="File missed punch" onPress={fileMissedPunch} />
-        {mayAppeal && <SendToHr size="small" punchId={punch.id} />}
+        {standing !== 'filed' && (
+          <Button
+            kind={isInHand ? 'secondary' : 'primary'}
+            size="small"
+            label="File missed punch"
+            onPress={fileMissedPunch}
+          />
+        )}
+        {punch.refusal.mayAppeal && !isInHand && <SendToHr size="small" punchId={punch.id} />}
         {punch.refusal.mayRetry && (
           <Button kind="secondary" size="small" label="Send again" busy={resend.busy} onPress={resend.run} />
         )}
         <Button kind="secondary" size="small" label="Dismiss" onPress={dismiss.run} />
+      </Row>
+    </Banner>
+  );
+}
+
+/** For Home, where several share one banner. */
+export function RefusedPunches() {
+  const { navigate } = useNavigation();
+  const refused = useRefusedPunches();
+  if (refused.length < 2) return refused.map((punch) => <RefusedPunch key={punch.id} punch={punch} />);
+  const areWithHr = refused.every((punch) => standingOf(punch) === 'with_hr');
+  return (
+    <Banner
+      tone={refused.some((punch) => standingOf(punch) === 'open') ? 'danger' : 'info'}
+      title={areWithHr ? `${refused.length} punches are waiting for HR` : `${refused.length} punches were not counted`}
+      message={areWithHr ? 'If HR accepts them, they keep their times.' : undefined}
+    >
+      <Row>
+        <Button kind="secondary" size="small" label="See the punches" onPress={() => navigate('Outbox')} />
       </Row>
     </Banner>
   );

@@ -2,16 +2,25 @@ import { useNavigation } from '@react-navigation/native';
 import { Card } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/rows';
 import { useWaitingPunches } from '@/hooks/use-outbox';
-import { HOLD_UPS } from '@/lib/punch/outbox';
+import { useNow } from '@/hooks/use-time-clock';
+import { describeDeadline, isUnsent } from '@/lib/punch/deadline';
+import { HOLD_UPS, type QueuedPunch } from '@/lib/punch/outbox';
 import { refreshAll } from '@/lib/query-client';
+import { MINUTE_MS } from '@/shared/calendar';
 import { hasCode } from '@/shared/contract/api-error';
 import { countOf } from '@/shared/format';
+
+function describeWait(waiting: QueuedPunch[], now: number) {
+  const oldestUnsent = waiting.find(isUnsent);
+  if (!oldestUnsent) return HOLD_UPS.checking;
+  return oldestUnsent.holdUp ? describeDeadline(oldestUnsent, now) : 'Sending…';
+}
 
 /** One short card, so that the clock button stays in view under it. */
 export function SyncState({ error }: { error: Error | null }) {
   const { navigate } = useNavigation();
   const waiting = useWaitingPunches();
-  const holdUp = waiting[0]?.holdUp;
+  const now = useNow(MINUTE_MS);
   if (!waiting.length && !error) return null;
   return (
     <Card style={{ padding: 14 }}>
@@ -20,7 +29,7 @@ export function SyncState({ error }: { error: Error | null }) {
           icon="cloud-upload"
           color="gold"
           title={`${countOf(waiting.length, 'punch', 'punches')} waiting`}
-          detail={holdUp ? HOLD_UPS[holdUp] : 'Sending…'}
+          detail={describeWait(waiting, now)}
           onPress={() => navigate('Outbox')}
         />
       ) : (

@@ -13,6 +13,7 @@ import { formatDate } from '@/shared/format';
 import { formatGovernmentNumber, GOVERNMENT_NUMBERS } from '@/shared/government-numbers';
 import { FREQUENCIES } from '@/shared/pay-calendar';
 import { MyDevices } from './my-devices';
+import { MyRemoteWork } from './remote-work';
 
 export function ProfileScreen() {
   const { navigate } = useNavigation();
@@ -22,6 +23,7 @@ export function ProfileScreen() {
       <QueryView query={query}>
         {(profile) => (
           <>
+            <MyRemoteWork />
             <Card title="Personal details">
               <Fact label="Name" value={profile.name} />
               <Fact label="Birth date" value={profile.birthDate && formatDate(profile.birthDate)} />

@@ -14,7 +14,7 @@ const OBSTACLES: Record<Obstacle, Emptiness> = {
   location_denied: {
     icon: 'location',
     title: 'Precise location is not allowed',
-    message: `A punch must show that you are at your office. ${howToAllow('precise location')}`,
+    message: `A punch must show where you are. ${howToAllow('precise location')}`,
   },
   location_unavailable: {
     icon: 'navigate',

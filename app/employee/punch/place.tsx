@@ -12,10 +12,13 @@ import { compassPoint } from '@/shared/compass';
 import { formatDistance } from '@/shared/format';
 import { WORST_ACCURACY_M } from '@/shared/geofence';
 
-export const describePlace = ({ fix, nearest }: Whereabouts) =>
-  nearest
-    ? `${formatDistance(nearest.distanceM)} from ${nearest.office.name} (±${formatDistance(fix.accuracyM)})`
+export function describePlace({ fix, nearest, remotePlace }: Whereabouts) {
+  const accuracy = formatDistance(fix.accuracyM);
+  if (nearest) return `${formatDistance(nearest.distanceM)} from ${nearest.office.name} (±${accuracy})`;
+  return remotePlace
+    ? `You need no zone today. Your place is known to ±${accuracy}.`
     : 'You have no office yet. Ask HR to assign you to one.';
+}
 
 const ADVICE_AFTER_MS = 5000;
 

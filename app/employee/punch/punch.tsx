@@ -1,4 +1,5 @@
 import type { StaticScreenProps } from '@react-navigation/native';
+import { HomeZoneNotice } from '@/app/employee/more/remote-work';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
@@ -9,6 +10,7 @@ import { type PunchFlow, usePunchFlow } from '@/hooks/use-punch-flow';
 import { useTimeClock } from '@/hooks/use-time-clock';
 import { BREAK_PUNCHES, PUNCH_TYPES, type PunchAnswer, type PunchType, type TimeClock } from '@/shared/api/punches';
 import { ObstacleCard } from './obstacle';
+import { OfficialBusinessButton } from './official-business';
 import { describePlace, Locating, WayToZone } from './place';
 import { Rejection, Result } from './result';
 import { AskedTurnStep, SelfieStep } from './selfie-step';
@@ -29,8 +31,14 @@ function Flow({ type, timeClock }: { type: PunchType; timeClock: TimeClock }) {
       return <ObstacleCard obstacle={step.obstacle} onRetry={restart} />;
     case 'refused':
       return (
-        <Rejection reason={step.reason} detail={describePlace(step)} onRetry={restart}>
+        <Rejection
+          reason={step.reason}
+          detail={describePlace(step)}
+          remedy={step.reason === 'outside_zone' && <OfficialBusinessButton type={type} timeClock={timeClock} />}
+          onRetry={restart}
+        >
           {step.reason === 'outside_zone' && <WayToZone {...step} />}
+          {step.reason === 'outside_zone' && timeClock.lacksHomeZone && <HomeZoneNotice />}
         </Rejection>
       );
     case 'exempt':

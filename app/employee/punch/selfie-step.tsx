@@ -2,10 +2,16 @@ import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Stack } from '@/components/ui/layout';
 import type { PunchFlow, PunchStep } from '@/hooks/use-punch-flow';
+import { useNow } from '@/hooks/use-time-clock';
+import { trueTimeOf } from '@/lib/punch/outbox';
+import type { PreparedPunch } from '@/lib/punch/send';
 import type { TurnSide } from '@/shared/api/face-check';
+import { minuteOf } from '@/shared/company-time';
 import { formatTime } from '@/shared/format';
 import { FaceCamera } from './face-camera';
 import { describePlace } from './place';
+
+type CameraStep = Extract<PunchStep, { name: 'camera' }>;
 
 function TurnPrompt({ side, why = '' }: { side: TurnSide; why?: string }) {
   return (
@@ -33,12 +39,33 @@ export function AskedTurnStep({ flow, side, at }: { flow: PunchFlow; side: TurnS
   );
 }
 
-export function SelfieStep({ flow, step }: { flow: PunchFlow; step: Extract<PunchStep, { name: 'camera' }> }) {
+/** People hold a finished selfie until their shift ends, in the belief that Submit sets the time. */
+function TimeThatCounts({ punch, place }: { punch: PreparedPunch; place: string }) {
+  const now = useNow();
+  const time = formatTime(trueTimeOf(punch));
+  const isIn = punch.facts.type === 'in';
+  const title = isIn ? `Your clock-in counts at ${time}` : `Your clock-out counts at ${time}`;
+  if (isIn || minuteOf(now) <= minuteOf(trueTimeOf(punch))) return <Banner tone="good" title={title} message={place} />;
+  return (
+    <Banner
+      tone="warning"
+      title={title}
+      message={`That is the time of this selfie. Retake it to clock out at ${formatTime(now)}.`}
+    />
+  );
+}
+
+function Prompt({ step }: { step: CameraStep }) {
+  if (step.punch) return <TimeThatCounts punch={step.punch} place={describePlace(step)} />;
+  return step.turn ? <TurnPrompt side={step.turn.side} /> : <Banner tone="good" message={describePlace(step)} />;
+}
+
+export function SelfieStep({ flow, step }: { flow: PunchFlow; step: CameraStep }) {
   const { busy, error } = flow.sending;
   const turn = step.punch ? undefined : step.turn?.side;
   return (
     <>
-      {turn ? <TurnPrompt side={turn} /> : <Banner tone="good" message={describePlace(step)} />}
+      <Prompt step={step} />
       <FaceCamera
         shutterLabel={turn ? 'Take photo' : 'Take selfie'}
         turn={turn}

@@ -16,7 +16,7 @@ import { Screen } from '@/components/ui/screen';
 import { QueryView, type Readable } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { useApi } from '@/hooks/use-api';
-import { type DayDetail, type Exception, timeRecordApi } from '@/shared/api/time-records';
+import { type DayDetail, type Exception, timeRecordApi, type TimeSheet } from '@/shared/api/time-records';
 import type { CalendarDate } from '@/shared/calendar';
 import { formatDay } from '@/shared/format';
 
@@ -25,10 +25,18 @@ const APPEALS = {
   declined: 'HR has looked at it, and it stays rejected.',
 };
 
-function OwnPunch({ punch, stray }: { punch: DayDetail['punches'][number]; stray: boolean }) {
+export function OwnPunch({
+  punch,
+  stray,
+  onPress,
+}: {
+  punch: TimeSheet['rejected'][number];
+  stray?: boolean;
+  onPress?: () => void;
+}) {
   return (
     <Stack gap={8}>
-      <PunchRow punch={punch} stray={stray} />
+      <PunchRow punch={punch} stray={stray} onPress={onPress} />
       {punch.appeal && <Text variant="caption">{APPEALS[punch.appeal]}</Text>}
       {punch.status === 'rejected' && !punch.appeal && <SendToHr size="small" punchId={punch.id} />}
     </Stack>

@@ -4,6 +4,7 @@ import { CutoffSwitcher } from '@/components/time/cutoff-switcher';
 import { DayCard } from '@/components/time/day-card';
 import { daysSoFar, whyNoDays } from '@/components/time/days-so-far';
 import { MonthCalendar } from '@/components/time/month-calendar';
+import { Card } from '@/components/ui/card';
 import { Chips, optionsOf } from '@/components/ui/chips';
 import { SwipePager } from '@/components/ui/gestures';
 import { Row } from '@/components/ui/layout';
@@ -11,6 +12,7 @@ import { ListScreen } from '@/components/ui/list-screen';
 import { useApi } from '@/hooks/use-api';
 import { SHEET_SPANS, type SheetSpan, timeRecordApi } from '@/shared/api/time-records';
 import type { CalendarDate } from '@/shared/calendar';
+import { OwnPunch } from './day';
 import { RecordDownloads } from './record-downloads';
 
 type Shown = {
@@ -24,6 +26,7 @@ export function TimeRecordsScreen({ route }: StaticScreenProps<Shown | undefined
   const query = useApi(timeRecordApi.mine, { period, by }, { keepPrevious: true });
   const sheet = query.data;
   const days = daysSoFar(sheet);
+  const rejected = sheet?.rejected ?? [];
   const show = (change: Shown) => navigate('Tabs', { screen: 'Time', params: { ...route.params, ...change } });
   const open = (date: CalendarDate) => navigate('Day', { date });
   return (
@@ -35,7 +38,12 @@ export function TimeRecordsScreen({ route }: StaticScreenProps<Shown | undefined
         items={days}
         keyOf={(day) => day.date}
         renderItem={(day) => <DayCard day={day} onPress={() => open(day.date)} />}
-        empty={whyNoDays(sheet, 'Clock in from Home, and your days will show here.')}
+        empty={whyNoDays(
+          sheet,
+          rejected.length
+            ? 'Your days will show here once a punch is accepted.'
+            : 'Clock in from Home, and your days will show here.',
+        )}
       >
         {sheet?.started && (
           <Row wrap gap={8} justify="space-between">
@@ -47,6 +55,13 @@ export function TimeRecordsScreen({ route }: StaticScreenProps<Shown | undefined
             />
             <RecordDownloads start={sheet.start} end={sheet.end} />
           </Row>
+        )}
+        {rejected.length > 0 && (
+          <Card title="Rejected punches">
+            {rejected.map((punch) => (
+              <OwnPunch key={punch.id} punch={punch} onPress={() => navigate('DayOfPunch', { id: punch.id })} />
+            ))}
+          </Card>
         )}
         {sheet && <CutoffSwitcher noun={by} sheet={sheet} onChange={(date) => show({ period: date })} />}
         {sheet && days.length > 0 && by === 'month' && <MonthCalendar sheet={sheet} onOpen={open} />}

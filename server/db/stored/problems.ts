@@ -5,6 +5,7 @@ import { storedFormat } from './format';
 
 const problemKind = z.enum([
   'missing_punch',
+  'waiting_punch',
   'clocked_in',
   'stray_punch',
   'pending_request',

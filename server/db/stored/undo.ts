@@ -20,6 +20,7 @@ const replacedRow = z.strictObject({
     'earnings',
     'itemEntries',
     'roster',
+    'remoteWork',
   ]),
   /** What tells the row from the person's others, joined by spaces. */
   key: z.string(),
@@ -46,6 +47,8 @@ export const storedReplaced = storedFormat(
     punches: z.strictObject({ first: z.number(), last: z.number() }).optional(),
     /** How many of a terminal's waiting taps the change counted or discarded. They carry its id too. */
     taps: z.number().optional(),
+    /** Those that the change accepted, each with the version that it left. */
+    latePunches: z.array(z.strictObject({ id: z.string(), version: z.number() })).optional(),
     payment: z.strictObject({ id: z.string(), arrearsPaid: z.number(), wasStopped: z.boolean() }).optional(),
   }),
 );

@@ -1,13 +1,18 @@
 import { and, eq, gt } from 'drizzle-orm';
 import type { Db } from '@/server/db/connection';
 import { devices, sessions } from '@/server/db/schema/accounts';
+import type { Employee } from '@/server/db/schema/employees';
 import { about, findEmployee } from '@/server/features/employees/lookup';
 import { handle } from '@/server/http/handler';
 import type { Context } from '@/server/services/context';
+import { enqueueAll } from '@/server/services/jobs/queue';
+import { mailJob } from '@/server/services/mail-outbox';
+import { notify } from '@/server/services/messages';
 import { refuseOutOfReach } from '@/server/services/reach';
 import { deviceApi } from '@/shared/api/devices';
 import { DAY_MS } from '@/shared/calendar';
 import { conflict, notFound } from '@/shared/contract/api-error';
+import { type MessagePhrase, wordMessage } from '@/shared/message-wording';
 
 const DAYS_BETWEEN_REMOVALS = 30;
 
@@ -27,6 +32,14 @@ export async function releaseDevice(db: Db, id: string, removedByOwnerAt?: Date)
     .set({ status: 'released', releaseAskedAt: null, removedByOwnerAt })
     .where(eq(devices.id, id));
   await db.delete(sessions).where(eq(sessions.registrationId, id));
+}
+
+/** By e-mail too, since the device that would have shown the message is signed out. */
+async function tellOfRelease(context: Context, { id, email }: Employee, model: string) {
+  const phrase: MessagePhrase = ['device_released', model];
+  const { title, body } = wordMessage(phrase);
+  await notify(context, [{ employeeId: id, kind: 'profile', phrase }]);
+  if (email) await enqueueAll(context, mailJob, [{ to: email, subject: title, text: body }]);
 }
 
 export const deviceHandlers = [
@@ -54,12 +67,14 @@ export const deviceHandlers = [
     const [device] = await db.select().from(devices).where(eq(devices.id, input.id));
     if (!device) throw notFound('device');
     await refuseOutOfReach(context, device.employeeId, { noun: 'device' });
+    const employee = await findEmployee(db, device.employeeId, { lock: true });
     audit({
-      ...about(await findEmployee(db, device.employeeId, { lock: true })),
+      ...about(employee),
       before: { model: device.model, status: device.status },
       after: { model: device.model, status: 'released' },
     });
     await releaseDevice(db, device.id);
     await closeReleaseRequest(db, device.employeeId);
+    if (device.status !== 'released') await tellOfRelease(context, employee, device.model);
   }),
 ];

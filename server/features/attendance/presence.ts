@@ -1,15 +1,19 @@
 import { and, min } from 'drizzle-orm';
+import { isAmong } from '@/server/db/bulk';
+import type { Db } from '@/server/db/connection';
 import { payGroups } from '@/server/db/schema/pay-groups';
+import { punches } from '@/server/db/schema/punches';
 import { matchingPeople, onStaffIn } from '@/server/features/schedules/people';
 import { instantOrNull } from '@/server/features/time-records/present';
 import { handle } from '@/server/http/handler';
 import { presenceAt, presenceRange } from '@/server/rules/attendance/presence';
+import type { AttendanceDay } from '@/server/rules/attendance/types';
 import type { Context } from '@/server/services/context';
 import { inReach } from '@/server/services/reach';
 import { SEES_TIME } from '@/shared/access';
 import { attendanceApi, type CompanyPresence, type Presence, PRESENCES } from '@/shared/api/attendance';
 import { addDays, type CalendarDate, datesIn } from '@/shared/calendar';
-import { codesOf, groupBy } from '@/shared/collections';
+import { byId, codesOf, groupBy } from '@/shared/collections';
 import { dateOfMinute, minuteOf } from '@/shared/company-time';
 import { sumOf } from '@/shared/money';
 import { inNameOrder, loadPageOf } from './page';
@@ -57,6 +61,13 @@ export async function readCompanyPresence(context: Context): Promise<CompanyPres
 const isListedUnder = (asked: Presence | undefined, presence: Presence | null) =>
   presence !== null && (!asked || presence === asked || (asked === 'not_in' && presence === 'absent'));
 
+async function withRemotePlaces<Row extends { day: AttendanceDay }>(db: Db, rows: Row[]) {
+  const latestIds = rows.map(({ day }) => day.punches.findLast(({ addedBy }) => !addedBy)?.id ?? '');
+  const { id, remotePlace } = punches;
+  const latest = byId(await db.select({ id, remotePlace }).from(punches).where(isAmong(id, latestIds)));
+  return rows.map((row, index) => ({ ...row, remotePlace: latest.get(latestIds[index]!)?.remotePlace ?? null }));
+}
+
 export const presenceHandler = handle(attendanceApi.now, async (context) => {
   const { db, input } = context;
   const { date, now, range, who: onStaff } = recentDays(context);
@@ -67,5 +78,5 @@ export const presenceHandler = handle(attendanceApi.now, async (context) => {
     const current = presenceAt(days, now);
     return current ? { ...current.day.record, ...current, ...employee, firstIn: instantOrNull(current.firstIn) } : [];
   });
-  return { rows, total: listed.length };
+  return { rows: await withRemotePlaces(db, rows), total: listed.length };
 });

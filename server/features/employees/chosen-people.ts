@@ -15,7 +15,7 @@ import { loadEmployments } from './history';
 const isChosen = (chosen: ChosenPeople, context: Context) =>
   and(eq(employees.archived, false), inReach(context, ANY_STAFF), ...employeesMatching(chosen, context));
 
-function refuseIfListChanged({ count }: ChosenPeople, people: unknown[]) {
+export function refuseIfListChanged({ count }: Pick<ChosenPeople, 'count'>, people: unknown[]) {
   if (people.length !== count)
     throw conflict(
       'list_changed',

@@ -3,6 +3,7 @@ import { type Feature, handle } from '@/server/http/handler';
 import { punchApi } from '@/shared/api/punches';
 import { recheckWaitingPunches } from './face-check';
 import { hrPunchHandlers } from './hr-entry';
+import { latePunchHandlers } from './late-punches';
 import { decisionHandlers } from './review-decisions';
 import { reviewHandlers } from './review-queue';
 import { submitPunch } from './submit';
@@ -19,5 +20,6 @@ export const punchesFeature: Feature = {
     ...hrPunchHandlers,
     ...reviewHandlers,
     ...decisionHandlers,
+    ...latePunchHandlers,
   ],
 };

@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import { BATCH_ROWS, insertAll, isAmong } from '@/server/db/bulk';
 import type { Db } from '@/server/db/connection';
 import { punches, type StoredPunch } from '@/server/db/schema/punches';
@@ -16,9 +16,11 @@ export type NewPunch = typeof punches.$inferInsert;
 
 type Moment = Pick<StoredPunch, 'employeeId' | 'at'>;
 
-async function markDaysOf(db: Db, changes: Moment[]) {
-  const inOrder = changes.toSorted((a, b) => +a.at - +b.at);
-  for (const ofDate of groupBy(inOrder, ({ at }) => dateAt(at)).values()) {
+/** Marks each person once, from the first of their punches. */
+async function markDaysOf(db: Db, changed: Moment[]) {
+  const inOrder = changed.toSorted((a, b) => +a.at - +b.at);
+  const firsts = [...groupBy(inOrder, ({ employeeId }) => employeeId).values()].map((own) => own[0]!);
+  for (const ofDate of groupBy(firsts, ({ at }) => dateAt(at)).values()) {
     const employeeIds = ofDate.map(({ employeeId }) => employeeId);
     await markFactsChanged(db, employeeIds, ofDate[0]!.at);
   }
@@ -41,28 +43,44 @@ export function storePunches(db: Db, made: NewPunch[]) {
   return storePunchBatches(db, [made]);
 }
 
+/** In the order of their ids, so that two writes can't deadlock. */
+export async function lockPunches(db: Db, ids: string[]) {
+  const locked: StoredPunch[] = [];
+  for (const batch of batchesOf(ids.toSorted(), BATCH_ROWS))
+    locked.push(
+      ...(await db.select().from(punches, { forceIndex: 'primary' }).where(isAmong(punches.id, batch)).for('update')),
+    );
+  return locked;
+}
+
 export async function lockPunch(db: Db, id: string) {
-  const [punch] = await db.select().from(punches).where(eq(punches.id, id)).for('update');
+  const [punch] = await lockPunches(db, [id]);
   if (!punch) throw notFound('punch');
   return punch;
 }
 
-/** Takes a punch from `lockPunch`. Whose it is, and its time, never change. */
-export async function changePunch(
-  db: Db,
-  punch: StoredPunch,
-  changes: Partial<Omit<StoredPunch, 'id' | 'employeeId' | 'at'>>,
-) {
-  await db
-    .update(punches)
-    .set({ ...changes, version: punch.version + 1 })
-    .where(eq(punches.id, punch.id));
-  notePayChanges(db, 'punch', [{ before: punch, after: { ...punch, ...changes } }]);
-  const counted = punch.status === 'accepted';
-  const counts = (changes.status ?? punch.status) === 'accepted';
-  if (counts !== counted) await markFactsChanged(db, [punch.employeeId], punch.at);
-  if (counted && !counts) meansToCut(db);
+/** Whose a punch is, and its time, never change. */
+type PunchChanges = Partial<Omit<StoredPunch, 'id' | 'employeeId' | 'at'>>;
+
+/** Takes punches that are locked. */
+export async function changePunches(db: Db, locked: StoredPunch[], changes: PunchChanges) {
+  for (const batch of batchesOf(idsOf(locked), BATCH_ROWS))
+    await db
+      .update(punches)
+      .set({ ...changes, version: sql`${punches.version} + 1` })
+      .where(isAmong(punches.id, batch));
+  notePayChanges(
+    db,
+    'punch',
+    locked.map((punch) => ({ before: punch, after: { ...punch, ...changes } })),
+  );
+  const counts = (status: StoredPunch['status']) => status === 'accepted';
+  const flipped = locked.filter(({ status }) => counts(status) !== counts(changes.status ?? status));
+  await markDaysOf(db, flipped);
+  if (flipped.some(({ status }) => counts(status))) meansToCut(db);
 }
+
+export const changePunch = (db: Db, punch: StoredPunch, changes: PunchChanges) => changePunches(db, [punch], changes);
 
 type Reading = Moment & Pick<StoredPunch, 'id' | 'type' | 'typeInferred'>;
 
@@ -77,7 +95,7 @@ export async function rereadPunches(db: Db, { changed, removed }: Record<'change
   await markDaysOf(db, [...changed, ...removed]);
 }
 
-/** A marked punch goes to HR if it counts. A rejected one goes only when the employee sends it. */
+/** A marked punch goes to HR if it counts. One that is rejected for its place or face goes only when the employee sends it. */
 export const resultColumns = (rejectReason: StoredPunch['rejectReason'], marks: ReviewMark[]) =>
   ({
     rejectReason,

@@ -5,14 +5,18 @@ import { kiosks } from '@/server/db/schema/kiosks';
 import { media } from '@/server/db/schema/media';
 import { offices } from '@/server/db/schema/offices';
 import { punches, type StoredPunch } from '@/server/db/schema/punches';
+import { homeZones } from '@/server/db/schema/remote-work';
 import { byEmployee } from '@/server/features/employees/terms';
 import { listReferences } from '@/server/features/enrolment/references';
+import { officesOf } from '@/server/features/offices/lookup';
 import { reachesOffice } from '@/server/features/offices/reach';
 import { asNowRead } from '@/server/features/time-records/directions';
 import type { Context } from '@/server/services/context';
 import { inReach, reachedAmong } from '@/server/services/reach';
 import { idsOf } from '@/shared/collections';
 import { notFound } from '@/shared/contract/api-error';
+import { checkZone, type Fix } from '@/shared/geofence';
+import { HOME_ZONE_NAME } from '@/shared/remote-work';
 
 const NO_EVIDENCE = {
   evidenceWithheld: true,
@@ -37,11 +41,24 @@ export async function withPlacesInReach<Punch extends StoredPunch>(context: Cont
   return listed.map((punch): Punch => (seesPlacesOf(punch.employeeId) ? punch : { ...punch, distanceM: null }));
 }
 
-async function readPlace(context: Context, { officeId, lat, lng, accuracyM }: StoredPunch) {
+/** Measured from the home zone as it now stands, or from the nearest of their offices. */
+async function readRemotePlace(context: Context, { employeeId, remotePlace }: StoredPunch, fix: Fix) {
+  const { db } = context;
+  const homes = await db.select().from(homeZones).where(eq(homeZones.employeeId, employeeId));
+  const zones =
+    remotePlace === 'home'
+      ? homes.map((home) => ({ ...home, name: HOME_ZONE_NAME, allowsBrowser: true }))
+      : (await officesOf(db, employeeId)).filter(({ id }) => reachesOffice(context, id, 'selfies'));
+  const { nearest } = checkZone<(typeof zones)[number]>(fix, zones, false);
+  return { fix, office: nearest?.office ?? null, distanceM: nearest?.distanceM ?? null, madeElsewhere: false };
+}
+
+async function readPlace(context: Context, punch: StoredPunch) {
+  const { officeId, lat, lng, accuracyM } = punch;
   if (officeId && !reachesOffice(context, officeId, 'selfies')) return { fix: null, office: null, madeElsewhere: true };
   const [office = null] = officeId ? await context.db.select().from(offices).where(eq(offices.id, officeId)) : [];
   const fix = lat === null || lng === null || accuracyM === null ? null : { lat, lng, accuracyM };
-  return { fix, office, madeElsewhere: false };
+  return fix && punch.remotePlace ? readRemotePlace(context, punch, fix) : { fix, office, madeElsewhere: false };
 }
 
 /** The photos, the place and the device. */

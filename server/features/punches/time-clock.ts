@@ -48,6 +48,7 @@ export async function readTimeClock(context: Context, employeeId: string) {
     headTurns,
     offices,
     anywhere,
+    lacksHomeZone: places.lacksHomeZone,
     ...unbrokenDatesOn(history.employments, today(context)),
     days,
     punches: latest.map((punch) => ({

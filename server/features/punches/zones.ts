@@ -49,7 +49,11 @@ function windowsOf(arrangement: RemoteArrangement, facts: ScheduleFacts, range: 
 }
 
 /** Where someone can clock in during a range: their own offices, those that they are rostered at, their home, or anywhere. */
-export async function placesOf(db: Db, employeeId: string, range: DateRange): Promise<Required<PunchPlaces>> {
+export async function placesOf(
+  db: Db,
+  employeeId: string,
+  range: DateRange,
+): Promise<Required<PunchPlaces> & { lacksHomeZone?: boolean }> {
   const [own, rostered, arrangements] = await Promise.all([
     officesOf(db, employeeId),
     loadRosteredOffices(db, employeeId, range),
@@ -70,5 +74,6 @@ export async function placesOf(db: Db, employeeId: string, range: DateRange): Pr
   return {
     offices: [...own, ...visited.map((office) => ({ ...office, windows: windowsAt(office.id) })), ...homes],
     anywhere: remote.filter(({ place }) => place === 'anywhere'),
+    lacksHomeZone: remote.some(({ place, home }) => place === 'home' && !home),
   };
 }

@@ -16,6 +16,7 @@ import { messageApi } from '@/shared/api/messages';
 import { payslipApi } from '@/shared/api/payslips';
 import { privacyApi } from '@/shared/api/privacy';
 import { profileApi } from '@/shared/api/profile';
+import { remoteWorkApi } from '@/shared/api/remote-work';
 import { reportApi } from '@/shared/api/reports';
 import { TIME_REQUEST_TYPES } from '@/shared/api/request-kinds';
 import { requestPreviewApi } from '@/shared/api/request-previews';
@@ -64,6 +65,12 @@ export const reviewerHandlers: Handler[] = [
   handle(enrolmentApi.mine, async () => ({ enrolled: [], offered: null, declinedFor: null })),
   handle(privacyApi.notice, async () => ({ company: companyFields.parse({}), request: null })),
   handle(profileApi.get, async (context) => ({ ...PROFILE, id: context.actor.employeeId, hiredOn: today(context) })),
+  handle(remoteWorkApi.mine, async (context) => ({
+    today: today(context),
+    arrangements: [],
+    homeSetAt: null,
+    homeOfferedAt: null,
+  })),
   handle(requestApi.types, async () => codesOf(TIME_REQUEST_TYPES)),
   handle(requestPreviewApi.start, async (context) => ({ dateFrom: context.input.dateFrom ?? today(context) })),
   handle(requestPreviewApi.preview, async () => ({

@@ -94,7 +94,7 @@ export const timeHandlers = [
     const bounds = { group: undefined, today: today(context), earliest: employment.hiredOn };
     const range = cutoffHolding(context.input.period ?? bounds.today, bounds);
     const days = computeAttendance(facts, range, now).map((day) => presentDay(day));
-    return { ...range, started: punches.length > 0, days, punchesWithoutShift: [] };
+    return { ...range, started: punches.length > 0, days, rejected: [], punchesWithoutShift: [] };
   }),
 
   handle(timeRecordApi.myDay, async (context) => {

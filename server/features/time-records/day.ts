@@ -1,7 +1,7 @@
 import { and, eq, inArray } from 'drizzle-orm';
 import type { Db } from '@/server/db/connection';
 import { offices } from '@/server/db/schema/offices';
-import { punches, type StoredPunch, wasSentToHr } from '@/server/db/schema/punches';
+import { punches, type StoredPunch } from '@/server/db/schema/punches';
 import { findHistory } from '@/server/features/employees/history';
 import { findEmployee } from '@/server/features/employees/lookup';
 import { withNeighbours } from '@/server/rules/attendance/attendance';
@@ -21,20 +21,15 @@ import { loadAttendance, punchedWithin } from './attendance';
 import { asNowRead } from './directions';
 import { loadFiledRequests } from './filed-requests';
 import { isPostedByEarlierRules, loadLockedDays } from './locked-days';
-import { instantOrNull, presentDay } from './present';
+import { instantOrNull, presentDay, withAppeal } from './present';
 
 const around = (date: CalendarDate) => withNeighbours({ start: date, end: date });
 
-function shiftDateOf({ id, type, at }: StoredPunch, days: AttendanceDay[]) {
+export function shiftDateOf({ id, type, at }: Pick<StoredPunch, 'id' | 'type' | 'at'>, days: AttendanceDay[]) {
   const paired = days.find((day) => [...day.punches, ...day.strays].some((punch) => punch.id === id));
   const likely = () =>
     type === 'in' ? chooseDay(days, minuteOf(at), undefined) : chooseDay(days, undefined, minuteOf(at));
   return (paired ?? likely())?.plan.date ?? dateAt(at);
-}
-
-function appealOf(punch: StoredPunch): 'waiting' | 'declined' | null {
-  if (punch.status !== 'rejected' || !wasSentToHr(punch)) return null;
-  return punch.inReview ? 'waiting' : 'declined';
 }
 
 /** With one office there is none to tell apart. */
@@ -76,9 +71,7 @@ export async function readDay({ db, clock }: Context, employeeId: string, date: 
   return {
     ...presentDay(day, locked, datesStandingAsPosted(facts, range, locked)),
     begun: now >= day.plan.opens,
-    punches: nearby
-      .filter((punch) => shiftDateOf(punch, days) === date)
-      .map((punch) => ({ ...punch, appeal: appealOf(punch) })),
+    punches: nearby.filter((punch) => shiftDateOf(punch, days) === date).map(withAppeal),
     added: day.punches.flatMap(({ type, at, addedBy }) =>
       addedBy ? { type, at: instantOfMinute(at), by: addedBy } : [],
     ),

@@ -1,4 +1,4 @@
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, desc, eq, inArray } from 'drizzle-orm';
 import type { Db } from '@/server/db/connection';
 import { payGroups } from '@/server/db/schema/pay-groups';
 import { punches } from '@/server/db/schema/punches';
@@ -14,7 +14,9 @@ import { dateAt, minuteOf } from '@/shared/company-time';
 import { loadAttendance } from './attendance';
 import { cutoffHolding } from './cutoff';
 import { loadLockedDays } from './locked-days';
-import { presentDay, presentPunch } from './present';
+import { presentDay, presentPunch, withAppeal } from './present';
+
+const MOST_REJECTED_LISTED = 20;
 
 async function loadFirstPunchDate(db: Db, employeeId: string) {
   const [first] = await db
@@ -25,6 +27,14 @@ async function loadFirstPunchDate(db: Db, employeeId: string) {
     .limit(1);
   return first && dateAt(first.at);
 }
+
+const loadRejectedPunches = (db: Db, employeeId: string) =>
+  db
+    .select()
+    .from(punches, { forceIndex: 'punches_by_employee' })
+    .where(and(eq(punches.employeeId, employeeId), eq(punches.status, 'rejected')))
+    .orderBy(desc(punches.at))
+    .limit(MOST_REJECTED_LISTED);
 
 async function hasApprovedRequest(db: Db, employeeId: string) {
   return (
@@ -77,6 +87,7 @@ export async function readTimeSheet(
   return {
     ...range,
     started,
+    rejected: started ? [] : (await loadRejectedPunches(db, employeeId)).map(withAppeal),
     days: days.map((day) => presentDay(day, locked, standingAsPosted)),
     punchesWithoutShift: attendance!.punchesWithoutShift.map(presentPunch),
   };

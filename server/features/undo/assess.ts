@@ -106,6 +106,12 @@ export async function describeSteps(db: Db, parts: CountedPart[]) {
       'punch back to wait on its terminal’s page',
       'punches back to wait on their terminal’s page',
     ),
+    ...step(
+      'Sends back to review',
+      sumOf(parts, ({ latePunches = [] }) => latePunches.length),
+      'late punch',
+      'late punches',
+    ),
     ...codesOf(TRACKED).flatMap((table) => {
       const rows = changedRows(staying, table);
       const added = rows.filter(({ before }) => !before).length;

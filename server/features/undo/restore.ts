@@ -6,6 +6,7 @@ import { employeeIdsOf } from '@/server/features/pay-items/employee-ids';
 import { followUndoneTaps } from '@/server/features/terminals/counted-taps';
 import type { Context } from '@/server/services/context';
 import { markFactsChanged, markPayChanged } from '@/server/services/fact-changes';
+import { notify } from '@/server/services/messages';
 import { deleteRows, writeRows } from '@/server/services/undo/rows';
 import { TABLES_OF, TRACKED } from '@/server/services/undo/tables';
 import type { CalendarDate } from '@/shared/calendar';
@@ -13,6 +14,7 @@ import { groupBy } from '@/shared/collections';
 import { dateAt } from '@/shared/company-time';
 import { followRestoredRecords } from './employee-records';
 import { removeFromDrafts } from './employments';
+import { reopenLatePunches } from './late-punches';
 import { removeNewPeople } from './new-people';
 import { noteUndone } from './note-undone';
 import { type ChangedRow, changedRows, type Part } from './parts';
@@ -78,5 +80,11 @@ export async function restore(context: Context, record: UndoRecord, parts: Part[
   await followRestoredRecords(context, record, parts);
   await followRestoredLoans(db, parts);
   await followRestoredLeave(context, parts);
+  await reopenLatePunches(context, parts);
+  if (record.kind === 'remote_work')
+    await notify(
+      context,
+      parts.map(({ employeeId }) => ({ employeeId, kind: 'profile', phrase: ['remote_work_changed'] })),
+    );
   for (const { payment } of parts) if (payment) await reversePayment(context, payment);
 }

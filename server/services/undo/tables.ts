@@ -5,6 +5,7 @@ import { terminalNumbers } from '@/server/db/schema/imports';
 import { leaveEntries } from '@/server/db/schema/leave';
 import { itemEntries } from '@/server/db/schema/pay-catalogue';
 import { deductions, earnings, openingBalances } from '@/server/db/schema/pay-items';
+import { remoteArrangements } from '@/server/db/schema/remote-work';
 import { rosterEntries } from '@/server/db/schema/roster';
 import type { ReplacedRow } from '@/server/db/stored/undo';
 import type { UndoKind } from '@/shared/api/undo';
@@ -58,6 +59,7 @@ export const TRACKED: Record<TableName, Tracking & { table: MySqlTable; owner: s
   deductions: tracked(deductions, { noun: 'deduction', key: ['id'], unwatched: ['version', 'perPeriod'] }),
   earnings: tracked(earnings, { noun: 'earning', key: ['id'], unwatched: ['version'] }),
   itemEntries: tracked(itemEntries, { noun: 'figure', key: ['date', 'payItemId'], dated: 'date' }),
+  remoteWork: tracked(remoteArrangements, { noun: 'remote work arrangement', key: ['id'], isTimeline: true }),
   roster: tracked(rosterEntries, { noun: 'rostered day', key: ['date'], dated: 'date' }),
 };
 
@@ -83,4 +85,6 @@ export const TABLES_OF: Record<UndoKind, TableName[]> = {
   roster_copy: ['roster'],
   rotation: ['roster'],
   early_payment: [],
+  remote_work: ['remoteWork'],
+  late_punches: [],
 };

@@ -8,6 +8,7 @@ import { postingDayOf } from '@/test/simulation/truth/company';
 import { dayOf, tapsOf } from '@/test/simulation/truth/days';
 import { cutoffsOf, groupOn } from '@/test/simulation/truth/people';
 import { sideBySide } from './connection';
+import { acceptLatePunches, sendQueuedAtHome } from './outage';
 
 export const usualDeliveryOf = (person, date) => postingDayOf(periodHolding(groupOn(person, date), date));
 
@@ -58,8 +59,9 @@ export async function deliverPunches(tapat, deliveries) {
     .filter(({ taps }) => taps.length);
   const byHand = groupBy(batches, ({ record }) => record.person.clocksBy === 'logbook');
   await sideBySide(byHand.get(true) ?? [], ({ record, taps }) =>
-    tapat.attempt(() => enterPunches(tapat.hr, record.id, taps), record),
+    tapat.attempt(async () => enterPunches(tapat.hr, record.id, await sendQueuedAtHome(tapat, record, taps)), record),
   );
+  if (byHand.has(true)) await tapat.attempt(() => acceptLatePunches(tapat));
   if (byHand.has(false))
     await tapat.attempt(() => importFile(tapat.hr, 'punches', ...terminalLog(tapat, byHand.get(false))));
 }

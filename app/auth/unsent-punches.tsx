@@ -1,0 +1,25 @@
+import { Banner } from '@/components/ui/banner';
+import { Text } from '@/components/ui/text';
+import { isUnsent } from '@/lib/punch/deadline';
+import { trueTimeOf, useOutbox } from '@/lib/punch/outbox';
+import { PUNCH_TYPES } from '@/shared/api/punches';
+import { countOf, formatInstant } from '@/shared/format';
+
+/** A device that HR has released may never sign in again, so this is the only place where their times can be read. */
+export function UnsentPunches() {
+  const unsent = useOutbox().queued.filter(isUnsent);
+  if (!unsent.length) return null;
+  return (
+    <Banner
+      tone="warning"
+      title={`${countOf(unsent.length, 'punch', 'punches')} not sent yet`}
+      message="They are sent when the person who made them signs in here. If you now use another device, file these times there as missed punches."
+    >
+      {unsent.map((punch) => (
+        <Text key={punch.id} variant="label">
+          {PUNCH_TYPES[punch.facts.type]}: {formatInstant(trueTimeOf(punch))}
+        </Text>
+      ))}
+    </Banner>
+  );
+}
