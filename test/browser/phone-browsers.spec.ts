@@ -64,7 +64,7 @@ test('a notice leaves Back free, on a phone and beside the sidebar', async ({ se
   for (const width of [390, 900]) {
     await sessionOf(server, ana.id, 'mobile');
     await page.setViewportSize({ width, height: 800 });
-    await page.goto(`/hr/employees/${ana.id}`);
+    await page.goto(`/hr/employee/${ana.id}`);
     await press(page, 'Release');
     await page.getByRole('dialog').getByRole('button', { name: 'Release' }).click();
     const notice = await page.getByRole('status').filter({ hasText: 'Device released' }).boundingBox();

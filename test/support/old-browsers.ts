@@ -1,10 +1,10 @@
-import { createRequire } from 'node:module';
+import compatibility from '@mdn/browser-compat-data';
 import { parse } from 'acorn';
 import { simple as visit } from 'acorn-walk';
 
 const OLDEST = { safari_ios: 15.3, chrome_android: 96 };
 
-const { api, javascript } = createRequire(__filename)('@mdn/browser-compat-data');
+const { api, javascript } = compatibility;
 
 const isInOldest = ({ __compat }) =>
   Object.entries(OLDEST).every(([browser, version]) =>
