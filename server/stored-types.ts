@@ -3,7 +3,7 @@ import type { storedDays } from '@/server/db/stored/days';
 import type { ValueOf } from '@/server/db/stored/format';
 import type { storedImportCounts } from '@/server/db/stored/imports';
 import type { storedCostPart } from '@/server/db/stored/labour-costs';
-import type { storedLawTable } from '@/server/db/stored/law';
+import type { storedGroupRates, storedLawTable } from '@/server/db/stored/law';
 import type { storedLeaveTerms } from '@/server/db/stored/leave';
 import type { storedOpeningBalance } from '@/server/db/stored/opening-balances';
 import type { storedPaidSpan } from '@/server/db/stored/paid-spans';
@@ -31,6 +31,7 @@ import type { Carry, EmployerShares, PaidSpan, PayslipTerms } from '@/server/rul
 import type { DatedTerms } from '@/server/rules/requests/leave-credits';
 import type { Company } from '@/shared/api/company';
 import type { FileSettings } from '@/shared/api/file-settings';
+import type { GroupRates } from '@/shared/api/group-premiums';
 import type { ImportCounts } from '@/shared/api/imports';
 import type { LawTable } from '@/shared/api/law';
 import type { OpeningBalance } from '@/shared/api/opening-balances';
@@ -73,6 +74,7 @@ isUsedAs<DatedTerms[]>(stored<typeof storedLeaveTerms>());
 isUsedAs<PostedRecord[]>(stored<typeof storedDays>());
 isUsedAs<EmployerShares>(stored<typeof storedEmployerShares>());
 isUsedAs<FileSettings>(stored<typeof storedFileSettings>());
+isUsedAs<GroupRates>(stored<typeof storedGroupRates>());
 isUsedAs<ImportCounts>(stored<typeof storedImportCounts>());
 isUsedAs<Exclude<LawTable, LawTable<'premiums'>> | (LawTable<'premiums'> & { belowLawConfirmed: boolean })>(
   stored<typeof storedLawTable>(),

@@ -1,4 +1,4 @@
-/** The holidays or suspensions of the whole company, and those limited to offices that include this one. */
+/** The suspensions of the whole company, and those limited to offices that include this one. */
 export const coveringOffice = <Entry extends { officeIds: string[] }>(
   entries: Entry[],
   officeId: string | null | undefined,

@@ -59,7 +59,7 @@ const dated = z.object({ from: calendarDate, source: text(150) });
 const taxBracket = z.object({ over: amount, fixed: amount, percent });
 export type TaxBracket = z.output<typeof taxBracket>;
 
-const premiums = dated.extend({
+export const premiums = dated.extend({
   worked: z.record(oneOf(DAY_KINDS), multiplier),
   workedOnRestDay: z.record(oneOf(DAY_KINDS), multiplier),
   overtime: multiplier,

@@ -3,6 +3,7 @@ import { PERMISSIONS, SEES_POSTED_PAY } from '@/shared/access';
 import { calendarDate, centavos, id, instant, oneOf, queryFlag, withId } from '@/shared/contract/fields';
 import { listQuery, pageOf } from '@/shared/contract/records';
 import { nothing, route } from '@/shared/contract/route';
+import type { GroupRule } from '@/shared/pay-wording/group-rules';
 import type { Label } from '@/shared/pay-wording/labels';
 import type { Step } from '@/shared/pay-wording/steps';
 import { employerName } from './employers';
@@ -148,6 +149,7 @@ export type WordedLine = z.output<typeof wordedLine>;
 export interface PayslipLine extends Omit<WordedLine, 'label' | 'labelData' | 'workings' | 'steps'> {
   label?: Label;
   workings: Step[];
+  groupRules?: GroupRule[];
 }
 
 export const payslipTotals = z.object({
@@ -251,6 +253,7 @@ const estimate = evidence.extend({
   payDate: calendarDate,
   /** The last day counted. */
   through: calendarDate,
+  /** With corrections to posted periods, so it can be below zero early in a cutoff. Reimbursements are outside it. */
   gross: centavos,
   lines: z.array(wordedLine),
   /** What a request would add, with the times to file it for. */

@@ -158,6 +158,8 @@ export const dayDetail = timeRecord.extend({
   offices: z.array(z.object({ id, name: z.string() })),
   /** An earlier release posted its period, which today's rules would pay differently. No adjustment pays that part. */
   postedByEarlierRules: z.boolean(),
+  /** Their group's swaps from or to this day. One doesn't apply to someone who is off on the new day anyway. */
+  holidaySwaps: z.array(z.object({ name: z.string(), from: calendarDate, to: calendarDate, applies: z.boolean() })),
   /** Why HR docked the day's gaps. */
   dockedFor: z.string().nullable(),
   requests: z.array(

@@ -12,6 +12,7 @@ import { separationApi } from '@/shared/api/employees';
 import { mediaApi } from '@/shared/api/media';
 import { payChangeApi } from '@/shared/api/pay-changes';
 import { payrollApi } from '@/shared/api/payroll';
+import { payslipApi } from '@/shared/api/payslips';
 import { requestApi } from '@/shared/api/requests';
 import { timeRecordApi } from '@/shared/api/time-records';
 import { refusalOf, serverForTests } from '@/test/support/api';
@@ -147,9 +148,13 @@ describe('a reimbursement', () => {
     const { ana, marco, payroll, approved, run, file } = await setUp();
     const { id } = await approved({ ...TAXI, amount: 12_000_00, reason: 'Plane fare\nto Cebu' });
     const inCash = await approved(TAXI);
+    const [before] = await ana.call(payslipApi.soFar, {});
     await payroll(cashReleaseApi.release, { ids: [id] });
     await payroll(cashReleaseApi.release, { ids: [inCash.id], handedOverOn: '2026-06-10' });
     expect((await ana.call(requestApi.get, { id })).cash.stage).toBe('next_payslip');
+    const [soFar] = await ana.call(payslipApi.soFar, {});
+    expect(soFar.lines.slice(before.lines.length)).toMatchObject([{ code: 'reimbursement', amount: 12_000_00 }]);
+    expect(soFar.gross).toBe(before.gross);
 
     server.clock.set(manila('2026-06-15 19:00'));
     const payslips = await run('2026-06-01');

@@ -72,6 +72,7 @@ test('an absence is taken back though nobody writes a fact, in one period paid a
 
   at('2026-06-29 07:00');
   await ana.work('2026-06-16', '2026-06-26');
+  expect(amountsOf((await ana.call(payslipApi.soFar, {}))[0], 'adjustment')).toEqual([-3000_00]);
   const second = await post(await draftAhead('2026-06-16'));
   expect(second.map((payslip) => amountsOf(payslip, 'adjustment'))).toEqual([[-3000_00], []]);
 

@@ -47,6 +47,7 @@ export function factsOf(punches, { shift = DAY_SHIFT, employee = {}, requests = 
     schedules: [{ from: '2020-01-01', shift, restDays: ['sat' as const, 'sun' as const] }],
     roster: [],
     holidays: [],
+    holidaySwaps: [],
     requests: [],
     rejectedOvertime: [],
     suspensions: [],

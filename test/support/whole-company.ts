@@ -13,9 +13,10 @@ import { rateApi, scheduleApi } from '@/shared/api/employees';
 import { employerApi } from '@/shared/api/employers';
 import { employmentApi } from '@/shared/api/employments';
 import { enrolmentApi } from '@/shared/api/enrolment';
+import { groupPremiumApi } from '@/shared/api/group-premiums';
 import { ownAmountApi, payItemApi } from '@/shared/api/pay-items';
 import { suspensionApi } from '@/shared/api/suspensions';
-import { holidayApi } from '@/shared/api/holidays';
+import { holidayApi, holidaySwapApi } from '@/shared/api/holidays';
 import { importApi } from '@/shared/api/imports';
 import { addLawTableApi } from '@/shared/api/law';
 import { leaveApi, leaveTypeApi } from '@/shared/api/leave';
@@ -128,6 +129,7 @@ async function addSpares({ hr, hire, office, shift, payGroup }, { newHire: { id:
   const august = { employeeId, name: 'Spare', startDate: '2026-08-01', endDate: '2026-08-31' };
   await hr(openingBalanceApi.set, { employeeId, year: 2026 });
   const sister = await hr(employerApi.create, { name: 'Sister' });
+  const holiday = await hr(holidayApi.create, { name: 'Spare', date: '2026-08-31', type: 'regular' });
   const offPayroll = { payGroupId: null, rate: null, separatedOn: '2026-05-15' };
   const { id } = await hire(offPayroll);
   const perTrip = { basis: 'quantity', amount: pesos(70), taxKind: 'taxable', employeeIds: [employeeId] };
@@ -145,7 +147,9 @@ async function addSpares({ hr, hire, office, shift, payGroup }, { newHire: { id:
     shift: await hr(shiftApi.create, { ...shift, name: 'Spare' }),
     payGroup: await hr(payGroupApi.create, { ...payGroup, name: 'Spare' }),
     suspension: await hr(suspensionApi.create, { reason: 'Spare', dateFrom: '2026-09-01' }),
-    holiday: await hr(holidayApi.create, { name: 'Spare', date: '2026-08-31', type: 'regular' }),
+    holiday,
+    holidaySwap: await hr(holidaySwapApi.add, { id: holiday.id, officeId: office.id, date: '2026-09-04' }),
+    groupPremiums: await hr(groupPremiumApi.add, { officeId: office.id, from: '2028-01-01', source: 'Spare', rates: { night: 20 } }),
     leaveType: await hr(leaveTypeApi.create, { name: 'Spare' }),
     payItem,
     earning: await hr(earningApi.create, { ...august, kind: 'other_comp', amount: pesos(500), recurring: true }),

@@ -1,19 +1,16 @@
 import { useWatch } from 'react-hook-form';
 import { WithinField } from '@/app/admin/access/within-field';
+import { useGroupsInUse } from '@/app/admin/group-fields';
 import { Field } from '@/components/form/field';
 import type { RecordValues } from '@/components/records/record-form';
 import { Card } from '@/components/ui/card';
 import { Chips, optionsOf } from '@/components/ui/chips';
 import { useAccess } from '@/hooks/use-access';
-import { useApi } from '@/hooks/use-api';
 import type { ApiForm } from '@/hooks/use-api-form';
 import { useEmployers } from '@/hooks/use-employers';
-import { useHasSeveralOffices } from '@/hooks/use-several-offices';
 import { REACH_KINDS, reachIn, type ReachKind } from '@/shared/access';
 import type { ChosenReach } from '@/shared/api/access';
 import type { announcementApi } from '@/shared/api/announcements';
-import { payGroupApi } from '@/shared/api/pay-groups';
-import { workforceApi } from '@/shared/api/workforce';
 import { codesOf } from '@/shared/collections';
 
 const useOwnReach = () => reachIn(useAccess().access, 'announcements');
@@ -29,12 +26,13 @@ export function useUsualAudience(): ChosenReach | undefined {
 /** The ways to choose people that tell any apart here, of those that the writer's role allows. */
 function useOffers(): (kind: ReachKind) => boolean {
   const own = useOwnReach();
+  const inUse = useGroupsInUse();
   const tellsApart = {
     everyone: true,
     employers: useEmployers().several,
-    offices: useHasSeveralOffices(),
-    departments: Boolean(useApi(workforceApi.departments, {}).data?.length),
-    payGroups: (useApi(payGroupApi.list, { limit: 1 }).data?.total ?? 0) > 1,
+    offices: inUse.officeId,
+    departments: inUse.department,
+    payGroups: inUse.payGroupId,
   };
   return (kind) => (own === 'everyone' ? tellsApart[kind] : kind !== 'everyone' && own[kind].length > 0);
 }

@@ -7,6 +7,7 @@ import { DayFindings } from '@/components/time/day-findings';
 import { DayPunches } from '@/components/time/day-punches';
 import { DayRequests } from '@/components/time/day-requests';
 import { lacksWindow } from '@/components/time/finding-words';
+import { HolidaySwapNotes } from '@/components/time/holiday-swap-notes';
 import { PostedDay } from '@/components/time/posted-day';
 import { prefillOf, wordOvertimeToFile } from '@/components/time/remedies';
 import { Button } from '@/components/ui/button';
@@ -92,6 +93,7 @@ export function AttendanceDayScreen({ route }: StaticScreenProps<{ employeeId: s
       <QueryView query={query}>
         {(day) => (
           <>
+            <HolidaySwapNotes day={day} />
             <DayFindings day={day} renderRemedy={(exception) => <Remedy day={day} exception={exception} />} />
             <DayDecisions day={day} />
             <FittingShifts day={day} />

@@ -5,10 +5,15 @@ import { Dialog } from '@/components/ui/dialog';
 import { Text } from '@/components/ui/text';
 import { useAction } from '@/hooks/use-api';
 import { usePreviewedWrite } from '@/hooks/use-previewed-write';
-import { lawApi } from '@/shared/api/law';
+import type { lawApi } from '@/shared/api/law';
 
-function DeletionDialog({ id, onClose }: { id: string; onClose: () => void }) {
-  const look = usePreviewedWrite(lawApi.remove, { id });
+interface Props {
+  id: string;
+  removal: typeof lawApi.remove;
+}
+
+function DeletionDialog({ id, removal, onClose }: Props & { onClose: () => void }) {
+  const look = usePreviewedWrite(removal, { id });
   const remove = useAction(look.save, { done: 'Deleted', onDone: onClose });
   return (
     <Dialog
@@ -27,12 +32,12 @@ function DeletionDialog({ id, onClose }: { id: string; onClose: () => void }) {
   );
 }
 
-export function DeleteTableButton({ id }: { id: string }) {
+export function DeleteTableButton(props: Props) {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
       <Button size="small" kind="danger" label="Delete" onPress={() => setIsOpen(true)} />
-      {isOpen && <DeletionDialog id={id} onClose={() => setIsOpen(false)} />}
+      {isOpen && <DeletionDialog {...props} onClose={() => setIsOpen(false)} />}
     </>
   );
 }

@@ -1,50 +1,30 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import { useGroupsInUse } from '@/app/admin/group-fields';
 import { IfAllowed } from '@/components/access';
 import { Table } from '@/components/records/table';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { optionsOf } from '@/components/ui/chips';
-import { Row } from '@/components/ui/layout';
-import { Pill } from '@/components/ui/pill';
 import { Screen } from '@/components/ui/screen';
 import { QueryView } from '@/components/ui/states';
 import { Tabs } from '@/components/ui/tabs';
 import { Text } from '@/components/ui/text';
 import { useApi } from '@/hooks/use-api';
 import { useScreenParams } from '@/hooks/use-screen-params';
-import { useToday } from '@/hooks/use-time-clock';
 import { addLawTableApi, type Law, LAW_KINDS, lawApi, type LawKind } from '@/shared/api/law';
 import { WAGE_REGIONS } from '@/shared/api/offices';
-import { inForceOn } from '@/shared/calendar';
 import { codesOf } from '@/shared/collections';
 import { formatDate } from '@/shared/format';
 import { formatPeso } from '@/shared/money';
 import { ContributionCutoffs } from './contribution-cutoffs';
-import { DeleteTableButton } from './delete-table';
+import { GroupTables } from './group-tables';
+import { TableStatus } from './table-status';
 import { TableView } from './table-view';
 
-type Dated = Law[LawKind][number];
 export type LawScreenProps = StaticScreenProps<{ kind?: LawKind } | undefined>;
 
 export const kindIn = ({ params }: LawScreenProps['route']) =>
   codesOf(LAW_KINDS).find((kind) => kind === params?.kind) ?? 'premiums';
-
-function TableStatus({ table, among }: { table: Dated; among: Dated[] }) {
-  const today = useToday();
-  const { id } = table;
-  return (
-    <Row wrap gap={8}>
-      {table === inForceOn(among, today) ? (
-        <Pill tone="good" label="In force" />
-      ) : table.from > today ? (
-        <Pill tone="info" label="Upcoming" />
-      ) : (
-        <Pill label="Replaced" />
-      )}
-      <IfAllowed to={lawApi.remove}>{id && <DeleteTableButton id={id} />}</IfAllowed>
-    </Row>
-  );
-}
 
 function WageOrders({ orders }: { orders: Law['minimumWages'] }) {
   const ordersIn = (region: string) => orders.filter((order) => order.region === region);
@@ -83,6 +63,7 @@ export function LawScreen({ route }: LawScreenProps) {
   const { navigate } = useNavigation();
   const [, setParams] = useScreenParams();
   const query = useApi(lawApi.get, {});
+  const hasGroups = Object.values(useGroupsInUse()).some(Boolean);
   return (
     <Screen
       wide
@@ -91,6 +72,7 @@ export function LawScreen({ route }: LawScreenProps) {
       subtitle="Each applies from its date until a later one. Add one when an agency or your policy changes."
       actions={
         <IfAllowed to={addLawTableApi[kind]}>
+          {kind === 'premiums' && hasGroups && <Button kind="secondary" size="small" label="Add rates for a group" onPress={() => navigate('GroupTable')} />}
           <Button size="small" icon="add" label="Add dated table" onPress={() => navigate('LawTable', { kind })} />
         </IfAllowed>
       }
@@ -101,6 +83,7 @@ export function LawScreen({ route }: LawScreenProps) {
         chosen={kind}
         onPress={(chosen) => setParams({ kind: chosen })}
       />
+      {kind === 'premiums' && <GroupTables />}
       <QueryView query={query}>
         {(law) =>
           kind === 'minimumWages' ? (

@@ -19,6 +19,7 @@ import { addLawTableApi, LAW_KINDS, lawApi, type LawKind, type LawTable, TAX_COL
 import { WAGE_REGIONS } from '@/shared/api/offices';
 import { hasCode } from '@/shared/contract/api-error';
 import type { Route } from '@/shared/contract/route';
+import { COMPANY_RULES } from './company-rules';
 import { FIGURES } from './figures';
 import { kindIn, type LawScreenProps } from './law';
 
@@ -53,29 +54,14 @@ function Brackets({ control, column, title }: { control: Control; column: string
 function CompanyRules({ control }: { control: Control }) {
   return (
     <Card title="Company rules">
-      <CheckField
-        control={control}
-        name="holidaysFollowShiftDay"
-        label="Holidays follow the shift day"
-        hint="A night shift is paid whole at the holiday of the day on which it starts, and is not split at midnight."
-      />
-      <CheckField
-        control={control}
-        name="restDayWorkNeedsApproval"
-        label="Rest-day work needs an approval"
-        hint="Unless it was rostered, it stays unpaid until overtime is approved for it."
-      />
-      <NumberField
-        control={control}
-        name="suspensionPaidAfterMin"
-        label="Minutes of work that earn a suspended day"
-        hint="Whoever has worked this long is paid for the time that a suspension takes. 360 is six hours."
-      />
+      <CheckField control={control} name="holidaysFollowShiftDay" {...COMPANY_RULES.holidaysFollowShiftDay} />
+      <CheckField control={control} name="restDayWorkNeedsApproval" {...COMPANY_RULES.restDayWorkNeedsApproval} />
+      <NumberField control={control} name="suspensionPaidAfterMin" {...COMPANY_RULES.suspensionPaidAfterMin} />
     </Card>
   );
 }
 
-async function addTable(route: Route, values: FieldValues) {
+export async function addTable(route: Route, values: FieldValues) {
   try {
     await call(route, values);
   } catch (error) {

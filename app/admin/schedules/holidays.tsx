@@ -7,16 +7,22 @@ import { optionsOf } from '@/components/ui/chips';
 import { Pill } from '@/components/ui/pill';
 import { Tabs } from '@/components/ui/tabs';
 import { useAccess } from '@/hooks/use-access';
+import type { RowOf } from '@/hooks/use-api';
 import { useScreenParams } from '@/hooks/use-screen-params';
 import { serverToday } from '@/lib/server-date';
 import { HOLIDAY_TYPES, holidayApi } from '@/shared/api/holidays';
 import { yearOf } from '@/shared/calendar';
-import { formatDay } from '@/shared/format';
+import { countOf, formatDay } from '@/shared/format';
 import { SuspensionList } from './suspensions';
 
 const TONES = { regular: 'good', special_non_working: 'info', special_working: 'neutral' } as const;
 
 const TABS = optionsOf({ holidays: 'Holidays', suspensions: 'Work suspensions' });
+
+function describeWhoKeeps({ officeNames, departments, payGroupNames, swaps }: RowOf<typeof holidayApi.list>) {
+  const who = [...officeNames, ...departments, ...payGroupNames].join(', ') || 'All';
+  return swaps.length ? `${who} · swapped by ${countOf(swaps.length, 'group')}` : who;
+}
 
 function HolidayList({ tabs }: { tabs: ReactNode }) {
   const { navigate } = useNavigation();
@@ -51,7 +57,7 @@ function HolidayList({ tabs }: { tabs: ReactNode }) {
           width: 1.7,
           cell: ({ type }) => <Pill tone={TONES[type]} label={HOLIDAY_TYPES[type]} />,
         },
-        { title: 'Offices', width: 1.6, cell: ({ officeNames }) => officeNames.join(', ') || 'All' },
+        { title: 'For', width: 1.6, cell: describeWhoKeeps },
       ]}
     >
       {tabs}

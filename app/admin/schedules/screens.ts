@@ -20,6 +20,6 @@ export const scheduleSections: Section[] = [
     label: 'Holidays',
     icon: 'flag-outline',
     color: 'rose',
-    alsoFoundBy: ['Work suspensions', 'Suspend work for a typhoon'],
+    alsoFoundBy: ['Work suspensions', 'Suspend work for a typhoon', 'Swap a holiday', 'A client’s holidays'],
   },
 ];

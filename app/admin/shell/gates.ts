@@ -18,6 +18,7 @@ import { employeeApi, separationApi } from '@/shared/api/employees';
 import { employerApi } from '@/shared/api/employers';
 import { employmentApi } from '@/shared/api/employments';
 import { fileSettingsApi } from '@/shared/api/file-settings';
+import { groupPremiumApi } from '@/shared/api/group-premiums';
 import { importApi, parallelRunApi } from '@/shared/api/imports';
 import { kioskApi } from '@/shared/api/kiosks';
 import { labourCostApi } from '@/shared/api/labour-costs';
@@ -125,6 +126,7 @@ const GATES: Record<AdminScreen, Gate> = {
   PayGroup: [payGroupApi.update, ...SEES_PAY],
   Law: [lawApi.remove, ...SEES_POSTED_PAY],
   LawTable: lawApi.remove,
+  GroupTable: groupPremiumApi.add,
   WageRaises: wageRaiseApi.list,
 
   Imports: importApi.upload,

@@ -71,8 +71,7 @@ export function PaySoFarScreen({ route }: StaticScreenProps<{ start?: string } |
               <Card>
                 <Headline label={`Earned through ${formatDay(estimate.through)}`} amount={estimate.gross} />
                 <Text variant="caption">
-                  An estimate, before contributions, tax and deductions. It leaves out one-off pay and corrections to
-                  earlier cutoffs.
+                  An estimate, before contributions, tax and deductions. It counts corrections to earlier cutoffs. It leaves out one-off pay, such as a bonus.
                 </Text>
               </Card>
               <AtStake atStake={estimate.atStake} />
@@ -86,7 +85,7 @@ export function PaySoFarScreen({ route }: StaticScreenProps<{ start?: string } |
             <EmptyState
               icon="hourglass"
               title="No time recorded yet"
-              message="This cutoff’s pay shows here after your first punch. One-off pay and corrections to earlier cutoffs come with your payslip."
+              message="This cutoff’s pay shows here after your first punch. One-off pay comes with your payslip."
             />
           )
         }

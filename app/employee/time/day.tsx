@@ -5,6 +5,7 @@ import { DayFindings } from '@/components/time/day-findings';
 import { DayPunches } from '@/components/time/day-punches';
 import { DayRequests } from '@/components/time/day-requests';
 import { lacksWindow } from '@/components/time/finding-words';
+import { HolidaySwapNotes } from '@/components/time/holiday-swap-notes';
 import { PostedDay } from '@/components/time/posted-day';
 import { PunchRow } from '@/components/time/punch-row';
 import { prefillOf, wordOvertimeToFile } from '@/components/time/remedies';
@@ -92,6 +93,7 @@ function DayView({ query }: { query: Readable<DayDetail> }) {
       <QueryView query={query}>
         {(day) => (
           <>
+            <HolidaySwapNotes day={day} />
             <DayFindings day={day} renderRemedy={(exception) => <Advice day={day} exception={exception} />} />
             {day.dockedFor && (
               <Banner

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { GroupRule } from '@/shared/pay-wording/group-rules';
 import type { Label } from '@/shared/pay-wording/labels';
 import type { Step } from '@/shared/pay-wording/steps';
 import { calendarDate, centavos, id, phrase } from './fields';
@@ -67,6 +68,7 @@ const line = lineInWords.extend({
   label: phrase<Label>().optional(),
   workings: z.array(phrase<Step>()),
   unpaidTime: z.array(unpaidTime).optional(),
+  groupRules: z.array(phrase<GroupRule>()).optional(),
 });
 
 /** Every step in words was written `Heading: arithmetic`. */

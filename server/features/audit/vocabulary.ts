@@ -84,7 +84,7 @@ export const FIELD_NAMES: Record<string, string> = {
 
 /** Bookkeeping, and copies of what another field says. */
 export const HIDDEN_FIELD =
-  /^(id|ids|version|slot|payState|givenTo|paidByGroupIds|earlier|unpaidFrom|wageOrderRaise|changeable|addressedToNames|caughtUpThrough|updatedAt|inForceSince|crossesMidnight|officeNames|changeable|employe[er]Name|supervisorName|tier\d\w*Name)$/;
+  /^(id|ids|version|slot|payState|givenTo|paidByGroupIds|earlier|unpaidFrom|wageOrderRaise|changeable|addressedToNames|caughtUpThrough|updatedAt|inForceSince|crossesMidnight|officeNames|payGroupNames|groupName|holidayId|changeable|employe[er]Name|supervisorName|tier\d\w*Name)$/;
 
 /** Fields that hold centavos, themselves or in all their parts. */
 export const MONEY_FIELD =

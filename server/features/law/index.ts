@@ -14,6 +14,7 @@ import { type CalendarDate, inForceOn } from '@/shared/calendar';
 import { codesOf } from '@/shared/collections';
 import { conflict, noEffect, notFound } from '@/shared/contract/api-error';
 import { formatDate } from '@/shared/format';
+import { groupPremiumHandlers } from './group-premiums';
 import { loadLaw } from './tables';
 
 async function checkedPremiums(db: Db, sent: SentPremiums) {
@@ -56,6 +57,7 @@ export const law: Feature = {
   handlers: [
     handle(lawApi.get, ({ db }) => loadLaw(db)),
     ...codesOf(LAW_KINDS).map(addTable),
+    ...groupPremiumHandlers,
 
     handle(lawApi.remove, async ({ db, input, audit }) => {
       const [table] = await db.select().from(lawTables).where(eq(lawTables.id, input.id));

@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
 import type { Db } from '@/server/db/connection';
-import { lawTables } from '@/server/db/schema/law';
+import { groupPremiums, lawTables } from '@/server/db/schema/law';
 import { LAW } from '@/server/rules/statutory/tables';
 import { type Law, LAW_KINDS } from '@/shared/api/law';
 import { codesOf } from '@/shared/collections';
@@ -21,3 +21,6 @@ export async function loadPremiums(db: Db) {
   const added = await db.select().from(lawTables).where(eq(lawTables.kind, 'premiums')).orderBy(lawTables.id);
   return withShipped('premiums', added) as Law['premiums'];
 }
+
+/** Oldest first. Of a group's two tables with one date, the later added is in force. */
+export const loadGroupPremiums = (db: Db) => db.select().from(groupPremiums).orderBy(groupPremiums.from, groupPremiums.id);

@@ -2,6 +2,8 @@ import type { Db } from '@/server/db/connection';
 import { matching } from '@/server/db/paging';
 import { employees } from '@/server/db/schema/employees';
 import { employeeTerms } from '@/server/db/schema/employments';
+import { holidays, holidaySwaps } from '@/server/db/schema/holidays';
+import { groupPremiums } from '@/server/db/schema/law';
 import { type PayGroup, payGroups } from '@/server/db/schema/pay-groups';
 import { loadEmployerNames } from '@/server/features/company/employers';
 import type { Feature } from '@/server/http/handler';
@@ -40,11 +42,13 @@ const payGroupHandlers = recordHandlers(payGroupApi, {
   usualOrder: [payGroups.name],
   sortable: { name: payGroups.name, frequency: payGroups.frequency },
   unique: { pay_groups_name: ['name', 'Another pay group has this name.'] },
-  usedBy: [[employees.payGroupId, 'employee']],
+  usedBy: [[employees.payGroupId, 'employee'], [groupPremiums.payGroupId, 'premium table'], [holidaySwaps.payGroupId, 'holiday swap']],
   async beforeRemove({ db }, group) {
     if (await countPostedPeriods(db, group.id)) throw conflict('in_use', `${group.name} is used by posted payslips.`);
     await refuseIfInUse(db, group.id, group.name, [[employeeTerms.value, 'timeline entry', 'timeline entries']]);
     await refuseIfRolesName(db, group.id, group.name);
+    const own = await db.$count(holidays, matching(group.id, [holidays.payGroupIds]));
+    if (own) throw conflict('in_use', `${group.name} is used by ${countOf(own, 'holiday')}.`);
   },
   async toColumns({ db }, fields, before) {
     const firstPeriodStart = periodHolding(fields, fields.firstPeriodStart).start;

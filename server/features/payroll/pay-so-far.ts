@@ -17,13 +17,18 @@ import { addDays, earlierOf } from '@/shared/calendar';
 import { minuteOf } from '@/shared/company-time';
 import { totalOf } from '@/shared/money';
 import { periodHolding } from '@/shared/pay-calendar';
+import { citationsWithGroupRules } from '@/shared/pay-wording/group-rules';
 import { wordLines } from '@/shared/pay-wording/lines';
+import { loadAdditions } from './additions-so-far';
 import { findPayrollEmployments, unpaidSpansIn } from './employments';
 import { presentPunches } from './evidence';
 import { loadPayItems } from './pay-facts';
 import { loadTimeFacts } from './time-facts';
 
-/** Pay for time, pay items and recurring earnings, to date. One-off pay stays out, so that HR announces a bonus before the app does. */
+/**
+ * Pay for time, pay items, recurring earnings and corrections, to date. One-off pay stays out, so that HR announces a
+ * bonus before the app does.
+ */
 export const paySoFarHandler = handle(payslipApi.soFar, async (context) => {
   const { db, clock, actor } = context;
   const id = actor.employeeId;
@@ -52,7 +57,9 @@ export const paySoFarHandler = handle(payslipApi.soFar, async (context) => {
     }))
     .filter(({ employment, span }) => span.start <= span.end && isEmployedIn(span, employment))
     .reverse();
-  const { timeOf, approvalsOf } = await loadTimeFacts(db, unpaid, minuteOf(clock.now()));
+  if (!unpaid.length) return [];
+  const now = minuteOf(clock.now());
+  const [{ timeOf, approvalsOf }, additionsTo] = await Promise.all([loadTimeFacts(db, unpaid, now), loadAdditions(db, id, now)]);
   const earnings = announcedEarnings(allEarnings.get(id) ?? [], date).filter(
     (earning) => earning.recurring && !isReimbursement(earning),
   );
@@ -60,21 +67,23 @@ export const paySoFarHandler = handle(payslipApi.soFar, async (context) => {
   return unpaid.flatMap(({ employment, cutoff, span }) => {
     const time = timeOf(span);
     const days = ownDaysOf(time);
-    if (!days.some(({ punches, paidLeaveDays }) => punches.length || paidLeaveDays)) return [];
+    const { corrections, correctedDays, reimbursements } = additionsTo(employment.id, cutoff.start);
+    const hasTime = days.some(({ punches, paidLeaveDays }) => punches.length || paidLeaveDays);
+    if (!hasTime && !corrections.length && !reimbursements.length) return [];
     const standing = { employment, employments, past: [], paysDays: true };
     const own = earnings.filter((earning) => isEarnedIn(earning, standing));
     const recurring = earningsDue({ ...standing, earnings: own }, cutoff).filter(({ missedIn }) => !missedIn);
-    const lines = [...payForDays(time, law), ...recurring].map(({ line }) => line);
+    const lines = [...payForDays(time, law), ...recurring].map(({ line }) => line).concat(corrections);
     return {
       start: cutoff.start,
       end: cutoff.end,
       payDate: cutoff.payDate,
       through: span.end,
-      lines: wordLines(lines),
+      lines: wordLines([...lines, ...reimbursements]),
       gross: totalOf(lines),
-      days: days.map(({ record }) => presentPunches(record)),
+      days: [...correctedDays, ...days].map(({ record }) => presentPunches(record)),
       approvals: approvalsOf(id, days),
-      citations: citationsFor(cutoff),
+      citations: citationsWithGroupRules(citationsFor(cutoff), lines),
       atStake: payAtStake(span, timeOf, law).map((stake) => ({
         ...stake,
         pendingRequestId: pending.find(({ type, dateFrom }) => type === stake.type && dateFrom === stake.date)?.id,

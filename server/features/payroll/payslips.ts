@@ -19,6 +19,7 @@ import { idsOf } from '@/shared/collections';
 import { conflict, notFound } from '@/shared/contract/api-error';
 import type { ListQuery } from '@/shared/contract/records';
 import { sumOf } from '@/shared/money';
+import { citationsWithGroupRules } from '@/shared/pay-wording/group-rules';
 import { wordLabel } from '@/shared/pay-wording/labels';
 import { namedAsTheirLines, wordLines } from '@/shared/pay-wording/lines';
 import { quotePay } from './checker/unchecked-pay';
@@ -115,7 +116,7 @@ async function readPayslip(db: Db, id: string, scope: SQL | undefined, reach: Re
     lines: wordLines(shown.lines),
     loans: namedAsTheirLines(details.loans, details.lines),
     sinceLast: await sinceLastPayslip(db, shown, reach),
-    citations: details.citations ?? {},
+    citations: citationsWithGroupRules(details.citations ?? {}, shown.lines),
     days: [...details.adjustedDays, ...details.days].map(presentPunches),
     employerCosts: employerCostsOf(details.employer)
       .filter(({ amount }) => amount)

@@ -1,8 +1,7 @@
-import { and, between, eq, gte, lte, or } from 'drizzle-orm';
+import { and, between, eq, gte, inArray, lte, or } from 'drizzle-orm';
 import { isAmong } from '@/server/db/bulk';
 import type { Db } from '@/server/db/connection';
 import { dayReviews } from '@/server/db/schema/day-reviews';
-import { holidays } from '@/server/db/schema/holidays';
 import { leaveTypes } from '@/server/db/schema/leave';
 import { isAboutTime, requests, timeRequestType } from '@/server/db/schema/requests';
 import { rosterEntries } from '@/server/db/schema/roster';
@@ -10,26 +9,23 @@ import { shifts } from '@/server/db/schema/shifts';
 import { suspensions } from '@/server/db/schema/suspensions';
 import { loadDatedTerms, loadEmployments } from '@/server/features/employees/history';
 import { byEmployee, loadSchedules } from '@/server/features/employees/terms';
-import { loadPremiums } from '@/server/features/law/tables';
+import { loadGroupPremiums, loadPremiums } from '@/server/features/law/tables';
+import { announcedTerms } from '@/server/rules/announced';
+import { isGroupHoliday, ownHolidays } from '@/server/rules/attendance/own-holidays';
+import { ownPremiums } from '@/server/rules/attendance/own-premiums';
 import { ATTENDANCE_TERMS } from '@/server/rules/attendance/plan';
 import type { ScheduleFacts } from '@/server/rules/attendance/types';
-import { termOn } from '@/server/rules/employee-terms';
-import { coveringOffice } from '@/server/rules/offices';
+import { GROUP_TERMS } from '@/server/rules/people/groups';
+import { asShownBy } from '@/server/services/announced-only';
 import { addDays, type DateRange } from '@/shared/calendar';
 import { byId, idsOf } from '@/shared/collections';
+import { loadHolidayCalendar } from './calendar';
 
 export interface ScheduledEmployee {
   id: string;
   /** In place of the stored one, as when payroll looks at one employment. */
   history?: ScheduleFacts['history'];
 }
-
-const loadHolidays = (db: Db, { start, end }: DateRange) =>
-  db
-    .select()
-    .from(holidays)
-    .where(and(between(holidays.date, start, end), eq(holidays.archived, false)))
-    .orderBy(holidays.date, holidays.name);
 
 /** A shift can run into a suspension that starts after its date. */
 const loadSuspensions = (db: Db, { start, end }: DateRange) =>
@@ -81,17 +77,20 @@ export async function loadScheduleFacts<Person extends ScheduledEmployee>(
 ) {
   const ids = idsOf(people);
   const unread = idsOf(people.filter(({ history }) => !history));
-  const [allShifts, allHolidays, schedules, employments, terms, roster, decided, reviews, suspended, policies] =
+  const [{ listed, swapDates }, company, groups] = await Promise.all([loadHolidayCalendar(db, range), loadPremiums(db), loadGroupPremiums(db)]);
+  const groupsDiffer = groups.length > 0 || swapDates.length > 0 || listed.some(isGroupHoliday);
+  const neededTerms = groupsDiffer ? [...ATTENDANCE_TERMS, ...GROUP_TERMS] : ATTENDANCE_TERMS;
+  const isRosteredThen = or(between(rosterEntries.date, range.start, range.end), inArray(rosterEntries.date, swapDates));
+  const [allShifts, schedules, employments, terms, roster, decided, reviews, suspended] =
     await Promise.all([
       db.select().from(shifts).then(byId),
-      loadHolidays(db, range),
       loadSchedules(db, ids),
       unread.length ? loadEmployments(db, unread) : undefined,
-      unread.length ? loadDatedTerms(db, unread, ATTENDANCE_TERMS) : undefined,
+      unread.length ? loadDatedTerms(db, unread, neededTerms) : undefined,
       db
         .select()
         .from(rosterEntries)
-        .where(and(isAmong(rosterEntries.employeeId, ids), between(rosterEntries.date, range.start, range.end)))
+        .where(and(isAmong(rosterEntries.employeeId, ids), isRosteredThen))
         .then(byEmployee),
       withRequests ? loadDecidedRequests(db, ids, range).then(byEmployee) : undefined,
       db
@@ -100,16 +99,15 @@ export async function loadScheduleFacts<Person extends ScheduledEmployee>(
         .where(and(isAmong(dayReviews.employeeId, ids), between(dayReviews.date, range.start, range.end)))
         .then(byEmployee),
       loadSuspensions(db, range),
-      loadPremiums(db),
     ]);
   return people.map((employee): ScheduleFacts & { employee: Person } => {
+    const employed = employments?.get(employee.id) ?? [];
     const history = employee.history ?? {
-      employments: employments?.get(employee.id) ?? [],
-      terms: terms?.get(employee.id) ?? [],
+      employments: employed,
+      terms: asShownBy(db, terms?.get(employee.id) ?? [], (all, date) => announcedTerms(all, employed, date)),
     };
     const filed = decided?.get(employee.id) ?? [];
-    return {
-      employee,
+    const person = {
       history,
       schedules: (schedules.get(employee.id) ?? []).map(({ from, restDays, shiftId }) => ({
         from,
@@ -122,14 +120,16 @@ export async function loadScheduleFacts<Person extends ScheduledEmployee>(
         restDay,
         shift: allShifts.get(shiftId ?? ''),
       })),
-      holidays: allHolidays.flatMap((holiday) =>
-        coveringOffice([holiday], termOn(history.terms, 'homeOfficeId', holiday.date)),
-      ),
+    };
+    return {
+      employee,
+      ...person,
+      ...ownHolidays(listed, person),
       requests: filed.filter(({ status }) => status === 'approved'),
       rejectedOvertime: filed.filter(({ status }) => status === 'rejected'),
       suspensions: suspended,
       reviews: reviews.get(employee.id) ?? [],
-      policies,
+      policies: ownPremiums({ company, groups }, history.terms, range),
     };
   });
 }

@@ -1,4 +1,5 @@
 import type { Feature } from '@/server/http/handler';
+import { holidaySwapHandlers } from './holiday-swaps';
 import { holidayHandlers } from './holidays';
 import { presetHandlers } from './presets';
 import { rosterHandlers } from './roster';
@@ -11,6 +12,7 @@ export const schedules: Feature = {
     ...shiftHandlers,
     ...suspensionHandlers,
     ...holidayHandlers,
+    ...holidaySwapHandlers,
     ...presetHandlers,
     rosterWeekHandler,
     ...rosterHandlers,

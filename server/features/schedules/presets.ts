@@ -1,6 +1,7 @@
 import { holidays } from '@/server/db/schema/holidays';
 import { shifts } from '@/server/db/schema/shifts';
 import { handle } from '@/server/http/handler';
+import { isGroupHoliday } from '@/server/rules/attendance/own-holidays';
 import { markFactsChanged } from '@/server/services/fact-changes';
 import { presetApi } from '@/shared/api/presets';
 import { shiftTerms } from '@/shared/api/shifts';
@@ -24,7 +25,7 @@ export const presetHandlers = [
     const missing = NATIONAL_HOLIDAYS.filter(
       ({ date, name, type }) =>
         !existing.some(
-          (held) => held.date === date && (held.name === name || (held.type === type && !held.officeIds.length)),
+          (held) => held.date === date && (held.name === name || (held.type === type && !held.officeIds.length && !isGroupHoliday(held))),
         ),
     );
     audit({

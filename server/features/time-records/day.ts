@@ -85,6 +85,7 @@ export async function readDay({ db, clock }: Context, employeeId: string, date: 
     employment: employmentOn(employee.history.employments, date),
     offices: await loadOfficesOf(db, day.record),
     postedByEarlierRules: locked.has(date) && (await isPostedByEarlierRules(db, employeeId, date)),
+    holidaySwaps: day.plan.holidaySwaps,
     dockedFor: day.plan.reviews.find(({ decision }) => decision === 'docked')?.note ?? null,
     decisions: day.plan.reviews.map(({ note = null, ...review }) => ({ ...review, note })),
     requests: filed

@@ -68,6 +68,12 @@ function windowOf(plan: Pick<DayPlan, 'start' | 'end' | 'flexMin' | 'approvedOve
   };
 }
 
+export function isRestDay({ schedules, roster }: Pick<ScheduleFacts, 'schedules' | 'roster'>, date: CalendarDate) {
+  const entry = roster.find((each) => each.date === date);
+  const usualRestDays = inForceOn(schedules, date)?.restDays ?? [];
+  return entry?.restDay || (!entry?.shift && usualRestDays.includes(weekdayOf(date)));
+}
+
 export function planDay(facts: ScheduleFacts, date: CalendarDate): DayPlan | undefined {
   const { history } = facts;
   const schedule = inForceOn(facts.schedules, date);
@@ -80,7 +86,7 @@ export function planDay(facts: ScheduleFacts, date: CalendarDate): DayPlan | und
   const end = start + shiftLengthOf(terms);
 
   const employed = history.employments.some((employment) => isEmployedIn({ start: date, end: date }, employment));
-  const restDay = entry?.restDay || (!entry?.shift && schedule.restDays.includes(weekdayOf(date)));
+  const restDay = isRestDay(facts, date);
   const holidays = facts.holidays
     .filter((holiday) => holiday.date === date)
     .sort((a, b) => HOLIDAY_RANK.indexOf(a.type) - HOLIDAY_RANK.indexOf(b.type));
@@ -119,6 +125,7 @@ export function planDay(facts: ScheduleFacts, date: CalendarDate): DayPlan | und
     rosteredOfficeId: entry?.officeId ?? null,
     homeOfficeId: termOn(history.terms, 'homeOfficeId', date),
     holidays,
+    holidaySwaps: facts.holidaySwaps.filter(({ from, to }) => from === date || to === date),
     workday,
     leaves,
     approvedOvertime,

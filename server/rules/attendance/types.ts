@@ -1,5 +1,6 @@
 import type { TermEntry } from '@/server/rules/employee-terms';
 import type { Employment } from '@/server/rules/employment';
+import type { GroupPremiums } from '@/shared/api/group-premiums';
 import type { HolidayType } from '@/shared/api/holidays';
 import type { LawTable } from '@/shared/api/law';
 import type { Half, TimeRequestType } from '@/shared/api/requests';
@@ -9,6 +10,7 @@ import type { PairedDay, ShiftDay } from '@/shared/attendance/shift-day';
 import type { Span } from '@/shared/attendance/spans';
 import type { CalendarDate, Weekday } from '@/shared/calendar';
 import type { ClockTime, Minute } from '@/shared/company-time';
+import type { GroupRule } from '@/shared/pay-wording/group-rules';
 
 export interface Shift {
   id: string;
@@ -19,6 +21,16 @@ export interface Holiday {
   date: CalendarDate;
   name: string;
   type: HolidayType;
+  /** What a payslip cites, where the day is a holiday only for the person's group. */
+  groupRule?: GroupRule;
+}
+
+interface HolidaySwap {
+  name: string;
+  from: CalendarDate;
+  to: CalendarDate;
+  /** Otherwise this person keeps the holiday on its own date. */
+  applies: boolean;
 }
 
 /** What a request means on one shift day, in minutes from that date's midnight. With no times it means the shift. */
@@ -53,7 +65,8 @@ export interface Suspension {
   reason: string;
 }
 
-type WorkPolicy = Pick<LawTable<'premiums'>, 'from' | 'restDayWorkNeedsApproval' | 'suspensionPaidAfterMin'>;
+/** The company's table, with the rates that a person's groups set. `groupTables` are those, closest first. */
+export type OwnPremiums = LawTable<'premiums'> & { groupTables?: GroupPremiums[] };
 
 /** HR's word on one of a day's exceptions. */
 interface DayReview {
@@ -69,8 +82,9 @@ export interface ScheduleFacts {
   /** Oldest first. */
   schedules: { from: CalendarDate; shift: Shift; restDays: Weekday[] }[];
   roster: { date: CalendarDate; shift: Shift | undefined; restDay: boolean; officeId?: string | null }[];
-  /** Those of the office that was home on each one's date. */
+  /** Those of their home office and their groups, on the dates on which they keep them. */
   holidays: Holiday[];
+  holidaySwaps: HolidaySwap[];
   /** The approved ones. */
   requests: FiledRequest[];
   rejectedOvertime: FiledRequest[];
@@ -78,7 +92,7 @@ export interface ScheduleFacts {
   suspensions: Suspension[];
   reviews: DayReview[];
   /** Oldest first. */
-  policies: WorkPolicy[];
+  policies: OwnPremiums[];
 }
 
 /** What is expected of one shift day, before any punch is looked at. */
@@ -103,6 +117,8 @@ export interface DayPlan extends ShiftDay {
   homeOfficeId: string | null;
   /** Highest rank first. */
   holidays: Holiday[];
+  /** Those from or to this date. */
+  holidaySwaps: HolidaySwap[];
   /** Employed, and neither a rest day nor a non-working holiday. */
   workday: boolean;
   leaves: DayRecord['leaves'];
@@ -117,7 +133,7 @@ export interface DayPlan extends ShiftDay {
   /** Those that touch the shift, at any office. */
   suspensions: (Suspension & { span: Span })[];
   reviews: DayReview[];
-  policy: WorkPolicy;
+  policy: OwnPremiums;
 }
 
 /** Minutes that are paid alike. A `break` is an unplaced one at night, which earns the differential only. */

@@ -1,6 +1,7 @@
 import type { CalendarDate } from '@/shared/calendar';
 import { codesOf } from '@/shared/collections';
 import { type Centavos, sumOf } from '@/shared/money';
+import { distinctRules, type GroupRule } from '@/shared/pay-wording/group-rules';
 import type { Step } from '@/shared/pay-wording/steps';
 import { type Earned, partsOf, type PayPart, type PayParts, sumOfParts, TIME_PARTS, wholly } from './parts';
 import { partsDueFor } from './time-pay';
@@ -14,6 +15,7 @@ export function timeAdjustment(span: TimeSpan, now: Earned[], paid: PayParts): E
   const parts: PayParts = {};
   const workings: Step[] = [];
   const dates: CalendarDate[] = [];
+  const groupRules: GroupRule[] = [];
   for (const part of TIME_PARTS) {
     const earned = asItStands[part] ?? 0;
     const owed = due[part] ?? 0;
@@ -23,6 +25,7 @@ export function timeAdjustment(span: TimeSpan, now: Earned[], paid: PayParts): E
     for (const { line } of now.filter((each) => each.line.code === part)) {
       workings.push(...line.workings);
       dates.push(...(line.dates ?? []));
+      groupRules.push(...(line.groupRules ?? []));
     }
     if (owed !== earned) workings.push(['rules_as_posted', earned, owed - earned]);
     workings.push(given ? ['less_paid', part, owed, given] : ['not_paid_before', part, owed]);
@@ -39,6 +42,7 @@ export function timeAdjustment(span: TimeSpan, now: Earned[], paid: PayParts): E
         amount,
         workings,
         dates: [...new Set(dates)].sort(),
+        groupRules: distinctRules(groupRules),
       },
     },
   ];

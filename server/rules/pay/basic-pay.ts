@@ -1,6 +1,5 @@
 import { straightMinutesOf } from '@/server/rules/attendance/shift-owed';
 import type { AttendanceDay } from '@/server/rules/attendance/types';
-import type { Law } from '@/shared/api/law';
 import type { PayslipLine } from '@/shared/api/payslips';
 import { groupBy } from '@/shared/collections';
 import { holidaysDuringSickness, unworkedHolidays } from './holiday-pay';
@@ -42,7 +41,7 @@ function wagesFor(days: AttendanceDay[], facts: TimePayFacts, rateOn: RateOn) {
 }
 
 /** The first 100% of regular time on days that aren't rest days, and paid leave. */
-export function basicPayLine(days: AttendanceDay[], facts: TimePayFacts, law: Law, rateOn: RateOn): PayslipLine {
+export function basicPayLine(days: AttendanceDay[], facts: TimePayFacts, rateOn: RateOn): PayslipLine {
   const scheduled = days.filter(({ plan }) => !plan.restDay);
   const bySalary = groupBy(scheduled, ({ plan }) => IS_SALARY[rateOn(plan).kind]);
   const { subtotals, unpaidTime } = wagesFor(bySalary.get(false) ?? [], facts, rateOn);
@@ -51,7 +50,7 @@ export function basicPayLine(days: AttendanceDay[], facts: TimePayFacts, law: La
     const holidaysOnly = days.some(earnsSalary)
       ? undefined
       : [
-          ...unworkedHolidays(salaried, facts, law, rateOn).subtotals((time) => ['holidays_only', ...time]),
+          ...unworkedHolidays(salaried, facts, rateOn).subtotals((time) => ['holidays_only', ...time]),
           ...holidaysDuringSickness(salaried, facts, rateOn),
         ];
     const salary = salaryLessTimeMissed(salaried, facts, rateOn, holidaysOnly);

@@ -1,10 +1,9 @@
 import { planDay } from '@/server/rules/attendance/plan';
 import { isClosed } from '@/server/rules/attendance/suspension';
-import type { AttendanceDay, DayPlan, PaidTime, ScheduleFacts } from '@/server/rules/attendance/types';
+import type { AttendanceDay, DayPlan, Holiday, PaidTime, ScheduleFacts } from '@/server/rules/attendance/types';
 import { employmentOwning } from '@/server/rules/employment';
 import { benefitDatesOf, SICKNESS } from '@/server/rules/statutory/sss-benefits';
-import type { Law } from '@/shared/api/law';
-import { addDays, type CalendarDate, type DateRange, datesIn, earlierOf, inForceOn, isWithin } from '@/shared/calendar';
+import { addDays, type CalendarDate, type DateRange, datesIn, earlierOf, isWithin } from '@/shared/calendar';
 import { sumOf } from '@/shared/money';
 import { isOnMaternityLeave } from './maternity';
 import { minutesPerDailyRate, type RateOn } from './rates';
@@ -31,8 +30,10 @@ export function firstDayNeeded(period: DateRange, facts: ScheduleFacts): Calenda
 }
 
 /** The date whose holidays some worked minutes are paid at. */
-export const holidayDateOf = (time: PaidTime, plan: DayPlan, law: Law) =>
-  time.date !== plan.date && inForceOn(law.premiums, plan.date)!.holidaysFollowShiftDay ? plan.date : time.date;
+export const holidayDateOf = (time: PaidTime, plan: DayPlan) =>
+  time.date !== plan.date && plan.policy.holidaysFollowShiftDay ? plan.date : time.date;
+
+export const groupRulesOf = (holidays: Holiday[]) => holidays.map(({ groupRule }) => groupRule).filter((rule) => rule !== undefined);
 
 const qualifies = ({ punches, paidLeaveDays }: AttendanceDay) => punches.length > 0 || paidLeaveDays > 0;
 
@@ -58,14 +59,14 @@ export function regularHolidaysPaidOn(plan: DayPlan, facts: TimePayFacts) {
 }
 
 /** The regular holidays that are owed on these days, less the share of a day that was worked on each. */
-export function unworkedHolidays(days: AttendanceDay[], facts: TimePayFacts, law: Law, rateOn: RateOn): TimeTally {
+export function unworkedHolidays(days: AttendanceDay[], facts: TimePayFacts, rateOn: RateOn): TimeTally {
   const tally = new TimeTally(rateOn);
   for (const { plan } of days) {
     const holidays = regularHolidaysPaidOn(plan, facts);
     if (!holidays) continue;
     const worked = facts.days.map((day) => ({
       minutes: sumOf(day.paidTime, (time) =>
-        time.kind === 'regular' && holidayDateOf(time, day.plan, law) === plan.date ? time.minutes : 0,
+        time.kind === 'regular' && holidayDateOf(time, day.plan) === plan.date ? time.minutes : 0,
       ),
       minutesPerDay: minutesPerDailyRate(day.plan, rateOn(plan)),
     }));

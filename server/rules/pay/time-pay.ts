@@ -3,8 +3,9 @@ import type { Law } from '@/shared/api/law';
 import { NEIGHBOURING_DAYS } from '@/shared/attendance/pairing';
 import { addDays, earlierOf, isWithin } from '@/shared/calendar';
 import { DAY_MIN, minuteAt } from '@/shared/company-time';
+import { distinctRules } from '@/shared/pay-wording/group-rules';
 import { basicPayLine } from './basic-pay';
-import { holidaysDuringSickness, unworkedHolidays } from './holiday-pay';
+import { groupRulesOf, holidaysDuringSickness, unworkedHolidays } from './holiday-pay';
 import { type Earned, partsLess, partsOf, type PayParts, sumOfParts, wholly } from './parts';
 import { averageSteps, withPieces } from './piece-pay';
 import { pieceRatesOf } from './piece-rates';
@@ -33,12 +34,12 @@ export const closingDayOf = ({ span, employment }: TimePayFacts) =>
 export function timePay(facts: TimePayFacts, law: Law, days = daysOfSpan(facts)): Earned[] {
   const pieces = pieceRatesOf(facts, law);
   const rateOn = pieces?.idleRateOn ?? ratesOf(facts);
-  const byTime = basicPayLine(days, facts, law, rateOn);
+  const byTime = basicPayLine(days, facts, rateOn);
   const earned = (pieces ? withPieces(byTime, days, pieces) : [byTime]).map((line) => wholly('basic', line));
 
   // A monthly salary already covers holidays.
   const unsalaried = days.filter(({ plan }) => plan.holidays.length && !IS_SALARY[rateOn(plan).kind]);
-  const holidays = unworkedHolidays(unsalaried, facts, law, rateOn);
+  const holidays = unworkedHolidays(unsalaried, facts, rateOn);
   const subtotals = [
     ...holidays.subtotals((time) => ['not_worked', ...time]),
     ...holidaysDuringSickness(unsalaried, facts, rateOn),
@@ -47,12 +48,13 @@ export function timePay(facts: TimePayFacts, law: Law, days = daysOfSpan(facts))
     const { amount, workings } = addUp(subtotals);
     const { dates } = holidays;
     const paid = unsalaried.filter(({ plan }) => dates.includes(plan.date));
+    const groupRules = distinctRules(paid.flatMap(({ plan }) => groupRulesOf(plan.holidays)));
     earned.push(
-      wholly('holiday', { code: 'holiday', amount, workings: [...averageSteps(paid, pieces), ...workings], dates }),
+      wholly('holiday', { code: 'holiday', amount, workings: [...averageSteps(paid, pieces), ...workings], dates, groupRules }),
     );
   }
 
-  return [...earned, ...premiumPay(days, facts.holidays, law, pieces?.rateOn ?? rateOn)];
+  return [...earned, ...premiumPay(days, facts.holidays, pieces?.rateOn ?? rateOn)];
 }
 
 /**
@@ -65,6 +67,9 @@ function lastChangeOf({ closes, punches, strays }: AttendanceDay) {
   const inferred = punches.some(({ typeInferred }) => typeInferred) || strays.some(({ typeInferred }) => typeInferred);
   return stillIn || inferred ? closes + NEIGHBOURING_DAYS * DAY_MIN : closes;
 }
+
+/** Whether a holiday is swapped away depends on the person's roster and employment on the new day. */
+const lastChangeBySwap = ({ plan }: AttendanceDay) => plan.holidaySwaps.map(({ to }) => minuteAt(addDays(to, 1), '00:00'));
 
 /** What a span's lines make due. Once nothing is earned, a change of rules can make no difference. */
 export function partsDueFor({ ruleDifference }: TimeSpan, earned: Earned[]): PayParts {
@@ -82,5 +87,5 @@ export const paidSpanOf = (
   paid: partsDueFor(span, earned),
   paidItems,
   paidAhead: span.paidAhead && days.find(({ record }) => record.paidAhead)?.record.paidAhead,
-  closes: Math.max(minuteAt(addDays(span.end, 1), '00:00'), ...days.map(lastChangeOf)),
+  closes: Math.max(minuteAt(addDays(span.end, 1), '00:00'), ...days.map(lastChangeOf), ...days.flatMap(lastChangeBySwap)),
 });

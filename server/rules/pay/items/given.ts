@@ -1,6 +1,7 @@
 import { type TermEntry, termOn } from '@/server/rules/employee-terms';
 import { type Employment, employmentOwning, isEmployedIn } from '@/server/rules/employment';
 import { Exact } from '@/server/rules/exact';
+import { isSameName } from '@/server/rules/people/groups';
 import type { ItemAudience, ItemEntry, OwnAmount, PayItemTerms } from '@/shared/api/pay-items';
 import { addDays, type CalendarDate, type DateRange, inForceOn } from '@/shared/calendar';
 import { codesOf } from '@/shared/collections';
@@ -38,10 +39,8 @@ export const TERM_OF_LIST = {
 } as const;
 const LISTS = codesOf(TERM_OF_LIST);
 
-/** As the database compares names. */
-const { compare } = new Intl.Collator('en', { sensitivity: 'base' });
 const isListed = (list: string[], value: unknown) =>
-  typeof value === 'string' && list.some((listed) => listed === value || compare(listed, value) === 0);
+  typeof value === 'string' && list.some((listed) => isSameName(listed, value));
 
 const isInAudience = (audience: ItemAudience, { id, terms }: Person, date: CalendarDate) =>
   audience.everyone ||
