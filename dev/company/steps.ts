@@ -50,8 +50,8 @@ export async function findPeriodId(hr: Call, payGroupId: string, date: CalendarD
   return period.id;
 }
 
-export const computeDraft = async (hr: Call, periodId: string) =>
-  followJob(hr, await hr(payrollApi.compute, { id: periodId }));
+export const computeDraft = async (hr: Call, periodId: string, payAhead = false) =>
+  followJob(hr, await hr(payrollApi.compute, { id: periodId, payAhead }));
 
 /** Downloads any file, first making the batch of a bank or cash file that needs one. */
 export const downloadFile = (hr: Call, choice: ReportChoice & { progressId?: string }) =>

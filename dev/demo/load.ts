@@ -5,7 +5,9 @@ import { messages } from '@/server/db/schema/messages';
 import { addDays, startOfMonth } from '@/shared/calendar';
 import { dateAt, instantAt } from '@/shared/company-time';
 import { addAnnouncements } from './announcements';
+import { addCashRequests } from './cash-requests';
 import { prepareForFiles } from './files';
+import { addGroupRules } from './group-rules';
 import { addKiosk } from './kiosks';
 import { organise } from './organisation';
 import { addPayItems, postPastPeriods } from './pay';
@@ -22,8 +24,10 @@ export async function loadDemoCompany(server: LocalServer) {
   const today = dateAt(now);
   const demo = await organise(server, startOfMonth(addDays(today, -60)), today);
 
+  await addGroupRules(demo);
   await addPunches(demo, now);
   await addRequests(demo);
+  await addCashRequests(demo);
   await addAnnouncements(demo);
   await addPayItems(demo);
   await addSssBenefits(demo);

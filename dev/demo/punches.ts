@@ -38,7 +38,7 @@ function workedPunches(
 export async function addPunches(demo: Demo, now: Date) {
   const { hr, server, people } = demo;
   const daysOff = (await hr(holidayApi.list, { limit: 500 })).rows
-    .filter(({ type }) => type !== 'special_working')
+    .filter(({ type, departments }) => type !== 'special_working' && !departments.length)
     .map(({ date }) => date);
   for (const [index, person] of people.entries()) {
     const isLogin = index < TEST_LOGINS.length;

@@ -1,11 +1,10 @@
 import { expect, test } from 'vitest';
-import { findPeriodId } from '@/dev/company/steps';
+import { computeDraft, findPeriodId } from '@/dev/company/steps';
 import { verifyBooks } from '@/server/cli/verify';
 import { payrollApi } from '@/shared/api/payroll';
 import { payslipApi } from '@/shared/api/payslips';
 import { shiftApi } from '@/shared/api/shifts';
 import { timeRecordApi } from '@/shared/api/time-records';
-import { followJob } from '@/shared/contract/follow-job';
 import { refusalOf, serverForTests } from '@/test/support/api';
 import { manila } from '@/test/support/company';
 import { amountsOf } from '@/test/support/payroll';
@@ -22,7 +21,7 @@ async function setUp(now = '2026-06-11 09:00') {
   const { hr, payGroup } = company;
   async function draftAhead(date) {
     const id = await findPeriodId(hr, payGroup.id, date);
-    await followJob(hr, await hr(payrollApi.compute, { id, payAhead: true }));
+    await computeDraft(hr, id, true);
     return id;
   }
   return { ...company, draftAhead };

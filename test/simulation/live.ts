@@ -7,7 +7,7 @@ import { runPeriod, runSpecial } from './tapat/payroll';
 import { deliveriesByDay, deliverPunches } from './tapat/punches';
 import { readEverything } from './tapat/readings';
 import { setUp } from './tapat/set-up';
-import { EMPLOYERS, postingDayOf } from './truth/company';
+import { EMPLOYERS, runDayOf } from './truth/company';
 
 const THIRTEENTH_MONTH_DAY = '12-14';
 const YEAR_FORMS_DUE = '01-31';
@@ -34,7 +34,7 @@ async function closeYear(tapat, year) {
 async function payrollOfTheDay(tapat, company, steps) {
   const { today } = tapat;
   for (const group of tapat.groups) {
-    const period = company.periods.get(group).find((each) => postingDayOf(each) === today);
+    const period = company.periods.get(group).find((each) => runDayOf(group, each) === today);
     const stepsAt = (moment) => steps.filter((step) => step.group === group && step.moment === moment);
     if (period) await runPeriod(tapat, group, period, (moment, run) => take(tapat, stepsAt(moment), run));
     if (today.endsWith(THIRTEENTH_MONTH_DAY)) await runSpecial(tapat, group, { kind: 'thirteenth_month' });

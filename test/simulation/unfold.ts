@@ -2,7 +2,7 @@ import { seededRandom } from '@/dev/random';
 import { addDays, ALL_TIME, earlierOf, laterOf, overlaps } from '@/shared/calendar';
 import { periodHolding } from '@/shared/pay-calendar';
 import { ACTIONS } from './actions';
-import { companyOf, postingDayOf } from './truth/company';
+import { companyOf, postingDayOf, runDayOf } from './truth/company';
 import { groupOn, LATEST_DAYS, personOf } from './truth/people';
 
 /** Nobody files for a day before Tapat has the employment and the shifts around it. */
@@ -40,7 +40,7 @@ function sceneOf(incident, company, person, steps) {
     /** At a moment of the run that pays the date: `drafted`, `posting`, `posted`, `downloaded` or `paid`. */
     onPayday(moment, act) {
       const group = groupOn(person, date);
-      const day = postingDayOf(periodHolding(group, date));
+      const day = runDayOf(group, periodHolding(group, date));
       steps.push(...desks.map((desk) => ({ ...desk, day, moment, group, act })));
     },
   });

@@ -1,7 +1,7 @@
 import { HOLIDAY_TYPES, holidayApi } from '@/shared/api/holidays';
 import { suspensionApi } from '@/shared/api/suspensions';
-import { addDays } from '@/shared/calendar';
-import { formatDay } from '@/shared/format';
+import { addDays, isWithin } from '@/shared/calendar';
+import { formatDay, formatRange } from '@/shared/format';
 
 const anyDayOff = ({ pick }) => pick(['regular', 'special_non_working']);
 
@@ -29,6 +29,20 @@ export const calendar = {
       });
       enter(random.between(-5, 20), ({ hr, kept }) => hr(holidayApi.update, { ...kept.holiday, ...holiday }));
       return `Its ${HOLIDAY_TYPES[holiday.type].toLowerCase()} is moved to ${formatDay(holiday.date)}.`;
+    },
+  },
+
+  paysAhead: {
+    ofCompany: true,
+    perYear: 18,
+    happen({ company, date, random }) {
+      const group = random.pick(company.groups);
+      // A later payslip must be left to settle it.
+      const period = company.periods.get(group).slice(1, -1).find((each) => isWithin(date, each));
+      if (!period || group.paidAhead.has(period.end)) return;
+      const day = addDays(period.end, -random.between(1, 3));
+      group.paidAhead.set(period.end, day);
+      return `The ${group.name} payroll of ${formatRange(period)} is paid ahead, on ${formatDay(day)}.`;
     },
   },
 

@@ -1,4 +1,6 @@
+import { accountMoves, accountRules } from './account';
 import { calendar } from './calendar';
+import { cashRequests } from './cash-requests';
 import { checking } from './checking';
 import { employments, joining } from './employments';
 import { mistakes } from './mistakes';
@@ -13,13 +15,14 @@ import { work } from './work';
 
 /** The truth is settled a stage at a time, so an action can rely on all that the stages before it decided. */
 const STAGES = [
-  calendar,
+  { ...calendar, ...accountRules },
   joining,
   { ...employments, ...terms },
+  accountMoves,
   rosters,
   { ...timeAway, ...work },
   slips,
-  { ...payItems, ...paydays },
+  { ...payItems, ...cashRequests, ...paydays },
   { ...mistakes, ...undoneChanges },
   checking,
 ];

@@ -4,6 +4,7 @@ import { formatMonth, formatRange } from '@/shared/format';
 import { formatPeso, sumOf, totalOf } from '@/shared/money';
 import { LEAVE_TYPES } from '@/test/simulation/truth/company';
 import { taxFollowsTheTable } from './annual-tax';
+import { cashRequestsAreSettled } from './cash-requests';
 
 const total = (payslips, figure) => sumOf(payslips, (payslip) => payslip[figure]);
 const linesOf = (payslips, code) => payslips.flatMap(({ lines }) => lines.filter((line) => line.code === code));
@@ -104,6 +105,7 @@ export function* booksAgree(seen) {
   yield* formsAgree(seen);
   for (const file of seen.files) {
     yield* ledgersAgree(file);
+    yield* cashRequestsAreSettled(file);
     yield* taxFollowsTheTable(file, seen.closedYears);
   }
 }

@@ -1,8 +1,8 @@
 import { addDays, inForceOn } from '@/shared/calendar';
 import { DAY_MIN, dateOfMinute, midnightOf } from '@/shared/company-time';
-import { daysOffOn } from '@/test/simulation/truth/company';
 import { dayOf, hoursKept } from '@/test/simulation/truth/days';
-import { employmentOn } from '@/test/simulation/truth/people';
+import { daysOffOn } from '@/test/simulation/truth/holidays';
+import { employmentOn, isInAccountOn } from '@/test/simulation/truth/people';
 import { paidLengthOf } from '@/test/simulation/truth/shifts';
 import { firstToLast, widened, within, without } from '@/test/simulation/truth/time';
 import { multipliersOf, NIGHT_ENDS, NIGHT_PREMIUM, NIGHT_STARTS, NORMAL_DAY_MIN, regularHolidaysAmong } from './law';
@@ -30,15 +30,21 @@ export function rateOn(person, { date, shift, usual }) {
   };
 }
 
+function nightPremiumOn(person, date) {
+  const agreed = isInAccountOn(person, date) && person.company.nightPay.findLast(({ from }) => from <= date)?.percent;
+  return agreed ? agreed / 100 : NIGHT_PREMIUM;
+}
+
 /** Cuts time wherever the law's price can change. */
-function priced(time, company, restDay) {
+function priced(time, person, { date, restDay }) {
+  const nightPremium = nightPremiumOn(person, date);
   const pieces = [];
   for (const [start, end] of time)
     for (let from = start; from < end;) {
       const clock = from % DAY_MIN;
       const to = Math.min(end, from - clock + [NIGHT_ENDS, NIGHT_STARTS, DAY_MIN].find((edge) => edge > clock));
-      const { day, overtime } = multipliersOf(daysOffOn(company, dateOfMinute(from)), restDay);
-      const straight = day * (clock < NIGHT_ENDS || clock >= NIGHT_STARTS ? 1 + NIGHT_PREMIUM : 1);
+      const { day, overtime } = multipliersOf(daysOffOn(person, dateOfMinute(from)), restDay);
+      const straight = day * (clock < NIGHT_ENDS || clock >= NIGHT_STARTS ? 1 + nightPremium : 1);
       pieces.push({ minutes: to - from, straight, extra: straight * (overtime - 1), night: straight - day });
       from = to;
     }
@@ -81,7 +87,7 @@ export function worthOf(person, day, shown, isLeast) {
   const { paidMin, paidSuspendedMin } = record;
   const { salary, perMinute, bought, normalMin, dayMin, owedMin } = rateOn(person, day);
   const overtimeMin = isLeast ? Math.max(0, paidMin - normalMin) : record.overtimeMin;
-  const pieces = paidMin ? priced(payableTime(day, record), person.company, day.restDay) : [];
+  const pieces = paidMin ? priced(payableTime(day, record), person, day) : [];
   const worked =
     sumOver(pieces, 'straight', paidMin, isLeast) +
     sumOver(pieces, 'extra', overtimeMin, isLeast) +
@@ -94,7 +100,7 @@ export function worthOf(person, day, shown, isLeast) {
     const missedMin = day.workday ? Math.max(0, owedMin * (1 - leaveDays) - straightMin - paidSuspendedMin) : 0;
     return { pay: (worked - inSalary) * perMinute, docked: missedMin * perMinute };
   }
-  const holidays = regularHolidaysAmong(daysOffOn(person.company, day.date));
+  const holidays = regularHolidaysAmong(daysOffOn(person, day.date));
   const holidayMin = holidays && (!isLeast || isSurelyOwed(person, day.date, shown)) ? holidays * bought : 0;
   return { pay: (worked + leaveDays * dayMin + paidSuspendedMin + holidayMin) * perMinute, docked: 0 };
 }

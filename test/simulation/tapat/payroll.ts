@@ -41,7 +41,7 @@ export async function postAndPay(tapat, run, at = async () => {}) {
   if (first.status === 'rejected') {
     if (!['draft_changed', 'draft_replaced', 'not_approved'].some((code) => hasCode(first.reason, code)))
       throw first.reason;
-    await computeDraft(hr, id);
+    await computeDraft(hr, id, run.payAhead);
     draft = await readyDraft(tapat, id);
     await post();
   }
@@ -54,8 +54,8 @@ export async function postAndPay(tapat, run, at = async () => {}) {
 
 export async function runPeriod(tapat, group, period, at) {
   const { rows } = await tapat.hr(payrollApi.periods, { payGroupId: group.id, kind: 'regular', limit: 1 });
-  const run = { ...period, id: rows[0].id, name: `the ${group.name} payroll` };
-  await computeDraft(tapat.hr, run.id);
+  const run = { ...period, id: rows[0].id, name: `the ${group.name} payroll`, payAhead: group.paidAhead.has(period.end) };
+  await computeDraft(tapat.hr, run.id, run.payAhead);
   await review(tapat, run.id);
   await postAndPay(tapat, run, (moment) => at(moment, run));
 }

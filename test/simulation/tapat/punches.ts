@@ -1,6 +1,6 @@
 import { importFile } from '@/dev/company/files';
 import { punchApi } from '@/shared/api/punches';
-import { datesIn, earlierOf } from '@/shared/calendar';
+import { addDays, datesIn, earlierOf, laterOf } from '@/shared/calendar';
 import { groupBy } from '@/shared/collections';
 import { dateOfMinute, instantOfMinute, withCompanyOffset } from '@/shared/company-time';
 import { periodHolding } from '@/shared/pay-calendar';
@@ -16,11 +16,19 @@ export const usualDeliveryOf = (person, date) => postingDayOf(periodHolding(grou
 function deliveriesOf(record) {
   const { person, lateLogs, news } = record;
   const hirings = news.filter(({ range }) => person.employments.some(({ hiredOn }) => hiredOn === range.start));
-  return cutoffsOf(person).map(({ period, start, end }) => {
+  return cutoffsOf(person).flatMap(({ period, group, start, end }) => {
     const due = postingDayOf(period);
     const late = earlierOf(lateLogs.get(due) ?? due, postingDayOf(person.company));
     const papers = hirings.filter(({ range }) => range.start <= end).map(({ on }) => on);
-    return { record, dates: { start, end }, day: [due, late, ...papers].sort().at(-1) };
+    const day = [due, late, ...papers].sort().at(-1);
+    const early = group.paidAhead.get(period.end);
+    if (!early || day > due || papers.some((on) => on > early)) return { record, dates: { start, end }, day };
+    // To pay ahead, HR first takes the shifts that are surely over.
+    const firstLeft = addDays(early, -1);
+    return [
+      { record, dates: { start, end: earlierOf(end, addDays(firstLeft, -1)) }, day: early },
+      { record, dates: { start: laterOf(start, firstLeft), end }, day },
+    ];
   });
 }
 

@@ -1,15 +1,16 @@
 import { addFirstAdmin } from '@/dev/company/actors';
 import { chainSetApi } from '@/shared/api/approval-chains';
+import { cashRequestSettingsApi } from '@/shared/api/cash-requests';
 import { companyApi } from '@/shared/api/company';
 import { employeeApi } from '@/shared/api/employees';
 import { employerApi } from '@/shared/api/employers';
-import { holidayApi } from '@/shared/api/holidays';
+import { holidayApi, holidaySwapApi } from '@/shared/api/holidays';
 import { leaveTypeApi } from '@/shared/api/leave';
 import { officeApi } from '@/shared/api/offices';
 import { payGroupApi } from '@/shared/api/pay-groups';
 import { shiftApi } from '@/shared/api/shifts';
 import { terminalNumberApi } from '@/shared/api/terminal-numbers';
-import { EMPLOYERS, LEAVE_TYPES } from '@/test/simulation/truth/company';
+import { ACCOUNT, EMPLOYERS, LEAVE_TYPES } from '@/test/simulation/truth/company';
 import { SHIFTS } from '@/test/simulation/truth/shifts';
 import { MAKATI } from '@/test/support/company';
 import { sideBySide } from './connection';
@@ -23,10 +24,11 @@ async function addAdmin(tapat, firstName) {
 async function addApprovers(tapat) {
   const ids = [];
   for (const firstName of ['Grace', 'Marco']) {
-    const approver = { employeeNo: firstName, firstName, lastName: 'Uy', hiredOn: '2020-01-06', supervisorId: ids[0] };
+    const approver = { employeeNo: firstName, firstName, lastName: 'Uy', hiredOn: '2020-01-06', supervisorId: ids[0], department: ACCOUNT };
     ids.unshift((await tapat.hr(employeeApi.create, approver)).id);
   }
   tapat.supervisorId = ids[0];
+  await tapat.hr(cashRequestSettingsApi.update, { offersAdvances: true, offersReimbursements: true });
   await tapat.hr(chainSetApi.set, { tier1Superior: 'supervisor' });
   await tapat.hr(chainSetApi.set, { tier1Superior: 'supervisor', tier2Superior: 'next_up', requestTypes: ['leave'] });
   return ids.map((id) => tapat.callerFor(id, 'mobile'));
@@ -42,6 +44,7 @@ async function addEmployee(tapat, record) {
     tin: record.tin,
     hiredOn: person.employments[0].hiredOn,
     supervisorId: tapat.supervisorId,
+    department: person.account[0].isIn ? ACCOUNT : null,
     officeIds: [tapat.officeId],
     shiftId: tapat.idOf(person.schedules[0].shift),
     restDays: person.schedules[0].restDays,
@@ -79,7 +82,7 @@ export async function setUp(tapat, { company, people, records }) {
   for (const type of Object.values(LEAVE_TYPES))
     ids.set(type, (await hr(leaveTypeApi.create, { ...type, proRata: false })).id);
   for (const holiday of company.holidays.filter(({ yearly }) => yearly))
-    await hr(holidayApi.create, { ...holiday, name: 'Holiday' });
+    ids.set(holiday, (await hr(holidayApi.create, { ...holiday, name: 'Holiday' })).id);
 
   const isInUse = (group) => people.some(({ groups }) => groups.some((entry) => entry.group === group));
   tapat.groups = company.groups.filter(isInUse);
@@ -89,6 +92,8 @@ export async function setUp(tapat, { company, people, records }) {
   }
 
   tapat.approvers = await addApprovers(tapat);
+  for (const holiday of company.holidays.filter(({ swappedTo }) => swappedTo))
+    await hr(holidaySwapApi.add, { id: ids.get(holiday), department: ACCOUNT, date: holiday.swappedTo });
   tapat.hire = (record) => hire(tapat, [record]);
   await hire(
     tapat,

@@ -4,6 +4,9 @@ import { periodHolding, periodsTouching } from '@/shared/pay-calendar';
 
 export const EMPLOYERS = ['Tala Foods', 'Tala Logistics'];
 
+/** The department that works for a client, on terms of its own. */
+export const ACCOUNT = 'Acme account';
+
 export const LEAVE_TYPES = {
   vacation: { name: 'Vacation leave', paid: true, grant: 'yearly', days: 20, carryOverDays: 10, convertible: true },
   sick: { name: 'Sick leave', paid: true },
@@ -19,11 +22,14 @@ const YEARLY_HOLIDAYS = {
 /** The day on which HR posts a period, when its last night shift is over. */
 export const postingDayOf = (period) => addDays(period.end, 2);
 
+/** The same, unless HR pays that period ahead. */
+export const runDayOf = ({ paidAhead }, period) => paidAhead.get(period.end) ?? postingDayOf(period);
+
 export function companyOf({ seed, start, end }) {
   const { pick } = seededRandom(seed);
   const group = (name, employer, frequency, rules = {}) => {
     const usual = { weekEndsOn: 'sun', firstCutoffDay: 15, lastCutoffDay: 31, payLagDays: pick([0, 2, 5]) };
-    return { name, employer, frequency, cutoffRules: { ...usual, ...rules } };
+    return { name, employer, frequency, cutoffRules: { ...usual, ...rules }, paidAhead: new Map() };
   };
   const groups = [
     group('weekly', EMPLOYERS[0], 'weekly'),
@@ -48,11 +54,11 @@ export function companyOf({ seed, start, end }) {
     groups,
     periods: new Map(groups.map((each) => [each, periodsTouching(each, { start, end })])),
     holidays,
+    clientHolidays: new Set(),
+    /** The account's night differential. With no percent, it is the law's. */
+    nightPay: [],
     closedDates: new Set(),
     /** Dates that Tapat, for a while, wrongly takes for holidays. */
     falseHolidays: new Set(),
   };
 }
-
-export const daysOffOn = ({ holidays }, date) =>
-  holidays.filter((holiday) => holiday.date === date && holiday.type !== 'special_working');

@@ -1,6 +1,6 @@
 import { seededRandom } from '@/dev/random';
-import { addDays, dayNumber, inForceOn, weekdayOf } from '@/shared/calendar';
-import { daysOffOn } from './company';
+import { addDays, dayNumber, inForceOn } from '@/shared/calendar';
+import { daysOffOn, restsOn } from './holidays';
 import { employmentOn } from './people';
 import { hoursOf, leewayOf } from './shifts';
 import { firstToLast, widened, within, without } from './time';
@@ -12,8 +12,8 @@ export function dutyOn(person, date) {
   const usual = inForceOn(person.schedules, date);
   const rostered = person.roster.get(date);
   const employed = Boolean(employmentOn(person, date));
-  const restDay = rostered ? !rostered.shift : usual.restDays.includes(weekdayOf(date));
-  const holiday = daysOffOn(person.company, date).length > 0;
+  const restDay = restsOn(person, date);
+  const holiday = daysOffOn(person, date).length > 0;
   const closed = person.company.closedDates.has(date) && !person.punchExempt;
   return {
     date,

@@ -51,7 +51,11 @@ export function personOf({ number, seed }, company) {
     upheavals: [],
     roster: new Map(),
     days: new Map(),
+    account: [{ from, isIn: seed % 3 === 0 }],
     loans: [],
+    advance: null,
+    /** What is to be paid back with wages. */
+    expenses: [],
     /** One-off pay, by its name. */
     promised: new Map(),
     /** The posting days on which something happens to their pay. */
@@ -71,6 +75,8 @@ export function personOf({ number, seed }, company) {
 
 export const employmentOn = ({ employments }, date) =>
   employments.find(({ hiredOn, lastDay }) => hiredOn <= date && date <= (lastDay ?? date));
+
+export const isInAccountOn = (person, date) => inForceOn(person.account, date).isIn;
 
 export const groupOn = (person, date) => inForceOn(person.groups, date).group;
 
