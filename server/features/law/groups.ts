@@ -21,8 +21,8 @@ export async function withGroupNames<Row extends Group>(db: Db, rows: Row[]) {
 
 /** A department is only a name on people's timelines, so a misspelt one would quietly hold nobody. */
 export async function refuseUnknownDepartments(db: Db, field: string, names: (string | null)[]) {
-  for (const name of names) {
+  for (const name of names.filter((one) => one !== null)) {
     const isNamed = and(eq(employeeTerms.term, 'department'), eq(employeeTerms.value, name));
-    if (name && !(await db.$count(employeeTerms, isNamed))) throw invalid({ [field]: `Nobody is in a department called ${name}.` });
+    if (!(await db.$count(employeeTerms, isNamed))) throw invalid({ [field]: `Nobody is in a department called ${name}.` });
   }
 }
