@@ -60,7 +60,8 @@ export const undoneChanges = {
   wrongLoanPayment: undone(1, ({ person, date }) => ({
     what: person.loans.some(({ startDate }) => startDate < date) && 'a payment of their whole loan',
     async make({ hr, id, tapat }) {
-      const [loan] = (await hr(deductionApi.list, { employeeId: id, status: 'active' })).rows;
+      const { rows } = await hr(deductionApi.list, { employeeId: id, status: 'active' });
+      const loan = rows.find(({ startDate }) => startDate < date);
       return loan && hr(loanApi.payEarly, { id: loan.id, amount: loan.balance, paidOn: tapat.today });
     },
   })),
