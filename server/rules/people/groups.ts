@@ -1,4 +1,5 @@
 import { type TermEntry, termOn } from '@/server/rules/employee-terms';
+import { departmentKey } from '@/shared/access';
 import { type Group, GROUP_KINDS, type GroupKind, kindOf } from '@/shared/api/groups';
 import type { CalendarDate } from '@/shared/calendar';
 import { codesOf } from '@/shared/collections';
@@ -9,11 +10,9 @@ const KINDS = codesOf(GROUP_KINDS);
 /** The dated terms that say which groups a person is in. */
 export const GROUP_TERMS = Object.values(TERM_OF);
 
-const { compare } = new Intl.Collator('en', { sensitivity: 'base' });
-
 /** The database tells departments and positions apart by neither case nor accents. */
 export const isSameName = (one: string, other: string | null) =>
-  other !== null && (one === other || compare(one, other) === 0);
+  other !== null && (one === other || departmentKey(one) === departmentKey(other));
 
 export const groupsOn = (terms: TermEntry[], date: CalendarDate): Record<GroupKind, string | null> => ({
   department: termOn(terms, TERM_OF.department, date),
