@@ -31,7 +31,9 @@ export function GroupFields<Values extends FieldValues>(props: { control: Contro
       <Labelled label="For whom">
         <Chips label="For whom" options={kinds} chosen={kind} onPress={choose} />
       </Labelled>
-      {kind === 'department' && <SelectField {...field} options={departments.map((name) => ({ value: name, label: name }))} />}
+      {kind === 'department' && (
+        <SelectField {...field} options={departments.map((name) => ({ value: name, label: name }))} />
+      )}
       {kind === 'officeId' && <RecordField {...field} api={officeApi} hint="Those whose home office it is." />}
       {kind === 'payGroupId' && <RecordField {...field} api={payGroupApi} />}
     </>

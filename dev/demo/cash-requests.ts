@@ -23,7 +23,11 @@ function drawReceipt(shop: string, receiptNo: string, amount: Centavos) {
 export async function addCashRequests({ server, hr, people, today }: Demo) {
   const [, marco, ana, noel, liza, jomar] = people as [Person, Person, Person, Person, Person, Person];
   const now = server.clock.now();
-  await hr(cashRequestSettingsApi.update, { offersAdvances: true, advanceLimit: pesos(5000), offersReimbursements: true });
+  await hr(cashRequestSettingsApi.update, {
+    offersAdvances: true,
+    advanceLimit: pesos(5000),
+    offersReimbursements: true,
+  });
   await hr(chainSetApi.set, { requestTypes: ['cash_advance', 'reimbursement'], tier1Superior: 'supervisor' });
 
   function file(person: Person, daysAgo: number, fields: Sent<typeof cashRequestApi.file>) {
@@ -37,7 +41,9 @@ export async function addCashRequests({ server, hr, people, today }: Demo) {
     return file(person, 2, { type: 'reimbursement', spentOn, amount, receiptNo, attachmentUrl, reason });
   }
 
-  const { id } = await approve(await file(noel, 20, { type: 'cash_advance', amount: pesos(3000), instalments: 4, reason: 'School fees' }));
+  const { id } = await approve(
+    await file(noel, 20, { type: 'cash_advance', amount: pesos(3000), instalments: 4, reason: 'School fees' }),
+  );
   await hr(cashReleaseApi.release, { ids: [id], handedOverOn: addDays(today, -20) });
   await approve(await claim(ana, 'Bituin Taxi', '004512', pesos(385), 'Taxi to the Pasig warehouse'));
   await approve(await claim(liza, 'Mabini Office Supplies', '118203', pesos(1240), 'Ledgers and printer ink'));

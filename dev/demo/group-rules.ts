@@ -7,8 +7,18 @@ import type { Demo } from './organisation';
 export async function addGroupRules({ hr, firstDay, today }: Demo) {
   const department = 'Support';
   const year = yearOf(today);
-  await hr(groupPremiumApi.add, { department, from: firstDay, source: 'Support’s client contract', rates: { night: 20 } });
-  await hr(holidayApi.create, { name: 'US Independence Day', date: `${year}-07-04`, type: 'regular', departments: [department] });
+  await hr(groupPremiumApi.add, {
+    department,
+    from: firstDay,
+    source: 'Support’s client contract',
+    rates: { night: 20 },
+  });
+  await hr(holidayApi.create, {
+    name: 'US Independence Day',
+    date: `${year}-07-04`,
+    type: 'regular',
+    departments: [department],
+  });
   const [bonifacioDay] = (await hr(holidayApi.list, { date: `${year}-11-30` })).rows;
   if (bonifacioDay) await hr(holidaySwapApi.add, { id: bonifacioDay.id, department, date: `${year}-11-26` });
 }

@@ -33,7 +33,12 @@ export const holidayApi = recordApi({
   about: 'company',
   fields: holidayFields,
   kept: ['payGroupIds', 'departments'],
-  row: holidayFields.extend({ ...storedRecord, officeNames: z.array(z.string()), payGroupNames: z.array(z.string()), swaps: z.array(z.object({ ...swap.shape, id, groupName })) }),
+  row: holidayFields.extend({
+    ...storedRecord,
+    officeNames: z.array(z.string()),
+    payGroupNames: z.array(z.string()),
+    swaps: z.array(z.object({ ...swap.shape, id, groupName })),
+  }),
   filters: {
     date: calendarDate.optional(),
     year: queryNumber(1900, 2099).optional(),

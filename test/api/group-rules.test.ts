@@ -37,7 +37,8 @@ describe('a group’s premium rates', () => {
       const person = await company.hire({ shiftId: nights.id, ...fields });
       return { ...person, workNight: (date) => person.enter(`${date} 22:00 in`, `${addDays(date, 1)} 06:00 out`) };
     }
-    const setRates = (group, rates, from = '2026-06-01') => hr(groupPremiumApi.add, { ...group, from, source: 'Client contract', rates });
+    const setRates = (group, rates, from = '2026-06-01') =>
+      hr(groupPremiumApi.add, { ...group, from, source: 'Client contract', rates });
     return { ...company, hire, setRates };
   }
 
@@ -123,7 +124,8 @@ describe('a group’s holidays', () => {
     const [ana, ben] = [await hire({ ...ACME, punchExempt: false }), await hire({ punchExempt: false })];
     await swapTo('2026-06-19');
 
-    const daysOffOf = async ({ call }) => (await call(punchApi.timeClock, {})).days.flatMap(({ date, holidayName }) => (holidayName ? date : []));
+    const daysOffOf = async ({ call }) =>
+      (await call(punchApi.timeClock, {})).days.flatMap(({ date, holidayName }) => (holidayName ? date : []));
     expect([await daysOffOf(ana), await daysOffOf(ben)]).toEqual([['2026-06-19'], ['2026-06-12']]);
     expect(await ana.call(timeRecordApi.myDay, { date: '2026-06-12' })).toMatchObject({
       holidayType: null,
@@ -131,7 +133,10 @@ describe('a group’s holidays', () => {
     });
     const leaveTypeId = (await hr(leaveTypeApi.create, { name: 'Vacation' })).id;
     const friday = { leaveTypeId, dateFrom: '2026-06-19', dateTo: '2026-06-19' };
-    expect([(await ana.call(requestApi.leaveCost, friday)).days, (await ben.call(requestApi.leaveCost, friday)).days]).toEqual([0, 1]);
+    expect([
+      (await ana.call(requestApi.leaveCost, friday)).days,
+      (await ben.call(requestApi.leaveCost, friday)).days,
+    ]).toEqual([0, 1]);
     const { rows } = await hr(rosterApi.week, { week: '2026-06-15' });
     const namesHoliday = ({ id }) => JSON.stringify(rows.find((row) => row.id === id)).includes('Independence Day');
     expect([ana, ben].map(namesHoliday)).toEqual([true, false]);
@@ -156,8 +161,12 @@ describe('a group’s holidays', () => {
     await hire({ ...ACME, ...(between < INDEPENDENCE_DAY.date ? { hiredOn: between } : { separatedOn: between }) });
     await swapTo(date);
 
-    const payslips = [...(await run('2026-06-01')), ...(await run('2026-06-16'))].sort((a, b) => a.employeeId.localeCompare(b.employeeId));
-    const paidOn = payslips.flatMap(({ lines }) => lines.flatMap((line) => (line.code === 'holiday' ? line.dates : [])));
+    const payslips = [...(await run('2026-06-01')), ...(await run('2026-06-16'))].sort((a, b) =>
+      a.employeeId.localeCompare(b.employeeId),
+    );
+    const paidOn = payslips.flatMap(({ lines }) =>
+      lines.flatMap((line) => (line.code === 'holiday' ? line.dates : [])),
+    );
     expect(paidOn).toEqual([date, date, '2026-06-12', '2026-06-12', '2026-06-12']);
   });
 
@@ -176,7 +185,8 @@ describe('a group’s holidays', () => {
     const { hr, hire, swapTo } = await setUp();
     await hire(ACME);
     await hr(holidayApi.create, { name: 'Eid', date: '2026-06-17', type: 'regular' });
-    for (const date of ['2026-06-12', '2026-06-17', '2027-06-19']) expect((await refusalOf(swapTo(date))).fields).toHaveProperty('date');
+    for (const date of ['2026-06-12', '2026-06-17', '2027-06-19'])
+      expect((await refusalOf(swapTo(date))).fields).toHaveProperty('date');
     await swapTo('2026-06-19');
     expect((await refusalOf(swapTo('2026-06-26', { department: 'acme' }))).message).toMatch('already keeps it');
   });

@@ -1,7 +1,6 @@
 import { expect, test } from 'vitest';
 import { computeDraft, findPeriodId } from '@/dev/company/steps';
 import { verifyBooks } from '@/server/cli/verify';
-import { payrollApi } from '@/shared/api/payroll';
 import { payslipApi } from '@/shared/api/payslips';
 import { shiftApi } from '@/shared/api/shifts';
 import { timeRecordApi } from '@/shared/api/time-records';

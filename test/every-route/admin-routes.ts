@@ -183,7 +183,10 @@ function timeRoutes({ owner: { id }, spare, office, shift, request, vacation, ..
     'leaveCashApi.takeBack': [payroll],
     'leaveCashApi.expired': [seePay],
     'leaveCashApi.decide': [payroll, { decision: 'pay' }],
-    'holidaySwapApi.add': [forEveryone(owners), { id: spare.holiday.id, payGroupId: world.payGroup.id, date: '2026-09-07' }],
+    'holidaySwapApi.add': [
+      forEveryone(owners),
+      { id: spare.holiday.id, payGroupId: world.payGroup.id, date: '2026-09-07' },
+    ],
     'holidaySwapApi.remove': [forEveryone(owners), spare.holidaySwap],
     'presetApi.holidays': [owners],
     'presetApi.shifts': [owners],
@@ -280,7 +283,10 @@ function payRoutes({ owner: { id: employeeId }, newHire, spare, draft, loan, pay
     'addLawTableApi.benefits': [forEveryone(payroll), lawTable('benefits')],
     'addLawTableApi.minimumWages': [forEveryone(payroll), lawTable('minimumWages')],
     'groupPremiumApi.list': [seeBooks],
-    'groupPremiumApi.add': [forEveryone(payroll), { payGroupId: payGroup.id, from: '2026-07-01', source: 'CBA', rates: { night: 20 } }],
+    'groupPremiumApi.add': [
+      forEveryone(payroll),
+      { payGroupId: payGroup.id, from: '2026-07-01', source: 'CBA', rates: { night: 20 } },
+    ],
     'groupPremiumApi.remove': [forEveryone(payroll), spare.groupPremiums],
     'lawApi.get': [anyReach(allStaff)],
     'lawApi.remove': [forEveryone(payroll), spare.lawTable],

@@ -149,7 +149,12 @@ async function addSpares({ hr, hire, office, shift, payGroup }, { newHire: { id:
     suspension: await hr(suspensionApi.create, { reason: 'Spare', dateFrom: '2026-09-01' }),
     holiday,
     holidaySwap: await hr(holidaySwapApi.add, { id: holiday.id, officeId: office.id, date: '2026-09-04' }),
-    groupPremiums: await hr(groupPremiumApi.add, { officeId: office.id, from: '2028-01-01', source: 'Spare', rates: { night: 20 } }),
+    groupPremiums: await hr(groupPremiumApi.add, {
+      officeId: office.id,
+      from: '2028-01-01',
+      source: 'Spare',
+      rates: { night: 20 },
+    }),
     leaveType: await hr(leaveTypeApi.create, { name: 'Spare' }),
     payItem,
     earning: await hr(earningApi.create, { ...august, kind: 'other_comp', amount: pesos(500), recurring: true }),

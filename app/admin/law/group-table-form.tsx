@@ -73,7 +73,13 @@ function Editor({ replaced }: { replaced: GroupPremiums | undefined }) {
         ))}
       <Card title="Rules">
         {(['holidaysFollowShiftDay', 'restDayWorkNeedsApproval'] as const).map((rule) => (
-          <ChipsField key={rule} control={control} name={`rates.${rule}`} options={YES_OR_NO} {...COMPANY_RULES[rule]} />
+          <ChipsField
+            key={rule}
+            control={control}
+            name={`rates.${rule}`}
+            options={YES_OR_NO}
+            {...COMPANY_RULES[rule]}
+          />
         ))}
         <NumberField control={control} name="rates.suspensionPaidAfterMin" {...COMPANY_RULES.suspensionPaidAfterMin} />
       </Card>

@@ -16,7 +16,9 @@ function differencesIn(rates: GroupRates) {
   const percents = Object.entries(FIGURES.premiums).flatMap(([heading, figures]) =>
     figures
       .filter(([path]) => get(rates, path) !== null)
-      .map(([path, label]) => `${path.includes('.') ? `${heading}, ${label.toLowerCase()}` : label}: ${get(rates, path)}%`),
+      .map(
+        ([path, label]) => `${path.includes('.') ? `${heading}, ${label.toLowerCase()}` : label}: ${get(rates, path)}%`,
+      ),
   );
   const rules = codesOf(COMPANY_RULES).flatMap((rule) => {
     const value = rates[rule];
@@ -34,13 +36,17 @@ export function GroupTables() {
   return (
     <>
       <Text color="muted">
-        Each rate is the first that is set for the person on that day: their department’s, their home office’s, their pay
-        group’s, and then the company’s.
+        Each rate is the first that is set for the person on that day: their department’s, their home office’s, their
+        pay group’s, and then the company’s.
       </Text>
       {[...groupBy(tables, ({ groupName }) => groupName)].map(([name, own]) => {
         const change = linkTo('GroupTable', { like: own.at(-1)!.id });
         return (
-          <Card key={name} title={name} action={change && <Button kind="secondary" size="small" label="Change or end" onPress={change} />}>
+          <Card
+            key={name}
+            title={name}
+            action={change && <Button kind="secondary" size="small" label="Change or end" onPress={change} />}
+          >
             {[...own].reverse().map((table) => (
               <Stack key={table.id} gap={8}>
                 <Divider />

@@ -72,7 +72,14 @@ export function LawScreen({ route }: LawScreenProps) {
       subtitle="Each applies from its date until a later one. Add one when an agency or your policy changes."
       actions={
         <IfAllowed to={addLawTableApi[kind]}>
-          {kind === 'premiums' && hasGroups && <Button kind="secondary" size="small" label="Add rates for a group" onPress={() => navigate('GroupTable')} />}
+          {kind === 'premiums' && hasGroups && (
+            <Button
+              kind="secondary"
+              size="small"
+              label="Add rates for a group"
+              onPress={() => navigate('GroupTable')}
+            />
+          )}
           <Button size="small" icon="add" label="Add dated table" onPress={() => navigate('LawTable', { kind })} />
         </IfAllowed>
       }

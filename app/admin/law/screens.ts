@@ -17,6 +17,10 @@ export const lawSections: Section[] = [
     label: 'Rates and tables',
     icon: 'library-outline',
     color: 'violet',
-    alsoFoundBy: ['Approval of rest-day work', 'Pay for a suspended day', 'Night differential and overtime for an account or group'],
+    alsoFoundBy: [
+      'Approval of rest-day work',
+      'Pay for a suspended day',
+      'Night differential and overtime for an account or group',
+    ],
   },
 ];

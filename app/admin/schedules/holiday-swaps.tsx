@@ -58,7 +58,9 @@ export function HolidaySwaps({ id }: { id: string }) {
     <Card
       title="Swaps"
       subtitle="A department, office or pay group can keep it on another day."
-      action={isSwappable && <Button kind="secondary" size="small" label="Add swap" onPress={() => setSwapping(true)} />}
+      action={
+        isSwappable && <Button kind="secondary" size="small" label="Add swap" onPress={() => setSwapping(true)} />
+      }
     >
       {holiday.swaps.map((swap) => (
         <ListRow

@@ -55,25 +55,25 @@ export function HolidayScreen({ route }: RecordScreenProps) {
     >
       {({ control }, holiday) => (
         <>
-        <Card>
-          <TextField control={control} name="name" label="Name" autoCapitalize="words" />
-          <DateField control={control} name="date" label="Date" />
-          <SameDayNotice control={control} id={holiday?.id} />
-          <ChipsField
-            control={control}
-            name="type"
-            label="Type"
-            options={optionsOf(HOLIDAY_TYPES)}
-            hint="The proclamation says which. Most local holidays are special non-working days."
-          />
-          <OfficesField
-            control={control}
-            placeholder="All offices"
-            hint="A local holiday counts for people whose home office is one of these."
-          />
-        </Card>
-        <GroupsCard control={control} />
-        {holiday && <HolidaySwaps id={holiday.id} />}
+          <Card>
+            <TextField control={control} name="name" label="Name" autoCapitalize="words" />
+            <DateField control={control} name="date" label="Date" />
+            <SameDayNotice control={control} id={holiday?.id} />
+            <ChipsField
+              control={control}
+              name="type"
+              label="Type"
+              options={optionsOf(HOLIDAY_TYPES)}
+              hint="The proclamation says which. Most local holidays are special non-working days."
+            />
+            <OfficesField
+              control={control}
+              placeholder="All offices"
+              hint="A local holiday counts for people whose home office is one of these."
+            />
+          </Card>
+          <GroupsCard control={control} />
+          {holiday && <HolidaySwaps id={holiday.id} />}
         </>
       )}
     </RecordForm>

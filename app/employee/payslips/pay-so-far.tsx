@@ -71,7 +71,8 @@ export function PaySoFarScreen({ route }: StaticScreenProps<{ start?: string } |
               <Card>
                 <Headline label={`Earned through ${formatDay(estimate.through)}`} amount={estimate.gross} />
                 <Text variant="caption">
-                  An estimate, before contributions, tax and deductions. It counts corrections to earlier cutoffs. It leaves out one-off pay, such as a bonus.
+                  An estimate, before contributions, tax and deductions. It counts corrections to earlier cutoffs. It
+                  leaves out one-off pay, such as a bonus.
                 </Text>
               </Card>
               <AtStake atStake={estimate.atStake} />

@@ -9,7 +9,12 @@ const typingAmount: Stop['act'] = (page) => page.getByLabel('Amount', { exact: t
 
 export const stops: Stop[] = [
   { name: 'requests-file-advance', as: 'employee', path: '/me/requests/new?type=cash_advance', act: typingAmount },
-  { name: 'requests-file-reimbursement', as: 'employee', path: '/me/requests/new?type=reimbursement', act: typingAmount },
+  {
+    name: 'requests-file-reimbursement',
+    as: 'employee',
+    path: '/me/requests/new?type=reimbursement',
+    act: typingAmount,
+  },
   { name: 'hr-cash-requests', as: 'payroll_officer', path: '/hr/cash-requests' },
   { name: 'hr-cash-requests-release', as: 'hr', path: '/hr/cash-requests', act: pressing(/^Release \d/) },
   { name: 'hr-cash-request', as: 'payroll_officer', path: toRelease },

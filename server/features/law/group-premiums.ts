@@ -29,7 +29,9 @@ export const groupPremiumHandlers = [
     await refuseUnknownDepartments(db, 'department', [table.department]);
     const unlawful = ratesBelowTheLaw(withRates(inForceOn(LAW.premiums, table.from)!, table.rates));
     if (unlawful.length && !belowLawConfirmed) throw conflict('below_legal_minimum', unlawful.join(' '));
-    const earlier = (await loadGroupPremiums(db)).filter((each) => each.from <= table.from && isAmongGroups(each, table));
+    const earlier = (await loadGroupPremiums(db)).filter(
+      (each) => each.from <= table.from && isAmongGroups(each, table),
+    );
     if (setsNoRate(table.rates) && !earlier.length)
       throw noEffect('rates.night', 'Enter at least one rate in which this group differs from the company.');
 

@@ -23,6 +23,7 @@ export async function withGroupNames<Row extends Group>(db: Db, rows: Row[]) {
 export async function refuseUnknownDepartments(db: Db, field: string, names: (string | null)[]) {
   for (const name of names.filter((one) => one !== null)) {
     const isNamed = and(eq(employeeTerms.term, 'department'), eq(employeeTerms.value, name));
-    if (!(await db.$count(employeeTerms, isNamed))) throw invalid({ [field]: `Nobody is in a department called ${name}.` });
+    if (!(await db.$count(employeeTerms, isNamed)))
+      throw invalid({ [field]: `Nobody is in a department called ${name}.` });
   }
 }

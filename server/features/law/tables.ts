@@ -23,4 +23,5 @@ export async function loadPremiums(db: Db) {
 }
 
 /** Oldest first. Of a group's two tables with one date, the later added is in force. */
-export const loadGroupPremiums = (db: Db) => db.select().from(groupPremiums).orderBy(groupPremiums.from, groupPremiums.id);
+export const loadGroupPremiums = (db: Db) =>
+  db.select().from(groupPremiums).orderBy(groupPremiums.from, groupPremiums.id);

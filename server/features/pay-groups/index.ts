@@ -42,7 +42,11 @@ const payGroupHandlers = recordHandlers(payGroupApi, {
   usualOrder: [payGroups.name],
   sortable: { name: payGroups.name, frequency: payGroups.frequency },
   unique: { pay_groups_name: ['name', 'Another pay group has this name.'] },
-  usedBy: [[employees.payGroupId, 'employee'], [groupPremiums.payGroupId, 'premium table'], [holidaySwaps.payGroupId, 'holiday swap']],
+  usedBy: [
+    [employees.payGroupId, 'employee'],
+    [groupPremiums.payGroupId, 'premium table'],
+    [holidaySwaps.payGroupId, 'holiday swap'],
+  ],
   async beforeRemove({ db }, group) {
     if (await countPostedPeriods(db, group.id)) throw conflict('in_use', `${group.name} is used by posted payslips.`);
     await refuseIfInUse(db, group.id, group.name, [[employeeTerms.value, 'timeline entry', 'timeline entries']]);

@@ -29,7 +29,9 @@ export async function loadAdditions(db: Db, employeeId: string, now: Minute) {
   ]);
   const expected = payslipsOf(employeeId, asScheduled);
   return (employmentId: string, periodStart: CalendarDate) => {
-    const coming = expected.find(({ facts, cutoff }) => facts.employment.id === employmentId && cutoff.start === periodStart);
+    const coming = expected.find(
+      ({ facts, cutoff }) => facts.employment.id === employmentId && cutoff.start === periodStart,
+    );
     const lines = coming?.payslip.lines ?? [];
     const corrections = lines.filter(({ label }) => label && CORRECTIONS.includes(label[0]));
     const pastDays = coming?.facts.past.flatMap(daysOfSpan) ?? [];

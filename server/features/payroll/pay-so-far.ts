@@ -59,7 +59,10 @@ export const paySoFarHandler = handle(payslipApi.soFar, async (context) => {
     .reverse();
   if (!unpaid.length) return [];
   const now = minuteOf(clock.now());
-  const [{ timeOf, approvalsOf }, additionsTo] = await Promise.all([loadTimeFacts(db, unpaid, now), loadAdditions(db, id, now)]);
+  const [{ timeOf, approvalsOf }, additionsTo] = await Promise.all([
+    loadTimeFacts(db, unpaid, now),
+    loadAdditions(db, id, now),
+  ]);
   const earnings = announcedEarnings(allEarnings.get(id) ?? [], date).filter(
     (earning) => earning.recurring && !isReimbursement(earning),
   );

@@ -77,29 +77,35 @@ export async function loadScheduleFacts<Person extends ScheduledEmployee>(
 ) {
   const ids = idsOf(people);
   const unread = idsOf(people.filter(({ history }) => !history));
-  const [{ listed, swapDates }, company, groups] = await Promise.all([loadHolidayCalendar(db, range), loadPremiums(db), loadGroupPremiums(db)]);
+  const [{ listed, swapDates }, company, groups] = await Promise.all([
+    loadHolidayCalendar(db, range),
+    loadPremiums(db),
+    loadGroupPremiums(db),
+  ]);
   const groupsDiffer = groups.length > 0 || swapDates.length > 0 || listed.some(isGroupHoliday);
   const neededTerms = groupsDiffer ? [...ATTENDANCE_TERMS, ...GROUP_TERMS] : ATTENDANCE_TERMS;
-  const isRosteredThen = or(between(rosterEntries.date, range.start, range.end), inArray(rosterEntries.date, swapDates));
-  const [allShifts, schedules, employments, terms, roster, decided, reviews, suspended] =
-    await Promise.all([
-      db.select().from(shifts).then(byId),
-      loadSchedules(db, ids),
-      unread.length ? loadEmployments(db, unread) : undefined,
-      unread.length ? loadDatedTerms(db, unread, neededTerms) : undefined,
-      db
-        .select()
-        .from(rosterEntries)
-        .where(and(isAmong(rosterEntries.employeeId, ids), isRosteredThen))
-        .then(byEmployee),
-      withRequests ? loadDecidedRequests(db, ids, range).then(byEmployee) : undefined,
-      db
-        .select()
-        .from(dayReviews)
-        .where(and(isAmong(dayReviews.employeeId, ids), between(dayReviews.date, range.start, range.end)))
-        .then(byEmployee),
-      loadSuspensions(db, range),
-    ]);
+  const isRosteredThen = or(
+    between(rosterEntries.date, range.start, range.end),
+    inArray(rosterEntries.date, swapDates),
+  );
+  const [allShifts, schedules, employments, terms, roster, decided, reviews, suspended] = await Promise.all([
+    db.select().from(shifts).then(byId),
+    loadSchedules(db, ids),
+    unread.length ? loadEmployments(db, unread) : undefined,
+    unread.length ? loadDatedTerms(db, unread, neededTerms) : undefined,
+    db
+      .select()
+      .from(rosterEntries)
+      .where(and(isAmong(rosterEntries.employeeId, ids), isRosteredThen))
+      .then(byEmployee),
+    withRequests ? loadDecidedRequests(db, ids, range).then(byEmployee) : undefined,
+    db
+      .select()
+      .from(dayReviews)
+      .where(and(isAmong(dayReviews.employeeId, ids), between(dayReviews.date, range.start, range.end)))
+      .then(byEmployee),
+    loadSuspensions(db, range),
+  ]);
   return people.map((employee): ScheduleFacts & { employee: Person } => {
     const employed = employments?.get(employee.id) ?? [];
     const history = employee.history ?? {

@@ -35,7 +35,8 @@ export async function loadNamedSwaps(context: Context, holidayIds: string[]) {
 
 /** Its own date, and each to which it is swapped. */
 export async function markDaysOfHoliday(db: Db, holiday: Pick<StoredHoliday, 'id' | 'date'>) {
-  for (const { date } of [holiday, ...(await selectSwaps(db, [holiday.id]))]) await markFactsChanged(db, 'everyone', date);
+  for (const { date } of [holiday, ...(await selectSwaps(db, [holiday.id]))])
+    await markFactsChanged(db, 'everyone', date);
 }
 
 /** The swaps of one holiday take turns on its row. */
@@ -49,7 +50,8 @@ async function whyNotThen(db: Db, holiday: StoredHoliday, swap: Group & { date: 
   const { date } = swap;
   if (!isNonWorking(holiday) || holiday.archived) return 'Only a holiday that is a day off can be swapped.';
   if (date === holiday.date) return 'Choose another day than the holiday’s own.';
-  if (Math.abs(daysBetween(holiday.date, date)) > FURTHEST_DAYS) return 'Choose a day within six months of the holiday.';
+  if (Math.abs(daysBetween(holiday.date, date)) > FURTHEST_DAYS)
+    return 'Choose a day within six months of the holiday.';
   const sameDay = await db
     .select()
     .from(holidays)

@@ -32,10 +32,18 @@ export const holidayHandlers = recordHandlers(holidayApi, {
     await refuseUnknownOffices(db, officeIds);
     await refuseUnknownDepartments(db, 'departments', newDepartments);
     if (payGroupIds.some((id) => !payGroupNames.has(id))) throw invalid({ payGroupIds: NO_LONGER_EXISTS });
-    return { officeIds: [...new Set(officeIds)], payGroupIds: [...new Set(payGroupIds)], departments: [...new Set(departments)] };
+    return {
+      officeIds: [...new Set(officeIds)],
+      payGroupIds: [...new Set(payGroupIds)],
+      departments: [...new Set(departments)],
+    };
   },
   async present(context, rows) {
-    const [named, payGroupNames, swapsOf] = await Promise.all([withReachedOffices(context, rows), loadPayGroupNames(context.db), loadNamedSwaps(context, idsOf(rows))]);
+    const [named, payGroupNames, swapsOf] = await Promise.all([
+      withReachedOffices(context, rows),
+      loadPayGroupNames(context.db),
+      loadNamedSwaps(context, idsOf(rows)),
+    ]);
     return named.map((holiday) => ({
       ...holiday,
       payGroupNames: holiday.payGroupIds.flatMap((id) => payGroupNames.get(id) ?? []),

@@ -25,7 +25,9 @@ export const presetHandlers = [
     const missing = NATIONAL_HOLIDAYS.filter(
       ({ date, name, type }) =>
         !existing.some(
-          (held) => held.date === date && (held.name === name || (held.type === type && !held.officeIds.length && !isGroupHoliday(held))),
+          (held) =>
+            held.date === date &&
+            (held.name === name || (held.type === type && !held.officeIds.length && !isGroupHoliday(held))),
         ),
     );
     audit({

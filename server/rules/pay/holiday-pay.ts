@@ -33,7 +33,8 @@ export function firstDayNeeded(period: DateRange, facts: ScheduleFacts): Calenda
 export const holidayDateOf = (time: PaidTime, plan: DayPlan) =>
   time.date !== plan.date && plan.policy.holidaysFollowShiftDay ? plan.date : time.date;
 
-export const groupRulesOf = (holidays: Holiday[]) => holidays.map(({ groupRule }) => groupRule).filter((rule) => rule !== undefined);
+export const groupRulesOf = (holidays: Holiday[]) =>
+  holidays.map(({ groupRule }) => groupRule).filter((rule) => rule !== undefined);
 
 const qualifies = ({ punches, paidLeaveDays }: AttendanceDay) => punches.length > 0 || paidLeaveDays > 0;
 

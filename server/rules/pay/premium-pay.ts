@@ -10,8 +10,7 @@ import type { RateOn } from './rates';
 import { addUp, TimeTally } from './time-tally';
 
 function dayKindOf(holidays: Holiday[]): DayKind {
-  const count = (type: Holiday['type']) =>
-    holidays.filter((holiday) => holiday.type === type).length;
+  const count = (type: Holiday['type']) => holidays.filter((holiday) => holiday.type === type).length;
   const regular = count('regular');
   const special = count('special_non_working');
   if (regular) return regular > 1 ? 'double_regular' : 'regular';
@@ -86,7 +85,14 @@ export function premiumPay(days: AttendanceDay[], holidays: Holiday[], rateOn: R
         );
         if (!group)
           groups.push(
-            (group = { code, multiplier, percent, occasions: new Map(), tally: new TimeTally(rateOn, percent), groupRules: [] }),
+            (group = {
+              code,
+              multiplier,
+              percent,
+              occasions: new Map(),
+              tally: new TimeTally(rateOn, percent),
+              groupRules: [],
+            }),
           );
         const occasion: Occasion =
           code === 'night' && kind === 'overtime' ? [dayKind, plan.restDay, true] : [dayKind, plan.restDay];

@@ -50,7 +50,13 @@ export function timePay(facts: TimePayFacts, law: Law, days = daysOfSpan(facts))
     const paid = unsalaried.filter(({ plan }) => dates.includes(plan.date));
     const groupRules = distinctRules(paid.flatMap(({ plan }) => groupRulesOf(plan.holidays)));
     earned.push(
-      wholly('holiday', { code: 'holiday', amount, workings: [...averageSteps(paid, pieces), ...workings], dates, groupRules }),
+      wholly('holiday', {
+        code: 'holiday',
+        amount,
+        workings: [...averageSteps(paid, pieces), ...workings],
+        dates,
+        groupRules,
+      }),
     );
   }
 
@@ -69,7 +75,8 @@ function lastChangeOf({ closes, punches, strays }: AttendanceDay) {
 }
 
 /** Whether a holiday is swapped away depends on the person's roster and employment on the new day. */
-const lastChangeBySwap = ({ plan }: AttendanceDay) => plan.holidaySwaps.map(({ to }) => minuteAt(addDays(to, 1), '00:00'));
+const lastChangeBySwap = ({ plan }: AttendanceDay) =>
+  plan.holidaySwaps.map(({ to }) => minuteAt(addDays(to, 1), '00:00'));
 
 /** What a span's lines make due. Once nothing is earned, a change of rules can make no difference. */
 export function partsDueFor({ ruleDifference }: TimeSpan, earned: Earned[]): PayParts {
@@ -87,5 +94,9 @@ export const paidSpanOf = (
   paid: partsDueFor(span, earned),
   paidItems,
   paidAhead: span.paidAhead && days.find(({ record }) => record.paidAhead)?.record.paidAhead,
-  closes: Math.max(minuteAt(addDays(span.end, 1), '00:00'), ...days.map(lastChangeOf), ...days.flatMap(lastChangeBySwap)),
+  closes: Math.max(
+    minuteAt(addDays(span.end, 1), '00:00'),
+    ...days.map(lastChangeOf),
+    ...days.flatMap(lastChangeBySwap),
+  ),
 });

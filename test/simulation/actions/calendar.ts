@@ -38,7 +38,10 @@ export const calendar = {
     happen({ company, date, random }) {
       const group = random.pick(company.groups);
       // A later payslip must be left to settle it.
-      const period = company.periods.get(group).slice(1, -1).find((each) => isWithin(date, each));
+      const period = company.periods
+        .get(group)
+        .slice(1, -1)
+        .find((each) => isWithin(date, each));
       if (!period || group.paidAhead.has(period.end)) return;
       const day = addDays(period.end, -random.between(1, 3));
       group.paidAhead.set(period.end, day);

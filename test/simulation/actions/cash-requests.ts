@@ -43,7 +43,10 @@ export const cashRequests = {
       const amount = random.between(pesos(50), pesos(12_000));
       const inCash = random.chance(0.2);
       if (!inCash) person.expenses.push({ amount });
-      enter(0, fileAndApprove(person, { type: 'reimbursement', amount, spentOn: date, noReceipt: true, reason: label }));
+      enter(
+        0,
+        fileAndApprove(person, { type: 'reimbursement', amount, spentOn: date, noReceipt: true, reason: label }),
+      );
       enter(random.between(0, 3), release(inCash ? date : null));
       return `${person.name} spends ${formatPeso(amount)} for the company, and is paid back ${inCash ? 'in cash' : 'with wages'}.`;
     },

@@ -28,7 +28,10 @@ export function* cashRequestsAreSettled(file) {
   yield* advanceIsRepaidAsAgreed(file);
   const { record, payslips } = file;
   const spent = totalOf(record.person.expenses);
-  const paidBack = sumOf(payslips, ({ net, gross, contributions, tax, deductionsTotal }) => net - (gross - contributions - tax - deductionsTotal));
+  const paidBack = sumOf(
+    payslips,
+    ({ net, gross, contributions, tax, deductionsTotal }) => net - (gross - contributions - tax - deductionsTotal),
+  );
   if (paidBack !== spent)
     yield { record, fault: `spent ${formatPeso(spent)}, and got ${formatPeso(paidBack)} back outside gross pay.` };
 }

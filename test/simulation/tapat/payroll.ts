@@ -54,7 +54,12 @@ export async function postAndPay(tapat, run, at = async () => {}) {
 
 export async function runPeriod(tapat, group, period, at) {
   const { rows } = await tapat.hr(payrollApi.periods, { payGroupId: group.id, kind: 'regular', limit: 1 });
-  const run = { ...period, id: rows[0].id, name: `the ${group.name} payroll`, payAhead: group.paidAhead.has(period.end) };
+  const run = {
+    ...period,
+    id: rows[0].id,
+    name: `the ${group.name} payroll`,
+    payAhead: group.paidAhead.has(period.end),
+  };
   await computeDraft(tapat.hr, run.id, run.payAhead);
   await review(tapat, run.id);
   await postAndPay(tapat, run, (moment) => at(moment, run));

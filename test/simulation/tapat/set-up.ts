@@ -24,7 +24,14 @@ async function addAdmin(tapat, firstName) {
 async function addApprovers(tapat) {
   const ids = [];
   for (const firstName of ['Grace', 'Marco']) {
-    const approver = { employeeNo: firstName, firstName, lastName: 'Uy', hiredOn: '2020-01-06', supervisorId: ids[0], department: ACCOUNT };
+    const approver = {
+      employeeNo: firstName,
+      firstName,
+      lastName: 'Uy',
+      hiredOn: '2020-01-06',
+      supervisorId: ids[0],
+      department: ACCOUNT,
+    };
     ids.unshift((await tapat.hr(employeeApi.create, approver)).id);
   }
   tapat.supervisorId = ids[0];

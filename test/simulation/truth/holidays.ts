@@ -11,7 +11,9 @@ function listedOn(person, date) {
   const { holidays, clientHolidays } = person.company;
   const national = holidays.filter((holiday) => holiday.date === date && holiday.type !== 'special_working');
   const keepsClients = clientHolidays.has(date) && isInAccountOn(person, date);
-  return keepsClients && !national.some(({ type }) => type === 'regular') ? [...national, { type: 'regular' }] : national;
+  return keepsClients && !national.some(({ type }) => type === 'regular')
+    ? [...national, { type: 'regular' }]
+    : national;
 }
 
 /** The account was promised that a swap costs nobody a holiday. */
