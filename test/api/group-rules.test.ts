@@ -104,7 +104,7 @@ describe('a group’s premium rates', () => {
     expect((await refusalOf(setRates(ACME, {}))).code).toBe('no_effect');
     const { id } = await hr(officeApi.create, { ...office, name: 'Cebu' });
     await setRates({ officeId: id }, { night: 20 });
-    expect((await refusalOf(hr(officeApi.remove, { id }))).status).toBe(409);
+    expect((await refusalOf(hr(officeApi.remove, { id }))).message).toBe('Cebu is used by 1 premium table.');
   });
 });
 

@@ -282,7 +282,7 @@ function payRoutes({ owner: { id: employeeId }, newHire, spare, draft, loan, pay
     'addLawTableApi.tax': [forEveryone(payroll), lawTable('tax')],
     'addLawTableApi.benefits': [forEveryone(payroll), lawTable('benefits')],
     'addLawTableApi.minimumWages': [forEveryone(payroll), lawTable('minimumWages')],
-    'groupPremiumApi.list': [seeBooks],
+    'groupPremiumApi.list': [anyReach(seeBooks)],
     'groupPremiumApi.add': [
       forEveryone(payroll),
       { payGroupId: payGroup.id, from: '2026-07-01', source: 'CBA', rates: { night: 20 } },

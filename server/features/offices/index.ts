@@ -2,9 +2,10 @@ import { and, eq, gte, inArray, isNull, notInArray, type SQL } from 'drizzle-orm
 import { matching } from '@/server/db/paging';
 import { employeeOffices, employees } from '@/server/db/schema/employees';
 import { employeeTerms, isActiveOn } from '@/server/db/schema/employments';
-import { holidays } from '@/server/db/schema/holidays';
+import { holidays, holidaySwaps } from '@/server/db/schema/holidays';
 import { kiosks } from '@/server/db/schema/kiosks';
 import { runCosts } from '@/server/db/schema/labour-costs';
+import { groupPremiums } from '@/server/db/schema/law';
 import { offices } from '@/server/db/schema/offices';
 import { punches } from '@/server/db/schema/punches';
 import { rosterEntries } from '@/server/db/schema/roster';
@@ -90,6 +91,8 @@ export const officesFeature: Feature = {
       [employeeOffices.officeId, 'employee'],
       [punches.officeId, 'punch', 'punches'],
       [rosterEntries.officeId, 'rostered day'],
+      [groupPremiums.officeId, 'premium table'],
+      [holidaySwaps.officeId, 'holiday swap'],
       [terminals.officeId, 'terminal'],
       [runCosts.officeId, 'posted run'],
       [serviceCharges.officeId, 'service charge'],
