@@ -6,6 +6,7 @@ buildSync({
     'create-server': 'server/create-server.ts',
     'face-worker': 'server/services/faces/worker.ts',
     'pay-worker': 'server/features/payroll/worker.ts',
+    'reading-process': 'server/services/spreadsheets/reading-process.ts',
   },
   outdir: 'dist/server',
   bundle: true,

@@ -20,7 +20,7 @@ async function readUpload(limitMb: number, request: Request, response: Response)
     headerPairs: 20,
   };
   try {
-    await promisify(multer({ limits }).single('file'))(request, response);
+    await promisify(multer({ limits, defParamCharset: 'utf8' }).single('file'))(request, response);
   } catch (error) {
     if (error instanceof MulterError && error.code === 'LIMIT_FILE_SIZE') throw fileTooLarge(limitMb);
     throw new ApiError(400, 'malformed', 'The upload must be a whole multipart form with one part named "file".');

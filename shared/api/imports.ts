@@ -39,6 +39,10 @@ export const IMPORT_LIMITS = {
   unpackedMb: 80,
   rows: 25_000,
   columns: 200,
+  cells: 5_000_000,
+  /** What the process that reads a file may take. */
+  readingMb: 320,
+  readingSeconds: 60,
   logMb: 40,
   logLines: 1_000_000,
   logDays: 400,

@@ -266,7 +266,7 @@ async function workbookWith(address, declaredBytes = undefined) {
 
 test.each([
   ['empty', () => '', 422, /empty/],
-  ['an old .xls', () => Buffer.from('d0cf11e0a1b11ae1', 'hex'), 422, /old \.xls.*Save As/],
+  ['an .xls that is cut off', () => Buffer.from('d0cf11e0a1b11ae1', 'hex'), 422, /damaged/],
   ['past the size limit', () => Buffer.alloc(11 * 1024 * 1024, 'a'), 413, /larger than 10 MB/],
   ['a workbook that unpacks to gigabytes', () => workbookWith('A1', 3e9), 413, /unpacks to more than 80 MB/],
   ['a workbook that understates its size', () => workbookWith('A1', 10), 422, /damaged/],
@@ -312,4 +312,11 @@ test('a future hire whom a file starts sooner on a new rate keeps that rate', as
   const { id } = await hire({ hiredOn: '2026-08-01' });
   await importFile(hr, 'employees', 'ID,Hire date,Daily rate\nE1,2026-07-01,900');
   expect(await hr(rateApi.list, { id })).toEqual([{ from: '2026-07-01', kind: 'daily', amount: 90_000 }]);
+});
+
+test('an upload keeps a name in any script', async () => {
+  const { hr } = await setUp();
+  const fileName = 'Parañaque 名簿.xlsx';
+  const { id } = await hr(importApi.upload, { kind: 'employees', fileName }, new Blob([MASTERLIST]));
+  expect(await hr(importApi.preview, { id })).toMatchObject({ fileName });
 });

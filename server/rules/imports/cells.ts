@@ -6,6 +6,9 @@ export type Cell = Filled | null;
 export interface Sheet {
   name: string;
   rows: Cell[][];
+  /** Rows and columns count from 0. Only the top left cell has the value. */
+  merges: { top: number; left: number; bottom: number; right: number }[];
+  hidden: boolean;
 }
 
 /** Why a cell can't be read. */

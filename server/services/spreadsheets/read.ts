@@ -1,35 +1,42 @@
-import { type Cell, type Sheet } from '@/server/rules/imports/cells';
+import { subtle } from 'node:crypto';
+import type { Sheet } from '@/server/rules/imports/cells';
 import { fileTooLarge, MB } from '@/server/services/too-large';
 import { IMPORT_LIMITS } from '@/shared/api/imports';
-import { readCsv } from './read-csv';
-import { readXlsx, surveyWorkbook } from './read-xlsx';
+import { isPdfOrPicture, isWorkbook } from './formats';
+import { readerApart } from './read-apart';
+import { type HeaderCounter, readCsv, separatorOf } from './read-csv';
+import { readOnce } from './recently-read';
 import { unreadable } from './refusals';
 
-const startsWith = (bytes: Buffer, hex: string) => bytes.toString('hex', 0, hex.length / 2) === hex;
-const isZip = (bytes: Buffer) => startsWith(bytes, '504b0304');
-const isOldExcel = (bytes: Buffer) => startsWith(bytes, 'd0cf11e0');
+/** Such a text is read in a few milliseconds, sooner than a process starts. */
+const SHORT_TEXT_BYTES = 32_768;
+const USUAL_LIMITS = { mb: IMPORT_LIMITS.sheetMb, rows: IMPORT_LIMITS.rows };
 
-export const isWorkbook = (bytes: Buffer) => isZip(bytes) || isOldExcel(bytes);
+const readApart = readerApart({ memoryMb: IMPORT_LIMITS.readingMb, seconds: IMPORT_LIMITS.readingSeconds });
 
-function refuseOtherFormats(bytes: Buffer) {
-  const howToSave = 'Open it in Excel, choose File, Save As, and pick Excel Workbook (.xlsx)';
-  if (bytes.length > IMPORT_LIMITS.sheetMb * MB) throw fileTooLarge(IMPORT_LIMITS.sheetMb);
-  if (isOldExcel(bytes))
-    throw unreadable(`This is an old .xls file, or a workbook with a password. ${howToSave}, with no password.`);
-  if (/^\W{0,9}<(\?xml|html|table|!doctype)/i.test(bytes.toString('utf8', 0, 30)))
-    throw unreadable(`This is a web page or XML file, whatever its name says. ${howToSave}.`);
-  if (/^(%PDF|.PNG|\xff\xd8\xff)/.test(bytes.toString('latin1', 0, 4)))
-    throw unreadable('This is a PDF or a picture. Choose an Excel workbook (.xlsx) or a CSV file.');
+function refuseOtherFormats(bytes: Buffer, largestMb: number) {
+  if (bytes.length > largestMb * MB) throw fileTooLarge(largestMb);
+  if (isPdfOrPicture(bytes)) throw unreadable('This is a PDF or a picture. Choose an Excel workbook or a CSV file.');
 }
 
-/** All that can be refused without reading the cells. */
-export async function refuseUnusableSpreadsheet(bytes: Buffer) {
-  refuseOtherFormats(bytes);
-  if (isZip(bytes)) await surveyWorkbook(bytes);
+/** Every sheet of a workbook, or a text file as one sheet. `knownHeaders` helps to choose the text's separator. */
+export async function readSpreadsheet(
+  bytes: Buffer,
+  knownHeaders: HeaderCounter,
+  limits = USUAL_LIMITS,
+): Promise<Sheet[]> {
+  refuseOtherFormats(bytes, limits.mb);
+  const separator = isWorkbook(bytes) ? undefined : separatorOf(bytes, knownHeaders);
+  const digest = Buffer.from(await subtle.digest('SHA-256', bytes)).toString('hex');
+  return readOnce(`${digest} ${separator} ${limits.rows}`, async () =>
+    separator && bytes.length <= SHORT_TEXT_BYTES
+      ? [readCsv(bytes, separator, limits.rows)]
+      : readApart({ bytes, separator, mostRows: limits.rows }),
+  );
 }
 
-/** `knownHeaders` counts the headers that it finds in a file's first rows, which is how a CSV's separator is chosen. */
-export async function readSpreadsheet(bytes: Buffer, knownHeaders: (rows: Cell[][]) => number): Promise<Sheet[]> {
-  refuseOtherFormats(bytes);
-  return isZip(bytes) ? readXlsx(bytes) : [await readCsv(bytes, knownHeaders)];
+/** Refuses at its upload what no choice could mend. A workbook is then already read for its first preview. */
+export async function refuseUnusableSpreadsheet(bytes: Buffer, limits = USUAL_LIMITS) {
+  refuseOtherFormats(bytes, limits.mb);
+  if (isWorkbook(bytes)) await readSpreadsheet(bytes, () => 0, limits);
 }
