@@ -2,6 +2,7 @@ import { accountMoves, accountRules } from './account';
 import { calendar } from './calendar';
 import { cashRequests } from './cash-requests';
 import { checking } from './checking';
+import { companyItems } from './company-items';
 import { employments, joining } from './employments';
 import { mistakes } from './mistakes';
 import { payItems } from './pay-items';
@@ -25,6 +26,7 @@ const STAGES = [
   { ...payItems, ...cashRequests, ...paydays },
   { ...mistakes, ...undoneChanges },
   checking,
+  companyItems,
 ];
 
 export const ACTIONS = Object.fromEntries(

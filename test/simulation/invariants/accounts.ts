@@ -41,12 +41,15 @@ function worthOfCutoff(file, cutoff, isLeast) {
   });
 }
 
-/** Pay for time, by the first day of the period that earned it. An overpayment that is shown as owed counts as taken back. */
+/** An overpayment that is shown as owed counts as taken back. */
+export const amountDue = ({ amount, workings }) => workings.find(([key]) => key === 'overpayment_deferred')?.[1] ?? amount;
+
+/** Pay for time, by the first day of the period that earned it. */
 const paymentsOn = ({ lines, run }) =>
   lines.flatMap(({ code, label, amount, workings }) => {
     if (LINE_SECTIONS[code] === 'time') return { date: run.start, amount };
     if (label?.[0] !== 'period_adjustment') return [];
-    return { date: label[1], amount: workings.find(([key]) => key === 'overpayment_deferred')?.[1] ?? amount };
+    return { date: label[1], amount: amountDue({ amount, workings }) };
   });
 
 /** What each of someone's periods was finally `paid` for time. Periods that overlap, after a move, are taken together. */

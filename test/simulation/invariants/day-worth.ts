@@ -3,9 +3,10 @@ import { DAY_MIN, dateOfMinute, midnightOf } from '@/shared/company-time';
 import { dayOf, hoursKept } from '@/test/simulation/truth/days';
 import { daysOffOn } from '@/test/simulation/truth/holidays';
 import { employmentOn, isInAccountOn } from '@/test/simulation/truth/people';
+import { averagePiecesBefore, isOnPieces } from '@/test/simulation/truth/pay-items';
 import { paidLengthOf } from '@/test/simulation/truth/shifts';
 import { firstToLast, widened, within, without } from '@/test/simulation/truth/time';
-import { multipliersOf, NIGHT_ENDS, NIGHT_PREMIUM, NIGHT_STARTS, NORMAL_DAY_MIN, regularHolidaysAmong } from './law';
+import { minimumWageOn, multipliersOf, NIGHT_ENDS, NIGHT_PREMIUM, NIGHT_STARTS, NORMAL_DAY_MIN, regularHolidaysAmong } from './law';
 
 const FULL_DAY_MIN = 7 * 60;
 
@@ -102,5 +103,11 @@ export function worthOf(person, day, shown, isLeast) {
   }
   const holidays = regularHolidaysAmong(daysOffOn(person, day.date));
   const holidayMin = holidays && (!isLeast || isSurelyOwed(person, day.date, shown)) ? holidays * bought : 0;
-  return { pay: (worked + leaveDays * dayMin + paidSuspendedMin + holidayMin) * perMinute, docked: 0 };
+  const idleMin = leaveDays * dayMin + paidSuspendedMin + holidayMin;
+  if (!isOnPieces(person, day.date)) return { pay: (worked + idleMin) * perMinute, docked: 0 };
+
+  const floor = Math.max(perMinute, minimumWageOn(day.date) / NORMAL_DAY_MIN);
+  const made = person.pieces.get(day.date) ?? 0;
+  const forWork = paidMin ? worked * Math.max(floor, made / paidMin) : made;
+  return { pay: forWork + idleMin * Math.max(floor, averagePiecesBefore(person, day.date) / bought), docked: 0 };
 }

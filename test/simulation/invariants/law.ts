@@ -21,6 +21,9 @@ export function multipliersOf(holidays, restDay) {
   return { day, overtime: day === 1 ? 1.25 : 1.3 };
 }
 
+/** Metro Manila's. Nobody in a story earns less than the one before it. */
+export const minimumWageOn = (date) => pesos(date >= '2026-09-26' ? 755 : 0);
+
 /** RA 10963, from 2023: the percent on what lies over each amount, up to the next. */
 const BRACKETS = [
   [250_000, 15],

@@ -5,6 +5,7 @@ import { dayOf, hoursKept, neighboursOf } from '@/test/simulation/truth/days';
 import { minutesIn, widened, within, without } from '@/test/simulation/truth/time';
 import { timesOn } from '@/test/simulation/words';
 import { accountsOf, ROUNDING } from './accounts';
+import { itemsMispaid } from './items-paid';
 import { isFlagged, shownAround, TAP_MIN } from './notices';
 
 /** Less than this, on either side of a shift, is arriving and packing up. */
@@ -61,6 +62,7 @@ export function* minutesArePaid({ files }) {
       const fault = day.employed && faultOf(file, day);
       if (fault) yield { record, date, fault };
     }
+    yield* itemsMispaid(file, { tooLittle: true });
     for (const account of accountsOf(file))
       if (account.paid < account.least() - ROUNDING) {
         const fault = `was paid ${formatPeso(account.paid)} for ${formatRange(account)}, and is owed at least ${formatPeso(account.least())}.`;

@@ -5,6 +5,7 @@ import { dayOf, neighboursOf } from '@/test/simulation/truth/days';
 import { firstToLast, minutesIn, widened, within, without } from '@/test/simulation/truth/time';
 import { timesOn } from '@/test/simulation/words';
 import { accountsOf, ROUNDING } from './accounts';
+import { itemsMispaid } from './items-paid';
 import { isFlagged, TAP_MIN } from './notices';
 
 function faultOf(file, date) {
@@ -26,7 +27,7 @@ function faultOf(file, date) {
 function* daysOnTwoPayslips({ record, payslips }) {
   const paid = new Set();
   for (const { lines, employmentId } of payslips)
-    for (const date of lines.flatMap(({ code, dates }) => (code === 'basic' ? (dates ?? []) : []))) {
+    for (const date of new Set(lines.flatMap(({ code, dates }) => (code === 'basic' ? (dates ?? []) : [])))) {
       if (paid.has(employmentId + date)) yield { record, date, fault: 'has basic pay for this day on two payslips.' };
       paid.add(employmentId + date);
     }
@@ -40,6 +41,7 @@ export function* nothingIsPaidTwice({ files }) {
       const fault = faultOf(file, date);
       if (fault) yield { record, date, fault };
     }
+    yield* itemsMispaid(file, { tooLittle: false });
     for (const account of accountsOf(file))
       if (account.paid > account.most() + ROUNDING) {
         const fault = `was paid ${formatPeso(account.paid)} for ${formatRange(account)}, and their time in employment is worth at most ${formatPeso(account.most())}.`;

@@ -8,9 +8,11 @@ import { holidayApi, holidaySwapApi } from '@/shared/api/holidays';
 import { leaveTypeApi } from '@/shared/api/leave';
 import { officeApi } from '@/shared/api/offices';
 import { payGroupApi } from '@/shared/api/pay-groups';
+import { payItemApi } from '@/shared/api/pay-items';
 import { shiftApi } from '@/shared/api/shifts';
 import { terminalNumberApi } from '@/shared/api/terminal-numbers';
 import { ACCOUNT, EMPLOYERS, LEAVE_TYPES } from '@/test/simulation/truth/company';
+import { PAY_ITEMS } from '@/test/simulation/truth/pay-items';
 import { SHIFTS } from '@/test/simulation/truth/shifts';
 import { MAKATI } from '@/test/support/company';
 import { sideBySide } from './connection';
@@ -97,6 +99,9 @@ export async function setUp(tapat, { company, people, records }) {
     const fields = { ...group, employerId: ids.get(group.employer), firstPeriodStart: company.start };
     group.id = (await hr(payGroupApi.create, fields)).id;
   }
+
+  for (const item of Object.values(PAY_ITEMS))
+    ids.set(item, (await hr(payItemApi.create, { ...item, startDate: company.start })).id);
 
   tapat.approvers = await addApprovers(tapat);
   for (const holiday of company.holidays.filter(({ swappedTo }) => swappedTo))

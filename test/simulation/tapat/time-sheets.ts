@@ -21,6 +21,7 @@ function inBrief(day) {
   return {
     ...noticesOf(day),
     clocked: timeOf(stretches),
+    regularMin,
     paidMin: regularMin + paidOtMin,
     overtimeMin: day.paidAsOvertimeMin,
     paidSuspendedMin: suspension?.paidMin ?? 0,

@@ -56,6 +56,12 @@ export function personOf({ number, seed }, company) {
     advance: null,
     /** What is to be paid back with wages. */
     expenses: [],
+    positions: [{ from, position: 'Clerk' }],
+    /** Both are in centavos, by date. */
+    commissions: new Map(),
+    pieces: new Map(),
+    /** The ranges in which they are paid by the piece. */
+    pieceSpells: [],
     /** One-off pay, by its name. */
     promised: new Map(),
     /** The posting days on which something happens to their pay. */
