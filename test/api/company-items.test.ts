@@ -15,6 +15,7 @@ import { COMMISSION, itemsOn, MEAL, RICE, setUpItems } from '@/test/support/pay-
 import { amountsOf, SALARIED } from '@/test/support/payroll';
 import { faultsOfPayslips } from '@/test/support/payslip-faults';
 import { carefulCaller } from '@/test/support/previews';
+import { setUpFiling, tableOf, textOf } from '@/test/support/reports';
 
 const server = serverForTests();
 afterEach(async () => expect(await faultsOfPayslips(server.context.db)).toEqual([]));
@@ -192,6 +193,34 @@ describe('tax', () => {
     expect(final.items.taxableCommission).toBe(9000_00);
     expect(await run('2026-06-16')).toEqual([]);
   });
+});
+
+test('each item lands in its own place on the forms, the register and the journal', async () => {
+  const { hr, hire, run, file } = await setUpFiling(server);
+  await hire({ rateKind: 'daily', rate: 695_00 });
+  const give = (terms) => hr(payItemApi.create, { ...terms, everyone: true, startDate: '2026-06-01' });
+  await give({ ...RICE, accountCode: '6031' });
+  await give({ ...MEAL, name: 'Fares', taxKind: 'transport' });
+  await give({ ...MEAL, name: 'Hazard', amount: 70_00, taxKind: 'hazard', exemptAtMinimumWage: true });
+  const [{ payPeriodId }] = await run('2026-06-01');
+  const rowsOf = async (report, choice) => (await tableOf(await file(report, { ...choice, format: 'xlsx' }))).rows;
+
+  expect(await rowsOf('register', { payPeriodId })).toMatchObject([
+    { Rice: 1000, Fares: 550, Hazard: 770, 'Gross pay': 9965 },
+  ]);
+  const journal = await rowsOf('journal', { payPeriodId });
+  expect(journal.slice(1, 4).map((row) => [row['Account code'], row.Account, row.Debit])).toEqual([
+    ['6030', 'Allowances', 550],
+    ['6031', 'Rice', 1000],
+    ['6040', 'Bonuses and other pay', 770],
+  ]);
+  expect(await rowsOf('alphalist', { year: 2026 })).toMatchObject([
+    { 'Present: exempt hazard': 770, 'Present: de minimis': 1000, 'Present: other taxable': 550 },
+  ]);
+  expect(await textOf(await file('bir_2316', { year: 2026, format: 'pdf' }))).toMatch(
+    /Hazard pay \(minimum wage\) ₱?770\.00.*Transportation ₱?550\.00/,
+  );
+  expect(await textOf(await file('bir_1601c', { month: '2026-06', format: 'pdf' }))).toMatch(/hazard pay ₱?770\.00/);
 });
 
 describe('changes', () => {

@@ -4,7 +4,8 @@ import { DESKTOP, fillAll, openTab, press, see, signIn, test } from './fixtures'
 
 test('HR gives everyone rice in one form, and types and pastes pieces into a grid', async ({ server, openDevice }) => {
   const company = await setUpItems(server, {}, '2026-06-17 09:00');
-  for (const lastName of ['Abad', 'Bautista']) await (await company.hire({ lastName, rate: 695_00 })).work('2026-06-01', '2026-06-02');
+  for (const lastName of ['Abad', 'Bautista'])
+    await (await company.hire({ lastName, rate: 695_00 })).work('2026-06-01', '2026-06-02');
   const hr = await openDevice({ viewport: DESKTOP });
   await hr.goto('/hr/allowances');
   await signIn(hr, server, company.admin.email);
@@ -38,7 +39,9 @@ test('HR gives everyone rice in one form, and types and pastes pieces into a gri
   await press(hr, 'Save');
   await see(hr, 'E2 · ₱1,520.00');
 
-  expect((await company.run('2026-06-01')).map((payslip) => ({ ...linesOn(payslip, 'basic'), ...itemsOn(payslip) }))).toEqual([
+  expect(
+    (await company.run('2026-06-01')).map((payslip) => ({ ...linesOn(payslip, 'basic'), ...itemsOn(payslip) })),
+  ).toEqual([
     { 'Piece work': 1400_00, 'Top-up to the minimum wage': 55_00, 'Rice allowance': 1000_00 },
     { 'Piece work': 1520_00, 'Rice allowance': 1200_00 },
   ]);

@@ -51,6 +51,7 @@ interface CellProps extends Place {
 // A page has up to 1,500 of these, so a key redraws only its own.
 const CellInput = memo(function CellInput({ row, column, cell, text, figures, cursor, onType }: CellProps) {
   const styles = useStyles();
+  const desktop = useIsDesktop();
   const value = text ?? figures.write(cell.stored);
   function onKeyPress(event: TextInputKeyPressEvent) {
     const by = MOVES[event.nativeEvent.key];
@@ -71,7 +72,7 @@ const CellInput = memo(function CellInput({ row, column, cell, text, figures, cu
       selectTextOnFocus
       readOnly={!onType}
       blurOnSubmit={false}
-      style={[styles.input, text !== undefined && styles.edited]}
+      style={[styles.input, desktop && styles.dense, text !== undefined && styles.edited]}
       onFocus={() => cursor.arrive({ row, column })}
       onChangeText={(typed) => onType?.([{ ...cell, text: typed }])}
       onSubmitEditing={() => cursor.move(MOVES.ArrowDown!)}
@@ -182,5 +183,6 @@ const useStyles = themedStyles((colors) => ({
     textAlign: 'right',
     fontVariant: ['tabular-nums'],
   },
+  dense: { fontSize: 14, paddingHorizontal: 3 },
   edited: { backgroundColor: colors.warningSoft },
 }));

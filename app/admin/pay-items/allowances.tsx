@@ -84,7 +84,7 @@ const TABS = [
 export function AllowancesScreen(_props: PayItemListProps) {
   const [params, setParams] = useScreenParams();
   const items = useApi(payItemApi.list, { limit: 1 });
-  const asked = params.tab ?? (params.state && 'people');
+  const asked = params.tab ?? ('state' in params ? 'people' : undefined);
   if (!asked && items.isLoading) return null;
   const tab = asked ?? (items.data?.total ? 'items' : 'people');
   const List = tab === 'items' ? PayItemList : EarningList;

@@ -1,4 +1,5 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, isNotNull } from 'drizzle-orm';
+import { employees } from '@/server/db/schema/employees';
 import { isActiveOn } from '@/server/db/schema/employments';
 import { ownAmounts } from '@/server/db/schema/pay-catalogue';
 import { refuseAfterLastDay } from '@/server/features/employees/after-leaving';
@@ -94,7 +95,11 @@ export const ownAmountHandlers = [
     const { db, input } = context;
     const date = today(context);
     const item = await findVisibleItem(context, input.id);
-    const isListed = and(isActiveOn(date), isInAudienceNow(db, inForceOn(item.terms, date)!, hasOwnAmount(item.id)));
+    const isListed = and(
+      isActiveOn(date),
+      isNotNull(employees.payGroupId),
+      isInAudienceNow(db, inForceOn(item.terms, date)!, hasOwnAmount(item.id)),
+    );
     const { rows, total, ids } = await readPeoplePage(context, input, isListed);
     const [historyOf, heldBy, accessOf] = await Promise.all([
       loadHistories(db, ids),

@@ -1,7 +1,8 @@
+import { loadCatalogue } from '@/server/features/pay-catalogue/held-items';
 import { loadPayslipCosts } from '@/server/features/payroll/office-costs';
 import { costsOf, duesOf, type Posting } from '@/server/rules/reports/journal';
-import { JOURNAL_ACCOUNTS, type JournalAccount } from '@/shared/api/file-settings';
-import { codesOf } from '@/shared/collections';
+import { JOURNAL_ACCOUNTS } from '@/shared/api/file-settings';
+import { byId, codesOf } from '@/shared/collections';
 import { type Centavos, sumOf } from '@/shared/money';
 import { money, words } from './columns';
 import { listFile } from './files';
@@ -14,20 +15,37 @@ interface Heading {
   officeName?: string;
   client?: string | null;
 }
-type Entry = Heading & { sums: Partial<Record<JournalAccount, Centavos>> };
+type Entry = Heading & { sums: Partial<Record<string, Centavos>> };
+
+/** In the journal's order. A pay item that has its own code is listed by its id, after the allowances. */
+async function loadAccounts({ db, fileSettings }: Parameters<PrepareReport>[0]) {
+  const ofItems = (await loadCatalogue(db)).flatMap(({ id, name, accountCode: code }) =>
+    code ? { id, name, code } : [],
+  );
+  return byId(
+    codesOf(JOURNAL_ACCOUNTS).flatMap((id) => [
+      { id, name: JOURNAL_ACCOUNTS[id].name, code: fileSettings.accountCodes[id] },
+      ...(id === 'allowances' ? ofItems : []),
+    ]),
+  );
+}
 
 export const journal: PrepareReport = async (request) => {
   const run = await chosenRun(request);
   const pay = postedPay(request.db, request.employer, inRun(run));
   const ids = await pay.people();
   const officesOf = await loadPayslipCosts(request.db, run);
+  const accounts = await loadAccounts(request);
   const entries = new Map<string, Entry>();
   function enter({ department, officeName, client }: Heading, postings: Posting[]) {
     // An office's costs sort before its department's dues, which have no office.
     const key = [department, officeName ? 0 : 1, officeName].join('\t');
     if (!entries.has(key)) entries.set(key, { department, officeName, client, sums: {} });
     const { sums } = entries.get(key)!;
-    for (const { account, amount } of postings) sums[account] = (sums[account] ?? 0) + amount;
+    for (const { account, amount, sourceId = '' } of postings) {
+      const id = accounts.has(sourceId) ? sourceId : account;
+      sums[id] = (sums[id] ?? 0) + amount;
+    }
   }
   for await (const payslips of pay.byPerson(ids, ['lines', 'employer']))
     for (const payslip of payslips) {
@@ -39,8 +57,8 @@ export const journal: PrepareReport = async (request) => {
   const rows = [...entries]
     .sort(([a], [b]) => a.localeCompare(b))
     .flatMap(([, { sums, ...heading }]) =>
-      codesOf(JOURNAL_ACCOUNTS).flatMap((account) => {
-        const amount = sums[account];
+      [...accounts.values()].flatMap((account) => {
+        const amount = sums[account.id];
         return amount
           ? { ...heading, account, debit: amount > 0 ? amount : null, credit: amount < 0 ? -amount : null }
           : [];
@@ -60,8 +78,8 @@ export const journal: PrepareReport = async (request) => {
         columns: [
           words('Department', ({ department }) => department, 20),
           { header: 'Date', kind: 'date', value: () => run.end },
-          words('Account code', ({ account }) => request.fileSettings.accountCodes[account]),
-          words('Account', ({ account }) => JOURNAL_ACCOUNTS[account].name, 38),
+          words('Account code', ({ account }) => account.code),
+          words('Account', ({ account }) => account.name, 38),
           money('Debit', ({ debit }) => debit),
           money('Credit', ({ credit }) => credit),
           ...costCentreColumns(rows),

@@ -16,11 +16,14 @@ import { codesOf } from '@/shared/collections';
 import { type Centavos, sumOf } from '@/shared/money';
 import { figure, type ListColumn, type Listed, money, WHO, words } from './columns';
 import { listFile } from './files';
+import { itemColumns, itemsAmong, type WithItems } from './item-columns';
 import { drawOfficeCosts, type InOffices, officeColumns } from './labour-cost/in-register';
 import { draftPay, inRun, type PayslipWith, postedPay } from './posted-pay';
 import { chosenRun, type PrepareReport } from './report';
 
-type Row = PayslipWith<'terms'> & InOffices & { employee: Listed; amounts: Partial<Record<LineCode, Centavos>> };
+type Row = PayslipWith<'terms'> &
+  InOffices &
+  WithItems & { employee: Listed; amounts: Partial<Record<LineCode, Centavos>> };
 
 const ALWAYS_SHOWN: LineCode[] = ['basic', 'sss', 'philhealth', 'pagibig', 'tax'];
 
@@ -32,9 +35,12 @@ const HOURLY_RATE = figure<Row>('Hourly rate', (row) => (isHourly(row) ? agreedR
 
 function columnsFor(rows: Row[], { draft, onPaper }: { draft: boolean; onPaper: boolean }): ListColumn<Row>[] {
   const byLine = (...sections: PayslipSection[]) =>
-    codesIn(...sections)
-      .filter((code) => ALWAYS_SHOWN.includes(code) || rows.some(({ amounts }) => amounts[code]))
-      .map((code) => money<Row>(LINE_NAMES[code], ({ amounts }) => amounts[code] ?? 0));
+    codesIn(...sections).flatMap((code) => {
+      const ofItems = itemColumns(rows, code);
+      if (ofItems.length) return ofItems;
+      const isShown = ALWAYS_SHOWN.includes(code) || rows.some(({ amounts }) => amounts[code]);
+      return isShown ? money<Row>(LINE_NAMES[code], ({ amounts }) => amounts[code] ?? 0) : [];
+    });
   const bySection = (...sections: PayslipSection[]) =>
     sections.map((section) => {
       const codes = codesIn(section);
@@ -85,6 +91,7 @@ export const register: PrepareReport = async (request) => {
             ...payslip,
             employee,
             offices: officesOf?.(payslip) ?? [],
+            payItems: itemsAmong(lines),
             amounts: Object.fromEntries(lines.map(({ code }) => [code, paidAs({ lines }, code)])),
           });
       const { preparedBy, approvedBy } = await readSigners(request.db, run);

@@ -44,6 +44,8 @@ const ACCOUNT_OF: Record<LineCode, JournalAccount> = {
 export interface Posting {
   account: JournalAccount;
   amount: Centavos;
+  /** What its line comes from. A pay item may have an account of its own. */
+  sourceId?: string;
 }
 
 const coveredShare = (employer: EmployerShares, fund: Fund) => employer.advanced[fund] + employer.prepaid[fund];
@@ -52,8 +54,8 @@ const coveredShare = (employer: EmployerShares, fund: Fund) => employer.advanced
 export function costsOf(payslip: Contributing, part?: CostPart | null): Posting[] {
   const { employer } = part ?? payslip;
   return [
-    ...payslip.lines.flatMap(({ code, amount }, index) =>
-      addsToNetPay(code) ? { account: ACCOUNT_OF[code], amount: part?.lines[index] ?? amount } : [],
+    ...payslip.lines.flatMap(({ code, amount, sourceId }, index) =>
+      addsToNetPay(code) ? { account: ACCOUNT_OF[code], amount: part?.lines[index] ?? amount, sourceId } : [],
     ),
     { account: 'wages', amount: part?.moved ?? 0 },
     ...FUNDS.flatMap((fund): Posting[] => [

@@ -30,7 +30,9 @@ export const companyItems = {
       if (random.chance(0.2))
         enter(0, ({ hr, record }) => importFile(hr, 'quantities', sheetOf(record), { answers: { correction: 'add' } }));
       else
-        enter(0, ({ hr, id, tapat }) => hr(quantityApi.set, { id: tapat.idOf(PAY_ITEMS.commission), entries: [{ employeeId: id, date, amount }] }));
+        enter(0, ({ hr, id, tapat }) =>
+          hr(quantityApi.set, { id: tapat.idOf(PAY_ITEMS.commission), entries: [{ employeeId: id, date, amount }] }),
+        );
       return `${person.name} earns a commission of ${formatPeso(amount)}.`;
     },
   },
@@ -43,15 +45,23 @@ export const companyItems = {
       const fits = (day) => isSettledOn(person, day) && inForceOn(person.rates, day).kind !== 'monthly';
       if (person.pieceSpells.length || spell.end >= company.end || !dates.every(fits)) return;
       const price = pesos(random.between(6, 20));
-      const made = dates.filter((day) => dayOf(person, day).stays.length).map((day) => ({ date: day, quantity: random.between(40, 160) }));
+      const made = dates
+        .filter((day) => dayOf(person, day).stays.length)
+        .map((day) => ({ date: day, quantity: random.between(40, 160) }));
       if (!made.length) return;
       person.pieceSpells.push(spell);
       for (const each of made) person.pieces.set(each.date, each.quantity * price);
 
-      const setPrice = (from, amount) => ({ hr, id, tapat }) => hr(ownAmountApi.set, { id: tapat.idOf(PAY_ITEMS.boxes), employeeId: id, from, amount });
+      const setPrice =
+        (from, amount) =>
+        ({ hr, id, tapat }) =>
+          hr(ownAmountApi.set, { id: tapat.idOf(PAY_ITEMS.boxes), employeeId: id, from, amount });
       enter(0, setPrice(date, price));
       on(spell.end).enter(1, ({ hr, id, tapat }) =>
-        hr(quantityApi.set, { id: tapat.idOf(PAY_ITEMS.boxes), entries: made.map((each) => ({ ...each, employeeId: id })) }),
+        hr(quantityApi.set, {
+          id: tapat.idOf(PAY_ITEMS.boxes),
+          entries: made.map((each) => ({ ...each, employeeId: id })),
+        }),
       );
       on(spell.end).enter(1, setPrice(addDays(spell.end, 1), null));
       return `${person.name} packs boxes at ${formatPeso(price)} each until ${formatDay(spell.end)}.`;

@@ -42,7 +42,8 @@ function worthOfCutoff(file, cutoff, isLeast) {
 }
 
 /** An overpayment that is shown as owed counts as taken back. */
-export const amountDue = ({ amount, workings }) => workings.find(([key]) => key === 'overpayment_deferred')?.[1] ?? amount;
+export const amountDue = ({ amount, workings }) =>
+  workings.find(([key]) => key === 'overpayment_deferred')?.[1] ?? amount;
 
 /** Pay for time, by the first day of the period that earned it. */
 const paymentsOn = ({ lines, run }) =>

@@ -6,7 +6,15 @@ import { employmentOn, isInAccountOn } from '@/test/simulation/truth/people';
 import { averagePiecesBefore, isOnPieces } from '@/test/simulation/truth/pay-items';
 import { paidLengthOf } from '@/test/simulation/truth/shifts';
 import { firstToLast, widened, within, without } from '@/test/simulation/truth/time';
-import { minimumWageOn, multipliersOf, NIGHT_ENDS, NIGHT_PREMIUM, NIGHT_STARTS, NORMAL_DAY_MIN, regularHolidaysAmong } from './law';
+import {
+  minimumWageOn,
+  multipliersOf,
+  NIGHT_ENDS,
+  NIGHT_PREMIUM,
+  NIGHT_STARTS,
+  NORMAL_DAY_MIN,
+  regularHolidaysAmong,
+} from './law';
 
 const FULL_DAY_MIN = 7 * 60;
 

@@ -11,7 +11,9 @@ const { rice, attendance, meal, fares, hazard, commission } = PAY_ITEMS;
 /** The least, or the most, that each item can rightly come to. The last period runs past the story, into days that are not read. */
 function dueOf({ record: { person }, days: shown }, isLeast) {
   const { start, end } = person.company;
-  const dates = datesIn({ start, end: isLeast ? end : cutoffsOf(person).at(-1).end }).filter((date) => employmentOn(person, date));
+  const dates = datesIn({ start, end: isLeast ? end : cutoffsOf(person).at(-1).end }).filter((date) =>
+    employmentOn(person, date),
+  );
   const longestDay = { paidMin: 24 * 60, regularMin: 1, overtimeMin: 24 * 60 };
   const sumOver = (some, valueOf) => sumOf(some, (date) => Number(valueOf(date <= end ? shown.get(date) : longestDay)));
   const riding = dates.filter((date) => ridesOn(person, date));
@@ -22,14 +24,18 @@ function dueOf({ record: { person }, days: shown }, isLeast) {
     return leave && !leave.type.paid ? true : leave?.days !== 1 && !shown.get(date).regularMin;
   }
   // A rehire within a month may get its amount again, if the first employment's was paid before anyone knew.
-  const months = [...groupBy(dates, (date) => monthOf(date) + (isLeast ? '' : employmentOn(person, date).hiredOn)).values()].filter(
-    (days) => wholeMonth(monthOf(days[0])).end <= end || (!isLeast && employmentOn(person, days[0]).lastDay),
-  );
+  const months = [
+    ...groupBy(dates, (date) => monthOf(date) + (isLeast ? '' : employmentOn(person, date).hiredOn)).values(),
+  ].filter((days) => wholeMonth(monthOf(days[0])).end <= end || (!isLeast && employmentOn(person, days[0]).lastDay));
 
   return new Map<{ name: string }, number>([
     [rice, rice.amount * months.length],
     [attendance, attendance.amount * months.filter((days) => !days.some(isAbsence)).length],
-    [meal, meal.amount * sumOver(dates, (day) => Math.max(day.overtimeMin, day.paidMin - day.regularMin) >= meal.leastOvertimeMin)],
+    [
+      meal,
+      meal.amount *
+        sumOver(dates, (day) => Math.max(day.overtimeMin, day.paidMin - day.regularMin) >= meal.leastOvertimeMin),
+    ],
     [fares, fares.amount * sumOver(riding, (day) => day.regularMin > 0)],
     [hazard, Math.round((hazard.amount * sumOver(riding, (day) => day.paidMin)) / 60)],
     [commission, sumOf([...person.commissions.values()], Number)],
@@ -43,6 +49,9 @@ export function* itemsMispaid(file, { tooLittle }) {
   for (const [{ name }, due] of dueOf(file, tooLittle)) {
     const paid = sumOf(lines, (line) => (line.label[1] === name ? amountDue(line) : 0));
     if ((tooLittle ? due - paid : paid - due) > ROUNDING)
-      yield { record, fault: `was paid ${formatPeso(paid)} of ${name}, and is owed at ${tooLittle ? 'least' : 'most'} ${formatPeso(due)}.` };
+      yield {
+        record,
+        fault: `was paid ${formatPeso(paid)} of ${name}, and is owed at ${tooLittle ? 'least' : 'most'} ${formatPeso(due)}.`,
+      };
   }
 }

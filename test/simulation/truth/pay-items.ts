@@ -5,11 +5,41 @@ const RIDERS = { positions: ['Rider'] };
 
 /** What the company promises beside pay for time. */
 export const PAY_ITEMS = {
-  rice: { name: 'Rice', basis: 'month_end', amount: pesos(2000), taxKind: 'de_minimis', deMinimis: 'rice', everyone: true },
-  attendance: { name: 'Attendance', basis: 'month_end', amount: pesos(500), conditions: ['no_absence'], taxKind: 'benefits', everyone: true },
-  meal: { name: 'Meal', basis: 'day', amount: pesos(120), conditions: ['overtime'], leastOvertimeMin: 120, taxKind: 'de_minimis', deMinimis: 'meal', everyone: true },
+  rice: {
+    name: 'Rice',
+    basis: 'month_end',
+    amount: pesos(2000),
+    taxKind: 'de_minimis',
+    deMinimis: 'rice',
+    everyone: true,
+  },
+  attendance: {
+    name: 'Attendance',
+    basis: 'month_end',
+    amount: pesos(500),
+    conditions: ['no_absence'],
+    taxKind: 'benefits',
+    everyone: true,
+  },
+  meal: {
+    name: 'Meal',
+    basis: 'day',
+    amount: pesos(120),
+    conditions: ['overtime'],
+    leastOvertimeMin: 120,
+    taxKind: 'de_minimis',
+    deMinimis: 'meal',
+    everyone: true,
+  },
   fares: { name: 'Fares', basis: 'day', amount: pesos(60), taxKind: 'transport', ...RIDERS },
-  hazard: { name: 'Hazard pay', basis: 'hour', amount: pesos(12), taxKind: 'hazard', exemptAtMinimumWage: true, ...RIDERS },
+  hazard: {
+    name: 'Hazard pay',
+    basis: 'hour',
+    amount: pesos(12),
+    taxKind: 'hazard',
+    exemptAtMinimumWage: true,
+    ...RIDERS,
+  },
   commission: { name: 'Commission', basis: 'amount', taxKind: 'commission', inThirteenthMonth: true, everyone: true },
   boxes: { name: 'Boxes', basis: 'piece', amount: pesos(8), positions: ['Packer'] },
 };
