@@ -63,6 +63,12 @@ const QUESTIONS = {
   named_as_reimbursement: (earning: string, kind: EarningKind) =>
     `“${earning}” is entered as “${EARNING_KINDS[kind]}”, so it counts as pay and goes on the BIR forms. If it pays back a business cost, make its kind “Reimbursement”.`,
 
+  pool_too_long: (days: number, most: number) =>
+    `This covers ${days} days, and the law has service charges shared at most ${most} days apart.`,
+  pool_overlaps: (start: CalendarDate, end: CalendarDate) =>
+    `This office already has a service charge for ${formatRange({ start, end })}. Both would be paid.`,
+  pool_unshared: () => 'Nobody who could share this worked there on these days. It waits until someone’s days show that.',
+
   leaves_on_sss_leave: (name: string, kind: SssLeaveKind, end: CalendarDate) =>
     `${name} is on ${kind === 'maternity' ? kind : LEAVE_KINDS[kind]} leave until ${formatDate(end)}. ${BENEFIT_ON_LEAVING[kind]}`,
   hired_too_young: (name: string, born: CalendarDate, age: number) =>

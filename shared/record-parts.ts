@@ -51,7 +51,7 @@ export const RECORD_PARTS = {
     noun: 'exemptions',
     seenWith: ANY_STAFF,
     changedWith: ['people', 'pay'],
-    fields: ['overtimeExempt', 'punchExempt', 'onCall'],
+    fields: ['overtimeExempt', 'punchExempt', 'onCall', 'managerial'],
   },
   pay: {
     noun: 'pay',

@@ -18,6 +18,7 @@ import { officeScreens } from './offices/screens';
 import { payCatalogueScreens } from './pay-catalogue/screens';
 import { payGroupScreens } from './pay-groups/screens';
 import { payItemScreens } from './pay-items/screens';
+import { serviceChargeScreens } from './service-charges/screens';
 import { RequiredSetUp } from './sign-ins/required-set-up';
 import { signInScreens } from './sign-ins/screens';
 import { sssBenefitScreens } from './sss-benefits/screens';
@@ -56,6 +57,7 @@ const screens = {
   ...reportScreens,
   ...requestScreens,
   ...scheduleScreens,
+  ...serviceChargeScreens,
   ...signInScreens,
   ...terminalScreens,
 };

@@ -5,7 +5,8 @@ import { earningApi } from '@/shared/api/earnings';
 import { termApi } from '@/shared/api/employments';
 import { payoutApi } from '@/shared/api/payouts';
 import { reportApi } from '@/shared/api/reports';
-import { addDays } from '@/shared/calendar';
+import { serviceChargeApi } from '@/shared/api/service-charges';
+import { addDays, dayOfMonth } from '@/shared/calendar';
 import { instantAt } from '@/shared/company-time';
 import { pesos } from '@/shared/money';
 import { periodsTouching } from '@/shared/pay-calendar';
@@ -75,10 +76,12 @@ export async function addPayItems(demo: Demo) {
 
 /** Posts each period two days after its cutoff, as HR would have, and leaves the next as a draft. */
 export async function postPastPeriods({ server, hr, payGroup, people, firstDay, today }: Demo) {
-  for (const { end } of periodsTouching(payGroup, { start: firstDay, end: today })) {
+  for (const { start, end } of periodsTouching(payGroup, { start: firstDay, end: today })) {
     const postedOn = addDays(end, 2);
     if (postedOn < today) {
       server.clock.set(instantAt(postedOn, '15:00'));
+      const amount = pesos(9000 + 135 * dayOfMonth(end));
+      await hr(serviceChargeApi.create, { officeId: people[3]!.office.id, start, end, amount });
       const id = await runPayroll(hr, payGroup.id, end);
       // The latest run's files are left to be made.
       if (addDays(postedOn, 16) < today)

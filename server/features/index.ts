@@ -20,6 +20,7 @@ import { operations } from './operations';
 import { payCatalogue } from './pay-catalogue';
 import { payGroupsFeature } from './pay-groups';
 import { payItems } from './pay-items';
+import { serviceChargesFeature } from './service-charges';
 import { sssBenefits } from './sss-benefits';
 import { payroll } from './payroll';
 import { privacy } from './privacy';
@@ -64,6 +65,7 @@ export const features: Feature[] = [
   reports,
   requestsFeature,
   schedules,
+  serviceChargesFeature,
   terminalsFeature,
   timeRecords,
   undo,

@@ -35,6 +35,8 @@ const datedTerms = z.object({
   punchExempt: z.boolean().default(false),
   /** A day with no punch is no absence, and PhilHealth counts the basic pay earned. */
   onCall: z.boolean().default(false),
+  /** A manager has no share in a service charge. */
+  managerial: z.boolean().default(false),
   /** Empty where the rate decides. An exemption ends at the next raise. */
   minimumWage: optional(oneOf(MINIMUM_WAGE_OVERRULINGS)),
   sssCoverage: oneOf(COVERAGES).default('table'),
@@ -57,6 +59,7 @@ export const TERMS: Record<Term, string> = {
   overtimeExempt: 'Overtime exemption',
   punchExempt: 'Punching exemption',
   onCall: 'On call',
+  managerial: 'Manager',
   minimumWage: 'Minimum-wage status',
   sssCoverage: 'SSS coverage',
   philhealthCoverage: 'PhilHealth coverage',

@@ -60,6 +60,7 @@ export const JOURNAL_ACCOUNTS = {
   pagibigLoansPayable: { name: 'Pag-IBIG loans payable', code: '2160' },
   deductionsPayable: { name: 'Other deductions payable', code: '2170' },
   unionDuesPayable: { name: 'Union dues payable', code: '2175' },
+  serviceChargePayable: { name: 'Service charges payable', code: '2180' },
   netPayable: { name: 'Net pay payable', code: '2100' },
 };
 export type JournalAccount = keyof typeof JOURNAL_ACCOUNTS;

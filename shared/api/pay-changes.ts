@@ -14,6 +14,7 @@ export const PAY_CHANGE_KINDS = {
   earning: 'Allowances and bonuses',
   pay_item: 'Pay items',
   quantity: 'Quantities and commissions',
+  service_charge: 'Service charges',
   adjustment: 'Adjustments',
   deduction: 'Loans and deductions',
   term: 'Last days and other terms',

@@ -1,3 +1,5 @@
+import type { SharedBy } from '@/shared/api/service-charges';
+import { countOf, formatMinutes } from '@/shared/format';
 import { type Centavos, formatPeso, sumOf } from '@/shared/money';
 import { PARTS_PER_PERIOD } from '@/shared/pay-calendar';
 
@@ -40,3 +42,7 @@ export function formatPrice(price: Price, quantity: number, amount: Centavos): s
     return formatPeso(Math.floor(scaled / scale)) + (extra ? String(scaled % scale).padStart(extra, '0') : '');
   }
 }
+
+/** `96 h` or `12 days` */
+export const formatWorked = (worked: number, sharedBy: SharedBy) =>
+  sharedBy === 'days' ? countOf(worked, 'day') : formatMinutes(worked);

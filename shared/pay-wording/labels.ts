@@ -39,6 +39,8 @@ const LABELS = {
   pay_item: (name: string, taxKind: TaxKind) => named(name, TAX_KINDS[taxKind].toLowerCase()),
   item_adjustment: (name: string, start: CalendarDate, end: CalendarDate, taxKind: TaxKind) =>
     named(`${name}, adjustment for ${formatRange({ start, end })}`, TAX_KINDS[taxKind].toLowerCase()),
+  service_charge: (office: string, start: CalendarDate, end: CalendarDate, corrected: boolean) =>
+    named(`${LINE_NAMES.service_charge}, ${office}, ${formatRange({ start, end })}${corrected ? ', corrected' : ''}`),
   converted_leave: (leaveType: string) => named(`${leaveType}, converted`),
 
   period_adjustment: (start: CalendarDate, end: CalendarDate) => named(`Adjustment for ${formatRange({ start, end })}`),

@@ -1,9 +1,10 @@
 import { LINE_NAMES, type LineCode, UNPAID_TIME_KINDS, type UnpaidTimeKind } from '@/shared/api/payslips';
+import type { SharedBy } from '@/shared/api/service-charges';
 import type { CalendarDate } from '@/shared/calendar';
 import { countOf, formatDate, formatMinutes, formatMonth, formatRange } from '@/shared/format';
 import { type Centavos, formatPeso } from '@/shared/money';
 import { formatQuantity, type PickedDays, wordPickedDays } from '@/shared/pay-item-wording';
-import { addition, equation, formatMultiplier, formatPeriods, formatPrice, percentage, type Price } from './arithmetic';
+import { addition, equation, formatMultiplier, formatPeriods, formatPrice, formatWorked, percentage, type Price } from './arithmetic';
 import { type Occasion, wordPremium } from './labels';
 import { type Phrase, wordingBy } from './phrase';
 
@@ -155,6 +156,14 @@ const STEPS = {
       `Average pieces of the last ${countOf(days, 'day')} worked before ${formatDate(date)}`,
       equation(`${formatPeso(total)} ÷ ${days}`, average),
     ),
+
+  // Service charges
+  pool_share: (pool: Centavos, sharedBy: SharedBy, worked: number, allWorked: number, share: Centavos) =>
+    step(
+      `What was collected, by own ${sharedBy} there out of everyone’s`,
+      equation(`${formatPeso(pool)} × ${formatWorked(worked, sharedBy)} ÷ ${formatWorked(allWorked, sharedBy)}`, share),
+    ),
+  no_share: anAmount('The share as it now stands'),
 
   // Adjustments
   rules_as_posted: aSum('Without the effect of rules that changed after it was posted'),

@@ -28,6 +28,8 @@ describe('a simulated company', () => {
   const twin = (keeping) => fileOf((record) => record[keeping] && record.person.records.length === 2);
   const basicPayOf = ({ payslips }) => payslips[2].lines.find(({ code }) => code === 'basic');
   const aDayWorked = () => [...alone().days.values()].slice(20).find(({ paidMin }) => paidMin);
+  const aShare = () => seen.posted.flatMap(({ lines }) => lines).find(({ code }) => code === 'service_charge');
+  const aClientsCost = () => seen.forms.journals.flatMap(({ offices }) => offices).find(({ client }) => client);
 
   test.each([
     [1, 'a day loses two hours', aDayWorked, 'paidMin', -120],
@@ -36,6 +38,8 @@ describe('a simulated company', () => {
     [3, 'late papers cost a peso', () => basicPayOf(twin('late')), 'amount', -1_00],
     [4, 'a preview is a centavo out', () => seen.previews[0].shown, 'net', 1],
     [5, 'a return is a centavo out', () => seen.forms.returns[0], 'withheld', 1],
+    [5, 'a service charge is a centavo short', aShare, 'amount', -1],
+    [5, 'a client’s hours are a minute out', aClientsCost, 'workedMin', 1],
     [6, 'a posted payslip changes', () => seen.posted[0], 'seal', '!'],
   ])('would break invariant %i if %s', (invariant, _fault, find, field, change) => {
     const spoiled = find();

@@ -15,6 +15,7 @@ import { employmentApi } from '@/shared/api/employments';
 import { enrolmentApi } from '@/shared/api/enrolment';
 import { groupPremiumApi } from '@/shared/api/group-premiums';
 import { ownAmountApi, payItemApi } from '@/shared/api/pay-items';
+import { serviceChargeApi } from '@/shared/api/service-charges';
 import { suspensionApi } from '@/shared/api/suspensions';
 import { holidayApi, holidaySwapApi } from '@/shared/api/holidays';
 import { importApi } from '@/shared/api/imports';
@@ -155,6 +156,7 @@ async function addSpares({ hr, hire, office, shift, payGroup }, { newHire: { id:
       source: 'Spare',
       rates: { night: 20 },
     }),
+    serviceCharge: await hr(serviceChargeApi.create, { officeId: office.id, start: '2026-05-03', end: '2026-05-03', amount: pesos(900) }),
     leaveType: await hr(leaveTypeApi.create, { name: 'Spare' }),
     payItem,
     earning: await hr(earningApi.create, { ...august, kind: 'other_comp', amount: pesos(500), recurring: true }),

@@ -13,6 +13,7 @@ import type { Dashboard } from '@/shared/api/dashboard';
 import { type Need, NEEDS } from '@/shared/api/employees';
 import { unmatchedKioskPunchApi } from '@/shared/api/kiosks';
 import { latePunchApi } from '@/shared/api/punch-review';
+import { serviceChargeApi } from '@/shared/api/service-charges';
 import { signInAssistApi } from '@/shared/api/sign-in-assists';
 import { type ListedTerminal, terminalApi } from '@/shared/api/terminals';
 import { MINUTE_MS } from '@/shared/calendar';
@@ -74,6 +75,15 @@ export function Attention({ needs, waiting, sssBenefits }: Pick<Dashboard, 'need
     count,
     onPress: () => navigate(screen, { state: 'never' }),
   });
+  const serviceCharges = useApiIfAllowed(serviceChargeApi.standing, {}).data;
+  const toShare = (title: string, detail: string, count = 0): Item => ({
+    title,
+    detail,
+    icon: 'restaurant',
+    color: 'rose',
+    count,
+    onPress: () => navigate('ServiceCharges'),
+  });
   const leavers = useApiIfAllowed(approverApi.list, { left: true, limit: 1 }).data;
   const signIns = useApiIfAllowed(signInAssistApi.waiting, { limit: 1 }).data;
   const unreleased = useApiIfAllowed(cashReleaseApi.list, { stage: 'to_release', limit: 1 }).data;
@@ -106,6 +116,8 @@ export function Attention({ needs, waiting, sssBenefits }: Pick<Dashboard, 'need
     stranded('Allowances', 'Unpayable earnings', 'Date them again, or delete them', unpayable?.earnings),
     stranded('Adjustments', 'Unpayable adjustments', 'No payslip is left for them', unpayable?.adjustments),
     stranded('Deductions', 'Uncollectable deductions', 'Record a payment, or stop them', unpayable?.deductions),
+    toShare('Service charges due', 'Enter what was collected', serviceCharges?.overdue.length),
+    toShare('Unshared service charges', 'Nobody worked there on those days', serviceCharges?.unshared),
     {
       title: 'SSS benefits to see to',
       detail: 'To confirm, correct or report to SSS',

@@ -14,7 +14,7 @@ import { RunTotals } from './run-totals';
 
 const WHY_NOBODY = {
   regular: 'Nobody in this pay group was employed in this period.',
-  off_cycle: 'Nobody in this run has an adjustment or SSS benefit waiting.',
+  off_cycle: 'Nobody in this run has an adjustment, service charge or SSS benefit waiting.',
   thirteenth_month: 'Nobody in this run is owed any 13th month.',
 };
 

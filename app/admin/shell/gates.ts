@@ -38,6 +38,7 @@ import { homeZoneApi } from '@/shared/api/remote-work';
 import { reportApi } from '@/shared/api/reports';
 import { requestApi } from '@/shared/api/requests';
 import { rosterApi } from '@/shared/api/roster';
+import { serviceChargeApi } from '@/shared/api/service-charges';
 import { signInAssistApi } from '@/shared/api/sign-in-assists';
 import { sssBenefitApi } from '@/shared/api/sss-benefits';
 import { suspensionApi } from '@/shared/api/suspensions';
@@ -115,6 +116,8 @@ const GATES: Record<AdminScreen, Gate> = {
   DeductionForm: deductionApi.get,
   Adjustments: adjustmentApi.list,
   Adjustment: adjustmentApi.get,
+  ServiceCharges: serviceChargeApi.list,
+  ServiceCharge: serviceChargeApi.get,
   OpeningBalance: openingBalanceApi.list,
   CashRequests: cashReleaseApi.list,
   CashRequest: cashReleaseApi.get,

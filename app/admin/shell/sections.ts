@@ -19,10 +19,12 @@ import { reportSections } from '@/app/admin/reports/screens';
 import { requestSections } from '@/app/admin/requests/screens';
 import { scheduleSections } from '@/app/admin/schedules/screens';
 import type { Section } from '@/app/admin/section';
+import { serviceChargeSections } from '@/app/admin/service-charges/screens';
 import { signInSections } from '@/app/admin/sign-ins/screens';
 import { sssBenefitSections } from '@/app/admin/sss-benefits/screens';
-import { useAccess } from '@/hooks/use-access';
+import { useAccess, useApiIfAllowed } from '@/hooks/use-access';
 import { useRequestTypes } from '@/hooks/use-request-types';
+import { serviceChargeApi } from '@/shared/api/service-charges';
 import { type AdminScreen, useMayOpen } from './gates';
 
 /** The sidebar, by group. */
@@ -35,6 +37,7 @@ export const SECTIONS: Record<string, Section[]> = {
     ...reportSections,
     ...payItemSections,
     ...cashRequestSections,
+    ...serviceChargeSections,
     ...sssBenefitSections,
     ...payGroupSections,
     ...lawSections,
@@ -64,7 +67,8 @@ export function useSections(): SectionGroup[] {
 
 /** The sidebar leaves out what the company doesn't use. The search still finds it. */
 export function useListedSections(): SectionGroup[] {
-  const isUsed: Partial<Record<AdminScreen, boolean>> = { CashRequests: useRequestTypes().offersCash };
+  const isUsed: Partial<Record<AdminScreen, boolean>> = { CashRequests: useRequestTypes().offersCash,
+ ServiceCharges: useApiIfAllowed(serviceChargeApi.standing, {}).data?.isUsed ?? false };
   return useSections().map(({ group, sections }) => ({
     group,
     sections: sections.filter(({ screen }) => isUsed[screen] ?? true),

@@ -10,6 +10,7 @@ import { checkLeave } from './leave';
 import { checkLoans } from './loans';
 import { checkPaidOnce } from './paid-once';
 import { checkPayslips } from './payslips';
+import { checkServiceCharges } from './service-charges';
 import { checkYears } from './years';
 
 const MOST_LISTED = 100;
@@ -41,7 +42,7 @@ export const verifyBooks = (context: Pick<Context, 'db' | 'clock'>) =>
       const faults = [payslips, loans, leave].flatMap((checked) => checked.faults);
       faults.push(...(await checkPaidOnce(db)), ...(await checkYears(db)));
       faults.push(...(await checkCashRequests(db)));
-      faults.push(...(await checkLabourCosts(db)));
+      faults.push(...(await checkLabourCosts(db)), ...(await checkServiceCharges(db)));
       const scope = `${countOf(payslips.count, 'payslip')}, ${countOf(loans.count, 'loan ledger')} and ${countOf(leave.count, 'leave ledger')}`;
       await throwIfAny(db, faults, scope);
       return `${scope} are consistent.`;

@@ -16,6 +16,7 @@ export const lineCode = z.enum([
   'item_pay',
   'other_comp',
   'bonus',
+  'service_charge',
   'adjustment',
   'thirteenth_month',
   'leave_conversion',

@@ -67,6 +67,7 @@ const journalAccount = z.enum([
   'netPayable',
   'mp2Payable',
   'unionDuesPayable',
+  'serviceChargePayable',
 ]);
 
 const files = z.strictObject({

@@ -27,6 +27,7 @@ import { BASES, CONDITIONS, TAX_KINDS } from '@/shared/api/pay-items';
 import { RUN_KINDS } from '@/shared/api/payslips';
 import { PUNCH_SOURCES, PUNCH_STATUSES, PUNCH_TYPES, REJECT_REASONS } from '@/shared/api/punches';
 import { HALVES, REQUEST_STATUSES, REQUEST_TYPES } from '@/shared/api/requests';
+import { SHARED_BY, SHARING_STATES } from '@/shared/api/service-charges';
 import { DAY_DECISIONS, EXCEPTIONS } from '@/shared/api/time-records';
 import { LEAVING_CAUSES } from '@/shared/leaving-causes';
 import { CUTOFF_CHOICES, FREQUENCIES } from '@/shared/pay-calendar';
@@ -135,6 +136,8 @@ export const CODE_FIELDS: Record<string, Labels> = {
   restDays: WEEKDAY_NAMES,
   role: ROLES,
   scope: CHAIN_SCOPES,
+  sharedBy: SHARED_BY,
+  sharing: SHARING_STATES,
   source: PUNCH_SOURCES,
   sssCoverage: COVERAGES,
   status: { ...DEDUCTION_STATUSES, ...PERIOD_STATUSES, ...PUNCH_STATUSES, ...REQUEST_STATUSES },

@@ -12,6 +12,8 @@ const ON_RUNNING_TOTALS: LineCode[] = ['sss', 'philhealth', 'pagibig', 'tax', 't
 /** The lines whose workings can quote a payslip of any year. */
 const ON_ANY_EARLIER_PAY: LineCode[] = ['adjustment', 'maternity_benefit', 'maternity_top_up', 'sickness_benefit'];
 
+const isCorrectedShare = ({ label }: PayslipLine) => label?.[0] === 'service_charge' && label[4];
+
 interface Shown {
   employeeId: string;
   employerId: string;
@@ -57,7 +59,7 @@ export async function loadHistoryHider(db: Db, reach: Reach, employeeIds: string
     const hidden = [...(isInRunningTotals ? ON_RUNNING_TOTALS : []), ...(earlier.length ? ON_ANY_EARLIER_PAY : [])];
     const lines = payslip.lines.map((line): PayslipLine => {
       const wasEntered = line.code === 'adjustment' && line.sourceId;
-      const code = line.label?.[0] === 'item_adjustment' ? 'adjustment' : line.code;
+      const code = line.label?.[0] === 'item_adjustment' || isCorrectedShare(line) ? 'adjustment' : line.code;
       if (wasEntered || !hidden.includes(code)) return line;
       return { ...line, workings: [['rests_on_hidden_pay', line.amount]] };
     });

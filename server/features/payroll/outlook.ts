@@ -5,6 +5,7 @@ import { isRegularPeriod, payPeriods } from '@/server/db/schema/pay-groups';
 import { loadPayrollEmployments } from '@/server/features/employees/payroll-employments';
 import { loadLaw } from '@/server/features/law/tables';
 import { loadGroupStandings } from '@/server/features/pay-groups/standings';
+import { loadPreviewedShares } from '@/server/features/service-charges/reshare';
 import { loadAttendanceFacts } from '@/server/features/time-records/attendance';
 import type { Reached } from '@/server/http/trial-runs';
 import { cutoffOf } from '@/server/rules/pay/cutoff';
@@ -18,7 +19,7 @@ import { dateAt, dateOfMinute, type Minute } from '@/shared/company-time';
 import { periodHolding } from '@/shared/pay-calendar';
 import type { PayeeEmployment } from './employments';
 import { loadPayFacts, loadPayItems } from './pay-facts';
-import { loadPayees, type Payee } from './payees';
+import { loadPayees, type Payee, withShares } from './payees';
 
 /** Earlier days show only in the pesos of their posted periods. */
 const MOST_DAYS_BACK = 62;
@@ -74,13 +75,14 @@ const marked = (payee: Payee, since: Date | undefined): Payee =>
 export async function loadExpectedPayslips(db: Db, people: Reached[], now: Minute) {
   const ids = idsOf(people);
   const reached = byId(people);
-  const [payees, employmentsOf, cutoffAt, items] = await Promise.all([
+  const [payees, employmentsOf, cutoffAt, items, shares] = await Promise.all([
     loadPayees(db, inArray(employments.employeeId, ids)),
     loadPayrollEmployments(db, ids),
     loadCutoffs(db),
     loadPayItems(db, ids),
+    loadPreviewedShares(db, people, now),
   ]);
-  const inRuns = payees.flatMap((payee) => {
+  const inRuns = withShares(payees, shares).flatMap((payee) => {
     const { since, dates } = reached.get(payee.id)!;
     const places = employmentsOf(payee.id).flatMap((employment) =>
       cutoffsReached(employment, dates, dateOfMinute(now), cutoffAt).map((cutoff) => ({ cutoff, id: employment.id })),

@@ -19,7 +19,7 @@ import { firstPayGroupIn } from '@/server/rules/pay/tax-year';
 import { presentFrom } from '@/server/rules/pay/thirteenth-month';
 import type { Cutoff, PayFacts } from '@/server/rules/pay/types';
 import { type CalendarDate, yearOf } from '@/shared/calendar';
-import { idsOf } from '@/shared/collections';
+import { groupBy, idsOf } from '@/shared/collections';
 import { dateAt, instantOfMinute, type Minute } from '@/shared/company-time';
 import { loadEarlierPayslips } from './earlier-payslips';
 import type { PayeeEmployment } from './employments';
@@ -118,6 +118,10 @@ export async function loadPayFacts(
     loadHeldPay(db, cutoff.kind === 'off_cycle' ? ending.map(({ employeeId }) => employeeId) : []),
   ]);
 
+  const shares = groupBy(
+    people.flatMap(({ serviceCharges = [] }) => serviceCharges),
+    ({ employmentId }) => employmentId,
+  );
   const allOpenings = byEmployee(balances);
   const plans = inRun.map(({ employment, employments, deactivated }) => {
     const { id, employeeId, employerId } = employment;
@@ -161,6 +165,7 @@ export async function loadPayFacts(
       projected: spans.projected.map((span) => ({ ...timeOf(span, computeDays), paid: span.paid })),
       earnings: allEarnings.get(employeeId) ?? [],
       adjustments: (allAdjustments.get(employeeId) ?? []).map(enteredAdjustment),
+      serviceCharges: shares.get(employment.id) ?? [],
       leaving: leaving.get(employment.id),
       heldPay: heldPayOf(employment.id),
       deductions: (allDeductions.get(employeeId) ?? []).map(stoppedIfArchived),

@@ -26,8 +26,9 @@ import { payslips } from '@/server/db/schema/payslips';
 import { requests } from '@/server/db/schema/requests';
 import { isWaitingClaim, sssClaims } from '@/server/db/schema/sss-benefits';
 import { isHeldFinalPay } from '@/server/features/pay-items/held-final-pay';
+import type { DueShare } from '@/server/rules/pay/service-charge';
 import { RATE_KINDS } from '@/shared/api/employees';
-import { codesOf, groupBy } from '@/shared/collections';
+import { byId, codesOf, groupBy, idsOf } from '@/shared/collections';
 import { conflict } from '@/shared/contract/api-error';
 
 /**
@@ -58,7 +59,7 @@ export async function loadPayees(db: Db, which: SQL | undefined) {
   }));
 }
 
-export type Payee = Awaited<ReturnType<typeof loadPayees>>[number];
+export type Payee = Awaited<ReturnType<typeof loadPayees>>[number] & { serviceCharges?: DueShare[] };
 
 /** Only a newer release, or a change made in the database, can have stored such a rate. */
 export async function refuseUnknownRateKinds(db: Db, payees: Payee[]) {
@@ -86,9 +87,17 @@ export async function isInRun(db: Db, run: PayPeriod, employeeId: string) {
   );
 }
 
+export const isWithinScopeOf = ({ start, end, payGroupId, employeeIds }: PayPeriod) =>
+  and(
+    inPayGroupDuring(payGroupId, { start, end }),
+    lte(employments.hiredOn, end),
+    employeeIds?.length ? inArray(employments.employeeId, employeeIds) : undefined,
+  );
+
 /** Every employment that a run may owe a payslip. The rules then decide. */
-export function mayBePaidIn(db: Db, { kind, start, end, payGroupId, employeeIds }: PayPeriod) {
-  const { employeeId: id, hiredOn, separatedOn } = employments;
+export function mayBePaidIn(db: Db, run: PayPeriod) {
+  const { kind, start, end } = run;
+  const { employeeId: id, separatedOn } = employments;
   const { paidFrom, paidThrough, gaps, closesAt } = payPositions;
   const stillEmployed = or(isNull(separatedOn), gte(separatedOn, start));
   const waiting = or(
@@ -134,10 +143,24 @@ export function mayBePaidIn(db: Db, { kind, start, end, payGroupId, employeeIds 
       ),
     ),
   };
-  return and(
-    inPayGroupDuring(payGroupId, { start, end }),
-    lte(hiredOn, end),
-    owed[kind],
-    employeeIds?.length ? inArray(id, employeeIds) : undefined,
-  );
+  return and(isWithinScopeOf(run), owed[kind]);
+}
+
+export function withShares(payees: Payee[], shares: DueShare[]): Payee[] {
+  const byPerson = groupBy(shares, ({ employeeId }) => employeeId);
+  return shares.length ? payees.map((payee) => ({ ...payee, serviceCharges: byPerson.get(payee.id) })) : payees;
+}
+
+/** Adds those who are owed only a service charge, such as a leaver. Their marks were read too late to be cleared. */
+export async function withSharers(db: Db, payees: Payee[], shares: DueShare[], which: SQL | undefined) {
+  const listed = new Set(payees.flatMap((payee) => idsOf(payee.employments)));
+  const missing = shares.flatMap(({ employmentId, unpaid }) => (unpaid > 0 && !listed.has(employmentId) ? employmentId : []));
+  if (!missing.length) return withShares(payees, shares);
+  const all = byId(payees);
+  for (const sharer of await loadPayees(db, and(which, inArray(employments.id, missing)))) {
+    const payee = all.get(sharer.id) ?? { ...sharer, change: null, employments: [] };
+    const added = sharer.employments.map(({ id }) => ({ id, change: null }));
+    all.set(sharer.id, { ...payee, employments: [...payee.employments, ...added] });
+  }
+  return withShares([...all.values()], shares);
 }

@@ -3,6 +3,7 @@ import { equalsIfGiven } from '@/server/db/paging';
 import { employees } from '@/server/db/schema/employees';
 import { loadLaw } from '@/server/features/law/tables';
 import { payDateAfter, type PeriodWithGroup, postedThroughOf } from '@/server/features/pay-groups/periods';
+import { loadDueShares } from '@/server/features/service-charges/reshare';
 import { cutoffOf } from '@/server/rules/pay/cutoff';
 import { type Context, today } from '@/server/services/context';
 import { workingAhead } from '@/server/services/turns';
@@ -10,7 +11,7 @@ import { batchesOf, idsOf } from '@/shared/collections';
 import { minuteOf } from '@/shared/company-time';
 import { type Batch, type BatchResult, computeBatch, type RunPurpose } from './batch';
 import { loadPayItems } from './pay-facts';
-import { loadPayees, mayBePaidIn, refuseUnknownRateKinds } from './payees';
+import { isWithinScopeOf, loadPayees, mayBePaidIn, refuseUnknownRateKinds, withSharers } from './payees';
 
 /** Small enough that memory stays flat at any company size. */
 const PEOPLE_PER_BATCH = 250;
@@ -25,7 +26,10 @@ export async function openRun<Purpose extends RunPurpose>(
 ) {
   const { db, clock, payThreads } = context;
   const isWanted = equalsIfGiven(employees.id, only);
-  const payees = await loadPayees(db, and(mayBePaidIn(db, period), isWanted));
+  const owed = await loadPayees(db, and(mayBePaidIn(db, period), isWanted));
+  const shares =
+    period.kind === 'thirteenth_month' ? [] : await loadDueShares(db, minuteOf(clock.now()), { isPosting: purpose === 'posting' });
+  const payees = await withSharers(db, owed, shares, and(isWithinScopeOf(period), isWanted));
   await refuseUnknownRateKinds(db, payees);
   const surroundings = await Promise.all([postedThroughOf(db, period.group), loadLaw(db), payDateAfter(db, period)]);
   const cutoff = { ...cutoffOf(period, ...surroundings), aheadFrom: payAhead ? today(context) : undefined };

@@ -9,6 +9,7 @@ import { paidSpans, payPositions } from '@/server/db/schema/pay-positions';
 import { payslips } from '@/server/db/schema/payslips';
 import { isWaitingClaim, sssClaims } from '@/server/db/schema/sss-benefits';
 import { recordConversions } from '@/server/features/leave/conversion';
+import { recordSharesPaid } from '@/server/features/service-charges/stored-shares';
 import { BENEFIT_CODES } from '@/server/rules/pay/sss-pay';
 import type { Context } from '@/server/services/context';
 import { notify } from '@/server/services/messages';
@@ -143,6 +144,11 @@ async function recordSssClaims(db: Db, posted: Posted[]) {
       .where(eq(requestId, sourceId));
 }
 
+const sharesPaidBy = (posted: Posted[]) =>
+  posted.flatMap((payslip) =>
+    linesOf([payslip], ['service_charge']).map(({ sourceId }) => ({ poolId: sourceId, employmentId: payslip.employmentId })),
+  );
+
 /** Claims are few, so a posting holds all that wait rather than look for each batch's. */
 export const lockWaitingClaims = (db: Db) =>
   db.select({ id: sssClaims.requestId }).from(sssClaims).where(isWaitingClaim).for('update');
@@ -157,6 +163,7 @@ export async function settle(context: Context, period: PayPeriod, posted: Posted
   await recordDeductions(db, period, posted);
   await recordOtherPay(db, posted);
   await recordSssClaims(db, posted);
+  await recordSharesPaid(db, sharesPaidBy(posted));
   if (period.kind === 'off_cycle')
     await setOffAgainstHeldPay(
       db,

@@ -26,6 +26,7 @@ import { homeZones, offeredHomes, remoteArrangements } from '@/server/db/schema/
 import { requests, standIns } from '@/server/db/schema/requests';
 import { dayReviews } from '@/server/db/schema/day-reviews';
 import { rosterEntries } from '@/server/db/schema/roster';
+import { serviceChargeShares } from '@/server/db/schema/service-charges';
 import { shifts } from '@/server/db/schema/shifts';
 import { salaryCredits } from '@/server/db/schema/sss-benefits';
 import { terminalTaps, terminalUsers } from '@/server/db/schema/terminals';
@@ -64,6 +65,7 @@ const OWN_TABLES: Record<string, MySqlTable & { employeeId: MySqlColumn }> = {
   expiredLeave,
   openingBalances,
   salaryCredits,
+  serviceChargeShares,
   checkedAccounts,
   terminalNumbers,
   terminalTaps,

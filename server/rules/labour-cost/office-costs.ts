@@ -20,7 +20,7 @@ export interface OfficeCost extends CostFigures {
 }
 
 /** It is in gross pay, but the money is someone else's. */
-const PASSED_ON: LineCode[] = ['maternity_benefit', 'sickness_benefit'];
+const PASSED_ON: LineCode[] = ['service_charge', 'maternity_benefit', 'sickness_benefit'];
 
 interface Placing {
   /** The parts of the lines that have offices of their own. */

@@ -19,6 +19,9 @@ export function labourCostOf(facts: PayFacts, payslip: ComputedPayslip, law: Law
   for (const { start, weights } of corrections)
     for (const line of lines.filter(({ label }) => label?.[0] === 'period_adjustment' && label[1] === start))
       placed.set(line, splitBy(weights, line.amount));
+  for (const { pool } of facts.serviceCharges)
+    for (const line of lines.filter(({ sourceId }) => sourceId === pool.id))
+      placed.set(line, splitBy(allAt(pool.officeId), line.amount));
 
   const corrected = corrections.flatMap((correction) => correction.work);
   const usual =

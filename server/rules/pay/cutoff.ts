@@ -60,6 +60,7 @@ export function citationsFor({
     item_allowance: COMPANY_ITEM,
     item_pay: COMPANY_ITEM,
     bonus: benefits,
+    service_charge: 'RA 11360 and DOLE Order 242-24. All of it is shared among those who are not managers',
     adjustment: 'A posted payslip never changes, so a correction is made on a later one',
     thirteenth_month: `PD 851; ${benefits}`,
     leave_conversion: `Labor Code Art. 95; ${benefits}`,

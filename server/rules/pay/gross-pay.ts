@@ -10,6 +10,7 @@ import { payDuringMaternity } from './maternity';
 import { exemptSharesOf } from './minimum-wage';
 import { amountOf, type Earned, partsOf } from './parts';
 import { rateAt } from './rates';
+import { serviceChargePay } from './service-charge';
 import { recoverOverpaid, sssPay } from './sss-pay';
 import { thirteenthMonth } from './thirteenth-month';
 import { paidSpanOf, timePay } from './time-pay';
@@ -58,7 +59,8 @@ export function grossPay(facts: PayFacts, year: YearSoFar, closesYear: boolean, 
     return adjustments;
   });
   const correctsTime = corrections.some(({ line }) => line.amount);
-  corrections.push(...facts.adjustments);
+  const entered = [...facts.serviceCharges.map(serviceChargePay), ...facts.adjustments];
+  corrections.push(...entered);
 
   const leave = convertLeave(facts, year, cutoff);
   const sss = sssPay(facts.time, carry?.prepaid, cutoff);
@@ -111,7 +113,7 @@ export function grossPay(facts: PayFacts, year: YearSoFar, closesYear: boolean, 
     waiting:
       correctsTime ||
       // With no pay to come off, what HR takes back stays in view rather than go on a payslip of nothing.
-      facts.adjustments.some(({ line }) => line.amount > 0 || !!facts.heldPay) ||
+      entered.some(({ line }) => line.amount > 0 || !!facts.heldPay) ||
       leaving.earned.length > 0 ||
       (reversible > 0 && carry?.owed !== undefined) ||
       sss.earned.length > 0 ||

@@ -1,8 +1,9 @@
 import { employmentBefore, employmentOwning } from '@/server/rules/employment';
 import type { Deduction } from '@/shared/api/deductions';
+import { isPayableIn } from './service-charge';
 import type { Cutoff, Earning, PayFacts, PayrollEmployment } from './types';
 
-type Items = Pick<PayFacts, 'earnings' | 'adjustments' | 'deductions'>;
+type Items = Pick<PayFacts, 'earnings' | 'adjustments' | 'serviceCharges' | 'deductions'>;
 type Standing = Pick<PayFacts, 'employment' | 'employments'>;
 
 /** A one-off that is dated between two employments goes to whichever pays it first. */
@@ -40,5 +41,6 @@ export const takesAdjustments = ({ ownDates }: PayrollEmployment, { kind, end }:
 export const ownItems = (items: Items, standing: Standing, cutoff: Cutoff): Items => ({
   earnings: items.earnings.filter((earning) => isEarnedIn(earning, standing)),
   adjustments: takesAdjustments(standing.employment, cutoff) ? items.adjustments : [],
+  serviceCharges: items.serviceCharges.filter((share) => isPayableIn(share, standing.employment, cutoff)),
   deductions: items.deductions.filter((deduction) => isTakenIn(deduction, standing)),
 });

@@ -29,6 +29,7 @@ import type { PaidItem } from './items/item-pay';
 import type { LeavingFacts, LeavingPaid } from './leaving-pay';
 import type { Earned, PayParts } from './parts';
 import type { PreviousEmployer } from './previous-employer';
+import type { DueShare } from './service-charge';
 import type { Stint } from './stints';
 
 /** What is the same for everyone in a run. A 13th-month or off-cycle run starts and ends on its pay date. */
@@ -261,6 +262,7 @@ export interface PayFacts {
   projected: PayFacts['past'];
   earnings: Earning[];
   adjustments: Earned[];
+  serviceCharges: DueShare[];
   /** Only for a final pay. */
   leaving?: LeavingFacts;
   /** In an off-cycle run, the final pay that is still on hold. What is owed comes off it, as net pay below zero. */

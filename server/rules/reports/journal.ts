@@ -19,6 +19,7 @@ const ACCOUNT_OF: Record<LineCode, JournalAccount> = {
   item_pay: 'otherPay',
   other_comp: 'otherPay',
   bonus: 'otherPay',
+  service_charge: 'serviceChargePayable',
   leave_conversion: 'otherPay',
   separation_pay: 'leavingPay',
   retirement_pay: 'leavingPay',

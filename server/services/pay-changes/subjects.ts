@@ -37,6 +37,7 @@ export const SUBJECTS: { [Key in Subject]: { kind: PayChangeKind; fields: (keyof
   },
   own_amount: { kind: 'pay_item', fields: ['payItemId', 'amount', 'from'] },
   item_entry: { kind: 'quantity', fields: ['payItemId', 'date', 'quantity', 'amount'] },
+  service_charge: { kind: 'service_charge', fields: ['amount', 'pool', 'officeId', 'start', 'end'] },
   adjustment: { kind: 'adjustment', fields: ['part', 'amount', 'reason', 'archived'] },
   deduction: {
     kind: 'deduction',

@@ -8,6 +8,7 @@ import { mistakes } from './mistakes';
 import { payItems } from './pay-items';
 import { paydays } from './paydays';
 import { rosters } from './rosters';
+import { sites } from './sites';
 import { slips } from './slips';
 import { terms } from './terms';
 import { timeAway } from './time-away';
@@ -27,6 +28,7 @@ const STAGES = [
   { ...mistakes, ...undoneChanges },
   checking,
   companyItems,
+  sites,
 ];
 
 export const ACTIONS = Object.fromEntries(

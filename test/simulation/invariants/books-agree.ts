@@ -5,6 +5,7 @@ import { formatPeso, sumOf, totalOf } from '@/shared/money';
 import { LEAVE_TYPES } from '@/test/simulation/truth/company';
 import { taxFollowsTheTable } from './annual-tax';
 import { cashRequestsAreSettled } from './cash-requests';
+import { sitesAgree } from './sites';
 
 const total = (payslips, figure) => sumOf(payslips, (payslip) => payslip[figure]);
 const linesOf = (payslips, code) => payslips.flatMap(({ lines }) => lines.filter((line) => line.code === code));
@@ -103,6 +104,7 @@ function* formsAgree({ forms, records }) {
 export function* booksAgree(seen) {
   yield* netPayIsPaidOut(seen);
   yield* formsAgree(seen);
+  yield* sitesAgree(seen);
   for (const file of seen.files) {
     yield* ledgersAgree(file);
     yield* cashRequestsAreSettled(file);

@@ -1,3 +1,4 @@
+import { payrollApi } from '@/shared/api/payroll';
 import { reportApi } from '@/shared/api/reports';
 import { monthOf, yearOf } from '@/shared/calendar';
 import { groupBy } from '@/shared/collections';
@@ -40,7 +41,8 @@ async function readJournal({ hr }, _employerId, payPeriodId) {
   const rows = await rowsOf(hr, { report: 'journal', payPeriodId });
   const credited = (row) => centavosIn(row.Credit) - centavosIn(row.Debit);
   const netPayable = rows.filter(({ Account }) => Account === 'Net pay payable');
-  return { imbalance: sumOf(rows, credited), net: sumOf(netPayable, credited) };
+  const { offices } = await hr(payrollApi.costs, { id: payPeriodId });
+  return { offices, imbalance: sumOf(rows, credited), net: sumOf(netPayable, credited) };
 }
 
 /** Every form that the payslips call for, each with the payslips that it must agree with. */

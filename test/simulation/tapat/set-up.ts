@@ -11,7 +11,7 @@ import { payGroupApi } from '@/shared/api/pay-groups';
 import { payItemApi } from '@/shared/api/pay-items';
 import { shiftApi } from '@/shared/api/shifts';
 import { terminalNumberApi } from '@/shared/api/terminal-numbers';
-import { ACCOUNT, EMPLOYERS, LEAVE_TYPES } from '@/test/simulation/truth/company';
+import { ACCOUNT, EMPLOYERS, LEAVE_TYPES, SITE } from '@/test/simulation/truth/company';
 import { PAY_ITEMS } from '@/test/simulation/truth/pay-items';
 import { SHIFTS } from '@/test/simulation/truth/shifts';
 import { MAKATI } from '@/test/support/company';
@@ -87,6 +87,7 @@ export async function setUp(tapat, { company, people, records }) {
 
   const office = { name: 'Makati', ...MAKATI, radiusM: 100, allowsBrowser: false, wageTier: 'highest' };
   tapat.officeId = (await hr(officeApi.create, office)).id;
+  ids.set(SITE, (await hr(officeApi.create, { ...office, ...SITE })).id);
   for (const shift of SHIFTS) ids.set(shift, (await hr(shiftApi.create, shift)).id);
   for (const type of Object.values(LEAVE_TYPES))
     ids.set(type, (await hr(leaveTypeApi.create, { ...type, proRata: false })).id);

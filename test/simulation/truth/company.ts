@@ -7,6 +7,9 @@ export const EMPLOYERS = ['Tala Foods', 'Tala Logistics'];
 /** The department that works for a client, on terms of its own. */
 export const ACCOUNT = 'Acme account';
 
+/** Where people are now and then sent from the main office. It collects a service charge. */
+export const SITE = { name: 'Lobby Café', client: 'Hotel Marikit' };
+
 export const LEAVE_TYPES = {
   vacation: { name: 'Vacation leave', paid: true, grant: 'yearly', days: 20, carryOverDays: 10, convertible: true },
   sick: { name: 'Sick leave', paid: true },
@@ -58,6 +61,7 @@ export function companyOf({ seed, start, end }) {
     /** The account's night differential. With no percent, it is the law's. */
     nightPay: [],
     closedDates: new Set(),
+    pools: [],
     /** Dates that Tapat, for a while, wrongly takes for holidays. */
     falseHolidays: new Set(),
   };

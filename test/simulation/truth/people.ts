@@ -50,6 +50,7 @@ export function personOf({ number, seed }, company) {
     /** The ranges in which a hiring, a leaving or a move is under way. */
     upheavals: [],
     roster: new Map(),
+    siteDays: new Set(),
     days: new Map(),
     account: [{ from, isIn: seed % 3 === 0 }],
     loans: [],

@@ -79,6 +79,10 @@ export const TERM_EDITORS: Record<Term, TermEditor> = {
     ...aSwitch('Works only when called', 'Keeps a schedule'),
     hint: 'A day with no punch is no absence, so a monthly salary is not docked for it. PhilHealth counts what they earn.',
   },
+  managerial: {
+    ...aSwitch('A manager', 'Not a manager'),
+    hint: 'A manager has no share in a service charge. Their overtime is set apart from this.',
+  },
   minimumWage: {
     ...aChoice([{ value: null, label: 'Their rate decides' }, ...optionsOf(MINIMUM_WAGE_OVERRULINGS)]),
     hint: 'Pay at the minimum is tax-free by itself. An exemption that you give ends at their next raise.',

@@ -11,6 +11,7 @@ export const CHANGE_LOOKS: Record<PayChangeKind, { icon: IconName; color: TileCo
   earning: { icon: 'gift', color: 'blue', detail: 'Pay that was added, changed or removed.' },
   pay_item: { icon: 'basket', color: 'green', detail: 'What a new or changed item does to each person.' },
   quantity: { icon: 'cube', color: 'blue', detail: 'Check them against the tally or the sales report.' },
+  service_charge: { icon: 'restaurant', color: 'gold', detail: 'Check each pool against the office’s sales report.' },
   adjustment: { icon: 'create', color: 'gold', detail: 'Corrections that were entered by hand.' },
   deduction: { icon: 'remove-circle', color: 'violet', detail: 'Also those that were stopped or paid early.' },
   term: { icon: 'document-text', color: 'violet', detail: 'Leaving pay, pay groups and exemptions.' },

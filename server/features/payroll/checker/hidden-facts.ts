@@ -33,6 +33,8 @@ export async function loadHiddenFacts(context: Context, changes: Change[]) {
         return wasOutsideOn(fields.date);
       case 'earning':
         return wasOutsideOn(fields.startDate);
+      case 'service_charge':
+        return wasOutsideOn(fields.end);
       case 'adjustment':
         return wasOutsideOn(dateAt(at));
       case 'employment':
