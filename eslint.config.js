@@ -46,6 +46,7 @@ const FEATURES = [
   'pay-catalogue',
   'cash-requests',
   'sss-benefits',
+  'service-charges',
   'payroll',
   'terminals',
   'imports',

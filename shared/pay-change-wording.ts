@@ -91,7 +91,13 @@ const PAY_FACTS = {
     `${payItemId}: ${wordOwnAmount(amount)} from ${formatDate(from)}`,
   item_entry: (entry: ItemEntry & { payItemId: string }) =>
     `${entry.payItemId}: ${wordFigure(entry)}, dated ${formatDate(entry.date)}`,
-  service_charge: (share: { amount: Centavos; pool: Centavos; officeId: string; start: CalendarDate; end: CalendarDate }) =>
+  service_charge: (share: {
+    amount: Centavos;
+    pool: Centavos;
+    officeId: string;
+    start: CalendarDate;
+    end: CalendarDate;
+  }) =>
     `${formatPeso(share.amount)} of ${formatPeso(share.pool)} collected at ${share.officeId} ${fromAndTo(share.start, share.end)}`,
   adjustment: (adjustment: { part: keyof typeof ADJUSTED_PAY; amount: Centavos; reason: string; archived: boolean }) =>
     listed(

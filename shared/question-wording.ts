@@ -67,7 +67,8 @@ const QUESTIONS = {
     `This covers ${days} days, and the law has service charges shared at most ${most} days apart.`,
   pool_overlaps: (start: CalendarDate, end: CalendarDate) =>
     `This office already has a service charge for ${formatRange({ start, end })}. Both would be paid.`,
-  pool_unshared: () => 'Nobody who could share this worked there on these days. It waits until someone’s days show that.',
+  pool_unshared: () =>
+    'Nobody who could share this worked there on these days. It waits until someone’s days show that.',
 
   leaves_on_sss_leave: (name: string, kind: SssLeaveKind, end: CalendarDate) =>
     `${name} is on ${kind === 'maternity' ? kind : LEAVE_KINDS[kind]} leave until ${formatDate(end)}. ${BENEFIT_ON_LEAVING[kind]}`,

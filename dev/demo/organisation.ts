@@ -30,7 +30,14 @@ const COMPANY = {
 
 const OFFICES = [
   { name: 'Makati Head Office', lat: 14.5547, lng: 121.0244, wageRegion: 'NCR', wageTier: 'highest' },
-  { name: 'Pasig Warehouse', client: 'Sariwa Grocers', lat: 14.5764, lng: 121.0851, wageRegion: 'NCR', wageTier: 'highest' },
+  {
+    name: 'Pasig Warehouse',
+    client: 'Sariwa Grocers',
+    lat: 14.5764,
+    lng: 121.0851,
+    wageRegion: 'NCR',
+    wageTier: 'highest',
+  },
   { name: 'Cebu Support Centre', client: 'Bahaghari Online', lat: 10.3304, lng: 123.9058, wageRegion: 'VII' },
 ] as const;
 

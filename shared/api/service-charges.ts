@@ -26,7 +26,8 @@ const pool = z.object({
 const withinAMonth = <Fields extends DateRange>() =>
   across<Fields, 'start' | 'end'>(['start', 'end'], ({ start, end }, refuse) => {
     if (end < start) refuse('end', 'The last day can’t be before the first.');
-    if (daysBetween(start, end) >= LONGEST_POOL_DAYS) refuse('end', `Enter at most ${LONGEST_POOL_DAYS} days at a time.`);
+    if (daysBetween(start, end) >= LONGEST_POOL_DAYS)
+      refuse('end', `Enter at most ${LONGEST_POOL_DAYS} days at a time.`);
   });
 
 const person = z.object({ employeeId: id, employeeName: z.string() });

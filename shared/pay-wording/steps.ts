@@ -4,7 +4,16 @@ import type { CalendarDate } from '@/shared/calendar';
 import { countOf, formatDate, formatMinutes, formatMonth, formatRange } from '@/shared/format';
 import { type Centavos, formatPeso } from '@/shared/money';
 import { formatQuantity, type PickedDays, wordPickedDays } from '@/shared/pay-item-wording';
-import { addition, equation, formatMultiplier, formatPeriods, formatPrice, formatWorked, percentage, type Price } from './arithmetic';
+import {
+  addition,
+  equation,
+  formatMultiplier,
+  formatPeriods,
+  formatPrice,
+  formatWorked,
+  percentage,
+  type Price,
+} from './arithmetic';
 import { type Occasion, wordPremium } from './labels';
 import { type Phrase, wordingBy } from './phrase';
 

@@ -115,7 +115,7 @@ test('it is shared by the days worked at that office, and waits while there are 
   const entries = [ana, ben].map(({ id }) => ({ employeeId: id, date: '2026-06-02', officeId: cafe.id }));
   await hr(rosterApi.set, { entries });
   const posted = await run('2026-06-01');
-  expect(sharesOn(posted)).toEqual([[33_34], [33_33]]);
+  expect(sharesOn(posted)).toEqual([[33_34], [33_33], []]);
   const { offices } = await hr(payrollApi.costs, { id: posted[0].payPeriodId });
   expect(offices.map(({ passedOn }) => passedOn)).toEqual([0, 66_67]);
 });

@@ -31,7 +31,10 @@ test('HR shares a branch’s service charge without its manager, and finds it in
   await page.goto('/hr/reports/labour_cost');
   await openTab(page, 'By client');
   const { rows } = await tableOf(await download(page, /CSV/));
-  expect([rows[0].Client, centavosIn(rows[0]['Service charge and SSS benefits'])]).toEqual(['Hotel Marikit', 10_000_00]);
+  expect([rows[0].Client, centavosIn(rows[0]['Service charge and SSS benefits'])]).toEqual([
+    'Hotel Marikit',
+    10_000_00,
+  ]);
   await page.getByRole('row', { name: /Hotel Marikit/ }).click();
   await see(page, 'Labour cost by person');
   await see(page, 'Ben Uy');

@@ -305,7 +305,10 @@ function payRoutes({ owner: { id: employeeId }, newHire, spare, draft, loan, pay
     'quantityApi.sheet': [seePay, { id: spare.payItem.id, payGroupId: payGroup.id, date: '2026-08-01' }],
     'quantityApi.set': [payroll, { id: spare.payItem.id, entries: [{ employeeId, date: '2026-08-03', quantity: 4 }] }],
     'earningApi.payslips': [seePay, { id: spare.earning.id }],
-    ...records('serviceChargeApi', [anyReach(seePay), anyReach(payroll)], spare.serviceCharge, { start: '2026-05-10', end: '2026-05-10' }),
+    ...records('serviceChargeApi', [anyReach(seePay), anyReach(payroll)], spare.serviceCharge, {
+      start: '2026-05-10',
+      end: '2026-05-10',
+    }),
     'serviceChargeApi.shares': [anyReach(seePay), spare.serviceCharge],
     'serviceChargeApi.standing': [anyReach(seePay)],
     'payStateApi.unpayable': [seePay],

@@ -156,7 +156,12 @@ async function addSpares({ hr, hire, office, shift, payGroup }, { newHire: { id:
       source: 'Spare',
       rates: { night: 20 },
     }),
-    serviceCharge: await hr(serviceChargeApi.create, { officeId: office.id, start: '2026-05-03', end: '2026-05-03', amount: pesos(900) }),
+    serviceCharge: await hr(serviceChargeApi.create, {
+      officeId: office.id,
+      start: '2026-05-03',
+      end: '2026-05-03',
+      amount: pesos(900),
+    }),
     leaveType: await hr(leaveTypeApi.create, { name: 'Spare' }),
     payItem,
     earning: await hr(earningApi.create, { ...august, kind: 'other_comp', amount: pesos(500), recurring: true }),

@@ -60,7 +60,9 @@ function EarningList({ children }: { children: ReactNode }) {
       eyebrow="Pay"
       title="Allowances"
       subtitle="A bonus, a reimbursement or a flat allowance for one person."
-      actions={<Button size="small" kind="secondary" label="Service charges" onPress={() => navigate('ServiceCharges')} />}
+      actions={
+        <Button size="small" kind="secondary" label="Service charges" onPress={() => navigate('ServiceCharges')} />
+      }
       onOpen={(id) => navigate('Allowance', { id })}
       {...byState}
       columns={[

@@ -57,7 +57,11 @@ export function ServiceChargesScreen() {
           title: 'State',
           width: 1.4,
           cell: ({ sharing, archived }) =>
-            archived ? <Pill label={TAKING_BACK.done} /> : <Pill tone={TONES[sharing]} label={SHARING_STATES[sharing]} />,
+            archived ? (
+              <Pill label={TAKING_BACK.done} />
+            ) : (
+              <Pill tone={TONES[sharing]} label={SHARING_STATES[sharing]} />
+            ),
         },
         { title: 'People', width: 0.7, numeric: true, cell: ({ people }) => people },
         { title: 'Amount', sort: 'amount', width: 1.2, numeric: true, cell: ({ amount }) => formatPeso(amount) },

@@ -67,8 +67,10 @@ export function useSections(): SectionGroup[] {
 
 /** The sidebar leaves out what the company doesn't use. The search still finds it. */
 export function useListedSections(): SectionGroup[] {
-  const isUsed: Partial<Record<AdminScreen, boolean>> = { CashRequests: useRequestTypes().offersCash,
- ServiceCharges: useApiIfAllowed(serviceChargeApi.standing, {}).data?.isUsed ?? false };
+  const isUsed: Partial<Record<AdminScreen, boolean>> = {
+    CashRequests: useRequestTypes().offersCash,
+    ServiceCharges: useApiIfAllowed(serviceChargeApi.standing, {}).data?.isUsed ?? false,
+  };
   return useSections().map(({ group, sections }) => ({
     group,
     sections: sections.filter(({ screen }) => isUsed[screen] ?? true),

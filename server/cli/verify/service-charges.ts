@@ -42,7 +42,8 @@ export async function checkServiceCharges(db: Db) {
     const shares = await db.select().from(serviceChargeShares).where(eq(serviceChargeShares.poolId, pool.id));
     faults.push(
       ...faultsOf(undefined, `The service charge of ${formatRange(pool)}`, {
-        'has shares that don’t add up to it': totalOf(shares) === (shares.some(({ worked }) => worked) ? pool.amount : 0),
+        'has shares that don’t add up to it':
+          totalOf(shares) === (shares.some(({ worked }) => worked) ? pool.amount : 0),
         'counts more or less as paid than its payslips paid': sumOf(shares, paidOf) === (paid.get(pool.id) ?? 0),
       }),
     );

@@ -154,7 +154,9 @@ export function withShares(payees: Payee[], shares: DueShare[]): Payee[] {
 /** Adds those who are owed only a service charge, such as a leaver. Their marks were read too late to be cleared. */
 export async function withSharers(db: Db, payees: Payee[], shares: DueShare[], which: SQL | undefined) {
   const listed = new Set(payees.flatMap((payee) => idsOf(payee.employments)));
-  const missing = shares.flatMap(({ employmentId, unpaid }) => (unpaid > 0 && !listed.has(employmentId) ? employmentId : []));
+  const missing = shares.flatMap(({ employmentId, unpaid }) =>
+    unpaid > 0 && !listed.has(employmentId) ? employmentId : [],
+  );
   if (!missing.length) return withShares(payees, shares);
   const all = byId(payees);
   for (const sharer of await loadPayees(db, and(which, inArray(employments.id, missing)))) {

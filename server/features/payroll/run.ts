@@ -28,7 +28,9 @@ export async function openRun<Purpose extends RunPurpose>(
   const isWanted = equalsIfGiven(employees.id, only);
   const owed = await loadPayees(db, and(mayBePaidIn(db, period), isWanted));
   const shares =
-    period.kind === 'thirteenth_month' ? [] : await loadDueShares(db, minuteOf(clock.now()), { isPosting: purpose === 'posting' });
+    period.kind === 'thirteenth_month'
+      ? []
+      : await loadDueShares(db, minuteOf(clock.now()), { isPosting: purpose === 'posting' });
   const payees = await withSharers(db, owed, shares, and(isWithinScopeOf(period), isWanted));
   await refuseUnknownRateKinds(db, payees);
   const surroundings = await Promise.all([postedThroughOf(db, period.group), loadLaw(db), payDateAfter(db, period)]);

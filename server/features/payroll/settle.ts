@@ -146,7 +146,10 @@ async function recordSssClaims(db: Db, posted: Posted[]) {
 
 const sharesPaidBy = (posted: Posted[]) =>
   posted.flatMap((payslip) =>
-    linesOf([payslip], ['service_charge']).map(({ sourceId }) => ({ poolId: sourceId, employmentId: payslip.employmentId })),
+    linesOf([payslip], ['service_charge']).map(({ sourceId }) => ({
+      poolId: sourceId,
+      employmentId: payslip.employmentId,
+    })),
   );
 
 /** Claims are few, so a posting holds all that wait rather than look for each batch's. */

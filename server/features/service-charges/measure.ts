@@ -30,12 +30,18 @@ export async function loadTies(db: Db, pools: Pool[], among?: string[]) {
     db
       .selectDistinct({ employeeId: punches.employeeId, officeId: punches.officeId })
       .from(punches)
-      .where(and(isTheirs(punches), isAmong(punches.officeId, officeIds), punchedWithin(withNeighbours({ start, end })))),
+      .where(
+        and(isTheirs(punches), isAmong(punches.officeId, officeIds), punchedWithin(withNeighbours({ start, end }))),
+      ),
     db
       .selectDistinct({ employeeId: rosterEntries.employeeId, officeId: rosterEntries.officeId })
       .from(rosterEntries)
       .where(
-        and(isTheirs(rosterEntries), isAmong(rosterEntries.officeId, officeIds), between(rosterEntries.date, start, end)),
+        and(
+          isTheirs(rosterEntries),
+          isAmong(rosterEntries.officeId, officeIds),
+          between(rosterEntries.date, start, end),
+        ),
       ),
     db
       .select({ employeeId: employeeTerms.employeeId, officeId: employeeTerms.value })
@@ -52,7 +58,11 @@ export async function loadTies(db: Db, pools: Pool[], among?: string[]) {
   return ties.flat();
 }
 
-function workIn(poolsAt: Map<string | null, Pool[]>, { id, employeeId, terms }: PayrollEmployment, days: AttendanceDay[]) {
+function workIn(
+  poolsAt: Map<string | null, Pool[]>,
+  { id, employeeId, terms }: PayrollEmployment,
+  days: AttendanceDay[],
+) {
   const visits = days.flatMap((day) =>
     minutesByOffice(day).map(([officeId, minutes]) => ({ officeId, minutes, date: day.plan.date })),
   );

@@ -34,7 +34,15 @@ async function askAbout(db: Db, pool: Pool, shares: Share[]) {
   const overlapping = await db
     .select({ start, end })
     .from(serviceCharges)
-    .where(and(eq(officeId, pool.officeId), lte(start, pool.end), gte(end, pool.start), ne(id, pool.id), eq(archived, false)));
+    .where(
+      and(
+        eq(officeId, pool.officeId),
+        lte(start, pool.end),
+        gte(end, pool.start),
+        ne(id, pool.id),
+        eq(archived, false),
+      ),
+    );
   for (const other of overlapping) askFirst(db, ['pool_overlaps', other.start, other.end]);
 }
 
@@ -48,7 +56,9 @@ async function share(context: Context, before: Pool | undefined, pool: Pool) {
   await storeShares(db, [{ pool, shares }]);
 
   const quoted = (of: Pool | undefined, all: Share[]) =>
-    new Map(all.flatMap((each) => (of && each.amount ? [[each.employmentId, { ...of, ...each, pool: of.amount }]] : [])));
+    new Map(
+      all.flatMap((each) => (of && each.amount ? [[each.employmentId, { ...of, ...each, pool: of.amount }]] : [])),
+    );
   const [old, now] = [quoted(before, stored), quoted(pool, shares)];
   const moved = [...new Set([...old.keys(), ...now.keys()])]
     .map((employmentId) => ({ before: old.get(employmentId), after: now.get(employmentId) }))
@@ -97,7 +107,13 @@ export const poolHandlers = recordHandlers(serviceChargeApi, {
   nameOf: formatRange,
   where: ({ search }, { db }) => [
     search
-      ? inArray(serviceCharges.officeId, db.select({ id: offices.id }).from(offices).where(matching(search, [offices.name])))
+      ? inArray(
+          serviceCharges.officeId,
+          db
+            .select({ id: offices.id })
+            .from(offices)
+            .where(matching(search, [offices.name])),
+        )
       : undefined,
   ],
   usualOrder: [desc(serviceCharges.end)],

@@ -40,7 +40,11 @@ async function loadPools(db: Db, today: CalendarDate, lock = false) {
 async function loadMarks(db: Db, today: CalendarDate, previewed: Reached[] = []) {
   const { employeeId, hiredOn, separatedOn } = employments;
   const isPreviewed = isAmong(employeeId, idsOf(previewed));
-  const isMarked = or(isNull(payPositions.payslipId), isNotNull(factChanges.since), isNotNull(employmentFactChanges.since));
+  const isMarked = or(
+    isNull(payPositions.payslipId),
+    isNotNull(factChanges.since),
+    isNotNull(employmentFactChanges.since),
+  );
   const rows = await db
     .select({
       employeeId,
@@ -60,7 +64,10 @@ async function loadMarks(db: Db, today: CalendarDate, previewed: Reached[] = [])
   const tried = byId(previewed);
   return rows.flatMap((row) => {
     const instants = [row.ofPerson, row.ofEmployment, tried.get(row.employeeId)?.since];
-    const [since] = [...instants.flatMap((each) => (each ? dateAt(each) : [])), ...(row.payslipId ? [] : [row.hiredOn])].sort();
+    const [since] = [
+      ...instants.flatMap((each) => (each ? dateAt(each) : [])),
+      ...(row.payslipId ? [] : [row.hiredOn]),
+    ].sort();
     return since ? { ...row, since: row.payGroupId ? since : laterOf(since, addDays(today, -OFF_PAYROLL_DAYS)) } : [];
   });
 }
@@ -72,7 +79,9 @@ const peopleOf = (marks: Marks) => [...new Set(marks.map(({ employeeId }) => emp
 const inBrief = (work: (Work & Partial<Share>)[], withAmounts = false) =>
   work
     .filter(({ worked }) => worked || withAmounts)
-    .map(({ employmentId, payGroupId, worked, amount }) => [employmentId, payGroupId, worked, withAmounts && amount].join())
+    .map(({ employmentId, payGroupId, worked, amount }) =>
+      [employmentId, payGroupId, worked, withAmounts && amount].join(),
+    )
     .sort()
     .join();
 

@@ -19,7 +19,9 @@ export function following<Facts extends PayFacts>(facts: Facts, before: Computed
     earnings: facts.earnings.map((earning) =>
       isPaid(earning.id) ? { ...earning, paidThrough: before.payslip.earningsThrough } : earning,
     ),
-    serviceCharges: facts.serviceCharges.filter((share) => share.employmentId !== employmentId || !isPaid(share.pool.id)),
+    serviceCharges: facts.serviceCharges.filter(
+      (share) => share.employmentId !== employmentId || !isPaid(share.pool.id),
+    ),
     deductions: facts.deductions
       .map((deduction) => deductions.find(({ id }) => id === deduction.id) ?? deduction)
       .filter(({ status }) => status !== 'paid'),

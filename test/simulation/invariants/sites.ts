@@ -10,7 +10,9 @@ const minutesAtSite = ({ record, days }, counts = (_date) => true) =>
 /** An overpayment that is shown as owed counts as taken back. */
 const paidFrom = (pool, { payslips }) =>
   sumOf(
-    payslips.flatMap(({ lines }) => lines).filter(({ code, label }) => code === 'service_charge' && label[2] === pool.start),
+    payslips
+      .flatMap(({ lines }) => lines)
+      .filter(({ code, label }) => code === 'service_charge' && label[2] === pool.start),
     ({ amount, workings }) => workings.find(([key]) => key === 'overpayment_deferred')?.[1] ?? amount,
   );
 
@@ -26,7 +28,11 @@ function* poolIsShared(pool, files) {
   for (const { record, worked, paid } of sharers) {
     const due = worked && (pool.amount * worked) / allWorked;
     if (Math.abs(paid - due) >= 1)
-      yield { record, date: pool.end, fault: `got ${formatPeso(paid)} of ${name}, and is due ${formatPeso(Math.round(due))}.` };
+      yield {
+        record,
+        date: pool.end,
+        fault: `got ${formatPeso(paid)} of ${name}, and is due ${formatPeso(Math.round(due))}.`,
+      };
   }
   const paid = sumOf(sharers, (sharer) => sharer.paid);
   if (allWorked && paid !== pool.amount) yield { date: pool.end, fault: `paid out ${formatPeso(paid)} of ${name}.` };
