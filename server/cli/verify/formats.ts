@@ -33,7 +33,7 @@ import { storedDays } from '@/server/db/stored/days';
 import { storedTermValue } from '@/server/db/stored/employments';
 import { storedIds, storedNames } from '@/server/db/stored/fields';
 import type { StoredFormat } from '@/server/db/stored/format';
-import { storedImportCounts } from '@/server/db/stored/imports';
+import { storedImportCounts, storedRowMends } from '@/server/db/stored/imports';
 import { storedCostPart } from '@/server/db/stored/labour-costs';
 import { storedGroupRates, storedLawTable } from '@/server/db/stored/law';
 import { storedLeaveTerms } from '@/server/db/stored/leave';
@@ -78,6 +78,7 @@ export const JSON_COLUMNS: [MySqlColumn, Format][] = [
   [holidays.departments, storedNames],
   [holidays.officeIds, storedIds],
   [holidays.payGroupIds, storedIds],
+  [importFiles.mends, storedRowMends],
   [importFiles.saved, storedImportCounts],
   [labourCosts.part, storedCostPart],
   [lawTables.figures, storedLawTable],

@@ -3,6 +3,7 @@ import type { Db } from '@/server/db/connection';
 import { devices, oneTimeCodes, sessions, signInAssists } from '@/server/db/schema/accounts';
 import type { Employee } from '@/server/db/schema/employees';
 import { headTurns, selfieHashes } from '@/server/db/schema/face-checks';
+import { importMatches } from '@/server/db/schema/imports';
 import { kioskPins, unmatchedKioskPunches } from '@/server/db/schema/kiosks';
 import { media } from '@/server/db/schema/media';
 import { messages } from '@/server/db/schema/messages';
@@ -31,6 +32,7 @@ export async function erasePersonalData(db: Db, employee: Employee) {
     await db.delete(table).where(eq(table.employeeId, id));
   for (const table of [homeZones, offeredHomes]) await db.delete(table).where(eq(table.employeeId, id));
   for (const table of [kioskPins, unmatchedKioskPunches]) await db.delete(table).where(eq(table.employeeId, id));
+  await db.delete(importMatches).where(eq(importMatches.employeeId, id));
   await removeAuthenticator(db, id);
   await db.delete(terminalUsers).where(isUserOf(db, id));
   await reviseEmployees(db, [id], { email: null, phone: null, address: null, faceEnrolled: false });

@@ -7,7 +7,7 @@ import { announcementReads } from '@/server/db/schema/announcements';
 import { cashOfRequest, cashRequests } from '@/server/db/schema/cash-requests';
 import { employeeOffices, employeeSchedules } from '@/server/db/schema/employees';
 import { facePolicies } from '@/server/db/schema/face-checks';
-import { terminalNumbers } from '@/server/db/schema/imports';
+import { importMatches, terminalNumbers } from '@/server/db/schema/imports';
 import { kioskPins, unmatchedKioskPunches } from '@/server/db/schema/kiosks';
 import { labourCosts } from '@/server/db/schema/labour-costs';
 import { expiredLeave, leaveEntries, leaveTypes } from '@/server/db/schema/leave';
@@ -68,6 +68,7 @@ const OWN_TABLES: Record<string, MySqlTable & { employeeId: MySqlColumn }> = {
   serviceChargeShares,
   checkedAccounts,
   terminalNumbers,
+  importMatches,
   terminalTaps,
   announcementReads,
   deletionRequests,
