@@ -1,4 +1,5 @@
 import { leavingApi } from '@/shared/api/leaving';
+import { payoutCheckApi } from '@/shared/api/maker-checker';
 import { payslipApi } from '@/shared/api/payslips';
 import { pesos } from '@/shared/money';
 import { canPayOffCycle, postAndPay, specialRun } from './payroll';
@@ -12,10 +13,18 @@ export async function holdPay({ hr, id, run }) {
   for (const payslip of rows) await hr(payslipApi.hold, { id: payslip.id, held: true });
 }
 
+/** Pay that was taken out of a file waits for a checker, who passes it unless its account has changed. */
+async function confirmReopened({ checker }, id, payslipId) {
+  const { rows } = await checker(payoutCheckApi.list, { id });
+  const waiting = rows.find((row) => row.payslipId === payslipId && !row.checkedAccount);
+  if (waiting?.digest) await checker(payoutCheckApi.confirm, { id, payslipId, digest: waiting.digest });
+}
+
 export async function releasePay(desk) {
   const { hr, tapat } = desk;
   for (const { id, payPeriodId } of await heldPayOf(desk)) {
     await hr(payslipApi.hold, { id, held: false });
+    await confirmReopened(tapat, payPeriodId, id);
     tapat.runsToPay.add(tapat.seen.runs.find((run) => run.id === payPeriodId));
   }
 }
