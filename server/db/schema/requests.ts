@@ -66,6 +66,8 @@ export const requests = mysqlTable(
   {
     id: primaryId(),
     employeeId: employeeReference().notNull(),
+    /** The other person in a swap. */
+    colleagueId: employeeReference(),
     type: code<RequestType>().notNull(),
     dateFrom: calendarDate().notNull(),
     dateTo: calendarDate().notNull(),
