@@ -1,11 +1,14 @@
-import { type StaticScreenProps, useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useCallback, useMemo, useState } from 'react';
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
 import { useUndoNotice } from '@/app/admin/audit/use-undo-notice';
 import { usePayGroups } from '@/app/admin/pay-groups/use-pay-groups';
+import { TextGrid } from '@/components/grid/text-grid';
+import { useTextGrid } from '@/components/grid/use-text-grid';
 import { ListSearch } from '@/components/records/list-search';
 import { Pager } from '@/components/records/pager';
 import { useListState } from '@/components/records/use-list-state';
 import { Stepper } from '@/components/stepper';
+import { dayHeading } from '@/components/time/date-words';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
@@ -18,30 +21,26 @@ import { useAccess } from '@/hooks/use-access';
 import { useAction, useApi } from '@/hooks/use-api';
 import { useScreenParams } from '@/hooks/use-screen-params';
 import { useIsDesktop } from '@/hooks/use-theme';
-import { useUnloadWarning } from '@/hooks/use-unload-warning';
 import { call } from '@/lib/api';
-import { confirmDiscard } from '@/lib/confirm';
 import { refreshAll } from '@/lib/query-client';
 import { SEES_PAY } from '@/shared/access';
 import { type Basis, figureNameOf, payItemApi, quantityApi } from '@/shared/api/pay-items';
 import { addDays } from '@/shared/calendar';
+import type { Received } from '@/shared/contract/route';
 import { countOf, formatRange } from '@/shared/format';
+import { formatPeso } from '@/shared/money';
 import { wordItemAmount } from '@/shared/pay-item-wording';
-import { columnsOf, figuresOf, pasted, rowsOf, type Typed } from './sheet-cells';
-import { SheetGrid } from './sheet-grid';
+import { columnsOf, figuresOf, rowsOf } from './sheet-cells';
 
-/** What has been typed and not saved. It outlasts a change of page, search or cutoff. */
-function useEdits(id: string, basis: Basis) {
-  const navigation = useNavigation();
+function useEdits(id: string, basis: Basis, sheet: Received<typeof quantityApi.sheet> | undefined, readOnly: boolean) {
   const showSaved = useUndoNotice();
-  const [edits, setEdits] = useState<Record<string, Typed>>({});
   const figures = useMemo(() => figuresOf(basis), [basis]);
-  const onType = useCallback(
-    (typed: Typed[]) =>
-      setEdits((earlier) => ({ ...earlier, ...Object.fromEntries(typed.map((cell) => [cell.key, cell])) })),
-    [],
-  );
-  const changed = Object.values(edits).filter(({ text, stored }) => figures.read(text) !== stored);
+  const columns = useMemo(() => (sheet ? columnsOf(sheet, basis) : []), [sheet, basis]);
+  const rows = useMemo(() => (sheet ? rowsOf(sheet, columns, figures, readOnly) : []), [sheet, columns, figures, readOnly]);
+  const isFigure = (text: string) => figures.read(text) !== undefined;
+  const grid = useTextGrid({ rows, isValue: isFigure });
+  const edits = Object.values(grid.edits);
+  const changed = edits.filter(({ text, stored }) => figures.read(text) !== stored);
   const save = useAction(
     async () => {
       const entries = changed.map(({ employeeId, start, end, stored, text }) => ({
@@ -53,35 +52,18 @@ function useEdits(id: string, basis: Basis) {
       }));
       const saved = await call(quantityApi.set, { id, entries });
       await refreshAll();
-      // Whatever was typed while it was saving stays.
-      setEdits((now) => Object.fromEntries(Object.entries(now).filter(([key, cell]) => edits[key] !== cell)));
+      grid.forget(edits);
       showSaved('Saved', saved);
     },
     { onError() {} },
   );
-  useUnloadWarning(changed.length > 0);
-  usePreventRemove(changed.length > 0, async ({ data }) => {
-    if (await confirmDiscard()) navigation.dispatch(data.action);
-  });
-  return {
-    edits,
-    figures,
-    onType,
-    changed,
-    save,
-    unreadable: changed.find(({ text }) => figures.read(text) === undefined),
-  };
+  return { grid, columns, figures, isFigure, changed, save, unreadable: changed.find(({ text }) => !isFigure(text)) };
 }
 
-function SaveBar({ changed, unreadable, save, leftOut }: ReturnType<typeof useEdits> & { leftOut: number }) {
+function SaveBar({ changed, unreadable, save, grid }: ReturnType<typeof useEdits>) {
   return (
     <>
-      {leftOut > 0 && (
-        <Banner
-          tone="warning"
-          message={`${countOf(leftOut, 'pasted line')} fit nobody’s days on this page, and ${leftOut > 1 ? 'were' : 'was'} left out. Use Import for a longer list.`}
-        />
-      )}
+      {grid.notice && <Banner tone="warning" message={grid.notice} />}
       {unreadable && (
         <Banner
           tone="danger"
@@ -126,11 +108,8 @@ export function QuantitiesScreen({
     { keepPrevious: true, enabled: !!item && !!payGroupId },
   );
   const sheet = query.data;
-  const columns = useMemo(() => (sheet ? columnsOf(sheet, basis) : []), [sheet, basis]);
-  const rows = useMemo(() => (sheet ? rowsOf(sheet, columns) : []), [sheet, columns]);
-  const editing = useEdits(id, basis);
-  const { edits, figures, onType } = editing;
-  const [leftOut, setLeftOut] = useState(0);
+  const editing = useEdits(id, basis, sheet, !mayEnter);
+  const { grid, columns, figures, isFigure } = editing;
 
   const choices = JSON.stringify({ payItemId: id, date: basis === 'piece' ? undefined : sheet?.end });
   return (
@@ -177,25 +156,27 @@ export function QuantitiesScreen({
         <QueryView query={itemQuery}>{() => null}</QueryView>
       ) : (
         <QueryView query={query}>
-          {({ total, posted }) =>
+          {({ total, posted, rows }) =>
             total ? (
               <Pager {...{ offset, total, onMove }}>
                 {posted && mayEnter && (
                   <Banner message="This cutoff is posted. A change here becomes an adjustment on the next payslip." />
                 )}
-                <SheetGrid
-                  {...{ columns, rows, figures, edits }}
-                  onType={mayEnter ? onType : undefined}
-                  onPaste={(text, at) => {
-                    const placed = pasted(text, rows, at, figures);
-                    onType(placed.typed);
-                    setLeftOut(placed.leftOut);
-                  }}
+                <TextGrid
+                  numeric
+                  sheet={grid}
+                  label={figures.title}
+                  headings={basis === 'piece' ? columns.map(({ start }) => dayHeading(start)) : [figures.title]}
+                  cellWidth={basis === 'piece' ? { table: 50, phone: 58 } : { table: 130, phone: 130 }}
+                  detailOf={({ employeeNo }, row) =>
+                    rows[row]?.worth ? `${employeeNo} · ${formatPeso(rows[row].worth)}` : employeeNo
+                  }
+                  lookOf={(_cell, text) => ({ invalid: !isFigure(text) })}
                 />
                 {desktop && mayEnter && (
                   <Text variant="caption">
                     Enter and the arrow keys move between cells. You can paste from a spreadsheet, with or without
-                    employee numbers in its first column.
+                    names or employee numbers in its first column.
                   </Text>
                 )}
               </Pager>
