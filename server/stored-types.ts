@@ -23,6 +23,7 @@ import type { storedReviewMarks } from '@/server/db/stored/punches';
 import type { storedRequestDays } from '@/server/db/stored/requests';
 import type { storedRestDays, storedShiftTerms } from '@/server/db/stored/schedules';
 import type { storedCompanySettings, storedFileSettings } from '@/server/db/stored/settings';
+import type { storedFigures } from '@/server/db/stored/time-totals';
 import type { PostedRecord } from '@/server/rules/attendance/release-1-postings';
 import type { RequestDay, Shift } from '@/server/rules/attendance/types';
 import type { CostPart } from '@/server/rules/labour-cost/office-costs';
@@ -41,6 +42,7 @@ import type { ReviewMark } from '@/shared/api/punch-review';
 import type { Weekday } from '@/shared/calendar';
 import type { CutoffRules } from '@/shared/pay-calendar';
 import type { TaxItems } from '@/shared/tax-items';
+import type { Figures } from '@/shared/time-figures';
 
 /** Optional fields count too. Otherwise one could be renamed, and read as missing from every stored row. */
 type EveryField<Value> = Value extends (infer Item)[]
@@ -73,6 +75,7 @@ isUsedAs<DatedItemTerms[]>(stored<typeof storedPayItemTerms>());
 isUsedAs<DatedTerms[]>(stored<typeof storedLeaveTerms>());
 isUsedAs<PostedRecord[]>(stored<typeof storedDays>());
 isUsedAs<EmployerShares>(stored<typeof storedEmployerShares>());
+isUsedAs<Figures>(stored<typeof storedFigures>());
 isUsedAs<FileSettings>(stored<typeof storedFileSettings>());
 isUsedAs<GroupRates>(stored<typeof storedGroupRates>());
 isUsedAs<ImportCounts>(stored<typeof storedImportCounts>());

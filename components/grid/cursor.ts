@@ -29,6 +29,8 @@ export function createCursor(setSelection: (update: (now: Selection) => Selectio
   return {
     goTo,
     cellAt,
+    /** After a button has taken the keyboard. The range stays. */
+    refocus: (active: Place) => cellAt(active)?.focus(),
     register: (place: Place, cell: { focus(): void } | null) => void cells.set(keyOf(place), cell),
     /** Call it when a cell gets the focus. Coming back to the active one keeps the range. */
     arrive: (place: Place) => setSelection((now) => (isSamePlace(now.active, place) ? now : only(place))),

@@ -90,7 +90,10 @@ function Table<Cell extends TextCell>(props: Props<Cell>) {
       <ScrollView
         horizontal
         keyboardShouldPersistTaps="handled"
-        style={isBrowser && desktop && [styles.scroller, { maxHeight: Math.max(LEAST_TABLE_HEIGHT, height - AROUND_THE_TABLE) }]}
+        style={
+          isBrowser &&
+          desktop && [styles.scroller, { maxHeight: Math.max(LEAST_TABLE_HEIGHT, height - AROUND_THE_TABLE) }]
+        }
         contentContainerStyle={styles.scrolled}
       >
         <View role="table" aria-label={label} style={styles.table}>
@@ -144,7 +147,9 @@ function Cards<Cell extends TextCell>(props: Props<Cell>) {
         <Card key={key} style={styles.frame}>
           {personAt(row)}
           <Row wrap gap={0} align="stretch" style={styles.wrapped}>
-            {headings.map((heading, column) => cellAt({ row, column }, `${99.99 / across}%`, heading.replace('\n', ' ')))}
+            {headings.map((heading, column) =>
+              cellAt({ row, column }, `${99.99 / across}%`, heading.replace('\n', ' ')),
+            )}
           </Row>
         </Card>
       ))}
@@ -183,6 +188,12 @@ const useStyles = themedStyles((colors) => ({
   small: { fontSize: sizes.smallestText, lineHeight: 16 },
   column: { flexGrow: 1, borderLeftWidth: 1, borderColor: colors.border },
   heading: { flexGrow: 1, minHeight: sizes.target, justifyContent: 'center', padding: 3 },
-  gap: { flexGrow: 1, backgroundColor: colors.canvas, borderLeftWidth: 1, borderTopWidth: 1, borderColor: colors.border },
+  gap: {
+    flexGrow: 1,
+    backgroundColor: colors.canvas,
+    borderLeftWidth: 1,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+  },
   wrapped: { marginLeft: -1 },
 }));

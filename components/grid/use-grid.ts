@@ -70,7 +70,10 @@ export function useGrid(options: Options) {
   function leap(by: Place, stretches: boolean) {
     const far = { row: by.row * rowCount, column: by.column * columnCount };
     if (stretches) return step(far, true);
-    const edge = { row: within(rowCount, active.row + far.row), column: within(columnCount, active.column + far.column) };
+    const edge = {
+      row: within(rowCount, active.row + far.row),
+      column: within(columnCount, active.column + far.column),
+    };
     cursor.move({ row: edge.row + by.row, column: edge.column + by.column }, { row: -by.row, column: -by.column });
   }
 
@@ -97,7 +100,8 @@ export function useGrid(options: Options) {
         cursor.goTo(active);
       };
     if (input && !isRange(selection)) return undefined;
-    const act = key === 'Delete' || (key === 'Backspace' && !input) ? onClear : options.actionOfLetter?.(key.toLowerCase());
+    const act =
+      key === 'Delete' || (key === 'Backspace' && !input) ? onClear : options.actionOfLetter?.(key.toLowerCase());
     const isTyping = input && hasCaret(input);
     return act && !isTyping && (() => act(selectedPlaces()));
   }

@@ -57,7 +57,8 @@ function withEdits<Cell extends TextCell>(earlier: Edits<Cell>, typed: Edit<Cell
 function wordLeftOut(lines: string[][], values: number) {
   const starts = lines.slice(0, LINES_NAMED).map((line) => `“${line.filter(Boolean).slice(0, 2).join(' ')}”`);
   const sentences = [
-    lines.length > 0 && `Left out ${countOf(lines.length, 'pasted line')} for nobody on this page: ${starts.join(', ')}.`,
+    lines.length > 0 &&
+      `Left out ${countOf(lines.length, 'pasted line')} for nobody on this page: ${starts.join(', ')}.`,
     values > 0 && `Left out ${countOf(values, 'pasted value')} with no open cell to go in.`,
   ];
   return sentences.filter(Boolean).join(' ') || undefined;
@@ -151,7 +152,8 @@ export function useTextGrid<Cell extends TextCell>(options: Options<Cell>) {
     /** A key in one cell. Those typed before it is left are undone together. */
     onKey: useCallback((edit: Edit<Cell>) => change((earlier) => withEdits(earlier, [edit]), edit.key), [change]),
     onLeave: history.endRun,
-    editSelected: (edit: (cells: Edit<Cell>[]) => Edit<Cell>[]) => type(edit(openCellsAt(placesIn(grid.selection).flat()))),
+    editSelected: (edit: (cells: Edit<Cell>[]) => Edit<Cell>[]) =>
+      type(edit(openCellsAt(placesIn(grid.selection).flat()))),
     /** Whatever was typed while they were being saved stays. */
     forget(saved: Edit<Cell>[]) {
       const done = new Set(saved);

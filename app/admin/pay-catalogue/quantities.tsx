@@ -36,7 +36,10 @@ function useEdits(id: string, basis: Basis, sheet: Received<typeof quantityApi.s
   const showSaved = useUndoNotice();
   const figures = useMemo(() => figuresOf(basis), [basis]);
   const columns = useMemo(() => (sheet ? columnsOf(sheet, basis) : []), [sheet, basis]);
-  const rows = useMemo(() => (sheet ? rowsOf(sheet, columns, figures, readOnly) : []), [sheet, columns, figures, readOnly]);
+  const rows = useMemo(
+    () => (sheet ? rowsOf(sheet, columns, figures, readOnly) : []),
+    [sheet, columns, figures, readOnly],
+  );
   const isFigure = (text: string) => figures.read(text) !== undefined;
   const grid = useTextGrid({ rows, isValue: isFigure });
   const edits = Object.values(grid.edits);
@@ -130,7 +133,7 @@ export function QuantitiesScreen({
           />
         )
       }
-      footer={mayEnter && <SaveBar {...editing} leftOut={leftOut} />}
+      footer={mayEnter && <SaveBar {...editing} />}
     >
       <Row wrap gap={8}>
         <ListSearch {...searchBox} />
@@ -175,8 +178,8 @@ export function QuantitiesScreen({
                 />
                 {desktop && mayEnter && (
                   <Text variant="caption">
-                    Enter and the arrow keys move between cells. You can paste from a spreadsheet, with or without
-                    names or employee numbers in its first column.
+                    Enter and the arrow keys move between cells. You can paste from a spreadsheet, with or without names
+                    or employee numbers in its first column.
                   </Text>
                 )}
               </Pager>

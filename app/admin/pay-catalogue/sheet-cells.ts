@@ -44,7 +44,11 @@ type Figures = ReturnType<typeof figuresOf>;
 export const columnsOf = ({ start, end }: Sheet, basis: Basis): DateRange[] =>
   basis === 'piece' ? datesIn({ start, end }).map((date) => ({ start: date, end: date })) : [{ start, end }];
 
-function cellOf({ employeeId, employeeName, dates, entries }: Person, column: DateRange, { write }: Figures): Cell | undefined {
+function cellOf(
+  { employeeId, employeeName, dates, entries }: Person,
+  column: DateRange,
+  { write }: Figures,
+): Cell | undefined {
   const own = entries.filter(({ date }) => isWithin(date, column));
   const days = [...dates.filter((date) => isWithin(date, column)), ...own.map(({ date }) => date)];
   if (!days.length) return undefined;

@@ -26,6 +26,7 @@ import { fileSettings } from '@/server/db/schema/reports';
 import { requests } from '@/server/db/schema/requests';
 import { shifts } from '@/server/db/schema/shifts';
 import { suspensions } from '@/server/db/schema/suspensions';
+import { timeTotals } from '@/server/db/schema/time-totals';
 import { undoParts } from '@/server/db/schema/undo';
 import { storedReachValues } from '@/server/db/stored/access';
 import { storedCarry } from '@/server/db/stored/carry';
@@ -63,6 +64,7 @@ import { storedReviewMarks } from '@/server/db/stored/punches';
 import { storedRequestDays } from '@/server/db/stored/requests';
 import { storedRestDays, storedShiftTerms } from '@/server/db/stored/schedules';
 import { storedCompanySettings, storedFileSettings } from '@/server/db/stored/settings';
+import { storedFigures } from '@/server/db/stored/time-totals';
 import { storedReplaced } from '@/server/db/stored/undo';
 import { batchesOf } from '@/shared/collections';
 import type { Fault } from './checked';
@@ -111,6 +113,7 @@ export const JSON_COLUMNS: [MySqlColumn, Format][] = [
   [roleGrants.within, storedReachValues],
   [shifts.terms, storedShiftTerms],
   [suspensions.officeIds, storedIds],
+  [timeTotals.figures, storedFigures],
   [undoParts.replaced, storedReplaced],
 ];
 

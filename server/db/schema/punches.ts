@@ -1,5 +1,5 @@
 import { double, index, int, mysqlTable } from 'drizzle-orm/mysql-core';
-import { code, exactText, flag, instant, json, primaryId, uuid, words } from '@/server/db/columns';
+import { calendarDate, code, exactText, flag, instant, json, primaryId, uuid, words } from '@/server/db/columns';
 import { storedReviewMarks } from '@/server/db/stored/punches';
 import type { TurnSide } from '@/shared/api/face-check';
 import type { Punch, PunchType, RejectReason } from '@/shared/api/punches';
@@ -28,6 +28,8 @@ export const punches = mysqlTable(
     terminalNo: words(20),
     /** The import that brought it, so that undoing the import needs no copy of it. */
     importId: uuid(),
+    /** The timesheet's day that it was typed in. Typing that day again replaces it. */
+    sheetDate: calendarDate(),
     receivedAt: instant().notNull(),
     capturedAt: instant(),
     deviceId: exactText(),

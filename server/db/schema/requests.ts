@@ -87,6 +87,8 @@ export const requests = mysqlTable(
     t2Remark: words(500),
     /** Whoever it waits for now has been reminded of the cutoff. */
     chased: flag(),
+    /** Overtime that was approved by typing it in the timesheet. Typing that day again replaces it. */
+    fromTimesheet: flag(),
     filedAt: instant().notNull(),
     updatedAt: instant().notNull(),
   },

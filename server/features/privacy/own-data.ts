@@ -30,6 +30,7 @@ import { serviceChargeShares } from '@/server/db/schema/service-charges';
 import { shifts } from '@/server/db/schema/shifts';
 import { salaryCredits } from '@/server/db/schema/sss-benefits';
 import { terminalTaps, terminalUsers } from '@/server/db/schema/terminals';
+import { timeTotals } from '@/server/db/schema/time-totals';
 import { findHistory } from '@/server/features/employees/history';
 import { findEmployee } from '@/server/features/employees/lookup';
 import { loadRates } from '@/server/features/employees/terms';
@@ -52,6 +53,7 @@ const OWN_TABLES: Record<string, MySqlTable & { employeeId: MySqlColumn }> = {
   schedules: employeeSchedules,
   roster: rosterEntries,
   reviewedDays: dayReviews,
+  timeTotals,
   devices,
   signInAssists,
   offeredPhotos,
