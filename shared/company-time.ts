@@ -9,7 +9,7 @@ export type Minute = number;
 export const DAY_MIN = 1440;
 
 // The Philippines has one zone and no daylight saving, so no result depends on a server's or phone's zone data.
-const MANILA_OFFSET_MIN = 480;
+export const MANILA_OFFSET_MIN = 480;
 
 export const minuteOf = (instant: Instant): Minute =>
   Math.floor((typeof instant === 'string' ? Date.parse(instant) : +instant) / MINUTE_MS) + MANILA_OFFSET_MIN;

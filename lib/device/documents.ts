@@ -1,6 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 
 /** Any type may be chosen, since phones know none for `.dat` and disagree about CSV's. */
-export const pickDocument = async () => (await getDocumentAsync({ base64: false })).assets?.[0];
+export const pickDocuments = async ({ multiple }: { multiple: boolean }) =>
+  (await getDocumentAsync({ base64: false, multiple })).assets ?? [];
 
-export type PickedDocument = NonNullable<Awaited<ReturnType<typeof pickDocument>>>;
+export type PickedDocument = Awaited<ReturnType<typeof pickDocuments>>[number];

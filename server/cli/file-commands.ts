@@ -2,24 +2,25 @@ import { readFile, stat } from 'node:fs/promises';
 import { parseArgs } from 'node:util';
 import { FIELDS_OF } from '@/server/rules/imports/kinds';
 import type { Source } from '@/server/features/imports/importer';
-import { readLog, readMasterlist, readSheet } from '@/server/features/imports/read';
+import { readMasterlist, readSheet } from '@/server/features/imports/read';
 import { Findings } from '@/server/rules/imports/findings';
 import { fileTooLarge, MB } from '@/server/services/too-large';
-import { DATE_ORDERS, IMPORT_KINDS, importChoices, type ImportKind, largestMbOf } from '@/shared/api/imports';
+import {
+  DATE_ORDERS,
+  IMPORT_KINDS,
+  importChoices,
+  largestMbOf,
+  SHEET_KINDS,
+  type SheetKind,
+} from '@/shared/api/imports';
 import { codesOf } from '@/shared/collections';
-import { withCompanyOffset } from '@/shared/company-time';
 import { ApiError } from '@/shared/contract/api-error';
+import { checkPunches } from './check-punches';
 import type { Command } from './command';
 
 const usage = `${codesOf(IMPORT_KINDS).join('|')} FILE [--dates ${codesOf(DATE_ORDERS).join('|')}]`;
 
-async function rowsOf(kind: ImportKind, source: Source): Promise<object[]> {
-  if (kind === 'punches')
-    return (await readLog(source)).map(({ terminalNo, at, pressed }) => ({
-      terminalNo,
-      at: withCompanyOffset(at),
-      pressed,
-    }));
+async function rowsOf(kind: SheetKind, source: Source): Promise<object[]> {
   const { rows } = await (kind === 'employees' ? readMasterlist(source) : readSheet(source, FIELDS_OF[kind]));
   return rows.map(({ values }) => values);
 }
@@ -28,13 +29,14 @@ export const checkFile: Command = {
   usage,
   summary: 'Prints what an import would read from a file, as JSON. It needs no database.',
   async run(args) {
+    if (args.includes('punches')) return checkPunches(args.toSpliced(args.indexOf('punches'), 1));
     const {
       values: { dates },
       positionals: [named, path],
     } = parseArgs({ args, options: { dates: { type: 'string' } }, allowPositionals: true });
-    const kind = codesOf(IMPORT_KINDS).find((each) => each === named);
+    const kind = codesOf(SHEET_KINDS).find((each) => each === named);
     if (!kind || !path || (dates && !Object.hasOwn(DATE_ORDERS, dates))) throw new Error(`Usage: check-file ${usage}`);
-    const dated = !dates ? [] : kind === 'punches' ? ['at'] : Object.keys(FIELDS_OF[kind]);
+    const dated = dates ? Object.keys(FIELDS_OF[kind]) : [];
     const choices = importChoices.parse({ dateOrders: Object.fromEntries(dated.map((name) => [name, dates])) });
     const findings = new Findings();
     let rows: object[] = [];
@@ -45,8 +47,6 @@ export const checkFile: Command = {
       if (!(error instanceof ApiError)) throw error;
       findings.refuse(error.message);
     }
-    const { problems, leftOut } = findings.inOrder();
-    // A log's corrupt lines are worth a look, where a sheet's totals and headings are not.
-    return JSON.stringify({ rows, problems: kind === 'punches' ? [...problems, ...leftOut] : problems }, null, 2);
+    return JSON.stringify({ rows, problems: findings.inOrder().problems }, null, 2);
   },
 };

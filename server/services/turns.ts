@@ -28,6 +28,16 @@ export async function mapInTurns<Item, Result>(items: Iterable<Item>, work: (ite
   return results;
 }
 
+/** Runs work that pauses by yielding, with the same pauses, and gives what it returns. */
+export async function finishInTurns<Result>(work: Generator<unknown, Result>) {
+  let result!: Result;
+  function* steps() {
+    result = yield* work;
+  }
+  await mapInTurns(steps(), () => undefined);
+  return result;
+}
+
 /** Runs the next tasks while the caller uses a result, in their order. However the loop ends, no task outlives it. */
 export async function* workingAhead<Result>(
   tasks: AsyncIterable<() => Promise<Result>> | Iterable<() => Promise<Result>>,

@@ -9,6 +9,7 @@ import { spreadsheetFormat } from '@/shared/spreadsheet-formats';
 import { EARNING_KINDS } from './earnings';
 import { RATE_KINDS, USUAL_REST_DAYS } from './employees';
 import { startedJob } from './jobs';
+import { loggedName } from './logged-names';
 
 export const SHEET_KINDS = {
   employees: 'Masterlist',
@@ -46,6 +47,7 @@ export const IMPORT_LIMITS = {
   logMb: 40,
   logLines: 1_000_000,
   logDays: 400,
+  logFiles: 100,
   keptHours: 2,
 };
 export const largestMbOf = (kind: ImportKind) => (kind === 'punches' ? IMPORT_LIMITS.logMb : IMPORT_LIMITS.sheetMb);
@@ -53,10 +55,20 @@ export const largestMbOf = (kind: ImportKind) => (kind === 'punches' ? IMPORT_LI
 export const DATE_ORDERS = { mdy: 'Month first', dmy: 'Day first' };
 export type DateOrder = keyof typeof DATE_ORDERS;
 
-const decisionTopic = z.enum(['year', 'bank', 'person', 'spelling', 'duplicate', 'correction', 'repeat']);
+const decisionTopic = z.enum([
+  'year',
+  'bank',
+  'person',
+  'spelling',
+  'duplicate',
+  'correction',
+  'repeat',
+  'clock',
+  'door',
+]);
 export type DecisionTopic = z.output<typeof decisionTopic>;
-/** Who a row is about is settled one row at a time. */
-export const canBeAnsweredForAll = (topic: DecisionTopic) => topic !== 'person' && topic !== 'duplicate';
+/** Who a row is about is settled one row at a time, and which door a file is from one file at a time. */
+export const canBeAnsweredForAll = (topic: DecisionTopic) => !['person', 'duplicate', 'door'].includes(topic);
 export const MOST_ANSWERS = 300;
 
 /** HR's corrections to how a file is read, and what to use where it says nothing. Each kind takes those it needs. */
@@ -91,6 +103,11 @@ export const importChoices = z.object({
   start: optional(calendarDate),
   end: optional(calendarDate),
   payPeriodId: optional(id),
+  /** Other uploads of punches, which are read and saved with this one. */
+  moreFiles: z
+    .array(id)
+    .max(IMPORT_LIMITS.logFiles - 1)
+    .default([]),
 });
 export type ImportChoices = z.output<typeof importChoices>;
 
@@ -144,7 +161,7 @@ export type ImportCounts = z.output<typeof importCounts>;
 const preview = z.object({
   id,
   fileName: z.string(),
-  /** Null for a terminal log, whose columns are fixed. */
+  /** Null for an attlog.dat, whose columns are fixed. */
   layout: z
     .object({
       sheet: z.string(),
@@ -162,10 +179,16 @@ const preview = z.object({
   problems: pageOf(problem),
   leftOut: pageOf(problem),
   changes: pageOf(z.object({ subject: z.string(), detail: z.string() })),
-  /** Terminal numbers that are nobody's yet. `likely` is whoever has the same employee number. */
+  /** Terminal numbers that are nobody's yet. `likely` is whoever has the file's name for it, or the same employee number. */
   unmatched: z.array(
-    z.object({ terminalNo: z.string(), lines: z.number(), likely: z.object({ id, name: z.string() }).nullable() }),
+    z.object({
+      terminalNo: z.string(),
+      name: z.string().optional(),
+      lines: z.number(),
+      likely: z.object({ id, name: z.string() }).nullable(),
+    }),
   ),
+  loggedNames: z.array(loggedName),
 });
 export type ImportPreview = z.output<typeof preview>;
 

@@ -1,7 +1,11 @@
+import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
-import { importFile } from '@/dev/company/files';
+import { importFile, uploadFile } from '@/dev/company/files';
 import { factChanges } from '@/server/db/schema/fact-changes';
+import { importParts } from '@/server/db/schema/imports';
 import { punches } from '@/server/db/schema/punches';
+import { auditApi } from '@/shared/api/audit';
+import { loggedNameApi } from '@/shared/api/logged-names';
 import { officeApi } from '@/shared/api/offices';
 import { punchReviewApi } from '@/shared/api/punch-review';
 import { punchApi } from '@/shared/api/punches';
@@ -9,6 +13,7 @@ import { rosterApi } from '@/shared/api/roster';
 import { shiftApi } from '@/shared/api/shifts';
 import { terminalNumberApi } from '@/shared/api/terminal-numbers';
 import { timeRecordApi } from '@/shared/api/time-records';
+import { undoApi } from '@/shared/api/undo';
 import { clockAt } from '@/shared/company-time';
 import { serverForTests } from '@/test/support/api';
 import { MAKATI, manila, setUpCompany } from '@/test/support/company';
@@ -196,4 +201,68 @@ test('the clock-in on the eve of a first midnight shift is imported', async () =
   expect(await importFile(hr, 'punches', log, choices)).toMatchObject({ 'New punches': 2, 'Outside the dates': 1 });
   const { days } = await hr(timeRecordApi.ofEmployee, { id });
   expect(days.find(({ date }) => date === '2026-06-03')).toMatchObject({ regularMin: 480, exceptions: [] });
+});
+
+test('a logbook goes by name, HR settles a doubt once, and it can be undone', async () => {
+  const { hr, hire, choices } = await setUp();
+  const lia = await hire({ firstName: 'Lia', lastName: 'Ramos' });
+  const tomas = await hire({ firstName: 'Tomas', lastName: 'Uy' });
+  const book = (day) => `Name,Date,In,Out\n"RAMOS, LIA",June ${day},8:30,5:00\nTomas,June ${day},8:00,5:00`;
+  const likely = { id: tomas.id, name: 'Tomas Uy' };
+  const namesIn = async (...file) => (await previewOf(hr, 'punches', ...file)).loggedNames;
+  expect(await namesIn(book(1), choices)).toEqual([{ written: 'Tomas', lines: 2, likely, person: null }]);
+  expect(await importFile(hr, 'punches', book(1), choices)).toMatchObject({ 'New punches': 2, 'Unmatched lines': 2 });
+  expect(await lia.call(timeRecordApi.myDay, { date: '2026-06-01' })).toMatchObject({ regularMin: 450, lateMin: 30 });
+
+  const match = (employeeId) =>
+    hr(loggedNameApi.match, { officeId: choices.officeId, matches: [{ written: 'TOMAS', employeeId }] });
+  await match(lia.id);
+  await match(tomas.id);
+  await hr(punchReviewApi.void, { id: (await storedPunches())[0].id, reason: 'She was not there' });
+  expect(await importFile(hr, 'punches', book(1), choices)).toMatchObject({ 'New punches': 2, 'Already in Tapat': 2 });
+  expect(await namesIn(book(2), choices)).toMatchObject([{ person: likely }]);
+  expect(await importFile(hr, 'punches', book(2), choices)).toMatchObject({ 'New punches': 4 });
+  await hr(undoApi.undo, { id: (await hr(auditApi.list, { search: 'Import terminal log' })).rows[0].undoId });
+  expect(await storedPunches()).toHaveLength(4);
+
+  const cebu = await hr(officeApi.create, { name: 'Cebu', ...MAKATI, radiusM: 100, allowsBrowser: false });
+  expect(await namesIn(book(2), { ...choices, officeId: cebu.id })).toMatchObject([{ person: null }]);
+  await match(null);
+  expect(await namesIn(book(2), choices)).toMatchObject([{ person: null }]);
+});
+
+test('a number beside another employee’s name waits for HR', async () => {
+  const { hr, hire, choices } = await setUp();
+  const lia = await hire({ employeeNo: '7', firstName: 'Lia', lastName: 'Ramos' });
+  const whose = async (heading, name) => {
+    const file = `${heading},Name,Time\n7,${name},2026-06-01 17:00`;
+    const { changes, loggedNames } = await previewOf(hr, 'punches', file, choices);
+    return changes.rows[0]?.subject ?? loggedNames;
+  };
+  expect(await whose('Employee ID', 'Lia')).toBe('Lia Ramos (7)');
+  expect(await whose('Employee ID', 'Ana')).toMatch(/^Ana/);
+  expect(await whose('Employee ID', '')).toMatchObject([{ written: '7', likely: { id: lia.id } }]);
+  expect(await whose('AC-No.', 'Bhing')).toMatch(/^Ana/);
+  expect(await whose('AC-No.', 'Lia Ramos')).toMatchObject([{ written: '7 · Lia Ramos', likely: { id: lia.id } }]);
+});
+
+test('10:00 to 6:00 is a night for someone on nights, also on the last day chosen', async () => {
+  const company = await setUp();
+  const { hr, ana, choices } = company;
+  await rosterNights(company, '2026-06-02');
+  const book = 'AC-No.,Date,In,Out\n7,2026-06-01,10:00,6:00\n7,2026-06-02,10:00,6:00';
+  await importFile(hr, 'punches', book, { ...choices, end: '2026-06-02' });
+  expect((await storedPunches()).map(({ at }) => clockAt(at))).toEqual(['10:00', '18:00', '22:00', '06:00']);
+  expect(await ana.call(timeRecordApi.myDay, { date: '2026-06-02' })).toMatchObject({ regularMin: 420, lateMin: 0 });
+});
+
+test('several files are saved and erased together, and only by their uploader', async () => {
+  const { hr, appoint, choices } = await setUp();
+  const moreFiles = [await uploadFile(hr, 'punches', 'AC-No.,Time,State\n7,2026-06-01 17:00,C/Out')];
+  const entries = [logOf('7 2026-06-01 08:00 0'), { ...choices, moreFiles }];
+  const { asStaff } = await appoint({ role: 'timekeeper' });
+  await expect(previewOf(asStaff, 'punches', ...entries)).rejects.toMatchObject({ code: 'file_gone' });
+  await importFile(hr, 'punches', ...entries);
+  expect(await storedPunches()).toMatchObject(['in', 'out'].map((type) => ({ type, typeInferred: false })));
+  expect(await server.context.db.$count(importParts, eq(importParts.fileId, moreFiles[0]))).toBe(0);
 });

@@ -228,6 +228,7 @@ function timeRoutes({ owner: { id }, spare, office, shift, request, vacation, ..
       timekeepers,
       { employeeIds: [id], from: date, until: '2026-07-05', steps: [{ shiftId: shift.id, days: 4 }, { days: 2 }] },
     ],
+    'loggedNameApi.match': [timekeepers, { officeId, matches: [{ written: 'Bhing', employeeId }] }],
     'terminalNumberApi.list': [timekeepers],
     'terminalNumberApi.match': [timekeepers, { officeId, matches: [{ terminalNo: '8', employeeId }] }],
     'terminalNumberApi.remove': [timekeepers, { officeId, terminalNo: '7' }],

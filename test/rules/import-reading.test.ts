@@ -4,7 +4,8 @@ import { Workbook } from 'exceljs';
 import { encode } from 'iconv-lite';
 import { expect, test } from 'vitest';
 import { FIELDS_OF } from '@/server/rules/imports/kinds';
-import { readLog, readMasterlist, readSheet } from '@/server/features/imports/read';
+import { readMasterlist, readSheet } from '@/server/features/imports/read';
+import { readPunches } from '@/server/features/imports/read-punches';
 import { readAmount, Unreadable } from '@/server/rules/imports/cells';
 import { Findings } from '@/server/rules/imports/findings';
 import { matchHeaders } from '@/server/rules/imports/headers';
@@ -275,6 +276,9 @@ test.each([
   ]);
 });
 
+const readLog = async ({ bytes, choices, findings }) =>
+  (await readPunches([{ name: 'attlog.dat', bytes }], choices, findings)).taps;
+
 test.each([
   ['as the terminal writes it', (log) => log],
   ['with serials', (log) => log.replace('101\t2026-06-01 07:58:12\t1\t0', '101.0\t46174.332083\t1.0\t0.0')],
@@ -291,7 +295,7 @@ test.each([
     `${change(fixture('attlog.dat'))}    9\t1990-00--8 -16:-29:-40\t1\t0\t1\t0\n    9\t2026-02-30 08:00:00\t1\t0\t1\t0\n    9\t2026-06-15 08:0`,
   );
   expect(
-    (await readLog(source)).map(({ terminalNo, at, pressed }) => [terminalNo, new Date(at).toISOString(), pressed]),
+    (await readLog(source)).map(({ person, at, pressed }) => [person.terminalNo, new Date(at).toISOString(), pressed]),
   ).toEqual([
     ['101', '2026-05-31T23:58:12.000Z', 'in'],
     ['102', '2026-06-01T00:05:40.000Z', 'in'],

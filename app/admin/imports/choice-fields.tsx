@@ -98,7 +98,7 @@ export function ChoiceFields({ file, layout }: { file: ImportFile; layout: Impor
     punches: [
       record('officeId', 'Office', officeApi),
       date('start', 'First day'),
-      date('end', 'Last day', 'A night shift needs the morning after it too.'),
+      date('end', 'Last day', 'In a log of taps, a night shift needs the morning after it too.'),
     ],
     earnings: [
       option('earningKind', 'Kind of pay', EARNING_KINDS),

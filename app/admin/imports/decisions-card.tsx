@@ -17,6 +17,8 @@ const TITLES: Record<DecisionTopic, string> = {
   duplicate: 'People who may be here already',
   correction: 'Possible corrections',
   repeat: 'Rows that repeat',
+  clock: 'AM and PM',
+  door: 'Entries and exits',
 };
 
 interface Props {

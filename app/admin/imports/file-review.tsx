@@ -28,8 +28,8 @@ function ChooseFile({ file: { kind, upload, pick } }: { file: ImportFile }) {
       >
         <Button icon="cloud-upload" label="Choose a file" busy={upload.busy} onPress={pick} />
         <Text variant="caption" align="center">
-          {kind === 'punches' ? 'A .dat or .txt file' : 'Excel (.xlsx) or CSV'}, up to {largestMbOf(kind)} MB. It is
-          stored encrypted, and erased after {IMPORT_LIMITS.keptHours} hours.
+          {kind === 'punches' ? 'One or more .dat, text or Excel files' : 'Excel or CSV'}, up to {largestMbOf(kind)} MB.
+          It is stored encrypted, and erased after {IMPORT_LIMITS.keptHours} hours.
         </Text>
         {kind !== 'punches' && (
           <FormatButtons label="Template" save={(format) => saveDownload(importApi.template, { kind, format })} />
@@ -54,6 +54,7 @@ export function FileReview({ file, children }: { file: ImportFile; children: (pr
     fileId && preview.error instanceof ApiError && preview.error.status >= 400 && preview.error.status < 500
       ? preview.error
       : undefined;
+  const more = file.choices.moreFiles.length;
   const failure = upload.error ?? refusal;
   return (
     <>
@@ -65,7 +66,7 @@ export function FileReview({ file, children }: { file: ImportFile; children: (pr
           {(data) => (
             <>
               <Card
-                title={data.fileName}
+                title={more ? `${data.fileName} and ${countOf(more, 'more file')}` : data.fileName}
                 subtitle={
                   preview.isFetching
                     ? 'Checking…'
@@ -94,7 +95,7 @@ export function FileReview({ file, children }: { file: ImportFile; children: (pr
               />
               <DecisionCards file={file} decisions={data.decisions.rows} />
               {!data.problems.total && <Counts counts={data.counts} />}
-              {data.layout && <ColumnsCard file={file} layout={data.layout} />}
+              {data.layout && data.layout.columns.length > 0 && <ColumnsCard file={file} layout={data.layout} />}
               {children(data)}
               <ProblemList
                 tone="warning"

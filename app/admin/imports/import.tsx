@@ -18,6 +18,7 @@ import { countOf } from '@/shared/format';
 import { FileReview } from './file-review';
 import { KINDS } from './kinds';
 import { ChangeList, Counts } from './lists';
+import { LoggedNamesCard } from './logged-names-card';
 import { UnmatchedCard } from './unmatched-card';
 import { useDraftAdvice } from './use-draft-advice';
 import { type ImportFile, useImportFile } from './use-import-file';
@@ -27,6 +28,13 @@ function whyNotYet({ preview: { data, isFetching, error } }: ImportFile) {
   if (!data || error) return 'The file could not be checked.';
   if (data.problems.total) return `Settle ${countOf(data.problems.total, 'problem')} first.`;
   return data.changes.total ? undefined : 'This file has nothing new.';
+}
+
+function readinessOf({ preview: { data } }: ImportFile) {
+  const numbers = data?.unmatched.length;
+  const names = data?.loggedNames.filter(({ person }) => !person).length;
+  const left = [numbers && countOf(numbers, 'unmatched number'), names && countOf(names, 'unmatched name')];
+  return numbers || names ? `Ready, without ${left.filter(Boolean).join(' and ')}.` : 'Ready to import.';
 }
 
 function ImportFlow({ kind }: { kind: ImportKind }) {
@@ -50,8 +58,7 @@ function ImportFlow({ kind }: { kind: ImportKind }) {
   });
   const saved = !fileId && importCounts.safeParse(save.result).data;
   const obstacle = unsettled ?? (look.query.isFetching ? 'Working out the effect on pay…' : undefined);
-  const strangers = file.preview.data?.unmatched.length;
-  const readiness = strangers ? `Ready, without ${countOf(strangers, 'unmatched number')}.` : 'Ready to import.';
+  const readiness = readinessOf(file);
 
   const footer = (
     <>
@@ -109,10 +116,13 @@ function ImportFlow({ kind }: { kind: ImportKind }) {
         </>
       ) : (
         <FileReview file={file}>
-          {({ unmatched, changes, problems }) => (
+          {({ unmatched, loggedNames, changes, problems }) => (
             <>
               {choices.officeId && unmatched.length > 0 && (
                 <UnmatchedCard officeId={choices.officeId} unmatched={unmatched} />
+              )}
+              {choices.officeId && loggedNames.length > 0 && (
+                <LoggedNamesCard officeId={choices.officeId} names={loggedNames} />
               )}
               {!problems.total && changes.total > 0 && (
                 <Card title="Effect on pay">

@@ -21,9 +21,9 @@ export const KINDS: Record<ImportKind, KindLook> = {
   punches: {
     icon: 'finger-print',
     color: 'blue',
-    purpose: 'Punches from a ZKTeco fingerprint clock.',
+    purpose: 'Punches from any time clock, or a logbook kept in Excel.',
     advice:
-      'On the terminal, download the attendance data to a USB drive, and choose the file that ends in attlog.dat. Punches that you imported before are skipped.',
+      'Bring the terminal’s log or report, or your own sheet of times, as it is. Choose several files at once for entries and exits, or for each person. Punches that you imported before are skipped.',
   },
   balances: {
     icon: 'calculator',

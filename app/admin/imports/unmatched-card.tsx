@@ -15,6 +15,7 @@ export function UnmatchedCard({ officeId, unmatched }: { officeId: string; unmat
   const suggested = unmatched.flatMap(({ terminalNo, likely }) =>
     likely ? { terminalNo, employeeId: likely.id } : [],
   );
+  const hasNames = unmatched.some(({ name, likely }) => name && likely);
   return (
     <Card
       title={countOf(unmatched.length, 'unmatched terminal number')}
@@ -24,7 +25,7 @@ export function UnmatchedCard({ officeId, unmatched }: { officeId: string; unmat
           <Button
             kind="secondary"
             size="small"
-            label={`Match ${suggested.length} by employee number`}
+            label={`Match ${suggested.length} ${hasNames ? 'as suggested' : 'by employee number'}`}
             busy={match.busy}
             onPress={() => match.run(suggested)}
           />
@@ -32,11 +33,16 @@ export function UnmatchedCard({ officeId, unmatched }: { officeId: string; unmat
       }
     >
       <FirstRows page={{ rows: unmatched, total: unmatched.length }}>
-        {({ terminalNo, lines, likely }) => (
+        {({ terminalNo, name, lines, likely }) => (
           <ListRow
             key={terminalNo}
-            title={`Number ${terminalNo}`}
-            detail={`${countOf(lines, 'line')}${likely ? ` · ${likely.name} has this employee number` : ''}`}
+            title={name ? `${terminalNo} · ${name}` : `Number ${terminalNo}`}
+            detail={[
+              countOf(lines, 'line'),
+              likely && (name ? `perhaps ${likely.name}` : `${likely.name} has this employee number`),
+            ]
+              .filter(Boolean)
+              .join(' · ')}
             trailing={
               <RecordPicker
                 compact

@@ -1,17 +1,32 @@
 import { useAction, useApi } from '@/hooks/use-api';
 import { useScreenParams } from '@/hooks/use-screen-params';
 import { call } from '@/lib/api';
-import { pickDocument, type PickedDocument } from '@/lib/device/documents';
+import { pickDocuments, type PickedDocument } from '@/lib/device/documents';
 import { toUpload } from '@/lib/device/uploads';
 import { showError } from '@/lib/notices';
 import {
   choicesAsJson,
+  IMPORT_LIMITS,
   importApi,
   type ImportChoices,
   importChoices,
   type ImportKind,
   largestMbOf,
 } from '@/shared/api/imports';
+
+async function uploadAll(kind: ImportKind, documents: PickedDocument[]) {
+  if (documents.length > IMPORT_LIMITS.logFiles) throw new Error(`Choose at most ${IMPORT_LIMITS.logFiles} files.`);
+  const ids: string[] = [];
+  for (const { uri, name, size = 0 } of documents) {
+    if (size > largestMbOf(kind) * 1024 * 1024) throw new Error(`The file is larger than ${largestMbOf(kind)} MB.`);
+    const file = await toUpload(uri, 'upload', 'application/octet-stream');
+    const { id } = await call(importApi.upload, { kind, fileName: name }, file).catch((error: Error) => {
+      throw documents.length > 1 ? new Error(`${name}: ${error.message}`) : error;
+    });
+    ids.push(id);
+  }
+  return ids;
+}
 
 /** The uploaded file and HR's choices about it. Both stand in the address, so they outlast a reload. */
 export function useImportFile(kind: ImportKind, initial: Partial<ImportChoices> = {}) {
@@ -23,17 +38,16 @@ export function useImportFile(kind: ImportKind, initial: Partial<ImportChoices> 
     );
 
   const upload = useAction(
-    async ({ uri, name, size = 0 }: PickedDocument) => {
-      if (size > largestMbOf(kind) * 1024 * 1024) throw new Error(`The file is larger than ${largestMbOf(kind)} MB.`);
-      const { id } = await call(
-        importApi.upload,
-        { kind, fileName: name },
-        await toUpload(uri, 'upload', 'application/octet-stream'),
-      );
+    async (documents: PickedDocument[]) => {
+      const [id, ...moreFiles] = await uploadAll(kind, documents);
       // The server erases it soon in any case.
-      if (fileId) void call(importApi.discard, { id: fileId }).catch(() => {});
+      for (const old of fileId ? [fileId, ...choices.moreFiles] : [])
+        void call(importApi.discard, { id: old }).catch(() => {});
       // Answers about one file's columns, dates and rows don't hold for the next.
-      setParams({ file: id, choices: withChanges({ sheet: null, columns: [], dateOrders: {}, answers: {} }) });
+      setParams({
+        file: id,
+        choices: withChanges({ sheet: null, columns: [], dateOrders: {}, answers: {}, moreFiles }),
+      });
     },
     { onError() {} },
   );
@@ -47,7 +61,11 @@ export function useImportFile(kind: ImportKind, initial: Partial<ImportChoices> 
     upload,
     preview: useApi(importApi.preview, reading, { enabled: Boolean(fileId), keepPrevious: true }),
     choose: (changes: Partial<ImportChoices>) => setParams({ choices: withChanges(changes) }),
-    pick: () => pickDocument().then((document) => document && upload.run(document), showError),
+    pick: () =>
+      pickDocuments({ multiple: kind === 'punches' }).then(
+        (documents) => (documents.length ? upload.run(documents) : undefined),
+        showError,
+      ),
     close: () => setParams({ file: undefined }),
   };
 }

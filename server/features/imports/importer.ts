@@ -9,6 +9,7 @@ import type { Progress } from '@/shared/contract/follow-job';
 
 export interface Source {
   bytes: Buffer;
+  fileName?: string;
   choices: ImportChoices;
   findings: Findings;
 }
@@ -16,7 +17,7 @@ export interface Source {
 export type Report = (progress: Progress) => Promise<void>;
 
 /** What a file would do. The preview shows it, and the import works it out again and saves it. */
-export interface Plan extends Partial<Pick<ImportPreview, 'layout' | 'unmatched'>> {
+export interface Plan extends Partial<Pick<ImportPreview, 'layout' | 'unmatched' | 'loggedNames'>> {
   /** By label. */
   counts: Record<string, number>;
   changes: ImportPreview['changes'];

@@ -1,10 +1,11 @@
 import type { Feature } from '@/server/http/handler';
 import { downloadHandlers } from './downloads';
 import { eraseOldFiles } from './files';
+import { loggedNameHandlers } from './logged-names';
 import { parallelRunHandlers } from './parallel-run';
 import { importJob, pipelineHandlers } from './pipeline';
 
 export const imports: Feature = {
-  handlers: [...pipelineHandlers, ...downloadHandlers, ...parallelRunHandlers],
+  handlers: [...pipelineHandlers, ...downloadHandlers, ...parallelRunHandlers, ...loggedNameHandlers],
   jobs: [importJob, eraseOldFiles],
 };

@@ -22,7 +22,7 @@ import { planBalances } from './opening-balances';
 import { planParallelRun } from './parallel-run';
 import { planEarnings, planLoans } from './pay-items';
 import { planQuantities } from './quantities';
-import { logLinesOf } from './read';
+import { refuseUnusablePunchFile } from './read-punches';
 import { planTerminalLog } from './terminal-log';
 
 const IMPORTERS: Record<ImportKind, Importer> = {
@@ -38,9 +38,18 @@ const IMPORTERS: Record<ImportKind, Importer> = {
 
 const firstFew = <Item>(items: Item[]) => firstOf(items, (item) => item);
 
-async function planImport(context: Context, { id, kind }: { id: string; kind: ImportKind }, choices: ImportChoices) {
+async function planImport(
+  context: Context,
+  { id, kind, name }: { id: string; kind: ImportKind; name: string },
+  choices: ImportChoices,
+) {
   const findings = new Findings();
-  const plan = await IMPORTERS[kind](context, { bytes: await contentsOf(context.db, id), choices, findings });
+  const plan = await IMPORTERS[kind](context, {
+    bytes: await contentsOf(context.db, id),
+    fileName: name,
+    choices,
+    findings,
+  });
   return {
     ...plan,
     ...findings.inOrder(),
@@ -105,20 +114,26 @@ export const pipelineHandlers = [
     const { input, file, audit } = context;
     narrowTo(context, IMPORTED_WITH[input.kind]);
     if (!file.bytes.length) throw unreadable('This file is empty.');
-    await (input.kind === 'punches' ? logLinesOf : refuseUnusableSpreadsheet)(file.bytes);
+    await (input.kind === 'punches' ? refuseUnusablePunchFile : refuseUnusableSpreadsheet)(file.bytes);
     audit({ subject: input.fileName });
     return { id: await storeFile(context, input.kind, input.fileName, file.bytes) };
   }),
 
   handle(importApi.preview, async (context) => {
     const file = await openFile(context, context.input.id);
-    const { layout = null, unmatched = [], ...plan } = await planImport(context, file, context.input.choices);
+    const {
+      layout = null,
+      unmatched = [],
+      loggedNames = [],
+      ...plan
+    } = await planImport(context, file, context.input.choices);
     return {
       ...plan,
       id: file.id,
       fileName: file.name,
       layout,
       unmatched,
+      loggedNames,
       problems: firstFew(plan.problems),
       leftOut: firstFew(plan.leftOut),
       decisions: firstFew(plan.decisions),

@@ -1,24 +1,24 @@
-import { and, eq } from 'drizzle-orm';
-import { terminalNumbers } from '@/server/db/schema/imports';
+import { and, eq, inArray } from 'drizzle-orm';
+import { importParts } from '@/server/db/schema/imports';
 import { offices } from '@/server/db/schema/offices';
 import { loadEmployments } from '@/server/features/employees/history';
 import { officesInReach } from '@/server/features/offices/reach';
-import type { LogLine } from '@/server/rules/imports/terminal-log';
-import { holderFinder } from '@/server/rules/terminals/likely-holder';
+import type { Tap } from '@/server/rules/imports/punches/taps';
 import { wasEmployedAt } from '@/server/rules/terminals/taps';
 import type { Context } from '@/server/services/context';
 import { mapInTurns } from '@/server/services/turns';
 import { IMPORT_LIMITS } from '@/shared/api/imports';
-import { MOST_MATCHES } from '@/shared/api/terminal-numbers';
 import { addDays, type DateRange, daysBetween, isWithin } from '@/shared/calendar';
-import { byId, groupBy } from '@/shared/collections';
+import { groupBy } from '@/shared/collections';
 import { dateAt } from '@/shared/company-time';
 import { countOf, formatDate, formatRange } from '@/shared/format';
 import { sumOf } from '@/shared/money';
+import { contentsOf, findOwnFile } from './files';
 import { firstOf, type Importer, partToSave, type Plan, type Source } from './importer';
-import { loadEveryone, type Person } from './people';
-import { readLog } from './read';
+import type { Person } from './people';
+import { readPunches } from './read-punches';
 import { type PersonLog, type PlannedPunches, planPunches, savePunches } from './terminal-punches';
+import { loadWhoseTaps } from './whose-taps';
 
 const OUT_OF_REACH = 'of people whom you don’t look after';
 
@@ -27,11 +27,7 @@ const spanOf = (lines: { at: number }[]): DateRange => ({
   end: dateAt(lines.reduce((last, { at }) => Math.max(last, at), -Infinity)),
 });
 
-async function chosenScope(
-  context: Context,
-  { choices: { officeId, start, end }, findings }: Source,
-  lines: LogLine[],
-) {
+async function chosenScope(context: Context, { choices: { officeId, start, end }, findings }: Source, lines: Tap[]) {
   const hasOffice =
     officeId && (await context.db.$count(offices, and(eq(offices.id, officeId), officesInReach(context, 'time'))));
   if (!hasOffice) findings.refuse('Choose the office where this terminal stands.');
@@ -52,32 +48,40 @@ function describe({ person, added }: PlannedPunches) {
   return { subject: `${person.name} (${person.employeeNo})`, detail: details.filter(Boolean).join(' · ') };
 }
 
+async function* filesOf(context: Context, { bytes, fileName = '', choices }: Source) {
+  yield { name: fileName, bytes };
+  for (const id of choices.moreFiles) {
+    const { name } = await findOwnFile(context, id);
+    yield { name, bytes: await contentsOf(context.db, id) };
+  }
+}
+
 export const planTerminalLog: Importer = async (context, source): Promise<Plan> => {
-  const lines = await readLog(source);
+  const { taps: lines, layout } = await readPunches(filesOf(context, source), source.choices, source.findings);
   const corrupt = source.findings.leftOut.length;
   const scope = lines.length ? await chosenScope(context, source, lines) : undefined;
   if (!scope)
     return {
+      layout,
       counts: { 'Lines read': lines.length, 'Corrupt lines': corrupt },
       changes: { rows: [], total: 0 },
       save: async () => {},
     };
 
   const { officeId, range } = scope;
-  const people = await loadEveryone(context);
-  const known = byId(people);
-  const numbers = await context.db.select().from(terminalNumbers).where(eq(terminalNumbers.officeId, officeId));
-  const holders = new Map(numbers.map(({ terminalNo, employeeId }) => [terminalNo, known.get(employeeId)]));
-  const employed = await loadEmployments(
-    context.db,
-    numbers.map(({ employeeId }) => employeeId),
-  );
+  const { whose, unmatchedAmong, loggedNamesAmong } = await loadWhoseTaps(context, officeId);
+  const ids = new Set<string>();
+  await mapInTurns(lines, (line) => {
+    const { person } = whose(line.person);
+    if (person) ids.add(person.id);
+  });
+  const employed = await loadEmployments(context.db, [...ids]);
   const now = +context.clock.now();
   const tooEarly = `dated before ${formatDate(range.start)}`;
   const tooLate = `dated after ${formatDate(range.end)}`;
 
-  function whyOutside({ at }: LogLine, person?: Person) {
-    const date = dateAt(at);
+  function whyOutside({ at, day }: Tap, person?: Person) {
+    const date = day ?? dateAt(at);
     if (!isWithin(date, range)) return date < range.start ? tooEarly : tooLate;
     if (at > now) return 'dated in the future. Check the terminal’s clock';
     if (person && !person.isInReach) return OUT_OF_REACH;
@@ -85,30 +89,33 @@ export const planTerminalLog: Importer = async (context, source): Promise<Plan> 
     return `of ${person.name} dated before their hiring or after their last day`;
   }
 
-  const outside: { line: LogLine; why: string }[] = [];
-  const strangers: LogLine[] = [];
+  const outside: { line: Tap; why: string }[] = [];
+  const matchedByHr: Tap[] = [];
+  const strangers: Tap[] = [];
   // The days on either side are not saved, but show which shift a tap at the range's edge belongs to.
   const reach = { start: addDays(range.start, -1), end: addDays(range.end, 1) };
   const logs = new Map<Person, PersonLog>();
   await mapInTurns(lines, (line) => {
-    const person = holders.get(line.terminalNo);
+    const { person, written } = whose(line.person);
     const why = whyOutside(line, person);
     if (why) outside.push({ line, why });
     else if (!person) strangers.push(line);
+    else if (written) matchedByHr.push(line);
     if (!person?.isInReach || !isWithin(dateAt(line.at), reach)) return;
     if (!logs.has(person)) logs.set(person, { person, taps: [] });
-    logs.get(person)!.taps.push({ at: line.at, pressed: line.pressed, terminalNo: line.terminalNo, wanted: !why });
+    const { at, pressed, day, guessedFrom } = line;
+    const terminalNo = written ? null : (line.person.terminalNo ?? null);
+    logs.get(person)!.taps.push({ at, pressed, day, guessedFrom, terminalNo, wanted: !why });
   });
   for (const [why, group] of groupBy(outside, (each) => each.why))
     source.findings.leaveOut(`${countOf(group.length, 'line')} ${why}.`, {
       value: formatRange(spanOf(group.map(({ line }) => line))),
     });
 
-  const planned = await planPunches(context.db, [...logs.values()], reach);
+  const planned = await planPunches(context.db, [...logs.values()], reach, now);
   const withNew = planned.filter(({ added }) => added.length);
-  const taken = new Set(holders.values());
-  const likelyHolder = holderFinder(people.filter((person) => person.isInReach && !taken.has(person)));
   return {
+    layout,
     counts: {
       'New punches': sumOf(planned, ({ added }) => added.length),
       'Already in Tapat': sumOf(planned, ({ stored }) => stored),
@@ -118,11 +125,11 @@ export const planTerminalLog: Importer = async (context, source): Promise<Plan> 
       'Corrupt lines': corrupt,
     },
     changes: firstOf(withNew, describe),
-    unmatched: [...groupBy(strangers, (line) => line.terminalNo)]
-      .map(([terminalNo, { length }]) => ({ terminalNo, lines: length, likely: likelyHolder(terminalNo) }))
-      .sort((a, b) => b.lines - a.lines)
-      .slice(0, MOST_MATCHES),
-    save: async (saving, report) =>
-      savePunches(saving, officeId, await partToSave(saving, withNew, ({ person }) => person.id), report),
+    unmatched: await unmatchedAmong(strangers),
+    loggedNames: loggedNamesAmong(strangers.concat(matchedByHr)),
+    async save(saving, report) {
+      await saving.db.delete(importParts).where(inArray(importParts.fileId, source.choices.moreFiles));
+      await savePunches(saving, officeId, await partToSave(saving, withNew, ({ person }) => person.id), report);
+    },
   };
 };

@@ -2,6 +2,8 @@ import type { Db } from '@/server/db/connection';
 import { type NewPunch, storePunchBatches } from '@/server/features/punches/intake';
 import { batchesOfPeople, loadTapBasis, PEOPLE_AT_ONCE } from '@/server/features/terminals/tap-basis';
 import { type LoggedTap, punchesFromTaps } from '@/server/rules/imports/new-punches';
+import { onTheirShift } from '@/server/rules/imports/punches/night-rows';
+import type { Tap } from '@/server/rules/imports/punches/taps';
 import type { Context } from '@/server/services/context';
 import { notePayAdded } from '@/server/services/pay-changes/record';
 import { mapInTurns } from '@/server/services/turns';
@@ -13,20 +15,20 @@ import type { Person } from './people';
 
 export interface PersonLog {
   person: Person;
-  taps: LoggedTap[];
+  taps: (LoggedTap & Pick<Tap, 'day' | 'guessedFrom'>)[];
 }
 export type PlannedPunches = ReturnType<typeof punchesFromTaps> & { person: Person };
 
-export async function planPunches(db: Db, logs: PersonLog[], range: DateRange) {
+export async function planPunches(db: Db, logs: PersonLog[], range: DateRange, now: number) {
   const planned: PlannedPunches[] = [];
   for (const batch of batchesOfPeople(logs, ({ person }) => person.id)) {
     const ids = batch.map(({ person }) => person.id);
     const basis = await loadTapBasis(db, ids, range);
     planned.push(
-      ...(await mapInTurns(batch.entries(), ([index, { person, taps }]) => ({
-        person,
-        ...punchesFromTaps(taps, basis[index]!.facts, basis[index]!.stored),
-      }))),
+      ...(await mapInTurns(batch.entries(), ([index, { person, taps }]) => {
+        const { facts, stored } = basis[index]!;
+        return { person, ...punchesFromTaps(onTheirShift(taps, facts, now), facts, stored) };
+      })),
     );
   }
   return planned;

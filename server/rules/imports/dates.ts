@@ -4,7 +4,7 @@ import { calendarDate } from '@/shared/contract/fields';
 import { type Filled, type Read, textOf, Unreadable } from './cells';
 
 /** In English and Filipino. Any start of three letters or more counts. */
-const MONTHS = [
+export const MONTHS = [
   'january enero',
   'february pebrero',
   'march marso',

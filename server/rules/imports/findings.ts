@@ -38,6 +38,17 @@ export class Findings {
     if (!answer) this.refuse(message, { row });
   }
 
+  /** Adds what was found in one of several files. They share their questions, and the rest gets the prefix. */
+  include(file: Findings, prefix: string) {
+    const asked = [...file.decisions.values()];
+    const prefixed = (problem: Problem) => ({ ...problem, message: prefix + problem.message });
+    for (const decision of asked) this.noteDecision(decision);
+    for (const problem of file.problems)
+      if (!asked.some(({ message }) => message === problem.message)) this.problems.push(prefixed(problem));
+    for (const problem of file.leftOut) this.leftOut.push(prefixed(problem));
+    if (!this.dateQuestions.length) this.dateQuestions.push(...file.dateQuestions);
+  }
+
   /** What concerns the whole file comes first, and then each row's. */
   inOrder() {
     const byRow = <Item extends Pick<Problem, 'row'>>(list: Item[]) =>

@@ -10,7 +10,8 @@ import { directionsOf, withoutRepeats } from './directions';
 export interface LoggedTap {
   at: number;
   pressed: PunchType | null;
-  terminalNo: string;
+  /** Null where a file gave their name or employee number. */
+  terminalNo: string | null;
   /** One that is not wanted only helps to tell the others' direction. */
   wanted: boolean;
 }

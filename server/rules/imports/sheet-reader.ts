@@ -30,6 +30,8 @@ interface Asked<Answer extends string> {
   topic: DecisionTopic;
   /** Without one, it is about the whole file. */
   row?: number;
+  /** Tells apart questions of one topic that have no row. */
+  key?: string;
   message: string;
   detail?: string;
   options: Record<Answer, string>;
@@ -37,10 +39,17 @@ interface Asked<Answer extends string> {
   usual?: NoInfer<Answer>;
 }
 
-const asking =
+export const asking =
   ({ answers }: ImportChoices, findings: Findings) =>
-  <Answer extends string>({ topic, row, message, detail, options, usual }: Asked<Answer>) => {
-    const key = row ? `${topic}-${row}` : topic;
+  <Answer extends string>({
+    topic,
+    row,
+    key = row ? `${topic}-${row}` : topic,
+    message,
+    detail,
+    options,
+    usual,
+  }: Asked<Answer>) => {
     const answer = [answers[key], canBeAnsweredForAll(topic) ? answers[topic] : undefined, usual].find(
       (given): given is Answer => given !== undefined && Object.hasOwn(options, given),
     );

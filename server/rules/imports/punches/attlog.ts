@@ -1,20 +1,14 @@
+import { Unreadable } from '@/server/rules/imports/cells';
+import type { Findings } from '@/server/rules/imports/findings';
+import { HEADER_WITHIN_ROWS } from '@/server/rules/imports/headers';
 import { keyOfState } from '@/server/rules/terminals/taps';
 import type { DateOrder } from '@/shared/api/imports';
-import type { PunchType } from '@/shared/api/punches';
 import { withoutLeadingZeros } from '@/shared/api/terminal-numbers';
 import { DAY_MS } from '@/shared/calendar';
 import { instantAt } from '@/shared/company-time';
-import { Unreadable } from './cells';
-import type { Findings } from './findings';
-
-export interface LogLine {
-  row: number;
-  terminalNo: string;
-  /** In milliseconds since 1970. */
-  at: number;
-  /** What the key that was pressed says. */
-  pressed: PunchType | null;
-}
+import { headingCount, headingOf, isPersonField } from './headings';
+import { remembering } from './remembering';
+import type { Tap } from './taps';
 
 /** User, date and time, with a space between their parts, and whatever else the time's cell holds. */
 const WHO_AND_WHEN =
@@ -59,12 +53,20 @@ function parseLine(line: string) {
   };
 }
 
+/** Whether a text's first lines are a terminal's own log, which has no headings to say whose each line is. */
+export function isAttlog(lines: string[]) {
+  const namesPeople = (cells: string[]) => cells.some((cell) => isPersonField(headingOf(cell)?.field));
+  const top = lines.slice(0, HEADER_WITHIN_ROWS).map(cellsOf);
+  if (top.some((cells) => headingCount(cells) && namesPeople(cells))) return false;
+  return lines.filter(parseLine).length * 2 > lines.filter((line) => /\d:\d\d/.test(line)).length;
+}
+
 /** Reads a ZKTeco `attlog.dat`, also after a spreadsheet has saved it again. It pauses by yielding nothing. */
-export function* readTerminalLog(
+export function* readAttlog(
   lines: string[],
   order: DateOrder | undefined,
   findings: Findings,
-): Generator<LogLine | undefined> {
+): Generator<Tap | undefined> {
   const written = new Set<string>();
   for (const line of lines) yield void written.add(parseLine(line)?.date ?? '');
   const readDate = findings.settleDates('at', 'Date and time', [...written], order);
@@ -74,6 +76,7 @@ export function* readTerminalLog(
       .map(([text, date]) => [text, typeof date === 'string' ? +instantAt(date) : date]),
   );
 
+  const personOf = remembering(String, (terminalNo: string) => ({ terminalNo }));
   let readable = false;
   for (const [index, line] of lines.entries()) {
     if (!/[\p{L}\d]/u.test(line)) continue;
@@ -93,7 +96,7 @@ export function* readTerminalLog(
     readable = true;
     yield midnight === undefined
       ? undefined
-      : { row, terminalNo: parts.terminalNo, at: midnight + parts.intoDayMs, pressed: parts.pressed };
+      : { person: personOf(parts.terminalNo), at: midnight + parts.intoDayMs, pressed: parts.pressed };
   }
   if (!readable)
     findings.refuse('No line of this file is a punch. Choose the attlog.dat that the terminal writes to a USB drive.');
