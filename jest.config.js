@@ -5,7 +5,7 @@ const project = (platform) => ({
   setupFilesAfterEnv: ['<rootDir>/test/native/set-up.ts'],
   transform: {
     // The preset's own, with a plugin for `import()`, which jest can't run.
-    'create-app\\.tsx$': [
+    '(create-app\\.tsx|languages/index\\.ts)$': [
       'babel-jest',
       { caller: { name: 'metro', bundler: 'jest', platform }, plugins: ['@babel/plugin-transform-dynamic-import'] },
     ],

@@ -7,6 +7,7 @@ import { readDeviceId } from '@/lib/device/device-id';
 import { loadFonts } from '@/lib/device/fonts';
 import { isBrowser } from '@/lib/device/identity';
 import { showKiosk } from '@/lib/kiosk/pairing';
+import { showLanguageOfArea } from '@/lib/language/shown';
 import { restoreState } from '@/lib/restore';
 import { roughServerTime } from '@/lib/server-date';
 import { type Area, showArea, useSession } from '@/lib/session';
@@ -29,6 +30,7 @@ type Stage = 'loading' | 'keychain_locked' | 'ready';
 async function load(): Promise<Stage> {
   const [restored] = await Promise.all([restoreState(), loadFonts().catch(() => {})]);
   setReadersClock(roughServerTime());
+  await showLanguageOfArea();
   if (!restored) return 'keychain_locked';
   // A browser that signed in under an earlier release has no cookie yet.
   if (isBrowser && useSession.getState().sessions.mobile) readDeviceId().catch(() => {});

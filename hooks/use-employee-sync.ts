@@ -3,6 +3,8 @@ import { askOnceForExactAlarms } from '@/lib/device/exact-alarms';
 import { notifications } from '@/lib/device/notifications';
 import { useParts } from '@/lib/device/parts';
 import { atEveryChance } from '@/lib/every-chance';
+import { useLanguageChoice } from '@/lib/language/choice';
+import { sendLanguageChoice } from '@/lib/language/send';
 import { forgetLastSeen } from '@/lib/last-seen';
 import { useEmployeeSession } from '@/lib/owner';
 import { useOutbox } from '@/lib/punch/outbox';
@@ -22,9 +24,15 @@ export function useEmployeeSync() {
   const employed = useIsEmployed();
   const timeClock = useKnownTimeClock();
   const { queued } = useOutbox();
+  const language = useLanguageChoice(({ own }) => own);
+  const hasUnsentLanguage = useLanguageChoice(({ isUnsent }) => isUnsent);
   const [backFromAlarmSetting, setBackFromAlarmSetting] = useState(false);
 
   useEffect(() => (token ? atEveryChance(sendWaitingPunches, RESEND_MS) : forgetLastSeen()), [token]);
+
+  useEffect(() => {
+    if (token && hasUnsentLanguage) return atEveryChance(sendLanguageChoice, RESEND_MS);
+  }, [token, language, hasUnsentLanguage]);
 
   useEffect(() => {
     if (!token || !employed) return void notifications.clear();
@@ -49,5 +57,5 @@ export function useEmployeeSync() {
 
   useEffect(() => {
     void scheduleReminders(employed ? timeClock : undefined);
-  }, [token, queued, timeClock, employed, backFromAlarmSetting]);
+  }, [token, queued, timeClock, employed, language, backFromAlarmSetting]);
 }

@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { call } from '@/lib/api';
+import { followStoredLanguage } from '@/lib/language/choice';
 import { remember, useLastSeen } from '@/lib/last-seen';
 import { useEmployeeSession } from '@/lib/owner';
 import { profileApi } from '@/shared/api/profile';
@@ -16,4 +17,8 @@ export function useRememberPerson() {
     const { firstName, opensAdminArea, awaitsOwner, unconfirmed, isApprover, hasLeft } = data;
     void remember(session, { person: { firstName, opensAdminArea, awaitsOwner, unconfirmed, isApprover, hasLeft } });
   }, [session, data]);
+  const language = data?.id === session?.employeeId ? data?.language : undefined;
+  useEffect(() => {
+    if (language !== undefined) followStoredLanguage(language);
+  }, [language]);
 }

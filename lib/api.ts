@@ -8,7 +8,10 @@ import { type Call, createClient } from '@/shared/contract/client';
 import type { Progress } from '@/shared/contract/follow-job';
 import { canBePreviewed, type Preview, PREVIEW_HEADER, untilMeasured } from '@/shared/contract/preview';
 import { isWrite, type Route, type Sent } from '@/shared/contract/route';
+import { LANGUAGE_HEADER } from '@/shared/languages';
+import { t } from '@/shared/translate';
 import { toUpload } from './device/uploads';
+import { ownLanguage } from './language/choice';
 import { withLastLook } from './last-look';
 import { queryClient } from './query-client';
 import { sendOnce } from './send-once';
@@ -21,7 +24,7 @@ export const http = createAxios({ adapter: ['xhr', 'http'] });
 // Wi-Fi with a sign-in page, or a SIM that is out of load, answers in the server's place.
 http.interceptors.response.use((response) => {
   if (!String(response.headers['content-type']).startsWith('text/html')) return response;
-  throw new ApiError(0, 'unreachable', 'This network doesn’t reach the server. Check your Wi-Fi or mobile data.');
+  throw new ApiError(0, 'unreachable', t('This network doesn’t reach the server. Check your Wi-Fi or mobile data.'));
 });
 
 // The server knows the date better than a device whose clock was reset.
@@ -35,9 +38,10 @@ http.interceptors.response.use((response) => {
 const clientOf =
   (session: Session | undefined, key?: string, headers?: Record<string, string>): Call =>
   async (route, input, file) => {
-    if (session && !isHeld(session)) throw new ApiError(401, 'signed_out', 'Your session has ended. Sign in again.');
+    if (session && !isHeld(session)) throw new ApiError(401, 'signed_out', t('Your session has ended. Sign in again.'));
+    const language = { [LANGUAGE_HEADER]: session?.scope === 'admin' ? 'en' : ownLanguage() };
     try {
-      return await createClient(http, () => session?.token, key, headers)(route, input, file);
+      return await createClient(http, () => session?.token, key, { ...language, ...headers })(route, input, file);
     } catch (error) {
       if (session && error instanceof ApiError && error.status === 401) dropSession(session);
       if (hasCode(error, 'authenticator_required')) setMustSetUpAuthenticator(true);

@@ -1,7 +1,9 @@
 import { punchApi } from '@/shared/api/punches';
+import { loadLanguage } from '@/shared/translate';
 import { useDismissedNudges } from './dismissed-nudges';
 import { spentHeadTurns } from './head-turns';
 import { useKiosk } from './kiosk/pairing';
+import { ownLanguage, useLanguageChoice } from './language/choice';
 import { useLastSeenStore } from './last-seen';
 import { useClockSync } from './punch/clock-sync';
 import { loadOutbox } from './punch/outbox';
@@ -25,6 +27,8 @@ async function readAll(): Promise<boolean> {
     // A token is read only once it is known which server it belongs to.
     read(useChosenServer).then(() => useChosenServer.persist.hasHydrated() && read(useSession)),
     read(useKiosk),
+    // Reminders are in the person's own language, whichever area shows.
+    read(useLanguageChoice).then(() => loadLanguage(ownLanguage())),
   ]);
   // An earlier release may have stored a reply that lacks something that this one shows.
   const { timeClock } = useLastSeenStore.getState();

@@ -1,15 +1,20 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { generateSW } from 'workbox-build';
+import { LANGUAGES } from '@/shared/languages';
 
 export async function buildServiceWorker(folder: string) {
   // Scripts that load on demand, such as the admin area's, are of no use offline.
   const pageFiles = readFileSync(path.join(folder, 'index.html'), 'utf8').match(/_expo\/[^"]+/g) ?? [];
+  // A language loads on demand too, and must be there offline.
+  const languageFiles = Object.entries(LANGUAGES).flatMap(([code, { load }]) =>
+    load ? [`_expo/**/${code}-*.js`] : [],
+  );
   // The functions here are copied into the worker as text, so they can use nothing else from this file.
   const { warnings } = await generateSW({
     swDest: path.join(folder, 'service-worker.js'),
     globDirectory: folder,
-    globPatterns: ['**/*.{html,ttf,woff2,ico}', ...pageFiles],
+    globPatterns: ['**/*.{html,ttf,woff2,ico}', ...pageFiles, ...languageFiles],
     // The default would leave out the fonts, which are exported under assets/node_modules.
     globIgnores: [],
     maximumFileSizeToCacheInBytes: 20e6,

@@ -1,4 +1,5 @@
 import express from 'express';
+import { loadAllLanguages } from '@/shared/translate';
 import type { Settings } from './config/settings';
 import { connect } from './db/connection';
 import { recordSealingKey } from './db/key-rotation';
@@ -32,6 +33,7 @@ const RECORD_KEY_MS = 10_000;
 
 export async function createServer({ webFolder, ...parts }: ServerParts) {
   const { settings } = parts;
+  await loadAllLanguages();
   await prepareDatabase(settings, parts.clock);
   const database = connect(settings.DATABASE_URL);
   const context: Context = {

@@ -1,7 +1,9 @@
 import { format } from 'date-fns/format';
+import { enUS } from 'date-fns/locale/en-US';
 import { parseISO } from 'date-fns/parseISO';
-import { type CalendarDate, type DateRange, dayOfMonth, monthOf, yearOf } from './calendar';
+import { type CalendarDate, type DateRange, dayOfMonth, monthOf, type Weekday, WEEKDAYS, yearOf } from './calendar';
 import { clockAt, type ClockTime, dateAt, type Instant } from './company-time';
+import { formatCount, t } from './translate';
 
 let readersYear: number | undefined;
 
@@ -10,21 +12,44 @@ export function setReadersClock(now: Instant) {
   readersYear = yearOf(dateAt(now));
 }
 
+const nameAt = (index: number, names: string) => names.split(', ')[index]!;
+
+const monthName = (month: number, options?: { width?: string }) =>
+  nameAt(
+    month,
+    options?.width === 'wide'
+      ? t('January, February, March, April, May, June, July, August, September, October, November, December')
+      : t('Jan, Feb, Mar, Apr, May, Jun, Jul, Aug, Sep, Oct, Nov, Dec'),
+  );
+
+/** `Mon` */
+export const formatWeekday = (weekday: Weekday) =>
+  nameAt(WEEKDAYS.indexOf(weekday), t('Mon, Tue, Wed, Thu, Fri, Sat, Sun'));
+
+// date-fns has no Filipino, and counts days from Sunday.
+const locale = {
+  ...enUS,
+  localize: { ...enUS.localize, month: monthName, day: (day: number) => formatWeekday(WEEKDAYS.at(day - 1)!) },
+};
+
+/** By a pattern of date-fns, in the reader's language. */
+export const formatAs = (date: CalendarDate, pattern: string) => format(parseISO(date), pattern, { locale });
+
 /** `Mon, 1 Jun 2026`, or `Mon, 1 Jun` for a reader in that year */
 export const formatDay = (date: CalendarDate) =>
-  format(parseISO(date), yearOf(date) === readersYear ? 'EEE, d MMM' : 'EEE, d MMM yyyy');
+  formatAs(date, yearOf(date) === readersYear ? 'EEE, d MMM' : 'EEE, d MMM yyyy');
 /** `1 Jun 2026` */
-export const formatDate = (date: CalendarDate) => format(parseISO(date), 'd MMM yyyy');
+export const formatDate = (date: CalendarDate) => formatAs(date, 'd MMM yyyy');
 /** `1 June 2026` */
-export const formatLongDate = (date: CalendarDate) => format(parseISO(date), 'd MMMM yyyy');
+export const formatLongDate = (date: CalendarDate) => formatAs(date, 'd MMMM yyyy');
 /** `June 2026`, from `2026-06` */
-export const formatMonth = (month: string) => format(parseISO(month), 'MMMM yyyy');
+export const formatMonth = (month: string) => formatAs(month, 'MMMM yyyy');
 
 /** `1–15 Jun 2026`, `26 May – 10 Jun 2026` */
 export function formatRange({ start, end }: DateRange): string {
   if (start === end) return formatDate(end);
   if (monthOf(start) === monthOf(end)) return `${dayOfMonth(start)}–${formatDate(end)}`;
-  return `${yearOf(start) === yearOf(end) ? format(parseISO(start), 'd MMM') : formatDate(start)} – ${formatDate(end)}`;
+  return `${yearOf(start) === yearOf(end) ? formatAs(start, 'd MMM') : formatDate(start)} – ${formatDate(end)}`;
 }
 
 /** `8:05 AM` */
@@ -38,18 +63,20 @@ export const formatTime = (instant: Instant) => formatClock(clockAt(instant));
 export const formatInstant = (instant: Instant) => `${formatDay(dateAt(instant))}, ${formatTime(instant)}`;
 /** `8:00 AM – 5:00 PM`, `24 hours from 7:00 AM` */
 export const formatHours = ({ start, end }: { start: ClockTime; end: ClockTime }) =>
-  start === end ? `24 hours from ${formatClock(start)}` : `${formatClock(start)} – ${formatClock(end)}`;
+  start === end
+    ? t('24 hours from {{time}}', { time: formatClock(start) })
+    : `${formatClock(start)} – ${formatClock(end)}`;
 
 /** `1 h 40 min` */
 export function formatMinutes(minutes: number): string {
   const [hours, rest] = [Math.floor(minutes / 60), minutes % 60];
-  if (!hours) return `${rest} min`;
-  return rest ? `${hours} h ${rest} min` : `${hours} h`;
+  if (!hours) return t('{{minutes}} min', { minutes: rest });
+  return rest ? t('{{hours}} h {{minutes}} min', { hours, minutes: rest }) : t('{{hours}} h', { hours });
 }
 
 export const formatDistance = (metres: number) =>
   metres < 1000 ? `${Math.round(metres)} m` : `${(metres / 1000).toFixed(1)} km`;
 
-/** `1 office`, `1,200 people` */
+/** `1 office`, `1,200 people`. Only in English: what employees read uses `plural`. */
 export const countOf = (count: number, one: string, many = `${one}s`) =>
-  `${count < 1000 ? count : count.toLocaleString('en-US')} ${count === 1 ? one : many}`;
+  `${formatCount(count)} ${count === 1 ? one : many}`;

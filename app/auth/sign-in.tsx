@@ -1,8 +1,11 @@
 import { useState } from 'react';
+import { LanguageSwitch } from '@/components/language-switch';
 import { Button } from '@/components/ui/button';
 import { isBrowser } from '@/lib/device/identity';
 import { findInAppBrowser } from '@/lib/device/in-app-browser';
 import { currentPairing, showKiosk, useKiosk } from '@/lib/kiosk/pairing';
+import { chooseOwnLanguage } from '@/lib/language/choice';
+import { useShownLanguage } from '@/lib/language/shown';
 import { showArea, useSession } from '@/lib/session';
 import { CODE_LIFETIME_MIN } from '@/shared/api/auth';
 import { AuthPage, StepCard } from './auth-page';
@@ -22,6 +25,7 @@ export function SignInScreen() {
   const [step, setStep] = useState<Step>({ name: 'login' });
   const otherSession = useSession(({ sessions }) => sessions.mobile ?? sessions.admin);
   const isKiosk = useKiosk(currentPairing) !== undefined;
+  useShownLanguage();
   const codeAdvice = login.includes('@')
     ? `If ${login} is on file, a code is on its way. It lasts ${CODE_LIFETIME_MIN} minutes.`
     : 'Enter the code that HR or your manager gave you, or the one in your e-mail.';
@@ -58,6 +62,7 @@ export function SignInScreen() {
           <AuthenticatorStep credentials={{ email: login, code: step.mailedCode }} onBack={startAgain} />
         </StepCard>
       )}
+      <LanguageSwitch align="center" onChoose={chooseOwnLanguage} />
       {otherSession && (
         <Button
           kind="quiet"

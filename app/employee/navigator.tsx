@@ -22,21 +22,32 @@ import { RequestsScreen } from './requests/requests';
 import { requestScreens } from './requests/screens';
 import { Header } from './shell/header';
 import { openSubject } from './shell/open-subject';
+import { Reworded } from './shell/reworded';
 import { TabBar } from './shell/tab-bar';
 import { TabScene } from './shell/tab-scene';
 import { timeScreens } from './time/screens';
 import { TimeRecordsScreen } from './time/time-records';
 
 const tabs = createBottomTabNavigator({
-  tabBar: (props) => <TabBar {...props} />,
+  tabBar: (props) => (
+    <Reworded>
+      <TabBar {...props} />
+    </Reworded>
+  ),
   backBehavior: 'history',
   layout: ({ children }) => (
     <>
-      <Header />
+      <Reworded>
+        <Header />
+      </Reworded>
       {children}
     </>
   ),
-  screenLayout: ({ children }) => <TabScene>{children}</TabScene>,
+  screenLayout: ({ children }) => (
+    <TabScene>
+      <Reworded>{children}</Reworded>
+    </TabScene>
+  ),
   screenOptions: { headerShown: false },
   screens: {
     Home: { screen: HomeScreen, linking: 'me', if: useIsEmployed },
@@ -52,7 +63,7 @@ export const stack = createNativeStackNavigator({
   // The tabs' header and bar keep clear of the notch and the home bar by themselves.
   screenLayout: ({ route, children }) => (
     <SafeAreaView edges={route.name === 'Tabs' ? ['left', 'right'] : undefined} style={{ flex: 1 }}>
-      {children}
+      {route.name === 'Tabs' ? children : <Reworded>{children}</Reworded>}
     </SafeAreaView>
   ),
   // Someone who has left keeps only their payslips.

@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { FaceCamera } from '@/app/employee/punch/face-camera';
 import { ObstacleCard } from '@/app/employee/punch/obstacle';
+import { LanguageSwitch } from '@/components/language-switch';
 import { Button } from '@/components/ui/button';
 import { Row, Stack } from '@/components/ui/layout';
 import { Logo } from '@/components/ui/logo';
@@ -14,6 +15,7 @@ import { type KioskVisit, useKioskVisit } from '@/hooks/use-kiosk-visit';
 import { useIsDesktop } from '@/hooks/use-theme';
 import { useParts } from '@/lib/device/parts';
 import type { Pairing } from '@/lib/kiosk/pairing';
+import { chooseKioskLanguage } from '@/lib/language/choice';
 import { ExitButton } from './exit';
 import { KioskStatusCard } from './status-card';
 import { KioskSyncCard } from './sync-card';
@@ -64,6 +66,7 @@ export function KioskClock({ pairing }: { pairing: Pairing }) {
   const status = <KioskStatusCard pairing={pairing} step={flow.step} />;
   const housekeeping = (
     <>
+      <LanguageSwitch align="center" onChoose={chooseKioskLanguage} />
       <KioskSyncCard />
       {pairing.carried && <ExitButton />}
     </>

@@ -2,6 +2,7 @@ import { createStaticNavigation } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useContainerProps } from '@/app/navigation';
 import { currentPairing, hideKiosk, useKiosk } from '@/lib/kiosk/pairing';
+import { useShownLanguage } from '@/lib/language/shown';
 import { KioskClock } from './clock';
 import { ChooseExitPin, useHasAccountToGuard } from './exit';
 import { PairKiosk } from './pair';
@@ -11,6 +12,7 @@ function KioskScreen() {
   const pairing = useKiosk(currentPairing);
   const isLocked = useKiosk(({ exitLock }) => exitLock !== undefined);
   const hasAccount = useHasAccountToGuard();
+  useShownLanguage();
   if (!pairing) return <PairKiosk onCancel={hideKiosk} />;
   if (pairing.revoked) return <RevokedKiosk />;
   return pairing.carried && hasAccount && !isLocked ? <ChooseExitPin /> : <KioskClock pairing={pairing} />;

@@ -3,6 +3,7 @@ import { type Control, type FieldPath, type FieldValues, useController, useFormS
 import { StyleSheet, View } from 'react-native';
 import { useShowField } from '@/hooks/use-shown-fields';
 import { isBrowser } from '@/lib/device/identity';
+import { say } from '@/shared/translate';
 import { Labelled } from './labelled';
 import { ReadOnlyContext } from './submission';
 
@@ -60,7 +61,7 @@ export function Field<Values extends FieldValues, Value>({
   const readOnly = use(ReadOnlyContext);
   const binding = { value: value ?? null, onChange, invalid, focusTarget: isBrowser ? undefined : register };
   return (
-    <Labelled ref={frame} error={error?.message} {...(!labelInside && { label, hint })}>
+    <Labelled ref={frame} error={error?.message && say(error.message)} {...(!labelInside && { label, hint })}>
       {readOnly ? (
         <View role="group" aria-disabled style={styles.untouchable}>
           {children({ ...binding, onChange: () => {} })}

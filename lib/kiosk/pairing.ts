@@ -2,12 +2,14 @@ import { create } from 'zustand';
 import { http, signOut } from '@/lib/api';
 import { identifyDevice } from '@/lib/device/identity';
 import { secrets } from '@/lib/device/secrets';
+import { kioskLanguage } from '@/lib/language/choice';
 import { recordSync } from '@/lib/punch/clock-sync';
 import { serverUrl } from '@/lib/server-address';
 import { storedState } from '@/lib/stored-state';
 import { kioskDeviceApi, type KioskSettings } from '@/shared/api/kiosk-device';
 import { ApiError, hasCode } from '@/shared/contract/api-error';
 import { type Call, createClient } from '@/shared/contract/client';
+import { LANGUAGE_HEADER } from '@/shared/languages';
 
 export interface Pairing extends KioskSettings {
   server: string;
@@ -43,11 +45,13 @@ function amendPairing(token: string, changes: Partial<KioskSettings>) {
   if (JSON.stringify(amended) !== JSON.stringify(pairing)) useKiosk.setState({ pairing: amended });
 }
 
+const clientOf = (token?: string) => createClient(http, () => token, undefined, { [LANGUAGE_HEADER]: kioskLanguage() });
+
 export const callAsKiosk =
   ({ token }: Pairing): Call =>
   async (route, input, file) => {
     try {
-      const reply = await createClient(http, () => token)(route, input, file);
+      const reply = await clientOf(token)(route, input, file);
       useKioskOffline.setState(false);
       return reply;
     } catch (error) {
@@ -75,7 +79,7 @@ export async function checkIn(pairing: Pairing, waiting: number) {
 export async function pairAsKiosk({ code }: { code: string }) {
   const { model, browser } = await identifyDevice();
   const { token, pinKey, settings } = await withClockSync(() =>
-    createClient(http, () => undefined)(kioskDeviceApi.pair, { code, model, browser }),
+    clientOf()(kioskDeviceApi.pair, { code, model, browser }),
   );
   // A device that is left at a door must hold nobody's account.
   if (!settings.carried) signOut();

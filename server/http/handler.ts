@@ -7,6 +7,7 @@ import type { Access } from '@/shared/access';
 import type { RequestType } from '@/shared/api/requests';
 import type { ApiError } from '@/shared/contract/api-error';
 import type { Route } from '@/shared/contract/route';
+import type { Language } from '@/shared/languages';
 import type { CallingKiosk } from './kiosk-tokens';
 
 /** Whoever a token belongs to. */
@@ -31,6 +32,8 @@ export interface Actor {
 export interface RequestContext<R extends Route = Route> extends Context {
   input: z.output<R['input']>;
   actor: R['scope'] extends 'public' | 'kiosk' ? undefined : Actor;
+  /** What the caller reads. A reply's words are put into it with `inLanguage`, and a refusal's by themselves. */
+  language: Language;
   /** Only on a kiosk's route. */
   kiosk: CallingKiosk;
   /** Only on a route with an upload limit. */

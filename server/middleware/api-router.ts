@@ -22,8 +22,10 @@ import {
   type Route,
   takesBody,
 } from '@/shared/contract/route';
+import { inLanguage } from '@/shared/translate';
 import { rateLimits } from './rate-limits';
 import { readBody } from './read-body';
+import { languageOf } from './request-language';
 
 type Authenticate = (context: Context, token: string) => Promise<Actor | undefined>;
 
@@ -112,10 +114,11 @@ export function apiRouter(
       const { fields, file } = takesBody(route)
         ? await readBody(route, request, response)
         : { fields: filledIn(request.query), file: undefined };
-      const input = parseOrRefuse(route.input, { ...fields, ...request.params });
+      const language = languageOf(request);
+      const input = inLanguage(language, () => parseOrRefuse(route.input, { ...fields, ...request.params }));
       const caller = callerOf(route, response.locals);
       const shown = route.scope === 'mobile' && !isWrite(route) ? announcedOnly(context) : context;
-      const scoped = { ...shown, log, input, actor, kiosk, caller, file, audit: () => {} } as RequestContext;
+      const scoped = { ...shown, log, input, language, actor, kiosk, caller, file, audit: () => {} } as RequestContext;
       const wishes = isWrite(route) ? wishesOf(request) : {};
       const { body, replayed } = await runHandler(handler, scoped, wishes, measurer);
       if (replayed) response.set(REPLAYED_HEADER, 'true');

@@ -2,6 +2,8 @@ import type { ErrorRequestHandler, RequestHandler } from 'express';
 import { isDatabaseDown, isLockConflict, isMissingReference, isStillReferenced } from '@/server/db/errors';
 import { loggable, type Logger } from '@/server/services/logger';
 import { ApiError, conflict, notFound } from '@/shared/contract/api-error';
+import { inLanguage } from '@/shared/translate';
+import { languageOf } from './request-language';
 import { routeOf } from './request-log';
 
 function toRefusal(error: unknown, requestId: string): ApiError {
@@ -31,7 +33,8 @@ export const errorHandler =
     const refusal = toRefusal(error, requestId);
     const isOurs = refusal.status >= 500;
     if (isOurs) log.error('A request failed', { requestId, ...routeOf(request), ...loggable(error) });
+    const body = inLanguage(languageOf(request), () => refusal.body);
     // A download that breaks off must not look whole.
     if (response.headersSent) response.destroy();
-    else response.status(refusal.status).json({ ...refusal.body, ...(isOurs && { requestId }) });
+    else response.status(refusal.status).json({ ...body, ...(isOurs && { requestId }) });
   };

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { calendarDate, email, id, oneOf, phone, text } from '@/shared/contract/fields';
 import { nothing, route } from '@/shared/contract/route';
+import { LANGUAGES } from '@/shared/languages';
 import { FREQUENCIES } from '@/shared/pay-calendar';
 import { oneTimeCode } from './auth';
 import { EMPLOYMENT_STATUSES, ROLES } from './employees';
@@ -42,6 +43,8 @@ const profile = z.object({
   faceEnrolled: z.boolean(),
   deviceLimit: z.number(),
   hasLeft: z.boolean(),
+  /** Of their mail. Null until they or their phone choose one. */
+  language: oneOf(LANGUAGES).nullable(),
 });
 
 export const profileApi = {
@@ -61,6 +64,15 @@ export const profileApi = {
     summary: 'Change own contact details. A new e-mail address gets a code, and waits for it',
     input: z.object({ phone: phone.nullish(), address: text(250).nullish(), email: email.nullish() }),
     output: z.object({ emailToConfirm: z.string().nullable() }),
+  }),
+  setLanguage: route({
+    method: 'PUT',
+    path: '/profile/language',
+    scope: 'mobile',
+    summary: 'Choose the language of own mail, and of kiosks',
+    input: z.object({ language: oneOf(LANGUAGES) }),
+    output: nothing,
+    openToLeavers: true,
   }),
   confirmEmail: route({
     method: 'POST',

@@ -1,44 +1,49 @@
 import type { z } from 'zod';
+import { say, translatable, type Words } from '@/shared/translate';
 import type { ErrorBody } from './route';
 
-/** A refusal: thrown by the server's features, and thrown again by the client. Status 0 means that no answer came. */
+/**
+ * A refusal: thrown by the server's features, and thrown again by the client. Status 0 means that no answer came.
+ * Its `body` is worded when it is read, which the server does in the caller's language.
+ */
 export class ApiError extends Error {
   constructor(
     readonly status: number,
     readonly code: string,
-    message: string,
-    readonly extra: Pick<ErrorBody, 'fields' | 'details'> = {},
+    private readonly words: Words,
+    readonly extra: Pick<ErrorBody, 'details'> & { fields?: Record<string, Words> } = {},
   ) {
-    super(message);
+    super(say(words));
   }
 
   get fields() {
-    return this.extra.fields;
+    const { fields } = this.extra;
+    return fields && Object.fromEntries(Object.entries(fields).map(([name, words]) => [name, say(words)]));
   }
 
   get body(): ErrorBody {
-    return { code: this.code, message: this.message, ...this.extra };
+    const { code, fields } = this;
+    const { details } = this.extra;
+    return { code, message: say(this.words), ...(fields && { fields }), ...(details !== undefined && { details }) };
   }
 }
 
 export const hasCode = (error: unknown, code: string): error is ApiError =>
   error instanceof ApiError && error.code === code;
 
-export const invalid = (fields: Record<string, string>) =>
-  new ApiError(
-    422,
-    'invalid',
-    Object.keys(fields).length === 1 ? Object.values(fields).join() : 'Some fields need correcting.',
-    { fields },
-  );
+export function invalid(fields: Record<string, Words>) {
+  const faults = Object.values(fields);
+  const message = faults.length === 1 ? faults[0]! : translatable('Some fields need correcting.');
+  return new ApiError(422, 'invalid', message, { fields });
+}
 /** For a write that is well formed, and could never take effect. */
-export const noEffect = (field: string, message: string) =>
+export const noEffect = (field: string, message: Words) =>
   new ApiError(422, 'no_effect', message, { fields: { [field]: message } });
 export const notFound = (noun: string) =>
   new ApiError(404, 'not_found', `This ${noun} was not found. It may have been deleted.`);
-export const forbidden = (message: string) => new ApiError(403, 'forbidden', message);
+export const forbidden = (message: Words) => new ApiError(403, 'forbidden', message);
 export const notInRole = () => forbidden('Your role doesn’t allow this. An owner can change it.');
-export const conflict = (code: string, message: string, details?: unknown) =>
+export const conflict = (code: string, message: Words, details?: unknown) =>
   new ApiError(409, code, message, { details });
 
 export function parseOrRefuse<Schema extends z.ZodType>(schema: Schema, value: unknown): z.output<Schema> {

@@ -1,5 +1,6 @@
 import { type AxiosInstance, type AxiosRequestConfig, type AxiosResponseTransformer, isAxiosError } from 'axios';
 import { REQUEST_TYPES, REQUEST_TYPES_HEADER } from '@/shared/api/request-kinds';
+import { t } from '@/shared/translate';
 import { ApiError } from './api-error';
 import { KEY_HEADER } from './idempotency';
 import { download, errorBody, type Received, type ReceivedFile, type Route, type Sent, takesBody } from './route';
@@ -49,12 +50,12 @@ export function requestFor(route: Route, input: unknown, file?: Upload): AxiosRe
 export function toApiError(error: unknown): unknown {
   if (!isAxiosError(error)) return error;
   if (!error.response)
-    return new ApiError(0, 'unreachable', 'Can’t reach the server. Check your connection and try again.');
+    return new ApiError(0, 'unreachable', t('Can’t reach the server. Check your connection and try again.'));
   const { status, data } = error.response;
   const body = errorBody.safeParse(data).data;
   return body
     ? new ApiError(status, body.code, body.message, body)
-    : new ApiError(status, 'unexpected', 'The server is not answering properly. Try again in a moment.');
+    : new ApiError(status, 'unexpected', t('The server is not answering properly. Try again in a moment.'));
 }
 
 export function createClient(

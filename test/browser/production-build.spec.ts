@@ -2,6 +2,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { expect } from '@playwright/test';
 import getPort from 'get-port';
 import { startBuiltServer } from '@/dev/server/built-server';
+import { LANGUAGES } from '@/shared/languages';
 import { findTooNew } from '@/test/support/old-browsers';
 import { test } from './fixtures';
 
@@ -15,12 +16,15 @@ test('the production bundles hold nothing from dev/, test/ or bench/', () => {
   expect(ownSources.filter((source) => /(^|\/)(dev|test|bench)\//.test(source))).toEqual([]);
 });
 
-test('no source map is served, and nothing of the admin area loads before it is opened', () => {
+test('no source map is served, and neither the admin area nor a language loads before it is opened', () => {
   expect(readdirSync('dist/web', { recursive: true }).filter((file) => file.includes('.map'))).toEqual([]);
-  for (const file of ['index.html', 'service-worker.js']) {
-    const text = readFileSync(`dist/web/${file}`, 'utf8');
-    expect(text.match(/_expo\/[^"]+|[\w-]+\.css/g)).toEqual([expect.stringMatching(/\/index-\w+\.js$/)]);
-  }
+  const scriptsIn = (file) =>
+    readFileSync(`dist/web/${file}`, 'utf8')
+      .match(/_expo\/[^"]+|[\w-]+\.css/g)
+      .map((address) => address.replace(/^.*\/|-\w+\.js$/g, ''));
+  expect(scriptsIn('index.html')).toEqual(['index']);
+  const translations = Object.keys(LANGUAGES).filter((language) => language !== 'en');
+  expect(scriptsIn('service-worker.js').sort()).toEqual(['index', ...translations].sort());
 });
 
 /** lib/device/built-ins.web.ts adds these. */

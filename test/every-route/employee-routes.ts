@@ -34,6 +34,7 @@ export function employeeRoutes({
     'mediaApi.read': [only('owner', 'approver', 'admin'), { id: request.attachmentUrl.split('/').pop() }],
     'profileApi.get': [plus(self, 'leaver')],
     'profileApi.update': [self, { phone: '0917 123 4567' }],
+    'profileApi.setLanguage': [plus(self, 'leaver'), { language: 'en' }],
     'profileApi.confirmEmail': [{ ...only('owner'), refusals: [403, 422] }, { code: codes.newEmail }],
     'privacyApi.publicNotice': [anyone],
     'privacyApi.notice': [self],

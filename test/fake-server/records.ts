@@ -76,6 +76,7 @@ export function answerFromRecords(on: On, records: ReturnType<typeof newRecords>
   });
   on(enrolmentApi.mine, () => ({ declinedFor: null }));
   on(profileApi.get, (_, session) => ({ id: session.employeeId, email: own(session).email, ...own(session).profile }));
+  on(profileApi.setLanguage, (choice, session) => void Object.assign(own(session).profile, choice));
   on(profileApi.update, ({ email, ...contact }, session) => {
     Object.assign(own(session).profile, contact);
     return { emailToConfirm: email && email !== own(session).email ? email : null };

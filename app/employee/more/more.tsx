@@ -1,5 +1,6 @@
 import Constants from 'expo-constants';
 import { type Destination, useDestinations } from '@/app/employee/shell/use-destinations';
+import { LanguageSwitch } from '@/components/language-switch';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Badge } from '@/components/ui/pill';
@@ -9,7 +10,9 @@ import { Text } from '@/components/ui/text';
 import { useWaitingPunches } from '@/hooks/use-outbox';
 import { signOut } from '@/lib/api';
 import { confirm } from '@/lib/confirm';
+import { chooseOwnLanguage } from '@/lib/language/choice';
 import { countOf } from '@/shared/format';
+import { t } from '@/shared/translate';
 import { KioskLinks } from './kiosk-links';
 
 function Links({ title, to }: { title?: string; to: (Destination | false)[] }) {
@@ -44,6 +47,9 @@ export function MoreScreen() {
   return (
     <Screen eyebrow="Your account" title="More">
       <Links to={[to.profile, to.adminArea]} />
+      <Card title={t('Language')}>
+        <LanguageSwitch onChoose={chooseOwnLanguage} />
+      </Card>
       <Links title="Work" to={[to.announcements, to.fileRequest, to.leave, to.outbox, to.approvals, to.team]} />
       <KioskLinks />
       <Links title="Privacy" to={[to.referencePhoto, to.privacyNotice, to.myData]} />

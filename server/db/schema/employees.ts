@@ -14,6 +14,7 @@ import {
 } from '@/server/db/columns';
 import { storedRestDays } from '@/server/db/stored/schedules';
 import type { EmployeeFields, RateKind } from '@/shared/api/employees';
+import type { Language } from '@/shared/languages';
 import { offices } from './offices';
 import { payGroups } from './pay-groups';
 import { shifts } from './shifts';
@@ -54,6 +55,8 @@ export const employees = mysqlTable(
     deviceLimit: int().notNull().default(1),
     faceEnrolled: flag(),
     invitedOn: calendarDate(),
+    /** Of their mail, and of a kiosk that recognises them. Null until they or their phone choose one. */
+    language: code<Language>(),
   },
   (table) => [
     index('employees_by_name').on(table.archived, table.lastName, table.firstName),

@@ -1,3 +1,5 @@
+import { eq } from 'drizzle-orm';
+import { employees } from '@/server/db/schema/employees';
 import { storeEmail } from '@/server/features/accounts/assists';
 import { acceptCode, hasTooManyCodes, issueCode, spendCode } from '@/server/features/accounts/codes';
 import { referenceOf } from '@/server/features/accounts/waiting-assists';
@@ -18,6 +20,7 @@ import { CODE_LIFETIME_MIN } from '@/shared/api/auth';
 import { profileApi } from '@/shared/api/profile';
 import { isClearedFor } from '@/shared/clearance';
 import { invalid } from '@/shared/contract/api-error';
+import { t } from '@/shared/translate';
 
 const NO_NUMBERS = { sss: null, tin: null, philhealth: null, hdmf: null, taxStatus: null };
 
@@ -58,7 +61,9 @@ export const profile: Feature = {
       if (!isClearedFor('pay', context.actor.assist))
         throw invalid({ email: 'You can change your address once someone in payroll has confirmed your sign-in.' });
       if (await hasTooManyCodes(context, employee.id, 'new_email'))
-        throw invalid({ email: `Too many codes were sent. Try again in ${CODE_LIFETIME_MIN} minutes.` });
+        throw invalid({
+          email: () => t('Too many codes were sent. Try again in {{minutes}} minutes.', { minutes: CODE_LIFETIME_MIN }),
+        });
       const code = await issueCode(context, { employeeId: employee.id, purpose: 'new_email', newEmail: email });
       await sendCodeMail(context, {
         to: email,
@@ -66,6 +71,11 @@ export const profile: Feature = {
         text: `Enter ${code} in Tapat to sign in with this address from now on. The code lasts ${CODE_LIFETIME_MIN} minutes.`,
       });
       return { emailToConfirm: email };
+    }),
+
+    // No form has this column, so it leaves the record's version alone.
+    handle(profileApi.setLanguage, async ({ db, actor, input }) => {
+      await db.update(employees).set(input).where(eq(employees.id, actor.employeeId));
     }),
 
     handle(profileApi.confirmEmail, async (context) => {

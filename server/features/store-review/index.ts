@@ -47,6 +47,7 @@ const PROFILE = {
   awaitsOwner: false,
   hasLeft: false,
   unconfirmed: null,
+  language: null,
   ...{ phone: null, address: null, birthDate: null },
   ...{ employerName: null, department: null, position: null, separatedOn: null },
   ...{ payFrequency: null, taxStatus: null, chartingType: null },
