@@ -302,9 +302,15 @@ function payRoutes({ owner: { id: employeeId }, newHire, spare, draft, loan, pay
     'payItemApi.people': [seePay, { id: spare.payItem.id }],
     'payItemApi.ofEmployee': [seePay, { id: employeeId }],
     'ownAmountApi.set': [payroll, { id: spare.payItem.id, employeeId, from: '2026-08-16', amount: 90_00 }],
-    'ownAmountApi.remove': [payroll, { id: spare.payItem.id, employeeId, from: '2026-08-01' }],
+    'ownAmountApi.remove': [
+      payroll,
+      { id: spare.payItem.id, employeeId: spare.earning.employeeId, from: '2026-08-01' },
+    ],
     'quantityApi.sheet': [seePay, { id: spare.payItem.id, payGroupId: payGroup.id, date: '2026-08-01' }],
-    'quantityApi.set': [payroll, { id: spare.payItem.id, entries: [{ employeeId, date: '2026-08-03', quantity: 4 }] }],
+    'quantityApi.set': [
+      payroll,
+      { id: spare.payItem.id, entries: [{ employeeId: spare.earning.employeeId, date: '2026-08-03', quantity: 4 }] },
+    ],
     'earningApi.payslips': [seePay, { id: spare.earning.id }],
     ...records('serviceChargeApi', [anyReach(seePay), anyReach(payroll)], spare.serviceCharge, {
       start: '2026-05-10',
