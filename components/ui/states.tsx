@@ -76,7 +76,11 @@ export function QueryView<Data>({ query, children }: { query: Readable<Data>; ch
     if (hasCode(error, 'unconfirmed_sign_in'))
       return <EmptyState icon="lock-closed" color="gold" title="Closed for now" message={error.message} />;
     if (hasCode(error, 'forbidden'))
-      return <EmptyState icon="lock-closed" color="gold" title="Not open to you" message={error.message} />;
+      return (
+        <EmptyState icon="lock-closed" color="gold" title="Not open to you" message={error.message}>
+          {retry}
+        </EmptyState>
+      );
     if (hasCode(error, 'not_found'))
       return <EmptyState icon="file-tray" color="blue" title="Nothing to show" message={error.message} />;
     return (

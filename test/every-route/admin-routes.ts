@@ -238,22 +238,24 @@ function timeRoutes({ owner: { id }, spare, office, shift, request, vacation, ..
 
 function terminalRoutes({ terminal, office, draft }) {
   const fields = { officeId: office.id, name: 'Back door', serial: 'CKJ002' };
+  const atTheirOffices = anyReach(timekeepers, { but: 'offices' });
+  const ofWholeOffice = forEveryone(timekeepers, { or: 'offices' });
   const day = { ...terminal, start: '2026-06-18', end: '2026-06-18' };
   return {
-    'terminalApi.list': [hr],
-    'terminalApi.callers': [hr],
-    'terminalApi.get': [hr, terminal],
-    'terminalApi.approve': [hr, fields],
-    'terminalApi.update': [hr, { ...terminal, ...fields }],
-    'terminalApi.renew': [hr, terminal],
-    'terminalApi.revoke': [hr, terminal],
-    'terminalApi.askForHistory': [hr, day],
-    'terminalApi.setClock': [hr, terminal],
-    'terminalApi.ignoreNumber': [hr, { ...terminal, terminalNo: '99', ignored: true }],
-    'terminalApi.ofRun': [hr, { id: draft.id }],
-    'heldTapApi.list': [hr, { ...day, hold: 'late' }],
-    'heldTapApi.accept': [hr, { ...day, hold: 'late', taps: 2 }],
-    'heldTapApi.discard': [hr, { ...day, hold: 'late', taps: 2 }],
+    'terminalApi.list': [atTheirOffices],
+    'terminalApi.callers': [timekeepers],
+    'terminalApi.get': [atTheirOffices, terminal],
+    'terminalApi.approve': [forEveryone(timekeepers), fields],
+    'terminalApi.update': [forEveryone(timekeepers), { ...terminal, ...fields }],
+    'terminalApi.renew': [forEveryone(timekeepers), terminal],
+    'terminalApi.revoke': [ofWholeOffice, terminal],
+    'terminalApi.askForHistory': [ofWholeOffice, day],
+    'terminalApi.setClock': [ofWholeOffice, terminal],
+    'terminalApi.ignoreNumber': [ofWholeOffice, { ...terminal, terminalNo: '99', ignored: true }],
+    'terminalApi.ofRun': [seePay, { id: draft.id }],
+    'heldTapApi.list': [timekeepers, { ...day, hold: 'late' }],
+    'heldTapApi.accept': [timekeepers, { ...day, hold: 'late', taps: 2 }],
+    'heldTapApi.discard': [timekeepers, { ...day, hold: 'late', taps: 2 }],
   };
 }
 

@@ -65,7 +65,8 @@ function filesOf({ owner, draft, payslip: { employerId, payPeriodId } }) {
     employee: { employeeId: owner.id },
   };
   return Object.entries(REPORTS).flatMap(([report, { covers, formats, narrows }]) => {
-    const choice = { report, ...covered[covers] };
+    // Two days keep time records short, but costs go by whole runs.
+    const choice = { report, ...covered[covers], ...(report === 'labour_cost' && { end: '2026-06-30' }) };
     return [
       call('reportApi.preview', choice),
       ...formats.map((format) => call('reportApi.download', { ...choice, format })),
