@@ -266,3 +266,20 @@ test('several files are saved and erased together, and only by their uploader', 
   expect(await storedPunches()).toMatchObject(['in', 'out'].map((type) => ({ type, typeInferred: false })));
   expect(await server.context.db.$count(importParts, eq(importParts.fileId, moreFiles[0]))).toBe(0);
 });
+
+test('a name out of reach is like nobody’s, and its match can’t be taken', async () => {
+  const { hr, hire, appoint, choices } = await setUp();
+  const own = await hire({ department: 'Sales' });
+  const lia = await hire({ firstName: 'Lia', lastName: 'Ramos' });
+  const { asStaff } = await appoint({ role: 'timekeeper', reach: 'departments', within: ['Sales'] });
+  const match = (call, employeeId) =>
+    call(loggedNameApi.match, { officeId: choices.officeId, matches: [{ written: 'Lai', employeeId }] });
+  await expect(match(asStaff, lia.id)).rejects.toMatchObject({ status: 404 });
+  await match(hr, lia.id);
+  await expect(match(asStaff, own.id)).rejects.toMatchObject({ status: 422 });
+  const book = 'Name,Time\nLia Ramos,2026-06-01 17:00\nLai,2026-06-02 17:00';
+  expect(await previewOf(asStaff, 'punches', book, choices)).toMatchObject({
+    changes: { total: 0 },
+    loggedNames: [{ written: 'Lia Ramos', likely: null, person: null }],
+  });
+});

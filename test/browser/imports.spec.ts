@@ -1,7 +1,8 @@
 import { expect } from '@playwright/test';
 import { importFile } from '@/dev/company/files';
 import { deductionApi } from '@/shared/api/deductions';
-import { setUpCompany } from '@/test/support/company';
+import { timeRecordApi } from '@/shared/api/time-records';
+import { manila, setUpCompany } from '@/test/support/company';
 import { press, see, signIn, test, upload } from './fixtures';
 
 test('a corrected loan under a married name is settled on screen, seen in pesos, and saved once', async ({
@@ -31,4 +32,33 @@ test('a corrected loan under a married name is settled on screen, seen in pesos,
   await press(page, 'Import');
   await see(page, 'Imported');
   expect((await hr(deductionApi.list, {})).rows).toMatchObject([{ principal: 9000_00 }]);
+});
+
+test('files of entries and exits are imported together, once HR has said whose a nickname is', async ({
+  server,
+  openDevice,
+}) => {
+  const { hr, hire, admin, office } = await setUpCompany(server);
+  const { id } = await hire({ firstName: 'Tomas', lastName: 'Uy' });
+  server.clock.set(manila('2026-06-02 09:00'));
+  const page = await openDevice();
+  await signIn(page, server, admin.email);
+  await page.waitForURL(/\/hr/);
+  const choices = JSON.stringify({ officeId: office.id, start: '2026-06-01', end: '2026-06-15' });
+  await page.goto(`/hr/imports/punches?${new URLSearchParams({ choices })}`);
+
+  const fileOf = (name, time) => ({
+    name,
+    mimeType: 'text/csv',
+    buffer: Buffer.from(`Name,Date,Time\nTomas,June 1,${time}`),
+  });
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(page, 'Choose a file')]);
+  await chooser.setFiles([fileOf('Parañaque entry.csv', '8:20 AM'), fileOf('Parañaque exit.csv', '5:00 PM')]);
+  await see(page, 'Parañaque entry.csv and 1 more file');
+  await press(page, 'Match 1 as suggested');
+  await see(page, 'Names that you matched');
+  await press(page, 'Import');
+  await see(page, 'Imported');
+  const { days } = await hr(timeRecordApi.ofEmployee, { id });
+  expect(days[0]).toMatchObject({ date: '2026-06-01', regularMin: 460, lateMin: 20 });
 });

@@ -48,6 +48,15 @@ test('hours in decimals are not taken for minutes', async () => {
   expect(await read(logbook('2026-06-03,8.25,17.5'))).toMatchObject({ days: [], said: saying(/with a colon/) });
 });
 
+test('hours worked and schedules are not punches', async () => {
+  for (const file of [
+    'Name,Date,Hours worked\nLia Ramos,2026-06-03,8:00',
+    'Name,Date,Shift start,Shift end\nLia Ramos,2026-06-03,8:00,17:00',
+    'June 2026\nName,1,2,3\nLia Ramos,8:00,8:00,7:30',
+  ])
+    expect(await read(file)).toMatchObject({ days: [], said: saying(/No line of this file is a punch/) });
+});
+
 test('day-first or month-first is proven by the title or a weekday, or else asked', async () => {
   const unclear = logbook('03/06/2026,8:00,17:00');
   const days = ['Lia 06-03 08:00in 17:00out'];

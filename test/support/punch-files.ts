@@ -119,6 +119,15 @@ export const LAYOUTS = {
     'Name,Date,Time In,Time Out,Break In,Break Out\nLia Ramos,2026-06-03,7:49 AM,5:06 PM,12:00 NN,1:00 PM',
     ['Lia Ramos 06-03 07:49in 12:00out 13:00in 17:06out'],
   ],
+  'columns in reverse': ['Out,In,Date,Emp No\n17:06,7:49,2026-06-03,20 001', ['#20001 06-03 07:49in 17:06out']],
+  'both ins before both outs': [
+    'Name,Date,Time In,,Time Out,\n,,AM,PM,AM,PM\nLia Ramos,2026-06-03,7:49,1:00,12:00,5:06',
+    ['Lia Ramos 06-03 07:49in 12:00out 13:00in 17:06out'],
+  ],
+  'one heading over all of a day’s taps': [
+    'Name,Date,Punches,,,Hours\nLia Ramos,2026-06-03,7:49,12:00,17:06,8:00',
+    ['Lia Ramos 06-03 07:49 12:00 17:06'],
+  ],
   'a page for each date': [
     `No.,Name,Time In,Signature,Time Out
      "June 3, 2026"

@@ -29,13 +29,19 @@ export async function loadWhoseTaps(context: Context, officeId: string) {
   async function unmatchedAmong(taps: Tap[]) {
     const taken = new Set(holders.values());
     const likelyHolder = holderFinder(people.filter((person) => person.isInReach && !taken.has(person)));
+    // A whole name may have a second number, as on a new terminal. A first name alone is likelier a newcomer's.
+    function bearerOf(name: string | undefined) {
+      if (!name) return null;
+      const { person, likely } = whose({ name });
+      return (person?.isInReach ? person : taken.has(likely) ? null : likely) ?? null;
+    }
     const numbered = taps.filter((tap) => !whose(tap.person).written);
     const commonest = [...groupBy(numbered, ({ person }) => person.terminalNo!)]
       .sort(([, a], [, b]) => b.length - a.length)
       .slice(0, MOST_MATCHES);
     return mapInTurns(commonest, ([terminalNo, own]) => {
       const { name } = own.at(-1)!.person;
-      return { terminalNo, name, lines: own.length, likely: likelyHolder(terminalNo, name) };
+      return { terminalNo, name, lines: own.length, likely: likelyHolder(terminalNo, name) ?? bearerOf(name) };
     });
   }
 

@@ -8,6 +8,7 @@ import {
   halfOf,
   type Heading,
   headingOf,
+  isOfHoursOrShift,
   isPersonField,
   isTimeField,
   keyOfWord,
@@ -22,6 +23,7 @@ type Row = readonly Cell[];
 export interface Column extends Omit<Heading, 'field'> {
   index: number;
   header: string;
+  hasHeader: boolean;
   field: PunchField | null;
   half?: Half;
   /** Its filled cells in the first rows that have times. */
@@ -77,6 +79,7 @@ function headedColumns(above: Row[], headers: Row, body: Row[]): Column[] {
   return Array.from({ length: width }, (_, index) => {
     const header =
       own[index] ??
+      (halfOf(below[index]) && own[index - 1]) ??
       [...above, below].map((cells) => cells[index]).findLast((cell) => headingOf(cell) && !/:/.test(textOf(cell)));
     const part = headingOf(`${textOf(below[index]).replace(/ ?name$/i, '')} name`)?.field;
     const heading: Heading | undefined =
@@ -87,6 +90,7 @@ function headedColumns(above: Row[], headers: Row, body: Row[]): Column[] {
       ...heading,
       index,
       header: quoted(textOf(header)) || `Column ${columnLetter(index)}`,
+      hasHeader: Boolean(header),
       field: heading?.field ?? null,
       isLoose: heading?.isLoose || /sched|official|planned|required/i.test(textOf(group)),
       half: halfOf(header) ?? halfOf(group) ?? halfOf(below[index]),
@@ -120,7 +124,13 @@ function settleTimes(columns: Column[]) {
   const seriesOf = ({ header }: Column) => header.replace(/\d/g, '');
   for (const column of headed)
     if (!first || seriesOf(column) !== seriesOf(first)) column.field = /^punch$/i.test(column.header) ? 'key' : null;
-  if (first) return;
+  if (first) {
+    // One heading may be merged over all of a day's times.
+    const after = columns.slice(first.index + 1);
+    const next = after.findIndex(({ hasHeader }) => hasHeader);
+    const unheaded = next < 0 ? after : after.slice(0, next);
+    return setField(unheaded.filter((column) => timed.includes(column)), 'time');
+  }
   const halves = timed.filter(({ half, field }) => half || field === 'key');
   setField(halves.length ? halves : timed.filter(({ values }) => mostly(values, isDatedTime)).slice(0, 1), 'time');
 }
@@ -180,8 +190,10 @@ function settlePeople(columns: Column[], body: Row[]) {
 function guessTheRest(columns: Column[], body: Row[]) {
   const unused = (holds: (value: Filled) => unknown) =>
     withField(columns, null).filter(({ values }) => mostly(values, holds));
-  const timed = unused(showsTime);
+  const timed = unused(showsTime).filter(({ header }) => !isOfHoursOrShift(header));
   if (timed.length <= 2 && !columns.some(({ field }) => isTimeField(field))) setField(timed, 'time');
+  // An attlog.dat that was saved as a workbook has its state in the fourth of six columns.
+  if (columns.length === 6 && columns[1]!.field === 'time' && !columns[3]!.hasHeader) columns[3]!.field ??= 'key';
   settleKey(columns);
   if (!withField(columns, 'terminalNo', 'employeeNo').length) {
     const numbers = unused((value) => /^[\w-]*\d$/.test(textOf(value))).filter(
@@ -230,6 +242,11 @@ export const personColumnsOf = (columns: Column[]) => columns.filter(({ field })
 export function timeColumnsOf(columns: Column[]) {
   const all = columns.filter(({ field }) => isTimeField(field));
   const duty = all.filter(({ isBreak }) => !isBreak);
-  const [first, ...rest] = [...duty.filter(({ half }) => half === 'am'), ...duty.filter(({ half }) => half !== 'am')];
+  if (duty[0]?.field === 'out' && duty.at(-1)!.field === 'in') duty.reverse();
+  const byHalf = [...duty.filter(({ half }) => half === 'am'), ...duty.filter(({ half }) => half !== 'am')];
+  const ins = withField(byHalf, 'in');
+  const outs = withField(byHalf, 'out');
+  const isPaired = ins.length === outs.length && ins.length * 2 === duty.length;
+  const [first, ...rest] = isPaired ? ins.flatMap((column, position) => [column, outs[position]!]) : byHalf;
   return first ? [first, ...all.filter(({ isBreak }) => isBreak), ...rest] : all;
 }

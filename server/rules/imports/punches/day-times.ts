@@ -2,7 +2,7 @@ import { type Read, Unreadable } from '@/server/rules/imports/cells';
 import type { WrittenDay, WrittenTime } from './written-days';
 import { DAY_S, HOUR_S } from './written-times';
 
-export const HALF_DAY_S = DAY_S / 2;
+const HALF_DAY_S = DAY_S / 2;
 /** Overtime's in can be written a little before the day's out. */
 const OUT_OF_ORDER_S = HOUR_S;
 const LONGEST_LIKELY_STAY_S = 16 * HOUR_S;

@@ -3,7 +3,7 @@ import { columnLetter } from '@/server/rules/imports/headers';
 import type { PunchType } from '@/shared/api/punches';
 import type { Weekday } from '@/shared/calendar';
 import { Captions, isFootOrHead, type Titles } from './captions';
-import { type Half, halfOf, headingOf, isPersonField, keyOfWord, type PersonField } from './headings';
+import { type Half, halfOf, headingOf, isOfHoursOrShift, isPersonField, keyOfWord, type PersonField } from './headings';
 import { dateIn, weekdayIn, type WrittenDate } from './written-dates';
 import { type Found, timesOf, type WrittenDay } from './written-days';
 import { personOf } from './written-people';
@@ -20,8 +20,6 @@ interface DayColumns {
 const FEWEST_DAYS = 3;
 /** A long weekend may have no columns. */
 const LONGEST_STEP = 4;
-const NOT_PUNCHES =
-  /^(total|duration|late|tardi|early|under ?time|over ?time$|ot$|ut$|(work(ed|ing)?|reg(ular)?|ot) ?(hours|hrs|time)|hours|hrs|shift$|sched|break$)/i;
 
 function areConsecutive(days: number[]) {
   const steps = days.slice(1).map((day, index) => (day <= LONGEST_STEP && days[index]! > 25 ? 1 : day - days[index]!));
@@ -138,7 +136,7 @@ export function* readDaysAcross(rows: readonly Row[], titles: Titles) {
       block = { person, written, days: new Map() };
     const isDatedByExcel =
       person && cells.slice(grid.firstDay).some((cell) => cell instanceof Date) && !lead.some(isFootOrHead);
-    if (!(isRecord || isDatedByExcel) || (!keyCell && labels.some((cell) => NOT_PUNCHES.test(textOf(cell))))) continue;
+    if (!(isRecord || isDatedByExcel) || (!keyCell && labels.some(isOfHoursOrShift))) continue;
 
     for (const day of grid.days)
       for (const { index: column, pressed, half } of day.columns) {

@@ -4,7 +4,7 @@ import { keyOfWord } from './headings';
 import { askAboutDoor } from './questions';
 import type { Tap } from './taps';
 
-export interface FileOfTaps {
+interface FileOfTaps {
   name: string;
   taps: Tap[];
   /** Its directions are in a column of keys, which many terminals fill with one value. */

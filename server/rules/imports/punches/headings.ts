@@ -1,7 +1,7 @@
 import { type Cell, squashed } from '@/server/rules/imports/cells';
 import type { PunchType } from '@/shared/api/punches';
 
-export const PERSON_FIELDS = {
+const PERSON_FIELDS = {
   terminalNo: 'Terminal number',
   employeeNo: 'Employee number',
   name: 'Name',
@@ -100,6 +100,12 @@ export function halfOf(cell: Cell | undefined): Half | undefined {
   if (/^am|am$|morning|beforenoon|forenoon|umaga/.test(letters)) return 'am';
   return /^pm|pm$|afternoon|hapon/.test(letters) ? 'pm' : undefined;
 }
+
+/** What stands under such a heading looks like a time of day, and is no punch. */
+export const isOfHoursOrShift = (cell: Cell | undefined) =>
+  /^(total|duration|late|tardi|early|undertime|sched)|^(overtime|ot|ut|break|worktime|shift(start|end)?)$|hours|hrs/.test(
+    lettersOf(cell),
+  );
 
 /** `C/In`, `Check-out`, `DutyOn`, `I` and the like. */
 export function keyOfWord(cell: Cell | undefined): PunchType | null {

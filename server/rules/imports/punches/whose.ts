@@ -10,7 +10,7 @@ type Listed = Named & { employeeNo: string; isInReach: boolean };
 /** Among more bearers of a name than this, a guess helps nobody. */
 const MOST_NAMESAKES = 20;
 
-export interface Whose<Person> {
+interface Whose<Person> {
   person?: Person;
   /** The number and name that only HR can give to someone, or has. Not set for a terminal number that is nobody's. */
   written?: string;

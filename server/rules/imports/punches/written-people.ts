@@ -14,10 +14,11 @@ export type PersonCells = Partial<Record<PersonField, Cell>>;
 const LONGEST_NAME = 120;
 const NUMBER_BESIDE_NAME = /^([\w-]*\d)(?:\W+|$)|\(([\w-]*\d)\)$/;
 
-const numberIn = (cell: Cell | undefined) =>
-  cell === null || cell === undefined
-    ? undefined
-    : readIdentifier(typeof cell === 'string' ? cell.slice(0, LONGEST_NAME) : cell);
+function numberIn(cell: Cell | undefined) {
+  if (cell === null || cell === undefined) return undefined;
+  if (typeof cell !== 'string') return readIdentifier(cell);
+  return readIdentifier(/^\d{1,3}( \d{3})+$/.test(cell) ? cell.replaceAll(' ', '') : cell.slice(0, LONGEST_NAME));
+}
 
 export function personOf(cells: PersonCells): Read<WrittenPerson> | undefined {
   const user = numberIn(cells.terminalNo);
