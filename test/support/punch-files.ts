@@ -125,7 +125,7 @@ export const LAYOUTS = {
     ['Lia Ramos 06-03 07:49in 12:00out 13:00in 17:06out'],
   ],
   'one heading over all of a day’s taps': [
-    'Name,Date,Punches,,,Hours\nLia Ramos,2026-06-03,7:49,12:00,17:06,8:00',
+    'Name,Date,Punches,,,Hours\n1. Lia Ramos,2026-06-03,7:49,12:00,17:06,8:00',
     ['Lia Ramos 06-03 07:49 12:00 17:06'],
   ],
   'a page for each date': [

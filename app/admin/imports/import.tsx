@@ -27,7 +27,9 @@ function whyNotYet({ preview: { data, isFetching, error } }: ImportFile) {
   if (isFetching) return 'Checking the file…';
   if (!data || error) return 'The file could not be checked.';
   if (data.problems.total) return `Settle ${countOf(data.problems.total, 'problem')} first.`;
-  return data.changes.total ? undefined : 'This file has nothing new.';
+  if (data.changes.total) return undefined;
+  const hasStrangers = data.unmatched.length > 0 || data.loggedNames.some(({ person }) => !person);
+  return hasStrangers ? 'Nothing is new until you match its people.' : 'This file has nothing new.';
 }
 
 function readinessOf({ preview: { data } }: ImportFile) {

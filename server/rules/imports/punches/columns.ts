@@ -129,7 +129,10 @@ function settleTimes(columns: Column[]) {
     const after = columns.slice(first.index + 1);
     const next = after.findIndex(({ hasHeader }) => hasHeader);
     const unheaded = next < 0 ? after : after.slice(0, next);
-    return setField(unheaded.filter((column) => timed.includes(column)), 'time');
+    return setField(
+      unheaded.filter((column) => timed.includes(column)),
+      'time',
+    );
   }
   const halves = timed.filter(({ half, field }) => half || field === 'key');
   setField(halves.length ? halves : timed.filter(({ values }) => mostly(values, isDatedTime)).slice(0, 1), 'time');

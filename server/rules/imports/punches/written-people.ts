@@ -12,6 +12,7 @@ export interface WrittenPerson {
 export type PersonCells = Partial<Record<PersonField, Cell>>;
 
 const LONGEST_NAME = 120;
+const PLACE_IN_LIST = /^\d{1,3}[.)] ?(?=\p{L})/u;
 const NUMBER_BESIDE_NAME = /^([\w-]*\d)(?:\W+|$)|\(([\w-]*\d)\)$/;
 
 function numberIn(cell: Cell | undefined) {
@@ -28,7 +29,14 @@ export function personOf(cells: PersonCells): Read<WrittenPerson> | undefined {
 
   // Beside a column for one part, “Name” holds the other.
   const parts = cells.lastName ? [cells.lastName, cells.firstName ?? cells.name] : [cells.name, cells.firstName];
-  const written = parts.filter(Boolean).map(textOf).join(', ').replaceAll('_', ' ').trim().slice(0, LONGEST_NAME);
+  const written = parts
+    .filter(Boolean)
+    .map(textOf)
+    .join(', ')
+    .replaceAll('_', ' ')
+    .replace(PLACE_IN_LIST, '')
+    .trim()
+    .slice(0, LONGEST_NAME);
   const [, before, after] = NUMBER_BESIDE_NAME.exec(written) ?? [];
   const name = written.replace(NUMBER_BESIDE_NAME, '').trim();
   const terminalNo = terminalNumber.safeParse(user).data;
