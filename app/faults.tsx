@@ -5,6 +5,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { Button } from '@/components/ui/button';
 import { type Emptiness, EmptyState } from '@/components/ui/states';
 import { reportCrash } from '@/lib/device/crash-reports';
+import { t } from '@/shared/translate';
 
 function WholeScreen(fault: Emptiness & { children: ReactNode }) {
   return (
@@ -20,11 +21,11 @@ export function KeychainLocked({ onRetry, onGiveUp }: { onRetry: () => void; onG
   return (
     <WholeScreen
       icon="lock-closed"
-      title="Your sign-in can’t be read yet"
-      message="This phone’s secure storage didn’t answer. Nothing is lost. Unlock the phone and try again."
+      title={t('Your sign-in can’t be read yet')}
+      message={t('This phone’s secure storage didn’t answer. Nothing is lost. Unlock the phone and try again.')}
     >
-      <Button icon="refresh" label="Try again" onPress={onRetry} />
-      <Button kind="quiet" label="Sign in with a new code" onPress={onGiveUp} />
+      <Button icon="refresh" label={t('Try again')} onPress={onRetry} />
+      <Button kind="quiet" label={t('Sign in with a new code')} onPress={onGiveUp} />
     </WholeScreen>
   );
 }
@@ -43,10 +44,10 @@ export class FaultBoundary extends Component<{ children: ReactNode }> {
     return (
       <WholeScreen
         icon="warning"
-        title="This screen didn’t load"
-        message="What you had saved is safe. Check your connection, and reload."
+        title={t('This screen didn’t load')}
+        message={t('What you had saved is safe. Check your connection, and reload.')}
       >
-        <Button icon="refresh" label="Reload" onPress={reloadAppAsync} />
+        <Button icon="refresh" label={t('Reload')} onPress={reloadAppAsync} />
       </WholeScreen>
     );
   }

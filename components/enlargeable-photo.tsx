@@ -4,6 +4,7 @@ import { Button } from '@/components/ui/button';
 import { Dialog } from '@/components/ui/dialog';
 import { Touchable } from '@/components/ui/touchable';
 import { radius } from '@/constants/theme';
+import { t } from '@/shared/translate';
 import { StoredPhoto } from './stored-photo';
 
 type Props = Pick<ComponentProps<typeof StoredPhoto>, 'url' | 'label' | 'style' | 'whole'>;
@@ -28,14 +29,14 @@ function EnlargedPhoto({ url, label, onClose }: Pick<Props, 'url' | 'label'> & {
           <Button
             {...zoomButton}
             icon="remove"
-            label="Zoom out"
+            label={t('Zoom out')}
             disabled={zoom === 1}
             onPress={() => setZoom(zoom / 2)}
           />
           <Button
             {...zoomButton}
             icon="add"
-            label="Zoom in"
+            label={t('Zoom in')}
             disabled={zoom === MOST_ZOOM}
             onPress={() => setZoom(zoom * 2)}
           />
@@ -60,7 +61,11 @@ export function EnlargeablePhoto(photo: Props) {
   const [open, setOpen] = useState(false);
   return (
     <>
-      <Touchable aria-label="Enlarge the photo" style={{ borderRadius: radius.control }} onPress={() => setOpen(true)}>
+      <Touchable
+        aria-label={t('Enlarge the photo')}
+        style={{ borderRadius: radius.control }}
+        onPress={() => setOpen(true)}
+      >
         <StoredPhoto {...photo} />
       </Touchable>
       {open && <EnlargedPhoto url={photo.url} label={photo.label} onClose={() => setOpen(false)} />}

@@ -1,5 +1,5 @@
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 import { discardCopy } from '@/lib/device/files';
 import { isBrowser } from '@/lib/device/identity';
 import { useParts } from '@/lib/device/parts';
@@ -7,11 +7,13 @@ import type { Locator, Shot } from '@/lib/device/sensors';
 import { attendedIds, kioskOutbox, syncKiosk } from '@/lib/kiosk/outbox';
 import { callAsKiosk, type Pairing } from '@/lib/kiosk/pairing';
 import { askWhoItIs, beginVisit, punchAtKiosk, type Visit, withPin } from '@/lib/kiosk/visit';
+import { useVisitorsLanguage } from '@/lib/language/choice';
 import { showError } from '@/lib/notices';
 import type { TurnSide } from '@/shared/api/face-check';
 import { type KioskAnswer, kioskDeviceApi, type KnownPerson } from '@/shared/api/kiosk-device';
 import type { PunchType } from '@/shared/api/punches';
 import type { KioskProblem } from '@/shared/kiosk-wording';
+import { languageTagged } from '@/shared/languages';
 import { checkPlace } from '@/shared/punch-place';
 import type { Obstacle } from './use-punch-flow';
 
@@ -65,7 +67,8 @@ async function lookUp(locator: Locator, pairing: Pairing, soFar: Visit): Promise
   ]);
   if (typeof fix === 'string') return { name: 'blocked', visit: soFar, obstacle: `location_${fix}` };
   const employeeNo = answer?.person?.employeeNo ?? soFar.employeeNo;
-  const visit = { ...soFar, fix, employeeNo, selfieId: answer?.selfieId };
+  const language = languageTagged(answer?.person?.language);
+  const visit = { ...soFar, fix, employeeNo, language, selfieId: answer?.selfieId };
   const placeRefusal = fix && checkPlace(fix, [pairing.office], isBrowser).refusal;
   if (placeRefusal) return { name: 'refused', visit, problem: placeRefusal };
   if (!answer) return employeeNo ? { name: 'choose', visit } : { name: 'number', visit, why: 'offline' };
@@ -122,6 +125,12 @@ export function useKioskVisit(pairing: Pairing) {
   }, [step, busy]);
   useEffect(() => () => attendedIds.clear(), []);
 
+  const { id: visitId, language } = step?.visit ?? {};
+  useLayoutEffect(() => {
+    useVisitorsLanguage.setState({ language });
+    return () => useVisitorsLanguage.setState({ language: undefined });
+  }, [visitId, language]);
+
   const identify = (visit: Visit) => advance(() => lookUp(locator, pairing, visit));
   const send = (visit: Punched) => advance(() => punch(pairing, visit));
 
@@ -144,7 +153,8 @@ export function useKioskVisit(pairing: Pairing) {
       if (step.why === 'pin') return setStep({ name: 'pin', visit });
       return step.why === 'hr' ? setStep({ name: 'choose', visit }) : identify(visit);
     },
-    deny: (visit: Visit) => setStep({ name: 'number', visit, why: visit.sealedPin ? 'pin' : 'wrong' }),
+    deny: (visit: Visit) =>
+      setStep({ name: 'number', visit: { ...visit, language: undefined }, why: visit.sealedPin ? 'pin' : 'wrong' }),
     givePin: (visit: Visit, pin: string) => identify(withPin(pairing, visit, pin)),
     send,
     sendToHr({ type, ...visit }: Visit) {

@@ -15,6 +15,7 @@ import type { HeadTurn } from '@/shared/api/face-check';
 import type { PunchAnswer, PunchType, RejectReason, TimeClock } from '@/shared/api/punches';
 import { MINUTE_MS } from '@/shared/calendar';
 import { judgePlace, type PlaceVerdict, type ReportedFix } from '@/shared/punch-place';
+import { t } from '@/shared/translate';
 import { useAction } from './use-api';
 import { resyncTimeClock } from './use-time-clock';
 
@@ -101,7 +102,7 @@ export function usePunchFlow(type: PunchType, timeClock: TimeClock) {
 
   function restartIfStale() {
     if (Math.abs(Date.now() - locatedAt.current) <= FIX_LASTS_MS) return false;
-    showError(new Error('That took a while, so your place is being checked again.'));
+    showError(new Error(t('That took a while, so your place is being checked again.')));
     setStep({ name: 'locating' });
     return true;
   }

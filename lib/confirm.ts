@@ -1,6 +1,7 @@
 import { create } from 'zustand';
 import type { Progress } from '@/shared/contract/follow-job';
 import type { LastLook } from '@/shared/contract/preview';
+import { t } from '@/shared/translate';
 
 export interface Question {
   title: string;
@@ -17,7 +18,7 @@ export interface Question {
 /** Ends work that the person chose not to go on with. It is no failure, so nothing shows it. */
 export class Declined extends Error {
   constructor() {
-    super('Nothing was saved.');
+    super(t('Nothing was saved.'));
   }
 }
 
@@ -37,9 +38,9 @@ export function confirm(question: Question): Promise<boolean> {
 
 export const confirmDiscard = () =>
   confirm({
-    title: 'Discard your changes?',
-    message: 'What you entered has not been saved.',
-    action: 'Discard',
-    declining: 'Keep editing',
+    title: t('Discard your changes?'),
+    message: t('What you entered has not been saved.'),
+    action: t('Discard'),
+    declining: t('Keep editing'),
     destructive: true,
   });

@@ -1,9 +1,10 @@
 import { AccessibilityInfo } from 'react-native';
 import { create } from 'zustand';
+import { t } from '@/shared/translate';
 import { Declined } from './confirm';
 
 export const messageOf = (error: unknown) =>
-  error instanceof Error ? error.message : 'Something went wrong. Try again.';
+  error instanceof Error ? error.message : t('Something went wrong. Try again.');
 
 const SHOWN_MS = { success: 2500, error: 7000 };
 const SHOWN_WITH_ACTION_MS = 10_000;

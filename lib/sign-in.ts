@@ -1,5 +1,6 @@
 import { authApi } from '@/shared/api/auth';
 import type { Sent } from '@/shared/contract/route';
+import { t } from '@/shared/translate';
 import { call } from './api';
 import type { Question } from './confirm';
 import { identifyDevice } from './device/identity';
@@ -8,11 +9,11 @@ import { beginSession } from './session';
 export type Credentials = Sent<typeof authApi.checkCode>;
 
 /** Staff are asked first, since they are often at a desktop that they don't clock in on. */
-export const DEVICE_QUESTION: Question = {
-  title: 'Use this device as your time clock?',
-  message: 'If you can punch from it, it will count toward your own device limit.',
-  action: 'Use this device',
-};
+export const deviceQuestion = (): Question => ({
+  title: t('Use this device as your time clock?'),
+  message: t('If you can punch from it, it will count toward your own device limit.'),
+  action: t('Use this device'),
+});
 
 export const openAdminArea = async (credentials: Sent<typeof authApi.verifyAdmin>) =>
   beginSession(await call(authApi.verifyAdmin, credentials));

@@ -1,7 +1,7 @@
 import { format } from 'date-fns/format';
 import { enUS } from 'date-fns/locale/en-US';
 import { parseISO } from 'date-fns/parseISO';
-import { type CalendarDate, type DateRange, dayOfMonth, monthOf, type Weekday, WEEKDAYS, yearOf } from './calendar';
+import { type CalendarDate, type DateRange, dayOfMonth, monthOf, yearOf } from './calendar';
 import { clockAt, type ClockTime, dateAt, type Instant } from './company-time';
 import { formatCount, t } from './translate';
 
@@ -22,14 +22,13 @@ const monthName = (month: number, options?: { width?: string }) =>
       : t('Jan, Feb, Mar, Apr, May, Jun, Jul, Aug, Sep, Oct, Nov, Dec'),
   );
 
-/** `Mon` */
-export const formatWeekday = (weekday: Weekday) =>
-  nameAt(WEEKDAYS.indexOf(weekday), t('Mon, Tue, Wed, Thu, Fri, Sat, Sun'));
+// date-fns counts days from Sunday.
+const weekdayName = (day: number) => nameAt((day + 6) % 7, t('Mon, Tue, Wed, Thu, Fri, Sat, Sun'));
 
-// date-fns has no Filipino, and counts days from Sunday.
+// date-fns has no Filipino.
 const locale = {
   ...enUS,
-  localize: { ...enUS.localize, month: monthName, day: (day: number) => formatWeekday(WEEKDAYS.at(day - 1)!) },
+  localize: { ...enUS.localize, month: monthName, day: weekdayName },
 };
 
 /** By a pattern of date-fns, in the reader's language. */

@@ -1,14 +1,15 @@
 import type { RejectReason } from './api/punches';
+import { translatable } from './translate';
 
 interface Explanation {
   cause: string;
   advice: string;
 }
 
-const HR_DECIDES = 'HR can still accept the punch.';
+const HR_DECIDES = translatable('HR can still accept the punch.');
 
 /** A phone's advice is for someone who holds it, and knows whose it is. */
-const REJECTIONS: Record<RejectReason, Explanation> = {
+const REJECTIONS = translatable({
   outside_zone: { cause: 'This kiosk is outside the site’s zone.', advice: 'Take it to the site, and try again.' },
   low_accuracy: { cause: 'The GPS signal is too weak.', advice: 'Try again outdoors or near a window.' },
   browser_not_allowed: {
@@ -43,9 +44,9 @@ const REJECTIONS: Record<RejectReason, Explanation> = {
   },
   clock_changed: { cause: 'The kiosk’s clock was changed.', advice: HR_DECIDES },
   too_old: { cause: 'The kiosk was offline for more than 24 hours.', advice: HR_DECIDES },
-};
+}) satisfies Record<RejectReason, Explanation>;
 
-export const KIOSK_PROBLEMS = {
+export const KIOSK_PROBLEMS = translatable({
   ...REJECTIONS,
   backlit: { cause: 'Light from behind hides the face.', advice: 'Come closer, or turn on the screen light.' },
   unsure: { cause: 'The kiosk isn’t sure who you are.', advice: 'Give your employee number.' },
@@ -56,5 +57,5 @@ export const KIOSK_PROBLEMS = {
   wrong_number: { cause: 'The number that was typed does not go with the face.', advice: HR_DECIDES },
   revoked_kiosk: { cause: 'HR had revoked the kiosk.', advice: HR_DECIDES },
   never_sent: { cause: 'The kiosk could not send it.', advice: 'Ask HR to enter this punch.' },
-} satisfies Record<string, Explanation>;
+}) satisfies Record<string, Explanation>;
 export type KioskProblem = keyof typeof KIOSK_PROBLEMS;

@@ -11,8 +11,9 @@ import {
   type Weekday,
   weekdayOf,
 } from './calendar';
+import { translatable } from './translate';
 
-export const FREQUENCIES = { weekly: 'Weekly', semi_monthly: 'Semi-monthly', monthly: 'Monthly' };
+export const FREQUENCIES = translatable({ weekly: 'Weekly', semi_monthly: 'Semi-monthly', monthly: 'Monthly' });
 export type Frequency = keyof typeof FREQUENCIES;
 
 export const PERIODS_PER_YEAR: Record<Frequency, number> = { weekly: 52, semi_monthly: 24, monthly: 12 };

@@ -1,7 +1,8 @@
 import { type CalendarDate, type Weekday, weekdayOf } from './calendar';
+import { translatable } from './translate';
 
 /** Where HR can let someone punch, beside their offices. */
-export const REMOTE_PLACES = { home: 'At home', anywhere: 'Anywhere' };
+export const REMOTE_PLACES = translatable({ home: 'At home', anywhere: 'Anywhere' });
 export type RemotePlace = keyof typeof REMOTE_PLACES;
 
 export const HOME_ZONE_NAME = 'Home';

@@ -10,6 +10,7 @@ import {
 } from './api/shifts';
 import { clockOf, type ClockTime, nextMinuteShowing } from './company-time';
 import { formatClock, formatHours, formatMinutes } from './format';
+import { t } from './translate';
 
 const clockAfter = (time: ClockTime, minutes: number) => clockOf(nextMinuteShowing(time, 0) + minutes);
 
@@ -22,7 +23,10 @@ function breakOf(shift: ShiftHours) {
 export function formatShiftHours(shift: ShiftHours) {
   const { start, end, latestStart, breakMin, breakPaid } = shift;
   if (latestStart)
-    return `${formatMinutes(shiftLengthOf(shift))}, starting ${formatHours({ start, end: latestStart })}`;
+    return t('{{duration}}, starting {{hours}}', {
+      duration: formatMinutes(shiftLengthOf(shift)),
+      hours: formatHours({ start, end: latestStart }),
+    });
   if (breakMin <= LONG_BREAK_OVER_MIN || breakPaid || start === end) return formatHours(shift);
   const gap = breakOf(shift);
   const parts = [

@@ -37,11 +37,10 @@ export function setReadersLanguage(language: Language) {
   readersLanguage = language;
 }
 
+export type Synchronous<Result> = Result extends PromiseLike<unknown> ? never : Result;
+
 /** Words something for one reader. `word` can't be asynchronous, so no other work ever sees their language. */
-export function inLanguage<Worded>(
-  language: Language,
-  word: () => Worded extends PromiseLike<unknown> ? never : Worded,
-): Worded {
+export function inLanguage<Worded>(language: Language, word: () => Synchronous<Worded>): Worded {
   const outer = readersLanguage;
   readersLanguage = language;
   try {

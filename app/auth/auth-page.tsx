@@ -6,6 +6,7 @@ import { FieldScroll } from '@/components/ui/field-scroll';
 import { Stack } from '@/components/ui/layout';
 import { Logo } from '@/components/ui/logo';
 import { Text } from '@/components/ui/text';
+import { t } from '@/shared/translate';
 
 /** The page of each step that comes before an area opens. */
 export function AuthPage({ children }: { children: ReactNode }) {
@@ -13,7 +14,7 @@ export function AuthPage({ children }: { children: ReactNode }) {
     <SafeAreaView style={styles.fill}>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <FieldScroll role="main" contentContainerStyle={styles.page}>
-          <Logo size={56} tagline="Honest time, exact pay" />
+          <Logo size={56} tagline={t('Honest time, exact pay')} />
           {children}
         </FieldScroll>
       </KeyboardAvoidingView>
@@ -28,7 +29,7 @@ interface StepProps {
   children: ReactNode;
 }
 
-export function StepCard({ eyebrow = 'Sign in', title, advice, children }: StepProps) {
+export function StepCard({ eyebrow = t('Sign in'), title, advice, children }: StepProps) {
   return (
     <Card style={styles.card}>
       <Stack gap={6}>

@@ -5,6 +5,7 @@ import { Button } from '@/components/ui/button';
 import { useApiForm } from '@/hooks/use-api-form';
 import { call } from '@/lib/api';
 import { authApi, codeRequest } from '@/shared/api/auth';
+import { t } from '@/shared/translate';
 
 export function LoginStep({ login, onSent }: { login: string; onSent: (login: string) => void }) {
   const form = useApiForm(
@@ -20,7 +21,7 @@ export function LoginStep({ login, onSent }: { login: string; onSent: (login: st
       <TextField
         control={form.control}
         name="email"
-        label="E-mail"
+        label={t('E-mail')}
         placeholder="name@company.ph"
         keyboardType="email-address"
         autoComplete="email"
@@ -30,8 +31,8 @@ export function LoginStep({ login, onSent }: { login: string; onSent: (login: st
         onSubmitEditing={form.submit}
       />
       <FormFailure brief form={form} />
-      <Button label="Send code" busy={form.busy} onPress={form.submit} />
-      <Banner tone="neutral" message="No e-mail? Type your employee number, and ask HR for a code." />
+      <Button label={t('Send code')} busy={form.busy} onPress={form.submit} />
+      <Banner tone="neutral" message={t('No e-mail? Type your employee number, and ask HR for a code.')} />
     </>
   );
 }

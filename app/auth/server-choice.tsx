@@ -6,16 +6,17 @@ import { Text } from '@/components/ui/text';
 import { useApiForm } from '@/hooks/use-api-form';
 import { useParts } from '@/lib/device/parts';
 import { chooseServer, serverFields, useChosenServer } from '@/lib/server-address';
+import { t } from '@/shared/translate';
 
 function ServerDialog({ address, onClose }: { address: string; onClose: () => void }) {
   const form = useApiForm(serverFields, (typed) => chooseServer(typed).then(onClose), { address });
   return (
-    <FormDialog title="Your company’s server" form={form} submitLabel="Use this server" onClose={onClose}>
-      <Text color="muted">Use only an address that HR gave you. Your selfies and location are sent there.</Text>
+    <FormDialog title={t('Your company’s server')} form={form} submitLabel={t('Use this server')} onClose={onClose}>
+      <Text color="muted">{t('Use only an address that HR gave you. Your selfies and location are sent there.')}</Text>
       <TextField
         control={form.control}
         name="address"
-        label="Server address"
+        label={t('Server address')}
         placeholder="tapat.company.ph"
         keyboardType="url"
         autoCapitalize="none"
@@ -37,7 +38,7 @@ export function ServerChoice() {
         kind="quiet"
         size="small"
         icon="server-outline"
-        label={address ? `Server: ${address}` : 'Choose a server'}
+        label={address ? t('Server: {{address}}', { address }) : t('Choose a server')}
         onPress={() => setOpen(true)}
       />
       {open && <ServerDialog address={address} onClose={() => setOpen(false)} />}

@@ -8,6 +8,7 @@ import { chooseOwnLanguage } from '@/lib/language/choice';
 import { useShownLanguage } from '@/lib/language/shown';
 import { showArea, useSession } from '@/lib/session';
 import { CODE_LIFETIME_MIN } from '@/shared/api/auth';
+import { t } from '@/shared/translate';
 import { AuthPage, StepCard } from './auth-page';
 import { AuthenticatorStep } from './authenticator-step';
 import { CodeStep } from './code-step';
@@ -27,8 +28,11 @@ export function SignInScreen() {
   const isKiosk = useKiosk(currentPairing) !== undefined;
   useShownLanguage();
   const codeAdvice = login.includes('@')
-    ? `If ${login} is on file, a code is on its way. It lasts ${CODE_LIFETIME_MIN} minutes.`
-    : 'Enter the code that HR or your manager gave you, or the one in your e-mail.';
+    ? t('If {{login}} is on file, a code is on its way. It lasts {{minutes}} minutes.', {
+        login,
+        minutes: CODE_LIFETIME_MIN,
+      })
+    : t('Enter the code that HR or your manager gave you, or the one in your e-mail.');
   const startAgain = () => setStep({ name: 'login' });
   function askForCode(typed: string) {
     setLogin(typed);
@@ -44,12 +48,15 @@ export function SignInScreen() {
     <AuthPage>
       <UnsentPunches />
       {step.name === 'login' && (
-        <StepCard title="Welcome" advice="We’ll e-mail you a one-time code. There is no password to remember.">
+        <StepCard
+          title={t('Welcome')}
+          advice={t('We’ll e-mail you a one-time code. There is no password to remember.')}
+        >
           <LoginStep login={login} onSent={askForCode} />
         </StepCard>
       )}
       {step.name === 'code' && (
-        <StepCard title="Enter your code" advice={codeAdvice}>
+        <StepCard title={t('Enter your code')} advice={codeAdvice}>
           <CodeStep
             login={login}
             onBack={startAgain}
@@ -58,7 +65,7 @@ export function SignInScreen() {
         </StepCard>
       )}
       {step.name === 'authenticator' && (
-        <StepCard title="One more step" advice="Enter the code that your authenticator app shows for Tapat.">
+        <StepCard title={t('One more step')} advice={t('Enter the code that your authenticator app shows for Tapat.')}>
           <AuthenticatorStep credentials={{ email: login, code: step.mailedCode }} onBack={startAgain} />
         </StepCard>
       )}
@@ -67,7 +74,7 @@ export function SignInScreen() {
         <Button
           kind="quiet"
           icon="arrow-back"
-          label={otherSession.scope === 'admin' ? 'Back to the admin area' : 'Back to my time clock'}
+          label={otherSession.scope === 'admin' ? t('Back to the admin area') : t('Back to my time clock')}
           onPress={() => showArea(otherSession.scope)}
         />
       )}
@@ -76,7 +83,7 @@ export function SignInScreen() {
           kind="quiet"
           size="small"
           icon="tablet-landscape-outline"
-          label={isKiosk ? 'Back to the kiosk' : 'Set up a kiosk'}
+          label={isKiosk ? t('Back to the kiosk') : t('Set up a kiosk')}
           onPress={showKiosk}
         />
       )}

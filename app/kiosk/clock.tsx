@@ -16,6 +16,7 @@ import { useIsDesktop } from '@/hooks/use-theme';
 import { useParts } from '@/lib/device/parts';
 import type { Pairing } from '@/lib/kiosk/pairing';
 import { chooseKioskLanguage } from '@/lib/language/choice';
+import { t } from '@/shared/translate';
 import { ExitButton } from './exit';
 import { KioskStatusCard } from './status-card';
 import { KioskSyncCard } from './sync-card';
@@ -43,11 +44,11 @@ function KioskCamera({ flow }: { flow: KioskVisit }) {
   }
   if (permission.data === false) return <ObstacleCard obstacle="camera_denied" onRetry={retry} />;
   if (hasFailed || permission.error) return <ObstacleCard obstacle="camera_unavailable" onRetry={retry} />;
-  if (!permission.data) return <Loading label="The camera is starting…" />;
+  if (!permission.data) return <Loading label={t('The camera is starting…')} />;
   const turn = flow.step?.name === 'turn' ? flow.step.side : undefined;
   return (
     <FaceCamera
-      shutterLabel={turn ? 'Take photo' : 'Clock in or out'}
+      shutterLabel={turn ? t('Take photo') : t('Clock in or out')}
       turn={turn}
       busy={flow.busy}
       onShot={flow.takeShot}
@@ -77,7 +78,7 @@ export function KioskClock({ pairing }: { pairing: Pairing }) {
         <Row gap={40} justify="center">
           {isWide && (
             <Stack gap={16} style={styles.column}>
-              <Logo size={56} tagline="Honest time, exact pay" />
+              <Logo size={56} tagline={t('Honest time, exact pay')} />
               {status}
               {housekeeping}
             </Stack>
@@ -85,7 +86,13 @@ export function KioskClock({ pairing }: { pairing: Pairing }) {
           <Stack style={styles.column}>
             {!isWide && status}
             <KioskCamera flow={flow} />
-            <Button kind="quiet" size="small" icon="keypad-outline" label="I use a PIN" onPress={flow.beginWithPin} />
+            <Button
+              kind="quiet"
+              size="small"
+              icon="keypad-outline"
+              label={t('I use a PIN')}
+              onPress={flow.beginWithPin}
+            />
             {!isWide && housekeeping}
           </Stack>
         </Row>

@@ -11,6 +11,7 @@ import { signOut } from '@/lib/api';
 import { hideKiosk, useKiosk } from '@/lib/kiosk/pairing';
 import { confirm } from '@/lib/confirm';
 import { useSession } from '@/lib/session';
+import { t } from '@/shared/translate';
 import { PinPad } from './keypad';
 
 // A foreman hands their own phone round, so the way back to their payslips is locked, offline too.
@@ -19,7 +20,11 @@ const EXIT_DIGITS = 4;
 const MOST_WRONG_TRIES = 5;
 
 const exitPinFields = z.object({
-  pin: z.string().regex(new RegExp(`^\\d{${EXIT_DIGITS}}$`), `Enter ${EXIT_DIGITS} digits.`),
+  pin: z
+    .string()
+    .regex(new RegExp(`^\\d{${EXIT_DIGITS}}$`), {
+      error: () => t('Enter {{digits}} digits.', { digits: EXIT_DIGITS }),
+    }),
 });
 
 export const useHasAccountToGuard = () => useSession(({ sessions }) => Object.values(sessions).some(Boolean));
@@ -29,23 +34,23 @@ export function ChooseExitPin() {
   return (
     <AuthPage>
       <StepCard
-        eyebrow="Kiosk"
-        title="Choose an exit PIN"
-        advice="You will need it to leave the kiosk, so your crew can’t open your account."
+        eyebrow={t('Kiosk')}
+        title={t('Choose an exit PIN')}
+        advice={t('You will need it to leave the kiosk, so your crew can’t open your account.')}
       >
-        <CodeField form={form} name="pin" label={`Exit PIN of ${EXIT_DIGITS} digits`} />
-        <Button label="Open the kiosk" onPress={form.submit} />
+        <CodeField form={form} name="pin" label={t('Exit PIN of {{digits}} digits', { digits: EXIT_DIGITS })} />
+        <Button label={t('Open the kiosk')} onPress={form.submit} />
       </StepCard>
-      <Button kind="quiet" icon="arrow-back" label="Go back" onPress={hideKiosk} />
+      <Button kind="quiet" icon="arrow-back" label={t('Go back')} onPress={hideKiosk} />
     </AuthPage>
   );
 }
 
 async function signOutAndLeave() {
   const question = {
-    title: 'Sign out of this phone?',
-    message: 'Its owner will need a new sign-in code. The crew’s punches are still sent.',
-    action: 'Sign out',
+    title: t('Sign out of this phone?'),
+    message: t('Its owner will need a new sign-in code. The crew’s punches are still sent.'),
+    action: t('Sign out'),
     destructive: true,
   };
   if (!(await confirm(question))) return;
@@ -59,18 +64,20 @@ function ExitDialog({ pin, wrongTries, onClose }: { pin: string; wrongTries: num
     useKiosk.setState({ showing: !isRight, exitLock: { pin, wrongTries: isRight ? 0 : wrongTries + 1 } });
   }
   return (
-    <Dialog title="Leave the kiosk" onClose={onClose}>
+    <Dialog title={t('Leave the kiosk')} onClose={onClose}>
       {wrongTries < MOST_WRONG_TRIES ? (
         <>
           <Text align="center" color={wrongTries ? 'danger' : 'muted'}>
-            {wrongTries ? 'The last PIN was wrong. Try again.' : 'Enter the exit PIN that this phone’s owner chose.'}
+            {wrongTries
+              ? t('The last PIN was wrong. Try again.')
+              : t('Enter the exit PIN that this phone’s owner chose.')}
           </Text>
           <PinPad digits={EXIT_DIGITS} onSubmit={tryPin} />
         </>
       ) : (
-        <Banner tone="danger" message="Too many wrong PINs were tried. The only way out now is to sign out." />
+        <Banner tone="danger" message={t('Too many wrong PINs were tried. The only way out now is to sign out.')} />
       )}
-      <Button kind="quiet" size="small" label="Sign out and leave" onPress={signOutAndLeave} />
+      <Button kind="quiet" size="small" label={t('Sign out and leave')} onPress={signOutAndLeave} />
     </Dialog>
   );
 }
@@ -82,7 +89,7 @@ export function ExitButton() {
   const leave = () => (hasAccount ? setAsking(true) : useKiosk.setState({ showing: false, exitLock: undefined }));
   return (
     <>
-      <Button kind="quiet" size="small" icon="exit-outline" label="Leave the kiosk" onPress={leave} />
+      <Button kind="quiet" size="small" icon="exit-outline" label={t('Leave the kiosk')} onPress={leave} />
       {asking && exitLock && <ExitDialog {...exitLock} onClose={() => setAsking(false)} />}
     </>
   );

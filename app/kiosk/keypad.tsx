@@ -8,6 +8,7 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { fonts, radius, sizes } from '@/constants/theme';
 import { themedStyles } from '@/hooks/use-theme';
+import { t } from '@/shared/translate';
 
 const DIGIT_ROWS = ['123', '456', '789'];
 const LONGEST_NUMBER = 30;
@@ -37,14 +38,19 @@ function Keypad({ typed, onChange, disabled, onLetters }: KeypadProps) {
         {onLetters ? (
           <Touchable disabled={disabled} style={bareKey} onPress={onLetters}>
             <Text variant="label" color="primaryText">
-              Letters
+              {t('Letters')}
             </Text>
           </Touchable>
         ) : (
           <View style={bareKey} />
         )}
         {digitKey('0')}
-        <Touchable aria-label="Delete" disabled={disabled} style={bareKey} onPress={() => onChange(typed.slice(0, -1))}>
+        <Touchable
+          aria-label={t('Delete')}
+          disabled={disabled}
+          style={bareKey}
+          onPress={() => onChange(typed.slice(0, -1))}
+        >
           <Icon name="backspace-outline" size={26} color="primaryText" />
         </Touchable>
       </Row>
@@ -65,7 +71,7 @@ export function NumberPad({ busy, onSubmit }: { busy: boolean; onSubmit: (employ
         key={String(withLetters)}
         ref={field}
         autoFocus
-        aria-label="Employee number"
+        aria-label={t('Employee number')}
         inputMode={withLetters ? 'text' : 'none'}
         autoComplete="off"
         autoCorrect={false}
@@ -82,7 +88,7 @@ export function NumberPad({ busy, onSubmit }: { busy: boolean; onSubmit: (employ
         onChange={(next) => setTyped(next.slice(0, LONGEST_NUMBER))}
         onLetters={() => (withLetters ? field.current?.focus() : setWithLetters(true))}
       />
-      <Button size="clock" label="Next" disabled={!typed.trim()} busy={busy} onPress={submit} />
+      <Button size="clock" label={t('Next')} disabled={!typed.trim()} busy={busy} onPress={submit} />
     </>
   );
 }
@@ -105,7 +111,12 @@ export function PinPad({
   const filled = busy ? digits : typed.length;
   return (
     <>
-      <Row role="status" aria-label={`${filled} of ${digits} digits are typed.`} justify="center" style={styles.dots}>
+      <Row
+        role="status"
+        aria-label={t('{{filled}} of {{digits}} digits are typed.', { filled, digits })}
+        justify="center"
+        style={styles.dots}
+      >
         {Array.from({ length: digits }, (_, index) => (
           <Icon key={index} name={index < filled ? 'ellipse' : 'ellipse-outline'} color="primaryText" />
         ))}

@@ -7,6 +7,7 @@ import { useAndroidBack } from '@/hooks/use-android-back';
 import { useApiForm } from '@/hooks/use-api-form';
 import { pairAsKiosk } from '@/lib/kiosk/pairing';
 import { pairingFields } from '@/shared/api/kiosk-device';
+import { t } from '@/shared/translate';
 
 export function PairKiosk({ onCancel }: { onCancel: () => void }) {
   const form = useApiForm(pairingFields, pairAsKiosk);
@@ -14,19 +15,21 @@ export function PairKiosk({ onCancel }: { onCancel: () => void }) {
   return (
     <AuthPage>
       <StepCard
-        eyebrow="Kiosk"
-        title="Pair this device"
-        advice="Many people can clock in at one kiosk. HR makes its code on the office’s page."
+        eyebrow={t('Kiosk')}
+        title={t('Pair this device')}
+        advice={t('Many people can clock in at one kiosk. HR makes its code on the office’s page.')}
       >
-        <CodeField form={form} name="code" label="Pairing code" />
+        <CodeField form={form} name="code" label={t('Pairing code')} />
         <FormFailure brief form={form} />
-        <Button label="Pair" busy={form.busy} onPress={form.submit} />
+        <Button label={t('Pair')} busy={form.busy} onPress={form.submit} />
         <Banner
           tone="neutral"
-          message="A kiosk that stays in one place signs everyone out. It shows nothing else until HR revokes it from another device."
+          message={t(
+            'A kiosk that stays in one place signs everyone out. It shows nothing else until HR revokes it from another device.',
+          )}
         />
       </StepCard>
-      <Button kind="quiet" icon="arrow-back" label="Go back" onPress={onCancel} />
+      <Button kind="quiet" icon="arrow-back" label={t('Go back')} onPress={onCancel} />
     </AuthPage>
   );
 }

@@ -1,3 +1,4 @@
+import { TURN_PROMPTS } from '@/app/employee/punch/selfie-step';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Row, Stack } from '@/components/ui/layout';
@@ -9,9 +10,8 @@ import { useNow } from '@/hooks/use-time-clock';
 import type { Pairing } from '@/lib/kiosk/pairing';
 import { dateAt } from '@/shared/company-time';
 import { formatDay, formatTime } from '@/shared/format';
+import { t } from '@/shared/translate';
 import { describePunch, numberLine } from './wording';
-
-const TURN_PROMPTS = { left: 'Now turn your head to your left', right: 'Now turn your head to your right' };
 
 function TimeAndPlace({ pairing }: { pairing: Pairing }) {
   const now = useNow();
@@ -60,7 +60,7 @@ export function KioskStatusCard({ pairing, step }: { pairing: Pairing; step: Vis
   if (step?.name === 'turn')
     return (
       <Card style={[styles.card, styles.asking]}>
-        <Announcement color="ink" title={TURN_PROMPTS[step.side]} message="Turn halfway, and take the photo." />
+        <Announcement color="ink" title={t(TURN_PROMPTS[step.side])} message={t('Turn halfway, and take the photo.')} />
       </Card>
     );
   return (

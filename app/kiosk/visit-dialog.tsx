@@ -14,12 +14,13 @@ import { PIN_DIGITS } from '@/shared/api/kiosks';
 import { PUNCH_TYPES, type PunchType } from '@/shared/api/punches';
 import { codesOf } from '@/shared/collections';
 import { formatTime } from '@/shared/format';
+import { t, translatable } from '@/shared/translate';
 import { NumberPad, PinPad } from './keypad';
 import { ALREADY_CLOCKED, describePunch, explain, numberLine } from './wording';
 
 type DialogStep = Exclude<VisitStep, { name: 'turn' }>;
 
-const TITLES: Record<DialogStep['name'], string> = {
+const TITLES = translatable({
   number: 'What is your number?',
   pin: 'What is your PIN?',
   confirm: 'Is this you?',
@@ -28,15 +29,15 @@ const TITLES: Record<DialogStep['name'], string> = {
   blocked: 'That did not count',
   with_hr: 'HR has your punch',
   done: 'There is news for you',
-};
+}) satisfies Record<DialogStep['name'], string>;
 
-const WHY_NUMBER = {
+const WHY_NUMBER = translatable({
   unsure: 'The kiosk isn’t sure who you are. Give your employee number.',
   offline: 'The kiosk is offline. Give your employee number, and your photo is checked later.',
   wrong: 'Give your own employee number.',
   pin: 'Give your employee number, and then your PIN.',
   hr: 'HR needs your employee number to know whose punch this is.',
-};
+});
 
 function Confirmation({ flow, visit, person }: { flow: KioskVisit; visit: Visit; person: KnownPerson }) {
   const { name, justPunched } = person;
@@ -45,7 +46,7 @@ function Confirmation({ flow, visit, person }: { flow: KioskVisit; visit: Visit;
     <>
       <Stack gap={8} align="center">
         {visit.selfieUri && (
-          <Image accessibilityLabel="Your selfie" source={{ uri: visit.selfieUri }} style={styles.selfie} />
+          <Image accessibilityLabel={t('Your selfie')} source={{ uri: visit.selfieUri }} style={styles.selfie} />
         )}
         <Text variant="title" align="center">
           {name}
@@ -53,8 +54,8 @@ function Confirmation({ flow, visit, person }: { flow: KioskVisit; visit: Visit;
       </Stack>
       {justPunched ? (
         <>
-          <Banner tone="good" title={ALREADY_CLOCKED[justPunched.type](formatTime(justPunched.at))} />
-          <Button size="clock" icon="checkmark" label="Done" disabled={flow.busy} onPress={flow.reset} />
+          <Banner tone="good" title={t(ALREADY_CLOCKED[justPunched.type], { time: formatTime(justPunched.at) })} />
+          <Button size="clock" icon="checkmark" label={t('Done')} disabled={flow.busy} onPress={flow.reset} />
           <OtherPunchButton than={justPunched.type} busy={flow.busy} onPunch={punch} />
         </>
       ) : (
@@ -68,7 +69,7 @@ function Confirmation({ flow, visit, person }: { flow: KioskVisit; visit: Visit;
       <Button
         kind="secondary"
         size="small"
-        label="That is not me"
+        label={t('That is not me')}
         disabled={flow.busy}
         onPress={() => flow.deny(visit)}
       />
@@ -82,7 +83,7 @@ function StepContent({ flow, step }: { flow: KioskVisit; step: DialogStep }) {
     case 'number':
       return (
         <>
-          <Text color="muted">{WHY_NUMBER[step.why]}</Text>
+          <Text color="muted">{t(WHY_NUMBER[step.why])}</Text>
           <NumberPad busy={flow.busy} onSubmit={flow.giveNumber} />
         </>
       );
@@ -102,7 +103,7 @@ function StepContent({ flow, step }: { flow: KioskVisit; step: DialogStep }) {
               kind={type === 'in' ? 'primary' : 'secondary'}
               size="clock"
               icon={`log-${type}-outline`}
-              label={PUNCH_TYPES[type]}
+              label={t(PUNCH_TYPES[type])}
               disabled={flow.busy}
               onPress={() => flow.send({ ...visit, type })}
             />
@@ -110,7 +111,7 @@ function StepContent({ flow, step }: { flow: KioskVisit; step: DialogStep }) {
           <Button
             kind="quiet"
             size="small"
-            label="That is not my number"
+            label={t('That is not my number')}
             disabled={flow.busy}
             onPress={() => flow.deny(visit)}
           />
@@ -119,18 +120,18 @@ function StepContent({ flow, step }: { flow: KioskVisit; step: DialogStep }) {
     case 'refused':
       return (
         <>
-          <Banner tone="danger" title={explain(step.problem).cause} message={explain(step.problem).advice} />
+          <Banner tone="danger" title={t(explain(step.problem).cause)} message={t(explain(step.problem).advice)} />
           <Button
             size="clock"
             icon="refresh"
-            label="Try again"
+            label={t('Try again')}
             disabled={flow.busy}
             onPress={() => flow.tryAgain(visit)}
           />
           <Button
             kind="secondary"
             icon="paper-plane-outline"
-            label="Send to HR"
+            label={t('Send to HR')}
             busy={flow.busy}
             onPress={() => flow.sendToHr(visit)}
           />
@@ -143,10 +144,10 @@ function StepContent({ flow, step }: { flow: KioskVisit; step: DialogStep }) {
         <>
           <Banner
             tone="warning"
-            title={explain(step.problem).cause}
-            message="The punch counts only if HR accepts it. It keeps its time."
+            title={t(explain(step.problem).cause)}
+            message={t('The punch counts only if HR accepts it. It keeps its time.')}
           />
-          <Button size="clock" label="Done" onPress={flow.reset} />
+          <Button size="clock" label={t('Done')} onPress={flow.reset} />
         </>
       );
     case 'done':
@@ -156,7 +157,7 @@ function StepContent({ flow, step }: { flow: KioskVisit; step: DialogStep }) {
           {noticesIn(step).map(({ id, title, body }) => (
             <Banner key={id} tone="warning" title={title} message={body} />
           ))}
-          <Button size="clock" label="I have read this" onPress={() => flow.dismissNotices(visit)} />
+          <Button size="clock" label={t('I have read this')} onPress={() => flow.dismissNotices(visit)} />
         </>
       );
   }
@@ -167,7 +168,7 @@ export function VisitDialog({ flow }: { flow: KioskVisit }) {
   const { step } = flow;
   if (!step || step.name === 'turn' || (step.name === 'done' && !noticesIn(step).length)) return null;
   return (
-    <Dialog title={TITLES[step.name]} onClose={flow.reset}>
+    <Dialog title={t(TITLES[step.name])} onClose={flow.reset}>
       <StepContent key={step.name} flow={flow} step={step} />
     </Dialog>
   );

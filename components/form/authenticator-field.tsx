@@ -2,6 +2,7 @@ import { useState } from 'react';
 import type { FieldPath, FieldValues } from 'react-hook-form';
 import { Button } from '@/components/ui/button';
 import type { ApiForm } from '@/hooks/use-api-form';
+import { t } from '@/shared/translate';
 import { CodeField } from './code-field';
 import { TextField } from './typed-fields';
 
@@ -23,8 +24,8 @@ export function AuthenticatorField<Values extends FieldValues>({ form, name }: P
         <TextField
           control={form.control}
           name={name}
-          label="Recovery code"
-          hint="Each works once. If you have none, an owner or whoever runs the server can reset your app."
+          label={t('Recovery code')}
+          hint={t('Each works once. If you have none, an owner or whoever runs the server can reset your app.')}
           autoCapitalize="none"
           autoComplete="off"
           autoCorrect={false}
@@ -32,12 +33,12 @@ export function AuthenticatorField<Values extends FieldValues>({ form, name }: P
           onSubmitEditing={form.submit}
         />
       ) : (
-        <CodeField form={form} name={name} label="Code from the app" />
+        <CodeField form={form} name={name} label={t('Code from the app')} />
       )}
       <Button
         kind="quiet"
         size="small"
-        label={recovering ? 'Use the app’s code' : 'Use a recovery code'}
+        label={recovering ? t('Use the app’s code') : t('Use a recovery code')}
         onPress={switchWay}
       />
     </>

@@ -1,12 +1,13 @@
 import type { FieldPath, FieldValues } from 'react-hook-form';
 import type { ApiForm } from '@/hooks/use-api-form';
+import { t } from '@/shared/translate';
 import { TextField } from './typed-fields';
 
 /** The only field of its form, so it takes the focus and its key submits. */
 export function CodeField<Values extends FieldValues>({
   form,
   name,
-  label = 'One-time code',
+  label = t('One-time code'),
   autoFocus = true,
 }: {
   form: ApiForm<Values>;

@@ -3,6 +3,7 @@ import { Banner } from '@/components/ui/banner';
 import type { ApiForm } from '@/hooks/use-api-form';
 import { useShownFields } from '@/hooks/use-shown-fields';
 import { ApiError } from '@/shared/contract/api-error';
+import { say, t } from '@/shared/translate';
 
 interface Fault {
   path: string[];
@@ -13,7 +14,7 @@ interface Fault {
 
 function faultsIn(errors: object, path: string[] = []): Fault[] {
   const { message, type } = errors as Partial<Fault>;
-  if (typeof message === 'string') return [{ path, message, type }];
+  if (typeof message === 'string') return [{ path, message: say(message), type }];
   return Object.entries(errors).flatMap(([name, inner]) =>
     name !== 'ref' && inner instanceof Object ? faultsIn(inner, [...path, name]) : [],
   );
@@ -23,8 +24,8 @@ function faultsIn(errors: object, path: string[] = []): Fault[] {
 function describe({ path, message, type }: Fault) {
   const name = path.findLast((part) => Number.isNaN(Number(part)));
   if (!name || !type || type === 'custom') return message;
-  const words = name.replace(/Ids?$/, '').replace(/[A-Z]/g, (capital) => ` ${capital.toLowerCase()}`);
-  return `Check the ${words}: ${message}`;
+  const field = name.replace(/Ids?$/, '').replace(/[A-Z]/g, (capital) => ` ${capital.toLowerCase()}`);
+  return t('Check the {{field}}: {{message}}', { field, message });
 }
 
 /**
@@ -40,6 +41,7 @@ export function FormFailure<Values extends FieldValues>({ form, brief }: { form:
   const faults = faultsIn(formState.errors);
   const unmarked = faults.filter(({ path }) => !shown[path.join('.')]);
   const sentences = [...new Set(unmarked.map(describe))];
-  if (!brief && faults.length > unmarked.length) sentences.unshift('Not saved yet. Correct the fields marked in red.');
+  if (!brief && faults.length > unmarked.length)
+    sentences.unshift(t('Not saved yet. Correct the fields marked in red.'));
   return sentences.length > 0 && <Banner tone="danger" message={sentences.join(' ')} />;
 }

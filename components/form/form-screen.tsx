@@ -11,6 +11,7 @@ import { useIsDesktop } from '@/hooks/use-theme';
 import { useUnloadWarning } from '@/hooks/use-unload-warning';
 import { confirmDiscard } from '@/lib/confirm';
 import { hasCode } from '@/shared/contract/api-error';
+import { t } from '@/shared/translate';
 import { FormFailure } from './form-failure';
 import { ReadOnlyContext, SubmitContext, useIsBusy } from './submission';
 
@@ -31,7 +32,7 @@ interface Props<Values extends FieldValues> extends Omit<ScreenProps, 'footer'> 
 /** A form whose submit button stays in view, and that asks before typed text is lost. */
 export function FormScreen<Values extends FieldValues>({
   form,
-  submitLabel = 'Save',
+  submitLabel = t('Save'),
   submitIcon = 'checkmark',
   otherActions,
   leaving,
@@ -51,7 +52,7 @@ export function FormScreen<Values extends FieldValues>({
   if (readOnly)
     return (
       <Screen back {...screen}>
-        <Banner message="Your role can read this, and not change it." />
+        <Banner message={t('Your role can read this, and not change it.')} />
         <ReadOnlyContext value>{children}</ReadOnlyContext>
       </Screen>
     );
@@ -64,7 +65,7 @@ export function FormScreen<Values extends FieldValues>({
           <FormFailure form={form} />
           <Row wrap gap={8} justify="flex-end">
             {onReload && hasCode(form.failure, 'edited_meanwhile') ? (
-              <Button kind="secondary" label="Load their version" onPress={onReload} />
+              <Button kind="secondary" label={t('Load their version')} onPress={onReload} />
             ) : (
               otherActions
             )}

@@ -8,6 +8,7 @@ import { uploadPhoto } from '@/lib/api';
 import { pickPhoto } from '@/lib/device/photos';
 import { LONGEST_SIDE, type MediaPurpose } from '@/shared/api/media';
 import { ApiError } from '@/shared/contract/api-error';
+import { t } from '@/shared/translate';
 import { type Binding, Field, type FieldProps } from './field';
 import { FIELD_UPLOAD } from './submission';
 
@@ -30,11 +31,11 @@ function PhotoPicker({ label, purpose, value, onChange }: Binding<string> & { la
           kind="secondary"
           size="small"
           icon="image-outline"
-          label={value ? 'Choose another' : 'Choose a photo'}
+          label={value ? t('Choose another') : t('Choose a photo')}
           busy={choose.isPending}
           onPress={choose.mutate}
         />
-        {value && <Button kind="quiet" size="small" label="Remove" onPress={() => onChange(null)} />}
+        {value && <Button kind="quiet" size="small" label={t('Remove')} onPress={() => onChange(null)} />}
       </Row>
       {choose.isError && (
         <Banner
@@ -42,7 +43,7 @@ function PhotoPicker({ label, purpose, value, onChange }: Binding<string> & { la
           message={
             choose.error instanceof ApiError
               ? choose.error.message
-              : 'This file can’t be read as a photo. Choose another.'
+              : t('This file can’t be read as a photo. Choose another.')
           }
         />
       )}

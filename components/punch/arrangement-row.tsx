@@ -3,6 +3,7 @@ import { ListRow } from '@/components/ui/rows';
 import type { RemoteWork } from '@/shared/api/remote-work';
 import { REMOTE_PLACES } from '@/shared/remote-work';
 import { describeArrangement } from '@/shared/remote-work-wording';
+import { t } from '@/shared/translate';
 
 interface Props {
   arrangement: RemoteWork['arrangements'][number];
@@ -15,7 +16,7 @@ export function ArrangementRow({ arrangement, today, trailing }: Props) {
     <ListRow
       icon={arrangement.place === 'home' ? 'home' : 'earth'}
       color="violet"
-      title={REMOTE_PLACES[arrangement.place]}
+      title={t(REMOTE_PLACES[arrangement.place])}
       detail={describeArrangement(arrangement, today)}
       trailing={trailing}
     />

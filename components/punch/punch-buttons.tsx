@@ -1,8 +1,9 @@
 import { Button } from '@/components/ui/button';
 import { Stack } from '@/components/ui/layout';
 import { BREAK_PUNCHES, PUNCH_TYPES, type PunchType } from '@/shared/api/punches';
+import { t, translatable } from '@/shared/translate';
 
-const INSTEAD = { in: 'Clock in instead', out: 'Clock out instead' };
+const INSTEAD = translatable({ in: 'Clock in instead', out: 'Clock out instead' });
 
 interface Props {
   next: PunchType;
@@ -13,7 +14,7 @@ interface Props {
 
 export function OtherPunchButton({ than, busy, onPunch }: Pick<Props, 'busy' | 'onPunch'> & { than: PunchType }) {
   const other = than === 'in' ? 'out' : 'in';
-  return <Button kind="quiet" size="small" label={INSTEAD[other]} disabled={busy} onPress={() => onPunch(other)} />;
+  return <Button kind="quiet" size="small" label={t(INSTEAD[other])} disabled={busy} onPress={() => onPunch(other)} />;
 }
 
 /** The punch that is due, with the other always one tap away. A break's punches are an ordinary out and in. */
@@ -23,12 +24,12 @@ export function PunchButtons({ next, breaks, busy, onPunch }: Props) {
     <Stack gap={2}>
       <Stack gap={8}>
         {breaks?.onBreak ? (
-          <Button size="clock" icon="play-outline" label={BREAK_PUNCHES.in} busy={busy} onPress={punchForBreak} />
+          <Button size="clock" icon="play-outline" label={t(BREAK_PUNCHES.in)} busy={busy} onPress={punchForBreak} />
         ) : (
           <Button
             size="clock"
             icon={`log-${next}-outline`}
-            label={PUNCH_TYPES[next]}
+            label={t(PUNCH_TYPES[next])}
             busy={busy}
             onPress={() => onPunch(next)}
           />
@@ -37,7 +38,7 @@ export function PunchButtons({ next, breaks, busy, onPunch }: Props) {
           <Button
             kind="secondary"
             icon="cafe-outline"
-            label={BREAK_PUNCHES.out}
+            label={t(BREAK_PUNCHES.out)}
             disabled={busy}
             onPress={punchForBreak}
           />

@@ -5,16 +5,21 @@ import { Row } from '@/components/ui/layout';
 import type { Punch, TimeClock } from '@/shared/api/punches';
 import { formatDay } from '@/shared/format';
 import { placeOfPunch, type UncountedReason } from '@/shared/punch-state';
+import { t } from '@/shared/translate';
 
 const EXPLANATIONS: Record<UncountedReason, (timeClock: TimeClock) => string> = {
-  no_shift: () => 'You have no shift. It is kept, and counts once HR gives you one that it fits.',
+  no_shift: () => t('You have no shift. It is kept, and counts once HR gives you one that it fits.'),
   before_hire: ({ hiredOn }) =>
-    `Your first day is ${formatDay(hiredOn!)}. If you have started, ask HR to correct that date.`,
+    t('Your first day is {{date}}. If you have started, ask HR to correct that date.', { date: formatDay(hiredOn!) }),
   after_last_day: ({ separatedOn }) =>
-    `Your last day was ${formatDay(separatedOn!)}. If you are still working, ask HR to correct that date.`,
+    t('Your last day was {{date}}. If you are still working, ask HR to correct that date.', {
+      date: formatDay(separatedOn!),
+    }),
   fits_no_shift: () =>
-    'It is too far from your shift’s hours. File overtime if you came early or stayed on, or ask HR to roster the shift that you worked.',
-  overtime_pending: () => 'Your overtime request is waiting for approval.',
+    t(
+      'It is too far from your shift’s hours. File overtime if you came early or stayed on, or ask HR to roster the shift that you worked.',
+    ),
+  overtime_pending: () => t('Your overtime request is waiting for approval.'),
 };
 
 /** Why a punch that passed its checks will earn nothing. It shows nothing for one that counts. */
@@ -25,12 +30,12 @@ export function UncountedNotice({ timeClock, punch }: { timeClock: TimeClock; pu
   return (
     <Banner
       tone="warning"
-      title={`Your clock-${punch.type} won’t count yet`}
+      title={punch.type === 'in' ? t('Your clock-in won’t count yet') : t('Your clock-out won’t count yet')}
       message={EXPLANATIONS[uncounted](timeClock)}
     >
       {uncounted === 'fits_no_shift' && (
         <Row>
-          <Button kind="secondary" size="small" label="Open the day" onPress={() => navigate('Day', { date })} />
+          <Button kind="secondary" size="small" label={t('Open the day')} onPress={() => navigate('Day', { date })} />
         </Row>
       )}
     </Banner>

@@ -4,6 +4,7 @@ import { Stepper } from '@/components/stepper';
 import { Row } from '@/components/ui/layout';
 import { isBrowser } from '@/lib/device/identity';
 import { PAGE_SIZE } from '@/shared/contract/records';
+import { formatCount, t } from '@/shared/translate';
 
 interface Props {
   offset: number;
@@ -26,17 +27,19 @@ export function Pager({ offset, total, onMove, children }: Props) {
     frame.current?.focus({ preventScroll: true });
     frame.current?.scrollIntoView();
   }
-  const [first, last, all] = [offset + 1, Math.min(offset + PAGE_SIZE, total), total].map((count) =>
-    count.toLocaleString('en-US'),
-  );
+  const shown = {
+    first: formatCount(offset + 1),
+    last: formatCount(Math.min(offset + PAGE_SIZE, total)),
+    all: formatCount(total),
+  };
   return (
     <View ref={frame} tabIndex={-1} style={styles.frame}>
       {children}
       {total > PAGE_SIZE && (
         <Row justify="flex-end">
           <Stepper
-            noun="page"
-            label={`${first}–${last} of ${all}`}
+            noun={t('page')}
+            label={t('{{first}}–{{last}} of {{all}}', shown)}
             atFirst={offset === 0}
             atLast={offset + PAGE_SIZE >= total}
             onStep={turn}

@@ -7,6 +7,7 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { radius, sizes } from '@/constants/theme';
 import { toggled } from '@/shared/collections';
+import { formatCount, t } from '@/shared/translate';
 
 /** The ticked rows: `only` these, or else all that match the search and filters, `except` those. */
 interface Selected {
@@ -50,7 +51,7 @@ export function Tick({ ticks, row: { id, name } }: { ticks: Ticks; row: { id: st
     <Touchable
       role="checkbox"
       aria-checked={on}
-      aria-label={`Select ${name}`}
+      aria-label={t('Select {{name}}', { name })}
       onPress={() => ticks.flip(id)}
       style={styles.tick}
     >
@@ -79,10 +80,15 @@ export function SelectionBar({
     <Row wrap gap={8} justify="space-between">
       <Row wrap gap={8}>
         <Text role="status" variant="label" color={selected.count ? 'ink' : 'muted'}>
-          {selected.count.toLocaleString('en-US')} of {total.toLocaleString('en-US')} selected
+          {t('{{count}} of {{total}} selected', { count: formatCount(selected.count), total: formatCount(total) })}
         </Text>
-        <Button kind="quiet" size="small" label={whole ? 'Select none' : 'Select all'} onPress={() => setAll(!whole)} />
-        {selected.count > 0 && !whole && <Button kind="quiet" size="small" label="Select none" onPress={clear} />}
+        <Button
+          kind="quiet"
+          size="small"
+          label={whole ? t('Select none') : t('Select all')}
+          onPress={() => setAll(!whole)}
+        />
+        {selected.count > 0 && !whole && <Button kind="quiet" size="small" label={t('Select none')} onPress={clear} />}
       </Row>
       {selected.count > 0 && (
         <Row wrap gap={8}>

@@ -7,6 +7,7 @@ import { ListRow } from '@/components/ui/rows';
 import { Text } from '@/components/ui/text';
 import type { RequestInContext } from '@/shared/api/requests';
 import { describeSize, describeWhen } from '@/shared/request-wording';
+import { t } from '@/shared/translate';
 import { Evidence } from './evidence';
 import { REQUEST_TILES, titleOf } from './look';
 
@@ -35,7 +36,11 @@ export function ApprovalCard({ request, tick, buttons, onOpen }: Props) {
         </Row>
         <Text>{request.reason}</Text>
         {request.status === 'pending_t2' && (
-          <Text variant="caption">Approved at Tier 1{request.t1Remark ? `: “${request.t1Remark}”` : '.'}</Text>
+          <Text variant="caption">
+            {request.t1Remark
+              ? t('Approved at Tier 1: “{{remark}}”', { remark: request.t1Remark })
+              : t('Approved at Tier 1.')}
+          </Text>
         )}
       </Stack>
       <Evidence request={request} />
@@ -44,7 +49,7 @@ export function ApprovalCard({ request, tick, buttons, onOpen }: Props) {
           kind="quiet"
           size="small"
           icon={request.attachmentUrl ? 'attach' : undefined}
-          label={request.attachmentUrl ? 'Photo' : 'Details'}
+          label={request.attachmentUrl ? t('Photo') : t('Details')}
           onPress={onOpen}
         />
         {buttons}

@@ -9,10 +9,11 @@ import { sessionFor } from '@/lib/session';
 import type { ApprovalApi } from '@/shared/api/approvals';
 import type { RequestRow } from '@/shared/api/requests';
 import { describeWhen, NEEDS_SECOND_PERSON } from '@/shared/request-wording';
+import { t, translatable } from '@/shared/translate';
 import { ApprovalCard } from './approval-card';
 import { useDecisionButtons } from './decision-buttons';
 
-const NEEDS_AN_APPROVER = 'This is your own, and nobody else can decide it. Open it and reassign it.';
+const NEEDS_AN_APPROVER = translatable('This is your own, and nobody else can decide it. Open it and reassign it.');
 
 const nameOf = (request: RequestRow) => `${request.employeeName}, ${describeWhen(request)}`;
 /** A tick is for the request as it was seen. */
@@ -32,7 +33,7 @@ export function ApprovalQueue({
   const { buttonsFor, dialog } = useDecisionButtons(api);
   const readerId = sessionFor(api.queue)?.employeeId;
   function buttonsOrWhyNot(request: RequestRow) {
-    if (request.employeeId === readerId) return <Text color="muted">{NEEDS_AN_APPROVER}</Text>;
+    if (request.employeeId === readerId) return <Text color="muted">{t(NEEDS_AN_APPROVER)}</Text>;
     const decidedTier1 = request.status === 'pending_t2' && request.t1ApproverId === readerId;
     return decidedTier1 ? <Text color="muted">{NEEDS_SECOND_PERSON}</Text> : buttonsFor([request]);
   }
@@ -46,7 +47,7 @@ export function ApprovalQueue({
             ticks={ticks}
             search={undefined}
             total={rows.length}
-            actions={() => buttonsFor(ticked, ' selected')}
+            actions={() => buttonsFor(ticked, 'selected')}
           />
         )
       }
@@ -56,8 +57,8 @@ export function ApprovalQueue({
           !total ? (
             <EmptyState
               icon="checkmark-done"
-              title="No requests"
-              message="Nothing waits for your decision. You’ll get a message when something does."
+              title={t('No requests')}
+              message={t('Nothing waits for your decision. You’ll get a message when something does.')}
             />
           ) : (
             <Pager offset={offset} total={total} onMove={setOffset}>

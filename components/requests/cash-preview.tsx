@@ -10,19 +10,25 @@ import { cashClaimQuery, type CashPreview as Preview, cashRequestApi } from '@/s
 import { EARLIER_CLAIMS } from '@/shared/api/requests';
 import { formatDay } from '@/shared/format';
 import { formatPeso } from '@/shared/money';
+import { t } from '@/shared/translate';
 import type { CashValues } from './form-values';
 import { PreviewFailure } from './preview-card';
 import { useRefusal } from './use-refusal';
 
 function Instalments({ payslips }: Preview) {
   return (
-    <Card title="How it is repaid">
+    <Card title={t('How it is repaid')}>
       {payslips.map(({ payDate, amount, final }, index) => (
-        <Fact key={index} label={final ? 'Final pay' : `Payday on ${formatDay(payDate)}`} value={formatPeso(amount)} />
+        <Fact
+          key={index}
+          label={final ? t('Final pay') : t('Payday on {{date}}', { date: formatDay(payDate) })}
+          value={formatPeso(amount)}
+        />
       ))}
       <Text variant="caption">
-        Nothing is deducted until payroll has handed the cash over. If that is after today, these paydays may move
-        later.
+        {t(
+          'Nothing is deducted until payroll has handed the cash over. If that is after today, these paydays may move later.',
+        )}
       </Text>
     </Card>
   );
@@ -30,12 +36,12 @@ function Instalments({ payslips }: Preview) {
 
 function Repayment({ payslips: [payslip], claimedBefore }: Preview) {
   const when = payslip
-    ? `Once it is approved and released, it can be paid back on ${formatDay(payslip.payDate)}.`
-    : 'Once it is approved, payroll hands the money over.';
+    ? t('Once it is approved and released, it can be paid back on {{date}}.', { date: formatDay(payslip.payDate) })
+    : t('Once it is approved, payroll hands the money over.');
   return (
     <>
-      {claimedBefore && <Banner tone="warning" message={EARLIER_CLAIMS[claimedBefore]} />}
-      <Banner tone="good" message={`${when} No tax or contribution comes off it.`} />
+      {claimedBefore && <Banner tone="warning" message={t(EARLIER_CLAIMS[claimedBefore])} />}
+      <Banner tone="good" message={`${when} ${t('No tax or contribution comes off it.')}`} />
     </>
   );
 }

@@ -13,8 +13,8 @@ import { cashRequestApi, cashRequestSettingsApi } from '@/shared/api/cash-reques
 import { employeeApi } from '@/shared/api/employees';
 import { CASH_REQUEST_TYPES, type CashRequestType } from '@/shared/api/requests';
 import { hasCode } from '@/shared/contract/api-error';
-import { countOf } from '@/shared/format';
 import { formatPeso } from '@/shared/money';
+import { plural, t } from '@/shared/translate';
 import { CashPreview } from './cash-preview';
 import { ApproveNowField, type FilingProps, FilingScreen, showFiled } from './form-parts';
 import type { CashValues } from './form-values';
@@ -33,15 +33,22 @@ function AdvanceFields({ control, forOthers }: { control: Control<CashValues>; f
             <MoneyField
               control={control}
               name="amount"
-              label="Amount"
-              hint={advanceLimit ? `Advances can come to ${formatPeso(advanceLimit)} at most.` : undefined}
+              label={t('Amount')}
+              hint={
+                advanceLimit
+                  ? t('Advances can come to {{amount}} at most.', { amount: formatPeso(advanceLimit) })
+                  : undefined
+              }
             />
             <InstalmentsField
               control={control}
               name="instalments"
-              label="How many payslips repay it?"
-              options={counts.map((count) => ({ value: count, label: countOf(count, 'payslip') }))}
-              hint="A cash advance (vale) has no interest."
+              label={t('How many payslips repay it?')}
+              options={counts.map((count) => ({
+                value: count,
+                label: plural(count, '{{count}} payslip', '{{count}} payslips'),
+              }))}
+              hint={t('A cash advance (vale) has no interest.')}
             />
           </>
         );
@@ -54,26 +61,31 @@ function ExpenseFields({ control }: { control: Control<CashValues> }) {
   const [photo, noReceipt] = useWatch({ control, name: ['attachmentUrl', 'noReceipt'] });
   return (
     <>
-      <MoneyField control={control} name="amount" label="Amount" />
-      <DateField control={control} name="spentOn" label="Day of the expense" />
+      <MoneyField control={control} name="amount" label={t('Amount')} />
+      <DateField control={control} name="spentOn" label={t('Day of the expense')} />
       {!noReceipt && (
         <>
           <PhotoField
             control={control}
             name="attachmentUrl"
             purpose="attachment"
-            label="Receipt"
-            hint="Only its approvers, HR and payroll can see it."
+            label={t('Receipt')}
+            hint={t('Only its approvers, HR and payroll can see it.')}
           />
-          <TextField control={control} name="receiptNo" label="Receipt number (optional)" autoCapitalize="characters" />
+          <TextField
+            control={control}
+            name="receiptNo"
+            label={t('Receipt number (optional)')}
+            autoCapitalize="characters"
+          />
         </>
       )}
       {!photo && (
         <CheckField
           control={control}
           name="noReceipt"
-          label="There is no receipt"
-          hint="A jeepney fare has none, for example."
+          label={t('There is no receipt')}
+          hint={t('A jeepney fare has none, for example.')}
         />
       )}
     </>
@@ -86,9 +98,9 @@ async function file(route: typeof cashRequestApi.file | typeof cashRequestApi.fi
   } catch (error) {
     if (!hasCode(error, 'claimed_before')) throw error;
     const isAnotherExpense = await confirm({
-      title: 'Is this another expense?',
-      message: `${error.message} If you file it, its approvers are told so.`,
-      action: 'Yes, file it',
+      title: t('Is this another expense?'),
+      message: `${error.message} ${t('If you file it, its approvers are told so.')}`,
+      action: t('Yes, file it'),
     });
     if (!isAnotherExpense) throw new Declined();
     return call(route, { ...values, isAnotherExpense });
@@ -111,7 +123,7 @@ export function CashRequestForm({ begun, onFiled, ...filing }: FilingProps<CashR
   return (
     <FilingScreen {...filing} form={form} family={CASH_REQUEST_TYPES}>
       <Card>
-        {forOthers && <RecordField control={control} name="employeeId" label="Employee" api={employeeApi} />}
+        {forOthers && <RecordField control={control} name="employeeId" label={t('Employee')} api={employeeApi} />}
         {isAdvance ? <AdvanceFields control={control} forOthers={forOthers} /> : <ExpenseFields control={control} />}
       </Card>
       <CashPreview form={form} forOthers={forOthers} />
@@ -120,9 +132,11 @@ export function CashRequestForm({ begun, onFiled, ...filing }: FilingProps<CashR
           multiline
           control={control}
           name="reason"
-          label={isAdvance ? 'Reason' : 'What was it for?'}
+          label={isAdvance ? t('Reason') : t('What was it for?')}
           hint={
-            isAdvance ? 'Only its approvers, HR and payroll can see this request.' : 'The payslip shows these words.'
+            isAdvance
+              ? t('Only its approvers, HR and payroll can see this request.')
+              : t('The payslip shows these words.')
           }
         />
         {forOthers && <ApproveNowField control={control} />}

@@ -8,6 +8,7 @@ import { groupBy } from '@/shared/collections';
 import { clockAt } from '@/shared/company-time';
 import { formatDay, formatHours } from '@/shared/format';
 import { describeDateList } from '@/shared/request-wording';
+import { t } from '@/shared/translate';
 import { describeOutcome, describePunches } from './day-outcome';
 
 export function Inset({ title, children }: { title: string; children: ReactNode }) {
@@ -22,7 +23,7 @@ export function Inset({ title, children }: { title: string; children: ReactNode 
 /** With the hours that are owed on the day, which a flexible start or a half day of leave moves. */
 export function describeShift({ shift, restDay, hours }: DayWithPunches) {
   const owed = hours ? { start: clockAt(hours.from), end: clockAt(hours.to) } : shift;
-  return restDay ? 'Rest day' : `${shift.name}, ${formatHours(owed)}`;
+  return restDay ? t('Rest day') : `${shift.name}, ${formatHours(owed)}`;
 }
 
 function wordChange({ before, after }: RequestEffect['days'][number]) {
@@ -31,7 +32,7 @@ function wordChange({ before, after }: RequestEffect['days'][number]) {
   return {
     shift: describeShift(before),
     punches,
-    newPunches: newPunches === punches ? '' : newPunches || 'No punches',
+    newPunches: newPunches === punches ? '' : newPunches || t('No punches'),
     now: describeOutcome(before),
     onceApproved: describeOutcome(after),
     locked: before.locked,
@@ -46,18 +47,20 @@ function AlikeDays({ days }: Pick<RequestEffect, 'days'>) {
       {!!punches && <Text variant="strong">{punches}</Text>}
       <Grid columnWidth={125} gap={10}>
         <Stack gap={2}>
-          <Text variant="caption">Now</Text>
+          <Text variant="caption">{t('Now')}</Text>
           <Text>{now}</Text>
         </Stack>
         <Stack gap={2}>
-          <Text variant="caption">Once approved</Text>
+          <Text variant="caption">{t('Once approved')}</Text>
           <Text variant="strong" color={unchanged ? 'muted' : 'primaryText'}>
-            {unchanged ? 'No change in hours yet' : onceApproved}
+            {unchanged ? t('No change in hours yet') : onceApproved}
           </Text>
           {!!newPunches && <Text variant="caption">{newPunches}</Text>}
         </Stack>
       </Grid>
-      {locked && <Text variant="caption">Its payroll is posted, so any difference goes on the next payslip.</Text>}
+      {locked && (
+        <Text variant="caption">{t('Its payroll is posted, so any difference goes on the next payslip.')}</Text>
+      )}
     </Inset>
   );
 }
@@ -70,7 +73,9 @@ export function DayChanges({ effect: { days, shownThrough } }: { effect: Request
       {[...groups].map(([key, alike]) => (
         <AlikeDays key={key} days={alike} />
       ))}
-      {shownThrough && <Text variant="caption">Days after {formatDay(shownThrough)} are not shown.</Text>}
+      {shownThrough && (
+        <Text variant="caption">{t('Days after {{date}} are not shown.', { date: formatDay(shownThrough) })}</Text>
+      )}
     </Stack>
   );
 }

@@ -14,13 +14,55 @@ import { type Decision, type RequestRow, verdict } from '@/shared/api/requests';
 import { conflict } from '@/shared/contract/api-error';
 import { formatPeso, sumOf } from '@/shared/money';
 import { describeWhen } from '@/shared/request-wording';
+import { t, translatable } from '@/shared/translate';
 import { titleOf } from './look';
 
-const WORDS = {
-  approve: { verb: 'Approve', done: 'approved' },
-  reject: { verb: 'Reject', done: 'rejected' },
-  cancel: { verb: 'Cancel', done: 'cancelled' },
-};
+const WORDS = translatable({
+  approve: {
+    one: {
+      question: 'Approve this request?',
+      submit: 'Approve request',
+      done: 'Request approved',
+    },
+    several: {
+      question: 'Approve these {{count}} requests?',
+      submit: 'Approve {{count}} requests',
+      done: '{{count}} requests approved',
+    },
+    partlyDone: '{{decided}} of {{count}} approved.',
+  },
+  reject: {
+    one: {
+      question: 'Reject this request?',
+      submit: 'Reject request',
+      done: 'Request rejected',
+    },
+    several: {
+      question: 'Reject these {{count}} requests?',
+      submit: 'Reject {{count}} requests',
+      done: '{{count}} requests rejected',
+    },
+    partlyDone: '{{decided}} of {{count}} rejected.',
+  },
+  cancel: {
+    one: {
+      question: 'Cancel this request?',
+      submit: 'Cancel request',
+      done: 'Request cancelled',
+    },
+    several: {
+      question: 'Cancel these {{count}} requests?',
+      submit: 'Cancel {{count}} requests',
+      done: '{{count}} requests cancelled',
+    },
+    partlyDone: '{{decided}} of {{count}} cancelled.',
+  },
+});
+
+const BUTTON_LABELS = translatable({
+  shown: { reject: 'Reject', approve: 'Approve' },
+  selected: { reject: 'Reject selected', approve: 'Approve selected' },
+});
 
 interface Question {
   action: Decision['action'];
@@ -28,8 +70,9 @@ interface Question {
 }
 
 function DecisionDialog({ api, action, requests, onClose }: Question & { api: ApprovalApi; onClose: () => void }) {
-  const { verb, done } = WORDS[action];
-  const only = requests.length === 1 ? requests[0] : undefined;
+  const count = requests.length;
+  const only = count === 1 ? requests[0] : undefined;
+  const words = WORDS[action][only ? 'one' : 'several'];
   const form = useApiForm(
     verdict,
     async (values) => {
@@ -41,18 +84,18 @@ function DecisionDialog({ api, action, requests, onClose }: Question & { api: Ap
       const [refusal] = refused;
       if (only && refusal) throw conflict('not_decided', refusal.message);
       const whose = requests.find(({ id }) => id === refusal?.id)?.employeeName;
-      if (refusal) showError(new Error(`${decided} of ${requests.length} ${done}. ${whose}: ${refusal.message}`));
-      else showDone(only ? `Request ${done}` : `${decided} requests ${done}`);
+      if (refusal)
+        showError(new Error(`${t(WORDS[action].partlyDone, { decided, count })} ${whose}: ${refusal.message}`));
+      else showDone(t(words.done, { count: decided }));
       onClose();
     },
     { action },
   );
-  const subject = only ? 'request' : `${requests.length} requests`;
   const money = sumOf(requests, ({ cash }) => cash?.amount ?? 0);
   return (
     <FormDialog
-      title={`${verb} ${only ? 'this' : 'these'} ${subject}?`}
-      submitLabel={`${verb} ${subject}`}
+      title={t(words.question, { count })}
+      submitLabel={t(words.submit, { count })}
       submitKind={action === 'approve' ? 'primary' : 'danger'}
       form={form}
       onClose={onClose}
@@ -62,13 +105,15 @@ function DecisionDialog({ api, action, requests, onClose }: Question & { api: Ap
           ? `${only.employeeName}: ${titleOf(only)}, ${describeWhen(only)}`
           : [...new Set(requests.map(({ employeeName }) => employeeName))].join(', ')}
       </Text>
-      {money > 0 && <Fact strong label={only ? 'Amount' : 'Advances and reimbursements'} value={formatPeso(money)} />}
+      {money > 0 && (
+        <Fact strong label={only ? t('Amount') : t('Advances and reimbursements')} value={formatPeso(money)} />
+      )}
       <TextField
         multiline
         control={form.control}
         name="remark"
-        label={action === 'approve' ? 'Remark (optional)' : 'Remark'}
-        hint={only ? 'The employee reads this.' : 'Each of them reads this.'}
+        label={action === 'approve' ? t('Remark (optional)') : t('Remark')}
+        hint={only ? t('The employee reads this.') : t('Each of them reads this.')}
       />
     </FormDialog>
   );
@@ -81,16 +126,21 @@ export function useDecisionButtons(api: ApprovalApi) {
   return {
     ask,
     dialog: question && <DecisionDialog api={api} {...question} onClose={() => ask(undefined)} />,
-    buttonsFor: (requests: RequestRow[], suffix = '') => (
+    buttonsFor: (requests: RequestRow[], which: keyof typeof BUTTON_LABELS = 'shown') => (
       <Row wrap gap={8} style={!isDesktop && { flexGrow: 1 }}>
         <Button
           grow
           kind="danger"
           size="small"
-          label={`Reject${suffix}`}
+          label={t(BUTTON_LABELS[which].reject)}
           onPress={() => ask({ action: 'reject', requests })}
         />
-        <Button grow size="small" label={`Approve${suffix}`} onPress={() => ask({ action: 'approve', requests })} />
+        <Button
+          grow
+          size="small"
+          label={t(BUTTON_LABELS[which].approve)}
+          onPress={() => ask({ action: 'approve', requests })}
+        />
       </Row>
     ),
   };

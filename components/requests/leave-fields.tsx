@@ -2,20 +2,21 @@ import { type Control, useWatch } from 'react-hook-form';
 import { ChipsField, DateField, SelectField } from '@/components/form/picked-fields';
 import { describeStanding } from '@/components/leave/wording';
 import { Banner } from '@/components/ui/banner';
-import { optionsOf } from '@/components/ui/chips';
+import { wordedOptionsOf } from '@/components/ui/chips';
 import { Grid } from '@/components/ui/layout';
 import { QueryView } from '@/components/ui/states';
 import { useLeaveBalances } from '@/hooks/use-leave';
 import { HALVES } from '@/shared/api/requests';
+import { t } from '@/shared/translate';
 import type { RequestValues } from './form-values';
 
-const PARTS_OF_DAY = [{ value: null, label: 'Whole day' }, ...optionsOf(HALVES)];
+const partsOfDay = () => [{ value: null, label: t('Whole day') }, ...wordedOptionsOf(HALVES)];
 
 export function DateRangeFields({ control }: { control: Control<RequestValues> }) {
   return (
     <Grid columnWidth={145}>
-      <DateField control={control} name="dateFrom" label="First day" />
-      <DateField control={control} name="dateTo" label="Last day (optional)" />
+      <DateField control={control} name="dateFrom" label={t('First day')} />
+      <DateField control={control} name="dateTo" label={t('Last day (optional)')} />
     </Grid>
   );
 }
@@ -32,7 +33,7 @@ export function LeaveFields({ control }: { control: Control<RequestValues> }) {
             <SelectField
               control={control}
               name="leaveTypeId"
-              label="Leave type"
+              label={t('Leave type')}
               hint={chosen && describeStanding(chosen)}
               options={balances.map((each) => ({
                 value: each.leaveTypeId,
@@ -41,10 +42,10 @@ export function LeaveFields({ control }: { control: Control<RequestValues> }) {
               }))}
             />
             <DateRangeFields control={control} />
-            <ChipsField control={control} name="half" label="Part of the day" options={PARTS_OF_DAY} />
+            <ChipsField control={control} name="half" label={t('Part of the day')} options={partsOfDay()} />
           </>
         ) : (
-          <Banner tone="warning" message="There are no leave types yet. HR adds them in the admin area." />
+          <Banner tone="warning" message={t('There are no leave types yet. HR adds them in the admin area.')} />
         )
       }
     </QueryView>

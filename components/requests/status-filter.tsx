@@ -1,16 +1,21 @@
-import { Chips, optionsOf } from '@/components/ui/chips';
+import { Chips, wordedOptionsOf } from '@/components/ui/chips';
 import { useScreenParams } from '@/hooks/use-screen-params';
 import { STATUS_FILTERS } from '@/shared/api/requests';
-
-const OPTIONS = [{ value: undefined, label: 'All' }, ...optionsOf(STATUS_FILTERS)];
+import { t } from '@/shared/translate';
 
 export function useStatusFilter() {
   const [params, setParams] = useScreenParams();
-  const status = OPTIONS.find(({ value }) => value === params.status)?.value;
+  const options = [{ value: undefined, label: t('All') }, ...wordedOptionsOf(STATUS_FILTERS)];
+  const status = options.find(({ value }) => value === params.status)?.value;
   return {
     status,
     chips: (
-      <Chips label="Status" options={OPTIONS} chosen={status} onPress={(chosen) => setParams({ status: chosen })} />
+      <Chips
+        label={t('Status')}
+        options={options}
+        chosen={status}
+        onPress={(chosen) => setParams({ status: chosen })}
+      />
     ),
   };
 }

@@ -9,6 +9,7 @@ import { call } from '@/lib/api';
 import { serverToday } from '@/lib/server-date';
 import { employeeApi } from '@/shared/api/employees';
 import { requestApi, TIME_REQUEST_TYPES, type TimeRequestType } from '@/shared/api/requests';
+import { t } from '@/shared/translate';
 import { ApproveNowField, type FilingProps, FilingScreen, showFiled } from './form-parts';
 import type { readPrefill, RequestValues } from './form-values';
 import { LeaveFields } from './leave-fields';
@@ -39,20 +40,24 @@ export function TimeRequestForm({ given, begun, onFiled, ...filing }: Props) {
   return (
     <FilingScreen {...filing} form={form} family={TIME_REQUEST_TYPES}>
       <Card>
-        {forOthers && <RecordField control={control} name="employeeId" label="Employee" api={employeeApi} />}
+        {forOthers && <RecordField control={control} name="employeeId" label={t('Employee')} api={employeeApi} />}
         {type !== 'leave' && <TimeFields control={control} type={type} preview={preview} />}
         {type === 'leave' && (!forOthers || !!employeeId) && <LeaveFields control={control} />}
       </Card>
       {preview && <PreviewCard form={form} preview={preview} />}
       {failed && <PreviewFailure onRetry={retry} />}
       <Card>
-        <TextField multiline control={control} name="reason" label="Reason" />
+        <TextField multiline control={control} name="reason" label={t('Reason')} />
         <PhotoField
           control={control}
           name="attachmentUrl"
           purpose="attachment"
-          label="Photo (optional)"
-          hint={`${type === 'leave' ? 'Such as a medical certificate. ' : ''}Only its approvers and HR can see it.`}
+          label={t('Photo (optional)')}
+          hint={
+            type === 'leave'
+              ? t('Such as a medical certificate. Only its approvers and HR can see it.')
+              : t('Only its approvers and HR can see it.')
+          }
         />
         {forOthers && <ApproveNowField control={control} />}
       </Card>

@@ -2,7 +2,7 @@ import { Card } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/rows';
 import { useApi } from '@/hooks/use-api';
 import type { ApprovalApi } from '@/shared/api/approvals';
-import { countOf } from '@/shared/format';
+import { plural, t } from '@/shared/translate';
 
 /** The way into a queue of approvals. It shows only while something waits. */
 export function WaitingCard({ api, onPress }: { api: ApprovalApi; onPress: () => void }) {
@@ -13,8 +13,8 @@ export function WaitingCard({ api, onPress }: { api: ApprovalApi; onPress: () =>
       <ListRow
         icon="checkmark-done"
         color="violet"
-        title={`${countOf(pending, 'request waits', 'requests wait')} for you`}
-        detail="Approve or reject"
+        title={plural(pending, '{{count}} request waits for you', '{{count}} requests wait for you')}
+        detail={t('Approve or reject')}
         onPress={onPress}
       />
     </Card>

@@ -4,12 +4,13 @@ import { OneLine } from '@/components/ui/one-line';
 import type { TimeRecord } from '@/shared/api/time-records';
 import { formatMinutes } from '@/shared/format';
 import { sumOf } from '@/shared/money';
+import { t, translatable } from '@/shared/translate';
 import { asItStands } from './day-times';
 
 const TOTALS = [
-  ['Regular', 'regularMin'],
-  ['Late', 'lateMin'],
-  ['Paid overtime', 'paidOtMin'],
+  [translatable('Regular'), 'regularMin'],
+  [translatable('Late'), 'lateMin'],
+  [translatable('Paid overtime'), 'paidOtMin'],
 ] as const;
 
 export function CutoffSummary({ days }: { days: TimeRecord[] }) {
@@ -21,7 +22,7 @@ export function CutoffSummary({ days }: { days: TimeRecord[] }) {
             {formatMinutes(sumOf(days, (day) => asItStands(day)[field]))}
           </OneLine>
           <OneLine variant="caption" align="center">
-            {label}
+            {t(label)}
           </OneLine>
         </Card>
       ))}

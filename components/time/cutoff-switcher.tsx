@@ -4,10 +4,17 @@ import { Text } from '@/components/ui/text';
 import { useIsDesktop } from '@/hooks/use-theme';
 import { type CalendarDate, type DateRange, monthOf } from '@/shared/calendar';
 import { formatMonth, formatRange } from '@/shared/format';
+import { t, translatable } from '@/shared/translate';
+
+const STEPS = translatable({
+  cutoff: { previous: 'Previous cutoff', next: 'Next cutoff' },
+  month: { previous: 'Previous month', next: 'Next month' },
+  week: { previous: 'Previous week', next: 'Next week' },
+});
 
 interface Props {
   sheet: DateRange & { previous: CalendarDate | null; next: CalendarDate | null };
-  noun?: 'cutoff' | 'month' | 'week';
+  noun?: keyof typeof STEPS;
   /** Among other controls, it takes a line of its own only on a phone. */
   inToolbar?: boolean;
   onChange: (period: CalendarDate) => void;
@@ -20,7 +27,7 @@ export function CutoffSwitcher({ sheet, noun = 'cutoff', inToolbar, onChange }: 
     <Row style={inToolbar && (isDesktop ? { minWidth: 250 } : { width: '100%' })}>
       <IconButton
         icon="chevron-back"
-        label={`Previous ${noun}`}
+        label={t(STEPS[noun].previous)}
         disabled={!previous}
         onPress={() => previous && onChange(previous)}
       />
@@ -29,7 +36,7 @@ export function CutoffSwitcher({ sheet, noun = 'cutoff', inToolbar, onChange }: 
       </Text>
       <IconButton
         icon="chevron-forward"
-        label={`Next ${noun}`}
+        label={t(STEPS[noun].next)}
         disabled={!next}
         onPress={() => next && onChange(next)}
       />

@@ -4,6 +4,7 @@ import { Text } from '@/components/ui/text';
 import { type Colors, radius } from '@/constants/theme';
 import { useColors } from '@/hooks/use-theme';
 import type { TimeRecord } from '@/shared/api/time-records';
+import { t, translatable } from '@/shared/translate';
 import { type BarKind, layOutBar } from './day-bar-layout';
 
 const solid = (backgroundColor: string) => ({ backgroundColor });
@@ -24,6 +25,17 @@ const looksOf = (colors: Colors): Record<BarKind, ViewStyle> => ({
   'Not approved': hollow(colors.tiles.violet),
   Rejected: hollow(colors.tiles.rose),
 });
+
+const LEGEND = translatable({
+  'Hours owed': 'Hours owed',
+  'Late or undertime': 'Late or undertime',
+  'Clocked out': 'Clocked out',
+  Suspended: 'Suspended',
+  Present: 'Present',
+  'Paid overtime': 'Paid overtime',
+  'Not approved': 'Not approved',
+  Rejected: 'Rejected',
+}) satisfies Record<BarKind, string>;
 
 /** Draws what the figures beside it say, so screen readers skip it. */
 export function DayBar({ day }: { day: TimeRecord }) {
@@ -60,7 +72,7 @@ export function DayBarLegend({ day }: { day: TimeRecord }) {
       {[...new Set(layOutBar(day).parts.map(({ kind }) => kind))].map((kind) => (
         <Row key={kind} gap={5}>
           <View style={[styles.swatch, looks[kind]]} />
-          <Text variant="caption">{kind}</Text>
+          <Text variant="caption">{t(LEGEND[kind])}</Text>
         </Row>
       ))}
     </Row>

@@ -4,13 +4,14 @@ import { Text } from '@/components/ui/text';
 import type { TimeRecord } from '@/shared/api/time-records';
 import { changesSincePosting } from '@/shared/day-wording';
 import { formatDay, formatMinutes } from '@/shared/format';
+import { t } from '@/shared/translate';
 import { DayBar } from './day-bar';
 import { DayPills } from './day-pills';
 import { asItStands, formatTimeOn, hasTimes } from './day-times';
 
 function describePunches({ date, firstIn, lastOut, strays }: TimeRecord) {
   if (firstIn ?? lastOut) return [firstIn, lastOut].map((at) => (at ? formatTimeOn(date, at) : '…')).join(' – ');
-  return strays.map(({ at }) => formatTimeOn(date, at)).join(', ') || 'No punches';
+  return strays.map(({ at }) => formatTimeOn(date, at)).join(', ') || t('No punches');
 }
 
 export function DayCard({ day: record, onPress }: { day: TimeRecord; onPress: () => void }) {
@@ -23,7 +24,7 @@ export function DayCard({ day: record, onPress }: { day: TimeRecord; onPress: ()
           <ListRow
             title={formatDay(day.date)}
             detail={describePunches(day)}
-            trailing={day.regularMin > 0 && <Amount value={formatMinutes(day.regularMin)} note="Regular" />}
+            trailing={day.regularMin > 0 && <Amount value={formatMinutes(day.regularMin)} note={t('Regular')} />}
           />
           <DayBar day={day} />
           <DayPills day={day} />
@@ -33,7 +34,9 @@ export function DayCard({ day: record, onPress }: { day: TimeRecord; onPress: ()
       )}
       {changes.length > 0 && (
         <Text variant="caption">
-          Changed since posting. It was paid as: {changes.map(({ label, paid }) => `${label} ${paid}`).join(' · ')}
+          {t('Changed since posting. It was paid as: {{figures}}', {
+            figures: changes.map(({ label, paid }) => `${label} ${paid}`).join(' · '),
+          })}
         </Text>
       )}
     </Card>

@@ -6,20 +6,21 @@ import type { DayDetail } from '@/shared/api/time-records';
 import { clockAt } from '@/shared/company-time';
 import { explainOvertimeRate } from '@/shared/day-wording';
 import { formatHours, formatMinutes } from '@/shared/format';
+import { t } from '@/shared/translate';
 import { DayBar, DayBarLegend } from './day-bar';
 import { DayPills } from './day-pills';
 import { asItStands, formatIntervalOn, formatTimeOn, hasTimes, minutesIn } from './day-times';
 
 function figuresOf(day: DayDetail) {
   const figures = [
-    { label: 'Regular', minutes: day.regularMin, always: true },
-    { label: 'Late', minutes: day.lateMin, always: true },
-    { label: 'Undertime', minutes: day.undertimeMin, always: true },
-    { label: 'Clocked out during the shift', minutes: day.gapMin },
-    { label: 'Overtime clocked', minutes: day.otMin },
-    { label: 'Approved overtime', minutes: day.approvedOtMin },
-    { label: 'Paid overtime', minutes: day.paidOtMin, always: true },
-    { label: 'Night differential', minutes: day.nightDiffMin, always: true },
+    { label: t('Regular'), minutes: day.regularMin, always: true },
+    { label: t('Late'), minutes: day.lateMin, always: true },
+    { label: t('Undertime'), minutes: day.undertimeMin, always: true },
+    { label: t('Clocked out during the shift'), minutes: day.gapMin },
+    { label: t('Overtime clocked'), minutes: day.otMin },
+    { label: t('Approved overtime'), minutes: day.approvedOtMin },
+    { label: t('Paid overtime'), minutes: day.paidOtMin, always: true },
+    { label: t('Night differential'), minutes: day.nightDiffMin, always: true },
   ];
   return figures.filter(({ minutes, always }) => always || minutes > 0);
 }
@@ -43,9 +44,9 @@ function Stretches({ day: { date, stretches, offices } }: { day: DayDetail }) {
 /** How the day was measured, where that is not plain from its figures. */
 function noteOn({ hours, firstIn, suspension, gapMin, gapsUnpaid, employed }: DayDetail) {
   if (!employed) return undefined;
-  if (!hours && firstIn) return 'On a day off only clocked time counts, so there is no lateness or undertime.';
-  if (suspension) return 'Time lost to a suspension is not absence, lateness or undertime.';
-  if (gapsUnpaid && gapMin > 0) return 'Time clocked out counts as the break, and any more of it is not paid.';
+  if (!hours && firstIn) return t('On a day off only clocked time counts, so there is no lateness or undertime.');
+  if (suspension) return t('Time lost to a suspension is not absence, lateness or undertime.');
+  if (gapsUnpaid && gapMin > 0) return t('Time clocked out counts as the break, and any more of it is not paid.');
   return undefined;
 }
 
@@ -56,7 +57,7 @@ export function DayFigures({ day: record }: { day: DayDetail }) {
   const hoursMoved = hours && (clockAt(hours.from) !== shift.start || clockAt(hours.to) !== shift.end);
   const note = [noteOn(day), explainOvertimeRate(day)].filter(Boolean).join(' ');
   return (
-    <Card title={shift.name} subtitle={hours ? formatHours(shift) : 'No set hours on this day'}>
+    <Card title={shift.name} subtitle={hours ? formatHours(shift) : t('No set hours on this day')}>
       {hasTimes(day) && (
         <Stack gap={8}>
           <DayBar day={day} />
@@ -64,9 +65,9 @@ export function DayFigures({ day: record }: { day: DayDetail }) {
         </Stack>
       )}
       <DayPills day={day} />
-      {hoursMoved && <Fact label="Hours owed" value={formatIntervalOn(date, hours)} />}
-      <Fact label="In" value={day.firstIn && formatTimeOn(date, day.firstIn)} />
-      <Fact label="Out" value={day.lastOut && formatTimeOn(date, day.lastOut)} />
+      {hoursMoved && <Fact label={t('Hours owed')} value={formatIntervalOn(date, hours)} />}
+      <Fact label={t('In')} value={day.firstIn && formatTimeOn(date, day.firstIn)} />
+      <Fact label={t('Out')} value={day.lastOut && formatTimeOn(date, day.lastOut)} />
       <Stretches day={day} />
       <Divider />
       {figuresOf(day).map(({ label, minutes }) => (

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Banner } from '@/components/ui/banner';
 import { type DayDetail, type Exception, EXCEPTIONS } from '@/shared/api/time-records';
+import { t } from '@/shared/translate';
 import { asItStands } from './day-times';
 import { findingsOf } from './finding-words';
 
@@ -12,7 +13,7 @@ interface Props {
 
 export function DayFindings({ day, renderRemedy }: Props) {
   return findingsOf(asItStands(day)).map(({ exception, explanation }) => (
-    <Banner key={exception} tone="warning" title={EXCEPTIONS[exception]} message={explanation}>
+    <Banner key={exception} tone="warning" title={t(EXCEPTIONS[exception])} message={explanation}>
       {renderRemedy(exception)}
     </Banner>
   ));

@@ -6,41 +6,50 @@ import { EXCEPTIONS, type TimeRecord } from '@/shared/api/time-records';
 import { openExceptionsOf } from '@/shared/attendance/reviews';
 import { reviewsInForce, wordLeave, wordReview, wordSuspension } from '@/shared/day-wording';
 import { formatMinutes } from '@/shared/format';
-import { minutesIn } from './day-times';
+import { t, translatable } from '@/shared/translate';
+import { minutesIn, timed } from './day-times';
 
 type Candidate = [label: string | false | null, tone: Tone];
 
-const timed = (label: string, minutes: number) => minutes > 0 && `${label} ${formatMinutes(minutes)}`;
+const LABELS = translatable({
+  late: 'Late {{duration}}',
+  undertime: 'Undertime {{duration}}',
+  approvedOt: 'Approved OT {{duration}}',
+  paidOt: 'Paid OT {{duration}}',
+  unapprovedOt: 'Unapproved OT {{duration}}',
+  rejectedOt: 'Rejected OT {{duration}}',
+  night: 'Night {{duration}}',
+});
 
 /** A few minutes past the shift are none of these, and get no pill. */
 function overtimeOf(day: TimeRecord): Candidate[] {
   const paidLess = day.lastOut !== null && day.paidOtMin < day.approvedOtMin;
   return [
-    [timed('Approved OT', day.approvedOtMin), 'good'],
-    [paidLess && `Paid OT ${formatMinutes(day.paidOtMin)}`, 'neutral'],
-    [timed('Unapproved OT', minutesIn(day.unapprovedOvertime)), 'warning'],
-    [timed('Rejected OT', minutesIn(day.rejectedOvertime)), 'neutral'],
+    [timed(LABELS.approvedOt, day.approvedOtMin), 'good'],
+    [paidLess && t(LABELS.paidOt, { duration: formatMinutes(day.paidOtMin) }), 'neutral'],
+    [timed(LABELS.unapprovedOt, minutesIn(day.unapprovedOvertime)), 'warning'],
+    [timed(LABELS.rejectedOt, minutesIn(day.rejectedOvertime)), 'neutral'],
   ];
 }
 
 /** Whatever sets a day apart from an ordinary one worked in full. */
 export function DayPills({ day }: { day: TimeRecord }) {
   const candidates: Candidate[] = [
-    ...openExceptionsOf(day).map((exception): Candidate => [EXCEPTIONS[exception], 'danger']),
+    ...openExceptionsOf(day).map((exception): Candidate => [t(EXCEPTIONS[exception]), 'danger']),
     ...reviewsInForce(day).map((review): Candidate => [
       wordReview(review),
       review.decision === 'docked' ? 'warning' : 'neutral',
     ]),
-    [timed('Late', day.lateMin), 'warning'],
-    [timed('Undertime', day.undertimeMin), 'warning'],
+    [timed(LABELS.late, day.lateMin), 'warning'],
+    [timed(LABELS.undertime, day.undertimeMin), 'warning'],
     ...overtimeOf(day),
-    [timed('Night', day.nightDiffMin), 'info'],
-    [day.holidayType && HOLIDAY_TYPES[day.holidayType], 'info'],
+    [timed(LABELS.night, day.nightDiffMin), 'info'],
+    [day.holidayType && t(HOLIDAY_TYPES[day.holidayType]), 'info'],
     [day.suspension && wordSuspension(day.suspension), 'info'],
     ...day.leaves.map((leave): Candidate => [wordLeave(leave), leave.paid ? 'good' : 'neutral']),
-    [day.restDay && 'Rest day', 'neutral'],
-    [Boolean(day.paidAhead) && 'Paid ahead', 'neutral'],
-    [day.onCall && !day.restDay && !day.firstIn && 'On call', 'neutral'],
+    [day.restDay && t('Rest day'), 'neutral'],
+    [Boolean(day.paidAhead) && t('Paid ahead'), 'neutral'],
+    [day.onCall && !day.restDay && !day.firstIn && t('On call'), 'neutral'],
   ];
   const pills = candidates.flatMap(([label, tone]) => (label ? <Pill key={label} label={label} tone={tone} /> : []));
   return (

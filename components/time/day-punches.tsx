@@ -4,6 +4,7 @@ import { Text } from '@/components/ui/text';
 import { type Punch, PUNCH_TYPES } from '@/shared/api/punches';
 import { ADDED_BY, type DayDetail } from '@/shared/api/time-records';
 import { formatInstant } from '@/shared/format';
+import { t } from '@/shared/translate';
 
 interface Props<Made> {
   day: Pick<DayDetail, 'added' | 'strayIds'> & { punches: Made[] };
@@ -24,12 +25,12 @@ export function DayPunches<Made extends Punch>({ day, renderPunch }: Props<Made>
           key={index}
           icon="document-text-outline"
           color="violet"
-          title={PUNCH_TYPES[type]}
-          detail={`${formatInstant(at)} · ${ADDED_BY[by]}`}
+          title={t(PUNCH_TYPES[type])}
+          detail={`${formatInstant(at)} · ${t(ADDED_BY[by])}`}
         />
       ),
     })),
   ];
-  if (!rows.length) return <Text color="muted">There are none for this day.</Text>;
+  if (!rows.length) return <Text color="muted">{t('There are none for this day.')}</Text>;
   return rows.sort((a, b) => Date.parse(a.at) - Date.parse(b.at)).map(({ row }) => row);
 }

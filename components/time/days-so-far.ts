@@ -1,6 +1,7 @@
 import type { TimeRecord, TimeSheet } from '@/shared/api/time-records';
 import type { CalendarDate } from '@/shared/calendar';
 import { formatInstant } from '@/shared/format';
+import { t } from '@/shared/translate';
 import { asItStands, hasTimes } from './day-times';
 
 const isWorthListing = (day: TimeRecord, today: CalendarDate) =>
@@ -12,17 +13,19 @@ export const daysSoFar = (sheet: TimeSheet | undefined) =>
 
 /** Why a sheet lists no day. `beforeFirstPunch` says what to do when nothing has been punched at all. */
 export function whyNoDays(sheet: TimeSheet | undefined, beforeFirstPunch: string) {
-  if (!sheet?.started) return { icon: 'calendar', title: 'No punches yet', message: beforeFirstPunch } as const;
-  const punches = sheet.punchesWithoutShift.map(({ type, at }) => `Clock-${type}: ${formatInstant(at)}`);
+  if (!sheet?.started) return { icon: 'calendar', title: t('No punches yet'), message: beforeFirstPunch } as const;
+  const punches = sheet.punchesWithoutShift.map(({ type, at }) =>
+    t(type === 'in' ? 'Clock-in: {{when}}' : 'Clock-out: {{when}}', { when: formatInstant(at) }),
+  );
   if (!punches.length)
     return {
       icon: 'calendar',
-      title: 'Nothing on these dates',
-      message: 'They have no workday and no punch.',
+      title: t('Nothing on these dates'),
+      message: t('They have no workday and no punch.'),
     } as const;
   return {
     icon: 'alert-circle',
-    title: 'No shift is set',
-    message: `These punches are kept, and count once HR sets a shift.\n\n${punches.join('\n')}`,
+    title: t('No shift is set'),
+    message: `${t('These punches are kept, and count once HR sets a shift.')}\n\n${punches.join('\n')}`,
   } as const;
 }

@@ -1,37 +1,47 @@
 import type { DayDetail, Exception } from '@/shared/api/time-records';
 import { openExceptionsOf } from '@/shared/attendance/reviews';
 import { formatDate, formatDay, formatMinutes } from '@/shared/format';
+import { t } from '@/shared/translate';
 import { formatTimeOn } from './day-times';
 
 const whatIsPaid = ({ stretches }: DayDetail) =>
   stretches.length
-    ? 'Only the time with both an in and an out is paid.'
-    : 'The day pays nothing until it is corrected.';
+    ? t('Only the time with both an in and an out is paid.')
+    : t('The day pays nothing until it is corrected.');
 
 function explainAbsence({ date, workOnOtherDays }: DayDetail) {
   const first = workOnOtherDays[0];
-  if (!first) return 'It was a workday, and it has no punch.';
+  if (!first) return t('It was a workday, and it has no punch.');
   const last = workOnOtherDays.findLast((work) => work.date === first.date)!;
-  const hours = `${formatTimeOn(date, first.from)} to ${formatTimeOn(date, last.to)}`;
-  return `The work from ${hours} counts on ${formatDay(first.date)}. If it was this day’s shift, HR can roster that shift.`;
+  return t(
+    'The work from {{start}} to {{end}} counts on {{date}}. If it was this day’s shift, HR can roster that shift.',
+    { start: formatTimeOn(date, first.from), end: formatTimeOn(date, last.to), date: formatDay(first.date) },
+  );
 }
 
 function explainNoOut(day: DayDetail) {
   if (!day.lateOut) return whatIsPaid(day);
-  return `The clock-out at ${formatTimeOn(day.date, day.lateOut)} came too long after the shift to count. ${whatIsPaid(day)}`;
+  const tooLate = t('The clock-out at {{time}} came too long after the shift to count.', {
+    time: formatTimeOn(day.date, day.lateOut),
+  });
+  return `${tooLate} ${whatIsPaid(day)}`;
 }
 
 function explainStrays(day: DayDetail) {
-  const punches = day.strays.map(({ type, at }) => `${type} at ${formatTimeOn(day.date, at)}`).join(', ');
-  const kept = `Kept, but too far from the shift to count: ${punches}.`;
+  const punches = day.strays
+    .map(({ type, at }) =>
+      t(type === 'in' ? 'in at {{time}}' : 'out at {{time}}', { time: formatTimeOn(day.date, at) }),
+    )
+    .join(', ');
+  const kept = t('Kept, but too far from the shift to count: {{punches}}.', { punches });
   const costsTheDay = day.exceptions.includes('no_out') || day.exceptions.includes('absent');
   return costsTheDay ? `${kept} ${whatIsPaid(day)}` : kept;
 }
 
 const explainEmployment = ({ date, employment: { hiredOn, separatedOn } }: DayDetail) =>
   separatedOn && date > separatedOn
-    ? `Punches after the last day, ${formatDate(separatedOn)}, are kept but not paid.`
-    : `Punches before the hire date, ${formatDate(hiredOn)}, are kept but not paid.`;
+    ? t('Punches after the last day, {{date}}, are kept but not paid.', { date: formatDate(separatedOn) })
+    : t('Punches before the hire date, {{date}}, are kept but not paid.', { date: formatDate(hiredOn) });
 
 const EXPLANATIONS: Record<Exception, (day: DayDetail) => string> = {
   absent: explainAbsence,
@@ -40,14 +50,18 @@ const EXPLANATIONS: Record<Exception, (day: DayDetail) => string> = {
   no_in: whatIsPaid,
   punched_on_leave: ({ leaves }) =>
     leaves.every(({ paid }) => paid)
-      ? 'The leave pays the day, so the punches add nothing.'
-      : 'Time worked on unpaid leave is paid.',
+      ? t('The leave pays the day, so the punches add nothing.')
+      : t('Time worked on unpaid leave is paid.'),
   outside_shift: explainStrays,
-  double_punch: () => 'Two ins or two outs follow each other. The time between them counts as worked.',
+  double_punch: () => t('Two ins or two outs follow each other. The time between them counts as worked.'),
   long_gap: ({ gapMin }) =>
-    `Clocked out for ${formatMinutes(gapMin)} during the shift. The day is paid from first in to last out unless HR docks it.`,
+    t('Clocked out for {{duration}} during the shift. The day is paid from first in to last out unless HR docks it.', {
+      duration: formatMinutes(gapMin),
+    }),
   off_shift: ({ regularMin }) =>
-    `Most of the work lies outside the shift, so only ${formatMinutes(regularMin)} of it is regular time.`,
+    t('Most of the work lies outside the shift, so only {{duration}} of it is regular time.', {
+      duration: formatMinutes(regularMin),
+    }),
   not_employed: explainEmployment,
 };
 

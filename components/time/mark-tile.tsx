@@ -5,6 +5,7 @@ import { Text } from '@/components/ui/text';
 import { toneColors } from '@/constants/theme';
 import { useColors } from '@/hooks/use-theme';
 import { type CalendarDate, dayOfMonth } from '@/shared/calendar';
+import { t } from '@/shared/translate';
 import { type DayMark, MARKS } from './day-mark';
 
 /** One day of a calendar or grid. With `date`, it shows the day's number too. */
@@ -40,7 +41,7 @@ export function MarkLegend() {
       {Object.values(MARKS).map(({ label, icon, tone }) => (
         <Row key={label} gap={4}>
           <Icon name={icon} size={15} tint={toneColors(colors, tone).ink} />
-          <Text variant="caption">{label}</Text>
+          <Text variant="caption">{t(label)}</Text>
         </Row>
       ))}
     </Row>

@@ -5,6 +5,7 @@ import { DAY_OFFSETS } from '@/shared/api/requests';
 import { type CalendarDate, daysBetween } from '@/shared/calendar';
 import { dateAt } from '@/shared/company-time';
 import { formatInstant } from '@/shared/format';
+import { t } from '@/shared/translate';
 
 interface Props {
   label: string;
@@ -27,13 +28,13 @@ export function MovableTime({ label, at, shiftDay, onMove }: Props) {
         <>
           <IconButton
             icon="chevron-back"
-            label={`${label} a day earlier`}
+            label={t('{{label}} a day earlier', { label })}
             disabled={days <= DAY_OFFSETS.least}
             onPress={() => onMove(days - 1)}
           />
           <IconButton
             icon="chevron-forward"
-            label={`${label} a day later`}
+            label={t('{{label}} a day later', { label })}
             disabled={days >= DAY_OFFSETS.most}
             onPress={() => onMove(days + 1)}
           />

@@ -5,17 +5,18 @@ import { Row, Stack } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import type { DayDetail, MeasuredDay } from '@/shared/api/time-records';
 import { changesSincePosting } from '@/shared/day-wording';
+import { t, translatable } from '@/shared/translate';
 import { formatTimeOn } from './day-times';
 
 const ENDS = [
-  ['In', 'firstIn'],
-  ['Out', 'lastOut'],
+  [translatable('In'), 'firstIn'],
+  [translatable('Out'), 'lastOut'],
 ] as const;
 
 function changedTimes(posted: MeasuredDay, current: MeasuredDay) {
-  const word = (at: string | null) => (at ? formatTimeOn(posted.date, at) : 'None');
+  const word = (at: string | null) => (at ? formatTimeOn(posted.date, at) : t('None'));
   return ENDS.filter(([, end]) => posted[end] !== current[end]).map(([label, end]) => ({
-    label,
+    label: t(label),
     paid: word(posted[end]),
     now: word(current[end]),
   }));
@@ -39,15 +40,15 @@ function Line({ cells, heading }: { cells: string[]; heading?: boolean }) {
   );
 }
 
-const CORRECTED = {
+const CORRECTED = translatable({
   title: 'Changed since posting',
   subtitle:
     'The posted payslip stays as it is. A correction made since then is adjusted on the payslip that follows it.',
-};
-const RECOUNTED = {
+});
+const RECOUNTED = translatable({
   title: 'Paid under earlier rules',
   subtitle: 'Nothing was corrected, and no payslip adjusts this. Tapat would now count such a day differently.',
-};
+});
 
 interface Props {
   day: DayDetail;
@@ -61,7 +62,9 @@ export function PostedDay({ day, withRuleChanges }: Props) {
     return (
       <Banner
         tone="neutral"
-        message="This day was paid ahead, as scheduled. The next payslip settles any difference, such as an absence or overtime."
+        message={t(
+          'This day was paid ahead, as scheduled. The next payslip settles any difference, such as an absence or overtime.',
+        )}
       />
     );
   if (!day.current) return null;
@@ -70,13 +73,14 @@ export function PostedDay({ day, withRuleChanges }: Props) {
     return (
       <Banner
         tone="neutral"
-        message="This day is locked, because its payroll is posted. A correction is paid on the next payslip."
+        message={t('This day is locked, because its payroll is posted. A correction is paid on the next payslip.')}
       />
     );
+  const { title, subtitle } = day.standsAsPosted ? RECOUNTED : CORRECTED;
   return (
-    <Card {...(day.standsAsPosted ? RECOUNTED : CORRECTED)}>
-      <Stack role="table" aria-label="As paid and now" gap={10}>
-        <Line heading cells={['Figure', 'As paid', 'Now']} />
+    <Card title={t(title)} subtitle={t(subtitle)}>
+      <Stack role="table" aria-label={t('As paid and now')} gap={10}>
+        <Line heading cells={[t('Figure'), t('As paid'), t('Now')]} />
         {changes.map(({ label, paid, now }) => (
           <Line key={label} cells={[label, paid, now]} />
         ))}
@@ -84,7 +88,9 @@ export function PostedDay({ day, withRuleChanges }: Props) {
       {day.postedByEarlierRules && !day.standsAsPosted && (
         <Banner
           tone="neutral"
-          message="Tapat counted time by earlier rules when this was posted. A difference that comes only from the new rules is paid only if HR adds an adjustment."
+          message={t(
+            'Tapat counted time by earlier rules when this was posted. A difference that comes only from the new rules is paid only if HR adds an adjustment.',
+          )}
         />
       )}
     </Card>

@@ -2,6 +2,7 @@ import { Pill } from '@/components/ui/pill';
 import type { Tone } from '@/constants/theme';
 import { type Presence, PRESENCES } from '@/shared/api/attendance';
 import { formatMinutes } from '@/shared/format';
+import { t } from '@/shared/translate';
 
 const TONES: Record<Presence, Tone> = {
   in: 'good',
@@ -22,7 +23,11 @@ export function PresencePill({ presence, lateMin }: { presence: Presence; lateMi
   return (
     <Pill
       tone={TONES[presence]}
-      label={presence === 'late' && lateMin ? `Late ${formatMinutes(lateMin)}` : PRESENCES[presence]}
+      label={
+        presence === 'late' && lateMin
+          ? t('Late {{duration}}', { duration: formatMinutes(lateMin) })
+          : t(PRESENCES[presence])
+      }
     />
   );
 }

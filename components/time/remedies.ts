@@ -1,6 +1,7 @@
 import type { DayDetail, Nudge } from '@/shared/api/time-records';
 import type { CalendarDate } from '@/shared/calendar';
 import { formatClock } from '@/shared/format';
+import { t } from '@/shared/translate';
 
 type FormTimes = DayDetail['missedTimes'];
 
@@ -22,8 +23,8 @@ export function wordOvertimeToFile({
   timeTo,
   beforeShift,
 }: Pick<Nudge, 'timeFrom' | 'timeTo' | 'beforeShift'>) {
-  const time = beforeShift ? timeFrom : timeTo;
-  return time
-    ? `File overtime ${beforeShift ? 'from' : 'until'} ${formatClock(time).replace(':00', '')}`
-    : 'File overtime';
+  const edge = beforeShift ? timeFrom : timeTo;
+  if (!edge) return t('File overtime');
+  const time = formatClock(edge).replace(':00', '');
+  return beforeShift ? t('File overtime from {{time}}', { time }) : t('File overtime until {{time}}', { time });
 }

@@ -1,6 +1,8 @@
 import { View } from 'react-native';
 import { radius, sizes, type TileColor } from '@/constants/theme';
 import { themedStyles } from '@/hooks/use-theme';
+import { codesOf } from '@/shared/collections';
+import { t, type Translatable } from '@/shared/translate';
 import { type IconName, IconTile } from './icon';
 import { Grid, Row } from './layout';
 import { Text } from './text';
@@ -15,6 +17,10 @@ export interface Option<Value = string> {
 /** The options of a table of labels from the contract. */
 export const optionsOf = <Code extends string>(labels: Record<Code, string>): Option<Code>[] =>
   Object.entries<string>(labels).map(([value, label]) => ({ value: value as Code, label }));
+
+/** The same, in the reader's language. */
+export const wordedOptionsOf = <Code extends string>(labels: Record<Code, Translatable>): Option<Code>[] =>
+  codesOf(labels).map((value) => ({ value, label: t(labels[value]) }));
 
 interface Props<Value> {
   label: string;

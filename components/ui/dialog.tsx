@@ -7,6 +7,7 @@ import { radius } from '@/constants/theme';
 import { themedStyles } from '@/hooks/use-theme';
 import { useOpenQuestion } from '@/lib/confirm';
 import { isBrowser } from '@/lib/device/identity';
+import { t } from '@/shared/translate';
 import { Button, IconButton } from './button';
 import { useDialogFocus } from './dialog-focus';
 import { FieldScroll } from './field-scroll';
@@ -43,7 +44,7 @@ function Panel({ title, onClose, actions, atTop, wide, children }: Props) {
           <Text variant="heading" style={{ flex: 1 }}>
             {title}
           </Text>
-          <IconButton icon="close" label="Close" onPress={onClose} />
+          <IconButton icon="close" label={t('Close')} onPress={onClose} />
         </Row>
         {/* Focusable, so that a long text with no controls can be scrolled by keyboard. */}
         <FieldScroll id={bodyId} tabIndex={0} contentContainerStyle={styles.body}>
@@ -105,7 +106,7 @@ function OpenQuestion({ overDialog }: { overDialog: boolean }) {
       onClose={decline}
       actions={
         <>
-          <Button kind="secondary" label={question.declining ?? 'Go back'} onPress={decline} />
+          <Button kind="secondary" label={question.declining ?? t('Go back')} onPress={decline} />
           {question.action && (
             <Button
               kind={question.destructive ? 'danger' : 'primary'}

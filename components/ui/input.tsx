@@ -2,6 +2,7 @@ import type { Ref } from 'react';
 import { Keyboard, TextInput, type TextInputProps, View } from 'react-native';
 import { fonts, radius, sizes } from '@/constants/theme';
 import { themedStyles, useColors } from '@/hooks/use-theme';
+import { t } from '@/shared/translate';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
@@ -53,7 +54,7 @@ interface PickerButtonProps {
 export function PickerButton({
   label,
   value,
-  placeholder = 'Choose…',
+  placeholder = t('Choose…'),
   icon = 'chevron-down',
   invalid,
   compact,

@@ -6,6 +6,7 @@ import { Platform } from 'react-native';
 import { roughServerTime } from '@/lib/server-date';
 import { clockAt, dateAt } from '@/shared/company-time';
 import { formatClock, formatDate } from '@/shared/format';
+import { t } from '@/shared/translate';
 import { Button, IconButton } from './button';
 import { Dialog } from './dialog';
 import { PickerButton } from './input';
@@ -58,12 +59,12 @@ export function MomentPicker({ mode, label, value, onChange, invalid }: MomentPi
           onPress={open}
         />
       </Stack>
-      {value && <IconButton icon="close" label={`Clear ${label}`} onPress={() => onChange(null)} />}
+      {value && <IconButton icon="close" label={t('Clear {{label}}', { label })} onPress={() => onChange(null)} />}
       {spinning && (
         <Dialog
           title={label}
           onClose={() => setSpinning(undefined)}
-          actions={<Button label="Done" onPress={() => choose(spinning)} />}
+          actions={<Button label={t('Done')} onPress={() => choose(spinning)} />}
         >
           <DateTimePicker
             mode={mode}

@@ -1,4 +1,5 @@
 import type { ComponentProps } from 'react';
+import { t } from '@/shared/translate';
 import { Card } from './card';
 import { Pill } from './pill';
 import { ListRow } from './rows';
@@ -15,7 +16,7 @@ type Props = Omit<ComponentProps<typeof ListRow>, 'trailing'> & {
 export function NewsCard({ excerpt, whole, isNew, onPress, ...row }: Props) {
   return (
     <Card onPress={onPress} style={{ gap: 10 }}>
-      <ListRow {...row} trailing={isNew && <Pill tone="warning" label="New" />} />
+      <ListRow {...row} trailing={isNew && <Pill tone="warning" label={t('New')} />} />
       {!!excerpt && (
         <Text color="muted" numberOfLines={whole ? undefined : 4}>
           {excerpt}

@@ -10,6 +10,7 @@ import { hasCode } from '@/shared/contract/api-error';
 import type { Page } from '@/shared/contract/records';
 import type { Route } from '@/shared/contract/route';
 import { formatShiftHours } from '@/shared/shift-wording';
+import { t } from '@/shared/translate';
 import { Button } from './button';
 import { Dialog } from './dialog';
 import { PickerButton, SearchInput } from './input';
@@ -66,12 +67,12 @@ export function RecordDialog({
       onClose={onClose}
       actions={
         <>
-          {ids.length > 0 && <Button kind="quiet" label="Clear" onPress={() => finish([])} />}
-          {several && <Button label="Done" onPress={onClose} />}
+          {ids.length > 0 && <Button kind="quiet" label={t('Clear')} onPress={() => finish([])} />}
+          {several && <Button label={t('Done')} onPress={onClose} />}
         </>
       }
     >
-      <SearchInput label="Search" value={search} onChangeText={setSearch} />
+      <SearchInput label={t('Search')} value={search} onChangeText={setSearch} />
       <QueryView query={query}>
         {(data) => {
           const { rows, total } = data as Page<Named>;
@@ -84,9 +85,13 @@ export function RecordDialog({
                 onPress={several ? toggle : (id) => finish([id])}
               />
               {!rows.length && (
-                <Text color="muted">{search ? 'Nothing matches.' : 'There are none yet. Add one first.'}</Text>
+                <Text color="muted">{search ? t('Nothing matches.') : t('There are none yet. Add one first.')}</Text>
               )}
-              {total > rows.length && <Text variant="caption">Search to find the other {total - rows.length}.</Text>}
+              {total > rows.length && (
+                <Text variant="caption">
+                  {t('Search to find the other {{count}}.', { count: total - rows.length })}
+                </Text>
+              )}
             </>
           );
         }}
@@ -106,7 +111,7 @@ export function useRecordNames(api: Record<'get', Route>, ids: string[]) {
     })),
   });
   return chosen
-    .map(({ data, error }) => data?.name ?? (!mayRead || hasCode(error, 'not_found') ? 'Outside your role' : '…'))
+    .map(({ data, error }) => data?.name ?? (!mayRead || hasCode(error, 'not_found') ? t('Outside your role') : '…'))
     .join(', ');
 }
 

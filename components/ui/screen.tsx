@@ -5,6 +5,7 @@ import { sizes } from '@/constants/theme';
 import { themedStyles, useIsDesktop } from '@/hooks/use-theme';
 import { isBrowser } from '@/lib/device/identity';
 import { refreshAll } from '@/lib/query-client';
+import { t } from '@/shared/translate';
 import { IconButton } from './button';
 import { FieldScroll } from './field-scroll';
 import { Row, Stack } from './layout';
@@ -26,7 +27,7 @@ export function ScreenHeading({ eyebrow, title, subtitle, back, actions }: Headi
   return (
     <Row wrap justify="space-between">
       <Row style={styles.titles} align="flex-start">
-        {back && <IconButton icon="arrow-back" label="Back" onPress={navigation.goBack} />}
+        {back && <IconButton icon="arrow-back" label={t('Back')} onPress={navigation.goBack} />}
         <Stack grow gap={2}>
           <Text variant="eyebrow">{eyebrow}</Text>
           <Text variant="title">{title}</Text>

@@ -3,6 +3,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import type { TileColor } from '@/constants/theme';
 import { useColors } from '@/hooks/use-theme';
 import { ApiError, hasCode } from '@/shared/contract/api-error';
+import { t } from '@/shared/translate';
 import { Banner } from './banner';
 import { Button } from './button';
 import { type IconName, IconTile } from './icon';
@@ -38,7 +39,7 @@ export function EmptyState({
   );
 }
 
-export function Loading({ label = 'Loading…' }: { label?: string }) {
+export function Loading({ label = t('Loading…') }: { label?: string }) {
   const colors = useColors();
   return (
     <Stack align="center" style={styles.centred}>
@@ -66,7 +67,7 @@ export function QueryView<Data>({ query, children }: { query: Readable<Data>; ch
       kind="secondary"
       size="small"
       icon="refresh"
-      label="Retry"
+      label={t('Retry')}
       busy={query.isFetching}
       onPress={query.refetch}
     />
@@ -74,20 +75,20 @@ export function QueryView<Data>({ query, children }: { query: Readable<Data>; ch
   if (data === undefined) {
     if (!error) return <Loading />;
     if (hasCode(error, 'unconfirmed_sign_in'))
-      return <EmptyState icon="lock-closed" color="gold" title="Closed for now" message={error.message} />;
+      return <EmptyState icon="lock-closed" color="gold" title={t('Closed for now')} message={error.message} />;
     if (hasCode(error, 'forbidden'))
       return (
-        <EmptyState icon="lock-closed" color="gold" title="Not open to you" message={error.message}>
+        <EmptyState icon="lock-closed" color="gold" title={t('Not open to you')} message={error.message}>
           {retry}
         </EmptyState>
       );
     if (hasCode(error, 'not_found'))
-      return <EmptyState icon="file-tray" color="blue" title="Nothing to show" message={error.message} />;
+      return <EmptyState icon="file-tray" color="blue" title={t('Nothing to show')} message={error.message} />;
     return (
       <EmptyState
         icon={offline ? 'cloud-offline' : 'alert-circle'}
         color="rose"
-        title={offline ? 'You’re offline' : 'This didn’t load'}
+        title={offline ? t('You’re offline') : t('This didn’t load')}
         message={error.message}
       >
         {retry}
@@ -97,7 +98,7 @@ export function QueryView<Data>({ query, children }: { query: Readable<Data>; ch
   return (
     <>
       {error && (
-        <Banner tone="warning" message={offline ? 'You’re offline. This is what was last loaded.' : error.message}>
+        <Banner tone="warning" message={offline ? t('You’re offline. This is what was last loaded.') : error.message}>
           <Row>{retry}</Row>
         </Banner>
       )}

@@ -1,6 +1,7 @@
 import { CameraView } from 'expo-camera';
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
+import { t } from '@/shared/translate';
 import { requestCameraPermission } from './camera-permission';
 import { isBrowser } from './identity';
 import type { SelfieCamera, ViewfinderProps } from './sensors';
@@ -24,7 +25,7 @@ function takeOnceReady(camera: CameraView | null) {
     let isOverdue = false;
     const deadline = setTimeout(() => {
       isOverdue = true;
-      reject(new Error('The camera gave no picture. Close other apps that use it and try again.'));
+      reject(new Error(t('The camera gave no picture. Close other apps that use it and try again.')));
     }, ANSWER_WITHIN_MS);
 
     async function tryOnce() {

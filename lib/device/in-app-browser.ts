@@ -1,1 +1,3 @@
-export const findInAppBrowser = (): { browserName: string; link: string } | undefined => undefined;
+import type { Translatable } from '@/shared/translate';
+
+export const findInAppBrowser = (): { openLabel: Translatable; link: string } | undefined => undefined;

@@ -1,4 +1,5 @@
 import InAppSpy from 'inapp-spy';
+import { translatable } from '@/shared/translate';
 import { isOnHomeScreen } from './identity';
 
 /** If the page is shown inside another app, such as Messenger: the link that opens it in the phone's own browser. */
@@ -8,8 +9,8 @@ export function findInAppBrowser() {
   const { protocol, host, pathname, search, href } = location;
   return /Android/.test(ua)
     ? {
-        browserName: 'my browser',
+        openLabel: translatable('Open in my browser'),
         link: `intent://${host}${pathname}${search}#Intent;scheme=${protocol.replace(':', '')};end`,
       }
-    : { browserName: 'Safari', link: `x-safari-${href}` };
+    : { openLabel: translatable('Open in Safari'), link: `x-safari-${href}` };
 }

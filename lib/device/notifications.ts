@@ -1,8 +1,10 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
+import { inOwnLanguage } from '@/lib/language/choice';
+import { t, translatable } from '@/shared/translate';
 import type { LocalNotifications, Notice, Subject } from './notifications.types';
 
-const ANDROID_CHANNELS = { messages: 'Messages', reminders: 'Shift reminders' };
+const ANDROID_CHANNELS = translatable({ messages: 'Messages', reminders: 'Shift reminders' });
 
 Notifications.setNotificationHandler({
   handleNotification: async () => ({
@@ -32,7 +34,7 @@ export const notifications: LocalNotifications = {
       if (Platform.OS === 'android')
         for (const [id, name] of Object.entries(ANDROID_CHANNELS))
           await Notifications.setNotificationChannelAsync(id, {
-            name,
+            name: inOwnLanguage(() => t(name)),
             importance: Notifications.AndroidImportance.HIGH,
           });
       const { granted, canAskAgain } = await Notifications.getPermissionsAsync();

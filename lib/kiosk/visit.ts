@@ -3,8 +3,10 @@ import { toUpload } from '@/lib/device/uploads';
 import { useClockSync } from '@/lib/punch/clock-sync';
 import { kioskDeviceApi } from '@/shared/api/kiosk-device';
 import type { PunchType } from '@/shared/api/punches';
+import type { Language } from '@/shared/languages';
 import type { ReportedFix } from '@/shared/punch-place';
 import { PIN_KEY_BYTES, sealPin } from '@/shared/sealed-pin';
+import { t } from '@/shared/translate';
 import { attendedIds, deliverKioskPunch, kioskOutbox } from './outbox';
 import { callAsKiosk, type Pairing, useKioskOffline, withClockSync } from './pairing';
 
@@ -21,6 +23,8 @@ export interface Visit {
   fix?: ReportedFix;
   /** Once the person has confirmed it. */
   name?: string;
+  /** Of the person whom the server has named, if they have chosen one. */
+  language?: Language;
   type?: PunchType;
   purpose?: 'break';
 }
@@ -74,7 +78,7 @@ export async function punchAtKiosk(pairing: Pairing, visit: Visit & { type: Punc
     photos: sealedPin ? {} : { selfieId: visit.selfieUri, turnPhotoId: visit.turnUri },
   };
   await kioskOutbox.add(punch, { selfieId }).catch((cause: unknown) => {
-    throw new Error('This kiosk could not save the punch. Tell HR that its storage is full.', { cause });
+    throw new Error(t('This kiosk could not save the punch. Tell HR that its storage is full.'), { cause });
   });
   return ifAnswered(() => deliverKioskPunch(pairing, id));
 }

@@ -2,6 +2,7 @@ import { getLocales } from 'expo-localization';
 import { create } from 'zustand';
 import { storedState } from '@/lib/stored-state';
 import { type Language, languageTagged } from '@/shared/languages';
+import { inLanguage, type Synchronous } from '@/shared/translate';
 
 interface LanguageChoice {
   /** Of whoever last used this device. */
@@ -23,6 +24,9 @@ const phonesLanguage =
     .find(Boolean) ?? 'en';
 
 export const ownLanguage = () => useLanguageChoice.getState().own ?? phonesLanguage;
+/** For what outlasts the screen, such as a reminder. A manager may be in the admin area, and the app may be closed. */
+export const inOwnLanguage = <Worded>(word: () => Synchronous<Worded>) => inLanguage<Worded>(ownLanguage(), word);
+
 export const kioskLanguage = () =>
   useVisitorsLanguage.getState().language ?? useLanguageChoice.getState().kiosk ?? ownLanguage();
 
@@ -37,5 +41,5 @@ export function chooseKioskLanguage(kiosk: Language) {
 export function followStoredLanguage(stored: string | null) {
   if (useLanguageChoice.getState().isUnsent) return;
   if (!stored && phonesLanguage !== 'en') chooseOwnLanguage(phonesLanguage);
-  else useLanguageChoice.setState({ own: languageTagged(stored ?? '') });
+  else useLanguageChoice.setState({ own: languageTagged(stored) });
 }

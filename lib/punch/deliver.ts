@@ -1,16 +1,20 @@
 import { callAs } from '@/lib/api';
+import { inOwnLanguage } from '@/lib/language/choice';
 import type { Session } from '@/shared/api/auth';
 import { mediaApi } from '@/shared/api/media';
 import { explainRejection, type Punch, PUNCH_STATUSES, type PunchAnswer, punchApi } from '@/shared/api/punches';
 import { ApiError } from '@/shared/contract/api-error';
 import type { Call } from '@/shared/contract/client';
 import type { Sent } from '@/shared/contract/route';
+import { t } from '@/shared/translate';
 import { amendQueued, type QueuedPunch, removeQueued, sendQueued } from './outbox';
 import { rememberPunch } from './time-clock';
 
 /** A newer server may give a reason that this release has no words for. */
 const whyNotCounted = ({ status, rejectReason, backlit }: Punch) =>
-  `${(rejectReason && explainRejection(rejectReason, backlit)?.label) ?? PUNCH_STATUSES[status]}.`;
+  inOwnLanguage(
+    () => `${t((rejectReason && explainRejection(rejectReason, backlit)?.label) ?? PUNCH_STATUSES[status])}.`,
+  );
 
 const submit = (call: Call, punch: QueuedPunch, isAttended: () => boolean) =>
   sendQueued<PunchAnswer>(punch, {
@@ -59,7 +63,7 @@ export async function deliver(session: Session, punch: QueuedPunch, isAttended: 
     const refused = holdUp ? undefined : (error as ApiError);
     await amendQueued(punch.id, {
       holdUp,
-      refusal: refused && { why: refused.message, mayRetry: true },
+      refusal: refused && { why: inOwnLanguage(() => refused.body.message), mayRetry: true },
     });
     return { refused };
   }

@@ -2,16 +2,17 @@ import { isBrowser } from '@/lib/device/identity';
 import { belongsTo, type Owner } from '@/lib/owner';
 import type { Session } from '@/shared/api/auth';
 import type { Punch, PunchStanding } from '@/shared/api/punches';
+import { translatable } from '@/shared/translate';
 import { type KeptPunch, punchQueue } from './queue';
 import type { PreparedPunch } from './send';
 
-export const HOLD_UPS = {
+export const HOLD_UPS = translatable({
   offline: 'The server can’t be reached, so it is not sent yet.',
   busy: 'The server is busy. It will be sent again shortly.',
   signed_out: 'Your session had ended. It will be sent again shortly.',
   fault: 'It could not be sent. It will be tried again shortly.',
   checking: 'The server has it, and is still checking the selfie.',
-};
+});
 
 /** A stored format, which every later release must still read. */
 export interface QueuedPunch extends Omit<PreparedPunch, 'photos'>, KeptPunch {

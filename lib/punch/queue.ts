@@ -3,6 +3,7 @@ import { create } from 'zustand';
 import { keptPhotos } from '@/lib/device/kept-photos';
 import { ApiError, conflict } from '@/shared/contract/api-error';
 import type { Upload } from '@/shared/contract/client';
+import { translatable } from '@/shared/translate';
 
 export interface KeptPunch {
   id: string;
@@ -80,7 +81,7 @@ export function punchQueue<Queued extends KeptPunch>(keyPrefix: string, timeOf: 
     for (const [field, { name, url }] of Object.entries(photos)) {
       if (url && !afresh) continue;
       const file = await keptPhotos.open(name);
-      if (!file) throw conflict('photo_lost', 'Its selfie is no longer on this device.');
+      if (!file) throw conflict('photo_lost', translatable('Its selfie is no longer on this device.'));
       photos[field] = { name, url: await upload(file) };
       await amend(punch.id, { photos });
     }

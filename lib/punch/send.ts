@@ -1,12 +1,14 @@
 import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
 import { notifications } from '@/lib/device/notifications';
+import { inOwnLanguage } from '@/lib/language/choice';
 import { employeeSession, ownerOf } from '@/lib/owner';
 import { refreshAll } from '@/lib/query-client';
 import type { Session } from '@/shared/api/auth';
 import type { PunchAnswer, punchApi } from '@/shared/api/punches';
 import type { Sent } from '@/shared/contract/route';
 import { formatInstant } from '@/shared/format';
+import { t, translatable } from '@/shared/translate';
 import { useClockSync } from './clock-sync';
 import { deliver, type Delivery } from './deliver';
 import {
@@ -54,7 +56,7 @@ const watchers = new Map<string, () => boolean>();
 /** By punch id: whether its sender could still be asked for a head turn. It outlasts the wait for the answer. */
 const attenders = new Map<string, () => boolean>();
 
-const REFUSAL_NOTICES = {
+const REFUSAL_NOTICES = translatable({
   open: {
     in: 'Your clock-in was not counted',
     out: 'Your clock-out was not counted',
@@ -65,7 +67,7 @@ const REFUSAL_NOTICES = {
     out: 'Your clock-out is waiting for HR',
     advice: 'It counts if HR accepts it.',
   },
-};
+});
 
 async function deliverAndTell(session: Session, id: string): Promise<Delivery> {
   const punch = await findQueued(id);
@@ -77,11 +79,11 @@ async function deliverAndTell(session: Session, id: string): Promise<Delivery> {
   const refusal = (await findQueued(id))?.refusal;
   if (!refusal) return delivery;
   const notice = REFUSAL_NOTICES[refusal.standing === 'with_hr' ? 'with_hr' : 'open'];
-  await notifications.show({
-    title: notice[punch.facts.type],
-    body: `${formatInstant(trueTimeOf(punch))}: ${refusal.why} ${notice.advice}`,
-    subject: { kind: 'outbox' },
-  });
+  const words = inOwnLanguage(() => ({
+    title: t(notice[punch.facts.type]),
+    body: `${formatInstant(trueTimeOf(punch))}: ${refusal.why} ${t(notice.advice)}`,
+  }));
+  await notifications.show({ ...words, subject: { kind: 'outbox' } });
   return delivery;
 }
 
@@ -107,9 +109,9 @@ function tryOnce(session: Session, id: string): Promise<Delivery> {
  */
 export async function sendPunch(prepared: PreparedPunch, isWatched = () => false): Promise<PunchAnswer> {
   const session = employeeSession();
-  if (!session) throw new Error('Your session has ended. Sign in again.');
+  if (!session) throw new Error(t('Your session has ended. Sign in again.'));
   await enqueue(prepared, ownerOf(session)).catch((cause: unknown) => {
-    throw new Error('This device could not save the punch. Free some space and try again.', { cause });
+    throw new Error(t('This device could not save the punch. Free some space and try again.'), { cause });
   });
 
   const sentAt = Date.now();

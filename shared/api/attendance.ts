@@ -15,12 +15,13 @@ import {
 import { listQuery, pageOf } from '@/shared/contract/records';
 import { nothing, route } from '@/shared/contract/route';
 import { REMOTE_PLACES } from '@/shared/remote-work';
+import { translatable } from '@/shared/translate';
 import { DAY_OFFSETS } from './requests';
 import { listedPerson, peopleFilter } from './roster';
 import { clocking, cutoff, DAY_DECISIONS, dayDetail, EXCEPTIONS, timeRecord } from './time-records';
 
 /** Someone who came stays `in` or `late` for that day after clocking out. `not_in` turns `absent` when the day's window closes. */
-export const PRESENCES = {
+export const PRESENCES = translatable({
   in: 'On time',
   late: 'Late',
   not_in: 'Not in',
@@ -35,7 +36,7 @@ export const PRESENCES = {
   no_in: 'No clock-in',
   /** Still clocked in, an hour after an earlier date's hours. */
   no_out: 'Not clocked out',
-};
+});
 export type Presence = keyof typeof PRESENCES;
 
 const headcounts = z.record(oneOf(PRESENCES), z.number());

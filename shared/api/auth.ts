@@ -2,8 +2,9 @@ import { z } from 'zod';
 import { ANY_STAFF } from '@/shared/access';
 import { id, instant, optional, text, withId } from '@/shared/contract/fields';
 import { nothing, route } from '@/shared/contract/route';
+import { translatable } from '@/shared/translate';
 
-export const DEVICE_LIMIT_MESSAGE = 'Device limit reached, ask HR to release a device';
+export const DEVICE_LIMIT_MESSAGE = translatable('Device limit reached, ask HR to release a device');
 export const CODE_LIFETIME_MIN = 10;
 /** No more are mailed to one person while so many still work. */
 export const MOST_LIVE_CODES = 5;

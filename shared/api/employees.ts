@@ -22,14 +22,15 @@ import { type Agency, GOVERNMENT_NUMBERS } from '@/shared/government-numbers';
 import { LEAVING_CAUSES } from '@/shared/leaving-causes';
 import { type Centavos, formatPeso } from '@/shared/money';
 import { KEEPS_RECORDS, RECORD_PARTS, type RecordField, type RecordPart } from '@/shared/record-parts';
+import { translatable } from '@/shared/translate';
 
 export const ROLES = { employee: 'Employee', admin: 'Owner' };
-export const EMPLOYMENT_STATUSES = {
+export const EMPLOYMENT_STATUSES = translatable({
   probationary: 'Probationary',
   regular: 'Regular',
   contractual: 'Contractual',
   resigned: 'Resigned',
-};
+});
 export const RATE_KINDS = { daily: 'Daily-paid', monthly: 'Monthly-paid', hourly: 'Hourly-paid' };
 export type RateKind = keyof typeof RATE_KINDS;
 const RATE_UNITS: Record<RateKind, string> = { daily: 'a day', monthly: 'a month', hourly: 'an hour' };
@@ -50,7 +51,7 @@ export const PAY_METHODS = {
   unionbank: 'UnionBank',
   other_bank: 'Another bank',
 };
-export const WEEKDAY_NAMES = {
+export const WEEKDAY_NAMES = translatable({
   mon: 'Monday',
   tue: 'Tuesday',
   wed: 'Wednesday',
@@ -58,7 +59,7 @@ export const WEEKDAY_NAMES = {
   fri: 'Friday',
   sat: 'Saturday',
   sun: 'Sunday',
-};
+});
 
 export const digits = z
   .string()

@@ -3,14 +3,15 @@ import { ANY_STAFF } from '@/shared/access';
 import { calendarDate, id, oneOf, queryNumber, text, withId } from '@/shared/contract/fields';
 import { recordApi, storedRecord } from '@/shared/contract/records';
 import { nothing, route } from '@/shared/contract/route';
+import { translatable } from '@/shared/translate';
 import { group, groupName } from './groups';
 
 /** In order of rank, where two share a date. */
-export const HOLIDAY_TYPES = {
+export const HOLIDAY_TYPES = translatable({
   regular: 'Regular holiday',
   special_non_working: 'Special non-working day',
   special_working: 'Special working day',
-};
+});
 export type HolidayType = keyof typeof HOLIDAY_TYPES;
 
 const holidayFields = z.object({

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { id, instant, oneOf, text, wholeNumber, withId } from '@/shared/contract/fields';
 import { nothing, route } from '@/shared/contract/route';
 import { KIOSK_PROBLEMS } from '@/shared/kiosk-wording';
+import { LANGUAGES } from '@/shared/languages';
 import { typedCode } from './auth';
 import { headTurn } from './face-check';
 import { PAIRING_CODE } from './kiosks';
@@ -38,6 +39,7 @@ const punchType = oneOf(PUNCH_TYPES);
 const knownPerson = z.object({
   name: z.string(),
   employeeNo: z.string(),
+  language: oneOf(LANGUAGES).nullish(),
   /** The punch that their day calls for. */
   next: punchType,
   onBreak: z.boolean(),

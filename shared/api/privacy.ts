@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { id, instant, oneOf, optional, reason, withId } from '@/shared/contract/fields';
 import { listQuery, pageOf } from '@/shared/contract/records';
 import { download, nothing, route } from '@/shared/contract/route';
+import { translatable } from '@/shared/translate';
 
 export const DELETION_STATUSES = {
   pending: 'Waiting for HR',
@@ -11,9 +12,10 @@ export const DELETION_STATUSES = {
 };
 export type DeletionStatus = keyof typeof DELETION_STATUSES;
 
-export const WHAT_IS_ERASED = 'photos, face data, locations, devices and contact details';
-export const WHAT_THE_LAW_KEEPS =
-  'The law makes the company keep time and payroll records for 3 years from the last entry, and tax records for 5 years from their filing deadline. These stay, with the name, birth date, government numbers and pay account on them.';
+export const WHAT_IS_ERASED = translatable('photos, face data, locations, devices and contact details');
+export const WHAT_THE_LAW_KEEPS = translatable(
+  'The law makes the company keep time and payroll records for 3 years from the last entry, and tax records for 5 years from their filing deadline. These stay, with the name, birth date, government numbers and pay account on them.',
+);
 
 const deletionRequest = z.object({
   id,
@@ -33,7 +35,7 @@ export const privacyApi = {
     path: '/privacy',
     scope: 'public',
     summary: 'Read the privacy notice as a web page',
-    input: nothing,
+    input: z.object({ language: z.string().max(35).optional() }),
     output: download,
   }),
   notice: route({

@@ -3,27 +3,33 @@ import { DAY_MS } from '@/shared/calendar';
 import { calendarDate, clockTime, id, instant, oneOf, optional, reason } from '@/shared/contract/fields';
 import { nothing, route } from '@/shared/contract/route';
 import { REMOTE_PLACES } from '@/shared/remote-work';
+import { translatable } from '@/shared/translate';
 import { headTurn } from './face-check';
 import { mediaUrl } from './media';
 import { officeFields, place } from './offices';
 
-export const PUNCH_TYPES = { in: 'Clock In', out: 'Clock Out' };
+export const PUNCH_TYPES = translatable({ in: 'Clock In', out: 'Clock Out' });
 export type PunchType = keyof typeof PUNCH_TYPES;
-export const BREAK_PUNCHES: Record<PunchType, string> = { out: 'Start break', in: 'End break' };
+export const BREAK_PUNCHES = translatable({ out: 'Start break', in: 'End break' }) satisfies Record<PunchType, string>;
 /** On the server, `pending_sync` is a stored punch whose face check has yet to finish. */
-export const PUNCH_STATUSES = { accepted: 'Accepted', rejected: 'Rejected', pending_sync: 'Waiting', voided: 'Voided' };
-export const PUNCH_SOURCES = {
+export const PUNCH_STATUSES = translatable({
+  accepted: 'Accepted',
+  rejected: 'Rejected',
+  pending_sync: 'Waiting',
+  voided: 'Voided',
+});
+export const PUNCH_SOURCES = translatable({
   phone: 'Phone',
   browser: 'Browser',
   hr: 'Entered by HR',
   terminal: 'Terminal',
   kiosk: 'Kiosk',
-};
+});
 
 /** One that reaches the server later than this counts only if HR accepts it. */
 export const PUNCH_LASTS_MS = DAY_MS;
 
-export const REJECT_REASONS = {
+export const REJECT_REASONS = translatable({
   outside_zone: { label: 'Outside zone', advice: 'Move inside the zone and try again.' },
   low_accuracy: {
     label: 'Low GPS accuracy',
@@ -64,13 +70,13 @@ export const REJECT_REASONS = {
     label: 'Sent too late',
     advice: 'It reached the server after more than 24 hours, so it counts only if HR accepts it.',
   },
-};
+});
 export type RejectReason = keyof typeof REJECT_REASONS;
 
-const BACKLIT = {
+const BACKLIT = translatable({
   label: 'Light from behind',
   advice: 'A window or a lamp behind you puts your face in shadow. Turn to face it, and try again.',
-};
+});
 export const explainRejection = (reason: RejectReason, backlit = false) => (backlit ? BACKLIT : REJECT_REASONS[reason]);
 
 /** Readings of the phone's own clock, from which the server works out the true time. */

@@ -1,4 +1,5 @@
 import { codesOf } from '@/shared/collections';
+import { translatable } from '@/shared/translate';
 
 // Apart from the requests' contract, because time records name these and requests hold a time record.
 
@@ -37,5 +38,5 @@ export const REQUEST_STATUSES = {
   cancelled: 'Cancelled',
 };
 export type RequestStatus = keyof typeof REQUEST_STATUSES;
-export const HALVES = { first: 'First half', second: 'Second half' };
+export const HALVES = translatable({ first: 'First half', second: 'Second half' });
 export type Half = keyof typeof HALVES;

@@ -17,6 +17,7 @@ import {
 } from '@/shared/contract/fields';
 import { asSeen, listQuery, pageOf, version } from '@/shared/contract/records';
 import { nothing, route } from '@/shared/contract/route';
+import { translatable } from '@/shared/translate';
 import { leaveCredits } from './leave';
 import { mediaUrl } from './media';
 import { PUNCH_TYPES } from './punches';
@@ -25,12 +26,12 @@ import { timeRecord } from './time-records';
 
 export * from './request-kinds';
 
-export const STATUS_FILTERS = {
+export const STATUS_FILTERS = translatable({
   pending: 'Pending',
   approved: 'Approved',
   rejected: 'Rejected',
   cancelled: 'Cancelled',
-};
+});
 
 const LONGEST_REQUEST_DAYS = 366;
 
@@ -112,18 +113,18 @@ export const requestTimes = z
   .nullable();
 
 /** Where the money of an approved cash request stands. */
-export const CASH_STAGES = {
+export const CASH_STAGES = translatable({
   to_release: 'Waiting for payroll',
   next_payslip: 'On the next payslip',
   paid: 'Paid with a payslip',
   handed_over: 'Handed over',
-};
+});
 export type CashStage = keyof typeof CASH_STAGES;
 
-export const EARLIER_CLAIMS = {
+export const EARLIER_CLAIMS = translatable({
   same_person: 'This looks like an expense that was already claimed.',
   colleague: 'This looks like a receipt that a colleague has already claimed.',
-};
+});
 
 const cash = z.object({
   amount: centavos,

@@ -2,11 +2,12 @@ import { z } from 'zod';
 import { SEES_TIME } from '@/shared/access';
 import { anyInstant, calendarDate, clockTime, id, instant, oneOf, withId } from '@/shared/contract/fields';
 import { nothing, route } from '@/shared/contract/route';
+import { translatable } from '@/shared/translate';
 import { HOLIDAY_TYPES } from './holidays';
 import { punch, PUNCH_TYPES } from './punches';
 import { HALVES, REQUEST_STATUSES, TIME_REQUEST_TYPES } from './request-kinds';
 
-export const EXCEPTIONS = {
+export const EXCEPTIONS = translatable({
   absent: 'Absent',
   no_out: 'No clock-out',
   no_in: 'No clock-in',
@@ -17,7 +18,7 @@ export const EXCEPTIONS = {
   long_gap: 'Long gap',
   off_shift: 'Worked other hours',
   not_employed: 'Punched while not employed',
-};
+});
 export type Exception = keyof typeof EXCEPTIONS;
 
 /** What HR can say of an exception. Only a long gap can be docked. */
@@ -112,7 +113,7 @@ const timeSheet = cutoff.extend({
 });
 export type TimeSheet = z.input<typeof timeSheet>;
 
-export const SHEET_SPANS = { cutoff: 'Cutoff', month: 'Month' };
+export const SHEET_SPANS = translatable({ cutoff: 'Cutoff', month: 'Month' });
 export type SheetSpan = keyof typeof SHEET_SPANS;
 
 /** The times that a request's form should start with, each with how many days after the shift day it is. */
@@ -134,12 +135,12 @@ const nudge = formTimes.extend({
 });
 export type Nudge = z.output<typeof nudge>;
 
-export const ADDED_BY = {
+export const ADDED_BY = translatable({
   missed_punch: 'Approved missed punch',
   ob: 'Official business',
   exempt: 'Exempt from punching',
   handover: 'Two shifts meet',
-};
+});
 
 export const dayDetail = timeRecord.extend({
   /** Its window has opened. */

@@ -29,7 +29,7 @@ export const LANGUAGES: Record<Language, Listing> = LISTINGS;
 export const LANGUAGE_HEADER = 'Tapat-Language';
 
 /** From a tag such as `fil-PH`. Undefined for a language that Tapat doesn't have. */
-export function languageTagged(tag = ''): Language | undefined {
-  const [code = ''] = tag.toLowerCase().split(/[-_]/);
+export function languageTagged(tag: string | null | undefined): Language | undefined {
+  const [code = ''] = tag?.toLowerCase().split(/[-_]/) ?? [];
   return codesOf(LANGUAGES).find((language) => language === code || LANGUAGES[language].aliases?.includes(code));
 }

@@ -4,13 +4,13 @@ import { useAction } from '@/hooks/use-api';
 import { call, signOut } from '@/lib/api';
 import { identifyDevice } from '@/lib/device/identity';
 import { beginSession, showArea, useSession } from '@/lib/session';
-import { DEVICE_QUESTION } from '@/lib/sign-in';
+import { deviceQuestion } from '@/lib/sign-in';
 import { authApi } from '@/shared/api/auth';
 
 export function AccountActions() {
   const registered = useSession(({ sessions }) => sessions.mobile !== undefined);
   const register = useAction(async () => beginSession(await call(authApi.openEmployeeSide, await identifyDevice())), {
-    confirm: DEVICE_QUESTION,
+    confirm: deviceQuestion(),
   });
   return (
     <Row wrap gap={8}>

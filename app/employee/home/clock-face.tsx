@@ -4,8 +4,9 @@ import { Pill } from '@/components/ui/pill';
 import { Text } from '@/components/ui/text';
 import { formatInstant, formatMinutes } from '@/shared/format';
 import type { ClockPunch, PunchState } from '@/shared/punch-state';
+import { t, translatable } from '@/shared/translate';
 
-const WAITS = { hr: 'HR has yet to accept it', approval: 'Your request has yet to be approved' };
+const WAITS = translatable({ hr: 'HR has yet to accept it', approval: 'Your request has yet to be approved' });
 
 function stopwatch(elapsedMs: number): string {
   const seconds = Math.max(0, Math.floor(elapsedMs / 1000));
@@ -14,28 +15,31 @@ function stopwatch(elapsedMs: number): string {
     .join(':');
 }
 
-const describePunch = ({ type, instant }: ClockPunch) => `Clocked ${type} ${formatInstant(instant)}`;
+const describePunch = ({ type, instant }: ClockPunch) =>
+  t(type === 'in' ? 'Clocked in {{when}}' : 'Clocked out {{when}}', { when: formatInstant(instant) });
 
 function describeBreaks({ workedMin, breakMin }: NonNullable<PunchState['breaks']>, allowedMin: number | undefined) {
-  const allowed = allowedMin ? ` of ${formatMinutes(allowedMin)}` : '';
-  return `Worked ${formatMinutes(workedMin)} · Break ${formatMinutes(breakMin)}${allowed}`;
+  const soFar = { worked: formatMinutes(workedMin), taken: formatMinutes(breakMin) };
+  return allowedMin
+    ? t('Worked {{worked}} · Break {{taken}} of {{allowed}}', { ...soFar, allowed: formatMinutes(allowedMin) })
+    : t('Worked {{worked}} · Break {{taken}}', soFar);
 }
 
 /** Out, In or on a break, with a timer that runs from the last punch. */
 export function ClockFace({ state: { isIn, lastPunch, breaks, day }, now }: { state: PunchState; now: number }) {
   const running = isIn || breaks?.onBreak;
   const captions = [
-    lastPunch ? describePunch(lastPunch) : 'No punches yet',
-    lastPunch?.waitsFor && WAITS[lastPunch.waitsFor],
+    lastPunch ? describePunch(lastPunch) : t('No punches yet'),
+    lastPunch?.waitsFor && t(WAITS[lastPunch.waitsFor]),
     breaks && describeBreaks(breaks, day?.plan.shift.breakMin),
   ];
   return (
     <Stack gap={4} align="center">
-      <Row role="status" aria-label="Punch state">
+      <Row role="status" aria-label={t('Punch state')}>
         {breaks?.onBreak ? (
-          <Pill tone="warning" label="On break" />
+          <Pill tone="warning" label={t('On break')} />
         ) : (
-          <Pill tone={isIn ? 'good' : 'neutral'} label={isIn ? 'In' : 'Out'} />
+          <Pill tone={isIn ? 'good' : 'neutral'} label={isIn ? t('In') : t('Out')} />
         )}
       </Row>
       <OneLine role="timer" variant="timer" align="center" color={isIn ? 'primaryText' : 'ink'}>

@@ -8,16 +8,21 @@ import { DAY_MS, daysBetween } from '@/shared/calendar';
 import { clockOf, dateOfMinute, type Minute } from '@/shared/company-time';
 import { formatClock } from '@/shared/format';
 import type { ClockDay, PunchState } from '@/shared/punch-state';
+import { t } from '@/shared/translate';
 
-function SuspensionNotice({ reason, from, to }: ClockDay['plan']['suspensions'][number]) {
-  const starting = from === null ? '' : ` from ${formatClock(clockOf(from))}`;
-  const ending = to === null ? '' : ` until ${formatClock(clockOf(to))}`;
-  return (
-    <Banner
-      title={`Work is suspended${starting}${ending}`}
-      message={`${reason}\nThat time is not counted as absence, lateness or undertime.`}
-    />
-  );
+type Suspension = ClockDay['plan']['suspensions'][number];
+
+function titleOf({ from, to }: Suspension) {
+  const start = from !== null && formatClock(clockOf(from));
+  const end = to !== null && formatClock(clockOf(to));
+  if (start && end) return t('Work is suspended from {{start}} until {{end}}', { start, end });
+  if (start) return t('Work is suspended from {{start}}', { start });
+  return end ? t('Work is suspended until {{end}}', { end }) : t('Work is suspended');
+}
+
+function SuspensionNotice(suspension: Suspension) {
+  const effect = t('That time is not counted as absence, lateness or undertime.');
+  return <Banner title={titleOf(suspension)} message={`${suspension.reason}\n${effect}`} />;
 }
 
 function OverdueNotice({ plan, dueAt }: { plan: ClockDay['plan']; dueAt: Minute }) {
@@ -27,21 +32,21 @@ function OverdueNotice({ plan, dueAt }: { plan: ClockDay['plan']; dueAt: Minute 
   return (
     <Banner
       tone="warning"
-      title={`No clock-in for ${formatClock(missedIn.timeFrom)}`}
-      message="If you have been at work, file the punch that you missed. If you have just arrived, clock in."
+      title={t('No clock-in for {{time}}', { time: formatClock(missedIn.timeFrom) })}
+      message={t('If you have been at work, file the punch that you missed. If you have just arrived, clock in.')}
     >
       <Row wrap gap={6}>
         <Button
           kind="secondary"
           size="small"
-          label="File missed clock-in"
+          label={t('File missed clock-in')}
           onPress={() => navigate('FileRequest', { type: 'missed_punch', dateFrom: date, ...missedIn })}
         />
         {!restDay && !holidayName && (
           <Button
             kind="secondary"
             size="small"
-            label="File leave"
+            label={t('File leave')}
             onPress={() => navigate('FileRequest', { type: 'leave', dateFrom: date })}
           />
         )}

@@ -9,6 +9,7 @@ import { isBrowser } from '@/lib/device/identity';
 import { DEVICE_LIMIT_MESSAGE } from '@/shared/api/auth';
 import { deviceApi } from '@/shared/api/devices';
 import type { TimeClock } from '@/shared/api/punches';
+import { t } from '@/shared/translate';
 
 function needsPhoneApp({ offices, anywhere = [] }: TimeClock) {
   const places = [...offices, ...anywhere];
@@ -18,8 +19,10 @@ function needsPhoneApp({ offices, anywhere = [] }: TimeClock) {
 function PhoneAppNotice() {
   return (
     <Banner
-      title="Clock in with the Tapat phone app"
-      message="Your workplace takes no punches from a browser. Ask HR where to get the app. Everything else works here."
+      title={t('Clock in with the Tapat phone app')}
+      message={t(
+        'Your workplace takes no punches from a browser. Ask HR where to get the app. Everything else works here.',
+      )}
     />
   );
 }
@@ -30,15 +33,15 @@ function DeviceLimitNotice() {
   return (
     <Banner
       tone="warning"
-      title={DEVICE_LIMIT_MESSAGE}
-      message="Clock in on your other device. This browser can punch only in its place."
+      title={t(DEVICE_LIMIT_MESSAGE)}
+      message={t('Clock in on your other device. This browser can punch only in its place.')}
     >
       {askHr.result ? (
-        <Text variant="label">HR has your request.</Text>
+        <Text variant="label">{t('HR has your request.')}</Text>
       ) : (
-        <Button kind="secondary" size="small" label="Ask HR now" busy={askHr.busy} onPress={askHr.run} />
+        <Button kind="secondary" size="small" label={t('Ask HR now')} busy={askHr.busy} onPress={askHr.run} />
       )}
-      <Button kind="quiet" size="small" label="See my devices" onPress={() => navigate('Profile')} />
+      <Button kind="quiet" size="small" label={t('See my devices')} onPress={() => navigate('Profile')} />
     </Banner>
   );
 }

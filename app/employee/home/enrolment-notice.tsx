@@ -4,6 +4,7 @@ import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { useApi } from '@/hooks/use-api';
 import { enrolmentApi } from '@/shared/api/enrolment';
+import { t } from '@/shared/translate';
 
 /** Stands in the clock button's place until the face is enrolled. */
 export function EnrolmentNotice({ punchExempt }: { punchExempt?: boolean }) {
@@ -11,27 +12,33 @@ export function EnrolmentNotice({ punchExempt }: { punchExempt?: boolean }) {
   const { offered, declinedFor } = useApi(enrolmentApi.mine, {}).data ?? {};
   const openPhotos = () => navigate('ReferencePhoto');
   if (punchExempt)
-    return <Banner tone="good" title="You don’t need to clock in" message="Your workdays count as worked in full." />;
+    return (
+      <Banner
+        tone="good"
+        title={t('You don’t need to clock in')}
+        message={t('Your workdays count as worked in full.')}
+      />
+    );
   if (offered)
     return (
       <Banner
-        title="Your photos are with HR"
-        message="You can clock in once they are approved. You’ll get a message."
+        title={t('Your photos are with HR')}
+        message={t('You can clock in once they are approved. You’ll get a message.')}
       />
     );
   if (declinedFor)
     return (
       <DeclinedPhotos reason={declinedFor}>
-        <Button size="small" icon="camera" label="Retake photos" onPress={openPhotos} />
+        <Button size="small" icon="camera" label={t('Retake photos')} onPress={openPhotos} />
       </DeclinedPhotos>
     );
   return (
     <Banner
       tone="warning"
-      title="Your face isn’t enrolled yet"
-      message="Take three reference photos. You can clock in once HR has approved them."
+      title={t('Your face isn’t enrolled yet')}
+      message={t('Take three reference photos. You can clock in once HR has approved them.')}
     >
-      <Button size="small" icon="camera" label="Reference photos" onPress={openPhotos} />
+      <Button size="small" icon="camera" label={t('Reference photos')} onPress={openPhotos} />
     </Banner>
   );
 }

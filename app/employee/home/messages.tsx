@@ -9,6 +9,7 @@ import { useAction, useApi, useEndlessApi } from '@/hooks/use-api';
 import { call } from '@/lib/api';
 import { type Message, messageApi } from '@/shared/api/messages';
 import { formatInstant } from '@/shared/format';
+import { t } from '@/shared/translate';
 
 const TILES: Record<Message['kind'], { icon: IconName; color: TileColor }> = {
   approval: { icon: 'checkmark-done', color: 'violet' },
@@ -31,14 +32,14 @@ export function MessagesScreen() {
   return (
     <ListScreen
       back
-      eyebrow="For you"
-      title="Messages"
+      eyebrow={t('For you')}
+      title={t('Messages')}
       actions={
         anyUnread && (
           <Button
             kind="secondary"
             size="small"
-            label="Mark all read"
+            label={t('Mark all read')}
             busy={markRead.busy}
             onPress={() => markRead.run({})}
           />
@@ -60,8 +61,8 @@ export function MessagesScreen() {
       )}
       empty={{
         icon: 'notifications',
-        title: 'No messages',
-        message: 'Decisions on your requests, new payslips and announcements will show here.',
+        title: t('No messages'),
+        message: t('Decisions on your requests, new payslips and announcements will show here.'),
       }}
     />
   );

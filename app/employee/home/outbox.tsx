@@ -12,7 +12,7 @@ import { describeDeadline, isUnsent } from '@/lib/punch/deadline';
 import { asWaitingPunch, HOLD_UPS, type QueuedPunch, useOutbox } from '@/lib/punch/outbox';
 import { sendWaitingPunches } from '@/lib/punch/send';
 import { MINUTE_MS } from '@/shared/calendar';
-import { countOf } from '@/shared/format';
+import { plural, t } from '@/shared/translate';
 import { RefusedPunch } from './refused-punch';
 
 function WaitingPunch({ punch }: { punch: QueuedPunch }) {
@@ -20,7 +20,7 @@ function WaitingPunch({ punch }: { punch: QueuedPunch }) {
   return (
     <Card style={{ gap: 10 }}>
       <PunchRow punch={asWaitingPunch(punch)} />
-      <Text>{punch.holdUp ? HOLD_UPS[punch.holdUp] : 'It is on its way. The signal may be weak.'}</Text>
+      <Text>{punch.holdUp ? t(HOLD_UPS[punch.holdUp]) : t('It is on its way. The signal may be weak.')}</Text>
       {isUnsent(punch) && <Text variant="caption">{describeDeadline(punch, now)}</Text>}
     </Card>
   );
@@ -33,12 +33,12 @@ export function OutboxScreen() {
   return (
     <Screen
       back
-      eyebrow="Time clock"
-      title="Waiting punches"
-      subtitle="Each keeps the time at which you made it."
+      eyebrow={t('Time clock')}
+      title={t('Waiting punches')}
+      subtitle={t('Each keeps the time at which you made it.')}
       footer={
         own.some(({ refusal }) => !refusal) && (
-          <Button icon="cloud-upload-outline" label="Send now" busy={send.busy} onPress={send.run} />
+          <Button icon="cloud-upload-outline" label={t('Send now')} busy={send.busy} onPress={send.run} />
         )
       }
     >
@@ -48,14 +48,20 @@ export function OutboxScreen() {
       {!own.length && (
         <EmptyState
           icon="cloud-done"
-          title="Nothing is waiting"
-          message="All your punches have reached the server. One made with no signal waits here until it can be sent."
+          title={t('Nothing is waiting')}
+          message={t(
+            'All your punches have reached the server. One made with no signal waits here until it can be sent.',
+          )}
         />
       )}
       {others > 0 && (
         <Banner
           tone="neutral"
-          message={`This device also holds ${countOf(others, 'punch', 'punches')} of another employee or server, to be sent at their next sign-in.`}
+          message={plural(
+            others,
+            'This device also holds {{count}} punch of another employee or server, to be sent at their next sign-in.',
+            'This device also holds {{count}} punches of another employee or server, to be sent at their next sign-in.',
+          )}
         />
       )}
     </Screen>

@@ -4,22 +4,26 @@ import { isBrowser } from '@/lib/device/identity';
 import { formatDistance } from '@/shared/format';
 import { judgePlace, officesOpenAt, type PunchPlaces } from '@/shared/punch-place';
 import { REMOTE_PLACES } from '@/shared/remote-work';
+import { t, translatable } from '@/shared/translate';
 
-const ZONE_REFUSALS = {
-  outside_zone: 'outside the zone',
-  low_accuracy: 'weak GPS signal',
-  browser_not_allowed: 'phone app only',
-  mocked_location: 'mock location',
-};
+const STANDINGS = translatable({
+  inside: '{{distance}} away, inside the zone',
+  outside_zone: '{{distance}} away, outside the zone',
+  low_accuracy: '{{distance}} away, weak GPS signal',
+  browser_not_allowed: '{{distance}} away, phone app only',
+  mocked_location: '{{distance}} away, mock location',
+});
 
 function AnywhereLine({ isAllowedHere }: { isAllowedHere: boolean }) {
   return (
     <ListRow
       icon="earth"
       color={isAllowedHere ? 'green' : 'rose'}
-      title={REMOTE_PLACES.anywhere}
+      title={t(REMOTE_PLACES.anywhere)}
       detail={
-        isAllowedHere ? 'You need no zone today. Your place is recorded.' : 'Outside your office, use the phone app.'
+        isAllowedHere
+          ? t('You need no zone today. Your place is recorded.')
+          : t('Outside your office, use the phone app.')
       }
     />
   );
@@ -36,7 +40,7 @@ export function PlaceLine({ places, now }: { places: PunchPlaces; now: number })
         icon={verdict.remotePlace ? 'home' : 'location'}
         color={verdict.refusal ? 'rose' : 'green'}
         title={verdict.nearest.office.name}
-        detail={`${formatDistance(verdict.nearest.distanceM)} away, ${verdict.refusal ? ZONE_REFUSALS[verdict.refusal] : 'inside the zone'}`}
+        detail={t(STANDINGS[verdict.refusal ?? 'inside'], { distance: formatDistance(verdict.nearest.distanceM) })}
       />
     );
   if (anywhere.length)
@@ -47,9 +51,9 @@ export function PlaceLine({ places, now }: { places: PunchPlaces; now: number })
       icon="location"
       color="blue"
       title={likeliest.name}
-      detail="Your distance shows once your location is known."
+      detail={t('Your distance shows once your location is known.')}
     />
   ) : (
-    <ListRow icon="location" color="rose" title="No office yet" detail="Ask HR to assign you to one." />
+    <ListRow icon="location" color="rose" title={t('No office yet')} detail={t('Ask HR to assign you to one.')} />
   );
 }

@@ -12,15 +12,16 @@ import { daysBetween } from '@/shared/calendar';
 import { clockAt, dateAt } from '@/shared/company-time';
 import { formatInstant } from '@/shared/format';
 import { placeOfPunch } from '@/shared/punch-state';
+import { t, translatable } from '@/shared/translate';
 
 /** Red only while nothing has been done about it. */
 const STANDINGS = {
-  open: { tone: 'danger', advice: '' },
-  with_hr: { tone: 'info', advice: 'HR has it. If HR accepts it, it keeps its time.' },
-  filed: { tone: 'info', advice: 'Your request for that time is waiting for approval.' },
+  open: { tone: 'danger', advice: undefined },
+  with_hr: { tone: 'info', advice: translatable('HR has it. If HR accepts it, it keeps its time.') },
+  filed: { tone: 'info', advice: translatable('Your request for that time is waiting for approval.') },
   punched_later: {
     tone: 'warning',
-    advice: 'Your later clock-in counts. If you were at work before it, file a missed punch.',
+    advice: translatable('Your later clock-in counts. If you were at work before it, file a missed punch.'),
   },
 } as const;
 
@@ -30,8 +31,12 @@ function titleOf(punch: QueuedPunch) {
   const when = formatInstant(trueTimeOf(punch));
   const isIn = punch.facts.type === 'in';
   if (standingOf(punch) === 'with_hr')
-    return isIn ? `Your clock-in of ${when} is waiting for HR` : `Your clock-out of ${when} is waiting for HR`;
-  return isIn ? `Your clock-in of ${when} was not counted` : `Your clock-out of ${when} was not counted`;
+    return isIn
+      ? t('Your clock-in of {{when}} is waiting for HR', { when })
+      : t('Your clock-out of {{when}} is waiting for HR', { when });
+  return isIn
+    ? t('Your clock-in of {{when}} was not counted', { when })
+    : t('Your clock-out of {{when}} was not counted', { when });
 }
 
 export function RefusedPunch({ punch }: { punch: QueuedPunch }) {
@@ -44,9 +49,9 @@ export function RefusedPunch({ punch }: { punch: QueuedPunch }) {
     confirm: isInHand
       ? undefined
       : {
-          title: 'Dismiss this punch?',
-          message: 'It will not be paid unless you have punched again or filed a missed punch.',
-          action: 'Dismiss',
+          title: t('Dismiss this punch?'),
+          message: t('It will not be paid unless you have punched again or filed a missed punch.'),
+          action: t('Dismiss'),
           destructive: true,
         },
   });
@@ -62,21 +67,25 @@ export function RefusedPunch({ punch }: { punch: QueuedPunch }) {
   }
   const { tone, advice } = STANDINGS[standing];
   return (
-    <Banner tone={tone} title={titleOf(punch)} message={`${punch.refusal.why} ${advice}`.trim()}>
+    <Banner
+      tone={tone}
+      title={titleOf(punch)}
+      message={advice ? `${punch.refusal.why} ${t(advice)}` : punch.refusal.why}
+    >
       <Row wrap gap={6}>
         {standing !== 'filed' && (
           <Button
             kind={isInHand ? 'secondary' : 'primary'}
             size="small"
-            label="File missed punch"
+            label={t('File missed punch')}
             onPress={fileMissedPunch}
           />
         )}
         {punch.refusal.mayAppeal && !isInHand && <SendToHr size="small" punchId={punch.id} />}
         {punch.refusal.mayRetry && (
-          <Button kind="secondary" size="small" label="Send again" busy={resend.busy} onPress={resend.run} />
+          <Button kind="secondary" size="small" label={t('Send again')} busy={resend.busy} onPress={resend.run} />
         )}
-        <Button kind="secondary" size="small" label="Dismiss" onPress={dismiss.run} />
+        <Button kind="secondary" size="small" label={t('Dismiss')} onPress={dismiss.run} />
       </Row>
     </Banner>
   );
@@ -91,11 +100,15 @@ export function RefusedPunches() {
   return (
     <Banner
       tone={refused.some((punch) => standingOf(punch) === 'open') ? 'danger' : 'info'}
-      title={areWithHr ? `${refused.length} punches are waiting for HR` : `${refused.length} punches were not counted`}
-      message={areWithHr ? 'If HR accepts them, they keep their times.' : undefined}
+      title={
+        areWithHr
+          ? t('{{count}} punches are waiting for HR', { count: refused.length })
+          : t('{{count}} punches were not counted', { count: refused.length })
+      }
+      message={areWithHr ? t('If HR accepts them, they keep their times.') : undefined}
     >
       <Row>
-        <Button kind="secondary" size="small" label="See the punches" onPress={() => navigate('Outbox')} />
+        <Button kind="secondary" size="small" label={t('See the punches')} onPress={() => navigate('Outbox')} />
       </Row>
     </Banner>
   );

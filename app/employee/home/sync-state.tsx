@@ -8,12 +8,12 @@ import { HOLD_UPS, type QueuedPunch } from '@/lib/punch/outbox';
 import { refreshAll } from '@/lib/query-client';
 import { MINUTE_MS } from '@/shared/calendar';
 import { hasCode } from '@/shared/contract/api-error';
-import { countOf } from '@/shared/format';
+import { plural, t } from '@/shared/translate';
 
 function describeWait(waiting: QueuedPunch[], now: number) {
   const oldestUnsent = waiting.find(isUnsent);
-  if (!oldestUnsent) return HOLD_UPS.checking;
-  return oldestUnsent.holdUp ? describeDeadline(oldestUnsent, now) : 'Sending…';
+  if (!oldestUnsent) return t(HOLD_UPS.checking);
+  return oldestUnsent.holdUp ? describeDeadline(oldestUnsent, now) : t('Sending…');
 }
 
 /** One short card, so that the clock button stays in view under it. */
@@ -28,7 +28,7 @@ export function SyncState({ error }: { error: Error | null }) {
         <ListRow
           icon="cloud-upload"
           color="gold"
-          title={`${countOf(waiting.length, 'punch', 'punches')} waiting`}
+          title={plural(waiting.length, '{{count}} punch waiting', '{{count}} punches waiting')}
           detail={describeWait(waiting, now)}
           onPress={() => navigate('Outbox')}
         />
@@ -36,8 +36,8 @@ export function SyncState({ error }: { error: Error | null }) {
         <ListRow
           icon="cloud-offline"
           color="gold"
-          title={hasCode(error, 'unreachable') ? 'You’re offline' : 'The server isn’t answering'}
-          detail="You can still clock in and out. Tap to retry."
+          title={hasCode(error, 'unreachable') ? t('You’re offline') : t('The server isn’t answering')}
+          detail={t('You can still clock in and out. Tap to retry.')}
           onPress={refreshAll}
         />
       )}

@@ -9,6 +9,7 @@ import { call } from '@/lib/api';
 import { refreshAll } from '@/lib/query-client';
 import { myAnnouncementApi } from '@/shared/api/announcements';
 import { formatInstant } from '@/shared/format';
+import { t } from '@/shared/translate';
 
 export function AnnouncementScreen({ route }: StaticScreenProps<{ id: string }>) {
   const { id } = route.params;
@@ -21,8 +22,8 @@ export function AnnouncementScreen({ route }: StaticScreenProps<{ id: string }>)
   return (
     <Screen
       back
-      eyebrow="Announcement"
-      title={query.data?.title ?? 'Announcement'}
+      eyebrow={t('Announcement')}
+      title={query.data?.title ?? t('Announcement')}
       subtitle={query.data && formatInstant(query.data.publishedAt)}
     >
       <QueryView query={query}>

@@ -5,6 +5,7 @@ import { useEndlessApi } from '@/hooks/use-api';
 import { myAnnouncementApi } from '@/shared/api/announcements';
 import { dateAt } from '@/shared/company-time';
 import { formatDate } from '@/shared/format';
+import { t } from '@/shared/translate';
 
 export function AnnouncementsScreen() {
   const { navigate } = useNavigation();
@@ -12,8 +13,8 @@ export function AnnouncementsScreen() {
   return (
     <ListScreen
       back
-      eyebrow="From your company"
-      title="Announcements"
+      eyebrow={t('From your company')}
+      title={t('Announcements')}
       query={query}
       items={query.data}
       keyOf={({ id }) => id}
@@ -28,7 +29,7 @@ export function AnnouncementsScreen() {
           onPress={() => navigate('Announcement', { id })}
         />
       )}
-      empty={{ icon: 'megaphone', title: 'No announcements', message: 'News from HR will show here.' }}
+      empty={{ icon: 'megaphone', title: t('No announcements'), message: t('News from HR will show here.') }}
     />
   );
 }

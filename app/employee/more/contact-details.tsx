@@ -15,8 +15,9 @@ import { call } from '@/lib/api';
 import { showDone } from '@/lib/notices';
 import { profileApi } from '@/shared/api/profile';
 import type { Sent } from '@/shared/contract/route';
+import { t } from '@/shared/translate';
 
-const HEADING = { back: true, eyebrow: 'Profile', title: 'Contact details' };
+const heading = () => ({ back: true, eyebrow: t('Profile'), title: t('Contact details') });
 
 function ConfirmEmail({
   email,
@@ -30,16 +31,16 @@ function ConfirmEmail({
   const form = useApiForm(profileApi.confirmEmail.input, (values) =>
     call(profileApi.confirmEmail, values).then(onConfirmed),
   );
-  const resend = useAction(() => call(profileApi.update, { email }), { done: 'A new code is on its way' });
+  const resend = useAction(() => call(profileApi.update, { email }), { done: t('A new code is on its way') });
   return (
     <FormDialog
-      title="Confirm your new e-mail"
+      title={t('Confirm your new e-mail')}
       form={form}
-      submitLabel="Confirm"
-      otherActions={<Button kind="quiet" label="Send a new code" busy={resend.busy} onPress={resend.run} />}
+      submitLabel={t('Confirm')}
+      otherActions={<Button kind="quiet" label={t('Send a new code')} busy={resend.busy} onPress={resend.run} />}
       onClose={onClose}
     >
-      <Text>We sent a code to {email}. Until you enter it, you sign in as before.</Text>
+      <Text>{t('We sent a code to {{email}}. Until you enter it, you sign in as before.', { email })}</Text>
       <CodeField form={form} name="code" />
     </FormDialog>
   );
@@ -51,7 +52,7 @@ function ContactForm({ contact }: { contact: Sent<typeof profileApi.update> }) {
   const [saved, setSaved] = useState(contact);
   function finish() {
     setUnconfirmed(null);
-    showDone('Saved');
+    showDone(t('Saved'));
     goBack();
   }
   const form = useApiForm(
@@ -67,19 +68,19 @@ function ContactForm({ contact }: { contact: Sent<typeof profileApi.update> }) {
   );
   const { control } = form;
   return (
-    <FormScreen {...HEADING} form={form}>
+    <FormScreen {...heading()} form={form}>
       <Card>
         <TextField
           control={control}
           name="email"
-          label="E-mail"
-          hint="You sign in with it, so a new address gets a code first."
+          label={t('E-mail')}
+          hint={t('You sign in with it, so a new address gets a code first.')}
           keyboardType="email-address"
           autoCapitalize="none"
           autoComplete="email"
         />
-        <TextField control={control} name="phone" label="Phone" keyboardType="phone-pad" autoComplete="tel" />
-        <TextField control={control} name="address" label="Address" multiline autoComplete="street-address" />
+        <TextField control={control} name="phone" label={t('Phone')} keyboardType="phone-pad" autoComplete="tel" />
+        <TextField control={control} name="address" label={t('Address')} multiline autoComplete="street-address" />
       </Card>
       {unconfirmed && <ConfirmEmail email={unconfirmed} onConfirmed={finish} onClose={() => setUnconfirmed(null)} />}
     </FormScreen>
@@ -88,7 +89,7 @@ function ContactForm({ contact }: { contact: Sent<typeof profileApi.update> }) {
 
 export function ContactDetailsScreen() {
   return (
-    <FreshRead route={profileApi.get} input={{}} heading={HEADING}>
+    <FreshRead route={profileApi.get} input={{}} heading={heading()}>
       {({ email, phone, address }) => <ContactForm contact={{ email, phone, address }} />}
     </FreshRead>
   );

@@ -8,13 +8,14 @@ import { Text } from '@/components/ui/text';
 import { useApi } from '@/hooks/use-api';
 import { currentPairing, showKiosk, useKiosk } from '@/lib/kiosk/pairing';
 import { myKioskApi, PIN_DIGITS } from '@/shared/api/kiosks';
+import { t } from '@/shared/translate';
 
 function PinDialog({ onClose }: { onClose: () => void }) {
-  const form = useRouteForm(myKioskApi.choosePin, { done: 'Your PIN is saved', onDone: onClose });
+  const form = useRouteForm(myKioskApi.choosePin, { done: t('Your PIN is saved'), onDone: onClose });
   return (
-    <FormDialog title="Kiosk PIN" form={form} submitLabel="Save" onClose={onClose}>
-      <Text color="muted">At a kiosk, you give your employee number and this PIN. Tell it to nobody.</Text>
-      <CodeField form={form} name="pin" label={`New PIN of ${PIN_DIGITS} digits`} />
+    <FormDialog title={t('Kiosk PIN')} form={form} submitLabel={t('Save')} onClose={onClose}>
+      <Text color="muted">{t('At a kiosk, you give your employee number and this PIN. Tell it to nobody.')}</Text>
+      <CodeField form={form} name="pin" label={t('New PIN of {{digits}} digits', { digits: PIN_DIGITS })} />
     </FormDialog>
   );
 }
@@ -26,16 +27,21 @@ export function KioskLinks() {
   const [choosing, setChoosing] = useState(false);
   if (pinState === 'unneeded' && !offersPairing) return null;
   return (
-    <Card title="Kiosk">
+    <Card title={t('Kiosk')}>
       {offersPairing && (
-        <ListRow icon="people" title="Clock a crew" detail="Pair this phone with a code from HR." onPress={showKiosk} />
+        <ListRow
+          icon="people"
+          title={t('Clock a crew')}
+          detail={t('Pair this phone with a code from HR.')}
+          onPress={showKiosk}
+        />
       )}
       {pinState !== 'unneeded' && (
         <ListRow
           icon="keypad"
           color="blue"
-          title="Kiosk PIN"
-          detail={pinState === 'none' ? 'Choose one to clock in at a kiosk.' : 'Choose a new one.'}
+          title={t('Kiosk PIN')}
+          detail={pinState === 'none' ? t('Choose one to clock in at a kiosk.') : t('Choose a new one.')}
           onPress={() => setChoosing(true)}
         />
       )}

@@ -17,16 +17,18 @@ import { useLastSeen } from '@/lib/last-seen';
 import { privacyApi, WHAT_IS_ERASED, WHAT_THE_LAW_KEEPS } from '@/shared/api/privacy';
 import { dateAt } from '@/shared/company-time';
 import { formatDate } from '@/shared/format';
+import { t } from '@/shared/translate';
 
 function AskForDeletion({ onClose }: { onClose: () => void }) {
-  const form = useRouteForm(privacyApi.askForDeletion, { done: 'Sent to HR', onDone: onClose });
+  const form = useRouteForm(privacyApi.askForDeletion, { done: t('Sent to HR'), onDone: onClose });
   return (
-    <FormDialog title="Request data deletion" form={form} submitLabel="Send to HR" onClose={onClose}>
+    <FormDialog title={t('Request data deletion')} form={form} submitLabel={t('Send to HR')} onClose={onClose}>
       <Text>
-        If HR grants it, you are signed out and can’t clock in with Tapat until HR enrols you again. Download your data
-        first if you want a copy.
+        {t(
+          'If HR grants it, you are signed out and can’t clock in with Tapat until HR enrols you again. Download your data first if you want a copy.',
+        )}
       </Text>
-      <TextField control={form.control} name="reason" label="Reason (optional)" multiline />
+      <TextField control={form.control} name="reason" label={t('Reason (optional)')} multiline />
     </FormDialog>
   );
 }
@@ -35,39 +37,44 @@ export function MyDataScreen() {
   const query = useApi(privacyApi.notice, {});
   const unconfirmed = useLastSeen('person')?.unconfirmed;
   const [asking, setAsking] = useState(false);
-  const withdraw = useAction(() => call(privacyApi.withdraw, {}), { done: 'Request withdrawn' });
+  const withdraw = useAction(() => call(privacyApi.withdraw, {}), { done: t('Request withdrawn') });
   return (
-    <Screen back eyebrow="Privacy" title="My data">
+    <Screen back eyebrow={t('Privacy')} title={t('My data')}>
       <QueryView query={query}>
         {({ request }) => (
           <>
-            <Card title="Get a copy">
-              <Text>One ZIP file with your details, punches, requests, payslips and photos.</Text>
+            <Card title={t('Get a copy')}>
+              <Text>{t('One ZIP file with your details, punches, requests, payslips and photos.')}</Text>
               {unconfirmed ? (
                 <UnconfirmedNotice />
               ) : (
-                <DownloadButton label="Download my data" save={() => saveDownload(privacyApi.download, {})} />
+                <DownloadButton label={t('Download my data')} save={() => saveDownload(privacyApi.download, {})} />
               )}
             </Card>
-            <Card title="Have it deleted">
-              <Text>You can ask HR to erase your {WHAT_IS_ERASED}.</Text>
-              <Text color="muted">{WHAT_THE_LAW_KEEPS}</Text>
+            <Card title={t('Have it deleted')}>
+              <Text>{t('You can ask HR to erase your {{data}}.', { data: t(WHAT_IS_ERASED) })}</Text>
+              <Text color="muted">{t(WHAT_THE_LAW_KEEPS)}</Text>
               {request?.status === 'declined' && (
-                <Banner tone="warning" title="HR declined your request" message={request.remark ?? undefined} />
+                <Banner tone="warning" title={t('HR declined your request')} message={request.remark ?? undefined} />
               )}
               {request?.status === 'erased' && request.decidedAt && (
                 <Banner
                   tone="good"
-                  message={`Your earlier request was carried out on ${formatDate(dateAt(request.decidedAt))}.`}
+                  message={t('Your earlier request was carried out on {{date}}.', {
+                    date: formatDate(dateAt(request.decidedAt)),
+                  })}
                 />
               )}
               {request?.status === 'pending' ? (
                 <>
-                  <Banner title="Waiting for HR" message={`You asked on ${formatDate(dateAt(request.askedAt))}.`} />
+                  <Banner
+                    title={t('Waiting for HR')}
+                    message={t('You asked on {{date}}.', { date: formatDate(dateAt(request.askedAt)) })}
+                  />
                   <Button
                     kind="secondary"
                     size="small"
-                    label="Withdraw request"
+                    label={t('Withdraw request')}
                     busy={withdraw.busy}
                     onPress={withdraw.run}
                   />
@@ -77,7 +84,7 @@ export function MyDataScreen() {
                   kind="danger"
                   size="small"
                   icon="trash-outline"
-                  label="Request data deletion"
+                  label={t('Request data deletion')}
                   onPress={() => setAsking(true)}
                 />
               )}

@@ -7,12 +7,13 @@ import { Text } from '@/components/ui/text';
 import { useApi } from '@/hooks/use-api';
 import { privacyApi } from '@/shared/api/privacy';
 import { privacySections } from '@/shared/privacy-notice';
+import { t } from '@/shared/translate';
 
 export function PrivacyNoticeScreen() {
   const { navigate } = useNavigation();
   const query = useApi(privacyApi.notice, {});
   return (
-    <Screen back eyebrow="Privacy" title="Privacy notice">
+    <Screen back eyebrow={t('Privacy')} title={t('Privacy notice')}>
       <QueryView query={query}>
         {({ company }) => (
           <>
@@ -23,7 +24,7 @@ export function PrivacyNoticeScreen() {
                 ))}
               </Card>
             ))}
-            <Button kind="secondary" label="Download or delete my data" onPress={() => navigate('MyData')} />
+            <Button kind="secondary" label={t('Download or delete my data')} onPress={() => navigate('MyData')} />
           </>
         )}
       </QueryView>

@@ -12,6 +12,7 @@ import { codesOf } from '@/shared/collections';
 import { formatDate } from '@/shared/format';
 import { formatGovernmentNumber, GOVERNMENT_NUMBERS } from '@/shared/government-numbers';
 import { FREQUENCIES } from '@/shared/pay-calendar';
+import { t } from '@/shared/translate';
 import { MyDevices } from './my-devices';
 import { MyRemoteWork } from './remote-work';
 
@@ -19,31 +20,31 @@ export function ProfileScreen() {
   const { navigate } = useNavigation();
   const query = useApi(profileApi.get, {});
   return (
-    <Screen back eyebrow="Your account" title="Profile">
+    <Screen back eyebrow={t('Your account')} title={t('Profile')}>
       <QueryView query={query}>
         {(profile) => (
           <>
             <MyRemoteWork />
-            <Card title="Personal details">
-              <Fact label="Name" value={profile.name} />
-              <Fact label="Birth date" value={profile.birthDate && formatDate(profile.birthDate)} />
-              <Fact label="E-mail" value={profile.email} />
-              <Fact label="Phone" value={profile.phone} />
-              <Fact label="Address" value={profile.address} />
+            <Card title={t('Personal details')}>
+              <Fact label={t('Name')} value={profile.name} />
+              <Fact label={t('Birth date')} value={profile.birthDate && formatDate(profile.birthDate)} />
+              <Fact label={t('E-mail')} value={profile.email} />
+              <Fact label={t('Phone')} value={profile.phone} />
+              <Fact label={t('Address')} value={profile.address} />
               <Button
                 kind="secondary"
                 size="small"
                 icon="create-outline"
-                label="Edit contact details"
+                label={t('Edit contact details')}
                 onPress={() => navigate('ContactDetails')}
               />
             </Card>
             <Card
-              title="Government numbers"
+              title={t('Government numbers')}
               subtitle={
                 profile.unconfirmed?.hidesNumbers
-                  ? 'They show once payroll has confirmed your sign-in.'
-                  : 'Ask HR to correct any of these.'
+                  ? t('They show once payroll has confirmed your sign-in.')
+                  : t('Ask HR to correct any of these.')
               }
             >
               {!profile.unconfirmed?.hidesNumbers &&
@@ -55,30 +56,30 @@ export function ProfileScreen() {
                   />
                 ))}
             </Card>
-            <Card title="Employment">
-              {profile.employerName && <Fact label="Employer" value={profile.employerName} />}
-              <Fact label="Employee number" value={profile.employeeNo} />
-              <Fact label="Position" value={profile.position} />
-              <Fact label="Department" value={profile.department} />
-              <Fact label="Status" value={EMPLOYMENT_STATUSES[profile.employmentStatus]} />
-              <Fact label="Hired" value={formatDate(profile.hiredOn)} />
-              {profile.separatedOn && <Fact label="Last day" value={formatDate(profile.separatedOn)} />}
-              <Fact label="Pay schedule" value={profile.payFrequency && FREQUENCIES[profile.payFrequency]} />
-              <Fact label="Tax status" value={profile.taxStatus} />
-              <Fact label="Charting type" value={profile.chartingType} />
+            <Card title={t('Employment')}>
+              {profile.employerName && <Fact label={t('Employer')} value={profile.employerName} />}
+              <Fact label={t('Employee number')} value={profile.employeeNo} />
+              <Fact label={t('Position')} value={profile.position} />
+              <Fact label={t('Department')} value={profile.department} />
+              <Fact label={t('Status')} value={t(EMPLOYMENT_STATUSES[profile.employmentStatus])} />
+              <Fact label={t('Hired')} value={formatDate(profile.hiredOn)} />
+              {profile.separatedOn && <Fact label={t('Last day')} value={formatDate(profile.separatedOn)} />}
+              <Fact label={t('Pay schedule')} value={profile.payFrequency && t(FREQUENCIES[profile.payFrequency])} />
+              <Fact label={t('Tax status')} value={profile.taxStatus} />
+              <Fact label={t('Charting type')} value={profile.chartingType} />
             </Card>
 
             <MyDevices limit={profile.deviceLimit} />
             <Card>
               <ListRow
                 icon="happy"
-                title="Reference photos"
-                detail="For the face check"
+                title={t('Reference photos')}
+                detail={t('For the face check')}
                 trailing={
                   profile.faceEnrolled ? (
-                    <Pill tone="good" label="Enrolled" />
+                    <Pill tone="good" label={t('Enrolled')} />
                   ) : (
-                    <Pill tone="warning" label="Not enrolled" />
+                    <Pill tone="warning" label={t('Not enrolled')} />
                   )
                 }
                 onPress={() => navigate('ReferencePhoto')}
@@ -86,8 +87,8 @@ export function ProfileScreen() {
               <ListRow
                 icon="trash"
                 color="rose"
-                title="Request data deletion"
-                detail="What is erased, and what stays"
+                title={t('Request data deletion')}
+                detail={t('What is erased, and what stays')}
                 onPress={() => navigate('MyData')}
               />
             </Card>

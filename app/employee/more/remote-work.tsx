@@ -9,6 +9,7 @@ import { useParts } from '@/lib/device/parts';
 import { homeZoneApi, remoteWorkApi } from '@/shared/api/remote-work';
 import { WORST_ACCURACY_M } from '@/shared/geofence';
 import { worksAtHome } from '@/shared/remote-work';
+import { t } from '@/shared/translate';
 
 /** Every later punch is measured from this fix, so it waits for a better one than a punch needs. */
 const GOOD_ACCURACY_M = WORST_ACCURACY_M / 2;
@@ -19,16 +20,16 @@ function SendHomeButton({ label }: { label: string }) {
     async () => {
       const fix = await locator.locate(({ accuracyM }) => accuracyM > 0 && accuracyM <= GOOD_ACCURACY_M);
       if (typeof fix === 'string')
-        throw new Error('Your location wasn’t found. Allow precise location, and try near a window.');
+        throw new Error(t('Your location wasn’t found. Allow precise location, and try near a window.'));
       await call(homeZoneApi.offer, fix);
     },
     {
       confirm: {
-        title: 'Are you at home now?',
-        message: 'HR will see where you are, and can make it your home zone.',
-        action: 'Send this place',
+        title: t('Are you at home now?'),
+        message: t('HR will see where you are, and can make it your home zone.'),
+        action: t('Send this place'),
       },
-      done: 'Sent to HR',
+      done: t('Sent to HR'),
     },
   );
   return (
@@ -45,20 +46,20 @@ export function HomeZoneNotice() {
   if (work.homeOfferedAt)
     return (
       <Banner
-        title="Your home’s place is with HR"
-        message="You can clock in there once it is approved. You’ll get a message."
+        title={t('Your home’s place is with HR')}
+        message={t('You can clock in there once it is approved. You’ll get a message.')}
       >
-        <SendHomeButton label="Send it again" />
+        <SendHomeButton label={t('Send it again')} />
       </Banner>
     );
-  if (work.homeSetAt) return <SendHomeButton label="I have moved" />;
+  if (work.homeSetAt) return <SendHomeButton label={t('I have moved')} />;
   return (
     <Banner
       tone="warning"
-      title="Your home zone isn’t set"
-      message="To clock in at home, send your place while you are there."
+      title={t('Your home zone isn’t set')}
+      message={t('To clock in at home, send your place while you are there.')}
     >
-      <SendHomeButton label="Send my home’s place" />
+      <SendHomeButton label={t('Send my home’s place')} />
     </Banner>
   );
 }
@@ -67,7 +68,7 @@ export function MyRemoteWork() {
   const work = useApi(remoteWorkApi.mine, {}).data;
   if (!work?.arrangements.length) return null;
   return (
-    <Card title="Remote work" subtitle="A night shift goes by the day on which it starts.">
+    <Card title={t('Remote work')} subtitle={t('A night shift goes by the day on which it starts.')}>
       {work.arrangements.map((arrangement) => (
         <ArrangementRow key={arrangement.id} arrangement={arrangement} today={work.today} />
       ))}

@@ -13,6 +13,7 @@ import type { Shot, Shutter } from '@/lib/device/sensors';
 import { showError } from '@/lib/notices';
 import type { TurnSide } from '@/shared/api/face-check';
 import { LONGEST_SIDE } from '@/shared/api/media';
+import { t } from '@/shared/translate';
 import { FaceGuide, SCREEN_LIGHT } from './face-guide';
 
 interface Props {
@@ -70,7 +71,7 @@ export function FaceCamera({ shutterLabel, turn, dark, preview, busy, onShot, on
           {focused && <Viewfinder ref={shutter} turn={turn} onReady={() => setReady(true)} onFail={onFail} />}
           {preview ? (
             <Image
-              accessibilityLabel="Your selfie"
+              accessibilityLabel={t('Your selfie')}
               source={{ uri: preview }}
               style={[StyleSheet.absoluteFill, styles.mirrored]}
             />
@@ -80,7 +81,7 @@ export function FaceCamera({ shutterLabel, turn, dark, preview, busy, onShot, on
               <View style={styles.lightSwitch}>
                 <IconButton
                   icon={lit ? 'bulb' : 'bulb-outline'}
-                  label={`Turn the screen light ${lit ? 'off' : 'on'}`}
+                  label={lit ? t('Turn the screen light off') : t('Turn the screen light on')}
                   onPress={() => setLightOn(!lit)}
                 />
               </View>

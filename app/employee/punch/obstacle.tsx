@@ -4,42 +4,46 @@ import { Card } from '@/components/ui/card';
 import { type Emptiness, EmptyState } from '@/components/ui/states';
 import type { Obstacle } from '@/hooks/use-punch-flow';
 import { isBrowser } from '@/lib/device/identity';
+import { t } from '@/shared/translate';
 
-const howToAllow = (what: string) =>
-  isBrowser
-    ? `Open this site’s settings beside the address bar, and allow ${what}.`
-    : `Open Settings, and allow ${what} for Tapat.`;
-
-const OBSTACLES: Record<Obstacle, Emptiness> = {
+const obstacles = (): Record<Obstacle, Emptiness> => ({
   location_denied: {
     icon: 'location',
-    title: 'Precise location is not allowed',
-    message: `A punch must show where you are. ${howToAllow('precise location')}`,
+    title: t('Precise location is not allowed'),
+    message: isBrowser
+      ? t(
+          'A punch must show where you are. Open this site’s settings beside the address bar, and allow precise location.',
+        )
+      : t('A punch must show where you are. Open Settings, and allow precise location for Tapat.'),
   },
   location_unavailable: {
     icon: 'navigate',
-    title: 'Your location wasn’t found',
-    message: 'Turn on location, and try again outdoors or near a window.',
+    title: t('Your location wasn’t found'),
+    message: t('Turn on location, and try again outdoors or near a window.'),
   },
   camera_denied: {
     icon: 'camera',
-    title: 'The camera is not allowed',
-    message: `A punch needs a selfie to show that it is you. ${howToAllow('the camera')}`,
+    title: t('The camera is not allowed'),
+    message: isBrowser
+      ? t(
+          'A punch needs a selfie to show that it is you. Open this site’s settings beside the address bar, and allow the camera.',
+        )
+      : t('A punch needs a selfie to show that it is you. Open Settings, and allow the camera for Tapat.'),
   },
   camera_unavailable: {
     icon: 'camera',
-    title: 'The camera didn’t start',
-    message: 'Close other apps that use it, and try again.',
+    title: t('The camera didn’t start'),
+    message: t('Close other apps that use it, and try again.'),
   },
-};
+});
 
 export function ObstacleCard({ obstacle, onRetry }: { obstacle: Obstacle; onRetry: () => void }) {
   const inSettings = obstacle.endsWith('denied') && !isBrowser;
   return (
     <Card>
-      <EmptyState color="gold" {...OBSTACLES[obstacle]} />
-      {inSettings && <Button label="Open Settings" onPress={() => Linking.openSettings()} />}
-      <Button kind={inSettings ? 'secondary' : 'primary'} label="Try again" onPress={onRetry} />
+      <EmptyState color="gold" {...obstacles()[obstacle]} />
+      {inSettings && <Button label={t('Open Settings')} onPress={() => Linking.openSettings()} />}
+      <Button kind={inSettings ? 'secondary' : 'primary'} label={t('Try again')} onPress={onRetry} />
     </Card>
   );
 }

@@ -6,6 +6,7 @@ import type { PunchType, TimeClock } from '@/shared/api/punches';
 import { daysBetween } from '@/shared/calendar';
 import { clockOf, dateAt, dateOfMinute, minuteOf } from '@/shared/company-time';
 import { expectedHoursOf, punchStateAt } from '@/shared/punch-state';
+import { t } from '@/shared/translate';
 
 /** In place of an in, it runs from now to the end of the shift. In place of an out, from the last in until now. */
 function businessInPlaceOf(type: PunchType, timeClock: TimeClock, now: number): RequestPrefill {
@@ -28,7 +29,7 @@ export function OfficialBusinessButton({ type, timeClock }: { type: PunchType; t
     <Button
       kind="secondary"
       icon="briefcase-outline"
-      label="File official business"
+      label={t('File official business')}
       onPress={() => dispatch(StackActions.replace('FileRequest', businessInPlaceOf(type, timeClock, trueNow())))}
     />
   );

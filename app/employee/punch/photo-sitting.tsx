@@ -11,17 +11,18 @@ import { call, uploadPhoto } from '@/lib/api';
 import { showError } from '@/lib/notices';
 import { enrolmentApi, PHOTO_FIELDS, type PhotoSet } from '@/shared/api/enrolment';
 import { hasCode } from '@/shared/contract/api-error';
+import { t, translatable } from '@/shared/translate';
 import { FaceCamera } from './face-camera';
 
 type PhotoField = keyof PhotoSet;
 type ByField = Partial<Record<PhotoField, string>>;
 
 /** They differ as selfies will, so that their mean suits any day. */
-const POSES: Record<PhotoField, { name: string; advice: string }> = {
+const POSES = translatable({
   photoUrl: { name: 'Look straight ahead', advice: 'Face the light, with no mask or cap.' },
   secondPhotoUrl: { name: 'Smile', advice: 'If you wear glasses only on some days, put them on or take them off.' },
   thirdPhotoUrl: { name: 'Change the light', advice: 'Take a few steps, or face another way, and look at the camera.' },
-};
+}) satisfies Record<PhotoField, { name: string; advice: string }>;
 
 const numberOf = (field: PhotoField) => PHOTO_FIELDS.indexOf(field) + 1;
 
@@ -37,12 +38,12 @@ function TakenPhoto({ field, uri, problem, disabled, onRetake }: TakenProps) {
   return (
     <Row align="flex-start">
       <Image
-        accessibilityLabel={`Photo ${numberOf(field)}`}
+        accessibilityLabel={t('Photo {{number}}', { number: numberOf(field) })}
         source={{ uri }}
         style={{ width: 88, height: 110, borderRadius: radius.control, transform: [{ scaleX: -1 }] }}
       />
       <Stack gap={6} align="flex-start" style={{ flex: 1 }}>
-        <Text variant="strong">{POSES[field].name}</Text>
+        <Text variant="strong">{t(POSES[field].name)}</Text>
         {problem && (
           <Text role="alert" color="danger">
             {problem}
@@ -51,7 +52,7 @@ function TakenPhoto({ field, uri, problem, disabled, onRetake }: TakenProps) {
         <Button
           kind={problem ? 'primary' : 'secondary'}
           size="small"
-          label={`Retake photo ${numberOf(field)}`}
+          label={t('Retake photo {{number}}', { number: numberOf(field) })}
           disabled={disabled}
           onPress={onRetake}
         />
@@ -86,11 +87,15 @@ export function PhotoSitting({ onSent, onFail }: { onSent: () => void; onFail: (
     return (
       <>
         <Banner
-          title={`Photo ${numberOf(due)} of ${PHOTO_FIELDS.length}: ${POSES[due].name}`}
-          message={POSES[due].advice}
+          title={t('Photo {{number}} of {{count}}: {{name}}', {
+            number: numberOf(due),
+            count: PHOTO_FIELDS.length,
+            name: t(POSES[due].name),
+          })}
+          message={t(POSES[due].advice)}
         />
         <FaceCamera
-          shutterLabel={`Take photo ${numberOf(due)}`}
+          shutterLabel={t('Take photo {{number}}', { number: numberOf(due) })}
           onFail={onFail}
           onShot={({ uri }) => {
             setTaken({ ...taken, [due]: uri });
@@ -100,7 +105,7 @@ export function PhotoSitting({ onSent, onFail }: { onSent: () => void; onFail: (
       </>
     );
   return (
-    <Card title="Check your photos">
+    <Card title={t('Check your photos')}>
       {PHOTO_FIELDS.map((field) => (
         <TakenPhoto
           key={field}
@@ -114,7 +119,7 @@ export function PhotoSitting({ onSent, onFail }: { onSent: () => void; onFail: (
       <Button
         size="clock"
         icon="paper-plane"
-        label="Send to HR"
+        label={t('Send to HR')}
         disabled={PHOTO_FIELDS.some((field) => problems[field])}
         busy={send.busy}
         onPress={send.run}

@@ -11,13 +11,19 @@ import type { Whereabouts } from '@/hooks/use-punch-flow';
 import { compassPoint } from '@/shared/compass';
 import { formatDistance } from '@/shared/format';
 import { WORST_ACCURACY_M } from '@/shared/geofence';
+import { t } from '@/shared/translate';
 
 export function describePlace({ fix, nearest, remotePlace }: Whereabouts) {
   const accuracy = formatDistance(fix.accuracyM);
-  if (nearest) return `${formatDistance(nearest.distanceM)} from ${nearest.office.name} (±${accuracy})`;
+  if (nearest)
+    return t('{{distance}} from {{office}} (±{{accuracy}})', {
+      distance: formatDistance(nearest.distanceM),
+      office: nearest.office.name,
+      accuracy,
+    });
   return remotePlace
-    ? `You need no zone today. Your place is known to ±${accuracy}.`
-    : 'You have no office yet. Ask HR to assign you to one.';
+    ? t('You need no zone today. Your place is known to ±{{accuracy}}.', { accuracy })
+    : t('You have no office yet. Ask HR to assign you to one.');
 }
 
 const ADVICE_AFTER_MS = 5000;
@@ -30,26 +36,32 @@ export function Locating({ accuracyM, onStop }: { accuracyM: number | undefined;
   }, []);
   return (
     <Card>
-      <Loading label="Finding where you are…" />
+      <Loading label={t('Finding where you are…')} />
       {accuracyM ? (
         <Stack gap={8} role="status">
           <Text variant="strong" align="center">
-            Accurate to {formatDistance(accuracyM)} so far
+            {t('Accurate to {{distance}} so far', { distance: formatDistance(accuracyM) })}
           </Text>
-          <ProgressBar label="GPS accuracy" done={WORST_ACCURACY_M} total={Math.max(accuracyM, WORST_ACCURACY_M)} />
+          <ProgressBar
+            label={t('GPS accuracy')}
+            done={WORST_ACCURACY_M}
+            total={Math.max(accuracyM, WORST_ACCURACY_M)}
+          />
           <Text variant="caption" align="center">
-            A punch needs {formatDistance(WORST_ACCURACY_M)} or better.
+            {t('A punch needs {{distance}} or better.', { distance: formatDistance(WORST_ACCURACY_M) })}
           </Text>
         </Stack>
       ) : null}
       {isSlow && (
         <Banner
           tone="warning"
-          title={accuracyM ? 'Low GPS accuracy' : 'No GPS signal yet'}
-          message="Step outside or near a window, and keep this screen open. Turning on Wi-Fi helps, even with no connection. It can take a minute."
+          title={accuracyM ? t('Low GPS accuracy') : t('No GPS signal yet')}
+          message={t(
+            'Step outside or near a window, and keep this screen open. Turning on Wi-Fi helps, even with no connection. It can take a minute.',
+          )}
         />
       )}
-      {isSlow && onStop && <Button kind="quiet" label="Stop waiting" onPress={onStop} />}
+      {isSlow && onStop && <Button kind="quiet" label={t('Stop waiting')} onPress={onStop} />}
     </Card>
   );
 }
@@ -61,7 +73,10 @@ export function WayToZone({ fix, nearest }: Whereabouts) {
     <Row wrap>
       <ZonePlot fix={fix} office={office} />
       <Text variant="strong" style={{ flexGrow: 1, flexBasis: 120 }}>
-        The zone begins {formatDistance(distanceM - office.radiusM)} {compassPoint(fix, office)} of you.
+        {t('The zone begins {{distance}} {{direction}} of you.', {
+          distance: formatDistance(distanceM - office.radiusM),
+          direction: compassPoint(fix, office),
+        })}
       </Text>
     </Row>
   );

@@ -9,6 +9,7 @@ import { useLatestAnswer } from '@/hooks/use-outbox';
 import { type PunchFlow, usePunchFlow } from '@/hooks/use-punch-flow';
 import { useTimeClock } from '@/hooks/use-time-clock';
 import { BREAK_PUNCHES, PUNCH_TYPES, type PunchAnswer, type PunchType, type TimeClock } from '@/shared/api/punches';
+import { t } from '@/shared/translate';
 import { ObstacleCard } from './obstacle';
 import { OfficialBusinessButton } from './official-business';
 import { describePlace, Locating, WayToZone } from './place';
@@ -45,8 +46,12 @@ function Flow({ type, timeClock }: { type: PunchType; timeClock: TimeClock }) {
       return (
         <Card>
           <Banner tone="good" message={describePlace(step)} />
-          <EmptyState icon="location" title="No selfie needed" message="HR has exempted you from the face check." />
-          <Button size="clock" icon="checkmark" label="Submit" busy={flow.sending.busy} onPress={flow.submit} />
+          <EmptyState
+            icon="location"
+            title={t('No selfie needed')}
+            message={t('HR has exempted you from the face check.')}
+          />
+          <Button size="clock" icon="checkmark" label={t('Submit')} busy={flow.sending.busy} onPress={flow.submit} />
         </Card>
       );
     case 'camera':
@@ -61,7 +66,7 @@ export function PunchScreen({ route }: StaticScreenProps<{ type: PunchType; purp
   const type = route.params.type === 'out' ? 'out' : 'in';
   const titles = route.params.purpose === 'break' ? BREAK_PUNCHES : PUNCH_TYPES;
   return (
-    <Screen back eyebrow="Time clock" title={titles[type]}>
+    <Screen back eyebrow={t('Time clock')} title={t(titles[type])}>
       <QueryView query={useTimeClock()}>{(timeClock) => <Flow type={type} timeClock={timeClock} />}</QueryView>
     </Screen>
   );

@@ -18,6 +18,7 @@ import { HOLD_UPS } from '@/lib/punch/outbox';
 import { explainRejection, type PunchAnswer, type RejectReason, type TimeClock } from '@/shared/api/punches';
 import { MINUTE_MS } from '@/shared/calendar';
 import { formatTime } from '@/shared/format';
+import { t, translatable } from '@/shared/translate';
 
 interface RejectionProps {
   reason: RejectReason;
@@ -36,32 +37,35 @@ export function Rejection({ reason, backlit, detail, remedy, onRetry, children }
     <Card>
       <Stack gap={8} align="center">
         <IconTile name="close-circle" color="rose" size={56} />
-        <Text variant="heading">Rejected</Text>
+        <Text variant="heading">{t('Rejected')}</Text>
         <Text color="muted" align="center">
-          {detail ?? 'This punch was not counted.'}
+          {detail ?? t('This punch was not counted.')}
         </Text>
       </Stack>
-      <Banner tone="danger" title={label} message={advice} />
+      <Banner tone="danger" title={t(label)} message={t(advice)} />
       {children}
-      <Button size="clock" icon="refresh" label="Try again" onPress={() => onRetry(reason)} />
+      <Button size="clock" icon="refresh" label={t('Try again')} onPress={() => onRetry(reason)} />
       {remedy}
-      <Button kind="quiet" label="Back to Home" onPress={goBack} />
+      <Button kind="quiet" label={t('Back to Home')} onPress={goBack} />
     </Card>
   );
 }
 
-const CLOCKED_REMOTELY = {
+const CLOCKED_REMOTELY = translatable({
   home: { in: 'You clocked in at home.', out: 'You clocked out at home.' },
   anywhere: {
     in: 'You clocked in, and your place was recorded.',
     out: 'You clocked out, and your place was recorded.',
   },
-};
+});
 
 function describeAccepted({ type, officeId, remotePlace }: PunchAnswer, { offices }: TimeClock) {
-  if (remotePlace) return CLOCKED_REMOTELY[remotePlace][type];
-  const office = offices.find(({ id }) => id === officeId)?.name ?? 'your office';
-  return type === 'in' ? `You clocked in at ${office}.` : `You clocked out at ${office}.`;
+  if (remotePlace) return t(CLOCKED_REMOTELY[remotePlace][type]);
+  const office = offices.find(({ id }) => id === officeId)?.name;
+  if (!office) return type === 'in' ? t('You clocked in at your office.') : t('You clocked out at your office.');
+  return type === 'in'
+    ? t('You clocked in at {{office}}.', { office })
+    : t('You clocked out at {{office}}.', { office });
 }
 
 export function Result({
@@ -94,15 +98,19 @@ export function Result({
   return (
     <Card>
       {punch.status === 'accepted' ? (
-        <EmptyState icon="checkmark-circle" title="Accepted" message={describeAccepted(punch, timeClock)}>
+        <EmptyState icon="checkmark-circle" title={t('Accepted')} message={describeAccepted(punch, timeClock)}>
           {time}
         </EmptyState>
       ) : (
         <EmptyState
           icon="hourglass"
           color="gold"
-          title="Saved"
-          message={`Your punch keeps this time. ${holdUp ? HOLD_UPS[holdUp] : 'It is on its way to be checked.'} You’ll be told if it is rejected.`}
+          title={t('Saved')}
+          message={[
+            t('Your punch keeps this time.'),
+            holdUp ? t(HOLD_UPS[holdUp]) : t('It is on its way to be checked.'),
+            t('You’ll be told if it is rejected.'),
+          ].join(' ')}
         >
           {time}
         </EmptyState>
@@ -110,12 +118,12 @@ export function Result({
       {queued && isUnsent(queued) && (
         <Banner
           tone="warning"
-          title={isBrowser ? 'A closed page can’t send it or remind you' : 'A closed app may not send it'}
+          title={isBrowser ? t('A closed page can’t send it or remind you') : t('A closed app may not send it')}
           message={describeDeadline(queued, now)}
         />
       )}
       <UncountedNotice timeClock={timeClock} punch={punch} />
-      <Button size="clock" label="Done" onPress={goBack} />
+      <Button size="clock" label={t('Done')} onPress={goBack} />
     </Card>
   );
 }

@@ -8,16 +8,22 @@ import type { PreparedPunch } from '@/lib/punch/send';
 import type { TurnSide } from '@/shared/api/face-check';
 import { minuteOf } from '@/shared/company-time';
 import { formatTime } from '@/shared/format';
+import { t, translatable } from '@/shared/translate';
 import { FaceCamera } from './face-camera';
 import { describePlace } from './place';
 
 type CameraStep = Extract<PunchStep, { name: 'camera' }>;
 
+export const TURN_PROMPTS = translatable({
+  left: 'Now turn your head to your left',
+  right: 'Now turn your head to your right',
+});
+
 function TurnPrompt({ side, why = '' }: { side: TurnSide; why?: string }) {
   return (
     <Banner
-      title={`Now turn your head to your ${side}`}
-      message={`Halfway to your shoulder, with the phone still. ${why}`.trim()}
+      title={t(TURN_PROMPTS[side])}
+      message={`${t('Halfway to your shoulder, with the phone still.')} ${why}`.trim()}
     />
   );
 }
@@ -26,9 +32,9 @@ function TurnPrompt({ side, why = '' }: { side: TurnSide; why?: string }) {
 export function AskedTurnStep({ flow, side, at }: { flow: PunchFlow; side: TurnSide; at: string }) {
   return (
     <>
-      <TurnPrompt side={side} why={`With this photo, your punch counts at ${formatTime(at)}.`} />
+      <TurnPrompt side={side} why={t('With this photo, your punch counts at {{time}}.', { time: formatTime(at) })} />
       <FaceCamera
-        shutterLabel="Take photo"
+        shutterLabel={t('Take photo')}
         turn={side}
         dark={flow.wasDark}
         busy={flow.sending.busy}
@@ -44,13 +50,15 @@ function TimeThatCounts({ punch, place }: { punch: PreparedPunch; place: string 
   const now = useNow();
   const time = formatTime(trueTimeOf(punch));
   const isIn = punch.facts.type === 'in';
-  const title = isIn ? `Your clock-in counts at ${time}` : `Your clock-out counts at ${time}`;
+  const title = isIn
+    ? t('Your clock-in counts at {{time}}', { time })
+    : t('Your clock-out counts at {{time}}', { time });
   if (isIn || minuteOf(now) <= minuteOf(trueTimeOf(punch))) return <Banner tone="good" title={title} message={place} />;
   return (
     <Banner
       tone="warning"
       title={title}
-      message={`That is the time of this selfie. Retake it to clock out at ${formatTime(now)}.`}
+      message={t('That is the time of this selfie. Retake it to clock out at {{time}}.', { time: formatTime(now) })}
     />
   );
 }
@@ -67,7 +75,7 @@ export function SelfieStep({ flow, step }: { flow: PunchFlow; step: CameraStep }
     <>
       <Prompt step={step} />
       <FaceCamera
-        shutterLabel={turn ? 'Take photo' : 'Take selfie'}
+        shutterLabel={turn ? t('Take photo') : t('Take selfie')}
         turn={turn}
         dark={flow.wasDark}
         preview={step.punch && step.selfie?.uri}
@@ -75,8 +83,14 @@ export function SelfieStep({ flow, step }: { flow: PunchFlow; step: CameraStep }
         onFail={flow.cameraFailed}
       >
         <Stack gap={4}>
-          <Button size="clock" icon="checkmark" label={error ? 'Retry' : 'Submit'} busy={busy} onPress={flow.submit} />
-          <Button kind="quiet" label="Retake" disabled={busy} onPress={flow.retake} />
+          <Button
+            size="clock"
+            icon="checkmark"
+            label={error ? t('Retry') : t('Submit')}
+            busy={busy}
+            onPress={flow.submit}
+          />
+          <Button kind="quiet" label={t('Retake')} disabled={busy} onPress={flow.retake} />
         </Stack>
       </FaceCamera>
     </>

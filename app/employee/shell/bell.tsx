@@ -4,6 +4,7 @@ import { IconButton } from '@/components/ui/button';
 import { Badge } from '@/components/ui/pill';
 import { useApi } from '@/hooks/use-api';
 import { messageApi } from '@/shared/api/messages';
+import { t } from '@/shared/translate';
 
 export function Bell() {
   const { navigate } = useNavigation();
@@ -12,7 +13,7 @@ export function Bell() {
     <View>
       <IconButton
         icon="notifications-outline"
-        label={unread ? `Messages, ${unread} unread` : 'Messages'}
+        label={unread ? t('Messages, {{unread}} unread', { unread }) : t('Messages')}
         onPress={() => navigate('Messages')}
       />
       <View aria-hidden style={{ position: 'absolute', bottom: 28, right: -6, pointerEvents: 'none' }}>

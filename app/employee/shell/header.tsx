@@ -8,6 +8,7 @@ import { useIsEmployed } from '@/hooks/use-person';
 import { useColors } from '@/hooks/use-theme';
 import { signOut } from '@/lib/api';
 import { useEmployeeSession } from '@/lib/owner';
+import { t } from '@/shared/translate';
 import { Bell } from './bell';
 
 export function Header() {
@@ -26,7 +27,7 @@ export function Header() {
     >
       <Row justify="space-between" style={[usePageStyle(), { paddingVertical: 8 }]}>
         <Logo tagline={name} />
-        {employed ? <Bell /> : <Button kind="secondary" size="small" label="Sign out" onPress={signOut} />}
+        {employed ? <Bell /> : <Button kind="secondary" size="small" label={t('Sign out')} onPress={signOut} />}
       </Row>
     </View>
   );

@@ -5,8 +5,11 @@ import { OneLine } from '@/components/ui/one-line';
 import { Touchable } from '@/components/ui/touchable';
 import { radius, sizes } from '@/constants/theme';
 import { themedStyles } from '@/hooks/use-theme';
+import { t, translatable } from '@/shared/translate';
 
 const ICONS = { Home: 'home', Time: 'calendar', Requests: 'document-text', Payslips: 'wallet', More: 'grid' } as const;
+
+const LABELS = translatable({ Home: 'Home', Time: 'Time', Requests: 'Requests', Payslips: 'Payslips', More: 'More' });
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
@@ -17,11 +20,12 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         {state.routes.map(({ key, name }, index) => {
           const current = index === state.index;
           const icon = ICONS[name as keyof typeof ICONS];
+          const label = t(LABELS[name as keyof typeof LABELS]);
           return (
             <Touchable
               key={key}
               role="tab"
-              aria-label={name}
+              aria-label={label}
               aria-selected={current}
               onPress={() => navigation.navigate(name)}
               style={styles.tab}
@@ -40,7 +44,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
                 maxFontSizeMultiplier={1.15}
                 style={styles.label}
               >
-                {name}
+                {label}
               </OneLine>
             </Touchable>
           );

@@ -12,18 +12,25 @@ import { useEmployeeSession } from '@/lib/owner';
 import { type Nudge, timeRecordApi } from '@/shared/api/time-records';
 import type { CalendarDate } from '@/shared/calendar';
 import { formatMinutes } from '@/shared/format';
+import { t } from '@/shared/translate';
 
 const MOST_SHOWN = 3;
 
 function wordsFor(nudge: Nudge, today: CalendarDate) {
   const { type, date, minutes, missing, beforeShift } = nudge;
   const when = formatRecentDay(date, today);
-  return type === 'ot'
-    ? {
-        title: `${formatMinutes(minutes)} ${beforeShift ? 'before' : 'past'} your shift ${when}`,
-        detail: `${wordOvertimeToFile(nudge)} to be paid.`,
-      }
-    : { title: `No clock-${missing} ${when}`, detail: 'File it to be paid.' };
+  if (type !== 'ot')
+    return {
+      title: missing === 'in' ? t('No clock-in {{when}}', { when }) : t('No clock-out {{when}}', { when }),
+      detail: t('File it to be paid.'),
+    };
+  const duration = formatMinutes(minutes);
+  return {
+    title: beforeShift
+      ? t('{{duration}} before your shift {{when}}', { duration, when })
+      : t('{{duration}} past your shift {{when}}', { duration, when }),
+    detail: t('{{fileOvertime}} to be paid.', { fileOvertime: wordOvertimeToFile(nudge) }),
+  };
 }
 
 /** Requests that the last days call for, each one tap from its filled form. It shows nothing when there are none. */
@@ -48,7 +55,11 @@ export function Nudges() {
                 onPress={() => navigate('FileRequest', prefillOf(nudge.type, nudge.date, nudge))}
               />
             </Stack>
-            <IconButton icon="close" label={`Dismiss: ${words.title}`} onPress={() => dismissNudge(keyOf(nudge))} />
+            <IconButton
+              icon="close"
+              label={t('Dismiss: {{title}}', { title: words.title })}
+              onPress={() => dismissNudge(keyOf(nudge))}
+            />
           </Row>
         );
       })}

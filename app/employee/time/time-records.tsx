@@ -5,13 +5,14 @@ import { DayCard } from '@/components/time/day-card';
 import { daysSoFar, whyNoDays } from '@/components/time/days-so-far';
 import { MonthCalendar } from '@/components/time/month-calendar';
 import { Card } from '@/components/ui/card';
-import { Chips, optionsOf } from '@/components/ui/chips';
+import { Chips, wordedOptionsOf } from '@/components/ui/chips';
 import { SwipePager } from '@/components/ui/gestures';
 import { Row } from '@/components/ui/layout';
 import { ListScreen } from '@/components/ui/list-screen';
 import { useApi } from '@/hooks/use-api';
 import { SHEET_SPANS, type SheetSpan, timeRecordApi } from '@/shared/api/time-records';
 import type { CalendarDate } from '@/shared/calendar';
+import { t } from '@/shared/translate';
 import { OwnPunch } from './day';
 import { RecordDownloads } from './record-downloads';
 
@@ -32,8 +33,8 @@ export function TimeRecordsScreen({ route }: StaticScreenProps<Shown | undefined
   return (
     <SwipePager onTurn={(to) => sheet?.[to] && show({ period: sheet[to] })}>
       <ListScreen
-        eyebrow="Attendance"
-        title="Time records"
+        eyebrow={t('Attendance')}
+        title={t('Time records')}
         query={query}
         items={days}
         keyOf={(day) => day.date}
@@ -41,15 +42,15 @@ export function TimeRecordsScreen({ route }: StaticScreenProps<Shown | undefined
         empty={whyNoDays(
           sheet,
           rejected.length
-            ? 'Your days will show here once a punch is accepted.'
-            : 'Clock in from Home, and your days will show here.',
+            ? t('Your days will show here once a punch is accepted.')
+            : t('Clock in from Home, and your days will show here.'),
         )}
       >
         {sheet?.started && (
           <Row wrap gap={8} justify="space-between">
             <Chips
-              label="Show by"
-              options={optionsOf(SHEET_SPANS)}
+              label={t('Show by')}
+              options={wordedOptionsOf(SHEET_SPANS)}
               chosen={by}
               onPress={(span) => show({ by: span })}
             />
@@ -57,7 +58,7 @@ export function TimeRecordsScreen({ route }: StaticScreenProps<Shown | undefined
           </Row>
         )}
         {rejected.length > 0 && (
-          <Card title="Rejected punches">
+          <Card title={t('Rejected punches')}>
             {rejected.map((punch) => (
               <OwnPunch key={punch.id} punch={punch} onPress={() => navigate('DayOfPunch', { id: punch.id })} />
             ))}

@@ -40,6 +40,7 @@ const selectPeople = (context: KioskContext, at: Date, which: SQL) =>
       id: employees.id,
       employeeNo: employees.employeeNo,
       name: employeeName,
+      language: employees.language,
       worksHere: asFlag(worksHere(context, at)),
       faceExempt: asFlag(eq(facePolicies.check, 'exempt')),
     })
