@@ -42,6 +42,7 @@ const FEATURES = [
   'requests',
   'media',
   'attendance',
+  'timesheets',
   'pay-items',
   'pay-catalogue',
   'cash-requests',

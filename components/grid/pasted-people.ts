@@ -28,16 +28,20 @@ function matcherFor(people: Person[], { isValue }: Reading) {
   const names = people.map(({ name }) => wordsOf(name));
   const isWords = (text = '') => !/\d/.test(text) && !isValue(text);
 
+  function onlyRow(fits: (row: number) => boolean) {
+    const rows = [...people.keys()].filter(fits);
+    return rows.length === 1 ? rows[0] : undefined;
+  }
+
   function rowNamed(text: string) {
     const written = wordsOf(text);
-    const rows = [...names.keys()].filter((row) => names[row]!.every((word) => written.includes(word)));
-    return rows.length === 1 ? rows[0] : undefined;
+    return onlyRow((row) => names[row]!.every((word) => written.includes(word)));
   }
 
   /** A first column that only counts the lines is told by the names beside it. */
   function rowNumbered([number = '', name]: string[]) {
-    const row = people.findIndex(({ employeeNo }) => employeeNo.toLowerCase() === number.toLowerCase());
-    if (row < 0 || name === undefined) return undefined;
+    const row = onlyRow((each) => people[each]!.employeeNo.toLowerCase() === number.toLowerCase());
+    if (row === undefined || name === undefined) return undefined;
     const written = wordsOf(name);
     const shared = written.filter((word) => names[row]!.includes(word));
     return !isWords(name) || shared.length >= Math.min(2, written.length) ? row : undefined;

@@ -58,7 +58,7 @@ function wordLeftOut(lines: string[][], values: number) {
   const starts = lines.slice(0, LINES_NAMED).map((line) => `“${line.filter(Boolean).slice(0, 2).join(' ')}”`);
   const sentences = [
     lines.length > 0 &&
-      `Left out ${countOf(lines.length, 'pasted line')} for nobody on this page: ${starts.join(', ')}.`,
+      `Left out ${countOf(lines.length, 'pasted line')} that fit no single row of this page: ${starts.join(', ')}.`,
     values > 0 && `Left out ${countOf(values, 'pasted value')} with no open cell to go in.`,
   ];
   return sentences.filter(Boolean).join(' ') || undefined;

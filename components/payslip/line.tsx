@@ -68,6 +68,8 @@ function UnpaidTimeList({ times }: { times: UnpaidTime[] }) {
 export function Line({ line, evidence, onOpenDay }: Tracing & { line: WordedLine }) {
   const styles = useStyles();
   const [open, setOpen] = useState(false);
+  // Totals don't say on which days their time was worked.
+  const dates = line.dates?.filter((date) => !evidence.days.some((day) => day.date === date && day.totals));
   const rule = evidence.citations[line.code];
   return (
     <>
@@ -86,8 +88,8 @@ export function Line({ line, evidence, onOpenDay }: Tracing & { line: WordedLine
           {line.steps.map(({ heading, arithmetic }, index) => (
             <Step key={index} heading={heading} arithmetic={arithmetic} />
           ))}
-          {Boolean(line.dates?.length) && <Divider />}
-          {line.dates?.map((date) => (
+          {Boolean(dates?.length) && <Divider />}
+          {dates?.map((date) => (
             <ListRow
               key={date}
               title={formatDay(date)}

@@ -9,6 +9,7 @@ import { yearOf } from '@/shared/calendar';
 import { formatDate } from '@/shared/format';
 import { formatPeso } from '@/shared/money';
 import { wordDaysPaidAhead } from '@/shared/pay-wording/paid-ahead';
+import { wordDaysFromTotals } from '@/shared/pay-wording/time-totals';
 import { grossToNet, wordNetChange, YEAR_TO_DATE_HIDDEN } from '@/shared/pay-wording/totals';
 import { Headline } from './headline';
 import type { Tracing } from './line';
@@ -29,6 +30,7 @@ export function PayslipView({
 }: Pick<Tracing, 'onOpenDay'> & { payslip: Payslip; children?: ReactNode }) {
   const { yearToDate, loans, sinceLast } = payslip;
   const paidAhead = wordDaysPaidAhead(payslip.days);
+  const fromTotals = wordDaysFromTotals(payslip.days);
   return (
     <>
       <Card>
@@ -48,6 +50,7 @@ export function PayslipView({
         <Text variant="caption">Open any line below to see how it was worked out.</Text>
       </Card>
       {paidAhead && <Banner message={paidAhead} />}
+      {fromTotals && <Banner message={fromTotals} />}
       <LineSections lines={payslip.lines} evidence={payslip} onOpenDay={onOpenDay} />
       {sinceLast && <SinceLastCard last={sinceLast} net={payslip.net} />}
       {children}

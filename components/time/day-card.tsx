@@ -9,14 +9,15 @@ import { DayBar } from './day-bar';
 import { DayPills } from './day-pills';
 import { asItStands, formatTimeOn, hasTimes } from './day-times';
 
-function describePunches({ date, firstIn, lastOut, strays }: TimeRecord) {
+function describePunches({ date, firstIn, lastOut, strays, totals }: TimeRecord) {
+  if (totals) return t('Time kept elsewhere');
   if (firstIn ?? lastOut) return [firstIn, lastOut].map((at) => (at ? formatTimeOn(date, at) : '…')).join(' – ');
   return strays.map(({ at }) => formatTimeOn(date, at)).join(', ') || t('No punches');
 }
 
 export function DayCard({ day: record, onPress }: { day: TimeRecord; onPress: () => void }) {
   const day = asItStands(record);
-  const changes = changesSincePosting(record, day);
+  const changes = day.totals ? [] : changesSincePosting(record, day);
   return (
     <Card onPress={onPress} style={{ flexGrow: 1, gap: 10, paddingVertical: 14 }}>
       {hasTimes(day) ? (

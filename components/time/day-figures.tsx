@@ -6,6 +6,7 @@ import type { DayDetail } from '@/shared/api/time-records';
 import { clockAt } from '@/shared/company-time';
 import { explainOvertimeRate } from '@/shared/day-wording';
 import { formatHours, formatMinutes } from '@/shared/format';
+import { wordTotalsOf } from '@/shared/pay-wording/time-totals';
 import { t } from '@/shared/translate';
 import { DayBar, DayBarLegend } from './day-bar';
 import { DayPills } from './day-pills';
@@ -53,6 +54,7 @@ function noteOn({ hours, firstIn, suspension, gapMin, gapsUnpaid, employed }: Da
 /** The day as it now stands. */
 export function DayFigures({ day: record }: { day: DayDetail }) {
   const day = asItStands(record);
+  if (day.totals) return <Banner title={t('From totals')} message={wordTotalsOf(day.totals)} />;
   const { date, hours, shift } = day;
   const hoursMoved = hours && (clockAt(hours.from) !== shift.start || clockAt(hours.to) !== shift.end);
   const note = [noteOn(day), explainOvertimeRate(day)].filter(Boolean).join(' ');

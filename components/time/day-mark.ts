@@ -35,6 +35,8 @@ export function markOf(day: DayInBrief): DayMark | undefined {
   const open = openExceptionsOf(day);
   const fault = open.findLast((exception) => exception !== 'absent');
   if (fault) return { ...MARKS.faulty, label: t(EXCEPTIONS[fault]) };
+  // Few companies have this mark, so no legend lists it.
+  if (day.totals) return { label: t('From totals'), icon: 'calculator-outline', tone: 'info' };
   if (open.length) return worded(MARKS.absent);
   if (day.exceptions.includes('absent')) return worded(MARKS.reviewed);
   if (isDocked(day)) return { ...MARKS.short, label: wordReview({ exception: 'long_gap', decision: 'docked' }) };

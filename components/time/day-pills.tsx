@@ -32,6 +32,19 @@ function overtimeOf(day: TimeRecord): Candidate[] {
   ];
 }
 
+const figuresOf = (day: TimeRecord): Candidate[] => [
+  [timed(LABELS.late, day.lateMin), 'warning'],
+  [timed(LABELS.undertime, day.undertimeMin), 'warning'],
+  ...overtimeOf(day),
+  [timed(LABELS.night, day.nightDiffMin), 'info'],
+  [day.holidayType && t(HOLIDAY_TYPES[day.holidayType]), 'info'],
+  [day.suspension && wordSuspension(day.suspension), 'info'],
+  ...day.leaves.map((leave): Candidate => [wordLeave(leave), leave.paid ? 'good' : 'neutral']),
+  [day.restDay && t('Rest day'), 'neutral'],
+  [Boolean(day.paidAhead) && t('Paid ahead'), 'neutral'],
+  [day.onCall && !day.restDay && !day.firstIn && t('On call'), 'neutral'],
+];
+
 /** Whatever sets a day apart from an ordinary one worked in full. */
 export function DayPills({ day }: { day: TimeRecord }) {
   const candidates: Candidate[] = [
@@ -40,16 +53,8 @@ export function DayPills({ day }: { day: TimeRecord }) {
       wordReview(review),
       review.decision === 'docked' ? 'warning' : 'neutral',
     ]),
-    [timed(LABELS.late, day.lateMin), 'warning'],
-    [timed(LABELS.undertime, day.undertimeMin), 'warning'],
-    ...overtimeOf(day),
-    [timed(LABELS.night, day.nightDiffMin), 'info'],
-    [day.holidayType && t(HOLIDAY_TYPES[day.holidayType]), 'info'],
-    [day.suspension && wordSuspension(day.suspension), 'info'],
-    ...day.leaves.map((leave): Candidate => [wordLeave(leave), leave.paid ? 'good' : 'neutral']),
-    [day.restDay && t('Rest day'), 'neutral'],
-    [Boolean(day.paidAhead) && t('Paid ahead'), 'neutral'],
-    [day.onCall && !day.restDay && !day.firstIn && t('On call'), 'neutral'],
+    // A day that is paid from totals has only its share of their figures.
+    ...(day.totals ? [[t('From totals'), 'info'] satisfies Candidate] : figuresOf(day)),
   ];
   const pills = candidates.flatMap(([label, tone]) => (label ? <Pill key={label} label={label} tone={tone} /> : []));
   return (

@@ -63,6 +63,8 @@ const EXPLANATIONS: Record<Exception, (day: DayDetail) => string> = {
       duration: formatMinutes(regularMin),
     }),
   not_employed: explainEmployment,
+  punched_with_totals: () =>
+    t('The totals pay the day, so the punches add nothing. HR can clear the totals to count them.'),
 };
 
 /** What needs attention on a day, each with what it does to pay. One cause is told once. */

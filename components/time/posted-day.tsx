@@ -69,7 +69,7 @@ export function PostedDay({ day, withRuleChanges }: Props) {
     );
   if (!day.current) return null;
   const changes = [...changedTimes(day, day.current), ...changesSincePosting(day, day.current)];
-  if (!changes.length || (day.standsAsPosted && !withRuleChanges))
+  if (!changes.length || day.current.totals || (day.standsAsPosted && !withRuleChanges))
     return (
       <Banner
         tone="neutral"

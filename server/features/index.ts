@@ -32,6 +32,7 @@ import { requestsFeature } from './requests';
 import { schedules } from './schedules';
 import { terminalsFeature } from './terminals';
 import { timeRecords } from './time-records';
+import { timesheets } from './timesheets';
 import { undo } from './undo';
 
 export const features: Feature[] = [
@@ -68,5 +69,6 @@ export const features: Feature[] = [
   serviceChargesFeature,
   terminalsFeature,
   timeRecords,
+  timesheets,
   undo,
 ];

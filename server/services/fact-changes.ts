@@ -3,8 +3,8 @@ import { BATCH_ROWS, incoming } from '@/server/db/bulk';
 import type { Db } from '@/server/db/connection';
 import { employees } from '@/server/db/schema/employees';
 import { factChanges } from '@/server/db/schema/fact-changes';
-import type { CalendarDate } from '@/shared/calendar';
-import { batchesOf, idsOf } from '@/shared/collections';
+import { type CalendarDate, earlierOf } from '@/shared/calendar';
+import { batchesOf, groupBy, idsOf } from '@/shared/collections';
 import { dateAt, instantAt } from '@/shared/company-time';
 import { raiseFactRevisions } from './fact-revisions';
 import { noteDaysChanged } from './pay-changes/record';
@@ -37,6 +37,14 @@ export async function markFactsChanged(db: Db, who: Mark['who'], from: Date | Ca
       });
     await raiseFactRevisions(db, batch);
   }
+}
+
+/** Marks each person once, from the first of their days that changed. */
+export async function markEachFromFirst(db: Db, days: { employeeId: string; date: CalendarDate }[]) {
+  const firsts = new Map<string, CalendarDate>();
+  for (const { employeeId, date } of days) firsts.set(employeeId, earlierOf(date, firsts.get(employeeId) ?? date));
+  for (const [from, people] of groupBy(firsts.keys(), (id) => firsts.get(id)!))
+    await markFactsChanged(db, people, from);
 }
 
 /**

@@ -50,7 +50,7 @@ export const companyPresence = z.object({
 });
 export type CompanyPresence = z.output<typeof companyPresence>;
 
-const dayInBrief = timeRecord.pick({
+export const dayInBrief = timeRecord.pick({
   date: true,
   restDay: true,
   holidayType: true,
@@ -63,6 +63,7 @@ const dayInBrief = timeRecord.pick({
   undertimeMin: true,
   exceptions: true,
   reviews: true,
+  totals: true,
 });
 export type DayInBrief = z.input<typeof dayInBrief>;
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { Needed } from '@/shared/access';
 import { WEEKDAYS } from '@/shared/calendar';
-import { calendarDate, centavos, id, oneOf, optional, text, withId } from '@/shared/contract/fields';
+import { asJson, calendarDate, centavos, id, oneOf, optional, text, withId } from '@/shared/contract/fields';
 import { listQuery, pageOf } from '@/shared/contract/records';
 import { download, nothing, route } from '@/shared/contract/route';
 import { KEEPS_RECORDS } from '@/shared/record-parts';
@@ -18,6 +18,7 @@ export const SHEET_KINDS = {
   loans: 'Loans',
   earnings: 'One-off earnings',
   quantities: 'Quantities and commissions',
+  totals: 'Time totals',
   register: 'Payroll register',
 };
 export type SheetKind = keyof typeof SHEET_KINDS;
@@ -31,6 +32,7 @@ export const IMPORTED_WITH: Record<ImportKind, Needed> = {
   loans: 'pay',
   earnings: 'pay',
   quantities: 'pay',
+  totals: 'time',
   register: 'payroll',
   punches: 'time',
 };
@@ -65,6 +67,10 @@ const decisionTopic = z.enum([
   'repeat',
   'clock',
   'door',
+  'unread',
+  'unit',
+  'night',
+  'presence',
 ]);
 export type DecisionTopic = z.output<typeof decisionTopic>;
 /** Who a row is about is settled one row at a time, and which door a file is from one file at a time. */
@@ -112,18 +118,7 @@ export const importChoices = z.object({
 export type ImportChoices = z.output<typeof importChoices>;
 
 /** In a query string or a screen's address, choices are JSON. */
-export const choicesAsJson = z
-  .string()
-  .max(12_000)
-  .transform((json): unknown => {
-    try {
-      return JSON.parse(json);
-    } catch {
-      return json;
-    }
-  })
-  .pipe(importChoices)
-  .prefault('{}');
+export const choicesAsJson = asJson(importChoices).prefault('{}');
 
 const problem = z.object({
   row: z.number().nullable(),

@@ -58,6 +58,7 @@ export const PROBLEM_KINDS = {
   unreleased_cash: 'Cash requests not released',
   unapproved_overtime: 'Overtime not approved',
   piece_count: 'Pieces and hours that disagree',
+  totals: 'Totals of time to check',
   below_minimum: 'Below the minimum wage',
   exempt_above_minimum: 'Tax-exempt above the minimum wage',
   may_be_exempt: 'May be exempt from a contribution',

@@ -8,7 +8,7 @@ import type { Label } from '@/shared/pay-wording/labels';
 import type { Step } from '@/shared/pay-wording/steps';
 import { employerName } from './employers';
 import { TIME_REQUEST_TYPES } from './requests';
-import { formTimes } from './time-records';
+import { dayTotals, formTimes } from './time-records';
 
 export const RUN_KINDS = { regular: 'Regular', thirteenth_month: '13th month', off_cycle: 'Off-cycle' };
 export type RunKind = keyof typeof RUN_KINDS;
@@ -196,6 +196,7 @@ const evidence = z.object({
       leave: z.string().nullable(),
       /** It was not over, so its times are the shift's. */
       paidAhead: z.literal(true).optional(),
+      totals: dayTotals.optional(),
     }),
   ),
   approvals: z.array(approval),

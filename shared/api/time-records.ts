@@ -18,6 +18,7 @@ export const EXCEPTIONS = translatable({
   long_gap: 'Long gap',
   off_shift: 'Worked other hours',
   not_employed: 'Punched while not employed',
+  punched_with_totals: 'Punched on a day paid from totals',
 });
 export type Exception = keyof typeof EXCEPTIONS;
 
@@ -29,6 +30,15 @@ export const clocking = z.object({ type: oneOf(PUNCH_TYPES), at: anyInstant });
 
 const interval = z.object({ from: anyInstant, to: anyInstant });
 export type Interval = z.input<typeof interval>;
+
+/** The totals that a day is paid from, with its share of their absences. */
+export const dayTotals = z.object({
+  start: calendarDate,
+  end: calendarDate,
+  source: z.string().nullable(),
+  absentDays: z.number(),
+});
+export type DayTotals = z.output<typeof dayTotals>;
 
 /** What was measured of a day. Posting payroll locks a copy. */
 const measuredDay = z.object({
@@ -63,6 +73,8 @@ const measuredDay = z.object({
   reviews: z.array(z.object({ exception: oneOf(EXCEPTIONS), decision: oneOf(DAY_DECISIONS) })),
   /** A payslip counted it as scheduled before it was over. The next payslip settles what happened. */
   paidAhead: z.literal(true).optional(),
+  /** It then has no times, and its minutes and leave are only its share of the totals. */
+  totals: dayTotals.optional(),
 });
 export type MeasuredDay = z.input<typeof measuredDay>;
 

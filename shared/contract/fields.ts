@@ -96,3 +96,17 @@ export const positiveAmount = amount.min(1, translatable('Enter an amount above 
 /** A query string carries these as text. */
 export const queryNumber = (least: number, most: number) => z.coerce.number<number>().int().min(least).max(most);
 export const queryFlag = z.union([z.boolean(), z.string().max(8).pipe(z.stringbool())]);
+
+/** A whole value as JSON, in a query string or a screen's address. */
+export const asJson = <Schema extends z.ZodType>(schema: Schema) =>
+  z
+    .string()
+    .max(12_000)
+    .transform((json): unknown => {
+      try {
+        return JSON.parse(json);
+      } catch {
+        return json;
+      }
+    })
+    .pipe(schema as z.ZodType<z.output<Schema>>);

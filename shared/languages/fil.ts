@@ -662,6 +662,15 @@ export const sentences = {
   'Long gap': 'Matagal na naka-out',
   'Worked other hours': 'Pumasok sa ibang oras',
   'Punched while not employed': 'Nag-punch habang hindi empleyado',
+  'Punched on a day paid from totals': 'Nag-punch sa araw na binabayaran ayon sa total',
+  'From totals': 'Mula sa total',
+  'Time kept elsewhere': 'Sa ibang talaan ang oras',
+  'The totals pay the day, so the punches add nothing. HR can clear the totals to count them.':
+    'Bayad na ang araw ayon sa total, kaya walang dagdag ang mga punch. Puwedeng alisin ng HR ang total para mabilang ang mga ito.',
+  'Time for {{dates}} comes from totals that HR entered ({{source}}), and not from punches.':
+    'Galing sa total na inilagay ng HR ({{source}}) ang oras para sa {{dates}}, hindi sa mga punch.',
+  'Time for {{dates}} comes from totals that HR entered, and not from punches.':
+    'Galing sa total na inilagay ng HR ang oras para sa {{dates}}, hindi sa mga punch.',
   Cutoff: 'Cutoff',
   Month: 'Buwan',
   'Approved missed punch': 'Approved na missed punch',

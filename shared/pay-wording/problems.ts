@@ -8,6 +8,7 @@ import type { ClockTime } from '@/shared/company-time';
 import { countOf, formatClock, formatDate, formatMinutes, formatRange } from '@/shared/format';
 import { type Agency, GOVERNMENT_NUMBERS } from '@/shared/government-numbers';
 import { type Centavos, formatPeso } from '@/shared/money';
+import { type Figure, FIGURES } from '@/shared/time-figures';
 import { type Phrase, wordingBy } from './phrase';
 
 type NumberKind = Agency | 'bank';
@@ -32,6 +33,11 @@ const FINDINGS = {
   duration: (minutes: number) => formatMinutes(minutes),
   request: (type: keyof typeof REQUEST_TYPES) => REQUEST_TYPES[type],
   on_leave: (start: CalendarDate, end: CalendarDate) => `On leave ${formatRange({ start, end })}`,
+  punched_with_totals: (days: number) => `Punches on ${countOf(days, 'day')} that totals pay`,
+  totals_misfit: (figure: Figure, start: CalendarDate, end: CalendarDate) =>
+    `“${FIGURES[figure].label}” no longer fits ${formatRange({ start, end })}\nTheir schedule, leave or holidays have changed since`,
+  item_needs_days: (item: string) =>
+    `${item} goes by each day’s hours\nTotals don’t give those, so it went by their average`,
 
   // Pay
   no_pieces: (minutes: number) => `${formatMinutes(minutes)} worked, and no pieces entered`,

@@ -141,6 +141,7 @@ const STEPS = {
     step(name, equation(`${formatQuantity(quantity)} × ${formatPeso(price)}`, amount)),
   lost_by_absence: (date: CalendarDate) =>
     step(`Not earned, since ${formatDate(date)} was an absence, unpaid leave or short of a punch`, formatPeso(0)),
+  lost_by_total_absence: anAmount('Not earned, since the totals of time have an absence or unpaid leave'),
   lost_by_lateness: (lateMin: number, limitMin: number) =>
     step(
       `Not earned, with ${formatMinutes(lateMin)} of lateness${limitMin > 1 ? ` against a limit of under ${formatMinutes(limitMin)}` : ''}`,

@@ -33,7 +33,7 @@ const server = serverForTests();
 
 /** What tells of a change or follows from one, and is no part of it. */
 const TRACES =
-  /^(audit_entries|data_keys|undo_|import_|jobs|messages|sessions|rate_counts|idempotency_keys|fact_|attendance_summaries|pay_periods|payslip|replaced_drafts|pay_changes|run_events)/;
+  /^(audit_entries|data_keys|undo_|import_|jobs|messages|sessions|rate_counts|idempotency_keys|fact_|attendance_summaries|pay_periods|payslip|labour_costs|replaced_drafts|pay_changes|run_events)/;
 
 /** A version only rises. Each save seals a TIN anew, and writes a loan's opening line anew. */
 const comparable = (row) => ({

@@ -17,6 +17,9 @@ import {
 } from './access';
 import { kioskAdminRoutes } from './kiosks';
 
+const TYPED_DAY = { date: '2026-06-23', text: '8-5' };
+const TIME_TOTALS = { start: '2026-06-23', end: '2026-06-23', figures: { daysWorked: 1 } };
+
 /** The six routes of `recordApi`, on a record that nothing uses. */
 const records = (api, [readers, writers = readers], row, another = { name: 'Another' }) => ({
   [`${api}.list`]: [readers],
@@ -172,6 +175,12 @@ function timeRoutes({ owner: { id }, spare, office, shift, request, vacation, ..
     'attendanceApi.previewEntry': [timekeepers, { employeeId, date: '2026-07-01', timeTo: '17:00' }],
     'attendanceApi.review': [timekeepers, { days: [{ employeeId, date: '2026-06-23' }], exception: 'absent' }],
     'attendanceApi.undoReview': [timekeepers, { days: [{ employeeId, date: '2026-06-23' }], exception: 'absent' }],
+    'timesheetApi.sheet': [timekeepers, { period: '2026-06-23' }],
+    'timesheetApi.check': [timekeepers, { days: JSON.stringify([{ employeeId, ...TYPED_DAY }]) }],
+    'timesheetApi.save': [timekeepers, { days: [{ employeeId, ...TYPED_DAY }] }],
+    'timeTotalsApi.sheet': [timekeepers, { period: '2026-06-23' }],
+    'timeTotalsApi.check': [timekeepers, { entries: JSON.stringify([{ employeeId, ...TIME_TOTALS }]) }],
+    'timeTotalsApi.save': [timekeepers, { entries: [{ employeeId, ...TIME_TOTALS }] }],
     'leaveApi.balances': [hr, { id }],
     'leaveApi.ledger': [hr, { id, leaveTypeId }],
     'leaveApi.adjust': [hr, { id, leaveTypeId, days: 1, note: reason }],

@@ -25,6 +25,7 @@ export function otherInputs({ owner: { id }, approver, spare, office, shift, pay
     ['reportApi.preview', seeTime, { report: 'time_records', employeeId: id, ...june }],
     ['reportApi.preview', either(hr, seePay), { report: 'certificate', employeeId: id }],
     ['importApi.template', anyReach(hr), { kind: 'leave' }],
+    ['importApi.template', anyReach(timekeepers), { kind: 'totals' }],
     ...['balances', 'loans', 'earnings', 'quantities', 'register'].map((kind) => [
       'importApi.template',
       anyReach(payroll),

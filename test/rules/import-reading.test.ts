@@ -249,6 +249,19 @@ test.each([
     { kind: 'loan', principal: 600000, startDate: '2026-03-16', endDate: '2026-09-15', openingBalance: 350050 },
   ],
   ['quantities', { date: '2026-06-15', quantity: 1250, amount: 123450 }],
+  [
+    'totals',
+    {
+      daysWorked: 9.5,
+      daysAbsent: 1,
+      paidLeaveDays: 0.5,
+      lateMin: 1250,
+      ordinaryOvertimeMin: 135,
+      ordinaryNightOvertimeMin: 90,
+      restDayMin: 960,
+      holidayRestDayOvertimeMin: 150,
+    },
+  ],
   ['earnings', { kind: 'bonus', name: 'Perfect attendance', amount: 123450, startDate: '2026-06-15' }],
   [
     'balances',

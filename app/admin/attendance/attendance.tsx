@@ -101,6 +101,15 @@ export function AttendanceScreen({ route }: StaticScreenProps<Shown | undefined>
       }
       actions={
         <>
+          {mayCorrect && (
+            <Button
+              kind="secondary"
+              size="small"
+              icon="grid-outline"
+              label="Timesheet"
+              onPress={() => navigate('Timesheet', { payGroupId: shown.payGroupId, period: shown.period })}
+            />
+          )}
           <SuspendWorkButton />
           <Button
             kind="secondary"

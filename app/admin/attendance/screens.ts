@@ -1,4 +1,6 @@
 import type { Section } from '@/app/admin/section';
+import { TimesheetScreen } from '@/app/admin/timesheet/days';
+import { TimeTotalsScreen } from '@/app/admin/timesheet/totals';
 import { AttendanceScreen } from './attendance';
 import { AttendanceDayScreen } from './day';
 import { RosterScreen } from './roster';
@@ -8,6 +10,8 @@ import { WhoIsInScreen } from './who-is-in';
 export const attendanceScreens = {
   Attendance: { screen: AttendanceScreen, linking: 'hr/attendance' },
   AttendanceDay: { screen: AttendanceDayScreen, linking: 'hr/attendance/:employeeId/:date' },
+  Timesheet: { screen: TimesheetScreen, linking: 'hr/timesheet' },
+  TimeTotals: { screen: TimeTotalsScreen, linking: 'hr/timesheet/totals' },
   WhoIsIn: { screen: WhoIsInScreen, linking: 'hr/who-is-in' },
   Roster: { screen: RosterScreen, linking: 'hr/roster' },
   Rotation: { screen: RotationScreen, linking: 'hr/roster/rotation' },
@@ -19,8 +23,8 @@ export const attendanceSections: Section[] = [
     label: 'Attendance',
     icon: 'checkmark-done-outline',
     color: 'green',
-    alsoFoundBy: ['Time records (DTR)', 'Who is in now'],
-    alsoHolds: ['WhoIsIn'],
+    alsoFoundBy: ['Time records (DTR)', 'Who is in now', 'Timesheet', 'Time totals'],
+    alsoHolds: ['WhoIsIn', 'Timesheet', 'TimeTotals'],
   },
   { screen: 'Roster', label: 'Roster', icon: 'calendar-number-outline', color: 'violet', alsoFoundBy: ['Rotations'] },
 ];

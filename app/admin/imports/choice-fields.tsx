@@ -104,6 +104,10 @@ export function ChoiceFields({ file, layout }: { file: ImportFile; layout: Impor
       option('earningKind', 'Kind of pay', EARNING_KINDS),
       date('date', 'Date earned', 'The cutoff that holds this date pays it.'),
     ],
+    totals: [
+      date('start', 'First day'),
+      date('end', 'Last day', 'A cutoff, or the part of one before or after a raise.'),
+    ],
     quantities: [
       option('payItemId', 'Pay item', Object.fromEntries(enteredItems.map(({ id, name }) => [id, name]))),
       date('date', 'Date', 'The cutoff that holds this date pays it. Pieces are for that very day.'),

@@ -19,6 +19,10 @@ const TITLES: Record<DecisionTopic, string> = {
   repeat: 'Rows that repeat',
   clock: 'AM and PM',
   door: 'Entries and exits',
+  unread: 'Columns that are not read',
+  unit: 'Lateness and undertime',
+  night: 'Night hours',
+  presence: 'Days worked',
 };
 
 interface Props {

@@ -25,6 +25,13 @@ export const KINDS: Record<ImportKind, KindLook> = {
     advice:
       'Bring the terminal’s log or report, or your own sheet of times, as it is. Choose several files at once for entries and exits, or for each person. Punches that you imported before are skipped.',
   },
+  totals: {
+    icon: 'time',
+    color: 'gold',
+    purpose: 'Days and hours for a cutoff, from time that you keep elsewhere.',
+    advice:
+      'One row for each person, with days worked or absent and any hours, such as Ord-OT, RD and LH. Days worked are ordinary days only: rest days and holidays go by their hours. Importing again corrects the figures, and never adds to them.',
+  },
   balances: {
     icon: 'calculator',
     color: 'violet',

@@ -92,6 +92,12 @@ export const PROBLEM_GUIDES: Record<ProblemKind, Guide> = {
     effect: 'Half an hour or more was worked and is not paid.',
     fixedIn: 'day',
   },
+  totals: {
+    icon: 'calculator',
+    color: 'rose',
+    effect: 'Totals are paid as far as they fit, and punches add nothing. Correct them under Timesheet.',
+    fixedIn: 'day',
+  },
   piece_count: {
     icon: 'cube',
     color: 'gold',

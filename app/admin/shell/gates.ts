@@ -44,6 +44,7 @@ import { sssBenefitApi } from '@/shared/api/sss-benefits';
 import { suspensionApi } from '@/shared/api/suspensions';
 import { terminalNumberApi } from '@/shared/api/terminal-numbers';
 import { heldTapApi, terminalApi } from '@/shared/api/terminals';
+import { timesheetApi, timeTotalsApi } from '@/shared/api/timesheets';
 import { undoApi } from '@/shared/api/undo';
 import { wageRaiseApi } from '@/shared/api/wage-raises';
 
@@ -75,6 +76,8 @@ const GATES: Record<AdminScreen, Gate> = {
 
   Attendance: attendanceApi.grid,
   AttendanceDay: attendanceApi.day,
+  Timesheet: timesheetApi.sheet,
+  TimeTotals: timeTotalsApi.sheet,
   WhoIsIn: attendanceApi.now,
   Roster: rosterApi.week,
   Rotation: rosterApi.rotate,

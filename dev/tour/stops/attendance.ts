@@ -65,6 +65,8 @@ export const stops: Stop[] = [
     as: 'hr',
     path: async ({ hr }) => `/hr/punches/${(await hr(punchReviewApi.queue, {})).rows.at(-1)?.id}`,
   },
+  { name: 'hr-timesheet', as: 'hr', path: '/hr/timesheet' },
+  { name: 'hr-time-totals', as: 'hr', path: '/hr/timesheet/totals' },
   { name: 'hr-who-is-in', as: 'hr', path: '/hr/who-is-in' },
   { name: 'hr-roster', as: 'hr', path: '/hr/roster' },
   { name: 'hr-roster-day', as: 'hr', path: '/hr/roster', act: pressing(/, Wed, /) },

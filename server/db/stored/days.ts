@@ -25,7 +25,14 @@ const intervalDay = z.strictObject({
 });
 type IntervalDay = z.output<typeof intervalDay>;
 
-const exception = z.enum([...firstExceptions.options, 'double_punch', 'long_gap', 'off_shift', 'not_employed']);
+const exception = z.enum([
+  ...firstExceptions.options,
+  'double_punch',
+  'long_gap',
+  'off_shift',
+  'not_employed',
+  'punched_with_totals',
+]);
 const interval = z.tuple([minute, minute]).readonly();
 
 /** Format 2. */
@@ -43,6 +50,9 @@ const day = intervalDay.extend({
   exceptions: z.array(exception),
   reviews: z.array(z.strictObject({ exception, decision: z.enum(['reviewed', 'docked']) })),
   paidAhead: z.literal(true).optional(),
+  totals: z
+    .strictObject({ start: calendarDate, end: calendarDate, source: z.string().nullable(), absentDays: z.number() })
+    .optional(),
   /** Never written: it marks a day that was read from format 1. */
   byRelease1: z.literal(true).optional(),
 });

@@ -35,6 +35,7 @@ const problemKind = z.enum([
   'exempt_above_minimum',
   'may_be_exempt',
   'piece_count',
+  'totals',
 ]);
 
 const problemInWords = z.strictObject({

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { calendarDate, minute } from './fields';
 import { storedFormat, type ValueOf } from './format';
 
 /** As the driver gives them, so a JSON column's text keeps its own format number. */
@@ -19,6 +20,7 @@ const replacedRow = z.strictObject({
     'deductions',
     'earnings',
     'itemEntries',
+    'timeTotals',
     'roster',
     'remoteWork',
   ]),
@@ -30,6 +32,13 @@ const replacedRow = z.strictObject({
   digest: z.string().optional(),
 });
 export type ReplacedRow = z.output<typeof replacedRow>;
+
+const typedDay = z.strictObject({
+  date: calendarDate,
+  clockings: z.array(z.strictObject({ type: z.enum(['in', 'out']), at: minute })),
+  absence: z.strictObject({ note: z.string().nullable() }).nullable(),
+  overtime: z.array(z.tuple([minute, minute]).readonly()),
+});
 
 export const storedReplaced = storedFormat(
   'what a change replaced',
@@ -49,6 +58,7 @@ export const storedReplaced = storedFormat(
     taps: z.number().optional(),
     /** Those that the change accepted, each with the version that it left. */
     latePunches: z.array(z.strictObject({ id: z.string(), version: z.number() })).optional(),
+    typedDays: z.array(z.strictObject({ before: typedDay, after: typedDay })).optional(),
     payment: z.strictObject({ id: z.string(), arrearsPaid: z.number(), wasStopped: z.boolean() }).optional(),
   }),
 );

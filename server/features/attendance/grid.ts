@@ -18,7 +18,7 @@ import { inNameOrder, loadPageOf } from './page';
 import { readSummaries } from './summaries';
 
 /** A limited reach has the groups that it names, and those that its people are in. */
-function loadReachedGroups(context: Context) {
+export function loadReachedGroups(context: Context) {
   const { db } = context;
   const reach = reachOf(context);
   const theirs = db.select({ id: employees.payGroupId }).from(employees).where(inReach(context));
@@ -29,7 +29,7 @@ function loadReachedGroups(context: Context) {
     .orderBy(payGroups.id);
 }
 
-function chosenGroup(groups: PayGroup[], id: string | undefined) {
+export function chosenGroup(groups: PayGroup[], id: string | undefined) {
   if (id === NO_PAY_GROUP) return undefined;
   if (!id) return groups.find(({ archived }) => !archived);
   const group = groups.find((each) => each.id === id);
@@ -37,7 +37,7 @@ function chosenGroup(groups: PayGroup[], id: string | undefined) {
   return group;
 }
 
-function cutoffOfGroup(context: Context, group: PayGroup | undefined, date: CalendarDate = today(context)) {
+export function cutoffOfGroup(context: Context, group: PayGroup | undefined, date: CalendarDate = today(context)) {
   const cutoff = cutoffHolding(date, { group, today: today(context), earliest: group?.firstPeriodStart });
   const inGroup = group ? eq(employees.payGroupId, group.id) : isNull(employees.payGroupId);
   return { cutoff, members: and(inGroup, employedIn(cutoff)) };

@@ -8,7 +8,7 @@ import { transaction } from '@/server/db/transaction';
 import { loadAttendanceFacts } from '@/server/features/time-records/attendance';
 import { type AttendanceFacts, computeAttendance } from '@/server/rules/attendance/attendance';
 import { countDaysToAttend } from '@/server/rules/attendance/attention';
-import { nextChangeAfter, presenceAt, presenceOn } from '@/server/rules/attendance/presence';
+import { hasPresence, nextChangeAfter, presenceAt, presenceOn } from '@/server/rules/attendance/presence';
 import { DAY_SECONDS, defineJob } from '@/server/services/jobs/queue';
 import { mapInTurns, workingAhead } from '@/server/services/turns';
 import type { Presence } from '@/shared/api/attendance';
@@ -50,7 +50,7 @@ function summarise(facts: AttendanceFacts, range: DateRange, now: Minute) {
     holdsUntil: nextChangeAfter(days, now),
     exceptionDays: countDaysToAttend(days, facts, range),
     presences: days
-      .map((day) => (day.plan.employed ? PRESENCE_LETTERS[presenceOn(day, now).presence] : NOT_EMPLOYED))
+      .map((day) => (hasPresence(day) ? PRESENCE_LETTERS[presenceOn(day, now).presence] : NOT_EMPLOYED))
       .join(''),
     presenceNow: current?.presence ?? null,
     clockedIn: current?.clockedIn ?? false,

@@ -24,6 +24,7 @@ import { planEarnings, planLoans } from './pay-items';
 import { planQuantities } from './quantities';
 import { refuseUnusablePunchFile } from './read-punches';
 import { planTerminalLog } from './terminal-log';
+import { planTotals } from './totals';
 
 const IMPORTERS: Record<ImportKind, Importer> = {
   employees: planMasterlist,
@@ -32,6 +33,7 @@ const IMPORTERS: Record<ImportKind, Importer> = {
   loans: planLoans,
   earnings: planEarnings,
   quantities: planQuantities,
+  totals: planTotals,
   punches: planTerminalLog,
   register: planParallelRun,
 };

@@ -32,9 +32,10 @@ export async function loadApprovals(db: Db, approved: { id: string }[]) {
   };
 }
 
-export const presentPunches = ({ date, firstIn, lastOut, leave, paidAhead }: DayRecord) => ({
+export const presentPunches = ({ date, firstIn, lastOut, leave, paidAhead, totals }: DayRecord) => ({
   date,
   paidAhead,
+  totals,
   firstIn: firstIn === null ? null : instantOfMinute(firstIn),
   lastOut: lastOut === null ? null : instantOfMinute(lastOut),
   leave: leave?.name ?? null,

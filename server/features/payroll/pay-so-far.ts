@@ -12,6 +12,7 @@ import { earningsDue, isReimbursement } from '@/server/rules/pay/earnings';
 import { payForDays } from '@/server/rules/pay/items/item-pay';
 import { isEarnedIn } from '@/server/rules/pay/own-items';
 import { serviceChargePay } from '@/server/rules/pay/service-charge';
+import { cameToWork } from '@/server/rules/pay/straight-time';
 import { ownDaysOf } from '@/server/rules/pay/time-pay';
 import { today } from '@/server/services/context';
 import { payslipApi } from '@/shared/api/payslips';
@@ -80,7 +81,7 @@ export const paySoFarHandler = handle(payslipApi.soFar, async (context) => {
     const days = ownDaysOf(time);
     const shared = (shares.get(span) ?? []).map(serviceChargePay);
     const { corrections, correctedDays, reimbursements } = additionsTo(employment.id, cutoff.start);
-    const hasTime = days.some(({ punches, paidLeaveDays }) => punches.length || paidLeaveDays);
+    const hasTime = days.some((day) => cameToWork(day) || day.paidLeaveDays);
     if (!hasTime && !shared.length && !corrections.length && !reimbursements.length) return [];
     const standing = { employment, employments, past: [], paysDays: true };
     const own = earnings.filter((earning) => isEarnedIn(earning, standing));

@@ -3,7 +3,7 @@ import { BATCH_ROWS, insertAll, isAmong } from '@/server/db/bulk';
 import type { Db } from '@/server/db/connection';
 import { punches, type StoredPunch } from '@/server/db/schema/punches';
 import { markFactsChanged } from '@/server/services/fact-changes';
-import { notePayAdded, notePayChanges } from '@/server/services/pay-changes/record';
+import { notePayAdded, notePayChanges, notePayRemoved } from '@/server/services/pay-changes/record';
 import { meansToCut } from '@/server/services/trial';
 import type { ReviewMark } from '@/shared/api/punch-review';
 import { batchesOf, groupBy, idsOf } from '@/shared/collections';
@@ -93,6 +93,12 @@ export async function rereadPunches(db: Db, { changed, removed }: Record<'change
   }
   for (const ids of batchesOf(idsOf(removed), BATCH_ROWS)) await db.delete(punches).where(isAmong(punches.id, ids));
   await markDaysOf(db, [...changed, ...removed]);
+}
+
+/** For punches that were typed in the timesheet, when their day is typed again. The audit log keeps what they were. */
+export function withdrawPunches(db: Db, typed: StoredPunch[]) {
+  notePayRemoved(db, 'punch', typed);
+  return rereadPunches(db, { changed: [], removed: typed });
 }
 
 /** A marked punch goes to HR if it counts. One that is rejected for its place or face goes only when the employee sends it. */

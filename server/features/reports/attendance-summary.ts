@@ -16,10 +16,11 @@ import { chosenDates, type PrepareReport, remarkOnReach } from './report';
 
 const MEASURES = {
   'Days worked': (day) => Number(day.regularMin > 0),
-  'Days absent': (day) => Number(day.exceptions.includes('absent')),
+  'Days absent': (day) => day.totals?.absentDays ?? Number(day.exceptions.includes('absent')),
   'Days with a missing punch': (day) => (missingPunchOf(day) ? 1 : 0),
   'Days on leave': ({ leave }) => (leave ? (leave.wholeDay ? 1 : 0.5) : 0),
-  'Times late': (day) => Number(day.lateMin > 0),
+  // Totals have the minutes, and not how often.
+  'Times late': (day) => Number(day.lateMin > 0 && !day.totals),
   'Minutes late': (day) => day.lateMin,
   'Undertime minutes': (day) => day.undertimeMin,
   'Overtime minutes': (day) => day.otMin,

@@ -1,6 +1,8 @@
 import { and } from 'drizzle-orm';
+import { isAmong } from '@/server/db/bulk';
 import { equalsIfGiven } from '@/server/db/paging';
 import { payslips } from '@/server/db/schema/payslips';
+import { timeTotals } from '@/server/db/schema/time-totals';
 import { findEmployee, nameOf } from '@/server/features/employees/lookup';
 import { byEmployee } from '@/server/features/employees/terms';
 import { loadHistoryHider } from '@/server/features/payroll/hidden-history';
@@ -9,6 +11,7 @@ import { jobIn } from '@/server/rules/reports/employments';
 import { nameOfKind } from '@/shared/api/payslips';
 import { formatRange } from '@/shared/format';
 import { wordDaysPaidAhead } from '@/shared/pay-wording/paid-ahead';
+import { wordDaysFromTotals } from '@/shared/pay-wording/time-totals';
 import { documentsFile, nameOfFile } from './files';
 import { drawChanges, drawLines, drawNet, drawPerson, drawStanding, PRINTED_PARTS } from './payslip-blocks';
 import { employmentsOf } from './people';
@@ -24,12 +27,13 @@ export const payslipsOfRun: PrepareReport = async (request) => {
   const [ids, totals, count] = await Promise.all([pay.people(), pay.totals(), db.$count(payslips, wanted)]);
   const only = choice.employeeId && (await findEmployee(db, choice.employeeId));
   const subject = only ? `${nameOf(only)}, ${formatRange(run)}` : run.subject;
+  const hasTotals = (await db.$count(timeTotals, isAmong(timeTotals.employeeId, ids))) > 0;
 
   async function* pages() {
     const employed = byEmployee(await employmentsOf(db, ids));
     const hideHistory = await loadHistoryHider(db, reach, ids);
-    // Days are slow to read, and only a run that paid ahead prints anything of them.
-    const parts = run.aheadFrom ? ([...PRINTED_PARTS, 'days'] as const) : PRINTED_PARTS;
+    // Days are slow to read, and only those paid ahead or from totals print anything.
+    const parts = run.aheadFrom || hasTotals ? ([...PRINTED_PARTS, 'days', 'adjustedDays'] as const) : PRINTED_PARTS;
     for await (const { employee, payslips: own } of pay.each(ids, parts))
       for (const payslip of own) {
         const employments = employed.get(employee.id)!;
@@ -59,6 +63,8 @@ export const payslipsOfRun: PrepareReport = async (request) => {
         drawNet(paper, payslip.held ? 'Net pay, on hold' : 'Net pay', payslip.net);
         const paidAhead = run.aheadFrom && wordDaysPaidAhead(payslip.days);
         if (paidAhead) paper.row([{ text: paidAhead, style: 'caption' }]);
+        const fromTotals = hasTotals && wordDaysFromTotals([...payslip.adjustedDays, ...payslip.days]);
+        if (fromTotals) paper.row([{ text: fromTotals, style: 'caption' }]);
         if (last) drawChanges(paper, last, payslip.net);
         drawStanding(paper, payslip);
       }),

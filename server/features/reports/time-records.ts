@@ -55,6 +55,7 @@ function wordChanges(day: RecordedDay) {
 
 const remarksOn = (day: RecordedDay) =>
   [
+    day.totals && 'A share of totals',
     day.restDay && 'Rest day',
     day.holidayType && HOLIDAY_TYPES[day.holidayType],
     ...day.leaves.map(wordLeave),

@@ -17,9 +17,10 @@ import { ATTENDANCE_TERMS } from '@/server/rules/attendance/plan';
 import type { ScheduleFacts } from '@/server/rules/attendance/types';
 import { GROUP_TERMS } from '@/server/rules/people/groups';
 import { asShownBy } from '@/server/services/announced-only';
-import { addDays, type DateRange } from '@/shared/calendar';
+import { addDays, type DateRange, rangeHolding } from '@/shared/calendar';
 import { byId, idsOf } from '@/shared/collections';
 import { loadHolidayCalendar } from './calendar';
+import { loadTimeTotals } from './time-totals';
 
 export interface ScheduledEmployee {
   id: string;
@@ -72,11 +73,16 @@ function loadDecidedRequests(db: Db, ids: string[], range: DateRange) {
 export async function loadScheduleFacts<Person extends ScheduledEmployee>(
   db: Db,
   people: Person[],
-  range: DateRange,
+  wanted: DateRange,
   { withRequests = true } = {},
 ) {
   const ids = idsOf(people);
   const unread = idsOf(people.filter(({ history }) => !history));
+  const allTotals = withRequests ? await loadTimeTotals(db, ids, wanted) : [];
+  const totals = byEmployee(allTotals);
+  const withEmployments = [...new Set([...unread, ...totals.keys()])];
+  // A day's share of some totals depends on all of their days.
+  const range = rangeHolding([wanted, ...allTotals].flatMap(({ start, end }) => [start, end]));
   const [{ listed, swapDates }, company, groups] = await Promise.all([
     loadHolidayCalendar(db, range),
     loadPremiums(db),
@@ -91,7 +97,7 @@ export async function loadScheduleFacts<Person extends ScheduledEmployee>(
   const [allShifts, schedules, employments, terms, roster, decided, reviews, suspended] = await Promise.all([
     db.select().from(shifts).then(byId),
     loadSchedules(db, ids),
-    unread.length ? loadEmployments(db, unread) : undefined,
+    withEmployments.length ? loadEmployments(db, withEmployments) : undefined,
     unread.length ? loadDatedTerms(db, unread, neededTerms) : undefined,
     db
       .select()
@@ -135,6 +141,7 @@ export async function loadScheduleFacts<Person extends ScheduledEmployee>(
       rejectedOvertime: filed.filter(({ status }) => status === 'rejected'),
       suspensions: suspended,
       reviews: reviews.get(employee.id) ?? [],
+      totals: totals.get(employee.id)?.map((each) => ({ ...each, employments: employed, schedules: person.schedules })),
       policies: ownPremiums({ company, groups }, history.terms, range),
     };
   });

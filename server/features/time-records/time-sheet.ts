@@ -3,6 +3,7 @@ import type { Db } from '@/server/db/connection';
 import { payGroups } from '@/server/db/schema/pay-groups';
 import { punches } from '@/server/db/schema/punches';
 import { isAboutTime, requests } from '@/server/db/schema/requests';
+import { timeTotals } from '@/server/db/schema/time-totals';
 import { findHistory, type History } from '@/server/features/employees/history';
 import { findEmployee } from '@/server/features/employees/lookup';
 import { datesStandingAsPosted } from '@/server/rules/attendance/release-1-postings';
@@ -36,7 +37,8 @@ const loadRejectedPunches = (db: Db, employeeId: string) =>
     .orderBy(desc(punches.at))
     .limit(MOST_REJECTED_LISTED);
 
-async function hasApprovedRequest(db: Db, employeeId: string) {
+async function hasRequestOrTotals(db: Db, employeeId: string) {
+  if (await db.$count(timeTotals, eq(timeTotals.employeeId, employeeId))) return true;
   return (
     (await db.$count(
       requests,
@@ -79,7 +81,7 @@ export async function readTimeSheet(
     loadLockedDays(db, employeeId, range),
     entriesOf(history.terms, 'punchExempt').some(({ value }) => value) ||
       firstPunchedOn !== undefined ||
-      hasApprovedRequest(db, employeeId),
+      hasRequestOrTotals(db, employeeId),
   ]);
   // A month can begin before the first cutoff, and those days were never recorded here.
   const days = attendance!.days.filter(({ plan }) => by === 'cutoff' || plan.date >= earliest);

@@ -18,6 +18,7 @@ import { findPaidEarnings, findSpentLeave, findTakenLoans } from './pay-items';
 import { describeReversal } from './payments';
 import { countPunches } from './punches';
 import { findBrokenReportingLines } from './reporting-lines';
+import { findRetypedDays } from './typed-days';
 
 type CountedPart = Part & { punchCount: number };
 
@@ -32,6 +33,7 @@ async function findObstacles(context: Context, record: UndoRecord, parts: Part[]
     ...findPaidEarnings(parts),
     ...(await findSpentLeave(db, parts, record)),
     ...findLaterEdits(parts),
+    ...(await findRetypedDays(context, parts)),
     ...(await findTakenAddresses(context, parts)),
     ...(await findLostReferences(db, parts)),
   ];
@@ -111,6 +113,12 @@ export async function describeSteps(db: Db, parts: CountedPart[]) {
       sumOf(parts, ({ latePunches = [] }) => latePunches.length),
       'late punch',
       'late punches',
+    ),
+    ...step(
+      'Puts back',
+      sumOf(parts, ({ typedDays = [] }) => typedDays.length),
+      'timesheet day as it was',
+      'timesheet days as they were',
     ),
     ...codesOf(TRACKED).flatMap((table) => {
       const rows = changedRows(staying, table);

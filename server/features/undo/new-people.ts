@@ -43,6 +43,7 @@ const REASONS: Record<string, string> = {
   reference_photos: 'Their face has been enrolled since.',
   offered_photos: 'They have sent a photo for enrolment since.',
   day_reviews: 'One of their days has been reviewed since.',
+  time_totals: 'Totals of their time have been entered since.',
 };
 
 const REASONS_WITH_PAY: Record<string, string> = {

@@ -21,6 +21,7 @@ import { type ChangedRow, changedRows, type Part } from './parts';
 import { followRestoredLeave, followRestoredLoans } from './pay-items';
 import { reversePayment } from './payments';
 import { removePunches } from './punches';
+import { restoreTypedDays } from './typed-days';
 
 /** Its version rises, so that a form that was opened before can't save over it. */
 function asRestored({ before, now }: ChangedRow): Cells {
@@ -81,6 +82,7 @@ export async function restore(context: Context, record: UndoRecord, parts: Part[
   await followRestoredLoans(db, parts);
   await followRestoredLeave(context, parts);
   await reopenLatePunches(context, parts);
+  await restoreTypedDays(context, parts);
   if (record.kind === 'remote_work')
     await notify(
       context,

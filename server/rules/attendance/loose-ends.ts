@@ -51,7 +51,7 @@ export function missedTimesOf(day: AttendanceDay): RequestTimes {
 }
 
 /** The overtime that would bring a punch which the day's window misses into it. */
-function overtimeToReach(day: AttendanceDay): Span | undefined {
+export function overtimeToReach(day: AttendanceDay): Span | undefined {
   const { plan, lateOut, strays, punches } = day;
   if (plan.overtimeExempt || plan.restDay || !plan.employed || !(lateOut ?? strays[0])) return undefined;
   const owed = timeOwed(day);

@@ -43,6 +43,6 @@ export const nudgesFor = (days: AttendanceDay[], filed: Filed[]): Nudge[] =>
     .reverse();
 
 /** Many come this early only to miss the traffic. Their day still shows the time, but Home doesn't ask them to file for it. */
-const EARLY_ARRIVAL_MIN = 60;
+export const EARLY_ARRIVAL_MIN = 60;
 
 export const isWorthAsking = ({ beforeShift, minutes }: Nudge) => !beforeShift || minutes > EARLY_ARRIVAL_MIN;

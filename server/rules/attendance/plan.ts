@@ -2,6 +2,7 @@ import { termOn } from '@/server/rules/employee-terms';
 import { isEmployedIn } from '@/server/rules/employment';
 import type { Term } from '@/shared/api/employments';
 import { HOLIDAY_TYPES } from '@/shared/api/holidays';
+import type { DayKind } from '@/shared/api/law';
 import { regularMinutesOf, shiftLengthOf } from '@/shared/api/shifts';
 import {
   AROUND_OVERTIME_MIN,
@@ -13,6 +14,7 @@ import { type Span, unite } from '@/shared/attendance/spans';
 import { type CalendarDate, type DateRange, datesIn, inForceOn, weekdayOf } from '@/shared/calendar';
 import { codesOf } from '@/shared/collections';
 import { minuteAt, minutesBetween } from '@/shared/company-time';
+import { sumOf } from '@/shared/money';
 import { punchesOfTimes, requestTimesOn, spanOfTimes } from './request-times';
 import { overtimeFollowingShift } from './shift-owed';
 import { suspensionsOn } from './suspension';
@@ -25,6 +27,25 @@ const WEEKS_PER_YEAR = 52.2;
 export const ATTENDANCE_TERMS: Term[] = ['homeOfficeId', 'overtimeExempt', 'punchExempt', 'onCall'];
 
 export const isNonWorking = (holiday: Holiday) => holiday.type !== 'special_working';
+
+export function dayKindOf(holidays: Holiday[]): DayKind {
+  const count = (type: Holiday['type']) => holidays.filter((holiday) => holiday.type === type).length;
+  const regular = count('regular');
+  const special = count('special_non_working');
+  if (regular) return regular > 1 ? 'double_regular' : 'regular';
+  if (special) return special > 1 ? 'double_special' : 'special';
+  return 'ordinary';
+}
+
+export const leaveDaysOf = (leaves: DayPlan['leaves']) =>
+  Math.min(
+    1,
+    sumOf(leaves, ({ half }) => (half ? 0.5 : 1)),
+  );
+
+/** Those that were made, or missed and approved, whether or not they fit the shift. */
+export const clockedPunchesOf = ({ punches, strays }: Record<'punches' | 'strays', DayPunch[]>) =>
+  [...punches, ...strays].filter(({ addedBy }) => !addedBy || addedBy === 'missed_punch');
 
 /** On call, with no rostered shift and no punch to show that they were called. */
 export const isUncalled = ({ plan, punches }: { plan: DayPlan; punches: DayPunch[] }) =>

@@ -64,6 +64,9 @@ function endedOnBusiness(day: AttendanceDay, timeIn: Minute, now: Minute) {
   return end > timeIn && end <= now && end >= endOfWork(day);
 }
 
+/** Totals don't say where someone was on any one day. */
+export const hasPresence = ({ plan, record }: AttendanceDay) => plan.employed && !record.totals;
+
 const employedDays = (days: AttendanceDay[]) => days.filter(({ plan }) => plan.employed);
 
 /** A flexible shift is given the hours that it has on the day, which are those that lateness is judged by. */
@@ -76,7 +79,7 @@ export function presenceAt(
   now: Minute,
 ): (DayPresence & { day: AttendanceDay; shift: DayRecord['shift']; clockedIn: boolean }) | undefined {
   const { day, stay } = currentDay(employedDays(days), now);
-  if (!day) return undefined;
+  if (!day || !hasPresence(day)) return undefined;
   const standing = { ...presenceOn(day, now), day, shift: shiftAsOwed(day), clockedIn: true };
   if (!stay || endedOnBusiness(day, stay.from, now)) return { ...standing, clockedIn: covers(day.plan.unclocked, now) };
   if (day.plan.date < dateOfMinute(now) && now >= stay.dueOut + OUT_OVERDUE_AFTER_MIN)

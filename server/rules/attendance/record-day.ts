@@ -1,21 +1,14 @@
 import type { PairedDay } from '@/shared/attendance/shift-day';
 import { intersect, lengthOf, type Span, span, subtract, unite } from '@/shared/attendance/spans';
 import type { Minute } from '@/shared/company-time';
-import { sumOf } from '@/shared/money';
 import { exceptionsOf } from './exceptions';
 import { kindsOfPay, nightsBetween, paidTimeOf } from './paid-time';
-import { isUncalled } from './plan';
+import { isUncalled, leaveDaysOf } from './plan';
 import { shiftOwed, straightMinutesOf } from './shift-owed';
 import { spansOf, stretchesOf } from './stretches';
 import { isClosed, officeOfDay, suspendedTimeAt, timeLost } from './suspension';
 import type { AttendanceDay, DayPlan } from './types';
 import { measureWork, type Work } from './worked-time';
-
-const daysOf = (leaves: DayPlan['leaves']) =>
-  Math.min(
-    1,
-    sumOf(leaves, ({ half }) => (half ? 0.5 : 1)),
-  );
 
 const NO_WORK = {
   paidTime: [],
@@ -60,8 +53,8 @@ export function recordDay(day: PairedDay<DayPlan>, now: Minute): AttendanceDay {
   const officeId = officeOfDay(plan, punches);
 
   const [leave] = plan.leaves;
-  const wholeDayLeave = daysOf(plan.leaves) === 1;
-  const paidLeaveDays = daysOf(plan.leaves.filter(({ paid }) => paid));
+  const wholeDayLeave = leaveDaysOf(plan.leaves) === 1;
+  const paidLeaveDays = leaveDaysOf(plan.leaves.filter(({ paid }) => paid));
   const counts = plan.employed && paidLeaveDays < 1;
   const work =
     counts && clocked.length ? measureWork(plan, punches, clocked, suspendedTimeAt(plan, officeId)) : undefined;

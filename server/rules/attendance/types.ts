@@ -8,9 +8,10 @@ import type { ShiftTerms } from '@/shared/api/shifts';
 import type { DayDecision, Exception, MeasuredDay } from '@/shared/api/time-records';
 import type { PairedDay, ShiftDay } from '@/shared/attendance/shift-day';
 import type { Span } from '@/shared/attendance/spans';
-import type { CalendarDate, Weekday } from '@/shared/calendar';
+import type { CalendarDate, DateRange, Weekday } from '@/shared/calendar';
 import type { ClockTime, Minute } from '@/shared/company-time';
 import type { GroupRule } from '@/shared/pay-wording/group-rules';
+import type { Figure, Figures } from '@/shared/time-figures';
 
 export interface Shift {
   id: string;
@@ -76,6 +77,15 @@ interface DayReview {
   note?: string | null;
 }
 
+/** Time that was kept elsewhere. */
+export interface TimeTotals extends DateRange {
+  figures: Figures;
+  source: string | null;
+  /** All of the person's, so that two employments within its dates share the figures, and neither gets them whole. */
+  employments: Employment[];
+  schedules: ScheduleFacts['schedules'];
+}
+
 /** All that decides when one employee is expected at work. */
 export interface ScheduleFacts {
   history: { employments: Employment[]; terms: TermEntry[] };
@@ -91,6 +101,8 @@ export interface ScheduleFacts {
   /** Of every office, since a day's office is known only from its punches. */
   suspensions: Suspension[];
   reviews: DayReview[];
+  /** The other facts then reach over all of their dates. */
+  totals?: TimeTotals[];
   /** Oldest first. */
   policies: OwnPremiums[];
 }
@@ -175,4 +187,6 @@ export interface AttendanceDay extends PairedDay<DayPlan> {
   closed: boolean;
   /** Its shift has not ended and it has no result yet, so it is not time missed. */
   upcoming: boolean;
+  /** The first figure of its totals that their days no longer have room for. */
+  unfitFigure?: Figure;
 }

@@ -6,6 +6,7 @@ import { MASTERLIST_FIELDS } from './masterlist-fields';
 import { EARNING_FIELDS, LOAN_FIELDS } from './pay-item-fields';
 import { type EnteredItem, quantityFields } from './quantity-fields';
 import { REGISTER_FIELDS } from './register';
+import { TOTALS_FIELDS } from './totals-fields';
 
 /** For reading a file without the company's own. */
 const USUAL_LEAVE_TYPES = [
@@ -23,5 +24,6 @@ export const FIELDS_OF: Record<SheetKind, Fields> = {
   loans: LOAN_FIELDS,
   earnings: EARNING_FIELDS,
   quantities: quantityFields(USUAL_ITEMS),
+  totals: TOTALS_FIELDS,
   register: REGISTER_FIELDS,
 };

@@ -7,7 +7,7 @@ import { addDays, type CalendarDate, type DateRange, datesIn, earlierOf, isWithi
 import { sumOf } from '@/shared/money';
 import { isOnMaternityLeave } from './maternity';
 import { minutesPerDailyRate, type RateOn } from './rates';
-import { isIdleOnCall } from './straight-time';
+import { cameToWork, isIdleOnCall } from './straight-time';
 import { type Subtotal, TimeTally } from './time-tally';
 import type { TimePayFacts } from './types';
 
@@ -36,7 +36,7 @@ export const holidayDateOf = (time: PaidTime, plan: DayPlan) =>
 export const groupRulesOf = (holidays: Holiday[]) =>
   holidays.map(({ groupRule }) => groupRule).filter((rule) => rule !== undefined);
 
-const qualifies = ({ punches, paidLeaveDays }: AttendanceDay) => punches.length > 0 || paidLeaveDays > 0;
+const qualifies = (day: AttendanceDay) => cameToWork(day) || day.paidLeaveDays > 0;
 
 function isOwed(holiday: CalendarDate, { days, span, employment }: TimePayFacts): boolean {
   const earlier = days.filter(
@@ -87,8 +87,8 @@ const drawsSicknessBenefit = (date: CalendarDate, { sssLeave }: TimePayFacts) =>
 /** A regular holiday that a sickness would have cost is paid at the SSS benefit's percentage. */
 export function holidaysDuringSickness(days: AttendanceDay[], facts: TimePayFacts, rateOn: RateOn): Subtotal[] {
   const tally = new TimeTally(rateOn, SICKNESS.percent);
-  for (const { plan, punches } of days)
-    if (plan.employed && !punches.length && drawsSicknessBenefit(plan.date, facts) && !isOwed(plan.date, facts))
+  for (const { plan } of days.filter((day) => !cameToWork(day)))
+    if (plan.employed && drawsSicknessBenefit(plan.date, facts) && !isOwed(plan.date, facts))
       tally.addDays(plan, regularHolidaysOn(plan));
   return tally.subtotals((time) => ['holiday_in_sickness', SICKNESS.percent, ...time]);
 }

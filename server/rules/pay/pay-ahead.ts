@@ -7,8 +7,8 @@ import { presentFrom } from './thirteenth-month';
 import type { Cutoff, PayrollEmployment, TimeSpan } from './types';
 
 /** A workday whose shift has not ended, or on which the person is still clocked in. */
-const isToCome = ({ plan, punches, closes }: AttendanceDay, now: Minute) =>
-  plan.workday && (now < plan.end + plan.flexMin || (punches.at(-1)?.type === 'in' && now <= closes));
+const isToCome = ({ plan, punches, closes, record }: AttendanceDay, now: Minute) =>
+  plan.workday && !record.totals && (now < plan.end + plan.flexMin || (punches.at(-1)?.type === 'in' && now <= closes));
 
 /** Days that are over stand as they are. The others count as scheduled, whatever has been punched on them so far. */
 export const withDaysToCome: typeof computeAttendance = (facts, range, now) => {

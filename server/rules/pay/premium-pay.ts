@@ -1,3 +1,4 @@
+import { dayKindOf } from '@/server/rules/attendance/plan';
 import type { AttendanceDay, DayPlan, Holiday, PaidTime } from '@/server/rules/attendance/types';
 import type { GroupRates } from '@/shared/api/group-premiums';
 import type { DayKind } from '@/shared/api/law';
@@ -8,15 +9,6 @@ import { groupRulesOf, holidayDateOf } from './holiday-pay';
 import { type Earned, TIME_PARTS, type TimePart, wholly } from './parts';
 import type { RateOn } from './rates';
 import { addUp, TimeTally } from './time-tally';
-
-function dayKindOf(holidays: Holiday[]): DayKind {
-  const count = (type: Holiday['type']) => holidays.filter((holiday) => holiday.type === type).length;
-  const regular = count('regular');
-  const special = count('special_non_working');
-  if (regular) return regular > 1 ? 'double_regular' : 'regular';
-  if (special) return special > 1 ? 'double_special' : 'special';
-  return 'ordinary';
-}
 
 /** Time at one multiplier, and the percent that it adds to basic pay. A rest day's premium adds the whole multiplier. */
 interface PremiumTime {

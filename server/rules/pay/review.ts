@@ -15,6 +15,7 @@ import { lastCutoffOf } from './payslip';
 import { pieceRatesOf } from './piece-rates';
 import { paidMinutesWorked } from './straight-time';
 import { ownDaysOf } from './time-pay';
+import { totalsProblems } from './totals-problems';
 import type { Carry, ComputedPayslip, Cutoff, PayFacts } from './types';
 
 const SHARP_MOVE = { share: 0.25, least: pesos(1000) };
@@ -130,8 +131,10 @@ export function problemsOf(facts: PayFacts, payslip: ComputedPayslip, cutoff: Cu
     problems.push(...missingOpening(facts, cutoff));
   if (finalPayWaits(facts.employment, cutoff))
     problems.push({ kind: 'final_pay_waits', detail: ['paid_through', facts.time.span.end] });
+  for (const time of facts.past) problems.push(...totalsProblems(time));
   if (!facts.paysDays) return problems;
   problems.push(
+    ...totalsProblems(facts.time),
     ...attendanceProblems(ownDaysOf(facts.time), now),
     ...sharpMove(lastCutoffOf(facts), payslip.carry.last),
     ...againstTheMinimum(facts, cutoff),

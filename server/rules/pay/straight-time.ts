@@ -10,8 +10,11 @@ export const paidMinutesWorked = (day: AttendanceDay) =>
 
 export const paidSuspendedMinutes = ({ record }: AttendanceDay) => record.suspension?.paidMin ?? 0;
 
+/** A day that is paid from totals has work and no punch. */
+export const cameToWork = ({ punches, paidTime }: AttendanceDay) => punches.length > 0 || paidTime.length > 0;
+
 /** Someone on call owes no time on a day without a punch or leave. */
-export const isIdleOnCall = ({ plan, punches }: AttendanceDay) => plan.onCall && !punches.length && !plan.leaves.length;
+export const isIdleOnCall = (day: AttendanceDay) => day.plan.onCall && !cameToWork(day) && !day.plan.leaves.length;
 
 /** A workday whose shift is over, or that has a result. */
 export const wasDue = (day: AttendanceDay) => day.plan.workday && !day.upcoming && !isIdleOnCall(day);

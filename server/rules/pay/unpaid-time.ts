@@ -20,6 +20,12 @@ type Cause = [kind: UnpaidTimeKind, mostMinutes: number];
 
 /** What arriving late, leaving early and long breaks cost. The time record counts the unpaid break in the first two. */
 function causesAtWork({ plan, punches, record }: AttendanceDay): Cause[] {
+  if (record.totals)
+    return [
+      ['lateness', record.lateMin],
+      ['undertime', record.undertimeMin],
+      ['absence', Infinity],
+    ];
   const stillIn = punches.at(-1)?.type === 'in';
   const unfinished = missingPunchOf(record) ? 'missing_punch' : 'clocked_in';
   if (!record.stretches.length) return [[punches.length ? unfinished : 'absence', Infinity]];

@@ -16,7 +16,7 @@ import { type TableName, TABLES_OF, TRACKED } from './tables';
 /** A year of rostered days for more people than this could pass the database's limit on one statement. */
 const PARTS_PER_WRITE = 100;
 
-type Note = Pick<Replaced, 'punches' | 'taps' | 'latePunches' | 'payment'>;
+type Note = Pick<Replaced, 'punches' | 'taps' | 'latePunches' | 'typedDays' | 'payment'>;
 
 interface Recording {
   id: string;

@@ -7,6 +7,7 @@ import { itemEntries } from '@/server/db/schema/pay-catalogue';
 import { deductions, earnings, openingBalances } from '@/server/db/schema/pay-items';
 import { remoteArrangements } from '@/server/db/schema/remote-work';
 import { rosterEntries } from '@/server/db/schema/roster';
+import { timeTotals } from '@/server/db/schema/time-totals';
 import type { ReplacedRow } from '@/server/db/stored/undo';
 import type { UndoKind } from '@/shared/api/undo';
 
@@ -68,6 +69,7 @@ export const TRACKED: Record<TableName, Tracking & { table: MySqlTable; owner: s
   deductions: tracked(deductions, { noun: 'deduction', key: ['id'], unwatched: ['version', 'perPeriod'] }),
   earnings: tracked(earnings, { noun: 'earning', key: ['id'], unwatched: ['version'] }),
   itemEntries: tracked(itemEntries, { noun: 'figure', key: ['date', 'payItemId'], dated: 'date' }),
+  timeTotals: tracked(timeTotals, { noun: 'time total', key: ['start'], dated: 'start', isTimeline: true }),
   remoteWork: tracked(remoteArrangements, { noun: 'remote work arrangement', key: ['id'], isTimeline: true }),
   roster: tracked(rosterEntries, { noun: 'rostered day', key: ['date'], dated: 'date' }),
 };
@@ -85,6 +87,9 @@ export const TABLES_OF: Record<UndoKind, TableName[]> = {
   earnings_import: ['earnings'],
   quantities_import: ['itemEntries'],
   quantities: ['itemEntries'],
+  timesheet: [],
+  totals: ['timeTotals'],
+  totals_import: ['timeTotals'],
   punches_import: [],
   terminal_match: ['terminalNumbers'],
   taps_accepted: [],

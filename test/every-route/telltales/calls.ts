@@ -126,6 +126,7 @@ export function filesToImport({ owner, planted }) {
     },
     earnings: { Kind: 'Bonus', Description: 'Bonus', Amount: '100', Date: '2026-06-05' },
     quantities: { Quantity: '2', Date: '2026-08-03' },
+    totals: { 'Days absent': '0' },
     register: { 'Net pay': '1000' },
   };
   const named = [

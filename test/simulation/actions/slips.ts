@@ -1,5 +1,7 @@
+import { timesheetApi } from '@/shared/api/timesheets';
 import { addDays, weekHolding } from '@/shared/calendar';
-import { formatDay } from '@/shared/format';
+import { clockOf } from '@/shared/company-time';
+import { formatClock, formatDay } from '@/shared/format';
 import { enterPunches, usualDeliveryOf } from '@/test/simulation/tapat/punches';
 import { request, timesToFile } from '@/test/simulation/tapat/requests';
 import { dayOf, leavesRest, tapsOf } from '@/test/simulation/truth/days';
@@ -46,6 +48,17 @@ export const slips = {
     const times = tap.type === 'in' ? [tap.at, undefined] : [undefined, tap.at];
     request(scene, 2, { type: 'missed_punch', ...timesToFile(date, times, taps.length > 2) });
     return `${told}, and files a missed punch.`;
+  }),
+
+  signsTheLogbook: slip(4, ({ person, date, enter, day }) => {
+    if (!day.workday || day.unusual || day.leave) return;
+    day.taps = [];
+    const clock = (minute) => formatClock(clockOf(minute)).replace(day.stays.length > 1 ? ' ' : / .M/, '');
+    const text = day.stays.map((stay) => stay.map(clock).join('-')).join(' ');
+    enter(2, async ({ hr, id }) => {
+      for (const typed of ['P', text]) await hr(timesheetApi.save, { days: [{ employeeId: id, date, text: typed }] });
+    });
+    return `${person.name} makes no punch. HR marks them present in the timesheet, and then types ${text} over it.`;
   }),
 
   logComesLate: {

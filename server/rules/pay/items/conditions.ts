@@ -34,7 +34,7 @@ function isAbsence(day: AttendanceDay) {
 /** The step that says why these days' attendance earns none of an item, if that is so. */
 export function whyNotEarned({ conditions, lateUnderMin }: PayItemTerms, days: AttendanceDay[]): Step | undefined {
   const absence = conditions.includes('no_absence') && days.find(isAbsence);
-  if (absence) return ['lost_by_absence', absence.plan.date];
+  if (absence) return absence.record.totals ? ['lost_by_total_absence', 0] : ['lost_by_absence', absence.plan.date];
   if (!lateUnderMin) return undefined;
   const lateMin = sumOf(days, ({ record }) => record.lateMin);
   return lateMin < lateUnderMin ? undefined : ['lost_by_lateness', lateMin, lateUnderMin];
