@@ -6,10 +6,27 @@ import {
   withEntitlementsPlist,
   withInfoPlist,
 } from 'expo/config-plugins';
+import { require as requireTypeScript } from 'tsx/cjs/api';
 
 const GREEN = '#0B5A41';
 const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_KEY;
-const cameraPermission = 'Tapat takes a selfie when you clock in or out, to confirm that it is you.';
+
+// Expo compiles only this file, so tsx loads the TypeScript that it needs.
+const load = (file: string) => requireTypeScript(`./shared/${file}`, __filename);
+const { LANGUAGES }: typeof import('./shared/languages') = load('languages');
+const { PERMISSION_PROMPTS }: typeof import('./shared/permission-prompts') = load('permission-prompts');
+const cameraPermission = PERMISSION_PROMPTS.NSCameraUsageDescription;
+
+function promptsIn(language: string) {
+  const { sentences } = load(`languages/${language}`);
+  return Object.fromEntries(Object.entries(PERMISSION_PROMPTS).map(([key, english]) => [key, sentences[english]]));
+}
+
+const locales = Object.fromEntries(
+  Object.keys(LANGUAGES)
+    .filter((language) => language !== 'en')
+    .map((language) => [language, { ios: promptsIn(language) }]),
+);
 
 /** The folder with Firebase's two files. Naming it turns on crash reports: their plugins, and their loading. */
 const firebaseFolder = process.env.TAPAT_FIREBASE_DIR;
@@ -84,10 +101,12 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'automatic',
   primaryColor: GREEN,
   icon: './assets/icon.png',
+  locales,
   ios: {
     bundleIdentifier: 'ph.tapat.app',
     buildNumber: '1',
     supportsTablet: true,
+    infoPlist: { CFBundleAllowMixedLocalizations: true },
     config: { usesNonExemptEncryption: false },
     googleServicesFile: firebaseFile('GoogleService-Info.plist'),
   },
@@ -120,7 +139,7 @@ const config: ExpoConfig = {
     [
       'expo-location',
       {
-        locationWhenInUsePermission: 'Tapat checks that you are at your office when you clock in or out.',
+        locationWhenInUsePermission: PERMISSION_PROMPTS.NSLocationWhenInUseUsageDescription,
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
         // Never shown, but the App Store refuses a build that links this library without it.
@@ -129,7 +148,11 @@ const config: ExpoConfig = {
     ],
     [
       'expo-image-picker',
-      { photosPermission: 'Tapat attaches the photo that you choose.', cameraPermission, microphonePermission: false },
+      {
+        photosPermission: PERMISSION_PROMPTS.NSPhotoLibraryUsageDescription,
+        cameraPermission,
+        microphonePermission: false,
+      },
     ],
     ['expo-secure-store', { faceIDPermission: false }],
     'expo-font',

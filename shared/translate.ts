@@ -53,7 +53,9 @@ export function inLanguage<Worded>(language: Language, word: () => Synchronous<W
 type Values = Record<string, string | number>;
 
 function translate(english: string, values?: Values): string {
-  if (!values && readersLanguage === 'en') return english;
+  // A large report words millions of things, all in English, and i18next takes 8 µs for each.
+  if (readersLanguage === 'en')
+    return values ? english.replace(/\{\{(\w+)\}\}/g, (_, name: string) => `${values[name]}`) : english;
   return i18n.t(english, { lng: readersLanguage, replace: values, skipInterpolation: !values });
 }
 

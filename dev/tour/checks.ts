@@ -5,7 +5,7 @@ const RAW_TEXT = {
   'a raw id': /\b[0-9a-f]{8}-[0-9a-f]{4}-[0-9a-f-]+/,
   'a code': /(?<![\w@./-])[a-z]{2,}(?:_[a-z0-9]+|[A-Z][a-z]+)+(?![\w@]|\.\w)/,
   'an ISO date': /\b\d{4}-\d{2}-\d{2}(?![\d-])/,
-  'a missing value': /\b(?:undefined|null|NaN|Invalid Date)\b|\[object /,
+  'a missing value': /\b(?:undefined|null|NaN|Invalid Date)\b|\[object |\{\{/,
 };
 
 export async function rawText(page: Page): Promise<string[]> {

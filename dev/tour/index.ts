@@ -14,6 +14,7 @@ async function main() {
   } = parseArgs({
     options: {
       only: { type: 'string', default: '' },
+      views: { type: 'string', default: '' },
       'phone-width': { type: 'string', default: '390' },
       'text-scale': { type: 'string', default: '1' },
       'no-build': { type: 'boolean' },
@@ -21,7 +22,9 @@ async function main() {
     allowPositionals: true,
   });
   if (!folder)
-    throw new Error('Usage: npm run -s tour -- DIR [--only PATTERN] [--phone-width 320] [--text-scale 2] [--no-build]');
+    throw new Error(
+      'Usage: npm run -s tour -- DIR [--only PATTERN] [--views PATTERN] [--phone-width 320] [--text-scale 2] [--no-build]',
+    );
   if (!values['no-build']) execSync('npm run -s build:web');
 
   const database = await createScratchDatabase();
@@ -30,6 +33,7 @@ async function main() {
     const demo = await loadDemoCompany(server);
     const faults = await saveScreens(demo, path.join(folder, 'screens'), {
       only: new RegExp(values.only),
+      views: new RegExp(values.views),
       phoneWidth: Number(values['phone-width']),
       textScale: Number(values['text-scale']),
     });

@@ -12,19 +12,21 @@ export interface VisitorOptions {
   viewport: ViewportSize;
   session?: Awaited<ReturnType<typeof sessionOf>>;
   place?: { lat: number; lng: number };
+  locale?: string;
   serviceWorkers?: 'allow' | 'block';
 }
 
 /** One person's tab. It keeps its cache from screen to screen, and nothing else. */
 export async function openVisitor(
   browser: Browser,
-  { url, viewport, session, place, serviceWorkers = 'block' }: VisitorOptions,
+  { url, viewport, session, place, locale, serviceWorkers = 'block' }: VisitorOptions,
 ) {
   const geolocation = place && { latitude: place.lat, longitude: place.lng, accuracy: 15 };
   const context = await browser.newContext({
     baseURL: url,
     viewport,
     geolocation,
+    locale,
     serviceWorkers,
     permissions: PERMISSIONS,
   });

@@ -23,7 +23,7 @@ const phonesLanguage =
     .map(({ languageTag }) => languageTagged(languageTag))
     .find(Boolean) ?? 'en';
 
-export const ownLanguage = () => useLanguageChoice.getState().own ?? phonesLanguage;
+export const ownLanguage = ({ own } = useLanguageChoice.getState()) => own ?? phonesLanguage;
 /** For what outlasts the screen, such as a reminder. A manager may be in the admin area, and the app may be closed. */
 export const inOwnLanguage = <Worded>(word: () => Synchronous<Worded>) => inLanguage<Worded>(ownLanguage(), word);
 

@@ -30,4 +30,4 @@ export async function showLanguageOfArea() {
 for (const store of [useKiosk, useSession, useLanguageChoice, useVisitorsLanguage]) store.subscribe(showLanguageOfArea);
 
 // Some of what is on screen was worded by the server.
-useLanguageChoice.subscribe(({ own }, before) => own !== before.own && refreshAll());
+useLanguageChoice.subscribe((choice, before) => ownLanguage(choice) !== ownLanguage(before) && refreshAll());

@@ -524,6 +524,13 @@ export const sentences = {
   'This device could not save the punch. Free some space and try again.':
     'Hindi ma-save ng device na ito ang punch. Magbawas ng laman at subukan ulit.',
 
+  // The phone's permission prompts
+  'Tapat takes a selfie when you clock in or out, to confirm that it is you.':
+    'Kumukuha ng selfie ang Tapat tuwing nagka-clock in o out ka, para masigurong ikaw nga iyon.',
+  'Tapat checks that you are at your office when you clock in or out.':
+    'Chine-check ng Tapat kung nasa opisina ka tuwing nagka-clock in o out ka.',
+  'Tapat attaches the photo that you choose.': 'Ia-attach ng Tapat ang litratong pipiliin mo.',
+
   // Time records
   'No clock-in {{when}}': 'Walang clock-in {{when}}',
   'No clock-out {{when}}': 'Walang clock-out {{when}}',
@@ -578,6 +585,9 @@ export const sentences = {
   Holiday: 'Holiday',
   'Late {{duration}}': 'Late {{duration}}',
   'Undertime {{duration}}': 'Undertime {{duration}}',
+  'Paid OT {{duration}}': 'Bayad na OT {{duration}}',
+  'Unapproved OT {{duration}}': 'Hindi approved na OT {{duration}}',
+  'Rejected OT {{duration}}': 'Na-reject na OT {{duration}}',
   'Approved OT {{duration}}': 'Approved OT {{duration}}',
   'Night {{duration}}': 'Night {{duration}}',
   'Paid ahead': 'Nauna nang binayaran',

@@ -6,6 +6,7 @@ import { createApp } from '@/app/create-app';
 import { fakePushChannel } from '@/dev/app/fake-push';
 import { syncInBackground } from '@/lib/background-sync';
 import { forgetKiosk, kioskOutbox } from '@/lib/kiosk/outbox';
+import { ownLanguage } from '@/lib/language/choice';
 import { storedMessages } from '@/lib/push/stored-messages';
 import { beginSession, useSession } from '@/lib/session';
 import { kioskDeviceApi } from '@/shared/api/kiosk-device';
@@ -109,4 +110,18 @@ test('a refusal that its person walks away from goes to HR', async () => {
   await pressEach('Close', /1 punch did not count/);
   await see('Number 7');
   expect(screen.queryByText(BEN.name)).toBeNull();
+});
+
+test('a kiosk speaks a recognised worker’s language until they leave, and otherwise that of its own switch', async () => {
+  await pairPhone({ carried: false });
+  const serverTime = new Date().toISOString();
+  server.on(kioskDeviceApi.identify, () => ({ serverTime, person: { ...BEN, language: 'fil' }, problem: null }));
+  await press('Clock in or out');
+  await see('Ikaw ba ito?');
+  await press('Hindi ako iyan');
+  await see('What is your number?');
+  await press('Close');
+  fireEvent.press(screen.getByRole('radio', { name: 'Filipino' }));
+  await see('PIN ang gamit ko');
+  expect(ownLanguage()).toBe('en');
 });

@@ -1,6 +1,7 @@
 import { act, cleanupAsync, fireEvent, render, screen } from '@testing-library/react-native';
 import { createApp } from '@/app/create-app';
 import { fakePushChannel } from '@/dev/app/fake-push';
+import { useLanguageChoice } from '@/lib/language/choice';
 import { forgetLastSeen } from '@/lib/last-seen';
 import { clearNotice } from '@/lib/notices';
 import { storedMessages } from '@/lib/push/stored-messages';
@@ -23,6 +24,7 @@ afterEach(async () => {
   await cleanupAsync();
   useSession.setState({ area: 'mobile', sessions: {} });
   useChosenServer.setState({}, true);
+  useLanguageChoice.setState({}, true);
   forgetLastSeen();
   clearNotice();
   // A finished action would otherwise keep a timer, and with it the test run, alive for minutes.

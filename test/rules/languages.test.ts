@@ -65,5 +65,6 @@ test('only one is singular, and Filipino links a number to its noun as it is sai
 test('what a user typed stays as typed', () => {
   const typed = '$t(Language) {{time}} {{- time}} $& <b> a.b:c';
   expect(inLanguage('fil', () => t('24 hours from {{time}}', { time: typed }))).toBe(`24 na oras mula ${typed}`);
+  expect(t('24 hours from {{time}}', { time: typed })).toBe(`24 hours from ${typed}`);
   for (const text of [typed, 'constructor', '__proto__', '']) expect(inLanguage('fil', () => say(text))).toBe(text);
 });

@@ -89,7 +89,7 @@ export const stops: Stop[] = [
   { ...punching('punch-rejected', reaching('Send to HR', ...SUBMIT)), as: 'approver' },
   { name: 'punch-rejected-day', as: 'approver', path: ({ today }) => `/me/time/${today}` },
   { name: 'reference-photo', as: 'employee', path: '/me/reference-photo' },
-  sitting('reference-photo-camera', 'Photo 2 of 3', 'Take photo 1'),
+  sitting('reference-photo-camera', 'Take photo 2', 'Take photo 1'),
   sitting('reference-photo-check', 'Check your photos', 'Take photo 1', 'Take photo 2', 'Take photo 3'),
   ...['queue', 'photos', 'refused', 'all', 'turns'].map((tab): Stop => ({
     name: `hr-punch-review-${tab}`,
