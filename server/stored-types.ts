@@ -1,7 +1,7 @@
 import type { storedCarry } from '@/server/db/stored/carry';
 import type { storedDays } from '@/server/db/stored/days';
 import type { ValueOf } from '@/server/db/stored/format';
-import type { storedImportCounts } from '@/server/db/stored/imports';
+import type { storedImportCounts, storedRowMends } from '@/server/db/stored/imports';
 import type { storedCostPart } from '@/server/db/stored/labour-costs';
 import type { storedGroupRates, storedLawTable } from '@/server/db/stored/law';
 import type { storedLeaveTerms } from '@/server/db/stored/leave';
@@ -33,6 +33,7 @@ import type { DatedTerms } from '@/server/rules/requests/leave-credits';
 import type { Company } from '@/shared/api/company';
 import type { FileSettings } from '@/shared/api/file-settings';
 import type { GroupRates } from '@/shared/api/group-premiums';
+import type { RowMend } from '@/shared/api/import-mends';
 import type { ImportCounts } from '@/shared/api/imports';
 import type { LawTable } from '@/shared/api/law';
 import type { OpeningBalance } from '@/shared/api/opening-balances';
@@ -78,6 +79,7 @@ isUsedAs<EmployerShares>(stored<typeof storedEmployerShares>());
 isUsedAs<Figures>(stored<typeof storedFigures>());
 isUsedAs<FileSettings>(stored<typeof storedFileSettings>());
 isUsedAs<GroupRates>(stored<typeof storedGroupRates>());
+isUsedAs<RowMend[]>(stored<typeof storedRowMends>());
 isUsedAs<ImportCounts>(stored<typeof storedImportCounts>());
 isUsedAs<Exclude<LawTable, LawTable<'premiums'>> | (LawTable<'premiums'> & { belowLawConfirmed: boolean })>(
   stored<typeof storedLawTable>(),

@@ -62,6 +62,7 @@ export const RECORD_PARTS = {
       'rateKind',
       'rate',
       'raisePercent',
+      'allowances',
       'daysPerYear',
       'minimumWageEarner',
       'minimumWage',

@@ -2,7 +2,8 @@ import { readFile, stat } from 'node:fs/promises';
 import { parseArgs } from 'node:util';
 import { FIELDS_OF } from '@/server/rules/imports/kinds';
 import type { Source } from '@/server/features/imports/importer';
-import { readMasterlist, readSheet } from '@/server/features/imports/read';
+import { readMasterlist, readRegister, readSheet } from '@/server/features/imports/read';
+import { allowanceColumns } from '@/server/rules/imports/allowance-columns';
 import { Findings } from '@/server/rules/imports/findings';
 import { fileTooLarge, MB } from '@/server/services/too-large';
 import {
@@ -20,8 +21,35 @@ import type { Command } from './command';
 
 const usage = `${codesOf(IMPORT_KINDS).join('|')} FILE [--dates ${codesOf(DATE_ORDERS).join('|')}]`;
 
+const ALLOWANCES_FOR = {
+  hour: 'hourlyAllowances',
+  day: 'dailyAllowances',
+  week: 'weeklyAllowances',
+  cutoff: 'cutoffAllowances',
+  month: 'monthlyAllowances',
+  year: 'yearlyAllowances',
+};
+
+/** What only HR could settle is printed as it stands: several `rates`, or `allowances` for no stated time. */
+async function masterlistValues(source: Source) {
+  const { rows } = await readMasterlist(source);
+  const allowances = new Map(rows.map(({ row }) => [row, {} as Record<string, Record<string, number>>]));
+  for (const { cells, purpose, unit } of allowanceColumns(rows))
+    for (const { row, amount } of cells) {
+      const own = (allowances.get(row)![unit ? ALLOWANCES_FOR[unit] : 'allowances'] ??= Object.create(null));
+      own[purpose] = (own[purpose] ?? 0) + amount;
+    }
+  return rows.map(({ row, values, rates }) => ({
+    ...values,
+    rates: values.rate ? undefined : rates,
+    allowances: undefined,
+    ...allowances.get(row),
+  }));
+}
+
 async function rowsOf(kind: SheetKind, source: Source): Promise<object[]> {
-  const { rows } = await (kind === 'employees' ? readMasterlist(source) : readSheet(source, FIELDS_OF[kind]));
+  if (kind === 'employees') return masterlistValues(source);
+  const { rows } = await (kind === 'register' ? readRegister(source) : readSheet(source, FIELDS_OF[kind]));
   return rows.map(({ values }) => values);
 }
 

@@ -8,6 +8,7 @@ import { KEEPS_RECORDS } from '@/shared/record-parts';
 import { spreadsheetFormat } from '@/shared/spreadsheet-formats';
 import { EARNING_KINDS } from './earnings';
 import { RATE_KINDS, USUAL_REST_DAYS } from './employees';
+import { fileRow, labelledValue, layoutKeys, rowMends, sentMatches, valueMatch } from './import-mends';
 import { startedJob } from './jobs';
 import { loggedName } from './logged-names';
 
@@ -71,10 +72,11 @@ const decisionTopic = z.enum([
   'unit',
   'night',
   'presence',
+  'who', 'number', 'middle', 'surname', 'rate', 'rest',
 ]);
 export type DecisionTopic = z.output<typeof decisionTopic>;
 /** Who a row is about is settled one row at a time, and which door a file is from one file at a time. */
-export const canBeAnsweredForAll = (topic: DecisionTopic) => !['person', 'duplicate', 'door'].includes(topic);
+export const canBeAnsweredForAll = (topic: DecisionTopic) => !['person', 'who', 'duplicate', 'door'].includes(topic);
 export const MOST_ANSWERS = 300;
 
 /** HR's corrections to how a file is read, and what to use where it says nothing. Each kind takes those it needs. */
@@ -95,6 +97,14 @@ export const importChoices = z.object({
     .refine((answers) => Object.keys(answers).length <= MOST_ANSWERS)
     .meta({ maxProperties: MOST_ANSWERS })
     .default({}),
+  /** By field, one value for the rows that have none. In a masterlist it is only for new people. */
+  fills: z
+    .record(text(40), text(100))
+    .refine((fills) => Object.keys(fills).length <= IMPORT_LIMITS.columns)
+    .meta({ maxProperties: IMPORT_LIMITS.columns })
+    .default({}),
+  /** Someone is there to answer. Without it, a masterlist's middle names and company headings raise no question, and only allowances that were matched are read. */
+  attended: z.boolean().default(false),
   /** Whose opening balances they are, or who hires new people that have no pay group. */
   employerId: optional(id),
   officeId: optional(id),
@@ -102,6 +112,8 @@ export const importChoices = z.object({
   payGroupId: optional(id),
   restDays: z.array(z.enum(WEEKDAYS)).max(7).default(USUAL_REST_DAYS),
   rateKind: optional(oneOf(RATE_KINDS)),
+  /** In place of `rateKind`: each rate is daily or monthly, whichever its size shows. */
+  ratesBySize: z.boolean().default(false),
   earningKind: optional(oneOf(EARNING_KINDS)),
   payItemId: optional(id),
   /** When changed rates and shifts start, or the date of earnings, quantities or leave balances that have none. */
@@ -125,6 +137,8 @@ const problem = z.object({
   column: z.string().nullable(),
   value: z.string().nullable(),
   message: z.string(),
+  /** What to correct it under, if one cell is at fault. */
+  cell: z.string().optional(),
 });
 export type Problem = z.output<typeof problem>;
 
@@ -162,18 +176,29 @@ const preview = z.object({
       sheet: z.string(),
       sheets: z.array(z.string()),
       columns: z.array(
-        z.object({ index: z.number(), header: z.string(), example: z.string(), field: z.string().nullable() }),
+        z.object({ index: z.number(), key: z.string(), header: z.string(), example: z.string(), field: z.string().nullable(), remembered: z.boolean() }),
       ),
-      fields: z.array(z.object({ value: z.string(), label: z.string() })),
+      keys: z.array(z.string()),
+      fields: z.array(
+        labelledValue.extend({
+          isDate: z.boolean(),
+          /** Null unless rows lack it and it can be in `fills`. Empty where it is not one of a list. */
+          fillWith: z.array(labelledValue).nullable(),
+        }),
+      ),
+      notes: z.array(z.string()),
     })
     .nullable(),
   dateQuestions: z.array(dateQuestion),
   decisions: pageOf(decision),
+  matches: pageOf(valueMatch),
+  /** Those that the problems and changes name, and those that HR has changed. */
+  rows: z.array(fileRow),
   counts: importCounts,
   /** Each page holds the first few. Nothing can be saved while there are problems. */
   problems: pageOf(problem),
   leftOut: pageOf(problem),
-  changes: pageOf(z.object({ subject: z.string(), detail: z.string() })),
+  changes: pageOf(z.object({ subject: z.string(), detail: z.string(), row: z.number().optional() })),
   /** Terminal numbers that are nobody's yet. `likely` is whoever has the file's name for it, or the same employee number. */
   unmatched: z.array(
     z.object({
@@ -239,7 +264,8 @@ export const importApi = {
     about: 'caller',
     summary: 'Upload a file to check',
     uploadLimitMb: IMPORT_LIMITS.logMb,
-    input: z.object({ kind: oneOf(IMPORT_KINDS), fileName: text(255) }),
+    /** The corrections of the upload that it `replaces` hold for each row that is still the same. */
+    input: z.object({ kind: oneOf(IMPORT_KINDS), fileName: text(255), replaces: id.optional() }),
     output: withId,
     slow: true,
   }),
@@ -253,6 +279,27 @@ export const importApi = {
     input: reading,
     output: preview,
     slow: true,
+  }),
+  mend: route({
+    method: 'PUT',
+    path: `${path}/rows`,
+    scope,
+    permission,
+    about: 'caller',
+    summary: 'Correct rows of an uploaded file',
+    input: withId.extend({ rows: rowMends }),
+    output: nothing,
+  }),
+  /** What is matched holds for every later file of this one's kind. */
+  match: route({
+    method: 'PUT',
+    path: `${path}/matches`,
+    scope,
+    permission,
+    about: 'caller',
+    summary: 'Match an uploaded file’s columns and values',
+    input: withId.extend({ matches: sentMatches, layoutKeys: layoutKeys.default([]) }),
+    output: nothing,
   }),
   save: route({
     method: 'POST',

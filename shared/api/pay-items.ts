@@ -93,6 +93,9 @@ const audience = z.object({
 });
 export type ItemAudience = z.output<typeof audience>;
 export const NO_AUDIENCE = audience.parse({});
+export const hasAudience = (item: Omit<ItemAudience, 'withinPayGroupIds'>) =>
+  item.everyone ||
+  [item.payGroupIds, item.officeIds, item.departments, item.positions, item.employeeIds].some(({ length }) => length);
 
 /** All that can change from a date. */
 export const payItemTerms = z.object({
@@ -124,6 +127,8 @@ const definition = payItemTerms.extend({
   startDate: calendarDate,
   /** Its own row in the journal. Without one it joins the other allowances, or bonuses and other pay. */
   accountCode: optional(text(40)),
+  /** It needs no audience, since its people have amounts of their own. A masterlist adds such items. */
+  byOwnAmounts: z.boolean().optional(),
 });
 
 export const payItemFields = definition
@@ -147,9 +152,8 @@ export const payItemFields = definition
         if (condition !== 'no_absence' && !item[LIMIT_OF_CONDITION[condition]])
           refuse(LIMIT_OF_CONDITION[condition], REQUIRED);
     }),
-    across(['everyone', 'payGroupIds', 'officeIds', 'departments', 'positions', 'employeeIds'], (item, refuse) => {
-      const chosen = [item.payGroupIds, item.officeIds, item.departments, item.positions, item.employeeIds].flat();
-      if (!item.everyone && !chosen.length) refuse('everyone', 'Choose who gets it.');
+    across(['everyone', 'payGroupIds', 'officeIds', 'departments', 'positions', 'employeeIds', 'byOwnAmounts'], (item, refuse) => {
+      if (!hasAudience(item) && !item.byOwnAmounts) refuse('everyone', 'Choose who gets it.');
     }),
   );
 export type PayItemFields = z.output<typeof payItemFields>;

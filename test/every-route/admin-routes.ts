@@ -420,6 +420,8 @@ function fileRoutes({ log, register, office, payslip: { payPeriodId } }) {
     'importApi.exportMasterlist': [either(hr, payroll)],
     'importApi.upload': [anyReach(timekeepers), { kind: 'punches', fileName: '1_attlog.dat' }, TERMINAL_LOG],
     'importApi.preview': [anyReach(timekeepers), { id: log.id, choices: JSON.stringify(choices) }],
+    'importApi.mend': [anyReach(timekeepers), { id: log.id, rows: [{ rowKey: 'row-1', leftOut: true }] }],
+    'importApi.match': [anyReach(timekeepers), { id: log.id, matches: [{ topic: 'column', key: 'key', value: '-' }] }],
     'importApi.save': [timekeepers, { id: log.id, choices }],
     'importApi.discard': [anyReach(either(hr, timekeepers, payroll)), log],
     'parallelRunApi.people': [payroll, comparison],

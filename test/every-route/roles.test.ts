@@ -23,7 +23,7 @@ const REACHES = {
 };
 const ROLES = Object.keys(REACHES);
 /** A write that found nothing to do is still logged, and still uses up the caller's own upload. */
-const OWN_TRACES = ['audit_entries', 'jobs', 'import_files', 'import_parts'];
+const OWN_TRACES = ['audit_entries', 'jobs', 'import_files', 'import_parts', 'import_matches'];
 /** Numbers that count nobody. */
 const NO_COUNTS = ['year', 'version', 'paidAfterMin'];
 const ID = /[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}/g;

@@ -4,7 +4,7 @@ import { Workbook } from 'exceljs';
 import { encode } from 'iconv-lite';
 import { expect, test } from 'vitest';
 import { FIELDS_OF } from '@/server/rules/imports/kinds';
-import { readMasterlist, readSheet } from '@/server/features/imports/read';
+import { readMasterlist, readRegister, readSheet } from '@/server/features/imports/read';
 import { readPunches } from '@/server/features/imports/read-punches';
 import { readAmount, Unreadable } from '@/server/rules/imports/cells';
 import { Findings } from '@/server/rules/imports/findings';
@@ -22,7 +22,8 @@ const sourceOf = (contents, choices = {}) => ({
 
 async function read(contents, choices = {}, kind = 'employees') {
   const source = sourceOf(contents, choices);
-  const { rows } = await (kind === 'employees' ? readMasterlist(source) : readSheet(source, FIELDS_OF[kind]));
+  const reader = { employees: readMasterlist, register: readRegister }[kind] ?? readSheet;
+  const { rows } = await reader(source, FIELDS_OF[kind]);
   return { rows: rows.map(({ values }) => values), problems: source.findings.problems };
 }
 

@@ -9,10 +9,11 @@ import { Select } from '@/components/ui/option-list';
 import { RecordPicker, type RecordPickerProps } from '@/components/ui/record-picker';
 import { QueryView } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
+import { useAccess } from '@/hooks/use-access';
 import { useApi } from '@/hooks/use-api';
 import { useEmployers } from '@/hooks/use-employers';
 import { EARNING_KINDS } from '@/shared/api/earnings';
-import { RATE_KINDS } from '@/shared/api/employees';
+import { RATE_KINDS, type RateKind } from '@/shared/api/employees';
 import { DATE_ORDERS, type DateQuestion, type ImportKind, type ImportPreview } from '@/shared/api/imports';
 import { officeApi } from '@/shared/api/offices';
 import { payGroupApi } from '@/shared/api/pay-groups';
@@ -22,6 +23,8 @@ import { shiftApi } from '@/shared/api/shifts';
 import { toggled } from '@/shared/collections';
 import { withEmployer } from '@/shared/employer-wording';
 import { formatDate, formatRange } from '@/shared/format';
+import { mayChange } from '@/shared/record-parts';
+import { FillChoice } from './fill-choice';
 import type { ImportFile } from './use-import-file';
 
 function PeriodChoice({ file: { choices, choose } }: { file: ImportFile }) {
@@ -44,11 +47,25 @@ function PeriodChoice({ file: { choices, choose } }: { file: ImportFile }) {
   );
 }
 
+function RateKindChoice({ file: { choices, choose } }: { file: ImportFile }) {
+  return (
+    <Labelled label="Paid by">
+      <Select<RateKind | 'size' | null>
+        label="Paid by"
+        options={[...optionsOf(RATE_KINDS), { value: 'size', label: 'By the amount', detail: 'Hundreds are for a day, and over ₱6,000 for a month.' }]}
+        value={choices.ratesBySize ? 'size' : choices.rateKind}
+        onChange={(kind) => choose({ ratesBySize: kind === 'size', rateKind: kind === 'size' ? null : kind })}
+      />
+    </Labelled>
+  );
+}
+
 /** What each kind of file can't say for itself. */
 export function ChoiceFields({ file, layout }: { file: ImportFile; layout: ImportPreview['layout'] }) {
   const { kind, choices, choose } = file;
   const employers = useEmployers();
   const { changes } = useRecordAccess();
+  const { access } = useAccess();
   const payItems = useApi(payItemApi.list, { limit: 500 }, { enabled: kind === 'quantities' }).data?.rows ?? [];
   const enteredItems = payItems.filter(({ basis }) => isEntered(basis));
   const record = (name: 'officeId' | 'shiftId' | 'payGroupId', label: string, api: RecordPickerProps['api']) => (
@@ -67,7 +84,7 @@ export function ChoiceFields({ file, layout }: { file: ImportFile; layout: Impor
     </Labelled>
   );
   const option = (
-    name: 'rateKind' | 'earningKind' | 'employerId' | 'payItemId',
+    name: 'earningKind' | 'employerId' | 'payItemId',
     label: string,
     labels: Record<string, string>,
   ) => (
@@ -92,7 +109,7 @@ export function ChoiceFields({ file, layout }: { file: ImportFile; layout: Impor
             'Employer',
             Object.fromEntries(employers.options.map(({ value, label }) => [value, label])),
           ),
-      changes('rateKind') && option('rateKind', 'Paid by', RATE_KINDS),
+      changes('rateKind') && <RateKindChoice key="rateKind" file={file} />,
       date('date', 'Changed rates and shifts start on', 'For people already in Tapat. Today if blank.'),
     ],
     punches: [
@@ -127,6 +144,10 @@ export function ChoiceFields({ file, layout }: { file: ImportFile; layout: Impor
     leave: [date('date', 'Balances as of', 'At the end of that day. Later credits and leave count from there.')],
     register: [<PeriodChoice key="period" file={file} />],
   };
+  const fills = (layout?.fields ?? [])
+    .filter(({ value, fillWith }) => fillWith && (kind !== 'employees' || mayChange(access, value)))
+    .map((field) => <FillChoice key={field.value} file={file} field={field} />);
+  const shown = [...(fields[kind] ?? []), ...fills];
 
   return (
     <>
@@ -140,10 +161,10 @@ export function ChoiceFields({ file, layout }: { file: ImportFile; layout: Impor
           />
         </Labelled>
       )}
-      {['employees', 'earnings', 'quantities'].includes(kind) && (
+      {(['employees', 'earnings', 'quantities'].includes(kind) || fills.length > 0) && (
         <Text color="muted">Where the file doesn’t say, use:</Text>
       )}
-      {fields[kind] && <Grid columnWidth={270}>{fields[kind]}</Grid>}
+      {shown.length > 0 && <Grid columnWidth={240}>{shown}</Grid>}
       {kind === 'employees' && changes('restDays') && (
         <Labelled label="Rest days">
           <Chips

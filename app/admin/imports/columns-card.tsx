@@ -5,22 +5,23 @@ import { Card } from '@/components/ui/card';
 import { Grid, Row } from '@/components/ui/layout';
 import { Select } from '@/components/ui/option-list';
 import { Pill } from '@/components/ui/pill';
+import { Text } from '@/components/ui/text';
+import { COLUMN_TOPIC, UNUSED } from '@/shared/api/import-mends';
 import type { ImportPreview } from '@/shared/api/imports';
 import type { ImportFile } from './use-import-file';
 
-const UNUSED = { value: null, label: 'Not used' };
+const NO_FIELD = { value: null, label: 'Not used' };
 
 /** What each of the file's columns was taken to mean, which HR can correct. */
 export function ColumnsCard({
-  file: { choices, choose },
-  layout: { columns, fields },
+  file,
+  layout: { columns, fields, notes },
 }: {
   file: ImportFile;
   layout: NonNullable<ImportPreview['layout']>;
 }) {
   const [editing, setEditing] = useState(false);
-  const match = (index: number, field: string | null) =>
-    choose({ columns: [...choices.columns.filter((each) => each.index !== index), { index, field }] });
+  const match = (key: string, field: string | null) => file.match([{ topic: COLUMN_TOPIC, key, value: field ?? UNUSED }]);
   function summaryOf({ header, field }: (typeof columns)[number]) {
     const label = fields.find(({ value }) => value === field)?.label;
     if (!label) return `${header}: not used`;
@@ -40,15 +41,17 @@ export function ColumnsCard({
         />
       }
     >
+      {notes.map((note) => (
+<Text key={note}>{note}</Text>))}
       {editing ? (
         <Grid columnWidth={220} gap={16}>
-          {columns.map(({ index, header, example, field }) => (
-            <Labelled key={index} label={header} hint={example ? `Such as ${example}` : 'Empty'}>
+          {columns.map(({ key, header, example, field }) => (
+            <Labelled key={key} label={header} hint={example ? `Such as ${example}` : 'Empty'}>
               <Select<string | null>
                 label={header}
-                options={[UNUSED, ...fields]}
+                options={[NO_FIELD, ...fields]}
                 value={field}
-                onChange={(chosen) => match(index, chosen)}
+                onChange={(chosen) => match(key, chosen)}
               />
             </Labelled>
           ))}

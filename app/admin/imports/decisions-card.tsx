@@ -23,6 +23,12 @@ const TITLES: Record<DecisionTopic, string> = {
   unit: 'Lateness and undertime',
   night: 'Night hours',
   presence: 'Days worked',
+  who: 'Rows with no number',
+  number: 'Employee numbers',
+  middle: 'Middle names',
+  surname: 'Surnames',
+  rate: 'Daily or monthly',
+  rest: 'The rest of gross pay',
 };
 
 interface Props {

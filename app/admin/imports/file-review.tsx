@@ -13,7 +13,10 @@ import { ColumnsCard } from './columns-card';
 import { DecisionCards } from './decisions-card';
 import { FormatButtons } from './format-buttons';
 import { KINDS } from './kinds';
-import { Counts, ProblemList } from './lists';
+import { Counts, LeftOutList } from './lists';
+import { MadeMatches, WaitingMatches } from './matches-card';
+import { MendsCard } from './mends-card';
+import { ProblemsCard } from './problems-card';
 import type { ImportFile } from './use-import-file';
 
 function ChooseFile({ file: { kind, upload, pick } }: { file: ImportFile }) {
@@ -39,14 +42,6 @@ function ChooseFile({ file: { kind, upload, pick } }: { file: ImportFile }) {
   );
 }
 
-/** A decision that waits is a problem too, but has a card of its own. */
-function problemsToCorrect({ problems, decisions }: ImportPreview) {
-  const waiting = decisions.rows.filter(({ answer }) => !answer);
-  const asked = new Set(waiting.map(({ row, message }) => `${row} ${message}`));
-  const rows = problems.rows.filter(({ row, message }) => !asked.has(`${row} ${message}`));
-  return { rows, total: rows.length && problems.total - waiting.length };
-}
-
 /** From choosing a file to seeing how it was read. `children` shows what the file would do. */
 export function FileReview({ file, children }: { file: ImportFile; children: (preview: ImportPreview) => ReactNode }) {
   const { fileId, upload, preview } = file;
@@ -68,7 +63,7 @@ export function FileReview({ file, children }: { file: ImportFile; children: (pr
               <Card
                 title={more ? `${data.fileName} and ${countOf(more, 'more file')}` : data.fileName}
                 subtitle={
-                  preview.isFetching
+                  file.isChecking
                     ? 'Checking…'
                     : data.problems.total
                       ? `${countOf(data.problems.total, 'problem')} to settle`
@@ -87,22 +82,15 @@ export function FileReview({ file, children }: { file: ImportFile; children: (pr
                 <ChoiceFields file={file} layout={data.layout} />
                 <DateQuestions file={file} questions={data.dateQuestions} />
               </Card>
-              <ProblemList
-                tone="danger"
-                title="Problems"
-                advice="Settle these here, or correct the file and choose it again."
-                problems={problemsToCorrect(data)}
-              />
+              <WaitingMatches file={file} preview={data} />
               <DecisionCards file={file} decisions={data.decisions.rows} />
+              <ProblemsCard file={file} preview={data} />
+              <MadeMatches file={file} preview={data} />
+              <MendsCard file={file} rows={data.rows} />
               {!data.problems.total && <Counts counts={data.counts} />}
               {data.layout && data.layout.columns.length > 0 && <ColumnsCard file={file} layout={data.layout} />}
               {children(data)}
-              <ProblemList
-                tone="warning"
-                title="Left out"
-                advice="The rest of the file is used without these."
-                problems={data.leftOut}
-              />
+              <LeftOutList leftOut={data.leftOut} />
             </>
           )}
         </QueryView>

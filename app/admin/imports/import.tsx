@@ -19,12 +19,13 @@ import { FileReview } from './file-review';
 import { KINDS } from './kinds';
 import { ChangeList, Counts } from './lists';
 import { LoggedNamesCard } from './logged-names-card';
+import { RowDialog } from './row-dialog';
 import { UnmatchedCard } from './unmatched-card';
 import { useDraftAdvice } from './use-draft-advice';
 import { type ImportFile, useImportFile } from './use-import-file';
 
-function whyNotYet({ preview: { data, isFetching, error } }: ImportFile) {
-  if (isFetching) return 'Checking the file…';
+function whyNotYet({ preview: { data, error }, isChecking }: ImportFile) {
+  if (isChecking) return 'Checking the file…';
   if (!data || error) return 'The file could not be checked.';
   if (data.problems.total) return `Settle ${countOf(data.problems.total, 'problem')} first.`;
   if (data.changes.total) return undefined;
@@ -35,8 +36,13 @@ function whyNotYet({ preview: { data, isFetching, error } }: ImportFile) {
 function readinessOf({ preview: { data } }: ImportFile) {
   const numbers = data?.unmatched.length;
   const names = data?.loggedNames.filter(({ person }) => !person).length;
-  const left = [numbers && countOf(numbers, 'unmatched number'), names && countOf(names, 'unmatched name')];
-  return numbers || names ? `Ready, without ${left.filter(Boolean).join(' and ')}.` : 'Ready to import.';
+  const rows = data?.rows.filter(({ leftOut }) => leftOut).length;
+  const left = [
+    numbers && countOf(numbers, 'unmatched number'),
+    names && countOf(names, 'unmatched name'),
+    rows && `${countOf(rows, 'row')} that you left out`,
+  ].filter(Boolean);
+  return left.length ? `Ready, without ${left.join(' and ')}.` : 'Ready to import.';
 }
 
 function ImportFlow({ kind }: { kind: ImportKind }) {
@@ -49,8 +55,9 @@ function ImportFlow({ kind }: { kind: ImportKind }) {
   const look = usePreviewedWrite(
     importApi.save,
     { id: fileId ?? '', choices },
-    { enabled: Boolean(fileId) && !unsettled, basis: file.preview.data?.counts },
+    { enabled: Boolean(fileId) && !unsettled, basis: [file.preview.data?.counts, file.preview.data?.changes, file.preview.data?.matches] },
   );
+  const [openRow, setOpenRow] = useState<number>();
   const [importedId, setImportedId] = useState<string>();
   const save = useJob(look.save, {
     onDone() {
@@ -131,7 +138,8 @@ function ImportFlow({ kind }: { kind: ImportKind }) {
                   <WritePreview look={look} />
                 </Card>
               )}
-              {!problems.total && <ChangeList title="What will be saved" changes={changes} />}
+              {!problems.total && <ChangeList title="What will be saved" changes={changes} onOpenRow={setOpenRow} />}
+              {openRow && <RowDialog file={file} row={openRow} onClose={() => setOpenRow(undefined)} />}
             </>
           )}
         </FileReview>

@@ -5,7 +5,6 @@ import { Divider, Grid, Row, Stack } from '@/components/ui/layout';
 import { Pill } from '@/components/ui/pill';
 import { ListRow } from '@/components/ui/rows';
 import { Text } from '@/components/ui/text';
-import type { Tone } from '@/constants/theme';
 import type { ImportCounts, ImportPreview, Problem } from '@/shared/api/imports';
 import { type Page, PAGE_SIZE } from '@/shared/contract/records';
 
@@ -64,25 +63,19 @@ export function Counts({ counts }: { counts: ImportCounts }) {
 
 const placeOf = ({ row, column, value }: Problem) => [row && `Row ${row}`, column, value].filter(Boolean).join(' · ');
 
-export function ProblemList({
-  tone,
-  title,
-  advice,
-  problems,
-}: {
-  tone: Tone;
-  title: string;
-  advice: string;
-  problems: Page<Problem>;
-}) {
-  if (!problems.total) return null;
+export function LeftOutList({ leftOut }: Pick<ImportPreview, 'leftOut'>) {
+  if (!leftOut.total) return null;
   return (
-    <Card title={title} subtitle={advice} action={<Pill tone={tone} label={problems.total.toLocaleString('en-US')} />}>
-      <FirstRows page={problems}>
+    <Card
+      title="Left out"
+      subtitle="The rest of the file is used without these."
+      action={<Pill tone="warning" label={leftOut.total.toLocaleString('en-US')} />}
+    >
+      <FirstRows page={leftOut}>
         {(problem) => (
           <Stack gap={2}>
             {placeOf(problem) ? (
-              <Text variant="label" color={tone === 'danger' ? 'danger' : 'muted'}>
+              <Text variant="label" color="muted">
                 {placeOf(problem)}
               </Text>
             ) : null}
@@ -94,11 +87,20 @@ export function ProblemList({
   );
 }
 
-export function ChangeList({ title, changes }: { title: string; changes: ImportPreview['changes'] }) {
+interface ChangeListProps extends Pick<ImportPreview, 'changes'> {
+  title: string;
+  onOpenRow?: (row: number) => void;
+}
+
+export function ChangeList({ title, changes, onOpenRow }: ChangeListProps) {
   if (!changes.total) return null;
   return (
     <Card title={title}>
-      <FirstRows page={changes}>{({ subject, detail }) => <ListRow title={subject} detail={detail} />}</FirstRows>
+      <FirstRows page={changes}>
+        {({ subject, detail, row }) => (
+          <ListRow title={subject} detail={detail} onPress={row && onOpenRow ? () => onOpenRow(row) : undefined} />
+        )}
+      </FirstRows>
     </Card>
   );
 }

@@ -1,6 +1,6 @@
 import { type Control, useWatch } from 'react-hook-form';
 import { KiosksCard } from '@/app/admin/kiosks/kiosks-card';
-import type { RecordScreenProps } from '@/app/admin/record-screen';
+import type { NamedRecordScreenProps } from '@/app/admin/record-screen';
 import { OfficeTerminals } from '@/app/admin/terminals/terminals';
 import { ChipsField, SelectField } from '@/components/form/picked-fields';
 import { TextField } from '@/components/form/typed-fields';
@@ -19,9 +19,9 @@ function WageTierField({ control }: { control: Control<RecordValues<typeof offic
   return tiers && <ChipsField control={control} name="wageTier" label="Minimum wage here" {...tiers} />;
 }
 
-export function OfficeScreen({ route }: RecordScreenProps) {
+export function OfficeScreen({ route }: NamedRecordScreenProps) {
   return (
-    <RecordForm api={officeApi} noun="office" id={route.params?.id} initial={{ radiusM: USUAL_RADIUS_M }}>
+    <RecordForm api={officeApi} noun="office" id={route.params?.id} initial={{ ...route.params, radiusM: USUAL_RADIUS_M }}>
       {(form, office) => (
         <>
           <Card>

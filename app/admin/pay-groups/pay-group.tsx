@@ -1,6 +1,6 @@
 import { type Control, useFormState, useWatch } from 'react-hook-form';
 import { EmployerField } from '@/app/admin/common-fields';
-import type { RecordScreenProps } from '@/app/admin/record-screen';
+import type { NamedRecordScreenProps } from '@/app/admin/record-screen';
 import { ChipsField, DateField, SelectField } from '@/components/form/picked-fields';
 import { NumberField, TextField } from '@/components/form/typed-fields';
 import { RecordForm, type RecordValues } from '@/components/records/record-form';
@@ -81,10 +81,10 @@ function Cutoffs({ control, isNew }: { control: Control<RecordValues<typeof payG
   );
 }
 
-export function PayGroupScreen({ route }: RecordScreenProps) {
+export function PayGroupScreen({ route }: NamedRecordScreenProps) {
   const { holdsForGroup } = useAccess();
   return (
-    <RecordForm api={payGroupApi} noun="pay group" id={route.params?.id} initial={{ frequency: 'semi_monthly' }}>
+    <RecordForm api={payGroupApi} noun="pay group" id={route.params?.id} initial={{ ...route.params, frequency: 'semi_monthly' }}>
       {({ control }, group) => (
         <>
           <Card>

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { PlannedChanges } from '@/app/admin/planned-changes';
-import type { RecordScreenProps } from '@/app/admin/record-screen';
+import type { NamedRecordScreenProps } from '@/app/admin/record-screen';
 import { Labelled } from '@/components/form/labelled';
 import { CheckField, DateField, TimeField } from '@/components/form/picked-fields';
 import { NumberField, TextField } from '@/components/form/typed-fields';
@@ -14,6 +14,7 @@ import { Grid } from '@/components/ui/layout';
 import { shiftApi } from '@/shared/api/shifts';
 import type { Received } from '@/shared/contract/route';
 import { explainShift } from '@/shared/shift-wording';
+import { hoursMeant } from '@/shared/written-hours';
 import { SHIFT_PRESETS } from './shift-presets';
 import { describeShiftTerms } from './shift-terms';
 import { type ShiftForm, useBreakDefaults } from './use-break-defaults';
@@ -136,9 +137,10 @@ function Hours({ form, shift }: { form: ShiftForm; shift: Received<typeof shiftA
   );
 }
 
-export function ShiftScreen({ route }: RecordScreenProps) {
+export function ShiftScreen({ route }: NamedRecordScreenProps) {
+  const { id, name } = route.params ?? {};
   return (
-    <RecordForm api={shiftApi} noun="shift" id={route.params?.id}>
+    <RecordForm api={shiftApi} noun="shift" id={id} initial={name ? { name, ...hoursMeant(name)[0] } : undefined}>
       {(form, shift) => (
         <>
           <PlannedChanges form={form} record={shift} describe={describeShiftTerms} />

@@ -21,6 +21,7 @@ const replacedRow = z.strictObject({
     'earnings',
     'itemEntries',
     'timeTotals',
+    'ownAmounts',
     'roster',
     'remoteWork',
   ]),

@@ -1,17 +1,15 @@
-import type { Findings } from '@/server/rules/imports/findings';
+import type { Reading } from '@/server/rules/imports/asking';
 import type { Change } from '@/server/services/audit';
 import { type Context, today } from '@/server/services/context';
 import { shareToTry } from '@/server/services/trial';
 import { watchPeople } from '@/server/services/undo/record';
-import type { ImportChoices, ImportPreview } from '@/shared/api/imports';
+import type { ImportPreview } from '@/shared/api/imports';
 import type { DateRange } from '@/shared/calendar';
 import type { Progress } from '@/shared/contract/follow-job';
 
-export interface Source {
+export interface Source extends Reading {
   bytes: Buffer;
   fileName?: string;
-  choices: ImportChoices;
-  findings: Findings;
 }
 
 export type Report = (progress: Progress) => Promise<void>;

@@ -120,6 +120,7 @@ export const planLeaveBalances: Importer = async (context, source) => {
     layout,
     counts: { 'Balances changed': changed.length, Unchanged: planned.length - changed.length },
     changes: firstOf(changed, (each) => ({
+      row: each.row,
       subject: subjectOf(each),
       detail: [
         each.name,

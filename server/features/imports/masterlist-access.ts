@@ -1,20 +1,38 @@
 import { accessToNewHire, HIRED_OUT_OF_REACH } from '@/server/features/employees/hire';
 import { filledFieldsOf } from '@/server/features/employees/record-access';
 import type { Findings } from '@/server/rules/imports/findings';
-import { LISTED_FIELDS } from '@/server/rules/imports/masterlist-cells';
 import { MASTERLIST_FIELDS } from '@/server/rules/imports/masterlist-fields';
-import type { MasterlistRow } from '@/server/rules/imports/masterlist-rows';
+import { rowNumberer } from '@/server/rules/imports/masterlist-numbers';
+import type { ListedRow, MasterlistRow } from '@/server/rules/imports/masterlist-rows';
 import { indexByNumber } from '@/server/rules/imports/people-index';
-import type { Refuse } from '@/server/rules/imports/sheet-reader';
+import type { Refuse, Review } from '@/server/rules/imports/sheet-reader';
 import type { Context } from '@/server/services/context';
 import { isOwner } from '@/server/services/reach';
 import { mapInTurns } from '@/server/services/turns';
 import { holds } from '@/shared/access';
+import { codesOf } from '@/shared/collections';
 import { countOf } from '@/shared/format';
 import { mayChange, maySee, seenPartOf } from '@/shared/record-parts';
 import { loadEveryone } from './people';
 import type { MergedEmployee } from './save-masterlist';
 import type { StoredMasterlist } from './stored-masterlist';
+
+/** Gives each row a number: its own, that of the person in reach whom it names, or one that nobody has. */
+export async function withNumbers(
+  context: Context,
+  { rows, ...review }: Review & { rows: ListedRow[] },
+  { people, accessOf }: StoredMasterlist,
+) {
+  const isNumbered = (listed: ListedRow): listed is MasterlistRow => Boolean(listed.values.employeeNo);
+  if (rows.every(isNumbered)) return rows;
+  const { find } = indexByNumber(await loadEveryone(context));
+  const { identify, numberAll } = rowNumberer(
+    rows,
+    { people, isTaken: (number) => Boolean(find(number)), seenOf: ({ id }, values) => seenPartOf(accessOf(id), values) },
+    review,
+  );
+  return numberAll(await mapInTurns(rows, identify));
+}
 
 /**
  * Refuses rows about people out of reach, and takes out the cells that the caller may not see of a person. Those are never
@@ -33,7 +51,8 @@ export async function rowsOpenTo(
   const unread = new Set<string>();
   let shortened = 0;
 
-  const open = await mapInTurns(rows, ({ row, values, alsoHourly }): MasterlistRow | undefined => {
+  const open = await mapInTurns(rows, (listed): MasterlistRow | undefined => {
+    const { row, values } = listed;
     const numbered = byNumber.find(values.employeeNo);
     const addressed = values.email ? byEmail.get(values.email) : undefined;
     if (numbered && !numbered.isInReach)
@@ -41,13 +60,13 @@ export async function rowsOpenTo(
     if (addressed && !addressed.isInReach) return void refuse(row, 'email', 'Another employee has this address.');
     const person = numbered ?? addressed;
     const access = person ? accessOf(person.id) : context.caller.access;
-    const hidden = Object.keys(values).filter((field) => !maySee(access, field));
+    const hidden = Object.keys({ ...values, ...(listed.rates && { rate: true }) }).filter((field) => !maySee(access, field));
     for (const field of hidden) unread.add(field);
     if (hidden.length) shortened += 1;
-    return { row, values: seenPartOf(access, values), alsoHourly: maySee(access, 'rate') ? alsoHourly : undefined };
+    return { ...listed, values: seenPartOf(access, values), rates: maySee(access, 'rate') ? listed.rates : undefined };
   });
 
-  const labels = LISTED_FIELDS.filter((field) => unread.has(field)).map((field) => MASTERLIST_FIELDS[field].label);
+  const labels = codesOf(MASTERLIST_FIELDS).filter((field) => unread.has(field)).map((field) => MASTERLIST_FIELDS[field].label);
   if (shortened)
     findings.leaveOut(
       `Only payroll can set these, which ${countOf(shortened, 'row has', 'rows have')}: ${labels.join(', ')}.`,
@@ -55,7 +74,10 @@ export async function rowsOpenTo(
   return open;
 }
 
-export const fieldsSetBy = ({ before, after, changed }: MergedEmployee) => (before ? changed : filledFieldsOf(after));
+export const fieldsSetBy = ({ before, after, changed, allowances }: MergedEmployee) => [
+  ...(before ? changed : filledFieldsOf(after)),
+  ...(allowances.length ? ['allowances'] : []),
+];
 
 /** Refuses each row that would change what is another role's, or add someone whom the caller could not look after. */
 export function refuseOthersChanges(

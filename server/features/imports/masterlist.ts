@@ -20,15 +20,17 @@ import { formatRate } from '@/shared/api/employees';
 import type { CalendarDate } from '@/shared/calendar';
 import { byId, codesOf, idsOf } from '@/shared/collections';
 import { formatDate } from '@/shared/format';
+import { formatPeso } from '@/shared/money';
+import { planAllowances } from './allowances';
 import { firstOf, type Importer, partToSave } from './importer';
-import { fieldsSetBy, refuseOthersChanges, rowsOpenTo } from './masterlist-access';
+import { fieldsSetBy, refuseOthersChanges, rowsOpenTo, withNumbers } from './masterlist-access';
 import { askAboutPeople } from './masterlist-questions';
 import { readMasterlist } from './read';
 import { hasNewTerminalNo, type MergedEmployee, saveMasterlist } from './save-masterlist';
 import { loadMasterlist, type StoredMasterlist } from './stored-masterlist';
 import { planSupervisors } from './supervisors';
 
-function describe({ before, after, changed }: MergedEmployee, directory: Directory) {
+function describe({ row, before, after, changed, allowances }: MergedEmployee, directory: Directory) {
   const details = before
     ? [
         meansRehire(after, before) && 'Rehired',
@@ -45,7 +47,8 @@ function describe({ before, after, changed }: MergedEmployee, directory: Directo
         ),
         after.reportsTo && `reports to ${after.reportsTo}`,
       ];
-  return { subject: `${nameOf(after)} (${after.employeeNo})`, detail: details.filter(Boolean).join(' · ') };
+  const given = allowances.map(({ name, had, amount }) => `${name}: ${had ? `${formatPeso(had)} → ` : ''}${formatPeso(amount)}`);
+  return { row, subject: `${nameOf(after)} (${after.employeeNo})`, detail: [...details, ...given].filter(Boolean).join(' · ') };
 }
 
 /** A number may pass from one person to another only if the file also gives its holder a new one. */
@@ -122,7 +125,8 @@ export const planMasterlist: Importer = async (context, source) => {
   const sheet = await readMasterlist(source);
   const { layout, refuse } = sheet;
   const stored = await loadMasterlist(context);
-  const rows = await rowsOpenTo(context, sheet, stored, source.findings);
+  const numbered = await withNumbers(context, sheet, stored);
+  const rows = await rowsOpenTo(context, { rows: numbered, refuse }, stored, source.findings);
   const choices = holds(context.caller.access, 'pay')
     ? source.choices
     : { ...source.choices, payGroupId: null, rateKind: null };
@@ -131,17 +135,19 @@ export const planMasterlist: Importer = async (context, source) => {
   for (const { before, after } of merged) if (!before) after.hiringEmployerId = hiringEmployerId;
   refuseRepeats(merged, 'employeeNo', ({ before }) => before?.id, refuse);
   refuseTakenTerminalNumbers(merged, stored, refuse);
-  const saveSupervisors = await planSupervisors(context, sheet, stored.people, merged);
+  const isWhole = merged.length === sheet.recordCount || !source.findings.problems.length;
+  const saveSupervisors = await planSupervisors(context, { ...sheet, rows }, stored.people, merged, isWhole);
+  const allowances = await planAllowances(context, { ...sheet, rows }, merged, choices);
   refuseOthersChanges(context, merged, stored, refuse);
   const date = source.choices.date ?? today(context);
   await dropPlannedChanges(context, merged, date);
   // With no date given, only rates and schedules start today. The other terms start on the first unpaid day.
   refuseTooEarlyChanges(merged, source.choices.date ? codesOf(DATED_FIELDS) : codesOf(RATE_AND_SCHEDULE), date, refuse);
-  const toSave = merged.filter(({ before, changed }) => !before || changed.length);
+  const toSave = merged.filter((each) => !each.before || fieldsSetBy(each).length);
   const added = toSave.filter(({ before }) => !before).length;
   return {
     layout,
-    counts: { 'New people': added, Changed: toSave.length - added, Unchanged: merged.length - toSave.length },
+    counts: { 'New people': added, Changed: toSave.length - added, Unchanged: merged.length - toSave.length, ...(allowances?.newItemCount ? { 'New pay items': allowances.newItemCount } : {}) },
     changes: firstOf(toSave, (each) => describe(each, stored.directory)),
     async save(saving, report) {
       const people = await partToSave(saving, withIds(saving, toSave), ({ id }) => id);
@@ -152,7 +158,7 @@ export const planMasterlist: Importer = async (context, source) => {
       );
       // Supervisors move no pay, and a trial may hold someone without theirs.
       if (!isTrial(saving.db)) await saveSupervisors(saving, people);
-      return changes.map(asRecordChange);
+      return [...changes.map(asRecordChange), ...((await allowances?.save(saving, people)) ?? [])];
     },
   };
 };

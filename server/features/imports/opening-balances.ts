@@ -3,6 +3,7 @@ import { eq } from 'drizzle-orm';
 import { employees } from '@/server/db/schema/employees';
 import { payGroups } from '@/server/db/schema/pay-groups';
 import { loadEmployments } from '@/server/features/employees/history';
+import { loadLaw } from '@/server/features/law/tables';
 import { employeeIdsOf } from '@/server/features/pay-items/employee-ids';
 import { loadOpeningBalances, onlyEmployerIn, saveOpeningBalances } from '@/server/features/pay-items/opening-balances';
 import { OPENING_OUT_OF_REACH, openingsOutside } from '@/server/features/pay-items/opening-reach';
@@ -13,7 +14,7 @@ import { markPayChanged } from '@/server/services/fact-changes';
 import { reachOf } from '@/server/services/reach';
 import { mapInTurns } from '@/server/services/turns';
 import type { OpeningBalance } from '@/shared/api/opening-balances';
-import { yearOf } from '@/shared/calendar';
+import { inForceOn, yearOf } from '@/shared/calendar';
 import { formatDate } from '@/shared/format';
 import { formatPeso } from '@/shared/money';
 import { grossOf, taxableOf } from '@/shared/tax-items';
@@ -40,7 +41,9 @@ async function askYear(context: Context, { employeeId }: { employeeId: string },
 }
 
 export const planBalances: Importer = async (context, source) => {
-  const { rows, layout, refuse, ask, subjectOf } = await readPeopleSheet(context, source, BALANCE_FIELDS);
+  const sheet = await readPeopleSheet(context, source, BALANCE_FIELDS);
+  const { rows, layout, refuse, ask, subjectOf } = sheet;
+  const { benefits } = await loadLaw(context.db);
   const keyOf = ({ employeeId, employerId, year }: { employeeId: string; employerId: string; year: number }) =>
     `${employeeId} ${employerId} ${year}`;
   const employed = await loadEmployments(context.db, employeeIdsOf(rows));
@@ -69,8 +72,9 @@ export const planBalances: Importer = async (context, source) => {
   const merged = await mapInTurns(dated, (row) => {
     if (outside.has(row)) return void refuse(row.row, 'employeeNo', OPENING_OUT_OF_REACH);
     const before = stored.get(keyOf(row));
-    const after = mergeBalance(row, before ?? row, refuse);
-    return after && { subject: subjectOf(row), employeeId: row.employeeId, employerId: row.employerId, before, after };
+    const { exclusion } = inForceOn(benefits, `${row.year}-12-31`) ?? benefits[0]!;
+    const after = mergeBalance(row, before ?? row, exclusion, sheet);
+    return after && { row: row.row, subject: subjectOf(row), employeeId: row.employeeId, employerId: row.employerId, before, after };
   });
   const changed = merged.filter(({ before, after }) => !isDeepStrictEqual(before, after));
   const replaced = changed.filter(({ before }) => before);
@@ -81,7 +85,8 @@ export const planBalances: Importer = async (context, source) => {
       Changed: replaced.length,
       Unchanged: merged.length - changed.length,
     },
-    changes: firstOf(changed, ({ subject, after: { year, items, tax } }) => ({
+    changes: firstOf(changed, ({ row, subject, after: { year, items, tax } }) => ({
+      row,
       subject,
       detail: `${year} · gross ${formatPeso(grossOf(items))} · taxable ${formatPeso(taxableOf(items))} · tax ${formatPeso(tax)}`,
     })),

@@ -5,11 +5,10 @@ import { employeeName, employees } from '@/server/db/schema/employees';
 import { payslipDetails, payslips } from '@/server/db/schema/payslips';
 import { handle } from '@/server/http/handler';
 import { squashed } from '@/server/rules/imports/cells';
-import { Findings } from '@/server/rules/imports/findings';
 import { numberKey } from '@/server/rules/imports/masterlist-rows';
-import { indexByNumber } from '@/server/rules/imports/people-index';
-import { type ComparedPayslip, compareRegister, REGISTER_FIELDS } from '@/server/rules/imports/register';
-import { refuseRepeats } from '@/server/rules/imports/sheet-reader';
+import { addedUp, type ComparedPayslip, compareRegister } from '@/server/rules/imports/register';
+import type { RegisterRow } from '@/server/rules/imports/register-rows';
+import type { Review } from '@/server/rules/imports/sheet-reader';
 import type { Context } from '@/server/services/context';
 import { refuseRunOutOfReach } from '@/server/services/reach';
 import { spreadsheetDownload } from '@/server/services/spreadsheets/write';
@@ -19,10 +18,10 @@ import { batchesOf, codesOf, groupBy, idsOf } from '@/shared/collections';
 import { conflict } from '@/shared/contract/api-error';
 import { countOf } from '@/shared/format';
 import { formatPeso, sumOf } from '@/shared/money';
-import { contentsOf, findOwnFile } from './files';
+import { findOwnFile, sourceOf } from './files';
 import { firstOf, type Importer, type Source } from './importer';
-import { loadEveryone, rowChecker } from './people';
-import { readSheet } from './read';
+import { loadEveryone, rowOwnerFinder } from './people';
+import { readRegister } from './read';
 
 async function loadPayslips(db: Db, payPeriodId: string) {
   const { id, gross, net } = payslips;
@@ -40,19 +39,29 @@ async function loadPayslips(db: Db, payPeriodId: string) {
   return loaded;
 }
 
+function oneRowEach(rows: RegisterRow[], { ask }: Review) {
+  const byPerson = groupBy(rows, ({ row, values: { employeeNo } }) => (employeeNo ? numberKey(employeeNo) : row));
+  return [...byPerson.values()].map((own) =>
+    own.reduce((sum, next) => {
+      const message = `Row ${sum.row} is for the same person, ${sum.values.employeeName ?? sum.values.employeeNo}.`;
+      const answer = ask({ topic: 'repeat', row: next.row, message, options: { add: 'Add them up', skip: 'Leave it out' } });
+      return answer === 'add' ? addedUp(sum, next) : sum;
+    }),
+  );
+}
+
 async function compare(context: Context, source: Source) {
   const { payPeriodId } = source.choices;
   if (payPeriodId) await refuseRunOutOfReach(context, payPeriodId);
-  const sheet = await readSheet(source, REGISTER_FIELDS);
-  const { has, layout, refuse } = sheet;
-  const everyone = await loadEveryone(context);
-  const { find } = indexByNumber(everyone);
-  const isAbout = rowChecker(everyone, sheet);
-  const rows = await mapInTurns(sheet.rows, (row) => {
-    const holder = find(row.values.employeeNo);
-    return !holder?.isInReach || isAbout(row, holder) ? row : undefined;
+  const sheet = await readRegister(source);
+  const { has, layout } = sheet;
+  const ownerOf = rowOwnerFinder(await loadEveryone(context), sheet, { mayBeStrangers: true });
+  const owned = await mapInTurns(sheet.rows, (row) => {
+    const owner = ownerOf(row);
+    if (owner === undefined) return undefined;
+    return owner ? { ...row, values: { ...row.values, employeeNo: owner.employeeNo } } : row;
   });
-  refuseRepeats(rows, 'employeeNo', ({ values }) => numberKey(values.employeeNo), refuse);
+  const rows = oneRowEach(owned, sheet);
   const computed = payPeriodId ? await loadPayslips(context.db, payPeriodId) : [];
   if (!computed.length)
     source.findings.refuse(
@@ -92,10 +101,10 @@ export const planParallelRun: Importer = async (context, source) => {
 };
 
 async function comparedPeople(context: Context, { id, choices }: { id: string; choices: ImportChoices }) {
-  await findOwnFile(context, id);
-  const findings = new Findings();
-  const { people } = await compare(context, { bytes: await contentsOf(context.db, id), choices, findings });
-  if (findings.problems[0]) throw conflict('has_problems', findings.problems[0].message);
+  const source = await sourceOf(context, await findOwnFile(context, id), choices);
+  const { people } = await compare(context, source);
+  const [problem] = source.findings.problems;
+  if (problem) throw conflict('has_problems', problem.message);
   return people;
 }
 

@@ -96,7 +96,7 @@ async function planItems<Fields extends Item, Stored extends Fields>(
   );
   for (const [index, obstacle] of obstacles.entries())
     if (obstacle) refuse(added[index]!.row, 'employeeNo', `This would never reach a payslip. ${OBSTACLES[obstacle]}`);
-  const items = [...corrected, ...added.map(({ fields }) => ({ before: undefined, after: fields, detail: undefined }))];
+  const items = [...corrected, ...added.map(({ row, fields }) => ({ row, before: undefined, after: fields, detail: undefined }))];
   return {
     layout,
     counts: {
@@ -104,7 +104,8 @@ async function planItems<Fields extends Item, Stored extends Fields>(
       ...(corrected.length ? { Corrected: corrected.length } : {}),
       'Already in Tapat': sorted.unchanged,
     },
-    changes: firstOf(items, ({ before, after, detail }) => ({
+    changes: firstOf(items, ({ row, before, after, detail }) => ({
+      row,
       subject: subjectOf(after),
       detail: before ? `${before.name}, corrected · ${detail}` : kind.describe(after),
     })),
@@ -131,8 +132,8 @@ export const planLoans: Importer = async (context, source) => {
   const listed = await mapInTurns(sheet.rows, ({ row, values, employeeId }) => {
     const described = readLoanKind(values.name ?? '');
     const stated = described instanceof Unreadable ? values : { kind: described, ...values };
-    const { kind = 'loan' } = stated;
-    const loan = checkRow(deductionFields, { name: DEDUCTION_KINDS[kind], ...stated, employeeId }, row, sheet.refuse);
+    const { kind = sheet.fills.kind ?? 'loan' } = stated;
+    const loan = checkRow(deductionFields, { name: DEDUCTION_KINDS[kind], kind, ...stated, employeeId }, row, sheet.refuse);
     if (loan && termsOf(loan).takenOn !== loan.takenOn)
       sheet.leaveOut(row, 'Only this row’s cutoff: a company loan is taken on every one.');
     return loan && { row, employeeId, fields: termsOf(loan), stated: Object.keys(stated) };

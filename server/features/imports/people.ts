@@ -4,6 +4,7 @@ import { listedColumns } from '@/server/features/schedules/people';
 import { nameChecker, writtenName } from '@/server/rules/imports/name-check';
 import type { PERSON_FIELDS } from '@/server/rules/imports/pay-item-fields';
 import { indexByNumber } from '@/server/rules/imports/people-index';
+import { personFinder } from '@/server/rules/imports/person-finder';
 import type { Review, SheetRow } from '@/server/rules/imports/sheet-reader';
 import type { Context } from '@/server/services/context';
 import { inReach, reachOf } from '@/server/services/reach';
@@ -23,21 +24,38 @@ export function loadEveryone(context: Context) {
 export type Person = Awaited<ReturnType<typeof loadEveryone>>[number];
 type PersonRow = SheetRow<typeof PERSON_FIELDS>;
 
-/** Gives the test of whether a row is about the holder of its number. It tells HR where it is not, or may not be. */
-export function rowChecker(people: Person[], { refuse, ask }: Review) {
-  const checkName = nameChecker(people.filter(({ isInReach }) => isInReach));
-  return ({ row, values: { employeeName, firstName, lastName } }: PersonRow, holder: Person) => {
-    // Beside a column for one part, “Name” holds the other.
-    const name = writtenName(
-      lastName ? { lastName, firstName: firstName ?? employeeName } : { firstName, lastName: employeeName },
-    );
-    if (!name) return true;
+function nameIn({ employeeName, firstName, lastName }: PersonRow['values']) {
+  // Beside a column for one part, “Name” holds the other.
+  const parts = lastName ? { lastName, firstName: firstName ?? employeeName } : { firstName, lastName: employeeName };
+  return { name: writtenName(parts), field: lastName ? 'lastName' : employeeName ? 'employeeName' : 'firstName' };
+}
+
+/**
+ * Gives the search for whom a row is about: the holder of its number if the name fits them, or else the bearer of its name.
+ * It gives null for someone unknown, and undefined where it has told HR of a doubt.
+ */
+export function rowOwnerFinder(everyone: Person[], review: Review, { mayBeStrangers = false } = {}) {
+  const reached = everyone.filter(({ isInReach }) => isInReach);
+  const { find } = indexByNumber(everyone);
+  const checkName = nameChecker(reached);
+  let byName: ReturnType<typeof personFinder<Person>> | undefined;
+
+  return ({ row, values }: PersonRow) => {
+    const { name, field } = nameIn(values);
+    const holder = values.employeeNo ? find(values.employeeNo) : undefined;
+    // Another system's list may have numbers of its own.
+    if (name && (!values.employeeNo || (mayBeStrangers && !holder?.isInReach))) {
+      byName ??= personFinder(reached, review, { mayBeStrangers });
+      return byName(name, { row, column: 'Name' });
+    }
+    if (!holder?.isInReach) return null;
+    if (!name) return holder;
     const { verdict, mismatch } = checkName(name, holder);
-    const column = lastName ? 'lastName' : employeeName ? 'employeeName' : 'firstName';
-    if (verdict === 'another') refuse(row, column, `${mismatch} Correct the number or the name.`);
-    if (verdict !== 'doubtful') return verdict === 'theirs';
+    if (verdict === 'theirs') return holder;
+    if (verdict === 'another') return void review.refuse(row, field, `${mismatch} Correct the number or the name.`);
     const options = { keep: 'Yes, it is them', skip: 'No, leave it out' };
-    return ask({ topic: 'person', row, message: `${mismatch} Is it the same person?`, options }) === 'keep';
+    const answer = review.ask({ topic: 'person', row, message: `${mismatch} Is it the same person?`, options });
+    return answer === 'keep' ? holder : undefined;
   };
 }
 
@@ -46,9 +64,8 @@ export async function readPeopleSheet<F extends typeof PERSON_FIELDS>(context: C
   const sheet = await readSheet(source, fields);
   const { refuse } = sheet;
   const people = await loadEveryone(context);
-  const { find } = indexByNumber(people);
   const known = byId(people);
-  const isAbout = rowChecker(people, sheet);
+  const ownerOf = rowOwnerFinder(people, sheet);
   const unknown =
     reachOf(context) === 'everyone'
       ? 'Nobody has this number. Import the masterlist first.'
@@ -57,10 +74,9 @@ export async function readPeopleSheet<F extends typeof PERSON_FIELDS>(context: C
     ...sheet,
     subjectOf: ({ employeeId }: { employeeId: string }) => known.get(employeeId)!.name,
     rows: await mapInTurns(sheet.rows, ({ row, values }) => {
-      const named = { row, values } as PersonRow;
-      const person = find(named.values.employeeNo);
-      if (!person?.isInReach) return void refuse(row, 'employeeNo', unknown);
-      if (!isAbout(named, person)) return undefined;
+      const person = ownerOf({ row, values } as PersonRow);
+      if (person === null) refuse(row, 'employeeNo', unknown);
+      if (!person) return undefined;
       if (!person.payGroupId) return void refuse(row, 'employeeNo', `Put ${person.name} in a pay group first.`);
       return { row, values, employeeId: person.id };
     }),

@@ -1,7 +1,6 @@
 import { and, eq } from 'drizzle-orm';
 import { importFiles, importParts } from '@/server/db/schema/imports';
 import { handle, handleInSteps } from '@/server/http/handler';
-import { Findings } from '@/server/rules/imports/findings';
 import { writeAuditEntries } from '@/server/services/audit';
 import { atomically, type Context } from '@/server/services/context';
 import { defineJob, enqueue } from '@/server/services/jobs/queue';
@@ -14,7 +13,7 @@ import { undoably } from '@/server/services/undo/record';
 import { IMPORT_KINDS, importApi, type ImportChoices, IMPORTED_WITH, type ImportKind } from '@/shared/api/imports';
 import { conflict } from '@/shared/contract/api-error';
 import { countOf } from '@/shared/format';
-import { contentsOf, findFile, findOwnFile, storeFile } from './files';
+import { findFile, openFile, sourceOf, type StoredFile, storeFile, takeOverMends } from './files';
 import { firstOf, type Importer, type Plan } from './importer';
 import { planLeaveBalances } from './leave-balances';
 import { planMasterlist } from './masterlist';
@@ -40,21 +39,14 @@ const IMPORTERS: Record<ImportKind, Importer> = {
 
 const firstFew = <Item>(items: Item[]) => firstOf(items, (item) => item);
 
-async function planImport(
-  context: Context,
-  { id, kind, name }: { id: string; kind: ImportKind; name: string },
-  choices: ImportChoices,
-) {
-  const findings = new Findings();
-  const plan = await IMPORTERS[kind](context, {
-    bytes: await contentsOf(context.db, id),
-    fileName: name,
-    choices,
-    findings,
-  });
+async function planImport(context: Context, file: StoredFile, choices: ImportChoices) {
+  const source = await sourceOf(context, file, choices);
+  const plan = await IMPORTERS[file.kind](context, source);
+  const { findings } = source;
   return {
     ...plan,
     ...findings.inOrder(),
+    findings,
     counts: Object.entries(plan.counts).map(([label, count]) => ({ label, count })),
   };
 }
@@ -69,9 +61,12 @@ async function planToSave(...reading: Parameters<typeof planImport>) {
   );
 }
 
-export const importJob = defineJob<{ id: string; kind: ImportKind; choices: ImportChoices; actorId: string }>({
+/** With the corrections as they were when HR pressed Import. */
+type ImportOrder = Pick<StoredFile, 'id' | 'kind' | 'mends'> & { choices: ImportChoices; actorId: string };
+
+export const importJob = defineJob<ImportOrder>({
   kind: 'import',
-  run: (outer, { id, kind, choices, actorId }, report) =>
+  run: (outer, { id, kind, mends, choices, actorId }, report) =>
     atomically(outer, async (context) => {
       const { db } = context;
       // Imports of one kind take turns, so that two uploads of a file can't both find its rows new.
@@ -83,7 +78,7 @@ export const importJob = defineJob<{ id: string; kind: ImportKind; choices: Impo
         .for('update');
       const file = await findFile(context, id);
       if (file.saved) return file.saved;
-      const { counts, save } = await planToSave(context, file, choices);
+      const { counts, save } = await planToSave(context, { ...file, mends }, choices);
       const change = { id, kind: `${kind as Exclude<ImportKind, 'register'>}_import`, subject: file.name } as const;
       const saved = await undoably({ ...context, actor: { employeeId: actorId } }, change, () =>
         recordingPayChanges(context, () => save(context, report)),
@@ -99,17 +94,10 @@ export const importJob = defineJob<{ id: string; kind: ImportKind; choices: Impo
         [...changes, summary].map((change) => ({ ...change, actorId, action })),
       );
       await db.delete(importParts).where(eq(importParts.fileId, id));
-      await db.update(importFiles).set({ saved: counts }).where(eq(importFiles.id, id));
+      await db.update(importFiles).set({ saved: counts, mends: null }).where(eq(importFiles.id, id));
       return counts;
     }),
 });
-
-/** From here on, the request goes by the permission of the file's kind. */
-async function openFile(context: Context, id: string) {
-  const file = await findOwnFile(context, id);
-  narrowTo(context, IMPORTED_WITH[file.kind]);
-  return file;
-}
 
 export const pipelineHandlers = [
   handle(importApi.upload, async (context) => {
@@ -117,8 +105,10 @@ export const pipelineHandlers = [
     narrowTo(context, IMPORTED_WITH[input.kind]);
     if (!file.bytes.length) throw unreadable('This file is empty.');
     await (input.kind === 'punches' ? refuseUnusablePunchFile : refuseUnusableSpreadsheet)(file.bytes);
-    audit({ subject: input.fileName });
-    return { id: await storeFile(context, input.kind, input.fileName, file.bytes) };
+    audit({ subject: input.fileName, after: { kind: input.kind, fileName: input.fileName } });
+    const id = await storeFile(context, input.kind, input.fileName, file.bytes);
+    if (input.replaces) await takeOverMends(context, id, input.replaces);
+    return { id };
   }),
 
   handle(importApi.preview, async (context) => {
@@ -129,6 +119,7 @@ export const pipelineHandlers = [
       loggedNames = [],
       ...plan
     } = await planImport(context, file, context.input.choices);
+    const problems = firstFew(plan.problems);
     return {
       ...plan,
       id: file.id,
@@ -136,7 +127,9 @@ export const pipelineHandlers = [
       layout,
       unmatched,
       loggedNames,
-      problems: firstFew(plan.problems),
+      problems,
+      matches: firstFew(plan.matches),
+      rows: plan.findings.fileRows([...problems.rows, ...plan.changes.rows].flatMap(({ row }) => row ?? [])),
       leftOut: firstFew(plan.leftOut),
       decisions: firstFew(plan.decisions),
     };
@@ -147,14 +140,14 @@ export const pipelineHandlers = [
     let plan: Pick<Plan, 'save'> | undefined;
     return commit(async (context) => {
       const file = await openFile(context, context.input.id);
-      const { kind, name, saved } = file;
+      const { kind, name, saved, mends } = file;
       if (!saved)
         await rehearse(context.db, async () => {
           plan ??= await planToSave(context, file, context.input.choices);
           await plan.save(context, async () => {});
         });
       context.audit({ subject: name, after: { kind } });
-      return enqueue(context, importJob, { ...context.input, kind, actorId: context.actor.employeeId });
+      return enqueue(context, importJob, { ...context.input, kind, mends, actorId: context.actor.employeeId });
     });
   }),
 

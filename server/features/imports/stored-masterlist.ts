@@ -8,11 +8,14 @@ import { payGroups } from '@/server/db/schema/pay-groups';
 import { deletionRequests } from '@/server/db/schema/privacy';
 import { shifts } from '@/server/db/schema/shifts';
 import { byEmployee, withTermsOn } from '@/server/features/employees/terms';
+import { reachesOffice } from '@/server/features/offices/reach';
 import { BY_NAME, idsByName } from '@/server/features/schedules/people';
 import type { Directory } from '@/server/rules/imports/masterlist-cells';
 import { withNumber } from '@/server/rules/imports/name-check';
 import { type Context, today } from '@/server/services/context';
 import { accessAmong, inReach } from '@/server/services/reach';
+import { hasPayGroup, reachIn } from '@/shared/access';
+import { inForceOn } from '@/shared/calendar';
 import { batchesOf, byId } from '@/shared/collections';
 import { dateAt } from '@/shared/company-time';
 
@@ -37,16 +40,23 @@ async function loadSupervisorCells(db: Db) {
   return new Map<string | null, string>(supervisors.map((each) => [each.id, withNumber(each)]));
 }
 
+async function loadDirectory(context: Context): Promise<Directory> {
+  const { db, caller } = context;
+  const named = (table: typeof offices | typeof payGroups) =>
+    db.select({ id: table.id, name: table.name, archived: table.archived }).from(table);
+  const payReach = reachIn(caller.access, 'pay');
+  const allShifts = await db.select().from(shifts);
+  return {
+    officeIds: byId((await named(offices)).map((each) => ({ ...each, isHidden: !reachesOffice(context, each.id) }))),
+    shiftId: byId(allShifts.map((each) => ({ ...each, hours: inForceOn(each.terms, today(context)) }))),
+    payGroupId: byId((await named(payGroups)).map((each) => ({ ...each, isHidden: !hasPayGroup(payReach, each.id) }))),
+  };
+}
+
 /** Everyone in the caller's reach as they stand today, by name. A person's terminal number is the one at their home office. */
 export async function loadMasterlist(context: Context) {
   const { db } = context;
-  const named = (table: typeof offices | typeof shifts | typeof payGroups) =>
-    db.select({ id: table.id, name: table.name, archived: table.archived }).from(table).then(byId);
-  const directory: Directory = {
-    officeIds: await named(offices),
-    shiftId: await named(shifts),
-    payGroupId: await named(payGroups),
-  };
+  const directory = await loadDirectory(context);
   const numbers = await db.select().from(terminalNumbers).orderBy(terminalNumbers.terminalNo);
   const numbersOf = byEmployee(numbers);
   const erasures = await loadErasures(db);

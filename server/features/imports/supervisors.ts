@@ -29,13 +29,14 @@ export async function planSupervisors(
   sheet: Review & { rows: MasterlistRow[] },
   stored: StoredEmployee[],
   merged: MergedEmployee[],
+  isWhole: boolean,
 ) {
   const byRow = new Map(merged.map((each) => [each.row, each]));
   const cells = sheet.rows.flatMap(({ row, values: { reportsTo: cell } }) => {
     const person = byRow.get(row);
     return person && cell && cell !== person.before?.reportsTo ? { row, cell, id: keyOf(person) } : [];
   });
-  const links = cells.length ? linkSupervisors(cells, await loadColleagues(context, stored, merged), sheet) : [];
+  const links = cells.length ? linkSupervisors(cells, await loadColleagues(context, stored, merged), sheet, isWhole) : [];
   for (const { row, supervisor } of links) {
     const person = byRow.get(row)!;
     person.after = { ...person.after, reportsTo: supervisor && withNumber(supervisor) };

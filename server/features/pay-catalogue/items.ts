@@ -1,4 +1,5 @@
 import { eq, inArray } from 'drizzle-orm';
+import type { Db } from '@/server/db/connection';
 import { matching } from '@/server/db/paging';
 import { itemEntries, payItems, type StoredPayItem } from '@/server/db/schema/pay-catalogue';
 import { paidSpans } from '@/server/db/schema/pay-positions';
@@ -20,6 +21,11 @@ function refuseOthersItem(context: Context, item: StoredPayItem) {
     throw forbidden(
       `${item.name} can reach pay groups that you don’t look after. You can give your people their own amounts.`,
     );
+}
+
+export async function isOnPostedPayslips(db: Db, id: string) {
+  const [paid] = await db.select({ id: paidSpans.employeeId }).from(paidSpans).where(matching(id, [paidSpans.span])).limit(1);
+  return paid !== undefined;
 }
 
 export const itemHandlers = recordHandlers(payItemApi, {
@@ -55,12 +61,7 @@ export const itemHandlers = recordHandlers(payItemApi, {
   async beforeRemove(context, item) {
     const { db } = context;
     refuseOthersItem(context, item);
-    const [paid] = await db
-      .select({ id: paidSpans.employeeId })
-      .from(paidSpans)
-      .where(matching(item.id, [paidSpans.span]))
-      .limit(1);
-    if (paid) throw conflict('in_use', `${item.name} is on posted payslips.`);
+    if (await isOnPostedPayslips(db, item.id)) throw conflict('in_use', `${item.name} is on posted payslips.`);
     if (await db.$count(itemEntries, eq(itemEntries.payItemId, item.id)))
       throw conflict('in_use', `Quantities or amounts have been entered for ${item.name}.`);
     await followItemChange(context, { before: item });

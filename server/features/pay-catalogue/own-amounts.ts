@@ -17,7 +17,7 @@ import { handle, type RequestContext } from '@/server/http/handler';
 import { entriesOf, termOn } from '@/server/rules/employee-terms';
 import { employmentOn } from '@/server/rules/employment';
 import { givenOn, type HeldItem, isWithinItsGroups } from '@/server/rules/pay/items/given';
-import { today } from '@/server/services/context';
+import { type Context, today } from '@/server/services/context';
 import { notePayChanges } from '@/server/services/pay-changes/record';
 import { accessAmong, reachOf } from '@/server/services/reach';
 import { meansToCut } from '@/server/services/trial';
@@ -53,6 +53,15 @@ function refuseUnfitAmount(item: HeldItem, person: History & { id: string }, { f
     throw noEffect('from', `On that day they are in a pay group that ${item.name} doesn’t reach.`);
 }
 
+export const INTO_OTHER_GROUP =
+  'This reaches into their time in a pay group that you don’t look after. Choose a later day.';
+
+export function reachesOtherGroup(context: Context, { terms }: History, from: CalendarDate) {
+  const movesSince = entriesOf(terms, 'payGroupId').filter((move) => move.from > from && move.from <= today(context));
+  const groups = [termOn(terms, 'payGroupId', from), ...movesSince.map(({ value }) => value)];
+  return groups.some((group) => group && !hasPayGroup(reachOf(context, 'pay'), group));
+}
+
 /** Takes out a person's own amount from a date, and puts in another unless `amount` is left out. */
 async function editOwnAmount(
   context: RequestContext,
@@ -66,12 +75,7 @@ async function editOwnAmount(
   const employee = await findEmployee(db, employeeId);
   const history = await findHistory(db, employeeId);
   const item = (await loadHeldItems(db, [stored], [employeeId]))(employeeId)[0]!;
-  const movesSince = entriesOf(history.terms, 'payGroupId').filter(
-    (move) => move.from > from && move.from <= today(context),
-  );
-  const groups = [termOn(history.terms, 'payGroupId', from), ...movesSince.map(({ value }) => value)];
-  if (groups.some((group) => group && !hasPayGroup(reachOf(context), group)))
-    throw forbidden('This reaches into their time in a pay group that you don’t look after. Choose a later day.');
+  if (reachesOtherGroup(context, history, from)) throw forbidden(INTO_OTHER_GROUP);
 
   const key = { employeeId, payItemId: id, from };
   const replaced = item.ownAmounts.find((own) => own.from === from);

@@ -11,7 +11,7 @@ import { raiseByWageOrder } from '@/server/rules/pay/wage-raises';
 import { type Context, today } from '@/server/services/context';
 import { reachedAmong, reachOf } from '@/server/services/reach';
 import { hasPayGroup, SEES_PAY } from '@/shared/access';
-import { type ItemAudience, NO_AUDIENCE } from '@/shared/api/pay-items';
+import { hasAudience, type ItemAudience, NO_AUDIENCE } from '@/shared/api/pay-items';
 import { addDays, type CalendarDate, inForceOn, laterOf } from '@/shared/calendar';
 import { byId, idsOf } from '@/shared/collections';
 import { countOf } from '@/shared/format';
@@ -82,6 +82,7 @@ export async function presentItems(context: Context, items: StoredPayItem[]) {
       const earlier = history.filter((terms) => seesAll && terms.from < from);
       const changeable = isConfinedTo(reachOf(context, 'pay'), item);
       const paying = await groupsPaying(db, item, date, groups);
+      const byOwnAmounts = seesAll && !hasAudience(inForceOn(item.terms, date)!);
       const { id, version, archived, name, startDate, accountCode } = item;
       return {
         ...{ id, version, archived, name, startDate, accountCode },
@@ -91,7 +92,8 @@ export async function presentItems(context: Context, items: StoredPayItem[]) {
         since: laterOf(from, startDate),
         unpaidFrom: laterOf(from, firstDayAfter(paying, groups, item)),
         paidByGroupIds: idsOf(paying).filter((each) => hasPayGroup(reachOf(context, SEES_PAY), each)),
-        givenTo: wordAudience(shown, nameOf),
+        byOwnAmounts,
+        givenTo: byOwnAmounts ? ['Those with their own amount'] : wordAudience(shown, nameOf),
         wageOrderRaise: changeable ? await wageOrderRaiseOf(db, item, date) : null,
       };
     }),

@@ -42,6 +42,7 @@ const REFERENCES: Record<string, string> = {
   leaveTypeId: 'leave type',
   employerId: 'employer',
   supervisorId: 'supervisor',
+  payItemId: 'pay item',
 };
 
 /** A row can't be put back once what it named is gone. */

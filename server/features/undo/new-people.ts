@@ -21,6 +21,7 @@ const GOES_WITH_THEM = [
   'employee_offices',
   'opening_balances',
   'terminal_numbers',
+  'own_amounts',
   'import_matches',
   'sessions',
   'devices',

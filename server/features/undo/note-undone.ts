@@ -17,6 +17,7 @@ const SUBJECT_OF: Partial<Record<TableName, Subject>> = {
   deductions: 'deduction',
   earnings: 'earning',
   itemEntries: 'item_entry',
+  ownAmounts: 'own_amount',
   roster: 'roster',
 };
 

@@ -12,6 +12,7 @@ import { TABLES_OF, TRACKED } from '@/server/services/undo/tables';
 import type { CalendarDate } from '@/shared/calendar';
 import { groupBy } from '@/shared/collections';
 import { dateAt } from '@/shared/company-time';
+import { removeEmptyItems } from './allowances';
 import { followRestoredRecords } from './employee-records';
 import { removeFromDrafts } from './employments';
 import { reopenLatePunches } from './late-punches';
@@ -78,6 +79,7 @@ export async function restore(context: Context, record: UndoRecord, parts: Part[
   const staying = parts.filter(({ isNew }) => !isNew);
   await putRowsBack(db, record, staying);
   noteUndone(db, staying);
+  await removeEmptyItems(db, parts);
   await followRestoredRecords(context, record, parts);
   await followRestoredLoans(db, parts);
   await followRestoredLeave(context, parts);

@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import type { z } from 'zod';
 import { type Centavos, parsePeso, pesos } from '@/shared/money';
 
@@ -14,6 +15,15 @@ export interface Sheet {
 /** Why a cell can't be read. */
 export class Unreadable {
   constructor(readonly message: string) {}
+}
+/** The cell is none of the few values that its column can have. HR can say which of these it means. */
+export class Unlisted extends Unreadable {
+  constructor(
+    message: string,
+    readonly labels: Record<string, string>,
+  ) {
+    super(message);
+  }
 }
 export type Read<Value> = Value | Unreadable;
 
@@ -39,6 +49,13 @@ export function tidyCell(cell: unknown): Cell {
 export const textOf = (cell: Cell | undefined) =>
   cell instanceof Date ? cell.toISOString().slice(0, 10) : String(cell ?? '');
 
+export const isFilled = (cell: Cell | undefined): cell is Filled => cell !== null && cell !== undefined;
+
+/** A number or a date, however it is stored. */
+export const isFigure = (cell: Filled) => typeof cell !== 'string' || (/\d/.test(cell) && !/\p{L}/u.test(cell));
+
+export const digestOf = (text: string) => hash('sha256', text, 'base64url').slice(0, 16);
+
 /** Only the letters and digits, in lower case and without accents, for comparing what people type. */
 export const squashed = (cell: Cell | undefined) =>
   textOf(cell)
@@ -63,8 +80,12 @@ export function readIdentifier(cell: Filled): Read<string> {
   return text.replace(/^(\d+)\.00?$/, '$1').replace(/^\d{1,3}(,\d{3})+$/, (grouped) => grouped.replaceAll(',', ''));
 }
 
+/** As Excel shows it. In binary, 18,624.975 is a hair less, and would round down. */
+const roundedPesos = (amount: number) =>
+  Math.sign(amount) * Math.round(Number(Math.abs(amount * 100).toPrecision(15))) || 0;
+
 export function readAmount(cell: Filled): Read<Centavos> {
-  if (typeof cell === 'number') return pesos(cell);
+  if (typeof cell === 'number') return roundedPesos(cell);
   const text = textOf(cell)
     // Excel's plain CSV has no peso sign, and writes a question mark for it.
     .replace(/php|pesos?|[₱ ]|(?<=^[-(]?)[p?]/gi, '')
@@ -76,7 +97,7 @@ export function readAmount(cell: Filled): Read<Centavos> {
       (_, whole: string, cents: string) => `${whole.replaceAll('.', '')}.${cents}`,
     );
   // A formula's result. Exactly three decimals could as well be thousands.
-  if (/^-?\d+\.\d{4,}$/.test(text)) return pesos(Number(text));
+  if (/^-?\d+\.\d{4,}$/.test(text)) return roundedPesos(Number(text));
   const [, decimals, power] = /^-?\d\.(\d+)e\+?(\d\d?)$/i.exec(text) ?? [];
   if (decimals)
     return decimals.length >= Math.max(3, Number(power))
@@ -102,8 +123,9 @@ export function optionReader<Code extends string>(
     const option = options.find(({ code, names }) => names.includes(word) || otherWords[code]?.test(word));
     return (
       option?.code ??
-      new Unreadable(
+      new Unlisted(
         `Write one of: ${Object.values(labels).join(', ')}. If the column means something else, change its match.`,
+        labels,
       )
     );
   };

@@ -23,6 +23,8 @@ const LAST_SHORT_YEAR_AFTER_2000 = 44;
 const TIME_OF_DAY = /[ t,]+\d\d?:\d\d(:\d\d(\.\d+)?)? ?([ap]m)? ?(z|[+-]\d\d:?\d\d)?$/;
 const FILLER = /\b(mon|tue|wed|thu|fri|sat|sun)[a-z]*|\bof\b|(?<=\d)(st|nd|rd|th)\b/g;
 const LONGEST_DATE = 60;
+/** Where one order is this many times commoner in a column, the others are slips, and HR is asked once for the rest. */
+const PREVAILS_BY = 4;
 
 function dateOf(year = '', month: string | number = '', day = ''): CalendarDate | undefined {
   const century = year.length !== 2 ? '' : Number(year) > LAST_SHORT_YEAR_AFTER_2000 ? '19' : '20';
@@ -75,9 +77,13 @@ export function dateColumn(cells: Filled[], answer: DateOrder | undefined) {
     [...new Set(cells.map(asTyped))].map((written) => [written, { written, ...readings(written) }]),
   );
   const all = [...known.values()];
-  const dayFirst = all.find(({ dmy, mdy }) => dmy && !mdy);
-  const monthFirst = all.find(({ dmy, mdy }) => mdy && !dmy);
-  const proven = swapped ? undefined : dayFirst ? 'dmy' : monthFirst && 'mdy';
+  const onlyDayFirst = all.filter(({ dmy, mdy }) => dmy && !mdy);
+  const onlyMonthFirst = all.filter(({ dmy, mdy }) => mdy && !dmy);
+  const [dayFirst] = onlyDayFirst;
+  const [monthFirst] = onlyMonthFirst;
+  const counts = [onlyDayFirst.length, onlyMonthFirst.length];
+  const hasSlips = dayFirst && monthFirst && Math.max(...counts) >= PREVAILS_BY * Math.min(...counts);
+  const proven = swapped || hasSlips ? undefined : dayFirst ? 'dmy' : monthFirst && 'mdy';
   const open = proven ? undefined : all.find(({ dmy, mdy }) => dmy && mdy && dmy !== mdy);
   const order = proven ?? answer;
 
@@ -88,7 +94,7 @@ export function dateColumn(cells: Filled[], answer: DateOrder | undefined) {
       const { dmy, mdy } = known.get(asTyped(cell))!;
       if (!dmy || !mdy || dmy === mdy)
         return dmy ?? mdy ?? new Unreadable('Write a real date, such as 2026-06-15 or 15 June 2026.');
-      if (dayFirst && monthFirst)
+      if (dayFirst && monthFirst && !hasSlips)
         return new Unreadable(
           `This column has both ${dayFirst.written} and ${monthFirst.written}, so this date could be either day or month first. Write its month as a word.`,
         );

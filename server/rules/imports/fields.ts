@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 import type { CalendarDate } from '@/shared/calendar';
 import { checked, type Filled, type Read, readAmount, readIdentifier, readNumber, readYesOrNo, textOf } from './cells';
+import type { Header } from './headers';
 
 /** Something that a column of HR's file can hold. */
 export interface Field<Value = unknown> {
@@ -8,14 +9,27 @@ export interface Field<Value = unknown> {
   label: string;
   /** Other headers that mean it, as `headerKey` writes them. A second pattern counts only where the first finds none. */
   headers: RegExp[];
+  /** Takes every column that it is true of, where a pattern can't say enough. */
+  isMeantBy?: (header: Header) => boolean;
   kind: 'text' | 'date' | 'amount' | 'number';
   /** Dates have none, because they are read by the column. */
-  read?: (cell: Filled) => Read<Value>;
+  read?: (cell: Filled, header: string) => Read<Value>;
+  /** Another field that the cell says it belongs to, as `746/day` does. */
+  fieldNamedIn?: (cell: Filled) => string | undefined;
   required?: boolean;
+  /** It is not required where all of one of these lists of fields are given. */
+  unlessGiven?: string[][];
+  namesPerson?: 'by number' | 'wholly' | 'partly';
+  /** HR can give one value for all the rows that have none. With `byImporter`, the importer decides which rows take it. */
+  fill?: { labels?: Record<string, string>; byImporter?: boolean };
+  /** Few rows need it, so HR can give it for one though the file has no such column. */
+  addable?: boolean;
   /** All columns that fit its second pattern are added up. */
   summed?: boolean;
   /** Another way to give the field named here. It is not in the template. */
   standsFor?: string;
+  /** It is read even where the file has the field that it stands for. */
+  readBeside?: boolean;
   /** It belongs to another layout than the template's. */
   unlisted?: boolean;
 }
@@ -57,3 +71,9 @@ export const required = <Value>(optional: Field<Value>): Field<Value> & { requir
   ...optional,
   required: true,
 });
+
+export const missingFields = (fields: Fields, has: (name: string) => boolean) =>
+  Object.keys(fields).filter((name) => {
+    const { required: isRequired, unlessGiven } = fields[name]!;
+    return isRequired && !has(name) && !unlessGiven?.some((others) => others.every(has));
+  });

@@ -1,19 +1,24 @@
+import type { FileRow, ValueMatch } from '@/shared/api/import-mends';
 import type { DateOrder, DateQuestion, Decision, Problem } from '@/shared/api/imports';
 import { formatDate } from '@/shared/format';
 import type { Filled } from './cells';
 import { dateColumn } from './dates';
 
 const LONGEST_QUOTE = 80;
+const MOST_LEFT_OUT_AT_ONCE = 100;
 
 export const quoted = (text: string) => (text.length > LONGEST_QUOTE ? `${text.slice(0, LONGEST_QUOTE)}…` : text);
 
 type Place = Partial<Omit<Problem, 'message'>>;
-const noted = (message: string, { row = null, column = null, value }: Place): Problem => ({
+const noted = (message: string, { row = null, column = null, value, cell }: Place): Problem => ({
   row,
   column,
   value: value ? quoted(value) : null,
   message,
+  ...(cell && { cell }),
 });
+
+type Match = Omit<ValueMatch, 'rowCount' | 'rowKeys'>;
 
 /** What HR should know about a file. A problem stops the import, and something left out does not. */
 export class Findings {
@@ -21,6 +26,9 @@ export class Findings {
   readonly leftOut: Problem[] = [];
   readonly dateQuestions: DateQuestion[] = [];
   private readonly decisions = new Map<string, Decision>();
+  private readonly matches = new Map<string, Match & { rows: number[] }>();
+  private mendedRows: number[] = [];
+  private rowAt: (row: number) => FileRow | undefined = () => undefined;
 
   refuse(message: string, place: Place = {}) {
     this.problems.push(noted(message, place));
@@ -49,6 +57,26 @@ export class Findings {
     if (!this.dateQuestions.length) this.dateQuestions.push(...file.dateQuestions);
   }
 
+  /** A value is one problem, however many rows have it. */
+  noteMatch(id: string, row: number, describe: () => Match) {
+    const match = this.matches.get(id) ?? { ...describe(), rows: [] as number[] };
+    if (!match.rows.length && match.waiting)
+      this.refuse(match.message, { row, column: match.column, value: match.written });
+    match.rows.push(row);
+    this.matches.set(id, match);
+    return match;
+  }
+
+  showRowsWith(mended: number[], rowAt: (row: number) => FileRow | undefined) {
+    this.mendedRows = mended;
+    this.rowAt = rowAt;
+  }
+
+  /** These rows of the file, and those that HR has changed. */
+  fileRows(rows: number[]) {
+    return [...new Set([...rows, ...this.mendedRows])].sort((a, b) => a - b).flatMap((row) => this.rowAt(row) ?? []);
+  }
+
   /** What concerns the whole file comes first, and then each row's. */
   inOrder() {
     const byRow = <Item extends Pick<Problem, 'row'>>(list: Item[]) =>
@@ -58,6 +86,13 @@ export class Findings {
       leftOut: byRow(this.leftOut),
       decisions: byRow([...this.decisions.values()]),
       dateQuestions: this.dateQuestions,
+      matches: [...this.matches.values()]
+        .sort((a, b) => Number(b.waiting) - Number(a.waiting) || a.topic.localeCompare(b.topic))
+        .map(({ rows, ...match }): ValueMatch => ({
+          ...match,
+          rowCount: rows.length,
+          rowKeys: rows.length > MOST_LEFT_OUT_AT_ONCE ? [] : rows.flatMap((row) => this.rowAt(row)?.key ?? []),
+        })),
     };
   }
 

@@ -5,8 +5,8 @@ import { leaveBalanceFields } from './leave-balances';
 import { MASTERLIST_FIELDS } from './masterlist-fields';
 import { EARNING_FIELDS, LOAN_FIELDS } from './pay-item-fields';
 import { type EnteredItem, quantityFields } from './quantity-fields';
-import { REGISTER_FIELDS } from './register';
 import { TOTALS_FIELDS } from './totals-fields';
+import { REGISTER_FIELDS } from './register-rows';
 
 /** For reading a file without the company's own. */
 const USUAL_LEAVE_TYPES = [

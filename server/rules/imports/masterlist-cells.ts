@@ -6,6 +6,7 @@ import {
   RATE_KINDS,
   WEEKDAY_NAMES,
 } from '@/shared/api/employees';
+import type { ClockTime } from '@/shared/company-time';
 import { formatDate } from '@/shared/format';
 import { type Agency, formatGovernmentNumber, GOVERNMENT_NUMBERS } from '@/shared/government-numbers';
 import { formatPeso } from '@/shared/money';
@@ -17,14 +18,23 @@ export type ListedPerson = Omit<EmployeeFields, 'effectiveFrom'> & {
   reportsTo: string | null;
 };
 export type ListedField = keyof MasterlistFields & keyof ListedPerson;
+interface DirectoryEntry {
+  id: string;
+  name: string;
+  archived: boolean;
+  /** It is outside the caller's reach, so it is never offered to them. */
+  isHidden?: boolean;
+  hours?: { start: ClockTime; end: ClockTime };
+}
+
 /** The fields that name another record, with those records by id. */
 export type Directory = Record<
   'officeIds' | 'shiftId' | 'payGroupId',
-  Map<string, { id: string; name: string; archived: boolean }>
+  Map<string, DirectoryEntry>
 >;
 
 export const LISTED_FIELDS = Object.entries(MASTERLIST_FIELDS).flatMap(([name, field]) =>
-  field.standsFor ? [] : (name as ListedField),
+  field.standsFor || field.unlisted ? [] : (name as ListedField),
 );
 
 const LABELS: Partial<Record<ListedField, Record<string, string>>> = {

@@ -9,28 +9,39 @@ import {
 import { terminalNo } from '@/shared/api/terminal-numbers';
 import { positiveAmount, text } from '@/shared/contract/fields';
 import { type Agency, GOVERNMENT_NUMBERS } from '@/shared/government-numbers';
+import { allowancesField } from './allowance-columns';
 import { checked, type Filled, optionReader, readAmount, readIdentifier, squashed, textOf, Unreadable } from './cells';
 import {
-  amountField,
   dateField,
+  type Field,
   field,
   fieldsReadBy,
   flagField,
   identifierField,
   numberField,
-  required,
   textField,
 } from './fields';
-import { readFullName, readName } from './names';
+import { readName } from './names';
+import { type PayUnit, splitUnit } from './pay-units';
 import { readRestDays } from './rest-days';
 
 const { shape } = employeeFields;
 const nameField = fieldsReadBy(readName);
 
+const LONGEST_PHONE_DIGITS = 13;
+const MOBILE = /(?<!\d)(\+?63|0)?[ -]?9\d\d[ -]?\d{3}[ -]?\d{4}(?!\d)/;
+
+/** Of several, the first mobile number. */
+function onePhoneIn(written: string) {
+  const isOne = /^[\d +()-]+$/.test(written) && written.replace(/\D/g, '').length <= LONGEST_PHONE_DIGITS;
+  return isOne ? written : (MOBILE.exec(written.replaceAll('.', ' '))?.[0] ?? written.split(/[/,;&]| or /i)[0]!).trim();
+}
+
 /** Excel drops a mobile number's first zero, or its plus. */
 const phoneField = fieldsReadBy((cell) => {
-  const number = readIdentifier(textOf(cell));
-  return number instanceof Unreadable ? number : number.replace(/^9\d{9}$/, '0$&').replace(/^639\d{9}$/, '+$&');
+  const written = readIdentifier(textOf(cell));
+  if (written instanceof Unreadable) return written;
+  return onePhoneIn(written).replace(/^9\d{9}$/, '0$&').replace(/^639\d{9}$/, '+$&');
 });
 
 function agencyField(agency: Agency, names: RegExp) {
@@ -65,28 +76,60 @@ const RATE_KIND_WORDS: Record<RateKind, RegExp> = {
   monthly: /^(m|month|permonth|monthlyrate|buwanan)$/,
 };
 
-/** An eighth of a daily rate often has three decimals, as in 86.875, which here can't be thousands. */
-const hourlyRateField = fieldsReadBy(
-  (cell) => readAmount(/^\d{2,3}\.\d{3}$/.test(textOf(cell)) ? Number(cell) : cell),
-  'amount',
-);
+const FIELD_OF_UNIT: Partial<Record<PayUnit, string>> = {
+  hour: 'hourlyRate',
+  day: 'dailyRate',
+  month: 'monthlyRate',
+};
+const rateFieldIn = (cell: Filled) => {
+  const { unit } = splitUnit(cell);
+  return unit && FIELD_OF_UNIT[unit];
+};
 
-export const employeeNoField = required(
-  identifierField(
+/** A rate that was worked out from another often has three decimals, as in 86.875. In a small one, they can't be thousands. */
+function rateField(label: string, headers: RegExp, { isSmall = false } = {}): Field<number> {
+  const read = fieldsReadBy((cell) => {
+    const amount = rateFieldIn(cell) ? splitUnit(cell).amount : cell;
+    return readAmount(isSmall && /^\d{2,4}\.\d{3}$/.test(textOf(amount)) ? Number(amount) : amount);
+  }, 'amount');
+  const latest = new RegExp(`(current|present|latest)?(${headers.source})`);
+  return { ...read(label, latest, positiveAmount), fieldNamedIn: rateFieldIn };
+}
+
+const ofOneKind = (rate: Field<number>): Field<number> => ({ ...rate, standsFor: 'rate', readBeside: true });
+const namePart = (part: Field<string>): Field<string> => ({ ...part, namesPerson: 'partly' });
+const forNewPeople = <Value>(each: Field<Value>, labels?: Record<string, string>): Field<Value> => ({
+  ...each,
+  fill: { labels, byImporter: true },
+});
+
+export const employeeNoField: Field<string> = {
+  ...identifierField(
     'Employee number',
-    [/(employee|staff|ee|company|personnel)(id|no|idno|code)/, /id|idno|code|badge(no)?/],
+    [/(employee|staff|ee|company|personnel)(id|no|idno|code)/, /(dtr|payroll)?id(no)?|code|badge(no)?/],
     shape.employeeNo,
   ),
-);
-export const FULL_NAME_HEADERS = /(employee|staff)?(full|complete)?name(ofemployee)?|employee|pangalan/;
+  required: true,
+  unlessGiven: [['fullName'], ['employeeName'], ['firstName', 'lastName']],
+  namesPerson: 'by number',
+};
+
+export const fullNameField: Field<string> = {
+  ...nameField(
+    'Employee name',
+    /(employees?|staff|workers?)?(full|complete)?names?(of(the)?(employee|worker|staff|personnel)s?)?|employees?|pangalan/,
+    text(250),
+  ),
+  namesPerson: 'wholly',
+};
 
 export const MASTERLIST_FIELDS = {
   employeeNo: employeeNoField,
-  lastName: nameField('Last name', /(employee)?(last|family|sur|l)name|last|apelyido/, shape.lastName),
-  firstName: nameField('First name', /(employee)?(first|given|f)names?|first/, shape.firstName),
+  lastName: namePart(nameField('Last name', /(employee)?(last|family|sur|l)name|last|apelyido/, shape.lastName)),
+  firstName: namePart(nameField('First name', /(employee)?(first|given|f)names?|first/, shape.firstName)),
   middleName: nameField('Middle name', [/(middle|m)name|middle/, /mi|middleinitial/], shape.middleName),
   suffix: textField('Suffix', /(name)?(suffix|ext|extension)(name)?/, shape.suffix),
-  fullName: { ...field('Full name', FULL_NAME_HEADERS, readFullName), standsFor: 'lastName' },
+  fullName: { ...fullNameField, label: 'Full name', standsFor: 'lastName' },
   email: textField(
     'E-mail',
     [/(work|company|office|employee)?email(add|address)?/, /personalemail(address)?/],
@@ -100,28 +143,28 @@ export const MASTERLIST_FIELDS = {
     shape.address,
   ),
   nationality: textField('Nationality', /citizenship/, shape.nationality),
-  department: textField('Department', [/(dept|department)(name)?/, /division|section/], shape.department),
+  department: forNewPeople(textField('Department', [/(dept|department)(name)?/, /division|section/], shape.department)),
   position: textField('Position', /jobtitle|designation|positiontitle|jobposition/, shape.position),
   reportsTo: nameField(
     'Reports to',
     /((immediate|direct)?(supervisor|superior)|(immediate|direct|line|reporting)(head|manager)|report(s|ing)?to)s?(name|(employee)?(id|no|idno|code))?/,
     text(200),
   ),
-  employmentStatus: field(
+  employmentStatus: forNewPeople(field(
     'Employment status',
     [/employeestatus|statusofemployment/, /status|(employee|employment)type/],
     // “Active” says nothing about which status someone has.
     (cell) => (squashed(cell) === 'active' ? undefined : readStatus(cell)),
-  ),
+  ), EMPLOYMENT_STATUSES),
   chartingType: textField('Charting type', /charting/, shape.chartingType),
-  hiredOn: dateField(
+  hiredOn: forNewPeople(dateField(
     'Hire date',
     /date(of)?(hired?|employed|employment|started|joined|joining)|(hired|hiring|start|join|joining|employment)date|hired(on)?/,
-  ),
-  separatedOn: dateField(
+  )),
+  separatedOn: { ...dateField(
     'Last day worked',
     /date(of)?(separat|resign|terminat)(ed|ion|ation)|(separation|resignation|termination)date|lastday|separatedon/,
-  ),
+  ), addable: true },
   leavingReason: field(
     'Reason for leaving',
     /(leaving|separation)reason|reason(of|for)separation/,
@@ -132,13 +175,13 @@ export const MASTERLIST_FIELDS = {
       died: /^(death|deceased)$/,
     }),
   ),
-  officeIds: textField('Office', /(work|office)?(office|branch|location|site|store)s?(name)?/, text(5000)),
+  officeIds: textField('Office', /(work|office|assigned)?(office|branch|location|site|store){1,2}s?(name|assignment|assigned)?/, text(5000)),
   terminalNo: identifierField(
     'Biometric ID',
     /(bio|biometrics?|terminal|fingerprint|enroll?|ac)(user)?(id|no|idno)/,
     terminalNo,
   ),
-  shiftId: textField('Shift', /(work|shift)?(shift|schedule)(name)?/, text()),
+  shiftId: textField('Shift', /(work|shift|time|duty)?(shift|sched(ule)?)(name)?/, text()),
   restDays: field('Rest days', /restday|days?off|rd/, readRestDays),
   payGroupId: textField('Pay group', /payrollgroup/, text()),
   rateKind: field(
@@ -146,31 +189,26 @@ export const MASTERLIST_FIELDS = {
     /(rate|pay|salary|wage)(type|basis|kind|unit)|runtype/,
     optionReader(RATE_KINDS, RATE_KIND_WORDS),
   ),
-  rate: amountField('Rate', /(basic|base)(pay|rate|salary)?|salary(rate)?|payrate|wage/, positiveAmount),
-  hourlyRate: {
-    ...hourlyRateField(
+  rate: rateField('Rate', /rate|(basic|base)(pay|rate|salary)?|salary(rate)?|payrate|wage/),
+  hourlyRate: ofOneKind(
+    rateField(
       'Hourly rate',
       /(basic)?(hourly|hrly)(basic)?(rate|wage|pay)?|(basic)?(rate|pay|wage|salary)(hourly|(per)?(hour|hr))|per(hour|hr)(rate)?/,
-      positiveAmount,
+      { isSmall: true },
     ),
-    standsFor: 'rate',
-  },
-  dailyRate: {
-    ...amountField(
-      'Daily rate',
-      /(basic)?daily(basic)?(rate|wage|pay|salary)?|(rate|pay|wage|salary)(daily|perday|day)/,
-      positiveAmount,
-    ),
-    standsFor: 'rate',
-  },
-  monthlyRate: {
-    ...amountField(
-      'Monthly rate',
-      /(basic)?monthly(basic)?(rate|pay|salary)?|(basic)?(rate|pay|salary)(monthly|permonth|month)/,
-      positiveAmount,
-    ),
-    standsFor: 'rate',
-  },
+  ),
+  dailyRate: ofOneKind(
+    rateField('Daily rate', /(basic)?daily(basic)?(rate|wage|pay|salary)?|(basic)?(rate|pay|wage|salary)(daily|perday|day)/, {
+      isSmall: true,
+    }),
+  ),
+  monthlyRate: ofOneKind(
+    rateField('Monthly rate', /(basic)?monthly(basic)?(rate|pay|salary)?|(basic)?(rate|pay|salary)(monthly|permonth|month|mo)/),
+  ),
+  semiMonthlyRate: ofOneKind(
+    rateField('Semi-monthly rate', /(basic|gross)?semimonthly(basic)?(rate|pay|salary)?|(basic)?(rate|pay|salary)semimonthly/),
+  ),
+  allowances: allowancesField,
   daysPerYear: numberField('Days per year', /(work|working)daysperyear|factor|divisor/, shape.daysPerYear),
   minimumWageEarner: flagField('Minimum-wage earner', /mwe|min(imum)?wage(earner)?/),
   overtimeExempt: flagField('Exempt from overtime', /(overtime|ot)exempt/),

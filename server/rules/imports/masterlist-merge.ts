@@ -1,20 +1,21 @@
 import { whyBirthDateIsWrong } from '@/server/rules/employment';
-import { PLAUSIBLE_CHANGE, PLAUSIBLE_RATES } from '@/server/rules/rate-questions';
 import { employeeFields, PAY_METHODS, whyRateIsUnpaid } from '@/shared/api/employees';
 import type { ImportChoices } from '@/shared/api/imports';
 import { withoutLeadingZeros } from '@/shared/api/terminal-numbers';
-import { codesOf, groupBy } from '@/shared/collections';
-import { formatPeso } from '@/shared/money';
+import type { Centavos } from '@/shared/money';
 import { squashed, textOf, tidyCell } from './cells';
 import { type Directory, LISTED_FIELDS, type ListedField, type ListedPerson, masterlistCell } from './masterlist-cells';
+import { directoryFinders } from './masterlist-directory';
 import { holderChecker, newcomerChecker, type StoredPerson, withoutErased } from './masterlist-identity';
+import { rateSettler } from './masterlist-rates';
 import type { MasterlistRow } from './masterlist-rows';
 import { indexByNumber } from './people-index';
 import { checkRow, type Review } from './sheet-reader';
 
 type Values = MasterlistRow['values'];
 
-const NOUNS = { officeIds: 'office', shiftId: 'shift', payGroupId: 'pay group' };
+type AllowanceChange = { name: string; had: Centavos; amount: Centavos };
+
 /** The number that the operator's first administrator gets, until the masterlist brings their real one. */
 const PLACEHOLDER_NUMBER = /^ADMIN-\d+$/;
 /** Whether a cell only repeats what is stored, though a spreadsheet or a typist has worn it down. */
@@ -37,22 +38,15 @@ export function masterlistMerger<Stored extends StoredPerson>(
   people: Stored[],
   directory: Directory,
   choices: ImportChoices,
-  review: Review,
+  review: Review & { fills: Partial<Values> },
 ) {
   const { refuse } = review;
   const aboutHolder = holderChecker(people, review);
   const aboutNewcomer = newcomerChecker(people, review);
   const byNumber = indexByNumber(people);
   const byEmail = new Map(people.map((person) => [person.email, person]));
-  const byName = new Map(
-    codesOf(NOUNS).map((name) => [
-      name,
-      groupBy(
-        [...directory[name].values()].filter(({ archived }) => !archived),
-        (record) => squashed(record.name),
-      ),
-    ]),
-  );
+  const finders = directoryFinders(directory, review);
+  const settleRate = rateSettler(choices, review);
 
   function personOf({ employeeNo, email, lastName }: Values) {
     const found = byNumber.find(employeeNo);
@@ -81,27 +75,18 @@ export function masterlistMerger<Stored extends StoredPerson>(
     return payMethod ? { ...values, payMethod } : values;
   }
 
-  function idsNamed(row: number, name: keyof Directory, cell: string) {
-    const records = byName.get(name)!;
-    const names =
-      name !== 'officeIds' || records.has(squashed(cell)) ? [cell] : cell.split(cell.includes(';') ? ';' : /[,/]/);
-    const ids = names
-      .map((each) => each.trim())
-      .filter(Boolean)
-      .flatMap((each) => {
-        const alike = records.get(squashed(each)) ?? [];
-        const found = alike.length > 1 ? alike.filter((record) => record.name === each) : alike;
-        if (found.length === 1) return found[0]!.id;
-        refuse(
-          row,
-          name,
-          alike.length
-            ? `More than one ${NOUNS[name]} is called “${each}”. Rename one.`
-            : `There is no ${NOUNS[name]} called “${each}”. Add it first, correct the cell, or leave this column out.`,
-        );
-        return [];
-      });
-    return ids.length ? [...new Set(ids)] : undefined;
+  /** A stored name shows how to read the row's. For the others HR is asked, once. */
+  function middleNameOf({ values, withMiddleName }: MasterlistRow, before: Stored | undefined) {
+    const isTheirs = (firstName?: string) => before && squashed(firstName) === squashed(before.firstName);
+    if (!withMiddleName || isTheirs(values.firstName)) return {};
+    if (isTheirs(withMiddleName.firstName)) return withMiddleName;
+    const answer = review.ask({
+      topic: 'middle',
+      message: `In names such as “${values.lastName}, ${values.firstName}”, is the last word a middle name?`,
+      options: { middle: 'Yes, a middle name', given: 'No, a second given name' },
+      usual: choices.attended ? undefined : 'given',
+    });
+    return answer === 'middle' ? withMiddleName : {};
   }
 
   /** Only for someone who is new, or whom this row puts on the payroll. */
@@ -117,22 +102,6 @@ export function masterlistMerger<Stored extends StoredPerson>(
     };
   }
 
-  const assumedRateKind = (before?: Stored) => (before?.rate ? before.rateKind : choices.rateKind);
-
-  function refuseDoubtfulRate({ row, values: { rate, rateKind } }: MasterlistRow, before?: Stored) {
-    if (!rate || rateKind) return;
-    if (before?.rate && Math.max(rate / before.rate, before.rate / rate) < PLAUSIBLE_CHANGE) return;
-    const assumed = assumedRateKind(before);
-    if (!assumed) return refuse(row, 'rateKind', 'Choose above whether rates are hourly, daily or monthly.');
-    const { least, most, named } = PLAUSIBLE_RATES[assumed];
-    if (rate < least || rate > most)
-      refuse(
-        row,
-        'rate',
-        `${formatPeso(rate)} doesn’t look like ${named}. Add a “Rate is” column that says Hourly, Daily or Monthly.`,
-      );
-  }
-
   function refuseLostAccess(row: number, before: Stored | undefined, after: ListedPerson) {
     const holder = after.email ? byEmail.get(after.email) : undefined;
     if (holder && holder !== before) refuse(row, 'email', `${holder.name} (${holder.employeeNo}) has this address.`);
@@ -142,7 +111,9 @@ export function masterlistMerger<Stored extends StoredPerson>(
         refuse(row, name, `${before.name} is an administrator, and this could lock them out. Change it on their page.`);
   }
 
-  return ({ row, values: listed, alsoHourly }: MasterlistRow) => {
+  return (read: MasterlistRow) => {
+    const { row, values: listed } = read;
+    const allowances: AllowanceChange[] = [];
     const before = personOf(listed);
     const lookalike = !before && byNumber.find(listed.employeeNo);
     if (lookalike)
@@ -151,29 +122,30 @@ export function masterlistMerger<Stored extends StoredPerson>(
         'employeeNo',
         `${lookalike.name} has ${lookalike.employeeNo}, which differs only by zeros. Write it in full if this is them.`,
       );
-    const admitted = admittedValues({ row, values: listed }, before);
+    const admitted = admittedValues({ row, values: { ...listed, ...middleNameOf(read, before) } }, before);
     if (!admitted) return undefined;
-    const isHourly = alsoHourly && assumedRateKind(before) === 'hourly';
-    const values = withBank(isHourly ? { ...admitted, rateKind: 'hourly', rate: alsoHourly } : admitted, before);
+    const rate = settleRate(row, admitted, read.rates, before);
+    if (!rate) return undefined;
+    const values = withBank({ ...(!before && review.fills), ...admitted, ...rate }, before);
     const given: Record<string, unknown> = { ...values };
-    // A supervisor may be further down the file, so `linkSupervisors` reads this once every row is merged.
+    // These are read once every row is merged, since a supervisor may be further down the file.
     delete given.reportsTo;
-    for (const name of codesOf(NOUNS)) {
+    delete given.allowances;
+    for (const [name, idsNamed] of finders) {
       const cell = values[name];
       delete given[name];
       if (!cell || (before && squashed(cell) === squashed(masterlistCell(before, name, directory)))) continue;
-      const ids = idsNamed(row, name, cell);
-      given[name] = name === 'officeIds' ? ids : ids?.[0];
+      const ids = idsNamed(row, cell);
+      if (ids?.length !== 0) given[name] = name === 'officeIds' ? ids : ids?.[0];
     }
     if (Object.values(given).includes(undefined)) return undefined;
     if (before) {
       if (!PLACEHOLDER_NUMBER.test(before.employeeNo)) delete given.employeeNo;
       for (const name of LISTED_FIELDS)
         if (name in given && saysTheSame(name, given[name], before[name])) delete given[name];
-      if (!Object.keys(given).length) return { row, before, after: before as ListedPerson, changed: [] };
+      if (!Object.keys(given).length) return { row, before, after: before as ListedPerson, changed: [], allowances };
     }
 
-    refuseDoubtfulRate({ row, values }, before);
     const fields = checkRow(employeeFields, { ...before, ...defaultsFor(values, before), ...given }, row, refuse);
     if (!fields) return undefined;
     const unpaid = whyRateIsUnpaid(fields, before);
@@ -194,6 +166,7 @@ export function masterlistMerger<Stored extends StoredPerson>(
       row,
       before,
       after,
+      allowances,
       changed: before ? LISTED_FIELDS.filter((name) => String(after[name]) !== String(before[name])) : [],
     };
   };

@@ -1,42 +1,64 @@
-import type { RateKind } from '@/shared/api/employees';
-import { codesOf } from '@/shared/collections';
-import type { Centavos } from '@/shared/money';
-import { squashed, textOf } from './cells';
+import { squashed, textOf, Unreadable } from './cells';
+import type { Values } from './fields';
 import type { MasterlistFields } from './masterlist-fields';
-import { type Refuse, refuseRepeats, type SheetRow } from './sheet-reader';
+import { rateIn, type Rates } from './masterlist-rates';
+import { endingInMiddleName, type NameParts, readFullName, withSurnameMarked } from './names';
+import { refuseRepeats, type Review, type SheetRow } from './sheet-reader';
 
 /** The database tells employee numbers apart by neither case nor accents. */
 export const numberKey = (employeeNo: string) => textOf(employeeNo).replace(/\p{L}+/gu, squashed);
 
-/**
- * Splits full names, settles which rate counts, and refuses what two rows can't share. An hourly rate beside another is
- * most often worked out from it, so it is set aside as `alsoHourly`.
- */
-export function masterlistRows(read: SheetRow<MasterlistFields>[], refuse: Refuse) {
-  const rows = read.flatMap(({ row, values: { fullName, hourlyRate, dailyRate, monthlyRate, ...rest } }) => {
-    const values = { ...fullName, ...rest };
-    const listed: { row: number; values: typeof values; alsoHourly?: Centavos } = { row, values };
-    const rates: Record<RateKind, Centavos | undefined> = {
-      daily: dailyRate,
-      monthly: monthlyRate,
-      hourly: hourlyRate,
-    };
-    const firstGiven = codesOf(rates).find((kind) => rates[kind]);
-    if (!firstGiven) return listed;
-    if (!values.rateKind && dailyRate && monthlyRate) {
-      refuse(row, 'dailyRate', 'This row has a daily and a monthly rate. Clear one, or add a “Rate is” column.');
-      return [];
-    }
-    const rateKind = values.rateKind ?? firstGiven;
-    if (!rates[rateKind]) {
-      refuse(row, 'rateKind', `This row has no ${rateKind} rate.`);
-      return [];
-    }
-    if (!values.rateKind && hourlyRate) listed.alsoHourly = hourlyRate;
-    listed.values = { ...values, rateKind, rate: rates[rateKind] };
-    return listed;
-  });
-  const distinct = refuseRepeats(rows, 'employeeNo', ({ values }) => numberKey(values.employeeNo), refuse);
-  return refuseRepeats(distinct, 'email', ({ values }) => values.email, refuse);
+export interface ListedRow {
+  row: number;
+  values: Omit<Values<MasterlistFields>, 'fullName' | `${string}Rate`>;
+  /** Where the row has several, and doesn't say which is paid. */
+  rates?: Rates;
+  /** The other way to read a name such as `CRUZ, PEDRO SANTOS`. */
+  withMiddleName?: Required<Pick<NameParts, 'firstName' | 'middleName'>>;
 }
-export type MasterlistRow = ReturnType<typeof masterlistRows>[number];
+export type MasterlistRow = ListedRow & { values: { employeeNo: string } };
+
+/** Gives the reader of a column of full names. Where one with no comma leaves its surname open, HR is asked once for all. */
+function nameReader(names: string[], { ask, refuse }: Review) {
+  const isOpen = (name: string) => !name.includes(',') && name.includes(' ') && readFullName(name) instanceof Unreadable;
+  const example = names.find(isOpen);
+  const surname =
+    example &&
+    ask({
+      topic: 'surname',
+      message: `In names with no comma, such as “${example}”, where is the surname?`,
+      options: { last: 'At the end', first: 'At the start' },
+    });
+  return (row: number, name: string) => {
+    if (!surname && isOpen(name)) return undefined;
+    const needsMark = surname === 'first' ? !name.includes(',') : isOpen(name);
+    const parts = readFullName(surname && needsMark ? withSurnameMarked(name, surname) : name);
+    return parts instanceof Unreadable ? void refuse(row, 'lastName', parts.message) : parts;
+  };
+}
+
+/** Splits full names, settles which rate counts, and refuses what two rows can't share. */
+export function masterlistRows(read: SheetRow<MasterlistFields>[], review: Review) {
+  const { refuse } = review;
+  const readName = nameReader(
+    read.flatMap(({ values }) => values.fullName ?? []),
+    review,
+  );
+  const rows = read.flatMap(({ row, values: cells }): ListedRow[] => {
+    const { fullName, rate, rateKind, hourlyRate, dailyRate, monthlyRate, semiMonthlyRate, ...rest } = cells;
+    const name = fullName ? readName(row, fullName) : {};
+    const { rates, lacks, ...paid } = rateIn({ rate, rateKind, hourlyRate, dailyRate, monthlyRate, semiMonthlyRate });
+    if (lacks) refuse(row, 'rateKind', `This row has no ${lacks} rate.`);
+    if (lacks || !name) return [];
+    const values = { ...name, ...rest, ...paid };
+    const split = fullName ? endingInMiddleName(values.firstName ?? '') : undefined;
+    if (!values.middleName) return [{ row, values, rates, withMiddleName: split }];
+    const isSaidTwice = squashed(split?.middleName) === squashed(values.middleName);
+    return [{ row, rates, values: isSaidTwice ? { ...values, ...split } : values }];
+  });
+  // Where most have an initial or a middle name of their own, the others have none.
+  if (rows.filter(({ values }) => values.middleName).length * 2 > rows.length)
+    for (const listed of rows) delete listed.withMiddleName;
+  const numberOf = ({ values: { employeeNo } }: ListedRow) => employeeNo && numberKey(employeeNo);
+  return refuseRepeats(refuseRepeats(rows, 'employeeNo', numberOf, refuse), 'email', ({ values }) => values.email, refuse);
+}

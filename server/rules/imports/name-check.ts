@@ -37,13 +37,36 @@ function indexByWord<Bearer extends Named>(people: Bearer[]) {
   return { bearersOf, mayOwn };
 }
 
+const MOST_TRIED = 60;
+
+/** Gives the search for those whose name it is `exact`ly, is `likely` a shorter or misspelt form of, or only shares a word with. */
+export function nameSearch<Bearer extends Named>(people: Bearer[]) {
+  const { bearersOf, mayOwn } = indexByWord(people);
+
+  function search(name: string) {
+    const sharingAWord = bearersOf(name).flatMap((bearers) => bearers.slice(0, MOST_TRIED));
+    const tried = new Set([...mayOwn(name), ...sharingAWord.slice(0, MOST_TRIED).map(({ person }) => person)]);
+    const byFit = groupBy(tried, (person) => nameFit(name, person));
+    const fitting = (...fits: NameFit[]) => fits.flatMap((fit) => byFit.get(fit) ?? []);
+    return {
+      exact: fitting('exact'),
+      sure: byFit.get('exact') ?? fitting('short'),
+      likely: fitting('short', 'close', 'lone'),
+      possible: fitting('partly'),
+    };
+  }
+
+  const found = new Map<string, ReturnType<typeof search>>();
+  return (name: string) => {
+    if (!found.has(name)) found.set(name, search(name));
+    return found.get(name)!;
+  };
+}
+
 /** Gives the search for those whom a name fits exactly, or else as a shorter form of theirs. */
 export function nameFinder<Bearer extends Named>(people: Bearer[]) {
-  const { mayOwn } = indexByWord(people);
-  return (name: string) => {
-    const byFit = groupBy(new Set(mayOwn(name)), (person) => nameFit(name, person));
-    return byFit.get('exact') ?? byFit.get('short') ?? [];
-  };
+  const search = nameSearch(people);
+  return (name: string) => search(name).sure;
 }
 
 /** Gives the test of a row's name against the holder of its number, among all the company's people. */

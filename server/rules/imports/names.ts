@@ -50,3 +50,30 @@ export function readFullName(cell: Filled): Read<NameParts> {
     return new Unreadable('It is not clear which part is the surname. Write it first, with a comma: Dela Cruz, Juan.');
   return suffix ? { ...parts, suffix } : parts;
 }
+
+const PARTICLES = /(^| )(de|del|dela|delos|delas|de la|de los|de las|san|santa|santo|sta\.?|sto\.?)$/i;
+
+/** Parts words before the last name among them, which may be as long as `de los Santos`. */
+function beforeLastName(text: string) {
+  const rest = text.slice(0, Math.max(0, text.lastIndexOf(' '))).replace(PARTICLES, '');
+  return { rest, last: text.slice(rest.length).trim() };
+}
+
+/** `PEDRO SANTOS` as a given name and a middle name. Ma. is never a whole given name. */
+export function endingInMiddleName(given: string) {
+  const { rest, last } = beforeLastName(given);
+  return /^(ma\.?)?$/i.test(rest) ? undefined : { firstName: rest, middleName: last };
+}
+
+/** Writes a name that has no comma with its surname first, and a comma after that. */
+export function withSurnameMarked(name: string, surname: 'first' | 'last') {
+  const suffix = SUFFIX.exec(name)?.[0] ?? '';
+  const bare = name.replace(SUFFIX, '');
+  if (surname === 'last') {
+    const { rest, last } = beforeLastName(bare);
+    return `${last}, ${rest}${suffix}`;
+  }
+  const words = bare.split(' ');
+  const length = words.findIndex((_, index) => !PARTICLES.test(words.slice(0, index + 1).join(' '))) + 1;
+  return `${words.slice(0, length).join(' ')}, ${words.slice(length).join(' ')}${suffix}`;
+}

@@ -4,16 +4,21 @@ import { text } from '@/shared/contract/fields';
 import { CUTOFF_CHOICES } from '@/shared/pay-calendar';
 import { optionReader } from './cells';
 import { amountField, dateField, type Field, field, required, textField } from './fields';
-import { employeeNoField, FULL_NAME_HEADERS, MASTERLIST_FIELDS } from './masterlist-fields';
+import { employeeNoField, fullNameField, MASTERLIST_FIELDS } from './masterlist-fields';
 
-const namePart = ({ label, headers }: Field) => ({ ...textField(label, headers, text(250)), unlisted: true });
+/** Such a name is only compared, so one that has lost a letter does no harm. */
+const compared = ({ label, headers, namesPerson }: Field): Field<string> => ({
+  ...textField(label, headers, text(250)),
+  namesPerson,
+  unlisted: namesPerson === 'partly',
+});
 
-/** The number decides whose row it is. The name only guards against a wrong number. */
+/** The number decides whose row it is, and the name guards against a wrong one. With no number, the name decides. */
 export const PERSON_FIELDS = {
   employeeNo: employeeNoField,
-  employeeName: textField('Employee name', FULL_NAME_HEADERS, text(250)),
-  lastName: namePart(MASTERLIST_FIELDS.lastName),
-  firstName: namePart(MASTERLIST_FIELDS.firstName),
+  employeeName: compared(fullNameField),
+  lastName: compared(MASTERLIST_FIELDS.lastName),
+  firstName: compared(MASTERLIST_FIELDS.firstName),
 };
 
 const loan = deductionFields.shape;
@@ -27,7 +32,7 @@ export const readLoanKind = optionReader(DEDUCTION_KINDS, {
 
 export const LOAN_FIELDS = {
   ...PERSON_FIELDS,
-  kind: field('Kind', /(loan|deduction)?(type|kind)(ofloan)?/, readLoanKind),
+  kind: { ...field('Kind', /(loan|deduction)?(type|kind)(ofloan)?/, readLoanKind), fill: { labels: DEDUCTION_KINDS, byImporter: true } },
   name: textField('Description', [/(loan|deduction)(name|description)?|particulars/, /purpose/], loan.name),
   principal: amountField(
     'Principal',
@@ -45,9 +50,9 @@ export const LOAN_FIELDS = {
     optionReader(CUTOFF_CHOICES, { every: /^(both|all|each)/, first: /^(1st|1$)/, last: /^(2nd|second|2$)/ }),
   ),
   startDate: required(
-    dateField('Start date', [/start|from|datestarted|firstdeduction|startofdeduction/, /(loan)?date|dategranted/]),
+    { ...dateField('Start date', [/start|from|datestarted|firstdeduction|startofdeduction/, /(loan)?date|dategranted/]), fill: {} },
   ),
-  endDate: dateField('End date', /end|to|until|(maturity|due)(date)?|lastdeduction/),
+  endDate: { ...dateField('End date', /end|to|until|(maturity|due)(date)?|lastdeduction/), fill: {} },
   openingBalance: amountField(
     'Balance',
     /(outstanding|remaining|opening|loan|current)balance|outstanding/,

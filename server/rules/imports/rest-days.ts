@@ -1,8 +1,10 @@
 import { WEEKDAY_NAMES } from '@/shared/api/employees';
 import { type Weekday, WEEKDAYS } from '@/shared/calendar';
-import { type Filled, type Read, textOf, Unreadable } from './cells';
+import { type Filled, type Read, textOf, Unlisted } from './cells';
 
 const FILIPINO = ['lunes', 'martes', 'miyerkules', 'huwebes', 'biyernes', 'sabado', 'linggo'];
+
+const USUAL_CHOICES = { weekend: 'Saturday and Sunday', ...WEEKDAY_NAMES, none: 'No fixed day' };
 
 const indexOfDay = (word: string) =>
   word.length < 2
@@ -21,7 +23,7 @@ export function readRestDays(cell: Filled): Read<Weekday[]> {
   const days = new Set<number>();
   for (const span of text.split(/[\s,;/&+.]|\band\b/).filter(Boolean)) {
     const ends = span.split('-').map(indexOfDay);
-    if (ends.includes(-1)) return new Unreadable('Write days of the week, such as Sat, Sun.');
+    if (ends.includes(-1)) return new Unlisted('Write days of the week, such as Sat, Sun.', USUAL_CHOICES);
     for (const end of ends) days.add(end);
     // Sun-Sat is the weekend, and not all seven days.
     const length = ends.length === 2 ? (ends[1]! - ends[0]! + 7) % 7 : 0;

@@ -1,9 +1,15 @@
 import type { z } from 'zod';
-import { canBeAnsweredForAll, type DecisionTopic, type ImportChoices } from '@/shared/api/imports';
-import { type Cell, type Filled, type Sheet, textOf, Unreadable } from './cells';
-import type { Fields, Values } from './fields';
-import { type Findings, quoted } from './findings';
-import { columnLetter, findHeader, matchHeaders } from './headers';
+import { countOf } from '@/shared/format';
+import { type Asking, asking, labelled, type Reading } from './asking';
+import { type Cell, isFilled, textOf } from './cells';
+import { chosenColumns, guessFields, layoutKeysOf } from './columns';
+import { type Fields, missingFields, type Values } from './fields';
+import { quoted } from './findings';
+import { columnLetter, type Header } from './headers';
+import { recordTester } from './not-records';
+import { describeLine, type MendedLine, mendLines } from './row-mends';
+import { rowReader, type UsedColumn } from './row-reader';
+import type { Table } from './table';
 
 export interface SheetRow<F extends Fields> {
   /** As Excel numbers it. */
@@ -11,194 +17,171 @@ export interface SheetRow<F extends Fields> {
   values: Values<F>;
 }
 
-const TOTAL_OR_FOOTER =
-  /^\W*((grand |sub[- ]?)?totals?|sum|head ?count|nothing follows|end of|(prepared|checked|approved|noted|certified|generated|printed) (by|on|correct))\b/i;
-const FORMULA_ERROR = /^#(n\/a|ref!|value!|name\?|div\/0!|num!|null!|error!|#+)$/i;
-/** Taken as blank in a column where they can't be a value. An amount that is not known yet would count as zero. */
-const NOTHING = /^(na|none|nil|null|wala|0|0\.00)$/i;
-const NOT_KNOWN_YET = /^(tba|tbd|to follow|pending)$/i;
-
-const isFilled = (cell: Cell | undefined): cell is Filled => cell !== null && cell !== undefined;
-const hasWords = (cell: Filled) => typeof cell === 'string' && /\p{L}/u.test(cell.replace(/^(php|p) ?(?=\d)/i, ''));
-
-function chooseSheet(sheets: Sheet[], fields: Fields, wanted: string | null) {
-  const found = sheets.map((sheet) => ({ sheet, header: findHeader(sheet.rows, fields) }));
-  return found.find(({ sheet }) => sheet.name === wanted) ?? found.sort((a, b) => b.header.known - a.header.known)[0]!;
+export interface GuessedColumn {
+  header: Header;
+  field: string | null;
+  /** HR has matched it, so it must stay as it is. */
+  isChosen: boolean;
 }
 
-interface Asked<Answer extends string> {
-  topic: DecisionTopic;
-  /** Without one, it is about the whole file. */
-  row?: number;
-  /** Tells apart questions of one topic that have no row. */
-  key?: string;
-  message: string;
-  detail?: string;
-  options: Record<Answer, string>;
-  /** Taken until HR says otherwise. Without one, the import waits for an answer. */
-  usual?: NoInfer<Answer>;
+/** What is particular to one kind of file. */
+export interface SheetHabits {
+  /** A second look at the columns, with their records at hand. It gives each one's field. */
+  reconsider?: (columns: GuessedColumn[], records: Cell[][]) => (string | null)[];
+  /** A row that names nobody is a total, even with no word to say so. */
+  hasBareTotals?: boolean;
 }
 
-export const asking =
-  ({ answers }: ImportChoices, findings: Findings) =>
-  <Answer extends string>({
-    topic,
-    row,
-    key = row ? `${topic}-${row}` : topic,
-    message,
-    detail,
-    options,
-    usual,
-  }: Asked<Answer>) => {
-    const answer = [answers[key], canBeAnsweredForAll(topic) ? answers[topic] : undefined, usual].find(
-      (given): given is Answer => given !== undefined && Object.hasOwn(options, given),
-    );
-    findings.noteDecision({
-      key,
-      topic,
-      row: row ?? null,
-      message,
-      detail: detail ?? null,
-      options: Object.entries<string>(options).map(([value, label]) => ({ value, label })),
-      answer: answer ?? null,
-    });
-    return answer;
-  };
+const usedOf = (names: (string | null)[], fields: Fields) =>
+  names.flatMap((name, index) => (name ? { ...fields[name]!, name, index } : []));
 
-/** Works out a file's layout, with HR's corrections. `rows` then reads it, and gives the rows that have no problem. */
-export function openSheet<F extends Fields>(sheets: Sheet[], fields: F, choices: ImportChoices, findings: Findings) {
-  const { sheet, header } = chooseSheet(sheets, fields, choices.sheet);
-  const body = sheet.rows.slice(header.index + 1);
-  const corrections = new Map(
-    choices.columns.map(({ index, field }) => [index, field && Object.hasOwn(fields, field) ? field : null]),
-  );
-  function fieldAt(index: number, match: string | null) {
-    const name = corrections.has(index) ? corrections.get(index) : match;
-    // HR's latest choice takes a field from whichever column had it.
-    const home = choices.columns.findLast(({ field }) => field === name)?.index ?? index;
-    return name && (home === index || fields[name]!.summed) ? name : null;
+/** Sets aside the totals, headings and signatures. */
+function findRecords(lines: MendedLine[], used: ReturnType<typeof usedOf>, { hasBareTotals }: SheetHabits) {
+  const isRecord = recordTester(used);
+  // A name that is merged over two rows is for both, where an amount would count twice.
+  const shared = new Set(used.filter(({ kind }) => kind === 'text' || kind === 'date').map(({ index }) => index));
+  const records: MendedLine[] = [];
+  const others: MendedLine[] = [];
+  for (const line of lines) {
+    const { cells: own, asMerged } = line;
+    const cells = own === asMerged ? own : own.map((cell, index) => cell ?? (shared.has(index) ? (asMerged[index] ?? null) : null));
+    const isBare = hasBareTotals && !used.some(({ namesPerson, index }) => namesPerson && isFilled(cells[index]));
+    (isRecord(cells) && !isBare ? records : others).push({ ...line, cells });
   }
+  return { records, others };
+}
 
-  const columns = matchHeaders(header.headers, fields).map((match, index) => ({
+/** Works out a table's layout, with HR's corrections. `rows` then reads it, and gives the rows that have no problem. */
+export function openSheet<F extends Fields>(table: Table, fields: F, reading: Reading, habits: SheetHabits = {}) {
+  const { choices, findings, mends = [] } = reading;
+  const questions = asking(reading);
+  const lines = mendLines(table.lines, mends);
+  const chosen = chosenColumns(table, fields, reading);
+  const byHeader = chosen.over(guessFields(table, fields));
+  const { records: listed, others } = findRecords(lines, usedOf(byHeader, fields), habits);
+  const records = listed.filter(({ mend }) => !mend?.leftOut);
+  const names =
+    habits.reconsider?.(
+      table.columns.map(({ header }, index) => ({ header, field: byHeader[index]!, isChosen: chosen.isChosen(index) })),
+      records.map(({ cells }) => cells),
+    ) ?? byHeader;
+
+  const filledIn = (index: number) => records.map(({ cells }) => cells[index]).filter(isFilled);
+  const columns = table.columns.map(({ header, key }, index) => ({
     index,
-    header: quoted(textOf(header.headers[index])) || `Column ${columnLetter(index)}`,
-    example: quoted(textOf(body.find((cells) => isFilled(cells[index]))?.[index])),
-    field: fieldAt(index, match),
+    key,
+    header: quoted(header.join(' ')) || `Column ${columnLetter(index)}`,
+    example: quoted(textOf((records.length ? records : lines).find(({ cells }) => isFilled(cells[index]))?.cells[index])),
+    field: names[index]!,
+    remembered: chosen.isRemembered(index),
   }));
-  const used = columns.flatMap(({ field: name, index, header: column }) => {
-    if (!name) return [];
-    const field = fields[name]!;
-    const read =
-      field.read ??
-      findings.settleDates(name, column, body.map((cells) => cells[index]).filter(isFilled), choices.dateOrders[name]);
-    return { ...field, name, index, column, read };
+  const used = usedOf(names, fields).map((field): UsedColumn => {
+    const { name, index } = field;
+    const column = columns[index]!.header;
+    const read = field.read ?? findings.settleDates(name, column, filledIn(index), choices.dateOrders[name]);
+    return { ...field, column, read };
   });
-  const missing = Object.entries(fields).filter(
-    ([name, field]) => field.required && !used.some((each) => each.name === name),
-  );
-  for (const [, { label }] of missing)
-    findings.refuse(`No column was recognised as “${label}”. Add one, or match it to one of the file’s columns.`, {
-      column: label,
-    });
-
-  /** Totals, signatures, group headings and the header repeated on each page. */
-  function isNotARecord(cells: Cell[], [first, ...rest]: Filled[]) {
-    if (used.every(({ index }) => cells[index] === header.headers[index])) return true;
-    if (!used.some(({ index }) => isFilled(cells[index]))) return true;
-    if (!rest.length && isFilled(cells[0]) && used.length > 1 && !/^\S*\d\S*$/.test(textOf(first))) return true;
-    const key = cells[used.find((each) => each.required)?.index ?? 0];
-    return TOTAL_OR_FOOTER.test(textOf(first)) && (!isFilled(key) || key === first || !rest.some(hasWords));
-  }
-
-  function readRow(cells: Cell[], row: number) {
-    const values: Record<string, unknown> = {};
-    for (const { name, index, column, read, required, summed, kind } of used) {
-      const cell = cells[index];
-      if (!isFilled(cell)) {
-        if (required) findings.refuse('This is required.', { row, column });
-        continue;
-      }
-      const text = textOf(cell);
-      const value = FORMULA_ERROR.test(text)
-        ? new Unreadable('Excel shows an error in this cell. Correct it or clear it.')
-        : read(cell);
-      if (value instanceof Unreadable) {
-        const isBlank = NOTHING.test(text) || (kind !== 'amount' && NOT_KNOWN_YET.test(text));
-        if (required || !isBlank) findings.refuse(value.message, { row, column, value: text });
-      } else if (value !== undefined) values[name] = summed ? Number(values[name] ?? 0) + Number(value) : value;
-    }
-    return values;
-  }
+  const { fills, readRow, noteBlanks } = rowReader(fields, used, reading, questions);
+  const missing = missingFields(fields, (name) => names.includes(name) || name in fills);
+  for (const { label, fill } of missing.map((name) => fields[name]!))
+    findings.refuse(
+      `No column was recognised as “${label}”. ${fill ? 'Choose one above for all rows' : 'Add one'}, or match it to one of the file’s columns.`,
+      { column: label },
+    );
 
   function* rows(): Generator<SheetRow<F> | undefined> {
     if (missing.length) return;
-    let records = 0;
-    for (const [offset, cells] of body.entries()) {
-      const [row, filled, problemsBefore] = [
-        header.index + offset + 2,
-        cells.filter(isFilled),
-        findings.problems.length,
-      ];
-      if (!filled.length) continue;
-      if (isNotARecord(cells, filled)) {
-        findings.leaveOut('This looks like a total, a heading or a note.', {
-          row,
-          value: filled.map(textOf).join(' · '),
-        });
-        continue;
-      }
-      records++;
-      const spills = cells.slice(header.headers.length).some(isFilled);
+    for (const { row, cells } of others)
+      findings.leaveOut('This looks like a total, a heading or a note.', {
+        row,
+        value: cells.filter(isFilled).map(textOf).join(' · '),
+      });
+    for (const line of records) {
+      const { row, cells, spills } = line;
       if (spills)
         findings.refuse(
           'This row has more cells than the header. Put quotes around a value that contains the separator.',
           { row },
         );
-      const values = spills ? {} : readRow(cells, row);
-      const whole =
-        findings.problems.length === problemsBefore && used.every(({ name, required }) => !required || name in values);
-      yield whole ? { row, values: values as Values<F> } : undefined;
+      const values = spills ? undefined : readRow(line, cells);
+      yield values && { row, values: values as Values<F> };
     }
-    if (!records) findings.refuse('There are no rows under the header.');
+    noteBlanks();
+    if (!listed.length) findings.refuse('There are no rows under the header.');
   }
 
-  const columnOf = (name: string) => used.find((each) => each.name === name || each.standsFor === name);
+  const lineAt = new Map([...listed, ...others].map((line) => [line.row, line]));
+  const mended = lines.filter(({ mend }) => mend).map(({ row }) => row);
+  if (mended.length < mends.length)
+    findings.leaveOut(
+      `Your changes to ${countOf(mends.length - mended.length, 'row')} no longer apply, since this file or sheet has no such row.`,
+    );
+  findings.showRowsWith(mended, (row) => {
+    const line = lineAt.get(row);
+    const who = used.filter(({ namesPerson }) => namesPerson).map(({ index }) => textOf(line?.cells[index]));
+    const columnOf = (cell: string) => columns[Number(cell)]?.header ?? fields[cell]?.label ?? cell;
+    return line && describeLine(line, quoted(who.filter(Boolean).join(' ')), columnOf);
+  });
+
+  const columnsOf = (name: string) => used.filter((each) => each.name === name || each.standsFor === name);
   const reportedOnce = new Set<string>();
+
+  /** Blames a cell. Where the file has no such column, that is said once and not for every row. */
+  function refuse(row: number, name: string, message: string) {
+    const { label, fill, addable, namesPerson } = fields[name] ?? {};
+    const { cells = [], mend } = lineAt.get(row) ?? {};
+    const own = columnsOf(name);
+    const found =
+      own.find(({ index }) => isFilled(cells[index])) ??
+      own[0] ??
+      (namesPerson === 'by number' ? used.find((each) => each.namesPerson) : undefined);
+    if (found) {
+      const { column, index } = found;
+      return findings.refuse(message, { row, column, value: textOf(cells[index]), cell: String(index) });
+    }
+    if (!label) return findings.refuse(message, { row });
+    if (addable) return findings.refuse(message, { row, column: label, value: mend?.cells[name], cell: name });
+    const advice = fill ? ' Choose one above for all rows.' : '';
+    if (!reportedOnce.has(name))
+      findings.refuse(`${message} No column was recognised as “${label}”.${advice}`, { row, column: label });
+    reportedOnce.add(name);
+  }
+
+  const match: Asking['match'] = (unknown, offerFor) =>
+    questions.match({ column: columnsOf(unknown.topic)[0]?.column, ...unknown }, offerFor);
+  const hasGaps = (name: string) => !names.includes(name) || filledIn(names.indexOf(name)).length < records.length;
 
   return {
     rows,
-    has: (name: keyof F & string) => columnOf(name) !== undefined,
+    fills: fills as Partial<Values<F>>,
+    recordCount: records.length,
+    has: (name: keyof F & string) => columnsOf(name).length > 0,
     layout: {
-      sheet: sheet.name,
-      sheets: sheets.map(({ name }) => name),
-      columns: columns.filter(({ index, example }) => example || isFilled(header.headers[index])),
-      fields: Object.entries(fields).map(([value, { label }]) => ({ value, label })),
+      sheet: table.sheet,
+      sheets: table.sheets,
+      keys: layoutKeysOf(table),
+      columns: columns.filter(({ index, example }) => example || table.columns[index]!.header.length),
+      fields: Object.entries(fields).map(([value, { label, kind, fill }]) => ({
+        value,
+        label,
+        isDate: kind === 'date',
+        fillWith: fill && (hasGaps(value) || value in choices.fills) ? labelled(fill.labels ?? {}) : null,
+      })),
+      notes: [] as string[],
     },
-    /** Blames a cell. Where the file has no such column, that is said once and not for every row. */
-    refuse(row: number, name: string, message: string) {
-      const [found, label] = [columnOf(name), fields[name]?.label];
-      if (found || !label)
-        return findings.refuse(message, {
-          row,
-          column: found?.column,
-          value: found && textOf(sheet.rows[row - 1]![found.index]),
-        });
-      if (!reportedOnce.has(name))
-        findings.refuse(`${message} No column was recognised as “${label}”.`, { row, column: label });
-      reportedOnce.add(name);
-    },
+    refuse,
     leaveOut: (row: number, message: string) => findings.leaveOut(message, { row }),
-    ask: asking(choices, findings),
+    ask: questions.ask,
+    match,
   };
 }
 
 export type Refuse = (row: number, field: string, message: string) => void;
 
-/** The ways of telling HR about a row. */
-export interface Review {
+/** The ways of telling HR about a row, and of asking them. */
+export interface Review extends Asking {
   refuse: Refuse;
   leaveOut: (row: number, message: string) => void;
-  ask: ReturnType<typeof asking>;
 }
 
 /** Checks a whole row by the contract's schema, and blames each fault on its column. */

@@ -3,7 +3,7 @@ import { employeeOffices, employeeRates, employees, employeeSchedules } from '@/
 import { employeeTerms, employments } from '@/server/db/schema/employments';
 import { terminalNumbers } from '@/server/db/schema/imports';
 import { leaveEntries } from '@/server/db/schema/leave';
-import { itemEntries } from '@/server/db/schema/pay-catalogue';
+import { itemEntries, ownAmounts } from '@/server/db/schema/pay-catalogue';
 import { deductions, earnings, openingBalances } from '@/server/db/schema/pay-items';
 import { remoteArrangements } from '@/server/db/schema/remote-work';
 import { rosterEntries } from '@/server/db/schema/roster';
@@ -70,6 +70,7 @@ export const TRACKED: Record<TableName, Tracking & { table: MySqlTable; owner: s
   earnings: tracked(earnings, { noun: 'earning', key: ['id'], unwatched: ['version'] }),
   itemEntries: tracked(itemEntries, { noun: 'figure', key: ['date', 'payItemId'], dated: 'date' }),
   timeTotals: tracked(timeTotals, { noun: 'time total', key: ['start'], dated: 'start', isTimeline: true }),
+  ownAmounts: tracked(ownAmounts, { noun: 'allowance', key: ['payItemId', 'from'], dated: 'from', isTimeline: true }),
   remoteWork: tracked(remoteArrangements, { noun: 'remote work arrangement', key: ['id'], isTimeline: true }),
   roster: tracked(rosterEntries, { noun: 'rostered day', key: ['date'], dated: 'date' }),
 };
@@ -80,7 +81,7 @@ const WHOLE_RECORD: TableName[] = [...EMPLOYMENT, 'offices', 'openingBalances'];
 
 /** The tables that each kind of change can write. Punches are tagged and payments reversed, so they need none. */
 export const TABLES_OF: Record<UndoKind, TableName[]> = {
-  employees_import: [...WHOLE_RECORD, 'terminalNumbers'],
+  employees_import: [...WHOLE_RECORD, 'terminalNumbers', 'ownAmounts'],
   balances_import: ['openingBalances'],
   leave_import: ['leaveEntries'],
   loans_import: ['deductions'],
