@@ -1,12 +1,49 @@
-const SURNAMES = ['CRUZ', 'DELA PEÑA', 'BAUTISTA', 'OCAMPO', 'VILLANUEVA', 'MAGSINO', 'DE LOS REYES', 'AQUINO', 'LIM', 'SALAZAR'];
+const SURNAMES = [
+  'CRUZ',
+  'DELA PEÑA',
+  'BAUTISTA',
+  'OCAMPO',
+  'VILLANUEVA',
+  'MAGSINO',
+  'DE LOS REYES',
+  'AQUINO',
+  'LIM',
+  'SALAZAR',
+];
 const GIVEN_NAMES = ['PEDRO', 'MA. LUISA', 'JOHN PAUL', 'ANALYN', 'RAMON JR.', 'GRACE'];
 const MIDDLE_NAMES = ['SANTOS', 'GARCIA', 'DELA ROSA', 'MENDOZA', 'TORRES', 'FLORES', 'RAMOS'];
 const SHIFTS = ['8AM-5PM', '8:00 AM - 5:00 PM', '8AM-5PM', '10PM-6AM'];
 
-const GROUPS = ['NO.', 'EMP. NO.', 'NAME OF EMPLOYEE', 'BRANCH', 'POSITION', 'STATUS', 'DATE', '', 'CONTACT NO.', 'E-MAIL'];
+const GROUPS = [
+  'NO.',
+  'EMP. NO.',
+  'NAME OF EMPLOYEE',
+  'BRANCH',
+  'POSITION',
+  'STATUS',
+  'DATE',
+  '',
+  'CONTACT NO.',
+  'E-MAIL',
+];
 const HEADER = [
   [...GROUPS, 'SCHED', 'RATE', '', 'ALLOWANCE', '', 'GOVERNMENT NUMBERS', '', '', '', 'IMMEDIATE HEAD', 'REMARKS'],
-  [...Array(6).fill(''), 'HIRED', 'OF BIRTH', '', '', '', 'DAILY', 'MONTHLY', 'RICE', 'MEAL', 'SSS', 'PHIC', 'HDMF', 'TIN'],
+  [
+    ...Array(6).fill(''),
+    'HIRED',
+    'OF BIRTH',
+    '',
+    '',
+    '',
+    'DAILY',
+    'MONTHLY',
+    'RICE',
+    'MEAL',
+    'SSS',
+    'PHIC',
+    'HDMF',
+    'TIN',
+  ],
 ];
 
 function personAt(index: number) {
@@ -50,7 +87,10 @@ const SLIPS: Record<number, Partial<ReturnType<typeof personAt>>> = {
 
 /** Sixty made-up people as HR officers really list them: untidy all over, and wrong in five cells. */
 export function untidyMasterlist(): string[][] {
-  const people = Array.from({ length: 60 }, (_, index) => Object.values({ ...personAt(index), ...SLIPS[index] }) as string[]);
+  const people = Array.from(
+    { length: 60 },
+    (_, index) => Object.values({ ...personAt(index), ...SLIPS[index] }) as string[],
+  );
   return [
     ['MAGSINO FOODS, INC.'],
     ['EMPLOYEE MASTERLIST AS OF MAY 31, 2026'],

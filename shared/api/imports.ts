@@ -72,7 +72,12 @@ const decisionTopic = z.enum([
   'unit',
   'night',
   'presence',
-  'who', 'number', 'middle', 'surname', 'rate', 'rest',
+  'who',
+  'number',
+  'middle',
+  'surname',
+  'rate',
+  'rest',
 ]);
 export type DecisionTopic = z.output<typeof decisionTopic>;
 /** Who a row is about is settled one row at a time, and which door a file is from one file at a time. */
@@ -176,7 +181,14 @@ const preview = z.object({
       sheet: z.string(),
       sheets: z.array(z.string()),
       columns: z.array(
-        z.object({ index: z.number(), key: z.string(), header: z.string(), example: z.string(), field: z.string().nullable(), remembered: z.boolean() }),
+        z.object({
+          index: z.number(),
+          key: z.string(),
+          header: z.string(),
+          example: z.string(),
+          field: z.string().nullable(),
+          remembered: z.boolean(),
+        }),
       ),
       keys: z.array(z.string()),
       fields: z.array(

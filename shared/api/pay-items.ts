@@ -152,9 +152,12 @@ export const payItemFields = definition
         if (condition !== 'no_absence' && !item[LIMIT_OF_CONDITION[condition]])
           refuse(LIMIT_OF_CONDITION[condition], REQUIRED);
     }),
-    across(['everyone', 'payGroupIds', 'officeIds', 'departments', 'positions', 'employeeIds', 'byOwnAmounts'], (item, refuse) => {
-      if (!hasAudience(item) && !item.byOwnAmounts) refuse('everyone', 'Choose who gets it.');
-    }),
+    across(
+      ['everyone', 'payGroupIds', 'officeIds', 'departments', 'positions', 'employeeIds', 'byOwnAmounts'],
+      (item, refuse) => {
+        if (!hasAudience(item) && !item.byOwnAmounts) refuse('everyone', 'Choose who gets it.');
+      },
+    ),
   );
 export type PayItemFields = z.output<typeof payItemFields>;
 

@@ -27,6 +27,7 @@ test('balances are set as of their date, and importing again corrects them', asy
   const { hr, maria, juan, vacation, balancesOf } = await setUp();
   await maria.approve({ type: 'leave', leaveTypeId: vacation.id, dateFrom: '2026-06-08' });
   expect((await previewOf(hr, 'leave', FILE)).changes.rows).toContainEqual({
+    row: 2,
     subject: 'María Peña',
     detail: 'Vacation leave · 15 → 7.5 days on 31 May 2026 · 6.5 today',
   });

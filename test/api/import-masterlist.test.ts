@@ -122,7 +122,7 @@ test('a change is previewed, dated and audited, and blank or worn cells erase no
   });
   const file = 'ID,Name,Email,SSS,Account No,Rate,Role,Status\n123,"PEÑA, ANA R.",,,1234567890,850,admin,Active';
   expect((await previewOf(hr, 'employees', file)).changes.rows).toEqual([
-    { subject: 'Ana Peña (00123)', detail: 'Rate: ₱800.00 → ₱850.00' },
+    { row: 2, subject: 'Ana Peña (00123)', detail: 'Rate: ₱800.00 → ₱850.00' },
   ]);
   expect(await problemsOf(hr, 'employees', 'ID,Rate\n123,850\n00123,900')).toEqual(['3 ID: Row 2 has this too.']);
   await importFile(hr, 'employees', file, { date: '2026-06-16' });

@@ -25,14 +25,20 @@ const server = serverForTests();
 async function setUp() {
   const company = await setUpCompany(server);
   const { hr, office, shift, payGroup } = company;
-  const personNumbered = async (search) => hr(employeeApi.get, { id: (await hr(employeeApi.list, { search })).rows[0].id });
+  const personNumbered = async (search) =>
+    hr(employeeApi.get, { id: (await hr(employeeApi.list, { search })).rows[0].id });
   async function draft() {
     server.clock.set(manila('2026-06-16 09:00'));
     const payPeriodId = await findPeriodId(hr, payGroup.id, '2026-06-01');
     await computeDraft(hr, payPeriodId);
     return payPeriodId;
   }
-  return { ...company, personNumbered, draft, defaults: { officeId: office.id, shiftId: shift.id, payGroupId: payGroup.id } };
+  return {
+    ...company,
+    personNumbered,
+    draft,
+    defaults: { officeId: office.id, shiftId: shift.id, payGroupId: payGroup.id },
+  };
 }
 
 test('an untidy masterlist comes down to its true errors, and next month’s asks nothing', async () => {
@@ -66,7 +72,12 @@ test('an untidy masterlist comes down to its true errors, and next month’s ask
     ...{ firstName: 'PEDRO', middleName: 'SANTOS', phone: '0917-555-0001', rateKind: 'monthly', rate: 25_000_00 },
     ...{ shiftId: defaults.shiftId, officeIds: [defaults.officeId] },
   });
-  expect(await personNumbered('MF-0060')).toMatchObject({ rateKind: 'daily', rate: 746_00, shiftId: night.id, officeIds: [south.id] });
+  expect(await personNumbered('MF-0060')).toMatchObject({
+    rateKind: 'daily',
+    rate: 746_00,
+    shiftId: night.id,
+    officeIds: [south.id],
+  });
 
   const rightRows = untidyMasterlist().filter((_, index) => !(index + 1 in corrections));
   const next = await (await reviewOf(hr, 'employees', stringify(rightRows))).look();
@@ -78,12 +89,24 @@ test('a column’s match holds for the mended file, and not for another kind of 
   const { hr, defaults } = await setUp();
   await hr(shiftApi.create, { name: 'Graveyard', start: '22:00', end: '06:00' });
   await (await reviewOf(hr, 'employees', 'ID,Name,Pasok\nN1,Ben Go,Graveyard')).match('Pasok', 'shiftId');
-  const mended = await reviewOf(hr, 'employees', 'ID,Hired,Name,Pasok\nN1,2026-01-05,Ben Go,Graveyard', { shiftId: defaults.shiftId });
+  const mended = await reviewOf(hr, 'employees', 'ID,Hired,Name,Pasok\nN1,2026-01-05,Ben Go,Graveyard', {
+    shiftId: defaults.shiftId,
+  });
   expect((await mended.look()).changes.rows[0].detail).toContain('Graveyard');
   const other = await reviewOf(hr, 'employees', 'Code,Surname,Pasok\nN1,Go,22');
   expect((await other.look()).layout.columns[2].field).toBeNull();
   await mended.match('Pasok', null);
   expect((await mended.look()).changes.rows[0].detail).not.toContain('Graveyard');
+});
+
+test('a file of punches has its columns remembered too', async () => {
+  const { hr } = await setUp();
+  const log = (day) => `Kodigo,Sangay,Date,Time\n7,12,2026-05-${day},08:00`;
+  await (await reviewOf(hr, 'punches', log(15))).match('Sangay', 'terminalNo');
+  const { layout } = await (await reviewOf(hr, 'punches', log(30))).look();
+  expect(layout.columns.filter(({ field }) => field === 'terminalNo')).toMatchObject([
+    { header: 'Sangay', remembered: true },
+  ]);
 });
 
 const withAllowances = (rice) =>
@@ -95,7 +118,10 @@ test('allowances become pay items that are paid, changed and undone, and one hir
   const choices = { ...defaults, fills: { hiredOn: '2026-01-05' } };
   const first = await reviewOf(hr, 'employees', withAllowances(1200), choices);
   expect(await first.save()).toContainEqual({ label: 'New pay items', count: 2 });
-  expect([(await personNumbered('E1')).hiredOn, (await personNumbered('N1')).hiredOn]).toEqual(['2020-01-01', '2026-01-05']);
+  expect([(await personNumbered('E1')).hiredOn, (await personNumbered('N1')).hiredOn]).toEqual([
+    '2020-01-01',
+    '2026-01-05',
+  ]);
   expect((await hr(payItemApi.list, {})).rows).toMatchObject([
     { name: 'Phone Allowance', basis: 'month', taxKind: 'allowance' },
     { name: 'Rice Subsidy', basis: 'month', deMinimis: 'rice' },
@@ -108,7 +134,12 @@ test('allowances become pay items that are paid, changed and undone, and one hir
   async function allowancesPaid() {
     const { rows } = await hr(payslipApi.list, { payPeriodId: await draft() });
     const payslips = await Promise.all(rows.map(({ id }) => hr(payslipApi.get, { id })));
-    return payslips.map(({ lines }) => lines.filter(({ code }) => code === 'item_allowance').map(({ amount }) => amount).sort());
+    return payslips.map(({ lines }) =>
+      lines
+        .filter(({ code }) => code === 'item_allowance')
+        .map(({ amount }) => amount)
+        .sort(),
+    );
   }
   expect(await allowancesPaid()).toEqual([[1000_00], [200_00, 600_00]]);
   await hr(undoApi.undo, { id: second.id });
@@ -130,7 +161,9 @@ test('an allowance is never paid twice, by the day for the month, or to a progra
   await hr(payItemApi.create, { ...terms, basis: 'day', taxKind: 'allowance', everyone: true });
   expect(await waiting(file)).toMatchObject([{ waiting: true, likely: null }]);
   await hr(earningApi.create, { ...terms, name: 'Bigas', employeeId, kind: 'allowance_nontaxable', recurring: true });
-  expect(await waiting('ID,Rice\nE1,1500')).toMatchObject([{ waiting: true, message: expect.stringContaining('paid twice') }]);
+  expect(await waiting('ID,Rice\nE1,1500')).toMatchObject([
+    { waiting: true, message: expect.stringContaining('paid twice') },
+  ]);
 });
 
 test('rows with no number go by name, and HR settles each doubt', async () => {
@@ -156,9 +189,17 @@ test('rows with no number go by name, and HR settles each doubt', async () => {
     expect.stringContaining('Whose row is this?'),
   ]);
 
-  const register = await reviewOf(hr, 'register', 'Name,Net pay\nBea Alon,10\n"REYES, LUZ",20', { payPeriodId: await draft() });
+  const register = await reviewOf(hr, 'register', 'Name,Net pay\nBea Alon,10\n"REYES, LUZ",20', {
+    payPeriodId: await draft(),
+  });
   const strangers = async () =>
-    (await hr(parallelRunApi.people, { id: register.id, choices: JSON.stringify(register.choices), verdict: 'only_old' })).rows;
+    (
+      await hr(parallelRunApi.people, {
+        id: register.id,
+        choices: JSON.stringify(register.choices),
+        verdict: 'only_old',
+      })
+    ).rows;
   expect(await strangers()).toMatchObject([{ employeeName: 'REYES, LUZ' }]);
   await register.match('REYES, LUZ', luz.id);
   expect(await strangers()).toEqual([]);
@@ -193,11 +234,15 @@ test('basic pay and the 13th month are parts of gross pay, and HR says what any 
   async function itemsAfter(figures, answers = {}) {
     await importFile(hr, 'balances', file(figures), { answers });
     const [{ items }] = await hr(openingBalanceApi.list, { employeeId });
-    return Object.fromEntries(Object.entries(items).flatMap(([item, amount]) => (amount ? [[item, amount / 100]] : [])));
+    return Object.fromEntries(
+      Object.entries(items).flatMap(([item, amount]) => (amount ? [[item, amount / 100]] : [])),
+    );
   }
   expect(await itemsAfter('200000,10000,210000')).toEqual({ taxableBasic: 200_000, exemptBenefits: 10_000 });
   expect(await itemsAfter('202000,8000,210000')).toEqual({ taxableBasic: 202_000, exemptBenefits: 8000 });
   expect(await itemsAfter('1200000,100000,1300000')).toMatchObject({ exemptBenefits: 90_000, taxableBenefits: 10_000 });
-  expect(await problemsOf(hr, 'balances', file('200000,10000,250000'))).toEqual([expect.stringContaining('₱40,000.00')]);
+  expect(await problemsOf(hr, 'balances', file('200000,10000,250000'))).toEqual([
+    expect.stringContaining('₱40,000.00'),
+  ]);
   expect(await itemsAfter('200000,10000,250000', { rest: 'exempt' })).toMatchObject({ otherExempt: 40_000 });
 });

@@ -1,9 +1,12 @@
 import { expect } from '@playwright/test';
+import { stringify } from 'csv-stringify/sync';
+import { untidyMasterlist } from '@/dev/company/untidy-masterlist';
+import { employeeApi } from '@/shared/api/employees';
 import { importFile } from '@/dev/company/files';
 import { deductionApi } from '@/shared/api/deductions';
 import { timeRecordApi } from '@/shared/api/time-records';
 import { manila, setUpCompany } from '@/test/support/company';
-import { press, see, signIn, test, upload } from './fixtures';
+import { choose, fill, press, see, signIn, test, upload } from './fixtures';
 
 test('a corrected loan under a married name is settled on screen, seen in pesos, and saved once', async ({
   server,
@@ -61,4 +64,51 @@ test('files of entries and exits are imported together, once HR has said whose a
   await see(page, 'Imported');
   const { days } = await hr(timeRecordApi.ofEmployee, { id });
   expect(days[0]).toMatchObject({ date: '2026-06-01', regularMin: 460, lateMin: 20 });
+});
+
+test('an untidy masterlist is mended on screen, and choosing it again forgets nothing', async ({
+  server,
+  openDevice,
+}) => {
+  const { hr, admin, payGroup } = await setUpCompany(server);
+  const page = await openDevice();
+  await signIn(page, server, admin.email);
+  await page.waitForURL(/\/hr/);
+  await page.goto('/hr/imports/employees');
+  await upload(page, 'Choose a file', 'Masterlist.csv', stringify(untidyMasterlist()));
+  await choose(page, 'Pay group', payGroup.name);
+
+  await press(page, 'Accept 2 suggestions');
+  await choose(page, 'PARAÑAQUE', 'Makati');
+  await choose(page, 'TRAINEE', 'Probationary');
+  await page.getByRole('group', { name: '10PM-6AM' }).getByRole('button', { name: 'Add this shift' }).click();
+  await press(page, 'Save');
+  await page.getByRole('radio', { name: 'Yes, a middle name' }).click();
+  await page.getByRole('radio', { name: 'Number them from MF-0059' }).click();
+
+  const problem = (row) => page.getByRole('group', { name: `Row ${row} ` });
+  for (const [row, column, text] of [
+    [13, 'GOVERNMENT NUMBERS SSS', '34-5550007-1'],
+    [20, 'DATE HIRED', '2022-02-28'],
+    [27, 'E-MAIL', 'mf0021@example.test'],
+  ]) {
+    await fill(page, `${column}, row ${row}`, text);
+    await problem(row).getByRole('button', { name: 'Correct' }).click();
+    await expect(problem(row)).toHaveCount(0);
+  }
+  await problem(38).getByRole('button', { name: 'Open the row' }).click();
+  await fill(page, 'EMP. NO.', 'MF-0032');
+
+  await press(page, 'Correct the row');
+  await expect(problem(38)).toHaveCount(0);
+  await problem(58).getByRole('button', { name: 'Leave it out' }).click();
+  await see(page, 'Ready, without 1 row that you left out.');
+
+  const address = page.url();
+  await upload(page, 'Choose another file', 'Masterlist.csv', stringify(untidyMasterlist()));
+  await expect(page).not.toHaveURL(address);
+  await see(page, 'Ready, without 1 row that you left out.');
+  await press(page, 'Import');
+  await see(page, 'Imported');
+  expect((await hr(employeeApi.list, {})).total).toBe(60);
 });

@@ -22,26 +22,67 @@ test('a register is read by its sums: the last net, an earlier gross, a refund a
     ',,,,Employee,Share,Total,,,,,,Daily,Meal,',
   ];
   const figures = '9000,500.50,9500.50,450.025,900,1350.025,200,200,900,300,8250.475,1000,400,9650.475';
-  const block = (name) => [`${name} FOODS INC.`, ...header, `"${name}, ANA",${figures}`, `TOTAL,${figures}`, ',,,,450,900'];
+  const block = (name) => [
+    `${name} FOODS INC.`,
+    ...header,
+    `"${name}, ANA",${figures}`,
+    `TOTAL,${figures}`,
+    ',,,,450,900',
+  ];
   const { values, problems, layout } = await read(readRegister, [...block('GO'), ...block('UY')]);
-  const amounts = { basic: 9000_00, overtime: 500_50, gross: 9500_50, sss: 450_03, pagibig: 200_00, deductions: 600_00, allowances: 1400_00, net: 9650_48 };
-  expect([values, problems]).toEqual([['GO, ANA', 'UY, ANA'].map((employeeName) => ({ employeeName, ...amounts })), []]);
+  const amounts = {
+    basic: 9000_00,
+    overtime: 500_50,
+    gross: 9500_50,
+    sss: 450_03,
+    pagibig: 200_00,
+    deductions: 600_00,
+    allowances: 1400_00,
+    net: 9650_48,
+  };
+  expect([values, problems]).toEqual([
+    ['GO, ANA', 'UY, ANA'].map((employeeName) => ({ employeeName, ...amounts })),
+    [],
+  ]);
   expect(layout.notes).toEqual([expect.stringContaining('in every row')]);
 });
 
 test.each([
-  ['columns that no word explains', 'Basic,Pabuya,Gross,Paluwagan,Damayan,Tinda,Net', '9000,130,9130,510,70,23,8527', { otherPay: 130_00, deductions: 603_00 }],
-  ['negative deductions', 'Basic,SSS,Tax,Vale,Loan refund,Net', '9000,-450,-35,-600,100,8015', { sss: 450_00, tax: 35_00, deductions: 500_00 }],
+  [
+    'columns that no word explains',
+    'Basic,Pabuya,Gross,Paluwagan,Damayan,Tinda,Net',
+    '9000,130,9130,510,70,23,8527',
+    { otherPay: 130_00, deductions: 603_00 },
+  ],
+  [
+    'negative deductions',
+    'Basic,SSS,Tax,Vale,Loan refund,Net',
+    '9000,-450,-35,-600,100,8015',
+    { sss: 450_00, tax: 35_00, deductions: 500_00 },
+  ],
   ['a share beside its parts', 'Gross,SSS EE MC,SSS EE MPF,SSS EE,Net', '30000,1000,500,1500,28500', { sss: 1500_00 }],
-  ['a net that is then split', 'Basic,SSS,Net pay,Net pay ATM,Net pay cash', '9000,450,8550,8000,550', { net: 8550_00 }],
-  ['“OT” for every premium', 'Basic,Reg OT,Night diff OT,Lgl Hol OT,Net', '9000,250,80,800,10130', { overtime: 250_00, night: 80_00, holiday: 800_00 }],
+  [
+    'a net that is then split',
+    'Basic,SSS,Net pay,Net pay ATM,Net pay cash',
+    '9000,450,8550,8000,550',
+    { net: 8550_00 },
+  ],
+  [
+    '“OT” for every premium',
+    'Basic,Reg OT,Night diff OT,Lgl Hol OT,Net',
+    '9000,250,80,800,10130',
+    { overtime: 250_00, night: 80_00, holiday: 800_00 },
+  ],
 ])('a register with %s', async (_name, headers, figures, amounts) => {
   expect((await read(readRegister, [`ID,${headers}`, `1,${figures}`])).values).toMatchObject([amounts]);
 });
 
 test('a register that doesn’t add up keeps its headers’ meaning, and says so', async () => {
   const { values, layout } = await read(readRegister, ['ID,Basic,SSS,Net pay', '1,9000,450,8000']);
-  expect([values, layout.notes]).toMatchObject([[{ sss: 450_00 }], [expect.stringContaining('Row 2 comes to ₱550.00 more')]]);
+  expect([values, layout.notes]).toMatchObject([
+    [{ sss: 450_00 }],
+    [expect.stringContaining('Row 2 comes to ₱550.00 more')],
+  ]);
 });
 
 test.each([
@@ -59,7 +100,11 @@ test.each([
 
 test('names with no comma ask once where the surname is', async () => {
   const namesWith = async (surname, ...names) => {
-    const { values, problems } = await read(readMasterlist, ['ID,Name', ...names.map((name, index) => `E${index},${name}`)], { answers: { surname } });
+    const { values, problems } = await read(
+      readMasterlist,
+      ['ID,Name', ...names.map((name, index) => `E${index},${name}`)],
+      { answers: { surname } },
+    );
     return [...values.map(({ lastName, firstName }) => `${lastName}, ${firstName}`), problems.length];
   };
   expect(await namesWith('none', 'Ana Marie Reyes', 'Jose Lim Tan')).toEqual([1]);
@@ -68,7 +113,14 @@ test('names with no comma ask once where the surname is', async () => {
 });
 
 test('each company’s block is read under its own header, and names a pay group', async () => {
-  const lines = ['GO FOODS INC.', 'ID,Name,Position,Department', '1,Ana Go,Cook,Kitchen', 'UY HOMES CORP.', 'Name,ID,Department,Position,Daily rate', 'Ben Uy,2,Site,Mason,700'];
+  const lines = [
+    'GO FOODS INC.',
+    'ID,Name,Position,Department',
+    '1,Ana Go,Cook,Kitchen',
+    'UY HOMES CORP.',
+    'Name,ID,Department,Position,Daily rate',
+    'Ben Uy,2,Site,Mason,700',
+  ];
   expect((await read(readMasterlist, lines, { attended: true })).values).toMatchObject([
     { employeeNo: '1', position: 'Cook', payGroupId: 'GO FOODS INC.' },
     { employeeNo: '2', position: 'Mason', department: 'Site', rate: 700_00, payGroupId: 'UY HOMES CORP.' },
@@ -86,28 +138,73 @@ test('a name that is merged over two rows is for both, and an amount only for th
   const table = openTable([{ name: 'One', rows, merges, hidden: false }], FIELDS_OF.earnings, null);
   const reading = { choices: importChoices.parse({}), findings: new Findings() };
   const sheet = openSheet({ ...table, lines: [...table.lines()] }, FIELDS_OF.earnings, reading);
-  expect([...sheet.rows()].map((row) => row && [row.values.employeeName, row.values.amount])).toEqual([['Ana Go', 500_00], undefined, ['Ana Go', 70_00]]);
+  expect([...sheet.rows()].map((row) => row && [row.values.employeeName, row.values.amount])).toEqual([
+    ['Ana Go', 500_00],
+    undefined,
+    ['Ana Go', 70_00],
+  ]);
 });
 
 test('a shift’s hours are read as lists write them', () => {
   const inWords = (written) => hoursMeant(written).map(({ start, end }) => `${start}-${end}`);
-  for (const written of ['8AM-5PM', '8:00 a.m. to 5:00 p.m.', '0800H-1700H', '08:00 - 17:00']) expect(inWords(written), written).toEqual(['08:00-17:00']);
-  expect([inWords('10-6'), inWords('3PM-12MN'), inWords('Flexi')]).toEqual([['10:00-18:00', '22:00-06:00'], ['15:00-00:00'], []]);
+  for (const written of ['8AM-5PM', '8:00 a.m. to 5:00 p.m.', '0800H-1700H', '08:00 - 17:00'])
+    expect(inWords(written), written).toEqual(['08:00-17:00']);
+  expect([inWords('10-6'), inWords('3PM-12MN'), inWords('Flexi')]).toEqual([
+    ['10:00-18:00', '22:00-06:00'],
+    ['15:00-00:00'],
+    [],
+  ]);
 });
 
 test('no jumble of a list’s own cells makes a reader throw, or read a fraction of a centavo', async () => {
   const { between } = seededRandom(21);
   const pick = (items) => items[between(0, items.length - 1)];
-  const odd = ['', '', '', '0', '-5', '(1.005)', '1e308', ',', 'Jr.', 'de la', '__proto__', 'constructor', 'TOTAL', '9'.repeat(400), 'a '.repeat(900), '_'.repeat(900)];
+  const odd = [
+    '',
+    '',
+    '',
+    '0',
+    '-5',
+    '(1.005)',
+    '1e308',
+    ',',
+    'Jr.',
+    'de la',
+    '__proto__',
+    'constructor',
+    'TOTAL',
+    '9'.repeat(400),
+    'a '.repeat(900),
+    '_'.repeat(900),
+  ];
   const cells = [...untidyMasterlist().slice(0, 12).flat(), ...odd, ...odd];
   for (let round = 0; round < 280; round++) {
     const [kind, fields] = pick(Object.entries(FIELDS_OF));
     const labels = Object.values(fields).map(({ label }) => label);
-    const header = [pick(['ID', 'Name']), ...Object.values(fields).filter((field) => field.required && !field.namesPerson).map(({ label }) => label), ...Array.from({ length: between(0, 9) }, () => pick(labels))];
-    const rowOf = () => pick([header, header.toReversed(), header.map(() => pick(cells)), header.map(() => pick(odd)), header.map(() => between(0, 3) * 100), [pick(cells)]]);
-    const reader = { employees: readMasterlist, register: readRegister }[kind] ?? ((source) => readSheet(source, fields));
-    const { values } = await read(reader, [stringify([rowOf(), header, ...Array.from({ length: 8 }, rowOf)])], { attended: true });
-    const amounts = values.flatMap((row) => Object.entries(row).filter(([name, value]) => fields[name]?.kind === 'amount' && !Array.isArray(value)));
+    const header = [
+      pick(['ID', 'Name']),
+      ...Object.values(fields)
+        .filter((field) => field.required && !field.namesPerson)
+        .map(({ label }) => label),
+      ...Array.from({ length: between(0, 9) }, () => pick(labels)),
+    ];
+    const rowOf = () =>
+      pick([
+        header,
+        header.toReversed(),
+        header.map(() => pick(cells)),
+        header.map(() => pick(odd)),
+        header.map(() => between(0, 3) * 100),
+        [pick(cells)],
+      ]);
+    const reader =
+      { employees: readMasterlist, register: readRegister }[kind] ?? ((source) => readSheet(source, fields));
+    const { values } = await read(reader, [stringify([rowOf(), header, ...Array.from({ length: 8 }, rowOf)])], {
+      attended: true,
+    });
+    const amounts = values.flatMap((row) =>
+      Object.entries(row).filter(([name, value]) => fields[name]?.kind === 'amount' && !Array.isArray(value)),
+    );
     expect(amounts.filter(([, value]) => !Number.isInteger(value))).toEqual([]);
   }
 });

@@ -30,7 +30,10 @@ export async function reviewOf(hr, kind, contents, { replaces = undefined, ...fi
       const { problems, rows } = await look();
       const rowKey = rows.find((each) => each.row === row).key;
       const cell = problems.rows.find((each) => each.row === row)?.cell;
-      await hr(importApi.mend, { id, rows: [text === undefined ? { rowKey, leftOut: true } : { rowKey, cells: { [cell]: text } }] });
+      await hr(importApi.mend, {
+        id,
+        rows: [text === undefined ? { rowKey, leftOut: true } : { rowKey, cells: { [cell]: text } }],
+      });
     },
     save: async () => followJob(hr, await hr(importApi.save, { id, choices })),
   };

@@ -52,7 +52,10 @@ function RateKindChoice({ file: { choices, choose } }: { file: ImportFile }) {
     <Labelled label="Paid by">
       <Select<RateKind | 'size' | null>
         label="Paid by"
-        options={[...optionsOf(RATE_KINDS), { value: 'size', label: 'By the amount', detail: 'Hundreds are for a day, and over ₱6,000 for a month.' }]}
+        options={[
+          ...optionsOf(RATE_KINDS),
+          { value: 'size', label: 'By the amount', detail: 'Hundreds are for a day, and over ₱6,000 for a month.' },
+        ]}
         value={choices.ratesBySize ? 'size' : choices.rateKind}
         onChange={(kind) => choose({ ratesBySize: kind === 'size', rateKind: kind === 'size' ? null : kind })}
       />
@@ -83,11 +86,7 @@ export function ChoiceFields({ file, layout }: { file: ImportFile; layout: Impor
       <DateChoice label={label} value={choices[name]} onChange={(value) => choose({ [name]: value })} />
     </Labelled>
   );
-  const option = (
-    name: 'earningKind' | 'employerId' | 'payItemId',
-    label: string,
-    labels: Record<string, string>,
-  ) => (
+  const option = (name: 'earningKind' | 'employerId' | 'payItemId', label: string, labels: Record<string, string>) => (
     <Labelled key={name} label={label}>
       <Select<string | null>
         label={label}

@@ -21,7 +21,8 @@ export function ColumnsCard({
   layout: NonNullable<ImportPreview['layout']>;
 }) {
   const [editing, setEditing] = useState(false);
-  const match = (key: string, field: string | null) => file.match([{ topic: COLUMN_TOPIC, key, value: field ?? UNUSED }]);
+  const match = (key: string, field: string | null) =>
+    file.match([{ topic: COLUMN_TOPIC, key, value: field ?? UNUSED }]);
   function summaryOf({ header, field }: (typeof columns)[number]) {
     const label = fields.find(({ value }) => value === field)?.label;
     if (!label) return `${header}: not used`;
@@ -42,7 +43,8 @@ export function ColumnsCard({
       }
     >
       {notes.map((note) => (
-<Text key={note}>{note}</Text>))}
+        <Text key={note}>{note}</Text>
+      ))}
       {editing ? (
         <Grid columnWidth={220} gap={16}>
           {columns.map(({ key, header, example, field }) => (

@@ -12,7 +12,10 @@ interface Props {
 }
 
 /** One value for all the rows that lack a field. */
-export function FillChoice({ file: { kind, choices, choose }, field: { value: name, label, isDate, fillWith } }: Props) {
+export function FillChoice({
+  file: { kind, choices, choose },
+  field: { value: name, label, isDate, fillWith },
+}: Props) {
   const { [name]: value = null, ...others } = choices.fills;
   const [typed, setTyped] = useState(value ?? '');
   const fill = (given: string | null) => choose({ fills: given?.trim() ? { ...others, [name]: given } : others });

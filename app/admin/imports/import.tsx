@@ -55,7 +55,10 @@ function ImportFlow({ kind }: { kind: ImportKind }) {
   const look = usePreviewedWrite(
     importApi.save,
     { id: fileId ?? '', choices },
-    { enabled: Boolean(fileId) && !unsettled, basis: [file.preview.data?.counts, file.preview.data?.changes, file.preview.data?.matches] },
+    {
+      enabled: Boolean(fileId) && !unsettled,
+      basis: [file.preview.data?.counts, file.preview.data?.changes, file.preview.data?.matches],
+    },
   );
   const [openRow, setOpenRow] = useState<number>();
   const [importedId, setImportedId] = useState<string>();

@@ -16,7 +16,7 @@ export const KINDS: Record<ImportKind, KindLook> = {
     color: 'green',
     purpose: 'Add people, or change many at once.',
     advice:
-      'Bring the list that you already keep, with its own headers. A new person needs a number, a name and a hire date. A blank cell never erases anything.',
+      'Bring the list that you already keep, with its own headers. Whatever it lacks or gets wrong, you can settle in the preview. A blank cell never erases anything.',
   },
   punches: {
     icon: 'finger-print',
@@ -57,7 +57,7 @@ export const KINDS: Record<ImportKind, KindLook> = {
     icon: 'gift',
     color: 'gold',
     purpose: 'Bonuses and other pay that is given once.',
-    advice: 'One row for each payment. An employee number and an amount are enough.',
+    advice: 'One row for each payment. A number or a name, and an amount, are enough.',
   },
   quantities: {
     icon: 'cube',
@@ -71,6 +71,6 @@ export const KINDS: Record<ImportKind, KindLook> = {
     color: 'violet',
     purpose: 'Compare your old system’s register with a Tapat period.',
     advice:
-      'One row for each person, with their employee number and net pay. Basic pay, overtime, contributions, tax and the other lines are compared where the register has them. Nothing is changed.',
+      'One row for each person, with their number or name and their net pay. Basic pay, overtime, contributions, tax and the other lines are compared where the register has them. Nothing is changed.',
   },
 };

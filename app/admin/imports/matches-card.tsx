@@ -31,7 +31,8 @@ interface Props {
 
 type MatchProps = { file: ImportFile; match: ValueMatch };
 
-const labelOf = ({ options }: ValueMatch, value: string | null) => options.find((option) => option.value === value)?.label;
+const labelOf = ({ options }: ValueMatch, value: string | null) =>
+  options.find((option) => option.value === value)?.label;
 
 function OtherWays({ file, match }: MatchProps) {
   const { mayCall } = useAccess();
@@ -50,7 +51,9 @@ function OtherWays({ file, match }: MatchProps) {
           onPress={() => file.match([{ topic, key, value: likely }])}
         />
       )}
-      {add && <Button kind={likely ? 'quiet' : 'secondary'} size="small" icon="add" label={addable.label} onPress={add} />}
+      {add && (
+        <Button kind={likely ? 'quiet' : 'secondary'} size="small" icon="add" label={addable.label} onPress={add} />
+      )}
       {rowKeys.length > 0 && topic !== 'allowances' && topic !== 'reportsTo' && (
         <Button
           kind="quiet"

@@ -26,7 +26,9 @@ export function MendsCard({ file, rows }: { file: ImportFile; rows: FileRow[] })
           <ListRow
             title={title}
             detail={detail}
-            trailing={<Button kind="quiet" size="small" icon="arrow-undo" label="Undo" onPress={() => file.mend([undo])} />}
+            trailing={
+              <Button kind="quiet" size="small" icon="arrow-undo" label="Undo" onPress={() => file.mend([undo])} />
+            }
           />
         )}
       </FirstRows>

@@ -35,7 +35,8 @@ function problemsToCorrect({ problems, decisions, matches, rows }: ImportPreview
   return { shown, total: Math.max(shown.length, problems.total - waiting.length) };
 }
 
-const columnAt = ({ layout }: ImportPreview, cell: string | undefined) => layout?.columns.find(({ index }) => String(index) === cell);
+const columnAt = ({ layout }: ImportPreview, cell: string | undefined) =>
+  layout?.columns.find(({ index }) => String(index) === cell);
 
 function CellCorrection({ file, preview, row, cell, label }: Props & { row: FileRow; cell: string; label: string }) {
   const field = columnAt(preview, cell)?.field ?? cell;
@@ -60,7 +61,13 @@ function CellCorrection({ file, preview, row, cell, label }: Props & { row: File
           />
         )}
       </View>
-      <Button kind="secondary" size="small" label={typed || !written ? 'Correct' : 'Clear'} disabled={typed === written} onPress={correct} />
+      <Button
+        kind="secondary"
+        size="small"
+        label={typed || !written ? 'Correct' : 'Clear'}
+        disabled={typed === written}
+        onPress={correct}
+      />
     </Row>
   );
 }
@@ -81,9 +88,16 @@ function OneProblem({ file, preview, problem }: Props & { problem: Shown }) {
       </Stack>
       {fileRow && (cell || !column) && (
         <Row wrap gap={8}>
-          {cell && <CellCorrection file={file} preview={preview} row={fileRow} cell={cell} label={`${column}, row ${row}`} />}
+          {cell && (
+            <CellCorrection file={file} preview={preview} row={fileRow} cell={cell} label={`${column}, row ${row}`} />
+          )}
           <Button kind="quiet" size="small" label="Open the row" onPress={() => setOpen(true)} />
-          <Button kind="quiet" size="small" label="Leave it out" onPress={() => file.mend([{ rowKey: fileRow.key, leftOut: true }])} />
+          <Button
+            kind="quiet"
+            size="small"
+            label="Leave it out"
+            onPress={() => file.mend([{ rowKey: fileRow.key, leftOut: true }])}
+          />
         </Row>
       )}
       {isOpen && fileRow && <RowDialog file={file} row={fileRow.row} onClose={() => setOpen(false)} />}
@@ -108,11 +122,23 @@ function ManyAlike({ file, preview, problems, onUnfold }: Props & { problems: Sh
         <Button kind="secondary" size="small" label="Show each" onPress={onUnfold} />
         {key && cell && value && (
           <>
-            <Button kind="quiet" size="small" label="Clear these cells" onPress={() => mendAll({ cells: { [cell]: '' } })} />
-            <Button kind="quiet" size="small" label="Don’t use the column" onPress={() => file.match([{ topic: COLUMN_TOPIC, key, value: UNUSED }])} />
+            <Button
+              kind="quiet"
+              size="small"
+              label="Clear these cells"
+              onPress={() => mendAll({ cells: { [cell]: '' } })}
+            />
+            <Button
+              kind="quiet"
+              size="small"
+              label="Don’t use the column"
+              onPress={() => file.match([{ topic: COLUMN_TOPIC, key, value: UNUSED }])}
+            />
           </>
         )}
-        {problems[0]!.fileRow && <Button kind="quiet" size="small" label="Leave them out" onPress={() => mendAll({ leftOut: true })} />}
+        {problems[0]!.fileRow && (
+          <Button kind="quiet" size="small" label="Leave them out" onPress={() => mendAll({ leftOut: true })} />
+        )}
       </Row>
     </Stack>
   );
@@ -136,9 +162,19 @@ export function ProblemsCard({ file, preview }: Props) {
       <FirstRows page={{ rows: entries, total: entries.length }}>
         {({ kind, problems }) =>
           problems.length > 1 ? (
-            <ManyAlike file={file} preview={preview} problems={problems} onUnfold={() => setUnfolded([...unfolded, kind])} />
+            <ManyAlike
+              file={file}
+              preview={preview}
+              problems={problems}
+              onUnfold={() => setUnfolded([...unfolded, kind])}
+            />
           ) : (
-            <OneProblem key={`${problems[0]!.fileRow?.key} ${problems[0]!.value} ${kind}`} file={file} preview={preview} problem={problems[0]!} />
+            <OneProblem
+              key={`${problems[0]!.fileRow?.key} ${problems[0]!.value} ${kind}`}
+              file={file}
+              preview={preview}
+              problem={problems[0]!}
+            />
           )
         }
       </FirstRows>

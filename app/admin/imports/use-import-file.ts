@@ -21,9 +21,11 @@ async function uploadAll(kind: ImportKind, documents: PickedDocument[], replaces
   for (const { uri, name, size = 0 } of documents) {
     if (size > largestMbOf(kind) * 1024 * 1024) throw new Error(`The file is larger than ${largestMbOf(kind)} MB.`);
     const file = await toUpload(uri, 'upload', 'application/octet-stream');
-    const { id } = await call(importApi.upload, { kind, fileName: name, ...(replaces && { replaces }) }, file).catch((error: Error) => {
-      throw documents.length > 1 ? new Error(`${name}: ${error.message}`) : error;
-    });
+    const { id } = await call(importApi.upload, { kind, fileName: name, ...(replaces && { replaces }) }, file).catch(
+      (error: Error) => {
+        throw documents.length > 1 ? new Error(`${name}: ${error.message}`) : error;
+      },
+    );
     ids.push(id);
   }
   return ids;
@@ -50,7 +52,9 @@ export function useImportFile(kind: ImportKind, initial: Partial<ImportChoices> 
         void call(importApi.discard, { id: old }).catch(() => {});
       // Answers about a whole file hold for its corrected copy. Those about rows don't, since rows may have moved.
       const { fileName, decisions } = preview.data ?? {};
-      const aboutWhole = Object.entries(choices.answers).filter(([key]) => decisions?.rows.some((each) => each.key === key && each.row === null));
+      const aboutWhole = Object.entries(choices.answers).filter(([key]) =>
+        decisions?.rows.some((each) => each.key === key && each.row === null),
+      );
       // A terminal gives each new log the same name.
       const isCopy = fileId && kind !== 'punches' && documents[0]?.name === fileName;
       const kept = isCopy ? { answers: Object.fromEntries(aboutWhole) } : { dateOrders: {}, answers: {} };

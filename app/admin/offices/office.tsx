@@ -21,7 +21,12 @@ function WageTierField({ control }: { control: Control<RecordValues<typeof offic
 
 export function OfficeScreen({ route }: NamedRecordScreenProps) {
   return (
-    <RecordForm api={officeApi} noun="office" id={route.params?.id} initial={{ ...route.params, radiusM: USUAL_RADIUS_M }}>
+    <RecordForm
+      api={officeApi}
+      noun="office"
+      id={route.params?.id}
+      initial={{ ...route.params, radiusM: USUAL_RADIUS_M }}
+    >
       {(form, office) => (
         <>
           <Card>

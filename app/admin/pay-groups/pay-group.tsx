@@ -84,7 +84,12 @@ function Cutoffs({ control, isNew }: { control: Control<RecordValues<typeof payG
 export function PayGroupScreen({ route }: NamedRecordScreenProps) {
   const { holdsForGroup } = useAccess();
   return (
-    <RecordForm api={payGroupApi} noun="pay group" id={route.params?.id} initial={{ ...route.params, frequency: 'semi_monthly' }}>
+    <RecordForm
+      api={payGroupApi}
+      noun="pay group"
+      id={route.params?.id}
+      initial={{ ...route.params, frequency: 'semi_monthly' }}
+    >
       {({ control }, group) => (
         <>
           <Card>

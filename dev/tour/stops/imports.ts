@@ -1,6 +1,7 @@
 import { stringify } from 'csv-stringify/sync';
 import { sampleMasterlist, sampleTerminalLog, uploadFile } from '@/dev/company/files';
 import { findPeriodId } from '@/dev/company/steps';
+import { untidyMasterlist } from '@/dev/company/untidy-masterlist';
 import { openingFirstRow, pressing, scrollingTo, type Stop } from '@/dev/tour/stop';
 import { deductionApi } from '@/shared/api/deductions';
 import { employeeApi } from '@/shared/api/employees';
@@ -89,6 +90,8 @@ export const stops: Stop[] = [
   { name: 'hr-import-start', as: 'hr', path: '/hr/imports/loans' },
   { name: 'hr-import-masterlist', as: 'hr', path: masterlist(sampleMasterlist(12)) },
   { name: 'hr-import-problems', as: 'hr', path: masterlist(FLAWED), act: pressing('Change the match') },
+  { name: 'hr-import-untidy', as: 'hr', path: masterlist(untidyMasterlist()), act: scrollingTo('What do these mean?') },
+  { name: 'hr-import-row', as: 'hr', path: masterlist(untidyMasterlist()), act: pressing('Open the row') },
   { name: 'hr-import-names', as: 'hr', path: doubtfulNames, act: scrollingTo('Names written differently') },
   { name: 'hr-import-corrections', as: 'hr', path: correctedLoans },
   { name: 'hr-import-log', as: 'hr', path: terminalLog },

@@ -40,7 +40,12 @@ interface Wanted {
 async function haveRecurringEarnings(context: Context, ids: string[]) {
   const { employeeId, recurring, archived, endDate } = earnings;
   const isPaid = or(isNull(endDate), gte(endDate, today(context)));
-  return (await context.db.$count(earnings, and(isAmong(employeeId, ids), eq(recurring, true), eq(archived, false), isPaid))) > 0;
+  return (
+    (await context.db.$count(
+      earnings,
+      and(isAmong(employeeId, ids), eq(recurring, true), eq(archived, false), isPaid),
+    )) > 0
+  );
 }
 
 /** The cells that differ from what their people get. With no date, a change starts on the person's first unpaid day. */
@@ -57,7 +62,12 @@ async function findChanges(context: Context, wanted: Wanted[], idAt: Map<number,
     const held = heldBy(employeeId)[items.indexOf(cell.item)]!;
     // An earlier start would leave the amount that is in force now as it is.
     const inForce = held.ownAmounts.findLast((own) => own.from <= today(context));
-    const starts = [date ?? firstUnpaidDayOf(employment), employment.hiredOn, held.startDate, inForce?.from ?? held.startDate];
+    const starts = [
+      date ?? firstUnpaidDayOf(employment),
+      employment.hiredOn,
+      held.startDate,
+      inForce?.from ?? held.startDate,
+    ];
     const from = starts.reduce(laterOf);
     const had = givenOn(held, { id: employeeId, ...history }, from)?.amount ?? 0;
     if (had === cell.amount || from > (employment.separatedOn ?? from)) return undefined;
@@ -80,7 +90,10 @@ export async function planAllowances(
   const items = (await loadVisibleItems(context)).filter((item) => !item.archived && isPaid(item));
   const listedIds = rows.flatMap(({ row, values }) => (values.allowances && storedAt.get(row)) || []);
   const hasRecurringEarnings = await haveRecurringEarnings(context, listedIds);
-  const groups = await context.db.select().from(payGroups).where(ofPayGroupsInReach(context, payGroups.id, 'pay'));
+  const groups = await context.db
+    .select()
+    .from(payGroups)
+    .where(ofPayGroupsInReach(context, payGroups.id, 'pay'));
   const firstDay = groups.map(({ firstPeriodStart }) => firstPeriodStart).reduce(earlierOf, today(context));
   const reach = reachOf(context, 'pay');
   const within = reach === 'everyone' ? [] : reach.payGroups;
@@ -107,26 +120,49 @@ export async function planAllowances(
   });
 
   const ofStored = await findChanges(context, wanted, storedAt, date);
-  for (const { row } of ofStored.filter(({ isOutOfReach }) => isOutOfReach)) review.refuse(row, 'allowances', INTO_OTHER_GROUP);
+  for (const { row } of ofStored.filter(({ isOutOfReach }) => isOutOfReach))
+    review.refuse(row, 'allowances', INTO_OTHER_GROUP);
   const ofNew = wanted.filter(({ row, amount }) => amount && !storedAt.has(row)).map((cell) => ({ ...cell, had: 0 }));
   const changing = [...ofStored, ...ofNew];
-  for (const { row, item, had, amount } of changing) personAt.get(row)!.allowances.push({ name: item.name, had, amount });
-  const added = matched.filter(({ isNew, item }) => isNew && changing.some((cell) => cell.item === item)).map(({ item }) => item);
+  for (const { row, item, had, amount } of changing)
+    personAt.get(row)!.allowances.push({ name: item.name, had, amount });
+  const added = matched
+    .filter(({ isNew, item }) => isNew && changing.some((cell) => cell.item === item))
+    .map(({ item }) => item);
   const isStored = (item: PayItem) => added.includes(item) || items.some(({ id }) => id === item.id);
 
   async function save(saving: Context, people: Saving[]): Promise<Change[]> {
     const { db } = saving;
     const savedIds = new Map(added.map(({ id }) => [id, isTrial(db) ? id : newId()]));
-    await insertAll(db, payItems, added.map((item) => ({ ...item, id: savedIds.get(item.id) })));
+    await insertAll(
+      db,
+      payItems,
+      added.map((item) => ({ ...item, id: savedIds.get(item.id) })),
+    );
     // Worked out again, since an item may reach people by the office or position that they have just been given.
     const idAt = new Map(people.map(({ row, id }) => [row, id]));
-    const changes = await findChanges(saving, wanted.filter(({ item }) => isStored(item)), idAt, date);
+    const changes = await findChanges(
+      saving,
+      wanted.filter(({ item }) => isStored(item)),
+      idAt,
+      date,
+    );
     const written = changes.map(({ row, employeeId, item, from, amount, replaced }) => {
       const key = { employeeId, payItemId: savedIds.get(item.id) ?? item.id, from };
       const subject = `${nameOf(personAt.get(row)!.after)}: ${item.name}`;
-      return { employeeId, subject, before: replaced && { ...key, amount: replaced.amount }, after: { ...key, amount } };
+      return {
+        employeeId,
+        subject,
+        before: replaced && { ...key, amount: replaced.amount },
+        after: { ...key, amount },
+      };
     });
-    await insertAll(db, ownAmounts, written.map(({ after }) => after), { overwrite: [ownAmounts.amount] });
+    await insertAll(
+      db,
+      ownAmounts,
+      written.map(({ after }) => after),
+      { overwrite: [ownAmounts.amount] },
+    );
     notePayChanges(db, 'own_amount', written);
     for (const [from, alike] of groupBy(changes, (change) => change.from))
       await markItemsChanged(db, [...new Set(employeeIdsOf(alike))], from);

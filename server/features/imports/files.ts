@@ -66,9 +66,24 @@ export async function contentsOf(db: Db, id: string) {
 }
 
 /** A file with all that HR has said about it, and about earlier files of its kind. */
-export async function sourceOf({ db }: Context, { id, kind, name, mends }: StoredFile, choices: ImportChoices): Promise<Source> {
-  const remembered = await db.select().from(importMatches).where(eq(importMatches.kind, kind)).orderBy(importMatches.id);
-  return { bytes: await contentsOf(db, id), fileName: name, choices, findings: new Findings(), mends: mends ?? [], remembered };
+export async function sourceOf(
+  { db }: Context,
+  { id, kind, name, mends }: StoredFile,
+  choices: ImportChoices,
+): Promise<Source> {
+  const remembered = await db
+    .select()
+    .from(importMatches)
+    .where(eq(importMatches.kind, kind))
+    .orderBy(importMatches.id);
+  return {
+    bytes: await contentsOf(db, id),
+    fileName: name,
+    choices,
+    findings: new Findings(),
+    mends: mends ?? [],
+    remembered,
+  };
 }
 
 export const eraseOldFiles = defineJob({

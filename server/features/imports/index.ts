@@ -7,6 +7,12 @@ import { parallelRunHandlers } from './parallel-run';
 import { importJob, pipelineHandlers } from './pipeline';
 
 export const imports: Feature = {
-  handlers: [...pipelineHandlers, ...mendingHandlers, ...downloadHandlers, ...parallelRunHandlers, ...loggedNameHandlers],
+  handlers: [
+    ...pipelineHandlers,
+    ...mendingHandlers,
+    ...downloadHandlers,
+    ...parallelRunHandlers,
+    ...loggedNameHandlers,
+  ],
   jobs: [importJob, eraseOldFiles],
 };

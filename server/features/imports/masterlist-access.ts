@@ -28,7 +28,11 @@ export async function withNumbers(
   const { find } = indexByNumber(await loadEveryone(context));
   const { identify, numberAll } = rowNumberer(
     rows,
-    { people, isTaken: (number) => Boolean(find(number)), seenOf: ({ id }, values) => seenPartOf(accessOf(id), values) },
+    {
+      people,
+      isTaken: (number) => Boolean(find(number)),
+      seenOf: ({ id }, values) => seenPartOf(accessOf(id), values),
+    },
     review,
   );
   return numberAll(await mapInTurns(rows, identify));
@@ -60,13 +64,17 @@ export async function rowsOpenTo(
     if (addressed && !addressed.isInReach) return void refuse(row, 'email', 'Another employee has this address.');
     const person = numbered ?? addressed;
     const access = person ? accessOf(person.id) : context.caller.access;
-    const hidden = Object.keys({ ...values, ...(listed.rates && { rate: true }) }).filter((field) => !maySee(access, field));
+    const hidden = Object.keys({ ...values, ...(listed.rates && { rate: true }) }).filter(
+      (field) => !maySee(access, field),
+    );
     for (const field of hidden) unread.add(field);
     if (hidden.length) shortened += 1;
     return { ...listed, values: seenPartOf(access, values), rates: maySee(access, 'rate') ? listed.rates : undefined };
   });
 
-  const labels = codesOf(MASTERLIST_FIELDS).filter((field) => unread.has(field)).map((field) => MASTERLIST_FIELDS[field].label);
+  const labels = codesOf(MASTERLIST_FIELDS)
+    .filter((field) => unread.has(field))
+    .map((field) => MASTERLIST_FIELDS[field].label);
   if (shortened)
     findings.leaveOut(
       `Only payroll can set these, which ${countOf(shortened, 'row has', 'rows have')}: ${labels.join(', ')}.`,

@@ -47,8 +47,14 @@ function describe({ row, before, after, changed, allowances }: MergedEmployee, d
         ),
         after.reportsTo && `reports to ${after.reportsTo}`,
       ];
-  const given = allowances.map(({ name, had, amount }) => `${name}: ${had ? `${formatPeso(had)} → ` : ''}${formatPeso(amount)}`);
-  return { row, subject: `${nameOf(after)} (${after.employeeNo})`, detail: [...details, ...given].filter(Boolean).join(' · ') };
+  const given = allowances.map(
+    ({ name, had, amount }) => `${name}: ${had ? `${formatPeso(had)} → ` : ''}${formatPeso(amount)}`,
+  );
+  return {
+    row,
+    subject: `${nameOf(after)} (${after.employeeNo})`,
+    detail: [...details, ...given].filter(Boolean).join(' · '),
+  };
 }
 
 /** A number may pass from one person to another only if the file also gives its holder a new one. */
@@ -147,7 +153,12 @@ export const planMasterlist: Importer = async (context, source) => {
   const added = toSave.filter(({ before }) => !before).length;
   return {
     layout,
-    counts: { 'New people': added, Changed: toSave.length - added, Unchanged: merged.length - toSave.length, ...(allowances?.newItemCount ? { 'New pay items': allowances.newItemCount } : {}) },
+    counts: {
+      'New people': added,
+      Changed: toSave.length - added,
+      Unchanged: merged.length - toSave.length,
+      ...(allowances?.newItemCount ? { 'New pay items': allowances.newItemCount } : {}),
+    },
     changes: firstOf(toSave, (each) => describe(each, stored.directory)),
     async save(saving, report) {
       const people = await partToSave(saving, withIds(saving, toSave), ({ id }) => id);

@@ -30,7 +30,9 @@ export const mendingHandlers = [
     const mends = withMends(file.mends ?? [], input.rows);
     const size = sumOf(mends, ({ cells }) => Math.max(1, Object.keys(cells).length));
     if (size > MOST_MENDED_ROWS)
-      throw invalid({ rows: `One file takes ${countOf(MOST_MENDED_ROWS, 'change')}. Correct it, and choose it again.` });
+      throw invalid({
+        rows: `One file takes ${countOf(MOST_MENDED_ROWS, 'change')}. Correct it, and choose it again.`,
+      });
     await db.update(importFiles).set({ mends }).where(eq(importFiles.id, file.id));
     // The cells may hold what the log's readers may not see.
     context.audit({ subject: file.name, after: { rows: input.rows.length } });
@@ -43,9 +45,15 @@ export const mendingHandlers = [
     await refuseOthersMatches(context, input.matches);
 
     const keys = input.matches.map(({ key }) => key);
-    const earlier = await db.select().from(importMatches).where(and(eq(importMatches.kind, kind), inArray(importMatches.key, keys)));
+    const earlier = await db
+      .select()
+      .from(importMatches)
+      .where(and(eq(importMatches.kind, kind), inArray(importMatches.key, keys)));
     // In a colleague's files, the same name may be someone whom the caller doesn't look after.
-    const isReached = await reachedAmong(context, earlier.flatMap(({ employeeId }) => employeeId ?? []));
+    const isReached = await reachedAmong(
+      context,
+      earlier.flatMap(({ employeeId }) => employeeId ?? []),
+    );
     const replaced = earlier.filter(
       ({ topic, key, employeeId, headers }) =>
         sent.has(topic + key) &&

@@ -74,7 +74,16 @@ export const planBalances: Importer = async (context, source) => {
     const before = stored.get(keyOf(row));
     const { exclusion } = inForceOn(benefits, `${row.year}-12-31`) ?? benefits[0]!;
     const after = mergeBalance(row, before ?? row, exclusion, sheet);
-    return after && { row: row.row, subject: subjectOf(row), employeeId: row.employeeId, employerId: row.employerId, before, after };
+    return (
+      after && {
+        row: row.row,
+        subject: subjectOf(row),
+        employeeId: row.employeeId,
+        employerId: row.employerId,
+        before,
+        after,
+      }
+    );
   });
   const changed = merged.filter(({ before, after }) => !isDeepStrictEqual(before, after));
   const replaced = changed.filter(({ before }) => before);

@@ -44,7 +44,12 @@ function oneRowEach(rows: RegisterRow[], { ask }: Review) {
   return [...byPerson.values()].map((own) =>
     own.reduce((sum, next) => {
       const message = `Row ${sum.row} is for the same person, ${sum.values.employeeName ?? sum.values.employeeNo}.`;
-      const answer = ask({ topic: 'repeat', row: next.row, message, options: { add: 'Add them up', skip: 'Leave it out' } });
+      const answer = ask({
+        topic: 'repeat',
+        row: next.row,
+        message,
+        options: { add: 'Add them up', skip: 'Leave it out' },
+      });
       return answer === 'add' ? addedUp(sum, next) : sum;
     }),
   );

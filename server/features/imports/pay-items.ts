@@ -96,7 +96,10 @@ async function planItems<Fields extends Item, Stored extends Fields>(
   );
   for (const [index, obstacle] of obstacles.entries())
     if (obstacle) refuse(added[index]!.row, 'employeeNo', `This would never reach a payslip. ${OBSTACLES[obstacle]}`);
-  const items = [...corrected, ...added.map(({ row, fields }) => ({ row, before: undefined, after: fields, detail: undefined }))];
+  const items = [
+    ...corrected,
+    ...added.map(({ row, fields }) => ({ row, before: undefined, after: fields, detail: undefined })),
+  ];
   return {
     layout,
     counts: {
@@ -133,7 +136,12 @@ export const planLoans: Importer = async (context, source) => {
     const described = readLoanKind(values.name ?? '');
     const stated = described instanceof Unreadable ? values : { kind: described, ...values };
     const { kind = sheet.fills.kind ?? 'loan' } = stated;
-    const loan = checkRow(deductionFields, { name: DEDUCTION_KINDS[kind], kind, ...stated, employeeId }, row, sheet.refuse);
+    const loan = checkRow(
+      deductionFields,
+      { name: DEDUCTION_KINDS[kind], kind, ...stated, employeeId },
+      row,
+      sheet.refuse,
+    );
     if (loan && termsOf(loan).takenOn !== loan.takenOn)
       sheet.leaveOut(row, 'Only this row’s cutoff: a company loan is taken on every one.');
     return loan && { row, employeeId, fields: termsOf(loan), stated: Object.keys(stated) };

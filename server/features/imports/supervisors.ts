@@ -36,7 +36,9 @@ export async function planSupervisors(
     const person = byRow.get(row);
     return person && cell && cell !== person.before?.reportsTo ? { row, cell, id: keyOf(person) } : [];
   });
-  const links = cells.length ? linkSupervisors(cells, await loadColleagues(context, stored, merged), sheet, isWhole) : [];
+  const links = cells.length
+    ? linkSupervisors(cells, await loadColleagues(context, stored, merged), sheet, isWhole)
+    : [];
   for (const { row, supervisor } of links) {
     const person = byRow.get(row)!;
     person.after = { ...person.after, reportsTo: supervisor && withNumber(supervisor) };

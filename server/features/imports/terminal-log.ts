@@ -16,7 +16,7 @@ import { sumOf } from '@/shared/money';
 import { contentsOf, findOwnFile } from './files';
 import { firstOf, type Importer, partToSave, type Plan, type Source } from './importer';
 import type { Person } from './people';
-import { readPunches } from './read-punches';
+import { readPunchesAsMatched } from './punch-columns';
 import { type PersonLog, type PlannedPunches, planPunches, savePunches } from './terminal-punches';
 import { loadWhoseTaps } from './whose-taps';
 
@@ -57,7 +57,7 @@ async function* filesOf(context: Context, { bytes, fileName = '', choices }: Sou
 }
 
 export const planTerminalLog: Importer = async (context, source): Promise<Plan> => {
-  const { taps: lines, layout } = await readPunches(filesOf(context, source), source.choices, source.findings);
+  const { taps: lines, layout } = await readPunchesAsMatched(() => filesOf(context, source), source);
   const corrupt = source.findings.leftOut.length;
   const scope = lines.length ? await chosenScope(context, source, lines) : undefined;
   if (!scope)

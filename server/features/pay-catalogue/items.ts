@@ -24,7 +24,11 @@ function refuseOthersItem(context: Context, item: StoredPayItem) {
 }
 
 export async function isOnPostedPayslips(db: Db, id: string) {
-  const [paid] = await db.select({ id: paidSpans.employeeId }).from(paidSpans).where(matching(id, [paidSpans.span])).limit(1);
+  const [paid] = await db
+    .select({ id: paidSpans.employeeId })
+    .from(paidSpans)
+    .where(matching(id, [paidSpans.span]))
+    .limit(1);
   return paid !== undefined;
 }
 

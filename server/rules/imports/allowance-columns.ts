@@ -15,7 +15,8 @@ interface AllowanceCell {
 
 const SAYS_ALLOWANCE = /\b(allow\w*|allw\w*|alw|subsid(y|ies)|de ?minimis)\b/g;
 const IS_ONE_BY_ITSELF = /^(rice|meals?|e? ?cola|transpo(rt(ation)?)?|laundry|clothing|hazard pay)?$/;
-const MAY_BE_ONE = /^(phone|cell ?phone|mobile|load|comm\w*|uniform|medical|gas\w*|housing|travel|food|regular|others?|amount|(non ?)?taxable)$/;
+const MAY_BE_ONE =
+  /^(phone|cell ?phone|mobile|load|comm\w*|uniform|medical|gas\w*|housing|travel|food|regular|others?|amount|(non ?)?taxable)$/;
 const IS_NO_AMOUNT = /\b(total|gross|type|kind|date|remarks?|frequency|with|w|plus|incl\w*|basic|entitled|eligible)\b/;
 
 function isAllowance(header: Header) {
@@ -64,7 +65,14 @@ export function allowanceColumns(rows: { row: number; values: { allowances?: All
     const [commonest] = [...groupBy(paid, (cell) => cell.amount)].sort(([, a], [, b]) => b.length - a.length);
     const usualAmount = commonest?.[0] ?? 0;
     const stated = cells[0]!.unit ?? splitHeaderUnit(name).unit;
-    return { name, cells, usualAmount, purpose: purposeOf(cells[0]!.header), stated, unit: unitOf(stated, usualAmount) };
+    return {
+      name,
+      cells,
+      usualAmount,
+      purpose: purposeOf(cells[0]!.header),
+      stated,
+      unit: unitOf(stated, usualAmount),
+    };
   });
 }
 export type AllowanceColumn = ReturnType<typeof allowanceColumns>[number];

@@ -46,14 +46,25 @@ function taxInWords({ taxKind, deMinimis }: Treatment) {
   return taxKind === 'exempt' ? 'not taxed' : 'taxable';
 }
 
-/** As a payslip should show it: `Rice subsidy` for `RICE SUBSIDY`. */
-function itemNameOf({ name, purpose }: AllowanceColumn) {
-  const words = name.replaceAll('_', ' ').slice(0, LONGEST_NAME).trim() || 'Allowance';
-  return words === words.toUpperCase() && !purpose.endsWith('cola') ? words[0] + words.slice(1).toLowerCase() : words;
+/** As a payslip should show it: `Rice allowance` for `ALLOWANCE` over `RICE`. */
+function itemNameOf({ cells: [first], purpose }: AllowanceColumn) {
+  const words =
+    first!.header
+      .replaceAll('_', ' ')
+      .replace(/^(allowance)s? (\p{L}+)$/iu, '$2 $1')
+      .trim() || 'Allowance';
+  const isShouted = words === words.toUpperCase() && !purpose.endsWith('cola');
+  const name = isShouted ? words[0] + words.slice(1).toLowerCase() : words;
+  return (first!.unit ? `${name} per ${first!.unit}` : name).slice(0, LONGEST_NAME);
 }
 
 /** Nobody is in its audience, so it is paid only to those who are given an amount of their own. */
-export function newItemFor(column: AllowanceColumn, basis: Basis, startDate: CalendarDate, withinPayGroupIds: string[]) {
+export function newItemFor(
+  column: AllowanceColumn,
+  basis: Basis,
+  startDate: CalendarDate,
+  withinPayGroupIds: string[],
+) {
   const name = itemNameOf(column);
   const fields = { name, startDate, basis, amount: column.usualAmount, withinPayGroupIds, byOwnAmounts: true };
   return { name, startDate, terms: firstTerms(payItemFields.parse({ ...fields, ...treatmentOf(column) })) };
@@ -68,7 +79,11 @@ interface Catalogue<Item> {
 }
 
 /** Each column with the pay item that it is, or else the basis of a new one. Those that wait for HR or are not used are left out. */
-export function matchAllowances<Item extends PayItem>(columns: AllowanceColumn[], catalogue: Catalogue<Item>, { match }: Asking) {
+export function matchAllowances<Item extends PayItem>(
+  columns: AllowanceColumn[],
+  catalogue: Catalogue<Item>,
+  { match }: Asking,
+) {
   const termsOf = (item: Item) => item.terms.at(-1)!;
   const items = catalogue.items.filter((item) => UNIT_OF[termsOf(item).basis]);
   const hasOtherItems = items.some(({ name }) => columns.every(({ purpose }) => purpose !== purposeOf(name)));
@@ -82,7 +97,9 @@ export function matchAllowances<Item extends PayItem>(columns: AllowanceColumn[]
 
   function offerFor(column: AllowanceColumn) {
     const sameName = items.filter(({ name }) => squashed(name) === squashed(itemNameOf(column)));
-    const [namesake, rival] = sameName.length ? sameName : items.filter(({ name }) => purposeOf(name) === column.purpose);
+    const [namesake, rival] = sameName.length
+      ? sameName
+      : items.filter(({ name }) => purposeOf(name) === column.purpose);
     const bases = sameName.length || !column.usualAmount ? [] : codesOf(NEW_BASES);
     const fitting = namesake && !rival && isPaidAlike(column, namesake) ? namesake.id : undefined;
     const likely = namesake ? fitting : bases.find((basis) => basis === column.unit);
@@ -95,7 +112,10 @@ export function matchAllowances<Item extends PayItem>(columns: AllowanceColumn[]
         : `Say which pay item “${column.name}” is. Most get ${formatPeso(column.usualAmount)}.`,
       options: [
         ...bases.map((basis) => ({ value: basis, label: `New pay item, for ${NEW_BASES[basis]}, ${tax}` })),
-        ...items.map((item) => ({ value: item.id, label: `${item.name}: ${BASES[termsOf(item).basis].toLowerCase()}` })),
+        ...items.map((item) => ({
+          value: item.id,
+          label: `${item.name}: ${BASES[termsOf(item).basis].toLowerCase()}`,
+        })),
         { value: UNUSED, label: 'Not used' },
       ],
       likely: couldPayTwice ? undefined : likely,
@@ -105,7 +125,9 @@ export function matchAllowances<Item extends PayItem>(columns: AllowanceColumn[]
 
   return columns.flatMap((column) => {
     const { name: written, cells } = column;
-    const [meant] = cells.map(({ row }) => match({ topic: 'allowances', written, row, column: 'Allowance' }, () => offerFor(column)));
+    const [meant] = cells.map(({ row }) =>
+      match({ topic: 'allowances', written, row, column: 'Allowance' }, () => offerFor(column)),
+    );
     const item = items.find(({ id }) => id === meant);
     const newBasis = codesOf(NEW_BASES).find((basis) => basis === meant);
     return item || newBasis ? { column, item, newBasis } : [];

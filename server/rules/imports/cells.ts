@@ -1,4 +1,3 @@
-import { hash } from 'node:crypto';
 import type { z } from 'zod';
 import { type Centavos, parsePeso, pesos } from '@/shared/money';
 
@@ -54,7 +53,18 @@ export const isFilled = (cell: Cell | undefined): cell is Filled => cell !== nul
 /** A number or a date, however it is stored. */
 export const isFigure = (cell: Filled) => typeof cell !== 'string' || (/\d/.test(cell) && !/\p{L}/u.test(cell));
 
-export const digestOf = (text: string) => hash('sha256', text, 'base64url').slice(0, 16);
+const HASH_MULTIPLIERS = [0x9e3779b1, 0x85ebca77];
+
+/** Sixteen hex digits that tell texts apart. It keeps no secret. Remembered matches are stored under it, so it must not change. */
+export const digestOf = (text: string) =>
+  HASH_MULTIPLIERS.map((multiplier) => {
+    let hash = text.length;
+    for (let at = 0; at < text.length; at++) {
+      hash = Math.imul(hash ^ text.charCodeAt(at), multiplier);
+      hash ^= hash >>> 15;
+    }
+    return (hash >>> 0).toString(16).padStart(8, '0');
+  }).join('');
 
 /** Only the letters and digits, in lower case and without accents, for comparing what people type. */
 export const squashed = (cell: Cell | undefined) =>
@@ -77,7 +87,7 @@ export function readIdentifier(cell: Filled): Read<string> {
     return new Unreadable(
       `Excel has shortened this number to ${text} (scientific notation), and its last digits are lost. Format the column as Text and type it again.`,
     );
-  return text.replace(/^(\d+)\.00?$/, '$1').replace(/^\d{1,3}(,\d{3})+$/, (grouped) => grouped.replaceAll(',', ''));
+  return text.replace(/^(\d+)\.00?$/, '$1').replace(/^\d{1,3}([, ]\d{3})+$/, (grouped) => grouped.replace(/\D/g, ''));
 }
 
 /** As Excel shows it. In binary, 18,624.975 is a hair less, and would round down. */

@@ -1,15 +1,17 @@
 import { COLUMN_TOPIC, MOST_LAYOUT_KEYS } from '@/shared/api/import-mends';
-import type { Reading } from './asking';
+import type { Reading, Remembered } from './asking';
 import { isFilled, textOf } from './cells';
 import type { Fields } from './fields';
-import type { Table } from './table';
+import type { Table, TableColumn } from './table';
 
 /** A mended file may gain or lose a few columns, and still be the same list. */
 const SAME_LAYOUT_FROM = 0.6;
 const LINES_TO_JUDGE_BY = 20;
 const SURNAME_FIRST = /^[\p{L} .'’-]{2,40}, ?[\p{L} .'’-]{2,60}$/u;
 
-export const layoutKeysOf = ({ columns }: Pick<Table, 'columns'>) =>
+type Headed = { columns: Pick<TableColumn, 'header' | 'key'>[] };
+
+export const layoutKeysOf = ({ columns }: Headed) =>
   [...new Set(columns.filter(({ header }) => header.length).map(({ key }) => key.slice(0, 3)))]
     .sort()
     .slice(0, MOST_LAYOUT_KEYS);
@@ -32,13 +34,17 @@ export function guessFields({ columns, lines }: Table, fields: Fields) {
   return guesses.map((guess, index) => (index === unheaded ? nameField : guess));
 }
 
-/** HR's matches of a table's columns: the remembered ones, and then those that came with the request. */
-export function chosenColumns(table: Table, fields: Fields, { choices, remembered = [] }: Reading) {
+export function rememberedColumns(table: Headed, remembered: Remembered[]) {
   const layout = layoutKeysOf(table);
-  const earlier = remembered
+  return remembered
     .filter(({ topic, headers }) => topic === COLUMN_TOPIC && isSameLayout(headers, layout))
     .map(({ key, value }) => ({ index: table.columns.findIndex((column) => column.key === key), field: value }))
     .filter(({ index }) => index >= 0);
+}
+
+/** HR's matches of a table's columns: the remembered ones, and then those that came with the request. */
+export function chosenColumns(table: Table, fields: Fields, { choices, remembered = [] }: Reading) {
+  const earlier = rememberedColumns(table, remembered);
   const all = [...earlier, ...choices.columns];
   const chosen = new Map(all.map(({ index, field }) => [index, field && Object.hasOwn(fields, field) ? field : null]));
 

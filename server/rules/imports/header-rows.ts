@@ -1,4 +1,4 @@
-import { type Cell, isFigure, isFilled, type Sheet, textOf } from './cells';
+import { type Cell, isFigure, isFilled, type Sheet, squashed, textOf } from './cells';
 import type { Fields } from './fields';
 import { type Header, HEADER_WITHIN_ROWS, matchHeaders } from './headers';
 import { withMergesFilled } from './merged-cells';
@@ -77,7 +77,15 @@ export function findHeader(rows: Cell[][], fields: Fields, allMerges: Sheet['mer
     .slice(0, HEADER_WITHIN_ROWS)
     .map((cells, row) => ({ row, known: knownIn(cells.filter((cell) => isFilled(cell) && !isFigure(cell))) }))
     .sort((a, b) => b.known - a.known || (a.known ? 0 : filledIn(b.row).length - filledIn(a.row).length));
-  let found = spanning(best?.row ?? 0, best?.row ?? 0);
+  // An earlier block may have the same header, less a few columns.
+  const wording = new Set(filledIn(best?.row ?? 0).map(squashed));
+  const isMuchTheSame = (cells: Cell[]) => {
+    const shared = new Set(cells.map(squashed).filter((text) => wording.has(text))).size;
+    return shared > 1 && shared * 2 > wording.size;
+  };
+  const earlier = rows.slice(0, best?.row ?? 0).findIndex(isMuchTheSame);
+  const start = earlier < 0 ? (best?.row ?? 0) : earlier;
+  let found = spanning(start, start);
   const mayGrow = () => found.last - found.first + 1 < TALLEST_HEADER;
   while (mayGrow() && found.first > 0) {
     const taller = spanning(found.first - 1, found.last);

@@ -28,10 +28,7 @@ interface DirectoryEntry {
 }
 
 /** The fields that name another record, with those records by id. */
-export type Directory = Record<
-  'officeIds' | 'shiftId' | 'payGroupId',
-  Map<string, DirectoryEntry>
->;
+export type Directory = Record<'officeIds' | 'shiftId' | 'payGroupId', Map<string, DirectoryEntry>>;
 
 export const LISTED_FIELDS = Object.entries(MASTERLIST_FIELDS).flatMap(([name, field]) =>
   field.standsFor || field.unlisted ? [] : (name as ListedField),

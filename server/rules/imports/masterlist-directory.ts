@@ -25,7 +25,9 @@ function gistOf(name: string) {
 function recordFinder(topic: keyof Directory, directory: Directory, { match }: Review) {
   const open = [...directory[topic].values()].filter(({ archived }) => !archived);
   const byGist = groupBy(open, ({ name }) => gistOf(name));
-  const offered = open.filter(({ isHidden }) => !isHidden).map((record) => ({ ...record, words: wordsOf(record.name) }));
+  const offered = open
+    .filter(({ isHidden }) => !isHidden)
+    .map((record) => ({ ...record, words: wordsOf(record.name) }));
   const options = offered
     .map(({ id, name, hours }) => ({ value: id, label: hours ? `${name}, ${formatHours(hours)}` : name }))
     .sort((a, b) => a.label.localeCompare(b.label));

@@ -41,7 +41,9 @@ function onePhoneIn(written: string) {
 const phoneField = fieldsReadBy((cell) => {
   const written = readIdentifier(textOf(cell));
   if (written instanceof Unreadable) return written;
-  return onePhoneIn(written).replace(/^9\d{9}$/, '0$&').replace(/^639\d{9}$/, '+$&');
+  return onePhoneIn(written)
+    .replace(/^9\d{9}$/, '0$&')
+    .replace(/^639\d{9}$/, '+$&');
 });
 
 function agencyField(agency: Agency, names: RegExp) {
@@ -150,21 +152,29 @@ export const MASTERLIST_FIELDS = {
     /((immediate|direct)?(supervisor|superior)|(immediate|direct|line|reporting)(head|manager)|report(s|ing)?to)s?(name|(employee)?(id|no|idno|code))?/,
     text(200),
   ),
-  employmentStatus: forNewPeople(field(
-    'Employment status',
-    [/employeestatus|statusofemployment/, /status|(employee|employment)type/],
-    // “Active” says nothing about which status someone has.
-    (cell) => (squashed(cell) === 'active' ? undefined : readStatus(cell)),
-  ), EMPLOYMENT_STATUSES),
+  employmentStatus: forNewPeople(
+    field(
+      'Employment status',
+      [/employeestatus|statusofemployment/, /status|(employee|employment)type/],
+      // “Active” says nothing about which status someone has.
+      (cell) => (squashed(cell) === 'active' ? undefined : readStatus(cell)),
+    ),
+    EMPLOYMENT_STATUSES,
+  ),
   chartingType: textField('Charting type', /charting/, shape.chartingType),
-  hiredOn: forNewPeople(dateField(
-    'Hire date',
-    /date(of)?(hired?|employed|employment|started|joined|joining)|(hired|hiring|start|join|joining|employment)date|hired(on)?/,
-  )),
-  separatedOn: { ...dateField(
-    'Last day worked',
-    /date(of)?(separat|resign|terminat)(ed|ion|ation)|(separation|resignation|termination)date|lastday|separatedon/,
-  ), addable: true },
+  hiredOn: forNewPeople(
+    dateField(
+      'Hire date',
+      /date(of)?(hired?|employed|employment|started|joined|joining)|(hired|hiring|start|join|joining|employment)date|hired(on)?/,
+    ),
+  ),
+  separatedOn: {
+    ...dateField(
+      'Last day worked',
+      /date(of)?(separat|resign|terminat)(ed|ion|ation)|(separation|resignation|termination)date|lastday|separatedon/,
+    ),
+    addable: true,
+  },
   leavingReason: field(
     'Reason for leaving',
     /(leaving|separation)reason|reason(of|for)separation/,
@@ -175,7 +185,11 @@ export const MASTERLIST_FIELDS = {
       died: /^(death|deceased)$/,
     }),
   ),
-  officeIds: textField('Office', /(work|office|assigned)?(office|branch|location|site|store){1,2}s?(name|assignment|assigned)?/, text(5000)),
+  officeIds: textField(
+    'Office',
+    /(work|office|assigned)?(office|branch|location|site|store){1,2}s?(name|assignment|assigned)?/,
+    text(5000),
+  ),
   terminalNo: identifierField(
     'Biometric ID',
     /(bio|biometrics?|terminal|fingerprint|enroll?|ac)(user)?(id|no|idno)/,
@@ -198,15 +212,25 @@ export const MASTERLIST_FIELDS = {
     ),
   ),
   dailyRate: ofOneKind(
-    rateField('Daily rate', /(basic)?daily(basic)?(rate|wage|pay|salary)?|(basic)?(rate|pay|wage|salary)(daily|perday|day)/, {
-      isSmall: true,
-    }),
+    rateField(
+      'Daily rate',
+      /(basic)?daily(basic)?(rate|wage|pay|salary)?|(basic)?(rate|pay|wage|salary)(daily|perday|day)/,
+      {
+        isSmall: true,
+      },
+    ),
   ),
   monthlyRate: ofOneKind(
-    rateField('Monthly rate', /(basic)?monthly(basic)?(rate|pay|salary)?|(basic)?(rate|pay|salary)(monthly|permonth|month|mo)/),
+    rateField(
+      'Monthly rate',
+      /(basic)?monthly(basic)?(rate|pay|salary)?|(basic)?(rate|pay|salary)(monthly|permonth|month|mo)/,
+    ),
   ),
   semiMonthlyRate: ofOneKind(
-    rateField('Semi-monthly rate', /(basic|gross)?semimonthly(basic)?(rate|pay|salary)?|(basic)?(rate|pay|salary)semimonthly/),
+    rateField(
+      'Semi-monthly rate',
+      /(basic|gross)?semimonthly(basic)?(rate|pay|salary)?|(basic)?(rate|pay|salary)semimonthly/,
+    ),
   ),
   allowances: allowancesField,
   daysPerYear: numberField('Days per year', /(work|working)daysperyear|factor|divisor/, shape.daysPerYear),

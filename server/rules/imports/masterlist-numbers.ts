@@ -30,7 +30,9 @@ function* freeNumbers(numbers: string[], isTaken: (employeeNo: string) => boolea
 /** A namesake would differ in one of these. */
 const contradicts = (values: Values, person: StoredPerson) =>
   compareDetails(values, person).differing.length > 0 ||
-  (['hiredOn', 'email', 'bankAccount'] as const).some((name) => values[name] && person[name] && values[name] !== person[name]);
+  (['hiredOn', 'email', 'bankAccount'] as const).some(
+    (name) => values[name] && person[name] && values[name] !== person[name],
+  );
 
 interface Company {
   /** Those whom the caller looks after. */
@@ -55,10 +57,18 @@ export function rowNumberer(rows: ListedRow[], { people, isTaken, seenOf }: Comp
     const { row, values } = listed;
     const twin = namesakes
       .get(nameKey(values))!
-      .find((other) => (other.row < row || other.values.employeeNo) && !compareDetails(values, other.values).differing.length);
+      .find(
+        (other) =>
+          (other.row < row || other.values.employeeNo) && !compareDetails(values, other.values).differing.length,
+      );
     if (!twin) return listed;
     const message = `Row ${twin.row} has the same name, and no number tells them apart.`;
-    const answer = review.ask({ topic: 'duplicate', row, message, options: { skip: 'Leave it out', add: 'Add a new record' } });
+    const answer = review.ask({
+      topic: 'duplicate',
+      row,
+      message,
+      options: { skip: 'Leave it out', add: 'Add a new record' },
+    });
     return answer === 'add' ? listed : undefined;
   }
 

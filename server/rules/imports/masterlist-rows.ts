@@ -5,8 +5,8 @@ import { rateIn, type Rates } from './masterlist-rates';
 import { endingInMiddleName, type NameParts, readFullName, withSurnameMarked } from './names';
 import { refuseRepeats, type Review, type SheetRow } from './sheet-reader';
 
-/** The database tells employee numbers apart by neither case nor accents. */
-export const numberKey = (employeeNo: string) => textOf(employeeNo).replace(/\p{L}+/gu, squashed);
+/** The database tells employee numbers apart by neither case nor accents, and a spreadsheet may add spaces. */
+export const numberKey = (employeeNo: string) => textOf(employeeNo).replace(/[\p{L} ]+/gu, squashed);
 
 export interface ListedRow {
   row: number;
@@ -20,7 +20,8 @@ export type MasterlistRow = ListedRow & { values: { employeeNo: string } };
 
 /** Gives the reader of a column of full names. Where one with no comma leaves its surname open, HR is asked once for all. */
 function nameReader(names: string[], { ask, refuse }: Review) {
-  const isOpen = (name: string) => !name.includes(',') && name.includes(' ') && readFullName(name) instanceof Unreadable;
+  const isOpen = (name: string) =>
+    !name.includes(',') && name.includes(' ') && readFullName(name) instanceof Unreadable;
   const example = names.find(isOpen);
   const surname =
     example &&
@@ -60,5 +61,10 @@ export function masterlistRows(read: SheetRow<MasterlistFields>[], review: Revie
   if (rows.filter(({ values }) => values.middleName).length * 2 > rows.length)
     for (const listed of rows) delete listed.withMiddleName;
   const numberOf = ({ values: { employeeNo } }: ListedRow) => employeeNo && numberKey(employeeNo);
-  return refuseRepeats(refuseRepeats(rows, 'employeeNo', numberOf, refuse), 'email', ({ values }) => values.email, refuse);
+  return refuseRepeats(
+    refuseRepeats(rows, 'employeeNo', numberOf, refuse),
+    'email',
+    ({ values }) => values.email,
+    refuse,
+  );
 }

@@ -63,7 +63,11 @@ function colleagueFinder(colleagues: Colleague[]) {
     const { sure: named, likely, possible } = byName(cell.replace(COURTESY, ''));
     const fitting = named.some(({ active }) => active) ? named.filter(({ active }) => active) : named;
     if (fitting.length > 1)
-      return { question: `This could be ${fitting.slice(0, 3).map(withNumber).join(' or ')}.`, likely: fitting, possible };
+      return {
+        question: `This could be ${fitting.slice(0, 3).map(withNumber).join(' or ')}.`,
+        likely: fitting,
+        possible,
+      };
     return fitting[0] ?? { question: 'Nobody has this number or full name. Say who it is.', likely, possible };
   };
 }
@@ -84,7 +88,9 @@ export function linkSupervisors(cells: SupervisorCell[], colleagues: Colleague[]
     const meant = review.match({ topic: 'reportsTo', written, row }, (earlier) => {
       const chosen = earlier.flatMap((value) => working.get(value) ?? []);
       const offered = [...new Set([...chosen, ...likely, ...possible, ...firstFew])].filter(({ active }) => active);
-      const options = offered.slice(0, MOST_OFFERED).map((each) => ({ value: matchValueOf(each), label: withNumber(each) }));
+      const options = offered
+        .slice(0, MOST_OFFERED)
+        .map((each) => ({ value: matchValueOf(each), label: withNumber(each) }));
       const [only, rival] = likely.filter(({ active }) => active);
       return { message, options: [AS_BLANK, ...options], likely: only && !rival ? matchValueOf(only) : undefined };
     });
@@ -95,7 +101,12 @@ export function linkSupervisors(cells: SupervisorCell[], colleagues: Colleague[]
     if (NOT_KNOWN.test(cell)) return [];
     if (!meanings.has(cell)) meanings.set(cell, NOBODY.test(cell) ? null : find(cell));
     const meaning = meanings.get(cell) ?? null;
-    const supervisor = !meaning || meaning instanceof Unreadable || !('likely' in meaning) ? meaning : isWhole ? settle(row, cell, meaning) : undefined;
+    const supervisor =
+      !meaning || meaning instanceof Unreadable || !('likely' in meaning)
+        ? meaning
+        : isWhole
+          ? settle(row, cell, meaning)
+          : undefined;
     if (supervisor === undefined) return [];
     if (supervisor instanceof Unreadable) refuse(row, 'reportsTo', supervisor.message);
     else if ((supervisor?.id ?? null) === people.get(id)!.supervisorId) return [];

@@ -5,6 +5,7 @@ const TOTAL_OR_FOOTER =
   /^\W{0,20}((grand |sub[- ]?)?totals?|sum|head ?count|nothing follows|end of|(notes?|legend)(?= ?:)|signature over|(prepared|checked|approved|noted|certified|generated|printed|verified|reviewed|received|submitted|audited)( (and|&) \w+)? (by|on|correct|true|for))\b(?!,)|^_{4}/i;
 const ENDS_IN_TOTAL = /^[^,]{1,60}\b(sub)?totals?\W{0,9}$/i;
 const COMPANY = /\b(inc|incorporated|corp|corporation|company|opc|ltd|enterprises?|cooperative)\b/i;
+const SECTION = /\b(dept|department|division|section|office|branch|staff|employees|admin|production)\b/i;
 /** Signatures stand two to four abreast. */
 const MOST_SIGNATURES = 4;
 
@@ -46,7 +47,11 @@ export function recordTester(used: (Field & { index: number })[]) {
       );
     if (filled.length > 1 || used.length < 2) return true;
     const text = textOf(filled[0]);
-    return isCode(text) || (namesSomeone && text.includes(',') && !isCompanyName(text) && !hasDigits(text));
+    const isNamePart = naming.some(
+      ({ namesPerson, index }) => namesPerson === 'partly' && index && isFilled(cells[index]),
+    );
+    const isHeading = isCompanyName(text) || SECTION.test(text) || hasDigits(text);
+    return isCode(text) || (namesSomeone && (isNamePart || text.includes(',')) && !isHeading);
   }
 
   return (cells: Cell[]) => {

@@ -32,7 +32,10 @@ export const readLoanKind = optionReader(DEDUCTION_KINDS, {
 
 export const LOAN_FIELDS = {
   ...PERSON_FIELDS,
-  kind: { ...field('Kind', /(loan|deduction)?(type|kind)(ofloan)?/, readLoanKind), fill: { labels: DEDUCTION_KINDS, byImporter: true } },
+  kind: {
+    ...field('Kind', /(loan|deduction)?(type|kind)(ofloan)?/, readLoanKind),
+    fill: { labels: DEDUCTION_KINDS, byImporter: true },
+  },
   name: textField('Description', [/(loan|deduction)(name|description)?|particulars/, /purpose/], loan.name),
   principal: amountField(
     'Principal',
@@ -49,9 +52,10 @@ export const LOAN_FIELDS = {
     /cutoff|deduct(ed)?on|deductionschedule/,
     optionReader(CUTOFF_CHOICES, { every: /^(both|all|each)/, first: /^(1st|1$)/, last: /^(2nd|second|2$)/ }),
   ),
-  startDate: required(
-    { ...dateField('Start date', [/start|from|datestarted|firstdeduction|startofdeduction/, /(loan)?date|dategranted/]), fill: {} },
-  ),
+  startDate: required({
+    ...dateField('Start date', [/start|from|datestarted|firstdeduction|startofdeduction/, /(loan)?date|dategranted/]),
+    fill: {},
+  }),
   endDate: { ...dateField('End date', /end|to|until|(maturity|due)(date)?|lastdeduction/), fill: {} },
   openingBalance: amountField(
     'Balance',

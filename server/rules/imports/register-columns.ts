@@ -44,7 +44,10 @@ function settleByWords(columns: Column[]) {
   // Some programs call every premium “OT”. The sign of one is a night differential that has no other name.
   const nights = holding(columns, 'night');
   if (nights.length && nights.every(({ words }) => OVERTIME.test(words)) && !holding(columns, 'holiday').length)
-    assign(holding(columns, 'overtime').filter(({ words }) => A_PREMIUM_DAY.test(words)), 'holiday');
+    assign(
+      holding(columns, 'overtime').filter(({ words }) => A_PREMIUM_DAY.test(words)),
+      'holiday',
+    );
 }
 
 /** Gives the search for how columns add up to a total. If it finds a way, it gives each column its field. */
@@ -85,7 +88,9 @@ function reconciler(columns: Column[]) {
 
   const candidatesBeside = (...totals: (Column | undefined)[]) =>
     columns
-      .filter((each) => each.sign && !totals.includes(each) && each.about !== 'net' && (each.isChosen || !each.isNoLine))
+      .filter(
+        (each) => each.sign && !totals.includes(each) && each.about !== 'net' && (each.isChosen || !each.isNoLine),
+      )
       // Of two columns with the same figures, one that is not counted yet and names a line is the likelier.
       .sort((a, b) => Number(Boolean(a.field)) - Number(Boolean(b.field)) || Number(!a.about) - Number(!b.about))
       .slice(-MOST_TERMS);
@@ -133,13 +138,17 @@ function rivalsFor(columns: Column[], line: 'net' | 'gross') {
 export function reconsiderRegister(guessed: GuessedColumn[], records: Cell[][]) {
   const amountIn = (cell: Cell | undefined) => (isFilled(cell) ? readAmount(cell) : 0);
   const isPaid = (cells: Cell[]) => guessed.some(({ field }, index) => field === 'net' && amountIn(cells[index]));
-  const sample = records.slice(0, ROWS_TO_CHECK * 10).filter(isPaid).slice(0, ROWS_TO_CHECK);
+  const sample = records
+    .slice(0, ROWS_TO_CHECK * 10)
+    .filter(isPaid)
+    .slice(0, ROWS_TO_CHECK);
   const all = guessed.map((column, index): Column => {
     const read = sample.map((cells) => amountIn(cells[index]));
     const amounts = read.map((amount) => (typeof amount === 'number' ? amount : 0));
     const meaning = meaningOf(column.header);
     const isWords = !amounts.some(Boolean) && read.filter(Boolean).length * 2 > read.length;
-    const field = isWords && column.field !== 'net' && column.field === meaning.line && !column.isChosen ? null : column.field;
+    const field =
+      isWords && column.field !== 'net' && column.field === meaning.line && !column.isChosen ? null : column.field;
     return { ...column, ...meaning, field, index, amounts, sign: Math.sign(sumOf(amounts, (each) => each)) as Sign };
   });
   const lines = ['net', 'gross', 'timeMissed', ...EARNED, ...TAKEN, ...GIVEN_BACK];
@@ -148,15 +157,24 @@ export function reconsiderRegister(guessed: GuessedColumn[], records: Cell[][]) 
 
   const { toNet, toGross } = reconciler(columns);
   const grosses = rivalsFor(columns, 'gross');
-  const pairs = rivalsFor(columns, 'net').flatMap((net) => (grosses.length ? grosses : [undefined]).map((gross) => ({ net, gross })));
+  const pairs = rivalsFor(columns, 'net').flatMap((net) =>
+    (grosses.length ? grosses : [undefined]).map((gross) => ({ net, gross })),
+  );
   let afterGross: Column[] | undefined;
   const { net, gross } = pairs.find((pair) => (afterGross = toNet(pair.net, pair.gross))) ?? pairs[0] ?? {};
 
   // An earlier “gross”, before overtime is added, is basic pay.
   const earlier = holding(columns, 'gross').find(({ index }) => index < (gross?.index ?? 0));
   for (const column of holding(columns, 'net', 'gross')) if (column !== net && column !== gross) column.field = null;
-  if (earlier && !holding(columns, 'basic').length && sumOf(earlier.amounts, Number) <= sumOf(gross!.amounts, Number) * 1.2)
+  if (
+    earlier &&
+    !holding(columns, 'basic').length &&
+    sumOf(earlier.amounts, Number) <= sumOf(gross!.amounts, Number) * 1.2
+  )
     assign([earlier], 'basic');
+  // Beside the net pay, clerks keep workings of their own.
+  const isAside = (column: Column) => column.index > net!.index && !afterGross!.includes(column);
+  if (afterGross && net!.index > (gross?.index ?? Infinity)) assign(columns.filter(isAside), null);
   if (gross) toGross(gross, afterGross ?? columns.filter(({ index }) => index > gross.index));
   return all.map(({ field }) => field);
 }

@@ -4,20 +4,18 @@ export const EARNED = ['basic', 'overtime', 'holiday', 'night', 'allowances', 'o
 export const SHARES = ['sss', 'philhealth', 'pagibig'] as const;
 export const TAKEN = [...SHARES, 'tax', 'deductions'] as const;
 export const GIVEN_BACK = ['refunds', 'taxRefund'] as const;
-export type RegisterLine =
-  | (typeof EARNED | typeof TAKEN | typeof GIVEN_BACK)[number]
-  | 'timeMissed'
-  | 'gross'
-  | 'net';
+export type RegisterLine = (typeof EARNED | typeof TAKEN | typeof GIVEN_BACK)[number] | 'timeMissed' | 'gross' | 'net';
 
 export const isAmong = (lines: readonly string[], line: string | null | undefined) => lines.includes(line ?? '');
 
-const NO_PAY = /\b(no|number|id|status|code|date|name|balance|bal|ytd|msc|bracket|basis|account|acct|tin|signature|remarks|position|type)\b/;
+const NO_PAY =
+  /\b(no|number|id|status|code|date|name|balance|bal|ytd|msc|bracket|basis|account|acct|tin|signature|remarks|position|type)\b/;
 const A_COUNT = /\b(hours?|hrs?|mins?|minutes|(?<!rest ?)days|count|qty)\b/;
 const IN_PESOS = /\b(amount|amt|pay|deductions?|php)\b/;
 const A_RATE = /\b(rate|monthly|annual|per (day|hour|month))\b/;
 const HALF_A_MONTH = /semi ?monthly|half month|this pay period|for the period/;
-const A_SUM = /(?<!non ?)\btaxable( (income|pay|comp\w*|amount|salary|earnings|gross))?$|^sub ?total$|^total (?!other)(\w+ )?(ded\w*|contri\w*|govt?|statutory)$|^deductions? total$/;
+const A_SUM =
+  /(?<!non ?)\btaxable( (income|pay|comp\w*|amount|salary|earnings|gross))?$|^sub ?total$|^total (?!other)(\w+ )?(ded\w*|contri\w*|govt?|statutory)$|^deductions? total$/;
 const NOT_THEIRS = /\b(er|employers?|emplr|empr|ec|ecc|comb|combined|company share)\b/;
 const THEIR_OWN = /\b(ee|emp|employees?)\b/;
 export const OVERTIME = /\b(\w{0,4}ot|o t)\b|over ?time/;
@@ -38,7 +36,10 @@ const WORDS: [RegisterLine, RegExp][] = [
   ['timeMissed', /absen|tard|under ?time|\b(abs|lates?|lateness|u ?t|lwop)\b|without pay/],
   ['night', /night|\b(nd|nsd|ndot|n ?diff)\b/],
   ['allowances', /allow|subsid|minimis|\be? ?cola\b/],
-  ['otherPay', /\badj|bonus|incentive|commission|13 ?th|hazard|service charge|retro|back ?pay|conver|honorari|other (pay|earn|inc)/],
+  [
+    'otherPay',
+    /\badj|bonus|incentive|commission|13 ?th|hazard|service charge|retro|back ?pay|conver|honorari|other (pay|earn|inc)/,
+  ],
   ['deductions', /\b(dues|charges?|fees?|canteen|coop|uniform|hmo|insurance|shortages?|savings|bond|penalty)\b/],
   ['overtime', OVERTIME],
   ['holiday', A_PREMIUM_DAY],
@@ -72,7 +73,8 @@ function interpret(header: Header): Meaning {
   if (NO_PAY.test(lowest) || isCount || A_SUM.test(lowest) || A_SUM.test(words)) return { words, isNoLine: true };
   if (about === 'net' || about === 'gross') return { words, about, line: about };
   if (NOT_THEIRS.test(isAmong(SHARES, about) ? words : lowest)) return { words, about };
-  if ((!about || about === 'basic') && A_RATE.test(words) && !HALF_A_MONTH.test(words)) return { words, about: 'basic' };
+  if ((!about || about === 'basic') && A_RATE.test(words) && !HALF_A_MONTH.test(words))
+    return { words, about: 'basic' };
 
   const isLoan = isAmong(SHARES, about) && /loan/.test(group);
   const isTaken = isAmong(EARNED, about) && (/deduction|^less\b/.test(group) || /deduction|^less\b/.test(lowest));

@@ -46,14 +46,18 @@ export function withFractions(table: Table): Table {
   if (!table.lines.some(({ cells }) => cells.some(isProof))) return table;
   const lines = table.lines.map((each) => {
     if (!each.cells.some(isFraction)) return each;
-    return { ...each, cells: each.cells.map((cell) => (isFraction(cell) ? Number(String(cell).replaceAll(',', '')) : cell)) };
+    return {
+      ...each,
+      cells: each.cells.map((cell) => (isFraction(cell) ? Number(String(cell).replaceAll(',', '')) : cell)),
+    };
   });
   return { ...table, lines };
 }
 
 /** With all that is taken off as positive amounts, less what was given back. */
 export function registerRows(rows: RegisterRow[]): RegisterRow[] {
-  const totalOf = (names: readonly (typeof TAKEN)[number][]) => sumOf(rows, ({ values }) => sumOf(names, (name) => values[name] ?? 0));
+  const totalOf = (names: readonly (typeof TAKEN)[number][]) =>
+    sumOf(rows, ({ values }) => sumOf(names, (name) => values[name] ?? 0));
   // Tax alone can be negative for everyone, at the year's end.
   const isNegated = totalOf(TAKEN.filter((name) => name !== 'tax')) < 0;
   return rows.map(({ row, values: { refunds, taxRefund, ...values } }) => {

@@ -1,7 +1,7 @@
 import { UNUSED } from '@/shared/api/import-mends';
 import { countOf } from '@/shared/format';
 import { AS_BLANK, type Asking, labelled, type Reading } from './asking';
-import { type Cell, type Filled, isFilled, textOf, tidyCell, Unlisted, Unreadable } from './cells';
+import { type Cell, type Filled, isFigure, isFilled, textOf, tidyCell, Unlisted, Unreadable } from './cells';
 import { dateColumn } from './dates';
 import { type Field, type Fields, missingFields } from './fields';
 import type { MendedLine } from './row-mends';
@@ -9,7 +9,7 @@ import type { MendedLine } from './row-mends';
 const FORMULA_ERROR = /^#(n\/a|ref!|value!|name\?|div\/0!|num!|null!|error!|#+)$/i;
 /** Taken as blank in a column where they can't be a value. */
 const NOTHING = /^(na|none|nil|null|wala|0|0\.00|not applicable|cash)$/i;
-/** These too, except for an amount, which would then count as zero. */
+/** These too, except for a figure, which would then count as zero. */
 const NOT_KNOWN_YET =
   /^(pending|processing|applied|ongoing|unknown|new|\?+|x+|(for|to be|no|not yet|still|waiting|awaiting) [\p{L} .#-]{2,30}|not yet)$/iu;
 /** No column has these for a value. */
@@ -46,7 +46,9 @@ export function rowReader(fields: Fields, used: UsedColumn[], reading: Reading, 
   const { findings } = reading;
   const fills = readFills(fields, reading);
   const forEveryRow = Object.fromEntries([...fills].filter(([name]) => !fields[name]!.fill!.byImporter));
-  const addable = Object.entries(fields).filter(([name, { addable }]) => addable && !used.some((of) => of.name === name));
+  const addable = Object.entries(fields).filter(
+    ([name, { addable }]) => addable && !used.some((of) => of.name === name),
+  );
   const toFollow = new Map<string, string[]>();
 
   function readCell(cell: Filled, source: Omit<UsedColumn, 'index'>, place: { row: number; cell: string }) {
@@ -55,9 +57,10 @@ export function rowReader(fields: Fields, used: UsedColumn[], reading: Reading, 
     const value = FORMULA_ERROR.test(text)
       ? new Unreadable('Excel shows an error in this cell. Correct it or clear it.')
       : read(cell, column);
-    const isNoValue = value instanceof Unreadable || source.namesPerson === 'by number';
+    const isNoValue = value instanceof Unreadable || (source.namesPerson === 'by number' && !isFigure(cell));
     if (isNoValue && NOTHING.test(text)) return undefined;
-    if (kind !== 'amount' && (TO_FOLLOW.test(text) || (isNoValue && NOT_KNOWN_YET.test(text)))) {
+    const isToFollow = TO_FOLLOW.test(text) || (isNoValue && kind !== 'number' && NOT_KNOWN_YET.test(text));
+    if (isToFollow && kind !== 'amount') {
       if (!toFollow.has(column)) toFollow.set(column, []);
       return void toFollow.get(column)!.push(text);
     }

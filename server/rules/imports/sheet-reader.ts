@@ -28,7 +28,7 @@ export interface GuessedColumn {
 export interface SheetHabits {
   /** A second look at the columns, with their records at hand. It gives each one's field. */
   reconsider?: (columns: GuessedColumn[], records: Cell[][]) => (string | null)[];
-  /** A row that names nobody is a total, even with no word to say so. */
+  /** A row that names nobody is a total, even with no word to say so, and one with no amount is a note. */
   hasBareTotals?: boolean;
 }
 
@@ -40,12 +40,17 @@ function findRecords(lines: MendedLine[], used: ReturnType<typeof usedOf>, { has
   const isRecord = recordTester(used);
   // A name that is merged over two rows is for both, where an amount would count twice.
   const shared = new Set(used.filter(({ kind }) => kind === 'text' || kind === 'date').map(({ index }) => index));
+  const naming = used.filter(({ namesPerson }) => namesPerson);
+  const figures = used.filter(({ kind }) => kind === 'amount');
   const records: MendedLine[] = [];
   const others: MendedLine[] = [];
   for (const line of lines) {
     const { cells: own, asMerged } = line;
-    const cells = own === asMerged ? own : own.map((cell, index) => cell ?? (shared.has(index) ? (asMerged[index] ?? null) : null));
-    const isBare = hasBareTotals && !used.some(({ namesPerson, index }) => namesPerson && isFilled(cells[index]));
+    const cells =
+      own === asMerged ? own : own.map((cell, index) => cell ?? (shared.has(index) ? (asMerged[index] ?? null) : null));
+    const isBare =
+      hasBareTotals &&
+      [naming, figures].some((group) => group.length && !group.some(({ index }) => isFilled(cells[index])));
     (isRecord(cells) && !isBare ? records : others).push({ ...line, cells });
   }
   return { records, others };
@@ -71,7 +76,9 @@ export function openSheet<F extends Fields>(table: Table, fields: F, reading: Re
     index,
     key,
     header: quoted(header.join(' ')) || `Column ${columnLetter(index)}`,
-    example: quoted(textOf((records.length ? records : lines).find(({ cells }) => isFilled(cells[index]))?.cells[index])),
+    example: quoted(
+      textOf((records.length ? records : lines).find(({ cells }) => isFilled(cells[index]))?.cells[index]),
+    ),
     field: names[index]!,
     remembered: chosen.isRemembered(index),
   }));

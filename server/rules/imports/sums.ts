@@ -24,7 +24,8 @@ const MOST_CHANGES = 12;
 /** Changes one sign at a time, or two where one won't do, for as long as more rows then add up. */
 function improve(totals: Centavos[], terms: Term[], start: Sign[]) {
   const signs = [...start];
-  const gapsNow = () => totals.map((total, row) => total - sumOf([...terms.keys()], (at) => signs[at]! * terms[at]!.amounts[row]!));
+  const gapsNow = () =>
+    totals.map((total, row) => total - sumOf([...terms.keys()], (at) => signs[at]! * terms[at]!.amounts[row]!));
   let fitting = gapsNow().filter(isNegligible).length;
 
   for (let round = 0; round < MOST_CHANGES && fitting < totals.length; round++) {
@@ -55,9 +56,19 @@ function improve(totals: Centavos[], terms: Term[], start: Sign[]) {
 
 /** The signs under which the terms add up to the totals in most rows, if there are any near those suggested. Earlier terms change first. */
 export function signsAddingUpTo(totals: Centavos[], terms: Term[]) {
-  const byHeader = improve(totals, terms, terms.map(({ sign }) => sign));
+  const byHeader = improve(
+    totals,
+    terms,
+    terms.map(({ sign }) => sign),
+  );
   const isWorthTrying = byHeader.fitting < totals.length && terms.some((term) => term.byPlace);
-  const byPlace = isWorthTrying && improve(totals, terms, terms.map((term) => term.byPlace ?? term.sign));
+  const byPlace =
+    isWorthTrying &&
+    improve(
+      totals,
+      terms,
+      terms.map((term) => term.byPlace ?? term.sign),
+    );
   const { signs, fitting } = byPlace && byPlace.fitting > byHeader.fitting ? byPlace : byHeader;
   return fitting && fitting >= CONVINCING_SHARE * totals.length ? signs : undefined;
 }

@@ -39,7 +39,7 @@ function keyMaker() {
   };
 }
 
-function keyed(headers: Header[]) {
+export function keyed(headers: Header[]) {
   const keyOf = keyMaker();
   return headers.map((header) => ({ header, key: keyOf(squashed(header.join())) }));
 }
