@@ -1,5 +1,6 @@
 import { EARNING_KINDS, type EarningKind } from './api/earnings';
 import { formatRate, PAY_METHODS, type RateKind } from './api/employees';
+import { wordUsualAccount } from './banks';
 import { type Term, TERMS } from './api/employments';
 import { LEAVE_KINDS, type SssLeaveKind } from './api/leave';
 import { BENEFIT_ON_LEAVING } from './api/leaving';
@@ -76,6 +77,8 @@ const QUESTIONS = {
     `Born on ${formatDate(born)}, ${name} would be under ${age} when hired. Check both dates.`,
   very_old: (name: string, born: CalendarDate, age: number) =>
     `Born on ${formatDate(born)}, ${name} would be over ${age}. Check the year.`,
+  odd_account: (name: string, payMethod: keyof typeof PAY_METHODS, digits: number) =>
+    `${name}’s account number has ${digits} digits, and one at ${PAY_METHODS[payMethod]} is ${wordUsualAccount(payMethod)}. Check it, with its leading zeros.`,
   second_record: (name: string, employeeNo: string) =>
     `This looks like ${name} (${employeeNo}), who already has a record. If they are coming back, use Rehire on their page.`,
   second_record_elsewhere: () =>

@@ -1,5 +1,6 @@
 import { type Needed, SEES_PAY, SEES_POSTED_PAY, SEES_TIME } from './access';
-import { PAY_METHODS } from './api/employees';
+import { type Bank, BANKS } from './banks';
+import { codesOf } from './collections';
 import { SPREADSHEET_FORMATS } from './spreadsheet-formats';
 
 export const FILE_FORMATS = {
@@ -8,13 +9,21 @@ export const FILE_FORMATS = {
   dat: 'BIR’s .DAT',
   bank: 'Bank’s layout',
   bank_fixed: 'Fixed width',
+  bank_short: 'Short, with no totals',
+  bizlink: 'BizLink sheet',
   bank_csv: 'Your own CSV',
+  template: 'Bank’s template',
+  xendit: 'Xendit',
+  pagibig_sheet: 'Pag-IBIG’s sheet',
+  pagibig_text: 'Pag-IBIG’s text',
+  xero: 'Xero',
+  quickbooks: 'QuickBooks',
 };
 export type FileFormat = keyof typeof FILE_FORMATS;
 
 export const REPORT_GROUPS = {
   payday: 'Payday',
-  banks: 'Banks',
+  banks: 'Banks and wallets',
   agencies: 'SSS, PhilHealth and Pag-IBIG',
   bir: 'BIR',
   accounting: 'Accounting',
@@ -33,24 +42,48 @@ interface Report {
   formats: [FileFormat, ...FileFormat[]];
   /** It can be limited to one employee. */
   narrows?: boolean;
+  /** It can be limited to an office or a department. Nothing that goes to the government or a bank can. */
+  divides?: boolean;
 }
 
 const LIST: Report['formats'] = ['xlsx', 'csv', 'pdf'];
-const bank = (title: string, formats: Report['formats'] = ['bank', 'bank_csv']): Report => ({
-  group: 'banks',
-  title,
-  purpose: 'The payroll upload file',
-  permission: SEES_POSTED_PAY,
-  covers: 'run',
-  formats,
-});
-const remittance = (title: string, purpose: string): Report => ({
+
+const OWN_LAYOUTS: Partial<Record<Bank, FileFormat[]>> = {
+  bpi: ['bank', 'bizlink'],
+  bdo: ['bank', 'bank_fixed'],
+  metrobank: ['bank'],
+  security_bank: ['bank'],
+  unionbank: ['bank'],
+  landbank: ['bank'],
+  maya: ['bank'],
+  chinabank: ['bank'],
+  eastwest: ['bank'],
+  rcbc: ['bank', 'bank_short'],
+};
+
+function fileOfBank(bank: Bank): Report {
+  const isListed = bank !== 'other_bank';
+  // Xendit must be told which bank it is.
+  const formats = [...(OWN_LAYOUTS[bank] ?? []), 'bank_csv', 'template', ...(isListed ? ['xendit'] : [])];
+  return {
+    group: 'banks',
+    title: isListed ? BANKS[bank] : 'Other banks',
+    purpose: 'The payroll upload file',
+    permission: SEES_POSTED_PAY,
+    covers: 'run',
+    formats: formats as Report['formats'],
+  };
+}
+const BANK_FILES = Object.fromEntries(codesOf(BANKS).map((bank) => [bank, fileOfBank(bank)])) as Record<Bank, Report>;
+
+const PAGIBIG_FILES: Report['formats'] = [...LIST, 'pagibig_sheet', 'pagibig_text'];
+const remittance = (title: string, purpose: string, formats = LIST): Report => ({
   group: 'agencies',
   title,
   purpose,
   permission: SEES_POSTED_PAY,
   covers: 'month',
-  formats: LIST,
+  formats,
 });
 
 const CATALOGUE = {
@@ -61,6 +94,7 @@ const CATALOGUE = {
     permission: SEES_POSTED_PAY,
     covers: 'run',
     formats: LIST,
+    divides: true,
   },
   payslips: {
     group: 'payday',
@@ -70,6 +104,7 @@ const CATALOGUE = {
     covers: 'run',
     formats: ['pdf'],
     narrows: true,
+    divides: true,
   },
   cash: {
     group: 'payday',
@@ -79,17 +114,12 @@ const CATALOGUE = {
     covers: 'run',
     formats: ['pdf'],
   },
-  bpi: bank(PAY_METHODS.bpi),
-  bdo: bank(PAY_METHODS.bdo, ['bank', 'bank_fixed', 'bank_csv']),
-  metrobank: bank(PAY_METHODS.metrobank),
-  security_bank: bank(PAY_METHODS.security_bank),
-  unionbank: bank(PAY_METHODS.unionbank),
-  other_bank: { ...bank('Other banks', ['bank_csv']), purpose: 'A CSV whose columns you arrange' },
+  ...BANK_FILES,
   sss: remittance('SSS contributions', 'Both shares, with EC and MPF'),
   philhealth: remittance('PhilHealth premiums', 'Both shares, with basic salary'),
-  pagibig: remittance('Pag-IBIG contributions', 'In the remittance form’s columns'),
+  pagibig: remittance('Pag-IBIG contributions', 'A list, or the Fund’s own files, with MP2', PAGIBIG_FILES),
   sss_loan: remittance('SSS loan payments', 'What the month’s payslips took'),
-  pagibig_loan: remittance('Pag-IBIG loan payments', 'What the month’s payslips took'),
+  pagibig_loan: remittance('Pag-IBIG loan payments', 'What the month’s payslips took', PAGIBIG_FILES),
   bir_1601c: {
     group: 'bir',
     title: 'BIR 1601-C',
@@ -118,10 +148,10 @@ const CATALOGUE = {
   journal: {
     group: 'accounting',
     title: 'Journal',
-    purpose: 'Debits and credits by department',
+    purpose: 'Debits and credits, for Xero and QuickBooks too',
     permission: SEES_POSTED_PAY,
     covers: 'run',
-    formats: LIST,
+    formats: [...LIST, 'xero', 'quickbooks'],
   },
   labour_cost: {
     group: 'accounting',
@@ -139,6 +169,7 @@ const CATALOGUE = {
     covers: 'year',
     formats: LIST,
     narrows: true,
+    divides: true,
   },
   thirteenth_month: {
     group: 'accounting',
@@ -155,6 +186,7 @@ const CATALOGUE = {
     permission: ['leave', ...SEES_POSTED_PAY],
     covers: 'day',
     formats: LIST,
+    divides: true,
   },
   time_records: {
     group: 'labour',
@@ -164,6 +196,7 @@ const CATALOGUE = {
     covers: 'dates',
     formats: ['pdf'],
     narrows: true,
+    divides: true,
   },
   attendance: {
     group: 'labour',
@@ -172,6 +205,7 @@ const CATALOGUE = {
     permission: SEES_TIME,
     covers: 'dates',
     formats: ['pdf', 'xlsx', 'csv'],
+    divides: true,
   },
   final_pay: {
     group: 'labour',

@@ -1,6 +1,7 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { downloadFile, findPeriodId } from '@/dev/company/steps';
+import { sampledFormatsOf } from '@/dev/demo/files';
 import type { Demo } from '@/dev/demo/organisation';
 import { payslipApi } from '@/shared/api/payslips';
 import type { ReportChoice } from '@/shared/api/reports';
@@ -24,8 +25,8 @@ export async function saveFiles({ hr, payGroup, people, firstDay }: Demo, folder
     writeFileSync(path.join(folder, name + path.extname(fileName)), bytes);
   }
   for (const report of codesOf(REPORTS)) {
-    for (const format of REPORTS[report].formats)
-      await save(format === 'bank_fixed' ? `${report}_fixed` : report, { report, format });
+    for (const format of sampledFormatsOf(report))
+      await save(/^(xlsx|csv|pdf|dat|bank)$/.test(format) ? report : `${report}_${format}`, { report, format });
     if (REPORTS[report].narrows) await save(`${report}_of_one`, { report, employeeId: people[2]!.id });
   }
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { ANY_STAFF, ENROLS_FACES, type Needed } from '@/shared/access';
+import { BANKS } from '@/shared/banks';
 import { type Weekday, WEEKDAYS } from '@/shared/calendar';
 import {
   across,
@@ -42,15 +43,7 @@ export const LEAVING_REASONS = {
   retired: 'Retired',
   died: 'Died',
 };
-export const PAY_METHODS = {
-  cash: 'Cash',
-  bpi: 'BPI',
-  bdo: 'BDO',
-  metrobank: 'Metrobank',
-  security_bank: 'Security Bank',
-  unionbank: 'UnionBank',
-  other_bank: 'Another bank',
-};
+export const PAY_METHODS = { cash: 'Cash', ...BANKS };
 export const WEEKDAY_NAMES = translatable({
   mon: 'Monday',
   tue: 'Tuesday',
@@ -61,10 +54,11 @@ export const WEEKDAY_NAMES = translatable({
   sun: 'Sunday',
 });
 
+/** A wallet's number may start with +63. */
 export const digits = z
   .string()
   .max(40)
-  .overwrite((typed) => typed.replace(/[\s-]/g, ''))
+  .overwrite((typed) => typed.replace(/[\s-]/g, '').replace(/^\+(?=639)/, ''))
   .regex(/^\d+$/, 'Use digits only, with or without dashes.');
 
 export function governmentNumber(agency: Agency) {
@@ -226,6 +220,7 @@ export const employeeFilters = z.object({
   employerId: id.optional(),
   officeId: id.optional(),
   payGroupId: id.optional(),
+  payMethod: oneOf(PAY_METHODS).optional(),
   department: text(60).optional(),
   supervisorId: id.optional(),
   employmentStatus: oneOf(EMPLOYMENT_STATUSES).optional(),

@@ -5,18 +5,29 @@ import { route } from '@/shared/contract/route';
 import { digits, type PAY_METHODS } from './employees';
 
 export type PayMethod = keyof typeof PAY_METHODS;
-export type Bank = Exclude<PayMethod, 'cash'>;
 
-const bankSettings = z
-  .object({
-    companyCode: optional(text(20).regex(/^[A-Za-z\d]+$/, 'Use letters and digits only.')),
-    fundingAccount: optional(digits),
-    branchCode: optional(digits),
-    /** If empty, the company's registered name. */
-    accountName: optional(text(40)),
-  })
-  .prefault({});
-export type BankSettings = z.output<typeof bankSettings>;
+const bankFields = z.object({
+  companyCode: optional(text(20).regex(/^[A-Za-z\d]+$/, 'Use letters and digits only.')),
+  fundingAccount: optional(digits),
+  branchCode: optional(digits),
+  /** If empty, the company's registered name. */
+  accountName: optional(text(40)),
+  /** Of the employees' accounts, as the bank writes it. */
+  accountType: optional(text(20)),
+});
+export type BankSettings = z.output<typeof bankFields>;
+const bankSettings = bankFields.prefault({});
+
+/** The other banks' files need no settings. */
+const banks = z.object({
+  bpi: bankSettings,
+  bdo: bankSettings,
+  metrobank: bankSettings,
+  security_bank: bankSettings,
+  unionbank: bankSettings,
+  rcbc: bankSettings,
+  chinabank: bankSettings,
+});
 
 export const CSV_CONTENTS = {
   account: 'Account number',
@@ -30,8 +41,18 @@ export const CSV_CONTENTS = {
   phone: 'Phone',
   creditDate: 'Credit date',
   sequence: 'Line number',
+  reference: 'Unique reference',
+  plainName: 'Name as CRUZ JUAN D',
+  mobileAccount: 'Account number as 639…',
+  centavos: 'Amount in centavos',
   fixed: 'The same text on every line',
 };
+export const ACCOUNT_CONTENTS = ['account', 'mobileAccount'];
+export const AMOUNT_CONTENTS = ['amount', 'centavos'];
+export const NEEDS_ACCOUNT_AND_AMOUNT = 'A bank file needs the account number and the amount.';
+export const holdsAccountAndAmount = (columns: { holds: string | null }[]) =>
+  [ACCOUNT_CONTENTS, AMOUNT_CONTENTS].every((needed) => columns.some(({ holds }) => holds && needed.includes(holds)));
+
 export const MOST_CSV_COLUMNS = 20;
 const csvColumn = z.object({ holds: oneOf(CSV_CONTENTS), heading: optional(text(60)), text: optional(text(100)) });
 export type CsvColumn = z.output<typeof csvColumn>;
@@ -65,51 +86,57 @@ export const JOURNAL_ACCOUNTS = {
 };
 export type JournalAccount = keyof typeof JOURNAL_ACCOUNTS;
 
+const byAccount = <Field extends z.ZodType>(fieldOf: (usual: { name: string; code: string }) => Field) =>
+  z.object(
+    Object.fromEntries(
+      codesOf(JOURNAL_ACCOUNTS).map((account) => [account, fieldOf(JOURNAL_ACCOUNTS[account])]),
+    ) as Record<JournalAccount, Field>,
+  );
 const accountCode = text(40);
-const accountCodes = Object.fromEntries(
-  codesOf(JOURNAL_ACCOUNTS).map((account) => [account, accountCode.default(JOURNAL_ACCOUNTS[account].code)]),
-) as Record<JournalAccount, z.ZodDefault<z.ZodString>>;
+
+/** What Xero and QuickBooks need beside the account codes. */
+const books = z.object({
+  tracksOffices: z.boolean().default(true),
+  tracksDepartments: z.boolean().default(false),
+  xeroTaxRate: text(50).default('Tax Exempt'),
+  xeroOfficeCategory: text(100).default('Office'),
+  xeroDepartmentCategory: text(100).default('Department'),
+  /** QuickBooks finds an account by its name. */
+  accountNames: byAccount(({ name }) => text(200).default(name.replaceAll('’', "'"))).prefault({}),
+});
+export type BookSettings = z.output<typeof books>;
+
+const pagibigBranch = digits.length(2, 'The code has 2 digits.');
 
 export const fileSettingsFields = z.object({
   /** 0 until the settings are first saved. */
   version: wholeNumber(0, 2_000_000_000).default(0),
   signatoryName: optional(text(100)),
   signatoryPosition: optional(text(60)),
-  banks: z
-    .object({
-      bpi: bankSettings,
-      bdo: bankSettings,
-      metrobank: bankSettings,
-      security_bank: bankSettings,
-      unionbank: bankSettings,
-    })
-    .prefault({}),
+  banks: banks.prefault({}),
   csvHeadings: z.boolean().default(true),
   csvColumns: z
     .array(csvColumn)
     .max(MOST_CSV_COLUMNS)
-    .refine(
-      (columns) => ['account', 'amount'].every((needed) => columns.some(({ holds }) => holds === needed)),
-      'A bank file needs the account number and the amount.',
-    )
+    .refine(holdsAccountAndAmount, NEEDS_ACCOUNT_AND_AMOUNT)
     .prefault([{ holds: 'account' }, { holds: 'name' }, { holds: 'amount' }]),
-  accountCodes: z.object(accountCodes).prefault({}),
+  accountCodes: byAccount(({ code }) => accountCode.default(code)).prefault({}),
+  books: books.prefault({}),
+  pagibigBranch: optional(pagibigBranch),
 });
 export type FileSettings = z.output<typeof fileSettingsFields>;
 
 const path = '/admin/file-settings';
 /** If left out, the first employer. */
 const whose = z.object({ employerId: id.optional() });
-/** An account that is left out keeps its code. */
-const changedAccountCodes = z
-  .object(
-    Object.fromEntries(codesOf(JOURNAL_ACCOUNTS).map((account) => [account, accountCode])) as Record<
-      JournalAccount,
-      typeof accountCode
-    >,
-  )
-  .partial()
-  .default({});
+/** An account's code, RCBC, Chinabank and the last two stay as they are if they are left out. */
+const changes = fileSettingsFields.extend({
+  ...whose.shape,
+  accountCodes: byAccount(() => accountCode.optional()).default({}),
+  banks: banks.extend({ rcbc: bankFields.optional(), chinabank: bankFields.optional() }).prefault({}),
+  books: books.optional(),
+  pagibigBranch: pagibigBranch.nullish(),
+});
 const output = fileSettingsFields.extend({ employerId: id, csvColumns: z.array(csvColumn) });
 
 export const fileSettingsApi = {
@@ -128,7 +155,7 @@ export const fileSettingsApi = {
     scope: 'admin',
     permission: 'payroll',
     summary: 'Change file settings',
-    input: fileSettingsFields.extend({ ...whose.shape, accountCodes: changedAccountCodes }),
+    input: changes,
     output,
   }),
 };

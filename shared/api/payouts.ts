@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { SEES_POSTED_PAY } from '@/shared/access';
+import { BANKS } from '@/shared/banks';
 import { calendarDate, centavos, id, oneOf, wholeNumber, withId } from '@/shared/contract/fields';
 import { nothing, route } from '@/shared/contract/route';
 import { FILE_FORMATS } from '@/shared/report-catalogue';
@@ -42,6 +43,22 @@ export const payoutApi = {
       people: wholeNumber(0, 1_000_000).optional(),
     }),
     output: nothing,
+  }),
+  banksInUse: route({
+    method: 'GET',
+    path: '/admin/banks',
+    scope: 'admin',
+    permission: SEES_POSTED_PAY,
+    summary: 'List the banks and wallets that have people or batches',
+    input: z.object({ employerId: id.optional() }),
+    output: z.array(
+      z.object({
+        payMethod: oneOf(BANKS),
+        hasTemplate: z.boolean(),
+        /** That of its last batch. */
+        usualFormat: oneOf(FILE_FORMATS),
+      }),
+    ),
   }),
   waiting: route({
     method: 'GET',

@@ -8,6 +8,7 @@ import {
   instant,
   oneOf,
   queryNumber,
+  text,
   wholeNumber,
   withId,
 } from '@/shared/contract/fields';
@@ -45,6 +46,8 @@ const choice = z.object({
   batch: queryNumber(1, 9_999_999).optional(),
   /** From the preview. A batch that is no longer as it was shown is refused. */
   digest: z.string().max(40).optional(),
+  /** With `officeId`, it limits a list to the people who were there on its last day. */
+  department: text(60).optional(),
   /** Of labour cost, as are the filters: what each row is. If left out, an office. */
   by: oneOf(COST_GROUPINGS).optional(),
   ...costFilter.shape,
@@ -52,7 +55,7 @@ const choice = z.object({
 export type ReportChoice = z.output<typeof choice>;
 
 const obstacle = z.object({
-  fixIn: z.enum(['employee', 'file_settings', 'company']),
+  fixIn: z.enum(['employee', 'file_settings', 'company', 'template']),
   employeeId: id.optional(),
   name: z.string(),
   message: z.string(),
@@ -64,6 +67,8 @@ const chart = z.object({ title: z.string(), bars: z.array(z.object({ label: z.st
 export type Chart = z.output<typeof chart>;
 
 const whose = z.object({ employerId: id, employerName });
+
+const payInBatch = z.object({ payslipId: id, name: z.string(), amount: centavos });
 
 const preview = whose.extend({
   /** What it covers, in words. */
@@ -82,7 +87,9 @@ const preview = whose.extend({
       /** Stands for who is in the batch, and whether it has been made. */
       digest: z.string(),
       /** In the batch, but now on hold, paid another way or owed another sum. They stop a new copy. */
-      dropped: z.array(z.object({ payslipId: id, name: z.string(), amount: centavos })),
+      dropped: z.array(payInBatch),
+      /** In a batch of “Another bank”, and now at a listed one. They stop no copy. */
+      bankNamedSince: z.array(payInBatch),
       batches: z.array(z.object({ batch: z.number(), people: z.number(), madeAt: instant.nullable() })),
     })
     .optional(),

@@ -12,7 +12,7 @@ import {
 } from '@/shared/contract/fields';
 import { listQuery } from '@/shared/contract/records';
 import { nothing, route } from '@/shared/contract/route';
-import { employeeFilters, NEED_MET_WITH, NEEDS, RATE_KINDS, restDays } from './employees';
+import { employeeFilters, NEED_MET_WITH, NEEDS, PAY_METHODS, RATE_KINDS, restDays } from './employees';
 import { undoable, UNDONE_WITH } from './undo';
 
 /** Those who match the filters. `count` is how many HR saw, so that a list that has changed since is refused. */
@@ -34,6 +34,8 @@ const bulkChange = z
     payGroupId: optional(id),
     /** If they are among the people, they keep their own supervisor. */
     supervisorId: optional(id),
+    /** At once, and with the account numbers that they have. */
+    payMethod: optional(oneOf(PAY_METHODS)),
     rateKind: oneOf(RATE_KINDS).default('daily'),
     rate: optional(positiveAmount),
     /** Of the rate on the day before, so a raise that is sent twice is given once. */

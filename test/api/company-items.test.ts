@@ -10,6 +10,7 @@ import { payrollApi } from '@/shared/api/payroll';
 import { payslipApi } from '@/shared/api/payslips';
 import { followJob } from '@/shared/contract/follow-job';
 import { refusalOf, serverForTests } from '@/test/support/api';
+import { formsIn } from '@/test/support/form-2316';
 import { manila } from '@/test/support/company';
 import { COMMISSION, itemsOn, MEAL, RICE, setUpItems } from '@/test/support/pay-items';
 import { amountsOf, SALARIED } from '@/test/support/payroll';
@@ -217,9 +218,9 @@ test('each item lands in its own place on the forms, the register and the journa
   expect(await rowsOf('alphalist', { year: 2026 })).toMatchObject([
     { 'Present: exempt hazard': 770, 'Present: de minimis': 1000, 'Present: other taxable': 550 },
   ]);
-  expect(await textOf(await file('bir_2316', { year: 2026, format: 'pdf' }))).toMatch(
-    /Hazard pay \(minimum wage\) ₱?770\.00.*Transportation ₱?550\.00/,
-  );
+  expect(await formsIn(await file('bir_2316', { year: 2026 }))).toMatchObject([
+    { amounts: { 33: 770_00, 41: 550_00 } },
+  ]);
   expect(await textOf(await file('bir_1601c', { month: '2026-06', format: 'pdf' }))).toMatch(/hazard pay ₱?770\.00/);
 });
 

@@ -5,6 +5,7 @@ import { termApi } from '@/shared/api/employments';
 import { workforceApi } from '@/shared/api/workforce';
 import { grossOf } from '@/shared/tax-items';
 import { refusalOf, serverForTests } from '@/test/support/api';
+import { formsIn } from '@/test/support/form-2316';
 import { amountsOf } from '@/test/support/payroll';
 import { faultsOfPayslips } from '@/test/support/payslip-faults';
 import { centavosIn, setUpFiling, tableOf, textOf } from '@/test/support/reports';
@@ -111,9 +112,8 @@ test('union dues come before tax, and are with contributions on BIR’s forms', 
 
   await run('2026-12-01');
   expect(await textOf(await file('bir_1601c', { month: '2026-11', format: 'pdf' }))).toMatch(/19 Employees\D+5,100.00/);
-  expect(await textOf(await file('bir_2316', { year: 2026, employeeId: member.id }))).toMatch(
-    /36 Contributions\D+5,300.00/,
-  );
+  const [{ amounts }] = await formsIn(await file('bir_2316', { year: 2026, employeeId: member.id }));
+  expect(amounts[36]).toBe(5300_00);
   expect(await textOf(await file('alphalist', { year: 2026, format: 'dat' }))).toContain(',5300.00,');
 });
 

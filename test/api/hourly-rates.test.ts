@@ -9,6 +9,7 @@ import { payrollApi } from '@/shared/api/payroll';
 import { shiftApi } from '@/shared/api/shifts';
 import { workforceApi } from '@/shared/api/workforce';
 import { refusalOf, serverForTests } from '@/test/support/api';
+import { formsIn } from '@/test/support/form-2316';
 import { problemsOf } from '@/test/support/imports';
 import { amountsOf } from '@/test/support/payroll';
 import { pagesOf, setUpFiling, tableOf } from '@/test/support/reports';
@@ -46,7 +47,7 @@ test('an hourly rate is printed as one on the payslip and the register, and as a
     ['347.52', '86.88'],
     ['400.00', ''],
   ]);
-  expect((await pagesOf(await file('bir_2316', { year: 2026, employeeId }))).join()).toContain('₱695.04');
+  expect((await formsIn(await file('bir_2316', { year: 2026, employeeId })))[0].amounts[9]).toBe(695_04);
 });
 
 test('the minimum wage is compared with eight hours at a part-timer’s rate', async () => {

@@ -9,6 +9,7 @@ import { payslipApi } from '@/shared/api/payslips';
 import { reportApi } from '@/shared/api/reports';
 import { sumOf } from '@/shared/money';
 import { serverForTests } from '@/test/support/api';
+import { formsIn } from '@/test/support/form-2316';
 import { centavosIn, pagesOf, recordsOf, setUpFiling, tableOf, textOf } from '@/test/support/reports';
 
 const server = serverForTests();
@@ -41,10 +42,10 @@ test('a rehire in January changes none of last year’s forms, and each employme
       file('final_pay', { employeeId: id, employmentId: firstFinal.employmentId }).then(textOf),
     ]);
   }
+  const cebu = await hr(officeApi.create, { ...office, name: 'Cebu', wageRegion: 'VII' });
   const before = await formsOf2026();
   expect(recordsOf(before[0])[1]).toContain('01/01/2026,12/22/2026');
 
-  const cebu = await hr(officeApi.create, { ...office, name: 'Cebu', wageRegion: 'VII' });
   await hr(employmentApi.rehire, {
     id,
     hiredOn: '2027-01-06',
@@ -100,8 +101,8 @@ test('someone who left in December and is paid in January has a form for the day
   await run('2026-12-01');
   await run('2026-12-16');
   expect(recordsOf(await file('alphalist', { year: 2027 }))[1]).toContain('01/01/2027,01/05/2027');
-  expect(await textOf(await file('bir_2316', { year: 2027 }))).toMatch(
-    /1–5 Jan 2027.*Employed from 1 January 2020 to 22 December 2026\./,
+  expect((await formsIn(await file('bir_2316', { year: 2027 })))[0].entries).toMatch(
+    /202701010105.*Employed from 1 January 2020 to 22 December 2026\./,
   );
 });
 
@@ -132,7 +133,9 @@ test('a minimum-wage earner who is raised keeps the exemption of the days before
     exempt,
     taxable + later.taxable,
   ]);
-  expect(await textOf(await file('bir_2316', { year: 2026 }))).toMatch(/₱755\.00, .*Earlier in the year/);
+  expect(await formsIn(await file('bir_2316', { year: 2026 }))).toMatchObject([
+    { amounts: { 9: 755_00 }, entries: expect.stringContaining('earlier in the year') },
+  ]);
 });
 
 test('two payslips of one person in a run are two in the register, and one in what is paid and filed', async () => {

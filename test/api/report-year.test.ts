@@ -9,6 +9,7 @@ import { groupBy } from '@/shared/collections';
 import { sumOf } from '@/shared/money';
 import { startServerForFile } from '@/test/support/api';
 import { manila } from '@/test/support/company';
+import { formsIn } from '@/test/support/form-2316';
 import { amountsOf } from '@/test/support/payroll';
 import { centavosIn, pagesOf, recordsOf, setUpFiling, tableOf } from '@/test/support/reports';
 
@@ -247,7 +248,7 @@ test(
           ]),
         ),
       );
-    const pages = await pagesOf(await company.file('bir_2316', { year: 2026 }));
+    const pages = await formsIn(await company.file('bir_2316', { year: 2026 }));
     const dat = await company.file('alphalist', { year: 2026 });
     // Fields are numbered from 1, as BIR's annex numbers them.
     const records = parse(Buffer.from(dat.bytes), { relax_column_count: true }).map((fields) => ['', ...fields]);
@@ -267,16 +268,11 @@ test(
 
     const [forms, details] = [{}, {}];
     for (const [who, person] of Object.entries(people)) {
-      const amounts = pages.find((page) => page.includes(`${person.lastName}, Ana`)).split('SUMMARY')[1];
-      const form = (forms[who] = Object.fromEntries(
-        [...amounts.matchAll(/\b(\d\d[AB]?) .+? (-?[\d,]+\.\d\d)/g)].map(([, item, amount]) => [
-          item,
-          centavosIn(amount),
-        ]),
-      ));
+      const form = pages.find(({ entries }) => entries.includes(`${person.lastName}, Ana`)).amounts;
+      forms[who] = form;
       const items = (from, to) =>
         sumOf(
-          Object.keys(form).filter((item) => item >= from && item <= to),
+          Object.keys(form).filter((item) => parseInt(item) >= from && parseInt(item) <= to),
           (item) => form[item],
         );
       expect([form[19], form['25A'], form[36]], who).toEqual(

@@ -1,7 +1,7 @@
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { MADE_UP_BANKS } from '@/dev/demo/files';
+import { MADE_UP_BANKS, sampledFormatsOf } from '@/dev/demo/files';
 import { deductionApi } from '@/shared/api/deductions';
-import { separationApi } from '@/shared/api/employees';
+import { separationApi, PAY_METHODS } from '@/shared/api/employees';
 import { employerApi } from '@/shared/api/employers';
 import { employmentApi } from '@/shared/api/employments';
 import { fileSettingsApi } from '@/shared/api/file-settings';
@@ -12,9 +12,10 @@ import { payslipApi } from '@/shared/api/payslips';
 import { privacyApi } from '@/shared/api/privacy';
 import { reportApi } from '@/shared/api/reports';
 import { workforceApi } from '@/shared/api/workforce';
-import { formatAmount, sumOf } from '@/shared/money';
+import { sumOf } from '@/shared/money';
 import { REPORTS } from '@/shared/report-catalogue';
 import { refusalOf, startServerForFile } from '@/test/support/api';
+import { formsIn } from '@/test/support/form-2316';
 import { centavosIn, recordsOf, setUpFiling, tableOf, textOf } from '@/test/support/reports';
 
 // Mia Mover works for Trading until 9 July, for Foods from then to 30 October, and for Trading again from 2 November.
@@ -33,11 +34,22 @@ beforeAll(async () => {
   trading.id = company.payGroup.employerId;
   trading.group = company.payGroup;
   foods.id = (
-    await hr(employerApi.create, { ...foods, address: 'Clark', sss: '0398765432', philhealth: '009876543211' })
+    await hr(employerApi.create, {
+      ...foods,
+      address: 'Clark',
+      sss: '0398765432',
+      philhealth: '009876543211',
+      hdmf: '209876543210',
+    })
   ).id;
   foods.group = await hr(payGroupApi.create, { ...trading.group, name: 'Kitchen', employerId: foods.id });
   const bpi = { ...MADE_UP_BANKS.bpi, companyCode: '98765' };
-  await hr(fileSettingsApi.update, { employerId: foods.id, signatoryName: 'Lita Uy', banks: { bpi } });
+  await hr(fileSettingsApi.update, {
+    employerId: foods.id,
+    signatoryName: 'Lita Uy',
+    banks: { bpi },
+    pagibigBranch: '88',
+  });
 
   const hire = (lastName, fields) =>
     company.hire({ lastName, position: 'Clerk', payMethod: 'bpi', bankAccount: '1234567890', ...fields });
@@ -117,12 +129,7 @@ test('each employer has its own bank codes and series of batches', async () => {
 });
 
 const EMPTY = [
-  'cash',
-  'bdo',
-  'metrobank',
-  'security_bank',
-  'unionbank',
-  'other_bank',
+  ...Object.keys(PAY_METHODS).filter((payMethod) => payMethod !== 'bpi'),
   'sss_loan',
   'pagibig_loan',
   'leave_balances',
@@ -133,7 +140,7 @@ test.each(Object.keys(REPORTS).filter((report) => !EMPTY.includes(report)))('%s 
     [trading, foods],
     [foods, trading],
   ])
-    for (const format of REPORTS[report].formats) {
+    for (const format of sampledFormatsOf(report)) {
       const text = await textOf(await fileOf(employer, report, { format }));
       expect(text).not.toMatch(new RegExp(other.onlyHere, 'i'));
       if (report !== 'bir_2316') expect(text).not.toContain(other.name);
@@ -178,8 +185,8 @@ test('the sister reports her first employment as her previous employer, and not 
   expect(centavosIn(row['Withheld by previous employer'])).toBe(32_000_00 + total(first, 'tax'));
   expect(row['Withheld as adjusted']).toBe(row['Tax due']);
 
-  const form = await textOf(await fileOf(foods, 'bir_2316', { employeeId: mia.id }));
-  expect(form).toMatch(/10 Jul.*30 Oct 2026.*Present employer.*007-654-321.*Previous employer.*001-234-567.*Lita Uy/i);
+  const [{ entries }] = await formsIn(await fileOf(foods, 'bir_2316', { employeeId: mia.id }));
+  expect(entries).toMatch(/^202607101030.*007654321.*Luzon Foods.*001234567.*Peña Trading.*Lita Uy/);
 });
 
 test('her two employments with the first employer share one row and one 2316, with the sister as previous', async () => {
@@ -194,10 +201,10 @@ test('her two employments with the first employer share one row and one 2316, wi
   const taxDue = 22_500_00 + Math.round((taxable - 400_000_00) * 0.2);
   expect([centavosIn(row['Tax due']), 32_000_00 + total(everyPayslip, 'tax')]).toEqual([taxDue, taxDue]);
 
-  const form = await textOf(await fileOf(trading, 'bir_2316', { employeeId: mia.id }));
-  expect(form).toContain('Employed from 1 January 2020 to 9 July 2026 and since 2 November 2026.');
-  expect(form).toMatch(/Previous employer.*007-654-321.*Luzon Foods Corp/i);
-  expect(form).toContain(`Total taxes withheld ${formatAmount(taxDue)}`);
+  const [{ entries, amounts }] = await formsIn(await fileOf(trading, 'bir_2316', { employeeId: mia.id }));
+  expect(entries).toContain('Employed from 1 January 2020 to 9 July 2026 and since 2 November 2026.');
+  expect(entries).toMatch(/Peña Trading.*007654321.*Luzon Foods Corp/);
+  expect(amounts[28]).toBe(taxDue);
   expect((await company.preview('bir_2316', choiceOf(trading, 'bir_2316'))).warnings).toEqual([]);
 });
 

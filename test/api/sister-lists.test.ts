@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { MADE_UP_BANKS } from '@/dev/demo/files';
+import { addTemplate, MADE_UP_CODES, sampledFormatsOf } from '@/dev/demo/files';
 import { deductionApi } from '@/shared/api/deductions';
 import { employerApi } from '@/shared/api/employers';
 import { fileSettingsApi } from '@/shared/api/file-settings';
@@ -16,8 +16,13 @@ const AGENCY_LOANS = ['sss_loan', 'pagibig_loan'];
 
 test('cash sheets, each bank’s file, agency loan lists and leave balances hold one employer', async () => {
   const { hr, hire, run, file, payGroup } = await setUpFiling(server);
-  const { id } = await hr(employerApi.create, { name: 'Luzon Foods', sss: '0398765432', hdmf: '209876543210' });
-  await hr(fileSettingsApi.update, { employerId: id, banks: MADE_UP_BANKS });
+  const { id } = await hr(employerApi.create, {
+    name: 'Luzon Foods',
+    address: 'Clark',
+    sss: '0398765432',
+    hdmf: '209876543210',
+  });
+  await hr(fileSettingsApi.update, { employerId: id, ...MADE_UP_CODES });
   await hr(leaveTypeApi.create, { name: 'Vacation', grant: 'yearly', days: 5, effectiveFrom: '2026-01-01' });
   const kitchen = await hr(payGroupApi.create, { ...payGroup, name: 'Kitchen', employerId: id });
   const sides = [
@@ -34,9 +39,10 @@ test('cash sheets, each bank’s file, agency loan lists and leave balances hold
 
   for (const side of sides) {
     const [{ payPeriodId, employerId }] = await run('2026-06-01', side.group.id);
+    await addTemplate(hr, { payMethod: 'other_bank', employerId });
     const choices = { run: { payPeriodId }, month: { month: '2026-06' }, day: { date: '2026-06-15' } };
     for (const report of [...Object.keys(ACCOUNT_DIGITS), ...AGENCY_LOANS, 'leave_balances'])
-      for (const format of REPORTS[report].formats) {
+      for (const format of sampledFormatsOf(report)) {
         const text = await textOf(await file(report, { employerId, format, ...choices[REPORTS[report].covers] }));
         const named = sides.filter(({ lastName, account }) => new RegExp(`${lastName}|${account}`, 'i').test(text));
         expect(named, `${report} as ${format}`).toEqual([side]);

@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { pagesOf, setUpFiling } from '@/test/support/reports';
-import { DESKTOP, download, fill, openTab, press, pressBack, see, signIn, test } from './fixtures';
+import { choose, DESKTOP, download, fill, openTab, press, pressBack, see, signIn, test, upload } from './fixtures';
 
 test('HR fixes what stops a bank file and releases the 2316, and the employee downloads their own files', async ({
   server,
@@ -44,6 +44,18 @@ test('HR fixes what stops a bank file and releases the 2316, and the employee do
     await see(hr, 'Saved');
     await hr.goto('/hr/reports/bdo?format=bank_csv');
     expect(String((await download(hr, 'Download')).bytes)).toContain('Ana Peña,001234567890,');
+  });
+
+  await test.step('match the bank’s own template once, and get it filled in', async () => {
+    await hr.getByRole('radio', { name: 'Bank’s template' }).click();
+    await press(hr, /Upload the bank’s blank template/);
+    await upload(hr, 'Choose a file', 'blank.csv', 'Payee,Acct No.,Amt,Notes\r\nJuan,111122223333,1.00,\r\n');
+    await choose(hr, 'D: Notes', 'Employee number');
+    await press(hr, 'Save');
+    await press(hr, 'Make the file');
+    expect(String((await download(hr, 'Download')).bytes)).toMatch(
+      /^Payee,Acct No.,Amt,Notes\r\nAna Peña,001234567890,[\d.]+,E1\r\n$/,
+    );
   });
 
   const phone = await openDevice();

@@ -1,3 +1,4 @@
+import { MADE_UP_TEMPLATE } from '@/dev/demo/files';
 import { LAW } from '@/server/rules/statutory/tables';
 import { TERMINAL_LOG } from '@/test/support/whole-company';
 import {
@@ -385,6 +386,11 @@ function payRoutes({ owner: { id: employeeId }, newHire, spare, draft, loan, pay
       payroll,
       { banks: { bpi: { companyCode: '12345' } }, csvColumns: [{ holds: 'account' }, { holds: 'amount' }] },
     ],
+    'bankTemplateApi.latest': [payroll, { payMethod: 'other_bank' }],
+    'bankTemplateApi.upload': [payroll, { payMethod: 'pnb', fileName: 'blank.csv' }, MADE_UP_TEMPLATE],
+    'bankTemplateApi.match': [payroll, spare.bankTemplate],
+    'bankTemplateApi.remove': [payroll, { id: spare.bankTemplate.id }],
+    'payoutApi.banksInUse': [seeBooks],
     'reportApi.preview': [
       seeBooks,
       {

@@ -9,7 +9,8 @@ import { verifyBooks } from '@/server/cli/verify';
 import { earningApi } from '@/shared/api/earnings';
 import { payoutApi } from '@/shared/api/payouts';
 import { addMonths, laterOf } from '@/shared/calendar';
-import { pagesOf, tableOf } from '@/test/support/reports';
+import { formsIn } from '@/test/support/form-2316';
+import { centavosIn, pagesOf, tableOf } from '@/test/support/reports';
 import { readFixture, restoreRelease } from './earlier-releases';
 
 const read = (name) => readFileSync(`test/fixtures/upgrades/${name}`);
@@ -21,24 +22,42 @@ const COMPANIES = {
   'tax-year': read('tax-year-1.1.0.sql.gz'),
 };
 
-/** The changes that are meant: two labels name union dues, and the raised earner's 2316 gives the wage that was exempt. */
+/** A 2316 is now in BIR's arrangement, so it is compared by whose it is and by the amount of each item. */
+const certificateOf = (text, amounts) => ({
+  name: /\p{L}+( \d+)?, Ana/u.exec(text)[0],
+  amounts: Object.fromEntries(amounts.map(([item, amount]) => [item.replace(/(44|51)A/, '$1'), amount])),
+});
+
+/** The changes that are meant: that one, and a label that names union dues. */
 function withCorrection(_key, value) {
   if (typeof value !== 'string') return value;
-  const text = value
-    .replace(
-      'Employees’ SSS, PhilHealth and Pag-IBIG contributions',
-      'Employees’ SSS, PhilHealth, Pag-IBIG and union dues',
-    )
-    .replace('36 SSS, PhilHealth and Pag-IBIG', '36 Contributions and union dues');
-  return text.includes('Raised, Ana') ? text.replace('— — — No', '— — ₱755.00, ₱19,692.92 Earlier in the year') : text;
+  if (value.includes('BIR Form 2316')) {
+    const items = [...value.split('SUMMARY')[1].matchAll(/\b(\d\d[AB]?) .+? (-?[\d,]+\.\d\d)/g)];
+    return certificateOf(
+      value,
+      items.map(([, item, amount]) => [item, centavosIn(amount)]),
+    );
+  }
+  return value.replace(
+    'Employees’ SSS, PhilHealth and Pag-IBIG contributions',
+    'Employees’ SSS, PhilHealth, Pag-IBIG and union dues',
+  );
 }
 
-/** Where there are several offices, the register and the journal have gained this column. */
-const withoutOffice = (key, value) => (key === 'Office' ? undefined : value);
+/** The register and the journal have gained these columns. */
+const NEW_COLUMNS = ['Office', 'Hours worked', 'Overtime hours', 'Hours absent', 'Minutes late', 'Undertime minutes'];
+const withoutNewColumns = (key, value) => (NEW_COLUMNS.includes(key) ? undefined : value);
 
 async function contentsOf(file) {
+  if (file.fileName.startsWith('BIR 2316'))
+    return (await formsIn(file)).map(({ entries, amounts }) =>
+      certificateOf(
+        entries,
+        Object.entries(amounts).filter(([item]) => parseInt(item) >= 19),
+      ),
+    );
   if (file.fileName.endsWith('.pdf')) return pagesOf(file);
-  if (/\.(csv|xlsx)$/.test(file.fileName)) return JSON.parse(JSON.stringify(await tableOf(file), withoutOffice));
+  if (/\.(csv|xlsx)$/.test(file.fileName)) return JSON.parse(JSON.stringify(await tableOf(file), withoutNewColumns));
   return Buffer.from(file.bytes).toString('latin1');
 }
 

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
-import { bankWriter } from '@/server/rules/reports/bank-file';
+import { readPayMethod } from '@/server/rules/imports/bank-names';
+import { bankWriter, recordOf } from '@/server/rules/reports/bank-file';
 import { BANK_LAYOUTS } from '@/server/rules/reports/bank-layouts';
 import { plainCapitals } from '@/server/rules/reports/plain-text';
 
@@ -14,7 +15,8 @@ function written(layout, settings, ...credits) {
   const { fileName, header, detail, trailer } = bankWriter(layout, transfer, (message, credit) =>
     faults.push([message, credit?.sequence]),
   );
-  return { fileName, records: [...header, ...transfer.credits.map(detail), ...trailer], faults };
+  const rows = [...header, ...transfer.credits.map(detail), ...trailer];
+  return { fileName, records: rows.map((row) => recordOf(layout, row)), faults };
 }
 const joined = (fields) => fields.replaceAll('|', '');
 const BPI = { companyCode: '12345', fundingAccount: '0011223344', branchCode: '001' };
@@ -94,4 +96,20 @@ test('a name can’t add a field, a record or a formula', () => {
     '1 1',
     '2',
   ]);
+});
+
+test('Landbank’s record is as its description has it', () => {
+  const credit = { account: '0123456789', amount: 7465_00, lastName: 'Cruz', firstName: 'Juan', middleName: 'Diaz' };
+  expect(written(BANK_LAYOUTS.landbank.bank, {}, credit).records).toEqual(['"0123456789","CRUZ, JUAN D",746500']);
+});
+
+test.each([
+  ['gcash', ['G-Cash', 'GCASH']],
+  ['maya', ['PayMaya', 'Maya']],
+  ['landbank', ['LBP', 'Land Bank of the Philippines']],
+  ['chinabank', ['China Bank', 'China Banking Corp.']],
+  ['psbank', ['PS Bank', 'Philippine Savings Bank']],
+  ['other_bank', ['Maya Bank', 'China Bank Savings', 'BDO Network Bank', 'Bank of Commerce', 'Rural Bank of Tanay']],
+])('a masterlist’s names for %s', (payMethod, names) => {
+  expect(names.map(readPayMethod)).toEqual(names.map(() => payMethod));
 });

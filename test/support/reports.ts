@@ -2,7 +2,7 @@ import { parse } from 'csv-parse/sync';
 import { readSheet } from 'read-excel-file/node';
 import { extractText } from 'unpdf';
 import { downloadFile } from '@/dev/company/steps';
-import { MADE_UP_BANKS } from '@/dev/demo/files';
+import { MADE_UP_CODES } from '@/dev/demo/files';
 import { companyApi } from '@/shared/api/company';
 import { fileSettingsApi } from '@/shared/api/file-settings';
 import { reportApi } from '@/shared/api/reports';
@@ -37,7 +37,9 @@ export async function tableOf({ fileName, bytes }) {
 /** All the words of a file of any format, on one line. */
 export async function textOf(file) {
   if (file.fileName.endsWith('.pdf')) return (await pagesOf(file)).join(' ').replace(/\s+/g, ' ');
-  return file.fileName.endsWith('.xlsx') ? JSON.stringify(await tableOf(file)) : Buffer.from(file.bytes).toString();
+  if (file.fileName.endsWith('.xlsx')) return JSON.stringify(await tableOf(file));
+  // An old .xls has two bytes for each letter.
+  return Buffer.from(file.bytes).toString().replaceAll('\0', '');
 }
 
 /** A company whose own numbers and bank codes are filled in, and whose people have theirs. */
@@ -53,7 +55,7 @@ export async function setUpFiling(server, group = {}, now = undefined) {
     hdmf: '201234567890',
     rdoCode: '047',
   });
-  await hr(fileSettingsApi.update, { banks: MADE_UP_BANKS });
+  await hr(fileSettingsApi.update, MADE_UP_CODES);
   let count = 10;
   return {
     ...payroll,

@@ -1,4 +1,5 @@
 import { computeDraft, findPeriodId, honestSubmission, runPayroll, uploadJpeg } from '@/dev/company/steps';
+import { addTemplate } from '@/dev/demo/files';
 import { findLookalikes } from '@/server/features/enrolment/lookalikes';
 import { LAW } from '@/server/rules/statutory/tables';
 import { apiKeyApi, roleApi } from '@/shared/api/access';
@@ -142,6 +143,7 @@ async function addSpares({ hr, hire, office, shift, payGroup }, { newHire: { id:
     sistersGroup: await hr(payGroupApi.create, { ...payGroup, name: 'Sister’s', employerId: sister.id }),
     employee: await hire({ hiredOn: '2026-07-01' }),
     employer: await hr(employerApi.create, { name: 'Spare' }),
+    bankTemplate: await addTemplate(hr, { payMethod: 'other_bank' }),
     office: await hr(officeApi.create, { ...office, name: 'Spare' }),
     role: await hr(roleApi.create, { name: 'Spare', permissions: ['roster'] }),
     apiKey: await hr(apiKeyApi.create, { name: 'Spare', grants: [{ role: 'accountant', reach: 'everyone' }] }),

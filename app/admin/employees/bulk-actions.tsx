@@ -4,7 +4,7 @@ import { OfficesField } from '@/app/admin/common-fields';
 import { RemoteWorkButton } from '@/app/admin/remote-work/arrangement-dialog';
 import { IfAllowed } from '@/components/access';
 import { FormDialog } from '@/components/form/form-dialog';
-import { ChipsField, DateField, RecordField } from '@/components/form/picked-fields';
+import { ChipsField, DateField, RecordField, SelectField } from '@/components/form/picked-fields';
 import { NumberField } from '@/components/form/typed-fields';
 import { Button } from '@/components/ui/button';
 import { optionsOf } from '@/components/ui/chips';
@@ -14,7 +14,7 @@ import { useAction } from '@/hooks/use-api';
 import { useApiForm } from '@/hooks/use-api-form';
 import { call } from '@/lib/api';
 import { showDone, showError } from '@/lib/notices';
-import { RATE_KINDS } from '@/shared/api/employees';
+import { PAY_METHODS, RATE_KINDS } from '@/shared/api/employees';
 import { payGroupApi } from '@/shared/api/pay-groups';
 import { remoteWorkApi } from '@/shared/api/remote-work';
 import { shiftApi } from '@/shared/api/shifts';
@@ -67,6 +67,15 @@ function ChangeDialog({ people, onDone, onClose }: Props & { onClose: () => void
       )}
       {changes('payGroupId') && (
         <RecordField control={control} name="payGroupId" label="Pay group" api={payGroupApi} placeholder="No change" />
+      )}
+      {changes('payMethod') && (
+        <SelectField
+          control={control}
+          name="payMethod"
+          label="Paid through"
+          options={[{ value: null, label: 'No change' }, ...optionsOf(PAY_METHODS)]}
+          hint="This applies at once. They keep their account numbers, and are told."
+        />
       )}
       {changes('supervisorId') && (
         <SupervisorField control={control} placeholder="No change" hint="This applies at once." />

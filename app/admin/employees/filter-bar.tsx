@@ -7,7 +7,14 @@ import { Row } from '@/components/ui/layout';
 import { useAccess } from '@/hooks/use-access';
 import { useScreenParams } from '@/hooks/use-screen-params';
 import { SEES_PAY } from '@/shared/access';
-import { employeeApi, type employeeFilters, EMPLOYMENT_STATUSES, NEED_MET_WITH, NEEDS } from '@/shared/api/employees';
+import {
+  employeeApi,
+  type employeeFilters,
+  EMPLOYMENT_STATUSES,
+  NEED_MET_WITH,
+  NEEDS,
+  PAY_METHODS,
+} from '@/shared/api/employees';
 import { payGroupApi } from '@/shared/api/pay-groups';
 
 export type Filters = z.output<typeof employeeFilters>;
@@ -38,6 +45,14 @@ export function EmployeeFilterBar({ filters }: { filters: Filters }) {
           <OfficeFilter />
           {holds(SEES_PAY) && (
             <RecordFilter name="payGroupId" label="Pay group" placeholder="All pay groups" api={payGroupApi} />
+          )}
+          {holds(SEES_PAY) && (
+            <OptionFilter
+              name="payMethod"
+              label="Paid through"
+              placeholder="All banks"
+              options={optionsOf(PAY_METHODS)}
+            />
           )}
           <DepartmentFilter />
           <RecordFilter name="supervisorId" label="Reports to" placeholder="All supervisors" api={employeeApi} />

@@ -1,5 +1,5 @@
 import type { ComponentProps } from 'react';
-import { useFormState } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 import { GovernmentNumberFields } from '@/app/admin/common-fields';
 import { CheckField, DateField, SelectField } from '@/components/form/picked-fields';
 import { NumberField, TextField } from '@/components/form/typed-fields';
@@ -8,6 +8,7 @@ import { FoldingCard } from '@/components/ui/folding-card';
 import { Grid } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { PAY_METHODS } from '@/shared/api/employees';
+import { wordUsualAccount } from '@/shared/banks';
 import { codesOf } from '@/shared/collections';
 import { GOVERNMENT_NUMBERS } from '@/shared/government-numbers';
 import type { EmployeeValues, PartProps } from './main-fields';
@@ -25,6 +26,7 @@ function Part({
 
 export function PayDetails({ control }: PartProps) {
   const withBank = useRecordAccess().changes('bankAccount');
+  const usual = wordUsualAccount(useWatch({ control, name: 'payMethod' }) ?? 'cash');
   return (
     <Part
       control={control}
@@ -41,7 +43,7 @@ export function PayDetails({ control }: PartProps) {
             name="bankAccount"
             label="Account number"
             keyboardType="number-pad"
-            hint="They are told whenever it changes."
+            hint={`${usual ? `It is ${usual}. ` : ''}They are told whenever it changes.`}
           />
         </Grid>
       )}

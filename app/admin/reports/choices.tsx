@@ -6,10 +6,13 @@ import { Chips, type Option } from '@/components/ui/chips';
 import { Grid } from '@/components/ui/layout';
 import { Select } from '@/components/ui/option-list';
 import { RecordPicker } from '@/components/ui/record-picker';
+import { useApi } from '@/hooks/use-api';
 import { useEmployers } from '@/hooks/use-employers';
 import { useScreenParams } from '@/hooks/use-screen-params';
 import { employeeApi } from '@/shared/api/employees';
+import { officeApi } from '@/shared/api/offices';
 import type { reportApi } from '@/shared/api/reports';
+import { workforceApi } from '@/shared/api/workforce';
 import { type CalendarDate, laterOf, monthOf, yearOf } from '@/shared/calendar';
 import type { Received } from '@/shared/contract/route';
 import { withEmployer } from '@/shared/employer-wording';
@@ -26,7 +29,9 @@ interface Props extends Choosing {
 
 export function Choices({ report, choice, runs, today, employeeId, employers, ended, payout }: Props) {
   const { nameOf } = useEmployers();
-  const { covers, narrows, formats, group } = REPORTS[report];
+  const { covers, narrows, divides = false, formats, group } = REPORTS[report];
+  const offices = useApi(officeApi.list, { limit: 500 }, { enabled: divides }).data?.rows ?? [];
+  const departments = useApi(workforceApi.departments, {}, { enabled: divides }).data ?? [];
   const [, setParams] = useScreenParams();
   const years = Array.from({ length: YEARS_OFFERED }, (_, back) => String(yearOf(today) - back));
   const months = years
@@ -57,6 +62,20 @@ export function Choices({ report, choice, runs, today, employeeId, employers, en
       />
     </Labelled>
   );
+  // A company with one office, or one department, has nothing to choose.
+  const division = (field: 'officeId' | 'department', label: string, all: string, options: Option[]) =>
+    divides &&
+    !employeeId &&
+    (options.length > 1 || choice?.[field] !== undefined) && (
+      <Labelled label={label}>
+        <Select
+          label={label}
+          options={[{ value: undefined, label: all }, ...options]}
+          value={choice?.[field]}
+          onChange={(value) => setParams({ [field]: value })}
+        />
+      </Labelled>
+    );
   const payDate = runs.find(({ id }) => id === choice?.payPeriodId)?.payDate;
 
   return (
@@ -89,6 +108,18 @@ export function Choices({ report, choice, runs, today, employeeId, employers, en
         {covers === 'dates' && date('start', 'First day')}
         {covers === 'dates' && date('end', 'Last day')}
         {covers === 'day' && date('date', 'As of')}
+        {division(
+          'officeId',
+          'Home office',
+          'All offices',
+          offices.map(({ id, name }) => ({ value: id, label: name })),
+        )}
+        {division(
+          'department',
+          'Department',
+          'All departments',
+          departments.map((name) => ({ value: name, label: name })),
+        )}
         {(narrows || covers === 'employee') && (
           <Labelled label="Employee">
             <RecordPicker

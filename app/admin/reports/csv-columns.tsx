@@ -16,7 +16,7 @@ export function CsvColumns({ form: { control, formState } }: { form: ApiForm<Sen
   const [columns, hasHeadings] = useWatch({ control, name: ['csvColumns', 'csvHeadings'] });
   const fault = formState.errors.csvColumns?.root?.message ?? formState.errors.csvColumns?.message;
   return (
-    <Card title="Your own CSV" subtitle="For a bank that isn’t listed, or whose layout has changed.">
+    <Card title="Your own CSV" subtitle="For a bank that has no layout here, and gave you no template.">
       <CheckField control={control} name="csvHeadings" label="Start with a row of headings" />
       {fields.map(({ id }, index) => (
         <Stack key={id} gap={6}>

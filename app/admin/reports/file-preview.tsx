@@ -11,17 +11,28 @@ import type { reportApi, ReportChoice } from '@/shared/api/reports';
 import type { Received } from '@/shared/contract/route';
 import { formatPeso } from '@/shared/money';
 import type { FileFormat, ReportKind } from '@/shared/report-catalogue';
+import { TemplateLink } from './bank-template/template-row';
 import { DownloadWithProgress } from './download-with-progress';
-import { DroppedPay } from './dropped-pay';
+import { DroppedPay, MovedPay } from './dropped-pay';
 import { lookOf } from './looks';
 import { Obstacles } from './obstacles';
 import { ReleaseCard } from './release-card';
 
 const UNTRIED = 'No bank has tried this layout. Ask yours to test a file before the first payday.';
+const UNTRIED_BY_FUND = 'Pag-IBIG has not tried this layout. Ask your branch to test a file first.';
 const CAUTIONS: Partial<Record<FileFormat, string>> = {
   bank: UNTRIED,
   bank_fixed: UNTRIED,
-  bank_csv: 'Arrange its columns under File settings.',
+  bank_short: UNTRIED,
+  bizlink: UNTRIED,
+  bank_csv: 'Arrange its columns under File settings. If your bank gave you a template, choose that format instead.',
+  template: 'Open the first file and check it before you upload it.',
+  xendit: 'Xendit has not tried this file. Check the channel code that it shows before you approve the first batch.',
+  pagibig_sheet: UNTRIED_BY_FUND,
+  pagibig_text: UNTRIED_BY_FUND,
+  xero: 'Its account codes, tax rate and tracking must be in your Xero. Set them under File settings.',
+  quickbooks:
+    'Its account names must be in your QuickBooks. Set them under File settings, and turn account numbers off while you import.',
   dat: 'Pass this file through BIR’s validation module before you submit it.',
 };
 
@@ -104,6 +115,8 @@ export function FilePreview({
           }
         />
       )}
+      {choice.format === 'template' && <TemplateLink bank={choice.report} employerId={employerId} />}
+      {paysOut && payout && payout.bankNamedSince.length > 0 && <MovedPay {...payout} />}
       {release && choice.year && people > 0 && (
         <ReleaseCard {...release} year={choice.year} employerId={employerId} employeeId={choice.employeeId} />
       )}

@@ -15,6 +15,8 @@ const ICONS: Partial<Record<ReportKind, IconName>> = {
   register: 'grid',
   payslips: 'wallet',
   cash: 'cash',
+  gcash: 'phone-portrait',
+  maya: 'phone-portrait',
   other_bank: 'options',
   sss: 'shield-checkmark',
   philhealth: 'medkit',

@@ -22,6 +22,7 @@ export function Obstacles({ obstacles, obstacleCount, employerId, report }: Prop
   function open({ fixIn, employeeId }: Obstacle) {
     if (fixIn === 'employee') navigate('EmployeeForm', { id: employeeId });
     else if (fixIn === 'file_settings') navigate('FileSettings', isSister ? { employerId } : undefined);
+    else if (fixIn === 'template') navigate('BankTemplate', { bank: report, ...(isSister && { employerId }) });
     else if (isSister) navigate('Employer', { id: employerId });
     else navigate('Company');
   }

@@ -6,8 +6,10 @@ import { Grid, Stack } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/rows';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
-import { useAccess } from '@/hooks/use-access';
+import { useAccess, useApiIfAllowed } from '@/hooks/use-access';
 import { SEES_POSTED_PAY } from '@/shared/access';
+import { payoutApi } from '@/shared/api/payouts';
+import { isBank } from '@/shared/banks';
 import { codesOf, groupBy } from '@/shared/collections';
 import { REPORT_GROUPS, type ReportKind, REPORTS } from '@/shared/report-catalogue';
 import { FileSettingsButton } from './file-settings-button';
@@ -21,9 +23,11 @@ export function ReportsScreen() {
   const { own, others } = usePayGroups(SEES_POSTED_PAY);
   const hasOnlyPartOfEmployers =
     own.length > 0 && own.every(({ employerId }) => others.some((other) => other.employerId === employerId));
-  const offered = codesOf(REPORTS).filter(
-    (report) => holds(REPORTS[report].permission) && !(hasOnlyPartOfEmployers && coversWholeEmployer(report)),
-  );
+  const banks = useApiIfAllowed(payoutApi.banksInUse, {}).data ?? [];
+  const isInUse = (report: ReportKind) => !isBank(report) || banks.some(({ payMethod }) => payMethod === report);
+  const offered = codesOf(REPORTS)
+    .filter(isInUse)
+    .filter((report) => holds(REPORTS[report].permission) && !(hasOnlyPartOfEmployers && coversWholeEmployer(report)));
   const { navigate } = useNavigation();
   return (
     <Screen

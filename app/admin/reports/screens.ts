@@ -1,4 +1,5 @@
 import type { Section } from '@/app/admin/section';
+import { BankTemplateScreen } from './bank-template/bank-template';
 import { FileSettingsScreen } from './file-settings';
 import { CostPeopleScreen } from './labour-cost/people';
 import { ReportScreen } from './report';
@@ -9,6 +10,7 @@ export const reportScreens = {
   Report: { screen: ReportScreen, linking: 'hr/reports/:report' },
   CostPeople: { screen: CostPeopleScreen, linking: 'hr/reports/labour_cost/people' },
   FileSettings: { screen: FileSettingsScreen, linking: 'hr/reports/settings' },
+  BankTemplate: { screen: BankTemplateScreen, linking: 'hr/reports/:bank/template' },
 };
 
 export const reportSections: Section[] = [
@@ -17,6 +19,6 @@ export const reportSections: Section[] = [
     label: 'Reports',
     icon: 'documents-outline',
     color: 'violet',
-    alsoFoundBy: ['Labour cost', 'Labor cost'],
+    alsoFoundBy: ['Labour cost', 'Labor cost', 'Bank files', 'Xero', 'QuickBooks'],
   },
 ];

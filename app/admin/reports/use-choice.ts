@@ -1,5 +1,6 @@
 import { useApi } from '@/hooks/use-api';
 import { useToday } from '@/hooks/use-time-clock';
+import { payoutApi } from '@/shared/api/payouts';
 import { payrollApi } from '@/shared/api/payroll';
 import type { ReportChoice } from '@/shared/api/reports';
 import { addDays, monthOf, startOfMonth, yearOf } from '@/shared/calendar';
@@ -14,7 +15,7 @@ const FILING_SEASON_DAYS = 59;
 
 /** What the address says, and the likeliest choice where it says nothing. It is undefined until it is complete. */
 export function useChoice({ report, employeeId, ...params }: ReportParams) {
-  const { covers, formats } = REPORTS[report];
+  const { covers, formats, group, divides } = REPORTS[report];
   const today = useToday();
   const { whose, loaded, employers, ended } = useWhose({ report, employeeId, ...params }, today);
   const periods = useApi(payrollApi.periods, { limit: 500 }, { enabled: covers === 'run' });
@@ -31,8 +32,13 @@ export function useChoice({ report, employeeId, ...params }: ReportParams) {
     day: { date: params.date ?? today },
     employee: employeeId && {},
   }[covers];
-  const format = formats.find((each) => each === params.format) ?? formats[0];
-  const choice: ReportChoice | undefined = covered ? { report, format, employeeId, ...whose, ...covered } : undefined;
-  return { loaded, employers, ended, choice, periods, runs, today, employeeId };
+  const banks = useApi(payoutApi.banksInUse, {}, { enabled: group === 'banks' });
+  const usualFormat = banks.data?.find(({ payMethod }) => payMethod === report)?.usualFormat;
+  const format = formats.find((each) => each === (params.format ?? usualFormat)) ?? formats[0];
+  const division = divides && !employeeId && { officeId: params.officeId, department: params.department };
+  const choice: ReportChoice | undefined = covered
+    ? { report, format, employeeId, ...whose, ...division, ...covered }
+    : undefined;
+  return { loaded: loaded && !banks.isLoading, employers, ended, choice, periods, runs, today, employeeId };
 }
 export type Choosing = ReturnType<typeof useChoice>;

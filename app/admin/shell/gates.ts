@@ -17,6 +17,7 @@ import { earningApi } from '@/shared/api/earnings';
 import { employeeApi, separationApi } from '@/shared/api/employees';
 import { employerApi } from '@/shared/api/employers';
 import { employmentApi } from '@/shared/api/employments';
+import { bankTemplateApi } from '@/shared/api/bank-templates';
 import { fileSettingsApi } from '@/shared/api/file-settings';
 import { groupPremiumApi } from '@/shared/api/group-premiums';
 import { importApi, parallelRunApi } from '@/shared/api/imports';
@@ -108,6 +109,7 @@ const GATES: Record<AdminScreen, Gate> = {
   Report: reportApi.preview,
   CostPeople: labourCostApi.people,
   FileSettings: fileSettingsApi.get,
+  BankTemplate: bankTemplateApi.latest,
 
   Allowances: earningApi.list,
   Allowance: earningApi.get,

@@ -22,13 +22,14 @@ import { openingBalances } from '@/server/db/schema/pay-items';
 import { paidSpans, payPositions } from '@/server/db/schema/pay-positions';
 import { payslipDetails } from '@/server/db/schema/payslips';
 import { punches } from '@/server/db/schema/punches';
-import { fileSettings } from '@/server/db/schema/reports';
+import { bankTemplates, fileSettings } from '@/server/db/schema/reports';
 import { requests } from '@/server/db/schema/requests';
 import { shifts } from '@/server/db/schema/shifts';
 import { suspensions } from '@/server/db/schema/suspensions';
 import { timeTotals } from '@/server/db/schema/time-totals';
 import { undoParts } from '@/server/db/schema/undo';
 import { storedReachValues } from '@/server/db/stored/access';
+import { storedTemplateMatches } from '@/server/db/stored/bank-templates';
 import { storedCarry } from '@/server/db/stored/carry';
 import { storedDays } from '@/server/db/stored/days';
 import { storedTermValue } from '@/server/db/stored/employments';
@@ -75,6 +76,7 @@ export const JSON_COLUMNS: [MySqlColumn, Format][] = [
   [companySettings.settings, storedCompanySettings],
   [employeeSchedules.restDays, storedRestDays],
   [employeeTerms.value, storedTermValue],
+  [bankTemplates.matches, storedTemplateMatches],
   [fileSettings.settings, storedFileSettings],
   [groupPremiums.rates, storedGroupRates],
   [holidays.departments, storedNames],

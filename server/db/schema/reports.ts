@@ -1,8 +1,11 @@
 import { and, eq, isNull } from 'drizzle-orm';
 import { index, int, mysqlTable, primaryKey } from 'drizzle-orm/mysql-core';
-import { centavos, code, instant, sealedJson, uuid } from '@/server/db/columns';
+import { centavos, code, instant, primaryId, sealedBytes, sealedJson, uuid, words } from '@/server/db/columns';
+import { storedTemplateMatches } from '@/server/db/stored/bank-templates';
 import { storedFileSettings } from '@/server/db/stored/settings';
 import type { PayMethod } from '@/shared/api/file-settings';
+import type { Bank } from '@/shared/banks';
+import type { FileFormat } from '@/shared/report-catalogue';
 import { ownedByEmployer } from './company';
 import { ownedByEmployee } from './employees';
 import { payslips } from './payslips';
@@ -17,6 +20,21 @@ export const fileSettings = mysqlTable(
   },
   (table) => [primaryKey({ columns: [table.employerId, table.version] })],
 );
+
+/** A bank's blank file. Each bank has at most one that is matched, and one that waits to take its place. */
+export const bankTemplates = mysqlTable('bank_templates', {
+  id: primaryId(),
+  version: int().notNull().default(1),
+  employerId: ownedByEmployer(),
+  payMethod: code<Bank>().notNull(),
+  fileName: words(255).notNull(),
+  bytes: sealedBytes().notNull(),
+  matches: sealedJson(storedTemplateMatches),
+});
+export type StoredTemplate = typeof bankTemplates.$inferSelect;
+
+export const isTemplateOf = ({ employerId, payMethod }: Pick<StoredTemplate, 'employerId' | 'payMethod'>) =>
+  and(eq(bankTemplates.employerId, employerId), eq(bankTemplates.payMethod, payMethod));
 
 /** A payslip's place in a bank or cash batch. No row is ever deleted, so a batch keeps its number and its history. */
 export const payouts = mysqlTable(
@@ -34,6 +52,8 @@ export const payouts = mysqlTable(
     madeAt: instant().notNull(),
     /** When HR said that this batch did not pay it. */
     takenOutAt: instant(),
+    /** The one that its batch was made for, which is offered first next time. */
+    format: code<FileFormat>(),
   },
   (table) => [
     primaryKey({ columns: [table.payslipId, table.attempt] }),

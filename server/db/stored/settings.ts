@@ -21,26 +21,34 @@ const company = z.strictObject({
 
 export const storedCompanySettings = storedFormat('company settings', company.partial());
 
-const bank = z.strictObject({ companyCode: text, fundingAccount: text, branchCode: text, accountName: text });
-
-const csvColumn = z.strictObject({
-  holds: z.enum([
-    'account',
-    'name',
-    'amount',
-    'lastName',
-    'firstName',
-    'middleName',
-    'employeeNo',
-    'email',
-    'phone',
-    'creditDate',
-    'sequence',
-    'fixed',
-  ]),
-  heading: text,
-  text,
+const bank = z.strictObject({
+  companyCode: text,
+  fundingAccount: text,
+  branchCode: text,
+  accountName: text,
+  accountType: text.optional(),
 });
+
+export const columnContent = z.enum([
+  'account',
+  'name',
+  'amount',
+  'lastName',
+  'firstName',
+  'middleName',
+  'employeeNo',
+  'email',
+  'phone',
+  'creditDate',
+  'sequence',
+  'fixed',
+  'reference',
+  'plainName',
+  'mobileAccount',
+  'centavos',
+]);
+
+const csvColumn = z.strictObject({ holds: columnContent, heading: text, text });
 
 const journalAccount = z.enum([
   'wages',
@@ -74,10 +82,19 @@ const files = z.strictObject({
   version: z.int(),
   signatoryName: text,
   signatoryPosition: text,
-  banks: z.partialRecord(z.enum(['bpi', 'bdo', 'metrobank', 'security_bank', 'unionbank']), bank),
+  banks: z.partialRecord(z.enum(['bpi', 'bdo', 'metrobank', 'security_bank', 'unionbank', 'rcbc', 'chinabank']), bank),
   csvHeadings: z.boolean(),
   csvColumns: z.array(csvColumn),
   accountCodes: z.partialRecord(journalAccount, z.string()),
+  books: z.strictObject({
+    tracksOffices: z.boolean(),
+    tracksDepartments: z.boolean(),
+    xeroTaxRate: z.string(),
+    xeroOfficeCategory: z.string(),
+    xeroDepartmentCategory: z.string(),
+    accountNames: z.partialRecord(journalAccount, z.string()),
+  }),
+  pagibigBranch: text,
 });
 
 export const storedFileSettings = storedFormat('file settings', files.partial());

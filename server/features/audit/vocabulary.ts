@@ -15,6 +15,7 @@ import {
 } from '@/shared/api/employees';
 import { MINIMUM_WAGE_OVERRULINGS, TERMS } from '@/shared/api/employments';
 import { FACE_CHECKS } from '@/shared/api/face-check';
+import { CELL_CONTENTS } from '@/shared/api/bank-templates';
 import { CSV_CONTENTS } from '@/shared/api/file-settings';
 import { HOLIDAY_TYPES } from '@/shared/api/holidays';
 import { IMPORT_KINDS } from '@/shared/api/imports';
@@ -56,6 +57,7 @@ export const FIELD_NAMES: Record<string, string> = {
   pagibigCoverage: TERMS.pagibigCoverage,
   extraSavings: TERMS.extraSavings,
   mp2Savings: TERMS.mp2Savings,
+  pagibigBranch: 'Pag-IBIG branch code',
   mp2Account: 'MP2 account',
   prorated: 'Pro rata',
   contributes: 'Counts for SSS and Pag-IBIG',
@@ -109,7 +111,7 @@ export const CODE_FIELDS: Record<string, Labels> = {
   frequency: FREQUENCIES,
   grant: LEAVE_GRANTS,
   half: HALVES,
-  holds: CSV_CONTENTS,
+  holds: { ...CELL_CONTENTS, ...CSV_CONTENTS },
   kind: {
     ...EARNING_KINDS,
     ...DEDUCTION_KINDS,

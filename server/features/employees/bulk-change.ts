@@ -20,6 +20,7 @@ import { aboutAll, listChosenIds, lockChosenPeople } from './chosen-people';
 import { loadHistories } from './history';
 import { guardingMoves } from './moves';
 import { noteNewEntries } from './note-entries';
+import { setPayMethod } from './pay-methods';
 import { asRecordChange, refuseOthersFields } from './record-access';
 import { reviseEmployees } from './revise';
 import { setOffices, startTerms } from './save-terms';
@@ -53,7 +54,7 @@ async function refuseRaisingHiddenRates(context: Context, plans: Plan[], { raise
 
 async function saveChange(context: Context, plans: Plan[], change: Omit<BulkChange, 'people'>) {
   const { db } = context;
-  const { officeIds, payGroupId, supervisorId } = change;
+  const { officeIds, payGroupId, supervisorId, payMethod } = change;
   const effectiveFrom = change.effectiveFrom ?? today(context);
   const ids = plans.map(({ person }) => person.id);
   const rates = plans.flatMap(({ person, old, rate: terms }) => (terms ? { person, terms, isFirst: !old.rate } : []));
@@ -84,12 +85,13 @@ async function saveChange(context: Context, plans: Plan[], change: Omit<BulkChan
     context,
     plans.flatMap(({ person }) => (getsSupervisor(person, supervisorId) ? { id: person.id, supervisorId } : [])),
   );
+  if (payMethod) await setPayMethod(context, ids, payMethod);
   await reviseEmployees(db, ids);
 }
 
 function describeForAudit(
   { person, old, rate, schedule }: Plan,
-  { officeIds, payGroupId, supervisorId, effectiveFrom }: DatedChange,
+  { officeIds, payGroupId, supervisorId, payMethod, effectiveFrom }: DatedChange,
 ) {
   const before = {
     rate: old.rate?.amount,
@@ -99,6 +101,7 @@ function describeForAudit(
     officeIds: old.officeIds,
     payGroupId: person.payGroupId,
     supervisorId: person.supervisorId,
+    payMethod: person.payMethod,
   };
   const after = {
     ...before,
@@ -106,6 +109,7 @@ function describeForAudit(
     ...schedule,
     ...(officeIds.length && { officeIds }),
     ...(payGroupId && { payGroupId }),
+    ...(payMethod && { payMethod }),
     ...(getsSupervisor(person, supervisorId) && { supervisorId }),
     effectiveFrom,
   };
@@ -123,8 +127,8 @@ export const bulkChangeHandler = handle(workforceApi.change, async (context) => 
   const { db, actor, audit } = context;
   const { people, ...asked } = context.input;
   const change = { ...asked, effectiveFrom: asked.effectiveFrom ?? today(context) };
-  const { shiftId, officeIds, payGroupId, supervisorId, rate, rateKind, raisePercent } = change;
-  if (!(changesSchedule(change) || officeIds.length || payGroupId || supervisorId || rate || raisePercent))
+  const { shiftId, officeIds, payGroupId, supervisorId, payMethod, rate, rateKind, raisePercent } = change;
+  if (!(changesSchedule(change) || officeIds.length || payGroupId || supervisorId || payMethod || rate || raisePercent))
     throw new ApiError(422, 'invalid', 'Choose at least one thing to change.');
   await refuseMissingReferences(db, employeeSchedules, { shiftId });
   if (payGroupId) await findOpenPayGroup(db, payGroupId);

@@ -30,11 +30,11 @@ export async function listChosenIds(context: Context, chosen: ChosenPeople) {
 }
 
 export async function lockChosenPeople(context: Context, chosen: ChosenPeople) {
-  const { id, firstName, email, payGroupId, supervisorId } = employees;
+  const { id, firstName, email, payGroupId, supervisorId, payMethod } = employees;
   const ids = await listChosenIds(context, chosen);
   await lockPeople(context.db, ids);
   const people = await context.db
-    .select({ id, name: employeeName, firstName, email, payGroupId, supervisorId })
+    .select({ id, name: employeeName, firstName, email, payGroupId, supervisorId, payMethod })
     .from(employees)
     .where(and(inArray(id, ids), isChosen(chosen, context)))
     .orderBy(id);

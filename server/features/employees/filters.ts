@@ -99,6 +99,7 @@ const worksFor = (employerId: string, date: CalendarDate) =>
 export const employeesMatching = (filters: Omit<ChosenPeople, 'count'>, context: Context) => [
   matching(filters.search, [...employeeSearchColumns, employees.email, employees.department, employees.position]),
   filters.payGroupId ? and(eq(employees.payGroupId, filters.payGroupId), inReach(context, SEES_PAY)) : undefined,
+  filters.payMethod && and(eq(employees.payMethod, filters.payMethod), inReach(context, SEES_PAY)),
   equalsIfGiven(employees.department, filters.department),
   equalsIfGiven(employees.supervisorId, filters.supervisorId),
   equalsIfGiven(employees.employmentStatus, filters.employmentStatus),

@@ -6,6 +6,7 @@ import type { EmployeeFields } from '@/shared/api/employees';
 import { addMonths } from '@/shared/calendar';
 import { invalid } from '@/shared/contract/api-error';
 import { nameOf } from './lookup';
+import { askAboutAccount } from './pay-methods';
 
 export const STAFF_NEED_EMAIL =
   'Someone with a role needs an e-mail address, because their sign-in code goes only there.';
@@ -17,6 +18,7 @@ const OLDEST_USUAL = 90;
 export function checkOddDetails(context: Context, fields: EmployeeFields, before?: Employee) {
   const { role, email, birthDate, hiredOn } = fields;
   if (role === 'admin' && !email && (role !== before?.role || before.email)) throw invalid({ email: STAFF_NEED_EMAIL });
+  askAboutAccount(context.db, nameOf(fields), fields, before);
   if (!birthDate || birthDate === before?.birthDate) return;
   const wrong = whyBirthDateIsWrong(fields);
   if (wrong) throw invalid({ birthDate: wrong });

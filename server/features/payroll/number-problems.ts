@@ -3,6 +3,7 @@ import type { Db } from '@/server/db/connection';
 import { employeeName, employees } from '@/server/db/schema/employees';
 import { lacksNumberOn } from '@/server/features/employees/missing-numbers';
 import type { Problem } from '@/shared/api/payroll';
+import { comparableAccount } from '@/shared/banks';
 import type { CalendarDate } from '@/shared/calendar';
 import { codesOf } from '@/shared/collections';
 import { GOVERNMENT_NUMBERS } from '@/shared/government-numbers';
@@ -31,7 +32,7 @@ async function loadNumbers(db: Db, which: SQL | undefined, date: CalendarDate, a
         })),
       ...(row.payMethod === 'cash'
         ? []
-        : [{ kind: 'bank' as const, key: row.bankAccount && row.payMethod + row.bankAccount }]),
+        : [{ kind: 'bank' as const, key: row.bankAccount && row.payMethod + comparableAccount(row.bankAccount) }]),
     ],
   }));
 }

@@ -35,6 +35,7 @@ export async function findStandingPayout(db: Db, payslipId: string) {
 /** Neither a hold nor a release moves pay that already counts as paid. */
 export async function askIfPaidOut(db: Db, payslip: { id: string; paidOutside: boolean }, held: boolean) {
   const payout = await findStandingPayout(db, payslip.id);
-  if (payout) askFirst(db, [held ? 'hold_in_batch' : 'release_in_batch', payout.payMethod, payout.batch]);
+  if (payout && held) askFirst(db, ['hold_in_batch', payout.payMethod, payout.batch]);
+  if (payout && !held) askFirst(db, ['release_in_batch', payout.payMethod, payout.batch]);
   if (payslip.paidOutside) askFirst(db, ['paid_outside']);
 }

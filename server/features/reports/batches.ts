@@ -57,8 +57,15 @@ async function nextBatch(db: Db, employer: Employer, payMethod: PayMethod) {
   return batchAfter(Math.max(0, ...runs.filter(({ id }) => ownRuns.has(id)).map(({ latest }) => latest)));
 }
 
-const canBePaidBy = (payMethod: PayMethod, { employee, held, paidOutside, unchecked, amount }: Payable) =>
-  employee.payMethod === payMethod && !held && !paidOutside && !unchecked && amount > 0;
+const canBePaid = ({ held, paidOutside, unchecked, amount }: Payable) =>
+  !held && !paidOutside && !unchecked && amount > 0;
+
+/** Before release 1.2.0, every other bank and wallet was “Another bank”. */
+const ALWAYS_LISTED: PayMethod[] = ['cash', 'bpi', 'bdo', 'metrobank', 'security_bank', 'unionbank', 'other_bank'];
+
+/** Giving someone's bank its name moves no pay, so the batches that paid them can still be copied. */
+const hasBankNamedSince = (payMethod: PayMethod, { employee }: Payable) =>
+  payMethod === 'other_bank' && !ALWAYS_LISTED.includes(employee.payMethod);
 
 /** A run's batches for one bank, oldest first, emptied ones too. Pay that is in none is last, under the next number. */
 function batchesAmong(all: Payable[], payMethod: PayMethod, next: number) {
@@ -73,7 +80,7 @@ function batchesAmong(all: Payable[], payMethod: PayMethod, next: number) {
   const unmade = {
     batch: next,
     madeAt: null,
-    members: all.filter((payable) => !payable.payout && canBePaidBy(payMethod, payable)),
+    members: all.filter((payable) => !payable.payout && payable.employee.payMethod === payMethod && canBePaid(payable)),
   };
   return { unmade, batches: unmade.members.length ? [...made, unmade] : made };
 }
@@ -100,7 +107,15 @@ export async function loadBatch(request: ReportRequest, run: PayPeriod, payMetho
     throw choice.digest === digestOf(members, false) ? madeMeanwhile() : changedMeanwhile();
 
   const amountInBatch = ({ payout, amount }: Payable) => payout?.amount ?? amount;
-  const stands = (payable: Payable) => canBePaidBy(payMethod, payable) && payable.amount === amountInBatch(payable);
+  const stands = (payable: Payable) =>
+    (payable.employee.payMethod === payMethod || hasBankNamedSince(payMethod, payable)) &&
+    canBePaid(payable) &&
+    payable.amount === amountInBatch(payable);
+  const describe = (payable: Payable) => ({
+    payslipId: payable.payslipId,
+    name: nameOf(payable.employee),
+    amount: amountInBatch(payable),
+  });
   // Pay that only waits for a checker need not be taken out.
   const dropped = members.filter((payable) => !stands({ ...payable, unchecked: false }));
   const unchecked = members.filter((payable) => payable.unchecked);
@@ -117,11 +132,8 @@ export async function loadBatch(request: ReportRequest, run: PayPeriod, payMetho
         madeAt: each.madeAt,
         people: distinctPeople(each.members).length,
       })),
-      dropped: dropped.map((each) => ({
-        payslipId: each.payslipId,
-        name: nameOf(each.employee),
-        amount: amountInBatch(each),
-      })),
+      dropped: dropped.map(describe),
+      bankNamedSince: members.filter((each) => stands(each) && hasBankNamedSince(payMethod, each)).map(describe),
     },
     people: distinctPeople(members).length,
     total: sumOf(members, amountInBatch),
@@ -144,7 +156,7 @@ export async function loadBatch(request: ReportRequest, run: PayPeriod, payMetho
     },
     async make() {
       if (madeAt) throw madeMeanwhile();
-      const made = { payPeriodId: run.id, payMethod, batch, madeAt: clock.now() };
+      const made = { payPeriodId: run.id, payMethod, batch, madeAt: clock.now(), format: request.format };
       const rows = members.map(({ payslipId, amount, history }) => ({
         ...made,
         payslipId,

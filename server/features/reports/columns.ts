@@ -20,6 +20,12 @@ export const money = <Row>(header: string, value: (row: Row) => Centavos | null 
   summed: true,
 });
 
+export const hours = <Row>(header: string, minutesOf: (row: Row) => number): ListColumn<Row> => ({
+  // An amount is in hundredths, and so is written and totalled with two decimals.
+  ...money(header, (row: Row) => Math.round((minutesOf(row) * 100) / 60)),
+  width: 12,
+});
+
 export type Listed = Pick<Employee, 'employeeNo' | 'lastName' | 'firstName' | 'middleName' | 'suffix'>;
 
 /** `Dela Cruz, Juan Jr. Santos` */

@@ -25,7 +25,7 @@ export async function readFileSettings(db: Db, employerId: string) {
 }
 
 /** They shape the bank files of all of an employer's pay groups, so one group's officer has no say in them. */
-async function findOwnEmployer(context: Context, id: string) {
+export async function findOwnEmployer(context: Context, id: string) {
   if (!hasEmployer(reachOf(context), id))
     throw forbidden('File settings are for an owner, or a payroll officer of the whole employer.');
   return findEmployer(context.db, id);
@@ -46,8 +46,9 @@ export const fileSettingsHandlers = [
     const nameOfEmployer = await loadEmployerNames(db);
     const before = await readFileSettings(db, id);
     const accountCodes = { ...before.accountCodes, ...input.accountCodes };
+    const banks = { ...before.banks, ...input.banks };
     const saved = await saveNextVersion(
-      { input: { ...input, accountCodes }, audit },
+      { input: { ...before, ...input, accountCodes, banks }, audit },
       { subject: withEmployer('File settings', nameOfEmployer(id)), before },
       (row) => db.insert(fileSettings).values({ ...row, employerId: id }),
     );

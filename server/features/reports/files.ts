@@ -18,8 +18,11 @@ export const signatoryOf = ({ fileSettings }: ReportRequest) => ({
   role: fileSettings.signatoryPosition ?? 'For the employer',
 });
 
-export const nameOfFile = ({ choice, employerName }: ReportRequest, subject: string) =>
-  [employerName, REPORTS[choice.report].title, subject].filter(Boolean).join(', ').replace(/[/\\]/g, '-');
+export const nameOfFile = ({ choice, employerName, division }: ReportRequest, subject: string) =>
+  [employerName, REPORTS[choice.report].title, division.named(subject)]
+    .filter(Boolean)
+    .join(', ')
+    .replace(/[/\\]/g, '-');
 
 const letterhead = (request: ReportRequest, name: string): Letterhead => ({
   name,
@@ -27,10 +30,10 @@ const letterhead = (request: ReportRequest, name: string): Letterhead => ({
   footer: `Made with Tapat on ${formatDate(today(request))}`,
 });
 
-export const textFile = (fileName: string, records: string[]): Download => ({
+export const textFile = (fileName: string, records: string[], lineEnd = '\r\n'): Download => ({
   type: 'text/plain',
   fileName,
-  body: Buffer.from(`${records.join('\r\n')}\r\n`),
+  body: Buffer.from(records.join(lineEnd) + lineEnd),
 });
 
 /** A PDF in which each item begins a document of its own. */
@@ -62,6 +65,7 @@ const MOST_UPRIGHT_COLUMNS = 6;
 /** One table, as a spreadsheet or a PDF. */
 export function listFile<Row>(request: ReportRequest, { subject, remark, draft, print, ...list }: List<Row>): Download {
   const { title } = REPORTS[request.choice.report];
+  const subtitle = request.division.named(subject);
   const stamp = draft ? 'Draft' : undefined;
   const name = nameOfFile(request, draft ? `${subject} (Draft)` : subject);
   const { columns, rows: all, isTotal } = withTotals(list.columns, list.rows);
@@ -69,7 +73,7 @@ export function listFile<Row>(request: ReportRequest, { subject, remark, draft, 
   if (request.format !== 'pdf') {
     const titles = [
       request.employer.name,
-      [stamp, title, subject, 'Made with Tapat'].filter(Boolean).join(' · '),
+      [stamp, title, subtitle, 'Made with Tapat'].filter(Boolean).join(' · '),
       remark,
     ].flatMap((line) => line ?? []);
     return spreadsheetDownload(request.format === 'csv' ? 'csv' : 'xlsx', { name, titles, stamp, columns, rows });
@@ -79,7 +83,7 @@ export function listFile<Row>(request: ReportRequest, { subject, remark, draft, 
     {
       items: rows,
       start(paper) {
-        paper.begin(title, subject);
+        paper.begin(title, subtitle);
         if (remark) drawParagraph(paper, remark);
         print?.above?.(paper);
         const addRow = startTable(paper, columns, print?.rowPadding);

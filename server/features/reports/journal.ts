@@ -2,13 +2,17 @@ import { loadCatalogue } from '@/server/features/pay-catalogue/held-items';
 import { loadPayslipCosts } from '@/server/features/payroll/office-costs';
 import { costsOf, duesOf, type Posting } from '@/server/rules/reports/journal';
 import { JOURNAL_ACCOUNTS } from '@/shared/api/file-settings';
+import { NO_OFFICE } from '@/shared/api/labour-costs';
 import { byId, codesOf } from '@/shared/collections';
 import { type Centavos, sumOf } from '@/shared/money';
 import { money, words } from './columns';
 import { listFile } from './files';
+import { journalImport } from './journal-imports';
 import { costCentreColumns } from './labour-cost/columns';
 import { inRun, postedPay } from './posted-pay';
 import { chosenRun, type PrepareReport } from './report';
+
+const NO_DEPARTMENT = 'No department';
 
 interface Heading {
   department: string;
@@ -19,15 +23,16 @@ type Entry = Heading & { sums: Partial<Record<string, Centavos>> };
 
 /** In the journal's order. A pay item that has its own code is listed by its id, after the allowances. */
 async function loadAccounts({ db, fileSettings }: Parameters<PrepareReport>[0]) {
+  const usual = codesOf(JOURNAL_ACCOUNTS).map((id) => ({
+    id: id as string,
+    name: JOURNAL_ACCOUNTS[id].name,
+    code: fileSettings.accountCodes[id],
+    nameInBooks: fileSettings.books.accountNames[id],
+  }));
   const ofItems = (await loadCatalogue(db)).flatMap(({ id, name, accountCode: code }) =>
-    code ? { id, name, code } : [],
+    code ? { id, name, code, nameInBooks: usual.find((account) => account.code === code)?.nameInBooks ?? name } : [],
   );
-  return byId(
-    codesOf(JOURNAL_ACCOUNTS).flatMap((id) => [
-      { id, name: JOURNAL_ACCOUNTS[id].name, code: fileSettings.accountCodes[id] },
-      ...(id === 'allowances' ? ofItems : []),
-    ]),
-  );
+  return byId(usual.flatMap((account) => (account.id === 'allowances' ? [account, ...ofItems] : account)));
 }
 
 export const journal: PrepareReport = async (request) => {
@@ -49,7 +54,7 @@ export const journal: PrepareReport = async (request) => {
   }
   for await (const payslips of pay.byPerson(ids, ['lines', 'employer']))
     for (const payslip of payslips) {
-      const department = payslip.department ?? 'No department';
+      const department = payslip.department ?? NO_DEPARTMENT;
       if (!officesOf) enter({ department }, costsOf(payslip));
       else for (const office of officesOf(payslip)) enter({ ...office, department }, costsOf(payslip, office.part));
       enter({ department }, duesOf(payslip));
@@ -60,17 +65,29 @@ export const journal: PrepareReport = async (request) => {
       [...accounts.values()].flatMap((account) => {
         const amount = sums[account.id];
         return amount
-          ? { ...heading, account, debit: amount > 0 ? amount : null, credit: amount < 0 ? -amount : null }
+          ? { ...heading, account, amount, debit: amount > 0 ? amount : null, credit: amount < 0 ? -amount : null }
           : [];
       }),
     );
-  return {
+  const summary = {
     subject: run.subject,
     people: ids.length,
     totals: [
       { label: 'Debits', amount: sumOf(rows, ({ debit }) => debit ?? 0) },
       { label: 'Credits', amount: sumOf(rows, ({ credit }) => credit ?? 0) },
     ],
+  };
+  if (request.format === 'xero' || request.format === 'quickbooks') {
+    const lines = rows.map(({ account, amount, officeName, department }) => ({
+      account,
+      amount,
+      office: officeName === NO_OFFICE ? undefined : officeName,
+      department: department === NO_DEPARTMENT ? undefined : department,
+    }));
+    return { ...summary, ...journalImport(request, run, lines, accounts.get('netPayable')!) };
+  }
+  return {
+    ...summary,
     write: () =>
       listFile<(typeof rows)[number]>(request, {
         subject: run.subject,

@@ -25,7 +25,10 @@ export const leaveBalances: PrepareReport = async (request) => {
   const { db, employer, reach } = request;
   const date = request.choice.date ?? today(request);
   const rows: Row[] = [];
-  const ids = await idsByName(db, and(peopleIn(reach), employedBy(db, employer, { start: date, end: date })));
+  const ids = await idsByName(
+    db,
+    and(peopleIn(reach), request.division.peopleOn(date), employedBy(db, employer, { start: date, end: date })),
+  );
   for await (const people of employeesInBatches(db, ids)) {
     const terms = await loadDatedTerms(db, idsOf(people), ['department']);
     const balances = await loadLeaveBalances(db, people, date);

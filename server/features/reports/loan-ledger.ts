@@ -26,7 +26,10 @@ export const loanLedger: PrepareReport = async (request) => {
   const isLoan = and(isNotNull(deductions.principal), equalsIfGiven(deductions.employeeId, request.choice.employeeId));
   const borrowers = await idsByName(
     db,
-    inArray(employees.id, db.select({ id: deductions.employeeId }).from(deductions).where(isLoan)),
+    and(
+      inArray(employees.id, db.select({ id: deductions.employeeId }).from(deductions).where(isLoan)),
+      request.division.peopleOn(dates.end),
+    ),
   );
   const rows: Row[] = [];
   for await (const people of employeesInBatches(db, borrowers, 100)) {

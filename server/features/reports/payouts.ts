@@ -1,40 +1,26 @@
-import { nameOf } from '@/server/features/employees/lookup';
-import { bankWriter } from '@/server/rules/reports/bank-file';
-import { BANK_LAYOUTS } from '@/server/rules/reports/bank-layouts';
-import { writeDate } from '@/server/rules/reports/plain-text';
 import { today } from '@/server/services/context';
 import { drawSignatures } from '@/server/services/pdf/blocks';
-import { spreadsheetDownload } from '@/server/services/spreadsheets/write';
-import { mapInTurns } from '@/server/services/turns';
-import { PAY_METHODS } from '@/shared/api/employees';
-import { CSV_CONTENTS, type CsvColumn, type PayMethod } from '@/shared/api/file-settings';
-import type { Obstacle } from '@/shared/api/reports';
+import type { PayMethod } from '@/shared/api/file-settings';
 import { addDays, type CalendarDate, earlierOf, isWithin, laterOf } from '@/shared/calendar';
 import { groupBy } from '@/shared/collections';
 import { invalid } from '@/shared/contract/api-error';
 import { formatRange } from '@/shared/format';
 import { totalOf } from '@/shared/money';
+import { bankFile, type Payment, type PayoutFile } from './bank-files';
 import { loadBatch } from './batches';
-import { figure, money, WHO, words } from './columns';
-import { listFile, nameOfFile, textFile } from './files';
+import { money, WHO, words } from './columns';
+import { listFile } from './files';
 import type { Payable } from './payables';
-import { chosenRun, type PrepareReport, obstacleOf, type ReportRequest, type PreparedReport } from './report';
+import { chosenRun, type PrepareReport, type ReportRequest } from './report';
 
-interface Payment {
-  subject: string;
-  date: CalendarDate;
-  batch: number;
-  payables: (Pick<Payable, 'employee' | 'amount'> & { sequence: number })[];
-}
-type Line = Payment['payables'][number];
-type Written = Pick<PreparedReport, 'obstacles' | 'write'>;
+type Line = Payment['lines'][number];
 
-const cashSheet = (request: ReportRequest, { subject, payables }: Payment): Written => ({
+const cashSheet = (request: ReportRequest, { subject, lines }: Payment): PayoutFile => ({
   write: () =>
     listFile<Line>(request, {
       subject,
       remark: 'By signing, I confirm that I received the amount beside my name in cash.',
-      rows: payables,
+      rows: lines,
       columns: [
         ...WHO,
         money('Net pay', ({ amount }) => amount),
@@ -49,76 +35,11 @@ const cashSheet = (request: ReportRequest, { subject, payables }: Payment): Writ
     }),
 });
 
-function ownCsv(request: ReportRequest, { subject, date, payables }: Payment): Written {
-  const { csvColumns, csvHeadings } = request.fileSettings;
-  function columnOf({ holds, heading, text }: CsvColumn) {
-    const header = heading ?? (holds === 'fixed' ? '' : CSV_CONTENTS[holds]);
-    if (holds === 'amount') return figure<Line>(header, ({ amount }) => amount);
-    return words<Line>(header, ({ employee, sequence }) => {
-      if (holds === 'fixed') return text;
-      if (holds === 'creditDate') return writeDate(date, 'MM/DD/YYYY');
-      if (holds === 'sequence') return String(sequence);
-      // A plus sign would be escaped as the start of a formula.
-      if (holds === 'phone') return employee.phone?.replace(/\D/g, '');
-      return holds === 'name' ? nameOf(employee) : employee[holds === 'account' ? 'bankAccount' : holds];
-    });
-  }
-  return {
-    obstacles: payables.flatMap(({ employee }) =>
-      employee.bankAccount ? [] : obstacleOf(employee, 'The account number is missing.'),
-    ),
-    write: () =>
-      spreadsheetDownload('csv', {
-        name: nameOfFile(request, subject),
-        upload: { headings: csvHeadings },
-        columns: csvColumns.map(columnOf),
-        rows: payables,
-      }),
-  };
-}
-
-async function bankFile(
-  request: ReportRequest,
-  bank: keyof typeof BANK_LAYOUTS,
-  { subject, payables, ...payment }: Payment,
-): Promise<Written> {
-  const settings = request.fileSettings.banks[bank];
-  const credits = payables.map(({ employee: { bankAccount, lastName, firstName, middleName }, amount, sequence }) => ({
-    sequence,
-    account: bankAccount ?? '',
-    lastName,
-    firstName,
-    middleName,
-    amount,
-  }));
-  const ofPeople: Obstacle[] = [];
-  const ofSettings = new Set<string>();
-  const { fileName, header, detail, trailer } = bankWriter(
-    BANK_LAYOUTS[bank][request.format]!,
-    { ...settings, ...payment, accountName: settings.accountName ?? request.employer.name, credits },
-    (message, credit) =>
-      credit ? ofPeople.push(obstacleOf(payables[credit.sequence - 1]!.employee, message)) : ofSettings.add(message),
-  );
-  const details = await mapInTurns(credits, detail);
-  return {
-    obstacles: [
-      ...[...ofSettings].map((message): Obstacle => ({
-        fixIn: 'file_settings',
-        name: `${PAY_METHODS[bank]} settings`,
-        message,
-      })),
-      ...ofPeople,
-    ],
-    write: () => textFile(fileName ?? `${nameOfFile(request, subject)}.txt`, [...header, ...details, ...trailer]),
-  };
-}
-
 /** A bank may take a second line for one account as a duplicate, so someone's two payslips are paid together. */
 const oneLineEach = (payables: Payable[]): Line[] =>
-  [...groupBy(payables, ({ employee }) => employee.id).values()].map((own, index) => ({
+  [...groupBy(payables, ({ employee }) => employee.id).values()].map((own) => ({
     employee: own[0]!.employee,
     amount: totalOf(own),
-    sequence: index + 1,
   }));
 
 const MOST_CREDIT_DAYS_AHEAD = 31;
@@ -146,25 +67,20 @@ export const payoutBy =
       subject: `${run.subject}, batch ${batch}`,
       date: creditDateOf(request, run),
       batch,
-      payables: oneLineEach(payables),
+      lines: oneLineEach(payables),
     };
-    const { obstacles, write } =
-      payMethod === 'cash'
-        ? cashSheet(request, payment)
-        : payMethod === 'other_bank' || request.format === 'bank_csv'
-          ? ownCsv(request, payment)
-          : await bankFile(request, payMethod, payment);
+    const file = payMethod === 'cash' ? cashSheet(request, payment) : await bankFile(request, payMethod, payment);
     return {
       subject: payment.subject,
       people,
       totals: [{ label: 'Total to pay', amount: total }],
       payout: { ...payout, creditDate: payment.date },
-      obstacles,
-      warnings,
+      obstacles: file.obstacles,
+      warnings: [...warnings, ...(file.warnings ?? [])],
       makeBatch: make,
       write() {
         refuseUnlessAsMade();
-        return write();
+        return file.write();
       },
     };
   };

@@ -22,7 +22,11 @@ import { chosenRun, type PrepareReport } from './report';
 export const payslipsOfRun: PrepareReport = async (request) => {
   const { db, choice, reach } = request;
   const run = await chosenRun(request);
-  const wanted = and(inRun(run), equalsIfGiven(payslips.employeeId, choice.employeeId));
+  const wanted = and(
+    inRun(run),
+    request.division.payslipsOf(run),
+    equalsIfGiven(payslips.employeeId, choice.employeeId),
+  );
   const pay = postedPay(db, request.employer, wanted);
   const [ids, totals, count] = await Promise.all([pay.people(), pay.totals(), db.$count(payslips, wanted)]);
   const only = choice.employeeId && (await findEmployee(db, choice.employeeId));

@@ -114,4 +114,4 @@ export const postedPay = (db: Db, employer: Employer, ...conditions: (SQL | unde
 export const inRun = (run: { id: string }) => eq(payslips.payPeriodId, run.id);
 
 /** Only the register may show a draft. */
-export const draftPay = (db: Db, run: { id: string }) => reading(db, inRun(run));
+export const draftPay = (db: Db, run: { id: string }, condition?: SQL) => reading(db, and(inRun(run), condition));

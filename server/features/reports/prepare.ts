@@ -6,6 +6,7 @@ import { conflict, invalid } from '@/shared/contract/api-error';
 import { withEmployer } from '@/shared/employer-wording';
 import { formatPeso } from '@/shared/money';
 import { FILE_FORMATS, REPORTS } from '@/shared/report-catalogue';
+import { chosenDivision, COVERS_EVERYONE } from './division';
 import { readFileSettings } from './file-settings';
 import { PREPARERS } from './preparers';
 import { progressCounter } from './progress';
@@ -21,8 +22,8 @@ export async function prepare(context: Context, choice: Asked, reach: Reach) {
   const format = choice.format ?? formats[0];
   if (!formats.includes(format))
     throw invalid({ format: `This file comes as: ${formats.map((each) => FILE_FORMATS[each]).join(', ')}.` });
-  if (choice.employeeId && !narrows && covers !== 'employee')
-    throw invalid({ employeeId: 'This file always covers everyone.' });
+  if (choice.employeeId && !narrows && covers !== 'employee') throw invalid({ employeeId: COVERS_EVERYONE });
+  const division = await chosenDivision(context, choice);
   const employers = await loadEmployers(db);
   const employer = await employerOfFile(db, employers, choice);
   await refuseUnlessWhole(db, reach, { ...choice, employerId: employer.id });
@@ -39,11 +40,13 @@ export async function prepare(context: Context, choice: Asked, reach: Reach) {
     employer,
     employerName,
     reach,
+    division,
     fileSettings: await readFileSettings(db, employer.id),
     withProgress: progressCounter(context, choice.progressId),
   });
   return {
     ...prepared,
+    subject: division.named(prepared.subject),
     employerId: employer.id,
     employerName,
     totals,

@@ -1,3 +1,6 @@
+import { PAY_METHODS } from '@/shared/api/employees';
+import type { PayMethod } from '@/shared/api/file-settings';
+import { codesOf } from '@/shared/collections';
 import type { ReportKind } from '@/shared/report-catalogue';
 import { alphalist } from './alphalist';
 import { attendanceSummary } from './attendance-summary';
@@ -17,16 +20,15 @@ import { bir2316 } from './tax-certificates';
 import { thirteenthMonth } from './thirteenth-month';
 import { timeRecords } from './time-records';
 
+const PAYOUTS = Object.fromEntries(codesOf(PAY_METHODS).map((method) => [method, payoutBy(method)])) as Record<
+  PayMethod,
+  PrepareReport
+>;
+
 export const PREPARERS: Record<ReportKind, PrepareReport> = {
   register,
   payslips: payslipsOfRun,
-  cash: payoutBy('cash'),
-  bpi: payoutBy('bpi'),
-  bdo: payoutBy('bdo'),
-  metrobank: payoutBy('metrobank'),
-  security_bank: payoutBy('security_bank'),
-  unionbank: payoutBy('unionbank'),
-  other_bank: payoutBy('other_bank'),
+  ...PAYOUTS,
   sss: contributionsTo('sss'),
   philhealth: contributionsTo('philhealth'),
   pagibig: contributionsTo('pagibig'),

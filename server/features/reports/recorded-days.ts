@@ -30,6 +30,7 @@ export async function recordedDays(request: ReportRequest, { start, end }: DateR
   const groups = byId(await db.select().from(payGroups));
   const isRecorded = and(
     peopleIn(reach),
+    request.division.peopleOn(end),
     equalsIfGiven(employees.id, employeeId),
     inArray(employees.id, db.select({ id: employeeSchedules.employeeId }).from(employeeSchedules)),
     or(

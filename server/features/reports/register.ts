@@ -19,10 +19,12 @@ import { listFile } from './files';
 import { itemColumns, itemsAmong, type WithItems } from './item-columns';
 import { drawOfficeCosts, type InOffices, officeColumns } from './labour-cost/in-register';
 import { draftPay, inRun, type PayslipWith, postedPay } from './posted-pay';
+import { hourColumns, loadHours, type WithHours } from './register-hours';
 import { chosenRun, type PrepareReport } from './report';
 
 type Row = PayslipWith<'terms'> &
   InOffices &
+  WithHours &
   WithItems & { employee: Listed; amounts: Partial<Record<LineCode, Centavos>> };
 
 const ALWAYS_SHOWN: LineCode[] = ['basic', 'sss', 'philhealth', 'pagibig', 'tax'];
@@ -56,7 +58,7 @@ function columnsFor(rows: Row[], { draft, onPaper }: { draft: boolean; onPaper: 
     money('Net pay', ({ net }) => net),
   ];
   const status = words<Row>('Status', ({ held }) => (draft ? 'Draft' : held ? 'On hold' : 'Posted'), 10);
-  if (onPaper) return [...WHO, status, ...pay];
+  if (onPaper) return [...WHO, status, ...hourColumns(rows, onPaper), ...pay];
   return [
     ...WHO,
     status,
@@ -67,6 +69,7 @@ function columnsFor(rows: Row[], { draft, onPaper }: { draft: boolean; onPaper: 
     ...pay,
     money('Taxable pay', ({ taxable }) => taxable),
     money('Employer cost', ({ employerCost }) => employerCost),
+    ...hourColumns(rows, onPaper),
     ...officeColumns(rows),
   ];
 }
@@ -74,7 +77,10 @@ function columnsFor(rows: Row[], { draft, onPaper }: { draft: boolean; onPaper: 
 export const register: PrepareReport = async (request) => {
   const run = await chosenRun(request, { orDraft: true });
   const draft = run.status !== 'posted';
-  const pay = draft ? draftPay(request.db, run) : postedPay(request.db, request.employer, inRun(run));
+  const inDivision = request.division.payslipsOf(run);
+  const pay = draft
+    ? draftPay(request.db, run, inDivision)
+    : postedPay(request.db, request.employer, inRun(run), inDivision);
   const [ids, totals] = await Promise.all([pay.people(), pay.totals()]);
   return {
     subject: run.subject,
@@ -84,13 +90,15 @@ export const register: PrepareReport = async (request) => {
     async write() {
       const rows: Row[] = [];
       const officesOf = await loadPayslipCosts(request.db, run);
-      const officeCosts = await loadOfficeCosts(request.db, run.id);
+      const officeCosts = inDivision ? [] : await loadOfficeCosts(request.db, run.id);
+      const timeOf = await loadHours(request.db, run);
       for await (const { employee, payslips } of pay.each(ids, ['lines', 'terms']))
         for (const { lines, ...payslip } of payslips)
           rows.push({
             ...payslip,
             employee,
             offices: officesOf?.(payslip) ?? [],
+            time: timeOf(payslip.employmentId, lines),
             payItems: itemsAmong(lines),
             amounts: Object.fromEntries(lines.map(({ code }) => [code, paidAs({ lines }, code)])),
           });

@@ -4,10 +4,11 @@ import { type Employee, employees } from '@/server/db/schema/employees';
 import { payslips } from '@/server/db/schema/payslips';
 import type { Fund } from '@/server/rules/pay/types';
 import { employmentsReported } from '@/server/rules/reports/employments';
+import type { PagibigLine } from '@/server/rules/reports/pagibig-files';
 import { paidAs, remittanceTo } from '@/server/rules/reports/remittance';
 import { PHILHEALTH_COVERAGES } from '@/shared/api/contributions';
 import type { Employer } from '@/shared/api/employers';
-import { monthOf, wholeMonth } from '@/shared/calendar';
+import { addMonths, monthOf, wholeMonth } from '@/shared/calendar';
 import { codesOf, groupBy } from '@/shared/collections';
 import { formatDate, formatMonth } from '@/shared/format';
 import { type Agency, formatGovernmentNumber, GOVERNMENT_NUMBERS } from '@/shared/government-numbers';
@@ -15,6 +16,7 @@ import { formatPeso, sumOf, totalOf } from '@/shared/money';
 import { nameOfLine } from '@/shared/pay-wording/lines';
 import { figure, filingName, type ListColumn, money, words } from './columns';
 import { listFile, numberOf } from './files';
+import { isPagibigUpload, pagibigUpload } from './pagibig-uploads';
 import { byEmployeeWith, employmentsOf, onPayrollOf } from './people';
 import { postedPay } from './posted-pay';
 import { chosen, distinctPeople, type PrepareReport, type ReportRequest, warningAbout } from './report';
@@ -89,9 +91,31 @@ function byProgramme(member: Member): Member[] {
     {
       ...member,
       isMp2: true,
-      pagibig: { base: 0, employee: mp2, employer: 0, takenBeforeTapat: 0, forMonthBefore: 0, total: mp2 },
+      pagibig: {
+        base: 0,
+        employee: mp2,
+        employer: 0,
+        takenBeforeTapat: 0,
+        forMonthBefore: 0,
+        employerForMonthBefore: 0,
+        total: mp2,
+      },
     },
   ];
+}
+
+/** What a change of pay group left of the month before goes on a line of that month. */
+function savingsLines({ employee, employments, pagibig, isMp2, month: { month } }: Member): PagibigLine<Employee>[] {
+  const saver = { employee, employments, programme: isMp2 ? ('mp2' as const) : ('savings' as const) };
+  return [
+    { ...saver, month, employeeShare: pagibig.employee, employerShare: pagibig.employer },
+    {
+      ...saver,
+      month: monthOf(addMonths(wholeMonth(month).start, -1)),
+      employeeShare: pagibig.forMonthBefore - pagibig.employerForMonthBefore,
+      employerShare: pagibig.employerForMonthBefore,
+    },
+  ].filter(({ employeeShare, employerShare }) => employeeShare || employerShare);
 }
 
 const loanPaymentsTo = (kind: AgencyLoan, members: Member[]) =>
@@ -203,6 +227,8 @@ export const contributionsTo =
   async (request) => {
     const members = await loadRemittances(request.db, request.employer, chosen(request, 'month'));
     const rows = (fund === 'pagibig' ? members.flatMap(byProgramme) : members).filter((member) => member[fund].total);
+    if (isPagibigUpload(request))
+      return pagibigUpload(request, rows.flatMap(savingsLines), await gapsIn(request, members));
     const sum = (part: keyof Member[Fund]) => sumOf(rows, (member) => member[fund][part]);
     const late = rows.filter((member) => member[fund].forMonthBefore);
     const list = agencyList(request, AGENCY_OF[fund], rows, [
@@ -239,6 +265,11 @@ export const loanPaymentsOf =
   async (request) => {
     const members = await loadRemittances(request.db, request.employer, chosen(request, 'month'));
     const rows = loanPaymentsTo(kind, members);
+    if (isPagibigUpload(request)) {
+      const loan = { programme: 'loan' as const, month: chosen(request, 'month'), employerShare: 0, employments: [] };
+      const lines = rows.map(({ employee, amount }) => ({ ...loan, employee, employeeShare: amount }));
+      return pagibigUpload(request, lines, await gapsIn(request, members));
+    }
     const list = agencyList(request, AGENCY_OF[kind], rows, [
       NAME,
       words('Loan', ({ name }) => name, 28),

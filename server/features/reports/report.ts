@@ -11,6 +11,7 @@ import { byId } from '@/shared/collections';
 import { conflict, invalid } from '@/shared/contract/api-error';
 import type { Download } from '@/shared/contract/route';
 import type { FileFormat } from '@/shared/report-catalogue';
+import type { Division } from './division';
 import type { WithProgress } from './progress';
 
 export interface ReportRequest extends Context {
@@ -22,6 +23,7 @@ export interface ReportRequest extends Context {
   employerName: string | null;
   /** Whose records it may show. */
   reach: Reach;
+  division: Division;
   fileSettings: FileSettings;
   withProgress: WithProgress;
 }

@@ -1,114 +1,103 @@
 import { loadEmployers } from '@/server/features/company/employers';
 import { findEmployee, nameOf } from '@/server/features/employees/lookup';
 import { wordEmployments } from '@/server/rules/reports/employments';
-import { certificateItems, type FormItem, hasSubstitutedFiling } from '@/server/rules/reports/tax-year';
-import { drawFacts, drawHeading, drawSignatures } from '@/server/services/pdf/blocks';
-import type { Cell, Paper } from '@/server/services/pdf/paper';
+import { writeDate } from '@/server/rules/reports/plain-text';
+import { certificateItems, hasSubstitutedFiling } from '@/server/rules/reports/tax-year';
+import { BlankForm, type Comb } from '@/server/services/pdf/blank-form';
+import { streamPdf } from '@/server/services/pdf/document';
+import { type FormFiller, formFiller } from '@/server/services/pdf/form-entries';
 import type { Employer } from '@/shared/api/employers';
+import { mobileDigitsOf } from '@/shared/banks';
 import { byId } from '@/shared/collections';
-import { formatDate, formatRange } from '@/shared/format';
 import { formatGovernmentNumber } from '@/shared/government-numbers';
-import { formatAmount, formatPeso } from '@/shared/money';
+import { type Boxes2316, drawBlank2316, LONG_BOND } from './blank-2316';
 import { filingName } from './columns';
-import { documentsFile, nameOfFile, numberOf, signatoryOf } from './files';
+import { nameOfFile } from './files';
 import { chosen, type PrepareReport, type ReportRequest } from './report';
 import { loadReleased } from './tax-form-releases';
 import { loadTaxYears, type PersonYear, summaryOfYears } from './tax-years';
 
-const DECLARATION =
-  'We declare, under the penalties of perjury, that this certificate was made in good faith and is, to the best of our knowledge, true and correct under the National Internal Revenue Code and its regulations.';
-const SUBSTITUTED =
-  'With one employer in the year and the right tax withheld, the employee is listed for substituted filing in BIR Form 1604-C.';
+type Party = Pick<Employer, 'name' | 'tin' | 'address'> & Partial<Pick<Employer, 'zipCode'>>;
 
-function cellsOf(item: FormItem | undefined): Cell[] {
-  const style = item?.[1].startsWith('Total') ? 'strongCell' : 'cell';
-  return [
-    { text: item?.[0] ?? '', style: 'caption', share: 2.5 },
-    { text: item?.[1] ?? '', style, share: 15 },
-    { text: item ? formatAmount(item[2]) : '', style, share: 7, figure: true },
-  ];
+/** A TIN with no branch code is the head office's, or a person's. */
+function fillTin(fill: FormFiller, combs: Comb[], tin: string | null) {
+  if (!tin) return;
+  const groups = formatGovernmentNumber('tin', tin).split('-');
+  combs.forEach((comb, index) => fill.digits(comb, (groups[index] ?? '').padStart(comb.places, '0')));
 }
 
-function drawItems(paper: Paper, heading: string, items: FormItem[]) {
-  const half = Math.ceil(items.length / 2);
-  drawHeading(paper, heading);
-  for (let index = 0; index < half; index++)
-    paper.row([...cellsOf(items[index]), { text: '' }, ...cellsOf(items[index + half])], { ruled: true, padding: 2.5 });
+/** Only an employer has a ZIP code on record. Anyone else's is read from the end of their address. */
+function fillAddress(
+  fill: FormFiller,
+  boxes: Boxes2316['present']['address'],
+  { address, zipCode }: Omit<Party, 'name'>,
+) {
+  fill.text(boxes.text, address);
+  fill.digits(boxes.code, zipCode ?? /[ ,](\d{4})$/.exec(address ?? '')?.[1]);
 }
 
-const addressOf = ({ address, zipCode }: Employer) => [address, zipCode].filter(Boolean).join(' ');
-
-function wordMinimumWageStatus({ minimumWageEarner, hadMinimumWagePay }: PersonYear) {
-  if (minimumWageEarner) return 'Yes';
-  return hadMinimumWagePay ? 'Earlier in the year' : 'No';
+function fillEmployer(fill: FormFiller, boxes: Boxes2316['present'], employer: Party) {
+  fillTin(fill, boxes.tin, employer.tin);
+  fill.text(boxes.name, employer.name);
+  fillAddress(fill, boxes.address, employer);
 }
 
-/** The form has room for one, and its amounts add up all that there were. */
-function drawPreviousEmployers(paper: Paper, { previousEmployer }: PersonYear, employers: Map<string, Employer>) {
-  const sisters = (previousEmployer?.employerIds ?? [])
-    .map((id) => employers.get(id)!)
-    .map((sister) => ({ ...sister, address: addressOf(sister) }));
-  const hasOutsider = previousEmployer?.name || previousEmployer?.tin;
-  drawHeading(paper, 'Previous employer');
-  for (const previous of hasOutsider || !sisters.length ? [previousEmployer, ...sisters] : sisters)
-    drawFacts(paper, [
-      ['16 TIN', previous?.tin && formatGovernmentNumber('tin', previous.tin)],
-      ['17 Name', previous?.name],
-      ['18 Address', previous?.address, 2],
-    ]);
-}
-
-/** Says what the form's one period can't: that it has a gap, or that it is only when pay came. */
-function noteOnPeriod({ employments, employed }: PersonYear) {
-  const hasLeftBefore = employments.some(({ separatedOn }) => separatedOn && separatedOn < employed.start);
-  return (employments.length > 1 || hasLeftBefore) && `Employed ${wordEmployments(employments, employed.end)}.`;
-}
-
-function drawCertificate(paper: Paper, person: PersonYear, request: ReportRequest, employers: Map<string, Employer>) {
+function fillEmployee(fill: FormFiller, boxes: Boxes2316['employee'], person: PersonYear, { rdoCode }: Employer) {
   const { employee, wage } = person;
-  const { employer } = request;
-  paper.begin(
-    `BIR Form 2316${person.final ? '' : ' (not final)'}`,
-    'Certificate of Compensation Payment / Tax Withheld',
-  );
-  drawFacts(paper, [
-    ['1 Year', String(person.year)],
-    ['2 Period', formatRange(person.employed)],
-    ['3 TIN', numberOf(employee, 'tin')],
-    ['5 RDO code', employer.rdoCode],
-  ]);
-  const note = noteOnPeriod(person);
-  if (note) paper.row([{ text: note, style: 'caption' }], { padding: 1 });
-  drawFacts(paper, [
-    ['4 Employee', filingName(employee)],
-    ['6 Address', employee.address],
-  ]);
-  drawFacts(paper, [
-    ['7 Date of birth', employee.birthDate && formatDate(employee.birthDate)],
-    ['8 Contact number', employee.phone],
-    ['9, 10 Minimum wage: day, month', wage && `${formatPeso(wage.dailyRate)}, ${formatPeso(wage.monthlyRate)}`],
-    ['11 Minimum wage earner', wordMinimumWageStatus(person)],
-  ]);
-  drawHeading(paper, 'Present employer');
-  drawFacts(paper, [
-    ['12 TIN', numberOf(employer, 'tin')],
-    ['15 Type of employer', 'Main'],
-  ]);
-  drawFacts(paper, [
-    ['13 Name', employer.name],
-    ['14 Address', addressOf(employer)],
-  ]);
-  drawPreviousEmployers(paper, person, employers);
-  paper.onNextPage = () => drawFacts(paper, [['4 Employee', filingName(employee)]]);
-  const { summary, exempt, taxed } = certificateItems(person);
-  drawItems(paper, 'Summary, in pesos', summary);
-  drawItems(paper, 'Non-taxable compensation', exempt);
-  drawItems(paper, 'Taxable compensation', taxed);
-  drawSignatures(
-    paper,
-    [signatoryOf(request), { name: nameOf(employee), role: 'Employee’s signature and date' }],
-    hasSubstitutedFiling(person) ? `${DECLARATION} ${SUBSTITUTED}` : DECLARATION,
-  );
+  const phone = employee.phone?.replace(/\D/g, '') ?? '';
+  fillTin(fill, boxes.tin, employee.tin);
+  fill.text(boxes.name.text, filingName(employee));
+  fill.digits(boxes.name.code, rdoCode);
+  fillAddress(fill, boxes.address, employee);
+  fill.digits(boxes.birthDate, employee.birthDate && writeDate(employee.birthDate, 'MMDDYYYY'));
+  fill.digits(boxes.phone, mobileDigitsOf(phone) ? `0${mobileDigitsOf(phone)}` : phone);
+  fill.amount(boxes.dailyWage, wage?.dailyRate);
+  fill.amount(boxes.monthlyWage, wage?.monthlyRate);
+  if (person.minimumWageEarner) fill.mark(boxes.minimumWageEarner);
+}
+
+function previousEmployersOf({ previousEmployer }: PersonYear, employers: Map<string, Employer>): Party[] {
+  if (!previousEmployer) return [];
+  const sisters = previousEmployer.employerIds.map((id) => employers.get(id)!);
+  return previousEmployer.name || previousEmployer.tin ? [previousEmployer, ...sisters] : sisters;
+}
+
+/** What the form has no box for: a gap in its one period, a status that ended, and further previous employers. */
+function* notesOn(person: PersonYear, furtherEmployers: Party[]) {
+  const { employments, employed } = person;
+  const hasLeftBefore = employments.some(({ separatedOn }) => separatedOn && separatedOn < employed.start);
+  if (employments.length > 1 || hasLeftBefore) yield `Employed ${wordEmployments(employments, employed.end)}.`;
+  if (person.hadMinimumWagePay && !person.minimumWageEarner) yield 'Minimum wage earner earlier in the year.';
+  for (const { name, tin } of furtherEmployers)
+    yield `Items 22 and 25B include ${name}${tin ? `, TIN ${formatGovernmentNumber('tin', tin)}` : ''}.`;
+}
+
+function certificateDrawer(pdf: PDFKit.PDFDocument, request: ReportRequest, employers: Map<string, Employer>) {
+  const { employer, fileSettings } = request;
+  const form = new BlankForm(pdf, LONG_BOND);
+  const boxes = drawBlank2316(form);
+  const addPage = form.finish();
+  const fill = formFiller(pdf);
+  return (person: PersonYear) => {
+    const [previous, ...further] = previousEmployersOf(person, employers);
+    addPage();
+    if (!person.final) fill.text(boxes.stamp, 'NOT FINAL', { centred: true, size: 16 });
+    fill.digits(boxes.year, String(person.year));
+    fill.digits(boxes.from, writeDate(person.employed.start, 'MMDD'));
+    fill.digits(boxes.to, writeDate(person.employed.end, 'MMDD'));
+    fillEmployee(fill, boxes.employee, person, employer);
+    fillEmployer(fill, boxes.present, employer);
+    fill.mark(boxes.mainEmployer);
+    if (previous) fillEmployer(fill, boxes.previous, previous);
+    for (const [item, amount] of certificateItems(person)) fill.amount(boxes.amounts.get(item)!, amount);
+    if (person.items.taxableAllowances) fill.text(boxes.otherRegular, 'Fixed allowances');
+    if (person.items.taxableOther) fill.text(boxes.otherSupplementary, 'Other supplementary pay');
+    for (const signers of hasSubstitutedFiling(person) ? [boxes.signers, boxes.substitutedSigners] : [boxes.signers]) {
+      fill.text(signers.employer, fileSettings.signatoryName, { centred: true });
+      fill.text(signers.employee, nameOf(person.employee), { centred: true });
+    }
+    fill.text(boxes.notes, [...notesOn(person, further)].join(' '), { size: 7 });
+  };
 }
 
 export const bir2316: PrepareReport = async (request) => {
@@ -129,8 +118,13 @@ export const bir2316: PrepareReport = async (request) => {
       released: released.size,
     },
     write: () =>
-      documentsFile(request, nameOfFile(request, subject), people, people.length, (paper, person) =>
-        drawCertificate(paper, person, request, employers),
+      streamPdf(
+        nameOfFile(request, subject),
+        { size: LONG_BOND },
+        request.withProgress(people, people.length),
+        (pdf) => ({
+          draw: certificateDrawer(pdf, request, employers),
+        }),
       ),
   };
 };

@@ -2,7 +2,6 @@ import {
   employeeFields,
   EMPLOYMENT_STATUSES,
   LEAVING_REASONS,
-  PAY_METHODS,
   RATE_KINDS,
   type RateKind,
 } from '@/shared/api/employees';
@@ -10,6 +9,7 @@ import { terminalNo } from '@/shared/api/terminal-numbers';
 import { positiveAmount, text } from '@/shared/contract/fields';
 import { type Agency, GOVERNMENT_NUMBERS } from '@/shared/government-numbers';
 import { allowancesField } from './allowance-columns';
+import { readPayMethod } from './bank-names';
 import { checked, type Filled, optionReader, readAmount, readIdentifier, squashed, textOf, Unreadable } from './cells';
 import {
   dateField,
@@ -242,21 +242,10 @@ export const MASTERLIST_FIELDS = {
   philhealth: agencyField('philhealth', /philhealth|phic|phealth/),
   hdmf: agencyField('hdmf', /(pagibig|hdmf|mid)+/),
   tin: agencyField('tin', /(bir)?tin|tax(payer)?(id|identification)/),
-  payMethod: field(
-    'Bank',
-    [/bankname/, /pay(ment)?(method|mode)|modeofpayment/],
-    optionReader(PAY_METHODS, {
-      bpi: /^(bpi|bankofthephil)/,
-      bdo: /^(bdo|bancodeoro)/,
-      metrobank: /^(mbtc|metropolitan)/,
-      security_bank: /^(securitybank|sbc$)/,
-      unionbank: /^(unionbank|ubp$)/,
-      other_bank: /.bank|^(other|pnb|rcbc|dbp|lbp|aub|eastwest|gcash|maya)/,
-    }),
-  ),
+  payMethod: field('Bank', [/bankname/, /pay(ment)?(method|mode)|modeofpayment/], readPayMethod),
   bankAccount: identifierField(
     'Bank account',
-    /(bank|payroll|atm|bpi|bdo|metrobank|securitybank|unionbank)*(account|acct)(no)?|atmno/,
+    /(bank|payroll|atm|bpi|bdo|metrobank|securitybank|unionbank|landbank|lbp|rcbc|pnb|psbank|eastwest|chinabank|gcash|maya)*(account|acct)(no)?|(atm|gcash|maya)no/,
     shape.bankAccount,
   ),
 };

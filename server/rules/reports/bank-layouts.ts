@@ -1,8 +1,22 @@
-import type { Bank } from '@/shared/api/file-settings';
-import { plainAmount, totalOf } from '@/shared/money';
+import { CSV_CONTENTS, type FileSettings } from '@/shared/api/file-settings';
+import type { Bank } from '@/shared/banks';
+import { pesos, totalOf } from '@/shared/money';
 import type { FileFormat } from '@/shared/report-catalogue';
 import type { BankLayout, Credit, Field, Transfer, Value } from './bank-file';
-import { plainCapitals, writeDate } from './plain-text';
+import {
+  ACCOUNT,
+  CENTAVOS,
+  chosenField,
+  COUNT,
+  creditDate,
+  MOBILE_ACCOUNT,
+  NAME,
+  PESOS,
+  REFERENCE,
+  SEQUENCE,
+  TOTAL_PESOS,
+} from './bank-values';
+import { plainCapitals } from './plain-text';
 
 /** Files hold a batch's last two digits, from 01 to 99, so the series skips the hundreds. */
 export const batchAfter = (latest: number) => latest + (latest % 100 === 99 ? 2 : 1);
@@ -15,10 +29,6 @@ const sum =
 const bpiHash = ({ account, amount }: Credit) =>
   amount * (Number(account.slice(4, 6)) + Number(account.slice(6, 8)) + Number(account.slice(8, 10)));
 
-const date = (pattern: string): Value => ({
-  label: 'credit date',
-  ofTransfer: (transfer) => writeDate(transfer.date, pattern),
-});
 const branchCode = (label: string): Value => ({ label, ofTransfer: (transfer) => transfer.branchCode });
 const COMPANY_CODE: Value = { label: 'company code', ofTransfer: ({ companyCode }) => companyCode };
 const COMPANY_NAME: Value = {
@@ -27,30 +37,50 @@ const COMPANY_NAME: Value = {
 };
 const FUNDING_ACCOUNT: Value = { label: 'funding account', ofTransfer: ({ fundingAccount }) => fundingAccount };
 const BATCH: Value = { label: 'batch number', ofTransfer: ({ batch }) => batch % 100 };
-const COUNT: Value = { label: 'number of people', ofTransfer: ({ credits }) => credits.length };
 const TOTAL_CENTAVOS: Value = { label: 'total', ofTransfer: ({ credits }) => totalOf(credits) };
-const TOTAL_PESOS: Value = { label: 'total', ofTransfer: ({ credits }) => plainAmount(totalOf(credits)) };
 const LARGEST: Value = {
   label: 'largest net pay',
   ofTransfer: ({ credits }) => credits.reduce((most, { amount }) => Math.max(most, amount), 0),
 };
 const ACCOUNT_SUM: Value = { label: 'sum of account numbers', ofTransfer: sum(({ account }) => account) };
 const HASH_SUM: Value = { label: 'sum of hashes', ofTransfer: sum(bpiHash) };
-const SEQUENCE: Value = { label: 'line number', ofCredit: ({ sequence }) => sequence };
-const ACCOUNT: Value = { label: 'account number', ofCredit: ({ account }) => account };
-const NAME: Value = {
-  label: 'name in Latin letters',
-  ofCredit: ({ lastName, firstName, middleName }) => plainCapitals(`${lastName} ${firstName} ${middleName?.[0] ?? ''}`),
-};
-const CENTAVOS: Value = { label: 'net pay', ofCredit: ({ amount }) => amount };
-const PESOS: Value = { label: 'net pay', ofCredit: ({ amount }) => plainAmount(amount) };
 const HASH: Value = { label: 'hash of account and pay', ofCredit: bpiHash };
 
-const BPI_START: Field[] = [[COMPANY_CODE, 5, 'exact'], date('MMDDYY'), [BATCH, 2, 'zeros']];
-const METROBANK_BRANCH: Field = [branchCode('branch code'), 3, 'exact'];
+const BPI_START: Field[] = [[COMPANY_CODE, 5, 'exact'], creditDate('MMDDYY'), [BATCH, 2, 'zeros']];
+const BRANCH: Field = [branchCode('branch code'), 3, 'exact'];
+
+const inCapitals = (label: string, nameOf: (credit: Credit) => string): Value => ({
+  label: `${label} in Latin letters`,
+  ofCredit: (credit) => plainCapitals(nameOf(credit)),
+});
+const withoutDashes = (name: string) => name.replaceAll('-', ' ');
+
+const RCBC_ACCOUNT_WIDTH = 14;
+const wholePesos = ({ amount }: Credit) => Math.floor(amount / 100);
+const RCBC_BRANCH_OF_ACCOUNT: Value = {
+  label: 'account’s branch',
+  ofCredit: ({ account }) => account.padStart(RCBC_ACCOUNT_WIDTH, '0').slice(5, 8).replace('000', '001'),
+};
+const rcbcRecord = (branch: Field): Field[] => [
+  '01001',
+  branch,
+  '000',
+  [ACCOUNT, RCBC_ACCOUNT_WIDTH, 'zeros'],
+  '80111',
+  [CENTAVOS, 16, 'zeros'],
+  creditDate('MMDDYY'),
+  '0',
+  ' '.repeat(25),
+  '00001',
+];
+const rcbcSum = (label: string, valueOf: (credit: Credit) => number): Field => [
+  { label, ofTransfer: sum(valueOf) },
+  20,
+  'zeros',
+];
 
 /** docs/reports.md says what each rests on. No bank has tried them. */
-export const BANK_LAYOUTS: Record<Exclude<Bank, 'other_bank'>, Partial<Record<FileFormat, BankLayout>>> = {
+export const BANK_LAYOUTS: Partial<Record<Bank, Partial<Record<FileFormat, BankLayout>>>> = {
   bpi: {
     bank: {
       header: [
@@ -76,12 +106,30 @@ export const BANK_LAYOUTS: Record<Exclude<Bank, 'other_bank'>, Partial<Record<Fi
       ],
       recordLength: 128,
     },
+    bizlink: {
+      header: [
+        'H',
+        'Payroll Date',
+        creditDate('Month D, YYYY'),
+        'Payroll Time',
+        '',
+        'Total Amount',
+        TOTAL_PESOS,
+        'Total Count',
+        COUNT,
+        'FUNDING ACCOUNT',
+        [FUNDING_ACCOUNT, 10, 'exact'],
+      ],
+      headings: ['DETAIL CONSTANT', 'EMPLOYEE NAME', 'EMPLOYEE ACCOUNT', 'AMOUNT', 'REMARKS'],
+      detail: ['D', NAME, [ACCOUNT, 10, 'exact'], PESOS, ''],
+      sheet: { type: 'xls' },
+    },
   },
   bdo: {
     bank: {
       detail: [[ACCOUNT, 12, 'exact'], PESOS],
       separator: '\t',
-      fileName: [COMPANY_CODE, date('MMDDYY'), [BATCH, 2, 'zeros'], '.txt'],
+      fileName: [COMPANY_CODE, creditDate('MMDDYY'), [BATCH, 2, 'zeros'], '.txt'],
     },
     bank_fixed: {
       header: [
@@ -89,7 +137,7 @@ export const BANK_LAYOUTS: Record<Exclude<Bank, 'other_bank'>, Partial<Record<Fi
         [BATCH, 10, 'right'],
         [FUNDING_ACCOUNT, 10, 'exact'],
         [COMPANY_CODE, 10, 'right'],
-        date('YYYYMMDD'),
+        creditDate('YYYYMMDD'),
       ],
       detail: [[ACCOUNT, 16, 'left'], PESOS],
       trailer: ['T', [COUNT, 10, 'right'], TOTAL_PESOS],
@@ -99,23 +147,23 @@ export const BANK_LAYOUTS: Record<Exclude<Bank, 'other_bank'>, Partial<Record<Fi
     bank: {
       detail: [
         '2',
-        METROBANK_BRANCH,
+        BRANCH,
         '26001',
-        METROBANK_BRANCH,
+        BRANCH,
         '0000000',
         [COMPANY_NAME, 40, 'left'],
         [ACCOUNT, 10, 'exact'],
         [CENTAVOS, 15, 'zeros'],
         '9',
         [COMPANY_CODE, 5, 'exact'],
-        date('MMDDYYYY'),
+        creditDate('MMDDYYYY'),
       ],
       fileName: ['PAYROLL.dat'],
     },
   },
   security_bank: {
     bank: {
-      header: ['PHP01', [FUNDING_ACCOUNT, 13, 'exact'], date('MMDDYY'), '200', [TOTAL_CENTAVOS, 13, 'zeros']],
+      header: ['PHP01', [FUNDING_ACCOUNT, 13, 'exact'], creditDate('MMDDYY'), '200', [TOTAL_CENTAVOS, 13, 'zeros']],
       detail: [
         'PHP10',
         [ACCOUNT, 13, 'exact'],
@@ -126,4 +174,109 @@ export const BANK_LAYOUTS: Record<Exclude<Bank, 'other_bank'>, Partial<Record<Fi
     },
   },
   unionbank: { bank: { detail: [SEQUENCE, ACCOUNT, NAME, PESOS], separator: ';' } },
+  landbank: {
+    bank: {
+      detail: [
+        '"',
+        [ACCOUNT, 10, 'exact'],
+        '","',
+        inCapitals('last name', ({ lastName }) => withoutDashes(lastName)),
+        ', ',
+        inCapitals('first name', ({ firstName, middleName }) => withoutDashes(`${firstName} ${middleName?.[0] ?? ''}`)),
+        '",',
+        CENTAVOS,
+      ],
+      lineEnd: '\n',
+      fileName: [creditDate('MMDDYY'), [BATCH, 2, 'zeros'], '.csv'],
+    },
+  },
+  maya: { bank: { headings: ['Mobile Number', 'Amount'], detail: [MOBILE_ACCOUNT, PESOS], sheet: { type: 'csv' } } },
+  chinabank: {
+    bank: {
+      headings: ['Last Name', 'First Name', 'Account Number', 'Account Type', 'Amount'],
+      detail: [
+        inCapitals('last name', ({ lastName }) => lastName),
+        inCapitals('first name', ({ firstName }) => firstName),
+        ACCOUNT,
+        { label: 'account type', ofTransfer: ({ accountType }) => accountType },
+        PESOS,
+      ],
+      sheet: { type: 'xlsx' },
+    },
+  },
+  eastwest: {
+    bank: {
+      headings: ['HDR', 'Account Number', 'Amount', 'Remarks'],
+      detail: ['DTL', ACCOUNT, PESOS, NAME],
+      trailer: ['TLR', COUNT, TOTAL_PESOS],
+      sheet: { type: 'xlsx' },
+    },
+  },
+  rcbc: {
+    bank: {
+      detail: [...rcbcRecord(RCBC_BRANCH_OF_ACCOUNT), ' '.repeat(10), BRANCH, ' '.repeat(4)],
+      trailer: [
+        'H',
+        [ACCOUNT_SUM, 20, 'zeros'],
+        rcbcSum('total', wholePesos),
+        rcbcSum('sum of hashes', (credit) => wholePesos(credit) * Number(credit.account.slice(-6))),
+      ],
+    },
+    bank_short: { detail: rcbcRecord(BRANCH) },
+  },
 };
+
+const XENDIT_CHANNELS: Record<Bank, string | null> = {
+  bpi: 'PH_BPI',
+  bdo: 'PH_BDO',
+  metrobank: 'PH_MET',
+  security_bank: 'PH_SEC',
+  unionbank: 'PH_UBP',
+  landbank: 'PH_LBP',
+  gcash: 'PH_GCASH',
+  maya: 'PH_PAYMAYA',
+  aub: 'PH_AUB',
+  chinabank: 'PH_CBC',
+  dbp: 'PH_DBP',
+  eastwest: 'PH_EWB',
+  gotyme: 'PH_GOTYME',
+  maribank: 'PH_SEA',
+  pnb: 'PH_PNB',
+  psbank: 'PH_PSB',
+  rcbc: 'PH_RCBC',
+  other_bank: null,
+};
+
+export const INSTAPAY_LIMIT = pesos(50_000);
+
+export const XENDIT_LAYOUT: BankLayout = {
+  headings: [
+    'Reference ID',
+    'Amount',
+    'Channel Code',
+    'Bank Account Name',
+    'Bank Account Number',
+    'Description',
+    'Email',
+    'Email CC',
+    'Email BCC',
+  ],
+  detail: [
+    REFERENCE,
+    PESOS,
+    { label: 'channel code', ofTransfer: ({ bank }) => XENDIT_CHANNELS[bank] },
+    inCapitals('name', ({ name }) => name),
+    ACCOUNT,
+    'Payroll',
+  ],
+  sheet: { type: 'xlsx', name: 'Template' },
+  mostCredits: 10_000,
+};
+
+export const ownCsvLayout = ({ csvColumns, csvHeadings }: FileSettings): BankLayout => ({
+  headings: csvHeadings
+    ? csvColumns.map(({ holds, heading }) => heading ?? (holds === 'fixed' ? '' : CSV_CONTENTS[holds]))
+    : undefined,
+  detail: csvColumns.map((column) => chosenField(column, 'MM/DD/YYYY')),
+  sheet: { type: 'csv' },
+});

@@ -36,6 +36,8 @@ export function remittanceTo(fund: Fund, payslips: (Contributing & { carry: Carr
     employer: month.employer[fund],
     takenBeforeTapat,
     forMonthBefore,
+    /** The employer's part of that. */
+    employerForMonthBefore: employerBeyond,
     total: employee + extra + mp2 + employer + forMonthBefore,
   };
 }

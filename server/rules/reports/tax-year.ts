@@ -75,56 +75,46 @@ export const taxStillDue = ({ taxDue, withheld, previous }: TaxYear) => taxDue -
 export const hasSubstitutedFiling = (year: TaxYear) =>
   year.annualised && !year.left && !year.previousEmployer && taxStillDue(year) === 0;
 
-/** The amounts of BIR 2316, September 2021 edition. */
-export function certificateItems({
-  items,
-  previous,
-  taxable,
-  taxDue,
-  withheld,
-}: TaxYear): Record<'exempt' | 'taxed' | 'summary', FormItem[]> {
-  const [gross, taxableHere] = [grossOf(items), taxableOf(items)];
-  return {
-    summary: [
-      ['19', 'Gross compensation, this employer', gross],
-      ['20', 'Less non-taxable compensation', gross - taxableHere],
-      ['21', 'Taxable, this employer', taxableHere],
-      ['22', 'Taxable, previous employer', taxableOf(previous.items)],
-      ['23', 'Gross taxable compensation', taxable],
-      ['24', 'Tax due', taxDue],
-      ['25A', 'Withheld by this employer', withheld],
-      ['25B', 'Withheld by previous employer', previous.withheld],
-      ['26', 'Total withheld, as adjusted', withheld + previous.withheld],
-      ['27', 'PERA tax credit', 0],
-      ['28', 'Total taxes withheld', withheld + previous.withheld],
-    ],
-    exempt: [
-      ['29', 'Exempt basic or minimum wage', items.minimumWageBasic],
-      ['30', 'Holiday pay (minimum wage)', items.minimumWageHoliday],
-      ['31', 'Overtime pay (minimum wage)', items.minimumWageOvertime],
-      ['32', 'Night differential (minimum wage)', items.minimumWageNight],
-      ['33', 'Hazard pay (minimum wage)', items.minimumWageHazard],
-      ['34', '13th month and other benefits', items.exemptBenefits],
-      ['35', 'De minimis benefits', items.deMinimis],
-      ['36', 'Contributions and union dues', items.contributions],
-      ['37', 'Other non-taxable compensation', items.otherExempt],
-      ['38', 'Total non-taxable', gross - taxableHere],
-    ],
-    taxed: [
-      ['39', 'Basic salary', items.taxableBasic],
-      ['40', 'Representation', items.taxableRepresentation],
-      ['41', 'Transportation', items.taxableTransport],
-      ['42', 'Cost of living allowance', items.taxableCola],
-      ['43', 'Fixed housing allowance', items.taxableHousing],
-      ['44', 'Other regular: fixed allowances', items.taxableAllowances],
-      ['45', 'Commission', items.taxableCommission],
-      ['46', 'Profit sharing', 0],
-      ['47', 'Fees, including director’s fees', 0],
-      ['48', 'Taxable 13th month and benefits', items.taxableBenefits],
-      ['49', 'Hazard pay', items.taxableHazard],
-      ['50', 'Overtime, premium and night pay', items.taxableOvertime],
-      ['51', 'Other supplementary pay', items.taxableOther],
-      ['52', 'Total taxable', taxableHere],
-    ],
-  };
+/** The amounts of BIR 2316, September 2021 edition, by item number. */
+export function certificateItems({ items, previous, taxable, taxDue, withheld }: TaxYear) {
+  const gross = grossOf(items);
+  const taxableHere = taxableOf(items);
+  return [
+    ['19', gross],
+    ['20', gross - taxableHere],
+    ['21', taxableHere],
+    ['22', taxableOf(previous.items)],
+    ['23', taxable],
+    ['24', taxDue],
+    ['25A', withheld],
+    ['25B', previous.withheld],
+    ['26', withheld + previous.withheld],
+    ['27', 0],
+    ['28', withheld + previous.withheld],
+    ['29', items.minimumWageBasic],
+    ['30', items.minimumWageHoliday],
+    ['31', items.minimumWageOvertime],
+    ['32', items.minimumWageNight],
+    ['33', items.minimumWageHazard],
+    ['34', items.exemptBenefits],
+    ['35', items.deMinimis],
+    ['36', items.contributions],
+    ['37', items.otherExempt],
+    ['38', gross - taxableHere],
+    ['39', items.taxableBasic],
+    ['40', items.taxableRepresentation],
+    ['41', items.taxableTransport],
+    ['42', items.taxableCola],
+    ['43', items.taxableHousing],
+    ['44A', items.taxableAllowances],
+    ['45', items.taxableCommission],
+    ['46', 0],
+    ['47', 0],
+    ['48', items.taxableBenefits],
+    ['49', items.taxableHazard],
+    ['50', items.taxableOvertime],
+    ['51A', items.taxableOther],
+    ['52', taxableHere],
+  ] as const;
 }
+export type CertificateItem = ReturnType<typeof certificateItems>[number][0];

@@ -1,7 +1,8 @@
-import PDFDocument from 'pdfkit';
 import { LOGO } from '@/shared/logo';
 import { sumOf } from '@/shared/money';
-import { FONT_FILES, INKS, type Style, STYLES } from './look';
+import { setLines } from './any-script';
+import { INKS, type Style, STYLES } from './look';
+import { isBeyondInter } from './script-fonts';
 
 export interface Letterhead {
   name: string;
@@ -33,6 +34,8 @@ interface RowLook {
 const MARGIN = 36;
 const FOOTER_HEIGHT = 48;
 export const INSET = 4;
+/** Text shrinks this far before one of its words is broken. */
+const LEAST_SCALE_FOR_A_WORD = 0.65;
 
 /**
  * pdfkit shapes each new word slowly and keeps it. Amounts rarely repeat, but their groups of digits do, so setting those
@@ -42,24 +45,16 @@ const BETWEEN_DIGIT_GROUPS = /(?<=\d[,.])(?=\d)/;
 
 /** A4 pages under the company's letterhead, filled from the top a row at a time. */
 export class Paper {
-  readonly pdf: PDFKit.PDFDocument;
   readonly left = MARGIN;
   y = 0;
   /** Draws what each further page starts with, such as a table's header. */
   onNextPage?: () => void;
   private part = { title: '', subtitle: '', pages: 0 };
 
-  constructor(private readonly head: Letterhead) {
-    this.pdf = new PDFDocument({
-      size: 'A4',
-      layout: head.landscape ? 'landscape' : 'portrait',
-      margin: 0,
-      autoFirstPage: false,
-      lang: 'en-PH',
-      info: { Title: head.name, Creator: 'Tapat' },
-    });
-    for (const [name, file] of Object.entries(FONT_FILES)) this.pdf.registerFont(name, file);
-  }
+  constructor(
+    readonly pdf: PDFKit.PDFDocument,
+    private readonly head: Letterhead,
+  ) {}
 
   get width() {
     return this.pdf.page.width - 2 * MARGIN;
@@ -102,18 +97,34 @@ export class Paper {
     const { font, size, color } = STYLES[style];
     const pen = (scale = 1) => this.pdf.font(font).fontSize(size * scale);
     const lineHeight = pen().currentLineHeight();
+    const lineGap = style === 'letter' ? 5 : 0;
+    if (isBeyondInter(text)) {
+      const lines = setLines(this.pdf, text, { font, size }, width);
+      return {
+        width,
+        height: lines.length * (lineHeight + lineGap),
+        draw(x: number, y: number) {
+          pen().fillColor(color);
+          lines.forEach((line, index) =>
+            line.draw(right ? x + width - line.width : x, y + index * (lineHeight + lineGap)),
+          );
+        },
+      };
+    }
     const pieces = text.split(BETWEEN_DIGIT_GROUPS);
     const needed = sumOf(figure ? pieces.with(-1, '00') : pieces, (piece) => this.pdf.widthOfString(piece));
     if (!figure && (needed > width || text.includes('\n'))) {
       const wrapped = {
         width,
         align: right ? ('right' as const) : ('left' as const),
-        lineGap: style === 'letter' ? 5 : 0,
+        lineGap,
       };
+      const longestWord = Math.max(...text.split(/[\s-]/).map((word) => this.pdf.widthOfString(`${word} `)));
+      const smaller = Math.max(LEAST_SCALE_FOR_A_WORD, Math.min(1, (width - 0.1) / longestWord));
       return {
         width,
-        height: pen().heightOfString(text, wrapped),
-        draw: (x: number, y: number) => pen().fillColor(color).text(text, x, y, wrapped),
+        height: pen(smaller).heightOfString(text, wrapped),
+        draw: (x: number, y: number) => pen(smaller).fillColor(color).text(text, x, y, wrapped),
       };
     }
     const scale = Math.min(1, width / needed);

@@ -7,7 +7,7 @@ import { decodeText } from './text';
 
 const SEPARATORS = [',', ';', '\t', '|'];
 const SAMPLE_BYTES = 65_536;
-const AS_PEOPLE_SAVE_IT: Options = {
+export const AS_PEOPLE_SAVE_IT: Options = {
   record_delimiter: ['\r\n', '\n', '\r'],
   relax_column_count: true,
   relax_quotes: true,

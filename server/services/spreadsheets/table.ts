@@ -22,8 +22,6 @@ export interface Table<Row> {
   titles?: string[];
   /** Printed at the top of every page of an xlsx. */
   stamp?: string;
-  /** A CSV that a program reads, so it has no byte order mark. */
-  upload?: { headings: boolean };
   columns: Column<Row>[];
   rows: Iterable<Row> | AsyncIterable<Row>;
 }

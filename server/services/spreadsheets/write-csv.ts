@@ -1,4 +1,4 @@
-import { stringify } from 'csv-stringify/sync';
+import { type Options, stringify } from 'csv-stringify/sync';
 import { takingTurns } from '@/server/services/turns';
 import { plainAmount } from '@/shared/money';
 import type { Column, Table } from './table';
@@ -8,9 +8,10 @@ interface Figure {
   figure: string;
 }
 
-const line = (cells: (string | Figure | null)[]) =>
+export const csvLine = (cells: (string | Figure | null)[], dialect?: Pick<Options, 'delimiter' | 'record_delimiter'>) =>
   stringify([cells], {
     record_delimiter: 'windows',
+    ...dialect,
     quoted_match: /[\r\n;\t]/,
     cast: {
       string: (value) => ({ value, escape_formulas: true }),
@@ -24,10 +25,10 @@ function cellOf<Row>({ kind, value: valueOf }: Column<Row>, row: Row) {
   return { figure: kind === 'amount' ? plainAmount(value) : String(value) };
 }
 
-export async function* writeCsv<Row>({ titles = [], upload, columns, rows }: Table<Row>): AsyncGenerator<string> {
+export async function* writeCsv<Row>({ titles = [], columns, rows }: Table<Row>): AsyncGenerator<string> {
   // Without the byte order mark, Excel shows ñ as Ã±.
-  if (!upload) yield '\uFEFF';
-  for (const title of titles) yield line([title]);
-  if (!upload || upload.headings) yield line(columns.map(({ header }) => header));
-  for await (const row of takingTurns(rows)) yield line(columns.map((column) => cellOf(column, row)));
+  yield '\uFEFF';
+  for (const title of titles) yield csvLine([title]);
+  yield csvLine(columns.map(({ header }) => header));
+  for await (const row of takingTurns(rows)) yield csvLine(columns.map((column) => cellOf(column, row)));
 }

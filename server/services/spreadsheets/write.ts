@@ -4,13 +4,18 @@ import type { Table } from './table';
 import { writeCsv } from './write-csv';
 import { writeXlsx } from './write-xlsx';
 
-const WRITERS = {
-  csv: { type: 'text/csv; charset=utf-8', write: writeCsv },
-  xlsx: { type: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet', write: writeXlsx },
+export const MEDIA_TYPES = {
+  csv: 'text/csv; charset=utf-8',
+  xls: 'application/vnd.ms-excel',
+  xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+  xlsm: 'application/vnd.ms-excel.sheet.macroEnabled.12',
 };
 
+const WRITERS = { csv: writeCsv, xlsx: writeXlsx };
+
 /** The reply of a `download` route. Rows are read as the file is sent. */
-export function spreadsheetDownload<Row>(format: SpreadsheetFormat, table: Table<Row>): Download {
-  const { type, write } = WRITERS[format];
-  return { type, fileName: `${table.name}.${format}`, body: write(table) };
-}
+export const spreadsheetDownload = <Row>(format: SpreadsheetFormat, table: Table<Row>): Download => ({
+  type: MEDIA_TYPES[format],
+  fileName: `${table.name}.${format}`,
+  body: WRITERS[format](table),
+});

@@ -1,3 +1,4 @@
+import { sampledFormatsOf } from '@/dev/demo/files';
 import { declaredRoutes, wireSchemaOf } from '@/scripts/contract';
 import { SHEET_KINDS } from '@/shared/api/imports';
 import { groupBy } from '@/shared/collections';
@@ -55,7 +56,7 @@ function variantsOf({ name, route, input }, { owner, office, payGroup, draft, pa
     .map(([field, value]) => ({ ...call(name, { ...input, [field]: value }), isVariant: true }));
 }
 
-function filesOf({ owner, draft, payslip: { employerId, payPeriodId } }) {
+function filesOf({ owner, office, draft, payslip: { employerId, payPeriodId } }) {
   const covered = {
     run: { payPeriodId },
     month: { employerId, month: '2026-06' },
@@ -64,12 +65,15 @@ function filesOf({ owner, draft, payslip: { employerId, payPeriodId } }) {
     day: { employerId, date: '2026-07-01' },
     employee: { employeeId: owner.id },
   };
-  return Object.entries(REPORTS).flatMap(([report, { covers, formats, narrows }]) => {
+  return Object.entries(REPORTS).flatMap(([report, { covers, narrows, divides }]) => {
+    const formats = sampledFormatsOf(report);
+    if (!formats.length) return [];
     // Two days keep time records short, but costs go by whole runs.
     const choice = { report, ...covered[covers], ...(report === 'labour_cost' && { end: '2026-06-30' }) };
     return [
       call('reportApi.preview', choice),
       ...formats.map((format) => call('reportApi.download', { ...choice, format })),
+      ...(divides ? [call('reportApi.preview', { ...choice, officeId: office.id })] : []),
       ...(narrows ? [call('reportApi.download', { ...choice, employeeId: owner.id })] : []),
       ...(['register', 'payslips'].includes(report)
         ? [call('reportApi.download', { report, payPeriodId: draft.id })]

@@ -1,6 +1,6 @@
 import { eq, isNull } from 'drizzle-orm';
 import { computeDraft, findPeriodId, runPayroll } from '@/dev/company/steps';
-import { MADE_UP_BANKS } from '@/dev/demo/files';
+import { ACCOUNT_LENGTHS, addTemplate, MADE_UP_CODES } from '@/dev/demo/files';
 import { employees } from '@/server/db/schema/employees';
 import { findLookalikes } from '@/server/features/enrolment/lookalikes';
 import { adjustmentApi } from '@/shared/api/adjustments';
@@ -20,11 +20,12 @@ import { reportApi } from '@/shared/api/reports';
 import { requestApi } from '@/shared/api/requests';
 import { terminalNumberApi } from '@/shared/api/terminal-numbers';
 import { workforceApi } from '@/shared/api/workforce';
+import { isWallet } from '@/shared/banks';
 import { idsOf } from '@/shared/collections';
 import { faces } from '@/test/support/faces';
 
 const SALARIED = { rateKind: 'monthly', punchExempt: true };
-const ACCOUNT_DIGITS = { bpi: 10, bdo: 12, metrobank: 10, security_bank: 13, unionbank: 12, other_bank: 11 };
+const ACCOUNT_DIGITS = { bpi: 10, ...ACCOUNT_LENGTHS };
 export const PLANNED_RATE = 93_456_789_17;
 export const RATE_AFTER_MOVING = 58_246_94;
 
@@ -43,11 +44,12 @@ async function readyForFiles({ context: { db } }, { hr, payGroup, spare }) {
     await hr(employerApi.update, { ...employer, ...registered, address: '1 Ayala Avenue', rdoCode: '047' });
     await hr(fileSettingsApi.update, {
       employerId: id,
-      banks: MADE_UP_BANKS,
+      ...MADE_UP_CODES,
       signatoryName: 'Helen Ramos',
       signatoryPosition: 'Owner',
     });
   }
+  await addTemplate(hr, { payMethod: 'other_bank', employerId: spare.sistersGroup.employerId });
   const unnumbered = await db.select().from(employees).where(isNull(employees.sss)).orderBy(employees.employeeNo);
   for (const [index, { id }] of unnumbered.entries())
     await db
@@ -132,7 +134,9 @@ export async function plantPeople(server, company) {
       ...atSister,
       firstName: payMethod,
       payMethod,
-      bankAccount: planted.sister.person.bankAccount.padEnd(length, '0').slice(0, length),
+      bankAccount: `${isWallet(payMethod) ? '09' : ''}${planted.sister.person.bankAccount}`
+        .padEnd(length, '0')
+        .slice(0, length),
     });
   await hire(atSister);
   await readyForFiles(server, company);

@@ -11,7 +11,8 @@ async function textInFile(bytes) {
   const opening = Buffer.from(bytes.subarray(0, 4)).toString('latin1');
   if (opening === '%PDF') return (await pagesOf({ bytes })).join('\n');
   if (opening.startsWith('\xff\xd8')) return digestOfPhoto(bytes);
-  if (opening !== 'PK\x03\x04') return Buffer.from(bytes).toString();
+  // An old .xls has two bytes for each letter.
+  if (opening !== 'PK\x03\x04') return Buffer.from(bytes).toString().replaceAll('\0', '');
   return (await Promise.all(Object.values(unzipSync(bytes)).map(textInFile))).join('\n');
 }
 

@@ -1,5 +1,6 @@
 import { eq, gt, max } from 'drizzle-orm';
 import { afterAll, beforeAll, expect, test } from 'vitest';
+import { sampledFormatsOf } from '@/dev/demo/files';
 import { newId } from '@/server/db/columns';
 import { auditEntries } from '@/server/db/schema/audit';
 import { messages } from '@/server/db/schema/messages';
@@ -187,8 +188,8 @@ test(
         }
       }
     await sandbox.undo();
-    const files = Object.entries(REPORTS).flatMap(([report, { formats }]) =>
-      formats.map((format) => `${report} as ${format}`),
+    const files = Object.keys(REPORTS).flatMap((report) =>
+      sampledFormatsOf(report).map((format) => `${report} as ${format}`),
     );
     const formats = Object.values(REPORTS).flatMap((report) => report.formats);
     expect({

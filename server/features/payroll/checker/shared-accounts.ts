@@ -10,13 +10,14 @@ import type { Context } from '@/server/services/context';
 import { reachedAmong } from '@/server/services/reach';
 import { SEES_PAY } from '@/shared/access';
 import { type PayAccount, payChangeApi } from '@/shared/api/pay-changes';
+import { comparableAccount } from '@/shared/banks';
 import { byId, groupBy, idsOf } from '@/shared/collections';
 import { accountColumns, isPaidIn } from './accounts';
 
 const OUT_OF_REACH = 'Someone outside your pay groups';
 
-/** One account can be entered under its bank or under “Another bank”, and with or without its leading zeros. */
-const numberOf = ({ bankAccount }: PayAccount) => bankAccount!.replace(/^0+/, '');
+/** One account can be entered under its bank or under “Another bank”. */
+const numberOf = ({ bankAccount }: PayAccount) => comparableAccount(bankAccount!);
 
 /** The holders of each number that someone in the run shares. It reads today's accounts, which a draft may not have seen. */
 export async function loadSharedAccounts(context: Context, run: PayPeriod) {

@@ -1,11 +1,5 @@
-import { type ListColumn, money, words } from '@/server/features/reports/columns';
+import { hours, type ListColumn, money, words } from '@/server/features/reports/columns';
 import type { CostFigures, NamedOfficeCost } from '@/shared/api/labour-costs';
-
-const hours = (header: string, minutesOf: (row: CostFigures) => number): ListColumn<CostFigures> => ({
-  // An amount is in hundredths, and so is written and totalled with two decimals.
-  ...money(header, (row: CostFigures) => Math.round((minutesOf(row) * 100) / 60)),
-  width: 12,
-});
 
 export const figureColumns = ({ passedOn }: Pick<CostFigures, 'passedOn'>): ListColumn<CostFigures>[] => [
   hours('Hours worked', ({ workedMin }) => workedMin),
