@@ -6,6 +6,7 @@ export const EXEMPT_ITEMS = {
   minimumWageHoliday: 'Minimum-wage holiday pay',
   minimumWageOvertime: 'Minimum-wage overtime',
   minimumWageNight: 'Minimum-wage night differential',
+  minimumWageHazard: 'Minimum-wage hazard pay',
   exemptBenefits: 'Exempt 13th month and benefits',
   deMinimis: 'De minimis benefits',
   contributions: 'Employee contributions',
@@ -17,26 +18,17 @@ export const TAXABLE_ITEMS = {
   taxableOvertime: 'Taxable overtime, premium and night pay',
   taxableBenefits: 'Taxable 13th month and benefits',
   taxableOther: 'Other taxable pay',
-};
-
-/** What HR enters of pay from before Tapat. */
-export const OPENING_ITEMS = { ...EXEMPT_ITEMS, ...TAXABLE_ITEMS };
-export type OpeningItem = keyof typeof OPENING_ITEMS;
-
-/** With those that only pay items fill. */
-export const ALL_TAXABLE_ITEMS = {
-  ...TAXABLE_ITEMS,
-  taxableRepresentation: 'Representation allowance',
-  taxableTransport: 'Transportation allowance',
+  taxableRepresentation: 'Taxable representation allowance',
+  taxableTransport: 'Taxable transportation allowance',
   taxableCola: 'Taxable cost of living allowance',
-  taxableHousing: 'Housing allowance',
+  taxableHousing: 'Taxable housing allowance',
   taxableCommission: 'Commission',
   taxableHazard: 'Taxable hazard pay',
 };
 
 /** Pay as BIR 2316 and 1601-C divide it. All items add up to gross pay, and the taxable ones to taxable pay. */
-const TAX_ITEMS = { ...EXEMPT_ITEMS, minimumWageHazard: 'Minimum-wage hazard pay', ...ALL_TAXABLE_ITEMS };
-type TaxItem = keyof typeof TAX_ITEMS;
+export const TAX_ITEMS = { ...EXEMPT_ITEMS, ...TAXABLE_ITEMS };
+export type TaxItem = keyof typeof TAX_ITEMS;
 /** An item that is left out is zero. */
 export type TaxItems = Partial<Record<TaxItem, Centavos>>;
 export type AllItems = Record<TaxItem, Centavos>;
@@ -45,5 +37,5 @@ export const sumOfItems = (parts: TaxItems[]) =>
   Object.fromEntries(codesOf(TAX_ITEMS).map((item) => [item, sumOf(parts, (part) => part[item] ?? 0)])) as AllItems;
 
 export const grossOf = (items: TaxItems) => sumOf(Object.values(items), (amount) => amount ?? 0);
-export const taxableOf = (items: TaxItems) => sumOf(codesOf(ALL_TAXABLE_ITEMS), (item) => items[item] ?? 0);
+export const taxableOf = (items: TaxItems) => sumOf(codesOf(TAXABLE_ITEMS), (item) => items[item] ?? 0);
 export const benefitsOf = (items: TaxItems) => (items.exemptBenefits ?? 0) + (items.taxableBenefits ?? 0);

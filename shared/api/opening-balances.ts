@@ -3,12 +3,12 @@ import { SEES_PAY } from '@/shared/access';
 import { codesOf } from '@/shared/collections';
 import { amount, id, optional, queryNumber, text, wholeNumber } from '@/shared/contract/fields';
 import { nothing, route } from '@/shared/contract/route';
-import { OPENING_ITEMS, type OpeningItem } from '@/shared/tax-items';
+import { TAX_ITEMS, type TaxItem } from '@/shared/tax-items';
 import { governmentNumber } from './employees';
 
 const paid = amount.default(0);
 const items = z
-  .object(Object.fromEntries(codesOf(OPENING_ITEMS).map((item) => [item, paid])) as Record<OpeningItem, typeof paid>)
+  .object(Object.fromEntries(codesOf(TAX_ITEMS).map((item) => [item, paid])) as Record<TaxItem, typeof paid>)
   .prefault({});
 
 /** What was paid in a year outside Tapat. It can be entered or corrected at any time: the next payslip takes it in. */

@@ -104,6 +104,14 @@ test('opening balances must add up, and a later file changes only what it gives'
   ]);
 });
 
+test('earlier commission and hazard pay keep their own items of BIR 2316', async () => {
+  const { hr, juan } = await setUp();
+  await importFile(hr, 'balances', 'ID,Year,Taxable pay,Commission,Minimum-wage hazard pay\n124,2026,82000,7000,900');
+  expect(await hr(openingBalanceApi.list, { employeeId: juan.id })).toMatchObject([
+    { items: { taxableBasic: 75_000_00, taxableCommission: 7000_00, minimumWageHazard: 900_00 } },
+  ]);
+});
+
 test('balances with no year wait for one, and the first period’s is offered', async () => {
   const { hr, juan } = await setUp();
   server.clock.set(manila('2027-01-08 09:00'));

@@ -1,4 +1,5 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { type Control, useWatch } from 'react-hook-form';
 import { ForPerson } from '@/app/admin/employees/for-person';
 import { IfAllowed, NotInRoleScreen } from '@/components/access';
@@ -8,7 +9,7 @@ import { CheckField, SelectField } from '@/components/form/picked-fields';
 import { MoneyField, NumberField, TextField } from '@/components/form/typed-fields';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
-import { Grid } from '@/components/ui/layout';
+import { Grid, Row } from '@/components/ui/layout';
 import { useRecordNames } from '@/components/ui/record-picker';
 import { useAccess } from '@/hooks/use-access';
 import { useAction, useApi } from '@/hooks/use-api';
@@ -24,18 +25,45 @@ import { yearOf } from '@/shared/calendar';
 import { codesOf } from '@/shared/collections';
 import { invalid } from '@/shared/contract/api-error';
 import type { Received, Sent } from '@/shared/contract/route';
-import { EXEMPT_ITEMS, OPENING_ITEMS, TAXABLE_ITEMS } from '@/shared/tax-items';
+import { EXEMPT_ITEMS, TAX_ITEMS, TAXABLE_ITEMS, type TaxItem } from '@/shared/tax-items';
 
 type FormControl = Control<Sent<typeof openingBalanceApi.set>>;
 
+const RARE_ITEMS: TaxItem[] = [
+  'taxableCommission',
+  'taxableTransport',
+  'taxableRepresentation',
+  'taxableHousing',
+  'taxableCola',
+  'taxableHazard',
+  'minimumWageHazard',
+];
+const USUAL_ITEMS = [...codesOf(TAXABLE_ITEMS), ...codesOf(EXEMPT_ITEMS).reverse()].filter(
+  (item) => !RARE_ITEMS.includes(item),
+);
+
 function ItemFields({ control, under }: { control: FormControl; under: '' | 'previousEmployer.' }) {
+  const entered = useWatch({ control, name: `${under}items` });
+  const [showsAll, setShowsAll] = useState(RARE_ITEMS.some((item) => entered?.[item]));
   return (
-    <Grid columnWidth={280}>
-      <MoneyField control={control} name={`${under}tax`} label="Tax withheld" />
-      {[...codesOf(TAXABLE_ITEMS), ...codesOf(EXEMPT_ITEMS).reverse()].map((item) => (
-        <MoneyField key={item} control={control} name={`${under}items.${item}`} label={OPENING_ITEMS[item]} />
-      ))}
-    </Grid>
+    <>
+      <Grid columnWidth={280}>
+        <MoneyField control={control} name={`${under}tax`} label="Tax withheld" />
+        {[...USUAL_ITEMS, ...(showsAll ? RARE_ITEMS : [])].map((item) => (
+          <MoneyField key={item} control={control} name={`${under}items.${item}`} label={TAX_ITEMS[item]} />
+        ))}
+      </Grid>
+      {!showsAll && (
+        <Row>
+          <Button
+            kind="secondary"
+            size="small"
+            label="Commission, hazard pay and more"
+            onPress={() => setShowsAll(true)}
+          />
+        </Row>
+      )}
+    </>
   );
 }
 

@@ -3,7 +3,8 @@ import { calendarDate, centavos, id } from './fields';
 import { storedFormat } from './format';
 import { wageRegion } from './law';
 
-export const openingItem = z.enum([
+/** Those that releases 1.0 and 1.1 had. */
+export const firstTaxItem = z.enum([
   'minimumWageBasic',
   'minimumWageHoliday',
   'minimumWageOvertime',
@@ -18,8 +19,8 @@ export const openingItem = z.enum([
   'taxableBenefits',
   'taxableOther',
 ]);
-const taxItem = z.enum([
-  ...openingItem.options,
+export const taxItem = z.enum([
+  ...firstTaxItem.options,
   'minimumWageHazard',
   'taxableRepresentation',
   'taxableTransport',

@@ -2,7 +2,7 @@ import { type OpeningBalance, openingBalanceFields } from '@/shared/api/opening-
 import { codesOf } from '@/shared/collections';
 import { amount } from '@/shared/contract/fields';
 import { type Centavos, formatPeso } from '@/shared/money';
-import { benefitsOf, grossOf, OPENING_ITEMS, taxableOf } from '@/shared/tax-items';
+import { benefitsOf, grossOf, TAX_ITEMS, taxableOf } from '@/shared/tax-items';
 import { amountField, type Field, flagField, identifierField, numberField, textField } from './fields';
 import { PERSON_FIELDS } from './pay-item-fields';
 import { checkRow, type Review, type SheetRow } from './sheet-reader';
@@ -12,9 +12,9 @@ const previous = shape.previousEmployer.unwrap().unwrap().shape;
 const toDate = ({ source }: RegExp) => new RegExp(`(ytd|total)*(${source})(ytd|todate)?`);
 const itemFields = (path: string, prefix: string): Record<string, Field> =>
   Object.fromEntries(
-    codesOf(OPENING_ITEMS).map((item) => [
+    codesOf(TAX_ITEMS).map((item) => [
       `${path}.${item}`,
-      amountField(`${prefix}${OPENING_ITEMS[item]}`, [], amount),
+      amountField(`${prefix}${TAX_ITEMS[item]}`, [], amount),
     ]),
   );
 
@@ -30,10 +30,10 @@ export const BALANCE_FIELDS = {
   tax: amountField('Tax withheld', toDate(/(w|wh|withholding)?tax(withheld)?/), amount),
   averaged: flagField('Tax on cumulative average', []),
   ...itemFields('items', ''),
-  'items.deMinimis': amountField(OPENING_ITEMS.deMinimis, toDate(/deminimis(benefits)?/), amount),
+  'items.deMinimis': amountField(TAX_ITEMS.deMinimis, toDate(/deminimis(benefits)?/), amount),
   'items.contributions': {
     ...amountField(
-      OPENING_ITEMS.contributions,
+      TAX_ITEMS.contributions,
       [toDate(/(employee|mandatory)?contributions/), toDate(/(sss|philhealth|phic|pagibig|hdmf)(ee|contributions?)?/)],
       amount,
     ),

@@ -1,6 +1,6 @@
 import { codesOf } from '@/shared/collections';
 import type { Centavos } from '@/shared/money';
-import { ALL_TAXABLE_ITEMS, taxableOf, type TaxItems } from '@/shared/tax-items';
+import { TAXABLE_ITEMS, taxableOf, type TaxItems } from '@/shared/tax-items';
 import { partsLess, type PayParts } from './parts';
 
 interface Circumstances {
@@ -55,7 +55,7 @@ export function taxItemsOf(
     // Contributions or a clawback beyond taxable pay came out of exempt pay.
     const source = (all.minimumWageBasic ?? 0) + balance >= 0 ? 'minimumWageBasic' : 'otherExempt';
     all[source] = (all[source] ?? 0) + balance;
-    for (const item of codesOf(ALL_TAXABLE_ITEMS)) all[item] = 0;
+    for (const item of codesOf(TAXABLE_ITEMS)) all[item] = 0;
   }
   const items: TaxItems = Object.fromEntries(Object.entries(all).filter(([, amount]) => amount));
   return { items, balance, deducted };
