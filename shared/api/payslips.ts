@@ -256,8 +256,10 @@ const estimate = evidence.extend({
   payDate: calendarDate,
   /** The last day counted. */
   through: calendarDate,
-  /** With corrections to posted periods, so it can be below zero early in a cutoff. Reimbursements are outside it. */
+  /** With corrections to posted periods, down to zero. Reimbursements are outside it. */
   gross: centavos,
+  /** What those corrections take beyond the pay so far. */
+  stillToTakeBack: centavos,
   lines: z.array(wordedLine),
   /** What a request would add, with the times to file it for. */
   atStake: z.array(

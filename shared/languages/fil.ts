@@ -43,6 +43,10 @@ export const sentences = {
   'That language could not be loaded. Check your connection and try again.':
     'Hindi ma-load ang wikang iyon. I-check ang connection mo at subukan ulit.',
 
+  // Corrections to pay
+  'An earlier cutoff paid too much. {{amount}} of that will come off your pay for the days to come.':
+    'Sobra ang naibayad sa naunang cutoff. {{amount}} pa ang ikakaltas sa sahod mo sa mga susunod na araw.',
+
   // The connection
   'This network doesn’t reach the server. Check your Wi-Fi or mobile data.':
     'Hindi umaabot sa server ang network na ito. I-check ang Wi-Fi o mobile data mo.',

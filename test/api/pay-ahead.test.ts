@@ -68,8 +68,13 @@ test('an absence is taken back though nobody writes a fact, in one period paid a
   await ana.work('2026-06-01', '2026-06-10');
   expect((await post(await draftAhead('2026-06-01')))[0].gross).toBe(10_875_00);
 
+  at('2026-06-16 19:00');
+  await ana.work('2026-06-16');
+  const [early] = await ana.call(payslipApi.soFar, {});
+  expect(early).toMatchObject({ gross: 0, stillToTakeBack: 3000_00 - amountsOf(early, 'basic')[0] });
+
   at('2026-06-29 07:00');
-  await ana.work('2026-06-16', '2026-06-26');
+  await ana.work('2026-06-17', '2026-06-26');
   expect(amountsOf((await ana.call(payslipApi.soFar, {}))[0], 'adjustment')).toEqual([-3000_00]);
   const second = await post(await draftAhead('2026-06-16'));
   expect(second.map((payslip) => amountsOf(payslip, 'adjustment'))).toEqual([[-3000_00], []]);

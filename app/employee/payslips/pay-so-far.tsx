@@ -2,6 +2,7 @@ import { type StaticScreenProps, useNavigation } from '@react-navigation/native'
 import { Headline } from '@/components/payslip/headline';
 import { LineSections } from '@/components/payslip/line-sections';
 import { REQUEST_TILES } from '@/components/requests/look';
+import { Banner } from '@/components/ui/banner';
 import { Card } from '@/components/ui/card';
 import { Pill } from '@/components/ui/pill';
 import { Amount, ListRow } from '@/components/ui/rows';
@@ -12,6 +13,7 @@ import { useApi } from '@/hooks/use-api';
 import { type PayEstimate, payslipApi } from '@/shared/api/payslips';
 import { formatDay, formatRange } from '@/shared/format';
 import { formatPeso, totalOf } from '@/shared/money';
+import { t } from '@/shared/translate';
 
 /** A way into each cutoff that is not posted yet. */
 export function PaySoFarCards() {
@@ -75,6 +77,11 @@ export function PaySoFarScreen({ route }: StaticScreenProps<{ start?: string } |
                   leaves out one-off pay, such as a bonus.
                 </Text>
               </Card>
+              {estimate.stillToTakeBack > 0 && (
+                <Banner
+                  message={t('An earlier cutoff paid too much. {{amount}} of that will come off your pay for the days to come.', { amount: formatPeso(estimate.stillToTakeBack) })}
+                />
+              )}
               <AtStake atStake={estimate.atStake} />
               <LineSections
                 lines={estimate.lines}

@@ -72,7 +72,7 @@ const marked = (payee: Payee, since: Date | undefined): Payee =>
   since && since <= (payee.change?.since ?? since) ? { ...payee, change: { since, revision: 0 } } : payee;
 
 /** Reads what these people's coming payslips rest on. The look-up that it gives reads nothing, and computes them. */
-export async function loadExpectedPayslips(db: Db, people: Reached[], now: Minute) {
+export async function loadExpectedPayslips(db: Db, people: Reached[], now: Minute, loadShares = loadPreviewedShares) {
   const ids = idsOf(people);
   const reached = byId(people);
   const [payees, employmentsOf, cutoffAt, items, shares] = await Promise.all([
@@ -80,7 +80,7 @@ export async function loadExpectedPayslips(db: Db, people: Reached[], now: Minut
     loadPayrollEmployments(db, ids),
     loadCutoffs(db),
     loadPayItems(db, ids),
-    loadPreviewedShares(db, people, now),
+    loadShares(db, people, now),
   ]);
   const inRuns = withShares(payees, shares).flatMap((payee) => {
     const { since, dates } = reached.get(payee.id)!;

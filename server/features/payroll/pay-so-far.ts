@@ -2,7 +2,6 @@ import { and, eq } from 'drizzle-orm';
 import { isPending, requests } from '@/server/db/schema/requests';
 import { loadLaw } from '@/server/features/law/tables';
 import { loadGroupStandings } from '@/server/features/pay-groups/standings';
-import { loadOwnDueShares } from '@/server/features/service-charges/stored-shares';
 import { handle } from '@/server/http/handler';
 import { announcedEarnings } from '@/server/rules/announced';
 import { isEmployedIn } from '@/server/rules/employment';
@@ -11,13 +10,11 @@ import { citationsFor, cutoffOf } from '@/server/rules/pay/cutoff';
 import { earningsDue, isReimbursement } from '@/server/rules/pay/earnings';
 import { payForDays } from '@/server/rules/pay/items/item-pay';
 import { isEarnedIn } from '@/server/rules/pay/own-items';
-import { serviceChargePay } from '@/server/rules/pay/service-charge';
 import { cameToWork } from '@/server/rules/pay/straight-time';
 import { ownDaysOf } from '@/server/rules/pay/time-pay';
 import { today } from '@/server/services/context';
 import { payslipApi } from '@/shared/api/payslips';
 import { addDays, earlierOf } from '@/shared/calendar';
-import { groupBy } from '@/shared/collections';
 import { minuteOf } from '@/shared/company-time';
 import { totalOf } from '@/shared/money';
 import { periodHolding } from '@/shared/pay-calendar';
@@ -70,30 +67,25 @@ export const paySoFarHandler = handle(payslipApi.soFar, async (context) => {
   const earnings = announcedEarnings(allEarnings.get(id) ?? [], date).filter(
     (earning) => earning.recurring && !isReimbursement(earning),
   );
-  const shares = groupBy(
-    await loadOwnDueShares(db, id, date),
-    ({ employmentId, pool }) =>
-      unpaid.findLast(({ employment, cutoff }) => employment.id === employmentId && pool.end <= cutoff.end)?.span,
-  );
 
   return unpaid.flatMap(({ employment, cutoff, span }) => {
     const time = timeOf(span);
     const days = ownDaysOf(time);
-    const shared = (shares.get(span) ?? []).map(serviceChargePay);
-    const { corrections, correctedDays, reimbursements } = additionsTo(employment.id, cutoff.start);
+    const { shares, corrections, correctedDays, reimbursements } = additionsTo(employment.id, cutoff.start);
     const hasTime = days.some((day) => cameToWork(day) || day.paidLeaveDays);
-    if (!hasTime && !shared.length && !corrections.length && !reimbursements.length) return [];
+    if (!hasTime && !shares.length && !corrections.length && !reimbursements.length) return [];
     const standing = { employment, employments, past: [], paysDays: true };
     const own = earnings.filter((earning) => isEarnedIn(earning, standing));
     const recurring = earningsDue({ ...standing, earnings: own }, cutoff).filter(({ missedIn }) => !missedIn);
-    const lines = [...payForDays(time, law), ...recurring, ...shared].map(({ line }) => line).concat(corrections);
+    const lines = [...payForDays(time, law), ...recurring].map(({ line }) => line).concat(shares, corrections);
     return {
       start: cutoff.start,
       end: cutoff.end,
       payDate: cutoff.payDate,
       through: span.end,
       lines: wordLines([...lines, ...reimbursements]),
-      gross: totalOf(lines),
+      gross: Math.max(0, totalOf(lines)),
+      stillToTakeBack: Math.max(0, -totalOf(lines)),
       days: [...correctedDays, ...days].map(({ record }) => presentPunches(record)),
       approvals: approvalsOf(id, days),
       citations: citationsWithGroupRules(citationsFor(cutoff), lines),

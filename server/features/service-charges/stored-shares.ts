@@ -40,7 +40,7 @@ export async function dueSharesOf(db: Db, shared: { pool: Pool; shares: Share[] 
   return shared.flatMap((each) => dueShares(each.pool, names!.get(each.pool.officeId)!, each.shares));
 }
 
-/** One person's, as they were when each pool was last saved or a run last posted. That is near enough for an estimate. */
+/** One person's, as they were when each pool was last saved or a run last posted, so that an estimate measures no colleague. */
 export async function loadOwnDueShares(db: Db, employeeId: string, today: CalendarDate) {
   const pools = await db
     .selectDistinct(getTableColumns(serviceCharges))
