@@ -9,7 +9,8 @@ import { pesos } from '@/shared/money';
 export const SHARED_BY = { hours: 'Hours worked', days: 'Days worked' };
 export type SharedBy = keyof typeof SHARED_BY;
 
-export const SHARING_STATES = { unshared: 'Nobody to share it', waiting: 'To be paid', paid: 'Paid' };
+export const SHARING_STATES = { unshared: 'Nobody to share it', waiting: 'To be paid', off_payroll: 'Some outside payroll', paid: 'Paid' };
+export type SharingState = keyof typeof SHARING_STATES;
 
 /** RA 11360 has service charges shared at least this often. */
 export const MOST_DAYS_APART = 16;
@@ -45,6 +46,8 @@ const sharing = z.object({
       /** Without a pay group they get no payslip, and are paid outside Tapat. */
       onPayroll: z.boolean(),
       paidMonthly: z.boolean(),
+      /** They were paid too much, and their final pay is posted. */
+      leftOverpaid: z.boolean(),
       /** The first of these dates on which they worked there. */
       firstDay: calendarDate.optional(),
     }),

@@ -92,13 +92,18 @@ test('entered after posting, it reaches a leaver and another pay group, whose la
   await hr(termApi.set, { id: ben.id, term: 'payGroupId', value: monthly.id, from: '2026-06-01' });
   await run('2026-06-01');
   await ana.work('2026-06-22', '2026-07-10');
-  await hr(serviceChargeApi.create, pool);
+  const { id } = await hr(serviceChargeApi.create, pool);
   expect(sharesOn(await runSpecial('off_cycle', '2026-06-17', { payGroupId: monthly.id }))).toEqual([[3200_00]]);
   expect(await run('2026-06-16')).toMatchObject([{ kind: 'regular' }, { kind: 'final', gross: 2000_00 }]);
 
   await ben.work('2026-06-10', '2026-06-15');
   expect(sharesOn(await run('2026-06-01', monthly.id))).toEqual([[1133_33]]);
   expect(sharesOn(await run('2026-07-01'))).toEqual([[-800_00]]);
+  expect((await hr(serviceChargeApi.shares, { ...pool, serviceChargeId: id })).shares).toMatchObject([
+    { amount: 4333_33, paid: 4333_33, leftOverpaid: false },
+    { amount: 4000_00, paid: 4000_00, leftOverpaid: false },
+    { amount: 1666_67, paid: 2000_00, leftOverpaid: true },
+  ]);
 });
 
 test('it is shared by the days worked at that office, and waits while there are none', async () => {
@@ -107,7 +112,7 @@ test('it is shared by the days worked at that office, and waits while there are 
   const atCafe = { ...pool, officeId: cafe.id, sharedBy: 'days', amount: 100_00 };
   const { asked } = await (await carefulCaller(server, admin.id)).lastLook(serviceChargeApi.create, atCafe);
   expect(asked).toEqual([expect.stringContaining('Nobody')]);
-  await hr(serviceChargeApi.create, atCafe);
+  const { id } = await hr(serviceChargeApi.create, atCafe);
   expect((await hr(serviceChargeApi.standing, {})).unshared).toBe(1);
 
   const fromAgency = await hire({ ...DAILY, payGroupId: null, rate: null, officeIds: [cafe.id] });
@@ -118,6 +123,7 @@ test('it is shared by the days worked at that office, and waits while there are 
   expect(sharesOn(posted)).toEqual([[33_34], [33_33], []]);
   const { offices } = await hr(payrollApi.costs, { id: posted[0].payPeriodId });
   expect(offices.map(({ passedOn }) => passedOn)).toEqual([0, 66_67]);
+  expect((await hr(serviceChargeApi.get, { id })).sharing).toBe('off_payroll');
 });
 
 test('a run that pays ahead shares only what has been collected', async () => {

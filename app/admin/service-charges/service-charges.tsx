@@ -10,7 +10,7 @@ import { formatDay, formatRange } from '@/shared/format';
 import { formatPeso } from '@/shared/money';
 import { TAKING_BACK } from './shelving';
 
-const TONES = { unshared: 'danger', waiting: 'info', paid: 'good' } as const;
+const TONES = { unshared: 'danger', waiting: 'info', off_payroll: 'warning', paid: 'good' } as const;
 
 function Overdue() {
   const { navigate } = useNavigation();

@@ -18,10 +18,11 @@ import { formatWorked } from '@/shared/pay-wording/arithmetic';
 
 type Share = Sharing['shares'][number];
 
-function whereItStands({ onPayroll, amount, paid }: Share) {
+function whereItStands({ onPayroll, leftOverpaid, amount, paid }: Share) {
   if (!onPayroll) return 'No pay group, so pay them yourself';
   if (!paid) return undefined;
   if (paid === amount) return 'Paid';
+  if (leftOverpaid) return `Left with ${formatPeso(paid - amount)} too much, which no colleague bears`;
   return `${formatPeso(Math.abs(amount - paid))} ${amount > paid ? 'more to pay' : 'to take back'}`;
 }
 

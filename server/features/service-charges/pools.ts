@@ -12,13 +12,13 @@ import { markPayChanged } from '@/server/services/fact-changes';
 import { notePayChanges } from '@/server/services/pay-changes/record';
 import { reachOf } from '@/server/services/reach';
 import { askFirst } from '@/server/services/trial';
-import { MOST_DAYS_APART, serviceChargeApi } from '@/shared/api/service-charges';
+import { MOST_DAYS_APART, serviceChargeApi, type SharingState } from '@/shared/api/service-charges';
 import { daysBetween } from '@/shared/calendar';
 import { groupBy, idsOf } from '@/shared/collections';
 import { minuteOf } from '@/shared/company-time';
 import { conflict, invalid } from '@/shared/contract/api-error';
 import { formatRange } from '@/shared/format';
-import { sumOf } from '@/shared/money';
+import { type Centavos, sumOf } from '@/shared/money';
 import { measureWork } from './measure';
 import { reachesAll, refuseSharersOutOfReach } from './reach';
 import { loadShares, storeShares } from './stored-shares';
@@ -74,6 +74,12 @@ async function share(context: Context, before: Pool | undefined, pool: Pool) {
   if (!pool.archived) await askAbout(db, pool, shares);
 }
 
+function stateOf(groups: { payGroupId: string | null; people: number; mostUnpaid: Centavos | null }[]): SharingState {
+  if (!groups.some(({ people }) => people)) return 'unshared';
+  if (groups.some(({ payGroupId, mostUnpaid }) => payGroupId && mostUnpaid! > 0)) return 'waiting';
+  return groups.some(({ mostUnpaid }) => mostUnpaid! > 0) ? 'off_payroll' : 'paid';
+}
+
 async function present(context: Context, pools: ServiceCharge[]) {
   const { db } = context;
   const { poolId, payGroupId, worked, unpaid } = serviceChargeShares;
@@ -89,13 +95,11 @@ async function present(context: Context, pools: ServiceCharge[]) {
   const reach = reachOf(context, 'pay');
   return pools.map((pool) => {
     const groups = byPool.get(pool.id) ?? [];
-    const people = sumOf(groups, (group) => group.people);
-    const waits = groups.some((group) => group.payGroupId && group.mostUnpaid! > 0);
     return {
       ...pool,
       name: names.get(pool.officeId)!,
-      people,
-      sharing: !people ? ('unshared' as const) : waits ? ('waiting' as const) : ('paid' as const),
+      people: sumOf(groups, ({ people }) => people),
+      sharing: stateOf(groups),
       changeable: reachesAll(reach, groups),
     };
   });

@@ -1,17 +1,27 @@
 import { eq } from 'drizzle-orm';
+import type { Db } from '@/server/db/connection';
 import { serviceCharges } from '@/server/db/schema/service-charges';
 import { withEmployeeNames } from '@/server/features/employees/lookup';
+import { loadPayrollEmployments } from '@/server/features/employees/payroll-employments';
 import { loadGroupStandings } from '@/server/features/pay-groups/standings';
 import { handle } from '@/server/http/handler';
-import { paidOf, sharesOf, type Work } from '@/server/rules/pay/service-charge';
+import { isSettled } from '@/server/rules/pay/final-pay';
+import { paidOf, type Share, sharesOf, type Work } from '@/server/rules/pay/service-charge';
 import { reachedAmong, reachOf } from '@/server/services/reach';
 import { serviceChargeApi } from '@/shared/api/service-charges';
-import { codesOf } from '@/shared/collections';
+import { byId, codesOf } from '@/shared/collections';
 import { minuteOf } from '@/shared/company-time';
 import { sumOf, totalOf } from '@/shared/money';
 import { measureWork } from './measure';
 import { reachesAll, refuseSharersOutOfReach } from './reach';
 import { loadShares } from './stored-shares';
+
+/** Gives the test of whether a share was overpaid to someone who has no payslip left to take it from. */
+async function loadOverpaidLeavers(db: Db, shares: Share[]) {
+  const ids = shares.filter(({ unpaid }) => unpaid < 0).map(({ employeeId }) => employeeId);
+  const ended = byId(ids.flatMap(await loadPayrollEmployments(db, ids)).filter(isSettled));
+  return ({ employmentId, unpaid }: Share) => unpaid < 0 && ended.has(employmentId);
+}
 
 export const sharingHandler = handle(serviceChargeApi.shares, async (context) => {
   const { db, clock } = context;
@@ -35,6 +45,7 @@ export const sharingHandler = handle(serviceChargeApi.shares, async (context) =>
   const isShown = (each: Work) => isReached(each.employeeId) && reachesAll(reach, [each]);
   const others = shares.filter((share) => !isShown(share));
   const groups = await loadGroupStandings(db);
+  const leftOverpaid = await loadOverpaidLeavers(db, shares);
   const firstDays = new Map(work.map(({ employmentId, firstDay }) => [employmentId, firstDay]));
   const named = await withEmployeeNames(db, shares.filter(isShown));
   return {
@@ -46,6 +57,7 @@ export const sharingHandler = handle(serviceChargeApi.shares, async (context) =>
         paid: paidOf(share),
         onPayroll: share.payGroupId !== null,
         paidMonthly: groups.get(share.payGroupId ?? '')?.frequency === 'monthly',
+        leftOverpaid: leftOverpaid(share),
         firstDay: firstDays.get(share.employmentId),
       })),
     others: { people: others.length, amount: totalOf(others) },
