@@ -54,6 +54,8 @@ const QUESTIONS = {
   item_twice: (item: string) => `There is already a pay item called ${item}. Anyone who gets both is paid both.`,
   item_beside_earnings: (item: string, count: number) =>
     `${people(count)} would be paid ${item} as well as a like allowance of their own. End those, or they get it twice.`,
+  earning_beside_item: (item: string) =>
+    `They already get the pay item ${item}, and would be paid both. To change only their amount, open it on their Pay tab.`,
 
   collection_stops: (name: string, deduction: string, owed: Centavos) =>
     `${name} still owes ${formatPeso(owed)} on “${deduction}”. Archiving it stops collection, from final pay too.`,

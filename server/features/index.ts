@@ -34,6 +34,7 @@ import { terminalsFeature } from './terminals';
 import { timeRecords } from './time-records';
 import { timesheets } from './timesheets';
 import { undo } from './undo';
+import { wageRaises } from './wage-raises';
 
 export const features: Feature[] = [
   accessFeature,
@@ -55,6 +56,7 @@ export const features: Feature[] = [
   officesFeature,
   operations,
   payCatalogue,
+  wageRaises,
   payGroupsFeature,
   payItems,
   sssBenefits,

@@ -9,7 +9,12 @@ import { pesos } from '@/shared/money';
 export const SHARED_BY = { hours: 'Hours worked', days: 'Days worked' };
 export type SharedBy = keyof typeof SHARED_BY;
 
-export const SHARING_STATES = { unshared: 'Nobody to share it', waiting: 'To be paid', off_payroll: 'Some outside payroll', paid: 'Paid' };
+export const SHARING_STATES = {
+  unshared: 'Nobody to share it',
+  waiting: 'To be paid',
+  off_payroll: 'Some outside payroll',
+  paid: 'Paid',
+};
 export type SharingState = keyof typeof SHARING_STATES;
 
 /** RA 11360 has service charges shared at least this often. */

@@ -149,6 +149,7 @@ const STEPS = {
     ),
   with_minimum_wage: anAmount('Tax-free, as the minimum wage is'),
   on_minimum_wage_days: aSum('Tax-free on minimum-wage days, and taxable on the others'),
+  settled_in_final_pay: anAmount('Less what this month’s final pay already settled'),
   item_not_due: anAmount('Due as those days now stand'),
 
   // Piece work

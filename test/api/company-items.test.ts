@@ -77,6 +77,19 @@ describe('who gets an item', () => {
   });
 });
 
+test('a whole month’s amount is paid once, though the rehire comes after the final pay', async () => {
+  const { hire, give, run } = await setUpItems(server);
+  const [ana, promoted] = [await hire(SALARIED), await hire(SALARIED)];
+  const rice = await give({ ...RICE, basis: 'month_end' });
+  for (const person of [ana, promoted]) await person.separate('2026-06-10');
+  expect((await run('2026-06-01')).map(itemsOn)).toEqual([{ Rice: 2000_00 }, { Rice: 2000_00 }]);
+
+  for (const person of [ana, promoted]) await person.rehire('2026-06-21');
+  await rice.setOwn(promoted, '2026-06-21', 2400_00);
+  await ana.setTerm('department', '2026-06-01', 'Sales');
+  expect((await run('2026-06-16')).map(itemsOn)).toEqual([{ Rice: 0 }, { Rice: 200_00 }]);
+});
+
 describe('bases and conditions', () => {
   test('each basis counts its own time, and meals are tax-free only on overtime and night days', async () => {
     const { hr, hire, give, run } = await setUpItems(server);
@@ -240,6 +253,18 @@ describe('changes', () => {
     expect((await careful.lastLook(payItemApi.create, { ...raised, startDate: '2026-08-01' })).asked).toEqual([
       expect.stringContaining('already a pay item called Rice'),
     ]);
+  });
+
+  test('an allowance of one’s own is questioned only for someone who gets a like item', async () => {
+    const { admin, hire, give } = await setUpItems(server, {}, '2026-06-02 09:00');
+    const [cook, waiter] = [await hire({ ...SALARIED, department: 'Kitchen' }), await hire(SALARIED)];
+    await give(RICE, { departments: ['Kitchen'] });
+    const careful = await carefulCaller(server, admin.id);
+    const own = { ...RICE, name: 'Bigas', kind: 'allowance_nontaxable', recurring: true, startDate: '2026-06-16' };
+    expect((await careful.lastLook(earningApi.create, { ...own, employeeId: cook.id })).asked).toEqual([
+      expect.stringContaining('already get the pay item Rice'),
+    ]);
+    await careful.save(earningApi.create, { ...own, employeeId: waiter.id });
   });
 
   test('a paid item is archived and not deleted, and restoring it pays nothing for the time between', async () => {

@@ -1,8 +1,10 @@
 import { afterEach, expect, test } from 'vitest';
 import { holidayApi } from '@/shared/api/holidays';
 import { leaveTypeApi } from '@/shared/api/leave';
+import { officeApi } from '@/shared/api/offices';
+import { payrollApi } from '@/shared/api/payroll';
 import { serverForTests } from '@/test/support/api';
-import { linesOn, setUpItems, SHIRTS } from '@/test/support/pay-items';
+import { COLA, linesOn, setUpItems, SHIRTS } from '@/test/support/pay-items';
 import { amountsOf } from '@/test/support/payroll';
 import { faultsOfPayslips } from '@/test/support/payslip-faults';
 
@@ -38,6 +40,25 @@ test('a day’s pieces are topped up to the minimum wage for its hours, or to a 
 
   await shirts.enter(ana, { '2026-10-01': 100 });
   expect(amountsOf((await run('2026-10-16'))[0], 'adjustment')).toEqual([45_00]);
+});
+
+test('a workday with neither time nor pieces is absence, on the payslip and in labour cost', async () => {
+  const { hr, office, ana, shirts, run } = await setUp();
+  await hr(officeApi.create, { ...office, name: 'Pasig' });
+  await ana.work('2026-10-01', '2026-10-13');
+  await shirts.enter(ana, { '2026-10-14': 80 });
+  const [{ lines, payPeriodId }] = await run('2026-10-01');
+  expect(lines[0].unpaidTime).toEqual([{ kind: 'absence', minutes: 480, amount: 755_00 }]);
+  expect((await hr(payrollApi.costs, { id: payPeriodId })).offices).toMatchObject([{ absenceMin: 480 }]);
+});
+
+test('a wage order’s COLA is not topped up a second time', async () => {
+  const { shirts, hire, give, run } = await setUp();
+  const ben = await hire({ rate: 745_00 });
+  await give(COLA, { employeeIds: [ben.id] });
+  await ben.work('2026-10-01');
+  await shirts.enter(ben, { '2026-10-01': 80 });
+  expect((await run('2026-10-01'))[1]).toMatchObject({ gross: 755_00, taxable: 0 });
 });
 
 test('a holiday and leave pay the average of the last seven days worked, and at least the minimum wage', async () => {

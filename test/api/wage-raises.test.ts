@@ -5,13 +5,13 @@ import { officeApi } from '@/shared/api/offices';
 import { shiftApi } from '@/shared/api/shifts';
 import { wageRaiseApi } from '@/shared/api/wage-raises';
 import { refusalOf, serverForTests } from '@/test/support/api';
-import { setUpEmployments } from '@/test/support/employments';
+import { COLA, setUpItems } from '@/test/support/pay-items';
 import { amountsOf } from '@/test/support/payroll';
 
 const server = serverForTests();
 
 async function setUp(now = '2026-11-02 09:00') {
-  const company = await setUpEmployments(server, { firstPeriodStart: '2026-10-01' }, now);
+  const company = await setUpItems(server, { firstPeriodStart: '2026-10-01' }, now);
   const { hr, office } = company;
   return {
     ...company,
@@ -33,6 +33,25 @@ test.each([
   await changeOffice({ wageTier });
   for (const rate of [718_00, 730_00, 755_00, 756_00]) await hire({ rate });
   expect((await run('2026-10-01')).map(({ terms }) => terms.minimumWageEarner)).toEqual(earners);
+});
+
+test('a wage order’s COLA counts toward the minimum until it ends, and the company’s own does not', async () => {
+  const { hire, give, changeOffice, raisesOf, run } = await setUp();
+  const people = [await hire({ rate: 745_00 }), await hire({ rate: 740_00 }), await hire({ rate: 745_00 })];
+  const ordered = await give({ ...COLA, startDate: '2026-09-26' }, { employeeIds: [people[0].id, people[1].id] });
+  await give({ ...COLA, exemptAtMinimumWage: false }, { employeeIds: [people[2].id] });
+  const payslips = await run('2026-10-01');
+  expect(payslips.map(({ problemKinds }) => problemKinds.includes('below_minimum'))).toEqual([false, true, true]);
+  expect(payslips[0]).toMatchObject({ taxable: 0, terms: { minimumWageEarner: true } });
+
+  await changeOffice({ wageTier: 'highest' });
+  expect(await Promise.all(people.map(raisesOf))).toEqual([
+    undefined,
+    [['2026-09-26', 745_00]],
+    [['2026-09-26', 755_00]],
+  ]);
+  await ordered.change({ endDate: '2026-11-30' });
+  expect(await raisesOf(people[0])).toEqual([['2026-12-01', 755_00]]);
 });
 
 test('each kind of rate is raised to the minimum from the order’s date, with arrears, and stays free of tax', async () => {

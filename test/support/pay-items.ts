@@ -5,6 +5,7 @@ import { setUpEmployments } from './employments';
 export const RICE = { name: 'Rice', basis: 'month', amount: 2000_00, taxKind: 'de_minimis', deMinimis: 'rice' };
 export const MEAL = { name: 'Meal', basis: 'day', amount: 50_00, taxKind: 'allowance' };
 export const COMMISSION = { name: 'Commission', basis: 'amount', taxKind: 'commission', inThirteenthMonth: true };
+export const COLA = { name: 'COLA', basis: 'paid_day', amount: 10_00, taxKind: 'cola', exemptAtMinimumWage: true };
 export const SHIRTS = { name: 'Shirts', basis: 'piece', amount: 8_00 };
 
 /** A payslip's lines of some codes, as amounts by their labels. */

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { withPlanned } from '@/app/admin/planned-changes';
 import { RecordList } from '@/components/records/record-list';
+import { Button } from '@/components/ui/button';
 import { Stack } from '@/components/ui/layout';
 import { Pill } from '@/components/ui/pill';
 import { Text } from '@/components/ui/text';
@@ -19,6 +20,9 @@ export function PayItemList({ children }: { children: ReactNode }) {
       eyebrow="Pay"
       title="Allowances"
       subtitle="Define it once, and it goes to a whole group: by the cutoff, day, hour or piece."
+      actions={
+        <Button size="small" kind="secondary" label="Service charges" onPress={() => navigate('ServiceCharges')} />
+      }
       onOpen={(id) => (id ? navigate('PayItem', { id }) : navigate('PayItemForm'))}
       empty={{
         icon: 'gift',

@@ -6,7 +6,6 @@ import { CheckField, ChipsField, DateField, RecordField, SelectField } from '@/c
 import { MoneyField, TextField } from '@/components/form/typed-fields';
 import { RecordForm, type RecordValues } from '@/components/records/record-form';
 import { RecordList } from '@/components/records/record-list';
-import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { optionsOf } from '@/components/ui/chips';
 import { Grid } from '@/components/ui/layout';
@@ -51,7 +50,7 @@ function EarningList({ children }: { children: ReactNode }) {
   const byState = useStateFilter({
     icon: 'gift',
     title: 'No allowances yet',
-    message: 'Add one, and it goes on the payslips that its dates touch.',
+    message: 'Add a bonus or an allowance for one person. Rice, meals and the like go under “For groups”.',
   });
   return (
     <RecordList
@@ -60,9 +59,6 @@ function EarningList({ children }: { children: ReactNode }) {
       eyebrow="Pay"
       title="Allowances"
       subtitle="A bonus, a reimbursement or a flat allowance for one person."
-      actions={
-        <Button size="small" kind="secondary" label="Service charges" onPress={() => navigate('ServiceCharges')} />
-      }
       onOpen={(id) => navigate('Allowance', { id })}
       {...byState}
       columns={[

@@ -79,7 +79,10 @@ export function PaySoFarScreen({ route }: StaticScreenProps<{ start?: string } |
               </Card>
               {estimate.stillToTakeBack > 0 && (
                 <Banner
-                  message={t('An earlier cutoff paid too much. {{amount}} of that will come off your pay for the days to come.', { amount: formatPeso(estimate.stillToTakeBack) })}
+                  message={t(
+                    'An earlier cutoff paid too much. {{amount}} of that will come off your pay for the days to come.',
+                    { amount: formatPeso(estimate.stillToTakeBack) },
+                  )}
                 />
               )}
               <AtStake atStake={estimate.atStake} />

@@ -19,7 +19,6 @@ import { openItemsHandler } from './open-items';
 import { accessTo } from './record-access';
 import { employeeHandlers } from './records';
 import { termHandlers } from './term-entries';
-import { wageRaiseHandlers } from './wage-raises';
 
 async function namesInUse(context: Context, field: 'department' | 'position') {
   const rows = await context.db
@@ -34,7 +33,6 @@ export const employeesFeature: Feature = {
   handlers: [
     ...[...employeeHandlers, ...datedTermHandlers, ...employmentHandlers, ...termHandlers].map(ofOneRecord),
     bulkChangeHandler,
-    ...wageRaiseHandlers,
     invitationHandler,
     openItemsHandler,
     contributionHandler,

@@ -16,6 +16,7 @@ import { mapInTurns } from '@/server/services/turns';
 import { earningApi, type EarningFields } from '@/shared/api/earnings';
 import { byId } from '@/shared/collections';
 import { conflict, invalid, notFound } from '@/shared/contract/api-error';
+import { askIfBesideItem } from './beside-item';
 import { listPayslipsWith, loadLastPayslipsOfEarnings } from './item-payslips';
 import { groupThatFinishedPaying, ITEM_REACH, withTheirPeople } from './item-reach';
 import { markItemChanged } from './mark-changed';
@@ -105,6 +106,7 @@ export const earningHandlers = [
     present,
     async toColumns(context, fields, before) {
       await refuseOutOfReach(context, fields.employeeId);
+      if (!before) await askIfBesideItem(context.db, fields);
       return earningColumns(context.db, fields, before);
     },
     async onShelving({ db }, earning, { archived, catchUp }) {

@@ -12,10 +12,7 @@ const previous = shape.previousEmployer.unwrap().unwrap().shape;
 const toDate = ({ source }: RegExp) => new RegExp(`(ytd|total)*(${source})(ytd|todate)?`);
 const itemFields = (path: string, prefix: string): Record<string, Field> =>
   Object.fromEntries(
-    codesOf(TAX_ITEMS).map((item) => [
-      `${path}.${item}`,
-      amountField(`${prefix}${TAX_ITEMS[item]}`, [], amount),
-    ]),
+    codesOf(TAX_ITEMS).map((item) => [`${path}.${item}`, amountField(`${prefix}${TAX_ITEMS[item]}`, [], amount)]),
   );
 
 /** Named by their paths in the contract, except for the two totals, which are checked and not stored. */

@@ -3,6 +3,7 @@ import type { AttendanceDay } from '@/server/rules/attendance/types';
 import type { PayslipLine } from '@/shared/api/payslips';
 import { groupBy } from '@/shared/collections';
 import { holidaysDuringSickness, unworkedHolidays } from './holiday-pay';
+import { hasPiecesOn } from './piece-rates';
 import { IS_SALARY, type RateOn } from './rates';
 import { salaryLessTimeMissed, timeBeyondTheUsualDay } from './salary';
 import { isIdleOnCall, minutesMissed, paidSuspendedMinutes, straightMinutesWorked, wasDue } from './straight-time';
@@ -26,7 +27,9 @@ function wagesFor(days: AttendanceDay[], facts: TimePayFacts, rateOn: RateOn) {
     if (plan.shiftsPerYear) leave.addMinutes(plan, paidLeaveDays * plan.regularMinutes);
     else leave.addDays(plan, paidLeaveDays);
     suspended.addMinutes(plan, paidSuspendedMinutes(day));
-    if (facts.payItems && rateOn(plan).byThePiece) continue;
+    // Pieces pay for the day's work, so only a day with none of it counts as missed.
+    const byThePiece = facts.payItems && rateOn(plan).byThePiece;
+    if (byThePiece && (straightMinutesWorked(day) || hasPiecesOn(plan.date, facts))) continue;
     worked.addMinutes(plan, straightMinutesWorked(day));
     if (wasDue(day)) unpaid.addMinutes(day, minutesMissed(day, straightMinutesOf(plan)));
   }

@@ -4,6 +4,8 @@ import { isMinimumWage, minimumWageAt } from '@/server/rules/statutory/amounts';
 import type { Law } from '@/shared/api/law';
 import { NORMAL_DAY_MIN, regularMinutesOf } from '@/shared/api/shifts';
 import { type CalendarDate, inForceOn } from '@/shared/calendar';
+import type { PersonsItems } from './items/given';
+import { wageOrderColaOn } from './items/regular-allowances';
 import { type Earned, partsOf, type PayParts, TIME_PARTS, type TimeShares } from './parts';
 import { pieceRatesOf } from './piece-rates';
 import { type DayRate, daysPerYearOn, eightHourRateOf, forEightHours } from './rates';
@@ -11,7 +13,10 @@ import { closingDayOf, daysOfSpan, timePay } from './time-pay';
 import type { Rate, TimePayFacts } from './types';
 
 type WageDay = Pick<DayPlan, 'date' | 'restDaysPerWeek' | 'usualMinutes'>;
-export type WageFacts = Pick<TimePayFacts, 'rates' | 'offices'> & { employment: { terms: TermEntry[] } };
+export interface WageFacts extends Pick<TimePayFacts, 'rates' | 'offices'> {
+  employment: { terms: TermEntry[] };
+  payItems?: PersonsItems;
+}
 
 /** A date with the usual schedule. Someone who has none is taken to work six days of eight hours. */
 export function usualWageDay(schedules: ScheduleFacts['schedules'], date: CalendarDate): WageDay {
@@ -39,7 +44,7 @@ export function overrulingOn(
 
 /** How a day's rate stands against the home office's minimum, and so whether its pay is free of tax. */
 export function wageStatusOn(
-  { employment: { terms }, rates, offices }: WageFacts,
+  { employment: { terms }, rates, offices, payItems }: WageFacts,
   day: WageDay,
   law: Law,
   pieceRate?: DayRate,
@@ -51,12 +56,16 @@ export function wageStatusOn(
   const eightHourRate = pieceRate?.byThePiece
     ? forEightHours(pieceRate.daily, usualMinutes)
     : eightHourRateOf(inForceOn(rates, date)!, daysPerYear, usualMinutes);
+  const cola = wageOrderColaOn(payItems, day);
+  const earnsMinimum =
+    minimum !== undefined && [eightHourRate, eightHourRate + cola].some((wage) => isMinimumWage(wage, minimum));
   const overruling = overrulingOn(terms, rates, day);
   return {
     region: office?.wageRegion ?? null,
     minimum,
     eightHourRate,
-    exempt: overruling ? overruling.value === 'exempt' : minimum !== undefined && isMinimumWage(eightHourRate, minimum),
+    cola,
+    exempt: overruling ? overruling.value === 'exempt' : earnsMinimum,
     needsReason: overruling?.value === 'exempt' && !overruling.reason && eightHourRate > (minimum?.daily ?? Infinity),
   };
 }

@@ -72,10 +72,11 @@ export function averageSteps(days: AttendanceDay[], pieces: PieceRates | undefin
   });
 }
 
-/** A piece worker's basic pay. `byTime` holds only their leave, paid suspensions and days without a piece rate. */
+/** A piece worker's basic pay. `byTime` holds only their leave, absence, paid suspensions and days without a piece rate. */
 export function withPieces(byTime: PayslipLine, days: AttendanceDay[], pieces: PieceRates): PayslipLine[] {
   const byThePiece = [...pieceWorkLine(days, pieces), ...topUpLine(days, pieces)];
-  if (byThePiece.length && !byTime.amount) return byThePiece;
+  const [first, ...others] = byThePiece;
+  if (first && !byTime.amount) return [{ ...first, unpaidTime: byTime.unpaidTime }, ...others];
   const idle = days.filter((day) => day.paidLeaveDays || paidSuspendedMinutes(day));
   return [...byThePiece, { ...byTime, workings: [...averageSteps(idle, pieces), ...byTime.workings] }];
 }

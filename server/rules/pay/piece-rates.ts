@@ -7,7 +7,8 @@ import type { Law } from '@/shared/api/law';
 import { NORMAL_DAY_MIN } from '@/shared/api/shifts';
 import { addDays, type CalendarDate } from '@/shared/calendar';
 import { groupBy } from '@/shared/collections';
-import { givenOn, pricedEntries } from './items/given';
+import { givenOn, type PayItem, pricedEntries } from './items/given';
+import { wageOrderColaOn } from './items/regular-allowances';
 import { type DayRate, IS_SALARY, minutesPerDailyRate, type RateOn, ratesOf } from './rates';
 import { paidMinutesWorked } from './straight-time';
 import type { TimePayFacts } from './types';
@@ -18,9 +19,14 @@ export const AVERAGED_WITHIN_DAYS = 31;
 
 type Day = Parameters<RateOn>[0];
 
+const isPieceRate = ({ terms }: PayItem) => terms[0]!.basis === 'piece';
+
+export const hasPiecesOn = (date: CalendarDate, { payItems }: TimePayFacts) =>
+  payItems?.held.some((item) => isPieceRate(item) && item.entries.some((entry) => entry.date === date));
+
 /** How a person's pieces set the rate of each day. It is undefined for nearly everyone, who has no piece rate. */
 export function pieceRatesOf(facts: TimePayFacts, law: Law) {
-  const items = facts.payItems?.held.filter(({ terms }) => terms[0]!.basis === 'piece');
+  const items = facts.payItems?.held.filter(isPieceRate);
   if (!items?.length) return undefined;
   const { employment, offices, payItems } = facts;
   const ownRateOn = ratesOf(facts);
@@ -38,17 +44,20 @@ export function pieceRatesOf(facts: TimePayFacts, law: Law) {
     !IS_SALARY[ownRateOn(day).kind] &&
     (entriesByDate.has(day.date) || items.some((item) => givenOn(item, payItems!.person, day.date)));
 
-  function minimumPerMinute(date: CalendarDate) {
+  /** Without a wage order's COLA, which its own line pays. */
+  function minimumPerMinute(day: Day) {
+    const { date } = day;
     const office = offices.get(termOn(employment.terms, 'homeOfficeId', date) ?? '');
     const minimum = office && minimumWageAt(law, office, date);
-    return minimum && minimum.from <= date ? Exact.of(minimum.daily, NORMAL_DAY_MIN) : Exact.zero;
+    if (!minimum || minimum.from > date) return Exact.zero;
+    return Exact.of(minimum.daily - wageOrderColaOn(payItems, day), NORMAL_DAY_MIN);
   }
 
   /** What a minute's work earns at the least: the minimum wage, or their own rate where that is higher. */
   function floorOn(plan: DayPlan) {
     const own = ownRateOn(plan);
     const agreed = own.daily.over(minutesPerDailyRate(plan, own));
-    const minimum = minimumPerMinute(plan.date);
+    const minimum = minimumPerMinute(plan);
     return { perMinute: agreed.atLeast(minimum), isMinimumWage: !agreed.exceeds(minimum) };
   }
 
@@ -72,7 +81,7 @@ export function pieceRatesOf(facts: TimePayFacts, law: Law) {
   const idleRateOn: RateOn = (day) => {
     const own = ownRateOn(day);
     if (!isPieceDay(day)) return own;
-    const minimum = minimumPerMinute(day.date).times(Math.min(day.usualMinutes, NORMAL_DAY_MIN));
+    const minimum = minimumPerMinute(day).times(Math.min(day.usualMinutes, NORMAL_DAY_MIN));
     return withDaily(own, averageBefore(day.date).daily.atLeast(own.daily).atLeast(minimum));
   };
 

@@ -84,10 +84,11 @@ function* missingOpening(
 }
 
 function* againstTheMinimum({ time }: PayFacts, { law, end }: Cutoff): Generator<Problem> {
-  const { minimum, eightHourRate, needsReason } = closingWageStatus(time, law);
+  const { minimum, eightHourRate, cola, needsReason } = closingWageStatus(time, law);
   if (!minimum) return;
-  const detail: Finding = ['below_minimum', eightHourRate, minimum.daily, minimum.source];
-  if (minimum.from <= end && eightHourRate < minimum.daily) yield { kind: 'below_minimum', detail };
+  const wage = eightHourRate + cola;
+  const detail: Finding = ['below_minimum', wage, minimum.daily, minimum.source];
+  if (minimum.from <= end && wage < minimum.daily) yield { kind: 'below_minimum', detail };
   if (needsReason) yield { kind: 'exempt_above_minimum', detail };
 }
 

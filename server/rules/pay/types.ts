@@ -24,7 +24,7 @@ import type { Minute } from '@/shared/company-time';
 import type { Centavos } from '@/shared/money';
 import type { CutoffChoice, Frequency, PayCalendar, PeriodDates, PlaceInMonth } from '@/shared/pay-calendar';
 import type { TaxItems } from '@/shared/tax-items';
-import type { HeldItem, Person } from './items/given';
+import type { PersonsItems } from './items/given';
 import type { PaidItem } from './items/item-pay';
 import type { LeavingFacts, LeavingPaid } from './leaving-pay';
 import type { Earned, PayParts } from './parts';
@@ -121,7 +121,7 @@ export interface TimePayFacts {
   holidays: Holiday[];
   sssLeave: SssLeave[];
   /** Left out for someone who has none. Their `days` go back to the month's start, if an item is judged on the month. */
-  payItems?: { person: Person; held: HeldItem[]; days: AttendanceDay[]; owedFrom: CalendarDate };
+  payItems?: PersonsItems & { days: AttendanceDay[]; owedFrom: CalendarDate };
 }
 
 export interface Earning extends Omit<EarningFields, 'employeeId'> {

@@ -3,7 +3,7 @@ import { shiftOwed } from '@/server/rules/attendance/shift-owed';
 import { suspendedTimeAt } from '@/server/rules/attendance/suspension';
 import type { AttendanceDay, DayPlan } from '@/server/rules/attendance/types';
 import { hasUnpaidGaps } from '@/server/rules/attendance/worked-time';
-import { Exact } from '@/server/rules/exact';
+import { byLargestRemainder } from '@/server/rules/largest-remainder';
 import { UNPAID_TIME_KINDS, type UnpaidTime, type UnpaidTimeKind } from '@/shared/api/payslips';
 import { overlapOf, subtract } from '@/shared/attendance/spans';
 import { codesOf } from '@/shared/collections';
@@ -94,14 +94,9 @@ export class UnpaidTally {
 
 /** Shares what was really withheld among the kinds, where that is not their worth at the daily rate. */
 export function scaledTo(withheld: Centavos, times: UnpaidTime[]): UnpaidTime[] {
-  let worthLeft = totalOf(times);
-  let withheldLeft = Math.max(0, withheld);
-  return times.map((time) => {
-    const amount = worthLeft ? Exact.of(withheldLeft, worthLeft).times(time.amount).round() : 0;
-    worthLeft -= time.amount;
-    withheldLeft -= amount;
-    return { ...time, amount };
-  });
+  const worths = times.map(({ amount }) => amount);
+  const amounts = totalOf(times) ? byLargestRemainder(Math.max(0, withheld), worths) : worths;
+  return times.map((time, index) => ({ ...time, amount: amounts[index]! }));
 }
 
 /** One entry for each kind, though wages turned into a salary within the period. */

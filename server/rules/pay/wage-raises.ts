@@ -6,7 +6,7 @@ import { minimumWageAt, minimumWageIn, type WageArea } from '@/server/rules/stat
 import type { Law } from '@/shared/api/law';
 import { isAnnounced, type WageRaise } from '@/shared/api/wage-raises';
 import { ALL_TIME, type CalendarDate, inForceOn, laterOf } from '@/shared/calendar';
-import type { PayItem } from './items/given';
+import { type PayItem, turningDatesOfItem } from './items/given';
 import { usualWageDay, type WageFacts, wageStatusOn } from './minimum-wage';
 import { daysPerYearOn, eightHourRateOf, leastRateEarning } from './rates';
 import type { Rate } from './types';
@@ -14,24 +14,27 @@ import type { Rate } from './types';
 type Earner = WageFacts & Pick<ScheduleFacts, 'schedules'> & { employment: Employment };
 
 /** The days of an employment on which a rate can come to be under the minimum, oldest first. */
-function turningDatesOf({ employment, rates, schedules }: Earner, law: Law) {
+function turningDatesOf({ employment, rates, schedules, payItems }: Earner, law: Law) {
   const shiftTerms = schedules.flatMap(({ shift }) => shift.terms);
   const changes = [...rates, ...employment.terms, ...schedules, ...shiftTerms, ...law.minimumWages];
-  const dates = new Set(changes.map(({ from }) => laterOf(from, employment.hiredOn)));
+  const starts = [...changes.map(({ from }) => from), ...(payItems?.held ?? []).flatMap(turningDatesOfItem)];
+  const dates = new Set(starts.map((date) => laterOf(date, employment.hiredOn)));
   return [...dates].filter((date) => date <= (employment.separatedOn ?? date)).sort();
 }
 
 /** Undefined too where the office's tier is not known, or a later order has since taken that day's place. */
 function raiseOn(date: CalendarDate, earner: Earner, law: Law, today: CalendarDate) {
   const day = usualWageDay(earner.schedules, date);
-  const { minimum, region, eightHourRate } = wageStatusOn(earner, day, law);
-  if (!minimum || !region || eightHourRate >= minimum.daily || minimum.lowestDaily < minimum.daily) return undefined;
+  const { minimum, region, eightHourRate, cola } = wageStatusOn(earner, day, law);
+  if (!minimum || !region || eightHourRate + cola >= minimum.daily || minimum.lowestDaily < minimum.daily)
+    return undefined;
   if (minimum.from > date || minimum.from < minimumWageIn(law, region, today).from) return undefined;
 
   const { terms } = earner.employment;
   const { kind, amount: before } = inForceOn(earner.rates, date)!;
   const daysPerYear = daysPerYearOn(terms, date, day.restDaysPerWeek);
-  const rate: Rate = { from: date, kind, amount: leastRateEarning(minimum.daily, kind, daysPerYear, day.usualMinutes) };
+  const amount = leastRateEarning(minimum.daily - cola, kind, daysPerYear, day.usualMinutes);
+  const rate: Rate = { from: date, kind, amount };
   const roundedAbove = eightHourRateOf(rate, daysPerYear, day.usualMinutes) > minimum.daily;
   const needsExemption = roundedAbove && termOn(terms, 'minimumWage', date) !== 'taxed';
   return { ...rate, before, needsExemption, minimum: minimum.daily, source: minimum.source };

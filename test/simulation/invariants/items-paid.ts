@@ -23,14 +23,18 @@ function dueOf({ record: { person }, days: shown }, isLeast) {
     if (date > end || !workday || (closed && !isLeast)) return false;
     return leave && !leave.type.paid ? true : leave?.days !== 1 && !shown.get(date).regularMin;
   }
-  // A rehire within a month may get its amount again, if the first employment's was paid before anyone knew.
-  const months = [
-    ...groupBy(dates, (date) => monthOf(date) + (isLeast ? '' : employmentOn(person, date).hiredOn)).values(),
-  ].filter((days) => wholeMonth(monthOf(days[0])).end <= end || (!isLeast && employmentOn(person, days[0]).lastDay));
+  // A final pay can't know of an absence after a rehire.
+  function isAttended(month) {
+    const employments = [...groupBy(month, (date) => employmentOn(person, date).hiredOn).values()];
+    return (isLeast ? [month] : employments).some((days) => !days.some(isAbsence));
+  }
+  const months = [...groupBy(dates, monthOf).values()].filter(
+    (days) => wholeMonth(monthOf(days[0])).end <= end || (!isLeast && employmentOn(person, days[0]).lastDay),
+  );
 
   return new Map<{ name: string }, number>([
     [rice, rice.amount * months.length],
-    [attendance, attendance.amount * months.filter((days) => !days.some(isAbsence)).length],
+    [attendance, attendance.amount * months.filter(isAttended).length],
     [
       meal,
       meal.amount *

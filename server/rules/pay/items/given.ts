@@ -30,6 +30,11 @@ export interface Person {
   terms: TermEntry[];
 }
 
+export interface PersonsItems {
+  person: Person;
+  held: HeldItem[];
+}
+
 /** The dated term that each of an audience's lists is compared with. */
 export const TERM_OF_LIST = {
   payGroupIds: 'payGroupId',
@@ -77,12 +82,18 @@ export interface GivenDays extends DateRange {
 
 const dayAfter = (date: CalendarDate | null) => (date ? [addDays(date, 1)] : []);
 
+/** The days on which an item starts, stops or changes for a person who stays where they are. */
+export const turningDatesOfItem = ({ startDate, terms, ownAmounts }: Omit<HeldItem, 'entries'>) => [
+  startDate,
+  ...terms.flatMap(({ endDate }) => dayAfter(endDate)),
+  ...[...terms, ...ownAmounts].map(({ from }) => from),
+];
+
 /** The days of a range on which a person gets an item, in any of their employments. */
 export function daysGiven(item: Omit<HeldItem, 'entries'>, person: Person, range: DateRange): GivenDays[] {
   const changes = [
-    item.startDate,
-    ...item.terms.flatMap(({ endDate }) => dayAfter(endDate)),
-    ...[...item.terms, ...item.ownAmounts, ...person.terms].map(({ from }) => from),
+    ...turningDatesOfItem(item),
+    ...person.terms.map(({ from }) => from),
     ...person.employments.flatMap(({ hiredOn, separatedOn }) => [hiredOn, ...dayAfter(separatedOn)]),
   ].filter((date) => date > range.start && date <= range.end);
   const starts = [range.start, ...new Set(changes.sort())];

@@ -1,6 +1,7 @@
 import { isNonWorking } from '@/server/rules/attendance/plan';
 import { straightMinutesOf } from '@/server/rules/attendance/shift-owed';
 import type { AttendanceDay } from '@/server/rules/attendance/types';
+import { termOn } from '@/server/rules/employee-terms';
 import { isEmployedIn } from '@/server/rules/employment';
 import { Exact } from '@/server/rules/exact';
 import { regularHolidaysPaidOn } from '@/server/rules/pay/holiday-pay';
@@ -59,7 +60,7 @@ const wasWorked = (day: AttendanceDay) => day.record.regularMin > 0 && straightM
 interface Window extends DateRange {
   /** Those of its days whose attendance is known. */
   days: AttendanceDay[];
-  /** In all of the person's employments, so that a transfer doesn't pay a whole amount twice. */
+  /** With those of the person's other employments, so that a transfer doesn't pay a whole amount twice. */
   daysGiven: number;
 }
 
@@ -136,14 +137,13 @@ function proRata(given: GivenDays, window: Window, span: TimeSpan): Portion {
 
 /** The portions of `paid`, which is all or part of a window, on the bases that `isOfWindow` picks. */
 function portionsIn(
-  item: HeldItem,
+  given: GivenDays[],
   facts: TimePayFacts,
   { dates, paid }: Record<'dates' | 'paid', DateRange>,
   isOfWindow: (terms: PayItemTerms) => boolean,
 ): Portion[] {
   const { span, employment } = facts;
-  const { person, days } = facts.payItems!;
-  const given = daysGiven(item, person, dates);
+  const { days } = facts.payItems!;
   const own = given.filter(({ hiredOn }) => hiredOn === employment.hiredOn);
   const due = clippedTo(own, paid).filter(({ terms }) => isOfWindow(terms));
   if (!due.length) return [];
@@ -164,6 +164,36 @@ export function monthsClosedBy(span: DateRange, separatedOn: CalendarDate | null
   return [...new Set([monthOf(span.start), monthOf(span.end)])]
     .map(wholeMonth)
     .filter(({ start, end }) => start <= (separatedOn ?? start) && isWithin(earlierOf(end, separatedOn ?? end), span));
+}
+
+const isMonthly = (terms: PayItemTerms) => terms.basis === 'month_end';
+
+/** A final pay gives the whole month's amount, so the days after a rehire or transfer add only what they are worth above it. */
+function lessFinalPay(portions: Portion[], earlier: GivenDays[], daysInAll: number): Portion[] {
+  const paidWholly = earlier.filter(({ terms }) => isMonthly(terms) && !terms.prorated);
+  if (!paidWholly.length) return portions;
+  const inFinalPay = Exact.of(
+    sumOf(paidWholly, (days) => days.amount * lengthOf(days)),
+    sumOf(earlier, lengthOf),
+  );
+  return portions.flatMap((portion): Portion[] => {
+    if (portion.terms.prorated || !portion.units.length) return [portion];
+    const settled = { ...portion, price: inFinalPay.over(daysInAll).atMost(portion.price).times(-1) };
+    return [portion, { ...settled, steps: [['settled_in_final_pay', -worthOf(settled).round()]] }];
+  });
+}
+
+function monthEndPortions(item: HeldItem, facts: TimePayFacts, month: DateRange): Portion[] {
+  const { hiredOn } = facts.employment;
+  const { person } = facts.payItems!;
+  const owedFrom = earlierOf(facts.payItems!.owedFrom, facts.span.start);
+  // Days that were paid before Tapat have no punches, and are no absence.
+  const dates = { ...month, start: hiredOn < owedFrom ? laterOf(month.start, owedFrom) : month.start };
+  const given = daysGiven(item, person, dates);
+  const earlier = given.filter((days) => days.hiredOn < hiredOn && termOn(person.terms, 'payGroupId', days.end));
+  // A later employment is left out, since a final pay is often posted before anyone knows of it.
+  const soFar = [...earlier, ...given.filter((days) => days.hiredOn === hiredOn)];
+  return lessFinalPay(portionsIn(soFar, facts, { dates, paid: dates }, isMonthly), earlier, sumOf(soFar, lengthOf));
 }
 
 function enteredPortions(item: HeldItem, { span, employment }: TimePayFacts): Portion[] {
@@ -187,16 +217,10 @@ export function portionsOf(item: HeldItem, facts: TimePayFacts): Portion[] {
   const { basis } = item.terms[0]!;
   if (isEntered(basis)) return basis === 'piece' ? [] : enteredPortions(item, facts);
 
-  const isMonthly = (terms: PayItemTerms) => terms.basis === 'month_end';
-  const portions = portionsIn(item, facts, { dates: span.period, paid: span }, (terms) => !isMonthly(terms));
-  if (!item.terms.some(isMonthly)) return portions;
-  const owedFrom = earlierOf(facts.payItems!.owedFrom, span.start);
+  const given = daysGiven(item, facts.payItems!.person, span.period);
+  const months = item.terms.some(isMonthly) ? monthsClosedBy(span, employment.separatedOn) : [];
   return [
-    ...portions,
-    ...monthsClosedBy(span, employment.separatedOn).flatMap(({ start, end }) => {
-      // Days that were paid before Tapat have no punches, and are no absence.
-      const dates = { start: employment.hiredOn < owedFrom ? laterOf(start, owedFrom) : start, end };
-      return portionsIn(item, facts, { dates, paid: dates }, isMonthly);
-    }),
+    ...portionsIn(given, facts, { dates: span.period, paid: span }, (terms) => !isMonthly(terms)),
+    ...months.flatMap((month) => monthEndPortions(item, facts, month)),
   ];
 }

@@ -4,9 +4,18 @@ import { insertAll } from '@/server/db/bulk';
 import type { Db } from '@/server/db/connection';
 import { employeeName, employeeRates, employees } from '@/server/db/schema/employees';
 import { isActiveOn } from '@/server/db/schema/employments';
+import { aboutAll, lockChosenPeople } from '@/server/features/employees/chosen-people';
+import { employeesMatching } from '@/server/features/employees/filters';
+import { loadHistories } from '@/server/features/employees/history';
+import { noteNewEntries } from '@/server/features/employees/note-entries';
+import { reviseEmployees } from '@/server/features/employees/revise';
+import { loadWageFacts } from '@/server/features/employees/wage-facts';
+import { writeTerms } from '@/server/features/employees/write-terms';
 import { loadLaw } from '@/server/features/law/tables';
-import { handle } from '@/server/http/handler';
+import { loadCatalogue, loadHeldItems } from '@/server/features/pay-catalogue/held-items';
+import { type Feature, handle } from '@/server/http/handler';
 import { employmentOn } from '@/server/rules/employment';
+import { isWageOrderCola } from '@/server/rules/pay/items/regular-allowances';
 import { leastRateEarning } from '@/server/rules/pay/rates';
 import { raisesToMinimum } from '@/server/rules/pay/wage-raises';
 import { writeAuditEntries } from '@/server/services/audit';
@@ -22,13 +31,6 @@ import { wageRaiseApi } from '@/shared/api/wage-raises';
 import type { ChosenPeople } from '@/shared/api/workforce';
 import type { CalendarDate } from '@/shared/calendar';
 import { batchesOf, codesOf, groupBy, idsOf } from '@/shared/collections';
-import { aboutAll, lockChosenPeople } from './chosen-people';
-import { employeesMatching } from './filters';
-import { loadHistories } from './history';
-import { noteNewEntries } from './note-entries';
-import { reviseEmployees } from './revise';
-import { loadWageFacts } from './wage-facts';
-import { writeTerms } from './write-terms';
 
 const PEOPLE_PER_READ = 500;
 const MOST_DAYS_PER_YEAR = 396;
@@ -59,6 +61,7 @@ async function loadUnderMinimum(context: Context, filters: Omit<ChosenPeople, 'c
   const { db } = context;
   const date = today(context);
   const law = await loadLaw(db);
+  const colas = (await loadCatalogue(db)).filter(({ terms }) => terms.some(isWageOrderCola));
   const candidates = await db
     .select({ id: employees.id, name: employeeName })
     .from(employees)
@@ -68,11 +71,17 @@ async function loadUnderMinimum(context: Context, filters: Omit<ChosenPeople, 'c
     .orderBy(employees.lastName, employees.firstName, employees.id);
   const people = [];
   for (const batch of batchesOf(candidates, PEOPLE_PER_READ)) {
-    const [factsOf, historyOf] = await Promise.all([loadWageFacts(db, idsOf(batch)), loadHistories(db, idsOf(batch))]);
+    const ids = idsOf(batch);
+    const [factsOf, historyOf, heldBy] = await Promise.all([
+      loadWageFacts(db, ids),
+      loadHistories(db, ids),
+      loadHeldItems(db, colas, ids),
+    ]);
     const checked = await mapInTurns(batch, (person) => {
       const { employments, terms } = historyOf(person.id);
       const employment = { ...employmentOn(employments, date), terms };
-      return { ...person, raises: raisesToMinimum({ ...factsOf(person.id), employment }, law, date) };
+      const payItems = { person: { id: person.id, employments, terms }, held: heldBy(person.id) };
+      return { ...person, raises: raisesToMinimum({ ...factsOf(person.id), employment, payItems }, law, date) };
     });
     people.push(...checked.filter(({ raises }) => raises.length));
   }
@@ -134,4 +143,4 @@ const giveHandler = handle(wageRaiseApi.give, async (context) => {
   return { done: people.length, undoId };
 });
 
-export const wageRaiseHandlers = [listHandler, giveHandler];
+export const wageRaises: Feature = { handlers: [listHandler, giveHandler] };
