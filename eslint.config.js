@@ -50,6 +50,7 @@ const FEATURES = [
   'sss-benefits',
   'service-charges',
   'payroll',
+  'schedule-requests',
   'terminals',
   'imports',
   'undo',

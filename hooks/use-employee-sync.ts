@@ -12,6 +12,7 @@ import { scheduleReminders } from '@/lib/punch/reminders';
 import { sendWaitingPunches } from '@/lib/punch/send';
 import { showMessage } from '@/lib/push/channel';
 import { refreshAll } from '@/lib/query-client';
+import { useScheduleSync } from './use-my-schedule';
 import { useIsEmployed } from './use-person';
 import { useKnownTimeClock } from './use-time-clock';
 
@@ -28,6 +29,7 @@ export function useEmployeeSync() {
   const hasUnsentLanguage = useLanguageChoice(({ isUnsent }) => isUnsent);
   const [backFromAlarmSetting, setBackFromAlarmSetting] = useState(false);
 
+  useScheduleSync(employed);
   useEffect(() => (token ? atEveryChance(sendWaitingPunches, RESEND_MS) : forgetLastSeen()), [token]);
 
   useEffect(() => {

@@ -1,5 +1,6 @@
 import { syncKiosk } from './kiosk/outbox';
 import { lastSeenBy } from './last-seen';
+import { syncSchedule } from './my-schedule';
 import { employeeSession } from './owner';
 import { queuedBy } from './punch/outbox';
 import { scheduleReminders } from './punch/reminders';
@@ -22,4 +23,5 @@ export async function syncInBackground() {
   await scheduleReminders(seen && withQueued(seen, queuedBy(session)));
   for (const message of await collectMessages()) await showMessage(message);
   await scheduleReminders(withQueued(await syncTimeClock(session), queuedBy(session)));
+  await syncSchedule(session);
 }

@@ -119,6 +119,20 @@ const MESSAGES = {
     actorName: string,
     remark: string | null,
   ) => requestNews(event, request, actorName, remark),
+  team_overtime_filed: (count: number, queue: RequestQueue, filerName: string) =>
+    requestsWaiting(count, queue, `${filerName} filed overtime for their team.`),
+  swap_asked: (request: QuotedRequest, employeeName: string) => ({
+    title: `${employeeName} asks to swap shifts with you`,
+    body: `The swap is for ${describeWhen(request)}. Open it to agree or decline.`,
+  }),
+  swap_accepted: (request: QuotedRequest, colleagueName: string) => ({
+    title: `${colleagueName} agreed to your swap`,
+    body: `The swap is for ${describeWhen(request)}. Your schedule stays the same until it is approved.`,
+  }),
+  swap_declined: (request: QuotedRequest, colleagueName: string) => ({
+    title: `${colleagueName} declined your swap`,
+    body: `The swap was for ${describeWhen(request)}. Your schedule stays the same.`,
+  }),
   cash_to_release: (request: QuotedRequest, employeeName: string) => ({
     title: `${REQUEST_TYPES[request.type]} approved for ${employeeName}`,
     body: 'Release it under Cash requests in the admin area.',

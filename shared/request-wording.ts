@@ -1,4 +1,4 @@
-import { HALVES, type RequestRow } from './api/requests';
+import { HALVES, isScheduleRequest, type RequestRow } from './api/requests';
 import { addDays, type CalendarDate, rangeHolding } from './calendar';
 import { type ClockTime, minutesBetween } from './company-time';
 import { countOf, formatClock, formatDay, formatMinutes, formatRange } from './format';
@@ -55,11 +55,11 @@ export function describeWhen(claim: Claim) {
   return [dates, describeTimes(claim)].filter(Boolean).join(' · ');
 }
 
-/** `2 h 30 min` or `1.5 days`. A missed punch has no length. */
+/** `2 h 30 min` or `1.5 days`. A missed punch and a change of schedule have no length. */
 function describeLength(claim: Claim & Partial<Pick<RequestRow, 'leave'>>): string | undefined {
   const { type, timeFrom, timeTo, leave } = claim;
   if (leave) return countOf(leave.days, 'day');
-  if (type === 'missed_punch') return undefined;
+  if (type === 'missed_punch' || isScheduleRequest({ type })) return undefined;
   const each = timeFrom && timeTo ? formatMinutes(minutesBetween(timeFrom, timeTo)) : 'Whole shift';
   return onlyDateOf(claim) ? each : `${each} each day`;
 }
@@ -67,6 +67,9 @@ function describeLength(claim: Claim & Partial<Pick<RequestRow, 'leave'>>): stri
 /** How much is asked for, in pesos or in time. */
 export const describeSize = (request: RequestRow) =>
   request.cash ? formatPeso(request.cash.amount) : describeLength(request);
+
+export const describeSwap = ({ employeeName, colleagueName }: RequestRow) =>
+  colleagueName && `${employeeName} with ${colleagueName}`;
 
 export const NEEDS_SECOND_PERSON =
   'You approved Tier 1, so Tier 2 needs someone else. Reassign it, or leave it to another administrator.';

@@ -20,6 +20,7 @@ import { payslipScreens } from './payslips/screens';
 import { punchScreens } from './punch/screens';
 import { RequestsScreen } from './requests/requests';
 import { requestScreens } from './requests/screens';
+import { scheduleScreens } from './schedule/screens';
 import { Header } from './shell/header';
 import { openSubject } from './shell/open-subject';
 import { Reworded } from './shell/reworded';
@@ -71,7 +72,7 @@ export const stack = createNativeStackNavigator({
   groups: {
     Employed: {
       if: useIsEmployed,
-      screens: { ...homeScreens, ...punchScreens, ...timeScreens, ...requestScreens, ...moreScreens },
+      screens: { ...homeScreens, ...punchScreens, ...timeScreens, ...scheduleScreens, ...requestScreens, ...moreScreens },
     },
   },
 });

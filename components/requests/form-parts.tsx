@@ -1,13 +1,15 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import type { Path } from 'react-hook-form';
 import { Field } from '@/components/form/field';
 import { FormScreen } from '@/components/form/form-screen';
 import { CheckField } from '@/components/form/picked-fields';
+import { Button } from '@/components/ui/button';
 import { Chips } from '@/components/ui/chips';
 import type { ApiForm } from '@/hooks/use-api-form';
 import { useRequestTypes } from '@/hooks/use-request-types';
 import { showDone } from '@/lib/notices';
-import type { RequestRow, RequestType } from '@/shared/api/requests';
+import { isScheduleRequest, type RequestRow, type RequestType } from '@/shared/api/requests';
 import type { Begun } from './form-values';
 import { holderOf, REQUEST_TILES } from './look';
 
@@ -20,8 +22,9 @@ export interface FilingProps<Type extends RequestType> {
   onOtherFamily: (begun: Begun) => void;
 }
 
-export function showFiled({ waiting: [holder] }: RequestRow) {
-  showDone(holder ? `Sent to ${holderOf(holder)}` : 'Filed and approved');
+export function showFiled({ waiting: [holder], colleagueName }: RequestRow) {
+  const recipient = holder ? holderOf(holder) : colleagueName;
+  showDone(recipient ? `Sent to ${recipient}` : 'Filed and approved');
 }
 
 interface ScreenProps<Values extends Begun> extends Pick<FilingProps<RequestType>, 'forOthers' | 'onOtherFamily'> {
@@ -38,7 +41,10 @@ export function FilingScreen<Values extends Begun>({
   onOtherFamily,
   children,
 }: ScreenProps<Values>) {
-  const { options } = useRequestTypes();
+  const { navigate } = useNavigation();
+  const offered = useRequestTypes().options;
+  // A change of schedule starts from its day.
+  const options = offered.filter(({ value }) => !isScheduleRequest({ type: value }));
   function choose(chosen: RequestType, onChange: (type: RequestType) => void) {
     const { type, employeeId, reason } = form.getValues();
     if (chosen === type) return;
@@ -64,6 +70,9 @@ export function FilingScreen<Values extends Begun>({
           />
         )}
       </Field>
+      {!forOthers && offered.length > options.length && (
+        <Button kind="quiet" size="small" icon="swap-horizontal" label="Change or swap a shift" onPress={() => navigate('MySchedule')} />
+      )}
       {children}
     </FormScreen>
   );

@@ -1,5 +1,5 @@
 import type { cashRequestApi } from '@/shared/api/cash-requests';
-import { DAY_OFFSETS, REQUEST_TYPES, type requestApi, type RequestType } from '@/shared/api/requests';
+import { CASH_REQUEST_TYPES, DAY_OFFSETS, type requestApi, type RequestType, TIME_REQUEST_TYPES } from '@/shared/api/requests';
 import { calendarDate, clockTime, id, oneOf, queryNumber } from '@/shared/contract/fields';
 import type { Sent } from '@/shared/contract/route';
 
@@ -26,7 +26,7 @@ const dayOffset = queryNumber(DAY_OFFSETS.least, DAY_OFFSETS.most);
 /** An address can hold anything, so what is not valid is left out. */
 export const readPrefill = (prefill: RequestPrefill) => ({
   employeeId: id.safeParse(prefill.employeeId).data,
-  type: oneOf(REQUEST_TYPES).safeParse(prefill.type).data ?? 'ot',
+  type: oneOf({ ...TIME_REQUEST_TYPES, ...CASH_REQUEST_TYPES }).safeParse(prefill.type).data ?? 'ot',
   dateFrom: calendarDate.safeParse(prefill.dateFrom).data,
   timeFrom: clockTime.safeParse(prefill.timeFrom).data ?? null,
   timeTo: clockTime.safeParse(prefill.timeTo).data ?? null,

@@ -17,11 +17,15 @@ export const REQUEST_TILES: Record<RequestType, { icon: IconName; color: TileCol
   missed_punch: { icon: 'finger-print', color: 'rose' },
   cash_advance: { icon: 'cash', color: 'gold' },
   reimbursement: { icon: 'receipt', color: 'green' },
+  shift_change: { icon: 'time', color: 'blue' },
+  rest_day_change: { icon: 'bed', color: 'rose' },
+  shift_swap: { icon: 'swap-horizontal', color: 'gold' },
 };
 
 const TONES: Record<RequestStatus, Tone> = {
   pending_t1: 'warning',
   pending_t2: 'warning',
+  pending_colleague: 'warning',
   approved: 'good',
   rejected: 'danger',
   cancelled: 'neutral',

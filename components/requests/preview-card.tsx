@@ -14,12 +14,13 @@ import { formatPeso } from '@/shared/money';
 import { DayChanges } from './day-changes';
 import type { RequestValues } from './form-values';
 
-function PayChange({ pay }: { pay: number }) {
+/** With `asScheduled`, the days to come were counted as worked. */
+export function PayChange({ pay, asScheduled }: { pay: number; asScheduled?: boolean }) {
   return (
     <Banner
       tone={pay > 0 ? 'good' : 'warning'}
       title={pay > 0 ? `Adds ${formatPeso(pay)} to your pay` : `Takes ${formatPeso(-pay)} off your pay`}
-      message="Before tax and contributions, on your punches so far. Only you see this."
+      message={asScheduled ? 'This is before tax and contributions, if you work as scheduled. Only you see this.' : 'Before tax and contributions, on your punches so far. Only you see this.'}
     />
   );
 }

@@ -13,12 +13,13 @@ import { Evidence } from './evidence';
 import { StatusPill, titleOf } from './look';
 import { Timeline } from './timeline';
 
-function Particulars({ request }: { request: RequestDetail }) {
+function Particulars({ request, children }: { request: RequestDetail; children: ReactNode }) {
   const size = describeSize(request);
   return (
     <>
       <Card title={describeDates(request)} subtitle={describeTimes(request)} action={<StatusPill {...request} />}>
         <Fact label="Employee" value={request.employeeName} />
+        {request.colleagueName && <Fact label="Colleague" value={request.colleagueName} />}
         {request.dates && request.dates.length > 2 && (
           <Fact label="Days" value={request.dates.map((date) => formatDay(date)).join(' · ')} />
         )}
@@ -27,6 +28,7 @@ function Particulars({ request }: { request: RequestDetail }) {
           <Text color="muted">Reason</Text>
           <Text>{request.reason}</Text>
         </Stack>
+        {children}
         <Evidence request={request} />
       </Card>
       {request.attachmentUrl && (
@@ -50,11 +52,13 @@ interface Props {
   query: Readable<RequestDetail>;
   /** What the reader can do with the request. */
   buttons: ReactNode;
+  /** What only this reader is told of it. */
+  forReader?: ReactNode;
   children: ReactNode;
 }
 
 /** The screen of one request, for its owner, its approvers and HR. */
-export function RequestView({ query, buttons, children }: Props) {
+export function RequestView({ query, buttons, forReader, children }: Props) {
   return (
     <Screen
       back
@@ -68,7 +72,7 @@ export function RequestView({ query, buttons, children }: Props) {
         )
       }
     >
-      <QueryView query={query}>{(request) => <Particulars request={request} />}</QueryView>
+      <QueryView query={query}>{(request) => <Particulars request={request}>{forReader}</Particulars>}</QueryView>
       {children}
     </Screen>
   );

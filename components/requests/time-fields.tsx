@@ -11,7 +11,7 @@ import { formatDay } from '@/shared/format';
 import type { RequestValues } from './form-values';
 import { DateRangeFields } from './leave-fields';
 
-const NIGHT_SHIFT_HINT = 'For a night shift, the date on which it starts.';
+export const NIGHT_SHIFT_HINT = 'For a night shift, the date on which it starts.';
 const TIMES = {
   ot: { from: 'From', to: 'Until', note: 'Overtime is paid for the approved time that is worked.' },
   ob: {

@@ -25,11 +25,14 @@ const EVENTS: Record<RequestDetail['events'][number]['kind'], Pick<Step, 'icon' 
   reassigned: { verb: 'Reassigned', icon: 'swap-horizontal', color: 'violet' },
   released: { verb: 'Released', icon: 'cash', color: 'green' },
   recalled: { verb: 'Release taken back', icon: 'arrow-undo', color: 'gold' },
+  accepted: { verb: 'Agreed to', icon: 'thumbs-up', color: 'green' },
+  declined: { verb: 'Declined', icon: 'thumbs-down', color: 'rose' },
 };
 
 /** What has happened to a request, and who is still to decide it. */
-export function Timeline({ request: { events, waiting } }: { request: RequestDetail }) {
+export function Timeline({ request: { events, waiting, status, colleagueName } }: { request: RequestDetail }) {
   const { border } = useColors();
+  const awaitedAnswer: Step = { icon: 'time', color: 'gold', tier: null, title: `Waiting for ${colleagueName} to agree` };
   const steps = [
     ...events.map(({ kind, tier, actorName, onBehalfOfName, assigneeName, remark, at }): Step => ({
       ...EVENTS[kind],
@@ -38,6 +41,7 @@ export function Timeline({ request: { events, waiting } }: { request: RequestDet
       title: `${EVENTS[kind].verb}${assigneeName ? ` to ${assigneeName}` : ''} by ${actorName}${onBehalfOfName ? `, in place of ${onBehalfOfName}` : ''}`,
       when: formatInstant(at),
     })),
+    ...(status === 'pending_colleague' ? [awaitedAnswer] : []),
     ...waiting.map((each, position): Step => ({
       tier: each.tier,
       ...(position

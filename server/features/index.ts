@@ -29,6 +29,7 @@ import { punchesFeature } from './punches';
 import { remoteWork } from './remote-work';
 import { reports } from './reports';
 import { requestsFeature } from './requests';
+import { scheduleRequests } from './schedule-requests';
 import { schedules } from './schedules';
 import { terminalsFeature } from './terminals';
 import { timeRecords } from './time-records';
@@ -67,6 +68,7 @@ export const features: Feature[] = [
   remoteWork,
   reports,
   requestsFeature,
+  scheduleRequests,
   schedules,
   serviceChargesFeature,
   terminalsFeature,

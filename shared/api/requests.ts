@@ -16,12 +16,13 @@ import {
   withId,
 } from '@/shared/contract/fields';
 import { asSeen, listQuery, pageOf, version } from '@/shared/contract/records';
-import { nothing, route } from '@/shared/contract/route';
+import { nothing, type Received, route } from '@/shared/contract/route';
 import { translatable } from '@/shared/translate';
 import { leaveCredits } from './leave';
 import { mediaUrl } from './media';
 import { PUNCH_TYPES } from './punches';
 import { HALVES, REQUEST_STATUSES, REQUEST_TYPES, TIME_REQUEST_TYPES } from './request-kinds';
+import { dutyChange, restWarning } from './roster-board';
 import { timeRecord } from './time-records';
 
 export * from './request-kinds';
@@ -138,6 +139,10 @@ const cash = z.object({
   claimedBefore: oneOf(EARLIER_CLAIMS).nullable(),
 });
 
+/** The days that a request changes on the roster: the requester's, and then in a swap the colleague's. */
+export const requestedChanges = z.array(z.object({ employeeId: id, employeeName: z.string(), days: z.array(dutyChange) }));
+export type RequestedChanges = z.output<typeof requestedChanges>;
+
 const request = filed.extend({
   id,
   type: oneOf(REQUEST_TYPES),
@@ -169,6 +174,10 @@ const request = filed.extend({
   leave: z.object({ name: z.string(), days: z.number() }).nullable(),
   /** For a cash advance or a reimbursement. */
   cash: cash.nullable(),
+  /** For a change of shift, a change of rest day or a swap. */
+  schedule: requestedChanges.nullable(),
+  /** The other person in a swap. */
+  colleagueName: z.string().nullable(),
   filedAt: instant,
   updatedAt: instant,
 });
@@ -186,6 +195,15 @@ export const requestEffect = z.object({
 });
 export type RequestEffect = z.input<typeof requestEffect>;
 
+/** How a change of schedule stands against today's records. */
+export const scheduleReview = z.object({
+  /** Why it can't be approved. */
+  obstacle: z.string().nullable(),
+  /** `warnings` are those that it would bring, and `worked` its days that have begun. */
+  people: z.array(z.object({ employeeId: id, warnings: z.array(restWarning), worked: requestEffect.shape.days })),
+});
+export type ScheduleReview = z.output<typeof scheduleReview>;
+
 /** A request with what an approver needs to judge it, and nothing about pay. */
 export const requestInContext = request.extend({
   /** Its first day, once that has begun. */
@@ -194,8 +212,16 @@ export const requestInContext = request.extend({
   effect: requestEffect.nullable(),
   /** For a pending leave of a type with credits. */
   credits: leaveCredits.nullable(),
+  /** For whoever decides a pending leave: the requester's workmates who are away on some of its days. */
+  alsoAway: z
+    .object({
+      named: z.array(z.object({ name: z.string(), start: calendarDate, end: calendarDate, pending: z.boolean() })),
+      more: z.number(),
+    })
+    .nullable(),
+  /** For an undecided change of schedule. */
+  review: scheduleReview.nullable(),
 });
-export type RequestInContext = z.input<typeof requestInContext>;
 
 export const REQUEST_EVENTS = [
   'filed',
@@ -205,6 +231,8 @@ export const REQUEST_EVENTS = [
   'reassigned',
   'released',
   'recalled',
+  'accepted',
+  'declined',
 ] as const;
 
 export const requestDetail = requestInContext.extend({
@@ -221,9 +249,10 @@ export const requestDetail = requestInContext.extend({
     }),
   ),
   /** What the reader may do with it now. */
-  can: z.object({ decide: z.boolean(), cancel: z.boolean() }),
+  can: z.object({ decide: z.boolean(), cancel: z.boolean(), agree: z.boolean(), decline: z.boolean() }),
 });
-export type RequestDetail = z.input<typeof requestDetail>;
+export type RequestDetail = Received<typeof requestApi.get>;
+export type RequestInContext = Omit<RequestDetail, 'events' | 'can'>;
 
 export const verdict = z
   .object({ action: z.enum(['cancel', 'approve', 'reject']), remark: optional(reason) })
@@ -260,7 +289,7 @@ export const requestApi = {
     method: 'GET',
     path: '/requests',
     scope: 'mobile',
-    summary: 'List own requests',
+    summary: 'List own requests, and the swaps that colleagues have asked for',
     input: filters,
     output: pageOf(request),
   }),

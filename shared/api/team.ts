@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { id, instant, oneOf } from '@/shared/contract/fields';
+import { across, calendarDate, clockTime, id, instant, oneOf, reason } from '@/shared/contract/fields';
 import { listQuery, pageOf } from '@/shared/contract/records';
 import { route } from '@/shared/contract/route';
 import { PRESENCES } from './attendance';
@@ -21,6 +21,23 @@ const member = z.object({
     .nullable(),
 });
 
+export const MOST_FILED_AT_ONCE = 100;
+
+const teamOvertime = z
+  .object({
+    employeeIds: z.array(id).min(1, 'Choose at least one person.').max(MOST_FILED_AT_ONCE),
+    /** The shift day. The times fall on the date that fits each person's shift. */
+    dateFrom: calendarDate,
+    timeFrom: clockTime,
+    timeTo: clockTime,
+    reason,
+  })
+  .check(
+    across(['timeFrom', 'timeTo'], ({ timeFrom, timeTo }, refuse) => {
+      if (timeFrom === timeTo) refuse('timeTo', 'The two times must differ.');
+    }),
+  );
+
 export const teamApi = {
   today: route({
     method: 'GET',
@@ -30,5 +47,15 @@ export const teamApi = {
     summary: 'List who is in, late or away among your reports and those whose requests come to you',
     input: listQuery,
     output: pageOf(member),
+  }),
+  fileOvertime: route({
+    method: 'POST',
+    path: '/team/overtime',
+    scope: 'mobile',
+    confirmedOnly: true,
+    summary: 'File overtime for several of your team, with your own tier given',
+    input: teamOvertime,
+    /** How many are approved by that, and how many wait for another approver. */
+    output: z.object({ approved: z.number(), waiting: z.number() }),
   }),
 };

@@ -10,13 +10,17 @@ import { Fact } from '@/components/ui/rows';
 import { useAccess } from '@/hooks/use-access';
 import { useRequestTypes } from '@/hooks/use-request-types';
 import { approvalChainApi, chainSetApi } from '@/shared/api/approval-chains';
-import { requestApi, type RequestType } from '@/shared/api/requests';
+import { isScheduleRequest, requestApi, type RequestType } from '@/shared/api/requests';
 import { AudienceFields, type ChainFormProps, TiersCard } from './chain-fields';
 import { ChainPreview } from './chain-preview';
 
 const NEW_CHAIN = { eyebrow: 'Add', title: 'New approval chain' };
 
-function NewChains({ requestTypes }: { requestTypes: RequestType[] }) {
+const REPLACES = 'A type that already has a chain gets these approvers instead.';
+const FOLLOWS_OVERTIME = 'Changes of shift or rest day, and swaps, follow the overtime chain unless they have their own.';
+
+function NewChains({ offered }: { offered: RequestType[] }) {
+  const requestTypes = offered.filter((type) => !isScheduleRequest({ type }));
   const { options } = useRequestTypes();
   const { goBack } = useNavigation();
   const scope = useAccess().holdsForEveryone('leave') ? 'company' : 'employee';
@@ -31,7 +35,7 @@ function NewChains({ requestTypes }: { requestTypes: RequestType[] }) {
           name="requestTypes"
           label="Request types"
           options={options}
-          hint="A type that already has a chain gets these approvers instead."
+          hint={offered.length > requestTypes.length ? `${REPLACES} ${FOLLOWS_OVERTIME}` : REPLACES}
         />
       </Card>
       <TiersCard control={control} />
@@ -45,7 +49,7 @@ export function ApprovalChainScreen({ route }: RecordScreenProps) {
   if (!route.params?.id)
     return (
       <FreshRead route={requestApi.types} input={{}} heading={NEW_CHAIN}>
-        {(types) => <NewChains requestTypes={types} />}
+        {(types) => <NewChains offered={types} />}
       </FreshRead>
     );
   return (

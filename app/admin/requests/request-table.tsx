@@ -7,12 +7,18 @@ import { useStatusFilter } from '@/components/requests/status-filter';
 import { useRequestTypes } from '@/hooks/use-request-types';
 import { useScreenParams } from '@/hooks/use-screen-params';
 import { requestApi, type RequestRow } from '@/shared/api/requests';
-import { formatRange } from '@/shared/format';
+import { formatDay, formatRange } from '@/shared/format';
 import { describeDateList, describeSize, describeTimes, leavesShiftDay } from '@/shared/request-wording';
 import { ApproverFilter } from './approver-filter';
 
-const askedIn = (request: RequestRow) =>
-  leavesShiftDay(request) ? describeTimes(request) : (describeSize(request) ?? describeTimes(request));
+function askedIn(request: RequestRow) {
+  if (request.colleagueName) return `With ${request.colleagueName}`;
+  const days = request.schedule?.[0]?.days ?? [];
+  const newRestDay = days.find(({ after }) => !after.shift);
+  if (newRestDay) return `Rest on ${formatDay(newRestDay.date)}`;
+  if (days[0]) return days[0].after.shift?.name;
+  return leavesShiftDay(request) ? describeTimes(request) : (describeSize(request) ?? describeTimes(request));
+}
 
 const COLUMNS: Column<RequestRow>[] = [
   { title: 'Employee', width: 1.3, cell: (request) => request.employeeName },

@@ -1,3 +1,4 @@
+import { SwapsToAnswer } from '@/app/employee/schedule/swaps-to-answer';
 import { UnconfirmedNotice } from '@/app/employee/shell/unconfirmed-notice';
 import { Nudges } from '@/app/employee/time/nudges';
 import { CutoffSummary } from '@/components/time/cutoff-summary';
@@ -9,6 +10,7 @@ import { useTimeClock, useToday } from '@/hooks/use-time-clock';
 import { useLastSeen } from '@/lib/last-seen';
 import { timeRecordApi } from '@/shared/api/time-records';
 import { formatDay } from '@/shared/format';
+import { NextShift } from './next-shift';
 import { QuickActions } from './quick-actions';
 import { StatusCard } from './status-card';
 import { SyncState } from './sync-state';
@@ -22,6 +24,8 @@ export function HomeScreen() {
       <SyncState error={timeClock.syncError} />
       <QueryView query={timeClock}>{(data) => <StatusCard timeClock={data} />}</QueryView>
       <UnconfirmedNotice />
+      <SwapsToAnswer />
+      <NextShift />
       <Nudges />
       {cutoff && (
         <>

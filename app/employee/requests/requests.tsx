@@ -12,7 +12,7 @@ import { Text } from '@/components/ui/text';
 import { useEndlessApi } from '@/hooks/use-api';
 import { approvalApi } from '@/shared/api/approvals';
 import { requestApi, type RequestRow } from '@/shared/api/requests';
-import { describeSize, describeWhen } from '@/shared/request-wording';
+import { describeSize, describeSwap, describeWhen } from '@/shared/request-wording';
 
 function RequestCard({ request }: { request: RequestRow }) {
   const { navigate } = useNavigation();
@@ -23,7 +23,7 @@ function RequestCard({ request }: { request: RequestRow }) {
       <Row wrap gap={8} justify="space-between">
         <StatusPill {...request} />
         <Text variant="caption">
-          {[describeSize(request), holder && `With ${holderOf(holder)}`].filter(Boolean).join(' · ')}
+          {[describeSize(request), describeSwap(request), holder && `With ${holderOf(holder)}`].filter(Boolean).join(' · ')}
         </Text>
       </Row>
     </Card>

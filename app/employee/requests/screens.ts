@@ -4,6 +4,7 @@ import { LeaveBalancesScreen } from './leave-balances';
 import { RequestScreen } from './request';
 import { StandInsScreen } from './stand-ins';
 import { TeamScreen } from './team';
+import { TeamOvertimeScreen } from './team-overtime';
 
 export const requestScreens = {
   FileRequest: { screen: FileRequestScreen, linking: 'me/requests/new' },
@@ -12,4 +13,5 @@ export const requestScreens = {
   Approvals: { screen: ApprovalsScreen, linking: 'me/approvals' },
   StandIns: { screen: StandInsScreen, linking: 'me/approvals/stand-ins' },
   Team: { screen: TeamScreen, linking: 'me/team' },
+  TeamOvertime: { screen: TeamOvertimeScreen, linking: 'me/team/overtime' },
 };

@@ -1,5 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { PresencePill } from '@/components/time/presence-pill';
+import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Chips, optionsOf } from '@/components/ui/chips';
 import { SearchInput } from '@/components/ui/input';
@@ -23,6 +25,7 @@ function describeDay({ now }: RowOf<typeof teamApi.today>) {
 }
 
 export function TeamScreen() {
+  const { navigate } = useNavigation();
   const [typed, setTyped] = useState('');
   const [wanted, setWanted] = useState<Presence>();
   const search = useDebounced(typed) || undefined;
@@ -37,6 +40,9 @@ export function TeamScreen() {
       back
       eyebrow="Today"
       title="My team"
+      actions={
+        <Button kind="secondary" size="small" icon="stopwatch-outline" label="Team overtime" onPress={() => navigate('TeamOvertime')} />
+      }
       query={query}
       items={chosen ? groups.get(chosen) : query.data}
       keyOf={({ id }) => id}

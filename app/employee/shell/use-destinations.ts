@@ -64,6 +64,13 @@ export function useDestinations() {
       color: 'rose',
       onPress: () => navigate('FileRequest'),
     },
+    schedule: {
+      label: 'My schedule',
+      detail: 'Shifts and rest days',
+      icon: 'calendar-number',
+      color: 'violet',
+      onPress: () => navigate('MySchedule'),
+    },
     timeRecords: {
       label: 'Time records',
       detail: 'Your daily hours',

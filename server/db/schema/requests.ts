@@ -1,4 +1,4 @@
-import { inArray, sql } from 'drizzle-orm';
+import { eq, inArray, or, sql } from 'drizzle-orm';
 import { bigint, index, int, mysqlTable } from 'drizzle-orm/mysql-core';
 import {
   calendarDate,
@@ -23,6 +23,7 @@ import {
   type RequestType,
   TIME_REQUEST_TYPES,
   type TimeRequestType,
+  UNDECIDED_STATUSES,
 } from '@/shared/api/requests';
 import { codesOf } from '@/shared/collections';
 import { employeeReference, ownedByEmployee } from './employees';
@@ -119,9 +120,15 @@ export const requestEvents = mysqlTable('request_events', {
   at: instant().notNull(),
 });
 
+/** It waits for an approver or for HR. */
 export const isPending = inArray(requests.status, ['pending_t1', 'pending_t2']);
+/** The same, or a swap that still waits for the colleague. */
+export const isUndecided = inArray(requests.status, UNDECIDED_STATUSES);
 /** Pending or approved, and so holding its dates and its leave credits. */
-export const isLive = inArray(requests.status, ['pending_t1', 'pending_t2', 'approved']);
+export const isLive = inArray(requests.status, [...UNDECIDED_STATUSES, 'approved']);
+
+/** Someone's own requests, and the swaps that were asked of them. */
+export const concerns = (id: string) => or(eq(requests.employeeId, id), eq(requests.colleagueId, id))!;
 
 export const isAboutCash = inArray(requests.type, codesOf(CASH_REQUEST_TYPES));
 export const isAboutTime = inArray(requests.type, codesOf(TIME_REQUEST_TYPES));

@@ -1,7 +1,7 @@
 import { and, eq, gt, isNull, or } from 'drizzle-orm';
 import { employeeName, employees } from '@/server/db/schema/employees';
 import { deductions, earnings } from '@/server/db/schema/pay-items';
-import { approvalChains, isLive, isPending, requests } from '@/server/db/schema/requests';
+import { approvalChains, isLive, isUndecided, requests } from '@/server/db/schema/requests';
 import { rosterEntries } from '@/server/db/schema/roster';
 import { handle } from '@/server/http/handler';
 import { ofPeopleInReach } from '@/server/services/reach';
@@ -28,7 +28,7 @@ export const openItemsHandler = handle(leavingApi.openItems, async (context) => 
       .from(deductions)
       .where(and(eq(deductions.employeeId, id), eq(deductions.archived, false), gt(deductions.balance, 0))),
     selectRequests().where(
-      and(eq(requests.employeeId, id), or(isPending, and(isLive, gt(requests.dateTo, separatedOn)))),
+      and(eq(requests.employeeId, id), or(isUndecided, and(isLive, gt(requests.dateTo, separatedOn)))),
     ),
     selectRequests().where(and(awaitsApprover(id), ofPeopleInReach(context, requests.employeeId, 'leave'))),
     db

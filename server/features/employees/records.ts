@@ -29,6 +29,7 @@ const USES: Use[] = [
   [punches.employeeId, 'punch', 'punches'],
   [payslips.employeeId, 'payslip'],
   [requests.employeeId, 'request'],
+  [requests.colleagueId, 'shift swap'],
   [requests.t1ApproverId, 'request as Tier 1', 'requests as Tier 1'],
   [requests.t2ApproverId, 'request as Tier 2', 'requests as Tier 2'],
   [employees.supervisorId, 'person who reports to them', 'people who report to them'],

@@ -9,6 +9,7 @@ import { groupPremiums } from '@/server/db/schema/law';
 import { offices } from '@/server/db/schema/offices';
 import { punches } from '@/server/db/schema/punches';
 import { rosterEntries } from '@/server/db/schema/roster';
+import { requestedDays } from '@/server/db/schema/schedule-requests';
 import { serviceCharges } from '@/server/db/schema/service-charges';
 import { suspensions } from '@/server/db/schema/suspensions';
 import { terminals } from '@/server/db/schema/terminals';
@@ -91,6 +92,8 @@ export const officesFeature: Feature = {
       [employeeOffices.officeId, 'employee'],
       [punches.officeId, 'punch', 'punches'],
       [rosterEntries.officeId, 'rostered day'],
+      [requestedDays.fromOfficeId, 'day that a request gives up', 'days that requests give up'],
+      [requestedDays.toOfficeId, 'day that a request asks for', 'days that requests ask for'],
       [groupPremiums.officeId, 'premium table'],
       [holidaySwaps.officeId, 'holiday swap'],
       [terminals.officeId, 'terminal'],

@@ -26,6 +26,7 @@ import { homeZones, offeredHomes, remoteArrangements } from '@/server/db/schema/
 import { requests, standIns } from '@/server/db/schema/requests';
 import { dayReviews } from '@/server/db/schema/day-reviews';
 import { rosterEntries } from '@/server/db/schema/roster';
+import { requestedDays } from '@/server/db/schema/schedule-requests';
 import { serviceChargeShares } from '@/server/db/schema/service-charges';
 import { shifts } from '@/server/db/schema/shifts';
 import { salaryCredits } from '@/server/db/schema/sss-benefits';
@@ -62,6 +63,7 @@ const OWN_TABLES: Record<string, MySqlTable & { employeeId: MySqlColumn }> = {
   homeZones,
   offeredHomes,
   requests,
+  requestedDays,
   standIns,
   leaveEntries,
   expiredLeave,

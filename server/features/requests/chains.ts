@@ -21,7 +21,7 @@ import {
   type Superior,
   SUPERIORS,
 } from '@/shared/api/approval-chains';
-import { REQUEST_TYPES, type RequestType } from '@/shared/api/requests';
+import { isScheduleRequest, REQUEST_TYPES, type RequestType } from '@/shared/api/requests';
 import { byId } from '@/shared/collections';
 import { forbidden } from '@/shared/contract/api-error';
 import { loadPeople, markAsApprovers, refuseUnfitApprovers } from './people';
@@ -131,7 +131,8 @@ export const chainHandlers = [
 
   handle(chainSetApi.set, async (context) => {
     const { db } = context;
-    const { requestTypes = await typesOfferedTo(db, context.actor), scope, ...asked } = context.input;
+    const usualTypes = (await typesOfferedTo(db, context.actor)).filter((type) => !isScheduleRequest({ type }));
+    const { requestTypes = usualTypes, scope, ...asked } = context.input;
     const tiers = await checked(context, asked);
     const rows = requestTypes.map((requestType) => ({ ...tiers, requestType, slot: slotOf(tiers, requestType) }));
     const slots = rows.map(({ slot }) => slot);

@@ -7,7 +7,8 @@ import { computeAttendance } from '@/server/rules/attendance/attendance';
 import type { AttendanceDay, FiledRequest } from '@/server/rules/attendance/types';
 import { type Effect, effectOf, reachOf } from '@/server/rules/requests/effect';
 import { type Context, today } from '@/server/services/context';
-import { rangeHolding } from '@/shared/calendar';
+import { type DateRange, rangeHolding } from '@/shared/calendar';
+import { idsOf } from '@/shared/collections';
 import { minuteOf } from '@/shared/company-time';
 
 type OwnedRequest = FiledRequest & { employeeId: string };
@@ -20,9 +21,8 @@ const everyPunchOf = ({ punches, strays, lateOut }: AttendanceDay) =>
   [...new Set([...punches, ...strays, ...(lateOut ? [lateOut] : [])])].sort((a, b) => a.at - b.at);
 
 /** Even a locked day is given as it now stands, since that is what an approval would be paid on. */
-export async function loadDayPresenter(db: Db, requests: OwnedRequest[]) {
-  const owners = requests.map(({ employeeId }) => employeeId);
-  const lockedDaysOf = await loadLockedDaysOfMany(db, owners, reachOfAll(requests));
+export async function loadDayPresenter(db: Db, employeeIds: string[], range: DateRange) {
+  const lockedDaysOf = await loadLockedDaysOfMany(db, employeeIds, range);
   return (employeeId: string) => {
     const locked = lockedDaysOf(employeeId);
     return (day: AttendanceDay) => ({
@@ -48,7 +48,7 @@ export async function withDays<Request extends OwnedRequest & { waiting: unknown
   const now = minuteOf(context.clock.now());
   const [everyone, presenterFor] = await Promise.all([
     loadAttendanceFacts(context.db, owners, reachOfAll(requests)),
-    loadDayPresenter(context.db, requests),
+    loadDayPresenter(context.db, idsOf(owners), reachOfAll(requests)),
   ]);
   const factsOf = new Map(everyone.map((facts) => [facts.employee.id, facts]));
   return requests.map((request) => {

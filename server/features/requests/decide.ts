@@ -9,13 +9,14 @@ import { markDealtWith } from '@/server/services/messages';
 import { reachOf } from '@/server/services/reach';
 import { meansToCut } from '@/server/services/trial';
 import type { Decisions } from '@/shared/api/approvals';
-import { type Decision, isCashRequest, isTimeRequest } from '@/shared/api/requests';
+import { type Decision, isCashRequest, isScheduleRequest, isTimeRequest } from '@/shared/api/requests';
 import { ApiError, invalid } from '@/shared/contract/api-error';
 import type { RequestChange } from './audit-entry';
 import { refuseIfReleased } from './cash';
 import { recordEvent } from './events';
 import { lockRequest, mayRead, requestNotFound } from './lookup';
 import { loadAbsences, loadPeople, markAsApprovers, partiesTo, refuseUnfitApprovers, withStandIns } from './people';
+import { putRosterBack, refuseIfOvertaken, rosterAsAsked } from './roster-changes';
 import { refuseIfAppIsTooOld } from './types';
 import { refuseIfChangedSince } from './versions';
 
@@ -29,10 +30,11 @@ export async function moveOn(
 ): Promise<StoredRequest> {
   const columns = { ...changes, chased: false, updatedAt: context.clock.now() };
   await context.db.update(requests).set(columns).where(eq(requests.id, request.id));
+  const { colleagueId, t1ApproverId, t2ApproverId } = request;
   await markDealtWith(
     context,
     request.id,
-    withStandIns([request.t1ApproverId, request.t2ApproverId], await loadAbsences(context)).filter(
+    withStandIns([colleagueId, t1ApproverId, t2ApproverId], await loadAbsences(context)).filter(
       (id) => id !== request.employeeId,
     ),
   );
@@ -59,6 +61,11 @@ export const decideRequest = (outer: Context, decider: Decider, { id, version, a
       throw invalid({ remark: 'Say why you are cancelling it.' });
     const outcome = outcomeOf(request, decider.employeeId, { action, remark }, people);
     if (outcome.status === 'approved') await refuseUncoveredLeave(context, employee, request);
+    if (isScheduleRequest(request)) {
+      if (action === 'approve') await refuseIfOvertaken(context, request, decider.employeeId);
+      if (outcome.status === 'approved') await rosterAsAsked(context, request);
+      if (request.status === 'approved') await putRosterBack(context, request);
+    }
 
     const decided = await moveOn(context, request, outcome);
     const [turn] = action === 'cancel' ? [] : waitingTiers(request, people);
@@ -103,6 +110,8 @@ export async function reassignRequest(
   const current = namedTier(request);
   if (!current) throw movedOn(request);
   await refuseUnfitApprovers(context, request.employeeId, { approverId });
+  if (approverId === request.colleagueId)
+    throw invalid({ approverId: 'This person is in the swap, so they can’t approve it. Choose someone else.' });
   if (approverId === current.approverId) throw invalid({ approverId: 'It is already with this person.' });
   if (current.tier === 2 && approverId === request.t1ApproverId)
     throw invalid({ approverId: 'This person approved Tier 1. Choose someone else.' });

@@ -10,10 +10,11 @@ import { findEmployee } from '@/server/features/employees/lookup';
 import { pageOfPeople } from '@/server/features/schedules/people';
 import { handle } from '@/server/http/handler';
 import { type Context, today } from '@/server/services/context';
-import { inReach, ofPeopleInReach, reachedAmong } from '@/server/services/reach';
+import { inReach, reachedAmong } from '@/server/services/reach';
 import { approverApi, type Duty, type DutyCounts } from '@/shared/api/approvers';
 import { idsOf } from '@/shared/collections';
 import { notFound } from '@/shared/contract/api-error';
+import { requestsInReach } from './lookup';
 import { loadPeople } from './people';
 
 const NO_DUTIES: DutyCounts = { requests: 0, chains: 0, reports: 0 };
@@ -21,7 +22,7 @@ const NO_DUTIES: DutyCounts = { requests: 0, chains: 0, reports: 0 };
 /** What rests on each approver `among` the employees, as far as the caller's reach goes. Those with nothing are left out. */
 async function countDuties(context: Context, among: SQL | undefined) {
   const { db } = context;
-  const ofRequests = ofPeopleInReach(context, requests.employeeId);
+  const ofRequests = requestsInReach(context);
   const ofChains = and(isChainInUse(context), chainsInReach(context));
   const namings: [Duty, MySqlColumn, SQL | undefined][] = [
     ['requests', requests.t1ApproverId, and(eq(requests.status, 'pending_t1'), ofRequests)],

@@ -8,7 +8,7 @@ import { announcedOnly } from '@/server/services/announced-only';
 import { atomically, type Context } from '@/server/services/context';
 import { markFactsChanged } from '@/server/services/fact-changes';
 import { readOwnPhoto } from '@/server/services/media-store';
-import type { RequestFields, RequestType } from '@/shared/api/requests';
+import type { RequestFields } from '@/shared/api/requests';
 import { idsOf } from '@/shared/collections';
 import { conflict, invalid } from '@/shared/contract/api-error';
 import { examineClaim } from './claim';
@@ -16,9 +16,11 @@ import { recordEvent } from './events';
 import { findRequest } from './lookup';
 import { loadRouting } from './routing';
 
-async function routeToApprovers(context: Context, employee: Employee, type: RequestType) {
+type Particulars = Pick<StoredRequest, 'type' | 'dateFrom' | 'dateTo'> & Partial<StoredRequest>;
+
+export async function routeToApprovers(context: Context, employee: Employee, { type, colleagueId }: Particulars) {
   const routeOf = await loadRouting(context, employee);
-  const { approvers, hasHr } = await routeOf(type);
+  const { approvers, hasHr } = await routeOf(type, colleagueId);
   const [t1ApproverId = null, t2ApproverId = null] = idsOf(approvers);
   if (!t1ApproverId && !hasHr)
     throw conflict(
@@ -33,9 +35,21 @@ interface Filing extends Pick<RequestFields, 'reason' | 'attachmentUrl'> {
   filerId: string;
   employee: Employee;
   approved?: boolean;
+  /** An approver files it for one of their team, which gives their own tier. The caller tells whoever it goes on to. */
+  byApprover?: boolean;
 }
 
-type Particulars = Pick<StoredRequest, 'type' | 'dateFrom' | 'dateTo'> & Partial<StoredRequest>;
+async function firstStanding(context: Context, filing: Filing, particulars: Particulars) {
+  const { filerId, employee, approved, byApprover } = filing;
+  if (approved) return { status: 'approved' as const, t1ApproverId: filerId };
+  // This refuses a swap that nobody could approve before the colleague is troubled with it.
+  const routing = await routeToApprovers(context, employee, particulars);
+  if (particulars.colleagueId) return { status: 'pending_colleague' as const };
+  const approverIds = [routing.t1ApproverId, routing.t2ApproverId];
+  if (!byApprover || !approverIds.includes(filerId)) return routing;
+  const t2ApproverId = approverIds.find((id) => id !== filerId);
+  return { status: t2ApproverId ? ('pending_t2' as const) : ('approved' as const), t1ApproverId: filerId, t2ApproverId };
+}
 
 /** A refusal must not tell someone of a change that HR has only planned. */
 export const asFilerKnows = (context: Context, filerId: string, employee: Employee) =>
@@ -51,9 +65,7 @@ export async function submitRequest(context: Context, filing: Filing, particular
     // It is the employee's data, whoever uploaded it.
     await db.update(media).set({ ownerId: employee.id }).where(eq(media.id, attachmentId));
   }
-  const routing = approved
-    ? { status: 'approved' as const, t1ApproverId: filerId }
-    : await routeToApprovers(context, employee, particulars.type);
+  const routing = await firstStanding(context, filing, particulars);
   const id = newId();
   await db.insert(requests).values({
     ...particulars,
@@ -66,8 +78,10 @@ export async function submitRequest(context: Context, filing: Filing, particular
     updatedAt: clock.now(),
   });
   const request = await findRequest(db, id);
-  await recordEvent(context, request, { kind: 'filed', actorId: filerId });
-  if (approved) await recordEvent(context, request, { kind: 'approved', actorId: filerId });
+  const telling = { inDigest: filing.byApprover };
+  await recordEvent(context, request, { kind: 'filed', actorId: filerId }, telling);
+  if (request.status === 'approved' || request.status === 'pending_t2')
+    await recordEvent(context, request, { kind: 'approved', tier: approved ? null : 1, actorId: filerId }, telling);
   return { employee, after: request };
 }
 

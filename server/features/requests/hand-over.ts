@@ -11,7 +11,7 @@ import { handle, type RequestContext } from '@/server/http/handler';
 import { namedTier } from '@/server/rules/requests/decision';
 import { type Change, writeAuditEntries } from '@/server/services/audit';
 import { lockPeople } from '@/server/services/lock-people';
-import { inReach, ofPeopleInReach, refuseOutOfReach } from '@/server/services/reach';
+import { inReach, refuseOutOfReach } from '@/server/services/reach';
 import { approverApi, type Duty } from '@/shared/api/approvers';
 import { idsOf } from '@/shared/collections';
 import { invalid } from '@/shared/contract/api-error';
@@ -21,7 +21,7 @@ import { presentChains } from './chains';
 import { moveOn } from './decide';
 import { findApprover } from './duties';
 import { recordEvent } from './events';
-import { lockRequest } from './lookup';
+import { lockRequest, requestsInReach } from './lookup';
 import { sendDigests } from './notices';
 import { loadPeople, markAsApprovers, nameableAmong, partiesTo, refuseUnfitApprovers } from './people';
 
@@ -36,7 +36,7 @@ const moveRequests: Mover = async (context, approver) => {
   const awaiting = await db
     .select({ id: requests.id })
     .from(requests)
-    .where(and(awaitsApprover(approver.id), ofPeopleInReach(context, requests.employeeId)))
+    .where(and(awaitsApprover(approver.id), requestsInReach(context)))
     .orderBy(requests.employeeId);
   const changes: Change[] = [];
   const nowTheirs: StoredRequest[] = [];

@@ -8,7 +8,7 @@ import { reachedAmong } from '@/server/services/reach';
 import { holds, OWNERS_ACCESS, type Permission } from '@/shared/access';
 import { groupBy } from '@/shared/collections';
 
-/** Gives, for each of these requesters, the other staff who hold a permission over them: usually, to manage their requests. */
+/** Gives, for any of these requesters, the other staff who hold a permission over them all: usually, to manage requests. */
 export async function loadHr(context: Context, requesterIds: string[], needs: Permission = 'leave') {
   const { db } = context;
   const staff = await db
@@ -29,5 +29,5 @@ export async function loadHr(context: Context, requesterIds: string[], needs: Pe
       reaches: await reachedAmong({ db, caller: { id, access, needs } }, requesterIds),
     });
   }
-  return (requesterId: string) => officers.filter(({ id, reaches }) => id !== requesterId && reaches(requesterId));
+  return (...some: string[]) => officers.filter(({ id, reaches }) => !some.includes(id) && some.every(reaches));
 }

@@ -1,10 +1,8 @@
-import { requests } from '@/server/db/schema/requests';
 import { findEmployee } from '@/server/features/employees/lookup';
 import { costLeave } from '@/server/features/leave/cost';
 import { type Feature, handle, type RequestContext } from '@/server/http/handler';
 import { writeAuditEntries } from '@/server/services/audit';
 import type { Context } from '@/server/services/context';
-import { ofPeopleInReach } from '@/server/services/reach';
 import { adminApprovalApi, type ApprovalApi, approvalApi } from '@/shared/api/approvals';
 import { requestPreviewApi } from '@/shared/api/request-previews';
 import { requestApi } from '@/shared/api/requests';
@@ -18,12 +16,14 @@ import { fileRequest } from './file';
 import { handOverHandler } from './hand-over';
 import { handOverFromLeavers } from './leavers';
 import { listQueue, listRequests } from './lists';
+import { requestsInReach } from './lookup';
 import { presentRequests, readDetail } from './present';
 import { previewRequest, suggestStart } from './preview';
 import { countQueue } from './queue';
 import { remindApprovers } from './reminders';
 import { standInHandlers } from './stand-ins';
 import { teamHandler } from './team';
+import { teamOvertimeHandler } from './team-overtime';
 import { typesOfferedTo } from './types';
 
 export async function logAndPresent(context: Context & Pick<RequestContext, 'audit'>, change: RequestChange) {
@@ -58,12 +58,13 @@ export const requestsFeature: Feature = {
     ...dutyHandlers,
     handOverHandler,
     teamHandler,
+    teamOvertimeHandler,
     handle(requestApi.types, ({ db, actor }) => typesOfferedTo(db, actor)),
     handle(requestApi.mine, (context) =>
       listRequests(context, { ...context.input, employeeId: context.actor.employeeId }),
     ),
     handle(requestApi.all, (context) =>
-      listRequests(context, context.input, ofPeopleInReach(context, requests.employeeId)),
+      listRequests(context, context.input, requestsInReach(context)),
     ),
     handle(requestApi.leaveCost, (context) => previewLeave(context, context.actor.employeeId, context.input)),
     handle(requestApi.leaveCostFor, (context) => previewLeave(context, context.input.employeeId, context.input)),

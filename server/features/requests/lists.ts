@@ -4,7 +4,7 @@ import type { Db } from '@/server/db/connection';
 import { equalsIfGiven, matching, ordered, readPage } from '@/server/db/paging';
 import { employees } from '@/server/db/schema/employees';
 import type { PayPeriod } from '@/server/db/schema/pay-groups';
-import { isAboutCash, isPending, requests } from '@/server/db/schema/requests';
+import { concerns, isAboutCash, isUndecided, requests } from '@/server/db/schema/requests';
 import { awaitsApprover } from '@/server/features/employees/consequences';
 import { ofEmployeeMatching } from '@/server/features/employees/lookup';
 import { findPeriod } from '@/server/features/pay-groups/periods';
@@ -66,10 +66,10 @@ export async function listRequests(
     among,
     inArray(requests.type, typesShownTo(context.actor)),
     query.approverId ? awaitsApprover(query.approverId) : undefined,
-    equalsIfGiven(requests.employeeId, query.employeeId),
+    query.employeeId ? concerns(query.employeeId) : undefined,
     equalsIfGiven(requests.type, query.type),
     query.payPeriodId ? bearingOn(context.db, await findPeriod(context.db, query.payPeriodId)) : undefined,
-    query.status === 'pending' ? isPending : equalsIfGiven(requests.status, query.status),
+    query.status === 'pending' ? isUndecided : equalsIfGiven(requests.status, query.status),
   );
   const { rows, total } = await pageOfRequests(context.db, query, condition, desc(requests.id));
   return { rows: await presentRequests(context, rows), total };
@@ -78,5 +78,5 @@ export async function listRequests(
 /** Longest waiting first. */
 export async function listQueue(context: Context, decider: Decider, query: ListQuery) {
   const { rows, total } = await pageOfRequests(context.db, query, await inQueueOf(context, decider), asc(requests.id));
-  return { rows: await presentInContext(context, rows), total };
+  return { rows: await presentInContext(context, decider, rows), total };
 }

@@ -1,11 +1,12 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, isNull, or } from 'drizzle-orm';
 import type { Db } from '@/server/db/connection';
 import { isAboutCash, requestEvents, requests, type StoredRequest } from '@/server/db/schema/requests';
 import { findEmployee } from '@/server/features/employees/lookup';
-import { type Decider, waitingTiers } from '@/server/rules/requests/decision';
+import { type Decider, ownersOf, waitingTiers } from '@/server/rules/requests/decision';
 import type { Context } from '@/server/services/context';
-import { reachedAmong } from '@/server/services/reach';
-import { isCashRequest } from '@/shared/api/requests';
+import { lockPeople } from '@/server/services/lock-people';
+import { ofPeopleInReach, reachedAmong } from '@/server/services/reach';
+import { isTimeRequest } from '@/shared/api/requests';
 import { isClearedFor } from '@/shared/clearance';
 import { ApiError } from '@/shared/contract/api-error';
 import { loadPeople, partiesTo } from './people';
@@ -25,8 +26,17 @@ export async function findRequest(db: Db, id: string): Promise<StoredRequest> {
 
 /** Changes to one person's requests take turns, and each sees the last one's result. */
 export async function lockRequest(db: Db, id: string) {
-  const employee = await findEmployee(db, (await findRequest(db, id)).employeeId, { lock: true });
+  const unlocked = await findRequest(db, id);
+  if (unlocked.colleagueId) await lockPeople(db, ownersOf(unlocked));
+  const employee = await findEmployee(db, unlocked.employeeId, { lock: true });
   return { employee, request: await findRequest(db, id) };
+}
+
+/** A swap is in reach only if both its people are. */
+export function requestsInReach(context: Context) {
+  const ofRequesters = ofPeopleInReach(context, requests.employeeId, 'leave');
+  const ofColleagues = or(isNull(requests.colleagueId), ofPeopleInReach(context, requests.colleagueId, 'leave'));
+  return ofRequesters && and(ofRequesters, ofColleagues);
 }
 
 /**
@@ -35,8 +45,8 @@ export async function lockRequest(db: Db, id: string) {
  */
 export async function mayRead(context: Context, request: StoredRequest, { employeeId, scope, assist }: Decider) {
   // Whoever helped an approver sign in could be the one who filed it.
-  if (!isClearedFor('pay', assist)) return request.employeeId === employeeId && !isCashRequest(request);
-  if (scope === 'admin') return (await reachedAmong(context, [request.employeeId]))(request.employeeId);
+  if (!isClearedFor('pay', assist)) return request.employeeId === employeeId && isTimeRequest(request);
+  if (scope === 'admin') return ownersOf(request).every(await reachedAmong(context, ownersOf(request)));
   if (partiesTo(request).includes(employeeId)) return true;
   const [current] = waitingTiers(request, await loadPeople(context, partiesTo(request)));
   if (current?.standInId === employeeId) return true;

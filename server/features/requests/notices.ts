@@ -1,5 +1,5 @@
 import type { StoredRequest } from '@/server/db/schema/requests';
-import { waitingTiers } from '@/server/rules/requests/decision';
+import { ownersOf, waitingTiers } from '@/server/rules/requests/decision';
 import { settledDatesOf } from '@/server/rules/requests/meaning';
 import type { Context } from '@/server/services/context';
 import { enqueueAll } from '@/server/services/jobs/queue';
@@ -31,11 +31,11 @@ async function findHolders(context: Context, requests: StoredRequest[], people: 
     const [turn] = waitingTiers(request, people);
     return turn ? { request, ...turn } : [];
   });
-  const needingHr = turns.filter(({ withHr }) => withHr).map(({ request }) => request.employeeId);
-  const hrOf = needingHr.length ? await loadHr(context, needingHr) : () => [];
+  const needingHr = turns.filter(({ withHr }) => withHr).flatMap(({ request }) => ownersOf(request));
+  const hrOf = needingHr.length ? await loadHr(context, needingHr) : undefined;
   return turns.flatMap(({ request, approverId, standInId, withHr }): Holder[] => {
     if (!withHr) return [{ request, approverId, queue: 'own', person: people.get(standInId ?? approverId!) }];
-    const hr: Holder['person'][] = hrOf(request.employeeId);
+    const hr: Holder['person'][] = hrOf?.(...ownersOf(request)) ?? [];
     const staff = hr.length ? hr : [people.get(request.employeeId)];
     return staff.map((person) => ({ request, approverId, queue: 'hr', person }));
   });
@@ -79,6 +79,13 @@ export async function tellHolders(context: Context, request: StoredRequest, peop
       path: `/${holder.queue === 'own' ? 'me' : 'hr'}/requests/${request.id}`,
     })),
   );
+}
+
+export function askColleague(context: Context, swap: StoredRequest, people: People) {
+  const { id, employeeId, colleagueId } = swap;
+  const phrase: MessagePhrase = ['swap_asked', quote(swap), people.get(employeeId).name];
+  const person = people.get(colleagueId!);
+  return send(context, [{ person, kind: 'request', subjectId: id, phrase, path: `/me/requests/${id}` }]);
 }
 
 /** Tells those who can release a cash request that it has been approved. */

@@ -64,8 +64,9 @@ export async function loadPeople(context: Context, ids: (string | null)[]) {
 }
 export type People = Awaited<ReturnType<typeof loadPeople>>;
 
-export const partiesTo = ({ employeeId, t1ApproverId, t2ApproverId }: StoredRequest) => [
+export const partiesTo = ({ employeeId, colleagueId, t1ApproverId, t2ApproverId }: StoredRequest) => [
   employeeId,
+  colleagueId,
   t1ApproverId,
   t2ApproverId,
 ];

@@ -1,32 +1,36 @@
 import type { StoredRequest } from '@/server/db/schema/requests';
 import { loadLeaveBalances } from '@/server/features/leave/balances';
 import { withCoveredDays } from '@/server/features/leave/covered-days';
-import { type Decider, refusalOf, waitingTiers } from '@/server/rules/requests/decision';
+import { answersOpenTo, type Decider, refusalOf, waitingTiers } from '@/server/rules/requests/decision';
 import { totalDays } from '@/server/rules/requests/leave-ledger';
 import { meaningOf } from '@/server/rules/requests/meaning';
 import { type Context, today } from '@/server/services/context';
 import { isTimeRequest } from '@/shared/api/requests';
 import { byId, idsOf } from '@/shared/collections';
+import { loadAlsoAway } from './also-away';
 import { loadCash } from './cash';
 import { withDays } from './days';
 import { findRequest, mayRead, requestNotFound } from './lookup';
 import { loadPeople, partiesTo, type People } from './people';
+import { loadRequestedChanges } from './requested-days';
+import { loadScheduleReviews } from './schedule-review';
 import { refuseIfAppIsTooOld } from './types';
 import { loadTimeline, loadVersions } from './versions';
 
-const ownersOf = (rows: StoredRequest[], people: People) =>
+const requestersOf = (rows: StoredRequest[], people: People) =>
   [...new Set(rows.map(({ employeeId }) => employeeId))].map(people.get);
 
 async function describe({ db }: Context, rows: StoredRequest[], people: People) {
   const leaves = byId(
     await withCoveredDays(
       db,
-      ownersOf(rows, people),
+      requestersOf(rows, people),
       rows.filter(({ leaveTypeId }) => leaveTypeId),
     ),
   );
   const versionOf = await loadVersions(db, idsOf(rows));
   const cashOf = await loadCash(db, rows);
+  const changesOf = await loadRequestedChanges(db, rows);
   return rows.map((request) => {
     const leave = leaves.get(request.id);
     return {
@@ -34,6 +38,8 @@ async function describe({ db }: Context, rows: StoredRequest[], people: People) 
       ...meaningOf(request),
       version: versionOf(request.id),
       cash: cashOf(request.id),
+      schedule: changesOf(request),
+      colleagueName: request.colleagueId && people.get(request.colleagueId).name,
       attachmentUrl: request.attachmentId,
       employeeName: people.get(request.employeeId).name,
       waiting: waitingTiers(request, people).map((each) => ({
@@ -46,17 +52,19 @@ async function describe({ db }: Context, rows: StoredRequest[], people: People) 
   });
 }
 
-async function describeInContext(context: Context, rows: StoredRequest[], people: People) {
-  const onLeave = ownersOf(
+async function describeInContext(context: Context, reader: Decider, rows: StoredRequest[], people: People) {
+  const onLeave = requestersOf(
     rows.filter(({ leaveTypeId }) => leaveTypeId),
     people,
   );
-  const [described, balances] = await Promise.all([
+  const [described, balances, alsoAway, reviewOf] = await Promise.all([
     describe(context, rows, people),
     loadLeaveBalances(context.db, onLeave, today(context)),
+    loadAlsoAway(context, reader, rows, people),
+    loadScheduleReviews(context, rows, reader.employeeId),
   ]);
   const aboutTime = described.filter(isTimeRequest);
-  const days = byId(await withDays(context, aboutTime, ownersOf(aboutTime, people)));
+  const days = byId(await withDays(context, aboutTime, requestersOf(aboutTime, people)));
   return described.map((request) => {
     const { day = null, effect = null } = days.get(request.id) ?? {};
     const balance = balances.get(request.employeeId)?.find(({ leaveTypeId }) => leaveTypeId === request.leaveTypeId);
@@ -64,6 +72,8 @@ async function describeInContext(context: Context, rows: StoredRequest[], people
       ...request,
       day,
       effect,
+      alsoAway: alsoAway.get(request.id) ?? null,
+      review: reviewOf(request.id),
       credits: balance && request.waiting.length ? balance.credits : null,
     };
   });
@@ -72,8 +82,8 @@ async function describeInContext(context: Context, rows: StoredRequest[], people
 export const presentRequests = async (context: Context, rows: StoredRequest[]) =>
   describe(context, rows, await loadPeople(context, rows.flatMap(partiesTo)));
 
-export const presentInContext = async (context: Context, rows: StoredRequest[]) =>
-  describeInContext(context, rows, await loadPeople(context, rows.flatMap(partiesTo)));
+export const presentInContext = async (context: Context, reader: Decider, rows: StoredRequest[]) =>
+  describeInContext(context, reader, rows, await loadPeople(context, rows.flatMap(partiesTo)));
 
 export async function readDetail(context: Context, reader: Decider, id: string) {
   const { db } = context;
@@ -85,7 +95,7 @@ export async function readDetail(context: Context, reader: Decider, id: string) 
     ...partiesTo(request),
     ...events.flatMap(({ actorId, onBehalfOfId, assigneeId }) => [actorId, onBehalfOfId, assigneeId]),
   ]);
-  const [described] = await describeInContext(context, [request], people);
+  const [described] = await describeInContext(context, reader, [request], people);
   return {
     ...described!,
     events: events.map((event) => ({
@@ -95,6 +105,7 @@ export async function readDetail(context: Context, reader: Decider, id: string) 
       assigneeName: event.assigneeId && people.get(event.assigneeId).name,
     })),
     can: {
+      ...answersOpenTo(request, reader.employeeId),
       decide: !refusalOf(request, reader, 'approve', people),
       cancel: !refusalOf(request, reader, 'cancel', people) && !described!.cash?.releasedAt,
     },

@@ -4,7 +4,7 @@ import { loadFiledRequests } from '@/server/features/time-records/filed-requests
 import { nudgesFor } from '@/server/rules/attendance/nudges';
 import { isNonWorking } from '@/server/rules/attendance/plan';
 import type { DayPlan } from '@/server/rules/attendance/types';
-import { effectOf } from '@/server/rules/requests/effect';
+import { effectOf, reachOf } from '@/server/rules/requests/effect';
 import { meaningOf } from '@/server/rules/requests/meaning';
 import { startingPointOf } from '@/server/rules/requests/starting-point';
 import { type Context, today } from '@/server/services/context';
@@ -23,7 +23,7 @@ export async function previewRequest(context: Context, employeeId: string, claim
   const { db, clock } = context;
   const employee = await findEmployee(db, employeeId);
   const { request, refusal = null, facts, days, leaveDays } = await examineClaim(context, employee, claim);
-  const presenterFor = await loadDayPresenter(db, [{ ...request, employeeId }]);
+  const presenterFor = await loadDayPresenter(db, [employeeId], reachOf(request));
   const preview = {
     refusal,
     times: meaningOf(request).times,

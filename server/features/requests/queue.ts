@@ -5,8 +5,8 @@ import { isActiveOn } from '@/server/db/schema/employments';
 import { isPending, requests } from '@/server/db/schema/requests';
 import type { Decider } from '@/server/rules/requests/decision';
 import { type Context, today } from '@/server/services/context';
-import { ofPeopleInReach } from '@/server/services/reach';
 import { loadHr } from './hr';
+import { requestsInReach } from './lookup';
 import { loadAbsences } from './people';
 import { typesShownTo } from './types';
 
@@ -27,9 +27,11 @@ export const waitsFor = (approverId: string) =>
     and(eq(requests.t2ApproverId, approverId), eq(requests.status, 'pending_t2')),
   );
 
+const swapsWith = (employeeId: string) => sql`(${requests.colleagueId} <=> ${employeeId})`;
+
 /** A stand-in decides neither their own request nor a second tier of one. */
 const isBarredTo = (standInId: string) =>
-  or(eq(requests.employeeId, standInId), and(eq(requests.status, 'pending_t2'), eq(requests.t1ApproverId, standInId)))!;
+  or(eq(requests.employeeId, standInId), swapsWith(standInId), and(eq(requests.status, 'pending_t2'), eq(requests.t1ApproverId, standInId)))!;
 
 /** Whether some of their own requests are HR's, and they are all the HR that there is. */
 async function hasStrandedRequests(context: Context, employeeId: string, withHr: SQL | undefined) {
@@ -55,7 +57,8 @@ async function isDecidableBy(context: Context, { employeeId, scope, apiKeyId }: 
   const withHr = or(lacksApprover(context), ...uncovered);
   return and(
     isPending,
-    withoutIndex(ofPeopleInReach(context, requests.employeeId, 'leave')),
+    withoutIndex(requestsInReach(context)),
+    not(swapsWith(employeeId)),
     (await hasStrandedRequests(context, employeeId, withHr)) ? undefined : ne(requests.employeeId, employeeId),
     apiKeyId ? withHr : or(byName, withHr),
   );

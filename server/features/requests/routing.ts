@@ -4,9 +4,10 @@ import { type Employee, employeeOffices, employees } from '@/server/db/schema/em
 import { approvalChains as chains } from '@/server/db/schema/requests';
 import type { ReportingLine } from '@/server/features/employees/supervisors';
 import { approversFor, closestChain } from '@/server/rules/requests/approvers';
+import { ownersOf } from '@/server/rules/requests/decision';
 import type { Context } from '@/server/services/context';
 import { CHAIN_SCOPES, type ChainAudience, type ChainScope, scopeOf } from '@/shared/api/approval-chains';
-import type { RequestType } from '@/shared/api/requests';
+import { isScheduleRequest, type RequestType } from '@/shared/api/requests';
 import { byId, codesOf } from '@/shared/collections';
 import { loadHr } from './hr';
 import { loadPeople } from './people';
@@ -101,12 +102,17 @@ export async function loadRouting(context: Context, employee: Employee) {
     theirs.flatMap((chain) => [chain.tier1ApproverId, chain.tier2ApproverId]),
   );
 
-  return async (type: RequestType) => {
-    const chain = closestChain(theirs.filter(({ requestType }) => requestType === type));
-    const ids = chain ? approversFor(id, chain, people) : [];
-    const hasHr = !ids.length && (await loadHr(context, [id]))(id).length > 0;
+  const chainOf = (type: RequestType) => closestChain(theirs.filter(({ requestType }) => requestType === type));
+
+  return async (type: RequestType, colleagueId?: string | null) => {
+    const owners = ownersOf({ employeeId: id, colleagueId });
+    const canAct = (approverId: string) => approverId !== colleagueId && people.canAct(approverId);
+    // Whoever decides someone's overtime also decides their hours, unless the company says otherwise.
+    const chain = chainOf(type) ?? (isScheduleRequest({ type }) ? chainOf('ot') : undefined);
+    const ids = chain ? approversFor(id, chain, { ...people, canAct }) : [];
+    const hasHr = !ids.length && (await loadHr(context, owners))(...owners).length > 0;
     // The only administrator has no HR above them, but may have a supervisor.
-    if (!ids.length && !hasHr && supervisorId && people.canAct(supervisorId)) ids.push(supervisorId);
+    if (!ids.length && !hasHr && supervisorId && canAct(supervisorId)) ids.push(supervisorId);
     return { scope: chain ? scopeOf(chain) : null, approvers: ids.map(people.get), hasHr };
   };
 }

@@ -28,6 +28,8 @@ export interface ScheduledEmployee {
   history?: ScheduleFacts['history'];
 }
 
+export const loadShifts = (db: Db) => db.select().from(shifts).then(byId);
+
 /** A shift can run into a suspension that starts after its date. */
 const loadSuspensions = (db: Db, { start, end }: DateRange) =>
   db
@@ -95,7 +97,7 @@ export async function loadScheduleFacts<Person extends ScheduledEmployee>(
     inArray(rosterEntries.date, swapDates),
   );
   const [allShifts, schedules, employments, terms, roster, decided, reviews, suspended] = await Promise.all([
-    db.select().from(shifts).then(byId),
+    loadShifts(db),
     loadSchedules(db, ids),
     withEmployments.length ? loadEmployments(db, withEmployments) : undefined,
     unread.length ? loadDatedTerms(db, unread, neededTerms) : undefined,

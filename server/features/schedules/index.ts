@@ -1,6 +1,7 @@
 import type { Feature } from '@/server/http/handler';
 import { holidaySwapHandlers } from './holiday-swaps';
 import { holidayHandlers } from './holidays';
+import { myScheduleHandler } from './my-schedule';
 import { presetHandlers } from './presets';
 import { rosterHandlers } from './roster';
 import { rosterWeekHandler } from './roster-week';
@@ -9,6 +10,7 @@ import { suspensionHandlers } from './suspensions';
 
 export const schedules: Feature = {
   handlers: [
+    myScheduleHandler,
     ...shiftHandlers,
     ...suspensionHandlers,
     ...holidayHandlers,

@@ -1,6 +1,7 @@
 import { matching } from '@/server/db/paging';
 import { employeeSchedules } from '@/server/db/schema/employees';
 import { rosterEntries } from '@/server/db/schema/roster';
+import { requestedDays } from '@/server/db/schema/schedule-requests';
 import { shifts } from '@/server/db/schema/shifts';
 import { recordHandlers } from '@/server/http/record-handlers';
 import { reviseTerms, termsAsShown } from '@/server/rules/dated-terms';
@@ -22,6 +23,8 @@ export const shiftHandlers = recordHandlers(shiftApi, {
   sortable: { name: shifts.name },
   unique: { shifts_name: ['name', 'Another shift has this name.'] },
   usedBy: [
+    [requestedDays.fromShiftId, 'day that a request gives up', 'days that requests give up'],
+    [requestedDays.toShiftId, 'day that a request asks for', 'days that requests ask for'],
     [employeeSchedules.shiftId, 'employee schedule'],
     [rosterEntries.shiftId, 'rostered day'],
   ],

@@ -13,6 +13,7 @@ import { enrolmentApi } from '@/shared/api/enrolment';
 import { myKioskApi } from '@/shared/api/kiosks';
 import { leaveApi } from '@/shared/api/leave';
 import { messageApi } from '@/shared/api/messages';
+import { myScheduleApi } from '@/shared/api/my-schedule';
 import { payslipApi } from '@/shared/api/payslips';
 import { privacyApi } from '@/shared/api/privacy';
 import { profileApi } from '@/shared/api/profile';
@@ -72,6 +73,7 @@ export const reviewerHandlers: Handler[] = [
     homeSetAt: null,
     homeOfferedAt: null,
   })),
+  handle(myScheduleApi.get, async () => ({ homeOfficeName: null, days: [], swapsToAnswer: [] })),
   handle(requestApi.types, async () => codesOf(TIME_REQUEST_TYPES)),
   handle(requestPreviewApi.start, async (context) => ({ dateFrom: context.input.dateFrom ?? today(context) })),
   handle(requestPreviewApi.preview, async () => ({

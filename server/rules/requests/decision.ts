@@ -5,6 +5,8 @@ import { NEEDS_SECOND_PERSON } from '@/shared/request-wording';
 
 export interface Routing {
   employeeId: string;
+  /** The other person in a swap. */
+  colleagueId?: string | null;
   status: RequestStatus;
   t1ApproverId: string | null;
   t2ApproverId: string | null;
@@ -24,13 +26,17 @@ export interface Availability {
   absences: Map<string, string | null>;
 }
 
+/** Those whose days or pay a request changes. Neither of them decides it. */
+export const ownersOf = ({ employeeId, colleagueId }: Pick<Routing, 'employeeId' | 'colleagueId'>) =>
+  colleagueId ? [employeeId, colleagueId] : [employeeId];
+
 /** The tiers still to decide, in order. HR has one that neither its approver nor a stand-in is there to decide. */
 export function waitingTiers(request: Routing, { canAct, absences }: Availability) {
-  const { employeeId, status, t1ApproverId, t2ApproverId } = request;
+  const { status, t1ApproverId, t2ApproverId } = request;
   function tierOf(tier: 1 | 2, approverId: string | null) {
     if (!approverId || !canAct(approverId)) return { tier, approverId: null, standInId: null, withHr: true };
     const standIn = absences.get(approverId) ?? null;
-    const isBarred = standIn === employeeId || (tier === 2 && standIn === t1ApproverId);
+    const isBarred = ownersOf(request).some((id) => id === standIn) || (tier === 2 && standIn === t1ApproverId);
     const standInId = isBarred ? null : standIn;
     return { tier, approverId, standInId, withHr: absences.has(approverId) && !standInId };
   }
@@ -53,12 +59,13 @@ export function refusalOf(
   action: Decision['action'],
   availability: Availability,
 ): ApiError | undefined {
-  const isOwn = request.employeeId === employeeId;
+  const isOwn = ownersOf(request).includes(employeeId);
   const [current] = waitingTiers(request, availability);
   if (action === 'cancel') {
-    if (isOwn) return current?.tier === 1 ? undefined : movedOn(request);
-    if (scope !== 'admin') return forbidden('Only the person who filed a request, or HR, can cancel it.');
-    return current || request.status === 'approved' ? undefined : movedOn(request);
+    const awaitsColleague = request.status === 'pending_colleague';
+    if (request.employeeId === employeeId) return current?.tier === 1 || awaitsColleague ? undefined : movedOn(request);
+    if (scope !== 'admin' || isOwn) return forbidden('Only the person who filed a request, or HR, can cancel it.');
+    return current || awaitsColleague || request.status === 'approved' ? undefined : movedOn(request);
   }
   if (isOwn) return forbidden('You can’t decide your own request.');
   if (!current) return movedOn(request);
@@ -70,6 +77,12 @@ export function refusalOf(
     ? movedOn(request)
     : forbidden('This request is waiting for someone else.');
 }
+
+/** The colleague in a swap can back out until Tier 1 decides, as the requester can. */
+export const answersOpenTo = ({ colleagueId, status }: Routing, employeeId: string) => ({
+  agree: colleagueId === employeeId && status === 'pending_colleague',
+  decline: colleagueId === employeeId && (status === 'pending_colleague' || status === 'pending_t1'),
+});
 
 /** What an allowed decision changes. */
 export function outcomeOf(
