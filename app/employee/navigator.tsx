@@ -72,7 +72,14 @@ export const stack = createNativeStackNavigator({
   groups: {
     Employed: {
       if: useIsEmployed,
-      screens: { ...homeScreens, ...punchScreens, ...timeScreens, ...scheduleScreens, ...requestScreens, ...moreScreens },
+      screens: {
+        ...homeScreens,
+        ...punchScreens,
+        ...timeScreens,
+        ...scheduleScreens,
+        ...requestScreens,
+        ...moreScreens,
+      },
     },
   },
 });

@@ -9,7 +9,9 @@ export function AlsoAway({ named, more }: NonNullable<RequestInContext['alsoAway
       {!named.length && <Text>Nobody who works with them is away on these days.</Text>}
       {named.map(({ name, pending, ...dates }, index) => (
         <Text key={index} variant="strong">
-          {pending ? `${name} has asked to be away on ${formatRange(dates)}.` : `${name} is away on ${formatRange(dates)}.`}
+          {pending
+            ? `${name} has asked to be away on ${formatRange(dates)}.`
+            : `${name} is away on ${formatRange(dates)}.`}
         </Text>
       ))}
       {more > 0 && <Text variant="caption">{`The list leaves out ${more} more.`}</Text>}

@@ -71,7 +71,13 @@ export function FilingScreen<Values extends Begun>({
         )}
       </Field>
       {!forOthers && offered.length > options.length && (
-        <Button kind="quiet" size="small" icon="swap-horizontal" label="Change or swap a shift" onPress={() => navigate('MySchedule')} />
+        <Button
+          kind="quiet"
+          size="small"
+          icon="swap-horizontal"
+          label="Change or swap a shift"
+          onPress={() => navigate('MySchedule')}
+        />
       )}
       {children}
     </FormScreen>

@@ -1,5 +1,11 @@
 import type { cashRequestApi } from '@/shared/api/cash-requests';
-import { CASH_REQUEST_TYPES, DAY_OFFSETS, type requestApi, type RequestType, TIME_REQUEST_TYPES } from '@/shared/api/requests';
+import {
+  CASH_REQUEST_TYPES,
+  DAY_OFFSETS,
+  type requestApi,
+  type RequestType,
+  TIME_REQUEST_TYPES,
+} from '@/shared/api/requests';
 import { calendarDate, clockTime, id, oneOf, queryNumber } from '@/shared/contract/fields';
 import type { Sent } from '@/shared/contract/route';
 

@@ -20,7 +20,11 @@ export function PayChange({ pay, asScheduled }: { pay: number; asScheduled?: boo
     <Banner
       tone={pay > 0 ? 'good' : 'warning'}
       title={pay > 0 ? `Adds ${formatPeso(pay)} to your pay` : `Takes ${formatPeso(-pay)} off your pay`}
-      message={asScheduled ? 'This is before tax and contributions, if you work as scheduled. Only you see this.' : 'Before tax and contributions, on your punches so far. Only you see this.'}
+      message={
+        asScheduled
+          ? 'This is before tax and contributions, if you work as scheduled. Only you see this.'
+          : 'Before tax and contributions, on your punches so far. Only you see this.'
+      }
     />
   );
 }

@@ -32,7 +32,12 @@ const EVENTS: Record<RequestDetail['events'][number]['kind'], Pick<Step, 'icon' 
 /** What has happened to a request, and who is still to decide it. */
 export function Timeline({ request: { events, waiting, status, colleagueName } }: { request: RequestDetail }) {
   const { border } = useColors();
-  const awaitedAnswer: Step = { icon: 'time', color: 'gold', tier: null, title: `Waiting for ${colleagueName} to agree` };
+  const awaitedAnswer: Step = {
+    icon: 'time',
+    color: 'gold',
+    tier: null,
+    title: `Waiting for ${colleagueName} to agree`,
+  };
   const steps = [
     ...events.map(({ kind, tier, actorName, onBehalfOfName, assigneeName, remark, at }): Step => ({
       ...EVENTS[kind],

@@ -15,6 +15,7 @@ import { addPunches } from './punches';
 import { allowWorkAtHome } from './remote-work';
 import { addRequests } from './requests';
 import { correctAnAddress, giveRoles } from './roles';
+import { addScheduleRequests } from './schedule-requests';
 import { planNextWeek, planRotation } from './schedules';
 import { addSssBenefits } from './sss-benefits';
 
@@ -36,6 +37,7 @@ export async function loadDemoCompany(server: LocalServer) {
   server.clock.set(now);
   await planNextWeek(demo);
   await planRotation(demo);
+  await addScheduleRequests(demo);
   await addKiosk(demo);
   await allowWorkAtHome(demo);
   await giveRoles(demo);

@@ -140,7 +140,9 @@ const cash = z.object({
 });
 
 /** The days that a request changes on the roster: the requester's, and then in a swap the colleague's. */
-export const requestedChanges = z.array(z.object({ employeeId: id, employeeName: z.string(), days: z.array(dutyChange) }));
+export const requestedChanges = z.array(
+  z.object({ employeeId: id, employeeName: z.string(), days: z.array(dutyChange) }),
+);
 export type RequestedChanges = z.output<typeof requestedChanges>;
 
 const request = filed.extend({

@@ -15,6 +15,7 @@ export function employeeRoutes({
 }) {
   const credentials = { email: owner.email, code: codes.owner };
   const leave = { leaveTypeId: vacation.id, dateFrom: '2026-07-06', dateTo: '2026-07-07' };
+  const restDayChange = { type: 'rest_day_change', date: '2026-07-18', otherDate: '2026-07-15' };
   return {
     'healthApi.live': [anyone],
     'healthApi.ready': [anyone],
@@ -68,6 +69,16 @@ export function employeeRoutes({
         attachmentUrl: unusedPhotos.attachment,
       },
     ],
+    'myScheduleApi.get': [self],
+    'scheduleRequestApi.shifts': [self, { date: '2026-07-15' }],
+    'scheduleRequestApi.colleagues': [self, { date: '2026-07-15' }],
+    'scheduleRequestApi.preview': [self, restDayChange],
+    'scheduleRequestApi.file': [
+      { ...plus(only('owner'), 'colleague', 'approver', 'otherApprover'), refusals: [403, 422] },
+      { ...restDayChange, reason: 'Fiesta' },
+    ],
+    'scheduleRequestApi.pay': [only('colleague', 'otherApprover'), { id: world.swap.id }],
+    'scheduleRequestApi.answer': [only('otherApprover'), { id: world.swap.id, agrees: true }],
     'requestApi.types': [plus(self, 'admin')],
     'requestApi.mine': [self],
     'requestApi.get': [only('owner', 'approver'), { id: request.id }],
@@ -86,6 +97,10 @@ export function employeeRoutes({
       { ids: [request.id], action: 'approve' },
     ],
     'teamApi.today': [selfAndTeam],
+    'teamApi.fileOvertime': [
+      { ...only('approver'), refusals: [403, 422] },
+      { employeeIds: [owner.id], dateFrom: '2026-07-03', timeFrom: '17:00', timeTo: '19:00', reason: 'Rush order' },
+    ],
     'standInApi.mine': [self],
     'standInApi.add': [
       { ...only('approver'), refusals: [403, 422] },

@@ -12,13 +12,15 @@ function knownFrom(record, date) {
 }
 
 /** What an action is given. Its `enter` and `onPayday` add the steps by which Tapat hears of it. */
-function sceneOf(incident, company, person, steps) {
+function sceneOf(incident, company, people, steps) {
+  const person = people.get(incident.number);
   const random = seededRandom(incident.seed);
   const delay = random.between(1, LATEST_DAYS);
   const desks = (person?.records ?? [null]).map((record) => ({ incident, record, kept: {} }));
 
   const on = (date) => ({
     company,
+    people,
     person,
     date,
     random,
@@ -55,7 +57,7 @@ export function unfold(story) {
   const told = new Map();
   const inTurn = (a, b) => ACTIONS[a.kind].stage - ACTIONS[b.kind].stage || a.date.localeCompare(b.date);
   for (const incident of story.incidents.toSorted(inTurn)) {
-    const words = ACTIONS[incident.kind].happen(sceneOf(incident, company, people.get(incident.number), steps));
+    const words = ACTIONS[incident.kind].happen(sceneOf(incident, company, people, steps));
     if (words) told.set(incident, words);
   }
   const records = [...people.values()].flatMap((person) => person.records);

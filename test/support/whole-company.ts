@@ -16,6 +16,7 @@ import { employmentApi } from '@/shared/api/employments';
 import { enrolmentApi } from '@/shared/api/enrolment';
 import { groupPremiumApi } from '@/shared/api/group-premiums';
 import { ownAmountApi, payItemApi } from '@/shared/api/pay-items';
+import { scheduleRequestApi } from '@/shared/api/schedule-requests';
 import { serviceChargeApi } from '@/shared/api/service-charges';
 import { suspensionApi } from '@/shared/api/suspensions';
 import { holidayApi, holidaySwapApi } from '@/shared/api/holidays';
@@ -194,6 +195,23 @@ async function approveCashRequests({ hr }, { colleague }) {
   return { toRelease: { id: advance.id }, released: { id: expense.id } };
 }
 
+async function askToSwap({ hr, shift }, { colleague, otherApprover: { id: employeeId } }) {
+  const date = '2026-07-23';
+  const otherDate = '2026-07-25';
+  const entries = [
+    { employeeId, date, restDay: true },
+    { employeeId, date: otherDate, shiftId: shift.id },
+  ];
+  await hr(rosterApi.set, { entries });
+  return colleague.call(scheduleRequestApi.file, {
+    type: 'shift_swap',
+    date,
+    otherDate,
+    colleagueId: employeeId,
+    reason: 'Fiesta',
+  });
+}
+
 /** What waits for an approver or for HR. */
 async function leaveWorkWaiting({ hr }, { owner, colleague, otherApprover }) {
   const upload = async (purpose) => uploadJpeg(owner.call, await faces.own.selfie(), purpose);
@@ -273,7 +291,7 @@ export async function buildWholeCompany(server) {
   const paid = await payFirstCutoff(server, basics, people);
   const spare = await addSpares(basics, people);
   const cash = await approveCashRequests(basics, people);
-  const waiting = await leaveWorkWaiting(basics, people);
+  const waiting = { ...(await leaveWorkWaiting(basics, people)), swap: await askToSwap(basics, people) };
   const terminal = await addTerminal(server, basics);
   const offeredHome = await workRemotely(server, basics, people);
   const draft = { id: await findPeriodId(basics.hr, basics.payGroup.id, '2026-06-16') };

@@ -17,7 +17,8 @@ import { ChainPreview } from './chain-preview';
 const NEW_CHAIN = { eyebrow: 'Add', title: 'New approval chain' };
 
 const REPLACES = 'A type that already has a chain gets these approvers instead.';
-const FOLLOWS_OVERTIME = 'Changes of shift or rest day, and swaps, follow the overtime chain unless they have their own.';
+const FOLLOWS_OVERTIME =
+  'Changes of shift or rest day, and swaps, follow the overtime chain unless they have their own.';
 
 function NewChains({ offered }: { offered: RequestType[] }) {
   const requestTypes = offered.filter((type) => !isScheduleRequest({ type }));

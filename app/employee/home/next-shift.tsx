@@ -26,7 +26,9 @@ export function NextShift() {
   const today = dateAt(now);
   const state = timeClock && punchStateAt(timeClock, now);
   const dateAtWork = state?.isIn ? state.day?.plan.date : undefined;
-  const next = schedule.days.find(({ date, startsAt }) => startsAt && Date.parse(startsAt) > now && date !== dateAtWork);
+  const next = schedule.days.find(
+    ({ date, startsAt }) => startsAt && Date.parse(startsAt) > now && date !== dateAtWork,
+  );
   const officeName = next?.officeName === schedule.homeOfficeName ? null : (next?.officeName ?? null);
   const hasChanged = schedule.days.some(({ date, changed }) => changed && date >= today);
   return (

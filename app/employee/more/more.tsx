@@ -50,7 +50,10 @@ export function MoreScreen() {
       <Card title={t('Language')}>
         <LanguageSwitch onChoose={chooseOwnLanguage} />
       </Card>
-      <Links title="Work" to={[to.schedule, to.announcements, to.fileRequest, to.leave, to.outbox, to.approvals, to.team]} />
+      <Links
+        title="Work"
+        to={[to.schedule, to.announcements, to.fileRequest, to.leave, to.outbox, to.approvals, to.team]}
+      />
       <KioskLinks />
       <Links title="Privacy" to={[to.referencePhoto, to.privacyNotice, to.myData]} />
       <SignOut />

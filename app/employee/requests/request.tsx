@@ -38,11 +38,22 @@ export function RequestScreen({ route }: StaticScreenProps<{ id: string }>) {
     if (shown.can.decline) return <SwapAnswer request={shown} />;
     if (!shown.can.cancel) return null;
     return (
-      <Button grow kind="danger" size="small" label="Cancel request" busy={cancel.busy} onPress={() => cancel.run(shown.version)} />
+      <Button
+        grow
+        kind="danger"
+        size="small"
+        label="Cancel request"
+        busy={cancel.busy}
+        onPress={() => cancel.run(shown.version)}
+      />
     );
   }
   return (
-    <RequestView query={query} buttons={request && buttonsOf(request)} forReader={request && <OwnPayChange request={request} />}>
+    <RequestView
+      query={query}
+      buttons={request && buttonsOf(request)}
+      forReader={request && <OwnPayChange request={request} />}
+    >
       {dialog}
     </RequestView>
   );

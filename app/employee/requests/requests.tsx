@@ -23,7 +23,9 @@ function RequestCard({ request }: { request: RequestRow }) {
       <Row wrap gap={8} justify="space-between">
         <StatusPill {...request} />
         <Text variant="caption">
-          {[describeSize(request), describeSwap(request), holder && `With ${holderOf(holder)}`].filter(Boolean).join(' · ')}
+          {[describeSize(request), describeSwap(request), holder && `With ${holderOf(holder)}`]
+            .filter(Boolean)
+            .join(' · ')}
         </Text>
       </Row>
     </Card>

@@ -41,7 +41,13 @@ export function TeamScreen() {
       eyebrow="Today"
       title="My team"
       actions={
-        <Button kind="secondary" size="small" icon="stopwatch-outline" label="Team overtime" onPress={() => navigate('TeamOvertime')} />
+        <Button
+          kind="secondary"
+          size="small"
+          icon="stopwatch-outline"
+          label="Team overtime"
+          onPress={() => navigate('TeamOvertime')}
+        />
       }
       query={query}
       items={chosen ? groups.get(chosen) : query.data}

@@ -123,7 +123,12 @@ export function SwapFields(props: ChangeFieldsProps) {
       >
         {({ onChange, invalid }) => (
           <>
-            <PickerButton label="Colleague" value={colleague?.name} invalid={invalid} onPress={() => setChoosing(true)} />
+            <PickerButton
+              label="Colleague"
+              value={colleague?.name}
+              invalid={invalid}
+              onPress={() => setChoosing(true)}
+            />
             {choosing && (
               <ColleagueDialog
                 date={day.date}

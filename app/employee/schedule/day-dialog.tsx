@@ -15,7 +15,9 @@ function changesOpenOn({ shift, restDay, leaves }: KeptDay): { type: ScheduleReq
   const changeShift = { type: 'shift_change', title: 'Ask for another shift' } as const;
   const swap = { type: 'shift_swap', title: 'Swap with a colleague' } as const;
   if (!shift) return [{ type: 'rest_day_change', title: 'Move this rest day' }, swap];
-  return restDay ? [changeShift, swap] : [changeShift, swap, { type: 'rest_day_change', title: 'Move a rest day here' }];
+  return restDay
+    ? [changeShift, swap]
+    : [changeShift, swap, { type: 'rest_day_change', title: 'Move a rest day here' }];
 }
 
 interface Props {

@@ -21,7 +21,11 @@ function viewsOf(days: KeptDay[], today: CalendarDate) {
   const views = [
     { value: 'coming', label: 'Coming weeks', days: days.filter(({ date }) => date >= today) },
     { value: 'changed', label: `Changed (${changed.length})`, days: changed },
-    { value: 'next-month', label: formatMonth(nextMonth), days: days.filter(({ date }) => monthOf(date) === nextMonth) },
+    {
+      value: 'next-month',
+      label: formatMonth(nextMonth),
+      days: days.filter(({ date }) => monthOf(date) === nextMonth),
+    },
     { value: 'past', label: 'Past days', days: days.filter(({ date }) => date < today) },
   ];
   return views.filter((view) => view.days.length);

@@ -46,7 +46,8 @@ export function OwnPunch({
 
 function adviceOn(day: DayDetail, exception: Exception) {
   if (exception === 'not_employed') return 'If that date is wrong, ask HR to correct it.';
-  if (exception === 'off_shift') return 'If you worked another shift, ask for it under My schedule, or ask HR to roster it.';
+  if (exception === 'off_shift')
+    return 'If you worked another shift, ask for it under My schedule, or ask HR to roster it.';
   if (!lacksWindow(day, exception)) return undefined;
   if (day.overtimeToFile) return 'It counts once overtime that reaches it is approved.';
   const overtimeWaits = day.requests.some(({ type, status }) => type === 'ot' && status.startsWith('pending'));

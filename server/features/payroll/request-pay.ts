@@ -28,7 +28,8 @@ export async function priceChange(
   // A day at work can earn the holiday that follows it.
   const dates = datesIn(withNeighbours({ start, end: addDays(end, LOOK_BACK_DAYS) }));
   const payslipsOf = await loadExpectedPayslips(db, [{ id, since: instantAt(start), dates }], minuteOf(clock.now()));
-  const grossWith = (computeDays: ComputeDays) => sumOf(payslipsOf(id, computeDays), ({ payslip }) => payslip.totals.gross);
+  const grossWith = (computeDays: ComputeDays) =>
+    sumOf(payslipsOf(id, computeDays), ({ payslip }) => payslip.totals.gross);
   try {
     return grossWith(after) - grossWith(before);
   } catch (error) {

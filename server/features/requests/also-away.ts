@@ -17,7 +17,9 @@ const MOST_NAMED = 8;
 /** Staff see those in their reach. An approver sees their team, and the team of whoever they stand in for. */
 async function seenBy(context: Context, reader: Decider, { absences }: People) {
   if (reader.scope === 'admin') return inReach(context, 'leave');
-  const covered = [...absences].flatMap(([approverId, standInId]) => (standInId === reader.employeeId ? approverId : []));
+  const covered = [...absences].flatMap(([approverId, standInId]) =>
+    standInId === reader.employeeId ? approverId : [],
+  );
   return or(...(await Promise.all([reader.employeeId, ...covered].map((id) => onTeamOf(context.db, id)))));
 }
 
@@ -43,11 +45,13 @@ export async function loadAlsoAway(context: Context, reader: Decider, rows: Stor
     .then(byEmployee);
 
   for (const leave of leaves) {
-    const away = workmates.get(leave.employeeId)!.flatMap(({ id, name }) =>
-      (timeAway.get(id) ?? [])
-        .filter((dates) => overlaps(dates, { start: leave.dateFrom, end: leave.dateTo }))
-        .map((dates) => ({ name, start: dates.start, end: dates.end, pending: dates.status !== 'approved' })),
-    );
+    const away = workmates
+      .get(leave.employeeId)!
+      .flatMap(({ id, name }) =>
+        (timeAway.get(id) ?? [])
+          .filter((dates) => overlaps(dates, { start: leave.dateFrom, end: leave.dateTo }))
+          .map((dates) => ({ name, start: dates.start, end: dates.end, pending: dates.status !== 'approved' })),
+      );
     found.set(leave.id, { named: away.slice(0, MOST_NAMED), more: Math.max(0, away.length - MOST_NAMED) });
   }
   return found;

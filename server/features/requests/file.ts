@@ -48,7 +48,11 @@ async function firstStanding(context: Context, filing: Filing, particulars: Part
   const approverIds = [routing.t1ApproverId, routing.t2ApproverId];
   if (!byApprover || !approverIds.includes(filerId)) return routing;
   const t2ApproverId = approverIds.find((id) => id !== filerId);
-  return { status: t2ApproverId ? ('pending_t2' as const) : ('approved' as const), t1ApproverId: filerId, t2ApproverId };
+  return {
+    status: t2ApproverId ? ('pending_t2' as const) : ('approved' as const),
+    t1ApproverId: filerId,
+    t2ApproverId,
+  };
 }
 
 /** A refusal must not tell someone of a change that HR has only planned. */

@@ -63,9 +63,7 @@ export const requestsFeature: Feature = {
     handle(requestApi.mine, (context) =>
       listRequests(context, { ...context.input, employeeId: context.actor.employeeId }),
     ),
-    handle(requestApi.all, (context) =>
-      listRequests(context, context.input, requestsInReach(context)),
-    ),
+    handle(requestApi.all, (context) => listRequests(context, context.input, requestsInReach(context))),
     handle(requestApi.leaveCost, (context) => previewLeave(context, context.actor.employeeId, context.input)),
     handle(requestApi.leaveCostFor, (context) => previewLeave(context, context.input.employeeId, context.input)),
     handle(requestPreviewApi.start, (context) => suggestStart(context, context.actor.employeeId, context.input)),

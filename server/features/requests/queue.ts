@@ -31,7 +31,11 @@ const swapsWith = (employeeId: string) => sql`(${requests.colleagueId} <=> ${emp
 
 /** A stand-in decides neither their own request nor a second tier of one. */
 const isBarredTo = (standInId: string) =>
-  or(eq(requests.employeeId, standInId), swapsWith(standInId), and(eq(requests.status, 'pending_t2'), eq(requests.t1ApproverId, standInId)))!;
+  or(
+    eq(requests.employeeId, standInId),
+    swapsWith(standInId),
+    and(eq(requests.status, 'pending_t2'), eq(requests.t1ApproverId, standInId)),
+  )!;
 
 /** Whether some of their own requests are HR's, and they are all the HR that there is. */
 async function hasStrandedRequests(context: Context, employeeId: string, withHr: SQL | undefined) {

@@ -30,7 +30,11 @@ export const storeRequestedDays = (db: Db, requestId: string, days: RequestedDay
 /** The days of those of these requests that change a schedule, by request. */
 export async function loadRequestedDays(db: Db, rows: StoredRequest[]) {
   const ids = idsOf(rows.filter(isScheduleRequest));
-  const query = db.select().from(requestedDays).where(inArray(requestedDays.requestId, ids)).orderBy(requestedDays.date);
+  const query = db
+    .select()
+    .from(requestedDays)
+    .where(inArray(requestedDays.requestId, ids))
+    .orderBy(requestedDays.date);
   const days = (ids.length ? await query : []).map((day) => ({
     requestId: day.requestId,
     employeeId: day.employeeId,
@@ -73,5 +77,6 @@ export async function loadDayNamer(db: Db, everyDay: RequestedDay[]) {
 export async function loadRequestedChanges(db: Db, rows: StoredRequest[]) {
   const asked = await loadRequestedDays(db, rows);
   const nameDays = asked.size ? await loadDayNamer(db, [...asked.values()].flat()) : undefined;
-  return ({ id, employeeId }: StoredRequest) => (nameDays && asked.has(id) ? nameDays(asked.get(id)!, employeeId) : null);
+  return ({ id, employeeId }: StoredRequest) =>
+    nameDays && asked.has(id) ? nameDays(asked.get(id)!, employeeId) : null;
 }

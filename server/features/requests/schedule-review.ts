@@ -108,7 +108,8 @@ export async function loadReviewer(context: Context, everyDay: RequestedDay[]) {
       employeeId,
       // A rest day that one week loses, another gains.
       warnings: restWarnings(after, span).filter(
-(warning) => warning.kind !== 'rest_day_lost' && !standing.includes(JSON.stringify(warning))),
+        (warning) => warning.kind !== 'rest_day_lost' && !standing.includes(JSON.stringify(warning)),
+      ),
       worked: begunDaysIn(before)
         .map((day, index) => ({ before: day, after: onceApproved[index]! }))
         .filter((day) => day.before.date < today(context) || day.before.punches.length || day.after.punches.length),

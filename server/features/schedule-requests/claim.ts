@@ -35,8 +35,7 @@ export async function whyDaysAreTaken(db: Db, days: RequestedDay[], readerId: st
 }
 
 type Examined =
-  | { refusal: Record<string, string> }
-  | { refusal?: undefined; days: RequestedDay[]; review: ScheduleReview };
+  { refusal: Record<string, string> } | { refusal?: undefined; days: RequestedDay[]; review: ScheduleReview };
 
 /** Works out the days that a claim would change, or why it can't be filed. Filing and its preview both come through here. */
 export async function examineScheduleClaim(context: Context, id: string, claim: ScheduleClaim): Promise<Examined> {

@@ -1,4 +1,4 @@
-import { and, eq, gte, inArray } from 'drizzle-orm';
+import { and, gte, inArray } from 'drizzle-orm';
 import type { Db } from '@/server/db/connection';
 import { concerns, isUndecided, requests, type StoredRequest } from '@/server/db/schema/requests';
 import { withEmployeeNames } from '@/server/features/employees/lookup';

@@ -88,7 +88,14 @@ function lostRestDays({ schedules }: ScheduleFacts, days: AttendanceDay[], range
 export function restWarnings(facts: ScheduleFacts, range: DateRange): RestWarning[] {
   const days = plannedDays(facts, withRunsBeside(range));
   const workDays = days.flatMap(workDayOf);
-  const findings = [...seventhDays(workDays, range), ...quickReturns(workDays, range), ...lostRestDays(facts, days, range)];
+  const findings = [
+    ...seventhDays(workDays, range),
+    ...quickReturns(workDays, range),
+    ...lostRestDays(facts, days, range),
+  ];
   const isRosteredLater = facts.roster.some(({ date }) => date > range.end);
-  return findings.map(({ arisesOn, ...warning }) => ({ ...warning, isProvisional: arisesOn > range.end && !isRosteredLater }));
+  return findings.map(({ arisesOn, ...warning }) => ({
+    ...warning,
+    isProvisional: arisesOn > range.end && !isRosteredLater,
+  }));
 }

@@ -10,6 +10,7 @@ import { paydays } from './paydays';
 import { rosters } from './rosters';
 import { sites } from './sites';
 import { slips } from './slips';
+import { swaps } from './swaps';
 import { terms } from './terms';
 import { timeAway } from './time-away';
 import { undoneChanges } from './undone-changes';
@@ -21,6 +22,7 @@ const STAGES = [
   joining,
   { ...employments, ...terms },
   accountMoves,
+  swaps,
   rosters,
   { ...timeAway, ...work },
   slips,

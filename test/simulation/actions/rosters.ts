@@ -6,7 +6,7 @@ import { employmentOn } from '@/test/simulation/truth/people';
 import { hoursOf, ROSTER_SHIFTS } from '@/test/simulation/truth/shifts';
 import { shiftInWords } from '@/test/simulation/words';
 
-function runsIntoNextShift(person, date) {
+export function runsIntoNextShift(person, date) {
   const duty = dutyOn(person, date);
   const next = dutyOn(person, addDays(date, 1));
   return (

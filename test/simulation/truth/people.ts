@@ -50,6 +50,8 @@ export function personOf({ number, seed }, company) {
     /** The ranges in which a hiring, a leaving or a move is under way. */
     upheavals: [],
     roster: new Map(),
+    /** The days that they have swapped, even where that was called off. */
+    swapDays: new Set(),
     siteDays: new Set(),
     days: new Map(),
     account: [{ from, isIn: seed % 3 === 0 }],
