@@ -127,6 +127,12 @@ test('each company’s block is read under its own header, and names a pay group
   ]);
 });
 
+test('a record that repeats a word of the header is still a record', async () => {
+  const earnings = (source) => readSheet(source, FIELDS_OF.earnings);
+  const { values } = await read(earnings, ['ID,Kind,Particulars,Bonus', 'E1,Bonus,Bonus,500']);
+  expect(values).toMatchObject([{ employeeNo: 'E1', amount: 500_00 }]);
+});
+
 test('a name that is merged over two rows is for both, and an amount only for the first', () => {
   const rows = [
     ['Name', 'Amount', 'Particulars'],

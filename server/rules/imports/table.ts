@@ -69,8 +69,13 @@ export function openTable(sheets: Sheet[], fields: Fields, wanted: string | null
 
   function repeatsHeader(row: number, leastCells: number) {
     const filled = (rows[row] ?? []).filter(isFilled);
-    const known = filled.filter((cell) => typeof cell === 'string' && headerTexts.has(cell.toLowerCase())).length;
-    return known >= leastCells && known * 2 >= filled.length && filled.filter(isFigure).length * 4 <= filled.length;
+    const texts = filled.flatMap((cell) => (typeof cell === 'string' ? cell.toLowerCase() : []));
+    const known = texts.filter((text) => headerTexts.has(text));
+    // A record may say “Bonus” twice under a header that has that word.
+    const distinct = new Set(known).size;
+    return (
+      distinct >= leastCells && known.length * 2 >= filled.length && filled.filter(isFigure).length * 3 <= distinct
+    );
   }
 
   function placeOf({ header: own, key }: Pick<TableColumn, 'header' | 'key'>, taken: (number | undefined)[]) {
