@@ -104,8 +104,8 @@ const HOW_TO_WRITE = {
 
 function amountIn(text: string, unit: Described['unit']) {
   if (unit === 'days') return IN_DAYS.test(text) ? Number(parseFloat(text).toFixed(4)) : undefined;
-  // Lateness of 0.75 was most likely meant in hours.
-  if (BARE.test(text) && unit === 'minutes') return Number.isInteger(Number(text)) ? Number(text) : undefined;
+  // Lateness of 0.75 was most likely meant in hours, and 1.000 may be a thousand.
+  if (BARE.test(text) && unit === 'minutes') return /^\d+(\.0{0,2})?$/.test(text) ? Number(text) : undefined;
   const length = BARE.exec(text) ?? ON_A_CLOCK.exec(text) ?? IN_UNITS.exec(text);
   return length ? Math.round(Number(length[1] ?? 0) * 60 + Number(length[2] ?? 0)) : undefined;
 }

@@ -91,7 +91,7 @@ test.each([
 test('figures are read as people write them, and a doubtful one is refused', () => {
   const values = (figure, texts) => texts.map((text) => readFigure(figure, text).value);
   expect(values('restDayMin', ['2.5', '2:30', '2,5', '2h 30m', '150 mins', '2.50 hrs'])).toEqual(Array(6).fill(150));
-  expect(values('lateMin', ['45', '0:45', '0.75 h', '0.75', '-45', '4o'])).toEqual([
+  expect(values('lateMin', ['45', '0:45', '0.75 h', '0.75', '-45', '1.000'])).toEqual([
     45,
     45,
     45,
