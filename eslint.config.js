@@ -51,6 +51,7 @@ const FEATURES = [
   'service-charges',
   'payroll',
   'schedule-requests',
+  'roster-board',
   'terminals',
   'imports',
   'undo',

@@ -2,7 +2,7 @@ import { setStringAsync } from 'expo-clipboard';
 import { Button, type ButtonProps } from '@/components/ui/button';
 import { useAction } from '@/hooks/use-api';
 
-async function copyToClipboard(text: string) {
+export async function copyToClipboard(text: string) {
   if (!(await setStringAsync(text))) throw new Error('It couldn’t be copied. Select it and copy it yourself.');
 }
 

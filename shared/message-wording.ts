@@ -4,15 +4,17 @@ import { nameOfKind, type PayslipKind, type RunKind } from './api/payslips';
 import { WHAT_IS_ERASED, WHAT_THE_LAW_KEEPS } from './api/privacy';
 import type { PunchType } from './api/punches';
 import { type Half, type REQUEST_EVENTS, REQUEST_TYPES, type RequestType } from './api/requests';
+import type { DutyChange } from './api/roster-board';
 import type { SuspendedTimes } from './api/suspensions';
 import type { CalendarDate } from './calendar';
 import type { ClockTime } from './company-time';
-import { countOf, formatDate, formatInstant, formatRange } from './format';
+import { countOf, formatDate, formatDay, formatInstant, formatRange } from './format';
 import { KIOSK_PROBLEMS, type KioskProblem } from './kiosk-wording';
 import { type Phrase, wordingBy } from './pay-wording/phrase';
 import type { RemoteDays, RemotePlace } from './remote-work';
 import { describeRemoteDays } from './remote-work-wording';
 import { describeWhen } from './request-wording';
+import { describeDuty } from './roster-wording';
 import { describeSuspendedPay, formatSuspendedTimes } from './suspension-wording';
 
 /** What a message keeps of a request. Mail and lock screens are seen by others, so not its leave type or its reason. */
@@ -74,6 +76,9 @@ const suspensionNews =
     title: `${title}: ${reason}`,
     body: `${formatSuspendedTimes(times)}${officeNames.length ? `, at ${officeNames.join(', ')}` : ''}. ${describeSuspendedPay(paidAfterMin)}`,
   });
+
+const changedDay = ({ date, before, after }: DutyChange) =>
+  `${formatDay(date)}: ${describeDuty(after)} (was ${describeDuty(before, { withHours: false })})`;
 
 const runNews = (title: string, next: string) => (run: QuotedRun, actorName: string) => ({
   title,
@@ -184,6 +189,10 @@ const MESSAGES = {
   }),
   kiosk_pin_issued: () => ({ title: 'HR gave you a new kiosk PIN', body: IF_UNEXPECTED }),
 
+  schedule_changed: (days: DutyChange[], moreDays: number) => ({
+    title: 'Your schedule has changed',
+    body: days.map(changedDay).join('\n') + (moreDays ? `\nAnd ${countOf(moreDays, 'more day')}.` : ''),
+  }),
   work_suspended: suspensionNews('Work suspended'),
   suspension_changed: suspensionNews('Work suspension changed'),
   suspension_withdrawn: (times: SuspendedTimes, reason: string) => ({

@@ -27,6 +27,7 @@ import { privacyScreens } from './privacy/screens';
 import { punchReviewScreens } from './punch-review/screens';
 import { reportScreens } from './reports/screens';
 import { requestScreens } from './requests/screens';
+import { rosterScreens } from './roster/screens';
 import { scheduleScreens } from './schedules/screens';
 import { terminalScreens } from './terminals/screens';
 import { AdminShell } from './shell/admin-shell';
@@ -39,6 +40,7 @@ const screens = {
   ...accessScreens,
   ...announcementScreens,
   ...attendanceScreens,
+  ...rosterScreens,
   ...auditScreens,
   ...cashRequestScreens,
   ...companyScreens,

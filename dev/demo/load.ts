@@ -16,7 +16,7 @@ import { allowWorkAtHome } from './remote-work';
 import { addRequests } from './requests';
 import { correctAnAddress, giveRoles } from './roles';
 import { addScheduleRequests } from './schedule-requests';
-import { planNextWeek, planRotation } from './schedules';
+import { draftNextWeek, planNextWeek, planRotation } from './schedules';
 import { addSssBenefits } from './sss-benefits';
 
 /** Fills an empty database with a company and two months of its history, up to the server's present. */
@@ -36,6 +36,7 @@ export async function loadDemoCompany(server: LocalServer) {
   await postPastPeriods(demo);
   server.clock.set(now);
   await planNextWeek(demo);
+  await draftNextWeek(demo);
   await planRotation(demo);
   await addScheduleRequests(demo);
   await addKiosk(demo);

@@ -1,7 +1,9 @@
 import { rosterApi } from '@/shared/api/roster';
+import { rosterDraftApi, staffingNeedApi } from '@/shared/api/roster-board';
 import { shiftApi } from '@/shared/api/shifts';
 import { suspensionApi } from '@/shared/api/suspensions';
-import { addDays, weekHolding } from '@/shared/calendar';
+import { addDays, WEEKDAYS, weekHolding } from '@/shared/calendar';
+import { idsOf } from '@/shared/collections';
 import type { Demo } from './organisation';
 
 const OTHER_SHIFTS = [
@@ -31,6 +33,24 @@ export async function planNextWeek({ hr, people, today }: Demo) {
     timeFrom: '13:00',
     timeTo: '18:00',
     paid: true,
+  });
+}
+
+/** The warehouse needs a whole shift's staff on weekdays, and a draft for next week leaves it one short. */
+export async function draftNextWeek({ hr, people, today }: Demo) {
+  const monday = addDays(weekHolding(today).start, 7);
+  const { id: employeeId, office } = people.find(({ position }) => position === 'Stock Clerk')!;
+  const { rows } = await hr(rosterApi.week, { week: monday, officeId: office.id });
+  const shiftId = rows.find(({ id }) => id === employeeId)!.days[0]!.shift.id;
+  const colleagues = people.filter((person) => person.office.id === office.id);
+  const needed = rows.filter(({ id, days }) => days[0]?.shift.id === shiftId && idsOf(colleagues).includes(id)).length;
+  const needs = WEEKDAYS.slice(0, 5).map((weekday) => ({ shiftId, weekday, people: needed }));
+  await hr(staffingNeedApi.set, { officeId: office.id, needs });
+  await hr(rosterDraftApi.set, {
+    entries: [
+      { employeeId, date: addDays(monday, 3), restDay: true },
+      { employeeId, date: addDays(monday, 6), shiftId },
+    ],
   });
 }
 

@@ -30,6 +30,7 @@ import { remoteWork } from './remote-work';
 import { reports } from './reports';
 import { requestsFeature } from './requests';
 import { scheduleRequests } from './schedule-requests';
+import { rosterBoard } from './roster-board';
 import { schedules } from './schedules';
 import { terminalsFeature } from './terminals';
 import { timeRecords } from './time-records';
@@ -69,6 +70,7 @@ export const features: Feature[] = [
   reports,
   requestsFeature,
   scheduleRequests,
+  rosterBoard,
   schedules,
   serviceChargesFeature,
   terminalsFeature,

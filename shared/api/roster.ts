@@ -29,7 +29,7 @@ export const rosterEntry = assignment.extend({
 });
 export type RosterEntry = z.output<typeof rosterEntry>;
 
-const rosterDay = z.object({
+export const rosterDay = z.object({
   date: calendarDate,
   shift: shiftHours.extend({ id, name: z.string() }),
   restDay: z.boolean(),
@@ -45,9 +45,7 @@ const rosterDay = z.object({
   changeable: z.boolean(),
 });
 
-export type RosterDay = z.output<typeof rosterDay>;
-
-const rosteredPerson = listedPerson.extend({
+export const rosteredPerson = listedPerson.extend({
   /** Their home office is not one that the caller looks after. */
   basedElsewhere: z.boolean(),
   /** Of a visitor from outside the caller's reach, only the days at the caller's offices. */

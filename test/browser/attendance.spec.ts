@@ -77,15 +77,14 @@ test('HR clears a cutoff’s exceptions from the keyboard, and rosters a week', 
   await see(page, 'No exceptions');
 
   await page.getByRole('navigation').getByRole('button', { name: 'Roster', exact: true }).click();
-  await cell('Ana Abad, Sat, 6 Jun: Rest day').click();
+  await cell('Ana Abad, Sat, 6 Jun: Rest day').dblclick();
   await choose(page, 'Shift', 'Night');
   await page.getByRole('checkbox', { name: /^Rest day/ }).click();
   await press(page, 'Save');
   await press(page, 'Next week');
   await see(page, '8–14 Jun 2026');
   await press(page, 'Copy last week');
-  await press(page, 'Copy');
-  await expect(cell('Ana Abad, Sat, 13 Jun: Rest day, Night, rostered')).toBeVisible();
+  await expect(cell('Ana Abad, Sat, 13 Jun: Rest-day work, Night, draft')).toBeVisible();
 
   await press(page, 'Add rotation');
   await choose(page, 'Step 1', 'Night');
@@ -93,6 +92,6 @@ test('HR clears a cutoff’s exceptions from the keyboard, and rosters a week', 
   await page.getByRole('checkbox', { name: /Ana Abad/ }).click();
   await press(page, 'Done');
   await fill(page, 'Last day', '2026-06-30');
-  await press(page, 'Roster it');
-  await expect(cell('Ana Abad, Fri, 12 Jun: Night, rostered')).toBeVisible();
+  await press(page, 'Add to draft');
+  await expect(cell('Ana Abad, Fri, 12 Jun: Night, draft')).toBeVisible();
 });

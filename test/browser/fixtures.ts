@@ -125,6 +125,12 @@ export async function upload(page, button, name, contents) {
   await see(page, name);
 }
 
+export async function publishRoster(page) {
+  await press(page, 'Publish…');
+  await press(page, 'Publish');
+  await see(page, 'All published');
+}
+
 export async function signIn(page, server, email) {
   await fill(page, 'E-mail', email);
   await press(page, 'Send code');

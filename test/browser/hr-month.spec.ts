@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 import { addFirstAdmin } from '@/dev/company/actors';
 import { sampleTerminalLog } from '@/dev/company/files';
 import { MAKATI, manila } from '@/test/support/company';
-import { choose, DESKTOP, fill, fillAll, press, see, signIn, test, upload } from './fixtures';
+import { choose, DESKTOP, fill, fillAll, press, publishRoster, see, signIn, test, upload } from './fixtures';
 
 const MASTERLIST = `Emp No,Last name,First name,Date hired,Daily rate,Biometric ID
 A1,Abad,Ana,2024-01-15,800,1
@@ -143,10 +143,9 @@ test('a month from an empty install: set-up, a hire by keyboard, corrections, a 
 
   await test.step('a rostered rest day, and the second cutoff with its final pay', async () => {
     await open('Roster');
+    await hr.getByRole('radio', { name: 'Rest day', exact: true }).click();
     await press(hr, /^Ana Abad, Mon, 29 Jun/);
-    await hr.getByRole('checkbox', { name: /^Rest day/ }).click();
-    await press(hr, 'Save');
-    await expect(hr.getByRole('dialog')).toBeHidden();
+    await publishRoster(hr);
     // Ana: 13 days and ₱240 for the rest day. Ben: 5 days, a twelfth of his 18, and 7.167 days of unused leave.
     await post('₱21,573.60');
   });

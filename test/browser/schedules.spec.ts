@@ -4,7 +4,7 @@ import { punchApi } from '@/shared/api/punches';
 import { shiftApi } from '@/shared/api/shifts';
 import { setUpCompany } from '@/test/support/company';
 import { faces } from '@/test/support/faces';
-import { choose, DESKTOP, fill, fillAll, press, punch, punchState, see, signIn, test } from './fixtures';
+import { choose, DESKTOP, fill, fillAll, press, publishRoster, punch, punchState, see, signIn, test } from './fixtures';
 
 const PASIG = { latitude: 14.5764, longitude: 121.0851, accuracy: 15 };
 
@@ -51,11 +51,12 @@ test('HR rosters someone at another office and suspends its afternoon, and they 
   const open = (name) => page.getByRole('navigation').getByRole('button', { name, exact: true }).click();
 
   await open('Roster');
-  await press(page, 'Ana Abad, Mon, 1 Jun: Day shift');
+  await page.getByRole('button', { name: 'Ana Abad, Mon, 1 Jun: Day shift' }).press('Enter');
   await see(page, /They can clock in there/);
   await choose(page, 'Office', 'Pasig');
   await press(page, 'Save');
   await see(page, 'At Pasig');
+  await publishRoster(page);
 
   await open('Attendance');
   await press(page, 'Suspend work');

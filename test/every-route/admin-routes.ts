@@ -231,18 +231,46 @@ function timeRoutes({ owner: { id }, spare, office, shift, request, vacation, ..
     'requestApi.fileFor': [hr, { ...leave, type: 'leave', reason, approved: true }],
     'requestApi.decideAsAdmin': [hr, { id: request.id, action: 'cancel', remark: reason }],
     'requestApi.reassign': [hr, { id: request.id, approverId: world.otherApprover.id }],
-    'rosterApi.week': [timekeepers],
-    'rosterApi.set': [timekeepers, { entries: [{ employeeId, date, shiftId: shift.id }] }],
-    'rosterApi.copyLastWeek': [timekeepers, { week: '2026-06-08' }],
-    'rosterApi.rotate': [
-      timekeepers,
-      { employeeIds: [id], from: date, until: '2026-07-05', steps: [{ shiftId: shift.id, days: 4 }, { days: 2 }] },
-    ],
     'loggedNameApi.match': [timekeepers, { officeId, matches: [{ written: 'Bhing', employeeId }] }],
     'terminalNumberApi.list': [timekeepers],
     'terminalNumberApi.match': [timekeepers, { officeId, matches: [{ terminalNo: '8', employeeId }] }],
     'terminalNumberApi.remove': [timekeepers, { officeId, terminalNo: '7' }],
     'timeRecordApi.ofEmployee': [seeTime, { id }],
+  };
+}
+
+function rosterRoutes({ owner, office: { id: officeId }, shift: { id: shiftId } }) {
+  const week = '2026-06-22';
+  const entries = [{ employeeId: owner.id, date: week, shiftId }];
+  const drafted = { entries: [{ employeeId: owner.id, date: week, restDay: true }] };
+  const rotation = {
+    employeeIds: [owner.id],
+    from: week,
+    until: '2026-07-05',
+    steps: [{ shiftId, days: 4 }, { days: 2 }],
+  };
+  return {
+    'rosterApi.week': [timekeepers],
+    'rosterApi.set': [timekeepers, { entries }],
+    'rosterApi.copyLastWeek': [timekeepers, { week: '2026-06-08' }],
+    'rosterApi.rotate': [timekeepers, rotation],
+    'rosterBoardApi.week': [timekeepers, { week }],
+    'rosterBoardApi.headcount': [timekeepers, { week }],
+    'rosterBoardApi.cost': [timekeepers, { week }],
+    'rosterBoardApi.print': [timekeepers, { week }],
+    'rosterDraftApi.set': [timekeepers, drafted],
+    'rosterDraftApi.copyLastWeek': [timekeepers, { week: '2026-06-08' }],
+    'rosterDraftApi.rotate': [timekeepers, rotation],
+    'rosterDraftApi.review': [timekeepers, { week }],
+    'rosterDraftApi.publish': [timekeepers, { week }],
+    'rosterDraftApi.discard': [timekeepers, { week }],
+    'rosterSheetApi.read': [timekeepers, { week }, 'Name,Mon,Tue,Wed\r\nE1,8-5,OFF,8-5\r\n'],
+    'rosterSheetApi.draft': [timekeepers, drafted],
+    'staffingNeedApi.get': [forEveryone(timekeepers, { or: 'offices' }), { officeId }],
+    'staffingNeedApi.set': [
+      forEveryone(timekeepers, { or: 'offices' }),
+      { officeId, needs: [{ shiftId, weekday: 'mon', people: 2 }] },
+    ],
   };
 }
 
@@ -439,6 +467,7 @@ function fileRoutes({ log, register, office, payslip: { payPeriodId } }) {
 export const adminRoutes = (world) => ({
   ...peopleRoutes(world),
   ...timeRoutes(world),
+  ...rosterRoutes(world),
   ...terminalRoutes(world),
   ...kioskAdminRoutes(world),
   ...payRoutes(world),

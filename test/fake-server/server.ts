@@ -6,6 +6,7 @@ import { text } from 'node:stream/consumers';
 import type { z } from 'zod';
 import type { Session } from '@/shared/api/auth';
 import { ApiError, forbidden, parseOrRefuse } from '@/shared/contract/api-error';
+import { lastLook, PREVIEW_HEADER } from '@/shared/contract/preview';
 import type { Route } from '@/shared/contract/route';
 import { exampleOf, type Reply } from './example';
 import { answerFromRecords, newRecords } from './records';
@@ -86,6 +87,7 @@ export async function startFakeServer() {
       if (mode === 'portal') return response.writeHead(200, { 'Content-Type': 'text/html' }).end('<h1>Free Wi-Fi</h1>');
       if (mode === 'slow') await new Promise<void>((release) => held.push(release));
       if (typeof mode === 'number') throw REFUSALS[mode];
+      if (request.headers[PREVIEW_HEADER.toLowerCase()]) return send(200, exampleOf(lastLook, { effect: null }));
       const reply = await answer(route, fields, request.headers.authorization);
       return mode === 'reply_lost' ? response.destroy() : send(200, reply);
     } catch (error) {

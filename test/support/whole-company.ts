@@ -35,6 +35,7 @@ import { homeZoneApi, remoteWorkApi } from '@/shared/api/remote-work';
 import { reportApi } from '@/shared/api/reports';
 import { requestApi } from '@/shared/api/requests';
 import { rosterApi } from '@/shared/api/roster';
+import { rosterDraftApi } from '@/shared/api/roster-board';
 import { shiftApi } from '@/shared/api/shifts';
 import { sssBenefitApi } from '@/shared/api/sss-benefits';
 import { standInApi } from '@/shared/api/stand-ins';
@@ -82,6 +83,7 @@ async function payFirstCutoff(server, { hr, payGroup, office, shift }, { owner, 
   await hr(terminalNumberApi.match, { officeId: office.id, matches: [{ terminalNo: '7', employeeId }] });
   await hr(openingBalanceApi.set, { employeeId: colleague.id, year: 2026, periods: 10, basic: pesos(80_000) });
   await hr(rosterApi.set, { entries: [{ employeeId, date: '2026-06-06', shiftId: shift.id }] });
+  await hr(rosterDraftApi.set, { entries: [{ employeeId, date: '2026-06-23', restDay: true }] });
   await hr(rateApi.set, { id: employeeId, from: '2026-10-01', kind: 'monthly', amount: pesos(30_000) });
   await hr(scheduleApi.set, { id: employeeId, from: '2026-10-01', shiftId: shift.id, restDays: ['sun'] });
   server.clock.set(manila('2026-07-01 07:55'));

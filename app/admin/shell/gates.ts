@@ -38,7 +38,8 @@ import { latePunchApi, punchReviewApi } from '@/shared/api/punch-review';
 import { homeZoneApi } from '@/shared/api/remote-work';
 import { reportApi } from '@/shared/api/reports';
 import { requestApi } from '@/shared/api/requests';
-import { rosterApi } from '@/shared/api/roster';
+import { rosterBoardApi, rosterDraftApi, staffingNeedApi } from '@/shared/api/roster-board';
+import { rosterSheetApi } from '@/shared/api/roster-sheets';
 import { serviceChargeApi } from '@/shared/api/service-charges';
 import { signInAssistApi } from '@/shared/api/sign-in-assists';
 import { sssBenefitApi } from '@/shared/api/sss-benefits';
@@ -80,8 +81,11 @@ const GATES: Record<AdminScreen, Gate> = {
   Timesheet: timesheetApi.sheet,
   TimeTotals: timeTotalsApi.sheet,
   WhoIsIn: attendanceApi.now,
-  Roster: rosterApi.week,
-  Rotation: rosterApi.rotate,
+  Roster: rosterBoardApi.week,
+  Rotation: rosterDraftApi.rotate,
+  PublishRoster: rosterDraftApi.publish,
+  ImportRoster: rosterSheetApi.read,
+  StaffingNeeds: staffingNeedApi.set,
   PunchReview: punchReviewApi.counts,
   LatePunches: latePunchApi.accept,
   AdminPunch: punchReviewApi.get,

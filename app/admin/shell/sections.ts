@@ -17,6 +17,7 @@ import { privacySections } from '@/app/admin/privacy/screens';
 import { punchReviewSections } from '@/app/admin/punch-review/screens';
 import { reportSections } from '@/app/admin/reports/screens';
 import { requestSections } from '@/app/admin/requests/screens';
+import { rosterSections } from '@/app/admin/roster/screens';
 import { scheduleSections } from '@/app/admin/schedules/screens';
 import type { Section } from '@/app/admin/section';
 import { serviceChargeSections } from '@/app/admin/service-charges/screens';
@@ -31,7 +32,14 @@ import { type AdminScreen, useMayOpen } from './gates';
 export const SECTIONS: Record<string, Section[]> = {
   Overview: [...homeSections],
   People: [...employeeSections, ...officeSections, ...announcementSections],
-  Time: [...attendanceSections, ...punchReviewSections, ...requestSections, ...leaveSections, ...scheduleSections],
+  Time: [
+    ...attendanceSections,
+    ...rosterSections,
+    ...punchReviewSections,
+    ...requestSections,
+    ...leaveSections,
+    ...scheduleSections,
+  ],
   Pay: [
     ...payrollSections,
     ...reportSections,

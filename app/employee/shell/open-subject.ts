@@ -7,11 +7,12 @@ import type { MessagePhrase } from '@/shared/message-wording';
 
 type Navigate = NavigationProp<ReactNavigation.RootParamList>['navigate'];
 
-type PlainScreen = 'Announcements' | 'MyData' | 'ReferencePhoto';
+type PlainScreen = 'Announcements' | 'MyData' | 'MySchedule' | 'ReferencePhoto';
 
 /** Messages that open another screen than the rest of their kind. */
 const SCREEN_OF_KEY: Partial<Record<string, PlainScreen>> = {
   announcement_withdrawn: 'Announcements',
+  schedule_changed: 'MySchedule',
   photo_approved: 'ReferencePhoto',
   photo_declined: 'ReferencePhoto',
   data_erased: 'MyData',

@@ -69,7 +69,6 @@ export const stops: Stop[] = [
   { name: 'hr-time-totals', as: 'hr', path: '/hr/timesheet/totals' },
   { name: 'hr-who-is-in', as: 'hr', path: '/hr/who-is-in' },
   { name: 'hr-roster', as: 'hr', path: '/hr/roster' },
-  { name: 'hr-roster-day', as: 'hr', path: '/hr/roster', act: pressing(/, Wed, /) },
   { name: 'hr-roster-rotation', as: 'hr', path: '/hr/roster/rotation' },
   { name: 'branch-attendance', as: 'branch_manager', path: '/hr/attendance' },
   { name: 'branch-roster', as: 'branch_manager', path: '/hr/roster' },

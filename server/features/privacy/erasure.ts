@@ -10,6 +10,7 @@ import { messages } from '@/server/db/schema/messages';
 import { punches } from '@/server/db/schema/punches';
 import { homeZones, offeredHomes } from '@/server/db/schema/remote-work';
 import { requests, standIns } from '@/server/db/schema/requests';
+import { rosterDrafts, rosterSheetMatches } from '@/server/db/schema/roster-board';
 import { terminalUsers } from '@/server/db/schema/terminals';
 import { removeAuthenticator } from '@/server/features/accounts/second-step';
 import { reviseEmployees } from '@/server/features/employees/revise';
@@ -33,6 +34,7 @@ export async function erasePersonalData(db: Db, employee: Employee) {
   for (const table of [homeZones, offeredHomes]) await db.delete(table).where(eq(table.employeeId, id));
   for (const table of [kioskPins, unmatchedKioskPunches]) await db.delete(table).where(eq(table.employeeId, id));
   await db.delete(importMatches).where(eq(importMatches.employeeId, id));
+  for (const table of [rosterDrafts, rosterSheetMatches]) await db.delete(table).where(eq(table.employeeId, id));
   await removeAuthenticator(db, id);
   await db.delete(terminalUsers).where(isUserOf(db, id));
   await reviseEmployees(db, [id], { email: null, phone: null, address: null, faceEnrolled: false });

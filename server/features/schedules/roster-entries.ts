@@ -16,13 +16,12 @@ import { notePayChanges } from '@/server/services/pay-changes/record';
 import type { RosterEntry } from '@/shared/api/roster';
 import { groupBy } from '@/shared/collections';
 import { invalid, noEffect } from '@/shared/contract/api-error';
-import { loadRosterReach, type RosterReach } from './roster-reach';
+import { assignmentOf, byDay, isSameAssignment, isUsual, peopleOf } from '@/shared/roster/assignments';
+import type { ChangedDay } from './roster-notices';
+import { loadRosterReach, mayRoster, type RosterReach, withOfficeSettled } from './roster-reach';
 
 const ASSIGNED = ['shiftId', 'restDay', 'officeId'] as const;
 
-export const peopleOf = (entries: RosterEntry[]) => [...new Set(entries.map(({ employeeId }) => employeeId))];
-const byDay = (entries: RosterEntry[]) => new Map(entries.map((entry) => [`${entry.employeeId} ${entry.date}`, entry]));
-const isUsual = ({ shiftId, restDay, officeId }: RosterEntry) => !shiftId && !restDay && !officeId;
 const peopleByDate = (entries: RosterEntry[]) =>
   [...groupBy(entries, ({ date }) => date)].map(([date, ofDate]) => ({
     date,
@@ -33,7 +32,7 @@ const peopleByDate = (entries: RosterEntry[]) =>
 export async function refuseUnrosterable(
   context: Context,
   entries: RosterEntry[],
-  fields: Record<'people' | 'shifts' | 'offices', string>,
+  fields = { people: 'entries', shifts: 'entries', offices: 'entries' },
 ) {
   const { db } = context;
   const shiftIds = [...new Set(entries.flatMap(({ shiftId }) => shiftId ?? []))];
@@ -62,7 +61,7 @@ export async function refuseUnrosterable(
 }
 
 /** The entries that differ from what is stored, each with what it replaces. Of two for one person and date, the later holds. */
-async function changesAmong(db: Db, entries: RosterEntry[], { impliedOfficeId }: RosterReach) {
+async function changesAmong(db: Db, entries: RosterEntry[], reach: RosterReach) {
   const among = (column: 'employeeId' | 'date') =>
     inArray(rosterEntries[column], [...new Set(entries.map((entry) => entry[column]))]);
   const stored = byDay(
@@ -73,22 +72,26 @@ async function changesAmong(db: Db, entries: RosterEntry[], { impliedOfficeId }:
   );
   return [...byDay(entries)].flatMap(([day, given]) => {
     const replaced = stored.get(day);
-    const keptOfficeId = given.shiftId && replaced ? replaced.officeId : null;
-    const officeId = given.officeId === undefined ? keptOfficeId : given.officeId;
-    const entry = { ...given, officeId: officeId ?? (given.shiftId && impliedOfficeId(given.employeeId)) };
-    const isSame = replaced ? ASSIGNED.every((field) => replaced[field] === entry[field]) : isUsual(entry);
-    return isSame ? [] : { ...entry, replaced };
+    const entry = withOfficeSettled(reach, given, assignmentOf(replaced));
+    return isSameAssignment(entry, assignmentOf(replaced)) ? [] : { ...given, ...entry, replaced };
   });
 }
 export type RosterChange = Awaited<ReturnType<typeof changesAmong>>[number];
+
+export const changedDayOf = ({ employeeId, date, replaced, ...entry }: RosterChange): ChangedDay => ({
+  employeeId,
+  date,
+  before: assignmentOf(replaced),
+  after: assignmentOf(entry),
+});
 
 /** Gives the days that it changed, and those that it left alone because they are another office's. */
 export async function saveRoster(context: Context, given: RosterEntry[]) {
   const { db } = context;
   const reach = await loadRosterReach(context, peopleOf(given));
   const wanted = await changesAmong(db, given, reach);
-  const isAllowed = ({ replaced, ...entry }: RosterChange) =>
-    (!replaced || reach.isOwn(replaced)) && (isUsual(entry) || reach.isOwn(entry));
+  const isAllowed = (change: RosterChange) =>
+    mayRoster(reach, change.employeeId, [assignmentOf(change.replaced), change]);
   const entries = wanted.filter(isAllowed);
   for (const { date, ids } of peopleByDate(entries.filter(isUsual)))
     await db.delete(rosterEntries).where(and(inArray(rosterEntries.employeeId, ids), eq(rosterEntries.date, date)));

@@ -4,6 +4,7 @@ import { byEmployee } from '@/server/features/employees/terms';
 import { reachedOfficeIds } from '@/server/features/offices/reach';
 import type { Context } from '@/server/services/context';
 import type { RosterEntry } from '@/shared/api/roster';
+import { type Assignment, isUsual } from '@/shared/roster/assignments';
 
 export interface RosterReach {
   /** Whether the caller rosters for a day's office, which is the person's home office unless the day names another. */
@@ -30,4 +31,18 @@ export async function loadRosterReach(context: Context, employeeIds: string[]): 
     isOwn: ({ employeeId, officeId }) => (officeId ? own.includes(officeId) : isBasedHere(employeeId)),
     impliedOfficeId: (employeeId) => (isBasedHere(employeeId) ? null : (firstOwn(employeeId)?.officeId ?? null)),
   };
+}
+
+/** Whether each of these states of someone's day is the caller's to set or to replace. */
+export const mayRoster = ({ isOwn }: RosterReach, employeeId: string, states: Assignment[]) =>
+  states.every((state) => isUsual(state) || isOwn({ employeeId, officeId: state.officeId }));
+
+/** An entry that gives a shift and leaves the office out keeps the one that the day has. */
+export function withOfficeSettled(
+  { impliedOfficeId }: RosterReach,
+  entry: RosterEntry,
+  present: Assignment,
+): Assignment {
+  const { employeeId, shiftId, restDay, officeId = shiftId && present.officeId } = entry;
+  return { shiftId, restDay, officeId: officeId ?? (shiftId && impliedOfficeId(employeeId)) };
 }

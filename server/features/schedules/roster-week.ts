@@ -8,7 +8,7 @@ import { handle } from '@/server/http/handler';
 import { planDays } from '@/server/rules/attendance/plan';
 import { suspendedHoursOf } from '@/server/rules/attendance/suspended-shifts';
 import type { DayPlan, ScheduleFacts } from '@/server/rules/attendance/types';
-import { today } from '@/server/services/context';
+import { type Context, today } from '@/server/services/context';
 import { inReach, reachedAmong, reachOf } from '@/server/services/reach';
 import { type PeopleFilter, rosterApi } from '@/shared/api/roster';
 import { type DateRange, weekHolding } from '@/shared/calendar';
@@ -53,29 +53,44 @@ const visitsTo = (officeIds: string[], plans: DayPlan[]) =>
     .filter(({ rosteredOfficeId }) => rosteredOfficeId && officeIds.includes(rosteredOfficeId))
     .map((plan) => ({ ...plan, holidays: [], leaves: plan.leaves.map((leave) => ({ ...leave, name: 'On leave' })) }));
 
-export const rosterWeekHandler = handle(rosterApi.week, async (context) => {
-  const { db, input } = context;
-  const week = weekHolding(input.week ?? today(context));
+function ownOfficeIdsOf(context: Context) {
   const reach = reachOf(context);
-  const ownOfficeIds = reach === 'everyone' ? [] : reach.offices;
-  const shown = ownOfficeIds.length ? or(inReach(context), rosteredAt(db, ownOfficeIds, week)) : inReach(context);
-  const { people, total } = await pageOfPeople(db, and(listedIn(db, week, input), shown), input);
-  const [scheduled, officeNames, isInReach, { isOwn }] = await Promise.all([
-    loadScheduleFacts(db, people, week),
-    loadOfficeNames(db),
-    reachedAmong(context, idsOf(people)),
-    loadRosterReach(context, idsOf(people)),
+  return reach === 'everyone' ? [] : reach.offices;
+}
+
+/** The caller's own people, and whoever is sent to one of their offices that week. */
+export function shownOnRoster(context: Context, week: DateRange) {
+  const officeIds = ownOfficeIdsOf(context);
+  return officeIds.length ? or(inReach(context), rosteredAt(context.db, officeIds, week)) : inReach(context);
+}
+
+/** Gives the function that shows the week of one of these people, as far as the caller may see it. */
+export async function loadWeekPresenter(context: Context, employeeIds: string[], week: DateRange) {
+  const [officeNames, isInReach, { isOwn }] = await Promise.all([
+    loadOfficeNames(context.db),
+    reachedAmong(context, employeeIds),
+    loadRosterReach(context, employeeIds),
   ]);
   const nameOffice = (id: string) => officeNameFor(context, { id, name: officeNames.get(id)! });
-  const rows = scheduled.map((facts) => {
+  return <Person extends { id: string }>(facts: ScheduleFacts & { employee: Person }) => {
     const employeeId = facts.employee.id;
     const isVisitor = !isInReach(employeeId);
     const plans = planDays(facts, week).filter(({ employed }) => employed);
-    const days = (isVisitor ? visitsTo(ownOfficeIds, plans) : plans).map((plan) => {
+    const days = (isVisitor ? visitsTo(ownOfficeIdsOf(context), plans) : plans).map((plan) => {
       const day = presentPlan(plan, facts, nameOffice);
       return { ...day, changeable: !isVisitor && (!day.rostered || isOwn({ employeeId, ...day.rostered })) };
     });
     return { ...facts.employee, basedElsewhere: isVisitor || !isOwn({ employeeId }), days };
-  });
-  return { ...week, rows, total, today: today(context) };
+  };
+}
+
+export const rosterWeekHandler = handle(rosterApi.week, async (context) => {
+  const { db, input } = context;
+  const week = weekHolding(input.week ?? today(context));
+  const { people, total } = await pageOfPeople(db, and(listedIn(db, week, input), shownOnRoster(context, week)), input);
+  const [scheduled, presentWeek] = await Promise.all([
+    loadScheduleFacts(db, people, week),
+    loadWeekPresenter(context, idsOf(people), week),
+  ]);
+  return { ...week, rows: scheduled.map(presentWeek), total, today: today(context) };
 });

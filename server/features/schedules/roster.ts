@@ -17,12 +17,30 @@ import { addDays, type DateRange, weekHolding } from '@/shared/calendar';
 import { idsOf } from '@/shared/collections';
 import { forbidden } from '@/shared/contract/api-error';
 import { formatDate, formatRange } from '@/shared/format';
-import { peopleOf, refuseUnrosterable, type RosterChange, saveRoster } from './roster-entries';
+import { AS_USUAL, peopleOf } from '@/shared/roster/assignments';
+import { changedDayOf, refuseUnrosterable, type RosterChange, saveRoster } from './roster-entries';
 import { logRosterChanges } from './roster-log';
+import { tellOfRosterChanges } from './roster-notices';
 import { loadRosterReach } from './roster-reach';
 import { listedIn } from './roster-week';
 
-/** Entries that clear a week, followed by those that make it the same as the one before. */
+/** From the entries of a week and of the one before, those that clear it and then make it the same as that one. */
+export async function asLastWeek(context: Context, week: DateRange, entries: RosterEntry[]) {
+  const { db } = context;
+  const { isOwn } = await loadRosterReach(context, peopleOf(entries));
+  const last = entries.filter((entry) => entry.date < week.start && isOwn(entry));
+  const present = entries.filter(({ date }) => date >= week.start);
+  const open = new Set(idsOf(await db.select({ id: offices.id }).from(offices).where(eq(offices.archived, false))));
+  return [
+    ...present.map((entry) => ({ ...entry, ...AS_USUAL })),
+    ...last.map(({ date, officeId, ...entry }) => ({
+      ...entry,
+      date: addDays(date, 7),
+      officeId: officeId && open.has(officeId) ? officeId : null,
+    })),
+  ];
+}
+
 async function lastWeekAgain(context: Context, week: DateRange, filter: PeopleFilter) {
   const { db } = context;
   const listed = db
@@ -36,19 +54,15 @@ async function lastWeekAgain(context: Context, week: DateRange, filter: PeopleFi
     .where(
       and(inArray(rosterEntries.employeeId, people), between(rosterEntries.date, addDays(week.start, -7), week.end)),
     );
-  const { isOwn } = await loadRosterReach(context, peopleOf(entries));
-  const last = entries.filter((entry) => entry.date < week.start && isOwn(entry));
-  const present = entries.filter(({ date }) => date >= week.start);
-  const open = new Set(idsOf(await db.select({ id: offices.id }).from(offices).where(eq(offices.archived, false))));
-  return [
-    ...present.map((entry) => ({ ...entry, shiftId: null, restDay: false, officeId: null })),
-    ...last.map(({ date, officeId, ...entry }) => ({
-      ...entry,
-      date: addDays(date, 7),
-      officeId: officeId && open.has(officeId) ? officeId : null,
-    })),
-  ];
+  return asLastWeek(context, week, entries);
 }
+
+export const refuseUnusableRotation = (context: Context, entries: RosterEntry[]) =>
+  refuseUnrosterable(context, entries, {
+    people: 'employeeIds',
+    shifts: 'steps.0.shiftId',
+    offices: 'steps.0.officeId',
+  });
 
 async function saveInBulk(
   context: AuditingContext & { input: object },
@@ -62,6 +76,7 @@ async function saveInBulk(
     return saveRoster(context, entries);
   });
   await logRosterChanges(context, result.changes, input);
+  await tellOfRosterChanges(context, result.changes.map(changedDayOf));
   return { changed: result.changes.length, leftAlone: result.leftAlone.length, undoId };
 }
 
@@ -78,10 +93,11 @@ export const rosterHandlers = [
   handle(rosterApi.set, async (context) => {
     const { db, input } = context;
     await refuseOutOfReach(context, peopleOf(input.entries));
-    await refuseUnrosterable(context, input.entries, { people: 'entries', shifts: 'entries', offices: 'entries' });
+    await refuseUnrosterable(context, input.entries);
     const { changes, leftAlone } = await saveRoster(context, input.entries);
     if (leftAlone[0]) await refuseDayElsewhere(db, leftAlone[0]);
     await logRosterChanges(context, changes);
+    await tellOfRosterChanges(context, changes.map(changedDayOf));
   }),
 
   handle(rosterApi.copyLastWeek, async (context) => {
@@ -95,11 +111,7 @@ export const rosterHandlers = [
     await refuseOutOfReach(context, input.employeeIds);
     const share = await shareToTry(db, input.from, () => input.employeeIds);
     const entries = rotationEntries({ ...input, employeeIds: share ?? input.employeeIds });
-    await refuseUnrosterable(context, entries, {
-      people: 'employeeIds',
-      shifts: 'steps.0.shiftId',
-      offices: 'steps.0.officeId',
-    });
+    await refuseUnusableRotation(context, entries);
     return saveInBulk(context, 'rotation', { start: input.from, end: input.until }, entries);
   }),
 ];

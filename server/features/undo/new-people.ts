@@ -32,6 +32,7 @@ const GOES_WITH_THEM = [
   'pay_changes',
   'checked_accounts',
   'submitted_accounts',
+  'roster_sheet_matches',
 ];
 
 const REASONS: Record<string, string> = {
@@ -41,6 +42,7 @@ const REASONS: Record<string, string> = {
   stand_ins: 'They have a stand-in now, or are one.',
   leave_entries: 'They have been given a leave balance since.',
   roster_entries: 'They have been rostered since.',
+  roster_drafts: 'They are in the roster’s draft now.',
   reference_photos: 'Their face has been enrolled since.',
   offered_photos: 'They have sent a photo for enrolment since.',
   day_reviews: 'One of their days has been reviewed since.',

@@ -23,6 +23,7 @@ import { followRestoredLeave, followRestoredLoans } from './pay-items';
 import { reversePayment } from './payments';
 import { removePunches } from './punches';
 import { restoreTypedDays } from './typed-days';
+import { followUndoneRoster } from './roster';
 
 /** Its version rises, so that a form that was opened before can't save over it. */
 function asRestored({ before, now }: ChangedRow): Cells {
@@ -77,6 +78,7 @@ export async function restore(context: Context, record: UndoRecord, parts: Part[
   await markChanged(db, parts);
   await removeNewPeople(db, parts);
   const staying = parts.filter(({ isNew }) => !isNew);
+  await followUndoneRoster(context, record, staying);
   await putRowsBack(db, record, staying);
   noteUndone(db, staying);
   await removeEmptyItems(db, parts);

@@ -6,7 +6,7 @@ const FILIPINO = ['lunes', 'martes', 'miyerkules', 'huwebes', 'biyernes', 'sabad
 
 const USUAL_CHOICES = { weekend: 'Saturday and Sunday', ...WEEKDAY_NAMES, none: 'No fixed day' };
 
-const indexOfDay = (word: string) =>
+export const indexOfDay = (word: string) =>
   word.length < 2
     ? -1
     : WEEKDAYS.findIndex(

@@ -37,9 +37,9 @@ export function withAssignments<Facts extends ScheduleFacts>(
   return { ...facts, roster: [...facts.roster.filter(({ date }) => !dates.has(date)), ...entries] };
 }
 
-/** Days as they are planned, whatever has been punched. The facts must cover `withNeighbours(range)`. */
+/** Days as they are planned, whatever has been punched or typed. The facts must cover `withNeighbours(range)`. */
 export const plannedDays = (facts: ScheduleFacts, range: DateRange) =>
-  computeAttendance({ ...facts, punches: [] }, range, AFTERWARDS);
+  computeAttendance({ ...facts, punches: [], totals: undefined }, range, AFTERWARDS);
 
 export const plannedMinutesOf = (day: AttendanceDay) =>
   lengthOf(subtract(expectedTimeOf(day).hours, shiftOwed(day.plan, null).unpaidBreak));
@@ -53,5 +53,5 @@ export function workedAsPlanned(facts: ScheduleFacts, range: DateRange) {
       { id: `out ${to}`, type: 'out', at: to },
     ])
     .sort((a, b) => a.at - b.at);
-  return computeAttendance({ ...facts, punches }, range, AFTERWARDS);
+  return computeAttendance({ ...facts, punches, totals: undefined }, range, AFTERWARDS);
 }

@@ -99,6 +99,7 @@ export const TABLES_OF: Record<UndoKind, TableName[]> = {
   wage_raise: EMPLOYMENT,
   roster_copy: ['roster'],
   rotation: ['roster'],
+  roster_publish: ['roster'],
   early_payment: [],
   remote_work: ['remoteWork'],
   late_punches: [],

@@ -1,4 +1,5 @@
 import { rosterApi } from '@/shared/api/roster';
+import { rosterDraftApi } from '@/shared/api/roster-board';
 import { addDays, datesIn } from '@/shared/calendar';
 import { countOf, formatDay } from '@/shared/format';
 import { dutyOn } from '@/test/simulation/truth/days';
@@ -35,8 +36,12 @@ export const rosters = {
       const shift = random.chance(0.2) ? null : random.pick(ROSTER_SHIFTS);
       const range = roster(person, date, [shift]);
       if (!range) return;
-      const set = ({ hr, id, tapat }) =>
-        hr(rosterApi.set, { entries: [{ employeeId: id, date, shiftId: tapat.idOf(shift), restDay: !shift }] });
+      async function set({ hr, id, tapat }) {
+        const dayOf = (given) => ({ entries: [{ employeeId: id, date, shiftId: tapat.idOf(given), restDay: !given }] });
+        await hr(rosterApi.set, dayOf(shift));
+        // The manager then drafts the opposite and never publishes it, which must change no pay.
+        await hr(rosterDraftApi.set, dayOf(shift ? null : ROSTER_SHIFTS[0]));
+      }
       enter(-3, set, { shapes: range });
       return `${person.name} is rostered for ${dutyInWords(shift)}.`;
     },

@@ -11,17 +11,17 @@ import { Grid, Row } from '@/components/ui/layout';
 import { useHasSeveralOffices } from '@/hooks/use-several-offices';
 import { employeeApi } from '@/shared/api/employees';
 import { officeApi } from '@/shared/api/offices';
-import { MOST_ROTATION_STEPS, rosterApi } from '@/shared/api/roster';
+import { MOST_ROTATION_STEPS } from '@/shared/api/roster';
+import { rosterDraftApi } from '@/shared/api/roster-board';
 import { shiftApi } from '@/shared/api/shifts';
 import type { CalendarDate } from '@/shared/calendar';
-import { useRosterNotice } from './use-roster-notice';
+import { noteDrafted } from './draft-store';
 
 export function RotationScreen({ route }: StaticScreenProps<{ from?: CalendarDate } | undefined>) {
   const { goBack } = useNavigation();
-  const showResult = useRosterNotice();
-  const form = useRouteForm(rosterApi.rotate, {
+  const form = useRouteForm(rosterDraftApi.rotate, {
     onDone(reply) {
-      showResult('Rotation rostered', reply);
+      noteDrafted(reply);
       goBack();
     },
     initial: {
@@ -42,8 +42,8 @@ export function RotationScreen({ route }: StaticScreenProps<{ from?: CalendarDat
       form={form}
       eyebrow="Roster"
       title="New rotation"
-      subtitle="It replaces whatever these people have rostered between the two dates."
-      submitLabel="Roster it"
+      subtitle="Once you publish it, it replaces whatever these people have rostered between the two dates."
+      submitLabel="Add to draft"
     >
       <Card title="Pattern" subtitle="The steps repeat in order. A step with no shift is rest.">
         {steps.map(({ id }, index) => (

@@ -1,0 +1,24 @@
+import type { Feature } from '@/server/http/handler';
+import { costHandler } from './cost';
+import { draftingHandlers } from './drafting';
+import { headcountHandler } from './headcount';
+import { needHandlers } from './needs';
+import { printHandler } from './print';
+import { publishHandlers } from './publish';
+import { reviewHandler } from './review';
+import { sheetHandlers } from './sheets';
+import { boardWeekHandler } from './week';
+
+export const rosterBoard: Feature = {
+  handlers: [
+    boardWeekHandler,
+    headcountHandler,
+    costHandler,
+    printHandler,
+    reviewHandler,
+    ...draftingHandlers,
+    ...publishHandlers,
+    ...needHandlers,
+    ...sheetHandlers,
+  ],
+};
