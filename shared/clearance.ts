@@ -1,4 +1,5 @@
 import { ApiError } from './contract/api-error';
+import { translatable } from './translate';
 
 /**
  * How much of someone's account a way of signing in opens. Each includes those before it.
@@ -20,5 +21,5 @@ export const unconfirmedSignIn = () =>
   new ApiError(
     403,
     'unconfirmed_sign_in',
-    'A colleague helped you sign in, so this opens once someone in payroll has confirmed that it is you.',
+    translatable('A colleague helped you sign in, so this opens once someone in payroll has confirmed that it is you.'),
   );

@@ -3,7 +3,7 @@ import { enUS } from 'date-fns/locale/en-US';
 import { parseISO } from 'date-fns/parseISO';
 import { type CalendarDate, type DateRange, dayOfMonth, monthOf, yearOf } from './calendar';
 import { clockAt, type ClockTime, dateAt, type Instant } from './company-time';
-import { formatCount, t } from './translate';
+import { formatCount, plural, t } from './translate';
 
 let readersYear: number | undefined;
 
@@ -72,6 +72,14 @@ export function formatMinutes(minutes: number): string {
   if (!hours) return t('{{minutes}} min', { minutes: rest });
   return rest ? t('{{hours}} h {{minutes}} min', { hours, minutes: rest }) : t('{{hours}} h', { hours });
 }
+
+/** `1.5 days` */
+export const formatDays = (days: number) => plural(days, '{{count}} day', '{{count}} days');
+export const formatMonths = (months: number) => plural(months, '{{count}} month', '{{count}} months');
+
+/** `Ana and Ben` */
+export const joinWithAnd = (parts: string[]) =>
+  parts.reduce((first, second) => (first ? t('{{first}} and {{second}}', { first, second }) : second), '');
 
 export const formatDistance = (metres: number) =>
   metres < 1000 ? `${Math.round(metres)} m` : `${(metres / 1000).toFixed(1)} km`;

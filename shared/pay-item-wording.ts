@@ -2,17 +2,19 @@ import { DE_MINIMIS_KINDS } from './api/earnings';
 import { type Basis, type Figure, type PayItemTerms, TAX_KINDS } from './api/pay-items';
 import { formatMinutes } from './format';
 import { type Centavos, formatPeso } from './money';
+import { t } from './translate';
 
 /** The least night work, and the least overtime, that make a day count. With neither, every day does. */
 export type PickedDays = [leastNightMin: number | null, leastOvertimeMin: number | null];
 
 /** `with 4 h of night work or 2 h of overtime`, or nothing. */
-export function wordPickedDays([night, overtime]: PickedDays) {
-  const either = [
-    night && `${formatMinutes(night)} of night work`,
-    overtime && `${formatMinutes(overtime)} of overtime`,
-  ];
-  return night || overtime ? `with at least ${either.filter(Boolean).join(' or ')}` : '';
+export function wordPickedDays([nightMin, overtimeMin]: PickedDays) {
+  const night = nightMin && formatMinutes(nightMin);
+  const overtime = overtimeMin && formatMinutes(overtimeMin);
+  if (night && overtime)
+    return t('with at least {{night}} of night work or {{overtime}} of overtime', { night, overtime });
+  if (night) return t('with at least {{night}} of night work', { night });
+  return overtime ? t('with at least {{overtime}} of overtime', { overtime }) : '';
 }
 
 const FOR_EACH: Record<Basis, string> = {

@@ -1,6 +1,7 @@
 import { type privacyApi, WHAT_IS_ERASED, WHAT_THE_LAW_KEEPS } from './api/privacy';
 import type { Received } from './contract/route';
-import { plural, t } from './translate';
+import { formatDays } from './format';
+import { t } from './translate';
 
 export type DataHolder = Received<typeof privacyApi.notice>['company'];
 
@@ -9,8 +10,6 @@ function whereToAsk(address: DataHolder['address'], phone: DataHolder['phone']) 
   if (address) return t('Bring any question to HR at {{address}}.', { address });
   return phone ? t('Bring any question to HR, or call {{phone}}.', { phone }) : t('Bring any question to HR.');
 }
-
-const wordDays = (days: number) => plural(days, '{{count}} day', '{{count}} days');
 
 /** The notice's paragraphs under their headings, for the app and for the public page. */
 export const privacySections = ({ name, address, phone, selfieRetentionDays }: DataHolder) => ({
@@ -51,9 +50,11 @@ export const privacySections = ({ name, address, phone, selfieRetentionDays }: D
   [t('How long it is kept')]: [
     t(
       'A punch’s selfie, its face data and its location are erased after {{days}}. A fingerprint of the selfie stays, so that it can’t be used again. Your reference photos stay until HR removes them or erases your data.',
-      { days: wordDays(selfieRetentionDays) },
+      { days: formatDays(selfieRetentionDays) },
     ),
-    t('Your home’s location is erased {{days}} after you stop working there.', { days: wordDays(selfieRetentionDays) }),
+    t('Your home’s location is erased {{days}} after you stop working there.', {
+      days: formatDays(selfieRetentionDays),
+    }),
     t(WHAT_THE_LAW_KEEPS),
   ],
   [t('Your rights')]: [

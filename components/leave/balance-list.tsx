@@ -6,8 +6,9 @@ import { QueryView } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { useLeaveBalances, useLeaveLedger } from '@/hooks/use-leave';
 import { type LeaveBalance, LEDGER_KINDS } from '@/shared/api/leave';
-import { countOf, formatDate } from '@/shared/format';
-import { describeGrant, describeHolds } from './wording';
+import { formatDate, formatDays, joinWithAnd } from '@/shared/format';
+import { t } from '@/shared/translate';
+import { describeDaysLeft, describeGrant, describeHolds } from './wording';
 
 interface Props {
   /** For HR. Left out, the balances are the reader's own. */
@@ -29,17 +30,19 @@ function LedgerDialog({
         {(lines) => (
           <>
             {!lines.length && (
-              <Text color="muted">Nothing yet. Credits begin on {formatDate(balance.qualifiesOn)}.</Text>
+              <Text color="muted">
+                {t('Nothing yet. Credits begin on {{date}}.', { date: formatDate(balance.qualifiesOn) })}
+              </Text>
             )}
             {[...lines].reverse().map(({ date, kind, days, balance: after, note }, index) => (
               <ListRow
                 key={index}
-                title={LEDGER_KINDS[kind]}
+                title={t(LEDGER_KINDS[kind])}
                 detail={[formatDate(date), note].filter(Boolean).join(' · ')}
                 trailing={
                   <Amount
                     value={days ? `${days > 0 ? '+' : '−'}${Math.abs(days)}` : undefined}
-                    note={`Balance ${after}`}
+                    note={t('Balance {{days}}', { days: after })}
                     color={days > 0 ? 'primaryText' : 'ink'}
                   />
                 }
@@ -53,9 +56,17 @@ function LedgerDialog({
 }
 
 function DueInCash({ balances }: { balances: LeaveBalance[] }) {
-  const due = balances.flatMap(({ name, dueInCash }) => (dueInCash ? `${countOf(dueInCash, 'day')} of ${name}` : []));
+  const due = balances.flatMap(({ name, dueInCash }) =>
+    dueInCash ? t('{{days}} of {{leaveType}}', { days: formatDays(dueInCash), leaveType: name }) : [],
+  );
   return (
-    due.length > 0 && <Banner tone="good" title="Due in cash" message={`The next payslip pays ${due.join(' and ')}.`} />
+    due.length > 0 && (
+      <Banner
+        tone="good"
+        title={t('Due in cash')}
+        message={t('The next payslip pays {{leave}}.', { leave: joinWithAnd(due) })}
+      />
+    )
   );
 }
 
@@ -67,7 +78,7 @@ export function BalanceList(props: Props) {
     <QueryView query={query}>
       {(balances) => (
         <>
-          {!balances.length && <Text color="muted">There are no leave types yet.</Text>}
+          {!balances.length && <Text color="muted">{t('There are no leave types yet.')}</Text>}
           <DueInCash balances={balances} />
           {balances.map((balance) => {
             const { leaveTypeId, name, credits } = balance;
@@ -79,7 +90,7 @@ export function BalanceList(props: Props) {
                 trailing={
                   credits && (
                     <Amount
-                      value={countOf(credits.balance, 'day')}
+                      value={describeDaysLeft(credits)}
                       note={describeHolds(credits)}
                       color={credits.balance < 0 ? 'danger' : 'primaryText'}
                     />

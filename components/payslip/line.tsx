@@ -9,9 +9,10 @@ import { themedStyles } from '@/hooks/use-theme';
 import type { Evidence, UnpaidTime, WordedLine } from '@/shared/api/payslips';
 import { REQUEST_TYPES } from '@/shared/api/requests';
 import type { CalendarDate } from '@/shared/calendar';
-import { formatDay, formatTime } from '@/shared/format';
+import { formatDay, formatTime, joinWithAnd } from '@/shared/format';
 import { formatPeso } from '@/shared/money';
 import { UNPAID_TIME_HEADING, wordUnpaidTime } from '@/shared/pay-wording/unpaid-time';
+import { say, t } from '@/shared/translate';
 
 export interface Tracing {
   evidence: Evidence;
@@ -20,9 +21,9 @@ export interface Tracing {
 }
 
 function punchesOf({ firstIn, lastOut, leave, paidAhead }: Evidence['days'][number]) {
-  if (!firstIn && !lastOut) return leave ?? 'No work';
-  if (paidAhead) return 'Paid ahead, as scheduled';
-  const times = `${firstIn ? formatTime(firstIn) : 'No clock-in'} – ${lastOut ? formatTime(lastOut) : 'no clock-out'}`;
+  if (!firstIn && !lastOut) return leave ?? t('No work');
+  if (paidAhead) return t('Paid ahead, as scheduled');
+  const times = `${firstIn ? formatTime(firstIn) : t('No clock-in')} – ${lastOut ? formatTime(lastOut) : t('no clock-out')}`;
   return leave ? `${times} · ${leave}` : times;
 }
 
@@ -30,7 +31,9 @@ function storyOf(date: CalendarDate, { code }: WordedLine, { days, approvals }: 
   const day = days.find((each) => each.date === date);
   const approved = approvals
     .filter(({ type, dateFrom, dateTo }) => dateFrom <= date && date <= dateTo && (type !== 'ot' || code !== 'basic'))
-    .map(({ type, approvers }) => `${REQUEST_TYPES[type]} approved by ${approvers.join(' and ')}`);
+    .map(({ type, approvers }) =>
+      t('{{type}} approved by {{names}}', { type: say(REQUEST_TYPES[type]), names: joinWithAnd(approvers) }),
+    );
   return [...(day ? [punchesOf(day)] : []), ...approved].join('\n');
 }
 
@@ -49,7 +52,7 @@ function UnpaidTimeList({ times }: { times: UnpaidTime[] }) {
   const styles = useStyles();
   return (
     <Stack gap={3} style={styles.unpaid}>
-      <Text variant="caption">{UNPAID_TIME_HEADING}</Text>
+      <Text variant="caption">{t(UNPAID_TIME_HEADING)}</Text>
       {times.map((time) => (
         <Row key={time.kind} wrap gap={4} justify="space-between">
           <Text variant="caption" color="ink">
@@ -64,7 +67,7 @@ function UnpaidTimeList({ times }: { times: UnpaidTime[] }) {
   );
 }
 
-/** A line that opens to its arithmetic, its days with their punches and approvals, and its rule. */
+/** A line with its explanation. It opens to its arithmetic, its days with their punches and approvals, and its rule. */
 export function Line({ line, evidence, onOpenDay }: Tracing & { line: WordedLine }) {
   const styles = useStyles();
   const [open, setOpen] = useState(false);
@@ -82,9 +85,12 @@ export function Line({ line, evidence, onOpenDay }: Tracing & { line: WordedLine
         </Row>
         <Icon name={open ? 'chevron-up' : 'chevron-down'} size={16} />
       </Touchable>
+      <Text variant="caption" style={styles.explanation}>
+        {line.explanation}
+      </Text>
       {line.unpaidTime && <UnpaidTimeList times={line.unpaidTime} />}
       {open && (
-        <Stack style={styles.explanation}>
+        <Stack style={styles.workings}>
           {line.steps.map(({ heading, arithmetic }, index) => (
             <Step key={index} heading={heading} arithmetic={arithmetic} />
           ))}
@@ -98,7 +104,7 @@ export function Line({ line, evidence, onOpenDay }: Tracing & { line: WordedLine
             />
           ))}
           {rule && <Divider />}
-          {rule && <Text variant="caption">Rule: {rule}.</Text>}
+          {rule && <Text variant="caption">{t('Rule: {{rule}}.', { rule })}</Text>}
         </Stack>
       )}
     </>
@@ -116,6 +122,7 @@ const useStyles = themedStyles((colors) => ({
     marginHorizontal: -8,
     borderRadius: radius.control,
   },
+  explanation: { marginTop: -10, marginRight: 26, marginBottom: 6, pointerEvents: 'none' },
   unpaid: { marginRight: 26, marginBottom: 6, paddingLeft: 10, borderLeftWidth: 2, borderLeftColor: colors.border },
-  explanation: { padding: 14, borderRadius: radius.control, backgroundColor: colors.canvas },
+  workings: { padding: 14, borderRadius: radius.control, backgroundColor: colors.canvas },
 }));

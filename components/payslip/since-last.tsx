@@ -5,11 +5,15 @@ import type { SinceLast } from '@/shared/api/payslips';
 import { formatRange } from '@/shared/format';
 import type { Centavos } from '@/shared/money';
 import { formatChange, wordBeforeAndNow } from '@/shared/pay-wording/totals';
+import { t } from '@/shared/translate';
 
 export function SinceLastCard({ last, net }: { last: SinceLast; net: Centavos }) {
   if (!last.changes.length) return null;
   return (
-    <Card title="What changed" subtitle={`Since ${formatRange(last)}, and what each change did to net pay`}>
+    <Card
+      title={t('What changed')}
+      subtitle={t('Since {{dates}}, and what each change did to net pay', { dates: formatRange(last) })}
+    >
       {last.changes.map((change, index) => (
         <ListRow
           key={index}
@@ -21,7 +25,7 @@ export function SinceLastCard({ last, net }: { last: SinceLast; net: Centavos })
         />
       ))}
       <Divider />
-      <Fact strong label="Change in net pay" value={formatChange(net - last.net)} />
+      <Fact strong label={t('Change in net pay')} value={formatChange(net - last.net)} />
     </Card>
   );
 }

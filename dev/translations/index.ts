@@ -1,6 +1,7 @@
 import { LANGUAGES } from '@/shared/languages';
 import { compareWithSource } from './compare';
 import { findSentences } from './source';
+import { findUnmarkedEnglish } from './unmarked';
 
 const ADVICE = { missing: 'Add and translate', stale: 'Remove', mismatched: 'Give these the values of their English' };
 
@@ -16,6 +17,10 @@ async function main() {
       process.exitCode = 1;
     }
   }
+  const unmarked = await findUnmarkedEnglish();
+  if (!unmarked.length) return;
+  console.log(['Employees can meet these, so put them in t() or translatable():', ...unmarked].join('\n  '));
+  process.exitCode = 1;
 }
 
 void main();

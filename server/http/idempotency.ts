@@ -10,6 +10,7 @@ import { MINUTE_MS } from '@/shared/calendar';
 import { ApiError, conflict } from '@/shared/contract/api-error';
 import { KEY_HEADER, KEY_LIFETIME_MS, KEY_PATTERN } from '@/shared/contract/idempotency';
 import type { Route } from '@/shared/contract/route';
+import { translatable } from '@/shared/translate';
 import type { Answer, RequestContext } from './handler';
 
 export const LONGEST_ANSWER_BYTES = 256 * 1024;
@@ -58,7 +59,7 @@ export async function claimKey({ db, clock }: Context, key: Key): Promise<Answer
   if (first.fingerprint !== key.fingerprint)
     throw new ApiError(422, 'key_reused', `This ${KEY_HEADER} was used for a different request. Send a new key.`);
   if (first.answer === null)
-    throw conflict('already_done', 'This went through the first time, so it was not done again.');
+    throw conflict('already_done', translatable('This went through the first time, so it was not done again.'));
   return { body: JSON.parse(first.answer), replayed: true };
 }
 

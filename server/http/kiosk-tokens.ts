@@ -7,6 +7,7 @@ import { HAND_IN_DAYS } from '@/shared/api/kiosks';
 import { DAY_MS } from '@/shared/calendar';
 import { ApiError, forbidden } from '@/shared/contract/api-error';
 import type { Route } from '@/shared/contract/route';
+import { translatable } from '@/shared/translate';
 
 const PREFIX = 'kiosk_';
 
@@ -26,9 +27,10 @@ export async function admitKiosk({ db, clock }: Context, route: Route, token: st
     .where(eq(kiosks.tokenHash, hash('sha256', token)));
   const revokedAt = found?.kiosk.revokedAt;
   if (!found || (revokedAt && +clock.now() - +revokedAt > HAND_IN_DAYS * DAY_MS))
-    throw new ApiError(401, 'signed_out', 'This device is no longer paired. Ask HR for a new code.');
-  if (route.scope !== 'kiosk') throw forbidden('A kiosk can only clock people in and out.');
-  if (revokedAt && !route.openWhenRevoked) throw new ApiError(403, 'kiosk_revoked', 'HR has revoked this kiosk.');
+    throw new ApiError(401, 'signed_out', translatable('This device is no longer paired. Ask HR for a new code.'));
+  if (route.scope !== 'kiosk') throw forbidden(translatable('A kiosk can only clock people in and out.'));
+  if (revokedAt && !route.openWhenRevoked)
+    throw new ApiError(403, 'kiosk_revoked', translatable('HR has revoked this kiosk.'));
   return { ...found.kiosk, office: found.office };
 }
 

@@ -5,11 +5,12 @@ import { matching } from '@/server/db/paging';
 import { roleGrants } from '@/server/db/schema/access';
 import { conflict, invalid } from '@/shared/contract/api-error';
 import { countOf } from '@/shared/format';
+import { translatable } from '@/shared/translate';
 
 /** A column that can point at a record, and what its rows are called. */
 export type Use = [column: MySqlColumn, one: string, many?: string];
 
-export const NO_LONGER_EXISTS = 'This no longer exists. Choose another.';
+export const NO_LONGER_EXISTS = translatable('This no longer exists. Choose another.');
 
 export async function refuseIfInUse(db: Db, id: string, name: string, uses: Use[]) {
   const found: string[] = [];

@@ -5,6 +5,7 @@ import { ApiError, conflict } from '@/shared/contract/api-error';
 import { keepsAnswer } from '@/shared/contract/idempotency';
 import { ASK, canBePreviewed } from '@/shared/contract/preview';
 import { download, isWrite, type Route } from '@/shared/contract/route';
+import { inLanguage, translatable } from '@/shared/translate';
 import { type Answer, CommittedRefusal, type Handler, type RequestContext, type Work } from './handler';
 import { claimKey, keyOf, releaseKey, storeAnswer } from './idempotency';
 import { type Measurer, startPreview } from './preview';
@@ -21,8 +22,8 @@ export interface Wishes {
 
 type Write = (context: RequestContext) => Promise<Answer>;
 
-const answerOf = ({ output }: Route, reply: unknown): Answer => ({
-  body: output === download ? reply : output.encode(reply === undefined ? {} : reply),
+const answerOf = ({ output }: Route, { language }: RequestContext, reply: unknown): Answer => ({
+  body: output === download ? reply : inLanguage(language, () => output.encode(reply === undefined ? {} : reply)),
   replayed: false,
 });
 
@@ -37,7 +38,7 @@ async function runAudited(route: Route, context: RequestContext, work: Work) {
       actorId: context.actor.employeeId,
       action: route.summary,
     });
-  return answerOf(route, reply);
+  return answerOf(route, context, reply);
 }
 
 /** The work, its audit entry, its key and its answer commit together or not at all. */
@@ -88,12 +89,12 @@ async function runWrite(route: Route, request: RequestContext, wishes: Wishes, m
 /** Runs a handler: a read as it is, and a write through the one write path. */
 export async function runHandler({ route, run }: Handler, request: RequestContext, wishes: Wishes, measurer: Measurer) {
   if (wishes.preview && isWrite(route) && !canBePreviewed(route))
-    throw new ApiError(400, 'no_preview', 'This can’t be previewed. Nothing was done.');
+    throw new ApiError(400, 'no_preview', translatable('This can’t be previewed. Nothing was done.'));
   await refuseSubjectOutOfReach(route, request);
   return run(request, async (unguarded) => {
     const work = heldToReach(route, unguarded);
     return isWrite(route) && !route.idempotentById
       ? runWrite(route, request, wishes, measurer, work)
-      : answerOf(route, await work(request));
+      : answerOf(route, request, await work(request));
   });
 }

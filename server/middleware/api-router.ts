@@ -22,32 +22,41 @@ import {
   type Route,
   takesBody,
 } from '@/shared/contract/route';
-import { inLanguage } from '@/shared/translate';
+import { inLanguage, translatable } from '@/shared/translate';
 import { rateLimits } from './rate-limits';
 import { readBody } from './read-body';
 import { languageOf } from './request-language';
 
 type Authenticate = (context: Context, token: string) => Promise<Actor | undefined>;
 
-const WRONG_SCOPE = {
+const WRONG_SCOPE = translatable({
   admin: 'Only the admin area can do this.',
   mobile: 'Open your own time clock to do this.',
   kiosk: 'Only a paired kiosk can do this.',
-};
+});
 
 async function admitActor(context: Context, route: Route, token: string | undefined, authenticate: Authenticate) {
   const actor = token && (await (isApiKey(token) ? authenticateKey : authenticate)(context, token));
   if (!actor && token && isApiKey(token))
-    throw new ApiError(401, 'signed_out', 'This API key is unknown or revoked, or its maker is no longer an owner.');
-  if (!actor) throw new ApiError(401, 'signed_out', 'Your session has ended. Sign in again.');
+    throw new ApiError(
+      401,
+      'signed_out',
+      translatable('This API key is unknown or revoked, or its maker is no longer an owner.'),
+    );
+  if (!actor) throw new ApiError(401, 'signed_out', translatable('Your session has ended. Sign in again.'));
   if (route.scope !== 'public' && route.scope !== 'signed_in' && route.scope !== actor.scope)
     throw forbidden(WRONG_SCOPE[route.scope]);
-  if (actor.apiKeyId && isClosedToKeys(route)) throw forbidden('An API key can’t do this. It needs a person.');
+  if (actor.apiKeyId && isClosedToKeys(route))
+    throw forbidden(translatable('An API key can’t do this. It needs a person.'));
   if (actor.mustSetUpAuthenticator && !route.openWithoutAuthenticator)
-    throw new ApiError(403, 'authenticator_required', 'Set up an authenticator app first. An owner requires one.');
+    throw new ApiError(
+      403,
+      'authenticator_required',
+      translatable('Set up an authenticator app first. An owner requires one.'),
+    );
   if (route.confirmedOnly && !isClearedFor('pay', actor.assist)) throw unconfirmedSignIn();
   if (actor.hasLeft && !route.openToLeavers)
-    throw forbidden('After leaving, you can read only your payslips and tax forms.');
+    throw forbidden(translatable('After leaving, you can read only your payslips and tax forms.'));
   if (route.scope === 'admin' && !mayCall(actor.access, route)) throw notInRole();
   return actor;
 }

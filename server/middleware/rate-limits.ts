@@ -12,22 +12,23 @@ import { MINUTE_MS } from '@/shared/calendar';
 import { codesOf } from '@/shared/collections';
 import { ApiError } from '@/shared/contract/api-error';
 import { download, type Route, takesBody } from '@/shared/contract/route';
+import { t, translatable } from '@/shared/translate';
 
 const WINDOW_MIN = 10;
 const WINDOW_MS = WINDOW_MIN * MINUTE_MS;
 
 export const RATE_LIMITS = {
   // A whole office shares one address, and a sign-in asks for one code and uses it twice.
-  codeRequests: { limit: 2000, tooMany: 'Too many codes were asked for from this network.' },
-  codeTries: { limit: 5000, tooMany: 'Too many codes were tried from this network.' },
-  pairingTries: { limit: 50, tooMany: 'Too many pairing codes were tried from this network.' },
+  codeRequests: { limit: 2000, tooMany: translatable('Too many codes were asked for from this network.') },
+  codeTries: { limit: 5000, tooMany: translatable('Too many codes were tried from this network.') },
+  pairingTries: { limit: 50, tooMany: translatable('Too many pairing codes were tried from this network.') },
   // A punch takes up to three calls, and a kiosk that has been offline sends its whole queue at once.
-  kioskCalls: { limit: 3000, tooMany: 'This kiosk has sent too much.' },
-  uploads: { limit: 300, tooMany: 'You have sent too many photos.' },
+  kioskCalls: { limit: 3000, tooMany: translatable('This kiosk has sent too much.') },
+  uploads: { limit: 300, tooMany: translatable('You have sent too many photos.') },
   // More than two years of weekly payslips.
-  downloads: { limit: 120, tooMany: 'You have downloaded too many files.' },
-  changes: { limit: 600, tooMany: 'You have made too many changes.' },
-  reads: { limit: 6000, tooMany: 'You have asked the server for too much.' },
+  downloads: { limit: 120, tooMany: translatable('You have downloaded too many files.') },
+  changes: { limit: 600, tooMany: translatable('You have made too many changes.') },
+  reads: { limit: 6000, tooMany: translatable('You have asked the server for too much.') },
 };
 type LimitName = keyof typeof RATE_LIMITS;
 
@@ -78,7 +79,13 @@ export function rateLimits(context: Context): (route: Route) => RequestHandler {
       legacyHeaders: false,
       keyGenerator: ({ ip = '' }, { locals }) => locals.actor?.employeeId ?? locals.kiosk?.id ?? ipKeyGenerator(ip),
       handler: (_request, _response, next) =>
-        next(new ApiError(429, 'too_many', `${RATE_LIMITS[name].tooMany} Try again in ${WINDOW_MIN} minutes.`)),
+        next(
+          new ApiError(
+            429,
+            'too_many',
+            () => `${t(RATE_LIMITS[name].tooMany)} ${t('Try again in {{minutes}} minutes.', { minutes: WINDOW_MIN })}`,
+          ),
+        ),
     });
   const limiters = new Map(codesOf(RATE_LIMITS).map((name) => [name, limiterFor(name)]));
 

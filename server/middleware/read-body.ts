@@ -4,6 +4,7 @@ import multer, { MulterError } from 'multer';
 import { fileTooLarge, MB, tooLarge } from '@/server/services/too-large';
 import { ApiError, invalid } from '@/shared/contract/api-error';
 import type { Route } from '@/shared/contract/route';
+import { t, translatable } from '@/shared/translate';
 
 const JSON_LIMIT_MB = 1;
 
@@ -23,9 +24,13 @@ async function readUpload(limitMb: number, request: Request, response: Response)
     await promisify(multer({ limits, defParamCharset: 'utf8' }).single('file'))(request, response);
   } catch (error) {
     if (error instanceof MulterError && error.code === 'LIMIT_FILE_SIZE') throw fileTooLarge(limitMb);
-    throw new ApiError(400, 'malformed', 'The upload must be a whole multipart form with one part named "file".');
+    throw new ApiError(
+      400,
+      'malformed',
+      translatable('The upload must be a whole multipart form with one part named "file".'),
+    );
   }
-  if (!request.file) throw invalid({ file: 'Choose a file.' });
+  if (!request.file) throw invalid({ file: translatable('Choose a file.') });
   return { name: request.file.originalname, bytes: request.file.buffer };
 }
 
@@ -34,8 +39,8 @@ export async function readBody({ uploadLimitMb }: Route, request: Request, respo
   if (!file) {
     await readJson(request, response).catch((error: { status?: number }) => {
       throw error.status === 413
-        ? tooLarge(`The request is larger than ${JSON_LIMIT_MB} MB.`)
-        : new ApiError(400, 'malformed', 'The request body is not valid JSON.');
+        ? tooLarge(() => t('The request is larger than {{limitMb}} MB.', { limitMb: JSON_LIMIT_MB }))
+        : new ApiError(400, 'malformed', translatable('The request body is not valid JSON.'));
     });
   }
   return { fields: request.body as object | undefined, file };

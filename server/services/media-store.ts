@@ -5,6 +5,7 @@ import type { Db } from '@/server/db/connection';
 import { media } from '@/server/db/schema/media';
 import { LONGEST_SIDE, type MediaPurpose } from '@/shared/api/media';
 import { invalid } from '@/shared/contract/api-error';
+import { t, translatable } from '@/shared/translate';
 import type { Context } from './context';
 
 const MOST_MEGAPIXELS = 50;
@@ -23,7 +24,10 @@ export async function reencodePhoto(upload: Buffer, purpose: MediaPurpose): Prom
       .toBuffer();
   } catch {
     throw invalid({
-      file: `This file can’t be read as a photo. Use a whole JPEG, PNG or WebP of at most ${MOST_MEGAPIXELS} megapixels.`,
+      file: () =>
+        t('This file can’t be read as a photo. Use a whole JPEG, PNG or WebP of at most {{most}} megapixels.', {
+          most: MOST_MEGAPIXELS,
+        }),
     });
   }
 }
@@ -47,6 +51,6 @@ export async function readOwnPhoto(
 ) {
   const photo = await readPhoto(db, wanted.id);
   if (photo?.ownerId !== wanted.ownerId || photo.purpose !== wanted.purpose)
-    throw invalid({ [field]: 'Upload the photo again.' });
+    throw invalid({ [field]: translatable('Upload the photo again.') });
   return photo.jpeg;
 }

@@ -15,6 +15,7 @@ import {
 } from '@/shared/access';
 import { byId, idsOf } from '@/shared/collections';
 import { notFound, notInRole } from '@/shared/contract/api-error';
+import { translatable } from '@/shared/translate';
 import type { Context } from './context';
 
 type Asker = Pick<Context, 'db' | 'caller'>;
@@ -109,7 +110,7 @@ export async function refuseOutOfReach(
 export async function refuseRunOutOfReach(context: Asker, payPeriodId: string, needed?: Needed) {
   const reached = ofPayGroupsInReach(context, payPeriods.payGroupId, needed);
   if (reached && !(await context.db.$count(payPeriods, and(eq(payPeriods.id, payPeriodId), reached))))
-    throw notFound('pay period');
+    throw notFound(translatable('pay period'));
 }
 
 export function refusePayGroupOutOfReach(context: Pick<Context, 'caller'>, payGroupId: string) {

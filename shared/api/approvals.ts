@@ -1,7 +1,8 @@
 import { z } from 'zod';
-import { id } from '@/shared/contract/fields';
+import { id, words } from '@/shared/contract/fields';
 import { listQuery, pageOf, version } from '@/shared/contract/records';
 import { type Guarded, nothing, route } from '@/shared/contract/route';
+import { translatable } from '@/shared/translate';
 import { requestInContext, verdict } from './requests';
 
 const MOST_DECIDED_AT_ONCE = 100;
@@ -14,7 +15,7 @@ const decisions = verdict
   })
   .refine(({ ids, versions }) => !versions || versions.length === ids.length, {
     path: ['versions'],
-    error: 'Give one version for each id.',
+    error: translatable('Give one version for each id.'),
   });
 export type Decisions = z.output<typeof decisions>;
 
@@ -44,7 +45,7 @@ const queueApi = (area: Guarded, path: string, whose: string) => ({
     summary: `Decide requests in ${whose} queue`,
     input: decisions,
     /** Each is decided by itself, so one that has moved on holds up no other. */
-    output: z.object({ decided: z.number(), refused: z.array(z.object({ id, message: z.string() })) }),
+    output: z.object({ decided: z.number(), refused: z.array(z.object({ id, message: words })) }),
   }),
 });
 

@@ -19,7 +19,10 @@ export const oneTimeCode = z
   .string()
   .max(40)
   .overwrite((typed) => typed.replace(/\s/g, ''))
-  .regex(new RegExp(`^(\\d{${CODE_DIGITS.usual}}|\\d{${CODE_DIGITS.long}})$`), 'Enter all the digits of the code.');
+  .regex(
+    new RegExp(`^(\\d{${CODE_DIGITS.usual}}|\\d{${CODE_DIGITS.long}})$`),
+    translatable('Enter all the digits of the code.'),
+  );
 export const credentials = codeRequest.extend({ code: oneTimeCode });
 
 /** Its alphabet has no characters that look alike. */
@@ -31,7 +34,7 @@ export const typedCode = z
 export const appCode = typedCode.regex(/^\d{6}$/, 'Enter the 6 digits that the app shows.');
 export const appOrRecoveryCode = typedCode.regex(
   new RegExp(`^(\\d{6}|[a-z\\d]{${RECOVERY_CODE.length}})$`),
-  'Enter the 6 digits that the app shows, or a whole recovery code.',
+  translatable('Enter the 6 digits that the app shows, or a whole recovery code.'),
 );
 export const secondStep = z.object({ authenticatorCode: appOrRecoveryCode });
 

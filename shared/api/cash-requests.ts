@@ -13,9 +13,11 @@ import {
   text,
   wholeNumber,
   withId,
+  words,
 } from '@/shared/contract/fields';
 import { listQuery, pageOf } from '@/shared/contract/records';
 import { nothing, route } from '@/shared/contract/route';
+import { translatable } from '@/shared/translate';
 import { mediaUrl } from './media';
 import { CASH_REQUEST_TYPES, CASH_STAGES, EARLIER_CLAIMS, requestDetail, requestRow } from './requests';
 
@@ -37,8 +39,9 @@ export type CashClaim = z.output<typeof claim>;
 const needsItsOwnFields: z.core.$ZodCheck<CashClaim> = across(
   ['type', 'instalments', 'spentOn'],
   ({ type, instalments, spentOn }, refuse) => {
-    if (type === 'cash_advance' && !instalments) refuse('instalments', 'Choose how many payslips repay it.');
-    if (type === 'reimbursement' && !spentOn) refuse('spentOn', 'Choose the day on which it was spent.');
+    if (type === 'cash_advance' && !instalments)
+      refuse('instalments', translatable('Choose how many payslips repay it.'));
+    if (type === 'reimbursement' && !spentOn) refuse('spentOn', translatable('Choose the day on which it was spent.'));
   },
 );
 
@@ -54,7 +57,7 @@ const cashRequestFields = claim
     needsItsOwnFields,
     across(['type', 'attachmentUrl', 'noReceipt'], ({ type, attachmentUrl, noReceipt }, refuse) => {
       if (type === 'reimbursement' && !attachmentUrl && !noReceipt)
-        refuse('attachmentUrl', 'Add a photo of the receipt, or tick that there is none.');
+        refuse('attachmentUrl', translatable('Add a photo of the receipt, or tick that there is none.'));
     }),
   );
 export type CashRequestFields = z.output<typeof cashRequestFields>;
@@ -65,7 +68,7 @@ export const cashClaimQuery = claim
 
 const preview = z.object({
   /** What filing it would answer: a message for each field at fault. */
-  refusal: z.record(z.string(), z.string()).nullable(),
+  refusal: z.record(z.string(), words).nullable(),
   /** The payslip that would pay a reimbursement, or those that would repay an advance that is handed over today. */
   payslips: z.array(z.object({ payDate: calendarDate, amount: centavos, final: z.boolean() })),
   claimedBefore: oneOf(EARLIER_CLAIMS).nullable(),

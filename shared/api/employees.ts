@@ -23,7 +23,7 @@ import { type Agency, GOVERNMENT_NUMBERS } from '@/shared/government-numbers';
 import { LEAVING_CAUSES } from '@/shared/leaving-causes';
 import { type Centavos, formatPeso } from '@/shared/money';
 import { KEEPS_RECORDS, RECORD_PARTS, type RecordField, type RecordPart } from '@/shared/record-parts';
-import { translatable } from '@/shared/translate';
+import { t, translatable } from '@/shared/translate';
 
 export const ROLES = { employee: 'Employee', admin: 'Owner' };
 export const EMPLOYMENT_STATUSES = translatable({
@@ -34,8 +34,8 @@ export const EMPLOYMENT_STATUSES = translatable({
 });
 export const RATE_KINDS = { daily: 'Daily-paid', monthly: 'Monthly-paid', hourly: 'Hourly-paid' };
 export type RateKind = keyof typeof RATE_KINDS;
-const RATE_UNITS: Record<RateKind, string> = { daily: 'a day', monthly: 'a month', hourly: 'an hour' };
-export const formatRate = (amount: Centavos, kind: RateKind) => `${formatPeso(amount)} ${RATE_UNITS[kind]}`;
+const RATES = translatable({ daily: '{{price}} a day', monthly: '{{price}} a month', hourly: '{{price}} an hour' });
+export const formatRate = (amount: Centavos, kind: RateKind) => t(RATES[kind], { price: formatPeso(amount) });
 export const LEAVING_REASONS = {
   resigned: 'Resigned',
   terminated: 'Terminated',
@@ -59,12 +59,14 @@ export const digits = z
   .string()
   .max(40)
   .overwrite((typed) => typed.replace(/[\s-]/g, '').replace(/^\+(?=639)/, ''))
-  .regex(/^\d+$/, 'Use digits only, with or without dashes.');
+  .regex(/^\d+$/, translatable('Use digits only, with or without dashes.'));
 
 export function governmentNumber(agency: Agency) {
   const { label, lengths } = GOVERNMENT_NUMBERS[agency];
   return optional(
-    digits.refine((number) => lengths.includes(number.length), `${label} numbers have ${lengths[0]} digits.`),
+    digits.refine((number) => lengths.includes(number.length), {
+      error: () => t('{{label}} numbers have {{digits}} digits.', { label, digits: lengths[0]! }),
+    }),
   );
 }
 

@@ -3,6 +3,7 @@ import { ENROLS_FACES } from '@/shared/access';
 import { id, instant, reason, withId } from '@/shared/contract/fields';
 import { listQuery, pageOf } from '@/shared/contract/records';
 import { nothing, route } from '@/shared/contract/route';
+import { translatable } from '@/shared/translate';
 import { mediaUrl } from './media';
 
 export const PHOTO_FIELDS = ['photoUrl', 'secondPhotoUrl', 'thirdPhotoUrl'] as const;
@@ -40,7 +41,7 @@ export const enrolmentApi = {
     path: '/reference-photos',
     scope: 'mobile',
     summary: 'Send HR own reference photos, in place of any that are waiting',
-    input: photoSet.extend({ consent: z.literal(true, 'Enrolment needs your consent.') }),
+    input: photoSet.extend({ consent: z.literal(true, translatable('Enrolment needs your consent.')) }),
     output: nothing,
   }),
   offered: route({

@@ -3,6 +3,7 @@ import { id, instant, oneOf, text, wholeNumber, withId } from '@/shared/contract
 import { nothing, route } from '@/shared/contract/route';
 import { KIOSK_PROBLEMS } from '@/shared/kiosk-wording';
 import { LANGUAGES } from '@/shared/languages';
+import { t, translatable } from '@/shared/translate';
 import { typedCode } from './auth';
 import { headTurn } from './face-check';
 import { PAIRING_CODE } from './kiosks';
@@ -10,7 +11,9 @@ import { officeFields, place } from './offices';
 import { deviceClock, PUNCH_TYPES } from './punches';
 
 export const pairingFields = z.object({
-  code: typedCode.regex(new RegExp(`^\\d{${PAIRING_CODE.digits}}$`), `Enter all ${PAIRING_CODE.digits} digits.`),
+  code: typedCode.regex(new RegExp(`^\\d{${PAIRING_CODE.digits}}$`), {
+    error: () => t('Enter all {{digits}} digits.', { digits: PAIRING_CODE.digits }),
+  }),
 });
 
 /** All that a kiosk keeps. It holds nothing of any person. */
@@ -30,7 +33,7 @@ const proof = z.object({
   selfieId: id.optional(),
   sealedPin: z
     .string()
-    .regex(/^([\da-f]{2}){48,80}$/, 'Seal the PIN to this kiosk’s key.')
+    .regex(/^([\da-f]{2}){48,80}$/, translatable('Seal the PIN to this kiosk’s key.'))
     .optional(),
 });
 

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { id, instant, oneOf, reason, text, withId } from '@/shared/contract/fields';
 import { listQuery, pageOf } from '@/shared/contract/records';
 import { download, nothing, route } from '@/shared/contract/route';
+import { t, translatable } from '@/shared/translate';
 import { PUNCH_TYPES, REJECT_REASONS } from './punches';
 
 export const PAIRING_CODE = { digits: 12, lifetimeMin: 15 };
@@ -45,7 +46,7 @@ export const kioskApi = {
       officeId: id,
       name: text(60),
       /** Has no default: one that isn't carried is never asked where it is. */
-      carried: z.boolean('Choose where this kiosk is kept.'),
+      carried: z.boolean(translatable('Choose where this kiosk is kept.')),
     }),
     output: pairingCode,
     secretAnswer: true,
@@ -123,8 +124,10 @@ export const myKioskApi = {
     input: z.object({
       pin: z
         .string()
-        .regex(new RegExp(`^\\d{${PIN_DIGITS}}$`), `Enter ${PIN_DIGITS} digits.`)
-        .refine((pin) => !isTooPlain(pin), 'This PIN is too easy to guess. Choose another.'),
+        .regex(new RegExp(`^\\d{${PIN_DIGITS}}$`), {
+          error: () => t('Enter {{digits}} digits.', { digits: PIN_DIGITS }),
+        })
+        .refine((pin) => !isTooPlain(pin), translatable('This PIN is too easy to guess. Choose another.')),
     }),
     output: nothing,
     // A stored idempotency key would hold a plain hash of the PIN.

@@ -14,6 +14,7 @@ import {
 } from '@/shared/contract/fields';
 import { nothing, route } from '@/shared/contract/route';
 import { CUTOFF_CHOICES, FREQUENCIES } from '@/shared/pay-calendar';
+import { translatable } from '@/shared/translate';
 import { DE_MINIMIS_KINDS } from './earnings';
 import { WAGE_REGIONS } from './offices';
 
@@ -28,13 +29,13 @@ export const LAW_KINDS = {
 };
 export type LawKind = keyof typeof LAW_KINDS;
 
-export const DAY_KINDS = {
+export const DAY_KINDS = translatable({
   ordinary: 'ordinary day',
   special: 'special day',
   double_special: 'double special day',
   regular: 'regular holiday',
   double_regular: 'double holiday',
-};
+});
 export type DayKind = keyof typeof DAY_KINDS;
 
 export const TAX_COLUMNS = { ...FREQUENCIES, annual: 'Annual' };

@@ -4,6 +4,7 @@ import { plannedChanges, revision } from '@/shared/contract/dated-terms';
 import { across, id, oneOf, optional, reason, text, wholeNumber, withId } from '@/shared/contract/fields';
 import { recordApi, storedRecord } from '@/shared/contract/records';
 import { nothing, route } from '@/shared/contract/route';
+import { translatable } from '@/shared/translate';
 
 export const LEAVE_KINDS = {
   ordinary: 'Ordinary',
@@ -29,7 +30,7 @@ export const LEAVE_GRANTS = {
 export type LeaveGrant = keyof typeof LEAVE_GRANTS;
 export const hasCredits = (grant: LeaveGrant) => grant !== 'unlimited' && grant !== 'per_event';
 
-export const LEDGER_KINDS = {
+export const LEDGER_KINDS = translatable({
   grant: 'Granted',
   rule_change: 'Rules changed',
   use: 'Leave taken',
@@ -41,7 +42,7 @@ export const LEDGER_KINDS = {
   import: 'Balance imported',
   due: 'Converted, due in cash',
   conversion: 'Converted to cash',
-};
+});
 
 const dayCount = (least: number) => z.number().min(least).max(366).multipleOf(0.001, 'Use at most three decimals.');
 

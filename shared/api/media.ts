@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { withId } from '@/shared/contract/fields';
 import { download, route } from '@/shared/contract/route';
+import { translatable } from '@/shared/translate';
 
 export const MEDIA_PURPOSES = ['selfie', 'reference', 'attachment'] as const;
 export type MediaPurpose = (typeof MEDIA_PURPOSES)[number];
@@ -9,10 +10,14 @@ export type MediaPurpose = (typeof MEDIA_PURPOSES)[number];
 export const LONGEST_SIDE: Record<MediaPurpose, number> = { selfie: 640, reference: 1280, attachment: 1600 };
 
 /** Clients see a URL relative to the server's address, and the server sees the photo's id. */
-export const mediaUrl = z.codec(z.string().regex(/^\/media\/[0-9a-f-]{36}$/, 'Upload the photo first.'), z.string(), {
-  decode: (url) => url.slice('/media/'.length),
-  encode: (mediaId) => `/media/${mediaId}`,
-});
+export const mediaUrl = z.codec(
+  z.string().regex(/^\/media\/[0-9a-f-]{36}$/, translatable('Upload the photo first.')),
+  z.string(),
+  {
+    decode: (url) => url.slice('/media/'.length),
+    encode: (mediaId) => `/media/${mediaId}`,
+  },
+);
 
 export const mediaApi = {
   upload: route({

@@ -18,11 +18,12 @@ import {
 import { listQuery, pageOf, recordApi, storedRecord } from '@/shared/contract/records';
 import { nothing, route } from '@/shared/contract/route';
 import { sumOf } from '@/shared/money';
+import { translatable } from '@/shared/translate';
 import { DE_MINIMIS_KINDS } from './earnings';
 import { undoable } from './undo';
 
 /** Each has its own item of BIR 2316. */
-export const TAX_KINDS = {
+export const TAX_KINDS = translatable({
   de_minimis: 'De minimis benefit',
   exempt: 'Other non-taxable allowance',
   benefits: 'Bonus or incentive',
@@ -34,7 +35,7 @@ export const TAX_KINDS = {
   hazard: 'Hazard pay',
   commission: 'Commission',
   taxable: 'Other taxable pay',
-};
+});
 export type TaxKind = keyof typeof TAX_KINDS;
 
 /** A wage order's COLA, and hazard pay for a certified posting, are tax-free on minimum-wage days. */

@@ -6,19 +6,20 @@ import { nothing, route } from '@/shared/contract/route';
 import type { GroupRule } from '@/shared/pay-wording/group-rules';
 import type { Label } from '@/shared/pay-wording/labels';
 import type { Step } from '@/shared/pay-wording/steps';
+import { t, translatable, type Translatable } from '@/shared/translate';
 import { employerName } from './employers';
 import { TIME_REQUEST_TYPES } from './requests';
 import { dayTotals, formTimes } from './time-records';
 
-export const RUN_KINDS = { regular: 'Regular', thirteenth_month: '13th month', off_cycle: 'Off-cycle' };
+export const RUN_KINDS = translatable({ regular: 'Regular', thirteenth_month: '13th month', off_cycle: 'Off-cycle' });
 export type RunKind = keyof typeof RUN_KINDS;
-export const PAYSLIP_KINDS = { ...RUN_KINDS, final: 'Final pay' };
+export const PAYSLIP_KINDS = { ...RUN_KINDS, final: translatable('Final pay') };
 export type PayslipKind = keyof typeof PAYSLIP_KINDS;
 /** `Final pay`, `13th month of 2026` */
 export const nameOfKind = ({ kind, year }: { kind: PayslipKind; year?: number | null }) =>
-  kind === 'thirteenth_month' && year ? `${PAYSLIP_KINDS[kind]} of ${year}` : PAYSLIP_KINDS[kind];
+  kind === 'thirteenth_month' && year ? t('13th month of {{year}}', { year }) : t(PAYSLIP_KINDS[kind]);
 
-export const PAYSLIP_SECTIONS = {
+export const PAYSLIP_SECTIONS = translatable({
   time: 'Pay for time',
   allowances: 'Allowances',
   other_pay: 'Other pay',
@@ -26,7 +27,7 @@ export const PAYSLIP_SECTIONS = {
   tax: 'Tax',
   deductions: 'Deductions',
   reimbursements: 'Reimbursements',
-};
+});
 export type PayslipSection = keyof typeof PAYSLIP_SECTIONS;
 export const EARNING_SECTIONS: PayslipSection[] = ['time', 'allowances', 'other_pay'];
 
@@ -70,7 +71,7 @@ export const addsToNetPay = (code: LineCode) =>
   code === 'reimbursement' || EARNING_SECTIONS.includes(LINE_SECTIONS[code]);
 
 /** What all the lines of one code are called together. */
-export const LINE_NAMES: Record<LineCode, string> = {
+export const LINE_NAMES: Record<LineCode, Translatable> = translatable({
   basic: 'Basic pay',
   holiday: 'Unworked regular holidays',
   premium: 'Premium pay',
@@ -103,10 +104,10 @@ export const LINE_NAMES: Record<LineCode, string> = {
   pagibig_extra: 'Extra Pag-IBIG savings',
   mp2: 'Pag-IBIG MP2 savings',
   reimbursement: 'Reimbursements',
-};
+});
 
 /** Why some of a workday earned no basic pay. */
-export const UNPAID_TIME_KINDS = {
+export const UNPAID_TIME_KINDS = translatable({
   lateness: 'Lateness',
   undertime: 'Undertime',
   long_break: 'Long breaks',
@@ -116,7 +117,7 @@ export const UNPAID_TIME_KINDS = {
   unpaid_leave: 'Unpaid leave',
   maternity_leave: 'Maternity leave',
   suspension: 'Work suspension',
-};
+});
 export type UnpaidTimeKind = keyof typeof UNPAID_TIME_KINDS;
 
 const unpaidTime = z.object({ kind: oneOf(UNPAID_TIME_KINDS), minutes: z.number(), amount: centavos });
@@ -134,6 +135,8 @@ export const wordedLine = z.object({
   /** Left out where the label is the name of the code. */
   labelData: phraseData.optional(),
   amount: centavos,
+  /** What the line is and why it is this much, said plainly to the employee. */
+  explanation: z.string(),
   /** The arithmetic behind the amount, a step a line. The last step ends with the amount. */
   workings: z.array(z.string()),
   /** The same steps, in their parts. */
@@ -148,7 +151,7 @@ export const wordedLine = z.object({
 export type WordedLine = z.output<typeof wordedLine>;
 
 /** A line as it is computed and stored. It gets its words when it is read. */
-export interface PayslipLine extends Omit<WordedLine, 'label' | 'labelData' | 'workings' | 'steps'> {
+export interface PayslipLine extends Omit<WordedLine, 'label' | 'labelData' | 'explanation' | 'workings' | 'steps'> {
   label?: Label;
   workings: Step[];
   groupRules?: GroupRule[];

@@ -1,15 +1,15 @@
 import { z } from 'zod';
-import { calendarDate, centavos, id } from '@/shared/contract/fields';
+import { calendarDate, centavos, id, words } from '@/shared/contract/fields';
 import { route } from '@/shared/contract/route';
 import { claimQuery, requestEffect, requestTimes } from './requests';
 import { formTimes } from './time-records';
 
 const preview = z.object({
   /** What filing it would answer: a message for each field at fault. */
-  refusal: z.record(z.string(), z.string()).nullable(),
+  refusal: z.record(z.string(), words).nullable(),
   times: requestTimes,
   /** The dates that it can cover. `dayOff` names the rest day or the holiday. */
-  calendar: z.array(z.object({ date: calendarDate, dayOff: z.string().nullable() })),
+  calendar: z.array(z.object({ date: calendarDate, dayOff: words.nullable() })),
   leaveDays: z.number().nullable(),
   /** One that is refused has none. */
   effect: requestEffect.nullable(),

@@ -14,10 +14,11 @@ import {
   reason,
   wholeNumber,
   withId,
+  words,
 } from '@/shared/contract/fields';
 import { asSeen, listQuery, pageOf, version } from '@/shared/contract/records';
 import { nothing, type Received, route } from '@/shared/contract/route';
-import { translatable } from '@/shared/translate';
+import { t, translatable } from '@/shared/translate';
 import { leaveCredits } from './leave';
 import { mediaUrl } from './media';
 import { PUNCH_TYPES } from './punches';
@@ -67,23 +68,25 @@ export type RequestClaim = z.output<typeof claim>;
 const CLAIM_RULES: z.core.$ZodCheck<RequestClaim>[] = [
   across(['type', 'dateFrom', 'dateTo'], ({ type, dateFrom, dateTo }, refuse) => {
     const length = dateTo ? daysBetween(dateFrom, dateTo) : 0;
-    if (length < 0) refuse('dateTo', 'The last day can’t be before the first.');
-    if (length >= LONGEST_REQUEST_DAYS) refuse('dateTo', `A request covers at most ${LONGEST_REQUEST_DAYS} days.`);
-    if (type === 'missed_punch' && length > 0) refuse('dateTo', 'File one missed punch for each day.');
+    if (length < 0) refuse('dateTo', translatable('The last day can’t be before the first.'));
+    if (length >= LONGEST_REQUEST_DAYS)
+      refuse('dateTo', t('A request covers at most {{days}} days.', { days: LONGEST_REQUEST_DAYS }));
+    if (type === 'missed_punch' && length > 0) refuse('dateTo', translatable('File one missed punch for each day.'));
   }),
   across(['type', 'dateFrom', 'dateTo', 'dates'], ({ type, dateFrom, dateTo, dates }, refuse) => {
-    if (dates && type === 'leave') refuse('dates', 'Leave covers every workday from its first day to its last.');
+    if (dates && type === 'leave')
+      refuse('dates', translatable('Leave covers every workday from its first day to its last.'));
     else if (dates?.some((date) => date < dateFrom || date > (dateTo ?? dateFrom)))
-      refuse('dates', 'Choose dates from the first day to the last.');
+      refuse('dates', translatable('Choose dates from the first day to the last.'));
   }),
   across(['type', 'timeFrom', 'timeTo', 'leaveTypeId'], ({ type, timeFrom, timeTo, leaveTypeId }, refuse) => {
-    if (type === 'leave') return leaveTypeId ? undefined : refuse('leaveTypeId', 'Choose a leave type.');
-    if (timeFrom && timeFrom === timeTo) refuse('timeTo', 'The two times must differ.');
+    if (type === 'leave') return leaveTypeId ? undefined : refuse('leaveTypeId', translatable('Choose a leave type.'));
+    if (timeFrom && timeFrom === timeTo) refuse('timeTo', translatable('The two times must differ.'));
     if (type === 'missed_punch') {
-      if (!timeFrom && !timeTo) refuse('timeFrom', 'Give the time in, the time out, or both.');
+      if (!timeFrom && !timeTo) refuse('timeFrom', translatable('Give the time in, the time out, or both.'));
     } else if (type === 'ot' || timeFrom || timeTo) {
-      if (!timeFrom) refuse('timeFrom', 'Choose when it starts.');
-      if (!timeTo) refuse('timeTo', 'Choose when it ends.');
+      if (!timeFrom) refuse('timeFrom', translatable('Choose when it starts.'));
+      if (!timeTo) refuse('timeTo', translatable('Choose when it ends.'));
     }
   }),
 ];
@@ -200,7 +203,7 @@ export type RequestEffect = z.input<typeof requestEffect>;
 /** How a change of schedule stands against today's records. */
 export const scheduleReview = z.object({
   /** Why it can't be approved. */
-  obstacle: z.string().nullable(),
+  obstacle: words.nullable(),
   /** `warnings` are those that it would bring, and `worked` its days that have begun. */
   people: z.array(z.object({ employeeId: id, warnings: z.array(restWarning), worked: requestEffect.shape.days })),
 });
@@ -260,7 +263,7 @@ export const verdict = z
   .object({ action: z.enum(['cancel', 'approve', 'reject']), remark: optional(reason) })
   .refine(({ action, remark }) => action !== 'reject' || remark, {
     path: ['remark'],
-    error: 'Say why you are rejecting it.',
+    error: translatable('Say why you are rejecting it.'),
   });
 const decision = verdict.safeExtend(asSeen.shape);
 export type Decision = z.output<typeof decision>;
@@ -274,9 +277,9 @@ const leaveSpan = z
   .object({ leaveTypeId: id, dateFrom: calendarDate, dateTo: calendarDate, half: optional(oneOf(HALVES)) })
   .refine(({ dateFrom, dateTo }) => dateFrom <= dateTo && daysBetween(dateFrom, dateTo) < LONGEST_REQUEST_DAYS, {
     path: ['dateTo'],
-    error: `Choose a last day within ${LONGEST_REQUEST_DAYS} days after the first.`,
+    error: () => t('Choose a last day within {{days}} days after the first.', { days: LONGEST_REQUEST_DAYS }),
   });
-const leaveCost = z.object({ days: z.number(), refusal: z.string().nullable() });
+const leaveCost = z.object({ days: z.number(), refusal: words.nullable() });
 
 export const requestApi = {
   types: route({

@@ -1,8 +1,9 @@
 import { z } from 'zod';
 import { daysBetween } from '@/shared/calendar';
-import { across, calendarDate, centavos, id, oneOf, optional, reason, withId } from '@/shared/contract/fields';
+import { across, calendarDate, centavos, id, oneOf, optional, reason, withId, words } from '@/shared/contract/fields';
 import { asSeen, listQuery } from '@/shared/contract/records';
 import { route } from '@/shared/contract/route';
+import { t, translatable } from '@/shared/translate';
 import { requestedChanges, requestRow, SCHEDULE_REQUEST_TYPES, scheduleReview } from './requests';
 import { duty } from './roster-board';
 import { shiftHours } from './shifts';
@@ -22,19 +23,19 @@ const claim = z.object({
 });
 export type ScheduleClaim = z.output<typeof claim>;
 
-const TOO_FAR = `Choose a day within ${MOST_DAYS_APART} days of the first.`;
+const tooFar = () => t('Choose a day within {{days}} days of the first.', { days: MOST_DAYS_APART });
 
 const CLAIM_RULES: z.core.$ZodCheck<ScheduleClaim>[] = [
   across(['type', 'shiftId', 'otherDate', 'colleagueId'], ({ type, shiftId, otherDate, colleagueId }, refuse) => {
-    if (type === 'shift_change' && !shiftId) refuse('shiftId', 'Choose the shift that you want.');
-    if (type === 'rest_day_change' && !otherDate) refuse('otherDate', 'Choose the other day.');
-    if (type === 'shift_swap' && !colleagueId) refuse('colleagueId', 'Choose a colleague.');
+    if (type === 'shift_change' && !shiftId) refuse('shiftId', translatable('Choose the shift that you want.'));
+    if (type === 'rest_day_change' && !otherDate) refuse('otherDate', translatable('Choose the other day.'));
+    if (type === 'shift_swap' && !colleagueId) refuse('colleagueId', translatable('Choose a colleague.'));
   }),
   across(['date', 'lastDate', 'otherDate'], ({ date, lastDate, otherDate }, refuse) => {
-    if (lastDate && lastDate < date) refuse('lastDate', 'The last day can’t be before the first.');
-    if (lastDate && daysBetween(date, lastDate) > MOST_DAYS_APART) refuse('lastDate', TOO_FAR);
-    if (otherDate === date) refuse('otherDate', 'The two days must differ.');
-    if (otherDate && Math.abs(daysBetween(date, otherDate)) > MOST_DAYS_APART) refuse('otherDate', TOO_FAR);
+    if (lastDate && lastDate < date) refuse('lastDate', translatable('The last day can’t be before the first.'));
+    if (lastDate && daysBetween(date, lastDate) > MOST_DAYS_APART) refuse('lastDate', tooFar());
+    if (otherDate === date) refuse('otherDate', translatable('The two days must differ.'));
+    if (otherDate && Math.abs(daysBetween(date, otherDate)) > MOST_DAYS_APART) refuse('otherDate', tooFar());
   }),
 ];
 
@@ -69,7 +70,7 @@ export const scheduleRequestApi = {
     input: claim.check(...CLAIM_RULES),
     output: z.object({
       /** What filing it would answer: a message for each field at fault. */
-      refusal: z.record(z.string(), z.string()).nullable(),
+      refusal: z.record(z.string(), words).nullable(),
       schedule: requestedChanges.nullable(),
       review: scheduleReview.nullable(),
       pay,

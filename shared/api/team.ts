@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { across, calendarDate, clockTime, id, instant, oneOf, reason } from '@/shared/contract/fields';
 import { listQuery, pageOf } from '@/shared/contract/records';
 import { route } from '@/shared/contract/route';
+import { translatable } from '@/shared/translate';
 import { PRESENCES } from './attendance';
 import { timeRecord } from './time-records';
 
@@ -25,7 +26,7 @@ export const MOST_FILED_AT_ONCE = 100;
 
 const teamOvertime = z
   .object({
-    employeeIds: z.array(id).min(1, 'Choose at least one person.').max(MOST_FILED_AT_ONCE),
+    employeeIds: z.array(id).min(1, translatable('Choose at least one person.')).max(MOST_FILED_AT_ONCE),
     /** The shift day. The times fall on the date that fits each person's shift. */
     dateFrom: calendarDate,
     timeFrom: clockTime,
@@ -34,7 +35,7 @@ const teamOvertime = z
   })
   .check(
     across(['timeFrom', 'timeTo'], ({ timeFrom, timeTo }, refuse) => {
-      if (timeFrom === timeTo) refuse('timeTo', 'The two times must differ.');
+      if (timeFrom === timeTo) refuse('timeTo', translatable('The two times must differ.'));
     }),
   );
 

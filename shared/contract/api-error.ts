@@ -1,5 +1,5 @@
 import type { z } from 'zod';
-import { say, translatable, type Words } from '@/shared/translate';
+import { say, t, translatable, type Words } from '@/shared/translate';
 import type { ErrorBody } from './route';
 
 /**
@@ -10,7 +10,7 @@ export class ApiError extends Error {
   constructor(
     readonly status: number,
     readonly code: string,
-    private readonly words: Words,
+    readonly words: Words,
     readonly extra: Pick<ErrorBody, 'details'> & { fields?: Record<string, Words> } = {},
   ) {
     super(say(words));
@@ -40,9 +40,11 @@ export function invalid(fields: Record<string, Words>) {
 export const noEffect = (field: string, message: Words) =>
   new ApiError(422, 'no_effect', message, { fields: { [field]: message } });
 export const notFound = (noun: string) =>
-  new ApiError(404, 'not_found', `This ${noun} was not found. It may have been deleted.`);
+  new ApiError(404, 'not_found', () =>
+    t('This {{noun}} was not found. It may have been deleted.', { noun: say(noun) }),
+  );
 export const forbidden = (message: Words) => new ApiError(403, 'forbidden', message);
-export const notInRole = () => forbidden('Your role doesn’t allow this. An owner can change it.');
+export const notInRole = () => forbidden(translatable('Your role doesn’t allow this. An owner can change it.'));
 export const conflict = (code: string, message: Words, details?: unknown) =>
   new ApiError(409, code, message, { details });
 

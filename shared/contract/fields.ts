@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { codesOf } from '@/shared/collections';
 import { withCompanyOffset } from '@/shared/company-time';
 import { formatPeso, pesos } from '@/shared/money';
-import { t, translatable, type Translatable } from '@/shared/translate';
+import { say, t, translatable, type Translatable, type Words } from '@/shared/translate';
 
 const OUT_OF_BOUNDS: Record<string, Record<'tooSmall' | 'tooBig', Translatable>> = translatable({
   string: { tooSmall: 'Use at least {{minimum}} characters.', tooBig: 'Use at most {{maximum}} characters.' },
@@ -84,6 +84,9 @@ export const instant = instantWrittenAs(
     .max(40)
     .regex(/^(19[7-9]|20\d)\d/, translatable('Choose a time between 1970 and 2099.')),
 );
+
+/** Text in a reply, which is worded in the caller's language as it is sent. */
+export const words = z.codec(z.string(), z.custom<Words>(), { decode: (said) => said, encode: say });
 
 export const centavos = z.number().int();
 export const amount = z

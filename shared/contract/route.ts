@@ -62,7 +62,7 @@ export const route = <Input extends z.ZodType, Output extends z.ZodType, S exten
 export type Sent<R extends Route> = z.input<R['input']>;
 export type Received<R extends Route> = OnTheWire<z.output<R['output']>>;
 
-type OnTheWire<Value> = Value extends Date
+type OnTheWire<Value> = Value extends Date | (() => string)
   ? string
   : Value extends Download
     ? ReceivedFile

@@ -1192,6 +1192,1022 @@ export const sentences = {
   'Enter at most {{maximum}}.': 'Hanggang {{maximum}} lang.',
 
   // Refusals
+  'Give one version for each id.': 'Magbigay ng isang version sa bawat id.',
+  'Enter all the digits of the code.': 'Ilagay ang lahat ng digit ng code.',
+  'Enter the 6 digits that the app shows, or a whole recovery code.':
+    'Ilagay ang 6 na digit na nasa app, o ang buong recovery code.',
+  'Choose how many payslips repay it.': 'Piliin kung sa ilang payslip ito huhulugan.',
+  'Choose the day on which it was spent.': 'Piliin ang araw kung kailan ito ginastos.',
+  'Add a photo of the receipt, or tick that there is none.':
+    'Maglagay ng litrato ng resibo, o i-check na walang resibo.',
+  'Use digits only, with or without dashes.': 'Number lang ang ilagay, may dash man o wala.',
+  '{{label}} numbers have {{digits}} digits.': 'May {{digits, na}} digit ang {{label}} number.',
+  'Enrolment needs your consent.': 'Kailangan ang pahintulot mo para ma-enroll.',
+  'Enter all {{digits}} digits.': 'Ilagay ang lahat ng {{digits, na}} digit.',
+  'Seal the PIN to this kiosk’s key.': 'I-seal ang PIN gamit ang key ng kiosk na ito.',
+  'Choose where this kiosk is kept.': 'Piliin kung saan nakapuwesto ang kiosk.',
+  'This PIN is too easy to guess. Choose another.': 'Madaling hulaan ang PIN na ito. Pumili ng iba.',
+  'Upload the photo first.': 'I-upload muna ang litrato.',
+  'The last day can’t be before the first.': 'Hindi puwedeng mauna ang huling araw sa unang araw.',
+  'A request covers at most {{days}} days.': 'Hanggang {{days, na}} araw lang ang isang request.',
+  'File one missed punch for each day.': 'Mag-file ng hiwalay na missed punch sa bawat araw.',
+  'Leave covers every workday from its first day to its last.':
+    'Sakop ng leave ang bawat araw na may pasok, mula sa una hanggang sa huling araw nito.',
+  'Choose dates from the first day to the last.': 'Pumili ng mga petsa mula sa una hanggang sa huling araw.',
+  'Choose a leave type.': 'Pumili ng klase ng leave.',
+  'The two times must differ.': 'Dapat magkaiba ang dalawang oras.',
+  'Give the time in, the time out, or both.': 'Ilagay ang oras ng in, ng out, o pareho.',
+  'Choose when it starts.': 'Piliin kung anong oras ito magsisimula.',
+  'Choose when it ends.': 'Piliin kung anong oras ito matatapos.',
+  'Say why you are rejecting it.': 'Sabihin kung bakit mo ito ire-reject.',
+  'Choose a last day within {{days}} days after the first.':
+    'Pumili ng huling araw na hindi lalampas sa {{days, na}} araw mula sa una.',
+  'Choose a day within {{days}} days of the first.':
+    'Pumili ng araw na hindi lalampas sa {{days, na}} araw mula sa una.',
+  'Choose the shift that you want.': 'Piliin ang shift na gusto mo.',
+  'Choose the other day.': 'Piliin ang isa pang araw.',
+  'Choose a colleague.': 'Pumili ng katrabaho.',
+  'The two days must differ.': 'Dapat magkaiba ang dalawang araw.',
+  'A stand-in covers at most {{days}} days.': 'Hanggang {{days, na}} araw lang ang kapalit.',
+  'Choose at least one person.': 'Pumili ng kahit isang tao.',
+  'A colleague helped you sign in, so this opens once someone in payroll has confirmed that it is you.':
+    'Katrabaho ang tumulong sa pag-sign in mo, kaya bubukas ito kapag na-confirm na ng payroll na ikaw nga ito.',
+  'This {{noun}} was not found. It may have been deleted.': 'Hindi makita ang {{noun}} na ito. Baka nabura na.',
+  'Your role doesn’t allow this. An owner can change it.':
+    'Hindi ito sakop ng role mo. Owner ang puwedeng magbago nito.',
+  'Another employee has this address.': 'May ibang empleyado nang gumagamit ng address na ito.',
+  'This code is wrong or has expired. Check it, or ask for a new one.':
+    'Mali o expired na ang code na ito. I-check ito, o humingi ng bago.',
+  'You hold a role, so an owner changes your address, in the admin area.':
+    'May role ka, kaya owner ang magpapalit ng address mo sa admin area.',
+  device: 'device',
+  'You can remove a device once in {{days}} days. Ask HR to release this one.':
+    'Isang beses lang kada {{days, na}} araw puwedeng mag-alis ng device. Ipa-release ito sa HR.',
+  'This recovery code is wrong, or has been used.': 'Mali o nagamit na ang recovery code na ito.',
+  'Too many wrong codes were tried. Wait {{duration}}, or use a recovery code.':
+    'Masyado nang maraming maling code. Maghintay nang {{duration}}, o gumamit ng recovery code.',
+  'Too many wrong codes were tried. Wait {{duration}}, or start the set-up again.':
+    'Masyado nang maraming maling code. Maghintay nang {{duration}}, o ulitin ang set-up.',
+  'This code is wrong. If the next one fails too, check your phone’s clock.':
+    'Mali ang code na ito. Kung mali rin ang susunod, i-check ang oras ng phone mo.',
+  'This code has been used. Wait for the app to show the next one.':
+    'Nagamit na ang code na ito. Hintayin ang susunod sa app.',
+  'Enter the code from your authenticator app.': 'Ilagay ang code galing sa authenticator app mo.',
+  'Only someone who holds a role can open the admin area.': 'Ang may role lang ang puwedeng magbukas ng admin area.',
+  'A colleague entered your e-mail address, so the admin area opens once an owner has confirmed it.':
+    'Katrabaho ang naglagay ng e-mail address mo, kaya bubukas ang admin area kapag na-confirm na ito ng owner.',
+  'HR has withdrawn this announcement.': 'Binawi na ng HR ang announcement na ito.',
+  'This company doesn’t take requests for cash advances.':
+    'Hindi tumatanggap ang kumpanya ng request para sa cash advance.',
+  'An advance must be repaid within {{count}} payslip.':
+    'Dapat mabayaran ang cash advance sa loob ng {{count, na}} payslip.',
+  'An advance must be repaid within {{count}} payslips.':
+    'Dapat mabayaran ang cash advance sa loob ng {{count, na}} payslip.',
+  'Advances can come to {{amount}} at most, counting any that are still owed or asked for.':
+    'Hanggang {{amount}} lang ang cash advance, kasama ang hindi pa bayad at ang naka-request na.',
+  'No coming payslip could repay this. Ask payroll about it.':
+    'Walang darating na payslip na mapagkakaltasan nito. Magtanong sa payroll.',
+  'This company doesn’t take requests for reimbursements.':
+    'Hindi tumatanggap ang kumpanya ng request para sa reimbursement.',
+  'Ask for it once the money has been spent.': 'I-request ito kapag nagastos na ang pera.',
+  'This day is outside the time of employment.': 'Hindi sakop ng panahon ng trabaho ang araw na ito.',
+  employer: 'employer',
+  'Choose the employer.': 'Piliin ang employer.',
+  employee: 'empleyado',
+  'One of these photos is enrolled already. Take new ones.':
+    'Naka-enroll na ang isa sa mga litratong ito. Kumuha ng mga bago.',
+  'No face was found in this photo. Use a clear one, taken from the front.':
+    'Walang nakitang mukha sa litrato. Gumamit ng malinaw at nakaharap.',
+  'This photo has more than one face. Use one with nobody else in it.':
+    'Higit sa isa ang mukha sa litrato. Gumamit ng walang ibang kasama.',
+  'This photo is too dark. Use one with light on the face.':
+    'Masyadong madilim ang litrato. Dapat naiilawan ang mukha.',
+  'The face is too small in this photo. Use one taken from closer.':
+    'Masyadong maliit ang mukha sa litrato. Kunan nang mas malapit.',
+  'This photo is blurred. Use a sharper one.': 'Malabo ang litrato. Gumamit ng mas malinaw.',
+  'The head is turned in this photo. Use one that looks straight at the camera.':
+    'Nakalingon sa litrato. Dapat diretso ang tingin sa camera.',
+  'The nose and mouth seem to be covered in this photo. Use one with no mask.':
+    'Mukhang may takip ang ilong at bibig. Gumamit ng walang mask.',
+  'This photo is here twice. Use another, or leave it out.':
+    'Dalawang beses nailagay ang litratong ito. Palitan o alisin ito.',
+  'The light is behind you in this photo. Turn to face it, and take the photo again.':
+    'Nasa likod mo ang ilaw. Humarap dito, at ulitin ang litrato.',
+  'This didn’t pass as a live photo. Take it in person, in brighter, even light.':
+    'Hindi ito pumasa bilang live na kuha. Kunan nang personal, sa mas maliwanag at pantay na ilaw.',
+  'This doesn’t look like the person in the other photos. Take it again.':
+    'Hindi ito kamukha ng nasa ibang litrato. Ulitin ito.',
+  'Send a selfie or a PIN.': 'Mag-send ng selfie o PIN.',
+  'This code is wrong, used or expired. Check it, or ask HR for a new one.':
+    'Mali, nagamit na o expired ang code na ito. I-check ito, o humingi ng bago sa HR.',
+  'This site takes no punches from a browser. Use the Tapat phone app.':
+    'Bawal mag-punch sa browser sa site na ito. Gamitin ang Tapat phone app.',
+  'Upload the photo again.': 'I-upload ulit ang litrato.',
+  'Give each punch a new id.': 'Bigyan ng bagong id ang bawat punch.',
+  punch: 'punch',
+  '{{leaveType}} is limited to other people. Choose another.':
+    'Para sa ibang empleyado lang ang {{leaveType}}. Pumili ng iba.',
+  '{{leaveType}} can be taken from {{date}}.': 'Magagamit ang {{leaveType}} simula {{date}}.',
+  'This takes {{days}}, and the balance of {{leaveType}} is {{short}} short.':
+    '{{days}} ang kailangan dito, at kulang nang {{short}} ang natitirang {{leaveType}}.',
+  '{{leaveType}} is no longer offered. Choose another.': 'Wala nang {{leaveType}}. Pumili ng iba.',
+  '{{leaveType}} is taken in whole days.': 'Buong araw lang puwede ang {{leaveType}}.',
+  'This takes {{days}}, and {{leaveType}} gives at most {{most}}.':
+    '{{days}} ang kailangan dito, pero hanggang {{most}} lang ang {{leaveType}}.',
+  'SSS pays only for a sickness of {{days}} days or more. Choose another leave type.':
+    'Nagbabayad lang ang SSS kung {{days, na}} araw pataas ang sakit. Pumili ng ibang klase ng leave.',
+  'SSS pays once paid sick leave is spent. File the {{days}} left of {{leaveType}} first.':
+    'Magbabayad ang SSS kapag ubos na ang sick leave na may bayad. I-file muna ang natitirang {{days}} ng {{leaveType}}.',
+  'leave type': 'klase ng leave',
+  photo: 'litrato',
+  'pay group': 'pay group',
+  'pay period': 'cutoff',
+  'This employee was not found. Choose another.': 'Hindi makita ang empleyadong ito. Pumili ng iba.',
+  payslip: 'payslip',
+  'No rate of pay is set.': 'Walang naka-set na rate.',
+  'No shift is set.': 'Walang naka-set na shift.',
+  'This request is no longer waiting.': 'Hindi na naghihintay ang request na ito.',
+  'This request is no longer waiting. It was withdrawn.': 'Hindi na naghihintay ang request na ito. Binawi na ito.',
+  'This request is no longer waiting. HR has declined it.':
+    'Hindi na naghihintay ang request na ito. Tinanggihan ito ng HR.',
+  'This request is no longer waiting. The data has been erased.':
+    'Hindi na naghihintay ang request na ito. Nabura na ang data.',
+  'You sign in with this address, so it can be changed but not removed.':
+    'Ito ang gamit mo sa pag-sign in, kaya puwede itong palitan pero hindi puwedeng alisin.',
+  'You can change your address once someone in payroll has confirmed your sign-in.':
+    'Mapapalitan mo ang address mo kapag na-confirm na ng payroll ang sign-in mo.',
   'Too many codes were sent. Try again in {{minutes}} minutes.':
     'Masyado nang maraming code ang na-send. Subukan ulit pagkalipas ng {{minutes, na}} minuto.',
+  'Only a rejected punch can be sent to HR.': 'Na-reject na punch lang ang puwedeng i-send sa HR.',
+  'HR has already looked at this punch. If you were at work, file a missed punch.':
+    'Natingnan na ng HR ang punch na ito. Kung pumasok ka, mag-file ng missed punch.',
+  'You can clock in once HR has enrolled your reference photo.':
+    'Makakapag-clock in ka kapag na-enroll na ng HR ang reference photo mo.',
+  'HR has not allowed you to clock in at home.': 'Hindi ka pa pinapayagan ng HR na mag-clock in sa bahay.',
+  'Send your place from the Tapat phone app.': 'Sa Tapat phone app i-send ang location mo.',
+  'This file always covers everyone.': 'Laging para sa lahat ang file na ito.',
+  office: 'opisina',
+  'After leaving, ask HR for your time records.':
+    'Dahil wala ka na sa kumpanya, sa HR na humingi ng mga time record mo.',
+  'This file comes as: {{formats}}.': 'Makukuha ang file na ito bilang: {{formats}}.',
+  'There is nothing to put in this file.': 'Walang mailalagay sa file na ito.',
+  'This file can’t be made yet. {{reasons}}': 'Hindi pa magagawa ang file na ito. {{reasons}}',
+  'Choose what the file should cover.': 'Piliin kung ano ang sakop ng file.',
+  'This file can be made once the run is posted.': 'Magagawa ang file na ito kapag na-post na ang payroll.',
+  'HR has not released this tax form yet.': 'Hindi pa nire-release ng HR ang tax form na ito.',
+  'You have a form from each of your employers in this year. Choose one.':
+    'May form ka sa bawat naging employer mo sa taong ito. Pumili ng isa.',
+  employment: 'trabaho',
+  'This run is another employer’s.': 'Sa ibang employer ang payroll na ito.',
+  'Payroll has already released this. They can take that back under Cash requests, until a payslip has it.':
+    'Na-release na ito ng payroll. Puwede nila itong bawiin sa Cash requests habang wala pa ito sa payslip.',
+  'Say why you are cancelling it.': 'Sabihin kung bakit mo ito ika-cancel.',
+  'Nobody else can approve this. An approver must be named first, in an approval chain or under Reports to.':
+    'Walang ibang puwedeng mag-approve nito. Kailangan munang maglagay ng approver ang HR, sa approval chain o sa Reports to.',
+  'You can’t approve your own request.': 'Hindi mo puwedeng i-approve ang sarili mong request.',
+  'This request is not with you, so there is nothing to do. It may have been reassigned.':
+    'Wala sa iyo ang request na ito, kaya wala kang kailangang gawin. Baka nailipat na ito sa iba.',
+  'The roster for {{date}} has changed since this was approved, so it can’t be put back. Undo the later change first, or set these days on the roster.':
+    'Nabago na ang roster ng {{date}} mula nang ma-approve ito, kaya hindi na maibabalik. I-undo muna ang huling pagbabago, o ayusin ang mga araw na ito sa roster.',
+  'You are not employed on {{date}}.': 'Hindi ka empleyado sa {{date}}.',
+  '{{name}} is not employed on {{date}}.': 'Hindi empleyado si {{name}} sa {{date}}.',
+  'You have leave on {{date}}, or have asked for it.': 'May leave ka sa {{date}}, o nag-request ka nito.',
+  '{{name}} has leave on {{date}}, or has asked for it.': 'May leave si {{name}} sa {{date}}, o nag-request siya nito.',
+  'Your schedule for {{date}} has changed since this was filed.':
+    'Nabago ang schedule mo sa {{date}} mula nang ma-file ito.',
+  '{{name}}’s schedule for {{date}} has changed since this was filed.':
+    'Nabago ang schedule ni {{name}} sa {{date}} mula nang ma-file ito.',
+  'The shift or the office that you would have on {{date}} is no longer in use.':
+    'Hindi na ginagamit ang shift o opisinang papasukan mo sana sa {{date}}.',
+  'The shift or the office that {{name}} would have on {{date}} is no longer in use.':
+    'Hindi na ginagamit ang shift o opisinang papasukan sana ni {{name}} sa {{date}}.',
+  '{{name}} can’t swap on {{date}}.': 'Hindi puwedeng makipag-swap si {{name}} sa {{date}}.',
+  'Only an approver can name a stand-in.': 'Approver lang ang puwedeng pumili ng kapalit.',
+  'This day has passed. Choose today or a later one.':
+    'Lumipas na ang araw na ito. Piliin ang ngayon o mas huling araw.',
+  '{{name}} already stands in, {{dates}}. Remove that first.': 'Kapalit na si {{name}} sa {{dates}}. Alisin muna iyon.',
+  '{{name}} is away on some of these days too. Choose someone else.':
+    'Wala rin si {{name}} sa ilan sa mga araw na ito. Pumili ng iba.',
+  'stand-in': 'kapalit',
+  colleague: 'katrabaho',
+  'Choose someone on your team, your supervisor or another approver.':
+    'Pumili sa team mo, o ang supervisor mo, o ibang approver.',
+  'Choose only people who are on your team.': 'Mga nasa team mo lang ang piliin.',
+  'This app is too old to show this kind of request. Update Tapat, or open it in a browser.':
+    'Masyado nang luma ang app para sa ganitong request. I-update ang Tapat, o buksan ito sa browser.',
+  '{{name}} filed it': 'na-file ito ni {{name}}',
+  '{{name}} approved it': 'in-approve ito ni {{name}}',
+  '{{name}} rejected it': 'ni-reject ito ni {{name}}',
+  '{{name}} cancelled it': 'kinansel ito ni {{name}}',
+  '{{name}} reassigned it to {{assignee}}': 'inilipat ito ni {{name}} kay {{assignee}}',
+  '{{name}} released it': 'ni-release ito ni {{name}}',
+  '{{name}} recalled it': 'binawi ito ni {{name}}',
+  '{{name}} accepted it': 'pumayag si {{name}}',
+  '{{name}} declined it': 'tumanggi si {{name}}',
+  'Since you opened this request, {{events}}. It is now: {{status}}.':
+    'Mula nang buksan mo ang request na ito, {{events}}. Status ngayon: {{status}}.',
+  '{{first}}, then {{next}}': '{{first}}, saka {{next}}',
+  'Another request to change your schedule on {{date}} is still waiting.':
+    'May isa pang naghihintay na request para baguhin ang schedule mo sa {{date}}.',
+  'Your colleague can’t swap on {{date}}.': 'Hindi puwedeng makipag-swap ang katrabaho mo sa {{date}}.',
+  'Everyone here has the same schedule, so ask HR for this change.':
+    'Iisa ang schedule ng lahat dito, kaya sa HR ipabago ito.',
+  'This day is too far from today. Ask HR to change it.':
+    'Masyadong malayo sa ngayon ang araw na ito. Ipabago ito sa HR.',
+  'This shift is no longer in use. Choose another.': 'Hindi na ginagamit ang shift na ito. Pumili ng iba.',
+  'No shift is set, so there is no time record. Punches are kept, and count once HR sets one.':
+    'Walang naka-set na shift, kaya walang time record. Naka-save ang mga punch, at mabibilang kapag nag-set na ang HR.',
+  'This went through the first time, so it was not done again.': 'Pumasok na ito noong una, kaya hindi na inulit.',
+  'This device is no longer paired. Ask HR for a new code.':
+    'Hindi na naka-pair ang device na ito. Humingi ng bagong code sa HR.',
+  'A kiosk can only clock people in and out.': 'Pang-clock in at clock out lang ang kiosk.',
+  'HR has revoked this kiosk.': 'Isinara na ng HR ang kiosk na ito.',
+  'This no longer exists. Choose another.': 'Wala na ito. Pumili ng iba.',
+  'This can’t be previewed. Nothing was done.': 'Hindi ito puwedeng i-preview. Walang nabago.',
+  'Only the admin area can do this.': 'Sa admin area lang ito puwedeng gawin.',
+  'Open your own time clock to do this.': 'Buksan ang sarili mong time clock para magawa ito.',
+  'Only a paired kiosk can do this.': 'Naka-pair na kiosk lang ang puwedeng gumawa nito.',
+  'This API key is unknown or revoked, or its maker is no longer an owner.':
+    'Hindi kilala o binawi na ang API key na ito, o hindi na owner ang gumawa nito.',
+  'An API key can’t do this. It needs a person.': 'Hindi ito puwede sa API key. Tao ang dapat gumawa.',
+  'Set up an authenticator app first. An owner requires one.':
+    'Mag-set up muna ng authenticator app. Required ito ng owner.',
+  'After leaving, you can read only your payslips and tax forms.':
+    'Dahil wala ka na sa kumpanya, payslip at tax form na lang ang makikita mo.',
+  'The address is not valid.': 'Hindi valid ang address.',
+  'Other records still use this one.': 'May ibang record pang gumagamit nito.',
+  record: 'record',
+  'The database can’t be reached. Try again in a moment.': 'Hindi maka-connect sa database. Subukan ulit mamaya.',
+  'Other work is using these records. Try again in a moment.':
+    'May ibang gumagamit ng mga record na ito. Subukan ulit mamaya.',
+  'This file can’t be sent as asked.': 'Hindi ma-send nang ganito ang file.',
+  'Something went wrong on the server. Try again. Reference: {{requestId}}':
+    'Nagkaproblema sa server. Subukan ulit. Reference: {{requestId}}',
+  'Too many codes were asked for from this network.': 'Masyado nang maraming code ang hiningi mula sa network na ito.',
+  'Too many codes were tried from this network.': 'Masyado nang maraming code ang sinubukan mula sa network na ito.',
+  'Too many pairing codes were tried from this network.':
+    'Masyado nang maraming pairing code ang sinubukan mula sa network na ito.',
+  'This kiosk has sent too much.': 'Masyado nang marami ang na-send ng kiosk na ito.',
+  'You have sent too many photos.': 'Masyado ka nang maraming na-send na litrato.',
+  'You have downloaded too many files.': 'Masyado ka nang maraming na-download.',
+  'You have made too many changes.': 'Masyado ka nang maraming binago.',
+  'You have asked the server for too much.': 'Masyado ka nang maraming binuksan.',
+  'Try again in {{minutes}} minutes.': 'Subukan ulit pagkalipas ng {{minutes, na}} minuto.',
+  'The upload must be a whole multipart form with one part named "file".':
+    'Dapat buong multipart form ang upload, na may isang part na "file" ang pangalan.',
+  'Choose a file.': 'Pumili ng file.',
+  'The request is larger than {{limitMb}} MB.': 'Lampas sa {{limitMb}} MB ang ipinadala.',
+  'The request body is not valid JSON.': 'Hindi valid na JSON ang ipinadala.',
+  'This request has moved on. It is now: {{status}}.': 'Nagbago na ang request na ito. Status ngayon: {{status}}.',
+  'Only the person who filed a request, or HR, can cancel it.':
+    'Ang nag-file lang o ang HR ang puwedeng mag-cancel ng request.',
+  'You can’t decide your own request.': 'Hindi mo puwedeng desisyunan ang sarili mong request.',
+  'This request is waiting for someone else.': 'Ibang tao ang hinihintay ng request na ito.',
+  '{{time}} is too far from the shift of {{day}}.': 'Masyadong malayo ang {{time}} sa shift ng {{day}}.',
+  'An approved clock-in at {{time}} would still count. If it is wrong, ask HR to cancel it first.':
+    'Mabibilang pa rin ang approved na clock-in nang {{time}}. Kung mali iyon, ipa-cancel muna sa HR.',
+  'An approved clock-out at {{time}} would still count. If it is wrong, ask HR to cancel it first.':
+    'Mabibilang pa rin ang approved na clock-out nang {{time}}. Kung mali iyon, ipa-cancel muna sa HR.',
+  'Did you mean {{time}}?': '{{time}} ba ang ibig mong sabihin?',
+  'If the time is right, file that overtime first.': 'Kung tama ang oras, i-file muna ang overtime na iyon.',
+  '{{time}} has not come yet.': 'Hindi pa dumarating ang {{time}}.',
+  'This job is exempt from overtime pay, so an overtime request would add nothing.':
+    'Walang overtime pay ang trabahong ito, kaya walang madadagdag ang overtime request.',
+  'This makes {{duration}}, and overtime can be at most {{longest}}. Check AM and PM.':
+    'Aabot ito ng {{duration}}, pero hanggang {{longest}} lang ang overtime. I-check ang AM at PM.',
+  'This lies inside the shift, {{hours}}, which is paid without a request. Overtime comes before it, after it, or wholly in an unpaid break.':
+    'Nasa loob ito ng shift, {{hours}}, na may bayad kahit walang request. Puwede lang ang overtime bago o pagkatapos ng shift, o sa loob ng break na walang bayad.',
+  'It must end after it starts, and within 24 hours.':
+    'Dapat mas huli ang tapos kaysa sa simula, at sa loob ng 24 na oras.',
+  'Change the date instead.': 'Ang petsa na lang ang palitan.',
+  '{{day}} is a whole day of paid leave, on which work adds nothing. HR can cancel the leave first.':
+    'Buong araw na leave na may bayad ang {{day}}, kaya walang dagdag kahit pumasok. Puwedeng ipa-cancel muna sa HR ang leave.',
+  'A day off has no shift to fill. Give the times.': 'Walang shift sa day off. Ilagay ang mga oras.',
+  'This is before the hire date, {{date}}.': 'Mas maaga ito sa unang araw sa trabaho, {{date}}.',
+  'This is after the last day of employment.': 'Lampas na ito sa huling araw sa trabaho.',
+  'No shift is set, so no time is recorded. HR must assign one first.':
+    'Walang naka-set na shift, kaya walang nare-record na oras. Kailangan munang mag-assign ang HR.',
+  'This covers only rest days or holidays, so no leave is needed.':
+    'Rest day o holiday lang ang mga ito, kaya hindi kailangan ng leave.',
+  'This overlaps a request for {{when}}.': 'May kasabay na itong request para sa {{when}}.',
+  'You have no shift to change on this day.': 'Wala kang shift na papalitan sa araw na ito.',
+  'You already have this shift. Choose another.': 'Ito na ang shift mo. Pumili ng iba.',
+  'Choose one rest day and one day on which you have a shift.':
+    'Pumili ng isang rest day at isang araw na may shift ka.',
+  'The two of you have nothing to swap on {{date}}.': 'Wala kayong mapagpapalitan sa {{date}}.',
+  'One of you would lose a rest day. Choose a second day that gives it back.':
+    'Mawawalan ng rest day ang isa sa inyo. Pumili ng pangalawang araw para maibalik iyon.',
+  'Choose a colleague from the list.': 'Pumili ng katrabaho sa listahan.',
+  'Many faces are being checked right now. Try again in a moment.':
+    'Maraming mukha ang chine-check ngayon. Subukan ulit mamaya.',
+  'This file can’t be read as a photo. Use a whole JPEG, PNG or WebP of at most {{most}} megapixels.':
+    'Hindi mabasa bilang litrato ang file na ito. Gumamit ng buong JPEG, PNG o WebP na hanggang {{most}} megapixel.',
+  'The file is larger than {{limitMb}} MB.': 'Lampas sa {{limitMb}} MB ang file.',
+
+  // Messages and mail
+  'If you did not expect this, tell HR or your manager at once.':
+    'Kung hindi mo ito inaasahan, sabihan agad ang HR o ang manager mo.',
+  'If you did not get the money, tell HR at once.': 'Kung hindi mo natanggap ang pera, sabihan agad ang HR.',
+  'You are now paid in cash.': 'Cash na ang sahod mo.',
+  bank: 'bank',
+  'Your pay now goes to your {{bank}} account ending in {{lastDigits}}.':
+    'Mapupunta na ang sahod mo sa {{bank}} account mong nagtatapos sa {{lastDigits}}.',
+  'Your pay now goes to your {{bank}} account, whose number is not on record yet.':
+    'Mapupunta na ang sahod mo sa {{bank}} account mo, pero wala pa sa record ang number nito.',
+  'By {{name}}.': 'Galing kay {{name}}.',
+  'For {{dates}}': 'Para sa {{dates}}',
+  '{{type}} request from {{name}}': '{{type}} request ni {{name}}',
+  'under Approvals': 'sa Mga approval',
+  'under Requests in the admin area': 'sa Requests sa admin area',
+  'Decide it {{where}}.': 'Desisyunan ito {{where}}.',
+  'Decide them {{where}}.': 'Desisyunan ang mga ito {{where}}.',
+  '{{type}} request filed': 'Na-file ang {{type}} request',
+  '{{type}} request approved at Tier 1': 'Approved sa Tier 1 ang {{type}} request',
+  '{{type}} request approved': 'Approved ang {{type}} request',
+  '{{type}} request rejected': 'Na-reject ang {{type}} request',
+  '{{type}} request cancelled': 'Na-cancel ang {{type}} request',
+  '{{type}} request reassigned': 'Inilipat sa ibang approver ang {{type}} request',
+  '{{type}} request released': 'Na-release ang {{type}} request',
+  '{{type}} request recalled': 'Binawi ang {{type}} request',
+  '{{type}} request accepted': 'Tinanggap ang {{type}} request',
+  '{{type}} request declined': 'Tinanggihan ang {{type}} request',
+  'By {{name}}: {{remark}}': 'Sabi ni {{name}}: {{remark}}',
+  'Your clock-in was accepted by HR': 'Tinanggap ng HR ang clock-in mo',
+  'Your clock-out was accepted by HR': 'Tinanggap ng HR ang clock-out mo',
+  'Your clock-in was voided by HR': 'Na-void ng HR ang clock-in mo',
+  'Your clock-out was voided by HR': 'Na-void ng HR ang clock-out mo',
+  'Your clock-in stays rejected': 'Rejected pa rin ang clock-in mo',
+  'Your clock-out stays rejected': 'Rejected pa rin ang clock-out mo',
+  '{{when}}, at {{offices}}': '{{when}}, sa {{offices}}',
+  '{{day}}: {{after}} (was {{before}})': '{{day}}: {{after}} (dating {{before}})',
+  'Announcement withdrawn': 'Binawi ang announcement',
+  'HR has taken it down.': 'Inalis na ito ng HR.',
+  'For you to decide, under Approvals.': 'Ikaw ang magdedesisyon, sa Mga approval.',
+  'For an administrator to decide, under Requests in the admin area.':
+    'Administrator ang magdedesisyon, sa Requests sa admin area.',
+  'For you to decide in place of {{approverName}}, under Approvals.':
+    'Ikaw ang magdedesisyon kapalit ni {{approverName}}, sa Mga approval.',
+  'Your request needs an approver': 'Kailangan ng approver ang request mo',
+  '{{when}}. Nobody else can decide it now. Reassign it under Requests in the admin area.':
+    '{{when}}. Wala nang ibang puwedeng magdesisyon dito. Ilipat ito sa iba, sa Requests sa admin area.',
+  'The cutoff of {{date}} pays only what is approved.': 'Approved lang ang mababayaran sa cutoff ng {{date}}.',
+  'You take over from {{approverName}}.': 'Ikaw na ang papalit kay {{approverName}}.',
+  '{{approverName}} is away.': 'Wala si {{approverName}}.',
+  'Who approves while you are away?': 'Sino ang mag-a-approve habang wala ka?',
+  'Name a stand-in for {{dates}}, under Approvals.': 'Pumili ng kapalit para sa {{dates}}, sa Mga approval.',
+  '{{standInName}} stands in for {{approverName}}': 'Si {{standInName}} ang kapalit ni {{approverName}}',
+  '{{dates}}. Either can decide the requests that wait on those days.':
+    '{{dates}}. Puwedeng magdesisyon ang kahit sino sa dalawa sa mga request sa mga araw na iyon.',
+  '{{standInName}} no longer stands in for {{approverName}}':
+    'Hindi na si {{standInName}} ang kapalit ni {{approverName}}',
+  'It was for {{dates}}.': 'Para sana ito sa {{dates}}.',
+  '{{filerName}} filed overtime for their team.': 'Nag-file si {{filerName}} ng overtime para sa team niya.',
+  '{{employeeName}} asks to swap shifts with you': 'Gustong makipag-swap ng shift sa iyo ni {{employeeName}}',
+  'The swap is for {{when}}. Open it to agree or decline.':
+    'Para sa {{when}} ang swap. Buksan para pumayag o tumanggi.',
+  '{{colleagueName}} agreed to your swap': 'Pumayag si {{colleagueName}} sa swap ninyo',
+  'The swap is for {{when}}. Your schedule stays the same until it is approved.':
+    'Para sa {{when}} ang swap. Hindi magbabago ang schedule mo hangga’t hindi ito approved.',
+  '{{colleagueName}} declined your swap': 'Tumanggi si {{colleagueName}} sa swap',
+  'The swap was for {{when}}. Your schedule stays the same.':
+    'Para sana sa {{when}} ang swap. Hindi magbabago ang schedule mo.',
+  '{{type}} approved for {{employeeName}}': 'Approved ang {{type}} ni {{employeeName}}',
+  'Release it under Cash requests in the admin area.': 'I-release ito sa Cash requests sa admin area.',
+  'Your cash advance was handed over': 'Naibigay na ang cash advance mo',
+  'Payroll recorded that you got it on {{date}}. Your payslips now repay it.':
+    'Ayon sa payroll, natanggap mo ito noong {{date}}. Ikakaltas na ito sa mga payslip mo.',
+  'Your reimbursement was handed over': 'Naibigay na ang reimbursement mo',
+  'Payroll recorded that your expense of {{spentOn}} was paid back on {{date}}.':
+    'Ayon sa payroll, naibalik noong {{date}} ang ginastos mo noong {{spentOn}}.',
+  'Your reimbursement comes with your pay': 'Kasama sa sahod mo ang reimbursement mo',
+  'Payroll has added your expense of {{spentOn}} to your coming payslip.':
+    'Isinama na ng payroll sa darating mong payslip ang ginastos mo noong {{spentOn}}.',
+  'Your request waits for payroll again': 'Naghihintay ulit sa payroll ang request mo',
+  'Payroll took back its release. No payslip pays it or deducts it for now.':
+    'Binawi ng payroll ang pag-release. Hindi muna ito idadagdag o ikakaltas sa payslip.',
+  'HR has looked at it. If you were at work, file a missed punch.':
+    'Natingnan na ito ng HR. Kung pumasok ka, mag-file ng missed punch.',
+  'HR accepted the punches that arrived late': 'Tinanggap ng HR ang mga punch na huling dumating',
+  'Your late punches are with HR again': 'Nasa HR ulit ang mga punch mong huling dumating',
+  'HR took back its decision. They count once HR accepts them.':
+    'Binawi ng HR ang desisyon. Mabibilang ang mga ito kapag tinanggap ng HR.',
+  'You can clock in at home': 'Puwede kang mag-clock in sa bahay',
+  'You can clock in anywhere': 'Puwede kang mag-clock in kahit saan',
+  'HR changed where you can clock in': 'Binago ng HR kung saan ka puwedeng mag-clock in',
+  'Your profile lists any days on which you can clock in away from the office.':
+    'Nasa profile mo ang mga araw na puwede kang mag-clock in sa labas ng opisina, kung mayroon.',
+  'Your home zone is set': 'Naka-set na ang zone ng bahay mo',
+  'You can clock in there on the days that HR allows.': 'Puwede kang mag-clock in doon sa mga araw na pinayagan ng HR.',
+  'HR declined the place that you sent as your home': 'Hindi tinanggap ng HR ang lugar na sinend mo bilang bahay mo',
+  'Your clock-in at a kiosk was not counted': 'Hindi nabilang ang clock-in mo sa kiosk',
+  'Your clock-out at a kiosk was not counted': 'Hindi nabilang ang clock-out mo sa kiosk',
+  'It was made on {{when}}. {{cause}} HR has it, and can still accept it.':
+    'Ginawa ito noong {{when}}. {{cause}} Nasa HR na ito, at puwede pa nilang tanggapin.',
+  'HR gave you a new kiosk PIN': 'Binigyan ka ng HR ng bagong PIN sa kiosk',
+  'Your schedule has changed': 'Nabago ang schedule mo',
+  'And {{count}} more day.': 'At {{count, na}} araw pa.',
+  'And {{count}} more days.': 'At {{count, na}} araw pa.',
+  'Work suspension changed': 'Nabago ang suspension ng pasok',
+  'Work suspension withdrawn: {{reason}}': 'Binawi ang suspension ng pasok: {{reason}}',
+  'It was for {{when}}, and no longer covers you.': 'Para ito sa {{when}}, at hindi ka na sakop nito.',
+  'Your payslip is ready': 'Nandito na ang payslip mo',
+  'Your pay is on hold': 'Naka-hold ang sahod mo',
+  'Your pay has been released': 'Na-release na ang sahod mo',
+  'Your BIR 2316 for {{year}} is ready': 'Handa na ang BIR 2316 mo para sa {{year}}',
+  'Download it from Payslips.': 'I-download ito sa Payslip.',
+  'Payroll submitted for your approval': 'May payroll na kailangan ng approval mo',
+  'Review it under Run payroll.': 'I-review ito sa Run payroll.',
+  'Payroll approved': 'Approved na ang payroll',
+  'It can now be posted.': 'Puwede na itong i-post.',
+  'Payroll sent back': 'Ibinalik ang payroll',
+  'The remark is on the run.': 'Nasa run ang komento.',
+  'Posted pay sent for your check': 'May na-post na sahod na kailangan mong i-check',
+  'It goes in no bank file until you confirm it.': 'Hindi ito isasama sa bank file hangga’t hindi mo kino-confirm.',
+  'Maker and checker is now on': 'Naka-on na ang maker and checker',
+  'Maker and checker is now off': 'Naka-off na ang maker and checker',
+  'A second person approves each run before it is posted.':
+    'May pangalawang taong mag-a-approve ng bawat run bago ito i-post.',
+  'One person can now compute and post a run.': 'Puwede nang iisang tao ang mag-compute at mag-post ng run.',
+  'Bank file settings changed': 'Nabago ang settings ng bank file',
+  'They decide where pay goes, so check them under Reports.':
+    'Dito nakasalalay kung saan napupunta ang sahod, kaya i-check sa Reports.',
+  'HR changed your bank account': 'Pinalitan ng HR ang bank account mo',
+  'A message is waiting': 'May message na naghihintay',
+  'You can read it once your sign-in is confirmed.': 'Mababasa mo ito kapag na-confirm na ang sign-in mo.',
+  'Your sign-in is confirmed': 'Na-confirm na ang sign-in mo',
+  'Your whole account is now open to you.': 'Bukas na sa iyo ang buong account mo.',
+  'HR changed your e-mail address': 'Pinalitan ng HR ang e-mail address mo',
+  'You now sign in to Tapat as {{email}}.': '{{email}} na ang gamit mo sa pag-sign in sa Tapat.',
+  'You now get your sign-in codes from HR.': 'Sa HR ka na kukuha ng sign-in code.',
+  'HR released your device': 'Ni-release ng HR ang device mo',
+  '{{model}} is signed out of Tapat, and you can sign in on another device. If it holds punches that it has not sent, its sign-in screen shows their times. File those as missed punches.':
+    'Naka-sign out na sa Tapat ang {{model}}, at puwede ka nang mag-sign in sa ibang device. Kung may mga punch itong hindi na-send, makikita ang oras ng mga iyon sa sign-in screen nito. I-file ang mga iyon bilang missed punch.',
+  'Your role in Tapat has changed': 'Nabago ang role mo sa Tapat',
+  'In the admin area, you are now {{roles}}.': 'Role mo na ngayon sa admin area: {{roles}}.',
+  '{{first}}, and {{second}}': '{{first}}, at {{second}}',
+  'You no longer have a role in the admin area.': 'Wala ka nang role sa admin area.',
+  'Reference photo approved': 'Approved ang reference photo',
+  'Your selfies are now matched to it.': 'Dito na ikukumpara ang mga selfie mo.',
+  'HR asks for another reference photo': 'Humihingi ang HR ng ibang reference photo',
+  'Your data in Tapat was erased': 'Nabura na ang data mo sa Tapat',
+  'As you asked, HR erased your {{data}}.': 'Gaya ng hiling mo, binura ng HR ang {{data}} mo.',
+  'HR declined your deletion request': 'Tinanggihan ng HR ang hiling mong burahin ang data mo',
+  '{{from}} to {{to}}': '{{from}} hanggang {{to}}',
+  '{{day}}, from {{time}}': '{{day}}, mula {{time}}',
+  '{{day}}, until {{time}}': '{{day}}, hanggang {{time}}',
+  'The time lost is no absence or lateness. It is unpaid, except after {{duration}} of work that day.':
+    'Hindi absent o late ang nawalang oras. Wala itong bayad, maliban kung nakapagtrabaho ka na nang {{duration}} sa araw na iyon.',
+  'The time lost is paid.': 'May bayad ang nawalang oras.',
+  'Your sign-in code is {{code}}. It lasts {{minutes}} minutes.':
+    '{{code}} ang sign-in code mo. Magagamit ito sa loob ng {{minutes, na}} minuto.',
+  'It is longer than usual because wrong codes were tried lately.':
+    'Mas mahaba ito kaysa dati dahil may mga maling code na sinubukan kamakailan.',
+  'Share it with nobody. If you didn’t ask for it, ignore this message.':
+    'Huwag itong ibigay kahit kanino. Kung hindi ikaw ang humingi, huwag pansinin ang message na ito.',
+  'Your Tapat sign-in code': 'Ang sign-in code mo sa Tapat',
+  '{{employer}} invites you to Tapat': 'Iniimbitahan ka ng {{employer}} sa Tapat',
+  'Hello {{firstName}},': 'Kumusta, {{firstName}}!',
+  '{{employer}} uses Tapat for clocking in, leave and payslips.':
+    'Tapat ang gamit ng {{employer}} para sa pag-clock in, leave at payslip.',
+  'Open {{app}} on your phone and sign in as {{email}}. You get a one-time code by e-mail, so there is no password.':
+    'Buksan ang {{app}} sa phone mo at mag-sign in gamit ang {{email}}. May darating na one-time code sa e-mail, kaya walang password.',
+  'the Tapat app': 'Tapat app',
+  'Confirm your new address for Tapat': 'I-confirm ang bago mong address para sa Tapat',
+  'Enter {{code}} in Tapat to sign in with this address from now on. The code lasts {{minutes}} minutes.':
+    'Ilagay ang {{code}} sa Tapat para ang address na ito na ang gamit mo sa pag-sign in. Magagamit ang code sa loob ng {{minutes, na}} minuto.',
+  'Your e-mail address was changed': 'Napalitan ang e-mail address mo',
+  'You now sign in to Tapat as {{newEmail}}. If you did not do this, tell HR at once.':
+    '{{newEmail}} na ang gamit mo sa pag-sign in sa Tapat. Kung hindi ikaw ang nagpalit, sabihan agad ang HR.',
+  'Open Tapat to decide it.': 'Buksan ang Tapat para desisyunan ito.',
+
+  // Leave balances
+  'Leave balances': 'Natitirang leave',
+  'Nothing yet. Credits begin on {{date}}.': 'Wala pa. Magsisimula ang leave credits sa {{date}}.',
+  'Balance {{days}}': 'Natira: {{days}}',
+  '{{days}} of {{leaveType}}': '{{days}} ng {{leaveType}}',
+  'Due in cash': 'Babayaran nang cash',
+  'The next payslip pays {{leave}}.': 'Babayaran sa susunod na payslip ang {{leave}}.',
+  'There are no leave types yet.': 'Wala pang klase ng leave.',
+  'No limit': 'Walang limit',
+  '{{days}} each January': '{{days}} tuwing Enero',
+  '{{days}} a year, month by month': '{{days}} kada taon, naiipon buwan-buwan',
+  '{{days}} after each year of service': '{{days}} sa bawat natapos na taon ng serbisyo',
+  'Up to {{days}} per event': 'Hanggang {{days}} sa bawat pagkakataon',
+  '{{count}} day left': '{{count, na}} araw pa',
+  '{{count}} days left': '{{count, na}} araw pa',
+  'after {{booked}} booked and {{pending}} pending':
+    'bawas na ang {{booked, na}} naka-book at {{pending, na}} naghihintay',
+  'after {{booked}} booked': 'bawas na ang {{booked, na}} naka-book',
+  'after {{pending}} pending': 'bawas na ang {{pending, na}} naghihintay',
+  'counts calendar days': 'bilang pati rest day at holiday',
+  'no pay for time': 'walang sahod sa mga araw na ito',
+  Granted: 'Ibinigay',
+  'Rules changed': 'Nabago ang patakaran',
+  'Leave taken': 'Nagamit na leave',
+  Expired: 'Nag-expire',
+  'Not carried over, due in cash': 'Hindi nailipat, babayaran nang cash',
+  'Pro rata on leaving': 'Ayon sa naipasok bago umalis',
+  Adjustment: 'Adjustment',
+  'Balance imported': 'Balanse mula sa dating record',
+  'Converted, due in cash': 'Na-convert, babayaran nang cash',
+  'Converted to cash': 'Ginawang cash',
+
+  // Payslips
+  '{{name}} repaid': 'Nabayaran na sa {{name}}',
+  'Each month': 'Kada buwan',
+  'Each cutoff': 'Kada cutoff',
+  Stopped: 'Itinigil',
+  'Carried over': 'Naipon mula dati',
+  Balance: 'Natitira',
+  Loans: 'Mga loan',
+  'Pay so far': 'Kita sa ngayon',
+  'Gross estimate': 'Tantiya, wala pang kaltas',
+  '{{amount}} more needs an approval': '{{amount}} pa ang kailangan ng approval',
+  '{{amount}} not counted yet': '{{amount}} ang hindi pa nabibilang',
+  'It is paid once a request is approved. A missing punch is valued at your shift’s time.':
+    'Mababayaran ito kapag approved na ang request. Oras ng shift mo ang ginamit para sa kulang na punch.',
+  'Waiting for approval': 'Naghihintay ng approval',
+  'File a request': 'Mag-file ng request',
+  Estimate: 'Tantiya',
+  '{{dates}} · payday {{date}}': '{{dates}} · sahod sa {{date}}',
+  'Earned through {{date}}': 'Kinita hanggang {{date}}',
+  'An estimate, before contributions, tax and deductions. It counts corrections to earlier cutoffs. It leaves out one-off pay, such as a bonus.':
+    'Tantiya lang ito, bago ang contribution, tax at kaltas. Kasama ang mga correction sa naunang cutoff. Hindi kasama ang minsanang bayad, gaya ng bonus.',
+  'No time recorded yet': 'Wala pang naka-record na oras',
+  'This cutoff’s pay shows here after your first punch. One-off pay comes with your payslip.':
+    'Lalabas dito ang kita mo ngayong cutoff pagkatapos ng una mong punch. Sa payslip na ang mga minsanang bayad.',
+  Payslip: 'Payslip',
+  'Your pay': 'Sahod mo',
+  'Payday {{date}}': 'Sahod sa {{date}}',
+  'Net pay': 'Maiuuwing sahod',
+  'No payslips yet': 'Wala pang payslip',
+  'Your first one shows here when HR posts the cutoff.': 'Lalabas dito ang una mo kapag na-post na ng HR ang cutoff.',
+  'Tax forms': 'Mga tax form',
+  'Your year’s pay and tax, for a new employer, a loan or a visa.':
+    'Sahod at tax mo sa buong taon, para sa bagong employer, loan o visa.',
+  'BIR 2316 for {{year}}': 'BIR 2316 para sa {{year}}',
+  'No work': 'Hindi pumasok',
+  'Paid ahead, as scheduled': 'Nauna nang binayaran, ayon sa schedule',
+  'no clock-out': 'walang clock-out',
+  '{{type}} approved by {{names}}': '{{type}}, in-approve ni {{names}}',
+  'Rule: {{rule}}.': 'Batayan: {{rule}}.',
+  'On hold': 'Naka-hold',
+  'Will be held': 'Iho-hold',
+  'Comes off the held final pay': 'Ibabawas sa naka-hold na final pay',
+  'Net pay, before clearance': 'Maiuuwing sahod, bago ang clearance',
+  'Net pay, once HR releases it': 'Maiuuwing sahod, kapag ni-release na ng HR',
+  'Net pay on {{date}}': 'Maiuuwing sahod sa {{date}}',
+  'Taken on a later payslip': 'Ikinaltas sa kasunod na payslip',
+  'Left to pay out': 'Natitirang ibibigay',
+  'Open any line below to see how it was worked out.': 'I-tap ang kahit anong linya sa ibaba para makita ang kuwenta.',
+  'Loan balances': 'Natitirang utang',
+  'After this payslip': 'Pagkatapos ng payslip na ito',
+  '{{year}} to date': '{{year}} hanggang ngayon',
+  'Gross pay': 'Kabuuang kita',
+  Contributions: 'Mga contribution',
+  'Taxable pay': 'Sahod na may tax',
+  'Tax withheld': 'Naikaltas na tax',
+  'What changed': 'Ano ang nagbago',
+  'Since {{dates}}, and what each change did to net pay':
+    'Mula {{dates}}, at ang epekto ng bawat isa sa maiuuwing sahod',
+  'Change in net pay': 'Pagbabago sa maiuuwing sahod',
+  '{{price}} a day': '{{price}} kada araw',
+  '{{price}} a month': '{{price}} kada buwan',
+  '{{price}} an hour': '{{price}} kada oras',
+  'ordinary day': 'karaniwang araw',
+  'special day': 'special holiday',
+  'double special day': 'double special holiday',
+  'regular holiday': 'regular holiday',
+  'double holiday': 'double holiday',
+  'De minimis benefit': 'De minimis benefit',
+  'Other non-taxable allowance': 'Ibang allowance na walang tax',
+  'Bonus or incentive': 'Bonus o incentive',
+  'Taxable allowance': 'Allowance na may tax',
+  'Transportation allowance': 'Transportation allowance',
+  'Representation allowance': 'Representation allowance',
+  'Housing allowance': 'Housing allowance',
+  'Cost of living allowance': 'Cost of living allowance',
+  'Hazard pay': 'Hazard pay',
+  Commission: 'Commission',
+  'Other taxable pay': 'Iba pang kita na may tax',
+  '13th month': '13th month',
+  'Off-cycle': 'Off-cycle',
+  '13th month of {{year}}': '13th month ng {{year}}',
+  'Pay for time': 'Bayad sa oras',
+  Allowances: 'Mga allowance',
+  'Other pay': 'Iba pang kita',
+  'Statutory contributions': 'Mga contribution sa gobyerno',
+  Tax: 'Tax',
+  Deductions: 'Mga kaltas',
+  Reimbursements: 'Mga reimbursement',
+  'Basic pay': 'Basic pay',
+  'Unworked regular holidays': 'Regular holiday na hindi pinasukan',
+  'Premium pay': 'Premium pay',
+  'Non-taxable allowances': 'Mga allowance na walang tax',
+  'Incentives and commissions': 'Mga incentive at commission',
+  Bonuses: 'Mga bonus',
+  'Service charge': 'Service charge',
+  Adjustments: 'Mga adjustment',
+  '13th month pay': '13th month pay',
+  'Converted leave': 'Leave na ginawang cash',
+  'Separation pay': 'Separation pay',
+  'Retirement pay': 'Retirement pay',
+  'Ex gratia pay': 'Ex gratia pay',
+  'SSS maternity benefit': 'SSS maternity benefit',
+  'Maternity top-up': 'Maternity top-up',
+  'SSS sickness benefit': 'SSS sickness benefit',
+  SSS: 'SSS',
+  PhilHealth: 'PhilHealth',
+  'Pag-IBIG': 'Pag-IBIG',
+  'Withholding tax': 'Withholding tax',
+  'Company loans': 'Mga loan sa kumpanya',
+  'SSS loans': 'Mga SSS loan',
+  'Pag-IBIG loans': 'Mga Pag-IBIG loan',
+  'Standing deductions': 'Mga regular na kaltas',
+  'Union dues': 'Union dues',
+  'Extra Pag-IBIG savings': 'Dagdag na ipon sa Pag-IBIG',
+  'Pag-IBIG MP2 savings': 'Ipon sa Pag-IBIG MP2',
+  Lateness: 'Late',
+  'Long breaks': 'Sobrang break',
+  Absence: 'Absent',
+  'Missing punches': 'Kulang na punch',
+  'Time not yet clocked out': 'Oras na wala pang clock-out',
+  'Unpaid leave': 'Leave na walang bayad',
+  'Maternity leave': 'Maternity leave',
+  'Work suspension': 'Suspended na pasok',
+  '{{count}} month': '{{count, na}} buwan',
+  '{{count}} months': '{{count, na}} buwan',
+  '{{first}} and {{second}}': '{{first}} at {{second}}',
+  'overtime, {{day}}': 'overtime, {{day}}',
+  'rest day': 'rest day',
+  '{{day}} on a rest day': '{{day}} na rest day rin',
+  '{{name}}, corrected': '{{name}}, itinama',
+  'on {{dayPercent}}%': 'sa {{dayPercent}}%',
+  'at {{dayPercent}}%': 'sa {{dayPercent}}%',
+  'Piece work': 'Kita sa piraso',
+  'Top-up to the minimum wage': 'Dagdag para umabot sa minimum wage',
+  'Top-up to the agreed rate': 'Dagdag para umabot sa napagkasunduang rate',
+  'from {{date}}': 'mula {{date}}',
+  '{{name}}, adjustment for {{dates}}': '{{name}}, adjustment para sa {{dates}}',
+  '{{leaveType}}, converted': '{{leaveType}}, ginawang cash',
+  'Adjustment for {{dates}}': 'Adjustment para sa {{dates}}',
+  'Adjustment: {{reason}}': 'Adjustment: {{reason}}',
+  'Overpayment carried over': 'Natirang sobrang bayad',
+  'Overpayment left for later payslips': 'Sobrang bayad na sa susunod na babawiin',
+  'Tax refund': 'Tax refund',
+  '{{fund}}, employer’s share': '{{fund}}, parte ng employer',
+  'Employees’ Compensation': 'Employees’ Compensation',
+  'Employee’s shares advanced': 'Inabonong parte ng empleyado',
+  'Employee’s shares kept from the maternity top-up': 'Parte ng empleyado na ikinaltas sa maternity top-up',
+  'Workdays from {{date}} are paid ahead, as scheduled. The next payslip settles what really happened.':
+    'Nauna nang binayaran ang pasok mula {{date}}, ayon sa schedule. Itatama ito sa susunod na payslip ayon sa totoong nangyari.',
+  '{{price}} a day of {{duration}}': '{{price}} kada araw na {{duration}}',
+  'None before, now {{now}}': 'Wala dati, {{now}} na ngayon',
+  'Was {{before}}, now none': '{{before}} dati, wala na ngayon',
+  'Was {{before}}, now {{now}}': '{{before}} dati, {{now}} na ngayon',
+  'The same as the last payslip': 'Kapareho ng huling payslip',
+  '{{amount}} more than the last payslip': 'Mas mataas nang {{amount}} kaysa sa huling payslip',
+  '{{amount}} less than the last payslip': 'Mas mababa nang {{amount}} kaysa sa huling payslip',
+  'Not shown, since it includes pay from another pay group. The employee’s own copy has it.':
+    'Hindi ipinapakita, dahil may kasamang sahod mula sa ibang pay group. Nasa sariling kopya ito ng empleyado.',
+  'Already left out of basic pay:': 'Nabawas na sa basic pay:',
+  Earnings: 'Kita',
+  'Contributions and tax': 'Mga contribution at tax',
+  Totals: 'Kabuuan',
+  'What changed since {{dates}}': 'Ang nagbago mula {{dates}}',
+  Gross: 'Kabuuang kita',
+  Taxable: 'May tax',
+  'Loan balances after this pay': 'Natitirang utang pagkatapos ng sahod na ito',
+  'Employee no.': 'Employee no.',
+  Payday: 'Araw ng sahod',
+  Rate: 'Rate',
+  'Payslip: {{kind}}': 'Payslip: {{kind}}',
+  'Net pay, on hold': 'Maiuuwing sahod, naka-hold',
+
+  // What each line of a payslip is
+  'This pay was too small to cover another {{amount}}.': 'May {{amount}} pa na hindi kinaya ng sahod na ito.',
+  'This is one cutoff’s part of {{amount}} a month.': 'Parte ito ngayong cutoff ng {{amount}} kada buwan.',
+  'It is {{amount}} for the month, and {{earlier}} was already taken.':
+    '{{amount}} ito sa buong buwan, at naikaltas na ang {{earlier}}.',
+  'Too much was taken earlier this month, so this comes back to you.':
+    'Sobra ang naikaltas ngayong buwan, kaya ibinabalik ito sa iyo.',
+  'Your maternity top-up already paid {{amount}}.': 'Naikaltas na sa maternity top-up mo ang {{amount}}.',
+  'Too much income tax was taken earlier this year, so this comes back to you.':
+    'Sobra ang naikaltas na income tax ngayong taon, kaya ibinabalik ito sa iyo.',
+  'No income tax this time, because enough was taken earlier this year.':
+    'Walang income tax ngayon, dahil sapat na ang naikaltas ngayong taon.',
+  'No income tax, because this pay is within what is tax-free.':
+    'Walang income tax, dahil pasok ang sahod na ito sa halagang walang tax.',
+  'No income tax is due on this pay.': 'Walang income tax sa sahod na ito.',
+  'The rest of your income tax for {{year}}, sent to the BIR for you.':
+    'Ang natitirang income tax mo para sa {{year}}, na ibinabayad sa BIR para sa iyo.',
+  'Income tax on your average pay this year, sent to the BIR for you.':
+    'Income tax ayon sa average na sahod mo ngayong taon, na ibinabayad sa BIR para sa iyo.',
+  'Income tax on {{amount}} of this pay, sent to the BIR for you.':
+    'Income tax sa {{amount}} ng sahod na ito, na ibinabayad sa BIR para sa iyo.',
+  'Income tax, sent to the BIR for you.': 'Income tax, na ibinabayad sa BIR para sa iyo.',
+  'This pay is too small for all of it, so {{amount}} is still due.':
+    'Hindi kaya ng sahod na ito ang lahat, kaya may kulang pang {{amount}}.',
+  'This is your final pay, so all that you still owe is taken.':
+    'Final pay mo na ito, kaya ikinakaltas ang buong natitirang utang.',
+  'It includes {{amount}} that earlier payslips didn’t take.': 'Kasama rito ang {{amount}} na hindi naikaltas dati.',
+  'This is all that was left to pay.': 'Ito na lang ang natitirang babayaran.',
+  'Sent to SSS, for your pension and benefits.': 'Hulog mo sa SSS, para sa pension at mga benepisyo mo.',
+  'Sent to PhilHealth, which helps with hospital bills.': 'Hulog mo sa PhilHealth, na tumutulong sa gastos sa ospital.',
+  'Sent to Pag-IBIG, for your savings and housing loans.': 'Hulog mo sa Pag-IBIG, para sa ipon at housing loan.',
+  'What you chose to add to your Pag-IBIG savings.': 'Ang pinili mong idagdag sa ipon mo sa Pag-IBIG.',
+  'What you chose to save in Pag-IBIG MP2.': 'Ang pinili mong ipunin sa Pag-IBIG MP2.',
+  'A payment on what you borrowed from the company.': 'Hulog sa hiniram mo sa kumpanya.',
+  'A payment on your SSS loan, sent to SSS for you.': 'Hulog sa SSS loan mo, na ibinabayad sa SSS para sa iyo.',
+  'A payment on your Pag-IBIG loan, sent to Pag-IBIG for you.':
+    'Hulog sa Pag-IBIG loan mo, na ibinabayad sa Pag-IBIG para sa iyo.',
+  'A regular deduction that HR set up.': 'Regular na kaltas na inilagay ng HR.',
+  'Your dues to the union.': 'Ang butaw mo sa unyon.',
+  'You already got {{amount}} of it.': 'Natanggap mo na ang {{amount}} nito.',
+  'This pay is too small for all of it, so {{amount}} waits for a later payslip.':
+    'Hindi kaya ng sahod na ito ang lahat, kaya sa susunod na payslip na ang {{amount}}.',
+  'Earlier pay was corrected, and you are owed this much more.':
+    'Itinama ang naunang sahod mo, at ito ang kulang sa iyo.',
+  'Earlier pay was corrected, and its total stays the same.':
+    'Itinama ang naunang sahod mo, at pareho pa rin ang kabuuan.',
+  'Earlier pay was corrected, and what was paid too much is taken back.':
+    'Itinama ang naunang sahod mo, at binabawi ang sobrang naibayad.',
+  'This pay is too small to take back all that was overpaid, so this much waits for a later payslip.':
+    'Hindi kaya ng sahod na ito na bawiin ang lahat ng sobra, kaya sa susunod na payslip na ang halagang ito.',
+  'The rest of an earlier overpayment is taken back.': 'Binabawi ang natitira sa sobrang naibayad dati.',
+  'HR added this to correct your pay.': 'Idinagdag ito ng HR para itama ang sahod mo.',
+  'HR took this off to correct your pay.': 'Ibinawas ito ng HR para itama ang sahod mo.',
+  'An earlier payslip left this out, so it is paid now.':
+    'Hindi ito naisama sa naunang payslip, kaya ngayon ito ibinibigay.',
+  'The company gives {{amount}} each cutoff.': 'Nagbibigay ang kumpanya ng {{amount}} kada cutoff.',
+  'The company gives {{amount}} each month.': 'Nagbibigay ang kumpanya ng {{amount}} kada buwan.',
+  'This cutoff’s part of the {{amount}} that the company gives each month.':
+    'Ang parte ngayong cutoff ng {{amount}} na bigay ng kumpanya kada buwan.',
+  'You get it for {{days}} of {{allDays}} days.': 'Makukuha mo ito para sa {{days}} sa {{allDays, na}} araw.',
+  'You get it for {{paid}} of the {{scheduled}} scheduled.':
+    'Makukuha mo ito para sa {{paid}} mula sa {{scheduled}} na nasa schedule.',
+  'You get {{price}} a day, for {{time}}.': 'May {{price}} ka kada araw, para sa {{time}}.',
+  'You get {{price}} an hour, for {{time}}.': 'May {{price}} ka kada oras, para sa {{time}}.',
+  'You get {{price}} for each, and HR counted {{quantity}}.':
+    'May {{price}} ka sa bawat isa, at {{quantity}} ang bilang ng HR.',
+  'HR entered this amount for you.': 'HR ang naglagay ng halagang ito para sa iyo.',
+  'HR set the amount.': 'HR ang nagtakda ng halaga.',
+  'It is one month’s pay, the least that the law allows.':
+    'Isang buwang sahod ito, ang pinakamababang puwede sa batas.',
+  'It is {{amount}} for your {{count}} year of service.': '{{amount}} ito para sa {{count, na}} taon mo ng serbisyo.',
+  'It is {{amount}} for each of your {{count}} years of service.':
+    '{{amount}} ito sa bawat isa sa {{count, na}} taon mo ng serbisyo.',
+  'Your basic pay for the year, divided by 12.': 'Ang basic pay mo sa buong taon, hinati sa 12.',
+  'The {{amount}} of basic pay that you should earn by the end of {{year}}, divided by 12.':
+    'Ang {{amount}} na basic pay na inaasahang kikitain mo hanggang matapos ang {{year}}, hinati sa 12.',
+  'The {{amount}} of basic pay that you earned in {{year}}, divided by 12.':
+    'Ang {{amount}} na basic pay na kinita mo sa {{year}}, hinati sa 12.',
+  'An allowance that you get every cutoff.': 'Allowance na natatanggap mo kada cutoff.',
+  'An allowance from the company.': 'Allowance mula sa kumpanya.',
+  'Extra pay that you get every cutoff.': 'Dagdag na bayad na natatanggap mo kada cutoff.',
+  'Extra pay from the company.': 'Dagdag na bayad mula sa kumpanya.',
+  'A bonus that you get every cutoff.': 'Bonus na natatanggap mo kada cutoff.',
+  'A bonus from the company.': 'Bonus mula sa kumpanya.',
+  'The company pays back what you spent for work.': 'Ibinabalik ng kumpanya ang ginastos mo para sa trabaho.',
+  'Your share of the {{amount}} that customers paid as service charge, for your {{time}} of work there.':
+    'Ang parte mo sa {{amount}} na service charge ng mga customer, para sa {{time}} na ipinasok mo roon.',
+  'Leave that you didn’t use is paid in cash: {{days}} at {{price}} a day.':
+    'Binabayaran nang cash ang leave na hindi mo nagamit: {{days}} sa {{price}} kada araw.',
+  'Paid because your job has ended.': 'Bayad dahil natapos na ang trabaho mo.',
+  'Paid because you have retired.': 'Bayad dahil nagretiro ka na.',
+  'A parting gift from the company, beyond what the law asks.': 'Pabaon mula sa kumpanya, bukod sa hinihingi ng batas.',
+  'Your maternity benefit from SSS, which the company pays ahead.':
+    'Ang maternity benefit mo mula sa SSS, na inaabonohan muna ng kumpanya.',
+  'Your sickness benefit from SSS, which the company pays ahead.':
+    'Ang sickness benefit mo mula sa SSS, na inaabonohan muna ng kumpanya.',
+  'The company adds this to the SSS benefit, so that you get full pay on maternity leave.':
+    'Idinadagdag ito ng kumpanya sa SSS benefit, para buo ang sahod mo habang naka-maternity leave.',
+  'The SSS benefit already covers your full pay, so there is nothing to add.':
+    'Sakop na ng SSS benefit ang buong sahod mo, kaya wala nang idadagdag.',
+  '{{time}} at {{price}} an hour': '{{time}} sa {{price}} kada oras',
+  '{{time}} at {{price}} a day': '{{time}} sa {{price}} kada araw',
+  'You worked {{time}}.': 'Pumasok ka nang {{time}}.',
+  'Your hours of work add up to {{time}}.': 'Umabot ang ipinasok mo sa {{time}}.',
+  'You get paid leave for {{time}}.': 'May bayad ang leave mo: {{time}}.',
+  'You are paid for {{time}} when work was suspended.': 'May bayad ang {{time}} na suspended ang pasok.',
+  'Your salary of {{salary}} a month.': 'Ang suweldo mong {{salary}} kada buwan.',
+  'Half of your salary of {{salary}} a month.': 'Kalahati ng suweldo mong {{salary}} kada buwan.',
+  'One week of your salary of {{salary}} a month.': 'Isang linggo ng suweldo mong {{salary}} kada buwan.',
+  'Your salary changed in this cutoff, so some days have the old one and some the new.':
+    'Nagbago ang suweldo mo ngayong cutoff, kaya may mga araw sa dati at may mga araw sa bago.',
+  'Your salary of {{salary}} a month, for {{days}} of this cutoff’s {{allDays}} days.':
+    'Ang suweldo mong {{salary}} kada buwan, para sa {{days}} sa {{allDays, na}} araw ng cutoff.',
+  'You were employed for part of this cutoff: {{time}}.':
+    'Parte lang ng cutoff na ito ang sakop ng trabaho mo: {{time}}.',
+  'You missed much of this cutoff, so you are paid by the day: {{time}}.':
+    'Marami kang hindi naipasok ngayong cutoff, kaya kada araw ang bayad: {{time}}.',
+  'You missed much of this cutoff, so you get half of its salary.':
+    'Marami kang hindi naipasok ngayong cutoff, kaya kalahati ng suweldo nito ang makukuha mo.',
+  'No work or paid leave is counted in this cutoff, so only regular holidays are paid.':
+    'Walang nabilang na pasok o leave na may bayad ngayong cutoff, kaya regular holiday lang ang may bayad.',
+  'Unpaid time takes {{amount}} off it.': 'Bawas ang {{amount}} para sa oras na walang bayad.',
+  'Longer days add {{amount}}.': 'Dagdag ang {{amount}} para sa mas mahahabang araw.',
+  '{{count}} piece at {{price}}': '{{count, na}} piraso sa {{price}}',
+  '{{count}} pieces at {{price}} each': '{{count, na}} piraso sa {{price}} bawat isa',
+  'You finished {{pieces}}.': 'Nakatapos ka ng {{pieces}}.',
+  'Those of overtime and rest days are paid on their own lines.':
+    'Nasa ibang linya ang bayad sa mga ginawa sa overtime at rest day.',
+  'On {{days}} your pieces came to less than the minimum wage, so the company adds the rest.':
+    'May {{days}} na kulang sa minimum wage ang kita mo sa piraso, kaya pinunan ito ng kumpanya.',
+  'On {{days}} your pieces came to less than your agreed rate, so the company adds the rest.':
+    'May {{days}} na kulang sa napagkasunduang rate ang kita mo sa piraso, kaya pinunan ito ng kumpanya.',
+  'No work or paid leave is counted in this cutoff.': 'Walang nabilang na pasok o leave na may bayad ngayong cutoff.',
+  'A regular holiday is paid even if you don’t work: {{time}}.':
+    'May bayad ang regular holiday kahit hindi ka pumasok: {{time}}.',
+  'The hours that you did work are paid on other lines.': 'Nasa ibang linya ang bayad sa mga oras na ipinasok mo.',
+  'While you get the SSS sickness benefit, a regular holiday pays {{percent}}% of a day.':
+    'Habang may SSS sickness benefit ka, {{percent}}% ng isang araw ang bayad sa regular holiday.',
+  'You worked on your rest day: {{time}}.': 'Pumasok ka sa rest day mo: {{time}}.',
+  'You worked on a holiday and on your rest day: {{time}}.': 'Pumasok ka sa holiday at sa rest day mo: {{time}}.',
+  'Extra for working on a holiday, on top of basic pay: {{time}}.':
+    'Dagdag sa basic pay dahil pumasok ka sa holiday: {{time}}.',
+  'You worked overtime: {{time}}.': 'Nag-overtime ka: {{time}}.',
+  'Extra for working at night: {{time}}.': 'Dagdag dahil sa trabaho sa gabi: {{time}}.',
+
+  // How each line was worked out
+  'with at least {{night}} of night work or {{overtime}} of overtime':
+    'may {{night}} pataas na trabaho sa gabi o {{overtime}} pataas na overtime',
+  'with at least {{night}} of night work': 'may {{night}} pataas na trabaho sa gabi',
+  'with at least {{overtime}} of overtime': 'may {{overtime}} pataas na overtime',
+  '{{heading}}, on days {{condition}}': '{{heading}}, sa mga araw na {{condition}}',
+  '{{time}} of pay a year, for {{count}} year of service ({{dates}})':
+    'Sahod na {{time}} kada taon, para sa {{count, na}} taon ng serbisyo ({{dates}})',
+  '{{time}} of pay a year, for {{count}} years of service ({{dates}})':
+    'Sahod na {{time}} kada taon, para sa {{count, na}} taon ng serbisyo ({{dates}})',
+  'In all': 'Lahat-lahat',
+  'In all, added before rounding': 'Lahat-lahat, pinagsama bago i-round',
+  'Less what this pay can’t cover': 'Bawas ang hindi kaya ng sahod na ito',
+  'Worked out with pay from a pay group that you don’t look after':
+    'Kinuwenta kasama ang sahod mula sa pay group na hindi mo hawak',
+  Worked: 'Trabaho',
+  'Paid leave': 'Leave na may bayad',
+  'Paid suspension': 'Suspended na pasok na may bayad',
+  'No work or paid leave': 'Walang pasok o leave na may bayad',
+  'Not worked': 'Hindi pinasukan',
+  'Less time worked': 'Bawas ang oras na ipinasok',
+  'Salary for the cutoff': 'Suweldo para sa cutoff',
+  'Salary for {{days}} of {{allDays}} days': 'Suweldo para sa {{days}} sa {{allDays, na}} araw',
+  'Days employed': 'Mga araw na empleyado',
+  'Less {{unpaidTime}}': 'Bawas ang {{unpaidTime}}',
+  'Less lateness and undertime': 'Bawas ang late at undertime',
+  'Time paid at the daily rate, which is more than the salary less time missed':
+    'Oras na may bayad sa daily rate, na mas malaki kaysa sa suweldong binawasan ng hindi ipinasok',
+  'Half the salary, which the time paid is worth at the daily rate':
+    'Kalahati ng suweldo, na inaabot ng oras na may bayad sa daily rate',
+  'Regular holidays, with no work or paid leave': 'Mga regular holiday, dahil walang pasok o leave na may bayad',
+  'Worked beyond the usual day': 'Trabahong lampas sa karaniwang araw',
+  'Every cutoff from {{date}}': 'Kada cutoff mula {{date}}',
+  'Once, for {{date}}': 'Isang beses lang, para sa {{date}}',
+  'The part within its tax-free limit, and the part above it':
+    'Ang parteng pasok sa limit na walang tax, at ang lampas dito',
+  'For tax, unused sick leave counts with the 13th month and bonuses':
+    'Sa tax, kasama ng 13th month at mga bonus ang hindi nagamit na sick leave',
+  Unused: 'Hindi nagamit',
+  'A month’s amount, for one of its {{cutoffs}} cutoffs': 'Halaga kada buwan, hinati sa {{cutoffs, na}} cutoff',
+  'For {{days}} of {{allDays}} days': 'Para sa {{days}} sa {{allDays, na}} araw',
+  'For the time paid, out of the time scheduled': 'Para sa oras na may bayad, mula sa lahat ng oras sa schedule',
+  'Days worked or paid': 'Mga araw na pinasukan o may bayad',
+  'Days worked': 'Mga araw na pinasukan',
+  'Time worked': 'Oras ng trabaho',
+  'Not earned, since {{date}} was an absence, unpaid leave or short of a punch':
+    'Hindi nakuha, dahil may absent, leave na walang bayad o kulang na punch noong {{date}}',
+  'Not earned, since the totals of time have an absence or unpaid leave':
+    'Hindi nakuha, dahil may absent o leave na walang bayad sa total ng oras',
+  'Not earned, with {{late}} of lateness against a limit of under {{limit}}':
+    'Hindi nakuha, dahil {{late}} ang late at dapat wala pang {{limit}}',
+  'Not earned, with {{late}} of lateness': 'Hindi nakuha, dahil {{late}} ang late',
+  'Tax-free, as the minimum wage is': 'Walang tax, gaya ng minimum wage',
+  'Tax-free on minimum-wage days, and taxable on the others':
+    'Walang tax sa mga araw na minimum wage, at may tax sa iba',
+  'Less what this month’s final pay already settled': 'Bawas ang naibayad na sa final pay ngayong buwan',
+  'Due for those days, as corrected': 'Ang para sa mga araw na iyon, matapos itama',
+  'Less the pieces of overtime and rest days, which those lines pay':
+    'Bawas ang mga piraso sa overtime at rest day, na nasa sarili nilang linya',
+  'Time worked on {{date}}, less its pieces': 'Oras ng trabaho noong {{date}}, bawas ang kita sa piraso',
+  'A day’s pieces on average, over the last {{time}} worked before {{date}}':
+    'Average na kita sa piraso kada araw, sa huling {{time}} ng pasok bago ang {{date}}',
+  'What was collected, shared by the days that each person worked there':
+    'Ang nakolekta, hinati ayon sa araw na ipinasok doon ng bawat isa',
+  'What was collected, shared by the hours that each person worked there':
+    'Ang nakolekta, hinati ayon sa oras na ipinasok doon ng bawat isa',
+  'The share, as corrected': 'Ang parte, matapos itama',
+  'Leaving out the rules that changed after that payslip':
+    'Hindi kasama ang mga patakarang nabago pagkatapos ng payslip na iyon',
+  '{{line}} as corrected, less what was paid': '{{line}} matapos itama, bawas ang naibayad na',
+  '{{line}} not paid before': '{{line}} na hindi naibayad dati',
+  'Left from the last payslip': 'Natira mula sa huling payslip',
+  'What this pay can’t cover waits for a later payslip': 'Sa susunod na payslip na ang hindi kaya ng sahod na ito',
+  'Basic pay so far, and for the rest of the year if no day is missed':
+    'Basic pay hanggang ngayon, at sa natitirang bahagi ng taon kung walang absent',
+  'All basic pay in {{year}}, divided by 12': 'Lahat ng basic pay sa {{year}}, hinati sa 12',
+  'Less what was already paid': 'Bawas ang naibayad na',
+  'A month’s pay': 'Sahod sa isang buwan',
+  'A month’s pay with regular allowances': 'Sahod sa isang buwan, kasama ang mga regular na allowance',
+  'Half a month': 'kalahating buwan',
+  'Raised to one month’s pay, the least that is due': 'Itinaas sa isang buwang sahod, ang pinakamababang puwede',
+  'Set by HR in its place': 'Ang halagang ipinalit ng HR',
+  'The tax-free part, and the taxed part': 'Ang parteng walang tax, at ang may tax',
+  'Due now that the separation is corrected': 'Ang dapat, ngayong naitama na ang pag-alis sa trabaho',
+  'The pay that SSS counts for the best months: {{months}}':
+    'Ang sahod na binibilang ng SSS sa pinakamatataas na buwan: {{months}}',
+  'For {{time}}': 'Para sa {{time}}',
+  'Regular holidays while on the SSS sickness benefit': 'Mga regular holiday habang may SSS sickness benefit',
+  'What this pay can’t cover of the correction': 'Ang parte ng correction na hindi kaya ng sahod na ito',
+  'Paid ahead for SSS, for {{dates}}': 'Inabonohan muna para sa SSS, para sa {{dates}}',
+  'Full pay': 'Buong sahod',
+  'Less contributions for that time': 'Bawas ang mga contribution para sa panahong iyon',
+  'Less the SSS benefit': 'Bawas ang SSS benefit',
+  'The SSS benefit is larger than that, and is paid whole': 'Mas malaki roon ang SSS benefit, at buo itong ibinibigay',
+  'The month’s pay': 'Sahod sa buong buwan',
+  'The month’s pay, if it goes on like this': 'Sahod sa buong buwan, kung ganito rin sa susunod',
+  'On call, so the month’s basic pay is the monthly rate': 'On call, kaya ang basic pay sa buwan ang monthly rate',
+  'On call, so the monthly rate is the month’s basic pay, if it goes on like this':
+    'On call, kaya ang monthly rate ay ang basic pay sa buwan, kung ganito rin sa susunod',
+  'Exempt for this month': 'Exempt ngayong buwan',
+  'Only the company pays for this month': 'Kumpanya lang ang magbabayad ngayong buwan',
+  'Only the company pays, under {{source}}': 'Kumpanya lang ang magbabayad, ayon sa {{source}}',
+  'The month’s savings': 'Ipon para sa buwan',
+  'Due on a month with no pay': 'Hulog sa buwang walang sahod',
+  'A month’s share by the SSS table, for pay under {{amount}}':
+    'Hulog kada buwan ayon sa table ng SSS, para sa sahod na wala pang {{amount}}',
+  'A month’s share by the SSS table, for pay from {{amount}}':
+    'Hulog kada buwan ayon sa table ng SSS, para sa sahod mula {{amount}}',
+  'A month of PhilHealth, by the monthly rate': 'Isang buwang PhilHealth, ayon sa monthly rate',
+  'A month of PhilHealth, on the lowest pay that it counts':
+    'Isang buwang PhilHealth, sa pinakamababang sahod na binibilang nito',
+  'A month of PhilHealth, on the highest pay that it counts':
+    'Isang buwang PhilHealth, sa pinakamataas na sahod na binibilang nito',
+  'Less the half that the company pays': 'Bawas ang kalahating sagot ng kumpanya',
+  'A month’s share, on that pay': 'Hulog kada buwan, sa sahod na iyon',
+  'A month’s share, on the highest pay that Pag-IBIG counts':
+    'Hulog kada buwan, sa pinakamataas na sahod na binibilang ng Pag-IBIG',
+  'The part that is due by cutoff {{cutoff}} of the month’s {{cutoffs}}':
+    'Ang parteng dapat bayad na sa ika-{{cutoff}} sa {{cutoffs, na}} cutoff ng buwan',
+  'Less what was taken earlier this month': 'Bawas ang naikaltas na ngayong buwan',
+  'Less what was kept from the maternity top-up': 'Bawas ang naikaltas na sa maternity top-up',
+  'Pay that counts for tax, after contributions and tax-free pay':
+    'Sahod na may tax, bawas na ang mga contribution at ang walang tax',
+  'Usual pay, which sets the tax rate, plus extras such as overtime':
+    'Karaniwang sahod, na basehan ng tax rate, dagdag ang extra gaya ng overtime',
+  'Pay that counts for tax in {{year}}, earlier and now': 'Sahod na may tax sa {{year}}, ang dati at ang ngayon',
+  'Pay that counts for tax, on an average payday this year': 'Average na sahod na may tax kada sahuran ngayong taon',
+  'No tax on pay under {{amount}}': 'Walang tax sa sahod na wala pang {{amount}}',
+  'Tax by the BIR’s table, for pay from {{amount}}': 'Tax ayon sa table ng BIR, para sa sahod mula {{amount}}',
+  'That tax, for the {{count}} payday so far this year': 'Ang tax na iyon, para sa {{count, na}} sahuran ngayong taon',
+  'That tax, for the {{count}} paydays so far this year': 'Ang tax na iyon, para sa {{count, na}} sahuran ngayong taon',
+  'Less the tax already taken this year': 'Bawas ang tax na naikaltas na ngayong taon',
+  'Tax still due on earlier pay after a change of employer, on the {{count}} payday left this year':
+    'Kulang pang tax sa dating sahod dahil lumipat ng employer, sa natitirang {{count, na}} sahuran ngayong taon',
+  'Tax still due on earlier pay after a change of employer, shared by the {{count}} paydays left this year':
+    'Kulang pang tax sa dating sahod dahil lumipat ng employer, hinati sa natitirang {{count, na}} sahuran ngayong taon',
+  'Less what later paydays will take': 'Bawas ang ikakaltas sa mga susunod na sahod',
+  'Any refund waits for the year’s end': 'Sa dulo ng taon ibabalik kung may sobra',
+  'This cutoff’s instalment': 'Hulog ngayong cutoff',
+  'The balance, due on leaving': 'Ang natitirang utang, na kailangang bayaran sa pag-alis',
+  'With what was not taken before': 'Dagdag ang hindi naikaltas dati',
+  'Only what is still owed': 'Ang natitirang utang lang',
+  'Less what is spread over later payslips': 'Bawas ang hahatiin sa mga susunod na payslip',
+  'Less what this pay can’t cover, which waits for a later payslip':
+    'Bawas ang hindi kaya ng sahod na ito, na sa susunod na payslip na',
+
+  // The rules behind each line
+  '{{source}}, applied from {{date}}': '{{source}}, gamit mula {{date}}',
+  '{{source}}, applied to your group from {{date}}': '{{source}}, gamit sa grupo mo mula {{date}}',
+  '{{name}} on {{date}} is a holiday for your group': 'Holiday sa grupo mo ang {{name}} sa {{date}}',
+  '{{name}} is moved from {{from}} to {{to}} for your group':
+    'Para sa grupo mo, inilipat ang {{name}} mula {{from}} sa {{to}}',
+  'A pay item of the company’s, on the terms that it had each day':
+    'Bigay ng kumpanya, ayon sa patakaran nito sa bawat araw',
+  'RA 9679. Voluntary, so taken after tax, under RMC 27-2011':
+    'RA 9679. Kusang-loob ito, kaya ikinakaltas pagkatapos ng tax, ayon sa RMC 27-2011',
+  'Labor Code Art. 113. Taken oldest first, and never beyond net pay':
+    'Labor Code Art. 113. Inuuna ang pinakaluma, at hindi lalampas sa maiuuwing sahod',
+  'Regular time on days that aren’t rest days, and paid leave, at the rate in force on each day':
+    'Regular na oras sa mga araw na hindi rest day, at leave na may bayad, sa rate ng bawat araw',
+  'Labor Code Art. 94. Owed after a workday with a punch or paid leave':
+    'Labor Code Art. 94. May bayad kung pumasok o naka-leave na may bayad sa huling araw ng pasok bago nito',
+  'RA 11360 and DOLE Order 242-24. All of it is shared among those who are not managers':
+    'RA 11360 at DOLE Order 242-24. Hinahati nang buo sa lahat ng hindi manager',
+  'A posted payslip never changes, so a correction is made on a later one':
+    'Hindi na binabago ang na-post na payslip, kaya sa susunod inilalagay ang correction',
+  'Given beyond what the law asks, and so taxable': 'Higit ito sa hinihingi ng batas, kaya may tax',
+  'RA 11210, from 11 Mar 2019. Tax-free under RMC 105-2019':
+    'RA 11210, mula 11 Mar 2019. Walang tax ayon sa RMC 105-2019',
+  'RA 11210, from 11 Mar 2019, and DOLE Advisory 01-2019. Tax-free under RMC 105-2019':
+    'RA 11210, mula 11 Mar 2019, at DOLE Advisory 01-2019. Walang tax ayon sa RMC 105-2019',
+  'RA 11199, section 14. It is not taxed, and nothing is deducted from it':
+    'RA 11199, section 14. Wala itong tax o anumang kaltas',
+  'A business cost that is paid back is not pay, so it bears no tax or contributions':
+    'Hindi sahod ang ibinalik na gastos sa trabaho, kaya wala itong tax o contribution',
+  'Labor Code Art. 113. Taken before tax, under RMC 27-2011':
+    'Labor Code Art. 113. Ikinakaltas bago ang tax, ayon sa RMC 27-2011',
+  'Labor Code Arts. 298 and 299. Tax-free where the cause is beyond the employee’s control':
+    'Labor Code Arts. 298 at 299. Walang tax kung hindi kagustuhan ng empleyado ang dahilan',
+  'RA 7641, and RA 4917 for an approved plan. Tax-free once':
+    'RA 7641, at RA 4917 para sa approved na plan. Isang beses lang na walang tax',
 };

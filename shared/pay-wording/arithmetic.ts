@@ -1,5 +1,5 @@
 import type { SharedBy } from '@/shared/api/service-charges';
-import { countOf, formatMinutes } from '@/shared/format';
+import { formatDays, formatMinutes } from '@/shared/format';
 import { type Centavos, formatPeso, sumOf } from '@/shared/money';
 import { PARTS_PER_PERIOD } from '@/shared/pay-calendar';
 
@@ -45,4 +45,4 @@ export function formatPrice(price: Price, quantity: number, amount: Centavos): s
 
 /** `96 h` or `12 days` */
 export const formatWorked = (worked: number, sharedBy: SharedBy) =>
-  sharedBy === 'days' ? countOf(worked, 'day') : formatMinutes(worked);
+  sharedBy === 'days' ? formatDays(worked) : formatMinutes(worked);

@@ -1,12 +1,15 @@
 import { LINE_NAMES, type LoanBalance, type PayslipLine, type WordedLine } from '@/shared/api/payslips';
 import { groupBy } from '@/shared/collections';
+import { t } from '@/shared/translate';
+import { recoverStep } from './earlier-steps';
+import { explainLine } from './explanations';
 import { wordLabel } from './labels';
 import { keyAndValues } from './phrase';
 import { wordStep } from './steps';
 
 /** What a line is called by itself, whatever else its payslip holds. */
 export const nameOfLine = ({ code, label }: PayslipLine) =>
-  label ? wordLabel(label) : { name: LINE_NAMES[code], qualifier: undefined };
+  label ? wordLabel(label) : { name: t(LINE_NAMES[code]), qualifier: undefined };
 
 /** A reader sees no difference in case or spacing. */
 const asRead = (name: string) => name.normalize().toLowerCase().replace(/\s+/g, ' ');
@@ -32,13 +35,18 @@ export function distinctNames(lines: PayslipLine[]): string[] {
 export function wordLines(lines: PayslipLine[]): WordedLine[] {
   const names = distinctNames(lines);
   return lines.map((line, index) => {
+    const recovered = line.workings.map(recoverStep);
     const steps = line.workings.map((step) => ({ ...keyAndValues(step), ...wordStep(step) }));
     return {
       ...line,
       label: names[index]!,
       labelData: line.label && keyAndValues(line.label),
+      explanation: explainLine({ ...line, workings: recovered }),
       workings: steps.map(({ heading, arithmetic }) => `${heading}: ${arithmetic}`),
-      steps,
+      // A step that was posted in words keeps its arithmetic, under today's heading.
+      steps: steps.map((step, at) =>
+        step.key === 'verbatim' ? { ...step, heading: wordStep(recovered[at]!).heading } : step,
+      ),
     };
   });
 }

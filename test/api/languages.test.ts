@@ -1,9 +1,16 @@
 import { expect, test } from 'vitest';
+import { authApi } from '@/shared/api/auth';
 import { employeeApi } from '@/shared/api/employees';
+import { messageApi } from '@/shared/api/messages';
+import { payslipApi } from '@/shared/api/payslips';
 import { profileApi } from '@/shared/api/profile';
+import { reportApi } from '@/shared/api/reports';
+import { requestPreviewApi } from '@/shared/api/request-previews';
+import { requestApi } from '@/shared/api/requests';
 import { refusalOf, serverForTests } from '@/test/support/api';
 import { setUpCompany } from '@/test/support/company';
 import { readerOf } from '@/test/support/languages';
+import { pagesOf, setUpFiling } from '@/test/support/reports';
 
 const server = serverForTests();
 
@@ -35,4 +42,49 @@ test('a chosen language is kept, and leaves a form that HR has open good to save
   expect((await refusalOf(ana.call(profileApi.setLanguage, { language: 'xx' }))).status).toBe(422);
   expect((await ana.call(profileApi.get, {})).language).toBe('fil');
   expect(await hr(employeeApi.get, { id: ana.id })).toMatchObject({ version });
+});
+
+test('a request’s preview and its refusal say the same, in the caller’s language', async () => {
+  const ana = await (await setUpCompany(server)).hire();
+  const inFilipino = await readerOf(server, ana.id);
+  const claim = { type: 'ot', dateFrom: '2026-06-01', dateTo: '2026-06-01', timeFrom: '09:00', timeTo: '10:00' };
+  const { refusal } = await inFilipino(requestPreviewApi.preview, claim);
+  expect(refusal.timeFrom).toMatch(/^Nasa loob ito ng shift, 8:00 AM/);
+  expect((await refusalOf(inFilipino(requestApi.file, { ...claim, reason: 'Stock' }))).fields).toEqual(refusal);
+  expect((await ana.call(requestPreviewApi.preview, claim)).refusal.timeFrom).toMatch(/^This lies inside the shift/);
+});
+
+test('mail is in the language that its reader chose, and a code in that of the screen that asked for it', async () => {
+  const { hr, hire } = await setUpCompany(server);
+  const ana = await hire();
+  await (
+    await readerOf(server, ana.id)
+  )(authApi.requestCode, { email: ana.email });
+  expect((await server.inbox.take(ana.email, 'sign-in code')).text).toMatch(/^\d{6} ang sign-in code mo\./);
+
+  await ana.call(profileApi.setLanguage, { language: 'fil' });
+  const record = await hr(employeeApi.get, { id: ana.id });
+  await hr(employeeApi.update, { ...record, payMethod: 'bpi', bankAccount: '1234567890' });
+  expect((await server.inbox.take(ana.email, 'Pinalitan ng HR')).text).toContain('BPI account mong nagtatapos sa 7890');
+});
+
+test('one posted payslip, its PDF and its message read in each reader’s language', async () => {
+  const { hr, hire, run } = await setUpFiling(server);
+  const ana = await hire();
+  const [{ id, payPeriodId }] = await run('2026-06-01');
+  const inFilipino = await readerOf(server, ana.id);
+
+  const { lines, citations } = await inFilipino(payslipApi.myPayslip, { id });
+  expect(lines[0].explanation).toMatch(/^Kalahati ng suweldo mong ₱[\d,]+ kada buwan\.$/);
+  expect(lines[0].steps[0].heading).toBe('Suweldo para sa cutoff');
+  expect(citations.sss).toBe('SSS Circular 2024-006, gamit mula 1 Ene 2025');
+  const [page] = await pagesOf(await inFilipino(reportApi.downloadMine, { report: 'payslips', payPeriodId }));
+  expect(page).toContain(lines[0].explanation);
+  expect((await inFilipino(messageApi.list, {})).rows).toMatchObject([
+    { title: 'Nandito na ang payslip mo', body: 'Para sa 1–15 Hun 2026' },
+  ]);
+
+  const english = await hr(payslipApi.get, { id });
+  expect(english.lines[0].explanation).toMatch(/^Half of your salary/);
+  expect(english.citations.sss).toBe('SSS Circular 2024-006, applied from 1 Jan 2025');
 });

@@ -91,7 +91,7 @@ test('a half day is filed with a photo, and is rejected only with a remark', asy
   await press(phone, 'File request');
   await phone.getByRole('radio', { name: 'Leave' }).click();
   await choose(phone, 'Leave type', 'Sick leave');
-  await see(phone, 'Balance 5 days');
+  await see(phone, '5 days left');
   await fill(phone, 'First day', '2026-06-04');
   await phone.getByRole('radio', { name: 'First half' }).click();
   await see(phone, 'This takes 0.5 days.');

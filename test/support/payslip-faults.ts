@@ -16,7 +16,7 @@ const EVIDENCE = {
 async function faultsOf(db, payslip) {
   const { lines, days, net } = payslip;
   const names = wordLines(lines).map(({ label }) => label.toLowerCase());
-  const last = await sinceLastPayslip(db, payslip, 'everyone');
+  const last = await sinceLastPayslip(db, payslip, 'everyone', 'en');
   const unexplained = last ? net - last.net - sumOf(last.changes, ({ netEffect }) => netEffect) : 0;
   return [
     ...names.filter((name, index) => names.indexOf(name) < index).map((name) => `Two lines are called "${name}"`),

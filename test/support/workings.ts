@@ -13,9 +13,13 @@ function calculate(sum) {
   return runInThisContext(script) * 100;
 }
 
-/** The steps of a line whose arithmetic doesn't give their result, and the last if it doesn't end with the amount. */
+/**
+ * The steps of a line whose arithmetic doesn't give their result, and the last if it doesn't end with the amount.
+ * An explanation that is missing or has a hole in it counts as one.
+ */
 export function wrongSteps(line) {
-  const [{ workings, amount }] = wordLines([line]);
+  const [{ label, explanation, workings, amount }] = wordLines([line]);
+  if (!explanation || /NaN|undefined|\{\{| [ .,]/.test(explanation)) return [`${label}: ${explanation}`];
   return workings.filter((step, index) => {
     const [shown, sum] = step
       .slice(step.lastIndexOf(': ') + 2)

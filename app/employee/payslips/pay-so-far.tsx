@@ -23,11 +23,13 @@ export function PaySoFarCards() {
       <ListRow
         icon="hourglass"
         color="gold"
-        title="Pay so far"
+        title={t('Pay so far')}
         detail={formatRange(cutoff)}
-        trailing={<Amount value={formatPeso(gross)} note="Gross estimate" color="ink" />}
+        trailing={<Amount value={formatPeso(gross)} note={t('Gross estimate')} color="ink" />}
       />
-      {atStake.length > 0 && <Pill tone="warning" label={`${formatPeso(totalOf(atStake))} more needs an approval`} />}
+      {atStake.length > 0 && (
+        <Pill tone="warning" label={t('{{amount}} more needs an approval', { amount: formatPeso(totalOf(atStake)) })} />
+      )}
     </Card>
   ));
 }
@@ -37,15 +39,15 @@ function AtStake({ atStake }: Pick<PayEstimate, 'atStake'>) {
   if (!atStake.length) return null;
   return (
     <Card
-      title={`${formatPeso(totalOf(atStake))} not counted yet`}
-      subtitle="It is paid once a request is approved. A missing punch is valued at your shift’s time."
+      title={t('{{amount}} not counted yet', { amount: formatPeso(totalOf(atStake)) })}
+      subtitle={t('It is paid once a request is approved. A missing punch is valued at your shift’s time.')}
     >
       {atStake.map(({ type, date, amount, pendingRequestId: id, ...times }) => (
         <ListRow
           key={date}
           {...REQUEST_TILES[type]}
-          title={`${type === 'ot' ? 'Overtime' : times.timeFrom ? 'No clock-in' : 'No clock-out'}, ${formatDay(date)}`}
-          detail={`${formatPeso(amount)} · ${id ? 'Waiting for approval' : 'File a request'}`}
+          title={`${type === 'ot' ? t('Overtime') : times.timeFrom ? t('No clock-in') : t('No clock-out')}, ${formatDay(date)}`}
+          detail={`${formatPeso(amount)} · ${id ? t('Waiting for approval') : t('File a request')}`}
           onPress={() =>
             id ? navigate('Request', { id }) : navigate('FileRequest', { type, dateFrom: date, ...times })
           }
@@ -62,19 +64,26 @@ export function PaySoFarScreen({ route }: StaticScreenProps<{ start?: string } |
   return (
     <Screen
       back
-      eyebrow="Estimate"
-      title="Pay so far"
-      subtitle={estimate && `${formatRange(estimate)} · payday ${formatDay(estimate.payDate)}`}
+      eyebrow={t('Estimate')}
+      title={t('Pay so far')}
+      subtitle={
+        estimate &&
+        t('{{dates}} · payday {{date}}', { dates: formatRange(estimate), date: formatDay(estimate.payDate) })
+      }
     >
       <QueryView query={query}>
         {() =>
           estimate ? (
             <>
               <Card>
-                <Headline label={`Earned through ${formatDay(estimate.through)}`} amount={estimate.gross} />
+                <Headline
+                  label={t('Earned through {{date}}', { date: formatDay(estimate.through) })}
+                  amount={estimate.gross}
+                />
                 <Text variant="caption">
-                  An estimate, before contributions, tax and deductions. It counts corrections to earlier cutoffs. It
-                  leaves out one-off pay, such as a bonus.
+                  {t(
+                    'An estimate, before contributions, tax and deductions. It counts corrections to earlier cutoffs. It leaves out one-off pay, such as a bonus.',
+                  )}
                 </Text>
               </Card>
               {estimate.stillToTakeBack > 0 && (
@@ -95,8 +104,8 @@ export function PaySoFarScreen({ route }: StaticScreenProps<{ start?: string } |
           ) : (
             <EmptyState
               icon="hourglass"
-              title="No time recorded yet"
-              message="This cutoff’s pay shows here after your first punch. One-off pay comes with your payslip."
+              title={t('No time recorded yet')}
+              message={t('This cutoff’s pay shows here after your first punch. One-off pay comes with your payslip.')}
             />
           )
         }

@@ -9,6 +9,7 @@ import { saveDownload } from '@/lib/download';
 import { payslipApi } from '@/shared/api/payslips';
 import { reportApi } from '@/shared/api/reports';
 import { formatRange } from '@/shared/format';
+import { t } from '@/shared/translate';
 
 export function PayslipScreen({ route }: StaticScreenProps<{ id: string }>) {
   const { navigate } = useNavigation();
@@ -18,10 +19,10 @@ export function PayslipScreen({ route }: StaticScreenProps<{ id: string }>) {
   return (
     <Screen
       back
-      eyebrow="Payslip"
-      title={query.data ? formatRange(query.data) : 'Payslip'}
+      eyebrow={t('Payslip')}
+      title={query.data ? formatRange(query.data) : t('Payslip')}
       subtitle={query.data?.employerName ?? undefined}
-      footer={query.data && <DownloadButton label="Download PDF" save={save} />}
+      footer={query.data && <DownloadButton label={t('Download PDF')} save={save} />}
     >
       <QueryView query={query}>
         {(payslip) => (

@@ -12,11 +12,12 @@ import { reportApi } from '@/shared/api/reports';
 import { withEmployer } from '@/shared/employer-wording';
 import { formatDay, formatRange } from '@/shared/format';
 import { formatPeso } from '@/shared/money';
+import { t } from '@/shared/translate';
 import { LoansCard } from './loans-card';
 import { PaySoFarCards } from './pay-so-far';
 import { TaxFormsCard } from './tax-forms-card';
 
-const HEADING = { eyebrow: 'Your pay', title: 'Payslips' };
+const heading = () => ({ eyebrow: t('Your pay'), title: t('Payslips') });
 
 function PayslipList() {
   const { navigate } = useNavigation();
@@ -26,7 +27,7 @@ function PayslipList() {
   const query = useEndlessApi(payslipApi.mine, {});
   return (
     <ListScreen
-      {...HEADING}
+      {...heading()}
       query={query}
       items={query.data}
       keyOf={(payslip) => payslip.id}
@@ -35,16 +36,19 @@ function PayslipList() {
           <ListRow
             icon="wallet"
             title={formatRange(payslip)}
-            detail={withEmployer(`Payday ${formatDay(payslip.payDate)}`, nameOfEmployer(payslip.employerId))}
-            trailing={<Amount value={formatPeso(payslip.net)} note="Net pay" />}
+            detail={withEmployer(
+              t('Payday {{date}}', { date: formatDay(payslip.payDate) }),
+              nameOfEmployer(payslip.employerId),
+            )}
+            trailing={<Amount value={formatPeso(payslip.net)} note={t('Net pay')} />}
           />
           <PayslipPills payslip={payslip} />
         </Card>
       )}
       empty={{
         icon: 'wallet',
-        title: 'No payslips yet',
-        message: 'Your first one shows here when HR posts the cutoff.',
+        title: t('No payslips yet'),
+        message: t('Your first one shows here when HR posts the cutoff.'),
       }}
     >
       <PaySoFarCards />
@@ -57,7 +61,7 @@ function PayslipList() {
 export function PayslipsScreen() {
   if (!useLastSeen('person')?.unconfirmed) return <PayslipList />;
   return (
-    <Screen {...HEADING}>
+    <Screen {...heading()}>
       <UnconfirmedNotice />
     </Screen>
   );

@@ -13,13 +13,14 @@ import type { Context } from '@/server/services/context';
 import { authApi } from '@/shared/api/auth';
 import { signInAssistApi } from '@/shared/api/sign-in-assists';
 import { conflict, forbidden, invalid } from '@/shared/contract/api-error';
+import { translatable } from '@/shared/translate';
 import { issueCode } from './codes';
 import { countWaiting, waitsForOwner } from './waiting-assists';
 
 /** An address that someone else has is refused on `field`. */
 export const storeEmail = ({ db }: Context, id: string, email: string | null, field: string) =>
   reviseEmployees(db, [id], { email }).catch((error: unknown) => {
-    throw brokenUniqueKey(error) ? invalid({ [field]: 'Another employee has this address.' }) : error;
+    throw brokenUniqueKey(error) ? invalid({ [field]: translatable('Another employee has this address.') }) : error;
   });
 
 /** The caller holds the employee's lock. */

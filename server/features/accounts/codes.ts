@@ -12,6 +12,7 @@ import type { Context } from '@/server/services/context';
 import { CODE_DIGITS, CODE_LIFETIME_MIN, MOST_LIVE_CODES } from '@/shared/api/auth';
 import { DAY_MS, MINUTE_MS } from '@/shared/calendar';
 import { invalid } from '@/shared/contract/api-error';
+import { translatable } from '@/shared/translate';
 
 export type OneTimeCode = typeof oneTimeCodes.$inferSelect;
 type CodeContext = Pick<Context, 'db' | 'clock'>;
@@ -26,7 +27,8 @@ const LIFETIME_MS = CODE_LIFETIME_MIN * MINUTE_MS;
 export const MOST_TRIES = { code: 5, person: 15, company: 1000 };
 export const TRIES_REMEMBERED_MS = 30 * DAY_MS;
 
-export const wrongCode = () => invalid({ code: 'This code is wrong or has expired. Check it, or ask for a new one.' });
+export const wrongCode = () =>
+  invalid({ code: translatable('This code is wrong or has expired. Check it, or ask for a new one.') });
 
 export const randomDigits = (length: number) => Array.from({ length }, () => randomInt(10)).join('');
 
@@ -69,7 +71,7 @@ const forgiveTypos = ({ db, clock }: CodeContext, employeeId: string) =>
 /** Whoever sets the address gets the next code, so this would turn a mobile token into an admin one. */
 async function refuseIfStaff(db: Db, employeeId: string, field: 'email' | 'code') {
   if (await isStaff(db, employeeId))
-    throw invalid({ [field]: 'You hold a role, so an owner changes your address, in the admin area.' });
+    throw invalid({ [field]: translatable('You hold a role, so an owner changes your address, in the admin area.') });
 }
 
 /** A login is an e-mail address or, in its place, an employee number. */

@@ -1,18 +1,15 @@
 import { and, eq, gt } from 'drizzle-orm';
 import type { Db } from '@/server/db/connection';
 import { devices, sessions } from '@/server/db/schema/accounts';
-import type { Employee } from '@/server/db/schema/employees';
 import { about, findEmployee } from '@/server/features/employees/lookup';
 import { handle } from '@/server/http/handler';
 import type { Context } from '@/server/services/context';
-import { enqueueAll } from '@/server/services/jobs/queue';
-import { mailJob } from '@/server/services/mail-outbox';
-import { notify } from '@/server/services/messages';
+import { notifyAndMail } from '@/server/services/messages';
 import { refuseOutOfReach } from '@/server/services/reach';
 import { deviceApi } from '@/shared/api/devices';
 import { DAY_MS } from '@/shared/calendar';
 import { conflict, notFound } from '@/shared/contract/api-error';
-import { type MessagePhrase, wordMessage } from '@/shared/message-wording';
+import { t, translatable } from '@/shared/translate';
 
 const DAYS_BETWEEN_REMOVALS = 30;
 
@@ -34,14 +31,6 @@ export async function releaseDevice(db: Db, id: string, removedByOwnerAt?: Date)
   await db.delete(sessions).where(eq(sessions.registrationId, id));
 }
 
-/** By e-mail too, since the device that would have shown the message is signed out. */
-async function tellOfRelease(context: Context, { id, email }: Employee, model: string) {
-  const phrase: MessagePhrase = ['device_released', model];
-  const { title, body } = wordMessage(phrase);
-  await notify(context, [{ employeeId: id, kind: 'profile', phrase }]);
-  if (email) await enqueueAll(context, mailJob, [{ to: email, subject: title, text: body }]);
-}
-
 export const deviceHandlers = [
   handle(deviceApi.mine, ({ db, actor }) => listDevices(db, actor.employeeId)),
   handle(deviceApi.ofEmployee, ({ db, input }) => listDevices(db, input.id)),
@@ -50,13 +39,14 @@ export const deviceHandlers = [
   handle(deviceApi.remove, async ({ db, clock, input, actor: { employeeId } }) => {
     await findEmployee(db, employeeId, { lock: true });
     const device = (await listDevices(db, employeeId)).find(({ id }) => id === input.id);
-    if (!device) throw notFound('device');
+    if (!device) throw notFound(translatable('device'));
     if (device.outsideLimit) return releaseDevice(db, device.id);
     const since = new Date(+clock.now() - DAYS_BETWEEN_REMOVALS * DAY_MS);
     if (await db.$count(devices, and(eq(devices.employeeId, employeeId), gt(devices.removedByOwnerAt, since)))) {
-      throw conflict(
-        'removed_recently',
-        `You can remove a device once in ${DAYS_BETWEEN_REMOVALS} days. Ask HR to release this one.`,
+      throw conflict('removed_recently', () =>
+        t('You can remove a device once in {{days}} days. Ask HR to release this one.', {
+          days: DAYS_BETWEEN_REMOVALS,
+        }),
       );
     }
     await releaseDevice(db, input.id, clock.now());
@@ -65,7 +55,7 @@ export const deviceHandlers = [
   handle(deviceApi.release, async (context) => {
     const { db, input, audit } = context;
     const [device] = await db.select().from(devices).where(eq(devices.id, input.id));
-    if (!device) throw notFound('device');
+    if (!device) throw notFound(translatable('device'));
     await refuseOutOfReach(context, device.employeeId, { noun: 'device' });
     const employee = await findEmployee(db, device.employeeId, { lock: true });
     audit({
@@ -75,6 +65,6 @@ export const deviceHandlers = [
     });
     await releaseDevice(db, device.id);
     await closeReleaseRequest(db, device.employeeId);
-    if (device.status !== 'released') await tellOfRelease(context, employee, device.model);
+    if (device.status !== 'released') await notifyAndMail(context, employee, ['device_released', device.model]);
   }),
 ];

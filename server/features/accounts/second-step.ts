@@ -18,6 +18,7 @@ import { RECOVERY_CODE } from '@/shared/api/auth';
 import { MINUTE_MS } from '@/shared/calendar';
 import { ApiError, invalid } from '@/shared/contract/api-error';
 import { formatMinutes } from '@/shared/format';
+import { t, translatable } from '@/shared/translate';
 
 const RECOVERY_CODES = 10;
 
@@ -62,15 +63,21 @@ async function spendRecoveryCode(db: Db, employeeId: string, code: string) {
   const [{ affectedRows }] = await db
     .delete(recoveryCodes)
     .where(and(eq(recoveryCodes.employeeId, employeeId), eq(recoveryCodes.codeHash, hashOf(code))));
-  if (!affectedRows) throw invalid({ authenticatorCode: 'This recovery code is wrong, or has been used.' });
+  if (!affectedRows)
+    throw invalid({ authenticatorCode: translatable('This recovery code is wrong, or has been used.') });
   await updateAuthenticator(db, employeeId, NO_WRONG_TRIES);
 }
 
 function refuseIfPaused({ clock }: Context, { pausedUntil, secret }: Authenticator) {
   const minutes = pausedUntil ? Math.ceil((+pausedUntil - +clock.now()) / MINUTE_MS) : 0;
   if (minutes <= 0) return;
-  const otherWay = secret ? 'use a recovery code' : 'start the set-up again';
-  const message = `Too many wrong codes were tried. Wait ${formatMinutes(minutes)}, or ${otherWay}.`;
+  const message = () =>
+    t(
+      secret
+        ? 'Too many wrong codes were tried. Wait {{duration}}, or use a recovery code.'
+        : 'Too many wrong codes were tried. Wait {{duration}}, or start the set-up again.',
+      { duration: formatMinutes(minutes) },
+    );
   throw new ApiError(429, 'too_many', message, { fields: { authenticatorCode: message } });
 }
 
@@ -101,12 +108,16 @@ export async function acceptAppCode(
   if (drift === null) {
     await countWrongTry(context, employee, authenticator.wrongTries + 1);
     throw new CommittedRefusal(
-      invalid({ authenticatorCode: 'This code is wrong. If the next one fails too, check your phone’s clock.' }),
+      invalid({
+        authenticatorCode: translatable('This code is wrong. If the next one fails too, check your phone’s clock.'),
+      }),
     );
   }
   const step = totp.counter({ timestamp }) + drift;
   if (secret === authenticator.secret && step <= authenticator.lastStep)
-    throw invalid({ authenticatorCode: 'This code has been used. Wait for the app to show the next one.' });
+    throw invalid({
+      authenticatorCode: translatable('This code has been used. Wait for the app to show the next one.'),
+    });
   await updateAuthenticator(context.db, employee.id, { ...NO_WRONG_TRIES, lastStep: step });
 }
 
@@ -117,7 +128,7 @@ export async function acceptAppCode(
 export async function passSecondStep(context: Context, employee: Employee, code: string | null) {
   const authenticator = await findAuthenticator(context.db, employee.id);
   if (!authenticator?.secret) return;
-  if (!code) throw invalid({ authenticatorCode: 'Enter the code from your authenticator app.' });
+  if (!code) throw invalid({ authenticatorCode: translatable('Enter the code from your authenticator app.') });
   if (code.length === RECOVERY_CODE.length) await spendRecoveryCode(context.db, employee.id, code);
   else await acceptAppCode(context, employee, authenticator, { secret: authenticator.secret, code });
 }

@@ -4,7 +4,7 @@ import { sessions } from '@/server/db/schema/accounts';
 import type { Employee } from '@/server/db/schema/employees';
 import { findAddressAssist } from '@/server/features/employees/assists';
 import { about, findEmployee, isGoneBy } from '@/server/features/employees/lookup';
-import { handle, handleInSteps, type Work } from '@/server/http/handler';
+import { handle, handleInSteps, type RequestContext, type Work } from '@/server/http/handler';
 import { isStaff } from '@/server/services/access';
 import { type Context, today } from '@/server/services/context';
 import { sendCodeMail } from '@/server/services/mail-outbox';
@@ -12,6 +12,7 @@ import { authApi, CODE_DIGITS, CODE_LIFETIME_MIN } from '@/shared/api/auth';
 import { isClearedFor } from '@/shared/clearance';
 import { forbidden } from '@/shared/contract/api-error';
 import type { Route } from '@/shared/contract/route';
+import { inLanguage, t, translatable } from '@/shared/translate';
 import { acceptCode, findByLogin, hasTooManyCodes, issueCode, type OneTimeCode, spendCode, wrongCode } from './codes';
 import { signInOnDevice } from './device-limit';
 import { askForRelease } from './devices';
@@ -40,26 +41,35 @@ const handleCodeTry = <R extends Route>(route: R, work: Work<R>) =>
     }
   });
 
-async function mailCode(context: Context, login: string) {
+function wordCodeMail(code: string) {
+  const sentences = [
+    t('Your sign-in code is {{code}}. It lasts {{minutes}} minutes.', { code, minutes: CODE_LIFETIME_MIN }),
+    code.length > CODE_DIGITS.usual && t('It is longer than usual because wrong codes were tried lately.'),
+  ];
+  const warning = t('Share it with nobody. If you didn’t ask for it, ignore this message.');
+  return { subject: t('Your Tapat sign-in code'), text: `${sentences.filter(Boolean).join(' ')}\n\n${warning}` };
+}
+
+async function mailCode(context: Context & Pick<RequestContext, 'language'>, login: string) {
   const found = await findByLogin(context.db, login);
   // Read again under the lock, so that no code goes to an address that has just been replaced.
   const employee = found && (await findEmployee(context.db, found.id, { lock: true }));
   if (!employee?.email || (await hasTooManyCodes(context, employee.id, 'sign_in'))) return;
   const assist = await findAddressAssist(context.db, employee);
   const code = await issueCode(context, { employeeId: employee.id, purpose: 'sign_in', assistId: assist?.id });
-  const whyLong =
-    code.length > CODE_DIGITS.usual ? ' It is longer than usual because wrong codes were tried lately.' : '';
-  const text = `Your sign-in code is ${code}. It lasts ${CODE_LIFETIME_MIN} minutes.${whyLong}\n\nShare it with nobody. If you didn’t ask for it, ignore this message.`;
-  await sendCodeMail(context, { to: employee.email, subject: 'Your Tapat sign-in code', text });
+  await sendCodeMail(context, { to: employee.email, ...inLanguage(context.language, () => wordCodeMail(code)) });
 }
 
 /** Undefined if this code opens the admin area. */
 async function whyAdminAreaIsClosed(context: Context, employee: Employee, code: OneTimeCode) {
   const { db } = context;
   const holdsRole = (await isStaff(db, employee.id)) && !(await isGoneBy(db, employee.id, today(context)));
-  if (code.purpose !== 'sign_in' || !holdsRole) return 'Only someone who holds a role can open the admin area.';
+  if (code.purpose !== 'sign_in' || !holdsRole)
+    return translatable('Only someone who holds a role can open the admin area.');
   if (code.assistId && !isClearedFor('roles', await findAddressAssist(db, employee)))
-    return 'A colleague entered your e-mail address, so the admin area opens once an owner has confirmed it.';
+    return translatable(
+      'A colleague entered your e-mail address, so the admin area opens once an owner has confirmed it.',
+    );
   return undefined;
 }
 

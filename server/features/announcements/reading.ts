@@ -6,6 +6,7 @@ import { handle } from '@/server/http/handler';
 import { markDealtWith } from '@/server/services/messages';
 import { myAnnouncementApi } from '@/shared/api/announcements';
 import { ApiError } from '@/shared/contract/api-error';
+import { translatable } from '@/shared/translate';
 import { publishedTo } from './audience';
 
 const EXCERPT_LENGTH = 140;
@@ -35,7 +36,7 @@ function selectFor(db: Db, employeeId: string) {
 async function findPublished(db: Db, employeeId: string, id: string) {
   const isPublished = await publishedTo(db, employeeId);
   const [announcement] = await selectFor(db, employeeId).where(and(isPublished, eq(announcements.id, id)));
-  if (!announcement) throw new ApiError(404, 'not_found', 'HR has withdrawn this announcement.');
+  if (!announcement) throw new ApiError(404, 'not_found', translatable('HR has withdrawn this announcement.'));
   return announcement;
 }
 

@@ -13,12 +13,12 @@ import { whoClaimed } from '@/server/rules/requests/receipts';
 import { type Context, today } from '@/server/services/context';
 import { readOwnPhoto } from '@/server/services/media-store';
 import type { CashClaim, CashPreview } from '@/shared/api/cash-requests';
-import { countOf } from '@/shared/format';
 import { formatPeso } from '@/shared/money';
+import { plural, t, translatable, type Words } from '@/shared/translate';
 
 type Claim = CashClaim & { employeeId: string; receiptDigest: string | null };
 
-const refused = (field: keyof CashClaim, message: string): CashPreview => ({
+const refused = (field: keyof CashClaim, message: Words): CashPreview => ({
   refusal: { [field]: message },
   payslips: [],
   claimedBefore: null,
@@ -39,17 +39,24 @@ async function examineAdvance(context: Context, { employeeId, amount, ...claim }
   const { db } = context;
   const instalments = claim.instalments!;
   const { offersAdvances, advanceLimit, mostInstalments } = await readCashRequestSettings(db);
-  if (!offersAdvances) return refused('type', 'This company doesn’t take requests for cash advances.');
+  if (!offersAdvances) return refused('type', translatable('This company doesn’t take requests for cash advances.'));
   if (instalments > mostInstalments)
-    return refused('instalments', `An advance must be repaid within ${countOf(mostInstalments, 'payslip')}.`);
+    return refused('instalments', () =>
+      plural(
+        mostInstalments,
+        'An advance must be repaid within {{count}} payslip.',
+        'An advance must be repaid within {{count}} payslips.',
+      ),
+    );
   if (advanceLimit && amount + (await totalOfOpenAdvances(db, employeeId)) > advanceLimit)
-    return refused(
-      'amount',
-      `Advances can come to ${formatPeso(advanceLimit)} at most, counting any that are still owed or asked for.`,
+    return refused('amount', () =>
+      t('Advances can come to {{amount}} at most, counting any that are still owed or asked for.', {
+        amount: formatPeso(advanceLimit),
+      }),
     );
   const prospects = await findProspects(db, { employeeId });
   const loan = loanFor({ employeeId, amount, instalments, handedOverOn: today(context) }, prospects);
-  if (!loan) return refused('amount', 'No coming payslip could repay this. Ask payroll about it.');
+  if (!loan) return refused('amount', translatable('No coming payslip could repay this. Ask payroll about it.'));
   return { refusal: null, payslips: payslipsRepaying(loan, prospects), claimedBefore: null };
 }
 
@@ -58,11 +65,13 @@ async function examineExpense(context: Context, claim: Claim): Promise<CashPrevi
   const receipt = { ...claim, spentOn: claim.spentOn! };
   const day = { start: receipt.spentOn, end: receipt.spentOn };
   const { offersReimbursements } = await readCashRequestSettings(db);
-  if (!offersReimbursements) return refused('type', 'This company doesn’t take requests for reimbursements.');
-  if (receipt.spentOn > today(context)) return refused('spentOn', 'Ask for it once the money has been spent.');
+  if (!offersReimbursements)
+    return refused('type', translatable('This company doesn’t take requests for reimbursements.'));
+  if (receipt.spentOn > today(context))
+    return refused('spentOn', translatable('Ask for it once the money has been spent.'));
   const prospects = await findProspects(db, claim);
   if (!prospects.employments.some((employment) => isEmployedIn(day, employment)))
-    return refused('spentOn', 'This day is outside the time of employment.');
+    return refused('spentOn', translatable('This day is outside the time of employment.'));
   const earlierClaimLike = await loadEarlierClaims(db, [receipt]);
   return {
     refusal: null,

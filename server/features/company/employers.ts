@@ -5,6 +5,7 @@ import { companySettings, employers, FIRST_EMPLOYER_ID } from '@/server/db/schem
 import { NO_LONGER_EXISTS } from '@/server/http/references';
 import { type Employer, employer } from '@/shared/api/employers';
 import { invalid, notFound } from '@/shared/contract/api-error';
+import { translatable } from '@/shared/translate';
 
 /** Nobody adds the first employer: its row is made when something first needs to point at it. */
 export async function firstEmployerId(db: Db) {
@@ -31,13 +32,13 @@ export async function loadEmployers(db: Db): Promise<Employer[]> {
 
 export async function findEmployer(db: Db, id: string) {
   const found = (await loadEmployers(db)).find((each) => each.id === id);
-  if (!found) throw notFound('employer');
+  if (!found) throw notFound(translatable('employer'));
   return found;
 }
 
 /** The employer that a request names. It may name none only where there is no choice. */
 export function chooseEmployer(candidates: Employer[], id: string | null | undefined) {
-  if (!id && candidates.length > 1) throw invalid({ employerId: 'Choose the employer.' });
+  if (!id && candidates.length > 1) throw invalid({ employerId: translatable('Choose the employer.') });
   const chosen = candidates.find((each) => !id || each.id === id);
   if (!chosen) throw invalid({ employerId: NO_LONGER_EXISTS });
   return chosen;

@@ -5,12 +5,34 @@ import { handle } from '@/server/http/handler';
 import { today } from '@/server/services/context';
 import { enqueueAll } from '@/server/services/jobs/queue';
 import { mailJob } from '@/server/services/mail-outbox';
+import { loadLanguages } from '@/server/services/messages';
 import { reachedAmong } from '@/server/services/reach';
 import { workforceApi } from '@/shared/api/workforce';
 import { byId, idsOf } from '@/shared/collections';
 import { forbidden } from '@/shared/contract/api-error';
+import { inLanguage, t } from '@/shared/translate';
 import { aboutAll, lockChosenPeople } from './chosen-people';
 import { hasLeft } from './lookup';
+
+function invitationOf(
+  { email, firstName }: { email: string; firstName: string },
+  employerName?: string | null,
+  address?: string,
+) {
+  const employer = employerName ?? t('Your employer');
+  return {
+    to: email,
+    subject: t('{{employer}} invites you to Tapat', { employer }),
+    text: [
+      t('Hello {{firstName}},', { firstName }),
+      t('{{employer}} uses Tapat for clocking in, leave and payslips.', { employer }),
+      t(
+        'Open {{app}} on your phone and sign in as {{email}}. You get a one-time code by e-mail, so there is no password.',
+        { app: address ?? t('the Tapat app'), email },
+      ),
+    ].join('\n\n'),
+  };
+}
 
 export const invitationHandler = handle(workforceApi.invite, async (context) => {
   const { db, settings, audit } = context;
@@ -22,19 +44,15 @@ export const invitationHandler = handle(workforceApi.invite, async (context) => 
     email && !hasLeft(person, today(context)) ? { ...person, email } : [],
   );
   const employers = byId(await loadEmployers(db));
-  const nameOfEmployer = (id: string) => employers.get(id)?.name ?? 'Your employer';
+  const languageOf = await loadLanguages(db, idsOf(invited));
   await enqueueAll(
     context,
     mailJob,
-    invited.map(({ email, firstName, employerId }) => ({
-      to: email,
-      subject: `${nameOfEmployer(employerId)} invites you to Tapat`,
-      text: [
-        `Hello ${firstName},`,
-        `${nameOfEmployer(employerId)} uses Tapat for clocking in, leave and payslips.`,
-        `Open ${settings.PUBLIC_URL ?? 'the Tapat app'} on your phone and sign in as ${email}. You get a one-time code by e-mail, so there is no password.`,
-      ].join('\n\n'),
-    })),
+    invited.map((person) =>
+      inLanguage(languageOf(person.id), () =>
+        invitationOf(person, employers.get(person.employerId)?.name, settings.PUBLIC_URL),
+      ),
+    ),
   );
   await db
     .update(employees)

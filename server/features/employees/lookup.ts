@@ -10,6 +10,7 @@ import { reachedAmong } from '@/server/services/reach';
 import { ANY_STAFF } from '@/shared/access';
 import type { CalendarDate } from '@/shared/calendar';
 import { notFound } from '@/shared/contract/api-error';
+import { translatable } from '@/shared/translate';
 
 export const nameOf = ({ firstName, lastName, suffix }: Pick<Employee, 'firstName' | 'lastName' | 'suffix'>) =>
   [firstName, lastName, suffix].filter(Boolean).join(' ');
@@ -24,7 +25,7 @@ export const isGoneBy = async (db: Db, id: string, date: CalendarDate) =>
 export async function findEmployee(db: Db, id: string, { lock = false } = {}): Promise<Employee> {
   const query = db.select().from(employees).where(eq(employees.id, id));
   const [employee] = await (lock ? query.for('update') : query);
-  if (!employee) throw notFound('employee');
+  if (!employee) throw notFound(translatable('employee'));
   return employee;
 }
 

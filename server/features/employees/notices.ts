@@ -3,10 +3,11 @@ import type { Employee } from '@/server/db/schema/employees';
 import type { Context } from '@/server/services/context';
 import { enqueueAll } from '@/server/services/jobs/queue';
 import { mailJob } from '@/server/services/mail-outbox';
-import { notify } from '@/server/services/messages';
+import { loadLanguages, notify } from '@/server/services/messages';
 import { notePayChanges } from '@/server/services/pay-changes/record';
 import { isClearedFor } from '@/shared/clearance';
 import { type MessagePhrase, wordMessage } from '@/shared/message-wording';
+import { inLanguage } from '@/shared/translate';
 import { loadAddressAssists } from './assists';
 
 type Details = Pick<Employee, 'id' | 'email' | 'payMethod' | 'bankAccount'>;
@@ -41,10 +42,10 @@ export async function tellOfSensitiveChanges(context: Context, changes: { before
       addresses,
     }));
   });
-  const assistOf = await loadAddressAssists(
-    context.db,
-    notices.map(({ employeeId }) => employeeId),
-  );
+  if (!notices.length) return;
+  const employeeIds = notices.map(({ employeeId }) => employeeId);
+  const assistOf = await loadAddressAssists(context.db, employeeIds);
+  const languageOf = await loadLanguages(context.db, employeeIds);
   await notify(
     context,
     notices.map(({ employeeId, phrase }) => ({ employeeId, kind: 'profile', phrase })),
@@ -53,7 +54,7 @@ export async function tellOfSensitiveChanges(context: Context, changes: { before
     context,
     mailJob,
     notices.flatMap(({ employeeId, addresses, phrase }) =>
-      addresses.map((to) => mailOf(phrase, to, assistOf(employeeId, to))),
+      addresses.map((to) => inLanguage(languageOf(employeeId), () => mailOf(phrase, to, assistOf(employeeId, to)))),
     ),
   );
 }

@@ -12,6 +12,7 @@ import { ofPeopleInReach } from '@/server/services/reach';
 import { ENROLS_FACES } from '@/shared/access';
 import { enrolmentApi, photosIn } from '@/shared/api/enrolment';
 import { ApiError, invalid } from '@/shared/contract/api-error';
+import { translatable } from '@/shared/translate';
 import { checkOwnPhotos, checkPhotos } from './photo-checks';
 import { enrolPhotos, listReferences } from './references';
 
@@ -90,7 +91,8 @@ export const offeredPhotoHandlers = [
       const waiting = offered ? photosIn(offered) : [];
       const isEnrolled = (mediaId: string) => enrolled.some(({ photoUrl }) => photoUrl === mediaId);
       if (sent.every((mediaId) => waiting.includes(mediaId) || isEnrolled(mediaId))) return;
-      if (sent.some(isEnrolled)) throw invalid({ photoUrl: 'One of these photos is enrolled already. Take new ones.' });
+      if (sent.some(isEnrolled))
+        throw invalid({ photoUrl: translatable('One of these photos is enrolled already. Take new ones.') });
       const dropped = waiting.filter((mediaId) => !sent.includes(mediaId));
       await db.delete(offeredPhotos).where(eq(offeredPhotos.employeeId, employeeId));
       await db.delete(media).where(inArray(media.id, dropped));

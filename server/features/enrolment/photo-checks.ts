@@ -7,8 +7,9 @@ import { readOwnPhoto } from '@/server/services/media-store';
 import { PHOTO_FIELDS, type PhotoSet } from '@/shared/api/enrolment';
 import { invalid } from '@/shared/contract/api-error';
 import { PASSING_LIVENESS } from '@/shared/face-scores';
+import { translatable } from '@/shared/translate';
 
-const PROBLEMS = {
+const PROBLEMS = translatable({
   no_face: 'No face was found in this photo. Use a clear one, taken from the front.',
   multiple_faces: 'This photo has more than one face. Use one with nobody else in it.',
   too_dark: 'This photo is too dark. Use one with light on the face.',
@@ -20,7 +21,7 @@ const PROBLEMS = {
   backlit: 'The light is behind you in this photo. Turn to face it, and take the photo again.',
   not_live: 'This didn’t pass as a live photo. Take it in person, in brighter, even light.',
   another_face: 'This doesn’t look like the person in the other photos. Take it again.',
-};
+});
 type Problem = keyof typeof PROBLEMS;
 
 export interface CheckedPhoto {

@@ -9,6 +9,7 @@ import { MINUTE_MS } from '@/shared/calendar';
 import { invalid } from '@/shared/contract/api-error';
 import type { KioskProblem } from '@/shared/kiosk-wording';
 import { punchStateAt } from '@/shared/punch-state';
+import { translatable } from '@/shared/translate';
 import { findByNumber, type Person, recogniseSelfie } from './people';
 import { readKioskPhoto } from './photos';
 import { tryPin } from './pins';
@@ -23,7 +24,7 @@ const FIRST_LOOK = { knownHashes: [], turn: undefined, turnDue: false, heldTurns
 
 async function identifyByFace(context: Asking, named: Person | undefined): Promise<Person | KioskProblem> {
   const { employeeNo, selfieId } = context.input;
-  if (!selfieId) throw invalid({ selfieId: 'Send a selfie or a PIN.' });
+  if (!selfieId) throw invalid({ selfieId: translatable('Send a selfie or a PIN.') });
   if (named?.faceExempt) return 'no_pin';
   const jpeg = await readKioskPhoto(context, selfieId, 'selfieId');
   const { reading, templates, recognised } = await recogniseSelfie(context, jpeg, context.clock.now(), named);

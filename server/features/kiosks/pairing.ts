@@ -13,6 +13,7 @@ import { MINUTE_MS } from '@/shared/calendar';
 import { conflict, invalid } from '@/shared/contract/api-error';
 import { permissionOf } from '@/shared/contract/route';
 import { PIN_KEY_BYTES, publicKeyOf } from '@/shared/sealed-pin';
+import { translatable } from '@/shared/translate';
 
 const hashOf = (code: string) => keyedHash(`kiosk ${code}`);
 
@@ -42,10 +43,14 @@ export const pairingHandlers = [
       .from(kiosks)
       .where(and(eq(kiosks.codeHash, hashOf(code)), awaitsPairing(now)))
       .for('update');
-    if (!kiosk) throw invalid({ code: 'This code is wrong, used or expired. Check it, or ask HR for a new one.' });
+    if (!kiosk)
+      throw invalid({ code: translatable('This code is wrong, used or expired. Check it, or ask HR for a new one.') });
     const office = (await db.select().from(offices).where(eq(offices.id, kiosk.officeId)))[0]!;
     if (kiosk.carried && browser && !office.allowsBrowser)
-      throw conflict('browser_not_allowed', 'This site takes no punches from a browser. Use the Tapat phone app.');
+      throw conflict(
+        'browser_not_allowed',
+        translatable('This site takes no punches from a browser. Use the Tapat phone app.'),
+      );
 
     const { token, tokenHash } = newKioskToken();
     const pinKey = randomBytes(PIN_KEY_BYTES);

@@ -6,6 +6,7 @@ import { handleInSteps, type KioskContext } from '@/server/http/handler';
 import { reencodePhoto } from '@/server/services/media-store';
 import { kioskDeviceApi } from '@/shared/api/kiosk-device';
 import { invalid } from '@/shared/contract/api-error';
+import { translatable } from '@/shared/translate';
 
 /** A tablet on its side sees far wider than its screen shows, and would take in the queue beside the person. */
 async function withoutUnseenSides(jpeg: Buffer) {
@@ -28,6 +29,6 @@ export async function readKioskPhoto({ db, kiosk }: KioskContext, id: string, fi
     .select()
     .from(kioskPhotos)
     .where(and(eq(kioskPhotos.id, id), eq(kioskPhotos.kioskId, kiosk.id)));
-  if (!photo) throw invalid({ [field]: 'Upload the photo again.' });
+  if (!photo) throw invalid({ [field]: translatable('Upload the photo again.') });
   return photo.jpeg;
 }

@@ -11,6 +11,7 @@ import { storePhoto } from '@/server/services/media-store';
 import { type KioskAnswer, kioskDeviceApi } from '@/shared/api/kiosk-device';
 import { invalid, notFound } from '@/shared/contract/api-error';
 import type { KioskProblem } from '@/shared/kiosk-wording';
+import { translatable } from '@/shared/translate';
 import { markNoticesRead, noticesBefore, tellNotCounted } from './notices';
 import { readKioskPhoto } from './photos';
 import { type Sending, storeKioskPunch } from './store';
@@ -84,7 +85,7 @@ async function takePunch(context: Sending) {
   const stored = await findOwnPunch(context, id);
   if (!stored) {
     const unmatched = await answerIfUnmatched(context);
-    if (!unmatched) throw invalid({ id: 'Give each punch a new id.' });
+    if (!unmatched) throw invalid({ id: translatable('Give each punch a new id.') });
     return unmatched;
   }
   // A new punch that was refused before its face was looked at still gets its scores, for HR.
@@ -98,7 +99,7 @@ export const punchHandlers = [
 
   handle(kioskDeviceApi.readNotices, async (context) => {
     const punch = await findOwnPunch(context, context.input.id);
-    if (punch?.status !== 'accepted') throw notFound('punch');
+    if (punch?.status !== 'accepted') throw notFound(translatable('punch'));
     await markNoticesRead(context, punch);
   }),
 ];

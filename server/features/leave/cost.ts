@@ -5,7 +5,8 @@ import { isHeldOn } from '@/server/rules/requests/leave-holders';
 import { shortfallOf, termsOn, totalDays } from '@/server/rules/requests/leave-ledger';
 import { type Context, today } from '@/server/services/context';
 import { hasCredits } from '@/shared/api/leave';
-import { countOf, formatDate } from '@/shared/format';
+import { formatDate, formatDays } from '@/shared/format';
+import { t, type Words } from '@/shared/translate';
 import { loadAccount } from './balances';
 import { withCoveredDays } from './covered-days';
 import { holdLedgers } from './locks';
@@ -36,22 +37,40 @@ export async function costLeave(
   const barredSickness =
     type.kind === 'sss_sickness' && step === 'filing' ? await sicknessRefusal(context, person, leave) : undefined;
 
-  function refusal(): Record<string, string> | undefined {
+  function refusal(): Record<string, Words> | undefined {
+    const leaveType = type.name;
     // Days that they earned while it was theirs can still be taken.
     if (!isHeldOn(terms, leave.dateFrom) && (hasCredits(terms.grant) ? short : step === 'filing'))
-      return { leaveTypeId: `${type.name} is limited to other people. Choose another.` };
+      return { leaveTypeId: () => t('{{leaveType}} is limited to other people. Choose another.', { leaveType }) };
     const tooSoon =
       leave.dateFrom < qualified && (short || (step === 'filing' && !hasCredits(terms.grant) && terms.serviceMonths));
-    if (tooSoon) return { leaveTypeId: `${type.name} can be taken from ${formatDate(qualified)}.` };
+    if (tooSoon)
+      return {
+        leaveTypeId: () => t('{{leaveType}} can be taken from {{date}}.', { leaveType, date: formatDate(qualified) }),
+      };
     if (short)
       return {
-        leaveTypeId: `This takes ${countOf(days, 'day')}, and the balance of ${type.name} is ${countOf(short, 'day')} short.`,
+        leaveTypeId: () =>
+          t('This takes {{days}}, and the balance of {{leaveType}} is {{short}} short.', {
+            days: formatDays(days),
+            leaveType,
+            short: formatDays(short),
+          }),
       };
     if (step === 'approval') return undefined;
-    if (type.archived) return { leaveTypeId: `${type.name} is no longer offered. Choose another.` };
-    if (type.calendarDays && leave.half) return { half: `${type.name} is taken in whole days.` };
+    if (type.archived)
+      return { leaveTypeId: () => t('{{leaveType}} is no longer offered. Choose another.', { leaveType }) };
+    if (type.calendarDays && leave.half)
+      return { half: () => t('{{leaveType}} is taken in whole days.', { leaveType }) };
     if (terms.grant === 'per_event' && terms.days && days > terms.days)
-      return { dateTo: `This takes ${countOf(days, 'day')}, and ${type.name} gives at most ${terms.days}.` };
+      return {
+        dateTo: () =>
+          t('This takes {{days}}, and {{leaveType}} gives at most {{most}}.', {
+            days: formatDays(days),
+            leaveType,
+            most: terms.days!,
+          }),
+      };
     return barredSickness;
   }
   return { days, refusal: refusal(), leave: { name: type.name, paid: type.paid } };

@@ -6,7 +6,8 @@ import { creditsOn } from '@/server/rules/requests/leave-ledger';
 import { SICKNESS } from '@/server/rules/statutory/sss-benefits';
 import type { Context } from '@/server/services/context';
 import { addDays, daysBetween } from '@/shared/calendar';
-import { countOf } from '@/shared/format';
+import { formatDays } from '@/shared/format';
+import { t, type Words } from '@/shared/translate';
 import { loadAccounts, loadLeaveTypes } from './balances';
 
 /** Why SSS would not pay for this sickness, by field. */
@@ -14,7 +15,7 @@ export async function sicknessRefusal(
   { db }: Context,
   person: ScheduledEmployee,
   { dateFrom, dateTo, leaveTypeId }: LeaveSpan & { leaveTypeId: string },
-): Promise<Record<string, string> | undefined> {
+): Promise<Record<string, Words> | undefined> {
   const extendsEarlierLeave = await db.$count(
     requests,
     and(
@@ -26,7 +27,12 @@ export async function sicknessRefusal(
   );
   if (extendsEarlierLeave) return undefined;
   if (daysBetween(dateFrom, dateTo) + 1 < SICKNESS.leastDays)
-    return { dateTo: `SSS pays only for a sickness of ${SICKNESS.leastDays} days or more. Choose another leave type.` };
+    return {
+      dateTo: () =>
+        t('SSS pays only for a sickness of {{days}} days or more. Choose another leave type.', {
+          days: SICKNESS.leastDays,
+        }),
+    };
 
   const paidTypes = (await loadLeaveTypes(db)).filter(({ kind, paid }) => kind === 'sick' && paid);
   const accountOf = await loadAccounts(db, [person], paidTypes);
@@ -34,7 +40,11 @@ export async function sicknessRefusal(
     const daysLeft = Math.floor(creditsOn(accountOf(person, type, dateFrom), dateFrom)?.available ?? 0);
     if (daysLeft > 0)
       return {
-        leaveTypeId: `SSS pays once paid sick leave is spent. File the ${countOf(daysLeft, 'day')} left of ${type.name} first.`,
+        leaveTypeId: () =>
+          t('SSS pays once paid sick leave is spent. File the {{days}} left of {{leaveType}} first.', {
+            days: formatDays(daysLeft),
+            leaveType: type.name,
+          }),
       };
   }
   return undefined;

@@ -20,13 +20,14 @@ import {
   type leaveTypeFields,
 } from '@/shared/api/leave';
 import { invalid, notFound } from '@/shared/contract/api-error';
+import { translatable } from '@/shared/translate';
 import { keepDaysDue } from './due';
 
 type Fields = z.output<typeof leaveTypeFields>;
 
 export async function findLeaveType(db: Db, id: string): Promise<LeaveType> {
   const [type] = await db.select().from(leaveTypes).where(eq(leaveTypes.id, id));
-  if (!type) throw notFound('leave type');
+  if (!type) throw notFound(translatable('leave type'));
   return type;
 }
 

@@ -7,6 +7,7 @@ import { type Needed, SEES_PAY } from '@/shared/access';
 import { mediaApi, type MediaPurpose } from '@/shared/api/media';
 import { isClearedFor } from '@/shared/clearance';
 import { notFound } from '@/shared/contract/api-error';
+import { translatable } from '@/shared/translate';
 
 const TO_SEE: Record<MediaPurpose, Needed> = {
   selfie: 'selfies',
@@ -34,7 +35,7 @@ export const mediaFeature: Feature = {
     }),
     handle(mediaApi.read, async (context) => {
       const photo = await readPhoto(context.db, context.input.id);
-      if (!photo || !(await maySee(context, photo))) throw notFound('photo');
+      if (!photo || !(await maySee(context, photo))) throw notFound(translatable('photo'));
       return { type: 'image/jpeg', body: photo.jpeg };
     }),
   ],

@@ -3,8 +3,7 @@ import type { Db } from '@/server/db/connection';
 import { messages } from '@/server/db/schema/messages';
 import { transaction } from '@/server/db/transaction';
 import { findEmployee } from '@/server/features/employees/lookup';
-import type { Actor } from '@/server/http/handler';
-import { presentMessagesTo } from './present';
+import { presentMessagesTo, type Reader } from './present';
 
 const MOST_AT_ONCE = 100;
 
@@ -40,8 +39,8 @@ async function placeNewMessages(db: Db, employeeId: string) {
   });
 }
 
-export async function collectMessages(db: Db, actor: Actor, after: number | undefined) {
-  const { employeeId } = actor;
+export async function collectMessages(db: Db, reader: Reader, after: number | undefined) {
+  const { employeeId } = reader.actor;
   await placeNewMessages(db, employeeId);
   const last = await lastPosition(db, employeeId);
   // A cursor is ahead of the messages when the database was restored from a backup.
@@ -52,5 +51,5 @@ export async function collectMessages(db: Db, actor: Actor, after: number | unde
     .where(and(eq(messages.employeeId, employeeId), gt(messages.position, after)))
     .orderBy(messages.position)
     .limit(MOST_AT_ONCE);
-  return { messages: presentMessagesTo(actor, found), cursor: found.at(-1)?.position ?? last };
+  return { messages: presentMessagesTo(reader, found), cursor: found.at(-1)?.position ?? last };
 }

@@ -11,16 +11,16 @@ const unreadBy = (actor: Actor) => and(sentTo(actor), isNull(messages.readAt));
 
 export const messagesFeature: Feature = {
   handlers: [
-    handle(messageApi.list, async ({ db, actor, input }) => {
+    handle(messageApi.list, async ({ db, actor, language, input }) => {
       const { rows, total } = await readPage(
         input,
         db.select().from(messages).where(sentTo(actor)).orderBy(desc(messages.sentAt), desc(messages.id)),
         db.$count(messages, sentTo(actor)),
       );
-      return { rows: presentMessagesTo(actor, rows), total };
+      return { rows: presentMessagesTo({ actor, language }, rows), total };
     }),
     handle(messageApi.unread, async ({ db, actor }) => ({ count: await db.$count(messages, unreadBy(actor)) })),
-    handle(messageApi.collect, ({ db, actor, input }) => collectMessages(db, actor, input.after)),
+    handle(messageApi.collect, (context) => collectMessages(context.db, context, context.input.after)),
     handle(messageApi.markRead, async ({ db, clock, actor, input }) => {
       await db
         .update(messages)

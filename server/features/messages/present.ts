@@ -1,8 +1,10 @@
 import type { messages } from '@/server/db/schema/messages';
 import type { Actor } from '@/server/http/handler';
 import { isClearedFor } from '@/shared/clearance';
+import type { Language } from '@/shared/languages';
 import { wordMessage } from '@/shared/message-wording';
 import { keyAndValues } from '@/shared/pay-wording/phrase';
+import { inLanguage } from '@/shared/translate';
 
 type StoredMessage = typeof messages.$inferSelect;
 
@@ -19,5 +21,12 @@ function withoutPayOrOthers(message: StoredMessage): StoredMessage {
   return isWithheld ? { ...message, phrase: ['withheld'], subjectId: null } : message;
 }
 
-export const presentMessagesTo = ({ assist }: Actor, stored: StoredMessage[]) =>
-  (isClearedFor('pay', assist) ? stored : stored.map(withoutPayOrOthers)).map(presentMessage);
+export interface Reader {
+  actor: Actor;
+  language: Language;
+}
+
+export function presentMessagesTo({ actor, language }: Reader, stored: StoredMessage[]) {
+  const shown = isClearedFor('pay', actor.assist) ? stored : stored.map(withoutPayOrOthers);
+  return inLanguage(language, () => shown.map(presentMessage));
+}

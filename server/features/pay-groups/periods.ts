@@ -7,6 +7,7 @@ import { addDays, type CalendarDate, laterOf } from '@/shared/calendar';
 import { notFound } from '@/shared/contract/api-error';
 import { formatRange } from '@/shared/format';
 import { periodsTouching } from '@/shared/pay-calendar';
+import { translatable } from '@/shared/translate';
 
 /** Gives every group its periods up to today. */
 export async function openDuePeriods(context: Context) {
@@ -55,14 +56,14 @@ export async function payDateAfter(db: Db, { payGroupId, end }: PayPeriod) {
 export async function findPayGroup(db: Db, id: string, { lock = false } = {}) {
   const query = db.select().from(payGroups).where(eq(payGroups.id, id));
   const [group] = await (lock ? query.for('update') : query);
-  if (!group) throw notFound('pay group');
+  if (!group) throw notFound(translatable('pay group'));
   return group;
 }
 
 export async function findPeriod(db: Db, id: string, { lock = false } = {}) {
   const query = db.select().from(payPeriods).where(eq(payPeriods.id, id));
   const [period] = await (lock ? query.for('update') : query);
-  if (!period) throw notFound('pay period');
+  if (!period) throw notFound(translatable('pay period'));
   return { ...period, group: await findPayGroup(db, period.payGroupId) };
 }
 

@@ -9,6 +9,7 @@ import type { Prospects } from '@/server/rules/pay/coming-payslips';
 import { showsEarlierPay } from '@/server/rules/pay/spans';
 import { byId } from '@/shared/collections';
 import { invalid } from '@/shared/contract/api-error';
+import { translatable } from '@/shared/translate';
 import { employeeIdsOf } from './employee-ids';
 import { loadHeldPay } from './held-final-pay';
 import { loadOpeningBalances } from './opening-balances';
@@ -54,7 +55,8 @@ export async function loadProspects(db: Db, items: { employeeId: string }[]) {
   ]);
   return ({ employeeId: id }: { employeeId: string }): Prospects => {
     const employments = employmentsOf(id);
-    if (!employments.length) throw invalid({ employeeId: 'This employee was not found. Choose another.' });
+    if (!employments.length)
+      throw invalid({ employeeId: translatable('This employee was not found. Choose another.') });
     return {
       employments,
       groups,

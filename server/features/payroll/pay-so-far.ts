@@ -18,8 +18,9 @@ import { addDays, earlierOf } from '@/shared/calendar';
 import { minuteOf } from '@/shared/company-time';
 import { totalOf } from '@/shared/money';
 import { periodHolding } from '@/shared/pay-calendar';
-import { citationsWithGroupRules } from '@/shared/pay-wording/group-rules';
+import { wordCitations } from '@/shared/pay-wording/citations';
 import { wordLines } from '@/shared/pay-wording/lines';
+import { inLanguage } from '@/shared/translate';
 import { loadAdditions } from './additions-so-far';
 import { findPayrollEmployments, unpaidSpansIn } from './employments';
 import { presentPunches } from './evidence';
@@ -31,7 +32,7 @@ import { loadTimeFacts } from './time-facts';
  * HR announces a bonus before the app does.
  */
 export const paySoFarHandler = handle(payslipApi.soFar, async (context) => {
-  const { db, clock, actor } = context;
+  const { db, clock, actor, language } = context;
   const id = actor.employeeId;
   if (actor.hasLeft) return [];
   const [employments, groups, law, [allEarnings], pending] = await Promise.all([
@@ -83,12 +84,12 @@ export const paySoFarHandler = handle(payslipApi.soFar, async (context) => {
       end: cutoff.end,
       payDate: cutoff.payDate,
       through: span.end,
-      lines: wordLines([...lines, ...reimbursements]),
+      lines: inLanguage(language, () => wordLines([...lines, ...reimbursements])),
       gross: Math.max(0, totalOf(lines)),
       stillToTakeBack: Math.max(0, -totalOf(lines)),
       days: [...correctedDays, ...days].map(({ record }) => presentPunches(record)),
       approvals: approvalsOf(id, days),
-      citations: citationsWithGroupRules(citationsFor(cutoff), lines),
+      citations: inLanguage(language, () => wordCitations(citationsFor(cutoff), lines)),
       atStake: payAtStake(span, timeOf, law).map((stake) => ({
         ...stake,
         pendingRequestId: pending.find(({ type, dateFrom }) => type === stake.type && dateFrom === stake.date)?.id,

@@ -8,7 +8,7 @@ import { loadEmployerNames } from '@/server/features/company/employers';
 import { ofEmployeeMatching } from '@/server/features/employees/lookup';
 import { payReachOf } from '@/server/features/pay-groups/pay-outside';
 import { isVisibleRun } from '@/server/features/pay-groups/visible-runs';
-import { type Actor, handle } from '@/server/http/handler';
+import { type Actor, handle, type RequestContext } from '@/server/http/handler';
 import { employerCostsOf } from '@/server/rules/pay/contributions';
 import { notify } from '@/server/services/messages';
 import { notePayAdded } from '@/server/services/pay-changes/record';
@@ -19,9 +19,10 @@ import { idsOf } from '@/shared/collections';
 import { conflict, notFound } from '@/shared/contract/api-error';
 import type { ListQuery } from '@/shared/contract/records';
 import { sumOf } from '@/shared/money';
-import { citationsWithGroupRules } from '@/shared/pay-wording/group-rules';
+import { wordCitations } from '@/shared/pay-wording/citations';
 import { wordLabel } from '@/shared/pay-wording/labels';
 import { namedAsTheirLines, wordLines } from '@/shared/pay-wording/lines';
+import { inLanguage, translatable } from '@/shared/translate';
 import { quotePay } from './checker/unchecked-pay';
 import { presentPunches } from './evidence';
 import { refuseReleaseBeforeSetOff } from './held-pay';
@@ -94,29 +95,36 @@ export async function listPayslips(db: Db, query: ListQuery & { payPeriodId?: st
 
 async function findSummary(db: Db, id: string, scope: SQL | undefined) {
   const [summary] = await selectSummaries(db).where(and(eq(payslips.id, id), scope));
-  if (!summary) throw notFound('payslip');
+  if (!summary) throw notFound(translatable('payslip'));
   return summary;
 }
 
 /** `reach` is the pay groups whose part in the person's earlier pay may show. */
-async function readPayslip(db: Db, id: string, scope: SQL | undefined, reach: Reach) {
+async function readPayslip(
+  { db, language }: Pick<RequestContext, 'db' | 'language'>,
+  id: string,
+  scope: SQL | undefined,
+  reach: Reach,
+) {
   const summary = await findSummary(db, id, scope);
   const [details] = await db
     .select({ ...getTableColumns(payslipDetails), citations: payPeriods.citations })
     .from(payslipDetails)
     .innerJoin(payPeriods, eq(payPeriods.id, summary.payPeriodId))
     .where(eq(payslipDetails.payslipId, id));
-  if (!details) throw notFound('payslip');
+  if (!details) throw notFound(translatable('payslip'));
   const nameOfEmployer = await loadEmployerNames(db);
   const hideHistory = await loadHistoryHider(db, reach, [summary.employeeId]);
   const shown = hideHistory({ ...summary, ...details });
   return {
     ...shown,
     employerName: nameOfEmployer(summary.employerId),
-    lines: wordLines(shown.lines),
-    loans: namedAsTheirLines(details.loans, details.lines),
-    sinceLast: await sinceLastPayslip(db, shown, reach),
-    citations: citationsWithGroupRules(details.citations ?? {}, shown.lines),
+    ...inLanguage(language, () => ({
+      lines: wordLines(shown.lines),
+      loans: namedAsTheirLines(details.loans, details.lines),
+      citations: wordCitations(details.citations ?? {}, shown.lines),
+    })),
+    sinceLast: await sinceLastPayslip(db, shown, reach, language),
     days: [...details.adjustedDays, ...details.days].map(presentPunches),
     employerCosts: employerCostsOf(details.employer)
       .filter(({ amount }) => amount)
@@ -126,7 +134,9 @@ async function readPayslip(db: Db, id: string, scope: SQL | undefined, reach: Re
 
 export const payslipHandlers = [
   handle(payslipApi.mine, ({ db, input, actor }) => listPayslips(db, input, visibleTo(actor))),
-  handle(payslipApi.myPayslip, ({ db, input, actor }) => readPayslip(db, input.id, visibleTo(actor), 'everyone')),
+  handle(payslipApi.myPayslip, (context) =>
+    readPayslip(context, context.input.id, visibleTo(context.actor), 'everyone'),
+  ),
   handle(payslipApi.list, async (context) => {
     const { db, input } = context;
     const chosen = and(equalsIfGiven(payslips.employeeId, input.employeeId), equalsIfGiven(payslips.held, input.held));
@@ -136,7 +146,7 @@ export const payslipHandlers = [
     return listPayslips(db, input, and(runs && inArray(payslips.payPeriodId, idsOf(runs)), chosen));
   }),
   handle(payslipApi.get, async (context) => {
-    const payslip = await readPayslip(context.db, context.input.id, isVisibleRun(context), payReachOf(context));
+    const payslip = await readPayslip(context, context.input.id, isVisibleRun(context), payReachOf(context));
     const officeCosts = await loadOfficeCosts(context.db, payslip.payPeriodId, payslip);
     return (await withPermissions(context, [{ ...payslip, officeCosts }]))[0]!;
   }),

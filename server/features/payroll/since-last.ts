@@ -5,13 +5,20 @@ import { payslipDetails, payslips } from '@/server/db/schema/payslips';
 import { lineChanges } from '@/server/rules/pay/line-changes';
 import { hasPayGroup, type Reach } from '@/shared/access';
 import type { PayslipLine, SinceLast } from '@/shared/api/payslips';
+import type { Language } from '@/shared/languages';
+import { inLanguage } from '@/shared/translate';
 
 type Compared = Pick<typeof payslips.$inferSelect, 'employeeId' | 'employmentId' | 'kind' | 'periodEnd'> & {
   lines: PayslipLine[];
 };
 
 /** Compares a cutoff's payslip with the one posted before it. Special runs stay out, and a final pay ends the series. */
-export async function sinceLastPayslip(db: Db, payslip: Compared, reach: Reach): Promise<SinceLast | null> {
+export async function sinceLastPayslip(
+  db: Db,
+  payslip: Compared,
+  reach: Reach,
+  language: Language,
+): Promise<SinceLast | null> {
   if (payslip.kind !== 'regular' && payslip.kind !== 'final') return null;
   const [last] = await db
     .select({
@@ -40,5 +47,6 @@ export async function sinceLastPayslip(db: Db, payslip: Compared, reach: Reach):
     .select({ lines: payslipDetails.lines })
     .from(payslipDetails)
     .where(eq(payslipDetails.payslipId, last.id));
-  return { start: last.start, end: last.end, net: last.net, changes: lineChanges(details!.lines, payslip.lines) };
+  const changes = inLanguage(language, () => lineChanges(details!.lines, payslip.lines));
+  return { start: last.start, end: last.end, net: last.net, changes };
 }

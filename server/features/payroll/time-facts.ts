@@ -12,6 +12,7 @@ import { addDays, type CalendarDate, type DateRange, earlierOf, inForceOn, isWit
 import { byId, groupBy, idsOf } from '@/shared/collections';
 import type { Minute } from '@/shared/company-time';
 import { conflict } from '@/shared/contract/api-error';
+import { translatable } from '@/shared/translate';
 import { loadApprovals } from './evidence';
 import { loadItemFacts, type WantedSpan } from './item-facts';
 
@@ -71,8 +72,8 @@ export async function loadTimeFacts(db: Db, wanted: WantedSpan[], now: Minute) {
     const facts = bySpan.get(span)!;
     const { id, employment, items } = facts.employee;
     const days = computeDays(facts, facts.range, now);
-    if (!rates.has(id)) throw conflict('bad_record', 'No rate of pay is set.');
-    if (!days.length) throw conflict('bad_record', 'No shift is set.');
+    if (!rates.has(id)) throw conflict('bad_record', translatable('No rate of pay is set.'));
+    if (!days.length) throw conflict('bad_record', translatable('No shift is set.'));
     return {
       span,
       employment,

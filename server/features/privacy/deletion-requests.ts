@@ -12,24 +12,24 @@ import { handle, type RequestContext } from '@/server/http/handler';
 import { employmentOn } from '@/server/rules/employment';
 import { isStaff } from '@/server/services/access';
 import { atomically, type Context, today } from '@/server/services/context';
-import { sendMail } from '@/server/services/mail-outbox';
-import { notify } from '@/server/services/messages';
+import { notifyAndMail } from '@/server/services/messages';
 import { ofPeopleInReach, refuseOutOfReach } from '@/server/services/reach';
 import { deletionApi, type DeletionStatus, privacyApi } from '@/shared/api/privacy';
 import { conflict, notFound } from '@/shared/contract/api-error';
-import { type MessagePhrase, wordMessage } from '@/shared/message-wording';
+import { translatable } from '@/shared/translate';
 import { erasePersonalData } from './erasure';
 
 const isPending = eq(deletionRequests.status, 'pending');
 
-const ENDINGS: Partial<Record<DeletionStatus, string>> = {
-  withdrawn: ' It was withdrawn.',
-  declined: ' HR has declined it.',
-  erased: ' The data has been erased.',
-};
+const ENDINGS = translatable({
+  pending: 'This request is no longer waiting.',
+  withdrawn: 'This request is no longer waiting. It was withdrawn.',
+  declined: 'This request is no longer waiting. HR has declined it.',
+  erased: 'This request is no longer waiting. The data has been erased.',
+});
 /** A request changes only by closing, and asking again makes a new one. So its id is the version that was seen. */
 const alreadyClosed = (request?: { status: DeletionStatus } | null) =>
-  conflict('already_decided', `This request is no longer waiting.${(request && ENDINGS[request.status]) ?? ''}`);
+  conflict('already_decided', ENDINGS[request?.status ?? 'pending']);
 
 async function latestOf(db: Db, employeeId: string) {
   const [latest] = await db
@@ -69,12 +69,6 @@ async function decide(
   if (!affectedRows) throw alreadyClosed(await read());
   audit({ ...about(employee), before: { status: request.status }, after: decision });
   return employee;
-}
-
-async function tell(context: Context, { id, email }: { id: string; email: string | null }, phrase: MessagePhrase) {
-  await notify(context, [{ employeeId: id, kind: 'profile', phrase }]);
-  const { title, body } = wordMessage(phrase);
-  if (email) await sendMail(context, { to: email, subject: title, text: body });
 }
 
 export const deletionHandlers = [
@@ -136,11 +130,14 @@ export const deletionHandlers = [
         'They hold a role, and sign in to it by e-mail, which this would erase. An owner must take their roles away first.',
       );
     await erasePersonalData(context.db, employee);
-    await tell(context, employee, ['data_erased']);
+    await notifyAndMail(context, employee, ['data_erased']);
   }),
 
   handle(deletionApi.decline, async (context) => {
     const { id, remark } = context.input;
-    await tell(context, await decide(context, id, { status: 'declined', remark }), ['deletion_declined', remark]);
+    await notifyAndMail(context, await decide(context, id, { status: 'declined', remark }), [
+      'deletion_declined',
+      remark,
+    ]);
   }),
 ];

@@ -20,7 +20,7 @@ import { CODE_LIFETIME_MIN } from '@/shared/api/auth';
 import { profileApi } from '@/shared/api/profile';
 import { isClearedFor } from '@/shared/clearance';
 import { invalid } from '@/shared/contract/api-error';
-import { t } from '@/shared/translate';
+import { inLanguage, t, translatable } from '@/shared/translate';
 
 const NO_NUMBERS = { sss: null, tin: null, philhealth: null, hdmf: null, taxStatus: null };
 
@@ -55,21 +55,26 @@ export const profile: Feature = {
       const { email, ...contact } = context.input;
       const employee = await findEmployee(context.db, context.actor.employeeId, { lock: true });
       if (email === null && employee.email)
-        throw invalid({ email: 'You sign in with this address, so it can be changed but not removed.' });
+        throw invalid({ email: translatable('You sign in with this address, so it can be changed but not removed.') });
       await reviseEmployees(context.db, [employee.id], contact);
       if (!email || email === employee.email) return { emailToConfirm: null };
       if (!isClearedFor('pay', context.actor.assist))
-        throw invalid({ email: 'You can change your address once someone in payroll has confirmed your sign-in.' });
+        throw invalid({
+          email: translatable('You can change your address once someone in payroll has confirmed your sign-in.'),
+        });
       if (await hasTooManyCodes(context, employee.id, 'new_email'))
         throw invalid({
           email: () => t('Too many codes were sent. Try again in {{minutes}} minutes.', { minutes: CODE_LIFETIME_MIN }),
         });
       const code = await issueCode(context, { employeeId: employee.id, purpose: 'new_email', newEmail: email });
-      await sendCodeMail(context, {
-        to: email,
-        subject: 'Confirm your new address for Tapat',
-        text: `Enter ${code} in Tapat to sign in with this address from now on. The code lasts ${CODE_LIFETIME_MIN} minutes.`,
-      });
+      const mail = inLanguage(context.language, () => ({
+        subject: t('Confirm your new address for Tapat'),
+        text: t(
+          'Enter {{code}} in Tapat to sign in with this address from now on. The code lasts {{minutes}} minutes.',
+          { code, minutes: CODE_LIFETIME_MIN },
+        ),
+      }));
+      await sendCodeMail(context, { to: email, ...mail });
       return { emailToConfirm: email };
     }),
 
@@ -86,12 +91,11 @@ export const profile: Feature = {
       });
       await spendCode(context, code);
       const newEmail = code.newEmail!;
-      if (employee.email)
-        await sendMail(context, {
-          to: employee.email,
-          subject: 'Your e-mail address was changed',
-          text: `You now sign in to Tapat as ${newEmail}. If you did not do this, tell HR at once.`,
-        });
+      const mail = inLanguage(context.language, () => ({
+        subject: t('Your e-mail address was changed'),
+        text: t('You now sign in to Tapat as {{newEmail}}. If you did not do this, tell HR at once.', { newEmail }),
+      }));
+      if (employee.email) await sendMail(context, { to: employee.email, ...mail });
       await storeEmail(context, employee.id, newEmail, 'code');
       await followOwnNewAddress(context, employee, newEmail, context.actor.assist);
     }),

@@ -9,6 +9,7 @@ import type { ReviewMark } from '@/shared/api/punch-review';
 import { batchesOf, groupBy, idsOf } from '@/shared/collections';
 import { dateAt } from '@/shared/company-time';
 import { notFound } from '@/shared/contract/api-error';
+import { translatable } from '@/shared/translate';
 
 // Every source stores and changes punches through here, in its own transaction, so that none can leave pay out of date.
 
@@ -55,7 +56,7 @@ export async function lockPunches(db: Db, ids: string[]) {
 
 export async function lockPunch(db: Db, id: string) {
   const [punch] = await lockPunches(db, [id]);
-  if (!punch) throw notFound('punch');
+  if (!punch) throw notFound(translatable('punch'));
   return punch;
 }
 

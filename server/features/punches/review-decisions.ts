@@ -8,6 +8,7 @@ import { refuseOutOfReach } from '@/server/services/reach';
 import { punchReviewApi } from '@/shared/api/punch-review';
 import { conflict, notFound } from '@/shared/contract/api-error';
 import type { MessagePhrase } from '@/shared/message-wording';
+import { translatable } from '@/shared/translate';
 import { changePunch, lockPunch } from './intake';
 
 const tellEmployee = (context: Context, { id, employeeId }: StoredPunch, phrase: MessagePhrase) =>
@@ -60,13 +61,13 @@ export const decisionHandlers = [
   handle(punchReviewApi.appeal, async ({ db, input, actor }) => {
     const punch = await lockPunch(db, input.id);
     const { employeeId, status, marks, inReview } = punch;
-    if (employeeId !== actor.employeeId) throw notFound('punch');
-    if (status !== 'rejected') throw conflict('not_rejected', 'Only a rejected punch can be sent to HR.');
+    if (employeeId !== actor.employeeId) throw notFound(translatable('punch'));
+    if (status !== 'rejected') throw conflict('not_rejected', translatable('Only a rejected punch can be sent to HR.'));
     if (inReview) return;
     if (wasSentToHr(punch))
       throw conflict(
         'already_decided',
-        'HR has already looked at this punch. If you were at work, file a missed punch.',
+        translatable('HR has already looked at this punch. If you were at work, file a missed punch.'),
       );
     await changePunch(db, punch, { marks: ['appealed', ...(marks ?? [])], inReview: true });
   }),

@@ -14,6 +14,7 @@ import { addDays, MINUTE_MS } from '@/shared/calendar';
 import { dateAt } from '@/shared/company-time';
 import { conflict, invalid } from '@/shared/contract/api-error';
 import { judgePlace } from '@/shared/punch-place';
+import { translatable } from '@/shared/translate';
 import { takeAskedTurn, turnAskedOf } from './asked-turn';
 import { awaitsFaceCheck, checkFace, type PunchPhotos } from './face-check';
 import { firstResultColumns } from './first-result';
@@ -27,7 +28,7 @@ const STILL_THERE_MS = MINUTE_MS;
 
 async function findOwnPunch(db: Db, id: string, employeeId: string) {
   const [punch] = await db.select().from(punches).where(eq(punches.id, id));
-  if (punch && punch.employeeId !== employeeId) throw invalid({ id: 'Give each punch a new id.' });
+  if (punch && punch.employeeId !== employeeId) throw invalid({ id: translatable('Give each punch a new id.') });
   return punch;
 }
 
@@ -52,7 +53,7 @@ async function checkTimeAndPlace({ db, clock }: Context, { employeeId, device }:
   ]);
   const exempt = policy.check === 'exempt';
   if (!employee.faceEnrolled && !exempt)
-    throw conflict('not_enrolled', 'You can clock in once HR has enrolled your reference photo.');
+    throw conflict('not_enrolled', translatable('You can clock in once HR has enrolled your reference photo.'));
 
   const place = judgePlace(submitted, places, time.at, device?.browser ?? false);
   if (!place.refusal) await takePlace({ db, clock }, { employeeId, device });

@@ -15,6 +15,7 @@ import { homeZoneApi } from '@/shared/api/remote-work';
 import { ApiError, conflict } from '@/shared/contract/api-error';
 import { distanceM, type Place, USUAL_RADIUS_M } from '@/shared/geofence';
 import { refusalAnywhere } from '@/shared/punch-place';
+import { translatable } from '@/shared/translate';
 import { loadArrangements } from './arrangements';
 
 // The audit log outlasts an erasure, and has other readers, so no entry here says where a home is.
@@ -54,9 +55,10 @@ export const homeZoneHandlers = [
     const fromBrowser = actor.device?.browser ?? false;
     await findEmployee(db, employeeId, { lock: true });
     const atHome = (await loadArrangements(context, [employeeId])).filter(({ place }) => place === 'home');
-    if (!atHome.length) throw conflict('no_remote_work', 'HR has not allowed you to clock in at home.');
+    if (!atHome.length) throw conflict('no_remote_work', translatable('HR has not allowed you to clock in at home.'));
     const refusal = refusalAnywhere(input, atHome, fromBrowser);
-    if (refusal === 'browser_not_allowed') throw conflict(refusal, 'Send your place from the Tapat phone app.');
+    if (refusal === 'browser_not_allowed')
+      throw conflict(refusal, translatable('Send your place from the Tapat phone app.'));
     if (refusal) throw conflict(refusal, REJECT_REASONS[refusal].advice);
     const { lat, lng, accuracyM } = input;
     await db.delete(offeredHomes).where(eq(offeredHomes.employeeId, employeeId));

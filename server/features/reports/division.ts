@@ -10,15 +10,16 @@ import type { ReportChoice } from '@/shared/api/reports';
 import { type CalendarDate, earlierOf } from '@/shared/calendar';
 import { invalid, notFound } from '@/shared/contract/api-error';
 import { REPORTS } from '@/shared/report-catalogue';
+import { translatable } from '@/shared/translate';
 
-export const COVERS_EVERYONE = 'This file always covers everyone.';
+export const COVERS_EVERYONE = translatable('This file always covers everyone.');
 
 async function findOfficeName(context: Context, id: string) {
   const [office] = await context.db
     .select({ name: offices.name })
     .from(offices)
     .where(and(eq(offices.id, id), officesInReach(context)));
-  if (!office) throw notFound('office');
+  if (!office) throw notFound(translatable('office'));
   return office.name;
 }
 

@@ -12,6 +12,7 @@ import { ALL_TIME } from '@/shared/calendar';
 import { forbidden } from '@/shared/contract/api-error';
 import type { Route } from '@/shared/contract/route';
 import { REPORTS } from '@/shared/report-catalogue';
+import { translatable } from '@/shared/translate';
 import { admitToFile } from './file-access';
 import { type Asked, prepare, prepareToWrite } from './prepare';
 import { readProgress } from './progress';
@@ -66,7 +67,7 @@ export const downloadHandlers = [
     const { db, input, actor } = context;
     const choice = { ...input, employeeId: actor.employeeId };
     if (input.report === 'time_records' && actor.hasLeft)
-      throw forbidden('After leaving, ask HR for your time records.');
+      throw forbidden(translatable('After leaving, ask HR for your time records.'));
     if (input.report === 'bir_2316')
       choice.employerId = await releasingEmployerId(db, { ...choice, year: chosen({ choice }, 'year') });
     // The choice holds it to their own pay, of which no pay group's part is hidden from them.

@@ -9,6 +9,7 @@ import {
   EARNING_SECTIONS,
   LINE_SECTIONS,
   PAYSLIP_SECTIONS,
+  type PayslipLine,
   type PayslipSection,
   type SinceLast,
   type WordedLine,
@@ -17,14 +18,15 @@ import {
 import { yearOf } from '@/shared/calendar';
 import { formatDate, formatRange } from '@/shared/format';
 import { type Centavos, formatPeso } from '@/shared/money';
-import { namedAsTheirLines, wordLines } from '@/shared/pay-wording/lines';
+import { distinctNames, namedAsTheirLines, wordLines } from '@/shared/pay-wording/lines';
 import { formatChange, grossToNet, wordBeforeAndNow, YEAR_TO_DATE_HIDDEN } from '@/shared/pay-wording/totals';
 import { UNPAID_TIME_HEADING, wordUnpaidTime } from '@/shared/pay-wording/unpaid-time';
+import { t, translatable, type Translatable } from '@/shared/translate';
 import type { PayslipWith } from './posted-pay';
 
-const HEADINGS: [heading: string, sections: PayslipSection[]][] = [
-  ['Earnings', EARNING_SECTIONS],
-  ['Contributions and tax', ['contributions', 'tax']],
+const HEADINGS: [heading: Translatable, sections: PayslipSection[]][] = [
+  [translatable('Earnings'), EARNING_SECTIONS],
+  [translatable('Contributions and tax'), ['contributions', 'tax']],
   [PAYSLIP_SECTIONS.deductions, ['deductions']],
   [PAYSLIP_SECTIONS.reimbursements, ['reimbursements']],
 ];
@@ -39,16 +41,27 @@ export function drawNet(paper: Paper, label: string, net: Centavos) {
   paper.row(amountCells(label, net, 'title'), { filled: true, padding: 8 });
 }
 
-function drawLine(paper: Paper, { label, amount, unpaidTime, workings }: WordedLine, withWorkings: boolean) {
+type PrintedLine = Pick<WordedLine, 'code' | 'label' | 'amount' | 'unpaidTime'> & { notes?: string[] };
+
+const withNotes = (lines: PayslipLine[]): PrintedLine[] =>
+  wordLines(lines).map((line) => ({
+    ...line,
+    notes: [line.explanation, ...line.steps.map(({ heading, arithmetic }) => `${heading}: ${arithmetic}`)],
+  }));
+
+const onlyNamed = (lines: PayslipLine[]): PrintedLine[] =>
+  distinctNames(lines).map((label, index) => ({ ...lines[index]!, label }));
+
+function drawLine(paper: Paper, { label, amount, unpaidTime, notes }: PrintedLine) {
   const beneath = { padding: 0, indent: 8 };
-  if (withWorkings || unpaidTime) paper.reserve(40);
+  if (notes || unpaidTime) paper.reserve(40);
   paper.row(amountCells(label, amount));
-  if (withWorkings) {
-    for (const text of workings) paper.row([{ text, style: 'caption', share: 6 }, { text: '' }], beneath);
+  if (notes) {
+    for (const text of notes) paper.row([{ text, style: 'caption', share: 6 }, { text: '' }], beneath);
     paper.y += 4;
   }
   if (unpaidTime) {
-    paper.row([{ text: UNPAID_TIME_HEADING, style: 'caption' }], beneath);
+    paper.row([{ text: t(UNPAID_TIME_HEADING), style: 'caption' }], beneath);
     // Out of the column of amounts, so that nobody takes them off a second time.
     for (const time of unpaidTime)
       paper.row([...amountCells(wordUnpaidTime(time), -time.amount, 'cell'), { text: '', share: 5 }], beneath);
@@ -58,19 +71,19 @@ function drawLine(paper: Paper, { label, amount, unpaidTime, workings }: WordedL
 }
 
 export function drawLines(paper: Paper, payslip: PayslipWith<'lines'>, { withWorkings }: { withWorkings: boolean }) {
-  const lines = wordLines(payslip.lines);
+  const lines = withWorkings ? withNotes(payslip.lines) : onlyNamed(payslip.lines);
   for (const [heading, sections] of HEADINGS) {
     const shown = lines.filter(({ code }) => sections.includes(LINE_SECTIONS[code]));
-    if (shown.length) drawHeading(paper, heading);
-    for (const line of shown) drawLine(paper, line, withWorkings);
+    if (shown.length) drawHeading(paper, t(heading));
+    for (const line of shown) drawLine(paper, line);
   }
-  drawHeading(paper, 'Totals');
+  drawHeading(paper, t('Totals'));
   for (const { label, amount } of grossToNet(payslip)) paper.row(amountCells(label, amount, 'strong'), { padding: 2 });
 }
 
 export function drawChanges(paper: Paper, last: SinceLast, net: Centavos) {
   if (!last.changes.length) return;
-  drawHeading(paper, `What changed since ${formatRange(last)}`);
+  drawHeading(paper, t('What changed since {{dates}}', { dates: formatRange(last) }));
   for (const change of last.changes)
     paper.row(
       [
@@ -81,22 +94,22 @@ export function drawChanges(paper: Paper, last: SinceLast, net: Centavos) {
       { ruled: true },
     );
   paper.row([
-    { text: 'Change in net pay', style: 'strong', share: 3 },
+    { text: t('Change in net pay'), style: 'strong', share: 3 },
     { text: formatChange(net - last.net), style: 'strong', figure: true },
   ]);
 }
 
 export function drawStanding(paper: Paper, { yearToDate, lines, loans, payDate }: PrintedPayslip) {
-  drawHeading(paper, `${yearOf(payDate)} to date`);
-  if (!yearToDate) paper.row([{ text: YEAR_TO_DATE_HIDDEN, style: 'caption' }]);
+  drawHeading(paper, t('{{year}} to date', { year: yearOf(payDate) }));
+  if (!yearToDate) paper.row([{ text: t(YEAR_TO_DATE_HIDDEN), style: 'caption' }]);
   else
     drawFacts(paper, [
-      ['Gross', formatPeso(yearToDate.gross)],
-      ['Contributions', formatPeso(yearToDate.contributions)],
-      ['Taxable', formatPeso(yearToDate.taxable)],
-      ['Tax withheld', formatPeso(yearToDate.tax)],
+      [t('Gross'), formatPeso(yearToDate.gross)],
+      [t('Contributions'), formatPeso(yearToDate.contributions)],
+      [t('Taxable'), formatPeso(yearToDate.taxable)],
+      [t('Tax withheld'), formatPeso(yearToDate.tax)],
     ]);
-  if (loans.length) drawHeading(paper, 'Loan balances after this pay');
+  if (loans.length) drawHeading(paper, t('Loan balances after this pay'));
   for (const { name, balance } of namedAsTheirLines(loans, lines))
     paper.row(amountCells(name, balance), { ruled: true });
 }
@@ -107,13 +120,13 @@ export type PrintedPayslip = PayslipWith<'lines' | 'terms' | 'loans'> & { yearTo
 export function drawPerson(paper: Paper, employee: Employee, { department, terms, payDate }: PrintedPayslip) {
   const rate = formatRate(agreedRateOf(terms), terms.rateKind);
   drawFacts(paper, [
-    ['Employee', nameOf(employee), 2],
-    ['Employee no.', employee.employeeNo],
-    ['Payday', formatDate(payDate)],
+    [t('Employee'), nameOf(employee), 2],
+    [t('Employee no.'), employee.employeeNo],
+    [t('Payday'), formatDate(payDate)],
   ]);
   drawFacts(paper, [
-    ['Position', employee.position, 2],
-    ['Department', department],
-    ['Rate', rate],
+    [t('Position'), employee.position, 2],
+    [t('Department'), department],
+    [t('Rate'), rate],
   ]);
 }

@@ -12,6 +12,7 @@ import { nameOfKind } from '@/shared/api/payslips';
 import { formatRange } from '@/shared/format';
 import { wordDaysPaidAhead } from '@/shared/pay-wording/paid-ahead';
 import { wordDaysFromTotals } from '@/shared/pay-wording/time-totals';
+import { inLanguage, t } from '@/shared/translate';
 import { documentsFile, nameOfFile } from './files';
 import { drawChanges, drawLines, drawNet, drawPerson, drawStanding, PRINTED_PARTS } from './payslip-blocks';
 import { employmentsOf } from './people';
@@ -20,7 +21,7 @@ import { chosenRun, type PrepareReport } from './report';
 
 /** One person's payslip also shows how each line was worked out, and what changed since their last. */
 export const payslipsOfRun: PrepareReport = async (request) => {
-  const { db, choice, reach } = request;
+  const { db, choice, reach, language = 'en' } = request;
   const run = await chosenRun(request);
   const wanted = and(
     inRun(run),
@@ -42,7 +43,7 @@ export const payslipsOfRun: PrepareReport = async (request) => {
       for (const payslip of own) {
         const employments = employed.get(employee.id)!;
         const employment = employments.find(({ id }) => id === payslip.employmentId)!;
-        const last = only ? await sinceLastPayslip(db, payslip, reach) : null;
+        const last = only ? await sinceLastPayslip(db, payslip, reach, language) : null;
         yield {
           employee: { ...employee, ...jobIn(employment, employments, employee) },
           payslip: hideHistory({ ...payslip, year: run.year }),
@@ -56,21 +57,25 @@ export const payslipsOfRun: PrepareReport = async (request) => {
     people: ids.length,
     totals,
     write: () =>
-      documentsFile(request, nameOfFile(request, subject), pages(), count, (paper, { employee, payslip, last }) => {
-        paper.begin(
-          payslip.kind === 'regular' ? 'Payslip' : `Payslip: ${nameOfKind({ kind: payslip.kind, year: run.year })}`,
-          formatRange(payslip),
-        );
-        paper.onNextPage = () => drawPerson(paper, employee, payslip);
-        paper.onNextPage();
-        drawLines(paper, payslip, { withWorkings: Boolean(only) });
-        drawNet(paper, payslip.held ? 'Net pay, on hold' : 'Net pay', payslip.net);
-        const paidAhead = run.aheadFrom && wordDaysPaidAhead(payslip.days);
-        if (paidAhead) paper.row([{ text: paidAhead, style: 'caption' }]);
-        const fromTotals = hasTotals && wordDaysFromTotals([...payslip.adjustedDays, ...payslip.days]);
-        if (fromTotals) paper.row([{ text: fromTotals, style: 'caption' }]);
-        if (last) drawChanges(paper, last, payslip.net);
-        drawStanding(paper, payslip);
-      }),
+      documentsFile(request, nameOfFile(request, subject), pages(), count, (paper, { employee, payslip, last }) =>
+        inLanguage(language, () => {
+          paper.begin(
+            payslip.kind === 'regular'
+              ? t('Payslip')
+              : t('Payslip: {{kind}}', { kind: nameOfKind({ kind: payslip.kind, year: run.year }) }),
+            formatRange(payslip),
+          );
+          paper.onNextPage = () => drawPerson(paper, employee, payslip);
+          paper.onNextPage();
+          drawLines(paper, payslip, { withWorkings: Boolean(only) });
+          drawNet(paper, payslip.held ? t('Net pay, on hold') : t('Net pay'), payslip.net);
+          const paidAhead = run.aheadFrom && wordDaysPaidAhead(payslip.days);
+          if (paidAhead) paper.row([{ text: paidAhead, style: 'caption' }]);
+          const fromTotals = hasTotals && wordDaysFromTotals([...payslip.adjustedDays, ...payslip.days]);
+          if (fromTotals) paper.row([{ text: fromTotals, style: 'caption' }]);
+          if (last) drawChanges(paper, last, payslip.net);
+          drawStanding(paper, payslip);
+        }),
+      ),
   };
 };

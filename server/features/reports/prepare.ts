@@ -6,6 +6,7 @@ import { conflict, invalid } from '@/shared/contract/api-error';
 import { withEmployer } from '@/shared/employer-wording';
 import { formatPeso } from '@/shared/money';
 import { FILE_FORMATS, REPORTS } from '@/shared/report-catalogue';
+import { t, translatable } from '@/shared/translate';
 import { chosenDivision, COVERS_EVERYONE } from './division';
 import { readFileSettings } from './file-settings';
 import { PREPARERS } from './preparers';
@@ -21,7 +22,10 @@ export async function prepare(context: Context, choice: Asked, reach: Reach) {
   const { formats, covers, narrows } = REPORTS[choice.report];
   const format = choice.format ?? formats[0];
   if (!formats.includes(format))
-    throw invalid({ format: `This file comes as: ${formats.map((each) => FILE_FORMATS[each]).join(', ')}.` });
+    throw invalid({
+      format: () =>
+        t('This file comes as: {{formats}}.', { formats: formats.map((each) => FILE_FORMATS[each]).join(', ') }),
+    });
   if (choice.employeeId && !narrows && covers !== 'employee') throw invalid({ employeeId: COVERS_EVERYONE });
   const division = await chosenDivision(context, choice);
   const employers = await loadEmployers(db);
@@ -58,14 +62,17 @@ export async function prepare(context: Context, choice: Asked, reach: Reach) {
 /** Refuses a file that is empty or stopped. `logged` is what the audit log says of it. */
 export async function prepareToWrite(context: Context, choice: Asked, reach: Reach) {
   const { subject, employerName, people, totals, obstacles, write, makeBatch } = await prepare(context, choice, reach);
-  if (!people) throw conflict('nothing_to_report', 'There is nothing to put in this file.');
+  if (!people) throw conflict('nothing_to_report', translatable('There is nothing to put in this file.'));
   if (obstacles.length)
     throw conflict(
       'file_stopped',
-      `This file can’t be made yet. ${firstFew(
-        obstacles.map(({ name, message }) => `${name}: ${message}`),
-        ' ',
-      )}`,
+      () =>
+        t('This file can’t be made yet. {{reasons}}', {
+          reasons: firstFew(
+            obstacles.map(({ name, message }) => `${name}: ${message}`),
+            ' ',
+          ),
+        }),
       obstacles,
     );
   const logged = {

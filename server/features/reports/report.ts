@@ -10,13 +10,17 @@ import { type DateRange, daysBetween } from '@/shared/calendar';
 import { byId } from '@/shared/collections';
 import { conflict, invalid } from '@/shared/contract/api-error';
 import type { Download } from '@/shared/contract/route';
+import type { Language } from '@/shared/languages';
 import type { FileFormat } from '@/shared/report-catalogue';
+import { translatable } from '@/shared/translate';
 import type { Division } from './division';
 import type { WithProgress } from './progress';
 
 export interface ReportRequest extends Context {
   choice: ReportChoice;
   format: FileFormat;
+  /** Of an employee's own payslip. Every other file is in English. */
+  language?: Language;
   /** A file is about one employer, and holds nothing of another. */
   employer: Employer;
   /** Null where there is no other employer to tell it from. */
@@ -42,14 +46,14 @@ export type PrepareReport = (request: ReportRequest) => Promise<PreparedReport>;
 
 export function chosen<Field extends keyof ReportChoice>({ choice }: { choice: Partial<ReportChoice> }, field: Field) {
   const value = choice[field];
-  if (value === undefined) throw invalid({ [field]: 'Choose what the file should cover.' });
+  if (value === undefined) throw invalid({ [field]: translatable('Choose what the file should cover.') });
   return value as NonNullable<ReportChoice[Field]>;
 }
 
 export async function chosenRun(request: ReportRequest, { orDraft = false } = {}) {
   const run = await findPeriod(request.db, chosen(request, 'payPeriodId'));
   if (run.status !== 'posted' && !orDraft)
-    throw conflict('not_posted', 'This file can be made once the run is posted.');
+    throw conflict('not_posted', translatable('This file can be made once the run is posted.'));
   return { ...run, subject: subjectOfRun(run) };
 }
 

@@ -10,6 +10,7 @@ import { notify } from '@/server/services/messages';
 import type { Employer } from '@/shared/api/employers';
 import { reportApi } from '@/shared/api/reports';
 import { conflict, invalid } from '@/shared/contract/api-error';
+import { translatable } from '@/shared/translate';
 import { admitToFile } from './file-access';
 import { loadTaxYears } from './tax-years';
 import { refuseUnlessWhole } from './whole-files';
@@ -38,8 +39,11 @@ export async function releasingEmployerId(db: Db, asked: { employeeId: string; y
         equalsIfGiven(releases.employerId, asked.employerId),
       ),
     );
-  if (!form) throw conflict('not_released', 'HR has not released this tax form yet.');
-  if (another) throw invalid({ employerId: 'You have a form from each of your employers in this year. Choose one.' });
+  if (!form) throw conflict('not_released', translatable('HR has not released this tax form yet.'));
+  if (another)
+    throw invalid({
+      employerId: translatable('You have a form from each of your employers in this year. Choose one.'),
+    });
   return form.employerId;
 }
 

@@ -7,6 +7,7 @@ import { earlierClaimOf, type Receipt, whoClaimed } from '@/server/rules/request
 import { type CashStage, isCashRequest } from '@/shared/api/requests';
 import { byId, idsOf } from '@/shared/collections';
 import { conflict } from '@/shared/contract/api-error';
+import { translatable } from '@/shared/translate';
 
 const isOnPostedPayslip = sql`exists (select 1 from ${earnings} paying
   where paying.id = ${cashRequests.earningId} and paying.paid_through is not null)`;
@@ -65,6 +66,8 @@ export async function refuseIfReleased(db: Db, { requestId }: Pick<StoredCash, '
   if (await db.$count(cashRequests, and(eq(cashRequests.requestId, requestId), isNotNull(cashRequests.releasedAt))))
     throw conflict(
       'already_released',
-      'Payroll has already released this. They can take that back under Cash requests, until a payslip has it.',
+      translatable(
+        'Payroll has already released this. They can take that back under Cash requests, until a payslip has it.',
+      ),
     );
 }

@@ -11,6 +11,7 @@ import { meansToCut } from '@/server/services/trial';
 import type { Decisions } from '@/shared/api/approvals';
 import { type Decision, isCashRequest, isScheduleRequest, isTimeRequest } from '@/shared/api/requests';
 import { ApiError, invalid } from '@/shared/contract/api-error';
+import { translatable, type Words } from '@/shared/translate';
 import type { RequestChange } from './audit-entry';
 import { refuseIfReleased } from './cash';
 import { recordEvent } from './events';
@@ -58,7 +59,7 @@ export const decideRequest = (outer: Context, decider: Decider, { id, version, a
     if (refusal) throw refusal;
     if (isCashRequest(request)) await refuseIfReleased(context.db, { requestId: id });
     if (action === 'cancel' && decider.employeeId !== employee.id && !remark)
-      throw invalid({ remark: 'Say why you are cancelling it.' });
+      throw invalid({ remark: translatable('Say why you are cancelling it.') });
     const outcome = outcomeOf(request, decider.employeeId, { action, remark }, people);
     if (outcome.status === 'approved') await refuseUncoveredLeave(context, employee, request);
     if (isScheduleRequest(request)) {
@@ -86,13 +87,13 @@ export async function decideEach(context: Context, decider: Decider, { ids, vers
   // The write path wants the reach asked for, and with only unknown ids no decision would.
   reachOf(context);
   const changes: RequestChange[] = [];
-  const refused: { id: string; message: string }[] = [];
+  const refused: { id: string; message: Words }[] = [];
   for (const id of new Set(ids)) {
     try {
       changes.push(await decideRequest(context, decider, { id, version: versions?.[ids.indexOf(id)], ...verdict }));
     } catch (error) {
       if (!(error instanceof ApiError)) throw error;
-      refused.push({ id, message: error.message });
+      refused.push({ id, message: error.words });
     }
   }
   return { changes, refused };

@@ -11,6 +11,7 @@ import { readOwnPhoto } from '@/server/services/media-store';
 import type { RequestFields } from '@/shared/api/requests';
 import { idsOf } from '@/shared/collections';
 import { conflict, invalid } from '@/shared/contract/api-error';
+import { translatable } from '@/shared/translate';
 import { examineClaim } from './claim';
 import { recordEvent } from './events';
 import { findRequest } from './lookup';
@@ -25,7 +26,9 @@ export async function routeToApprovers(context: Context, employee: Employee, { t
   if (!t1ApproverId && !hasHr)
     throw conflict(
       'no_approver',
-      'Nobody else can approve this. An approver must be named first, in an approval chain or under Reports to.',
+      translatable(
+        'Nobody else can approve this. An approver must be named first, in an approval chain or under Reports to.',
+      ),
     );
   return { status: 'pending_t1' as const, t1ApproverId, t2ApproverId };
 }
@@ -63,7 +66,8 @@ export const asFilerKnows = (context: Context, filerId: string, employee: Employ
 export async function submitRequest(context: Context, filing: Filing, particulars: Particulars) {
   const { db, clock } = context;
   const { filerId, employee, approved, reason, attachmentUrl: attachmentId } = filing;
-  if (approved && filerId === employee.id) throw invalid({ approved: 'You can’t approve your own request.' });
+  if (approved && filerId === employee.id)
+    throw invalid({ approved: translatable('You can’t approve your own request.') });
   if (attachmentId) {
     await readOwnPhoto(db, { id: attachmentId, ownerId: filerId, purpose: 'attachment' }, 'attachmentUrl');
     // It is the employee's data, whoever uploaded it.

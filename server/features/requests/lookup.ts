@@ -9,13 +9,14 @@ import { ofPeopleInReach, reachedAmong } from '@/server/services/reach';
 import { isTimeRequest } from '@/shared/api/requests';
 import { isClearedFor } from '@/shared/clearance';
 import { ApiError } from '@/shared/contract/api-error';
+import { translatable } from '@/shared/translate';
 import { loadPeople, partiesTo } from './people';
 
 export const requestNotFound = () =>
   new ApiError(
     404,
     'not_found',
-    'This request is not with you, so there is nothing to do. It may have been reassigned.',
+    translatable('This request is not with you, so there is nothing to do. It may have been reassigned.'),
   );
 
 export async function findRequest(db: Db, id: string): Promise<StoredRequest> {

@@ -4,9 +4,10 @@ import { settledDatesOf } from '@/server/rules/requests/meaning';
 import type { Context } from '@/server/services/context';
 import { enqueueAll } from '@/server/services/jobs/queue';
 import { mailJob } from '@/server/services/mail-outbox';
-import { type NewMessage, notify } from '@/server/services/messages';
+import { loadLanguages, type NewMessage, notify } from '@/server/services/messages';
 import { groupBy } from '@/shared/collections';
 import { type MessagePhrase, type QuotedRequest, type RequestQueue, wordMessage } from '@/shared/message-wording';
+import { inLanguage, t } from '@/shared/translate';
 import { loadHr } from './hr';
 import { loadPeople, partiesTo, type People } from './people';
 
@@ -43,18 +44,23 @@ async function findHolders(context: Context, requests: StoredRequest[], people: 
 
 type Notice = Omit<NewMessage, 'employeeId'> & Pick<Holder, 'person'> & { path: string };
 
+function mailOf({ settings: { PUBLIC_URL } }: Context, { person: { email }, phrase, path }: Notice) {
+  const { title, body } = wordMessage(phrase);
+  const link = PUBLIC_URL ? `${PUBLIC_URL}${path}` : t('Open Tapat to decide it.');
+  return email ? [{ to: email, subject: title, text: `${title}\n${body}\n\n${link}` }] : [];
+}
+
 /** Each goes to the app, and by mail. */
 async function send(context: Context, notices: Notice[]) {
   await notify(
     context,
     notices.map(({ person, kind, subjectId, phrase }) => ({ employeeId: person.id, kind, subjectId, phrase })),
   );
-  const { PUBLIC_URL } = context.settings;
-  const mails = notices.flatMap(({ person: { email }, phrase, path }) => {
-    const { title, body } = wordMessage(phrase);
-    const link = PUBLIC_URL ? `${PUBLIC_URL}${path}` : 'Open Tapat to decide it.';
-    return email ? { to: email, subject: title, text: `${title}\n${body}\n\n${link}` } : [];
-  });
+  const languageOf = await loadLanguages(
+    context.db,
+    notices.map(({ person }) => person.id),
+  );
+  const mails = notices.flatMap((notice) => inLanguage(languageOf(notice.person.id), () => mailOf(context, notice)));
   await enqueueAll(context, mailJob, mails);
 }
 

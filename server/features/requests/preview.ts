@@ -12,11 +12,12 @@ import type { FormOpening } from '@/shared/api/request-previews';
 import type { RequestClaim } from '@/shared/api/requests';
 import { addDays } from '@/shared/calendar';
 import { minuteOf } from '@/shared/company-time';
+import { translatable } from '@/shared/translate';
 import { examineClaim } from './claim';
 import { loadDayPresenter, presentEffect } from './days';
 
 const dayOffOf = ({ restDay, holidays }: DayPlan) =>
-  restDay ? 'Rest day' : (holidays.find(isNonWorking)?.name ?? null);
+  restDay ? translatable('Rest day') : (holidays.find(isNonWorking)?.name ?? null);
 
 /** What a request would do, with nothing about pay. */
 export async function previewRequest(context: Context, employeeId: string, claim: RequestClaim) {

@@ -10,6 +10,7 @@ import { type Context, THE_SERVER } from '@/server/services/context';
 import { conflict } from '@/shared/contract/api-error';
 import { formatDate } from '@/shared/format';
 import { AS_USUAL, peopleOf } from '@/shared/roster/assignments';
+import { t } from '@/shared/translate';
 import { loadRequestedDays } from './requested-days';
 import { asAsked, loadScheduleReviews, rangeOfDays } from './schedule-review';
 
@@ -45,9 +46,11 @@ export async function putRosterBack(context: Context, request: StoredRequest) {
     const plan = planDay(facts, date);
     if (standsAs(plan, to)) return { employeeId, date, ...(wasRostered ? from : AS_USUAL) };
     if (standsAs(plan, from) || !plan?.employed) return [];
-    throw conflict(
-      'schedule_changed',
-      `The roster for ${formatDate(date)} has changed since this was approved, so it can’t be put back. Undo the later change first, or set these days on the roster.`,
+    throw conflict('schedule_changed', () =>
+      t(
+        'The roster for {{date}} has changed since this was approved, so it can’t be put back. Undo the later change first, or set these days on the roster.',
+        { date: formatDate(date) },
+      ),
     );
   });
   if (entries.length) await saveRoster(onChainsAuthority(context), entries);

@@ -17,29 +17,26 @@ import { idsOf } from '@/shared/collections';
 import { minuteOf } from '@/shared/company-time';
 import { formatDate } from '@/shared/format';
 import { peopleOf, type PersonsDay } from '@/shared/roster/assignments';
+import { t, translatable } from '@/shared/translate';
 import { loadDayPresenter } from './days';
 import { loadRequestedDays } from './requested-days';
 
 /** Why a day can't change as asked: said to its own person, and to whoever decides. */
-const OBSTACLES = {
-  not_employed: {
-    own: (date: string) => `You are not employed on ${date}.`,
-    about: (name: string, date: string) => `${name} is not employed on ${date}.`,
-  },
+const OBSTACLES = translatable({
+  not_employed: { own: 'You are not employed on {{date}}.', about: '{{name}} is not employed on {{date}}.' },
   leave: {
-    own: (date: string) => `You have leave on ${date}, or have asked for it.`,
-    about: (name: string, date: string) => `${name} has leave on ${date}, or has asked for it.`,
+    own: 'You have leave on {{date}}, or have asked for it.',
+    about: '{{name}} has leave on {{date}}, or has asked for it.',
   },
   changed: {
-    own: (date: string) => `Your schedule for ${date} has changed since this was filed.`,
-    about: (name: string, date: string) => `${name}’s schedule for ${date} has changed since this was filed.`,
+    own: 'Your schedule for {{date}} has changed since this was filed.',
+    about: '{{name}}’s schedule for {{date}} has changed since this was filed.',
   },
   archived: {
-    own: (date: string) => `The shift or the office that you would have on ${date} is no longer in use.`,
-    about: (name: string, date: string) =>
-      `The shift or the office that ${name} would have on ${date} is no longer in use.`,
+    own: 'The shift or the office that you would have on {{date}} is no longer in use.',
+    about: 'The shift or the office that {{name}} would have on {{date}} is no longer in use.',
   },
-};
+});
 
 export const rangeOfDays = (days: PersonsDay[]) => rangeHolding(days.map(({ date }) => date));
 export const asAsked = (days: RequestedDay[]) => days.map(({ employeeId, date, to }) => ({ employeeId, date, ...to }));
@@ -87,10 +84,9 @@ export async function loadReviewer(context: Context, everyDay: RequestedDay[]) {
     if (!day) return null;
     const { own, about } = OBSTACLES[obstacleOn(day)!];
     const { name } = factsOf(day.employeeId).employee;
-    const date = formatDate(day.date);
-    if (day.employeeId === readerId) return own(date);
     // Someone's leave or leaving is not for a colleague to know.
-    return peopleOf(days).includes(readerId) ? `${name} can’t swap on ${date}.` : about(name, date);
+    const toOthers = peopleOf(days).includes(readerId) ? translatable('{{name}} can’t swap on {{date}}.') : about;
+    return () => t(day.employeeId === readerId ? own : toOthers, { name, date: formatDate(day.date) });
   }
 
   function effectOn(employeeId: string, days: RequestedDay[]) {

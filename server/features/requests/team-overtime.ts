@@ -12,6 +12,7 @@ import { lockPeople } from '@/server/services/lock-people';
 import { requestFields } from '@/shared/api/requests';
 import { teamApi } from '@/shared/api/team';
 import { invalid } from '@/shared/contract/api-error';
+import { say, translatable, type Words } from '@/shared/translate';
 import { examineClaim } from './claim';
 import { submitRequest } from './file';
 import { sendDigests } from './notices';
@@ -26,19 +27,20 @@ export const teamOvertimeHandler = handle(teamApi.fileOvertime, async (context) 
     .from(employees)
     .where(and(inArray(employees.id, ids), isActiveOn(today(context)), await onTeamOf(db, actor.employeeId)))
     .orderBy(...BY_NAME);
-  if (team.length < ids.length) throw invalid({ employeeIds: 'Choose only people who are on your team.' });
+  if (team.length < ids.length)
+    throw invalid({ employeeIds: translatable('Choose only people who are on your team.') });
   await lockPeople(db, ids);
 
   const fields = requestFields.parse({ ...input, type: 'ot' });
   const filing = { ...fields, filerId: actor.employeeId, byApprover: true };
   const filed: StoredRequest[] = [];
-  const refusals: string[] = [];
+  const refusals: Words[] = [];
   for (const employee of team) {
     const { request, refusal } = await examineClaim(announcedOnly(context), employee, fields);
-    if (refusal) refusals.push(`${nameOf(employee)}: ${Object.values(refusal).join(' ')}`);
+    if (refusal) refusals.push(() => `${nameOf(employee)}: ${Object.values(refusal).map(say).join(' ')}`);
     else filed.push((await submitRequest(context, { ...filing, employee }, request)).after);
   }
-  if (refusals.length) throw invalid({ employeeIds: refusals.join('\n') });
+  if (refusals.length) throw invalid({ employeeIds: () => refusals.map(say).join('\n') });
 
   const approved = filed.filter(({ status }) => status === 'approved').map(({ employeeId }) => employeeId);
   const waiting = filed.filter(({ status }) => status !== 'approved');

@@ -10,6 +10,7 @@ import { isTimeRequest, REQUEST_TYPES, type RequestType } from '@/shared/api/req
 import { isClearedFor } from '@/shared/clearance';
 import { codesOf } from '@/shared/collections';
 import { conflict } from '@/shared/contract/api-error';
+import { translatable } from '@/shared/translate';
 
 type Reader = Pick<Decider, 'knownRequestTypes' | 'assist'>;
 
@@ -48,6 +49,6 @@ export function refuseIfAppIsTooOld({ type }: { type: RequestType }, { knownRequ
   if (knownRequestTypes && !knownRequestTypes.includes(type))
     throw conflict(
       'unknown_request_type',
-      'This app is too old to show this kind of request. Update Tapat, or open it in a browser.',
+      translatable('This app is too old to show this kind of request. Update Tapat, or open it in a browser.'),
     );
 }

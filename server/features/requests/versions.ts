@@ -4,7 +4,20 @@ import { requestEvents, type StoredRequest } from '@/server/db/schema/requests';
 import type { Context } from '@/server/services/context';
 import { REQUEST_STATUSES } from '@/shared/api/requests';
 import { conflict } from '@/shared/contract/api-error';
+import { say, t, translatable } from '@/shared/translate';
 import { loadPeople } from './people';
+
+const EVENTS = translatable({
+  filed: '{{name}} filed it',
+  approved: '{{name}} approved it',
+  rejected: '{{name}} rejected it',
+  cancelled: '{{name}} cancelled it',
+  reassigned: '{{name}} reassigned it to {{assignee}}',
+  released: '{{name}} released it',
+  recalled: '{{name}} recalled it',
+  accepted: '{{name}} accepted it',
+  declined: '{{name}} declined it',
+});
 
 export const loadTimeline = (db: Db, id: string) =>
   db.select().from(requestEvents).where(eq(requestEvents.requestId, id)).orderBy(requestEvents.id);
@@ -29,12 +42,12 @@ export async function refuseIfChangedSince(context: Context, request: StoredRequ
     context,
     unseen.flatMap(({ actorId, assigneeId }) => [actorId, assigneeId]),
   );
-  const steps = unseen.map(({ kind, actorId, assigneeId }) => {
-    const toWhom = assigneeId ? ` to ${people.get(assigneeId).name}` : '';
-    return `${people.get(actorId).name} ${kind} it${toWhom}`;
-  });
-  throw conflict(
-    'edited_meanwhile',
-    `Since you opened this request, ${steps.join(', then ')}. It is now: ${REQUEST_STATUSES[request.status]}.`,
+  const wordEvent = ({ kind, actorId, assigneeId }: (typeof unseen)[number]) =>
+    t(EVENTS[kind], { name: people.get(actorId).name, assignee: assigneeId ? people.get(assigneeId).name : '' });
+  throw conflict('edited_meanwhile', () =>
+    t('Since you opened this request, {{events}}. It is now: {{status}}.', {
+      events: unseen.map(wordEvent).reduce((first, next) => t('{{first}}, then {{next}}', { first, next })),
+      status: say(REQUEST_STATUSES[request.status]),
+    }),
   );
 }

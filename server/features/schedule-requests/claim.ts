@@ -14,6 +14,7 @@ import type { ScheduleClaim } from '@/shared/api/schedule-requests';
 import { rangeHolding } from '@/shared/calendar';
 import { formatDate } from '@/shared/format';
 import { byDay, keyOfDay, peopleOf } from '@/shared/roster/assignments';
+import { t, translatable, type Words } from '@/shared/translate';
 import { isNearToday, listShifts } from './choices';
 
 /** Two undecided requests can't both change one day. Being asked to swap holds nobody's day until they agree. */
@@ -29,23 +30,25 @@ export async function whyDaysAreTaken(db: Db, days: RequestedDay[], readerId: st
     .then(byDay);
   const clash = days.find((day) => taken.has(keyOfDay(day)));
   if (!clash) return undefined;
-  return clash.employeeId === readerId
-    ? `Another request to change your schedule on ${formatDate(clash.date)} is still waiting.`
-    : `Your colleague can’t swap on ${formatDate(clash.date)}.`;
+  return () =>
+    clash.employeeId === readerId
+      ? t('Another request to change your schedule on {{date}} is still waiting.', { date: formatDate(clash.date) })
+      : t('Your colleague can’t swap on {{date}}.', { date: formatDate(clash.date) });
 }
 
 type Examined =
-  { refusal: Record<string, string> } | { refusal?: undefined; days: RequestedDay[]; review: ScheduleReview };
+  { refusal: Record<string, Words> } | { refusal?: undefined; days: RequestedDay[]; review: ScheduleReview };
 
 /** Works out the days that a claim would change, or why it can't be filed. Filing and its preview both come through here. */
 export async function examineScheduleClaim(context: Context, id: string, claim: ScheduleClaim): Promise<Examined> {
   const { db } = context;
   const { type, date, lastDate, otherDate, shiftId, colleagueId } = claim;
   if (!(await typesOfferedTo(db, {})).includes(type))
-    return { refusal: { date: 'Everyone here has the same schedule, so ask HR for this change.' } };
-  if (!isNearToday(context, date)) return { refusal: { date: 'This day is too far from today. Ask HR to change it.' } };
+    return { refusal: { date: translatable('Everyone here has the same schedule, so ask HR for this change.') } };
+  if (!isNearToday(context, date))
+    return { refusal: { date: translatable('This day is too far from today. Ask HR to change it.') } };
   if (type === 'shift_change' && !(await listShifts(db, date)).some((shift) => shift.id === shiftId))
-    return { refusal: { shiftId: 'This shift is no longer in use. Choose another.' } };
+    return { refusal: { shiftId: translatable('This shift is no longer in use. Choose another.') } };
 
   const isSwap = type === 'shift_swap';
   const colleagues = isSwap ? (await loadWorkmates(context, [id], eq(employees.id, colleagueId!))).get(id)! : [];

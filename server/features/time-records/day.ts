@@ -17,6 +17,7 @@ import type { CalendarDate } from '@/shared/calendar';
 import { idsOf } from '@/shared/collections';
 import { dateAt, instantOfMinute, minuteOf } from '@/shared/company-time';
 import { ApiError, notFound } from '@/shared/contract/api-error';
+import { translatable } from '@/shared/translate';
 import { loadAttendance, punchedWithin } from './attendance';
 import { asNowRead } from './directions';
 import { loadFiledRequests } from './filed-requests';
@@ -46,7 +47,7 @@ export function dayOn(date: CalendarDate, days: AttendanceDay[]) {
   throw new ApiError(
     404,
     'not_found',
-    'No shift is set, so there is no time record. Punches are kept, and count once HR sets one.',
+    translatable('No shift is set, so there is no time record. Punches are kept, and count once HR sets one.'),
   );
 }
 
@@ -102,7 +103,7 @@ export async function readDayOfPunch(context: Context, employeeId: string, id: s
     .select()
     .from(punches)
     .where(and(eq(punches.id, id), eq(punches.employeeId, employeeId)));
-  if (!punch) throw notFound('punch');
+  if (!punch) throw notFound(translatable('punch'));
   const employee = await findEmployee(db, employeeId);
   const [attendance] = await loadAttendance(db, [employee], around(dateAt(punch.at)), minuteOf(clock.now()));
   return readDay(context, employeeId, shiftDateOf(punch, attendance!.days));

@@ -4,6 +4,7 @@ import type { Citations } from '@/shared/api/payslips';
 import { addDays, type CalendarDate, inForceOn, monthOf, yearOf } from '@/shared/calendar';
 import { formatDate } from '@/shared/format';
 import { periodHolding, placeInMonth } from '@/shared/pay-calendar';
+import { translatable } from '@/shared/translate';
 import type { Cutoff } from './types';
 
 type Run = Pick<Cutoff, 'kind' | 'group' | 'start' | 'end' | 'payDate'> & { year?: number | null };
@@ -34,7 +35,7 @@ export function cutoffOf(
   };
 }
 
-const COMPANY_ITEM = 'A pay item of the company’s, on the terms that it had each day';
+const COMPANY_ITEM = translatable('A pay item of the company’s, on the terms that it had each day');
 
 /** The rule behind each kind of line, from the same tables that the run is computed with. */
 export function citationsFor({
@@ -48,11 +49,11 @@ export function citationsFor({
       .map(({ source, from }) => `${source}, applied from ${formatDate(from)}`)
       .join('; ');
   const [premiums, benefits] = [cite(law.premiums, start, end), cite(law.benefits, payDate)];
-  const savings = 'RA 9679. Voluntary, so taken after tax, under RMC 27-2011';
-  const authority = 'Labor Code Art. 113. Taken oldest first, and never beyond net pay';
+  const savings = translatable('RA 9679. Voluntary, so taken after tax, under RMC 27-2011');
+  const authority = translatable('Labor Code Art. 113. Taken oldest first, and never beyond net pay');
   return {
-    basic: 'Regular time on days that aren’t rest days, and paid leave, at the rate in force on each day',
-    holiday: 'Labor Code Art. 94. Owed after a workday with a punch or paid leave',
+    basic: translatable('Regular time on days that aren’t rest days, and paid leave, at the rate in force on each day'),
+    holiday: translatable('Labor Code Art. 94. Owed after a workday with a punch or paid leave'),
     premium: premiums,
     overtime: premiums,
     night: premiums,
@@ -60,17 +61,21 @@ export function citationsFor({
     item_allowance: COMPANY_ITEM,
     item_pay: COMPANY_ITEM,
     bonus: benefits,
-    service_charge: 'RA 11360 and DOLE Order 242-24. All of it is shared among those who are not managers',
-    adjustment: 'A posted payslip never changes, so a correction is made on a later one',
+    service_charge: translatable(
+      'RA 11360 and DOLE Order 242-24. All of it is shared among those who are not managers',
+    ),
+    adjustment: translatable('A posted payslip never changes, so a correction is made on a later one'),
     thirteenth_month: `PD 851; ${benefits}`,
     leave_conversion: `Labor Code Art. 95; ${benefits}`,
     separation_pay: SEPARATION_SOURCE,
     retirement_pay: RETIREMENT_SOURCE,
-    ex_gratia: 'Given beyond what the law asks, and so taxable',
-    maternity_benefit: 'RA 11210, from 11 Mar 2019. Tax-free under RMC 105-2019',
-    maternity_top_up: 'RA 11210, from 11 Mar 2019, and DOLE Advisory 01-2019. Tax-free under RMC 105-2019',
-    sickness_benefit: 'RA 11199, section 14. It is not taxed, and nothing is deducted from it',
-    reimbursement: 'A business cost that is paid back is not pay, so it bears no tax or contributions',
+    ex_gratia: translatable('Given beyond what the law asks, and so taxable'),
+    maternity_benefit: translatable('RA 11210, from 11 Mar 2019. Tax-free under RMC 105-2019'),
+    maternity_top_up: translatable(
+      'RA 11210, from 11 Mar 2019, and DOLE Advisory 01-2019. Tax-free under RMC 105-2019',
+    ),
+    sickness_benefit: translatable('RA 11199, section 14. It is not taxed, and nothing is deducted from it'),
+    reimbursement: translatable('A business cost that is paid back is not pay, so it bears no tax or contributions'),
     sss: cite(law.sss, end),
     philhealth: cite(law.philhealth, end),
     pagibig: cite(law.pagibig, end),
@@ -79,7 +84,7 @@ export function citationsFor({
     sss_loan: authority,
     pagibig_loan: authority,
     standing: authority,
-    union_dues: 'Labor Code Art. 113. Taken before tax, under RMC 27-2011',
+    union_dues: translatable('Labor Code Art. 113. Taken before tax, under RMC 27-2011'),
     pagibig_extra: savings,
     mp2: savings,
   };

@@ -2,6 +2,7 @@ import { type Decision, REQUEST_STATUSES, type RequestStatus, type RequestType }
 import type { Clearance } from '@/shared/clearance';
 import { type ApiError, conflict, forbidden } from '@/shared/contract/api-error';
 import { NEEDS_SECOND_PERSON } from '@/shared/request-wording';
+import { say, t, translatable } from '@/shared/translate';
 
 export interface Routing {
   employeeId: string;
@@ -50,7 +51,9 @@ export function waitingTiers(request: Routing, { canAct, absences }: Availabilit
 export const namedTier = (request: Routing) => waitingTiers(request, { canAct: () => true, absences: new Map() })[0];
 
 export const movedOn = ({ status }: Routing) =>
-  conflict('already_decided', `This request has moved on. It is now: ${REQUEST_STATUSES[status]}.`);
+  conflict('already_decided', () =>
+    t('This request has moved on. It is now: {{status}}.', { status: say(REQUEST_STATUSES[status]) }),
+  );
 
 /** Why this person can't do this now, or undefined if they can. */
 export function refusalOf(
@@ -64,10 +67,11 @@ export function refusalOf(
   if (action === 'cancel') {
     const awaitsColleague = request.status === 'pending_colleague';
     if (request.employeeId === employeeId) return current?.tier === 1 || awaitsColleague ? undefined : movedOn(request);
-    if (scope !== 'admin' || isOwn) return forbidden('Only the person who filed a request, or HR, can cancel it.');
+    if (scope !== 'admin' || isOwn)
+      return forbidden(translatable('Only the person who filed a request, or HR, can cancel it.'));
     return current || awaitsColleague || request.status === 'approved' ? undefined : movedOn(request);
   }
-  if (isOwn) return forbidden('You can’t decide your own request.');
+  if (isOwn) return forbidden(translatable('You can’t decide your own request.'));
   if (!current) return movedOn(request);
   if (!apiKeyId && [current.approverId, current.standInId].includes(employeeId)) return undefined;
   if (current.tier === 2 && request.t1ApproverId === employeeId && current.withHr)
@@ -75,7 +79,7 @@ export function refusalOf(
   if (current.withHr && scope === 'admin') return undefined;
   return request.t1ApproverId === employeeId
     ? movedOn(request)
-    : forbidden('This request is waiting for someone else.');
+    : forbidden(translatable('This request is waiting for someone else.'));
 }
 
 /** The colleague in a swap can back out until Tier 1 decides, as the requester can. */

@@ -11,12 +11,16 @@ import { daysBetween } from '@/shared/calendar';
 import { clockOf, dateOfMinute, DAY_MIN, instantOfMinute, midnightOf, type Minute } from '@/shared/company-time';
 import { formatClock, formatDay, formatInstant, formatMinutes } from '@/shared/format';
 import { formatShiftHours } from '@/shared/shift-wording';
+import { t, translatable, type Words } from '@/shared/translate';
 import { settleTimes, type TimeClaim } from './settle-times';
 
 /** Why a request can't be filed, by the field at fault. */
-export type Refusal = Partial<Record<keyof RequestClaim, string>>;
+export type Refusal = Partial<Record<keyof RequestClaim, Words>>;
 
 const formatMinute = (minute: Minute) => formatInstant(instantOfMinute(minute));
+
+const tooFarFromShift = (minute: Minute, { date }: DayPlan) =>
+  t('{{time}} is too far from the shift of {{day}}.', { time: formatMinute(minute), day: formatDay(date) });
 
 const takesIn = (day: AttendanceDay, { from }: RequestTimes) =>
   from === undefined || !!chooseDay([day], from, undefined);
@@ -35,7 +39,13 @@ function refuseWithinApproved(day: AttendanceDay, times: RequestTimes): Refusal 
   });
   if (!overriding[0] || overriding.length < claimed.length) return undefined;
   const { type, at } = overriding[0];
-  const reason = `An approved clock-${type} at ${formatClock(clockOf(at))} would still count. If it is wrong, ask HR to cancel it first.`;
+  const reason = () =>
+    t(
+      type === 'in'
+        ? 'An approved clock-in at {{time}} would still count. If it is wrong, ask HR to cancel it first.'
+        : 'An approved clock-out at {{time}} would still count. If it is wrong, ask HR to cancel it first.',
+      { time: formatClock(clockOf(at)) },
+    );
   return type === 'in' ? { timeFrom: reason } : { timeTo: reason };
 }
 
@@ -49,15 +59,15 @@ function refuseMissedPunch(claim: TimeClaim, day: AttendanceDay, now: Minute): R
     if (at === undefined || fits(day, times)) continue;
     const otherHalfOfDay = clockOf(at + DAY_MIN / 2);
     const wasSlip = fits(day, settleTimes({ ...claim, [field]: otherHalfOfDay, [moved]: null }, day));
-    const sentences = [
-      `${formatMinute(at)} is too far from the shift of ${formatDay(day.plan.date)}.`,
-      wasSlip && `Did you mean ${formatClock(otherHalfOfDay)}?`,
-      !day.plan.overtimeExempt && 'If the time is right, file that overtime first.',
+    const sentences = () => [
+      tooFarFromShift(at, day.plan),
+      wasSlip && t('Did you mean {{time}}?', { time: formatClock(otherHalfOfDay) }),
+      !day.plan.overtimeExempt && t('If the time is right, file that overtime first.'),
     ];
-    return { [field]: sentences.filter(Boolean).join(' ') };
+    return { [field]: () => sentences().filter(Boolean).join(' ') };
   }
   const early = ends.find(({ at }) => at !== undefined && at > now);
-  if (early) return { [early.field]: `${formatMinute(early.at!)} has not come yet.` };
+  if (early) return { [early.field]: () => t('{{time}} has not come yet.', { time: formatMinute(early.at!) }) };
   return refuseWithinApproved(day, times);
 }
 
@@ -77,14 +87,22 @@ function refuseOvertime({ plan }: AttendanceDay, [from, to]: Span): Refusal | un
   // Where rest-day work needs an approval, this is how even someone exempt gets it.
   const approvesRestDay = plan.restDay && !plan.rostered && plan.policy.restDayWorkNeedsApproval;
   if (plan.overtimeExempt && !approvesRestDay)
-    return { type: 'This job is exempt from overtime pay, so an overtime request would add nothing.' };
+    return { type: translatable('This job is exempt from overtime pay, so an overtime request would add nothing.') };
   if (to - from > LONGEST_OVERTIME_MIN)
     return {
-      timeTo: `This makes ${formatMinutes(to - from)}, and overtime can be at most ${formatMinutes(LONGEST_OVERTIME_MIN)}. Check AM and PM.`,
+      timeTo: () =>
+        t('This makes {{duration}}, and overtime can be at most {{longest}}. Check AM and PM.', {
+          duration: formatMinutes(to - from),
+          longest: formatMinutes(LONGEST_OVERTIME_MIN),
+        }),
     };
   if (isRegularTime(plan, [from, to]))
     return {
-      timeFrom: `This lies inside the shift, ${formatShiftHours(plan.terms)}, which is paid without a request. Overtime comes before it, after it, or wholly in an unpaid break.`,
+      timeFrom: () =>
+        t(
+          'This lies inside the shift, {{hours}}, which is paid without a request. Overtime comes before it, after it, or wholly in an unpaid break.',
+          { hours: formatShiftHours(plan.terms) },
+        ),
     };
   return undefined;
 }
@@ -94,12 +112,12 @@ function refuseMove(claim: TimeClaim, day: AttendanceDay, [from, to]: Span): Ref
   const { plan } = day;
   const { dayTo = null } = claim;
   if (dayTo !== null && dayTo !== daysBetween(plan.date, dateOfMinute(to)))
-    return { timeTo: 'It must end after it starts, and within 24 hours.' };
+    return { timeTo: translatable('It must end after it starts, and within 24 hours.') };
   const latest = claim.type === 'ot' ? Math.max(day.closes, plan.start + DAY_MIN - 1) : day.closes;
   const isNear = from < midnightOf(plan.date) ? to >= plan.opens : from <= latest || dateOfMinute(from) === plan.date;
   if (isNear || from === settleTimes({ ...claim, dayFrom: null, dayTo: null }, day).from) return undefined;
   return {
-    timeFrom: `${formatMinute(from)} is too far from the shift of ${formatDay(plan.date)}. Change the date instead.`,
+    timeFrom: () => `${tooFarFromShift(from, plan)} ${t('Change the date instead.')}`,
   };
 }
 
@@ -107,11 +125,14 @@ function refuseMove(claim: TimeClaim, day: AttendanceDay, [from, to]: Span): Ref
 export function whyNoEffectOn(claim: TimeClaim, day: AttendanceDay, now: Minute): Refusal | undefined {
   if (day.paidLeaveDays === 1)
     return {
-      dateFrom: `${formatDay(day.plan.date)} is a whole day of paid leave, on which work adds nothing. HR can cancel the leave first.`,
+      dateFrom: () =>
+        t('{{day}} is a whole day of paid leave, on which work adds nothing. HR can cancel the leave first.', {
+          day: formatDay(day.plan.date),
+        }),
     };
   if (claim.type === 'missed_punch') return refuseMissedPunch(claim, day, now);
   const { from, to } = settleTimes(claim, day);
   if (from === undefined || to === undefined)
-    return day.plan.workday ? undefined : { timeFrom: 'A day off has no shift to fill. Give the times.' };
+    return day.plan.workday ? undefined : { timeFrom: translatable('A day off has no shift to fill. Give the times.') };
   return refuseMove(claim, day, [from, to]) ?? (claim.type === 'ot' ? refuseOvertime(day, [from, to]) : undefined);
 }

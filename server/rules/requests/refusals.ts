@@ -5,6 +5,7 @@ import { datesIn } from '@/shared/calendar';
 import type { Minute } from '@/shared/company-time';
 import { formatDate } from '@/shared/format';
 import { describeWhen } from '@/shared/request-wording';
+import { t, translatable } from '@/shared/translate';
 import { coversDate, settledDatesOf } from './meaning';
 import { type Refusal, whyNoEffectOn } from './no-effect';
 import { claimSameTime, type LiveRequest } from './overlap';
@@ -27,22 +28,29 @@ function refuseDates({ dateFrom, dateTo, dates }: SettledClaim, employments: Emp
     return undefined;
   const employment = employmentOn(employments, dateFrom);
   return dateFrom < employment.hiredOn
-    ? { dateFrom: `This is before the hire date, ${formatDate(employment.hiredOn)}.` }
-    : { dateFrom: 'This is after the last day of employment.' };
+    ? { dateFrom: () => t('This is before the hire date, {{date}}.', { date: formatDate(employment.hiredOn) }) }
+    : { dateFrom: translatable('This is after the last day of employment.') };
 }
 
 /** A request over several dates needs only one on which it can do something. */
 function refuseWithoutEffect(claim: SettledClaim, { days, leaveDays, now }: Circumstances): Refusal | undefined {
   if (leaveDays) return undefined;
-  if (!days.length) return { dateFrom: 'No shift is set, so no time is recorded. HR must assign one first.' };
-  if (claim.type === 'leave') return { dateFrom: 'This covers only rest days or holidays, so no leave is needed.' };
+  if (!days.length)
+    return { dateFrom: translatable('No shift is set, so no time is recorded. HR must assign one first.') };
+  if (claim.type === 'leave')
+    return { dateFrom: translatable('This covers only rest days or holidays, so no leave is needed.') };
   const refusals = days.filter(({ plan }) => coversDate(claim, plan.date)).map((day) => whyNoEffectOn(claim, day, now));
   return refusals.every(Boolean) ? refusals[0] : undefined;
 }
 
 function refuseOverlap(claim: SettledClaim, { days, live }: Circumstances): Refusal | undefined {
   const clash = live.find((other) => days.some((day) => claimSameTime(claim, other, day)));
-  return clash && { dateFrom: `This overlaps a request for ${describeWhen({ ...clash, ...settledDatesOf(clash) })}.` };
+  return (
+    clash && {
+      dateFrom: () =>
+        t('This overlaps a request for {{when}}.', { when: describeWhen({ ...clash, ...settledDatesOf(clash) }) }),
+    }
+  );
 }
 
 /** Why a request can't be filed, apart from a leave's balance. */

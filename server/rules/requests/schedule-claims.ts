@@ -5,6 +5,7 @@ import { dutyOf, hasShift } from '@/server/rules/roster/duties';
 import type { ScheduleClaim } from '@/shared/api/schedule-requests';
 import { formatDate } from '@/shared/format';
 import { type Assignment, type PersonsDay, REST_DAY } from '@/shared/roster/assignments';
+import { t, translatable, type Words } from '@/shared/translate';
 
 export interface RequestedDay extends PersonsDay {
   from: Assignment;
@@ -12,9 +13,9 @@ export interface RequestedDay extends PersonsDay {
 }
 
 type Person = ScheduleFacts & { employee: { id: string } };
-type Outcome = { days: RequestedDay[]; refusal?: Record<string, string> };
+type Outcome = { days: RequestedDay[]; refusal?: Record<string, Words> };
 
-const refuse = (field: keyof ScheduleClaim, message: string): Outcome => ({ days: [], refusal: { [field]: message } });
+const refuse = (field: keyof ScheduleClaim, message: Words): Outcome => ({ days: [], refusal: { [field]: message } });
 
 const siteOf = (plan: DayPlan) => officeOfDay(plan, []);
 const isWorking = (plan: DayPlan) => hasShift(plan) && !plan.restDay;
@@ -39,18 +40,19 @@ function takingOver(own: DayPlan, other: DayPlan): Assignment {
 
 function changeOfShift(person: Person, { date, lastDate, shiftId }: ScheduleClaim): Outcome {
   const plans = planDays(person, { start: date, end: lastDate ?? date }).filter(hasShift);
-  if (!plans.length) return refuse('date', 'You have no shift to change on this day.');
+  if (!plans.length) return refuse('date', translatable('You have no shift to change on this day.'));
   const days = plans
     .filter(({ shift }) => shift.id !== shiftId)
     .map((plan) => change(person, plan, { shiftId, restDay: plan.restDay, officeId: plan.rosteredOfficeId }));
-  return days.length ? { days } : refuse('shiftId', 'You already have this shift. Choose another.');
+  return days.length ? { days } : refuse('shiftId', translatable('You already have this shift. Choose another.'));
 }
 
 function changeOfRestDay(person: Person, { date, otherDate }: ScheduleClaim): Outcome {
   const plans = [date, otherDate!].flatMap((each) => planDay(person, each) ?? []);
   const resting = plans.find(isResting);
   const working = plans.find(isWorking);
-  if (!resting || !working) return refuse('otherDate', 'Choose one rest day and one day on which you have a shift.');
+  if (!resting || !working)
+    return refuse('otherDate', translatable('Choose one rest day and one day on which you have a shift.'));
   return { days: [change(person, resting, takingOver(resting, working)), change(person, working, REST_DAY)] };
 }
 
@@ -67,9 +69,8 @@ function swap(person: Person, colleague: Person, claim: ScheduleClaim): Outcome 
     const own = planDay(person, date);
     const theirs = planDay(colleague, date);
     if (!own || !theirs || !canBeSwapped(own, theirs))
-      return refuse(
-        date === claim.date ? 'colleagueId' : 'otherDate',
-        `The two of you have nothing to swap on ${formatDate(date)}.`,
+      return refuse(date === claim.date ? 'colleagueId' : 'otherDate', () =>
+        t('The two of you have nothing to swap on {{date}}.', { date: formatDate(date) }),
       );
     ownDays.push(change(person, own, takingOver(own, theirs)));
     theirDays.push(change(colleague, theirs, takingOver(theirs, own)));
@@ -77,7 +78,10 @@ function swap(person: Person, colleague: Person, claim: ScheduleClaim): Outcome 
   // Whoever gave up a rest day for nothing would work it without its premium.
   const restDaysOn = (side: 'from' | 'to') => ownDays.filter((day) => day[side].restDay).length;
   if (restDaysOn('from') !== restDaysOn('to'))
-    return refuse('otherDate', 'One of you would lose a rest day. Choose a second day that gives it back.');
+    return refuse(
+      'otherDate',
+      translatable('One of you would lose a rest day. Choose a second day that gives it back.'),
+    );
   return { days: [...ownDays, ...theirDays] };
 }
 
@@ -89,7 +93,9 @@ export function daysAskedFor(claim: ScheduleClaim, person: Person, colleague: Pe
     case 'rest_day_change':
       return changeOfRestDay(person, claim);
     case 'shift_swap':
-      return colleague ? swap(person, colleague, claim) : refuse('colleagueId', 'Choose a colleague from the list.');
+      return colleague
+        ? swap(person, colleague, claim)
+        : refuse('colleagueId', translatable('Choose a colleague from the list.'));
   }
 }
 

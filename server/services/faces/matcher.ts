@@ -2,6 +2,7 @@ import { availableParallelism } from 'node:os';
 import { Piscina } from 'piscina';
 import type { FaceReading } from '@/server/rules/punches/face';
 import { ApiError } from '@/shared/contract/api-error';
+import { translatable } from '@/shared/translate';
 import type { Photo } from './frame';
 
 export interface ReadingTask extends Photo {
@@ -50,7 +51,7 @@ export function startFaceMatcher(
     revision: 2,
     async read(jpeg, { rotation = 0, seekMask } = {}) {
       if (pool.queueSize >= mostWaiting)
-        throw new ApiError(503, 'busy', 'Many faces are being checked right now. Try again in a moment.');
+        throw new ApiError(503, 'busy', translatable('Many faces are being checked right now. Try again in a moment.'));
       // The pool ends a worker whose task is aborted, and replaces any worker that ends.
       return pool.run({ jpeg, rotation, seekMask }, { signal: AbortSignal.timeout(DEADLINE_MS) });
     },
