@@ -78,7 +78,3 @@ export function matchHeaders(headers: (Cell | Header)[], fields: Fields): (strin
   const isNeedless = ({ standsFor = '', readBeside }: Field) => !readBeside && matches.includes(standsFor);
   return matches.map((name) => (name && isNeedless(fields[name]!) ? null : name));
 }
-
-/** `A` for 0, and `AA` for 26. */
-export const columnLetter = (index: number): string =>
-  (index < 26 ? '' : columnLetter(Math.floor(index / 26) - 1)) + String.fromCharCode(65 + (index % 26));

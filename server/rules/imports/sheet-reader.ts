@@ -1,11 +1,12 @@
 import type { z } from 'zod';
+import { columnLetter } from '@/shared/cell-names';
 import { countOf } from '@/shared/format';
 import { type Asking, asking, labelled, type Reading } from './asking';
 import { type Cell, isFilled, textOf } from './cells';
 import { chosenColumns, guessFields, layoutKeysOf } from './columns';
 import { type Fields, missingFields, type Values } from './fields';
 import { quoted } from './findings';
-import { columnLetter, type Header } from './headers';
+import { type Header } from './headers';
 import { recordTester } from './not-records';
 import { describeLine, type MendedLine, mendLines } from './row-mends';
 import { rowReader, type UsedColumn } from './row-reader';

@@ -65,7 +65,9 @@ function MatchForm({ bank, template, heading, replaceButton, refusal }: FormProp
               size="small"
               icon="download-outline"
               label="Make the file"
-              onPress={() => navigate('Report', { report: bank, format: 'template' }, { pop: true, merge: true })}
+              onPress={() =>
+                navigate('Report', { report: bank, format: 'template', batch: undefined }, { pop: true, merge: true })
+              }
             />
           )}
           {replaceButton}

@@ -13,7 +13,7 @@ type Props = Pick<TemplateMatches, 'firstRow' | 'footerRow'> & { rows: string[][
 /** The template's cells as Excel shows them, with the people's rows tinted. */
 export function SheetView({ rows, firstRow, footerRow }: Props) {
   const styles = useStyles();
-  const columns = [...(rows[0] ?? []).keys()];
+  const columns = Array.from({ length: Math.max(...rows.map((cells) => cells.length)) }, (_, column) => column);
   const isShown = (number: number) =>
     number < firstRow + PEOPLES_ROWS_SHOWN ||
     (footerRow !== null && number >= footerRow && number < footerRow + FOOTER_ROWS_SHOWN && number <= rows.length);

@@ -1,7 +1,7 @@
 import { type Cell, type Filled, textOf, Unreadable } from '@/server/rules/imports/cells';
 import { quoted } from '@/server/rules/imports/findings';
-import { columnLetter } from '@/server/rules/imports/headers';
 import type { ImportChoices } from '@/shared/api/imports';
+import { columnLetter } from '@/shared/cell-names';
 import { groupBy } from '@/shared/collections';
 import {
   type Half,

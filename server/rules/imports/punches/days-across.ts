@@ -1,7 +1,7 @@
 import { type Cell, textOf, Unreadable } from '@/server/rules/imports/cells';
-import { columnLetter } from '@/server/rules/imports/headers';
 import type { PunchType } from '@/shared/api/punches';
 import type { Weekday } from '@/shared/calendar';
+import { columnLetter } from '@/shared/cell-names';
 import { Captions, isFootOrHead, type Titles } from './captions';
 import { type Half, halfOf, headingOf, isOfHoursOrShift, isPersonField, keyOfWord, type PersonField } from './headings';
 import { dateIn, weekdayIn, type WrittenDate } from './written-dates';

@@ -38,7 +38,7 @@ export async function elementsIn(xml: string, ...names: string[]) {
   return found;
 }
 
-export interface StoredCell {
+interface StoredCell {
   xml: string;
   style?: string;
   formulaXml?: string;
