@@ -267,6 +267,7 @@ const entry = figure.extend({ date: calendarDate });
 export type ItemEntry = z.output<typeof entry>;
 
 const MOST_DAYS_REPLACED = 31;
+const MOST_SEEN = MOST_DAYS_REPLACED * amount.maxValue!;
 
 /** It replaces what the person has from `date` to `through`, and is kept on the first of those days that has the item. */
 const newEntry = entry
@@ -274,7 +275,7 @@ const newEntry = entry
     employeeId: id,
     through: optional(calendarDate),
     /** What the sender saw there, as a quantity or in centavos. If that has changed, nothing is saved. */
-    seen: optional(z.number().min(0).max(Number.MAX_SAFE_INTEGER)),
+    seen: optional(z.number().min(0).max(MOST_SEEN)),
   })
   .check(
     across(['date', 'through'], ({ date, through }, refuse) => {

@@ -71,24 +71,24 @@ async function faultsOf(chosen, judge) {
 const mustAnswer = ({ status }, ...expected) => !expected.includes(status) && `must answer ${expected.join(' or ')}`;
 const mustRefuse = (answer) => mustAnswer(answer, 403, 404, 422);
 
-/** All staff may know that these exist. */
-function commonIds() {
-  const { office, shift, vacation, payGroup, spare, log, register } = sandbox.world;
+/** Staff with this kind of reach may know that these exist. Only a reach by offices hides a terminal. */
+function commonIds(kind) {
+  const { office, shift, vacation, payGroup, spare, log, register, terminal } = sandbox.world;
   const groups = [payGroup, spare.sistersGroup];
-  return [...idsOf([office, shift, vacation, log, register, ...groups]), ...groups.map(({ employerId }) => employerId)];
+  const terminals = kind === 'offices' ? [] : [terminal];
+  const records = [office, shift, vacation, log, register, ...groups, ...terminals];
+  return [...idsOf(records), ...groups.map(({ employerId }) => employerId)];
 }
 
-/** The same, with the id of each person's record changed to one that nothing has. */
-function withUnknownIds(value, among) {
-  const isChanged = (id) => !commonIds().includes(id) && JSON.stringify(among).includes(id);
-  return JSON.parse(JSON.stringify(value).replace(ID, (id) => (isChanged(id) ? `f${id.slice(1)}` : id)));
-}
+/** The same, with each of these ids changed to one that nothing has. */
+const withUnknownIds = (value, ids) =>
+  JSON.parse(JSON.stringify(value).replace(ID, (id) => (ids.includes(id) ? `f${id.slice(1)}` : id)));
 
-async function mustBeAsForUnknownIds(call, answer) {
-  const input = withUnknownIds(call.input, call.input);
-  if (JSON.stringify(input) === JSON.stringify(call.input)) return false;
-  const forUnknown = await send({ ...call, input });
-  const isAlike = isDeepStrictEqual(withUnknownIds(answer, call.input), withUnknownIds(forUnknown, call.input));
+async function mustBeAsForUnknownIds(call, answer, kind) {
+  const hidden = (JSON.stringify(call.input).match(ID) ?? []).filter((id) => !commonIds(kind).includes(id));
+  if (!hidden.length) return false;
+  const forUnknown = await send({ ...call, input: withUnknownIds(call.input, hidden) });
+  const isAlike = isDeepStrictEqual(withUnknownIds(answer, hidden), withUnknownIds(forUnknown, hidden));
   return !isAlike && `must answer as for unknown ids, ${JSON.stringify(forUnknown).slice(0, 200)}`;
 }
 
@@ -152,9 +152,9 @@ test.each(ROLES)('outside their reach, the %s finds nothing, counts nobody and c
   const faults = await faultsOf(theirWork, async (call, answer) => {
     if (call.who.ignoresReach?.(kind)) return mustAnswer(answer, 200);
     if (call.who.needsEveryone?.(kind)) return mustRefuse(answer);
-    if (answer.status !== 200) return mustAnswer(answer, 403, 404, 409, 422) || mustBeAsForUnknownIds(call, answer);
+    if (answer.status !== 200) return mustAnswer(answer, 403, 404, 409, 422) || mustBeAsForUnknownIds(call, answer, kind);
     const changed = isWrite(routes[call.name]) && (await mustChangeNothing(before));
-    return changed || mustCountNobody(answer) || mustBeAsForUnknownIds(call, answer);
+    return changed || mustCountNobody(answer) || mustBeAsForUnknownIds(call, answer, kind);
   });
   expect(faults).toEqual([]);
 });
