@@ -1,5 +1,3 @@
-import { once } from 'node:events';
-import type { AddressInfo } from 'node:net';
 import path from 'node:path';
 import { readSettings } from '@/server/config/settings';
 import { createServer, type ServerParts } from '@/server/create-server';
@@ -7,6 +5,7 @@ import { setDataKey } from '@/server/db/data-key';
 import { startFaceMatcher } from '@/server/services/faces/matcher';
 import { createSmtpMailer } from '@/server/services/mailer';
 import { startPayThreads } from '@/server/services/pay-threads';
+import { serveOnLoopback } from './loopback';
 import { startMailCatcher } from './mail-catcher';
 import { movableClock } from './movable-clock';
 
@@ -47,17 +46,16 @@ export async function startLocalServer(
     mailer: createSmtpMailer(settings),
     faces: faces ?? startFaceMatcher(path.resolve('dev/server/face-worker.cjs'), { warm: false }),
   });
-  const listener = server.app.listen(0, '127.0.0.1');
-  await once(listener, 'listening');
+  const listener = await serveOnLoopback(server.app);
 
   return {
-    url: `http://127.0.0.1:${(listener.address() as AddressInfo).port}`,
+    url: listener.url,
     context: server.context,
     environment,
     clock,
     inbox,
     async close() {
-      listener.close().closeAllConnections();
+      listener.close();
       await server.close();
       await inbox.close();
     },

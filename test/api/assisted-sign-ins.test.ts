@@ -29,6 +29,7 @@ import { HOUR_MS } from '@/shared/calendar';
 import { centavos } from '@/shared/contract/fields';
 import { download } from '@/shared/contract/route';
 import { refusalOf, serverForTests } from '@/test/support/api';
+import { withoutChanceDigits } from '@/test/support/chance-digits';
 import { setUpCompany } from '@/test/support/company';
 import { faces } from '@/test/support/faces';
 
@@ -86,6 +87,7 @@ test('every employee route with an amount or a file needs a confirmed sign-in, o
   const unflagged = routes.filter(([, route]) => route.scope !== 'admin' && !route.confirmedOnly && showsPay(route));
   expect(unflagged.map(([name]) => name)).toEqual([
     'mediaApi.read',
+    'privacyApi.publicNotice',
     'requestPreviewApi.preview',
     'requestApi.mine',
     'requestApi.get',
@@ -110,7 +112,9 @@ describe('a code from a colleague', () => {
     expect(sss).toBeNull();
     expect(await hers(requestPreviewApi.preview, OVERTIME)).toMatchObject({ refusal: null, pay: null });
     const readMessages = async () =>
-      JSON.stringify([await hers(messageApi.list, {}), await hers(messageApi.collect, { after: 0 })]);
+      withoutChanceDigits(
+        JSON.stringify([await hers(messageApi.list, {}), await hers(messageApi.collect, { after: 0 })]),
+      );
     expect(await readMessages()).not.toMatch(/9876|bpi/i);
     expect((await refusalOf(hers(profileApi.update, { email: PLANTED }))).fields).toHaveProperty('email');
     const selfieUrl = await uploadJpeg(hers, await faces.own.selfie(), 'selfie');

@@ -41,14 +41,14 @@ test('the benchmark uses every reference photo, whatever its name and size, and 
 });
 
 describe.skipIf(!FACE_PHOTOS)('the matcher on real photos (skipped without FACE_PHOTOS)', () => {
-  test('at most 0.1% of impostors pass, and 1% of honest photos fail', { timeout: 300_000 }, async () => {
+  test('at most 0.1% of impostors pass, and 1% of honest photos fail', async () => {
     const { falseAccept, honestRefused, enrolmentWouldRefuse } = await measureFaces(matcher, FACE_PHOTOS);
     expect(falseAccept).toBeLessThanOrEqual(0.001);
     expect(honestRefused).toBeLessThanOrEqual(0.01);
     expect(enrolmentWouldRefuse).toEqual({});
   });
 
-  test('30 people who lean are each recognised, and 15 strangers are not', { timeout: 300_000 }, async () => {
+  test('30 people who lean are each recognised, and 15 strangers are not', async () => {
     const people = (await readdir(path.join(FACE_PHOTOS, 'people'))).sort().slice(0, 45);
     const templates = new Map();
     for (const id of people.slice(0, 30)) {

@@ -125,6 +125,7 @@ describe('walking up', () => {
     expect(await pass('07:55')).toEqual({
       name: 'Ana Cruz 1',
       employeeNo: 'E1',
+      language: null,
       next: 'in',
       onBreak: false,
       mayStartBreak: false,

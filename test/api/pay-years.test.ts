@@ -137,7 +137,7 @@ test.each([
   [2, 'semi_monthly', { firstCutoffDay: 10, lastCutoffDay: 25, payLagDays: 5 }, 6],
   [3, 'weekly', { payLagDays: 3 }, 4],
   [4, 'monthly', { payLagDays: 0 }, 10],
-])('a random year holds together: seed %i, %s', { timeout: 240_000 }, async (seed, frequency, cutoffRules, size) => {
+])('a random year holds together: seed %i, %s', async (seed, frequency, cutoffRules, size) => {
   const random = seededRandom(seed + Number(process.env.PAY_SEED ?? 0));
   const anyDay = (from, to) => addDays('2026-01-01', random.between(from, to));
   const { hr, hire, run, payGroup } = await setUpPayroll(server, {

@@ -98,7 +98,7 @@ beforeAll(async () => {
     runs.push(await run(date));
   }
   payslips = runs.flat();
-}, 240_000);
+});
 afterAll(() => server.close());
 
 const sum = (rows, field) => sumOf(rows, (row) => row[field]);
@@ -126,233 +126,216 @@ const BANK_READERS = {
     parse(records.slice(1).join('\n')).map(([account, , amount]) => [account, centavosIn(amount)]),
 };
 
-test(
-  'in every run, payslips, register, journal, and banks with cash and held pay agree',
-  { timeout: 240_000 },
-  async () => {
-    for (const [index, run] of runs.entries()) {
-      const [{ payPeriodId }, format] = [run[0], index % 2 ? 'csv' : 'xlsx'];
-      const figures = Object.fromEntries(
-        run.map((payslip) => [ownerOf(payslip).employeeNo, [payslip.gross, payslip.net]]),
-      );
+test('in every run, payslips, register, journal, and banks with cash and held pay agree', async () => {
+  for (const [index, run] of runs.entries()) {
+    const [{ payPeriodId }, format] = [run[0], index % 2 ? 'csv' : 'xlsx'];
+    const figures = Object.fromEntries(
+      run.map((payslip) => [ownerOf(payslip).employeeNo, [payslip.gross, payslip.net]]),
+    );
 
-      const pages = await pagesOf(await company.file('payslips', { payPeriodId }));
-      expect(
-        Object.fromEntries(
-          pages.map((page) => [
-            /\bE\d\b/.exec(page)[0],
-            [amountAfter('Gross pay', page), amountAfter('Net pay', page)],
-          ]),
-        ),
-      ).toEqual(figures);
-
-      const { rows, total } = await table('register', { payPeriodId, format });
-      expect(
-        Object.fromEntries(
-          rows.map((row) => [row['Employee no.'], [centavosIn(row['Gross pay']), centavosIn(row['Net pay'])]]),
-        ),
-      ).toEqual(figures);
-      const headers = Object.keys(total);
-      const between = (from, to) => sumIn([total], ...headers.slice(headers.indexOf(from) + 1, headers.indexOf(to)));
-      expect([between('Daily rate', 'Gross pay'), between('Gross pay', 'Net pay')]).toEqual([
-        sum(run, 'gross'),
-        sum(run, 'gross') - sum(run, 'net'),
-      ]);
-
-      const paid = [];
-      for (const { payMethod } of await company.hr(reportApi.payouts, { id: payPeriodId })) {
-        const file = await company.file(payMethod, { payPeriodId });
-        if (payMethod === 'cash') paid.push([null, centavosIn(/Total ([\d,.]+)/.exec((await pagesOf(file))[0])[1])]);
-        else paid.push(...BANK_READERS[payMethod](recordsOf(file)));
-      }
-      expect(paid.toSorted()).toEqual(
-        run
-          .filter(({ held }) => !held)
-          .map((payslip) => [ownerOf(payslip).bankAccount, payslip.net])
-          .sort(),
-      );
-      expect(
-        sum(paid, 1) +
-          sumIn(
-            rows.filter(({ Status }) => Status === 'On hold'),
-            'Net pay',
-          ),
-      ).toBe(centavosIn(total['Net pay']));
-
-      const journal = (await table('journal', { payPeriodId, format })).rows;
-      for (const entry of groupBy(journal, (row) => row.Department).values())
-        expect(sumIn(entry, 'Debit')).toBe(sumIn(entry, 'Credit'));
-      const balanceOf = (code) =>
-        sumOf(
-          journal.filter((row) => row['Account code'].startsWith(code)),
-          (row) => centavosIn(row.Debit) - centavosIn(row.Credit),
-        );
-      expect(['6', '2100', '2140'].map(balanceOf)).toEqual([
-        sum(run, 'employerCost'),
-        -sum(run, 'net'),
-        -sum(run, 'tax'),
-      ]);
-    }
-    expect(payslips.filter(({ held }) => held).map(ownerOf)).toEqual([people.leaver]);
-  },
-);
-
-test(
-  'each month’s remittances are what its payslips took, with the employer’s shares',
-  { timeout: 120_000 },
-  async () => {
-    for (const [index, month] of MONTHS.entries()) {
-      const [own, choice] = [
-        payslips.filter((payslip) => payslip.month === month),
-        { month, format: index % 2 ? 'csv' : 'xlsx' },
-      ];
-      const employer = (fund) => sumOf(own, (payslip) => payslip.employer[fund]);
-      const { rows, total } = await table('sss', choice);
-      expect([
-        sumIn(rows, 'Employee SS', 'Employee MPF'),
-        sumIn(rows, 'Employer SS', 'Employer MPF'),
-        sumIn(rows, 'EC'),
-      ]).toEqual([paidAs(own, 'sss'), employer('sss'), employer('compensation')]);
-      expect(centavosIn(total.Total)).toBe(paidAs(own, 'sss') + employer('sss') + employer('compensation'));
-      // The top row of SSS Circular 2024-006.
-      expect(
-        ['Employee SS', 'Employee MPF', 'Employer SS', 'Employer MPF', 'EC', 'Total'].map((header) =>
-          Number(rows[0][header]),
-        ),
-      ).toEqual([1000, 750, 2000, 1500, 30, 5280]);
-      for (const fund of ['philhealth', 'pagibig']) {
-        const list = await table(fund, choice);
-        expect(['Employee share', 'Employer share', 'Total'].map((header) => sumIn(list.rows, header))).toEqual([
-          paidAs(own, fund),
-          employer(fund),
-          paidAs(own, fund) + employer(fund),
-        ]);
-      }
-      for (const loan of ['sss_loan', 'pagibig_loan'])
-        expect((await table(loan, choice)).rows.map(({ Amount }) => centavosIn(Amount))).toEqual([paidAs(own, loan)]);
-    }
-  },
-);
-
-test(
-  'twelve 1601-Cs, the 2316s and the alphalist agree with the payslips and each other',
-  { timeout: 120_000 },
-  async () => {
-    const returns = [];
-    for (const month of MONTHS)
-      returns.push(
-        Object.fromEntries(
-          (await table('bir_1601c', { month, format: 'xlsx' })).rows.map(({ Item, Amount }) => [
-            Item,
-            centavosIn(Amount),
-          ]),
-        ),
-      );
-    const pages = await formsIn(await company.file('bir_2316', { year: 2026 }));
-    const dat = await company.file('alphalist', { year: 2026 });
-    // Fields are numbered from 1, as BIR's annex numbers them.
-    const records = parse(Buffer.from(dat.bytes), { relax_column_count: true }).map((fields) => ['', ...fields]);
-    const ofKind = (kind) => records.filter((record) => record[1] === kind);
-    const sheet = await table('alphalist', { year: 2026, format: 'xlsx' });
-    expect([dat.fileName, recordsOf(dat)[0]]).toEqual([
-      '0012345670000123120261604C.DAT',
-      'H1604C,001234567,0000,12/31/2026',
-    ]);
-    expect(records.slice(1).map((record) => `${record[1]} ${record.length - 1}`)).toEqual([
-      ...Array(6).fill('D1 49'),
-      'C1 36',
-      'D2 59',
-      'C2 45',
-    ]);
-    expect(pages).toHaveLength(7);
-
-    const [forms, details] = [{}, {}];
-    for (const [who, person] of Object.entries(people)) {
-      const form = pages.find(({ entries }) => entries.includes(`${person.lastName}, Ana`)).amounts;
-      forms[who] = form;
-      const items = (from, to) =>
-        sumOf(
-          Object.keys(form).filter((item) => parseInt(item) >= from && parseInt(item) <= to),
-          (item) => form[item],
-        );
-      expect([form[19], form['25A'], form[36]], who).toEqual(
-        ['gross', 'tax', 'contributions'].map((field) => sum(yearOf(person), field)),
-      );
-      expect([form[38], form[52], form[19], form[24]], who).toEqual([
-        items(29, 37),
-        items(39, 51),
-        form[38] + form[52],
-        form[28],
-      ]);
-
-      const detail = (details[who] = records.find((record) => record[7] === person.tin));
-      const itemInField =
-        detail[1] === 'D1'
-          ? {
-              23: 22,
-              26: 19,
-              27: 29,
-              28: 34,
-              29: 35,
-              30: 36,
-              32: 38,
-              33: 39,
-              34: 48,
-              36: 52,
-              37: 23,
-              39: 24,
-              40: '25B',
-              44: 28,
-            }
-          : { 29: 19, 34: 30, 35: 31, 36: 32, 38: 34, 40: 36, 42: 38, 45: 52, 48: 24, 53: 28, 59: 29 };
-      expect(
-        Object.keys(itemInField).map((field) => centavosIn(detail[field])),
-        who,
-      ).toEqual(Object.values(itemInField).map((item) => form[item]));
-      const [before, toNovember, december, refunded, final] = detail
-        .slice(detail[1] === 'D1' ? 40 : 49)
-        .map(centavosIn);
-      expect(before + toNovember + december - refunded).toBe(final);
-      const row = sheet.rows.find(({ TIN }) => TIN === person.tin);
-      expect([row['Last name'], centavosIn(row['Present: gross']), centavosIn(row['Tax due'])]).toEqual([
-        person.lastName,
-        form[19],
-        form[24],
-      ]);
-    }
-
-    const certificates = Object.values(forms);
-    const underLimit = forms.low[29];
-    expect([14, 16, 17, 18, 19, 20, 36].map((item) => sum(returns, item))).toEqual([
-      sum(certificates, 19),
-      sumOf([30, 31, 32], (item) => sum(certificates, item)),
-      ...[34, 35, 36, 37, '25A'].map((item) => sum(certificates, item)),
-    ]);
-    expect([15, 22, 23, 24].map((item) => sum(returns, item))).toEqual([
-      forms.minimum[29],
-      sum(certificates, 52) + underLimit,
-      underLimit,
-      sum(certificates, 52),
-    ]);
-    for (const schedule of [1, 2]) {
-      const money = ofKind(`D${schedule}`).map((record) =>
-        record.filter((field) => /\.\d\d$/.test(field)).map(centavosIn),
-      );
-      expect(ofKind(`C${schedule}`)[0].slice(6).map(centavosIn)).toEqual(money[0].map((_, field) => sum(money, field)));
-    }
-
-    expect([forms.joiner[22], forms.joiner['25B'], forms.high[34], forms.minimum[52], forms.low[52]]).toEqual([
-      150_000_00, 14_000_00, 90_000_00, 3000_00, 0,
-    ]);
+    const pages = await pagesOf(await company.file('payslips', { payPeriodId }));
     expect(
-      Math.min(forms.minimum[30], forms.minimum[31], forms.minimum[32], forms.high[48], centavosIn(details.leaver[43])),
-    ).toBeGreaterThan(0);
+      Object.fromEntries(
+        pages.map((page) => [/\bE\d\b/.exec(page)[0], [amountAfter('Gross pay', page), amountAfter('Net pay', page)]]),
+      ),
+    ).toEqual(figures);
+
+    const { rows, total } = await table('register', { payPeriodId, format });
     expect(
-      ['joiner', 'leaver', 'high'].map((who) => [9, 24, 25, 47, 48].map((field) => details[who][field]).join()),
-    ).toEqual(['PENA,04/06/2026,12/31/2026,NA,N', 'LIM,01/01/2026,08/20/2026,T,N', 'AYALA,01/01/2026,12/31/2026,NA,Y']);
-    expect(details.minimum.slice(30, 34)).toEqual(['755.00', '16421.25', '197055.00', '261']);
-  },
-);
+      Object.fromEntries(
+        rows.map((row) => [row['Employee no.'], [centavosIn(row['Gross pay']), centavosIn(row['Net pay'])]]),
+      ),
+    ).toEqual(figures);
+    const headers = Object.keys(total);
+    const between = (from, to) => sumIn([total], ...headers.slice(headers.indexOf(from) + 1, headers.indexOf(to)));
+    expect([between('Daily rate', 'Gross pay'), between('Gross pay', 'Net pay')]).toEqual([
+      sum(run, 'gross'),
+      sum(run, 'gross') - sum(run, 'net'),
+    ]);
+
+    const paid = [];
+    for (const { payMethod } of await company.hr(reportApi.payouts, { id: payPeriodId })) {
+      const file = await company.file(payMethod, { payPeriodId });
+      if (payMethod === 'cash') paid.push([null, centavosIn(/Total ([\d,.]+)/.exec((await pagesOf(file))[0])[1])]);
+      else paid.push(...BANK_READERS[payMethod](recordsOf(file)));
+    }
+    expect(paid.toSorted()).toEqual(
+      run
+        .filter(({ held }) => !held)
+        .map((payslip) => [ownerOf(payslip).bankAccount, payslip.net])
+        .sort(),
+    );
+    expect(
+      sum(paid, 1) +
+        sumIn(
+          rows.filter(({ Status }) => Status === 'On hold'),
+          'Net pay',
+        ),
+    ).toBe(centavosIn(total['Net pay']));
+
+    const journal = (await table('journal', { payPeriodId, format })).rows;
+    for (const entry of groupBy(journal, (row) => row.Department).values())
+      expect(sumIn(entry, 'Debit')).toBe(sumIn(entry, 'Credit'));
+    const balanceOf = (code) =>
+      sumOf(
+        journal.filter((row) => row['Account code'].startsWith(code)),
+        (row) => centavosIn(row.Debit) - centavosIn(row.Credit),
+      );
+    expect(['6', '2100', '2140'].map(balanceOf)).toEqual([
+      sum(run, 'employerCost'),
+      -sum(run, 'net'),
+      -sum(run, 'tax'),
+    ]);
+  }
+  expect(payslips.filter(({ held }) => held).map(ownerOf)).toEqual([people.leaver]);
+});
+
+test('each month’s remittances are what its payslips took, with the employer’s shares', async () => {
+  for (const [index, month] of MONTHS.entries()) {
+    const [own, choice] = [
+      payslips.filter((payslip) => payslip.month === month),
+      { month, format: index % 2 ? 'csv' : 'xlsx' },
+    ];
+    const employer = (fund) => sumOf(own, (payslip) => payslip.employer[fund]);
+    const { rows, total } = await table('sss', choice);
+    expect([
+      sumIn(rows, 'Employee SS', 'Employee MPF'),
+      sumIn(rows, 'Employer SS', 'Employer MPF'),
+      sumIn(rows, 'EC'),
+    ]).toEqual([paidAs(own, 'sss'), employer('sss'), employer('compensation')]);
+    expect(centavosIn(total.Total)).toBe(paidAs(own, 'sss') + employer('sss') + employer('compensation'));
+    // The top row of SSS Circular 2024-006.
+    expect(
+      ['Employee SS', 'Employee MPF', 'Employer SS', 'Employer MPF', 'EC', 'Total'].map((header) =>
+        Number(rows[0][header]),
+      ),
+    ).toEqual([1000, 750, 2000, 1500, 30, 5280]);
+    for (const fund of ['philhealth', 'pagibig']) {
+      const list = await table(fund, choice);
+      expect(['Employee share', 'Employer share', 'Total'].map((header) => sumIn(list.rows, header))).toEqual([
+        paidAs(own, fund),
+        employer(fund),
+        paidAs(own, fund) + employer(fund),
+      ]);
+    }
+    for (const loan of ['sss_loan', 'pagibig_loan'])
+      expect((await table(loan, choice)).rows.map(({ Amount }) => centavosIn(Amount))).toEqual([paidAs(own, loan)]);
+  }
+});
+
+test('twelve 1601-Cs, the 2316s and the alphalist agree with the payslips and each other', async () => {
+  const returns = [];
+  for (const month of MONTHS)
+    returns.push(
+      Object.fromEntries(
+        (await table('bir_1601c', { month, format: 'xlsx' })).rows.map(({ Item, Amount }) => [
+          Item,
+          centavosIn(Amount),
+        ]),
+      ),
+    );
+  const pages = await formsIn(await company.file('bir_2316', { year: 2026 }));
+  const dat = await company.file('alphalist', { year: 2026 });
+  // Fields are numbered from 1, as BIR's annex numbers them.
+  const records = parse(Buffer.from(dat.bytes), { relax_column_count: true }).map((fields) => ['', ...fields]);
+  const ofKind = (kind) => records.filter((record) => record[1] === kind);
+  const sheet = await table('alphalist', { year: 2026, format: 'xlsx' });
+  expect([dat.fileName, recordsOf(dat)[0]]).toEqual([
+    '0012345670000123120261604C.DAT',
+    'H1604C,001234567,0000,12/31/2026',
+  ]);
+  expect(records.slice(1).map((record) => `${record[1]} ${record.length - 1}`)).toEqual([
+    ...Array(6).fill('D1 49'),
+    'C1 36',
+    'D2 59',
+    'C2 45',
+  ]);
+  expect(pages).toHaveLength(7);
+
+  const [forms, details] = [{}, {}];
+  for (const [who, person] of Object.entries(people)) {
+    const form = pages.find(({ entries }) => entries.includes(`${person.lastName}, Ana`)).amounts;
+    forms[who] = form;
+    const items = (from, to) =>
+      sumOf(
+        Object.keys(form).filter((item) => parseInt(item) >= from && parseInt(item) <= to),
+        (item) => form[item],
+      );
+    expect([form[19], form['25A'], form[36]], who).toEqual(
+      ['gross', 'tax', 'contributions'].map((field) => sum(yearOf(person), field)),
+    );
+    expect([form[38], form[52], form[19], form[24]], who).toEqual([
+      items(29, 37),
+      items(39, 51),
+      form[38] + form[52],
+      form[28],
+    ]);
+
+    const detail = (details[who] = records.find((record) => record[7] === person.tin));
+    const itemInField =
+      detail[1] === 'D1'
+        ? {
+            23: 22,
+            26: 19,
+            27: 29,
+            28: 34,
+            29: 35,
+            30: 36,
+            32: 38,
+            33: 39,
+            34: 48,
+            36: 52,
+            37: 23,
+            39: 24,
+            40: '25B',
+            44: 28,
+          }
+        : { 29: 19, 34: 30, 35: 31, 36: 32, 38: 34, 40: 36, 42: 38, 45: 52, 48: 24, 53: 28, 59: 29 };
+    expect(
+      Object.keys(itemInField).map((field) => centavosIn(detail[field])),
+      who,
+    ).toEqual(Object.values(itemInField).map((item) => form[item]));
+    const [before, toNovember, december, refunded, final] = detail.slice(detail[1] === 'D1' ? 40 : 49).map(centavosIn);
+    expect(before + toNovember + december - refunded).toBe(final);
+    const row = sheet.rows.find(({ TIN }) => TIN === person.tin);
+    expect([row['Last name'], centavosIn(row['Present: gross']), centavosIn(row['Tax due'])]).toEqual([
+      person.lastName,
+      form[19],
+      form[24],
+    ]);
+  }
+
+  const certificates = Object.values(forms);
+  const underLimit = forms.low[29];
+  expect([14, 16, 17, 18, 19, 20, 36].map((item) => sum(returns, item))).toEqual([
+    sum(certificates, 19),
+    sumOf([30, 31, 32], (item) => sum(certificates, item)),
+    ...[34, 35, 36, 37, '25A'].map((item) => sum(certificates, item)),
+  ]);
+  expect([15, 22, 23, 24].map((item) => sum(returns, item))).toEqual([
+    forms.minimum[29],
+    sum(certificates, 52) + underLimit,
+    underLimit,
+    sum(certificates, 52),
+  ]);
+  for (const schedule of [1, 2]) {
+    const money = ofKind(`D${schedule}`).map((record) =>
+      record.filter((field) => /\.\d\d$/.test(field)).map(centavosIn),
+    );
+    expect(ofKind(`C${schedule}`)[0].slice(6).map(centavosIn)).toEqual(money[0].map((_, field) => sum(money, field)));
+  }
+
+  expect([forms.joiner[22], forms.joiner['25B'], forms.high[34], forms.minimum[52], forms.low[52]]).toEqual([
+    150_000_00, 14_000_00, 90_000_00, 3000_00, 0,
+  ]);
+  expect(
+    Math.min(forms.minimum[30], forms.minimum[31], forms.minimum[32], forms.high[48], centavosIn(details.leaver[43])),
+  ).toBeGreaterThan(0);
+  expect(
+    ['joiner', 'leaver', 'high'].map((who) => [9, 24, 25, 47, 48].map((field) => details[who][field]).join()),
+  ).toEqual(['PENA,04/06/2026,12/31/2026,NA,N', 'LIM,01/01/2026,08/20/2026,T,N', 'AYALA,01/01/2026,12/31/2026,NA,Y']);
+  expect(details.minimum.slice(30, 34)).toEqual(['755.00', '16421.25', '197055.00', '261']);
+});
 
 test('the 13th-month report, loan ledger and leaver’s papers agree with the payslips', async () => {
   const thirteenth = await table('thirteenth_month', { year: 2026 });

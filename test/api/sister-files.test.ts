@@ -93,7 +93,7 @@ beforeAll(async () => {
     for (const day of ['01', '16'])
       for (const employer of [trading, foods])
         employer.payslips.push(...(await company.run(`${year}-${month}-${day}`, employer.group.id)));
-}, 180_000);
+});
 afterAll(() => server.close());
 
 const miasWith = ({ payslips }) => payslips.filter(({ employeeId }) => employeeId === mia.id);

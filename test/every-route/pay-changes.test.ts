@@ -57,4 +57,4 @@ test('every write that changes someone’s pay records puts it in the run’s re
   }
   expect(Object.keys(reviews).length).toBeGreaterThan(20);
   expect(Object.entries(reviews).filter(([, words]) => /^$|undefined|null|NaN/.test(words))).toEqual([]);
-}, 120_000);
+});

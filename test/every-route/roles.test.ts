@@ -82,7 +82,7 @@ function commonIds(kind) {
 
 /** The same, with each of these ids changed to one that nothing has. */
 const withUnknownIds = (value, ids) =>
-  JSON.parse(JSON.stringify(value).replace(ID, (id) => (ids.includes(id) ? `f${id.slice(1)}` : id)));
+  JSON.parse(JSON.stringify(value).replace(ID, (id) => (ids.includes(id) ? `ffffffff${id.slice(8)}` : id)));
 
 async function mustBeAsForUnknownIds(call, answer, kind) {
   const hidden = (JSON.stringify(call.input).match(ID) ?? []).filter((id) => !commonIds(kind).includes(id));
@@ -152,7 +152,8 @@ test.each(ROLES)('outside their reach, the %s finds nothing, counts nobody and c
   const faults = await faultsOf(theirWork, async (call, answer) => {
     if (call.who.ignoresReach?.(kind)) return mustAnswer(answer, 200);
     if (call.who.needsEveryone?.(kind)) return mustRefuse(answer);
-    if (answer.status !== 200) return mustAnswer(answer, 403, 404, 409, 422) || mustBeAsForUnknownIds(call, answer, kind);
+    if (answer.status !== 200)
+      return mustAnswer(answer, 403, 404, 409, 422) || mustBeAsForUnknownIds(call, answer, kind);
     const changed = isWrite(routes[call.name]) && (await mustChangeNothing(before));
     return changed || mustCountNobody(answer) || mustBeAsForUnknownIds(call, answer, kind);
   });

@@ -1,7 +1,7 @@
-import { once } from 'node:events';
 import { create as createAxios } from 'axios';
 import { and, eq, gt, sql } from 'drizzle-orm';
 import express from 'express';
+import { serveOnLoopback } from '@/dev/server/loopback';
 import { newId } from '@/server/db/columns';
 import { jobs } from '@/server/db/schema/jobs';
 import { features } from '@/server/features';
@@ -104,17 +104,16 @@ export async function openSandbox(addRecords = async (_server, _company) => ({})
       (finished = server.context.db.transaction((tx) => new Promise((resolve) => ((finish = resolve), begun(tx))))),
   );
   const context = { ...server.context, db, clock: { now: () => world.now }, wakeJobs: () => {} };
-  const listener = express()
-    .use(
+  const listener = await serveOnLoopback(
+    express().use(
       requestLog(context.log),
       apiRouter(context, handlers, authenticate, payMeasurer),
       unknownRoute,
       errorHandler(context.log),
-    )
-    .listen(0, '127.0.0.1');
-  await once(listener, 'listening');
+    ),
+  );
   await db.execute(sql`savepoint untouched`);
-  const url = `http://127.0.0.1:${listener.address().port}`;
+  const { url } = listener;
   const http = createAxios({ baseURL: url, proxy: false });
   const outcomeOf = (work) =>
     work.then(
@@ -155,7 +154,7 @@ export async function openSandbox(addRecords = async (_server, _company) => ({})
     keep: () => db.execute(sql`savepoint untouched`),
     undo: () => db.execute(sql`rollback to savepoint untouched`),
     async close() {
-      listener.close().closeAllConnections();
+      listener.close();
       finish();
       await finished;
       await server.close();

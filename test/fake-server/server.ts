@@ -1,9 +1,8 @@
-import { once } from 'node:events';
 import { readdirSync } from 'node:fs';
-import { createServer, type IncomingMessage } from 'node:http';
-import type { AddressInfo } from 'node:net';
+import type { IncomingMessage } from 'node:http';
 import { text } from 'node:stream/consumers';
 import type { z } from 'zod';
+import { serveOnLoopback } from '@/dev/server/loopback';
 import type { Session } from '@/shared/api/auth';
 import { ApiError, forbidden, parseOrRefuse } from '@/shared/contract/api-error';
 import { lastLook, PREVIEW_HEADER } from '@/shared/contract/preview';
@@ -75,7 +74,7 @@ export async function startFakeServer() {
     return reply;
   }
 
-  const server = createServer(async (request, response) => {
+  const server = await serveOnLoopback(async (request, response) => {
     const url = new URL(request.url ?? '', 'http://fake');
     const { route, parameters } = match(request.method, url.pathname);
     const mode = (fault.only ?? route) === route ? fault.mode : 'normal';
@@ -96,10 +95,9 @@ export async function startFakeServer() {
       send(500, { code: 'server_fault', message: String(error) });
     }
   });
-  await once(server.listen(0, '127.0.0.1'), 'listening');
 
   return {
-    url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
+    ...server,
     records,
     on,
     /** What a route was sent, by whom, and what it answered. */
@@ -108,6 +106,5 @@ export async function startFakeServer() {
       fault = { mode, only };
       for (const release of held.splice(0)) release();
     },
-    close: () => server.close().closeAllConnections(),
   };
 }

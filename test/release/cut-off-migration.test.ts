@@ -83,7 +83,7 @@ async function contentsOf(db) {
   return { rows, tables: await Promise.all(Object.keys(rows).sort().map(definitionOf)) };
 }
 
-test('migrations that are cut off at every statement end as unbroken ones do', { timeout: 240_000 }, async () => {
+test('migrations that are cut off at every statement end as unbroken ones do', async () => {
   const migrationsFolder = migrationsFollowedBy(UNREPEATABLE);
   const unbroken = await scratchDatabase();
   await restoreRelease(unbroken.url, RELEASES[0]);

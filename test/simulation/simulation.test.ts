@@ -16,7 +16,7 @@ describe('a simulated company', () => {
   beforeAll(async () => {
     server = await startServerForFile();
     seen = await live(server, unfold(inventStory(SIZE)));
-  }, 600_000);
+  });
   afterAll(() => server.close());
 
   test('breaks no invariant', () => {

@@ -6,6 +6,7 @@ import { createScratchDatabase } from '@/dev/server/database';
 import { startLocalServer } from '@/dev/server/local-server';
 import { codeIn } from '@/dev/server/mail-catcher';
 import { idBatches } from '@/server/db/id-batches';
+import { recordSealingKey } from '@/server/db/key-rotation';
 import { jobs } from '@/server/db/schema/jobs';
 import { accessApi } from '@/shared/api/access';
 import { authApi } from '@/shared/api/auth';
@@ -52,6 +53,8 @@ export async function startTestServer({ openDatabase = createScratchDatabase, ..
     async reset() {
       await endJobs(server.context);
       await database.empty();
+      // The server would otherwise put this row back on its timer, in the middle of a test.
+      await recordSealingKey(server.context.db);
       server.inbox.received.length = 0;
       server.clock.set(MONDAY_MORNING);
     },

@@ -1,5 +1,4 @@
-import { hash } from 'node:crypto';
-import { serialize } from 'node:v8';
+import { createHash } from 'node:crypto';
 import { sql } from 'drizzle-orm';
 
 /** Each table's rows, as MySQL holds them. */
@@ -9,8 +8,14 @@ export async function everyRow(db) {
   return Object.fromEntries(await Promise.all(tables.flatMap(Object.values).map(read)));
 }
 
+function digestOf(rows) {
+  const digest = createHash('sha1');
+  for (const cell of rows.flatMap(Object.values)) digest.update(Buffer.isBuffer(cell) ? cell : JSON.stringify([cell]));
+  return digest.digest('hex');
+}
+
 /** Without the rate limits, toward which every call counts. */
 export async function digestOfEachTable(db) {
   const tables = Object.entries(await everyRow(db)).filter(([name]) => name !== 'rate_counts');
-  return Object.fromEntries(tables.map(([name, rows]) => [name, hash('sha1', serialize(rows))]));
+  return Object.fromEntries(tables.map(([name, rows]) => [name, digestOf(rows)]));
 }

@@ -1,9 +1,7 @@
 import { hash } from 'node:crypto';
 import { unzipSync } from 'fflate';
+import { withoutChanceDigits } from '@/test/support/chance-digits';
 import { pagesOf } from '@/test/support/reports';
-
-/** Ids, digests and instants differ from run to run, so their digits could spell a telltale by chance. */
-const CHANCE_DIGITS = /[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}|\b(?=\d*[a-f])[\da-f]{16,}|T\d\d:\d\d:[\d.]+/g;
 
 export const digestOfPhoto = (bytes) => hash('sha256', bytes, 'base64url');
 
@@ -34,6 +32,6 @@ export const digits = (value) => ({
 export const amount = (centavos) => ({ ...digits(String(centavos).replace(/00?$/, '')), value: centavos });
 
 export function foundIn(text, telltales) {
-  const steady = text.replace(CHANCE_DIGITS, '#');
+  const steady = withoutChanceDigits(text);
   return telltales.filter(({ pattern, isNumber }) => pattern.test(isNumber ? steady : text));
 }

@@ -15,7 +15,6 @@ import { amount, digits, foundIn, textOf } from './spellings';
 import { appointViewers, maySee, telltalesOf, VIEWERS } from './viewers';
 
 const LONGEST_PAGE = 500;
-const PATIENCE_MS = 300_000;
 
 let sandbox;
 let telltales;
@@ -71,7 +70,7 @@ beforeAll(async () => {
     .where(eq(payslips.employeeId, world.planted.mover.person.id));
   calls = adminCalls(world, ofMover);
   mail = await leaveTrail();
-}, PATIENCE_MS);
+});
 afterAll(() => sandbox.close());
 
 // Each of these gives all that a caller gets in one way: the call that was made, with its status and reply.
@@ -163,42 +162,38 @@ test.each([
   expect(spellings.filter((text) => !foundIn(text, [telltale]).length)).toEqual([]);
 });
 
-test(
-  'an owner finds every telltale, some by every way, and gets every file in every format',
-  { timeout: PATIENCE_MS },
-  async () => {
-    const found = new Set();
-    const telling = new Set();
-    const downloaded = new Set();
-    // Fewer calls are enough to show that they can be found. The sister has most kinds of file.
-    const { sister } = sandbox.world.planted;
-    const ofSister = [sister.payslip.payPeriodId, sister.payslip.employerId, sister.person.id, sandbox.world.leaver.id];
-    const some = calls.filter(({ name, route, input, isVariant }) => {
-      if (input.report)
-        return input.format && ofSister.includes(input.payPeriodId ?? input.employerId ?? input.employeeId);
-      return isWrite(route) ? name === 'rateApi.set' : !isVariant;
-    });
-    for (const [way, answersTo] of Object.entries(WAYS))
-      for await (const answer of answersTo('admin', some)) {
-        const { report, format } = answer.input ?? {};
-        if (answer.status === 200) downloaded.add(`${report} as ${format}`);
-        for (const { telltale } of await findsIn(answer, telltales)) {
-          found.add(telltale);
-          telling.add(way).add(format);
-        }
+test('an owner finds every telltale, some by every way, and gets every file in every format', async () => {
+  const found = new Set();
+  const telling = new Set();
+  const downloaded = new Set();
+  // Fewer calls are enough to show that they can be found. The sister has most kinds of file.
+  const { sister } = sandbox.world.planted;
+  const ofSister = [sister.payslip.payPeriodId, sister.payslip.employerId, sister.person.id, sandbox.world.leaver.id];
+  const some = calls.filter(({ name, route, input, isVariant }) => {
+    if (input.report)
+      return input.format && ofSister.includes(input.payPeriodId ?? input.employerId ?? input.employeeId);
+    return isWrite(route) ? name === 'rateApi.set' : !isVariant;
+  });
+  for (const [way, answersTo] of Object.entries(WAYS))
+    for await (const answer of answersTo('admin', some)) {
+      const { report, format } = answer.input ?? {};
+      if (answer.status === 200) downloaded.add(`${report} as ${format}`);
+      for (const { telltale } of await findsIn(answer, telltales)) {
+        found.add(telltale);
+        telling.add(way).add(format);
       }
-    await sandbox.undo();
-    const files = Object.keys(REPORTS).flatMap((report) =>
-      sampledFormatsOf(report).map((format) => `${report} as ${format}`),
-    );
-    const formats = Object.values(REPORTS).flatMap((report) => report.formats);
-    expect({
-      notFound: telltales.filter((each) => !found.has(each)).map(({ value, whose }) => `${value}, of ${whose}`),
-      notTelling: [...Object.keys(WAYS), ...formats].filter((each) => !telling.has(each)),
-      notDownloaded: files.filter((file) => !downloaded.has(file)),
-    }).toEqual({ notFound: [], notTelling: [], notDownloaded: [] });
-  },
-);
+    }
+  await sandbox.undo();
+  const files = Object.keys(REPORTS).flatMap((report) =>
+    sampledFormatsOf(report).map((format) => `${report} as ${format}`),
+  );
+  const formats = Object.values(REPORTS).flatMap((report) => report.formats);
+  expect({
+    notFound: telltales.filter((each) => !found.has(each)).map(({ value, whose }) => `${value}, of ${whose}`),
+    notTelling: [...Object.keys(WAYS), ...formats].filter((each) => !telling.has(each)),
+    notDownloaded: files.filter((file) => !downloaded.has(file)),
+  }).toEqual({ notFound: [], notTelling: [], notDownloaded: [] });
+});
 
 /** A search for a hidden value must answer as one for nonsense, or even its count would confirm a guess. */
 async function tellingSearches(viewer, isOpen) {
@@ -218,7 +213,6 @@ async function tellingSearches(viewer, isOpen) {
 
 test.each(VIEWERS.map((viewer) => [viewer.name, viewer]))(
   'the %s finds none that is hidden from them',
-  { timeout: PATIENCE_MS },
   async (name, viewer) => {
     const { access } = (await sandbox.send(name, routes['accessApi.mine'], {})).reply;
     // roles.test.ts tries the routes that refuse a role outright.
