@@ -1,5 +1,5 @@
 import { randomBytes, randomUUID } from 'node:crypto';
-import { myAnnouncementApi } from '@/shared/api/announcements';
+import { announcementApi, myAnnouncementApi } from '@/shared/api/announcements';
 import { authApi, DEVICE_LIMIT_MESSAGE, type Session } from '@/shared/api/auth';
 import { deviceApi } from '@/shared/api/devices';
 import { enrolmentApi } from '@/shared/api/enrolment';
@@ -126,6 +126,10 @@ export function answerFromRecords(on: On, records: ReturnType<typeof newRecords>
 
   // Examples of the two tiers would be equal, which the contract refuses.
   on(lawApi.get, () => ({ minimumWages: [{ daily: 695_00, lowestDaily: 658_00 }] }));
+  // An example would be for everyone and list groups too, which the contract refuses.
+  const forEveryone = { addressedTo: { reach: 'everyone' as const, within: [] } };
+  on(announcementApi.list, () => pageOf([forEveryone]));
+  on(announcementApi.get, () => forEveryone);
   on(payslipApi.mine, (_, { employeeId }) => pageOf([{ employeeId, posted: true }]));
   on(myAnnouncementApi.list, () => pageOf(records.announcements));
   on(myAnnouncementApi.get, ({ id }) => ({ id, ...records.announcements.find((each) => each.id === id) }));
