@@ -34,7 +34,6 @@ export const officeCost = costFigures.extend({
 export type NamedOfficeCost = z.output<typeof officeCost>;
 
 export const COST_GROUPINGS = { office: 'Office', client: 'Client', month: 'Month', person: 'Person' };
-export type CostGrouping = keyof typeof COST_GROUPINGS;
 
 export const costFilter = z.object({
   officeId: id.optional(),

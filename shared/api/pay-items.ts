@@ -99,7 +99,7 @@ export const hasAudience = (item: Omit<ItemAudience, 'withinPayGroupIds'>) =>
   [item.payGroupIds, item.officeIds, item.departments, item.positions, item.employeeIds].some(({ length }) => length);
 
 /** All that can change from a date. */
-export const payItemTerms = z.object({
+const payItemTerms = z.object({
   basis: oneOf(BASES),
   /** For one cutoff, month, day, hour or unit. */
   amount: optional(positiveAmount),

@@ -1,5 +1,6 @@
 import { execSync } from 'node:child_process';
 import { expect, test } from 'vitest';
+import { PERMISSION_PROMPTS } from '@/shared/permission-prompts';
 
 // What `expo prebuild` would write, so that an updated library can't add a permission unseen.
 const { android, ios } = JSON.parse(
@@ -38,6 +39,7 @@ test('the iOS app asks only for what it uses, in its own words', () => {
     NSMotionUsageDescription: ownWords,
     NSPhotoLibraryUsageDescription: ownWords,
   });
+  expect(info).toMatchObject(PERMISSION_PROMPTS);
   expect([info.UIBackgroundModes, ios.entitlements]).toEqual([['processing'], {}]);
 });
 

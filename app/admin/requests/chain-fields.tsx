@@ -11,7 +11,7 @@ import { officeApi } from '@/shared/api/offices';
 import { workforceApi } from '@/shared/api/workforce';
 import type { Received, Sent } from '@/shared/contract/route';
 
-export type ChainValues = Sent<typeof chainSetApi.set>;
+type ChainValues = Sent<typeof chainSetApi.set>;
 export interface ChainFormProps {
   control: Control<ChainValues>;
 }

@@ -44,7 +44,7 @@ export async function storeRunCosts(db: Db, payPeriodId: string) {
 }
 
 /** Gives the name and client of each of a run's offices. It is undefined in a company with one, which has no cost centres. */
-export async function loadCostCentres(db: Db, payPeriodId: string) {
+async function loadCostCentres(db: Db, payPeriodId: string) {
   const known = byId(await db.select().from(offices));
   if (known.size < 2) return undefined;
   const posted = await db.select().from(runCosts).where(eq(runCosts.payPeriodId, payPeriodId));

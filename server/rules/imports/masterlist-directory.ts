@@ -7,7 +7,7 @@ import { squashed } from './cells';
 import type { Directory } from './masterlist-cells';
 import type { Review } from './sheet-reader';
 
-export const DIRECTORY_NOUNS = { officeIds: 'office', shiftId: 'shift', payGroupId: 'pay group' };
+const DIRECTORY_NOUNS = { officeIds: 'office', shiftId: 'shift', payGroupId: 'pay group' };
 
 const SAYS_NOTHING = /^(office|branch|site|store|city|shift|group|payroll|the|inc|corp)$/;
 const wordsOf = (name: string) =>

@@ -126,4 +126,3 @@ export const pricedEntries = (item: HeldItem) =>
     const worth = quantity === null ? Exact.of(amount ?? 0) : Exact.of(price, 100).times(hundredthsOf(quantity));
     return { date, terms, name: item.name, quantity: quantity ?? 0, price, worth };
   });
-export type PricedEntry = ReturnType<typeof pricedEntries>[number];
