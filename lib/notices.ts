@@ -15,14 +15,26 @@ export interface NoticeAction {
   onPress: () => void;
 }
 
+interface Notice {
+  kind: Kind;
+  text: string;
+  action?: NoticeAction;
+  /** Unset until it first shows. */
+  until?: number;
+}
+
 /** Held apart from the toast that shows it, so that it outlasts the dialog in which it was raised. */
-export const useNotice = create<{ notice?: { kind: Kind; text: string; until: number; action?: NoticeAction } }>(
-  () => ({}),
-);
+export const useNotice = create<{ notice?: Notice }>(() => ({}));
+
+/** Its time starts when this is first asked, so that a slow phone can't spend it on drawing the next screen. */
+export function timeLeftFor(notice: Notice) {
+  const now = Date.now();
+  notice.until ??= now + (notice.action ? SHOWN_WITH_ACTION_MS : SHOWN_MS[notice.kind]);
+  return notice.until - now;
+}
 
 function show(kind: Kind, text: string, action?: NoticeAction) {
-  const until = Date.now() + (action ? SHOWN_WITH_ACTION_MS : SHOWN_MS[kind]);
-  useNotice.setState({ notice: { kind, text, until, action } });
+  useNotice.setState({ notice: { kind, text, action } });
   // A phone's screen reader, unlike a browser's, reads nothing out for a role.
   AccessibilityInfo.announceForAccessibility(text);
 }

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { radius, sizes, type Tone } from '@/constants/theme';
 import { useColors, useIsDesktop } from '@/hooks/use-theme';
-import { clearNotice, type NoticeAction, useNotice } from '@/lib/notices';
+import { clearNotice, type NoticeAction, timeLeftFor, useNotice } from '@/lib/notices';
 import { Banner } from './banner';
 import { Button } from './button';
 import { Row } from './layout';
@@ -23,6 +23,7 @@ function Notice({ tone, text, action }: { tone: Tone; text: string | undefined; 
   return (
     // It covers the heading, so a tap puts it away.
     <Pressable
+      id="notice"
       accessible={false}
       tabIndex={-1}
       onPress={() => Toast.hide()}
@@ -63,13 +64,10 @@ const config: ToastConfig = {
 export function ToastHost() {
   const { notice } = useNotice();
   useEffect(() => {
-    if (notice && notice.until > Date.now())
-      Toast.show({
-        type: notice.kind,
-        text1: notice.text,
-        props: { action: notice.action },
-        visibilityTime: notice.until - Date.now(),
-      });
+    if (!notice) return;
+    const visibilityTime = timeLeftFor(notice);
+    if (visibilityTime > 0)
+      Toast.show({ type: notice.kind, text1: notice.text, props: { action: notice.action }, visibilityTime });
   }, [notice]);
   return <Toast config={config} onHide={clearNotice} topOffset={useSafeAreaInsets().top + 6} />;
 }

@@ -2,7 +2,7 @@ import { act, fireEvent, render, screen, within } from '@testing-library/react-n
 import { Modal, Platform } from 'react-native';
 import { Dialog, Overlays } from '@/components/ui/dialog';
 import { confirmDiscard } from '@/lib/confirm';
-import { clearNotice, showError } from '@/lib/notices';
+import { clearNotice, showDone, showError } from '@/lib/notices';
 
 const app = (open) => (
   <>
@@ -35,4 +35,13 @@ test('a notice shows over the open dialog, and stays for the rest of its time wh
   expect(screen.getAllByText('Not saved')).toHaveLength(1);
   act(() => jest.advanceTimersByTime(2000));
   expect(screen.queryAllByText('Not saved')).toHaveLength(0);
+});
+
+test('a notice still shows on a phone that takes seconds to draw the next screen', () => {
+  render(app(false));
+  act(() => {
+    showDone('Saved');
+    jest.setSystemTime(Date.now() + 3000);
+  });
+  expect(screen.getAllByText('Saved')).toHaveLength(1);
 });
