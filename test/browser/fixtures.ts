@@ -9,7 +9,8 @@ import { DESKTOP, PHONE } from '@/dev/tour/visitor';
 import { startFaceMatcher } from '@/server/services/faces/matcher';
 import { placeNorthOf } from '@/shared/geofence';
 import { MAKATI, startTestServer } from '@/test/support/company';
-import { faces } from '@/test/support/faces';
+import { faces, rewindShots } from '@/test/support/faces';
+import { hasShownNotice, keepNotices } from './notices';
 
 export { DESKTOP };
 
@@ -58,6 +59,7 @@ export const test = base.extend({
 
   async server({ builtServer }, provide) {
     await builtServer.reset();
+    rewindShots();
     await provide(builtServer);
   },
 
@@ -73,6 +75,7 @@ export const test = base.extend({
         ...options,
       });
       contexts.push(context);
+      await context.addInitScript(keepNotices);
       const page = await context.newPage();
       page.on('pageerror', (error) => faults.push(error.message));
       await page.goto('/');
@@ -100,13 +103,19 @@ export async function fillAll(page, values) {
 }
 export const punchState = (page) => page.getByRole('status', { name: 'Punch state' });
 export const openTab = (page, name) => page.getByRole('tab', { name }).click();
-export const see = (page, text) =>
-  expect(
-    page
-      .getByText(text, { exact: typeof text === 'string' })
-      .filter({ visible: true })
-      .first(),
-  ).toBeVisible();
+
+/** The text is on the screen, or was in a notice that the last press raised. */
+export async function see(page, text) {
+  const shown = page
+    .getByText(text, { exact: typeof text === 'string' })
+    .filter({ visible: true })
+    .first();
+  try {
+    await expect(shown).toBeVisible();
+  } catch (failure) {
+    if (!(await hasShownNotice(shown.page(), text))) throw failure;
+  }
+}
 
 /** Chooses one option of a select or a record picker. */
 export async function choose(page, label, option) {

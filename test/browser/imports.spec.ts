@@ -8,6 +8,12 @@ import { timeRecordApi } from '@/shared/api/time-records';
 import { manila, setUpCompany } from '@/test/support/company';
 import { choose, fill, press, see, signIn, test, upload } from './fixtures';
 
+/** An answer has the file checked again, which moves the cards. A press meanwhile could land beside its button. */
+async function answer(page, give) {
+  await Promise.all([page.waitForResponse(/\/admin\/imports\/[\w-]+\?/), give()]);
+  await expect(page.getByText('Checking…')).toHaveCount(0);
+}
+
 test('a corrected loan under a married name is settled on screen, seen in pesos, and saved once', async ({
   server,
   openDevice,
@@ -76,15 +82,15 @@ test('an untidy masterlist is mended on screen, and choosing it again forgets no
   await page.waitForURL(/\/hr/);
   await page.goto('/hr/imports/employees');
   await upload(page, 'Choose a file', 'Masterlist.csv', stringify(untidyMasterlist()));
-  await choose(page, 'Pay group', payGroup.name);
+  await answer(page, () => choose(page, 'Pay group', payGroup.name));
 
-  await press(page, 'Accept 2 suggestions');
-  await choose(page, 'PARAÑAQUE', 'Makati');
-  await choose(page, 'TRAINEE', 'Probationary');
+  await answer(page, () => press(page, 'Accept 2 suggestions'));
+  await answer(page, () => choose(page, 'PARAÑAQUE', 'Makati'));
+  await answer(page, () => choose(page, 'TRAINEE', 'Probationary'));
   await page.getByRole('group', { name: '10PM-6AM' }).getByRole('button', { name: 'Add this shift' }).click();
-  await press(page, 'Save');
-  await page.getByRole('radio', { name: 'Yes, a middle name' }).click();
-  await page.getByRole('radio', { name: 'Number them from MF-0059' }).click();
+  await answer(page, () => press(page, 'Save'));
+  for (const name of ['Yes, a middle name', 'Number them from MF-0059'])
+    await answer(page, () => page.getByRole('radio', { name }).click());
 
   const problem = (row) => page.getByRole('group', { name: `Row ${row} ` });
   for (const [row, column, text] of [

@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 import { ne } from 'drizzle-orm';
 import { showInOpenCamera } from '@/dev/chromium';
 import { punches } from '@/server/db/schema/punches';
+import { holdWaitsFrom, PUNCH_PATIENCE_MS } from '@/test/support/app-timers';
 import { setUpCompany } from '@/test/support/company';
 import { crowdOf, faces } from '@/test/support/faces';
 import { DESKTOP, fill, press, see, signIn, test, turnHead } from './fixtures';
@@ -30,6 +31,7 @@ test('30 people pass one kiosk, half of them offline, and a stranger is not let 
   await press(desk, 'Make its code');
 
   const tablet = await openDevice({ permissions: ['camera'] });
+  await tablet.evaluate(holdWaitsFrom, PUNCH_PATIENCE_MS);
   await press(tablet, 'Set up a kiosk');
   await fill(tablet, 'Pairing code', await desk.getByText(/^\d{4} \d{4} \d{4}$/).textContent());
   await press(tablet, 'Pair');

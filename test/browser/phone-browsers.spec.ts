@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 import sharp from 'sharp';
 import { sessionOf } from '@/dev/company/actors';
 import { deviceApi } from '@/shared/api/devices';
+import { holdWaitsFrom } from '@/test/support/app-timers';
 import { setUpCompany } from '@/test/support/company';
 import { faces } from '@/test/support/faces';
 import { MISSING, removeBuiltIns } from '@/test/support/old-browsers';
@@ -65,6 +66,8 @@ test('a notice leaves Back free, on a phone and beside the sidebar', async ({ se
     await sessionOf(server, ana.id, 'mobile');
     await page.setViewportSize({ width, height: 800 });
     await page.goto(`/hr/employee/${ana.id}`);
+    // So that the notice stays until it has been measured.
+    await page.evaluate(holdWaitsFrom, 2000);
     await press(page, 'Release');
     await page.getByRole('dialog').getByRole('button', { name: 'Release' }).click();
     const notice = await page.getByRole('status').filter({ hasText: 'Device released' }).boundingBox();

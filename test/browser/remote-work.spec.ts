@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { holdWaitsFrom, PUNCH_PATIENCE_MS } from '@/test/support/app-timers';
 import { manila } from '@/test/support/company';
 import { hireExempt } from '@/test/support/exempt-punches';
 import { setUpPayroll } from '@/test/support/payroll';
@@ -26,6 +27,7 @@ test('someone sent home clocks in there, and their clock-out is paid though it a
   await see(desk, /^Remote work allowed for/);
 
   await phone.goto('/me');
+  await phone.evaluate(holdWaitsFrom, PUNCH_PATIENCE_MS);
   for (const button of ['Send my home’s place', 'Send this place']) await press(phone, button);
   await see(phone, 'Your home’s place is with HR');
   await desk.goto('/hr');

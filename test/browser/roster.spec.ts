@@ -25,6 +25,7 @@ test('a branch manager paints, drags, types and pastes a week, and publishes it'
   await expect(day('Abad', 8)).toBeVisible();
   await page.getByRole('radio', { name: 'Night' }).click();
   await press(page, /^Ana Abad \d/);
+  await see(page, /^Draft saved/);
   await day('Bautista', 8).dragTo(day('Bautista', 9));
   await expect(day('Bautista', 10, 'Day shift. Only 2 h of rest')).toBeVisible();
   await press(page, 'Undo change');

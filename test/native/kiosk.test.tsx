@@ -13,6 +13,7 @@ import { kioskDeviceApi } from '@/shared/api/kiosk-device';
 import { myKioskApi } from '@/shared/api/kiosks';
 import { openPin, publicKeyOf } from '@/shared/sealed-pin';
 import { OFFICE } from '@/test/fake-server/records';
+import { holdWaitsFrom, PUNCH_PATIENCE_MS } from '@/test/support/app-timers';
 import { press, see, server, standingAt, type } from './phone';
 import { punchMade } from './punches';
 
@@ -21,6 +22,7 @@ jest.mock('@/lib/device/photos', () => ({ shrinkPhoto: async (uri) => uri }));
 const PIN_KEY = new Uint8Array(randomBytes(32));
 const BEN = { name: 'Ben Reyes', employeeNo: '7', next: 'in', onBreak: false, mayStartBreak: false, justPunched: null };
 
+beforeAll(() => holdWaitsFrom(PUNCH_PATIENCE_MS));
 afterEach(forgetKiosk);
 
 function Viewfinder({ ref, onReady }) {

@@ -15,6 +15,7 @@ import { beginSession } from '@/lib/session';
 import { mediaApi } from '@/shared/api/media';
 import { punchApi } from '@/shared/api/punches';
 import { OFFICE } from '@/test/fake-server/records';
+import { holdWaitsFrom, PUNCH_PATIENCE_MS } from '@/test/support/app-timers';
 import { press, see, server } from './phone';
 import { punchMade } from './punches';
 
@@ -31,6 +32,8 @@ jest.mock('expo-location', () => ({
   hasServicesEnabledAsync: jest.fn(async () => true),
   watchPositionAsync: jest.fn(),
 }));
+
+beforeAll(() => holdWaitsFrom(PUNCH_PATIENCE_MS));
 
 function Viewfinder({ ref, onReady }) {
   useImperativeHandle(ref, () => ({ takePhoto: async () => punchMade()[1].selfieUrl }));
