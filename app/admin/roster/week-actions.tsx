@@ -13,7 +13,14 @@ const REPLACING_THE_DRAFT = {
   action: 'Copy',
 };
 
-export function WeekActions({ scope, hasDraft }: { scope: WeekOfPeople; hasDraft: boolean }) {
+interface Props {
+  scope: WeekOfPeople;
+  hasDraft: boolean;
+  /** Until the week has loaded, it isn't known whether a copy would replace a draft. */
+  isLoading: boolean;
+}
+
+export function WeekActions({ scope, hasDraft, isLoading }: Props) {
   const { navigate } = useNavigation();
   const isSaving = useDraft(({ unsaved }) => unsaved.length > 0);
   const copy = useAction(() => call(rosterDraftApi.copyLastWeek, scope), {
@@ -29,7 +36,7 @@ export function WeekActions({ scope, hasDraft }: { scope: WeekOfPeople; hasDraft
         icon="copy-outline"
         label="Copy last week"
         busy={copy.busy}
-        disabled={isSaving}
+        disabled={isSaving || isLoading}
         onPress={copy.run}
       />
       <Button
