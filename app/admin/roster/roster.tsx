@@ -70,7 +70,9 @@ export function RosterScreen({ route }: StaticScreenProps<{ week?: CalendarDate 
   const board = useBoard(data?.rows ?? NO_ROWS, data ? datesIn(data) : [], choices.data ?? NO_CHOICES);
   useUnsavedGuard();
 
-  const actions = hasPeople && <WeekActions scope={scope} hasDraft={data.draft.days > 0} isLoading={query.isPlaceholderData} />;
+  const actions = hasPeople && (
+    <WeekActions scope={scope} hasDraft={data.draft.days > 0} isLoading={query.isPlaceholderData} />
+  );
   const footer = hasPeople && (
     <Stack gap={8}>
       <Palette board={board} />

@@ -22,7 +22,8 @@ import { loadAttendance, punchedWithin } from './attendance';
 import { asNowRead } from './directions';
 import { loadFiledRequests } from './filed-requests';
 import { isPostedByEarlierRules, loadLockedDays } from './locked-days';
-import { instantOrNull, presentDay, withAppeal } from './present';
+import { instantOrNull, presentDay } from './present';
+import { withAppeal } from './with-appeal';
 
 const around = (date: CalendarDate) => withNeighbours({ start: date, end: date });
 

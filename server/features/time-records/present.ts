@@ -1,4 +1,3 @@
-import { type StoredPunch, wasSentToHr } from '@/server/db/schema/punches';
 import { unapprovedOvertimeOf } from '@/server/rules/attendance/loose-ends';
 import { suspendedTimeAt } from '@/server/rules/attendance/suspension';
 import type { AttendanceDay, DayRecord } from '@/server/rules/attendance/types';
@@ -12,11 +11,6 @@ import { sumOf } from '@/shared/money';
 export const instantOrNull = (minute: Minute | null) => (minute === null ? null : instantOfMinute(minute));
 
 export const presentPunch = ({ type, at }: DayPunch) => ({ type, at: instantOfMinute(at) });
-
-export function withAppeal(punch: StoredPunch): StoredPunch & { appeal: 'waiting' | 'declined' | null } {
-  if (punch.status !== 'rejected' || !wasSentToHr(punch)) return { ...punch, appeal: null };
-  return { ...punch, appeal: punch.inReview ? 'waiting' : 'declined' };
-}
 
 const intervalOf = ([from, to]: Span) => ({ from: instantOfMinute(from), to: instantOfMinute(to) });
 

@@ -15,7 +15,8 @@ import { dateAt, minuteOf } from '@/shared/company-time';
 import { loadAttendance } from './attendance';
 import { cutoffHolding } from './cutoff';
 import { loadLockedDays } from './locked-days';
-import { presentDay, presentPunch, withAppeal } from './present';
+import { presentDay, presentPunch } from './present';
+import { withAppeal } from './with-appeal';
 
 const MOST_REJECTED_LISTED = 20;
 
