@@ -46,6 +46,7 @@ export type DraftChange = z.output<typeof draftChanges>[number];
 
 export const PROBLEM_KINDS = {
   waiting_punch: 'Punches waiting for review',
+  unpublished_roster: 'Worked a roster that isn’t published',
   missing_punch: 'Missing punches',
   clocked_in: 'Still clocked in',
   stray_punch: 'Punches that fit no shift',

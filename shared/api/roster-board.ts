@@ -101,13 +101,18 @@ export const drafted = z.object({
   leftAlone: z.number(),
   /** Days that were no longer as the caller had seen them. */
   changedMeanwhile: z.number(),
+  /** Days that stay as an approved swap, change of shift or change of rest day set them. */
+  keptAsApproved: z.number(),
   /** For taking it back. Empty where there are too many. */
   edits: z.array(draftEdit),
 });
 export type Drafted = z.output<typeof drafted>;
 
 const draftEntry = rosterEntry.extend({
-  /** The day as the caller saw it published and drafted, each as `shiftId/rest/officeId`. If it is now neither, it is left alone. */
+  /**
+   * The day as the caller saw it published and drafted, each as `shiftId/rest/officeId`. If it is now neither, it is left
+   * alone. Without this, a day that an approved request has set is left alone.
+   */
   seen: z.array(z.string().max(80)).max(2).optional(),
 });
 export type DraftEntry = z.output<typeof draftEntry>;
@@ -207,12 +212,23 @@ export const rosterDraftApi = {
       warnings: pageOf(named.extend({ warning: restWarning })),
       /** The first days that were changed after they were drafted. `before` stays, unless `entry` is drafted again. */
       overtakenDays: z.array(named.extend({ change: dutyChange, entry: draftEntry })),
+      /** The first days on which it replaces what an approved request has set. */
+      replacedApprovals: z.array(named.extend({ date: calendarDate })),
       /** How many people get a message. */
       told: z.number(),
       /** How many people's rest day changes with less than a week's notice. */
       shortNotice: z.number(),
       hasLaterDraft: z.boolean(),
     }),
+  }),
+  due: route({
+    ...forRosterers,
+    method: 'GET',
+    path: '/admin/roster/draft/due',
+    summary: 'Count the drafted days that have passed or are within a week',
+    input: nothing,
+    /** It counts no further than `MOST_DAYS_DRAFTED`. */
+    output: z.object({ days: z.number(), firstDate: calendarDate.nullable() }),
   }),
   publish: route({
     ...forRosterers,

@@ -2,12 +2,14 @@ import { EXEMPTION_GROUNDS, type ExemptionGround } from '@/shared/api/contributi
 import { LINE_NAMES, type LineCode } from '@/shared/api/payslips';
 import { PUNCH_TYPES, type PunchType, REJECT_REASONS, type RejectReason } from '@/shared/api/punches';
 import { REQUEST_TYPES } from '@/shared/api/requests';
+import type { Duty } from '@/shared/api/roster-board';
 import { EXCEPTIONS } from '@/shared/api/time-records';
 import type { CalendarDate } from '@/shared/calendar';
 import type { ClockTime } from '@/shared/company-time';
 import { countOf, formatClock, formatDate, formatMinutes, formatRange } from '@/shared/format';
 import { type Agency, GOVERNMENT_NUMBERS } from '@/shared/government-numbers';
 import { type Centavos, formatPeso } from '@/shared/money';
+import { describeDuty } from '@/shared/roster-wording';
 import { type Figure, FIGURES } from '@/shared/time-figures';
 import { type Phrase, wordingBy } from './phrase';
 
@@ -32,6 +34,8 @@ const FINDINGS = {
     `${PUNCH_TYPES[type]}, ${formatClock(time)}\n${reason ? REJECT_REASONS[reason].label : 'Not checked'}`,
   duration: (minutes: number) => formatMinutes(minutes),
   request: (type: keyof typeof REQUEST_TYPES) => REQUEST_TYPES[type],
+  drafted_day: (drafted: Duty, published: Duty) =>
+    `Drafted: ${describeDuty(drafted, { withHours: false })}\nPublished: ${describeDuty(published, { withHours: false })}`,
   on_leave: (start: CalendarDate, end: CalendarDate) => `On leave ${formatRange({ start, end })}`,
   punched_with_totals: (days: number) => `Punches on ${countOf(days, 'day')} that totals pay`,
   totals_misfit: (figure: Figure, start: CalendarDate, end: CalendarDate) =>

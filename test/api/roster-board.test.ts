@@ -1,3 +1,4 @@
+import { Workbook } from 'exceljs';
 import { expect, test } from 'vitest';
 import { holidayApi } from '@/shared/api/holidays';
 import { leaveTypeApi } from '@/shared/api/leave';
@@ -15,6 +16,7 @@ import { entriesOfSheet } from '@/shared/roster/sheet-entries';
 import { refusalOf, serverForTests } from '@/test/support/api';
 import { june } from '@/test/support/attendance';
 import { CEBU, setUpBranches } from '@/test/support/branches';
+import { manila } from '@/test/support/company';
 import { pagesOf } from '@/test/support/reports';
 import { digestOfEachTable } from '@/test/support/rows';
 
@@ -161,6 +163,16 @@ test('a branch manager drafts, sees and publishes only their own offices’ days
   });
 });
 
+test('a draft is due for whoever can publish it, from a week before its day until it is published', async () => {
+  const { hr, manager, ana, zed, nightOn } = await setUpBoard();
+  await hr(rosterDraftApi.set, { entries: [nightOn(zed, 2), nightOn(ana, 8), nightOn(ana, 9)] });
+  expect(await manager(rosterDraftApi.due, {})).toEqual({ days: 1, firstDate: june(8) });
+  server.clock.set(manila('2026-06-10 09:00'));
+  expect(await hr(rosterDraftApi.due, {})).toEqual({ days: 3, firstDate: june(2) });
+  await hr(rosterDraftApi.publish, { week: june(2), andLater: true });
+  expect(await hr(rosterDraftApi.due, {})).toEqual({ days: 0, firstDate: null });
+});
+
 test('the board, its headcount and its print follow the draft, leave and holidays', async () => {
   const { hr, manager, makati, ana, shift, night, nightOn, draft } = await setUpBoard();
   const type = await hr(leaveTypeApi.create, { name: 'Vacation', grant: 'yearly', days: 10 });
@@ -244,4 +256,34 @@ test('a manager’s sheet goes into the draft, and what had to be matched is rem
   expect((await refusalOf(manager(rosterSheetApi.read, { week }, new Blob(['Name,Rate'])))).message).toContain(
     'No roster',
   );
+});
+
+test('an Excel roster is read with its merged dates, formulas and times of day', async () => {
+  const { manager, ana, onBoard } = await setUpBoard();
+  const book = new Workbook();
+  book.addWorksheet('Legend').addRow(['RD', 'Rest day']);
+  const sheet = book.addWorksheet('Kitchen');
+  const dateOf = (day) => new Date(june(day));
+  sheet.addRows([
+    ['Kitchen schedule'],
+    [
+      'No.',
+      'Name',
+      dateOf(15),
+      null,
+      { formula: 'C2+1', result: dateOf(16) },
+      null,
+      { formula: 'E2+1', result: dateOf(17) },
+    ],
+    [null, null, 'In', 'Out', 'In', 'Out', 'In', 'Out'],
+    [1, 'ABAD, Ana', 22 / 24, 6 / 24, 'RD', null, 8 / 24, 17 / 24],
+  ]);
+  for (const cells of ['A1:H1', 'A2:A3', 'B2:B3', 'C2:D2', 'E2:F2', 'G2:H2', 'E4:F4']) sheet.mergeCells(cells);
+  for (const column of 'CEG') sheet.getCell(`${column}2`).numFmt = 'ddd d-mmm';
+  for (const column of 'CDGH') sheet.getCell(`${column}4`).numFmt = 'h:mm AM/PM';
+
+  const read = await manager(rosterSheetApi.read, { week: june(1) }, new Blob([await book.xlsx.writeBuffer()]));
+  expect(read.lines).toEqual([{ name: 'ABAD, Ana', codes: ['22:00-06:00', 'RD', '08:00-17:00'] }]);
+  await manager(rosterSheetApi.draft, { entries: entriesOfSheet(read).entries });
+  expect(await onBoard(ana)).toBe('N-DDD--');
 });

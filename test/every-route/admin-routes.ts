@@ -262,6 +262,7 @@ function rosterRoutes({ owner, office: { id: officeId }, shift: { id: shiftId } 
     'rosterDraftApi.copyLastWeek': [timekeepers, { week: '2026-06-08' }],
     'rosterDraftApi.rotate': [timekeepers, rotation],
     'rosterDraftApi.review': [timekeepers, { week }],
+    'rosterDraftApi.due': [timekeepers],
     'rosterDraftApi.publish': [timekeepers, { week }],
     'rosterDraftApi.discard': [timekeepers, { week }],
     'rosterSheetApi.read': [timekeepers, { week }, 'Name,Mon,Tue,Wed\r\nE1,8-5,OFF,8-5\r\n'],

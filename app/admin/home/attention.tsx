@@ -13,6 +13,7 @@ import type { Dashboard } from '@/shared/api/dashboard';
 import { type Need, NEEDS } from '@/shared/api/employees';
 import { unmatchedKioskPunchApi } from '@/shared/api/kiosks';
 import { latePunchApi } from '@/shared/api/punch-review';
+import { rosterDraftApi } from '@/shared/api/roster-board';
 import { serviceChargeApi } from '@/shared/api/service-charges';
 import { signInAssistApi } from '@/shared/api/sign-in-assists';
 import { type ListedTerminal, terminalApi } from '@/shared/api/terminals';
@@ -95,6 +96,7 @@ export function Attention({ needs, waiting, sssBenefits }: Pick<Dashboard, 'need
   }
   const unmatched = useApiIfAllowed(unmatchedKioskPunchApi.list, { limit: 1 }).data;
   const latePunches = useApiIfAllowed(latePunchApi.summary, {}).data?.passed;
+  const dueDraft = useApiIfAllowed(rosterDraftApi.due, {}).data;
   const offeredHomes = useOfferedHomeCount();
   const openPhotos = () => navigate('PunchReview', { tab: 'photos' });
   const openBenefits = () => navigate('SssBenefits');
@@ -112,6 +114,14 @@ export function Attention({ needs, waiting, sssBenefits }: Pick<Dashboard, 'need
       color: 'rose',
       count: latePunches?.punches ?? 0,
       onPress: () => navigate('LatePunches'),
+    },
+    {
+      title: 'Roster days not published',
+      detail: 'Workers can’t see them, and pay ignores them',
+      icon: 'calendar-number',
+      color: 'rose',
+      count: dueDraft?.days ?? 0,
+      onPress: () => navigate('Roster', { week: dueDraft?.firstDate ?? undefined }),
     },
     stranded('Allowances', 'Unpayable earnings', 'Date them again, or delete them', unpayable?.earnings),
     stranded('Adjustments', 'Unpayable adjustments', 'No payslip is left for them', unpayable?.adjustments),

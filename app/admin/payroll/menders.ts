@@ -3,6 +3,7 @@ import { type Needed, type Permission, permissionsIn } from '@/shared/access';
 /** Who can put right what a review or a file has found. */
 const MENDERS = {
   time: { needs: 'time', name: 'their timekeeper or branch manager' },
+  roster: { needs: 'roster', name: 'their timekeeper or branch manager' },
   leave: { needs: 'leave', name: 'its approver or an HR officer' },
   people: { needs: 'people', name: 'an HR officer' },
   numbers: { needs: ['people', 'pay'], name: 'their present payroll officer' },

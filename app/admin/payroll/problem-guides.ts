@@ -9,6 +9,7 @@ import type { Mender } from './menders';
 export const PLACES = {
   day: { opensWith: SEES_TIME, mender: 'time' },
   punchReview: { opensWith: ['time', 'selfies'], mender: 'time' },
+  roster: { opensWith: 'roster', mender: 'roster' },
   request: { opensWith: 'leave', mender: 'leave' },
   record: { opensWith: KEEPS_RECORDS, mender: 'pay' },
   person: { opensWith: SEES_PAY, mender: 'pay' },
@@ -35,6 +36,12 @@ export const PROBLEM_GUIDES: Record<ProblemKind, Guide> = {
     color: 'rose',
     effect: 'That time is unpaid until they are accepted under Punch review.',
     fixedIn: 'punchReview',
+  },
+  unpublished_roster: {
+    icon: 'calendar-number',
+    color: 'rose',
+    effect: 'They are paid by the published schedule until the roster’s draft is published.',
+    fixedIn: 'roster',
   },
   missing_punch: {
     icon: 'alert-circle',

@@ -37,6 +37,7 @@ function Person({ periodId, kind, runsPayroll, row }: PersonProps) {
     ({
       day: () => navigate('AttendanceDay', { employeeId, date }),
       punchReview: () => navigate('PunchReview'),
+      roster: () => navigate('Roster', { week: date }),
       request: () => navigate('AdminRequest', { id: subjectId }),
       record: () => navigate('EmployeeForm', { id: employeeId }),
       person: () => navigate('Employee', { id: employeeId }),

@@ -38,11 +38,12 @@ const entriesOf = (edits: DraftEdit[]) =>
     return { ...ofDay.at(-1)!.after, employeeId, date, seen: [published, before].map(keyOfAssignment) };
   });
 
-export function describeLeftOut({ leftAlone = 0, changedMeanwhile = 0 }: Partial<Drafted>) {
+export function describeLeftOut({ leftAlone = 0, changedMeanwhile = 0, keptAsApproved = 0 }: Partial<Drafted>) {
   const reasons = [
     changedMeanwhile > 0 &&
       `Someone else has just changed ${countOf(changedMeanwhile, 'day')}, so theirs stays. Change it again to replace it.`,
     leftAlone > 0 && `${countOf(leftAlone, 'day is', 'days are')} another office’s to set, and didn’t change.`,
+    keptAsApproved > 0 && `${countOf(keptAsApproved, 'day stays', 'days stay')} as set by an approved request.`,
   ];
   return reasons.filter(Boolean).join(' ');
 }
@@ -56,7 +57,8 @@ async function send(edits: DraftEdit[]) {
     if (!(error instanceof ApiError && error.status >= 400 && error.status < 500)) throw error;
     showError(error);
   }
-  for (const route of [rosterBoardApi.headcount, rosterBoardApi.cost, rosterDraftApi.review]) void reread(route);
+  for (const route of [rosterBoardApi.headcount, rosterBoardApi.cost, rosterDraftApi.review, rosterDraftApi.due])
+    void reread(route);
   await reread(rosterBoardApi.week);
 }
 

@@ -63,6 +63,17 @@ function OvertakenDays({ overtakenDays }: Review) {
   );
 }
 
+function ReplacedApprovals({ replacedApprovals }: Review) {
+  if (!replacedApprovals.length) return null;
+  return (
+    <Banner
+      tone="warning"
+      title="This replaces a swap or a change that was approved"
+      message={replacedApprovals.map(({ name, date }) => `${name}, ${formatDay(date)}`).join('\n')}
+    />
+  );
+}
+
 function Changes({ changes, told }: Review) {
   if (!told) return <Banner message="Nobody’s hours change, so nobody gets a message." />;
   return (
@@ -137,6 +148,7 @@ export function PublishRosterScreen({
               <Chips label="Weeks" options={WEEKS} chosen={weeks} onPress={(chosen) => show({ weeks: chosen })} />
             )}
             <OvertakenDays {...draft} />
+            <ReplacedApprovals {...draft} />
             <RestWarnings {...draft.warnings} />
             {draft.shortNotice > 0 && (
               <Banner

@@ -8,7 +8,7 @@ import { shifts } from './shifts';
 const goesWithShift = () => uuid().references(() => shifts.id, { onDelete: 'cascade' });
 const goesWithOffice = () => uuid().references(() => offices.id, { onDelete: 'cascade' });
 
-/** Days that are not published yet. Nothing but the board reads them. */
+/** Days that are not published yet. They change no time record and no pay. */
 export const rosterDrafts = mysqlTable(
   'roster_drafts',
   {

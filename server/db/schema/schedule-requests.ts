@@ -28,3 +28,16 @@ export const requestedDays = mysqlTable(
     index('requested_days_by_employee').on(table.employeeId, table.date),
   ],
 );
+
+export const requestedDayColumns = {
+  requestId: requestedDays.requestId,
+  employeeId: requestedDays.employeeId,
+  date: requestedDays.date,
+  wasRostered: requestedDays.wasRostered,
+  from: {
+    shiftId: requestedDays.fromShiftId,
+    restDay: requestedDays.fromRestDay,
+    officeId: requestedDays.fromOfficeId,
+  },
+  to: { shiftId: requestedDays.toShiftId, restDay: requestedDays.toRestDay, officeId: requestedDays.toOfficeId },
+};

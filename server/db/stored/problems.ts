@@ -6,6 +6,7 @@ import { storedFormat } from './format';
 const problemKind = z.enum([
   'missing_punch',
   'waiting_punch',
+  'unpublished_roster',
   'clocked_in',
   'stray_punch',
   'pending_request',

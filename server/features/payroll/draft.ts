@@ -6,12 +6,13 @@ import { employees } from '@/server/db/schema/employees';
 import { notGoneBy } from '@/server/db/schema/employments';
 import { payPeriods } from '@/server/db/schema/pay-groups';
 import { payslipDetails, payslips } from '@/server/db/schema/payslips';
-import { isAboutCash, isPending, requests } from '@/server/db/schema/requests';
+import { concerns, isAboutCash, isPending, requests } from '@/server/db/schema/requests';
 import { loadSuggestedExemptions } from '@/server/features/employees/contributions';
 import { byEmployee } from '@/server/features/employees/terms';
 import { raiseDraftVersion } from '@/server/features/pay-groups/draft-versions';
 import { findPeriod, type PeriodWithGroup } from '@/server/features/pay-groups/periods';
 import { citationsFor } from '@/server/rules/pay/cutoff';
+import { ownersOf } from '@/server/rules/requests/decision';
 import { atomically, type Context } from '@/server/services/context';
 import { defineJob } from '@/server/services/jobs/queue';
 import type { Problem } from '@/shared/api/payroll';
@@ -37,13 +38,14 @@ export async function lockDraft(db: Db, id: string) {
 }
 
 async function checkRequests(db: Db, { kind, end }: PeriodWithGroup, only: string | undefined) {
-  const { id, employeeId, type, dateFrom } = requests;
+  const { id, employeeId, colleagueId, type, dateFrom } = requests;
   const query = db
-    .select({ id, employeeId, type, dateFrom })
+    .select({ id, employeeId, colleagueId, type, dateFrom })
     .from(requests)
-    .where(and(isPending, not(isAboutCash), lte(dateFrom, end), equalsIfGiven(employeeId, only)))
+    .where(and(isPending, not(isAboutCash), lte(dateFrom, end), only ? concerns(only) : undefined))
     .orderBy(dateFrom);
-  const pending = byEmployee(kind === 'regular' ? await query : []);
+  const rows = kind === 'regular' ? await query : [];
+  const pending = byEmployee(rows.flatMap((row) => ownersOf(row).map((ownerId) => ({ ...row, employeeId: ownerId }))));
   return (who: string) =>
     (pending.get(who) ?? []).map((request): Problem => ({
       kind: 'pending_request',

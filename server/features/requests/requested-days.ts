@@ -1,7 +1,7 @@
 import { inArray } from 'drizzle-orm';
 import type { Db } from '@/server/db/connection';
 import type { StoredRequest } from '@/server/db/schema/requests';
-import { requestedDays } from '@/server/db/schema/schedule-requests';
+import { requestedDayColumns, requestedDays } from '@/server/db/schema/schedule-requests';
 import { namesById } from '@/server/features/employees/lookup';
 import { byEmployee } from '@/server/features/employees/terms';
 import { loadOfficeNames } from '@/server/features/offices/lookup';
@@ -31,19 +31,11 @@ export const storeRequestedDays = (db: Db, requestId: string, days: RequestedDay
 export async function loadRequestedDays(db: Db, rows: StoredRequest[]) {
   const ids = idsOf(rows.filter(isScheduleRequest));
   const query = db
-    .select()
+    .select(requestedDayColumns)
     .from(requestedDays)
     .where(inArray(requestedDays.requestId, ids))
     .orderBy(requestedDays.date);
-  const days = (ids.length ? await query : []).map((day) => ({
-    requestId: day.requestId,
-    employeeId: day.employeeId,
-    date: day.date,
-    wasRostered: day.wasRostered,
-    from: { shiftId: day.fromShiftId, restDay: day.fromRestDay, officeId: day.fromOfficeId },
-    to: { shiftId: day.toShiftId, restDay: day.toRestDay, officeId: day.toOfficeId },
-  }));
-  return groupBy(days, ({ requestId }) => requestId);
+  return groupBy(ids.length ? await query : [], ({ requestId }) => requestId);
 }
 
 /** Gives the function that names the people, shifts and offices in some of these days. */

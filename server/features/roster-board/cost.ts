@@ -4,6 +4,7 @@ import { loadLaw } from '@/server/features/law/tables';
 import { loadGroupStandings } from '@/server/features/pay-groups/standings';
 import { loadTimeFacts } from '@/server/features/payroll/time-facts';
 import { loadShifts } from '@/server/features/schedules/facts';
+import { entriesOfDrafts, loadDraftsOf } from '@/server/features/schedules/roster-drafts';
 import { handle } from '@/server/http/handler';
 import { isEmployedIn } from '@/server/rules/employment';
 import { payForDays } from '@/server/rules/pay/items/item-pay';
@@ -21,7 +22,7 @@ import { groupBy, idsOf } from '@/shared/collections';
 import { minuteOf } from '@/shared/company-time';
 import { hasCode } from '@/shared/contract/api-error';
 import { periodsTouching } from '@/shared/pay-calendar';
-import { entriesOfDrafts, loadDraftsOf, ownPeopleOnBoard } from './drafts';
+import { ownPeopleOnBoard } from './drafts';
 
 /** A week's days, cut where a cutoff ends. Days in a pay group that the caller doesn't see are left out. */
 async function loadSpans(context: Context, ids: string[], week: DateRange) {

@@ -1,7 +1,8 @@
-import { and, between, inArray } from 'drizzle-orm';
-import { rosterEntries } from '@/server/db/schema/roster';
 import { loadScheduleFacts, loadShifts } from '@/server/features/schedules/facts';
-import { asLastWeek, refuseUnusableRotation } from '@/server/features/schedules/roster';
+import { loadGrantedDays } from '@/server/features/schedules/granted-days';
+import { refuseUnusableRotation } from '@/server/features/schedules/roster';
+import { asLastWeek, loadWithLastWeek, withLastWeek } from '@/server/features/schedules/roster-copy';
+import { entriesOfDrafts, loadDraftsOf } from '@/server/features/schedules/roster-drafts';
 import { refuseUnrosterable } from '@/server/features/schedules/roster-entries';
 import { loadRosterReach, mayRoster, withOfficeSettled } from '@/server/features/schedules/roster-reach';
 import type { AuditingContext } from '@/server/http/audit-people';
@@ -20,7 +21,7 @@ import {
   MOST_DAYS_DRAFTED,
   rosterDraftApi,
 } from '@/shared/api/roster-board';
-import { addDays, rangeHolding, weekHolding } from '@/shared/calendar';
+import { rangeHolding, weekHolding } from '@/shared/calendar';
 import { groupBy, idsOf } from '@/shared/collections';
 import { formatRange } from '@/shared/format';
 import {
@@ -31,23 +32,26 @@ import {
   keyOfAssignment,
   peopleOf,
 } from '@/shared/roster/assignments';
-import { deleteDrafts, entriesOfDrafts, loadDraftsOf, ownPeopleOnBoard, storeDrafts } from './drafts';
+import { deleteDrafts, ownPeopleOnBoard, storeDrafts } from './drafts';
 
 type Outcome = Omit<Drafted, 'changed'>;
+
+export const NONE_LEFT_OUT = { leftAlone: 0, changedMeanwhile: 0, keptAsApproved: 0 };
 
 /** What each entry would do to the draft. The people are locked, so that nobody changes their days in between. */
 async function judgeEntries(context: Context, entries: DraftEntry[]): Promise<Outcome> {
   const { db, caller } = context;
-  const outcome: Outcome = { edits: [], leftAlone: 0, changedMeanwhile: 0 };
+  const outcome: Outcome = { edits: [], ...NONE_LEFT_OUT };
   if (!entries.length) return outcome;
   const ids = await lockPeople(db, peopleOf(entries));
   const range = rangeHolding(entries.map(({ date }) => date));
   const people = ids.map((id) => ({ id }));
-  const [scheduled, drafts, shifts, reach] = await Promise.all([
+  const [scheduled, drafts, shifts, reach, granted] = await Promise.all([
     loadScheduleFacts(db, people, range, { withRequests: false }),
     loadDraftsOf(db, ids, range).then(byDay),
     loadShifts(db),
     loadRosterReach(context, ids),
+    loadGrantedDays(db, ids, range),
   ]);
   const factsById = new Map(scheduled.map((facts) => [facts.employee.id, facts]));
 
@@ -68,6 +72,7 @@ async function judgeEntries(context: Context, entries: DraftEntry[]): Promise<Ou
     if (isSameAssignment(before, after) && draft?.state !== 'overtaken') continue;
     if (!wasSeen(published) || !(wasSeen(before) || draft?.draftedBy === caller.id)) outcome.changedMeanwhile++;
     else if (!mayRoster(reach, employeeId, [published, before, after])) outcome.leftAlone++;
+    else if (!seen && granted.isGranted(entry, before)) outcome.keptAsApproved++;
     else outcome.edits.push({ employeeId, date, published, before, after });
   }
   return outcome;
@@ -102,13 +107,9 @@ export const draftingHandlers = [
   handle(rosterDraftApi.copyLastWeek, async (context) => {
     const { db, input } = context;
     const week = weekHolding(input.week);
-    const start = addDays(week.start, -7);
     const people = ownPeopleOnBoard(context, week, input);
-    const published = await db
-      .select()
-      .from(rosterEntries)
-      .where(and(inArray(rosterEntries.employeeId, people), between(rosterEntries.date, start, week.end)));
-    const drafts = await loadDraftsOf(db, idsOf(await people), { ...week, start });
+    const published = await loadWithLastWeek(db, people, week);
+    const drafts = await loadDraftsOf(db, idsOf(await people), withLastWeek(week));
     const shown = byDay([...published, ...entriesOfDrafts(drafts)]);
     return saveDraft(context, await asLastWeek(context, week, [...shown.values()]));
   }),

@@ -1,13 +1,11 @@
 import { createHash } from 'node:crypto';
-import { and, between, eq, exists, gte, inArray, isNull, lte, or, type SQL } from 'drizzle-orm';
+import { and, between, eq, inArray, or } from 'drizzle-orm';
 import { insertAll, isAmong } from '@/server/db/bulk';
 import type { Db } from '@/server/db/connection';
 import { employees } from '@/server/db/schema/employees';
-import { employments } from '@/server/db/schema/employments';
-import { offices } from '@/server/db/schema/offices';
-import { rosterEntries } from '@/server/db/schema/roster';
 import { rosterDrafts } from '@/server/db/schema/roster-board';
 import { namesById } from '@/server/features/employees/lookup';
+import { type DraftedDay, isOvertaken, isWaiting, loadDrafts } from '@/server/features/schedules/roster-drafts';
 import type { ChangedDay } from '@/server/features/schedules/roster-notices';
 import { loadRosterReach, mayRoster } from '@/server/features/schedules/roster-reach';
 import { listedIn } from '@/server/features/schedules/roster-week';
@@ -17,67 +15,10 @@ import type { PeopleFilter } from '@/shared/api/roster';
 import type { DraftScope, DraftSummary, WeekOfPeople } from '@/shared/api/roster-board';
 import { addDays, ALL_TIME, type DateRange, weekHolding } from '@/shared/calendar';
 import { groupBy } from '@/shared/collections';
-import {
-  assignmentOf,
-  isSameAssignment,
-  keyOfAssignment,
-  keyOfDay,
-  peopleOf,
-  type PersonsDay,
-} from '@/shared/roster/assignments';
+import { keyOfAssignment, keyOfDay, peopleOf, type PersonsDay } from '@/shared/roster/assignments';
 
 /** Enough of the later weeks' days to find one that is the caller's to publish. */
 const DAYS_PROBED = 200;
-
-/** `before` is what is published now. */
-export interface DraftedDay extends ChangedDay {
-  draftedBy: string;
-  /** It is `overtaken` once its day has changed or its office has closed, and `moot` if it would do nothing. */
-  state: 'waiting' | 'overtaken' | 'moot';
-}
-
-export const isWaiting = ({ state }: DraftedDay) => state === 'waiting';
-export const isOvertaken = ({ state }: DraftedDay) => state === 'overtaken';
-
-/** What the waiting ones would put in the roster. */
-export const entriesOfDrafts = (drafts: DraftedDay[]) =>
-  drafts.filter(isWaiting).map(({ employeeId, date, after }) => ({ employeeId, date, ...after }));
-
-async function loadDrafts(db: Db, ofPeople: SQL, { start, end }: DateRange, limit?: number): Promise<DraftedDay[]> {
-  const { employeeId, date } = rosterDrafts;
-  const employment = db
-    .select({ id: employments.id })
-    .from(employments)
-    .where(
-      and(
-        eq(employments.employeeId, employeeId),
-        lte(employments.hiredOn, date),
-        or(isNull(employments.separatedOn), gte(employments.separatedOn, date)),
-      ),
-    );
-  const query = db
-    .select({
-      draft: rosterDrafts,
-      published: rosterEntries,
-      isOfficeClosed: offices.archived,
-      isEmployed: exists(employment).mapWith(Number),
-    })
-    .from(rosterDrafts)
-    .leftJoin(rosterEntries, and(eq(rosterEntries.employeeId, employeeId), eq(rosterEntries.date, date)))
-    .leftJoin(offices, eq(offices.id, rosterDrafts.officeId))
-    .where(and(ofPeople, between(date, start, end)))
-    .orderBy(employeeId, date);
-  return (await (limit ? query.limit(limit) : query)).map(({ draft, published, isOfficeClosed, isEmployed }) => {
-    const before = assignmentOf(published);
-    const after = assignmentOf(draft);
-    const stands = draft.draftedOver === keyOfAssignment(before) && !isOfficeClosed;
-    const state = !isEmployed || isSameAssignment(before, after) ? 'moot' : stands ? 'waiting' : 'overtaken';
-    return { employeeId: draft.employeeId, date: draft.date, draftedBy: draft.draftedBy, before, after, state };
-  });
-}
-
-export const loadDraftsOf = (db: Db, employeeIds: string[], range: DateRange) =>
-  loadDrafts(db, isAmong(rosterDrafts.employeeId, employeeIds), range);
 
 /** An office's board also lists those who are only drafted there. */
 export function listedOnBoard(db: Db, range: DateRange, { search, department, officeId }: PeopleFilter) {
@@ -98,13 +39,16 @@ export const ownPeopleOnBoard = (context: Context, range: DateRange, filter: Peo
     .where(and(listedOnBoard(context.db, range, filter), inReach(context)));
 
 /** Those that the caller may publish or discard. */
-export async function loadOwnDrafts(context: Context, scope: DraftScope, limit?: number) {
-  const week = weekHolding(scope.week);
-  const range = scope.andLater ? { ...week, end: ALL_TIME.end } : week;
-  const ofPeople = inArray(rosterDrafts.employeeId, ownPeopleOnBoard(context, range, scope));
+export async function loadOwnDraftsIn(context: Context, range: DateRange, filter: PeopleFilter, limit?: number) {
+  const ofPeople = inArray(rosterDrafts.employeeId, ownPeopleOnBoard(context, range, filter));
   const drafts = await loadDrafts(context.db, ofPeople, range, limit);
   const reach = await loadRosterReach(context, peopleOf(drafts));
   return drafts.filter(({ employeeId, before, after }) => mayRoster(reach, employeeId, [before, after]));
+}
+
+export function loadOwnDrafts(context: Context, scope: DraftScope, limit?: number) {
+  const week = weekHolding(scope.week);
+  return loadOwnDraftsIn(context, scope.andLater ? { ...week, end: ALL_TIME.end } : week, scope, limit);
 }
 
 export async function hasLaterDraft(context: Context, scope: WeekOfPeople) {

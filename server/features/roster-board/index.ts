@@ -5,7 +5,7 @@ import { headcountHandler } from './headcount';
 import { needHandlers } from './needs';
 import { printHandler } from './print';
 import { publishHandlers } from './publish';
-import { reviewHandler } from './review';
+import { dueHandler, reviewHandler } from './review';
 import { sheetHandlers } from './sheets';
 import { boardWeekHandler } from './week';
 
@@ -16,6 +16,7 @@ export const rosterBoard: Feature = {
     costHandler,
     printHandler,
     reviewHandler,
+    dueHandler,
     ...draftingHandlers,
     ...publishHandlers,
     ...needHandlers,

@@ -2,6 +2,7 @@ import { and } from 'drizzle-orm';
 import { byEmployee } from '@/server/features/employees/terms';
 import { loadScheduleFacts, loadShifts } from '@/server/features/schedules/facts';
 import { pageOfPeople } from '@/server/features/schedules/people';
+import { entriesOfDrafts, loadDraftsOf } from '@/server/features/schedules/roster-drafts';
 import { shownOnRoster } from '@/server/features/schedules/roster-week';
 import { withAssignments } from '@/server/rules/roster/duties';
 import type { Context } from '@/server/services/context';
@@ -10,7 +11,7 @@ import type { PeopleFilter } from '@/shared/api/roster';
 import { MOST_PEOPLE_TOTALLED } from '@/shared/api/roster-board';
 import type { DateRange } from '@/shared/calendar';
 import { idsOf } from '@/shared/collections';
-import { entriesOfDrafts, listedOnBoard, loadDraftsOf } from './drafts';
+import { listedOnBoard } from './drafts';
 
 const ALL_TOTALLED = { offset: 0, limit: MOST_PEOPLE_TOTALLED };
 

@@ -1,3 +1,4 @@
+import { entriesOfDrafts, isWaiting, loadDraftsOf } from '@/server/features/schedules/roster-drafts';
 import { changedDayOf, refuseUnrosterable, saveRoster } from '@/server/features/schedules/roster-entries';
 import { logRosterChanges } from '@/server/features/schedules/roster-log';
 import { type ChangedDay, tellOfRosterChanges } from '@/server/features/schedules/roster-notices';
@@ -11,16 +12,8 @@ import { rangeHolding } from '@/shared/calendar';
 import { conflict } from '@/shared/contract/api-error';
 import { formatRange } from '@/shared/format';
 import { byDay, keyOfDay, peopleOf } from '@/shared/roster/assignments';
-import { reportEdits } from './drafting';
-import {
-  deleteDrafts,
-  digestOfDrafts,
-  entriesOfDrafts,
-  isWaiting,
-  loadDraftsOf,
-  loadOwnDrafts,
-  storeDrafts,
-} from './drafts';
+import { NONE_LEFT_OUT, reportEdits } from './drafting';
+import { deleteDrafts, digestOfDrafts, loadOwnDrafts, storeDrafts } from './drafts';
 
 /** These people's drafts, read again under their locks. */
 async function lockDraftsAsSeen(context: Context & { input: DraftScope & { digest?: string } }, people: string[]) {
@@ -75,6 +68,6 @@ export const publishHandlers = [
       before: after,
       after: before,
     }));
-    return reportEdits(context, { edits, leftAlone: 0, changedMeanwhile: 0 });
+    return reportEdits(context, { edits, ...NONE_LEFT_OUT });
   }),
 ];

@@ -2,16 +2,18 @@ import { isAmong } from '@/server/db/bulk';
 import { employees } from '@/server/db/schema/employees';
 import { byEmployee } from '@/server/features/employees/terms';
 import { officeNameFor } from '@/server/features/offices/reach';
+import { loadGrantedDays } from '@/server/features/schedules/granted-days';
 import { BY_NAME, listedColumns } from '@/server/features/schedules/people';
+import { type DraftedDay, isOvertaken, isWaiting } from '@/server/features/schedules/roster-drafts';
 import { quoteChanges } from '@/server/features/schedules/roster-notices';
 import { handle } from '@/server/http/handler';
 import { reachOfWarnings, restWarnings } from '@/server/rules/roster/warnings';
 import { type Context, today } from '@/server/services/context';
 import { mapInTurns } from '@/server/services/turns';
-import { type DutyChange, rosterDraftApi } from '@/shared/api/roster-board';
-import { addDays, rangeHolding, weekHolding } from '@/shared/calendar';
+import { type DutyChange, MOST_DAYS_DRAFTED, rosterDraftApi } from '@/shared/api/roster-board';
+import { addDays, ALL_TIME, rangeHolding, weekHolding } from '@/shared/calendar';
 import { byDay, keyOfAssignment, keyOfDay, peopleOf } from '@/shared/roster/assignments';
-import { type DraftedDay, hasLaterDraft, isOvertaken, isWaiting, loadOwnDrafts, summariseDrafts } from './drafts';
+import { hasLaterDraft, loadOwnDrafts, loadOwnDraftsIn, summariseDrafts } from './drafts';
 import { loadDraftedFacts } from './people';
 
 const MOST_LISTED = 100;
@@ -35,6 +37,19 @@ async function loadWarnings(context: Context, named: { id: string; name: string 
   });
   return warnings.flat().sort((a, b) => Number(a.warning.isProvisional) - Number(b.warning.isProvisional));
 }
+
+async function loadReplacedApprovals({ db }: Context, named: { id: string; name: string }[], waiting: DraftedDay[]) {
+  if (!waiting.length) return [];
+  const { isGranted } = await loadGrantedDays(db, peopleOf(waiting), weeksOf(waiting));
+  const replaced = byEmployee(waiting.filter((day) => isGranted(day, day.before)).slice(0, MOST_LISTED));
+  return named.flatMap(({ id, name }) => (replaced.get(id) ?? []).map(({ date }) => ({ employeeId: id, name, date })));
+}
+
+export const dueHandler = handle(rosterDraftApi.due, async (context) => {
+  const near = { start: ALL_TIME.start, end: addDays(today(context), REST_DAY_NOTICE_DAYS) };
+  const dates = (await loadOwnDraftsIn(context, near, {}, MOST_DAYS_DRAFTED)).filter(isWaiting).map(({ date }) => date);
+  return { days: dates.length, firstDate: dates.length ? rangeHolding(dates).start : null };
+});
 
 export const reviewHandler = handle(rosterDraftApi.review, async (context) => {
   const { db, input } = context;
@@ -69,6 +84,7 @@ export const reviewHandler = handle(rosterDraftApi.review, async (context) => {
         return { employeeId, name, change, entry: { ...day, ...after, seen: [keyOfAssignment(before)] } };
       }),
     ),
+    replacedApprovals: await loadReplacedApprovals(context, people, waiting),
     warnings: { rows: warnings.slice(0, MOST_LISTED), total: warnings.length },
     told: changes.size,
     shortNotice: [...changes.values()].filter((days) => days.some(movesRestSoon)).length,

@@ -4,7 +4,7 @@ import { employees } from '@/server/db/schema/employees';
 import { offices } from '@/server/db/schema/offices';
 import { rosterSheetMatches } from '@/server/db/schema/roster-board';
 import { officesInReach } from '@/server/features/offices/reach';
-import { loadShifts } from '@/server/features/schedules/facts';
+import { listShifts, loadShifts } from '@/server/features/schedules/facts';
 import { listedColumns, onStaffIn } from '@/server/features/schedules/people';
 import type { SheetLine } from '@/server/rules/roster/sheet';
 import { lineHolderFinder } from '@/server/rules/roster/sheet-people';
@@ -12,7 +12,7 @@ import type { Context } from '@/server/services/context';
 import { inReach } from '@/server/services/reach';
 import { mapInTurns } from '@/server/services/turns';
 import { ROSTER_SHEET_LIMITS, type RosterSheet, type SheetMatches } from '@/shared/api/roster-sheets';
-import { type DateRange, inForceOn } from '@/shared/calendar';
+import type { DateRange } from '@/shared/calendar';
 import { byId } from '@/shared/collections';
 import { AS_USUAL, assignmentOf } from '@/shared/roster/assignments';
 import { codeReader, keyOfCode } from '@/shared/roster/codes';
@@ -57,9 +57,7 @@ export async function matchNames(
 
 export async function matchCodes(context: Context, codes: string[], range: DateRange): Promise<RosterSheet['codes']> {
   const { db } = context;
-  const shifts = [...(await loadShifts(db)).values()]
-    .filter(({ archived }) => !archived)
-    .map(({ id, name, terms }) => ({ ...inForceOn(terms, range.start)!, id, name }));
+  const shifts = await listShifts(db, range.start);
   const ownOffices = await db
     .select({ id: offices.id, name: offices.name })
     .from(offices)

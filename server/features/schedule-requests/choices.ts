@@ -1,16 +1,15 @@
-import type { Db } from '@/server/db/connection';
 import { matching } from '@/server/db/paging';
 import { employees } from '@/server/db/schema/employees';
 import { loadOfficeNames } from '@/server/features/offices/lookup';
 import { loadLeaveTest } from '@/server/features/requests/schedule-review';
 import { loadWorkmates } from '@/server/features/requests/workmates';
-import { loadScheduleFacts, loadShifts } from '@/server/features/schedules/facts';
+import { loadScheduleFacts } from '@/server/features/schedules/facts';
 import { planDay } from '@/server/rules/attendance/plan';
 import { officeOfDay } from '@/server/rules/attendance/suspension';
 import { canBeSwapped } from '@/server/rules/requests/schedule-claims';
-import { hasShift } from '@/server/rules/roster/duties';
+import { hasShift, namedShiftOf } from '@/server/rules/roster/duties';
 import { type Context, today } from '@/server/services/context';
-import { type CalendarDate, daysBetween, inForceOn } from '@/shared/calendar';
+import { type CalendarDate, daysBetween } from '@/shared/calendar';
 import { idsOf } from '@/shared/collections';
 
 const MOST_COLLEAGUES_SEARCHED = 200;
@@ -19,13 +18,6 @@ const MOST_DAYS_FROM_TODAY = 62;
 
 export const isNearToday = (context: Context, date: CalendarDate) =>
   Math.abs(daysBetween(today(context), date)) <= MOST_DAYS_FROM_TODAY;
-
-/** Earliest first. */
-export const listShifts = async (db: Db, date: CalendarDate) =>
-  [...(await loadShifts(db)).values()]
-    .filter(({ archived }) => !archived)
-    .map(({ id, name, terms }) => ({ ...inForceOn(terms, date)!, id, name }))
-    .sort((a, b) => a.start.localeCompare(b.start));
 
 /** The workmates who have another shift or site on a date. Those with leave are left out, with no word of why. */
 export async function listColleagues(context: Context, id: string, date: CalendarDate, search: string | undefined) {
@@ -48,7 +40,7 @@ export async function listColleagues(context: Context, id: string, date: Calenda
     const site = officeOfDay(plan, []);
     const isElsewhere = hasShift(plan) && site && site !== officeOfDay(own, []);
     const duty = {
-      shift: hasShift(plan) ? { ...plan.terms, name: plan.shift.name } : null,
+      shift: namedShiftOf(plan),
       restDay: plan.restDay,
       officeName: isElsewhere ? officeNames.get(site)! : null,
     };

@@ -6,7 +6,7 @@ import { requestedDays } from '@/server/db/schema/schedule-requests';
 import { loadReviewer, rangeOfDays } from '@/server/features/requests/schedule-review';
 import { typesOfferedTo } from '@/server/features/requests/types';
 import { loadWorkmates } from '@/server/features/requests/workmates';
-import { loadScheduleFacts } from '@/server/features/schedules/facts';
+import { listShifts, loadScheduleFacts } from '@/server/features/schedules/facts';
 import { daysAskedFor, type RequestedDay } from '@/server/rules/requests/schedule-claims';
 import type { Context } from '@/server/services/context';
 import type { ScheduleReview } from '@/shared/api/requests';
@@ -15,7 +15,7 @@ import { rangeHolding } from '@/shared/calendar';
 import { formatDate } from '@/shared/format';
 import { byDay, keyOfDay, peopleOf } from '@/shared/roster/assignments';
 import { t, translatable, type Words } from '@/shared/translate';
-import { isNearToday, listShifts } from './choices';
+import { isNearToday } from './choices';
 
 /** Two undecided requests can't both change one day. Being asked to swap holds nobody's day until they agree. */
 export async function whyDaysAreTaken(db: Db, days: RequestedDay[], readerId: string) {

@@ -4,6 +4,7 @@ import { submitRequest } from '@/server/features/requests/file';
 import { findRequest, requestNotFound } from '@/server/features/requests/lookup';
 import { loadDayNamer, loadRequestedDays, storeRequestedDays } from '@/server/features/requests/requested-days';
 import { rangeOfDays } from '@/server/features/requests/schedule-review';
+import { listShifts } from '@/server/features/schedules/facts';
 import { type Feature, handle, type RequestContext } from '@/server/http/handler';
 import { ownersOf } from '@/server/rules/requests/decision';
 import { announcedOnly } from '@/server/services/announced-only';
@@ -12,7 +13,7 @@ import { isUndecidedStatus } from '@/shared/api/requests';
 import { scheduleRequestApi } from '@/shared/api/schedule-requests';
 import { invalid } from '@/shared/contract/api-error';
 import { answerSwap } from './answer';
-import { listColleagues, listShifts } from './choices';
+import { listColleagues } from './choices';
 import { examineScheduleClaim } from './claim';
 import { priceRequestedDays } from './pay';
 

@@ -17,7 +17,7 @@ import { ATTENDANCE_TERMS } from '@/server/rules/attendance/plan';
 import type { ScheduleFacts } from '@/server/rules/attendance/types';
 import { GROUP_TERMS } from '@/server/rules/people/groups';
 import { asShownBy } from '@/server/services/announced-only';
-import { addDays, type DateRange, rangeHolding } from '@/shared/calendar';
+import { addDays, type CalendarDate, type DateRange, inForceOn, rangeHolding } from '@/shared/calendar';
 import { byId, idsOf } from '@/shared/collections';
 import { loadHolidayCalendar } from './calendar';
 import { loadTimeTotals } from './time-totals';
@@ -29,6 +29,13 @@ export interface ScheduledEmployee {
 }
 
 export const loadShifts = (db: Db) => db.select().from(shifts).then(byId);
+
+/** Those in use, with their hours on a date, earliest first. */
+export const listShifts = async (db: Db, date: CalendarDate) =>
+  [...(await loadShifts(db)).values()]
+    .filter(({ archived }) => !archived)
+    .map(({ id, name, terms }) => ({ ...inForceOn(terms, date)!, id, name }))
+    .sort((a, b) => a.start.localeCompare(b.start));
 
 /** A shift can run into a suspension that starts after its date. */
 const loadSuspensions = (db: Db, { start, end }: DateRange) =>

@@ -12,7 +12,7 @@ import type { AttendanceDay, DayPlan } from '@/server/rules/attendance/types';
 import { termOn } from '@/server/rules/employee-terms';
 import { coveringOffice } from '@/server/rules/offices';
 import { coversDate } from '@/server/rules/requests/meaning';
-import { hasShift, plannedDays } from '@/server/rules/roster/duties';
+import { hasShift, namedShiftOf, plannedDays } from '@/server/rules/roster/duties';
 import { today } from '@/server/services/context';
 import { myScheduleApi } from '@/shared/api/my-schedule';
 import { SCHEDULE_REQUEST_TYPES } from '@/shared/api/requests';
@@ -46,7 +46,7 @@ function presentDay(day: AttendanceDay, undecided: StoredRequest[], nameOffice: 
   const [firstHours] = works ? expectedTimeOf(day).hours : [];
   return {
     date: plan.date,
-    shift: works ? { ...plan.terms, name: plan.shift.name } : null,
+    shift: namedShiftOf(plan),
     restDay: plan.restDay,
     officeName: works ? nameOffice(officeOfDay(plan, [])) : null,
     onCall: plan.onCall && !works,

@@ -3,12 +3,11 @@ import { byEmployee } from '@/server/features/employees/terms';
 import { loadOfficeNames } from '@/server/features/offices/lookup';
 import { planDay } from '@/server/rules/attendance/plan';
 import type { DayPlan } from '@/server/rules/attendance/types';
-import { dutyOf, hasShift, withAssignments } from '@/server/rules/roster/duties';
+import { dutyOf, hasShift, namedShiftOf, withAssignments } from '@/server/rules/roster/duties';
 import { type Context, today } from '@/server/services/context';
 import { notify } from '@/server/services/messages';
 import { takingTurns } from '@/server/services/turns';
 import type { Duty, DutyChange } from '@/shared/api/roster-board';
-import { shiftHours } from '@/shared/api/shifts';
 import { rangeHolding } from '@/shared/calendar';
 import { type Assignment, isSameAssignment, type PersonsDay } from '@/shared/roster/assignments';
 import { loadScheduleFacts, loadShifts } from './facts';
@@ -37,7 +36,7 @@ export async function quoteChanges(db: Db, days: ChangedDay[], nameOffice: Offic
   function quote(plan: DayPlan, other: DayPlan): Duty {
     const id = dutyOf(plan).officeId ?? (dutyOf(other).officeId && hasShift(plan) ? plan.homeOfficeId : null);
     return {
-      shift: hasShift(plan) ? { ...shiftHours.parse(plan.terms), name: plan.shift.name } : null,
+      shift: namedShiftOf(plan),
       restDay: plan.restDay,
       officeName: id && nameOffice({ id, name: officeNames.get(id)! }),
     };

@@ -1,8 +1,6 @@
-import { and, between, eq, inArray } from 'drizzle-orm';
+import { and } from 'drizzle-orm';
 import type { Db } from '@/server/db/connection';
 import { employees } from '@/server/db/schema/employees';
-import { offices } from '@/server/db/schema/offices';
-import { rosterEntries } from '@/server/db/schema/roster';
 import { findEmployee, nameOf } from '@/server/features/employees/lookup';
 import type { AuditingContext } from '@/server/http/audit-people';
 import { handle } from '@/server/http/handler';
@@ -13,33 +11,16 @@ import { shareToTry } from '@/server/services/trial';
 import { undoably, watchPeople } from '@/server/services/undo/record';
 import { type PeopleFilter, rosterApi, type RosterEntry } from '@/shared/api/roster';
 import type { UndoKind } from '@/shared/api/undo';
-import { addDays, type DateRange, weekHolding } from '@/shared/calendar';
+import { type DateRange, weekHolding } from '@/shared/calendar';
 import { idsOf } from '@/shared/collections';
 import { forbidden } from '@/shared/contract/api-error';
 import { formatDate, formatRange } from '@/shared/format';
-import { AS_USUAL, peopleOf } from '@/shared/roster/assignments';
+import { peopleOf } from '@/shared/roster/assignments';
+import { asLastWeek, loadWithLastWeek } from './roster-copy';
 import { changedDayOf, refuseUnrosterable, type RosterChange, saveRoster } from './roster-entries';
 import { logRosterChanges } from './roster-log';
 import { tellOfRosterChanges } from './roster-notices';
-import { loadRosterReach } from './roster-reach';
 import { listedIn } from './roster-week';
-
-/** From the entries of a week and of the one before, those that clear it and then make it the same as that one. */
-export async function asLastWeek(context: Context, week: DateRange, entries: RosterEntry[]) {
-  const { db } = context;
-  const { isOwn } = await loadRosterReach(context, peopleOf(entries));
-  const last = entries.filter((entry) => entry.date < week.start && isOwn(entry));
-  const present = entries.filter(({ date }) => date >= week.start);
-  const open = new Set(idsOf(await db.select({ id: offices.id }).from(offices).where(eq(offices.archived, false))));
-  return [
-    ...present.map((entry) => ({ ...entry, ...AS_USUAL })),
-    ...last.map(({ date, officeId, ...entry }) => ({
-      ...entry,
-      date: addDays(date, 7),
-      officeId: officeId && open.has(officeId) ? officeId : null,
-    })),
-  ];
-}
 
 async function lastWeekAgain(context: Context, week: DateRange, filter: PeopleFilter) {
   const { db } = context;
@@ -48,13 +29,7 @@ async function lastWeekAgain(context: Context, week: DateRange, filter: PeopleFi
     .from(employees)
     .where(and(listedIn(db, week, filter), inReach(context)));
   const people = (await shareToTry(db, week.start, () => listed.then(idsOf))) ?? listed;
-  const entries = await db
-    .select()
-    .from(rosterEntries)
-    .where(
-      and(inArray(rosterEntries.employeeId, people), between(rosterEntries.date, addDays(week.start, -7), week.end)),
-    );
-  return asLastWeek(context, week, entries);
+  return asLastWeek(context, week, await loadWithLastWeek(db, people, week));
 }
 
 export const refuseUnusableRotation = (context: Context, entries: RosterEntry[]) =>

@@ -2,6 +2,7 @@ import { computeAttendance, withNeighbours } from '@/server/rules/attendance/att
 import { expectedTimeOf } from '@/server/rules/attendance/expected-time';
 import { shiftOwed } from '@/server/rules/attendance/shift-owed';
 import type { AttendanceDay, DayPlan, ScheduleFacts, Shift } from '@/server/rules/attendance/types';
+import { shiftHours } from '@/shared/api/shifts';
 import type { DayPunch } from '@/shared/attendance/shift-day';
 import { lengthOf, subtract } from '@/shared/attendance/spans';
 import { ALL_TIME, type CalendarDate, type DateRange } from '@/shared/calendar';
@@ -11,6 +12,9 @@ import { type Assignment, assignmentOf, isUsual } from '@/shared/roster/assignme
 const AFTERWARDS = midnightOf(ALL_TIME.end);
 
 export const hasShift = (plan: DayPlan) => plan.employed && (plan.rostered || (plan.workday && !plan.onCall));
+
+export const namedShiftOf = (plan: DayPlan) =>
+  hasShift(plan) ? { ...shiftHours.parse(plan.terms), name: plan.shift.name } : null;
 
 /** What a day asks of someone, whether the roster or their usual schedule says so. Their home office goes unsaid. */
 export const dutyOf = (plan: DayPlan): Assignment => ({
