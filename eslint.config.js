@@ -126,6 +126,46 @@ const ITERATOR_HELPERS = {
   message: `Spread the iterator into an array first. ${NOT_ON_PHONES}`,
 };
 
+const WORDED_TOO_EARLY = {
+  selector: 'CallExpression[callee.name=/^(t|plural)$/]:not(:function *)',
+  message: 'This is worded before its reader is known. Mark it with `translatable`, and call `t` where it is shown.',
+};
+
+const IN_THE_APP = [
+  ITERATOR_HELPERS,
+  WORDED_TOO_EARLY,
+  {
+    selector: 'Literal[value=/^(#[0-9a-fA-F]{3,8}$|rgba?\\()/]',
+    message: 'Colours live in constants/theme.ts.',
+  },
+  {
+    selector:
+      'JSXElement[openingElement.name.name!=/Text$/] > :matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.type=/Literal$/])',
+    message: 'A phone draws text only inside a Text.',
+  },
+  {
+    selector:
+      'JSXExpressionContainer > LogicalExpression[operator="&&"] > .left[property.name=/^(length|size|count|total)$/]',
+    message: 'This renders 0. Compare it with 0.',
+  },
+];
+
+const TRANSLATED_SCREENS = ['app/{auth,employee,kiosk}/**', 'components/{form,punch,requests,time,ui}/**'];
+const ONLY_FOR_STAFF = ['components/form/guided-form.tsx'];
+const UNTRANSLATED =
+  ':not(CallExpression[callee.name=/^(t|plural|translatable|navigate)$/] *, Property > .key, BinaryExpression[operator=/=/] > *, JSXAttribute[name.name="key"] *, Property[key.name=/^(font|boxShadow)$/] *)';
+const HOLDS_WORDS = '/(label|title|message|detail|hint|eyebrow|advice|note|placeholder)$/i';
+const BARE_TEXT = [
+  'JSXText[value=/[a-z]{2}/]:not([value=/^\\s*Tapat\\s*$/])',
+  `Literal[value=/^[A-Z].* [a-z]/]${UNTRANSLATED}`,
+  `TemplateElement[value.cooked=/[A-Za-z][a-z][.,:]? | [a-z]{2}/]${UNTRANSLATED}`,
+  `:matches(JSXAttribute[name.name=${HOLDS_WORDS}], Property[key.name=${HOLDS_WORDS}], JSXElement[openingElement.name.name="Text"]) Literal[value=/^[A-Z]/]${UNTRANSLATED}`,
+  'CallExpression[callee.name="countOf"]',
+].map((selector) => ({
+  selector,
+  message: 'Employees read this. Word it with `t` or `plural`: see docs/languages.md.',
+}));
+
 module.exports = defineConfig([
   { ignores: ['dist', '.expo', 'test-results'] },
   // Expo's preset doesn't name this extension.
@@ -167,27 +207,13 @@ module.exports = defineConfig([
     'test/simulation/(truth|words)',
   ]),
   runsOnPhones,
-  forbidden(['shared/**'], ITERATOR_HELPERS),
-  forbidden(
-    APP_FILES,
-    ITERATOR_HELPERS,
-    {
-      selector: 'Literal[value=/^(#[0-9a-fA-F]{3,8}$|rgba?\\()/]',
-      message: 'Colours live in constants/theme.ts.',
-    },
-    {
-      selector:
-        'JSXElement[openingElement.name.name!=/Text$/] > :matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.type=/Literal$/])',
-      message: 'A phone draws text only inside a Text.',
-    },
-    {
-      selector:
-        'JSXExpressionContainer > LogicalExpression[operator="&&"] > .left[property.name=/^(length|size|count|total)$/]',
-      message: 'This renders 0. Compare it with 0.',
-    },
-  ),
+  forbidden(['server/**'], WORDED_TOO_EARLY),
+  forbidden(['shared/**'], ITERATOR_HELPERS, WORDED_TOO_EARLY),
+  forbidden(APP_FILES, ...IN_THE_APP),
+  { ...forbidden(TRANSLATED_SCREENS, ...IN_THE_APP, ...BARE_TEXT), ignores: ONLY_FOR_STAFF },
   forbidden(
     ['server/rules/**'],
+    WORDED_TOO_EARLY,
     {
       selector:
         "NewExpression[callee.name='Date'][arguments.length=0], MemberExpression[object.name='Date'][property.name='now']",

@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { call } from '@/lib/api';
 import { isCashRequest, REQUEST_TYPES, requestApi, type RequestType, TIME_REQUEST_TYPES } from '@/shared/api/requests';
 import { codesOf } from '@/shared/collections';
+import { t } from '@/shared/translate';
 
 /** The types of request that this company takes. Until the server has said, they are those that every company does. */
 export function useRequestTypes() {
@@ -10,7 +11,7 @@ export function useRequestTypes() {
   return {
     query,
     types,
-    options: types.map((value) => ({ value, label: REQUEST_TYPES[value] })),
+    options: types.map((value) => ({ value, label: t(REQUEST_TYPES[value]) })),
     offersCash: types.some((type) => isCashRequest({ type })),
   };
 }

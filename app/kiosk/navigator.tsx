@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useContainerProps } from '@/app/navigation';
 import { currentPairing, hideKiosk, useKiosk } from '@/lib/kiosk/pairing';
 import { useShownLanguage } from '@/lib/language/shown';
+import { t } from '@/shared/translate';
 import { KioskClock } from './clock';
 import { ChooseExitPin, useHasAccountToGuard } from './exit';
 import { PairKiosk } from './pair';
@@ -20,7 +21,7 @@ function KioskScreen() {
 
 const Navigation = createStaticNavigation(
   createNativeStackNavigator({
-    screenOptions: { headerShown: false, title: 'Kiosk' },
+    screenOptions: () => ({ headerShown: false, title: t('Kiosk') }),
     screens: { Kiosk: { screen: KioskScreen, linking: 'kiosk' } },
   }),
 );

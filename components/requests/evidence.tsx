@@ -3,6 +3,7 @@ import { DayPills } from '@/components/time/day-pills';
 import { Text } from '@/components/ui/text';
 import type { RequestInContext } from '@/shared/api/requests';
 import { formatDay } from '@/shared/format';
+import { t } from '@/shared/translate';
 import { AlsoAway } from './also-away';
 import { CashFacts } from './cash-facts';
 import { DayChanges, describeShift, Inset } from './day-changes';
@@ -16,7 +17,7 @@ export function Evidence({ request }: { request: RequestInContext }) {
     <>
       {cash && <CashFacts cash={cash} hasPhoto={request.attachmentUrl !== null} />}
       {credits && (
-        <Inset title="Leave balance">
+        <Inset title={t('Leave balance')}>
           <Text variant="strong" color={credits.available < 0 ? 'danger' : 'ink'}>
             {describeCredits(credits)}
           </Text>
@@ -27,7 +28,7 @@ export function Evidence({ request }: { request: RequestInContext }) {
       {effect && <DayChanges effect={effect} />}
       {!effect && day && (type !== 'leave' || day.punches.length > 0) && (
         <Inset title={`${formatDay(day.date)} · ${describeShift(day)}`}>
-          <Text variant="strong">{describePunches(day) || 'No punches'}</Text>
+          <Text variant="strong">{describePunches(day) || t('No punches')}</Text>
           <DayPills day={day} />
         </Inset>
       )}

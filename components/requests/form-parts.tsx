@@ -10,6 +10,7 @@ import type { ApiForm } from '@/hooks/use-api-form';
 import { useRequestTypes } from '@/hooks/use-request-types';
 import { showDone } from '@/lib/notices';
 import { isScheduleRequest, type RequestRow, type RequestType } from '@/shared/api/requests';
+import { t } from '@/shared/translate';
 import type { Begun } from './form-values';
 import { holderOf, REQUEST_TILES } from './look';
 
@@ -24,7 +25,7 @@ export interface FilingProps<Type extends RequestType> {
 
 export function showFiled({ waiting: [holder], colleagueName }: RequestRow) {
   const recipient = holder ? holderOf(holder) : colleagueName;
-  showDone(recipient ? `Sent to ${recipient}` : 'Filed and approved');
+  showDone(recipient ? t('Sent to {{recipient}}', { recipient }) : t('Filed and approved'));
 }
 
 interface ScreenProps<Values extends Begun> extends Pick<FilingProps<RequestType>, 'forOthers' | 'onOtherFamily'> {
@@ -55,14 +56,14 @@ export function FilingScreen<Values extends Begun>({
   return (
     <FormScreen
       form={form}
-      eyebrow={forOthers ? 'For an employee' : 'Requests'}
-      title="File request"
-      submitLabel="Submit request"
+      eyebrow={forOthers ? t('For an employee') : t('Requests')}
+      title={t('File request')}
+      submitLabel={t('Submit request')}
     >
-      <Field<Values, RequestType> labelInside control={form.control} name={'type' as Path<Values>} label="Type">
+      <Field<Values, RequestType> labelInside control={form.control} name={'type' as Path<Values>} label={t('Type')}>
         {({ value, onChange }) => (
           <Chips
-            label="Type"
+            label={t('Type')}
             options={options}
             chosen={value!}
             onPress={(chosen) => choose(chosen, onChange)}
@@ -75,7 +76,7 @@ export function FilingScreen<Values extends Begun>({
           kind="quiet"
           size="small"
           icon="swap-horizontal"
-          label="Change or swap a shift"
+          label={t('Change or swap a shift')}
           onPress={() => navigate('MySchedule')}
         />
       )}
@@ -89,8 +90,8 @@ export function ApproveNowField<Values extends { approved?: boolean }>({ control
     <CheckField
       control={control}
       name={'approved' as Path<Values>}
-      label="Approve it now"
-      hint="It skips the approval chain, and the timeline names you."
+      label={t('Approve it now')}
+      hint={t('It skips the approval chain, and the timeline names you.')}
     />
   );
 }

@@ -9,6 +9,7 @@ import {
   type RequestStatus,
   type RequestType,
 } from '@/shared/api/requests';
+import { t } from '@/shared/translate';
 
 export const REQUEST_TILES: Record<RequestType, { icon: IconName; color: TileColor }> = {
   ot: { icon: 'stopwatch', color: 'violet' },
@@ -31,18 +32,25 @@ const TONES: Record<RequestStatus, Tone> = {
   cancelled: 'neutral',
 };
 
-export const titleOf = ({ type, leave }: RequestRow) => leave?.name ?? REQUEST_TYPES[type];
+export const titleOf = ({ type, leave }: RequestRow) => leave?.name ?? t(REQUEST_TYPES[type]);
+
+export const inPlaceOf = (name: string, approver: string) =>
+  t('{{name}}, in place of {{approver}}', { name, approver });
 
 export function holderOf({ approverName, standInName, withHr }: RequestRow['waiting'][number]) {
   const inTheirPlace = withHr ? 'HR' : standInName;
   if (!approverName) return 'HR';
-  return inTheirPlace ? `${inTheirPlace}, in place of ${approverName}` : approverName;
+  return inTheirPlace ? inPlaceOf(inTheirPlace, approverName) : approverName;
 }
 
-export const describeApprovers = (names: string[]) => names.join(', then ') || 'HR, since there is no approver';
+export const describeApprovers = (names: string[]) =>
+  names.length
+    ? names.reduce((first, next) => t('{{first}}, then {{next}}', { first, next }))
+    : t('HR, since there is no approver');
 
 /** An approved cash request goes on to say where its money stands. */
 export function StatusPill({ status, cash }: Pick<RequestRow, 'status'> & Partial<Pick<RequestRow, 'cash'>>) {
-  if (cash?.stage) return <Pill tone={cash.stage === 'to_release' ? 'info' : 'good'} label={CASH_STAGES[cash.stage]} />;
-  return <Pill tone={TONES[status]} label={REQUEST_STATUSES[status]} />;
+  if (cash?.stage)
+    return <Pill tone={cash.stage === 'to_release' ? 'info' : 'good'} label={t(CASH_STAGES[cash.stage])} />;
+  return <Pill tone={TONES[status]} label={t(REQUEST_STATUSES[status])} />;
 }

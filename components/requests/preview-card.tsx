@@ -9,8 +9,9 @@ import { Text } from '@/components/ui/text';
 import type { ApiForm } from '@/hooks/use-api-form';
 import type { RequestPreview } from '@/shared/api/request-previews';
 import { minuteOf } from '@/shared/company-time';
-import { countOf, formatMinutes } from '@/shared/format';
+import { formatMinutes } from '@/shared/format';
 import { formatPeso } from '@/shared/money';
+import { plural, t } from '@/shared/translate';
 import { DayChanges } from './day-changes';
 import type { RequestValues } from './form-values';
 
@@ -19,11 +20,15 @@ export function PayChange({ pay, asScheduled }: { pay: number; asScheduled?: boo
   return (
     <Banner
       tone={pay > 0 ? 'good' : 'warning'}
-      title={pay > 0 ? `Adds ${formatPeso(pay)} to your pay` : `Takes ${formatPeso(-pay)} off your pay`}
+      title={
+        pay > 0
+          ? t('Adds {{amount}} to your pay', { amount: formatPeso(pay) })
+          : t('Takes {{amount}} off your pay', { amount: formatPeso(-pay) })
+      }
       message={
         asScheduled
-          ? 'This is before tax and contributions, if you work as scheduled. Only you see this.'
-          : 'Before tax and contributions, on your punches so far. Only you see this.'
+          ? t('This is before tax and contributions, if you work as scheduled. Only you see this.')
+          : t('Before tax and contributions, on your punches so far. Only you see this.')
       }
     />
   );
@@ -31,9 +36,9 @@ export function PayChange({ pay, asScheduled }: { pay: number; asScheduled?: boo
 
 export function PreviewFailure({ onRetry }: { onRetry: () => void }) {
   return (
-    <Banner tone="warning" message="We couldn’t check what this request will do. You can still submit it.">
+    <Banner tone="warning" message={t('We couldn’t check what this request will do. You can still submit it.')}>
       <Row>
-        <Button kind="secondary" size="small" icon="refresh" label="Retry" onPress={onRetry} />
+        <Button kind="secondary" size="small" icon="refresh" label={t('Retry')} onPress={onRetry} />
       </Row>
     </Banner>
   );
@@ -52,21 +57,27 @@ export function PreviewCard({ form, preview }: { form: ApiForm<RequestValues>; p
   const length = from && to && !isPunch && formatMinutes(minuteOf(to) - minuteOf(from));
   return (
     <Card
-      title="What this will do"
-      action={length && <Pill tone="info" label={times?.length === 1 ? length : `${length} each day`} />}
+      title={t('What this will do')}
+      action={
+        length && (
+          <Pill tone="info" label={times?.length === 1 ? length : t('{{duration}} each day', { duration: length })} />
+        )
+      }
     >
       {date && from && (
-        <MovableTime label={isPunch ? 'In' : 'Starts'} at={from} shiftDay={date} onMove={mover('dayFrom')} />
+        <MovableTime label={isPunch ? t('In') : t('Starts')} at={from} shiftDay={date} onMove={mover('dayFrom')} />
       )}
       {date && to && (
         <MovableTime
-          label={isPunch ? 'Out' : 'Ends'}
+          label={isPunch ? t('Out') : t('Ends')}
           at={to}
           shiftDay={date}
           onMove={isPunch ? mover('dayTo') : undefined}
         />
       )}
-      {!!leaveDays && <Text variant="strong">This takes {countOf(leaveDays, 'day')}.</Text>}
+      {!!leaveDays && (
+        <Text variant="strong">{plural(leaveDays, 'This takes {{count}} day.', 'This takes {{count}} days.')}</Text>
+      )}
       {effect && <DayChanges effect={effect} />}
       {!!pay && <PayChange pay={pay} />}
     </Card>

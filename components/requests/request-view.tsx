@@ -9,6 +9,7 @@ import { Text } from '@/components/ui/text';
 import type { RequestDetail } from '@/shared/api/requests';
 import { formatDay } from '@/shared/format';
 import { describeDates, describeSize, describeTimes } from '@/shared/request-wording';
+import { t } from '@/shared/translate';
 import { Evidence } from './evidence';
 import { StatusPill, titleOf } from './look';
 import { Timeline } from './timeline';
@@ -18,30 +19,33 @@ function Particulars({ request, children }: { request: RequestDetail; children: 
   return (
     <>
       <Card title={describeDates(request)} subtitle={describeTimes(request)} action={<StatusPill {...request} />}>
-        <Fact label="Employee" value={request.employeeName} />
-        {request.colleagueName && <Fact label="Colleague" value={request.colleagueName} />}
+        <Fact label={t('Employee')} value={request.employeeName} />
+        {request.colleagueName && <Fact label={t('Colleague')} value={request.colleagueName} />}
         {request.dates && request.dates.length > 2 && (
-          <Fact label="Days" value={request.dates.map((date) => formatDay(date)).join(' · ')} />
+          <Fact label={t('Days')} value={request.dates.map((date) => formatDay(date)).join(' · ')} />
         )}
-        {size && <Fact strong={!!request.cash} label={request.cash ? 'Amount' : 'Length'} value={size} />}
+        {size && <Fact strong={!!request.cash} label={request.cash ? t('Amount') : t('Length')} value={size} />}
         <Stack gap={2}>
-          <Text color="muted">Reason</Text>
+          <Text color="muted">{t('Reason')}</Text>
           <Text>{request.reason}</Text>
         </Stack>
         {children}
         <Evidence request={request} />
       </Card>
       {request.attachmentUrl && (
-        <Card title={request.type === 'reimbursement' ? 'Receipt' : 'Photo'} subtitle="Tap it to enlarge it.">
+        <Card
+          title={request.type === 'reimbursement' ? t('Receipt') : t('Photo')}
+          subtitle={t('Tap it to enlarge it.')}
+        >
           <EnlargeablePhoto
             whole
             url={request.attachmentUrl}
-            label="Attached photo"
+            label={t('Attached photo')}
             style={{ width: '100%', aspectRatio: 1 }}
           />
         </Card>
       )}
-      <Card title="Timeline">
+      <Card title={t('Timeline')}>
         <Timeline request={request} />
       </Card>
     </>
@@ -62,8 +66,8 @@ export function RequestView({ query, buttons, forReader, children }: Props) {
   return (
     <Screen
       back
-      eyebrow="Request"
-      title={query.data ? titleOf(query.data) : 'Request'}
+      eyebrow={t('Request')}
+      title={query.data ? titleOf(query.data) : t('Request')}
       footer={
         buttons && (
           <Row wrap gap={8} justify="flex-end">

@@ -7,6 +7,7 @@ import { groupBy } from '@/shared/collections';
 import { describeDateList } from '@/shared/request-wording';
 import { describeDuty, describeRestWarning } from '@/shared/roster-wording';
 import { formatShiftHours } from '@/shared/shift-wording';
+import { t } from '@/shared/translate';
 import { DayChanges, Inset } from './day-changes';
 
 function Side({ label, duty, isNew }: { label: string; duty: Duty; isNew?: boolean }) {
@@ -27,8 +28,8 @@ function DutyChanges({ days }: { days: DutyChange[] }) {
   return [...groups].map(([key, alike]) => (
     <Inset key={key} title={describeDateList(alike.map(({ date }) => date))}>
       <Grid columnWidth={110} gap={10}>
-        <Side label="Before" duty={alike[0]!.before} />
-        <Side isNew label="After" duty={alike[0]!.after} />
+        <Side label={t('Before')} duty={alike[0]!.before} />
+        <Side isNew label={t('After')} duty={alike[0]!.after} />
       </Grid>
     </Inset>
   ));
@@ -46,7 +47,7 @@ export function ScheduleChanges({ schedule, review }: Props) {
   const people = [...schedule].sort((a, b) => Number(!reviewOf(a.employeeId)) - Number(!reviewOf(b.employeeId)));
   return (
     <Stack>
-      {review?.obstacle && <Banner tone="danger" title="This can’t go ahead" message={review.obstacle} />}
+      {review?.obstacle && <Banner tone="danger" title={t('This can’t go ahead')} message={review.obstacle} />}
       {people.map(({ employeeId, employeeName, days }) => {
         const { warnings = [], worked = [] } = reviewOf(employeeId) ?? {};
         return (
@@ -56,13 +57,13 @@ export function ScheduleChanges({ schedule, review }: Props) {
             {warnings.length > 0 && (
               <Banner
                 tone="warning"
-                title={`This leaves ${employeeName} too little rest`}
+                title={t('This leaves {{employeeName}} too little rest', { employeeName })}
                 message={warnings.map(describeRestWarning).join('\n')}
               />
             )}
             {worked.length > 0 && (
               <>
-                <Text variant="caption">It also changes how the time that has already passed is counted.</Text>
+                <Text variant="caption">{t('It also changes how the time that has already passed is counted.')}</Text>
                 <DayChanges effect={{ days: worked, shownThrough: null }} />
               </>
             )}

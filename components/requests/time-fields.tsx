@@ -8,11 +8,12 @@ import type { RequestPreview } from '@/shared/api/request-previews';
 import type { CalendarDate } from '@/shared/calendar';
 import { toggled } from '@/shared/collections';
 import { formatDay } from '@/shared/format';
+import { t, translatable } from '@/shared/translate';
 import type { RequestValues } from './form-values';
 import { DateRangeFields } from './leave-fields';
 
-export const NIGHT_SHIFT_HINT = 'For a night shift, the date on which it starts.';
-const TIMES = {
+export const NIGHT_SHIFT_HINT = translatable('For a night shift, the date on which it starts.');
+const TIMES = translatable({
   ot: { from: 'From', to: 'Until', note: 'Overtime is paid for the approved time that is worked.' },
   ob: {
     from: 'From (optional)',
@@ -20,7 +21,7 @@ const TIMES = {
     note: 'Leave the times blank for the whole shift. A day off needs them.',
   },
   missed_punch: { from: 'Time in', to: 'Time out', note: 'Give the punch that is missing, or both.' },
-};
+});
 
 interface Props {
   control: Control<RequestValues>;
@@ -37,7 +38,7 @@ function CoveredDatesField({ control, preview }: Props) {
     .map(({ date, dayOff }) => ({ value: date, label: formatDay(date), detail: dayOff }));
   if (!options.length) return null;
   return (
-    <Field<RequestValues, CalendarDate[]> keptWhenHidden control={control} name="dates" label="Days covered">
+    <Field<RequestValues, CalendarDate[]> keptWhenHidden control={control} name="dates" label={t('Days covered')}>
       {({ value, onChange }) => {
         const ticked = (value ?? covered).filter((date) => options.some((option) => option.value === date));
         function toggle(date: CalendarDate) {
@@ -57,13 +58,13 @@ export function TimeFields({ control, preview, type }: Props & { type: keyof typ
       {type === 'ob' ? (
         <DateRangeFields control={control} />
       ) : (
-        <DateField control={control} name="dateFrom" label="Date" hint={NIGHT_SHIFT_HINT} />
+        <DateField control={control} name="dateFrom" label={t('Date')} hint={t(NIGHT_SHIFT_HINT)} />
       )}
       <Grid columnWidth={145}>
-        <TimeField control={control} name="timeFrom" label={from} />
-        <TimeField control={control} name="timeTo" label={to} />
+        <TimeField control={control} name="timeFrom" label={t(from)} />
+        <TimeField control={control} name="timeTo" label={t(to)} />
       </Grid>
-      <Text variant="caption">{note}</Text>
+      <Text variant="caption">{t(note)}</Text>
       {type === 'ob' && <CoveredDatesField control={control} preview={preview} />}
     </>
   );

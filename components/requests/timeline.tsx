@@ -6,7 +6,8 @@ import type { TileColor } from '@/constants/theme';
 import { useColors } from '@/hooks/use-theme';
 import type { RequestDetail } from '@/shared/api/requests';
 import { formatInstant } from '@/shared/format';
-import { holderOf } from './look';
+import { t, translatable, type Translatable } from '@/shared/translate';
+import { holderOf, inPlaceOf } from './look';
 
 interface Step {
   icon: IconName;
@@ -17,17 +18,25 @@ interface Step {
   remark?: string | null;
 }
 
-const EVENTS: Record<RequestDetail['events'][number]['kind'], Pick<Step, 'icon' | 'color'> & { verb: string }> = {
-  filed: { verb: 'Filed', icon: 'paper-plane', color: 'blue' },
-  approved: { verb: 'Approved', icon: 'checkmark', color: 'green' },
-  rejected: { verb: 'Rejected', icon: 'close', color: 'rose' },
-  cancelled: { verb: 'Cancelled', icon: 'ban', color: 'rose' },
-  reassigned: { verb: 'Reassigned', icon: 'swap-horizontal', color: 'violet' },
-  released: { verb: 'Released', icon: 'cash', color: 'green' },
-  recalled: { verb: 'Release taken back', icon: 'arrow-undo', color: 'gold' },
-  accepted: { verb: 'Agreed to', icon: 'thumbs-up', color: 'green' },
-  declined: { verb: 'Declined', icon: 'thumbs-down', color: 'rose' },
-};
+const EVENTS: Record<RequestDetail['events'][number]['kind'], Pick<Step, 'icon' | 'color'> & { title: Translatable }> =
+  {
+    filed: { title: translatable('Filed by {{name}}'), icon: 'paper-plane', color: 'blue' },
+    approved: { title: translatable('Approved by {{name}}'), icon: 'checkmark', color: 'green' },
+    rejected: { title: translatable('Rejected by {{name}}'), icon: 'close', color: 'rose' },
+    cancelled: { title: translatable('Cancelled by {{name}}'), icon: 'ban', color: 'rose' },
+    reassigned: { title: translatable('Reassigned by {{name}}'), icon: 'swap-horizontal', color: 'violet' },
+    released: { title: translatable('Released by {{name}}'), icon: 'cash', color: 'green' },
+    recalled: { title: translatable('Release taken back by {{name}}'), icon: 'arrow-undo', color: 'gold' },
+    accepted: { title: translatable('Agreed to by {{name}}'), icon: 'thumbs-up', color: 'green' },
+    declined: { title: translatable('Declined by {{name}}'), icon: 'thumbs-down', color: 'rose' },
+  };
+
+function titleOf({ kind, actorName, onBehalfOfName, assigneeName }: RequestDetail['events'][number]) {
+  const name = onBehalfOfName ? inPlaceOf(actorName, onBehalfOfName) : actorName;
+  return assigneeName
+    ? t('Reassigned to {{assigneeName}} by {{name}}', { assigneeName, name })
+    : t(EVENTS[kind].title, { name });
+}
 
 /** What has happened to a request, and who is still to decide it. */
 export function Timeline({ request: { events, waiting, status, colleagueName } }: { request: RequestDetail }) {
@@ -36,22 +45,22 @@ export function Timeline({ request: { events, waiting, status, colleagueName } }
     icon: 'time',
     color: 'gold',
     tier: null,
-    title: `Waiting for ${colleagueName} to agree`,
+    title: t('Waiting for {{name}} to agree', { name: colleagueName ?? '' }),
   };
   const steps = [
-    ...events.map(({ kind, tier, actorName, onBehalfOfName, assigneeName, remark, at }): Step => ({
-      ...EVENTS[kind],
-      tier,
-      remark,
-      title: `${EVENTS[kind].verb}${assigneeName ? ` to ${assigneeName}` : ''} by ${actorName}${onBehalfOfName ? `, in place of ${onBehalfOfName}` : ''}`,
-      when: formatInstant(at),
+    ...events.map((event): Step => ({
+      ...EVENTS[event.kind],
+      tier: event.tier,
+      remark: event.remark,
+      title: titleOf(event),
+      when: formatInstant(event.at),
     })),
     ...(status === 'pending_colleague' ? [awaitedAnswer] : []),
     ...waiting.map((each, position): Step => ({
       tier: each.tier,
       ...(position
-        ? { icon: 'ellipsis-horizontal', color: 'violet', title: `Then ${holderOf(each)}` }
-        : { icon: 'time', color: 'gold', title: `Waiting for ${holderOf(each)}` }),
+        ? { icon: 'ellipsis-horizontal', color: 'violet', title: t('Then {{name}}', { name: holderOf(each) }) }
+        : { icon: 'time', color: 'gold', title: t('Waiting for {{name}}', { name: holderOf(each) }) }),
     })),
   ];
   return (
@@ -66,7 +75,7 @@ export function Timeline({ request: { events, waiting, status, colleagueName } }
             </Stack>
             <Stack grow gap={2} style={{ paddingBottom: last ? 0 : 18 }}>
               <Text variant="strong">{title}</Text>
-              <Text variant="caption">{[tier && `Tier ${tier}`, when].filter(Boolean).join(' · ')}</Text>
+              <Text variant="caption">{[tier && t('Tier {{tier}}', { tier }), when].filter(Boolean).join(' · ')}</Text>
               {remark ? <Text>“{remark}”</Text> : null}
             </Stack>
           </Row>

@@ -47,7 +47,7 @@ export function Chips<Value>({ label, options, chosen, onPress, tileOf }: Props<
         onPress={() => onPress(option.value)}
         style={[styles.chip, tile && styles.tiled, on && styles.chosen]}
       >
-        {tile && <IconTile name={tile.icon} color={tile.color} size={32} />}
+        {tile && <IconTile name={tile.icon} color={tile.color} size={28} />}
         <Text wholeWords={!!tile} variant="label" color={on ? 'primaryText' : 'muted'}>
           {option.label}
         </Text>
@@ -82,7 +82,7 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.fieldBorder,
     backgroundColor: colors.card,
   },
-  tiled: { flexGrow: 1, minHeight: sizes.control, gap: 8, paddingHorizontal: 9, borderRadius: radius.control },
+  tiled: { flexGrow: 1, minHeight: sizes.control, gap: 6, paddingHorizontal: 6, borderRadius: radius.control },
   chosen: {
     boxShadow: `inset 0 0 0 1px ${colors.primaryText}`,
     borderColor: colors.primaryText,

@@ -19,12 +19,12 @@ export async function sessionOf(
   { context }: Site,
   employeeId: string,
   scope: 'mobile' | 'admin',
-  { browser = false } = {},
+  { browser = false, device = 'phone' } = {},
 ) {
   const employee = await findEmployee(context.db, employeeId);
   return scope === 'admin'
     ? startSession(context, employee, null)
-    : signInOnDevice(context, employee, { deviceId: `phone-of-${employeeId}`, model: 'Stand-in phone', browser });
+    : signInOnDevice(context, employee, { deviceId: `${device}-of-${employeeId}`, model: 'Stand-in phone', browser });
 }
 
 /** Calls the real API as someone, without the e-mail step. It signs in again when a moved clock ends its session. */

@@ -62,7 +62,11 @@ function viewsFor(as: Stop['as'], phoneWidth: number): View[] {
 
 async function openViews(browser: Browser, demo: Demo, as: Stop['as'], { views, phoneWidth }: TourOptions) {
   const { id, office } = demo.people[PERSON[as]]!;
-  const session = as === 'nobody' ? undefined : await sessionOf(demo.server, id, isStaff(as) ? 'admin' : 'mobile');
+  // On a device of its own, since signing in on the demo's would end the session that a stop's path may use.
+  const session =
+    as === 'nobody'
+      ? undefined
+      : await sessionOf(demo.server, id, isStaff(as) ? 'admin' : 'mobile', { device: 'tour' });
   const person = { url: demo.server.url, session, place: placeNorthOf(office, 60) };
   const visitors = new Map<View, Visitor>();
   for (const view of viewsFor(as, phoneWidth).filter(({ name }) => views.test(name)))

@@ -48,7 +48,9 @@ export function findingTranslations<Scope extends Page | Locator>(scope: Scope, 
 /** Texts and screen readers' labels that have a translation, and are shown without it. */
 export async function untranslated(page: Page, sentences: Sentences): Promise<string[]> {
   const shown = await page.evaluate(() =>
-    [...document.querySelectorAll('[dir=auto], [aria-label]')].flatMap((each) => [each.textContent, each.ariaLabel]),
+    [...document.querySelectorAll('[dir=auto], [aria-label]')]
+      .filter((each) => each.checkVisibility())
+      .flatMap((each) => [each.textContent, each.ariaLabel]),
   );
   const translations = new Set(Object.values(sentences));
   return [...new Set(shown)]

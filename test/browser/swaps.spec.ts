@@ -1,9 +1,17 @@
 import { expect } from '@playwright/test';
 import { manila } from '@/test/support/company';
 import { setUpCrew } from '@/test/support/crew';
-import { choose, fill, press, see, signIn, test } from './fixtures';
+import { choose, fill, openTab, press, see, signIn, test } from './fixtures';
 
-test('two workers swap a shift, and both are paid for what they worked', async ({ server, openDevice }) => {
+async function signInInFilipino(page, server, email) {
+  await signIn(page, server, email);
+  await openTab(page, 'More');
+  await page.getByRole('radio', { name: 'Filipino' }).click();
+  await see(page, 'Account mo');
+  await openTab(page, 'Home');
+}
+
+test('two workers swap a shift in Filipino, and both are paid for what they worked', async ({ server, openDevice }) => {
   const { ana, ben, marco, payThrough } = await setUpCrew(server);
   server.clock.set(manila('2026-06-01 18:00'));
   const anas = await openDevice();
@@ -11,23 +19,23 @@ test('two workers swap a shift, and both are paid for what they worked', async (
   const marcos = await openDevice();
 
   await test.step('Ana asks Ben from her schedule', async () => {
-    await signIn(anas, server, ana.email);
-    await press(anas, /Your next shift is tomorrow/);
-    await press(anas, /^Tue, 2 Jun: Day shift/);
-    await press(anas, 'Swap with a colleague');
-    await choose(anas, 'Colleague', /Ben Reyes/);
-    await see(anas, 'Adds ₱70.00 to your pay');
-    await fill(anas, 'Reason', 'Enrolment day at school');
-    await press(anas, 'Submit request');
-    await see(anas, 'Request pending');
+    await signInInFilipino(anas, server, ana.email);
+    await press(anas, /Bukas ang susunod mong shift/);
+    await press(anas, /^Mar, 2 Hun: Day shift/);
+    await press(anas, 'Makipag-swap sa katrabaho');
+    await choose(anas, 'Katrabaho', /Ben Reyes/);
+    await see(anas, 'Dagdag na ₱70.00 sa sahod mo');
+    await fill(anas, 'Dahilan', 'Enrolment day at school');
+    await press(anas, 'I-submit ang request');
+    await see(anas, 'May naghihintay na request');
   });
 
   await test.step('Ben sees what it costs him, and agrees', async () => {
-    await signIn(bens, server, ben.email);
-    await press(bens, /Ana Cruz asks to swap shifts with you/);
-    await see(bens, 'Takes ₱70.00 off your pay');
-    await press(bens, 'Agree to swap');
-    await see(bens, 'Waiting for Marco Uy');
+    await signInInFilipino(bens, server, ben.email);
+    await press(bens, /makipag-swap ng shift sa iyo ni Ana Cruz/);
+    await see(bens, 'Bawas na ₱70.00 sa sahod mo');
+    await press(bens, 'Pumayag sa swap');
+    await see(bens, 'Naghihintay kay Marco Uy');
   });
 
   await test.step('Marco is warned of the short turnaround, and approves', async () => {
@@ -41,7 +49,7 @@ test('two workers swap a shift, and both are paid for what they worked', async (
 
   await test.step('Ana’s schedule marks the change', async () => {
     await anas.reload();
-    await expect(anas.getByRole('button', { name: /^Tue, 2 Jun: Night shift.*Changed/s })).toBeVisible();
+    await expect(anas.getByRole('button', { name: /^Mar, 2 Hun: Night shift.*Nabago/s })).toBeVisible();
   });
 
   server.clock.set(manila('2026-06-03 09:00'));

@@ -10,6 +10,7 @@ import { useTimeClock, useToday } from '@/hooks/use-time-clock';
 import { useLastSeen } from '@/lib/last-seen';
 import { timeRecordApi } from '@/shared/api/time-records';
 import { formatDay } from '@/shared/format';
+import { t } from '@/shared/translate';
 import { NextShift } from './next-shift';
 import { QuickActions } from './quick-actions';
 import { StatusCard } from './status-card';
@@ -20,7 +21,10 @@ export function HomeScreen() {
   const person = useLastSeen('person');
   const cutoff = useApi(timeRecordApi.mine, {}).data;
   return (
-    <Screen eyebrow={formatDay(useToday())} title={person ? `Hello, ${person.firstName}` : 'Hello'}>
+    <Screen
+      eyebrow={formatDay(useToday())}
+      title={person ? t('Hello, {{firstName}}', { firstName: person.firstName }) : t('Hello')}
+    >
       <SyncState error={timeClock.syncError} />
       <QueryView query={timeClock}>{(data) => <StatusCard timeClock={data} />}</QueryView>
       <UnconfirmedNotice />
@@ -29,11 +33,11 @@ export function HomeScreen() {
       <Nudges />
       {cutoff && (
         <>
-          <Text variant="heading">This cutoff</Text>
+          <Text variant="heading">{t('This cutoff')}</Text>
           <CutoffSummary days={cutoff.days} />
         </>
       )}
-      <Text variant="heading">Quick actions</Text>
+      <Text variant="heading">{t('Quick actions')}</Text>
       <QuickActions />
     </Screen>
   );

@@ -9,11 +9,14 @@ import { dateAt } from '@/shared/company-time';
 import { formatDay } from '@/shared/format';
 import { punchStateAt } from '@/shared/punch-state';
 import { describeDuty } from '@/shared/roster-wording';
+import { t } from '@/shared/translate';
 
 function announce(date: CalendarDate, today: CalendarDate) {
   const daysAway = daysBetween(today, date);
-  if (daysAway <= 0) return 'Your next shift is today';
-  return daysAway === 1 ? 'Your next shift is tomorrow' : `Your next shift is on ${formatDay(date)}`;
+  if (daysAway <= 0) return t('Your next shift is today');
+  return daysAway === 1
+    ? t('Your next shift is tomorrow')
+    : t('Your next shift is on {{date}}', { date: formatDay(date) });
 }
 
 /** The first shift that has neither begun nor been clocked in for. It is also the way into the schedule. */
@@ -36,9 +39,9 @@ export function NextShift() {
       <ListRow
         icon="calendar-number"
         color="violet"
-        title={next ? announce(next.date, today) : 'You have no shift coming up'}
-        detail={next ? describeDuty({ ...next, officeName }) : 'Open your schedule.'}
-        trailing={hasChanged && <Pill tone="info" label="Schedule changed" />}
+        title={next ? announce(next.date, today) : t('You have no shift coming up')}
+        detail={next ? describeDuty({ ...next, officeName }) : t('Open your schedule.')}
+        trailing={hasChanged && <Pill tone="info" label={t('Schedule changed')} />}
         onPress={() => navigate('MySchedule')}
       />
     </Card>

@@ -11,8 +11,7 @@ import { useWaitingPunches } from '@/hooks/use-outbox';
 import { signOut } from '@/lib/api';
 import { confirm } from '@/lib/confirm';
 import { chooseOwnLanguage } from '@/lib/language/choice';
-import { countOf } from '@/shared/format';
-import { t } from '@/shared/translate';
+import { plural, t } from '@/shared/translate';
 import { KioskLinks } from './kiosk-links';
 
 function Links({ title, to }: { title?: string; to: (Destination | false)[] }) {
@@ -31,31 +30,32 @@ function SignOut() {
   const waiting = useWaitingPunches().length;
   async function signOutIfSure() {
     const question = {
-      title: `Sign out with ${countOf(waiting, 'punch', 'punches')} waiting?`,
-      message:
+      title: plural(waiting, 'Sign out with {{count}} punch waiting?', 'Sign out with {{count}} punches waiting?'),
+      message: t(
         'Nothing is sent until you sign in again on this device, and a punch counts only if it arrives within 24 hours.',
-      action: 'Sign out anyway',
+      ),
+      action: t('Sign out anyway'),
       destructive: true,
     };
     if (!waiting || (await confirm(question))) signOut();
   }
-  return <Button kind="secondary" icon="log-out-outline" label="Sign out" onPress={signOutIfSure} />;
+  return <Button kind="secondary" icon="log-out-outline" label={t('Sign out')} onPress={signOutIfSure} />;
 }
 
 export function MoreScreen() {
   const to = useDestinations();
   return (
-    <Screen eyebrow="Your account" title="More">
+    <Screen eyebrow={t('Your account')} title={t('More')}>
       <Links to={[to.profile, to.adminArea]} />
       <Card title={t('Language')}>
         <LanguageSwitch onChoose={chooseOwnLanguage} />
       </Card>
       <Links
-        title="Work"
+        title={t('Work')}
         to={[to.schedule, to.announcements, to.fileRequest, to.leave, to.outbox, to.approvals, to.team]}
       />
       <KioskLinks />
-      <Links title="Privacy" to={[to.referencePhoto, to.privacyNotice, to.myData]} />
+      <Links title={t('Privacy')} to={[to.referencePhoto, to.privacyNotice, to.myData]} />
       <SignOut />
       <Text variant="caption" align="center">
         Tapat {Constants.expoConfig?.version}

@@ -9,6 +9,7 @@ import { useEmployeeSession } from '@/lib/owner';
 import { approvalApi } from '@/shared/api/approvals';
 import { requestApi, type RequestDetail } from '@/shared/api/requests';
 import { scheduleRequestApi } from '@/shared/api/schedule-requests';
+import { t } from '@/shared/translate';
 import { SwapAnswer } from './swap-answer';
 
 /** For each of those whose schedule an undecided request would change. */
@@ -26,12 +27,12 @@ export function RequestScreen({ route }: StaticScreenProps<{ id: string }>) {
   const { buttonsFor, dialog } = useDecisionButtons(approvalApi);
   const cancel = useAction((version: number) => call(requestApi.decide, { id, version, action: 'cancel' }), {
     confirm: {
-      title: 'Cancel this request?',
-      message: 'It leaves your approver’s queue. You can file it again.',
-      action: 'Cancel request',
+      title: t('Cancel this request?'),
+      message: t('It leaves your approver’s queue. You can file it again.'),
+      action: t('Cancel request'),
       destructive: true,
     },
-    done: 'Request cancelled',
+    done: t('Request cancelled'),
   });
   function buttonsOf(shown: RequestDetail) {
     if (shown.can.decide) return buttonsFor([shown]);
@@ -42,7 +43,7 @@ export function RequestScreen({ route }: StaticScreenProps<{ id: string }>) {
         grow
         kind="danger"
         size="small"
-        label="Cancel request"
+        label={t('Cancel request')}
         busy={cancel.busy}
         onPress={() => cancel.run(shown.version)}
       />

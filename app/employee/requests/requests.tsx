@@ -13,6 +13,7 @@ import { useEndlessApi } from '@/hooks/use-api';
 import { approvalApi } from '@/shared/api/approvals';
 import { requestApi, type RequestRow } from '@/shared/api/requests';
 import { describeSize, describeSwap, describeWhen } from '@/shared/request-wording';
+import { t } from '@/shared/translate';
 
 function RequestCard({ request }: { request: RequestRow }) {
   const { navigate } = useNavigation();
@@ -23,7 +24,7 @@ function RequestCard({ request }: { request: RequestRow }) {
       <Row wrap gap={8} justify="space-between">
         <StatusPill {...request} />
         <Text variant="caption">
-          {[describeSize(request), describeSwap(request), holder && `With ${holderOf(holder)}`]
+          {[describeSize(request), describeSwap(request), holder && t('With {{name}}', { name: holderOf(holder) })]
             .filter(Boolean)
             .join(' · ')}
         </Text>
@@ -38,12 +39,12 @@ export function RequestsScreen() {
   const query = useEndlessApi(requestApi.mine, { status });
   return (
     <ListScreen
-      eyebrow="Overtime, leave and corrections"
-      title="My requests"
+      eyebrow={t('Overtime, leave and corrections')}
+      title={t('My requests')}
       actions={
         <>
-          <Button grow size="small" icon="add" label="File request" onPress={() => navigate('FileRequest')} />
-          <Button grow kind="secondary" size="small" label="Leave balances" onPress={() => navigate('MyLeave')} />
+          <Button grow size="small" icon="add" label={t('File request')} onPress={() => navigate('FileRequest')} />
+          <Button grow kind="secondary" size="small" label={t('Leave balances')} onPress={() => navigate('MyLeave')} />
         </>
       }
       query={query}
@@ -52,8 +53,8 @@ export function RequestsScreen() {
       renderItem={(request) => <RequestCard request={request} />}
       empty={{
         icon: 'document-text',
-        title: 'No requests',
-        message: status ? 'None has this status.' : 'File overtime, leave, official business or a missed punch.',
+        title: t('No requests'),
+        message: status ? t('None has this status.') : t('File overtime, leave, official business or a missed punch.'),
       }}
     >
       <WaitingCard api={approvalApi} onPress={() => navigate('Approvals')} />

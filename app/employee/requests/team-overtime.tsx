@@ -22,14 +22,23 @@ import { serverToday } from '@/lib/server-date';
 import { MOST_FILED_AT_ONCE, teamApi } from '@/shared/api/team';
 import { idsOf, toggled } from '@/shared/collections';
 import type { Received, Sent } from '@/shared/contract/route';
-import { countOf } from '@/shared/format';
+import { plural, t } from '@/shared/translate';
 
 type Values = Sent<typeof teamApi.fileOvertime>;
 
 function describeFiled({ approved, waiting }: Received<typeof teamApi.fileOvertime>) {
-  if (!waiting) return `Overtime is approved for ${countOf(approved, 'person', 'people')}.`;
-  if (!approved) return `Overtime for ${countOf(waiting, 'person', 'people')} now waits for the next approver.`;
-  return `Overtime is approved for ${approved}, and waits for the next approver for ${waiting}.`;
+  if (!waiting)
+    return plural(approved, 'Overtime is approved for {{count}} person.', 'Overtime is approved for {{count}} people.');
+  if (!approved)
+    return plural(
+      waiting,
+      'Overtime for {{count}} person now waits for the next approver.',
+      'Overtime for {{count}} people now waits for the next approver.',
+    );
+  return t('Overtime is approved for {{approved}}, and waits for the next approver for {{waiting}}.', {
+    approved,
+    waiting,
+  });
 }
 
 function PeopleField({ control }: { control: Control<Values> }) {
@@ -38,16 +47,16 @@ function PeopleField({ control }: { control: Control<Values> }) {
   const query = useApi(teamApi.today, { search, limit: MOST_FILED_AT_ONCE }, { keepPrevious: true });
   const members = query.data?.rows ?? [];
   const groups = [
-    { label: 'Tick all', ids: idsOf(members) },
-    { label: 'Tick those clocked in', ids: idsOf(members.filter(({ now }) => now?.clockedIn)) },
+    { label: t('Tick all'), ids: idsOf(members) },
+    { label: t('Tick those clocked in'), ids: idsOf(members.filter(({ now }) => now?.clockedIn)) },
   ].filter(({ ids }) => ids.length);
   return (
-    <Field<Values, string[]> control={control} name="employeeIds" label="Who works it?">
+    <Field<Values, string[]> control={control} name="employeeIds" label={t('Who works it?')}>
       {({ value, onChange }) => {
         const ticked = value ?? [];
         return (
           <Stack gap={8}>
-            <SearchInput label="Search your team" value={typed} onChangeText={setTyped} />
+            <SearchInput label={t('Search your team')} value={typed} onChangeText={setTyped} />
             <Row wrap gap={6}>
               {groups.map(({ label, ids }) => (
                 <Button
@@ -69,7 +78,9 @@ function PeopleField({ control }: { control: Control<Values> }) {
                 />
               )}
             </QueryView>
-            <Text variant="caption">{`You have ticked ${countOf(ticked.length, 'person', 'people')}.`}</Text>
+            <Text variant="caption">
+              {plural(ticked.length, 'You have ticked {{count}} person.', 'You have ticked {{count}} people.')}
+            </Text>
           </Stack>
         );
       }}
@@ -91,18 +102,18 @@ export function TeamOvertimeScreen() {
   return (
     <FormScreen
       form={form}
-      eyebrow="My team"
-      title="Team overtime"
-      subtitle="Filing it counts as your approval. Each person is paid for the part that they work."
-      submitLabel="File overtime"
+      eyebrow={t('My team')}
+      title={t('Team overtime')}
+      subtitle={t('Filing it counts as your approval. Each person is paid for the part that they work.')}
+      submitLabel={t('File overtime')}
     >
       <Card>
-        <DateField control={control} name="dateFrom" label="Date" hint={NIGHT_SHIFT_HINT} />
+        <DateField control={control} name="dateFrom" label={t('Date')} hint={t(NIGHT_SHIFT_HINT)} />
         <Grid columnWidth={145}>
-          <TimeField control={control} name="timeFrom" label="From" />
-          <TimeField control={control} name="timeTo" label="Until" />
+          <TimeField control={control} name="timeFrom" label={t('From')} />
+          <TimeField control={control} name="timeTo" label={t('Until')} />
         </Grid>
-        <TextField multiline control={control} name="reason" label="Reason" hint="Each of them reads this." />
+        <TextField multiline control={control} name="reason" label={t('Reason')} hint={t('Each of them reads this.')} />
       </Card>
       <Card>
         <PeopleField control={control} />

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { PresencePill } from '@/components/time/presence-pill';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
-import { Chips, optionsOf } from '@/components/ui/chips';
+import { Chips, wordedOptionsOf } from '@/components/ui/chips';
 import { SearchInput } from '@/components/ui/input';
 import { ListScreen } from '@/components/ui/list-screen';
 import { ListRow } from '@/components/ui/rows';
@@ -14,14 +14,17 @@ import { type Presence, PRESENCES } from '@/shared/api/attendance';
 import { teamApi } from '@/shared/api/team';
 import { groupBy } from '@/shared/collections';
 import { formatHours, formatTime } from '@/shared/format';
+import { t } from '@/shared/translate';
 
 /** Most teams fit in one page, which can then be counted and filtered. */
 const TEAM_PAGE = 200;
 
 function describeDay({ now }: RowOf<typeof teamApi.today>) {
-  if (!now) return 'No shift';
+  if (!now) return t('No shift');
   if (!now.firstIn) return formatHours(now.shift);
-  return now.clockedIn ? `In since ${formatTime(now.firstIn)}` : `In at ${formatTime(now.firstIn)}, now out`;
+  return now.clockedIn
+    ? t('In since {{time}}', { time: formatTime(now.firstIn) })
+    : t('In at {{time}}, now out', { time: formatTime(now.firstIn) });
 }
 
 export function TeamScreen() {
@@ -32,20 +35,20 @@ export function TeamScreen() {
   const query = useEndlessApi(teamApi.today, { search, limit: TEAM_PAGE }, LIVE);
   const groups = groupBy(query.hasNextPage ? [] : (query.data ?? []), ({ now }) => now?.presence);
   const chosen = wanted && groups.has(wanted) ? wanted : undefined;
-  const counts = optionsOf(PRESENCES).flatMap(({ value, label }) =>
+  const counts = wordedOptionsOf(PRESENCES).flatMap(({ value, label }) =>
     groups.has(value) ? { value, label: `${label} ${groups.get(value)?.length}` } : [],
   );
   return (
     <ListScreen
       back
-      eyebrow="Today"
-      title="My team"
+      eyebrow={t('Today')}
+      title={t('My team')}
       actions={
         <Button
           kind="secondary"
           size="small"
           icon="stopwatch-outline"
-          label="Team overtime"
+          label={t('Team overtime')}
           onPress={() => navigate('TeamOvertime')}
         />
       }
@@ -63,20 +66,20 @@ export function TeamScreen() {
       )}
       empty={
         search
-          ? { icon: 'search', title: 'Nobody matches' }
+          ? { icon: 'search', title: t('Nobody matches') }
           : {
               icon: 'people',
-              title: 'Nobody on your team',
-              message: 'Your team is everyone who reports to you, or whose requests come to you.',
+              title: t('Nobody on your team'),
+              message: t('Your team is everyone who reports to you, or whose requests come to you.'),
             }
       }
     >
-      <SearchInput label="Search your team" value={typed} onChangeText={setTyped} />
+      <SearchInput label={t('Search your team')} value={typed} onChangeText={setTyped} />
       {counts.length > 0 && (
         <SideScroll>
           <Chips
-            label="Show"
-            options={[{ value: undefined, label: 'Everyone' }, ...counts]}
+            label={t('Show')}
+            options={[{ value: undefined, label: t('Everyone') }, ...counts]}
             chosen={chosen}
             onPress={setWanted}
           />

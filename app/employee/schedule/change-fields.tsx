@@ -17,6 +17,7 @@ import type { Received, Sent } from '@/shared/contract/route';
 import { formatDay } from '@/shared/format';
 import { describeDuty } from '@/shared/roster-wording';
 import { formatShiftHours } from '@/shared/shift-wording';
+import { t } from '@/shared/translate';
 import { headlineOf } from './day-words';
 
 export type ChangeValues = Sent<typeof scheduleRequestApi.file>;
@@ -37,7 +38,7 @@ export function ShiftFields({ control, day: { date, shift } }: ChangeFieldsProps
           <SelectField
             control={control}
             name="shiftId"
-            label="Shift that you want"
+            label={t('Shift that you want')}
             options={shifts
               .filter(({ name }) => name !== shift?.name)
               .map((each) => ({ value: each.id, label: each.name, detail: formatShiftHours(each) }))}
@@ -45,8 +46,8 @@ export function ShiftFields({ control, day: { date, shift } }: ChangeFieldsProps
           <DateField
             control={control}
             name="lastDate"
-            label="Last day (optional)"
-            hint="Leave it blank to change only this day. Your rest days stay as they are."
+            label={t('Last day (optional)')}
+            hint={t('Leave it blank to change only this day. Your rest days stay as they are.')}
           />
         </>
       )}
@@ -65,9 +66,13 @@ export function OtherDayField({ control, day, days }: ChangeFieldsProps) {
     <SelectField
       control={control}
       name="otherDate"
-      label={day.shift ? 'Rest day on which you work instead' : 'Day on which you rest instead'}
+      label={day.shift ? t('Rest day on which you work instead') : t('Day on which you rest instead')}
       options={options}
-      hint={options.length ? undefined : `You have no such day within ${MOST_DAYS_APART} days of this one.`}
+      hint={
+        options.length
+          ? undefined
+          : t('You have no such day within {{count}} days of this one.', { count: MOST_DAYS_APART })
+      }
     />
   );
 }
@@ -84,8 +89,8 @@ function ColleagueDialog({ date, chosen, onChoose, onClose }: DialogProps) {
   const search = useDebounced(typed).trim() || undefined;
   const query = useApi(scheduleRequestApi.colleagues, { date, search }, { keepPrevious: true });
   return (
-    <Dialog atTop title="Colleague" onClose={onClose}>
-      <SearchInput label="Search by name" value={typed} onChangeText={setTyped} />
+    <Dialog atTop title={t('Colleague')} onClose={onClose}>
+      <SearchInput label={t('Search by name')} value={typed} onChangeText={setTyped} />
       <QueryView query={query}>
         {({ colleagues, hasMore }) => (
           <>
@@ -94,11 +99,13 @@ function ColleagueDialog({ date, chosen, onChoose, onClose }: DialogProps) {
               chosen={chosen ? [chosen.id] : []}
               onPress={(id) => onChoose(colleagues.find((colleague) => colleague.id === id)!)}
             />
-            {hasMore && <Text variant="caption">Type a name to find someone else.</Text>}
+            {hasMore && <Text variant="caption">{t('Type a name to find someone else.')}</Text>}
             {!hasMore && !colleagues.length && (
               <Banner
-                title="Nobody can swap this day"
-                message="You can swap with someone who has another shift that day, and who has your supervisor or is in your office and department."
+                title={t('Nobody can swap this day')}
+                message={t(
+                  'You can swap with someone who has another shift that day, and who has your supervisor or is in your office and department.',
+                )}
               />
             )}
           </>
@@ -118,13 +125,13 @@ export function SwapFields(props: ChangeFieldsProps) {
       <Field<ChangeValues, string>
         control={control}
         name="colleagueId"
-        label="Colleague"
-        hint="They are asked first. It goes to your approver once they agree."
+        label={t('Colleague')}
+        hint={t('They are asked first. It goes to your approver once they agree.')}
       >
         {({ onChange, invalid }) => (
           <>
             <PickerButton
-              label="Colleague"
+              label={t('Colleague')}
               value={colleague?.name}
               invalid={invalid}
               onPress={() => setChoosing(true)}

@@ -24,6 +24,7 @@ import type { CalendarDate } from '@/shared/calendar';
 import { oneOf } from '@/shared/contract/fields';
 import { formatDay } from '@/shared/format';
 import { describeDuty } from '@/shared/roster-wording';
+import { t } from '@/shared/translate';
 import { type ChangeFieldsProps, type ChangeValues, OtherDayField, ShiftFields, SwapFields } from './change-fields';
 
 const FIELDS_OF = { shift_change: ShiftFields, rest_day_change: OtherDayField, shift_swap: SwapFields };
@@ -38,7 +39,7 @@ function Preview({ form }: { form: ApiForm<ChangeValues> }) {
   if (refusal?.date) return <Banner tone="danger" message={refusal.date} />;
   if (!schedule) return null;
   return (
-    <Card title="What this will do">
+    <Card title={t('What this will do')}>
       <ScheduleChanges schedule={schedule} review={review} />
       {!!pay && <PayChange asScheduled pay={pay} />}
     </Card>
@@ -61,7 +62,12 @@ function ChangeForm({ type, day, days }: Omit<ChangeFieldsProps, 'control'> & { 
   useEffect(() => setValue('otherDate', null), [colleagueId, setValue]);
   const Fields = FIELDS_OF[type];
   return (
-    <FormScreen form={form} eyebrow="My schedule" title={SCHEDULE_REQUEST_TYPES[type]} submitLabel="Submit request">
+    <FormScreen
+      form={form}
+      eyebrow={t('My schedule')}
+      title={t(SCHEDULE_REQUEST_TYPES[type])}
+      submitLabel={t('Submit request')}
+    >
       <Card>
         <ListRow {...REQUEST_TILES[type]} title={formatDay(day.date)} detail={describeDuty(day)} />
         <Fields control={control} day={day} days={days} />
@@ -72,8 +78,8 @@ function ChangeForm({ type, day, days }: Omit<ChangeFieldsProps, 'control'> & { 
           multiline
           control={control}
           name="reason"
-          label="Reason"
-          hint={type === 'shift_swap' ? 'Your colleague reads this too.' : undefined}
+          label={t('Reason')}
+          hint={type === 'shift_swap' ? t('Your colleague reads this too.') : undefined}
         />
       </Card>
     </FormScreen>
@@ -87,10 +93,14 @@ export function ChangeScheduleScreen({ route }: StaticScreenProps<{ date: Calend
   const day = days.find(({ date }) => date === route.params.date);
   if (day) return <ChangeForm type={type} day={day} days={days} />;
   return (
-    <Screen back eyebrow="My schedule" title={SCHEDULE_REQUEST_TYPES[type]}>
+    <Screen back eyebrow={t('My schedule')} title={t(SCHEDULE_REQUEST_TYPES[type])}>
       <QueryView query={query}>
         {() => (
-          <EmptyState icon="calendar" title="This day is not on your schedule" message="Go back and choose another." />
+          <EmptyState
+            icon="calendar"
+            title={t('This day is not on your schedule')}
+            message={t('Go back and choose another.')}
+          />
         )}
       </QueryView>
     </Screen>

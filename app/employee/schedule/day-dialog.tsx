@@ -8,16 +8,17 @@ import type { KeptDay } from '@/lib/last-seen';
 import { REQUEST_TYPES, type ScheduleRequestType } from '@/shared/api/requests';
 import type { CalendarDate } from '@/shared/calendar';
 import { formatDay } from '@/shared/format';
+import { t } from '@/shared/translate';
 import { detailsOf, headlineOf } from './day-words';
 
 function changesOpenOn({ shift, restDay, leaves }: KeptDay): { type: ScheduleRequestType; title: string }[] {
   if (leaves.length || (!shift && !restDay)) return [];
-  const changeShift = { type: 'shift_change', title: 'Ask for another shift' } as const;
-  const swap = { type: 'shift_swap', title: 'Swap with a colleague' } as const;
-  if (!shift) return [{ type: 'rest_day_change', title: 'Move this rest day' }, swap];
+  const changeShift = { type: 'shift_change', title: t('Ask for another shift') } as const;
+  const swap = { type: 'shift_swap', title: t('Swap with a colleague') } as const;
+  if (!shift) return [{ type: 'rest_day_change', title: t('Move this rest day') }, swap];
   return restDay
     ? [changeShift, swap]
-    : [changeShift, swap, { type: 'rest_day_change', title: 'Move a rest day here' }];
+    : [changeShift, swap, { type: 'rest_day_change', title: t('Move a rest day here') }];
 }
 
 interface Props {
@@ -45,8 +46,8 @@ export function DayDialog({ day, homeOfficeName, today, onClose }: Props) {
           key={id}
           icon="time"
           color="gold"
-          title={REQUEST_TYPES[type]}
-          detail="This request is not decided yet."
+          title={t(REQUEST_TYPES[type])}
+          detail={t('This request is not decided yet.')}
           onPress={leavingTo(() => navigate('Request', { id }))}
         />
       ))}
@@ -63,20 +64,20 @@ export function DayDialog({ day, homeOfficeName, today, onClose }: Props) {
       {day.startsAt !== null && !day.restDay && (
         <ListRow
           {...REQUEST_TILES.leave}
-          title="File leave"
+          title={t('File leave')}
           onPress={leavingTo(() => navigate('FileRequest', { type: 'leave', dateFrom: date }))}
         />
       )}
       <ListRow
         {...REQUEST_TILES.ot}
-        title="File overtime"
+        title={t('File overtime')}
         onPress={leavingTo(() => navigate('FileRequest', { type: 'ot', dateFrom: date }))}
       />
       {date <= today && (
         <ListRow
           icon="calendar"
           color="blue"
-          title="Open the time record"
+          title={t('Open the time record')}
           onPress={leavingTo(() => navigate('Day', { date }))}
         />
       )}

@@ -10,6 +10,7 @@ import { useColors } from '@/hooks/use-theme';
 import type { KeptDay } from '@/lib/last-seen';
 import { dayOfMonth } from '@/shared/calendar';
 import { formatDay } from '@/shared/format';
+import { t } from '@/shared/translate';
 import { detailsOf, headlineOf } from './day-words';
 
 /** Mornings, afternoons and nights differ at a glance, and a day off is grey. */
@@ -30,9 +31,9 @@ export function DayRow({ day, homeOfficeName, isToday, onPress }: Props) {
   const { fill, ink } = tileOf(day, useColors());
   const details = detailsOf(day, homeOfficeName);
   const pills = [
-    isToday && ({ tone: 'good', label: 'Today' } as const),
-    !!day.changed && ({ tone: 'info', label: 'Changed' } as const),
-    day.requests.length > 0 && ({ tone: 'warning', label: 'Request pending' } as const),
+    isToday && ({ tone: 'good', label: t('Today') } as const),
+    !!day.changed && ({ tone: 'info', label: t('Changed') } as const),
+    day.requests.length > 0 && ({ tone: 'warning', label: t('Request pending') } as const),
   ].filter((pill) => pill !== false);
   const spoken = [headlineOf(day), details, ...pills.map(({ label }) => label)].filter(Boolean).join(', ');
   return (

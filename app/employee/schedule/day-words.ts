@@ -4,19 +4,20 @@ import { wordLeave } from '@/shared/day-wording';
 import { formatHours } from '@/shared/format';
 import { describeDuty } from '@/shared/roster-wording';
 import { formatShiftHours } from '@/shared/shift-wording';
+import { t } from '@/shared/translate';
 
 export function headlineOf({ shift, startsAt, leaves, suspension, restDay, holiday, onCall }: ScheduleDay) {
   if (shift && startsAt) return shift.name;
-  if (leaves.length) return 'On leave';
-  if (suspension) return 'Work is suspended';
+  if (leaves.length) return t('On leave');
+  if (suspension) return t('Work is suspended');
   if (shift) return shift.name;
-  if (restDay) return 'Rest day';
-  if (holiday) return 'Holiday';
-  return onCall ? 'On call' : 'No shift';
+  if (restDay) return t('Rest day');
+  if (holiday) return t('Holiday');
+  return onCall ? t('On call') : t('No shift');
 }
 
 function describeSuspension({ reason, hours }: NonNullable<ScheduleDay['suspension']>) {
-  return hours ? `Work is suspended ${formatHours(hours)}: ${reason}` : reason;
+  return hours ? t('Work is suspended {{hours}}: {{reason}}', { hours: formatHours(hours), reason }) : reason;
 }
 
 /** A line for each thing that there is to know of a day. The home office goes unsaid. */
@@ -26,13 +27,16 @@ export function detailsOf(day: KeptDay, homeOfficeName: string | null) {
   const former = changed && { ...changed.from, ...(changed.from.officeName === officeName && { officeName: null }) };
   const lines = [
     shift && startsAt && formatShiftHours(shift),
-    startsAt && isAway(officeName) && `At ${officeName}`,
-    startsAt && restDay && 'You work on your rest day.',
+    startsAt && isAway(officeName) && t('At {{office}}', { office: officeName! }),
+    startsAt && restDay && t('You work on your rest day.'),
     day.holiday,
     ...day.leaves.map(wordLeave),
     suspension && describeSuspension(suspension),
-    ...day.approvedOvertime.map((hours) => `Overtime is approved for ${formatHours(hours)}.`),
-    former && `Before the change: ${describeDuty(former, { withHours: former.shift?.name === shift?.name })}`,
+    ...day.approvedOvertime.map((hours) => t('Overtime is approved for {{hours}}.', { hours: formatHours(hours) })),
+    former &&
+      t('Before the change: {{duty}}', {
+        duty: describeDuty(former, { withHours: former.shift?.name === shift?.name }),
+      }),
   ];
   return lines.filter(Boolean).join('\n');
 }

@@ -10,6 +10,7 @@ import type { KeptDay } from '@/lib/last-seen';
 import { addDays, addMonths, type CalendarDate, isWithin, monthOf, weekHolding } from '@/shared/calendar';
 import { groupBy } from '@/shared/collections';
 import { formatMonth, formatRange } from '@/shared/format';
+import { t } from '@/shared/translate';
 import { DayDialog } from './day-dialog';
 import { DayRow } from './day-row';
 import { SwapsToAnswer } from './swaps-to-answer';
@@ -19,22 +20,22 @@ function viewsOf(days: KeptDay[], today: CalendarDate) {
   const nextMonth = monthOf(addMonths(today, 1));
   const changed = days.filter((day) => day.changed);
   const views = [
-    { value: 'coming', label: 'Coming weeks', days: days.filter(({ date }) => date >= today) },
-    { value: 'changed', label: `Changed (${changed.length})`, days: changed },
+    { value: 'coming', label: t('Coming weeks'), days: days.filter(({ date }) => date >= today) },
+    { value: 'changed', label: t('Changed ({{count}})', { count: changed.length }), days: changed },
     {
       value: 'next-month',
       label: formatMonth(nextMonth),
       days: days.filter(({ date }) => monthOf(date) === nextMonth),
     },
-    { value: 'past', label: 'Past days', days: days.filter(({ date }) => date < today) },
+    { value: 'past', label: t('Past days'), days: days.filter(({ date }) => date < today) },
   ];
   return views.filter((view) => view.days.length);
 }
 
 function headingOfWeek(date: CalendarDate, today: CalendarDate) {
   const week = weekHolding(date);
-  if (isWithin(today, week)) return { title: 'This week', subtitle: formatRange(week) };
-  if (isWithin(addDays(today, 7), week)) return { title: 'Next week', subtitle: formatRange(week) };
+  if (isWithin(today, week)) return { title: t('This week'), subtitle: formatRange(week) };
+  if (isWithin(addDays(today, 7), week)) return { title: t('Next week'), subtitle: formatRange(week) };
   return { title: formatRange(week) };
 }
 
@@ -52,9 +53,13 @@ export function MyScheduleScreen() {
     <>
       <ListScreen
         back
-        eyebrow="Shifts and rest days"
-        title="My schedule"
-        subtitle={worksElsewhere ? `You work at ${homeOfficeName}, unless a day names another place.` : undefined}
+        eyebrow={t('Shifts and rest days')}
+        title={t('My schedule')}
+        subtitle={
+          worksElsewhere && homeOfficeName
+            ? t('You work at {{homeOfficeName}}, unless a day names another place.', { homeOfficeName })
+            : undefined
+        }
         query={query}
         items={[...groupBy(view?.days ?? [], ({ date }) => weekHolding(date).start)]}
         keyOf={([monday]) => monday}
@@ -71,12 +76,16 @@ export function MyScheduleScreen() {
             ))}
           </Card>
         )}
-        empty={{ icon: 'calendar', title: 'No shifts yet', message: 'They show here once HR gives you a schedule.' }}
+        empty={{
+          icon: 'calendar',
+          title: t('No shifts yet'),
+          message: t('They show here once HR gives you a schedule.'),
+        }}
       >
         <SwapsToAnswer />
         {views.length > 1 && (
           <SideScroll>
-            <Chips label="Show" options={views} chosen={view?.value} onPress={(show) => setParams({ show })} />
+            <Chips label={t('Show')} options={views} chosen={view?.value} onPress={(show) => setParams({ show })} />
           </SideScroll>
         )}
       </ListScreen>

@@ -3,6 +3,7 @@ import { REQUEST_TILES } from '@/components/requests/look';
 import { Card } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/rows';
 import { useLastSeen } from '@/lib/last-seen';
+import { t } from '@/shared/translate';
 
 export function SwapsToAnswer() {
   const { navigate } = useNavigation();
@@ -14,8 +15,8 @@ export function SwapsToAnswer() {
         <ListRow
           key={id}
           {...REQUEST_TILES.shift_swap}
-          title={`${employeeName} asks to swap shifts with you`}
-          detail="Open it to agree or decline."
+          title={t('{{employeeName}} asks to swap shifts with you', { employeeName })}
+          detail={t('Open it to agree or decline.')}
           onPress={() => navigate('Request', { id })}
         />
       ))}

@@ -20,11 +20,12 @@ import { useApi } from '@/hooks/use-api';
 import { type DayDetail, type Exception, timeRecordApi, type TimeSheet } from '@/shared/api/time-records';
 import type { CalendarDate } from '@/shared/calendar';
 import { formatDay } from '@/shared/format';
+import { t, translatable } from '@/shared/translate';
 
-const APPEALS = {
+const APPEALS = translatable({
   waiting: 'Sent to HR. If HR accepts it, it keeps its time.',
   declined: 'HR has looked at it, and it stays rejected.',
-};
+});
 
 export function OwnPunch({
   punch,
@@ -38,22 +39,22 @@ export function OwnPunch({
   return (
     <Stack gap={8}>
       <PunchRow punch={punch} stray={stray} onPress={onPress} />
-      {punch.appeal && <Text variant="caption">{APPEALS[punch.appeal]}</Text>}
+      {punch.appeal && <Text variant="caption">{t(APPEALS[punch.appeal])}</Text>}
       {punch.status === 'rejected' && !punch.appeal && <SendToHr size="small" punchId={punch.id} />}
     </Stack>
   );
 }
 
 function adviceOn(day: DayDetail, exception: Exception) {
-  if (exception === 'not_employed') return 'If that date is wrong, ask HR to correct it.';
+  if (exception === 'not_employed') return t('If that date is wrong, ask HR to correct it.');
   if (exception === 'off_shift')
-    return 'If you worked another shift, ask for it under My schedule, or ask HR to roster it.';
+    return t('If you worked another shift, ask for it under My schedule, or ask HR to roster it.');
   if (!lacksWindow(day, exception)) return undefined;
-  if (day.overtimeToFile) return 'It counts once overtime that reaches it is approved.';
+  if (day.overtimeToFile) return t('It counts once overtime that reaches it is approved.');
   const overtimeWaits = day.requests.some(({ type, status }) => type === 'ot' && status.startsWith('pending'));
   return overtimeWaits
-    ? 'Your overtime request is waiting for approval.'
-    : 'If you worked these hours, ask HR to roster a shift that fits.';
+    ? t('Your overtime request is waiting for approval.')
+    : t('If you worked these hours, ask HR to roster a shift that fits.');
 }
 
 function Advice({ day, exception }: { day: DayDetail; exception: Exception }) {
@@ -66,7 +67,7 @@ function remediesOf(day: DayDetail) {
   if (!day.begun || !day.employed) return [];
   const missedPunch = {
     icon: 'create-outline',
-    label: 'File missed punch',
+    label: t('File missed punch'),
     prefill: prefillOf('missed_punch', day.date, day.missedTimes),
   } as const;
   if (!day.overtimeToFile) return [missedPunch];
@@ -90,7 +91,7 @@ function DayView({ query }: { query: Readable<DayDetail> }) {
     />
   ));
   return (
-    <Screen back eyebrow="Time record" title={data ? formatDay(data.date) : 'Day'} footer={mainRemedy}>
+    <Screen back eyebrow={t('Time record')} title={data ? formatDay(data.date) : t('Day')} footer={mainRemedy}>
       <QueryView query={query}>
         {(day) => (
           <>
@@ -99,17 +100,17 @@ function DayView({ query }: { query: Readable<DayDetail> }) {
             {day.dockedFor && (
               <Banner
                 tone="warning"
-                title="HR docked the time that you were clocked out"
-                message={`Reason: ${day.dockedFor}`}
+                title={t('HR docked the time that you were clocked out')}
+                message={t('Reason: {{dockedFor}}', { dockedFor: day.dockedFor })}
               />
             )}
             <DayFigures day={day} />
             <PostedDay day={day} />
-            <Card title="Punches">
+            <Card title={t('Punches')}>
               <DayPunches day={day} renderPunch={(punch, stray) => <OwnPunch punch={punch} stray={stray} />} />
             </Card>
             {day.requests.length > 0 && (
-              <Card title="Requests">
+              <Card title={t('Requests')}>
                 <DayRequests requests={day.requests} onOpen={(id) => navigate('Request', { id })} />
               </Card>
             )}

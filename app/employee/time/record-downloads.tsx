@@ -13,6 +13,6 @@ export function RecordDownloads(dates: DateRange) {
     saveDownload(reportApi.downloadMine, { report: 'time_records', ...dates, employerId });
   if (employers.length < 2) return <DownloadButton label={t('Download PDF')} save={() => save()} />;
   return employers.map(({ employerId, employerName }) => (
-    <DownloadButton key={employerId} label={withEmployer('PDF', employerName)} save={() => save(employerId)} />
+    <DownloadButton key={employerId} label={withEmployer(t('PDF'), employerName)} save={() => save(employerId)} />
   ));
 }

@@ -1,10 +1,11 @@
+import { actingAs } from '@/dev/company/actors';
 import type { Demo } from '@/dev/demo/organisation';
 import { pressing, type Stop } from '@/dev/tour/stop';
 import { myScheduleApi } from '@/shared/api/my-schedule';
 import { requestApi, type RequestStatus, type ScheduleRequestType } from '@/shared/api/requests';
 
 const formOf = (type: ScheduleRequestType) => async (demo: Demo) => {
-  const { days } = await demo.people[2]!.call(myScheduleApi.get, {});
+  const { days } = await actingAs(demo.server, demo.people[2]!.id)(myScheduleApi.get, {});
   const free = days.find(({ date, startsAt, requests }) => date > demo.today && startsAt && !requests.length);
   return `/me/schedule/${free?.date}?type=${type}`;
 };

@@ -17,7 +17,7 @@ export const stops: Stop[] = [
     as: 'employee',
     path: '/me/requests/new?type=leave',
     async act(page) {
-      await pressing(/^Leave type:/)(page);
+      await pressing(/^Leave type/)(page);
       await page.getByRole('radio', { name: 'Vacation leave' }).click();
     },
   },
