@@ -60,6 +60,24 @@ test.each([
     '9000,-450,-35,-600,100,8015',
     { sss: 450_00, tax: 35_00, deductions: 500_00 },
   ],
+  [
+    'points between initials',
+    'Basic,N.S.D.,S.S.S.,H.D.M.F.,C.A.,Net',
+    '9000,50,450,100,500,8000',
+    { night: 50_00, sss: 450_00, pagibig: 100_00, deductions: 500_00 },
+  ],
+  [
+    'headers in Filipino',
+    'Araw,Arawan,Sahod,OT,Kabuuang Sahod,SSS,Bale,Kabuuang Kaltas,Netong Sahod',
+    '12,700,8400,200,8600,450,500,950,7650',
+    { basic: 8400_00, gross: 8600_00, deductions: 500_00, net: 7650_00 },
+  ],
+  [
+    'totals that only their places tell apart',
+    'Rate,Days,Amount,OT,Total,SSS,CA,Total salary',
+    '700,12,8400,200,8600,450,500,7650',
+    { basic: 8400_00, gross: 8600_00, net: 7650_00 },
+  ],
   ['a share beside its parts', 'Gross,SSS EE MC,SSS EE MPF,SSS EE,Net', '30000,1000,500,1500,28500', { sss: 1500_00 }],
   [
     'a net that is then split',
@@ -96,6 +114,21 @@ test.each([
 ])('under %s, %s is %s', async (headers, cells, rateKind, rate) => {
   const { values, problems } = await read(readMasterlist, [`ID,${headers}`, `1,${cells}`]);
   expect([values[0].rateKind, values[0].rate, problems]).toEqual([rateKind, rate, []]);
+});
+
+test('a total of deductions is not taken for a missing net pay', async () => {
+  const { problems } = await read(readRegister, ['ID,Basic,SSS,CA,Total', '1,9000,450,500,950']);
+  expect(problems).toMatchObject([{ column: 'Net pay' }]);
+});
+
+test.each([
+  ['Apelyido,Pangalan,Gitnang Pangalan,Petsa ng Pagpasok,Arawang Sahod', 'Lim,Ana,Wala,Marso 4 2020,695'],
+  ['lname,fname,mname,date_joined,date_resigned,daily_rate', 'Lim,Ana,NULL,2020-03-04 00:00:00,0000-00-00,695.0000'],
+  ['Name,Date hired (dd/mm/yyyy),Old daily rate,New daily rate', '"Lim, Ana",04/03/2020,645,695'],
+])('a masterlist headed %s', async (...lines) => {
+  const { values, problems } = await read(readMasterlist, lines);
+  const ana = { lastName: 'Lim', firstName: 'Ana', hiredOn: '2020-03-04', rateKind: 'daily', rate: 695_00 };
+  expect([values, problems]).toEqual([[ana], []]);
 });
 
 test('names with no comma ask once where the surname is', async () => {

@@ -57,6 +57,14 @@ test('hours worked and schedules are not punches', async () => {
     expect(await read(file)).toMatchObject({ days: [], said: saying(/No line of this file is a punch/) });
 });
 
+test('days that are only marked as present, or only named, are not dropped in silence', async () => {
+  expect(await read('June 2026\nName,1,2,3\nLia,P,8:30-5,P')).toMatchObject({
+    days: ['Lia 06-02 08:30in 17:00out'],
+    said: saying(/^3: .*only marked as present/),
+  });
+  expect(await read('June 2026\nName,Mon,Tue,Wed\nLia,8-5,,')).toMatchObject({ days: [], said: saying(/Write the week/) });
+});
+
 test('day-first or month-first is proven by the title or a weekday, or else asked', async () => {
   const unclear = logbook('03/06/2026,8:00,17:00');
   const days = ['Lia 06-03 08:00in 17:00out'];
@@ -98,7 +106,7 @@ test('times that name nobody never go to the person above', async () => {
 });
 
 test('HR’s match of a column replaces the guess', async () => {
-  const file = 'Kawani,Date,Dating,Alis,Haba\nLia,2026-06-03,7:49,17:06,8:17';
+  const file = 'Sino,Date,Simula,Tapos,Haba\nLia,2026-06-03,7:49,17:06,8:17';
   expect(await read(file)).toMatchObject({ days: [], layout: { columns: { length: 5 } } });
   const columns = [0, 2, 3].map((index, position) => ({ index, field: ['name', 'in', 'out'][position] }));
   expect((await read(file, { columns })).days).toEqual(['Lia 06-03 07:49in 17:06out']);

@@ -201,6 +201,90 @@ export const LAYOUTS = {
      ,OUT,,,17:00`,
     ['Lia Ramos 06-01 07:49in 17:06out', 'Lia Ramos 06-02 08:00in 17:00out', 'Tomas Uy 06-03 08:00in 17:00out'],
   ],
+  'a logbook in Filipino, with each date written once': [
+    `Petsa,Ngalan,Oras ng Pasok,Oras ng Uwi,Lagda
+     "Lunes, Hunyo 15, 2026",Lia Ramos,7:30 n.u.,5:00 n.h.,
+     ,Tomas Uy,10:00 ng gabi,6:00 ng umaga,
+     "Hunyo 16, 2026",Lia Ramos,3 n.h.,12 n.g.,`,
+    [
+      'Lia Ramos 06-15 07:30in 17:00out',
+      'Tomas Uy 06-15 22:00in',
+      'Tomas Uy 06-16 06:00out',
+      'Lia Ramos 06-16 15:00in',
+      'Lia Ramos 06-17 00:00out',
+    ],
+  ],
+  'a guard’s log': [
+    'Name of guard,Date,Time in,Time out\nTomas Uy,16 JUN 26,1900H,0702 HRS',
+    ['Tomas Uy 06-16 19:00in', 'Tomas Uy 06-17 07:02out'],
+  ],
+  'a web form’s answers': [
+    'Timestamp,Complete Name,Time In or Time Out?\n2026/06/15 7:58:03 AM GMT+8,Lia,TIME IN\n2026/06/15 2:03:44 AM GMT-7,Lia,TIME OUT',
+    ['Lia 06-15 07:58in 17:03out'],
+  ],
+  'a database’s table': [
+    'EMPCODE|TRANDATE|TRANTIME|TRANTYPE\nE1|20260615|0758|IN\nE1|20260615|1702|OUT',
+    ['#E1 06-15 07:58in 17:02out'],
+  ],
+  'one person’s log, with a name and no headings': [
+    '12\t2026-06-15 07:58:01\t1\t0\tLia Ramos\tI\t0\t0\n12\t2026-06-15 17:01:00\t1\t1\tLia Ramos\tO\t0\t0',
+    ['12 06-15 07:58in 17:01out'],
+  ],
+  'columns lined up with spaces': [
+    `
+     Emp No   Name         Date         Time In    Time Out
+
+     301      RAMOS, LIA   06/15/2026   07:58 AM   05:02 PM
+     302      UY, TOMAS    06/15/2026              05:00 PM`,
+    ['#301 06-15 07:58in 17:02out', '#302 06-15 17:00out'],
+  ],
+  'a date beside each time': [
+    'Name,Clock in date,Clock in time,Clock out date,Clock out time\nLia,2026-06-15,22:00,2026-06-16,06:00',
+    ['Lia 06-16 06:00out', 'Lia 06-15 22:00in'],
+  ],
+  'times under Date In and Date Out': [
+    'Emp ID,Date In,Date Out\n7,06/15/2026 07:58,06/15/2026 17:02',
+    ['#7 06-15 07:58in 17:02out'],
+  ],
+  'names under an unknown heading, below a title': [
+    'Tindahan ni Nena\nTindera,Date,In,Out\nLia,2026-06-15,8:00,17:00\nTomas,2026-06-15,9:00,18:00',
+    ['Lia 06-15 08:00in 17:00out', 'Tomas 06-15 09:00in 18:00out'],
+  ],
+  'one person’s form with a column of other words': [
+    'Name: Lia Ramos\nTask,Date,In,Out\nFence repair,2026-06-15,8:00,17:00',
+    ['Lia Ramos 06-15 08:00in 17:00out'],
+  ],
+  'people across, in two blocks': [
+    `Date,Amy Go,,William,
+     ,In,Out,In,Out
+     2026-06-15,1:00,10:00,8:00,5:00
+     Date,Lia Ramos,,Tomas Uy,
+     ,In,Out,In,Out
+     2026-06-15,7:00,4:00,,`,
+    ['Amy Go 06-15 13:00in 22:00out', 'Lia Ramos 06-15 07:00in 16:00out', 'William 06-15 08:00in 17:00out'],
+  ],
+  'weekdays across, under the week’s title': [
+    'Week of June 18-24 2026\nName,Sat,,Mon,,Tue,\n,In,Out,In,Out,In,Out\nLia,7:00,16:00,7:05,18:00,,',
+    ['Lia 06-20 07:00in 16:00out', 'Lia 06-22 07:05in 18:00out'],
+  ],
+  'days across, with an unknown heading, two stays and remarks': [
+    'Kape Tayo\n15-17 June 2026\nBarista,15,16,17\nLia Ramos,8-12 1-5,8-7 OT,\nTomas Uy,,,8 to 5',
+    [
+      'Lia Ramos 06-15 08:00in 12:00out 13:00in 17:00out',
+      'Lia Ramos 06-16 08:00in 19:00out',
+      'Tomas Uy 06-17 08:00in 17:00out',
+    ],
+  ],
+  'days across, with a row of statuses': [
+    `Jun 15 2026 To Jun 17 2026
+     Days,,15 M,16 T,17 W
+     Emp. Code:,,5,Emp. Name:,Lia Ramos
+     Status,,P,A,P
+     InTime,,07:58,,08:10
+     OutTime,,17:02,,17:00
+     Total,,9:04,00:00,8:50`,
+    ['#5 06-15 07:58in 17:02out', '#5 06-17 08:10in 17:00out'],
+  ],
   'days across, typed as 8-5': [
     'Month: June 2026\nEmp No,Name,1,2,3,Days\n,,Mon,Tue,Wed,\n301,Lia Ramos,8-5,0.5,8:30am-6pm,2.5',
     ['#301 06-01 08:00in 17:00out', '#301 06-03 08:30in 18:00out'],

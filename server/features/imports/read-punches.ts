@@ -3,6 +3,7 @@ import { Findings } from '@/server/rules/imports/findings';
 import { isAttlog, readAttlog } from '@/server/rules/imports/punches/attlog';
 import { settleDoors } from '@/server/rules/imports/punches/doors';
 import { headingCount } from '@/server/rules/imports/punches/headings';
+import { printedColumnsOf } from '@/server/rules/imports/punches/printed-columns';
 import { partsOfSheets } from '@/server/rules/imports/punches/sheets';
 import { type Tap, tapsOfParts } from '@/server/rules/imports/punches/taps';
 import { isWorkbook } from '@/server/services/spreadsheets/formats';
@@ -41,11 +42,14 @@ export async function refuseUnusablePunchFile(bytes: Buffer) {
 
 async function readPunchFile({ name, bytes }: PunchFile, choices: ImportChoices) {
   const findings = new Findings();
-  if (!isWorkbook(bytes) && isAttlog(linesOf(bytes.subarray(0, SAMPLE_BYTES)))) {
+  const firstLines = isWorkbook(bytes) ? [] : linesOf(bytes.subarray(0, SAMPLE_BYTES));
+  const withTabs = printedColumnsOf(firstLines);
+  if (!withTabs && isAttlog(firstLines)) {
     const taps = await mapInTurns(readAttlog(linesOf(bytes), choices.dateOrders.at, findings), (tap) => tap);
     return { name, taps, isKeyed: false, layout: null, findings };
   }
-  const sheets = await readSpreadsheet(bytes, (top: Cell[][]) => Math.max(0, ...top.map(headingCount)), LIMITS);
+  const table = withTabs ? Buffer.from((await mapInTurns(linesOf(bytes), withTabs)).join('\n')) : bytes;
+  const sheets = await readSpreadsheet(table, (top: Cell[][]) => Math.max(0, ...top.map(headingCount)), LIMITS);
   const { parts, layout } = await finishInTurns(partsOfSheets(sheets, name.replace(/\.\w+$/, ''), choices));
   const taps = await mapInTurns(tapsOfParts(parts, choices, findings), (tap) => tap);
   return { name, taps, isKeyed: parts.every(({ days }) => days[0]?.isKeyed), layout, findings };

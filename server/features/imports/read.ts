@@ -2,7 +2,7 @@ import type { Fields } from '@/server/rules/imports/fields';
 import { findHeader } from '@/server/rules/imports/header-rows';
 import { withHeadings } from '@/server/rules/imports/headings';
 import { MASTERLIST_FIELDS } from '@/server/rules/imports/masterlist-fields';
-import { masterlistRows } from '@/server/rules/imports/masterlist-rows';
+import { masterlistRows, reconsiderMasterlist } from '@/server/rules/imports/masterlist-rows';
 import { reconsiderRegister } from '@/server/rules/imports/register-columns';
 import { describeArithmetic, REGISTER_FIELDS, registerRows, withFractions } from '@/server/rules/imports/register-rows';
 import { openSheet, type SheetHabits } from '@/server/rules/imports/sheet-reader';
@@ -24,7 +24,7 @@ export async function readSheet<F extends Fields>(source: Source, fields: F, { p
 export async function readMasterlist(source: Source) {
   // A person's employer follows from their pay group.
   const prepare = (table: Table) => withHeadings(table, source.choices.attended ? 'payGroupId' : null);
-  const sheet = await readSheet(source, MASTERLIST_FIELDS, { prepare });
+  const sheet = await readSheet(source, MASTERLIST_FIELDS, { prepare, reconsider: reconsiderMasterlist });
   return { ...sheet, rows: masterlistRows(sheet.rows, sheet) };
 }
 

@@ -29,6 +29,8 @@ export type Read<Value> = Value | Unreadable;
 /** What people type for "nothing". */
 const BLANK = /^([-–—]*|n\/a|n\.a\.?)$/i;
 
+const BLANK_IN_A_DATABASE = /^(NULL|\\N|0000-00-00( 00:00:00)?)$/;
+
 const FULL_WIDTH = /[\uFF01-\uFF5E]+/g;
 
 /** Undoes the ways of keeping text as text in a CSV, `="00123"` and `'+63`, and drops invisible characters. */
@@ -42,7 +44,7 @@ export function tidyCell(cell: unknown): Cell {
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim()
     .replace(/^="(.*)"$|^'(?=[-=+@\d])/, '$1');
-  return BLANK.test(text) ? null : text;
+  return BLANK.test(text) || BLANK_IN_A_DATABASE.test(text) ? null : text;
 }
 
 export const textOf = (cell: Cell | undefined) =>

@@ -68,8 +68,13 @@ function mayBeSwapped(cells: Filled[]) {
   );
 }
 
+function orderStatedIn(header: string): DateOrder | undefined {
+  if (/\bmm?\Wdd?\Wyy/i.test(header)) return 'mdy';
+  return /\bdd?\Wmm?\Wyy/i.test(header) ? 'dmy' : undefined;
+}
+
 /** Settles day and month for a whole column. `doubt` is a cell that the column can't settle, so that HR must answer. */
-export function dateColumn(cells: Filled[], answer: DateOrder | undefined) {
+export function dateColumn(cells: Filled[], answer: DateOrder | undefined, header = '') {
   const swapped = cells.some((cell) => cell instanceof Date) && mayBeSwapped(cells);
   const asTyped = (cell: Filled) =>
     swapped && cell instanceof Date ? textOf(cell).replace(/(.+)-(.+)-(.+)/, '$2/$3/$1') : textOf(cell);
@@ -83,7 +88,7 @@ export function dateColumn(cells: Filled[], answer: DateOrder | undefined) {
   const [monthFirst] = onlyMonthFirst;
   const counts = [onlyDayFirst.length, onlyMonthFirst.length];
   const hasSlips = dayFirst && monthFirst && Math.max(...counts) >= PREVAILS_BY * Math.min(...counts);
-  const proven = swapped || hasSlips ? undefined : dayFirst ? 'dmy' : monthFirst && 'mdy';
+  const proven = swapped || hasSlips ? undefined : dayFirst ? 'dmy' : monthFirst ? 'mdy' : orderStatedIn(header);
   const open = proven ? undefined : all.find(({ dmy, mdy }) => dmy && mdy && dmy !== mdy);
   const order = proven ?? answer;
 

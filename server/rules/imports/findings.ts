@@ -98,7 +98,7 @@ export class Findings {
 
   /** Gives the reader of a column of dates, and asks about its order where the column can't settle it. */
   settleDates(field: string, column: string, cells: Filled[], answer: DateOrder | undefined) {
-    const { doubt, read } = dateColumn(cells, answer);
+    const { doubt, read } = dateColumn(cells, answer, column);
     if (doubt) this.dateQuestions.push({ field, column, ...doubt });
     if (doubt && !answer)
       this.refuse(

@@ -23,6 +23,9 @@ const headerKey = (header: string) =>
 const withoutNotes = (header: string) =>
   header.replace(/\(.*\)|\[.*\]/, (note) => (CHANGES_THE_MEANING.test(note) ? note : ''));
 
+/** As in `S.S.S.` */
+const POINT_BETWEEN_INITIALS = /(?<=\b[a-z])\.(?=[a-z]\b)/g;
+
 /** In lower case, with one space between words. */
 export const wordsOfHeader = (header: string) =>
   header
@@ -30,6 +33,7 @@ export const wordsOfHeader = (header: string) =>
     .replace(/([a-z])([A-Z])/g, '$1 $2')
     .toLowerCase()
     .replace(/#/g, ' no ')
+    .replace(POINT_BETWEEN_INITIALS, '')
     .replace(/[^\p{L}\d]+/gu, ' ')
     .trim();
 

@@ -27,6 +27,7 @@ import { readRestDays } from './rest-days';
 
 const { shape } = employeeFields;
 const nameField = fieldsReadBy(readName);
+const NO_MIDDLE_NAME = /^(none|nmn|no middle name|wala)$/i;
 
 const LONGEST_PHONE_DIGITS = 13;
 const MOBILE = /(?<!\d)(\+?63|0)?[ -]?9\d\d[ -]?\d{3}[ -]?\d{4}(?!\d)/;
@@ -50,7 +51,7 @@ function agencyField(agency: Agency, names: RegExp) {
   const { label, lengths } = GOVERNMENT_NUMBERS[agency];
   return field(
     agency === 'tin' ? label : `${label} number`,
-    new RegExp(`(${names.source})(id)?(no)?`),
+    new RegExp(`(${names.source})(id|pin)?(no)?`),
     (cell: Filled) => {
       const number = checked(
         shape[agency],
@@ -94,7 +95,7 @@ function rateField(label: string, headers: RegExp, { isSmall = false } = {}): Fi
     const amount = rateFieldIn(cell) ? splitUnit(cell).amount : cell;
     return readAmount(isSmall && /^\d{2,4}\.\d{3}$/.test(textOf(amount)) ? Number(amount) : amount);
   }, 'amount');
-  const latest = new RegExp(`(current|present|latest)?(${headers.source})`);
+  const latest = new RegExp(`(current|present|latest|new|adjusted)?(${headers.source})`);
   return { ...read(label, latest, positiveAmount), fieldNamedIn: rateFieldIn };
 }
 
@@ -119,7 +120,7 @@ export const employeeNoField: Field<string> = {
 export const fullNameField: Field<string> = {
   ...nameField(
     'Employee name',
-    /(employees?|staff|workers?)?(full|complete)?names?(of(the)?(employee|worker|staff|personnel)s?)?|employees?|pangalan/,
+    /(employees?|staff|workers?)?(full|complete)?names?(of(the)?(employee|worker|staff|personnel)s?)?|employees?|(buong)?pangalan(ng(empleyado|kawani|manggagawa))?|empleyado/,
     text(250),
   ),
   namesPerson: 'wholly',
@@ -128,8 +129,10 @@ export const fullNameField: Field<string> = {
 export const MASTERLIST_FIELDS = {
   employeeNo: employeeNoField,
   lastName: namePart(nameField('Last name', /(employee)?(last|family|sur|l)name|last|apelyido/, shape.lastName)),
-  firstName: namePart(nameField('First name', /(employee)?(first|given|f)names?|first/, shape.firstName)),
-  middleName: nameField('Middle name', [/(middle|m)name|middle/, /mi|middleinitial/], shape.middleName),
+  firstName: namePart(nameField('First name', /(employee)?(first|given|f)names?|first|unangpangalan/, shape.firstName)),
+  middleName: field('Middle name', [/(middle|m)name|middle|gitnang(pangalan|apelyido)/, /mi|middleinitial/], (cell) =>
+    NO_MIDDLE_NAME.test(textOf(cell)) ? undefined : checked(shape.middleName, readName(cell)),
+  ),
   suffix: textField('Suffix', /(name)?(suffix|ext|extension)(name)?/, shape.suffix),
   fullName: { ...fullNameField, label: 'Full name', standsFor: 'lastName' },
   email: textField(
@@ -137,16 +140,16 @@ export const MASTERLIST_FIELDS = {
     [/(work|company|office|employee)?email(add|address)?/, /personalemail(address)?/],
     shape.email,
   ),
-  phone: phoneField('Mobile number', /(mobile|cell|contact|tel|cp)?(phone)?(no)?(?<=...)|telephone(no)?/, shape.phone),
-  birthDate: dateField('Birth date', /birthday|dateofbirth|dob|bday|bdate/),
+  phone: phoneField('Mobile number', /(mobile|cell|contact|tel|cp)?(phone)?(no)?(?<=...)|telephone(no)?|telepono/, shape.phone),
+  birthDate: dateField('Birth date', /birthday|dateofbirth|dob|bday|bdate|kaarawan|(petsang)?kapanganakan/),
   address: textField(
     'Address',
-    [/(home|present|current|residential|complete)address/, /permanentaddress/],
+    [/(home|present|current|residential|complete)address|tirahan/, /permanentaddress/],
     shape.address,
   ),
   nationality: textField('Nationality', /citizenship/, shape.nationality),
   department: forNewPeople(textField('Department', [/(dept|department)(name)?/, /division|section/], shape.department)),
-  position: textField('Position', /jobtitle|designation|positiontitle|jobposition/, shape.position),
+  position: textField('Position', /jobtitle|designation|positiontitle|jobposition|posisyon|trabaho|tungkulin/, shape.position),
   reportsTo: nameField(
     'Reports to',
     /((immediate|direct)?(supervisor|superior)|(immediate|direct|line|reporting)(head|manager)|report(s|ing)?to)s?(name|(employee)?(id|no|idno|code))?/,
@@ -165,7 +168,7 @@ export const MASTERLIST_FIELDS = {
   hiredOn: forNewPeople(
     dateField(
       'Hire date',
-      /date(of)?(hired?|employed|employment|started|joined|joining)|(hired|hiring|start|join|joining|employment)date|hired(on)?/,
+      /date(of)?(hired?|employed|employment|start(ed)?|joined|joining|appointment)|(hired|hiring|start|join|joining|employment)date|hired(on)?|petsang(pagpasok|pagsisimula)/,
     ),
   ),
   separatedOn: {
@@ -203,7 +206,7 @@ export const MASTERLIST_FIELDS = {
     /(rate|pay|salary|wage)(type|basis|kind|unit)|runtype/,
     optionReader(RATE_KINDS, RATE_KIND_WORDS),
   ),
-  rate: rateField('Rate', /rate|(basic|base)(pay|rate|salary)?|salary(rate)?|payrate|wage/),
+  rate: rateField('Rate', /rate|(basic|base)(pay|rate|salary)?|salary(rate)?|payrate|rateofpay|wage|sahod|su?weldo/),
   hourlyRate: ofOneKind(
     rateField(
       'Hourly rate',
@@ -214,7 +217,7 @@ export const MASTERLIST_FIELDS = {
   dailyRate: ofOneKind(
     rateField(
       'Daily rate',
-      /(basic)?daily(basic)?(rate|wage|pay|salary)?|(basic)?(rate|pay|wage|salary)(daily|perday|day)/,
+      /(basic)?daily(basic)?(rate|wage|pay|salary)?|(basic)?(rate|pay|wage|salary)(daily|perday|day)|arawan(g(sahod|su?weldo))?/,
       {
         isSmall: true,
       },
@@ -223,7 +226,7 @@ export const MASTERLIST_FIELDS = {
   monthlyRate: ofOneKind(
     rateField(
       'Monthly rate',
-      /(basic)?monthly(basic)?(rate|pay|salary)?|(basic)?(rate|pay|salary)(monthly|permonth|month|mo)/,
+      /(basic)?monthly(basic)?(rate|pay|salary)?|(basic)?(rate|pay|salary)(monthly|permonth|month|mo)|buwanan(g(sahod|su?weldo))?/,
     ),
   ),
   semiMonthlyRate: ofOneKind(

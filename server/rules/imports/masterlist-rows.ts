@@ -1,9 +1,9 @@
-import { squashed, textOf, Unreadable } from './cells';
+import { type Cell, squashed, textOf, Unreadable } from './cells';
 import type { Values } from './fields';
 import type { MasterlistFields } from './masterlist-fields';
 import { rateIn, type Rates } from './masterlist-rates';
 import { endingInMiddleName, type NameParts, readFullName, withSurnameMarked } from './names';
-import { refuseRepeats, type Review, type SheetRow } from './sheet-reader';
+import { type GuessedColumn, refuseRepeats, type Review, type SheetRow } from './sheet-reader';
 
 /** The database tells employee numbers apart by neither case nor accents, and a spreadsheet may add spaces. */
 export const numberKey = (employeeNo: string) => textOf(employeeNo).replace(/[\p{L} ]+/gu, squashed);
@@ -17,6 +17,18 @@ export interface ListedRow {
   withMiddleName?: Required<Pick<NameParts, 'firstName' | 'middleName'>>;
 }
 export type MasterlistRow = ListedRow & { values: { employeeNo: string } };
+
+/** Beside a column of surnames, “Name” holds the given names, unless it repeats the surnames. */
+export function reconsiderMasterlist(columns: GuessedColumn[], records: Cell[][]) {
+  const fields = columns.map(({ field }) => field);
+  const surnames = fields.indexOf('lastName');
+  const names = columns.findIndex(
+    ({ header, field, isChosen }) => !field && !isChosen && /^(name|pangalan)$/.test(squashed(header.join())),
+  );
+  if (surnames < 0 || names < 0 || fields.includes('firstName')) return fields;
+  const whole = records.filter((cells) => squashed(cells[names]).includes(squashed(cells[surnames])));
+  return whole.length * 2 > records.length ? fields : fields.with(names, 'firstName');
+}
 
 /** Gives the reader of a column of full names. Where one with no comma leaves its surname open, HR is asked once for all. */
 function nameReader(names: string[], { ask, refuse }: Review) {

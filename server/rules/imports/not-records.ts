@@ -2,7 +2,7 @@ import { type Cell, type Filled, isFilled, textOf } from './cells';
 import type { Field } from './fields';
 
 const TOTAL_OR_FOOTER =
-  /^\W{0,20}((grand |sub[- ]?)?totals?|sum|head ?count|nothing follows|end of|(notes?|legend)(?= ?:)|signature over|(prepared|checked|approved|noted|certified|generated|printed|verified|reviewed|received|submitted|audited)( (and|&) \w+)? (by|on|correct|true|for))\b(?!,)|^_{4}/i;
+  /^\W{0,20}((grand |sub[- ]?)?totals?|kabuuan|inihanda ni|sum|head ?count|nothing follows|end of|(notes?|legend)(?= ?:)|signature over|(prepared|checked|approved|noted|certified|generated|printed|verified|reviewed|received|submitted|audited)( (and|&) \w+)? (by|on|correct|true|for))\b(?!,)|^_{4}/i;
 const ENDS_IN_TOTAL = /^[^,]{1,60}\b(sub)?totals?\W{0,9}$/i;
 const COMPANY = /\b(inc|incorporated|corp|corporation|company|opc|ltd|enterprises?|cooperative)\b/i;
 const SECTION = /\b(dept|department|division|section|office|branch|staff|employees|admin|production)\b/i;

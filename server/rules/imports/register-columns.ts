@@ -134,8 +134,28 @@ function rivalsFor(columns: Column[], line: 'net' | 'gross') {
   return likeliest.slice(0, MOST_RIVALS);
 }
 
+/** A small office heads its columns Amount, Total and Total pay. Their places beside the deductions tell which is which. */
+function withBareHeadersPlaced(columns: GuessedColumn[]) {
+  const placed = columns.map((column) => ({ ...column, words: meaningOf(column.header).words }));
+  const isTaken = ({ field }: GuessedColumn) => isAmong(TAKEN, field);
+  if (!placed.some(isTaken)) return columns;
+  const before = placed.slice(0, placed.findIndex(isTaken));
+  const after = placed.slice(placed.findLastIndex(isTaken) + 1);
+  function give(line: string, column: GuessedColumn | undefined) {
+    if (column && !column.isChosen && !placed.some(({ field }) => field === line)) column.field = line;
+  }
+  const isBare = ({ field, words }: (typeof placed)[number]) => !field && /^(total|kabuuan)$/.test(words);
+  const net = after.findLast((column) => column.field === 'gross' || isBare(column));
+  give('net', net);
+  give('gross', before.findLast(isBare));
+  const firstAmount = before.find(({ field, words }) => words === 'amount' || isAmong(EARNED, field));
+  give('basic', firstAmount?.field ? undefined : firstAmount);
+  return placed;
+}
+
 /** Takes a register's columns for what they do in its sums, wherever that differs from what their headers say. */
-export function reconsiderRegister(guessed: GuessedColumn[], records: Cell[][]) {
+export function reconsiderRegister(byHeader: GuessedColumn[], records: Cell[][]) {
+  const guessed: GuessedColumn[] = withBareHeadersPlaced(byHeader);
   const amountIn = (cell: Cell | undefined) => (isFilled(cell) ? readAmount(cell) : 0);
   const isPaid = (cells: Cell[]) => guessed.some(({ field }, index) => field === 'net' && amountIn(cells[index]));
   const sample = records
@@ -162,6 +182,8 @@ export function reconsiderRegister(guessed: GuessedColumn[], records: Cell[][]) 
   );
   let afterGross: Column[] | undefined;
   const { net, gross } = pairs.find((pair) => (afterGross = toNet(pair.net, pair.gross))) ?? pairs[0] ?? {};
+  // Only the sums can prove a net pay that no header names.
+  if (net && !afterGross && byHeader[net.index]!.field !== 'net') return byHeader.map(({ field }) => field);
 
   // An earlier “gross”, before overtime is added, is basic pay.
   const earlier = holding(columns, 'gross').find(({ index }) => index < (gross?.index ?? 0));

@@ -10,12 +10,12 @@ export const isAmong = (lines: readonly string[], line: string | null | undefine
 
 const NO_PAY =
   /\b(no|number|id|status|code|date|name|balance|bal|ytd|msc|bracket|basis|account|acct|tin|signature|remarks|position|type)\b/;
-const A_COUNT = /\b(hours?|hrs?|mins?|minutes|(?<!rest ?)days|count|qty)\b/;
+const A_COUNT = /\b(hours?|hrs?|mins?|minutes|(?<!rest ?)days|count|qty|araw|oras)\b/;
 const IN_PESOS = /\b(amount|amt|pay|deductions?|php)\b/;
-const A_RATE = /\b(rate|monthly|annual|per (day|hour|month))\b/;
+const A_RATE = /\b(rate|monthly|annual|arawang?|buwanang?|per (day|hour|month))\b/;
 const HALF_A_MONTH = /semi ?monthly|half month|this pay period|for the period/;
 const A_SUM =
-  /(?<!non ?)\btaxable( (income|pay|comp\w*|amount|salary|earnings|gross))?$|^sub ?total$|^total (?!other)(\w+ )?(ded\w*|contri\w*|govt?|statutory)$|^deductions? total$/;
+  /(?<!non ?)\btaxable( (income|pay|comp\w*|amount|salary|earnings|gross))?$|^sub ?total$|^total (?!other)(\w+ )?(ded\w*|contri\w*|govt?|statutory)$|^deductions? total$|^kabuuang (kaltas|bawas)$/;
 const NOT_THEIRS = /\b(er|employers?|emplr|empr|ec|ecc|comb|combined|company share)\b/;
 const THEIR_OWN = /\b(ee|emp|employees?)\b/;
 export const OVERTIME = /\b(\w{0,4}ot|o t)\b|over ?time/;
@@ -24,16 +24,16 @@ export const PAID_LEAVE = /\b(leaves?|vl|sl|sil)\b/;
 
 /** The first that fits decides, so “SSS loan” is a loan and “Absent deduction” is time missed. */
 const WORDS: [RegisterLine, RegExp][] = [
-  ['net', /\bnet\b(?! (basic|of))|netpay|take ?home|amount (due|received|paid|payable)/],
-  ['gross', /gross|^total (earnings|income|pay|salary|wages?|compensation|amount)$/],
+  ['net', /\bnet\b(?! (basic|of))|netpay|take ?home|amount (due|received|paid|payable)|\b(neto(ng)?|(ma|na)(ta)?tanggap)\b/],
+  ['gross', /gross|^total (earnings|income|pay|salary|wages?|compensation|amount)$|^kabuuang (sahod|su?weldo|kita)$/],
   ['taxRefund', /tax.*refund|refund.*tax/],
   ['refunds', /add ?back|refund/],
-  ['deductions', /loan|calamity|advance|\b(mpl|mp ?2|c ?a|vales?)\b/],
+  ['deductions', /loan|calamity|advance|\b(mpl|mp ?2|c ?a|vales?|bale|utang)\b/],
   ['sss', /\b(sss?|wisp|mpf)\b/],
   ['philhealth', /phil ?health|\b(phic|phil|ph|phealth|p health|medicare)\b/],
   ['pagibig', /ibig|\b(hdmf|hmdf|pbig)\b/],
-  ['tax', /(?<!non )\b(w|wh)?tax(es)?\b|\bwht\b|with+(olding|eld)/],
-  ['timeMissed', /absen|tard|under ?time|\b(abs|lates?|lateness|u ?t|lwop)\b|without pay/],
+  ['tax', /(?<!non )\b(w|wh)?tax(es)?\b|\b(wht|buwis)\b|with+(olding|eld)/],
+  ['timeMissed', /absen|tard|under ?time|\b(abs|lates?|lateness|u ?t|lwop|liban|huli)\b|without pay/],
   ['night', /night|\b(nd|nsd|ndot|n ?diff)\b/],
   ['allowances', /allow|subsid|minimis|\be? ?cola\b/],
   [
@@ -43,9 +43,9 @@ const WORDS: [RegisterLine, RegExp][] = [
   ['deductions', /\b(dues|charges?|fees?|canteen|coop|uniform|hmo|insurance|shortages?|savings|bond|penalty)\b/],
   ['overtime', OVERTIME],
   ['holiday', A_PREMIUM_DAY],
-  ['deductions', /deduct|\b(ded|less)\b/],
+  ['deductions', /deduct|\b(ded|less|kaltas|bawas)\b/],
   ['allowances', /\b(rice|meals?|transpo\w*|laundry|clothing)\b/],
-  ['basic', /basic|\b(salary|wages?|reg(ular)? (pay|amount)|amount earned|sahod)\b|^reg(ular)?$/],
+  ['basic', /basic|\b(salary|wages?|reg(ular)? (pay|amount)|amount earned|sahod|su?weldo)\b|^reg(ular)?$/],
   ['basic', HALF_A_MONTH],
   ['basic', PAID_LEAVE],
 ];

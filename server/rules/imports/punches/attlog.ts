@@ -12,7 +12,7 @@ import type { Tap } from './taps';
 
 /** User, date and time, with a space between their parts, and whatever else the time's cell holds. */
 const WHO_AND_WHEN =
-  /^(\w{1,20}) (\S+|\S+ \S+ \d{2,4})[ T]([01]?\d|2[0-3]):([0-5]\d)(?::([0-5]\d)(?:\.\d+)?)?(?: ?([AP])M)?(?: (.+))?$/i;
+  /^(\w{1,20}) (?!\d\d?:)(\S+|\S+ \S+ \d{2,4})[ T]([01]?\d|2[0-3]):([0-5]\d)(?::([0-5]\d)(?:\.\d+)?)?(?: ?([AP])M)?(?: (.+))?$/i;
 const END_OF_TIME = /:\d\d|\d{5}\.\d{4}|^[AP]M$/i;
 /** After the time come the terminal, the state, the method and up to two more numbers. */
 const STATE_INDEX = 1;

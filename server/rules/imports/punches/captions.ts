@@ -1,6 +1,7 @@
 import { type Cell, type Read, textOf } from '@/server/rules/imports/cells';
 import { MONTHS } from '@/server/rules/imports/dates';
 import { headingOf, isPersonField, type PersonField } from './headings';
+import { mayBeName, NOT_OF_A_NAME } from './likely-names';
 import { datesOfTitle, type WrittenDate, type WrittenPeriod } from './written-dates';
 import { type PersonCells, personOf, type WrittenPerson } from './written-people';
 
@@ -10,10 +11,8 @@ const LONGEST_CAPTION = 300;
 const MOST_WORDS_OF_LABEL = 3;
 const OTHER_LABEL =
   /^(dept|department|position|designation|section|branch|month|period|morning|a\W*m)\W*$|^[\p{L} .]+:/iu;
-const NOT_OF_A_NAME =
-  /\b(daily|time|records?|reports?|attendance|sheet|timesheet|log|logs|logbook|dtr|csv|data|export|card|form|inc|corp|corporation|company|co|department|dept|office|branch|totals?|signature|charge|by|of|the|for|day|rest|leave|absent|holiday|summary|copy|in|out|file|upload|table|page)\b/gi;
 const TOTAL_OR_FOOTER =
-  /^\W*((grand |sub[- ]?|weekly |daily )?totals?|average|summary|nothing follows|i (hereby )?certify|(prepared|checked|approved|noted|certified|verified|generated|printed)\b|official (hours|time)|regular days|page \d)\b/i;
+  /^\W*((grand |sub[- ]?|weekly |daily )?totals?|average|summary|kabuuan|inihanda|nothing follows|i (hereby )?certify|(prepared|checked|approved|noted|certified|verified|generated|printed)\b|official (hours|time)|regular days|page \d)\b/i;
 
 /** A total, a signature line, or the official hours at the head of a form. */
 export const isFootOrHead = (cell: Cell | undefined) =>
@@ -68,8 +67,6 @@ function labelledInRow(cells: Row, above: Row): PersonCells {
   }
   return found;
 }
-
-const mayBeName = (text: string) => /^\p{L}[\p{L}.,'’ -]{2,60}$/u.test(text) && text.search(NOT_OF_A_NAME) < 0;
 
 /** A name with no label: alone on its row, perhaps with a number, or written surname first. */
 function unlabelledName(cells: Row) {

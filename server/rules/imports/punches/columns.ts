@@ -15,6 +15,7 @@ import {
   PUNCH_FIELDS,
   type PunchField,
 } from './headings';
+import { holdsNames } from './likely-names';
 import { dateIn } from './written-dates';
 import { showsTime, timesIn } from './written-times';
 
@@ -99,6 +100,19 @@ function headedColumns(above: Row[], headers: Row, body: Row[]): Column[] {
   });
 }
 
+/** “Clock-in date” may hold only the date, and “Date in” the time too. */
+function settleDatedEnds(columns: Column[]) {
+  const ends = withField(columns, 'in', 'out', 'date', 'outDate').filter(
+    ({ header, values }) => values.length && /date/i.test(header) && /in|out|start|end/i.test(header),
+  );
+  const hasOtherTimes = withField(columns, 'in', 'out').some((column) => !ends.includes(column) && !column.isBreak);
+  for (const column of ends.length > 1 ? ends : []) {
+    const isOut = column.field === 'out' || column.field === 'outDate';
+    if (!column.values.some(showsTime) && hasOtherTimes) column.field = isOut ? 'outDate' : 'date';
+    else if (!hasOtherTimes && mostly(column.values, isDatedTime)) column.field = isOut ? 'out' : 'in';
+  }
+}
+
 function settleTimes(columns: Column[]) {
   const directed = withField(columns, 'in', 'out');
   if (directed.some(({ isLoose, isBreak }) => !isLoose && !isBreak))
@@ -139,7 +153,7 @@ function settleTimes(columns: Column[]) {
 }
 
 function settleDate(columns: Column[], body: Row[]) {
-  const RANKS = { whole: 3, yearless: 2, day: 1 };
+  const RANKS = { whole: 3, yearless: 2, day: 1, weekday: 0 };
   const ranked = withField(columns, 'date', null).flatMap((column) => {
     const isHeaded = column.field === 'date';
     const cells = isHeaded && !column.values.length ? filledIn(body, column.index) : column.values;
@@ -189,6 +203,20 @@ function settlePeople(columns: Column[], body: Row[]) {
   for (const field of ['terminalNo', 'employeeNo'] as const) keepOnly(columns, field, withField(kept, field)[0]);
 }
 
+/** Names stand before the date or the times, unless several rows share each date. */
+function guessNames(columns: Column[], isOwnerNamed: TableCells['isOwnerNamed']) {
+  if (personColumnsOf(columns).length) return;
+  const [date] = withField(columns, 'date');
+  const datesRepeat = date && distinctCount(date.values) < date.values.length;
+  const end = datesRepeat ? undefined : (date ?? timeColumnsOf(columns)[0])?.index;
+  const names = withField(columns.slice(0, end), null).find(({ header, values }) => holdsNames(header, values));
+  if (names && !isOwnerNamed()) names.field = 'name';
+}
+
+/** A terminal's states run from 0 to 5, and its methods include 15 for a face. */
+const areCodes = (values: Filled[]) =>
+  values.every((value) => /^([0-5]|15)$/.test(textOf(value))) && values.some((value) => /^(0|15)$/.test(textOf(value)));
+
 /** Under no heading that is known: one or two columns of times, the first of numbers, and the most varied of words. */
 function guessTheRest(columns: Column[], body: Row[]) {
   const unused = (holds: (value: Filled) => unknown) =>
@@ -202,7 +230,7 @@ function guessTheRest(columns: Column[], body: Row[]) {
     const numbers = unused((value) => /^[\w-]*\d$/.test(textOf(value))).filter(
       (column) => !countsRows(column, undefined, body),
     );
-    keepOnly(columns, 'terminalNo', numbers.find(({ values }) => distinctCount(values) > 1) ?? numbers[0]);
+    keepOnly(columns, 'terminalNo', numbers.find(({ values }) => distinctCount(values) > 1 && !areCodes(values)) ?? numbers[0]);
   }
   if (withField(columns, 'name', 'lastName', 'firstName').length) return;
   const words = unused((value) => /^\p{L}[\p{L}.,'’-]* [\p{L}.,'’ -]+$/u.test(textOf(value)));
@@ -225,16 +253,20 @@ interface TableCells {
   body: Row[];
   corrections: ImportChoices['columns'];
   isGuessed: boolean;
+  /** Whether a label above says whose all its rows are. */
+  isOwnerNamed: () => boolean;
 }
 
 /** What each column holds, by its heading, by what is under it, and last by HR's word. */
-export function columnsOf({ above, headers, body, corrections, isGuessed }: TableCells) {
+export function columnsOf({ above, headers, body, corrections, isGuessed, isOwnerNamed }: TableCells) {
   const columns = headedColumns(above, headers, body);
+  settleDatedEnds(columns);
   settleTimes(columns);
   settleDate(columns, body);
   settleKey(columns);
   settlePeople(columns, body);
   if (isGuessed) guessTheRest(columns, body);
+  guessNames(columns, isOwnerNamed);
   correct(columns, corrections);
   return columns;
 }

@@ -6,6 +6,7 @@ import {
   addMonths,
   type CalendarDate,
   type DateRange,
+  datesIn,
   daysBetween,
   endOfMonth,
   isWithin,
@@ -28,6 +29,8 @@ const NEEDS_DAYS = new Unreadable(
   'The file doesn’t say which month or year its days are in. Choose the first and last day that it covers.',
 );
 
+const NEEDS_WEEK = new Unreadable('These days have only weekdays. Write the week above them, such as June 15-21, 2026.');
+
 const isReal = (date: string) => calendarDate.safeParse(date).success;
 const distanceFrom = ({ start, end }: DateRange, date: CalendarDate) =>
   Math.max(0, daysBetween(date, start), daysBetween(end, date));
@@ -46,6 +49,11 @@ function dayWithin(range: DateRange, day: string): Read<CalendarDate> {
     .filter((date) => isReal(date) && isWithin(date, range));
   if (fitting.length > 1) return NEEDS_DAYS;
   return fitting[0] ?? new Unreadable(`There is no day ${Number(day)} in ${formatRange(range)}.`);
+}
+
+function weekdayWithin(range: DateRange | undefined, weekday: string) {
+  const week = range && daysBetween(range.start, range.end) < 7 ? datesIn(range) : [];
+  return week.find((date) => weekdayOf(date) === weekday) ?? NEEDS_WEEK;
 }
 
 /** A title that names only June can't say whether 26, 27 … 1, 2 begin in June or end in it. */
@@ -88,7 +96,7 @@ export function* datesOfDays(days: WrittenDay[], { start, end, dateOrders }: Imp
   const someYear = /\d{4}/.exec(`${titleDates.map(({ text }) => text).join()} ${chosen?.end}`)?.[0];
   const cellOf = ({ kind, text, isStored }: WrittenDate): Filled =>
     isStored ? new Date(text) : kind === 'yearless' ? `${text}/${someYear}` : text;
-  const rowCells = all.flatMap(({ date }) => (date.kind === 'day' ? [] : cellOf(date)));
+  const rowCells = all.flatMap(({ date }) => (date.kind === 'day' || date.kind === 'weekday' ? [] : cellOf(date)));
   const titleCells = titleDates.map(cellOf);
 
   function dateOf(written: WrittenDate, read: DateReader, range: DateRange | undefined) {
@@ -115,7 +123,8 @@ export function* datesOfDays(days: WrittenDay[], { start, end, dateOrders }: Imp
     let fits = true;
     for (const dated of all) {
       const titled = dated.period && rangeOf(dated.period, titles.read);
-      const date = dateOf(dated.date, rows.read, titled ?? chosen);
+      const { kind, text } = dated.date;
+      const date = kind === 'weekday' ? weekdayWithin(titled, text) : dateOf(dated.date, rows.read, titled ?? chosen);
       const isOtherWeekday = typeof date === 'string' && dated.weekday && weekdayOf(date) !== dated.weekday;
       if (
         date === NEEDS_DAYS ||

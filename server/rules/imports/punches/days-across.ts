@@ -1,10 +1,12 @@
 import { type Cell, textOf, Unreadable } from '@/server/rules/imports/cells';
 import type { PunchType } from '@/shared/api/punches';
 import type { Weekday } from '@/shared/calendar';
+import { HEADER_WITHIN_ROWS } from '@/server/rules/imports/headers';
 import { columnLetter } from '@/shared/cell-names';
 import { Captions, isFootOrHead, type Titles } from './captions';
 import { type Half, halfOf, headingOf, isOfHoursOrShift, isPersonField, keyOfWord, type PersonField } from './headings';
-import { dateIn, weekdayIn, type WrittenDate } from './written-dates';
+import { holdsNames, saysWhose } from './likely-names';
+import { dateIn, datesOfTitle, weekdayIn, type WrittenDate } from './written-dates';
 import { type Found, timesOf, type WrittenDay } from './written-days';
 import { personOf } from './written-people';
 import { showsTime, timesIn } from './written-times';
@@ -20,6 +22,11 @@ interface DayColumns {
 const FEWEST_DAYS = 3;
 /** A long weekend may have no columns. */
 const LONGEST_STEP = 4;
+const SAMPLE_ROWS = 30;
+/** `8-5`, alone or before a second stay or a remark. */
+const STARTS_WITH_STAY = /^[\d.]{1,5}[ap]? ?(?:[-–]|to) ?[\d.]{1,5}(?:[ap]|nn|mn|ot)?(?:$|[ ,;(/])/i;
+const MARK_OF_PRESENCE = /^(p|present|[/✓✔√])$/i;
+const ONLY_MARKED = 'Days that are only marked as present have no times. Enter those with P under Attendance → Timesheet.';
 
 function areConsecutive(days: number[]) {
   const steps = days.slice(1).map((day, index) => (day <= LONGEST_STEP && days[index]! > 25 ? 1 : day - days[index]!));
@@ -50,6 +57,16 @@ function datesAcross(cells: Row, below: Row) {
   return isRun ? dates : undefined;
 }
 
+/** A week's sheet may head its days only Mon, Tue and so on, and leave the dates to its title. */
+function weekdaysAcross(rows: readonly Row[], cells: Row) {
+  const days = cells.flatMap((cell, index) => {
+    const text = /^[a-z]{2,9}\.?$/i.test(textOf(cell)) && weekdayIn(cell);
+    return text ? { date: { kind: 'weekday', text } satisfies WrittenDate, index } : [];
+  });
+  const isDated = () => rows.slice(0, HEADER_WITHIN_ROWS).some((row) => datesAcross(row, []));
+  return days.length < FEWEST_DAYS || isDated() ? undefined : days;
+}
+
 /** The rows under the dates that hold only words: weekdays, AM and PM, In and Out. */
 function subheadingsUnder(rows: readonly Row[], index: number) {
   const next = rows.slice(index + 1, index + 4);
@@ -62,7 +79,7 @@ export function gridAt(rows: readonly Row[], index: number) {
   const cells = rows[index]!;
   const under = subheadingsUnder(rows, index);
   const keys = under.find((row) => row.filter(keyOfWord).length > 1);
-  const dates = datesAcross(cells, keys ?? []);
+  const dates = datesAcross(cells, keys ?? []) ?? weekdaysAcross(rows, cells);
   if (!dates) return undefined;
   const near = [rows[index - 1] ?? [], cells, ...under];
   const width = Math.min(...dates.slice(1).map((date, position) => date.index - dates[position]!.index));
@@ -91,6 +108,19 @@ export function gridAt(rows: readonly Row[], index: number) {
   );
   const kept = headed.some(({ isCount }) => !isCount) ? headed.filter(({ isCount }) => !isCount) : headed;
   const people = new Map<PersonField, number>(kept.reverse().map(({ field, column }) => [field, column]));
+  if (!people.size || kept.every(({ isCount }) => isCount)) {
+    const records = rows.slice(index + 1, index + SAMPLE_ROWS).filter((row) => row.slice(firstDay).some(holdsTimes));
+    const names = cells.slice(0, firstDay).findIndex((header, column) =>
+      holdsNames(
+        textOf(header),
+        records.flatMap((row) => row[column] ?? []),
+      ),
+    );
+    if (names >= 0 && !saysWhose(rows, index + 1)) {
+      people.clear();
+      people.set('name', names);
+    }
+  }
   return { days, firstDay, people };
 }
 
@@ -98,7 +128,7 @@ export function gridAt(rows: readonly Row[], index: number) {
 const holdsTimes = (cell: Cell | undefined) =>
   cell instanceof Date ||
   showsTime(cell) ||
-  (typeof cell === 'string' && /^[\d.]{1,5}[ap]? ?[-–] ?[\d.]{1,5}[ap]?$/i.test(cell));
+  (typeof cell === 'string' && STARTS_WITH_STAY.test(cell) && !datesOfTitle(cell)?.period);
 
 /** A title's date and time is not a day's. */
 function isTimed(cell: Cell) {
@@ -106,6 +136,12 @@ function isTimed(cell: Cell) {
   const stamp = timesIn(cell);
   return stamp instanceof Unreadable || !stamp.date;
 }
+
+const placeOf = (cells: Row, index: number, column: number) => ({
+  row: index + 1,
+  column: `Column ${columnLetter(column)}`,
+  cell: cells[column],
+});
 
 /** Reads a grid with a column or two for each day, and one or more rows for each person. It pauses by yielding. */
 export function* readDaysAcross(rows: readonly Row[], titles: Titles) {
@@ -134,6 +170,10 @@ export function* readDaysAcross(rows: readonly Row[], titles: Titles) {
     const written = JSON.stringify(person);
     if (!block || ((person || !grid.people.size) && written !== block.written))
       block = { person, written, days: new Map() };
+    const mark = grid.days.flatMap(({ columns }) => columns).find((each) => MARK_OF_PRESENCE.test(textOf(cells[each.index])));
+    // A row headed Status only sums up the times beside it.
+    if (person && mark && !labels.some((cell) => headingOf(cell)?.field === 'key'))
+      found.faults.push({ ...placeOf(cells, index, mark.index), message: ONLY_MARKED });
     const isDatedByExcel =
       person && cells.slice(grid.firstDay).some((cell) => cell instanceof Date) && !lead.some(isFootOrHead);
     if (!(isRecord || isDatedByExcel) || (!keyCell && labels.some(isOfHoursOrShift))) continue;
@@ -143,7 +183,7 @@ export function* readDaysAcross(rows: readonly Row[], titles: Titles) {
         const cell = cells[column];
         const key = pressed ?? keyOfWord(keyCell);
         const stamp = key || holdsTimes(cell) ? timesIn(cell) : undefined;
-        const place = { row: index + 1, column: `Column ${columnLetter(column)}`, cell };
+        const place = placeOf(cells, index, column);
         if (stamp instanceof Unreadable) found.faults.push({ ...place, message: stamp.message });
         else if (stamp?.date && !showsTime(cell))
           found.faults.push({ ...place, message: 'Excel has made a date of these times. Write them as 8:00-17:00.' });
@@ -166,5 +206,6 @@ export function* readDaysAcross(rows: readonly Row[], titles: Titles) {
   }
   // A grid of hours worked, such as 8:00, has one for each day.
   const isOfPunches = found.days.some(({ times }) => times.length > 1 || times[0]!.pressed);
-  return isOfPunches ? found : undefined;
+  if (isOfPunches) return found;
+  return found.faults.some(({ message }) => message === ONLY_MARKED) ? { ...found, days: [] } : undefined;
 }

@@ -35,10 +35,12 @@ export interface Heading {
 
 const LONGEST_HEADING = 50;
 const BREAK = 'lunch|break|meal';
-const AROUND = `(?:time|log(?:ged)?|clock(?:ed)?|check(?:ed)?|punch|sign|swipe|scan|tap|actual|first|second|third|last|earliest|latest|am|pm|morning|afternoon|evening|ot|overtime|regular|work|date|stamp|st|nd|rd|of|at|c|${BREAK})*`;
+const AROUND = `(?:time|log(?:ged)?|clock(?:ed)?|check(?:ed)?|punch|sign|swipe|scan|tap|actual|first|second|third|last|earliest|latest|am|pm|morning|(?:after)?noon|evening|night|ot|overtime|regular|work|duty|bio(?:metrics?)?|dtr|oras(?:ng)?|(?:sa)?(?:umaga|hapon|gabi)|date|stamp|st|nd|rd|of|at|c|${BREAK})*`;
 const NUMBER = '(?:id|no|code|idno)';
 const EVENT =
-  '(?:log|punch|check|clock|scan|swipe|tap|event|access|attendance|att|record|recorded|transaction|authentication)';
+  '(?:log|punch|check|clock|scan|swipe|tap|event|access|attendance|att|record|recorded|tran(?:s(?:action)?)?|txn|authentication)';
+const WORKER =
+  '(?:employee|emp|staff|person|personnel|member|worker|user|guard|crew|agent|associate|teacher|faculty|empleyado|kawani|manggagawa)s?';
 
 /** By a heading's letters alone. The first that fits counts. */
 const MEANINGS = (
@@ -46,13 +48,13 @@ const MEANINGS = (
     [`(?:in|start)date|date(?:in|start)`, { field: 'date' }],
     [`(?:out|end)date|date(?:out|end)`, { field: 'outDate' }],
     [`(?:${BREAK})+start|start(?:of)?(?:${BREAK})`, { field: 'out' }],
-    [`(?:${BREAK})+end|end(?:of)?(?:${BREAK})|resume`, { field: 'in' }],
-    [`${AROUND}(?:in|arrival|arrived?|entry|entrance|pasok)${AROUND}`, { field: 'in' }],
-    [`${AROUND}(?:out|departure|depart(?:ed)?|exit|labas|uwi)${AROUND}`, { field: 'out' }],
+    [`(?:${BREAK})+end|(?:end(?:of)?|(?:back|return)from)(?:${BREAK})|resume`, { field: 'in' }],
+    [`${AROUND}(?:in|arrival|arrived?|entry|entrance|(?:pag)?(?:pasok|dating|sulod))${AROUND}`, { field: 'in' }],
+    [`${AROUND}(?:out|departure|depart(?:ed)?|exit|(?:pag)?(?:labas|uwi(?:an)?|alis|gawas))${AROUND}`, { field: 'out' }],
     [`(?:first|earliest)(?:${EVENT}|time)`, { field: 'in' }],
     [`(?:last|latest)(?:${EVENT}|time)`, { field: 'out' }],
     [`${AROUND}(?:onduty|dutyon|start(?:ed)?|from)${AROUND}`, { field: 'in', isLoose: true }],
-    [`${AROUND}(?:offduty|dutyoff|end(?:ed)?|finish|stop|to)${AROUND}`, { field: 'out', isLoose: true }],
+    [`${AROUND}(?:offduty|dutyoff|end(?:ed)?|finish(?:ed)?|stop|to)${AROUND}`, { field: 'out', isLoose: true }],
     [
       `${EVENT}?(?:date(?:and)?)?time(?:stamp|s)?|(?:time)?(?:punch(?:es|records?)?|logs?|scans?)|oras`,
       { field: 'time' },
@@ -71,14 +73,11 @@ const MEANINGS = (
     ],
     [`(?:employees?|emp|staff|member|worker|payroll|ee)${NUMBER}|eid`, { field: 'employeeNo' }],
     ['id|no', { field: 'terminalNo', isLoose: true }],
-    ['idno|code|companyid', { field: 'employeeNo', isLoose: true }],
+    [`idno|code|(?:company|dtr|timecard)${NUMBER}`, { field: 'employeeNo', isLoose: true }],
     ['(?:employees?|emp)?(?:lastname|surname|familyname|lname)|apelyido', { field: 'lastName' }],
     ['(?:employees?|emp)?(?:firstname|givenname|fname)', { field: 'firstName' }],
-    [
-      '(?:employees?|emp|staff|person|personnel|member|worker|user|guard)?(?:full|complete)?names?(?:of(?:the)?(?:employees?|staff|personnel|workers?|guards?))?',
-      { field: 'name' },
-    ],
-    ['employees?|staff|person|personnel|member|worker|user|guard|pangalan', { field: 'name' }],
+    [`(?:${WORKER})?(?:full|complete)?names?(?:of(?:the)?${WORKER})?`, { field: 'name' }],
+    [`${WORKER}|(?:buong)?(?:pa)?ngalan(?:ng${WORKER})?`, { field: 'name' }],
   ] satisfies [string, Heading][]
 ).map(([pattern, heading]): [RegExp, Heading] => [new RegExp(`^(?:${pattern})$`), heading]);
 
@@ -97,7 +96,9 @@ export function headingOf(cell: Cell | undefined): Heading | undefined {
 export function halfOf(cell: Cell | undefined): Half | undefined {
   const letters = typeof cell === 'string' ? lettersOf(cell.replace(/[()]/g, '')) : '';
   if (/ampm/.test(letters)) return undefined;
-  if (/^am|am$|morning|beforenoon|forenoon|umaga/.test(letters)) return 'am';
+  // Amy and William are no mornings.
+  const isAm = letters === 'am' || (/^am|am$/.test(letters) && (headingOf(cell) || /\ba\W*m\b/i.test(String(cell))));
+  if (isAm || /morning|beforenoon|forenoon|umaga/.test(letters)) return 'am';
   return /^pm|pm$|afternoon|hapon/.test(letters) ? 'pm' : undefined;
 }
 

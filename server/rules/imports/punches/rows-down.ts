@@ -43,6 +43,10 @@ function tableReader(columns: Column[]) {
   const keyOf = remembering(textOf, (cell: Cell | undefined) => keyOfWord(cell) ?? keyOfState(textOf(cell)));
   const dateOf = remembering((cell: Cell | undefined) => (cell instanceof Date ? +cell : textOf(cell)), dateIn);
   const datesRepeat = date?.values.some((value, index, all) => textOf(value) === textOf(all[index + 1]));
+  const peopleTakeTurns = people.some(({ values }) => {
+    const turns = values.map(textOf).filter((text, index, all) => text !== all[index - 1]);
+    return new Set(turns).size < turns.length;
+  });
   return {
     times,
     date,
@@ -50,7 +54,7 @@ function tableReader(columns: Column[]) {
     hasKey: key !== undefined,
     isLog: times.length === 1,
     groupsPeople: people.every(isSparse) && people.some(isWrittenOnce),
-    groupsDates: date !== undefined && isSparse(date) && !datesRepeat,
+    groupsDates: date !== undefined && !datesRepeat && (isSparse(date) || (isWrittenOnce(date) && peopleTakeTurns)),
     datesRepeat,
     isDitto: (cells: Row) => people.some(({ index }) => DITTO.test(textOf(cells[index]))),
     personIn: remembering(
@@ -172,6 +176,7 @@ export function* readRowsDown(rows: readonly Row[], tables: Map<number, Column[]
   for (const [index, wholeRow] of tables.size ? rows.entries() : []) {
     const columns = tables.get(index);
     if (columns) reader.begin(columns);
+    if (columns && panel.nameOver) reader.readCaption(['Name', panel.nameOver(index - 1) ?? null]);
     const cells = panel.of(wholeRow);
     const isHeading = tables.has(index + 1) && cells.filter((cell) => cell !== null).length > 1;
     if (isHeading || wholeRow.every((cell) => cell === null)) continue;

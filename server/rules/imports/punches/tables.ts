@@ -3,6 +3,7 @@ import { HEADER_WITHIN_ROWS } from '@/server/rules/imports/headers';
 import type { ImportChoices } from '@/shared/api/imports';
 import { type Column, columnsOf, timeColumnsOf } from './columns';
 import { headingCount, headingOf, isTimeField } from './headings';
+import { isLikelyName, saysWhose } from './likely-names';
 import { showsTime } from './written-times';
 
 type Row = readonly Cell[];
@@ -16,6 +17,8 @@ export interface Panel {
   offset: number;
   /** The row with the other panels' cells blanked. */
   of: (cells: Row) => Row;
+  /** Where people go across the page: the name over the headings of a row. */
+  nameOver?: (headingRow: number) => Cell | undefined;
 }
 
 export const WHOLE_WIDTH: Panel = { offset: 0, of: (cells) => cells };
@@ -47,18 +50,37 @@ function panelStarts(rows: readonly Row[], index: number) {
 }
 
 /** The columns before the first panel are shared by all. */
-export function panelsOf(rows: readonly Row[], headingRows: number[]): Panel[] {
-  const starts = headingRows
-    .filter((index) => index < HEADER_WITHIN_ROWS && rows[index]!.some(isTime))
-    .map((index) => panelStarts(rows, index))
-    .find(Boolean);
-  if (!starts) return [WHOLE_WIDTH];
+function panelsAt(starts: number[]): Panel[] {
   const shared = starts[0]!;
   return starts.map((start, position) => {
     const end = starts[position + 1] ?? Infinity;
     const isOwn = (column: number) => column < shared || (column >= start && column < end);
     return { offset: start - shared, of: (cells) => cells.map((cell, column) => (isOwn(column) ? cell : null)) };
   });
+}
+
+/** Dates go down the page, and each person's name stands over their own In and Out. */
+function panelsOfPeople(rows: readonly Row[], index: number) {
+  if (saysWhose(rows, index)) return undefined;
+  const headers = rows[index]!;
+  for (let height = 1; height <= HEADING_ROWS_ABOVE; height++) {
+    const above = rows[index - height] ?? [];
+    const starts = [...headers.keys()].filter((column) => isTime(headers[column]) && above[column]);
+    const names = starts.map((column) => above[column]);
+    if (new Set(names).size > 1 && names.every(isLikelyName)) 
+      return panelsAt(starts).map((panel, position): Panel => ({
+        ...panel,
+        nameOver: (headingRow) => rows[headingRow - height]?.[starts[position]!],
+      }));
+  }
+  return undefined;
+}
+
+export function panelsOf(rows: readonly Row[], headingRows: number[]): Panel[] {
+  const timed = headingRows.filter((index) => index < HEADER_WITHIN_ROWS && rows[index]!.some(isTime));
+  const starts = timed.map((index) => panelStarts(rows, index)).find(Boolean);
+  if (starts) return panelsAt(starts);
+  return timed.map((index) => panelsOfPeople(rows, index)).find(Boolean) ?? [WHOLE_WIDTH];
 }
 
 /** The columns under each heading row that has times, by the index of the first row that they apply to. */
@@ -73,6 +95,7 @@ export function* tablesOf(rows: readonly Row[], headingRows: number[], panel: Pa
       body: rows.slice(index + 1, end).map(panel.of),
       corrections,
       isGuessed: false,
+      isOwnerNamed: () => saysWhose(rows, index),
     });
     if (timeColumnsOf(columns).length) tables.set(index + 1, columns);
     yield;
@@ -88,5 +111,6 @@ export function guessedTable(rows: readonly Row[], corrections: ImportChoices['c
   const before = rows[first - 1] ?? [];
   const headers = filledCount(before) > 1 ? before : [];
   const body = rows.slice(first, first + SAMPLE_ROWS);
-  return new Map([[first, columnsOf({ above: [], headers, body, corrections, isGuessed: true })]]);
+  const isOwnerNamed = () => saysWhose(rows, first);
+  return new Map([[first, columnsOf({ above: [], headers, body, corrections, isGuessed: true, isOwnerNamed })]]);
 }

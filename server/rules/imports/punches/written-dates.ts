@@ -4,7 +4,7 @@ import { WEEKDAYS } from '@/shared/calendar';
 
 /** A date before its order, and any year or month that it lacks, are known. */
 export interface WrittenDate {
-  kind: 'whole' | 'yearless' | 'day';
+  kind: 'whole' | 'yearless' | 'day' | 'weekday';
   text: string;
   /** Excel stored it as a date, and may have swapped its day and month in doing so. */
   isStored?: boolean;
@@ -29,10 +29,13 @@ const IN_WORDS = `(?:${MONTH}[-/ ]?${DAY}|${DAY}[-/ ]?(?:of )?${MONTH})`;
 const inDigits = (mark: string) =>
   String.raw`\d{4}${mark}\d\d?${mark}\d\d?|\d\d?${mark}\d\d?${mark}(?:\d{4}|\d\d(?!:))`;
 const IN_DIGITS = String.raw`(?<![\d:])(?:${['-', '/', String.raw`\.`].map(inDigits).join('|')})(?!\d)`;
-const WHOLE = String.raw`(?:${IN_DIGITS}|${IN_WORDS}(?:[-/, ]{1,2}${YEAR}|[-/]\d\d(?![\d:])))`;
+/** In `16 Jun 26`, the last number is surely a year only where the cell has no more than that and a time. */
+const WITH_SHORT_YEAR = String.raw`^${IN_WORDS}[, '’]{0,3}\d\d(?=$| \d\d?:)`;
+const WHOLE = String.raw`(?:${IN_DIGITS}|${WITH_SHORT_YEAR}|${IN_WORDS}(?:[-/, ]{1,2}${YEAR}|[-/]\d\d(?![\d:])))`;
 const TO = String.raw` ?(?:[-–—~]{1,2}|to|until|thru|through|(?:end|to) date|date to):? ?`;
 
 const WEEKDAY = /(?<![a-z])(mon?|tu(es?)?|we(d(nes)?)?|th(u(rs?)?)?|fri?|sa(t(ur)?)?|sun?)(day)?(?![a-z])(?<!\dth)/;
+const FILIPINO_WEEKDAY = /\b(lunes|martes|mi?yerkules|hu?webes|bi?yernes|sabado|linggo)\b/;
 const HAS_WHOLE = new RegExp(WHOLE);
 const IS_WHOLE = new RegExp(String.raw`^(${WHOLE}|[3-6]\d{4}([.,]\d+)?|20\d{6})$`);
 const IS_YEARLESS = new RegExp(String.raw`^(${IN_WORDS}|\d\d?[-/]\d\d?)$`);
@@ -56,8 +59,9 @@ export function dateIn(cell: Cell | undefined): WrittenDate | undefined {
     .toLowerCase()
     .replace(/(?<=.)[ t]\d\d?:\d\d.*/, '')
     .replace(WEEKDAY, '')
+    .replace(FILIPINO_WEEKDAY, '')
     .replace(/^\W+|\W+$/g, '');
-  const day = /^(0?[1-9]|[12]\d|3[01])(st|nd|rd|th|\.0+)?$/.exec(text)?.[1];
+  const day = /^(0?[1-9]|[12]\d|3[01])(st|nd|rd|th|\.0+| [mtwfs]| st)?$/.exec(text)?.[1];
   if (day) return { kind: 'day', text: day };
   if (IS_WHOLE.test(text)) return whole(text);
   return IS_YEARLESS.test(text) ? { kind: 'yearless', text } : undefined;

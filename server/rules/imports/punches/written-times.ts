@@ -33,7 +33,11 @@ const ALONE = new RegExp(`^${BARE}(?: ?h)?$`);
 const BEFORE_SUFFIX_OR_DASH = new RegExp(String.raw`${BARE}(?=${SUFFIX}| ?- ?\d)`, 'g');
 const AFTER_DASH = new RegExp(String.raw`(?<=[\dmnap.] ?- ?)${BARE}`, 'g');
 const LENGTH_OF_TIME = /\b(late|ot|ut|undertime|total|hours|hrs)\W{0,3}\d[\d:.]*|(?<=\d.*)\((?!\+1)[^()]*\d[^()]*\)/g;
-const ZONE = /(?<=:\d\d(?:\.\d+)?) ?(?:z|utc|(?:gmt|utc)?(\+|(?<=:\d\d:[\d.]+ ?)-)(\d\d):?(\d\d))$/;
+const ZONE =
+  /(?<=:\d\d(?:\.\d+)?(?: ?[ap]m)?) ?(?:z|utc|gmt|(?:gmt|utc)?(\+|(?<=:\d\d:[\d.]+ ?|gmt|utc)-)(\d\d|(?<=[tc].)\d)(?::?(\d\d))?)$/;
+const MILITARY = /(?<!\d)(\d\d):?(\d\d) ?h(?:rs)?\b/g;
+const FILIPINO_AM = /(?<=\d ?)(?:n\.? ?u\b\.?|ng (?:umaga|madaling.araw))|(?<=12(?::\d\d)? ?)(?:n\. ?g\b\.?|ng gabi)/g;
+const FILIPINO_PM = /(?<=\d ?)(?:n\.? ?h\b\.?|n\. ?g\b\.?|ng (?:hapon|gabi))/g;
 const NEXT_DAY = / ?\(?\+1\)?$/;
 
 function clockOf(seconds: number): Clock {
@@ -66,6 +70,9 @@ function stampOfText(written: string): Read<Stamp> {
   );
   const zone = date && ZONE.exec(rest);
   const text = (zone ? rest.slice(0, zone.index) : rest)
+    .replace(MILITARY, '$1:$2')
+    .replace(FILIPINO_AM, 'am')
+    .replace(FILIPINO_PM, 'pm')
     .replace(LENGTH_OF_TIME, '')
     .replace(NEXT_DAY, '')
     .replace(/[–—~]|\bto\b/g, '-')
@@ -109,4 +116,4 @@ export function timesIn(cell: Cell | undefined): Read<Stamp> {
 export const showsTime = (cell: Cell | undefined) =>
   cell instanceof Date
     ? +cell % (DAY_S * 1000) !== 0
-    : typeof cell === 'string' && /\d:\d\d|\d ?[ap]m\b/i.test(cell.slice(0, LONGEST_CELL));
+    : typeof cell === 'string' && /\d:\d\d|\d ?[ap]\.?m\b|\d{4}h\b/i.test(cell.slice(0, LONGEST_CELL));
