@@ -16,6 +16,8 @@ export interface DayPunch {
   officeId?: string | null;
   /** A terminal's tap with no trusted key, whose type is read from the shifts. The database's driver gives a number. */
   typeInferred?: boolean | number;
+  /** HR typed it in the timesheet. */
+  fromTimesheet?: boolean | number;
   /** Only where nobody clocked. A `handover` ends one shift and begins the next, for someone who worked through both. */
   addedBy?: 'missed_punch' | 'ob' | 'exempt' | 'handover';
 }

@@ -30,6 +30,8 @@ const FINDINGS = {
   exception: (exception: keyof typeof EXCEPTIONS) => EXCEPTIONS[exception],
   in_since: (time: ClockTime) => `In since ${formatClock(time)}`,
   punch_times: (...times: ClockTime[]) => times.map(formatClock).join(', '),
+  typed_and_punched: (...times: ClockTime[]) =>
+    `${times.map(formatClock).join(', ')}\nThe timesheet and the punches disagree. Clear the typed day to pay by the punches`,
   punch: (type: PunchType, time: ClockTime, reason: RejectReason | null) =>
     `${PUNCH_TYPES[type]}, ${formatClock(time)}\n${reason ? REJECT_REASONS[reason].label : 'Not checked'}`,
   duration: (minutes: number) => formatMinutes(minutes),

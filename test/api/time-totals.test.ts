@@ -134,6 +134,25 @@ test('figures that can’t be true are refused by name, and approved leave is pa
   expect((await run(june(1)))[0].gross).toBe(9 * 800_00);
 });
 
+test('leave that could be paid again in cash must be filed before totals pay it', async () => {
+  const { hr, ana, faultsOf } = await setUp();
+  const vacation = {
+    name: 'Vacation',
+    grant: 'yearly',
+    days: 15,
+    convertible: true,
+    effectiveFrom: '2026-01-01',
+  } as const;
+  const { id: leaveTypeId } = await hr(leaveTypeApi.create, vacation);
+  const figures = { daysWorked: 8, paidLeaveDays: 2 };
+  await ana.approve({ type: 'leave', leaveTypeId, dateFrom: june(3) });
+  expect(await faultsOf(figures)).toEqual([
+    { figure: 'paidLeaveDays', message: expect.stringMatching(/1 day.*Vacation/) },
+  ]);
+  await ana.approve({ type: 'leave', leaveTypeId, dateFrom: june(4) });
+  expect(await faultsOf(figures)).toEqual([]);
+});
+
 test('an hours sheet is imported once HR has said what its headers leave open', async () => {
   const { hr, enter, rows } = await setUp();
   await enter({ daysWorked: 10, paidLeaveDays: 0, lateMin: 12 });

@@ -70,7 +70,7 @@ test('typed days are paid, typing again replaces them, and each save can be undo
 });
 
 test('real punches are kept and completed, and never overwritten or paid twice', async () => {
-  const { ana, type, check, days } = await setUp();
+  const { ana, type, check, days, run } = await setUp();
   await ana.enter('2026-06-01 08:20 in');
   expect((await days())[0]).toMatchObject({ text: '8:20-?', punched: true });
   for (const text of ['8-5', 'A']) expect((await check({ 1: text }))[0].fault).toContain('clock-in at 8:20 AM');
@@ -82,6 +82,15 @@ test('real punches are kept and completed, and never overwritten or paid twice',
   ]);
   await type({ 1: '', 2: '' });
   expect((await days()).slice(0, 2)).toMatchObject([{ text: '8:20-?' }, { text: '8:40-5:10' }]);
+
+  // Payroll's review names the typed days that hide lateness or undertime, and not one that the punches bear out.
+  await type({ 3: 'P', 4: 'P', 5: 'P' });
+  await ana.enter('2026-06-03 08:40 in', '2026-06-04 16:30 out', '2026-06-05 07:50 in', '2026-06-05 17:10 out');
+  const [{ problems }] = await run(june(1));
+  expect(problems.filter(({ kind }) => kind === 'double_punch')).toMatchObject([
+    { date: june(3), detail: ['typed_and_punched', '08:00', '08:40', '17:00'] },
+    { date: june(4), detail: ['typed_and_punched', '08:00', '16:30', '17:00'] },
+  ]);
 });
 
 test('each slip is named on its day, and a save with one stores nothing', async () => {

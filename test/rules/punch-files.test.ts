@@ -62,7 +62,10 @@ test('days that are only marked as present, or only named, are not dropped in si
     days: ['Lia 06-02 08:30in 17:00out'],
     said: saying(/^3: .*only marked as present/),
   });
-  expect(await read('June 2026\nName,Mon,Tue,Wed\nLia,8-5,,')).toMatchObject({ days: [], said: saying(/Write the week/) });
+  expect(await read('June 2026\nName,Mon,Tue,Wed\nLia,8-5,,')).toMatchObject({
+    days: [],
+    said: saying(/Write the week/),
+  });
 });
 
 test('day-first or month-first is proven by the title or a weekday, or else asked', async () => {

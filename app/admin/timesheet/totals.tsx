@@ -19,7 +19,7 @@ import { type FigureCell, MORE_COLUMNS, type MoreColumns, useTypedTotals } from 
 const HINTS: Partial<Record<Figure, string>> = {
   daysWorked: 'Ordinary days only. Rest days and holidays go by their hours.',
   daysAbsent: 'With unpaid leave. Give this or the days worked.',
-  paidLeaveDays: 'With any that was approved here. The rest comes off no balance.',
+  paidLeaveDays: 'With any that was approved here. File it first where it must come off a balance.',
   ordinaryMin: 'As worked, after lateness and undertime. They can stand in for the days worked.',
   absencesBeforeHoliday: 'Those on the workday just before a regular holiday. Each costs that holiday’s pay.',
 };

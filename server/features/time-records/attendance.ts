@@ -1,4 +1,5 @@
 import { and, eq, gte, lt, sql } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/mysql-core';
 import { isAmong, unmappedRows } from '@/server/db/bulk';
 import type { Db } from '@/server/db/connection';
 import { punches } from '@/server/db/schema/punches';
@@ -14,6 +15,13 @@ import { instantAt, type Minute, minuteOf } from '@/shared/company-time';
 export const punchedWithin = ({ start, end }: DateRange) =>
   and(gte(punches.at, instantAt(start)), lt(punches.at, instantAt(addDays(end, 1))));
 
+/** The index lacks `sheetDate`. A typed punch has no office, so only those rows are looked up. */
+function isFromTimesheet(db: Db) {
+  const whole = alias(punches, 'whole_punch');
+  const sheetDate = db.select({ sheetDate: whole.sheetDate }).from(whole).where(eq(whole.id, punches.id));
+  return sql<number>`if(${punches.officeId} is null, ${sheetDate} is not null, 0)`;
+}
+
 export async function loadAcceptedPunches(db: Db, ids: string[], range: DateRange) {
   const query = db
     .select({
@@ -22,6 +30,7 @@ export async function loadAcceptedPunches(db: Db, ids: string[], range: DateRang
       type: punches.type,
       typeInferred: sql<number>`${punches.typeInferred}`.as('typeInferred'),
       officeId: sql<string>`${punches.officeId}`.as('officeId'),
+      fromTimesheet: isFromTimesheet(db).as('fromTimesheet'),
       at: sql<number>`timestampdiff(second, date '1970-01-01', ${punches.at}) * 1000`.as('at'),
     })
     .from(punches, { forceIndex: 'punches_by_employee' })

@@ -7,6 +7,7 @@ import { payGroups } from '@/server/db/schema/pay-groups';
 import { type StoredTotals, timeTotals } from '@/server/db/schema/time-totals';
 import { loadDatedTerms } from '@/server/features/employees/history';
 import { byEmployee } from '@/server/features/employees/terms';
+import { loadLeaveBalances } from '@/server/features/leave/balances';
 import { loadAttendanceFacts } from '@/server/features/time-records/attendance';
 import { computeAttendance } from '@/server/rules/attendance/attendance';
 import { nightsBetween } from '@/server/rules/attendance/paid-time';
@@ -19,7 +20,8 @@ import type { ExaminedTotals } from '@/shared/api/timesheets';
 import { type DateRange, isWithin, overlaps } from '@/shared/calendar';
 import { batchesOf, byId, codesOf } from '@/shared/collections';
 import { minuteOf } from '@/shared/company-time';
-import { formatDay, formatRange } from '@/shared/format';
+import { countOf, formatDay, formatRange } from '@/shared/format';
+import { sumOf } from '@/shared/money';
 import { periodHolding } from '@/shared/pay-calendar';
 import {
   faultOfFigure,
@@ -42,12 +44,10 @@ const isEmpty = (figures: Figures) => !Object.keys(figures).length;
 /** Gives, for each of these people, the totals that they have within some dates, and what they can be given. */
 export async function loadTotalsBooks(context: Context, ids: string[], dates: DateRange) {
   const { db, clock } = context;
-  const [allFacts, terms, groups] = await Promise.all([
-    loadAttendanceFacts(
-      db,
-      ids.map((id) => ({ id })),
-      dates,
-    ),
+  const people = ids.map((id) => ({ id }));
+  const [allFacts, balances, terms, groups] = await Promise.all([
+    loadAttendanceFacts(db, people, dates),
+    loadLeaveBalances(db, people, dates.end),
     loadDatedTerms(db, ids, ['payGroupId']),
     db.select().from(payGroups).then(byId),
   ]);
@@ -89,6 +89,16 @@ export async function loadTotalsBooks(context: Context, ids: string[], dates: Da
       return whyClosed(range) ?? (saysPresence ? null : 'Give the days worked, or the days absent: 0 for none.');
     }
 
+    /** Totals don't say which leave it was, so only a request can take it off a balance. */
+    function faultsOfLeave(unfiledDays: number): ExaminedTotals['faults'] {
+      const cashable = balances
+        .get(employeeId)!
+        .find(({ convertible, credits }) => convertible && (credits?.balance ?? 0) > 0);
+      if (!unfiledDays || !cashable) return [];
+      const message = `File ${countOf(unfiledDays, 'day')} of leave under Requests first. Otherwise it stays in their ${cashable.name}, and is paid again in cash.`;
+      return [{ figure: 'paidLeaveDays', message }];
+    }
+
     function examine({ start, end }: DateRange, given: Figures): ExaminedTotals {
       const range = { start, end };
       const figures = tidyFigures(given);
@@ -99,8 +109,10 @@ export async function loadTotalsBooks(context: Context, ids: string[], dates: Da
         if (message) faults.push({ figure, message });
       }
       const plans = daysIn(range).map(({ plan }) => plan);
-      const { workdays, daysWorked, misfits } = spreadTotals(faults.length ? {} : figures, plans);
-      return { ...range, figures, workdays, daysWorked, faults: faults.length || isEmpty(figures) ? faults : misfits };
+      const { workdays, daysWorked, shares, misfits } = spreadTotals(faults.length ? {} : figures, plans);
+      if (!faults.length && !isEmpty(figures))
+        faults.push(...(misfits.length ? misfits : faultsOfLeave(sumOf(shares, ({ leaveDays }) => leaveDays))));
+      return { ...range, figures, workdays, daysWorked, faults };
     }
 
     /** Undefined if they have those totals already. */

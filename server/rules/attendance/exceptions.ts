@@ -33,6 +33,16 @@ const hasDoublePunch = ({ plan, punches }: PairedDay<DayPlan>) =>
     return mayBeBreak || punch.at - before.at > DOUBLE_PUNCH_OVER_MIN;
   });
 
+/** A typed in or out beside a punched one. The longer day is paid, which may hide lateness or undertime. */
+export const contradictsTimesheet = ({ plan, punches }: Pick<PairedDay<DayPlan>, 'plan' | 'punches'>) =>
+  punches.some((punch, index) => {
+    const before = punches[index - 1];
+    if (before?.type !== punch.type || before.addedBy || punch.addedBy) return false;
+    if (Boolean(before.fromTimesheet) === Boolean(punch.fromTimesheet)) return false;
+    const paidBetween = plan.restDay ? punch.at - before.at : overlapOf(plan.due, before.at, punch.at);
+    return paidBetween > (punch.type === 'in' ? plan.terms.graceMin : 0);
+  });
+
 /** Work mostly outside a shift that it leaves mostly unworked, as after a swap that nobody rostered. */
 function isOffShift({ shift }: Work, clocked: Span[]) {
   if (!shift) return false;
@@ -62,7 +72,7 @@ export function exceptionsOf(day: PairedDay<DayPlan>, findings: Findings, now: M
     if (lacksOut) exceptions.push('no_out');
     if (!punches.length && plan.workday && !plan.onCall && !wholeDayLeave && !closed) exceptions.push('absent');
   }
-  if (counts && hasDoublePunch(day)) exceptions.push('double_punch');
+  if (counts && (hasDoublePunch(day) || contradictsTimesheet(day))) exceptions.push('double_punch');
   if (work && !hasUnpaidGaps(plan) && work.gapMin > plan.terms.breakMin + LONG_GAP_PAST_BREAK_MIN)
     exceptions.push('long_gap');
   if (work && isOffShift(work, clocked)) exceptions.push('off_shift');

@@ -140,7 +140,11 @@ export const MASTERLIST_FIELDS = {
     [/(work|company|office|employee)?email(add|address)?/, /personalemail(address)?/],
     shape.email,
   ),
-  phone: phoneField('Mobile number', /(mobile|cell|contact|tel|cp)?(phone)?(no)?(?<=...)|telephone(no)?|telepono/, shape.phone),
+  phone: phoneField(
+    'Mobile number',
+    /(mobile|cell|contact|tel|cp)?(phone)?(no)?(?<=...)|telephone(no)?|telepono/,
+    shape.phone,
+  ),
   birthDate: dateField('Birth date', /birthday|dateofbirth|dob|bday|bdate|kaarawan|(petsang)?kapanganakan/),
   address: textField(
     'Address',
@@ -149,7 +153,11 @@ export const MASTERLIST_FIELDS = {
   ),
   nationality: textField('Nationality', /citizenship/, shape.nationality),
   department: forNewPeople(textField('Department', [/(dept|department)(name)?/, /division|section/], shape.department)),
-  position: textField('Position', /jobtitle|designation|positiontitle|jobposition|posisyon|trabaho|tungkulin/, shape.position),
+  position: textField(
+    'Position',
+    /jobtitle|designation|positiontitle|jobposition|posisyon|trabaho|tungkulin/,
+    shape.position,
+  ),
   reportsTo: nameField(
     'Reports to',
     /((immediate|direct)?(supervisor|superior)|(immediate|direct|line|reporting)(head|manager)|report(s|ing)?to)s?(name|(employee)?(id|no|idno|code))?/,

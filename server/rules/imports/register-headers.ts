@@ -24,7 +24,10 @@ export const PAID_LEAVE = /\b(leaves?|vl|sl|sil)\b/;
 
 /** The first that fits decides, so “SSS loan” is a loan and “Absent deduction” is time missed. */
 const WORDS: [RegisterLine, RegExp][] = [
-  ['net', /\bnet\b(?! (basic|of))|netpay|take ?home|amount (due|received|paid|payable)|\b(neto(ng)?|(ma|na)(ta)?tanggap)\b/],
+  [
+    'net',
+    /\bnet\b(?! (basic|of))|netpay|take ?home|amount (due|received|paid|payable)|\b(neto(ng)?|(ma|na)(ta)?tanggap)\b/,
+  ],
   ['gross', /gross|^total (earnings|income|pay|salary|wages?|compensation|amount)$|^kabuuang (sahod|su?weldo|kita)$/],
   ['taxRefund', /tax.*refund|refund.*tax/],
   ['refunds', /add ?back|refund/],

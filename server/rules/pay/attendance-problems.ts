@@ -1,3 +1,4 @@
+import { contradictsTimesheet } from '@/server/rules/attendance/exceptions';
 import { missingPunchOf, unapprovedOvertimeOf } from '@/server/rules/attendance/loose-ends';
 import type { AttendanceDay } from '@/server/rules/attendance/types';
 import type { Problem } from '@/shared/api/payroll';
@@ -7,7 +8,8 @@ import { lengthOf } from '@/shared/attendance/spans';
 import { clockOf, type Minute } from '@/shared/company-time';
 import type { Finding } from '@/shared/pay-wording/problems';
 
-const timesOf = (punches: DayPunch[]): Finding => ['punch_times', ...punches.map(({ at }) => clockOf(at))];
+const clocksOf = (punches: DayPunch[]) => punches.map(({ at }) => clockOf(at));
+const timesOf = (punches: DayPunch[]): Finding => ['punch_times', ...clocksOf(punches)];
 
 function* alwaysAbsent(days: AttendanceDay[]): Generator<Problem> {
   if (days.some(({ punches, paidLeaveDays }) => punches.length || paidLeaveDays)) return;
@@ -27,7 +29,14 @@ function* exceptionProblems({ plan, record, punches, strays }: AttendanceDay): G
   if (missing) yield { kind: 'missing_punch', date, detail: ['exception', missing] };
   if (strays.length) yield { kind: 'stray_punch', date, detail: timesOf(strays) };
   if (open.includes('long_gap')) yield { kind: 'long_gap', date, detail: ['duration', record.gapMin] };
-  if (open.includes('double_punch')) yield { kind: 'double_punch', date, detail: timesOf(punches) };
+  if (open.includes('double_punch')) {
+    const isTyped = contradictsTimesheet({ plan, punches });
+    yield {
+      kind: 'double_punch',
+      date,
+      detail: isTyped ? ['typed_and_punched', ...clocksOf(punches)] : timesOf(punches),
+    };
+  }
   if (open.includes('off_shift')) yield { kind: 'off_shift', date, detail: timesOf(punches) };
 }
 

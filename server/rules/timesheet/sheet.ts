@@ -50,7 +50,9 @@ export const isTypedOn = (date: CalendarDate, { id }: DayPunch) => id === date;
 /** The person's days, with these cells in place of the stored ones. */
 export function daysWith({ facts, range, cells }: PersonSheet, changed: TypedCell[], now: Minute) {
   const all = [...changed, ...cells.filter(({ date }) => !changed.some((cell) => cell.date === date))];
-  const typed = all.flatMap(({ date, clockings }) => clockings.map((clocking) => ({ ...clocking, id: date })));
+  const typed = all.flatMap(({ date, clockings }) =>
+    clockings.map((clocking) => ({ ...clocking, id: date, fromTimesheet: true })),
+  );
   const approved = all.flatMap(({ date, overtime }) =>
     overtime.map((span) => ({ ...overtimeRequestOf(date, span), id: date, half: null, leave: null })),
   );

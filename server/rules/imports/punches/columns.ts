@@ -230,7 +230,11 @@ function guessTheRest(columns: Column[], body: Row[]) {
     const numbers = unused((value) => /^[\w-]*\d$/.test(textOf(value))).filter(
       (column) => !countsRows(column, undefined, body),
     );
-    keepOnly(columns, 'terminalNo', numbers.find(({ values }) => distinctCount(values) > 1 && !areCodes(values)) ?? numbers[0]);
+    keepOnly(
+      columns,
+      'terminalNo',
+      numbers.find(({ values }) => distinctCount(values) > 1 && !areCodes(values)) ?? numbers[0],
+    );
   }
   if (withField(columns, 'name', 'lastName', 'firstName').length) return;
   const words = unused((value) => /^\p{L}[\p{L}.,'’-]* [\p{L}.,'’ -]+$/u.test(textOf(value)));

@@ -29,7 +29,9 @@ const NEEDS_DAYS = new Unreadable(
   'The file doesn’t say which month or year its days are in. Choose the first and last day that it covers.',
 );
 
-const NEEDS_WEEK = new Unreadable('These days have only weekdays. Write the week above them, such as June 15-21, 2026.');
+const NEEDS_WEEK = new Unreadable(
+  'These days have only weekdays. Write the week above them, such as June 15-21, 2026.',
+);
 
 const isReal = (date: string) => calendarDate.safeParse(date).success;
 const distanceFrom = ({ start, end }: DateRange, date: CalendarDate) =>

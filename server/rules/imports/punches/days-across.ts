@@ -26,7 +26,8 @@ const SAMPLE_ROWS = 30;
 /** `8-5`, alone or before a second stay or a remark. */
 const STARTS_WITH_STAY = /^[\d.]{1,5}[ap]? ?(?:[-–]|to) ?[\d.]{1,5}(?:[ap]|nn|mn|ot)?(?:$|[ ,;(/])/i;
 const MARK_OF_PRESENCE = /^(p|present|[/✓✔√])$/i;
-const ONLY_MARKED = 'Days that are only marked as present have no times. Enter those with P under Attendance → Timesheet.';
+const ONLY_MARKED =
+  'Days that are only marked as present have no times. Enter those with P under Attendance → Timesheet.';
 
 function areConsecutive(days: number[]) {
   const steps = days.slice(1).map((day, index) => (day <= LONGEST_STEP && days[index]! > 25 ? 1 : day - days[index]!));
@@ -170,7 +171,9 @@ export function* readDaysAcross(rows: readonly Row[], titles: Titles) {
     const written = JSON.stringify(person);
     if (!block || ((person || !grid.people.size) && written !== block.written))
       block = { person, written, days: new Map() };
-    const mark = grid.days.flatMap(({ columns }) => columns).find((each) => MARK_OF_PRESENCE.test(textOf(cells[each.index])));
+    const mark = grid.days
+      .flatMap(({ columns }) => columns)
+      .find((each) => MARK_OF_PRESENCE.test(textOf(cells[each.index])));
     // A row headed Status only sums up the times beside it.
     if (person && mark && !labels.some((cell) => headingOf(cell)?.field === 'key'))
       found.faults.push({ ...placeOf(cells, index, mark.index), message: ONLY_MARKED });

@@ -50,7 +50,10 @@ const MEANINGS = (
     [`(?:${BREAK})+start|start(?:of)?(?:${BREAK})`, { field: 'out' }],
     [`(?:${BREAK})+end|(?:end(?:of)?|(?:back|return)from)(?:${BREAK})|resume`, { field: 'in' }],
     [`${AROUND}(?:in|arrival|arrived?|entry|entrance|(?:pag)?(?:pasok|dating|sulod))${AROUND}`, { field: 'in' }],
-    [`${AROUND}(?:out|departure|depart(?:ed)?|exit|(?:pag)?(?:labas|uwi(?:an)?|alis|gawas))${AROUND}`, { field: 'out' }],
+    [
+      `${AROUND}(?:out|departure|depart(?:ed)?|exit|(?:pag)?(?:labas|uwi(?:an)?|alis|gawas))${AROUND}`,
+      { field: 'out' },
+    ],
     [`(?:first|earliest)(?:${EVENT}|time)`, { field: 'in' }],
     [`(?:last|latest)(?:${EVENT}|time)`, { field: 'out' }],
     [`${AROUND}(?:onduty|dutyon|start(?:ed)?|from)${AROUND}`, { field: 'in', isLoose: true }],

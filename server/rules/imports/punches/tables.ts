@@ -67,7 +67,7 @@ function panelsOfPeople(rows: readonly Row[], index: number) {
     const above = rows[index - height] ?? [];
     const starts = [...headers.keys()].filter((column) => isTime(headers[column]) && above[column]);
     const names = starts.map((column) => above[column]);
-    if (new Set(names).size > 1 && names.every(isLikelyName)) 
+    if (new Set(names).size > 1 && names.every(isLikelyName))
       return panelsAt(starts).map((panel, position): Panel => ({
         ...panel,
         nameOver: (headingRow) => rows[headingRow - height]?.[starts[position]!],
