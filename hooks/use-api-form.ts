@@ -7,10 +7,17 @@ import { refreshAll, refreshIfBehind } from '@/lib/query-client';
 import { ApiError } from '@/shared/contract/api-error';
 import { shownFieldsOf, withoutHidden } from './use-shown-fields';
 
+/** An empty field is null, except one that the contract lets be left out and refuses as null. */
+function startingValueOf(field: z.ZodType) {
+  const leftOut = field.safeParse(undefined);
+  if (leftOut.success && !field.safeParse(null).success) return leftOut.data;
+  return leftOut.data ?? null;
+}
+
 /** The values that the contract would fill in, so that the form shows them. */
 function declaredDefaults(schema: z.ZodType) {
   const fields = Object.entries<z.ZodType>(schema instanceof z.ZodObject ? schema.shape : {});
-  return Object.fromEntries(fields.map(([name, field]) => [name, field.safeParse(undefined).data ?? null]));
+  return Object.fromEntries(fields.map(([name, field]) => [name, startingValueOf(field)]));
 }
 
 /** A form that is checked by the contract's own schema, and shows the server's refusals under their fields. */
