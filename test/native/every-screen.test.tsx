@@ -7,7 +7,8 @@ import { queryClient } from '@/lib/query-client';
 import { beginSession } from '@/lib/session';
 import { openApp, server } from './phone';
 
-const PARAMETERS = { date: '2026-06-01', type: 'in', report: 'bpi' };
+const DAY = '2026-06-01';
+const PARAMETERS = { date: DAY, start: DAY, end: DAY, type: 'in', report: 'bpi', hold: 'late' };
 
 function screensOf({ config }) {
   return [config, ...Object.values(config.groups ?? {})]

@@ -30,7 +30,7 @@ const terminalPage = async (demo: Demo) => `/hr/terminals/${await installTermina
 
 async function heldDay(demo: Demo) {
   const date = addDays(demo.today, -1);
-  return `${await terminalPage(demo)}/held/late?start=${date}&end=${date}`;
+  return `${await terminalPage(demo)}/held/late/${date}/${date}`;
 }
 
 export const stops: Stop[] = [
