@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { createContext, useContext } from 'react';
 import { call } from '@/lib/api';
+import { useSession } from '@/lib/session';
 import {
   type Access,
   hasEmployer,
@@ -29,6 +30,8 @@ export const useAccessQuery = (options?: { refetchInterval: number; refetchOnWin
     queryKey: [accessApi.mine.path, {}],
     queryFn: () => call(accessApi.mine, {}),
     staleTime: MINUTE_MS,
+    // The employee's side shares the record picker, and has no roles to ask about.
+    enabled: useSession(({ area }) => area === 'admin'),
     ...options,
   });
 

@@ -102,7 +102,7 @@ export function RecordDialog({
 
 /** The names of these records, joined by commas. */
 export function useRecordNames(api: Record<'get', Route>, ids: string[]) {
-  const mayRead = useAccess().mayCall(api.get);
+  const mayRead = useAccess().mayCall(api.get) || api.get.scope !== 'admin';
   const chosen = useQueries({
     queries: ids.map((id) => ({
       queryKey: [api.get.path, { id }],

@@ -8,7 +8,7 @@ import { reportApi } from '@/shared/api/reports';
 import { requestPreviewApi } from '@/shared/api/request-previews';
 import { requestApi } from '@/shared/api/requests';
 import { refusalOf, serverForTests } from '@/test/support/api';
-import { setUpCompany } from '@/test/support/company';
+import { manila, setUpCompany } from '@/test/support/company';
 import { readerOf } from '@/test/support/languages';
 import { pagesOf, setUpFiling } from '@/test/support/reports';
 
@@ -87,4 +87,13 @@ test('one posted payslip, its PDF and its message read in each reader’s langua
   const english = await hr(payslipApi.get, { id });
   expect(english.lines[0].explanation).toMatch(/^Half of your salary/);
   expect(english.citations.sss).toBe('SSS Circular 2024-006, applied from 1 Jan 2025');
+});
+
+test('pay so far cites the law with its dates in Filipino', async () => {
+  const { hire } = await setUpCompany(server);
+  const ana = await hire();
+  server.clock.set(manila('2026-06-02 09:00'));
+  await ana.work('2026-06-01');
+  const [{ citations }] = await (await readerOf(server, ana.id))(payslipApi.soFar, {});
+  expect(JSON.stringify(citations)).toContain('1 Ene 2025');
 });

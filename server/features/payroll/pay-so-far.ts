@@ -79,6 +79,8 @@ export const paySoFarHandler = handle(payslipApi.soFar, async (context) => {
     const own = earnings.filter((earning) => isEarnedIn(earning, standing));
     const recurring = earningsDue({ ...standing, earnings: own }, cutoff).filter(({ missedIn }) => !missedIn);
     const lines = [...payForDays(time, law), ...recurring].map(({ line }) => line).concat(shares, corrections);
+    // In English, as a run stores them.
+    const citations = citationsFor(cutoff);
     return {
       start: cutoff.start,
       end: cutoff.end,
@@ -89,7 +91,7 @@ export const paySoFarHandler = handle(payslipApi.soFar, async (context) => {
       stillToTakeBack: Math.max(0, -totalOf(lines)),
       days: [...correctedDays, ...days].map(({ record }) => presentPunches(record)),
       approvals: approvalsOf(id, days),
-      citations: inLanguage(language, () => wordCitations(citationsFor(cutoff), lines)),
+      citations: inLanguage(language, () => wordCitations(citations, lines)),
       atStake: payAtStake(span, timeOf, law).map((stake) => ({
         ...stake,
         pendingRequestId: pending.find(({ type, dateFrom }) => type === stake.type && dateFrom === stake.date)?.id,
