@@ -6,6 +6,7 @@ import { chainSetApi } from '@/shared/api/approval-chains';
 import { rateApi, separationApi } from '@/shared/api/employees';
 import { holidayApi } from '@/shared/api/holidays';
 import { requestApi } from '@/shared/api/requests';
+import { shiftApi } from '@/shared/api/shifts';
 import { workforceApi } from '@/shared/api/workforce';
 import { KEY_HEADER } from '@/shared/contract/idempotency';
 import { ASK, BOOKMARK_HEADER, CONFIRM_HEADER, MOST_PEOPLE_LISTED, PREVIEW_HEADER } from '@/shared/contract/preview';
@@ -57,6 +58,16 @@ test('a raise into a posted period is asked about, and saves what was shown', as
       payslips: [{ start: '2026-06-16', before, after: await draftOf(ana, '2026-06-16') }],
     },
   ]);
+});
+
+test('a flexible shift counts as worked until its latest end', async () => {
+  const flexible = await company.hr(shiftApi.create, { name: 'Flex', start: '07:00', latestStart: '10:00', end: '16:00' });
+  const ana = await company.hire({ shiftId: flexible.id });
+  server.clock.set(manila('2026-06-19 17:00'));
+  await ana.enter('2026-06-19 10:00 in');
+  const { effect } = await app.preview(rateApi.set, { id: ana.id, from: '2026-06-19', kind: 'daily', amount: 900_00 });
+  const [payslip] = effect.people[0].payslips.filter(({ start }) => start === '2026-06-16');
+  expect(payslip).toMatchObject({ before: { gross: 8 * 800_00 }, after: { gross: 8 * 900_00 } });
 });
 
 test('a token holds for one write and one effect, and a confirmation that is sent twice acts once', async () => {

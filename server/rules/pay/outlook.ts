@@ -28,7 +28,8 @@ const asAt = (now: Minute, facts: AttendanceFacts) => ({
 /** Days whose shifts have ended stand as they are, and the others count as scheduled. */
 export const asScheduled: ComputeDays = (facts, range, now) => {
   const today = dateOfMinute(now);
-  const unfinished = planDays(facts, { start: addDays(today, -1), end: today }).find(({ end }) => now < end);
+  const latest = planDays(facts, { start: addDays(today, -1), end: today });
+  const unfinished = latest.find(({ end, flexMin }) => now < end + flexMin);
   const history = presentFrom(unfinished?.date ?? addDays(today, 1), facts.history);
   return computeAttendance({ ...asAt(now, facts), history }, range, now);
 };
