@@ -58,6 +58,7 @@ test('a reviewer clocks in and out from anywhere at any hour, and the company’
   server.clock.advance(2 * HOUR_MS);
   await punch(reviewer, 'out');
 
+  await reviewer(profileApi.setLanguage, { language: 'fil' });
   const day = await reviewer(timeRecordApi.myDay, { date: '2026-06-01' });
   expect(day).toMatchObject({ regularMin: 120, lateMin: 0, punches: [{ type: 'in' }, { type: 'out' }] });
   expect((await another(punchApi.timeClock, {})).punches).toEqual([]);

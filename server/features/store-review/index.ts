@@ -67,6 +67,7 @@ export const reviewerHandlers: Handler[] = [
   handle(enrolmentApi.mine, async () => ({ enrolled: [], offered: null, declinedFor: null })),
   handle(privacyApi.notice, async () => ({ company: companyFields.parse({}), request: null })),
   handle(profileApi.get, async (context) => ({ ...PROFILE, id: context.actor.employeeId, hiredOn: today(context) })),
+  handle(profileApi.setLanguage, async () => {}),
   handle(remoteWorkApi.mine, async (context) => ({
     today: today(context),
     arrangements: [],
