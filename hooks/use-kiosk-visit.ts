@@ -133,6 +133,10 @@ export function useKioskVisit(pairing: Pairing) {
 
   const identify = (visit: Visit) => advance(() => lookUp(locator, pairing, visit));
   const send = (visit: Punched) => advance(() => punch(pairing, visit));
+  function beginWithPin() {
+    reset();
+    setStep({ name: 'number', visit: beginVisit(), why: 'pin' });
+  }
 
   return {
     step,
@@ -143,10 +147,7 @@ export function useKioskVisit(pairing: Pairing) {
       if (step) reset();
       return identify(beginVisit(capturedAt, uri));
     },
-    beginWithPin() {
-      reset();
-      setStep({ name: 'number', visit: beginVisit(), why: 'pin' });
-    },
+    beginWithPin,
     giveNumber(employeeNo: string) {
       if (step?.name !== 'number') return;
       const visit = { ...step.visit, employeeNo };
@@ -162,9 +163,10 @@ export function useKioskVisit(pairing: Pairing) {
       attendedIds.delete(visit.id);
       return type ? send({ ...visit, type, name: undefined }) : setStep({ name: 'choose', visit });
     },
-    async tryAgain({ id }: Visit) {
+    async tryAgain({ id, sealedPin }: Visit) {
       await kioskOutbox.remove(id).catch(ignore);
-      reset();
+      if (sealedPin) beginWithPin();
+      else reset();
     },
     dismissNotices({ id }: Visit) {
       // If this fails, they read the same again next time.
