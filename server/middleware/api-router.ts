@@ -8,7 +8,7 @@ import { runHandler, type Wishes } from '@/server/http/write-path';
 import { announcedOnly } from '@/server/services/announced-only';
 import type { Caller, Context } from '@/server/services/context';
 import { REQUEST_TYPES_HEADER, requestTypesNamedIn } from '@/shared/api/requests';
-import { isClearedFor, unconfirmedSignIn } from '@/shared/clearance';
+import { isClearedFor, unconfirmedApprover, unconfirmedSignIn } from '@/shared/clearance';
 import { ApiError, forbidden, notInRole, parseOrRefuse } from '@/shared/contract/api-error';
 import { KEY_HEADER, REPLAYED_HEADER } from '@/shared/contract/idempotency';
 import { BOOKMARK_HEADER, CONFIRM_HEADER, PREVIEW_HEADER } from '@/shared/contract/preview';
@@ -55,6 +55,7 @@ async function admitActor(context: Context, route: Route, token: string | undefi
       translatable('Set up an authenticator app first. An owner requires one.'),
     );
   if (route.confirmedOnly && !isClearedFor('pay', actor.assist)) throw unconfirmedSignIn();
+  if (route.asApprover && !isClearedFor('approvals', actor.assist)) throw unconfirmedApprover(actor.assist!);
   if (actor.hasLeft && !route.openToLeavers)
     throw forbidden(translatable('After leaving, you can read only your payslips and tax forms.'));
   if (route.scope === 'admin' && !mayCall(actor.access, route)) throw notInRole();

@@ -25,6 +25,7 @@ const queueApi = (area: Guarded, path: string, whose: string) => ({
     path,
     ...area,
     confirmedOnly: true,
+    asApprover: true,
     summary: `List the requests in ${whose} queue`,
     input: listQuery,
     output: pageOf(requestInContext),
@@ -42,6 +43,7 @@ const queueApi = (area: Guarded, path: string, whose: string) => ({
     path,
     ...area,
     confirmedOnly: true,
+    asApprover: true,
     summary: `Decide requests in ${whose} queue`,
     input: decisions,
     /** Each is decided by itself, so one that has moved on holds up no other. */

@@ -19,6 +19,8 @@ const waiting = z.object({
   devices: z.array(z.string()),
   /** Those devices show it, so the worker can read it out. */
   reference: z.string(),
+  /** They approve for others, so confirming it opens those requests too. */
+  opensApprovals: z.boolean(),
   /** They hold a role, so confirming it opens the admin area too. */
   opensAdminArea: z.boolean(),
 });

@@ -45,6 +45,7 @@ export const teamApi = {
     path: '/team',
     scope: 'mobile',
     confirmedOnly: true,
+    asApprover: true,
     summary: 'List who is in, late or away among your reports and those whose requests come to you',
     input: listQuery,
     output: pageOf(member),
@@ -54,6 +55,7 @@ export const teamApi = {
     path: '/team/overtime',
     scope: 'mobile',
     confirmedOnly: true,
+    asApprover: true,
     summary: 'File overtime for several of your team, with your own tier given',
     input: teamOvertime,
     /** How many are approved by that, and how many wait for another approver. */

@@ -35,6 +35,8 @@ export interface Route<
   openToLeavers?: boolean;
   /** On the employee side, it shows pay or deals with other people. A sign-in that awaits confirmation is refused. */
   confirmedOnly?: boolean;
+  /** On the employee side, it reads or decides for the caller's team. Even a helper who may see their pay is refused. */
+  asApprover?: boolean;
   /** Staff who have yet to set up a required authenticator app may call it. */
   openWithoutAuthenticator?: boolean;
   /** A revoked kiosk may still call it, to hand in the punches that it holds. */

@@ -303,6 +303,8 @@ export const sentences = {
   'A colleague helped you sign in, so payroll must confirm that it is you.':
     'May katrabahong tumulong sa pag-sign in mo, kaya kailangang i-confirm ng payroll na ikaw nga ito.',
   'You can clock in and file requests as usual.': 'Puwede ka pa ring mag-clock in at mag-file ng request.',
+  'A colleague helped you sign in. Before you approve for others, ask an owner or someone else in payroll to confirm it, with the reference {{reference}}.':
+    'May katrabahong tumulong sa pag-sign in mo. Bago ka mag-approve para sa iba, ipa-confirm ito sa owner o sa ibang taga-payroll, gamit ang reference na {{reference}}.',
   'If they ask, read them this reference:': 'Kapag tinanong ka, basahin sa kanila ang reference na ito:',
   'Your pay and the admin area are closed for now': 'Sarado muna ang sahod mo at ang admin area',
   'Your pay is hidden for now': 'Nakatago muna ang sahod mo',

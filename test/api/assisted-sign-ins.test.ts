@@ -24,6 +24,8 @@ import { punchApi } from '@/shared/api/punches';
 import { requestPreviewApi } from '@/shared/api/request-previews';
 import { requestApi } from '@/shared/api/requests';
 import { signInAssistApi } from '@/shared/api/sign-in-assists';
+import { standInApi } from '@/shared/api/stand-ins';
+import { teamApi } from '@/shared/api/team';
 import { undoApi } from '@/shared/api/undo';
 import { HOUR_MS } from '@/shared/calendar';
 import { centavos } from '@/shared/contract/fields';
@@ -184,6 +186,32 @@ describe('a code from a colleague', () => {
     expect(await asAna(requestApi.decide, { id: own.id, action: 'cancel' })).toMatchObject({ status: 'cancelled' });
     await confirmAll(hr);
     expect(await asAna(requestApi.decide, { id, action: 'approve' })).toMatchObject({ status: 'approved' });
+  });
+
+  test('opens no approvals to an issuer who may see the approver’s pay, until a second person confirms it', async () => {
+    const { ana, hr, hire, appoint, payroll, payGroup } = await setUp();
+    const ofGroup = (role) => ({ role, reach: 'payGroups', within: [payGroup.id] });
+    const helper = (await appoint(['hr_officer', 'payroll_officer'].map(ofGroup))).asStaff;
+    const asAna = await signInByCodeFrom(helper, ana);
+    expect([await seesPay(asAna), await waitingFor(hr)]).toEqual([true, []]);
+
+    const executives = await hr(payGroupApi.create, { ...payGroup, name: 'Executives' });
+    const executive = await hire({ firstName: 'Zed', payGroupId: executives.id, supervisorId: ana.id });
+    const [waiting] = await waitingFor(payroll.asStaff);
+    expect(waiting).toMatchObject({ employeeId: ana.id, opensApprovals: true });
+    await ana.change({ isApprover: true });
+    await hr(chainSetApi.set, { employeeId: executive.id, tier1ApproverId: ana.id });
+    const { id } = await executive.call(requestApi.file, OVERTIME);
+    for (const route of [approvalApi.queue, teamApi.today, standInApi.mine])
+      expect((await refusalOf(asAna(route, {}))).message).toContain(waiting.reference);
+    for (const route of [requestApi.get, requestApi.decide])
+      expect(await refusalOf(asAna(route, { id, action: 'approve' }))).toMatchObject({ status: 404 });
+    expect(JSON.stringify(await asAna(messageApi.list, {}))).not.toContain('Zed');
+    expect(await refusalOf(helper(signInAssistApi.confirm, { ids: [waiting.id] }))).toMatchObject({ status: 404 });
+
+    await confirmAll(payroll.asStaff);
+    expect(await asAna(requestApi.decide, { id, action: 'approve' })).toMatchObject({ status: 'approved' });
+    expect(await waitingFor(hr)).toEqual([]);
   });
 });
 

@@ -22,7 +22,7 @@ function ConfirmButton({ ids, label }: { ids: string[]; label: string }) {
   const { run, busy } = useAction(() => call(signInAssistApi.confirm, { ids }), {
     confirm: {
       title: `Confirm ${countOf(ids.length, 'sign-in')}?`,
-      message: 'Whoever holds that phone, or reads that mailbox, will see the person’s pay.',
+      message: 'Whoever holds that phone, or reads that mailbox, will see the person’s pay and can approve as them.',
       action: 'Confirm',
     },
     onDone: ({ confirmed }) => showDone(`${countOf(confirmed, 'sign-in')} confirmed`),
@@ -45,6 +45,7 @@ function SignInCard({ signIn, tick }: { signIn: WaitingSignIn; tick: ReactNode }
   });
   return (
     <Card title={signIn.employeeName} subtitle={`Number ${signIn.employeeNo}`} action={tick}>
+      {signIn.opensApprovals && <Pill tone="warning" label="This opens their approvals" />}
       {signIn.opensAdminArea && <Pill tone="warning" label="This opens the admin area too" />}
       {email && <Fact label="E-mail" value={email} />}
       <Fact label={email ? 'Entered by' : 'Code issued by'} value={signIn.helperName} />
@@ -69,7 +70,7 @@ export function WaitingSignInsScreen() {
       back
       eyebrow="People"
       title="Sign-ins to confirm"
-      subtitle="A colleague issued these codes or entered these addresses. Ask each person whether it is theirs. Until then it shows no pay."
+      subtitle="A colleague issued these codes or entered these addresses. Ask each person whether it is theirs. Until then their pay or their approvals stay closed."
       footer={
         rows.length > 1 && (
           <SelectionBar

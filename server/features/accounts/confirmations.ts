@@ -4,6 +4,7 @@ import { matching, readPage } from '@/server/db/paging';
 import { apiKeys } from '@/server/db/schema/access';
 import { devices, sessions, signInAssists } from '@/server/db/schema/accounts';
 import { employeeName, employees, employeeSearchColumns } from '@/server/db/schema/employees';
+import { isApproving } from '@/server/features/employees/approving';
 import { findEmployee, namesById } from '@/server/features/employees/lookup';
 import { auditPeople } from '@/server/http/audit-people';
 import { handle } from '@/server/http/handler';
@@ -11,6 +12,7 @@ import type { Context } from '@/server/services/context';
 import { notify } from '@/server/services/messages';
 import { isOwner } from '@/server/services/reach';
 import { signInAssistApi } from '@/shared/api/sign-in-assists';
+import { referenceOf } from '@/shared/clearance';
 import { groupBy, idsOf } from '@/shared/collections';
 import { notFound } from '@/shared/contract/api-error';
 import { changeEmailFor } from './assists';
@@ -20,16 +22,17 @@ import {
   isSignedInThrough,
   isStaffAddress,
   ofAssistedEmployee,
-  referenceOf,
   waitsForCaller,
+  wasHelpedByAnother,
 } from './waiting-assists';
 
-const selectAssists = (db: Db) =>
-  db
+const selectAssists = (context: Context) =>
+  context.db
     .select({
       ...getTableColumns(signInAssists),
       employeeName,
       employeeNo: employees.employeeNo,
+      opensApprovals: sql`(${isApproving(context)}) is true`.mapWith(Boolean),
       opensAdminArea: sql`${isStaffAddress}`.mapWith(Boolean),
     })
     .from(signInAssists)
@@ -38,7 +41,7 @@ const selectAssists = (db: Db) =>
 type Waiting = Awaited<ReturnType<typeof selectAssists>>[number];
 
 async function findWaiting(context: Context, ids: string[]) {
-  const found = await selectAssists(context.db).where(and(inArray(signInAssists.id, ids), waitsForCaller(context)));
+  const found = await selectAssists(context).where(and(inArray(signInAssists.id, ids), waitsForCaller(context)));
   if (!found.length) throw notFound('sign-in');
   return found;
 }
@@ -68,7 +71,7 @@ export const confirmationHandlers = [
     const where = and(waitsForCaller(context), matching(input.search, employeeSearchColumns));
     const { rows, total } = await readPage(
       input,
-      selectAssists(db)
+      selectAssists(context)
         .where(where)
         .orderBy(desc(isStaffAddress), desc(isSignedInThrough(context)), signInAssists.id),
       countWaiting(db, where),
@@ -91,9 +94,10 @@ export const confirmationHandlers = [
 
   handle(signInAssistApi.confirm, async (context) => {
     const confirmed = await findWaiting(context, context.input.ids);
+    const clearance = isOwner(context) ? 'roles' : sql`if(${wasHelpedByAnother(context)}, 'approvals', 'pay')`;
     await context.db
       .update(signInAssists)
-      .set({ clearance: isOwner(context) ? 'roles' : 'pay' })
+      .set({ clearance })
       .where(inArray(signInAssists.id, idsOf(confirmed)));
     const people = [...new Set(confirmed.map(({ employeeId }) => employeeId))];
     await notify(

@@ -1,8 +1,9 @@
-import { and, count, eq, gt, inArray, or, type SQL, sql } from 'drizzle-orm';
+import { and, count, eq, gt, inArray, ne, or, type SQL, sql } from 'drizzle-orm';
 import type { Db } from '@/server/db/connection';
 import { holdsARole } from '@/server/db/schema/access';
 import { sessions, signInAssists } from '@/server/db/schema/accounts';
 import { employees } from '@/server/db/schema/employees';
+import { isApproving } from '@/server/features/employees/approving';
 import { withAllPayInReach } from '@/server/features/employees/assists';
 import type { Context } from '@/server/services/context';
 import { isOwner } from '@/server/services/reach';
@@ -20,19 +21,28 @@ export const isSignedInThrough = ({ db, clock }: Context) =>
     .from(sessions)
     .where(and(eq(sessions.assistId, signInAssists.id), gt(sessions.expiresAt, clock.now())))}`;
 
-const hidesPay = (context: Context) =>
-  and(inArray(signInAssists.clearance, clearancesBelow('pay')), or(isPresentAddress, isSignedInThrough(context)));
-
+const isInUse = (context: Context) => or(isPresentAddress, isSignedInThrough(context));
+const hidesPay = inArray(signInAssists.clearance, clearancesBelow('pay'));
+const closesApprovals = (context: Context) => and(eq(signInAssists.clearance, 'pay'), isApproving(context));
 const closesAdminArea = and(inArray(signInAssists.clearance, clearancesBelow('roles')), isStaffAddress);
 const canSignIn = eq(employees.archived, false);
 
 /** An owner can confirm all that waits. */
-export const waitsForOwner = (context: Context) => and(canSignIn, or(hidesPay(context), closesAdminArea));
+export const waitsForOwner = (context: Context) =>
+  and(canSignIn, or(and(or(hidesPay, closesApprovals(context)), isInUse(context)), closesAdminArea));
 
-export const waitsForCaller = (context: Context) =>
-  isOwner(context)
-    ? waitsForOwner(context)
-    : and(canSignIn, hidesPay(context), sql`not (${isStaffAddress})`, withAllPayInReach(context));
+export const wasHelpedByAnother = ({ caller }: Context) => ne(signInAssists.helperId, caller.id!);
+
+export function waitsForCaller(context: Context) {
+  if (isOwner(context)) return waitsForOwner(context);
+  return and(
+    canSignIn,
+    or(hidesPay, and(wasHelpedByAnother(context), closesApprovals(context))),
+    isInUse(context),
+    sql`not (${isStaffAddress})`,
+    withAllPayInReach(context),
+  );
+}
 
 export async function countWaiting(db: Db, where: SQL | undefined) {
   const [row] = await db
@@ -42,6 +52,3 @@ export async function countWaiting(db: Db, where: SQL | undefined) {
     .where(where);
   return row!.total;
 }
-
-/** The end of an id is random. */
-export const referenceOf = ({ id }: { id: string }) => id.slice(-4).toUpperCase();

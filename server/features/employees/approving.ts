@@ -1,10 +1,10 @@
 import { and, eq, gte, inArray, isNull, or, type SQL } from 'drizzle-orm';
+import type { MySqlColumn } from 'drizzle-orm/mysql-core';
 import { type Employee, employees } from '@/server/db/schema/employees';
 import { isActiveOn } from '@/server/db/schema/employments';
-import { approvalChains as chains, requests, standIns } from '@/server/db/schema/requests';
+import { approvalChains as chains, isPending, requests, standIns } from '@/server/db/schema/requests';
 import { type Context, today } from '@/server/services/context';
 import { ofPeopleInReach, reachOf } from '@/server/services/reach';
-import { awaitsApprover } from './consequences';
 
 type Dated = Pick<Context, 'db' | 'clock'>;
 
@@ -12,16 +12,20 @@ export const reportsTo = (context: Dated, supervisorId: string) =>
   and(eq(employees.supervisorId, supervisorId), isActiveOn(today(context)));
 
 /** A supervisor or a stand-in needs no tick, and stays an approver until what came to them is decided. */
-export async function approvesRequests(context: Dated, { id, isApprover }: Pick<Employee, 'id' | 'isApprover'>) {
-  if (isApprover) return true;
-  const { db } = context;
-  const duties = await Promise.all([
-    db.$count(employees, reportsTo(context, id)),
-    db.$count(standIns, and(eq(standIns.standInId, id), gte(standIns.dateTo, today(context)))),
-    db.$count(requests, awaitsApprover(id)),
-  ]);
-  return duties.some(Boolean);
+export function isApproving(context: Dated) {
+  const isNamedIn = (column: MySqlColumn, where: SQL | undefined) =>
+    inArray(employees.id, context.db.select({ id: column }).from(column.table).where(where));
+  return or(
+    eq(employees.isApprover, true),
+    isNamedIn(employees.supervisorId, isActiveOn(today(context))),
+    isNamedIn(standIns.standInId, gte(standIns.dateTo, today(context))),
+    isNamedIn(requests.t1ApproverId, eq(requests.status, 'pending_t1')),
+    isNamedIn(requests.t2ApproverId, isPending),
+  );
 }
+
+export const approvesRequests = async (context: Dated, { id }: Pick<Employee, 'id'>) =>
+  (await context.db.$count(employees, and(eq(employees.id, id), isApproving(context)))) > 0;
 
 /** A chain is in reach only if everyone whom it could ever govern is. */
 export function chainsInReach(context: Context): SQL | undefined {

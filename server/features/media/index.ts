@@ -24,7 +24,7 @@ async function maySee(
   if (ownerId === caller.id) return true;
   const isReceipt = purpose === 'attachment' && (await isAttachedToCashRequest(context.db, id));
   const isInReach = await reachedAmong(context, [ownerId], isReceipt ? ['leave', ...SEES_PAY] : TO_SEE[purpose]);
-  return isInReach(ownerId) || (isClearedFor('pay', actor.assist) && approvesAttachment(context, caller.id!, id));
+  return isInReach(ownerId) || (isClearedFor('approvals', actor.assist) && approvesAttachment(context, caller.id!, id));
 }
 
 export const mediaFeature: Feature = {

@@ -13,12 +13,18 @@ export function presentMessage({ phrase, title, body, ...message }: StoredMessag
   return { ...message, title: title ?? '', body: body ?? '', key: null, values: [] };
 }
 
+const withheld = (message: StoredMessage): StoredMessage => ({ ...message, phrase: ['withheld'], subjectId: null });
+
 /** For a sign-in that awaits confirmation. Old news of a profile is plain text, and may name a bank account. */
-function withoutPayOrOthers(message: StoredMessage): StoredMessage {
+function withoutPay(message: StoredMessage): StoredMessage {
   const { kind, phrase } = message;
   if (phrase?.[0] === 'pay_account_changed') return { ...message, phrase: ['pay_account_changed_unnamed'] };
-  const isWithheld = kind === 'payslip' || kind === 'approval' || (kind === 'profile' && !phrase);
-  return isWithheld ? { ...message, phrase: ['withheld'], subjectId: null } : message;
+  return kind === 'payslip' || (kind === 'profile' && !phrase) ? withheld(message) : message;
+}
+
+function asShownTo({ assist }: Actor, message: StoredMessage) {
+  if (message.kind === 'approval') return isClearedFor('approvals', assist) ? message : withheld(message);
+  return isClearedFor('pay', assist) ? message : withoutPay(message);
 }
 
 export interface Reader {
@@ -26,7 +32,5 @@ export interface Reader {
   language: Language;
 }
 
-export function presentMessagesTo({ actor, language }: Reader, stored: StoredMessage[]) {
-  const shown = isClearedFor('pay', actor.assist) ? stored : stored.map(withoutPayOrOthers);
-  return inLanguage(language, () => shown.map(presentMessage));
-}
+export const presentMessagesTo = ({ actor, language }: Reader, stored: StoredMessage[]) =>
+  inLanguage(language, () => stored.map((message) => presentMessage(asShownTo(actor, message))));

@@ -2,7 +2,6 @@ import { eq } from 'drizzle-orm';
 import { employees } from '@/server/db/schema/employees';
 import { storeEmail } from '@/server/features/accounts/assists';
 import { acceptCode, hasTooManyCodes, issueCode, spendCode } from '@/server/features/accounts/codes';
-import { referenceOf } from '@/server/features/accounts/waiting-assists';
 import { loadEmployerNames } from '@/server/features/company/employers';
 import { approvesRequests } from '@/server/features/employees/approving';
 import { findAddressAssist } from '@/server/features/employees/assists';
@@ -18,7 +17,7 @@ import { today } from '@/server/services/context';
 import { sendCodeMail, sendMail } from '@/server/services/mail-outbox';
 import { CODE_LIFETIME_MIN } from '@/shared/api/auth';
 import { profileApi } from '@/shared/api/profile';
-import { isClearedFor } from '@/shared/clearance';
+import { isClearedFor, referenceOf } from '@/shared/clearance';
 import { invalid } from '@/shared/contract/api-error';
 import { inLanguage, t, translatable } from '@/shared/translate';
 

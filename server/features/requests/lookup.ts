@@ -45,8 +45,9 @@ export function requestsInReach(context: Context) {
  * stand-ins while it waits.
  */
 export async function mayRead(context: Context, request: StoredRequest, { employeeId, scope, assist }: Decider) {
-  // Whoever helped an approver sign in could be the one who filed it.
   if (!isClearedFor('pay', assist)) return request.employeeId === employeeId && isTimeRequest(request);
+  // Whoever helped an approver sign in could be the one who filed it.
+  if (!isClearedFor('approvals', assist)) return ownersOf(request).includes(employeeId);
   if (scope === 'admin') return ownersOf(request).every(await reachedAmong(context, ownersOf(request)));
   if (partiesTo(request).includes(employeeId)) return true;
   const [current] = waitingTiers(request, await loadPeople(context, partiesTo(request)));
