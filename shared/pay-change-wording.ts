@@ -4,6 +4,7 @@ import { DEDUCTION_KINDS, type DEDUCTION_STATUSES, type DeductionFields } from '
 import { DE_MINIMIS_KINDS, EARNING_KINDS, type EarningFields } from './api/earnings';
 import { formatRate, PAY_METHODS, type RateKind, WEEKDAY_NAMES } from './api/employees';
 import { type Employment, MINIMUM_WAGE_OVERRULINGS, type Term, TERMS } from './api/employments';
+import { FACE_CHECKS, type FaceCheck } from './api/face-check';
 import type { OpeningBalance } from './api/opening-balances';
 import type { PayAccount } from './api/pay-changes';
 import type { ItemAudience, ItemEntry, OwnAmount, PayItemTerms } from './api/pay-items';
@@ -12,12 +13,13 @@ import type { DayDecision, Exception } from './api/time-records';
 import type { CalendarDate, Weekday } from './calendar';
 import type { Instant } from './company-time';
 import { wordReview } from './day-wording';
-import { countOf, formatDate, formatInstant } from './format';
+import { countOf, formatDate, formatDistance, formatInstant } from './format';
 import { LEAVING_CAUSES } from './leaving-causes';
 import { type Centavos, formatPeso } from './money';
 import { CUTOFF_CHOICES } from './pay-calendar';
 import { wordConditions, wordFigure, wordItemAmount, wordItemTax, wordOwnAmount } from './pay-item-wording';
 import { type Phrase, wordingBy } from './pay-wording/phrase';
+import { REMOTE_PLACES, type RemoteDays, type RemotePlace } from './remote-work';
 
 type TermValue = string | number | boolean | null;
 type PostedPay = { amount: Centavos; payDate: CalendarDate };
@@ -147,6 +149,13 @@ const PAY_FACTS = {
       quoted(punch.note),
     ),
   imported_punches: ({ count }: { count: number }) => `${countOf(count, 'punch', 'punches')} from a terminal’s log`,
+  terminal_number: ({ terminalNo, officeId }: { terminalNo: string; officeId: string }) =>
+    `Number ${terminalNo} on the terminals at ${officeId}`,
+  remote_work: ({ place, dateFrom, dateTo }: Omit<RemoteDays, 'weekdays'> & { place: RemotePlace }) =>
+    `Remote work: ${REMOTE_PLACES[place]}, ${fromAndTo(dateFrom, dateTo)}`,
+  home_zone: ({ radiusM }: { radiusM: number }) => `A home zone of ${formatDistance(radiusM)} to clock in at`,
+  face_check: ({ check }: { check: FaceCheck }) => `Face check: ${FACE_CHECKS[check]}`,
+  reference_photos: ({ count }: { count: number }) => `${countOf(count, 'new reference photo')} for the face check`,
   day_review: (review: { date: CalendarDate; exception: Exception; decision: DayDecision; note: string | null }) =>
     listed(`${formatDate(review.date)}: ${wordReview(review)}`, quoted(review.note)),
   days: ({ from }: { from: CalendarDate }) =>

@@ -1,6 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { importFile, sampleTerminalLog } from '@/dev/company/files';
+import { enrol } from '@/dev/company/steps';
 import { punches } from '@/server/db/schema/punches';
 import { accessApi } from '@/shared/api/access';
 import { adjustmentApi } from '@/shared/api/adjustments';
@@ -10,6 +11,7 @@ import { deductionApi, loanApi } from '@/shared/api/deductions';
 import { earningApi } from '@/shared/api/earnings';
 import { rateApi, scheduleApi, separationApi } from '@/shared/api/employees';
 import { termApi } from '@/shared/api/employments';
+import { faceCheckApi } from '@/shared/api/face-check';
 import { leaveApi, leaveTypeApi } from '@/shared/api/leave';
 import { runApprovalApi } from '@/shared/api/maker-checker';
 import { payChangeApi } from '@/shared/api/pay-changes';
@@ -18,11 +20,14 @@ import { payrollApi } from '@/shared/api/payroll';
 import { payslipApi } from '@/shared/api/payslips';
 import { punchReviewApi } from '@/shared/api/punch-review';
 import { punchApi } from '@/shared/api/punches';
+import { homeZoneApi, remoteWorkApi } from '@/shared/api/remote-work';
 import { rosterApi } from '@/shared/api/roster';
 import { terminalNumberApi } from '@/shared/api/terminal-numbers';
 import { undoApi } from '@/shared/api/undo';
 import { workforceApi } from '@/shared/api/workforce';
 import { serverForTests } from '@/test/support/api';
+import { MAKATI } from '@/test/support/company';
+import { faces } from '@/test/support/faces';
 import { atBdo, changePerson, setUpMakerAndChecker } from '@/test/support/maker-checker';
 import { LOAN } from '@/test/support/payroll';
 
@@ -98,6 +103,11 @@ test('with no checker, what someone changed in their own pay and time is still i
   await maker(loanApi.payEarly, { id: loan.id, amount: 1000_00, paidOn: '2026-06-05' });
   await maker(loanApi.stop, { id: loan.id, stopped: true });
   await changePerson(maker, paolo, atBdo(5));
+  await maker(terminalNumberApi.match, { officeId: office.id, matches: [{ terminalNo: '8', employeeId }] });
+  await maker(remoteWorkApi.allow, { people: { only: [employeeId, ana.id], count: 2 }, place: 'anywhere', allowsBrowser: true });
+  await maker(homeZoneApi.set, { id: employeeId, ...MAKATI, radiusM: 200 });
+  await enrol(maker, employeeId, await faces.colleague.reference());
+  await maker(faceCheckApi.set, { id: employeeId, check: 'exempt', reason: 'Withheld consent' });
 
   const id = await compute('2026-06-01');
   const own = async () => (await hr(payChangeApi.list, { id, kind: 'own' })).rows.map(({ after }) => after).reverse();
@@ -114,6 +124,11 @@ test('with no checker, what someone changed in their own pay and time is still i
     'Early payment of ₱1,000.00 on “Loan”',
     'Company loan “Loan” from 1 Jun 2026 to 31 Aug 2026, ₱2,000.00 left of ₱3,000.00, stopped',
     'BDO 000000000005',
+    'Number 8 on the terminals at Makati',
+    'Remote work: Anywhere, from 1 Jul 2026',
+    expect.stringMatching(/^A home zone of 200\sm/),
+    '1 new reference photo for the face check',
+    'Face check: Exempt',
   ];
   expect(await own()).toEqual(expected);
   await maker(payrollApi.post, { id });

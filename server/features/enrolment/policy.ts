@@ -4,6 +4,7 @@ import { facePolicies, headTurnOffices } from '@/server/db/schema/face-checks';
 import { offices } from '@/server/db/schema/offices';
 import { about, findEmployee } from '@/server/features/employees/lookup';
 import { handle } from '@/server/http/handler';
+import { notePayChanges } from '@/server/services/pay-changes/record';
 import { faceCheckApi } from '@/shared/api/face-check';
 import { notFound } from '@/shared/contract/api-error';
 
@@ -34,6 +35,7 @@ export const policyHandlers = [
     const { check, reason } = await facePolicyOf(db, id);
     audit({ ...about(employee), before: { check, reason }, after });
     await saveFacePolicy(db, id, { ...after, turnOwed: false });
+    notePayChanges(db, 'face_check', [{ before: { employeeId: id, check }, after: { ...after, employeeId: id } }]);
   }),
 
   handle(faceCheckApi.offices, ({ db }) =>

@@ -5,6 +5,7 @@ import { media } from '@/server/db/schema/media';
 import { referencePhotos } from '@/server/db/schema/reference-photos';
 import { about, findEmployee } from '@/server/features/employees/lookup';
 import type { Context } from '@/server/services/context';
+import { notePayAdded } from '@/server/services/pay-changes/record';
 import { askFirst } from '@/server/services/trial';
 import { MOST_REFERENCE_PHOTOS } from '@/shared/api/enrolment';
 import { invalid } from '@/shared/contract/api-error';
@@ -78,5 +79,6 @@ export async function enrolPhotos(
     });
   }
   await refreshEnrolment(db, employeeId);
+  notePayAdded(db, 'reference_photos', [{ employeeId, count: photos.length }]);
   return employee;
 }

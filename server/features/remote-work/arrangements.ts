@@ -15,6 +15,7 @@ import { type AuditingContext, auditPeople } from '@/server/http/audit-people';
 import { handle } from '@/server/http/handler';
 import { type Context, today } from '@/server/services/context';
 import { notify } from '@/server/services/messages';
+import { notePayAdded } from '@/server/services/pay-changes/record';
 import { refuseOutOfReach } from '@/server/services/reach';
 import { undoably, watchPeople } from '@/server/services/undo/record';
 import { type NewArrangement, remoteWorkApi } from '@/shared/api/remote-work';
@@ -122,11 +123,9 @@ export const arrangementHandlers = [
     return changeArrangements(context, people, ['remote_work_allowed', place, days, date], async (ids, current) => {
       const replaced = current.filter((each) => each.place === place && each.dateTo === days.dateTo);
       await endOn(db, replaced, addDays(laterOf(days.dateFrom, date), -1));
-      await insertAll(
-        db,
-        remoteArrangements,
-        ids.map((employeeId) => ({ ...days, employeeId, place, allowsBrowser })),
-      );
+      const allowed = ids.map((employeeId) => ({ ...days, employeeId, place, allowsBrowser }));
+      await insertAll(db, remoteArrangements, allowed);
+      notePayAdded(db, 'remote_work', allowed);
     });
   }),
 

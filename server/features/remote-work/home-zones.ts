@@ -9,6 +9,7 @@ import { type AuditingContext, auditPeople } from '@/server/http/audit-people';
 import { handle } from '@/server/http/handler';
 import type { Context } from '@/server/services/context';
 import { notify } from '@/server/services/messages';
+import { notePayAdded } from '@/server/services/pay-changes/record';
 import { ofPeopleInReach } from '@/server/services/reach';
 import { REJECT_REASONS } from '@/shared/api/punches';
 import { homeZoneApi } from '@/shared/api/remote-work';
@@ -36,6 +37,7 @@ async function setHomeZones(context: AuditingContext, zones: (Place & { employee
     zones.map((zone) => ({ ...zone, setAt: clock.now() })),
     { overwrite: [homeZones.lat, homeZones.lng, homeZones.radiusM, homeZones.setAt] },
   );
+  notePayAdded(db, 'home_zone', zones);
   const names = await namesById(db, ids);
   await auditPeople(
     context,

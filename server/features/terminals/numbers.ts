@@ -10,6 +10,7 @@ import { employeeIdsOf } from '@/server/features/pay-items/employee-ids';
 import { handle } from '@/server/http/handler';
 import { refuseMissingReferences } from '@/server/http/references';
 import type { Context } from '@/server/services/context';
+import { notePayAdded } from '@/server/services/pay-changes/record';
 import { inReach, reachedAmong, refuseOutOfReach } from '@/server/services/reach';
 import { undoably, watchPeople } from '@/server/services/undo/record';
 import { terminalNumberApi } from '@/shared/api/terminal-numbers';
@@ -78,12 +79,9 @@ export const terminalNumberHandlers = [
     const { undoId } = await undoably(context, { kind: 'terminal_match', subject }, async () => {
       const held = await db.select().from(terminalNumbers).where(among(input.officeId, numbers));
       await watchPeople(db, employeeIdsOf([...held, ...input.matches]));
-      await insertAll(
-        db,
-        terminalNumbers,
-        input.matches.map((match) => ({ ...match, officeId: input.officeId })),
-        { overwrite: [employeeId] },
-      );
+      const matched = input.matches.map((match) => ({ ...match, officeId: input.officeId }));
+      await insertAll(db, terminalNumbers, matched, { overwrite: [employeeId] });
+      notePayAdded(db, 'terminal_number', matched);
       if (terminalIds.length) await followMatches(context, terminalIds, numbers);
     });
     audit({ subject, before, after: await namesByNumber(db, input.officeId, numbers) });

@@ -66,6 +66,11 @@ export const SUBJECTS: { [Key in Subject]: { kind: PayChangeKind; fields: (keyof
   roster: { kind: 'own', fields: ['date', 'shiftId', 'restDay', 'officeId'] },
   punch: { kind: 'own', fields: ['type', 'at', 'status', 'inReview', 'note'] },
   imported_punches: { kind: 'own', fields: ['count'] },
+  terminal_number: { kind: 'own', fields: ['terminalNo', 'officeId'] },
+  remote_work: { kind: 'own', fields: ['place', 'dateFrom', 'dateTo'] },
+  home_zone: { kind: 'own', fields: ['radiusM'] },
+  face_check: { kind: 'own', fields: ['check'] },
+  reference_photos: { kind: 'own', fields: ['count'] },
   day_review: { kind: 'own', fields: ['date', 'exception', 'decision', 'note'] },
   days: { kind: 'own', fields: ['from'] },
 };
