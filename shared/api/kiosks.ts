@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { SEES_PAY } from '@/shared/access';
 import { id, instant, oneOf, reason, text, withId } from '@/shared/contract/fields';
 import { listQuery, pageOf } from '@/shared/contract/records';
 import { download, nothing, route } from '@/shared/contract/route';
@@ -159,6 +160,16 @@ export const unmatchedKioskPunchApi = {
     summary: 'List kiosk punches whose number was wrong',
     input: listQuery.pick({ offset: true, limit: true }),
     output: pageOf(unmatchedPunch),
+  }),
+  ofRun: route({
+    method: 'GET',
+    path: '/admin/pay-periods/:id/unmatched-kiosk-punches',
+    scope: 'admin',
+    permission: SEES_PAY,
+    about: 'run',
+    summary: 'Count the kiosk punches with a wrong number that a run may lack',
+    input: withId,
+    output: z.object({ waiting: z.number() }),
   }),
   selfie: route({
     method: 'GET',

@@ -39,9 +39,15 @@ export const REVIEW_MARKS = {
 };
 export type ReviewMark = keyof typeof REVIEW_MARKS;
 
-/** A punch that was rejected for its age needs no mark that says the same. */
-export const marksToShow = ({ marks, rejectReason }: { marks: ReviewMark[]; rejectReason: RejectReason | null }) =>
-  marks.filter((mark) => mark !== 'sent_late' || rejectReason !== 'too_old');
+/** Why a kiosk's punch was rejected though it may have passed every check. A revoked kiosk learns nothing of the PIN. */
+export const distrustAmong = (marks: ReviewMark[] | null) =>
+  (['revoked_kiosk', 'no_pin'] as const).find((mark) => marks?.includes(mark));
+
+/** Leaves out a mark that only repeats why the punch was rejected. */
+export function marksToShow({ marks, rejectReason }: { marks: ReviewMark[]; rejectReason: RejectReason | null }) {
+  const isLate = rejectReason === 'too_old' || marks.includes('revoked_kiosk');
+  return isLate ? marks.filter((mark) => mark !== 'sent_late' && mark !== 'rejected_at_kiosk') : marks;
+}
 
 export const OFTEN_REFUSED = { times: 3, days: 30 };
 
@@ -60,7 +66,7 @@ const punchDetail = listedPunch.extend({
   kioskName: z.string().nullable(),
   /** What the phone's own clock showed. */
   capturedAt: anyInstant.nullable(),
-  /** Only for one that was rejected for its age or clock: what the checks of its place and face found. */
+  /** For one that was rejected for its age, its clock or a revoked kiosk: what its place and face checks found. */
   otherChecks: z.enum(['passed', 'waiting', ...codesOf(REJECT_REASONS)]).nullable(),
   note: z.string().nullable(),
   /** The caller may not see this person's selfies and places, so `distanceM` and all that follows are blank. */
@@ -178,6 +184,9 @@ export const punchReviewApi = {
   }),
 };
 
+/** With a kiosk, they are those that it handed in after it was revoked, whatever their age. */
+const whichLatePunches = z.object({ kioskId: id.optional() });
+
 /** Punches that reached the server after more than 24 hours, as after an outage, and wait for review. */
 export const latePunchApi = {
   summary: route({
@@ -186,7 +195,7 @@ export const latePunchApi = {
     scope: 'admin',
     permission: UNDONE_WITH.late_punches,
     summary: 'Count the punches that arrived too late',
-    input: nothing,
+    input: whichLatePunches,
     output: z.object({
       /** Those whose place and face passed. */
       passed: z
@@ -194,6 +203,8 @@ export const latePunchApi = {
         .nullable(),
       beingChecked: z.number(),
       notPassed: z.number(),
+      /** Each with how many of its punches passed. One at an office out of reach has no name. */
+      revokedKiosks: z.array(z.object({ id, name: z.string().nullable(), punches: z.number() })),
     }),
   }),
   /** Takes all whose place and face passed, or those of them that had arrived by `receivedBy`. */
@@ -203,7 +214,7 @@ export const latePunchApi = {
     scope: 'admin',
     permission: UNDONE_WITH.late_punches,
     summary: 'Accept late punches',
-    input: z.object({ reason, receivedBy: instant.optional() }),
+    input: whichLatePunches.extend({ reason, receivedBy: instant.optional() }),
     output: undoable.extend({ accepted: z.number() }),
     slow: true,
   }),

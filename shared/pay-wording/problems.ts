@@ -1,5 +1,6 @@
 import { EXEMPTION_GROUNDS, type ExemptionGround } from '@/shared/api/contributions';
 import { LINE_NAMES, type LineCode } from '@/shared/api/payslips';
+import { REVIEW_MARKS, type ReviewMark } from '@/shared/api/punch-review';
 import { PUNCH_TYPES, type PunchType, REJECT_REASONS, type RejectReason } from '@/shared/api/punches';
 import { REQUEST_TYPES } from '@/shared/api/requests';
 import type { Duty } from '@/shared/api/roster-board';
@@ -32,8 +33,8 @@ const FINDINGS = {
   punch_times: (...times: ClockTime[]) => times.map(formatClock).join(', '),
   typed_and_punched: (...times: ClockTime[]) =>
     `${times.map(formatClock).join(', ')}\nThe timesheet and the punches disagree. Clear the typed day to pay by the punches`,
-  punch: (type: PunchType, time: ClockTime, reason: RejectReason | null) =>
-    `${PUNCH_TYPES[type]}, ${formatClock(time)}\n${reason ? REJECT_REASONS[reason].label : 'Not checked'}`,
+  punch: (type: PunchType, time: ClockTime, reason: RejectReason | ReviewMark) =>
+    `${PUNCH_TYPES[type]}, ${formatClock(time)}\n${{ ...REVIEW_MARKS, ...REJECT_REASONS }[reason].label}`,
   duration: (minutes: number) => formatMinutes(minutes),
   request: (type: keyof typeof REQUEST_TYPES) => REQUEST_TYPES[type],
   drafted_day: (drafted: Duty, published: Duty) =>

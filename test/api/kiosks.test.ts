@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test, vi } from 'vitest';
 import { pairKiosk } from '@/dev/company/kiosks';
-import { runPayroll } from '@/dev/company/steps';
+import { findPeriodId, runPayroll } from '@/dev/company/steps';
 import { kioskPhotos, kioskPins } from '@/server/db/schema/kiosks';
 import { punches } from '@/server/db/schema/punches';
 import { expireKioskData } from '@/server/features/kiosks/expiry';
@@ -11,8 +11,9 @@ import { faceCheckApi } from '@/shared/api/face-check';
 import { kioskDeviceApi } from '@/shared/api/kiosk-device';
 import { kioskApi, kioskPinApi, myKioskApi, unmatchedKioskPunchApi } from '@/shared/api/kiosks';
 import { officeApi } from '@/shared/api/offices';
+import { payGroupApi } from '@/shared/api/pay-groups';
 import { payslipApi } from '@/shared/api/payslips';
-import { punchReviewApi } from '@/shared/api/punch-review';
+import { latePunchApi, punchReviewApi } from '@/shared/api/punch-review';
 import { punchApi } from '@/shared/api/punches';
 import { rosterApi } from '@/shared/api/roster';
 import { placeNorthOf } from '@/shared/geofence';
@@ -184,6 +185,16 @@ describe('walking up', () => {
     expect(await kiosk.identify({ selfie })).toHaveProperty('person.employeeNo', 'CEB-0042');
   });
 
+  test('where numbers differ only in their letters, as the first owner’s does, the face or the PIN decides', async () => {
+    const company = await setUp();
+    const { kiosk, ana, asAna } = company;
+    const ben = await hireExempt(company, { employeeNo: 'GUARD-001' });
+    expect(await kiosk.identify(await asAna({ employeeNo: '1' }))).toHaveProperty('person.employeeNo', 'E1');
+    await kiosk.punch(await asAna({ employeeNo: '1' }));
+    await kiosk.punch({ employeeNo: '1', pin: ben.pin });
+    expect(await storedPunches()).toMatchObject([ana, ben].map(({ id }) => ({ employeeId: id, status: 'accepted' })));
+  });
+
   test('nobody who has left or is deactivated is named or clocked', async () => {
     const { hr, hire, kiosk, ana, asAna } = await setUp();
     const leaver = await hire({ face: faces.colleague, separatedOn: '2026-06-02' });
@@ -243,6 +254,7 @@ describe('punches that were made offline', () => {
       expect(answer).toMatchObject({ outcome: 'with_hr', problem: 'too_dark' });
     expect(await reviewQueue()).toMatchObject([{ id: dark.id, marks: ['rejected_at_kiosk'] }]);
     expect(await titlesSentTo(server, ana)).toEqual([NOT_COUNTED]);
+    expect(await ana.call(punchApi.standing, { id: dark.id, type: 'in', at: dark.capturedAt })).toEqual({ standing: 'with_hr', mayAppeal: false });
 
     at('17:00');
     const next = await kiosk.submission(await asAna({ type: 'out', attended: true }));
@@ -251,16 +263,18 @@ describe('punches that were made offline', () => {
     expect((await kiosk.send(next)).notices).toEqual([]);
   });
 
-  test('one that is over a day old waits for HR, with its face checked', async () => {
-    const { kiosk, asAna } = await setUp();
+  test('one that is over a day old waits for HR with its face checked, and is accepted like a phone’s', async () => {
+    const { hr, kiosk, asAna } = await setUp();
     const visit = await kiosk.submission(await asAna());
     at('2026-06-03 08:00');
     expect(await kiosk.send(visit)).toMatchObject({ outcome: 'with_hr', problem: 'too_old' });
     expect(await storedPunches()).toMatchObject([{ inReview: true, otherChecks: 'passed' }]);
+    await hr(latePunchApi.accept, { reason: 'The router was down' });
+    expect(await storedPunches()).toMatchObject([{ status: 'accepted', inReview: false }]);
   });
 
   test('a mistyped number never lands on a colleague, and HR gives the punch to its person', async () => {
-    const { hr, hire, kiosk, ana, asAna } = await setUp();
+    const { hr, hire, kiosk, ana, asAna, payGroup } = await setUp();
     const ben = await hire({ face: faces.colleague });
     const mistyped = await kiosk.submission(await asAna({ employeeNo: ben.employeeNo }));
     expect(await kiosk.send(mistyped)).toMatchObject({ outcome: 'with_hr', problem: 'wrong_number' });
@@ -274,12 +288,16 @@ describe('punches that were made offline', () => {
       { typedNo: 'E2', looksLike: { id: ana.id } },
       { typedNo: '999', looksLike: null },
     ]);
+    const lackedBy = async (group) =>
+      (await hr(unmatchedKioskPunchApi.ofRun, { id: await findPeriodId(hr, group.id, '2026-06-01') })).waiting;
+    const executives = await hr(payGroupApi.create, { ...payGroup, name: 'Executives' });
+    expect([await lackedBy(payGroup), await lackedBy(executives)]).toEqual([2, 0]);
     const decision = { id: mistyped.id, employeeId: ana.id, reason: 'Mistyped' };
     await hr(unmatchedKioskPunchApi.assign, decision);
     expect(await refusalOf(hr(unmatchedKioskPunchApi.assign, decision))).toMatchObject({ code: 'already_decided' });
     await hr(unmatchedKioskPunchApi.discard, { id: strangers.id });
     for (const again of [mistyped, strangers]) await kiosk.send(again);
-    expect((await hr(unmatchedKioskPunchApi.list, {})).total).toBe(0);
+    expect([(await hr(unmatchedKioskPunchApi.list, {})).total, await lackedBy(payGroup)]).toEqual([0, 0]);
     expect(await storedPunches()).toMatchObject([
       { employeeId: ana.id, status: 'accepted', at: new Date(mistyped.capturedAt), selfieId: expect.any(String) },
     ]);
@@ -307,6 +325,30 @@ describe('punches that were made offline', () => {
     expect((await hr(punchReviewApi.get, { id: waiting.id })).faceScore).toBeGreaterThan(0.6);
     at('2026-06-09 08:00');
     expect(await refusalOf(checkIn())).toMatchObject({ status: 401 });
+  });
+
+  test('HR accepts together those of a revoked kiosk’s punches whose face or PIN passed', async () => {
+    const company = await setUp();
+    const { hr, kiosk, asAna, reviewQueue } = company;
+    const { employeeNo, pin } = await hireExempt(company);
+    const visits = [
+      await asAna(),
+      { employeeNo, pin },
+      await asAna({ selfie: await faces.stranger.selfie() }),
+      { employeeNo, pin: 'wrong' },
+    ];
+    const held = await Promise.all(visits.map(kiosk.submission));
+    await hr(kioskApi.revoke, { id: kiosk.id });
+    at('12:00');
+    for (const punch of held) expect(await kiosk.send(punch)).toMatchObject({ problem: 'revoked_kiosk' });
+    expect(await hr(latePunchApi.summary, {})).toMatchObject({
+      passed: null,
+      revokedKiosks: [{ id: kiosk.id, name: 'Lobby', punches: 2 }],
+    });
+    const reason = 'The tablet was replaced';
+    expect(await refusalOf(hr(latePunchApi.accept, { reason }))).toMatchObject({ code: 'already_decided' });
+    expect(await hr(latePunchApi.accept, { reason, kioskId: kiosk.id })).toMatchObject({ accepted: 2 });
+    expect((await reviewQueue()).map(({ id }) => id).sort()).toEqual([held[2].id, held[3].id].sort());
   });
 
   test('a passer-by’s photo is gone in minutes, and an unmatched selfie with the other selfies', async () => {

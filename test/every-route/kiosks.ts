@@ -1,7 +1,7 @@
 import { pairKiosk } from '@/dev/company/kiosks';
 import { kioskApi } from '@/shared/api/kiosks';
 import { faces } from '@/test/support/faces';
-import { codeHolder, forEveryone, helpSignIn, kiosk, self, timekeepers } from './access';
+import { codeHolder, forEveryone, helpSignIn, kiosk, seePay, self, timekeepers } from './access';
 
 /** A kiosk at which the owner has punched and a stranger has tried to, and another that waits for its device. */
 export async function prepareKiosks(server, { hr: asHr, office, owner }) {
@@ -28,7 +28,7 @@ export function kioskRoutes({ kiosks: { unpaired, counted, unsent }, jpeg }) {
   };
 }
 
-export function kioskAdminRoutes({ kiosks: { paired, unpaired, unmatched }, office, owner }) {
+export function kioskAdminRoutes({ kiosks: { paired, unpaired, unmatched }, office, owner, draft }) {
   const ofWholeOffice = forEveryone(timekeepers, { or: 'offices' });
   return {
     'kioskApi.list': [ofWholeOffice, { officeId: office.id }],
@@ -39,6 +39,7 @@ export function kioskAdminRoutes({ kiosks: { paired, unpaired, unmatched }, offi
     'kioskPinApi.get': [helpSignIn, { id: owner.id }],
     'kioskPinApi.issue': [helpSignIn, { id: owner.id }],
     'unmatchedKioskPunchApi.list': [timekeepers],
+    'unmatchedKioskPunchApi.ofRun': [seePay, { id: draft.id }],
     'unmatchedKioskPunchApi.selfie': [ofWholeOffice, { id: unmatched.id }],
     'unmatchedKioskPunchApi.assign': [ofWholeOffice, { id: unmatched.id, employeeId: owner.id, reason: 'Mistyped' }],
     'unmatchedKioskPunchApi.discard': [ofWholeOffice, { id: unmatched.id }],

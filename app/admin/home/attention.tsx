@@ -158,9 +158,9 @@ export function Attention({ needs, waiting, sssBenefits }: Pick<Dashboard, 'need
     queue('punches', 'shield-checkmark', 'Punches to review', 'Appealed or unusual', () => navigate('PunchReview')),
     {
       title: 'Wrong numbers at a kiosk',
-      detail: 'Say whose each punch is',
+      detail: 'Unpaid until you say whose they are',
       icon: 'keypad',
-      color: 'gold',
+      color: 'rose',
       count: unmatched?.total ?? 0,
       onPress: () => navigate('PunchReview', { tab: 'numbers' }),
     },

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useUndoNotice } from '@/app/admin/audit/use-undo-notice';
 import { FreshRead } from '@/components/form/fresh-read';
@@ -24,35 +24,51 @@ const HEADING = { back: true, eyebrow: 'Punch review', title: 'Accept late punch
 
 const punchesOf = (count: number) => countOf(count, 'punch', 'punches');
 
-export function LatePunchesBanner() {
+function AcceptTogether({ kioskId, ...words }: { title: string; message: string; kioskId?: string }) {
   const { navigate } = useNavigation();
-  const passed = useApiIfAllowed(latePunchApi.summary, {}).data?.passed;
-  if (!passed) return null;
   return (
-    <Banner
-      tone="warning"
-      title={`${punchesOf(passed.punches)} arrived after more than 24 hours, and passed every other check`}
-      message="This happens when the server or the signal is down. That time is unpaid until you accept it."
-    >
+    <Banner tone="warning" {...words}>
       <Row>
         <Button
           size="small"
           icon="checkmark-done"
           label="Accept them together"
-          onPress={() => navigate('LatePunches')}
+          onPress={() => navigate('LatePunches', kioskId ? { kioskId } : undefined)}
         />
       </Row>
     </Banner>
   );
 }
 
-function AcceptForm(summary: Summary & { passed: Passed }) {
+export function LatePunchesBanners() {
+  const { passed, revokedKiosks = [] } = useApiIfAllowed(latePunchApi.summary, {}).data ?? {};
+  return (
+    <>
+      {passed && (
+        <AcceptTogether
+          title={`${punchesOf(passed.punches)} arrived after more than 24 hours, and passed every other check`}
+          message="This happens when the server or the signal is down. That time is unpaid until you accept it."
+        />
+      )}
+      {revokedKiosks.map(({ id, name, punches }) => (
+        <AcceptTogether
+          key={id}
+          kioskId={id}
+          title={`${punchesOf(punches)} from ${name ? `the kiosk “${name}”` : 'a kiosk'} arrived after it was revoked, and passed every other check`}
+          message="That time is unpaid until you accept it. If the kiosk was lost or stolen, decide each punch by itself."
+        />
+      ))}
+    </>
+  );
+}
+
+function AcceptForm({ kioskId, ...summary }: Summary & { passed: Passed; kioskId?: string }) {
   // Punches that arrive while it is open are left for the next time.
   const [{ passed, beingChecked, notPassed }] = useState(summary);
   const { goBack } = useNavigation();
   const showUndoable = useUndoNotice();
   const flow = useGuidedForm(latePunchApi.accept, {
-    initial: { receivedBy: passed.receivedBy },
+    initial: { kioskId, receivedBy: passed.receivedBy },
     onDone(outcome) {
       showUndoable(`Accepted ${punchesOf(outcome.accepted)}`, outcome);
       goBack();
@@ -99,12 +115,13 @@ function AcceptForm(summary: Summary & { passed: Passed }) {
   );
 }
 
-export function LatePunchesScreen() {
+export function LatePunchesScreen({ route }: StaticScreenProps<{ kioskId?: string } | undefined>) {
+  const kioskId = route.params?.kioskId;
   return (
-    <FreshRead route={latePunchApi.summary} input={{}} heading={HEADING}>
+    <FreshRead route={latePunchApi.summary} input={{ kioskId }} heading={HEADING}>
       {({ passed, ...others }) =>
         passed ? (
-          <AcceptForm passed={passed} {...others} />
+          <AcceptForm kioskId={kioskId} passed={passed} {...others} />
         ) : (
           <Screen {...HEADING}>
             <EmptyState

@@ -79,7 +79,7 @@ function Whereabouts({ punch }: { punch: PunchDetail }) {
   );
 }
 
-/** For a punch that was rejected for its age or clock. */
+/** For a punch that was rejected for its age, its clock or a revoked kiosk. */
 function Timing({ punch: { at, receivedAt, capturedAt, rejectReason, otherChecks } }: { punch: PunchDetail }) {
   if (!otherChecks) return null;
   const checks = { ...REJECT_REASONS, passed: { label: 'Passed' }, waiting: { label: 'Still being checked' } };

@@ -15,7 +15,7 @@ import { useColors, useIsDesktop } from '@/hooks/use-theme';
 import { marksToShow, punchReviewApi, REVIEW_MARKS } from '@/shared/api/punch-review';
 import { PUNCH_SOURCES, PUNCH_TYPES, REJECT_REASONS } from '@/shared/api/punches';
 import { formatInstant } from '@/shared/format';
-import { LatePunchesBanner } from './late-punches';
+import { LatePunchesBanners } from './late-punches';
 import { PunchCard } from './punch-card';
 import { useSourceFilter } from './source-filter';
 import { useQueue } from './use-queue';
@@ -69,7 +69,7 @@ export function Queue() {
 
   return (
     <>
-      <LatePunchesBanner />
+      <LatePunchesBanners />
       <Row wrap gap={8} justify="space-between">
         {sourceFilter}
         {total > 0 && (

@@ -19,7 +19,7 @@ export const punches = mysqlTable(
     rejectReason: code<RejectReason>(),
     /** With `too_dark`: the light was behind the person. */
     backlit: flag(),
-    /** Only for one that was rejected for its age or clock: what the checks of its place and face found. */
+    /** For one that was rejected for its age, its clock or a revoked kiosk: what its place and face checks found. */
     otherChecks: code<'waiting' | 'passed' | RejectReason>(),
     source: code<Punch['source']>().notNull(),
     /** The terminal's log did not say in or out, or said it wrongly, so `type` is read again from the shifts. */
@@ -75,6 +75,6 @@ export type StoredPunch = typeof punches.$inferSelect;
 
 export const isWithHr = ({ status, inReview }: StoredPunch) => status === 'rejected' && inReview;
 
-/** By its employee, or unasked, for its age or clock. */
+/** By its employee, by a kiosk, or unasked, for its age or clock. */
 export const wasSentToHr = ({ marks, otherChecks }: StoredPunch) =>
-  otherChecks !== null || !!marks?.includes('appealed');
+  otherChecks !== null || !!marks?.some((mark) => mark === 'appealed' || mark === 'rejected_at_kiosk');

@@ -10,7 +10,7 @@ import { invalid } from '@/shared/contract/api-error';
 import type { KioskProblem } from '@/shared/kiosk-wording';
 import { punchStateAt } from '@/shared/punch-state';
 import { translatable } from '@/shared/translate';
-import { findByNumber, type Person, recogniseSelfie } from './people';
+import { findByNumber, type NumberMatch, type Person, personBy, recogniseSelfie } from './people';
 import { readKioskPhoto } from './photos';
 import { tryPin } from './pins';
 
@@ -22,17 +22,17 @@ const JUST_PUNCHED_MS = 5 * MINUTE_MS;
 /** Copies and head turns are left to the punch's own check. */
 const FIRST_LOOK = { knownHashes: [], turn: undefined, turnDue: false, heldTurns: false, attended: true };
 
-async function identifyByFace(context: Asking, named: Person | undefined): Promise<Person | KioskProblem> {
+async function identifyByFace(context: Asking, number: NumberMatch): Promise<Person | KioskProblem> {
   const { employeeNo, selfieId } = context.input;
   if (!selfieId) throw invalid({ selfieId: translatable('Send a selfie or a PIN.') });
-  if (named?.faceExempt) return 'no_pin';
+  if (number.named?.faceExempt) return 'no_pin';
   const jpeg = await readKioskPhoto(context, selfieId, 'selfieId');
-  const { reading, templates, recognised } = await recogniseSelfie(context, jpeg, context.clock.now(), named);
+  const { reading, templates, recognised } = await recogniseSelfie(context, jpeg, context.clock.now(), number);
   if (!employeeNo && !recognised && !reading.problem) return 'unsure';
-  if (employeeNo && recognised && recognised.id !== named?.id) return 'face_mismatch';
+  const person = employeeNo ? personBy(number, recognised) : recognised;
+  if (recognised && !person) return 'face_mismatch';
 
   // An unknown number has no template, so it is answered like a colleague's, and tells nobody who works here.
-  const person = employeeNo ? named : recognised;
   const { refusal, backlit, turnOwed } = judgeSelfie(reading, {
     ...FIRST_LOOK,
     template: person && templates.get(person.id),
@@ -63,11 +63,11 @@ async function describeDay(context: Context, person: Person) {
 
 /** Names a person only to their own face or PIN. */
 export async function identify(context: Asking) {
-  const { id, employeeNo, sealedPin } = context.input;
-  const named = employeeNo ? await findByNumber(context, employeeNo, context.clock.now()) : undefined;
+  const { id, sealedPin } = context.input;
+  const number = await findByNumber(context, context.input, context.clock.now());
   const found = sealedPin
-    ? ((await tryPin(context, named, id, sealedPin)) ?? named!)
-    : await identifyByFace(context, named);
+    ? ((await tryPin(context, number.named, id, sealedPin)) ?? number.named!)
+    : await identifyByFace(context, number);
   const serverTime = context.clock.now();
   return typeof found === 'string'
     ? { serverTime, person: null, problem: found }

@@ -49,22 +49,40 @@ const selectPeople = (context: KioskContext, at: Date, which: SQL) =>
     .where(and(which, eq(employees.archived, false), employedIn(datesAround(at))));
 export type Person = Awaited<ReturnType<typeof selectPeople>>[number];
 
-/** A keypad has only digits, so `12` also finds `E-0012`, unless it could be two people. The office's own come first. */
-export async function findByNumber(context: KioskContext, typed: string, at: Date): Promise<Person | undefined> {
-  const [exact] = await selectPeople(context, at, eq(employees.employeeNo, typed));
-  const digits = /^0*([1-9]\d*)$/.exec(typed)?.[1];
-  if (exact || !digits) return exact;
-  const ownDigits = sql`trim(leading '0' from regexp_replace(${employees.employeeNo}, '[^0-9]', ''))`;
-  const alike = await selectPeople(context, at, eq(ownDigits, digits));
-  const local = alike.filter((person) => person.worksHere);
-  const candidates = local.length ? local : alike;
-  return candidates.length === 1 ? candidates[0] : undefined;
+const preferring = (people: Person[], fits: (person: Person) => boolean) =>
+  people.some(fits) ? people.filter(fits) : people;
+
+export interface NumberMatch {
+  /** Everyone whose number it could be. A face tells them apart. */
+  holders: Person[];
+  /** The one whom it means without that, if that is clear. */
+  named: Person | undefined;
 }
 
+/** A keypad has only digits, so `12` also finds `E-0012` and `CEB-12`. The office's own people come first. */
+export async function findByNumber(
+  context: KioskContext,
+  { employeeNo: typed, sealedPin }: { employeeNo?: string | null; sealedPin?: string | null },
+  at: Date,
+): Promise<NumberMatch> {
+  const exact = typed ? await selectPeople(context, at, eq(employees.employeeNo, typed)) : [];
+  const digits = /^0*([1-9]\d*)$/.exec(typed ?? '')?.[1];
+  if (exact.length || !digits) return { holders: exact, named: exact[0] };
+  const ownDigits = sql`trim(leading '0' from regexp_replace(${employees.employeeNo}, '[^0-9]', ''))`;
+  const holders = await selectPeople(context, at, eq(ownDigits, digits));
+  const able = sealedPin ? preferring(holders, (person) => person.faceExempt) : holders;
+  const likeliest = preferring(able, (person) => person.worksHere);
+  return { holders, named: likeliest.length === 1 ? likeliest[0] : undefined };
+}
+
+/** Whose punch it is, unless the number is nobody's or the face is someone else's. */
+export const personBy = ({ holders, named }: NumberMatch, recognised: Person | undefined) =>
+  recognised ? holders.find(({ id }) => id === recognised.id) : named;
+
 /** Looks for the selfie's face among the office's people, and whoever's number was typed. */
-export async function recogniseSelfie(context: KioskContext, jpeg: Buffer, at: Date, named?: Person) {
+export async function recogniseSelfie(context: KioskContext, jpeg: Buffer, at: Date, { holders }: NumberMatch) {
   const local = await selectPeople(context, at, worksHere(context, at)).limit(MOST_RECOGNISED + 1);
-  const candidates = [...(local.length > MOST_RECOGNISED ? [] : local), ...(named ? [named] : [])];
+  const candidates = [...(local.length > MOST_RECOGNISED ? [] : local), ...holders];
   const templates = await loadTemplates(context, idsOf(candidates.filter(({ faceExempt }) => !faceExempt)));
   const whose = (face: Face) => recognise(face.embedding, templates);
   const reading = await readUpright(context.faces, jpeg, { isMatch: (face) => whose(face) !== undefined });

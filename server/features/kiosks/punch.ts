@@ -9,6 +9,7 @@ import { handle, type KioskContext } from '@/server/http/handler';
 import { atomically, type Context } from '@/server/services/context';
 import { storePhoto } from '@/server/services/media-store';
 import { type KioskAnswer, kioskDeviceApi } from '@/shared/api/kiosk-device';
+import { distrustAmong } from '@/shared/api/punch-review';
 import { invalid, notFound } from '@/shared/contract/api-error';
 import type { KioskProblem } from '@/shared/kiosk-wording';
 import { translatable } from '@/shared/translate';
@@ -36,8 +37,7 @@ async function answerIfUnmatched({ db, kiosk, input }: Sending): Promise<Answer 
 }
 
 function problemOf({ marks, backlit, rejectReason }: StoredPunch): KioskProblem {
-  const distrust = marks?.find((mark) => mark === 'revoked_kiosk' || mark === 'no_pin');
-  return distrust ?? (backlit ? 'backlit' : rejectReason!);
+  return distrustAmong(marks) ?? (backlit ? 'backlit' : rejectReason!);
 }
 
 async function takeTurnPhoto(context: Sending, asked: StoredPunch) {

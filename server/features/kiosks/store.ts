@@ -1,5 +1,5 @@
 import { unmatchedKioskPunches } from '@/server/db/schema/kiosks';
-import { firstResultColumns } from '@/server/features/punches/first-result';
+import { firstResultColumns, otherChecksSoFar } from '@/server/features/punches/first-result';
 import { storePunches } from '@/server/features/punches/intake';
 import { findMarks } from '@/server/features/punches/marks';
 import type { RequestContext } from '@/server/http/handler';
@@ -7,9 +7,10 @@ import { judgePunchTime } from '@/server/rules/punches/punch-time';
 import { atomically } from '@/server/services/context';
 import { storePhoto } from '@/server/services/media-store';
 import type { kioskDeviceApi } from '@/shared/api/kiosk-device';
+import type { ReviewMark } from '@/shared/api/punch-review';
 import { checkPlace } from '@/shared/punch-place';
 import { tellNotCounted } from './notices';
-import { findByNumber, type Person, recogniseSelfie } from './people';
+import { findByNumber, type Person, personBy, recogniseSelfie } from './people';
 import { readKioskPhoto } from './photos';
 import { tryPin } from './pins';
 
@@ -36,12 +37,22 @@ function checkTimeAndPlace(context: Sending) {
 }
 type Checked = ReturnType<typeof checkTimeAndPlace> & { selfie: Buffer | undefined };
 
-/** Why a punch can't count by itself, whatever its time, place and face. */
-async function findDistrust(context: Sending, person: Person) {
+/** With no right PIN, or from a revoked kiosk, a punch waits for HR whatever its time, place and face. */
+async function judgeKioskPunch(context: Sending, person: Person, refusals: Checked['refusals'], found: ReviewMark[]) {
   const { id, sealedPin } = context.input;
-  if (context.kiosk.revokedAt) return 'revoked_kiosk';
+  const { revokedAt } = context.kiosk;
   const lacksRightPin = sealedPin ? await tryPin(context, person, id, sealedPin) : person.faceExempt;
-  return lacksRightPin ? 'no_pin' : undefined;
+  if (!revokedAt && !lacksRightPin) return firstResultColumns(refusals, found, person.faceExempt);
+  const marks = [...found];
+  if (revokedAt) marks.push('revoked_kiosk');
+  if (lacksRightPin) marks.push('no_pin');
+  return {
+    status: 'rejected' as const,
+    rejectReason: refusals.time ?? refusals.place,
+    marks,
+    inReview: true,
+    otherChecks: lacksRightPin ? null : otherChecksSoFar(refusals, person.faceExempt),
+  };
 }
 
 async function storeFor(context: Sending, person: Person, { facts, refusals, selfie }: Checked) {
@@ -50,11 +61,7 @@ async function storeFor(context: Sending, person: Person, { facts, refusals, sel
   const atTheOffice = { lat: kiosk.office.lat, lng: kiosk.office.lng, accuracyM: 1 };
   const marks = await findMarks(context.db, { ...atTheOffice, ...punch, deviceId: null });
   if (!person.worksHere) marks.push('visitor');
-  const distrust = await findDistrust(context, person);
-  if (distrust) marks.push(distrust);
-  const result = distrust
-    ? { status: 'rejected' as const, rejectReason: refusals.time ?? refusals.place, marks, inReview: true }
-    : firstResultColumns(refusals, marks, person.faceExempt);
+  const result = await judgeKioskPunch(context, person, refusals, marks);
   await atomically(context, async (inside) => {
     // Without consent no face is kept, even if its owner took a selfie by mistake.
     const selfieId = selfie && !person.faceExempt ? await storePhoto(inside, person.id, 'selfie', selfie) : null;
@@ -76,15 +83,16 @@ const storeUnmatched = (context: Sending, recognised: Person | undefined, { fact
 
 /** Stores a punch for its face check. A mistyped number must not put it on a colleague, so then it waits for HR. */
 export async function storeKioskPunch(context: Sending) {
-  const { employeeNo, selfieId, attended } = context.input;
+  const { selfieId, attended } = context.input;
   const selfie = selfieId ? await readKioskPhoto(context, selfieId, 'selfieId') : undefined;
   const checked = { ...checkTimeAndPlace(context), selfie };
   const { at } = checked.facts;
-  const named = await findByNumber(context, employeeNo, at);
-  const mayBeMistyped = !named || (!attended && !named.faceExempt);
+  const number = await findByNumber(context, context.input, at);
+  const mayBeMistyped = !number.named || (!attended && !number.named.faceExempt);
   // A fault in the matcher loses nothing: the punch goes by its number, and is checked later.
-  const seen = selfie && mayBeMistyped ? await recogniseSelfie(context, selfie, at, named).catch(() => {}) : undefined;
+  const seen = selfie && mayBeMistyped ? await recogniseSelfie(context, selfie, at, number).catch(() => {}) : undefined;
   const recognised = seen?.recognised;
-  if (named && (!recognised || recognised.id === named.id)) await storeFor(context, named, checked);
+  const person = personBy(number, recognised);
+  if (person) await storeFor(context, person, checked);
   else await storeUnmatched(context, recognised, checked);
 }

@@ -1,10 +1,13 @@
-import { and, eq, getTableColumns, inArray, isNotNull, or } from 'drizzle-orm';
+import { and, eq, getTableColumns, inArray, isNotNull, isNull, or } from 'drizzle-orm';
 import { readPage } from '@/server/db/paging';
+import { employeeOffices, employees } from '@/server/db/schema/employees';
 import { kiosks, unmatchedKioskPunches as unmatched } from '@/server/db/schema/kiosks';
 import { offices } from '@/server/db/schema/offices';
 import { about, findEmployee, namesById } from '@/server/features/employees/lookup';
 import { facePolicyOf } from '@/server/features/enrolment/policy';
+import { findPeriod } from '@/server/features/pay-groups/periods';
 import { storePunches } from '@/server/features/punches/intake';
+import { madeByPeriodEnd } from '@/server/features/punches/period-end';
 import { handle } from '@/server/http/handler';
 import type { Context } from '@/server/services/context';
 import { storePhoto } from '@/server/services/media-store';
@@ -80,6 +83,23 @@ export const unmatchedHandlers = [
       selfieUrl: withSelfie.includes(punch.id) ? unmatchedKioskPunchApi.selfie.path.replace(':id', punch.id) : null,
     }));
     return { rows: shown, total };
+  }),
+
+  // One whose face nobody was found for may be anyone's who works at that office.
+  handle(unmatchedKioskPunchApi.ofRun, async ({ db, input }) => {
+    const { payGroupId, end } = await findPeriod(db, input.id);
+    const members = db.select({ id: employees.id }).from(employees).where(eq(employees.payGroupId, payGroupId));
+    const theirKiosks = db
+      .select({ id: kiosks.id })
+      .from(kiosks)
+      .innerJoin(employeeOffices, eq(employeeOffices.officeId, kiosks.officeId))
+      .where(inArray(employeeOffices.employeeId, members));
+    const mayBeTheirs = or(
+      inArray(unmatched.employeeId, members),
+      and(isNull(unmatched.employeeId), inArray(unmatched.kioskId, theirKiosks)),
+    );
+    const isUnpaid = and(eq(unmatched.decided, false), madeByPeriodEnd(unmatched, end));
+    return { waiting: await db.$count(unmatched, and(isUnpaid, mayBeTheirs)) };
   }),
 
   handle(unmatchedKioskPunchApi.selfie, async (context) => {

@@ -89,7 +89,7 @@ function verdictColumns(punch: StoredPunch, { refusal, backlit, turnExcused }: S
   };
 }
 
-/** For a punch that stays rejected for its age or clock, whatever its face shows. */
+/** For a punch that stays rejected for its age, clock or kiosk, whatever its face shows. */
 const otherCheckColumns = ({ marks }: StoredPunch, { refusal, turnExcused }: SelfieVerdict) => ({
   otherChecks: refusal ?? ('passed' as const),
   marks: turnExcused ? [...(marks ?? []), 'no_head_turn' as const] : marks,
@@ -110,7 +110,7 @@ async function recordVerdict(context: Context, asRead: StoredPunch, readings: Re
 
   if (scores || result || found) await changePunch(db, punch, { ...scores, ...result, ...found });
   if (selfie && !selfie.problem) {
-    const isOnlyLate = punch.rejectReason === 'too_old' && (found ?? punch).otherChecks === 'passed';
+    const isOnlyLate = punch.rejectReason !== 'clock_changed' && (found ?? punch).otherChecks === 'passed';
     const rejectedAt = (result ?? punch).status === 'rejected' && !isOnlyLate ? at : null;
     await db
       .insert(selfieHashes)

@@ -1,16 +1,18 @@
-import { and, count, countDistinct, eq, lte, max, min, not } from 'drizzle-orm';
+import { and, count, countDistinct, eq, isNotNull, lte, max, min, not, sql } from 'drizzle-orm';
 import { matching } from '@/server/db/paging';
+import { kiosks } from '@/server/db/schema/kiosks';
 import { isWithHr, punches, type StoredPunch } from '@/server/db/schema/punches';
 import { namesById } from '@/server/features/employees/lookup';
 import { byEmployee } from '@/server/features/employees/terms';
+import { reachesOffice } from '@/server/features/offices/reach';
 import { auditPeople } from '@/server/http/audit-people';
-import { handle } from '@/server/http/handler';
+import { handle, type RequestContext } from '@/server/http/handler';
 import type { Context } from '@/server/services/context';
 import { notify } from '@/server/services/messages';
 import { ofPeopleInReach } from '@/server/services/reach';
 import { shareToTry } from '@/server/services/trial';
 import { noteForUndo, undoably } from '@/server/services/undo/record';
-import { latePunchApi, type ReviewMark } from '@/shared/api/punch-review';
+import { latePunchApi, marksToShow, type ReviewMark } from '@/shared/api/punch-review';
 import { PUNCH_TYPES } from '@/shared/api/punches';
 import { idsOf } from '@/shared/collections';
 import { dateAt } from '@/shared/company-time';
@@ -19,33 +21,51 @@ import { formatInstant } from '@/shared/format';
 import { sumOf } from '@/shared/money';
 import { changePunches, lockPunches } from './intake';
 
-/** With one of these a punch would not have counted in time either, so HR decides it by itself. */
-const BARRING_MARKS: ReviewMark[] = ['no_pin', 'revoked_kiosk'];
+const hasMark = (mark: ReviewMark) => matching(mark, [punches.marks])!;
 
-const isLateAndWaiting = (context: Context) =>
+const isTooOld = and(eq(punches.rejectReason, 'too_old'), not(hasMark('revoked_kiosk')));
+const isFromRevokedKiosk = and(hasMark('revoked_kiosk'), sql`not (${punches.rejectReason} <=> 'clock_changed')`);
+
+const waitsForCaller = (context: Context) =>
   and(
     eq(punches.inReview, true),
     eq(punches.status, 'rejected'),
-    eq(punches.rejectReason, 'too_old'),
-    ...BARRING_MARKS.map((mark) => not(matching(mark, [punches.marks])!)),
+    isNotNull(punches.otherChecks),
     ofPeopleInReach(context, punches.employeeId),
   );
 
+/** A revoked kiosk may have been stolen, so its punches are accepted apart from all others. */
+const isLateAndWaiting = (context: Context, kioskId: string | undefined) =>
+  and(waitsForCaller(context), kioskId ? and(eq(punches.kioskId, kioskId), isFromRevokedKiosk) : isTooOld);
+
 /** What would have gone to HR even in time, as for a shared device, counts and stays in review. */
-const needsALook = ({ marks }: StoredPunch) => marks?.some((mark) => mark !== 'sent_late');
+const needsALook = ({ marks, rejectReason }: StoredPunch) =>
+  marksToShow({ marks: marks ?? [], rejectReason }).some((mark) => mark !== 'revoked_kiosk');
+
+async function listRevokedKiosks(context: Context) {
+  const found = await context.db
+    .select({ id: kiosks.id, name: kiosks.name, officeId: kiosks.officeId, punches: count() })
+    .from(punches)
+    .innerJoin(kiosks, eq(kiosks.id, punches.kioskId))
+    .where(and(waitsForCaller(context), isFromRevokedKiosk, eq(punches.otherChecks, 'passed')))
+    .groupBy(kiosks.id, kiosks.name, kiosks.officeId)
+    .orderBy(kiosks.id);
+  return found.map((kiosk) => ({ ...kiosk, name: reachesOffice(context, kiosk.officeId) ? kiosk.name : null }));
+}
 
 const noneWaiting = () => conflict('already_decided', 'No late punch that passed its checks is waiting any more.');
 
 /** In time order. A preview takes a few people's at a time. */
-async function lockSoundPunches(context: Context, receivedBy: Date | undefined) {
+async function lockSoundPunches(context: RequestContext<typeof latePunchApi.accept>) {
   const { db } = context;
+  const { kioskId, receivedBy } = context.input;
   const { id, employeeId, at } = punches;
   const found = await db
     .select({ id, employeeId, at })
     .from(punches)
     .where(
       and(
-        isLateAndWaiting(context),
+        isLateAndWaiting(context, kioskId),
         eq(punches.otherChecks, 'passed'),
         receivedBy && lte(punches.receivedAt, receivedBy),
       ),
@@ -72,20 +92,21 @@ export const latePunchHandlers = [
         receivedBy: max(punches.receivedAt).mapWith(punches.receivedAt),
       })
       .from(punches)
-      .where(isLateAndWaiting(context))
+      .where(isLateAndWaiting(context, context.input.kioskId))
       .groupBy(punches.otherChecks);
     const failed = groups.filter(({ found }) => found !== 'passed' && found !== 'waiting');
     return {
       passed: groups.find(({ found }) => found === 'passed') ?? null,
       beingChecked: groups.find(({ found }) => found === 'waiting')?.punches ?? 0,
       notPassed: sumOf(failed, (group) => group.punches),
+      revokedKiosks: await listRevokedKiosks(context),
     };
   }),
 
   handle(latePunchApi.accept, async (context) => {
     const { db, input } = context;
     const { reason } = input;
-    const sound = await lockSoundPunches(context, input.receivedBy);
+    const sound = await lockSoundPunches(context);
     const people = [...byEmployee(sound)];
     const { undoId } = await undoably(context, { kind: 'late_punches' }, async () => {
       const plain = sound.filter((punch) => !needsALook(punch));
