@@ -6,6 +6,7 @@ import type { Clock } from '@/server/services/clock';
 import { rebuildEmployments } from './employments';
 import { listLeaveThatExpired } from './expired-leave';
 import { placeEarlierPayslips, sumEarlierRuns } from './labour-costs';
+import { sendLatePunchesToHr } from './late-punches';
 import { pinRuleDifferences } from './rule-differences';
 
 /** Oldest first. They run after all the SQL migrations, so each is written against today's schema. */
@@ -15,6 +16,7 @@ const UPGRADE_STEPS: ((clock: Clock) => UpgradeStep)[] = [
   listLeaveThatExpired,
   placeEarlierPayslips,
   sumEarlierRuns,
+  sendLatePunchesToHr,
 ];
 
 /** What a server or a command does before it uses the database. */
