@@ -104,7 +104,11 @@ test('with no checker, what someone changed in their own pay and time is still i
   await maker(loanApi.stop, { id: loan.id, stopped: true });
   await changePerson(maker, paolo, atBdo(5));
   await maker(terminalNumberApi.match, { officeId: office.id, matches: [{ terminalNo: '8', employeeId }] });
-  await maker(remoteWorkApi.allow, { people: { only: [employeeId, ana.id], count: 2 }, place: 'anywhere', allowsBrowser: true });
+  await maker(remoteWorkApi.allow, {
+    people: { only: [employeeId, ana.id], count: 2 },
+    place: 'anywhere',
+    allowsBrowser: true,
+  });
   await maker(homeZoneApi.set, { id: employeeId, ...MAKATI, radiusM: 200 });
   await enrol(maker, employeeId, await faces.colleague.reference());
   await maker(faceCheckApi.set, { id: employeeId, check: 'exempt', reason: 'Withheld consent' });

@@ -254,7 +254,10 @@ describe('punches that were made offline', () => {
       expect(answer).toMatchObject({ outcome: 'with_hr', problem: 'too_dark' });
     expect(await reviewQueue()).toMatchObject([{ id: dark.id, marks: ['rejected_at_kiosk'] }]);
     expect(await titlesSentTo(server, ana)).toEqual([NOT_COUNTED]);
-    expect(await ana.call(punchApi.standing, { id: dark.id, type: 'in', at: dark.capturedAt })).toEqual({ standing: 'with_hr', mayAppeal: false });
+    expect(await ana.call(punchApi.standing, { id: dark.id, type: 'in', at: dark.capturedAt })).toEqual({
+      standing: 'with_hr',
+      mayAppeal: false,
+    });
 
     at('17:00');
     const next = await kiosk.submission(await asAna({ type: 'out', attended: true }));

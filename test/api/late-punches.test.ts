@@ -147,7 +147,10 @@ test('the upgrade sends HR those that 1.1.0 rejected as too old, unless their da
   await ben.send('2026-06-19 17:00 out', { near: placeNorthOf(MAKATI, 900) });
   const declined = await ben.send('2026-06-18 08:00 in');
   await db.update(storedPunches).set({ inReview: false, otherChecks: null });
-  await db.update(storedPunches).set({ marks: ['appealed'] }).where(eq(storedPunches.id, declined.id));
+  await db
+    .update(storedPunches)
+    .set({ marks: ['appealed'] })
+    .where(eq(storedPunches.id, declined.id));
   await db.update(selfieHashes).set({ rejectedAt: manila('2026-06-19 07:55') });
 
   const { runBatch } = sendLatePunchesToHr(server.clock);

@@ -61,7 +61,12 @@ test('a raise into a posted period is asked about, and saves what was shown', as
 });
 
 test('a flexible shift counts as worked until its latest end', async () => {
-  const flexible = await company.hr(shiftApi.create, { name: 'Flex', start: '07:00', latestStart: '10:00', end: '16:00' });
+  const flexible = await company.hr(shiftApi.create, {
+    name: 'Flex',
+    start: '07:00',
+    latestStart: '10:00',
+    end: '16:00',
+  });
   const ana = await company.hire({ shiftId: flexible.id });
   server.clock.set(manila('2026-06-19 17:00'));
   await ana.enter('2026-06-19 10:00 in');

@@ -102,7 +102,11 @@ test('a fixed kiosk signs its user out, and offline it keeps a PIN only sealed, 
 
 test('after a wrong PIN, trying again asks for the number and not for a selfie', async () => {
   await pairPhone({ carried: false });
-  server.on(kioskDeviceApi.identify, () => ({ serverTime: new Date().toISOString(), person: null, problem: 'wrong_pin' }));
+  server.on(kioskDeviceApi.identify, () => ({
+    serverTime: new Date().toISOString(),
+    person: null,
+    problem: 'wrong_pin',
+  }));
   await pressEach('I use a PIN', '7', 'Next', ...'481602', 'Try again');
   await see('Give your employee number, and then your PIN.');
 });

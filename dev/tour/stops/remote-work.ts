@@ -16,6 +16,7 @@ const afterAnOutage = altering(latePunchApi.summary, () => ({
   },
   beingChecked: 4,
   notPassed: 1,
+  revokedKiosks: [],
 }));
 
 export const stops: Stop[] = [
