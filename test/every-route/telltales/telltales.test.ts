@@ -204,7 +204,11 @@ async function tellingSearches(viewer, isOpen) {
   const guesses = [...people.map(({ lastName }) => lastName), bankAccount, String(rate / 100)].filter(isHidden);
   const telling = [];
   for (const { name, route, input } of searchableLists(sandbox.world).filter(isOpen)) {
-    const answerTo = async (search) => JSON.stringify(await sandbox.send(viewer.name, route, { ...input, search }));
+    // A file is compared by its text, since its bytes hold the moment when it was made.
+    async function answerTo(search) {
+      const { status, reply } = await sandbox.send(viewer.name, route, { ...input, search });
+      return `${status} ${await textOf(reply)}`;
+    }
     const toNonsense = guesses.length && (await answerTo('Zzyzx'));
     for (const guess of guesses) if ((await answerTo(guess)) !== toNonsense) telling.push(`${name} finds ${guess}`);
   }
