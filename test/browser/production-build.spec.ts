@@ -4,7 +4,7 @@ import getPort from 'get-port';
 import { startBuiltServer } from '@/dev/server/built-server';
 import { LANGUAGES } from '@/shared/languages';
 import { findTooNew } from '@/test/support/old-browsers';
-import { test } from './fixtures';
+import { see, test } from './fixtures';
 
 test('the production bundles hold nothing from dev/, test/ or bench/', () => {
   const maps = readdirSync('dist', { recursive: true, encoding: 'utf8' }).filter((file) => file.endsWith('.js.map'));
@@ -63,6 +63,12 @@ test('the scripts and the service worker use nothing that Safari 15.3 or Chromiu
       )
       .toEqual([]);
   }
+});
+
+test('adding built-ins leaves the browser’s own working', async ({ openDevice }) => {
+  const page = await openDevice();
+  await see(page, 'Welcome');
+  expect(await page.evaluate(() => String(Math.max))).toContain('[native code]');
 });
 
 test('the production entry serves the API and the app from one process, and stops when asked', async ({ server }) => {
