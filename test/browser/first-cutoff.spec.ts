@@ -32,7 +32,7 @@ test('from an empty install to a computed cutoff for 300 imported people', async
     await choose(hr, 'Pay group', 'Staff');
     await see(hr, 'Settle 1 problem first.');
     await hr.reload();
-    await see(hr, 'Row 5 · PhilHealth No. · 1.205E+11');
+    await see(hr, 'Row 5 · N-00002 PEÑA, MARIA LUISA P. · PhilHealth No. · 1.205E+11');
     await expect(hr.getByRole('button', { name: 'Import', exact: true })).toBeDisabled();
 
     await upload(hr, 'Choose another file', 'Masterlist (Peña).csv', stringify(rows));

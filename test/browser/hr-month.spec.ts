@@ -100,6 +100,7 @@ test('a month from an empty install: set-up, a hire by keyboard, corrections, a 
       await tabTo(hr, button('Continue'), '\n');
       await see(hr, new RegExp(`^Step ${step} of 4`));
     }
+    await see(hr, 'This takes paid time from days that 1 person already worked.');
     await tabTo(hr, button('Record separation'), '\n');
     await see(hr, 'Reason for leaving');
   });

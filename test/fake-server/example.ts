@@ -27,6 +27,9 @@ function suggestedBy(name) {
   return /^at$|At$/.test(name) ? [new Date().toISOString()] : [];
 }
 
+/** An optional field that is given as `undefined` gets no example. */
+const isLeftOut = (field, name, given = {}) => field.def.type === 'optional' && name in given && given[name] === undefined;
+
 function build(schema, given, fieldName = '') {
   const { def } = schema;
   if (given === null) return null;
@@ -36,7 +39,9 @@ function build(schema, given, fieldName = '') {
   switch (def.type) {
     case 'object':
       return Object.fromEntries(
-        Object.entries(def.shape).map(([name, field]) => [name, build(field, given?.[name], name)]),
+        Object.entries(def.shape)
+.filter(([name, field]) => !isLeftOut(field, name, given))
+.map(([name, field]) => [name, build(field, given?.[name], name)]),
       );
     case 'array':
       return (given ?? [undefined]).map((item) => build(def.element, item, fieldName));

@@ -10,12 +10,17 @@ const NOTHING_ELSE = {
   added: [],
   requests: [],
   offices: [],
+  holidaySwaps: [],
   lateOut: null,
   dockedFor: null,
   overtimeToFile: null,
 };
 
-const mondayOf = (punches, locked = undefined) => shownDay(weekOf(punches).day(1), locked);
+function mondayOf(punches, locked = undefined) {
+  const fromPunches = (record) => record && { ...record, totals: undefined };
+  const day = shownDay(weekOf(punches).day(1), locked);
+  return { ...fromPunches(day), current: fromPunches(day.current) };
+}
 
 async function openTimeRecords(sheet) {
   server.on(timeRecordApi.mine, () => ({ started: true, today: june(7), ...sheet }));
