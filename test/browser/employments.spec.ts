@@ -9,6 +9,13 @@ async function goOn(page, step) {
   await see(page, new RegExp(`^Step \\d of \\d: ${step}`));
 }
 
+/** Saving before its effect on pay has shown would bring a question. */
+async function finishWith(page, button) {
+  await see(page, 'Effect on pay');
+  await expect(page.getByText('Loading…').filter({ visible: true })).toHaveCount(0);
+  await press(page, button);
+}
+
 test('HR separates someone, deducts at clearance and rehires them', async ({ server, openDevice }) => {
   const { admin, hire, run, draft, stored } = await setUpEmployments(server, {}, '2026-06-16 09:00');
   const ana = await hire({ ...SALARIED, hiredOn: '2023-12-16' });
@@ -29,7 +36,7 @@ test('HR separates someone, deducts at clearance and rehires them', async ({ ser
     await press(hr, /Loan: ₱3,000.00 owed/);
     await pressBack(hr);
     await goOn(hr, 'Review');
-    await press(hr, 'Record separation');
+    await finishWith(hr, 'Record separation');
     await see(hr, 'Reason for leaving');
   });
 
@@ -68,7 +75,7 @@ test('HR separates someone, deducts at clearance and rehires them', async ({ ser
     await fill(hr, 'New hire date', '2026-06-16');
     await goOn(hr, 'Terms');
     await goOn(hr, 'Review');
-    await press(hr, 'Rehire');
+    await finishWith(hr, 'Rehire');
     await see(hr, 'Take back rehire');
     expect(await stored(await draft('2026-06-16'))).toMatchObject([{ kind: 'regular', gross: 18_000_00 }]);
   });
@@ -88,7 +95,7 @@ test('HR transfers someone from a phone, takes it back, and dates an exemption',
   await goOn(hr, 'Terms');
   await hr.getByRole('button', { name: 'Continue' }).dblclick();
   await see(hr, 'Step 3 of 3: Review');
-  await press(hr, 'Transfer');
+  await finishWith(hr, 'Transfer');
   await see(hr, 'Service counts from');
   expect(await stored(await draft('2026-06-16', sister.id))).toMatchObject([{ gross: 15_000_00 }]);
   await press(hr, 'Take back transfer');

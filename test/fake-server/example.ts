@@ -28,7 +28,8 @@ function suggestedBy(name) {
 }
 
 /** An optional field that is given as `undefined` gets no example. */
-const isLeftOut = (field, name, given = {}) => field.def.type === 'optional' && name in given && given[name] === undefined;
+const isLeftOut = (field, name, given = {}) =>
+  field.def.type === 'optional' && name in given && given[name] === undefined;
 
 function build(schema, given, fieldName = '') {
   const { def } = schema;
@@ -40,8 +41,8 @@ function build(schema, given, fieldName = '') {
     case 'object':
       return Object.fromEntries(
         Object.entries(def.shape)
-.filter(([name, field]) => !isLeftOut(field, name, given))
-.map(([name, field]) => [name, build(field, given?.[name], name)]),
+          .filter(([name, field]) => !isLeftOut(field, name, given))
+          .map(([name, field]) => [name, build(field, given?.[name], name)]),
       );
     case 'array':
       return (given ?? [undefined]).map((item) => build(def.element, item, fieldName));
