@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { sessionOf } from '@/dev/company/actors';
 import { authApi } from '@/shared/api/auth';
 import { employeeApi } from '@/shared/api/employees';
 import { messageApi } from '@/shared/api/messages';
@@ -8,8 +9,9 @@ import { reportApi } from '@/shared/api/reports';
 import { requestPreviewApi } from '@/shared/api/request-previews';
 import { requestApi } from '@/shared/api/requests';
 import { refusalOf, serverForTests } from '@/test/support/api';
-import { manila, setUpCompany } from '@/test/support/company';
-import { readerOf } from '@/test/support/languages';
+import { setUpCompany } from '@/test/support/company';
+import { clientIn, readerOf } from '@/test/support/languages';
+import { setUpPayroll } from '@/test/support/payroll';
 import { pagesOf, setUpFiling } from '@/test/support/reports';
 
 const server = serverForTests();
@@ -18,7 +20,8 @@ test('each caller is refused in the language that they ask for, and otherwise in
   const { hire } = await setUpCompany(server);
   const ana = await hire();
   await ana.call(profileApi.setLanguage, { language: 'fil' });
-  const callers = [await readerOf(server, ana.id, 'tl-PH'), ana.call, await readerOf(server, ana.id, 'xx')];
+  const { token } = await sessionOf(server, ana.id, 'mobile');
+  const callers = ['tl-PH', undefined, 'xx'].map((language) => clientIn(server, token, language));
   const slips = { phone: 'none', address: 'a'.repeat(251) };
   const [filipino, ...english] = await Promise.all(callers.map((call) => refusalOf(call(profileApi.update, slips))));
   expect(filipino).toMatchObject({
@@ -90,9 +93,8 @@ test('one posted payslip, its PDF and its message read in each reader’s langua
 });
 
 test('pay so far cites the law with its dates in Filipino', async () => {
-  const { hire } = await setUpCompany(server);
+  const { hire } = await setUpPayroll(server, {}, '2026-06-02 09:00');
   const ana = await hire();
-  server.clock.set(manila('2026-06-02 09:00'));
   await ana.work('2026-06-01');
   const [{ citations }] = await (await readerOf(server, ana.id))(payslipApi.soFar, {});
   expect(JSON.stringify(citations)).toContain('1 Ene 2025');

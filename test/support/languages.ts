@@ -3,9 +3,12 @@ import { sessionOf } from '@/dev/company/actors';
 import { createClient } from '@/shared/contract/client';
 import { LANGUAGE_HEADER } from '@/shared/languages';
 
-/** Calls as an employee whose app is in this language. */
-export async function readerOf(server, employeeId, language = 'fil') {
-  const { token } = await sessionOf(server, employeeId, 'mobile');
+export function clientIn(server, token, language) {
   const http = createAxios({ baseURL: server.url, proxy: false });
-  return createClient(http, () => token, undefined, { [LANGUAGE_HEADER]: language });
+  return createClient(http, () => token, undefined, language && { [LANGUAGE_HEADER]: language });
+}
+
+/** Calls as an employee whose app is in this language. It ends their earlier session. */
+export async function readerOf(server, employeeId, language = 'fil') {
+  return clientIn(server, (await sessionOf(server, employeeId, 'mobile')).token, language);
 }
