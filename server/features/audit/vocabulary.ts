@@ -15,7 +15,7 @@ import {
 } from '@/shared/api/employees';
 import { MINIMUM_WAGE_OVERRULINGS, TERMS } from '@/shared/api/employments';
 import { FACE_CHECKS } from '@/shared/api/face-check';
-import { CELL_CONTENTS } from '@/shared/api/bank-templates';
+import { CELL_CONTENTS, DATE_STYLES } from '@/shared/api/bank-templates';
 import { CSV_CONTENTS } from '@/shared/api/file-settings';
 import { HOLIDAY_TYPES } from '@/shared/api/holidays';
 import { IMPORT_KINDS } from '@/shared/api/imports';
@@ -29,9 +29,11 @@ import { RUN_KINDS } from '@/shared/api/payslips';
 import { PUNCH_SOURCES, PUNCH_STATUSES, PUNCH_TYPES, REJECT_REASONS } from '@/shared/api/punches';
 import { HALVES, REQUEST_STATUSES, REQUEST_TYPES } from '@/shared/api/requests';
 import { SHARED_BY, SHARING_STATES } from '@/shared/api/service-charges';
+import { TAP_CLOCKS, TAP_HOLDS } from '@/shared/api/terminals';
 import { DAY_DECISIONS, EXCEPTIONS } from '@/shared/api/time-records';
 import { LEAVING_CAUSES } from '@/shared/leaving-causes';
 import { CUTOFF_CHOICES, FREQUENCIES } from '@/shared/pay-calendar';
+import { REMOTE_PLACES } from '@/shared/remote-work';
 import { SPREADSHEET_FORMATS } from '@/shared/spreadsheet-formats';
 
 type Labels = Record<string, string | { label: string }>;
@@ -101,6 +103,7 @@ export const CODE_FIELDS: Record<string, Labels> = {
   conditions: CONDITIONS,
   contributionsOn: CUTOFF_CHOICES,
   converts: DAYS_TO_CONVERT,
+  dateStyle: DATE_STYLES,
   decision: { ...DAY_DECISIONS, ...EXPIRY_DECISIONS },
   deMinimis: DE_MINIMIS_KINDS,
   duties: DUTIES,
@@ -111,6 +114,7 @@ export const CODE_FIELDS: Record<string, Labels> = {
   frequency: FREQUENCIES,
   grant: LEAVE_GRANTS,
   half: HALVES,
+  hold: TAP_HOLDS,
   holds: { ...CELL_CONTENTS, ...CSV_CONTENTS },
   kind: {
     ...EARNING_KINDS,
@@ -129,6 +133,7 @@ export const CODE_FIELDS: Record<string, Labels> = {
   payMethod: PAY_METHODS,
   permissions: PERMISSIONS,
   philhealthCoverage: PHILHEALTH_COVERAGES,
+  place: REMOTE_PLACES,
   rateKind: RATE_KINDS,
   reach: REACH_KINDS,
   region: WAGE_REGIONS,
@@ -148,8 +153,11 @@ export const CODE_FIELDS: Record<string, Labels> = {
   term: TERMS,
   tier1Superior: SUPERIORS,
   tier2Superior: SUPERIORS,
+  timeBy: TAP_CLOCKS,
   type: { ...HOLIDAY_TYPES, ...PUNCH_TYPES, ...REQUEST_TYPES },
   wageRegion: WAGE_REGIONS,
   wageTier: WAGE_TIERS,
+  weekday: WEEKDAY_NAMES,
+  weekdays: WEEKDAY_NAMES,
   weekEndsOn: WEEKDAY_NAMES,
 };
