@@ -150,7 +150,7 @@ const IN_THE_APP = [
   },
 ];
 
-const TRANSLATED_SCREENS = ['app/{auth,employee,kiosk}/**', 'components/{form,punch,requests,time,ui}/**'];
+const TRANSLATED_SCREENS = ['app/{auth,employee,kiosk}/**', 'components/{form,payslip,punch,requests,time,ui}/**'];
 const ONLY_FOR_STAFF = ['components/form/guided-form.tsx'];
 const UNTRANSLATED =
   ':not(CallExpression[callee.name=/^(t|plural|translatable|navigate)$/] *, Property > .key, BinaryExpression[operator=/=/] > *, JSXAttribute[name.name="key"] *, Property[key.name=/^(font|boxShadow)$/] *)';

@@ -16,7 +16,7 @@ import { describeRemoteDays } from './remote-work-wording';
 import { describeWhen } from './request-wording';
 import { describeDuty } from './roster-wording';
 import { describeSuspendedPay, formatSuspendedTimes } from './suspension-wording';
-import { plural, say, t, translatable, type Translatable } from './translate';
+import { plural, t, translatable, type Translatable } from './translate';
 
 /** What a message keeps of a request. Mail and lock screens are seen by others, so not its leave type or its reason. */
 export interface QuotedRequest {
@@ -55,7 +55,7 @@ const by = (name: string) => t('By {{name}}.', { name });
 const forDates = (start: CalendarDate, end: CalendarDate) => t('For {{dates}}', { dates: formatRange({ start, end }) });
 
 const requestWaiting = (request: QuotedRequest, name: string, whoDecides: string) => ({
-  title: t('{{type}} request from {{name}}', { type: say(REQUEST_TYPES[request.type]), name }),
+  title: t('{{type}} request from {{name}}', { type: t(REQUEST_TYPES[request.type]), name }),
   body: `${describeWhen(request)}. ${whoDecides}`,
 });
 
@@ -81,7 +81,7 @@ const OUTCOMES = translatable({
 });
 
 const requestNews = (outcome: keyof typeof OUTCOMES, request: QuotedRequest, name: string, remark: string | null) => ({
-  title: t(OUTCOMES[outcome], { type: say(REQUEST_TYPES[request.type]) }),
+  title: t(OUTCOMES[outcome], { type: t(REQUEST_TYPES[request.type]) }),
   body: `${describeWhen(request)}. ${remark ? t('By {{name}}: {{remark}}', { name, remark }) : by(name)}`,
 });
 
@@ -188,7 +188,7 @@ const MESSAGES = {
     body: t('The swap was for {{when}}. Your schedule stays the same.', { when: describeWhen(request) }),
   }),
   cash_to_release: (request: QuotedRequest, employeeName: string) => ({
-    title: t('{{type}} approved for {{employeeName}}', { type: say(REQUEST_TYPES[request.type]), employeeName }),
+    title: t('{{type}} approved for {{employeeName}}', { type: t(REQUEST_TYPES[request.type]), employeeName }),
     body: t('Release it under Cash requests in the admin area.'),
   }),
   advance_handed_over: (date: CalendarDate) => ({

@@ -12,7 +12,7 @@ import type { CalendarDate } from '@/shared/calendar';
 import { formatDay, formatTime, joinWithAnd } from '@/shared/format';
 import { formatPeso } from '@/shared/money';
 import { UNPAID_TIME_HEADING, wordUnpaidTime } from '@/shared/pay-wording/unpaid-time';
-import { say, t } from '@/shared/translate';
+import { t } from '@/shared/translate';
 
 export interface Tracing {
   evidence: Evidence;
@@ -32,7 +32,7 @@ function storyOf(date: CalendarDate, { code }: WordedLine, { days, approvals }: 
   const approved = approvals
     .filter(({ type, dateFrom, dateTo }) => dateFrom <= date && date <= dateTo && (type !== 'ot' || code !== 'basic'))
     .map(({ type, approvers }) =>
-      t('{{type}} approved by {{names}}', { type: say(REQUEST_TYPES[type]), names: joinWithAnd(approvers) }),
+      t('{{type}} approved by {{names}}', { type: t(REQUEST_TYPES[type]), names: joinWithAnd(approvers) }),
     );
   return [...(day ? [punchesOf(day)] : []), ...approved].join('\n');
 }
@@ -122,7 +122,7 @@ const useStyles = themedStyles((colors) => ({
     marginHorizontal: -8,
     borderRadius: radius.control,
   },
-  explanation: { marginTop: -10, marginRight: 26, marginBottom: 6, pointerEvents: 'none' },
+  explanation: { marginTop: -4, marginRight: 26, marginBottom: 6 },
   unpaid: { marginRight: 26, marginBottom: 6, paddingLeft: 10, borderLeftWidth: 2, borderLeftColor: colors.border },
   workings: { padding: 14, borderRadius: radius.control, backgroundColor: colors.canvas },
 }));

@@ -1446,7 +1446,7 @@ export const sentences = {
   'Choose how many payslips repay it.': 'Piliin kung sa ilang payslip ito huhulugan.',
   'Choose the day on which it was spent.': 'Piliin ang araw kung kailan ito ginastos.',
   'Add a photo of the receipt, or tick that there is none.':
-    'Maglagay ng litrato ng resibo, o i-check na walang resibo.',
+    'Maglagay ng litrato ng resibo, o piliin ang “Walang resibo”.',
   'Use digits only, with or without dashes.': 'Number lang ang ilagay, may dash man o wala.',
   '{{label}} numbers have {{digits}} digits.': 'May {{digits, na}} digit ang {{label}} number.',
   'Enrolment needs your consent.': 'Kailangan ang pahintulot mo para ma-enroll.',
@@ -1613,7 +1613,7 @@ export const sentences = {
     'Walang ibang puwedeng mag-approve nito. Kailangan munang maglagay ng approver ang HR, sa approval chain o sa Reports to.',
   'You can’t approve your own request.': 'Hindi mo puwedeng i-approve ang sarili mong request.',
   'This request is not with you, so there is nothing to do. It may have been reassigned.':
-    'Wala sa iyo ang request na ito, kaya wala kang kailangang gawin. Baka nailipat na ito sa iba.',
+    'Wala sa iyo ang request na ito, kaya wala kang kailangang gawin. Baka naipasa na ito sa iba.',
   'The roster for {{date}} has changed since this was approved, so it can’t be put back. Undo the later change first, or set these days on the roster.':
     'Nabago na ang roster ng {{date}} mula nang ma-approve ito, kaya hindi na maibabalik. I-undo muna ang huling pagbabago, o ayusin ang mga araw na ito sa roster.',
   'You are not employed on {{date}}.': 'Hindi ka empleyado sa {{date}}.',
@@ -1646,7 +1646,7 @@ export const sentences = {
   '{{name}} approved it': 'in-approve ito ni {{name}}',
   '{{name}} rejected it': 'ni-reject ito ni {{name}}',
   '{{name}} cancelled it': 'kinansel ito ni {{name}}',
-  '{{name}} reassigned it to {{assignee}}': 'inilipat ito ni {{name}} kay {{assignee}}',
+  '{{name}} reassigned it to {{assignee}}': 'ipinasa ito ni {{name}} kay {{assignee}}',
   '{{name}} released it': 'ni-release ito ni {{name}}',
   '{{name}} recalled it': 'binawi ito ni {{name}}',
   '{{name}} accepted it': 'pumayag si {{name}}',
@@ -1663,7 +1663,7 @@ export const sentences = {
   'This shift is no longer in use. Choose another.': 'Hindi na ginagamit ang shift na ito. Pumili ng iba.',
   'No shift is set, so there is no time record. Punches are kept, and count once HR sets one.':
     'Walang naka-set na shift, kaya walang time record. Naka-save ang mga punch, at mabibilang kapag nag-set na ang HR.',
-  'This went through the first time, so it was not done again.': 'Pumasok na ito noong una, kaya hindi na inulit.',
+  'This went through the first time, so it was not done again.': 'Natuloy na ito noong una, kaya hindi na inulit.',
   'This device is no longer paired. Ask HR for a new code.':
     'Hindi na naka-pair ang device na ito. Humingi ng bagong code sa HR.',
   'A kiosk can only clock people in and out.': 'Pang-clock in at clock out lang ang kiosk.',
@@ -1772,7 +1772,7 @@ export const sentences = {
   '{{type}} request approved': 'Approved ang {{type}} request',
   '{{type}} request rejected': 'Na-reject ang {{type}} request',
   '{{type}} request cancelled': 'Na-cancel ang {{type}} request',
-  '{{type}} request reassigned': 'Inilipat sa ibang approver ang {{type}} request',
+  '{{type}} request reassigned': 'Ipinasa sa ibang approver ang {{type}} request',
   '{{type}} request released': 'Na-release ang {{type}} request',
   '{{type}} request recalled': 'Binawi ang {{type}} request',
   '{{type}} request accepted': 'Tinanggap ang {{type}} request',
@@ -1795,7 +1795,7 @@ export const sentences = {
     'Ikaw ang magdedesisyon kapalit ni {{approverName}}, sa Mga approval.',
   'Your request needs an approver': 'Kailangan ng approver ang request mo',
   '{{when}}. Nobody else can decide it now. Reassign it under Requests in the admin area.':
-    '{{when}}. Wala nang ibang puwedeng magdesisyon dito. Ilipat ito sa iba, sa Requests sa admin area.',
+    '{{when}}. Wala nang ibang puwedeng magdesisyon dito. Ipasa ito sa iba, sa Requests sa admin area.',
   'The cutoff of {{date}} pays only what is approved.': 'Approved lang ang mababayaran sa cutoff ng {{date}}.',
   'You take over from {{approverName}}.': 'Ikaw na ang papalit kay {{approverName}}.',
   '{{approverName}} is away.': 'Wala si {{approverName}}.',
@@ -1961,7 +1961,7 @@ export const sentences = {
   'Each month': 'Kada buwan',
   'Each cutoff': 'Kada cutoff',
   Stopped: 'Itinigil',
-  'Carried over': 'Naipon mula dati',
+  'Carried over': 'Natira mula dati',
   Balance: 'Natitira',
   Loans: 'Mga loan',
   'Pay so far': 'Kita sa ngayon',
@@ -2165,7 +2165,7 @@ export const sentences = {
   'A payment on your Pag-IBIG loan, sent to Pag-IBIG for you.':
     'Hulog sa Pag-IBIG loan mo, na ibinabayad sa Pag-IBIG para sa iyo.',
   'A regular deduction that HR set up.': 'Regular na kaltas na inilagay ng HR.',
-  'Your dues to the union.': 'Ang butaw mo sa unyon.',
+  'Your dues to the union.': 'Ang union dues mo.',
   'You already got {{amount}} of it.': 'Natanggap mo na ang {{amount}} nito.',
   'This pay is too small for all of it, so {{amount}} waits for a later payslip.':
     'Hindi kaya ng sahod na ito ang lahat, kaya sa susunod na payslip na ang {{amount}}.',

@@ -60,9 +60,8 @@ test('a request’s preview and its refusal say the same, in the caller’s lang
 test('mail is in the language that its reader chose, and a code in that of the screen that asked for it', async () => {
   const { hr, hire } = await setUpCompany(server);
   const ana = await hire();
-  await (
-    await readerOf(server, ana.id)
-  )(authApi.requestCode, { email: ana.email });
+  const inFilipino = await readerOf(server, ana.id);
+  await inFilipino(authApi.requestCode, { email: ana.email });
   expect((await server.inbox.take(ana.email, 'sign-in code')).text).toMatch(/^\d{6} ang sign-in code mo\./);
 
   await ana.call(profileApi.setLanguage, { language: 'fil' });

@@ -1,6 +1,8 @@
 import { beforeAll, expect, test } from 'vitest';
 import { compareWithSource } from '@/dev/translations/compare';
+import { declarationOf, parse } from '@/dev/translations/reach';
 import { findSentences, sentencesIn } from '@/dev/translations/source';
+import { findUnmarkedEnglish, unmarkedEnglishFrom } from '@/dev/translations/unmarked';
 import { formatDay, formatLongDate, formatMinutes, formatRange } from '@/shared/format';
 import { LANGUAGES, languageTagged } from '@/shared/languages';
 import { inLanguage, loadAllLanguages, plural, say, t } from '@/shared/translate';
@@ -31,6 +33,17 @@ test('that check sees a missing, stale or mismatched translation, and refuses a 
     mismatched: ['By {{name}}', '{{count}} days'],
   });
   expect(() => sentencesIn('a.ts', 't(`By ${name}`)')).toThrow('{{name}}');
+});
+
+test('no route of an employee, a kiosk or the public can answer in English alone', async () => {
+  expect(await findUnmarkedEnglish()).toEqual([]);
+});
+
+test('that check follows a function into other files', () => {
+  const ofTheBackOffice = declarationOf('payslipHandlers', parse('server/features/payroll/payslips.ts'));
+  const files = unmarkedEnglishFrom([ofTheBackOffice]).map((found) => found.split(':')[0]);
+  expect(files).toContain('server/features/payroll/payslips.ts');
+  expect(files).toContain('server/features/payroll/held-pay.ts');
 });
 
 test('a phone reports Filipino under two codes', () => {

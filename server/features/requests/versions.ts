@@ -4,7 +4,7 @@ import { requestEvents, type StoredRequest } from '@/server/db/schema/requests';
 import type { Context } from '@/server/services/context';
 import { REQUEST_STATUSES } from '@/shared/api/requests';
 import { conflict } from '@/shared/contract/api-error';
-import { say, t, translatable } from '@/shared/translate';
+import { t, translatable } from '@/shared/translate';
 import { loadPeople } from './people';
 
 const EVENTS = translatable({
@@ -47,7 +47,7 @@ export async function refuseIfChangedSince(context: Context, request: StoredRequ
   throw conflict('edited_meanwhile', () =>
     t('Since you opened this request, {{events}}. It is now: {{status}}.', {
       events: unseen.map(wordEvent).reduce((first, next) => t('{{first}}, then {{next}}', { first, next })),
-      status: say(REQUEST_STATUSES[request.status]),
+      status: t(REQUEST_STATUSES[request.status]),
     }),
   );
 }

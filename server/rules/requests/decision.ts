@@ -2,7 +2,7 @@ import { type Decision, REQUEST_STATUSES, type RequestStatus, type RequestType }
 import type { Clearance } from '@/shared/clearance';
 import { type ApiError, conflict, forbidden } from '@/shared/contract/api-error';
 import { NEEDS_SECOND_PERSON } from '@/shared/request-wording';
-import { say, t, translatable } from '@/shared/translate';
+import { t, translatable } from '@/shared/translate';
 
 export interface Routing {
   employeeId: string;
@@ -52,7 +52,7 @@ export const namedTier = (request: Routing) => waitingTiers(request, { canAct: (
 
 export const movedOn = ({ status }: Routing) =>
   conflict('already_decided', () =>
-    t('This request has moved on. It is now: {{status}}.', { status: say(REQUEST_STATUSES[status]) }),
+    t('This request has moved on. It is now: {{status}}.', { status: t(REQUEST_STATUSES[status]) }),
   );
 
 /** Why this person can't do this now, or undefined if they can. */
