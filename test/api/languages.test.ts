@@ -91,10 +91,11 @@ test('one posted payslip, its PDF and its message read in each reader’s langua
   expect(english.citations.sss).toBe('SSS Circular 2024-006, applied from 1 Jan 2025');
 });
 
-test('pay so far cites the law with its dates in Filipino', async () => {
-  const { hire } = await setUpPayroll(server, {}, '2026-06-02 09:00');
-  const ana = await hire();
-  await ana.work('2026-06-01');
-  const [{ citations }] = await (await readerOf(server, ana.id))(payslipApi.soFar, {});
-  expect(JSON.stringify(citations)).toContain('1 Ene 2025');
+test('so does pay so far, with the rules behind it', async () => {
+  const ana = await (await setUpPayroll(server, {}, '2026-06-02 19:00')).hire();
+  await ana.work('2026-06-01', '2026-06-02');
+  const inFilipino = await readerOf(server, ana.id);
+  const [{ lines, citations }] = await inFilipino(payslipApi.soFar, {});
+  expect(lines[0].explanation).toBe('Pumasok ka nang 2 araw sa ₱800 kada araw.');
+  expect(citations.sss).toBe('SSS Circular 2024-006, gamit mula 1 Ene 2025');
 });
