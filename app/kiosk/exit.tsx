@@ -20,11 +20,9 @@ const EXIT_DIGITS = 4;
 const MOST_WRONG_TRIES = 5;
 
 const exitPinFields = z.object({
-  pin: z
-    .string()
-    .regex(new RegExp(`^\\d{${EXIT_DIGITS}}$`), {
-      error: () => t('Enter {{digits}} digits.', { digits: EXIT_DIGITS }),
-    }),
+  pin: z.string().regex(new RegExp(`^\\d{${EXIT_DIGITS}}$`), {
+    error: () => t('Enter {{digits}} digits.', { digits: EXIT_DIGITS }),
+  }),
 });
 
 export const useHasAccountToGuard = () => useSession(({ sessions }) => Object.values(sessions).some(Boolean));
