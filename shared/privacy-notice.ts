@@ -40,7 +40,7 @@ export const privacySections = ({ name, address, phone, selfieRetentionDays }: D
   ],
   [t('Who sees it')]: [
     t(
-      'HR administrators see all of it. Your approvers see your requests, attendance and leave balance, and never your pay or government numbers.',
+      'The company’s owners see all of it, and other staff see what their role needs. Your approvers see your requests, attendance and leave balance, and never your pay or government numbers.',
     ),
     t('The BIR, SSS, PhilHealth, Pag-IBIG and the company’s bank get what payroll needs.'),
     t(

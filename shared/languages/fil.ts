@@ -1216,8 +1216,8 @@ export const sentences = {
   'A punch is rejected if it is outside the places that HR allows you, or if its selfie doesn’t match your reference photos. You can ask HR to review it, or to enter your time without a selfie.':
     'Nire-reject ang punch kapag nasa labas ng mga lugar na pinayagan ng HR, o kapag hindi tugma ang selfie sa mga reference photo mo. Puwede mo itong ipa-review sa HR, o ipalagay ang oras mo nang walang selfie.',
   'Who sees it': 'Sino ang nakakakita',
-  'HR administrators see all of it. Your approvers see your requests, attendance and leave balance, and never your pay or government numbers.':
-    'Nakikita ng mga HR administrator ang lahat. Nakikita ng mga approver mo ang mga request, attendance at natitirang leave mo, pero hindi kailanman ang sahod o government numbers mo.',
+  'The company’s owners see all of it, and other staff see what their role needs. Your approvers see your requests, attendance and leave balance, and never your pay or government numbers.':
+    'Nakikita ng mga owner ng kumpanya ang lahat. Ang ibang staff, ang kailangan lang sa role nila. Nakikita ng mga approver mo ang mga request, attendance at natitirang leave mo, pero hindi kailanman ang sahod o government numbers mo.',
   'The BIR, SSS, PhilHealth, Pag-IBIG and the company’s bank get what payroll needs.':
     'Ibinibigay sa BIR, SSS, PhilHealth, Pag-IBIG at sa bangko ng kumpanya ang kailangan para sa payroll.',
   'The phone app may send Google a report when it crashes, with the phone’s model and nothing that names you. Nothing is sold, or used for advertising.':

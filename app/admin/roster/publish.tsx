@@ -77,7 +77,7 @@ function ReplacedApprovals({ replacedApprovals }: Review) {
 function Changes({ changes, told }: Review) {
   if (!told) return <Banner message="Nobody’s hours change, so nobody gets a message." />;
   return (
-    <Card title="What changes" subtitle={`${people(told)} will get one message each.`}>
+    <Card title="What changes" subtitle={`${people(told)} will get a message.`}>
       {changes.map(({ employeeId, name, days }) => (
         <Stack key={employeeId} gap={2}>
           <Text variant="strong">{name}</Text>
