@@ -11,6 +11,7 @@ import { placeNorthOf } from '@/shared/geofence';
 import { MAKATI, startTestServer } from '@/test/support/company';
 import { faces, rewindShots } from '@/test/support/faces';
 import { hasShownNotice, keepNotices } from './notices';
+import { readsAnswered, watchReads } from './reads';
 
 export { DESKTOP };
 
@@ -78,6 +79,7 @@ export const test = base.extend({
       await context.addInitScript(keepNotices);
       const page = await context.newPage();
       page.on('pageerror', (error) => faults.push(error.message));
+      watchReads(page);
       await page.goto('/');
       return page;
     });
@@ -86,11 +88,12 @@ export const test = base.extend({
   },
 });
 
-export const press = (page, name) =>
-  page
-    .getByRole('button', { name, exact: typeof name === 'string' })
-    .last()
-    .click();
+export async function press(page, name) {
+  const button = page.getByRole('button', { name, exact: typeof name === 'string' }).last();
+  await button.waitFor();
+  await readsAnswered(button.page());
+  await button.click();
+}
 /** By keyboard, once any dialog has closed. */
 export async function pressBack(page) {
   await expect(page.getByRole('dialog')).toHaveCount(0);

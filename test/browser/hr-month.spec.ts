@@ -129,8 +129,9 @@ test('a month from an empty install: set-up, a hire by keyboard, corrections, a 
     await see(hr, 'No requests');
   });
 
-  async function post(gross) {
+  async function post(cutoff, gross) {
     await open('Admin Home');
+    await see(hr, `Cutoff ${cutoff}`);
     await press(hr, /Compute the draft/);
     await press(hr, 'Compute');
     await see(hr, gross);
@@ -140,7 +141,7 @@ test('a month from an empty install: set-up, a hire by keyboard, corrections, a 
   }
 
   // Each worked 13 days, Independence Day among them at double pay.
-  await test.step('the first cutoff', () => post('₱22,400.00'));
+  await test.step('the first cutoff', () => post('1–15 Jun 2026', '₱22,400.00'));
 
   await test.step('a rostered rest day, and the second cutoff with its final pay', async () => {
     await open('Roster');
@@ -148,7 +149,7 @@ test('a month from an empty install: set-up, a hire by keyboard, corrections, a 
     await press(hr, /^Ana Abad, Mon, 29 Jun/);
     await publishRoster(hr);
     // Ana: 13 days and ₱240 for the rest day. Ben: 5 days, a twelfth of his 18, and 7.167 days of unused leave.
-    await post('₱21,573.60');
+    await post('16–30 Jun 2026', '₱21,573.60');
   });
 
   await test.step('the leaver is deactivated, and later asks to be erased', async () => {
