@@ -25,7 +25,8 @@ test('no term starts after a last day, or between two employments', async () => 
   await ana.setTerm('department', '2026-06-30', 'Stores');
   expect(await refusalFrom(ana.setTerm('onCall', '2026-07-01', true))).toMatch('never apply');
   expect(await refusalFrom(ana.change({ overtimeExempt: true, effectiveFrom: '2026-07-01' }))).toMatch('never apply');
-  await ana.change({ position: 'Clerk', effectiveFrom: '2026-07-01' });
+  expect(await refusalFrom(ana.change({ position: 'Clerk', effectiveFrom: '2026-07-01' }))).toMatch('never apply');
+  await ana.change({ address: '12 Rizal St', effectiveFrom: '2026-07-01' });
 
   await ana.rehire('2026-09-01');
   const rate = { id: ana.id, from: '2026-08-01', kind: 'daily', amount: 900_00 };
