@@ -17,7 +17,14 @@ export const queryClient = new QueryClient({
 });
 
 /** After any write, whatever is on screen is read again, and the rest when it next shows. */
-export const refreshAll = () => queryClient.invalidateQueries();
+export async function refreshAll() {
+  // The library lets a first read that is under way finish, though its answer may be from before the write.
+  const firstReads = queryClient
+    .getQueryCache()
+    .findAll({ fetchStatus: 'fetching', predicate: ({ state }) => state.data === undefined });
+  await queryClient.invalidateQueries();
+  void queryClient.invalidateQueries({ predicate: (query) => firstReads.includes(query) });
+}
 
 /** A refusal of this kind means that the records are not as the screen shows them. */
 export function refreshIfBehind(error: unknown) {
